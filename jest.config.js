@@ -1,0 +1,35 @@
+const UNCOMPILED = [
+    '(jest-)?react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    'nativewind',
+    'standard-navigation',
+    'supercluster',
+    'kdbush',
+]
+
+function on(platform, testMatch) {
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        roots: ['<rootDir>/src', '<rootDir>/dev/app'],
+        testMatch,
+        resolver: 'react-native-reanimated/jest/resolver',
+        moduleNameMapper: { '\\.css$': '<rootDir>/src/test/noStyles.ts' },
+        setupFilesAfterEnv: ['<rootDir>/src/test/prepare.ts'],
+        transformIgnorePatterns: [
+            `/node_modules/(?!${UNCOMPILED.join('|')})`,
+            '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+        ],
+    }
+}
+
+// Screens run as both phones. Plain TypeScript is the same on each, so it runs once.
+module.exports = {
+    testTimeout: 120_000,
+    projects: [
+        on('ios', ['**/*.test.ts?(x)']),
+        on('android', ['**/*.test.tsx', '**/device/**/*.test.ts']),
+    ],
+}
