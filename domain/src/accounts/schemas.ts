@@ -1,0 +1,44 @@
+import { z } from 'zod'
+import { id } from '../api/fields.ts'
+import { language } from '../locales/languages.ts'
+
+export const role = z.enum(['patroller', 'operator', 'admin'])
+export type Role = z.infer<typeof role>
+
+export const emailAddress = z
+    .string()
+    .trim()
+    .toLowerCase()
+    .min(1)
+    .max(254)
+    .pipe(z.email())
+
+export const user = z.object({
+    id,
+    email: z.string(),
+    displayName: z.string(),
+    phone: z.string().nullable(),
+    role,
+    active: z.boolean(),
+    pushEnabled: z.boolean(),
+    language,
+})
+export type User = z.infer<typeof user>
+
+export const organisation = z.object({
+    id,
+    name: z.string(),
+    emergencyNumber: z.string(),
+    lostContactMin: z.int(),
+})
+export type Organisation = z.infer<typeof organisation>
+
+export const membership = z.object({ user, organisation })
+export type Membership = z.infer<typeof membership>
+
+/** Whoever holds a token. An address outside every customer organisation has no membership. */
+export const account = z.object({
+    email: z.string(),
+    membership: membership.nullable(),
+})
+export type Account = z.infer<typeof account>

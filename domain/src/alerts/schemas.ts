@@ -1,0 +1,164 @@
+import { z } from 'zod'
+import { id, instant, named } from '../api/fields.ts'
+import { position } from '../geo/position.ts'
+import { category, severity } from '../occurrences/schemas.ts'
+import { siteClock } from '../time/siteClock.ts'
+
+export const alertType = z.enum([
+    'emergency',
+    'late_checkpoint',
+    'missed_round',
+    'high_occurrence',
+    'nfc_mismatch',
+    'incomplete_round',
+    'lost_contact',
+])
+export type AlertType = z.infer<typeof alertType>
+
+export const alertStatus = z.enum(['open', 'acknowledged', 'resolved'])
+export type AlertStatus = z.infer<typeof alertStatus>
+
+export const compassPoint = z.enum([
+    'north',
+    'northEast',
+    'east',
+    'southEast',
+    'south',
+    'southWest',
+    'west',
+    'northWest',
+])
+export type CompassPoint = z.infer<typeof compassPoint>
+
+/** A position in words: so far, in this direction, from the nearest checkpoint. */
+export const place = z.object({
+    checkpointName: z.string(),
+    distanceM: z.int(),
+    direction: compassPoint,
+})
+export type Place = z.infer<typeof place>
+
+/** What happened, as it was first known. It never changes. */
+export const alertFacts = z.discriminatedUnion('type', [
+    z.object({ type: z.literal('emergency') }),
+    z.object({
+        type: z.literal('late_checkpoint'),
+        checkpointName: z.string(),
+        maxGapMin: z.int(),
+        since: instant,
+    }),
+    z.object({
+        type: z.literal('missed_round'),
+        scheduledStart: instant,
+        windowEnd: instant,
+        assigneeNames: z.array(z.string()),
+    }),
+    z.object({
+        type: z.literal('high_occurrence'),
+        occurrenceId: id,
+        category,
+        severity,
+        description: z.string(),
+        photoIds: z.array(id),
+    }),
+    z.object({
+        type: z.literal('nfc_mismatch'),
+        checkpointName: z.string(),
+        expectedUid: z.string().nullable(),
+        readUid: z.string(),
+        tagBelongsTo: z.string().nullable(),
+    }),
+    z.object({
+        type: z.literal('incomplete_round'),
+        missedCount: z.int(),
+        checkpointCount: z.int(),
+    }),
+    z.object({ type: z.literal('lost_contact'), lastContactAt: instant }),
+])
+export type AlertFacts = z.infer<typeof alertFacts>
+
+export const alert = z.object({
+    id,
+    /** Rises with every change, so that an older copy never replaces a newer one. */
+    version: z.int(),
+    status: alertStatus,
+    facts: alertFacts,
+    round: named.nullable(),
+    site: named.nullable(),
+    clock: siteClock,
+    patroller: named.nullable(),
+    /** The round's thread, or the emergency's own. */
+    threadId: id,
+    position: position.nullable(),
+    place: place.nullable(),
+    /** When it happened. For an emergency, when SOS was first pressed. */
+    raisedAt: instant,
+    receivedAt: instant,
+    /** Since when it has waited for an acknowledgement: the receipt of the latest press. */
+    waitingSince: instant,
+    /** When the desks were last told: on receipt, at each re-notification and at each reminder. */
+    notifiedAt: instant,
+    /** An acknowledged emergency that nobody has touched for ten minutes. */
+    reminding: z.boolean(),
+    /** The patroller's latest note on an SOS. */
+    note: z.string().nullable(),
+    presses: z.int(),
+    sentByMistake: z.boolean(),
+    /** Desks that confirmed they are showing the latest press. */
+    shownOnDesks: z.int(),
+    /** No desk was connected when the latest press arrived, and none has shown it since. */
+    noDesk: z.boolean(),
+    acknowledged: z.object({ by: named, at: instant }).nullable(),
+    /** `by` is null where the alert resolved itself. */
+    resolved: z
+        .object({
+            by: named.nullable(),
+            at: instant,
+            note: z.string().nullable(),
+        })
+        .nullable(),
+})
+export type Alert = z.infer<typeof alert>
+
+export const entryKind = z.enum([
+    'raised',
+    'received',
+    'pressed_again',
+    'shown',
+    'renotified',
+    'mailed',
+    'acknowledged',
+    'reminded',
+    'note',
+    'sent_by_mistake',
+    'synced_late',
+    'occurrence_edited',
+    'occurrence_deleted',
+    'contact_restored',
+    'resolved',
+])
+export type EntryKind = z.infer<typeof entryKind>
+
+/**
+ * One line of an alert's permanent timeline. `text` is what someone wrote, or for `synced_late` the round's
+ * new standing. `count` is the number of desks for `shown`, and of addresses for `mailed`.
+ */
+export const timelineEntry = z.object({
+    seq: z.int(),
+    kind: entryKind,
+    at: instant,
+    by: named.nullable(),
+    text: z.string().nullable(),
+    count: z.int().nullable(),
+})
+export type TimelineEntry = z.infer<typeof timelineEntry>
+
+/** An alert with all that the desk needs in order to act on it. */
+export const alertFile = z.object({
+    alert,
+    timeline: z.array(timelineEntry),
+    patrollerPhone: z.string().nullable(),
+    siteAddress: z.string(),
+    siteInstructions: z.string(),
+})
+export type AlertFile = z.infer<typeof alertFile>

@@ -1,0 +1,54 @@
+import { z } from 'zod'
+import { endpoint } from '../api/endpoint.ts'
+import { id, tidyText } from '../api/fields.ts'
+import { fix } from '../geo/position.ts'
+import { capture, queuedWrite } from '../time/capture.ts'
+import { alert } from './schemas.ts'
+
+export const MAX_SOS_NOTE_LENGTH = 200
+
+/** Only `clientId` can refuse a press. Any other field that cannot be read is dropped, and a long note is cut. */
+export const sosPress = z.object({
+    clientId: id,
+    capture: capture.nullable().default(null).catch(null),
+    roundId: id.nullable().default(null).catch(null),
+    fix: fix.nullable().default(null).catch(null),
+    note: z
+        .string()
+        .overwrite((typed) =>
+            tidyText(typed.trim().slice(0, MAX_SOS_NOTE_LENGTH)),
+        )
+        .min(1)
+        .nullable()
+        .default(null)
+        .catch(null),
+})
+export type SosPress = z.infer<typeof sosPress>
+
+// Follow-ups name a press by its `clientId`, which the phone knows before any reply has come.
+const params = z.object({ pressId: id })
+const call = { method: 'POST', access: 'patroller', reply: alert } as const
+
+export const sosApi = {
+    press: endpoint({
+        ...call,
+        path: '/api/sos',
+        summary:
+            "Call for help. A further press joins the patroller's unresolved emergency",
+        body: sosPress,
+    }),
+    locate: endpoint({
+        ...call,
+        path: '/api/sos/:pressId/position',
+        summary: "Refresh an emergency's position",
+        params,
+        body: z.object({ fix }),
+    }),
+    mistake: endpoint({
+        ...call,
+        path: '/api/sos/:pressId/mistake',
+        summary: 'Tell the desk that a press was a mistake',
+        params,
+        body: queuedWrite,
+    }),
+}

@@ -1,0 +1,15 @@
+import { accounts } from './en/accounts.ts'
+import { alerts } from './en/alerts.ts'
+import { general } from './en/general.ts'
+import { patrol } from './en/patrol.ts'
+import { planning } from './en/planning.ts'
+import { reports } from './en/reports.ts'
+
+export const problemsInEnglish = {
+    ...general,
+    ...accounts,
+    ...planning,
+    ...patrol,
+    ...alerts,
+    ...reports,
+}

@@ -1,0 +1,20 @@
+import { z } from 'zod'
+
+export const language = z.enum(['en', 'es'])
+export type Language = z.infer<typeof language>
+
+/** The first of someone's preferred language tags that Wardline speaks. */
+export function languageAmong(tags: readonly string[]): Language {
+    const spoken = tags.map(
+        (tag) =>
+            language.safeParse(tag.trim().toLowerCase().split(/[-_;]/)[0]).data,
+    )
+    return spoken.find(Boolean) ?? 'en'
+}
+
+/** A translation has exactly the keys of the English text. */
+export type Translated<English> = {
+    readonly [Key in keyof English]: English[Key] extends string
+        ? string
+        : Translated<English[Key]>
+}

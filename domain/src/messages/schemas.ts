@@ -1,0 +1,34 @@
+import { z } from 'zod'
+import { id, instant, named, prose } from '../api/fields.ts'
+import { timing } from '../time/capture.ts'
+import { siteClock } from '../time/siteClock.ts'
+
+export const MAX_MESSAGE_LENGTH = 500
+export const messageBody = prose(1, MAX_MESSAGE_LENGTH)
+
+/** Its id is the `clientId` that it was sent with. */
+export const message = timing.extend({
+    id,
+    threadId: id,
+    sender: named,
+    fromDesk: z.boolean(),
+    body: z.string(),
+    photoId: id.nullable(),
+    editedAt: instant.nullable(),
+})
+export type Message = z.infer<typeof message>
+
+/** A thread has the id of its round, or of its emergency where that was raised outside a round. */
+export const thread = z.object({
+    id,
+    /** Null for an emergency's own thread. */
+    roundName: z.string().nullable(),
+    siteName: z.string().nullable(),
+    patroller: named.nullable(),
+    clock: siteClock,
+    /** When the round ended or the emergency was resolved. Nothing can be edited or deleted after it. */
+    lockedAt: instant.nullable(),
+    unread: z.int(),
+    latest: message.nullable(),
+})
+export type Thread = z.infer<typeof thread>

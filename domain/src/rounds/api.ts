@@ -1,0 +1,111 @@
+import { z } from 'zod'
+import { endpoint } from '../api/endpoint.ts'
+import { distinctIds, id, pageOf, pageQuery, prose } from '../api/fields.ts'
+import { fix } from '../geo/position.ts'
+import { MAX_ASSIGNEES } from '../plans/schemas.ts'
+import { canonicalUid } from '../sites/tagUid.ts'
+import { queuedWrite } from '../time/capture.ts'
+import { livePosition } from '../tracking/schemas.ts'
+import { round, roundSummary } from './schemas.ts'
+
+export const ofRound = z.object({ roundId: id })
+
+export const skipReason = prose(10, 500)
+
+const tagRead = z
+    .string()
+    .max(64)
+    .overwrite(canonicalUid)
+    .regex(/^[0-9A-F]+$/)
+const atCheckpoint = queuedWrite.extend({
+    checkpointId: id,
+    fix: fix.nullable(),
+})
+
+// Each step of a round is answered with the round as it then stands.
+const step = {
+    method: 'POST',
+    access: 'patroller',
+    params: ofRound,
+    reply: round,
+} as const
+
+export const roundsApi = {
+    today: endpoint({
+        method: 'GET',
+        path: '/api/my/rounds',
+        summary:
+            "The patroller's rounds for today, whole, to be kept for offline use",
+        access: 'patroller',
+        reply: z.object({ rounds: z.array(round) }),
+    }),
+    history: endpoint({
+        method: 'GET',
+        path: '/api/my/history',
+        summary: "The patroller's ended rounds, newest first",
+        access: 'patroller',
+        query: pageQuery,
+        reply: pageOf(roundSummary),
+    }),
+    board: endpoint({
+        method: 'GET',
+        path: '/api/desk/rounds',
+        summary:
+            'Rounds in progress with their positions, those due next and those just ended',
+        access: 'desk',
+        reply: z.object({
+            rounds: z.array(roundSummary),
+            positions: z.array(livePosition),
+        }),
+    }),
+    read: endpoint({
+        method: 'GET',
+        path: '/api/rounds/:roundId',
+        summary: 'One round with its visits and occurrences',
+        access: 'member',
+        params: ofRound,
+        reply: round,
+    }),
+    reassign: endpoint({
+        method: 'PUT',
+        path: '/api/rounds/:roundId/assignees',
+        summary: 'Give a scheduled round to other patrollers',
+        access: 'desk',
+        params: ofRound,
+        body: z.object({ assigneeIds: distinctIds(1, MAX_ASSIGNEES) }),
+        reply: round,
+    }),
+    start: endpoint({
+        ...step,
+        path: '/api/rounds/:roundId/start',
+        summary: 'Start a round, and claim it',
+        body: queuedWrite.extend({ itineraryId: id }),
+    }),
+    verify: endpoint({
+        ...step,
+        path: '/api/rounds/:roundId/visits',
+        summary: 'Offer evidence for a checkpoint',
+        body: atCheckpoint.extend({
+            tagUid: tagRead.nullable(),
+            photoId: id.nullable(),
+        }),
+    }),
+    skip: endpoint({
+        ...step,
+        path: '/api/rounds/:roundId/skips',
+        summary: 'Skip a checkpoint with a reason',
+        body: atCheckpoint.extend({ reason: skipReason }),
+    }),
+    wrongTag: endpoint({
+        ...step,
+        path: '/api/rounds/:roundId/wrong-tags',
+        summary: 'Report that another tag was read at a checkpoint',
+        body: atCheckpoint.extend({ tagUid: tagRead }),
+    }),
+    submit: endpoint({
+        ...step,
+        path: '/api/rounds/:roundId/submit',
+        summary: 'Finish a round',
+        body: queuedWrite,
+    }),
+}

@@ -1,0 +1,33 @@
+import { MINUTE } from '../time/units.ts'
+import type { RoundStatus, RoundSummary } from './schemas.ts'
+
+const EARLY_START = 15 * MINUTE
+
+type Window = Pick<RoundSummary, 'scheduledStart' | 'windowEnd'>
+
+export function opensAt({
+    scheduledStart,
+}: Pick<Window, 'scheduledStart'>): number {
+    return scheduledStart - EARLY_START
+}
+
+/** From 15 minutes before the planned start until the window ends. */
+export function withinWindow(window: Window, at: number): boolean {
+    return at >= opensAt(window) && at < window.windowEnd
+}
+
+export function hasEnded({ status }: Pick<RoundSummary, 'status'>): boolean {
+    return status !== 'scheduled' && status !== 'in_progress'
+}
+
+/** The status as people read it: a skip is never hidden inside "completed". */
+export type RoundStanding = RoundStatus | 'completed_with_skips'
+
+export function standingOf({
+    status,
+    progress,
+}: Pick<RoundSummary, 'status' | 'progress'>): RoundStanding {
+    return status === 'completed' && progress.includes('skipped')
+        ? 'completed_with_skips'
+        : status
+}

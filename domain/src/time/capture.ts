@@ -1,0 +1,52 @@
+import { z } from 'zod'
+import { id, instant } from '../api/fields.ts'
+import { SECOND } from './units.ts'
+
+/** When something was done, by the phone's own clock. `unverified` says that this clock had been set back. */
+export const capture = z.object({
+    at: instant,
+    unverified: z.boolean().default(false),
+})
+export type Capture = z.infer<typeof capture>
+
+/** What every write from the outbox carries. Sending one `clientId` twice stores it once. */
+export const queuedWrite = z.object({ clientId: id, capture })
+
+/** When a stored record was captured, corrected for the phone's clock, and when it arrived. */
+export const timing = z.object({
+    at: instant,
+    receivedAt: instant,
+    timeUnverified: z.boolean(),
+})
+export type Timing = z.infer<typeof timing>
+
+export interface Arrival {
+    readonly receivedAt: number
+    /** The phone's clock as it sent the request, or null where it did not say. */
+    readonly phoneTime: number | null
+}
+
+// A smaller difference is mostly time in transit, and correcting for it would only shuffle close records.
+const TRANSIT_ALLOWANCE = 5 * SECOND
+
+/** Moves a reading of the phone's clock onto the server's, and never past the receipt. */
+export function correctedTime(
+    reading: number,
+    { receivedAt, phoneTime }: Arrival,
+): number {
+    const error = phoneTime === null ? 0 : receivedAt - phoneTime
+    const corrected =
+        Math.abs(error) > TRANSIT_ALLOWANCE ? reading + error : reading
+    return Math.max(0, Math.min(corrected, receivedAt))
+}
+
+export function timingOf(
+    { at, unverified }: Capture,
+    arrival: Arrival,
+): Timing {
+    return {
+        at: correctedTime(at, arrival),
+        receivedAt: arrival.receivedAt,
+        timeUnverified: unverified,
+    }
+}

@@ -1,0 +1,66 @@
+// Only the server imports this file: Hermes lacks the Intl parts that @date-fns/tz needs.
+import { tzOffset } from '@date-fns/tz'
+import type { SiteClock } from './siteClock.ts'
+import { DAY, MINUTE } from './units.ts'
+
+const CLOCKS_REMEMBERED = 5000
+const remembered = new Map<string, SiteClock>()
+
+function offsetAt(timeZone: string, at: number): number {
+    return tzOffset(timeZone, new Date(at))
+}
+
+function clockBetween(timeZone: string, from: number, to: number): SiteClock {
+    const offsetMin = offsetAt(timeZone, from)
+    const later = offsetAt(timeZone, to)
+    if (later === offsetMin) return { timeZone, offsetMin, change: null }
+    let [before, after] = [from, to]
+    while (after - before > 1) {
+        const middle = Math.floor((before + after) / 2)
+        if (offsetAt(timeZone, middle) === offsetMin) before = middle
+        else after = middle
+    }
+    return { timeZone, offsetMin, change: { at: after, offsetMin: later } }
+}
+
+/** The site's clock, right from a week before the moment to a week after it. */
+export function siteClockAround(timeZone: string, at: number): SiteClock {
+    const day = Math.floor(at / DAY)
+    const key = `${timeZone} ${day}`
+    let clock = remembered.get(key)
+    if (!clock) {
+        if (remembered.size >= CLOCKS_REMEMBERED) remembered.clear()
+        clock = clockBetween(timeZone, (day - 7) * DAY, (day + 8) * DAY)
+        remembered.set(key, clock)
+    }
+    return clock
+}
+
+/** The site's calendar date at that moment, as `YYYY-MM-DD`. */
+export function siteDate(timeZone: string, at: number): string {
+    return new Date(at + offsetAt(timeZone, at) * MINUTE)
+        .toISOString()
+        .slice(0, 10)
+}
+
+export function daysAfter(date: string, days: number): string {
+    return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10)
+}
+
+/**
+ * The moment at which the site's clock reads `HH:mm` on that date.
+ * A time that a clock change repeats means its first passing, and one that it skips moves forward.
+ */
+export function siteInstant(
+    timeZone: string,
+    date: string,
+    time: string,
+): number {
+    const reading = Date.parse(`${date}T${time}:00Z`)
+    const before = offsetAt(timeZone, reading - DAY)
+    const offset = [before, offsetAt(timeZone, reading + DAY)].find(
+        (candidate) =>
+            offsetAt(timeZone, reading - candidate * MINUTE) === candidate,
+    )
+    return reading - (offset ?? before) * MINUTE
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod'
+import { endpoint } from '../api/endpoint.ts'
+import { done, id } from '../api/fields.ts'
+import { fix, position } from '../geo/position.ts'
+import { ofRound } from '../rounds/api.ts'
+
+export const MAX_POINTS_A_BATCH = 250
+
+export const trackingApi = {
+    record: endpoint({
+        method: 'POST',
+        path: '/api/rounds/:roundId/track',
+        summary:
+            'Store a batch of track points. An empty batch says only that the phone is there',
+        access: 'patroller',
+        params: ofRound,
+        body: z.object({
+            clientId: id,
+            points: z.array(fix).max(MAX_POINTS_A_BATCH),
+        }),
+        reply: done,
+    }),
+    read: endpoint({
+        method: 'GET',
+        path: '/api/rounds/:roundId/track',
+        summary:
+            'The path walked, oldest first, without poor fixes and impossible jumps',
+        access: 'member',
+        params: ofRound,
+        reply: z.object({ path: z.array(position) }),
+    }),
+}
