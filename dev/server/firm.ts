@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto'
+import type { Organisation, Role } from '@wardline/domain/accounts/schemas'
+import type { Capture } from '@wardline/domain/time/capture'
+import { issueToken } from '@wardline/server/auth/tokens'
+import { createOrganisation } from '@wardline/server/organisations/operations'
+import { enrolUser } from '@wardline/server/users/operations'
+import { type Caller, callerOf } from './caller.ts'
+import type { Venue } from './stage.ts'
+
+/** Someone who is signed in. */
+export interface Actor {
+    readonly id: string
+    readonly name: string
+    readonly email: string
+    readonly role: Role
+    readonly token: string
+    readonly call: Caller
+    /** A new `clientId` with a capture time, now unless given: the start of every queued write. */
+    readonly stamp: (at?: number) => { clientId: string; capture: Capture }
+}
+
+export interface Firm {
+    readonly organisation: Organisation
+    readonly admin: Actor
+    readonly operator: Actor
+    readonly guard: Actor
+    readonly hire: (role: Role, name: string) => Promise<Actor>
+}
+
+function slug(name: string, separator: string): string {
+    return (
+        name
+            .toLowerCase()
+            .match(/[a-z0-9]+/g)
+            ?.join(separator) ?? randomUUID()
+    )
+}
+
+export async function hire(
+    { url, db, clock }: Venue,
+    organisation: Organisation,
+    role: Role,
+    name: string,
+): Promise<Actor> {
+    const email = `${slug(name, '.')}@${slug(organisation.name, '-')}.example`
+    // Ofcom keeps 07700 900000 to 900999 for fiction.
+    const { id } = await enrolUser(
+        db,
+        organisation.id,
+        { email, displayName: name, role, phone: '+447700900123' },
+        clock.now(),
+    )
+    const token = await issueToken(db, { email, userId: id }, clock.now())
+    return {
+        id,
+        name,
+        email,
+        role,
+        token,
+        call: callerOf(url, token),
+        stamp: (at = clock.now()) => ({
+            clientId: randomUUID(),
+            capture: { at, unverified: false },
+        }),
+    }
+}
+
+/** A customer with one person in each role, and nothing else. */
+export async function foundFirm(
+    venue: Venue,
+    name = 'Northgate Security',
+): Promise<Firm> {
+    const organisation = await createOrganisation(
+        venue.db,
+        { name, emergencyNumber: '+442079460999' },
+        venue.clock.now(),
+    )
+    return {
+        organisation,
+        admin: await hire(venue, organisation, 'admin', 'Helen Marsh'),
+        operator: await hire(venue, organisation, 'operator', 'Tomas Reid'),
+        guard: await hire(venue, organisation, 'patroller', 'Amara Osei'),
+        hire: (role, newcomer) => hire(venue, organisation, role, newcomer),
+    }
+}

@@ -1,0 +1,79 @@
+import { randomBytes } from 'node:crypto'
+import { existsSync } from 'node:fs'
+import { userInfo } from 'node:os'
+import pg from 'pg'
+import { SetupProblem } from './setupProblem.ts'
+
+// Where Debian's and everyone else's PostgreSQL keep their sockets. psql looks there too, and pg does not.
+const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp']
+
+/** A database on the server that `DATABASE_URL` or the usual `PG*` variables name, or else on this computer. */
+export function addressOfDatabase(name: string): string {
+    const {
+        DATABASE_URL,
+        PGHOST,
+        PGPORT = '5432',
+        PGUSER = userInfo().username,
+    } = process.env
+    if (DATABASE_URL)
+        return Object.assign(new URL(DATABASE_URL), { pathname: `/${name}` })
+            .href
+    const host =
+        PGHOST ??
+        SOCKET_FOLDERS.find((folder) =>
+            existsSync(`${folder}/.s.PGSQL.${PGPORT}`),
+        ) ??
+        'localhost'
+    return `postgres://${encodeURIComponent(PGUSER)}@${encodeURIComponent(host)}:${PGPORT}/${name}`
+}
+
+export async function administer<Result>(
+    work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+    const client = new pg.Client(
+        process.env.DATABASE_URL ??
+            addressOfDatabase(process.env.PGDATABASE ?? 'postgres'),
+    )
+    try {
+        await client.connect()
+        return await work(client)
+    } catch (error) {
+        const { message, code } = error as NodeJS.ErrnoException
+        throw new SetupProblem(
+            `PostgreSQL at ${client.host}:${client.port} cannot be used (${message || String(code)}). Start it and let "${String(client.user)}" create databases (sudo -u postgres createuser --createdb ${String(client.user)}), or set DATABASE_URL.`,
+        )
+    } finally {
+        await client.end()
+    }
+}
+
+export async function ensureDatabase(name: string): Promise<string> {
+    await administer(async (client) => {
+        const { rowCount } = await client.query(
+            'select from pg_database where datname = $1',
+            [name],
+        )
+        if (rowCount === 0)
+            await client.query(`create database ${pg.escapeIdentifier(name)}`)
+    })
+    return addressOfDatabase(name)
+}
+
+export interface ScratchDatabase {
+    readonly url: string
+    readonly drop: () => Promise<void>
+}
+
+export async function createScratchDatabase(): Promise<ScratchDatabase> {
+    const name = `wardline_scratch_${randomBytes(6).toString('hex')}`
+    return {
+        url: await ensureDatabase(name),
+        drop: async () => {
+            await administer((client) =>
+                client.query(
+                    `drop database ${pg.escapeIdentifier(name)} with (force)`,
+                ),
+            )
+        },
+    }
+}

@@ -1,0 +1,87 @@
+import { buildServer, type Server } from '@wardline/server/buildServer'
+import { migrate } from '@wardline/server/migrations/migrate'
+import { connectDatabase, type Db } from '@wardline/server/platform/database'
+import { smtpMailer } from '@wardline/server/platform/mailer'
+import { type Mailbox, openMailbox } from './mailbox.ts'
+import { type MovableClock, movableClock } from './movableClock.ts'
+import { freePort, LOOPBACK } from './ports.ts'
+import { createScratchDatabase } from './postgres.ts'
+
+export interface StageOptions {
+    readonly startAt: number
+    /** Whether the clock runs and deadlines are swept every second. Otherwise both wait for `advance`. */
+    readonly ticking: boolean
+    readonly webRoot?: string
+}
+
+/** A running server that people can be signed in to. */
+export interface Venue {
+    readonly url: string
+    readonly db: Db
+    readonly clock: MovableClock
+}
+
+export interface Stage extends Venue {
+    readonly databaseUrl: string
+    readonly server: Server
+    readonly mailbox: Mailbox
+    /** A test that provokes errors on purpose empties this. */
+    readonly loggedErrors: string[]
+    /** Moves the clock, then fires every deadline that is due. */
+    readonly advance: (milliseconds: number) => Promise<void>
+    readonly close: () => Promise<void>
+}
+
+/** The real server on a database of its own, with a mailbox and a movable clock handed in. */
+export async function openStage({
+    startAt,
+    ticking,
+    webRoot,
+}: StageOptions): Promise<Stage> {
+    const [scratch, mailbox] = await Promise.all([
+        createScratchDatabase(),
+        openMailbox(),
+    ])
+    const database = connectDatabase(scratch.url)
+    await migrate(database.db)
+
+    const clock = movableClock(startAt, ticking)
+    const loggedErrors: string[] = []
+    const port = await freePort()
+    // Passkeys need a host name.
+    const url = `http://localhost:${port}`
+    const server = await buildServer({
+        database,
+        clock,
+        webRoot,
+        mailer: smtpMailer(mailbox.url, 'Wardline <wardline@example.com>'),
+        settings: { publicUrl: url },
+        logger: {
+            level: 'error',
+            stream: { write: (entry) => loggedErrors.push(entry) },
+        },
+    })
+    await server.app.listen({ port, host: LOOPBACK })
+    if (ticking) server.sweeper.start()
+
+    return {
+        url,
+        db: database.db,
+        databaseUrl: scratch.url,
+        clock,
+        server,
+        mailbox,
+        loggedErrors,
+        advance: async (milliseconds) => {
+            clock.set(clock.now() + milliseconds)
+            await server.sweeper.sweep()
+        },
+        close: async () => {
+            const closing = server.app.close()
+            server.app.server.closeAllConnections()
+            await closing
+            await Promise.all([database.close(), mailbox.close()])
+            await scratch.drop()
+        },
+    }
+}

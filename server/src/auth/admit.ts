@@ -1,0 +1,34 @@
+import type { Role } from '@wardline/domain/accounts/schemas'
+import { type Access, ROLES_WITH_ACCESS } from '@wardline/domain/api/endpoint'
+import type { Db } from '../platform/database.ts'
+import { Refusal } from '../platform/refusal.ts'
+import { bearerOf } from './tokens.ts'
+
+/** An active user of an active organisation. */
+export interface Member {
+    readonly id: string
+    readonly orgId: string
+    readonly name: string
+    readonly role: Role
+}
+
+export interface Bearer {
+    readonly email: string
+    readonly member: Member | null
+}
+
+export async function admit(
+    db: Db,
+    token: string | undefined,
+    access: Access,
+    now: number,
+): Promise<Bearer | Member | null> {
+    if (access === 'public') return null
+    const bearer = token === undefined ? null : await bearerOf(db, token, now)
+    if (!bearer) throw new Refusal(401, 'signInNeeded')
+    if (access === 'signedIn') return bearer
+    if (!bearer.member) throw new Refusal(403, 'customersOnly')
+    if (!ROLES_WITH_ACCESS[access].includes(bearer.member.role))
+        throw new Refusal(403, 'notYourRole')
+    return bearer.member
+}

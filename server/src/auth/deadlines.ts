@@ -1,0 +1,3 @@
+import type { Deadline } from '../deadlines/sweeper.ts'
+
+export const authDeadlines: Deadline[] = []

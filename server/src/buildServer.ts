@@ -1,0 +1,90 @@
+import {
+    type Endpoint,
+    SERVER_TIME_HEADER,
+} from '@wardline/domain/api/endpoint'
+import type { Clock } from '@wardline/domain/time/units'
+import Fastify, {
+    type FastifyInstance,
+    type FastifyServerOptions,
+} from 'fastify'
+import type { z } from 'zod'
+import { allDeadlines, allRoutes } from './concepts.ts'
+import { createSweeper, type Sweeper } from './deadlines/sweeper.ts'
+import type { Context, Settings } from './platform/context.ts'
+import type { Database } from './platform/database.ts'
+import { answerError } from './platform/errorReplies.ts'
+import type { Mailer } from './platform/mailer.ts'
+import { describeApi } from './platform/openApi.ts'
+import { serveWebBuild } from './platform/webBuild.ts'
+
+const MAX_JSON_BYTES = 64 * 1024
+
+export interface ServerParts {
+    readonly database: Database
+    readonly clock: Clock
+    readonly mailer: Mailer
+    readonly settings: Settings
+    /** The folder of the web build. */
+    readonly webRoot?: string
+    readonly logger: FastifyServerOptions['logger']
+}
+
+export interface ServedRoute {
+    readonly method: string
+    readonly path: string
+    /** Absent for the socket and the web build. */
+    readonly endpoint: Endpoint | undefined
+}
+
+export interface Server {
+    readonly app: FastifyInstance
+    readonly sweeper: Sweeper
+    readonly routes: readonly ServedRoute[]
+}
+
+export async function buildServer({
+    webRoot,
+    logger,
+    ...parts
+}: ServerParts): Promise<Server> {
+    const app = Fastify({
+        logger,
+        bodyLimit: MAX_JSON_BYTES,
+        exposeHeadRoutes: false,
+        frameworkErrors: answerError,
+    })
+    const context: Context = { ...parts, db: parts.database.db, log: app.log }
+    const sweeper = createSweeper(context, allDeadlines)
+    const routes: ServedRoute[] = []
+
+    app.decorate('context', context)
+    app.decorateRequest('admitted', null)
+    app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+        const { data, error } = schema.safeParse(input, { reportInput: true })
+        return error ? { error } : { value: data }
+    })
+    // The compiler checks replies against their schemas, so they are not parsed again here.
+    app.setSerializerCompiler(() => (reply) => JSON.stringify(reply))
+    app.setErrorHandler(answerError)
+    app.addHook('onRoute', ({ method, url, config }) => {
+        routes.push({
+            method: String(method),
+            path: url,
+            endpoint: config?.endpoint,
+        })
+    })
+    app.addHook('onSend', (_request, reply, _payload, next) => {
+        reply.header(SERVER_TIME_HEADER, context.clock.now())
+        next()
+    })
+    app.addHook('onClose', sweeper.stop)
+
+    await describeApi(app)
+    for (const conceptRoutes of allRoutes) {
+        await app.register(async (scope) => {
+            await conceptRoutes(scope)
+        })
+    }
+    await serveWebBuild(app, webRoot)
+    return { app, sweeper, routes }
+}

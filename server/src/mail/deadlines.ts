@@ -1,0 +1,6 @@
+import type { Deadline } from '../deadlines/sweeper.ts'
+import { sendDueMail } from './operations.ts'
+
+export const mailDeadlines: Deadline[] = [
+    { name: 'mail', fireDue: sendDueMail },
+]

@@ -1,0 +1,64 @@
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import type { Context } from '../platform/context.ts'
+import type { Db } from '../platform/database.ts'
+import type { Mail } from '../platform/mailer.ts'
+import {
+    claimDueMail,
+    deleteMail,
+    insertMail,
+    postponeMail,
+    type QueuedMail,
+} from './queries.ts'
+
+const AT_ONCE = 10
+const FIRST_RETRY = 5 * SECOND
+const SLOWEST_RETRY = MINUTE
+
+/** The mail leaves once the transaction commits, and is tried until the mail server takes it. */
+export async function queueMail(
+    db: Db,
+    mails: readonly Mail[],
+    now: number,
+): Promise<void> {
+    if (mails.length > 0) await insertMail(db, mails, new Date(now))
+}
+
+function addressIsRefused(error: unknown): boolean {
+    const { command, responseCode = 0 } = error as {
+        command?: string
+        responseCode?: number
+    }
+    return command === 'RCPT TO' && responseCode >= 500
+}
+
+async function deliver(
+    { mailer, clock, log }: Context,
+    db: Db,
+    queued: QueuedMail,
+): Promise<void> {
+    try {
+        await mailer.send(queued.mail)
+    } catch (error) {
+        log.warn(
+            { err: error, attempts: queued.attempts + 1 },
+            'mail was not accepted',
+        )
+        if (!addressIsRefused(error)) {
+            const wait = Math.min(
+                FIRST_RETRY * 2 ** queued.attempts,
+                SLOWEST_RETRY,
+            )
+            await postponeMail(db, queued, new Date(clock.now() + wait))
+            return
+        }
+    }
+    await deleteMail(db, queued.id)
+}
+
+export function sendDueMail(context: Context, now: number): Promise<number> {
+    return context.db.transaction().execute(async (db) => {
+        const due = await claimDueMail(db, new Date(now), AT_ONCE)
+        await Promise.all(due.map((queued) => deliver(context, db, queued)))
+        return due.length
+    })
+}

@@ -1,0 +1,51 @@
+import type { Db } from '../platform/database.ts'
+import type { Mail } from '../platform/mailer.ts'
+
+export interface QueuedMail {
+    readonly id: number
+    readonly mail: Mail
+    readonly attempts: number
+}
+
+export async function insertMail(
+    db: Db,
+    mails: readonly Mail[],
+    dueAt: Date,
+): Promise<void> {
+    await db
+        .insertInto('mail_queue')
+        .values(mails.map((mail) => ({ mail, due_at: dueAt })))
+        .execute()
+}
+
+export function claimDueMail(
+    db: Db,
+    now: Date,
+    most: number,
+): Promise<QueuedMail[]> {
+    return db
+        .selectFrom('mail_queue')
+        .select(['id', 'mail', 'attempts'])
+        .where('due_at', '<=', now)
+        .orderBy('due_at')
+        .limit(most)
+        .forUpdate()
+        .skipLocked()
+        .execute()
+}
+
+export async function deleteMail(db: Db, id: number): Promise<void> {
+    await db.deleteFrom('mail_queue').where('id', '=', id).execute()
+}
+
+export async function postponeMail(
+    db: Db,
+    { id, attempts }: QueuedMail,
+    dueAt: Date,
+): Promise<void> {
+    await db
+        .updateTable('mail_queue')
+        .set({ due_at: dueAt, attempts: attempts + 1 })
+        .where('id', '=', id)
+        .execute()
+}

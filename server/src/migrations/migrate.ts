@@ -1,0 +1,38 @@
+import { sql } from 'kysely'
+import { type Migration, Migrator } from 'kysely/migration'
+import type { Db } from '../platform/database.ts'
+import { platform } from './0001_platform.ts'
+import { accounts } from './0002_accounts.ts'
+import { planning } from './0003_planning.ts'
+import { patrol } from './0004_patrol.ts'
+import { alerts } from './0005_alerts.ts'
+import { messages } from './0006_messages.ts'
+
+function running(statements: string): Migration {
+    return {
+        up: async (db) => {
+            await sql.raw(statements).execute(db)
+        },
+    }
+}
+
+// A released migration is never edited: add the next one.
+const migrations = {
+    '0001_platform': running(platform),
+    '0002_accounts': running(accounts),
+    '0003_planning': running(planning),
+    '0004_patrol': running(patrol),
+    '0005_alerts': running(alerts),
+    '0006_messages': running(messages),
+}
+
+/** Safe to call from several processes at once: Kysely holds an advisory lock while it works. */
+export async function migrate(db: Db): Promise<void> {
+    const migrator = new Migrator({
+        db,
+        provider: { getMigrations: () => Promise.resolve(migrations) },
+    })
+    const { error } = await migrator.migrateToLatest()
+    if (error !== undefined)
+        throw new Error('The database could not be migrated.', { cause: error })
+}

@@ -1,0 +1,29 @@
+import type { ProblemCode, ProblemValues } from '@wardline/domain/api/problems'
+
+/** A request that is turned down for a reason its sender can read. Throwing one rolls the transaction back. */
+export class Refusal extends Error {
+    readonly status: number
+    readonly code: ProblemCode
+    readonly values: ProblemValues
+    /** The form field that the message belongs beside. */
+    readonly field: string | undefined
+
+    constructor(
+        status: number,
+        code: ProblemCode,
+        values: ProblemValues = {},
+        field?: string,
+    ) {
+        super(code)
+        this.status = status
+        this.code = code
+        this.values = values
+        this.field = field
+    }
+}
+
+/** Someone else's record gets the same answer as one that does not exist. */
+export function found<Row>(row: Row | null | undefined): Row {
+    if (row === undefined || row === null) throw new Refusal(404, 'notFound')
+    return row
+}

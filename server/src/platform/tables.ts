@@ -1,0 +1,22 @@
+import type { Generated } from 'kysely'
+import type { AlertTables } from '../alerts/tables.ts'
+import type { AccountTables } from '../auth/tables.ts'
+import type { MessageTables } from '../messages/tables.ts'
+import type { PlanningTables } from '../plans/tables.ts'
+import type { PatrolTables } from '../rounds/tables.ts'
+import type { Mail } from './mailer.ts'
+
+export interface Tables
+    extends
+        AccountTables,
+        PlanningTables,
+        PatrolTables,
+        AlertTables,
+        MessageTables {
+    mail_queue: {
+        id: Generated<number>
+        mail: Mail
+        due_at: Date
+        attempts: Generated<number>
+    }
+}
