@@ -1,0 +1,29 @@
+import type { TagReader } from '../../../src/device/tagReader/tagReader'
+import type { SimulatedPhone } from '../phone/simulatedPhone'
+
+export function simulatedTagReader(phone: SimulatedPhone): TagReader {
+    return {
+        state: () => Promise.resolve(phone.getState().nfc),
+        read: (_prompt, signal) =>
+            new Promise((resolve) => {
+                const unsubscribe = phone.subscribe(look)
+                signal.addEventListener('abort', look)
+                look()
+
+                function look(): void {
+                    const { tag } = phone.getState()
+                    if (tag === null && !signal.aborted) return
+                    unsubscribe()
+                    signal.removeEventListener('abort', look)
+                    if (!signal.aborted) phone.setState({ tag: null })
+                    resolve(signal.aborted ? null : tag)
+                }
+            }),
+        openSettings: () => {
+            phone.setState(({ nfc }) => ({
+                nfc: nfc === 'off' ? 'ready' : nfc,
+            }))
+            return Promise.resolve()
+        },
+    }
+}

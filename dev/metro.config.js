@@ -1,0 +1,1 @@
+module.exports = require('../scripts/metroFor.cjs')(__dirname)

@@ -1,0 +1,62 @@
+import { readdirSync } from 'node:fs'
+import type { Page } from '@playwright/test'
+import type { Tour } from './tour.ts'
+
+const folder = new URL('../tours/', import.meta.url)
+
+export const tourNames = readdirSync(folder).map((file) =>
+    file.replace(/\.ts$/, ''),
+)
+
+export async function tourNamed(name: string): Promise<Tour> {
+    return (await import(new URL(`${name}.ts`, folder).href)).tour
+}
+
+/** Waits until the page has stopped changing for a few frames, or for a second where it keeps moving. */
+async function settle(page: Page) {
+    await page.evaluate(async () => {
+        await document.fonts.ready
+        let quiet = 0
+        const watcher = new MutationObserver(() => {
+            quiet = 0
+        })
+        watcher.observe(document.body, {
+            subtree: true,
+            childList: true,
+            attributes: true,
+        })
+        for (let frames = 0; quiet < 6 && frames < 60; frames += 1) {
+            quiet += 1
+            await new Promise(requestAnimationFrame)
+        }
+        watcher.disconnect()
+    })
+}
+
+export interface Guise {
+    readonly viewport: { width: number; height: number }
+    readonly colorScheme: 'light' | 'dark'
+}
+
+/** Shows the page in each guise in turn, and then as it was. */
+export async function inEachGuise(
+    page: Page,
+    guises: Record<string, Guise>,
+    inspect: (guise: string) => Promise<unknown>,
+) {
+    const before: Guise = {
+        viewport: page.viewportSize()!,
+        colorScheme: 'light',
+    }
+    const wear = async ({ viewport, colorScheme }: Guise) => {
+        await page.setViewportSize(viewport)
+        await page.emulateMedia({ colorScheme })
+        await settle(page)
+    }
+    await page.mouse.move(0, 0)
+    for (const [name, guise] of Object.entries(guises)) {
+        await wear(guise)
+        await inspect(name)
+    }
+    await wear(before)
+}

@@ -1,0 +1,136 @@
+import {
+    test as base,
+    type BrowserContextOptions,
+    expect,
+    type Page,
+} from '@playwright/test'
+import type { PhoneState } from '../../dev/app/phone/simulatedPhone.ts'
+import { type Actor, type Firm, foundFirm } from '../../dev/server/firm.ts'
+import { openStage, type Stage } from '../../dev/server/stage.ts'
+
+export const NIGHT = Date.parse('2027-01-14T01:00:00Z')
+export const PHONE = { width: 390, height: 844 }
+export const MONITOR = { width: 1440, height: 900 }
+
+// Chromium itself logs each request that fails, and many tests make some fail.
+const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/
+
+export interface Opening extends BrowserContextOptions {
+    readonly address?: string
+    readonly phone?: Partial<PhoneState>
+    /** Runs before the first page load. */
+    readonly before?: (page: Page) => Promise<unknown>
+}
+
+export interface World {
+    /** A real server on a database of its own. Its clock runs on from `NIGHT`. */
+    readonly stage: Stage
+    readonly firm: Firm
+    /** Opens the app in a browser of its own, signed in as this person: a phone for a patroller, and otherwise a monitor. */
+    readonly open: (
+        who: Pick<Actor, 'token' | 'role'> | null,
+        opening?: Opening,
+    ) => Promise<Page>
+    /** Moves the server's clock and every open device's clock forward together, and fires what is due. */
+    readonly passTime: (milliseconds: number) => Promise<void>
+}
+
+/** Changes the world around the simulated phone. */
+export async function setPhone(page: Page, state: Partial<PhoneState>) {
+    await page.evaluate(
+        (next) => globalThis.simulatedPhone.setState(next),
+        state,
+    )
+}
+
+export function readPhone(page: Page): Promise<PhoneState> {
+    return page.evaluate(() => globalThis.simulatedPhone.getState())
+}
+
+export const test = base.extend<World>({
+    stage: async ({ browserName }, use) => {
+        const stage = await openStage({
+            startAt: NIGHT,
+            ticking: true,
+            webRoot: process.env.WARDLINE_DEV_BUILD,
+        })
+        await use(stage)
+        await stage.close()
+        expect(
+            stage.loggedErrors,
+            `errors that the server logged while serving ${browserName}`,
+        ).toEqual([])
+    },
+    firm: async ({ stage }, use) => {
+        await use(await foundFirm(stage))
+    },
+    open: async ({ browser, stage }, use) => {
+        const complaints: string[] = []
+        await use(
+            async (
+                who,
+                { address = '/', phone = {}, before, ...options } = {},
+            ) => {
+                // A zone far from any site's shows up every time that is not given in site time.
+                const context = await browser.newContext({
+                    baseURL: stage.url,
+                    timezoneId: 'Asia/Kathmandu',
+                    viewport: who?.role === 'patroller' ? PHONE : MONITOR,
+                    ...options,
+                })
+                const page = await context.newPage()
+                page.on('pageerror', (error) =>
+                    complaints.push(error.stack ?? error.message),
+                )
+                page.on('console', (line) => {
+                    if (
+                        line.type() === 'error' &&
+                        !NETWORK_NOISE.test(line.text())
+                    )
+                        complaints.push(line.text())
+                })
+                const stored = {
+                    'wardline.simulatedPhone': JSON.stringify({
+                        clockAhead: stage.clock.now() - Date.now(),
+                        panel: 'hidden',
+                        ...phone,
+                    }),
+                    ...(who && { 'wardline.token': who.token }),
+                }
+                await page.addInitScript((entries) => {
+                    if (
+                        location.protocol === 'http:' &&
+                        sessionStorage.length === 0
+                    )
+                        Object.assign(sessionStorage, entries)
+                }, stored)
+                await before?.(page)
+                await page.goto(address)
+                return page
+            },
+        )
+        await Promise.all(browser.contexts().map((context) => context.close()))
+        expect(complaints, 'errors in the browser console').toEqual([])
+    },
+    passTime: async ({ browser, stage }, use) => {
+        await use(async (milliseconds) => {
+            const pages = browser
+                .contexts()
+                .flatMap((context) => context.pages())
+            await Promise.all(
+                pages.map((page) =>
+                    page.evaluate(
+                        (more) =>
+                            globalThis.simulatedPhone?.setState(
+                                ({ clockAhead }) => ({
+                                    clockAhead: clockAhead + more,
+                                }),
+                            ),
+                        milliseconds,
+                    ),
+                ),
+            )
+            await stage.advance(milliseconds)
+        })
+    },
+})

@@ -1,0 +1,36 @@
+import { type ReactNode, useEffect, useState } from 'react'
+import { QueryClientProvider } from '@tanstack/react-query'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { ToastHost } from './components/ToastHost'
+import { ServicesContext } from './context/ServicesContext'
+import type { Services } from './services/services'
+import { Livery } from './theme/Livery'
+
+interface WardlineProps {
+    readonly services: Services
+    readonly children: ReactNode
+}
+
+/** Hands the services and the theme to the screens, once what the device had stored is read. */
+export function Wardline({ services, children }: WardlineProps): ReactNode {
+    const [isReady, setIsReady] = useState(false)
+
+    useEffect(() => {
+        void services.ready.finally(() => {
+            setIsReady(true)
+        })
+    }, [services])
+
+    return (
+        <GestureHandlerRootView>
+            <ServicesContext value={services}>
+                <QueryClientProvider client={services.reads.client}>
+                    <Livery>
+                        {isReady && children}
+                        <ToastHost />
+                    </Livery>
+                </QueryClientProvider>
+            </ServicesContext>
+        </GestureHandlerRootView>
+    )
+}

@@ -1,0 +1,1 @@
+export { MenuShell as default } from '../../../components/shell/MenuShell'

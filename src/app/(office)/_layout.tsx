@@ -1,0 +1,3 @@
+export { OfficeShell as default } from '../../screens/shell/OfficeShell'
+
+export const unstable_settings = { anchor: '(menu)' }

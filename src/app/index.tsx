@@ -1,0 +1,1 @@
+export { WayHome as default } from '../screens/shell/WayHome'

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react'
+import { Button } from 'react-native-paper'
+import { usePalette } from '../theme/paperThemes'
+import { measures } from '../theme/tokens'
+import type { GlyphName } from './Glyph'
+
+const MODES = {
+    main: 'contained',
+    tonal: 'contained-tonal',
+    outline: 'outlined',
+    quiet: 'text',
+    danger: 'outlined',
+} as const
+
+interface ActionButtonProps {
+    readonly label: string
+    readonly onPress: () => void
+    /** A screen has one `main` action. */
+    readonly kind?: keyof typeof MODES
+    readonly icon?: GlyphName
+    readonly busy?: boolean
+    readonly disabled?: boolean
+    /** Shares a wrapping row with its neighbours, and takes a line of its own where its label would not fit. */
+    readonly grow?: boolean
+    /** For screen readers, where the label alone does not say what it acts on. */
+    readonly spokenLabel?: string
+}
+
+export function ActionButton({
+    label,
+    onPress,
+    kind = 'main',
+    icon,
+    busy,
+    disabled,
+    grow,
+    spokenLabel,
+}: ActionButtonProps): ReactNode {
+    const { hairline, bad } = usePalette()
+    return (
+        <Button
+            mode={MODES[kind]}
+            icon={icon}
+            loading={busy}
+            disabled={disabled}
+            accessibilityLabel={spokenLabel}
+            textColor={kind === 'danger' ? bad.ink : undefined}
+            style={{
+                borderRadius: 28,
+                borderColor: hairline,
+                flexGrow: grow ? 1 : 0,
+                maxWidth: '100%',
+            }}
+            contentStyle={{ minHeight: kind === 'main' ? 56 : measures.target }}
+            onPress={() => {
+                if (!busy) onPress()
+            }}
+        >
+            {label}
+        </Button>
+    )
+}

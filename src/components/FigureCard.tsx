@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import type { Tone } from '../theme/tokens'
+import { Panel } from './Panel'
+import { Words } from './Words'
+
+export interface Figure {
+    readonly label: string
+    readonly value: string | number
+    readonly tone?: Tone
+    readonly onPress?: () => void
+}
+
+interface FigureCardProps {
+    readonly figures: readonly Figure[]
+}
+
+function FigureCell({ label, value, tone, onPress }: Figure): ReactNode {
+    const cell = {
+        'aria-label': `${label}: ${value}`,
+        accessible: true,
+        style: { flex: 1 },
+    }
+    const content = (
+        <View className="grow items-center justify-between px-1 py-3">
+            <Words variant="bodySmall" tone="neutral" centred>
+                {label}
+            </Words>
+            <Words variant="titleLarge" tone={tone} figures centred>
+                {value}
+            </Words>
+        </View>
+    )
+    return onPress ? (
+        <TouchableRipple role="button" onPress={onPress} {...cell}>
+            {content}
+        </TouchableRipple>
+    ) : (
+        <View role="group" {...cell}>
+            {content}
+        </View>
+    )
+}
+
+/** The summary card above a list. */
+export function FigureCard({ figures }: FigureCardProps): ReactNode {
+    return (
+        <Panel className="flex-row">
+            {figures.map((figure) => (
+                <FigureCell key={figure.label} {...figure} />
+            ))}
+        </Panel>
+    )
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import { usePalette } from '../theme/paperThemes'
+import { Words } from './Words'
+
+interface ListRowProps {
+    readonly title: string
+    readonly detail?: ReactNode
+    readonly leading?: ReactNode
+    /** In a row that can be pressed, this must not be a control itself. */
+    readonly trailing?: ReactNode
+    readonly selected?: boolean
+    readonly onPress?: () => void
+}
+
+/** A disc, two lines and something at the end. Its highlight reaches 8 points into the gutter. */
+export function ListRow({
+    title,
+    detail,
+    leading,
+    trailing,
+    selected,
+    onPress,
+}: ListRowProps): ReactNode {
+    const { primary } = usePalette()
+    const frame = {
+        marginHorizontal: -8,
+        borderRadius: 12,
+        backgroundColor: selected ? primary.fill : undefined,
+    }
+    const content = (
+        <View className="min-h-target flex-row items-center gap-3 p-2">
+            {leading}
+            <View className="flex-1">
+                <Words variant="titleSmall" numberOfLines={2}>
+                    {title}
+                </Words>
+                {detail ? (
+                    <Words variant="bodySmall" tone="neutral">
+                        {detail}
+                    </Words>
+                ) : null}
+            </View>
+            {trailing}
+        </View>
+    )
+
+    if (!onPress) return <View style={frame}>{content}</View>
+    return (
+        <TouchableRipple
+            role="button"
+            borderless
+            style={frame}
+            onPress={onPress}
+        >
+            {content}
+        </TouchableRipple>
+    )
+}

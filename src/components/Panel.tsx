@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import { usePalette } from '../theme/paperThemes'
+import { measures } from '../theme/tokens'
+
+interface PanelProps {
+    readonly children: ReactNode
+    /** The layout inside it. */
+    readonly className?: string
+    readonly selected?: boolean
+    readonly onPress?: () => void
+}
+
+/** The outlined card that lists and forms are built from. */
+export function Panel({
+    children,
+    className = 'gap-3 p-gutter',
+    selected,
+    onPress,
+}: PanelProps): ReactNode {
+    const { card, hairline, primary } = usePalette()
+    const frame = {
+        backgroundColor: card,
+        borderColor: selected ? primary.ink : hairline,
+        borderWidth: 1,
+        borderRadius: measures.radius,
+        overflow: 'hidden',
+    } as const
+    const content = <View className={className}>{children}</View>
+
+    if (!onPress) return <View style={frame}>{content}</View>
+    return (
+        <TouchableRipple
+            role="button"
+            borderless
+            style={frame}
+            onPress={onPress}
+        >
+            {content}
+        </TouchableRipple>
+    )
+}

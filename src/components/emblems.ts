@@ -1,0 +1,70 @@
+import type { AlertStatus, AlertType } from '@wardline/domain/alerts/schemas'
+import type { Category, Severity } from '@wardline/domain/occurrences/schemas'
+import type { VisitStatus } from '@wardline/domain/rounds/schemas'
+import type { RoundStanding } from '@wardline/domain/rounds/standing'
+import type { Method } from '@wardline/domain/sites/schemas'
+import type { Tone } from '../theme/tokens'
+import type { GlyphName } from './Glyph'
+
+/** How a status is drawn, wherever it appears. */
+export interface Emblem {
+    readonly icon: GlyphName
+    readonly tone: Tone
+}
+
+export const STANDING_EMBLEMS: Record<RoundStanding, Emblem> = {
+    scheduled: { icon: 'clock-outline', tone: 'neutral' },
+    in_progress: { icon: 'walk', tone: 'primary' },
+    completed: { icon: 'check', tone: 'good' },
+    completed_with_skips: { icon: 'debug-step-over', tone: 'warn' },
+    incomplete: { icon: 'progress-alert', tone: 'warn' },
+    missed: { icon: 'close', tone: 'bad' },
+}
+
+export const SYNCED_LATE_EMBLEM: Emblem = {
+    icon: 'cloud-clock-outline',
+    tone: 'warn',
+}
+
+export const VISIT_EMBLEMS: Record<VisitStatus, Emblem> = {
+    pending: { icon: 'circle-outline', tone: 'neutral' },
+    verified: { icon: 'check', tone: 'good' },
+    skipped: { icon: 'debug-step-over', tone: 'warn' },
+    missed: { icon: 'map-marker-off-outline', tone: 'bad' },
+}
+
+export const SEVERITY_EMBLEMS: Record<Severity, Emblem> = {
+    low: { icon: 'chevron-down', tone: 'neutral' },
+    medium: { icon: 'chevron-up', tone: 'warn' },
+    high: { icon: 'chevron-double-up', tone: 'bad' },
+}
+
+export const ALERT_EMBLEMS: Record<AlertType, Emblem> = {
+    emergency: { icon: 'alarm-light', tone: 'bad' },
+    late_checkpoint: { icon: 'clock-alert-outline', tone: 'warn' },
+    missed_round: { icon: 'calendar-remove-outline', tone: 'bad' },
+    high_occurrence: { icon: 'alert-outline', tone: 'bad' },
+    nfc_mismatch: { icon: 'nfc-variant-off', tone: 'warn' },
+    incomplete_round: { icon: 'progress-alert', tone: 'warn' },
+    lost_contact: { icon: 'signal-off', tone: 'warn' },
+}
+
+export const ALERT_STATUS_EMBLEMS: Record<AlertStatus, Emblem> = {
+    open: { icon: 'bell-ring-outline', tone: 'warn' },
+    acknowledged: { icon: 'account-check-outline', tone: 'primary' },
+    resolved: { icon: 'check', tone: 'good' },
+}
+
+export const METHOD_ICONS: Record<Method, GlyphName> = {
+    nfc: 'nfc',
+    photo: 'camera-outline',
+    geo: 'crosshairs-gps',
+}
+
+export const CATEGORY_ICONS: Record<Category, GlyphName> = {
+    intrusion: 'door-open',
+    damage: 'image-broken-variant',
+    safety_hazard: 'fire-alert',
+    maintenance: 'wrench',
+    other: 'dots-horizontal',
+}

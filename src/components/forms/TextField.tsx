@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react'
+import {
+    type Control,
+    type FieldValues,
+    type Path,
+    useController,
+} from 'react-hook-form'
+import { View } from 'react-native'
+import { TextInput, type TextInputProps } from 'react-native-paper'
+import { usePalette } from '../../theme/paperThemes'
+import { FieldNote } from './FieldNote'
+
+interface TextFieldProps<Typed extends FieldValues, Parsed> extends Omit<
+    TextInputProps,
+    'value' | 'onChangeText' | 'ref'
+> {
+    readonly control: Control<Typed, unknown, Parsed>
+    readonly name: Path<Typed>
+    readonly label: string
+    readonly hint?: string
+}
+
+/** An outlined field of a `useDraft` form, to be set on a panel or in a prompt. It gives its schema text. */
+export function TextField<Typed extends FieldValues, Parsed>({
+    control,
+    name,
+    label,
+    hint,
+    ...input
+}: Readonly<TextFieldProps<Typed, Parsed>>): ReactNode {
+    const { card } = usePalette()
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState: { error },
+    } = useController({ control, name })
+    return (
+        <View>
+            <TextInput
+                ref={ref}
+                mode="outlined"
+                label={label}
+                aria-label={label}
+                value={value}
+                error={error !== undefined}
+                outlineStyle={{ borderRadius: 12 }}
+                style={{ backgroundColor: card }}
+                contentStyle={input.multiline && { minHeight: 104 }}
+                onChangeText={onChange}
+                onBlur={onBlur}
+                {...input}
+            />
+            <FieldNote fault={error?.message} hint={hint} />
+        </View>
+    )
+}

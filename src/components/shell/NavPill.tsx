@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import { usePalette } from '../../theme/paperThemes'
+import { CountBadge } from '../CountBadge'
+import { Glyph } from '../Glyph'
+import { Words } from '../Words'
+import { type Destination, useSignpost } from './destinations'
+
+interface NavPillProps {
+    readonly destination: Destination
+}
+
+/** One destination on the tab bar or the rail, with a pill behind the icon of the current one. */
+export function NavPill({ destination }: NavPillProps): ReactNode {
+    const { primary, muted } = usePalette()
+    const { label, spokenLabel, isCurrent, go } = useSignpost(destination)
+    return (
+        <TouchableRipple
+            role="tab"
+            aria-label={spokenLabel}
+            aria-selected={isCurrent}
+            borderless
+            style={{ borderRadius: 12 }}
+            onPress={go}
+        >
+            <View className="items-center gap-1 py-2">
+                <View className="h-8 w-14 items-center justify-center">
+                    {isCurrent && (
+                        <View
+                            className="absolute inset-0 rounded-full"
+                            style={{ backgroundColor: primary.fill }}
+                        />
+                    )}
+                    <Glyph
+                        name={destination.icon}
+                        size={22}
+                        color={isCurrent ? primary.ink : muted}
+                    />
+                    <View className="absolute -top-0.5 left-8">
+                        <CountBadge count={destination.count} />
+                    </View>
+                </View>
+                <Words
+                    variant="bodySmall"
+                    tone={isCurrent ? undefined : 'neutral'}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.3}
+                >
+                    {label}
+                </Words>
+            </View>
+        </TouchableRipple>
+    )
+}

@@ -1,0 +1,77 @@
+import { router } from 'expo-router'
+import { type ReactNode, use } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useWide } from '../../theme/useWide'
+import { IconAction } from '../IconAction'
+import { Words } from '../Words'
+import { ChromeContext } from './chrome'
+
+export interface PageHeaderProps {
+    readonly title: string
+    readonly subtitle?: string
+    readonly actions?: ReactNode
+    /** In place of the menu or back button. */
+    readonly leading?: ReactNode
+}
+
+/** Goes back, or to the role's home from a page that was opened by its address. */
+export function leavePage(): void {
+    if (router.canGoBack()) router.back()
+    else router.replace('/')
+}
+
+function WayOut(): ReactNode {
+    const { t } = useTranslation()
+    const { openMenu, onRail } = use(ChromeContext)
+    if (useWide() && (openMenu || onRail)) return <View className="w-2" />
+    if (openMenu)
+        return (
+            <IconAction
+                icon="menu"
+                label={t('common.openMenu')}
+                onPress={openMenu}
+            />
+        )
+    return (
+        <IconAction
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={leavePage}
+        />
+    )
+}
+
+export function PageHeader({
+    title,
+    subtitle,
+    actions,
+    leading,
+}: PageHeaderProps): ReactNode {
+    const { headerEnd } = use(ChromeContext)
+    return (
+        <View className="min-h-16 flex-row items-center gap-1 pl-1 pr-gutter">
+            {leading ?? <WayOut />}
+            <View className="flex-1">
+                <Words
+                    role="heading"
+                    aria-level={1}
+                    variant="titleLarge"
+                    numberOfLines={1}
+                    style={{ fontSize: 20 }}
+                >
+                    {title}
+                </Words>
+                {subtitle ? (
+                    <Words variant="bodySmall" tone="neutral" numberOfLines={1}>
+                        {subtitle}
+                    </Words>
+                ) : null}
+            </View>
+            <View className="flex-row items-center gap-2">
+                {actions}
+                {headerEnd}
+            </View>
+        </View>
+    )
+}

@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react'
+import { RefreshControl, ScrollView, View } from 'react-native'
+import { usePalette } from '../../theme/paperThemes'
+
+interface PageScrollProps {
+    readonly children: ReactNode
+    /** Added to the column's own gutter and gaps. */
+    readonly className?: string
+    /** Turns on pull to refresh. */
+    readonly onRefresh?: () => Promise<unknown>
+}
+
+/** A scrolling column with the gutter around it. */
+export function PageScroll({
+    children,
+    className = 'pb-gutter',
+    onRefresh,
+}: PageScrollProps): ReactNode {
+    const { primary, card } = usePalette()
+    const [refreshing, setRefreshing] = useState(false)
+    const pull = onRefresh && (
+        <RefreshControl
+            refreshing={refreshing}
+            tintColor={primary.ink}
+            colors={[primary.ink]}
+            progressBackgroundColor={card}
+            onRefresh={() => {
+                setRefreshing(true)
+                void onRefresh().finally(() => {
+                    setRefreshing(false)
+                })
+            }}
+        />
+    )
+    return (
+        <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow"
+            refreshControl={pull}
+        >
+            <View className={`grow gap-3 px-gutter ${className}`}>
+                {children}
+            </View>
+        </ScrollView>
+    )
+}

@@ -1,0 +1,66 @@
+import { Stack, usePathname } from 'expo-router'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Portal } from 'react-native-paper'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
+import { useServices } from '../../context/ServicesContext'
+import { MembershipContext } from '../../context/useMembership'
+import { useWide } from '../../theme/useWide'
+import { type Chrome, ChromeContext } from './chrome'
+import { type Destinations, DestinationsContext } from './destinations'
+import { Rail } from './Rail'
+
+interface RoleShellProps extends Pick<Chrome, 'headerEnd' | 'notices'> {
+    readonly destinations: Destinations
+    /** Lies across the top of every page. No dialog covers it, and it keeps clear of the status bar itself. */
+    readonly banner?: ReactNode
+}
+
+/** A role's stack of pages, with the rail beside it on a wide screen. */
+export function RoleShell({
+    destinations,
+    banner,
+    headerEnd,
+    notices,
+}: RoleShellProps): ReactNode {
+    const membership = useStore(
+        useServices().session.store,
+        ({ account }) => account?.membership,
+    )
+    const isWide = useWide()
+    const pathname = usePathname()
+    const onRail = [...destinations.more, ...destinations.last].some(
+        ({ href }) => href === pathname,
+    )
+    if (!membership) return null
+
+    return (
+        <MembershipContext value={membership}>
+            <DestinationsContext value={destinations}>
+                <ChromeContext value={{ headerEnd, notices, onRail }}>
+                    <View key={membership.user.id} className="flex-1">
+                        {banner}
+                        <SafeAreaProvider>
+                            <Portal.Host>
+                                <View className="flex-1 flex-row">
+                                    {isWide && <Rail />}
+                                    <View
+                                        role="main"
+                                        className="flex-1 overflow-hidden"
+                                    >
+                                        <Stack
+                                            screenOptions={{
+                                                headerShown: false,
+                                            }}
+                                        />
+                                    </View>
+                                </View>
+                            </Portal.Host>
+                        </SafeAreaProvider>
+                    </View>
+                </ChromeContext>
+            </DestinationsContext>
+        </MembershipContext>
+    )
+}

@@ -1,0 +1,79 @@
+import { useDrawerStatus } from 'expo-router/drawer'
+import { type ReactNode, use } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform, ScrollView, View } from 'react-native'
+import { Divider } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useMembership } from '../../context/useMembership'
+import { CountBadge } from '../CountBadge'
+import { IconDisc, initialsOf } from '../IconDisc'
+import { ListRow } from '../ListRow'
+import { Mark } from '../Mark'
+import { Words } from '../Words'
+import {
+    type Destination,
+    DestinationsContext,
+    useSignpost,
+} from './destinations'
+
+interface SideMenuProps {
+    readonly onLeave: () => void
+}
+
+function MenuRow({
+    destination,
+    onLeave,
+}: SideMenuProps & { readonly destination: Destination }): ReactNode {
+    const { label, go } = useSignpost(destination)
+    return (
+        <ListRow
+            title={label}
+            leading={<IconDisc icon={destination.icon} tone="neutral" />}
+            trailing={<CountBadge count={destination.count} />}
+            onPress={() => {
+                onLeave()
+                go()
+            }}
+        />
+    )
+}
+
+export function SideMenu({ onLeave }: SideMenuProps): ReactNode {
+    const { t } = useTranslation()
+    const { user, organisation } = useMembership()
+    const { more, last } = use(DestinationsContext)
+    const { top } = useSafeAreaInsets()
+    const role = t(`common.roles.${user.role}`)
+    // A browser keeps a closed drawer beside the page, where the Tab key would still reach it.
+    if (useDrawerStatus() === 'closed' && Platform.OS === 'web') return null
+
+    return (
+        <ScrollView
+            style={{ marginTop: top }}
+            contentContainerClassName="gap-2 p-gutter"
+        >
+            <View className="mb-2 flex-row items-center gap-3">
+                <Mark size={36} />
+                <Words variant="titleLarge">{t('common.appName')}</Words>
+            </View>
+            <ListRow
+                title={user.displayName}
+                detail={`${role} · ${organisation.name}`}
+                leading={
+                    <IconDisc
+                        text={initialsOf(user.displayName)}
+                        tone="primary"
+                    />
+                }
+            />
+            <Divider />
+            {[...more, ...last].map((destination) => (
+                <MenuRow
+                    key={destination.href}
+                    destination={destination}
+                    onLeave={onLeave}
+                />
+            ))}
+        </ScrollView>
+    )
+}

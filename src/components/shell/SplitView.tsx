@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { usePalette } from '../../theme/paperThemes'
+import { measures } from '../../theme/tokens'
+import { useWide } from '../../theme/useWide'
+
+interface SplitViewProps {
+    /** The list's `Page`. */
+    readonly children: ReactNode
+    /** Shown only on a wide screen. On a phone, a row opens a page of its own. */
+    readonly detail: ReactNode
+    readonly listWidth?: number
+}
+
+export function SplitView({
+    children,
+    detail,
+    listWidth = measures.pane,
+}: SplitViewProps): ReactNode {
+    const { hairline, page } = usePalette()
+    const isWide = useWide()
+    return (
+        <View className="flex-1 flex-row" style={{ backgroundColor: page }}>
+            <View style={isWide ? { width: listWidth } : { flex: 1 }}>
+                {children}
+            </View>
+            {isWide && (
+                <View
+                    className="flex-1 border-l"
+                    style={{ borderColor: hairline }}
+                >
+                    {detail}
+                </View>
+            )}
+        </View>
+    )
+}

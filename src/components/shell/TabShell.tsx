@@ -1,0 +1,69 @@
+import { Tabs, useIsFocused, useNavigation } from 'expo-router'
+import { DrawerActions } from 'expo-router/react-navigation'
+import { type ReactNode, use } from 'react'
+import { Platform, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { usePalette } from '../../theme/paperThemes'
+import { useWide } from '../../theme/useWide'
+import { ChromeContext } from './chrome'
+import { DestinationsContext } from './destinations'
+import { NavPill } from './NavPill'
+
+interface TabShellProps {
+    /** The route files in the tabs' folder. */
+    readonly screens: readonly string[]
+    /** Floats over every tab, in place of what other pages have at the end of their header. */
+    readonly floating?: ReactNode
+}
+
+function TabBar(): ReactNode {
+    const { tabs } = use(DestinationsContext)
+    const { raised } = usePalette()
+    const { bottom } = useSafeAreaInsets()
+    if (useWide()) return null
+    return (
+        <View
+            role="tablist"
+            className="flex-row pt-1"
+            style={{ backgroundColor: raised, paddingBottom: bottom + 4 }}
+        >
+            {tabs.map((destination) => (
+                <View key={destination.href} className="flex-1">
+                    <NavPill destination={destination} />
+                </View>
+            ))}
+        </View>
+    )
+}
+
+// A browser stacks the tabs that were visited, and would let the keyboard and screen readers reach them all.
+function TabScene({ children }: { readonly children: ReactNode }): ReactNode {
+    const isBehind = !useIsFocused() && Platform.OS === 'web'
+    return (
+        <View style={{ flex: 1, display: isBehind ? 'none' : 'flex' }}>
+            {children}
+        </View>
+    )
+}
+
+export function TabShell({ screens, floating }: TabShellProps): ReactNode {
+    const navigation = useNavigation()
+    const { notices } = use(ChromeContext)
+    const openMenu = (): void => {
+        navigation.dispatch(DrawerActions.openDrawer())
+    }
+    return (
+        <ChromeContext value={{ openMenu, floating, notices }}>
+            <Tabs
+                activityEnabled
+                screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+                tabBar={() => <TabBar />}
+                screenOptions={{ headerShown: false }}
+            >
+                {screens.map((name) => (
+                    <Tabs.Screen key={name} name={name} />
+                ))}
+            </Tabs>
+        </ChromeContext>
+    )
+}

@@ -1,0 +1,47 @@
+import { router, usePathname } from 'expo-router'
+import { createContext } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { common } from '../../i18n/locales/en/common'
+import type { GlyphName } from '../Glyph'
+
+export interface Destination {
+    readonly href: `/${string}`
+    readonly place: keyof typeof common.places
+    readonly icon: GlyphName
+    readonly count?: number
+}
+
+/** Where a role can go. On a phone `tabs` are the bottom bar and the rest is in the drawer. The rail has them all. */
+export interface Destinations {
+    readonly tabs: readonly Destination[]
+    readonly more: readonly Destination[]
+    readonly last: readonly Destination[]
+}
+
+export const DestinationsContext = createContext<Destinations>({
+    tabs: [],
+    more: [],
+    last: [],
+})
+
+interface Signpost {
+    readonly label: string
+    readonly spokenLabel: string
+    readonly isCurrent: boolean
+    readonly go: () => void
+}
+
+export function useSignpost({ href, place, count }: Destination): Signpost {
+    const { t } = useTranslation()
+    const label = t(`common.places.${place}`)
+    return {
+        label,
+        spokenLabel: count ? t('common.countedLabel', { label, count }) : label,
+        isCurrent: usePathname() === href,
+        go: () => {
+            // A desk stays open for days, so pages must not pile up behind the one in front.
+            if (router.canDismiss()) router.dismissTo(href)
+            else router.navigate(href)
+        },
+    }
+}

@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { problemOf } from '@wardline/domain/api/problems'
+import { useState } from 'react'
+import {
+    type Control,
+    type DefaultValues,
+    type FieldValues,
+    type Path,
+    useForm,
+    type UseFormReturn,
+    useFormState,
+} from 'react-hook-form'
+import type { z } from 'zod'
+import { wordProblem } from '../i18n/translator'
+import { ApiFailure } from '../services/apiFailure'
+
+export interface Draft<Typed extends FieldValues, Parsed> {
+    readonly form: UseFormReturn<Typed, unknown, Parsed>
+    readonly control: Control<Typed, unknown, Parsed>
+    /** Validates, then saves. A refusal is shown beside its fields, and what was typed stays. */
+    readonly submit: (save: (parsed: Parsed) => Promise<unknown>) => void
+    readonly saving: boolean
+    /** Something was typed that is neither saved nor being saved. */
+    readonly unsaved: boolean
+    /** Why the last save failed, where no field is to blame. */
+    readonly failure: string | null
+}
+
+/** A form on a `domain` schema, with its faults worded in the user's language. */
+export function useDraft<Typed extends FieldValues, Parsed>(
+    schema: z.ZodType<Parsed, Typed>,
+    defaultValues: DefaultValues<Typed>,
+): Draft<Typed, Parsed> {
+    const [failure, setFailure] = useState<string | null>(null)
+    const form = useForm<Typed, unknown, Parsed>({
+        defaultValues,
+        resolver: zodResolver(schema, {
+            error: (issue) => wordProblem(problemOf(issue)),
+        }),
+    })
+    const { isSubmitting, isSubmitSuccessful, isDirty } = useFormState({
+        control: form.control,
+    })
+
+    function showFailure(error: unknown): void {
+        const faults = Object.entries(
+            error instanceof ApiFailure ? error.fields : {},
+        ) as [Path<Typed>, string][]
+        const ours = faults.filter(
+            ([name]) => form.getValues(name) !== undefined,
+        )
+        for (const [name, message] of ours)
+            form.setError(name, { message }, { shouldFocus: true })
+        if (ours.length === 0)
+            setFailure(error instanceof Error ? error.message : String(error))
+    }
+
+    return {
+        form,
+        control: form.control,
+        submit: (save) => {
+            if (isSubmitting) return
+            setFailure(null)
+            void form.handleSubmit((parsed) =>
+                save(parsed).catch(showFailure),
+            )()
+        },
+        saving: isSubmitting,
+        unsaved:
+            isDirty &&
+            !isSubmitting &&
+            !(isSubmitSuccessful && failure === null),
+        failure,
+    }
+}

@@ -1,0 +1,18 @@
+export interface Headline {
+    readonly title: string
+    readonly body: string
+}
+
+/** How a desk calls its operator. */
+export interface Alarm {
+    /** Sound and vibration, repeating until silenced. Ringing while it rings changes nothing. */
+    readonly ring: () => void
+    readonly silence: () => void
+    readonly chime: () => void
+    /** Tells whether sound is blocked, as in a browser before the first press: now, and at each change. */
+    readonly watchBlocked: (onChange: (blocked: boolean) => void) => () => void
+    /** Must be called from a press. It also asks to show system notifications. */
+    readonly unblock: () => Promise<void>
+    /** In a browser, takes over the tab's title and notifies the system where the tab is hidden. Null takes it back. */
+    readonly proclaim: (headline: Headline | null) => void
+}

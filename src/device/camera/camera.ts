@@ -1,0 +1,21 @@
+import type { ComponentType, Ref } from 'react'
+
+export interface Shutter {
+    /** A JPEG within the photo limits. */
+    readonly release: () => Promise<Uint8Array>
+}
+
+export interface ViewfinderProps {
+    readonly ref: Ref<Shutter>
+    /** What is being photographed, for screen readers. */
+    readonly subject: string
+    readonly onReady: () => void
+    readonly onUnavailable: () => void
+}
+
+/** Takes photos in the app. There is no way in from the gallery. */
+export interface Camera {
+    readonly askPermission: () => Promise<boolean>
+    /** Fills its parent. */
+    readonly Viewfinder: ComponentType<ViewfinderProps>
+}

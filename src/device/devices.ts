@@ -1,0 +1,36 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage'
+import type { Clock } from '@wardline/domain/time/units'
+import type { Alarm } from './alarm/alarm'
+import type { Camera } from './camera/camera'
+import type { Handset } from './handset/handset'
+import type { Locator } from './locator/locator'
+import type { Network } from './network/network'
+import type { Passkeys } from './passkeys/passkeys'
+import type { PhotoFiles } from './photoFiles/photoFiles'
+import type { Printer } from './printer/printer'
+import type { PushGateway, PushLink } from './push/pushGateway'
+import type { TagReader } from './tagReader/tagReader'
+import type { TokenStore } from './tokenStore/tokenStore'
+
+export type KeyValueStorage = Pick<
+    AsyncStorageStatic,
+    'getItem' | 'setItem' | 'removeItem' | 'getAllKeys' | 'multiGet'
+>
+
+/** All that the app needs from the phone or the browser. An entry point hands these in. */
+export interface Devices {
+    readonly alarm: Alarm
+    readonly camera: Camera
+    /** The device's own clock, right or wrong. */
+    readonly clock: Clock
+    readonly handset: Handset
+    readonly locator: Locator
+    readonly network: Network
+    readonly passkeys: Passkeys
+    readonly photoFiles: PhotoFiles
+    readonly printer: Printer
+    readonly pushOver: (link: PushLink) => PushGateway
+    readonly storage: KeyValueStorage
+    readonly tagReader: TagReader
+    readonly tokenStore: TokenStore
+}

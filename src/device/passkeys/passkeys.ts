@@ -1,0 +1,17 @@
+import type {
+    AuthenticationResponseJSON,
+    PublicKeyCredentialCreationOptionsJSON,
+    PublicKeyCredentialRequestOptionsJSON,
+    RegistrationResponseJSON,
+} from '@simplewebauthn/browser'
+
+/** Each ceremony gives null where the person cancelled it. */
+export interface Passkeys {
+    readonly supported: () => boolean
+    readonly create: (
+        options: PublicKeyCredentialCreationOptionsJSON,
+    ) => Promise<RegistrationResponseJSON | null>
+    readonly prove: (
+        options: PublicKeyCredentialRequestOptionsJSON,
+    ) => Promise<AuthenticationResponseJSON | null>
+}

@@ -1,0 +1,11 @@
+export type NfcState = 'ready' | 'off' | 'absent'
+
+export interface TagReader {
+    readonly state: () => Promise<NfcState>
+    /** Waits for a tag and gives its canonical UID, or null where the person or the signal cancelled. iOS shows `prompt`. */
+    readonly read: (
+        prompt: string,
+        signal: AbortSignal,
+    ) => Promise<string | null>
+    readonly openSettings: () => Promise<void>
+}

@@ -1,0 +1,115 @@
+import type { Point } from '@wardline/domain/geo/position'
+import {
+    type Language,
+    languageAmong,
+} from '@wardline/domain/locales/languages'
+import { type SiteClock, wallTime } from '@wardline/domain/time/siteClock'
+import { DAY, HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
+import { useTranslation } from 'react-i18next'
+import { translator } from './translator'
+
+type InSiteTime = (at: number, clock: SiteClock) => string
+
+export interface Formats {
+    /** For `Intl` formats that only one screen needs. */
+    readonly locale: string
+    /** 02:14 */
+    readonly time: InSiteTime
+    /** 02:14:07 */
+    readonly exactTime: InSiteTime
+    /** Thu 7 Jan */
+    readonly day: InSiteTime
+    /** Thu 7 Jan, 02:14 */
+    readonly dayAndTime: InSiteTime
+    /** 14 s, 6 min, 1 h 20 min */
+    readonly span: (milliseconds: number) => string
+    /** 6 min ago */
+    readonly ago: (milliseconds: number) => string
+    /** 0:14, 12:05, 1:02:09 */
+    readonly stopwatch: (milliseconds: number) => string
+    /** 42 m, 1.3 km */
+    readonly distance: (metres: number) => string
+    /** 51.50742, -0.02183, in the form that maps accept when it is pasted. */
+    readonly coordinates: (point: Point) => string
+}
+
+function twoDigits(value: number): string {
+    return String(value).padStart(2, '0')
+}
+
+function partsOf(
+    milliseconds: number,
+): Record<'hours' | 'minutes' | 'seconds', number> {
+    const length = Math.max(0, milliseconds)
+    return {
+        hours: Math.floor(length / HOUR),
+        minutes: Math.floor((length % HOUR) / MINUTE),
+        seconds: Math.floor((length % MINUTE) / SECOND),
+    }
+}
+
+function createFormats(language: Language, locale: string): Formats {
+    const t = translator.getFixedT(language)
+    const tenths = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 })
+    const inSiteTime = (options: Intl.DateTimeFormatOptions): InSiteTime => {
+        const format = new Intl.DateTimeFormat(locale, {
+            ...options,
+            timeZone: 'UTC',
+        })
+        return (at, clock) => format.format(wallTime(at, clock))
+    }
+    const exactTime: InSiteTime = (at, clock) =>
+        wallTime(at, clock).toISOString().slice(11, 19)
+    const time: InSiteTime = (at, clock) => exactTime(at, clock).slice(0, 5)
+    const day = inSiteTime({ weekday: 'short', day: 'numeric', month: 'short' })
+
+    function span(milliseconds: number): string {
+        const parts = partsOf(milliseconds)
+        if (milliseconds < MINUTE) return t('common.units.seconds', parts)
+        if (milliseconds < HOUR) return t('common.units.minutes', parts)
+        if (milliseconds >= 2 * DAY)
+            return t('common.units.days', {
+                days: Math.floor(milliseconds / DAY),
+            })
+        return parts.minutes === 0
+            ? t('common.units.hours', parts)
+            : t('common.units.hoursAndMinutes', parts)
+    }
+
+    return {
+        locale,
+        time,
+        exactTime,
+        day,
+        dayAndTime: (at, clock) => `${day(at, clock)}, ${time(at, clock)}`,
+        span,
+        ago: (milliseconds) =>
+            t('common.units.ago', { span: span(milliseconds) }),
+        stopwatch: (milliseconds) => {
+            const { hours, minutes, seconds } = partsOf(milliseconds)
+            return hours > 0
+                ? `${hours}:${twoDigits(minutes)}:${twoDigits(seconds)}`
+                : `${minutes}:${twoDigits(seconds)}`
+        },
+        distance: (metres) =>
+            Math.round(metres) < 1000
+                ? t('common.units.metres', { distance: Math.round(metres) })
+                : t('common.units.kilometres', {
+                      distance: tenths.format(metres / 1000),
+                  }),
+        coordinates: ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+    }
+}
+
+const byLanguage: Record<Language, Formats> = {
+    en: createFormats('en', 'en-GB'),
+    es: createFormats('es', 'es-ES'),
+}
+
+export function formatsIn(languageTag: string): Formats {
+    return byLanguage[languageAmong([languageTag])]
+}
+
+export function useFormats(): Formats {
+    return formatsIn(useTranslation().i18n.language)
+}

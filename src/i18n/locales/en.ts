@@ -1,0 +1,40 @@
+import type { ProblemCode } from '@wardline/domain/api/problems'
+import { problemsInEnglish } from '@wardline/domain/locales/en'
+import { account } from './en/account'
+import { admin } from './en/admin'
+import { alerts } from './en/alerts'
+import { auth } from './en/auth'
+import { common } from './en/common'
+import { desk } from './en/desk'
+import { device } from './en/device'
+import { emergency } from './en/emergency'
+import { map } from './en/map'
+import { messages } from './en/messages'
+import { occurrences } from './en/occurrences'
+import { patrol } from './en/patrol'
+import { people } from './en/people'
+import { photos } from './en/photos'
+import { reports } from './en/reports'
+import { sync } from './en/sync'
+
+const problems: Record<ProblemCode, string> = problemsInEnglish
+
+export const english = {
+    account,
+    admin,
+    alerts,
+    auth,
+    common,
+    desk,
+    device,
+    emergency,
+    map,
+    messages,
+    occurrences,
+    patrol,
+    people,
+    photos,
+    reports,
+    sync,
+    problems,
+}

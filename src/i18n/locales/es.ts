@@ -1,0 +1,40 @@
+import type { ProblemCode } from '@wardline/domain/api/problems'
+import { problemsInSpanish } from '@wardline/domain/locales/es'
+import { account } from './es/account'
+import { admin } from './es/admin'
+import { alerts } from './es/alerts'
+import { auth } from './es/auth'
+import { common } from './es/common'
+import { desk } from './es/desk'
+import { device } from './es/device'
+import { emergency } from './es/emergency'
+import { map } from './es/map'
+import { messages } from './es/messages'
+import { occurrences } from './es/occurrences'
+import { patrol } from './es/patrol'
+import { people } from './es/people'
+import { photos } from './es/photos'
+import { reports } from './es/reports'
+import { sync } from './es/sync'
+
+const problems: Record<ProblemCode, string> = problemsInSpanish
+
+export const spanish = {
+    account,
+    admin,
+    alerts,
+    auth,
+    common,
+    desk,
+    device,
+    emergency,
+    map,
+    messages,
+    occurrences,
+    patrol,
+    people,
+    photos,
+    reports,
+    sync,
+    problems,
+}

@@ -1,0 +1,4 @@
+import type { Translated } from '@wardline/domain/locales/languages'
+import type { patrol as english } from '../en/patrol'
+
+export const patrol: Translated<typeof english> = {}

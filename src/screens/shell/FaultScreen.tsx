@@ -1,0 +1,24 @@
+import type { ErrorBoundaryProps } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../components/ActionButton'
+import { Placard } from '../../components/Placard'
+
+export function FaultScreen({
+    retry,
+}: Readonly<ErrorBoundaryProps>): ReactNode {
+    const { t } = useTranslation()
+    return (
+        <Placard
+            icon="alert-circle-outline"
+            tone="bad"
+            title={t('common.faultTitle')}
+            hint={t('common.faultHint')}
+        >
+            <ActionButton
+                label={t('common.retry')}
+                onPress={() => void retry()}
+            />
+        </Placard>
+    )
+}

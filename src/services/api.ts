@@ -1,0 +1,133 @@
+import {
+    addressOf,
+    type CallArguments,
+    type CallParts,
+    type Endpoint,
+    PHONE_TIME_HEADER,
+    type ReplyOf,
+    SERVER_TIME_HEADER,
+} from '@wardline/domain/api/endpoint'
+import { errorReply } from '@wardline/domain/api/problems'
+import { PHOTO_TYPE, photosApi } from '@wardline/domain/photos/api'
+import { SECOND } from '@wardline/domain/time/units'
+import axios, { type AxiosResponse } from 'axios'
+import type { Devices } from '../device/devices'
+import { translator } from '../i18n/translator'
+import type { ReachStore } from '../stores/reachStore'
+import type { SessionStore } from '../stores/sessionStore'
+import { ApiFailure } from './apiFailure'
+import type { ServerClock } from './serverClock'
+
+const USUAL_TIMEOUT = 15 * SECOND
+const PHOTO_TIMEOUT = 60 * SECOND
+
+/** Rejects with an `ApiFailure`, and with nothing else. */
+export type ApiCall = <E extends Endpoint>(
+    endpoint: E,
+    ...call: CallArguments<E>
+) => Promise<ReplyOf<E>>
+
+export interface Api {
+    readonly call: ApiCall
+    /** The same, giving up after this many milliseconds. */
+    readonly within: (timeout: number) => ApiCall
+}
+
+interface ApiParts {
+    readonly devices: Pick<Devices, 'network' | 'clock'>
+    readonly clock: ServerClock
+    readonly sessionStore: SessionStore
+    readonly reach: ReachStore
+}
+
+function readsPhoto(endpoint: Endpoint): boolean {
+    return endpoint === photosApi.read
+}
+
+export function createApi({
+    devices,
+    clock,
+    sessionStore,
+    reach,
+}: ApiParts): Api {
+    const http = axios.create({
+        baseURL: devices.network.serverUrl,
+        adapter: devices.network.send,
+        validateStatus: null,
+        transitional: { silentJSONParsing: false },
+    })
+
+    function send(
+        endpoint: Endpoint,
+        parts: CallParts,
+        token: string | null,
+        timeout?: number,
+    ): Promise<AxiosResponse<unknown>> {
+        // axios sends a view's whole buffer, so the bytes get one of their own.
+        const photo =
+            parts.body instanceof Uint8Array
+                ? new Uint8Array(parts.body).buffer
+                : undefined
+        return http.request({
+            method: endpoint.method,
+            url: addressOf(endpoint, parts),
+            data: photo ?? parts.body,
+            responseType: readsPhoto(endpoint) ? 'arraybuffer' : 'json',
+            timeout:
+                timeout ??
+                (photo || readsPhoto(endpoint) ? PHOTO_TIMEOUT : USUAL_TIMEOUT),
+            headers: {
+                Authorization: token && `Bearer ${token}`,
+                'Accept-Language': translator.language,
+                'Content-Type':
+                    parts.body !== undefined &&
+                    (photo ? PHOTO_TYPE : 'application/json'),
+                [PHONE_TIME_HEADER]: devices.clock.now(),
+            },
+        })
+    }
+
+    function within(timeout?: number): ApiCall {
+        return async <E extends Endpoint>(
+            endpoint: E,
+            ...[call]: CallArguments<E>
+        ) => {
+            const token =
+                endpoint.access === 'public'
+                    ? null
+                    : sessionStore.getState().token
+            const reply = await send(
+                endpoint,
+                (call ?? {}) as CallParts,
+                token,
+                timeout,
+            ).catch(() => null)
+            const serverTime = Number(reply?.headers[SERVER_TIME_HEADER])
+            // A Wi-Fi sign-in page answers 200 too.
+            const isOurs = reply !== null && Number.isFinite(serverTime)
+            reach.setState({ reachable: isOurs })
+            if (!isOurs) throw new ApiFailure(null)
+
+            // A photo may come from the HTTP cache, with the time at which it was first sent.
+            if (!readsPhoto(endpoint)) clock.learn(serverTime)
+            if (
+                reply.status === 401 &&
+                token !== null &&
+                token === sessionStore.getState().token
+            )
+                sessionStore.setState({ lapsed: true })
+            if (reply.status >= 300)
+                throw new ApiFailure(
+                    reply.status,
+                    errorReply.safeParse(reply.data).data,
+                )
+            return (
+                readsPhoto(endpoint)
+                    ? new Uint8Array(reply.data as ArrayBuffer)
+                    : reply.data
+            ) as ReplyOf<E>
+        }
+    }
+
+    return { call: within(), within }
+}

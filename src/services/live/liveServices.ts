@@ -1,0 +1,7 @@
+import type { Core } from '../core'
+
+export type LiveServices = object
+
+export function createLiveServices(_core: Core): LiveServices {
+    return {}
+}

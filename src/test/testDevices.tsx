@@ -1,0 +1,102 @@
+import { jest } from '@jest/globals'
+import { useEffect, useImperativeHandle } from 'react'
+import { type SimulatedPhone, timeOn } from '../../dev/app/phone/simulatedPhone'
+import { simulatedLocator } from '../../dev/app/standIns/simulatedLocator'
+import { simulatedTagReader } from '../../dev/app/standIns/simulatedTagReader'
+import { withAirplaneMode } from '../../dev/app/standIns/withAirplaneMode'
+import type { ViewfinderProps } from '../device/camera/camera'
+import type { Devices } from '../device/devices'
+import type { Network } from '../device/network/network'
+import { socketPushGateway } from '../device/push/socketPushGateway'
+
+export const TINY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)
+
+function Viewfinder({ ref, onReady }: ViewfinderProps) {
+    useImperativeHandle(ref, () => ({ release: async () => TINY_JPEG }))
+    useEffect(() => {
+        onReady()
+    }, [onReady])
+    return null
+}
+
+export function memoryStorage(
+    rows = new Map<string, string>(),
+): Devices['storage'] {
+    return {
+        getItem: async (key) => rows.get(key) ?? null,
+        setItem: async (key, value) => {
+            rows.set(key, value)
+        },
+        removeItem: async (key) => {
+            rows.delete(key)
+        },
+        getAllKeys: async () => [...rows.keys()],
+        multiGet: async (keys) =>
+            keys.map((key) => [key, rows.get(key) ?? null]),
+    }
+}
+
+/** Devices that keep everything in memory. Handing the same ones to new services is an app restart. */
+export function testDevices(network: Network, phone: SimulatedPhone): Devices {
+    const files = new Map<string, Uint8Array>()
+    let token: string | null = null
+    const done = () => jest.fn(async () => undefined)
+    const stoppable = () => jest.fn(() => () => undefined)
+
+    return {
+        alarm: {
+            ring: jest.fn(),
+            silence: jest.fn(),
+            chime: jest.fn(),
+            proclaim: jest.fn(),
+            unblock: done(),
+            watchBlocked: (onChange) => {
+                onChange(false)
+                return () => undefined
+            },
+        },
+        camera: { askPermission: async () => true, Viewfinder },
+        clock: { now: () => timeOn(phone) },
+        handset: {
+            haptic: jest.fn(),
+            dial: done(),
+            openLink: done(),
+            copy: done(),
+            openSettings: jest.fn(async () => true),
+            keepAwake: stoppable(),
+            onForeground: stoppable(),
+        },
+        locator: simulatedLocator(phone),
+        network: withAirplaneMode(network, phone),
+        passkeys: {
+            supported: () => true,
+            create: async () => null,
+            prove: async () => null,
+        },
+        photoFiles: {
+            save: async (name, jpeg) => {
+                files.set(name, jpeg)
+            },
+            read: async (name) => files.get(name) ?? null,
+            uriOf: async (name) =>
+                files.has(name) ? `file:///photos/${name}` : null,
+            remove: async (name) => {
+                files.delete(name)
+            },
+            names: async () => [...files.keys()],
+        },
+        printer: { sharePdf: done(), shareCsv: done() },
+        pushOver: socketPushGateway,
+        storage: memoryStorage(),
+        tagReader: simulatedTagReader(phone),
+        tokenStore: {
+            read: async () => token,
+            write: async (next) => {
+                token = next
+            },
+            clear: async () => {
+                token = null
+            },
+        },
+    }
+}
