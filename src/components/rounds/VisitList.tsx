@@ -1,0 +1,87 @@
+import { metresBetween } from '@wardline/domain/geo/distance'
+import type { Point } from '@wardline/domain/geo/position'
+import type { Round, Visit } from '@wardline/domain/rounds/schemas'
+import { Fragment, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useNow } from '../../context/useNow'
+import { useFormats } from '../../i18n/formats'
+import { CaptionRule } from '../CaptionRule'
+import { nextVisit } from './nextVisit'
+import { VisitRow } from './VisitRow'
+
+interface VisitListProps {
+    readonly round: Pick<Round, 'visits' | 'clock' | 'status' | 'nextDueAt'>
+    /** Where the patroller is, for the distance to the next checkpoint. */
+    readonly position?: Point | null
+    readonly onPressVisit?: (visit: Visit) => void
+}
+
+function DueCaption({ dueAt }: { readonly dueAt: number }): ReactNode {
+    const { t } = useTranslation()
+    const left = dueAt - useNow()
+    const span = useFormats().span(Math.abs(left))
+    return left < 0 ? (
+        <CaptionRule tone="warn">
+            {t('patrol.visit.overdue', { span })}
+        </CaptionRule>
+    ) : (
+        <CaptionRule>{t('patrol.visit.dueIn', { span })}</CaptionRule>
+    )
+}
+
+interface LegCaptionProps {
+    readonly from: Visit | undefined
+    readonly to: Visit
+}
+
+function LegCaption({ from, to }: LegCaptionProps): ReactNode {
+    const { span, distance } = useFormats()
+    if (
+        from?.attempt?.outcome !== 'verified' ||
+        to.attempt?.outcome !== 'verified' ||
+        to.attempt.at < from.attempt.at
+    )
+        return null
+    return (
+        <CaptionRule>
+            {span(to.attempt.at - from.attempt.at)} ·{' '}
+            {distance(metresBetween(from.checkpoint, to.checkpoint))}
+        </CaptionRule>
+    )
+}
+
+/** A round's checkpoints in their planned order. */
+export function VisitList({
+    round: { visits, clock, status, nextDueAt },
+    position,
+    onPressVisit,
+}: VisitListProps): ReactNode {
+    const next = status === 'in_progress' ? nextVisit(visits) : undefined
+    return (
+        <View>
+            {visits.map((visit, index) => (
+                <Fragment key={visit.seq}>
+                    <LegCaption from={visits[index - 1]} to={visit} />
+                    {visit === next && nextDueAt !== null && (
+                        <View className="pb-2">
+                            <DueCaption dueAt={nextDueAt} />
+                        </View>
+                    )}
+                    <VisitRow
+                        visit={visit}
+                        clock={clock}
+                        isNext={visit === next}
+                        position={position}
+                        onPress={
+                            onPressVisit &&
+                            (() => {
+                                onPressVisit(visit)
+                            })
+                        }
+                    />
+                </Fragment>
+            ))}
+        </View>
+    )
+}
