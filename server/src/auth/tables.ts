@@ -22,10 +22,39 @@ export interface AccountTables {
         push_enabled: Generated<boolean>
         language: Generated<Language>
         created_at: Date
+        joined_at: Date | null
     }
     tokens: {
         hash: Buffer
         email: string
+        user_id: string | null
+        expires_at: Date
+    }
+    sign_in_codes: {
+        email: string
+        salt: Buffer
+        hash: Buffer
+        tries: Generated<number>
+        expires_at: Date
+    }
+    rate_counts: {
+        key: string
+        count: number
+        expires_at: Date
+    }
+    passkeys: {
+        id: Generated<string>
+        user_id: string
+        credential_id: string
+        public_key: Buffer
+        counter: number
+        name: string
+        created_at: Date
+        used_at: Date | null
+    }
+    /** `user_id` is who is adding a passkey, and null for a sign-in. */
+    passkey_challenges: {
+        challenge: string
         user_id: string | null
         expires_at: Date
     }

@@ -1,5 +1,6 @@
 import type { Insertable } from 'kysely'
 import { jsonObjectFrom } from 'kysely/helpers/postgres'
+import type { Revocation } from '../live/announce.ts'
 import type { Db } from '../platform/database.ts'
 import type { Bearer } from './admit.ts'
 import type { AccountTables } from './tables.ts'
@@ -55,4 +56,39 @@ export async function extendToken(
         .set({ expires_at: until })
         .where('hash', '=', hash)
         .execute()
+}
+
+export async function deleteTokens(db: Db, whose: Revocation): Promise<void> {
+    await db
+        .deleteFrom('tokens')
+        .where((where) => {
+            if ('tokenHash' in whose)
+                return where('hash', '=', Buffer.from(whose.tokenHash, 'hex'))
+            if ('userId' in whose) return where('user_id', '=', whose.userId)
+            return where(
+                'user_id',
+                'in',
+                where
+                    .selectFrom('users')
+                    .select('id')
+                    .where('org_id', '=', whose.orgId),
+            )
+        })
+        .execute()
+}
+
+export async function bindLooseTokens(
+    db: Db,
+    email: string,
+    userId: string,
+    now: Date,
+): Promise<boolean> {
+    const { numUpdatedRows } = await db
+        .updateTable('tokens')
+        .set({ user_id: userId })
+        .where('email', '=', email)
+        .where('user_id', 'is', null)
+        .where('expires_at', '>', now)
+        .executeTakeFirst()
+    return numUpdatedRows > 0
 }

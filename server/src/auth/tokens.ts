@@ -1,8 +1,16 @@
 import { hash, randomBytes } from 'node:crypto'
 import { DAY } from '@wardline/domain/time/units'
+import { announceRevocation, type Revocation } from '../live/announce.ts'
 import type { Db } from '../platform/database.ts'
+import { noteSignIn } from '../users/operations.ts'
 import type { Bearer } from './admit.ts'
-import { extendToken, insertToken, selectLiveToken } from './tokenQueries.ts'
+import {
+    bindLooseTokens,
+    deleteTokens,
+    extendToken,
+    insertToken,
+    selectLiveToken,
+} from './tokenQueries.ts'
 
 const TOKEN_LIFE = 30 * DAY
 const RENEW_EVERY = DAY
@@ -23,6 +31,7 @@ export async function issueToken(
         user_id: holder.userId,
         expires_at: new Date(now + TOKEN_LIFE),
     })
+    if (holder.userId !== null) await noteSignIn(db, holder.userId, now)
     return token
 }
 
@@ -38,4 +47,20 @@ export async function bearerOf(
     if (row.expiresAt.getTime() - now < TOKEN_LIFE - RENEW_EVERY)
         await extendToken(db, digest, new Date(now + TOKEN_LIFE))
     return { email: row.email, member: row.member }
+}
+
+/** Ends sign-ins: their tokens stop working and their sockets close as the transaction commits. */
+export async function revokeTokens(db: Db, whose: Revocation): Promise<void> {
+    await deleteTokens(db, whose)
+    await announceRevocation(db, whose)
+}
+
+/** Someone who signed in before they had an account has proved their address already, and need not again. */
+export async function adoptTokens(
+    db: Db,
+    { id, email }: { id: string; email: string },
+    now: number,
+): Promise<void> {
+    if (await bindLooseTokens(db, email, id, new Date(now)))
+        await noteSignIn(db, id, now)
 }

@@ -1,6 +1,13 @@
+import type { OrganisationSettings } from '@wardline/domain/accounts/organisationApi'
 import type { Organisation } from '@wardline/domain/accounts/schemas'
+import { announce } from '../live/announce.ts'
 import type { Db } from '../platform/database.ts'
-import { insertOrganisation } from './queries.ts'
+import {
+    insertOrganisation,
+    lockOrganisation,
+    selectOrganisation,
+    updateOrganisation,
+} from './queries.ts'
 
 export function createOrganisation(
     db: Db,
@@ -11,5 +18,40 @@ export function createOrganisation(
         name,
         emergency_number: emergencyNumber,
         created_at: new Date(now),
+    })
+}
+
+export function organisationById(db: Db, id: string): Promise<Organisation> {
+    return selectOrganisation(db, id)
+}
+
+/** Changes to an organisation's people take turns, so that two admins cannot each remove the other. */
+export function changingStaff<Result>(
+    pool: Db,
+    orgId: string,
+    change: (db: Db, organisation: Organisation) => Promise<Result>,
+): Promise<Result> {
+    return pool
+        .transaction()
+        .execute(async (db) => change(db, await lockOrganisation(db, orgId)))
+}
+
+export function changeSettings(
+    pool: Db,
+    orgId: string,
+    settings: OrganisationSettings,
+): Promise<Organisation> {
+    return pool.transaction().execute(async (db) => {
+        const changed = await updateOrganisation(db, orgId, {
+            name: settings.name,
+            emergency_number: settings.emergencyNumber,
+            lost_contact_min: settings.lostContactMin,
+        })
+        await announce(
+            db,
+            { orgId, desks: true, userIds: 'everyone' },
+            { type: 'account.changed' },
+        )
+        return changed
     })
 }

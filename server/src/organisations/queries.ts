@@ -1,5 +1,5 @@
 import type { Organisation } from '@wardline/domain/accounts/schemas'
-import type { Insertable } from 'kysely'
+import { type Insertable, sql, type Updateable } from 'kysely'
 import type { AccountTables } from '../auth/tables.ts'
 import type { Db } from '../platform/database.ts'
 
@@ -19,4 +19,60 @@ export function insertOrganisation(
         .values(row)
         .returning(columns)
         .executeTakeFirstOrThrow()
+}
+
+export function selectOrganisation(db: Db, id: string): Promise<Organisation> {
+    return db
+        .selectFrom('organisations')
+        .select(columns)
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow()
+}
+
+// FOR UPDATE would also hold up every insert that refers to the organisation, an SOS included.
+export function lockOrganisation(db: Db, id: string): Promise<Organisation> {
+    return db
+        .selectFrom('organisations')
+        .select(columns)
+        .where('id', '=', id)
+        .forNoKeyUpdate()
+        .executeTakeFirstOrThrow()
+}
+
+export function updateOrganisation(
+    db: Db,
+    id: string,
+    change: Updateable<AccountTables['organisations']>,
+): Promise<Organisation> {
+    return db
+        .updateTable('organisations')
+        .set(change)
+        .where('id', '=', id)
+        .returning(columns)
+        .executeTakeFirstOrThrow()
+}
+
+export interface Customer extends Organisation {
+    readonly active: boolean
+    readonly people: number
+    readonly admins: string[]
+}
+
+export function selectCustomers(db: Db): Promise<Customer[]> {
+    const staff = sql`from users where org_id = organisations.id and users.active`
+    return db
+        .selectFrom('organisations')
+        .select([
+            ...columns,
+            'active',
+            sql<number>`(select count(*) ${staff})`.as('people'),
+            sql<
+                string[]
+            >`array(select email ${staff} and role = 'admin' order by email)`.as(
+                'admins',
+            ),
+        ])
+        .orderBy('name')
+        .orderBy('created_at')
+        .execute()
 }

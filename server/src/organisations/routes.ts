@@ -1,3 +1,10 @@
+import { organisationApi } from '@wardline/domain/accounts/organisationApi'
 import type { FastifyInstance } from 'fastify'
+import { serve } from '../platform/serve.ts'
+import { changeSettings } from './operations.ts'
 
-export function organisationRoutes(_app: FastifyInstance): void {}
+export function organisationRoutes(app: FastifyInstance): void {
+    serve(app, organisationApi.change, ({ caller, body }) =>
+        changeSettings(app.context.db, caller.orgId, body),
+    )
+}

@@ -1,7 +1,10 @@
 import type { User } from '@wardline/domain/accounts/schemas'
-import type { Insertable } from 'kysely'
+import type { Colleague } from '@wardline/domain/accounts/usersApi'
+import type { Insertable, Updateable } from 'kysely'
 import type { AccountTables } from '../auth/tables.ts'
 import type { Db } from '../platform/database.ts'
+
+export const ONE_ACTIVE_ACCOUNT = 'users_one_active_account'
 
 const columns = [
     'id',
@@ -13,6 +16,19 @@ const columns = [
     'push_enabled as pushEnabled',
     'language',
 ] as const
+const withDates = [...columns, 'created_at', 'joined_at'] as const
+
+function colleagueOf({
+    created_at,
+    joined_at,
+    ...user
+}: User & { created_at: Date; joined_at: Date | null }): Colleague {
+    return {
+        ...user,
+        invitedAt: created_at.getTime(),
+        joinedAt: joined_at?.getTime() ?? null,
+    }
+}
 
 export function insertUser(
     db: Db,
@@ -23,4 +39,86 @@ export function insertUser(
         .values(row)
         .returning(columns)
         .executeTakeFirstOrThrow()
+}
+
+export function selectUser(db: Db, id: string): Promise<User> {
+    return db
+        .selectFrom('users')
+        .select(columns)
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow()
+}
+
+export async function selectColleagues(
+    db: Db,
+    orgId: string,
+    matching: Partial<Pick<User, 'id' | 'email' | 'role' | 'active'>> = {},
+): Promise<Colleague[]> {
+    const rows = await db
+        .selectFrom('users')
+        .select(withDates)
+        .where((where) => where.and({ ...matching, org_id: orgId }))
+        .orderBy((by) => by.fn('lower', ['display_name']))
+        .orderBy('email')
+        .execute()
+    return rows.map(colleagueOf)
+}
+
+export function selectDeskStaff(db: Db, orgId: string): Promise<User[]> {
+    return db
+        .selectFrom('users')
+        .select(columns)
+        .where('org_id', '=', orgId)
+        .where('active', '=', true)
+        .where('role', 'in', ['operator', 'admin'])
+        .orderBy('email')
+        .execute()
+}
+
+export function selectUsersAmong(
+    db: Db,
+    orgId: string,
+    ids: readonly string[],
+): Promise<User[]> {
+    return db
+        .selectFrom('users')
+        .select(columns)
+        .where('org_id', '=', orgId)
+        .where('id', 'in', ids)
+        .execute()
+}
+
+/** The active user with this address, held until the transaction ends so that they cannot be deactivated meanwhile. */
+export async function holdActiveUserId(
+    db: Db,
+    email: string,
+): Promise<string | null> {
+    const row = await db
+        .selectFrom('users')
+        .select('id')
+        .where('email', '=', email)
+        .where('active', '=', true)
+        .forNoKeyUpdate()
+        .executeTakeFirst()
+    return row?.id ?? null
+}
+
+/** Whatever is undefined stays as it is. */
+export async function updateUser(
+    db: Db,
+    id: string,
+    change: Updateable<AccountTables['users']>,
+): Promise<void> {
+    if (Object.values<unknown>(change).every((value) => value === undefined))
+        return
+    await db.updateTable('users').set(change).where('id', '=', id).execute()
+}
+
+export async function markJoined(db: Db, id: string, at: Date): Promise<void> {
+    await db
+        .updateTable('users')
+        .set({ joined_at: at })
+        .where('id', '=', id)
+        .where('joined_at', 'is', null)
+        .execute()
 }

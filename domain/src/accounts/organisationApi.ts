@@ -1,0 +1,28 @@
+import { z } from 'zod'
+import { endpoint } from '../api/endpoint.ts'
+import { line } from '../api/fields.ts'
+import { phoneNumber } from './phoneNumber.ts'
+import { organisation } from './schemas.ts'
+
+export const LOST_CONTACT_MIN = { least: 2, most: 60 } as const
+
+export const organisationSettings = z.object({
+    name: line(1, 80),
+    emergencyNumber: phoneNumber,
+    lostContactMin: z
+        .int()
+        .min(LOST_CONTACT_MIN.least)
+        .max(LOST_CONTACT_MIN.most),
+})
+export type OrganisationSettings = z.infer<typeof organisationSettings>
+
+export const organisationApi = {
+    change: endpoint({
+        method: 'PUT',
+        path: '/api/organisation',
+        summary: 'Change the organisation’s settings',
+        access: 'admin',
+        body: organisationSettings,
+        reply: organisation,
+    }),
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod'
+import { because } from '../api/problems.ts'
+
+const DIALLABLE = /^\+?\d{2,15}$/
+// Numbers copied from a phone's contacts carry invisible direction marks (Cf).
+const DECORATION = /[\s().\/\p{Pd}\p{Cf}]/gu
+
+/** The digits to dial. The "(0)" of "+44 (0)20…" is dialled only without the country code. */
+function toDial(typed: string): string {
+    const plain = typed.normalize('NFKC')
+    return (plain.includes('+') ? plain.replace('(0)', '') : plain).replace(
+        DECORATION,
+        '',
+    )
+}
+
+export const phoneNumber = z
+    .string()
+    .overwrite(toDial)
+    .min(1)
+    .refine((number) => DIALLABLE.test(number), because('notAPhoneNumber'))
+
+/** Left blank, it is null. */
+export const optionalPhoneNumber = z
+    .string()
+    .nullable()
+    .overwrite((typed) => (typed?.trim() ? typed : null))
+    .pipe(phoneNumber.nullable())

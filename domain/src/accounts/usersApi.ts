@@ -1,0 +1,117 @@
+import { z } from 'zod'
+import { endpoint } from '../api/endpoint.ts'
+import { done, id, instant, line, named } from '../api/fields.ts'
+import { language } from '../locales/languages.ts'
+import { optionalPhoneNumber } from './phoneNumber.ts'
+import { emailAddress, role, user } from './schemas.ts'
+
+export const personName = line(1, 80)
+
+export const profile = z.object({
+    displayName: personName,
+    phone: optionalPhoneNumber,
+})
+
+export const profileChange = profile
+    .extend({ pushEnabled: z.boolean(), language })
+    .partial()
+export type ProfileChange = z.infer<typeof profileChange>
+
+export const colleagueDetails = profile.extend({ role })
+export const colleagueChange = colleagueDetails.partial()
+export type ColleagueChange = z.infer<typeof colleagueChange>
+
+/** `language` is that of the invitation. Left out, it is the inviter's. */
+export const invitation = z.object({
+    displayName: personName,
+    email: emailAddress,
+    role,
+    language: language.optional(),
+})
+export type Invitation = z.infer<typeof invitation>
+
+/** `joinedAt` is the first sign-in, and null while the invitation waits. */
+export const colleague = user.extend({
+    invitedAt: instant,
+    joinedAt: instant.nullable(),
+})
+export type Colleague = z.infer<typeof colleague>
+
+/** What would be cut off or left unstaffed if someone were deactivated now. */
+export const commitments = z.object({
+    liveRounds: z.int(),
+    liveEmergencies: z.int(),
+    plansLeftWithNobody: z.array(named),
+})
+export type Commitments = z.infer<typeof commitments>
+
+const params = z.object({ userId: id })
+
+export const usersApi = {
+    list: endpoint({
+        method: 'GET',
+        path: '/api/users',
+        summary: 'Everyone in the organisation, deactivated people included',
+        access: 'desk',
+        reply: z.object({ users: z.array(colleague) }),
+    }),
+    invite: endpoint({
+        method: 'POST',
+        path: '/api/users',
+        summary: 'Add someone and mail them an invitation',
+        access: 'admin',
+        body: invitation,
+        reply: colleague,
+    }),
+    resendInvitation: endpoint({
+        method: 'POST',
+        path: '/api/users/:userId/invitation',
+        summary: 'Mail the invitation again',
+        access: 'admin',
+        params,
+        reply: done,
+    }),
+    change: endpoint({
+        method: 'PATCH',
+        path: '/api/users/:userId',
+        summary: 'Change a name, phone number or role',
+        access: 'admin',
+        params,
+        body: colleagueChange,
+        reply: colleague,
+    }),
+    commitments: endpoint({
+        method: 'GET',
+        path: '/api/users/:userId/commitments',
+        summary: 'What deactivating someone would cut off or leave unstaffed',
+        access: 'admin',
+        params,
+        reply: commitments,
+    }),
+    deactivate: endpoint({
+        method: 'POST',
+        path: '/api/users/:userId/deactivate',
+        summary: 'End someone’s access at once',
+        access: 'admin',
+        params,
+        body: z.object({ evenIfLive: z.boolean().default(false) }),
+        reply: colleague,
+    }),
+    reactivate: endpoint({
+        method: 'POST',
+        path: '/api/users/:userId/reactivate',
+        summary: 'Let a deactivated person sign in again',
+        access: 'admin',
+        params,
+        reply: colleague,
+    }),
+    changeProfile: endpoint({
+        method: 'PATCH',
+        path: '/api/me',
+        summary:
+            'Change your own name, phone number, notifications or language',
+        access: 'member',
+        body: profileChange,
+        reply: user,
+    }),
+}

@@ -1,0 +1,43 @@
+import type { Account } from '@wardline/domain/accounts/schemas'
+import type { Admission } from '@wardline/domain/accounts/signInApi'
+import { organisationById } from '../organisations/operations.ts'
+import type { Db } from '../platform/database.ts'
+import { found } from '../platform/refusal.ts'
+import { holderOfAddress, userById } from '../users/operations.ts'
+import type { Bearer } from './admit.ts'
+import { bearerOf, hashOfToken, issueToken, revokeTokens } from './tokens.ts'
+
+export async function accountOf(
+    db: Db,
+    { email, member }: Bearer,
+): Promise<Account> {
+    return {
+        email,
+        membership: member && {
+            user: await userById(db, member.id),
+            organisation: await organisationById(db, member.orgId),
+        },
+    }
+}
+
+/** Signs in someone who has just proved that this address is theirs. */
+export async function signIn(
+    db: Db,
+    email: string,
+    now: number,
+): Promise<Admission> {
+    const userId = await holderOfAddress(db, email)
+    const token = await issueToken(db, { email, userId }, now)
+    return {
+        token,
+        account: await accountOf(db, found(await bearerOf(db, token, now))),
+    }
+}
+
+export function signOut(pool: Db, token: string): Promise<void> {
+    return pool
+        .transaction()
+        .execute((db) =>
+            revokeTokens(db, { tokenHash: hashOfToken(token).toString('hex') }),
+        )
+}
