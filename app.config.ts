@@ -16,6 +16,11 @@ export default function describeApp(): ExpoConfig {
             salesUrl:
                 process.env.WARDLINE_SALES_URL ??
                 'https://wardline.example/sales',
+            maps: {
+                android: false,
+                ios: false,
+                webKey: process.env.GOOGLE_MAPS_WEB_KEY,
+            },
         },
     }
 }

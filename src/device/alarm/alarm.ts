@@ -16,3 +16,6 @@ export interface Alarm {
     /** In a browser, takes over the tab's title and notifies the system where the tab is hidden. Null takes it back. */
     readonly proclaim: (headline: Headline | null) => void
 }
+
+/** Milliseconds of each buzz, and of the rest between two. */
+export const BUZZ = { on: 600, off: 650 } as const

@@ -1,0 +1,73 @@
+// Redraws everything in assets/. Run it after changing the mark or the sounds: node scripts/drawAssets.ts
+import { writeFile } from 'node:fs/promises'
+import path from 'node:path'
+import sharp from 'sharp'
+import { markSvg } from '../src/theme/mark.ts'
+import { darkPalette, lightPalette } from '../src/theme/tokens.ts'
+import { alarmSound, chimeSound } from './assets/sounds.ts'
+import { REPOSITORY } from './expo.ts'
+
+interface Layout {
+    readonly side: number
+    /** How much of the side the mark spans. */
+    readonly share?: number
+    readonly ground?: string
+}
+
+function picture(
+    mark: string,
+    { side, share = 1, ground }: Layout,
+): sharp.Sharp {
+    const margin = Math.round((side * (1 - share)) / 2)
+    const image = sharp(Buffer.from(mark))
+        .resize(side - 2 * margin)
+        .extend({
+            top: margin,
+            bottom: margin,
+            left: margin,
+            right: margin,
+            background: ground ?? 'transparent',
+        })
+    // The App Store refuses an icon that has an alpha channel.
+    return ground ? image.flatten({ background: ground }) : image
+}
+
+/** Android tints a themed icon by its alpha alone, so the route is cut out of the shield. */
+async function stencil(layout: Layout): Promise<sharp.Sharp> {
+    const shape = picture(markSvg('white', 'black'), {
+        ...layout,
+        ground: 'black',
+    })
+    return sharp({
+        create: {
+            width: layout.side,
+            height: layout.side,
+            channels: 3,
+            background: 'white',
+        },
+    }).joinChannel(await shape.extractChannel('red').png().toBuffer())
+}
+
+const blue = lightPalette.primary.ink
+const onBlue = markSvg(lightPalette.onPrimary, blue)
+const byDay = markSvg(blue, lightPalette.onPrimary)
+const byNight = markSvg(darkPalette.primary.ink, darkPalette.onPrimary)
+// Launchers crop an adaptive icon to as little as its middle 61%.
+const adaptive = { side: 1024, share: 0.48 }
+
+const images = {
+    icon: picture(onBlue, { side: 1024, share: 0.7, ground: blue }),
+    'adaptive-icon': picture(onBlue, adaptive),
+    'themed-icon': await stencil(adaptive),
+    splash: picture(byDay, { side: 512 }),
+    'splash-dark': picture(byNight, { side: 512 }),
+    favicon: picture(byDay, { side: 48 }),
+}
+const sounds = { alarm: alarmSound(), chime: chimeSound() }
+
+for (const [name, image] of Object.entries(images))
+    await image
+        .png({ compressionLevel: 9 })
+        .toFile(path.join(REPOSITORY, `assets/images/${name}.png`))
+for (const [name, sound] of Object.entries(sounds))
+    await writeFile(path.join(REPOSITORY, `assets/sounds/${name}.wav`), sound)

@@ -1,0 +1,82 @@
+import { Asset } from 'expo-asset'
+import { createStore } from 'zustand/vanilla'
+import alarmSound from '../../../assets/sounds/alarm.wav'
+import chimeSound from '../../../assets/sounds/chime.wav'
+import { vibrateBrowser } from '../handset/vibrateBrowser'
+import { type Alarm, BUZZ } from './alarm'
+import { browserHeadline } from './browserHeadline'
+
+function buzz(): void {
+    vibrateBrowser(BUZZ.on)
+}
+
+/** The audio element does the looping, because a hidden tab's timers can sleep for a minute. */
+export function browserAlarm(): Alarm {
+    const siren = new Audio(Asset.fromModule(alarmSound).uri)
+    const bell = new Audio(Asset.fromModule(chimeSound).uri)
+    const blocked = createStore(() => false)
+    let buzzing: ReturnType<typeof setInterval> | null = null
+    siren.loop = true
+
+    function play(sound: HTMLAudioElement): void {
+        // An element whose download failed stays dead until it is loaded again.
+        if (sound.error) sound.load()
+        sound.play().catch(() => undefined)
+        // A browser that refuses leaves the element paused, and that shows at once.
+        blocked.setState(sound.paused)
+    }
+
+    /** Starting and stopping in one step makes no sound. Safari lifts its block for each element apart. */
+    function tryOut(): void {
+        for (const sound of [bell, siren].filter(({ paused }) => paused)) {
+            play(sound)
+            if (sound === bell || !buzzing) sound.pause()
+        }
+    }
+
+    tryOut()
+    for (const press of ['click', 'keyup']) {
+        document.addEventListener(
+            press,
+            () => {
+                // Later, so that a button that shows only while sound is blocked still gets its press.
+                if (blocked.getState()) setTimeout(tryOut)
+            },
+            { capture: true },
+        )
+    }
+    // A headset's pause key must not silence an emergency.
+    siren.onpause = () => {
+        if (buzzing) play(siren)
+    }
+
+    return {
+        ring: () => {
+            if (buzzing) return
+            buzzing = setInterval(buzz, BUZZ.on + BUZZ.off)
+            play(siren)
+            buzz()
+        },
+        silence: () => {
+            if (!buzzing) return
+            clearInterval(buzzing)
+            buzzing = null
+            siren.pause()
+            siren.currentTime = 0
+        },
+        chime: () => {
+            play(bell)
+        },
+        watchBlocked: (onChange) => {
+            onChange(blocked.getState())
+            return blocked.subscribe((isBlocked) => {
+                onChange(isBlocked)
+            })
+        },
+        unblock: async () => {
+            tryOut()
+            if ('Notification' in window) await Notification.requestPermission()
+        },
+        proclaim: browserHeadline(),
+    }
+}

@@ -1,0 +1,50 @@
+import {
+    PHOTO_LONG_EDGE_PX,
+    PHOTO_MAX_BYTES,
+} from '@wardline/domain/photos/api'
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import { discardScratch } from './discardScratch'
+
+const QUALITIES = [0.8, 0.6, 0.4, 0.25]
+// The grain of a night shot can defeat every quality at full size.
+const LONG_EDGES = [1, 0.75, 0.5].map((share) => share * PHOTO_LONG_EDGE_PX)
+
+async function fitAt(
+    uri: string,
+    longEdge: number,
+): Promise<Uint8Array | null> {
+    const context = ImageManipulator.manipulate(uri, {
+        maxWidth: longEdge,
+        maxHeight: longEdge,
+    })
+    const image = await context.renderAsync().finally(() => {
+        context.release()
+    })
+    try {
+        for (const compress of QUALITIES) {
+            const saved = await image.saveAsync({
+                format: SaveFormat.JPEG,
+                compress,
+                base64: true,
+            })
+            discardScratch(saved.uri)
+            if (!saved.base64)
+                throw new Error('The photo could not be encoded.')
+            const bytes = atob(saved.base64)
+            if (bytes.length < PHOTO_MAX_BYTES)
+                return Uint8Array.from(bytes, (byte) => byte.charCodeAt(0))
+        }
+        return null
+    } finally {
+        image.release()
+    }
+}
+
+/** The best JPEG of this picture that is within the photo limits. */
+export async function compressPhoto(uri: string): Promise<Uint8Array> {
+    for (const longEdge of LONG_EDGES) {
+        const jpeg = await fitAt(uri, longEdge)
+        if (jpeg) return jpeg
+    }
+    throw new Error('The photo could not be made small enough.')
+}
