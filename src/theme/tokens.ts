@@ -10,6 +10,8 @@ export interface Palette extends Record<Tone, Tint> {
     readonly page: string
     readonly card: string
     readonly raised: string
+    /** The map's background. */
+    readonly ground: string
     readonly text: string
     readonly muted: string
     readonly hairline: string
@@ -22,6 +24,7 @@ export const lightPalette: Palette = {
     page: '#F6F8FD',
     card: '#FFFFFF',
     raised: '#EBEFF9',
+    ground: '#EBEFF9',
     text: '#141B2D',
     muted: '#515D78',
     hairline: '#D3DAEA',
@@ -38,6 +41,7 @@ export const darkPalette: Palette = {
     page: '#0D1220',
     card: '#151C2E',
     raised: '#1E273D',
+    ground: '#111828',
     text: '#E6EAF5',
     muted: '#A3AEC7',
     hairline: '#2E3A56',

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { usePalette } from '../../theme/paperThemes'
+import { IconAction } from '../IconAction'
+
+interface MapControlsProps {
+    /** Left out on a map that shows only the way back to the whole. */
+    readonly onZoom?: (levels: number) => void
+    readonly onFit: () => void
+}
+
+export function MapControls({ onZoom, onFit }: MapControlsProps): ReactNode {
+    const { t } = useTranslation()
+    const { card, hairline } = usePalette()
+    const zooming = onZoom
+        ? ([
+              {
+                  icon: 'plus',
+                  label: t('map.zoomIn'),
+                  onPress: (): void => {
+                      onZoom(1)
+                  },
+              },
+              {
+                  icon: 'minus',
+                  label: t('map.zoomOut'),
+                  onPress: (): void => {
+                      onZoom(-1)
+                  },
+              },
+          ] as const)
+        : []
+    return (
+        <View className="absolute bottom-5 right-3 gap-2">
+            {[
+                ...zooming,
+                {
+                    icon: 'fit-to-screen-outline',
+                    label: t('map.fit'),
+                    onPress: onFit,
+                } as const,
+            ].map((control) => (
+                <View
+                    key={control.icon}
+                    className="rounded-2xl border"
+                    style={{ backgroundColor: card, borderColor: hairline }}
+                >
+                    <IconAction {...control} />
+                </View>
+            ))}
+        </View>
+    )
+}

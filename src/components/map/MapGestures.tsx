@@ -1,0 +1,101 @@
+import {
+    type ComponentRef,
+    type ReactNode,
+    useEffect,
+    useEffectEvent,
+    useRef,
+} from 'react'
+import { Platform, View } from 'react-native'
+import {
+    GestureDetector,
+    useCompetingGestures,
+    usePanGesture,
+    usePinchGesture,
+    useSimultaneousGestures,
+    useTapGesture,
+} from 'react-native-gesture-handler'
+import {
+    type Outlook,
+    panned,
+    type Pixel,
+    type Viewport,
+    zoomed,
+} from './viewport'
+
+const WHEEL_PIXELS_A_LEVEL = 240
+
+interface MapGesturesProps {
+    readonly steer: (move: (view: Viewport) => Outlook) => void
+    readonly onTap: (at: Pixel) => void
+    readonly children: ReactNode
+}
+
+/** Drag, pinch, wheel and tap on the ground. */
+export function MapGestures({
+    steer,
+    onTap,
+    children,
+}: MapGesturesProps): ReactNode {
+    const surface = useRef<ComponentRef<typeof View>>(null)
+    const drag = usePanGesture({
+        disableReanimated: true,
+        averageTouches: true,
+        onUpdate: ({ changeX, changeY }) => {
+            steer((view) => panned(view, { x: changeX, y: changeY }))
+        },
+    })
+    const pinch = usePinchGesture({
+        disableReanimated: true,
+        onUpdate: ({ scaleChange, focalX, focalY }) => {
+            steer((view) =>
+                zoomed(view, Math.log2(scaleChange), { x: focalX, y: focalY }),
+            )
+        },
+    })
+    const tap = useTapGesture({
+        disableReanimated: true,
+        onActivate: ({ x, y }) => {
+            onTap({ x, y })
+        },
+    })
+    const gesture = useCompetingGestures(
+        useSimultaneousGestures(drag, pinch),
+        tap,
+    )
+
+    const turnWheel = useEffectEvent((event: WheelEvent) => {
+        event.preventDefault()
+        const { left, top } = (
+            event.currentTarget as HTMLElement
+        ).getBoundingClientRect()
+        steer((view) =>
+            zoomed(view, -event.deltaY / WHEEL_PIXELS_A_LEVEL, {
+                x: event.clientX - left,
+                y: event.clientY - top,
+            }),
+        )
+    })
+
+    // React listens to the wheel passively, which would scroll the page as well.
+    useEffect(() => {
+        if (Platform.OS !== 'web') return
+        const element = surface.current as unknown as HTMLElement
+        const listener = (event: WheelEvent): void => {
+            turnWheel(event)
+        }
+        element.addEventListener('wheel', listener, { passive: false })
+        return () => {
+            element.removeEventListener('wheel', listener)
+        }
+    }, [])
+
+    return (
+        <View ref={surface} className="absolute inset-0">
+            <GestureDetector gesture={gesture}>
+                <View collapsable={false} style={{ flex: 1 }}>
+                    {children}
+                </View>
+            </GestureDetector>
+        </View>
+    )
+}

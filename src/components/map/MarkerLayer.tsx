@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Words } from '../Words'
+import { type Cluster, groupMarkers } from './clusters'
+import { MarkerDot } from './MarkerDot'
+import { boxAround, MARKER_SIZES, placeMarkers } from './placement'
+import type { MapMarker } from './scene'
+import { isInside, toPixel, type Viewport } from './viewport'
+
+interface MarkerLayerProps {
+    readonly markers: readonly MapMarker[]
+    readonly view: Viewport
+    readonly selectedId?: string | null
+    readonly onPressMarker?: (marker: MapMarker) => void
+    readonly onPressCluster: (cluster: Cluster) => void
+}
+
+export function MarkerLayer({
+    markers,
+    view,
+    selectedId,
+    onPressMarker,
+    onPressCluster,
+}: MarkerLayerProps): ReactNode {
+    const { t } = useTranslation()
+    const { singles, clusters } = groupMarkers(
+        markers,
+        Math.floor(view.zoom),
+        selectedId,
+    )
+    const crowds = clusters
+        .map((cluster) => ({ cluster, at: toPixel(view, cluster.point) }))
+        .filter(({ at }) => isInside(view, at, -MARKER_SIZES.patroller))
+    const placed = placeMarkers(
+        singles,
+        view,
+        crowds.map(({ at }) => boxAround(at, MARKER_SIZES.patroller)),
+    )
+
+    return (
+        <>
+            {placed.map(
+                ({ marker, labelBox }) =>
+                    labelBox && (
+                        <View
+                            key={marker.id}
+                            aria-hidden
+                            pointerEvents="none"
+                            className="absolute"
+                            style={labelBox}
+                        >
+                            <Words
+                                variant="bodySmall"
+                                tone={
+                                    marker.kind === 'checkpoint'
+                                        ? 'neutral'
+                                        : undefined
+                                }
+                                centred
+                                numberOfLines={1}
+                                allowFontScaling={false}
+                                selectable={false}
+                            >
+                                {marker.label}
+                            </Words>
+                        </View>
+                    ),
+            )}
+            {crowds.map(({ cluster, at }) => {
+                const count = cluster.members.length
+                const text =
+                    count < 1000
+                        ? String(count)
+                        : `${Math.floor(count / 1000)}k`
+                return (
+                    <MarkerDot
+                        key={cluster.id}
+                        at={at}
+                        haloed
+                        marker={{
+                            kind: 'patroller',
+                            tone: 'primary',
+                            text,
+                            spokenLabel: t('map.cluster', { count }),
+                        }}
+                        onPress={() => {
+                            onPressCluster(cluster)
+                        }}
+                    />
+                )
+            })}
+            {placed.map(({ marker, at }) => (
+                <MarkerDot
+                    key={marker.id}
+                    marker={marker}
+                    at={at}
+                    haloed={marker.id === selectedId || marker.kind === 'self'}
+                    onPress={
+                        onPressMarker && marker.kind !== 'self'
+                            ? () => {
+                                  onPressMarker(marker)
+                              }
+                            : undefined
+                    }
+                />
+            ))}
+        </>
+    )
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import Svg, { Circle, Polyline } from 'react-native-svg'
+import { usePalette } from '../../theme/paperThemes'
+import { coloursOf } from './MarkerDot'
+import type { MapRoute, MapScene } from './scene'
+import { metresPerPixel, toPixel, type Viewport } from './viewport'
+
+interface ShapeLayerProps extends Pick<MapScene, 'routes' | 'circles'> {
+    readonly view: Viewport
+}
+
+/** A route as the `points` of an SVG polyline. */
+export function polylineOf({ points }: MapRoute, view: Viewport): string {
+    return points
+        .map((point) => toPixel(view, point))
+        .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
+        .join(' ')
+}
+
+export function ShapeLayer({
+    routes,
+    circles,
+    view,
+}: ShapeLayerProps): ReactNode {
+    const palette = usePalette()
+    const strokes = {
+        planned: {
+            stroke: palette.muted,
+            strokeWidth: 1.5,
+            strokeDasharray: '3 7',
+        },
+        walked: { stroke: palette.primary.ink, strokeWidth: 4 },
+    }
+    return (
+        <View aria-hidden pointerEvents="none" className="absolute inset-0">
+            <Svg width={view.width} height={view.height}>
+                {circles.map(({ id, centre, radiusM, tone }) => {
+                    const { x, y } = toPixel(view, centre)
+                    return (
+                        <Circle
+                            key={id}
+                            cx={x}
+                            cy={y}
+                            r={radiusM / metresPerPixel(view)}
+                            fill={coloursOf({ tone }, palette).accent}
+                            fillOpacity={0.14}
+                        />
+                    )
+                })}
+                {routes
+                    .filter(({ points }) => points.length > 1)
+                    .map((route) => (
+                        <Polyline
+                            key={route.id}
+                            points={polylineOf(route, view)}
+                            fill="none"
+                            strokeLinecap="round"
+                            strokeLinejoin="round"
+                            {...strokes[route.kind]}
+                        />
+                    ))}
+            </Svg>
+        </View>
+    )
+}

@@ -1,0 +1,144 @@
+import type { Point } from '@wardline/domain/geo/position'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { type LayoutChangeEvent, View } from 'react-native'
+import { Words } from '../Words'
+import { type Cluster, nextMember } from './clusters'
+import { GoogleGround } from './GoogleGround'
+import type { TileState } from './googleTiles'
+import { MapControls } from './MapControls'
+import { MapGestures } from './MapGestures'
+import { MarkerLayer } from './MarkerLayer'
+import { PlanGround } from './PlanGround'
+import type { MapMarker, MapScene } from './scene'
+import { ShapeLayer } from './ShapeLayer'
+import { useOutlook } from './useOutlook'
+import {
+    fitting,
+    type Pixel,
+    pointsOf,
+    toPoint,
+    ZOOM,
+    zoomed,
+} from './viewport'
+
+const UNTIL_MEASURED = { width: 360, height: 240 }
+
+interface SiteMapProps {
+    readonly scene: MapScene
+    /** When this changes, the map frames its content again, wherever the user had moved it. */
+    readonly fitKey: string
+    /** What to frame, where that is not the whole scene. */
+    readonly focus?: readonly Point[]
+    readonly caption?: string
+    readonly selectedId?: string | null
+    /** Shows the zoom buttons from the start. Otherwise only a map that was moved offers a way back. */
+    readonly controls?: boolean
+    readonly onPressMarker?: (marker: MapMarker) => void
+    readonly onPressMap?: (point: Point) => void
+}
+
+/** Markers, routes and circles, over Google's tiles where they load and over the plan view where not. It fills its parent. */
+export function SiteMap({
+    scene,
+    fitKey,
+    focus,
+    caption,
+    selectedId,
+    controls,
+    onPressMarker,
+    onPressMap,
+}: SiteMapProps): ReactNode {
+    const { t } = useTranslation()
+    const [size, setSize] = useState(UNTIL_MEASURED)
+    const [tiles, setTiles] = useState<TileState>('waiting')
+    const points = focus?.length ? focus : pointsOf(scene)
+    const { view, isHeld, steer, release } = useOutlook(points, size, fitKey)
+
+    function measure({
+        nativeEvent: {
+            layout: { width, height },
+        },
+    }: LayoutChangeEvent): void {
+        // A page that is hidden behind another measures nothing.
+        if (width > 0 && height > 0) setSize({ width, height })
+    }
+
+    function tapGround(at: Pixel): void {
+        if (!onPressMap) return
+        if (points.length > 0) steer((current) => current)
+        onPressMap(toPoint(view, at))
+    }
+
+    function openCluster(cluster: Cluster): void {
+        const closer = fitting(
+            cluster.members.map(({ point }) => point),
+            size,
+            ZOOM.max,
+        )
+        const member = nextMember(cluster, selectedId)
+        if (Math.floor(closer.zoom) > Math.floor(view.zoom)) steer(() => closer)
+        else if (member) onPressMarker?.(member)
+    }
+
+    return (
+        <View
+            role="group"
+            aria-label={t('map.label')}
+            className="flex-1 overflow-hidden"
+            onLayout={measure}
+        >
+            <MapGestures steer={steer} onTap={tapGround}>
+                {tiles !== 'refused' && (
+                    <GoogleGround
+                        centre={view.centre}
+                        zoom={view.zoom}
+                        onTiles={setTiles}
+                    />
+                )}
+                {tiles !== 'shown' && (
+                    <PlanGround view={view} withScale={points.length > 0} />
+                )}
+            </MapGestures>
+            <ShapeLayer
+                routes={scene.routes}
+                circles={scene.circles}
+                view={view}
+            />
+            <MarkerLayer
+                markers={scene.markers}
+                view={view}
+                selectedId={selectedId}
+                onPressMarker={onPressMarker}
+                onPressCluster={openCluster}
+            />
+            {caption ? (
+                <View
+                    pointerEvents="none"
+                    className="absolute inset-x-gutter top-3"
+                >
+                    <Words variant="titleMedium" numberOfLines={1}>
+                        {caption}
+                    </Words>
+                    {tiles !== 'shown' && (
+                        <Words variant="bodySmall" tone="neutral">
+                            {t('map.planView')}
+                        </Words>
+                    )}
+                </View>
+            ) : null}
+            {(controls || isHeld) && (
+                <MapControls
+                    onZoom={
+                        controls
+                            ? (levels) => {
+                                  steer((current) => zoomed(current, levels))
+                              }
+                            : undefined
+                    }
+                    onFit={release}
+                />
+            )}
+        </View>
+    )
+}

@@ -1,0 +1,76 @@
+import type { Point } from '@wardline/domain/geo/position'
+import Supercluster from 'supercluster'
+import type { MapMarker } from './scene'
+
+const CLUSTER_RADIUS_PX = 36
+
+export interface Cluster {
+    readonly id: string
+    readonly point: Point
+    readonly members: readonly MapMarker[]
+}
+
+export interface Grouping {
+    readonly singles: readonly MapMarker[]
+    readonly clusters: readonly Cluster[]
+}
+
+/** Gathers patrollers whose markers would overlap at this whole zoom level. An emergency is never gathered. */
+export function groupMarkers(
+    markers: readonly MapMarker[],
+    level: number,
+    selectedId?: string | null,
+): Grouping {
+    const gathers = ({ kind, id }: MapMarker): boolean =>
+        kind === 'patroller' && id !== selectedId
+    // Positions change twice a second, so only the level on screen is worked out.
+    const index = new Supercluster<{ marker: MapMarker }, object>({
+        minZoom: level,
+        maxZoom: level,
+        radius: CLUSTER_RADIUS_PX,
+        extent: 256,
+    }).load(
+        markers
+            .filter(gathers)
+            .map((marker) => ({
+                type: 'Feature',
+                properties: { marker },
+                geometry: {
+                    type: 'Point',
+                    coordinates: [marker.point.lng, marker.point.lat],
+                },
+            })),
+    )
+    const singles = markers.filter((marker) => !gathers(marker))
+    const clusters: Cluster[] = []
+    for (const { properties, geometry } of index.getClusters(
+        [-180, -90, 180, 90],
+        level,
+    )) {
+        if ('marker' in properties) {
+            singles.push(properties.marker)
+            continue
+        }
+        const [lng = 0, lat = 0] = geometry.coordinates
+        const members = index
+            .getLeaves(properties.cluster_id, Infinity)
+            .map((leaf) => leaf.properties.marker)
+        clusters.push({
+            id: `around ${String(members[0]?.id)}`,
+            point: { lat, lng },
+            members,
+        })
+    }
+    return { singles, clusters }
+}
+
+/** Patrollers on one spot cannot be told apart by zooming, so each press on their cluster picks the next. */
+export function nextMember(
+    { members }: Cluster,
+    selectedId?: string | null,
+): MapMarker | undefined {
+    const inOrder = [...members].sort((one, other) =>
+        one.id < other.id ? -1 : 1,
+    )
+    return inOrder.find(({ id }) => id > (selectedId ?? '')) ?? inOrder[0]
+}

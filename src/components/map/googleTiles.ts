@@ -1,0 +1,52 @@
+import type { Palette } from '../../theme/tokens'
+import type { Outlook } from './viewport'
+
+export type TileState = 'waiting' | 'shown' | 'refused'
+
+/** Google draws only the ground, and follows our outlook. So markers and routes work whatever becomes of it. */
+export interface GoogleGroundProps extends Outlook {
+    readonly onTiles: (state: TileState) => void
+}
+
+interface StyleRule {
+    featureType?: string
+    elementType?: string
+    stylers: object[]
+}
+
+/** Google's map in the app's own colours, with nothing on it that could be taken for a marker. */
+export function tileStyle({
+    ground,
+    raised,
+    hairline,
+    muted,
+    page,
+    primary,
+}: Palette): StyleRule[] {
+    return [
+        { elementType: 'geometry', stylers: [{ color: ground }] },
+        { elementType: 'labels.icon', stylers: [{ visibility: 'off' }] },
+        { elementType: 'labels.text.fill', stylers: [{ color: muted }] },
+        { elementType: 'labels.text.stroke', stylers: [{ color: page }] },
+        {
+            featureType: 'landscape.man_made',
+            elementType: 'geometry.fill',
+            stylers: [{ color: raised }],
+        },
+        {
+            featureType: 'landscape.man_made',
+            elementType: 'geometry.stroke',
+            stylers: [{ color: muted }],
+        },
+        {
+            featureType: 'road',
+            elementType: 'geometry',
+            stylers: [{ color: hairline }],
+        },
+        {
+            featureType: 'water',
+            elementType: 'geometry',
+            stylers: [{ color: primary.fill }],
+        },
+    ]
+}

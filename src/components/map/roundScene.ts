@@ -1,0 +1,37 @@
+import type { Point } from '@wardline/domain/geo/position'
+import type { Visit } from '@wardline/domain/rounds/schemas'
+import { VISIT_EMBLEMS } from '../emblems'
+import type { MapScene } from './scene'
+
+/** A round's checkpoints with their radii, the planned route between them, and the path that was walked. */
+export function sceneOfRound(
+    visits: readonly Pick<Visit, 'seq' | 'checkpoint' | 'status'>[],
+    path: readonly Point[] = [],
+): MapScene {
+    const next = visits.find(({ status }) => status === 'pending')
+    return {
+        markers: visits.map(({ seq, checkpoint, status }) => ({
+            id: checkpoint.id,
+            point: checkpoint,
+            kind: 'checkpoint',
+            tone: seq === next?.seq ? 'primary' : VISIT_EMBLEMS[status].tone,
+            text: String(seq),
+            label: checkpoint.name,
+            hollow: status === 'pending',
+        })),
+        routes: [
+            {
+                id: 'planned',
+                kind: 'planned',
+                points: visits.map(({ checkpoint }) => checkpoint),
+            },
+            { id: 'walked', kind: 'walked', points: path },
+        ],
+        circles: visits.map(({ checkpoint, status }) => ({
+            id: checkpoint.id,
+            centre: checkpoint,
+            radiusM: checkpoint.radiusM,
+            tone: VISIT_EMBLEMS[status].tone,
+        })),
+    }
+}

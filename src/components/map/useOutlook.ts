@@ -1,0 +1,75 @@
+import type { Point } from '@wardline/domain/geo/position'
+import { useState } from 'react'
+import {
+    fitting,
+    isInside,
+    type Outlook,
+    type Size,
+    toPixel,
+    type Viewport,
+} from './viewport'
+
+const EDGE = 12
+const LOOSEST_FIT = 0.5
+
+interface Framing {
+    readonly key: string
+    readonly size: Size
+    readonly outlook: Outlook
+    /** The user has moved the map, so it stays where they put it. */
+    readonly held: boolean
+}
+
+interface Steering {
+    readonly view: Viewport
+    readonly isHeld: boolean
+    readonly steer: (move: (view: Viewport) => Outlook) => void
+    readonly release: () => void
+}
+
+function stillFits(
+    view: Viewport,
+    ideal: Outlook,
+    points: readonly Point[],
+): boolean {
+    if (
+        view.zoom === ideal.zoom &&
+        view.centre.lat === ideal.centre.lat &&
+        view.centre.lng === ideal.centre.lng
+    )
+        return true
+    return (
+        Math.abs(ideal.zoom - view.zoom) < LOOSEST_FIT &&
+        points.every((point) => isInside(view, toPixel(view, point), EDGE))
+    )
+}
+
+/** Frames the points, and frames them anew only when they outgrow it, so that the map does not creep as people walk. */
+export function useOutlook(
+    points: readonly Point[],
+    size: Size,
+    key: string,
+): Steering {
+    const fitted = { key, size, outlook: fitting(points, size), held: false }
+    const [framing, setFraming] = useState<Framing>(fitted)
+    const view = { ...framing.outlook, ...size }
+    const stands =
+        framing.held ||
+        (framing.size === size && stillFits(view, fitted.outlook, points))
+    if (framing.key !== key || !stands) setFraming(fitted)
+
+    return {
+        view,
+        isHeld: framing.held,
+        steer: (move) => {
+            setFraming((last) => ({
+                ...last,
+                outlook: move({ ...last.outlook, ...size }),
+                held: true,
+            }))
+        },
+        release: () => {
+            setFraming(fitted)
+        },
+    }
+}
