@@ -1,0 +1,41 @@
+import { execFile } from 'node:child_process'
+import { fileURLToPath } from 'node:url'
+import type { Stage } from './stage.ts'
+
+const COMMAND = fileURLToPath(
+    new URL('../../server/src/vendor.ts', import.meta.url),
+)
+
+export interface Outcome {
+    readonly succeeded: boolean
+    readonly stdout: string
+    readonly stderr: string
+}
+
+/** Runs what `npm run org --` runs, against a stage's database and mailbox. */
+export function runVendorCommand(
+    {
+        databaseUrl,
+        mailbox,
+        url,
+    }: Pick<Stage, 'databaseUrl' | 'mailbox' | 'url'>,
+    ...words: string[]
+): Promise<Outcome> {
+    const env = {
+        ...process.env,
+        DATABASE_URL: databaseUrl,
+        SMTP_URL: mailbox.url,
+        MAIL_FROM: 'Wardline <wardline@example.com>',
+        PUBLIC_URL: url,
+    }
+    return new Promise((resolve) => {
+        execFile(
+            process.execPath,
+            [COMMAND, ...words],
+            { env },
+            (error, stdout, stderr) => {
+                resolve({ succeeded: error === null, stdout, stderr })
+            },
+        )
+    })
+}
