@@ -1,7 +1,44 @@
+import type { PushGateway } from '../../device/push/pushGateway'
 import type { Core } from '../core'
+import { type AlertActions, createAlertActions } from './alertActions'
+import { type Board, createBoard } from './board'
+import { type Chimes, createChimes } from './chimes'
+import { changedHands, liveToken, worksTheDesk } from './duty'
+import { keepReadsFresh } from './freshReads'
+import { createLiveFeed, type LiveFeed } from './liveFeed'
+import { createRinger, type Ringer } from './ringer'
+import { type ConfirmShown, createShownReceipts } from './shownReceipts'
 
-export type LiveServices = object
+export interface LiveServices {
+    readonly live: Pick<LiveFeed, 'store' | 'onFrame' | 'poll'> & Chimes
+    readonly push: PushGateway
+    readonly board: Board
+    readonly desk: AlertActions &
+        Ringer & { readonly confirmShown: ConfirmShown }
+}
 
-export function createLiveServices(_core: Core): LiveServices {
-    return {}
+export function createLiveServices(core: Core): LiveServices {
+    const feed = createLiveFeed(core)
+    const { store, onFrame, poll } = feed
+    const push = core.devices.pushOver(feed)
+    // The ringer listens first: it sounds before anything is drawn, and sees a lost sign-in before the store is emptied.
+    const ringer = createRinger(core, store)
+    keepReadsFresh(core, feed)
+
+    core.session.store.subscribe((now, before) => {
+        if (!changedHands(now, before)) return
+        push.register(liveToken(now))
+        if (now.lapsed && worksTheDesk(now)) core.reads.client.clear()
+    })
+
+    return {
+        push,
+        live: { store, onFrame, poll, ...createChimes(core, store, push) },
+        board: createBoard(core, feed),
+        desk: {
+            ...createAlertActions(core, feed),
+            ...ringer,
+            confirmShown: createShownReceipts(core),
+        },
+    }
 }

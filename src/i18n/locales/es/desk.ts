@@ -1,4 +1,116 @@
 import type { Translated } from '@wardline/domain/locales/languages'
 import type { desk as english } from '../en/desk'
 
-export const desk: Translated<typeof english> = {}
+export const desk: Translated<typeof english> = {
+    banner: {
+        region: 'Emergencias',
+        needsHelp: 'Emergencia: {{name}} necesita ayuda',
+        handled: '{{operator}} está ayudando a {{name}}',
+        reminder: 'Sigue sin resolver: la emergencia de {{name}}',
+        several: '{{count}} emergencias esperan respuesta',
+        unacknowledged: 'sin atender',
+        acknowledgeName: 'Atender la emergencia de {{name}}',
+        mistake: 'Enviada por error, según el vigilante',
+        presses: 'Pulsado {{count}} veces',
+        late: 'Pulsado a las {{pressed}}, recibido a las {{received}}',
+        more_one: '{{count}} emergencia más',
+        more_other: '{{count}} emergencias más',
+        fewer: 'Ver menos',
+    },
+    link: {
+        live: 'En vivo',
+        connecting: 'Conectando',
+        reconnecting: 'Reconectando',
+        offline: 'Sin conexión',
+        reconnectingNotice:
+            'Reconectando. Las alertas se consultan cada pocos segundos; la última vez, {{ago}}.',
+        offlineNotice:
+            'Sin conexión. Ninguna emergencia puede llegar a este puesto. Actualizado {{ago}}.',
+        neverHeard:
+            'Sin conexión. Ninguna emergencia puede llegar a este puesto.',
+    },
+    sound: {
+        on: 'Con sonido',
+        off: 'Sin sonido',
+        blocked: 'El sonido está bloqueado: una emergencia no se oiría.',
+        unblock: 'Activar sonido',
+        test: 'Con sonido. Pulsa para probarlo',
+        tested: 'Si no has oído el aviso, sube el volumen',
+    },
+    stayOpen:
+        'Mantén Wardline abierto y con volumen. Un teléfono bloqueado no puede sonar por una emergencia.',
+    lapsed: {
+        title: 'Se ha cerrado la sesión de este puesto',
+        hint: 'No le llegará ninguna emergencia hasta que alguien inicie sesión.',
+        signIn: 'Volver a iniciar sesión',
+        hush: 'Silenciar la alarma',
+    },
+    figures: {
+        onPatrol: 'De ronda',
+        openAlerts: 'Alertas abiertas',
+    },
+    views: { label: 'Vista', list: 'Resumen', map: 'Mapa' },
+    site: 'Recinto',
+    allSites: 'Todos los recintos',
+    attention: 'Requiere atención',
+    allClear: 'Todo en orden',
+    allClearHint: 'No hay ninguna alerta pendiente.',
+    unsure: 'No consta ninguna alerta',
+    unsureHint: 'Sin conexión no pueden llegar alertas nuevas.',
+    allAlerts: 'Ver las {{count}} alertas',
+    inProgress: 'Rondas en curso',
+    nobodyOut: 'No hay nadie de ronda',
+    nobodyOutHint:
+        'Una ronda aparece aquí y en el mapa cuando su vigilante la inicia.',
+    allRounds: 'Ver las {{count}} rondas',
+    closePanel: 'Cerrar el panel',
+    markers: {
+        stale: '{{name}} · {{ago}}',
+        emergency: 'Emergencia: {{name}}',
+    },
+    rounds: {
+        groups: {
+            atRisk: 'En riesgo',
+            inProgress: 'En curso',
+            dueNext: 'Próximas',
+            justEnded: 'Recién terminadas',
+        },
+        pulses: {
+            sos: 'SOS',
+            silent: 'Sin contacto',
+            late: 'Con retraso',
+            closing: 'Termina pronto',
+            notStarted: 'Sin iniciar',
+            onTime: 'A tiempo',
+        },
+        seen: 'Visto {{ago}}',
+        notSeen: 'Aún sin posición',
+        startsIn: 'empieza en {{span}}',
+        left: 'quedan {{span}}',
+        ended: 'terminó a las {{time}}',
+        nobody: 'Sin asignar',
+        emptyTitle: 'Ahora no hay rondas',
+        emptyHint:
+            'Las rondas aparecen aquí cuando se acerca su hora. Las planifica un administrador.',
+        chooseTitle: 'Elige una ronda',
+        chooseHint: 'Su progreso en vivo se abre aquí.',
+    },
+    round: {
+        pageTitle: 'Ronda',
+        window: 'Franja',
+        started: 'Inicio',
+        walked: 'Recorrido',
+        checkpoints: 'Puntos de control',
+        occurrences: 'Incidencias',
+        alerts: 'Alertas sin resolver',
+        record: 'Registro completo',
+        reassign: 'Reasignar',
+        reassignTitle: 'Reasignar {{round}}',
+        reassignHint:
+            'Solo cambia esta ronda. Con varios vigilantes, se la queda el primero que la inicie.',
+        reassigned: 'Ronda reasignada',
+        patrollers: 'Vigilantes',
+        noMatch: 'Ningún vigilante coincide.',
+        narrow: 'Busca para encontrar a los otros {{count}}.',
+    },
+}

@@ -1,0 +1,82 @@
+import { alertsApi } from '@wardline/domain/alerts/api'
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { SECOND } from '@wardline/domain/time/units'
+import type { Core } from '../core'
+import type { LiveFeed } from './liveFeed'
+
+// An operator whose acknowledgement is going nowhere must learn it while it still matters.
+const ACKNOWLEDGE_PATIENCE = 6 * SECOND
+
+/** What an operator does to alerts. Each rejects with an `ApiFailure`. */
+export interface AlertActions {
+    readonly acknowledge: (alertId: string) => Promise<Alert>
+    readonly addNote: (alertId: string, note: string) => Promise<Alert>
+    /** `presses` is how many presses of SOS the operator had seen when they began the note. */
+    readonly resolve: (
+        alertId: string,
+        note: string,
+        presses: number,
+    ) => Promise<Alert>
+    readonly acknowledgeSeveral: (
+        alertIds: string[],
+    ) => Promise<{ alerts: Alert[] }>
+    readonly resolveSeveral: (
+        alertIds: string[],
+        note: string,
+    ) => Promise<{ alerts: Alert[] }>
+}
+
+export function createAlertActions(
+    { api }: Core,
+    feed: LiveFeed,
+): AlertActions {
+    /** The reply goes into the store, so that the desk's own actions show with the socket down. */
+    async function act<Reply extends Alert | { alerts: Alert[] }>(
+        request: () => Promise<Reply>,
+    ): Promise<Reply> {
+        const take = feed.expectReply()
+        try {
+            const reply = await request()
+            const told: Alert | { alerts: Alert[] } = reply
+            take('alerts' in told ? told.alerts : [told])
+            return reply
+        } catch (error) {
+            // A refusal means that this desk was behind, and a lost reply that it may be.
+            void feed.poll()
+            throw error
+        }
+    }
+
+    return {
+        acknowledge: (alertId) =>
+            act(() =>
+                api.within(ACKNOWLEDGE_PATIENCE)(alertsApi.acknowledge, {
+                    params: { alertId },
+                }),
+            ),
+        addNote: (alertId, note) =>
+            act(() =>
+                api.call(alertsApi.addNote, {
+                    params: { alertId },
+                    body: { note },
+                }),
+            ),
+        resolve: (alertId, note, presses) =>
+            act(() =>
+                api.call(alertsApi.resolve, {
+                    params: { alertId },
+                    body: { note, presses },
+                }),
+            ),
+        acknowledgeSeveral: (alertIds) =>
+            act(() =>
+                api.call(alertsApi.acknowledgeSeveral, { body: { alertIds } }),
+            ),
+        resolveSeveral: (alertIds, note) =>
+            act(() =>
+                api.call(alertsApi.resolveSeveral, {
+                    body: { alertIds, note },
+                }),
+            ),
+    }
+}

@@ -1,0 +1,126 @@
+import { roundsApi } from '@wardline/domain/rounds/api'
+import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import type { LivePosition } from '@wardline/domain/tracking/schemas'
+import {
+    BLANK_BOARD,
+    type BoardStore,
+    createBoardStore,
+} from '../../stores/boardStore'
+import type { Core } from '../core'
+import { changedHands, isOnDuty } from './duty'
+import { gathering } from './gathering'
+import type { LiveFeed } from './liveFeed'
+
+// Rounds become due, and stop being recent, with no event to say so.
+const READ_EVERY = MINUTE
+const READ_WHILE_POLLING_EVERY = 10 * SECOND
+
+export interface Board {
+    readonly store: BoardStore
+    /** Reads the board again. A failure goes to the store. */
+    readonly read: () => Promise<void>
+    /** Takes in a round from the reply to one of the desk's own requests. */
+    readonly take: (round: RoundSummary) => void
+}
+
+/** The desk's rounds and positions. However fast events come, screens are told only a few times a second. */
+export function createBoard(
+    { api, clock, session }: Core,
+    feed: LiveFeed,
+): Board {
+    const store = createBoardStore()
+    const rounds = new Map<string, RoundSummary>()
+    const positions = new Map<string, LivePosition>()
+    let changedDuringRead = new Set<string>()
+    let readAt = 0
+
+    function publishRounds(): void {
+        if (store.getState().rounds)
+            store.setState({ rounds: [...rounds.values()] })
+    }
+    const publishRoundsSoon = gathering(SECOND / 4, publishRounds)
+    const publishPositionsSoon = gathering(SECOND, () => {
+        store.setState({ positions: new Map(positions) })
+    })
+
+    function mergeRound(round: RoundSummary): void {
+        changedDuringRead.add(round.id)
+        if (round.version >= (rounds.get(round.id)?.version ?? 0))
+            rounds.set(round.id, round)
+    }
+
+    function mergePositions(moved: readonly LivePosition[]): void {
+        for (const position of moved) {
+            if (position.at > (positions.get(position.roundId)?.at ?? 0))
+                positions.set(position.roundId, position)
+        }
+    }
+
+    async function read(): Promise<void> {
+        if (!isOnDuty(session.store.getState())) return
+        const current = new Set<string>()
+        changedDuringRead = current
+        const isOvertaken = (): boolean => changedDuringRead !== current
+        try {
+            const reply = await api.call(roundsApi.board)
+            if (isOvertaken()) return
+            for (const round of reply.rounds) mergeRound(round)
+            mergePositions(reply.positions)
+            for (const id of [...rounds.keys(), ...positions.keys()].filter(
+                (known) => !current.has(known),
+            )) {
+                rounds.delete(id)
+                positions.delete(id)
+            }
+            readAt = clock.now()
+            store.setState({
+                rounds: [...rounds.values()],
+                positions: new Map(positions),
+                error: null,
+            })
+        } catch (error) {
+            if (isOvertaken()) return
+            readAt = 0
+            store.setState({ error: error as Error })
+        }
+    }
+    const readSoon = gathering(SECOND / 20, read)
+
+    function readIfOlderThan(age: number): void {
+        if (clock.now() - readAt >= age) readSoon()
+    }
+
+    feed.onPolled(() => {
+        readIfOlderThan(READ_WHILE_POLLING_EVERY)
+    })
+    feed.onFrame((frame) => {
+        if (!isOnDuty(session.store.getState())) return
+        if (frame.type === 'position.updated') {
+            mergePositions(frame.positions)
+            publishPositionsSoon()
+        } else if (frame.type === 'round.updated') {
+            mergeRound(frame.round)
+            publishRoundsSoon()
+        } else if (frame.type === 'heartbeat') readIfOlderThan(READ_EVERY)
+        else if (frame.type === 'snapshot' || frame.type === 'rounds.changed')
+            readSoon()
+    })
+    session.store.subscribe((now, before) => {
+        if (!changedHands(now, before)) return
+        rounds.clear()
+        positions.clear()
+        changedDuringRead = new Set()
+        readAt = 0
+        store.setState(BLANK_BOARD)
+    })
+
+    return {
+        store,
+        read,
+        take: (round) => {
+            mergeRound(round)
+            publishRounds()
+        },
+    }
+}

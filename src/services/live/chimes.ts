@@ -1,0 +1,82 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { SECOND } from '@wardline/domain/time/units'
+import type { PushGateway } from '../../device/push/pushGateway'
+import {
+    emergenciesIn,
+    isEmergency,
+    type LiveStore,
+} from '../../stores/liveStore'
+import { userOf } from '../../stores/sessionStore'
+import type { Core } from '../core'
+import { worksTheDesk } from './duty'
+
+const BURST = 10 * SECOND
+
+export interface Chimes {
+    /** Keeps a patroller's phone silent while this holds, as for an SOS that the server has not heard of yet. */
+    readonly keepQuietWhile: (holds: () => boolean) => void
+}
+
+function isRoutineNews(alert: Alert): boolean {
+    return alert.status === 'open' && !isEmergency(alert)
+}
+
+/** Chimes once for each burst of routine alerts and messages. */
+export function createChimes(
+    { clock, devices, session }: Core,
+    store: LiveStore,
+    push: PushGateway,
+): Chimes {
+    const reasonsForQuiet = [
+        () => emergenciesIn(store.getState().alerts).length > 0,
+    ]
+    let burstBegan = -Infinity
+
+    // A sound could give away a patroller who is hiding.
+    function chime(): void {
+        if (
+            worksTheDesk(session.store.getState()) ||
+            !reasonsForQuiet.some((holds) => holds())
+        )
+            devices.alarm.chime()
+    }
+
+    function announce(): void {
+        if (!userOf(session.store.getState())?.pushEnabled) return
+        if (Math.abs(clock.now() - burstBegan) < BURST) return
+        burstBegan = clock.now()
+        chime()
+    }
+
+    push.onReceive((pushed) => {
+        if (pushed.type === 'push.test') chime()
+        if (pushed.type === 'alert.created' && isRoutineNews(pushed.alert))
+            announce()
+        if (
+            pushed.type === 'thread.changed' &&
+            pushed.newFrom !== null &&
+            pushed.newFrom !== userOf(session.store.getState())?.id
+        )
+            announce()
+    })
+    // What was raised while the socket was down is never pushed. It turns up in a poll or a snapshot.
+    store.subscribe(({ alerts, heardAt }, before) => {
+        const caughtUp =
+            before.heardAt !== null &&
+            heardAt !== before.heardAt &&
+            alerts !== before.alerts
+        if (
+            caughtUp &&
+            Object.values(alerts).some(
+                (alert) => isRoutineNews(alert) && !(alert.id in before.alerts),
+            )
+        )
+            announce()
+    })
+
+    return {
+        keepQuietWhile: (holds) => {
+            reasonsForQuiet.push(holds)
+        },
+    }
+}

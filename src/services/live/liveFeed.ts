@@ -1,0 +1,52 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import type { ServerFrame } from '@wardline/domain/live/frames'
+import type { PushLink } from '../../device/push/pushGateway'
+import { createLiveStore, type LiveStore } from '../../stores/liveStore'
+import type { Core } from '../core'
+import { beginWatch, type Watch } from './watch'
+
+/** The one owner of the socket. The store already holds a frame's alerts when its handlers run. */
+export interface LiveFeed extends PushLink {
+    readonly store: LiveStore
+    /** Tells each time that a poll is answered while the socket is down. */
+    readonly onPolled: (handler: () => void) => () => void
+    /** Asks for the current alerts now. It never rejects. */
+    readonly poll: () => Promise<void>
+    /** Call this before a request, and its result with the alerts in the reply. */
+    readonly expectReply: () => (alerts: readonly Alert[]) => void
+}
+
+export function createLiveFeed(core: Core): LiveFeed {
+    const store = createLiveStore()
+    const frameHandlers = new Set<(frame: ServerFrame) => void>()
+    const pollHandlers = new Set<() => void>()
+    let watch: Watch | undefined
+
+    return {
+        store,
+        connectAs: (token) => {
+            watch?.end()
+            watch = undefined
+            if (token === null) return
+            watch = beginWatch(core, store, token, {
+                onFrame: (frame) => {
+                    for (const handler of frameHandlers) handler(frame)
+                },
+                onPolled: () => {
+                    for (const handler of pollHandlers) handler()
+                },
+            })
+        },
+        onFrame: (handler) => {
+            frameHandlers.add(handler)
+            return () => frameHandlers.delete(handler)
+        },
+        onPolled: (handler) => {
+            pollHandlers.add(handler)
+            return () => pollHandlers.delete(handler)
+        },
+        send: (frame) => watch?.send(frame),
+        poll: async () => watch?.poll(),
+        expectReply: () => watch?.expectReply() ?? (() => undefined),
+    }
+}

@@ -1,0 +1,131 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import type { Headline } from '../../device/alarm/alarm'
+import { emergencyHeadline, whereabouts } from '../../i18n/alertSentence'
+import { translator } from '../../i18n/translator'
+import { emergenciesIn, type LiveStore } from '../../stores/liveStore'
+import type { Core } from '../core'
+import { isOnDuty, worksTheDesk } from './duty'
+
+export interface Ringer {
+    /** Stops the alarm of a desk that has lost its sign-in. An emergency is silenced only by acknowledging it. */
+    readonly hushLapse: () => void
+}
+
+interface Call {
+    /** The operator is called anew whenever this changes. */
+    readonly occasion: string
+    readonly sound: 'ring' | 'chime' | null
+    readonly headline: Headline | null
+}
+
+const NO_CALL: Call = { occasion: '', sound: null, headline: null }
+
+function callAbout(
+    alerts: readonly Alert[],
+    sound: 'ring' | 'chime',
+): Call | null {
+    const [first] = alerts
+    if (!first) return null
+    const title =
+        alerts.length > 1 && sound === 'ring'
+            ? translator.t('desk.banner.several', { count: alerts.length })
+            : emergencyHeadline(translator.t, first)
+    return {
+        sound,
+        occasion: alerts
+            .map(
+                ({ id, presses, notifiedAt }) =>
+                    `${sound} ${id} ${presses} ${notifiedAt}`,
+            )
+            .join(),
+        headline: {
+            title,
+            body: alerts
+                .map((alert) =>
+                    [
+                        alerts.length > 1 && alert.patroller?.name,
+                        whereabouts(translator.t, alert),
+                    ]
+                        .filter(Boolean)
+                        .join(': '),
+                )
+                .join('\n'),
+        },
+    }
+}
+
+/** Calls the operator, whatever screen is showing and whatever they chose for routine notifications. */
+export function createRinger(
+    { devices: { alarm, handset }, session }: Core,
+    store: LiveStore,
+): Ringer {
+    let current = NO_CALL
+    let lapse: 'ringing' | 'hushed' | null = null
+    let dutyStops: (() => void)[] = []
+
+    function dueCall(): Call {
+        if (lapse) {
+            return {
+                occasion: lapse,
+                sound: lapse === 'ringing' ? 'ring' : null,
+                headline: {
+                    title: translator.t('desk.lapsed.title'),
+                    body: translator.t('desk.lapsed.hint'),
+                },
+            }
+        }
+        if (!isOnDuty(session.store.getState())) return NO_CALL
+        const emergencies = emergenciesIn(store.getState().alerts)
+        return (
+            callAbout(
+                emergencies.filter(({ status }) => status === 'open'),
+                'ring',
+            ) ??
+            callAbout(
+                emergencies.filter(({ reminding }) => reminding),
+                'chime',
+            ) ??
+            NO_CALL
+        )
+    }
+
+    function update(): void {
+        const call = dueCall()
+        if (call.occasion === current.occasion) return
+        if (call.sound === 'ring') alarm.ring()
+        else if (current.sound === 'ring') alarm.silence()
+        if (call.sound === 'chime') alarm.chime()
+        alarm.proclaim(call.headline)
+        current = call
+    }
+
+    function takeUpDuty(): (() => void)[] {
+        return [
+            handset.keepAwake(),
+            alarm.watchBlocked((soundBlocked) => {
+                store.setState({ soundBlocked })
+            }),
+        ]
+    }
+
+    store.subscribe(({ alerts }, before) => {
+        if (alerts !== before.alerts) update()
+    })
+    session.store.subscribe((now, before) => {
+        if (isOnDuty(now) !== isOnDuty(before)) {
+            for (const stop of dutyStops) stop()
+            dutyStops = isOnDuty(now) ? takeUpDuty() : []
+        }
+        if (!worksTheDesk(now) || !now.lapsed) lapse = null
+        // Whoever has only just opened the app on an old sign-in is looking at it, and needs no siren.
+        else lapse ??= store.getState().heardAt === null ? 'hushed' : 'ringing'
+        update()
+    })
+
+    return {
+        hushLapse: () => {
+            lapse &&= 'hushed'
+            update()
+        },
+    }
+}

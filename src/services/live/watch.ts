@@ -1,0 +1,154 @@
+import { alertsApi } from '@wardline/domain/alerts/api'
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import {
+    type ClientFrame,
+    type ServerFrame,
+    SILENCE_LIMIT,
+} from '@wardline/domain/live/frames'
+import { SECOND } from '@wardline/domain/time/units'
+import type { LiveState, LiveStore } from '../../stores/liveStore'
+import { onReconnect } from '../../stores/reachStore'
+import type { Core } from '../core'
+import { createAlertLedger } from './alertLedger'
+import { createLiveSocket } from './liveSocket'
+
+const POLL_EVERY = 3 * SECOND
+const POLL_PATIENCE = 8 * SECOND
+
+export interface WatchEvents {
+    readonly onFrame: (frame: ServerFrame) => void
+    /** A poll was answered while the socket is down. */
+    readonly onPolled: () => void
+}
+
+export interface Watch {
+    readonly send: (frame: ClientFrame) => void
+    readonly poll: () => Promise<void>
+    readonly expectReply: () => (alerts: readonly Alert[]) => void
+    readonly end: () => void
+}
+
+/** Keeps the store true for one sign-in: by the socket, and by polling whenever that is down. */
+export function beginWatch(
+    { api, clock, devices, reach, session }: Core,
+    store: LiveStore,
+    token: string,
+    events: WatchEvents,
+): Watch {
+    const ledger = createAlertLedger()
+    let connected = ledger.mark()
+    let nextPoll: ReturnType<typeof setTimeout> | undefined
+    let polling: Promise<void> | undefined
+    let hasEnded = false
+
+    const isLive = (): boolean => store.getState().link === 'live'
+
+    function publish(changes?: Partial<LiveState>): void {
+        if (!hasEnded) store.setState({ alerts: ledger.alerts(), ...changes })
+    }
+
+    function pollLater(): void {
+        nextPoll = setTimeout(() => void poll(), POLL_EVERY)
+    }
+
+    async function pollOnce(): Promise<void> {
+        const asked = ledger.mark()
+        const reply = await api
+            .within(POLL_PATIENCE)(alertsApi.current)
+            .catch(() => null)
+        polling = undefined
+        if (hasEnded) return
+        if (reply) ledger.takePoll(reply.alerts, asked)
+        if (isLive()) {
+            publish()
+            return
+        }
+        pollLater()
+        publish(
+            reply
+                ? { link: 'reconnecting', heardAt: clock.now() }
+                : { link: 'offline' },
+        )
+        if (reply) events.onPolled()
+    }
+
+    function poll(): Promise<void> {
+        clearTimeout(nextPoll)
+        polling ??= pollOnce()
+        return polling
+    }
+
+    function onFrame(frame: ServerFrame): void {
+        if (frame.type === 'snapshot') {
+            clearTimeout(nextPoll)
+            clock.learn(frame.now)
+            ledger.takeSnapshot(frame.alerts, connected)
+            publish({ link: 'live', heardAt: frame.now })
+        } else if (frame.type === 'heartbeat' && isLive()) {
+            clock.learn(frame.now)
+            publish({ heardAt: frame.now })
+        } else if ('alert' in frame) {
+            ledger.takeEvent(frame.alert)
+            publish()
+        }
+        events.onFrame(frame)
+    }
+
+    function fallBackOnPolling(): void {
+        if (isLive()) publish({ link: 'reconnecting' })
+        void poll()
+    }
+
+    const socket = createLiveSocket(devices.network, token, {
+        onFrame,
+        onLost: fallBackOnPolling,
+        // It may have been an alert.
+        onUnreadable: () => void poll(),
+        onDialling: () => {
+            connected = ledger.mark()
+        },
+        onSignedOut: () => {
+            session.store.setState({ lapsed: true })
+        },
+    })
+
+    function startOver(): void {
+        socket.dial()
+        fallBackOnPolling()
+    }
+
+    const stops = [
+        onReconnect(reach, () => {
+            if (!isLive()) startOver()
+        }),
+        reach.subscribe((now, before) => {
+            if (before.connected && !now.connected) startOver()
+        }),
+        devices.handset.onForeground(() => {
+            // The watchdog does not run while the app is suspended.
+            const quietFor = clock.now() - (store.getState().heardAt ?? 0)
+            if (!isLive() || quietFor > SILENCE_LIMIT) startOver()
+        }),
+    ]
+    socket.dial()
+    pollLater()
+
+    return {
+        poll,
+        send: socket.send,
+        expectReply: () => {
+            const asked = ledger.mark()
+            return (alerts) => {
+                ledger.takeReply(alerts, asked)
+                publish()
+            }
+        },
+        end: () => {
+            hasEnded = true
+            clearTimeout(nextPoll)
+            socket.hangUp()
+            for (const stop of stops) stop()
+            store.setState({ link: 'reconnecting', heardAt: null, alerts: {} })
+        },
+    }
+}

@@ -1,0 +1,53 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+/** While it is `reconnecting`, alerts are polled. It is `offline` once a poll has failed too. */
+export type Link = 'live' | 'reconnecting' | 'offline'
+
+export type AlertsById = Readonly<Record<string, Alert>>
+
+export interface LiveState {
+    readonly link: Link
+    /** When the alerts were last known to be complete. Null until they first are. */
+    readonly heardAt: number | null
+    /** Every unresolved alert, and those lately seen resolved. A patroller has only their own emergencies. */
+    readonly alerts: AlertsById
+    readonly soundBlocked: boolean
+}
+
+export type LiveStore = StoreApi<LiveState>
+
+export function createLiveStore(): LiveStore {
+    return createStore<LiveState>(() => ({
+        link: 'reconnecting',
+        heardAt: null,
+        alerts: {},
+        soundBlocked: false,
+    }))
+}
+
+export function isEmergency({ facts }: Alert): boolean {
+    return facts.type === 'emergency'
+}
+
+function rankOf(alert: Alert): number {
+    return (isEmergency(alert) ? 0 : 2) + (alert.status === 'open' ? 0 : 1)
+}
+
+/** Emergencies first, the longest waiting on top. Then routine alerts, the newest on top. Open ones lead both. */
+export function unresolvedIn(alerts: AlertsById): Alert[] {
+    return Object.values(alerts)
+        .filter(({ status }) => status !== 'resolved')
+        .sort(
+            (one, other) =>
+                rankOf(one) - rankOf(other) ||
+                (one.waitingSince - other.waitingSince) *
+                    (isEmergency(one) ? 1 : -1) ||
+                one.id.localeCompare(other.id),
+        )
+}
+
+/** The unresolved ones, in the same order. */
+export function emergenciesIn(alerts: AlertsById): Alert[] {
+    return unresolvedIn(alerts).filter(isEmergency)
+}
