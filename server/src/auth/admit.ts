@@ -1,5 +1,9 @@
 import type { Role } from '@wardline/domain/accounts/schemas'
-import { type Access, ROLES_WITH_ACCESS } from '@wardline/domain/api/endpoint'
+import {
+    type Access,
+    type MemberAccess,
+    ROLES_WITH_ACCESS,
+} from '@wardline/domain/api/endpoint'
 import type { Db } from '../platform/database.ts'
 import { Refusal } from '../platform/refusal.ts'
 import { bearerOf } from './tokens.ts'
@@ -17,6 +21,19 @@ export interface Bearer {
     readonly member: Member | null
 }
 
+function signedIn(bearer: Bearer | null): Bearer {
+    if (!bearer) throw new Refusal(401, 'signInNeeded')
+    return bearer
+}
+
+export function entitled(bearer: Bearer | null, access: MemberAccess): Member {
+    const { member } = signedIn(bearer)
+    if (!member) throw new Refusal(403, 'customersOnly')
+    if (!ROLES_WITH_ACCESS[access].includes(member.role))
+        throw new Refusal(403, 'notYourRole')
+    return member
+}
+
 export async function admit(
     db: Db,
     token: string | undefined,
@@ -25,10 +42,5 @@ export async function admit(
 ): Promise<Bearer | Member | null> {
     if (access === 'public') return null
     const bearer = token === undefined ? null : await bearerOf(db, token, now)
-    if (!bearer) throw new Refusal(401, 'signInNeeded')
-    if (access === 'signedIn') return bearer
-    if (!bearer.member) throw new Refusal(403, 'customersOnly')
-    if (!ROLES_WITH_ACCESS[access].includes(bearer.member.role))
-        throw new Refusal(403, 'notYourRole')
-    return bearer.member
+    return access === 'signedIn' ? signedIn(bearer) : entitled(bearer, access)
 }

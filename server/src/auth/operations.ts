@@ -1,11 +1,15 @@
 import type { Account } from '@wardline/domain/accounts/schemas'
 import type { Admission } from '@wardline/domain/accounts/signInApi'
 import { organisationById } from '../organisations/operations.ts'
+import type { Context } from '../platform/context.ts'
 import type { Db } from '../platform/database.ts'
 import { found } from '../platform/refusal.ts'
 import { holderOfAddress, userById } from '../users/operations.ts'
 import type { Bearer } from './admit.ts'
+import { deleteExpired } from './expiryQueries.ts'
 import { bearerOf, hashOfToken, issueToken, revokeTokens } from './tokens.ts'
+
+const CLEARED_AT_ONCE = 500
 
 export async function accountOf(
     db: Db,
@@ -40,4 +44,8 @@ export function signOut(pool: Db, token: string): Promise<void> {
         .execute((db) =>
             revokeTokens(db, { tokenHash: hashOfToken(token).toString('hex') }),
         )
+}
+
+export function clearExpired({ db }: Context, now: number): Promise<number> {
+    return deleteExpired(db, new Date(now), CLEARED_AT_ONCE)
 }

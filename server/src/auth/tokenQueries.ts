@@ -1,7 +1,13 @@
-import type { Insertable } from 'kysely'
+import {
+    type Expression,
+    type Insertable,
+    type SelectQueryBuilder,
+    sql,
+} from 'kysely'
 import { jsonObjectFrom } from 'kysely/helpers/postgres'
 import type { Revocation } from '../live/announce.ts'
 import type { Db } from '../platform/database.ts'
+import type { Tables } from '../platform/tables.ts'
 import type { Bearer } from './admit.ts'
 import type { AccountTables } from './tables.ts'
 
@@ -12,14 +18,18 @@ export async function insertToken(
     await db.insertInto('tokens').values(token).execute()
 }
 
-export function selectLiveToken(
-    db: Db,
-    hash: Buffer,
-    now: Date,
-): Promise<(Bearer & { expiresAt: Date }) | undefined> {
+export interface LiveToken extends Bearer {
+    readonly hash: Buffer
+    readonly expiresAt: Date
+}
+
+type TokenQuery = SelectQueryBuilder<Tables, 'tokens', LiveToken>
+
+function liveTokens(db: Db, now: Date | Expression<Date>): TokenQuery {
     return db
         .selectFrom('tokens')
         .select((from) => [
+            'hash',
             'email',
             'expires_at as expiresAt',
             jsonObjectFrom(
@@ -41,20 +51,44 @@ export function selectLiveToken(
                     .where('organisations.active', '=', true),
             ).as('member'),
         ])
-        .where('hash', '=', hash)
         .where('expires_at', '>', now)
-        .executeTakeFirst()
 }
 
-export async function extendToken(
+/** Not yet run, so that an SOS can look its sender up within its own statement. */
+export function liveToken(
     db: Db,
-    hash: Buffer,
+    hash: Buffer | Expression<Buffer>,
+    now: Date | Expression<Date>,
+): TokenQuery {
+    return liveTokens(db, now).where('hash', '=', hash)
+}
+
+export function selectLiveTokens(
+    db: Db,
+    hashes: readonly Buffer[],
+    now: Date,
+): Promise<LiveToken[]> {
+    return liveTokens(db, now)
+        .where('hash', '=', sql<Buffer>`any(${hashes})`)
+        .execute()
+}
+
+/** A token that is locked is being renewed or revoked by someone else. Waiting for it could deadlock. */
+export async function extendTokens(
+    db: Db,
+    hashes: readonly Buffer[],
     until: Date,
 ): Promise<void> {
+    const free = db
+        .selectFrom('tokens')
+        .select('hash')
+        .where('hash', 'in', hashes)
+        .forUpdate()
+        .skipLocked()
     await db
         .updateTable('tokens')
         .set({ expires_at: until })
-        .where('hash', '=', hash)
+        .where('hash', 'in', free)
         .execute()
 }
 

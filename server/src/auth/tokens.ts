@@ -7,10 +7,12 @@ import type { Bearer } from './admit.ts'
 import {
     bindLooseTokens,
     deleteTokens,
-    extendToken,
+    extendTokens,
     insertToken,
-    selectLiveToken,
+    selectLiveTokens,
 } from './tokenQueries.ts'
+
+export { liveToken } from './tokenQueries.ts'
 
 const TOKEN_LIFE = 30 * DAY
 const RENEW_EVERY = DAY
@@ -35,18 +37,38 @@ export async function issueToken(
     return token
 }
 
-/** Who holds this token. Using it renews it, so none runs out mid-shift. */
+/** Who holds each of these tokens. Using one renews it, so none runs out mid-shift. */
+export async function bearersOf(
+    db: Db,
+    tokens: readonly string[],
+    now: number,
+): Promise<(Bearer | null)[]> {
+    const hashes = tokens.map(hashOfToken)
+    const live = await selectLiveTokens(db, hashes, new Date(now))
+    const ageing = live
+        .filter(
+            ({ expiresAt }) =>
+                expiresAt.getTime() - now < TOKEN_LIFE - RENEW_EVERY,
+        )
+        .map((row) => row.hash)
+    if (ageing.length > 0)
+        await extendTokens(db, ageing, new Date(now + TOKEN_LIFE))
+    const bearers = new Map(
+        live.map((row) => [
+            row.hash.toString('hex'),
+            { email: row.email, member: row.member },
+        ]),
+    )
+    return hashes.map((digest) => bearers.get(digest.toString('hex')) ?? null)
+}
+
 export async function bearerOf(
     db: Db,
     token: string,
     now: number,
 ): Promise<Bearer | null> {
-    const digest = hashOfToken(token)
-    const row = await selectLiveToken(db, digest, new Date(now))
-    if (!row) return null
-    if (row.expiresAt.getTime() - now < TOKEN_LIFE - RENEW_EVERY)
-        await extendToken(db, digest, new Date(now + TOKEN_LIFE))
-    return { email: row.email, member: row.member }
+    const [bearer = null] = await bearersOf(db, [token], now)
+    return bearer
 }
 
 /** Ends sign-ins: their tokens stop working and their sockets close as the transaction commits. */

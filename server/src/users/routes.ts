@@ -1,13 +1,42 @@
 import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { DONE } from '@wardline/domain/api/fields'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../platform/serve.ts'
+import { invite, resendInvitation } from './invitations.ts'
 import { changeProfile, listColleagues } from './operations.ts'
+import {
+    changeColleague,
+    commitmentsOf,
+    deactivate,
+    reactivate,
+} from './staffing.ts'
 
 export function userRoutes(app: FastifyInstance): void {
-    const { db } = app.context
+    const { context } = app
+    const { db } = context
+
     serve(app, usersApi.list, async ({ caller }) => ({
         users: await listColleagues(db, caller.orgId),
     }))
+    serve(app, usersApi.invite, ({ caller, body }) =>
+        invite(context, caller, body),
+    )
+    serve(app, usersApi.resendInvitation, async ({ caller, params }) => {
+        await resendInvitation(context, caller.orgId, params.userId)
+        return DONE
+    })
+    serve(app, usersApi.change, ({ caller: { orgId }, params, body }) =>
+        changeColleague(db, { orgId, ...params }, body),
+    )
+    serve(app, usersApi.commitments, ({ caller: { orgId }, params }) =>
+        commitmentsOf(db, { orgId, ...params }),
+    )
+    serve(app, usersApi.deactivate, ({ caller: { orgId }, params, body }) =>
+        deactivate(db, { orgId, ...params }, body.evenIfLive),
+    )
+    serve(app, usersApi.reactivate, ({ caller: { orgId }, params }) =>
+        reactivate(context, { orgId, ...params }),
+    )
     serve(app, usersApi.changeProfile, ({ caller, body }) =>
         changeProfile(db, caller, body),
     )

@@ -8,7 +8,7 @@ export const accounts = {
     tooManyCodes:
         'Too many codes were asked for. Try again in {{minutes}} min, or use a passkey.',
     mailUndelivered:
-        'The code could not be sent, because the mail server is not answering. Try again shortly, or use a passkey.',
+        'The code could not be sent: the mail server did not take it. Check the address and try again shortly, or use a passkey.',
     passkeyRefused:
         'This passkey was not accepted. Sign in with an e-mailed code instead.',
     passkeyNotAdded:

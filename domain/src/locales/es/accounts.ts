@@ -11,7 +11,7 @@ export const accounts: Translated<typeof english> = {
     tooManyCodes:
         'Se han pedido demasiados códigos. Prueba dentro de {{minutes}} min o usa una llave de acceso.',
     mailUndelivered:
-        'No se pudo enviar el código porque el servidor de correo no responde. Prueba en un momento o usa una llave de acceso.',
+        'No se pudo enviar el código: el servidor de correo no lo aceptó. Revisa la dirección y prueba en un momento, o usa una llave de acceso.',
     passkeyRefused:
         'No se aceptó esta llave de acceso. Inicia sesión con un código por correo.',
     passkeyNotAdded:

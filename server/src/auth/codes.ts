@@ -1,0 +1,91 @@
+import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto'
+import { type Admission, CODE } from '@wardline/domain/accounts/signInApi'
+import type { Language } from '@wardline/domain/locales/languages'
+import { MINUTE } from '@wardline/domain/time/units'
+import type { Context } from '../platform/context.ts'
+import type { Mail } from '../platform/mailer.ts'
+import { Refusal } from '../platform/refusal.ts'
+import { wordingIn } from '../platform/wording.ts'
+import { deleteCode, replaceCode, spendTry } from './codeQueries.ts'
+import { signIn } from './operations.ts'
+import { refundAllowance, spendAllowance } from './rateLimits.ts'
+
+interface Applicant {
+    readonly email: string
+    readonly network: string
+}
+
+// With a fast hash, whoever read the table could try every code in seconds. This takes days.
+function hashOfCode(code: string, salt: Buffer): Promise<Buffer> {
+    return new Promise((resolve, reject) => {
+        scrypt(code, salt, 32, { cost: 4096 }, (error, hash) => {
+            if (error) reject(error)
+            else resolve(hash)
+        })
+    })
+}
+
+function codeMail(to: string, code: string, language: Language): Mail {
+    const t = wordingIn(language)
+    const half = CODE.digits / 2
+    return {
+        to,
+        subject: t('accounts.code.subject'),
+        text: t('accounts.code.text', {
+            code: `${code.slice(0, half)} ${code.slice(half)}`,
+            minutes: CODE.minutes,
+        }),
+    }
+}
+
+/** Nothing here looks the address up, so neither the answer nor its timing tells who is a customer. */
+export async function sendCode(
+    context: Context,
+    { email, network }: Applicant,
+    language: Language,
+): Promise<void> {
+    const { db, clock, mailer, log } = context
+    const fromHere = `${email} ${network}`
+    await spendAllowance(context, 'codesFromNetwork', network)
+    await spendAllowance(context, 'codesToAddressFromNetwork', fromHere)
+    await spendAllowance(context, 'codesToAddress', email)
+
+    const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0')
+    const salt = randomBytes(16)
+    const hash = await hashOfCode(code, salt)
+    try {
+        // Not through the mail queue, which would keep the code readable.
+        await mailer.send(codeMail(email, code, language))
+    } catch (error) {
+        log.warn({ err: error }, 'a sign-in code could not be mailed')
+        await refundAllowance(db, 'codesToAddressFromNetwork', fromHere)
+        await refundAllowance(db, 'codesToAddress', email)
+        throw new Refusal(503, 'mailUndelivered')
+    }
+    await replaceCode(
+        db,
+        { email, salt, hash },
+        new Date(clock.now() + CODE.minutes * MINUTE),
+    )
+}
+
+export async function signInWithCode(
+    context: Context,
+    { email, network }: Applicant,
+    code: string,
+): Promise<Admission> {
+    const now = context.clock.now()
+    const spent = new Refusal(400, 'codeSpent', {}, 'code')
+    await spendAllowance(context, 'attemptsFromNetwork', network)
+
+    const stored = await spendTry(context.db, email, CODE.tries, new Date(now))
+    if (!stored) throw spent
+    if (!timingSafeEqual(stored.hash, await hashOfCode(code, stored.salt))) {
+        const left = CODE.tries - stored.tries
+        throw left > 0 ? new Refusal(400, 'wrongCode', { left }, 'code') : spent
+    }
+    return context.db.transaction().execute(async (db) => {
+        if (!(await deleteCode(db, stored))) throw spent
+        return signIn(db, email, now)
+    })
+}

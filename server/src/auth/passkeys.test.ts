@@ -1,0 +1,169 @@
+import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { MINUTE } from '@wardline/domain/time/units'
+import { expect } from 'vitest'
+import { callerOf } from '../../../dev/server/caller.ts'
+import type { Stage } from '../../../dev/server/stage.ts'
+import { buildServer } from '../buildServer.ts'
+import { NIGHT, test } from '../test/scenario.ts'
+import { softAuthenticator } from '../test/softAuthenticator.ts'
+
+const REFUSED = { status: 400, code: 'passkeyRefused' }
+
+async function challengeFrom(stage: Stage) {
+    return (await callerOf(stage.url)(passkeysApi.signInOptions)).challenge
+}
+
+function signIn(
+    stage: Stage,
+    body: ReturnType<ReturnType<typeof softAuthenticator>['prove']>,
+) {
+    return callerOf(stage.url)(passkeysApi.signIn, { body })
+}
+
+test('a passkey signs its owner in until it is removed', async ({
+    stage,
+    firm: { guard },
+}) => {
+    const phone = softAuthenticator(stage.url)
+    const { id } = await phone.addTo(guard, '  Work   phone ')
+    await stage.advance(MINUTE)
+
+    const { account } = await signIn(
+        stage,
+        phone.prove(await challengeFrom(stage)),
+    )
+    expect(account.membership?.user.id).toBe(guard.id)
+    expect(await guard.call(passkeysApi.list)).toEqual({
+        passkeys: [
+            {
+                id,
+                name: 'Work phone',
+                createdAt: NIGHT,
+                usedAt: NIGHT + MINUTE,
+            },
+        ],
+    })
+
+    await guard.call(passkeysApi.remove, { params: { passkeyId: id } })
+    await expect(
+        signIn(stage, phone.prove(await challengeFrom(stage))),
+    ).rejects.toMatchObject(REFUSED)
+})
+
+test('a proof is refused when replayed, stale, for another site, from a locked phone or by another key', async ({
+    stage,
+    firm,
+}) => {
+    const phone = softAuthenticator(stage.url)
+    await phone.addTo(firm.guard)
+    const used = phone.prove(await challengeFrom(stage))
+    await signIn(stage, used)
+    await expect(signIn(stage, used)).rejects.toMatchObject(REFUSED)
+    const stale = phone.prove(await challengeFrom(stage))
+    stage.clock.set(NIGHT + 5 * MINUTE)
+
+    for (const proof of [
+        stale,
+        phone.prove(await challengeFrom(stage), {
+            origin: 'https://lookalike.example',
+        }),
+        phone.prove(await challengeFrom(stage), { unlocked: false }),
+        {
+            ...used,
+            response: softAuthenticator(stage.url).prove(
+                await challengeFrom(stage),
+            ).response,
+        },
+    ])
+        await expect(signIn(stage, proof)).rejects.toMatchObject(REFUSED)
+})
+
+test('a passkey is added only with its owner’s challenge, once, and ten at most', async ({
+    stage,
+    firm: { guard, admin },
+}) => {
+    const phone = softAuthenticator(stage.url)
+    const { challenge } = await guard.call(passkeysApi.addOptions)
+    await expect(
+        admin.call(passkeysApi.add, {
+            body: { name: 'Mine', credential: phone.create(challenge) },
+        }),
+    ).rejects.toMatchObject({ code: 'passkeyNotAdded' })
+
+    await phone.addTo(guard)
+    await expect(phone.addTo(admin)).rejects.toMatchObject({
+        code: 'passkeyNotAdded',
+    })
+
+    for (let kept = 1; kept < 10; kept += 1)
+        await softAuthenticator(stage.url).addTo(guard)
+    await expect(guard.call(passkeysApi.addOptions)).rejects.toThrow(
+        'You can keep 10 passkeys.',
+    )
+})
+
+test('deactivation ends a passkey for good', async ({
+    stage,
+    firm: { guard, admin },
+}) => {
+    const lostPhone = softAuthenticator(stage.url)
+    await lostPhone.addTo(guard)
+    const params = { userId: guard.id }
+
+    await admin.call(usersApi.deactivate, { params, body: {} })
+    await admin.call(usersApi.reactivate, { params })
+
+    await expect(
+        signIn(stage, lostPhone.prove(await challengeFrom(stage))),
+    ).rejects.toMatchObject(REFUSED)
+})
+
+test('the phone apps are named to their systems, and Android’s origin is accepted only once it is set', async ({
+    stage,
+    firm,
+}) => {
+    const fingerprint =
+        '91:F7:CB:F9:D6:81:53:1B:C7:A5:8F:B8:33:CC:A1:4D:AB:ED:E5:09:C5:10:8D:8B:B1:EC:68:87:1A:C6:3D:85'
+    const origin =
+        'android:apk-key-hash:kffL-daBUxvHpY-4M8yhTavt5QnFEI2LsexohxrGPYU'
+    const { app } = await buildServer({
+        ...stage.server.app.context,
+        settings: {
+            publicUrl: stage.url,
+            appleAppId: 'ABCDE12345.com.example.wardline',
+            androidApp: {
+                packageName: 'com.example.wardline',
+                fingerprints: [fingerprint],
+            },
+        },
+        logger: false,
+    })
+    const phone = softAuthenticator(stage.url)
+    await phone.addTo(firm.guard)
+
+    await expect(
+        signIn(stage, phone.prove(await challengeFrom(stage), { origin })),
+    ).rejects.toMatchObject(REFUSED)
+    const admitted = await app.inject({
+        method: 'POST',
+        url: passkeysApi.signIn.path,
+        body: phone.prove(await challengeFrom(stage), { origin }),
+    })
+    expect(admitted.json().account.email).toBe(firm.guard.email)
+
+    expect(
+        (await app.inject('/.well-known/assetlinks.json')).json(),
+    ).toMatchObject([
+        {
+            target: {
+                package_name: 'com.example.wardline',
+                sha256_cert_fingerprints: [fingerprint],
+            },
+        },
+    ])
+    expect(
+        (await app.inject('/.well-known/apple-app-site-association')).json(),
+    ).toEqual({ webcredentials: { apps: ['ABCDE12345.com.example.wardline'] } })
+    await app.close()
+})

@@ -1,0 +1,126 @@
+import type {
+    Colleague,
+    ColleagueChange,
+    Commitments,
+} from '@wardline/domain/accounts/usersApi'
+import { countLiveEmergencies } from '../alerts/raising.ts'
+import { removeAllPasskeys } from '../auth/passkeys.ts'
+import { adoptTokens, revokeTokens } from '../auth/tokens.ts'
+import { changingStaff } from '../organisations/operations.ts'
+import { plansLeftWithNobody } from '../plans/operations.ts'
+import type { Context } from '../platform/context.ts'
+import type { Db } from '../platform/database.ts'
+import { Refusal } from '../platform/refusal.ts'
+import { countLiveRounds } from '../rounds/access.ts'
+import { refuseTakenAddress } from './invitations.ts'
+import { announceAccountChange, reachableColleague } from './operations.ts'
+import { selectColleagues, updateUser } from './queries.ts'
+
+export interface StaffMember {
+    readonly orgId: string
+    readonly userId: string
+}
+
+function changingColleague(
+    pool: Db,
+    { orgId, userId }: StaffMember,
+    change: (db: Db, before: Colleague) => Promise<void>,
+): Promise<Colleague> {
+    return changingStaff(pool, orgId, async (db) => {
+        await change(db, await reachableColleague(db, orgId, userId))
+        return reachableColleague(db, orgId, userId)
+    })
+}
+
+async function requireAnotherAdmin(
+    db: Db,
+    orgId: string,
+    leaving: Colleague,
+): Promise<void> {
+    const admins = await selectColleagues(db, orgId, {
+        role: 'admin',
+        active: true,
+    })
+    if (admins.every(({ id }) => id === leaving.id))
+        throw new Refusal(409, 'lastAdmin', { name: leaving.displayName })
+}
+
+async function hasSomethingLive(db: Db, who: StaffMember): Promise<boolean> {
+    return (
+        (await countLiveRounds(db, who)) +
+            (await countLiveEmergencies(db, who)) >
+        0
+    )
+}
+
+export async function commitmentsOf(
+    db: Db,
+    who: StaffMember,
+): Promise<Commitments> {
+    await reachableColleague(db, who.orgId, who.userId)
+    return {
+        liveRounds: await countLiveRounds(db, who),
+        liveEmergencies: await countLiveEmergencies(db, who),
+        plansLeftWithNobody: await plansLeftWithNobody(
+            db,
+            who.orgId,
+            who.userId,
+        ),
+    }
+}
+
+export function changeColleague(
+    pool: Db,
+    who: StaffMember,
+    { displayName, phone, role }: ColleagueChange,
+): Promise<Colleague> {
+    return changingColleague(pool, who, async (db, before) => {
+        if (role !== undefined && role !== before.role) {
+            await requireAnotherAdmin(db, who.orgId, before)
+            // Only a patroller's screens can finish a round or follow an SOS.
+            if (
+                before.role === 'patroller' &&
+                (await hasSomethingLive(db, who))
+            )
+                throw new Refusal(409, 'roleWhileLive', {
+                    name: before.displayName,
+                })
+        }
+        await updateUser(db, who.userId, {
+            display_name: displayName,
+            phone,
+            role,
+        })
+        await announceAccountChange(db, who.orgId, who.userId)
+    })
+}
+
+export function deactivate(
+    pool: Db,
+    who: StaffMember,
+    evenIfLive: boolean,
+): Promise<Colleague> {
+    return changingColleague(pool, who, async (db, before) => {
+        await requireAnotherAdmin(db, who.orgId, before)
+        if (!evenIfLive && (await hasSomethingLive(db, who)))
+            throw new Refusal(409, 'somethingLive', {
+                name: before.displayName,
+            })
+        await updateUser(db, who.userId, { active: false })
+        await revokeTokens(db, { userId: who.userId })
+        // A lost phone must not get back in when its owner is reactivated.
+        await removeAllPasskeys(db, who.userId)
+    })
+}
+
+export function reactivate(
+    { db: pool, clock }: Context,
+    who: StaffMember,
+): Promise<Colleague> {
+    return changingColleague(pool, who, async (db, before) => {
+        await updateUser(db, who.userId, { active: true }).catch(
+            refuseTakenAddress,
+        )
+        await adoptTokens(db, before, clock.now())
+    })
+}
