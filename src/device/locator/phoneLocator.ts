@@ -1,0 +1,106 @@
+import * as Location from 'expo-location'
+import { PermissionsAndroid, Platform } from 'react-native'
+import { onBackgroundFixes, TRACKING_TASK } from './backgroundFixes'
+import { FIX_INTERVAL, fixFrom } from './fixes'
+import type { LocationPermission, Locator } from './locator'
+
+// With Android's default of 50 m between fixes, a live distance would freeze.
+const PACE = {
+    accuracy: Location.Accuracy.Highest,
+    timeInterval: FIX_INTERVAL,
+    distanceInterval: 0,
+}
+
+async function permission(): Promise<LocationPermission> {
+    const { granted, status, ios, android } =
+        await Location.getForegroundPermissionsAsync()
+    if (status === Location.PermissionStatus.UNDETERMINED) return 'undetermined'
+    if (!granted || !(await Location.hasServicesEnabledAsync())) return 'denied'
+    if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse')
+        return 'approximate'
+    const background = await Location.getBackgroundPermissionsAsync()
+    return background.granted ? 'always' : 'foreground'
+}
+
+async function askForAndroidExtras(
+    reach: 'foreground' | 'always',
+): Promise<void> {
+    // It rejects where the person leaves location switched off, which `permission` then reports.
+    if (!(await Location.hasServicesEnabledAsync()))
+        await Location.enableNetworkProviderAsync().catch(() => undefined)
+    // From Android 13, the notice that tells a guard of the tracking is hidden without this.
+    if (reach === 'always')
+        await PermissionsAndroid.request(
+            'android.permission.POST_NOTIFICATIONS',
+        )
+}
+
+export const phoneLocator: Locator = {
+    permission,
+    askPermission: async (reach) => {
+        const { granted } = await Location.requestForegroundPermissionsAsync()
+        if (granted && Platform.OS === 'android')
+            await askForAndroidExtras(reach)
+        if (granted && reach === 'always')
+            await Location.requestBackgroundPermissionsAsync()
+        return permission()
+    },
+    watch: (onFix) => {
+        let isStopped = false
+        let subscription: Location.LocationSubscription | undefined
+        let retry: ReturnType<typeof setTimeout> | undefined
+
+        function subscribe(): void {
+            Location.watchPositionAsync(
+                { ...PACE, mayShowUserSettingsDialog: false },
+                (reading) => {
+                    if (!isStopped) onFix(fixFrom(reading))
+                },
+            ).then(
+                (started) => {
+                    subscription = started
+                    if (isStopped) started.remove()
+                },
+                // It is refused without permission, which the person may give at any moment.
+                () => {
+                    if (!isStopped) retry = setTimeout(subscribe, FIX_INTERVAL)
+                },
+            )
+        }
+
+        subscribe()
+        return () => {
+            isStopped = true
+            clearTimeout(retry)
+            subscription?.remove()
+        }
+    },
+    lastKnown: async () => {
+        const reading = await Location.getLastKnownPositionAsync().catch(
+            () => null,
+        )
+        return reading && fixFrom(reading)
+    },
+    startBackground: async ({ title, body }) => {
+        try {
+            await Location.startLocationUpdatesAsync(TRACKING_TASK, {
+                ...PACE,
+                pausesUpdatesAutomatically: false,
+                showsBackgroundLocationIndicator: true,
+                foregroundService: {
+                    notificationTitle: title,
+                    notificationBody: body,
+                },
+            })
+        } catch {
+            // There is no permission, or Android will not start a service for an app that is not in front.
+            return false
+        }
+        return (await permission()) === 'always'
+    },
+    stopBackground: async () => {
+        if (await Location.hasStartedLocationUpdatesAsync(TRACKING_TASK))
+            await Location.stopLocationUpdatesAsync(TRACKING_TASK)
+    },
+    onBackgroundFixes,
+}

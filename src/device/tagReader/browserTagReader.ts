@@ -1,0 +1,40 @@
+import type { TagReader } from './tagReader'
+import { uidFromAndroid } from './uidFromAndroid'
+
+// Web NFC, which only Chrome on Android has. TypeScript's DOM library lacks it.
+declare class NDEFReader {
+    onreading: ((event: { readonly serialNumber: string }) => void) | null
+    scan(options: { signal: AbortSignal }): Promise<void>
+}
+
+export const browserTagReader: TagReader = {
+    state: async () => {
+        if (!('NDEFReader' in window)) return 'absent'
+        const { state } = await navigator.permissions.query({
+            name: 'nfc' as PermissionName,
+        })
+        return state === 'denied' ? 'off' : 'ready'
+    },
+    read: async (_prompt, signal) => {
+        if (signal.aborted) return null
+        const scanning = new AbortController()
+        return new Promise<string | null>((resolve, reject) => {
+            const reader = new NDEFReader()
+            reader.onreading = ({ serialNumber }) => {
+                if (serialNumber) resolve(uidFromAndroid(serialNumber))
+            }
+            signal.addEventListener(
+                'abort',
+                () => {
+                    resolve(null)
+                },
+                { signal: scanning.signal },
+            )
+            reader.scan({ signal: scanning.signal }).catch(reject)
+        }).finally(() => {
+            scanning.abort()
+        })
+    },
+    // A page cannot open the settings. Where NFC is switched off, Chrome itself offers them when a scan starts.
+    openSettings: () => Promise.resolve(),
+}
