@@ -1,5 +1,62 @@
-/** A night-time doorway as SVG, 800 by 600. The same subject always gives the same picture. */
+import { box, disc, repeat } from './shapes.ts'
+import { SUBJECTS } from './subjects.ts'
+
+const PAINTS = ['#3f6fb5', '#2f8577', '#a9553f', '#6b62ad', '#4c7d4a'] as const
+
+const LIGHTING = `<defs>
+<linearGradient id="sky" x2="0" y2="1"><stop stop-color="#0c1430"/><stop offset="1" stop-color="#3a4a7c"/></linearGradient>
+<linearGradient id="ground" x2="0" y2="1"><stop stop-color="#252d42"/><stop offset="1" stop-color="#111624"/></linearGradient>
+<linearGradient id="beam" x2="0" y2="1"><stop stop-color="#ffe2a1" stop-opacity=".42"/><stop offset="1" stop-color="#ffe2a1" stop-opacity="0"/></linearGradient>
+<radialGradient id="glow"><stop stop-color="#ffe2a1" stop-opacity=".6"/><stop offset="1" stop-color="#ffe2a1" stop-opacity="0"/></radialGradient>
+</defs>`
+
+/** Whole numbers below a limit, in a sequence that the text fixes. */
+function diceFor(text: string): (limit: number) => number {
+    const modulus = 2 ** 31 - 1
+    let state = Array.from(text).reduce(
+        (sum, letter) => (sum * 31 + letter.charCodeAt(0)) % modulus,
+        7,
+    )
+    return (limit) => {
+        state = (state * 48_271) % modulus
+        return state % limit
+    }
+}
+
+function skyline(roll: (limit: number) => number): string {
+    return repeat(10, (block) => {
+        const [left, top] = [block * 82, 270 + roll(130)]
+        const windows = repeat(4, () =>
+            box(
+                left + 12 + roll(4) * 15,
+                top + 14 + roll(5) * 18,
+                7,
+                9,
+                '#f6d98f8c',
+            ),
+        )
+        return box(left, top, 76, 480 - top, '#1a2340') + windows
+    })
+}
+
+/** A place at night as SVG, four wide by three high. The same subject always gives the same picture. */
 export function drawScene(subject: string, width = 800): string {
-    const hue = (subject.length * 47) % 360
-    return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${width * 0.75}" viewBox="0 0 800 600"><rect width="800" height="600" fill="#232b3d"/><rect y="480" width="800" height="120" fill="#11151f"/><rect x="300" y="180" width="200" height="300" fill="hsl(${hue},35%,40%)"/></svg>`
+    const roll = diceFor(subject)
+    const { draw } =
+        SUBJECTS.find(({ words }) => words.test(subject)) ??
+        SUBJECTS[roll(SUBJECTS.length)] ??
+        SUBJECTS[0]
+    return [
+        `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${width * 0.75}" viewBox="0 0 800 600">`,
+        LIGHTING,
+        box(0, 0, 800, 480, 'url(#sky)'),
+        repeat(36, () =>
+            disc(roll(800), roll(260), 1 + roll(2) / 2, '#ffffff99'),
+        ),
+        disc(560 + roll(180), 40 + roll(24), 18, '#e8edfb'),
+        skyline(roll),
+        box(0, 480, 800, 120, 'url(#ground)'),
+        ...draw(PAINTS[roll(PAINTS.length)] ?? PAINTS[0]),
+        '</svg>',
+    ].join('')
 }
