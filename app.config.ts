@@ -1,26 +1,135 @@
 import type { ExpoConfig } from 'expo/config'
+import { version } from './package.json'
+import { buildSettingsFrom } from './src/plugins/buildSettings.ts'
+import { permissionTexts } from './src/plugins/permissionTexts.ts'
+import { darkPalette, lightPalette } from './src/theme/tokens.ts'
+import type { AppSettings } from './src/device/appSettings'
 
-export default function describeApp(): ExpoConfig {
-    return {
-        name: 'Wardline',
-        slug: 'wardline',
-        scheme: 'wardline',
-        version: '1.0.0',
-        platforms: ['ios', 'android', 'web'],
-        userInterfaceStyle: 'automatic',
-        experiments: { reactCompiler: true },
-        web: { bundler: 'metro', output: 'single' },
-        plugins: ['expo-router'],
-        extra: {
-            serverUrl: process.env.WARDLINE_SERVER_URL,
-            salesUrl:
-                process.env.WARDLINE_SALES_URL ??
-                'https://wardline.example/sales',
-            maps: {
-                android: false,
-                ios: false,
-                webKey: process.env.GOOGLE_MAPS_WEB_KEY,
+/** The stores want a higher one with each upload. */
+const BUILD_NUMBER = 1
+
+const NO_MICROPHONE = { microphonePermission: false, recordAudioAndroid: false }
+
+const libraryPlugins: NonNullable<ExpoConfig['plugins']> = [
+    'expo-router',
+    '@react-native-vector-icons/material-design-icons',
+    ['expo-audio', { ...NO_MICROPHONE, enableBackgroundPlayback: false }],
+    ['expo-camera', { ...NO_MICROPHONE, barcodeScannerEnabled: false }],
+    [
+        'expo-localization',
+        { supportedLocales: Object.keys(permissionTexts), supportsRTL: false },
+    ],
+    [
+        'expo-location',
+        {
+            isIosBackgroundLocationEnabled: true,
+            isAndroidBackgroundLocationEnabled: true,
+            isAndroidForegroundServiceEnabled: true,
+            androidForegroundServiceIcon: './assets/images/tracking-icon.png',
+            locationAlwaysPermission: false,
+            locationFullAccuracyPermission: false,
+            motionUsagePermission: false,
+        },
+    ],
+    // Its backup rules also keep the token and the outbox out of a phone-to-phone transfer, which `allowBackup` does not.
+    [
+        'expo-secure-store',
+        { faceIDPermission: false, configureAndroidBackup: true },
+    ],
+    [
+        'expo-splash-screen',
+        {
+            image: './assets/images/splash.png',
+            imageWidth: 128,
+            backgroundColor: lightPalette.page,
+            dark: {
+                image: './assets/images/splash-dark.png',
+                backgroundColor: darkPalette.page,
             },
         },
+    ],
+    ['react-native-nfc-manager', { includeNdefEntitlement: false }],
+]
+
+/** docs/phones.md lists the settings. */
+export default function describeApp(): ExpoConfig {
+    const build = buildSettingsFrom(process.env)
+    const {
+        WARDLINE_APP_ID: releaseId = 'com.wardline.patrol',
+        WARDLINE_SALES_URL: salesUrl = 'https://wardline.example/sales',
+        GOOGLE_MAPS_ANDROID_KEY: androidGoogleMapsApiKey,
+        GOOGLE_MAPS_IOS_KEY: iosGoogleMapsApiKey,
+        GOOGLE_MAPS_WEB_KEY: webKey,
+    } = process.env
+    // An id of its own keeps an unpinned build from ever replacing a release.
+    const appId = build.isDevelopment ? `${releaseId}.dev` : releaseId
+
+    return {
+        name: 'Wardline',
+        description:
+            'Patrol rounds, verified checkpoints and a live emergency desk.',
+        slug: 'wardline',
+        scheme: 'wardline',
+        version,
+        platforms: ['ios', 'android', 'web'],
+        userInterfaceStyle: 'automatic',
+        primaryColor: lightPalette.primary.ink,
+        icon: './assets/images/icon.png',
+        locales: {
+            en: { ios: permissionTexts.en },
+            es: { ios: permissionTexts.es },
+        },
+        experiments: { reactCompiler: true },
+        ios: {
+            bundleIdentifier: appId,
+            buildNumber: String(BUILD_NUMBER),
+            supportsTablet: true,
+            associatedDomains: build.pinning && [
+                `webcredentials:${build.pinning.host}`,
+            ],
+            config: { usesNonExemptEncryption: false },
+            infoPlist: { ...permissionTexts.en },
+        },
+        android: {
+            package: appId,
+            versionCode: BUILD_NUMBER,
+            allowBackup: false,
+            adaptiveIcon: {
+                foregroundImage: './assets/images/adaptive-icon.png',
+                monochromeImage: './assets/images/themed-icon.png',
+                backgroundColor: lightPalette.primary.ink,
+            },
+            blockedPermissions: [
+                'android.permission.ACCESS_WIFI_STATE',
+                'android.permission.READ_EXTERNAL_STORAGE',
+                'android.permission.RECORD_AUDIO',
+                'android.permission.SYSTEM_ALERT_WINDOW',
+                'android.permission.WRITE_EXTERNAL_STORAGE',
+            ],
+        },
+        web: {
+            bundler: 'metro',
+            output: 'single',
+            favicon: './assets/images/favicon.png',
+        },
+        plugins: [
+            ...libraryPlugins,
+            [
+                'react-native-maps',
+                { androidGoogleMapsApiKey, iosGoogleMapsApiKey },
+            ],
+            ['./src/plugins/withKeyPinning', build],
+            './src/plugins/withRoomForOutbox',
+            './src/plugins/withoutBackgroundFetch',
+        ],
+        extra: {
+            serverUrl: build.serverUrl,
+            salesUrl,
+            maps: {
+                android: Boolean(androidGoogleMapsApiKey),
+                ios: Boolean(iosGoogleMapsApiKey),
+                webKey,
+            },
+        } satisfies AppSettings,
     }
 }

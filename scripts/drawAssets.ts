@@ -59,6 +59,7 @@ const images = {
     icon: picture(onBlue, { side: 1024, share: 0.7, ground: blue }),
     'adaptive-icon': picture(onBlue, adaptive),
     'themed-icon': await stencil(adaptive),
+    'tracking-icon': await stencil({ side: 96 }),
     splash: picture(byDay, { side: 512 }),
     'splash-dark': picture(byNight, { side: 512 }),
     favicon: picture(byDay, { side: 48 }),
