@@ -106,7 +106,7 @@ export const alert = z.object({
     sentByMistake: z.boolean(),
     /** Desks that confirmed they are showing the latest press. */
     shownOnDesks: z.int(),
-    /** No desk was connected when the latest press arrived, and none has shown it since. */
+    /** No desk was connected to receive the latest press, and none has shown it since. */
     noDesk: z.boolean(),
     acknowledged: z.object({ by: named, at: instant }).nullable(),
     /** `by` is null where the alert resolved itself. */
@@ -141,7 +141,7 @@ export type EntryKind = z.infer<typeof entryKind>
 
 /**
  * One line of an alert's permanent timeline. `text` is what someone wrote, or for `synced_late` the round's
- * new standing. `count` is the number of desks for `shown`, and of addresses for `mailed`.
+ * new standing. `count` is the number of desks so far for `shown`, and of addresses for `mailed`.
  */
 export const timelineEntry = z.object({
     seq: z.int(),
@@ -157,6 +157,8 @@ export type TimelineEntry = z.infer<typeof timelineEntry>
 export const alertFile = z.object({
     alert,
     timeline: z.array(timelineEntry),
+    /** The latest positions that came with an emergency, oldest first. */
+    trail: z.array(position),
     patrollerPhone: z.string().nullable(),
     siteAddress: z.string(),
     siteInstructions: z.string(),

@@ -14,6 +14,8 @@ export const HEARTBEAT_EVERY = 5 * SECOND
 export const SILENCE_LIMIT = 12 * SECOND
 /** The close code for a token that is unknown or revoked. After any other, reconnect. */
 export const CLOSED_SIGNED_OUT = 4401
+/** A desk's snapshot holds every unresolved emergency, and the newest routine alerts up to this many. */
+export const ROUTINE_ALERTS_IN_SNAPSHOT = 500
 
 export const clientFrame = z.discriminatedUnion('type', [
     z.object({ type: z.literal('hello'), token: z.string().max(200) }),

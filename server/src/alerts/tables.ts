@@ -1,22 +1,80 @@
+import type { Landmark } from '@wardline/domain/alerts/place'
 import type {
     AlertFacts,
     AlertStatus,
     AlertType,
+    EntryKind,
 } from '@wardline/domain/alerts/schemas'
-import type { Generated } from 'kysely'
+import type { Position } from '@wardline/domain/geo/position'
+import type { Generated, Selectable, Updateable } from 'kysely'
 
 export interface AlertTables {
     alerts: {
         id: Generated<string>
+        seq: Generated<number>
+        version: Generated<number>
         org_id: string
-        round_id: string | null
-        site_id: string | null
-        patroller_id: string | null
         type: AlertType
         status: Generated<AlertStatus>
         facts: AlertFacts
+        once_key: string | null
+        round_id: string | null
+        round_name: string | null
+        site_id: string | null
+        site_name: string | null
+        time_zone: string
+        patroller_id: string | null
+        patroller_name: string | null
+        position: Position | null
+        landmark: Landmark | null
         raised_at: Date
         received_at: Date
-        version: Generated<number>
+        waiting_since: Date
+        notified_at: Date
+        note: string | null
+        presses: Generated<number>
+        sent_by_mistake: Generated<boolean>
+        shown_on_desks: Generated<number>
+        no_desk: Generated<boolean>
+        reminding: Generated<boolean>
+        /** An emergency's next re-notification while it is open, or reminder once it is acknowledged. */
+        notify_due_at: Date | null
+        mail_due_at: Date | null
+        mailed_at: Date | null
+        /** A new press clears the acknowledgement, but never this. */
+        first_acknowledged_at: Date | null
+        acknowledged_at: Date | null
+        acknowledged_by: string | null
+        acknowledged_by_name: string | null
+        resolved_at: Date | null
+        resolved_by: string | null
+        resolved_by_name: string | null
+        resolved_note: string | null
     }
+    alert_entries: {
+        alert_id: string
+        seq: Generated<number>
+        kind: EntryKind
+        at: Date
+        by_id: string | null
+        text: string | null
+        count: number | null
+    }
+    sos_presses: {
+        id: string
+        alert_id: string
+        number: number
+        position: Position | null
+        note: string | null
+        at: Date
+        received_at: Date
+        time_unverified: boolean
+    }
+    sos_positions: { alert_id: string; position: Position }
+    sos_showings: { alert_id: string; press_number: number; desk_id: string }
+    desk_presence: { org_id: string; process_id: string; seen_at: Date }
 }
+
+export type AlertRow = Selectable<AlertTables['alerts']>
+export type AlertChange = Updateable<AlertTables['alerts']>
+export type PressRow = AlertTables['sos_presses']

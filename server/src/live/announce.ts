@@ -1,7 +1,9 @@
 import type { ServerFrame } from '@wardline/domain/live/frames'
 import { sql } from 'kysely'
+import type { StoredAlert } from '../alerts/wire.ts'
 import type { Db } from '../platform/database.ts'
 
+/** Where the database's `announce` function sends notices. */
 export const LIVE_CHANNEL = 'wardline_live'
 
 /** Within one organisation: its operators and admins, and users by id. */
@@ -17,14 +19,14 @@ export type Revocation =
     | { readonly userId: string }
     | { readonly tokenHash: string }
 
+/** An alert's notice comes from a trigger on its table. */
 export type Notice =
+    | { readonly alert: StoredAlert }
     | { readonly audience: Audience; readonly frame: ServerFrame }
     | { readonly revoked: Revocation }
 
 async function notify(db: Db, notice: Notice): Promise<void> {
-    await sql`select pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(notice)})`.execute(
-        db,
-    )
+    await sql`select announce(${JSON.stringify(notice)})`.execute(db)
 }
 
 /** Reaches the audience's sockets on every process when the transaction commits, and never if it does not. */
@@ -38,4 +40,18 @@ export function announce(
 
 export function announceRevocation(db: Db, revoked: Revocation): Promise<void> {
     return notify(db, { revoked })
+}
+
+/** Reads one connection's payloads. A long notice comes in pieces, and is null until its last. */
+export function noticeReader(): (payload: string) => Notice | null {
+    const pieces: string[] = []
+    return (payload) => {
+        if (payload.startsWith('{')) return JSON.parse(payload) as Notice
+        const [, toCome, digits] = /^(\d+) (\w+) /.exec(payload) ?? []
+        if (!digits) throw new Error('The payload is not a notice.')
+        pieces.push(digits)
+        if (toCome !== '0') return null
+        const whole = Buffer.from(pieces.splice(0).join(''), 'hex')
+        return JSON.parse(whole.toString()) as Notice
+    }
 }

@@ -1,8 +1,37 @@
+import type { Generated } from 'kysely'
+
 export interface MessageTables {
     threads: {
         id: string
         org_id: string
         round_id: string | null
         alert_id: string | null
+        joined_ids: string[]
+        latest_at: Date
+        latest_seq: Generated<number>
+    }
+    messages: {
+        id: string
+        seq: Generated<number>
+        thread_id: string
+        org_id: string
+        sender_id: string
+        from_desk: boolean
+        body: string
+        photo_id: string | null
+        at: Date
+        received_at: Date
+        time_unverified: boolean
+        edited_at: Date | null
+        deleted_at: Date | null
+        /** When the other side read it. */
+        read_at: Date | null
+    }
+    message_changes: {
+        id: string
+        message_id: string
+        body_before: string
+        at: Date
+        received_at: Date
     }
 }

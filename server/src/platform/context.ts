@@ -1,5 +1,6 @@
 import type { Clock } from '@wardline/domain/time/units'
 import type { FastifyBaseLogger } from 'fastify'
+import type { LinkTimings } from '../live/timings.ts'
 import type { Database, Db } from './database.ts'
 import type { Mailer } from './mailer.ts'
 
@@ -13,6 +14,8 @@ export interface Settings {
         readonly packageName: string
         readonly fingerprints: readonly string[]
     }
+    /** Heartbeats and watchdogs of the socket and of LISTEN, where they are not the usual ones. */
+    readonly linkTimings?: LinkTimings
 }
 
 /** What every operation works with. */

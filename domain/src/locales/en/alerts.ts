@@ -1,1 +1,18 @@
-export const alerts = {} as const
+export const alerts = {
+    alertTaken: '{{name}} has already acknowledged this alert.',
+    alertResolved: '{{name}} has already resolved this alert.',
+    alertResolvedItself: 'This alert has already resolved itself.',
+    pressedAgain:
+        'SOS was pressed again. Check on the patroller before you resolve this emergency.',
+    emergencyAmongSeveral:
+        'Emergencies are handled one at a time. Choose only routine alerts.',
+    clientIdInUse: 'This clientId already belongs to another record.',
+    notYourMessage: 'Only its sender can edit or delete a message.',
+    threadLocked:
+        'Messages cannot be edited or deleted once the round has ended or the emergency is resolved.',
+    malformedFrame: 'This frame was not understood, and was ignored.',
+    helloFirst: 'Send a hello frame with your token first.',
+    tooManyFrames: 'Too many frames were sent. Connect again.',
+    tooManySockets:
+        'This account is already open in {{max}} places. Close one of them.',
+} as const

@@ -1,4 +1,21 @@
 import type { alerts as english } from '../en/alerts.ts'
 import type { Translated } from '../languages.ts'
 
-export const alerts: Translated<typeof english> = {}
+export const alerts: Translated<typeof english> = {
+    alertTaken: '{{name}} ya ha atendido esta alerta.',
+    alertResolved: '{{name}} ya ha resuelto esta alerta.',
+    alertResolvedItself: 'Esta alerta ya se ha resuelto sola.',
+    pressedAgain:
+        'Se ha vuelto a pulsar SOS. Comprueba cómo está el vigilante antes de resolver esta emergencia.',
+    emergencyAmongSeveral:
+        'Las emergencias se atienden de una en una. Elige solo alertas ordinarias.',
+    clientIdInUse: 'Este clientId ya pertenece a otro registro.',
+    notYourMessage: 'Solo quien envió un mensaje puede editarlo o eliminarlo.',
+    threadLocked:
+        'Los mensajes no se pueden editar ni eliminar una vez terminada la ronda o resuelta la emergencia.',
+    malformedFrame: 'Esta trama no se ha entendido y se ha ignorado.',
+    helloFirst: 'Envía primero una trama hello con tu token.',
+    tooManyFrames: 'Se han enviado demasiadas tramas. Vuelve a conectarte.',
+    tooManySockets:
+        'Esta cuenta ya está abierta en {{max}} lugares. Cierra uno de ellos.',
+}

@@ -1,0 +1,93 @@
+import type { InboxFilter } from '@wardline/domain/alerts/api'
+import type {
+    Alert,
+    AlertFile,
+    AlertStatus,
+} from '@wardline/domain/alerts/schemas'
+import { id, type Page, PAGE_SIZE } from '@wardline/domain/api/fields'
+import { ROUTINE_ALERTS_IN_SNAPSHOT } from '@wardline/domain/live/frames'
+import { DAY } from '@wardline/domain/time/units'
+import type { Member } from '../auth/admit.ts'
+import type { Db } from '../platform/database.ts'
+import { found, Refusal } from '../platform/refusal.ts'
+import {
+    inboxQuery,
+    selectAlert,
+    selectCounts,
+    selectLatestEmergency,
+    selectUnresolved,
+} from './inboxQueries.ts'
+import { selectTrail } from './sosQueries.ts'
+import type { AlertRow } from './tables.ts'
+import { selectTimeline } from './timelineQueries.ts'
+import { alertOf } from './wire.ts'
+
+const TRAIL_LENGTH = 120
+
+/** What a snapshot holds: a desk's unresolved alerts, or a patroller's latest emergency. */
+export async function currentAlerts(db: Db, member: Member): Promise<Alert[]> {
+    const rows =
+        member.role === 'patroller'
+            ? await selectLatestEmergency(db, member.id)
+            : await selectUnresolved(
+                  db,
+                  member.orgId,
+                  ROUTINE_ALERTS_IN_SNAPSHOT,
+              )
+    return rows.map(alertOf)
+}
+
+async function alertAtCursor(
+    db: Db,
+    orgId: string,
+    cursor: string,
+): Promise<AlertRow> {
+    const alert =
+        id.safeParse(cursor).success && (await selectAlert(db, orgId, cursor))
+    if (!alert) throw new Refusal(400, 'staleCursor')
+    return alert
+}
+
+export async function readInbox(
+    db: Db,
+    { orgId }: Member,
+    { cursor, ...filter }: InboxFilter & { cursor?: string },
+): Promise<Page<Alert>> {
+    const after = cursor ? await alertAtCursor(db, orgId, cursor) : undefined
+    const rows = await inboxQuery(
+        db,
+        orgId,
+        filter,
+        after,
+        PAGE_SIZE + 1,
+    ).execute()
+    const items = rows.slice(0, PAGE_SIZE).map(alertOf)
+    return {
+        items,
+        next: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null,
+    }
+}
+
+export function countAlerts(
+    db: Db,
+    { orgId }: Member,
+    now: number,
+): Promise<Record<AlertStatus, number>> {
+    return selectCounts(db, orgId, new Date(now - DAY))
+}
+
+export async function readAlertFile(
+    db: Db,
+    { orgId }: Member,
+    alertId: string,
+): Promise<AlertFile> {
+    const row = found(await selectAlert(db, orgId, alertId))
+    return {
+        alert: alertOf(row),
+        timeline: await selectTimeline(db, alertId),
+        trail: await selectTrail(db, alertId, TRAIL_LENGTH),
+        patrollerPhone: row.patrollerPhone,
+        siteAddress: row.siteAddress,
+        siteInstructions: row.siteInstructions,
+    }
+}

@@ -1,0 +1,111 @@
+import type { InboxFilter } from '@wardline/domain/alerts/api'
+import type { AlertFile, AlertStatus } from '@wardline/domain/alerts/schemas'
+import { sql } from 'kysely'
+import type { Db } from '../platform/database.ts'
+import {
+    type AlertQuery,
+    allAlerts,
+    isEmergency,
+    isUnresolved,
+    liveEmergencies,
+} from './queries.ts'
+import type { AlertRow } from './tables.ts'
+
+function newestFirst(db: Db, orgId: string): AlertQuery {
+    return allAlerts(db)
+        .where('org_id', '=', orgId)
+        .orderBy('received_at', 'desc')
+        .orderBy('seq', 'desc')
+}
+
+export function selectUnresolved(
+    db: Db,
+    orgId: string,
+    mostRoutine: number,
+): Promise<AlertRow[]> {
+    const routine = newestFirst(db, orgId)
+        .where(isUnresolved)
+        .where('type', '<>', 'emergency')
+        .limit(mostRoutine)
+    return liveEmergencies(db)
+        .where('org_id', '=', orgId)
+        .unionAll(db.selectFrom(routine.as('routine')).selectAll())
+        .execute()
+}
+
+export function selectLatestEmergency(
+    db: Db,
+    patrollerId: string,
+): Promise<AlertRow[]> {
+    return allAlerts(db)
+        .where(isEmergency)
+        .where('patroller_id', '=', patrollerId)
+        .orderBy('seq', 'desc')
+        .limit(1)
+        .execute()
+}
+
+export function inboxQuery(
+    db: Db,
+    orgId: string,
+    { type, status, siteId }: InboxFilter,
+    after: Pick<AlertRow, 'received_at' | 'seq'> | undefined,
+    most: number,
+): AlertQuery {
+    let query = newestFirst(db, orgId).limit(most)
+    if (type) query = query.where('type', '=', type)
+    if (siteId) query = query.where('site_id', '=', siteId)
+    if (status === 'unresolved') query = query.where(isUnresolved)
+    else if (status) query = query.where('status', '=', status)
+    return after
+        ? query.where(
+              sql<boolean>`(received_at, seq) < (${after.received_at}, ${after.seq})`,
+          )
+        : query
+}
+
+export function selectCounts(
+    db: Db,
+    orgId: string,
+    resolvedSince: Date,
+): Promise<Record<AlertStatus, number>> {
+    return db
+        .selectFrom('alerts')
+        .select([
+            sql<number>`count(*) filter (where status = 'open')`.as('open'),
+            sql<number>`count(*) filter (where status = 'acknowledged')`.as(
+                'acknowledged',
+            ),
+            sql<number>`(select count(*) from alerts where org_id = ${orgId} and resolved_at > ${resolvedSince})`.as(
+                'resolved',
+            ),
+        ])
+        .where('org_id', '=', orgId)
+        .where(isUnresolved)
+        .executeTakeFirstOrThrow()
+}
+
+type Contacts = Pick<
+    AlertFile,
+    'patrollerPhone' | 'siteAddress' | 'siteInstructions'
+>
+
+export function selectAlert(
+    db: Db,
+    orgId: string,
+    id: string,
+): Promise<(AlertRow & Contacts) | undefined> {
+    return allAlerts(db)
+        .leftJoin('users', 'users.id', 'alerts.patroller_id')
+        .leftJoin('sites', 'sites.id', 'alerts.site_id')
+        .select(({ fn }) => [
+            'users.phone as patrollerPhone',
+            fn.coalesce('sites.address', sql.lit('')).as('siteAddress'),
+            fn
+                .coalesce('sites.instructions', sql.lit(''))
+                .as('siteInstructions'),
+        ])
+        .where('alerts.org_id', '=', orgId)
+        .where('alerts.id', '=', id)
+        .executeTakeFirst()
+}

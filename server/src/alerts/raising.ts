@@ -1,0 +1,103 @@
+import type { AlertFacts } from '@wardline/domain/alerts/schemas'
+import type { Position } from '@wardline/domain/geo/position'
+import type { Db } from '../platform/database.ts'
+import {
+    insertAlertOnce,
+    lockLostContacts,
+    lockRoundAlerts,
+    type RoundAlerts,
+    selectLiveEmergencyCount,
+} from './queries.ts'
+import { revise, type Revision } from './revising.ts'
+import { insertEntries, type NewEntry } from './timelineQueries.ts'
+import { selectWhereabouts } from './whereaboutsQueries.ts'
+
+export interface Raising {
+    readonly orgId: string
+    readonly roundId: string
+    readonly patrollerId: string | null
+    readonly facts: AlertFacts
+    /** Within a round and a type, a key raises one alert for ever, even after that one is resolved. */
+    readonly onceKey: string
+    readonly raisedAt: number
+    readonly position?: Position | null
+}
+
+/** Raises a routine alert, which reaches the desks when the transaction commits. */
+export async function raiseAlert(
+    db: Db,
+    {
+        orgId,
+        roundId,
+        patrollerId,
+        facts,
+        onceKey,
+        raisedAt,
+        position = null,
+    }: Raising,
+    now: number,
+): Promise<void> {
+    const receivedAt = new Date(now)
+    const alert = await insertAlertOnce(db, {
+        ...(await selectWhereabouts(db, { orgId, roundId, position })),
+        org_id: orgId,
+        round_id: roundId,
+        patroller_id: patrollerId,
+        type: facts.type,
+        facts,
+        once_key: onceKey,
+        position,
+        raised_at: new Date(raisedAt),
+        received_at: receivedAt,
+        waiting_since: receivedAt,
+        notified_at: receivedAt,
+    })
+    if (!alert) return
+    const reported =
+        facts.type === 'high_occurrence' || facts.type === 'nfc_mismatch'
+    await insertEntries(
+        db,
+        alert.id,
+        [
+            {
+                kind: 'raised',
+                at: raisedAt,
+                byId: reported ? patrollerId : null,
+            },
+            { kind: 'received' },
+        ],
+        now,
+    )
+}
+
+/** Adds an entry to a round's alerts of those types, resolved or not. */
+export async function addToTimelines(
+    db: Db,
+    which: RoundAlerts,
+    entry: NewEntry,
+    now: number,
+): Promise<void> {
+    for (const alert of await lockRoundAlerts(db, which))
+        await revise(db, alert, { change: {}, entries: [entry] }, now)
+}
+
+/** The phones on these rounds were heard from. */
+export async function resolveLostContact(
+    db: Db,
+    roundIds: readonly string[],
+    now: number,
+): Promise<void> {
+    const restored: Revision = {
+        change: { status: 'resolved', resolved_at: new Date(now) },
+        entries: [{ kind: 'contact_restored' }, { kind: 'resolved' }],
+    }
+    for (const alert of await lockLostContacts(db, roundIds))
+        await revise(db, alert, restored, now)
+}
+
+export function countLiveEmergencies(
+    db: Db,
+    { orgId, userId }: { readonly orgId: string; readonly userId?: string },
+): Promise<number> {
+    return selectLiveEmergencyCount(db, orgId, userId)
+}

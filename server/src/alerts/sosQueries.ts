@@ -1,0 +1,81 @@
+import type { Position } from '@wardline/domain/geo/position'
+import { sql } from 'kysely'
+import type { Member } from '../auth/admit.ts'
+import type { Db } from '../platform/database.ts'
+import { liveEmergencies } from './queries.ts'
+import type { AlertRow, AlertTables, PressRow } from './tables.ts'
+
+export function lockLiveEmergency(
+    db: Db,
+    patroller: Member,
+): Promise<AlertRow | undefined> {
+    return liveEmergencies(db)
+        .where('org_id', '=', patroller.orgId)
+        .where('patroller_id', '=', patroller.id)
+        .forNoKeyUpdate()
+        .executeTakeFirst()
+}
+
+export function selectPress(db: Db, id: string): Promise<PressRow | undefined> {
+    return db
+        .selectFrom('sos_presses')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirst()
+}
+
+export async function insertPress(db: Db, press: PressRow): Promise<void> {
+    await db.insertInto('sos_presses').values(press).execute()
+}
+
+async function insertOnce(
+    db: Db,
+    table: 'sos_positions' | 'sos_showings',
+    row: AlertTables[typeof table],
+): Promise<boolean> {
+    const { numInsertedOrUpdatedRows } = await db
+        .insertInto(table)
+        .values(row)
+        .onConflict((conflict) => conflict.doNothing())
+        .executeTakeFirst()
+    return numInsertedOrUpdatedRows === 1n
+}
+
+/** Says whether the position is new. */
+export function insertPosition(
+    db: Db,
+    alertId: string,
+    position: Position,
+): Promise<boolean> {
+    return insertOnce(db, 'sos_positions', { alert_id: alertId, position })
+}
+
+/** Says whether this desk had not yet confirmed the latest press. */
+export function insertShowing(
+    db: Db,
+    alert: AlertRow,
+    deskId: string,
+): Promise<boolean> {
+    return insertOnce(db, 'sos_showings', {
+        alert_id: alert.id,
+        press_number: alert.presses,
+        desk_id: deskId,
+    })
+}
+
+export async function selectTrail(
+    db: Db,
+    alertId: string,
+    most: number,
+): Promise<Position[]> {
+    const { rows } = await sql<{ position: Position }>`
+        select position from (
+            select position from sos_presses where alert_id = ${alertId} and position is not null
+            union
+            select position from sos_positions where alert_id = ${alertId}
+        ) trail
+        order by position -> 'at' desc
+        limit ${most}
+    `.execute(db)
+    return rows.map(({ position }) => position).reverse()
+}

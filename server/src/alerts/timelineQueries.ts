@@ -1,0 +1,53 @@
+import type { EntryKind, TimelineEntry } from '@wardline/domain/alerts/schemas'
+import type { Db } from '../platform/database.ts'
+import { namedOrNull } from './wire.ts'
+
+export interface NewEntry {
+    readonly kind: EntryKind
+    readonly byId?: string | null
+    readonly text?: string | null
+    readonly count?: number
+    /** When it happened, where that is not now. */
+    readonly at?: number
+}
+
+export async function insertEntries(
+    db: Db,
+    alertId: string,
+    entries: readonly NewEntry[],
+    now: number,
+): Promise<void> {
+    if (entries.length === 0) return
+    await db
+        .insertInto('alert_entries')
+        .values(
+            entries.map(({ kind, byId, text, count, at = now }) => ({
+                alert_id: alertId,
+                kind,
+                at: new Date(at),
+                by_id: byId,
+                text,
+                count,
+            })),
+        )
+        .execute()
+}
+
+export async function selectTimeline(
+    db: Db,
+    alertId: string,
+): Promise<TimelineEntry[]> {
+    const rows = await db
+        .selectFrom('alert_entries')
+        .leftJoin('users', 'users.id', 'by_id')
+        .select(['kind', 'at', 'by_id', 'display_name', 'text', 'count'])
+        .where('alert_id', '=', alertId)
+        .orderBy('seq')
+        .execute()
+    return rows.map(({ at, by_id, display_name, ...entry }, index) => ({
+        ...entry,
+        seq: index + 1,
+        at: at.getTime(),
+        by: namedOrNull(by_id, display_name),
+    }))
+}
