@@ -2,12 +2,11 @@ import { metresBetween } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import type { Round, Visit } from '@wardline/domain/rounds/schemas'
 import { Fragment, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useNow } from '../../context/useNow'
 import { useFormats } from '../../i18n/formats'
 import { CaptionRule } from '../CaptionRule'
 import { nextVisit } from './nextVisit'
+import { useDue } from './useDue'
 import { VisitRow } from './VisitRow'
 
 interface VisitListProps {
@@ -18,16 +17,8 @@ interface VisitListProps {
 }
 
 function DueCaption({ dueAt }: { readonly dueAt: number }): ReactNode {
-    const { t } = useTranslation()
-    const left = dueAt - useNow()
-    const span = useFormats().span(Math.abs(left))
-    return left < 0 ? (
-        <CaptionRule tone="warn">
-            {t('patrol.visit.overdue', { span })}
-        </CaptionRule>
-    ) : (
-        <CaptionRule>{t('patrol.visit.dueIn', { span })}</CaptionRule>
-    )
+    const { tone, text } = useDue(dueAt)
+    return <CaptionRule tone={tone}>{text}</CaptionRule>
 }
 
 interface LegCaptionProps {

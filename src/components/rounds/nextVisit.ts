@@ -7,11 +7,20 @@ export function pendingAfter(
     return visits.find((visit) => visit.seq > seq && visit.status === 'pending')
 }
 
+/** The visit that was verified or skipped most recently. */
+export function latestVisit(visits: readonly Visit[]): Visit | undefined {
+    let latest: Visit | undefined
+    for (const visit of visits) {
+        if (visit.attempt && visit.attempt.at >= (latest?.attempt?.at ?? 0))
+            latest = visit
+    }
+    return latest
+}
+
 /** Onwards from the checkpoint dealt with last, and only then back to any that were passed by. */
 export function nextVisit(visits: readonly Visit[]): Visit | undefined {
-    let latest = { seq: 0, at: 0 }
-    for (const { seq, attempt } of visits) {
-        if (attempt && attempt.at >= latest.at) latest = { seq, at: attempt.at }
-    }
-    return pendingAfter(visits, latest.seq) ?? pendingAfter(visits, 0)
+    return (
+        pendingAfter(visits, latestVisit(visits)?.seq ?? 0) ??
+        pendingAfter(visits, 0)
+    )
 }

@@ -1,1 +1,52 @@
-export const messages = {} as const
+export const messages = {
+    emergencyThread: 'Emergency',
+    desk: 'Operations desk',
+    noThreads: 'No messages yet',
+    noThreadsHint: {
+        patroller: 'Open a round and choose Message to write to the desk.',
+        desk: 'Open a round or an alert to write to its patroller.',
+    },
+    pickThread: 'Choose a conversation',
+    pickThreadHint:
+        'Each round has its own, between its patroller and the desk.',
+    emptyHint: {
+        patroller: 'Every operator on duty sees what you write here.',
+        desk: 'What you write here goes to the patroller’s phone.',
+    },
+    startThread: 'Write to the desk',
+    notLoaded: 'Earlier messages are not on this phone',
+    notLoadedHint:
+        'You can still write. It is sent when the connection is back.',
+    preview: '{{name}}: {{body}}',
+    you: 'You',
+    unread_one: '{{count}} unread',
+    unread_other: '{{count}} unread',
+    field: 'Message',
+    send: 'Send',
+    addPhoto: 'Add a photo',
+    removePhoto: 'Remove the photo',
+    photo: 'Photo',
+    photoAttached: 'Photo attached',
+    photoFrom: 'Photo from {{name}}',
+    edited: 'Edited',
+    delivery: {
+        sent: 'Sent',
+        waiting: 'Waiting to send',
+        refused: 'Not accepted',
+    },
+    change: 'Edit or delete: {{body}}',
+    editTitle: 'Edit message',
+    delete: 'Delete message',
+    deleteTitle: 'Delete this message?',
+    locked: 'This conversation’s record is closed, so the message can no longer be changed.',
+    quick: {
+        allClear: 'All clear',
+        onMyWay: 'On my way',
+        runningLate: 'Running late',
+        callMe: 'Please call me',
+        understood: 'Understood',
+        areYouSafe: 'Are you all right?',
+        helpComing: 'Help is on the way',
+        callDesk: 'Call the desk',
+    },
+} as const

@@ -1,0 +1,1 @@
+export { PastRoundsScreen as default } from '../../../../screens/patrol/PastRoundsScreen'

@@ -1,0 +1,1 @@
+export { RoundsToDoScreen as default } from '../../../../screens/patrol/RoundsToDoScreen'

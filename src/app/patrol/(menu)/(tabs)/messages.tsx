@@ -1,0 +1,1 @@
+export { PatrolThreadsScreen as default } from '../../../../screens/messages/PatrolThreadsScreen'

@@ -1,0 +1,154 @@
+import { useMutation } from '@tanstack/react-query'
+import { tidyText } from '@wardline/domain/api/fields'
+import { problemOf } from '@wardline/domain/api/problems'
+import { messageBody } from '@wardline/domain/messages/schemas'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform, type TextInputKeyPressEvent, View } from 'react-native'
+import { IconButton, TextInput } from 'react-native-paper'
+import { FailureNotice } from '../../components/FailureNotice'
+import { FieldNote } from '../../components/forms/FieldNote'
+import { IconAction } from '../../components/IconAction'
+import { PhotoCapture } from '../../components/photos/PhotoCapture'
+import { StoredPhoto } from '../../components/photos/StoredPhoto'
+import { Words } from '../../components/Words'
+import { wordProblem } from '../../i18n/translator'
+import { usePalette } from '../../theme/paperThemes'
+import { QuickReplies } from './QuickReplies'
+import type { MessageDraft } from './useMessaging'
+
+const ONE_LINE = 24
+
+interface ComposerProps {
+    readonly draft: MessageDraft
+    readonly onChange: (change: Partial<MessageDraft>) => void
+    readonly onSend: (message: MessageDraft) => Promise<void>
+}
+
+function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
+    if (Platform.OS !== 'web') return false
+    const { key, shiftKey, isComposing } =
+        nativeEvent as unknown as KeyboardEvent
+    return key === 'Enter' && !shiftKey && !isComposing
+}
+
+export function Composer({
+    draft: { body, photoId },
+    onChange,
+    onSend,
+}: ComposerProps): ReactNode {
+    const { t } = useTranslation()
+    const { card, hairline, primary, onPrimary } = usePalette()
+    const [isCapturing, setCapturing] = useState(false)
+    const sending = useMutation({ mutationFn: onSend })
+    const typed = tidyText(body)
+    const isEmpty = typed === '' && photoId === null
+    // Every message has a body, so a photo on its own is given one.
+    const checked = messageBody.safeParse(typed || t('messages.photo'))
+    const issue = checked.error?.issues[0]
+
+    function send(text: string | undefined): void {
+        if (text !== undefined && !sending.isPending)
+            sending.mutate({ body: text, photoId })
+    }
+
+    return (
+        <View className="gap-2 py-3">
+            {isEmpty && <QuickReplies onPick={send} />}
+            <View className="gap-2 px-gutter">
+                <FailureNotice text={sending.error?.message} />
+                {photoId !== null && (
+                    <View className="flex-row items-center gap-3">
+                        <StoredPhoto
+                            photoId={photoId}
+                            copy="thumbnail"
+                            label={t('messages.photo')}
+                            style={{ width: 64, height: 64 }}
+                        />
+                        <Words tone="neutral" style={{ flex: 1 }}>
+                            {t('messages.photoAttached')}
+                        </Words>
+                        <IconAction
+                            icon="close"
+                            label={t('messages.removePhoto')}
+                            onPress={() => {
+                                onChange({ photoId: null })
+                            }}
+                        />
+                    </View>
+                )}
+                <View className="flex-row items-center gap-2">
+                    <IconAction
+                        icon="camera-outline"
+                        tone="primary"
+                        label={t('messages.addPhoto')}
+                        onPress={() => {
+                            setCapturing(true)
+                        }}
+                    />
+                    <TextInput
+                        multiline
+                        mode="outlined"
+                        aria-label={t('messages.field')}
+                        placeholder={t('messages.field')}
+                        value={body}
+                        error={issue !== undefined}
+                        outlineColor={hairline}
+                        outlineStyle={{ borderRadius: 24 }}
+                        style={{
+                            flex: 1,
+                            maxHeight: 128,
+                            backgroundColor: card,
+                        }}
+                        // A browser's field does not grow with its text.
+                        numberOfLines={Platform.select({
+                            web:
+                                body.length > ONE_LINE || body.includes('\n')
+                                    ? 3
+                                    : 1,
+                        })}
+                        onChangeText={(text) => {
+                            onChange({ body: text })
+                        }}
+                        onKeyPress={(event) => {
+                            if (!isSendKey(event)) return
+                            event.preventDefault()
+                            if (!isEmpty) send(checked.data)
+                        }}
+                    />
+                    <IconButton
+                        icon="send"
+                        mode="contained"
+                        accessibilityLabel={t('messages.send')}
+                        containerColor={primary.ink}
+                        iconColor={onPrimary}
+                        loading={sending.isPending}
+                        disabled={isEmpty || !checked.success}
+                        style={{
+                            margin: 0,
+                            width: 52,
+                            height: 52,
+                            borderRadius: 26,
+                        }}
+                        onPress={() => {
+                            send(checked.data)
+                        }}
+                    />
+                </View>
+                <FieldNote fault={issue && wordProblem(problemOf(issue))} />
+            </View>
+            {isCapturing && (
+                <PhotoCapture
+                    subject={t('messages.photo')}
+                    onTaken={(taken) => {
+                        setCapturing(false)
+                        onChange({ photoId: taken })
+                    }}
+                    onCancel={() => {
+                        setCapturing(false)
+                    }}
+                />
+            )}
+        </View>
+    )
+}

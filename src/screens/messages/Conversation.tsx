@@ -1,0 +1,101 @@
+import type { Message } from '@wardline/domain/messages/schemas'
+import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { hasEnded } from '@wardline/domain/rounds/standing'
+import type { SiteClock } from '@wardline/domain/time/siteClock'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Loaded } from '../../components/Loaded'
+import { Placard } from '../../components/Placard'
+import { PageScroll } from '../../components/shell/PageScroll'
+import { useMessagesWithOutbox } from '../../context/field/useMessagesWithOutbox'
+import { ApiFailure } from '../../services/apiFailure'
+import { MessageList } from './MessageList'
+import { MessagePrompt } from './MessagePrompt'
+import type { Messaging } from './useMessaging'
+import { useSide } from './useSide'
+import type { ThreadPages } from './useThread'
+
+interface ConversationProps {
+    readonly threadId: string
+    readonly pages: ThreadPages
+    readonly round?: RoundSummary
+    readonly messaging: Messaging
+}
+
+/** An emergency's thread that was never read has no site to take its time from. */
+function deviceClockAt(at: number): SiteClock {
+    return {
+        timeZone: '',
+        offsetMin: -new Date(at).getTimezoneOffset(),
+        change: null,
+    }
+}
+
+export function Conversation({
+    threadId,
+    pages,
+    round,
+    messaging,
+}: ConversationProps): ReactNode {
+    const { t } = useTranslation()
+    const side = useSide()
+    const [changing, setChanging] = useState<Message | null>(null)
+    const messages = useMessagesWithOutbox(threadId, pages.data?.messages ?? [])
+    const thread = pages.data?.thread
+    const isLocked =
+        Boolean(thread?.lockedAt) || (round !== undefined && hasEnded(round))
+    const [newest] = messages
+
+    if (!newest) {
+        const writesOffline =
+            side === 'patroller' &&
+            !thread &&
+            pages.error instanceof ApiFailure &&
+            pages.error.passing
+        return (
+            <PageScroll>
+                {writesOffline ? (
+                    <Placard
+                        icon="cloud-off-outline"
+                        tone="neutral"
+                        title={t('messages.notLoaded')}
+                        hint={t('messages.notLoadedHint')}
+                    />
+                ) : (
+                    <Loaded from={pages}>
+                        {() => (
+                            <Placard
+                                icon="message-text-outline"
+                                title={t('messages.noThreads')}
+                                hint={t(`messages.emptyHint.${side}`)}
+                            />
+                        )}
+                    </Loaded>
+                )}
+            </PageScroll>
+        )
+    }
+    return (
+        <>
+            <MessageList
+                threadId={threadId}
+                pages={pages}
+                messages={messages}
+                clock={
+                    thread?.clock ?? round?.clock ?? deviceClockAt(newest.at)
+                }
+                onChange={isLocked ? undefined : setChanging}
+            />
+            {changing && (
+                <MessagePrompt
+                    message={changing}
+                    messaging={messaging}
+                    isLocked={isLocked}
+                    onClose={() => {
+                        setChanging(null)
+                    }}
+                />
+            )}
+        </>
+    )
+}

@@ -1,0 +1,126 @@
+import type { SiteClock } from '@wardline/domain/time/siteClock'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Glyph } from '../../components/Glyph'
+import { IconAction } from '../../components/IconAction'
+import { StoredPhoto } from '../../components/photos/StoredPhoto'
+import { DELIVERY_EMBLEMS } from '../../components/rounds/deliveryEmblems'
+import { Words } from '../../components/Words'
+import type { ShownMessage } from '../../context/field/useMessagesWithOutbox'
+import { useMembership } from '../../context/useMembership'
+import { useFormats } from '../../i18n/formats'
+import { usePalette } from '../../theme/paperThemes'
+import { useSide } from './useSide'
+
+interface MessageBubbleProps {
+    readonly message: ShownMessage
+    readonly clock: SiteClock
+    /** Absent once the thread is locked. */
+    readonly onChange?: () => void
+}
+
+function openSync(): void {
+    router.push('/patrol/sync')
+}
+
+export function MessageBubble({
+    message,
+    clock,
+    onChange,
+}: MessageBubbleProps): ReactNode {
+    const { t } = useTranslation()
+    const { time } = useFormats()
+    const { card, hairline, primary, ...palette } = usePalette()
+    const { sender, body, photoId, delivery, refusal } = message
+    const isOwn = sender.id === useMembership().user.id
+    const isOurSide = message.fromDesk === (useSide() === 'desk')
+    const { icon, tone } = DELIVERY_EMBLEMS[delivery]
+    const change = delivery === 'refused' ? openSync : onChange
+    const marks = [
+        message.editedAt !== null && t('messages.edited'),
+        time(message.at, clock),
+        message.timeUnverified && t('common.timeUnverified'),
+        delivery !== 'sent' && t(`messages.delivery.${delivery}`),
+    ]
+    const shape = isOurSide
+        ? {
+              backgroundColor: primary.fill,
+              borderColor: primary.fill,
+              borderBottomRightRadius: 4,
+          }
+        : {
+              backgroundColor: card,
+              borderColor: hairline,
+              borderBottomLeftRadius: 4,
+          }
+
+    return (
+        <View
+            className={`flex-row items-center ${isOurSide ? 'justify-end' : ''}`}
+        >
+            {isOwn && change && (
+                <IconAction
+                    icon="pencil-outline"
+                    tone="neutral"
+                    size={18}
+                    label={t('messages.change', { body })}
+                    onPress={change}
+                />
+            )}
+            <View
+                className="max-w-[80%] gap-1 rounded-card border px-3 py-2"
+                style={shape}
+            >
+                {!isOwn && (
+                    <Words
+                        variant="labelMedium"
+                        tone="primary"
+                        numberOfLines={1}
+                    >
+                        {sender.name}
+                    </Words>
+                )}
+                {photoId !== null && (
+                    <StoredPhoto
+                        photoId={photoId}
+                        copy="thumbnail"
+                        label={t('messages.photoFrom', { name: sender.name })}
+                        style={{ width: 200, height: 150, marginTop: 4 }}
+                    />
+                )}
+                <Words variant="bodyLarge" selectable>
+                    {body}
+                </Words>
+                <View className="flex-row items-center justify-end gap-1">
+                    <Words
+                        variant="bodySmall"
+                        tone={tone}
+                        figures
+                        style={{ flexShrink: 1 }}
+                    >
+                        {marks.filter(Boolean).join(' · ')}
+                    </Words>
+                    {isOwn && (
+                        <Glyph
+                            name={icon}
+                            size={14}
+                            color={palette[tone].ink}
+                            label={
+                                delivery === 'sent'
+                                    ? t('messages.delivery.sent')
+                                    : undefined
+                            }
+                        />
+                    )}
+                </View>
+                {refusal !== null && (
+                    <Words variant="bodySmall" tone="bad">
+                        {refusal}
+                    </Words>
+                )}
+            </View>
+        </View>
+    )
+}

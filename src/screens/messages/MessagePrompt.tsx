@@ -1,0 +1,97 @@
+import { useMutation } from '@tanstack/react-query'
+import { type Message, messageBody } from '@wardline/domain/messages/schemas'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import { ActionButton } from '../../components/ActionButton'
+import { Prompt } from '../../components/forms/Prompt'
+import { TextField } from '../../components/forms/TextField'
+import { useDraft } from '../../context/useDraft'
+import type { Messaging } from './useMessaging'
+
+const wording = z.object({ body: messageBody })
+
+interface MessagePromptProps {
+    readonly message: Message
+    readonly messaging: Messaging
+    /** The round can end while this is open. */
+    readonly isLocked: boolean
+    readonly onClose: () => void
+}
+
+/** Edits or deletes one's own message. */
+export function MessagePrompt({
+    message,
+    messaging,
+    isLocked,
+    onClose,
+}: MessagePromptProps): ReactNode {
+    const { t } = useTranslation()
+    const draft = useDraft(wording, { body: message.body })
+    const [isDeleting, setDeleting] = useState(false)
+    const removal = useMutation({
+        mutationFn: messaging.remove,
+        onSuccess: onClose,
+    })
+
+    function save(): void {
+        draft.submit(async ({ body }) => {
+            if (body !== message.body) await messaging.edit(message.id, body)
+            onClose()
+        })
+    }
+
+    if (isDeleting && !isLocked)
+        return (
+            <Prompt
+                title={t('messages.deleteTitle')}
+                text={message.body}
+                failure={removal.error?.message}
+                action={{
+                    label: t('common.delete'),
+                    destructive: true,
+                    busy: removal.isPending,
+                    onPress: () => {
+                        removal.mutate(message.id)
+                    },
+                }}
+                onDismiss={() => {
+                    setDeleting(false)
+                }}
+            />
+        )
+    return (
+        <Prompt
+            title={t('messages.editTitle')}
+            failure={isLocked ? t('messages.locked') : draft.failure}
+            holdsDraft={draft.unsaved}
+            action={
+                isLocked
+                    ? undefined
+                    : {
+                          label: t('common.save'),
+                          busy: draft.saving,
+                          onPress: save,
+                      }
+            }
+            onDismiss={onClose}
+        >
+            <TextField
+                multiline
+                control={draft.control}
+                name="body"
+                label={t('messages.field')}
+            />
+            {!isLocked && (
+                <ActionButton
+                    kind="danger"
+                    icon="delete-outline"
+                    label={t('messages.delete')}
+                    onPress={() => {
+                        setDeleting(true)
+                    }}
+                />
+            )}
+        </Prompt>
+    )
+}

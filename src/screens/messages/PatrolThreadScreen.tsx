@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react'
+import { useMyRounds } from '../../context/field/useMyRounds'
+import { ThreadScreen } from './ThreadScreen'
+
+interface PatrolThreadScreenProps {
+    readonly threadId: string
+}
+
+export function PatrolThreadScreen({
+    threadId,
+}: PatrolThreadScreenProps): ReactNode {
+    const round = useMyRounds().data?.find(({ id }) => id === threadId)
+    return <ThreadScreen threadId={threadId} round={round} />
+}

@@ -1,0 +1,32 @@
+import {
+    useInfiniteQuery,
+    type UseInfiniteQueryResult,
+} from '@tanstack/react-query'
+import { messagesApi } from '@wardline/domain/messages/api'
+import type { Message, Thread } from '@wardline/domain/messages/schemas'
+import { useServices } from '../../context/ServicesContext'
+
+export type ThreadPages = UseInfiniteQueryResult<{
+    readonly thread: Thread | undefined
+    /** From every page read so far, newest first. */
+    readonly messages: Message[]
+}>
+
+export function useThread(threadId: string): ThreadPages {
+    const { api } = useServices()
+    const params = { threadId }
+    return useInfiniteQuery({
+        queryKey: [messagesApi.read.path, { params }, 'pages'],
+        initialPageParam: undefined as string | undefined,
+        queryFn: ({ pageParam }) =>
+            api.call(messagesApi.read, {
+                params,
+                query: { cursor: pageParam },
+            }),
+        getNextPageParam: ({ messages }) => messages.next,
+        select: ({ pages }) => ({
+            thread: pages[0]?.thread,
+            messages: pages.flatMap(({ messages }) => messages.items),
+        }),
+    })
+}

@@ -1,0 +1,42 @@
+import type { Thread } from '@wardline/domain/messages/schemas'
+import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { useTranslation } from 'react-i18next'
+import { useSide } from './useSide'
+
+interface ThreadHeading {
+    readonly title: string
+    readonly subtitle?: string
+}
+
+/** A round's thread before anything has been written in it, or read from it. */
+export function blankThreadOf(round: RoundSummary): Thread {
+    return {
+        id: round.id,
+        roundName: round.name,
+        siteName: round.site.name,
+        patroller: round.patroller,
+        clock: round.clock,
+        lockedAt: round.endedAt,
+        unread: 0,
+        latest: null,
+    }
+}
+
+/** The desk knows a thread by its patroller, and a patroller by its round. */
+export function useThreadHeading(thread: Thread | undefined): ThreadHeading {
+    const { t } = useTranslation()
+    const side = useSide()
+    if (!thread)
+        return {
+            title: t(
+                side === 'desk' ? 'common.places.messages' : 'messages.desk',
+            ),
+        }
+    const subject = thread.roundName ?? t('messages.emergencyThread')
+    if (side === 'desk' && thread.patroller)
+        return {
+            title: thread.patroller.name,
+            subtitle: [subject, thread.siteName].filter(Boolean).join(' · '),
+        }
+    return { title: subject, subtitle: thread.siteName ?? undefined }
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react'
+import { SplitView } from '../../components/shell/SplitView'
+
+/** Wide enough for a round's name beside the SOS button. */
+export const PATROL_PANE = 440
+
+interface BesideMapProps {
+    readonly children: ReactNode
+    readonly map: ReactNode
+}
+
+/** A patroller's page, with its map beside it on a monitor. */
+export function BesideMap({ children, map }: BesideMapProps): ReactNode {
+    return (
+        <SplitView listWidth={PATROL_PANE} detail={map}>
+            {children}
+        </SplitView>
+    )
+}

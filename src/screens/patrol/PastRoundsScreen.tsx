@@ -1,0 +1,112 @@
+import { roundsApi } from '@wardline/domain/rounds/api'
+import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { hasEnded } from '@wardline/domain/rounds/standing'
+import { router } from 'expo-router'
+import { Fragment, type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Loaded } from '../../components/Loaded'
+import { MoreButton } from '../../components/MoreButton'
+import { Placard } from '../../components/Placard'
+import { SectionTitle } from '../../components/SectionTitle'
+import { Page } from '../../components/shell/Page'
+import { PageScroll } from '../../components/shell/PageScroll'
+import { SplitView } from '../../components/shell/SplitView'
+import { useMyRound, useMyRounds } from '../../context/field/useMyRounds'
+import { usePages } from '../../context/useRead'
+import { useFormats } from '../../i18n/formats'
+import { useWide } from '../../theme/useWide'
+import { addresses } from './addresses'
+import { PATROL_PANE } from './BesideMap'
+import { PatrolCard } from './PatrolCard'
+import { RoundMap } from './RoundMap'
+import { RoundAccount } from './summary/RoundAccount'
+
+/** A round that ended on this phone is history before the server has heard of it. */
+function withEndedToday(
+    stored: readonly RoundSummary[],
+    today: readonly RoundSummary[],
+): RoundSummary[] {
+    const byId = new Map(
+        [...stored, ...today].map((round) => [round.id, round]),
+    )
+    return [...byId.values()].sort(
+        (a, b) => b.scheduledStart - a.scheduledStart,
+    )
+}
+
+function PastRoundPane({ roundId }: { readonly roundId: string }): ReactNode {
+    return (
+        <Loaded from={useMyRound(roundId)}>
+            {(round) => (
+                <>
+                    <View className="h-2/5">
+                        <RoundMap round={round} />
+                    </View>
+                    <PageScroll className="w-full max-w-form self-center py-gutter">
+                        <RoundAccount round={round} />
+                    </PageScroll>
+                </>
+            )}
+        </Loaded>
+    )
+}
+
+export function PastRoundsScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { day } = useFormats()
+    const isWide = useWide()
+    const pages = usePages(roundsApi.history, { query: {} })
+    const [chosenId, setChosenId] = useState<string | null>(null)
+    const rounds = withEndedToday(
+        pages.data ?? [],
+        useMyRounds().data?.filter(hasEnded) ?? [],
+    )
+    const days = rounds.map(({ scheduledStart, clock }) =>
+        day(scheduledStart, clock),
+    )
+    const shownId = chosenId ?? rounds[0]?.id
+
+    const page = (
+        <Page title={t('common.places.history')} onRefresh={pages.refetch}>
+            {rounds.length === 0 && (
+                <Loaded from={pages}>
+                    {() => (
+                        <Placard
+                            icon="history"
+                            title={t('patrol.history.empty')}
+                            hint={t('patrol.history.emptyHint')}
+                        />
+                    )}
+                </Loaded>
+            )}
+            {rounds.map((round, index) => (
+                <Fragment key={round.id}>
+                    {days[index] !== days[index - 1] && (
+                        <SectionTitle>
+                            {day(round.scheduledStart, round.clock)}
+                        </SectionTitle>
+                    )}
+                    <PatrolCard
+                        round={round}
+                        selected={isWide && round.id === shownId}
+                        onPress={() => {
+                            if (isWide) setChosenId(round.id)
+                            else router.push(addresses.summary(round))
+                        }}
+                    />
+                </Fragment>
+            ))}
+            <MoreButton pages={pages} />
+        </Page>
+    )
+    if (!shownId) return page
+    return (
+        <SplitView
+            listWidth={PATROL_PANE}
+            detail={<PastRoundPane key={shownId} roundId={shownId} />}
+        >
+            {page}
+        </SplitView>
+    )
+}

@@ -1,0 +1,61 @@
+import type { Point } from '@wardline/domain/geo/position'
+import type { Round, Visit } from '@wardline/domain/rounds/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { sceneOfRound } from '../../components/map/roundScene'
+import { joinScenes, type MapMarker } from '../../components/map/scene'
+import { SiteMap } from '../../components/map/SiteMap'
+import { nextVisit } from '../../components/rounds/nextVisit'
+import { useWalkedPath } from '../../context/field/useWalkedPath'
+import { useWide } from '../../theme/useWide'
+
+interface RoundMapProps {
+    readonly round: Round
+    readonly position?: Point | null
+    /** The checkpoint to point out, where that is not the next one. */
+    readonly heading?: Visit
+}
+
+/** The planned route, the path walked and the patroller's own position. Names show only where there is room for them. */
+export function RoundMap({
+    round,
+    position,
+    heading,
+}: RoundMapProps): ReactNode {
+    const { t } = useTranslation()
+    const isWide = useWide()
+    const { markers, ...shapes } = sceneOfRound(
+        round.visits,
+        useWalkedPath(round.id).path,
+    )
+    const soughtId = (heading ?? nextVisit(round.visits))?.checkpoint.id
+    const checkpoints = markers.map((marker): MapMarker => ({
+        ...marker,
+        ...(marker.hollow && {
+            tone: marker.id === soughtId ? 'primary' : 'neutral',
+        }),
+        label: isWide ? marker.label : undefined,
+        spokenLabel: marker.label,
+    }))
+    const self: MapMarker[] = position
+        ? [
+              {
+                  id: 'self',
+                  kind: 'self',
+                  tone: 'primary',
+                  point: position,
+                  spokenLabel: t('patrol.visit.you'),
+              },
+          ]
+        : []
+
+    return (
+        <SiteMap
+            scene={joinScenes(shapes, { markers: [...checkpoints, ...self] })}
+            fitKey={round.id}
+            focus={round.visits.map(({ checkpoint }) => checkpoint)}
+            caption={isWide ? `${round.name} · ${round.site.name}` : undefined}
+            controls={isWide}
+        />
+    )
+}

@@ -1,0 +1,31 @@
+import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { hasEnded, opensAt } from '@wardline/domain/rounds/standing'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useNow } from '../../context/useNow'
+import { useFormats } from '../../i18n/formats'
+
+interface RoundWindowProps {
+    readonly round: RoundSummary
+}
+
+function Outlook({ round }: RoundWindowProps): ReactNode {
+    const { t } = useTranslation()
+    const { time, span } = useFormats()
+    const now = useNow()
+    return now < opensAt(round)
+        ? t('patrol.window.opens', { time: time(opensAt(round), round.clock) })
+        : t('patrol.window.left', { span: span(round.windowEnd - now) })
+}
+
+/** "02:00–03:00 · 47 min left", to be set inside a text. */
+export function RoundWindow({ round }: RoundWindowProps): ReactNode {
+    const { time } = useFormats()
+    const planned = `${time(round.scheduledStart, round.clock)}–${time(round.windowEnd, round.clock)}`
+    if (hasEnded(round)) return planned
+    return (
+        <>
+            {planned} · <Outlook round={round} />
+        </>
+    )
+}

@@ -1,0 +1,112 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { hasEnded } from '@wardline/domain/rounds/standing'
+import { SECOND } from '@wardline/domain/time/units'
+import { router } from 'expo-router'
+import { Fragment, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FigureCard } from '../../components/FigureCard'
+import { IconAction } from '../../components/IconAction'
+import { Loaded } from '../../components/Loaded'
+import { Placard } from '../../components/Placard'
+import { SectionTitle } from '../../components/SectionTitle'
+import { Page } from '../../components/shell/Page'
+import { useMyRounds } from '../../context/field/useMyRounds'
+import { useMembership } from '../../context/useMembership'
+import { useNow } from '../../context/useNow'
+import { addresses } from './addresses'
+import { agendaOf } from './agenda'
+import { BesideMap } from './BesideMap'
+import { PatrolCard } from './PatrolCard'
+import { RoundMap } from './RoundMap'
+
+const SECTIONS = ['now', 'later', 'done'] as const
+
+function open(round: Round): void {
+    router.push(
+        hasEnded(round) ? addresses.summary(round) : addresses.round(round),
+    )
+}
+
+export function RoundsToDoScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { user } = useMembership()
+    const reading = useMyRounds()
+    const rounds = reading.data ?? []
+    const agenda = agendaOf(rounds, user.id, useNow(5 * SECOND))
+    const [first] = SECTIONS.flatMap((section) => agenda[section])
+    const count = (status: Round['status']): number =>
+        rounds.filter((round) => round.status === status).length
+
+    const page = (
+        <Page
+            title={t('patrol.list.title')}
+            actions={
+                <IconAction
+                    icon="refresh"
+                    tone="neutral"
+                    label={t('patrol.list.refresh')}
+                    onPress={() => void reading.refetch()}
+                />
+            }
+            onRefresh={reading.refetch}
+        >
+            <Loaded from={reading}>
+                {() =>
+                    first ? (
+                        <>
+                            <FigureCard
+                                figures={[
+                                    {
+                                        label: t('patrol.list.toDo'),
+                                        value: count('scheduled'),
+                                    },
+                                    {
+                                        label: t(
+                                            'common.standings.in_progress',
+                                        ),
+                                        value: count('in_progress'),
+                                        tone: 'primary',
+                                    },
+                                    {
+                                        label: t('patrol.list.done'),
+                                        value: count('completed'),
+                                        tone: 'good',
+                                    },
+                                ]}
+                            />
+                            {SECTIONS.filter(
+                                (section) => agenda[section].length > 0,
+                            ).map((section) => (
+                                <Fragment key={section}>
+                                    <SectionTitle>
+                                        {t(`patrol.list.${section}`)}
+                                    </SectionTitle>
+                                    {agenda[section].map((round) => (
+                                        <PatrolCard
+                                            key={round.id}
+                                            round={round}
+                                            onPress={() => {
+                                                open(round)
+                                            }}
+                                        />
+                                    ))}
+                                </Fragment>
+                            ))}
+                        </>
+                    ) : (
+                        <Placard
+                            icon="routes"
+                            title={t('patrol.list.empty')}
+                            hint={t('patrol.list.emptyHint')}
+                        />
+                    )
+                }
+            </Loaded>
+        </Page>
+    )
+    return first ? (
+        <BesideMap map={<RoundMap round={first} />}>{page}</BesideMap>
+    ) : (
+        page
+    )
+}

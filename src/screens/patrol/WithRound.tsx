@@ -1,0 +1,25 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Loaded } from '../../components/Loaded'
+import { Page } from '../../components/shell/Page'
+import { useMyRound } from '../../context/field/useMyRounds'
+
+interface WithRoundProps {
+    readonly children: (round: Round) => ReactNode
+}
+
+/** Hands a page the round in its address, and stands in for that page until there is one. */
+export function WithRound({ children }: WithRoundProps): ReactNode {
+    const { t } = useTranslation()
+    const reading = useMyRound(
+        useLocalSearchParams<{ roundId: string }>().roundId,
+    )
+    if (reading.data) return children(reading.data)
+    return (
+        <Page title={t('patrol.round.title')}>
+            <Loaded from={reading}>{children}</Loaded>
+        </Page>
+    )
+}

@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Prompt } from '../../../components/forms/Prompt'
+import { Notice } from '../../../components/Notice'
+import { useServices } from '../../../context/ServicesContext'
+
+export type LocationBar = 'denied' | 'approximate'
+
+interface LocationPromptProps {
+    readonly bar: LocationBar
+    readonly onDismiss: () => void
+}
+
+export function LocationPrompt({
+    bar,
+    onDismiss,
+}: LocationPromptProps): ReactNode {
+    const { t } = useTranslation()
+    const { handset } = useServices().devices
+    const settings = useMutation({
+        mutationFn: handset.openSettings,
+        onSuccess: (opened) => {
+            if (opened) onDismiss()
+        },
+    })
+    return (
+        <Prompt
+            title={t(`patrol.location.${bar}Title`)}
+            text={t(`patrol.location.${bar}Hint`)}
+            failure={settings.error?.message}
+            dismissLabel={t('common.close')}
+            action={
+                settings.data === false
+                    ? undefined
+                    : {
+                          label: t('patrol.location.openSettings'),
+                          onPress: () => {
+                              settings.mutate()
+                          },
+                      }
+            }
+            onDismiss={onDismiss}
+        >
+            {settings.data === false && (
+                <Notice
+                    icon="web"
+                    tone="primary"
+                    text={t('patrol.location.inBrowser')}
+                />
+            )}
+        </Prompt>
+    )
+}

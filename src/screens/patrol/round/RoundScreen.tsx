@@ -1,0 +1,121 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { hasEnded } from '@wardline/domain/rounds/standing'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions, View } from 'react-native'
+import { Divider } from 'react-native-paper'
+import { ActionButton } from '../../../components/ActionButton'
+import { Notice } from '../../../components/Notice'
+import { nextVisit } from '../../../components/rounds/nextVisit'
+import { Page } from '../../../components/shell/Page'
+import { PageScroll } from '../../../components/shell/PageScroll'
+import { StandingChip } from '../../../components/StandingChip'
+import { Words } from '../../../components/Words'
+import { useFix } from '../../../context/field/useFix'
+import { useMembership } from '../../../context/useMembership'
+import { useWide } from '../../../theme/useWide'
+import { RoundOccurrences } from '../../occurrences/RoundOccurrences'
+import { addresses } from '../addresses'
+import { isWalkedBy } from '../agenda'
+import { BesideMap } from '../BesideMap'
+import { OpenableVisits } from '../OpenableVisits'
+import { RoundMap } from '../RoundMap'
+import { RoundWindow } from '../RoundWindow'
+import { SideActions } from '../SideActions'
+import { StartAction } from './StartAction'
+import { TrackingWarning } from './TrackingWarning'
+
+const MAP_SHARE = 0.26
+
+interface RoundScreenProps {
+    readonly round: Round
+}
+
+function MainAction({ round }: RoundScreenProps): ReactNode {
+    const { t } = useTranslation()
+    const { user } = useMembership()
+    const next = nextVisit(round.visits)
+
+    if (round.status === 'scheduled') return <StartAction round={round} />
+    if (!hasEnded(round) && !isWalkedBy(round, user.id))
+        return (
+            <Notice
+                icon="account-check-outline"
+                tone="neutral"
+                text={t('patrol.round.claimed', {
+                    name: round.patroller?.name,
+                })}
+            />
+        )
+    if (next)
+        return (
+            <ActionButton
+                label={t('patrol.round.verify', { name: next.checkpoint.name })}
+                onPress={() => {
+                    router.push(addresses.verify(round, next))
+                }}
+            />
+        )
+    return (
+        <ActionButton
+            label={t(
+                `patrol.round.${hasEnded(round) ? 'seeSummary' : 'review'}`,
+            )}
+            onPress={() => {
+                router.push(addresses.summary(round))
+            }}
+        />
+    )
+}
+
+export function RoundScreen({ round }: RoundScreenProps): ReactNode {
+    const { t } = useTranslation()
+    const isWide = useWide()
+    const { height } = useWindowDimensions()
+    const fix = useFix()
+    const isWalking = isWalkedBy(round, useMembership().user.id)
+    const map = <RoundMap round={round} position={fix} />
+
+    return (
+        <BesideMap map={map}>
+            <Page
+                bare
+                title={round.name}
+                subtitle={round.site.name}
+                footer={
+                    <>
+                        <SideActions round={round} />
+                        <MainAction round={round} />
+                    </>
+                }
+            >
+                {!isWide && (
+                    <View style={{ height: height * MAP_SHARE }}>{map}</View>
+                )}
+                <PageScroll className="py-3">
+                    <View className="flex-row flex-wrap items-center justify-between gap-2">
+                        <Words tone="neutral" figures>
+                            <RoundWindow round={round} />
+                        </Words>
+                        <StandingChip round={round} />
+                    </View>
+                    {isWalking && <TrackingWarning />}
+                    <OpenableVisits round={round} position={fix} />
+                    <RoundOccurrences round={round} />
+                    {isWalking && round.progress.includes('pending') && (
+                        <ActionButton
+                            kind="quiet"
+                            icon="flag-checkered"
+                            label={t('patrol.round.finishEarly')}
+                            onPress={() => {
+                                router.push(addresses.summary(round))
+                            }}
+                        />
+                    )}
+                </PageScroll>
+                <Divider />
+            </Page>
+        </BesideMap>
+    )
+}

@@ -1,0 +1,95 @@
+import { useMutation } from '@tanstack/react-query'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { opensAt, withinWindow } from '@wardline/domain/rounds/standing'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
+import { FailureNotice } from '../../../components/FailureNotice'
+import { Notice } from '../../../components/Notice'
+import { useMyRounds } from '../../../context/field/useMyRounds'
+import { useServices } from '../../../context/ServicesContext'
+import { useMembership } from '../../../context/useMembership'
+import { useNow } from '../../../context/useNow'
+import { useFormats } from '../../../i18n/formats'
+import { addresses } from '../addresses'
+import { isWalkedBy } from '../agenda'
+import { type LocationBar, LocationPrompt } from './LocationPrompt'
+
+interface StartActionProps {
+    readonly round: Round
+}
+
+export function StartAction({ round }: StartActionProps): ReactNode {
+    const { t } = useTranslation()
+    const { time, span } = useFormats()
+    const {
+        patrol,
+        clock,
+        devices: { locator, handset },
+    } = useServices()
+    const { user } = useMembership()
+    const now = useNow()
+    const other = useMyRounds().data?.find((mine) => isWalkedBy(mine, user.id))
+    const opening = opensAt(round)
+
+    async function start(): Promise<LocationBar | null> {
+        const permission = await locator.askPermission('foreground')
+        if (permission !== 'foreground' && permission !== 'always') {
+            handset.haptic('failure')
+            return permission === 'approximate' ? permission : 'denied'
+        }
+        if (permission === 'foreground') await locator.askPermission('always')
+        // The system's questions can outlast the window.
+        if (withinWindow(round, clock.now())) {
+            await patrol.start(round)
+            handset.haptic('success')
+        }
+        return null
+    }
+    const starting = useMutation({ mutationFn: start })
+
+    return (
+        <>
+            <FailureNotice text={starting.error?.message} />
+            {now < opening && (
+                <Notice
+                    icon="clock-outline"
+                    tone="neutral"
+                    text={t('patrol.round.opensAt', {
+                        time: time(opening, round.clock),
+                        span: span(opening - now),
+                    })}
+                />
+            )}
+            {other && now >= opening && (
+                <Notice
+                    icon="walk"
+                    tone="warn"
+                    text={t('patrol.round.busy', { name: other.name })}
+                    action={{
+                        label: t('patrol.round.openOther'),
+                        onPress: () => {
+                            router.replace(addresses.round(other))
+                        },
+                    }}
+                />
+            )}
+            <ActionButton
+                icon="play"
+                label={t('patrol.round.start')}
+                busy={starting.isPending}
+                disabled={other !== undefined || !withinWindow(round, now)}
+                onPress={() => {
+                    starting.mutate()
+                }}
+            />
+            {starting.data && (
+                <LocationPrompt
+                    bar={starting.data}
+                    onDismiss={starting.reset}
+                />
+            )}
+        </>
+    )
+}

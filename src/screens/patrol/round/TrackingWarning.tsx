@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query'
+import { type ReactNode, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Notice } from '../../../components/Notice'
+import { useServices } from '../../../context/ServicesContext'
+
+/** During a round, says where the location permission falls short of tracking all of it. */
+export function TrackingWarning(): ReactNode {
+    const { t } = useTranslation()
+    const {
+        toast,
+        devices: { locator, handset },
+    } = useServices()
+    const { data: permission, refetch } = useQuery({
+        queryKey: ['locationPermission'],
+        queryFn: locator.permission,
+        gcTime: 0,
+    })
+    useEffect(
+        () => handset.onForeground(() => void refetch()),
+        [handset, refetch],
+    )
+
+    if (permission === undefined || permission === 'always') return null
+    const isPartial = permission === 'foreground'
+
+    async function openSettings(): Promise<void> {
+        if (!(await handset.openSettings()))
+            toast(t(`patrol.location.${isPartial ? 'keepOpen' : 'inBrowser'}`))
+    }
+
+    return (
+        <Notice
+            icon="map-marker-alert-outline"
+            tone={isPartial ? 'warn' : 'bad'}
+            text={t(`patrol.location.${isPartial ? 'background' : 'lost'}`)}
+            action={{
+                label: t('common.places.settings'),
+                onPress: () => void openSettings(),
+            }}
+        />
+    )
+}

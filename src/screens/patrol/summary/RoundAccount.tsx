@@ -1,0 +1,102 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { standingOf } from '@wardline/domain/rounds/standing'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import {
+    type Emblem,
+    STANDING_EMBLEMS,
+    SYNCED_LATE_EMBLEM,
+} from '../../../components/emblems'
+import { IconDisc } from '../../../components/IconDisc'
+import { Notice } from '../../../components/Notice'
+import { DELIVERY_EMBLEMS } from '../../../components/rounds/deliveryEmblems'
+import { SectionTitle } from '../../../components/SectionTitle'
+import { Words } from '../../../components/Words'
+import { useDelivery } from '../../../context/field/useDelivery'
+import { useFormats } from '../../../i18n/formats'
+import { RoundOccurrences } from '../../occurrences/RoundOccurrences'
+import { OpenableVisits } from '../OpenableVisits'
+import { RoundWindow } from '../RoundWindow'
+import { RoundFigures } from './RoundFigures'
+
+const READY: Emblem = { icon: 'flag-checkered', tone: 'primary' }
+
+interface RoundAccountProps {
+    readonly round: Round
+}
+
+function SyncNotices({
+    round: { id, clock, endedAt, syncedLateAt },
+}: RoundAccountProps): ReactNode {
+    const { t } = useTranslation()
+    const { dayAndTime } = useFormats()
+    const delivery = useDelivery(id)
+    if (endedAt === null) return null
+    return (
+        <>
+            {syncedLateAt !== null && (
+                <Notice
+                    {...SYNCED_LATE_EMBLEM}
+                    text={t('patrol.summary.syncedLate', {
+                        ended: dayAndTime(endedAt, clock),
+                        received: dayAndTime(syncedLateAt, clock),
+                    })}
+                />
+            )}
+            {delivery !== 'sent' && (
+                <Notice
+                    {...DELIVERY_EMBLEMS[delivery]}
+                    text={t(`patrol.summary.delivery.${delivery}`)}
+                    action={{
+                        label: t('patrol.summary.seeSync'),
+                        onPress: () => {
+                            router.push('/patrol/sync')
+                        },
+                    }}
+                />
+            )}
+        </>
+    )
+}
+
+/** How a round went, or has gone so far. */
+export function RoundAccount({ round }: RoundAccountProps): ReactNode {
+    const { t } = useTranslation()
+    const { day } = useFormats()
+    const standing = standingOf(round)
+    const isReady =
+        standing === 'in_progress' && !round.progress.includes('pending')
+    return (
+        <>
+            <View className="flex-row items-center gap-3 py-1">
+                <IconDisc
+                    {...(isReady ? READY : STANDING_EMBLEMS[standing])}
+                    size={56}
+                />
+                <View className="flex-1">
+                    <Words
+                        role="heading"
+                        aria-level={2}
+                        aria-live="polite"
+                        variant="titleLarge"
+                    >
+                        {isReady
+                            ? t('patrol.summary.ready')
+                            : t(`common.standings.${standing}`)}
+                    </Words>
+                    <Words tone="neutral" figures>
+                        {day(round.scheduledStart, round.clock)} ·{' '}
+                        <RoundWindow round={round} />
+                    </Words>
+                </View>
+            </View>
+            <SyncNotices round={round} />
+            <RoundFigures round={round} />
+            <RoundOccurrences round={round} />
+            <SectionTitle>{t('patrol.summary.checkpoints')}</SectionTitle>
+            <OpenableVisits round={round} />
+        </>
+    )
+}

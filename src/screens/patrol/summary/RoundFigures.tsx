@@ -1,0 +1,57 @@
+import type { Round, VisitStatus } from '@wardline/domain/rounds/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { VISIT_EMBLEMS } from '../../../components/emblems'
+import { type Figure, FigureCard } from '../../../components/FigureCard'
+import { useWalkedPath } from '../../../context/field/useWalkedPath'
+import { useNow } from '../../../context/useNow'
+import { useFormats } from '../../../i18n/formats'
+
+interface RoundFiguresProps {
+    readonly round: Round
+}
+
+export function RoundFigures({ round }: RoundFiguresProps): ReactNode {
+    const { t } = useTranslation()
+    const { distance, span } = useFormats()
+    const now = useNow()
+    const { startedAt, endedAt, progress } = round
+    // The phone's own figure counts the points that the server has yet to receive.
+    const walked = Math.max(round.distanceM, useWalkedPath(round.id).distanceM)
+
+    function tally(status: Exclude<VisitStatus, 'pending'>): Figure {
+        const value = progress.filter((other) => other === status).length
+        return {
+            label: t(`patrol.summary.${status}`),
+            value,
+            tone: value > 0 ? VISIT_EMBLEMS[status].tone : undefined,
+        }
+    }
+
+    return (
+        <>
+            <FigureCard
+                figures={[tally('verified'), tally('skipped'), tally('missed')]}
+            />
+            <FigureCard
+                figures={[
+                    {
+                        label: t('patrol.summary.distance'),
+                        value: startedAt === null ? '–' : distance(walked),
+                    },
+                    {
+                        label: t('patrol.summary.duration'),
+                        value:
+                            startedAt === null
+                                ? '–'
+                                : span((endedAt ?? now) - startedAt),
+                    },
+                    {
+                        label: t('occurrences.title'),
+                        value: round.occurrences.length,
+                    },
+                ]}
+            />
+        </>
+    )
+}

@@ -1,0 +1,53 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Divider } from 'react-native-paper'
+import { ActionButton } from '../../../components/ActionButton'
+import { Page } from '../../../components/shell/Page'
+import { PageScroll } from '../../../components/shell/PageScroll'
+import { useMembership } from '../../../context/useMembership'
+import { isWalkedBy } from '../agenda'
+import { BesideMap } from '../BesideMap'
+import { RoundMap } from '../RoundMap'
+import { SideActions } from '../SideActions'
+import { RoundAccount } from './RoundAccount'
+import { SubmitAction } from './SubmitAction'
+
+interface SummaryScreenProps {
+    readonly round: Round
+}
+
+export function SummaryScreen({ round }: SummaryScreenProps): ReactNode {
+    const { t } = useTranslation()
+    const mainAction = isWalkedBy(round, useMembership().user.id) ? (
+        <SubmitAction round={round} />
+    ) : (
+        <ActionButton
+            label={t('patrol.summary.toRounds')}
+            onPress={() => {
+                router.dismissTo('/patrol')
+            }}
+        />
+    )
+    return (
+        <BesideMap map={<RoundMap round={round} />}>
+            <Page
+                bare
+                title={t('patrol.summary.title')}
+                subtitle={`${round.name} · ${round.site.name}`}
+                footer={
+                    <>
+                        <SideActions round={round} />
+                        {mainAction}
+                    </>
+                }
+            >
+                <PageScroll>
+                    <RoundAccount round={round} />
+                </PageScroll>
+                <Divider />
+            </Page>
+        </BesideMap>
+    )
+}

@@ -1,0 +1,145 @@
+import type { Round, Visit } from '@wardline/domain/rounds/schemas'
+import { useIsFocused } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
+import { FailureNotice } from '../../../components/FailureNotice'
+import { PhotoCapture } from '../../../components/photos/PhotoCapture'
+import { Page } from '../../../components/shell/Page'
+import { useFix } from '../../../context/field/useFix'
+import { BesideMap } from '../BesideMap'
+import { RoundMap } from '../RoundMap'
+import { SkipPrompt } from '../SkipPrompt'
+import { CheckpointHeading } from './CheckpointHeading'
+import { CueStage } from './CueStage'
+import { MethodPanel } from './MethodPanel'
+import { useCue } from './useCue'
+import { usePositionVerdict } from './usePositionVerdict'
+import { useTagReading } from './useTagReading'
+import { useVerification } from './useVerification'
+
+interface CheckpointPageProps {
+    readonly round: Round
+    readonly visit: Visit
+    readonly onTurnTo: (visit: Visit) => void
+    readonly onSettled: (visit: Visit) => void
+}
+
+export function CheckpointPage({
+    round,
+    visit,
+    onTurnTo,
+    onSettled,
+}: CheckpointPageProps): ReactNode {
+    const { t } = useTranslation()
+    const { checkpoint } = visit
+    const isFocused = useIsFocused()
+    const fix = useFix()
+    const position = usePositionVerdict(checkpoint, fix)
+    const [overlay, setOverlay] = useState<'camera' | 'skip' | null>(null)
+    const openCamera = (): void => {
+        setOverlay('camera')
+    }
+    const closeOverlay = (): void => {
+        setOverlay(null)
+    }
+
+    const verification = useVerification({
+        round,
+        visit,
+        fix,
+        onTurnTo,
+        onPhotoDue: openCamera,
+        onVerified: onSettled,
+    })
+    const { trial } = verification
+    const awaitsTag =
+        checkpoint.methods.includes('nfc') && !trial.tagUid && !trial.stray
+    const reading = useTagReading(
+        awaitsTag && isFocused && !overlay ? checkpoint : null,
+        verification.offerTag,
+    )
+    const cue = useCue({
+        checkpoint,
+        verification,
+        reading,
+        position,
+        openCamera,
+    })
+
+    const footer = (
+        <>
+            <FailureNotice text={trial.failure} />
+            {cue.actions.map((action) => (
+                <ActionButton
+                    key={action.label}
+                    kind={action === cue.actions.at(-1) ? 'main' : 'tonal'}
+                    {...action}
+                />
+            ))}
+            {visit.status === 'pending' && (
+                <ActionButton
+                    kind={cue.isDeadEnd ? 'main' : 'outline'}
+                    label={t('patrol.skip.open')}
+                    disabled={trial.saving}
+                    onPress={() => {
+                        setOverlay('skip')
+                    }}
+                />
+            )}
+        </>
+    )
+    return (
+        <BesideMap
+            map={<RoundMap round={round} position={fix} heading={visit} />}
+        >
+            <Page
+                title={t('patrol.verify.title', {
+                    seq: visit.seq,
+                    total: round.visits.length,
+                })}
+                footer={footer}
+            >
+                <CheckpointHeading round={round} visit={visit} />
+                <CueStage
+                    cue={cue}
+                    checkpoint={checkpoint}
+                    photoId={trial.photoId}
+                />
+                <MethodPanel
+                    checkpoint={checkpoint}
+                    cue={cue}
+                    trial={trial}
+                    tagPhase={reading.phase}
+                    fix={fix}
+                    position={position}
+                    onOpenCamera={openCamera}
+                />
+            </Page>
+            {overlay === 'camera' && isFocused && (
+                <PhotoCapture
+                    subject={checkpoint.name}
+                    guidePhotoId={checkpoint.refPhotoId}
+                    onTaken={(photoId) => {
+                        closeOverlay()
+                        verification.offerPhoto(photoId)
+                    }}
+                    onCancel={closeOverlay}
+                />
+            )}
+            {overlay === 'skip' && (
+                <SkipPrompt
+                    roundId={round.id}
+                    checkpoint={checkpoint}
+                    text={t('patrol.skip.hint')}
+                    actionLabel={t('patrol.skip.action')}
+                    onSkipped={() => {
+                        closeOverlay()
+                        onSettled(visit)
+                    }}
+                    onDismiss={closeOverlay}
+                />
+            )}
+        </BesideMap>
+    )
+}

@@ -1,0 +1,61 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { hasEnded } from '@wardline/domain/rounds/standing'
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router'
+import { type ReactNode, useEffect, useState } from 'react'
+import { pendingAfter } from '../../../components/rounds/nextVisit'
+import { Page } from '../../../components/shell/Page'
+import { Skeleton } from '../../../components/Skeleton'
+import { useMembership } from '../../../context/useMembership'
+import { addresses } from '../addresses'
+import { isWalkedBy } from '../agenda'
+import { CheckpointPage } from './CheckpointPage'
+
+interface VerifyScreenProps {
+    readonly round: Round
+}
+
+/** Leads from one pending checkpoint to the next, and after the last of them to the summary. */
+export function VerifyScreen({ round }: VerifyScreenProps): ReactNode {
+    const params = useLocalSearchParams<{ seq?: string }>()
+    const isFocused = useIsFocused()
+    const isWalking = isWalkedBy(round, useMembership().user.id)
+    const [place, setPlace] = useState({
+        seq: Number(params.seq) || 0,
+        isPassed: false,
+    })
+    const chosen = round.visits.find(
+        ({ seq, status }) =>
+            seq === place.seq && !place.isPassed && status !== 'verified',
+    )
+    const visit = isWalking
+        ? (chosen ?? pendingAfter(round.visits, place.seq))
+        : undefined
+    const onward =
+        isWalking || hasEnded(round)
+            ? addresses.summary(round)
+            : addresses.round(round)
+    const mustLeave = isFocused && !visit
+
+    useEffect(() => {
+        if (mustLeave) router.dismissTo(onward)
+    }, [mustLeave, onward])
+
+    if (!visit)
+        return (
+            <Page title={round.name}>
+                <Skeleton />
+            </Page>
+        )
+    return (
+        <CheckpointPage
+            round={round}
+            visit={visit}
+            onTurnTo={({ seq }) => {
+                setPlace({ seq, isPassed: false })
+            }}
+            onSettled={({ seq }) => {
+                setPlace({ seq, isPassed: true })
+            }}
+        />
+    )
+}

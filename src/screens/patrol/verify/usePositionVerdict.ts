@@ -1,0 +1,30 @@
+import type { Fix } from '@wardline/domain/geo/position'
+import {
+    judgePosition,
+    type PositionVerdict,
+} from '@wardline/domain/rounds/evidence'
+import type { Checkpoint } from '@wardline/domain/sites/schemas'
+import { SECOND } from '@wardline/domain/time/units'
+import { useSyncExternalStore } from 'react'
+import { useServices } from '../../../context/ServicesContext'
+
+function everySecond(onTick: () => void): () => void {
+    const ticker = setInterval(onTick, SECOND)
+    return () => {
+        clearInterval(ticker)
+    }
+}
+
+/** Judged by the phone's own clock, as the fix is timed, and again each second, since a fix goes stale unannounced. */
+export function usePositionVerdict(
+    checkpoint: Checkpoint,
+    fix: Fix | null,
+): PositionVerdict {
+    const { clock } = useServices().devices
+    const judge = (): PositionVerdict =>
+        judgePosition(checkpoint, fix, clock.now())
+    return {
+        shortfall: useSyncExternalStore(everySecond, () => judge().shortfall),
+        distanceM: useSyncExternalStore(everySecond, () => judge().distanceM),
+    }
+}
