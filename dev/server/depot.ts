@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto'
 import { pointFrom } from '@wardline/domain/geo/distance'
+import type { Position } from '@wardline/domain/geo/position'
 import { photosApi } from '@wardline/domain/photos/api'
 import { plansApi } from '@wardline/domain/plans/api'
 import type { Plan, PlanDraft } from '@wardline/domain/plans/schemas'
@@ -56,11 +57,17 @@ export async function uploadPhoto(
     actor: Actor,
     subject: string,
     threadId?: string,
+    taken?: Position,
 ): Promise<string> {
     const photoId = randomUUID()
     await actor.call(photosApi.upload, {
         params: { photoId },
-        query: { at: actor.stamp().capture.at, threadId },
+        query: {
+            at: actor.stamp(taken?.at).capture.at,
+            lat: taken?.lat,
+            lng: taken?.lng,
+            threadId,
+        },
         body: await drawPhoto(subject),
     })
     return photoId

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { id, instant } from '../api/fields.ts'
+import type { Position } from '../geo/position.ts'
 import { SECOND } from './units.ts'
 
 /** When something was done, by the phone's own clock. `unverified` says that this clock had been set back. */
@@ -49,4 +50,11 @@ export function timingOf(
         receivedAt: arrival.receivedAt,
         timeUnverified: unverified,
     }
+}
+
+export function correctedPosition(
+    { lat, lng, accuracyM, at }: Position,
+    arrival: Arrival,
+): Position {
+    return { lat, lng, accuracyM, at: correctedTime(at, arrival) }
 }

@@ -1,3 +1,51 @@
+import { DONE } from '@wardline/domain/api/fields'
+import {
+    PHOTO_MAX_BYTES,
+    PHOTO_TYPE,
+    photosApi,
+} from '@wardline/domain/photos/api'
+import { DAY, SECOND } from '@wardline/domain/time/units'
 import type { FastifyInstance } from 'fastify'
+import { serve } from '../platform/serve.ts'
+import { requireJpeg } from './jpeg.ts'
+import { laneOf } from './lane.ts'
+import { readPhoto, storePhoto } from './operations.ts'
 
-export function photoRoutes(_app: FastifyInstance): void {}
+// Phones and desks are shared, so a cached photo belongs to the token that fetched it.
+const PRIVATE_CACHING = {
+    'cache-control': `private, max-age=${DAY / SECOND}, immutable`,
+    vary: 'authorization',
+}
+
+export function photoRoutes(app: FastifyInstance): void {
+    const { db } = app.context
+    // A commit waits for all the log written before it. With one upload at a time, an SOS waits for one photo at most.
+    const storing = laneOf(1)
+    const copying = laneOf(2)
+
+    app.removeAllContentTypeParsers()
+    app.addContentTypeParser(
+        PHOTO_TYPE,
+        { parseAs: 'buffer' },
+        (_request, body, parsed) => {
+            parsed(null, body)
+        },
+    )
+    serve(
+        app,
+        photosApi.upload,
+        async (call) => {
+            await requireJpeg(call.body)
+            await storing(() => storePhoto(db, call))
+            return DONE
+        },
+        { bodyLimit: PHOTO_MAX_BYTES },
+    )
+    serve(app, photosApi.read, async ({ caller, params, query, reply }) => {
+        const bytes = await copying(() =>
+            readPhoto(db, caller, params.photoId, query.copy),
+        )
+        reply.type(PHOTO_TYPE).headers(PRIVATE_CACHING)
+        return bytes
+    })
+}

@@ -7,7 +7,7 @@ import type {
     VisitStatus,
 } from '@wardline/domain/rounds/schemas'
 import type { Method } from '@wardline/domain/sites/schemas'
-import type { Generated } from 'kysely'
+import type { Generated, Selectable } from 'kysely'
 
 export interface PatrolTables {
     rounds: {
@@ -27,6 +27,7 @@ export interface PatrolTables {
         ended_at: Date | null
         submitted_at: Date | null
         next_due_at: Date | null
+        late_alert_due_at: Date | null
         synced_late_at: Date | null
         distance_m: Generated<number>
         version: Generated<number>
@@ -35,6 +36,27 @@ export interface PatrolTables {
         round_id: string
         user_id: string
         itinerary_id: string
+    }
+    round_steps: {
+        user_id: string
+        id: string
+        round_id: string
+        kind: 'start' | 'submit' | 'edit_occurrence' | 'delete_occurrence'
+        itinerary_id: string | null
+        at: Date
+        received_at: Date
+        time_unverified: boolean
+    }
+    photos: {
+        id: string
+        org_id: string
+        user_id: string
+        thread_id: string | null
+        taken_by: string
+        point: Point | null
+        at: Date
+        received_at: Date
+        bytes: Uint8Array
     }
     attempts: {
         id: string
@@ -61,6 +83,13 @@ export interface PatrolTables {
         status: VisitStatus
         attempt_id: string | null
     }
+    track_batches: {
+        user_id: string
+        id: string
+        round_id: string
+        received_at: Date
+        unmeasured: boolean
+    }
     track_points: {
         round_id: string
         user_id: string
@@ -76,6 +105,7 @@ export interface PatrolTables {
         user_id: string
         position: Position | null
         last_contact_at: Date
+        lost: Generated<boolean>
     }
     occurrences: {
         id: string
@@ -92,5 +122,8 @@ export interface PatrolTables {
         time_unverified: boolean
         edited_at: Date | null
         deleted_at: Date | null
+        step_id: string | null
     }
 }
+
+export type RoundRow = Selectable<PatrolTables['rounds']>

@@ -1,0 +1,127 @@
+import type { Named } from '../api/fields.ts'
+import { MINUTE } from '../time/units.ts'
+import type {
+    Attempt,
+    Round,
+    RoundSummary,
+    Visit,
+    VisitStatus,
+} from './schemas.ts'
+import { hasEnded, withinWindow } from './standing.ts'
+
+// Each transition is judged by capture time and only moves a round forward. One that does not apply gives back
+// the same object. So a step can be applied twice, and before or after the window's end, with one result.
+
+type Ending = Pick<RoundSummary, 'endedAt' | 'windowEnd'>
+
+const WORTH: Record<VisitStatus, number> = {
+    pending: 0,
+    missed: 0,
+    skipped: 1,
+    verified: 2,
+}
+
+export function isSettled({ status }: Pick<Visit, 'status'>): boolean {
+    return WORTH[status] > 0
+}
+
+/** Only Submit ends a round before its window does. */
+export function wasSubmitted({ endedAt, windowEnd }: Ending): boolean {
+    return endedAt !== null && endedAt < windowEnd
+}
+
+/** Whether the round was over at that moment. Edits, deletes and evidence captured from then on do not count. */
+export function isLocked({ endedAt, windowEnd }: Ending, at: number): boolean {
+    return at >= (endedAt ?? windowEnd)
+}
+
+function latestAttempt(visits: readonly Visit[], notBefore: number): number {
+    return Math.max(notBefore, ...visits.map(({ attempt }) => attempt?.at ?? 0))
+}
+
+/** A verification starts a new gap and a skip does not. With nothing pending, nothing is due. */
+function nextDueAt({
+    status,
+    startedAt,
+    visits,
+    maxGapMin,
+}: Round): number | null {
+    if (
+        status !== 'in_progress' ||
+        startedAt === null ||
+        visits.every(isSettled)
+    )
+        return null
+    const verified = visits.filter((visit) => visit.status === 'verified')
+    return latestAttempt(verified, startedAt) + maxGapMin * MINUTE
+}
+
+function changed(round: Round, change: Partial<Round>): Round {
+    const next = { ...round, ...change }
+    return {
+        ...next,
+        progress: next.visits.map(({ status }) => status),
+        nextDueAt: nextDueAt(next),
+    }
+}
+
+function resultOf(visits: readonly Visit[]): Round['status'] {
+    return visits.every(isSettled) ? 'completed' : 'incomplete'
+}
+
+/** The first Start within the window claims the round. */
+export function applyStart(round: Round, by: Named, at: number): Round {
+    if (round.startedAt !== null || !withinWindow(round, at)) return round
+    return changed(round, {
+        status: hasEnded(round) ? 'incomplete' : 'in_progress',
+        patroller: { id: by.id, name: by.name },
+        startedAt: at,
+    })
+}
+
+/** Only the patroller who claimed the round settles its visits. A skipped checkpoint can still be verified. */
+export function applyAttempt(round: Round, attempt: Attempt): Round {
+    const { outcome, checkpointId, by, at } = attempt
+    const visit = round.visits.find(
+        ({ checkpoint }) => checkpoint.id === checkpointId,
+    )
+    if (!visit || outcome === 'failed' || WORTH[outcome] <= WORTH[visit.status])
+        return round
+    if (
+        by.id !== round.patroller?.id ||
+        wasSubmitted(round) ||
+        isLocked(round, at)
+    )
+        return round
+    const visits = round.visits.map((other) =>
+        other === visit ? { ...visit, status: outcome, attempt } : other,
+    )
+    return changed(round, {
+        visits,
+        status: hasEnded(round) ? resultOf(visits) : round.status,
+    })
+}
+
+/** Completes a round whose checkpoints are all verified or skipped. */
+export function applySubmit(round: Round, at: number): Round {
+    const { startedAt, visits } = round
+    if (startedAt === null || !visits.every(isSettled)) return round
+    if (wasSubmitted(round) || isLocked(round, at)) return round
+    return changed(round, {
+        status: 'completed',
+        // A phone's clock may have been set back since, and a round does not end before its own steps.
+        endedAt: latestAttempt(visits, Math.max(at, startedAt)),
+    })
+}
+
+/** Once the window is over: missed with no Start, completed with nothing pending, and otherwise incomplete. */
+export function applyWindowEnd(round: Round, now: number): Round {
+    if (hasEnded(round) || now < round.windowEnd) return round
+    return changed(round, {
+        status: round.startedAt === null ? 'missed' : resultOf(round.visits),
+        endedAt: round.windowEnd,
+        visits: round.visits.map((visit) =>
+            isSettled(visit) ? visit : { ...visit, status: 'missed' },
+        ),
+    })
+}

@@ -1,0 +1,196 @@
+import type { Position } from '@wardline/domain/geo/position'
+import type { occurrencesApi } from '@wardline/domain/occurrences/api'
+import { checkpointNear } from '@wardline/domain/occurrences/nearby'
+import type { OccurrenceDraft } from '@wardline/domain/occurrences/schemas'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { isLocked, wasSubmitted } from '@wardline/domain/rounds/transitions'
+import { correctedPosition } from '@wardline/domain/time/capture'
+import { addToTimelines, raiseAlert } from '../alerts/raising.ts'
+import { requirePhotos } from '../photos/operations.ts'
+import type { Context } from '../platform/context.ts'
+import { found, Refusal } from '../platform/refusal.ts'
+import type { Call } from '../platform/serve.ts'
+import { timingColumns } from '../rounds/fragments.ts'
+import { wholeRound } from '../rounds/reading.ts'
+import { recordStep, type Step, takeStep } from '../rounds/steps.ts'
+import type { PatrolTables } from '../rounds/tables.ts'
+import {
+    insertOccurrence,
+    selectOwnOccurrence,
+    updateOccurrence,
+} from './queries.ts'
+
+type OccurrenceRow = PatrolTables['occurrences']
+
+function columnsOf({
+    category,
+    severity,
+    description,
+    photoIds,
+}: OccurrenceDraft): Pick<
+    OccurrenceRow,
+    'category' | 'severity' | 'description' | 'photo_ids'
+> {
+    return { category, severity, description, photo_ids: photoIds }
+}
+
+async function ownOccurrence(
+    { db, round, patroller }: Step,
+    id: string,
+): Promise<OccurrenceRow> {
+    return found(
+        await selectOwnOccurrence(db, {
+            id,
+            round_id: round.id,
+            user_id: patroller.id,
+        }),
+    )
+}
+
+/** One alert for an occurrence, which keeps what was reported when it first became high. */
+async function alertIfHigh(
+    { db, patroller, round, timing, now }: Step,
+    occurrenceId: string,
+    { category, severity, description, photoIds }: OccurrenceDraft,
+    position: Position | null,
+): Promise<void> {
+    if (severity !== 'high') return
+    await raiseAlert(
+        db,
+        {
+            orgId: patroller.orgId,
+            roundId: round.id,
+            patrollerId: patroller.id,
+            facts: {
+                type: 'high_occurrence',
+                occurrenceId,
+                category,
+                severity,
+                description,
+                photoIds,
+            },
+            onceKey: occurrenceId,
+            raisedAt: timing.at,
+            position,
+        },
+        now,
+    )
+}
+
+function tellItsAlert(
+    { db, patroller, round, now }: Step,
+    occurrenceId: string,
+    entry: { kind: 'occurrence_edited' | 'occurrence_deleted'; text?: string },
+): Promise<void> {
+    return addToTimelines(
+        db,
+        {
+            roundId: round.id,
+            types: ['high_occurrence'],
+            onceKey: occurrenceId,
+        },
+        { ...entry, byId: patroller.id },
+        now,
+    )
+}
+
+function requireUnlocked({ round, patroller, timing, now }: Step): void {
+    // An outbox sends in order, so nothing that follows its own Submit was captured before it.
+    const followsSubmit =
+        wasSubmitted(round) && round.patroller?.id === patroller.id
+    // A clock that was set back cannot show that a change came before the end.
+    const at = timing.timeUnverified ? now : timing.at
+    if (followsSubmit || isLocked(round, at))
+        throw new Refusal(409, 'occurrenceLocked')
+}
+
+/** Accepted whatever the state of the round: an intruder does not wait for the window. */
+export function reportOccurrence(
+    context: Context,
+    call: Call<typeof occurrencesApi.report>,
+): Promise<Round> {
+    const { fix } = call.body
+    return takeStep(context, call, async (step) => {
+        const { db, round, patroller, clientId, timing } = step
+        await requirePhotos(db, patroller, call.body.photoIds, round.id)
+        const isNew = await insertOccurrence(db, {
+            id: clientId,
+            round_id: round.id,
+            user_id: patroller.id,
+            point: fix && { lat: fix.lat, lng: fix.lng },
+            near_checkpoint: checkpointNear(round, fix),
+            ...columnsOf(call.body),
+            ...timingColumns(timing),
+        })
+        if (!isNew) {
+            await ownOccurrence(step, clientId)
+            return round
+        }
+        await alertIfHigh(
+            step,
+            clientId,
+            call.body,
+            fix && correctedPosition(fix, call.arrival),
+        )
+        return wholeRound(db, round.id)
+    })
+}
+
+export function editOccurrence(
+    context: Context,
+    call: Call<typeof occurrencesApi.edit>,
+): Promise<Round> {
+    return takeStep(context, call, async (step) => {
+        const { db, round, patroller, clientId, timing } = step
+        const {
+            id,
+            point,
+            at,
+            deleted_at: deletedAt,
+        } = await ownOccurrence(step, call.params.occurrenceId)
+        if (!(await recordStep(step, 'edit_occurrence'))) return round
+        if (deletedAt) throw new Refusal(404, 'notFound')
+        requireUnlocked(step)
+        await requirePhotos(db, patroller, call.body.photoIds, round.id)
+
+        await updateOccurrence(db, id, {
+            ...columnsOf(call.body),
+            edited_at: new Date(timing.at),
+            step_id: clientId,
+        })
+        await tellItsAlert(step, id, {
+            kind: 'occurrence_edited',
+            text: call.body.description,
+        })
+        await alertIfHigh(
+            step,
+            id,
+            call.body,
+            point && { ...point, accuracyM: null, at: at.getTime() },
+        )
+        return wholeRound(db, round.id)
+    })
+}
+
+export function deleteOccurrence(
+    context: Context,
+    call: Call<typeof occurrencesApi.remove>,
+): Promise<Round> {
+    return takeStep(context, call, async (step) => {
+        const { db, round, clientId, timing } = step
+        const { id, deleted_at: deletedAt } = await ownOccurrence(
+            step,
+            call.params.occurrenceId,
+        )
+        if (deletedAt || !(await recordStep(step, 'delete_occurrence')))
+            return round
+        requireUnlocked(step)
+
+        await updateOccurrence(db, id, {
+            deleted_at: new Date(timing.at),
+            step_id: clientId,
+        })
+        await tellItsAlert(step, id, { kind: 'occurrence_deleted' })
+        return wholeRound(db, round.id)
+    })
+}

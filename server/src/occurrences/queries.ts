@@ -1,0 +1,42 @@
+import type { Insertable, Updateable } from 'kysely'
+import type { Db } from '../platform/database.ts'
+import type { PatrolTables } from '../rounds/tables.ts'
+
+type OccurrenceTable = PatrolTables['occurrences']
+
+/** False where an occurrence with this id is stored already. */
+export async function insertOccurrence(
+    db: Db,
+    occurrence: Insertable<OccurrenceTable>,
+): Promise<boolean> {
+    const row = await db
+        .insertInto('occurrences')
+        .values(occurrence)
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('id')
+        .executeTakeFirst()
+    return row !== undefined
+}
+
+export function selectOwnOccurrence(
+    db: Db,
+    which: Pick<OccurrenceTable, 'id' | 'round_id' | 'user_id'>,
+): Promise<OccurrenceTable | undefined> {
+    return db
+        .selectFrom('occurrences')
+        .selectAll()
+        .where((eb) => eb.and(which))
+        .executeTakeFirst()
+}
+
+export async function updateOccurrence(
+    db: Db,
+    id: string,
+    change: Updateable<OccurrenceTable>,
+): Promise<void> {
+    await db
+        .updateTable('occurrences')
+        .set(change)
+        .where('id', '=', id)
+        .execute()
+}

@@ -1,0 +1,97 @@
+import { createRequire } from 'node:module'
+import type { Point } from '@wardline/domain/geo/position'
+import { wallTime } from '@wardline/domain/time/siteClock'
+import { siteClockAround } from '@wardline/domain/time/zones'
+import sharp, { type Sharp } from 'sharp'
+
+// A server may have no fonts of its own, and sharp would then draw boxes.
+const FONT_FILE = createRequire(import.meta.url).resolve(
+    '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+)
+const THUMBNAIL_PX = 320
+const QUALITY = 82
+const TEXT_PX = 36
+const MARGIN_PX = 24
+/** The band is drawn for a photo this wide, then scaled to the real one. */
+const BAND_PX = 1280
+
+export interface Stamp {
+    readonly at: number
+    readonly timeZone: string
+    readonly point: Point | null
+    readonly name: string
+}
+
+/** Figures and names only, so that it reads the same in every language. */
+export function linesOf({ at, timeZone, point, name }: Stamp): string[] {
+    const wall = wallTime(at, siteClockAround(timeZone, at)).toISOString()
+    return [
+        `${wall.slice(0, 10)} ${wall.slice(11, 19)} · ${timeZone.replaceAll('_', ' ')}`,
+        point
+            ? `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)} · ${name}`
+            : name,
+    ]
+}
+
+/** sharp reads its text as Pango markup. */
+function escaped(text: string): string {
+    return text
+        .replace(/\p{Cc}/gu, ' ')
+        .replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`)
+}
+
+/** An upload's pixels were never decoded, so a damaged one is shown as far as it goes. */
+function upright(bytes: Uint8Array): Sharp {
+    return sharp(bytes, { failOn: 'none', autoOrient: true })
+}
+
+async function drawBand(stamp: Stamp): Promise<Buffer> {
+    const { data, info } = await sharp({
+        text: {
+            text: `<span foreground="white">${linesOf(stamp).map(escaped).join('\n')}</span>`,
+            font: `Inter ${TEXT_PX}px`,
+            fontfile: FONT_FILE,
+            width: BAND_PX - 2 * MARGIN_PX,
+            wrap: 'word-char',
+            rgba: true,
+        },
+    })
+        .png()
+        .toBuffer({ resolveWithObject: true })
+    return sharp({
+        create: {
+            width: BAND_PX,
+            height: info.height + 2 * MARGIN_PX,
+            channels: 4,
+            background: '#000000b0',
+        },
+    })
+        .composite([{ input: data, left: MARGIN_PX, top: MARGIN_PX }])
+        .png()
+        .toBuffer()
+}
+
+export async function stampedCopy(
+    bytes: Uint8Array,
+    stamp: Stamp,
+): Promise<Buffer> {
+    const photo = upright(bytes)
+    const { autoOrient: size } = await photo.metadata()
+    const band = await sharp(await drawBand(stamp))
+        .resize({ ...size, fit: 'inside' })
+        .toBuffer()
+    return photo
+        .composite([{ input: band, gravity: 'southwest' }])
+        .jpeg({ quality: QUALITY })
+        .toBuffer()
+}
+
+export function thumbnailCopy(bytes: Uint8Array): Promise<Buffer> {
+    return upright(bytes)
+        .resize(THUMBNAIL_PX, THUMBNAIL_PX, {
+            fit: 'inside',
+            withoutEnlargement: true,
+        })
+        .jpeg({ quality: QUALITY })
+        .toBuffer()
+}

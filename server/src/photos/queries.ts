@@ -1,0 +1,86 @@
+import { type Insertable, type Selectable, sql } from 'kysely'
+import type { Db } from '../platform/database.ts'
+import type { PatrolTables } from '../rounds/tables.ts'
+
+type PhotoTable = PatrolTables['photos']
+export type PhotoOrigin = Pick<PhotoTable, 'user_id' | 'thread_id'>
+
+/** False where a photo with this id is stored already. */
+export async function insertPhoto(
+    db: Db,
+    photo: Insertable<PhotoTable>,
+): Promise<boolean> {
+    const row = await db
+        .insertInto('photos')
+        .values(photo)
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('id')
+        .executeTakeFirst()
+    return row !== undefined
+}
+
+export function selectOrigins(
+    db: Db,
+    orgId: string,
+    photoIds: readonly string[],
+): Promise<PhotoOrigin[]> {
+    return db
+        .selectFrom('photos')
+        .select(['user_id', 'thread_id'])
+        .where('id', 'in', photoIds)
+        .where('org_id', '=', orgId)
+        .execute()
+}
+
+/** With the time zone of its round, emergency or checkpoint, or else of any site of its organisation. */
+export function selectPhoto(
+    db: Db,
+    photoId: string,
+): Promise<Selectable<PhotoTable> & { timeZone: string }> {
+    const timeZone = sql<string>`coalesce(
+        (select time_zone from sites where id = coalesce(
+            (select site_id from rounds where id = photos.thread_id),
+            (select site_id from alerts where id = photos.thread_id),
+            (select site_id from checkpoint_revisions join checkpoints on checkpoints.id = checkpoint_id
+                where ref_photo_id = photos.id limit 1))),
+        (select min(time_zone) from sites where org_id = photos.org_id),
+        'UTC')`
+    return db
+        .selectFrom('photos')
+        .selectAll()
+        .select(timeZone.as('timeZone'))
+        .where('id', '=', photoId)
+        .executeTakeFirstOrThrow()
+}
+
+/** Whether this is the reference photo of a checkpoint on a round that went to the patroller's phone. */
+export async function isGuideFor(
+    db: Db,
+    userId: string,
+    photoId: string,
+): Promise<boolean> {
+    const { rows } = await sql`
+        select from checkpoint_revisions revision
+            join itineraries on revision_ids @> array[revision.id]
+        where ref_photo_id = ${photoId}
+            and exists (select from issued_rounds where user_id = ${userId} and itinerary_id = itineraries.id)
+        limit 1
+    `.execute(db)
+    return rows.length > 0
+}
+
+export async function isUnusedProof(
+    db: Db,
+    photoId: string,
+    origin: PhotoOrigin,
+): Promise<boolean> {
+    const row = await db
+        .selectFrom('photos')
+        .select('id')
+        .where((eb) => eb.and({ id: photoId, ...origin }))
+        .where(
+            sql<boolean>`not exists (select from attempts where photo_id = photos.id and outcome = 'verified')`,
+        )
+        .executeTakeFirst()
+    return row !== undefined
+}

@@ -1,0 +1,31 @@
+import type { Member } from '../auth/admit.ts'
+import type { Db } from '../platform/database.ts'
+import { found } from '../platform/refusal.ts'
+import { countInProgress, selectReachable } from './queries.ts'
+import type { RoundRow } from './tables.ts'
+
+/** Operators and admins reach every round of their organisation, and a patroller only their own. */
+export async function reachableRound(
+    db: Db,
+    member: Member,
+    roundId: string,
+): Promise<RoundRow> {
+    return found(await selectReachable(db, member, roundId, { lock: false }))
+}
+
+/** As `reachableRound`, and nothing else changes the round until the transaction ends. */
+export async function lockedRound(
+    db: Db,
+    member: Member,
+    roundId: string,
+): Promise<RoundRow> {
+    return found(await selectReachable(db, member, roundId, { lock: true }))
+}
+
+export function countLiveRounds(
+    db: Db,
+    { orgId, userId }: { orgId: string; userId?: string },
+): Promise<number> {
+    return countInProgress(db, orgId, userId)
+}
+export { reachedBy } from './fragments.ts'

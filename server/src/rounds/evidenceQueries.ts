@@ -1,0 +1,105 @@
+import type { Attempt, Round } from '@wardline/domain/rounds/schemas'
+import type { Insertable, NotNull } from 'kysely'
+import type { Db } from '../platform/database.ts'
+import { timingColumns } from './fragments.ts'
+import type { PatrolTables } from './tables.ts'
+
+export async function insertIssued(
+    db: Db,
+    userId: string,
+    rounds: readonly Round[],
+): Promise<void> {
+    if (rounds.length === 0) return
+    await db
+        .insertInto('issued_rounds')
+        .values(
+            rounds.map(({ id, itineraryId }) => ({
+                round_id: id,
+                user_id: userId,
+                itinerary_id: itineraryId,
+            })),
+        )
+        .onConflict((conflict) => conflict.doNothing())
+        .execute()
+}
+
+export async function wasIssued(
+    db: Db,
+    copy: PatrolTables['issued_rounds'],
+): Promise<boolean> {
+    const row = await db
+        .selectFrom('issued_rounds')
+        .select('round_id')
+        .where((eb) => eb.and(copy))
+        .executeTakeFirst()
+    return row !== undefined
+}
+
+/** False where the step is stored already, as is any second Start by one patroller. */
+export async function insertStep(
+    db: Db,
+    step: Insertable<PatrolTables['round_steps']>,
+): Promise<boolean> {
+    const row = await db
+        .insertInto('round_steps')
+        .values(step)
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('id')
+        .executeTakeFirst()
+    return row !== undefined
+}
+
+export function selectStart(
+    db: Db,
+    roundId: string,
+    userId: string,
+): Promise<{ itineraryId: string; at: Date } | undefined> {
+    return db
+        .selectFrom('round_steps')
+        .select(['itinerary_id as itineraryId', 'at'])
+        .where((eb) =>
+            eb.and({ round_id: roundId, user_id: userId, kind: 'start' }),
+        )
+        .$narrowType<{ itineraryId: NotNull }>()
+        .executeTakeFirst()
+}
+
+export function selectAttemptOrigin(
+    db: Db,
+    attemptId: string,
+): Promise<{ round_id: string; user_id: string } | undefined> {
+    return db
+        .selectFrom('attempts')
+        .select(['round_id', 'user_id'])
+        .where('id', '=', attemptId)
+        .executeTakeFirst()
+}
+
+/** False where an attempt with this id is stored already. */
+export async function insertAttempt(
+    db: Db,
+    roundId: string,
+    attempt: Attempt,
+): Promise<boolean> {
+    const row = await db
+        .insertInto('attempts')
+        .values({
+            id: attempt.id,
+            round_id: roundId,
+            checkpoint_id: attempt.checkpointId,
+            user_id: attempt.by.id,
+            outcome: attempt.outcome,
+            shortfalls: attempt.shortfalls,
+            methods: attempt.methods,
+            tag_uid: attempt.tagUid,
+            photo_id: attempt.photoId,
+            position: attempt.position,
+            distance_m: attempt.distanceM,
+            skip_reason: attempt.skipReason,
+            ...timingColumns(attempt),
+        })
+        .onConflict((conflict) => conflict.column('id').doNothing())
+        .returning('id')
+        .executeTakeFirst()
+    return row !== undefined
+}

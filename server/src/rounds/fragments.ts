@@ -1,0 +1,42 @@
+import type { Named } from '@wardline/domain/api/fields'
+import type { Timing } from '@wardline/domain/time/capture'
+import { type Expression, type RawBuilder, sql } from 'kysely'
+
+/** A patroller reaches the rounds that are assigned to them, were issued to their phone, or that they walked. */
+export function reachedBy(
+    userId: string | Expression<string>,
+): RawBuilder<boolean> {
+    return sql`(rounds.patroller_id = ${userId} or ${userId} = any(rounds.assignee_ids)
+        or exists (select from issued_rounds issued where issued.round_id = rounds.id and issued.user_id = ${userId}))`
+}
+
+export function instantOf<Instant extends number | null = number>(
+    column: string,
+): RawBuilder<Instant> {
+    return sql`(extract(epoch from ${sql.ref(column)}) * 1000)::int8`
+}
+
+export function personOf(column: string): RawBuilder<Named | null> {
+    return sql`(select jsonb_build_object('id', id, 'name', display_name) from users where users.id = ${sql.ref(column)})`
+}
+
+/** The arguments of `jsonb_build_object` that make a `Timing`. */
+export function timingFields(table: string): RawBuilder<unknown> {
+    const [at, receivedAt] = [
+        instantOf(`${table}.at`),
+        instantOf(`${table}.received_at`),
+    ]
+    return sql`'at', ${at}, 'receivedAt', ${receivedAt}, 'timeUnverified', ${sql.id(table, 'time_unverified')}`
+}
+
+export function timingColumns({ at, receivedAt, timeUnverified }: Timing): {
+    at: Date
+    received_at: Date
+    time_unverified: boolean
+} {
+    return {
+        at: new Date(at),
+        received_at: new Date(receivedAt),
+        time_unverified: timeUnverified,
+    }
+}

@@ -1,0 +1,140 @@
+import type { RoundStatus } from '@wardline/domain/rounds/schemas'
+import { type SelectQueryBuilder, sql } from 'kysely'
+import type { Member } from '../auth/admit.ts'
+import type { Db } from '../platform/database.ts'
+import type { Tables } from '../platform/tables.ts'
+import { instantOf } from './fragments.ts'
+
+// Each list is bounded by an index, so a year of history costs no more than a week of it.
+
+type Listing = SelectQueryBuilder<Tables, 'rounds', { id: string }>
+
+function listedIn(db: Db, orgId: string): Listing {
+    return db
+        .selectFrom('rounds')
+        .select('rounds.id')
+        .where('rounds.org_id', '=', orgId)
+        .where('withdrawn_at', 'is', null)
+}
+
+async function idsOf(listing: Pick<Listing, 'execute'>): Promise<string[]> {
+    return (await listing.execute()).map(({ id }) => id)
+}
+
+export function selectPlannedFor(
+    db: Db,
+    patroller: Member,
+    from: Date,
+    to: Date,
+): Promise<
+    {
+        id: string
+        scheduledStart: number
+        windowEnd: number
+        timeZone: string
+    }[]
+> {
+    return listedIn(db, patroller.orgId)
+        .innerJoin('sites', 'sites.id', 'site_id')
+        .select([
+            instantOf('scheduled_start').as('scheduledStart'),
+            instantOf('window_end').as('windowEnd'),
+            'time_zone as timeZone',
+        ])
+        .where((eb) => eb.between('scheduled_start', from, to))
+        .where((eb) =>
+            eb('patroller_id', '=', patroller.id).or(
+                'assignee_ids',
+                '@>',
+                eb.val([patroller.id]),
+            ),
+        )
+        .orderBy('scheduled_start')
+        .orderBy('rounds.id')
+        .execute()
+}
+
+/** The rounds that a patroller walked to their end or missed, newest first. */
+export function selectEndedFor(
+    db: Db,
+    patroller: Member,
+    before: { at: Date; id: string } | null,
+    limit: number,
+): Promise<string[]> {
+    const newest = (statuses: RoundStatus[]): Listing => {
+        const listing = listedIn(db, patroller.orgId)
+            .select('scheduled_start')
+            .where('status', 'in', statuses)
+            .orderBy('scheduled_start', 'desc')
+            .orderBy('id', 'desc')
+            .limit(limit)
+        return before
+            ? listing.where(
+                  sql<boolean>`(scheduled_start, id) < (${before.at}, ${before.id})`,
+              )
+            : listing
+    }
+    const walked = newest(['completed', 'incomplete']).where(
+        'patroller_id',
+        '=',
+        patroller.id,
+    )
+    const missed = newest(['missed']).where(
+        'assignee_ids',
+        '@>',
+        sql.val([patroller.id]),
+    )
+    return idsOf(
+        db
+            .selectFrom(
+                sql<{
+                    id: string
+                    scheduled_start: Date
+                }>`(${walked} union all ${missed})`.as('ended'),
+            )
+            .select('id')
+            .orderBy('scheduled_start', 'desc')
+            .orderBy('id', 'desc')
+            .limit(limit),
+    )
+}
+
+export function selectInProgress(db: Db, orgId: string): Promise<string[]> {
+    return idsOf(
+        listedIn(db, orgId)
+            .where('status', '=', 'in_progress')
+            .orderBy('scheduled_start')
+            .orderBy('id'),
+    )
+}
+
+export function selectDueBy(
+    db: Db,
+    orgId: string,
+    until: Date,
+    limit: number,
+): Promise<string[]> {
+    return idsOf(
+        listedIn(db, orgId)
+            .where('status', '=', 'scheduled')
+            .where('scheduled_start', '<=', until)
+            .orderBy('scheduled_start')
+            .orderBy('id')
+            .limit(limit),
+    )
+}
+
+export function selectEndedSince(
+    db: Db,
+    orgId: string,
+    since: Date,
+    limit: number,
+): Promise<string[]> {
+    return idsOf(
+        listedIn(db, orgId)
+            .where('ended_at', '>=', since)
+            .orderBy('ended_at', 'desc')
+            .orderBy('id')
+            .limit(limit),
+    )
+}

@@ -1,0 +1,137 @@
+import type {
+    Attempt,
+    Round,
+    RoundSummary,
+} from '@wardline/domain/rounds/schemas'
+import type { Checkpoint } from '@wardline/domain/sites/schemas'
+import { siteClockAround } from '@wardline/domain/time/zones'
+import { type RawBuilder, sql } from 'kysely'
+import type { Db } from '../platform/database.ts'
+import { instantOf, personOf, timingFields } from './fragments.ts'
+
+const STOPS = sql`
+    unnest(itineraries.revision_ids) with ordinality as stop (revision_id, seq)
+    join checkpoint_revisions revision on revision.id = stop.revision_id`
+
+const CHECKPOINT = sql`jsonb_build_object(
+    'id', revision.checkpoint_id, 'name', revision.name, 'lat', revision.lat, 'lng', revision.lng,
+    'nfcUid', revision.nfc_uid, 'refPhotoId', revision.ref_photo_id, 'radiusM', revision.radius_m,
+    'methods', revision.methods)`
+
+const ATTEMPT = sql<Attempt>`jsonb_build_object(
+    'id', attempts.id, 'checkpointId', attempts.checkpoint_id, 'by', ${personOf('attempts.user_id')},
+    'outcome', outcome, 'shortfalls', shortfalls, 'methods', attempts.methods, 'tagUid', tag_uid,
+    'photoId', photo_id, 'position', position, 'distanceM', attempts.distance_m, 'skipReason', skip_reason,
+    ${timingFields('attempts')})`
+
+const OCCURRENCE = sql`jsonb_build_object(
+    'id', occurrences.id, 'roundId', round_id, 'by', ${personOf('occurrences.user_id')}, 'category', category,
+    'severity', severity, 'description', description, 'photoIds', photo_ids, 'point', point,
+    'nearCheckpoint', near_checkpoint, 'editedAt', ${instantOf('edited_at')}, ${timingFields('occurrences')})`
+
+// A round that is still scheduled has no rows in `visits`.
+const SUMMARY = sql`
+    rounds.id, rounds.version, itineraries.name, rounds.status, rounds.distance_m as "distanceM",
+    jsonb_build_object('id', sites.id, 'name', sites.name) as site, sites.time_zone as clock,
+    ${instantOf('scheduled_start')} as "scheduledStart", ${instantOf('window_end')} as "windowEnd",
+    ${instantOf('started_at')} as "startedAt", ${instantOf('ended_at')} as "endedAt",
+    ${instantOf('next_due_at')} as "nextDueAt", ${instantOf('synced_late_at')} as "syncedLateAt",
+    ${personOf('patroller_id')} as patroller,
+    to_jsonb(array(
+        select ${personOf('assignee.id')} from unnest(assignee_ids) with ordinality as assignee (id, place) order by place
+    )) as assignees,
+    coalesce(
+        (select array_agg(status order by seq) from visits where round_id = rounds.id),
+        array_fill('pending'::text, array[cardinality(revision_ids)])
+    ) as progress`
+
+const WHOLE = sql`
+    ${SUMMARY}, itinerary_id as "itineraryId", max_gap_min as "maxGapMin",
+    to_jsonb(array(
+        select jsonb_build_object(
+            'seq', stop.seq, 'checkpoint', ${CHECKPOINT}, 'status', coalesce(visits.status, 'pending'),
+            'attempt', (select ${ATTEMPT} from attempts where attempts.id = visits.attempt_id))
+        from ${STOPS} left join visits on visits.round_id = rounds.id and visits.seq = stop.seq
+        order by stop.seq
+    )) as visits,
+    to_jsonb(array(
+        select ${OCCURRENCE} from occurrences where round_id = rounds.id and occurrences.deleted_at is null
+        order by at, received_at, occurrences.id
+    )) as occurrences`
+
+async function selectByIds<Shape extends RoundSummary>(
+    db: Db,
+    columns: RawBuilder<unknown>,
+    ids: readonly string[],
+): Promise<Shape[]> {
+    if (ids.length === 0) return []
+    const { rows } = await sql<Omit<RoundSummary, 'clock'> & { clock: string }>`
+        select ${columns}
+        from unnest(${ids}::uuid[]) with ordinality as wanted (id, place)
+            join rounds on rounds.id = wanted.id
+            join sites on sites.id = rounds.site_id
+            join itineraries on itineraries.id = rounds.itinerary_id
+        order by wanted.place
+    `.execute(db)
+    return rows.map(
+        (row) =>
+            ({
+                ...row,
+                clock: siteClockAround(row.clock, row.scheduledStart),
+            }) as Shape,
+    )
+}
+
+/** In the order of the ids. */
+export function selectSummaries(
+    db: Db,
+    ids: readonly string[],
+): Promise<RoundSummary[]> {
+    return selectByIds(db, SUMMARY, ids)
+}
+
+/** In the order of the ids. */
+export function selectRounds(db: Db, ids: readonly string[]): Promise<Round[]> {
+    return selectByIds(db, WHOLE, ids)
+}
+
+export interface Itinerary {
+    readonly name: string
+    readonly windowMin: number
+    readonly maxGapMin: number
+    readonly checkpoints: Checkpoint[]
+}
+
+export function selectItinerary(
+    db: Db,
+    itineraryId: string,
+): Promise<Itinerary> {
+    return db
+        .selectFrom('itineraries')
+        .select([
+            'name',
+            'window_min as windowMin',
+            'max_gap_min as maxGapMin',
+            sql<
+                Checkpoint[]
+            >`to_jsonb(array(select ${CHECKPOINT} from ${STOPS} order by stop.seq))`.as(
+                'checkpoints',
+            ),
+        ])
+        .where('id', '=', itineraryId)
+        .executeTakeFirstOrThrow()
+}
+
+export async function selectAttempts(
+    db: Db,
+    roundId: string,
+): Promise<Attempt[]> {
+    const rows = await db
+        .selectFrom('attempts')
+        .select(ATTEMPT.as('attempt'))
+        .where('round_id', '=', roundId)
+        .orderBy('at')
+        .orderBy('received_at')
+        .execute()
+    return rows.map(({ attempt }) => attempt)
+}

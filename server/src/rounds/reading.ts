@@ -1,0 +1,151 @@
+import type { ReplyOf } from '@wardline/domain/api/endpoint'
+import {
+    id,
+    instantInQuery,
+    type Page,
+    PAGE_SIZE,
+} from '@wardline/domain/api/fields'
+import type { roundsApi } from '@wardline/domain/rounds/api'
+import type {
+    Attempt,
+    Round,
+    RoundSummary,
+} from '@wardline/domain/rounds/schemas'
+import { HOUR } from '@wardline/domain/time/units'
+import { siteDate } from '@wardline/domain/time/zones'
+import { z } from 'zod'
+import type { Member } from '../auth/admit.ts'
+import type { Context } from '../platform/context.ts'
+import type { Db } from '../platform/database.ts'
+import { found, Refusal } from '../platform/refusal.ts'
+import { livePositions, measureWalk } from '../tracking/operations.ts'
+import { reachableRound } from './access.ts'
+import { insertIssued } from './evidenceQueries.ts'
+import {
+    selectDueBy,
+    selectEndedFor,
+    selectEndedSince,
+    selectInProgress,
+    selectPlannedFor,
+} from './listQueries.ts'
+import { selectAttempts, selectRounds, selectSummaries } from './readQueries.ts'
+
+const LOOK_AHEAD = 16 * HOUR
+/** A day on which the clocks go back. */
+const LONGEST_DAY = 25 * HOUR
+const JUST_ENDED = 12 * HOUR
+const MOST_ON_BOARD = 200
+
+const historyCursor = z.tuple([instantInQuery, id])
+
+export async function wholeRound(db: Db, roundId: string): Promise<Round> {
+    const [round] = await selectRounds(db, [roundId])
+    return found(round)
+}
+
+/** The site's day, anything still open from last night, and the next 16 hours. Each copy is noted as issued. */
+export async function todaysRounds(
+    { db, clock }: Context,
+    patroller: Member,
+): Promise<Round[]> {
+    const now = clock.now()
+    const near = await selectPlannedFor(
+        db,
+        patroller,
+        new Date(now - LONGEST_DAY),
+        new Date(now + LONGEST_DAY),
+    )
+    const listed = near.filter(
+        ({ scheduledStart, windowEnd, timeZone }) =>
+            (windowEnd > now && scheduledStart <= now + LOOK_AHEAD) ||
+            siteDate(timeZone, scheduledStart) === siteDate(timeZone, now),
+    )
+    const rounds = await selectRounds(
+        db,
+        listed.map((round) => round.id),
+    )
+    await insertIssued(db, patroller.id, rounds)
+    return rounds
+}
+
+export async function readRound(
+    { db }: Context,
+    member: Member,
+    roundId: string,
+): Promise<Round> {
+    const row = await reachableRound(db, member, roundId)
+    const round = await wholeRound(db, roundId)
+    if (member.role === 'patroller') await insertIssued(db, member.id, [round])
+    // The stored distance is that at the last step, and the patroller has walked on since.
+    return round.status === 'in_progress'
+        ? { ...round, distanceM: await measureWalk(db, row) }
+        : round
+}
+
+/** Every attempt on a round, oldest first: the failed ones and those of other patrollers too. */
+export function attemptsOn(db: Db, roundId: string): Promise<Attempt[]> {
+    return selectAttempts(db, roundId)
+}
+
+/** In the order of the ids, which the caller has already scoped. */
+export function summariesOf(
+    db: Db,
+    roundIds: readonly string[],
+): Promise<RoundSummary[]> {
+    return selectSummaries(db, roundIds)
+}
+
+function placeOf(cursor: string): { at: Date; id: string } {
+    const { data } = historyCursor.safeParse(cursor.split('_'))
+    if (!data) throw new Refusal(400, 'staleCursor')
+    return { at: new Date(data[0]), id: data[1] }
+}
+
+export async function historyOf(
+    { db }: Context,
+    patroller: Member,
+    cursor?: string,
+): Promise<Page<RoundSummary>> {
+    const ids = await selectEndedFor(
+        db,
+        patroller,
+        cursor ? placeOf(cursor) : null,
+        PAGE_SIZE + 1,
+    )
+    const items = await selectSummaries(db, ids.slice(0, PAGE_SIZE))
+    const last = items.at(-1)
+    return {
+        items,
+        next:
+            last && ids.length > PAGE_SIZE
+                ? `${last.scheduledStart}_${last.id}`
+                : null,
+    }
+}
+
+export async function deskBoard(
+    { db, clock }: Context,
+    { orgId }: Member,
+): Promise<ReplyOf<typeof roundsApi.board>> {
+    const now = clock.now()
+    // Read in the order in which a round passes through them, so one that moves on meanwhile is not lost.
+    const due = await selectDueBy(
+        db,
+        orgId,
+        new Date(now + LOOK_AHEAD),
+        MOST_ON_BOARD,
+    )
+    const walking = await selectInProgress(db, orgId)
+    const ended = await selectEndedSince(
+        db,
+        orgId,
+        new Date(now - JUST_ENDED),
+        MOST_ON_BOARD,
+    )
+    return {
+        rounds: await selectSummaries(db, [
+            ...new Set([...walking, ...due, ...ended]),
+        ]),
+        positions: await livePositions(db, orgId),
+    }
+}

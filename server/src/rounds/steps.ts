@@ -1,0 +1,105 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { hasEnded, standingOf } from '@wardline/domain/rounds/standing'
+import {
+    type Arrival,
+    type Capture,
+    type Timing,
+    timingOf,
+} from '@wardline/domain/time/capture'
+import { addToTimelines } from '../alerts/raising.ts'
+import type { Member } from '../auth/admit.ts'
+import type { Context } from '../platform/context.ts'
+import type { Db } from '../platform/database.ts'
+import { noteContact } from '../tracking/contact.ts'
+import { lockedRound } from './access.ts'
+import { insertIssued, insertStep } from './evidenceQueries.ts'
+import { timingColumns } from './fragments.ts'
+import { fireOverdue } from './overdue.ts'
+import { type Held, hold, resultDiffers, saveRound } from './saving.ts'
+import type { PatrolTables } from './tables.ts'
+
+/** A write from a patroller's outbox. */
+export interface StepCall {
+    readonly caller: Member
+    readonly params: { readonly roundId: string }
+    readonly body: { readonly clientId: string; readonly capture: Capture }
+    readonly arrival: Arrival
+}
+
+/** Such a write inside its transaction, with the round as it stood before. */
+export interface Step extends Held {
+    readonly db: Db
+    readonly patroller: Member
+    readonly clientId: string
+    readonly timing: Timing
+    readonly now: number
+}
+
+/** False where the step was taken before, and only its reply was lost. */
+export function recordStep(
+    { db, patroller, clientId, round, timing }: Step,
+    kind: PatrolTables['round_steps']['kind'],
+    itineraryId: string | null = null,
+): Promise<boolean> {
+    return insertStep(db, {
+        user_id: patroller.id,
+        id: clientId,
+        round_id: round.id,
+        kind,
+        itinerary_id: itineraryId,
+        ...timingColumns(timing),
+    })
+}
+
+async function markIfLate(
+    { db, round, now }: Step,
+    after: Round,
+): Promise<Round> {
+    const wasOver = hasEnded(round) || now >= after.windowEnd
+    if (!wasOver || !resultDiffers(round, after)) return after
+    const standing = standingOf(after)
+    if (standing !== standingOf(round))
+        await addToTimelines(
+            db,
+            {
+                roundId: round.id,
+                types: ['missed_round', 'incomplete_round', 'late_checkpoint'],
+            },
+            { kind: 'synced_late', text: standing },
+            now,
+        )
+    return { ...after, syncedLateAt: now }
+}
+
+/** Locks the round, lets `take` say what becomes of it, and stores that. `take` gives the same round back for no change. */
+export function takeStep(
+    context: Context,
+    { caller, params, body, arrival }: StepCall,
+    take: (step: Step) => Promise<Round>,
+): Promise<Round> {
+    return context.db.transaction().execute(async (db) => {
+        const locked = await hold(
+            db,
+            await lockedRound(db, caller, params.roundId),
+        )
+        const now = context.clock.now()
+        const step: Step = {
+            ...(await fireOverdue(db, locked, now)),
+            db,
+            now,
+            patroller: caller,
+            clientId: body.clientId,
+            timing: timingOf(body.capture, arrival),
+        }
+        const after = await take(step)
+        const { row, round } =
+            after === step.round
+                ? step
+                : await saveRound(db, step, await markIfLate(step, after), now)
+        await noteContact(db, row, caller, now)
+        // The phone keeps the reply, and may start from it.
+        if (round.status === 'scheduled')
+            await insertIssued(db, caller.id, [round])
+        return round
+    })
+}

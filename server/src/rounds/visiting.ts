@@ -1,0 +1,128 @@
+import {
+    checkpointOn,
+    isEcho,
+    judgeOffer,
+    type Offer,
+} from '@wardline/domain/rounds/attempts'
+import type { Attempt, Round } from '@wardline/domain/rounds/schemas'
+import { applyAttempt } from '@wardline/domain/rounds/transitions'
+import type { Checkpoint } from '@wardline/domain/sites/schemas'
+import { addToTimelines, raiseAlert } from '../alerts/raising.ts'
+import { canProveVisit } from '../photos/operations.ts'
+import type { Context } from '../platform/context.ts'
+import { found, Refusal } from '../platform/refusal.ts'
+import { checkpointWithTag } from '../sites/operations.ts'
+import { insertAttempt, selectAttemptOrigin } from './evidenceQueries.ts'
+import { raiseLateCheckpoint } from './overdue.ts'
+import { type Step, type StepCall, takeStep } from './steps.ts'
+import { roundAsWalked } from './walking.ts'
+
+/** A photo that cannot prove this visit counts as none. */
+async function withOwnPhoto(
+    { db, patroller, round }: Step,
+    offer: Offer,
+): Promise<Offer> {
+    if (offer.kind !== 'verify' || offer.photoId === null) return offer
+    return (await canProveVisit(db, patroller, offer.photoId, round.id))
+        ? offer
+        : { ...offer, photoId: null }
+}
+
+/** False where this patroller has sent it before. */
+async function store(
+    { db, round, patroller }: Step,
+    attempt: Attempt,
+): Promise<boolean> {
+    if (await insertAttempt(db, round.id, attempt)) return true
+    const origin = await selectAttemptOrigin(db, attempt.id)
+    if (origin?.user_id !== patroller.id || origin.round_id !== round.id)
+        throw new Refusal(404, 'notFound')
+    return false
+}
+
+async function raiseMismatch(
+    { db, patroller, round, now }: Step,
+    checkpoint: Checkpoint,
+    readUid: string,
+    { at, position }: Attempt,
+): Promise<void> {
+    const owner = await checkpointWithTag(db, patroller.orgId, readUid)
+    await raiseAlert(
+        db,
+        {
+            orgId: patroller.orgId,
+            roundId: round.id,
+            patrollerId: patroller.id,
+            facts: {
+                type: 'nfc_mismatch',
+                checkpointName: checkpoint.name,
+                expectedUid: checkpoint.nfcUid,
+                readUid,
+                tagBelongsTo: owner?.name ?? null,
+            },
+            onceKey: `${checkpoint.id} ${readUid}`,
+            raisedAt: at,
+            position,
+        },
+        now,
+    )
+}
+
+/** Work done offline shows only now whether the gap was kept. If it was, an alert raised meanwhile is told so. */
+async function judgeGap(
+    step: Step,
+    attempt: Attempt,
+    after: Round,
+): Promise<void> {
+    const { db, round, now } = step
+    const dueAt = round.nextDueAt
+    if (dueAt === null || dueAt > now || after.nextDueAt === dueAt) return
+    if (attempt.at > dueAt) await raiseLateCheckpoint(db, step, now)
+    else
+        await addToTimelines(
+            db,
+            {
+                roundId: round.id,
+                types: ['late_checkpoint'],
+                onceKey: String(dueAt),
+            },
+            { kind: 'synced_late', text: after.status },
+            now,
+        )
+}
+
+/** Evidence that fails is stored as a failed attempt, and not refused. */
+export function visitCheckpoint(
+    context: Context,
+    call: StepCall,
+    offer: Offer,
+): Promise<Round> {
+    return takeStep(context, call, async (step) => {
+        const walked = await roundAsWalked(step)
+        const checkpoint = found(checkpointOn(walked, offer.checkpointId))
+        const attempt = found(
+            judgeOffer(
+                walked,
+                await withOwnPhoto(step, offer),
+                step.patroller,
+                call.arrival,
+            ),
+        )
+        const { tagUid, shortfalls, at } = attempt
+        const isStray =
+            tagUid !== null &&
+            shortfalls.includes('wrong_tag') &&
+            !isEcho(walked, tagUid, at)
+        if (offer.kind === 'wrongTag') {
+            if (tagUid === checkpoint.nfcUid)
+                throw new Refusal(400, 'tagIsTheRightOne')
+            if (!isStray) return step.round
+        }
+        if (!(await store(step, attempt))) return step.round
+
+        if (isStray) await raiseMismatch(step, checkpoint, tagUid, attempt)
+        const after = applyAttempt(step.round, attempt)
+        await judgeGap(step, attempt, after)
+        return after
+    })
+}

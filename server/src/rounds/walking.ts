@@ -1,0 +1,139 @@
+import type { roundsApi } from '@wardline/domain/rounds/api'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { opensAt } from '@wardline/domain/rounds/standing'
+import {
+    applyAttempt,
+    applyStart,
+    applySubmit,
+    applyWindowEnd,
+    isSettled,
+} from '@wardline/domain/rounds/transitions'
+import { MINUTE } from '@wardline/domain/time/units'
+import type { Context } from '../platform/context.ts'
+import { Refusal } from '../platform/refusal.ts'
+import type { Call } from '../platform/serve.ts'
+import { selectStart, wasIssued } from './evidenceQueries.ts'
+import { selectUnfinished } from './queries.ts'
+import { selectAttempts, selectItinerary } from './readQueries.ts'
+import { recordStep, type Step, takeStep } from './steps.ts'
+
+/** A Start captured this long before that of the round in progress belongs to an earlier round, still syncing. */
+const EARLIER_ROUND = MINUTE
+
+/** The round as this patroller's phone has it: on the itinerary that they started from, with their attempts alone. */
+async function replay(
+    { db, round, patroller }: Step,
+    itineraryId: string,
+    startedAt: number,
+): Promise<Round> {
+    const { name, windowMin, maxGapMin, checkpoints } = await selectItinerary(
+        db,
+        itineraryId,
+    )
+    const issued: Round = {
+        ...round,
+        itineraryId,
+        name,
+        maxGapMin,
+        windowEnd: round.scheduledStart + windowMin * MINUTE,
+        status: 'scheduled',
+        patroller: null,
+        startedAt: null,
+        endedAt: null,
+        visits: checkpoints.map((checkpoint, index) => ({
+            seq: index + 1,
+            checkpoint,
+            status: 'pending',
+            attempt: null,
+        })),
+    }
+    const attempts = await selectAttempts(db, round.id)
+    return attempts
+        .filter(({ at }) => at >= startedAt)
+        .reduce(applyAttempt, applyStart(issued, patroller, startedAt))
+}
+
+/** What the step's evidence is judged by. It differs from the round only where someone else claimed that first. */
+export async function roundAsWalked(step: Step): Promise<Round> {
+    const { db, round, patroller } = step
+    if (round.patroller?.id === patroller.id) return round
+    const start = await selectStart(db, round.id, patroller.id)
+    return start ? replay(step, start.itineraryId, start.at.getTime()) : round
+}
+
+async function requireIssued(
+    { db, round, patroller }: Step,
+    itineraryId: string,
+): Promise<void> {
+    const copy = {
+        round_id: round.id,
+        user_id: patroller.id,
+        itinerary_id: itineraryId,
+    }
+    if (itineraryId !== round.itineraryId && !(await wasIssued(db, copy)))
+        throw new Refusal(404, 'roundCopyUnknown')
+}
+
+async function requireNoOtherRound({
+    db,
+    patroller,
+    timing,
+    now,
+}: Step): Promise<void> {
+    const other = await selectUnfinished(
+        db,
+        patroller,
+        new Date(timing.at + EARLIER_ROUND),
+        new Date(now),
+    )
+    if (other) throw new Refusal(409, 'anotherRoundInProgress', other)
+}
+
+/** Attempts that came while their Start stood refused count as soon as it is accepted. */
+export function startRound(
+    context: Context,
+    call: Call<typeof roundsApi.start>,
+): Promise<Round> {
+    const { itineraryId } = call.body
+    return takeStep(context, call, async (step) => {
+        const { round, timing, now } = step
+        await requireIssued(step, itineraryId)
+        if (!(await recordStep(step, 'start', itineraryId))) return round
+
+        const walked = applyWindowEnd(
+            await replay(step, itineraryId, timing.at),
+            now,
+        )
+        if (walked.startedAt === null)
+            throw new Refusal(
+                409,
+                timing.at < opensAt(round)
+                    ? 'roundNotOpenYet'
+                    : 'roundWindowOver',
+            )
+        if (round.patroller) return round
+        if (walked.status === 'in_progress') await requireNoOtherRound(step)
+        return walked
+    })
+}
+
+export function submitRound(
+    context: Context,
+    call: Call<typeof roundsApi.submit>,
+): Promise<Round> {
+    return takeStep(context, call, async (step) => {
+        const { db, round, patroller, timing } = step
+        if (!(await recordStep(step, 'submit'))) return round
+        if (round.patroller?.id !== patroller.id) {
+            if (await selectStart(db, round.id, patroller.id)) return round
+            throw new Refusal(409, 'roundNotStarted')
+        }
+        // Once the window has ended the patroller can do no more, so an incomplete round takes its Submit quietly.
+        const pending = round.visits.find((visit) => !isSettled(visit))
+        if (pending && round.status === 'in_progress')
+            throw new Refusal(409, 'checkpointsPending', {
+                name: pending.checkpoint.name,
+            })
+        return applySubmit(round, timing.at)
+    })
+}

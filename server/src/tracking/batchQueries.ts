@@ -1,0 +1,104 @@
+import type { Fix, Position } from '@wardline/domain/geo/position'
+import { sql } from 'kysely'
+import type { Database } from '../platform/database.ts'
+import { reachedBy } from '../rounds/fragments.ts'
+
+export interface Batch {
+    readonly clientId: string
+    readonly roundId: string
+    readonly userId: string
+    /** Timed by the server's clock. */
+    readonly points: readonly Fix[]
+}
+
+export interface Receipt {
+    /** The batch's place in its group, from 0. */
+    readonly index: number
+    readonly orgId: string
+    readonly roundId: string
+    readonly userId: string
+    /** Where the live marker now is, if the group moved it. */
+    readonly movedTo: Position | null
+    /** The phone has been given up for lost, or may have been before its round ended. */
+    readonly wasSilent: boolean
+}
+
+/**
+ * Checks access, drops repeated batches, stores the points and moves the markers, all in one prepared statement and so
+ * in one commit. A batch for a round that its sender cannot reach gets no receipt. Points from after the sender's
+ * round ended are not kept.
+ */
+export async function insertBatches(
+    { db, pool }: Database,
+    batches: readonly Batch[],
+    now: Date,
+): Promise<Receipt[]> {
+    const points = batches.flatMap((batch) => batch.points)
+    const places = batches.flatMap((batch, index) =>
+        batch.points.map(() => index + 1),
+    )
+    const ofBatches = (field: keyof Batch): unknown[] =>
+        batches.map((batch) => batch[field])
+    const ofPoints = (field: keyof Fix): unknown[] =>
+        points.map((point) => point[field])
+
+    const statement = sql`
+        with allowed as (
+            select sent.*, round.*
+            from unnest(${ofBatches('clientId')}::uuid[], ${ofBatches('roundId')}::uuid[], ${ofBatches('userId')}::uuid[])
+                with ordinality as sent (id, round_id, user_id, place),
+            lateral (
+                select org_id, ended_at is not null and patroller_id is not distinct from sent.user_id as late,
+                    case when patroller_id = sent.user_id then coalesce(ended_at, window_end) else 'infinity' end as until
+                from rounds where rounds.id = sent.round_id and ${reachedBy(sql.ref('sent.user_id'))} limit 1
+            ) round
+        ), noted as (
+            insert into track_batches (user_id, id, round_id, received_at, unmeasured)
+            select user_id, id, round_id, ${now}::timestamptz, late from allowed
+            where place = any(${[...new Set(places)]}::int[])
+            order by user_id, id
+            on conflict do nothing
+            returning user_id, id
+        ), fresh as (
+            select round_id, user_id, point.*
+            from (select distinct on (user_id, id) * from allowed join noted using (user_id, id)) batch
+            join unnest(
+                ${places}::int[], ${ofPoints('lat')}::float8[], ${ofPoints('lng')}::float8[],
+                ${ofPoints('accuracyM')}::float8[], ${ofPoints('mocked')}::boolean[], ${ofPoints('at')}::int8[]
+            ) with ordinality as point (place, lat, lng, accuracy_m, mocked, at, serial) using (place)
+            where to_timestamp(at / 1000.0) <= until
+        ), stored as (
+            insert into track_points (round_id, user_id, lat, lng, accuracy_m, mocked, at)
+            select round_id, user_id, lat, lng, accuracy_m, mocked, to_timestamp(at / 1000.0) from fresh
+        ), newest as (
+            select distinct on (round_id, user_id) round_id, user_id,
+                jsonb_build_object('lat', lat, 'lng', lng, 'accuracyM', accuracy_m, 'at', at) as position
+            from fresh where not mocked
+            order by round_id, user_id, at desc, serial desc
+        ), locked as (
+            select round_id, user_id from live_positions
+            where round_id = any(${ofBatches('roundId')}::uuid[])
+                and (round_id, user_id) in (select round_id, user_id from allowed)
+            order by round_id for no key update
+        ), heard as (
+            update live_positions live
+            set last_contact_at = greatest(last_contact_at, ${now}), position = case
+                when live.position -> 'at' > newest.position -> 'at' then live.position
+                else coalesce(newest.position, live.position) end
+            from locked left join newest using (round_id, user_id)
+            where live.round_id = locked.round_id
+            returning live.round_id, live.user_id, lost,
+                case when live.position = newest.position then live.position end as moved_to
+        )
+        select place - 1 as index, org_id as "orgId", round_id as "roundId", user_id as "userId",
+            moved_to as "movedTo", coalesce(lost, late) as "wasSilent"
+        from allowed left join heard using (round_id, user_id)
+    `.compile(db)
+
+    const { rows } = await pool.query<Receipt>({
+        name: 'track-batches',
+        text: statement.sql,
+        values: [...statement.parameters],
+    })
+    return rows
+}

@@ -1,0 +1,74 @@
+import { raiseAlert, resolveLostContact } from '../alerts/raising.ts'
+import type { Member } from '../auth/admit.ts'
+import type { Context } from '../platform/context.ts'
+import type { Db } from '../platform/database.ts'
+import type { RoundRow } from '../rounds/tables.ts'
+import {
+    claimSilent,
+    deleteLivePosition,
+    markLost,
+    upsertContact,
+} from './queries.ts'
+
+const ALERTS_AT_ONCE = 20
+
+/** A word from the phone that is walking this round, which the caller has locked. */
+export async function noteContact(
+    db: Db,
+    round: RoundRow,
+    from: Member,
+    now: number,
+): Promise<void> {
+    if (round.patroller_id !== from.id) return
+    if (round.status === 'in_progress')
+        await upsertContact(db, {
+            round_id: round.id,
+            org_id: round.org_id,
+            user_id: from.id,
+            last_contact_at: new Date(now),
+        })
+    await resolveLostContact(db, [round.id], now)
+}
+
+export async function regainContact(
+    { db, clock }: Context,
+    roundIds: readonly string[],
+): Promise<void> {
+    if (roundIds.length === 0) return
+    await db.transaction().execute(async (trx) => {
+        await markLost(trx, roundIds, false)
+        await resolveLostContact(trx, roundIds, clock.now())
+    })
+}
+
+/** An alert for lost contact outlives its round: the window ending says nothing about the patroller. */
+export function stopWatching(db: Db, roundId: string): Promise<void> {
+    return deleteLivePosition(db, roundId)
+}
+
+export function reportSilentPhones(
+    { db }: Context,
+    now: number,
+): Promise<number> {
+    return db.transaction().execute(async (trx) => {
+        const silent = await claimSilent(trx, new Date(now), ALERTS_AT_ONCE)
+        for (const phone of silent) {
+            const lastContactAt = phone.last_contact_at.getTime()
+            await markLost(trx, [phone.round_id], true)
+            await raiseAlert(
+                trx,
+                {
+                    orgId: phone.org_id,
+                    roundId: phone.round_id,
+                    patrollerId: phone.user_id,
+                    facts: { type: 'lost_contact', lastContactAt },
+                    onceKey: String(lastContactAt),
+                    raisedAt: phone.lostAt.getTime(),
+                    position: phone.position,
+                },
+                now,
+            )
+        }
+        return silent.length
+    })
+}

@@ -1,0 +1,58 @@
+import type { Fix, Position } from '@wardline/domain/geo/position'
+import { OLDEST_FIX } from '@wardline/domain/rounds/evidence'
+import type { LivePosition } from '@wardline/domain/tracking/schemas'
+import { distanceWalked, pathOf } from '@wardline/domain/tracking/walk'
+import type { Member } from '../auth/admit.ts'
+import type { Db } from '../platform/database.ts'
+import { reachableRound } from '../rounds/access.ts'
+import type { RoundRow } from '../rounds/tables.ts'
+import {
+    claimUnmeasured,
+    selectFixes,
+    selectLivePosition,
+    selectLivePositions,
+} from './queries.ts'
+
+type Walk = Pick<
+    RoundRow,
+    'id' | 'patroller_id' | 'started_at' | 'ended_at' | 'window_end'
+>
+
+/** The points of the patroller who claimed the round. The first may be the fix that the phone held at Start. */
+async function fixesOf(db: Db, walk: Walk): Promise<Fix[]> {
+    if (walk.patroller_id === null || walk.started_at === null) return []
+    return selectFixes(db, {
+        roundId: walk.id,
+        userId: walk.patroller_id,
+        from: new Date(walk.started_at.getTime() - OLDEST_FIX),
+        to: walk.ended_at ?? walk.window_end,
+    })
+}
+
+export async function walkedPath(
+    db: Db,
+    member: Member,
+    roundId: string,
+): Promise<Position[]> {
+    return pathOf(await fixesOf(db, await reachableRound(db, member, roundId)))
+}
+
+export async function measureWalk(db: Db, walk: Walk): Promise<number> {
+    return distanceWalked(await fixesOf(db, walk))
+}
+
+export function livePositions(db: Db, orgId: string): Promise<LivePosition[]> {
+    return selectLivePositions(db, orgId)
+}
+
+export function lastPosition(
+    db: Db,
+    roundId: string,
+): Promise<Position | null> {
+    return selectLivePosition(db, roundId)
+}
+
+/** A round that has received points since it ended. The caller measures it in the same transaction. */
+export function takeRoundToMeasure(db: Db): Promise<string | undefined> {
+    return claimUnmeasured(db)
+}

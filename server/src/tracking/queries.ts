@@ -1,0 +1,134 @@
+import type { Fix, Position } from '@wardline/domain/geo/position'
+import type { LivePosition } from '@wardline/domain/tracking/schemas'
+import { type Insertable, type Selectable, sql } from 'kysely'
+import type { Db } from '../platform/database.ts'
+import { instantOf } from '../rounds/fragments.ts'
+import type { PatrolTables } from '../rounds/tables.ts'
+
+type LiveTable = PatrolTables['live_positions']
+
+export function selectFixes(
+    db: Db,
+    walk: { roundId: string; userId: string; from: Date; to: Date },
+): Promise<Fix[]> {
+    return db
+        .selectFrom('track_points')
+        .select([
+            'lat',
+            'lng',
+            'accuracy_m as accuracyM',
+            'mocked',
+            instantOf('at').as('at'),
+        ])
+        .where('round_id', '=', walk.roundId)
+        .where('user_id', '=', walk.userId)
+        .where((eb) => eb.between('at', walk.from, walk.to))
+        .execute()
+}
+
+export async function selectLivePositions(
+    db: Db,
+    orgId: string,
+): Promise<LivePosition[]> {
+    const rows = await db
+        .selectFrom('live_positions')
+        .select(['round_id as roundId', 'user_id as userId', 'position'])
+        .where('org_id', '=', orgId)
+        .execute()
+    return rows.flatMap(({ position, ...walker }) =>
+        position ? { ...walker, ...position } : [],
+    )
+}
+
+export async function selectLivePosition(
+    db: Db,
+    roundId: string,
+): Promise<Position | null> {
+    const row = await db
+        .selectFrom('live_positions')
+        .select('position')
+        .where('round_id', '=', roundId)
+        .executeTakeFirst()
+    return row?.position ?? null
+}
+
+export async function upsertContact(
+    db: Db,
+    contact: Insertable<LiveTable>,
+): Promise<void> {
+    await db
+        .insertInto('live_positions')
+        .values(contact)
+        .onConflict((conflict) =>
+            conflict
+                .column('round_id')
+                .doUpdateSet({
+                    last_contact_at: contact.last_contact_at,
+                    lost: false,
+                }),
+        )
+        .execute()
+}
+
+export async function deleteLivePosition(
+    db: Db,
+    roundId: string,
+): Promise<void> {
+    await db
+        .deleteFrom('live_positions')
+        .where('round_id', '=', roundId)
+        .execute()
+}
+
+/** Locks in the order of the round ids, as storing batches does, so that the two cannot deadlock. */
+export async function markLost(
+    db: Db,
+    roundIds: readonly string[],
+    lost: boolean,
+): Promise<void> {
+    await db
+        .updateTable('live_positions')
+        .set({ lost })
+        .where('round_id', 'in', (eb) =>
+            eb
+                .selectFrom('live_positions')
+                .select('round_id')
+                .where('round_id', 'in', roundIds)
+                .orderBy('round_id')
+                .forNoKeyUpdate(),
+        )
+        .execute()
+}
+
+export function claimSilent(
+    db: Db,
+    now: Date,
+    limit: number,
+): Promise<(Selectable<LiveTable> & { lostAt: Date })[]> {
+    const lostAt = sql<Date>`last_contact_at + lost_contact_min * interval '1 minute'`
+    return db
+        .selectFrom('live_positions')
+        .innerJoin('organisations', 'organisations.id', 'org_id')
+        .selectAll('live_positions')
+        .select(lostAt.as('lostAt'))
+        .where('lost', '=', false)
+        .where(lostAt, '<=', now)
+        .limit(limit)
+        .forNoKeyUpdate('live_positions')
+        .skipLocked()
+        .execute()
+}
+
+/** Marks the late batches of one round as measured, and names that round. */
+export async function claimUnmeasured(db: Db): Promise<string | undefined> {
+    const { rows } = await sql<{ round_id: string }>`
+        update track_batches set unmeasured = false
+        where (user_id, id) in (
+            select user_id, id from track_batches
+            where unmeasured
+                and round_id = (select round_id from track_batches where unmeasured limit 1 for update skip locked)
+            for update skip locked)
+        returning round_id
+    `.execute(db)
+    return rows[0]?.round_id
+}
