@@ -1,17 +1,41 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
 import { done, id } from '../api/fields.ts'
-import { plan, planDraft } from './schemas.ts'
+import { siteClock } from '../time/siteClock.ts'
+import { plan, planDraft, planOverview, roundWindow } from './schemas.ts'
 
 const params = z.object({ planId: id })
 
 export const plansApi = {
+    list: endpoint({
+        method: 'GET',
+        path: '/api/plans',
+        summary: "The organisation's plans",
+        access: 'admin',
+        reply: z.object({ plans: z.array(planOverview) }),
+    }),
+    preview: endpoint({
+        method: 'POST',
+        path: '/api/plans/preview',
+        summary:
+            'The next rounds that a timetable would give. Nothing is stored',
+        access: 'admin',
+        body: planDraft.pick({
+            siteId: true,
+            recurrence: true,
+            windowMin: true,
+        }),
+        reply: z.object({
+            rounds: z.array(roundWindow.extend({ clock: siteClock })),
+        }),
+    }),
     create: endpoint({
         method: 'POST',
         path: '/api/plans',
-        summary: 'Create a plan and its next rounds',
+        summary:
+            'Create a plan and its next rounds. A repeated clientId changes the same plan',
         access: 'admin',
-        body: planDraft,
+        body: planDraft.extend({ clientId: id.optional() }),
         reply: plan,
     }),
     update: endpoint({

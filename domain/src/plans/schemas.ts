@@ -1,21 +1,34 @@
 import { z } from 'zod'
-import { distinctIds, id, line } from '../api/fields.ts'
+import { distinctIds, id, instant, line } from '../api/fields.ts'
+import { because } from '../api/problems.ts'
+import { siteClock } from '../time/siteClock.ts'
 
 export const WINDOW_MIN = { min: 15, max: 480 } as const
 export const MAX_STOPS = 100
+export const MAX_TIMES = 48
 export const MAX_ASSIGNEES = 20
 
 const times = z
     .array(z.iso.time({ precision: -1 }))
+    .overwrite((given) =>
+        [...new Set(given)].sort((a, b) => a.localeCompare(b)),
+    )
     .min(1)
-    .max(48)
+    .max(MAX_TIMES)
+
+const date = z.iso
+    .date()
+    .refine((given) => given.startsWith('20'), because('notADate'))
 
 /** Times are `HH:mm` in site time. Weekdays run from 1 for Monday to 7 for Sunday. */
 export const recurrence = z.discriminatedUnion('type', [
-    z.object({ type: z.literal('once'), date: z.iso.date(), times }),
+    z.object({ type: z.literal('once'), date, times }),
     z.object({
         type: z.literal('daily'),
-        weekdays: z.array(z.int().min(1).max(7)).min(1).max(7),
+        weekdays: z
+            .array(z.int().min(1).max(7))
+            .overwrite((given) => [...new Set(given)].sort((a, b) => a - b))
+            .min(1),
         times,
     }),
 ])
@@ -38,3 +51,19 @@ export const plan = planDraft.extend({
     assigneeIds: z.array(id),
 })
 export type Plan = z.infer<typeof plan>
+
+export const planOverview = plan.extend({
+    siteName: z.string(),
+    clock: siteClock,
+    /** The next planned start, if the plan has one left. */
+    nextStart: instant.nullable(),
+    /** Whether any assignee is still an active patroller. */
+    staffed: z.boolean(),
+})
+export type PlanOverview = z.infer<typeof planOverview>
+
+export const roundWindow = z.object({
+    scheduledStart: instant,
+    windowEnd: instant,
+})
+export type RoundWindow = z.infer<typeof roundWindow>

@@ -1,10 +1,19 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
 import { done, id } from '../api/fields.ts'
-import { checkpoint, checkpointDraft, site, siteDraft } from './schemas.ts'
+import {
+    checkpoint,
+    checkpointDraft,
+    site,
+    siteDraft,
+    siteOverview,
+} from './schemas.ts'
 
 const ofSite = z.object({ siteId: id })
 const ofCheckpoint = z.object({ checkpointId: id })
+
+/** Becomes the new record's id, so that a create sent again changes that record and makes no second one. */
+const clientId = id.optional()
 
 export const sitesApi = {
     list: endpoint({
@@ -14,24 +23,69 @@ export const sitesApi = {
         access: 'desk',
         reply: z.object({ sites: z.array(site) }),
     }),
+    overview: endpoint({
+        method: 'GET',
+        path: '/api/sites/overview',
+        summary: 'The sites, each with its number of checkpoints',
+        access: 'admin',
+        reply: z.object({ sites: z.array(siteOverview) }),
+    }),
     create: endpoint({
         method: 'POST',
         path: '/api/sites',
         summary: 'Create a site',
         access: 'admin',
+        body: siteDraft.extend({ clientId }),
+        reply: site,
+    }),
+    update: endpoint({
+        method: 'PUT',
+        path: '/api/sites/:siteId',
+        summary: 'Change a site. A new time zone moves its scheduled rounds',
+        access: 'admin',
+        params: ofSite,
         body: siteDraft,
         reply: site,
+    }),
+    remove: endpoint({
+        method: 'DELETE',
+        path: '/api/sites/:siteId',
+        summary:
+            'Delete a site with its checkpoints and plans, and keep their history',
+        access: 'admin',
+        params: ofSite,
+        reply: done,
+    }),
+    timeZones: endpoint({
+        method: 'GET',
+        path: '/api/time-zones',
+        summary:
+            'The time zones that a site can have, with their present offsets',
+        access: 'admin',
+        reply: z.object({
+            zones: z.array(
+                z.object({ name: z.string(), offsetMin: z.number() }),
+            ),
+        }),
     }),
 }
 
 export const checkpointsApi = {
+    list: endpoint({
+        method: 'GET',
+        path: '/api/sites/:siteId/checkpoints',
+        summary: "A site's checkpoints, in the order they were registered",
+        access: 'admin',
+        params: ofSite,
+        reply: z.object({ checkpoints: z.array(checkpoint) }),
+    }),
     create: endpoint({
         method: 'POST',
         path: '/api/sites/:siteId/checkpoints',
         summary: 'Register a checkpoint',
         access: 'admin',
         params: ofSite,
-        body: checkpointDraft,
+        body: checkpointDraft.safeExtend({ clientId }),
         reply: checkpoint,
     }),
     revise: endpoint({

@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { id, line, prose } from '../api/fields.ts'
+import { because } from '../api/problems.ts'
 import { point } from '../geo/position.ts'
-import { canonicalUid } from './tagUid.ts'
+import { registrableUid } from './tagUid.ts'
 
 export const RADIUS_M = { min: 10, max: 200, usual: 30 } as const
 
@@ -10,7 +11,7 @@ export type Method = z.infer<typeof method>
 
 export const siteDraft = point.extend({
     name: line(1, 80),
-    timeZone: z.string().max(64),
+    timeZone: line(1, 64),
     address: line(0, 200),
     instructions: prose(0, 1000),
 })
@@ -25,17 +26,50 @@ export const site = point.extend({
 })
 export type Site = z.infer<typeof site>
 
-export const checkpointDraft = point.extend({
+export const siteOverview = site.extend({ checkpointCount: z.int() })
+export type SiteOverview = z.infer<typeof siteOverview>
+
+const checkpointFields = point.extend({
     name: line(1, 80),
-    nfcUid: z.string().overwrite(canonicalUid).nullable(),
+    nfcUid: registrableUid.nullable(),
     refPhotoId: id.nullable(),
     radiusM: z
         .int()
         .min(RADIUS_M.min)
         .max(RADIUS_M.max)
         .default(RADIUS_M.usual),
-    methods: z.array(method).min(1).max(3),
+    methods: z
+        .array(method)
+        .overwrite((chosen) =>
+            method.options.filter((each) => chosen.includes(each)),
+        )
+        .refine((chosen) => chosen.length > 0, because('methodNeeded')),
 })
+
+/** Each method must have what it is judged against. */
+export function checkMethodNeeds(
+    {
+        methods,
+        nfcUid,
+        refPhotoId,
+    }: Pick<Checkpoint, 'methods' | 'nfcUid' | 'refPhotoId'>,
+    context: z.RefinementCtx,
+): void {
+    if (methods.includes('nfc') && nfcUid === null)
+        context.addIssue({
+            code: 'custom',
+            path: ['nfcUid'],
+            ...because('tagNeeded'),
+        })
+    if (methods.includes('photo') && refPhotoId === null)
+        context.addIssue({
+            code: 'custom',
+            path: ['refPhotoId'],
+            ...because('referencePhotoNeeded'),
+        })
+}
+
+export const checkpointDraft = checkpointFields.superRefine(checkMethodNeeds)
 export type CheckpointDraft = z.infer<typeof checkpointDraft>
 
 export const checkpoint = point.extend({

@@ -1,4 +1,25 @@
+import { z } from 'zod'
+import { because } from '../api/problems.ts'
+
 /** The one form in which tags are stored and compared: upper-case hex with no separators. */
 export function canonicalUid(typed: string): string {
     return typed.toUpperCase().replace(/0X|[\s:.,-]/g, '')
 }
+
+/** A UID as it is printed on tags, for people to read. */
+export function printedUid(uid: string): string {
+    return uid.replace(/(..)(?=.)/g, '$1:')
+}
+
+// ISO 14443 UIDs have 4, 7 or 10 bytes, and ISO 15693 ones have 8.
+const UID_DIGITS = [8, 14, 16, 20]
+// ISO 14443 keeps four-byte UIDs that start with 08 for chips that draw a new one each time.
+const RANDOM_UID = /^08.{6}$/
+
+/** A UID that can stand for a checkpoint. */
+export const registrableUid = z
+    .string()
+    .overwrite(canonicalUid)
+    .refine((uid) => /^[0-9A-F]*$/.test(uid), because('tagNotHex'))
+    .refine((uid) => UID_DIGITS.includes(uid.length), because('tagLength'))
+    .refine((uid) => !RANDOM_UID.test(uid), because('tagRandom'))

@@ -16,6 +16,7 @@ create table checkpoints (
     id uuid primary key default gen_random_uuid(),
     org_id uuid not null references organisations,
     site_id uuid not null references sites,
+    serial bigint generated always as identity,
     revision_id uuid not null,
     nfc_uid text,
     deleted_at timestamptz
@@ -48,6 +49,7 @@ create table plans (
     window_min int not null,
     max_gap_min int not null,
     assignee_ids uuid[] not null,
+    itinerary_id uuid not null,
     generate_due_at timestamptz,
     deleted_at timestamptz
 );
@@ -64,5 +66,6 @@ create table itineraries (
     window_min int not null,
     max_gap_min int not null
 );
+alter table plans add foreign key (itinerary_id) references itineraries deferrable initially deferred;
 create trigger unchanging before update or delete or truncate on itineraries execute function refuse_change();
 `

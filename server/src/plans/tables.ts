@@ -18,6 +18,7 @@ export interface PlanningTables {
         id: Generated<string>
         org_id: string
         site_id: string
+        serial: Generated<number>
         revision_id: string
         nfc_uid: string | null
         deleted_at: Date | null
@@ -44,6 +45,7 @@ export interface PlanningTables {
         window_min: number
         max_gap_min: number
         assignee_ids: string[]
+        itinerary_id: string
         generate_due_at: Date | null
         deleted_at: Date | null
     }

@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest'
+import { MAX_TIMES } from './schemas.ts'
+import { inShiftOrder, timesEvery } from './times.ts'
+
+test('even steps run across midnight and include an end that they land on', () => {
+    expect(timesEvery(120, '22:00', '04:00')).toEqual([
+        '22:00',
+        '00:00',
+        '02:00',
+        '04:00',
+    ])
+    expect(timesEvery(180, '08:15', '14:00')).toEqual(['08:15', '11:15'])
+})
+
+test('equal ends fill the whole day once', () => {
+    expect(timesEvery(480, '06:00', '06:00')).toEqual([
+        '06:00',
+        '14:00',
+        '22:00',
+    ])
+    expect(timesEvery(30, '00:00', '00:00')).toHaveLength(MAX_TIMES)
+})
+
+test.each([
+    [
+        ['02:00', '22:00', '00:00', '22:00'],
+        ['22:00', '00:00', '02:00'],
+    ],
+    [
+        ['17:00', '09:00'],
+        ['09:00', '17:00'],
+    ],
+    [
+        ['18:00', '06:00'],
+        ['06:00', '18:00'],
+    ],
+    [[], []],
+])('%j reads as the shift %j', (times, shift) => {
+    expect(inShiftOrder(times)).toEqual(shift)
+})

@@ -1,0 +1,41 @@
+const MINUTES_IN_DAY = 24 * 60
+
+function minuteOf(time: string): number {
+    return Number(time.slice(0, 2)) * 60 + Number(time.slice(3))
+}
+
+/** `HH:mm` at so many minutes after a midnight. */
+export function timeAtMinute(minute: number): string {
+    return [Math.floor(minute / 60) % 24, minute % 60]
+        .map((part) => String(part).padStart(2, '0'))
+        .join(':')
+}
+
+/** Times at even steps from one time up to and including another, across midnight if need be. Equal ends mean all day. */
+export function timesEvery(
+    stepMin: number,
+    from: string,
+    to: string,
+): string[] {
+    const first = minuteOf(from)
+    const span =
+        (minuteOf(to) - first + MINUTES_IN_DAY) % MINUTES_IN_DAY ||
+        MINUTES_IN_DAY - 1
+    return Array.from({ length: Math.floor(span / stepMin) + 1 }, (_, step) =>
+        timeAtMinute(first + step * stepMin),
+    )
+}
+
+/** Distinct times in the order of a shift, which begins after the longest pause: 22:00, 00:00, 02:00. */
+export function inShiftOrder(times: readonly string[]): string[] {
+    const minutes = [...new Set(times.map(minuteOf))].sort((a, b) => a - b)
+    const pauses = minutes.map(
+        (minute, index) =>
+            (minute - (minutes.at(index - 1) ?? 0) + MINUTES_IN_DAY) %
+            MINUTES_IN_DAY,
+    )
+    const first = pauses.indexOf(Math.max(...pauses))
+    return [...minutes.slice(first), ...minutes.slice(0, first)].map(
+        timeAtMinute,
+    )
+}

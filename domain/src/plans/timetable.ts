@@ -1,0 +1,101 @@
+// Only the server imports this file, since it needs time zones.
+import { MINUTE } from '../time/units.ts'
+import { daysAfter, siteDate, siteInstant } from '../time/zones.ts'
+import type { Recurrence, RoundWindow } from './schemas.ts'
+
+const DAYS_GENERATED = 7
+const DAYS_IN_WEEK = 7
+
+/** All that decides when a plan's rounds fall. */
+export interface Timetable {
+    readonly recurrence: Recurrence
+    readonly windowMin: number
+    readonly timeZone: string
+}
+
+function runsOn(recurrence: Recurrence, date: string): boolean {
+    return recurrence.type === 'once'
+        ? recurrence.date === date
+        : recurrence.weekdays.includes(
+              new Date(date).getUTCDay() || DAYS_IN_WEEK,
+          )
+}
+
+function windowsOn(
+    { recurrence, windowMin, timeZone }: Timetable,
+    dates: readonly string[],
+): RoundWindow[] {
+    // A time that a clock change skips can move onto another of the plan's times.
+    const starts = new Set(
+        dates.flatMap((date) =>
+            recurrence.times.map((time) => siteInstant(timeZone, date, time)),
+        ),
+    )
+    return [...starts]
+        .sort((a, b) => a - b)
+        .map((scheduledStart) => ({
+            scheduledStart,
+            windowEnd: scheduledStart + windowMin * MINUTE,
+        }))
+}
+
+/** Starts with yesterday, whose last window can still be open. */
+function runningDates(
+    { recurrence, timeZone }: Timetable,
+    now: number,
+    days: number,
+): string[] {
+    const today = siteDate(timeZone, now)
+    return Array.from({ length: days + 1 }, (_, day) =>
+        daysAfter(today, day - 1),
+    ).filter((date) => runsOn(recurrence, date))
+}
+
+/** Every window from the site's yesterday to the end of the seven days that begin today, ended ones included. */
+export function windowsOfWeek(
+    timetable: Timetable,
+    now: number,
+): RoundWindow[] {
+    return windowsOn(timetable, runningDates(timetable, now, DAYS_GENERATED))
+}
+
+/** The first windows that have not ended, however far ahead they lie. */
+export function nextWindows(
+    timetable: Timetable,
+    now: number,
+    count: number,
+): RoundWindow[] {
+    const { recurrence } = timetable
+    // Each running date after yesterday and today gives at least one.
+    const dates =
+        recurrence.type === 'once'
+            ? [recurrence.date]
+            : runningDates(timetable, now, count * DAYS_IN_WEEK + 1).slice(
+                  0,
+                  count + 2,
+              )
+    return windowsOn(timetable, dates)
+        .filter(({ windowEnd }) => windowEnd > now)
+        .slice(0, count)
+}
+
+export function nextStart(timetable: Timetable, now: number): number | null {
+    return (
+        nextWindows({ ...timetable, windowMin: 0 }, now, 1)[0]
+            ?.scheduledStart ?? null
+    )
+}
+
+/** The site's next midnight, or null when no later day can bring another round. */
+export function nextGeneration(
+    { recurrence, timeZone }: Timetable,
+    now: number,
+): number | null {
+    const today = siteDate(timeZone, now)
+    if (
+        recurrence.type === 'once' &&
+        recurrence.date < daysAfter(today, DAYS_GENERATED)
+    )
+        return null
+    return siteInstant(timeZone, daysAfter(today, 1), '00:00')
+}

@@ -1,0 +1,358 @@
+import { plansApi } from '@wardline/domain/plans/api'
+import type {
+    Plan,
+    PlanDraft,
+    Recurrence,
+} from '@wardline/domain/plans/schemas'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
+import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
+import { expect } from 'vitest'
+import { planDepot } from '../../../dev/server/depot.ts'
+import { type Firm, foundFirm } from '../../../dev/server/firm.ts'
+import type { Stage } from '../../../dev/server/stage.ts'
+import { startRound, walkRound } from '../../../dev/server/walking.ts'
+import { NIGHT, test } from '../test/scenario.ts'
+import { generateDueRounds } from './generation.ts'
+
+function dailyAt(...times: string[]): Recurrence {
+    return { type: 'daily', weekdays: [1, 2, 3, 4, 5, 6, 7], times }
+}
+
+function planDaily(firm: Firm, ...times: string[]) {
+    return planDepot(firm, {
+        stops: { Gate: ['nfc'], Yard: ['geo'] },
+        plan: { recurrence: dailyAt(...times) },
+    })
+}
+
+function edit({ admin }: Firm, plan: Plan, changes: Partial<PlanDraft>) {
+    return admin.call(plansApi.update, {
+        params: { planId: plan.id },
+        body: { ...plan, ...changes },
+    })
+}
+
+function read({ operator }: Firm, { id }: { id: string }) {
+    return operator.call(roundsApi.read, { params: { roundId: id } })
+}
+
+/** No endpoint lists a whole week, so this looks in the table. */
+async function standingRounds({ db }: Stage) {
+    const rows = await db
+        .selectFrom('rounds')
+        .selectAll()
+        .where('withdrawn_at', 'is', null)
+        .orderBy('scheduled_start')
+        .execute()
+    return rows.map((row) => ({
+        ...row,
+        start: row.scheduled_start.toISOString().slice(5, 16),
+    }))
+}
+
+async function starts(stage: Stage) {
+    return (await standingRounds(stage)).map(({ start }) => start)
+}
+
+test('saving makes seven days of rounds, with the open one and without the ended one', async ({
+    stage,
+    firm,
+}) => {
+    await planDaily(firm, '00:00', '00:30')
+
+    const made = await starts(stage)
+    expect(made).toHaveLength(13)
+    expect([made[0], made.at(-1)]).toEqual(['01-14T00:30', '01-20T00:30'])
+})
+
+test("last night's round is made while its window is open, and only chosen weekdays count", async ({
+    stage,
+    firm,
+}) => {
+    await planDepot(firm, {
+        stops: { Yard: ['geo'] },
+        plan: {
+            recurrence: { type: 'daily', weekdays: [3, 7], times: ['23:00'] },
+            windowMin: 180,
+        },
+    })
+
+    expect(await starts(stage)).toEqual([
+        '01-13T23:00',
+        '01-17T23:00',
+        '01-20T23:00',
+    ])
+})
+
+test("the site's midnight adds a day, once, however many servers sweep", async ({
+    stage,
+    firm,
+}) => {
+    await planDepot(firm, {
+        site: { timeZone: 'America/New_York' },
+        stops: { Yard: ['geo'] },
+        plan: { recurrence: dailyAt('22:00') },
+    })
+    await stage.advance(4 * HOUR - 1)
+    const before = await standingRounds(stage)
+    expect(before).toHaveLength(7)
+
+    const sweeps = [1, 2, 3].map(() =>
+        generateDueRounds(stage.server.app.context, NIGHT + 4 * HOUR),
+    )
+
+    expect((await Promise.all(sweeps)).filter(Boolean)).toEqual([1])
+    expect(await standingRounds(stage)).toEqual([
+        ...before,
+        expect.objectContaining({ start: '01-21T03:00' }),
+    ])
+})
+
+test('a server that starts after ten days catches up, and makes no round that is already over', async ({
+    stage,
+    firm,
+}) => {
+    await planDaily(firm, '01:00')
+
+    await stage.advance(10 * DAY + 2 * HOUR)
+
+    expect((await starts(stage)).slice(6)).toEqual(
+        [20, 25, 26, 27, 28, 29, 30].map((day) => `01-${day}T01:00`),
+    )
+})
+
+test('when the clocks go back in London, 22:00 moves with them and 01:30 runs once', async ({
+    stage,
+}) => {
+    stage.clock.set(Date.parse('2027-10-30T12:00Z'))
+    await planDaily(await foundFirm(stage), '01:30', '22:00')
+
+    expect((await starts(stage)).slice(0, 4)).toEqual([
+        '10-30T21:00',
+        '10-31T00:30',
+        '10-31T22:00',
+        '11-01T01:30',
+    ])
+})
+
+test('when they go forward, a skipped time moves forward, and is one round with a time that it lands on', async ({
+    stage,
+}) => {
+    stage.clock.set(Date.parse('2027-03-27T22:00Z'))
+    await planDaily(await foundFirm(stage), '01:15', '01:30', '02:30')
+
+    expect((await starts(stage)).slice(0, 3)).toEqual([
+        '03-28T01:15',
+        '03-28T01:30',
+        '03-29T00:15',
+    ])
+})
+
+test('an edit moves waiting rounds under their ids, and leaves started and past ones alone', async ({
+    stage,
+    firm,
+}) => {
+    const { plan, round } = await planDaily(
+        firm,
+        '01:00',
+        '01:10',
+        '02:30',
+        '05:00',
+    )
+    await walkRound(firm.guard, round)
+    await stage.advance(90 * MINUTE)
+    const { rounds } = await firm.guard.call(roundsApi.today)
+    await startRound(
+        firm.guard,
+        rounds.find(
+            ({ scheduledStart }) => scheduledStart === stage.clock.now(),
+        )!,
+    )
+    const before = await standingRounds(stage)
+
+    await edit(firm, plan, {
+        name: 'Reversed',
+        windowMin: 240,
+        checkpointIds: plan.checkpointIds.toReversed(),
+    })
+
+    const after = await standingRounds(stage)
+    expect(before.slice(0, 4).map(({ status }) => status)).toEqual([
+        'completed',
+        'missed',
+        'in_progress',
+        'scheduled',
+    ])
+    expect(after.slice(0, 3)).toEqual(before.slice(0, 3))
+    expect(after.map(({ id }) => id)).toEqual(before.map(({ id }) => id))
+    expect(await read(firm, after[2]!)).toMatchObject({
+        name: 'Night perimeter',
+    })
+    expect(await read(firm, after[3]!)).toMatchObject({
+        name: 'Reversed',
+        windowEnd: NIGHT + 8 * HOUR,
+        visits: [
+            { checkpoint: { name: 'Yard' } },
+            { checkpoint: { name: 'Gate' } },
+        ],
+    })
+})
+
+test('a time that is taken out and put back is the same round again', async ({
+    firm,
+}) => {
+    const { plan, round } = await planDaily(firm, '03:00')
+
+    await edit(firm, plan, { recurrence: dailyAt('04:00') })
+    expect((await firm.guard.call(roundsApi.today)).rounds).toMatchObject([
+        { scheduledStart: NIGHT + 3 * HOUR },
+    ])
+
+    await edit(firm, plan, {})
+    expect((await firm.guard.call(roundsApi.today)).rounds).toMatchObject([
+        { id: round.id, version: round.version + 2 },
+    ])
+})
+
+test('an open round that nobody has started follows an edit, unless that would end it on the spot', async ({
+    stage,
+    firm,
+}) => {
+    const { plan, round } = await planDaily(firm, '01:00')
+    await stage.advance(30 * MINUTE)
+
+    await edit(firm, plan, { windowMin: 45 })
+    await edit(firm, plan, { windowMin: 20 })
+    await stage.advance(MINUTE)
+
+    expect((await firm.guard.call(roundsApi.today)).rounds).toMatchObject([
+        { id: round.id, status: 'scheduled', windowEnd: NIGHT + 45 * MINUTE },
+    ])
+})
+
+test('an edit cannot undo a miss that the sweep has yet to record', async ({
+    stage,
+    firm,
+}) => {
+    const { plan, round } = await planDaily(firm, '01:00')
+    stage.clock.set(round.windowEnd)
+
+    await edit(firm, plan, { windowMin: 120 })
+    await firm.admin.call(plansApi.remove, { params: { planId: plan.id } })
+    await stage.advance(0)
+
+    expect(await read(firm, round)).toMatchObject({
+        status: 'missed',
+        windowEnd: round.windowEnd,
+    })
+})
+
+test("the desk's reassignment of one round outlives a plan edit", async ({
+    stage,
+    firm,
+}) => {
+    const { plan, round } = await planDaily(firm, '03:00')
+    const cover = await firm.hire('patroller', 'Luis Ferro')
+    const successor = await firm.hire('patroller', 'Mina Park')
+    await firm.operator.call(roundsApi.reassign, {
+        params: { roundId: round.id },
+        body: { assigneeIds: [cover.id] },
+    })
+
+    await edit(firm, plan, { name: 'Renamed', assigneeIds: [successor.id] })
+
+    expect(await read(firm, round)).toMatchObject({
+        name: 'Renamed',
+        assignees: [{ id: cover.id }],
+    })
+    expect((await standingRounds(stage))[1]?.assignee_ids).toEqual([
+        successor.id,
+    ])
+})
+
+test('deleting a plan keeps its started round, withdraws the rest and makes no more', async ({
+    stage,
+    firm,
+}) => {
+    const { plan, round } = await planDaily(firm, '01:00', '03:00')
+    await startRound(firm.guard, round)
+
+    await firm.admin.call(plansApi.remove, { params: { planId: plan.id } })
+    await stage.advance(2 * DAY)
+
+    expect(await standingRounds(stage)).toMatchObject([{ id: round.id }])
+    expect(await firm.admin.call(plansApi.list)).toEqual({ plans: [] })
+})
+
+test('a new time zone re-plans the waiting rounds, and moves the midnight of generation', async ({
+    stage,
+    firm,
+}) => {
+    const { site, round } = await planDaily(firm, '01:00')
+    await startRound(firm.guard, round)
+
+    await firm.admin.call(sitesApi.update, {
+        params: { siteId: site.id },
+        body: { ...site, timeZone: 'Europe/Madrid' },
+    })
+    await stage.advance(22 * HOUR)
+
+    expect(await starts(stage)).toEqual([
+        '01-14T01:00',
+        ...[15, 16, 17, 18, 19, 20, 21].map((day) => `01-${day}T00:00`),
+    ])
+})
+
+test("a checkpoint's revision and deletion reach waiting rounds, and not the one under way", async ({
+    stage,
+    firm,
+}) => {
+    const { round, checkpoints } = await planDaily(firm, '01:00')
+    const [gate, yard] = [checkpoints[0]!, checkpoints[1]!]
+    await startRound(firm.guard, round)
+
+    await firm.admin.call(checkpointsApi.revise, {
+        params: { checkpointId: yard.id },
+        body: { ...yard, name: 'Back yard', radiusM: 80 },
+    })
+    await firm.admin.call(checkpointsApi.remove, {
+        params: { checkpointId: gate.id },
+    })
+
+    expect(
+        (await read(firm, round)).visits.map(({ checkpoint }) => checkpoint),
+    ).toEqual([gate, yard])
+    expect(
+        (await read(firm, (await standingRounds(stage))[1]!)).visits,
+    ).toMatchObject([
+        { seq: 1, checkpoint: { id: yard.id, name: 'Back yard', radiusM: 80 } },
+    ])
+})
+
+test('a plan that loses its last checkpoint rests until it is given another', async ({
+    stage,
+    firm,
+}) => {
+    const { site, plan, checkpoints } = await planDaily(firm, '03:00')
+    await Promise.all(
+        checkpoints.map(({ id }) =>
+            firm.admin.call(checkpointsApi.remove, {
+                params: { checkpointId: id },
+            }),
+        ),
+    )
+    await stage.advance(DAY)
+    expect(await starts(stage)).toEqual([])
+    expect((await firm.admin.call(plansApi.list)).plans).toMatchObject([
+        { checkpointIds: [], nextStart: null },
+    ])
+
+    const { id } = await firm.admin.call(checkpointsApi.create, {
+        params: { siteId: site.id },
+        body: checkpoints[0]!,
+    })
+    await edit(firm, plan, { checkpointIds: [id] })
+
+    expect(await starts(stage)).toHaveLength(7)
+})

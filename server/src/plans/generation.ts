@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto'
+import { nextGeneration, windowsOfWeek } from '@wardline/domain/plans/timetable'
+import type { Context } from '../platform/context.ts'
+import type { Db } from '../platform/database.ts'
+import { scheduleRounds } from '../rounds/scheduling.ts'
+import {
+    claimDuePlans,
+    insertItinerary,
+    lockPlansAt,
+    markPlanDeleted,
+    setGenerationDue,
+    type StoredPlan,
+    upsertPlan,
+} from './queries.ts'
+
+const PLANS_PER_SWEEP = 20
+
+async function generateRounds(
+    db: Db,
+    plan: StoredPlan,
+    now: number,
+): Promise<void> {
+    // A plan whose last checkpoint was deleted rests until it is given another.
+    const resting = plan.checkpointIds.length === 0
+    const dueAt = resting ? null : nextGeneration(plan, now)
+    await scheduleRounds(db, plan, resting ? [] : windowsOfWeek(plan, now), now)
+    await setGenerationDue(db, plan.id, dueAt === null ? null : new Date(dueAt))
+}
+
+/** Stores a plan with a new itinerary, and moves its waiting rounds to it. */
+export async function issuePlan(
+    db: Db,
+    plan: Omit<StoredPlan, 'itineraryId'>,
+    now: number,
+): Promise<void> {
+    const issued = { ...plan, itineraryId: randomUUID() }
+    await upsertPlan(db, issued)
+    await insertItinerary(db, issued)
+    await generateRounds(db, issued, now)
+}
+
+export async function retirePlan(
+    db: Db,
+    plan: StoredPlan,
+    now: number,
+): Promise<void> {
+    await markPlanDeleted(db, plan.id, new Date(now))
+    await scheduleRounds(db, plan, [], now)
+}
+
+export async function reissuePlansAt(
+    db: Db,
+    siteId: string,
+    now: number,
+): Promise<void> {
+    for (const plan of await lockPlansAt(db, siteId))
+        await issuePlan(db, plan, now)
+}
+
+export async function retirePlansAt(
+    db: Db,
+    siteId: string,
+    now: number,
+): Promise<void> {
+    for (const plan of await lockPlansAt(db, siteId))
+        await retirePlan(db, plan, now)
+}
+
+/** Carries a checkpoint's new revision, or its deletion, into the plans that pass it. */
+export async function reissuePlansThrough(
+    db: Db,
+    checkpoint: {
+        readonly id: string
+        readonly siteId: string
+        readonly deleted: boolean
+    },
+    now: number,
+): Promise<void> {
+    for (const plan of await lockPlansAt(db, checkpoint.siteId)) {
+        if (!plan.checkpointIds.includes(checkpoint.id)) continue
+        const checkpointIds = checkpoint.deleted
+            ? plan.checkpointIds.filter((id) => id !== checkpoint.id)
+            : plan.checkpointIds
+        await issuePlan(db, { ...plan, checkpointIds }, now)
+    }
+}
+
+/** A midnight that passed while no server ran is still due, so the first sweep after a start catches up. */
+export function generateDueRounds(
+    { db }: Context,
+    now: number,
+): Promise<number> {
+    return db.transaction().execute(async (tx) => {
+        const plans = await claimDuePlans(tx, new Date(now), PLANS_PER_SWEEP)
+        for (const plan of plans) await generateRounds(tx, plan, now)
+        return plans.length
+    })
+}

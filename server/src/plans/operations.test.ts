@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto'
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { plansApi } from '@wardline/domain/plans/api'
+import type { PlanDraft } from '@wardline/domain/plans/schemas'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import { DAY, HOUR } from '@wardline/domain/time/units'
+import { expect } from 'vitest'
+import { type DepotOptions, planDepot } from '../../../dev/server/depot.ts'
+import { foundFirm } from '../../../dev/server/firm.ts'
+import { NIGHT, test } from '../test/scenario.ts'
+import { plansLeftWithNobody } from './operations.ts'
+
+const YARD: DepotOptions = { stops: { Yard: ['geo'] } }
+
+test('a create that is sent three times at once makes one plan with one round', async ({
+    firm,
+}) => {
+    const { plan } = await planDepot(firm, YARD)
+    const body = { ...plan, name: 'Lock-up', clientId: randomUUID() }
+
+    await Promise.all(
+        [1, 2, 3].map(() => firm.admin.call(plansApi.create, { body })),
+    )
+
+    expect((await firm.admin.call(plansApi.list)).plans).toMatchObject([
+        { id: body.clientId },
+        { id: plan.id },
+    ])
+    expect((await firm.guard.call(roundsApi.today)).rounds).toHaveLength(2)
+})
+
+test("another organisation's ids, and another site's checkpoints, are not found", async ({
+    stage,
+    firm,
+}) => {
+    const { plan } = await planDepot(firm, YARD)
+    const nextDoor = await planDepot(firm, YARD)
+    const rival = await foundFirm(stage, 'Rival Guards')
+    const { plan: theirs } = await planDepot(rival, YARD)
+    const strays = [
+        { siteId: theirs.siteId },
+        { checkpointIds: theirs.checkpointIds },
+        { assigneeIds: theirs.assigneeIds },
+        { checkpointIds: nextDoor.plan.checkpointIds },
+    ]
+    const attempts = [
+        ...strays.flatMap((stray) => [
+            () =>
+                firm.admin.call(plansApi.create, {
+                    body: { ...plan, ...stray },
+                }),
+            () =>
+                firm.admin.call(plansApi.update, {
+                    params: { planId: plan.id },
+                    body: { ...plan, ...stray },
+                }),
+        ]),
+        () =>
+            firm.admin.call(plansApi.create, {
+                body: { ...plan, clientId: theirs.id },
+            }),
+        () =>
+            firm.admin.call(plansApi.update, {
+                params: { planId: randomUUID() },
+                body: plan,
+            }),
+        () => firm.admin.call(plansApi.preview, { body: theirs }),
+    ]
+
+    for (const attempt of attempts)
+        await expect(attempt()).rejects.toMatchObject({ status: 404 })
+    expect((await rival.admin.call(plansApi.list)).plans).toMatchObject([
+        theirs,
+    ])
+    expect((await firm.admin.call(plansApi.list)).plans).toHaveLength(2)
+})
+
+test('each fault in a plan is named beside its field', async ({ firm }) => {
+    const { plan } = await planDepot(firm, YARD)
+    const { plan: nextDoor } = await planDepot(firm, YARD)
+    const faults: [Partial<PlanDraft>, string, string][] = [
+        [{ windowMin: 14 }, 'windowMin', 'Use 15 or more.'],
+        [{ windowMin: 481 }, 'windowMin', 'Use 480 or less.'],
+        [{ checkpointIds: [] }, 'checkpointIds', 'Choose at least 1.'],
+        [
+            { recurrence: { type: 'daily', weekdays: [], times: ['22:00'] } },
+            'recurrence.weekdays',
+            'Choose at least 1.',
+        ],
+        [
+            {
+                recurrence: {
+                    type: 'once',
+                    date: '2027-01-13',
+                    times: ['22:00'],
+                },
+            },
+            'recurrence.date',
+            'Every round on this date would already be over.',
+        ],
+        [
+            nextDoor,
+            'siteId',
+            'A plan stays at its site. Make a new plan for another.',
+        ],
+    ]
+
+    for (const [fault, field, text] of faults)
+        await expect(
+            firm.admin.call(plansApi.update, {
+                params: { planId: plan.id },
+                body: { ...plan, ...fault },
+            }),
+        ).rejects.toMatchObject({ fields: { [field]: text } })
+})
+
+test('a plan whose date has passed can still be renamed', async ({
+    stage,
+    firm,
+}) => {
+    const { plan } = await planDepot(firm, YARD)
+    await stage.advance(2 * DAY)
+
+    await firm.admin.call(plansApi.update, {
+        params: { planId: plan.id },
+        body: { ...plan, name: 'Audit night' },
+    })
+
+    expect((await firm.admin.call(plansApi.list)).plans).toMatchObject([
+        { name: 'Audit night', nextStart: null },
+    ])
+})
+
+test('the preview looks past the generated week, and counts a repeated time once', async ({
+    firm,
+}) => {
+    const { site } = await planDepot(firm, YARD)
+
+    const { rounds } = await firm.admin.call(plansApi.preview, {
+        body: {
+            siteId: site.id,
+            windowMin: 60,
+            recurrence: {
+                type: 'daily',
+                weekdays: [4, 4],
+                times: ['02:00', '02:00'],
+            },
+        },
+    })
+
+    expect(rounds.map(({ scheduledStart }) => scheduledStart)).toEqual(
+        [0, 7, 14, 21, 28].map((days) => NIGHT + HOUR + days * DAY),
+    )
+})
+
+test('a plan is left with nobody only when no other active patroller shares it', async ({
+    stage,
+    firm,
+}) => {
+    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const { plan } = await planDepot(firm, {
+        ...YARD,
+        plan: { assigneeIds: [firm.guard.id, luis.id] },
+    })
+    const withoutAmara = () =>
+        plansLeftWithNobody(stage.db, firm.organisation.id, firm.guard.id)
+    const deactivate = (userId: string) =>
+        firm.admin.call(usersApi.deactivate, { params: { userId }, body: {} })
+    expect(await withoutAmara()).toEqual([])
+
+    await deactivate(luis.id)
+    expect(await withoutAmara()).toEqual([{ id: plan.id, name: plan.name }])
+    expect((await firm.admin.call(plansApi.list)).plans).toMatchObject([
+        { staffed: true },
+    ])
+
+    await deactivate(firm.guard.id)
+    expect((await firm.admin.call(plansApi.list)).plans).toMatchObject([
+        { staffed: false },
+    ])
+})

@@ -1,0 +1,202 @@
+import type { Plan } from '@wardline/domain/plans/schemas'
+import {
+    type Expression,
+    type RawBuilder,
+    type SelectQueryBuilder,
+    sql,
+} from 'kysely'
+import type { Db } from '../platform/database.ts'
+import type { Tables } from '../platform/tables.ts'
+
+/** A plan with all that generation needs. */
+export interface StoredPlan extends Plan {
+    readonly orgId: string
+    readonly itineraryId: string
+    readonly timeZone: string
+}
+
+function livePlans(
+    db: Db,
+): SelectQueryBuilder<Tables, 'plans' | 'sites', StoredPlan> {
+    return db
+        .selectFrom('plans')
+        .innerJoin('sites', 'sites.id', 'plans.site_id')
+        .select([
+            'plans.id',
+            'plans.org_id as orgId',
+            'plans.site_id as siteId',
+            'plans.name',
+            'plans.checkpoint_ids as checkpointIds',
+            'plans.recurrence',
+            'plans.window_min as windowMin',
+            'plans.max_gap_min as maxGapMin',
+            'plans.assignee_ids as assigneeIds',
+            'plans.itinerary_id as itineraryId',
+            'sites.time_zone as timeZone',
+        ])
+        .where('plans.deleted_at', 'is', null)
+}
+
+function anyActivePatroller(userIds: Expression<unknown>): RawBuilder<boolean> {
+    return sql<boolean>`exists (
+        select from users where users.id = any(${userIds}) and users.active and users.role = 'patroller'
+    )`
+}
+
+export function selectPlans(
+    db: Db,
+    orgId: string,
+): Promise<(StoredPlan & { siteName: string; staffed: boolean })[]> {
+    return livePlans(db)
+        .select([
+            'sites.name as siteName',
+            anyActivePatroller(sql.ref('plans.assignee_ids')).as('staffed'),
+        ])
+        .where('plans.org_id', '=', orgId)
+        .orderBy(sql`lower(sites.name)`)
+        .orderBy(sql`lower(plans.name)`)
+        .orderBy('plans.id')
+        .execute()
+}
+
+export function selectPlansRelyingOn(
+    db: Db,
+    orgId: string,
+    userId: string,
+): Promise<StoredPlan[]> {
+    return livePlans(db)
+        .where('plans.org_id', '=', orgId)
+        .where(sql<boolean>`${userId} = any(plans.assignee_ids)`)
+        .where((eb) =>
+            eb.not(
+                anyActivePatroller(
+                    sql`array_remove(plans.assignee_ids, ${userId})`,
+                ),
+            ),
+        )
+        .orderBy('plans.name')
+        .execute()
+}
+
+export function selectPlanOwner(
+    db: Db,
+    planId: string,
+): Promise<
+    | {
+          orgId: string
+          siteId: string
+          deletedAt: Date | null
+          recurrence: Plan['recurrence']
+      }
+    | undefined
+> {
+    return db
+        .selectFrom('plans')
+        .select([
+            'org_id as orgId',
+            'site_id as siteId',
+            'deleted_at as deletedAt',
+            'recurrence',
+        ])
+        .where('id', '=', planId)
+        .executeTakeFirst()
+}
+
+export function lockPlan(
+    db: Db,
+    orgId: string,
+    planId: string,
+): Promise<StoredPlan | undefined> {
+    return livePlans(db)
+        .where('plans.org_id', '=', orgId)
+        .where('plans.id', '=', planId)
+        .forNoKeyUpdate('plans')
+        .executeTakeFirst()
+}
+
+export function lockPlansAt(db: Db, siteId: string): Promise<StoredPlan[]> {
+    return livePlans(db)
+        .where('plans.site_id', '=', siteId)
+        .forNoKeyUpdate('plans')
+        .execute()
+}
+
+export function claimDuePlans(
+    db: Db,
+    now: Date,
+    limit: number,
+): Promise<StoredPlan[]> {
+    return livePlans(db)
+        .where('plans.generate_due_at', '<=', now)
+        .orderBy('plans.generate_due_at')
+        .limit(limit)
+        .forNoKeyUpdate('plans')
+        .skipLocked()
+        .execute()
+}
+
+export async function upsertPlan(db: Db, plan: StoredPlan): Promise<void> {
+    const columns = {
+        name: plan.name,
+        checkpoint_ids: plan.checkpointIds,
+        recurrence: plan.recurrence,
+        window_min: plan.windowMin,
+        max_gap_min: plan.maxGapMin,
+        assignee_ids: plan.assigneeIds,
+        itinerary_id: plan.itineraryId,
+    }
+    await db
+        .insertInto('plans')
+        .values({
+            ...columns,
+            id: plan.id,
+            org_id: plan.orgId,
+            site_id: plan.siteId,
+        })
+        .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
+        .execute()
+}
+
+/** Fixes the plan's limits and its checkpoints' present revisions under its `itineraryId`. */
+export async function insertItinerary(db: Db, plan: StoredPlan): Promise<void> {
+    await db
+        .insertInto('itineraries')
+        .values({
+            id: plan.itineraryId,
+            plan_id: plan.id,
+            name: plan.name,
+            window_min: plan.windowMin,
+            max_gap_min: plan.maxGapMin,
+            revision_ids: sql`array(
+                select revision_id
+                from unnest(${plan.checkpointIds}::uuid[]) with ordinality as stops (id, seq)
+                join checkpoints using (id)
+                order by seq
+            )`,
+        })
+        .execute()
+}
+
+export async function setGenerationDue(
+    db: Db,
+    planId: string,
+    dueAt: Date | null,
+): Promise<void> {
+    await db
+        .updateTable('plans')
+        .set({ generate_due_at: dueAt })
+        .where('id', '=', planId)
+        .execute()
+}
+
+export async function markPlanDeleted(
+    db: Db,
+    planId: string,
+    now: Date,
+): Promise<void> {
+    await db
+        .updateTable('plans')
+        .set({ deleted_at: now, generate_due_at: null })
+        .where('id', '=', planId)
+        .execute()
+}

@@ -1,0 +1,95 @@
+import type { RoundWindow } from '@wardline/domain/plans/schemas'
+import { sql } from 'kysely'
+import type { Db } from '../platform/database.ts'
+
+/** What a plan gives each of its rounds. */
+export interface RoundPattern {
+    readonly id: string
+    readonly orgId: string
+    readonly siteId: string
+    readonly itineraryId: string
+    readonly assigneeIds: string[]
+}
+
+export async function selectWaitingAssignees(
+    db: Db,
+    planId: string,
+    now: Date,
+): Promise<string[]> {
+    const rows = await db
+        .selectFrom('rounds')
+        .select('assignee_ids')
+        .distinct()
+        .where('plan_id', '=', planId)
+        .where('status', '=', 'scheduled')
+        .where('window_end', '>', now)
+        .execute()
+    return rows.flatMap((row) => row.assignee_ids)
+}
+
+/** Withdraws the plan's waiting rounds at any other start, and says how many. */
+export async function withdrawRoundsExcept(
+    db: Db,
+    planId: string,
+    windows: readonly RoundWindow[],
+    now: Date,
+): Promise<number> {
+    const starts = windows.map(({ scheduledStart }) => new Date(scheduledStart))
+    const { numUpdatedRows } = await db
+        .updateTable('rounds')
+        .set((eb) => ({ withdrawn_at: now, version: eb('version', '+', 1) }))
+        .where('plan_id', '=', planId)
+        .where('status', '=', 'scheduled')
+        .where('withdrawn_at', 'is', null)
+        .where('window_end', '>', now)
+        .where(sql<boolean>`scheduled_start <> all(${starts}::timestamptz[])`)
+        .executeTakeFirstOrThrow()
+    return Number(numUpdatedRows)
+}
+
+/** Makes a round for each window, or brings the waiting or withdrawn one up to date, and says how many changed. */
+export async function upsertRounds(
+    db: Db,
+    plan: RoundPattern,
+    windows: readonly RoundWindow[],
+    now: Date,
+): Promise<number> {
+    if (windows.length === 0) return 0
+    const { numInsertedOrUpdatedRows } = await db
+        .insertInto('rounds')
+        .values(
+            windows.map(({ scheduledStart, windowEnd }) => ({
+                org_id: plan.orgId,
+                site_id: plan.siteId,
+                plan_id: plan.id,
+                itinerary_id: plan.itineraryId,
+                scheduled_start: new Date(scheduledStart),
+                window_end: new Date(windowEnd),
+                assignee_ids: plan.assigneeIds,
+            })),
+        )
+        .onConflict((conflict) =>
+            conflict
+                .columns(['plan_id', 'scheduled_start'])
+                .doUpdateSet((eb) => ({
+                    itinerary_id: plan.itineraryId,
+                    window_end: eb.ref('excluded.window_end'),
+                    assignee_ids: sql`case when rounds.reassigned then rounds.assignee_ids else excluded.assignee_ids end`,
+                    withdrawn_at: null,
+                    version: eb('rounds.version', '+', 1),
+                }))
+                .where('rounds.status', '=', 'scheduled')
+                .where((eb) =>
+                    eb.or([
+                        eb('rounds.withdrawn_at', 'is not', null),
+                        eb('rounds.window_end', '>', now).and(
+                            'rounds.itinerary_id',
+                            '<>',
+                            plan.itineraryId,
+                        ),
+                    ]),
+                ),
+        )
+        .executeTakeFirstOrThrow()
+    return Number(numInsertedOrUpdatedRows)
+}

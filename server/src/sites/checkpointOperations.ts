@@ -1,0 +1,79 @@
+import type {
+    Checkpoint,
+    CheckpointDraft,
+} from '@wardline/domain/sites/schemas'
+import type { Member } from '../auth/admit.ts'
+import { requirePhotos } from '../photos/operations.ts'
+import { reissuePlansThrough } from '../plans/generation.ts'
+import type { Context } from '../platform/context.ts'
+import type { Db } from '../platform/database.ts'
+import { found, Refusal } from '../platform/refusal.ts'
+import {
+    insertRevision,
+    markCheckpointDeleted,
+    selectCheckpointOwner,
+} from './checkpointQueries.ts'
+import { checkpointWithTag, requireSite } from './operations.ts'
+import {
+    inPlanningTurn,
+    requireWritable,
+    type SaveTarget,
+} from './planningTurn.ts'
+
+async function requireFreeTag(
+    db: Db,
+    orgId: string,
+    { id, nfcUid }: Checkpoint,
+): Promise<void> {
+    const holder =
+        nfcUid === null ? null : await checkpointWithTag(db, orgId, nfcUid)
+    if (holder && holder.id !== id)
+        throw new Refusal(
+            409,
+            'tagInUse',
+            { checkpoint: holder.name, site: holder.siteName },
+            'nfcUid',
+        )
+}
+
+/** A new checkpoint names its site. A stored one stays where it is. */
+export function saveCheckpoint(
+    context: Context,
+    admin: Member,
+    target: SaveTarget & { readonly siteId?: string },
+    draft: CheckpointDraft,
+): Promise<Checkpoint> {
+    const { orgId } = admin
+    const checkpoint = { ...draft, id: target.id }
+    return inPlanningTurn(context, admin, async (db, now) => {
+        const stored = await selectCheckpointOwner(db, target.id)
+        requireWritable(admin, target, stored)
+        if (target.siteId) await requireSite(db, orgId, target.siteId)
+        const siteId = found(stored?.siteId ?? target.siteId)
+        if (draft.refPhotoId)
+            await requirePhotos(db, admin, [draft.refPhotoId], null)
+        await requireFreeTag(db, orgId, checkpoint)
+
+        await insertRevision(db, { orgId, siteId }, checkpoint, new Date(now))
+        if (stored)
+            await reissuePlansThrough(
+                db,
+                { id: target.id, siteId, deleted: false },
+                now,
+            )
+        return checkpoint
+    })
+}
+
+export function deleteCheckpoint(
+    context: Context,
+    admin: Member,
+    id: string,
+): Promise<void> {
+    return inPlanningTurn(context, admin, async (db, now) => {
+        const { siteId } = found(
+            await markCheckpointDeleted(db, admin.orgId, id, new Date(now)),
+        )
+        await reissuePlansThrough(db, { id, siteId, deleted: true }, now)
+    })
+}

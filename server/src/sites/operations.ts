@@ -1,0 +1,99 @@
+import type {
+    Checkpoint,
+    Site,
+    SiteDraft,
+    SiteOverview,
+} from '@wardline/domain/sites/schemas'
+import { timeZoneNamed } from '@wardline/domain/sites/timeZoneNames'
+import type { Member } from '../auth/admit.ts'
+import { reissuePlansAt, retirePlansAt } from '../plans/generation.ts'
+import type { Context } from '../platform/context.ts'
+import type { Db } from '../platform/database.ts'
+import { found, Refusal } from '../platform/refusal.ts'
+import {
+    selectCheckpoints,
+    selectCheckpointWithTag,
+    type TaggedCheckpoint,
+} from './checkpointQueries.ts'
+import {
+    inPlanningTurn,
+    requireWritable,
+    type SaveTarget,
+} from './planningTurn.ts'
+import {
+    markSiteDeleted,
+    selectSite,
+    selectSiteOverviews,
+    selectSiteOwner,
+    selectSites,
+    upsertSite,
+} from './queries.ts'
+
+export function listSites(db: Db, orgId: string): Promise<Site[]> {
+    return selectSites(db, orgId)
+}
+
+export function listSiteOverviews(
+    db: Db,
+    orgId: string,
+): Promise<SiteOverview[]> {
+    return selectSiteOverviews(db, orgId)
+}
+
+export async function requireSite(
+    db: Db,
+    orgId: string,
+    siteId: string,
+): Promise<Site> {
+    return found(await selectSite(db, orgId, siteId))
+}
+
+export async function listCheckpoints(
+    db: Db,
+    orgId: string,
+    siteId: string,
+): Promise<Checkpoint[]> {
+    await requireSite(db, orgId, siteId)
+    return selectCheckpoints(db, siteId)
+}
+
+/** The live checkpoint that a tag belongs to, if any. */
+export async function checkpointWithTag(
+    db: Db,
+    orgId: string,
+    uid: string,
+): Promise<TaggedCheckpoint | null> {
+    return (await selectCheckpointWithTag(db, orgId, uid)) ?? null
+}
+
+export function saveSite(
+    context: Context,
+    admin: Member,
+    target: SaveTarget,
+    draft: SiteDraft,
+): Promise<Site> {
+    return inPlanningTurn(context, admin, async (db, now) => {
+        const stored = await selectSiteOwner(db, target.id)
+        requireWritable(admin, target, stored)
+        const timeZone = timeZoneNamed(draft.timeZone)
+        if (!timeZone) throw new Refusal(400, 'unknownTimeZone', {}, 'timeZone')
+
+        const site = { ...draft, id: target.id, timeZone }
+        await upsertSite(db, admin.orgId, site)
+        if (stored && stored.timeZone !== timeZone)
+            await reissuePlansAt(db, site.id, now)
+        return site
+    })
+}
+
+export function deleteSite(
+    context: Context,
+    admin: Member,
+    siteId: string,
+): Promise<void> {
+    return inPlanningTurn(context, admin, async (db, now) => {
+        await requireSite(db, admin.orgId, siteId)
+        await retirePlansAt(db, siteId, now)
+        await markSiteDeleted(db, siteId, new Date(now))
+    })
+}

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto'
+import type { Member } from '../auth/admit.ts'
+import type { Context } from '../platform/context.ts'
+import type { Db } from '../platform/database.ts'
+import { Refusal } from '../platform/refusal.ts'
+import { lockPlanning, type Ownership } from './queries.ts'
+
+/** The record that a save writes. A create that is sent again finds its record there, and changes it. */
+export interface SaveTarget {
+    readonly id: string
+    readonly mayBeNew: boolean
+}
+
+export function newRecord(clientId: string = randomUUID()): SaveTarget {
+    return { id: clientId, mayBeNew: true }
+}
+
+export function existingRecord(id: string): SaveTarget {
+    return { id, mayBeNew: false }
+}
+
+export function requireWritable(
+    admin: Member,
+    target: SaveTarget,
+    stored: Ownership | undefined,
+): void {
+    const writable = stored
+        ? stored.orgId === admin.orgId && !stored.deletedAt
+        : target.mayBeNew
+    if (!writable) throw new Refusal(404, 'notFound')
+}
+
+/**
+ * One transaction in which nobody else changes the organisation's sites, checkpoints or plans.
+ * A plan can then never be saved with a checkpoint that is being deleted, nor one tag be registered twice.
+ */
+export function inPlanningTurn<Result>(
+    { db, clock }: Context,
+    admin: Member,
+    work: (tx: Db, now: number) => Promise<Result>,
+): Promise<Result> {
+    return db.transaction().execute(async (tx) => {
+        await lockPlanning(tx, admin.orgId)
+        return work(tx, clock.now())
+    })
+}

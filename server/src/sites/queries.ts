@@ -1,0 +1,109 @@
+import type { Site, SiteOverview } from '@wardline/domain/sites/schemas'
+import { type SelectQueryBuilder, sql } from 'kysely'
+import type { Db } from '../platform/database.ts'
+import type { Tables } from '../platform/tables.ts'
+
+/** Whose a stored site, checkpoint or plan is, and whether it still stands. */
+export interface Ownership {
+    readonly orgId: string
+    readonly deletedAt: Date | null
+}
+
+export async function lockPlanning(db: Db, orgId: string): Promise<void> {
+    await sql`select pg_advisory_xact_lock(hashtext('planning'), hashtext(${orgId}))`.execute(
+        db,
+    )
+}
+
+function liveSites(
+    db: Db,
+    orgId: string,
+): SelectQueryBuilder<Tables, 'sites', Site> {
+    return db
+        .selectFrom('sites')
+        .select([
+            'id',
+            'name',
+            'lat',
+            'lng',
+            'time_zone as timeZone',
+            'address',
+            'instructions',
+        ])
+        .where('org_id', '=', orgId)
+        .where('deleted_at', 'is', null)
+        .orderBy(sql`lower(name)`)
+        .orderBy('id')
+}
+
+export function selectSites(db: Db, orgId: string): Promise<Site[]> {
+    return liveSites(db, orgId).execute()
+}
+
+export function selectSiteOverviews(
+    db: Db,
+    orgId: string,
+): Promise<SiteOverview[]> {
+    return liveSites(db, orgId)
+        .select(
+            sql<number>`(
+                select count(*) from checkpoints where site_id = sites.id and checkpoints.deleted_at is null
+            )`.as('checkpointCount'),
+        )
+        .execute()
+}
+
+export function selectSite(
+    db: Db,
+    orgId: string,
+    siteId: string,
+): Promise<Site | undefined> {
+    return liveSites(db, orgId).where('id', '=', siteId).executeTakeFirst()
+}
+
+export function selectSiteOwner(
+    db: Db,
+    siteId: string,
+): Promise<(Ownership & { timeZone: string }) | undefined> {
+    return db
+        .selectFrom('sites')
+        .select([
+            'org_id as orgId',
+            'deleted_at as deletedAt',
+            'time_zone as timeZone',
+        ])
+        .where('id', '=', siteId)
+        .executeTakeFirst()
+}
+
+export async function upsertSite(
+    db: Db,
+    orgId: string,
+    { id, timeZone, ...rest }: Site,
+): Promise<void> {
+    const columns = { ...rest, time_zone: timeZone }
+    await db
+        .insertInto('sites')
+        .values({ ...columns, id, org_id: orgId })
+        .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
+        .execute()
+}
+
+/** Its checkpoints go with it, which frees their tags. */
+export async function markSiteDeleted(
+    db: Db,
+    siteId: string,
+    now: Date,
+): Promise<void> {
+    await db
+        .updateTable('sites')
+        .set({ deleted_at: now })
+        .where('id', '=', siteId)
+        .execute()
+    await db
+        .updateTable('checkpoints')
+        .set({ deleted_at: now })
+        .where('site_id', '=', siteId)
+        .where('deleted_at', 'is', null)
+        .execute()
+}
