@@ -1,4 +1,5 @@
 const path = require('node:path')
+const { getConfig } = require('expo/config')
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
@@ -8,6 +9,10 @@ const repository = path.dirname(__dirname)
 module.exports = function metroFor(projectRoot) {
     const config = getDefaultConfig(projectRoot)
     config.watchFolders = [repository]
+    // The web build has the app config compiled in, and Metro's cache would outlive a change to it.
+    config.cacheVersion = JSON.stringify(
+        getConfig(projectRoot, { skipPlugins: true }).exp.extra,
+    )
     return withNativeWind(config, {
         input: path.join(repository, 'src/theme/layout.css'),
         inlineRem: 16,

@@ -36,26 +36,17 @@ function slug(name: string, separator: string): string {
     )
 }
 
-export async function hire(
+export async function signInAs(
     { url, db, clock }: Venue,
-    organisation: Organisation,
-    role: Role,
-    name: string,
+    user: Pick<Actor, 'id' | 'name' | 'email' | 'role'>,
 ): Promise<Actor> {
-    const email = `${slug(name, '.')}@${slug(organisation.name, '-')}.example`
-    // Ofcom keeps 07700 900000 to 900999 for fiction.
-    const { id } = await enrolUser(
+    const token = await issueToken(
         db,
-        organisation.id,
-        { email, displayName: name, role, phone: '+447700900123' },
+        { email: user.email, userId: user.id },
         clock.now(),
     )
-    const token = await issueToken(db, { email, userId: id }, clock.now())
     return {
-        id,
-        name,
-        email,
-        role,
+        ...user,
         token,
         call: callerOf(url, token),
         stamp: (at = clock.now()) => ({
@@ -63,6 +54,23 @@ export async function hire(
             capture: { at, unverified: false },
         }),
     }
+}
+
+export async function hire(
+    venue: Venue,
+    organisation: Organisation,
+    role: Role,
+    name: string,
+): Promise<Actor> {
+    const email = `${slug(name, '.')}@${slug(organisation.name, '-')}.example`
+    // Ofcom keeps 07700 900000 to 900999 for fiction.
+    const { id } = await enrolUser(
+        venue.db,
+        organisation.id,
+        { email, displayName: name, role, phone: '+447700900123' },
+        venue.clock.now(),
+    )
+    return signInAs(venue, { id, name, email, role })
 }
 
 /** A customer with one person in each role, and nothing else. */

@@ -20,6 +20,12 @@ jest.mock('expo-linking', () => ({
     createURL: (path) => `wardline://${path}`,
     addEventListener: () => ({ remove: () => undefined }),
 }))
+jest.mock('../device/appSettings', () => ({
+    appSettings: {
+        salesUrl: 'https://wardline.example/sales',
+        maps: { android: false, ios: false },
+    },
+}))
 
 let complaints: string[] = []
 

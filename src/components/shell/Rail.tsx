@@ -10,7 +10,11 @@ function pillFor(destination: Destination): ReactNode {
     return <NavPill key={destination.href} destination={destination} />
 }
 
-export function Rail(): ReactNode {
+interface RailProps {
+    readonly end?: ReactNode
+}
+
+export function Rail({ end }: RailProps): ReactNode {
     const { tabs, more, last } = use(DestinationsContext)
     const { card, hairline } = usePalette()
     const { top, bottom } = useSafeAreaInsets()
@@ -45,6 +49,7 @@ export function Rail(): ReactNode {
                     {last.map(pillFor)}
                 </View>
             </ScrollView>
+            {end ? <View className="items-center pb-3">{end}</View> : null}
         </View>
     )
 }

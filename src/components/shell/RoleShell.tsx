@@ -15,12 +15,14 @@ interface RoleShellProps extends Pick<Chrome, 'headerEnd' | 'notices'> {
     readonly destinations: Destinations
     /** Lies across the top of every page. No dialog covers it, and it keeps clear of the status bar itself. */
     readonly banner?: ReactNode
+    readonly railEnd?: ReactNode
 }
 
 /** A role's stack of pages, with the rail beside it on a wide screen. */
 export function RoleShell({
     destinations,
     banner,
+    railEnd,
     headerEnd,
     notices,
 }: RoleShellProps): ReactNode {
@@ -44,7 +46,7 @@ export function RoleShell({
                         <SafeAreaProvider>
                             <Portal.Host>
                                 <View className="flex-1 flex-row">
-                                    {isWide && <Rail />}
+                                    {isWide && <Rail end={railEnd} />}
                                     <View
                                         role="main"
                                         className="flex-1 overflow-hidden"
