@@ -1,4 +1,5 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
+import { ROUTINE_ALERTS_IN_SNAPSHOT } from '@wardline/domain/live/frames'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 /** While it is `reconnecting`, alerts are polled. It is `offline` once a poll has failed too. */
@@ -28,6 +29,18 @@ export function createLiveStore(): LiveStore {
 
 export function isEmergency({ facts }: Alert): boolean {
     return facts.type === 'emergency'
+}
+
+export function needsHelp(alert: Alert): boolean {
+    return isEmergency(alert) && alert.status !== 'resolved'
+}
+
+/** Whether the server may have older routine alerts than these. */
+export function isFull(unresolved: readonly Alert[]): boolean {
+    return (
+        unresolved.filter((alert) => !isEmergency(alert)).length >=
+        ROUTINE_ALERTS_IN_SNAPSHOT
+    )
 }
 
 function rankOf(alert: Alert): number {

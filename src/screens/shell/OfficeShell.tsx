@@ -1,9 +1,14 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useDeferredValue } from 'react'
 import { useStore } from 'zustand'
 import type { Destination } from '../../components/shell/destinations'
 import { RoleShell } from '../../components/shell/RoleShell'
 import { useServices } from '../../context/ServicesContext'
 import { userOf } from '../../stores/sessionStore'
+import { useWide } from '../../theme/useWide'
+import { OfficeBanner } from '../desk/banner/OfficeBanner'
+import { LinkChip } from '../desk/LinkChip'
+import { SignedOutDesk } from '../desk/SignedOutDesk'
+import { useUnreadCount } from '../messages/useUnreadCount'
 
 const ADMINISTRATION: Destination[] = [
     { href: '/sites', place: 'sites', icon: 'office-building-outline' },
@@ -11,22 +16,41 @@ const ADMINISTRATION: Destination[] = [
     { href: '/people', place: 'people', icon: 'account-multiple-outline' },
 ]
 
-export function OfficeShell(): ReactNode {
+function Office(): ReactNode {
     const isAdmin = useStore(
         useServices().session.store,
         (session) => userOf(session)?.role === 'admin',
     )
+    const isWide = useWide()
+    const unread = useUnreadCount()
+    const open = useDeferredValue(
+        useStore(
+            useServices().live.store,
+            ({ alerts }) =>
+                Object.values(alerts).filter(({ status }) => status === 'open')
+                    .length,
+        ),
+    )
     return (
         <RoleShell
+            banner={<OfficeBanner />}
+            headerEnd={!isWide && <LinkChip tight />}
+            railEnd={<LinkChip tight />}
             destinations={{
                 tabs: [
                     { href: '/desk', place: 'desk', icon: 'map-marker-radius' },
-                    { href: '/alerts', place: 'alerts', icon: 'bell-outline' },
+                    {
+                        href: '/alerts',
+                        place: 'alerts',
+                        icon: 'bell-outline',
+                        count: open,
+                    },
                     { href: '/rounds', place: 'rounds', icon: 'routes' },
                     {
                         href: '/messages',
                         place: 'messages',
                         icon: 'message-text-outline',
+                        count: unread,
                     },
                     {
                         href: '/reports',
@@ -45,4 +69,12 @@ export function OfficeShell(): ReactNode {
             }}
         />
     )
+}
+
+export function OfficeShell(): ReactNode {
+    const hasLapsed = useStore(
+        useServices().session.store,
+        ({ lapsed }) => lapsed,
+    )
+    return hasLapsed ? <SignedOutDesk /> : <Office />
 }

@@ -91,6 +91,10 @@ export function createBoard(
         if (clock.now() - readAt >= age) readSoon()
     }
 
+    // A desk that is opened offline shows why it has no rounds.
+    feed.store.subscribe(({ link }, before) => {
+        if (link === 'offline' && before.link !== 'offline') readSoon()
+    })
     feed.onPolled(() => {
         readIfOlderThan(READ_WHILE_POLLING_EVERY)
     })

@@ -12,6 +12,8 @@ export interface LiveFeed extends PushLink {
     readonly onPolled: (handler: () => void) => () => void
     /** Asks for the current alerts now. It never rejects. */
     readonly poll: () => Promise<void>
+    /** Tries again now, without waiting out the pause. */
+    readonly reconnect: () => void
     /** Call this before a request, and its result with the alerts in the reply. */
     readonly expectReply: () => (alerts: readonly Alert[]) => void
 }
@@ -47,6 +49,7 @@ export function createLiveFeed(core: Core): LiveFeed {
         },
         send: (frame) => watch?.send(frame),
         poll: async () => watch?.poll(),
+        reconnect: () => watch?.reconnect(),
         expectReply: () => watch?.expectReply() ?? (() => undefined),
     }
 }

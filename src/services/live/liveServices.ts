@@ -4,22 +4,25 @@ import { type AlertActions, createAlertActions } from './alertActions'
 import { type Board, createBoard } from './board'
 import { type Chimes, createChimes } from './chimes'
 import { changedHands, liveToken, worksTheDesk } from './duty'
+import { createFocus, type Focus } from './focus'
 import { keepReadsFresh } from './freshReads'
 import { createLiveFeed, type LiveFeed } from './liveFeed'
 import { createRinger, type Ringer } from './ringer'
 import { type ConfirmShown, createShownReceipts } from './shownReceipts'
 
 export interface LiveServices {
-    readonly live: Pick<LiveFeed, 'store' | 'onFrame' | 'poll'> & Chimes
+    readonly live: Pick<LiveFeed, 'store' | 'onFrame' | 'poll' | 'reconnect'> &
+        Chimes
     readonly push: PushGateway
     readonly board: Board
+    readonly focus: Focus
     readonly desk: AlertActions &
         Ringer & { readonly confirmShown: ConfirmShown }
 }
 
 export function createLiveServices(core: Core): LiveServices {
     const feed = createLiveFeed(core)
-    const { store, onFrame, poll } = feed
+    const { store, onFrame, poll, reconnect } = feed
     const push = core.devices.pushOver(feed)
     // The ringer listens first: it sounds before anything is drawn, and sees a lost sign-in before the store is emptied.
     const ringer = createRinger(core, store)
@@ -33,8 +36,15 @@ export function createLiveServices(core: Core): LiveServices {
 
     return {
         push,
-        live: { store, onFrame, poll, ...createChimes(core, store, push) },
+        live: {
+            store,
+            onFrame,
+            poll,
+            reconnect,
+            ...createChimes(core, store, push),
+        },
         board: createBoard(core, feed),
+        focus: createFocus(core, store),
         desk: {
             ...createAlertActions(core, feed),
             ...ringer,

@@ -1,12 +1,18 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Headline } from '../../device/alarm/alarm'
-import { emergencyHeadline, whereabouts } from '../../i18n/alertSentence'
+import {
+    emergencyHeadline,
+    patrollerName,
+    whereabouts,
+} from '../../i18n/alertSentence'
+import { formatsIn } from '../../i18n/formats'
 import { translator } from '../../i18n/translator'
 import { emergenciesIn, type LiveStore } from '../../stores/liveStore'
 import type { Core } from '../core'
 import { isOnDuty, worksTheDesk } from './duty'
 
 export interface Ringer {
+    readonly isRinging: () => boolean
     /** Stops the alarm of a desk that has lost its sign-in. An emergency is silenced only by acknowledging it. */
     readonly hushLapse: () => void
 }
@@ -19,6 +25,16 @@ interface Call {
 }
 
 const NO_CALL: Call = { occasion: '', sound: null, headline: null }
+
+function lineAbout(alert: Alert): string {
+    const { t, language } = translator
+    const ago = formatsIn(language).ago(alert.notifiedAt - alert.raisedAt)
+    const since =
+        alert.notifiedAt > alert.receivedAt && t('desk.banner.since', { ago })
+    return [patrollerName(t, alert), whereabouts(t, alert), since]
+        .filter(Boolean)
+        .join(' · ')
+}
 
 function callAbout(
     alerts: readonly Alert[],
@@ -38,19 +54,7 @@ function callAbout(
                     `${sound} ${id} ${presses} ${notifiedAt}`,
             )
             .join(),
-        headline: {
-            title,
-            body: alerts
-                .map((alert) =>
-                    [
-                        alerts.length > 1 && alert.patroller?.name,
-                        whereabouts(translator.t, alert),
-                    ]
-                        .filter(Boolean)
-                        .join(': '),
-                )
-                .join('\n'),
-        },
+        headline: { title, body: alerts.map(lineAbout).join('\n') },
     }
 }
 
@@ -123,6 +127,7 @@ export function createRinger(
     })
 
     return {
+        isRinging: () => current.sound === 'ring',
         hushLapse: () => {
             lapse &&= 'hushed'
             update()

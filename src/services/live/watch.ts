@@ -6,7 +6,12 @@ import {
     SILENCE_LIMIT,
 } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
-import type { LiveState, LiveStore } from '../../stores/liveStore'
+import {
+    isFull,
+    type LiveState,
+    type LiveStore,
+    unresolvedIn,
+} from '../../stores/liveStore'
 import { onReconnect } from '../../stores/reachStore'
 import type { Core } from '../core'
 import { createAlertLedger } from './alertLedger'
@@ -24,6 +29,7 @@ export interface WatchEvents {
 export interface Watch {
     readonly send: (frame: ClientFrame) => void
     readonly poll: () => Promise<void>
+    readonly reconnect: () => void
     readonly expectReply: () => (alerts: readonly Alert[]) => void
     readonly end: () => void
 }
@@ -40,6 +46,8 @@ export function beginWatch(
     let nextPoll: ReturnType<typeof setTimeout> | undefined
     let polling: Promise<void> | undefined
     let hasEnded = false
+    // The server sends only the newest routine alerts, so the older ones are asked for once there is room.
+    let wasCutShort = false
 
     const isLive = (): boolean => store.getState().link === 'live'
 
@@ -58,7 +66,10 @@ export function beginWatch(
             .catch(() => null)
         polling = undefined
         if (hasEnded) return
-        if (reply) ledger.takePoll(reply.alerts, asked)
+        if (reply) {
+            ledger.takePoll(reply.alerts, asked)
+            wasCutShort = isFull(reply.alerts)
+        }
         if (isLive()) {
             publish()
             return
@@ -83,10 +94,13 @@ export function beginWatch(
             clearTimeout(nextPoll)
             clock.learn(frame.now)
             ledger.takeSnapshot(frame.alerts, connected)
+            wasCutShort = isFull(frame.alerts)
             publish({ link: 'live', heardAt: frame.now })
         } else if (frame.type === 'heartbeat' && isLive()) {
             clock.learn(frame.now)
             publish({ heardAt: frame.now })
+            if (wasCutShort && !isFull(unresolvedIn(ledger.alerts())))
+                void poll()
         } else if ('alert' in frame) {
             ledger.takeEvent(frame.alert)
             publish()
@@ -136,6 +150,7 @@ export function beginWatch(
     return {
         poll,
         send: socket.send,
+        reconnect: startOver,
         expectReply: () => {
             const asked = ledger.mark()
             return (alerts) => {

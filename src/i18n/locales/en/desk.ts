@@ -12,6 +12,7 @@ export const desk = {
         late: 'Pressed at {{pressed}}, received at {{received}}',
         more_one: '{{count}} more emergency',
         more_other: '{{count}} more emergencies',
+        since: 'SOS pressed {{ago}}',
         fewer: 'Show fewer',
     },
     link: {
@@ -19,11 +20,12 @@ export const desk = {
         connecting: 'Connecting',
         reconnecting: 'Reconnecting',
         offline: 'Offline',
-        reconnectingNotice:
-            'Reconnecting. Alerts are checked every few seconds, last {{ago}}.',
-        offlineNotice:
-            'Offline. No emergency can reach this desk. Last updated {{ago}}.',
-        neverHeard: 'Offline. No emergency can reach this desk.',
+        notices: {
+            reconnecting: 'Reconnecting. Alerts may be a few seconds late.',
+            offline: 'Offline. No emergency can reach this desk.',
+        },
+        updated: 'Last updated {{ago}}',
+        reconnect: 'Try now',
     },
     sound: {
         on: 'Sound on',
@@ -45,7 +47,8 @@ export const desk = {
         onPatrol: 'On patrol',
         openAlerts: 'Open alerts',
     },
-    views: { label: 'View', list: 'Overview', map: 'Map' },
+    enlargeMap: 'Enlarge the map',
+    shrinkMap: 'Shrink the map',
     site: 'Site',
     allSites: 'All sites',
     attention: 'Needs attention',
@@ -59,6 +62,7 @@ export const desk = {
     nobodyOutHint:
         'A round appears here, and on the map, when its patroller starts it.',
     allRounds: 'See all {{count}} rounds',
+    closeThread: 'Leave the messages',
     closePanel: 'Close the panel',
     markers: {
         stale: '{{name}} · {{ago}}',
@@ -93,9 +97,9 @@ export const desk = {
     },
     round: {
         pageTitle: 'Round',
-        window: 'Window',
+        due: 'Due',
         started: 'Started',
-        walked: 'Walked',
+        windowEnd: 'Window ends',
         checkpoints: 'Checkpoints',
         occurrences: 'Occurrences',
         alerts: 'Unresolved alerts',
@@ -107,6 +111,6 @@ export const desk = {
         reassigned: 'Round reassigned',
         patrollers: 'Patrollers',
         noMatch: 'No patroller matches.',
-        narrow: 'Search to find the other {{count}}.',
+        narrow: 'Search to find the others.',
     },
 } as const

@@ -15,6 +15,7 @@ export const desk: Translated<typeof english> = {
         late: 'Pulsado a las {{pressed}}, recibido a las {{received}}',
         more_one: '{{count}} emergencia más',
         more_other: '{{count}} emergencias más',
+        since: 'SOS pulsado {{ago}}',
         fewer: 'Ver menos',
     },
     link: {
@@ -22,12 +23,14 @@ export const desk: Translated<typeof english> = {
         connecting: 'Conectando',
         reconnecting: 'Reconectando',
         offline: 'Sin conexión',
-        reconnectingNotice:
-            'Reconectando. Las alertas se consultan cada pocos segundos; la última vez, {{ago}}.',
-        offlineNotice:
-            'Sin conexión. Ninguna emergencia puede llegar a este puesto. Actualizado {{ago}}.',
-        neverHeard:
-            'Sin conexión. Ninguna emergencia puede llegar a este puesto.',
+        notices: {
+            reconnecting:
+                'Reconectando. Las alertas pueden tardar unos segundos.',
+            offline:
+                'Sin conexión. Ninguna emergencia puede llegar a este puesto.',
+        },
+        updated: 'Actualizado {{ago}}',
+        reconnect: 'Reintentar',
     },
     sound: {
         on: 'Con sonido',
@@ -49,7 +52,8 @@ export const desk: Translated<typeof english> = {
         onPatrol: 'De ronda',
         openAlerts: 'Alertas abiertas',
     },
-    views: { label: 'Vista', list: 'Resumen', map: 'Mapa' },
+    enlargeMap: 'Ampliar el mapa',
+    shrinkMap: 'Reducir el mapa',
     site: 'Recinto',
     allSites: 'Todos los recintos',
     attention: 'Requiere atención',
@@ -63,6 +67,7 @@ export const desk: Translated<typeof english> = {
     nobodyOutHint:
         'Una ronda aparece aquí y en el mapa cuando su vigilante la inicia.',
     allRounds: 'Ver las {{count}} rondas',
+    closeThread: 'Salir de los mensajes',
     closePanel: 'Cerrar el panel',
     markers: {
         stale: '{{name}} · {{ago}}',
@@ -97,9 +102,9 @@ export const desk: Translated<typeof english> = {
     },
     round: {
         pageTitle: 'Ronda',
-        window: 'Franja',
+        due: 'Prevista',
         started: 'Inicio',
-        walked: 'Recorrido',
+        windowEnd: 'Fin de franja',
         checkpoints: 'Puntos de control',
         occurrences: 'Incidencias',
         alerts: 'Alertas sin resolver',
@@ -111,6 +116,6 @@ export const desk: Translated<typeof english> = {
         reassigned: 'Ronda reasignada',
         patrollers: 'Vigilantes',
         noMatch: 'Ningún vigilante coincide.',
-        narrow: 'Busca para encontrar a los otros {{count}}.',
+        narrow: 'Busca para encontrar a los demás.',
     },
 }

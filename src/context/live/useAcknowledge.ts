@@ -1,0 +1,38 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ApiFailure } from '../../services/apiFailure'
+import { useServices } from '../ServicesContext'
+
+interface Acknowledging {
+    readonly acknowledge: () => void
+    readonly busy: boolean
+}
+
+export function useAcknowledge(alertId: string): Acknowledging {
+    const { t } = useTranslation()
+    const { desk, toast } = useServices()
+    const [busy, setBusy] = useState(false)
+
+    function explain(error: unknown): void {
+        if (!(error instanceof ApiFailure)) throw error
+        const reason = error.message
+        toast(
+            error.passing
+                ? t('alerts.actions.notAcknowledged', { reason })
+                : reason,
+        )
+    }
+
+    return {
+        busy,
+        acknowledge: () => {
+            setBusy(true)
+            void desk
+                .acknowledge(alertId)
+                .catch(explain)
+                .finally(() => {
+                    setBusy(false)
+                })
+        },
+    }
+}

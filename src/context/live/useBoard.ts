@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { SECOND } from '@wardline/domain/time/units'
+import type { LivePosition } from '@wardline/domain/tracking/schemas'
+import { useDeferredValue } from 'react'
+import { useStore } from 'zustand'
+import type { Reading } from '../../components/Loaded'
+import { type WatchedRound, watchRounds } from '../../services/live/roundPulse'
+import type { PositionsByRound } from '../../stores/boardStore'
+import { useServices } from '../ServicesContext'
+import { useNow } from '../useNow'
+import { useUnresolved } from './useAlerts'
+
+/** The time for what is worked out across every round, where a timer that ticks each second would be waste. */
+export function useSlowNow(): number {
+    return useDeferredValue(useNow(5 * SECOND))
+}
+
+export function useChosenSite(): string | undefined {
+    return useStore(useServices().focus.store, ({ siteId }) => siteId)
+}
+
+/** The desk's rounds, of one site where that is given, the most urgent first. */
+export function useBoard(siteId?: string): Reading<WatchedRound[]> {
+    const { board } = useServices()
+    const rounds = useDeferredValue(
+        useStore(board.store, (state) => state.rounds),
+    )
+    const error = useStore(board.store, (state) => state.error)
+    const unresolved = useUnresolved()
+    const now = useSlowNow()
+    const chosen = rounds?.filter(({ site }) => !siteId || site.id === siteId)
+    return {
+        data: chosen && watchRounds(chosen, unresolved, now),
+        error,
+        refetch: board.read,
+    }
+}
+
+/** Deferred, so that drawing a thousand guards gives way to an emergency. */
+export function usePositions(): PositionsByRound {
+    return useDeferredValue(
+        useStore(useServices().board.store, ({ positions }) => positions),
+    )
+}
+
+export function usePosition(roundId: string): LivePosition | undefined {
+    return useStore(useServices().board.store, ({ positions }) =>
+        positions.get(roundId),
+    )
+}
+
+export function useRoundIfAny(roundId = ''): Round | undefined {
+    const options = useServices().reads.optionsFor(roundsApi.read, {
+        params: { roundId },
+    })
+    return useQuery({ ...options, enabled: roundId !== '' }).data
+}

@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query'
+import { alertsApi } from '@wardline/domain/alerts/api'
+import type { Position } from '@wardline/domain/geo/position'
+import { trackingApi } from '@wardline/domain/tracking/api'
+import { useState } from 'react'
+import { useServices } from '../ServicesContext'
+
+const LONGEST_TAIL = 500
+
+/** Where a patroller has been: the round's track, an emergency's own positions, and each live one since. Either id may be empty. */
+export function useTrail(
+    roundId: string,
+    alertId: string,
+    latest: Position | undefined,
+): Position[] {
+    const { reads } = useServices()
+    const track = useQuery({
+        ...reads.optionsFor(trackingApi.read, { params: { roundId } }),
+        enabled: roundId !== '',
+    })
+    const file = useQuery({
+        ...reads.optionsFor(alertsApi.read, { params: { alertId } }),
+        enabled: alertId !== '',
+    })
+    const [seen, setSeen] = useState<{ roundId: string; tail: Position[] }>({
+        roundId,
+        tail: [],
+    })
+    const tail = seen.roundId === roundId ? seen.tail : []
+    if (latest && latest.at > (tail.at(-1)?.at ?? -1))
+        setSeen({ roundId, tail: [...tail.slice(-LONGEST_TAIL), latest] })
+
+    const path = track.data?.path ?? []
+    const trackedUntil = path.at(-1)?.at ?? 0
+    return [
+        ...path,
+        ...tail.filter(({ at }) => at > trackedUntil),
+        ...(file.data?.trail ?? []),
+    ].sort((one, other) => one.at - other.at)
+}

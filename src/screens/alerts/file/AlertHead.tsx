@@ -1,0 +1,123 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import {
+    ALERT_EMBLEMS,
+    ALERT_STATUS_EMBLEMS,
+    SYNCED_LATE_EMBLEM,
+} from '../../../components/emblems'
+import { IconDisc, initialsOf } from '../../../components/IconDisc'
+import { Notice } from '../../../components/Notice'
+import { countDone } from '../../../components/ProgressStrip'
+import { Words } from '../../../components/Words'
+import {
+    alertSentence,
+    alertTitle,
+    lateArrival,
+    patrollerName,
+} from '../../../i18n/alertSentence'
+import { useFormats } from '../../../i18n/formats'
+import { isEmergency, needsHelp } from '../../../stores/liveStore'
+import { usePalette } from '../../../theme/paperThemes'
+import { PanelHeading } from '../../desk/PanelHeading'
+import { whoAndWhere } from '../AlertRow'
+
+function Ownership({
+    alert: { status, acknowledged, resolved, clock },
+}: {
+    readonly alert: Alert
+}): ReactNode {
+    const { t } = useTranslation()
+    const formats = useFormats()
+    const deed = resolved ?? acknowledged
+    if (status === 'open' || !deed) return null
+    const time = formats.time(deed.at, clock)
+    return (
+        <Notice
+            {...ALERT_STATUS_EMBLEMS[status]}
+            text={
+                deed.by
+                    ? t(`alerts.file.${status}By`, { name: deed.by.name, time })
+                    : t('alerts.file.resolvedItself', { time })
+            }
+        />
+    )
+}
+
+interface AlertHeadProps {
+    readonly alert: Alert
+    readonly round: Round | undefined
+    readonly onClose?: () => void
+}
+
+/** Who, what happened, and who has it in hand. */
+export function AlertHead({
+    alert,
+    round,
+    onClose,
+}: AlertHeadProps): ReactNode {
+    const { t } = useTranslation()
+    const palette = usePalette()
+    const { icon, tone } = ALERT_EMBLEMS[alert.facts.type]
+    const name = patrollerName(t, alert)
+    const progress =
+        round &&
+        t('common.progress', {
+            done: countDone(round.progress),
+            total: round.progress.length,
+        })
+    const late = isEmergency(alert) && lateArrival(t, alert)
+
+    return (
+        <>
+            {isEmergency(alert) ? (
+                <PanelHeading
+                    leading={<IconDisc text={initialsOf(name)} tone={tone} />}
+                    title={name}
+                    detail={[
+                        alert.round?.name ?? t('alerts.file.outsideRound'),
+                        progress,
+                    ]
+                        .filter(Boolean)
+                        .join(' · ')}
+                    onClose={onClose}
+                />
+            ) : (
+                <PanelHeading
+                    leading={<IconDisc icon={icon} tone={tone} />}
+                    title={alertTitle(t, alert)}
+                    detail={whoAndWhere(alert)}
+                    onClose={onClose}
+                />
+            )}
+            <View
+                className="rounded-xl p-3"
+                style={{ backgroundColor: palette[tone].fill }}
+            >
+                <Words selectable tone={tone}>
+                    {isEmergency(alert) && alert.note
+                        ? t('alerts.file.quoted', { text: alert.note })
+                        : alertSentence(t, alert)}
+                </Words>
+            </View>
+            <Ownership alert={alert} />
+            {needsHelp(alert) && alert.sentByMistake && (
+                <Notice
+                    icon="undo-variant"
+                    tone="warn"
+                    text={t('alerts.file.mistake', { name })}
+                />
+            )}
+            {needsHelp(alert) && alert.reminding && (
+                <Notice
+                    icon="bell-ring-outline"
+                    tone="warn"
+                    text={t('alerts.file.reminder')}
+                />
+            )}
+            {late ? <Notice {...SYNCED_LATE_EMBLEM} text={late} /> : null}
+        </>
+    )
+}

@@ -1,0 +1,199 @@
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../../components/ActionButton'
+import { Loaded } from '../../../components/Loaded'
+import { SectionTitle } from '../../../components/SectionTitle'
+import { Words } from '../../../components/Words'
+import { useAcknowledge } from '../../../context/live/useAcknowledge'
+import { useAlert } from '../../../context/live/useAlerts'
+import { useRoundIfAny } from '../../../context/live/useBoard'
+import { isEmergency, needsHelp } from '../../../stores/liveStore'
+import { WatchMap } from '../../desk/map/WatchMap'
+import { MapAndPanel, type MapPlace } from '../../desk/MapAndPanel'
+import { PendingPanel } from '../../desk/PendingPanel'
+import { usePanelThread } from '../../desk/usePanelThread'
+import { AddNote } from './AddNote'
+import { AlertHead } from './AlertHead'
+import { Evidence } from './Evidence'
+import { NearestPatrollers } from './NearestPatrollers'
+import { Particulars } from './Particulars'
+import { ResolvePrompt } from './ResolvePrompt'
+import { Timeline } from './Timeline'
+import { timelineLines } from './timelineLines'
+import { useDial } from './useDial'
+
+interface DecisionsProps {
+    readonly alertId: string
+    readonly isOpen: boolean
+    readonly onResolve: () => void
+}
+
+function Decisions({ alertId, isOpen, onResolve }: DecisionsProps): ReactNode {
+    const { t } = useTranslation()
+    const { acknowledge, busy } = useAcknowledge(alertId)
+    return (
+        <>
+            {isOpen && (
+                <ActionButton
+                    grow
+                    icon="check"
+                    label={t('alerts.actions.acknowledge')}
+                    busy={busy}
+                    onPress={acknowledge}
+                />
+            )}
+            <ActionButton
+                grow
+                kind={isOpen ? 'outline' : 'main'}
+                label={t('alerts.actions.resolveWithNote')}
+                onPress={onResolve}
+            />
+        </>
+    )
+}
+
+interface ContactProps {
+    readonly phone: string | null | undefined
+    readonly onMessage: () => void
+}
+
+function Contact({ phone, onMessage }: ContactProps): ReactNode {
+    const { t } = useTranslation()
+    const dial = useDial()
+    const inFull = t('alerts.actions.messagePatroller')
+    return (
+        <View className="flex-row flex-wrap gap-3">
+            {phone ? (
+                <ActionButton
+                    grow
+                    kind="tonal"
+                    icon="phone"
+                    label={t('alerts.actions.call')}
+                    onPress={() => {
+                        dial(phone)
+                    }}
+                />
+            ) : null}
+            <ActionButton
+                grow
+                kind="tonal"
+                icon="message-text-outline"
+                label={phone ? t('alerts.actions.message') : inFull}
+                spokenLabel={inFull}
+                onPress={onMessage}
+            />
+        </View>
+    )
+}
+
+interface AlertPanelProps {
+    readonly alertId: string
+    readonly mapPlace: MapPlace
+    readonly onClose?: () => void
+}
+
+/** One alert, with all that an operator needs in order to act on it. */
+export function AlertPanel({
+    alertId,
+    mapPlace,
+    onClose,
+}: AlertPanelProps): ReactNode {
+    const { t } = useTranslation()
+    const { alert, file } = useAlert(alertId)
+    const round = useRoundIfAny(alert?.round?.id)
+    const { thread, message } = usePanelThread()
+    const [isResolving, setIsResolving] = useState(false)
+    if (!alert) return <PendingPanel reading={file} onClose={onClose} />
+
+    const isUnresolved = alert.status !== 'resolved'
+    const isGrave =
+        isEmergency(alert) ||
+        alert.facts.type === 'high_occurrence' ||
+        alert.facts.type === 'lost_contact'
+    const instructions = isGrave && isUnresolved && file.data?.siteInstructions
+    const hasMap =
+        mapPlace === 'beside' || alert.position !== null || alert.round !== null
+
+    return (
+        <MapAndPanel
+            label={t('alerts.file.pageTitle')}
+            mapPlace={mapPlace}
+            map={
+                hasMap && (
+                    <WatchMap alert={alert} large={mapPlace === 'beside'} />
+                )
+            }
+            cover={thread}
+            head={<AlertHead alert={alert} round={round} onClose={onClose} />}
+            footer={
+                isUnresolved && (
+                    <Decisions
+                        alertId={alertId}
+                        isOpen={alert.status === 'open'}
+                        onResolve={() => {
+                            setIsResolving(true)
+                        }}
+                    />
+                )
+            }
+        >
+            {!isEmergency(alert) && <Evidence alert={alert} round={round} />}
+            <Particulars alert={alert} file={file.data} />
+            <Contact
+                phone={file.data?.patrollerPhone}
+                onMessage={() => {
+                    message({
+                        threadId: alert.threadId,
+                        name: alert.patroller?.name ?? alert.round?.name ?? '',
+                    })
+                }}
+            />
+            {instructions ? (
+                <View className="gap-2">
+                    <SectionTitle>{t('alerts.file.instructions')}</SectionTitle>
+                    <Words selectable>{instructions}</Words>
+                </View>
+            ) : null}
+            {needsHelp(alert) && alert.position && (
+                <NearestPatrollers
+                    to={alert.position}
+                    exceptId={alert.patroller?.id}
+                    onMessage={message}
+                />
+            )}
+            <SectionTitle>{t('alerts.file.timeline')}</SectionTitle>
+            <Loaded from={file}>
+                {({ timeline }) => (
+                    <Timeline
+                        lines={timelineLines(t, alert, timeline, round)}
+                        clock={alert.clock}
+                    />
+                )}
+            </Loaded>
+            <View className="flex-row flex-wrap gap-2">
+                <AddNote alertId={alertId} offered={isUnresolved} />
+                {round && (
+                    <ActionButton
+                        grow
+                        kind="quiet"
+                        icon="routes"
+                        label={t('alerts.actions.openRound')}
+                        onPress={() => {
+                            router.push(`/round/${round.id}`)
+                        }}
+                    />
+                )}
+            </View>
+            {isResolving && (
+                <ResolvePrompt
+                    alert={alert}
+                    onDismiss={() => {
+                        setIsResolving(false)
+                    }}
+                />
+            )}
+        </MapAndPanel>
+    )
+}

@@ -1,0 +1,120 @@
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { metresBetween } from '@wardline/domain/geo/distance'
+import type { Point } from '@wardline/domain/geo/position'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { IconAction } from '../../../components/IconAction'
+import { IconDisc, initialsOf } from '../../../components/IconDisc'
+import { SectionTitle } from '../../../components/SectionTitle'
+import { Words } from '../../../components/Words'
+import { useBoard, usePositions } from '../../../context/live/useBoard'
+import { useRead } from '../../../context/useRead'
+import { useFormats } from '../../../i18n/formats'
+import { Elapsed } from '../../desk/Elapsed'
+import type { Correspondent } from '../../desk/usePanelThread'
+import { useDial } from './useDial'
+
+const SHOWN = 3
+
+interface NearestPatrollersProps {
+    readonly to: Point
+    /** The one who is calling for help. */
+    readonly exceptId: string | undefined
+    readonly onMessage: (correspondent: Correspondent) => void
+}
+
+export function NearestPatrollers({
+    to,
+    exceptId,
+    onMessage,
+}: NearestPatrollersProps): ReactNode {
+    const { t } = useTranslation()
+    const { distance } = useFormats()
+    const dial = useDial()
+    const users = useRead(usersApi.list).data?.users
+    const positions = usePositions()
+    const rounds = useBoard().data
+    if (!rounds) return null
+
+    const nearest = rounds
+        .flatMap(({ round: { id, status, patroller } }) => {
+            const position = positions.get(id)
+            if (
+                !position ||
+                !patroller ||
+                patroller.id === exceptId ||
+                status !== 'in_progress'
+            )
+                return []
+            return {
+                threadId: id,
+                patroller,
+                seenAt: position.at,
+                metres: metresBetween(position, to),
+            }
+        })
+        .sort((one, other) => one.metres - other.metres)
+        .slice(0, SHOWN)
+
+    return (
+        <View className="gap-1">
+            <SectionTitle>{t('alerts.file.nearest')}</SectionTitle>
+            {nearest.length === 0 && (
+                <Words tone="neutral">{t('alerts.file.nobodyNear')}</Words>
+            )}
+            {nearest.map(
+                ({ threadId, patroller: { id, name }, seenAt, metres }) => {
+                    const phone = users?.find((user) => user.id === id)?.phone
+                    return (
+                        <View
+                            key={threadId}
+                            className="-mr-3 flex-row items-center"
+                        >
+                            <IconDisc text={initialsOf(name)} tone="primary" />
+                            <View className="flex-1 pl-3">
+                                <Words variant="titleSmall" numberOfLines={1}>
+                                    {name}
+                                </Words>
+                                <Words
+                                    variant="bodySmall"
+                                    tone="neutral"
+                                    figures
+                                >
+                                    {t('alerts.file.away', {
+                                        distance: distance(metres),
+                                    })}{' '}
+                                    · <Elapsed since={seenAt} as="ago" />
+                                </Words>
+                            </View>
+                            {phone ? (
+                                <IconAction
+                                    icon="phone-outline"
+                                    size={20}
+                                    tone="primary"
+                                    label={t('alerts.actions.callName', {
+                                        name,
+                                    })}
+                                    onPress={() => {
+                                        dial(phone)
+                                    }}
+                                />
+                            ) : null}
+                            <IconAction
+                                icon="message-text-outline"
+                                size={20}
+                                tone="primary"
+                                label={t('alerts.actions.messageName', {
+                                    name,
+                                })}
+                                onPress={() => {
+                                    onMessage({ threadId, name })
+                                }}
+                            />
+                        </View>
+                    )
+                },
+            )}
+        </View>
+    )
+}

@@ -1,0 +1,114 @@
+import type {
+    Alert,
+    EntryKind,
+    TimelineEntry,
+} from '@wardline/domain/alerts/schemas'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import type { RoundStanding } from '@wardline/domain/rounds/standing'
+import type { TFunction } from 'i18next'
+import { isEmergency } from '../../../stores/liveStore'
+import type { Tone } from '../../../theme/tokens'
+
+export interface TimelineLine {
+    readonly key: number
+    readonly at: number
+    readonly tone: Tone
+    readonly text: string
+    readonly remark?: string | null
+}
+
+const TONES: Partial<Record<EntryKind, Tone>> = {
+    raised: 'bad',
+    pressed_again: 'bad',
+    renotified: 'warn',
+    mailed: 'warn',
+    reminded: 'warn',
+    sent_by_mistake: 'warn',
+    acknowledged: 'primary',
+    note: 'primary',
+    contact_restored: 'good',
+    resolved: 'good',
+}
+
+/** A run of these is told in one line, at the time of the last. */
+const REPETITIVE = new Set<EntryKind>(['shown', 'renotified'])
+
+function textOf(
+    t: TFunction,
+    alert: Alert,
+    { kind, by, count }: TimelineEntry,
+    run: number,
+): string {
+    switch (kind) {
+        case 'raised':
+            return isEmergency(alert)
+                ? t('alerts.timeline.pressed')
+                : t('alerts.timeline.raised')
+        case 'shown':
+        case 'mailed':
+            return t(`alerts.timeline.${kind}`, { count: count ?? 1 })
+        case 'renotified':
+            return t('alerts.timeline.renotified', { count: run })
+        case 'resolved':
+            return by
+                ? t('alerts.timeline.resolved', { name: by.name })
+                : t('alerts.timeline.resolvedItself')
+        case 'acknowledged':
+        case 'note':
+            return t(`alerts.timeline.${kind}`, { name: by?.name ?? '' })
+        default:
+            return t(`alerts.timeline.${kind}`)
+    }
+}
+
+/** Where the patroller was last proved to be, before the alert. */
+function lastVerified(
+    t: TFunction,
+    alert: Alert,
+    round: Round | undefined,
+): TimelineLine[] {
+    return (round?.visits ?? [])
+        .flatMap(({ attempt, checkpoint }): TimelineLine[] =>
+            attempt?.outcome === 'verified' && attempt.at <= alert.raisedAt
+                ? [
+                      {
+                          key: -1,
+                          at: attempt.at,
+                          tone: 'good',
+                          text: t('alerts.timeline.verified', {
+                              checkpoint: checkpoint.name,
+                          }),
+                      },
+                  ]
+                : [],
+        )
+        .sort((one, other) => one.at - other.at)
+        .slice(-1)
+}
+
+export function timelineLines(
+    t: TFunction,
+    alert: Alert,
+    entries: readonly TimelineEntry[],
+    round: Round | undefined,
+): TimelineLine[] {
+    const lines = lastVerified(t, alert, round)
+    let run = 0
+    for (const [index, entry] of entries.entries()) {
+        const { seq, kind, at, text } = entry
+        run += 1
+        if (REPETITIVE.has(kind) && entries[index + 1]?.kind === kind) continue
+        lines.push({
+            key: seq,
+            at,
+            tone: TONES[kind] ?? 'neutral',
+            text: textOf(t, alert, entry, run),
+            remark:
+                kind === 'synced_late' && text
+                    ? t(`common.standings.${text as RoundStanding}`)
+                    : text,
+        })
+        run = 0
+    }
+    return lines
+}

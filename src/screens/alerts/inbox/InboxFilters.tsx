@@ -1,0 +1,78 @@
+import { alertsApi, type InboxFilter } from '@wardline/domain/alerts/api'
+import { alertStatus, alertType } from '@wardline/domain/alerts/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ALERT_STATUS_EMBLEMS } from '../../../components/emblems'
+import { FigureCard } from '../../../components/FigureCard'
+import { FilterMenu } from '../../../components/FilterMenu'
+import { useRead } from '../../../context/useRead'
+import { SiteFilter } from '../../desk/SiteFilter'
+
+interface InboxFiltersProps {
+    readonly filter: InboxFilter
+    readonly onChange: (filter: InboxFilter) => void
+}
+
+/** The organisation's counts, each of which filters by its status, and the filters themselves. */
+export function InboxFilters({
+    filter,
+    onChange,
+}: InboxFiltersProps): ReactNode {
+    const { t } = useTranslation()
+    const counts = useRead(alertsApi.counts).data
+    return (
+        <>
+            <FigureCard
+                figures={alertStatus.options.map((status) => ({
+                    label:
+                        status === 'resolved'
+                            ? t('alerts.inbox.resolvedLately')
+                            : t(`common.alertStatuses.${status}`),
+                    value: counts?.[status] ?? '–',
+                    tone: counts?.[status]
+                        ? ALERT_STATUS_EMBLEMS[status].tone
+                        : undefined,
+                    onPress: () => {
+                        onChange({ ...filter, status })
+                    },
+                }))}
+            />
+            <View className="flex-row flex-wrap gap-2">
+                <FilterMenu
+                    icon="list-status"
+                    title={t('alerts.inbox.status')}
+                    allLabel={t('alerts.inbox.allStatuses')}
+                    choices={[
+                        {
+                            value: 'unresolved',
+                            label: t('alerts.inbox.unresolved'),
+                        },
+                        ...alertStatus.options.map((value) => ({
+                            value,
+                            label: t(`common.alertStatuses.${value}`),
+                        })),
+                    ]}
+                    value={filter.status}
+                    onChange={(status) => {
+                        onChange({ ...filter, status })
+                    }}
+                />
+                <FilterMenu
+                    icon="filter-variant"
+                    title={t('alerts.inbox.type')}
+                    allLabel={t('alerts.inbox.allTypes')}
+                    choices={alertType.options.map((value) => ({
+                        value,
+                        label: t(`common.alertTypes.${value}`),
+                    }))}
+                    value={filter.type}
+                    onChange={(type) => {
+                        onChange({ ...filter, type })
+                    }}
+                />
+                <SiteFilter />
+            </View>
+        </>
+    )
+}

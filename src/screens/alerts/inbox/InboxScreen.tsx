@@ -1,0 +1,239 @@
+import { alertsApi, type InboxFilter } from '@wardline/domain/alerts/api'
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
+import { IconAction } from '../../../components/IconAction'
+import { Loaded } from '../../../components/Loaded'
+import { MoreButton } from '../../../components/MoreButton'
+import { Placard } from '../../../components/Placard'
+import { Page } from '../../../components/shell/Page'
+import { SplitView } from '../../../components/shell/SplitView'
+import {
+    useUnresolved,
+    useWaitingAlerts,
+} from '../../../context/live/useAlerts'
+import { useChosenSite } from '../../../context/live/useBoard'
+import { useServices } from '../../../context/ServicesContext'
+import { usePages } from '../../../context/useRead'
+import { isEmergency, isFull } from '../../../stores/liveStore'
+import { useWide } from '../../../theme/useWide'
+import { CappedList } from '../../desk/CappedList'
+import { useRoomy } from '../../desk/useRoomy'
+import { AlertPanel } from '../file/AlertPanel'
+import { InboxCard } from './InboxCard'
+import { InboxFilters } from './InboxFilters'
+import { SeveralActions } from './SeveralActions'
+
+interface HistoryProps {
+    readonly filter: InboxFilter
+    readonly whenEmpty: ReactNode
+    readonly children: (alert: Alert) => ReactNode
+}
+
+function History({ filter, whenEmpty, children }: HistoryProps): ReactNode {
+    const pages = usePages(alertsApi.inbox, {
+        query: { ...filter, siteId: useChosenSite() },
+    })
+    return (
+        <>
+            <Loaded from={pages}>
+                {(alerts) =>
+                    alerts.length > 0
+                        ? alerts.map((alert) => children(alert))
+                        : whenEmpty
+                }
+            </Loaded>
+            <MoreButton pages={pages} />
+        </>
+    )
+}
+
+interface NoAlertsProps {
+    readonly filter: InboxFilter
+    readonly onChange: (filter: InboxFilter) => void
+}
+
+function NoAlerts({
+    filter: { type, status },
+    onChange,
+}: NoAlertsProps): ReactNode {
+    const { t } = useTranslation()
+    if (type || (status && status !== 'unresolved')) {
+        return (
+            <Placard
+                icon="filter-off-outline"
+                tone="neutral"
+                title={t('alerts.inbox.noMatchTitle')}
+                hint={t('alerts.inbox.noMatchHint')}
+            >
+                <ActionButton
+                    kind="tonal"
+                    label={t('alerts.inbox.clearFilters')}
+                    onPress={() => {
+                        onChange({})
+                    }}
+                />
+            </Placard>
+        )
+    }
+    return (
+        <Placard
+            icon="bell-check-outline"
+            tone="good"
+            title={t('alerts.inbox.clearTitle')}
+            hint={t('alerts.inbox.clearHint')}
+        >
+            {status && (
+                <ActionButton
+                    kind="tonal"
+                    label={t('alerts.inbox.seeHistory')}
+                    onPress={() => {
+                        onChange({ status: 'resolved' })
+                    }}
+                />
+            )}
+        </Placard>
+    )
+}
+
+/** Unresolved alerts come from the live feed, with emergencies on top. History is paged from the server. */
+export function InboxScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { reads } = useServices()
+    const isWide = useWide()
+    const mapPlace = useRoomy() ? 'beside' : 'within'
+    const waiting = useWaitingAlerts()
+    const [filter, setFilter] = useState<InboxFilter>({ status: 'unresolved' })
+    const [openId, setOpenId] = useState<string | null>(null)
+    const [ticks, setTicks] = useState<string[] | null>(null)
+
+    const { type, status = 'unresolved' } = filter
+    const matching = (waiting.data ?? []).filter(
+        (alert) =>
+            (!type || alert.facts.type === type) &&
+            (status === 'unresolved' || alert.status === status),
+    )
+    const tickableIds = matching
+        .filter((alert) => !isEmergency(alert))
+        .map(({ id }) => id)
+    const tickedIds = tickableIds.filter((id) => ticks?.includes(id))
+    const isPaged =
+        isFull(useUnresolved()) ||
+        filter.status === undefined ||
+        filter.status === 'resolved'
+    const whenEmpty = <NoAlerts filter={filter} onChange={setFilter} />
+
+    function open(alertId: string): void {
+        if (isWide) setOpenId(alertId)
+        else router.push(`/alert/${alertId}`)
+    }
+
+    function toggle(alertId: string): void {
+        setTicks(
+            tickedIds.includes(alertId)
+                ? tickedIds.filter((id) => id !== alertId)
+                : [...tickedIds, alertId],
+        )
+    }
+
+    function cardFor(alert: Alert): ReactNode {
+        const tickable = ticks !== null && tickableIds.includes(alert.id)
+        return (
+            <InboxCard
+                key={alert.id}
+                alert={alert}
+                tickable={tickable}
+                selected={
+                    tickable
+                        ? tickedIds.includes(alert.id)
+                        : isWide && alert.id === openId
+                }
+                onPress={tickable ? toggle : open}
+            />
+        )
+    }
+
+    return (
+        <SplitView
+            listWidth={400}
+            detail={
+                openId ? (
+                    <AlertPanel
+                        key={openId}
+                        alertId={openId}
+                        mapPlace={mapPlace}
+                    />
+                ) : (
+                    <Placard
+                        icon="bell-outline"
+                        tone="neutral"
+                        title={t('alerts.inbox.chooseTitle')}
+                        hint={t('alerts.inbox.chooseHint')}
+                    />
+                )
+            }
+        >
+            <Page
+                title={t('common.places.alerts')}
+                actions={
+                    (ticks !== null || tickableIds.length > 1) && (
+                        <IconAction
+                            icon={
+                                ticks
+                                    ? 'close'
+                                    : 'checkbox-multiple-marked-outline'
+                            }
+                            label={
+                                ticks
+                                    ? t('alerts.several.end')
+                                    : t('alerts.several.begin')
+                            }
+                            onPress={() => {
+                                setTicks(ticks ? null : [])
+                            }}
+                        />
+                    )
+                }
+                footer={
+                    ticks && (
+                        <SeveralActions
+                            tickedIds={tickedIds}
+                            tickableIds={tickableIds}
+                            onTick={setTicks}
+                            onDone={() => {
+                                setTicks(null)
+                            }}
+                        />
+                    )
+                }
+                onRefresh={() =>
+                    Promise.all([
+                        waiting.refetch(),
+                        reads.refresh(alertsApi.inbox, alertsApi.counts),
+                    ])
+                }
+            >
+                <InboxFilters filter={filter} onChange={setFilter} />
+                {isPaged ? (
+                    <History filter={filter} whenEmpty={whenEmpty}>
+                        {cardFor}
+                    </History>
+                ) : (
+                    <Loaded from={waiting}>
+                        {() =>
+                            matching.length > 0 ? (
+                                <CappedList items={matching}>
+                                    {cardFor}
+                                </CappedList>
+                            ) : (
+                                whenEmpty
+                            )
+                        }
+                    </Loaded>
+                )}
+            </Page>
+        </SplitView>
+    )
+}

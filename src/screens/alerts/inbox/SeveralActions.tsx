@@ -1,0 +1,142 @@
+import { useMutation } from '@tanstack/react-query'
+import { MAX_ALERTS_AT_ONCE } from '@wardline/domain/alerts/api'
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../../components/ActionButton'
+import { FailureNotice } from '../../../components/FailureNotice'
+import { Words } from '../../../components/Words'
+import { useServices } from '../../../context/ServicesContext'
+import { useMembership } from '../../../context/useMembership'
+import { NotePrompt } from '../NotePrompt'
+
+interface SeveralActionsProps {
+    readonly tickedIds: string[]
+    readonly tickableIds: readonly string[]
+    readonly onTick: (alertIds: string[]) => void
+    readonly onDone: () => void
+}
+
+/** Acknowledges or resolves the ticked routine alerts together. */
+export function SeveralActions({
+    tickedIds,
+    tickableIds,
+    onTick,
+    onDone,
+}: SeveralActionsProps): ReactNode {
+    const { t } = useTranslation()
+    const { desk, toast } = useServices()
+    const { user } = useMembership()
+    const [resolving, setResolving] = useState<string[] | null>(null)
+    const count = tickedIds.length
+    const all = tickableIds.slice(0, MAX_ALERTS_AT_ONCE)
+    const hasAll = count > 0 && count >= all.length
+    const isTooMany = count > MAX_ALERTS_AT_ONCE
+
+    function report(
+        deed: 'acknowledged' | 'resolved',
+        alerts: readonly Alert[],
+    ): void {
+        const doers = alerts.flatMap((alert) => alert[deed]?.by ?? [])
+        const others = doers.filter(({ id }) => id !== user.id)
+        const done = t(`alerts.several.${deed}`, {
+            count: doers.length - others.length,
+        })
+        const names = [...new Set(others.map(({ name }) => name))].join(', ')
+        toast(
+            others.length > 0
+                ? t('alerts.several.othersFirst', {
+                      done,
+                      names,
+                      others: others.length,
+                  })
+                : done,
+        )
+        onDone()
+    }
+
+    const acknowledging = useMutation({
+        mutationFn: () => desk.acknowledgeSeveral(tickedIds),
+        onSuccess: ({ alerts }) => {
+            report('acknowledged', alerts)
+        },
+    })
+
+    return (
+        <>
+            <FailureNotice
+                text={
+                    isTooMany
+                        ? t('alerts.several.limit', {
+                              count: MAX_ALERTS_AT_ONCE,
+                          })
+                        : acknowledging.error?.message
+                }
+            />
+            <View className="flex-row items-center gap-2">
+                <View className="flex-1">
+                    <Words aria-live="polite" variant="titleSmall">
+                        {t('alerts.several.count', { count })}
+                    </Words>
+                    <Words variant="bodySmall" tone="neutral">
+                        {t('alerts.several.hint')}
+                    </Words>
+                </View>
+                <ActionButton
+                    kind="quiet"
+                    label={
+                        hasAll
+                            ? t('alerts.several.none')
+                            : t('alerts.several.all')
+                    }
+                    onPress={() => {
+                        onTick(hasAll ? [] : all)
+                    }}
+                />
+            </View>
+            <View className="flex-row flex-wrap gap-2">
+                <ActionButton
+                    grow
+                    kind="tonal"
+                    icon="check"
+                    label={t('alerts.actions.acknowledge')}
+                    disabled={count === 0 || isTooMany}
+                    busy={acknowledging.isPending}
+                    onPress={() => {
+                        acknowledging.mutate()
+                    }}
+                />
+                <ActionButton
+                    grow
+                    kind="outline"
+                    icon="check-all"
+                    label={t('alerts.actions.resolve')}
+                    disabled={count === 0 || isTooMany}
+                    onPress={() => {
+                        setResolving(tickedIds)
+                    }}
+                />
+            </View>
+            {resolving && (
+                <NotePrompt
+                    title={t('alerts.several.resolveTitle', {
+                        count: resolving.length,
+                    })}
+                    label={t('alerts.resolving.label')}
+                    hint={t('alerts.resolving.hint')}
+                    actionLabel={t('alerts.actions.resolve')}
+                    onSave={async (note) => {
+                        report(
+                            'resolved',
+                            (await desk.resolveSeveral(resolving, note)).alerts,
+                        )
+                    }}
+                    onDismiss={() => {
+                        setResolving(null)
+                    }}
+                />
+            )}
+        </>
+    )
+}

@@ -1,0 +1,161 @@
+import { router } from 'expo-router'
+import { type ReactNode, useDeferredValue, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+import { IconAction } from '../../components/IconAction'
+import { Page } from '../../components/shell/Page'
+import { useChosenSite } from '../../context/live/useBoard'
+import { useServices } from '../../context/ServicesContext'
+import type { Subject } from '../../stores/focusStore'
+import { usePalette } from '../../theme/paperThemes'
+import { useWide } from '../../theme/useWide'
+import { AlertPanel } from '../alerts/file/AlertPanel'
+import { DeskOverview } from './DeskOverview'
+import { LinkChip } from './LinkChip'
+import { WatchMap } from './map/WatchMap'
+import { RoundPanel } from './rounds/RoundPanel'
+import { SoundChip } from './SoundChip'
+import { useRoomy } from './useRoomy'
+
+interface DeskProps {
+    readonly subject: Subject | null
+}
+
+function openPage({ kind, id }: Subject): void {
+    router.push(`/${kind}/${id}`)
+}
+
+function PhoneDesk({ subject }: DeskProps): ReactNode {
+    const { t } = useTranslation()
+    const { raised } = usePalette()
+    const alert = useStore(
+        useServices().live.store,
+        ({ alerts }) => alerts[subject?.id ?? ''],
+    )
+    const siteId = useChosenSite()
+    const [isEnlarged, setIsEnlarged] = useState(false)
+    return (
+        <Page
+            bare
+            width="full"
+            title={t('common.places.desk')}
+            actions={<SoundChip />}
+        >
+            <View className="flex-1">
+                <WatchMap
+                    alert={alert?.status === 'resolved' ? undefined : alert}
+                    siteId={siteId}
+                    large={isEnlarged}
+                    onOpen={openPage}
+                />
+                <View
+                    className="absolute right-3 top-3 rounded-2xl"
+                    style={{ backgroundColor: raised }}
+                >
+                    <IconAction
+                        icon={isEnlarged ? 'arrow-collapse' : 'arrow-expand'}
+                        size={20}
+                        label={
+                            isEnlarged
+                                ? t('desk.shrinkMap')
+                                : t('desk.enlargeMap')
+                        }
+                        onPress={() => {
+                            setIsEnlarged(!isEnlarged)
+                        }}
+                    />
+                </View>
+            </View>
+            {!isEnlarged && (
+                <View style={{ flex: 1.7 }}>
+                    <DeskOverview selectedId={undefined} onOpen={openPage} />
+                </View>
+            )}
+        </Page>
+    )
+}
+
+function MonitorDesk({ subject }: DeskProps): ReactNode {
+    const { t } = useTranslation()
+    const { live, focus } = useServices()
+    const { card, hairline } = usePalette()
+    const alert = useStore(
+        live.store,
+        ({ alerts }) => alerts[subject?.id ?? ''],
+    )
+    const siteId = useChosenSite()
+    // With no room for all three, the list gives way to the panel and the map keeps its size.
+    const showsList = useRoomy() || subject === null
+    const close = (): void => {
+        focus.show(null)
+    }
+
+    return (
+        <View className="flex-1 flex-row">
+            <View
+                className="w-[340px] border-r"
+                style={{
+                    borderColor: hairline,
+                    display: showsList ? 'flex' : 'none',
+                }}
+            >
+                <Page
+                    bare
+                    title={t('common.places.desk')}
+                    actions={
+                        <>
+                            <LinkChip />
+                            <SoundChip />
+                        </>
+                    }
+                >
+                    <DeskOverview
+                        selectedId={subject?.id}
+                        onOpen={focus.show}
+                    />
+                </Page>
+            </View>
+            <WatchMap
+                large
+                alert={alert}
+                roundId={subject?.kind === 'round' ? subject.id : undefined}
+                siteId={siteId}
+                onOpen={focus.show}
+            />
+            {subject && (
+                <View
+                    key={subject.id}
+                    className="w-pane border-l"
+                    style={{ backgroundColor: card, borderColor: hairline }}
+                >
+                    {subject.kind === 'alert' ? (
+                        <AlertPanel
+                            alertId={subject.id}
+                            mapPlace="elsewhere"
+                            onClose={close}
+                        />
+                    ) : (
+                        <RoundPanel
+                            roundId={subject.id}
+                            mapPlace="elsewhere"
+                            onClose={close}
+                        />
+                    )}
+                </View>
+            )}
+        </View>
+    )
+}
+
+export function DeskScreen(): ReactNode {
+    // Deferred, so that a new emergency's banner is painted before its map and panel are worked out.
+    const subject = useDeferredValue(
+        useStore(useServices().focus.store, (focus) => focus.subject),
+    )
+    return useWide() ? (
+        <MonitorDesk subject={subject} />
+    ) : (
+        <PhoneDesk subject={subject} />
+    )
+}

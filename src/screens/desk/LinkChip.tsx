@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Glyph } from '../../components/Glyph'
+import { StatusChip } from '../../components/StatusChip'
+import { usePalette } from '../../theme/paperThemes'
+import { LINK_EMBLEMS, useLinkStanding } from './linkStanding'
+
+interface LinkChipProps {
+    /** Only "Live" is spelt out. The longer words are in the banner anyway. */
+    readonly tight?: boolean
+}
+
+export function LinkChip({ tight }: LinkChipProps): ReactNode {
+    const { t } = useTranslation()
+    const palette = usePalette()
+    const link = useLinkStanding()
+    const { icon, tone } = LINK_EMBLEMS[link]
+    const label = t(`desk.link.${link}`)
+    return tight && link !== 'live' ? (
+        <Glyph name={icon} size={24} color={palette[tone].ink} label={label} />
+    ) : (
+        <StatusChip icon={icon} tone={tone} label={label} />
+    )
+}

@@ -1,0 +1,41 @@
+import { sitesApi } from '@wardline/domain/sites/api'
+import { type ReactNode, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { FilterMenu } from '../../components/FilterMenu'
+import { useChosenSite } from '../../context/live/useBoard'
+import { useServices } from '../../context/ServicesContext'
+import { useRead } from '../../context/useRead'
+
+/** Narrows the desk, the inbox and the rounds together. With one site there is nothing to choose. */
+export function SiteFilter(): ReactNode {
+    const { t } = useTranslation()
+    const { focus } = useServices()
+    const chosen = useChosenSite()
+    const sites = useRead(sitesApi.list).data?.sites
+    const wasDeleted =
+        chosen !== undefined && sites?.every(({ id }) => id !== chosen)
+
+    useEffect(() => {
+        if (wasDeleted) focus.store.setState({ siteId: undefined })
+    }, [focus, wasDeleted])
+
+    if (!sites || (sites.length < 2 && !chosen)) return null
+    return (
+        <View className="max-w-full flex-row">
+            <FilterMenu
+                icon="office-building-outline"
+                title={t('desk.site')}
+                allLabel={t('desk.allSites')}
+                choices={sites.map(({ id, name }) => ({
+                    value: id,
+                    label: name,
+                }))}
+                value={chosen}
+                onChange={(siteId) => {
+                    focus.store.setState({ siteId })
+                }}
+            />
+        </View>
+    )
+}

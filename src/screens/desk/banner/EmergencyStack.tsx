@@ -1,0 +1,115 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { router, usePathname } from 'expo-router'
+import { type ReactNode, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import { Glyph } from '../../../components/Glyph'
+import { Words } from '../../../components/Words'
+import { useServices } from '../../../context/ServicesContext'
+import { usePalette } from '../../../theme/paperThemes'
+import { useWide } from '../../../theme/useWide'
+import { CallStrip } from './CallStrip'
+import { HandledStrip } from './HandledStrip'
+
+const DOUBLE_PRESS = 700
+const MOST_OF_THE_SCREEN = 0.42
+
+interface EmergencyStackProps {
+    /** Unresolved, the unacknowledged first. */
+    readonly emergencies: readonly Alert[]
+}
+
+export function EmergencyStack({
+    emergencies,
+}: EmergencyStackProps): ReactNode {
+    const { t } = useTranslation()
+    const { focus } = useServices()
+    const palette = usePalette()
+    const { height } = useWindowDimensions()
+    const isWide = useWide()
+    const pathname = usePathname()
+    const [isUnfolded, setIsUnfolded] = useState(false)
+    const [justTaken, setJustTaken] = useState<string | null>(null)
+    const room = isWide ? 3 : 1
+    const folded = emergencies.slice(room)
+    const foldTone = folded[0]?.status === 'open' ? 'emergency' : 'bad'
+
+    useEffect(() => {
+        if (justTaken === null) return undefined
+        const timer = setTimeout(() => {
+            setJustTaken(null)
+        }, DOUBLE_PRESS)
+        return () => {
+            clearTimeout(timer)
+        }
+    }, [justTaken])
+
+    function stripFor(alert: Alert): ReactNode {
+        const { id } = alert
+        const open = (): void => {
+            setIsUnfolded(false)
+            if (isWide && pathname === '/desk')
+                focus.show({ kind: 'alert', id })
+            else if (pathname !== `/alert/${id}`) router.push(`/alert/${id}`)
+        }
+        if (alert.status !== 'open')
+            return <HandledStrip key={id} alert={alert} onOpen={open} />
+        return (
+            <CallStrip
+                key={id}
+                alert={alert}
+                guarded={justTaken !== null && justTaken !== id}
+                onOpen={open}
+                onAcknowledge={() => {
+                    setJustTaken(id)
+                    focus.offer(id)
+                }}
+            />
+        )
+    }
+
+    return (
+        <View
+            role="region"
+            aria-label={t('desk.banner.region')}
+            className="gap-px"
+        >
+            <ScrollView
+                style={{ maxHeight: height * MOST_OF_THE_SCREEN, flexGrow: 0 }}
+                contentContainerClassName="gap-px"
+            >
+                {(isUnfolded ? emergencies : emergencies.slice(0, room)).map(
+                    stripFor,
+                )}
+            </ScrollView>
+            {folded.length > 0 && (
+                <View style={{ backgroundColor: palette[foldTone].fill }}>
+                    <TouchableRipple
+                        role="button"
+                        aria-expanded={isUnfolded}
+                        onPress={() => {
+                            setIsUnfolded(!isUnfolded)
+                        }}
+                    >
+                        <View className="min-h-11 flex-row items-center justify-center gap-1">
+                            <Words variant="labelLarge" tone={foldTone}>
+                                {isUnfolded
+                                    ? t('desk.banner.fewer')
+                                    : t('desk.banner.more', {
+                                          count: folded.length,
+                                      })}
+                            </Words>
+                            <Glyph
+                                name={
+                                    isUnfolded ? 'chevron-up' : 'chevron-down'
+                                }
+                                color={palette[foldTone].ink}
+                            />
+                        </View>
+                    </TouchableRipple>
+                </View>
+            )}
+        </View>
+    )
+}

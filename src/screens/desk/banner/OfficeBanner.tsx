@@ -1,0 +1,75 @@
+import { StatusBar } from 'expo-status-bar'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
+import { useServices } from '../../../context/ServicesContext'
+import { useNow } from '../../../context/useNow'
+import { useFormats } from '../../../i18n/formats'
+import { emergenciesIn } from '../../../stores/liveStore'
+import { usePalette } from '../../../theme/paperThemes'
+import { LINK_EMBLEMS, useLinkStanding } from '../linkStanding'
+import { EmergencyStack } from './EmergencyStack'
+import { WarningStrip } from './WarningStrip'
+
+function DataAge(): ReactNode {
+    const { t } = useTranslation()
+    const { ago } = useFormats()
+    const heardAt = useStore(useServices().live.store, (live) => live.heardAt)
+    const now = useNow()
+    return heardAt === null
+        ? null
+        : t('desk.link.updated', { ago: ago(now - heardAt) })
+}
+
+/** Lies across every operator and admin screen: the emergencies, then whatever would keep the next from being heard. */
+export function OfficeBanner(): ReactNode {
+    const { t } = useTranslation()
+    const { live, devices } = useServices()
+    const { page, emergency } = usePalette()
+    const { top } = useSafeAreaInsets()
+    const emergencies = emergenciesIn(
+        useStore(live.store, ({ alerts }) => alerts),
+    )
+    const soundBlocked = useStore(live.store, (state) => state.soundBlocked)
+    const link = useLinkStanding()
+    const isCutOff = link === 'reconnecting' || link === 'offline'
+    const isRinging = emergencies[0]?.status === 'open'
+    if (emergencies.length === 0 && !isCutOff && !soundBlocked) return null
+
+    return (
+        <View
+            role="banner"
+            style={{
+                paddingTop: top,
+                backgroundColor: isRinging ? emergency.fill : page,
+            }}
+        >
+            {isRinging && <StatusBar style="light" />}
+            <View className="gap-px" style={{ backgroundColor: page }}>
+                {emergencies.length > 0 && (
+                    <EmergencyStack emergencies={emergencies} />
+                )}
+                {isCutOff && (
+                    <WarningStrip
+                        {...LINK_EMBLEMS[link]}
+                        text={t(`desk.link.notices.${link}`)}
+                        aside={<DataAge />}
+                        remedy={t('desk.link.reconnect')}
+                        onRemedy={live.reconnect}
+                    />
+                )}
+                {soundBlocked && (
+                    <WarningStrip
+                        icon="volume-off"
+                        tone="warn"
+                        text={t('desk.sound.blocked')}
+                        remedy={t('desk.sound.unblock')}
+                        onRemedy={() => void devices.alarm.unblock()}
+                    />
+                )}
+            </View>
+        </View>
+    )
+}

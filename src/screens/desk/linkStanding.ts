@@ -1,0 +1,20 @@
+import { useStore } from 'zustand'
+import type { Emblem } from '../../components/emblems'
+import { useServices } from '../../context/ServicesContext'
+import type { Link } from '../../stores/liveStore'
+
+/** `connecting` is the moment after opening, which is no cause for a warning. */
+type LinkStanding = Link | 'connecting'
+
+export const LINK_EMBLEMS: Record<LinkStanding, Emblem> = {
+    live: { icon: 'access-point', tone: 'good' },
+    connecting: { icon: 'sync', tone: 'neutral' },
+    reconnecting: { icon: 'sync-alert', tone: 'warn' },
+    offline: { icon: 'cloud-off-outline', tone: 'bad' },
+}
+
+export function useLinkStanding(): LinkStanding {
+    return useStore(useServices().live.store, ({ link, heardAt }) =>
+        link === 'reconnecting' && heardAt === null ? 'connecting' : link,
+    )
+}

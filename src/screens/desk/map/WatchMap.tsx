@@ -1,0 +1,115 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { sitesApi } from '@wardline/domain/sites/api'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { sceneOfRound } from '../../../components/map/roundScene'
+import { joinScenes, type MapMarker } from '../../../components/map/scene'
+import { SiteMap } from '../../../components/map/SiteMap'
+import { useUnresolved } from '../../../context/live/useAlerts'
+import {
+    useBoard,
+    usePositions,
+    useRoundIfAny,
+    useSlowNow,
+} from '../../../context/live/useBoard'
+import { useTrail } from '../../../context/live/useTrail'
+import { useRead } from '../../../context/useRead'
+import { useFormats } from '../../../i18n/formats'
+import type { Subject } from '../../../stores/focusStore'
+import { isEmergency, needsHelp } from '../../../stores/liveStore'
+import { patrollerMarkers, sceneOfAlerts } from './liveScene'
+
+interface WatchMapProps {
+    readonly alert?: Alert
+    /** The round whose checkpoints and trail are drawn. An alert brings its own. */
+    readonly roundId?: string
+    readonly siteId?: string
+    /** With a caption and zoom buttons. */
+    readonly large?: boolean
+    /** Given on the desk, whose map shows everyone and not only its subject. */
+    readonly onOpen?: (subject: Subject) => void
+}
+
+/** The live map, framed on an alert or a round where one is given. */
+export function WatchMap({
+    alert,
+    siteId,
+    large,
+    onOpen,
+    ...given
+}: WatchMapProps): ReactNode {
+    const { t } = useTranslation()
+    const lettering = { t, formats: useFormats(), now: useSlowNow() }
+    const roundId = given.roundId ?? alert?.round?.id ?? ''
+    const subjectId = alert?.id ?? roundId
+    const round = useRoundIfAny(roundId)
+    const sites = (useRead(sitesApi.list).data?.sites ?? []).filter(
+        ({ id }) => !siteId || id === siteId,
+    )
+    const board = useBoard().data ?? []
+    const positions = usePositions()
+    const unresolved = useUnresolved()
+    const isCall = alert !== undefined && needsHelp(alert)
+    const trail = useTrail(
+        roundId,
+        alert && isEmergency(alert) ? alert.id : '',
+        positions.get(roundId),
+    )
+
+    const showsEveryone = onOpen !== undefined || isCall
+    const rounds = board.filter(
+        ({ round: { id, site }, pulse }) =>
+            id === roundId ||
+            (showsEveryone &&
+                (!siteId || site.id === siteId || pulse === 'sos')),
+    )
+    const otherCalls = unresolved.filter(
+        (other) =>
+            needsHelp(other) &&
+            other.id !== alert?.id &&
+            (showsEveryone || other.round?.id === roundId),
+    )
+    const alerts = alert ? [...otherCalls, alert] : otherCalls
+    const ofRound = sceneOfRound(round?.visits ?? [], trail)
+    const live = joinScenes(
+        { markers: patrollerMarkers(lettering, rounds, positions, alerts) },
+        sceneOfAlerts(lettering, alerts),
+    )
+    const focus = [
+        ...ofRound.markers,
+        ...live.markers.filter(({ id }) => id === subjectId || id === roundId),
+    ].map(({ point }) => point)
+    // With nobody out, the sites keep the map from being blank.
+    const sitePins = sites.map((site): MapMarker => ({
+        id: site.id,
+        point: site,
+        kind: 'pin',
+        tone: 'neutral',
+        label: site.name,
+    }))
+    const isBlank = live.markers.length === 0 && roundId === ''
+    const overview = (siteId && sites[0]?.name) ?? t('desk.allSites')
+
+    function open({ id }: MapMarker): void {
+        if (alerts.some((shown) => shown.id === id))
+            onOpen?.({ kind: 'alert', id })
+        else if (positions.has(id)) onOpen?.({ kind: 'round', id })
+        else if (roundId) onOpen?.({ kind: 'round', id: roundId })
+    }
+
+    return (
+        <SiteMap
+            scene={joinScenes(ofRound, live, {
+                markers: isBlank ? sitePins : [],
+            })}
+            fitKey={`${subjectId} ${siteId ?? ''}`}
+            focus={focus}
+            caption={
+                large ? ((alert ?? round)?.site?.name ?? overview) : undefined
+            }
+            selectedId={roundId}
+            controls={large}
+            onPressMarker={onOpen && !isBlank ? open : undefined}
+        />
+    )
+}

@@ -1,0 +1,126 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import type { TFunction } from 'i18next'
+import { ALERT_EMBLEMS } from '../../../components/emblems'
+import { initialsOf } from '../../../components/IconDisc'
+import {
+    joinScenes,
+    type MapMarker,
+    type MapScene,
+} from '../../../components/map/scene'
+import { alertTitle, patrollerName } from '../../../i18n/alertSentence'
+import type { Formats } from '../../../i18n/formats'
+import {
+    STALE_AFTER,
+    type WatchedRound,
+} from '../../../services/live/roundPulse'
+import type { PositionsByRound } from '../../../stores/boardStore'
+import { needsHelp } from '../../../stores/liveStore'
+import { PULSE_EMBLEMS } from '../rounds/pulseEmblems'
+
+export interface Lettering {
+    readonly t: TFunction
+    readonly formats: Formats
+    readonly now: number
+}
+
+function labelOf(
+    { t, formats, now }: Lettering,
+    name: string,
+    seenAt: number,
+): string {
+    return now - seenAt > STALE_AFTER
+        ? t('desk.markers.stale', { name, ago: formats.ago(now - seenAt) })
+        : name
+}
+
+/** A marker has the id of its round. Whoever has an emergency on the map is shown by that alone. */
+export function patrollerMarkers(
+    lettering: Lettering,
+    rounds: readonly WatchedRound[],
+    positions: PositionsByRound,
+    alerts: readonly Alert[],
+): MapMarker[] {
+    const calling = new Set(
+        alerts
+            .filter((alert) => needsHelp(alert) && alert.position)
+            .map(({ patroller }) => patroller?.id),
+    )
+    return rounds.flatMap(({ round: { id, patroller, status }, pulse }) => {
+        const point = positions.get(id)
+        if (
+            !point ||
+            !patroller ||
+            !pulse ||
+            status !== 'in_progress' ||
+            calling.has(patroller.id)
+        )
+            return []
+        return {
+            id,
+            point,
+            kind: 'patroller',
+            tone: PULSE_EMBLEMS[pulse].tone,
+            text: initialsOf(patroller.name),
+            label: labelOf(lettering, patroller.name, point.at),
+            hollow: lettering.now - point.at > STALE_AFTER,
+            // An SOS that came with no position must still stay out of every cluster.
+            ...(pulse === 'sos' && {
+                kind: 'emergency',
+                tone: 'emergency',
+                text: lettering.t('desk.rounds.pulses.sos'),
+            }),
+        }
+    })
+}
+
+function sceneOfAlert(lettering: Lettering, alert: Alert): Partial<MapScene> {
+    const { t } = lettering
+    const { id, position } = alert
+    if (!position) return {}
+    if (!needsHelp(alert)) {
+        const { tone } = ALERT_EMBLEMS[alert.facts.type]
+        return {
+            markers: [
+                {
+                    id,
+                    point: position,
+                    kind: 'pin',
+                    tone,
+                    spokenLabel: alertTitle(t, alert),
+                },
+            ],
+        }
+    }
+    const label = labelOf(lettering, patrollerName(t, alert), position.at)
+    return {
+        markers: [
+            {
+                id,
+                label,
+                point: position,
+                kind: 'emergency',
+                tone: 'emergency',
+                text: t('desk.rounds.pulses.sos'),
+                spokenLabel: t('desk.markers.emergency', { name: label }),
+            },
+        ],
+        circles: position.accuracyM
+            ? [
+                  {
+                      id,
+                      centre: position,
+                      radiusM: position.accuracyM,
+                      tone: 'emergency',
+                  },
+              ]
+            : [],
+    }
+}
+
+/** A marker has the id of its alert: SOS for an unresolved emergency, and otherwise a pin where it happened. */
+export function sceneOfAlerts(
+    lettering: Lettering,
+    alerts: readonly Alert[],
+): MapScene {
+    return joinScenes(...alerts.map((alert) => sceneOfAlert(lettering, alert)))
+}

@@ -1,0 +1,132 @@
+import { router } from 'expo-router'
+import { Fragment, type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FigureCard } from '../../../components/FigureCard'
+import { Loaded } from '../../../components/Loaded'
+import { Placard } from '../../../components/Placard'
+import { SectionTitle } from '../../../components/SectionTitle'
+import { Page } from '../../../components/shell/Page'
+import { SplitView } from '../../../components/shell/SplitView'
+import { useBoard, useChosenSite } from '../../../context/live/useBoard'
+import {
+    groupOf,
+    ROUND_GROUPS,
+    type RoundGroup,
+    type WatchedRound,
+} from '../../../services/live/roundPulse'
+import { useWide } from '../../../theme/useWide'
+import { CappedList } from '../CappedList'
+import { SiteFilter } from '../SiteFilter'
+import { useRoomy } from '../useRoomy'
+import { RoundPanel } from './RoundPanel'
+import { WatchedRoundCard } from './WatchedRoundCard'
+
+function BoardFigures({
+    rounds,
+}: {
+    readonly rounds: readonly WatchedRound[]
+}): ReactNode {
+    const { t } = useTranslation()
+    const atRisk = rounds.filter(
+        (watched) => groupOf(watched) === 'atRisk',
+    ).length
+    return (
+        <FigureCard
+            figures={[
+                {
+                    label: t('desk.figures.onPatrol'),
+                    value: rounds.filter(
+                        ({ round }) => round.status === 'in_progress',
+                    ).length,
+                },
+                {
+                    label: t('desk.rounds.groups.atRisk'),
+                    value: atRisk,
+                    tone: atRisk > 0 ? 'warn' : undefined,
+                },
+                {
+                    label: t('desk.rounds.groups.dueNext'),
+                    value: rounds.filter(
+                        ({ round }) => round.status === 'scheduled',
+                    ).length,
+                },
+            ]}
+        />
+    )
+}
+
+export function BoardScreen(): ReactNode {
+    const { t } = useTranslation()
+    const board = useBoard(useChosenSite())
+    const isWide = useWide()
+    const mapPlace = useRoomy() ? 'beside' : 'within'
+    const [openId, setOpenId] = useState<string | null>(null)
+
+    function open(roundId: string): void {
+        if (isWide) setOpenId(roundId)
+        else router.push(`/round/${roundId}`)
+    }
+
+    function section(group: RoundGroup): ReactNode {
+        const members =
+            board.data?.filter((watched) => groupOf(watched) === group) ?? []
+        if (members.length === 0) return null
+        return (
+            <Fragment key={group}>
+                <SectionTitle>{t(`desk.rounds.groups.${group}`)}</SectionTitle>
+                <CappedList items={members}>
+                    {({ round, pulse }) => (
+                        <WatchedRoundCard
+                            key={round.id}
+                            round={round}
+                            pulse={pulse}
+                            selected={isWide && round.id === openId}
+                            onOpen={open}
+                        />
+                    )}
+                </CappedList>
+            </Fragment>
+        )
+    }
+
+    return (
+        <SplitView
+            listWidth={400}
+            detail={
+                openId ? (
+                    <RoundPanel
+                        key={openId}
+                        roundId={openId}
+                        mapPlace={mapPlace}
+                    />
+                ) : (
+                    <Placard
+                        icon="map-marker-path"
+                        tone="neutral"
+                        title={t('desk.rounds.chooseTitle')}
+                        hint={t('desk.rounds.chooseHint')}
+                    />
+                )
+            }
+        >
+            <Page title={t('common.places.rounds')} onRefresh={board.refetch}>
+                <Loaded from={board}>
+                    {(rounds) => (
+                        <>
+                            <BoardFigures rounds={rounds} />
+                            <SiteFilter />
+                            {rounds.length === 0 && (
+                                <Placard
+                                    icon="routes"
+                                    title={t('desk.rounds.emptyTitle')}
+                                    hint={t('desk.rounds.emptyHint')}
+                                />
+                            )}
+                            {ROUND_GROUPS.map(section)}
+                        </>
+                    )}
+                </Loaded>
+            </Page>
+        </SplitView>
+    )
+}

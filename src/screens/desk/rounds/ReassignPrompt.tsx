@@ -1,0 +1,136 @@
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { type ReactNode, useState } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Searchbar } from 'react-native-paper'
+import { ChoiceChips } from '../../../components/forms/ChoiceChips'
+import { FieldNote } from '../../../components/forms/FieldNote'
+import { Prompt } from '../../../components/forms/Prompt'
+import { Loaded } from '../../../components/Loaded'
+import { matchesSearch } from '../../../components/matchesSearch'
+import { Words } from '../../../components/Words'
+import { useHeldFocus } from '../../../context/live/useHeldFocus'
+import { useServices } from '../../../context/ServicesContext'
+import { useDraft } from '../../../context/useDraft'
+import { useRead } from '../../../context/useRead'
+import { usePalette } from '../../../theme/paperThemes'
+
+const MOST_LISTED = 16
+
+interface ReassignPromptProps {
+    readonly round: RoundSummary
+    readonly onDismiss: () => void
+}
+
+export function ReassignPrompt({
+    round,
+    onDismiss,
+}: ReassignPromptProps): ReactNode {
+    const { t } = useTranslation()
+    const { api, board, reads, toast } = useServices()
+    const { raised } = usePalette()
+    const people = useRead(usersApi.list)
+    const [search, setSearch] = useState('')
+    const draft = useDraft(roundsApi.reassign.body, {
+        assigneeIds: round.assignees.map(({ id }) => id),
+    })
+    const { field, fieldState } = useController({
+        control: draft.control,
+        name: 'assigneeIds',
+    })
+    useHeldFocus()
+
+    const patrollers = (people.data?.users ?? []).filter(
+        ({ role, active }) => role === 'patroller' && active,
+    )
+    // An assignee who has since been deactivated has no chip, and drops out at the first change.
+    const chosen = field.value.filter((id) =>
+        patrollers.some((patroller) => patroller.id === id),
+    )
+    const matching = patrollers.filter(({ displayName }) =>
+        matchesSearch(displayName, search),
+    )
+    const offered = matching.slice(0, MOST_LISTED)
+    const listed = patrollers.filter(
+        (patroller) =>
+            chosen.includes(patroller.id) || offered.includes(patroller),
+    )
+
+    function save(): void {
+        draft.submit(async (body) => {
+            board.take(
+                await api.call(roundsApi.reassign, {
+                    params: { roundId: round.id },
+                    body,
+                }),
+            )
+            await reads.refresh(roundsApi.read)
+            toast(t('desk.round.reassigned'))
+            onDismiss()
+        })
+    }
+
+    return (
+        <Prompt
+            title={t('desk.round.reassignTitle', { round: round.name })}
+            text={t('desk.round.reassignHint')}
+            action={{
+                label: t('desk.round.reassign'),
+                busy: draft.saving,
+                onPress: save,
+            }}
+            failure={draft.failure}
+            holdsDraft={draft.unsaved}
+            onDismiss={onDismiss}
+        >
+            {patrollers.length > MOST_LISTED && (
+                <Searchbar
+                    value={search}
+                    placeholder={t('common.search')}
+                    style={{ backgroundColor: raised }}
+                    onChangeText={setSearch}
+                />
+            )}
+            <Loaded from={people}>
+                {() => (
+                    <>
+                        <ChoiceChips
+                            several
+                            label={t('desk.round.patrollers')}
+                            choices={listed.map(({ id, displayName }) => ({
+                                value: id,
+                                label: displayName,
+                                icon: chosen.includes(id)
+                                    ? 'check'
+                                    : 'account-outline',
+                            }))}
+                            chosen={chosen}
+                            onPick={(id) => {
+                                field.onChange(
+                                    chosen.includes(id)
+                                        ? chosen.filter((other) => other !== id)
+                                        : [...chosen, id],
+                                )
+                            }}
+                        />
+                        {matching.length === 0 && (
+                            <Words tone="neutral">
+                                {t('desk.round.noMatch')}
+                            </Words>
+                        )}
+                        <FieldNote
+                            fault={fieldState.error?.message}
+                            hint={
+                                matching.length > MOST_LISTED
+                                    ? t('desk.round.narrow')
+                                    : undefined
+                            }
+                        />
+                    </>
+                )}
+            </Loaded>
+        </Prompt>
+    )
+}

@@ -1,0 +1,208 @@
+import { roundsApi } from '@wardline/domain/rounds/api'
+import type { Round, Visit } from '@wardline/domain/rounds/schemas'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../../components/ActionButton'
+import { FigureCard } from '../../../components/FigureCard'
+import { IconDisc } from '../../../components/IconDisc'
+import { countDone, ProgressStrip } from '../../../components/ProgressStrip'
+import { OccurrenceCard } from '../../../components/rounds/OccurrenceCard'
+import { VisitList } from '../../../components/rounds/VisitList'
+import { VisitPrompt } from '../../../components/rounds/VisitPrompt'
+import { SectionTitle } from '../../../components/SectionTitle'
+import { Words } from '../../../components/Words'
+import { useUnresolved } from '../../../context/live/useAlerts'
+import { usePosition, useSlowNow } from '../../../context/live/useBoard'
+import { useRead } from '../../../context/useRead'
+import { useFormats } from '../../../i18n/formats'
+import { watchRounds } from '../../../services/live/roundPulse'
+import { AlertRow } from '../../alerts/AlertRow'
+import { WatchMap } from '../map/WatchMap'
+import { MapAndPanel, type MapPlace } from '../MapAndPanel'
+import { PanelHeading } from '../PanelHeading'
+import { PendingPanel } from '../PendingPanel'
+import { usePanelThread } from '../usePanelThread'
+import { PulseChip } from './PulseChip'
+import { ReassignPrompt } from './ReassignPrompt'
+import { RoundTiming, walkersOf } from './WatchedRoundCard'
+
+interface OfRound {
+    readonly round: Round
+}
+
+function openAlert(alertId: string): void {
+    router.push(`/alert/${alertId}`)
+}
+
+function RoundStanding({ round }: OfRound): ReactNode {
+    const [watched] = watchRounds([round], useUnresolved(), useSlowNow())
+    return (
+        <>
+            <View className="flex-row flex-wrap items-center justify-between gap-2">
+                {watched && <PulseChip {...watched} />}
+                <Words variant="bodySmall" tone="neutral" figures>
+                    <RoundTiming round={round} />
+                </Words>
+            </View>
+            <ProgressStrip progress={round.progress} />
+        </>
+    )
+}
+
+function RoundProgress({ round }: OfRound): ReactNode {
+    const { t } = useTranslation()
+    const { time } = useFormats()
+    const position = usePosition(round.id)
+    const alerts = useUnresolved().filter(
+        (alert) => alert.round?.id === round.id,
+    )
+    const [inspected, setInspected] = useState<Visit | null>(null)
+    const { clock, startedAt, progress, occurrences } = round
+    return (
+        <>
+            <FigureCard
+                figures={[
+                    {
+                        label:
+                            startedAt === null
+                                ? t('desk.round.due')
+                                : t('desk.round.started'),
+                        value: time(startedAt ?? round.scheduledStart, clock),
+                    },
+                    {
+                        label: t('desk.round.windowEnd'),
+                        value: time(round.windowEnd, clock),
+                    },
+                    {
+                        label: t('desk.round.checkpoints'),
+                        value: `${countDone(progress)}/${progress.length}`,
+                    },
+                ]}
+            />
+            {alerts.length > 0 && (
+                <View>
+                    <SectionTitle>{t('desk.round.alerts')}</SectionTitle>
+                    {alerts.map((alert) => (
+                        <AlertRow
+                            key={alert.id}
+                            alert={alert}
+                            onOpen={openAlert}
+                        />
+                    ))}
+                </View>
+            )}
+            <SectionTitle>{t('desk.round.checkpoints')}</SectionTitle>
+            <VisitList
+                round={round}
+                position={position}
+                onPressVisit={setInspected}
+            />
+            {occurrences.length > 0 && (
+                <SectionTitle>{t('desk.round.occurrences')}</SectionTitle>
+            )}
+            {occurrences.map((occurrence) => (
+                <OccurrenceCard
+                    key={occurrence.id}
+                    occurrence={occurrence}
+                    clock={clock}
+                />
+            ))}
+            {inspected && (
+                <VisitPrompt
+                    visit={inspected}
+                    clock={clock}
+                    onDismiss={() => {
+                        setInspected(null)
+                    }}
+                />
+            )}
+        </>
+    )
+}
+
+interface RoundPanelProps {
+    readonly roundId: string
+    readonly mapPlace: MapPlace
+    readonly onClose?: () => void
+}
+
+/** A round's live progress. */
+export function RoundPanel({
+    roundId,
+    mapPlace,
+    onClose,
+}: RoundPanelProps): ReactNode {
+    const { t } = useTranslation()
+    const reading = useRead(roundsApi.read, { params: { roundId } })
+    const { thread, message } = usePanelThread()
+    const [isReassigning, setIsReassigning] = useState(false)
+    const round = reading.data
+    if (!round) return <PendingPanel reading={reading} onClose={onClose} />
+
+    const name = walkersOf(t, round)
+    return (
+        <MapAndPanel
+            label={t('desk.round.pageTitle')}
+            mapPlace={mapPlace}
+            map={<WatchMap roundId={roundId} large={mapPlace === 'beside'} />}
+            cover={thread}
+            head={
+                <>
+                    <PanelHeading
+                        leading={<IconDisc icon="routes" tone="primary" />}
+                        title={round.name}
+                        detail={`${name} · ${round.site.name}`}
+                        onClose={onClose}
+                    />
+                    <RoundStanding round={round} />
+                </>
+            }
+            footer={
+                <View className="w-full flex-row flex-wrap gap-2">
+                    <ActionButton
+                        grow
+                        kind="tonal"
+                        icon="message-text-outline"
+                        label={t('alerts.actions.message')}
+                        onPress={() => {
+                            message({ threadId: roundId, name })
+                        }}
+                    />
+                    {round.status === 'scheduled' ? (
+                        <ActionButton
+                            grow
+                            kind="tonal"
+                            icon="account-switch-outline"
+                            label={t('desk.round.reassign')}
+                            onPress={() => {
+                                setIsReassigning(true)
+                            }}
+                        />
+                    ) : (
+                        <ActionButton
+                            grow
+                            kind="outline"
+                            icon="file-document-outline"
+                            label={t('desk.round.record')}
+                            onPress={() => {
+                                router.push(`/record/${roundId}`)
+                            }}
+                        />
+                    )}
+                </View>
+            }
+        >
+            <RoundProgress round={round} />
+            {isReassigning && (
+                <ReassignPrompt
+                    round={round}
+                    onDismiss={() => {
+                        setIsReassigning(false)
+                    }}
+                />
+            )}
+        </MapAndPanel>
+    )
+}

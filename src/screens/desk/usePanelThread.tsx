@@ -1,0 +1,67 @@
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { IconAction } from '../../components/IconAction'
+import { useHeldFocus } from '../../context/live/useHeldFocus'
+import { useWide } from '../../theme/useWide'
+import { ThreadView } from '../messages/ThreadView'
+import { PanelHeading } from './PanelHeading'
+
+export interface Correspondent {
+    readonly threadId: string
+    readonly name: string
+}
+
+function PanelThread({
+    threadId,
+    name,
+    onBack,
+}: Correspondent & { readonly onBack: () => void }): ReactNode {
+    const { t } = useTranslation()
+    useHeldFocus()
+    return (
+        <>
+            <View className="py-3 pl-1 pr-gutter">
+                <PanelHeading
+                    leading={
+                        <IconAction
+                            icon="arrow-left"
+                            label={t('desk.closeThread')}
+                            onPress={onBack}
+                        />
+                    }
+                    title={name}
+                    detail={t('common.places.messages')}
+                />
+            </View>
+            <ThreadView threadId={threadId} />
+        </>
+    )
+}
+
+interface Messaging {
+    /** To cover the panel with, while a thread is open in it. */
+    readonly thread: ReactNode
+    readonly message: (correspondent: Correspondent) => void
+}
+
+/** On a monitor a thread opens inside the panel, so that the map stays in sight. On a phone it is a page. */
+export function usePanelThread(): Messaging {
+    const isWide = useWide()
+    const [open, setOpen] = useState<Correspondent | null>(null)
+    return {
+        thread: open && (
+            <PanelThread
+                {...open}
+                onBack={() => {
+                    setOpen(null)
+                }}
+            />
+        ),
+        message: (correspondent) => {
+            if (isWide) setOpen(correspondent)
+            else router.push(`/thread/${correspondent.threadId}`)
+        },
+    }
+}
