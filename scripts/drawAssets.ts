@@ -1,11 +1,26 @@
 // Redraws everything in assets/. Run it after changing the mark or the sounds: node scripts/drawAssets.ts
 import { writeFile } from 'node:fs/promises'
+import { createRequire } from 'node:module'
 import path from 'node:path'
-import sharp from 'sharp'
-import { markSvg } from '../src/theme/mark.ts'
-import { darkPalette, lightPalette } from '../src/theme/tokens.ts'
+import sharp, { type Sharp } from 'sharp'
 import { alarmSound, chimeSound } from './assets/sounds.ts'
 import { REPOSITORY } from './expo.ts'
+
+interface Colours {
+    readonly primary: { readonly ink: string }
+    readonly onPrimary: string
+}
+
+// The app's package is not marked as ES modules, so Node and tsc both object to importing from it.
+const require = createRequire(import.meta.url)
+const { markSvg } = require('../src/theme/mark.ts') as {
+    markSvg: (shield: string, route: string) => string
+}
+const { lightPalette, darkPalette } =
+    require('../src/theme/tokens.ts') as Record<
+        'lightPalette' | 'darkPalette',
+        Colours
+    >
 
 interface Layout {
     readonly side: number
@@ -14,10 +29,7 @@ interface Layout {
     readonly ground?: string
 }
 
-function picture(
-    mark: string,
-    { side, share = 1, ground }: Layout,
-): sharp.Sharp {
+function picture(mark: string, { side, share = 1, ground }: Layout): Sharp {
     const margin = Math.round((side * (1 - share)) / 2)
     const image = sharp(Buffer.from(mark))
         .resize(side - 2 * margin)
@@ -33,7 +45,7 @@ function picture(
 }
 
 /** Android tints a themed icon by its alpha alone, so the route is cut out of the shield. */
-async function stencil(layout: Layout): Promise<sharp.Sharp> {
+async function stencil(layout: Layout): Promise<Sharp> {
     const shape = picture(markSvg('white', 'black'), {
         ...layout,
         ground: 'black',

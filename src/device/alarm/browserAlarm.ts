@@ -4,7 +4,7 @@ import alarmSound from '../../../assets/sounds/alarm.wav'
 import chimeSound from '../../../assets/sounds/chime.wav'
 import { vibrateBrowser } from '../handset/vibrateBrowser'
 import { type Alarm, BUZZ } from './alarm'
-import { browserHeadline } from './browserHeadline'
+import { askToNotify, browserHeadline } from './browserHeadline'
 
 function buzz(): void {
     vibrateBrowser(BUZZ.on)
@@ -69,13 +69,23 @@ export function browserAlarm(): Alarm {
         },
         watchBlocked: (onChange) => {
             onChange(blocked.getState())
-            return blocked.subscribe((isBlocked) => {
+            const unsubscribe = blocked.subscribe((isBlocked) => {
                 onChange(isBlocked)
             })
+            // Only a desk watches. One that was signed in to by hand is never blocked, and so is never unblocked.
+            const ask = (): void => void askToNotify()
+            document.addEventListener('click', ask, {
+                capture: true,
+                once: true,
+            })
+            return () => {
+                unsubscribe()
+                document.removeEventListener('click', ask, { capture: true })
+            }
         },
-        unblock: async () => {
+        unblock: () => {
             tryOut()
-            if ('Notification' in window) await Notification.requestPermission()
+            return askToNotify()
         },
         proclaim: browserHeadline(),
     }

@@ -1,5 +1,10 @@
 import type { Headline } from './alarm'
 
+/** Browsers ask only in answer to a press. */
+export async function askToNotify(): Promise<void> {
+    if ('Notification' in window) await Notification.requestPermission()
+}
+
 function notify({ title, body }: Headline): Notification | null {
     if (!('Notification' in window) || Notification.permission !== 'granted')
         return null

@@ -1,0 +1,67 @@
+import { beforeEach, expect, jest, test } from '@jest/globals'
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
+import { Platform, Vibration } from 'react-native'
+import { phoneAlarm } from './phoneAlarm'
+
+jest.mock('expo-audio', () => ({
+    createAudioPlayer: jest.fn(),
+    setAudioModeAsync: jest.fn(),
+}))
+jest.mock('../../../assets/sounds/alarm.wav', () => 'alarm')
+jest.mock('../../../assets/sounds/chime.wav', () => 'chime')
+
+let heard: string[] = []
+
+beforeEach(() => {
+    heard = []
+    jest.spyOn(Vibration, 'vibrate').mockClear().mockReturnValue()
+    jest.spyOn(Vibration, 'cancel').mockClear().mockReturnValue()
+    const player = (sound: string) => ({
+        loop: false,
+        play() {
+            heard.push(`${this.loop ? 'loop' : 'play'} ${sound}`)
+        },
+        seekTo: (second: number) => heard.push(`seek ${sound} to ${second}`),
+        pause: () => heard.push(`pause ${sound}`),
+        remove: () => heard.push(`remove ${sound}`),
+        release: () => heard.push(`release ${sound}`),
+    })
+    jest.mocked(createAudioPlayer).mockImplementation(player as never)
+})
+
+test('two emergencies make one alarm, which sounds and vibrates even on silent', () => {
+    const alarm = phoneAlarm()
+    alarm.ring()
+    alarm.ring()
+    expect(heard).toEqual(['loop alarm'])
+    expect(setAudioModeAsync).toHaveBeenCalledWith(
+        expect.objectContaining({ playsInSilentMode: true }),
+    )
+    expect(jest.mocked(Vibration.vibrate).mock.calls).toEqual([
+        [Platform.OS === 'ios' ? [0, 1250] : [0, 600, 650], true],
+    ])
+})
+
+test('silence leaves no player for the system to resume, and the next emergency rings again', () => {
+    const alarm = phoneAlarm()
+    alarm.ring()
+    alarm.silence()
+    alarm.silence()
+    alarm.ring()
+    expect(heard).toEqual([
+        'loop alarm',
+        'pause alarm',
+        'remove alarm',
+        'release alarm',
+        'loop alarm',
+    ])
+    expect(Vibration.cancel).toHaveBeenCalledTimes(1)
+})
+
+test('each chime is rewound, because a finished player stays at its end', () => {
+    const alarm = phoneAlarm()
+    alarm.chime()
+    alarm.chime()
+    expect(heard.slice(2)).toEqual(['seek chime to 0', 'play chime'])
+    expect(Vibration.vibrate).not.toHaveBeenCalled()
+})

@@ -1,0 +1,71 @@
+import { expect, jest, test } from '@jest/globals'
+import { notificationAsync, selectionAsync } from 'expo-haptics'
+import { openSettings, openURL } from 'expo-linking'
+import { AppState } from 'react-native'
+import { phoneHandset } from './phoneHandset'
+
+const mockWakeTags = new Set<string>()
+
+jest.mock('expo-haptics')
+jest.mock('expo-linking', () => ({
+    openURL: jest.fn(),
+    openSettings: jest.fn(),
+}))
+jest.mock('expo-keep-awake', () => ({
+    activateKeepAwakeAsync: async (tag: string) => mockWakeTags.add(tag),
+    deactivateKeepAwake: async (tag: string) => mockWakeTags.delete(tag),
+}))
+
+test.each([
+    ['112', 'tel:112'],
+    ['+44 (0)20 7946-0018', 'tel:+442079460018'],
+    ['(020) 7946 0018,12#', 'tel:02079460018,12%23'],
+])('dials %s', async (number, address) => {
+    await phoneHandset.dial(number)
+    expect(openURL).toHaveBeenLastCalledWith(address)
+})
+
+test('a tablet that cannot dial says so', async () => {
+    jest.mocked(openURL).mockRejectedValueOnce(new Error('Unable to open URL'))
+    await expect(phoneHandset.dial('112')).rejects.toThrow('Unable to open URL')
+})
+
+test("opens the app's permissions", async () => {
+    expect(await phoneHandset.openSettings()).toBe(true)
+    expect(openSettings).toHaveBeenCalledTimes(1)
+})
+
+test('each result feels different', () => {
+    for (const kind of ['tick', 'success', 'warning', 'failure'] as const)
+        phoneHandset.haptic(kind)
+    expect(selectionAsync).toHaveBeenCalledTimes(1)
+    expect(jest.mocked(notificationAsync).mock.calls.flat()).toEqual([
+        'success',
+        'warning',
+        'error',
+    ])
+})
+
+test('the screen stays on until the last holder lets go', () => {
+    const [letGoOfRound, letGoOfSos] = [
+        phoneHandset.keepAwake(),
+        phoneHandset.keepAwake(),
+    ]
+    letGoOfRound()
+    expect(mockWakeTags.size).toBe(1)
+    letGoOfSos()
+    expect(mockWakeTags.size).toBe(0)
+})
+
+test('tells of coming to the front, and not of leaving it', () => {
+    const [handler, remove] = [jest.fn(), jest.fn()]
+    const listen = jest
+        .spyOn(AppState, 'addEventListener')
+        .mockReturnValueOnce({ remove })
+    const stop = phoneHandset.onForeground(handler)
+    for (const state of ['inactive', 'background', 'active'] as const)
+        listen.mock.lastCall![1](state)
+    expect(handler).toHaveBeenCalledTimes(1)
+    stop()
+    expect(remove).toHaveBeenCalledTimes(1)
+})

@@ -1,0 +1,174 @@
+import { beforeEach, expect, jest, test } from '@jest/globals'
+import { NativeModules, Platform } from 'react-native'
+import type * as Adapter from './phoneTagReader'
+
+type Reply = (error: string | null, result?: unknown) => void
+
+const isIos = Platform.OS === 'ios'
+const CANCELLED = isIos ? 'NFCError:200' : 'cancelled'
+
+const freshRadio = () => ({
+    fitted: true,
+    on: true,
+    listening: false,
+    request: null as {
+        technologies: string[]
+        options: object
+        reply: Reply
+    } | null,
+    tagId: '',
+    settingsOpened: 0,
+})
+let radio = freshRadio()
+
+// The library's own JavaScript runs. This answers it as its Java and Swift do, a moment later as a bridge would.
+const nativeSide: Record<string, (...given: never[]) => void> = {
+    start: (reply: Reply) => reply(radio.fitted ? null : 'no nfc support'),
+    isSupported: (_: string, reply: Reply) => reply(null, radio.fitted),
+    isEnabled: (reply: Reply) => reply(null, radio.on),
+    goToNfcSetting: (reply: Reply) => {
+        radio.settingsOpened += 1
+        reply(null, true)
+    },
+    hasTagEventRegistration: (reply: Reply) => reply(null, radio.listening),
+    registerTagEvent: (_: object, reply: Reply) => {
+        radio.listening = true
+        reply(null)
+    },
+    unregisterTagEvent: (reply: Reply) => {
+        radio.listening = false
+        reply(null)
+    },
+    requestTechnology: (
+        technologies: string[],
+        options: object,
+        reply: Reply,
+    ) => {
+        if (radio.request) reply('You can only issue one request at a time')
+        else radio.request = { technologies, options, reply }
+    },
+    getTag: (_: boolean, reply: Reply) => reply(null, { id: radio.tagId }),
+    cancelTechnologyRequest: (reply: Reply) => {
+        radio.request?.reply(CANCELLED)
+        reply(isIos && !radio.request ? 'Not even registered' : null)
+        radio.request = null
+    },
+}
+NativeModules.NfcManager = {
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+}
+for (const [name, method] of Object.entries(nativeSide))
+    NativeModules.NfcManager[name] = (...given: never[]) =>
+        setTimeout(method, 1, ...given)
+
+const { phoneTagReader } =
+    jest.requireActual<typeof Adapter>('./phoneTagReader')
+const pass = (milliseconds: number) =>
+    jest.advanceTimersByTimeAsync(milliseconds)
+
+async function settled<Result>(work: Promise<Result>) {
+    work.catch(() => undefined)
+    await pass(3000)
+    return work
+}
+
+async function touch(tagId: string) {
+    await pass(1500)
+    radio.tagId = tagId
+    if (isIos || radio.listening)
+        radio.request!.reply(null, radio.request!.technologies[0])
+    await pass(10)
+}
+
+function beginRead(reader = phoneTagReader()) {
+    const screen = new AbortController()
+    return {
+        uid: reader.read('Hold phone to tag', screen.signal),
+        leave: () => screen.abort(),
+    }
+}
+
+beforeEach(() => {
+    jest.useFakeTimers()
+    radio = freshRadio()
+})
+
+test('tells a phone with no NFC from one where it is off, which an iPhone never is', async () => {
+    const reader = phoneTagReader()
+    expect(await settled(reader.state())).toBe('ready')
+    radio.on = false
+    expect(await settled(reader.state())).toBe(isIos ? 'ready' : 'off')
+    await settled(reader.openSettings())
+    expect(radio.settingsOpened).toBe(isIos ? 0 : 1)
+    radio.fitted = false
+    expect(await settled(reader.state())).toBe('absent')
+})
+
+test('asks in the way that finds blank tags, and frees the radio after reading one', async () => {
+    const { uid } = beginRead()
+    await pass(10)
+    expect(radio.request).toMatchObject({
+        technologies: isIos ? ['Ndef'] : ['NfcA', 'NfcV'],
+        options: { alertMessage: 'Hold phone to tag' },
+    })
+    await touch('04a224b2c35ee0')
+    expect(await settled(uid)).toBe('04A224B2C35EE0')
+    expect(radio).toMatchObject({ request: null, listening: false })
+})
+
+test('an ISO 15693 tag has one UID on both phones', async () => {
+    const { uid } = beginRead()
+    await touch(isIos ? 'E00401007E113CAD' : 'AD3C117E000104E0')
+    expect(await uid).toBe('E00401007E113CAD')
+})
+
+test('the next checkpoint can be asked for while the last read is still closing', async () => {
+    const reader = phoneTagReader()
+    const next = beginRead(reader).uid.then(() => beginRead(reader).uid)
+    await touch('04000000000001')
+    await touch('04000000000002')
+    expect(await next).toBe('04000000000002')
+})
+
+test.each([0, 1, 2, 3, 4, 500])(
+    'leaving the screen %i ms in gives no tag, and the next read works',
+    async (milliseconds) => {
+        const reader = phoneTagReader()
+        const { uid, leave } = beginRead(reader)
+        await pass(milliseconds)
+        leave()
+        await pass(3000)
+        expect(radio).toMatchObject({ request: null, listening: false })
+        expect(await uid).toBeNull()
+
+        const next = beginRead(reader)
+        await touch('04000000000002')
+        expect(await next.uid).toBe('04000000000002')
+    },
+)
+
+test('the person closing the sheet, or iOS timing it out, is no failure', async () => {
+    for (const ending of [CANCELLED, isIos ? 'NFCError:201' : CANCELLED]) {
+        const { uid } = beginRead()
+        await pass(10)
+        radio.request!.reply(ending)
+        expect(await settled(uid)).toBeNull()
+    }
+})
+
+test('goes on waiting after the phone only brushes past a tag', async () => {
+    const { uid } = beginRead()
+    await pass(10)
+    radio.request!.reply(null, null)
+    await touch('04000000000003')
+    expect(await uid).toBe('04000000000003')
+})
+
+test('a fault is reported, and the radio is freed', async () => {
+    const { uid } = beginRead()
+    await pass(10)
+    radio.request!.reply('The NFC service died')
+    await expect(settled(uid)).rejects.toThrow('The NFC service died')
+    expect(radio.request).toBeNull()
+})
