@@ -3,6 +3,7 @@ import { createReachStore, type ReachStore } from '../stores/reachStore'
 import { createSessionStore } from '../stores/sessionStore'
 import { createToastStore, type ToastStore } from '../stores/toastStore'
 import { type Api, createApi } from './api'
+import { createLanguageSetting, type LanguageSetting } from './language'
 import { createReads, type Reads } from './reads'
 import { createServerClock, type ServerClock } from './serverClock'
 import { createSession, type Session } from './session'
@@ -14,6 +15,7 @@ export interface Core {
     readonly reach: ReachStore
     readonly api: Api
     readonly session: Session
+    readonly language: LanguageSetting
     readonly reads: Reads
     readonly toasts: ToastStore
     readonly toast: (text: string) => void
@@ -25,6 +27,7 @@ export function createCore(devices: Devices): Core {
     const sessionStore = createSessionStore()
     const toasts = createToastStore()
     const api = createApi({ devices, clock, sessionStore, reach })
+    const session = createSession(sessionStore, api, devices)
     devices.network.watch((connected) => {
         reach.setState({ connected })
     })
@@ -33,7 +36,8 @@ export function createCore(devices: Devices): Core {
         clock,
         reach,
         api,
-        session: createSession(sessionStore, api, devices),
+        session,
+        language: createLanguageSetting(devices.storage, session, reach),
         reads: createReads(api, sessionStore, devices.storage),
         toasts,
         toast: toasts.getState().show,

@@ -17,7 +17,7 @@ export function createServices(devices: Devices): Services {
     const field = createFieldServices({ ...core, ...live })
 
     async function restore(): Promise<void> {
-        await core.clock.restore()
+        await Promise.all([core.clock.restore(), core.language.restore()])
         await core.session.restore()
         await Promise.all([core.reads.restored(), field.fieldRestored()])
     }

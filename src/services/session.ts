@@ -3,6 +3,10 @@ import {
     type Account,
 } from '@wardline/domain/accounts/schemas'
 import { type Admission, signInApi } from '@wardline/domain/accounts/signInApi'
+import {
+    type ProfileChange,
+    usersApi,
+} from '@wardline/domain/accounts/usersApi'
 import { SECOND } from '@wardline/domain/time/units'
 import type { Devices } from '../device/devices'
 import { type SessionStore, SIGNED_OUT } from '../stores/sessionStore'
@@ -15,6 +19,7 @@ export interface Session {
     readonly begin: (admission: Admission) => Promise<void>
     /** Reads the account again. With no connection, the one that is known stays. */
     readonly refresh: () => Promise<void>
+    readonly changeProfile: (change: ProfileChange) => Promise<void>
     readonly end: () => Promise<void>
 }
 
@@ -39,17 +44,32 @@ export function createSession(
         }
     }
 
+    // This copy only serves a start with no connection, so a full disk must not keep anyone from signing in.
     function remember(token: string, account: Account): Promise<void> {
-        return storage.setItem(accountKey(token), JSON.stringify(account))
+        return storage
+            .setItem(accountKey(token), JSON.stringify(account))
+            .catch(() => undefined)
     }
 
-    async function refresh(): Promise<void> {
+    let callsMade = 0
+    let latestHeard = 0
+
+    /** A reply is dropped where a later call was answered first, or someone else has signed in. */
+    async function learn(ask: () => Promise<Account | null>): Promise<void> {
         const { token } = store.getState()
-        const account =
-            token && (await api.call(signInApi.me).catch(() => null))
-        if (!account || token !== store.getState().token) return
+        if (token === null) return
+        callsMade += 1
+        const call = callsMade
+        const account = await ask()
+        if (!account || call < latestHeard || token !== store.getState().token)
+            return
+        latestHeard = call
         store.setState({ account })
         await remember(token, account)
+    }
+
+    function refresh(): Promise<void> {
+        return learn(() => api.call(signInApi.me).catch(() => null))
     }
 
     return {
@@ -67,10 +87,20 @@ export function createSession(
             if (!account) await refreshing
         },
         begin: async ({ token, account }) => {
+            const earlier = store.getState().token
+            if (earlier !== null) await storage.removeItem(accountKey(earlier))
             await remember(token, account)
             await tokenStore.write(token)
             store.setState({ token, account, lapsed: false })
         },
+        changeProfile: (body) =>
+            learn(async () => {
+                const user = await api.call(usersApi.changeProfile, { body })
+                const membership = store.getState().account?.membership
+                return membership
+                    ? { email: user.email, membership: { ...membership, user } }
+                    : null
+            }),
         end: async () => {
             const { token } = store.getState()
             api.call(signInApi.signOut).catch(() => undefined)

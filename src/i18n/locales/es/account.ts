@@ -1,4 +1,88 @@
 import type { Translated } from '@wardline/domain/locales/languages'
 import type { account as english } from '../en/account'
 
-export const account: Translated<typeof english> = {}
+export const account: Translated<typeof english> = {
+    profile: {
+        title: 'Perfil',
+        edit: 'Editar perfil',
+        name: 'Nombre',
+        phone: 'Teléfono',
+        phoneHint:
+            'Opcional. La central llama a este número en una emergencia.',
+        noPhone: 'Sin teléfono',
+    },
+    language: {
+        title: 'Idioma',
+        device: 'Idioma del dispositivo',
+        hint: 'Para este dispositivo y para los correos que te envía Wardline.',
+    },
+    notifications: {
+        title: 'Notificaciones',
+        routine: 'Notificaciones habituales',
+        routineAtDesk:
+            'Un aviso sonoro para alertas y mensajes nuevos. Una emergencia suena siempre.',
+        routineOnPatrol:
+            'Un aviso sonoro para mensajes nuevos. No afecta a un SOS.',
+        test: 'Probar notificaciones',
+        testHint:
+            'La prueba pasa por el servidor y hace sonar un momento la alarma real. Las notificaciones solo llegan mientras Wardline está abierto.',
+        arrived:
+            'La prueba ha vuelto del servidor. Si no has oído la alarma, sube el volumen.',
+        lost: 'La prueba no ha vuelto. Revisa la conexión y vuelve a intentarlo.',
+        heldBack:
+            'Este teléfono sigue en silencio hasta que se resuelva tu emergencia.',
+    },
+    passkeys: {
+        title: 'Llaves de acceso',
+        none: 'Aún no hay llaves de acceso',
+        noneHint:
+            'Entra con tu huella, tu cara o el bloqueo de pantalla, sin esperar un código.',
+        unused: 'Añadida {{added}} · aún sin usar',
+        used: 'Añadida {{added}} · último uso {{used}}',
+        add: 'Añadir llave de acceso',
+        addHint:
+            'Quien pueda desbloquear este dispositivo podrá entrar con tu cuenta. No la añadas en un teléfono compartido.',
+        name: 'Nombre de la llave',
+        nameHint: 'Algo que la distinga, como «Móvil del trabajo».',
+        create: 'Crear llave',
+        added: 'Llave de acceso añadida',
+        cancelled:
+            'No se creó ninguna llave. Vuelve a intentarlo y confirma cuando el dispositivo lo pida.',
+        alreadyHere:
+            'Este dispositivo ya tiene una llave de acceso de tu cuenta.',
+        failed: 'Este dispositivo no pudo crear la llave. Comprueba que tiene bloqueo de pantalla.',
+        unsupported: 'Este dispositivo no puede crear llaves de acceso.',
+        removeNamed: 'Quitar {{name}}',
+        removeTitle: '¿Quitar «{{name}}»?',
+        removeHint:
+            'Ya no servirá para entrar. Un código por correo funciona siempre.',
+        remove: 'Quitar',
+    },
+    organisation: {
+        title: 'Organización',
+        open: 'Ajustes de la organización',
+        openHint: 'Nombre, número de emergencias y contacto perdido',
+        identity: 'Nombre',
+        name: 'Nombre de la organización',
+        nameHint: 'Lo ve tu personal, también en las invitaciones.',
+        emergencies: 'Emergencias',
+        emergencyNumber: 'Número de emergencias',
+        emergencyHint:
+            'Los vigilantes lo marcan cuando un SOS no llega a la central o nadie lo atiende. Usa una línea atendida a todas horas.',
+        lostContact: 'Minutos de silencio',
+        lostContactHint:
+            'De {{least}} a {{most}}. La central recibe una alerta cuando un teléfono en ronda lleva este tiempo sin dar señal.',
+    },
+    signOut: {
+        blockedTitle: 'Tu SOS no se ha enviado',
+        blockedHint:
+            'No puedes cerrar sesión hasta que llegue al servidor. Busca cobertura o llama al número de emergencias.',
+        seeSos: 'Abrir el SOS',
+        unsentTitle: '¿Cerrar sesión con envíos pendientes?',
+        unsent_one:
+            '{{count}} elemento no ha llegado al servidor. Se queda en este dispositivo y solo se enviará cuando vuelvas a entrar aquí.',
+        unsent_other:
+            '{{count}} elementos no han llegado al servidor. Se quedan en este dispositivo y solo se enviarán cuando vuelvas a entrar aquí.',
+        anyway: 'Cerrar de todos modos',
+    },
+}

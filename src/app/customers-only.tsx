@@ -1,0 +1,1 @@
+export { CustomersOnlyScreen as default } from '../screens/auth/CustomersOnlyScreen'

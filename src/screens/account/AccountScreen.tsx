@@ -1,0 +1,63 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Glyph } from '../../components/Glyph'
+import { IconDisc } from '../../components/IconDisc'
+import { ListRow } from '../../components/ListRow'
+import { Page } from '../../components/shell/Page'
+import { useServices } from '../../context/ServicesContext'
+import { useMembership } from '../../context/useMembership'
+import { ContactRows } from './ContactRows'
+import { LanguageChoices } from './LanguageChoices'
+import { Nameplate } from './Nameplate'
+import { NotificationSettings } from './NotificationSettings'
+import { PasskeySettings } from './PasskeySettings'
+import { ProfileEditor } from './ProfileEditor'
+import { SignOutButton } from './SignOutButton'
+import { TitledPanel } from './TitledPanel'
+
+/** The settings of every role. */
+export function AccountScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { session } = useServices()
+    const { user } = useMembership()
+    return (
+        <Page title={t('common.places.settings')} width="sheet">
+            <View className="gap-3 wide:flex-row wide:gap-6">
+                <View className="gap-3 wide:flex-1">
+                    <TitledPanel title={t('account.profile.title')}>
+                        <Nameplate user={user} />
+                        <ContactRows user={user} />
+                        <ProfileEditor
+                            label={t('account.profile.edit')}
+                            user={user}
+                            onSave={session.changeProfile}
+                        />
+                    </TitledPanel>
+                    {user.role === 'admin' && (
+                        <TitledPanel title={t('account.organisation.title')}>
+                            <ListRow
+                                title={t('account.organisation.open')}
+                                detail={t('account.organisation.openHint')}
+                                leading={
+                                    <IconDisc icon="domain" tone="neutral" />
+                                }
+                                trailing={<Glyph name="chevron-right" />}
+                                onPress={() => {
+                                    router.push('/organisation')
+                                }}
+                            />
+                        </TitledPanel>
+                    )}
+                    <LanguageChoices />
+                </View>
+                <View className="gap-3 wide:flex-1">
+                    <NotificationSettings />
+                    <PasskeySettings />
+                    <SignOutButton />
+                </View>
+            </View>
+        </Page>
+    )
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { ChoiceChips } from '../../components/forms/ChoiceChips'
+import { Words } from '../../components/Words'
+import { useServices } from '../../context/ServicesContext'
+import { LANGUAGE_NAMES } from '../../i18n/languageNames'
+import type { LanguageChoice } from '../../services/language'
+import { TitledPanel } from './TitledPanel'
+
+export function LanguageChoices(): ReactNode {
+    const { t } = useTranslation()
+    const { language } = useServices()
+    const { choice } = useStore(language.store)
+    return (
+        <TitledPanel title={t('account.language.title')}>
+            <ChoiceChips<LanguageChoice>
+                label={t('account.language.title')}
+                choices={[
+                    { value: 'device', label: t('account.language.device') },
+                    ...LANGUAGE_NAMES,
+                ]}
+                chosen={[choice]}
+                onPick={(picked) => void language.choose(picked)}
+            />
+            <Words variant="bodySmall" tone="neutral">
+                {t('account.language.hint')}
+            </Words>
+        </TitledPanel>
+    )
+}

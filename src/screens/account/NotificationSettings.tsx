@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Switch } from 'react-native-paper'
+import { ActionButton } from '../../components/ActionButton'
+import type { Emblem } from '../../components/emblems'
+import { FailureNotice } from '../../components/FailureNotice'
+import { IconDisc } from '../../components/IconDisc'
+import { ListRow } from '../../components/ListRow'
+import { Notice } from '../../components/Notice'
+import { Words } from '../../components/Words'
+import { useServices } from '../../context/ServicesContext'
+import { useMembership } from '../../context/useMembership'
+import {
+    testNotifications,
+    type TestOutcome,
+} from '../../services/notificationTest'
+import { TitledPanel } from './TitledPanel'
+
+const OUTCOME_EMBLEMS: Record<TestOutcome, Emblem> = {
+    arrived: { icon: 'check', tone: 'good' },
+    lost: { icon: 'cloud-off-outline', tone: 'bad' },
+    heldBack: { icon: 'volume-off', tone: 'warn' },
+}
+
+export function NotificationSettings(): ReactNode {
+    const { t } = useTranslation()
+    const services = useServices()
+    const { user } = useMembership()
+    const switching = useMutation({
+        mutationFn: (pushEnabled: boolean) =>
+            services.session.changeProfile({ pushEnabled }),
+    })
+    const testing = useMutation({
+        mutationFn: () => testNotifications(services),
+    })
+    const isOn = switching.isPending ? switching.variables : user.pushEnabled
+
+    return (
+        <TitledPanel title={t('account.notifications.title')}>
+            <ListRow
+                title={t('account.notifications.routine')}
+                detail={t(
+                    user.role === 'patroller'
+                        ? 'account.notifications.routineOnPatrol'
+                        : 'account.notifications.routineAtDesk',
+                )}
+                leading={
+                    <IconDisc
+                        icon={isOn ? 'bell-outline' : 'bell-off-outline'}
+                        tone="neutral"
+                    />
+                }
+                trailing={
+                    <Switch
+                        aria-label={t('account.notifications.routine')}
+                        value={isOn}
+                        hitSlop={12}
+                        onValueChange={(next: boolean) => {
+                            switching.mutate(next)
+                        }}
+                    />
+                }
+            />
+            <FailureNotice text={switching.error?.message} />
+            <ActionButton
+                kind="tonal"
+                icon="volume-high"
+                label={t('account.notifications.test')}
+                busy={testing.isPending}
+                onPress={() => {
+                    testing.mutate()
+                }}
+            />
+            {testing.data && (
+                <Notice
+                    {...OUTCOME_EMBLEMS[testing.data]}
+                    text={t(`account.notifications.${testing.data}`)}
+                />
+            )}
+            <Words variant="bodySmall" tone="neutral">
+                {t('account.notifications.testHint')}
+            </Words>
+        </TitledPanel>
+    )
+}

@@ -1,0 +1,70 @@
+import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../components/ActionButton'
+import { IconDisc } from '../../components/IconDisc'
+import { ListRow } from '../../components/ListRow'
+import { Loaded } from '../../components/Loaded'
+import { Notice } from '../../components/Notice'
+import { useServices } from '../../context/ServicesContext'
+import { useRead } from '../../context/useRead'
+import { AddPasskeyPrompt } from './AddPasskeyPrompt'
+import { PasskeyRow } from './PasskeyRow'
+import { TitledPanel } from './TitledPanel'
+
+export function PasskeySettings(): ReactNode {
+    const { t } = useTranslation()
+    const { devices } = useServices()
+    const reading = useRead(passkeysApi.list)
+    const [isAdding, setIsAdding] = useState(false)
+
+    return (
+        <TitledPanel title={t('account.passkeys.title')}>
+            <Loaded from={reading}>
+                {({ passkeys }) => (
+                    <View>
+                        {passkeys.map((passkey) => (
+                            <PasskeyRow key={passkey.id} passkey={passkey} />
+                        ))}
+                        {passkeys.length === 0 && (
+                            <ListRow
+                                title={t('account.passkeys.none')}
+                                detail={t('account.passkeys.noneHint')}
+                                leading={
+                                    <IconDisc
+                                        icon="fingerprint"
+                                        tone="neutral"
+                                    />
+                                }
+                            />
+                        )}
+                    </View>
+                )}
+            </Loaded>
+            {devices.passkeys.supported() ? (
+                <ActionButton
+                    kind="tonal"
+                    icon="plus"
+                    label={t('account.passkeys.add')}
+                    onPress={() => {
+                        setIsAdding(true)
+                    }}
+                />
+            ) : (
+                <Notice
+                    icon="information-outline"
+                    tone="neutral"
+                    text={t('account.passkeys.unsupported')}
+                />
+            )}
+            {isAdding && (
+                <AddPasskeyPrompt
+                    onClose={() => {
+                        setIsAdding(false)
+                    }}
+                />
+            )}
+        </TitledPanel>
+    )
+}

@@ -1,0 +1,98 @@
+import { useMutation } from '@tanstack/react-query'
+import {
+    CODE,
+    codeAnswer,
+    signInApi,
+} from '@wardline/domain/accounts/signInApi'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../components/ActionButton'
+import { FailureNotice } from '../../components/FailureNotice'
+import { TextField } from '../../components/forms/TextField'
+import { Notice } from '../../components/Notice'
+import { useServices } from '../../context/ServicesContext'
+import { useDraft } from '../../context/useDraft'
+import { PorchHeading } from './PorchHeading'
+
+interface CodeFormProps {
+    readonly email: string
+    readonly onChangeAddress: () => void
+}
+
+export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactNode {
+    const { t } = useTranslation()
+    const { api, session } = useServices()
+    const draft = useDraft(codeAnswer, { email, code: '' })
+    const resending = useMutation({
+        mutationFn: () => api.call(signInApi.requestCode, { body: { email } }),
+        onSuccess: () => {
+            draft.form.reset()
+        },
+    })
+
+    function signIn(): void {
+        resending.reset()
+        draft.submit(async (body) => {
+            await session.begin(await api.call(signInApi.verifyCode, { body }))
+        })
+    }
+
+    return (
+        <>
+            <PorchHeading
+                title={t('auth.codeTitle')}
+                hint={t('auth.codeHint', { email, minutes: CODE.minutes })}
+            />
+            <TextField
+                control={draft.control}
+                name="code"
+                label={t('auth.code')}
+                autoFocus
+                inputMode="numeric"
+                autoComplete="one-time-code"
+                enterKeyHint="go"
+                contentStyle={{
+                    fontSize: 22,
+                    letterSpacing: 4,
+                    fontVariant: ['tabular-nums'],
+                }}
+                onSubmitEditing={signIn}
+            />
+            <FailureNotice
+                text={
+                    resending.isIdle ? draft.failure : resending.error?.message
+                }
+            />
+            {resending.isSuccess && (
+                <Notice
+                    icon="email-check-outline"
+                    tone="good"
+                    text={t('auth.resent')}
+                />
+            )}
+            <ActionButton
+                label={t('auth.signIn')}
+                busy={draft.saving}
+                onPress={signIn}
+            />
+            <View className="flex-row flex-wrap">
+                <ActionButton
+                    grow
+                    kind="quiet"
+                    label={t('auth.resend')}
+                    busy={resending.isPending}
+                    onPress={() => {
+                        resending.mutate()
+                    }}
+                />
+                <ActionButton
+                    grow
+                    kind="quiet"
+                    label={t('auth.otherAddress')}
+                    onPress={onChangeAddress}
+                />
+            </View>
+        </>
+    )
+}

@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { ActionButton } from '../../components/ActionButton'
+import { IconDisc } from '../../components/IconDisc'
+import { ListRow } from '../../components/ListRow'
+import { Panel } from '../../components/Panel'
+import { useServices } from '../../context/ServicesContext'
+import { appSettings } from '../../device/appSettings'
+import { LapsedNotice } from './LapsedNotice'
+import { Porch } from './Porch'
+import { PorchHeading } from './PorchHeading'
+
+export function CustomersOnlyScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { session, devices, reach, toast } = useServices()
+    const email = useStore(session.store, ({ account }) => account?.email ?? '')
+    const checking = useMutation({
+        mutationFn: session.refresh,
+        onSuccess: () => {
+            if (session.store.getState().account?.membership) return
+            toast(
+                t(
+                    reach.getState().reachable
+                        ? 'auth.stillOutside'
+                        : 'problems.unreachable',
+                ),
+            )
+        },
+    })
+
+    function contactSales(): void {
+        const url = appSettings.salesUrl
+        devices.handset.openLink(url).catch(() => {
+            toast(t('auth.openYourself', { url }))
+        })
+    }
+
+    return (
+        <Porch>
+            <LapsedNotice />
+            <PorchHeading
+                title={t('auth.customersOnly')}
+                hint={t('auth.customersOnlyHint', { email })}
+            />
+            <Panel>
+                <ListRow
+                    title={t('auth.salesTitle')}
+                    detail={t('auth.salesHint')}
+                    leading={
+                        <IconDisc icon="domain" tone="primary" size={44} />
+                    }
+                />
+                <ActionButton
+                    icon="open-in-new"
+                    label={t('auth.contactSales')}
+                    onPress={contactSales}
+                />
+            </Panel>
+            <Panel>
+                <ListRow
+                    title={t('auth.awaitingTitle')}
+                    detail={t('auth.awaitingHint')}
+                    leading={
+                        <IconDisc
+                            icon="email-outline"
+                            tone="neutral"
+                            size={44}
+                        />
+                    }
+                />
+                <ActionButton
+                    kind="tonal"
+                    icon="refresh"
+                    label={t('auth.checkAgain')}
+                    busy={checking.isPending}
+                    onPress={() => {
+                        checking.mutate()
+                    }}
+                />
+            </Panel>
+            <ActionButton
+                kind="outline"
+                icon="logout"
+                label={t('auth.signOut')}
+                onPress={() => void session.end()}
+            />
+        </Porch>
+    )
+}

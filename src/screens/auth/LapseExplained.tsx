@@ -1,0 +1,62 @@
+import type { Account } from '@wardline/domain/accounts/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { IconDisc } from '../../components/IconDisc'
+import { ListRow } from '../../components/ListRow'
+import { Notice } from '../../components/Notice'
+import { Panel } from '../../components/Panel'
+import { useServices } from '../../context/ServicesContext'
+
+const EXPLANATIONS = {
+    patroller: 'auth.lapsedOnPatrol',
+    operator: 'auth.lapsedAtDesk',
+    admin: 'auth.lapsedAtDesk',
+} as const
+
+interface LapseExplainedProps {
+    readonly account: Account
+}
+
+/** What a lost sign-in means for this person, with a patroller's other way to get help. */
+export function LapseExplained({
+    account: { membership },
+}: LapseExplainedProps): ReactNode {
+    const { t } = useTranslation()
+    const { devices, toast } = useServices()
+
+    function dial(number: string): void {
+        devices.handset.dial(number).catch(() => {
+            toast(t('auth.dialYourself', { number }))
+        })
+    }
+
+    return (
+        <>
+            <Notice
+                icon="account-lock-outline"
+                tone="bad"
+                text={t(
+                    membership
+                        ? EXPLANATIONS[membership.user.role]
+                        : 'auth.lapsedOutside',
+                )}
+            />
+            {membership?.user.role === 'patroller' && (
+                <Panel
+                    className="px-gutter py-2"
+                    onPress={() => {
+                        dial(membership.organisation.emergencyNumber)
+                    }}
+                >
+                    <ListRow
+                        title={t('auth.dial')}
+                        detail={membership.organisation.emergencyNumber}
+                        leading={
+                            <IconDisc icon="phone" tone="emergency" size={44} />
+                        }
+                    />
+                </Panel>
+            )}
+        </>
+    )
+}

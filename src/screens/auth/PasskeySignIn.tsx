@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query'
+import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../components/ActionButton'
+import { CaptionRule } from '../../components/CaptionRule'
+import { FailureNotice } from '../../components/FailureNotice'
+import { Notice } from '../../components/Notice'
+import { useServices } from '../../context/ServicesContext'
+
+export function PasskeySignIn(): ReactNode {
+    const { t } = useTranslation()
+    const { api, devices, session } = useServices()
+    const attempt = useMutation({
+        mutationFn: async () => {
+            const options = await api.call(passkeysApi.signInOptions)
+            const proof = await devices.passkeys
+                .prove(options)
+                .catch((cause: unknown) => {
+                    throw new Error(t('auth.passkeyFailed'), { cause })
+                })
+            if (!proof) return 'cancelled'
+            await session.begin(
+                await api.call(passkeysApi.signIn, { body: proof }),
+            )
+            return 'admitted'
+        },
+    })
+    if (!devices.passkeys.supported()) return null
+
+    return (
+        <>
+            <CaptionRule>{t('auth.or')}</CaptionRule>
+            <ActionButton
+                kind="outline"
+                icon="fingerprint"
+                label={t('auth.withPasskey')}
+                busy={attempt.isPending}
+                onPress={() => {
+                    attempt.mutate()
+                }}
+            />
+            <FailureNotice text={attempt.error?.message} />
+            {attempt.data === 'cancelled' && (
+                <Notice
+                    icon="information-outline"
+                    tone="neutral"
+                    text={t('auth.noPasskeyUsed')}
+                />
+            )}
+        </>
+    )
+}

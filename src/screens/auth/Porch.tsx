@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { KeyboardAvoidingView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { ActionButton } from '../../components/ActionButton'
+import { IconAction } from '../../components/IconAction'
+import { Mark } from '../../components/Mark'
+import { PageScroll } from '../../components/shell/PageScroll'
+import { Words } from '../../components/Words'
+import { useServices } from '../../context/ServicesContext'
+import { LANGUAGE_NAMES } from '../../i18n/languageNames'
+import { usePalette } from '../../theme/paperThemes'
+import { useWide } from '../../theme/useWide'
+import { DrawnPatrol } from './DrawnPatrol'
+
+interface PorchProps {
+    readonly children: ReactNode
+    /** Whether a phone has room for the drawing. A monitor always has. */
+    readonly illustrated?: boolean
+    readonly onBack?: () => void
+}
+
+function Poster(): ReactNode {
+    const { t } = useTranslation()
+    const { ground, hairline } = usePalette()
+    return (
+        <View
+            className="flex-[1.3] gap-8 border-r p-12"
+            style={{ backgroundColor: ground, borderColor: hairline }}
+        >
+            <View className="flex-1">
+                <DrawnPatrol />
+            </View>
+            <View className="max-w-xl gap-2 self-center pb-6">
+                <Words variant="headlineSmall" centred>
+                    {t('auth.motto')}
+                </Words>
+                <Words variant="bodyLarge" tone="neutral" centred>
+                    {t('auth.mottoHint')}
+                </Words>
+            </View>
+        </View>
+    )
+}
+
+function OtherLanguages(): ReactNode {
+    const { i18n } = useTranslation()
+    const { language } = useServices()
+    return (
+        <View className="flex-row justify-center">
+            {LANGUAGE_NAMES.filter(({ value }) => value !== i18n.language).map(
+                ({ value, label }) => (
+                    <ActionButton
+                        key={value}
+                        kind="quiet"
+                        icon="translate"
+                        label={label}
+                        onPress={() => void language.choose(value)}
+                    />
+                ),
+            )}
+        </View>
+    )
+}
+
+/** The frame of the screens that come before any role's own. */
+export function Porch({
+    children,
+    illustrated,
+    onBack,
+}: PorchProps): ReactNode {
+    const { t } = useTranslation()
+    const { page } = usePalette()
+    const { top, bottom } = useSafeAreaInsets()
+    const isWide = useWide()
+    return (
+        <KeyboardAvoidingView
+            behavior="padding"
+            style={{ flex: 1, backgroundColor: page }}
+        >
+            <View role="main" className="flex-1 flex-row">
+                {isWide && <Poster />}
+                <View
+                    className="flex-1"
+                    style={{ paddingTop: top, paddingBottom: bottom }}
+                >
+                    <PageScroll className="w-full max-w-md justify-center self-center py-gutter">
+                        <View className="flex-row items-center gap-2 pb-2">
+                            {onBack && (
+                                <IconAction
+                                    icon="arrow-left"
+                                    label={t('common.back')}
+                                    onPress={onBack}
+                                />
+                            )}
+                            <Mark size={44} />
+                            <Words variant="headlineSmall">
+                                {t('common.appName')}
+                            </Words>
+                        </View>
+                        {/* It takes only the room that is spare, so it gives way to the keyboard. */}
+                        {illustrated && !isWide && (
+                            <View className="max-h-72 grow">
+                                <DrawnPatrol />
+                            </View>
+                        )}
+                        {children}
+                        <OtherLanguages />
+                    </PageScroll>
+                </View>
+            </View>
+        </KeyboardAvoidingView>
+    )
+}

@@ -1,0 +1,54 @@
+import { useLocalSearchParams } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useStore } from 'zustand'
+import { Panel } from '../../components/Panel'
+import { leavePage } from '../../components/shell/PageHeader'
+import { useServices } from '../../context/ServicesContext'
+import { AddressForm } from './AddressForm'
+import { CodeForm } from './CodeForm'
+import { LapseExplained } from './LapseExplained'
+import { Porch } from './Porch'
+
+/** An invitation's link ends in `#email=` and the address. */
+function useInvitedAddress(): string | undefined {
+    const { '#': fragment = '' } = useLocalSearchParams<{ '#'?: string }>()
+    return /^email=(.+)/.exec(fragment)?.[1]
+}
+
+export function SignInScreen(): ReactNode {
+    const lapsedAccount = useStore(
+        useServices().session.store,
+        ({ lapsed, account }) => (lapsed ? account : null),
+    )
+    const invited = useInvitedAddress()
+    const [sentTo, setSentTo] = useState<string>()
+    const [awaitsCode, setAwaitsCode] = useState(false)
+    const email = sentTo ?? invited ?? lapsedAccount?.email ?? ''
+
+    return (
+        <Porch
+            illustrated={!lapsedAccount}
+            onBack={lapsedAccount ? leavePage : undefined}
+        >
+            {lapsedAccount && <LapseExplained account={lapsedAccount} />}
+            <Panel className="gap-3 p-5">
+                {awaitsCode ? (
+                    <CodeForm
+                        email={email}
+                        onChangeAddress={() => {
+                            setAwaitsCode(false)
+                        }}
+                    />
+                ) : (
+                    <AddressForm
+                        email={email}
+                        onSent={(address) => {
+                            setSentTo(address)
+                            setAwaitsCode(true)
+                        }}
+                    />
+                )}
+            </Panel>
+        </Porch>
+    )
+}

@@ -1,0 +1,102 @@
+import { useMutation } from '@tanstack/react-query'
+import { type Colleague, usersApi } from '@wardline/domain/accounts/usersApi'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../components/ActionButton'
+import { FailureNotice } from '../../components/FailureNotice'
+import { IconDisc } from '../../components/IconDisc'
+import { ListRow } from '../../components/ListRow'
+import { useServices } from '../../context/ServicesContext'
+import { useNow } from '../../context/useNow'
+import { useFormats } from '../../i18n/formats'
+import { TitledPanel } from '../account/TitledPanel'
+import { DeactivatePrompt } from './DeactivatePrompt'
+import { ACCESS_EMBLEMS, accessOf } from './standing'
+
+interface AccessPanelProps {
+    readonly person: Colleague
+}
+
+function AccessHistory({
+    person: { active, joinedAt, invitedAt },
+}: AccessPanelProps): ReactNode {
+    const { t } = useTranslation()
+    const ago = useFormats().ago(useNow() - (joinedAt ?? invitedAt))
+    if (!active) return t('people.locked')
+    return t(joinedAt === null ? 'people.waiting' : 'people.joined', { ago })
+}
+
+export function AccessPanel({ person }: AccessPanelProps): ReactNode {
+    const { t } = useTranslation()
+    const { api, reads, toast } = useServices()
+    const [isAsking, setIsAsking] = useState(false)
+    const standing = accessOf(person)
+    const params = { userId: person.id }
+    const resending = useMutation({
+        mutationFn: async () => {
+            await api.call(usersApi.resendInvitation, { params })
+            toast(t('people.invited', { email: person.email }))
+        },
+    })
+    const reactivation = useMutation({
+        mutationFn: async () => {
+            await api.call(usersApi.reactivate, { params })
+            await reads.refresh(usersApi.list)
+            toast(t('people.reactivated', { name: person.displayName }))
+        },
+    })
+
+    return (
+        <TitledPanel title={t('people.access')}>
+            <ListRow
+                title={t(`people.standings.${standing}`)}
+                detail={<AccessHistory person={person} />}
+                leading={<IconDisc {...ACCESS_EMBLEMS[standing]} />}
+            />
+            <FailureNotice
+                text={(person.active ? resending : reactivation).error?.message}
+            />
+            <View className="flex-row flex-wrap gap-2">
+                {standing === 'invited' && (
+                    <ActionButton
+                        grow
+                        kind="tonal"
+                        icon="email-outline"
+                        label={t('people.resend')}
+                        busy={resending.isPending}
+                        onPress={resending.mutate}
+                    />
+                )}
+                {person.active ? (
+                    <ActionButton
+                        grow
+                        kind="danger"
+                        icon="account-off-outline"
+                        label={t('people.deactivate')}
+                        onPress={() => {
+                            setIsAsking(true)
+                        }}
+                    />
+                ) : (
+                    <ActionButton
+                        grow
+                        kind="tonal"
+                        icon="account-check-outline"
+                        label={t('people.reactivate')}
+                        busy={reactivation.isPending}
+                        onPress={reactivation.mutate}
+                    />
+                )}
+            </View>
+            {isAsking && (
+                <DeactivatePrompt
+                    person={person}
+                    onClose={() => {
+                        setIsAsking(false)
+                    }}
+                />
+            )}
+        </TitledPanel>
+    )
+}

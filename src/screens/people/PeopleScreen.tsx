@@ -1,0 +1,88 @@
+import { type Colleague, usersApi } from '@wardline/domain/accounts/usersApi'
+import { router, useLocalSearchParams } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Loaded } from '../../components/Loaded'
+import { Placard } from '../../components/Placard'
+import { FloatingAction } from '../../components/shell/FloatingAction'
+import { Page } from '../../components/shell/Page'
+import { PageScroll } from '../../components/shell/PageScroll'
+import { SplitView } from '../../components/shell/SplitView'
+import { useRead } from '../../context/useRead'
+import { useWide } from '../../theme/useWide'
+import { InvitePrompt } from './InvitePrompt'
+import { PeopleList } from './PeopleList'
+import { PersonDetail } from './PersonDetail'
+
+export function PeopleScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { invite } = useLocalSearchParams<{ invite?: string }>()
+    const isWide = useWide()
+    const reading = useRead(usersApi.list)
+    const [selectedId, setSelectedId] = useState<string>()
+    const [isInviting, setIsInviting] = useState(invite !== undefined)
+    const selected = reading.data?.users.find(({ id }) => id === selectedId)
+
+    function open({ id }: Colleague): void {
+        if (isWide) setSelectedId(id)
+        else router.push(`/person/${id}`)
+    }
+
+    return (
+        <SplitView
+            listWidth={400}
+            detail={
+                selected ? (
+                    <PageScroll
+                        key={selected.id}
+                        className="w-full max-w-form self-center py-6"
+                    >
+                        <PersonDetail person={selected} />
+                    </PageScroll>
+                ) : (
+                    reading.data && (
+                        <Placard
+                            icon="account-multiple-outline"
+                            title={t('people.choose')}
+                            hint={t('people.chooseHint')}
+                        />
+                    )
+                )
+            }
+        >
+            <Page
+                bare
+                title={t('common.places.people')}
+                floating={
+                    <FloatingAction
+                        icon="account-plus-outline"
+                        label={t('people.invite')}
+                        onPress={() => {
+                            setIsInviting(true)
+                        }}
+                    />
+                }
+            >
+                <Loaded from={reading}>
+                    {({ users }) => (
+                        <PeopleList
+                            people={users}
+                            selectedId={isWide ? selectedId : undefined}
+                            onOpen={open}
+                        />
+                    )}
+                </Loaded>
+                {isInviting && (
+                    <InvitePrompt
+                        onInvited={({ id }) => {
+                            setSelectedId(id)
+                        }}
+                        onClose={() => {
+                            setIsInviting(false)
+                        }}
+                    />
+                )}
+            </Page>
+        </SplitView>
+    )
+}

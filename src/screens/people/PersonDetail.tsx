@@ -1,0 +1,66 @@
+import type { Role } from '@wardline/domain/accounts/schemas'
+import { type Colleague, usersApi } from '@wardline/domain/accounts/usersApi'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useServices } from '../../context/ServicesContext'
+import { ContactRows } from '../account/ContactRows'
+import { Nameplate } from '../account/Nameplate'
+import { ProfileEditor } from '../account/ProfileEditor'
+import { TitledPanel } from '../account/TitledPanel'
+import { AccessPanel } from './AccessPanel'
+import { RoleChoices } from './RoleChoices'
+import { RolePrompt } from './RolePrompt'
+import { useStaffRefresh } from './useStaffRefresh'
+
+interface PersonDetailProps {
+    readonly person: Colleague
+}
+
+export function PersonDetail({ person }: PersonDetailProps): ReactNode {
+    const { t } = useTranslation()
+    const { api } = useServices()
+    const refreshStaff = useStaffRefresh()
+    const [newRole, setNewRole] = useState<Role | null>(null)
+
+    return (
+        <>
+            <View className="pb-2">
+                <Nameplate user={person} />
+            </View>
+            <TitledPanel title={t('people.contact')}>
+                <ContactRows user={person} />
+                <ProfileEditor
+                    label={t('people.editDetails')}
+                    user={person}
+                    onSave={(body) =>
+                        api
+                            .call(usersApi.change, {
+                                params: { userId: person.id },
+                                body,
+                            })
+                            .then(refreshStaff)
+                    }
+                />
+            </TitledPanel>
+            <TitledPanel title={t('people.role')}>
+                <RoleChoices
+                    chosen={person.role}
+                    onPick={(picked) => {
+                        if (picked !== person.role) setNewRole(picked)
+                    }}
+                />
+            </TitledPanel>
+            <AccessPanel person={person} />
+            {newRole && (
+                <RolePrompt
+                    person={person}
+                    newRole={newRole}
+                    onClose={() => {
+                        setNewRole(null)
+                    }}
+                />
+            )}
+        </>
+    )
+}

@@ -1,0 +1,10 @@
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { useServices } from '../../context/ServicesContext'
+
+/** Reads the people again after a change, and the account too, since an admin may have changed their own. */
+export function useStaffRefresh(): () => Promise<void> {
+    const { reads, session } = useServices()
+    return async () => {
+        await Promise.all([reads.refresh(usersApi.list), session.refresh()])
+    }
+}

@@ -1,0 +1,79 @@
+import { language, type Language } from '@wardline/domain/locales/languages'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import type { KeyValueStorage } from '../device/devices'
+import { deviceLanguage, translator } from '../i18n/translator'
+import { onReconnect, type ReachStore } from '../stores/reachStore'
+import { userOf } from '../stores/sessionStore'
+import { declarePageLanguage } from './pageLanguage'
+import type { Session } from './session'
+
+const KEY = 'wardline.language'
+
+export type LanguageChoice = Language | 'device'
+
+export interface LanguageSetting {
+    readonly store: StoreApi<{ readonly choice: LanguageChoice }>
+    readonly restore: () => Promise<void>
+    readonly choose: (choice: LanguageChoice) => Promise<void>
+}
+
+/** The choice belongs to the device. The server is told of it, so that mail comes in the same language. */
+export function createLanguageSetting(
+    storage: KeyValueStorage,
+    session: Session,
+    reach: ReachStore,
+): LanguageSetting {
+    const store: LanguageSetting['store'] = createStore(() => ({
+        choice: 'device' as LanguageChoice,
+    }))
+    let telling = Promise.resolve()
+    let isUntold = false
+
+    function spoken(): Language {
+        const { choice } = store.getState()
+        return choice === 'device' ? deviceLanguage() : choice
+    }
+
+    async function apply(choice: LanguageChoice): Promise<void> {
+        store.setState({ choice })
+        declarePageLanguage(spoken())
+        await translator.changeLanguage(spoken())
+    }
+
+    function tellServer(): void {
+        telling = telling.then(async () => {
+            const user = userOf(session.store.getState())
+            isUntold = false
+            if (!user || user.language === spoken()) return
+            await session.changeProfile({ language: spoken() }).catch(() => {
+                isUntold = true
+            })
+        })
+    }
+
+    // Not at each change of the account: two devices in different languages would correct each other for ever.
+    session.store.subscribe((now, before) => {
+        if (
+            now.token !== before.token ||
+            userOf(now)?.id !== userOf(before)?.id
+        )
+            tellServer()
+    })
+    onReconnect(reach, () => {
+        if (isUntold) tellServer()
+    })
+
+    return {
+        store,
+        restore: async () => {
+            await apply(
+                language.safeParse(await storage.getItem(KEY)).data ?? 'device',
+            )
+        },
+        choose: async (choice) => {
+            await apply(choice)
+            tellServer()
+            await storage.setItem(KEY, choice)
+        },
+    }
+}

@@ -1,0 +1,40 @@
+import { SECOND } from '@wardline/domain/time/units'
+import { emergenciesIn } from '../stores/liveStore'
+import { worksTheDesk } from './live/duty'
+import type { Services } from './services'
+
+// Shorter than the hold that sends an SOS, which must find the phone silent.
+const RING_FOR = 2.5 * SECOND
+
+export type TestOutcome = 'arrived' | 'lost' | 'heldBack'
+
+/** Sends a test through the push gateway, and plays the real alarm for a moment when it comes back. */
+export async function testNotifications({
+    devices: { alarm },
+    push,
+    session,
+    live,
+    desk,
+    unsentWork,
+}: Services): Promise<TestOutcome> {
+    const mayBeHiding = (): boolean =>
+        !worksTheDesk(session.store.getState()) &&
+        (unsentWork().sos ||
+            emergenciesIn(live.store.getState().alerts).length > 0)
+    if (mayBeHiding()) return 'heldBack'
+
+    // The browser's question about system notifications may never be answered.
+    void alarm.unblock()
+    try {
+        await push.sendTest()
+    } catch {
+        return 'lost'
+    }
+    if (mayBeHiding()) return 'heldBack'
+
+    alarm.ring()
+    setTimeout(() => {
+        if (!desk.isRinging()) alarm.silence()
+    }, RING_FOR)
+    return 'arrived'
+}
