@@ -1,1 +1,64 @@
-export const sync = {} as const
+export const sync = {
+    willSync: 'Saved on this phone. It will sync when it can.',
+    notSaved:
+        'Not saved: this phone’s storage is full. Free some space and try again.',
+    notRead: 'This phone’s storage could not be read.',
+    trackingNotice: 'Location is in use.',
+    notices: {
+        offline: 'Offline · updated {{ago}}',
+        offlineJustNow: 'Offline · updated under a minute ago',
+        offlineNoData: 'Offline · no rounds stored yet',
+        waiting: '{{count}} waiting',
+        refused: 'Not accepted: {{reason}}',
+        review: 'Review',
+        diskFull:
+            'This phone’s storage is full, so your route and new records are not being saved. Free some space. SOS still works.',
+    },
+    allSent: 'Everything is sent',
+    allSentHint:
+        'With no signal, your work waits here and is sent by itself when the connection is back.',
+    figures: { waiting: 'Waiting', photos: 'Photos', refused: 'Refused' },
+    sending: 'Sending now',
+    stalled: '{{reason}} Your work is safe on this phone.',
+    nextTry: 'Next try in {{span}}',
+    afterSos: 'Your SOS goes first. The rest follows it.',
+    afterSignIn:
+        'Your work is safe on this phone, and is sent once you sign in.',
+    sendNow: 'Send now',
+    waitingTitle: 'Waiting, in this order',
+    refusedTitle: 'Refused by the server',
+    andMore: 'and {{count}} more',
+    unreadable_one:
+        '{{count}} saved item cannot be read by this version. It stays on the phone: update Wardline to send it.',
+    unreadable_other:
+        '{{count}} saved items cannot be read by this version. They stay on the phone: update Wardline to send them.',
+    evidenceStays:
+        'This cannot be changed or discarded. Tell the desk if it should count.',
+    kinds: {
+        start: 'Round started',
+        verify: 'Checkpoint verified',
+        skip: 'Checkpoint skipped',
+        wrongTag: 'Wrong tag read',
+        submit: 'Round submitted',
+        track: 'Route walked',
+        reportOccurrence: 'Occurrence',
+        editOccurrence: 'Occurrence edited',
+        deleteOccurrence: 'Occurrence deleted',
+        sendMessage: 'Message',
+        editMessage: 'Message edited',
+        deleteMessage: 'Message deleted',
+    },
+    points_one: '{{count}} position',
+    points_other: '{{count}} positions',
+    photos_one: '{{count}} photo',
+    photos_other: '{{count}} photos',
+    fix: 'Fix',
+    actionOn: '{{action}}: {{item}}',
+    fixTitle: 'Fix and send again',
+    fixHint: 'It keeps the time at which you first wrote it.',
+    fixField: 'Text',
+    fixSend: 'Send',
+    keepPhotos: 'Send the photos too',
+    discardTitle: 'Discard this?',
+    discardHint: 'The desk never received it, and it cannot be brought back.',
+} as const

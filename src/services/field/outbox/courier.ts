@@ -1,0 +1,108 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { type Clock, MINUTE, SECOND } from '@wardline/domain/time/units'
+import { translator } from '../../../i18n/translator'
+import { ApiFailure } from '../../apiFailure'
+import type { Queue } from './queue'
+import type { OutboxItem } from './storedItem'
+
+const FIRST_WAIT = 5 * SECOND
+const LONGEST_WAIT = 5 * MINUTE
+
+interface CourierParts {
+    readonly queue: Queue
+    readonly clock: Clock
+    readonly mayGo: () => boolean
+    readonly uploadPhotos: (item: OutboxItem) => Promise<void>
+    /** Gives the round, where that is the reply. */
+    readonly post: (item: OutboxItem) => Promise<Round | null>
+}
+
+export interface Courier {
+    /** Sends what is waiting, in order, and settles once nothing more can go for now. It never rejects. */
+    readonly run: () => Promise<void>
+}
+
+function isRefusal(error: unknown): error is ApiFailure {
+    return error instanceof ApiFailure && !error.passing && error.status !== 401
+}
+
+export function createCourier({
+    queue,
+    clock,
+    mayGo,
+    uploadPhotos,
+    post,
+}: CourierParts): Courier {
+    let running: Promise<void> | null = null
+    let asked = 0
+    let failures = 0
+    let retry: ReturnType<typeof setTimeout> | undefined
+
+    function backOff(error: unknown): string {
+        const wait = Math.min(FIRST_WAIT * 2 ** failures, LONGEST_WAIT)
+        const isCall = error instanceof ApiFailure
+        const reason = isCall ? error.message : translator.t('sync.notRead')
+        failures += 1
+        queue.store.setState({
+            stall: {
+                reason,
+                answered: isCall && error.status !== null,
+                retryAt: clock.now() + wait,
+            },
+        })
+        retry = setTimeout(() => void run(), wait)
+        return reason
+    }
+
+    /** Whether the queue can move on. */
+    async function deliver(item: OutboxItem): Promise<boolean> {
+        const tried = { ...item, attempts: item.attempts + 1 }
+        try {
+            await uploadPhotos(item)
+            if (!mayGo()) return false
+            await queue.delivered(item, await post(item))
+        } catch (error) {
+            if (!isRefusal(error)) {
+                await queue.failed({ ...tried, lastError: backOff(error) })
+                return false
+            }
+            await queue.failed({
+                ...tried,
+                lastError: error.message,
+                status: 'refused',
+            })
+        }
+        failures = 0
+        queue.store.setState({ stall: null })
+        return true
+    }
+
+    async function drain(): Promise<void> {
+        clearTimeout(retry)
+        while (mayGo()) {
+            const item = await queue.take()
+            if (!item) return
+            queue.store.setState({ sending: true })
+            if (!(await deliver(item))) return
+        }
+    }
+
+    // The connection may come back while a request is still hanging on the old one, so each ask gets a try of its own.
+    async function answerEveryAsk(): Promise<void> {
+        let answered = 0
+        while (answered !== asked) {
+            answered = asked
+            await drain().catch(backOff)
+        }
+        running = null
+        queue.store.setState({ sending: false })
+    }
+
+    function run(): Promise<void> {
+        asked += 1
+        running ??= answerEveryAsk()
+        return running
+    }
+
+    return { run }
+}

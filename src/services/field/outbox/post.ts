@@ -1,0 +1,43 @@
+import type { CallParts, Endpoint } from '@wardline/domain/api/endpoint'
+import type { Position } from '@wardline/domain/geo/position'
+import { messagesApi } from '@wardline/domain/messages/api'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { hasEnded } from '@wardline/domain/rounds/standing'
+import { trackingApi } from '@wardline/domain/tracking/api'
+import type { Core } from '../../core'
+import type { OutboxItem } from './storedItem'
+import { ENDPOINTS, routeOf } from './writes'
+
+type AnyCall = (endpoint: Endpoint, parts: CallParts) => Promise<unknown>
+
+/** Sends one item. Every step of a round is answered with the round. */
+export async function post(
+    { api }: Pick<Core, 'api'>,
+    { kind, params, payload, clientId, capture }: OutboxItem,
+): Promise<Round | null> {
+    const reply = await (api.call as AnyCall)(ENDPOINTS[kind], {
+        params,
+        body: { ...payload, clientId, capture },
+    })
+    return kind === 'track' || 'threadId' in params ? null : (reply as Round)
+}
+
+/** Brings the reads that a delivered item touches up to date. */
+export function showDelivered(
+    { reads }: Pick<Core, 'reads'>,
+    item: OutboxItem,
+    reply: Round | null,
+): void {
+    if (item.kind === 'track') {
+        const { queryKey } = reads.optionsFor(trackingApi.read, {
+            params: item.params,
+        })
+        reads.client.setQueryData<{ path: Position[] }>(queryKey, (read) => ({
+            path: [...(read?.path ?? []), ...routeOf(item)],
+        }))
+    }
+    if ('threadId' in item.params)
+        void reads.refresh(messagesApi.read, messagesApi.threads)
+    if (reply && hasEnded(reply)) void reads.refresh(roundsApi.history)
+}

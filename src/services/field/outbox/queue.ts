@@ -1,0 +1,186 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import {
+    createOutboxStore,
+    type OutboxStore,
+} from '../../../stores/outboxStore'
+import { takeTurns } from '../inTurn'
+import { NotSaved } from '../rows'
+import type { Stamp } from '../stamps'
+import type { Shelf } from './shelf'
+import { ITEM_FORMAT, type OutboxItem, type Write } from './storedItem'
+import { isWaiting, threadOf } from './writes'
+
+export const POINTS_A_CHUNK = 50
+const ECHOES_KEPT = 50
+
+export type StampedWrite = Write & Stamp & { readonly at: number }
+
+/** One author's unsent work. Each change is on the device before it is in the store. */
+export interface Queue {
+    readonly store: OutboxStore
+    readonly open: () => Promise<void>
+    readonly add: (write: StampedWrite) => Promise<void>
+    /** Changes the items that `change` gives a new copy of. */
+    readonly revise: (change: (item: OutboxItem) => OutboxItem) => Promise<void>
+    readonly remove: (clientId: string) => Promise<void>
+    /** The next item to send. From now on, no point is added to it. */
+    readonly take: () => Promise<OutboxItem | undefined>
+    readonly delivered: (item: OutboxItem, reply: Round | null) => Promise<void>
+    readonly failed: (item: OutboxItem) => Promise<void>
+    readonly keepRound: (round: Round) => Promise<void>
+    /** Forgets rounds whose window ended before this, unless something of theirs is unsent. */
+    readonly forgetRounds: (before: number) => Promise<void>
+}
+
+export function createQueue(shelf: Shelf): Queue {
+    const store = createOutboxStore()
+    const turn = takeTurns()
+    let isOpen = false
+    // The server dedupes a chunk by its id, so one that may have been sent must never grow. This is not
+    // stored, because after a restart any of them may have been.
+    let growingChunk: string | null = null
+
+    function inTurn<Result>(
+        job: () => Result | Promise<Result>,
+    ): Promise<Result> {
+        return turn(async () => {
+            if (!isOpen) store.setState(await shelf.open())
+            isOpen = true
+            return job()
+        })
+    }
+
+    function saving(job: () => Promise<void>): Promise<void> {
+        return inTurn(job).catch((cause: unknown) => {
+            store.setState({ diskFull: true })
+            throw new NotSaved(cause)
+        })
+    }
+
+    function show(item: OutboxItem): void {
+        store.setState(({ items }) => ({
+            items: items.some(({ clientId }) => clientId === item.clientId)
+                ? items.map((held) =>
+                      held.clientId === item.clientId ? item : held,
+                  )
+                : [...items, item],
+        }))
+    }
+
+    async function put(item: OutboxItem): Promise<void> {
+        await shelf.put(item)
+        show(item)
+        if (store.getState().diskFull) store.setState({ diskFull: false })
+    }
+
+    function without(clientId: string): OutboxItem[] {
+        return store
+            .getState()
+            .items.filter((item) => item.clientId !== clientId)
+    }
+
+    async function add(write: StampedWrite): Promise<void> {
+        const last = store.getState().items.at(-1)
+        if (
+            write.kind === 'track' &&
+            last?.kind === 'track' &&
+            last.clientId === growingChunk &&
+            last.params.roundId === write.params.roundId &&
+            last.payload.points.length < POINTS_A_CHUNK
+        ) {
+            const points = [...last.payload.points, ...write.payload.points]
+            await put({ ...last, payload: { points } })
+            return
+        }
+        await put({
+            format: ITEM_FORMAT,
+            seq: (last?.seq ?? 0) + 1,
+            attempts: 0,
+            lastError: null,
+            status: 'waiting',
+            ...write,
+        })
+        growingChunk = write.clientId
+    }
+
+    function isNews(round: Round | null): round is Round {
+        const held = round && store.getState().rounds[round.id]
+        return round !== null && round.version >= (held?.version ?? 0)
+    }
+
+    async function delivered(
+        item: OutboxItem,
+        reply: Round | null,
+    ): Promise<void> {
+        // The reply is stored before the item goes, so that dying in between loses nothing from view.
+        // A row that will not go is only sent once more after a restart.
+        const news = isNews(reply) && { [reply.id]: reply }
+        if (isNews(reply)) await shelf.putRound(reply).catch(() => undefined)
+        await shelf.remove(item.clientId).catch(() => undefined)
+        store.setState(({ rounds, echoes }) => ({
+            items: without(item.clientId),
+            rounds: news ? { ...rounds, ...news } : rounds,
+            echoes:
+                'threadId' in item.params
+                    ? [...echoes, item].slice(-ECHOES_KEPT)
+                    : echoes,
+        }))
+    }
+
+    async function forgetRounds(before: number): Promise<void> {
+        const { items, rounds } = store.getState()
+        const needed = new Set(items.map(threadOf))
+        const old = Object.values(rounds).filter(
+            ({ id, windowEnd }) => windowEnd < before && !needed.has(id),
+        )
+        if (old.length === 0) return
+        await Promise.all(old.map(({ id }) => shelf.removeRound(id)))
+        store.setState({
+            rounds: Object.fromEntries(
+                Object.entries(rounds).filter(
+                    ([, copy]) => !old.includes(copy),
+                ),
+            ),
+        })
+    }
+
+    return {
+        store,
+        open: () => inTurn(() => undefined),
+        add: (write) => saving(() => add(write)),
+        revise: (change) =>
+            saving(async () => {
+                for (const item of store.getState().items) {
+                    const changed = change(item)
+                    if (changed !== item) await put(changed)
+                }
+            }),
+        remove: (clientId) =>
+            saving(async () => {
+                await shelf.remove(clientId)
+                store.setState({ items: without(clientId) })
+            }),
+        take: () =>
+            inTurn(() => {
+                const next = store.getState().items.find(isWaiting)
+                if (next?.clientId === growingChunk) growingChunk = null
+                return next
+            }),
+        delivered: (item, reply) => inTurn(() => delivered(item, reply)),
+        failed: (item) =>
+            inTurn(async () => {
+                // On a full disk the row stays as it was, and the queue must still move on.
+                await shelf.put(item).catch(() => undefined)
+                show(item)
+            }),
+        keepRound: (round) =>
+            saving(async () => {
+                if (!isNews(round)) return
+                await shelf.putRound(round)
+                store.setState(({ rounds }) => ({
+                    rounds: { ...rounds, [round.id]: round },
+                }))
+            }),
+        forgetRounds: (before) => inTurn(() => forgetRounds(before)),
+    }
+}

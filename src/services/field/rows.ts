@@ -1,0 +1,33 @@
+import type { z } from 'zod'
+import type { KeyValueStorage } from '../../device/devices'
+import { translator } from '../../i18n/translator'
+
+/** Something could not be written to the device. Its message is ready to be shown. */
+export class NotSaved extends Error {
+    constructor(cause: unknown) {
+        super(translator.t('sync.notSaved'), { cause })
+    }
+}
+
+/** Null where the row is missing or cannot be read. */
+export function parseRow<Value>(
+    schema: z.ZodType<Value>,
+    row: string | null,
+): Value | null {
+    try {
+        return schema.parse(JSON.parse(row ?? ''))
+    } catch {
+        return null
+    }
+}
+
+export async function rowsUnder(
+    storage: KeyValueStorage,
+    prefix: string,
+): Promise<string[]> {
+    const keys = (await storage.getAllKeys()).filter((key) =>
+        key.startsWith(prefix),
+    )
+    if (keys.length === 0) return []
+    return (await storage.multiGet(keys)).flatMap(([, row]) => row ?? [])
+}

@@ -1,0 +1,54 @@
+import type { Capture } from '@wardline/domain/time/capture'
+import { SECOND } from '@wardline/domain/time/units'
+import { randomUUID } from 'expo-crypto'
+import type { Core } from '../core'
+
+const KEY = 'wardline.latestClockReading'
+// Phones step their clocks by this little when they synchronise them.
+const SLIP = 2 * SECOND
+
+export interface Stamp {
+    readonly clientId: string
+    readonly capture: Capture
+}
+
+export interface Stamps {
+    readonly next: () => Stamp
+    /** Reads the clock, so that setting it back behind this moment is noticed. */
+    readonly observe: () => void
+    /** For just after a reply: a clock that agrees with the server's is trusted again, whatever it read before. */
+    readonly vouch: () => void
+    readonly restore: () => Promise<void>
+}
+
+export function createStamps({
+    devices,
+    clock,
+}: Pick<Core, 'devices' | 'clock'>): Stamps {
+    let latest = 0
+
+    function remember(reading: number): void {
+        latest = reading
+        devices.storage.setItem(KEY, String(reading)).catch(() => undefined)
+    }
+
+    function read(): Capture {
+        const at = devices.clock.now()
+        if (at > latest) remember(at)
+        return { at, unverified: at < latest - SLIP }
+    }
+
+    return {
+        next: () => ({ clientId: randomUUID(), capture: read() }),
+        observe: read,
+        vouch: () => {
+            const { at, unverified } = read()
+            if (unverified && Math.abs(clock.now() - at) <= SLIP) remember(at)
+        },
+        restore: async () => {
+            const stored = await devices.storage.getItem(KEY).catch(() => null)
+            latest = Math.max(latest, Number(stored) || 0)
+            read()
+        },
+    }
+}

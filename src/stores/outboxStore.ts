@@ -1,0 +1,42 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import type { OutboxItem } from '../services/field/outbox/storedItem'
+
+export interface Stall {
+    readonly reason: string
+    /** Whether our server replied at all. */
+    readonly answered: boolean
+    readonly retryAt: number
+}
+
+export interface OutboxState {
+    /** Waiting and refused, in the order they were done. */
+    readonly items: readonly OutboxItem[]
+    /** The newest copy of each round that was worked on here, by id. */
+    readonly rounds: Readonly<Record<string, Round>>
+    /** The latest delivered writes to threads, which a thread that was read before them still lacks. */
+    readonly echoes: readonly OutboxItem[]
+    /** Rows that this release cannot read. They stay on the device. */
+    readonly unreadable: number
+    /** The latest attempt to store something failed. */
+    readonly diskFull: boolean
+    readonly sending: boolean
+    /** Why the first waiting item has not gone, until something does. */
+    readonly stall: Stall | null
+}
+
+export type OutboxStore = StoreApi<OutboxState>
+
+export const EMPTY_OUTBOX: OutboxState = {
+    items: [],
+    rounds: {},
+    echoes: [],
+    unreadable: 0,
+    diskFull: false,
+    sending: false,
+    stall: null,
+}
+
+export function createOutboxStore(): OutboxStore {
+    return createStore<OutboxState>(() => EMPTY_OUTBOX)
+}
