@@ -1,0 +1,149 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, View } from 'react-native'
+import { useFixAtHand } from '../../context/field/useFix'
+import { useServices } from '../../context/ServicesContext'
+import type { Shutter } from '../../device/camera/camera'
+import { NotSaved } from '../../services/field/rows'
+import { usePalette } from '../../theme/paperThemes'
+import { ActionButton } from '../ActionButton'
+import { FailureNotice } from '../FailureNotice'
+import { Panel } from '../Panel'
+import { Words } from '../Words'
+import { CameraTrouble } from './CameraTrouble'
+import { Cover } from './Cover'
+import { StoredPhoto } from './StoredPhoto'
+
+interface PhotoCaptureProps {
+    /** What is being photographed. */
+    readonly subject: string
+    /** A reference photo, shown in a corner so that the same view can be found. */
+    readonly guidePhotoId?: string | null
+    /** The photo is on the device by now. */
+    readonly onTaken: (photoId: string) => void
+    readonly onCancel: () => void
+}
+
+type Lens = 'asking' | 'starting' | 'ready' | 'denied' | 'unavailable'
+
+/** The camera, over the whole page for as long as it is mounted. */
+export function PhotoCapture({
+    subject,
+    guidePhotoId,
+    onTaken,
+    onCancel,
+}: PhotoCaptureProps): ReactNode {
+    const { t } = useTranslation()
+    const { photos, devices } = useServices()
+    const { camera, handset } = devices
+    const { raised } = usePalette()
+    const shutter = useRef<Shutter>(null)
+    const [lens, setLens] = useState<Lens>('asking')
+    const [isTaking, setIsTaking] = useState(false)
+    const [failure, setFailure] = useState<string | null>(null)
+    const isTroubled = lens === 'denied' || lens === 'unavailable'
+    useFixAtHand()
+
+    useEffect(() => {
+        if (lens !== 'asking') return
+        Keyboard.dismiss()
+        camera.askPermission().then(
+            (isGranted) => {
+                setLens(isGranted ? 'starting' : 'denied')
+            },
+            () => {
+                setLens('unavailable')
+            },
+        )
+    }, [camera, lens])
+
+    function take(): void {
+        if (!shutter.current) return
+        setIsTaking(true)
+        setFailure(null)
+        void shutter.current
+            .release()
+            .then(photos.keep)
+            .then(
+                (photoId) => {
+                    handset.haptic('tick')
+                    onTaken(photoId)
+                },
+                (error: unknown) => {
+                    handset.haptic('failure')
+                    setFailure(
+                        error instanceof NotSaved
+                            ? error.message
+                            : t('photos.notTaken'),
+                    )
+                },
+            )
+            .finally(() => {
+                setIsTaking(false)
+            })
+    }
+
+    return (
+        <Cover
+            title={subject}
+            closeLabel={t('photos.closeCamera')}
+            onClose={onCancel}
+            footer={
+                !isTroubled && (
+                    <View className="w-full max-w-form gap-2 self-center">
+                        <FailureNotice text={failure} />
+                        <ActionButton
+                            icon="camera"
+                            label={t('photos.take')}
+                            busy={isTaking}
+                            disabled={lens !== 'ready'}
+                            onPress={take}
+                        />
+                    </View>
+                )
+            }
+        >
+            {isTroubled ? (
+                <CameraTrouble
+                    trouble={lens}
+                    onRetry={() => {
+                        setLens('asking')
+                    }}
+                />
+            ) : (
+                <View
+                    className="mx-gutter flex-1 overflow-hidden rounded-2xl"
+                    style={{ backgroundColor: raised }}
+                >
+                    {lens !== 'asking' && (
+                        <camera.Viewfinder
+                            ref={shutter}
+                            subject={subject}
+                            onReady={() => {
+                                setLens('ready')
+                            }}
+                            onUnavailable={() => {
+                                setLens('unavailable')
+                            }}
+                        />
+                    )}
+                    {guidePhotoId ? (
+                        <View className="absolute right-3 top-3">
+                            <Panel className="items-center gap-1 p-1">
+                                <StoredPhoto
+                                    photoId={guidePhotoId}
+                                    copy="original"
+                                    label={t('photos.referenceOf', { subject })}
+                                    style={{ width: 112, height: 84 }}
+                                />
+                                <Words variant="labelMedium">
+                                    {t('photos.reference')}
+                                </Words>
+                            </Panel>
+                        </View>
+                    ) : null}
+                </View>
+            )}
+        </Cover>
+    )
+}

@@ -1,0 +1,70 @@
+import { useQuery } from '@tanstack/react-query'
+import type { PhotoCopy } from '@wardline/domain/photos/api'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Image, View } from 'react-native'
+import { useServices } from '../../context/ServicesContext'
+import { ApiFailure } from '../../services/apiFailure'
+import { photoQueryKey } from '../../services/field/photos/photos'
+import { Glyph } from '../Glyph'
+import { Placard } from '../Placard'
+
+interface PhotoImageProps {
+    readonly photoId: string
+    readonly copy: PhotoCopy
+    readonly label: string
+    /** Shows all of the photo, where otherwise it is cropped to fill. */
+    readonly whole?: boolean
+}
+
+const FILL = { width: '100%', height: '100%' } as const
+
+/** Fills its parent with a photo from the phone or the server, and keeps trying while the connection is down. */
+export function PhotoImage({
+    photoId,
+    copy,
+    label,
+    whole,
+}: PhotoImageProps): ReactNode {
+    const { t } = useTranslation()
+    const { photos } = useServices()
+    const { data: uri, errorUpdateCount } = useQuery({
+        queryKey: [...photoQueryKey(photoId), copy],
+        queryFn: () => photos.uriOf(photoId, copy),
+        staleTime: Infinity,
+        gcTime: MINUTE,
+        refetchInterval: ({ state: { error } }) =>
+            error instanceof ApiFailure && error.passing && 10 * SECOND,
+    })
+
+    if (uri !== undefined)
+        return (
+            <Image
+                accessible
+                aria-label={label}
+                source={{ uri }}
+                resizeMode={whole ? 'contain' : 'cover'}
+                style={FILL}
+            />
+        )
+    const hasFailed = errorUpdateCount > 0
+    if (hasFailed && whole)
+        return (
+            <Placard
+                icon="image-off-outline"
+                tone="warn"
+                title={t('photos.notLoaded')}
+                hint={t('photos.notLoadedHint')}
+            />
+        )
+    return (
+        <View className="items-center justify-center" style={FILL}>
+            <Glyph
+                name={hasFailed ? 'image-off-outline' : 'image-outline'}
+                size={24}
+                label={t(hasFailed ? 'photos.notLoaded' : 'common.loading')}
+            />
+        </View>
+    )
+}
