@@ -1,9 +1,44 @@
+import { useQuery } from '@tanstack/react-query'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import { MINUTE } from '@wardline/domain/time/units'
 import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
 import { RoleShell } from '../../components/shell/RoleShell'
+import { useServices } from '../../context/ServicesContext'
+import { isOutstanding, thingsIn } from '../../services/field/outbox/writes'
+import type { OutboxState } from '../../stores/outboxStore'
+import { SosButton } from '../emergency/SosButton'
+import { useReturnToEmergency } from '../emergency/useReturnToEmergency'
+import { useUnreadCount } from '../messages/useUnreadCount'
+import { PatrolNotices } from '../sync/PatrolNotices'
+
+// A point passes through every few seconds, and counts only when it is held up.
+function countUnsent({ items, stall }: OutboxState): number {
+    return thingsIn(
+        items.filter(
+            (item) =>
+                isOutstanding(item) &&
+                (item.kind !== 'track' || stall !== null),
+        ),
+    ).length
+}
 
 export function PatrolShell(): ReactNode {
+    const { outbox, reads } = useServices()
+    const unsent = useStore(outbox.store, countUnsent)
+    const unread = useUnreadCount()
+    useReturnToEmergency()
+    // The list reaches 16 hours ahead, so whatever page is open, it is read again before the signal goes.
+    useQuery({
+        ...reads.optionsFor(roundsApi.today),
+        refetchInterval: 10 * MINUTE,
+        notifyOnChangeProps: [],
+    })
+
     return (
         <RoleShell
+            headerEnd={<SosButton />}
+            notices={<PatrolNotices />}
             destinations={{
                 tabs: [
                     { href: '/patrol', place: 'rounds', icon: 'routes' },
@@ -11,6 +46,7 @@ export function PatrolShell(): ReactNode {
                         href: '/patrol/messages',
                         place: 'messages',
                         icon: 'message-text-outline',
+                        count: unread,
                     },
                     {
                         href: '/patrol/history',
@@ -23,6 +59,7 @@ export function PatrolShell(): ReactNode {
                         href: '/patrol/sync',
                         place: 'sync',
                         icon: 'cloud-sync-outline',
+                        count: unsent,
                     },
                 ],
                 last: [

@@ -1,0 +1,1 @@
+export { SosConfirmScreen as default } from '../../screens/emergency/SosConfirmScreen'

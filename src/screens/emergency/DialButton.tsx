@@ -1,0 +1,32 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../components/ActionButton'
+import { FailureNotice } from '../../components/FailureNotice'
+import { useServices } from '../../context/ServicesContext'
+import { useMembership } from '../../context/useMembership'
+
+interface DialButtonProps {
+    readonly main: boolean
+}
+
+export function DialButton({ main }: DialButtonProps): ReactNode {
+    const { t } = useTranslation()
+    const { handset } = useServices().devices
+    const number = useMembership().organisation.emergencyNumber
+    const [failure, setFailure] = useState<string | null>(null)
+    return (
+        <>
+            <FailureNotice text={failure} />
+            <ActionButton
+                kind={main ? 'main' : 'outline'}
+                icon="phone"
+                label={t('emergency.call')}
+                onPress={() => {
+                    handset.dial(number).catch(() => {
+                        setFailure(t('emergency.cannotDial', { number }))
+                    })
+                }}
+            />
+        </>
+    )
+}

@@ -1,0 +1,75 @@
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../components/ActionButton'
+import { Prompt } from '../../components/forms/Prompt'
+import { useServices } from '../../context/ServicesContext'
+import { mistakeOf } from '../../services/field/sos/sosProgress'
+import { shownAlert, unsentPress } from '../../services/field/sos/sosRecord'
+import type { SosState } from '../../stores/sosStore'
+import { DialButton } from './DialButton'
+
+interface EmergencyActionsProps {
+    readonly state: SosState
+    readonly dialFirst: boolean
+}
+
+/** Each keeps its place whatever happens, since they are pressed without looking. */
+export function EmergencyActions({
+    state,
+    dialFirst,
+}: EmergencyActionsProps): ReactNode {
+    const { t } = useTranslation()
+    const { sos } = useServices()
+    const [isAsking, setIsAsking] = useState(false)
+    const threadId =
+        shownAlert(state)?.threadId ??
+        unsentPress(state)?.roundId ??
+        state.pressId
+
+    return (
+        <>
+            <DialButton main={dialFirst} />
+            <View className="flex-row flex-wrap gap-2">
+                {threadId !== null && (
+                    <ActionButton
+                        grow
+                        kind="tonal"
+                        label={t('emergency.message')}
+                        onPress={() => {
+                            router.push(`/patrol/thread/${threadId}`)
+                        }}
+                    />
+                )}
+                <ActionButton
+                    grow
+                    kind="outline"
+                    label={t('emergency.mistake')}
+                    disabled={
+                        state.pressId === null || mistakeOf(state) !== null
+                    }
+                    onPress={() => {
+                        setIsAsking(true)
+                    }}
+                />
+            </View>
+            {isAsking && (
+                <Prompt
+                    title={t('emergency.mistakeTitle')}
+                    text={t('emergency.mistakeHint')}
+                    action={{
+                        label: t('emergency.mistakeConfirm'),
+                        onPress: () => {
+                            sos.sentByMistake()
+                            setIsAsking(false)
+                        },
+                    }}
+                    onDismiss={() => {
+                        setIsAsking(false)
+                    }}
+                />
+            )}
+        </>
+    )
+}

@@ -1,0 +1,78 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Portal } from 'react-native-paper'
+import Animated, { FadeIn } from 'react-native-reanimated'
+import { Panel } from '../../components/Panel'
+import { Words } from '../../components/Words'
+import { useServices } from '../../context/ServicesContext'
+import { isLive } from '../../services/field/sos/sosRecord'
+import { measures } from '../../theme/tokens'
+import { HoldDial } from './HoldDial'
+import { RedButton } from './RedButton'
+import { useHold } from './useHold'
+
+interface SosButtonProps {
+    readonly floating?: boolean
+}
+
+// Late enough that a tap does not flash it.
+const AFTER_A_TAP = FadeIn.delay(250).duration(150)
+const LIFTED = {
+    borderRadius: measures.radius,
+    boxShadow: '0 8px 32px rgba(0, 0, 0, 0.35)',
+}
+
+/** A tap opens the call for help, or the emergency under way. Holding it for three seconds sends at once. */
+export function SosButton({ floating }: SosButtonProps): ReactNode {
+    const { t } = useTranslation()
+    const { sos } = useServices()
+    const { secondsLeft, pressable } = useHold({
+        onHeld: () => {
+            sos.press()
+            router.navigate('/patrol/emergency')
+        },
+        onTap: () => {
+            router.navigate(
+                isLive(sos.store.getState())
+                    ? '/patrol/emergency'
+                    : '/patrol/sos',
+            )
+        },
+    })
+
+    return (
+        <>
+            <RedButton
+                label={t('emergency.sos')}
+                accessibilityHint={t('emergency.sosHint')}
+                floating={floating}
+                {...pressable}
+            />
+            {secondsLeft !== null && (
+                <Portal>
+                    <View
+                        className="flex-1 items-center justify-center"
+                        style={{ pointerEvents: 'none' }}
+                    >
+                        <Animated.View entering={AFTER_A_TAP} style={LIFTED}>
+                            <Panel className="items-center gap-1 p-6">
+                                <HoldDial secondsLeft={secondsLeft} />
+                                <Words
+                                    variant="titleLarge"
+                                    style={{ marginTop: 12 }}
+                                >
+                                    {t('emergency.confirm.keepHolding')}
+                                </Words>
+                                <Words tone="neutral">
+                                    {t('emergency.confirm.letGo')}
+                                </Words>
+                            </Panel>
+                        </Animated.View>
+                    </View>
+                </Portal>
+            )}
+        </>
+    )
+}

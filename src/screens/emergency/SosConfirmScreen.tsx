@@ -1,0 +1,125 @@
+import { MAX_SOS_NOTE_LENGTH } from '@wardline/domain/alerts/sosApi'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import { useStore } from 'zustand'
+import { ActionButton } from '../../components/ActionButton'
+import { Prompt } from '../../components/forms/Prompt'
+import { TextField } from '../../components/forms/TextField'
+import { Notice } from '../../components/Notice'
+import { Panel } from '../../components/Panel'
+import { ChromeContext } from '../../components/shell/chrome'
+import { Page } from '../../components/shell/Page'
+import { Words } from '../../components/Words'
+import { useFixAtHand } from '../../context/field/useFix'
+import { useServices } from '../../context/ServicesContext'
+import { isOnline } from '../../stores/reachStore'
+import { DialButton } from './DialButton'
+import { HoldDial } from './HoldDial'
+import { useHold } from './useHold'
+
+export function SosConfirmScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { sos, reach, session } = useServices()
+    const online = useStore(reach, isOnline)
+    const lapsed = useStore(session.store, (state) => state.lapsed)
+    // The note is never validated: nothing that is typed may stand between the hold and the desk.
+    const form = useForm({ defaultValues: { note: '' } })
+    const [isAsking, setIsAsking] = useState(false)
+    const [wasShort, setWasShort] = useState(false)
+    useFixAtHand()
+
+    function send(): void {
+        sos.press(form.getValues('note'))
+        setIsAsking(false)
+        router.replace('/patrol/emergency')
+    }
+
+    function ask(): void {
+        setIsAsking(true)
+    }
+
+    const { secondsLeft, pressable } = useHold({
+        onHeld: send,
+        onTap: () => {
+            setWasShort(true)
+        },
+    })
+    const isHolding = secondsLeft !== null
+    const idleHint = wasShort ? 'tooShort' : 'silent'
+    const hint = isHolding ? 'letGo' : idleHint
+
+    return (
+        <ChromeContext value={{}}>
+            <Page
+                title={t('emergency.confirm.title')}
+                footer={<DialButton main={lapsed || !online} />}
+            >
+                <View className="grow items-center justify-center gap-1 py-2">
+                    <Pressable
+                        {...pressable}
+                        aria-label={t('emergency.confirm.holdButton')}
+                        accessibilityActions={[{ name: 'activate' }]}
+                        style={{ borderRadius: 999, marginBottom: 16 }}
+                        onAccessibilityAction={ask}
+                    >
+                        <HoldDial secondsLeft={secondsLeft} />
+                    </Pressable>
+                    <Words variant="headlineSmall" centred>
+                        {t(
+                            `emergency.confirm.${isHolding ? 'keepHolding' : 'hold'}`,
+                        )}
+                    </Words>
+                    <Words
+                        aria-live="polite"
+                        tone={hint === 'tooShort' ? 'bad' : 'neutral'}
+                        centred
+                    >
+                        {t(`emergency.confirm.${hint}`)}
+                    </Words>
+                </View>
+                {(lapsed || !online) && (
+                    <Notice
+                        icon="cloud-off-outline"
+                        tone="warn"
+                        text={t(
+                            lapsed
+                                ? 'emergency.dialBecause.lapsed'
+                                : 'emergency.confirm.offline',
+                        )}
+                    />
+                )}
+                <Panel className="gap-1 px-gutter pb-2 pt-3">
+                    <TextField
+                        control={form.control}
+                        name="note"
+                        label={t('emergency.confirm.note')}
+                        maxLength={MAX_SOS_NOTE_LENGTH}
+                        enterKeyHint="done"
+                    />
+                    <ActionButton
+                        kind="quiet"
+                        label={t('emergency.confirm.withoutHolding')}
+                        onPress={ask}
+                    />
+                </Panel>
+            </Page>
+            {isAsking && (
+                <Prompt
+                    title={t('emergency.confirm.sureTitle')}
+                    text={t('emergency.confirm.silent')}
+                    action={{
+                        label: t('emergency.confirm.send'),
+                        destructive: true,
+                        onPress: send,
+                    }}
+                    onDismiss={() => {
+                        setIsAsking(false)
+                    }}
+                />
+            )}
+        </ChromeContext>
+    )
+}

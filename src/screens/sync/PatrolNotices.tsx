@@ -1,0 +1,70 @@
+import { router, usePathname } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+import { Notice } from '../../components/Notice'
+import { useServices } from '../../context/ServicesContext'
+import { isWaiting, thingsIn } from '../../services/field/outbox/writes'
+import { stageOf } from '../../services/field/sos/sosProgress'
+import { isOnline } from '../../stores/reachStore'
+import { LapsedNotice } from '../auth/LapsedNotice'
+import { OfflineNotice } from './OfflineNotice'
+
+/** What stands under the header of every patroller page. */
+export function PatrolNotices(): ReactNode {
+    const { t } = useTranslation()
+    const { sos, outbox, reach, session } = useServices()
+    const stage = useStore(sos.store, stageOf)
+    const online = useStore(reach, isOnline)
+    const lapsed = useStore(session.store, (state) => state.lapsed)
+    const diskFull = useStore(outbox.store, (state) => state.diskFull)
+    const held = useStore(outbox.store, (state) => state.items)
+    const items = usePathname() === '/patrol/sync' ? [] : held
+    const reason = items.find(({ status }) => status === 'refused')?.lastError
+    if (online && !stage && !lapsed && !diskFull && !reason) return null
+
+    return (
+        <View className="gap-2 px-gutter pb-3">
+            {stage && (
+                <Notice
+                    icon={stage === 'resolved' ? 'shield-check' : 'alarm-light'}
+                    tone={stage === 'resolved' ? 'good' : 'emergency'}
+                    text={t(`emergency.notice.${stage}`)}
+                    action={{
+                        label: t('emergency.notice.view'),
+                        onPress: () => {
+                            router.navigate('/patrol/emergency')
+                        },
+                    }}
+                />
+            )}
+            <LapsedNotice />
+            {diskFull && (
+                <Notice
+                    icon="content-save-off-outline"
+                    tone="bad"
+                    text={t('sync.notices.diskFull')}
+                />
+            )}
+            {reason ? (
+                <Notice
+                    icon="cloud-alert-outline"
+                    tone="bad"
+                    text={t('sync.notices.refused', { reason })}
+                    action={{
+                        label: t('sync.notices.review'),
+                        onPress: () => {
+                            router.navigate('/patrol/sync')
+                        },
+                    }}
+                />
+            ) : null}
+            {!online && (
+                <OfflineNotice
+                    waiting={thingsIn(items.filter(isWaiting)).length}
+                />
+            )}
+        </View>
+    )
+}

@@ -1,0 +1,124 @@
+import { useIsFocused } from 'expo-router'
+import { type ReactNode, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { ActionButton } from '../../components/ActionButton'
+import { CaptionRule } from '../../components/CaptionRule'
+import { FigureCard } from '../../components/FigureCard'
+import { IconDisc } from '../../components/IconDisc'
+import { ListRow } from '../../components/ListRow'
+import { Notice } from '../../components/Notice'
+import { Panel } from '../../components/Panel'
+import { Placard } from '../../components/Placard'
+import { SectionTitle } from '../../components/SectionTitle'
+import { Page } from '../../components/shell/Page'
+import { useServices } from '../../context/ServicesContext'
+import {
+    isWaiting,
+    photosOf,
+    thingsIn,
+} from '../../services/field/outbox/writes'
+import { RefusedCard } from './RefusedCard'
+import { SyncStatus } from './SyncStatus'
+import { useThingWords } from './useThingWords'
+
+const LISTED = 50
+
+export function SyncScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { outbox } = useServices()
+    const items = useStore(outbox.store, (state) => state.items)
+    const unreadable = useStore(outbox.store, (state) => state.unreadable)
+    const wordsFor = useThingWords()
+    const waiting = thingsIn(items.filter(isWaiting))
+    const refused = thingsIn(items.filter((item) => !isWaiting(item)))
+    const photos = new Set(items.filter(isWaiting).flatMap(photosOf)).size
+    const isReading =
+        useIsFocused() && items.some(({ status }) => status === 'refused')
+
+    useEffect(() => {
+        if (isReading) outbox.noteRefusals().catch(() => undefined)
+    }, [outbox, isReading, items])
+
+    return (
+        <Page
+            title={t('common.places.sync')}
+            footer={
+                waiting.length > 0 && (
+                    <ActionButton
+                        icon="cloud-upload-outline"
+                        label={t('sync.sendNow')}
+                        onPress={() => void outbox.sendNow()}
+                    />
+                )
+            }
+        >
+            {unreadable > 0 && (
+                <Notice
+                    icon="file-question-outline"
+                    tone="warn"
+                    text={t('sync.unreadable', { count: unreadable })}
+                />
+            )}
+            {items.length + unreadable === 0 ? (
+                <Placard
+                    icon="cloud-check-outline"
+                    tone="good"
+                    title={t('sync.allSent')}
+                    hint={t('sync.allSentHint')}
+                />
+            ) : (
+                <FigureCard
+                    figures={[
+                        {
+                            label: t('sync.figures.waiting'),
+                            value: waiting.length,
+                            tone: waiting.length > 0 ? 'primary' : undefined,
+                        },
+                        { label: t('sync.figures.photos'), value: photos },
+                        {
+                            label: t('sync.figures.refused'),
+                            value: refused.length,
+                            tone: refused.length > 0 ? 'bad' : undefined,
+                        },
+                    ]}
+                />
+            )}
+            {refused.length > 0 && (
+                <SectionTitle>{t('sync.refusedTitle')}</SectionTitle>
+            )}
+            {refused.map((thing) => (
+                <RefusedCard
+                    key={thing[0].clientId}
+                    thing={thing}
+                    words={wordsFor(thing)}
+                />
+            ))}
+            {waiting.length > 0 && (
+                <>
+                    <SectionTitle>{t('sync.waitingTitle')}</SectionTitle>
+                    <SyncStatus />
+                    <Panel className="px-gutter py-2">
+                        {waiting.slice(0, LISTED).map((thing) => {
+                            const { icon, ...lines } = wordsFor(thing)
+                            return (
+                                <ListRow
+                                    key={thing[0].clientId}
+                                    {...lines}
+                                    leading={
+                                        <IconDisc icon={icon} tone="primary" />
+                                    }
+                                />
+                            )
+                        })}
+                    </Panel>
+                </>
+            )}
+            {waiting.length > LISTED && (
+                <CaptionRule>
+                    {t('sync.andMore', { count: waiting.length - LISTED })}
+                </CaptionRule>
+            )}
+        </Page>
+    )
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { CaptionRule } from '../../components/CaptionRule'
+import { Words } from '../../components/Words'
+import { useServices } from '../../context/ServicesContext'
+import { useNow } from '../../context/useNow'
+import { useFormats } from '../../i18n/formats'
+import { stageOf } from '../../services/field/sos/sosProgress'
+
+/** Why the waiting work has not gone yet, and when it is tried next. */
+export function SyncStatus(): ReactNode {
+    const { t } = useTranslation()
+    const { span } = useFormats()
+    const { outbox, sos, session } = useServices()
+    const stall = useStore(outbox.store, (state) => state.stall)
+    const sending = useStore(outbox.store, (state) => state.sending)
+    const lapsed = useStore(session.store, (state) => state.lapsed)
+    const isSosFirst = useStore(sos.store, stageOf) === 'unsent'
+    const now = useNow()
+
+    if (lapsed || isSosFirst)
+        return (
+            <Words tone="neutral">
+                {t(lapsed ? 'sync.afterSignIn' : 'sync.afterSos')}
+            </Words>
+        )
+    return (
+        <>
+            {stall && (
+                <Words tone="neutral">
+                    {t('sync.stalled', { reason: stall.reason })}
+                </Words>
+            )}
+            <CaptionRule>
+                {stall && !sending
+                    ? t('sync.nextTry', { span: span(stall.retryAt - now) })
+                    : t('sync.sending')}
+            </CaptionRule>
+        </>
+    )
+}
