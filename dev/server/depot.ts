@@ -3,7 +3,11 @@ import { pointFrom } from '@wardline/domain/geo/distance'
 import type { Position } from '@wardline/domain/geo/position'
 import { photosApi } from '@wardline/domain/photos/api'
 import { plansApi } from '@wardline/domain/plans/api'
-import type { Plan, PlanDraft } from '@wardline/domain/plans/schemas'
+import type {
+    Plan,
+    PlanDraft,
+    Recurrence,
+} from '@wardline/domain/plans/schemas'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
@@ -52,6 +56,8 @@ const USUAL_STOPS: Record<string, Method[]> = {
     'Loading dock': ['nfc', 'photo', 'geo'],
 }
 
+const drawn = new Map<string, Buffer>()
+
 /** Uploads a drawn photo and gives back its id. With no thread it is a reference photo. */
 export async function uploadPhoto(
     actor: Actor,
@@ -60,6 +66,8 @@ export async function uploadPhoto(
     taken?: Position,
 ): Promise<string> {
     const photoId = randomUUID()
+    const body = drawn.get(subject) ?? (await drawPhoto(subject))
+    drawn.set(subject, body)
     await actor.call(photosApi.upload, {
         params: { photoId },
         query: {
@@ -68,9 +76,39 @@ export async function uploadPhoto(
             lng: taken?.lng,
             threadId,
         },
-        body: await drawPhoto(subject),
+        body,
     })
     return photoId
+}
+
+/** With a new tag and a reference photo, where its methods need them. */
+export async function registerCheckpoint(
+    admin: Actor,
+    site: Site,
+    draft: Pick<Checkpoint, 'name' | 'lat' | 'lng' | 'methods'>,
+): Promise<Checkpoint> {
+    const { name, methods } = draft
+    return admin.call(checkpointsApi.create, {
+        params: { siteId: site.id },
+        body: {
+            ...draft,
+            nfcUid: methods.includes('nfc')
+                ? `04${randomBytes(6).toString('hex')}`
+                : null,
+            refPhotoId: methods.includes('photo')
+                ? await uploadPhoto(admin, name)
+                : null,
+        },
+    })
+}
+
+export function onceAt(at: number, timeZone: string): Recurrence {
+    const wall = wallTime(at, siteClockAround(timeZone, at)).toISOString()
+    return {
+        type: 'once',
+        date: wall.slice(0, 10),
+        times: [wall.slice(11, 16)],
+    }
 }
 
 /** Plans one round through the API: a site, checkpoints about 100 m apart on a ring, an hour's window, a 10 minute gap. */
@@ -88,38 +126,17 @@ export async function planDepot(
     })
     const checkpoints: Checkpoint[] = []
     for (const [name, methods] of Object.entries(stops)) {
-        const body = {
-            ...pointFrom(site, 130, 250 + checkpoints.length * 45),
-            name,
-            methods,
-            nfcUid: methods.includes('nfc')
-                ? `04${randomBytes(6).toString('hex')}`
-                : null,
-            refPhotoId: methods.includes('photo')
-                ? await uploadPhoto(admin, name)
-                : null,
-        }
+        const point = pointFrom(site, 130, 250 + checkpoints.length * 45)
         checkpoints.push(
-            await admin.call(checkpointsApi.create, {
-                params: { siteId: site.id },
-                body,
-            }),
+            await registerCheckpoint(admin, site, { ...point, name, methods }),
         )
     }
-    const wall = wallTime(
-        startAt,
-        siteClockAround(site.timeZone, startAt),
-    ).toISOString()
     const plan = await admin.call(plansApi.create, {
         body: {
             siteId: site.id,
             name: 'Night perimeter',
             checkpointIds: checkpoints.map(({ id }) => id),
-            recurrence: {
-                type: 'once',
-                date: wall.slice(0, 10),
-                times: [wall.slice(11, 16)],
-            },
+            recurrence: onceAt(startAt, site.timeZone),
             windowMin: 60,
             maxGapMin: 10,
             assigneeIds: [guard.id],

@@ -1,4 +1,5 @@
 import type { Named } from '@wardline/domain/api/fields'
+import type { Occurrence } from '@wardline/domain/occurrences/schemas'
 import type { Timing } from '@wardline/domain/time/capture'
 import { type Expression, type RawBuilder, sql } from 'kysely'
 
@@ -28,6 +29,11 @@ export function timingFields(table: string): RawBuilder<unknown> {
     ]
     return sql`'at', ${at}, 'receivedAt', ${receivedAt}, 'timeUnverified', ${sql.id(table, 'time_unverified')}`
 }
+
+export const OCCURRENCE = sql<Occurrence>`jsonb_build_object(
+    'id', occurrences.id, 'roundId', round_id, 'by', ${personOf('occurrences.user_id')}, 'category', category,
+    'severity', severity, 'description', description, 'photoIds', photo_ids, 'point', point,
+    'nearCheckpoint', near_checkpoint, 'editedAt', ${instantOf('edited_at')}, ${timingFields('occurrences')})`
 
 export function timingColumns({ at, receivedAt, timeUnverified }: Timing): {
     at: Date

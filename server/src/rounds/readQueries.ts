@@ -7,7 +7,7 @@ import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { siteClockAround } from '@wardline/domain/time/zones'
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../platform/database.ts'
-import { instantOf, personOf, timingFields } from './fragments.ts'
+import { instantOf, OCCURRENCE, personOf, timingFields } from './fragments.ts'
 
 const STOPS = sql`
     unnest(itineraries.revision_ids) with ordinality as stop (revision_id, seq)
@@ -23,11 +23,6 @@ const ATTEMPT = sql<Attempt>`jsonb_build_object(
     'outcome', outcome, 'shortfalls', shortfalls, 'methods', attempts.methods, 'tagUid', tag_uid,
     'photoId', photo_id, 'position', position, 'distanceM', attempts.distance_m, 'skipReason', skip_reason,
     ${timingFields('attempts')})`
-
-const OCCURRENCE = sql`jsonb_build_object(
-    'id', occurrences.id, 'roundId', round_id, 'by', ${personOf('occurrences.user_id')}, 'category', category,
-    'severity', severity, 'description', description, 'photoIds', photo_ids, 'point', point,
-    'nearCheckpoint', near_checkpoint, 'editedAt', ${instantOf('edited_at')}, ${timingFields('occurrences')})`
 
 // A round that is still scheduled has no rows in `visits`.
 const SUMMARY = sql`

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto'
+import { issueToken } from '@wardline/server/auth/tokens'
+import { callerOf } from '../caller.ts'
+import type { Actor } from '../firm.ts'
+import type { Venue } from '../stage.ts'
+import { LOGINS } from './logins.ts'
+
+/** The demo firm's people by name, signed in. It throws for someone who was since renamed. */
+export type Cast = (name: string) => Actor
+
+export async function demoFirmId({ db }: Venue): Promise<string | undefined> {
+    const founder = await db
+        .selectFrom('users')
+        .select('org_id')
+        .where('email', '=', LOGINS.admin.email)
+        .orderBy('created_at')
+        .executeTakeFirst()
+    return founder?.org_id
+}
+
+async function signInAs(
+    { url, db, clock }: Venue,
+    user: Pick<Actor, 'id' | 'name' | 'email' | 'role'>,
+): Promise<Actor> {
+    const token = await issueToken(
+        db,
+        { email: user.email, userId: user.id },
+        clock.now(),
+    )
+    return {
+        ...user,
+        token,
+        call: callerOf(url, token),
+        stamp: (at = clock.now()) => ({
+            clientId: randomUUID(),
+            capture: { at, unverified: false },
+        }),
+    }
+}
+
+export async function gatherCast(venue: Venue): Promise<Cast> {
+    const orgId = await demoFirmId(venue)
+    if (orgId === undefined)
+        throw new Error('The demo firm has not been seeded.')
+    const users = await venue.db
+        .selectFrom('users')
+        .select(['id', 'display_name as name', 'email', 'role'])
+        .where('org_id', '=', orgId)
+        .where('active', '=', true)
+        .where('email', 'like', LOGINS.admin.email.replace(/^[^@]+/, '%'))
+        .execute()
+    const actors = await Promise.all(users.map((user) => signInAs(venue, user)))
+    return (name) => {
+        const actor = actors.find((candidate) => candidate.name === name)
+        if (!actor) throw new Error(`The demo firm no longer has ${name}.`)
+        return actor
+    }
+}

@@ -1,0 +1,156 @@
+import { alertsApi } from '@wardline/domain/alerts/api'
+import { metresBetween } from '@wardline/domain/geo/distance'
+import { messagesApi } from '@wardline/domain/messages/api'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import { withinWindow } from '@wardline/domain/rounds/standing'
+import { DAY, MINUTE, SECOND } from '@wardline/domain/time/units'
+import { expect, onTestFinished, test } from 'vitest'
+import { openStage } from '../stage.ts'
+import { walkRound } from '../walking.ts'
+import { gatherCast } from './cast.ts'
+import { NEWCOMER_BEAT, ROVING_BEATS } from './estate.ts'
+import { DEMO_LOGINS, LOGINS } from './logins.ts'
+import { seedDemo } from './seedDemo.ts'
+import { rehearse, startWalkers } from './walkers.ts'
+
+const SLOW = { timeout: 180_000 }
+
+async function seededAt(moment: string) {
+    const stage = await openStage({
+        startAt: Date.parse(moment),
+        ticking: false,
+    })
+    onTestFinished(stage.close)
+    const seed = () => seedDemo({ ...stage, sweep: stage.server.sweeper.sweep })
+    await seed()
+    const cast = await gatherCast(stage)
+    const [operator, guard] = [
+        cast(LOGINS.operator.name),
+        cast(LOGINS.guard.name),
+    ]
+    const waiting = async () =>
+        (await guard.call(roundsApi.today)).rounds.filter(
+            ({ status }) => status === 'scheduled',
+        )
+    return {
+        stage,
+        seed,
+        operator,
+        guard,
+        waiting,
+        ready: async () =>
+            (await waiting()).filter(
+                (round) =>
+                    round.name === NEWCOMER_BEAT.name &&
+                    withinWindow(round, stage.clock.now()),
+            ),
+        unresolved: async () =>
+            (await operator.call(alertsApi.current)).alerts
+                .map(({ facts }) => facts.type)
+                .sort(),
+        positions: async () => (await operator.call(roundsApi.board)).positions,
+    }
+}
+
+test.for([
+    ['just after midnight', '2027-01-14T00:00:20Z'],
+    ['in the hour that the clocks repeat', '2027-10-31T01:25:00Z'],
+    ['as the clocks go forward', '2027-03-28T01:04:00Z'],
+] as const)(
+    'the demo opens on a believable week %s',
+    SLOW,
+    async ([, moment]) => {
+        const {
+            stage,
+            operator,
+            guard,
+            waiting,
+            ready,
+            unresolved,
+            positions,
+        } = await seededAt(moment)
+
+        expect(stage.clock.now()).toBe(Date.parse(moment))
+        expect(await unresolved()).toEqual(['late_checkpoint', 'nfc_mismatch'])
+        expect((await positions()).length).toBeGreaterThanOrEqual(
+            ROVING_BEATS.length,
+        )
+        const rounds = await stage.db.selectFrom('rounds').selectAll().execute()
+        const count = (status: string) =>
+            rounds.filter((round) => round.status === status).length
+        expect([count('missed'), count('incomplete')]).toEqual([2, 1])
+        expect(count('completed')).toBeGreaterThan(30)
+        expect(rounds.filter((round) => round.synced_late_at)).toHaveLength(1)
+        const emergencies = await operator.call(alertsApi.inbox, {
+            query: { type: 'emergency' },
+        })
+        expect(emergencies.items).toMatchObject([{ status: 'resolved' }])
+        expect(await operator.call(messagesApi.unread)).toEqual({ unread: 1 })
+
+        expect((await waiting()).length).toBeGreaterThanOrEqual(2)
+        expect(await walkRound(guard, (await ready())[0]!)).toMatchObject({
+            status: 'completed',
+        })
+        const users = await stage.db
+            .selectFrom('users')
+            .select(['email', 'role'])
+            .execute()
+        expect(
+            DEMO_LOGINS.map(
+                ({ email }) =>
+                    users.find((user) => user.email === email)?.role ?? null,
+            ),
+        ).toEqual(DEMO_LOGINS.map(({ role }) => role))
+        expect(stage.loggedErrors).toEqual([])
+    },
+)
+
+test(
+    'guards keep walking, and take up again when the demo is started days later',
+    SLOW,
+    async () => {
+        const { stage, seed, guard, ready, unresolved, positions } =
+            await seededAt('2027-06-09T19:03:00Z')
+        const opening = await positions()
+        const stride = await rehearse(stage)
+        const walkFor = async (strides: number) => {
+            for (let done = 0; done < strides; done += 1) {
+                await stage.advance(15 * SECOND)
+                expect(await stride()).toEqual([])
+            }
+        }
+
+        await walkFor(2)
+        const moved = (await positions()).filter((now) =>
+            opening.some(
+                (then) =>
+                    then.userId === now.userId && metresBetween(then, now) > 10,
+            ),
+        )
+        expect(moved.length).toBeGreaterThanOrEqual(ROVING_BEATS.length)
+
+        await walkRound(guard, (await ready())[0]!)
+        await walkFor(20)
+        expect(
+            (await positions()).some((now) =>
+                opening.every((then) => then.roundId !== now.roundId),
+            ),
+        ).toBe(true)
+        expect(await ready()).toHaveLength(1)
+
+        await stage.advance(3 * DAY + 7 * MINUTE)
+        await seed()
+        expect((await unresolved()).length).toBeGreaterThan(20)
+        const stop = await startWalkers(stage)
+        await stop()
+        expect(await unresolved()).toEqual(['late_checkpoint', 'nfc_mismatch'])
+        expect((await positions()).length).toBeGreaterThanOrEqual(
+            ROVING_BEATS.length,
+        )
+        expect(await ready()).toHaveLength(1)
+        expect(
+            await stage.db.selectFrom('organisations').select('name').execute(),
+        ).toHaveLength(2)
+        expect(stage.loggedErrors).toEqual([])
+    },
+)

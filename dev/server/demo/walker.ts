@@ -1,0 +1,78 @@
+import type { Position } from '@wardline/domain/geo/position'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { isSettled } from '@wardline/domain/rounds/transitions'
+import { trackingApi } from '@wardline/domain/tracking/api'
+import type { Actor } from '../firm.ts'
+import { sendTrack, startRound, submitRound, verifyVisit } from '../walking.ts'
+import type { Cast } from './cast.ts'
+import type { Beat } from './estate.ts'
+import { hasArrived, settingOut, strideTowards } from './gait.ts'
+import { moveToNow } from './planning.ts'
+
+interface Walk {
+    readonly round: Round
+    readonly here: Position
+}
+
+/** Carries on with the round in progress, or starts one that is due. */
+async function takeUpRound(guard: Actor, now: number): Promise<Walk | null> {
+    const open = (await guard.call(roundsApi.today)).rounds.filter(
+        ({ windowEnd }) => windowEnd > now,
+    )
+    const begun = open.find(
+        ({ status, patroller }) =>
+            status === 'in_progress' && patroller?.id === guard.id,
+    )
+    const due = open.find(
+        ({ status, scheduledStart }) =>
+            status === 'scheduled' && scheduledStart <= now,
+    )
+    const round = begun ?? (due && (await startRound(guard, due)))
+    if (!round) return null
+    const { path } = await guard.call(trackingApi.read, {
+        params: { roundId: round.id },
+    })
+    return { round, here: path.at(-1) ?? settingOut(round, now) }
+}
+
+async function walkOn(
+    guard: Actor,
+    { round, here }: Walk,
+    now: number,
+): Promise<Walk | null> {
+    if (round.status !== 'in_progress' || now >= round.windowEnd) return null
+    const next = round.visits.find((visit) => !isSettled(visit))
+    if (!next) {
+        await submitRound(guard, round)
+        return null
+    }
+    const fix = strideTowards(here, next.checkpoint, now)
+    await sendTrack(guard, round, [fix])
+    const arrived = hasArrived(fix, next.checkpoint)
+    return {
+        round: arrived
+            ? await verifyVisit(guard, round, next.seq, { fix })
+            : round,
+        here: fix,
+    }
+}
+
+/** A guard who takes one more stride at each call. */
+export function walkerOf(
+    cast: Cast,
+    beat: Beat,
+): (now: number) => Promise<void> {
+    let walk: Walk | null = null
+    return async (now) => {
+        const guard = cast(beat.guard)
+        let current = walk ?? (await takeUpRound(guard, now))
+        if (!current && !beat.times) {
+            await moveToNow(cast, beat, now)
+            current = await takeUpRound(guard, now)
+        }
+        // Forgotten first, so that after a failure the round is read again.
+        walk = null
+        if (current) walk = await walkOn(guard, current, now)
+    }
+}
