@@ -50,7 +50,7 @@ async function alertAtCursor(
 
 export async function readInbox(
     db: Db,
-    { orgId }: Member,
+    orgId: string,
     { cursor, ...filter }: InboxFilter & { cursor?: string },
 ): Promise<Page<Alert>> {
     const after = cursor ? await alertAtCursor(db, orgId, cursor) : undefined
@@ -70,7 +70,7 @@ export async function readInbox(
 
 export function countAlerts(
     db: Db,
-    { orgId }: Member,
+    orgId: string,
     now: number,
 ): Promise<Record<AlertStatus, number>> {
     return selectCounts(db, orgId, new Date(now - DAY))
@@ -78,7 +78,7 @@ export function countAlerts(
 
 export async function readAlertFile(
     db: Db,
-    { orgId }: Member,
+    orgId: string,
     alertId: string,
 ): Promise<AlertFile> {
     const row = found(await selectAlert(db, orgId, alertId))

@@ -1,3 +1,57 @@
+import { alertsApi } from '@wardline/domain/alerts/api'
 import type { FastifyInstance } from 'fastify'
+import { serve } from '../platform/serve.ts'
+import {
+    acknowledgeAlert,
+    acknowledgeSeveral,
+    addNote,
+    confirmShown,
+    resolveAlert,
+    resolveSeveral,
+} from './handling.ts'
+import {
+    countAlerts,
+    currentAlerts,
+    readAlertFile,
+    readInbox,
+} from './inbox.ts'
+import { sosRoutes } from './sosRoutes.ts'
 
-export function alertRoutes(_app: FastifyInstance): void {}
+export function alertRoutes(app: FastifyInstance): void {
+    const { context } = app
+    const { db, clock } = context
+
+    sosRoutes(app)
+
+    serve(app, alertsApi.current, async ({ caller }) => ({
+        alerts: await currentAlerts(db, caller),
+    }))
+    serve(app, alertsApi.inbox, ({ caller, query }) =>
+        readInbox(db, caller.orgId, query),
+    )
+    serve(app, alertsApi.counts, ({ caller }) =>
+        countAlerts(db, caller.orgId, clock.now()),
+    )
+    serve(app, alertsApi.read, ({ caller, params }) =>
+        readAlertFile(db, caller.orgId, params.alertId),
+    )
+
+    serve(app, alertsApi.shown, ({ caller, params, body }) =>
+        confirmShown(context, caller, params.alertId, body),
+    )
+    serve(app, alertsApi.acknowledge, ({ caller, params }) =>
+        acknowledgeAlert(context, caller, params.alertId),
+    )
+    serve(app, alertsApi.addNote, ({ caller, params, body }) =>
+        addNote(context, caller, params.alertId, body.note),
+    )
+    serve(app, alertsApi.resolve, ({ caller, params, body }) =>
+        resolveAlert(context, caller, params.alertId, body),
+    )
+    serve(app, alertsApi.acknowledgeSeveral, async ({ caller, body }) => ({
+        alerts: await acknowledgeSeveral(context, caller, body.alertIds),
+    }))
+    serve(app, alertsApi.resolveSeveral, async ({ caller, body }) => ({
+        alerts: await resolveSeveral(context, caller, body.alertIds, body.note),
+    }))
+}

@@ -1,6 +1,7 @@
 import type { Position } from '@wardline/domain/geo/position'
 import { sql } from 'kysely'
 import type { Member } from '../auth/admit.ts'
+import { deskIsConnected } from '../live/presence.ts'
 import type { Db } from '../platform/database.ts'
 import { liveEmergencies } from './queries.ts'
 import type { AlertRow, AlertTables, PressRow } from './tables.ts'
@@ -14,6 +15,16 @@ export function lockLiveEmergency(
         .where('patroller_id', '=', patroller.id)
         .forNoKeyUpdate()
         .executeTakeFirst()
+}
+
+export async function selectDeskIsConnected(
+    db: Db,
+    question: Parameters<typeof deskIsConnected>[0],
+): Promise<boolean> {
+    const { connected } = await db
+        .selectNoFrom(deskIsConnected(question).as('connected'))
+        .executeTakeFirstOrThrow()
+    return connected
 }
 
 export function selectPress(db: Db, id: string): Promise<PressRow | undefined> {

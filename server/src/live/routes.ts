@@ -7,13 +7,13 @@ import { Hub } from './hub.ts'
 import type { Line } from './line.ts'
 import { keepListening } from './listener.ts'
 import { repeat } from './repeat.ts'
-import { USUAL_LINK_TIMINGS } from './timings.ts'
+import { linkTimingsOf } from './timings.ts'
 
 const MOST_BYTES_A_FRAME = 1024
 
 export async function liveRoutes(app: FastifyInstance): Promise<void> {
     const { context } = app
-    const timings = context.settings.linkTimings ?? USUAL_LINK_TIMINGS
+    const timings = linkTimingsOf(context.settings)
     const hub = new Hub(context, timings)
     const lines = new Set<Line>()
     const stops: (() => Promise<void>)[] = []

@@ -2,7 +2,7 @@ import { HEARTBEAT_EVERY, SILENCE_LIMIT } from '@wardline/domain/live/frames'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 
 /** These watch real links, so they run on real timers and not on the clock that is handed in. */
-export const USUAL_LINK_TIMINGS = {
+const USUAL_LINK_TIMINGS = {
     helloWithin: 10 * SECOND,
     heartbeatEvery: HEARTBEAT_EVERY,
     clientSilence: SILENCE_LIMIT,
@@ -16,3 +16,9 @@ export const USUAL_LINK_TIMINGS = {
 }
 
 export type LinkTimings = Readonly<typeof USUAL_LINK_TIMINGS>
+
+export function linkTimingsOf(settings: {
+    readonly linkTimings?: Partial<LinkTimings>
+}): LinkTimings {
+    return { ...USUAL_LINK_TIMINGS, ...settings.linkTimings }
+}

@@ -13,6 +13,7 @@ import {
 const AT_ONCE = 10
 const FIRST_RETRY = 5 * SECOND
 const SLOWEST_RETRY = MINUTE
+const TIME_TO_SEND = MINUTE
 
 /** The mail leaves once the transaction commits, and is tried until the mail server takes it. */
 export async function queueMail(
@@ -21,6 +22,11 @@ export async function queueMail(
     now: number,
 ): Promise<void> {
     if (mails.length > 0) await insertMail(db, mails, new Date(now))
+}
+
+/** The queue is sent longest due first, so this goes ahead of any backlog. */
+export function queueUrgentMail(db: Db, mails: readonly Mail[]): Promise<void> {
+    return queueMail(db, mails, 0)
 }
 
 function addressIsRefused(error: unknown): boolean {
@@ -32,8 +38,7 @@ function addressIsRefused(error: unknown): boolean {
 }
 
 async function deliver(
-    { mailer, clock, log }: Context,
-    db: Db,
+    { db, mailer, clock, log }: Context,
     queued: QueuedMail,
 ): Promise<void> {
     try {
@@ -55,10 +60,17 @@ async function deliver(
     await deleteMail(db, queued.id)
 }
 
-export function sendDueMail(context: Context, now: number): Promise<number> {
-    return context.db.transaction().execute(async (db) => {
-        const due = await claimDueMail(db, new Date(now), AT_ONCE)
-        await Promise.all(due.map((queued) => deliver(context, db, queued)))
-        return due.length
-    })
+/** No transaction or connection is held while the mail server is waited for. */
+export async function sendDueMail(
+    context: Context,
+    now: number,
+): Promise<number> {
+    const due = await claimDueMail(
+        context.db,
+        new Date(now),
+        new Date(now + TIME_TO_SEND),
+        AT_ONCE,
+    )
+    await Promise.all(due.map((queued) => deliver(context, queued)))
+    return due.length
 }

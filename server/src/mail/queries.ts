@@ -18,19 +18,28 @@ export async function insertMail(
         .execute()
 }
 
+/** Takes due mail by putting it off, so that it falls due again if this process dies while sending. */
 export function claimDueMail(
     db: Db,
     now: Date,
+    until: Date,
     most: number,
 ): Promise<QueuedMail[]> {
     return db
-        .selectFrom('mail_queue')
-        .select(['id', 'mail', 'attempts'])
-        .where('due_at', '<=', now)
-        .orderBy('due_at')
-        .limit(most)
-        .forUpdate()
-        .skipLocked()
+        .with('due', (query) =>
+            query
+                .selectFrom('mail_queue')
+                .select('id')
+                .where('due_at', '<=', now)
+                .orderBy('due_at')
+                .limit(most)
+                .forUpdate()
+                .skipLocked(),
+        )
+        .updateTable('mail_queue')
+        .set({ due_at: until })
+        .where('id', 'in', (query) => query.selectFrom('due').select('due.id'))
+        .returning(['id', 'mail', 'attempts'])
         .execute()
 }
 

@@ -1,3 +1,43 @@
+import { DONE } from '@wardline/domain/api/fields'
+import { messagesApi } from '@wardline/domain/messages/api'
 import type { FastifyInstance } from 'fastify'
+import { serve } from '../platform/serve.ts'
+import { countUnread, listThreads, readThread } from './operations.ts'
+import {
+    deleteMessage,
+    editMessage,
+    markThreadRead,
+    sendMessage,
+} from './writing.ts'
 
-export function messageRoutes(_app: FastifyInstance): void {}
+export function messageRoutes(app: FastifyInstance): void {
+    const { db, clock } = app.context
+
+    serve(app, messagesApi.threads, ({ caller, query }) =>
+        listThreads(db, caller, query.cursor),
+    )
+    serve(app, messagesApi.unread, async ({ caller }) => ({
+        unread: await countUnread(db, caller),
+    }))
+    serve(app, messagesApi.read, ({ caller, params, query }) =>
+        readThread(db, caller, params.threadId, query.cursor),
+    )
+    serve(app, messagesApi.markRead, async ({ caller, params, body }) => {
+        await markThreadRead(db, caller, { ...params, ...body }, clock.now())
+        return DONE
+    })
+    serve(app, messagesApi.send, ({ caller, params, body, arrival }) =>
+        sendMessage(db, caller, params.threadId, { ...body, arrival }),
+    )
+    serve(app, messagesApi.edit, ({ caller, params, body, arrival }) =>
+        editMessage(db, caller, params, { ...body, arrival }),
+    )
+    serve(
+        app,
+        messagesApi.remove,
+        async ({ caller, params, body, arrival }) => {
+            await deleteMessage(db, caller, params, { ...body, arrival })
+            return DONE
+        },
+    )
+}

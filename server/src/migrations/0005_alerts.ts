@@ -3,18 +3,18 @@ export const alerts = `
 -- notifications arrive together and in order. The random tag stops equal pieces from being folded into one.
 create function announce(notice text) returns void language plpgsql as $$
 declare
-    digits text;
+    bytes bytea;
     last int;
 begin
     if octet_length(notice) < 8000 then
         perform pg_notify('wardline_live', notice);
         return;
     end if;
-    digits := encode(convert_to(notice, 'utf8'), 'hex');
-    last := (length(digits) - 1) / 7800;
+    bytes := convert_to(notice, 'utf8');
+    last := (length(bytes) - 1) / 3900;
     for piece in 0..last loop
         perform pg_notify('wardline_live',
-            concat_ws(' ', last - piece, substr(digits, piece * 7800 + 1, 7800), gen_random_uuid()));
+            concat_ws(' ', last - piece, encode(substr(bytes, piece * 3900 + 1, 3900), 'hex'), gen_random_uuid()));
     end loop;
 end $$;
 

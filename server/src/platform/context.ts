@@ -15,7 +15,7 @@ export interface Settings {
         readonly fingerprints: readonly string[]
     }
     /** Heartbeats and watchdogs of the socket and of LISTEN, where they are not the usual ones. */
-    readonly linkTimings?: LinkTimings
+    readonly linkTimings?: Partial<LinkTimings>
 }
 
 /** What every operation works with. */

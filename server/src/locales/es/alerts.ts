@@ -1,4 +1,35 @@
 import type { Translated } from '@wardline/domain/locales/languages'
 import type { alerts as english } from '../en/alerts.ts'
 
-export const alerts: Translated<typeof english> = {}
+export const alerts: Translated<typeof english> = {
+    subject: 'EMERGENCIA: {{name}} necesita ayuda',
+    subjectAtSite: 'EMERGENCIA: {{name}} necesita ayuda en {{site}}',
+    noDesk: '{{name}} ha pulsado SOS y no hay ninguna central conectada.',
+    unanswered: '{{name}} ha pulsado SOS y nadie lo ha atendido en la central.',
+    open: 'Abre la emergencia y atiéndela:',
+    pressed: 'Pulsado: {{time}}',
+    received: 'Recibido: {{time}}',
+    pressedAgain: 'Pulsado {{presses}} veces. Último recibido: {{time}}',
+    byMistake:
+        'Después lo ha marcado como enviado por error. Comprueba cómo está.',
+    phone: 'Teléfono: {{phone}}',
+    site: 'Recinto: {{site}}',
+    address: 'Dirección: {{address}}',
+    round: 'Ronda: {{round}}',
+    place: 'Dónde: a {{distanceM}} m al {{direction}} de {{checkpointName}}',
+    atPlace: 'Dónde: en {{checkpointName}}',
+    position: 'Posición: {{position}}, tomada el {{time}}',
+    noPosition: 'Posición: desconocida',
+    note: 'Nota del vigilante:',
+    instructions: 'Instrucciones del recinto:',
+    directions: {
+        north: 'norte',
+        northEast: 'noreste',
+        east: 'este',
+        southEast: 'sureste',
+        south: 'sur',
+        southWest: 'suroeste',
+        west: 'oeste',
+        northWest: 'noroeste',
+    },
+}

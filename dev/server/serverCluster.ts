@@ -1,0 +1,81 @@
+import type { LinkTimings } from '@wardline/server/live/timings'
+import { migrate } from '@wardline/server/migrations/migrate'
+import { connectDatabase } from '@wardline/server/platform/database'
+import { type Mailbox, openMailbox } from './mailbox.ts'
+import { movableClock } from './movableClock.ts'
+import { createScratchDatabase } from './postgres.ts'
+import {
+    type ProcessOptions,
+    type ServerProcess,
+    startServerProcess,
+} from './serverProcess.ts'
+import type { Venue } from './stage.ts'
+
+export interface MemberOptions extends Partial<
+    Pick<ProcessOptions, 'databaseUrl' | 'patience' | 'execArgv'>
+> {
+    readonly linkTimings?: Partial<LinkTimings>
+}
+
+/** With one server's `url` added, it is a venue. */
+export interface Cluster extends Omit<Venue, 'url'> {
+    readonly databaseUrl: string
+    readonly mailbox: Mailbox
+    readonly start: (options?: MemberOptions) => Promise<ServerProcess>
+    /** Moves the clock, and has these servers race for every deadline that is due. */
+    readonly advance: (
+        milliseconds: number,
+        servers: readonly ServerProcess[],
+    ) => Promise<void>
+    readonly close: () => Promise<void>
+}
+
+/** A database and a mailbox of their own, for any number of server processes to share. */
+export async function openCluster({
+    startAt,
+    ticking,
+}: Pick<ProcessOptions, 'startAt' | 'ticking'>): Promise<Cluster> {
+    const [scratch, mailbox] = await Promise.all([
+        createScratchDatabase(),
+        openMailbox(),
+    ])
+    const database = connectDatabase(scratch.url, { usual: 0 })
+    await migrate(database.db)
+    const clock = movableClock(startAt, ticking)
+    const started: ServerProcess[] = []
+
+    return {
+        db: database.db,
+        databaseUrl: scratch.url,
+        clock,
+        mailbox,
+        start: async ({ linkTimings, ...options } = {}) => {
+            const server = await startServerProcess({
+                databaseUrl: scratch.url,
+                smtpUrl: mailbox.url,
+                startAt: clock.now(),
+                ticking,
+                settings: {
+                    publicUrl: 'https://wardline.example',
+                    linkTimings,
+                },
+                ...options,
+            })
+            started.push(server)
+            // A running clock has moved on while the process started.
+            if (ticking) await server.advanceTo(clock.now())
+            return server
+        },
+        advance: async (milliseconds, servers) => {
+            clock.set(clock.now() + milliseconds)
+            await Promise.all(
+                servers.map((server) => server.advanceTo(clock.now())),
+            )
+        },
+        close: async () => {
+            await Promise.all(started.map((server) => server.kill()))
+            await Promise.all([database.close(), mailbox.close()])
+            await scratch.drop()
+        },
+    }
+}

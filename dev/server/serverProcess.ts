@@ -1,0 +1,73 @@
+import { fork } from 'node:child_process'
+import { once } from 'node:events'
+import { createInterface } from 'node:readline'
+import type { Settings } from '@wardline/server/platform/context'
+import type { Patience } from '@wardline/server/platform/database'
+
+export interface ProcessOptions {
+    readonly databaseUrl: string
+    readonly smtpUrl: string
+    readonly startAt: number
+    /** Whether the clock runs and deadlines are swept every second. Otherwise both wait for `advanceTo`. */
+    readonly ticking: boolean
+    readonly settings: Settings
+    readonly patience?: Patience
+    /** Options for Node itself, such as `--cpu-prof`. */
+    readonly execArgv?: string[]
+}
+
+export interface ServerProcess {
+    readonly url: string
+    readonly pid: number | undefined
+    readonly loggedErrors: string[]
+    /** Sets the clock, then fires every deadline that is due. One call at a time. */
+    readonly advanceTo: (at: number) => Promise<void>
+    /** Lets it close its sockets and finish its work. */
+    readonly stop: () => Promise<void>
+    /** Gives it no chance to. */
+    readonly kill: () => Promise<void>
+}
+
+/** The real server as a child process on the loopback address. It ends with its parent. */
+export async function startServerProcess({
+    execArgv = [],
+    ...options
+}: ProcessOptions): Promise<ServerProcess> {
+    const child = fork(new URL('serverProcessMain.ts', import.meta.url), {
+        execArgv,
+        stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+    })
+    const gone = new AbortController()
+    const exited = once(child, 'exit').then(() => {
+        gone.abort(new Error('The server process has ended.'))
+    })
+    const loggedErrors: string[] = []
+    if (child.stdout)
+        createInterface(child.stdout).on('line', (line) =>
+            loggedErrors.push(line),
+        )
+
+    async function ask(message: ProcessOptions | number): Promise<string> {
+        child.send(message)
+        const [answer] = (await once(child, 'message', {
+            signal: gone.signal,
+        })) as [string]
+        return answer
+    }
+
+    function end(signal: NodeJS.Signals): Promise<void> {
+        child.kill(signal)
+        return exited
+    }
+
+    return {
+        url: await ask(options),
+        pid: child.pid,
+        loggedErrors,
+        advanceTo: async (at) => {
+            await ask(at)
+        },
+        stop: () => end('SIGTERM'),
+        kill: () => end('SIGKILL'),
+    }
+}

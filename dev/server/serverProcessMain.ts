@@ -1,0 +1,36 @@
+import { once } from 'node:events'
+import { buildServer } from '@wardline/server/buildServer'
+import { connectDatabase } from '@wardline/server/platform/database'
+import { smtpMailer } from '@wardline/server/platform/mailer'
+import { movableClock } from './movableClock.ts'
+import { LOOPBACK } from './ports.ts'
+import type { ProcessOptions } from './serverProcess.ts'
+
+process.on('disconnect', () => process.exit(1))
+const [options] = (await once(process, 'message')) as [ProcessOptions]
+
+const clock = movableClock(options.startAt, options.ticking)
+const database = connectDatabase(options.databaseUrl, options.patience)
+const { app, sweeper } = await buildServer({
+    database,
+    clock,
+    mailer: smtpMailer(options.smtpUrl, 'Wardline <wardline@example.com>'),
+    settings: options.settings,
+    logger: { level: 'error' },
+})
+
+async function advanceTo(at: number): Promise<void> {
+    clock.set(at)
+    await sweeper.sweep()
+    process.send?.('swept')
+}
+
+async function stop(): Promise<void> {
+    await app.close()
+    await database.close()
+    process.exit(0)
+}
+
+process.on('message', (at: number) => void advanceTo(at))
+process.once('SIGTERM', () => void stop())
+process.send?.(await app.listen({ port: 0, host: LOOPBACK }))

@@ -1,0 +1,107 @@
+import type { User } from '@wardline/domain/accounts/schemas'
+import type { Alert, AlertFile, Place } from '@wardline/domain/alerts/schemas'
+import type { Position } from '@wardline/domain/geo/position'
+import type { Language } from '@wardline/domain/locales/languages'
+import type { TFunction } from 'i18next'
+import type { Mail } from '../platform/mailer.ts'
+import { wordingIn } from '../platform/wording.ts'
+
+const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES' }
+
+export interface Escalation extends AlertFile {
+    readonly deskConnected: boolean
+    readonly publicUrl: string
+}
+
+type Lines = (string | false | null)[]
+
+function siteTime(at: number, { clock }: Alert, language: Language): string {
+    return new Date(at).toLocaleString(DATE_LOCALES[language], {
+        dateStyle: 'medium',
+        timeStyle: 'long',
+        timeZone: clock.timeZone,
+    })
+}
+
+function coordinates({ lat, lng, accuracyM }: Position): string {
+    const accuracy = accuracyM === null ? '' : ` (±${Math.round(accuracyM)} m)`
+    return `${lat.toFixed(5)}, ${lng.toFixed(5)}${accuracy}`
+}
+
+function placeLine(t: TFunction, place: Place): string {
+    return t(place.distanceM === 0 ? 'alerts.atPlace' : 'alerts.place', {
+        ...place,
+        direction: t(`alerts.directions.${place.direction}`),
+    })
+}
+
+/** Each line is marked, so that nothing someone typed can pass for a line of ours. */
+function quoted(heading: string, text: string | null): Lines {
+    return text ? [heading, text.replace(/^/gm, '> ')] : []
+}
+
+function whoAndWhen(
+    { alert, patrollerPhone: phone }: AlertFile,
+    language: Language,
+): Lines {
+    const t = wordingIn(language)
+    const { presses, raisedAt, receivedAt, waitingSince } = alert
+    return [
+        phone && t('alerts.phone', { phone }),
+        t('alerts.pressed', { time: siteTime(raisedAt, alert, language) }),
+        t('alerts.received', { time: siteTime(receivedAt, alert, language) }),
+        presses > 1 &&
+            t('alerts.pressedAgain', {
+                presses,
+                time: siteTime(waitingSince, alert, language),
+            }),
+        alert.sentByMistake && t('alerts.byMistake'),
+    ]
+}
+
+function where(
+    { alert, siteAddress: address }: AlertFile,
+    language: Language,
+): Lines {
+    const t = wordingIn(language)
+    const { site, round, place, position } = alert
+    return [
+        site && t('alerts.site', { site: site.name }),
+        address && t('alerts.address', { address }),
+        round && t('alerts.round', { round: round.name }),
+        place && placeLine(t, place),
+        position
+            ? t('alerts.position', {
+                  position: coordinates(position),
+                  time: siteTime(position.at, alert, language),
+              })
+            : t('alerts.noPosition'),
+    ]
+}
+
+export function emergencyMail(
+    escalation: Escalation,
+    { email, language }: Pick<User, 'email' | 'language'>,
+): Mail {
+    const t = wordingIn(language)
+    const { alert, deskConnected, publicUrl, siteInstructions } = escalation
+    const name = alert.patroller?.name ?? ''
+    const paragraphs: Lines[] = [
+        [t(deskConnected ? 'alerts.unanswered' : 'alerts.noDesk', { name })],
+        [t('alerts.open'), `${publicUrl}/alert/${alert.id}`],
+        whoAndWhen(escalation, language),
+        where(escalation, language),
+        quoted(t('alerts.note'), alert.note),
+        quoted(t('alerts.instructions'), siteInstructions),
+    ]
+    return {
+        to: email,
+        subject: alert.site
+            ? t('alerts.subjectAtSite', { name, site: alert.site.name })
+            : t('alerts.subject', { name }),
+        text: paragraphs
+            .map((lines) => lines.filter(Boolean).join('\n'))
+            .filter(Boolean)
+            .join('\n\n'),
+    }
+}

@@ -1,0 +1,138 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import type { Member } from '../auth/admit.ts'
+import type { Context } from '../platform/context.ts'
+import type { Db } from '../platform/database.ts'
+import { found, Refusal } from '../platform/refusal.ts'
+import { lockAlerts } from './queries.ts'
+import { revise, type Revision } from './revising.ts'
+import { insertShowing } from './sosQueries.ts'
+import type { AlertRow } from './tables.ts'
+import {
+    acknowledging,
+    noting,
+    type Resolution,
+    resolving,
+    showing,
+} from './transitions.ts'
+import { alertOf } from './wire.ts'
+
+type Decision = (
+    alert: AlertRow,
+    now: number,
+    db: Db,
+) => Promise<Revision | null> | Revision | null
+
+/** Decides on each alert under its lock. One refusal leaves them all as they were. */
+function handle(
+    { db, clock }: Context,
+    { orgId }: Member,
+    alertIds: readonly string[],
+    decide: Decision,
+): Promise<Alert[]> {
+    return db.transaction().execute(async (open) => {
+        const locked = await lockAlerts(open, orgId, alertIds)
+        const now = clock.now()
+        const handled: Alert[] = []
+        for (const alertId of alertIds) {
+            const alert = found(locked.find(({ id }) => id === alertId))
+            const revision = await decide(alert, now, open)
+            handled.push(alertOf(await revise(open, alert, revision, now)))
+        }
+        return handled
+    })
+}
+
+export async function handleOne(
+    context: Context,
+    member: Member,
+    alertId: string,
+    decide: Decision,
+): Promise<Alert> {
+    const [alert] = await handle(context, member, [alertId], decide)
+    return found(alert)
+}
+
+function handleRoutine(
+    context: Context,
+    operator: Member,
+    alertIds: readonly string[],
+    decide: Decision,
+): Promise<Alert[]> {
+    return handle(context, operator, alertIds, (alert, now, db) => {
+        if (alert.type === 'emergency')
+            throw new Refusal(409, 'emergencyAmongSeveral')
+        return decide(alert, now, db)
+    })
+}
+
+/** Counts a desk once for each press, and only for the latest. */
+export function confirmShown(
+    context: Context,
+    operator: Member,
+    alertId: string,
+    { deskId, presses }: { deskId: string; presses: number },
+): Promise<Alert> {
+    return handleOne(context, operator, alertId, async (alert, _now, db) =>
+        alert.status !== 'resolved' &&
+        alert.presses === presses &&
+        (await insertShowing(db, alert, deskId))
+            ? showing(alert, operator)
+            : null,
+    )
+}
+
+export function acknowledgeAlert(
+    context: Context,
+    operator: Member,
+    alertId: string,
+): Promise<Alert> {
+    return handleOne(context, operator, alertId, (alert, now) =>
+        acknowledging(alert, operator, now),
+    )
+}
+
+export function addNote(
+    context: Context,
+    operator: Member,
+    alertId: string,
+    note: string,
+): Promise<Alert> {
+    return handleOne(context, operator, alertId, (alert, now) =>
+        noting(alert, operator, note, now),
+    )
+}
+
+export function resolveAlert(
+    context: Context,
+    operator: Member,
+    alertId: string,
+    resolution: Resolution,
+): Promise<Alert> {
+    return handleOne(context, operator, alertId, (alert, now) =>
+        resolving(alert, operator, resolution, now),
+    )
+}
+
+/** Those that someone has taken or resolved meanwhile come back as they are. */
+export function acknowledgeSeveral(
+    context: Context,
+    operator: Member,
+    alertIds: readonly string[],
+): Promise<Alert[]> {
+    return handleRoutine(context, operator, alertIds, (alert, now) =>
+        alert.status === 'open' ? acknowledging(alert, operator, now) : null,
+    )
+}
+
+export function resolveSeveral(
+    context: Context,
+    operator: Member,
+    alertIds: readonly string[],
+    note: string,
+): Promise<Alert[]> {
+    return handleRoutine(context, operator, alertIds, (alert, now) =>
+        alert.status === 'resolved'
+            ? null
+            : resolving(alert, operator, { note, presses: 0 }, now),
+    )
+}

@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto'
+import { alertsApi, type InboxFilter } from '@wardline/domain/alerts/api'
+import { ROUTINE_ALERTS_IN_SNAPSHOT } from '@wardline/domain/live/frames'
+import { DAY, HOUR } from '@wardline/domain/time/units'
+import { sql } from 'kysely'
+import { expect } from 'vitest'
+import { planDepot } from '../../../dev/server/depot.ts'
+import { openLive } from '../../../dev/server/liveClient.ts'
+import {
+    acknowledge,
+    multiply,
+    press,
+    raiseRoutine,
+    resolve,
+} from '../test/emergencies.ts'
+import { NIGHT, test } from '../test/scenario.ts'
+import { inboxQuery } from './inboxQueries.ts'
+
+test('the inbox filters by type, status and site, and counts', async ({
+    stage,
+    firm,
+}) => {
+    const { round, site } = await planDepot(firm)
+    const { call } = firm.operator
+    const resolved = await resolve(
+        firm.operator,
+        await raiseRoutine(stage, firm, round),
+    )
+    const taken = await acknowledge(
+        firm.operator,
+        await raiseRoutine(stage, firm, round),
+    )
+    const emergency = await press(firm.guard)
+    const listed = async (query: InboxFilter) =>
+        (await call(alertsApi.inbox, { query })).items
+
+    expect(await listed({})).toEqual([emergency, taken, resolved])
+    expect(await listed({ type: 'emergency' })).toEqual([emergency])
+    expect(await listed({ status: 'unresolved' })).toEqual([emergency, taken])
+    expect(await listed({ status: 'resolved' })).toEqual([resolved])
+    expect(await listed({ siteId: site.id })).toEqual([taken, resolved])
+    expect(await call(alertsApi.counts)).toEqual({
+        open: 1,
+        acknowledged: 1,
+        resolved: 1,
+    })
+    stage.clock.set(NIGHT + DAY)
+    expect(await call(alertsApi.counts)).toEqual({
+        open: 1,
+        acknowledged: 1,
+        resolved: 0,
+    })
+})
+
+test('pages neither skip nor repeat while alerts of the same moment arrive', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    const page = (cursor?: string) =>
+        firm.operator.call(alertsApi.inbox, { query: { cursor } })
+    const raised = []
+    for (let count = 0; count < 35; count++)
+        raised.unshift(await raiseRoutine(stage, firm, round))
+
+    const first = await page()
+    await raiseRoutine(stage, firm, round)
+    const second = await page(first.next!)
+
+    expect([...first.items, ...second.items]).toEqual(raised)
+    expect(second.next).toBeNull()
+    for (const cursor of ['nonsense', randomUUID()])
+        await expect(page(cursor)).rejects.toMatchObject({
+            status: 400,
+            code: 'staleCursor',
+        })
+})
+
+test('a page of a long history reads few blocks, whatever the filter', async ({
+    stage,
+    firm,
+}) => {
+    const { round, site } = await planDepot(firm)
+    await multiply(
+        stage,
+        await raiseRoutine(stage, firm, round),
+        10_000,
+        'resolved',
+    )
+    await sql`analyze alerts`.execute(stage.db)
+    const filters = [undefined, 'emergency', 'lost_contact'].flatMap((type) =>
+        [undefined, 'open', 'unresolved', 'resolved'].flatMap((status) =>
+            [undefined, site.id, randomUUID()].map(
+                (siteId) => ({ type, status, siteId }) as InboxFilter,
+            ),
+        ),
+    )
+
+    for (const filter of filters)
+        for (const after of [
+            undefined,
+            { received_at: new Date(NIGHT + HOUR), seq: 1 },
+        ]) {
+            const query = inboxQuery(
+                stage.db,
+                firm.organisation.id,
+                filter,
+                after,
+                31,
+            )
+            const [explained] = await query.explain(
+                'json',
+                sql`analyze, buffers`,
+            )
+            const { Plan: plan } = explained!['QUERY PLAN'][0]
+            expect(
+                plan['Shared Hit Blocks'] + plan['Shared Read Blocks'],
+                JSON.stringify(filter),
+            ).toBeLessThan(40)
+        }
+})
+
+test('thousands of newer routine alerts never crowd an emergency out of the snapshot', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    const emergency = await press(firm.guard)
+    await multiply(stage, await raiseRoutine(stage, firm, round), 3000, 'open')
+
+    const desk = await openLive(stage.url, firm.operator.token)
+
+    const { alerts } = await firm.operator.call(alertsApi.current)
+    expect(alerts).toHaveLength(ROUTINE_ALERTS_IN_SNAPSHOT + 1)
+    expect(alerts).toContainEqual(emergency)
+    expect(desk.frames[0]).toEqual({ type: 'snapshot', now: NIGHT, alerts })
+})

@@ -1,0 +1,106 @@
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { ROLES_WITH_ACCESS } from '@wardline/domain/api/endpoint'
+import type { Position } from '@wardline/domain/geo/position'
+import { type CompiledQuery, type RawBuilder, sql } from 'kysely'
+import { liveToken } from '../auth/tokens.ts'
+import { deskIsConnected } from '../live/presence.ts'
+import type { Database } from '../platform/database.ts'
+import { reachedBy } from '../rounds/access.ts'
+import { whereabouts } from './whereaboutsQueries.ts'
+import type { StoredAlert } from './wire.ts'
+
+export interface Opening {
+    readonly tokenHash: Buffer
+    readonly pressId: string
+    readonly roundId: string | null
+    readonly position: Position | null
+    readonly note: string | null
+    readonly pressedAt: Date
+    readonly timeUnverified: boolean
+    readonly now: Date
+    readonly notifyDueAt: Date
+    readonly mailDueAt: Date
+}
+
+/** Stands in the compiled statement where a press's own value goes. */
+class Blank {
+    readonly name: keyof Opening
+
+    constructor(name: keyof Opening) {
+        this.name = name
+    }
+}
+
+function given<Name extends keyof Opening>(
+    name: Name,
+): RawBuilder<Opening[Name]> {
+    return sql.val(new Blank(name)).$castTo()
+}
+
+function compile({ emergencyDb, processId }: Database): CompiledQuery {
+    const orgId = sql.ref('press.org_id')
+    return sql`
+        with bearer as materialized ${liveToken(emergencyDb, given('tokenHash'), given('now'))},
+        press as materialized (
+            select ${given('pressId')}::uuid as id, ${given('position')}::jsonb as position,
+                ${given('now')}::timestamptz as now, (member ->> 'orgId')::uuid as org_id,
+                (member ->> 'id')::uuid as patroller_id, member ->> 'name' as patroller_name
+            from bearer
+            where member ->> 'role' = any(${ROLES_WITH_ACCESS[sosApi.press.access]})
+        ), opened as (
+            insert into alerts (
+                id, org_id, type, facts, presses, patroller_id, patroller_name, position, note,
+                round_id, round_name, site_id, site_name, time_zone, landmark,
+                raised_at, received_at, waiting_since, notified_at, notify_due_at, mail_due_at, no_desk
+            )
+            select press.id, org_id, 'emergency', '{"type": "emergency"}', 1, patroller_id, patroller_name,
+                position, ${given('note')}, own_round.id, round_name, site_id, site_name, time_zone, landmark,
+                ${given('pressedAt')}, now, now, now, ${given('notifyDueAt')}, ${given('mailDueAt')},
+                not ${deskIsConnected({ orgId, processId, now: sql.ref('press.now') })}
+            from press
+            left join lateral (
+                select id from rounds
+                where id = ${given('roundId')} and org_id = ${orgId} and ${reachedBy(sql.ref<string>('press.patroller_id'))}
+            ) own_round on true
+            cross join lateral ${whereabouts({ orgId, roundId: sql.ref('own_round.id'), position: sql.ref('press.position') })} whereabouts
+            where not exists (select from sos_presses where id = press.id)
+            on conflict do nothing
+            returning *
+        ), recorded as (
+            insert into sos_presses (id, alert_id, number, position, note, at, received_at, time_unverified)
+            select id, id, presses, position, note, raised_at, received_at, ${given('timeUnverified')} from opened
+        ), logged as (
+            insert into alert_entries (alert_id, kind, at, by_id, text)
+            select id, 'raised', raised_at, patroller_id, note from opened
+            union all
+            select id, 'received', received_at, null, null from opened
+        )
+        select row_to_json(opened) as alert from opened
+    `.compile(emergencyDb)
+}
+
+const statements = new WeakMap<Database, CompiledQuery>()
+
+/**
+ * Looks the token up, stores the emergency with its press and timeline, and commits, in one prepared round trip.
+ * It does nothing where the token is no patroller's, the press is known, or the patroller has a live emergency.
+ * With no opening it does nothing either, but leaves a connection open and the statement planned.
+ */
+export async function insertEmergency(
+    database: Database,
+    opening: Opening | null,
+): Promise<StoredAlert | undefined> {
+    const statement = statements.get(database) ?? compile(database)
+    statements.set(database, statement)
+    // Kysely cannot name a statement, so this goes to pg itself.
+    const { rows } = await database.emergencyPool.query<{ alert: StoredAlert }>(
+        {
+            name: 'open_emergency',
+            text: statement.sql,
+            values: statement.parameters.map((value) =>
+                value instanceof Blank ? opening?.[value.name] : value,
+            ),
+        },
+    )
+    return rows[0]?.alert
+}

@@ -1,0 +1,333 @@
+import { randomUUID } from 'node:crypto'
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { alertsApi } from '@wardline/domain/alerts/api'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { PHONE_TIME_HEADER } from '@wardline/domain/api/endpoint'
+import { pointFrom } from '@wardline/domain/geo/distance'
+import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
+import { sql } from 'kysely'
+import { expect } from 'vitest'
+import { callerOf } from '../../../dev/server/caller.ts'
+import { planDepot } from '../../../dev/server/depot.ts'
+import { foundFirm } from '../../../dev/server/firm.ts'
+import { openLive } from '../../../dev/server/liveClient.ts'
+import { fixAt, stopOf } from '../../../dev/server/walking.ts'
+import {
+    acknowledge,
+    entriesOf,
+    fileOf,
+    inboxOf,
+    press,
+    resolve,
+} from '../test/emergencies.ts'
+import { NIGHT, test } from '../test/scenario.ts'
+
+test('a guard with no rounds and no fix rings every desk', async ({
+    stage,
+    firm,
+}) => {
+    const desks = await Promise.all(
+        [firm.operator, firm.admin].map(({ token }) =>
+            openLive(stage.url, token),
+        ),
+    )
+    const clientId = randomUUID()
+
+    const alert = await firm.guard.call(sosApi.press, { body: { clientId } })
+
+    expect(alert).toMatchObject({
+        id: clientId,
+        threadId: clientId,
+        status: 'open',
+        patroller: { name: 'Amara Osei' },
+        position: null,
+        site: null,
+        noDesk: false,
+    })
+    for (const desk of desks)
+        expect((await desk.next('alert.created')).alert).toEqual(alert)
+})
+
+test('an SOS names its site and place before the Start has synced', async ({
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    const fix = fixAt(pointFrom(stopOf(round, 3), 60, 45), NIGHT)
+
+    expect(await press(firm.guard, { roundId: round.id, fix })).toMatchObject({
+        round: { name: 'Night perimeter' },
+        site: { name: 'Harbour Depot' },
+        threadId: round.id,
+        place: {
+            checkpointName: 'Loading dock',
+            distanceM: 60,
+            direction: 'northEast',
+        },
+    })
+})
+
+test('a reply lost three times leaves one alert and one press', async ({
+    firm,
+}) => {
+    const stamp = firm.guard.stamp()
+    const replies = await Promise.all(
+        [1, 2, 3].map(() => press(firm.guard, stamp)),
+    )
+    const last = await press(firm.guard, stamp)
+
+    expect(replies).toEqual([last, last, last])
+    expect(await inboxOf(firm)).toMatchObject([{ presses: 1, version: 1 }])
+    expect(await entriesOf(firm, last)).toEqual(['raised', 'received'])
+})
+
+test('bad optional fields are dropped, and a huge note is cut', async ({
+    firm,
+}) => {
+    const alert = await press(firm.guard, {
+        capture: 'yesterday',
+        roundId: 'none',
+        fix: { lat: 999 },
+        note: `\0${'😱'.repeat(50_000)}`,
+    })
+
+    expect(alert).toMatchObject({
+        raisedAt: NIGHT,
+        round: null,
+        position: null,
+        note: '😱'.repeat(99),
+    })
+})
+
+test("a round that is unknown, a colleague's or a stranger's is dropped", async ({
+    stage,
+    firm,
+}) => {
+    const colleagues = await planDepot(firm)
+    const strangers = await planDepot(await foundFirm(stage, 'Rival Guarding'))
+
+    for (const roundId of [
+        randomUUID(),
+        colleagues.round.id,
+        strangers.round.id,
+    ]) {
+        const guard = await firm.hire('patroller', roundId)
+        expect(await press(guard, { roundId })).toMatchObject({
+            status: 'open',
+            round: null,
+            site: null,
+        })
+    }
+})
+
+test('presses at the same moment, each sent twice, join one emergency', async ({
+    stage,
+    firm,
+}) => {
+    const stamps = Array.from({ length: 20 }, () => firm.guard.stamp())
+
+    const replies = await Promise.all(
+        stamps.flatMap((stamp) => [
+            press(firm.guard, stamp),
+            press(firm.guard, stamp),
+        ]),
+    )
+
+    expect(new Set(replies.map(({ id }) => id)).size).toBe(1)
+    expect(await inboxOf(firm)).toMatchObject([{ presses: 20 }])
+    const stored = await stage.db
+        .selectFrom('sos_presses')
+        .select('id')
+        .execute()
+    expect(new Set(stored.map(({ id }) => id))).toEqual(
+        new Set(stamps.map(({ clientId }) => clientId)),
+    )
+})
+
+test('a press while the resolve note is typed refuses Resolve, and rings', async ({
+    stage,
+    firm,
+}) => {
+    const seen = await acknowledge(
+        firm.operator,
+        await press(firm.guard, { note: 'Two men' }),
+    )
+    const desk = await openLive(stage.url, firm.operator.token)
+    await stage.advance(MINUTE)
+
+    const again = await press(firm.guard)
+
+    await expect(resolve(firm.operator, seen)).rejects.toMatchObject({
+        status: 409,
+        code: 'pressedAgain',
+    })
+    expect(
+        (await desk.next('alert.updated', ({ alert }) => alert.presses === 2))
+            .alert,
+    ).toMatchObject({
+        id: seen.id,
+        status: 'open',
+        acknowledged: null,
+        note: 'Two men',
+        waitingSince: NIGHT + MINUTE,
+    })
+    expect(await resolve(firm.admin, again)).toMatchObject({
+        status: 'resolved',
+    })
+    expect(
+        await stage.db
+            .selectFrom('alerts')
+            .select('first_acknowledged_at')
+            .execute(),
+    ).toEqual([{ first_acknowledged_at: new Date(NIGHT) }])
+})
+
+test('a press that races Resolve always leaves an emergency ringing', async ({
+    firm,
+}) => {
+    let alert = await press(firm.guard)
+    for (let race = 0; race < 30; race++) {
+        const resolving = resolve(firm.operator, alert).catch(() => null)
+        // Resolve has more to do, so every other race gives it a start.
+        if (race % 2) await firm.operator.call(alertsApi.counts)
+        alert = await press(firm.guard)
+        await resolving
+        expect(
+            (await firm.operator.call(alertsApi.current)).alerts,
+        ).toMatchObject([{ id: alert.id, status: 'open' }])
+    }
+})
+
+test('replaying the presses of a resolved emergency reopens nothing', async ({
+    firm,
+}) => {
+    const stamps = [firm.guard.stamp(), firm.guard.stamp()]
+    await press(firm.guard, stamps[0])
+    const resolved = await resolve(
+        firm.operator,
+        await press(firm.guard, stamps[1]),
+    )
+
+    for (const stamp of stamps)
+        expect(await press(firm.guard, stamp)).toEqual(resolved)
+    const next = await press(firm.guard)
+    for (const stamp of stamps)
+        expect(await press(firm.guard, stamp)).toEqual(resolved)
+
+    expect(await inboxOf(firm)).toEqual([next, resolved])
+})
+
+test('an SOS that is 40 minutes late, from a phone an hour fast, shows both times', async ({
+    stage,
+    firm,
+}) => {
+    const call = callerOf(stage.url, firm.guard.token, {
+        [PHONE_TIME_HEADER]: String(NIGHT + HOUR),
+    })
+
+    const alert = await call(sosApi.press, {
+        body: firm.guard.stamp(NIGHT + 20 * MINUTE),
+    })
+
+    expect(alert).toMatchObject({
+        status: 'open',
+        raisedAt: NIGHT - 40 * MINUTE,
+        receivedAt: NIGHT,
+    })
+    expect((await fileOf(firm, alert)).timeline).toMatchObject([
+        { kind: 'raised', at: NIGHT - 40 * MINUTE, by: { name: 'Amara Osei' } },
+        { kind: 'received', at: NIGHT },
+    ])
+})
+
+test('"sent by mistake" resolves nothing, and lasts until the next press', async ({
+    firm,
+}) => {
+    const alert = await press(firm.guard)
+    const takeBack = () =>
+        firm.guard.call(sosApi.mistake, {
+            params: { pressId: alert.id },
+            body: firm.guard.stamp(),
+        })
+
+    await takeBack()
+    expect(await takeBack()).toMatchObject({
+        status: 'open',
+        sentByMistake: true,
+        version: 2,
+    })
+    expect(await press(firm.guard)).toMatchObject({ sentByMistake: false })
+    expect(await takeBack()).toMatchObject({ sentByMistake: false })
+})
+
+test("one guard cannot read or take back another's press", async ({ firm }) => {
+    const { id } = await press(firm.guard)
+    const other = await firm.hire('patroller', 'Ben Okafor')
+    const params = { pressId: id }
+
+    await expect(press(other, { clientId: id })).rejects.toMatchObject({
+        code: 'clientIdInUse',
+    })
+    await expect(
+        other.call(sosApi.mistake, { params, body: other.stamp() }),
+    ).rejects.toMatchObject({ status: 404 })
+    await expect(
+        other.call(sosApi.locate, {
+            params,
+            body: { fix: fixAt({ lat: 1, lng: 1 }, NIGHT) },
+        }),
+    ).rejects.toMatchObject({ status: 404 })
+    expect(await inboxOf(firm)).toMatchObject([{ version: 1 }])
+})
+
+test('only a signed-in patroller can press', async ({ stage, firm }) => {
+    const gone = await firm.hire('patroller', 'Ben Okafor')
+    await firm.admin.call(usersApi.deactivate, {
+        params: { userId: gone.id },
+        body: {},
+    })
+    const nobody = { ...gone, call: callerOf(stage.url) }
+
+    await expect(press(gone)).rejects.toMatchObject({ status: 401 })
+    await expect(press(nobody, { clientId: 7 })).rejects.toMatchObject({
+        status: 401,
+    })
+    await expect(press(firm.operator)).rejects.toMatchObject({ status: 403 })
+    await expect(press(firm.guard, { clientId: 7 })).rejects.toMatchObject({
+        status: 400,
+        code: 'invalidFields',
+    })
+    stage.clock.set(NIGHT + 31 * DAY)
+    await expect(press(firm.guard)).rejects.toMatchObject({ status: 401 })
+    expect(await stage.db.selectFrom('alerts').select('id').execute()).toEqual(
+        [],
+    )
+})
+
+test('an SOS waits neither for the usual pool nor for a lock on its round, site or sender', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    const desk = await openLive(stage.url, firm.operator.token)
+    const { pool } = stage.server.app.context.database
+    const backlog = await Promise.all(
+        Array.from({ length: pool.options.max }, () =>
+            stage.db.startTransaction().execute(),
+        ),
+    )
+    try {
+        await sql`select from rounds, sites, users, organisations, tokens for update`.execute(
+            backlog[0]!,
+        )
+
+        await press(firm.guard, { roundId: round.id })
+        await press(firm.guard)
+
+        expect((await desk.next('alert.updated')).alert).toMatchObject({
+            presses: 2,
+            round: { id: round.id },
+        })
+    } finally {
+        await Promise.all(backlog.map((open) => open.rollback().execute()))
+    }
+})

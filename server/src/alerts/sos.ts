@@ -1,0 +1,179 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { sosApi, type SosPress } from '@wardline/domain/alerts/sosApi'
+import type { Position } from '@wardline/domain/geo/position'
+import {
+    type Arrival,
+    correctedPosition,
+    correctedTime,
+} from '@wardline/domain/time/capture'
+import { entitled, type Member } from '../auth/admit.ts'
+import { bearerOf, hashOfToken } from '../auth/tokens.ts'
+import type { Context } from '../platform/context.ts'
+import type { Database, Db } from '../platform/database.ts'
+import { found, Refusal } from '../platform/refusal.ts'
+import { handleOne } from './handling.ts'
+import { selectAlert } from './inboxQueries.ts'
+import { insertEmergency, type Opening } from './openingQueries.ts'
+import { revise } from './revising.ts'
+import {
+    insertPosition,
+    insertPress,
+    lockLiveEmergency,
+    selectDeskIsConnected,
+    selectPress,
+} from './sosQueries.ts'
+import type { AlertChange, AlertRow, PressRow } from './tables.ts'
+import { deadlinesOfPress, pressingAgain, takingBack } from './transitions.ts'
+import { selectWhereabouts } from './whereaboutsQueries.ts'
+import { alertOf } from './wire.ts'
+
+const TRIES_AT_A_PRESS = 5
+
+export async function admitPatroller(
+    { emergencyDb }: Database,
+    token: string,
+    now: number,
+): Promise<Member> {
+    return entitled(
+        await bearerOf(emergencyDb, token, now),
+        sosApi.press.access,
+    )
+}
+
+/** An older fix never replaces a newer one. Outside a round, the site follows the position. */
+async function movedTo(
+    db: Db,
+    alert: AlertRow,
+    position: Position | null,
+): Promise<AlertChange> {
+    if (!position || position.at < (alert.position?.at ?? 0)) return {}
+    const { round_name, ...whereabouts } = await selectWhereabouts(db, {
+        orgId: alert.org_id,
+        roundId: alert.round_id,
+        position,
+    })
+    return { ...whereabouts, position }
+}
+
+/** Answers a press that opened nothing. Undefined where it is new and there is no longer an emergency to join. */
+async function repeatOrJoin(
+    db: Db,
+    processId: string,
+    patroller: Member,
+    { pressId, position, note, pressedAt, timeUnverified, now }: Opening,
+): Promise<AlertRow | undefined> {
+    const { orgId } = patroller
+    // The lock comes first, so that a copy of this press that got there earlier is seen.
+    const live = await lockLiveEmergency(db, patroller)
+    const known = await selectPress(db, pressId)
+    if (known) {
+        const alert = await selectAlert(db, orgId, known.alert_id)
+        if (alert?.patroller_id !== patroller.id)
+            throw new Refusal(409, 'clientIdInUse')
+        return alert
+    }
+    if (!live) return undefined
+    const press: PressRow = {
+        id: pressId,
+        alert_id: live.id,
+        number: live.presses + 1,
+        position,
+        note,
+        at: pressedAt,
+        received_at: now,
+        time_unverified: timeUnverified,
+    }
+    await insertPress(db, press)
+    const deskConnected = await selectDeskIsConnected(db, {
+        orgId,
+        processId,
+        now,
+    })
+    const { change, entries } = pressingAgain(live, press, deskConnected)
+    const moved = await movedTo(db, live, position)
+    return revise(
+        db,
+        live,
+        { change: { ...change, ...moved }, entries },
+        now.getTime(),
+    )
+}
+
+/** Admits its caller itself, so that nothing on the way waits for the usual pool. */
+export async function pressSos(
+    database: Database,
+    token: string,
+    { clientId, capture, roundId, fix, note }: SosPress,
+    arrival: Arrival,
+): Promise<Alert> {
+    const now = arrival.receivedAt
+    const opening: Opening = {
+        ...deadlinesOfPress(now),
+        tokenHash: hashOfToken(token),
+        pressId: clientId,
+        roundId,
+        position: fix && correctedPosition(fix, arrival),
+        note,
+        pressedAt: new Date(capture ? correctedTime(capture.at, arrival) : now),
+        timeUnverified: capture?.unverified ?? true,
+        now: new Date(now),
+    }
+    // It goes round again only where the live emergency was resolved between the two steps.
+    for (let tried = 0; tried < TRIES_AT_A_PRESS; tried++) {
+        const opened = await insertEmergency(database, opening)
+        if (opened) return alertOf(opened)
+        const patroller = await admitPatroller(database, token, now)
+        const joined = await database.emergencyDb
+            .transaction()
+            .execute((db) =>
+                repeatOrJoin(db, database.processId, patroller, opening),
+            )
+        if (joined) return alertOf(joined)
+    }
+    throw new Refusal(409, 'clientIdInUse')
+}
+
+/** Runs the SOS statement, with no press, on each idle connection. A dead one is replaced before a press can meet it. */
+export async function rehearseSos(database: Database): Promise<void> {
+    const length = Math.max(1, database.emergencyPool.idleCount)
+    await Promise.all(
+        Array.from({ length }, () => insertEmergency(database, null)),
+    )
+}
+
+function requireOwn(alert: AlertRow, patroller: Member): void {
+    if (alert.patroller_id !== patroller.id) throw new Refusal(404, 'notFound')
+}
+
+export async function refreshPosition(
+    context: Context,
+    patroller: Member,
+    pressId: string,
+    position: Position,
+): Promise<Alert> {
+    const press = found(await selectPress(context.db, pressId))
+    return handleOne(
+        context,
+        patroller,
+        press.alert_id,
+        async (alert, _now, db) => {
+            requireOwn(alert, patroller)
+            return alert.status !== 'resolved' &&
+                (await insertPosition(db, alert.id, position))
+                ? { change: await movedTo(db, alert, position), entries: [] }
+                : null
+        },
+    )
+}
+
+export async function reportMistake(
+    context: Context,
+    patroller: Member,
+    pressId: string,
+): Promise<Alert> {
+    const press = found(await selectPress(context.db, pressId))
+    return handleOne(context, patroller, press.alert_id, (alert) => {
+        requireOwn(alert, patroller)
+        return takingBack(alert, press)
+    })
+}

@@ -1,0 +1,206 @@
+import {
+    MAIL_AFTER,
+    REMIND_AFTER,
+    RENOTIFY_EVERY,
+} from '@wardline/domain/alerts/escalation'
+import type { Named } from '@wardline/domain/api/fields'
+import { Refusal } from '../platform/refusal.ts'
+import type { Revision } from './revising.ts'
+import type { AlertChange, AlertRow, PressRow } from './tables.ts'
+
+/** The deadlines that a press sets going. */
+export function deadlinesOfPress(now: number): {
+    notifyDueAt: Date
+    mailDueAt: Date
+} {
+    return {
+        notifyDueAt: new Date(now + RENOTIFY_EVERY),
+        mailDueAt: new Date(now + MAIL_AFTER),
+    }
+}
+
+/** A further press rings until it is acknowledged anew, and never puts off a mail that is already due. */
+export function pressingAgain(
+    alert: AlertRow,
+    press: PressRow,
+    deskConnected: boolean,
+): Revision {
+    const { notifyDueAt, mailDueAt } = deadlinesOfPress(
+        press.received_at.getTime(),
+    )
+    return {
+        change: {
+            status: 'open',
+            presses: press.number,
+            note: press.note ?? alert.note,
+            sent_by_mistake: false,
+            shown_on_desks: 0,
+            no_desk: !deskConnected,
+            reminding: false,
+            waiting_since: press.received_at,
+            notified_at: press.received_at,
+            notify_due_at: notifyDueAt,
+            mail_due_at: alert.mail_due_at ?? mailDueAt,
+            acknowledged_at: null,
+            acknowledged_by: null,
+            acknowledged_by_name: null,
+        },
+        entries: [
+            {
+                kind: 'pressed_again',
+                at: press.at.getTime(),
+                byId: alert.patroller_id,
+                text: press.note,
+            },
+            { kind: 'received' },
+        ],
+    }
+}
+
+/** Only the latest press can be taken back, so a delayed "by mistake" never talks down a real call. */
+export function takingBack(alert: AlertRow, press: PressRow): Revision | null {
+    if (
+        alert.status === 'resolved' ||
+        alert.sent_by_mistake ||
+        press.number !== alert.presses
+    )
+        return null
+    return {
+        change: { sent_by_mistake: true },
+        entries: [{ kind: 'sent_by_mistake', byId: alert.patroller_id }],
+    }
+}
+
+export function showing(alert: AlertRow, by: Named): Revision {
+    const count = alert.shown_on_desks + 1
+    return {
+        change: { shown_on_desks: count, no_desk: false },
+        entries: [{ kind: 'shown', byId: by.id, count }],
+    }
+}
+
+function attendedTo(alert: AlertRow, now: number): AlertChange {
+    return alert.type === 'emergency'
+        ? { reminding: false, notify_due_at: new Date(now + REMIND_AFTER) }
+        : {}
+}
+
+function alreadyResolved({ resolved_by_name: name }: AlertRow): Refusal {
+    return name === null
+        ? new Refusal(409, 'alertResolvedItself')
+        : new Refusal(409, 'alertResolved', { name })
+}
+
+function taking(alert: AlertRow, by: Named, now: number): Revision {
+    return {
+        change: {
+            ...attendedTo(alert, now),
+            status: 'acknowledged',
+            first_acknowledged_at: alert.first_acknowledged_at ?? new Date(now),
+            acknowledged_at: new Date(now),
+            acknowledged_by: by.id,
+            acknowledged_by_name: by.name,
+            no_desk: false,
+            mail_due_at: null,
+            mailed_at: null,
+        },
+        entries: [{ kind: 'acknowledged', byId: by.id }],
+    }
+}
+
+/** The first to acknowledge owns the alert. The owner acknowledging again answers a reminder. */
+export function acknowledging(
+    alert: AlertRow,
+    by: Named,
+    now: number,
+): Revision | null {
+    if (alert.status === 'open') return taking(alert, by, now)
+    if (alert.status === 'resolved') throw alreadyResolved(alert)
+    if (alert.acknowledged_by !== by.id)
+        throw new Refusal(409, 'alertTaken', {
+            name: alert.acknowledged_by_name ?? '',
+        })
+    if (!alert.reminding) return null
+    return {
+        change: attendedTo(alert, now),
+        entries: [{ kind: 'acknowledged', byId: by.id }],
+    }
+}
+
+/** A note is kept whatever the status, since someone else may have resolved the alert while it was typed. */
+export function noting(
+    alert: AlertRow,
+    by: Named,
+    note: string,
+    now: number,
+): Revision {
+    return {
+        change: alert.status === 'acknowledged' ? attendedTo(alert, now) : {},
+        entries: [{ kind: 'note', byId: by.id, text: note }],
+    }
+}
+
+export interface Resolution {
+    readonly note: string
+    /** How many presses the operator had seen. */
+    readonly presses: number
+}
+
+export function resolving(
+    alert: AlertRow,
+    by: Named,
+    { note, presses }: Resolution,
+    now: number,
+): Revision | null {
+    // The same request again, because its reply was lost.
+    if (alert.resolved_by === by.id && alert.resolved_note === note) return null
+    if (alert.status === 'resolved') throw alreadyResolved(alert)
+    if (alert.type === 'emergency' && alert.presses !== presses)
+        throw new Refusal(409, 'pressedAgain')
+    const taken = alert.status === 'open' ? taking(alert, by, now) : null
+    return {
+        change: {
+            ...taken?.change,
+            status: 'resolved',
+            reminding: false,
+            notify_due_at: null,
+            resolved_at: new Date(now),
+            resolved_by: by.id,
+            resolved_by_name: by.name,
+            resolved_note: note,
+        },
+        entries: [
+            ...(taken?.entries ?? []),
+            { kind: 'resolved', byId: by.id, text: note },
+        ],
+    }
+}
+
+export function notifyingAgain(alert: AlertRow, now: number): Revision {
+    const reminding = alert.status === 'acknowledged'
+    return {
+        change: {
+            reminding,
+            notified_at: new Date(now),
+            notify_due_at: new Date(
+                now + (reminding ? REMIND_AFTER : RENOTIFY_EVERY),
+            ),
+        },
+        entries: [{ kind: reminding ? 'reminded' : 'renotified' }],
+    }
+}
+
+export function mailing(
+    alert: AlertRow & { readonly deskConnected: boolean },
+    addresses: number,
+    now: number,
+): Revision {
+    return {
+        change: {
+            mail_due_at: null,
+            mailed_at: new Date(now),
+            no_desk: !alert.deskConnected && alert.shown_on_desks === 0,
+        },
+        entries: [{ kind: 'mailed', count: addresses }],
+    }
+}

@@ -1,0 +1,86 @@
+import { MINUTE } from '@wardline/domain/time/units'
+import { expect } from 'vitest'
+import { openLive } from '../../../dev/server/liveClient.ts'
+import { PRESENCE_LIFE } from '../live/presence.ts'
+import { acknowledge, entriesOf, fileOf, press } from '../test/emergencies.ts'
+import { test, through } from '../test/faultScenario.ts'
+
+test('an SOS posted to one process rings on the other, and each deadline fires once', async ({
+    pair,
+}) => {
+    const { cluster, firm, frail, sound } = pair
+    const desk = await openLive(frail.url, firm.operator.token)
+    const first = await press(firm.guard)
+    expect((await desk.next('alert.created')).alert).toEqual({
+        ...first,
+        noDesk: false,
+    })
+    await openLive(sound.url, firm.admin.token)
+    const alerts = [first]
+    while (alerts.length < 12)
+        alerts.push(
+            await press(await firm.hire('patroller', `Guard ${alerts.length}`)),
+        )
+
+    await cluster.advance(MINUTE, [sound, frail])
+    await cluster.advance(MINUTE, [sound, frail])
+    for (const alert of alerts)
+        await acknowledge(through(frail, firm.operator), alert)
+    await cluster.advance(10 * MINUTE, [sound, frail])
+
+    for (const alert of alerts)
+        expect((await entriesOf(firm, alert)).join(' ')).toBe(
+            'raised received renotified renotified mailed acknowledged reminded',
+        )
+    expect(cluster.mailbox.mails).toHaveLength(2 * alerts.length)
+})
+
+test('the desks of a killed process soon stop counting, and the mail goes then', async ({
+    pair,
+}) => {
+    const { cluster, firm, frail, sound } = pair
+    await openLive(frail.url, firm.operator.token)
+    await cluster.advance(5 * MINUTE, [sound, frail])
+    await expect
+        .poll(() =>
+            cluster.db.selectFrom('desk_presence').select('seen_at').execute(),
+        )
+        .toEqual([{ seen_at: new Date(cluster.clock.now()) }])
+    await frail.kill()
+
+    const alert = await press(firm.guard)
+    await cluster.advance(PRESENCE_LIFE - 1, [sound])
+    expect(cluster.mailbox.mails).toEqual([])
+    await cluster.advance(1, [sound])
+
+    expect(cluster.mailbox.mails).toHaveLength(2)
+    expect((await fileOf(firm, alert)).alert.noDesk).toBe(true)
+})
+
+test('a mail server that is down delays only the mail, which outlives its process', async ({
+    pair,
+}) => {
+    const { cluster, firm, frail, sound } = pair
+    cluster.mailbox.setDown(true)
+    const alert = await press(firm.guard)
+    await cluster.advance(0, [frail])
+    await frail.kill()
+
+    const desk = await openLive(sound.url, firm.operator.token)
+    await cluster.advance(MINUTE, [sound])
+    await desk.next(
+        'alert.updated',
+        (frame) => frame.alert.notifiedAt === cluster.clock.now(),
+    )
+    expect(await acknowledge(firm.operator, alert)).toMatchObject({
+        status: 'acknowledged',
+    })
+    expect(cluster.mailbox.mails).toEqual([])
+
+    cluster.mailbox.setDown(false)
+    await cluster.advance(MINUTE, [sound])
+    expect(new Set(cluster.mailbox.mails.map(({ to }) => to))).toEqual(
+        new Set([firm.operator.email, firm.admin.email]),
+    )
+    expect(cluster.mailbox.mails).toHaveLength(2)
+})

@@ -1,0 +1,181 @@
+import { signInApi } from '@wardline/domain/accounts/signInApi'
+import { alertsApi } from '@wardline/domain/alerts/api'
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { CLOSED_SIGNED_OUT } from '@wardline/domain/live/frames'
+import { sql } from 'kysely'
+import { expect } from 'vitest'
+import type { Firm } from '../../../dev/server/firm.ts'
+import {
+    dialLive,
+    type LiveClient,
+    openLive,
+} from '../../../dev/server/liveClient.ts'
+import { acknowledge, press, resolve } from '../test/emergencies.ts'
+import { persistently, test, through } from '../test/faultScenario.ts'
+
+function unresolvedOn({ alerts }: LiveClient) {
+    return new Set(
+        alerts.values().filter(({ status }) => status !== 'resolved'),
+    )
+}
+
+function hireGuards(firm: Firm, length: number) {
+    return Promise.all(
+        Array.from({ length }, (_, index) =>
+            firm.hire('patroller', `Guard ${index}`),
+        ),
+    )
+}
+
+/** Resolves one emergency and raises others, and gives back what is then unresolved. */
+async function carryOn(firm: Firm, earlier: Alert) {
+    await resolve(firm.operator, earlier)
+    const raised = await Promise.all(
+        (await hireGuards(firm, 4)).map((guard) => press(guard)),
+    )
+    return new Set([await acknowledge(firm.operator, raised.pop()!), ...raised])
+}
+
+test.for(['ended', 'stalled'])(
+    'after LISTEN is %s, open sockets catch up and a revoked one closes',
+    async (fault, { pair }) => {
+        const { firm, frail, sound, link } = pair
+        const earlier = await press(firm.guard)
+        const desks = await Promise.all(
+            [frail, sound].map(({ url }) => openLive(url, firm.operator.token)),
+        )
+        const phone = await openLive(frail.url, firm.guard.token)
+        const leaver = await openLive(frail.url, firm.admin.token)
+
+        link.stall('wardline-listen')
+        await firm.admin.call(signInApi.signOut)
+        const unresolved = await carryOn(firm, earlier)
+        if (fault === 'ended') link.end('wardline-listen')
+
+        for (const desk of desks)
+            await expect.poll(() => unresolvedOn(desk)).toEqual(unresolved)
+        await expect
+            .poll(() => phone.alerts.get(earlier.id)?.status)
+            .toBe('resolved')
+        expect(await leaver.closed).toBe(CLOSED_SIGNED_OUT)
+    },
+)
+
+test('while the database link is cut no desk is told that it is live, and afterwards none has missed anything', async ({
+    pair,
+}) => {
+    const { firm, frail, link } = pair
+    const earlier = await press(firm.guard)
+    const desk = await openLive(frail.url, firm.operator.token)
+    await desk.next('heartbeat')
+
+    link.cut()
+    const stamp = firm.guard.stamp()
+    await expect(
+        press(through(frail, firm.guard), stamp),
+    ).rejects.toMatchObject({ status: 500 })
+    await expect(openLive(frail.url, firm.admin.token)).rejects.toThrow('1013')
+    const heard = desk.frames.length
+    const unresolved = await carryOn(firm, earlier)
+    expect(await desk.closed).toBe(1013)
+    expect(desk.frames).toHaveLength(heard)
+
+    link.restore()
+    unresolved.add(
+        await persistently(() => press(through(frail, firm.guard), stamp)),
+    )
+    const again = await persistently(() =>
+        openLive(frail.url, firm.operator.token),
+    )
+    expect(unresolvedOn(again)).toEqual(unresolved)
+})
+
+test('stalled connections in both pools are given up and replaced', async ({
+    pair: { firm, frail, link },
+}) => {
+    const [guard, operator] = [
+        through(frail, firm.guard),
+        through(frail, firm.operator),
+    ]
+    await Promise.all([1, 2, 3].map(() => press(guard)))
+    await operator.call(alertsApi.counts)
+    const stamp = guard.stamp()
+
+    link.stall()
+
+    const alert = await persistently(() => press(guard, stamp))
+    expect(
+        await persistently(() => acknowledge(operator, alert)),
+    ).toMatchObject({ presses: 4, status: 'acknowledged' })
+    expect(frail.loggedErrors.join()).toContain('PostgreSQL was silent')
+})
+
+test('a server that falls silent holding an emergency does not keep it locked', async ({
+    pair,
+}) => {
+    const { cluster, firm, frail, link } = pair
+    const alert = await press(firm.guard)
+    const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
+
+    await cluster.db.transaction().execute(async (db) => {
+        await sql`select from alerts for update`.execute(db)
+        acknowledge(through(frail, firm.operator), alert).catch(() => null)
+        await expect
+            .poll(async () => (await waiting.execute(cluster.db)).rows)
+            .toHaveLength(1)
+        link.stall()
+    })
+
+    const stamp = firm.guard.stamp()
+    expect(await persistently(() => press(firm.guard, stamp))).toMatchObject({
+        presses: 2,
+        version: 2,
+    })
+})
+
+test('a server killed among presses loses none and doubles none', async ({
+    pair: { firm, frail, sound },
+}) => {
+    const guards = await hireGuards(firm, 40)
+    const doomed = await openLive(frail.url, firm.operator.token)
+    const survivor = await openLive(sound.url, firm.admin.token)
+
+    const pressing = guards.map((guard) => {
+        const stamp = guard.stamp()
+        return press(through(frail, guard), stamp).catch(() =>
+            press(guard, stamp),
+        )
+    })
+    await survivor.next('alert.created')
+    await frail.kill()
+
+    const raised = new Set(await Promise.all(pressing))
+    expect([...raised].map(({ presses }) => presses)).toEqual(
+        guards.map(() => 1),
+    )
+    expect(await doomed.closed).toBe(1006)
+    expect(
+        unresolvedOn(await openLive(sound.url, firm.operator.token)),
+    ).toEqual(raised)
+    await expect.poll(() => unresolvedOn(survivor)).toEqual(raised)
+    expect(
+        survivor.frames.filter(({ type }) => type === 'alert.created'),
+    ).toHaveLength(40)
+})
+
+test('a client that never says hello, or stops answering, is let go', async ({
+    pair: { firm, frail },
+}) => {
+    const answering = await openLive(frail.url, firm.admin.token)
+    const mute = await dialLive(frail.url)
+    const asleep = await openLive(frail.url, firm.operator.token)
+
+    asleep.socket.removeAllListeners('message')
+
+    expect(await Promise.all([mute.closed, asleep.closed])).toEqual([
+        1008, 1006,
+    ])
+    await frail.stop()
+    expect(await answering.closed).toBe(1001)
+    expect(await press(firm.guard)).toMatchObject({ noDesk: true })
+})

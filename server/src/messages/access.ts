@@ -1,0 +1,30 @@
+import type { Member } from '../auth/admit.ts'
+import type { Db } from '../platform/database.ts'
+import { Refusal } from '../platform/refusal.ts'
+import { reachableRound } from '../rounds/access.ts'
+import { selectPressedEmergency } from './accessQueries.ts'
+
+export interface ReachedThread {
+    /** The id of the round, or of an emergency outside a round. */
+    readonly id: string
+    readonly roundId: string | null
+}
+
+/** A thread is named by its round, or by any SOS press in it, since a phone knows that id before any reply. */
+export async function reachableThread(
+    db: Db,
+    member: Member,
+    threadId: string,
+): Promise<ReachedThread> {
+    const emergency = await selectPressedEmergency(db, member.orgId, threadId)
+    if (!emergency) {
+        await reachableRound(db, member, threadId)
+        return { id: threadId, roundId: threadId }
+    }
+    if (member.role === 'patroller' && emergency.patroller_id !== member.id)
+        throw new Refusal(404, 'notFound')
+    return {
+        id: emergency.round_id ?? emergency.id,
+        roundId: emergency.round_id,
+    }
+}

@@ -1,0 +1,307 @@
+import { randomUUID } from 'node:crypto'
+import { messagesApi } from '@wardline/domain/messages/api'
+import type { Message } from '@wardline/domain/messages/schemas'
+import { HOUR, MINUTE } from '@wardline/domain/time/units'
+import { sql } from 'kysely'
+import { expect } from 'vitest'
+import { planDepot, uploadPhoto } from '../../../dev/server/depot.ts'
+import { type Actor, foundFirm } from '../../../dev/server/firm.ts'
+import { openLive } from '../../../dev/server/liveClient.ts'
+import { startRound, walkRound } from '../../../dev/server/walking.ts'
+import { inboxOf, press, resolve } from '../test/emergencies.ts'
+import { NIGHT, test } from '../test/scenario.ts'
+import { wholeThread } from './operations.ts'
+
+function say(actor: Actor, threadId: string, body: string, changes = {}) {
+    return actor.call(messagesApi.send, {
+        params: { threadId },
+        body: { ...actor.stamp(), body, photoId: null, ...changes },
+    })
+}
+
+function edit(
+    actor: Actor,
+    { threadId, id }: Message,
+    body: string,
+    stamp = actor.stamp(),
+) {
+    return actor.call(messagesApi.edit, {
+        params: { threadId, messageId: id },
+        body: { ...stamp, body },
+    })
+}
+
+function remove(actor: Actor, { threadId, id }: Message) {
+    return actor.call(messagesApi.remove, {
+        params: { threadId, messageId: id },
+        body: actor.stamp(),
+    })
+}
+
+function read(actor: Actor, threadId: string, cursor?: string) {
+    return actor.call(messagesApi.read, {
+        params: { threadId },
+        query: { cursor },
+    })
+}
+
+function markRead(actor: Actor, { threadId, id }: Message) {
+    return actor.call(messagesApi.markRead, {
+        params: { threadId },
+        body: { messageId: id },
+    })
+}
+
+function unread(...actors: Actor[]) {
+    return Promise.all(
+        actors.map(async ({ call }) => (await call(messagesApi.unread)).unread),
+    )
+}
+
+const LOCKED = { status: 409, code: 'threadLocked' }
+
+test('a guard and the desk talk, and each side has its own unread count', async ({
+    stage,
+    firm,
+}) => {
+    const { guard, operator, admin } = firm
+    const { round } = await planDepot(firm)
+    const phone = await openLive(stage.url, guard.token)
+    expect((await read(operator, round.id)).thread).toMatchObject({
+        roundName: 'Night perimeter',
+        patroller: { name: 'Amara Osei' },
+        latest: null,
+    })
+
+    const photoId = await uploadPhoto(guard, 'Gate', round.id)
+    const first = await say(guard, round.id, 'The gate is open.', { photoId })
+    await say(guard, round.id, 'Shall I close it?')
+    const answer = await say(operator, round.id, 'Yes, please.')
+
+    await phone.next('thread.changed', ({ newFrom }) => newFrom === operator.id)
+    expect(first).toMatchObject({ photoId, fromDesk: false })
+    expect(await unread(guard, operator, admin)).toEqual([1, 2, 2])
+    await markRead(admin, first)
+    await markRead(guard, answer)
+    expect(await unread(guard, operator)).toEqual([0, 1])
+    expect(
+        (await operator.call(messagesApi.threads, { query: {} })).items,
+    ).toMatchObject([
+        { id: round.id, siteName: 'Harbour Depot', unread: 1, latest: answer },
+    ])
+})
+
+test('a write sent twice is applied once', async ({ firm }) => {
+    const { guard, operator } = firm
+    const { round } = await planDepot(firm)
+    const [sending, editing] = [guard.stamp(), guard.stamp()]
+    const [message, copy] = await Promise.all([
+        say(guard, round.id, 'One', sending),
+        say(guard, round.id, 'One', sending),
+    ])
+    expect(copy).toEqual(message)
+
+    await edit(guard, message, 'Two', editing)
+    await edit(guard, message, 'Three')
+    await edit(guard, message, 'Two', editing)
+    expect((await read(operator, round.id)).messages.items).toMatchObject([
+        { body: 'Three', editedAt: NIGHT },
+    ])
+
+    await Promise.all([remove(guard, message), remove(guard, message)])
+    await say(guard, round.id, 'One', sending)
+    expect((await read(operator, round.id)).messages.items).toEqual([])
+    expect(await unread(operator)).toEqual([0])
+    await expect(edit(guard, message, 'Four')).rejects.toMatchObject({
+        status: 404,
+    })
+    await expect(say(operator, round.id, 'One', sending)).rejects.toMatchObject(
+        { code: 'clientIdInUse' },
+    )
+})
+
+test('Submit locks messages, in the API and in the database, but new ones are accepted', async ({
+    stage,
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    const message = await edit(
+        guard,
+        await say(guard, round.id, 'Al quiet'),
+        'All quiet',
+    )
+    await stage.advance(MINUTE)
+    await walkRound(guard, round)
+
+    await expect(remove(guard, message)).rejects.toMatchObject(LOCKED)
+    await expect(
+        edit(guard, message, 'Backdated', guard.stamp(NIGHT)),
+    ).rejects.toMatchObject(LOCKED)
+    for (const statement of [
+        "update messages set body = 'Rewritten'",
+        'update messages set deleted_at = at',
+        'update messages set from_desk = true',
+        'delete from messages',
+    ])
+        await expect(
+            sql.raw(statement).execute(stage.db),
+            statement,
+        ).rejects.toThrow('audit record')
+    const late = await say(guard, round.id, 'One more thing')
+    expect(await wholeThread(stage.db, round.id)).toEqual([message, late])
+    expect((await read(guard, round.id)).thread.lockedAt).toBe(NIGHT + MINUTE)
+})
+
+test('an edit that syncs after the window is judged by when it was captured', async ({
+    stage,
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    const message = await say(guard, round.id, 'Door 4')
+    await stage.advance(2 * HOUR)
+    const setBack = {
+        clientId: randomUUID(),
+        capture: { at: NIGHT, unverified: true },
+    }
+
+    await expect(
+        edit(guard, message, 'Door 6', guard.stamp(round.windowEnd)),
+    ).rejects.toMatchObject(LOCKED)
+    await expect(edit(guard, message, 'Door 6', setBack)).rejects.toMatchObject(
+        LOCKED,
+    )
+    await expect(
+        edit(
+            guard,
+            await say(guard, round.id, 'Late'),
+            'Later',
+            guard.stamp(NIGHT),
+        ),
+    ).rejects.toMatchObject(LOCKED)
+    expect(
+        await edit(guard, message, 'Door 5', guard.stamp(round.windowEnd - 1)),
+    ).toMatchObject({ body: 'Door 5' })
+})
+
+test('an emergency outside a round has a thread that any of its presses names', async ({
+    firm,
+}) => {
+    const { guard, operator } = firm
+    await press(guard)
+    const second = guard.stamp()
+    const alert = await press(guard, second)
+
+    await say(operator, alert.threadId, 'Can you talk?')
+    expect(await unread(guard)).toEqual([1])
+    const answer = await say(guard, second.clientId, 'No')
+    await edit(guard, answer, 'No. Hiding.')
+    await resolve(operator, alert)
+
+    expect((await read(guard, alert.id)).thread).toMatchObject({
+        id: alert.id,
+        roundName: null,
+        patroller: { id: guard.id },
+        lockedAt: NIGHT,
+        latest: { body: 'No. Hiding.' },
+    })
+    await expect(remove(guard, answer)).rejects.toMatchObject(LOCKED)
+})
+
+test('threads and messages belong to their own people', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    const colleague = await firm.hire('patroller', 'Ben Okafor')
+    const rival = await foundFirm(stage, 'Rival Guarding')
+    const message = await say(firm.guard, round.id, 'Private')
+    const emergency = await press(firm.guard)
+    await press(colleague, { clientId: round.id })
+
+    for (const outsider of [colleague, rival.operator]) {
+        for (const threadId of [round.id, emergency.id]) {
+            await expect(read(outsider, threadId)).rejects.toMatchObject({
+                status: 404,
+            })
+            await expect(
+                say(outsider, threadId, 'Hello'),
+            ).rejects.toMatchObject({ status: 404 })
+        }
+        expect(
+            (await outsider.call(messagesApi.threads, { query: {} })).items,
+        ).toEqual([])
+    }
+    await expect(remove(firm.admin, message)).rejects.toMatchObject({
+        code: 'notYourMessage',
+    })
+    await expect(say(firm.guard, round.id, ' ')).rejects.toMatchObject({
+        status: 400,
+    })
+    await expect(
+        say(firm.guard, round.id, 'Look', { photoId: randomUUID() }),
+    ).rejects.toMatchObject({ status: 404 })
+})
+
+test("once a round is claimed, the desk's messages wait for the one who walks it", async ({
+    firm,
+}) => {
+    const fellow = await firm.hire('patroller', 'Ben Okafor')
+    const { round } = await planDepot(firm, {
+        plan: { assigneeIds: [firm.guard.id, fellow.id] },
+    })
+    const message = await say(firm.operator, round.id, 'Check the roof.')
+    expect(await unread(firm.guard, fellow)).toEqual([1, 1])
+
+    await startRound(firm.guard, round)
+    await markRead(fellow, message)
+
+    expect(await unread(firm.guard, fellow)).toEqual([1, 0])
+})
+
+test('a message from a silent phone restores contact', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    await startRound(firm.guard, round)
+    await stage.advance(6 * MINUTE)
+
+    await say(firm.guard, round.id, 'I was in the basement.')
+
+    expect(await inboxOf(firm)).toMatchObject([
+        { facts: { type: 'lost_contact' }, status: 'resolved' },
+    ])
+})
+
+test('threads and messages page from the latest', async ({ firm }) => {
+    const { guard, operator } = firm
+    const threadIds: string[] = []
+    const sent: Message[] = []
+    for (let count = 0; count < 32; count++) {
+        const { id } = await resolve(operator, await press(guard))
+        threadIds.unshift((await say(guard, id, 'Sorry')).threadId)
+    }
+    const oldest = threadIds.pop()!
+    for (let count = 0; count < 30; count++)
+        sent.unshift(await say(operator, oldest, String(count)))
+
+    const first = await guard.call(messagesApi.threads, { query: {} })
+    const second = await guard.call(messagesApi.threads, {
+        query: { cursor: first.next! },
+    })
+    expect([...first.items, ...second.items].map(({ id }) => id)).toEqual([
+        oldest,
+        ...threadIds,
+    ])
+    const { messages } = await read(guard, oldest)
+    expect(messages.items).toEqual(sent)
+    expect((await read(guard, oldest, messages.next!)).messages).toMatchObject({
+        items: [{ body: 'Sorry' }],
+        next: null,
+    })
+    await expect(read(guard, oldest, 'nonsense')).rejects.toMatchObject({
+        code: 'staleCursor',
+    })
+})

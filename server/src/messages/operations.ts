@@ -1,0 +1,123 @@
+import {
+    instantInQuery,
+    type Page,
+    PAGE_SIZE,
+} from '@wardline/domain/api/fields'
+import type { Message, Thread } from '@wardline/domain/messages/schemas'
+import { siteClockAround } from '@wardline/domain/time/zones'
+import { z } from 'zod'
+import { namedOrNull } from '../alerts/wire.ts'
+import type { Member } from '../auth/admit.ts'
+import type { Db } from '../platform/database.ts'
+import { found, Refusal } from '../platform/refusal.ts'
+import { reachableThread } from './access.ts'
+import { messageOf, selectMessages } from './queries.ts'
+import {
+    selectThread,
+    selectThreads,
+    selectUnreadCount,
+    type ThreadRow,
+} from './threadQueries.ts'
+
+const serial = z.coerce.number().int().min(1)
+const messageCursor = z.tuple([serial]).transform(([seq]) => seq)
+const threadCursor = z
+    .tuple([instantInQuery, serial])
+    .transform(([at, seq]) => ({ at: new Date(at), seq }))
+
+function placeAt<Place>(
+    schema: z.ZodType<Place>,
+    cursor: string | undefined,
+): Place | null {
+    if (!cursor) return null
+    const { data, success } = schema.safeParse(cursor.split('_'))
+    if (!success) throw new Refusal(400, 'staleCursor')
+    return data
+}
+
+async function threadsOf(db: Db, rows: ThreadRow[]): Promise<Thread[]> {
+    const ids = rows.flatMap((row) => row.latest_id ?? [])
+    const latest = (await selectMessages(db, { ids })).map(messageOf)
+    return rows.map((row) => ({
+        id: row.id,
+        roundName: row.round_name,
+        siteName: row.site_name,
+        patroller: namedOrNull(row.patroller_id, row.patroller_name),
+        clock: siteClockAround(row.time_zone, row.began_at.getTime()),
+        lockedAt: row.ended_at?.getTime() ?? null,
+        unread: row.unread,
+        latest: latest.find(({ id }) => id === row.latest_id) ?? null,
+    }))
+}
+
+export async function findThread(
+    db: Db,
+    member: Member,
+    threadId: string,
+): Promise<ThreadRow> {
+    return found(
+        await selectThread(
+            db,
+            member,
+            await reachableThread(db, member, threadId),
+        ),
+    )
+}
+
+export async function listThreads(
+    db: Db,
+    member: Member,
+    cursor: string | undefined,
+): Promise<Page<Thread>> {
+    const rows = await selectThreads(
+        db,
+        member,
+        placeAt(threadCursor, cursor),
+        PAGE_SIZE + 1,
+    )
+    const more = rows.splice(PAGE_SIZE).length > 0
+    return {
+        items: await threadsOf(db, rows),
+        next: more ? (rows.at(-1)?.cursor ?? null) : null,
+    }
+}
+
+export async function readThread(
+    db: Db,
+    member: Member,
+    threadId: string,
+    cursor: string | undefined,
+): Promise<{ thread: Thread; messages: Page<Message> }> {
+    const row = await findThread(db, member, threadId)
+    const [thread] = await threadsOf(db, [row])
+    const rows = await selectMessages(db, {
+        threadId: row.id,
+        beforeSeq: placeAt(messageCursor, cursor),
+        most: PAGE_SIZE + 1,
+    })
+    const more = rows.splice(PAGE_SIZE).length > 0
+    return {
+        thread: found(thread),
+        messages: {
+            items: rows.map(messageOf),
+            next: more ? String(rows.at(-1)?.seq) : null,
+        },
+    }
+}
+
+export function countUnread(db: Db, member: Member): Promise<number> {
+    return selectUnreadCount(db, member)
+}
+
+/** Oldest first, for a caller that has already been let into the round. */
+export async function wholeThread(
+    db: Db,
+    threadId: string,
+): Promise<Message[]> {
+    const rows = await selectMessages(db, {
+        threadId,
+        beforeSeq: null,
+        most: null,
+    })
+    return rows.map(messageOf).reverse()
+}
