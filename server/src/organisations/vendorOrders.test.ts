@@ -1,0 +1,35 @@
+import { expect, test } from 'vitest'
+import { readOrder } from './vendorOrders.ts'
+
+test.each([
+    [
+        ['delete', 'Faro'],
+        'The command must be create, invite, list, suspend or resume.',
+    ],
+    [['suspend'], 'NAME: This is required.'],
+    [
+        ['suspend', 'Faro', 'Seguridad'],
+        '"Seguridad" was not expected. Put quotes',
+    ],
+    [['resume', 'Faro', '--yes'], 'This command takes no --yes.'],
+    [
+        [
+            'create',
+            'Faro',
+            '--emergency-number',
+            '112',
+            '--admin-email',
+            'ines',
+        ],
+        '--admin-name: This is required. --admin-email: Enter an e-mail address',
+    ],
+])('%j is refused with its cause', (words, cause) => {
+    expect(() => readOrder(words)).toThrow(cause)
+})
+
+test('no command, or --help, asks for the usage', () => {
+    expect([readOrder([]), readOrder(['create', '--help'])]).toEqual([
+        null,
+        null,
+    ])
+})

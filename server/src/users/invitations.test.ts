@@ -1,0 +1,161 @@
+import { signInApi } from '@wardline/domain/accounts/signInApi'
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { MINUTE } from '@wardline/domain/time/units'
+import { expect } from 'vitest'
+import { callerOf } from '../../../dev/server/caller.ts'
+import { foundFirm } from '../../../dev/server/firm.ts'
+import { NIGHT, test } from '../test/scenario.ts'
+import { signInByMail } from '../test/signInByMail.ts'
+
+const LUIS = {
+    displayName: 'Luis Ferro',
+    email: 'luis+night@example.com',
+    role: 'patroller',
+} as const
+
+test('an invited patroller is mailed a link, signs in, and shows as joined', async ({
+    stage,
+    firm: { admin },
+}) => {
+    const invited = await admin.call(usersApi.invite, {
+        body: {
+            ...LUIS,
+            displayName: ' Luis\n Ferro ',
+            email: ' Luis+Night@Example.com',
+        },
+    })
+    await stage.advance(MINUTE)
+
+    expect(invited).toMatchObject({ ...LUIS, invitedAt: NIGHT, joinedAt: null })
+    expect(await stage.mailbox.take(LUIS.email)).toMatchObject({
+        subject: 'Join Northgate Security on Wardline',
+        text: expect.stringContaining(
+            `${stage.url}/sign-in#email=luis%2Bnight%40example.com`,
+        ),
+    })
+    await signInByMail(stage, LUIS.email)
+    expect((await admin.call(usersApi.list)).users).toContainEqual({
+        ...invited,
+        joinedAt: NIGHT + MINUTE,
+    })
+})
+
+test('an invitation is in the language chosen for it, or else in the inviter’s', async ({
+    stage,
+    firm: { admin },
+}) => {
+    await admin.call(usersApi.changeProfile, { body: { language: 'es' } })
+    await admin.call(usersApi.invite, { body: LUIS })
+    await admin.call(usersApi.invite, {
+        body: { ...LUIS, email: 'mina@example.com', language: 'en' },
+    })
+    await stage.advance(0)
+
+    expect((await stage.mailbox.take(LUIS.email)).text).toContain(
+        'Tienes el rol de vigilante',
+    )
+    expect((await stage.mailbox.take('mina@example.com')).text).toContain(
+        'added as a patroller',
+    )
+})
+
+test('names stay text in the mail and its headers', async ({ stage }) => {
+    const { admin } = await foundFirm(stage, 'Núñez & <Sons>')
+    const displayName = '{{link}} $t(accounts.code.subject) $& <b>'
+    await admin.call(usersApi.invite, {
+        body: { ...LUIS, displayName: `${displayName}\r\nBcc: x@example.com` },
+    })
+    await stage.advance(0)
+
+    expect(stage.mailbox.mails).toEqual([
+        {
+            to: LUIS.email,
+            subject: 'Join Núñez & <Sons> on Wardline',
+            text: expect.stringContaining(
+                `Hello ${displayName} Bcc: x@example.com,`,
+            ),
+        },
+    ])
+})
+
+test('an address that is taken says where, beside the field, and mails nobody', async ({
+    stage,
+    firm: { admin, guard, operator },
+}) => {
+    const rival = await foundFirm(stage, 'Southbank Guarding')
+    await admin.call(usersApi.deactivate, {
+        params: { userId: operator.id },
+        body: {},
+    })
+    const faultOf = (email: string) =>
+        admin
+            .call(usersApi.invite, { body: { ...LUIS, email } })
+            .catch(({ fields }) => fields.email)
+
+    expect(await faultOf(guard.email.toUpperCase())).toBe(
+        'Amara Osei already has this address.',
+    )
+    expect(await faultOf(operator.email)).toContain(
+        'Tomas Reid has this address and is deactivated',
+    )
+    expect(await faultOf(rival.guard.email)).toContain(
+        'in use in another organisation',
+    )
+    await stage.advance(0)
+    expect(stage.mailbox.mails).toEqual([])
+})
+
+test('someone who signed in with no organisation becomes a member once invited, with the token they hold', async ({
+    stage,
+    firm: { admin },
+}) => {
+    const luis = callerOf(
+        stage.url,
+        (await signInByMail(stage, LUIS.email)).token,
+    )
+
+    const { id, joinedAt } = await admin.call(usersApi.invite, { body: LUIS })
+
+    expect(joinedAt).toBe(NIGHT)
+    expect((await luis(signInApi.me)).membership?.user.id).toBe(id)
+    await admin.call(usersApi.deactivate, { params: { userId: id }, body: {} })
+    await expect(luis(signInApi.me)).rejects.toMatchObject({ status: 401 })
+})
+
+test('a guard who has left one customer can join another, and the first cannot take them back meanwhile', async ({
+    stage,
+    firm: { admin, guard },
+}) => {
+    const rival = await foundFirm(stage, 'Southbank Guarding')
+    const params = { userId: guard.id }
+    await admin.call(usersApi.deactivate, { params, body: {} })
+
+    await rival.admin.call(usersApi.invite, {
+        body: { ...LUIS, email: guard.email },
+    })
+
+    expect(
+        (await signInByMail(stage, guard.email)).account.membership
+            ?.organisation,
+    ).toEqual(rival.organisation)
+    await expect(
+        admin.call(usersApi.reactivate, { params }),
+    ).rejects.toMatchObject({ code: 'addressElsewhere' })
+})
+
+test('an invitation can be sent again three times in a quarter of an hour, and not to someone deactivated', async ({
+    stage,
+    firm: { admin, guard },
+}) => {
+    const params = { userId: guard.id }
+    const resend = () => admin.call(usersApi.resendInvitation, { params })
+    await Promise.all([resend(), resend(), resend()])
+    await expect(resend()).rejects.toMatchObject({ status: 429 })
+    await stage.advance(15 * MINUTE)
+    expect(stage.mailbox.mails.map(({ to }) => to)).toEqual(
+        Array(3).fill(guard.email),
+    )
+
+    await admin.call(usersApi.deactivate, { params, body: {} })
+    await expect(resend()).rejects.toMatchObject({ code: 'userDeactivated' })
+})

@@ -1,0 +1,105 @@
+import { signInApi } from '@wardline/domain/accounts/signInApi'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { CLOSED_SIGNED_OUT } from '@wardline/domain/live/frames'
+import { expect } from 'vitest'
+import { foundFirm } from '../../dev/server/firm.ts'
+import { openLive } from '../../dev/server/liveClient.ts'
+import { createScratchDatabase } from '../../dev/server/postgres.ts'
+import { runVendorCommand as org } from '../../dev/server/vendorCommand.ts'
+import { test } from './test/scenario.ts'
+import { signInByMail } from './test/signInByMail.ts'
+
+const INES = ['--admin-name', 'Inés Vidal', '--admin-email', 'Ines@Example.com']
+const CREATE = [
+    'create',
+    'Faro Seguridad',
+    '--emergency-number',
+    '+34 912 345 678',
+    ...INES,
+]
+
+test('the first customer is created on an empty database, and listed', async ({
+    stage,
+    onTestFinished,
+}) => {
+    const empty = await createScratchDatabase()
+    onTestFinished(empty.drop)
+    const venue = { ...stage, databaseUrl: empty.url }
+
+    expect(await org(venue, ...CREATE, '--language', 'es')).toEqual({
+        succeeded: true,
+        stdout: 'Created Faro Seguridad, and invited ines@example.com to administer it.\n',
+        stderr: '',
+    })
+
+    expect((await stage.mailbox.take('ines@example.com')).subject).toBe(
+        'Únete a Faro Seguridad en Wardline',
+    )
+    expect((await org(venue, 'list')).stdout).toMatch(
+        /\nFaro Seguridad +active +1 +\+34912345678 +[0-9a-f-]{36} +ines@example.com\n$/,
+    )
+    expect((await org(venue, ...CREATE)).stderr).toBe(
+        '"Faro Seguridad" is a customer already.\n',
+    )
+})
+
+test('nothing is created while the invitation cannot be mailed', async ({
+    stage,
+}) => {
+    stage.mailbox.setDown(true)
+
+    expect(await org(stage, ...CREATE)).toEqual({
+        succeeded: false,
+        stdout: '',
+        stderr: expect.stringMatching(
+            /^The invitation could not be mailed.*SMTP_URL.*\n$/,
+        ),
+    })
+    expect(
+        await stage.db.selectFrom('organisations').selectAll().execute(),
+    ).toEqual([])
+})
+
+test('the vendor lets a new admin into a customer that is locked out', async ({
+    stage,
+    firm,
+}) => {
+    await org(stage, 'invite', firm.organisation.id, ...INES)
+
+    expect(
+        (await signInByMail(stage, 'ines@example.com')).account.membership,
+    ).toMatchObject({
+        user: { role: 'admin' },
+        organisation: firm.organisation,
+    })
+})
+
+test('suspending asks first during an emergency, then ends that customer’s sign-ins until it is resumed', async ({
+    stage,
+    firm: { guard, operator },
+}) => {
+    const other = await foundFirm(stage, 'Southbank Guarding')
+    const desk = await openLive(stage.url, operator.token)
+    await guard.call(sosApi.press, { body: guard.stamp() })
+
+    expect(await org(stage, 'suspend', 'northgate security')).toMatchObject({
+        succeeded: false,
+        stderr: 'Northgate Security is at work (rounds in progress: 0, unresolved emergencies: 1). Add --yes to suspend it anyway.\n',
+    })
+    await guard.call(signInApi.me)
+    await org(stage, 'suspend', 'northgate security', '--yes')
+
+    expect(await desk.closed).toBe(CLOSED_SIGNED_OUT)
+    expect(
+        (await signInByMail(stage, guard.email)).account.membership,
+    ).toBeNull()
+    expect((await other.guard.call(signInApi.me)).membership).not.toBeNull()
+
+    await org(stage, 'resume', 'Northgate Security')
+    await expect(guard.call(signInApi.me)).rejects.toMatchObject({
+        status: 401,
+    })
+    expect(
+        (await signInByMail(stage, guard.email)).account.membership?.user.id,
+    ).toBe(guard.id)
+})
