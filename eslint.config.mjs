@@ -77,6 +77,14 @@ export default defineConfig(
         rules: {
             '@typescript-eslint/explicit-function-return-type': 'off',
             '@typescript-eslint/no-non-null-assertion': 'off',
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector:
+                        'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
+                    message: 'Await it, or the property cannot fail its test.',
+                },
+            ],
         },
     },
     {

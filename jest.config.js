@@ -7,6 +7,8 @@ const UNCOMPILED = [
     'standard-navigation',
     'supercluster',
     'kdbush',
+    'fast-check',
+    'pure-rand',
 ]
 
 function on(platform, testMatch) {

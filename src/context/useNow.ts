@@ -8,10 +8,14 @@ export function useNow(every: number = SECOND): number {
     const [now, setNow] = useState(clock.now)
 
     useEffect(() => {
-        const ticker = setInterval(() => {
+        const tick = (): void => {
             setNow(clock.now())
-        }, every)
+        }
+        // A tab that comes back to the front still holds the time at which it was left.
+        const first = setTimeout(tick)
+        const ticker = setInterval(tick, every)
         return () => {
+            clearTimeout(first)
             clearInterval(ticker)
         }
     }, [clock, every])

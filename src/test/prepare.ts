@@ -26,6 +26,11 @@ jest.mock('../device/appSettings', () => ({
         maps: { android: false, ios: false },
     },
 }))
+jest.mock('react-native-maps', () => ({
+    __esModule: true,
+    default: jest.fn(() => null),
+    PROVIDER_GOOGLE: 'google',
+}))
 
 let complaints: string[] = []
 

@@ -30,16 +30,14 @@ export function groupMarkers(
         radius: CLUSTER_RADIUS_PX,
         extent: 256,
     }).load(
-        markers
-            .filter(gathers)
-            .map((marker) => ({
-                type: 'Feature',
-                properties: { marker },
-                geometry: {
-                    type: 'Point',
-                    coordinates: [marker.point.lng, marker.point.lat],
-                },
-            })),
+        markers.filter(gathers).map((marker) => ({
+            type: 'Feature',
+            properties: { marker },
+            geometry: {
+                type: 'Point',
+                coordinates: [marker.point.lng, marker.point.lat],
+            },
+        })),
     )
     const singles = markers.filter((marker) => !gathers(marker))
     const clusters: Cluster[] = []

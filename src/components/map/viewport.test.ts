@@ -1,0 +1,110 @@
+import { expect, test } from '@jest/globals'
+import { metresBetween, pointFrom } from '@wardline/domain/geo/distance'
+import * as fc from 'fast-check'
+import { groupMarkers, nextMember } from './clusters'
+import { placeMarkers } from './placement'
+import {
+    fitting,
+    isInside,
+    metresPerPixel,
+    toPixel,
+    toPoint,
+    ZOOM,
+    zoomed,
+} from './viewport'
+
+const size = { width: 390, height: 260 }
+const anywhere = fc.record({
+    lat: fc.integer({ min: -70, max: 70 }),
+    lng: fc.constantFrom(-180, -73.9, 0, 139.7, 179.9999),
+})
+const around = fc.array(fc.tuple(fc.nat(5000), fc.nat(359)), {
+    minLength: 1,
+    maxLength: 20,
+})
+const spot = { lat: 51.5, lng: 0 }
+const marker = (id, kind = 'patroller', point = spot) => ({
+    id,
+    kind,
+    point,
+    tone: 'primary',
+    label: `Guard ${id}`,
+})
+
+test('fitting shows every point, on the date line too', async () => {
+    await fc.assert(
+        fc.property(anywhere, around, (centre, offsets) => {
+            const points = offsets.map(([metres, bearing]) =>
+                pointFrom(centre, metres, bearing),
+            )
+            const view = { ...fitting(points, size), ...size }
+
+            expect(
+                points.filter(
+                    (point) => !isInside(view, toPixel(view, point), 20),
+                ),
+            ).toEqual([])
+            expect(view.zoom).toBeGreaterThan(9)
+        }),
+        { seed: 4 },
+    )
+})
+
+test('zooming keeps what is under the finger, and the scale is true', async () => {
+    await fc.assert(
+        fc.property(
+            anywhere,
+            fc.nat(390),
+            fc.integer({ min: -2, max: 5 }),
+            (centre, x, levels) => {
+                const view = { centre, zoom: 17, ...size }
+                const after = { ...zoomed(view, levels, { x, y: 40 }), ...size }
+
+                expect(
+                    metresBetween(
+                        toPoint(view, { x, y: 40 }),
+                        toPoint(after, { x, y: 40 }),
+                    ),
+                ).toBeLessThan(0.01)
+                expect(
+                    metresBetween(centre, toPoint(view, { x: 295, y: 130 })) /
+                        metresPerPixel(view),
+                ).toBeCloseTo(100, 0)
+            },
+        ),
+        { seed: 5 },
+    )
+})
+
+test.each([ZOOM.min, 12, ZOOM.max])(
+    'at zoom %i, patrollers on one spot gather, but an emergency and the selected one stand apart',
+    (level) => {
+        const { singles, clusters } = groupMarkers(
+            [marker('a'), marker('b'), marker('c'), marker('sos', 'emergency')],
+            level,
+            'b',
+        )
+
+        expect(singles.map(({ id }) => id)).toEqual(['b', 'sos'])
+        expect(clusters.map(({ members }) => members.length)).toEqual([2])
+        expect(nextMember(clusters[0], 'b').id).toBe('c')
+    },
+)
+
+test('where labels would cover each other, the emergency keeps its own and is drawn last', () => {
+    const placed = placeMarkers(
+        [marker('sos', 'emergency'), marker('a'), marker('gate', 'checkpoint')],
+        { centre: spot, zoom: 17, ...size },
+    )
+
+    expect(
+        placed.map(({ marker: { id }, labelBox }) => [
+            id,
+            labelBox !== undefined,
+        ]),
+    ).toEqual([
+        ['gate', false],
+        ['a', false],
+        ['sos', true],
+    ])
+})
