@@ -2,7 +2,12 @@ import { z } from 'zod'
 import { because } from '../api/problems.ts'
 import { readMinutes } from '../typing/minutes.ts'
 import { typed } from '../typing/typed.ts'
-import { planDraft, type Recurrence, recurrence } from './schemas.ts'
+import {
+    type PlanDraft,
+    planDraft,
+    type Recurrence,
+    recurrence,
+} from './schemas.ts'
 
 /** Holds both a date and weekdays, so that switching between the two kinds loses neither. */
 const typedRecurrence = z.object({
@@ -25,3 +30,18 @@ export const planForm = planDraft.extend({
     maxGapMin: typed(readMinutes).pipe(planDraft.shape.maxGapMin),
 })
 export type TypedPlan = z.input<typeof planForm>
+
+/** What the form opens with. `today` is the date that "once" then starts on. */
+export function typedPlan(plan: PlanDraft, today: string): TypedPlan {
+    return {
+        ...plan,
+        recurrence: {
+            date: today,
+            weekdays: [],
+            ...plan.recurrence,
+            unreadTime: false,
+        },
+        windowMin: String(plan.windowMin),
+        maxGapMin: String(plan.maxGapMin),
+    }
+}

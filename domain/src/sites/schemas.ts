@@ -26,7 +26,11 @@ export const site = point.extend({
 })
 export type Site = z.infer<typeof site>
 
-export const siteOverview = site.extend({ checkpointCount: z.int() })
+export const siteOverview = site.extend({
+    checkpointCount: z.int(),
+    /** The date at the site, which a phone cannot work out. */
+    today: z.iso.date(),
+})
 export type SiteOverview = z.infer<typeof siteOverview>
 
 const checkpointFields = point.extend({

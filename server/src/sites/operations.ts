@@ -5,6 +5,7 @@ import type {
     SiteOverview,
 } from '@wardline/domain/sites/schemas'
 import { timeZoneNamed } from '@wardline/domain/sites/timeZoneNames'
+import { siteDate } from '@wardline/domain/time/zones'
 import type { Member } from '../auth/admit.ts'
 import { reissuePlansAt, retirePlansAt } from '../plans/generation.ts'
 import type { Context } from '../platform/context.ts'
@@ -33,11 +34,16 @@ export function listSites(db: Db, orgId: string): Promise<Site[]> {
     return selectSites(db, orgId)
 }
 
-export function listSiteOverviews(
+export async function listSiteOverviews(
     db: Db,
     orgId: string,
+    now: number,
 ): Promise<SiteOverview[]> {
-    return selectSiteOverviews(db, orgId)
+    const sites = await selectSiteOverviews(db, orgId)
+    return sites.map((site) => ({
+        ...site,
+        today: siteDate(site.timeZone, now),
+    }))
 }
 
 export async function requireSite(

@@ -43,7 +43,7 @@ export function selectSites(db: Db, orgId: string): Promise<Site[]> {
 export function selectSiteOverviews(
     db: Db,
     orgId: string,
-): Promise<SiteOverview[]> {
+): Promise<Omit<SiteOverview, 'today'>[]> {
     return liveSites(db, orgId)
         .select(
             sql<number>`(

@@ -21,7 +21,7 @@ export function siteRoutes(app: FastifyInstance): void {
         sites: await listSites(db, caller.orgId),
     }))
     serve(app, sitesApi.overview, async ({ caller }) => ({
-        sites: await listSiteOverviews(db, caller.orgId),
+        sites: await listSiteOverviews(db, caller.orgId, clock.now()),
     }))
     serve(app, sitesApi.timeZones, () => ({ zones: timeZonesAt(clock.now()) }))
     serve(app, sitesApi.create, ({ caller, body: { clientId, ...draft } }) =>

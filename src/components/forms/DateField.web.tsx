@@ -1,0 +1,61 @@
+import { type ReactNode, useState } from 'react'
+import { View } from 'react-native'
+import { TextInput, useTheme } from 'react-native-paper'
+import { usePalette } from '../../theme/paperThemes'
+import { FieldNote } from './FieldNote'
+import type { DateFieldProps } from './momentFields'
+
+/** The browser's own date input with its calendar. A date that is left half typed goes back to the last whole one. */
+export function DateField({
+    label,
+    value,
+    onChange,
+    fault,
+}: DateFieldProps): ReactNode {
+    const { card, text } = usePalette()
+    const { dark, fonts } = useTheme()
+    const [typing, setTyping] = useState<string | null>(null)
+    const input = (
+        <input
+            type="date"
+            aria-label={label}
+            required
+            min="2000-01-01"
+            max="2099-12-31"
+            value={typing ?? value}
+            style={{
+                minHeight: 48,
+                minWidth: 0,
+                padding: '0 12px 0 16px',
+                border: 0,
+                borderRadius: 12,
+                background: 'none',
+                color: text,
+                colorScheme: dark ? 'dark' : 'light',
+                fontFamily: fonts.bodyLarge.fontFamily,
+                fontSize: fonts.bodyLarge.fontSize,
+            }}
+            onChange={({ target }) => {
+                setTyping(target.value)
+                if (target.validity.valid) onChange(target.value)
+            }}
+            onBlur={() => {
+                setTyping(null)
+            }}
+        />
+    )
+    return (
+        <View>
+            <TextInput
+                mode="outlined"
+                label={label}
+                value={value}
+                error={fault !== undefined}
+                outlineStyle={{ borderRadius: 12 }}
+                style={{ backgroundColor: card }}
+                render={() => input}
+            />
+            <FieldNote fault={fault} />
+        </View>
+    )
+}

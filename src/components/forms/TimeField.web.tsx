@@ -1,0 +1,60 @@
+import type { ProblemCode } from '@wardline/domain/api/problems'
+import { readClockTime } from '@wardline/domain/typing/clockTime'
+import { type ReactNode, useState } from 'react'
+import { View } from 'react-native'
+import { TextInput } from 'react-native-paper'
+import { wordProblem } from '../../i18n/translator'
+import { usePalette } from '../../theme/paperThemes'
+import { FieldNote } from './FieldNote'
+import type { TimeFieldProps } from './momentFields'
+
+/** At a keyboard a time is typed. It is read on Enter or on leaving the field, since "22" may be half of "2230". */
+export function TimeField({
+    label,
+    value,
+    onChange,
+    onUnread,
+    fault,
+}: TimeFieldProps): ReactNode {
+    const { card } = usePalette()
+    const [typing, setTyping] = useState<{
+        text: string
+        fault?: ProblemCode
+    } | null>(null)
+    const shownFault = typing?.fault
+        ? wordProblem({ code: typing.fault })
+        : fault
+
+    function finish(): void {
+        if (!typing) return
+        const meaning = typing.text.trim() ? readClockTime(typing.text) : null
+        const isUnread = meaning !== null && 'fault' in meaning
+        setTyping(isUnread ? { ...typing, ...meaning } : null)
+        onUnread?.(isUnread)
+        if (meaning && !isUnread) onChange(meaning.value)
+    }
+
+    return (
+        <View>
+            <TextInput
+                mode="outlined"
+                label={label}
+                aria-label={label}
+                placeholder="22:00"
+                autoComplete="off"
+                value={typing?.text ?? value}
+                error={shownFault !== undefined}
+                outlineStyle={{ borderRadius: 12 }}
+                style={{ backgroundColor: card }}
+                onChangeText={(text) => {
+                    setTyping({ text })
+                }}
+                onKeyPress={({ nativeEvent }) => {
+                    if (nativeEvent.key === 'Enter') finish()
+                }}
+                onBlur={finish}
+            />
+            <FieldNote fault={shownFault} />
+        </View>
+    )
+}

@@ -1,0 +1,211 @@
+import { metresBetween } from '@wardline/domain/geo/distance'
+import { checkpointsApi } from '@wardline/domain/sites/api'
+import {
+    checkpointForm,
+    type TypedCheckpoint,
+} from '@wardline/domain/sites/forms'
+import {
+    type Checkpoint,
+    type CheckpointDraft,
+    RADIUS_M,
+    type Site,
+} from '@wardline/domain/sites/schemas'
+import { printedUid } from '@wardline/domain/sites/tagUid'
+import { randomUUID } from 'expo-crypto'
+import { type ReactNode, useState } from 'react'
+import { useController, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../../components/ActionButton'
+import { DiscardGuard } from '../../../components/forms/DiscardGuard'
+import { TextField } from '../../../components/forms/TextField'
+import { IconAction } from '../../../components/IconAction'
+import { SiteMap } from '../../../components/map/SiteMap'
+import { Notice } from '../../../components/Notice'
+import { Panel } from '../../../components/Panel'
+import { leavePage } from '../../../components/shell/PageHeader'
+import { useServices } from '../../../context/ServicesContext'
+import { useDraft } from '../../../context/useDraft'
+import { useFormats } from '../../../i18n/formats'
+import { FaultSummary } from '../parts/FaultSummary'
+import { MapPage } from '../parts/MapPage'
+import { useAfterSave } from '../parts/useAfterSave'
+import { PositionFields } from '../position/PositionFields'
+import { usePin } from '../position/usePin'
+import { checkpointScene } from './checkpointScene'
+import { DeleteCheckpointPrompt } from './DeleteCheckpointPrompt'
+import { ProofFields } from './ProofFields'
+import { RadiusSlider } from './RadiusSlider'
+
+/** Further from its site than this, a checkpoint more likely has a lost minus sign or a swapped pair. */
+const SUSPICIOUSLY_FAR_M = 2000
+
+interface CheckpointFormProps {
+    readonly site: Site
+    readonly others: readonly Checkpoint[]
+    readonly checkpoint?: Checkpoint
+    /** The one just saved, whose radius and methods a new one starts with. */
+    readonly previous?: Checkpoint
+    readonly onNext: (saved: Checkpoint) => void
+}
+
+export function CheckpointForm({
+    site,
+    others,
+    checkpoint,
+    previous,
+    onNext,
+}: CheckpointFormProps): ReactNode {
+    const { t } = useTranslation()
+    const { api, photos } = useServices()
+    const afterSave = useAfterSave()
+    const { coordinates, distance } = useFormats()
+    const [clientId] = useState(randomUUID)
+    const [isDeleting, setIsDeleting] = useState(false)
+    const pattern = checkpoint ?? previous
+    const draft = useDraft<TypedCheckpoint, CheckpointDraft>(checkpointForm, {
+        name: checkpoint?.name ?? '',
+        position: checkpoint ? coordinates(checkpoint) : '',
+        nfcUid: printedUid(checkpoint?.nfcUid ?? ''),
+        refPhotoId: checkpoint?.refPhotoId ?? null,
+        radiusM: pattern?.radiusM ?? RADIUS_M.usual,
+        methods: pattern?.methods ?? ['geo'],
+    })
+    const { control, form } = draft
+    const { field: radius } = useController({ control, name: 'radiusM' })
+    const setPosition = (text: string): void => {
+        form.setValue('position', text, {
+            shouldDirty: true,
+            shouldValidate: true,
+        })
+    }
+    const { point, fitKey, place } = usePin(
+        useWatch({ control, name: 'position' }),
+        setPosition,
+    )
+    const fromSiteM = point ? metresBetween(site, point) : 0
+
+    async function save(
+        body: CheckpointDraft,
+        moveOn: typeof onNext,
+    ): Promise<void> {
+        if (body.refPhotoId) await photos.upload(body.refPhotoId, null)
+        const saved = checkpoint
+            ? await api.call(checkpointsApi.revise, {
+                  params: { checkpointId: checkpoint.id },
+                  body,
+              })
+            : await api.call(checkpointsApi.create, {
+                  params: { siteId: site.id },
+                  body: { ...body, clientId },
+              })
+        await afterSave(
+            t('admin.checkpoints.saved', { name: saved.name }),
+            () => {
+                moveOn(saved)
+            },
+        )
+    }
+
+    function saveAnd(moveOn: typeof onNext): void {
+        draft.submit((body) => save(body, moveOn))
+    }
+
+    const labels = {
+        name: t('admin.name'),
+        position: t('admin.position.coordinates'),
+        methods: t('admin.checkpoints.methods'),
+        nfcUid: t('admin.checkpoints.tag'),
+        refPhotoId: t('admin.checkpoints.photo'),
+    }
+    const footer = (
+        <>
+            <FaultSummary draft={draft} labels={labels} />
+            <View className="flex-row flex-wrap items-center gap-2">
+                <ActionButton
+                    kind={checkpoint ? 'main' : 'outline'}
+                    grow
+                    label={t('common.save')}
+                    busy={draft.saving}
+                    onPress={() => {
+                        saveAnd(leavePage)
+                    }}
+                />
+                {!checkpoint && (
+                    <ActionButton
+                        grow
+                        label={t('admin.checkpoints.saveAndNext')}
+                        disabled={draft.saving}
+                        onPress={() => {
+                            saveAnd(onNext)
+                        }}
+                    />
+                )}
+            </View>
+        </>
+    )
+    return (
+        <MapPage
+            title={
+                checkpoint
+                    ? t('admin.checkpoints.editTitle')
+                    : t('admin.checkpoints.newTitle')
+            }
+            subtitle={site.name}
+            actions={
+                checkpoint && (
+                    <IconAction
+                        icon="trash-can-outline"
+                        label={t('admin.checkpoints.delete')}
+                        onPress={() => {
+                            setIsDeleting(true)
+                        }}
+                    />
+                )
+            }
+            map={
+                <SiteMap
+                    {...checkpointScene(site, others, {
+                        point,
+                        radiusM: radius.value,
+                        label: t('admin.checkpoints.pin'),
+                    })}
+                    fitKey={fitKey}
+                    onPressMap={place}
+                />
+            }
+            footer={footer}
+        >
+            <DiscardGuard when={draft.unsaved && !isDeleting} />
+            <Panel>
+                <TextField control={control} name="name" label={labels.name} />
+                <PositionFields
+                    control={control}
+                    name="position"
+                    precise
+                    onCapture={setPosition}
+                />
+                {fromSiteM > SUSPICIOUSLY_FAR_M && (
+                    <Notice
+                        icon="map-marker-question-outline"
+                        tone="warn"
+                        text={t('admin.checkpoints.far', {
+                            distance: distance(fromSiteM),
+                            site: site.name,
+                        })}
+                    />
+                )}
+                <RadiusSlider value={radius.value} onChange={radius.onChange} />
+            </Panel>
+            <ProofFields draft={draft} />
+            {checkpoint && isDeleting && (
+                <DeleteCheckpointPrompt
+                    checkpoint={checkpoint}
+                    onDismiss={() => {
+                        setIsDeleting(false)
+                    }}
+                />
+            )}
+        </MapPage>
+    )
+}

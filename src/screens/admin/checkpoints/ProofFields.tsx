@@ -1,0 +1,120 @@
+import type { TypedCheckpoint } from '@wardline/domain/sites/forms'
+import {
+    type CheckpointDraft,
+    type Method,
+    method,
+} from '@wardline/domain/sites/schemas'
+import { printedUid, registrableUid } from '@wardline/domain/sites/tagUid'
+import { type ReactNode, useState } from 'react'
+import { useController, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../../components/ActionButton'
+import { METHOD_ICONS } from '../../../components/emblems'
+import { ChoiceChips } from '../../../components/forms/ChoiceChips'
+import { FieldNote } from '../../../components/forms/FieldNote'
+import { TextField } from '../../../components/forms/TextField'
+import { useServices } from '../../../context/ServicesContext'
+import type { Draft } from '../../../context/useDraft'
+import { TitledPanel } from '../parts/TitledPanel'
+import { toggled } from '../parts/toggled'
+import { ReferencePhotoField } from './ReferencePhotoField'
+import { TagPrompt } from './TagPrompt'
+
+interface ProofFieldsProps {
+    readonly draft: Draft<TypedCheckpoint, CheckpointDraft>
+}
+
+/** The methods, and the tag and photo that they are judged against. */
+export function ProofFields({
+    draft: { control, form },
+}: ProofFieldsProps): ReactNode {
+    const { t } = useTranslation()
+    const { handset } = useServices().devices
+    const [isScanning, setIsScanning] = useState(false)
+    const name = useWatch({ control, name: 'name' })
+    const methods = useController({
+        control,
+        name: 'methods',
+        rules: { deps: ['nfcUid', 'refPhotoId'] },
+    })
+    const photo = useController({ control, name: 'refPhotoId' })
+    const chosen = methods.field.value
+
+    // Whoever registers a tag or a photo means it to be checked.
+    function choose(needed: Method): void {
+        if (!chosen.includes(needed))
+            methods.field.onChange([...chosen, needed])
+    }
+
+    function endScan(uid: string | null): void {
+        setIsScanning(false)
+        if (uid === null) return
+        handset.haptic('success')
+        choose('nfc')
+        form.setValue('nfcUid', printedUid(uid), {
+            shouldDirty: true,
+            shouldValidate: true,
+        })
+    }
+
+    return (
+        <>
+            <TitledPanel title={t('admin.checkpoints.methods')}>
+                <View>
+                    <ChoiceChips
+                        several
+                        label={t('admin.checkpoints.methods')}
+                        choices={method.options.map((value) => ({
+                            value,
+                            label: t(`common.methods.${value}`),
+                            icon: METHOD_ICONS[value],
+                        }))}
+                        chosen={chosen}
+                        onPick={(picked) => {
+                            methods.field.onChange(toggled(chosen, picked))
+                        }}
+                    />
+                    <FieldNote
+                        fault={methods.fieldState.error?.message}
+                        hint={t('admin.checkpoints.methodsHint')}
+                    />
+                </View>
+            </TitledPanel>
+            <TitledPanel title={t('admin.checkpoints.tag')}>
+                <TextField
+                    control={control}
+                    name="nfcUid"
+                    label={t('admin.checkpoints.uid')}
+                    hint={t('admin.checkpoints.uidHint')}
+                    autoCapitalize="characters"
+                    autoCorrect={false}
+                    onChange={({ nativeEvent }) => {
+                        if (registrableUid.safeParse(nativeEvent.text).success)
+                            choose('nfc')
+                    }}
+                />
+                <ActionButton
+                    kind="tonal"
+                    icon="nfc"
+                    label={t('admin.checkpoints.scan')}
+                    onPress={() => {
+                        setIsScanning(true)
+                    }}
+                />
+                {isScanning && <TagPrompt onEnd={endScan} />}
+            </TitledPanel>
+            <TitledPanel title={t('admin.checkpoints.photo')}>
+                <ReferencePhotoField
+                    subject={name}
+                    photoId={photo.field.value}
+                    fault={photo.fieldState.error?.message}
+                    onChange={(photoId) => {
+                        photo.field.onChange(photoId)
+                        if (photoId) choose('photo')
+                    }}
+                />
+            </TitledPanel>
+        </>
+    )
+}

@@ -1,0 +1,42 @@
+import type { Point } from '@wardline/domain/geo/position'
+import type { Checkpoint, Site } from '@wardline/domain/sites/schemas'
+import { joinScenes, type MapScene } from '../../../components/map/scene'
+import { sceneOfSite, surroundings } from '../parts/scenes'
+
+// Wider than most radii, so that the circle is seen to grow and the map does not zoom with it.
+const SHOWN_AROUND_M = 70
+
+/** The checkpoint being edited among the site's others, and what the map should frame. */
+export function checkpointScene(
+    site: Site,
+    others: readonly Checkpoint[],
+    {
+        point,
+        radiusM,
+        label,
+    }: { point: Point | null; radiusM: number; label: string },
+): { scene: MapScene; focus: Point[] } {
+    const backdrop = sceneOfSite(site, others, 'neutral')
+    if (!point)
+        return {
+            scene: backdrop,
+            focus: [...surroundings(site, SHOWN_AROUND_M), ...others],
+        }
+    return {
+        scene: joinScenes(backdrop, {
+            markers: [
+                {
+                    id: 'edited',
+                    point,
+                    kind: 'pin',
+                    tone: 'primary',
+                    spokenLabel: label,
+                },
+            ],
+            circles: [
+                { id: 'edited', centre: point, radiusM, tone: 'primary' },
+            ],
+        }),
+        focus: surroundings(point, Math.max(radiusM, SHOWN_AROUND_M)),
+    }
+}

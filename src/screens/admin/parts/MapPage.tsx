@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import Animated, { type AnimatedRef } from 'react-native-reanimated'
+import { Page } from '../../../components/shell/Page'
+import type { PageHeaderProps } from '../../../components/shell/PageHeader'
+import { SplitView } from '../../../components/shell/SplitView'
+import { useWide } from '../../../theme/useWide'
+
+const FORM_WIDTH = 500
+
+export type Scroller = AnimatedRef<Animated.ScrollView>
+
+interface MapPageProps extends PageHeaderProps {
+    readonly map: ReactNode
+    readonly footer: ReactNode
+    /** For a list that scrolls the page while a row is dragged. */
+    readonly scroller?: Scroller
+    readonly children: ReactNode
+}
+
+/** A form with its map always in sight: above it on a phone, and beside it on a monitor. */
+export function MapPage({
+    map,
+    scroller,
+    children,
+    ...page
+}: MapPageProps): ReactNode {
+    const isWide = useWide()
+    return (
+        <SplitView detail={map} listWidth={FORM_WIDTH}>
+            <Page bare {...page}>
+                {/* A share of the height, so that it gives way to the keyboard. */}
+                {!isWide && <View style={{ flex: 3 }}>{map}</View>}
+                <View style={{ flex: 7 }}>
+                    <Animated.ScrollView
+                        ref={scroller}
+                        keyboardShouldPersistTaps="handled"
+                    >
+                        <View
+                            className={`gap-3 px-gutter pb-gutter ${isWide ? '' : 'pt-3'}`}
+                        >
+                            {children}
+                        </View>
+                    </Animated.ScrollView>
+                </View>
+            </Page>
+        </SplitView>
+    )
+}

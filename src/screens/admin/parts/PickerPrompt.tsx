@@ -1,0 +1,114 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import { Prompt } from '../../../components/forms/Prompt'
+import { Glyph } from '../../../components/Glyph'
+import { ListRow } from '../../../components/ListRow'
+import { matchesSearch } from '../../../components/matchesSearch'
+import { Words } from '../../../components/Words'
+import { usePalette } from '../../../theme/paperThemes'
+import { SEARCH_FROM, SearchField } from './SearchField'
+
+const MOST_LISTED = 50
+const KINDS = {
+    checkbox: {
+        group: 'group',
+        on: 'checkbox-marked',
+        off: 'checkbox-blank-outline',
+    },
+    radio: {
+        group: 'radiogroup',
+        on: 'radiobox-marked',
+        off: 'radiobox-blank',
+    },
+} as const
+
+interface PickerPromptProps {
+    readonly title: string
+    readonly kind: keyof typeof KINDS
+    readonly options: readonly {
+        readonly id: string
+        readonly name: string
+        readonly detail?: string
+    }[]
+    readonly chosen: readonly string[]
+    readonly searchLabel?: string
+    readonly onPick: (id: string) => void
+    readonly onClose: () => void
+}
+
+/** Chooses one or several from a list that may be long. */
+export function PickerPrompt({
+    title,
+    kind,
+    options,
+    chosen,
+    searchLabel,
+    onPick,
+    onClose,
+}: PickerPromptProps): ReactNode {
+    const { t } = useTranslation()
+    const { primary } = usePalette()
+    const [search, setSearch] = useState('')
+    const { group, on, off } = KINDS[kind]
+    const matching = options.filter(({ name, detail = '' }) =>
+        matchesSearch(`${name} ${detail}`, search),
+    )
+
+    return (
+        <Prompt
+            title={title}
+            dismissLabel={kind === 'checkbox' ? t('admin.done') : undefined}
+            onDismiss={onClose}
+        >
+            {options.length >= SEARCH_FROM && (
+                <SearchField
+                    label={searchLabel ?? t('common.search')}
+                    value={search}
+                    onChange={setSearch}
+                />
+            )}
+            <View role={group} aria-label={title}>
+                {matching.slice(0, MOST_LISTED).map(({ id, name, detail }) => (
+                    <TouchableRipple
+                        key={id}
+                        role={kind}
+                        aria-checked={chosen.includes(id)}
+                        borderless
+                        style={{ borderRadius: 12, paddingHorizontal: 8 }}
+                        onPress={() => {
+                            onPick(id)
+                        }}
+                    >
+                        <ListRow
+                            title={name}
+                            detail={detail}
+                            leading={
+                                chosen.includes(id) ? (
+                                    <Glyph
+                                        name={on}
+                                        size={24}
+                                        color={primary.ink}
+                                    />
+                                ) : (
+                                    <Glyph name={off} size={24} />
+                                )
+                            }
+                        />
+                    </TouchableRipple>
+                ))}
+            </View>
+            {matching.length === 0 && (
+                <Words tone="neutral">{t('admin.noMatch')}</Words>
+            )}
+            {matching.length > MOST_LISTED && (
+                <Words tone="neutral">
+                    {t('admin.moreMatches', {
+                        count: matching.length - MOST_LISTED,
+                    })}
+                </Words>
+            )}
+        </Prompt>
+    )
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Searchbar } from 'react-native-paper'
+import { usePalette } from '../../../theme/paperThemes'
+import { measures } from '../../../theme/tokens'
+
+/** A shorter list is taken in at a glance. */
+export const SEARCH_FROM = 8
+
+interface SearchFieldProps {
+    readonly label: string
+    readonly value: string
+    readonly onChange: (typed: string) => void
+}
+
+export function SearchField({
+    label,
+    value,
+    onChange,
+}: SearchFieldProps): ReactNode {
+    const { t } = useTranslation()
+    const { raised, muted } = usePalette()
+    return (
+        <Searchbar
+            value={value}
+            placeholder={label}
+            aria-label={label}
+            searchAccessibilityLabel={t('common.search')}
+            clearAccessibilityLabel={t('admin.clearSearch')}
+            placeholderTextColor={muted}
+            autoCorrect={false}
+            style={{ backgroundColor: raised }}
+            inputStyle={{ minHeight: measures.target }}
+            onChangeText={onChange}
+        />
+    )
+}

@@ -1,0 +1,57 @@
+import { pointFrom } from '@wardline/domain/geo/distance'
+import type { Point } from '@wardline/domain/geo/position'
+import type { Checkpoint, Site } from '@wardline/domain/sites/schemas'
+import { sceneOfRound } from '../../../components/map/roundScene'
+import type { MapMarker, MapScene } from '../../../components/map/scene'
+import type { Tone } from '../../../theme/tokens'
+
+export function sceneOfSite(
+    site: Site,
+    checkpoints: readonly Checkpoint[],
+    tone: Tone,
+): MapScene {
+    return {
+        routes: [],
+        markers: [
+            {
+                id: site.id,
+                point: site,
+                kind: 'pin',
+                tone: 'neutral',
+                hollow: true,
+                spokenLabel: site.name,
+            },
+            ...checkpoints.map((checkpoint): MapMarker => ({
+                id: checkpoint.id,
+                point: checkpoint,
+                kind: 'checkpoint',
+                tone,
+                label: checkpoint.name,
+            })),
+        ],
+        circles: checkpoints.map((checkpoint) => ({
+            id: checkpoint.id,
+            centre: checkpoint,
+            radiusM: checkpoint.radiusM,
+            tone,
+        })),
+    }
+}
+
+/** A route as its patroller will first see it. */
+export function sceneOfRoute(stops: readonly Checkpoint[]): MapScene {
+    return sceneOfRound(
+        stops.map((checkpoint, index) => ({
+            checkpoint,
+            seq: index + 1,
+            status: 'pending',
+        })),
+    )
+}
+
+/** What the map must frame to show this far on every side of a point. */
+export function surroundings(centre: Point, metres: number): Point[] {
+    return [0, 90, 180, 270].map((bearing) =>
+        pointFrom(centre, metres, bearing),
+    )
+}

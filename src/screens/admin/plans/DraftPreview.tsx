@@ -1,0 +1,35 @@
+import { planForm } from '@wardline/domain/plans/forms'
+import type { ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Words } from '../../../components/Words'
+import { TitledPanel } from '../parts/TitledPanel'
+import { NextRounds } from './NextRounds'
+import type { PlanControl } from './planControl'
+
+const typedTimetable = planForm.pick({
+    siteId: true,
+    recurrence: true,
+    windowMin: true,
+})
+
+interface DraftPreviewProps {
+    readonly control: PlanControl
+}
+
+export function DraftPreview({ control }: DraftPreviewProps): ReactNode {
+    const { t } = useTranslation()
+    const timetable = useWatch({
+        control,
+        compute: (typed) => typedTimetable.safeParse(typed).data ?? null,
+    })
+    return (
+        <TitledPanel title={t('admin.plans.nextRounds')}>
+            {timetable ? (
+                <NextRounds {...timetable} />
+            ) : (
+                <Words tone="neutral">{t('admin.plans.previewWaits')}</Words>
+            )}
+        </TitledPanel>
+    )
+}

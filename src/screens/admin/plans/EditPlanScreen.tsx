@@ -1,0 +1,21 @@
+import { plansApi } from '@wardline/domain/plans/api'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useRead } from '../../../context/useRead'
+import { AbsentPage } from '../parts/AbsentPage'
+import { PlanEditor } from './PlanEditor'
+
+interface EditPlanScreenProps {
+    readonly planId: string
+}
+
+export function EditPlanScreen({ planId }: EditPlanScreenProps): ReactNode {
+    const { t } = useTranslation()
+    const reading = useRead(plansApi.list)
+    const plan = reading.data?.plans.find(({ id }) => id === planId)
+    return plan ? (
+        <PlanEditor siteId={plan.siteId} plan={plan} />
+    ) : (
+        <AbsentPage title={t('admin.plans.editTitle')} from={reading} />
+    )
+}

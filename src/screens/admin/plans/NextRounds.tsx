@@ -1,0 +1,76 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { plansApi } from '@wardline/domain/plans/api'
+import type { PlanDraft } from '@wardline/domain/plans/schemas'
+import { withinWindow } from '@wardline/domain/rounds/standing'
+import { MINUTE } from '@wardline/domain/time/units'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Loaded } from '../../../components/Loaded'
+import { StatusChip } from '../../../components/StatusChip'
+import { Words } from '../../../components/Words'
+import { useServices } from '../../../context/ServicesContext'
+import { useNow } from '../../../context/useNow'
+import { useFormats } from '../../../i18n/formats'
+
+type NextRoundsProps = Readonly<
+    Pick<PlanDraft, 'siteId' | 'recurrence' | 'windowMin'>
+>
+
+/** Worked out by the server, with the same rules that generate them. */
+export function NextRounds({
+    siteId,
+    recurrence,
+    windowMin,
+}: NextRoundsProps): ReactNode {
+    const { t } = useTranslation()
+    const { reads } = useServices()
+    const { day, time, span } = useFormats()
+    const now = useNow(MINUTE)
+    const preview = useQuery({
+        ...reads.optionsFor(plansApi.preview, {
+            body: { siteId, recurrence, windowMin },
+        }),
+        placeholderData: keepPreviousData,
+        refetchInterval: MINUTE,
+    })
+    if (preview.data?.rounds.length === 0)
+        return <Words tone="neutral">{t('admin.plans.noneToCome')}</Words>
+
+    return (
+        <Loaded from={preview}>
+            {({ rounds }) =>
+                rounds.map(({ clock, ...round }) => (
+                    <View
+                        key={round.scheduledStart}
+                        className="flex-row flex-wrap items-center gap-x-3"
+                    >
+                        <Words tone="neutral" style={{ minWidth: 80 }}>
+                            {day(round.scheduledStart, clock)}
+                        </Words>
+                        <Words
+                            variant="titleSmall"
+                            figures
+                            style={{ flexGrow: 1 }}
+                        >
+                            {`${time(round.scheduledStart, clock)}–${time(round.windowEnd, clock)}`}
+                        </Words>
+                        {withinWindow(round, now) ? (
+                            <StatusChip
+                                icon="play-outline"
+                                tone="primary"
+                                label={t('admin.plans.openNow')}
+                            />
+                        ) : (
+                            <Words variant="bodySmall" tone="neutral">
+                                {t('admin.plans.startsIn', {
+                                    span: span(round.scheduledStart - now),
+                                })}
+                            </Words>
+                        )}
+                    </View>
+                ))
+            }
+        </Loaded>
+    )
+}

@@ -1,0 +1,66 @@
+import type { PlanOverview } from '@wardline/domain/plans/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import type { Emblem } from '../../../components/emblems'
+import { StatusChip } from '../../../components/StatusChip'
+import { Words } from '../../../components/Words'
+import { useFormats } from '../../../i18n/formats'
+import { useScheduleWording } from './useScheduleWording'
+
+interface PlanCardProps {
+    readonly plan: PlanOverview
+}
+
+export function PlanCard({ plan }: PlanCardProps): ReactNode {
+    const { t } = useTranslation()
+    const { dayAndTime } = useFormats()
+    const { schedule } = useScheduleWording()
+
+    function outlook(): Emblem & { label: string } {
+        if (plan.checkpointIds.length === 0)
+            return {
+                icon: 'map-marker-off-outline',
+                tone: 'warn',
+                label: t('admin.checkpointCount', { count: 0 }),
+            }
+        if (plan.nextStart === null)
+            return {
+                icon: 'check',
+                tone: 'neutral',
+                label: t('admin.plans.finished'),
+            }
+        if (!plan.staffed)
+            return {
+                icon: 'account-alert-outline',
+                tone: 'bad',
+                label: t('admin.plans.unstaffed'),
+            }
+        return {
+            icon: 'clock-outline',
+            tone: 'primary',
+            label: t('admin.plans.next', {
+                when: dayAndTime(plan.nextStart, plan.clock),
+            }),
+        }
+    }
+
+    return (
+        <>
+            <View>
+                <Words variant="titleMedium" numberOfLines={2}>
+                    {plan.name}
+                </Words>
+                <Words tone="neutral" numberOfLines={1}>
+                    {plan.siteName}
+                </Words>
+                <Words variant="bodySmall" tone="neutral">
+                    {schedule(plan.recurrence)}
+                </Words>
+            </View>
+            <View className="flex-row">
+                <StatusChip {...outlook()} />
+            </View>
+        </>
+    )
+}

@@ -1,0 +1,158 @@
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { plansApi } from '@wardline/domain/plans/api'
+import type { PlanOverview } from '@wardline/domain/plans/schemas'
+import { checkpointsApi } from '@wardline/domain/sites/api'
+import { MINUTE } from '@wardline/domain/time/units'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { FigureCard } from '../../../components/FigureCard'
+import { IconDisc, initialsOf } from '../../../components/IconDisc'
+import { ListRow } from '../../../components/ListRow'
+import { Loaded } from '../../../components/Loaded'
+import { SiteMap } from '../../../components/map/SiteMap'
+import { Notice } from '../../../components/Notice'
+import { useServices } from '../../../context/ServicesContext'
+import { useRead } from '../../../context/useRead'
+import { useFormats } from '../../../i18n/formats'
+import { DeletePrompt } from '../parts/DeletePrompt'
+import { DetailPage } from '../parts/DetailPage'
+import { MethodIcons } from '../parts/MethodIcons'
+import { sceneOfRoute } from '../parts/scenes'
+import { TitledPanel } from '../parts/TitledPanel'
+import { NextRounds } from './NextRounds'
+import { assignable, withIds } from './planMembers'
+import { useScheduleWording } from './useScheduleWording'
+
+interface PlanDetailProps {
+    readonly plan: PlanOverview
+    readonly onDeleted?: () => void
+}
+
+export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
+    const { t } = useTranslation()
+    const { api } = useServices()
+    const { span } = useFormats()
+    const { schedule } = useScheduleWording()
+    const [isDeleting, setIsDeleting] = useState(false)
+    const places = useRead(checkpointsApi.list, {
+        params: { siteId: plan.siteId },
+    })
+    const people = useRead(usersApi.list)
+    const stops = withIds(places.data?.checkpoints ?? [], plan.checkpointIds)
+    const patrollers = withIds(
+        assignable(people.data?.users ?? []),
+        plan.assigneeIds,
+    )
+    const hasRoute = plan.checkpointIds.length > 0
+    const edit = {
+        label: t('common.edit'),
+        onPress: () => {
+            router.push(`/plans/${plan.id}/edit`)
+        },
+    }
+
+    const stopRows = stops.map(({ id, name, methods }, index) => (
+        <ListRow
+            key={id}
+            title={name}
+            leading={
+                <IconDisc text={String(index + 1)} tone="neutral" size={32} />
+            }
+            trailing={<MethodIcons methods={methods} />}
+        />
+    ))
+    const patrollerRows = patrollers.map(({ id, displayName }) => (
+        <ListRow
+            key={id}
+            title={displayName}
+            leading={<IconDisc text={initialsOf(displayName)} tone="primary" />}
+        />
+    ))
+    return (
+        <DetailPage
+            kind="plans"
+            title={plan.name}
+            subtitle={plan.siteName}
+            map={<SiteMap scene={sceneOfRoute(stops)} fitKey={plan.id} />}
+            aside={
+                hasRoute && (
+                    <TitledPanel title={t('admin.plans.route')}>
+                        <Loaded from={places}>
+                            {() => <View>{stopRows}</View>}
+                        </Loaded>
+                    </TitledPanel>
+                )
+            }
+            onEdit={edit.onPress}
+            onDelete={() => {
+                setIsDeleting(true)
+            }}
+        >
+            {!hasRoute && (
+                <Notice
+                    icon="map-marker-off-outline"
+                    tone="warn"
+                    text={t('admin.plans.restingHint')}
+                    action={edit}
+                />
+            )}
+            {!plan.staffed && plan.nextStart !== null && (
+                <Notice
+                    icon="account-alert-outline"
+                    tone="bad"
+                    text={t('admin.plans.unstaffedHint')}
+                    action={edit}
+                />
+            )}
+            <FigureCard
+                figures={[
+                    {
+                        label: t('admin.sites.checkpoints'),
+                        value: plan.checkpointIds.length,
+                    },
+                    {
+                        label: t('admin.plans.windowShort'),
+                        value: span(plan.windowMin * MINUTE),
+                    },
+                    {
+                        label: t('admin.plans.gapShort'),
+                        value: span(plan.maxGapMin * MINUTE),
+                    },
+                ]}
+            />
+            {hasRoute && (
+                <TitledPanel title={schedule(plan.recurrence)}>
+                    <NextRounds
+                        siteId={plan.siteId}
+                        recurrence={plan.recurrence}
+                        windowMin={plan.windowMin}
+                    />
+                </TitledPanel>
+            )}
+            {plan.staffed && (
+                <TitledPanel title={t('admin.plans.patrollers')}>
+                    <Loaded from={people}>
+                        {() => <View>{patrollerRows}</View>}
+                    </Loaded>
+                </TitledPanel>
+            )}
+            {isDeleting && (
+                <DeletePrompt
+                    kind="plans"
+                    name={plan.name}
+                    remove={() =>
+                        api.call(plansApi.remove, {
+                            params: { planId: plan.id },
+                        })
+                    }
+                    onDeleted={onDeleted}
+                    onDismiss={() => {
+                        setIsDeleting(false)
+                    }}
+                />
+            )}
+        </DetailPage>
+    )
+}

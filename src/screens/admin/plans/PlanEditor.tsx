@@ -1,0 +1,60 @@
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import type { Plan } from '@wardline/domain/plans/schemas'
+import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
+import { Placard } from '../../../components/Placard'
+import { Page } from '../../../components/shell/Page'
+import { useRead } from '../../../context/useRead'
+import { AbsentPage } from '../parts/AbsentPage'
+import { together } from '../parts/planningReads'
+import { PlanForm } from './PlanForm'
+import { assignable } from './planMembers'
+
+interface PlanEditorProps {
+    readonly siteId: string
+    readonly plan?: Plan
+}
+
+/** Reads all that the form chooses from, and then opens it. */
+export function PlanEditor({ siteId, plan }: PlanEditorProps): ReactNode {
+    const { t } = useTranslation()
+    const places = together(
+        useRead(sitesApi.overview),
+        useRead(checkpointsApi.list, { params: { siteId } }),
+    )
+    const reading = together(places, useRead(usersApi.list))
+    const { sites = [], checkpoints = [], users = [] } = reading.data ?? {}
+    const site = sites.find(({ id }) => id === siteId)
+    const title = plan ? t('admin.plans.editTitle') : t('admin.plans.newTitle')
+    if (!site) return <AbsentPage title={title} from={reading} />
+    if (checkpoints.length > 0)
+        return (
+            <PlanForm
+                site={site}
+                checkpoints={checkpoints}
+                patrollers={assignable(users)}
+                plan={plan}
+            />
+        )
+
+    return (
+        <Page title={title} subtitle={site.name}>
+            <Placard
+                icon="map-marker-plus-outline"
+                title={t('admin.checkpointCount', { count: 0 })}
+                hint={t('admin.sites.noCheckpointsHint')}
+            >
+                <ActionButton
+                    icon="plus"
+                    label={t('admin.checkpoints.add')}
+                    onPress={() => {
+                        router.push(`/sites/${siteId}/checkpoints/new`)
+                    }}
+                />
+            </Placard>
+        </Page>
+    )
+}

@@ -1,0 +1,154 @@
+import type { User } from '@wardline/domain/accounts/schemas'
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { plansApi } from '@wardline/domain/plans/api'
+import { planForm, typedPlan } from '@wardline/domain/plans/forms'
+import {
+    MAX_STOPS,
+    type Plan,
+    type PlanDraft,
+} from '@wardline/domain/plans/schemas'
+import { checkpointsApi } from '@wardline/domain/sites/api'
+import type { Checkpoint, SiteOverview } from '@wardline/domain/sites/schemas'
+import { randomUUID } from 'expo-crypto'
+import { type ReactNode, useState } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { useAnimatedRef } from 'react-native-reanimated'
+import { ActionButton } from '../../../components/ActionButton'
+import { DiscardGuard } from '../../../components/forms/DiscardGuard'
+import { TextField } from '../../../components/forms/TextField'
+import { SiteMap } from '../../../components/map/SiteMap'
+import { Notice } from '../../../components/Notice'
+import { Panel } from '../../../components/Panel'
+import { leavePage } from '../../../components/shell/PageHeader'
+import { useServices } from '../../../context/ServicesContext'
+import { useDraft } from '../../../context/useDraft'
+import { FaultSummary } from '../parts/FaultSummary'
+import { MapPage, type Scroller } from '../parts/MapPage'
+import { useAfterSave } from '../parts/useAfterSave'
+import { sceneOfRoute } from '../parts/scenes'
+import { DraftPreview } from './DraftPreview'
+import { LimitFields } from './LimitFields'
+import { PatrollerFields } from './PatrollerFields'
+import { withIds } from './planMembers'
+import { RouteFields } from './RouteFields'
+import { ScheduleFields } from './ScheduleFields'
+import { WEEKDAYS } from './useScheduleWording'
+
+interface PlanFormProps {
+    readonly site: SiteOverview
+    readonly checkpoints: readonly Checkpoint[]
+    readonly patrollers: readonly User[]
+    readonly plan?: Plan
+}
+
+/** Checkpoints are usually registered on a walk round the site, so their order is a good first route. */
+function usualPlan(
+    siteId: string,
+    checkpoints: readonly Checkpoint[],
+): PlanDraft {
+    return {
+        siteId,
+        name: '',
+        checkpointIds: checkpoints.slice(0, MAX_STOPS).map(({ id }) => id),
+        recurrence: { type: 'daily', weekdays: WEEKDAYS, times: [] },
+        windowMin: 60,
+        maxGapMin: 15,
+        assigneeIds: [],
+    }
+}
+
+export function PlanForm({
+    site,
+    checkpoints,
+    patrollers,
+    plan,
+}: PlanFormProps): ReactNode {
+    const { t } = useTranslation()
+    const { api, reads } = useServices()
+    const afterSave = useAfterSave()
+    const [clientId] = useState(randomUUID)
+    const scroller: Scroller = useAnimatedRef()
+    const draft = useDraft(
+        planForm,
+        typedPlan(plan ?? usualPlan(site.id, checkpoints), site.today),
+    )
+    const { control } = draft
+    const stops = withIds(
+        checkpoints,
+        useWatch({ control, name: 'checkpointIds' }),
+    )
+
+    async function save(typed: PlanDraft): Promise<void> {
+        // What is saved is what is shown: no deleted checkpoint, and nobody who was deactivated.
+        const body = {
+            ...typed,
+            checkpointIds: stops.map(({ id }) => id),
+            assigneeIds: withIds(patrollers, typed.assigneeIds).map(
+                ({ id }) => id,
+            ),
+        }
+        const saving = plan
+            ? api.call(plansApi.update, { params: { planId: plan.id }, body })
+            : api.call(plansApi.create, { body: { ...body, clientId } })
+        await saving.catch((error: unknown) => {
+            // Another admin may have removed one just now, and the next try should know.
+            void reads.refresh(checkpointsApi.list, usersApi.list)
+            throw error
+        })
+        await afterSave(t('admin.plans.saved'), leavePage)
+    }
+
+    const labels = {
+        name: t('admin.name'),
+        checkpointIds: t('admin.plans.route'),
+        recurrence: t('admin.plans.schedule'),
+        windowMin: t('admin.plans.windowShort'),
+        maxGapMin: t('admin.plans.gapShort'),
+        assigneeIds: t('admin.plans.patrollers'),
+    }
+    return (
+        <MapPage
+            title={
+                plan ? t('admin.plans.editTitle') : t('admin.plans.newTitle')
+            }
+            subtitle={site.name}
+            scroller={scroller}
+            map={<SiteMap scene={sceneOfRoute(stops)} fitKey={site.id} />}
+            footer={
+                <>
+                    <FaultSummary draft={draft} labels={labels} />
+                    <ActionButton
+                        icon="check"
+                        label={t('admin.plans.save')}
+                        busy={draft.saving}
+                        onPress={() => {
+                            draft.submit(save)
+                        }}
+                    />
+                </>
+            }
+        >
+            <DiscardGuard when={draft.unsaved} />
+            {plan && (
+                <Notice
+                    icon="information-outline"
+                    tone="primary"
+                    text={t('admin.plans.editScope')}
+                />
+            )}
+            <Panel>
+                <TextField control={control} name="name" label={labels.name} />
+            </Panel>
+            <RouteFields
+                control={control}
+                checkpoints={checkpoints}
+                scroller={scroller}
+            />
+            <ScheduleFields control={control} timeZone={site.timeZone} />
+            <LimitFields control={control} />
+            <PatrollerFields control={control} patrollers={patrollers} />
+            <DraftPreview control={control} />
+        </MapPage>
+    )
+}

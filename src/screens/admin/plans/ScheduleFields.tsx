@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ChoiceChips } from '../../../components/forms/ChoiceChips'
+import { DateField } from '../../../components/forms/DateField'
+import { FieldNote } from '../../../components/forms/FieldNote'
+import { TitledPanel } from '../parts/TitledPanel'
+import { toggled } from '../parts/toggled'
+import type { PlanControl } from './planControl'
+import { StartTimesFields } from './StartTimesFields'
+import { useScheduleWording, WEEKDAYS } from './useScheduleWording'
+
+interface ScheduleFieldsProps {
+    readonly control: PlanControl
+    readonly timeZone: string
+}
+
+export function ScheduleFields({
+    control,
+    timeZone,
+}: ScheduleFieldsProps): ReactNode {
+    const { t } = useTranslation()
+    const { weekday } = useScheduleWording()
+    const kind = useController({ control, name: 'recurrence.type' })
+    const date = useController({ control, name: 'recurrence.date' })
+    const days = useController({ control, name: 'recurrence.weekdays' })
+    const isDaily = kind.field.value === 'daily'
+
+    return (
+        <TitledPanel title={t('admin.plans.schedule')}>
+            <ChoiceChips
+                label={t('admin.plans.schedule')}
+                choices={[
+                    {
+                        value: 'daily',
+                        label: t('admin.plans.daily'),
+                        icon: 'calendar-sync-outline',
+                    },
+                    {
+                        value: 'once',
+                        label: t('admin.plans.once'),
+                        icon: 'calendar-outline',
+                    },
+                ]}
+                chosen={[kind.field.value]}
+                onPick={kind.field.onChange}
+            />
+            {isDaily ? (
+                <View>
+                    <ChoiceChips
+                        several
+                        label={t('admin.plans.weekdays')}
+                        choices={WEEKDAYS.map((value) => ({
+                            value,
+                            label: weekday(value),
+                        }))}
+                        chosen={days.field.value}
+                        onPick={(day) => {
+                            days.field.onChange(toggled(days.field.value, day))
+                        }}
+                    />
+                    <FieldNote fault={days.fieldState.error?.message} />
+                </View>
+            ) : (
+                <DateField
+                    label={t('admin.plans.date')}
+                    value={date.field.value}
+                    fault={date.fieldState.error?.message}
+                    onChange={date.field.onChange}
+                />
+            )}
+            <StartTimesFields
+                control={control}
+                timeZone={timeZone}
+                everyDay={
+                    isDaily && days.field.value.length === WEEKDAYS.length
+                }
+            />
+        </TitledPanel>
+    )
+}

@@ -1,0 +1,92 @@
+import { inShiftOrder } from '@wardline/domain/plans/times'
+import { type ReactNode, useState } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../../components/ActionButton'
+import { FieldNote } from '../../../components/forms/FieldNote'
+import { TimeField } from '../../../components/forms/TimeField'
+import { Notice } from '../../../components/Notice'
+import { toggled } from '../parts/toggled'
+import { cityOf } from '../sites/zoneWording'
+import { IntervalPrompt } from './IntervalPrompt'
+import type { PlanControl } from './planControl'
+import { RemovableChips } from './RemovableChips'
+
+interface StartTimesFieldsProps {
+    readonly control: PlanControl
+    readonly timeZone: string
+    readonly everyDay: boolean
+}
+
+export function StartTimesFields({
+    control,
+    timeZone,
+    everyDay,
+}: StartTimesFieldsProps): ReactNode {
+    const { t } = useTranslation()
+    const [isFilling, setIsFilling] = useState(false)
+    const {
+        field: { value, onChange },
+        fieldState: { error },
+    } = useController({ control, name: 'recurrence.times' })
+    const {
+        field: { onChange: setUnread },
+    } = useController({ control, name: 'recurrence.unreadTime' })
+    const times = inShiftOrder(value)
+    const crossesMidnight = (times[0] ?? '') > (times.at(-1) ?? '')
+
+    return (
+        <>
+            <View>
+                <TimeField
+                    label={t('admin.plans.addTime')}
+                    value=""
+                    fault={error?.message}
+                    onChange={(time) => {
+                        onChange([...times, time])
+                    }}
+                    onUnread={setUnread}
+                />
+                <FieldNote
+                    hint={t('admin.plans.timesHint', {
+                        city: cityOf(timeZone),
+                    })}
+                />
+            </View>
+            <RemovableChips
+                items={times.map((time) => ({ id: time, name: time }))}
+                onRemove={(time) => {
+                    onChange(toggled(times, time))
+                }}
+            />
+            {crossesMidnight && !everyDay && (
+                <Notice
+                    icon="weather-night"
+                    tone="neutral"
+                    text={t('admin.plans.afterMidnight')}
+                />
+            )}
+            <ActionButton
+                kind="tonal"
+                icon="repeat"
+                label={t('admin.plans.fill')}
+                onPress={() => {
+                    setIsFilling(true)
+                }}
+            />
+            {isFilling && (
+                <IntervalPrompt
+                    replaces={times.length > 0}
+                    onFill={(filled) => {
+                        onChange(filled)
+                        setIsFilling(false)
+                    }}
+                    onDismiss={() => {
+                        setIsFilling(false)
+                    }}
+                />
+            )}
+        </>
+    )
+}

@@ -1,0 +1,61 @@
+import type { Recurrence } from '@wardline/domain/plans/schemas'
+import { inShiftOrder } from '@wardline/domain/plans/times'
+import { useTranslation } from 'react-i18next'
+import { useFormats } from '../../../i18n/formats'
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7]
+const MOST_TIMES_NAMED = 4
+
+interface ScheduleWording {
+    readonly weekday: (day: number) => string
+    /** Mon–Fri · 22:00, 02:00 */
+    readonly schedule: (recurrence: Recurrence) => string
+}
+
+export function useScheduleWording(): ScheduleWording {
+    const { t } = useTranslation()
+    const { locale } = useFormats()
+    const weekdays = new Intl.DateTimeFormat(locale, {
+        weekday: 'short',
+        timeZone: 'UTC',
+    })
+    const dates = new Intl.DateTimeFormat(locale, {
+        day: 'numeric',
+        month: 'short',
+        year: 'numeric',
+        timeZone: 'UTC',
+    })
+    // 1 January 2024 was a Monday.
+    const weekday = (day: number): string =>
+        weekdays.format(Date.UTC(2024, 0, day))
+
+    function wordDays(days: readonly number[]): string {
+        if (days.length === WEEKDAYS.length) return t('admin.plans.everyDay')
+        const [first, last] = [Math.min(...days), Math.max(...days)]
+        const isRun = days.length > 2 && last - first + 1 === days.length
+        return isRun
+            ? `${weekday(first)}–${weekday(last)}`
+            : days.map(weekday).join(', ')
+    }
+
+    function wordTimes(times: readonly string[]): string {
+        return times.length <= MOST_TIMES_NAMED
+            ? times.join(', ')
+            : t('admin.plans.timesSpan', {
+                  count: times.length,
+                  first: times[0] ?? '',
+                  last: times.at(-1) ?? '',
+              })
+    }
+
+    return {
+        weekday,
+        schedule: (recurrence) => {
+            const days =
+                recurrence.type === 'once'
+                    ? dates.format(Date.parse(recurrence.date))
+                    : wordDays(recurrence.weekdays)
+            return `${days} · ${wordTimes(inShiftOrder(recurrence.times))}`
+        },
+    }
+}

@@ -1,0 +1,30 @@
+import type { Point } from '@wardline/domain/geo/position'
+import { readCoordinates } from '@wardline/domain/typing/coordinates'
+import { useState } from 'react'
+import { useFormats } from '../../../i18n/formats'
+
+interface Pin {
+    /** Null while the text is not a position. */
+    readonly point: Point | null
+    readonly fitKey: string
+    readonly place: (point: Point) => void
+}
+
+/** Ties a pin to a coordinates field. The map follows what is typed or captured, and stays still under a tap. */
+export function usePin(text: string, onChange: (text: string) => void): Pin {
+    const { coordinates } = useFormats()
+    const [tapped, setTapped] = useState<{
+        text: string
+        fitKey: string
+    } | null>(null)
+    const meaning = readCoordinates(text)
+    const fitKey = tapped?.text === text ? tapped.fitKey : text
+    return {
+        point: 'value' in meaning ? meaning.value : null,
+        fitKey,
+        place: (point) => {
+            setTapped({ text: coordinates(point), fitKey })
+            onChange(coordinates(point))
+        },
+    }
+}

@@ -1,0 +1,22 @@
+import { sitesApi } from '@wardline/domain/sites/api'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { leavePage } from '../../../components/shell/PageHeader'
+import { useRead } from '../../../context/useRead'
+import { AbsentPage } from '../parts/AbsentPage'
+import { SiteForm } from './SiteForm'
+
+interface EditSiteScreenProps {
+    readonly siteId: string
+}
+
+export function EditSiteScreen({ siteId }: EditSiteScreenProps): ReactNode {
+    const { t } = useTranslation()
+    const reading = useRead(sitesApi.overview)
+    const site = reading.data?.sites.find(({ id }) => id === siteId)
+    return site ? (
+        <SiteForm site={site} onSaved={leavePage} />
+    ) : (
+        <AbsentPage title={t('admin.sites.editTitle')} from={reading} />
+    )
+}

@@ -1,0 +1,71 @@
+import type { Checkpoint } from '@wardline/domain/sites/schemas'
+import { printedUid } from '@wardline/domain/sites/tagUid'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { IconDisc } from '../../../components/IconDisc'
+import { ListRow } from '../../../components/ListRow'
+import { matchesSearch } from '../../../components/matchesSearch'
+import { Words } from '../../../components/Words'
+import { useFormats } from '../../../i18n/formats'
+import { MethodIcons } from '../parts/MethodIcons'
+import { SEARCH_FROM, SearchField } from '../parts/SearchField'
+
+interface SiteCheckpointsProps {
+    readonly checkpoints: readonly Checkpoint[]
+    readonly onOpen: (checkpointId: string) => void
+}
+
+function searchedText({ name, nfcUid }: Checkpoint): string {
+    return nfcUid ? `${name} ${nfcUid} ${printedUid(nfcUid)}` : name
+}
+
+export function SiteCheckpoints({
+    checkpoints,
+    onOpen,
+}: SiteCheckpointsProps): ReactNode {
+    const { t } = useTranslation()
+    const { distance } = useFormats()
+    const [search, setSearch] = useState('')
+    if (checkpoints.length === 0)
+        return (
+            <Words tone="neutral">{t('admin.sites.noCheckpointsHint')}</Words>
+        )
+
+    const matching = checkpoints.filter((checkpoint) =>
+        matchesSearch(searchedText(checkpoint), search),
+    )
+    return (
+        <>
+            {(checkpoints.length >= SEARCH_FROM || search !== '') && (
+                <SearchField
+                    label={t('admin.checkpoints.search')}
+                    value={search}
+                    onChange={setSearch}
+                />
+            )}
+            <View>
+                {matching.length === 0 && (
+                    <Words tone="neutral">{t('admin.noMatch')}</Words>
+                )}
+                {matching.map(({ id, name, radiusM, methods }) => (
+                    <ListRow
+                        key={id}
+                        title={name}
+                        detail={`${t('admin.checkpoints.radius')} ${distance(radiusM)}`}
+                        leading={
+                            <IconDisc
+                                icon="map-marker-outline"
+                                tone="primary"
+                            />
+                        }
+                        trailing={<MethodIcons methods={methods} />}
+                        onPress={() => {
+                            onOpen(id)
+                        }}
+                    />
+                ))}
+            </View>
+        </>
+    )
+}

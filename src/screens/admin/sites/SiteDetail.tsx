@@ -1,0 +1,128 @@
+import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
+import type { Site } from '@wardline/domain/sites/schemas'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
+import { Loaded } from '../../../components/Loaded'
+import { SiteMap } from '../../../components/map/SiteMap'
+import { Words } from '../../../components/Words'
+import { useServices } from '../../../context/ServicesContext'
+import { useRead } from '../../../context/useRead'
+import { DeletePrompt } from '../parts/DeletePrompt'
+import { DetailPage } from '../parts/DetailPage'
+import { sceneOfSite } from '../parts/scenes'
+import { TitledPanel } from '../parts/TitledPanel'
+import { SiteCheckpoints } from './SiteCheckpoints'
+import { SitePlans } from './SitePlans'
+import { cityOf } from './zoneWording'
+
+interface SiteDetailProps {
+    readonly site: Site
+    readonly onDeleted?: () => void
+}
+
+export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
+    const { t } = useTranslation()
+    const { api } = useServices()
+    const [isDeleting, setIsDeleting] = useState(false)
+    const params = { siteId: site.id }
+    const reading = useRead(checkpointsApi.list, { params })
+    const checkpoints = reading.data?.checkpoints ?? []
+    const edit = (): void => {
+        router.push(`/sites/${site.id}/edit`)
+    }
+    const openCheckpoint = (id: string): void => {
+        router.push(`/sites/${site.id}/checkpoints/${id}`)
+    }
+
+    const aside = (
+        <>
+            <TitledPanel title={t('common.places.plans')}>
+                <SitePlans
+                    siteId={site.id}
+                    onOpen={(id) => {
+                        router.push(`/plans/${id}`)
+                    }}
+                />
+                {checkpoints.length > 0 && (
+                    <ActionButton
+                        kind="outline"
+                        icon="plus"
+                        label={t('admin.plans.add')}
+                        onPress={() => {
+                            router.push(`/plans/new?siteId=${site.id}`)
+                        }}
+                    />
+                )}
+            </TitledPanel>
+            <TitledPanel title={t('admin.sites.instructions')}>
+                <Words tone={site.instructions ? undefined : 'neutral'}>
+                    {site.instructions || t('admin.sites.noInstructions')}
+                </Words>
+            </TitledPanel>
+        </>
+    )
+    return (
+        <DetailPage
+            kind="sites"
+            title={site.name}
+            subtitle={[
+                site.address,
+                t('admin.sites.zoneTime', { city: cityOf(site.timeZone) }),
+            ]
+                .filter(Boolean)
+                .join(' · ')}
+            map={
+                <SiteMap
+                    scene={sceneOfSite(site, checkpoints, 'primary')}
+                    fitKey={site.id}
+                    onPressMarker={({ id }) => {
+                        if (id === site.id) edit()
+                        else openCheckpoint(id)
+                    }}
+                />
+            }
+            aside={aside}
+            onEdit={edit}
+            onDelete={() => {
+                setIsDeleting(true)
+            }}
+        >
+            <TitledPanel title={t('admin.sites.checkpoints')}>
+                <ActionButton
+                    kind="tonal"
+                    icon="map-marker-plus-outline"
+                    label={t('admin.checkpoints.add')}
+                    onPress={() => {
+                        openCheckpoint('new')
+                    }}
+                />
+                <Loaded from={reading}>
+                    {() => (
+                        <SiteCheckpoints
+                            checkpoints={checkpoints}
+                            onOpen={openCheckpoint}
+                        />
+                    )}
+                </Loaded>
+            </TitledPanel>
+            {isDeleting && (
+                <DeletePrompt
+                    kind="sites"
+                    name={site.name}
+                    remove={() => api.call(sitesApi.remove, { params })}
+                    onDeleted={onDeleted}
+                    onDismiss={() => {
+                        setIsDeleting(false)
+                    }}
+                >
+                    <SitePlans
+                        siteId={site.id}
+                        lead={t('admin.sites.deletePlans')}
+                    />
+                </DeletePrompt>
+            )}
+        </DetailPage>
+    )
+}

@@ -1,0 +1,159 @@
+import { sitesApi } from '@wardline/domain/sites/api'
+import { siteForm } from '@wardline/domain/sites/forms'
+import type { Site, SiteDraft } from '@wardline/domain/sites/schemas'
+import { randomUUID } from 'expo-crypto'
+import { getCalendars } from 'expo-localization'
+import { type ReactNode, useState } from 'react'
+import { useController, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
+import { DiscardGuard } from '../../../components/forms/DiscardGuard'
+import { TextField } from '../../../components/forms/TextField'
+import { joinScenes } from '../../../components/map/scene'
+import { SiteMap } from '../../../components/map/SiteMap'
+import { Panel } from '../../../components/Panel'
+import { useServices } from '../../../context/ServicesContext'
+import { useDraft } from '../../../context/useDraft'
+import { useFormats } from '../../../i18n/formats'
+import { FaultSummary } from '../parts/FaultSummary'
+import { MapPage } from '../parts/MapPage'
+import { useAfterSave } from '../parts/useAfterSave'
+import { surroundings } from '../parts/scenes'
+import { TitledPanel } from '../parts/TitledPanel'
+import { PositionFields } from '../position/PositionFields'
+import { usePin } from '../position/usePin'
+import { TimeZoneField } from './TimeZoneField'
+
+const SHOWN_AROUND_M = 200
+
+interface SiteFormProps {
+    readonly site?: Site
+    readonly onSaved: (site: Site) => void
+}
+
+export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
+    const { t } = useTranslation()
+    const { api } = useServices()
+    const afterSave = useAfterSave()
+    const { coordinates } = useFormats()
+    const [clientId] = useState(randomUUID)
+    const draft = useDraft(siteForm, {
+        name: site?.name ?? '',
+        address: site?.address ?? '',
+        position: site ? coordinates(site) : '',
+        timeZone: site?.timeZone ?? getCalendars()[0].timeZone ?? '',
+        instructions: site?.instructions ?? '',
+    })
+    const { control, form } = draft
+    const zone = useController({ control, name: 'timeZone' })
+    const setPosition = (text: string): void => {
+        form.setValue('position', text, {
+            shouldDirty: true,
+            shouldValidate: true,
+        })
+    }
+    const { point, fitKey, place } = usePin(
+        useWatch({ control, name: 'position' }),
+        setPosition,
+    )
+
+    async function save(body: SiteDraft): Promise<void> {
+        const saved = site
+            ? await api.call(sitesApi.update, {
+                  params: { siteId: site.id },
+                  body,
+              })
+            : await api.call(sitesApi.create, { body: { ...body, clientId } })
+        await afterSave(t('admin.sites.saved'), () => {
+            onSaved(saved)
+        })
+    }
+
+    const labels = {
+        name: t('admin.name'),
+        address: t('admin.sites.address'),
+        timeZone: t('admin.sites.timeZone'),
+        position: t('admin.position.title'),
+        instructions: t('admin.sites.instructions'),
+    }
+    return (
+        <MapPage
+            title={
+                site ? t('admin.sites.editTitle') : t('admin.sites.newTitle')
+            }
+            map={
+                <SiteMap
+                    scene={joinScenes({
+                        markers: point
+                            ? [
+                                  {
+                                      id: 'site',
+                                      point,
+                                      kind: 'pin',
+                                      tone: 'primary',
+                                      spokenLabel: labels.position,
+                                  },
+                              ]
+                            : [],
+                    })}
+                    fitKey={fitKey}
+                    focus={
+                        point ? surroundings(point, SHOWN_AROUND_M) : undefined
+                    }
+                    caption={point ? undefined : t('admin.position.none')}
+                    onPressMap={place}
+                />
+            }
+            footer={
+                <>
+                    <FaultSummary draft={draft} labels={labels} />
+                    <ActionButton
+                        icon="check"
+                        label={t('admin.sites.save')}
+                        busy={draft.saving}
+                        onPress={() => {
+                            draft.submit(save)
+                        }}
+                    />
+                </>
+            }
+        >
+            <DiscardGuard when={draft.unsaved} />
+            <Panel>
+                <TextField
+                    control={control}
+                    name="name"
+                    label={labels.name}
+                    autoCapitalize="words"
+                />
+                <TextField
+                    control={control}
+                    name="address"
+                    label={labels.address}
+                    autoCapitalize="words"
+                />
+                <TimeZoneField
+                    value={zone.field.value}
+                    fault={zone.fieldState.error?.message}
+                    onChange={zone.field.onChange}
+                />
+            </Panel>
+            <TitledPanel title={labels.position}>
+                <PositionFields
+                    control={control}
+                    name="position"
+                    onCapture={setPosition}
+                />
+            </TitledPanel>
+            <Panel>
+                <TextField
+                    control={control}
+                    name="instructions"
+                    label={labels.instructions}
+                    hint={t('admin.sites.instructionsHint')}
+                    multiline
+                />
+            </Panel>
+        </MapPage>
+    )
+}

@@ -1,0 +1,55 @@
+import { plansApi } from '@wardline/domain/plans/api'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { IconDisc } from '../../../components/IconDisc'
+import { ListRow } from '../../../components/ListRow'
+import { Loaded } from '../../../components/Loaded'
+import { Words } from '../../../components/Words'
+import { useRead } from '../../../context/useRead'
+import { useScheduleWording } from '../plans/useScheduleWording'
+
+interface SitePlansProps {
+    readonly siteId: string
+    /** Stands above the plans, if there are any. */
+    readonly lead?: string
+    readonly onOpen?: (planId: string) => void
+}
+
+export function SitePlans({ siteId, lead, onOpen }: SitePlansProps): ReactNode {
+    const { t } = useTranslation()
+    const { schedule } = useScheduleWording()
+    const { data, error, refetch } = useRead(plansApi.list)
+    const here = data?.plans.filter((plan) => plan.siteId === siteId)
+    if (here?.length === 0)
+        return <Words tone="neutral">{t('admin.sites.noPlans')}</Words>
+
+    return (
+        <Loaded from={{ data: here, error, refetch }}>
+            {(plans) => (
+                <View>
+                    {lead ? <Words variant="titleSmall">{lead}</Words> : null}
+                    {plans.map(({ id, name, recurrence }) => (
+                        <ListRow
+                            key={id}
+                            title={name}
+                            detail={schedule(recurrence)}
+                            leading={
+                                <IconDisc
+                                    icon="calendar-clock-outline"
+                                    tone="neutral"
+                                />
+                            }
+                            onPress={
+                                onOpen &&
+                                (() => {
+                                    onOpen(id)
+                                })
+                            }
+                        />
+                    ))}
+                </View>
+            )}
+        </Loaded>
+    )
+}

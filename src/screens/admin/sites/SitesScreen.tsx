@@ -1,0 +1,55 @@
+import { sitesApi } from '@wardline/domain/sites/api'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { IconDisc } from '../../../components/IconDisc'
+import { Words } from '../../../components/Words'
+import { useRead } from '../../../context/useRead'
+import { Catalogue } from '../parts/Catalogue'
+import { SiteDetail } from './SiteDetail'
+
+interface SitesScreenProps {
+    readonly siteId?: string
+}
+
+export function SitesScreen({ siteId }: SitesScreenProps): ReactNode {
+    const { t } = useTranslation()
+    const { data, error, refetch } = useRead(sitesApi.overview)
+    return (
+        <Catalogue
+            kind="sites"
+            icon="office-building-outline"
+            from={{ data: data?.sites, error, refetch }}
+            openedId={siteId}
+            searchedText={({ name, address }) => `${name} ${address}`}
+            renderDetail={(site, onDeleted) => (
+                <SiteDetail site={site} onDeleted={onDeleted} />
+            )}
+            renderCard={({ name, address, checkpointCount: count }) => (
+                <View className="flex-row items-center gap-3">
+                    <IconDisc
+                        icon="office-building-outline"
+                        tone="primary"
+                        size={44}
+                    />
+                    <View className="flex-1">
+                        <Words variant="titleMedium" numberOfLines={2}>
+                            {name}
+                        </Words>
+                        {address ? (
+                            <Words tone="neutral" numberOfLines={1}>
+                                {address}
+                            </Words>
+                        ) : null}
+                        <Words
+                            variant="bodySmall"
+                            tone={count > 0 ? 'neutral' : 'warn'}
+                        >
+                            {t('admin.checkpointCount', { count })}
+                        </Words>
+                    </View>
+                </View>
+            )}
+        />
+    )
+}
