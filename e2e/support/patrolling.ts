@@ -21,6 +21,17 @@ export function standAt(page: Page, { lat, lng }: Point) {
     return setPhone(page, { point: { lat, lng } })
 }
 
+/** Lets the time pass with no fix, so that the track shows a walk and not an impossible jump. */
+export async function walkOver(
+    page: Page,
+    point: Point,
+    passing: () => Promise<void>,
+) {
+    await setPhone(page, { point: null })
+    await passing()
+    await standAt(page, point)
+}
+
 /** From "Rounds to do" to the round's own page. */
 export async function openRound(page: Page, { name }: Pick<Round, 'name'>) {
     await page.getByRole('button', { name }).first().click()

@@ -94,6 +94,7 @@ export function Composer({
                         value={body}
                         error={issue !== undefined}
                         outlineColor={hairline}
+                        contentStyle={{ paddingTop: 18, paddingBottom: 18 }}
                         outlineStyle={{ borderRadius: 24 }}
                         style={{
                             flex: 1,

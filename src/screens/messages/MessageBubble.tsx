@@ -71,7 +71,7 @@ export function MessageBubble({
             )}
             <View
                 className="max-w-[80%] gap-1 rounded-card border px-3 py-2"
-                style={shape}
+                style={[shape, photoId !== null && { width: 280 }]}
             >
                 {!isOwn && (
                     <Words
@@ -87,7 +87,7 @@ export function MessageBubble({
                         photoId={photoId}
                         copy="thumbnail"
                         label={t('messages.photoFrom', { name: sender.name })}
-                        style={{ width: 200, height: 150, marginTop: 4 }}
+                        style={{ aspectRatio: 4 / 3, marginVertical: 4 }}
                     />
                 )}
                 <Words variant="bodyLarge" selectable>

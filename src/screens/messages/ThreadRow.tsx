@@ -50,7 +50,7 @@ export function ThreadRow({
     const author =
         latest?.sender.id === user.id
             ? t('messages.you')
-            : latest?.sender.name.split(' ')[0]
+            : (latest?.sender.name.split(' ')[0] ?? '')
     const when =
         latest && day(latest.at, clock) === day(now, clock) ? time : day
 

@@ -1,3 +1,4 @@
+import { tidyText } from '@wardline/domain/api/fields'
 import {
     category,
     DESCRIPTION_LENGTH,
@@ -6,7 +7,7 @@ import {
     severity,
 } from '@wardline/domain/occurrences/schemas'
 import type { ReactNode } from 'react'
-import { type Control, useController, useWatch } from 'react-hook-form'
+import { type Control, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { CATEGORY_ICONS, SEVERITY_EMBLEMS } from '../../components/emblems'
@@ -16,7 +17,6 @@ import { TextField } from '../../components/forms/TextField'
 import { Panel } from '../../components/Panel'
 import { PhotoPicker } from '../../components/photos/PhotoPicker'
 import { SectionTitle } from '../../components/SectionTitle'
-import { Words } from '../../components/Words'
 
 interface OccurrenceFieldsProps {
     readonly control: Control<OccurrenceDraft, unknown, OccurrenceDraft>
@@ -54,8 +54,15 @@ function ChoiceField({
 
 function DescriptionField({ control }: OccurrenceFieldsProps): ReactNode {
     const { t } = useTranslation()
-    const { length } = useWatch({ control, name: 'description' }).trim()
-    const { min, max } = DESCRIPTION_LENGTH
+    const { field, fieldState } = useController({
+        control,
+        name: 'description',
+    })
+    const { length } = tidyText(field.value)
+    const count = t(
+        `occurrences.${length < DESCRIPTION_LENGTH.min && !fieldState.error ? 'countSoFar' : 'count'}`,
+        { length, ...DESCRIPTION_LENGTH },
+    )
     return (
         <View>
             <TextField
@@ -63,16 +70,8 @@ function DescriptionField({ control }: OccurrenceFieldsProps): ReactNode {
                 control={control}
                 name="description"
                 label={t('occurrences.description')}
-                hint={t('occurrences.lengthHint', { min })}
             />
-            <Words
-                variant="bodySmall"
-                tone={length > max ? 'bad' : 'neutral'}
-                figures
-                style={{ alignSelf: 'flex-end', paddingHorizontal: 4 }}
-            >
-                {t('occurrences.count', { length, max })}
-            </Words>
+            <FieldNote hint={count} />
         </View>
     )
 }
@@ -105,7 +104,7 @@ export function OccurrenceFields({
                     ...(value === 'low' && { tone: 'primary' }),
                 }))}
             />
-            <Panel className="gap-1 p-gutter">
+            <Panel>
                 <DescriptionField control={control} />
                 <PhotoPicker
                     photoIds={photos.value}

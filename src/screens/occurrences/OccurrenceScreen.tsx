@@ -1,4 +1,7 @@
-import { occurrenceDraft } from '@wardline/domain/occurrences/schemas'
+import {
+    type OccurrenceDraft,
+    occurrenceDraft,
+} from '@wardline/domain/occurrences/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { hasEnded } from '@wardline/domain/rounds/standing'
 import { useLocalSearchParams } from 'expo-router'
@@ -61,7 +64,7 @@ export function OccurrenceScreen({ round }: OccurrenceScreenProps): ReactNode {
     // The round can end with the form open, and a new occurrence is accepted even then.
     const editing = hasEnded(round) ? undefined : reported
     const isLockedOut = reported !== editing
-    const draft = useDraft(occurrenceDraft, {
+    const draft = useDraft<OccurrenceDraft, OccurrenceDraft>(occurrenceDraft, {
         category: reported?.category,
         severity: reported?.severity,
         description: reported?.description ?? '',

@@ -1,5 +1,7 @@
+import { pointFrom } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import type { Round, Visit } from '@wardline/domain/rounds/schemas'
+import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { sceneOfRound } from '../../components/map/roundScene'
@@ -14,6 +16,12 @@ interface RoundMapProps {
     readonly position?: Point | null
     /** The checkpoint to point out, where that is not the next one. */
     readonly heading?: Visit
+}
+
+function rimOf(checkpoint: Checkpoint): Point[] {
+    return [0, 90, 180, 270].map((bearing) =>
+        pointFrom(checkpoint, checkpoint.radiusM, bearing),
+    )
 }
 
 /** The planned route, the path walked and the patroller's own position. Names show only where there is room for them. */
@@ -53,7 +61,9 @@ export function RoundMap({
         <SiteMap
             scene={joinScenes(shapes, { markers: [...checkpoints, ...self] })}
             fitKey={round.id}
-            focus={round.visits.map(({ checkpoint }) => checkpoint)}
+            focus={round.visits.flatMap(({ checkpoint }) =>
+                isWide ? rimOf(checkpoint) : checkpoint,
+            )}
             caption={isWide ? `${round.name} · ${round.site.name}` : undefined}
             controls={isWide}
         />

@@ -8,7 +8,7 @@ export const occurrences = {
     alertKept: 'The desk’s alert keeps what you first reported.',
     description: 'What happened',
     count: '{{length}} / {{max}}',
-    lengthHint: 'At least {{min}} characters',
+    countSoFar: '{{length}} / {{max}} · at least {{min}} characters',
     photoSubject: 'Occurrence',
     photoLabel: '{{category}}, photo {{number}}',
     position: 'Position added automatically',

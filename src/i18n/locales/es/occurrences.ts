@@ -12,7 +12,7 @@ export const occurrences: Translated<typeof english> = {
         'La alerta de la central conserva lo que comunicaste al principio.',
     description: 'Qué ha pasado',
     count: '{{length}} / {{max}}',
-    lengthHint: 'Al menos {{min}} caracteres',
+    countSoFar: '{{length}} / {{max}} · al menos {{min}} caracteres',
     photoSubject: 'Incidencia',
     photoLabel: '{{category}}, foto {{number}}',
     position: 'La posición se añade sola',

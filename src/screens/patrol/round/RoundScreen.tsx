@@ -38,13 +38,13 @@ function MainAction({ round }: RoundScreenProps): ReactNode {
     const next = nextVisit(round.visits)
 
     if (round.status === 'scheduled') return <StartAction round={round} />
-    if (!hasEnded(round) && !isWalkedBy(round, user.id))
+    if (!hasEnded(round) && round.patroller && round.patroller.id !== user.id)
         return (
             <Notice
                 icon="account-check-outline"
                 tone="neutral"
                 text={t('patrol.round.claimed', {
-                    name: round.patroller?.name,
+                    name: round.patroller.name,
                 })}
             />
         )

@@ -43,7 +43,8 @@ export function SummaryScreen({ round }: SummaryScreenProps): ReactNode {
                     </>
                 }
             >
-                <PageScroll>
+                {/* The key scrolls back up to the result when the round ends. */}
+                <PageScroll key={round.status}>
                     <RoundAccount round={round} />
                 </PageScroll>
                 <Divider />

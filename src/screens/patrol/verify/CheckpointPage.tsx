@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
 import { FailureNotice } from '../../../components/FailureNotice'
+import { DiscardGuard } from '../../../components/forms/DiscardGuard'
 import { PhotoCapture } from '../../../components/photos/PhotoCapture'
 import { Page } from '../../../components/shell/Page'
 import { useFix } from '../../../context/field/useFix'
@@ -13,6 +14,7 @@ import { SkipPrompt } from '../SkipPrompt'
 import { CheckpointHeading } from './CheckpointHeading'
 import { CueStage } from './CueStage'
 import { MethodPanel } from './MethodPanel'
+import { UnreadNotice } from './UnreadNotice'
 import { useCue } from './useCue'
 import { usePositionVerdict } from './usePositionVerdict'
 import { useTagReading } from './useTagReading'
@@ -101,6 +103,7 @@ export function CheckpointPage({
                 footer={footer}
             >
                 <CheckpointHeading round={round} visit={visit} />
+                <UnreadNotice round={round} />
                 <CueStage
                     cue={cue}
                     checkpoint={checkpoint}
@@ -116,7 +119,8 @@ export function CheckpointPage({
                     onOpenCamera={openCamera}
                 />
             </Page>
-            {overlay === 'camera' && isFocused && (
+            <DiscardGuard when={(trial.tagUid ?? trial.photoId) !== null} />
+            {overlay === 'camera' && (
                 <PhotoCapture
                     subject={checkpoint.name}
                     guidePhotoId={checkpoint.refPhotoId}

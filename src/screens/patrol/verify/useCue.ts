@@ -57,7 +57,7 @@ export function useCue({
 
     function strayCue(): Cue {
         const owner = trial.stray?.owner
-        const other = { name: owner?.checkpoint.name }
+        const other = { name: owner?.checkpoint.name ?? '' }
         const retry = {
             label: t('common.retry'),
             onPress: verification.forgetStray,

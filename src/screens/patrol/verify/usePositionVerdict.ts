@@ -5,7 +5,7 @@ import {
 } from '@wardline/domain/rounds/evidence'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { SECOND } from '@wardline/domain/time/units'
-import { useSyncExternalStore } from 'react'
+import { useEffect, useSyncExternalStore } from 'react'
 import { useServices } from '../../../context/ServicesContext'
 
 function everySecond(onTick: () => void): () => void {
@@ -20,11 +20,17 @@ export function usePositionVerdict(
     checkpoint: Checkpoint,
     fix: Fix | null,
 ): PositionVerdict {
-    const { clock } = useServices().devices
+    const { clock, handset } = useServices().devices
     const judge = (): PositionVerdict =>
         judgePosition(checkpoint, fix, clock.now())
-    return {
-        shortfall: useSyncExternalStore(everySecond, () => judge().shortfall),
-        distanceM: useSyncExternalStore(everySecond, () => judge().distanceM),
-    }
+    const shortfall = useSyncExternalStore(everySecond, () => judge().shortfall)
+    const distanceM = useSyncExternalStore(everySecond, () => judge().distanceM)
+    const hasArrived = shortfall === null && checkpoint.methods.includes('geo')
+
+    // So that a patroller can watch their step, and not the distance.
+    useEffect(() => {
+        if (hasArrived) handset.haptic('tick')
+    }, [handset, hasArrived])
+
+    return { shortfall, distanceM }
 }

@@ -25,7 +25,7 @@ export function useTagReading(
     const [starts, restart] = useReducer((count: number) => count + 1, 0)
     const take = useEffectEvent(takeTag)
     const soughtId = sought?.id
-    const prompt = t('patrol.verify.tagPrompt', { name: sought?.name })
+    const prompt = t('patrol.verify.tagPrompt', { name: sought?.name ?? '' })
 
     useEffect(() => {
         if (soughtId === undefined) return

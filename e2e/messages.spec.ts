@@ -1,0 +1,117 @@
+import { expect } from '@playwright/test'
+import { PAGE_SIZE } from '@wardline/domain/api/fields'
+import { messagesApi } from '@wardline/domain/messages/api'
+import { planDepot } from '../dev/server/depot.ts'
+import { startRound, submitRound, verifyVisit } from '../dev/server/walking.ts'
+import {
+    button,
+    inSight,
+    sendMessage,
+    takePhoto,
+} from './support/patrolling.ts'
+import { setPhone, test } from './support/test.ts'
+
+test('a patroller and the desk talk live, and can change their words until the round ends', async ({
+    firm,
+    open,
+}) => {
+    const { round } = await planDepot(firm, { stops: { 'Main gate': ['nfc'] } })
+    await startRound(firm.guard, round)
+    const desk = await open(firm.operator, { address: '/messages' })
+    const phone = await open(firm.guard, {
+        address: `/patrol/round/${round.id}`,
+    })
+    await expect(inSight(desk, 'No messages yet')).toBeVisible()
+
+    await button(phone, 'Message').click()
+    await button(phone, 'Add a photo').click()
+    await takePhoto(phone)
+    await sendMessage(phone, 'A van is parked at gate A')
+
+    const row = desk.getByRole('button', { name: /^Amara Osei/ })
+    await expect(row.getByRole('img', { name: '1 unread' })).toBeVisible()
+    await row.click()
+    await expect(desk.getByAltText('Photo from Amara Osei')).toBeAttached()
+    await expect(row.getByRole('img', { name: '1 unread' })).toBeHidden()
+
+    await button(phone, /^Edit or delete: A van/).click()
+    await phone
+        .getByRole('dialog')
+        .getByRole('textbox')
+        .fill('A van is parked at gate B')
+    await button(phone, 'Save').click()
+    await expect(inSight(desk, /^A van is parked at gate B/)).toBeVisible()
+
+    await button(phone, 'Back').click()
+    await expect(button(phone, 'Occurrence')).toBeVisible()
+    await desk.getByRole('textbox', { name: 'Message' }).fill('It is expected')
+    await desk.keyboard.press('Enter')
+    await button(phone, 'Message, 1 new').click()
+    await expect(inSight(phone, 'It is expected')).toBeVisible()
+    await expect
+        .poll(() => firm.guard.call(messagesApi.unread))
+        .toEqual({ unread: 0 })
+
+    await setPhone(phone, { airplane: true })
+    await button(phone, 'Running late').click()
+    await expect(inSight(phone, /· Waiting to send/)).toBeVisible()
+    await setPhone(phone, { airplane: false })
+    await expect(inSight(desk, /^Running late/)).toBeVisible()
+    await expect(inSight(phone, /· Waiting to send/)).toBeHidden()
+
+    await button(phone, 'Edit or delete: Running late').click()
+    await button(phone, 'Delete message').click()
+    await button(phone, 'Delete').click()
+    await expect(inSight(desk, /^Running late/)).toBeHidden()
+
+    await expect(button(desk, /^Edit or delete/)).toHaveCount(1)
+    await verifyVisit(firm.guard, round, 1)
+    await submitRound(firm.guard, round)
+    await expect(button(phone, /^Edit or delete/)).toHaveCount(0)
+    await expect(button(desk, /^Edit or delete/)).toHaveCount(0)
+})
+
+test('the desk keeps a draft whose reply was lost, sends it once, and pages back through a long thread', async ({
+    firm,
+    open,
+}) => {
+    const { round } = await planDepot(firm)
+    const params = { threadId: round.id }
+    await startRound(firm.guard, round)
+    for (let door = 1; door <= PAGE_SIZE + 2; door += 1) {
+        await firm.guard.call(messagesApi.send, {
+            params,
+            body: {
+                ...firm.guard.stamp(),
+                body: `Door ${door} is locked`,
+                photoId: null,
+            },
+        })
+    }
+    const desk = await open(firm.operator, { address: `/thread/${round.id}` })
+    const field = desk.getByRole('textbox', { name: 'Message' })
+    await desk.route(
+        '**/api/threads/*/messages',
+        async (route) => {
+            await route.fetch()
+            await route.abort()
+        },
+        { times: 1 },
+    )
+
+    await field.fill('Thank you')
+    await button(desk, 'Send').click()
+    await expect(inSight(desk, /cannot be reached/)).toBeVisible()
+    await expect(field).toHaveValue('Thank you')
+    await button(desk, 'Send').click()
+    await expect(field).toHaveValue('')
+
+    const { messages } = await firm.guard.call(messagesApi.read, {
+        params,
+        query: {},
+    })
+    expect(messages.items.filter(({ fromDesk }) => fromDesk)).toHaveLength(1)
+    await expect(inSight(desk, 'Door 1 is locked')).toBeHidden()
+    await button(desk, 'Show more').click()
+    await expect(inSight(desk, 'Door 1 is locked')).toBeVisible()
+})

@@ -1,0 +1,292 @@
+import { expect } from '@playwright/test'
+import { pointFrom } from '@wardline/domain/geo/distance'
+import {
+    PHOTO_LONG_EDGE_PX,
+    PHOTO_MAX_BYTES,
+    photosApi,
+} from '@wardline/domain/photos/api'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import sharp from 'sharp'
+import { planDepot } from '../dev/server/depot.ts'
+import type { Firm } from '../dev/server/firm.ts'
+import { STRAY_TAG } from '../dev/server/walking.ts'
+import {
+    beginVerifying,
+    button,
+    giveReason,
+    heading,
+    inSight,
+    openRound,
+    reportOccurrence,
+    skipCheckpoint,
+    standAt,
+    startRound,
+    submitRound,
+    verifyCheckpoint,
+    walkOver,
+} from './support/patrolling.ts'
+import { setPhone, test } from './support/test.ts'
+
+function stored({ operator }: Firm, { id }: Round) {
+    return operator.call(roundsApi.read, { params: { roundId: id } })
+}
+
+async function storedOnceCompleted(firm: Firm, round: Round) {
+    await expect
+        .poll(async () => (await stored(firm, round)).status)
+        .toBe('completed')
+    return stored(firm, round)
+}
+
+test('a patroller walks a round from Start to Submit, and the server has all its evidence', async ({
+    firm,
+    open,
+    passTime,
+}) => {
+    const { round, checkpoints } = await planDepot(firm, {
+        stops: {
+            'Main gate': ['nfc'],
+            Reception: ['geo'],
+            'Fuel store': ['photo'],
+            'Loading dock': ['nfc', 'photo', 'geo'],
+        },
+    })
+    const page = await open(firm.guard, { phone: { point: checkpoints[0] } })
+
+    await startRound(page, round)
+    await beginVerifying(page)
+    for (const [index, checkpoint] of checkpoints.entries()) {
+        await walkOver(page, checkpoint, () => passTime(2 * MINUTE))
+        await verifyCheckpoint(page, checkpoint)
+        // A clock that jumps with a request in flight would look like a phone's clock error.
+        await expect
+            .poll(async () => (await stored(firm, round)).progress[index])
+            .toBe('verified')
+    }
+    await expect(page.getByRole('group', { name: 'Verified: 4' })).toBeVisible()
+    await submitRound(page)
+
+    const { visits, distanceM, patroller } = await storedOnceCompleted(
+        firm,
+        round,
+    )
+    expect(patroller?.id).toBe(firm.guard.id)
+    // Three legs of 99.5 m.
+    expect(Math.abs(distanceM - 298)).toBeLessThan(15)
+    await expect(
+        page.getByRole('group', { name: `Distance: ${distanceM} m` }),
+    ).toBeVisible()
+    expect(visits.map(({ attempt }) => attempt)).toMatchObject([
+        { outcome: 'verified', tagUid: checkpoints[0].nfcUid, photoId: null },
+        {
+            outcome: 'verified',
+            tagUid: null,
+            distanceM: 0,
+            position: { accuracyM: 8 },
+        },
+        { outcome: 'verified', tagUid: null, photoId: expect.any(String) },
+        {
+            outcome: 'verified',
+            tagUid: checkpoints[3].nfcUid,
+            photoId: expect.any(String),
+            distanceM: 0,
+        },
+    ])
+    const photo = await firm.operator.call(photosApi.read, {
+        params: { photoId: visits[3].attempt!.photoId! },
+        query: { copy: 'original' },
+    })
+    const { width, height } = await sharp(photo).metadata()
+    expect(Math.max(width, height)).toBe(PHOTO_LONG_EDGE_PX)
+    expect(photo.byteLength).toBeLessThan(PHOTO_MAX_BYTES)
+
+    await button(page, 'Back to rounds').click()
+    await expect(page.getByRole('button', { name: round.name })).toContainText(
+        /Completed.*4\/4/,
+    )
+})
+
+test('Submit asks for a reason for each checkpoint that was passed by', async ({
+    firm,
+    open,
+}) => {
+    const { round, checkpoints } = await planDepot(firm)
+    const [gate, reception, dock] = checkpoints
+    const page = await open(firm.guard)
+    await startRound(page, round)
+
+    await page.getByRole('button', { name: dock.name }).click()
+    await verifyCheckpoint(page, dock)
+    await button(page, 'Submit round').click()
+    await giveReason(page, gate, 'The gate is being welded')
+    await giveReason(page, reception, 'Cleaners have locked it')
+
+    await expect(heading(page, 'Completed with skips')).toBeVisible()
+    const { visits } = await storedOnceCompleted(firm, round)
+    expect(visits.map(({ attempt }) => attempt?.skipReason)).toEqual([
+        'The gate is being welded',
+        'Cleaners have locked it',
+        null,
+    ])
+})
+
+test(
+    'another tag fails the checkpoint, and is in the inbox within 10 s',
+    { tag: '@check-03' },
+    async ({ firm, open }) => {
+        const { round, checkpoints } = await planDepot(firm)
+        const desk = await open(firm.operator, { address: '/alerts' })
+        const page = await open(firm.guard)
+        await startRound(page, round)
+        await beginVerifying(page)
+        await expect(inSight(desk, 'No alerts waiting')).toBeVisible()
+
+        await setPhone(page, { tag: STRAY_TAG })
+
+        await expect(
+            desk.getByRole('button', { name: /^Wrong tag at Main gate/ }),
+        ).toBeVisible({ timeout: 10 * SECOND })
+        await expect(
+            inSight(page, 'This is not the tag registered for Main gate'),
+        ).toBeVisible()
+        await expect(button(page, 'Skip with a reason')).toBeVisible()
+        expect((await stored(firm, round)).progress[0]).toBe('pending')
+
+        await button(page, 'Retry').click()
+        await verifyCheckpoint(page, checkpoints[0])
+    },
+)
+
+test(
+    '80 m from a 30 m checkpoint, Confirm stays disabled and the distance shows',
+    { tag: '@check-04' },
+    async ({ firm, open }) => {
+        const {
+            round,
+            checkpoints: [fence],
+        } = await planDepot(firm, { stops: { 'East fence': ['geo'] } })
+        const page = await open(firm.guard, {
+            phone: { point: pointFrom(fence, 80, 0), accuracyM: 8 },
+        })
+        await startRound(page, round)
+        await beginVerifying(page)
+
+        await expect(inSight(page, '80 m away')).toBeVisible()
+        await expect(button(page, 'Confirm')).toBeDisabled()
+
+        await standAt(page, pointFrom(fence, 39, 0))
+        await expect(inSight(page, '39 m away')).toBeVisible()
+        await expect(button(page, 'Confirm')).toBeDisabled()
+
+        await standAt(page, pointFrom(fence, 38, 0))
+        await button(page, 'Confirm').click()
+        await expect
+            .poll(async () => (await stored(firm, round)).visits[0].attempt)
+            .toMatchObject({ outcome: 'verified', distanceM: 38 })
+    },
+)
+
+test(
+    'with location denied, Start is blocked and the settings are offered',
+    { tag: '@check-11' },
+    async ({ firm, open }) => {
+        const { round } = await planDepot(firm)
+        const page = await open(firm.guard, { phone: { permission: 'denied' } })
+        await openRound(page, round)
+
+        await button(page, 'Start round').click()
+
+        const prompt = page.getByRole('dialog', {
+            name: 'Allow location to start',
+        })
+        await expect(
+            prompt.getByRole('button', { name: 'Open settings' }),
+        ).toBeVisible()
+        await button(page, 'Close').click()
+        await expect(inSight(page, 'Scheduled')).toBeVisible()
+        expect((await stored(firm, round)).status).toBe('scheduled')
+
+        await setPhone(page, { permission: 'foreground' })
+        await button(page, 'Start round').click()
+        await expect(
+            inSight(
+                page,
+                'Tracking pauses while Wardline is in the background.',
+            ),
+        ).toBeVisible()
+    },
+)
+
+test(
+    'an occurrence can be edited and deleted until Submit, and not after it',
+    { tag: '@check-12' },
+    async ({ firm, open }) => {
+        const { round, checkpoints } = await planDepot(firm, {
+            stops: { 'Main gate': ['nfc'] },
+        })
+        const page = await open(firm.guard, {
+            phone: { point: checkpoints[0] },
+        })
+        await startRound(page, round)
+        await reportOccurrence(page, {
+            category: 'Damage',
+            severity: 'Medium',
+            description: 'The barrier arm is bent.',
+            photos: 1,
+        })
+        await reportOccurrence(page, {
+            category: 'Other',
+            severity: 'Low',
+            description: 'Reported by mistake.',
+        })
+
+        await button(page, 'Delete Other').click()
+        await page
+            .getByRole('dialog')
+            .getByRole('button', { name: 'Delete' })
+            .click()
+        await button(page, 'Edit Damage').click()
+        await page
+            .getByRole('textbox', { name: 'What happened' })
+            .fill('The barrier arm is broken off.')
+        await button(page, 'Save occurrence').click()
+        await beginVerifying(page)
+        await skipCheckpoint(
+            page,
+            checkpoints[0],
+            'The tag went with the barrier',
+        )
+        await expect(button(page, 'Delete Damage')).toBeVisible()
+
+        await submitRound(page)
+
+        await expect(
+            inSight(page, 'The barrier arm is broken off.'),
+        ).toBeVisible()
+        await expect(button(page, /^(Delete|Edit)/)).toHaveCount(0)
+        const { occurrences } = await storedOnceCompleted(firm, round)
+        expect(occurrences).toMatchObject([
+            {
+                description: 'The barrier arm is broken off.',
+                photoIds: [expect.any(String)],
+                nearCheckpoint: 'Main gate',
+            },
+        ])
+
+        await page.reload()
+        await reportOccurrence(page, {
+            category: 'Intrusion',
+            severity: 'High',
+            description: 'Someone ran in as I was leaving.',
+        })
+        await expect
+            .poll(async () => (await stored(firm, round)).occurrences)
+            .toHaveLength(2)
+        await expect(
+            inSight(page, 'Someone ran in as I was leaving.'),
+        ).toBeVisible()
+        await expect(button(page, /^(Delete|Edit)/)).toHaveCount(0)
+    },
+)

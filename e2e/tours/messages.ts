@@ -1,0 +1,104 @@
+import { expect } from '@playwright/test'
+import { messagesApi } from '@wardline/domain/messages/api'
+import { MINUTE } from '@wardline/domain/time/units'
+import { planDepot, uploadPhoto } from '../../dev/server/depot.ts'
+import type { Actor } from '../../dev/server/firm.ts'
+import { startRound } from '../../dev/server/walking.ts'
+import {
+    button,
+    inSight,
+    sendMessage,
+    takePhoto,
+} from '../support/patrolling.ts'
+import { PHONE, setPhone } from '../support/test.ts'
+import type { Tour } from '../support/tour.ts'
+
+function say(
+    who: Actor,
+    threadId: string,
+    body: string,
+    photoId: string | null = null,
+) {
+    return who.call(messagesApi.send, {
+        params: { threadId },
+        body: { ...who.stamp(), body, photoId },
+    })
+}
+
+export const tour: Tour = async ({ firm, open, passTime }, look) => {
+    const { guard, operator } = firm
+    const desk = await open(operator, { address: '/messages' })
+    await expect(inSight(desk, 'No messages yet')).toBeVisible()
+    await look(desk, '1-desk-empty')
+
+    const colleague = await firm.hire(
+        'patroller',
+        'Maximiliana Featherstonehaugh-Okonkwo',
+    )
+    const { round } = await planDepot(firm)
+    const { round: other } = await planDepot(firm, {
+        guard: colleague,
+        site: { name: 'Royal Victoria Dock Logistics Park' },
+        plan: { name: 'Cold stores and mezzanine offices' },
+    })
+    await startRound(guard, round)
+    await startRound(colleague, other)
+    const phone = await open(guard, { address: `/patrol/thread/${round.id}` })
+    await expect(inSight(phone, 'No messages yet')).toBeVisible()
+    await look(phone, '2-thread-empty')
+    await phone.goto('/patrol/messages')
+
+    await say(
+        colleague,
+        other.id,
+        'The lift is out of order, so I am taking the stairs and will be late on the mezzanine.',
+    )
+    await say(
+        operator,
+        round.id,
+        'A delivery is expected at gate B at about half past one.',
+    )
+    await say(guard, round.id, 'On my way')
+    await passTime(3 * MINUTE)
+    await say(
+        guard,
+        round.id,
+        'The dock shutter is not fully down. Is anyone booked in?',
+        await uploadPhoto(guard, 'Loading dock', round.id),
+    )
+    await say(
+        firm.admin,
+        round.id,
+        'Nobody tonight. Please close it and log it.',
+    )
+    await expect(phone.getByRole('img', { name: /unread/ })).toBeVisible()
+    await look(phone, '3-patroller-list')
+
+    await phone.getByRole('button', { name: round.name }).click()
+    await sendMessage(phone, 'Closed and locked.')
+    await desk.getByRole('button', { name: guard.name }).click()
+    await expect(inSight(desk, /^Closed and locked/)).toBeVisible()
+    await look(desk, '4-desk')
+
+    await setPhone(phone, { airplane: true })
+    await button(phone, 'All clear').click()
+    await expect(inSight(phone, /· Waiting to send/)).toBeVisible()
+    await look(phone, '5-thread-offline')
+    await button(phone, 'Edit or delete: All clear').click()
+    await look(phone, '6-edit')
+
+    const deskPhone = await open(operator, {
+        address: `/thread/${round.id}`,
+        viewport: PHONE,
+    })
+    await button(deskPhone, 'Add a photo').click()
+    await takePhoto(deskPhone)
+    await deskPhone
+        .getByRole('textbox', { name: 'Message' })
+        .fill('This is how the shutter should look once it is locked.')
+    await look(deskPhone, '7-photo-attached')
+    await setPhone(deskPhone, { airplane: true })
+    await button(deskPhone, 'Send').click()
+    await expect(inSight(deskPhone, /cannot be reached/)).toBeVisible()
+    await look(deskPhone, '8-not-sent')
+}

@@ -1,0 +1,199 @@
+import { expect, type Page } from '@playwright/test'
+import { pointFrom } from '@wardline/domain/geo/distance'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import { HOUR, MINUTE } from '@wardline/domain/time/units'
+import { type Depot, planDepot } from '../../dev/server/depot.ts'
+import * as byApi from '../../dev/server/walking.ts'
+import {
+    beginVerifying,
+    button,
+    giveReason,
+    heading,
+    inSight,
+    openRound,
+    standAt,
+    takePhoto,
+    verifyCheckpoint,
+    walkOver,
+} from '../support/patrolling.ts'
+import { setPhone, type World } from '../support/test.ts'
+import type { Look, Tour } from '../support/tour.ts'
+
+const LONG_NAME = 'Bonded warehouse interior, cold stores and mezzanine offices'
+
+interface Scene extends Depot, Pick<World, 'passTime'> {
+    readonly page: Page
+    readonly look: Look
+}
+
+async function starting({ page, look, round, checkpoints }: Scene) {
+    await openRound(page, { name: LONG_NAME })
+    await expect(inSight(page, /You can start at/)).toBeVisible()
+    await look(page, '03-round-not-open')
+    await button(page, 'Back').click()
+
+    await setPhone(page, { permission: 'denied' })
+    await openRound(page, round)
+    await button(page, 'Start round').click()
+    await expect(button(page, 'Open settings')).toBeVisible()
+    await look(page, '04-location-denied')
+    await button(page, 'Close').click()
+
+    await setPhone(page, { permission: 'foreground' })
+    await standAt(page, pointFrom(checkpoints[0], 35, 170))
+    await button(page, 'Start round').click()
+    await expect(inSight(page, /Tracking pauses/)).toBeVisible()
+    await look(page, '05-background-warning')
+    await setPhone(page, { permission: 'always' })
+}
+
+async function walking({ page, look, passTime, round, checkpoints }: Scene) {
+    await beginVerifying(page)
+    for (const checkpoint of checkpoints.slice(0, 3)) {
+        await walkOver(page, checkpoint, () => passTime(3 * MINUTE))
+        await verifyCheckpoint(page, checkpoint)
+    }
+    await walkOver(page, pointFrom(checkpoints[3], 42, 255), () =>
+        passTime(MINUTE),
+    )
+    await button(page, 'Back').click()
+    await expect(heading(page, round.name)).toBeVisible()
+    await button(page, 'Back').click()
+    await expect(heading(page, 'Rounds to do')).toBeVisible()
+    await look(page, '06-rounds')
+    await openRound(page, round)
+    await expect(inSight(page, '42 m away')).toBeVisible()
+    await look(page, '07-round')
+}
+
+async function verifying({ page, look, passTime, checkpoints }: Scene) {
+    const [dock, fuelStore, fence, carPark] = checkpoints.slice(3)
+    await beginVerifying(page)
+    await standAt(page, pointFrom(dock, 12, 255))
+    await expect(inSight(page, 'In range')).toBeVisible()
+    await look(page, '08-verify-tag')
+
+    await setPhone(page, { tag: carPark.nfcUid })
+    await expect(button(page, 'Verify Car park instead')).toBeVisible()
+    await look(page, '09-wrong-tag')
+    await setPhone(page, { nfc: 'off' })
+    await button(page, 'Retry').click()
+    await expect(inSight(page, 'NFC is off')).toBeVisible()
+    await look(page, '10-nfc-off')
+    await button(page, 'Turn on NFC').click()
+    await verifyCheckpoint(page, dock)
+
+    await walkOver(page, fuelStore, () => passTime(2 * MINUTE))
+    await look(page, '11-verify-photo')
+    await button(page, 'Open camera').click()
+    await takePhoto(page)
+    await look(page, '12-photo-review')
+    await button(page, 'Confirm').click()
+
+    await expect(heading(page, fence.name)).toBeVisible()
+    await standAt(page, pointFrom(fence, 80, 350))
+    await look(page, '13-out-of-range')
+    await setPhone(page, { accuracyM: 70 })
+    await look(page, '14-weak-signal')
+    await setPhone(page, { accuracyM: 8 })
+    await button(page, 'Skip with a reason').click()
+    await page.getByRole('radio', { name: 'Way blocked' }).click()
+    await look(page, '15-skip')
+    await button(page, 'Skip').click()
+    await expect(heading(page, carPark.name)).toBeVisible()
+    await button(page, 'Back').click()
+}
+
+async function reporting({ page, look }: Scene) {
+    await button(page, 'Occurrence').click()
+    await button(page, 'Save occurrence').click()
+    await expect(inSight(page, 'Use at least 10 characters.')).toBeVisible()
+    await look(page, '16-occurrence-faults')
+    await page.getByRole('radio', { name: 'Intrusion' }).click()
+    await page.getByRole('radio', { name: 'High' }).click()
+    await page
+        .getByRole('textbox', { name: 'What happened' })
+        .fill(
+            'Fence cut behind the fuel store, with fresh footprints leading to the containers.',
+        )
+    await button(page, 'Add photo').click()
+    await takePhoto(page)
+    await look(page, '17-occurrence')
+    await button(page, 'Save and alert the desk').click()
+}
+
+async function finishing({ page, look, checkpoints }: Scene) {
+    await button(page, 'Finish the round early').click()
+    await expect(heading(page, 'Round summary')).toBeVisible()
+    await look(page, '18-summary')
+    await page.getByRole('button', { name: 'Server room' }).click()
+    await look(page, '19-evidence')
+    await button(page, 'Close').click()
+
+    await setPhone(page, { airplane: true })
+    await button(page, 'Submit round').click()
+    await giveReason(
+        page,
+        checkpoints[6],
+        'Stayed at the cut fence for the police',
+    )
+    await expect(heading(page, 'Completed with skips')).toBeVisible()
+    await look(page, '20-submitted-offline')
+    await setPhone(page, { airplane: false })
+    await expect(inSight(page, /still waiting on this phone/)).toBeHidden()
+    await button(page, 'Back to rounds').click()
+}
+
+export const tour: Tour = async ({ stage, firm, open, passTime }, look) => {
+    const { guard } = firm
+    const today = `**${roundsApi.today.path}`
+    const page = await open(guard, {
+        before: (blank) => blank.route(today, (route) => route.abort()),
+    })
+    await expect(button(page, 'Retry')).toBeVisible()
+    await look(page, '01-not-loaded')
+    await page.unroute(today)
+    await button(page, 'Refresh').click()
+    await expect(inSight(page, 'No rounds scheduled')).toBeVisible()
+    await look(page, '02-no-rounds')
+
+    const depot = await planDepot(firm, {
+        stops: {
+            'Main gate': ['nfc'],
+            Reception: ['nfc'],
+            'Server room': ['nfc', 'photo'],
+            'Loading dock': ['nfc', 'photo', 'geo'],
+            'Fuel store': ['photo', 'geo'],
+            'East fence': ['geo'],
+            'Car park': ['nfc', 'geo'],
+        },
+    })
+    const { round: later } = await planDepot(firm, {
+        site: { name: 'Royal Victoria Dock Logistics and Distribution Park' },
+        plan: { name: LONG_NAME, windowMin: 45 },
+        startAt: stage.clock.now() + 2 * HOUR,
+    })
+    await planDepot(firm, {
+        site: { name: 'City Library' },
+        plan: { name: 'Unlock', windowMin: 30 },
+        startAt: stage.clock.now() + 3 * HOUR,
+    })
+
+    const scene = { ...depot, page, look, passTime }
+    for (const leg of [starting, walking, verifying, reporting, finishing])
+        await leg(scene)
+
+    await passTime(4 * HOUR)
+    const minute = (count: number) =>
+        guard.stamp(later.scheduledStart + count * MINUTE)
+    await byApi.startRound(guard, later, minute(1))
+    for (const { seq } of later.visits)
+        await byApi.verifyVisit(guard, later, seq, minute(seq * 6))
+    await byApi.submitRound(guard, later, minute(20))
+    await page.getByRole('tab', { name: 'History' }).click()
+    await expect(inSight(page, 'Synced late')).toBeVisible()
+    await look(page, '21-history')
+    await page.getByRole('button', { name: LONG_NAME }).click()
+    await expect(inSight(page, /^Synced late: ended/)).toBeVisible()
+    await look(page, '22-synced-late')
+}

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto'
+import { expect, jest, test } from '@jest/globals'
+import { act, screen } from '@testing-library/react-native'
+import { messagesApi } from '@wardline/domain/messages/api'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { trackingApi } from '@wardline/domain/tracking/api'
+import { AppState, type AppStateStatus } from 'react-native'
+import { onPatrol, startedRound } from '../../test/onPatrol'
+import { openApp } from '../../test/openApp'
+import { NIGHT, PEOPLE } from '../../test/samples'
+import {
+    type scriptedNetwork,
+    ScriptedRefusal,
+} from '../../test/scriptedNetwork'
+import { blankThreadOf } from './useThreadHeading'
+
+function withUnread(round: Round, from: keyof typeof PEOPLE) {
+    const latest = {
+        id: randomUUID(),
+        threadId: round.id,
+        sender: PEOPLE[from],
+        fromDesk: from !== 'patroller',
+        body: 'A van is at gate B',
+        photoId: null,
+        editedAt: null,
+        at: NIGHT,
+        receivedAt: NIGHT,
+        timeUnverified: false,
+    }
+    const thread = { ...blankThreadOf(round), unread: 1, latest }
+    return (server: ReturnType<typeof scriptedNetwork>) => {
+        server.on(messagesApi.threads, { items: [thread], next: null })
+        server.on(messagesApi.read, {
+            thread,
+            messages: { items: [latest], next: null },
+        })
+        server.on(messagesApi.unread, () => ({ unread: thread.unread }))
+        server.on(trackingApi.read, { path: [] })
+        server.on(trackingApi.record, { ok: true })
+        server.on(messagesApi.markRead, () => {
+            thread.unread = 0
+            return { ok: true }
+        })
+    }
+}
+
+function moveAppTo(state: AppStateStatus) {
+    AppState.currentState = state
+    for (const [event, listener] of jest.mocked(AppState.addEventListener).mock
+        .calls) {
+        if (event === 'change') listener(state)
+    }
+}
+
+test('a message reaches a patroller who is verifying, and is read only once it is in view', async () => {
+    const round = startedRound()
+    const { press, server, wait } = await onPatrol(
+        `/patrol/round/${round.id}/verify`,
+        [round],
+        { script: withUnread(round, 'operator') },
+    )
+    expect(
+        await screen.findByText('1 new message from the desk'),
+    ).toBeOnTheScreen()
+
+    await act(async () => moveAppTo('background'))
+    await press('Read')
+    expect(await screen.findByText('A van is at gate B')).toBeOnTheScreen()
+    await wait(100)
+    expect(server.callsTo(messagesApi.markRead)).toHaveLength(0)
+
+    await act(async () => moveAppTo('active'))
+    await wait(100)
+    expect(server.callsTo(messagesApi.markRead)).toHaveLength(1)
+})
+
+test("an emergency's thread that was never loaded can be written to, edited and deleted offline", async () => {
+    const { press, user, queued } = await onPatrol(
+        `/patrol/thread/${randomUUID()}`,
+        [],
+    )
+    expect(
+        await screen.findByText('Earlier messages are not on this phone'),
+    ).toBeOnTheScreen()
+
+    await press('Please call me')
+    expect(await screen.findByText(/· Waiting to send/)).toBeOnTheScreen()
+    expect(queued('sendMessage')).toMatchObject([{ body: 'Please call me' }])
+
+    await press('Edit or delete: Please call me')
+    await user.paste(
+        await screen.findByDisplayValue('Please call me'),
+        'Do not call, I am hiding',
+    )
+    await press('Save')
+    await press('Edit or delete: Do not call, I am hiding')
+    await press('Delete message')
+    await press('Delete')
+    expect(
+        await screen.findByText('Earlier messages are not on this phone'),
+    ).toBeOnTheScreen()
+})
+
+test("a patroller's open round is listed before anyone has written, and takes a photo with no text", async () => {
+    const { press, queued } = await onPatrol('/patrol/messages', [
+        startedRound(),
+    ])
+
+    await press(/Night perimeter.*Write to the desk/)
+    await press('Add a photo')
+    await press('Take photo')
+    await press('Send')
+
+    expect(queued('sendMessage')).toMatchObject([
+        { body: 'Photo', photoId: expect.any(String) },
+    ])
+})
+
+test('the desk cannot send more than 500 characters, and keeps a draft that was refused', async () => {
+    const { user, server } = await openApp('/messages', {
+        role: 'operator',
+        script: withUnread(startedRound(), 'patroller'),
+    })
+    server.on(messagesApi.send, () => {
+        throw new ScriptedRefusal(429, 'Too many attempts.')
+    })
+    await user.press(await screen.findByRole('button', { name: /Amara Osei/ }))
+    const field = await screen.findByPlaceholderText('Message')
+
+    await user.paste(field, 'x'.repeat(501))
+    expect(screen.getByText('Use at most 500 characters.')).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
+
+    await user.paste(field, 'It is expected')
+    await user.press(screen.getByRole('button', { name: 'Send' }))
+    expect(await screen.findByText('Too many attempts.')).toBeOnTheScreen()
+    expect(field).toHaveDisplayValue('It is expected')
+})

@@ -1,0 +1,109 @@
+import { expect, jest, test } from '@jest/globals'
+import { screen } from '@testing-library/react-native'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { applyStart } from '@wardline/domain/rounds/transitions'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import type { PhoneState } from '../../../../dev/app/phone/simulatedPhone'
+import { onPatrol, startedRound } from '../../../test/onPatrol'
+import { NIGHT, PEOPLE, sampleRound } from '../../../test/samples'
+
+function openFirst(rounds: Round[], phone?: Partial<PhoneState>) {
+    return onPatrol(`/patrol/round/${rounds[0].id}`, rounds, { phone })
+}
+
+const start = () => screen.findByRole('button', { name: 'Start round' })
+
+test('Start opens 15 minutes before the round, and says when that is', async () => {
+    const { change, wait, press, phone } = await openFirst(
+        [sampleRound({ scheduledStart: NIGHT + 20 * MINUTE })],
+        { permission: 'undetermined' },
+    )
+    expect(await start()).toBeDisabled()
+    expect(screen.getByText(/^You can start at 01:05/)).toBeOnTheScreen()
+
+    await change({ airplane: true, clockAhead: 5 * MINUTE })
+    await wait(SECOND)
+    await press('Start round')
+
+    expect(
+        await screen.findByRole('button', { name: 'Verify Main gate' }),
+    ).toBeOnTheScreen()
+    expect(screen.getByText(/^Next due in/)).toBeOnTheScreen()
+    expect(phone.getState().permission).not.toBe('undetermined')
+})
+
+test.each([
+    ['denied', 'Allow location to start'],
+    ['approximate', 'Turn on precise location'],
+] as const)(
+    'location that is %s blocks Start, and leads to the settings',
+    async (permission, title) => {
+        const { press, queued, devices } = await openFirst([sampleRound()], {
+            permission,
+        })
+
+        await press('Start round')
+        expect(await screen.findByText(title)).toBeOnTheScreen()
+        await press('Open settings')
+
+        expect(devices.handset.openSettings).toHaveBeenCalledTimes(1)
+        expect(queued('start')).toEqual([])
+    },
+)
+
+test('a browser, which cannot open its settings, says where they are', async () => {
+    const { press, devices } = await openFirst([sampleRound()], {
+        permission: 'denied',
+    })
+    jest.mocked(devices.handset.openSettings).mockResolvedValue(false)
+
+    await press('Start round')
+    await press('Open settings')
+
+    expect(
+        await screen.findByText(/beside this page’s address/),
+    ).toBeOnTheScreen()
+})
+
+test('a second round waits for the first, and leads to it', async () => {
+    const { press } = await openFirst([
+        sampleRound(),
+        startedRound({ Roof: ['geo'] }, { name: 'Lock-up' }),
+    ])
+    expect(await start()).toBeDisabled()
+    expect(
+        screen.getByText('Finish Lock-up before you start another round.'),
+    ).toBeOnTheScreen()
+
+    await press('Open it')
+
+    expect(
+        await screen.findByRole('button', { name: 'Verify Roof' }),
+    ).toBeOnTheScreen()
+})
+
+test('a round that a colleague claimed says so, even from the address of its verify screen', async () => {
+    const round = applyStart(
+        sampleRound(),
+        { id: PEOPLE.admin.id, name: 'Luis Ferro' },
+        NIGHT,
+    )
+    await onPatrol(`/patrol/round/${round.id}/verify`, [round])
+
+    expect(
+        await screen.findByText('Luis Ferro has started this round.'),
+    ).toBeOnTheScreen()
+    expect(
+        screen.queryByRole('button', { name: /^(Start|Verify)/ }),
+    ).not.toBeOnTheScreen()
+})
+
+test('a checkpoint past its gap is shown as overdue', async () => {
+    const { change, wait } = await openFirst([startedRound()])
+    await screen.findByText(/^Next due in/)
+
+    await change({ airplane: true, clockAhead: 12 * MINUTE })
+    await wait(SECOND)
+
+    expect(screen.getByText('Overdue by 2 min')).toBeOnTheScreen()
+})

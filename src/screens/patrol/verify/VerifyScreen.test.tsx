@@ -1,0 +1,281 @@
+import { expect, jest, test } from '@jest/globals'
+import { act, screen } from '@testing-library/react-native'
+import { pointFrom } from '@wardline/domain/geo/distance'
+import type { Method } from '@wardline/domain/sites/schemas'
+import { HOUR, SECOND } from '@wardline/domain/time/units'
+import type { TagReader } from '../../../device/tagReader/tagReader'
+import { onPatrol, startedRound } from '../../../test/onPatrol'
+
+const STRAY = '04DEADBEEF0001'
+const TAGS: Record<string, Method[]> = {
+    'Main gate': ['nfc'],
+    Reception: ['nfc'],
+    'Car park': ['nfc'],
+}
+
+async function verifying(
+    stops: Record<string, Method[]>,
+    opening?: Parameters<typeof onPatrol>[2],
+) {
+    const round = startedRound(stops)
+    const app = await onPatrol(`/patrol/round/${round.id}`, [round], opening)
+    await app.press(/^Verify /)
+    await screen.findByRole('heading', { name: /^Checkpoint 1 of/ })
+    return {
+        ...app,
+        checkpoints: round.visits.map(({ checkpoint }) => checkpoint),
+    }
+}
+
+const heading = (name: string) => screen.findByRole('heading', { name })
+const confirm = () => screen.getByRole('button', { name: 'Confirm' })
+
+test('a tag read three times while the screen advances is one visit and no alert', async () => {
+    const {
+        change,
+        wait,
+        queued,
+        devices,
+        checkpoints: [gate],
+    } = await verifying(TAGS)
+
+    for (let reads = 0; reads < 3; reads += 1)
+        await change({ tag: gate.nfcUid })
+
+    expect(await heading('Reception')).toBeOnTheScreen()
+    expect(screen.getByText('Hold phone to tag')).toBeOnTheScreen()
+    expect(queued('verify')).toMatchObject([
+        { checkpointId: gate.id, tagUid: gate.nfcUid },
+    ])
+    expect(queued('wrongTag')).toEqual([])
+    expect(jest.mocked(devices.handset.haptic).mock.calls).toEqual([
+        ['success'],
+    ])
+
+    await wait(6 * SECOND)
+    await change({ tag: gate.nfcUid })
+    expect(screen.getByText('This tag belongs to Main gate')).toBeOnTheScreen()
+    expect(
+        screen.queryByRole('button', { name: /instead/ }),
+    ).not.toBeOnTheScreen()
+})
+
+test('a wrong tag is reported once for each checkpoint, however often it is read', async () => {
+    const {
+        change,
+        press,
+        queued,
+        devices,
+        checkpoints: [gate, reception],
+    } = await verifying(TAGS)
+
+    for (let reads = 0; reads < 2; reads += 1) {
+        await change({ tag: STRAY })
+        expect(devices.handset.haptic).toHaveBeenLastCalledWith('failure')
+        await press('Retry')
+    }
+    await change({ tag: gate.nfcUid })
+    await change({ tag: STRAY })
+
+    expect(queued('wrongTag')).toMatchObject([
+        { checkpointId: gate.id, tagUid: STRAY },
+        { checkpointId: reception.id, tagUid: STRAY },
+    ])
+})
+
+test.each([
+    { pause: 0, lands: 'Car park', visits: 1 },
+    { pause: 31 * SECOND, lands: 'Reception', visits: 0 },
+])(
+    "another checkpoint's tag, followed after $pause ms, makes $visits visits",
+    async ({ pause, lands, visits }) => {
+        const { change, press, queued, checkpoints } = await verifying(TAGS)
+        await change({ tag: checkpoints[1].nfcUid })
+        await change({ clockAhead: pause })
+
+        await press('Verify Reception instead')
+
+        expect(await heading(lands)).toBeOnTheScreen()
+        expect(queued('verify')).toHaveLength(visits)
+    },
+)
+
+test('reading stops when the screen is left', async () => {
+    const { change, press, queued, phone } = await verifying(TAGS)
+
+    await press('Back')
+    await change({ tag: STRAY })
+
+    expect(phone.getState().tag).toBe(STRAY)
+    expect(queued('wrongTag')).toEqual([])
+})
+
+test('NFC that is off is asked for, and reading begins by itself once it is on', async () => {
+    const { change, wait } = await verifying(TAGS, { phone: { nfc: 'off' } })
+    expect(
+        await screen.findByRole('button', { name: 'Turn on NFC' }),
+    ).toBeOnTheScreen()
+
+    await change({ nfc: 'ready' })
+    await wait(2 * SECOND)
+
+    expect(await screen.findByText('Hold phone to tag')).toBeOnTheScreen()
+})
+
+test('with no NFC, the way on is a skip with a reason of ten characters', async () => {
+    const { press, user, queued } = await verifying(TAGS, {
+        phone: { nfc: 'absent' },
+    })
+    expect(
+        await screen.findByText('This device cannot read tags'),
+    ).toBeOnTheScreen()
+
+    await press('Skip with a reason')
+    await user.paste(await screen.findByLabelText('Reason'), 'Old phone')
+    await press('Skip')
+    expect(
+        await screen.findByText('Use at least 10 characters.'),
+    ).toBeOnTheScreen()
+    await press('Tag unreadable', 'radio')
+    await press('Skip')
+
+    expect(await heading('Reception')).toBeOnTheScreen()
+    expect(queued('skip')).toMatchObject([
+        { reason: 'Tag unreadable. Old phone' },
+    ])
+})
+
+test('a read that was cancelled, or that failed, can be started again', async () => {
+    const read = jest
+        .fn<TagReader['read']>()
+        .mockResolvedValueOnce(null)
+        .mockRejectedValueOnce(new Error('Tag connection lost'))
+    const { press, checkpoints } = await verifying(
+        { 'Main gate': ['nfc'] },
+        {
+            devices: {
+                tagReader: {
+                    read,
+                    state: async () => 'ready',
+                    openSettings: async () => undefined,
+                },
+            },
+        },
+    )
+    read.mockResolvedValueOnce(checkpoints[0].nfcUid)
+
+    await press('Scan the tag')
+    expect(
+        await screen.findByText('The tag could not be read'),
+    ).toBeOnTheScreen()
+    await press('Retry')
+
+    expect(await heading('Ready to submit')).toBeOnTheScreen()
+})
+
+test('Confirm waits for a position that passes, and says what is wrong with each other', async () => {
+    const {
+        change,
+        wait,
+        services,
+        checkpoints: [fence],
+    } = await verifying({ 'East fence': ['geo'] })
+    expect(screen.getByText('Finding your position')).toBeOnTheScreen()
+    expect(confirm()).toBeDisabled()
+
+    await change({ point: fence, accuracyM: 51 })
+    expect(
+        screen.getByText('Weak GPS signal, move to open sky'),
+    ).toBeOnTheScreen()
+    expect(confirm()).toBeDisabled()
+
+    await change({ point: pointFrom(fence, 55, 0), accuracyM: 50 })
+    expect(confirm()).toBeEnabled()
+
+    await change({ point: null, clockAhead: 30 * SECOND })
+    await wait(SECOND)
+    expect(screen.getByText(/position is out of date/)).toBeOnTheScreen()
+    expect(confirm()).toBeDisabled()
+
+    await change({ point: fence })
+    await act(async () =>
+        services.tracker.store.setState(({ fix }) => ({
+            fix: { ...fix!, mocked: true },
+        })),
+    )
+    expect(screen.getByText(/mock location app/)).toBeOnTheScreen()
+    expect(confirm()).toBeDisabled()
+})
+
+test('methods can be given in any order, a photo can be retaken, and the last one needs no tap', async () => {
+    const {
+        change,
+        press,
+        queued,
+        devices,
+        checkpoints: [dock],
+    } = await verifying({ 'Loading dock': ['nfc', 'photo', 'geo'] })
+    for (let takes = 0; takes < 2; takes += 1) {
+        await press(/Photo/)
+        await press('Take photo')
+    }
+    await change({ point: dock })
+    expect(queued('verify')).toEqual([])
+
+    await change({ tag: dock.nfcUid })
+
+    expect(await heading('Ready to submit')).toBeOnTheScreen()
+    const [visit] = queued('verify')
+    expect(visit).toMatchObject({ tagUid: dock.nfcUid, fix: { lat: dock.lat } })
+    expect((await devices.photoFiles.names()).at(-1)).toContain(visit.photoId)
+})
+
+test('a failed save is shown, and Retry saves the same evidence', async () => {
+    const {
+        change,
+        press,
+        queued,
+        fillDisk,
+        checkpoints: [gate],
+    } = await verifying(TAGS)
+    const freeDisk = fillDisk()
+
+    await change({ tag: gate.nfcUid })
+    expect(
+        screen.getByText(/^Not saved: this phone’s storage is full/),
+    ).toBeOnTheScreen()
+    expect(queued('verify')).toEqual([])
+
+    freeDisk()
+    await press('Retry')
+    expect(await heading('Reception')).toBeOnTheScreen()
+    expect(queued('verify')).toMatchObject([{ tagUid: gate.nfcUid }])
+})
+
+test('a skipped checkpoint can still be verified', async () => {
+    const {
+        change,
+        press,
+        checkpoints: [gate],
+    } = await verifying(TAGS)
+    await press('Skip with a reason')
+    await press('Way blocked', 'radio')
+    await press('Skip')
+    await press('Back')
+
+    await press(/Main gate/)
+    await press('Verify it now')
+    await change({ tag: gate.nfcUid })
+
+    expect(await screen.findByText('Main gate verified')).toBeOnTheScreen()
+})
+
+test('when the window closes, the screen gives way to the summary', async () => {
+    const { change, wait } = await verifying(TAGS)
+
+    await change({ airplane: true, clockAhead: HOUR })
+    await wait(SECOND)
+
+    expect(await heading('Incomplete')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Missed: 3')).toBeOnTheScreen()
+})
