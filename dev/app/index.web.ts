@@ -1,15 +1,10 @@
 import '@expo/metro-runtime'
-import AsyncStorage from '@react-native-async-storage/async-storage'
-import { browserAlarm } from '../../src/device/alarm/browserAlarm'
 import { appSettings } from '../../src/device/appSettings'
-import { browserHandset } from '../../src/device/handset/browserHandset'
-import { systemNetwork } from '../../src/device/network/systemNetwork'
-import { browserPasskeys } from '../../src/device/passkeys/browserPasskeys'
-import { browserPhotoFiles } from '../../src/device/photoFiles/browserPhotoFiles'
-import { browserPrinter } from '../../src/device/printer/browserPrinter'
-import { socketPushGateway } from '../../src/device/push/socketPushGateway'
+import { browserDevices } from '../../src/device/browserDevices'
 import { browserTokenStore } from '../../src/device/tokenStore/browserTokenStore'
 import { startWardline } from '../../src/startWardline'
+import { takeRequestedLogin } from './logins/newTab'
+import { phonePanel } from './panel/phonePanel'
 import { phoneOfThisTab } from './phone/phoneOfThisTab'
 import { timeOn } from './phone/simulatedPhone'
 import { sceneryCamera } from './standIns/sceneryCamera'
@@ -19,22 +14,22 @@ import { withAirplaneMode } from './standIns/withAirplaneMode'
 import { withNotedCalls } from './standIns/withNotedCalls'
 
 const phone = phoneOfThisTab()
-
-startWardline({
-    alarm: browserAlarm(),
+const browser = browserDevices(appSettings.serverUrl)
+const simulatedSensors = {
     camera: sceneryCamera,
-    clock: { now: () => timeOn(phone) },
-    handset: withNotedCalls(browserHandset, phone),
     locator: simulatedLocator(phone),
-    network: withAirplaneMode(
-        systemNetwork(appSettings.serverUrl ?? location.origin),
-        phone,
-    ),
-    passkeys: browserPasskeys,
-    photoFiles: browserPhotoFiles(),
-    printer: browserPrinter(),
-    pushOver: socketPushGateway,
-    storage: AsyncStorage,
     tagReader: simulatedTagReader(phone),
-    tokenStore: browserTokenStore(sessionStorage),
-})
+}
+
+startWardline(
+    {
+        ...browser,
+        ...(phone.getState().sensors === 'simulated' && simulatedSensors),
+        clock: { now: () => timeOn(phone) },
+        handset: withNotedCalls(browser.handset, phone),
+        network: withAirplaneMode(browser.network, phone),
+        // Each tab signs in by itself, so a guard and an operator can sit side by side.
+        tokenStore: browserTokenStore(sessionStorage),
+    },
+    phonePanel({ phone, requestedLogin: takeRequestedLogin() }),
+)

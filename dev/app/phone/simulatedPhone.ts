@@ -16,6 +16,8 @@ export interface PhoneState {
     /** How far the phone's clock is ahead of this computer's. */
     readonly clockAhead: number
     readonly panel: 'folded' | 'open' | 'hidden'
+    /** Whose camera, location and tag reader the app gets. It is read once, as the page loads. */
+    readonly sensors: 'simulated' | 'browser'
     /** Numbers dialled and links opened, oldest first. */
     readonly opened: readonly string[]
 }
@@ -34,6 +36,7 @@ export function createSimulatedPhone(
         airplane: false,
         clockAhead: 0,
         panel: 'folded',
+        sensors: 'simulated',
         opened: [],
         ...state,
     }))

@@ -1,0 +1,42 @@
+import type { Role } from '@wardline/domain/accounts/schemas'
+import type { Admission } from '@wardline/domain/accounts/signInApi'
+import axios from 'axios'
+import type { Core } from '../../../src/services/core'
+
+export interface TestLogin {
+    readonly email: string
+    readonly name: string
+    readonly role: Role | null
+    readonly organisation: string | null
+    readonly hint: string
+}
+
+/** These calls are the tester's and not the phone's, so airplane mode does not stop them. */
+export function devAddress(
+    { devices }: Core,
+    route: 'logins' | 'clock' | 'mail',
+): string {
+    return `${devices.network.serverUrl}/dev/${route}`
+}
+
+export async function readTestLogins(core: Core): Promise<TestLogin[]> {
+    const { data } = await axios.get<{ logins: TestLogin[] }>(
+        devAddress(core, 'logins'),
+    )
+    return data.logins
+}
+
+export async function signInAs(core: Core, email: string): Promise<void> {
+    const { data } = await axios.post<Admission>(devAddress(core, 'logins'), {
+        email,
+    })
+    await core.session.begin(data)
+}
+
+export async function moveServerClock(
+    core: Core,
+    minutes: number,
+): Promise<void> {
+    await axios.post(devAddress(core, 'clock'), { minutes })
+    await core.reads.client.invalidateQueries()
+}
