@@ -1,29 +1,40 @@
+import compress from '@fastify/compress'
 import {
     type Endpoint,
     SERVER_TIME_HEADER,
 } from '@wardline/domain/api/endpoint'
-import type { Clock } from '@wardline/domain/time/units'
+import { probesApi } from '@wardline/domain/api/probesApi'
+import { type Clock, MINUTE } from '@wardline/domain/time/units'
 import Fastify, {
     type FastifyInstance,
     type FastifyServerOptions,
+    LogController,
 } from 'fastify'
 import type { z } from 'zod'
 import { allDeadlines, allRoutes } from './concepts.ts'
 import { createSweeper, type Sweeper } from './deadlines/sweeper.ts'
+import type { Transport } from './platform/config.ts'
 import type { Context, Settings } from './platform/context.ts'
 import type { Database } from './platform/database.ts'
 import { answerError } from './platform/errorReplies.ts'
 import type { Mailer } from './platform/mailer.ts'
 import { describeApi } from './platform/openApi.ts'
+import { logTroubledRequests } from './platform/logging.ts'
+import { answerProbes } from './platform/probes.ts'
+import { refusePlainHttp, sendSecurityHeaders } from './platform/safeguards.ts'
 import { serveWebBuild } from './platform/webBuild.ts'
 
 const MAX_JSON_BYTES = 64 * 1024
+const TIME_TO_SEND_A_REQUEST = 2 * MINUTE
+const COMPRESS_FROM_BYTES = 4096
 
 export interface ServerParts {
     readonly database: Database
     readonly clock: Clock
     readonly mailer: Mailer
     readonly settings: Settings
+    /** With none it speaks plain HTTP, for a caller that listens on the loopback address alone. */
+    readonly transport?: Transport
     /** The folder of the web build. */
     readonly webRoot?: string
     readonly logger: FastifyServerOptions['logger']
@@ -43,6 +54,7 @@ export interface Server {
 }
 
 export async function buildServer({
+    transport,
     webRoot,
     logger,
     ...parts
@@ -50,6 +62,14 @@ export async function buildServer({
     const app = Fastify({
         logger,
         bodyLimit: MAX_JSON_BYTES,
+        requestTimeout: TIME_TO_SEND_A_REQUEST,
+        logController: new LogController({ disableRequestLogging: true }),
+        // An SOS that arrives while the process stops is still taken.
+        return503OnClosing: false,
+        ...(transport &&
+            ('tls' in transport
+                ? { https: transport.tls }
+                : { trustProxy: transport.proxies })),
         exposeHeadRoutes: false,
         frameworkErrors: answerError,
     })
@@ -79,7 +99,18 @@ export async function buildServer({
     })
     app.addHook('onClose', sweeper.stop)
 
+    logTroubledRequests(app)
+    await sendSecurityHeaders(app)
+    if (transport)
+        refusePlainHttp(app, [probesApi.health.path, probesApi.ready.path])
+    await app.register(compress, {
+        threshold: COMPRESS_FROM_BYTES,
+        encodings: ['gzip'],
+        globalDecompression: false,
+    })
+
     await describeApi(app)
+    answerProbes(app)
     for (const conceptRoutes of allRoutes) {
         await app.register(async (scope) => {
             await conceptRoutes(scope)

@@ -20,14 +20,13 @@ export function createSweeper(
     context: Context,
     deadlines: readonly Deadline[],
 ): Sweeper {
-    const stopping = new AbortController()
-    const { signal } = stopping
+    let stopping = new AbortController()
     let loops: Promise<void>[] = []
 
     async function drain({ name, fireDue }: Deadline): Promise<void> {
         try {
             let fired = 1
-            while (fired > 0 && !signal.aborted)
+            while (fired > 0 && !stopping.signal.aborted)
                 fired = await fireDue(context, context.clock.now())
         } catch (error) {
             context.log.error(
@@ -38,9 +37,11 @@ export function createSweeper(
     }
 
     async function keepSweeping(deadline: Deadline): Promise<void> {
-        while (!signal.aborted) {
+        while (!stopping.signal.aborted) {
             await drain(deadline)
-            await pause(SECOND, undefined, { signal }).catch(() => undefined)
+            await pause(SECOND, undefined, { signal: stopping.signal }).catch(
+                () => undefined,
+            )
         }
     }
 
@@ -54,6 +55,7 @@ export function createSweeper(
         stop: async () => {
             stopping.abort()
             await Promise.all(loops)
+            stopping = new AbortController()
         },
     }
 }

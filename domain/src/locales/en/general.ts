@@ -22,5 +22,7 @@ export const general = {
     staleCursor: 'This page of the list is no longer known. Reload the list.',
     tooOften: 'Too many attempts. Wait a few minutes and try again.',
     serverFault: 'The server could not finish this. Try again.',
+    tlsNeeded: 'Wardline is served only over https.',
+    databaseAway: 'The database cannot be reached.',
     unreachable: 'The server cannot be reached. Check the connection.',
 } as const

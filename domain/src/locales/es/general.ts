@@ -25,5 +25,7 @@ export const general: Translated<typeof english> = {
     staleCursor: 'Esta página de la lista ya no existe. Recarga la lista.',
     tooOften: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
     serverFault: 'El servidor no pudo terminar. Vuelve a intentarlo.',
+    tlsNeeded: 'Wardline solo se sirve por https.',
+    databaseAway: 'No hay contacto con la base de datos.',
     unreachable: 'No hay contacto con el servidor. Revisa la conexión.',
 }

@@ -1,0 +1,183 @@
+import { execFile } from 'node:child_process'
+import { mkdtempDisposable, writeFile } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { promisify } from 'node:util'
+import { signInApi } from '@wardline/domain/accounts/signInApi'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { photosApi } from '@wardline/domain/photos/api'
+import { reportsApi } from '@wardline/domain/reports/api'
+import { expect, onTestFinished } from 'vitest'
+import { callerOf } from '../../dev/server/caller.ts'
+import { planDepot } from '../../dev/server/depot.ts'
+import { mailedCode } from '../../dev/server/mailedCode.ts'
+import { freePort, LOOPBACK } from '../../dev/server/ports.ts'
+import { createScratchDatabase } from '../../dev/server/postgres.ts'
+import { runProductionEntry } from '../../dev/server/productionEntry.ts'
+import { walkRound } from '../../dev/server/walking.ts'
+import { test } from './test/scenario.ts'
+
+const VIA_PROXY = { 'x-forwarded-proto': 'https' }
+
+async function start(stage, changes = {}) {
+    const web = await mkdtempDisposable(path.join(tmpdir(), 'wardline-'))
+    await writeFile(
+        path.join(web.path, 'index.html'),
+        '<title>Wardline</title>',
+    )
+    const port = await freePort()
+    const run = await runProductionEntry({
+        DATABASE_URL: stage.databaseUrl,
+        SMTP_URL: stage.mailbox.url,
+        PUBLIC_URL: 'https://wardline.example',
+        TRUSTED_PROXIES: LOOPBACK,
+        WEB_ROOT: web.path,
+        PORT: String(port),
+        ...changes,
+    })
+    onTestFinished(async () => {
+        run.child.kill('SIGKILL')
+        await web.remove()
+    })
+    return { ...run, url: `http://127.0.0.1:${port}` }
+}
+
+async function signIn({ url }, { mailbox }, email) {
+    const call = callerOf(url, undefined, VIA_PROXY)
+    await call(signInApi.requestCode, { body: { email } })
+    const code = await mailedCode(mailbox, email)
+    const { token } = await call(signInApi.verifyCode, {
+        body: { email, code },
+    })
+    return { code, token, call: callerOf(url, token, VIA_PROXY) }
+}
+
+async function emptyDatabase() {
+    const { url, drop } = await createScratchDatabase()
+    onTestFinished(drop)
+    return url
+}
+
+test('a wrong setting stops the start with one line that names it', async ({
+    stage,
+}) => {
+    const cases = [
+        [
+            { TRUSTED_PROXIES: '' },
+            /^Wardline does not serve plain HTTP\. .*\n$/,
+        ],
+        [{ SMTP_URL: '', PORT: 'eighty' }, /^SMTP_URL must .* PORT must .*\n$/],
+        [
+            { DATABASE_URL: `postgres://${LOOPBACK}:${await freePort()}/none` },
+            /^PostgreSQL cannot be reached: .*\n$/,
+        ],
+    ] as const
+    for (const [changes, line] of cases) {
+        const run = await start(stage, changes)
+
+        expect(await run.ended).toBe(1)
+        expect(run.output()).toMatch(line)
+    }
+})
+
+test('two processes migrate one empty database together, and each answers only over TLS that its own proxy vouches for', async ({
+    stage,
+}) => {
+    const DATABASE_URL = await emptyDatabase()
+    const [behindUs, behindAnother] = await Promise.all([
+        start(stage, { DATABASE_URL }),
+        start(stage, { DATABASE_URL, TRUSTED_PROXIES: '127.0.0.9' }),
+    ])
+
+    const page = await fetch(`${behindUs.url}/desk`, {
+        headers: { ...VIA_PROXY, accept: 'text/html' },
+    })
+    expect(await page.text()).toContain('Wardline')
+    expect(page.headers.get('strict-transport-security')).toContain('max-age=')
+    expect(page.headers.get('content-security-policy')).toContain(
+        "frame-ancestors 'none'",
+    )
+    await expect(callerOf(behindUs.url)(signInApi.me)).rejects.toMatchObject({
+        code: 'tlsNeeded',
+    })
+    await expect(
+        callerOf(behindAnother.url, undefined, VIA_PROXY)(signInApi.me),
+    ).rejects.toMatchObject({ code: 'tlsNeeded' })
+    expect((await fetch(`${behindAnother.url}/ready`)).status).toBe(200)
+})
+
+test('it stops cleanly on SIGTERM, and its log holds no token, code or position', async ({
+    stage,
+    firm,
+}) => {
+    const run = await start(stage)
+    const { code, token, call } = await signIn(run, stage, firm.guard.email)
+    const place = { lat: 51.50742, lng: -0.02183, at: Date.now() }
+    await call(sosApi.press, {
+        body: {
+            ...firm.guard.stamp(Date.now()),
+            fix: { ...place, accuracyM: 8 },
+        },
+    })
+    await expect(
+        call(photosApi.upload, {
+            params: { photoId: crypto.randomUUID() },
+            query: place,
+            body: Uint8Array.of(1, 2, 3),
+        }),
+    ).rejects.toMatchObject({ status: expect.any(Number) })
+
+    run.child.kill('SIGTERM')
+
+    expect(await run.ended).toBe(0)
+    expect(run.output()).toContain('/api/photos/:photoId')
+    for (const secret of [token, code, '51.50742'])
+        expect(run.output()).not.toContain(secret)
+})
+
+test('a dump restored into a new database gives the same report and photos', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    const { visits } = await walkRound(firm.guard, round)
+    const evidenceAt = (call) =>
+        Promise.all([
+            call(reportsApi.summary, {
+                query: { from: '2027-01-14T00:00', to: '2027-01-15T00:00' },
+            }),
+            call(reportsApi.record, { params: { roundId: round.id } }),
+            ...['original', 'stamped'].map((copy) =>
+                call(photosApi.read, {
+                    params: { photoId: visits[2].attempt.photoId },
+                    query: { copy },
+                }),
+            ),
+        ])
+    const before = await evidenceAt(firm.admin.call)
+    const DATABASE_URL = await emptyDatabase()
+    await using folder = await mkdtempDisposable(
+        path.join(tmpdir(), 'wardline-'),
+    )
+    const dump = path.join(folder.path, 'wardline.dump')
+
+    await promisify(execFile)('pg_dump', [
+        '--format=custom',
+        `--file=${dump}`,
+        stage.databaseUrl,
+    ])
+    await promisify(execFile)('pg_restore', [
+        '--no-owner',
+        '--exit-on-error',
+        `--dbname=${DATABASE_URL}`,
+        dump,
+    ])
+
+    const restored = await signIn(
+        await start(stage, { DATABASE_URL }),
+        stage,
+        firm.admin.email,
+    )
+    expect(before[0].rounds.completed).toBe(1)
+    expect(await evidenceAt(restored.call)).toEqual(before)
+})

@@ -1,0 +1,72 @@
+import { SECOND } from '@wardline/domain/time/units'
+import { buildServer } from './buildServer.ts'
+import { migrate } from './migrations/migrate.ts'
+import { ConfigProblem, readConfig } from './platform/config.ts'
+import { connectDatabase } from './platform/database.ts'
+import { discreetLogger } from './platform/logging.ts'
+import { smtpMailer } from './platform/mailer.ts'
+
+const TIME_TO_FINISH = 20 * SECOND
+
+function because(advice: string): (error: NodeJS.ErrnoException) => never {
+    return ({ message, code }) => {
+        throw new ConfigProblem(`${advice} (${message || String(code)}).`)
+    }
+}
+
+async function prepareDatabase(url: string): Promise<void> {
+    // A migration, or the wait for another process's, may outlast the usual patience with a query.
+    const { pool, db, close } = connectDatabase(url, { usual: 0 })
+    await pool
+        .query('select')
+        .catch(because('PostgreSQL cannot be reached: check DATABASE_URL'))
+    await migrate(db)
+    await close()
+}
+
+async function run(): Promise<void> {
+    const {
+        databaseUrl,
+        smtpUrl,
+        mailFrom,
+        settings,
+        transport,
+        webRoot,
+        host,
+        port,
+    } = readConfig(process.env)
+    await prepareDatabase(databaseUrl)
+    const database = connectDatabase(databaseUrl)
+
+    const { app, sweeper } = await buildServer({
+        database,
+        clock: Date,
+        mailer: smtpMailer(smtpUrl, mailFrom),
+        settings,
+        transport,
+        webRoot,
+        logger: discreetLogger,
+    })
+    await app.ready()
+    await app
+        .listen({ host, port })
+        .catch(because('The port cannot be opened: check HOST and PORT'))
+    sweeper.start()
+
+    async function stop(): Promise<void> {
+        app.log.info('stopping')
+        setTimeout(() => process.exit(1), TIME_TO_FINISH).unref()
+        await app.close()
+        await database.close()
+    }
+    for (const signal of ['SIGINT', 'SIGTERM'])
+        process.once(signal, () => void stop())
+}
+
+try {
+    await run()
+} catch (error) {
+    if (!(error instanceof ConfigProblem)) throw error
+    console.error(error.message)
+    process.exit(1)
+}

@@ -1,0 +1,36 @@
+import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify'
+
+const SLOW_MS = 1000
+
+/** Addresses and a database error's details can hold tokens and positions, so the log gets only these parts. */
+export const discreetLogger = {
+    serializers: {
+        req: ({ method, routeOptions }: FastifyRequest) => ({
+            method,
+            url: routeOptions.url,
+        }),
+        err: ({ name, message, code, stack = '' }: FastifyError) => ({
+            type: name,
+            message,
+            code,
+            stack,
+        }),
+    },
+}
+
+/** With thousands of track points a second, only the requests that failed or were slow are worth a line. */
+export function logTroubledRequests(app: FastifyInstance): void {
+    app.addHook('onResponse', (request, { statusCode, elapsedTime }, next) => {
+        if (statusCode >= 400 || elapsedTime > SLOW_MS) {
+            request.log.info(
+                {
+                    req: request,
+                    status: statusCode,
+                    ms: Math.round(elapsedTime),
+                },
+                'request',
+            )
+        }
+        next()
+    })
+}
