@@ -1,3 +1,37 @@
+import { reportsApi } from '@wardline/domain/reports/api'
 import type { FastifyInstance } from 'fastify'
+import { serve } from '../platform/serve.ts'
+import {
+    listAlerts,
+    listOccurrences,
+    listRounds,
+    listVisits,
+    summarise,
+} from './operations.ts'
+import { recordOfRound } from './record.ts'
+import { reportChoices } from './scope.ts'
 
-export function reportRoutes(_app: FastifyInstance): void {}
+export function reportRoutes(app: FastifyInstance): void {
+    const { db, clock } = app.context
+    serve(app, reportsApi.choices, ({ caller }) =>
+        reportChoices(db, caller.orgId, clock.now()),
+    )
+    serve(app, reportsApi.summary, ({ caller, query }) =>
+        summarise(db, caller.orgId, query),
+    )
+    serve(app, reportsApi.rounds, ({ caller, query }) =>
+        listRounds(db, caller.orgId, query),
+    )
+    serve(app, reportsApi.visits, ({ caller, query }) =>
+        listVisits(db, caller.orgId, query),
+    )
+    serve(app, reportsApi.occurrences, ({ caller, query }) =>
+        listOccurrences(db, caller.orgId, query),
+    )
+    serve(app, reportsApi.alerts, ({ caller, query }) =>
+        listAlerts(db, caller.orgId, query),
+    )
+    serve(app, reportsApi.record, ({ caller, params }) =>
+        recordOfRound(app.context, caller, params.roundId),
+    )
+}

@@ -1,4 +1,8 @@
 import type { reports as english } from '../en/reports.ts'
 import type { Translated } from '../languages.ts'
 
-export const reports: Translated<typeof english> = {}
+export const reports: Translated<typeof english> = {
+    rangeReversed: 'El periodo debe terminar después de su inicio.',
+    rangeTooLong:
+        'Un informe abarca como máximo {{days}} días. Elige un periodo más corto.',
+}

@@ -1,0 +1,91 @@
+import { z } from 'zod'
+import { endpoint } from '../api/endpoint.ts'
+import { id, named, PAGE_SIZE, pageOf, pageQuery } from '../api/fields.ts'
+import { ofRound } from '../rounds/api.ts'
+import { siteClock } from '../time/siteClock.ts'
+import {
+    REPORT_ROWS,
+    reportFilter,
+    reportSummary,
+    roundRecord,
+    roundResult,
+    visitResult,
+} from './schemas.ts'
+
+export const LARGEST_PAGE = 1000
+
+export const rowsQuery = reportFilter.safeExtend({
+    ...pageQuery.shape,
+    size: z.coerce
+        .number<number>()
+        .int()
+        .min(1)
+        .max(LARGEST_PAGE)
+        .default(PAGE_SIZE),
+    /** Narrows the rounds. */
+    result: roundResult.optional(),
+    /** These narrow the visits, which are otherwise the missed and skipped ones. */
+    status: visitResult.optional(),
+    checkpointId: id.optional(),
+})
+export type RowsQuery = z.infer<typeof rowsQuery>
+export type RowsFilter = Omit<RowsQuery, 'cursor' | 'size'>
+
+const choices = z.object({
+    /** The clock of the zone that most sites are in. */
+    clock: siteClock,
+    sites: z.array(named.extend({ clock: siteClock })),
+    patrollers: z.array(named),
+})
+export type ReportChoices = z.infer<typeof choices>
+
+const read = { method: 'GET', access: 'desk' } as const
+const rows = { ...read, query: rowsQuery }
+
+export const reportsApi = {
+    choices: endpoint({
+        ...read,
+        path: '/api/reports/choices',
+        summary: 'The sites and patrollers to filter by, former ones too',
+        reply: choices,
+    }),
+    summary: endpoint({
+        ...read,
+        path: '/api/reports/summary',
+        summary: 'The figures of a report',
+        query: reportFilter,
+        reply: reportSummary,
+    }),
+    rounds: endpoint({
+        ...rows,
+        path: '/api/reports/rounds',
+        summary: 'The ended rounds of a report, oldest first',
+        reply: pageOf(REPORT_ROWS.rounds),
+    }),
+    visits: endpoint({
+        ...rows,
+        path: '/api/reports/visits',
+        summary: 'The missed and skipped checkpoints of a report',
+        reply: pageOf(REPORT_ROWS.visits),
+    }),
+    occurrences: endpoint({
+        ...rows,
+        path: '/api/reports/occurrences',
+        summary: 'The occurrences of a report',
+        reply: pageOf(REPORT_ROWS.occurrences),
+    }),
+    alerts: endpoint({
+        ...rows,
+        path: '/api/reports/alerts',
+        summary:
+            'The alerts of a report, with their times to acknowledge and resolve',
+        reply: pageOf(REPORT_ROWS.alerts),
+    }),
+    record: endpoint({
+        ...read,
+        path: '/api/rounds/:roundId/record',
+        summary: 'All that is on record for one round',
+        params: ofRound,
+        reply: roundRecord,
+    }),
+}

@@ -1,0 +1,93 @@
+import { z } from 'zod'
+import { because } from '../api/problems.ts'
+import { DAY, HOUR } from '../time/units.ts'
+
+export const LONGEST_RANGE_DAYS = 366
+const NIGHT = { from: 18 * HOUR, until: 6 * HOUR }
+
+/** `YYYY-MM-DDTHH:mm` on a site's wall clock. */
+const reading = z.iso
+    .datetime({ local: true, precision: -1 })
+    .regex(/^2[01].{14}$/)
+
+/** A reading as a number, for calendar arithmetic. It is no moment in time until it meets a time zone. */
+export function onWall(wallReading: string): number {
+    return Date.parse(`${wallReading}Z`)
+}
+
+/** From its start up to, but not including, its end. Each site reads both on its own clock. */
+export const range = z
+    .object({ from: reading, to: reading })
+    .refine(({ from, to }) => from < to, {
+        path: ['to'],
+        ...because('rangeReversed'),
+    })
+    .refine(
+        ({ from, to }) => onWall(to) - onWall(from) <= LONGEST_RANGE_DAYS * DAY,
+        {
+            path: ['to'],
+            ...because('rangeTooLong', { days: LONGEST_RANGE_DAYS }),
+        },
+    )
+export type Range = z.infer<typeof range>
+
+export const PRESETS = ['today', 'lastNight', 'week', 'month'] as const
+export type Preset = (typeof PRESETS)[number]
+
+export function rangeBetween(from: number, to: number): Range {
+    return {
+        from: new Date(from).toISOString().slice(0, 16),
+        to: new Date(to).toISOString().slice(0, 16),
+    }
+}
+
+function monthOf(wall: Date, later = 0): Range {
+    const [year, month] = [wall.getUTCFullYear(), wall.getUTCMonth() + later]
+    return rangeBetween(Date.UTC(year, month), Date.UTC(year, month + 1))
+}
+
+/** `wall` is the site's clock now, as `wallTime` gives it. Last night is the one that ends this morning. */
+export function presetRange(preset: Preset, wall: Date): Range {
+    const midnight = Math.floor(wall.getTime() / DAY) * DAY
+    switch (preset) {
+        case 'today':
+            return rangeBetween(midnight, midnight + DAY)
+        case 'lastNight':
+            return rangeBetween(
+                midnight - DAY + NIGHT.from,
+                midnight + NIGHT.until,
+            )
+        case 'week':
+            return rangeBetween(midnight - 6 * DAY, midnight + DAY)
+        case 'month':
+            return monthOf(wall)
+    }
+}
+
+export function sameRange(one: Range, other: Range): boolean {
+    return one.from === other.from && one.to === other.to
+}
+
+export function isWholeMonth(span: Range): boolean {
+    return sameRange(span, monthOf(new Date(onWall(span.from))))
+}
+
+/** The range before or after this one: a month for a month, and otherwise by whole days, so a night stays a night. */
+export function shiftedRange(span: Range, steps: number): Range {
+    const [from, to] = [onWall(span.from), onWall(span.to)]
+    if (isWholeMonth(span)) return monthOf(new Date(from), steps)
+    const shift = steps * Math.ceil((to - from) / DAY) * DAY
+    return rangeBetween(from + shift, to + shift)
+}
+
+/** The range cut at each midnight. */
+export function daysOf(span: Range): Range[] {
+    const [from, to] = [onWall(span.from), onWall(span.to)]
+    const first = Math.floor(from / DAY)
+    return Array.from({ length: Math.ceil(to / DAY) - first }, (_, day) =>
+        rangeBetween(
+            Math.max(from, (first + day) * DAY),
+            Math.min(to, (first + day + 1) * DAY),
+        ),
+    )
+}

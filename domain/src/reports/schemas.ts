@@ -1,0 +1,99 @@
+import { z } from 'zod'
+import { alert } from '../alerts/schemas.ts'
+import { id, instant, named } from '../api/fields.ts'
+import { position } from '../geo/position.ts'
+import { message } from '../messages/schemas.ts'
+import { occurrence } from '../occurrences/schemas.ts'
+import { attempt, round, roundSummary, visitStatus } from '../rounds/schemas.ts'
+import { siteClock } from '../time/siteClock.ts'
+import { range } from './range.ts'
+
+export const reportFilter = range.safeExtend({
+    siteId: id.optional(),
+    patrollerId: id.optional(),
+})
+export type ReportFilter = z.infer<typeof reportFilter>
+
+export const roundResult = z.enum(['completed', 'incomplete', 'missed'])
+export type RoundResult = z.infer<typeof roundResult>
+
+export const visitResult = visitStatus.exclude(['pending'])
+export type VisitResult = z.infer<typeof visitResult>
+
+const roundTally = z.record(roundResult, z.int())
+const visitTally = z.record(visitResult, z.int())
+
+export const reportSummary = z.object({
+    timeZones: z.array(z.string()),
+    rounds: roundTally,
+    completedWithSkips: z.int(),
+    syncedLate: z.int(),
+    /** Rounds in the range that are not over yet, and so count for nothing. */
+    notOver: z.int(),
+    visits: visitTally,
+    /** One for each of `daysOf` the range. */
+    days: z.array(roundTally),
+    mostMissed: z.array(
+        z.object({
+            checkpoint: named,
+            siteName: z.string(),
+            visits: visitTally,
+        }),
+    ),
+    occurrences: z.int(),
+    photos: z.int(),
+    alerts: z.int(),
+    /** Medians, in milliseconds from receipt. */
+    toAcknowledge: z.number().nullable(),
+    toResolve: z.number().nullable(),
+})
+export type ReportSummary = z.infer<typeof reportSummary>
+
+const ofRound = z.object({
+    round: named,
+    siteName: z.string(),
+    clock: siteClock,
+})
+
+export const visitRow = ofRound.extend({
+    seq: z.int(),
+    checkpointName: z.string(),
+    status: visitResult,
+    /** When it was verified or skipped, or else the planned start of its round. */
+    at: instant,
+    patrollerNames: z.array(z.string()),
+    skipReason: z.string().nullable(),
+})
+export type VisitRow = z.infer<typeof visitRow>
+
+export const occurrenceRow = ofRound.extend({ occurrence })
+export type OccurrenceRow = z.infer<typeof occurrenceRow>
+
+/** The times are milliseconds from receipt. The first acknowledgement counts, where an SOS was pressed again. */
+export const alertRow = z.object({
+    alert,
+    toAcknowledge: z.number().nullable(),
+    toResolve: z.number().nullable(),
+})
+export type AlertRow = z.infer<typeof alertRow>
+
+export const roundRecord = z.object({
+    round,
+    path: z.array(position),
+    /** Failed ones too, and those of anyone else who walked the round. */
+    attempts: z.array(attempt.extend({ checkpointName: z.string() })),
+    messages: z.array(message),
+    alerts: z.array(alert),
+})
+export type RoundRecord = z.infer<typeof roundRecord>
+
+export const REPORT_ROWS = {
+    rounds: roundSummary,
+    visits: visitRow,
+    occurrences: occurrenceRow,
+    alerts: alertRow,
+}
+export type ReportTable = keyof typeof REPORT_ROWS
+export type ReportRows = {
+    [Table in ReportTable]: z.infer<(typeof REPORT_ROWS)[Table]>
+}

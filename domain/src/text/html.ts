@@ -1,0 +1,26 @@
+export interface Html {
+    readonly markup: string
+}
+
+type Content =
+    Html | string | number | false | null | undefined | readonly Content[]
+
+function markupOf(content: Content): string {
+    if (content === false || content === null || content === undefined)
+        return ''
+    if (typeof content !== 'object')
+        return String(content).replace(
+            /[&<>"']/g,
+            (character) => `&#${character.charCodeAt(0)};`,
+        )
+    return 'markup' in content ? content.markup : content.map(markupOf).join('')
+}
+
+/** A template in which every value stays text, unless it is itself the result of this tag. */
+export function html(parts: TemplateStringsArray, ...values: Content[]): Html {
+    return {
+        markup: parts
+            .map((part, index) => part + markupOf(values[index]))
+            .join(''),
+    }
+}

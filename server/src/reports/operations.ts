@@ -1,0 +1,149 @@
+import { id, instantInQuery, type Page } from '@wardline/domain/api/fields'
+import type { RowsQuery } from '@wardline/domain/reports/api'
+import type {
+    AlertRow,
+    OccurrenceRow,
+    ReportFilter,
+    ReportSummary,
+    VisitRow,
+} from '@wardline/domain/reports/schemas'
+import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { siteClockAround } from '@wardline/domain/time/zones'
+import { z } from 'zod'
+import { alertOf } from '../alerts/wire.ts'
+import type { Db } from '../platform/database.ts'
+import { Refusal } from '../platform/refusal.ts'
+import { summariesOf } from '../rounds/reading.ts'
+import {
+    type Placed,
+    selectAlertRows,
+    selectOccurrenceRows,
+    selectRoundRows,
+    selectVisitRows,
+    type Wanted,
+} from './rowQueries.ts'
+import { scopeOf } from './scope.ts'
+import { selectSummary } from './summaryQueries.ts'
+
+const cursorParts = z.tuple([
+    instantInQuery,
+    id,
+    z.coerce.number().pipe(z.int32()),
+])
+
+function placeOf(cursor: string): Placed {
+    const { data } = cursorParts.safeParse(cursor.split('_'))
+    if (!data) throw new Refusal(400, 'staleCursor')
+    return { sort_at: new Date(data[0]), sort_id: data[1], sort_seq: data[2] }
+}
+
+async function readPage<Row extends Placed>(
+    db: Db,
+    orgId: string,
+    { cursor, size, ...filter }: RowsQuery,
+    select: (db: Db, wanted: Wanted) => Promise<Row[]>,
+): Promise<Page<Omit<Row, keyof Placed>>> {
+    const scope = await scopeOf(db, orgId, filter)
+    const rows = await select(db, {
+        ...filter,
+        scope,
+        after: cursor ? placeOf(cursor) : undefined,
+        most: size + 1,
+    })
+    const last = rows.length > size ? rows[size - 1] : undefined
+    return {
+        items: rows
+            .slice(0, size)
+            .map(({ sort_at, sort_id, sort_seq, ...row }) => row),
+        next: last
+            ? [last.sort_at.getTime(), last.sort_id, last.sort_seq].join('_')
+            : null,
+    }
+}
+
+export async function summarise(
+    db: Db,
+    orgId: string,
+    filter: ReportFilter,
+): Promise<ReportSummary> {
+    const scope = await scopeOf(db, orgId, filter)
+    return {
+        ...(await selectSummary(db, scope)),
+        timeZones: scope.zones.map(({ time_zone }) => time_zone),
+    }
+}
+
+export async function listRounds(
+    db: Db,
+    orgId: string,
+    query: RowsQuery,
+): Promise<Page<RoundSummary>> {
+    const { items, next } = await readPage(db, orgId, query, selectRoundRows)
+    return {
+        next,
+        items: await summariesOf(
+            db,
+            items.map((row) => row.id),
+        ),
+    }
+}
+
+export async function listVisits(
+    db: Db,
+    orgId: string,
+    query: RowsQuery,
+): Promise<Page<VisitRow>> {
+    const { items, next } = await readPage(db, orgId, query, selectVisitRows)
+    return {
+        next,
+        items: items.map(({ timeZone, ...row }) => ({
+            ...row,
+            clock: siteClockAround(timeZone, row.at),
+        })),
+    }
+}
+
+export async function listOccurrences(
+    db: Db,
+    orgId: string,
+    query: RowsQuery,
+): Promise<Page<OccurrenceRow>> {
+    const { items, next } = await readPage(
+        db,
+        orgId,
+        query,
+        selectOccurrenceRows,
+    )
+    return {
+        next,
+        items: items.map(({ timeZone, ...row }) => ({
+            ...row,
+            clock: siteClockAround(timeZone, row.occurrence.at),
+        })),
+    }
+}
+
+export async function listAlerts(
+    db: Db,
+    orgId: string,
+    query: RowsQuery,
+): Promise<Page<AlertRow>> {
+    const { items, next } = await readPage(db, orgId, query, selectAlertRows)
+    return {
+        next,
+        items: items.map((row) => {
+            const until = (at: Date | null): number | null =>
+                at && at.getTime() - row.received_at.getTime()
+            // A wrong tag may be another site's, and one client's report must not name another's checkpoints.
+            const facts =
+                query.siteId && row.facts.type === 'nfc_mismatch'
+                    ? { ...row.facts, tagBelongsTo: null }
+                    : row.facts
+            return {
+                alert: alertOf({ ...row, facts }),
+                toAcknowledge: until(row.first_acknowledged_at),
+                toResolve: until(row.resolved_at),
+            }
+        }),
+    }
+}

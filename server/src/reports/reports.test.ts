@@ -1,0 +1,374 @@
+import { alertsApi } from '@wardline/domain/alerts/api'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { reportsApi } from '@wardline/domain/reports/api'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
+import * as fc from 'fast-check'
+import { expect } from 'vitest'
+import { planDepot } from '../../../dev/server/depot.ts'
+import {
+    readWrongTag,
+    reportOccurrence,
+    skipVisit,
+    startRound,
+    submitRound,
+    verifyVisit,
+    walkRound,
+} from '../../../dev/server/walking.ts'
+import { test } from '../test/scenario.ts'
+
+const THAT_DAY = { from: '2027-01-14T00:00', to: '2027-01-15T00:00' }
+
+async function everyRow(operator, endpoint, query) {
+    const rows = []
+    let cursor
+    do {
+        const page = await operator.call(endpoint, {
+            query: { ...query, cursor, size: 7 },
+        })
+        rows.push(...page.items)
+        cursor = page.next ?? undefined
+    } while (cursor)
+    return rows
+}
+
+function tally(values, keys) {
+    return Object.fromEntries(
+        keys.map((key) => [
+            key,
+            values.filter((value) => value === key).length,
+        ]),
+    )
+}
+
+// Swedish dates are written the ISO way.
+const onWallIn = (timeZone, at) =>
+    new Date(at)
+        .toLocaleString('sv', { timeZone })
+        .replace(' ', 'T')
+        .slice(0, 16)
+
+/** Plays one round as its fate says, and gives back what a report should count for it. */
+async function play(walker, round, { starts, steps, reports }) {
+    if (!starts)
+        return {
+            status: 'missed',
+            visits: ['missed', 'missed'],
+            occurrences: 0,
+        }
+    await startRound(walker, round)
+    for (const [index, step] of steps.entries()) {
+        if (step !== 'missed')
+            await (step === 'verified' ? verifyVisit : skipVisit)(
+                walker,
+                round,
+                index + 1,
+            )
+    }
+    if (reports) await reportOccurrence(walker, round, { severity: 'low' })
+    if (!steps.includes('missed')) await submitRound(walker, round)
+    return {
+        status: steps.includes('missed') ? 'incomplete' : 'completed',
+        visits: steps,
+        occurrences: Number(reports),
+        countsFor: [walker.id],
+    }
+}
+
+test(
+    'the figures equal a plain count over a random history that crosses midnight and a clock change',
+    { timeout: 180_000 },
+    async ({ stage, firm }) => {
+        const { operator } = firm
+        const begins = Date.parse('2027-10-29T20:00:00Z')
+        // Tokens last while they are used.
+        while (stage.clock.now() < begins) {
+            stage.clock.set(Math.min(begins, stage.clock.now() + 20 * DAY))
+            await Promise.all(
+                [firm.admin, operator].map(({ call }) =>
+                    call(reportsApi.choices),
+                ),
+            )
+        }
+        const guards = [
+            await firm.hire('patroller', 'Mina Park'),
+            await firm.hire('patroller', 'Luis Ferro'),
+        ]
+        const sites = []
+        for (const timeZone of ['Europe/London', 'America/New_York']) {
+            const { site } = await planDepot(firm, {
+                guard: guards[0],
+                site: { name: timeZone, timeZone },
+                stops: { Gate: ['geo'], Yard: ['geo'] },
+                plan: {
+                    windowMin: 20,
+                    assigneeIds: guards.map(({ id }) => id),
+                    recurrence: {
+                        type: 'daily',
+                        weekdays: [1, 2, 3, 4, 5, 6, 7],
+                        times: ['23:50', '00:00', '01:30', '06:00'],
+                    },
+                },
+            })
+            sites.push(site)
+        }
+        const planned = await stage.db
+            .selectFrom('rounds')
+            .select(['id', 'scheduled_start'])
+            .where('scheduled_start', '<', new Date(begins + 4 * DAY))
+            .orderBy('scheduled_start')
+            .execute()
+        const fates = await fc.sample(
+            fc.record({
+                starts: fc.integer({ min: 0, max: 3 }),
+                by: fc.nat(1),
+                reports: fc.boolean(),
+                steps: fc.array(
+                    fc.constantFrom(
+                        'verified',
+                        'verified',
+                        'skipped',
+                        'missed',
+                    ),
+                    { minLength: 2, maxLength: 2 },
+                ),
+            }),
+            { seed: 31, numRuns: planned.length },
+        )
+        const history = []
+        for (const [index, { id, scheduled_start }] of planned.entries()) {
+            // Late in its window, so that the round before it has ended.
+            await stage.advance(
+                scheduled_start.getTime() + 15 * MINUTE - stage.clock.now(),
+            )
+            const walker = guards[fates[index].by]
+            const round = await walker.call(roundsApi.read, {
+                params: { roundId: id },
+            })
+            const wall = onWallIn(round.clock.timeZone, round.scheduledStart)
+            history.push({
+                id,
+                wall,
+                siteId: round.site.id,
+                countsFor: guards.map((guard) => guard.id),
+                ...(await play(walker, round, fates[index])),
+            })
+        }
+        await stage.advance(HOUR)
+        expect(
+            Math.min(
+                ...Object.values(
+                    tally(
+                        history.map(({ status }) => status),
+                        ['completed', 'incomplete', 'missed'],
+                    ),
+                ),
+            ),
+        ).toBeGreaterThan(2)
+
+        const reading = fc
+            .tuple(
+                fc.constantFrom('10-29', '10-30', '10-31', '11-01', '11-02'),
+                fc.constantFrom(
+                    '00:00',
+                    '01:30',
+                    '02:00',
+                    '06:00',
+                    '18:00',
+                    '23:50',
+                ),
+            )
+            .map(([date, time]) => `2027-${date}T${time}`)
+        const filters = await fc.sample(
+            fc.record({
+                ends: fc.uniqueArray(reading, { minLength: 2, maxLength: 2 }),
+                siteId: fc.constantFrom(
+                    undefined,
+                    ...sites.map(({ id }) => id),
+                ),
+                patrollerId: fc.constantFrom(
+                    undefined,
+                    ...guards.map(({ id }) => id),
+                ),
+            }),
+            { seed: 32, numRuns: 30 },
+        )
+        for (const { ends, siteId, patrollerId } of filters) {
+            const [from, to] = ends.toSorted((one, other) =>
+                one.localeCompare(other),
+            )
+            const query = { from, to, siteId, patrollerId }
+            const counted = history.filter(
+                (round) =>
+                    round.wall >= from &&
+                    round.wall < to &&
+                    (!siteId || round.siteId === siteId) &&
+                    (!patrollerId || round.countsFor.includes(patrollerId)),
+            )
+            const resultsOf = (rounds) =>
+                tally(
+                    rounds.map(({ status }) => status),
+                    ['completed', 'incomplete', 'missed'],
+                )
+            const visits = tally(
+                counted.flatMap((round) => round.visits),
+                ['verified', 'skipped', 'missed'],
+            )
+            const occurrences = counted.filter(
+                (round) => round.occurrences,
+            ).length
+
+            const summary = await operator.call(reportsApi.summary, { query })
+
+            expect(summary).toMatchObject({
+                rounds: resultsOf(counted),
+                visits,
+                occurrences,
+                completedWithSkips: counted.filter(
+                    (round) =>
+                        round.status === 'completed' &&
+                        round.visits.includes('skipped'),
+                ).length,
+            })
+            const dates = summary.days.map((_, day) =>
+                new Date(Date.parse(from.slice(0, 10)) + day * DAY)
+                    .toISOString()
+                    .slice(0, 10),
+            )
+            expect(summary.days).toEqual(
+                dates.map((date) =>
+                    resultsOf(
+                        counted.filter(({ wall }) => wall.startsWith(date)),
+                    ),
+                ),
+            )
+            expect(
+                (await everyRow(operator, reportsApi.rounds, query)).map(
+                    ({ id }) => id,
+                ),
+            ).toEqual(counted.map(({ id }) => id))
+            expect(
+                await everyRow(operator, reportsApi.visits, query),
+            ).toHaveLength(visits.missed + visits.skipped)
+            expect(
+                await everyRow(operator, reportsApi.occurrences, query),
+            ).toHaveLength(occurrences)
+            expect(
+                await everyRow(operator, reportsApi.alerts, query),
+            ).toHaveLength(summary.alerts)
+        }
+    },
+)
+
+test('a round that is not over is left out, and an emergency outside any round is timed', async ({
+    stage,
+    firm,
+}) => {
+    const { operator, guard } = firm
+    await planDepot(firm)
+    const { id: alertId } = await guard.call(sosApi.press, {
+        body: guard.stamp(),
+    })
+    await stage.advance(40_000)
+    await operator.call(alertsApi.acknowledge, { params: { alertId } })
+    await stage.advance(5 * MINUTE)
+    await operator.call(alertsApi.resolve, {
+        params: { alertId },
+        body: { note: 'Guard is safe', presses: 1 },
+    })
+
+    const times = { toAcknowledge: 40_000, toResolve: 340_000 }
+    expect(
+        await operator.call(reportsApi.summary, { query: THAT_DAY }),
+    ).toMatchObject({
+        rounds: { completed: 0, incomplete: 0, missed: 0 },
+        notOver: 1,
+        alerts: 1,
+        ...times,
+    })
+    expect(await everyRow(operator, reportsApi.alerts, THAT_DAY)).toMatchObject(
+        [times],
+    )
+})
+
+test('a report for one site holds nothing of another, not even the name behind a wrong tag', async ({
+    stage,
+    firm,
+}) => {
+    const depot = await planDepot(firm)
+    const library = await planDepot(firm, {
+        site: { name: 'City Library', lat: 52 },
+        stops: { 'Library vault': ['nfc'] },
+        plan: { name: 'Library lock-up' },
+    })
+    await startRound(firm.guard, depot.round)
+    await readWrongTag(firm.guard, depot.round, 1, {
+        tagUid: library.checkpoints[0].nfcUid,
+    })
+    await reportOccurrence(firm.guard, library.round, {
+        description: 'Library window is broken',
+    })
+    await stage.advance(2 * HOUR)
+
+    const wholeReport = async (query) =>
+        JSON.stringify(
+            await Promise.all(
+                ['summary', 'rounds', 'visits', 'occurrences', 'alerts'].map(
+                    (part) => firm.operator.call(reportsApi[part], { query }),
+                ),
+            ),
+        )
+
+    expect(await wholeReport(THAT_DAY)).toContain(
+        '"tagBelongsTo":"Library vault',
+    )
+    const ofDepot = await wholeReport({ ...THAT_DAY, siteId: depot.site.id })
+    expect(ofDepot).toContain('nfc_mismatch')
+    expect(ofDepot).not.toContain('Library')
+})
+
+test("a round's record holds every attempt, and the path that was walked", async ({
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    await startRound(firm.guard, round)
+    await readWrongTag(firm.guard, round, 1)
+    await walkRound(firm.guard, round)
+
+    const record = await firm.operator.call(reportsApi.record, {
+        params: { roundId: round.id },
+    })
+
+    expect(
+        record.attempts.map(
+            ({ checkpointName, outcome }) => `${checkpointName} ${outcome}`,
+        ),
+    ).toEqual(
+        expect.arrayContaining([
+            'Main gate failed',
+            'Main gate verified',
+            'Reception verified',
+            'Loading dock verified',
+        ]),
+    )
+    expect(record.alerts).toMatchObject([{ facts: { type: 'nfc_mismatch' } }])
+    expect(record.path).not.toEqual([])
+})
+
+test('a reversed range and a made-up cursor are each refused with their reason', async ({
+    firm: { operator },
+}) => {
+    await expect(
+        operator.call(reportsApi.summary, {
+            query: { from: THAT_DAY.to, to: THAT_DAY.from },
+        }),
+    ).rejects.toMatchObject({
+        status: 400,
+        fields: { to: 'The range must end after it starts.' },
+    })
+    await expect(
+        operator.call(reportsApi.rounds, {
+            query: { ...THAT_DAY, cursor: "1'; --" },
+        }),
+    ).rejects.toMatchObject({ status: 400, code: 'staleCursor' })
+})

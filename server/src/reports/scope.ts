@@ -1,0 +1,72 @@
+import type { ReportChoices } from '@wardline/domain/reports/api'
+import { daysOf, type Range } from '@wardline/domain/reports/range'
+import type { ReportFilter } from '@wardline/domain/reports/schemas'
+import { siteClockAround, siteInstant } from '@wardline/domain/time/zones'
+import type { Db } from '../platform/database.ts'
+import { found } from '../platform/refusal.ts'
+import {
+    type Scope,
+    selectColleague,
+    selectPatrollersEverKept,
+    selectSitesEverKept,
+    type ZoneSpan,
+} from './scopeQueries.ts'
+
+/** The most common first. */
+function timeZonesOf(
+    sites: readonly { timeZone: string }[],
+): [string, ...string[]] {
+    const groups = [...Map.groupBy(sites, ({ timeZone }) => timeZone)].toSorted(
+        ([, one], [, other]) => other.length - one.length,
+    )
+    const [usual = 'UTC', ...others] = groups.map(([timeZone]) => timeZone)
+    return [usual, ...others]
+}
+
+function spanIn(timeZone: string, range: Range): ZoneSpan {
+    const momentOf = (reading: string): Date =>
+        new Date(siteInstant(timeZone, reading.slice(0, 10), reading.slice(11)))
+    return {
+        time_zone: timeZone,
+        starts: momentOf(range.from),
+        ends: momentOf(range.to),
+        day_starts: daysOf(range).map(({ from }) => momentOf(from)),
+    }
+}
+
+export async function scopeOf(
+    db: Db,
+    orgId: string,
+    { siteId, patrollerId, ...range }: ReportFilter,
+): Promise<Scope> {
+    const sites = await selectSitesEverKept(db, orgId)
+    if (patrollerId) found(await selectColleague(db, orgId, patrollerId))
+    const [usual, ...others] = timeZonesOf(
+        siteId ? [found(sites.find(({ id }) => id === siteId))] : sites,
+    )
+    return {
+        orgId,
+        siteId,
+        patrollerId,
+        zones: [
+            spanIn(usual, range),
+            ...others.map((timeZone) => spanIn(timeZone, range)),
+        ],
+    }
+}
+
+export async function reportChoices(
+    db: Db,
+    orgId: string,
+    now: number,
+): Promise<ReportChoices> {
+    const sites = await selectSitesEverKept(db, orgId)
+    return {
+        clock: siteClockAround(timeZonesOf(sites)[0], now),
+        sites: sites.map(({ timeZone, ...site }) => ({
+            ...site,
+            clock: siteClockAround(timeZone, now),
+        })),
+        patrollers: await selectPatrollersEverKept(db, orgId),
+    }
+}

@@ -1,0 +1,74 @@
+import type { ReportSummary } from '@wardline/domain/reports/schemas'
+import { type RawBuilder, sql } from 'kysely'
+import type { Db } from '../platform/database.ts'
+import { found } from '../platform/refusal.ts'
+import {
+    type Scope,
+    scopedAlerts,
+    scopedRoundsWithDays,
+} from './scopeQueries.ts'
+
+const MOST_MISSED_SHOWN = 5
+
+const ROUND_TALLY = sql`jsonb_build_object(
+    'completed', count(*) filter (where status = 'completed'),
+    'incomplete', count(*) filter (where status = 'incomplete'),
+    'missed', count(*) filter (where status = 'missed'))`
+
+function medianUntil(column: string): RawBuilder<unknown> {
+    return sql`percentile_cont(0.5) within group (order by extract(epoch from ${sql.ref(column)} - received_at) * 1000)`
+}
+
+/** One statement, so that every figure comes from the same moment. */
+export async function selectSummary(
+    db: Db,
+    scope: Scope,
+): Promise<Omit<ReportSummary, 'timeZones'>> {
+    const { rows } = await sql<Omit<ReportSummary, 'timeZones'>>`
+        with counted as (
+            select id, status, site_name, synced_late_at, status in ('completed', 'incomplete', 'missed') as is_over,
+                width_bucket(scheduled_start, day_starts) as day
+            from ${scopedRoundsWithDays(scope)}
+        ), seen as (
+            select visits.round_id, checkpoint_id, visits.status, counted.status as result, site_name
+            from counted join visits on visits.round_id = counted.id where is_over
+        ), by_checkpoint as (
+            select checkpoint_id, site_name, count(*) filter (where status = 'verified') as verified,
+                count(*) filter (where status = 'skipped') as skipped, count(*) filter (where status = 'missed') as missed
+            from seen group by checkpoint_id, site_name
+        )
+        select *,
+            (select count(distinct round_id) from seen where result = 'completed' and status = 'skipped') as "completedWithSkips",
+            (select jsonb_build_object('verified', coalesce(sum(verified), 0), 'skipped', coalesce(sum(skipped), 0),
+                'missed', coalesce(sum(missed), 0)) from by_checkpoint) as visits,
+            to_jsonb(array(
+                select ${ROUND_TALLY}
+                from generate_series(1, ${scope.zones[0].day_starts.length}::int) as day left join counted using (day)
+                group by day order by day
+            )) as days,
+            to_jsonb(array(
+                select jsonb_build_object(
+                    'checkpoint', (
+                        select jsonb_build_object('id', checkpoints.id, 'name', revision.name)
+                        from checkpoints join checkpoint_revisions revision on revision.id = revision_id
+                        where checkpoints.id = by_checkpoint.checkpoint_id),
+                    'siteName', site_name,
+                    'visits', jsonb_build_object('verified', verified, 'skipped', skipped, 'missed', missed))
+                from by_checkpoint where skipped + missed > 0
+                order by skipped + missed desc, verified, checkpoint_id limit ${MOST_MISSED_SHOWN}
+            )) as "mostMissed"
+        from (
+            select ${ROUND_TALLY} as rounds, count(synced_late_at) as "syncedLate",
+                count(*) filter (where not is_over) as "notOver"
+            from counted
+        ) of_rounds, (
+            select count(*) as occurrences, coalesce(sum(cardinality(photo_ids)), 0) as photos
+            from counted join occurrences on occurrences.round_id = counted.id where deleted_at is null
+        ) of_occurrences, (
+            select count(*) as alerts, ${medianUntil('first_acknowledged_at')} as "toAcknowledge",
+                ${medianUntil('resolved_at')} as "toResolve"
+            from ${scopedAlerts(scope)}
+        ) of_alerts
+    `.execute(db)
+    return found(rows[0])
+}

@@ -1,0 +1,1 @@
+export { RowsScreen as default } from '../../../screens/reports/RowsScreen'

@@ -1,0 +1,42 @@
+import type {
+    ReportSummary,
+    ReportTable,
+} from '@wardline/domain/reports/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Prompt } from '../../components/forms/Prompt'
+import { IconDisc } from '../../components/IconDisc'
+import { ListRow } from '../../components/ListRow'
+import { rowCounts } from '../../services/reports/figures'
+
+interface CsvPromptProps {
+    readonly summary: ReportSummary
+    /** With no table, it was dismissed. */
+    readonly onClose: (table?: ReportTable) => void
+}
+
+export function CsvPrompt({ summary, onClose }: CsvPromptProps): ReactNode {
+    const { t } = useTranslation()
+    const counts = Object.entries(rowCounts(summary)) as [ReportTable, number][]
+    return (
+        <Prompt
+            title={t('reports.export.csv')}
+            text={t('reports.export.csvHint')}
+            onDismiss={() => {
+                onClose()
+            }}
+        >
+            {counts.map(([table, count]) => (
+                <ListRow
+                    key={table}
+                    title={t(`reports.tables.${table}`)}
+                    detail={t('reports.export.rows', { count })}
+                    leading={<IconDisc icon="table" tone="primary" />}
+                    onPress={() => {
+                        onClose(table)
+                    }}
+                />
+            ))}
+        </Prompt>
+    )
+}

@@ -1,0 +1,84 @@
+import {
+    type Preset,
+    presetRange,
+    PRESETS,
+    type Range,
+    sameRange,
+    shiftedRange,
+} from '@wardline/domain/reports/range'
+import { type ReactNode, useState } from 'react'
+import { View } from 'react-native'
+import { ActionButton } from '../../components/ActionButton'
+import { IconAction } from '../../components/IconAction'
+import { Words } from '../../components/Words'
+import { rangeWords } from '../../services/reports/rangeWords'
+import { RangePrompt } from './RangePrompt'
+import { useVoice } from './useVoice'
+
+interface DateBarProps {
+    readonly range: Range
+    /** The site's clock now. */
+    readonly wall: Date
+    readonly onChoose: (choice: Preset | Range) => void
+}
+
+export function DateBar({ range, wall, onChoose }: DateBarProps): ReactNode {
+    const { t, formats } = useVoice()
+    const [isChoosing, setIsChoosing] = useState(false)
+    const preset = PRESETS.find((candidate) =>
+        sameRange(presetRange(candidate, wall), range),
+    )
+    const presetName = t(`reports.presets.${preset ?? 'custom'}`)
+
+    return (
+        <View className="flex-row items-center">
+            <IconAction
+                icon="chevron-left"
+                label={t('reports.range.earlier')}
+                onPress={() => {
+                    onChoose(shiftedRange(range, -1))
+                }}
+            />
+            <Words
+                variant="titleSmall"
+                centred
+                aria-live="polite"
+                style={{ flex: 1 }}
+            >
+                {rangeWords(
+                    range,
+                    formats.locale,
+                    !range.from.startsWith(String(wall.getUTCFullYear())),
+                )}
+            </Words>
+            <IconAction
+                icon="chevron-right"
+                label={t('reports.range.later')}
+                onPress={() => {
+                    onChoose(shiftedRange(range, 1))
+                }}
+            />
+            <ActionButton
+                kind="tonal"
+                label={presetName}
+                spokenLabel={t('reports.range.change', { preset: presetName })}
+                onPress={() => {
+                    setIsChoosing(true)
+                }}
+            />
+            {isChoosing && (
+                <RangePrompt
+                    range={range}
+                    preset={preset}
+                    onChoose={(choice) => {
+                        setIsChoosing(false)
+                        onChoose(choice)
+                    }}
+                    onDismiss={() => {
+                        setIsChoosing(false)
+                    }}
+                />
+            )}
+        </View>
+    )
+}

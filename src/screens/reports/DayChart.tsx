@@ -1,0 +1,127 @@
+import type { Range } from '@wardline/domain/reports/range'
+import {
+    type ReportSummary,
+    type RoundResult,
+    roundResult,
+} from '@wardline/domain/reports/schemas'
+import type { ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { STANDING_EMBLEMS } from '../../components/emblems'
+import { Panel } from '../../components/Panel'
+import { StatusChip } from '../../components/StatusChip'
+import { Words } from '../../components/Words'
+import {
+    caveatsOf,
+    chartOf,
+    RESULT_TONES,
+    type RowsWanted,
+} from '../../services/reports/figures'
+import { rangeWords } from '../../services/reports/rangeWords'
+import { usePalette } from '../../theme/paperThemes'
+import { useWide } from '../../theme/useWide'
+import { useVoice } from './useVoice'
+
+interface DayChartProps {
+    readonly summary: ReportSummary
+    readonly range: Range
+    readonly onOpen: (rows: RowsWanted) => void
+}
+
+export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
+    const voice = useVoice()
+    const palette = usePalette()
+    const height = useWide() ? 150 : 96
+    const { title, bars, tallest } = chartOf(summary, range, voice)
+    const caveats = caveatsOf(summary, voice.t)
+    const counted = (
+        rounds: ReportSummary['rounds'],
+        result: RoundResult,
+    ): string => voice.t(`reports.chart.${result}`, { count: rounds[result] })
+
+    return (
+        <Panel className="gap-1 px-gutter pb-3 pt-gutter">
+            <Words role="heading" aria-level={2} variant="titleSmall">
+                {title}
+            </Words>
+            <View
+                className="mt-2 flex-row justify-center"
+                style={{ gap: bars.length > 10 ? 2 : 12 }}
+            >
+                {bars.map(({ range: span, label, rounds }) => (
+                    <Pressable
+                        key={span.from}
+                        role="button"
+                        aria-label={[
+                            rangeWords(span, voice.formats.locale, false),
+                            ...roundResult.options.map((result) =>
+                                counted(rounds, result),
+                            ),
+                        ].join(', ')}
+                        className="max-w-24 flex-1 items-center gap-1 active:opacity-70"
+                        onPress={() => {
+                            onOpen({ table: 'rounds', ...span })
+                        }}
+                    >
+                        <View
+                            className="w-full flex-col-reverse gap-0.5 border-b"
+                            style={{
+                                height: height + 5,
+                                borderColor: palette.hairline,
+                            }}
+                        >
+                            {roundResult.options.map(
+                                (result) =>
+                                    rounds[result] > 0 && (
+                                        <View
+                                            key={result}
+                                            className="min-h-0.5 rounded"
+                                            style={{
+                                                height:
+                                                    (rounds[result] / tallest) *
+                                                    height,
+                                                backgroundColor:
+                                                    palette[
+                                                        RESULT_TONES[result]
+                                                    ].ink,
+                                            }}
+                                        />
+                                    ),
+                            )}
+                        </View>
+                        <Words
+                            variant="bodySmall"
+                            tone="neutral"
+                            centred
+                            maxFontSizeMultiplier={1.1}
+                            style={{ width: 48, fontSize: 11 }}
+                        >
+                            {label}
+                        </Words>
+                    </Pressable>
+                ))}
+            </View>
+            <View className="flex-row flex-wrap gap-x-1">
+                {roundResult.options.map((result) => (
+                    <Pressable
+                        key={result}
+                        role="button"
+                        className="min-h-11 justify-center active:opacity-70"
+                        onPress={() => {
+                            onOpen({ table: 'rounds', result })
+                        }}
+                    >
+                        <StatusChip
+                            {...STANDING_EMBLEMS[result]}
+                            label={counted(summary.rounds, result)}
+                        />
+                    </Pressable>
+                ))}
+            </View>
+            {caveats ? (
+                <Words variant="bodySmall" tone="neutral">
+                    {caveats}
+                </Words>
+            ) : null}
+        </Panel>
+    )
+}

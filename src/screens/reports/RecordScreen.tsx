@@ -1,0 +1,116 @@
+import { reportsApi } from '@wardline/domain/reports/api'
+import type { RoundRecord } from '@wardline/domain/reports/schemas'
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { ActionButton } from '../../components/ActionButton'
+import { FigureCard } from '../../components/FigureCard'
+import { Loaded } from '../../components/Loaded'
+import { sceneOfRound } from '../../components/map/roundScene'
+import { SiteMap } from '../../components/map/SiteMap'
+import { Placard } from '../../components/Placard'
+import { SectionTitle } from '../../components/SectionTitle'
+import { Page } from '../../components/shell/Page'
+import { PageScroll } from '../../components/shell/PageScroll'
+import { SplitView } from '../../components/shell/SplitView'
+import { StandingChip } from '../../components/StandingChip'
+import { Words } from '../../components/Words'
+import { useRead } from '../../context/useRead'
+import { walkersOf } from '../../services/reports/columns'
+import { figuresOfRound, stepsOf } from '../../services/reports/recordSteps'
+import { useWide } from '../../theme/useWide'
+import { ExportPrompt } from './ExportPrompt'
+import { exportRecord } from './recordPaper'
+import { StepRow } from './StepRow'
+import { useExport } from './useExport'
+import { useVoice } from './useVoice'
+
+function Timeline({ record }: { readonly record: RoundRecord }): ReactNode {
+    const voice = useVoice()
+    const { t, formats } = voice
+    const { round } = record
+    const steps = stepsOf(record, voice)
+    return (
+        <PageScroll className="py-3">
+            <View className="flex-row flex-wrap items-center justify-between gap-2">
+                <View className="max-w-full">
+                    <Words variant="titleMedium">{walkersOf(round)}</Words>
+                    <Words variant="bodySmall" tone="neutral" figures>
+                        {formats.dayAndTime(round.scheduledStart, round.clock)}–
+                        {formats.time(round.windowEnd, round.clock)}
+                    </Words>
+                </View>
+                <StandingChip round={round} />
+            </View>
+            <FigureCard figures={figuresOfRound(round, voice)} />
+            <SectionTitle>{t('reports.record.timeline')}</SectionTitle>
+            {steps.length === 0 ? (
+                <Placard
+                    icon="clock-outline"
+                    title={t('reports.record.notStarted')}
+                    hint={t('reports.record.notStartedHint')}
+                />
+            ) : (
+                <View role="list">
+                    {steps.map((step) => (
+                        <StepRow
+                            key={step.key}
+                            step={step}
+                            clock={round.clock}
+                            isLast={step === steps.at(-1)}
+                        />
+                    ))}
+                </View>
+            )}
+        </PageScroll>
+    )
+}
+
+export function RecordScreen(): ReactNode {
+    const { t } = useVoice()
+    const { roundId } = useLocalSearchParams<{ roundId: string }>()
+    const reading = useRead(reportsApi.record, { params: { roundId } })
+    const running = useExport()
+    const isWide = useWide()
+    const record = reading.data
+    const map = record && (
+        <SiteMap
+            scene={sceneOfRound(record.round.visits, record.path)}
+            fitKey={roundId}
+            controls={isWide}
+            caption={isWide ? t('reports.record.route') : undefined}
+        />
+    )
+
+    return (
+        <SplitView listWidth={480} detail={map}>
+            <Page
+                bare
+                title={record?.round.name ?? t('reports.record.title')}
+                subtitle={
+                    record &&
+                    `${t('reports.record.title')} · ${record.round.site.name}`
+                }
+                footer={
+                    record && (
+                        <ActionButton
+                            icon="file-pdf-box"
+                            label={t('reports.export.pdf')}
+                            onPress={() => {
+                                running.start(record.round.clock, (job) =>
+                                    exportRecord(job, record),
+                                )
+                            }}
+                        />
+                    )
+                }
+            >
+                {map && !isWide && <View className="h-1/3">{map}</View>}
+                <Loaded from={reading}>
+                    {(loaded) => <Timeline record={loaded} />}
+                </Loaded>
+                <ExportPrompt running={running} />
+            </Page>
+        </SplitView>
+    )
+}

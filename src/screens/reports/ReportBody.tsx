@@ -1,0 +1,132 @@
+import type {
+    ReportFilter,
+    ReportSummary,
+} from '@wardline/domain/reports/schemas'
+import { totalOf } from '@wardline/domain/reports/shares'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { VISIT_EMBLEMS } from '../../components/emblems'
+import { FigureCard } from '../../components/FigureCard'
+import { Glyph } from '../../components/Glyph'
+import { IconDisc } from '../../components/IconDisc'
+import { ListRow } from '../../components/ListRow'
+import { Placard } from '../../components/Placard'
+import { SectionTitle } from '../../components/SectionTitle'
+import {
+    figuresOf,
+    type ReportFigure,
+    rowCounts,
+    type RowsWanted,
+} from '../../services/reports/figures'
+import { useWide } from '../../theme/useWide'
+import { DayChart } from './DayChart'
+import { RowsPreview } from './RowsPreview'
+import { useVoice } from './useVoice'
+
+interface ReportBodyProps {
+    readonly summary: ReportSummary
+    readonly filter: ReportFilter
+}
+
+export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
+    const voice = useVoice()
+    const { t } = voice
+    const isWide = useWide()
+    const { results, events, response } = figuresOf(summary, voice)
+    const open = (rows: RowsWanted): void => {
+        router.push({
+            pathname: '/report/[table]',
+            params: { ...filter, ...rows },
+        })
+    }
+    const card = (figures: ReportFigure[]): ReactNode => (
+        <FigureCard
+            figures={figures.map(({ rows, ...figure }) => ({
+                ...figure,
+                onPress: (): void => {
+                    open(rows)
+                },
+            }))}
+        />
+    )
+    const column = isWide ? 'flex-1 gap-3' : 'gap-3'
+
+    if (totalOf(rowCounts(summary)) === 0) {
+        return (
+            <>
+                {card(results)}
+                <Placard
+                    icon="chart-box-outline"
+                    title={t('reports.empty')}
+                    hint={t('reports.emptyHint')}
+                />
+            </>
+        )
+    }
+    return (
+        <>
+            {card(isWide ? [...results, ...events] : results)}
+            <DayChart summary={summary} range={filter} onOpen={open} />
+            {!isWide && card(events)}
+            <View className={isWide ? 'mt-2 flex-row gap-8' : 'gap-3'}>
+                {summary.mostMissed.length > 0 && (
+                    <View className={column}>
+                        <View className="gap-1">
+                            <SectionTitle>
+                                {t('reports.mostMissed')}
+                            </SectionTitle>
+                            {summary.mostMissed.map(
+                                ({ checkpoint, siteName, visits }) => (
+                                    <ListRow
+                                        key={checkpoint.id}
+                                        title={
+                                            filter.siteId
+                                                ? checkpoint.name
+                                                : `${checkpoint.name} · ${siteName}`
+                                        }
+                                        detail={t('reports.missedTimes', {
+                                            lapses:
+                                                visits.missed + visits.skipped,
+                                            total: totalOf(visits),
+                                        })}
+                                        leading={
+                                            <IconDisc
+                                                {...VISIT_EMBLEMS.missed}
+                                            />
+                                        }
+                                        trailing={
+                                            <Glyph name="chevron-right" />
+                                        }
+                                        onPress={() => {
+                                            open({
+                                                table: 'visits',
+                                                checkpointId: checkpoint.id,
+                                            })
+                                        }}
+                                    />
+                                ),
+                            )}
+                        </View>
+                    </View>
+                )}
+                {(['occurrences', 'alerts'] as const).map(
+                    (table) =>
+                        summary[table] > 0 && (
+                            <View key={table} className={column}>
+                                <RowsPreview
+                                    table={table}
+                                    filter={filter}
+                                    count={summary[table]}
+                                    onSeeAll={() => {
+                                        open({ table })
+                                    }}
+                                />
+                                {table === 'alerts' && card(response)}
+                            </View>
+                        ),
+                )}
+            </View>
+        </>
+    )
+}

@@ -1,0 +1,144 @@
+import type { Named } from '@wardline/domain/api/fields'
+import { type ReportChoices, reportsApi } from '@wardline/domain/reports/api'
+import {
+    type Preset,
+    presetRange,
+    type Range,
+} from '@wardline/domain/reports/range'
+import { wallTime } from '@wardline/domain/time/siteClock'
+import { MINUTE } from '@wardline/domain/time/units'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../components/ActionButton'
+import { FilterMenu } from '../../components/FilterMenu'
+import type { Choice } from '../../components/forms/ChoiceChips'
+import { IconAction } from '../../components/IconAction'
+import { Loaded } from '../../components/Loaded'
+import { Page } from '../../components/shell/Page'
+import { useServices } from '../../context/ServicesContext'
+import { useNow } from '../../context/useNow'
+import { useRead } from '../../context/useRead'
+import { exportReport, exportTable } from '../../services/reports/exporting'
+import { useWide } from '../../theme/useWide'
+import { CsvPrompt } from './CsvPrompt'
+import { DateBar } from './DateBar'
+import { ExportPrompt } from './ExportPrompt'
+import { ReportBody } from './ReportBody'
+import { useExport } from './useExport'
+
+interface ReportPageProps {
+    readonly choices: ReportChoices
+}
+
+function asChoice({ id, name }: Named): Choice<string> {
+    return { value: id, label: name }
+}
+
+export function ReportPage({ choices }: ReportPageProps): ReactNode {
+    const { t } = useTranslation()
+    const { reads } = useServices()
+    const isWide = useWide()
+    const running = useExport()
+    const [period, setPeriod] = useState<Preset | Range>('week')
+    const [siteId, setSiteId] = useState<string>()
+    const [patrollerId, setPatrollerId] = useState<string>()
+    const [isChoosingTable, setIsChoosingTable] = useState(false)
+
+    const site = choices.sites.find(({ id }) => id === siteId)
+    const { clock } = site ?? choices
+    const wall = wallTime(useNow(MINUTE), clock)
+    const range =
+        typeof period === 'string' ? presetRange(period, wall) : period
+    const filter = {
+        ...range,
+        ...(siteId && { siteId }),
+        ...(patrollerId && { patrollerId }),
+    }
+    const summary = useRead(reportsApi.summary, { query: filter })
+    const subject = {
+        filter,
+        siteName: site?.name ?? t('reports.allSites'),
+        patrollerName:
+            choices.patrollers.find(({ id }) => id === patrollerId)?.name ??
+            t('reports.allPatrollers'),
+    }
+    const exportButton = (
+        <ActionButton
+            kind={isWide ? 'tonal' : 'main'}
+            icon="file-pdf-box"
+            label={t('reports.export.pdf')}
+            onPress={() => {
+                running.start(clock, (job) => exportReport(job, subject))
+            }}
+        />
+    )
+
+    return (
+        <Page
+            title={t('common.places.reports')}
+            width="sheet"
+            actions={
+                <>
+                    <IconAction
+                        icon="table-arrow-down"
+                        label={t('reports.export.csv')}
+                        disabled={!summary.data}
+                        onPress={() => {
+                            setIsChoosingTable(true)
+                        }}
+                    />
+                    {isWide && exportButton}
+                </>
+            }
+            footer={!isWide && exportButton}
+            onRefresh={() => reads.refresh(...Object.values(reportsApi))}
+        >
+            <View
+                className={
+                    isWide
+                        ? 'flex-row items-center justify-between gap-3'
+                        : 'gap-3'
+                }
+            >
+                <View className={isWide ? 'w-[440px]' : undefined}>
+                    <DateBar range={range} wall={wall} onChoose={setPeriod} />
+                </View>
+                <View className="shrink flex-row flex-wrap gap-2">
+                    <FilterMenu
+                        icon="office-building-outline"
+                        title={t('reports.site')}
+                        allLabel={t('reports.allSites')}
+                        choices={choices.sites.map(asChoice)}
+                        value={siteId}
+                        onChange={setSiteId}
+                    />
+                    <FilterMenu
+                        icon="account-outline"
+                        title={t('reports.patroller')}
+                        allLabel={t('reports.allPatrollers')}
+                        choices={choices.patrollers.map(asChoice)}
+                        value={patrollerId}
+                        onChange={setPatrollerId}
+                    />
+                </View>
+            </View>
+            <Loaded from={summary}>
+                {(figures) => <ReportBody summary={figures} filter={filter} />}
+            </Loaded>
+            {isChoosingTable && summary.data && (
+                <CsvPrompt
+                    summary={summary.data}
+                    onClose={(table) => {
+                        setIsChoosingTable(false)
+                        if (table)
+                            running.start(clock, (job) =>
+                                exportTable(job, subject, table),
+                            )
+                    }}
+                />
+            )}
+            <ExportPrompt running={running} />
+        </Page>
+    )
+}

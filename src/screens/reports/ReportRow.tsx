@@ -1,0 +1,132 @@
+import type { ReportRows, ReportTable } from '@wardline/domain/reports/schemas'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { ALERT_EMBLEMS, VISIT_EMBLEMS } from '../../components/emblems'
+import { IconDisc } from '../../components/IconDisc'
+import { ListRow } from '../../components/ListRow'
+import { StoredPhoto } from '../../components/photos/StoredPhoto'
+import { RoundCard } from '../../components/RoundCard'
+import { OccurrenceRow } from '../../components/rounds/OccurrenceRow'
+import { StatusChip } from '../../components/StatusChip'
+import { Words } from '../../components/Words'
+import { alertTitle } from '../../i18n/alertSentence'
+import { walkersOf } from '../../services/reports/columns'
+import { useVoice } from './useVoice'
+
+interface ReportRowProps {
+    readonly row: ReportRows[ReportTable]
+}
+
+function toRecord(roundId: string): () => void {
+    return () => {
+        router.push(`/record/${roundId}`)
+    }
+}
+
+export function keyOfRow(row: ReportRowProps['row']): string {
+    if ('alert' in row) return row.alert.id
+    if ('occurrence' in row) return row.occurrence.id
+    return 'seq' in row ? `${row.round.id} ${row.seq}` : row.id
+}
+
+/** A row of any of the report's tables. It opens the record behind it. */
+export function ReportRow({ row }: ReportRowProps): ReactNode {
+    const { t, formats } = useVoice()
+
+    if ('alert' in row) {
+        const { alert, toAcknowledge, toResolve } = row
+        const when = [
+            formats.dayAndTime(alert.raisedAt, alert.clock),
+            alert.site?.name,
+        ]
+            .filter(Boolean)
+            .join(' · ')
+        const response = [
+            toAcknowledge !== null &&
+                t('reports.acknowledgedIn', {
+                    span: formats.span(toAcknowledge),
+                }),
+            toResolve !== null &&
+                t('reports.resolvedIn', { span: formats.span(toResolve) }),
+        ]
+            .filter(Boolean)
+            .join(' · ')
+        return (
+            <ListRow
+                title={alertTitle(t, alert)}
+                detail={`${when}\n${response || t('common.alertStatuses.open')}`}
+                leading={<IconDisc {...ALERT_EMBLEMS[alert.facts.type]} />}
+                onPress={() => {
+                    router.push(`/alert/${alert.id}`)
+                }}
+            />
+        )
+    }
+    if ('occurrence' in row) {
+        const { occurrence } = row
+        return (
+            <View>
+                <OccurrenceRow
+                    occurrence={occurrence}
+                    clock={row.clock}
+                    withDay
+                    onPress={toRecord(row.round.id)}
+                />
+                <View className="gap-2 pb-2 pl-12">
+                    <Words numberOfLines={4}>{occurrence.description}</Words>
+                    <Words variant="bodySmall" tone="neutral">
+                        {occurrence.by.name} · {row.siteName}
+                    </Words>
+                    {occurrence.photoIds.length > 0 && (
+                        <View className="flex-row gap-2">
+                            {occurrence.photoIds.map((photoId) => (
+                                <StoredPhoto
+                                    key={photoId}
+                                    photoId={photoId}
+                                    copy="thumbnail"
+                                    label={t('reports.record.photo')}
+                                    style={{ width: 72, height: 56 }}
+                                />
+                            ))}
+                        </View>
+                    )}
+                </View>
+            </View>
+        )
+    }
+    if ('seq' in row) {
+        const emblem = VISIT_EMBLEMS[row.status]
+        const context = [
+            formats.dayAndTime(row.at, row.clock),
+            row.siteName,
+            ...row.patrollerNames,
+        ].join(' · ')
+        return (
+            <ListRow
+                title={row.checkpointName}
+                detail={
+                    row.skipReason ? `${context}\n“${row.skipReason}”` : context
+                }
+                leading={<IconDisc {...emblem} />}
+                trailing={
+                    <StatusChip
+                        {...emblem}
+                        label={t(`common.visits.${row.status}`)}
+                    />
+                }
+                onPress={toRecord(row.round.id)}
+            />
+        )
+    }
+    return (
+        <View className="pb-3">
+            <RoundCard
+                round={row}
+                subtitle={`${row.site.name} · ${walkersOf(row)}`}
+                footnote={formats.dayAndTime(row.scheduledStart, row.clock)}
+                onPress={toRecord(row.id)}
+            />
+        </View>
+    )
+}

@@ -1,0 +1,51 @@
+import { reportsApi } from '@wardline/domain/reports/api'
+import type { ReportFilter } from '@wardline/domain/reports/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../components/ActionButton'
+import { Loaded } from '../../components/Loaded'
+import { SectionTitle } from '../../components/SectionTitle'
+import { useRead } from '../../context/useRead'
+import { keyOfRow, ReportRow } from './ReportRow'
+
+const SHOWN = { occurrences: 3, alerts: 5 }
+
+interface RowsPreviewProps {
+    readonly table: keyof typeof SHOWN
+    readonly filter: ReportFilter
+    readonly count: number
+    readonly onSeeAll: () => void
+}
+
+/** The first few rows of a table, on the report itself. */
+export function RowsPreview({
+    table,
+    filter,
+    count,
+    onSeeAll,
+}: RowsPreviewProps): ReactNode {
+    const { t } = useTranslation()
+    const reading = useRead(reportsApi[table], {
+        query: { ...filter, size: SHOWN[table] },
+    })
+    return (
+        <View className="gap-1">
+            <SectionTitle>{t(`reports.tables.${table}`)}</SectionTitle>
+            <Loaded from={reading}>
+                {({ items }) =>
+                    items.map((row) => (
+                        <ReportRow key={keyOfRow(row)} row={row} />
+                    ))
+                }
+            </Loaded>
+            {count > SHOWN[table] && (
+                <ActionButton
+                    kind="outline"
+                    label={t('reports.seeAll', { count })}
+                    onPress={onSeeAll}
+                />
+            )}
+        </View>
+    )
+}

@@ -1,0 +1,69 @@
+import {
+    reportsApi,
+    type RowsFilter,
+    rowsQuery,
+} from '@wardline/domain/reports/api'
+import { REPORT_ROWS, type ReportTable } from '@wardline/domain/reports/schemas'
+import { Redirect, useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Loaded } from '../../components/Loaded'
+import { MoreButton } from '../../components/MoreButton'
+import { Placard } from '../../components/Placard'
+import { Page } from '../../components/shell/Page'
+import { usePages } from '../../context/useRead'
+import { rangeWords } from '../../services/reports/rangeWords'
+import { keyOfRow, ReportRow } from './ReportRow'
+import { useVoice } from './useVoice'
+
+interface RowsPageProps {
+    readonly table: ReportTable
+    readonly query: RowsFilter
+}
+
+function RowsPage({ table, query }: RowsPageProps): ReactNode {
+    const { t, formats } = useVoice()
+    const pages = usePages(reportsApi[table], { query })
+    const title = query.status
+        ? t(`reports.figures.${query.status}`)
+        : t(`reports.tables.${table}`)
+    const subtitle = [
+        query.result && t(`common.standings.${query.result}`),
+        rangeWords(query, formats.locale, true),
+    ]
+        .filter(Boolean)
+        .join(' · ')
+    return (
+        <Page title={title} subtitle={subtitle} onRefresh={pages.refetch}>
+            <Loaded from={pages}>
+                {(rows) =>
+                    rows.length === 0 ? (
+                        <Placard
+                            icon="text-box-check-outline"
+                            title={t('reports.noRows')}
+                            hint={t('reports.noRowsHint')}
+                        />
+                    ) : (
+                        <View>
+                            {rows.map((row) => (
+                                <ReportRow key={keyOfRow(row)} row={row} />
+                            ))}
+                        </View>
+                    )
+                }
+            </Loaded>
+            <MoreButton pages={pages} />
+        </Page>
+    )
+}
+
+/** The rows behind one of a report's figures. */
+export function RowsScreen(): ReactNode {
+    const { table, ...params } = useLocalSearchParams<{ table: ReportTable }>()
+    const query = rowsQuery.safeParse(params).data
+    return query && Object.hasOwn(REPORT_ROWS, table) ? (
+        <RowsPage table={table} query={query} />
+    ) : (
+        <Redirect href="/reports" />
+    )
+}

@@ -1,0 +1,108 @@
+import type { SiteClock } from '@wardline/domain/time/siteClock'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import {
+    ALERT_EMBLEMS,
+    CATEGORY_ICONS,
+    type Emblem,
+    SEVERITY_EMBLEMS,
+    STANDING_EMBLEMS,
+    SYNCED_LATE_EMBLEM,
+    VISIT_EMBLEMS,
+} from '../../components/emblems'
+import { IconDisc } from '../../components/IconDisc'
+import { StoredPhoto } from '../../components/photos/StoredPhoto'
+import { StatusChip } from '../../components/StatusChip'
+import { Words } from '../../components/Words'
+import { useFormats } from '../../i18n/formats'
+import type { Step, StepKind } from '../../services/reports/recordSteps'
+import { usePalette } from '../../theme/paperThemes'
+
+interface StepRowProps {
+    readonly step: Step
+    readonly clock: SiteClock
+    readonly isLast: boolean
+}
+
+export function emblemOf(kind: StepKind): Emblem {
+    if ('standing' in kind) return STANDING_EMBLEMS[kind.standing]
+    if ('visit' in kind)
+        return kind.visit === 'failed'
+            ? { icon: 'close', tone: 'bad' }
+            : VISIT_EMBLEMS[kind.visit]
+    if ('category' in kind)
+        return {
+            icon: CATEGORY_ICONS[kind.category],
+            tone: SEVERITY_EMBLEMS[kind.severity].tone,
+        }
+    return 'alert' in kind
+        ? ALERT_EMBLEMS[kind.alert]
+        : { icon: 'message-text-outline', tone: 'neutral' }
+}
+
+export function StepRow({
+    step: { at, kind, title, details, quote, caution, pictures = [] },
+    clock,
+    isLast,
+}: StepRowProps): ReactNode {
+    const { hairline } = usePalette()
+    const { exactTime } = useFormats()
+    return (
+        <View role="listitem" className="flex-row gap-3">
+            <View className="items-center">
+                <IconDisc {...emblemOf(kind)} />
+                {!isLast && (
+                    <View
+                        className="my-1 w-px flex-1"
+                        style={{ backgroundColor: hairline }}
+                    />
+                )}
+            </View>
+            <View className="flex-1 items-start gap-1 pb-5">
+                <View className="w-full flex-row items-baseline gap-2">
+                    <Words variant="titleSmall" style={{ flex: 1 }}>
+                        {title}
+                    </Words>
+                    <Words variant="bodySmall" tone="neutral" figures>
+                        {exactTime(at, clock)}
+                    </Words>
+                </View>
+                {details ? (
+                    <Words
+                        variant="bodySmall"
+                        tone="neutral"
+                        style={{ width: '100%' }}
+                    >
+                        {details}
+                    </Words>
+                ) : null}
+                {quote ? (
+                    <Words style={{ width: '100%' }}>{quote}</Words>
+                ) : null}
+                {caution ? (
+                    <StatusChip {...SYNCED_LATE_EMBLEM} label={caution} />
+                ) : null}
+                <View className="w-full flex-row gap-2">
+                    {pictures.map(({ photoId, caption }) => (
+                        <View
+                            key={photoId}
+                            className="max-w-56 flex-1 gap-1 pt-1"
+                        >
+                            <StoredPhoto
+                                photoId={photoId}
+                                copy="stamped"
+                                label={caption ? `${caption}: ${title}` : title}
+                                style={{ aspectRatio: 4 / 3 }}
+                            />
+                            {caption ? (
+                                <Words variant="bodySmall" tone="neutral">
+                                    {caption}
+                                </Words>
+                            ) : null}
+                        </View>
+                    ))}
+                </View>
+            </View>
+        </View>
+    )
+}

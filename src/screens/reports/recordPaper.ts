@@ -1,0 +1,157 @@
+import type { RoundRecord } from '@wardline/domain/reports/schemas'
+import { standingOf } from '@wardline/domain/rounds/standing'
+import { html, type Html } from '@wardline/domain/text/html'
+import { STANDING_EMBLEMS } from '../../components/emblems'
+import { coloursOf } from '../../components/map/MarkerDot'
+import { placeMarkers } from '../../components/map/placement'
+import { sceneOfRound } from '../../components/map/roundScene'
+import { polylineOf } from '../../components/map/ShapeLayer'
+import { fitting, pointsOf } from '../../components/map/viewport'
+import { walkersOf } from '../../services/reports/columns'
+import { allPhotos, type ExportJob } from '../../services/reports/exporting'
+import {
+    factList,
+    fullMoment,
+    inkOf,
+    onPaper,
+    photoStrip,
+    typedText,
+} from '../../services/reports/paper'
+import { figuresOfRound, stepsOf } from '../../services/reports/recordSteps'
+import { lightPalette } from '../../theme/tokens'
+import { emblemOf } from './StepRow'
+
+const PLAN_SIZE = { width: 860, height: 340 }
+// Beyond this many, full-size photos would make a document too large for a phone to print.
+const MOST_STAMPED_PHOTOS = 40
+
+function planOnPaper({ round, path }: RoundRecord): Html {
+    const { ground, muted, primary } = lightPalette
+    const scene = sceneOfRound(round.visits, path)
+    const view = {
+        ...fitting(pointsOf({ ...scene, circles: [] }), PLAN_SIZE),
+        ...PLAN_SIZE,
+    }
+    const strokes = {
+        planned: `stroke: ${muted}; stroke-width: 1.5; stroke-dasharray: 3 7`,
+        walked: `stroke: ${primary.ink}; stroke-width: 3`,
+    }
+    const routes = scene.routes.map(
+        (route) =>
+            html`<polyline
+                points="${polylineOf(route, view)}"
+                fill="none"
+                stroke-linejoin="round"
+                style="${strokes[route.kind]}"
+            />`,
+    )
+    const markers = placeMarkers(scene.markers, view).map(
+        ({ marker, at, labelBox }) => {
+            const { fill, ink, rim } = coloursOf(marker, lightPalette)
+            const label =
+                labelBox &&
+                html`<text
+                    x="${labelBox.left + labelBox.width / 2}"
+                    y="${labelBox.top + 12}"
+                    fill="${muted}"
+                    >${marker.label}</text
+                >`
+            return html`<circle
+                    cx="${at.x}"
+                    cy="${at.y}"
+                    r="12"
+                    fill="${fill}"
+                    stroke="${rim}"
+                /><text
+                    x="${at.x}"
+                    y="${at.y + 4}"
+                    fill="${ink}"
+                    font-weight="600"
+                    >${marker.text}</text
+                >${label}`
+        },
+    )
+    return html`<svg
+        viewBox="0 0 ${view.width} ${view.height}"
+        font-size="12"
+        text-anchor="middle"
+        style="background: ${ground}; border-radius: 8pt"
+    >
+        ${routes}${markers}
+    </svg>`
+}
+
+export async function exportRecord(
+    job: ExportJob,
+    record: RoundRecord,
+): Promise<void> {
+    const { t, formats } = job
+    const { round } = record
+    const steps = stepsOf(record, job)
+    const photoIds = new Set(
+        steps.flatMap(({ pictures = [] }) =>
+            pictures.map(({ photoId }) => photoId),
+        ),
+    )
+    const copy = photoIds.size > MOST_STAMPED_PHOTOS ? 'thumbnail' : 'stamped'
+    job.expect(photoIds.size)
+    const photos = await allPhotos(
+        job,
+        new Map([...photoIds].map((photoId) => [photoId, copy])),
+    )
+
+    const standing = standingOf(round)
+    const planned = fullMoment(round.scheduledStart, {
+        formats,
+        clock: round.clock,
+    })
+    const facts = [
+        { label: t('reports.columns.round'), value: round.name },
+        { label: t('reports.site'), value: round.site.name },
+        {
+            label: t('reports.record.window'),
+            value: `${planned}–${formats.time(round.windowEnd, round.clock)}`,
+        },
+        { label: t('reports.columns.timeZone'), value: round.clock.timeZone },
+        { label: t('reports.patroller'), value: walkersOf(round) },
+    ]
+    const result = {
+        label: t('reports.columns.result'),
+        value: t(`common.standings.${standing}`),
+        tone: STANDING_EMBLEMS[standing].tone,
+    }
+    const rows = steps.map(
+        ({ at, kind, title, details, quote, caution, pictures = [] }) =>
+            html`<tbody>
+                <tr>
+                    <td class="whole">${formats.exactTime(at, round.clock)}</td>
+                    <td style="width: 100%">
+                        <b style="color: ${inkOf(emblemOf(kind).tone)}"
+                            >${title}</b
+                        >
+                        <p>${details}</p>
+                        ${quote && typedText(quote)}
+                        <p style="color: ${inkOf('warn')}">${caution}</p>
+                        ${photoStrip(pictures, photos)}
+                    </td>
+                </tr>
+            </tbody>`,
+    )
+    const content = html`${factList(facts, 'facts')}${factList([result, ...figuresOfRound(round, job)], 'figures')}
+        <h2>${t('reports.record.route')}</h2>
+        ${planOnPaper(record)}
+        <h2>${t('reports.record.timeline')}</h2>
+        <table>
+            <thead>
+                <tr>
+                    <th>${t('reports.columns.time')}</th>
+                    <th>${t('reports.columns.what')}</th>
+                </tr>
+            </thead>
+            ${rows}
+        </table>`
+
+    const heading = t('reports.record.title')
+    const file = `${round.name}, ${round.site.name}, ${planned}`
+    await job.printer.sharePdf(file, onPaper(job, { heading, file }, content))
+}

@@ -1,0 +1,83 @@
+import type { SiteClock } from '@wardline/domain/time/siteClock'
+import { useRef, useState } from 'react'
+import { useServices } from '../../context/ServicesContext'
+import { useMembership } from '../../context/useMembership'
+import type { ExportJob } from '../../services/reports/exporting'
+import { useVoice } from './useVoice'
+
+export interface ExportProgress {
+    readonly done: number
+    readonly total: number
+    readonly failure?: string
+}
+
+export interface Export {
+    readonly progress: ExportProgress | null
+    readonly start: (
+        clock: SiteClock,
+        work: (job: ExportJob) => Promise<void>,
+    ) => void
+    readonly cancel: () => void
+}
+
+/** Runs one export at a time, and tells how far it has come. */
+export function useExport(): Export {
+    const services = useServices()
+    const { organisation } = useMembership()
+    const voice = useVoice()
+    const [progress, setProgress] = useState<ExportProgress | null>(null)
+    const current = useRef<ExportJob | null>(null)
+
+    function start(
+        clock: SiteClock,
+        work: (job: ExportJob) => Promise<void>,
+    ): void {
+        function report(
+            change: (before: ExportProgress) => ExportProgress,
+        ): void {
+            if (current.current !== job)
+                throw new Error('The export was cancelled.')
+            setProgress((before) => before && change(before))
+        }
+        const job: ExportJob = {
+            ...voice,
+            clock,
+            api: services.api,
+            printer: services.devices.printer,
+            organisation: organisation.name,
+            now: services.clock.now(),
+            expect: (total) => {
+                report(() => ({ done: 0, total }))
+            },
+            advance: (count) => {
+                report(({ done, total }) => ({
+                    done: done + count,
+                    total: Math.max(total, done + count),
+                }))
+            },
+        }
+        current.current = job
+        setProgress({ done: 0, total: 0 })
+        void work(job)
+            .then(
+                () => null,
+                (error: unknown) => ({
+                    done: 0,
+                    total: 0,
+                    failure: (error as Error).message,
+                }),
+            )
+            .then((ending) => {
+                if (current.current === job) setProgress(ending)
+            })
+    }
+
+    return {
+        progress,
+        start,
+        cancel: () => {
+            current.current = null
+            setProgress(null)
+        },
+    }
+}

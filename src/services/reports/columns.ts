@@ -1,0 +1,232 @@
+import type { Point } from '@wardline/domain/geo/position'
+import type { ReportRows, ReportTable } from '@wardline/domain/reports/schemas'
+import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { standingOf } from '@wardline/domain/rounds/standing'
+import type { SiteClock } from '@wardline/domain/time/siteClock'
+import type { TFunction } from 'i18next'
+import { alertSentence } from '../../i18n/alertSentence'
+
+/** Paper and spreadsheets each write times and lengths of time in their own way. */
+export type Cell =
+    | string
+    | number
+    | null
+    | {
+          readonly at: number
+          readonly clock: SiteClock
+          readonly dayIsKnown: boolean
+      }
+    | { readonly span: number }
+
+export interface Column<Row> {
+    readonly heading: string
+    readonly cell: (row: Row) => Cell
+    /** A page has no room for it. A `site` column is printed only in a report of several sites. */
+    readonly omitted?: 'paper' | 'site'
+}
+
+export function walkersOf({ patroller, assignees }: RoundSummary): string {
+    return (patroller ? [patroller] : assignees)
+        .map(({ name }) => name)
+        .join(', ')
+}
+
+function moment(at: number | null, clock: SiteClock, dayIsKnown = false): Cell {
+    return at === null ? null : { at, clock, dayIsKnown }
+}
+
+function length(span: number | null): Cell {
+    return span === null ? null : { span }
+}
+
+// With no minus sign or bare decimal, no spreadsheet takes it for a formula or for thousands.
+function inDegrees({ lat, lng }: Point): string {
+    return `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lng).toFixed(5)}° ${lng < 0 ? 'W' : 'E'}`
+}
+
+const COLUMNS: {
+    [Table in ReportTable]: (t: TFunction) => Column<ReportRows[Table]>[]
+} = {
+    rounds: (t) => [
+        {
+            heading: t('reports.columns.planned'),
+            cell: (row) => moment(row.scheduledStart, row.clock),
+        },
+        {
+            heading: t('reports.site'),
+            cell: (row) => row.site.name,
+            omitted: 'site',
+        },
+        { heading: t('reports.columns.round'), cell: (row) => row.name },
+        { heading: t('reports.patroller'), cell: walkersOf },
+        {
+            heading: t('reports.columns.result'),
+            cell: (row) => t(`common.standings.${standingOf(row)}`),
+        },
+        {
+            heading: t('reports.columns.started'),
+            cell: (row) => moment(row.startedAt, row.clock, true),
+        },
+        {
+            heading: t('reports.columns.ended'),
+            cell: (row) =>
+                moment(
+                    row.startedAt === null ? null : row.endedAt,
+                    row.clock,
+                    true,
+                ),
+        },
+        {
+            heading: t('reports.columns.verified'),
+            cell: (row) =>
+                row.progress.filter((status) => status === 'verified').length,
+        },
+        {
+            heading: t('reports.columns.checkpoints'),
+            cell: (row) => row.progress.length,
+        },
+        {
+            heading: t('reports.columns.distance'),
+            cell: (row) => row.distanceM,
+            omitted: 'paper',
+        },
+        {
+            heading: t('common.syncedLate'),
+            cell: (row) => moment(row.syncedLateAt, row.clock),
+            omitted: 'paper',
+        },
+        {
+            heading: t('reports.columns.timeZone'),
+            cell: (row) => row.clock.timeZone,
+            omitted: 'paper',
+        },
+    ],
+    visits: (t) => [
+        {
+            heading: t('reports.columns.time'),
+            cell: (row) => moment(row.at, row.clock),
+        },
+        {
+            heading: t('reports.site'),
+            cell: (row) => row.siteName,
+            omitted: 'site',
+        },
+        { heading: t('reports.columns.round'), cell: (row) => row.round.name },
+        {
+            heading: t('reports.columns.checkpoint'),
+            cell: (row) => row.checkpointName,
+        },
+        {
+            heading: t('reports.patroller'),
+            cell: (row) => row.patrollerNames.join(', '),
+        },
+        {
+            heading: t('reports.columns.result'),
+            cell: (row) => t(`common.visits.${row.status}`),
+        },
+        { heading: t('reports.columns.reason'), cell: (row) => row.skipReason },
+        {
+            heading: t('reports.columns.timeZone'),
+            cell: (row) => row.clock.timeZone,
+            omitted: 'paper',
+        },
+    ],
+    occurrences: (t) => [
+        {
+            heading: t('reports.columns.time'),
+            cell: (row) => moment(row.occurrence.at, row.clock),
+        },
+        {
+            heading: t('reports.site'),
+            cell: (row) => row.siteName,
+            omitted: 'site',
+        },
+        { heading: t('reports.columns.round'), cell: (row) => row.round.name },
+        {
+            heading: t('reports.columns.near'),
+            cell: (row) => row.occurrence.nearCheckpoint,
+        },
+        {
+            heading: t('reports.patroller'),
+            cell: (row) => row.occurrence.by.name,
+        },
+        {
+            heading: t('reports.columns.category'),
+            cell: (row) => t(`common.categories.${row.occurrence.category}`),
+        },
+        {
+            heading: t('reports.columns.severity'),
+            cell: (row) => t(`common.severities.${row.occurrence.severity}`),
+        },
+        {
+            heading: t('reports.columns.description'),
+            cell: (row) => row.occurrence.description,
+            omitted: 'paper',
+        },
+        {
+            heading: t('reports.columns.position'),
+            cell: ({ occurrence: { point } }) => point && inDegrees(point),
+            omitted: 'paper',
+        },
+        {
+            heading: t('reports.columns.received'),
+            cell: (row) => moment(row.occurrence.receivedAt, row.clock),
+            omitted: 'paper',
+        },
+        {
+            heading: t('reports.columns.timeZone'),
+            cell: (row) => row.clock.timeZone,
+            omitted: 'paper',
+        },
+    ],
+    alerts: (t) => [
+        {
+            heading: t('reports.columns.time'),
+            cell: ({ alert }) => moment(alert.raisedAt, alert.clock),
+        },
+        {
+            heading: t('reports.site'),
+            cell: ({ alert }) => alert.site?.name ?? null,
+            omitted: 'site',
+        },
+        {
+            heading: t('reports.columns.type'),
+            cell: ({ alert }) => t(`common.alertTypes.${alert.facts.type}`),
+        },
+        {
+            heading: t('reports.columns.what'),
+            cell: ({ alert }) => alertSentence(t, alert),
+        },
+        {
+            heading: t('reports.columns.toAcknowledge'),
+            cell: (row) => length(row.toAcknowledge),
+        },
+        {
+            heading: t('reports.columns.toResolve'),
+            cell: (row) => length(row.toResolve),
+        },
+        {
+            heading: t('reports.columns.resolution'),
+            cell: ({ alert }) =>
+                alert.resolved?.note ??
+                t(`common.alertStatuses.${alert.status}`),
+        },
+        {
+            heading: t('reports.columns.received'),
+            cell: ({ alert }) => moment(alert.receivedAt, alert.clock),
+            omitted: 'paper',
+        },
+        {
+            heading: t('reports.columns.timeZone'),
+            cell: ({ alert }) => alert.clock.timeZone,
+            omitted: 'paper',
+        },
+    ],
+}
+
+export function columnsOf<Table extends ReportTable>(
+    table: Table,
+    t: TFunction,
+): Column<ReportRows[Table]>[] {
+    return COLUMNS[table](t)
+}

@@ -1,0 +1,46 @@
+import type { ReportRows, ReportTable } from '@wardline/domain/reports/schemas'
+import { wallTime } from '@wardline/domain/time/siteClock'
+import { HOUR } from '@wardline/domain/time/units'
+import Papa from 'papaparse'
+import { type Cell, columnsOf } from './columns'
+import type { Voice } from './figures'
+
+const READ_AS_FORMULA = /^[=+\-@\t\r]/
+
+/** Times are `2027-01-14 02:00:00` and lengths of time are `0:01:30`, which spreadsheets read in any region. */
+function forSpreadsheet(cell: Cell): string | number | null {
+    if (cell === null || typeof cell !== 'object') return cell
+    if ('at' in cell)
+        return wallTime(cell.at, cell.clock)
+            .toISOString()
+            .slice(0, 19)
+            .replace('T', ' ')
+    const span = Math.max(0, cell.span)
+    return (
+        String(Math.floor(span / HOUR)) +
+        new Date(span).toISOString().slice(13, 19)
+    )
+}
+
+export function csvOf<Table extends ReportTable>(
+    table: Table,
+    rows: readonly ReportRows[Table][],
+    { t, formats }: Voice,
+): string {
+    const columns = columnsOf(table, t)
+    // Where the comma is the decimal mark, spreadsheets expect semicolons.
+    const delimiter = (0.5).toLocaleString(formats.locale).includes(',')
+        ? ';'
+        : ','
+    const lines = [
+        columns.map(({ heading }) => heading),
+        ...rows.map((row) =>
+            columns.map(({ cell }) => forSpreadsheet(cell(row))),
+        ),
+    ]
+    // Without the byte order mark, Excel does not read the file as UTF-8.
+    return (
+        Papa.BYTE_ORDER_MARK +
+        Papa.unparse(lines, { delimiter, escapeFormulae: READ_AS_FORMULA })
+    )
+}

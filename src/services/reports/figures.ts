@@ -1,0 +1,184 @@
+import type { RowsFilter } from '@wardline/domain/reports/api'
+import { daysOf, onWall, type Range } from '@wardline/domain/reports/range'
+import type {
+    ReportSummary,
+    ReportTable,
+    RoundResult,
+} from '@wardline/domain/reports/schemas'
+import {
+    completionOf,
+    totalOf,
+    verifiedShareOf,
+} from '@wardline/domain/reports/shares'
+import type { TFunction } from 'i18next'
+import type { Formats } from '../../i18n/formats'
+import type { Tone } from '../../theme/tokens'
+import { wallWords } from './rangeWords'
+
+const NOTHING = '–'
+const MOST_DAILY_BARS = 62
+const MOST_LABELS = 7
+
+export const RESULT_TONES: Record<RoundResult, Tone> = {
+    completed: 'good',
+    incomplete: 'warn',
+    missed: 'bad',
+}
+
+/** How a report is put into words, on screen and on paper. */
+export interface Voice {
+    readonly t: TFunction
+    readonly formats: Formats
+}
+
+export type RowsWanted = Partial<RowsFilter> & { readonly table: ReportTable }
+
+export interface ReportFigure {
+    readonly label: string
+    readonly value: string | number
+    readonly tone?: Tone
+    readonly rows: RowsWanted
+}
+
+function share(percent: number | null): Pick<ReportFigure, 'value' | 'tone'> {
+    if (percent === null) return { value: NOTHING }
+    const poor = percent >= 60 ? 'warn' : 'bad'
+    return { value: `${percent}%`, tone: percent >= 85 ? 'good' : poor }
+}
+
+/** The report's figures, in the rows that they are shown in. */
+export function figuresOf(
+    summary: ReportSummary,
+    { t, formats }: Voice,
+): Record<'results' | 'events' | 'response', ReportFigure[]> {
+    const { missed, skipped } = summary.visits
+    return {
+        results: [
+            {
+                label: t('reports.figures.completion'),
+                ...share(completionOf(summary)),
+                rows: { table: 'rounds' },
+            },
+            {
+                label: t('reports.figures.verified'),
+                ...share(verifiedShareOf(summary)),
+                rows: { table: 'visits', status: 'verified' },
+            },
+            {
+                label: t('reports.figures.missed'),
+                value: missed,
+                tone: missed ? 'bad' : undefined,
+                rows: { table: 'visits', status: 'missed' },
+            },
+        ],
+        events: [
+            {
+                label: t('reports.figures.skipped'),
+                value: skipped,
+                tone: skipped ? 'warn' : undefined,
+                rows: { table: 'visits', status: 'skipped' },
+            },
+            {
+                label: t('reports.figures.occurrences'),
+                value: summary.occurrences,
+                rows: { table: 'occurrences' },
+            },
+            {
+                label: t('reports.figures.alerts'),
+                value: summary.alerts,
+                rows: { table: 'alerts' },
+            },
+        ],
+        response: (['toAcknowledge', 'toResolve'] as const).map((median) => ({
+            label: t(`reports.figures.${median}`),
+            value:
+                summary[median] === null
+                    ? NOTHING
+                    : formats.span(summary[median]),
+            rows: { table: 'alerts' },
+        })),
+    }
+}
+
+/** What the three results alone would hide. */
+export function caveatsOf(
+    { completedWithSkips, syncedLate, notOver }: ReportSummary,
+    t: TFunction,
+): string {
+    const caveats = [
+        ['withSkips', completedWithSkips],
+        ['syncedLate', syncedLate],
+        ['notOver', notOver],
+    ] as const
+    return caveats
+        .filter(([, count]) => count > 0)
+        .map(([caveat, count]) => t(`reports.chart.${caveat}`, { count }))
+        .join(' · ')
+}
+
+export function rowCounts({
+    rounds,
+    visits,
+    occurrences,
+    alerts,
+}: ReportSummary): Record<ReportTable, number> {
+    return {
+        rounds: totalOf(rounds),
+        visits: visits.missed + visits.skipped,
+        occurrences,
+        alerts,
+    }
+}
+
+export interface Bar {
+    readonly range: Range
+    /** Empty on the bars between labels. */
+    readonly label: string
+    readonly rounds: Record<RoundResult, number>
+}
+
+export interface Chart {
+    readonly title: string
+    readonly bars: Bar[]
+    readonly tallest: number
+}
+
+export function chartOf(
+    summary: ReportSummary,
+    range: Range,
+    { t, formats }: Voice,
+): Chart {
+    const days = daysOf(range)
+    const daysABar = days.length > MOST_DAILY_BARS ? 7 : 1
+    const starts = days.filter((_, day) => day % daysABar === 0)
+    const labelEvery = Math.ceil(starts.length / MOST_LABELS)
+    const labelled =
+        days.length <= MOST_LABELS
+            ? ({ weekday: 'short' } as const)
+            : ({ day: 'numeric', month: 'short' } as const)
+
+    const bars = starts.map(({ from }, bar) => {
+        const tallies = summary.days.slice(bar * daysABar, (bar + 1) * daysABar)
+        const sum = (result: RoundResult): number =>
+            tallies.reduce((total, tally) => total + tally[result], 0)
+        return {
+            range: { from, to: starts[bar + 1]?.from ?? range.to },
+            label:
+                bar % labelEvery === Math.floor(labelEvery / 2)
+                    ? wallWords(onWall(from), formats.locale, labelled)
+                    : '',
+            rounds: {
+                completed: sum('completed'),
+                incomplete: sum('incomplete'),
+                missed: sum('missed'),
+            },
+        }
+    })
+    return {
+        title: t(
+            daysABar === 1 ? 'reports.chart.byDay' : 'reports.chart.byWeek',
+        ),
+        bars,
+        tallest: Math.max(1, ...bars.map(({ rounds }) => totalOf(rounds))),
+    }
+}

@@ -1,0 +1,239 @@
+import type { Alert, AlertType } from '@wardline/domain/alerts/schemas'
+import type { Category, Severity } from '@wardline/domain/occurrences/schemas'
+import type { RoundRecord } from '@wardline/domain/reports/schemas'
+import type { Round, VisitStatus } from '@wardline/domain/rounds/schemas'
+import {
+    hasEnded,
+    type RoundStanding,
+    standingOf,
+} from '@wardline/domain/rounds/standing'
+import type { Timing } from '@wardline/domain/time/capture'
+import { MINUTE } from '@wardline/domain/time/units'
+import { alertSentence } from '../../i18n/alertSentence'
+import type { Voice } from './figures'
+import type { Fact, Picture } from './paper'
+
+const LATE_AFTER = 2 * MINUTE
+
+export type StepKind =
+    | { readonly standing: RoundStanding }
+    | { readonly visit: VisitStatus | 'failed' }
+    | { readonly category: Category; readonly severity: Severity }
+    | { readonly alert: AlertType }
+    | { readonly message: true }
+
+/** One entry on a round's timeline, worded for the screen and the page alike. */
+export interface Step {
+    readonly key: string
+    readonly at: number
+    readonly kind: StepKind
+    readonly title: string
+    readonly details?: string
+    /** What someone wrote. */
+    readonly quote?: string | null
+    /** A late sync, or a time that could not be verified. */
+    readonly caution?: string
+    readonly pictures?: readonly Picture[]
+}
+
+function joined(...parts: (string | false | null | undefined)[]): string {
+    return parts.filter(Boolean).join(' · ')
+}
+
+function timed(
+    { id, at, receivedAt, timeUnverified }: Timing & { id: string },
+    { clock }: Round,
+    { t, formats }: Voice,
+): Pick<Step, 'key' | 'at' | 'caution'> {
+    const late =
+        receivedAt - at > LATE_AFTER &&
+        t('reports.record.receivedLate', {
+            moment: formats.dayAndTime(receivedAt, clock),
+        })
+    return {
+        key: id,
+        at,
+        caution: joined(late, timeUnverified && t('common.timeUnverified')),
+    }
+}
+
+function attemptSteps({ round, attempts }: RoundRecord, voice: Voice): Step[] {
+    const { t, formats } = voice
+    return attempts.map(
+        ({
+            outcome,
+            checkpointName: name,
+            checkpointId,
+            shortfalls,
+            distanceM,
+            position,
+            tagUid,
+            photoId,
+            by,
+            ...attempt
+        }) => {
+            const accuracy =
+                typeof position?.accuracyM === 'number'
+                    ? ` (±${formats.distance(position.accuracyM)})`
+                    : ''
+            const reference = round.visits.find(
+                ({ checkpoint }) => checkpoint.id === checkpointId,
+            )?.checkpoint.refPhotoId
+            const beside = reference
+                ? [{ photoId: reference, caption: t('patrol.visit.reference') }]
+                : []
+            return {
+                ...timed(attempt, round, voice),
+                kind: { visit: outcome },
+                title: t(`reports.record.outcomes.${outcome}`, { name }),
+                details: joined(
+                    ...shortfalls.map((shortfall) =>
+                        t(`reports.record.shortfalls.${shortfall}`),
+                    ),
+                    distanceM !== null &&
+                        t('reports.record.distance', {
+                            distance: formats.distance(distanceM),
+                        }) + accuracy,
+                    tagUid && t('reports.record.tag', { uid: tagUid }),
+                    by.id !== round.patroller?.id && t('reports.record.by', by),
+                ),
+                quote: attempt.skipReason,
+                pictures: photoId
+                    ? [{ photoId, caption: t('patrol.visit.taken') }, ...beside]
+                    : [],
+            }
+        },
+    )
+}
+
+function writtenSteps({ round, messages }: RoundRecord, voice: Voice): Step[] {
+    const { t } = voice
+    return [
+        ...round.occurrences.map((occurrence) => ({
+            ...timed(occurrence, round, voice),
+            kind: {
+                category: occurrence.category,
+                severity: occurrence.severity,
+            },
+            title: joined(
+                t(`common.categories.${occurrence.category}`),
+                t(`common.severities.${occurrence.severity}`),
+            ),
+            details: joined(
+                occurrence.nearCheckpoint,
+                t('reports.record.by', occurrence.by),
+                occurrence.editedAt !== null && t('reports.record.edited'),
+            ),
+            quote: occurrence.description,
+            pictures: occurrence.photoIds.map((photoId) => ({ photoId })),
+        })),
+        ...messages.map((message) => ({
+            ...timed(message, round, voice),
+            kind: { message: true } as const,
+            title: t('reports.record.message', message.sender),
+            details: joined(
+                message.editedAt !== null && t('reports.record.edited'),
+            ),
+            quote: message.body,
+            pictures: message.photoId ? [{ photoId: message.photoId }] : [],
+        })),
+    ]
+}
+
+function alertStep(alert: Alert, { t, formats }: Voice): Step {
+    const { acknowledged, resolved, clock, facts } = alert
+    return {
+        key: alert.id,
+        at: alert.raisedAt,
+        kind: { alert: facts.type },
+        title: t('reports.record.alert', {
+            type: t(`common.alertTypes.${facts.type}`),
+        }),
+        details: [
+            alertSentence(t, alert),
+            joined(
+                acknowledged &&
+                    t('reports.record.acknowledged', {
+                        name: acknowledged.by.name,
+                        time: formats.time(acknowledged.at, clock),
+                    }),
+                resolved &&
+                    t('reports.record.resolved', {
+                        time: formats.time(resolved.at, clock),
+                    }),
+            ),
+        ].join(' '),
+        quote: resolved?.note,
+    }
+}
+
+function endStep(round: Round, { t, formats }: Voice): Step {
+    const standing = standingOf(round)
+    const missed = round.visits.filter(({ status }) => status === 'missed')
+    return {
+        key: 'end',
+        at: round.endedAt ?? round.windowEnd,
+        kind: { standing },
+        title: t(`common.standings.${standing}`),
+        details: joined(
+            ...missed.map(({ checkpoint: { name } }) =>
+                t('reports.record.outcomes.missed', { name }),
+            ),
+        ),
+        caution: joined(
+            round.syncedLateAt !== null &&
+                t('reports.record.receivedLate', {
+                    moment: formats.dayAndTime(round.syncedLateAt, round.clock),
+                }),
+        ),
+    }
+}
+
+/** In the order in which they were captured. */
+export function stepsOf(record: RoundRecord, voice: Voice): Step[] {
+    const { round } = record
+    const start: Step[] =
+        round.startedAt === null
+            ? []
+            : [
+                  {
+                      key: 'start',
+                      at: round.startedAt,
+                      kind: { standing: 'in_progress' },
+                      title: voice.t('reports.record.started'),
+                      details: round.patroller?.name,
+                  },
+              ]
+    return [
+        ...start,
+        ...attemptSteps(record, voice),
+        ...writtenSteps(record, voice),
+        ...(hasEnded(round) ? [endStep(round, voice)] : []),
+        ...record.alerts.map((alert) => alertStep(alert, voice)),
+    ].sort((one, other) => one.at - other.at)
+}
+
+export function figuresOfRound(
+    { progress, startedAt, endedAt, distanceM }: Round,
+    { t, formats }: Voice,
+): Fact[] {
+    const verified = progress.filter((status) => status === 'verified').length
+    return [
+        {
+            label: t('reports.record.verified'),
+            value: `${verified}/${progress.length}`,
+            tone: verified === progress.length ? 'good' : undefined,
+        },
+        {
+            label: t('reports.record.duration'),
+            value:
+                startedAt === null || endedAt === null
+                    ? '–'
+                    : formats.span(endedAt - startedAt),
+        },
+        {
+            label: t('reports.record.walked'),
+            value: formats.distance(distanceM),
+        },
+    ]
+}
