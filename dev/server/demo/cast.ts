@@ -1,7 +1,4 @@
-import { randomUUID } from 'node:crypto'
-import { issueToken } from '@wardline/server/auth/tokens'
-import { callerOf } from '../caller.ts'
-import type { Actor } from '../firm.ts'
+import { type Actor, signInAs } from '../firm.ts'
 import type { Venue } from '../stage.ts'
 import { LOGINS } from './logins.ts'
 
@@ -16,26 +13,6 @@ export async function demoFirmId({ db }: Venue): Promise<string | undefined> {
         .orderBy('created_at')
         .executeTakeFirst()
     return founder?.org_id
-}
-
-async function signInAs(
-    { url, db, clock }: Venue,
-    user: Pick<Actor, 'id' | 'name' | 'email' | 'role'>,
-): Promise<Actor> {
-    const token = await issueToken(
-        db,
-        { email: user.email, userId: user.id },
-        clock.now(),
-    )
-    return {
-        ...user,
-        token,
-        call: callerOf(url, token),
-        stamp: (at = clock.now()) => ({
-            clientId: randomUUID(),
-            capture: { at, unverified: false },
-        }),
-    }
 }
 
 export async function gatherCast(venue: Venue): Promise<Cast> {

@@ -29,6 +29,8 @@ export interface Studio {
     readonly sweep: () => Promise<void>
     readonly playback: Playback
     readonly operator: Actor
+    /** The moment at which the demo opens. */
+    readonly present: number
 }
 
 interface Scene extends Studio {
@@ -163,13 +165,17 @@ async function* walk(scene: Scene, dueAt: number): Story {
     let fix = settingOut(round, dueAt + roughly(10, 70, dueAt))
     yield fix.at
     await startRound(guard, round, guard.stamp(fix.at))
+    // A round that is over before anyone looks sends its track in one batch, which makes seeding quicker.
+    const isWatched = round.windowEnd > scene.present
+    const unsent = [fix]
     for (const visit of round.visits) {
-        const leg = [fix, ...legTo(fix, visit.checkpoint)]
-        fix = leg.at(-1) ?? fix
+        unsent.push(...legTo(fix, visit.checkpoint))
+        fix = unsent.at(-1) ?? fix
         yield fix.at
-        await sendTrack(guard, round, leg)
 
         const eventful = visit.checkpoint.name === incident.stop
+        if (eventful || isWatched)
+            await sendTrack(guard, round, unsent.splice(0))
         if (eventful) {
             yield* befall(scene, visit, fix)
             if (incident.givesUp) return
@@ -186,6 +192,7 @@ async function* walk(scene: Scene, dueAt: number): Story {
     }
     const endedAt = fix.at + 20 * SECOND
     yield endedAt
+    await sendTrack(guard, round, unsent)
     await submitRound(guard, round, guard.stamp(endedAt))
 }
 

@@ -55,12 +55,8 @@ function startsBetween(
         .filter((start) => start >= from && start < to)
 }
 
-function pastRounds(
-    studio: Studio,
-    cast: Cast,
-    beat: Beat,
-    present: number,
-): Story[] {
+function pastRounds(studio: Studio, cast: Cast, beat: Beat): Story[] {
+    const { present } = studio
     // The newcomer's guard is never left in the middle of a round.
     const last =
         beat.guard === LOGINS.guard.name ? present - LONGEST_WALK : present
@@ -79,16 +75,11 @@ function pastRounds(
     )
 }
 
-async function* presentRound(
-    studio: Studio,
-    cast: Cast,
-    beat: Beat,
-    present: number,
-): Story {
+async function* presentRound(studio: Studio, cast: Cast, beat: Beat): Story {
     const { sinceMin, ...incident } = PRESENT_INCIDENTS[beat.name] ?? {
         sinceMin: 0,
     }
-    const start = present - sinceMin * MINUTE
+    const start = studio.present - sinceMin * MINUTE
     yield start
     await planBeat(cast, beat, start)
     yield* workRound(studio, cast(beat.guard), beat.name, start, incident)
@@ -134,6 +125,7 @@ export async function seedDemo(
     const cast = await gatherCast(venue)
     const studio = {
         ...venue,
+        present,
         playback: playbackOn(clock),
         operator: cast(LOGINS.operator.name),
     }
@@ -141,12 +133,8 @@ export async function seedDemo(
 
     const stories = [
         midnights(studio),
-        ...DAILY_BEATS.flatMap((beat) =>
-            pastRounds(studio, cast, beat, present),
-        ),
-        ...ROVING_BEATS.map((beat) =>
-            presentRound(studio, cast, beat, present),
-        ),
+        ...DAILY_BEATS.flatMap((beat) => pastRounds(studio, cast, beat)),
+        ...ROVING_BEATS.map((beat) => presentRound(studio, cast, beat)),
     ]
     for (const story of stories) studio.playback.add(story)
     await studio.playback.playUntil(present)

@@ -60,12 +60,10 @@ export async function upsertContact(
         .insertInto('live_positions')
         .values(contact)
         .onConflict((conflict) =>
-            conflict
-                .column('round_id')
-                .doUpdateSet({
-                    last_contact_at: contact.last_contact_at,
-                    lost: false,
-                }),
+            conflict.column('round_id').doUpdateSet({
+                last_contact_at: contact.last_contact_at,
+                lost: false,
+            }),
         )
         .execute()
 }

@@ -1,0 +1,111 @@
+import * as fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { pointFrom } from '../geo/distance.ts'
+import type { Fix } from '../geo/position.ts'
+import { type Checkpoint, method } from '../sites/schemas.ts'
+import { SECOND } from '../time/units.ts'
+import { judgeEvidence, judgePosition, judgeTag } from './evidence.ts'
+
+const NOW = Date.parse('2027-01-14T01:00:00Z')
+const dock: Checkpoint = {
+    id: 'dock',
+    name: 'Loading dock',
+    lat: 51.5074,
+    lng: -0.0218,
+    radiusM: 30,
+    nfcUid: '04A27C5E916B80',
+    refPhotoId: null,
+    methods: ['geo'],
+}
+
+function fixFrom(metres: number, change: Partial<Fix> = {}): Fix {
+    return {
+        ...pointFrom(dock, metres, 70),
+        accuracyM: 8,
+        at: NOW,
+        mocked: false,
+        ...change,
+    }
+}
+
+test.for([
+    [38, { accuracyM: 8 }, null],
+    [39, { accuracyM: 8 }, 'out_of_range'],
+    [80, { accuracyM: 8 }, 'out_of_range'],
+    [55, { accuracyM: 50 }, null],
+    [56, { accuracyM: 50 }, 'out_of_range'],
+    [0, { accuracyM: 51 }, 'weak_fix'],
+    [0, { accuracyM: null }, 'weak_fix'],
+    [0, { mocked: true }, 'mocked_fix'],
+    [0, { at: NOW - 30 * SECOND }, null],
+    [0, { at: NOW - 31 * SECOND }, 'stale_fix'],
+] as const)(
+    'radius 30, %i m away with %o: %s',
+    ([distanceM, change, shortfall]) => {
+        expect(judgePosition(dock, fixFrom(distanceM, change), NOW)).toEqual({
+            shortfall,
+            distanceM,
+        })
+    },
+)
+
+test('the boundary is the radius plus the accuracy up to 25 m, anywhere and in any direction', async () => {
+    const fences = fc.record({
+        lat: fc.integer({ min: -85, max: 85 }),
+        lng: fc.integer({ min: -180, max: 180 }),
+        radiusM: fc.integer({ min: 10, max: 200 }),
+    })
+    await fc.assert(
+        fc.property(
+            fences,
+            fc.nat(50),
+            fc.nat(359),
+            (fence, accuracyM, bearing) => {
+                const edge = fence.radiusM + Math.min(accuracyM, 25)
+                const verdicts = [edge, edge + 0.02].map(
+                    (metres) =>
+                        judgePosition(
+                            fence,
+                            fixFrom(0, {
+                                ...pointFrom(fence, metres, bearing),
+                                accuracyM,
+                            }),
+                            NOW,
+                        ).shortfall,
+                )
+                expect(verdicts).toEqual([null, 'out_of_range'])
+            },
+        ),
+        { seed: 5 },
+    )
+})
+
+test('a tag matches in any spelling, and only in full', () => {
+    expect(judgeTag(dock, '04:a2:7c:5e:91:6b:80')).toBeNull()
+    expect(judgeTag(dock, '04A27C5E')).toBe('wrong_tag')
+    expect(judgeTag(dock, null)).toBe('no_tag')
+})
+
+test('a checkpoint passes exactly when every method that it requires does', async () => {
+    await fc.assert(
+        fc.property(
+            fc.subarray(method.options, { minLength: 1 }),
+            fc.subarray(method.options),
+            (methods, given) => {
+                const evidence = {
+                    tagUid: given.includes('nfc') ? dock.nfcUid : null,
+                    photoId: given.includes('photo') ? 'photo' : null,
+                    fix: given.includes('geo') ? fixFrom(5) : null,
+                }
+                const lacking = methods.filter(
+                    (required) => !given.includes(required),
+                )
+                expect(
+                    judgeEvidence({ ...dock, methods }, evidence, NOW)
+                        .shortfalls,
+                ).toHaveLength(lacking.length)
+            },
+        ),
+        { seed: 6 },
+    )
+})

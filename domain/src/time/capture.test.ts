@@ -1,0 +1,57 @@
+import * as fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { correctedTime, timingOf } from './capture.ts'
+import { DAY, HOUR, MINUTE, SECOND } from './units.ts'
+
+const receivedAt = Date.parse('2027-01-14T02:20:00Z')
+const span = fc.integer({ min: -20 * DAY, max: 20 * DAY })
+
+test('a phone three hours fast has its capture moved back by three hours', () => {
+    const phoneTime = receivedAt + 3 * HOUR
+    expect(
+        timingOf(
+            { at: phoneTime - 40 * MINUTE, unverified: true },
+            { receivedAt, phoneTime },
+        ),
+    ).toEqual({
+        at: receivedAt - 40 * MINUTE,
+        receivedAt,
+        timeUnverified: true,
+    })
+})
+
+test('whatever the error of the clock, the true moment is found to within five seconds', async () => {
+    await fc.assert(
+        fc.property(span, fc.nat(DAY), (error, age) => {
+            const truth = receivedAt - age
+            const found = correctedTime(truth + error, {
+                receivedAt,
+                phoneTime: receivedAt + error,
+            })
+            expect(Math.abs(found - truth)).toBeLessThanOrEqual(5 * SECOND)
+        }),
+        { seed: 3 },
+    )
+})
+
+test('captures keep their order and are never later than their receipt', async () => {
+    await fc.assert(
+        fc.property(
+            fc.option(span),
+            span,
+            fc.nat(DAY),
+            (error, offset, gap) => {
+                const arrival = {
+                    receivedAt,
+                    phoneTime: error === null ? null : receivedAt + error,
+                }
+                const second = correctedTime(receivedAt + offset + gap, arrival)
+                expect(
+                    correctedTime(receivedAt + offset, arrival),
+                ).toBeLessThanOrEqual(second)
+                expect(second).toBeLessThanOrEqual(receivedAt)
+            },
+        ),
+        { seed: 4 },
+    )
+})

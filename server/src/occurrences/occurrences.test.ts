@@ -1,0 +1,196 @@
+import { occurrencesApi } from '@wardline/domain/occurrences/api'
+import type {
+    Occurrence,
+    OccurrenceDraft,
+} from '@wardline/domain/occurrences/schemas'
+import { HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
+import { expect } from 'vitest'
+import { planDepot, uploadPhoto } from '../../../dev/server/depot.ts'
+import type { Actor } from '../../../dev/server/firm.ts'
+import {
+    reportOccurrence,
+    startRound,
+    walkRound,
+} from '../../../dev/server/walking.ts'
+import { alertsOf, minute, onDesk, timelineOf } from '../test/patrol.ts'
+import { test } from '../test/scenario.ts'
+
+const LOCKED = { status: 409, code: 'occurrenceLocked' }
+
+function edit(
+    actor: Actor,
+    occurrence: Occurrence,
+    change: Partial<OccurrenceDraft>,
+    stamp = actor.stamp(),
+) {
+    return actor.call(occurrencesApi.edit, {
+        params: { roundId: occurrence.roundId, occurrenceId: occurrence.id },
+        body: { ...occurrence, ...change, ...stamp },
+    })
+}
+
+function remove(
+    actor: Actor,
+    { id, roundId }: Occurrence,
+    stamp = actor.stamp(),
+) {
+    return actor.call(occurrencesApi.remove, {
+        params: { roundId, occurrenceId: id },
+        body: stamp,
+    })
+}
+
+test('a high occurrence alerts once, and the alert keeps what was first reported', async ({
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    await startRound(guard, round)
+    const report = {
+        ...guard.stamp(),
+        description: 'A man is on the roof',
+        photoIds: [await uploadPhoto(guard, 'Roof', round.id)],
+    }
+
+    await reportOccurrence(guard, round, report)
+    const { occurrences } = await reportOccurrence(guard, round, report)
+    expect(occurrences).toMatchObject([
+        {
+            id: report.clientId,
+            nearCheckpoint: 'Main gate',
+            by: { name: 'Amara Osei' },
+        },
+    ])
+    await edit(guard, occurrences[0]!, {
+        description: 'It was the lift engineer',
+        severity: 'low',
+    })
+    await remove(guard, occurrences[0]!)
+
+    expect((await reportOccurrence(guard, round, report)).occurrences).toEqual(
+        [],
+    )
+    expect(await alertsOf(firm)).toMatchObject([
+        {
+            status: 'open',
+            facts: {
+                description: 'A man is on the roof',
+                photoIds: report.photoIds,
+            },
+        },
+    ])
+    expect((await timelineOf(firm, 'high_occurrence')).slice(-2)).toMatchObject(
+        [
+            { kind: 'occurrence_edited', text: 'It was the lift engineer' },
+            { kind: 'occurrence_deleted', by: { name: 'Amara Osei' } },
+        ],
+    )
+})
+
+test('an occurrence alerts when it is edited up to high, and a repeated edit undoes no later one', async ({
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    const occurrence = (
+        await reportOccurrence(guard, round, { severity: 'low' })
+    ).occurrences[0]!
+    const first = guard.stamp()
+    await edit(guard, occurrence, { severity: 'medium' }, first)
+    expect(await alertsOf(firm)).toEqual([])
+
+    await edit(guard, occurrence, { severity: 'high' })
+
+    expect(
+        (await edit(guard, occurrence, { severity: 'medium' }, first))
+            .occurrences,
+    ).toMatchObject([{ severity: 'high' }])
+    expect(await alertsOf(firm)).toHaveLength(1)
+})
+
+test('Submit locks occurrences, whatever time a later change claims', async ({
+    stage,
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    const occurrence = (await reportOccurrence(guard, round)).occurrences[0]!
+    const earlier = guard.stamp()
+    await edit(guard, occurrence, { category: 'damage' }, earlier)
+    await stage.advance(5 * MINUTE)
+    const submitted = await walkRound(guard, round)
+
+    await expect(remove(guard, occurrence)).rejects.toMatchObject(LOCKED)
+    await expect(
+        edit(guard, occurrence, {}, guard.stamp(minute(1))),
+    ).rejects.toMatchObject(LOCKED)
+    expect(
+        await edit(guard, occurrence, { category: 'damage' }, earlier),
+    ).toEqual(submitted)
+})
+
+test('the end of the window locks by capture time', async ({ stage, firm }) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    await startRound(guard, round)
+    const occurrence = (await reportOccurrence(guard, round)).occurrences[0]!
+    await stage.advance(80 * MINUTE)
+
+    await expect(
+        remove(guard, occurrence, guard.stamp(minute(61))),
+    ).rejects.toMatchObject(LOCKED)
+    const setBack = {
+        ...guard.stamp(),
+        capture: { at: minute(30), unverified: true },
+    }
+    await expect(remove(guard, occurrence, setBack)).rejects.toMatchObject(
+        LOCKED,
+    )
+    const { occurrences } = await edit(
+        guard,
+        occurrence,
+        { category: 'damage' },
+        guard.stamp(minute(59)),
+    )
+    expect(occurrences).toMatchObject([
+        { category: 'damage', editedAt: minute(59) },
+    ])
+})
+
+test('an intruder reported 30 s after the window ends is stored, and alerts', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    await walkRound(firm.guard, round)
+    await stage.advance(HOUR + 30 * SECOND)
+
+    await reportOccurrence(firm.guard, round, { fix: null })
+
+    expect(await onDesk(firm, round)).toMatchObject({
+        syncedLateAt: null,
+        occurrences: [{ category: 'intrusion', point: null }],
+    })
+    expect(await alertsOf(firm, 'high_occurrence')).toHaveLength(1)
+})
+
+test("a colleague on the round cannot change a guard's occurrence, or use its id or photo", async ({
+    firm,
+}) => {
+    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const { round } = await planDepot(firm, {
+        plan: { assigneeIds: [firm.guard.id, luis.id] },
+    })
+    const photoIds = [await uploadPhoto(firm.guard, 'Fence', round.id)]
+    const before = await reportOccurrence(firm.guard, round, { photoIds })
+    const occurrence = before.occurrences[0]!
+
+    for (const trespass of [
+        () => edit(luis, occurrence, { photoIds: [] }),
+        () => remove(luis, occurrence),
+        () => reportOccurrence(luis, round, { clientId: occurrence.id }),
+        () => reportOccurrence(luis, round, { photoIds }),
+    ])
+        await expect(trespass()).rejects.toMatchObject({ status: 404 })
+    expect(await onDesk(firm, round)).toEqual(before)
+})

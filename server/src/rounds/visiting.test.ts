@@ -1,0 +1,287 @@
+import { randomUUID } from 'node:crypto'
+import { pointFrom } from '@wardline/domain/geo/distance'
+import { standingOf } from '@wardline/domain/rounds/standing'
+import { checkpointsApi } from '@wardline/domain/sites/api'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import { expect } from 'vitest'
+import { planDepot, uploadPhoto } from '../../../dev/server/depot.ts'
+import { foundFirm } from '../../../dev/server/firm.ts'
+import {
+    fixAt,
+    readWrongTag,
+    skipVisit,
+    startRound,
+    stopOf,
+    STRAY_TAG,
+    submitRound,
+    verifyVisit,
+} from '../../../dev/server/walking.ts'
+import { alertsOf, onDesk } from '../test/patrol.ts'
+import { NIGHT, test } from '../test/scenario.ts'
+import { attemptsOn } from './reading.ts'
+
+test('checkpoints are taken in any order, and Submit waits for a reason for each one left', async ({
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    await expect(submitRound(guard, round)).rejects.toMatchObject({
+        code: 'roundNotStarted',
+    })
+    await startRound(guard, round)
+
+    const reply = await verifyVisit(guard, round, 3)
+    expect(reply.progress).toEqual(['pending', 'pending', 'verified'])
+    expect(reply).toEqual(await onDesk(firm, round))
+    await expect(submitRound(guard, round)).rejects.toThrow(
+        '“Main gate” is still pending',
+    )
+    await expect(
+        skipVisit(guard, round, 1, { reason: '  Locked   ' }),
+    ).rejects.toMatchObject({ status: 400 })
+
+    await skipVisit(guard, round, 1)
+    await skipVisit(guard, round, 2)
+    await verifyVisit(guard, round, 2)
+    await skipVisit(guard, round, 3)
+    const submitted = await submitRound(guard, round)
+    expect(submitted.progress).toEqual(['skipped', 'verified', 'verified'])
+    expect(standingOf(submitted)).toBe('completed_with_skips')
+    expect(await verifyVisit(guard, round, 1)).toEqual(submitted)
+})
+
+test('the server judges evidence itself, and stores what fails as a failed attempt', async ({
+    stage,
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    const away = (metres: number) =>
+        fixAt(pointFrom(stopOf(round, 2), metres, 0), NIGHT)
+    await startRound(guard, round)
+
+    for (const fix of [
+        away(39),
+        { ...away(0), accuracyM: 51 },
+        { ...away(0), mocked: true },
+        { ...away(0), at: NIGHT - MINUTE },
+    ]) {
+        await verifyVisit(guard, round, 2, { fix })
+        await stage.advance(SECOND)
+    }
+    await verifyVisit(guard, round, 3, {
+        fix: null,
+        tagUid: null,
+        photoId: null,
+    })
+
+    expect(
+        (await attemptsOn(stage.db, round.id)).map(
+            ({ outcome, shortfalls }) => [outcome, ...shortfalls],
+        ),
+    ).toEqual([
+        ['failed', 'out_of_range'],
+        ['failed', 'weak_fix'],
+        ['failed', 'mocked_fix'],
+        ['failed', 'stale_fix'],
+        ['failed', 'no_tag', 'no_photo', 'no_fix'],
+    ])
+    expect((await onDesk(firm, round)).progress).not.toContain('verified')
+    const { visits } = await verifyVisit(guard, round, 2, { fix: away(38) })
+    expect(visits[1]).toMatchObject({
+        status: 'verified',
+        attempt: { distanceM: 38 },
+    })
+})
+
+test('a wrong tag alerts once for each checkpoint and tag, and says whose tag it is', async ({
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    const dockTag = stopOf(round, 3).nfcUid!
+    await startRound(guard, round)
+
+    await readWrongTag(guard, round, 1)
+    await readWrongTag(guard, round, 1, { tagUid: '04:de:ad:be:ef:00:01' })
+    await readWrongTag(guard, round, 3)
+    const { progress } = await verifyVisit(guard, round, 1, { tagUid: dockTag })
+    await expect(
+        readWrongTag(guard, round, 3, { tagUid: dockTag }),
+    ).rejects.toMatchObject({ code: 'tagIsTheRightOne' })
+
+    expect(progress).not.toContain('verified')
+    const facts = (await alertsOf(firm)).map((alert) => alert.facts)
+    expect(facts).toHaveLength(3)
+    const atGate = {
+        type: 'nfc_mismatch',
+        checkpointName: 'Main gate',
+        expectedUid: stopOf(round, 1).nfcUid,
+    }
+    expect(facts).toContainEqual({
+        ...atGate,
+        readUid: STRAY_TAG,
+        tagBelongsTo: null,
+    })
+    expect(facts).toContainEqual({
+        ...atGate,
+        readUid: dockTag,
+        tagBelongsTo: 'Loading dock',
+    })
+})
+
+test('tag A read three times while the screen advances to B is one visit and no alert', async ({
+    stage,
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm, {
+        stops: { A: ['nfc'], B: ['nfc'] },
+    })
+    const tagUid = stopOf(round, 1).nfcUid!
+    await startRound(guard, round)
+
+    await verifyVisit(guard, round, 1)
+    await readWrongTag(guard, round, 2, { tagUid })
+    await stage.advance(2 * SECOND)
+    await readWrongTag(guard, round, 2, { tagUid })
+    expect(await attemptsOn(stage.db, round.id)).toHaveLength(1)
+    expect(await alertsOf(firm)).toEqual([])
+
+    await stage.advance(MINUTE)
+    await readWrongTag(guard, round, 2, { tagUid })
+    expect(await alertsOf(firm)).toMatchObject([
+        { facts: { checkpointName: 'B', tagBelongsTo: 'A' } },
+    ])
+})
+
+test('a photo proves one visit, for the guard who took it and the round it was taken for', async ({
+    firm,
+}) => {
+    const { guard, operator } = firm
+    const { round } = await planDepot(firm, {
+        stops: { Gate: ['photo'], Dock: ['photo'] },
+    })
+    const { round: other } = await planDepot(firm, { stops: { Yard: ['geo'] } })
+    await startRound(guard, round)
+    const { visits } = await verifyVisit(guard, round, 1)
+
+    for (const photoId of [
+        visits[0]!.attempt!.photoId,
+        stopOf(round, 2).refPhotoId,
+        await uploadPhoto(guard, 'Dock', other.id),
+        await uploadPhoto(operator, 'Dock', round.id),
+        randomUUID(),
+    ])
+        expect(
+            (await verifyVisit(guard, round, 2, { photoId })).progress,
+        ).toEqual(['verified', 'pending'])
+
+    expect((await verifyVisit(guard, round, 2)).progress).toEqual([
+        'verified',
+        'verified',
+    ])
+})
+
+test('moving, renaming or deleting a checkpoint changes neither the verdicts nor the history of a round', async ({
+    firm,
+}) => {
+    const { guard, admin } = firm
+    const { round, checkpoints } = await planDepot(firm)
+    const alter = (seq: number) =>
+        admin.call(checkpointsApi.revise, {
+            params: { checkpointId: stopOf(round, seq).id },
+            body: {
+                ...stopOf(round, seq),
+                name: `Moved ${seq}`,
+                lat: 40,
+                nfcUid: `0411223344556${seq}`,
+            },
+        })
+
+    await alter(1)
+    await startRound(guard, round)
+    await alter(2)
+    await admin.call(checkpointsApi.remove, {
+        params: { checkpointId: stopOf(round, 3).id },
+    })
+    for (const { seq } of round.visits) await verifyVisit(guard, round, seq)
+    const submitted = await submitRound(guard, round)
+    await alter(1)
+
+    expect(submitted.progress).toEqual(['verified', 'verified', 'verified'])
+    expect(submitted.visits.map(({ checkpoint }) => checkpoint)).toEqual(
+        checkpoints,
+    )
+    expect(await onDesk(firm, round)).toEqual(submitted)
+})
+
+test('each step sent three times at once is stored once', async ({
+    stage,
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm, {
+        stops: { Gate: ['nfc'], Dock: ['nfc'] },
+    })
+    const steps: ((
+        stamp: ReturnType<typeof guard.stamp>,
+    ) => Promise<unknown>)[] = [
+        (stamp) => startRound(guard, round, stamp),
+        (stamp) => verifyVisit(guard, round, 1, stamp),
+        (stamp) => readWrongTag(guard, round, 2, stamp),
+        (stamp) => skipVisit(guard, round, 2, stamp),
+        (stamp) => submitRound(guard, round, stamp),
+    ]
+
+    for (const send of steps) {
+        const stamp = guard.stamp()
+        const [first, ...repeats] = await Promise.all([
+            send(stamp),
+            send(stamp),
+            send(stamp),
+        ])
+        expect(repeats).toEqual([first, first])
+    }
+
+    expect(await attemptsOn(stage.db, round.id)).toHaveLength(3)
+    expect(await onDesk(firm, round)).toMatchObject({
+        status: 'completed',
+        version: round.version + 4,
+    })
+})
+
+test("someone else's round, checkpoint, itinerary or clientId is not found, and changes nothing", async ({
+    stage,
+    firm,
+}) => {
+    const rival = await foundFirm(stage, 'Rival Guarding')
+    const [{ round }, { round: theirs }] = [
+        await planDepot(firm),
+        await planDepot(rival),
+    ]
+    const colleague = await firm.hire('patroller', 'Luis Ferro')
+    const [started, verified] = [firm.guard.stamp(), firm.guard.stamp()]
+    await startRound(firm.guard, round, started)
+    const before = await verifyVisit(firm.guard, round, 1, verified)
+
+    for (const trespass of [
+        () => onDesk(rival, round),
+        () => startRound(colleague, round),
+        () => skipVisit(rival.guard, round, 2),
+        () =>
+            startRound(rival.guard, theirs, { itineraryId: round.itineraryId }),
+        () =>
+            skipVisit(rival.guard, theirs, 1, {
+                checkpointId: stopOf(round, 1).id,
+            }),
+        () => verifyVisit(rival.guard, theirs, 1, verified),
+    ])
+        await expect(trespass()).rejects.toMatchObject({ status: 404 })
+
+    expect(await onDesk(firm, round)).toEqual(before)
+    expect(await startRound(rival.guard, theirs, started)).toMatchObject({
+        id: theirs.id,
+        status: 'in_progress',
+    })
+})

@@ -1,0 +1,265 @@
+import { PHONE_TIME_HEADER } from '@wardline/domain/api/endpoint'
+import { plansApi } from '@wardline/domain/plans/api'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import { HOUR, MINUTE } from '@wardline/domain/time/units'
+import { expect } from 'vitest'
+import { callerOf } from '../../../dev/server/caller.ts'
+import { planDepot } from '../../../dev/server/depot.ts'
+import {
+    startRound,
+    submitRound,
+    verifyVisit,
+} from '../../../dev/server/walking.ts'
+import {
+    alertsOf,
+    minute,
+    onDesk,
+    syncWalk,
+    timelineOf,
+} from '../test/patrol.ts'
+import { test } from '../test/scenario.ts'
+import { attemptsOn } from './reading.ts'
+
+test('Start is refused outside the window', async ({ stage, firm }) => {
+    const { round } = await planDepot(firm, { startAt: minute(16) })
+    await expect(startRound(firm.guard, round)).rejects.toMatchObject({
+        status: 409,
+        code: 'roundNotOpenYet',
+    })
+    await stage.advance(76 * MINUTE)
+    await expect(startRound(firm.guard, round)).rejects.toMatchObject({
+        status: 409,
+        code: 'roundWindowOver',
+    })
+})
+
+test('a guard has one round in progress, even when two Starts race', async ({
+    firm,
+}) => {
+    const rounds = [
+        (await planDepot(firm)).round,
+        (await planDepot(firm)).round,
+    ]
+    const results = await Promise.allSettled(
+        rounds.map((round) => startRound(firm.guard, round)),
+    )
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject(
+        [{ reason: { code: 'anotherRoundInProgress' } }],
+    )
+})
+
+test('evidence sent while its Start stood refused counts once the Start is retried', async ({
+    firm,
+}) => {
+    const { guard } = firm
+    const { round: first } = await planDepot(firm, { stops: { Gate: ['nfc'] } })
+    const { round: second } = await planDepot(firm)
+    const start = guard.stamp()
+    await startRound(guard, first)
+    await expect(startRound(guard, second, start)).rejects.toThrow(
+        'Finish “Night perimeter”',
+    )
+    expect(await verifyVisit(guard, second, 1)).toEqual(second)
+
+    await verifyVisit(guard, first, 1)
+    await submitRound(guard, first)
+
+    expect((await startRound(guard, second, start)).progress).toEqual([
+        'verified',
+        'pending',
+        'pending',
+    ])
+})
+
+test.for([true, false])(
+    'a round walked offline and synced after its window is completed, synced late (swept first: %s)',
+    async (swept, { stage, firm }) => {
+        const { round } = await planDepot(firm)
+        stage.clock.set(minute(80))
+        if (swept) await stage.advance(0)
+
+        await syncWalk(firm.guard, round, 10)
+
+        const record = await onDesk(firm, round)
+        expect(record).toMatchObject({
+            status: 'completed',
+            startedAt: minute(10),
+            endedAt: minute(30),
+            syncedLateAt: minute(80),
+        })
+        expect(record.visits[0]!.attempt).toMatchObject({
+            at: minute(15),
+            receivedAt: minute(80),
+        })
+        expect(await alertsOf(firm)).toMatchObject([
+            { status: 'open', facts: { type: 'missed_round' } },
+        ])
+        expect((await timelineOf(firm, 'missed_round')).at(-1)).toMatchObject({
+            kind: 'synced_late',
+            text: 'completed',
+            at: minute(80),
+        })
+    },
+)
+
+test('evidence captured after the window is kept, and moves nothing', async ({
+    stage,
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    await stage.advance(80 * MINUTE)
+
+    expect(await syncWalk(guard, round, 48)).toMatchObject({
+        status: 'incomplete',
+        progress: ['verified', 'verified', 'missed'],
+    })
+    expect((await attemptsOn(stage.db, round.id)).at(-1)).toMatchObject({
+        outcome: 'failed',
+        shortfalls: ['outside_window'],
+    })
+})
+
+test('a phone whose clock is three hours slow is judged by corrected times', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    await stage.advance(80 * MINUTE)
+    const call = callerOf(stage.url, firm.guard.token, {
+        [PHONE_TIME_HEADER]: String(minute(80) - 3 * HOUR),
+    })
+    const slow = { ...firm.guard, call }
+
+    await startRound(slow, round, slow.stamp(minute(10) - 3 * HOUR))
+    const { startedAt, visits } = await verifyVisit(slow, round, 2, {
+        capture: { at: minute(15) - 3 * HOUR, unverified: true },
+    })
+
+    expect(startedAt).toBe(minute(10))
+    expect(visits[1]!.attempt).toMatchObject({
+        at: minute(15),
+        position: { at: minute(15) },
+        timeUnverified: true,
+    })
+})
+
+test('a backlog of three rounds syncs cleanly, though the first was never submitted', async ({
+    stage,
+    firm,
+}) => {
+    const { guard } = firm
+    const planAt = async (start: number) =>
+        (await planDepot(firm, { startAt: minute(start) })).round
+    const [first, second, third] = [
+        await planAt(0),
+        await planAt(70),
+        await planAt(100),
+    ]
+    await startRound(guard, first)
+    stage.clock.set(minute(105))
+
+    await syncWalk(guard, second, 70)
+    await startRound(guard, third, guard.stamp(minute(101)))
+    await stage.advance(0)
+
+    const { rounds } = await guard.call(roundsApi.today)
+    expect(rounds.map(({ status }) => status)).toEqual([
+        'incomplete',
+        'completed',
+        'in_progress',
+    ])
+})
+
+test('a round is judged by the stops and window issued to the phone, though it was missed under newer ones', async ({
+    stage,
+    firm,
+}) => {
+    const { guard, admin } = firm
+    const { round, plan, checkpoints } = await planDepot(firm, {
+        startAt: minute(20),
+    })
+    await admin.call(plansApi.update, {
+        params: { planId: plan.id },
+        body: {
+            ...plan,
+            windowMin: 15,
+            checkpointIds: plan.checkpointIds.toSpliced(1, 1),
+        },
+    })
+    await stage.advance(70 * MINUTE)
+    expect(await onDesk(firm, round)).toMatchObject({
+        status: 'missed',
+        progress: ['missed', 'missed'],
+    })
+
+    await syncWalk(guard, round, 45)
+
+    const record = await onDesk(firm, round)
+    expect(record).toMatchObject({
+        status: 'completed',
+        windowEnd: minute(80),
+        syncedLateAt: minute(70),
+    })
+    expect(record.visits.map(({ checkpoint }) => checkpoint)).toEqual(
+        checkpoints,
+    )
+})
+
+test('a cached round that was meanwhile withdrawn or reassigned is recorded for the guard who walked it', async ({
+    stage,
+    firm,
+}) => {
+    const { guard, admin, operator } = firm
+    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const withdrawn = await planDepot(firm, { startAt: minute(20) })
+    const reassigned = await planDepot(firm, { startAt: minute(60) })
+    await admin.call(plansApi.remove, { params: { planId: withdrawn.plan.id } })
+    await operator.call(roundsApi.reassign, {
+        params: { roundId: reassigned.round.id },
+        body: { assigneeIds: [luis.id] },
+    })
+    expect(await guard.call(roundsApi.today)).toEqual({ rounds: [] })
+    await stage.advance(100 * MINUTE)
+
+    await syncWalk(guard, withdrawn.round, 20)
+    await syncWalk(guard, reassigned.round, 60)
+
+    const walked = { status: 'completed', patroller: { name: 'Amara Osei' } }
+    expect(
+        (await guard.call(roundsApi.history, { query: {} })).items,
+    ).toMatchObject([
+        { ...walked, id: reassigned.round.id, syncedLateAt: null },
+        { ...walked, id: withdrawn.round.id, syncedLateAt: minute(100) },
+    ])
+})
+
+test("work on a round that another guard claimed is stored under its own guard's name", async ({
+    stage,
+    firm,
+}) => {
+    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const { round, plan } = await planDepot(firm, {
+        plan: { assigneeIds: [firm.guard.id, luis.id] },
+    })
+    await firm.admin.call(plansApi.update, {
+        params: { planId: plan.id },
+        body: { ...plan, checkpointIds: plan.checkpointIds.slice(0, 1) },
+    })
+    await startRound(luis, (await luis.call(roundsApi.today)).rounds[0]!)
+    await stage.advance(30 * MINUTE)
+
+    const reply = await syncWalk(firm.guard, round, 1)
+
+    expect(reply).toMatchObject({
+        status: 'in_progress',
+        patroller: { name: 'Luis Ferro' },
+        progress: ['pending'],
+    })
+    const hers = { outcome: 'verified', by: { name: 'Amara Osei' } }
+    expect(await attemptsOn(stage.db, round.id)).toMatchObject([
+        hers,
+        hers,
+        hers,
+    ])
+})
