@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto'
+import type { CallParts } from '@wardline/domain/api/endpoint'
+import { errorReply } from '@wardline/domain/api/problems'
+import { expect } from 'vitest'
+import { cases, nameOf } from './test/access/cases.ts'
+import { fingerprint, send } from './test/access/trespass.ts'
+import { test } from './test/scenario.ts'
+
+test('a malformed or oversized request to any route gets the one error shape, and changes nothing', async ({
+    stage,
+    firm: { admin, operator, guard },
+}) => {
+    const people = { admin, operator, patroller: guard }
+    const before = await fingerprint(stage)
+
+    for (const {
+        endpoint,
+        allowed: [role],
+    } of cases) {
+        const paramsOf = (value: string) =>
+            Object.fromEntries(
+                (endpoint.path.match(/(?<=:)\w+/g) ?? []).map((name) => [
+                    name,
+                    value,
+                ]),
+            )
+        const params = paramsOf(randomUUID())
+        const query = { at: stage.clock.now() }
+        const malformed = ['{"note": "cut off', 'null', '[]', ''].map(
+            (body) => ({ params, query, body }),
+        )
+        const faults: [CallParts[], number[]][] = [
+            [endpoint.body ? malformed : [], [400, 415]],
+            [
+                endpoint.body
+                    ? [
+                          {
+                              params,
+                              query,
+                              body: JSON.stringify({
+                                  note: 'x'.repeat(2_000_000),
+                              }),
+                          },
+                      ]
+                    : [],
+                [413],
+            ],
+            [endpoint.params ? [{ params: paramsOf('not-an-id') }] : [], [400]],
+        ]
+
+        for (const [calls, statuses] of faults) {
+            for (const call of calls) {
+                const { status, text } = await send(
+                    stage,
+                    endpoint,
+                    people[role].token,
+                    call,
+                )
+                expect
+                    .soft(statuses, `${nameOf(endpoint)}: ${text}`)
+                    .toContain(status)
+                expect
+                    .soft(
+                        errorReply.strict().safeParse(JSON.parse(text)).error,
+                        `${nameOf(endpoint)}: ${text}`,
+                    )
+                    .toBeUndefined()
+            }
+        }
+    }
+
+    expect(await fingerprint(stage)).toEqual(before)
+})
+
+test('the OpenAPI document describes every endpoint', async ({ stage }) => {
+    const { paths } = (
+        await stage.server.app.inject('/api/openapi.json')
+    ).json()
+
+    const undescribed = cases.filter(
+        ({ endpoint: { method, path } }) =>
+            !paths[path.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()],
+    )
+
+    expect(undescribed).toEqual([])
+})

@@ -1,0 +1,60 @@
+import { organisationApi } from '@wardline/domain/accounts/organisationApi'
+import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
+import { signInApi } from '@wardline/domain/accounts/signInApi'
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { probesApi } from '@wardline/domain/api/probesApi'
+import { mailedCode } from '../../../../dev/server/mailedCode.ts'
+import type { Patch } from './patch.ts'
+import { ADMINS, ANYONE, DESK, MEMBERS, route, SIGNED_IN } from './routeCase.ts'
+
+const email = 'sam@elsewhere.example'
+const ofRecruit = ({ ids }: Patch) => ({ params: { userId: ids.recruit } })
+
+export const accountCases = [
+    route(probesApi.health, ANYONE),
+    route(probesApi.ready, ANYONE),
+    route(signInApi.requestCode, ANYONE, () => ({ body: { email } })),
+    route(signInApi.verifyCode, ANYONE, async ({ stage }) => ({
+        body: { email, code: await mailedCode(stage.mailbox, email) },
+    })),
+    route(signInApi.me, SIGNED_IN),
+    route(passkeysApi.androidAssociation, ANYONE),
+    route(passkeysApi.appleAssociation, ANYONE),
+    route(passkeysApi.signInOptions, ANYONE),
+    route(passkeysApi.signIn, ANYONE, async ({ people, authenticator }) => {
+        const { challenge } = await people.patroller.call(
+            passkeysApi.signInOptions,
+        )
+        return { body: authenticator.prove(challenge) }
+    }),
+    route(passkeysApi.list, MEMBERS),
+    route(passkeysApi.addOptions, MEMBERS),
+    route(passkeysApi.add, MEMBERS, ({ unaddedPasskey }) => ({
+        body: { name: 'Tablet', credential: unaddedPasskey },
+    })),
+    route(passkeysApi.remove, MEMBERS, ({ ids }) => ({
+        params: { passkeyId: ids.passkey },
+    })),
+    route(usersApi.list, DESK),
+    route(usersApi.invite, ADMINS, () => ({
+        body: { email, displayName: 'Sam Whitlock', role: 'admin' as const },
+    })),
+    route(usersApi.resendInvitation, ADMINS, ofRecruit),
+    route(usersApi.commitments, ADMINS, ofRecruit),
+    route(usersApi.change, ADMINS, (patch) => ({
+        ...ofRecruit(patch),
+        body: { role: 'admin' as const },
+    })),
+    route(usersApi.deactivate, ADMINS, (patch) => ({
+        ...ofRecruit(patch),
+        body: {},
+    })),
+    route(usersApi.reactivate, ADMINS, ofRecruit),
+    route(usersApi.changeProfile, MEMBERS, () => ({
+        body: { pushEnabled: false },
+    })),
+    route(organisationApi.change, ADMINS, () => ({
+        body: { name: 'Northgate', emergencyNumber: '112', lostContactMin: 9 },
+    })),
+    route(signInApi.signOut, SIGNED_IN),
+]

@@ -1,0 +1,33 @@
+import { accountCases } from './accountCases.ts'
+import { deskCases } from './deskCases.ts'
+import type { Patch } from './patch.ts'
+import { patrolCases } from './patrolCases.ts'
+import { planningCases } from './planningCases.ts'
+import { send } from './trespass.ts'
+
+// In this order each rightful call can succeed after those before it.
+export const cases = [
+    ...deskCases,
+    ...patrolCases,
+    ...planningCases,
+    ...accountCases,
+]
+
+export function nameOf({ method, path }: { method: string; path: string }) {
+    return `${method} ${path}`
+}
+
+export async function allReadsOf(patch: Patch) {
+    const reads = cases.filter(({ endpoint }) => endpoint.method === 'GET')
+    const replies = []
+    for (const { endpoint, allowed, callFor } of reads)
+        replies.push(
+            await send(
+                patch.stage,
+                endpoint,
+                patch.people[allowed[0]].token,
+                await callFor(patch),
+            ),
+        )
+    return replies
+}

@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto'
+import { alertsApi } from '@wardline/domain/alerts/api'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { messagesApi } from '@wardline/domain/messages/api'
+import { reportsApi } from '@wardline/domain/reports/api'
+import { fixAt } from '../../../../dev/server/walking.ts'
+import { NIGHT } from '../scenario.ts'
+import type { Patch } from './patch.ts'
+import { DESK, GUARDS, MEMBERS, route } from './routeCase.ts'
+
+const note = 'Spoke to the guard.'
+const ofThread = ({ ids }: Patch) => ({ params: { threadId: ids.round } })
+const ofMessage = ({ ids }: Patch) => ({
+    params: { threadId: ids.round, messageId: ids.message },
+})
+const ofEmergency = ({ ids }: Patch) => ({ params: { alertId: ids.emergency } })
+const tonight = ({ ids }: Patch) => ({
+    query: {
+        from: '2027-01-13T18:00',
+        to: '2027-01-14T06:00',
+        siteId: ids.pastSite,
+        patrollerId: ids.user,
+    },
+})
+
+export const deskCases = [
+    route(messagesApi.threads, MEMBERS),
+    route(messagesApi.unread, MEMBERS),
+    route(messagesApi.read, MEMBERS, ({ ids }) => ({
+        params: { threadId: ids.press },
+        query: {},
+    })),
+    route(messagesApi.markRead, MEMBERS, (patch) => ({
+        ...ofThread(patch),
+        body: { messageId: patch.ids.message },
+    })),
+    route(messagesApi.send, MEMBERS, (patch) => ({
+        ...ofThread(patch),
+        body: { ...patch.stamp(), body: 'See this.', photoId: patch.ids.photo },
+    })),
+    route(messagesApi.edit, MEMBERS, (patch) => ({
+        ...ofMessage(patch),
+        body: { ...patch.stamp(), body: 'All quiet.' },
+    })),
+    route(messagesApi.remove, MEMBERS, (patch) => ({
+        ...ofMessage(patch),
+        body: patch.stamp(),
+    })),
+
+    route(sosApi.press, GUARDS, ({ ids, stamp }) => ({
+        body: { ...stamp(), roundId: ids.round },
+    })),
+    route(sosApi.locate, GUARDS, ({ ids, depot }) => ({
+        params: { pressId: ids.press },
+        body: { fix: fixAt(depot.site, NIGHT) },
+    })),
+    route(sosApi.mistake, GUARDS, ({ ids, stamp }) => ({
+        params: { pressId: ids.press },
+        body: stamp(),
+    })),
+    route(alertsApi.current, MEMBERS),
+    route(alertsApi.inbox, DESK, ({ ids }) => ({
+        query: { siteId: ids.site },
+    })),
+    route(alertsApi.counts, DESK),
+    route(alertsApi.read, DESK, ofEmergency),
+    route(alertsApi.shown, DESK, (patch) => ({
+        ...ofEmergency(patch),
+        body: { deskId: randomUUID(), presses: 1 },
+    })),
+    route(alertsApi.acknowledge, DESK, ofEmergency),
+    route(alertsApi.addNote, DESK, (patch) => ({
+        ...ofEmergency(patch),
+        body: { note },
+    })),
+    route(alertsApi.resolve, DESK, async (patch) => {
+        const { alerts } = await patch.people.patroller.call(alertsApi.current)
+        return {
+            ...ofEmergency(patch),
+            body: { note, presses: alerts[0]!.presses },
+        }
+    }),
+    route(alertsApi.acknowledgeSeveral, DESK, ({ ids }) => ({
+        body: { alertIds: [ids.alert] },
+    })),
+    route(alertsApi.resolveSeveral, DESK, ({ ids }) => ({
+        body: { alertIds: [ids.alert], note },
+    })),
+
+    route(reportsApi.choices, DESK),
+    route(reportsApi.summary, DESK, tonight),
+    route(reportsApi.rounds, DESK, tonight),
+    route(reportsApi.visits, DESK, (patch) => ({
+        query: { ...tonight(patch).query, checkpointId: patch.ids.skippedStop },
+    })),
+    route(reportsApi.occurrences, DESK, tonight),
+    route(reportsApi.alerts, DESK, tonight),
+    route(reportsApi.record, DESK, ({ ids }) => ({
+        params: { roundId: ids.round },
+    })),
+]

@@ -1,0 +1,56 @@
+import { plansApi } from '@wardline/domain/plans/api'
+import { planDraft } from '@wardline/domain/plans/schemas'
+import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
+import { checkpointDraft } from '@wardline/domain/sites/schemas'
+import { HARBOUR_DEPOT } from '../../../../dev/server/depot.ts'
+import type { Patch } from './patch.ts'
+import { ADMINS, DESK, route } from './routeCase.ts'
+
+const ofSite = ({ ids }: Patch) => ({ params: { siteId: ids.site } })
+const ofDock = ({ ids }: Patch) => ({ params: { checkpointId: ids.dock } })
+const ofPlan = ({ ids }: Patch) => ({ params: { planId: ids.plan } })
+const photographedStop = ({ depot }: Patch, name: string) =>
+    checkpointDraft.parse({
+        ...depot.checkpoints[0],
+        name,
+        nfcUid: null,
+        methods: ['photo'],
+    })
+
+export const planningCases = [
+    route(sitesApi.list, DESK),
+    route(sitesApi.overview, ADMINS),
+    route(sitesApi.timeZones, ADMINS),
+    route(sitesApi.create, ADMINS, () => ({ body: HARBOUR_DEPOT })),
+    route(sitesApi.update, ADMINS, (patch) => ({
+        ...ofSite(patch),
+        body: { ...HARBOUR_DEPOT, name: 'Quay' },
+    })),
+    route(checkpointsApi.list, ADMINS, ofSite),
+    route(checkpointsApi.create, ADMINS, (patch) => ({
+        ...ofSite(patch),
+        body: photographedStop(patch, 'Roof'),
+    })),
+    route(checkpointsApi.revise, ADMINS, (patch) => ({
+        ...ofDock(patch),
+        body: photographedStop(patch, 'Dock'),
+    })),
+    route(plansApi.list, ADMINS),
+    route(plansApi.preview, ADMINS, ({ ids, depot }) => ({
+        body: {
+            siteId: ids.site,
+            recurrence: depot.plan.recurrence,
+            windowMin: 60,
+        },
+    })),
+    route(plansApi.create, ADMINS, ({ depot }) => ({
+        body: planDraft.parse({ ...depot.plan, name: 'Lock-up' }),
+    })),
+    route(plansApi.update, ADMINS, (patch) => ({
+        ...ofPlan(patch),
+        body: planDraft.parse(patch.depot.plan),
+    })),
+    route(plansApi.remove, ADMINS, ofPlan),
+    route(checkpointsApi.remove, ADMINS, ofDock),
+    route(sitesApi.remove, ADMINS, ofSite),
+]

@@ -1,0 +1,88 @@
+import {
+    addressOf,
+    type CallParts,
+    type Endpoint,
+} from '@wardline/domain/api/endpoint'
+import { PHOTO_TYPE, photosApi } from '@wardline/domain/photos/api'
+import { sql } from 'kysely'
+import type { Stage } from '../../../../dev/server/stage.ts'
+import type { Patch } from './patch.ts'
+
+export type Kind = keyof Patch['ids']
+
+/** A body that is a string or bytes goes as it is. */
+export async function send(
+    stage: Stage,
+    endpoint: Endpoint,
+    token: string | undefined,
+    { body, ...parts }: CallParts,
+) {
+    const isRaw = body instanceof Uint8Array || typeof body === 'string'
+    const reply = await stage.server.app.inject({
+        method: endpoint.method,
+        url: addressOf(endpoint, parts),
+        body: isRaw ? Buffer.from(body) : JSON.stringify(body),
+        headers: {
+            ...(token && { authorization: `Bearer ${token}` }),
+            ...(body !== undefined && {
+                'content-type':
+                    endpoint === photosApi.upload
+                        ? PHOTO_TYPE
+                        : 'application/json',
+            }),
+        },
+    })
+    return { status: reply.statusCode, text: reply.body }
+}
+
+function mapStrings(value: unknown, change: (text: string) => string): unknown {
+    if (typeof value === 'string') return change(value)
+    if (Array.isArray(value))
+        return value.map((item) => mapStrings(item, change))
+    if (value?.constructor !== Object) return value
+    return Object.fromEntries(
+        Object.entries(value).map(([key, item]) => [
+            key,
+            mapStrings(item, change),
+        ]),
+    )
+}
+
+/** The kinds of the patch's records that a call names, in its path, query or body. */
+export function kindsIn(call: CallParts, { ids }: Patch) {
+    const written = JSON.stringify(call)
+    return (Object.keys(ids) as Kind[]).filter((kind) =>
+        written.includes(ids[kind]),
+    )
+}
+
+export function withIds(
+    call: CallParts,
+    own: Patch,
+    kinds: Kind[],
+    other: (kind: Kind) => string,
+) {
+    const swaps = new Map(kinds.map((kind) => [own.ids[kind], other(kind)]))
+    return mapStrings(call, (text) => swaps.get(text) ?? text) as CallParts
+}
+
+/** What a reply gives away about a patch. */
+export function tracesOf({ name, ids }: Patch, reply: string) {
+    return [name, ...Object.values(ids)].filter((trace) =>
+        reply.includes(trace),
+    )
+}
+
+/** A digest of every row, by table. */
+export async function fingerprint({ db }: Stage) {
+    const { rows: tables } = await sql<{
+        name: string
+    }>`select tablename as name from pg_tables where schemaname = 'public'`.execute(
+        db,
+    )
+    const digests = tables.map(
+        ({ name }) =>
+            sql`(select md5(string_agg(t::text, '' order by t::text)) from ${sql.table(name)} t) as ${sql.id(name)}`,
+    )
+    return (await sql`select ${sql.join(digests)}`.execute(db)).rows
+}
