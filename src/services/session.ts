@@ -103,8 +103,9 @@ export function createSession(
             }),
         end: async () => {
             const { token } = store.getState()
-            api.call(signInApi.signOut).catch(() => undefined)
             await tokenStore.clear()
+            // Nothing is awaited between these two, or the closing socket would pass for a lost sign-in.
+            api.call(signInApi.signOut).catch(() => undefined)
             store.setState(SIGNED_OUT)
             if (token !== null) await storage.removeItem(accountKey(token))
         },
