@@ -100,7 +100,7 @@ export async function buildServer({
     app.addHook('onClose', sweeper.stop)
 
     logTroubledRequests(app)
-    await sendSecurityHeaders(app)
+    sendSecurityHeaders(app)
     if (transport)
         refusePlainHttp(app, [probesApi.health.path, probesApi.ready.path])
     await app.register(compress, {

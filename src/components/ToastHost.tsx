@@ -4,18 +4,16 @@ import { View } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { useStore } from 'zustand'
 import { useServices } from '../context/ServicesContext'
-import { useWide } from '../theme/useWide'
 
 export function ToastHost(): ReactNode {
     const { text, shown, dismiss } = useStore(useServices().toasts)
-    const isWide = useWide()
     if (text === null) return null
-    // On a phone it floats above the main action and SOS, and it never takes a touch meant for them.
+    // It floats above the main action and SOS, and it never takes a touch meant for them.
     return (
         <View
             pointerEvents="none"
             className="absolute inset-x-0 top-0"
-            style={{ bottom: isWide ? 16 : 160 }}
+            style={{ bottom: 160 }}
         >
             <Snackbar
                 key={shown}

@@ -1,12 +1,12 @@
-import helmet from '@fastify/helmet'
 import type { FastifyInstance } from 'fastify'
+import helmet from 'helmet'
 import { Refusal } from './refusal.ts'
 
 const GOOGLE_MAPS = ['https://*.googleapis.com', 'https://*.gstatic.com']
 
-export async function sendSecurityHeaders(app: FastifyInstance): Promise<void> {
+export function sendSecurityHeaders(app: FastifyInstance): void {
     const ownSocket = app.context.settings.publicUrl.replace(/^http/, 'ws')
-    await app.register(helmet, {
+    const addHeaders = helmet({
         contentSecurityPolicy: {
             useDefaults: false,
             directives: {
@@ -38,6 +38,9 @@ export async function sendSecurityHeaders(app: FastifyInstance): Promise<void> {
         },
         // Google checks a browser key against the origin that the referrer gives.
         referrerPolicy: { policy: 'strict-origin' },
+    })
+    app.addHook('onRequest', (request, reply, next) => {
+        addHeaders(request.raw, reply.raw, next as () => void)
     })
 }
 

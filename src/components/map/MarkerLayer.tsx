@@ -5,11 +5,11 @@ import { Words } from '../Words'
 import { type Cluster, groupMarkers } from './clusters'
 import { MarkerDot } from './MarkerDot'
 import { boxAround, MARKER_SIZES, placeMarkers } from './placement'
-import type { MapMarker } from './scene'
+import type { MapMarker, MapScene } from './scene'
 import { isInside, toPixel, type Viewport } from './viewport'
 
 interface MarkerLayerProps {
-    readonly markers: readonly MapMarker[]
+    readonly scene: MapScene
     readonly view: Viewport
     readonly selectedId?: string | null
     readonly onPressMarker?: (marker: MapMarker) => void
@@ -17,7 +17,7 @@ interface MarkerLayerProps {
 }
 
 export function MarkerLayer({
-    markers,
+    scene: { markers, circles },
     view,
     selectedId,
     onPressMarker,
@@ -33,7 +33,7 @@ export function MarkerLayer({
         .map((cluster) => ({ cluster, at: toPixel(view, cluster.point) }))
         .filter(({ at }) => isInside(view, at, -MARKER_SIZES.patroller))
     const placed = placeMarkers(
-        singles,
+        { markers: singles, circles },
         view,
         crowds.map(({ at }) => boxAround(at, MARKER_SIZES.patroller)),
     )

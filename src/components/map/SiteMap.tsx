@@ -106,7 +106,7 @@ export function SiteMap({
                 view={view}
             />
             <MarkerLayer
-                markers={scene.markers}
+                scene={scene}
                 view={view}
                 selectedId={selectedId}
                 onPressMarker={onPressMarker}

@@ -1,5 +1,11 @@
-import type { MapMarker } from './scene'
-import { isInside, type Pixel, toPixel, type Viewport } from './viewport'
+import type { MapMarker, MapScene } from './scene'
+import {
+    isInside,
+    metresPerPixel,
+    type Pixel,
+    toPixel,
+    type Viewport,
+} from './viewport'
 
 export const MARKER_SIZES: Record<MapMarker['kind'], number> = {
     checkpoint: 26,
@@ -16,7 +22,15 @@ const STACKING: readonly MapMarker['kind'][] = [
     'emergency',
 ]
 
-const LABEL = { height: 16, gap: 5, perCharacter: 7, slack: 12, widest: 180 }
+const LABEL = {
+    height: 16,
+    gap: 5,
+    perCharacter: 7,
+    slack: 12,
+    widest: 180,
+    furthest: 48,
+}
+const SCALE_BAR = { left: 0, width: 160, height: 26 }
 
 export interface Box {
     readonly left: number
@@ -48,6 +62,7 @@ function labelChoices(
     { label = '', kind }: MapMarker,
     { x, y }: Pixel,
     view: Viewport,
+    ringPx: number,
 ): Box[] {
     const width = Math.min(
         label.length * LABEL.perCharacter + LABEL.slack,
@@ -58,18 +73,25 @@ function labelChoices(
         height: LABEL.height,
         left: Math.max(0, Math.min(x - width / 2, view.width - width)),
     }
-    const reach = MARKER_SIZES[kind] / 2 + LABEL.gap
-    const [above, below] = [
-        { ...box, top: y - reach - LABEL.height },
-        { ...box, top: y + reach },
-    ]
-    // Outwards first, where the route between the checkpoints is least likely to run.
-    return y < view.height / 2 ? [above, below] : [below, above]
+    const reaches = [Math.min(ringPx, LABEL.furthest), 0].map(
+        (ring) => Math.max(ring, MARKER_SIZES[kind] / 2) + LABEL.gap,
+    )
+    const choices = reaches.flatMap((reach) => {
+        const [above, below] = [
+            { ...box, top: y - reach - LABEL.height },
+            { ...box, top: y + reach },
+        ]
+        // Outwards first, where the route between the checkpoints is least likely to run.
+        return y < view.height / 2 ? [above, below] : [below, above]
+    })
+    return choices.filter(
+        ({ top }) => top >= 0 && top + LABEL.height <= view.height,
+    )
 }
 
 /** The markers in view, lowest first. Each gets its label where that covers nothing, and the most urgent choose first. */
 export function placeMarkers(
-    markers: readonly MapMarker[],
+    { markers, circles }: Pick<MapScene, 'markers' | 'circles'>,
     view: Viewport,
     obstacles: readonly Box[] = [],
 ): PlacedMarker[] {
@@ -82,15 +104,19 @@ export function placeMarkers(
                 STACKING.indexOf(one.marker.kind),
         )
     const taken = [
+        { ...SCALE_BAR, top: view.height - SCALE_BAR.height },
         ...obstacles,
         ...inView.map(({ marker, at }) =>
             boxAround(at, MARKER_SIZES[marker.kind]),
         ),
     ]
 
+    const rings = new Map(
+        circles.map(({ id, radiusM }) => [id, radiusM / metresPerPixel(view)]),
+    )
     const placed = inView.map(({ marker, at }) => {
         const labelBox = marker.label
-            ? labelChoices(marker, at, view).find(
+            ? labelChoices(marker, at, view, rings.get(marker.id) ?? 0).find(
                   (box) => !taken.some((other) => overlap(box, other)),
               )
             : undefined

@@ -93,7 +93,14 @@ test.each([ZOOM.min, 12, ZOOM.max])(
 
 test('where labels would cover each other, the emergency keeps its own and is drawn last', () => {
     const placed = placeMarkers(
-        [marker('sos', 'emergency'), marker('a'), marker('gate', 'checkpoint')],
+        {
+            circles: [],
+            markers: [
+                marker('sos', 'emergency'),
+                marker('a'),
+                marker('gate', 'checkpoint'),
+            ],
+        },
         { centre: spot, zoom: 17, ...size },
     )
 
@@ -104,7 +111,7 @@ test('where labels would cover each other, the emergency keeps its own and is dr
         ]),
     ).toEqual([
         ['gate', false],
-        ['a', false],
+        ['a', true],
         ['sos', true],
     ])
 })

@@ -48,12 +48,19 @@ function TabScene({ children }: { readonly children: ReactNode }): ReactNode {
 
 export function TabShell({ screens, floating }: TabShellProps): ReactNode {
     const navigation = useNavigation()
-    const { notices } = use(ChromeContext)
+    const { notices, headerEnd } = use(ChromeContext)
     const openMenu = (): void => {
         navigation.dispatch(DrawerActions.openDrawer())
     }
     return (
-        <ChromeContext value={{ openMenu, floating, notices }}>
+        <ChromeContext
+            value={{
+                openMenu,
+                floating,
+                notices,
+                headerEnd: floating ? undefined : headerEnd,
+            }}
+        >
             <Tabs
                 activityEnabled
                 screenLayout={({ children }) => <TabScene>{children}</TabScene>}

@@ -57,7 +57,7 @@ export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
                                 counted(rounds, result),
                             ),
                         ].join(', ')}
-                        className="max-w-24 flex-1 items-center gap-1 active:opacity-70"
+                        className="max-w-36 flex-1 items-center gap-1 active:opacity-70"
                         onPress={() => {
                             onOpen({ table: 'rounds', ...span })
                         }}

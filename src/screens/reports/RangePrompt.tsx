@@ -70,7 +70,7 @@ export function RangePrompt({
                                 }}
                             />
                         </View>
-                        <View className="grow basis-32">
+                        <View className="grow basis-24">
                             <TimeField
                                 label={t(`reports.range.${end}Time`)}
                                 value={time}

@@ -120,13 +120,11 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
         )
     }
     return (
-        <View className="pb-3">
-            <RoundCard
-                round={row}
-                subtitle={`${row.site.name} · ${walkersOf(row)}`}
-                footnote={formats.dayAndTime(row.scheduledStart, row.clock)}
-                onPress={toRecord(row.id)}
-            />
-        </View>
+        <RoundCard
+            round={row}
+            subtitle={`${row.site.name} · ${walkersOf(row)}`}
+            footnote={formats.dayAndTime(row.scheduledStart, row.clock)}
+            onPress={toRecord(row.id)}
+        />
     )
 }

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Loaded } from '../../components/Loaded'
 import { MoreButton } from '../../components/MoreButton'
+import { Panel } from '../../components/Panel'
 import { Placard } from '../../components/Placard'
 import { Page } from '../../components/shell/Page'
 import { usePages } from '../../context/useRead'
@@ -24,6 +25,8 @@ interface RowsPageProps {
 function RowsPage({ table, query }: RowsPageProps): ReactNode {
     const { t, formats } = useVoice()
     const pages = usePages(reportsApi[table], { query })
+    // Rounds are cards already.
+    const Frame = table === 'rounds' ? View : Panel
     const title = query.status
         ? t(`reports.figures.${query.status}`)
         : t(`reports.tables.${table}`)
@@ -44,11 +47,15 @@ function RowsPage({ table, query }: RowsPageProps): ReactNode {
                             hint={t('reports.noRowsHint')}
                         />
                     ) : (
-                        <View>
+                        <Frame
+                            className={
+                                table === 'rounds' ? 'gap-3' : 'px-gutter py-2'
+                            }
+                        >
                             {rows.map((row) => (
                                 <ReportRow key={keyOfRow(row)} row={row} />
                             ))}
-                        </View>
+                        </Frame>
                     )
                 }
             </Loaded>

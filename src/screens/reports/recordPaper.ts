@@ -27,9 +27,9 @@ const MOST_STAMPED_PHOTOS = 40
 
 function planOnPaper({ round, path }: RoundRecord): Html {
     const { ground, muted, primary } = lightPalette
-    const scene = sceneOfRound(round.visits, path)
+    const scene = { ...sceneOfRound(round.visits, path), circles: [] }
     const view = {
-        ...fitting(pointsOf({ ...scene, circles: [] }), PLAN_SIZE),
+        ...fitting(pointsOf(scene), PLAN_SIZE),
         ...PLAN_SIZE,
     }
     const strokes = {
@@ -45,7 +45,7 @@ function planOnPaper({ round, path }: RoundRecord): Html {
                 style="${strokes[route.kind]}"
             />`,
     )
-    const markers = placeMarkers(scene.markers, view).map(
+    const markers = placeMarkers(scene, view).map(
         ({ marker, at, labelBox }) => {
             const { fill, ink, rim } = coloursOf(marker, lightPalette)
             const label =

@@ -1,6 +1,13 @@
-import { expect, test } from '@jest/globals'
-import { screen } from '@testing-library/react-native'
+import { expect, jest, test } from '@jest/globals'
+import { act, screen } from '@testing-library/react-native'
 import { openApp } from '../../test/openApp'
+import { NIGHT, sampleAlert } from '../../test/samples'
+
+jest.mock('../reports/ReportsScreen', () => ({
+    ReportsScreen: () => {
+        throw new Error('A fault in one screen')
+    },
+}))
 
 test('a patroller who opens the address of the desk gets their own tabs', async () => {
     await openApp('/desk', { role: 'patroller' })
@@ -18,4 +25,20 @@ test('an operator starts at the desk and moves between tabs', async () => {
     await user.press(screen.getByRole('tab', { name: 'Rounds' }))
 
     expect(screen.getByRole('tab', { name: 'Rounds' })).toBeSelected()
+})
+
+test('a screen that throws leaves the emergency banner standing', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => undefined)
+    const { server } = await openApp('/reports', { role: 'operator' })
+    expect(
+        await screen.findByText('This screen ran into a fault'),
+    ).toBeOnTheScreen()
+
+    await act(() =>
+        server.emit({ type: 'snapshot', now: NIGHT, alerts: [sampleAlert()] }),
+    )
+
+    expect(
+        await screen.findByText('Emergency: Amara Osei needs help'),
+    ).toBeOnTheScreen()
 })

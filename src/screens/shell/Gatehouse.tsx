@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper'
 import { useStore } from 'zustand'
 import { useServices } from '../../context/ServicesContext'
 import type { WardlineTheme } from '../../theme/paperThemes'
+import { FaultScreen } from './FaultScreen'
 
 /** Lets each person reach only the screens of their role. */
 export function Gatehouse(): ReactNode {
@@ -29,7 +30,11 @@ export function Gatehouse(): ReactNode {
                 },
             }}
         >
-            <Stack screenOptions={{ headerShown: false }}>
+            {/* Each screen fails alone, so the emergency banner outlives it. */}
+            <Stack
+                screenOptions={{ headerShown: false }}
+                unstable_screenErrorBoundary={FaultScreen}
+            >
                 <Stack.Screen name="index" />
                 {Object.entries(gates).map(([name, isOpen]) => (
                     <Stack.Protected key={name} guard={isOpen}>
