@@ -223,8 +223,7 @@ test('the database refuses to delete, rewrite or reopen the record', async ({
         'delete from sos_presses',
         'truncate sos_positions',
     ])
-        await expect(
-            sql.raw(statement).execute(stage.db),
-            statement,
-        ).rejects.toThrow('audit record')
+        await expect(sql.raw(statement).execute(stage.db)).rejects.toThrow(
+            'audit record',
+        )
 })

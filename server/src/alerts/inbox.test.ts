@@ -115,7 +115,6 @@ test('a page of a long history reads few blocks, whatever the filter', async ({
             const { Plan: plan } = explained!['QUERY PLAN'][0]
             expect(
                 plan['Shared Hit Blocks'] + plan['Shared Read Blocks'],
-                JSON.stringify(filter),
             ).toBeLessThan(40)
         }
 })

@@ -3,7 +3,7 @@ import { expect } from 'vitest'
 import { openLive } from '../../../dev/server/liveClient.ts'
 import { PRESENCE_LIFE } from '../live/presence.ts'
 import { acknowledge, entriesOf, fileOf, press } from '../test/emergencies.ts'
-import { test, through } from '../test/faultScenario.ts'
+import { test, through } from '../test/faults/scenario.ts'
 
 test('an SOS posted to one process rings on the other, and each deadline fires once', async ({
     pair,

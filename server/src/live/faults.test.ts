@@ -11,7 +11,7 @@ import {
     openLive,
 } from '../../../dev/server/liveClient.ts'
 import { acknowledge, press, resolve } from '../test/emergencies.ts'
-import { persistently, test, through } from '../test/faultScenario.ts'
+import { persistently, test, through } from '../test/faults/scenario.ts'
 
 function unresolvedOn({ alerts }: LiveClient) {
     return new Set(

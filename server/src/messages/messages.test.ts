@@ -144,10 +144,9 @@ test('Submit locks messages, in the API and in the database, but new ones are ac
         'update messages set from_desk = true',
         'delete from messages',
     ])
-        await expect(
-            sql.raw(statement).execute(stage.db),
-            statement,
-        ).rejects.toThrow('audit record')
+        await expect(sql.raw(statement).execute(stage.db)).rejects.toThrow(
+            'audit record',
+        )
     const late = await say(guard, round.id, 'One more thing')
     expect(await wholeThread(stage.db, round.id)).toEqual([message, late])
     expect((await read(guard, round.id)).thread.lockedAt).toBe(NIGHT + MINUTE)

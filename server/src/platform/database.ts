@@ -1,5 +1,6 @@
+import assert from 'node:assert'
 import { randomUUID } from 'node:crypto'
-import type { Socket } from 'node:net'
+import { Socket } from 'node:net'
 import { SECOND } from '@wardline/domain/time/units'
 import { Kysely, PostgresDialect } from 'kysely'
 import pg from 'pg'
@@ -38,7 +39,9 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number)
 function leaveToTheQuery(): void {}
 
 function socketOf(client: pg.PoolClient): Socket {
-    return client.connection.stream as Socket
+    const { stream } = client.connection
+    assert(stream instanceof Socket)
+    return stream
 }
 
 // pg's own query_timeout fails the query but leaves its stalled connection in the pool, so the socket is timed instead.

@@ -1,14 +1,21 @@
 import { SECOND } from '@wardline/domain/time/units'
 import { test as base, vi } from 'vitest'
-import { callerOf } from '../../../dev/server/caller.ts'
+import { callerOf } from '../../../../dev/server/caller.ts'
 import {
     type FaultyLink,
     openFaultyLink,
-} from '../../../dev/server/faultyLink.ts'
-import { type Actor, type Firm, foundFirm } from '../../../dev/server/firm.ts'
-import { type Cluster, openCluster } from '../../../dev/server/serverCluster.ts'
-import type { ServerProcess } from '../../../dev/server/serverProcess.ts'
-import { NIGHT } from './scenario.ts'
+} from '../../../../dev/server/faultyLink.ts'
+import {
+    type Actor,
+    type Firm,
+    foundFirm,
+} from '../../../../dev/server/firm.ts'
+import {
+    type Cluster,
+    openCluster,
+} from '../../../../dev/server/serverCluster.ts'
+import type { ServerProcess } from '../../../../dev/server/serverProcess.ts'
+import { NIGHT } from '../scenario.ts'
 
 interface Pair {
     readonly cluster: Cluster
