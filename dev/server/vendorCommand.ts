@@ -23,6 +23,8 @@ export function runVendorCommand(
 ): Promise<Outcome> {
     const env = {
         ...process.env,
+        // Test runners set this, and beside NO_COLOR it makes Node warn on stderr.
+        FORCE_COLOR: undefined,
         DATABASE_URL: databaseUrl,
         SMTP_URL: mailbox.url,
         MAIL_FROM: 'Wardline <wardline@example.com>',

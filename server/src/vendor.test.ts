@@ -1,4 +1,5 @@
 import { signInApi } from '@wardline/domain/accounts/signInApi'
+import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { CLOSED_SIGNED_OUT } from '@wardline/domain/live/frames'
 import { expect } from 'vitest'
@@ -102,4 +103,27 @@ test('suspending asks first during an emergency, then ends that customer’s sig
     expect(
         (await signInByMail(stage, guard.email)).account.membership?.user.id,
     ).toBe(guard.id)
+})
+
+test('a guard is released from a customer only once it is suspended, and can then join another', async ({
+    stage,
+    firm: { guard },
+}) => {
+    const { admin } = await foundFirm(stage, 'Southbank Guarding')
+    const release = () =>
+        org(stage, 'release', 'Northgate Security', '--email', guard.email)
+    expect((await release()).stderr).toContain('Northgate Security is active')
+
+    await org(stage, 'suspend', 'Northgate Security')
+    await release()
+
+    await expect(
+        admin.call(usersApi.invite, {
+            body: {
+                displayName: guard.name,
+                email: guard.email,
+                role: 'patroller',
+            },
+        }),
+    ).resolves.toMatchObject({ active: true })
 })

@@ -6,6 +6,7 @@ import {
     inviteAdmin,
     listCustomers,
     liveAtCustomer,
+    releaseAddress,
     resumeCustomer,
     suspendCustomer,
     type Vendor,
@@ -89,6 +90,14 @@ async function carryOut(vendor: Vendor, order: Order): Promise<string> {
         const { id, name } = await findCustomer(db, order.name)
         await resumeCustomer(db, id)
         return `${name} is active, and its people can sign in.`
+    }
+    if (order.command === 'release') {
+        await releaseAddress(
+            db,
+            await findCustomer(db, order.name),
+            order.email,
+        )
+        return `${order.email} is deactivated, and another customer can invite it.`
     }
 
     const admin = {

@@ -7,6 +7,7 @@ import type { Mailer } from '../platform/mailer.ts'
 import { countLiveRounds } from '../rounds/access.ts'
 import { addColleague, invitationMail } from '../users/invitations.ts'
 import { listColleagues, type Newcomer } from '../users/operations.ts'
+import { deactivate } from '../users/staffing.ts'
 import { changingStaff, createOrganisation } from './operations.ts'
 import {
     type Customer,
@@ -127,4 +128,21 @@ export function suspendCustomer(pool: Db, orgId: string): Promise<void> {
 
 export async function resumeCustomer(db: Db, orgId: string): Promise<void> {
     await updateOrganisation(db, orgId, { active: true })
+}
+
+/** A suspended customer's admins cannot sign in to let someone go, so the vendor does it for them. */
+export async function releaseAddress(
+    db: Db,
+    { id: orgId, name, active }: Customer,
+    email: string,
+): Promise<void> {
+    if (active)
+        throw new Error(
+            `${name} is active, so its own administrators can deactivate ${email}.`,
+        )
+    const holder = (await listColleagues(db, orgId)).find(
+        (colleague) => colleague.email === email,
+    )
+    if (!holder) throw new Error(`Nobody at ${name} has the address ${email}.`)
+    await deactivate(db, { orgId, userId: holder.id }, true)
 }

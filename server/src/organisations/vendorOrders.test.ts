@@ -4,7 +4,7 @@ import { readOrder } from './vendorOrders.ts'
 test.each([
     [
         ['delete', 'Faro'],
-        'The command must be create, invite, list, suspend or resume.',
+        'The command must be create, invite, list, suspend, resume or release.',
     ],
     [['suspend'], 'NAME: This is required.'],
     [

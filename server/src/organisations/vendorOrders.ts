@@ -20,6 +20,8 @@ export const USAGE = `Usage: npm run org -- COMMAND
       Sign everyone out and keep them out. Without --yes, it asks first if a round or an emergency is live.
   resume NAME
       Let them sign in again.
+  release NAME --email ADDRESS
+      Deactivate someone at a suspended customer, so that another can invite them.
 
 A customer's id can stand for its NAME. Settings come from DATABASE_URL, SMTP_URL, MAIL_FROM and PUBLIC_URL.`
 
@@ -45,6 +47,11 @@ const order = z.discriminatedUnion('command', [
         yes: z.boolean().default(false),
     }),
     z.strictObject({ command: z.literal('resume'), name }),
+    z.strictObject({
+        command: z.literal('release'),
+        name,
+        email: emailAddress,
+    }),
 ])
 export type Order = z.infer<typeof order>
 
@@ -55,7 +62,7 @@ function labelOf(key: PropertyKey | undefined): string {
 function wordFault(issue: z.core.$ZodIssue): string {
     const [key] = issue.path
     if (key === 'command')
-        return 'The command must be create, invite, list, suspend or resume.'
+        return 'The command must be create, invite, list, suspend, resume or release.'
     if (key === 'language')
         return `--language: Use ${language.options.join(' or ')}.`
     if (issue.code === 'unrecognized_keys')
@@ -72,6 +79,7 @@ export function readOrder(args: string[]): Order | null {
             'emergency-number': { type: 'string' },
             'admin-name': { type: 'string' },
             'admin-email': { type: 'string' },
+            email: { type: 'string' },
             language: { type: 'string' },
             yes: { type: 'boolean' },
             help: { type: 'boolean', short: 'h' },
