@@ -9,6 +9,7 @@ import {
     attachAuthenticator,
     enterCode,
 } from '../support/accounts.ts'
+import { holdUntilSent } from '../support/sos.ts'
 import { setPhone } from '../support/test.ts'
 import type { Tour } from '../support/tour.ts'
 
@@ -132,6 +133,7 @@ const settings: Tour = async ({ firm, open }, look) => {
     await look(phone, 'settings-offline-spanish')
     await setPhone(phone, { airplane: false })
     await phone.getByRole('radio', { name: 'English' }).click()
+    await phone.getByRole('switch').click()
     await press(phone, 'Edit profile')
     await phone
         .getByRole('textbox', { name: 'Phone number' })
@@ -144,6 +146,12 @@ const settings: Tour = async ({ firm, open }, look) => {
     await press(phone, 'Sign in again')
     await shown(phone, 'Call emergency number')
     await look(phone, 'sign-in-lapsed')
+    await press(phone, 'Back')
+    await holdUntilSent(phone)
+    await phone.goBack()
+    await press(phone, 'Sign out')
+    await shown(phone, 'Your SOS has not been sent')
+    await look(phone, 'sign-out-refused')
 }
 
 export const tour: Tour = async (world, look) => {

@@ -15,7 +15,7 @@ import { NotificationSettings } from './NotificationSettings'
 import { PasskeySettings } from './PasskeySettings'
 import { ProfileEditor } from './ProfileEditor'
 import { SignOutButton } from './SignOutButton'
-import { TitledPanel } from './TitledPanel'
+import { SettingsGroup } from './SettingsGroup'
 
 /** The settings of every role. */
 export function AccountScreen(): ReactNode {
@@ -26,7 +26,7 @@ export function AccountScreen(): ReactNode {
         <Page title={t('common.places.settings')} width="sheet">
             <View className="gap-3 wide:flex-row wide:gap-6">
                 <View className="gap-3 wide:flex-1">
-                    <TitledPanel title={t('account.profile.title')}>
+                    <SettingsGroup title={t('account.profile.title')}>
                         <Nameplate user={user} />
                         <ContactRows user={user} />
                         <ProfileEditor
@@ -34,9 +34,9 @@ export function AccountScreen(): ReactNode {
                             user={user}
                             onSave={session.changeProfile}
                         />
-                    </TitledPanel>
+                    </SettingsGroup>
                     {user.role === 'admin' && (
-                        <TitledPanel title={t('account.organisation.title')}>
+                        <SettingsGroup title={t('account.organisation.title')}>
                             <ListRow
                                 title={t('account.organisation.open')}
                                 detail={t('account.organisation.openHint')}
@@ -48,7 +48,7 @@ export function AccountScreen(): ReactNode {
                                     router.push('/organisation')
                                 }}
                             />
-                        </TitledPanel>
+                        </SettingsGroup>
                     )}
                     <LanguageChoices />
                 </View>

@@ -6,14 +6,14 @@ import { Words } from '../../components/Words'
 import { useServices } from '../../context/ServicesContext'
 import { LANGUAGE_NAMES } from '../../i18n/languageNames'
 import type { LanguageChoice } from '../../services/language'
-import { TitledPanel } from './TitledPanel'
+import { SettingsGroup } from './SettingsGroup'
 
 export function LanguageChoices(): ReactNode {
     const { t } = useTranslation()
     const { language } = useServices()
     const { choice } = useStore(language.store)
     return (
-        <TitledPanel title={t('account.language.title')}>
+        <SettingsGroup title={t('account.language.title')}>
             <ChoiceChips<LanguageChoice>
                 label={t('account.language.title')}
                 choices={[
@@ -26,6 +26,6 @@ export function LanguageChoices(): ReactNode {
             <Words variant="bodySmall" tone="neutral">
                 {t('account.language.hint')}
             </Words>
-        </TitledPanel>
+        </SettingsGroup>
     )
 }

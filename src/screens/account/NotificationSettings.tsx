@@ -15,7 +15,7 @@ import {
     testNotifications,
     type TestOutcome,
 } from '../../services/notificationTest'
-import { TitledPanel } from './TitledPanel'
+import { SettingsGroup } from './SettingsGroup'
 
 const OUTCOME_EMBLEMS: Record<TestOutcome, Emblem> = {
     arrived: { icon: 'check', tone: 'good' },
@@ -37,7 +37,7 @@ export function NotificationSettings(): ReactNode {
     const isOn = switching.isPending ? switching.variables : user.pushEnabled
 
     return (
-        <TitledPanel title={t('account.notifications.title')}>
+        <SettingsGroup title={t('account.notifications.title')}>
             <ListRow
                 title={t('account.notifications.routine')}
                 detail={t(
@@ -81,6 +81,6 @@ export function NotificationSettings(): ReactNode {
             <Words variant="bodySmall" tone="neutral">
                 {t('account.notifications.testHint')}
             </Words>
-        </TitledPanel>
+        </SettingsGroup>
     )
 }

@@ -16,7 +16,7 @@ import { leavePage } from '../../components/shell/PageHeader'
 import { useServices } from '../../context/ServicesContext'
 import { useDraft } from '../../context/useDraft'
 import { useMembership } from '../../context/useMembership'
-import { TitledPanel } from './TitledPanel'
+import { SettingsGroup } from './SettingsGroup'
 
 const typedSettings = organisationSettings.extend({
     lostContactMin: z
@@ -67,7 +67,7 @@ export function OrganisationScreen(): ReactNode {
             }
         >
             <DiscardGuard when={draft.unsaved} />
-            <TitledPanel title={t('account.organisation.identity')}>
+            <SettingsGroup title={t('account.organisation.identity')}>
                 <TextField
                     control={draft.control}
                     name="name"
@@ -75,8 +75,8 @@ export function OrganisationScreen(): ReactNode {
                     hint={t('account.organisation.nameHint')}
                     autoCapitalize="words"
                 />
-            </TitledPanel>
-            <TitledPanel title={t('account.organisation.emergencies')}>
+            </SettingsGroup>
+            <SettingsGroup title={t('account.organisation.emergencies')}>
                 <TextField
                     control={draft.control}
                     name="emergencyNumber"
@@ -84,8 +84,8 @@ export function OrganisationScreen(): ReactNode {
                     hint={t('account.organisation.emergencyHint')}
                     inputMode="tel"
                 />
-            </TitledPanel>
-            <TitledPanel title={t('common.alertTypes.lost_contact')}>
+            </SettingsGroup>
+            <SettingsGroup title={t('common.alertTypes.lost_contact')}>
                 <TextField
                     control={draft.control}
                     name="lostContactMin"
@@ -96,7 +96,7 @@ export function OrganisationScreen(): ReactNode {
                     )}
                     inputMode="numeric"
                 />
-            </TitledPanel>
+            </SettingsGroup>
         </Page>
     )
 }

@@ -11,7 +11,7 @@ import { useServices } from '../../context/ServicesContext'
 import { useRead } from '../../context/useRead'
 import { AddPasskeyPrompt } from './AddPasskeyPrompt'
 import { PasskeyRow } from './PasskeyRow'
-import { TitledPanel } from './TitledPanel'
+import { SettingsGroup } from './SettingsGroup'
 
 export function PasskeySettings(): ReactNode {
     const { t } = useTranslation()
@@ -20,7 +20,7 @@ export function PasskeySettings(): ReactNode {
     const [isAdding, setIsAdding] = useState(false)
 
     return (
-        <TitledPanel title={t('account.passkeys.title')}>
+        <SettingsGroup title={t('account.passkeys.title')}>
             <Loaded from={reading}>
                 {({ passkeys }) => (
                     <View>
@@ -65,6 +65,6 @@ export function PasskeySettings(): ReactNode {
                     }}
                 />
             )}
-        </TitledPanel>
+        </SettingsGroup>
     )
 }

@@ -85,7 +85,7 @@ export function DrawnPatrol(): ReactNode {
                             patroller,
                             [9.3, 5.2],
                             [9.3, 9.3],
-                            [6, 9.3],
+                            [4.3, 9.3],
                         )}
                         fill="none"
                         stroke={muted}

@@ -31,7 +31,7 @@ function Poster(): ReactNode {
             <View className="flex-1">
                 <DrawnPatrol />
             </View>
-            <View className="max-w-xl gap-2 self-center pb-6">
+            <View className="max-w-lg gap-2 self-center pb-6">
                 <Words variant="headlineSmall" centred>
                     {t('auth.motto')}
                 </Words>

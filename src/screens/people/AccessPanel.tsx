@@ -10,7 +10,7 @@ import { ListRow } from '../../components/ListRow'
 import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
 import { useFormats } from '../../i18n/formats'
-import { TitledPanel } from '../account/TitledPanel'
+import { SettingsGroup } from '../account/SettingsGroup'
 import { DeactivatePrompt } from './DeactivatePrompt'
 import { ACCESS_EMBLEMS, accessOf } from './standing'
 
@@ -48,7 +48,7 @@ export function AccessPanel({ person }: AccessPanelProps): ReactNode {
     })
 
     return (
-        <TitledPanel title={t('people.access')}>
+        <SettingsGroup title={t('people.access')}>
             <ListRow
                 title={t(`people.standings.${standing}`)}
                 detail={<AccessHistory person={person} />}
@@ -97,6 +97,6 @@ export function AccessPanel({ person }: AccessPanelProps): ReactNode {
                     }}
                 />
             )}
-        </TitledPanel>
+        </SettingsGroup>
     )
 }

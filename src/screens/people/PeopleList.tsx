@@ -3,7 +3,6 @@ import type { Colleague } from '@wardline/domain/accounts/usersApi'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
-import { Searchbar } from 'react-native-paper'
 import { FigureCard } from '../../components/FigureCard'
 import { IconDisc, initialsOf } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
@@ -11,7 +10,7 @@ import { matchesSearch } from '../../components/matchesSearch'
 import { Placard } from '../../components/Placard'
 import { StatusChip } from '../../components/StatusChip'
 import { useMembership } from '../../context/useMembership'
-import { usePalette } from '../../theme/paperThemes'
+import { SearchField } from '../admin/parts/SearchField'
 import { ACCESS_EMBLEMS, accessOf } from './standing'
 
 interface PeopleListProps {
@@ -64,7 +63,6 @@ function PersonRow({
 
 export function PeopleList({ people, ...row }: PeopleListProps): ReactNode {
     const { t } = useTranslation()
-    const { raised } = usePalette()
     const [search, setSearch] = useState('')
     const current = people.filter(({ active }) => active)
     const former = people.filter(({ active }) => !active)
@@ -91,11 +89,10 @@ export function PeopleList({ people, ...row }: PeopleListProps): ReactNode {
                             .length,
                     }))}
                 />
-                <Searchbar
+                <SearchField
+                    label={t('people.search')}
                     value={search}
-                    placeholder={t('people.search')}
-                    style={{ backgroundColor: raised }}
-                    onChangeText={setSearch}
+                    onChange={setSearch}
                 />
             </View>
             <FlatList

@@ -7,7 +7,7 @@ import { useServices } from '../../context/ServicesContext'
 import { ContactRows } from '../account/ContactRows'
 import { Nameplate } from '../account/Nameplate'
 import { ProfileEditor } from '../account/ProfileEditor'
-import { TitledPanel } from '../account/TitledPanel'
+import { SettingsGroup } from '../account/SettingsGroup'
 import { AccessPanel } from './AccessPanel'
 import { RoleChoices } from './RoleChoices'
 import { RolePrompt } from './RolePrompt'
@@ -28,7 +28,7 @@ export function PersonDetail({ person }: PersonDetailProps): ReactNode {
             <View className="pb-2">
                 <Nameplate user={person} />
             </View>
-            <TitledPanel title={t('people.contact')}>
+            <SettingsGroup title={t('people.contact')}>
                 <ContactRows user={person} />
                 <ProfileEditor
                     label={t('people.editDetails')}
@@ -42,15 +42,15 @@ export function PersonDetail({ person }: PersonDetailProps): ReactNode {
                             .then(refreshStaff)
                     }
                 />
-            </TitledPanel>
-            <TitledPanel title={t('people.role')}>
+            </SettingsGroup>
+            <SettingsGroup title={t('people.role')}>
                 <RoleChoices
                     chosen={person.role}
                     onPick={(picked) => {
                         if (picked !== person.role) setNewRole(picked)
                     }}
                 />
-            </TitledPanel>
+            </SettingsGroup>
             <AccessPanel person={person} />
             {newRole && (
                 <RolePrompt

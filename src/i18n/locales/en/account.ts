@@ -10,7 +10,7 @@ export const account = {
     language: {
         title: 'Language',
         device: 'Device language',
-        hint: 'For this device, and for the e-mail that Wardline sends you.',
+        hint: 'For this device, and for the e-mail you get.',
     },
     notifications: {
         title: 'Notifications',

@@ -1,6 +1,6 @@
 export const auth = {
     title: 'Sign in',
-    hint: 'We will e-mail you a code. There is no password to remember.',
+    hint: 'No password: we will e-mail you a code.',
     motto: 'Every round walked. Every call answered.',
     mottoHint:
         'Checkpoints verified by tag, photo and position, with a live desk behind each patroller.',

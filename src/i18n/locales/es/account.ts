@@ -13,7 +13,7 @@ export const account: Translated<typeof english> = {
     },
     language: {
         title: 'Idioma',
-        device: 'Idioma del dispositivo',
+        device: 'Del dispositivo',
         hint: 'Para este dispositivo y para los correos que te envía Wardline.',
     },
     notifications: {

@@ -3,7 +3,7 @@ import type { auth as english } from '../en/auth'
 
 export const auth: Translated<typeof english> = {
     title: 'Inicia sesión',
-    hint: 'Te enviaremos un código por correo. No hay contraseña que recordar.',
+    hint: 'Sin contraseña: te enviamos un código.',
     motto: 'Cada ronda, hecha. Cada llamada, atendida.',
     mottoHint:
         'Puntos de control verificados por etiqueta, foto y posición, con una central en directo detrás de cada vigilante.',

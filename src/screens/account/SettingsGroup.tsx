@@ -3,12 +3,15 @@ import { View } from 'react-native'
 import { Panel } from '../../components/Panel'
 import { SectionTitle } from '../../components/SectionTitle'
 
-interface TitledPanelProps {
+interface SettingsGroupProps {
     readonly title: string
     readonly children: ReactNode
 }
 
-export function TitledPanel({ title, children }: TitledPanelProps): ReactNode {
+export function SettingsGroup({
+    title,
+    children,
+}: SettingsGroupProps): ReactNode {
     return (
         <View className="gap-2 pb-1">
             <SectionTitle>{title}</SectionTitle>

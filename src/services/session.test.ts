@@ -1,0 +1,102 @@
+import { expect, jest, test } from '@jest/globals'
+import { signInApi } from '@wardline/domain/accounts/signInApi'
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { SECOND } from '@wardline/domain/time/units'
+import { createSimulatedPhone } from '../../dev/app/phone/simulatedPhone'
+import { translator } from '../i18n/translator'
+import { userOf } from '../stores/sessionStore'
+import { sampleAccount } from '../test/samples'
+import { scriptedNetwork } from '../test/scriptedNetwork'
+import { testDevices } from '../test/testDevices'
+import { createCore } from './core'
+
+const account = sampleAccount('patroller')
+
+async function signedIn() {
+    jest.useFakeTimers()
+    const server = scriptedNetwork()
+    server.on(usersApi.changeProfile, ({ body }) => ({
+        ...account.membership?.user,
+        ...body,
+    }))
+    const phone = createSimulatedPhone()
+    const core = createCore(testDevices(server.network, phone))
+    await core.language.restore()
+    await core.session.begin({ token: 'token', account })
+    const languagesSent = async () => {
+        await jest.advanceTimersByTimeAsync(0)
+        return server.callsTo(usersApi.changeProfile).map(({ body }) => body)
+    }
+    return { ...core, server, phone, languagesSent }
+}
+
+test('a sign-in comes back with no connection, and outlasts a keychain that is locked at first', async () => {
+    const { devices } = await signedIn()
+    jest.spyOn(devices.tokenStore, 'read').mockRejectedValueOnce(
+        new Error('locked'),
+    )
+    const { session } = createCore(devices)
+
+    await Promise.all([
+        session.restore(),
+        jest.advanceTimersByTimeAsync(SECOND),
+    ])
+
+    expect(session.store.getState()).toEqual({
+        token: 'token',
+        account,
+        lapsed: false,
+    })
+})
+
+test('a slow read of the account undoes neither a later change nor a sign-out', async () => {
+    const { session, server, devices } = await signedIn()
+    server.on(
+        signInApi.me,
+        () => new Promise((resolve) => setTimeout(resolve, SECOND, account)),
+    )
+
+    await Promise.all([
+        session.refresh(),
+        session.changeProfile({ pushEnabled: false }),
+        jest.advanceTimersByTimeAsync(SECOND),
+    ])
+    expect(userOf(session.store.getState())?.pushEnabled).toBe(false)
+
+    await Promise.all([
+        session.refresh(),
+        session.end(),
+        jest.advanceTimersByTimeAsync(SECOND),
+    ])
+    expect(session.store.getState().account).toBeNull()
+    expect(await devices.storage.getAllKeys()).toEqual([])
+})
+
+test('a language chosen offline applies at once, reaches the server later, and outlasts a restart', async () => {
+    const { language, phone, devices, languagesSent } = await signedIn()
+    phone.setState({ airplane: true })
+
+    await language.choose('es')
+    expect(translator.t('common.save')).toBe('Guardar')
+    expect(await languagesSent()).toEqual([])
+    phone.setState({ airplane: false })
+    expect(await languagesSent()).toEqual([{ language: 'es' }])
+
+    await translator.changeLanguage('en')
+    await createCore(devices).language.restore()
+    expect(translator.language).toBe('es')
+})
+
+test('a language that another device chose is not overruled', async () => {
+    const { session, server, languagesSent } = await signedIn()
+    const { user, organisation } = account.membership!
+    server.on(signInApi.me, {
+        ...account,
+        membership: { organisation, user: { ...user, language: 'es' } },
+    })
+
+    await session.refresh()
+
+    expect(await languagesSent()).toEqual([])
+    expect(translator.language).toBe('en')
+})
