@@ -37,6 +37,8 @@ interface Scene extends Studio {
     readonly guard: Actor
     readonly round: Round
     readonly incident: Incident
+    /** The alerts that the desk has taken up. */
+    readonly attended: Set<string>
 }
 
 /** A wait of so many seconds, which differs from round to round, and is the same on every run. */
@@ -77,21 +79,25 @@ async function* attend(
     await operator.call(alertsApi.resolve, { params, body: { note, presses } })
 }
 
-/** Fires what is due, and has the desk take up each alert that this round has raised since that moment. */
-async function alertDesk(scene: Scene, since: number): Promise<void> {
+/** Fires what is due, and has the desk take up each new alert of this round. */
+async function alertDesk(scene: Scene): Promise<void> {
+    const { operator, round, incident, attended } = scene
     await scene.sweep()
-    const { resolution } = scene.incident
-    if (resolution === undefined) return
-    for (const alert of (await scene.operator.call(alertsApi.current)).alerts) {
-        if (alert.round?.id === scene.round.id && alert.receivedAt >= since)
-            scene.playback.add(attend(scene, alert, resolution))
+    if (incident.resolution === undefined) return
+    for (const alert of (await operator.call(alertsApi.current)).alerts) {
+        if (alert.round?.id !== round.id || attended.has(alert.id)) continue
+        attended.add(alert.id)
+        scene.playback.add(attend(scene, alert, incident.resolution))
     }
 }
 
+/** A message that gets no answer stays unread. */
 async function* converse(scene: Scene, lines: string[]): Story {
-    const params = { threadId: scene.round.id }
-    let [speaker, listener] = [scene.guard, scene.operator]
-    for (const body of lines) {
+    const { guard, operator, round } = scene
+    const params = { threadId: round.id }
+    for (const [turn, body] of lines.entries()) {
+        const [speaker, listener] =
+            turn % 2 === 0 ? [guard, operator] : [operator, guard]
         yield after(scene, 25, 60)
         const { id } = await speaker.call(messagesApi.send, {
             params,
@@ -102,18 +108,17 @@ async function* converse(scene: Scene, lines: string[]): Story {
                 params,
                 body: { messageId: id },
             })
-        ;[speaker, listener] = [listener, speaker]
     }
 }
 
 /** The phone goes on reporting while its guard stands still. */
 async function* linger(scene: Scene, here: Fix, until: number): Story {
-    const { guard, round, clock } = scene
+    const { guard, round } = scene
     for (let at = here.at; at < until;) {
-        at = Math.min(at + 3 * MINUTE, until)
+        at = Math.min(at + 2 * MINUTE, until)
         yield at
         await sendTrack(guard, round, [{ ...here, at }])
-        await alertDesk(scene, clock.now())
+        await alertDesk(scene)
     }
 }
 
@@ -122,8 +127,7 @@ async function* befall(
     { seq, checkpoint }: Visit,
     fix: Fix,
 ): Story {
-    const { guard, round, incident, playback, clock } = scene
-    const since = clock.now()
+    const { guard, round, incident, playback } = scene
     if (incident.wrongTag)
         await readWrongTag(guard, round, seq, { fix, tagUid: '04A27C5E916B80' })
     if (incident.sos) {
@@ -149,7 +153,7 @@ async function* befall(
         })
     }
     if (incident.talk) playback.add(converse(scene, incident.talk))
-    await alertDesk(scene, since)
+    await alertDesk(scene)
     yield* linger(
         scene,
         fix,
@@ -209,10 +213,16 @@ export async function* workRound(
         ({ name, status }) => name === planName && status === 'scheduled',
     )
     if (!round) throw new Error(`${guard.name} was given no ${planName}.`)
-    const scene = { ...studio, guard, round, incident }
+    const scene = {
+        ...studio,
+        guard,
+        round,
+        incident,
+        attended: new Set<string>(),
+    }
     if (incident.neverStarts ?? incident.offline) {
         yield round.windowEnd
-        await alertDesk(scene, round.windowEnd)
+        await alertDesk(scene)
         if (incident.neverStarts) return
         yield round.windowEnd + 18 * MINUTE
     }

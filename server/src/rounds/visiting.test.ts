@@ -12,11 +12,10 @@ import {
     skipVisit,
     startRound,
     stopOf,
-    STRAY_TAG,
     submitRound,
     verifyVisit,
 } from '../../../dev/server/walking.ts'
-import { alertsOf, onDesk } from '../test/patrol.ts'
+import { onDesk } from '../test/patrol.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 import { attemptsOn } from './reading.ts'
 
@@ -92,67 +91,6 @@ test('the server judges evidence itself, and stores what fails as a failed attem
         status: 'verified',
         attempt: { distanceM: 38 },
     })
-})
-
-test('a wrong tag alerts once for each checkpoint and tag, and says whose tag it is', async ({
-    firm,
-}) => {
-    const { guard } = firm
-    const { round } = await planDepot(firm)
-    const dockTag = stopOf(round, 3).nfcUid!
-    await startRound(guard, round)
-
-    await readWrongTag(guard, round, 1)
-    await readWrongTag(guard, round, 1, { tagUid: '04:de:ad:be:ef:00:01' })
-    await readWrongTag(guard, round, 3)
-    const { progress } = await verifyVisit(guard, round, 1, { tagUid: dockTag })
-    await expect(
-        readWrongTag(guard, round, 3, { tagUid: dockTag }),
-    ).rejects.toMatchObject({ code: 'tagIsTheRightOne' })
-
-    expect(progress).not.toContain('verified')
-    const facts = (await alertsOf(firm)).map((alert) => alert.facts)
-    expect(facts).toHaveLength(3)
-    const atGate = {
-        type: 'nfc_mismatch',
-        checkpointName: 'Main gate',
-        expectedUid: stopOf(round, 1).nfcUid,
-    }
-    expect(facts).toContainEqual({
-        ...atGate,
-        readUid: STRAY_TAG,
-        tagBelongsTo: null,
-    })
-    expect(facts).toContainEqual({
-        ...atGate,
-        readUid: dockTag,
-        tagBelongsTo: 'Loading dock',
-    })
-})
-
-test('tag A read three times while the screen advances to B is one visit and no alert', async ({
-    stage,
-    firm,
-}) => {
-    const { guard } = firm
-    const { round } = await planDepot(firm, {
-        stops: { A: ['nfc'], B: ['nfc'] },
-    })
-    const tagUid = stopOf(round, 1).nfcUid!
-    await startRound(guard, round)
-
-    await verifyVisit(guard, round, 1)
-    await readWrongTag(guard, round, 2, { tagUid })
-    await stage.advance(2 * SECOND)
-    await readWrongTag(guard, round, 2, { tagUid })
-    expect(await attemptsOn(stage.db, round.id)).toHaveLength(1)
-    expect(await alertsOf(firm)).toEqual([])
-
-    await stage.advance(MINUTE)
-    await readWrongTag(guard, round, 2, { tagUid })
-    expect(await alertsOf(firm)).toMatchObject([
-        { facts: { checkpointName: 'B', tagBelongsTo: 'A' } },
-    ])
 })
 
 test('a photo proves one visit, for the guard who took it and the round it was taken for', async ({

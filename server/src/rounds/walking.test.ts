@@ -18,6 +18,7 @@ import {
     timelineOf,
 } from '../test/patrol.ts'
 import { test } from '../test/scenario.ts'
+import { countLiveRounds } from './access.ts'
 import { attemptsOn } from './reading.ts'
 
 test('Start is refused outside the window', async ({ stage, firm }) => {
@@ -34,6 +35,7 @@ test('Start is refused outside the window', async ({ stage, firm }) => {
 })
 
 test('a guard has one round in progress, even when two Starts race', async ({
+    stage,
     firm,
 }) => {
     const rounds = [
@@ -46,6 +48,11 @@ test('a guard has one round in progress, even when two Starts race', async ({
     expect(results.filter(({ status }) => status === 'rejected')).toMatchObject(
         [{ reason: { code: 'anotherRoundInProgress' } }],
     )
+    const orgId = firm.organisation.id
+    expect(await countLiveRounds(stage.db, { orgId })).toBe(1)
+    expect(
+        await countLiveRounds(stage.db, { orgId, userId: firm.admin.id }),
+    ).toBe(0)
 })
 
 test('evidence sent while its Start stood refused counts once the Start is retried', async ({
