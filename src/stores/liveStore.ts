@@ -43,11 +43,24 @@ export function isFull(unresolved: readonly Alert[]): boolean {
     )
 }
 
-function rankOf(alert: Alert): number {
-    return (isEmergency(alert) ? 0 : 2) + (alert.status === 'open' ? 0 : 1)
+/** Someone may be in danger. */
+export function isGrave({ facts: { type } }: Alert): boolean {
+    return (
+        type === 'emergency' ||
+        type === 'high_occurrence' ||
+        type === 'lost_contact'
+    )
 }
 
-/** Emergencies first, the longest waiting on top. Then routine alerts, the newest on top. Open ones lead both. */
+function rankOf(alert: Alert): number {
+    return (
+        (isEmergency(alert) ? 0 : 4) +
+        (alert.status === 'open' ? 0 : 2) +
+        (isGrave(alert) ? 0 : 1)
+    )
+}
+
+/** Emergencies first, the longest waiting on top. Then routine alerts, the grave and the new on top. Open ones lead both. */
 export function unresolvedIn(alerts: AlertsById): Alert[] {
     return Object.values(alerts)
         .filter(({ status }) => status !== 'resolved')

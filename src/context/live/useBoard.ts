@@ -1,4 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import type { Position } from '@wardline/domain/geo/position'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { SECOND } from '@wardline/domain/time/units'
@@ -8,6 +10,7 @@ import { useStore } from 'zustand'
 import type { Reading } from '../../components/Loaded'
 import { type WatchedRound, watchRounds } from '../../services/live/roundPulse'
 import type { PositionsByRound } from '../../stores/boardStore'
+import { needsHelp } from '../../stores/liveStore'
 import { useServices } from '../ServicesContext'
 import { useNow } from '../useNow'
 import { useUnresolved } from './useAlerts'
@@ -56,4 +59,10 @@ export function useRoundIfAny(roundId = ''): Round | undefined {
         params: { roundId },
     })
     return useQuery({ ...options, enabled: roundId !== '' }).data
+}
+
+/** An SOS that came with no position is placed by its round's last track point, until it has one. */
+export function useAlertPosition(alert: Alert): Position | undefined {
+    const tracked = usePosition(alert.round?.id ?? '')
+    return alert.position ?? (needsHelp(alert) ? tracked : undefined)
 }

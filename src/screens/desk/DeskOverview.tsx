@@ -1,25 +1,23 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, View } from 'react-native'
+import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { FigureCard } from '../../components/FigureCard'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { Loaded } from '../../components/Loaded'
-import { Notice } from '../../components/Notice'
 import { Placard } from '../../components/Placard'
 import { SectionTitle } from '../../components/SectionTitle'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { useWaitingAlerts } from '../../context/live/useAlerts'
 import { useBoard, useChosenSite } from '../../context/live/useBoard'
 import type { Subject } from '../../stores/focusStore'
-import { useWide } from '../../theme/useWide'
 import { AlertRow } from '../alerts/AlertRow'
 import { WatchedRoundCard } from './rounds/WatchedRoundCard'
 import { SiteFilter } from './SiteFilter'
 
-const ALERTS_SHOWN = 5
+const ALERTS_SHOWN = 4
 const ROUNDS_SHOWN = 10
 
 interface DeskOverviewProps {
@@ -62,7 +60,6 @@ export function DeskOverview({
     onOpen,
 }: DeskOverviewProps): ReactNode {
     const { t } = useTranslation()
-    const isHandheld = !useWide() || Platform.OS !== 'web'
     const board = useBoard(useChosenSite())
     const waiting = useWaitingAlerts()
     const alerts = waiting.data ?? []
@@ -129,13 +126,7 @@ export function DeskOverview({
                     />
                 )}
             </View>
-            {isHandheld && (
-                <Notice
-                    icon="cellphone-sound"
-                    tone="neutral"
-                    text={t('desk.stayOpen')}
-                />
-            )}
+
             <SectionTitle>{t('desk.inProgress')}</SectionTitle>
             <Loaded from={{ ...board, data: walking }}>
                 {(rounds) => (

@@ -1,10 +1,12 @@
 import { router } from 'expo-router'
 import { type ReactNode, useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { useStore } from 'zustand'
+import { Glyph } from '../../components/Glyph'
 import { IconAction } from '../../components/IconAction'
 import { Page } from '../../components/shell/Page'
+import { Words } from '../../components/Words'
 import { useChosenSite } from '../../context/live/useBoard'
 import { useServices } from '../../context/ServicesContext'
 import type { Subject } from '../../stores/focusStore'
@@ -26,9 +28,21 @@ function openPage({ kind, id }: Subject): void {
     router.push(`/${kind}/${id}`)
 }
 
+function StayOpenHint(): ReactNode {
+    const { t } = useTranslation()
+    return (
+        <View className="flex-row items-center gap-2 px-gutter pb-2">
+            <Glyph name="cellphone-sound" size={16} />
+            <Words variant="bodySmall" tone="neutral" style={{ flex: 1 }}>
+                {t('desk.stayOpen')}
+            </Words>
+        </View>
+    )
+}
+
 function PhoneDesk({ subject }: DeskProps): ReactNode {
     const { t } = useTranslation()
-    const { raised } = usePalette()
+    const { card, hairline } = usePalette()
     const alert = useStore(
         useServices().live.store,
         ({ alerts }) => alerts[subject?.id ?? ''],
@@ -42,6 +56,7 @@ function PhoneDesk({ subject }: DeskProps): ReactNode {
             title={t('common.places.desk')}
             actions={<SoundChip />}
         >
+            <StayOpenHint />
             <View className="flex-1">
                 <WatchMap
                     alert={alert?.status === 'resolved' ? undefined : alert}
@@ -50,8 +65,8 @@ function PhoneDesk({ subject }: DeskProps): ReactNode {
                     onOpen={openPage}
                 />
                 <View
-                    className="absolute right-3 top-3 rounded-2xl"
-                    style={{ backgroundColor: raised }}
+                    className="absolute right-3 top-3 rounded-2xl border"
+                    style={{ backgroundColor: card, borderColor: hairline }}
                 >
                     <IconAction
                         icon={isEnlarged ? 'arrow-collapse' : 'arrow-expand'}
@@ -110,6 +125,7 @@ function MonitorDesk({ subject }: DeskProps): ReactNode {
                         </>
                     }
                 >
+                    {Platform.OS !== 'web' && <StayOpenHint />}
                     <DeskOverview
                         selectedId={subject?.id}
                         onOpen={focus.show}

@@ -2,6 +2,7 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import type { CallParts, Endpoint } from '@wardline/domain/api/endpoint'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
+import { sitesApi } from '@wardline/domain/sites/api'
 import { SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import type { Core } from '../core'
@@ -19,6 +20,7 @@ const ALL_THAT_IS_LIVE = [
     ...ALERT_LISTS,
     roundsApi.read,
     trackingApi.read,
+    sitesApi.list,
     alertsApi.read,
 ]
 
@@ -64,7 +66,7 @@ export function keepReadsFresh(
         else if (frame.type === 'round.updated')
             outdate(ROUND_LISTS, frame.round.id)
         else if (frame.type === 'rounds.changed')
-            outdate([...ROUND_LISTS, roundsApi.read])
+            outdate([...ROUND_LISTS, roundsApi.read, sitesApi.list])
         else if (frame.type === 'thread.changed') outdate(THREADS)
         if (frame.type === 'snapshot' || frame.type === 'account.changed')
             void session.refresh()

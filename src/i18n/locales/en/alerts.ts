@@ -52,8 +52,8 @@ export const alerts = {
         noMatchTitle: 'No alerts match',
         noMatchHint: 'Try another type or status.',
         clearFilters: 'Clear the filters',
-        chooseTitle: 'Choose an alert',
-        chooseHint: 'Its evidence and timeline open here.',
+        chooseTitle: 'No alert to show',
+        chooseHint: 'An alert’s evidence and timeline open here.',
     },
     several: {
         begin: 'Select several',
@@ -82,6 +82,7 @@ export const alerts = {
         messageName: 'Message {{name}}',
         messagePatroller: 'Message patroller',
         addNote: 'Add a note',
+        stillOnIt: 'Still on it',
         openRound: 'Open the round',
         notAcknowledged: 'Not acknowledged. {{reason}}',
         couldNotCall:
@@ -116,7 +117,7 @@ export const alerts = {
         mistake:
             '{{name}} says it was sent by mistake. Check with them before you resolve it.',
         reminder:
-            'Nothing has been noted for 10 minutes. Add a note, or resolve it.',
+            'Nothing has been noted for {{minutes}} minutes. Add a note, or resolve it.',
         noPositionHint: 'It appears here as soon as the phone finds one.',
         accuracy: '±{{distance}}',
         updated: 'updated {{ago}}',

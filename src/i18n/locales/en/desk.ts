@@ -30,13 +30,15 @@ export const desk = {
     sound: {
         on: 'Sound on',
         off: 'Sound off',
-        blocked: 'Sound is blocked, so an emergency would not be heard.',
+        blocked: 'Sound is blocked.',
+        blockedHint: 'An emergency would not be heard.',
         unblock: 'Turn sound on',
         test: 'Sound on. Press to test it',
         tested: 'If you heard no chime, turn the volume up',
     },
-    stayOpen:
-        'Keep Wardline open with the volume up. A locked phone cannot ring for an emergency.',
+    stayOpen: 'Keep Wardline open. A locked phone cannot ring.',
+    noSites: 'No sites yet',
+    noSitesHint: 'The map fills in once an administrator adds one.',
     lapsed: {
         title: 'This desk is signed out',
         hint: 'No emergency can reach it until someone signs in.',
@@ -92,8 +94,8 @@ export const desk = {
         emptyTitle: 'No rounds right now',
         emptyHint:
             'Rounds appear here as they come due. An administrator plans them.',
-        chooseTitle: 'Choose a round',
-        chooseHint: 'Its live progress opens here.',
+        chooseTitle: 'No round to show',
+        chooseHint: 'A round’s live progress opens here.',
     },
     round: {
         pageTitle: 'Round',

@@ -56,8 +56,8 @@ export const alerts: Translated<typeof english> = {
         noMatchTitle: 'Ninguna alerta coincide',
         noMatchHint: 'Prueba con otro tipo o estado.',
         clearFilters: 'Quitar los filtros',
-        chooseTitle: 'Elige una alerta',
-        chooseHint: 'Sus pruebas y su cronología se abren aquí.',
+        chooseTitle: 'Ninguna alerta que mostrar',
+        chooseHint: 'Las pruebas y la cronología de una alerta se abren aquí.',
     },
     several: {
         begin: 'Seleccionar varias',
@@ -86,6 +86,7 @@ export const alerts: Translated<typeof english> = {
         messageName: 'Escribir a {{name}}',
         messagePatroller: 'Escribir al vigilante',
         addNote: 'Añadir una nota',
+        stillOnIt: 'Sigo en ello',
         openRound: 'Abrir la ronda',
         notAcknowledged: 'No se ha atendido. {{reason}}',
         couldNotCall:
@@ -120,7 +121,7 @@ export const alerts: Translated<typeof english> = {
         mistake:
             '{{name}} dice que la envió por error. Confírmalo antes de resolverla.',
         reminder:
-            'No se ha anotado nada en 10 minutos. Añade una nota o resuélvela.',
+            'No se ha anotado nada en {{minutes}} minutos. Añade una nota o resuélvela.',
         noPositionHint: 'Aparecerá aquí en cuanto el teléfono la obtenga.',
         accuracy: '±{{distance}}',
         updated: 'actualizada {{ago}}',

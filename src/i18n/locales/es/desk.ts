@@ -35,13 +35,15 @@ export const desk: Translated<typeof english> = {
     sound: {
         on: 'Con sonido',
         off: 'Sin sonido',
-        blocked: 'El sonido está bloqueado: una emergencia no se oiría.',
+        blocked: 'El sonido está bloqueado.',
+        blockedHint: 'Una emergencia no se oiría.',
         unblock: 'Activar sonido',
         test: 'Con sonido. Pulsa para probarlo',
         tested: 'Si no has oído el aviso, sube el volumen',
     },
-    stayOpen:
-        'Mantén Wardline abierto y con volumen. Un teléfono bloqueado no puede sonar por una emergencia.',
+    stayOpen: 'Mantén Wardline abierto. Un teléfono bloqueado no suena.',
+    noSites: 'Aún no hay recintos',
+    noSitesHint: 'El mapa aparece cuando un administrador añade uno.',
     lapsed: {
         title: 'Se ha cerrado la sesión de este puesto',
         hint: 'No le llegará ninguna emergencia hasta que alguien inicie sesión.',
@@ -97,8 +99,8 @@ export const desk: Translated<typeof english> = {
         emptyTitle: 'Ahora no hay rondas',
         emptyHint:
             'Las rondas aparecen aquí cuando se acerca su hora. Las planifica un administrador.',
-        chooseTitle: 'Elige una ronda',
-        chooseHint: 'Su progreso en vivo se abre aquí.',
+        chooseTitle: 'Ninguna ronda que mostrar',
+        chooseHint: 'El progreso en vivo de una ronda se abre aquí.',
     },
     round: {
         pageTitle: 'Ronda',

@@ -1,5 +1,7 @@
+import { REMIND_AFTER } from '@wardline/domain/alerts/escalation'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
+import { MINUTE } from '@wardline/domain/time/units'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -12,6 +14,8 @@ import { IconDisc, initialsOf } from '../../../components/IconDisc'
 import { Notice } from '../../../components/Notice'
 import { countDone } from '../../../components/ProgressStrip'
 import { Words } from '../../../components/Words'
+import { useAcknowledge } from '../../../context/live/useAcknowledge'
+import { useMembership } from '../../../context/useMembership'
 import {
     alertSentence,
     alertTitle,
@@ -41,6 +45,28 @@ function Ownership({
                 deed.by
                     ? t(`alerts.file.${status}By`, { name: deed.by.name, time })
                     : t('alerts.file.resolvedItself', { time })
+            }
+        />
+    )
+}
+
+/** Its owner answers a reminder by acknowledging again, and anyone else with a note. */
+function Reminder({ alert }: { readonly alert: Alert }): ReactNode {
+    const { t } = useTranslation()
+    const { acknowledge } = useAcknowledge(alert.id)
+    const isOwner = useMembership().user.id === alert.acknowledged?.by.id
+    return (
+        <Notice
+            icon="bell-ring-outline"
+            tone="warn"
+            text={t('alerts.file.reminder', { minutes: REMIND_AFTER / MINUTE })}
+            action={
+                isOwner
+                    ? {
+                          label: t('alerts.actions.stillOnIt'),
+                          onPress: acknowledge,
+                      }
+                    : undefined
             }
         />
     )
@@ -110,13 +136,7 @@ export function AlertHead({
                     text={t('alerts.file.mistake', { name })}
                 />
             )}
-            {needsHelp(alert) && alert.reminding && (
-                <Notice
-                    icon="bell-ring-outline"
-                    tone="warn"
-                    text={t('alerts.file.reminder')}
-                />
-            )}
+            {needsHelp(alert) && alert.reminding && <Reminder alert={alert} />}
             {late ? <Notice {...SYNCED_LATE_EMBLEM} text={late} /> : null}
         </>
     )

@@ -9,7 +9,7 @@ import { Words } from '../../../components/Words'
 import { useAcknowledge } from '../../../context/live/useAcknowledge'
 import { useAlert } from '../../../context/live/useAlerts'
 import { useRoundIfAny } from '../../../context/live/useBoard'
-import { isEmergency, needsHelp } from '../../../stores/liveStore'
+import { isEmergency, isGrave, needsHelp } from '../../../stores/liveStore'
 import { WatchMap } from '../../desk/map/WatchMap'
 import { MapAndPanel, type MapPlace } from '../../desk/MapAndPanel'
 import { PendingPanel } from '../../desk/PendingPanel'
@@ -108,11 +108,8 @@ export function AlertPanel({
     if (!alert) return <PendingPanel reading={file} onClose={onClose} />
 
     const isUnresolved = alert.status !== 'resolved'
-    const isGrave =
-        isEmergency(alert) ||
-        alert.facts.type === 'high_occurrence' ||
-        alert.facts.type === 'lost_contact'
-    const instructions = isGrave && isUnresolved && file.data?.siteInstructions
+    const instructions =
+        isGrave(alert) && isUnresolved && file.data?.siteInstructions
     const hasMap =
         mapPlace === 'beside' || alert.position !== null || alert.round !== null
 
@@ -156,12 +153,8 @@ export function AlertPanel({
                     <Words selectable>{instructions}</Words>
                 </View>
             ) : null}
-            {needsHelp(alert) && alert.position && (
-                <NearestPatrollers
-                    to={alert.position}
-                    exceptId={alert.patroller?.id}
-                    onMessage={message}
-                />
+            {needsHelp(alert) && (
+                <NearestPatrollers alert={alert} onMessage={message} />
             )}
             <SectionTitle>{t('alerts.file.timeline')}</SectionTitle>
             <Loaded from={file}>

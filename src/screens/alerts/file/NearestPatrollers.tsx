@@ -1,6 +1,6 @@
 import { usersApi } from '@wardline/domain/accounts/usersApi'
+import type { Alert } from '@wardline/domain/alerts/schemas'
 import { metresBetween } from '@wardline/domain/geo/distance'
-import type { Point } from '@wardline/domain/geo/position'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -8,7 +8,11 @@ import { IconAction } from '../../../components/IconAction'
 import { IconDisc, initialsOf } from '../../../components/IconDisc'
 import { SectionTitle } from '../../../components/SectionTitle'
 import { Words } from '../../../components/Words'
-import { useBoard, usePositions } from '../../../context/live/useBoard'
+import {
+    useAlertPosition,
+    useBoard,
+    usePositions,
+} from '../../../context/live/useBoard'
 import { useRead } from '../../../context/useRead'
 import { useFormats } from '../../../i18n/formats'
 import { Elapsed } from '../../desk/Elapsed'
@@ -18,15 +22,12 @@ import { useDial } from './useDial'
 const SHOWN = 3
 
 interface NearestPatrollersProps {
-    readonly to: Point
-    /** The one who is calling for help. */
-    readonly exceptId: string | undefined
+    readonly alert: Alert
     readonly onMessage: (correspondent: Correspondent) => void
 }
 
 export function NearestPatrollers({
-    to,
-    exceptId,
+    alert,
     onMessage,
 }: NearestPatrollersProps): ReactNode {
     const { t } = useTranslation()
@@ -35,7 +36,8 @@ export function NearestPatrollers({
     const users = useRead(usersApi.list).data?.users
     const positions = usePositions()
     const rounds = useBoard().data
-    if (!rounds) return null
+    const to = useAlertPosition(alert)
+    if (!rounds || !to) return null
 
     const nearest = rounds
         .flatMap(({ round: { id, status, patroller } }) => {
@@ -43,7 +45,7 @@ export function NearestPatrollers({
             if (
                 !position ||
                 !patroller ||
-                patroller.id === exceptId ||
+                patroller.id === alert.patroller?.id ||
                 status !== 'in_progress'
             )
                 return []

@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { Glyph, type GlyphName } from '../../../components/Glyph'
 import { IconAction } from '../../../components/IconAction'
 import { Words } from '../../../components/Words'
+import { useAlertPosition } from '../../../context/live/useBoard'
 import { useServices } from '../../../context/ServicesContext'
 import { useNow } from '../../../context/useNow'
 import { patrollerName } from '../../../i18n/alertSentence'
@@ -88,7 +89,8 @@ interface ParticularsProps {
 export function Particulars({ alert, file }: ParticularsProps): ReactNode {
     const { t } = useTranslation()
     const { coordinates, distance, dayAndTime } = useFormats()
-    const { position, site } = alert
+    const position = useAlertPosition(alert)
+    const { site } = alert
     const isCall = needsHelp(alert)
     const name = patrollerName(t, alert)
     const phone = file?.patrollerPhone

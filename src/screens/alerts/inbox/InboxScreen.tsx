@@ -124,6 +124,8 @@ export function InboxScreen(): ReactNode {
         filter.status === undefined ||
         filter.status === 'resolved'
     const whenEmpty = <NoAlerts filter={filter} onChange={setFilter} />
+    const [mostPressing] = matching
+    if (openId === null && mostPressing) setOpenId(mostPressing.id)
 
     function open(alertId: string): void {
         if (isWide) setOpenId(alertId)

@@ -2,9 +2,11 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sitesApi } from '@wardline/domain/sites/api'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { sceneOfRound } from '../../../components/map/roundScene'
 import { joinScenes, type MapMarker } from '../../../components/map/scene'
 import { SiteMap } from '../../../components/map/SiteMap'
+import { Placard } from '../../../components/Placard'
 import { useUnresolved } from '../../../context/live/useAlerts'
 import {
     useBoard,
@@ -17,7 +19,10 @@ import { useRead } from '../../../context/useRead'
 import { useFormats } from '../../../i18n/formats'
 import type { Subject } from '../../../stores/focusStore'
 import { isEmergency, needsHelp } from '../../../stores/liveStore'
+import { usePalette } from '../../../theme/paperThemes'
 import { patrollerMarkers, sceneOfAlerts } from './liveScene'
+
+const MOST_SITE_PINS = 100
 
 interface WatchMapProps {
     readonly alert?: Alert
@@ -43,7 +48,9 @@ export function WatchMap({
     const roundId = given.roundId ?? alert?.round?.id ?? ''
     const subjectId = alert?.id ?? roundId
     const round = useRoundIfAny(roundId)
-    const sites = (useRead(sitesApi.list).data?.sites ?? []).filter(
+    const { page } = usePalette()
+    const siteList = useRead(sitesApi.list).data
+    const sites = (siteList?.sites ?? []).filter(
         ({ id }) => !siteId || id === siteId,
     )
     const board = useBoard().data ?? []
@@ -80,7 +87,7 @@ export function WatchMap({
         ...live.markers.filter(({ id }) => id === subjectId || id === roundId),
     ].map(({ point }) => point)
     // With nobody out, the sites keep the map from being blank.
-    const sitePins = sites.map((site): MapMarker => ({
+    const sitePins = sites.slice(0, MOST_SITE_PINS).map((site): MapMarker => ({
         id: site.id,
         point: site,
         kind: 'pin',
@@ -97,11 +104,27 @@ export function WatchMap({
         else if (roundId) onOpen?.({ kind: 'round', id: roundId })
     }
 
+    const scene = joinScenes(ofRound, live, {
+        markers: isBlank ? sitePins : [],
+    })
+    if (scene.markers.length === 0 && isBlank && siteList)
+        return (
+            <View
+                className="flex-1 overflow-hidden"
+                style={{ backgroundColor: page }}
+            >
+                <Placard
+                    icon="map-marker-off-outline"
+                    tone="neutral"
+                    title={t('desk.noSites')}
+                    hint={t('desk.noSitesHint')}
+                />
+            </View>
+        )
+
     return (
         <SiteMap
-            scene={joinScenes(ofRound, live, {
-                markers: isBlank ? sitePins : [],
-            })}
+            scene={scene}
             fitKey={`${subjectId} ${siteId ?? ''}`}
             focus={focus}
             caption={

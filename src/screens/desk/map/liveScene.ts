@@ -23,14 +23,17 @@ export interface Lettering {
     readonly now: number
 }
 
+/** A stale marker gives up the surname, so that a long name cannot push its age out of the label. */
 function labelOf(
     { t, formats, now }: Lettering,
     name: string,
     seenAt: number,
 ): string {
-    return now - seenAt > STALE_AFTER
-        ? t('desk.markers.stale', { name, ago: formats.ago(now - seenAt) })
-        : name
+    if (now - seenAt <= STALE_AFTER) return name
+    return t('desk.markers.stale', {
+        name: name.split(' ', 1).join(''),
+        ago: formats.ago(now - seenAt),
+    })
 }
 
 /** A marker has the id of its round. Whoever has an emergency on the map is shown by that alone. */

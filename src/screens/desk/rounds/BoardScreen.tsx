@@ -61,6 +61,8 @@ export function BoardScreen(): ReactNode {
     const isWide = useWide()
     const mapPlace = useRoomy() ? 'beside' : 'within'
     const [openId, setOpenId] = useState<string | null>(null)
+    const [mostUrgent] = board.data ?? []
+    if (openId === null && mostUrgent) setOpenId(mostUrgent.round.id)
 
     function open(roundId: string): void {
         if (isWide) setOpenId(roundId)

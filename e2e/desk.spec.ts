@@ -1,0 +1,245 @@
+import { expect, type Page } from '@playwright/test'
+import { alertsApi } from '@wardline/domain/alerts/api'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { pointFrom } from '@wardline/domain/geo/distance'
+import { messagesApi } from '@wardline/domain/messages/api'
+import { MINUTE } from '@wardline/domain/time/units'
+import { planDepot } from '../dev/server/depot.ts'
+import { fixAt, startRound, stopOf } from '../dev/server/walking.ts'
+import {
+    acknowledgeButton,
+    alertPanel,
+    banner,
+    openDesk,
+    pressSos,
+    ringing,
+} from './support/desk.ts'
+import { heard, listen } from './support/sound.ts'
+import { sendByKeyboard } from './support/sos.ts'
+import { PHONE, test } from './support/test.ts'
+
+const tag = '@desk'
+const resolveButton = (page: Page) =>
+    page.getByRole('dialog').getByRole('button', { name: 'Resolve' })
+
+async function beginResolving(page: Page, note: string) {
+    await page.getByRole('button', { name: 'Resolve with a note' }).click()
+    await page.getByLabel('What was done').fill(note)
+}
+
+test(
+    'two desks ring for a guard, and one press stops both and tells the guard',
+    { tag },
+    async ({ firm, open }) => {
+        const monitor = await openDesk(open, firm.operator)
+        const pocket = await openDesk(open, firm.admin, {
+            address: '/people',
+            viewport: PHONE,
+        })
+        const guard = await open(firm.guard, {
+            address: '/patrol/sos',
+            before: listen,
+        })
+
+        await sendByKeyboard(guard)
+
+        for (const desk of [monitor, pocket]) {
+            await expect(banner(desk)).toContainText(
+                'Emergency: Amara Osei needs help',
+            )
+            await expect(desk).toHaveTitle('Emergency: Amara Osei needs help')
+            await expect.poll(ringing(desk)).toBe(true)
+        }
+        await expect(guard.getByText('Showing on 2 desks')).toBeVisible()
+
+        await acknowledgeButton(pocket).click()
+
+        for (const desk of [monitor, pocket]) {
+            await expect(banner(desk)).toContainText(
+                'Helen Marsh is helping Amara Osei',
+            )
+            await expect.poll(ringing(desk)).toBe(false)
+            await expect(desk).not.toHaveTitle(/Emergency/)
+        }
+        await expect(
+            guard.getByRole('heading', { name: 'Help acknowledged' }),
+        ).toBeVisible()
+
+        await banner(pocket).getByRole('button').click()
+        await beginResolving(pocket, 'The mobile unit is with her.')
+        await resolveButton(pocket).click()
+
+        await expect(banner(monitor)).toBeHidden()
+        await expect(alertPanel(monitor)).toContainText(
+            'The mobile unit is with her.',
+        )
+        await expect(
+            guard.getByRole('heading', { name: 'Emergency resolved' }),
+        ).toBeVisible()
+        expect(heard(guard)).toEqual({ ringing: false, chimes: 0 })
+    },
+)
+
+test(
+    'the panel follows a moving emergency, takes messages and notes, and reminds a desk that leaves it',
+    { tag },
+    async ({ firm, stage, open, passTime }) => {
+        const { round } = await planDepot(firm)
+        await startRound(firm.guard, round)
+        const desk = await openDesk(open, firm.operator)
+        const panel = alertPanel(desk)
+        const press = firm.guard.stamp()
+
+        await pressSos(firm.guard, {
+            ...press,
+            roundId: round.id,
+            note: 'Dock door forced',
+            from: pointFrom(stopOf(round, 3), 60, 45),
+        })
+        await expect(banner(desk)).toContainText(
+            'Harbour Depot, 60 m north-east of Loading dock',
+        )
+        await expect(panel).toContainText('“Dock door forced”')
+        await expect(panel).toContainText('send the mobile unit to gate B')
+        await expect(
+            desk.getByRole('button', {
+                name: 'Emergency: Amara Osei',
+                exact: true,
+            }),
+        ).toBeVisible()
+
+        await firm.guard.call(sosApi.locate, {
+            params: { pressId: press.clientId },
+            body: { fix: fixAt(stopOf(round, 3), stage.clock.now()) },
+        })
+        await expect(banner(desk)).toContainText(
+            'Harbour Depot, at Loading dock',
+        )
+
+        await panel.getByRole('button', { name: 'Acknowledge' }).click()
+        await panel.getByRole('button', { name: 'Message patroller' }).click()
+        await panel.getByRole('textbox').fill('Police are two minutes away')
+        await panel.getByRole('button', { name: 'Send', exact: true }).click()
+        await expect
+            .poll(() => firm.guard.call(messagesApi.unread))
+            .toEqual({ unread: 1 })
+        await panel.getByRole('button', { name: 'Leave the messages' }).click()
+
+        await passTime(10 * MINUTE)
+        await expect(banner(desk)).toContainText(
+            'Still unresolved: the emergency of Amara Osei',
+        )
+        await expect(desk).toHaveTitle(/Still unresolved/)
+        await panel.getByRole('button', { name: 'Still on it' }).click()
+        await expect(banner(desk)).toContainText(
+            'Tomas Reid is helping Amara Osei',
+        )
+
+        await panel.getByRole('button', { name: 'Add a note' }).click()
+        await desk.getByLabel('Note', { exact: true }).fill('Police log 4471')
+        await desk.getByRole('button', { name: 'Save' }).click()
+        await expect(panel).toContainText(
+            /Note by Tomas Reid\s*Police log 4471/,
+        )
+    },
+)
+
+test(
+    'a new press while the resolve note is being typed refuses Resolve, rings, and keeps the note',
+    { tag },
+    async ({ firm, open }) => {
+        const desk = await openDesk(open, firm.operator)
+        const press = firm.guard.stamp()
+        const { id } = await pressSos(firm.guard, press)
+        const stored = async () =>
+            (
+                await firm.operator.call(alertsApi.read, {
+                    params: { alertId: id },
+                })
+            ).alert
+        await firm.guard.call(sosApi.mistake, {
+            params: { pressId: press.clientId },
+            body: firm.guard.stamp(),
+        })
+        await expect(banner(desk)).toContainText('Sent by mistake')
+        await acknowledgeButton(desk).click()
+        await expect(banner(desk)).toContainText('is helping')
+        await beginResolving(desk, 'Pressed in a pocket.')
+
+        await pressSos(firm.guard)
+        await resolveButton(desk).click()
+
+        await expect(
+            desk.getByText('Not resolved. Amara Osei pressed SOS again'),
+        ).toBeVisible()
+        await expect(desk.getByLabel('What was done')).toHaveValue(
+            'Pressed in a pocket.',
+        )
+        await expect(banner(desk)).toContainText('Pressed 2 times')
+        await expect(banner(desk)).not.toContainText('Sent by mistake')
+        await expect.poll(ringing(desk)).toBe(true)
+        expect((await stored()).status).toBe('open')
+
+        await acknowledgeButton(desk).click()
+        await expect(
+            desk.getByText('Tomas Reid has acknowledged it'),
+        ).toBeVisible()
+        await resolveButton(desk).click()
+        await expect(banner(desk)).toBeHidden()
+        expect((await stored()).resolved?.note).toBe('Pressed in a pocket.')
+    },
+)
+
+test(
+    "another guard's emergency stacks and rings at once, and takes the panel when the typing is over",
+    { tag },
+    async ({ firm, open }) => {
+        const desk = await openDesk(open, firm.operator)
+        await pressSos(firm.guard)
+        await acknowledgeButton(desk).click()
+        await expect(banner(desk)).toContainText('is helping')
+        await beginResolving(desk, 'She is safe.')
+
+        await pressSos(await firm.hire('patroller', 'Mina Park'))
+
+        await expect(banner(desk)).toContainText(
+            /Mina Park needs help.*Tomas Reid is helping Amara Osei/,
+        )
+        await expect.poll(ringing(desk)).toBe(true)
+        await expect(
+            desk.getByRole('button', { name: /^Emergency Mina Park/ }),
+        ).toBeVisible()
+        await expect(desk.getByLabel('What was done')).toHaveValue(
+            'She is safe.',
+        )
+        await resolveButton(desk).click()
+        await expect(
+            alertPanel(desk).getByRole('heading', { name: 'Mina Park' }),
+        ).toBeVisible()
+        await expect(banner(desk)).not.toContainText('Amara Osei')
+    },
+)
+
+test(
+    'an SOS that arrives 40 minutes late, with no round and no fix, rings and shows both times',
+    { tag },
+    async ({ firm, stage, open }) => {
+        const desk = await openDesk(open, firm.operator, {
+            address: '/reports',
+        })
+
+        const { raisedAt, receivedAt } = await pressSos(
+            firm.guard,
+            firm.guard.stamp(stage.clock.now() - 40 * MINUTE),
+        )
+
+        const [pressed, received] = [raisedAt, receivedAt].map((at) =>
+            new Date(at).toISOString().slice(11, 16),
+        )
+        await expect(banner(desk)).toContainText(
+            `Pressed at ${pressed}, received at ${received}`,
+        )
+        await expect(banner(desk)).toContainText('Position unknown')
+        await expect.poll(ringing(desk)).toBe(true)
+    },
+)

@@ -1,0 +1,88 @@
+import { expect, type Page } from '@playwright/test'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import type { CallOf } from '@wardline/domain/api/endpoint'
+import type { Point } from '@wardline/domain/geo/position'
+import { LIVE_PATH } from '@wardline/domain/live/frames'
+import type { Actor } from '../../dev/server/firm.ts'
+import { fixAt } from '../../dev/server/walking.ts'
+import { heard, listen } from './sound.ts'
+import type { Opening, World } from './test.ts'
+
+export const banner = (page: Page) =>
+    page.getByRole('region', { name: 'Emergencies' })
+export const alertPanel = (page: Page) =>
+    page.getByRole('region', { name: 'Alert', exact: true })
+export const roundPanel = (page: Page) =>
+    page.getByRole('region', { name: 'Round', exact: true })
+export const acknowledgeButton = (page: Page) =>
+    banner(page).getByRole('button', { name: 'Acknowledge the emergency' })
+export const ringing = (page: Page) => () => heard(page).ringing
+
+export async function untilLive(page: Page) {
+    await expect(
+        page
+            .getByText('Live', { exact: true })
+            .filter({ visible: true })
+            .first(),
+    ).toBeVisible({ timeout: 45_000 })
+}
+
+/** Opens a desk that is live, may make sound, and can be listened to. */
+export async function openDesk(
+    open: World['open'],
+    who: Actor,
+    { before, ...opening }: Opening = {},
+) {
+    const page = await open(who, {
+        address: '/desk',
+        ...opening,
+        before: async (fresh) => {
+            await listen(fresh)
+            await before?.(fresh)
+        },
+    })
+    await untilLive(page)
+    await page.keyboard.press('Shift')
+    await expect(page.getByText('Sound is blocked')).toBeHidden()
+    return page
+}
+
+/** What a phone sends when SOS is held, from a place where one is given. */
+export function pressSos(
+    guard: Actor,
+    {
+        from,
+        ...changes
+    }: Partial<CallOf<typeof sosApi.press>['body']> & { from?: Point } = {},
+) {
+    const stamp = guard.stamp()
+    return guard.call(sosApi.press, {
+        body: {
+            ...stamp,
+            fix: from && fixAt(from, stamp.capture.at),
+            ...changes,
+        },
+    })
+}
+
+export async function chooseFilter(page: Page, filter: string, choice: string) {
+    await page.getByRole('button', { name: `${filter}: ` }).click()
+    await page
+        .getByRole('dialog', { name: filter })
+        .getByRole('button', { name: choice, exact: true })
+        .click()
+}
+
+/** A live socket that can be made to swallow all that the server sends, without closing. */
+export function tappedLine() {
+    const line = {
+        silent: false,
+        tap: (page: Page) =>
+            page.routeWebSocket(`**${LIVE_PATH}`, (socket) => {
+                socket.connectToServer().onMessage((frame) => {
+                    if (!line.silent) socket.send(frame)
+                })
+            }),
+    }
+    return line
+}

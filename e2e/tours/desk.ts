@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto'
+import { expect, type Page } from '@playwright/test'
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { alertsApi } from '@wardline/domain/alerts/api'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import { MINUTE } from '@wardline/domain/time/units'
+import { walkTo } from '../../dev/server/walking.ts'
+import { playBusyNight } from '../support/busyNight.ts'
+import {
+    acknowledgeButton,
+    alertPanel,
+    banner,
+    chooseFilter,
+    openDesk,
+    pressSos,
+    roundPanel,
+    untilLive,
+} from '../support/desk.ts'
+import { setPhone, type World } from '../support/test.ts'
+import type { Look, Tour } from '../support/tour.ts'
+
+async function goTo(page: Page, tab: string, text: string) {
+    await page.getByRole('tab', { name: tab }).click()
+    await expect(
+        page.getByText(text).filter({ visible: true }).first(),
+    ).toBeVisible()
+}
+
+async function load(page: Page, address: string) {
+    await page.goto(address)
+    await untilLive(page)
+    await page.keyboard.press('Shift')
+}
+
+async function quietNight(page: Page, look: Look) {
+    await expect(page.getByText('Nobody is on patrol')).toBeVisible()
+    await look(page, 'desk-empty')
+    await goTo(page, 'Alerts', 'No alerts waiting')
+    await look(page, 'alerts-empty')
+    await goTo(page, 'Rounds', 'No rounds right now')
+    await look(page, 'rounds-empty')
+
+    await page.route(`**${roundsApi.board.path}`, () => undefined)
+    await page.goto('/desk')
+    await expect(page.getByText('Sound is blocked')).toBeVisible()
+    await look(page, 'desk-loading-sound-blocked')
+    await page.unrouteAll()
+}
+
+async function routineWork(page: Page, { firm }: World, look: Look) {
+    await load(page, '/desk')
+    await expect(page.getByRole('button', { name: 'Floors 1–3' })).toBeVisible()
+    await look(page, 'desk-busy')
+
+    await goTo(page, 'Alerts', 'Wrong tag at Side door')
+    await page.getByRole('button', { name: 'Serious occurrence' }).click()
+    await alertPanel(page).getByRole('button', { name: 'Acknowledge' }).click()
+    await expect(
+        alertPanel(page).getByText('Acknowledged by Tomas Reid', {
+            exact: true,
+        }),
+    ).toBeVisible()
+    await look(page, 'alerts')
+    await page.getByRole('button', { name: 'Select several' }).click()
+    await page.getByRole('checkbox', { name: 'Wrong tag' }).click()
+    await page.getByRole('checkbox', { name: 'Missed: Gate check' }).click()
+    await look(page, 'alerts-several')
+
+    await goTo(page, 'Rounds', 'Just ended')
+    await page.getByRole('button', { name: 'Lock-up' }).click()
+    await expect(
+        roundPanel(page).getByText('Late for Roof access'),
+    ).toBeVisible()
+    await look(page, 'rounds')
+
+    for (const { id, facts } of (await firm.operator.call(alertsApi.current))
+        .alerts) {
+        await load(page, `/alert/${id}`)
+        await expect(page.getByText('Raised', { exact: true })).toBeVisible()
+        await look(page, `alert-${facts.type.replace('_', '-')}`)
+    }
+
+    const { rounds } = await firm.operator.call(roundsApi.board)
+    const addressOf = (name: string) =>
+        `/round/${rounds.find((round) => round.name === name)!.id}`
+    await load(page, addressOf('Night perimeter'))
+    await expect(
+        page.getByRole('button', { name: 'Full record' }),
+    ).toBeVisible()
+    await look(page, 'round')
+    await load(page, addressOf('Car decks'))
+    await page.getByRole('button', { name: 'Reassign' }).click()
+    await page.getByRole('checkbox', { name: 'Owen Price' }).click()
+    await look(page, 'round-reassign')
+    await load(page, `/alert/${randomUUID()}`)
+    await expect(page.getByText('This could not be loaded')).toBeVisible()
+    await look(page, 'alert-not-found')
+}
+
+export const tour: Tour = async (world, look) => {
+    const { firm, stage, open } = world
+    const page = await openDesk(open, firm.operator)
+    await quietNight(page, look)
+    const { perimeter, yard, cornered, keepInTouch } =
+        await playBusyNight(world)
+    await routineWork(page, world, look)
+
+    await load(page, '/desk')
+    await keepInTouch()
+    await walkTo(firm.guard, perimeter.round, cornered)
+    const call = await pressSos(firm.guard, {
+        roundId: perimeter.round.id,
+        from: cornered,
+        note: 'Two people forcing the dock door',
+    })
+    await expect(page.getByText('Shown on 1 desk')).toBeVisible()
+    await look(page, 'desk-emergency')
+
+    await acknowledgeButton(page).click()
+    await expect(banner(page)).toContainText('is helping')
+    await load(page, `/alert/${call.id}`)
+    await expect(page.getByText('Shown on 1 desk')).toBeVisible()
+    await look(page, 'emergency-acknowledged')
+    await page.getByRole('button', { name: 'Message patroller' }).click()
+    await expect(page.getByRole('textbox')).toBeVisible()
+    await look(page, 'emergency-thread')
+    await page.getByRole('button', { name: 'Leave the messages' }).click()
+    await page.getByRole('button', { name: 'Resolve with a note' }).click()
+    await page
+        .getByLabel('What was done')
+        .fill('Police attended and the dock is secure.')
+    await pressSos(firm.guard, { from: cornered })
+    await expect(page.getByText('while you were writing')).toBeVisible()
+    await look(page, 'emergency-pressed-again')
+    await page.getByRole('button', { name: 'Cancel' }).click()
+
+    const slip = yard.guard.stamp()
+    await pressSos(yard.guard, { ...slip, roundId: yard.round.id })
+    await yard.guard.call(sosApi.mistake, {
+        params: { pressId: slip.clientId },
+        body: yard.guard.stamp(),
+    })
+    const offDuty = await firm.hire('patroller', 'Noor Haddad')
+    await pressSos(offDuty, offDuty.stamp(stage.clock.now() - 40 * MINUTE))
+    await expect(banner(page)).toContainText('Noor Haddad')
+    await goTo(page, 'Desk', 'No position yet')
+    await look(page, 'desk-several-emergencies')
+
+    for (const { id, presses } of (
+        await firm.admin.call(alertsApi.current)
+    ).alerts.filter((alert) => alert.presses > 0))
+        await firm.admin.call(alertsApi.resolve, {
+            params: { alertId: id },
+            body: { presses, note: 'Spoke to the patroller, who is safe.' },
+        })
+    await goTo(page, 'Alerts', 'Wrong tag at Side door')
+    await chooseFilter(page, 'Status', 'Resolved')
+    await page.getByRole('button', { name: 'Amara Osei pressed SOS' }).click()
+    await expect(alertPanel(page).getByText('who is safe')).toBeVisible()
+    await look(page, 'alerts-history')
+
+    await goTo(page, 'Desk', 'Needs attention')
+    await page.getByRole('button', { name: 'Close the panel' }).click()
+    await setPhone(page, { airplane: true })
+    await expect(
+        page.getByText('No emergency can reach this desk'),
+    ).toBeVisible()
+    await look(page, 'desk-offline')
+    await firm.admin.call(usersApi.deactivate, {
+        params: { userId: firm.operator.id },
+        body: {},
+    })
+    await setPhone(page, { airplane: false })
+    await expect(page.getByText('This desk is signed out')).toBeVisible()
+    await look(page, 'desk-signed-out')
+}

@@ -1,0 +1,95 @@
+import { expect, test } from '@jest/globals'
+import { act, screen } from '@testing-library/react-native'
+import { alertsApi } from '@wardline/domain/alerts/api'
+import { CLOSED_SIGNED_OUT } from '@wardline/domain/live/frames'
+import { SECOND } from '@wardline/domain/time/units'
+import { changed, takenBy } from '../../../test/deskSamples'
+import { letPass, openOffice } from '../../../test/openOffice'
+import { NIGHT, PEOPLE, sampleAlert } from '../../../test/samples'
+import { ScriptedRefusal } from '../../../test/scriptedNetwork'
+
+const acknowledgeButton = (name = 'Amara Osei') =>
+    screen.getByRole('button', { name: `Acknowledge the emergency of ${name}` })
+
+test('the banner counts the wait, and confirms each press until the server has it', async () => {
+    const { server, announce } = await openOffice('/rounds')
+    const call = sampleAlert()
+    server.on(alertsApi.shown, () => {
+        throw new ScriptedRefusal(503, 'Busy')
+    })
+
+    await announce(call)
+    server.on(alertsApi.shown, call)
+    await letPass(7 * SECOND)
+    expect(screen.getByText('0:07')).toBeOnTheScreen()
+    await announce(changed(call, { presses: 2 }))
+
+    const bodies = server.callsTo(alertsApi.shown).map(({ body }) => body)
+    expect(bodies.map(({ presses }) => presses)).toEqual([1, 1, 2])
+    expect(new Set(bodies.map(({ deskId }) => deskId)).size).toBe(1)
+})
+
+test('a phone shows the longest-waiting call, and a double tap does not take the next one unseen', async () => {
+    const first = sampleAlert({ waitingSince: NIGHT - SECOND })
+    const second = sampleAlert({
+        patroller: { ...PEOPLE.admin, name: 'Mina Park' },
+    })
+    const { server, user } = await openOffice('/rounds', {
+        alerts: [second, first],
+    })
+    server.on(alertsApi.acknowledge, ({ params }) =>
+        takenBy(PEOPLE.operator, params.alertId === first.id ? first : second),
+    )
+    expect(
+        screen.getByRole('button', { name: /1 more emergency/ }),
+    ).toBeOnTheScreen()
+    expect(server.callsTo(alertsApi.shown).map(({ params }) => params)).toEqual(
+        [{ alertId: first.id }],
+    )
+
+    await user.press(acknowledgeButton())
+    await user.press(acknowledgeButton('Mina Park'))
+    expect(server.callsTo(alertsApi.acknowledge)).toHaveLength(1)
+
+    await letPass(SECOND)
+    await user.press(acknowledgeButton('Mina Park'))
+    await user.press(screen.getByRole('button', { name: /1 more emergency/ }))
+    expect(
+        screen.getByText('Tomas Reid is helping Mina Park'),
+    ).toBeOnTheScreen()
+})
+
+test('an acknowledgement that does not get through says so, and the desk rings on', async () => {
+    const { phone, services, user } = await openOffice('/rounds', {
+        alerts: [sampleAlert()],
+    })
+    await act(() => phone.setState({ airplane: true }))
+    await letPass(5 * SECOND)
+
+    await user.press(acknowledgeButton())
+
+    expect(await screen.findByText(/^Not acknowledged\./)).toBeOnTheScreen()
+    expect(
+        screen.getByText('Offline. No emergency can reach this desk.'),
+    ).toBeOnTheScreen()
+    expect(screen.getByText('Last updated 5 s ago')).toBeOnTheScreen()
+    expect(services.desk.isRinging()).toBe(true)
+})
+
+test('a desk that is signed out shows nothing else, and leads to the sign-in', async () => {
+    const { server, services, user } = await openOffice('/desk', {
+        alerts: [sampleAlert()],
+    })
+
+    await act(() =>
+        [...server.sockets].forEach((socket) =>
+            socket.onClose(CLOSED_SIGNED_OUT),
+        ),
+    )
+
+    expect(screen.getByText('This desk is signed out')).toBeOnTheScreen()
+    expect(screen.queryByText(/Amara/)).not.toBeOnTheScreen()
+    await user.press(screen.getByRole('button', { name: /Sign in again/ }))
+    expect(services.desk.isRinging()).toBe(false)
+    expect(await screen.findByLabelText(/e-mail/i)).toBeOnTheScreen()
+})

@@ -1,0 +1,92 @@
+import { expect, jest, test } from '@jest/globals'
+import { CLOSED_SIGNED_OUT } from '@wardline/domain/live/frames'
+import { MINUTE } from '@wardline/domain/time/units'
+import { changed, startLive, takenBy } from '../../test/deskSamples'
+import { NIGHT, PEOPLE, sampleAlert } from '../../test/samples'
+
+test('the desk rings until the last emergency is acknowledged, even with notifications turned off', async () => {
+    const { alarm, devices, snapshot, announce } = await startLive('operator', {
+        user: { pushEnabled: false },
+    })
+    const [first, second] = [sampleAlert(), sampleAlert()]
+    snapshot(first, second)
+    expect(alarm.ring).toHaveBeenCalled()
+    expect(alarm.proclaim).toHaveBeenLastCalledWith(
+        expect.objectContaining({ title: '2 emergencies need an answer' }),
+    )
+    expect(devices.handset.keepAwake).toHaveBeenCalledTimes(1)
+
+    announce(takenBy(PEOPLE.admin, first))
+    expect(alarm.silence).not.toHaveBeenCalled()
+
+    announce(takenBy(PEOPLE.admin, second))
+    expect(alarm.silence).toHaveBeenCalledTimes(1)
+    expect(alarm.proclaim).toHaveBeenLastCalledWith(null)
+})
+
+test('a re-notification notifies again, and a new position does not', async () => {
+    const { alarm, snapshot, announce } = await startLive('operator')
+    const call = sampleAlert()
+    const moved = changed(call, {
+        position: { lat: 51.5, lng: 0, accuracyM: 5, at: NIGHT },
+    })
+    snapshot(call)
+
+    announce(moved)
+    announce(changed(moved, { notifiedAt: NIGHT + MINUTE }))
+
+    expect(
+        jest.mocked(alarm.proclaim).mock.calls.map(([{ body }]) => body),
+    ).toEqual([
+        'Amara Osei · Harbour Depot, position unknown',
+        'Amara Osei · Harbour Depot, 51.50000, 0.00000 · SOS pressed 1 min ago',
+    ])
+})
+
+test('each reminder chimes and takes the title, without the siren', async () => {
+    const { alarm, snapshot, announce } = await startLive('admin')
+    const taken = takenBy(PEOPLE.operator, sampleAlert())
+    const reminded = changed(taken, {
+        reminding: true,
+        notifiedAt: NIGHT + 10 * MINUTE,
+    })
+    snapshot(taken)
+
+    announce(reminded)
+    announce(changed(reminded, { notifiedAt: NIGHT + 20 * MINUTE }))
+
+    expect(alarm.chime).toHaveBeenCalledTimes(2)
+    expect(alarm.ring).not.toHaveBeenCalled()
+    expect(alarm.proclaim).toHaveBeenLastCalledWith(
+        expect.objectContaining({
+            title: 'Still unresolved: the emergency of Amara Osei',
+        }),
+    )
+})
+
+test('a desk that loses its sign-in rings until it is hushed, keeps no alerts and stops dialling', async () => {
+    const { alarm, desk, live, server, snapshot, closeSocket } =
+        await startLive('operator')
+    snapshot(takenBy(PEOPLE.operator, sampleAlert()))
+
+    closeSocket(CLOSED_SIGNED_OUT)
+    await jest.advanceTimersByTimeAsync(MINUTE)
+
+    expect(desk.isRinging()).toBe(true)
+    expect(live.store.getState().alerts).toEqual({})
+    expect(server.sockets.size).toBe(0)
+    desk.hushLapse()
+    expect(alarm.silence).toHaveBeenCalledTimes(1)
+    expect(alarm.proclaim).toHaveBeenLastCalledWith(
+        expect.objectContaining({ title: 'This desk is signed out' }),
+    )
+})
+
+test('hushing cannot silence an emergency', async () => {
+    const { desk, snapshot } = await startLive('operator')
+    snapshot(sampleAlert())
+
+    desk.hushLapse()
+
+    expect(desk.isRinging()).toBe(true)
+})
