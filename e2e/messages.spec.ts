@@ -71,7 +71,7 @@ test('a patroller and the desk talk live, and can change their words until the r
     await expect(button(desk, /^Edit or delete/)).toHaveCount(0)
 })
 
-test('the desk keeps a draft whose reply was lost, sends it once, and pages back through a long thread', async ({
+test('a draft at the desk outlasts another thread and a lost reply, and a long thread pages back', async ({
     firm,
     open,
 }) => {
@@ -88,7 +88,16 @@ test('the desk keeps a draft whose reply was lost, sends it once, and pages back
             },
         })
     }
-    const desk = await open(firm.operator, { address: `/thread/${round.id}` })
+    const colleague = await firm.hire('patroller', 'Luis Ferro')
+    const { round: other } = await planDepot(firm, {
+        guard: colleague,
+        site: { name: 'City Library' },
+    })
+    await colleague.call(messagesApi.send, {
+        params: { threadId: other.id },
+        body: { ...colleague.stamp(), body: 'All clear', photoId: null },
+    })
+    const desk = await open(firm.operator, { address: '/messages' })
     const field = desk.getByRole('textbox', { name: 'Message' })
     await desk.route(
         '**/api/threads/*/messages',
@@ -99,7 +108,11 @@ test('the desk keeps a draft whose reply was lost, sends it once, and pages back
         { times: 1 },
     )
 
+    await button(desk, /^Amara Osei/).click()
     await field.fill('Thank you')
+    await button(desk, /^Luis Ferro/).click()
+    await expect(field).toHaveValue('')
+    await button(desk, /^Amara Osei/).click()
     await button(desk, 'Send').click()
     await expect(inSight(desk, /cannot be reached/)).toBeVisible()
     await expect(field).toHaveValue('Thank you')

@@ -34,7 +34,10 @@ export async function onPatrol(
     return {
         ...app,
         wait,
-        press: async (name: string | RegExp, role = 'button') => {
+        press: async (label: string | RegExp, role = 'button') => {
+            // Testing Library takes a leading icon's character for part of the name.
+            const name =
+                typeof label === 'string' ? new RegExp(`^\\W*${label}$`) : label
             await app.user.press(await screen.findByRole(role, { name }))
         },
         change: async (state: Partial<PhoneState>) => {

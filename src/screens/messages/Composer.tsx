@@ -53,91 +53,89 @@ export function Composer({
     }
 
     return (
-        <View className="gap-2 py-3">
+        <View className="gap-2 px-gutter py-3">
             {isEmpty && <QuickReplies onPick={send} />}
-            <View className="gap-2 px-gutter">
-                <FailureNotice text={sending.error?.message} />
-                {photoId !== null && (
-                    <View className="flex-row items-center gap-3">
-                        <StoredPhoto
-                            photoId={photoId}
-                            copy="thumbnail"
-                            label={t('messages.photo')}
-                            style={{ width: 64, height: 64 }}
-                        />
-                        <Words tone="neutral" style={{ flex: 1 }}>
-                            {t('messages.photoAttached')}
-                        </Words>
-                        <IconAction
-                            icon="close"
-                            label={t('messages.removePhoto')}
-                            onPress={() => {
-                                onChange({ photoId: null })
-                            }}
-                        />
-                    </View>
-                )}
-                <View className="flex-row items-center gap-2">
+            <FailureNotice text={sending.error?.message} />
+            {photoId !== null && (
+                <View className="flex-row items-center gap-3">
+                    <StoredPhoto
+                        photoId={photoId}
+                        copy="thumbnail"
+                        label={t('messages.photo')}
+                        style={{ width: 64, height: 64 }}
+                    />
+                    <Words tone="neutral" style={{ flex: 1 }}>
+                        {t('messages.photoAttached')}
+                    </Words>
                     <IconAction
-                        icon="camera-outline"
-                        tone="primary"
-                        label={t('messages.addPhoto')}
+                        icon="close"
+                        label={t('messages.removePhoto')}
                         onPress={() => {
-                            setCapturing(true)
-                        }}
-                    />
-                    <TextInput
-                        multiline
-                        mode="outlined"
-                        aria-label={t('messages.field')}
-                        placeholder={t('messages.field')}
-                        value={body}
-                        error={issue !== undefined}
-                        outlineColor={hairline}
-                        contentStyle={{ paddingTop: 18, paddingBottom: 18 }}
-                        outlineStyle={{ borderRadius: 24 }}
-                        style={{
-                            flex: 1,
-                            maxHeight: 128,
-                            backgroundColor: card,
-                        }}
-                        // A browser's field does not grow with its text.
-                        numberOfLines={Platform.select({
-                            web:
-                                body.length > ONE_LINE || body.includes('\n')
-                                    ? 3
-                                    : 1,
-                        })}
-                        onChangeText={(text) => {
-                            onChange({ body: text })
-                        }}
-                        onKeyPress={(event) => {
-                            if (!isSendKey(event)) return
-                            event.preventDefault()
-                            if (!isEmpty) send(checked.data)
-                        }}
-                    />
-                    <IconButton
-                        icon="send"
-                        mode="contained"
-                        accessibilityLabel={t('messages.send')}
-                        containerColor={primary.ink}
-                        iconColor={onPrimary}
-                        loading={sending.isPending}
-                        disabled={isEmpty || !checked.success}
-                        style={{
-                            margin: 0,
-                            width: 52,
-                            height: 52,
-                            borderRadius: 26,
-                        }}
-                        onPress={() => {
-                            send(checked.data)
+                            onChange({ photoId: null })
                         }}
                     />
                 </View>
-                <FieldNote fault={issue && wordProblem(problemOf(issue))} />
+            )}
+            <View className="flex-row items-center gap-2">
+                <IconAction
+                    icon="camera-outline"
+                    tone="primary"
+                    label={t('messages.addPhoto')}
+                    onPress={() => {
+                        setCapturing(true)
+                    }}
+                />
+                <TextInput
+                    multiline
+                    mode="outlined"
+                    aria-label={t('messages.field')}
+                    placeholder={t('messages.field')}
+                    value={body}
+                    error={issue !== undefined}
+                    outlineColor={hairline}
+                    contentStyle={{ paddingTop: 18, paddingBottom: 18 }}
+                    outlineStyle={{ borderRadius: 24 }}
+                    style={{
+                        flex: 1,
+                        maxHeight: 128,
+                        backgroundColor: card,
+                    }}
+                    // A browser's field does not grow with its text.
+                    numberOfLines={Platform.select({
+                        web:
+                            body.length > ONE_LINE || body.includes('\n')
+                                ? 3
+                                : 1,
+                    })}
+                    onChangeText={(text) => {
+                        onChange({ body: text })
+                    }}
+                    onKeyPress={(event) => {
+                        if (!isSendKey(event)) return
+                        event.preventDefault()
+                        if (!isEmpty) send(checked.data)
+                    }}
+                />
+                <IconButton
+                    icon="send"
+                    mode="contained"
+                    accessibilityLabel={t('messages.send')}
+                    containerColor={primary.ink}
+                    iconColor={onPrimary}
+                    loading={sending.isPending}
+                    disabled={isEmpty || !checked.success}
+                    style={{
+                        margin: 0,
+                        width: 52,
+                        height: 52,
+                        borderRadius: 26,
+                    }}
+                    onPress={() => {
+                        send(checked.data)
+                    }}
+                />
             </View>
+            <FieldNote fault={issue && wordProblem(problemOf(issue))} />
             {isCapturing && (
                 <PhotoCapture
                     subject={t('messages.photo')}

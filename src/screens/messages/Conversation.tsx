@@ -1,6 +1,5 @@
 import type { Message } from '@wardline/domain/messages/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { hasEnded } from '@wardline/domain/rounds/standing'
 import type { SiteClock } from '@wardline/domain/time/siteClock'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,6 +10,7 @@ import { useMessagesWithOutbox } from '../../context/field/useMessagesWithOutbox
 import { ApiFailure } from '../../services/apiFailure'
 import { MessageList } from './MessageList'
 import { MessagePrompt } from './MessagePrompt'
+import { useLock } from './useLock'
 import type { Messaging } from './useMessaging'
 import { useSide } from './useSide'
 import type { ThreadPages } from './useThread'
@@ -42,8 +42,7 @@ export function Conversation({
     const [changing, setChanging] = useState<Message | null>(null)
     const messages = useMessagesWithOutbox(threadId, pages.data?.messages ?? [])
     const thread = pages.data?.thread
-    const isLocked =
-        Boolean(thread?.lockedAt) || (round !== undefined && hasEnded(round))
+    const isLocked = useLock(pages, round)
     const [newest] = messages
 
     if (!newest) {

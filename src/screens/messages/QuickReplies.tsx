@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
-import { ActionButton } from '../../components/ActionButton'
+import { View } from 'react-native'
+import { Button } from 'react-native-paper'
+import { usePalette } from '../../theme/paperThemes'
+import { measures } from '../../theme/tokens'
 import { useSide } from './useSide'
 
 const REPLIES = {
-    patroller: ['allClear', 'onMyWay', 'runningLate', 'callMe'],
-    desk: ['understood', 'areYouSafe', 'helpComing', 'callDesk'],
+    patroller: ['allClear', 'runningLate', 'callMe'],
+    desk: ['understood', 'areYouSafe', 'helpComing'],
 } as const
 
 interface QuickRepliesProps {
@@ -15,26 +17,30 @@ interface QuickRepliesProps {
 
 export function QuickReplies({ onPick }: QuickRepliesProps): ReactNode {
     const { t } = useTranslation()
+    const { hairline } = usePalette()
     const replies = REPLIES[useSide()].map((reply) =>
         t(`messages.quick.${reply}`),
     )
     return (
-        <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
-            contentContainerClassName="gap-2 px-gutter"
-        >
+        <View className="max-w-md flex-row flex-wrap gap-2">
             {replies.map((body) => (
-                <ActionButton
+                <Button
                     key={body}
-                    kind="outline"
-                    label={body}
+                    compact
+                    mode="outlined"
+                    style={{
+                        flexGrow: 1,
+                        borderRadius: 24,
+                        borderColor: hairline,
+                    }}
+                    contentStyle={{ minHeight: measures.target }}
                     onPress={() => {
                         onPick(body)
                     }}
-                />
+                >
+                    {body}
+                </Button>
             ))}
-        </ScrollView>
+        </View>
     )
 }

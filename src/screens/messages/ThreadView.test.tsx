@@ -83,13 +83,13 @@ test("an emergency's thread that was never loaded can be written to, edited and 
         await screen.findByText('Earlier messages are not on this phone'),
     ).toBeOnTheScreen()
 
-    await press('Please call me')
+    await press('Call me')
     expect(await screen.findByText(/· Waiting to send/)).toBeOnTheScreen()
-    expect(queued('sendMessage')).toMatchObject([{ body: 'Please call me' }])
+    expect(queued('sendMessage')).toMatchObject([{ body: 'Call me' }])
 
-    await press('Edit or delete: Please call me')
+    await press('Edit or delete: Call me')
     await user.paste(
-        await screen.findByDisplayValue('Please call me'),
+        await screen.findByDisplayValue('Call me'),
         'Do not call, I am hiding',
     )
     await press('Save')

@@ -44,12 +44,10 @@ export const messages = {
     locked: 'This conversation’s record is closed, so the message can no longer be changed.',
     quick: {
         allClear: 'All clear',
-        onMyWay: 'On my way',
         runningLate: 'Running late',
-        callMe: 'Please call me',
+        callMe: 'Call me',
         understood: 'Understood',
-        areYouSafe: 'Are you all right?',
-        helpComing: 'Help is on the way',
-        callDesk: 'Call the desk',
+        areYouSafe: 'Are you OK?',
+        helpComing: 'Help is coming',
     },
 } as const

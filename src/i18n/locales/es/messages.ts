@@ -47,12 +47,10 @@ export const messages: Translated<typeof english> = {
     locked: 'El registro de esta conversación está cerrado y el mensaje ya no se puede cambiar.',
     quick: {
         allClear: 'Sin novedad',
-        onMyWay: 'Voy de camino',
         runningLate: 'Voy con retraso',
-        callMe: 'Llámame, por favor',
+        callMe: 'Llámame',
         understood: 'Recibido',
         areYouSafe: '¿Estás bien?',
-        helpComing: 'La ayuda va de camino',
-        callDesk: 'Llama a la central',
+        helpComing: 'Ayuda en camino',
     },
 }

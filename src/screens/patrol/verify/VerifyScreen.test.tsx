@@ -216,7 +216,7 @@ test('methods can be given in any order, a photo can be retaken, and the last on
         checkpoints: [dock],
     } = await verifying({ 'Loading dock': ['nfc', 'photo', 'geo'] })
     for (let takes = 0; takes < 2; takes += 1) {
-        await press(/Photo/)
+        await press(/Photo ?(Not taken|Taken)/)
         await press('Take photo')
     }
     await change({ point: dock })
