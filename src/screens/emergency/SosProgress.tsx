@@ -48,10 +48,10 @@ export function SosProgress(progress: SosProgressProps): ReactNode {
     const operator = stage === 'acknowledged' && state.alert?.acknowledged?.by
     return (
         <>
-            <View aria-live="assertive" className="items-center gap-1">
+            <View aria-live="assertive" className="items-center gap-1 pt-2">
                 <Beacon
                     {...BEACONS[stage]}
-                    size={Math.max(88, Math.min(200, height - 680))}
+                    size={Math.max(88, Math.min(200, height - 660))}
                 />
                 <Words
                     role="heading"

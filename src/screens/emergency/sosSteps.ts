@@ -102,6 +102,6 @@ export function sosSteps(state: SosState, wording: Wording): SosStep[] {
     return [
         sending ?? { ...DONE, title: t('emergency.steps.sent') },
         { ...AHEAD, title: t('emergency.steps.notShown') },
-        { ...AHEAD, title: t('emergency.steps.waiting') },
+        { ...AHEAD, title: t('emergency.steps.notAcknowledged') },
     ]
 }

@@ -1,6 +1,6 @@
-import { onReconnect } from '../../stores/reachStore'
 import type { Core } from '../core'
 import type { LiveServices } from '../live/liveServices'
+import { onBackInReach } from './backInReach'
 import { keepListAge, type ListAgeStore } from './listAge'
 import { createOutbox, type Outbox } from './outbox/outbox'
 import { isOutstanding, thingsIn } from './outbox/writes'
@@ -57,6 +57,7 @@ export function createFieldServices(core: Core & LiveServices): FieldServices {
         restoring -= 1
         void recorder.review()
         sendEverything()
+        void keepReferencePhotos()
     }
 
     let tookOver = Promise.resolve()
@@ -67,7 +68,7 @@ export function createFieldServices(core: Core & LiveServices): FieldServices {
         else tookOver = takeOver()
     })
     onSignedInAgain(session.store, sendEverything)
-    onReconnect(reach, sendEverything)
+    onBackInReach(reach, sendEverything)
     devices.handset.onForeground(() => {
         stamps.observe()
         void recorder.review()

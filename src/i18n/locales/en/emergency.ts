@@ -45,6 +45,7 @@ export const emergency = {
         shown_one: 'Showing on {{count}} desk',
         shown_other: 'Showing on {{count}} desks',
         seen: 'Seen at the desk',
+        notAcknowledged: 'Not acknowledged yet',
         waiting: 'Waiting for an operator',
         acknowledged: 'Acknowledged by {{name}}',
         resolvedBy: 'Resolved by {{name}}',

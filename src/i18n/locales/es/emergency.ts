@@ -48,6 +48,7 @@ export const emergency: Translated<typeof english> = {
         shown_one: 'Visible en {{count}} central',
         shown_other: 'Visible en {{count}} centrales',
         seen: 'Visto en la central',
+        notAcknowledged: 'Aún sin atender',
         waiting: 'Esperando a un operador',
         acknowledged: 'Atendido por {{name}}',
         resolvedBy: 'Resuelto por {{name}}',

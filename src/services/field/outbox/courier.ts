@@ -35,22 +35,38 @@ export function createCourier({
 }: CourierParts): Courier {
     let running: Promise<void> | null = null
     let asked = 0
-    let failures = 0
-    let retry: ReturnType<typeof setTimeout> | undefined
+    let wait = FIRST_WAIT
+    let retry: { at: number; timer: ReturnType<typeof setTimeout> } | null =
+        null
+
+    function endWait(next: number): void {
+        clearTimeout(retry?.timer)
+        retry = null
+        wait = Math.min(next, LONGEST_WAIT)
+    }
+
+    function planRetry(): NonNullable<typeof retry> {
+        const timer = setTimeout(() => {
+            endWait(2 * wait)
+            void run()
+        }, wait)
+        return { timer, at: clock.now() + wait }
+    }
 
     function backOff(error: unknown): string {
-        const wait = Math.min(FIRST_WAIT * 2 ** failures, LONGEST_WAIT)
         const isCall = error instanceof ApiFailure
         const reason = isCall ? error.message : translator.t('sync.notRead')
-        failures += 1
+        // In the background the wait runs out with no timer firing.
+        if (retry && clock.now() >= retry.at) endWait(2 * wait)
+        // A try ahead of its time, such as "Send now", does not put the next one off.
+        retry ??= planRetry()
         queue.store.setState({
             stall: {
                 reason,
                 answered: isCall && error.status !== null,
-                retryAt: clock.now() + wait,
+                retryAt: retry.at,
             },
         })
-        retry = setTimeout(() => void run(), wait)
         return reason
     }
 
@@ -72,13 +88,12 @@ export function createCourier({
                 status: 'refused',
             })
         }
-        failures = 0
+        endWait(FIRST_WAIT)
         queue.store.setState({ stall: null })
         return true
     }
 
     async function drain(): Promise<void> {
-        clearTimeout(retry)
         while (mayGo()) {
             const item = await queue.take()
             if (!item) return

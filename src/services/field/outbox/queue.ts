@@ -38,7 +38,7 @@ export function createQueue(shelf: Shelf): Queue {
     let isOpen = false
     // The server dedupes a chunk by its id, so one that may have been sent must never grow. This is not
     // stored, because after a restart any of them may have been.
-    let growingChunk: string | null = null
+    let growingChunk: string | undefined
 
     function inTurn<Result>(
         job: () => Result | Promise<Result>,
@@ -163,7 +163,7 @@ export function createQueue(shelf: Shelf): Queue {
         take: () =>
             inTurn(() => {
                 const next = store.getState().items.find(isWaiting)
-                if (next?.clientId === growingChunk) growingChunk = null
+                if (next?.clientId === growingChunk) growingChunk = undefined
                 return next
             }),
         delivered: (item, reply) => inTurn(() => delivered(item, reply)),

@@ -32,8 +32,8 @@ export function sosLane(
                 body: { clientId, capture },
             })
         const { roundId, note } = unsent
-        const fix = tracked.getState().fix ?? unsent.fix
-        fixTold = null
+        const fix = unsent.fix ?? tracked.getState().fix
+        fixTold = fix
         return call(sosApi.press, {
             body: { clientId, capture, roundId, note, fix },
         })
@@ -67,7 +67,7 @@ export function sosLane(
         }
         const rest = store.getState().unsent.filter((held) => held !== first)
         store.setState({ unsent: rest, trouble: null })
-        if (rest[0]) await send(rest[0])
+        await sendNext()
     }
 
     async function followUp(pressId: string): Promise<void> {
@@ -87,10 +87,12 @@ export function sosLane(
         }
     }
 
-    return async () => {
+    async function sendNext(): Promise<void> {
         const state = store.getState()
         if (session.store.getState().lapsed) return
         if (state.unsent[0]) await send(state.unsent[0])
         else if (isLive(state) && state.pressId) await followUp(state.pressId)
     }
+
+    return sendNext
 }

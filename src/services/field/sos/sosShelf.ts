@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../../device/devices'
-import type { SosState, SosStore } from '../../../stores/sosStore'
+import type { SosStore } from '../../../stores/sosStore'
 import { takeTurns } from '../inTurn'
 import { parseRow } from '../rows'
 import { SOS_FORMAT, type SosRecord, storedSos, withAlert } from './sosRecord'
@@ -29,6 +29,8 @@ export function keepSos(
     const inTurn = takeTurns()
     let isRead = false
     let isClosed = false
+    // Once the phone has changed hands, the store is someone else's.
+    let latest = store.getState()
 
     async function read(): Promise<void> {
         const stored = parseRow(storedSos, await storage.getItem(key))
@@ -47,8 +49,6 @@ export function keepSos(
             ...(since.pressId && { pressId: since.pressId }),
         })
     }
-
-    let latest: SosState = store.getState()
 
     // A row that has not been read yet may hold an unsent press, so it is never written over.
     async function save(): Promise<void> {

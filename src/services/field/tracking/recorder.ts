@@ -5,6 +5,7 @@ import { trackingApi } from '@wardline/domain/tracking/api'
 import { isWorthRecording } from '@wardline/domain/tracking/walk'
 import type { Core } from '../../core'
 import type { Outbox } from '../outbox/outbox'
+import { isWaiting } from '../outbox/writes'
 import { patrollerOf } from '../patroller'
 import { roundBeingWalked, roundsInHand } from '../roundsInHand'
 import type { Stamps } from '../stamps'
@@ -54,13 +55,15 @@ export function createRecorder({
         if (previous && previous.at > phoneNow + LOOK_EVERY) previous = null
         if (!isWorthRecording(previous, fix)) return
         previous = fix
+        const isHeldUp = outbox.store.getState().items.some(isWaiting)
         try {
             await outbox.add({
                 kind: 'track',
                 params: { roundId: walked.id },
                 payload: { points: [fix] },
             })
-            lastWordAt = clock.now()
+            // A point that is held up behind something else tells the desk nothing.
+            if (!isHeldUp) lastWordAt = clock.now()
         } catch {
             // The outbox shows that the disk is full, and checking in goes on.
         }

@@ -1,0 +1,89 @@
+import { expect, jest, test } from '@jest/globals'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { SECOND } from '@wardline/domain/time/units'
+import { openApp } from '../../test/openApp'
+import { NIGHT, PEOPLE, sampleAlert } from '../../test/samples'
+import { ScriptedRefusal } from '../../test/scriptedNetwork'
+
+const button = (name: string) =>
+    screen.findByRole('button', { name: new RegExp(`^\\W*${name}$`) })
+const alert = sampleAlert()
+
+function pressesAt(server) {
+    const bodies = server.callsTo(sosApi.press).map(({ body }) => body)
+    return [...new Map(bodies.map((body) => [body.clientId, body])).values()]
+}
+
+function openAt(address: string, answer: unknown = alert) {
+    return openApp(address, {
+        role: 'patroller',
+        script: (server) => server.on(sosApi.press, answer),
+    })
+}
+
+test('a hold of under 3 s sends nothing, and a full one sends the note and follows the desk’s answer', async () => {
+    const { user, server } = await openAt('/patrol/history')
+    await user.press(await button('SOS'))
+    await user.paste(
+        await screen.findByLabelText('Short note (optional)'),
+        'East fence',
+    )
+
+    await user.longPress(await button('Hold to send SOS'), { duration: 2900 })
+    await act(() => jest.advanceTimersByTimeAsync(2 * SECOND))
+    expect(pressesAt(server)).toEqual([])
+
+    // eslint-disable-next-line testing-library/no-await-sync-events -- it is async in React Native Testing Library
+    await fireEvent(await button('Hold to send SOS'), 'pressIn')
+    await act(() => jest.advanceTimersByTimeAsync(3 * SECOND))
+    expect(await screen.findByText('Help requested')).toBeOnTheScreen()
+    expect(pressesAt(server)).toMatchObject([{ note: 'East fence' }])
+    expect(screen.getByText('01:00:00 · position unknown')).toBeOnTheScreen()
+    expect(screen.getByText('Not on a desk yet')).toBeOnTheScreen()
+
+    const hear = (changes: object) =>
+        act(async () =>
+            server.emit({
+                type: 'alert.updated',
+                alert: { ...alert, shownOnDesks: 2, ...changes },
+            }),
+        )
+    await hear({ version: 2 })
+    expect(screen.getByText('Showing on 2 desks')).toBeOnTheScreen()
+    await hear({
+        version: 3,
+        status: 'acknowledged',
+        acknowledged: { by: PEOPLE.operator, at: NIGHT },
+    })
+    expect(screen.getByText('Help acknowledged')).toBeOnTheScreen()
+    expect(screen.getByText('Tomas Reid is dealing with it.')).toBeOnTheScreen()
+})
+
+test('holding the SOS button itself sends', async () => {
+    const { user, server } = await openAt('/patrol/sync')
+
+    await user.longPress(await button('SOS'), { duration: 3 * SECOND })
+
+    expect(await screen.findByText('Help requested')).toBeOnTheScreen()
+    expect(pressesAt(server)).toHaveLength(1)
+})
+
+test('a screen reader sends with no hold, and a 401 sends the guard to the phone', async () => {
+    const { user, devices } = await openAt('/patrol/sos', () => {
+        throw new ScriptedRefusal(401, 'Your sign-in has ended.')
+    })
+
+    // eslint-disable-next-line testing-library/no-await-sync-events -- it is async in React Native Testing Library
+    await fireEvent(await button('Hold to send SOS'), 'accessibilityAction', {
+        nativeEvent: { actionName: 'activate' },
+    })
+    await user.press(await button('Send SOS'))
+
+    expect(
+        await screen.findByText(/cannot reach the desk. Call for help/),
+    ).toBeOnTheScreen()
+    expect(screen.getByText('Not sent yet')).toBeOnTheScreen()
+    await user.press(await button('Call emergency number'))
+    expect(devices.handset.dial).toHaveBeenCalledWith('+442079460999')
+})

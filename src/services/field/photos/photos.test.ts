@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto'
+import { expect, test } from '@jest/globals'
+import { messagesApi } from '@wardline/domain/messages/api'
+import { photosApi } from '@wardline/domain/photos/api'
+import { DAY, MINUTE, SECOND } from '@wardline/domain/time/units'
+import { COLLEAGUE, fieldPhone } from '../../../test/field/fieldPhone'
+import { DEPOT, sampleRound } from '../../../test/samples'
+import { TINY_JPEG } from '../../../test/testDevices'
+
+test('a photo waits as a file, goes before its record with when and where it was taken, and is then removed', async () => {
+    const phone = await fieldPhone({ phone: { point: DEPOT } })
+    phone.app.tracker.watch()
+    await phone.set({ airplane: true })
+    const takenAt = Date.now()
+    const photoId = await phone.app.photos.keep(TINY_JPEG)
+    await phone.say('Look', photoId)
+    await phone.pass(MINUTE)
+    await phone.restart()
+    expect(await phone.app.photos.uriOf(photoId, 'stamped')).toMatch(/^file:/)
+
+    await phone.set({ airplane: false })
+
+    const [photo, message] = phone.server.records
+    expect(photo).toMatchObject({
+        params: { photoId },
+        query: {
+            at: String(takenAt),
+            lat: String(DEPOT.lat),
+            threadId: phone.round.id,
+        },
+    })
+    expect([...photo.body.bytes]).toEqual([...TINY_JPEG])
+    expect(message.body).toMatchObject({ photoId })
+    expect(await phone.files()).toEqual([])
+    expect([...phone.rows.keys()].join()).not.toContain(photoId)
+    expect(await phone.app.photos.uriOf(photoId, 'stamped')).toBe(
+        'data:image/jpeg;base64,/9j/2Q==',
+    )
+})
+
+test('a photo that the server has is not uploaded again when its record has to be', async () => {
+    const phone = await fieldPhone()
+    phone.server.misbehave(({ endpoint }) =>
+        endpoint === messagesApi.send ? 500 : undefined,
+    )
+    await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))
+    phone.server.behave()
+
+    await phone.pass(5 * SECOND)
+
+    expect(phone.stored(messagesApi.send)).toHaveLength(1)
+    expect(phone.tries(photosApi.upload)).toHaveLength(1)
+})
+
+test('text whose photo is refused can be sent without it', async () => {
+    const phone = await fieldPhone()
+    phone.server.misbehave(({ endpoint }) =>
+        endpoint === photosApi.upload ? 415 : undefined,
+    )
+    await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))
+    const [{ clientId, status }] = phone.outbox().items
+    expect(status).toBe('refused')
+
+    await phone.app.outbox.fix(clientId, { text: 'Look', keepPhotos: false })
+    await phone.settle()
+
+    expect(phone.server.records).toMatchObject([
+        { body: { body: 'Look', photoId: null } },
+    ])
+})
+
+test('a photo that never joined a record goes after a day, and one in anyone’s queue stays', async () => {
+    const phone = await fieldPhone()
+    await phone.set({ airplane: true })
+    const queued = await phone.app.photos.keep(TINY_JPEG)
+    await phone.say('Look', queued)
+    await phone.app.photos.keep(TINY_JPEG)
+    await phone.signIn(COLLEAGUE)
+    await phone.set({ clockAhead: 2 * DAY })
+    const inDraft = await phone.app.photos.keep(TINY_JPEG)
+
+    await phone.restart()
+
+    expect(await phone.files()).toEqual([
+        `taken-${queued}.jpg`,
+        `taken-${inDraft}.jpg`,
+    ])
+})
+
+test('a photo that does not fit on the disk is refused in plain words', async () => {
+    const phone = await fieldPhone()
+    phone.state.diskFull = true
+
+    await expect(phone.app.photos.keep(TINY_JPEG)).rejects.toThrow(
+        'storage is full',
+    )
+})
+
+test('the reference photos of today’s rounds open offline, and are gone for the next user', async () => {
+    const round = sampleRound()
+    const photoId = randomUUID()
+    round.visits[2].checkpoint.refPhotoId = photoId
+    const phone = await fieldPhone({ round })
+    await phone.readList()
+    expect(phone.tries(photosApi.read)).toHaveLength(1)
+
+    await phone.set({ airplane: true })
+    await phone.restart()
+    expect(await phone.app.photos.uriOf(photoId, 'thumbnail')).toMatch(/^file:/)
+
+    await phone.signIn(COLLEAGUE)
+    expect(await phone.files()).toEqual([])
+})
