@@ -1,0 +1,154 @@
+import { expect } from '@playwright/test'
+import { alertsApi } from '@wardline/domain/alerts/api'
+import { pointFrom } from '@wardline/domain/geo/distance'
+import { messagesApi } from '@wardline/domain/messages/api'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import { planDepot } from '../dev/server/depot.ts'
+import { banner, openDesk, ringing } from './support/desk.ts'
+import {
+    beginVerifying,
+    button,
+    heading,
+    inSight,
+    sendMessage,
+    standAt,
+    startRound,
+} from './support/patrolling.ts'
+import { holdUntilSent, sendByKeyboard } from './support/sos.ts'
+import { heard, listen } from './support/sound.ts'
+import { readPhone, setPhone, test } from './support/test.ts'
+
+test(
+    'holding SOS for 3 s rings the desk with the position, and the guard sees it acknowledged',
+    { tag: '@check-06' },
+    async ({ firm, open }) => {
+        const { round, checkpoints } = await planDepot(firm)
+        const [gate, , dock] = checkpoints
+        const desk = await openDesk(open, firm.operator)
+        const phone = await open(firm.guard, {
+            phone: { point: pointFrom(dock, 40, 0) },
+            before: listen,
+        })
+        await startRound(phone, round)
+        await button(phone, 'SOS').click()
+        await phone.getByRole('textbox').fill('Two men at the fence')
+        await button(phone, 'Hold to send SOS').click({ delay: SECOND / 2 })
+        await expect(inSight(phone, /^Not sent/)).toBeVisible()
+        expect(await firm.operator.call(alertsApi.current)).toEqual({
+            alerts: [],
+        })
+
+        const held = await holdUntilSent(phone, 'Hold to send SOS')
+
+        expect(held).toBeGreaterThanOrEqual(3 * SECOND)
+        await expect(banner(desk)).toContainText('Amara Osei needs help')
+        await expect(banner(desk)).toContainText('40 m north of Loading dock')
+        await expect.poll(ringing(desk)).toBe(true)
+        await expect(inSight(phone, 'Showing on 1 desk')).toBeVisible()
+        await standAt(phone, pointFrom(gate, 40, 180))
+        await expect(banner(desk)).toContainText('40 m south of Main gate')
+
+        await banner(desk)
+            .getByRole('button', { name: /^Acknowledge/ })
+            .click()
+
+        await expect(heading(phone, 'Help acknowledged')).toBeVisible()
+        await expect(inSight(phone, 'Acknowledged by Tomas Reid')).toBeVisible()
+        await expect.poll(ringing(desk)).toBe(false)
+
+        await button(phone, 'Send again').click()
+        await expect(inSight(phone, 'Sent again')).toBeVisible()
+        await expect.poll(ringing(desk)).toBe(true)
+
+        const { alerts } = await firm.operator.call(alertsApi.current)
+        expect(alerts).toMatchObject([
+            { presses: 2, note: 'Two men at the fence' },
+        ])
+        await firm.operator.call(alertsApi.resolve, {
+            params: { alertId: alerts[0].id },
+            body: { note: 'The guard is safe.', presses: 2 },
+        })
+        await expect(heading(phone, 'Emergency resolved')).toBeVisible()
+        await button(phone, 'Back to rounds').click()
+        await expect(heading(phone, 'Rounds to do')).toBeVisible()
+        expect(heard(phone).ringing).toBe(false)
+    },
+)
+
+test('an SOS sent by keyboard with no connection and no fix offers dialling, outlives a reload, and rings 40 minutes late', async ({
+    firm,
+    open,
+    passTime,
+}) => {
+    const desk = await openDesk(open, firm.operator)
+    const phone = await open(firm.guard, { phone: { permission: 'denied' } })
+    await expect(inSight(phone, 'No rounds scheduled')).toBeVisible()
+    await setPhone(phone, { airplane: true })
+    await button(phone, 'SOS').press('Enter')
+    await sendByKeyboard(phone)
+
+    await expect(inSight(phone, 'Not sent yet')).toBeVisible()
+    await expect(inSight(phone, 'Keep Wardline open')).toBeVisible()
+    await button(phone, 'Call emergency number').click()
+    expect((await readPhone(phone)).opened.join()).toContain('+442079460999')
+    await button(phone, 'Message desk').click()
+    await sendMessage(phone, 'Locked in the basement')
+    await expect(inSight(phone, 'Your SOS is not sent yet')).toBeVisible()
+
+    await phone.goto('/')
+    await expect(heading(phone, 'Help requested')).toBeVisible()
+    await passTime(40 * MINUTE)
+    await setPhone(phone, { airplane: false })
+
+    await expect(banner(desk)).toContainText('Position unknown')
+    await expect(banner(desk)).toContainText(/Pressed at .+, received at/)
+    await expect.poll(ringing(desk)).toBe(true)
+    await expect(inSight(phone, 'Showing on 1 desk')).toBeVisible()
+
+    await button(phone, 'Sent by mistake').click()
+    await button(phone, 'Tell the desk').click()
+    await expect(banner(desk)).toContainText('Sent by mistake')
+    const { alerts } = await firm.operator.call(alertsApi.current)
+    expect(alerts).toMatchObject([{ presses: 1, status: 'open' }])
+    await expect
+        .poll(() =>
+            firm.operator.call(messagesApi.read, {
+                params: { threadId: alerts[0].threadId },
+                query: {},
+            }),
+        )
+        .toMatchObject({
+            messages: { items: [{ body: 'Locked in the basement' }] },
+        })
+})
+
+test('a shaking finger on the SOS button over the camera sends at once', async ({
+    firm,
+    open,
+}) => {
+    const { round } = await planDepot(firm, { stops: { Yard: ['photo'] } })
+    const phone = await open(firm.guard, { hasTouch: true })
+    await startRound(phone, round)
+    await beginVerifying(phone)
+    await button(phone, 'Open camera').click()
+    const camera = phone.getByRole('dialog', { name: 'Yard' })
+    const sos = camera.getByRole('button', { name: 'SOS' })
+    const { x, y } = (await sos.boundingBox())!
+    const input = await phone.context().newCDPSession(phone)
+
+    for (const [type, drift] of [
+        ['touchStart', 0],
+        ['touchMove', 30],
+        ['touchMove', 5],
+    ] as const)
+        await input.send('Input.dispatchTouchEvent', {
+            type,
+            touchPoints: [{ x: x + 20 + drift, y: y + 20 + drift / 2 }],
+        })
+
+    await expect(heading(phone, 'Help requested')).toBeVisible()
+    await expect(camera).toBeHidden()
+    await expect
+        .poll(() => firm.operator.call(alertsApi.current))
+        .toMatchObject({ alerts: [{ round: { id: round.id }, presses: 1 }] })
+})

@@ -1,0 +1,133 @@
+import { expect, type Page } from '@playwright/test'
+import { alertsApi } from '@wardline/domain/alerts/api'
+import { SERVER_TIME_HEADER } from '@wardline/domain/api/endpoint'
+import { MINUTE } from '@wardline/domain/time/units'
+import { planDepot } from '../../dev/server/depot.ts'
+import { openDesk } from '../support/desk.ts'
+import {
+    beginVerifying,
+    button,
+    heading,
+    inSight,
+    reportOccurrence,
+    startRound,
+    takePhoto,
+} from '../support/patrolling.ts'
+import { setPhone, type World } from '../support/test.ts'
+import type { Look, Tour } from '../support/tour.ts'
+
+function refuse(page: Page, { stage }: World, path: string, message: string) {
+    return page.route(path, (route) =>
+        route.fulfill({
+            status: 409,
+            headers: { [SERVER_TIME_HEADER]: String(stage.clock.now()) },
+            json: { error: { code: 'refused', message } },
+        }),
+    )
+}
+
+async function workOffline(world: World, look: Look) {
+    const { firm, open, passTime } = world
+    const { round, checkpoints } = await planDepot(firm, {
+        stops: {
+            'Refrigerated container park, north-east service gate': ['photo'],
+            Reception: ['geo'],
+        },
+    })
+    const phone = await open(firm.guard, {
+        address: '/patrol/sync',
+        phone: { point: checkpoints[0] },
+    })
+    await expect(inSight(phone, 'Everything is sent')).toBeVisible()
+    await look(phone, 'sync-empty')
+
+    await button(phone, 'Back').click()
+    await expect(inSight(phone, round.name)).toBeVisible()
+    await setPhone(phone, { airplane: true })
+    await passTime(12 * MINUTE)
+    await expect(inSight(phone, /updated 1\d min ago/)).toBeVisible()
+    await look(phone, 'offline-home')
+
+    await startRound(phone, round)
+    await reportOccurrence(phone, {
+        category: 'Damage',
+        severity: 'Medium',
+        description:
+            'The lamp over the service gate is smashed, with glass on the path.',
+        photos: 1,
+    })
+    await beginVerifying(phone)
+    await button(phone, 'Open camera').click()
+    await expect(button(phone, 'Take photo')).toBeEnabled()
+    await look(phone, 'camera')
+    await takePhoto(phone)
+    await button(phone, 'Confirm').click()
+    await expect(heading(phone, 'Reception')).toBeVisible()
+    await button(phone, /^\d+ waiting$/).click()
+    await expect(heading(phone, 'Sync')).toBeVisible()
+    await look(phone, 'sync-waiting')
+
+    await refuse(
+        phone,
+        world,
+        '**/occurrences',
+        'A photo is missing. Take it again.',
+    )
+    await refuse(
+        phone,
+        world,
+        '**/visits',
+        'This checkpoint is not on the round.',
+    )
+    await setPhone(phone, { airplane: false })
+    await expect(button(phone, 'Retry: Checkpoint verified')).toBeVisible()
+    await look(phone, 'sync-refused')
+    await button(phone, 'Fix: Occurrence').click()
+    await look(phone, 'sync-fix')
+    await button(phone, 'Cancel').click()
+    return phone
+}
+
+export const tour: Tour = async (world, look) => {
+    const { firm, open } = world
+    const phone = await workOffline(world, look)
+
+    await button(phone, 'SOS').click()
+    await expect(heading(phone, 'Call for help')).toBeVisible()
+    await look(phone, 'sos-confirm')
+    await setPhone(phone, { airplane: true, permission: 'foreground' })
+    await button(phone, 'Send without holding').click()
+    await look(phone, 'sos-without-holding')
+    await button(phone, 'Send SOS').click()
+    await expect(inSight(phone, /^Not sent yet$/)).toBeVisible()
+    await look(phone, 'sos-unsent')
+
+    await setPhone(phone, { airplane: false, permission: 'always' })
+    await phone.reload()
+    await expect(inSight(phone, 'No desk is connected')).toBeVisible()
+    await look(phone, 'sos-no-desk')
+    const desk = await openDesk(open, firm.operator)
+    await expect(inSight(phone, 'Showing on 1 desk')).toBeVisible()
+    await desk.close()
+    await look(phone, 'sos-requested')
+
+    const { alerts } = await firm.guard.call(alertsApi.current)
+    const params = { alertId: alerts[0].id }
+    await firm.operator.call(alertsApi.acknowledge, { params })
+    await expect(heading(phone, 'Help acknowledged')).toBeVisible()
+    await button(phone, 'Sent by mistake').click()
+    await button(phone, 'Tell the desk').click()
+    await expect(inSight(phone, 'The desk was told')).toBeVisible()
+    await look(phone, 'sos-acknowledged')
+    await button(phone, 'Back').click()
+    await expect(inSight(phone, 'dealing with your SOS')).toBeVisible()
+    await look(phone, 'sos-way-back')
+
+    await button(phone, 'View').click()
+    await firm.operator.call(alertsApi.resolve, {
+        params,
+        body: { note: 'Called the guard, who is safe.', presses: 1 },
+    })
+    await expect(heading(phone, 'Emergency resolved')).toBeVisible()
+    await look(phone, 'sos-resolved')
+}
