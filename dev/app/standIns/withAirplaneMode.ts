@@ -43,7 +43,9 @@ export function withAirplaneMode(
             const socket = isCut()
                 ? null
                 : network.openSocket(path, { ...handlers, onClose: drop })
-            const unsubscribe = onSwitch(drop)
+            const unsubscribe = onSwitch(() => {
+                if (isCut()) drop()
+            })
             const refusal = socket ? undefined : setTimeout(drop)
 
             function close(): void {
