@@ -1,12 +1,15 @@
 import type { ExpoConfig } from 'expo/config'
 import { version } from './package.json'
-import { buildSettingsFrom } from './src/plugins/buildSettings.ts'
-import { permissionTexts } from './src/plugins/permissionTexts.ts'
-import { darkPalette, lightPalette } from './src/theme/tokens.ts'
 import type { AppSettings } from './src/device/appSettings'
+import { device as english } from './src/i18n/locales/en/device.ts'
+import { device as spanish } from './src/i18n/locales/es/device.ts'
+import { buildSettingsFrom } from './src/plugins/buildSettings.ts'
+import { darkPalette, lightPalette } from './src/theme/tokens.ts'
 
 /** The stores want a higher one with each upload. */
 const BUILD_NUMBER = 1
+
+const locales = { en: { ios: english }, es: { ios: spanish } }
 
 const NO_MICROPHONE = { microphonePermission: false, recordAudioAndroid: false }
 
@@ -17,7 +20,7 @@ const libraryPlugins: NonNullable<ExpoConfig['plugins']> = [
     ['expo-camera', { ...NO_MICROPHONE, barcodeScannerEnabled: false }],
     [
         'expo-localization',
-        { supportedLocales: Object.keys(permissionTexts), supportsRTL: false },
+        { supportedLocales: Object.keys(locales), supportsRTL: false },
     ],
     [
         'expo-location',
@@ -75,10 +78,7 @@ export default function describeApp(): ExpoConfig {
         userInterfaceStyle: 'automatic',
         primaryColor: lightPalette.primary.ink,
         icon: './assets/images/icon.png',
-        locales: {
-            en: { ios: permissionTexts.en },
-            es: { ios: permissionTexts.es },
-        },
+        locales,
         experiments: { reactCompiler: true },
         ios: {
             bundleIdentifier: appId,
@@ -88,7 +88,7 @@ export default function describeApp(): ExpoConfig {
                 `webcredentials:${build.pinning.host}`,
             ],
             config: { usesNonExemptEncryption: false },
-            infoPlist: { ...permissionTexts.en },
+            infoPlist: { ...english },
         },
         android: {
             package: appId,

@@ -38,6 +38,7 @@ async function prebuild(settings: Record<string, string>) {
         'package.json',
         'app.config.ts',
         'assets',
+        'src/i18n',
         'src/plugins',
         'src/theme',
     ])
