@@ -28,7 +28,7 @@ export function MemberPanel({
 }: MemberPanelProps): ReactNode {
     const services = useServices()
     const [{ panel }, setPhone] = usePhone()
-    const [showsPeople, setShowsPeople] = useState(!children)
+    const [showsPeople, setShowsPeople] = useState(false)
     const leap = useMutation({
         mutationFn: (minutes: number) => moveServerClock(services, minutes),
         onSuccess: (_, minutes) => {
@@ -46,6 +46,19 @@ export function MemberPanel({
                 setPhone({ panel: isOpen ? 'open' : 'folded' })
             }}
         >
+            <KeyGroup title="Open in a new tab">
+                <Key
+                    icon={
+                        showsPeople ? 'chevron-up' : 'account-multiple-outline'
+                    }
+                    label="Another person"
+                    onPress={() => {
+                        setShowsPeople(!showsPeople)
+                    }}
+                />
+                <MailboxKey />
+            </KeyGroup>
+            {showsPeople && <TestLogins onPick={openInNewTab} />}
             {children}
             <PhoneSetting name="airplane" />
             <KeyGroup title="Move the server's clock">
@@ -60,19 +73,6 @@ export function MemberPanel({
                 ))}
             </KeyGroup>
             <FailureNotice text={leap.error?.message} />
-            <KeyGroup title="Open in a new tab">
-                <Key
-                    icon={
-                        showsPeople ? 'chevron-up' : 'account-multiple-outline'
-                    }
-                    label="Another person"
-                    onPress={() => {
-                        setShowsPeople(!showsPeople)
-                    }}
-                />
-                <MailboxKey />
-            </KeyGroup>
-            {showsPeople && <TestLogins onPick={openInNewTab} />}
         </PanelFrame>
     )
 }
