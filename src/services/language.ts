@@ -24,7 +24,7 @@ export function createLanguageSetting(
     reach: ReachStore,
 ): LanguageSetting {
     const store: LanguageSetting['store'] = createStore(() => ({
-        choice: 'device' as LanguageChoice,
+        choice: 'device',
     }))
     let telling = Promise.resolve()
     let isUntold = false

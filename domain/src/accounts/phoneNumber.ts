@@ -3,7 +3,7 @@ import { because } from '../api/problems.ts'
 
 const DIALLABLE = /^\+?\d{2,15}$/
 // Numbers copied from a phone's contacts carry invisible direction marks (Cf).
-const DECORATION = /[\s().\/\p{Pd}\p{Cf}]/gu
+const DECORATION = /[\s()./\p{Pd}\p{Cf}]/gu
 
 /** The digits to dial. The "(0)" of "+44 (0)20…" is dialled only without the country code. */
 function toDial(typed: string): string {
