@@ -1,0 +1,52 @@
+import { signInApi } from '@wardline/domain/accounts/signInApi'
+import { MINUTE } from '@wardline/domain/time/units'
+import { issueToken } from '@wardline/server/auth/tokens'
+import type { FastifyInstance } from 'fastify'
+import { z } from 'zod'
+import { callerOf } from './caller.ts'
+import { DEMO_LOGINS } from './demo/logins.ts'
+import type { Mailbox } from './mailbox.ts'
+import { mailPage } from './mailPage.ts'
+import type { Venue } from './stage.ts'
+
+const login = z.object({ email: z.enum(DEMO_LOGINS.map(({ email }) => email)) })
+const leap = z.object({
+    minutes: z
+        .number()
+        .min(0)
+        .max(24 * 60),
+})
+
+/** Test logins, the mailbox's page and the clock. The production server has none of them. */
+export function addDevRoutes(
+    app: FastifyInstance,
+    { url, db, clock }: Venue,
+    mailbox: Mailbox,
+): void {
+    app.get('/dev/logins', () => ({ logins: DEMO_LOGINS }))
+
+    app.post('/dev/logins', async ({ body }) => {
+        const { email } = login.parse(body)
+        const user = await db
+            .selectFrom('users')
+            .select('id')
+            .where('email', '=', email)
+            .where('active', '=', true)
+            .executeTakeFirst()
+        const token = await issueToken(
+            db,
+            { email, userId: user?.id ?? null },
+            clock.now(),
+        )
+        return { token, account: await callerOf(url, token)(signInApi.me) }
+    })
+
+    app.post('/dev/clock', ({ body }) => {
+        clock.set(clock.now() + leap.parse(body).minutes * MINUTE)
+        return { now: clock.now() }
+    })
+
+    app.get('/dev/mail', (_request, reply) =>
+        reply.type('text/html').send(mailPage(mailbox.mails)),
+    )
+}

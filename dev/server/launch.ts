@@ -1,0 +1,113 @@
+// `npm run dev`: the real server with a mailbox and a movable clock handed in, the demo firm, and the app's dev entry.
+import { once } from 'node:events'
+import path from 'node:path'
+import { setTimeout as pause } from 'node:timers/promises'
+import cors from '@fastify/cors'
+import { SERVER_TIME_HEADER } from '@wardline/domain/api/endpoint'
+import { buildServer } from '@wardline/server/buildServer'
+import { migrate } from '@wardline/server/migrations/migrate'
+import { connectDatabase } from '@wardline/server/platform/database'
+import { smtpMailer } from '@wardline/server/platform/mailer'
+import { REPOSITORY, startExpo } from '../../scripts/expo.ts'
+import { seedDemo } from './demo/seedDemo.ts'
+import { startWalkers } from './demo/walkers.ts'
+import { addDevRoutes } from './devRoutes.ts'
+import { openMailbox } from './mailbox.ts'
+import { movableClock } from './movableClock.ts'
+import { freePort, LOOPBACK } from './ports.ts'
+import { administer, ensureDatabase } from './postgres.ts'
+import { explainingSetup, SetupProblem } from './setupProblem.ts'
+
+function claimPort(variable: string, usual: number): Promise<number> {
+    const port = Number(process.env[variable] ?? usual)
+    return freePort(port).catch(() =>
+        Promise.reject(
+            new SetupProblem(
+                `Port ${port} is taken. Stop what is using it, or set ${variable} to another.`,
+            ),
+        ),
+    )
+}
+
+async function devDatabase(): Promise<string> {
+    await administer((client) => client.query('select'))
+    return process.env.DATABASE_URL ?? ensureDatabase('wardline_dev')
+}
+
+/** Asks for the page and its script, so that the address is printed when it opens at once. */
+async function firstBundle(appUrl: string): Promise<void> {
+    let page: string | undefined
+    while (page === undefined)
+        page = await fetch(appUrl).then(
+            (reply) => reply.text(),
+            () => pause(500, undefined),
+        )
+    const script = /<script src="([^"]+)"/.exec(page)?.[1]
+    if (script) await (await fetch(appUrl + script)).arrayBuffer()
+}
+
+async function launch(): Promise<void> {
+    const [apiPort, appPort] = await Promise.all([
+        claimPort('API_PORT', 3000),
+        claimPort('APP_PORT', 8081),
+    ])
+    const [url, appUrl] = [
+        `http://localhost:${apiPort}`,
+        `http://localhost:${appPort}`,
+    ]
+    const database = connectDatabase(await devDatabase())
+    await migrate(database.db)
+
+    const expo = startExpo(
+        ['start', '--localhost', '--port', String(appPort)],
+        {
+            cwd: path.join(REPOSITORY, 'dev'),
+            env: { WARDLINE_SERVER_URL: url, EXPO_UNSTABLE_HEADLESS: '1' },
+            stdio: ['ignore', 'ignore', 'inherit'],
+        },
+    )
+    process.on('exit', () => expo.kill())
+
+    const mailbox = await openMailbox()
+    const venue = {
+        url,
+        db: database.db,
+        clock: movableClock(Date.now(), true),
+    }
+    const { app, sweeper } = await buildServer({
+        database,
+        clock: venue.clock,
+        mailer: smtpMailer(mailbox.url, 'Wardline <wardline@example.com>'),
+        settings: { publicUrl: appUrl },
+        logger: { level: 'warn' },
+    })
+    await app.register(cors, {
+        origin: appUrl,
+        methods: '*',
+        exposedHeaders: SERVER_TIME_HEADER,
+        maxAge: 3600,
+    })
+    addDevRoutes(app, venue, mailbox)
+    await app.listen({ port: apiPort, host: LOOPBACK })
+
+    console.log(
+        'Preparing the demo firm and bundling the app. The first time takes about a minute.',
+    )
+    // Seeding is let finish, so that a second start never finds half a firm.
+    const stopped = Promise.race([
+        once(process, 'SIGINT'),
+        once(process, 'SIGTERM'),
+        once(expo, 'exit'),
+    ])
+    await seedDemo({ ...venue, sweep: sweeper.sweep })
+    void stopped.then(() => process.exit(expo.exitCode ?? 0))
+    sweeper.start()
+    await startWalkers(venue)
+
+    await firstBundle(appUrl)
+    console.log(
+        `\nWardline is running. Ctrl-C stops it.\n\n  App      ${appUrl}\n  Mailbox  ${url}/dev/mail\n  API      ${url}/api/openapi.json\n`,
+    )
+}
+
+await explainingSetup(launch)

@@ -1,0 +1,35 @@
+// Exports the three production bundles, and proves from their source maps that they hold only product code.
+import { globSync, readFileSync, rmSync } from 'node:fs'
+import path from 'node:path'
+import { REPOSITORY, runExpo } from './expo.ts'
+import { sourcesOf, type SourceMap, strangersAmong } from './bundleSources.ts'
+
+const folder = path.join(REPOSITORY, '.expo/bundles')
+
+await runExpo([
+    'export',
+    '--platform',
+    'all',
+    '--source-maps',
+    '--output-dir',
+    folder,
+    ...(process.arch === 'arm64' && process.platform === 'linux'
+        ? ['--no-bytecode']
+        : []),
+])
+
+for (const platform of ['web', 'android', 'ios']) {
+    const maps = globSync(`_expo/static/js/${platform}/*.map`, { cwd: folder })
+    const sources = maps.flatMap((file) =>
+        sourcesOf(
+            JSON.parse(
+                readFileSync(path.join(folder, file), 'utf8'),
+            ) as SourceMap,
+        ),
+    )
+    const strangers = strangersAmong(sources)
+    if (strangers.length > 0)
+        throw new Error(`The ${platform} bundle holds ${strangers.join(', ')}.`)
+    console.log(`${platform}: ${sources.length} source files, none from dev/`)
+}
+rmSync(folder, { recursive: true })
