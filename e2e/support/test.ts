@@ -47,6 +47,16 @@ export function readPhone(page: Page): Promise<PhoneState> {
     return page.evaluate(() => globalThis.simulatedPhone.getState())
 }
 
+export function noteComplaints(page: Page, complaints: string[]) {
+    page.on('pageerror', (error) =>
+        complaints.push(error.stack ?? error.message),
+    )
+    page.on('console', (line) => {
+        if (line.type() === 'error' && !NETWORK_NOISE.test(line.text()))
+            complaints.push(line.text())
+    })
+}
+
 export const test = base.extend<World>({
     stage: async ({ browserName }, use) => {
         const stage = await openStage({
@@ -79,16 +89,7 @@ export const test = base.extend<World>({
                     ...options,
                 })
                 const page = await context.newPage()
-                page.on('pageerror', (error) =>
-                    complaints.push(error.stack ?? error.message),
-                )
-                page.on('console', (line) => {
-                    if (
-                        line.type() === 'error' &&
-                        !NETWORK_NOISE.test(line.text())
-                    )
-                        complaints.push(line.text())
-                })
+                noteComplaints(page, complaints)
                 const stored = {
                     'wardline.simulatedPhone': JSON.stringify({
                         clockAhead: stage.clock.now() - Date.now(),

@@ -85,7 +85,12 @@ export function MarkerDot({
             {onPress ? (
                 <Pressable
                     role="button"
-                    aria-label={spoken}
+                    // Voice control looks for what is written on the marker.
+                    aria-label={
+                        marker.text && !spoken?.startsWith(marker.text)
+                            ? `${String(spoken)} (${marker.text})`
+                            : spoken
+                    }
                     className="active:opacity-70"
                     style={frame}
                     onPress={onPress}

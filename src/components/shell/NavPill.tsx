@@ -37,9 +37,6 @@ export function NavPill({ destination }: NavPillProps): ReactNode {
                         size={22}
                         color={isCurrent ? primary.ink : muted}
                     />
-                    <View className="absolute -top-0.5 left-8">
-                        <CountBadge count={destination.count} />
-                    </View>
                 </View>
                 <Words
                     variant="bodySmall"
@@ -49,6 +46,9 @@ export function NavPill({ destination }: NavPillProps): ReactNode {
                 >
                     {label}
                 </Words>
+                <View className="absolute left-1/2 top-1.5 ml-1">
+                    <CountBadge count={destination.count} />
+                </View>
             </View>
         </TouchableRipple>
     )

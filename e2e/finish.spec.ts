@@ -1,0 +1,71 @@
+import { AxeBuilder } from '@axe-core/playwright'
+import { expect, type Page } from '@playwright/test'
+import { inEachGuise, tourNamed, tourNames } from './support/looks.ts'
+import { MONITOR, test } from './support/test.ts'
+
+const SMALLEST = { width: 320, height: 640 }
+
+// Both themes and both layouts, in two passes.
+const GUISES = {
+    'at 320 px, light': { viewport: SMALLEST, colorScheme: 'light' },
+    'on a monitor, dark': { viewport: MONITOR, colorScheme: 'dark' },
+} as const
+
+async function seriousFindings(page: Page) {
+    const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'], iframes: false })
+        .analyze()
+    return violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) =>
+            nodes.map(
+                (node) =>
+                    `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`,
+            ),
+        )
+}
+
+function sidewaysScrollers(page: Page) {
+    return page.evaluate(() =>
+        [...document.querySelectorAll('*')]
+            .filter(
+                (element) =>
+                    element.matches('html, body, #root') ||
+                    /auto|scroll/.test(getComputedStyle(element).overflowX),
+            )
+            .filter(
+                ({ scrollWidth, clientWidth }) => scrollWidth > clientWidth + 1,
+            )
+            .map(
+                ({ textContent }) =>
+                    `scrolls sideways: ${textContent.slice(0, 60)}`,
+            ),
+    )
+}
+
+for (const part of tourNames) {
+    test(
+        `the screens of ${part} are accessible and fit the smallest phone`,
+        { tag: '@finish' },
+        async ({ stage, firm, open, passTime }) => {
+            test.setTimeout(600_000)
+            const faults: string[] = []
+            const tour = await tourNamed(part)
+
+            await tour({ stage, firm, open, passTime }, (page, name) =>
+                inEachGuise(page, GUISES, async (guise) => {
+                    const found = [
+                        ...(await seriousFindings(page)),
+                        ...(await sidewaysScrollers(page)),
+                    ]
+                    faults.push(
+                        ...found.map((fault) => `${name} ${guise}: ${fault}`),
+                    )
+                }),
+            )
+
+            expect(faults).toEqual([])
+        },
+    )
+}

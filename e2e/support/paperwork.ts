@@ -1,0 +1,31 @@
+import { expect, type Page } from '@playwright/test'
+import { extractText } from 'unpdf'
+
+/** Presses Export PDF, and prints the document that the app hands to the print dialog as that dialog would. */
+export async function exportPdf(page: Page) {
+    await page.evaluate(() => {
+        globalThis.handedToPrint = null
+        const catchPrint = ({ target }) => {
+            if (!(target instanceof HTMLIFrameElement)) return
+            target.contentWindow.print = () => {
+                globalThis.handedToPrint = target.srcdoc
+            }
+        }
+        document.addEventListener('load', catchPrint, true)
+    })
+    await page.getByRole('button', { name: 'Export PDF' }).click()
+    const handed = await page.waitForFunction(() => globalThis.handedToPrint)
+    await expect(page.getByRole('dialog')).toBeHidden()
+
+    const sheet = await page.context().newPage()
+    await sheet.setContent(await handed.jsonValue())
+    const pdf = await sheet.pdf({ format: 'A4' })
+    const photos = await sheet.evaluate(
+        () =>
+            [...document.images].filter(({ naturalWidth }) => naturalWidth > 0)
+                .length,
+    )
+    await sheet.close()
+    const { text: pages } = await extractText(new Uint8Array(pdf))
+    return { pdf, pages, photos, text: pages.join(' ').replace(/\s+/g, ' ') }
+}
