@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { MAX_TIMES } from './schemas.ts'
-import { inShiftOrder, timesEvery } from './times.ts'
+import { inShiftOrder, timesEvery, timesInOrder } from './times.ts'
 
 test('even steps run across midnight and include an end that they land on', () => {
     expect(timesEvery(120, '22:00', '04:00')).toEqual([
@@ -37,4 +37,16 @@ test.each([
     [[], []],
 ])('%j reads as the shift %j', (times, shift) => {
     expect(inShiftOrder(times)).toEqual(shift)
+})
+
+test('a plan that skips a day shows its times in calendar order', () => {
+    const times = ['22:00', '02:00']
+
+    expect(
+        timesInOrder({ type: 'daily', weekdays: [1, 2, 3, 4, 5, 6, 7], times }),
+    ).toEqual(times)
+    expect(timesInOrder({ type: 'daily', weekdays: [5], times })).toEqual([
+        '02:00',
+        '22:00',
+    ])
 })

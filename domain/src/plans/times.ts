@@ -1,3 +1,5 @@
+import type { Recurrence } from './schemas.ts'
+
 const MINUTES_IN_DAY = 24 * 60
 
 function minuteOf(time: string): number {
@@ -38,4 +40,14 @@ export function inShiftOrder(times: readonly string[]): string[] {
     return [...minutes.slice(first), ...minutes.slice(0, first)].map(
         timeAtMinute,
     )
+}
+
+/** Times belong to calendar days, so only a plan that runs every day has whole shifts across midnight. */
+export function timesInOrder(recurrence: Recurrence): string[] {
+    const shift = inShiftOrder(recurrence.times)
+    const isEveryDay =
+        recurrence.type === 'daily' && recurrence.weekdays.length === 7
+    return isEveryDay
+        ? shift
+        : [...shift].sort((a, b) => minuteOf(a) - minuteOf(b))
 }

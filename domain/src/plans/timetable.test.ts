@@ -47,8 +47,8 @@ const nearAChange = fc
     )
     .map(([date, minutes]) => Date.parse(date) + minutes * MINUTE)
 
-test('with no clock change, a week has each time once on each chosen weekday', () => {
-    fc.assert(
+test('with no clock change, a week has each time once on each chosen weekday', async () => {
+    await fc.assert(
         fc.property(
             timetableIn(
                 'Asia/Kathmandu',
@@ -86,8 +86,8 @@ test('with no clock change, a week has each time once on each chosen weekday', (
     )
 })
 
-test('starts are distinct and in order, and a window keeps its length across a clock change', () => {
-    fc.assert(
+test('starts are distinct and in order, and a window keeps its length across a clock change', async () => {
+    await fc.assert(
         fc.property(changing, nearAChange, (timetable, now) => {
             let previous = 0
             for (const { scheduledStart, windowEnd } of windowsOfWeek(
@@ -106,8 +106,8 @@ test('starts are distinct and in order, and a window keeps its length across a c
     )
 })
 
-test('generation is next due at the first moment of the next site day, and then keeps every unended round', () => {
-    fc.assert(
+test('generation is next due at the first moment of the next site day, and then keeps every unended round', async () => {
+    await fc.assert(
         fc.property(changing, nearAChange, (timetable, now) => {
             const midnight = nextGeneration(timetable, now)!
             const today = siteDate(timetable.timeZone, now)
@@ -127,8 +127,8 @@ test('generation is next due at the first moment of the next site day, and then 
     )
 })
 
-test('the preview is always full, and begins with the rounds that generation makes', () => {
-    fc.assert(
+test('the preview is always full, and begins with the rounds that generation makes', async () => {
+    await fc.assert(
         fc.property(changing, nearAChange, (timetable, now) => {
             const generated = windowsOfWeek(timetable, now)
                 .filter(({ windowEnd }) => windowEnd > now)

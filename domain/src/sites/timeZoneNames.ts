@@ -1,24 +1,11 @@
 // Only the server imports this file: Hermes cannot list time zones.
 import { tzOffset } from '@date-fns/tz'
-
-// Intl still answers with these former names.
-const RENAMED: Partial<Record<string, string>> = {
-    'Africa/Asmera': 'Africa/Asmara',
-    'America/Godthab': 'America/Nuuk',
-    'Asia/Calcutta': 'Asia/Kolkata',
-    'Asia/Katmandu': 'Asia/Kathmandu',
-    'Asia/Rangoon': 'Asia/Yangon',
-    'Asia/Saigon': 'Asia/Ho_Chi_Minh',
-    'Atlantic/Faeroe': 'Atlantic/Faroe',
-    'Europe/Kiev': 'Europe/Kyiv',
-}
+import { presentZoneName } from './renamedZones.ts'
 
 export function timeZonesAt(
     now: number,
 ): { name: string; offsetMin: number }[] {
-    const names = Intl.supportedValuesOf('timeZone').map(
-        (name) => RENAMED[name] ?? name,
-    )
+    const names = Intl.supportedValuesOf('timeZone').map(presentZoneName)
     return [...new Set([...names, 'UTC'])].map((name) => ({
         name,
         offsetMin: tzOffset(name, new Date(now)),
@@ -35,7 +22,7 @@ export function timeZoneNamed(typed: string): string | null {
         const { timeZone } = new Intl.DateTimeFormat('en', {
             timeZone: typed.replaceAll(' ', '_'),
         }).resolvedOptions()
-        return RENAMED[timeZone] ?? timeZone
+        return presentZoneName(timeZone)
     } catch {
         return null
     }

@@ -36,8 +36,8 @@ test.each([
     expect(siteInstant('Europe/London', date, time)).toBe(Date.parse(moment))
 })
 
-test('a reading that the clock really shows means its first passing', () => {
-    fc.assert(
+test('a reading that the clock really shows means its first passing', async () => {
+    await fc.assert(
         fc.property(
             fc.constantFrom(...CHANGES),
             fc.integer({ min: -60, max: 60 }),
@@ -72,11 +72,11 @@ test.each([
     },
 )
 
-test('the site date and the clock sent to phones agree with Intl for a week on each side', () => {
+test('the site date and the clock sent to phones agree with Intl for a week on each side', async () => {
     const week = fc
         .integer({ min: -7 * 24 * 4, max: 7 * 24 * 4 })
         .map((quarters) => quarters * 15 * MINUTE)
-    fc.assert(
+    await fc.assert(
         fc.property(
             fc.constantFrom(...CHANGES),
             week,

@@ -27,7 +27,7 @@ export function readClockTime(text: string): Meaning<string> {
     if (named) return { value: named }
 
     const ending = / ?(?:([ap])\.? ?m?\.?|hr?s?)$/.exec(plain)
-    const figures = plain.slice(0, ending?.index)
+    const figures = plain.slice(0, ending?.index ?? plain.length)
     const [, hours, minutes = '00'] =
         /^(\d{1,2})(\d\d)$/.exec(figures) ??
         /^(\d{1,2})(?:[:.,h ]{1,3}(\d{1,2})(?::00)?)?$/.exec(figures) ??

@@ -44,12 +44,12 @@ test.each([
     expect(readCoordinates(text)).toEqual({ fault })
 })
 
-test('any point survives being written with decimal points or decimal commas', () => {
+test('any point survives being written with decimal points or decimal commas', async () => {
     const degrees = (limit: number) =>
         fc
             .integer({ min: -limit * 1e5, max: limit * 1e5 })
             .map((units) => units / 1e5)
-    fc.assert(
+    await fc.assert(
         fc.property(
             degrees(90),
             degrees(180),

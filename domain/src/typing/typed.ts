@@ -15,6 +15,7 @@ export function typed<Value>(
             : { fault: 'required' }
         if ('value' in meaning) return meaning.value
         context.addIssue({ code: 'custom', ...because(meaning.fault) })
+        // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- this is how a zod transform gives no value
         return z.NEVER
     })
 }

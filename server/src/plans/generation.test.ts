@@ -11,6 +11,7 @@ import { expect } from 'vitest'
 import { planDepot } from '../../../dev/server/depot.ts'
 import { type Firm, foundFirm } from '../../../dev/server/firm.ts'
 import type { Stage } from '../../../dev/server/stage.ts'
+import { runVendorCommand } from '../../../dev/server/vendorCommand.ts'
 import { startRound, walkRound } from '../../../dev/server/walking.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 import { generateDueRounds } from './generation.ts'
@@ -355,4 +356,22 @@ test('a plan that loses its last checkpoint rests until it is given another', as
     await edit(firm, plan, { checkpointIds: [id] })
 
     expect(await starts(stage)).toHaveLength(7)
+})
+
+test('a suspended organisation gets no new rounds, and catches up when it is resumed', async ({
+    stage,
+    firm,
+}) => {
+    await planDaily(firm, '03:00')
+    await runVendorCommand(stage, 'suspend', firm.organisation.name)
+    await stage.advance(2 * DAY)
+    expect(await starts(stage)).not.toContain('01-21T03:00')
+
+    await runVendorCommand(stage, 'resume', firm.organisation.name)
+    await stage.advance(0)
+
+    expect((await starts(stage)).slice(-2)).toEqual([
+        '01-21T03:00',
+        '01-22T03:00',
+    ])
 })

@@ -7,6 +7,7 @@ import { DAY, HOUR } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { type DepotOptions, planDepot } from '../../../dev/server/depot.ts'
 import { foundFirm } from '../../../dev/server/firm.ts'
+import { openLive } from '../../../dev/server/liveClient.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 import { plansLeftWithNobody } from './operations.ts'
 
@@ -178,4 +179,26 @@ test('a plan is left with nobody only when no other active patroller shares it',
     expect((await firm.admin.call(plansApi.list)).plans).toMatchObject([
         { staffed: false },
     ])
+})
+
+test('a change of assignee is announced to the desk, to who loses the rounds and to who gains them', async ({
+    stage,
+    firm,
+}) => {
+    const { plan } = await planDepot(firm, YARD)
+    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const sockets = await Promise.all(
+        [firm.operator, firm.guard, luis].map(({ token }) =>
+            openLive(stage.url, token),
+        ),
+    )
+
+    await firm.admin.call(plansApi.update, {
+        params: { planId: plan.id },
+        body: { ...plan, assigneeIds: [luis.id] },
+    })
+
+    await Promise.all(sockets.map((socket) => socket.next('rounds.changed')))
+    expect((await firm.guard.call(roundsApi.today)).rounds).toHaveLength(0)
+    expect((await luis.call(roundsApi.today)).rounds).toHaveLength(1)
 })

@@ -121,6 +121,7 @@ export function lockPlansAt(db: Db, siteId: string): Promise<StoredPlan[]> {
         .execute()
 }
 
+/** A suspended organisation's plans stay due, and catch up when it is resumed. */
 export function claimDuePlans(
     db: Db,
     now: Date,
@@ -128,6 +129,12 @@ export function claimDuePlans(
 ): Promise<StoredPlan[]> {
     return livePlans(db)
         .where('plans.generate_due_at', '<=', now)
+        .where('plans.org_id', 'in', (eb) =>
+            eb
+                .selectFrom('organisations')
+                .select('organisations.id')
+                .where('active', '=', true),
+        )
         .orderBy('plans.generate_due_at')
         .limit(limit)
         .forNoKeyUpdate('plans')
