@@ -53,7 +53,9 @@ export function DateField({
                 error={fault !== undefined}
                 outlineStyle={{ borderRadius: 12 }}
                 style={{ backgroundColor: card }}
-                render={() => input}
+                render={({ onLayout }) => (
+                    <View onLayout={onLayout}>{input}</View>
+                )}
             />
             <FieldNote fault={fault} />
         </View>

@@ -1,7 +1,7 @@
 export const admin = {
     done: 'Done',
     name: 'Name',
-    check: 'Check above: {{parts}}.',
+    check: 'Needs attention: {{parts}}.',
     clearSearch: 'Clear the search',
     noMatch: 'Nothing matches',
     noMatchHint: 'Check the spelling, or try fewer words.',
@@ -166,7 +166,7 @@ export const admin = {
         timesHint: 'Start times are in {{city}} time.',
         afterMidnight:
             'A time after midnight falls early on each chosen day, not on the morning after it.',
-        timesSpan: '{{count}} rounds, {{first}}–{{last}}',
+        timesCount: '{{count}} rounds a day',
         fill: 'Fill at intervals',
         fillEvery: 'Every',
         fillFrom: 'From',

@@ -4,7 +4,7 @@ import type { admin as english } from '../en/admin'
 export const admin: Translated<typeof english> = {
     done: 'Hecho',
     name: 'Nombre',
-    check: 'Revisa arriba: {{parts}}.',
+    check: 'Revisa: {{parts}}.',
     clearSearch: 'Borrar la búsqueda',
     noMatch: 'No hay coincidencias',
     noMatchHint: 'Revisa lo escrito o prueba con menos palabras.',
@@ -98,9 +98,9 @@ export const admin: Translated<typeof english> = {
     },
     checkpoints: {
         add: 'Añadir punto',
-        newTitle: 'Nuevo punto de control',
+        newTitle: 'Nuevo punto',
         editTitle: 'Editar punto',
-        saveAndNext: 'Guardar y añadir otro',
+        saveAndNext: 'Guardar y seguir',
         saved: 'Guardado: {{name}}',
         search: 'Buscar puntos',
         pin: 'Este punto',
@@ -172,7 +172,7 @@ export const admin: Translated<typeof english> = {
         timesHint: 'Las horas de inicio son las de {{city}}.',
         afterMidnight:
             'Una hora pasada la medianoche cae en la madrugada de cada día elegido, no en la del siguiente.',
-        timesSpan: '{{count}} rondas, {{first}}–{{last}}',
+        timesCount: '{{count}} rondas al día',
         fill: 'Rellenar a intervalos',
         fillEvery: 'Cada',
         fillFrom: 'Desde',

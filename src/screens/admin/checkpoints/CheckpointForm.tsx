@@ -20,7 +20,6 @@ import { ActionButton } from '../../../components/ActionButton'
 import { DiscardGuard } from '../../../components/forms/DiscardGuard'
 import { TextField } from '../../../components/forms/TextField'
 import { IconAction } from '../../../components/IconAction'
-import { SiteMap } from '../../../components/map/SiteMap'
 import { Notice } from '../../../components/Notice'
 import { Panel } from '../../../components/Panel'
 import { leavePage } from '../../../components/shell/PageHeader'
@@ -163,17 +162,15 @@ export function CheckpointForm({
                     />
                 )
             }
-            map={
-                <SiteMap
-                    {...checkpointScene(site, others, {
-                        point,
-                        radiusM: radius.value,
-                        label: t('admin.checkpoints.pin'),
-                    })}
-                    fitKey={fitKey}
-                    onPressMap={place}
-                />
-            }
+            map={{
+                ...checkpointScene(site, others, {
+                    point,
+                    radiusM: radius.value,
+                    label: t('admin.checkpoints.pin'),
+                }),
+                fitKey,
+                onPressMap: place,
+            }}
             footer={footer}
         >
             <DiscardGuard when={draft.unsaved && !isDeleting} />

@@ -16,7 +16,7 @@ export function checkpointScene(
         label,
     }: { point: Point | null; radiusM: number; label: string },
 ): { scene: MapScene; focus: Point[] } {
-    const backdrop = sceneOfSite(site, others, 'neutral')
+    const backdrop = sceneOfSite(site, others, { backdrop: true })
     if (!point)
         return {
             scene: backdrop,

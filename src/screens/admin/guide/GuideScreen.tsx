@@ -60,7 +60,7 @@ export function GuideScreen(): ReactNode {
     )
     return (
         <Page
-            title={t('admin.guide.title')}
+            title={isNeeded ? t('admin.guide.title') : t('common.appName')}
             subtitle={organisation.name}
             leading={<View className="w-2" />}
             footer={footer}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Prompt } from '../../../components/forms/Prompt'
 import { useServices } from '../../../context/ServicesContext'
 import { ApiFailure } from '../../../services/apiFailure'
-import { PLANNING_READS } from './planningReads'
+import { refreshPlanning } from './planningReads'
 
 interface DeletePromptProps {
     readonly kind: 'sites' | 'checkpoints' | 'plans'
@@ -36,7 +36,7 @@ export function DeletePrompt({
         onSuccess: async () => {
             toast(t(`admin.${kind}.deleted`))
             onDeleted?.()
-            await reads.refresh(...PLANNING_READS)
+            await refreshPlanning(reads)
             onDismiss()
         },
     })

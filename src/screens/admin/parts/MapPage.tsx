@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import { View } from 'react-native'
 import Animated, { type AnimatedRef } from 'react-native-reanimated'
+import { SiteMap } from '../../../components/map/SiteMap'
 import { Page } from '../../../components/shell/Page'
 import type { PageHeaderProps } from '../../../components/shell/PageHeader'
 import { SplitView } from '../../../components/shell/SplitView'
@@ -11,7 +12,7 @@ const FORM_WIDTH = 500
 export type Scroller = AnimatedRef<Animated.ScrollView>
 
 interface MapPageProps extends PageHeaderProps {
-    readonly map: ReactNode
+    readonly map: ComponentProps<typeof SiteMap>
     readonly footer: ReactNode
     /** For a list that scrolls the page while a row is dragged. */
     readonly scroller?: Scroller
@@ -26,11 +27,12 @@ export function MapPage({
     ...page
 }: MapPageProps): ReactNode {
     const isWide = useWide()
+    const drawn = <SiteMap {...map} controls={isWide} />
     return (
-        <SplitView detail={map} listWidth={FORM_WIDTH}>
+        <SplitView detail={drawn} listWidth={FORM_WIDTH}>
             <Page bare {...page}>
                 {/* A share of the height, so that it gives way to the keyboard. */}
-                {!isWide && <View style={{ flex: 3 }}>{map}</View>}
+                {!isWide && <View style={{ flex: 3 }}>{drawn}</View>}
                 <View style={{ flex: 7 }}>
                     <Animated.ScrollView
                         ref={scroller}

@@ -22,6 +22,7 @@ export function SearchField({
     const { raised, muted } = usePalette()
     return (
         <Searchbar
+            role="searchbox"
             value={value}
             placeholder={label}
             aria-label={label}

@@ -1,15 +1,25 @@
 import { plansApi } from '@wardline/domain/plans/api'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import type { Reading } from '../../../components/Loaded'
+import type { Reads } from '../../../services/reads'
 
-/** Sites, checkpoints and plans show one another, so a change to any is followed by reading them all. */
-export const PLANNING_READS = [
+const PLANNING_READS = [
     sitesApi.list,
     sitesApi.overview,
     checkpointsApi.list,
     plansApi.list,
     plansApi.preview,
 ]
+
+/**
+ * Sites, checkpoints and plans show one another, so a change to any is followed by reading them all.
+ * What is off screen is forgotten, or the next form would open on the old values.
+ */
+export function refreshPlanning(reads: Reads): Promise<void> {
+    for (const { path } of PLANNING_READS)
+        reads.client.removeQueries({ queryKey: [path], type: 'inactive' })
+    return reads.refresh(...PLANNING_READS)
+}
 
 /** Two replies as one, which is there once both are. */
 export function together<A extends object, B extends object>(

@@ -3,13 +3,14 @@ import type { Point } from '@wardline/domain/geo/position'
 import type { Checkpoint, Site } from '@wardline/domain/sites/schemas'
 import { sceneOfRound } from '../../../components/map/roundScene'
 import type { MapMarker, MapScene } from '../../../components/map/scene'
-import type { Tone } from '../../../theme/tokens'
 
+/** As a backdrop, the checkpoints are grey and lose the numbers that tie them to the site's list. */
 export function sceneOfSite(
     site: Site,
     checkpoints: readonly Checkpoint[],
-    tone: Tone,
+    { backdrop = false } = {},
 ): MapScene {
+    const tone = backdrop ? 'neutral' : 'primary'
     return {
         routes: [],
         markers: [
@@ -19,13 +20,16 @@ export function sceneOfSite(
                 kind: 'pin',
                 tone: 'neutral',
                 hollow: true,
+                label: backdrop ? site.name : undefined,
                 spokenLabel: site.name,
             },
-            ...checkpoints.map((checkpoint): MapMarker => ({
+            ...checkpoints.map((checkpoint, index): MapMarker => ({
                 id: checkpoint.id,
                 point: checkpoint,
                 kind: 'checkpoint',
                 tone,
+                hollow: backdrop,
+                text: backdrop ? undefined : String(index + 1),
                 label: checkpoint.name,
             })),
         ],

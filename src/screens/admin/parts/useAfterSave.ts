@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router'
 import { useServices } from '../../../context/ServicesContext'
-import { PLANNING_READS } from './planningReads'
+import { refreshPlanning } from './planningReads'
 
 /** Brings the lists up to date, says so, and moves on, unless the form was left while a slow save was under way. */
 export function useAfterSave(): (
@@ -10,7 +10,7 @@ export function useAfterSave(): (
     const { reads, toast } = useServices()
     const navigation = useNavigation()
     return async (message, moveOn) => {
-        await reads.refresh(...PLANNING_READS)
+        await refreshPlanning(reads)
         toast(message)
         if (navigation.isFocused()) moveOn()
     }

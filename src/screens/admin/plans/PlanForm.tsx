@@ -17,7 +17,6 @@ import { useAnimatedRef } from 'react-native-reanimated'
 import { ActionButton } from '../../../components/ActionButton'
 import { DiscardGuard } from '../../../components/forms/DiscardGuard'
 import { TextField } from '../../../components/forms/TextField'
-import { SiteMap } from '../../../components/map/SiteMap'
 import { Notice } from '../../../components/Notice'
 import { Panel } from '../../../components/Panel'
 import { leavePage } from '../../../components/shell/PageHeader'
@@ -114,7 +113,7 @@ export function PlanForm({
             }
             subtitle={site.name}
             scroller={scroller}
-            map={<SiteMap scene={sceneOfRoute(stops)} fitKey={site.id} />}
+            map={{ scene: sceneOfRoute(stops), fitKey: site.id }}
             footer={
                 <>
                     <FaultSummary draft={draft} labels={labels} />

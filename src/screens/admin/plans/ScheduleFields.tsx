@@ -70,13 +70,7 @@ export function ScheduleFields({
                     onChange={date.field.onChange}
                 />
             )}
-            <StartTimesFields
-                control={control}
-                timeZone={timeZone}
-                everyDay={
-                    isDaily && days.field.value.length === WEEKDAYS.length
-                }
-            />
+            <StartTimesFields control={control} timeZone={timeZone} />
         </TitledPanel>
     )
 }

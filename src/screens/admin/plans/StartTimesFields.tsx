@@ -1,6 +1,6 @@
-import { inShiftOrder } from '@wardline/domain/plans/times'
+import { inShiftOrder, timesInOrder } from '@wardline/domain/plans/times'
 import { type ReactNode, useState } from 'react'
-import { useController } from 'react-hook-form'
+import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
@@ -16,25 +16,24 @@ import { RemovableChips } from './RemovableChips'
 interface StartTimesFieldsProps {
     readonly control: PlanControl
     readonly timeZone: string
-    readonly everyDay: boolean
 }
 
 export function StartTimesFields({
     control,
     timeZone,
-    everyDay,
 }: StartTimesFieldsProps): ReactNode {
     const { t } = useTranslation()
     const [isFilling, setIsFilling] = useState(false)
     const {
-        field: { value, onChange },
+        field: { onChange },
         fieldState: { error },
     } = useController({ control, name: 'recurrence.times' })
     const {
         field: { onChange: setUnread },
     } = useController({ control, name: 'recurrence.unreadTime' })
-    const times = inShiftOrder(value)
-    const crossesMidnight = (times[0] ?? '') > (times.at(-1) ?? '')
+    const recurrence = useWatch({ control, name: 'recurrence' })
+    const times = timesInOrder(recurrence)
+    const splitsANight = inShiftOrder(times)[0] !== times[0]
 
     return (
         <>
@@ -60,7 +59,7 @@ export function StartTimesFields({
                     onChange(toggled(times, time))
                 }}
             />
-            {crossesMidnight && !everyDay && (
+            {splitsANight && (
                 <Notice
                     icon="weather-night"
                     tone="neutral"

@@ -1,14 +1,14 @@
 import type { Recurrence } from '@wardline/domain/plans/schemas'
-import { inShiftOrder } from '@wardline/domain/plans/times'
+import { timesInOrder } from '@wardline/domain/plans/times'
 import { useTranslation } from 'react-i18next'
 import { useFormats } from '../../../i18n/formats'
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7]
-const MOST_TIMES_NAMED = 4
+const MOST_TIMES_NAMED = 5
 
 interface ScheduleWording {
     readonly weekday: (day: number) => string
-    /** Mon–Fri · 22:00, 02:00 */
+    /** Mon–Fri · 20:00, 23:00 */
     readonly schedule: (recurrence: Recurrence) => string
 }
 
@@ -41,11 +41,7 @@ export function useScheduleWording(): ScheduleWording {
     function wordTimes(times: readonly string[]): string {
         return times.length <= MOST_TIMES_NAMED
             ? times.join(', ')
-            : t('admin.plans.timesSpan', {
-                  count: times.length,
-                  first: times[0] ?? '',
-                  last: times.at(-1) ?? '',
-              })
+            : t('admin.plans.timesCount', { count: times.length })
     }
 
     return {
@@ -55,7 +51,7 @@ export function useScheduleWording(): ScheduleWording {
                 recurrence.type === 'once'
                     ? dates.format(Date.parse(recurrence.date))
                     : wordDays(recurrence.weekdays)
-            return `${days} · ${wordTimes(inShiftOrder(recurrence.times))}`
+            return `${days} · ${wordTimes(timesInOrder(recurrence))}`
         },
     }
 }

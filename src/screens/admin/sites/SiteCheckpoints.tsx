@@ -32,9 +32,9 @@ export function SiteCheckpoints({
             <Words tone="neutral">{t('admin.sites.noCheckpointsHint')}</Words>
         )
 
-    const matching = checkpoints.filter((checkpoint) =>
-        matchesSearch(searchedText(checkpoint), search),
-    )
+    const matching = checkpoints
+        .map((checkpoint, index) => ({ ...checkpoint, number: index + 1 }))
+        .filter((checkpoint) => matchesSearch(searchedText(checkpoint), search))
     return (
         <>
             {(checkpoints.length >= SEARCH_FROM || search !== '') && (
@@ -48,16 +48,13 @@ export function SiteCheckpoints({
                 {matching.length === 0 && (
                     <Words tone="neutral">{t('admin.noMatch')}</Words>
                 )}
-                {matching.map(({ id, name, radiusM, methods }) => (
+                {matching.map(({ id, name, radiusM, methods, number }) => (
                     <ListRow
                         key={id}
                         title={name}
                         detail={`${t('admin.checkpoints.radius')} ${distance(radiusM)}`}
                         leading={
-                            <IconDisc
-                                icon="map-marker-outline"
-                                tone="primary"
-                            />
+                            <IconDisc text={String(number)} tone="primary" />
                         }
                         trailing={<MethodIcons methods={methods} />}
                         onPress={() => {

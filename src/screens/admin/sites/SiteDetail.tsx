@@ -75,7 +75,7 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
                 .join(' · ')}
             map={
                 <SiteMap
-                    scene={sceneOfSite(site, checkpoints, 'primary')}
+                    scene={sceneOfSite(site, checkpoints)}
                     fitKey={site.id}
                     onPressMarker={({ id }) => {
                         if (id === site.id) edit()

@@ -1,5 +1,6 @@
 import { sitesApi } from '@wardline/domain/sites/api'
 import { siteForm } from '@wardline/domain/sites/forms'
+import { presentZoneName } from '@wardline/domain/sites/renamedZones'
 import type { Site, SiteDraft } from '@wardline/domain/sites/schemas'
 import { randomUUID } from 'expo-crypto'
 import { getCalendars } from 'expo-localization'
@@ -10,7 +11,6 @@ import { ActionButton } from '../../../components/ActionButton'
 import { DiscardGuard } from '../../../components/forms/DiscardGuard'
 import { TextField } from '../../../components/forms/TextField'
 import { joinScenes } from '../../../components/map/scene'
-import { SiteMap } from '../../../components/map/SiteMap'
 import { Panel } from '../../../components/Panel'
 import { useServices } from '../../../context/ServicesContext'
 import { useDraft } from '../../../context/useDraft'
@@ -41,7 +41,8 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
         name: site?.name ?? '',
         address: site?.address ?? '',
         position: site ? coordinates(site) : '',
-        timeZone: site?.timeZone ?? getCalendars()[0].timeZone ?? '',
+        timeZone:
+            site?.timeZone ?? presentZoneName(getCalendars()[0].timeZone ?? ''),
         instructions: site?.instructions ?? '',
     })
     const { control, form } = draft
@@ -81,29 +82,25 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
             title={
                 site ? t('admin.sites.editTitle') : t('admin.sites.newTitle')
             }
-            map={
-                <SiteMap
-                    scene={joinScenes({
-                        markers: point
-                            ? [
-                                  {
-                                      id: 'site',
-                                      point,
-                                      kind: 'pin',
-                                      tone: 'primary',
-                                      spokenLabel: labels.position,
-                                  },
-                              ]
-                            : [],
-                    })}
-                    fitKey={fitKey}
-                    focus={
-                        point ? surroundings(point, SHOWN_AROUND_M) : undefined
-                    }
-                    caption={point ? undefined : t('admin.position.none')}
-                    onPressMap={place}
-                />
-            }
+            map={{
+                scene: joinScenes({
+                    markers: point
+                        ? [
+                              {
+                                  id: 'site',
+                                  point,
+                                  kind: 'pin',
+                                  tone: 'primary',
+                                  spokenLabel: labels.position,
+                              },
+                          ]
+                        : [],
+                }),
+                fitKey,
+                focus: point ? surroundings(point, SHOWN_AROUND_M) : undefined,
+                caption: point ? undefined : t('admin.position.none'),
+                onPressMap: place,
+            }}
             footer={
                 <>
                     <FaultSummary draft={draft} labels={labels} />

@@ -1,0 +1,172 @@
+import { expect, type Page } from '@playwright/test'
+import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { pointFrom } from '@wardline/domain/geo/distance'
+import { plansApi } from '@wardline/domain/plans/api'
+import { sitesApi } from '@wardline/domain/sites/api'
+import { HARBOUR_DEPOT, planDepot } from '../../dev/server/depot.ts'
+import type { Firm } from '../../dev/server/firm.ts'
+import {
+    addStartTime,
+    assign,
+    field,
+    heading,
+    press,
+    takeReferencePhoto,
+} from '../support/planning.ts'
+import { setPhone } from '../support/test.ts'
+import type { Look, Tour } from '../support/tour.ts'
+
+async function firstSite(page: Page, look: Look) {
+    await expect(heading(page, 'Four steps to your first round')).toBeVisible()
+    await look(page, 'guide')
+    await press(page, 'Add a site')
+    await press(page, 'Save site')
+    await expect(page.getByText('Needs attention')).toBeVisible()
+    await look(page, 'site-faults')
+    await field(page, 'Name').fill('City Library')
+    await field(page, 'Address').fill('2 Market Square')
+    await field(page, 'Coordinates').fill('51.5074, -0.0218')
+    await page.getByRole('button', { name: 'Time zone' }).click()
+    await page.getByRole('searchbox').fill('europe lo')
+    await look(page, 'time-zones')
+    await page.getByRole('radio', { name: 'London' }).click()
+    await press(page, 'Save site')
+}
+
+async function firstCheckpoint(page: Page, look: Look) {
+    await press(page, 'Register checkpoints')
+    await field(page, 'Name').fill('Side door')
+    await setPhone(page, {
+        point: pointFrom(HARBOUR_DEPOT, 50, 250),
+        accuracyM: 85,
+    })
+    await press(page, 'Use my position')
+    await expect(page.getByText('Weak GPS signal')).toBeVisible()
+    await look(page, 'weak-fix')
+    await setPhone(page, { accuracyM: 6 })
+    await press(page, 'Use this position')
+    await look(page, 'checkpoint-form')
+    await press(page, 'Scan tag')
+    await look(page, 'scan-tag')
+    await setPhone(page, { tag: '04A23F1B6C8091' })
+    await takeReferencePhoto(page)
+    await page
+        .getByRole('button', { name: 'Retake photo' })
+        .scrollIntoViewIfNeeded()
+    await look(page, 'checkpoint-proof')
+    await press(page, 'Save')
+}
+
+async function firstPlan(page: Page, look: Look) {
+    await press(page, 'Plan a round')
+    await field(page, 'Name').fill('Lock-up')
+    await press(page, 'Fill at intervals')
+    await look(page, 'intervals')
+    await press(page, 'Use these times')
+    await page.getByRole('radio', { name: 'Once' }).click()
+    await page.getByLabel('Date', { exact: true }).fill('2027-01-16')
+    await addStartTime(page, '22.5')
+    await look(page, 'plan-schedule')
+    await addStartTime(page, '')
+    await assign(page, 'Amara Osei')
+    await page.getByText('22:00–23:00').scrollIntoViewIfNeeded()
+    await look(page, 'plan-preview')
+    await press(page, 'Save plan')
+    await expect(heading(page, 'Your first rounds are planned')).toBeVisible()
+    await look(page, 'guide-done')
+}
+
+async function growEstate(firm: Firm) {
+    const depot = await planDepot(firm, {
+        stops: {
+            'Main gate': ['nfc'],
+            Reception: ['nfc', 'geo'],
+            'Server room': ['nfc', 'photo'],
+            'Loading dock': ['nfc', 'photo', 'geo'],
+            'Fuel store behind the refrigerated container stack, north side': [
+                'geo',
+            ],
+            'East fence': ['geo'],
+            'Car park': ['nfc', 'geo'],
+        },
+        plan: {
+            recurrence: {
+                type: 'daily',
+                weekdays: [1, 2, 3, 4, 5],
+                times: ['21:00', '23:00', '01:00', '03:00', '05:00'],
+            },
+        },
+    })
+    const leaver = await firm.hire('patroller', 'Luis Ferro')
+    await firm.admin.call(plansApi.create, {
+        body: {
+            ...depot.plan,
+            name: 'Weekend unlock',
+            recurrence: { type: 'daily', weekdays: [6, 7], times: ['06:30'] },
+            assigneeIds: [leaver.id],
+        },
+    })
+    await firm.admin.call(usersApi.deactivate, {
+        params: { userId: leaver.id },
+        body: {},
+    })
+    for (const [name, address] of Object.entries({
+        'North Campus': '1 College Way',
+        'Riverside Works': '80 Mill Lane',
+        'St Bartholomew’s International Distribution and Cold Storage Centre':
+            'Unit 12, Thames Gateway Logistics Park, Ferry Road',
+        'Tannery Yard': '5 Leather Street',
+        'Union Wharf': '',
+        'West Arcade': '33 High Street',
+    }))
+        await firm.admin.call(sitesApi.create, {
+            body: { ...HARBOUR_DEPOT, name, address },
+        })
+    return depot
+}
+
+export const tour: Tour = async ({ firm, open }, look) => {
+    const page = await open(firm.admin, { address: '/plans' })
+    await expect(page.getByText('No plans yet')).toBeVisible()
+    await look(page, 'no-plans')
+    await page.goto('/welcome')
+    await firstSite(page, look)
+    await firstCheckpoint(page, look)
+    await firstPlan(page, look)
+
+    const { site, plan } = await growEstate(firm)
+    await page.goto('/sites')
+    await page.getByRole('button', { name: 'St Bartholomew' }).click()
+    await expect(page.getByText('Walk the site with a phone')).toBeVisible()
+    await look(page, 'sites')
+    await page.goto(`/sites/${site.id}`)
+    await expect(
+        page.getByRole('button', { name: /Car park Radius/ }),
+    ).toBeVisible()
+    await look(page, 'site')
+    await page.getByRole('button', { name: /Loading dock Radius/ }).click()
+    await press(page, 'Delete checkpoint')
+    await expect(page.getByRole('dialog')).toContainText('Weekend unlock')
+    await look(page, 'delete-checkpoint')
+
+    await page.goto('/plans')
+    await page.getByRole('button', { name: 'Weekend unlock' }).click()
+    await expect(page.getByText('06:30–07:30').first()).toBeVisible()
+    await look(page, 'plans')
+    await page.goto(`/plans/${plan.id}`)
+    await expect(page.getByText('Open now')).toBeVisible()
+    await look(page, 'plan')
+    await press(page, 'Edit plan')
+    await expect(
+        page.getByRole('button', { name: 'Move Car park up' }),
+    ).toBeVisible()
+    await look(page, 'plan-form')
+
+    await page.goto('/plans/new')
+    await expect(heading(page, 'Which site is it for?')).toBeVisible()
+    await look(page, 'which-site')
+    await setPhone(page, { airplane: true })
+    await page.getByRole('button', { name: 'North Campus' }).click()
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible()
+    await look(page, 'offline')
+}
