@@ -18,7 +18,6 @@ import { heard, listen } from './support/sound.ts'
 import { sendByKeyboard } from './support/sos.ts'
 import { PHONE, test } from './support/test.ts'
 
-const tag = '@desk'
 const resolveButton = (page: Page) =>
     page.getByRole('dialog').getByRole('button', { name: 'Resolve' })
 
@@ -29,7 +28,7 @@ async function beginResolving(page: Page, note: string) {
 
 test(
     'two desks ring for a guard, and one press stops both and tells the guard',
-    { tag },
+    { tag: '@desk' },
     async ({ firm, open }) => {
         const monitor = await openDesk(open, firm.operator)
         const pocket = await openDesk(open, firm.admin, {
@@ -82,7 +81,7 @@ test(
 
 test(
     'the panel follows a moving emergency, takes messages and notes, and reminds a desk that leaves it',
-    { tag },
+    { tag: '@desk' },
     async ({ firm, stage, open, passTime }) => {
         const { round } = await planDepot(firm)
         await startRound(firm.guard, round)
@@ -146,7 +145,7 @@ test(
 
 test(
     'a new press while the resolve note is being typed refuses Resolve, rings, and keeps the note',
-    { tag },
+    { tag: '@desk' },
     async ({ firm, open }) => {
         const desk = await openDesk(open, firm.operator)
         const press = firm.guard.stamp()
@@ -192,7 +191,7 @@ test(
 
 test(
     "another guard's emergency stacks and rings at once, and takes the panel when the typing is over",
-    { tag },
+    { tag: '@desk' },
     async ({ firm, open }) => {
         const desk = await openDesk(open, firm.operator)
         await pressSos(firm.guard)
@@ -222,7 +221,7 @@ test(
 
 test(
     'an SOS that arrives 40 minutes late, with no round and no fix, rings and shows both times',
-    { tag },
+    { tag: '@desk' },
     async ({ firm, stage, open }) => {
         const desk = await openDesk(open, firm.operator, {
             address: '/reports',

@@ -16,8 +16,6 @@ import {
 import { heard, listen } from './support/sound.ts'
 import { setPhone, test } from './support/test.ts'
 
-const tag = '@desk'
-
 /** Headless Chromium has no hidden tabs and no notification centre, so the page is given both. Like a hidden tab, it gets no frames. */
 function hideTab(page: Page) {
     return page.evaluate(() => {
@@ -40,7 +38,7 @@ function hideTab(page: Page) {
 
 test(
     'with no desk connected the operators are mailed, and the link opens a desk that rings',
-    { tag },
+    { tag: '@desk' },
     async ({ firm, stage, open }) => {
         const call = await pressSos(firm.guard)
         expect(call.noDesk).toBe(true)
@@ -69,7 +67,7 @@ test(
 
 test(
     'a desk opened after the SOS shows it, says that its sound is blocked, and rings at one press',
-    { tag },
+    { tag: '@desk' },
     async ({ firm, open }) => {
         await pressSos(firm.guard)
 
@@ -99,7 +97,7 @@ test(
 
 test(
     'a socket that goes silent without closing is noticed, and the emergency comes by polling',
-    { tag },
+    { tag: '@desk' },
     async ({ firm, open }) => {
         const line = tappedLine()
         const desk = await openDesk(open, firm.operator, { before: line.tap })
@@ -127,7 +125,7 @@ test(
 
 test(
     'a desk that was offline comes back with exactly what is unresolved',
-    { tag },
+    { tag: '@desk' },
     async ({ firm, open }) => {
         const desk = await openDesk(open, firm.operator)
         const { id } = await pressSos(firm.guard)
@@ -152,7 +150,7 @@ test(
 
 test(
     'a hidden tab rings, and notifies the system again after each minute unanswered',
-    { tag },
+    { tag: '@desk' },
     async ({ firm, open, passTime }) => {
         const desk = await openDesk(open, firm.operator)
         const notified = () => desk.evaluate(() => globalThis.notified)
@@ -176,7 +174,7 @@ test(
 
 test(
     'of two operators who acknowledge at once, the second is told who has it',
-    { tag },
+    { tag: '@desk' },
     async ({ firm, open }) => {
         const desk = await openDesk(open, firm.operator)
         const { id } = await pressSos(firm.guard)
@@ -200,7 +198,7 @@ test(
 
 test(
     'a desk that loses its sign-in says so aloud, and shows no more data',
-    { tag },
+    { tag: '@desk' },
     async ({ firm, stage, open }) => {
         const desk = await openDesk(open, firm.operator)
 

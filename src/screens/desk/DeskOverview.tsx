@@ -21,6 +21,8 @@ const ALERTS_SHOWN = 4
 const ROUNDS_SHOWN = 10
 
 interface DeskOverviewProps {
+    /** Scrolls with the rest, above it. */
+    readonly children?: ReactNode
     readonly selectedId: string | undefined
     readonly onOpen: (subject: Subject) => void
 }
@@ -56,6 +58,7 @@ function NothingWaiting({
 
 /** The figures, and the most pressing alerts and rounds. The rest are one press away, on their own tabs. */
 export function DeskOverview({
+    children,
     selectedId,
     onOpen,
 }: DeskOverviewProps): ReactNode {
@@ -79,9 +82,9 @@ export function DeskOverview({
 
     return (
         <PageScroll
-            className="pb-gutter pt-3 wide:pt-0"
             onRefresh={() => Promise.all([board.refetch(), waiting.refetch()])}
         >
+            {children}
             <FigureCard
                 figures={[
                     {

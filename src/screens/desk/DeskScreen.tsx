@@ -3,7 +3,6 @@ import { type ReactNode, useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, View } from 'react-native'
 import { useStore } from 'zustand'
-import { Glyph } from '../../components/Glyph'
 import { IconAction } from '../../components/IconAction'
 import { Page } from '../../components/shell/Page'
 import { Words } from '../../components/Words'
@@ -31,12 +30,9 @@ function openPage({ kind, id }: Subject): void {
 function StayOpenHint(): ReactNode {
     const { t } = useTranslation()
     return (
-        <View className="flex-row items-center gap-2 px-gutter pb-2">
-            <Glyph name="cellphone-sound" size={16} />
-            <Words variant="bodySmall" tone="neutral" style={{ flex: 1 }}>
-                {t('desk.stayOpen')}
-            </Words>
-        </View>
+        <Words variant="bodySmall" tone="neutral">
+            {t('desk.stayOpen')}
+        </Words>
     )
 }
 
@@ -49,43 +45,51 @@ function PhoneDesk({ subject }: DeskProps): ReactNode {
     )
     const siteId = useChosenSite()
     const [isEnlarged, setIsEnlarged] = useState(false)
-    return (
-        <Page
-            bare
-            width="full"
-            title={t('common.places.desk')}
-            actions={<SoundChip />}
-        >
-            <StayOpenHint />
-            <View className="flex-1">
-                <WatchMap
-                    alert={alert?.status === 'resolved' ? undefined : alert}
-                    siteId={siteId}
-                    large={isEnlarged}
-                    onOpen={openPage}
+    const map = (
+        <View className="flex-1">
+            <WatchMap
+                alert={alert?.status === 'resolved' ? undefined : alert}
+                siteId={siteId}
+                large={isEnlarged}
+                onOpen={openPage}
+            />
+            <View
+                className="absolute right-2 top-2 rounded-2xl border"
+                style={{ backgroundColor: card, borderColor: hairline }}
+            >
+                <IconAction
+                    icon={isEnlarged ? 'arrow-collapse' : 'arrow-expand'}
+                    size={20}
+                    label={
+                        isEnlarged ? t('desk.shrinkMap') : t('desk.enlargeMap')
+                    }
+                    onPress={() => {
+                        setIsEnlarged(!isEnlarged)
+                    }}
                 />
-                <View
-                    className="absolute right-3 top-3 rounded-2xl border"
-                    style={{ backgroundColor: card, borderColor: hairline }}
-                >
-                    <IconAction
-                        icon={isEnlarged ? 'arrow-collapse' : 'arrow-expand'}
-                        size={20}
-                        label={
-                            isEnlarged
-                                ? t('desk.shrinkMap')
-                                : t('desk.enlargeMap')
-                        }
-                        onPress={() => {
-                            setIsEnlarged(!isEnlarged)
-                        }}
-                    />
-                </View>
             </View>
-            {!isEnlarged && (
-                <View style={{ flex: 1.7 }}>
-                    <DeskOverview selectedId={undefined} onOpen={openPage} />
-                </View>
+        </View>
+    )
+
+    return (
+        <Page bare width="full" title={t('common.places.desk')}>
+            {isEnlarged ? (
+                map
+            ) : (
+                <DeskOverview selectedId={undefined} onOpen={openPage}>
+                    <View className="flex-row items-center gap-3">
+                        <View className="flex-1">
+                            <StayOpenHint />
+                        </View>
+                        <SoundChip />
+                    </View>
+                    <View
+                        className="h-56 overflow-hidden rounded-card border"
+                        style={{ borderColor: hairline }}
+                    >
+                        {map}
+                    </View>
+                </DeskOverview>
             )}
         </Page>
     )
@@ -125,11 +129,9 @@ function MonitorDesk({ subject }: DeskProps): ReactNode {
                         </>
                     }
                 >
-                    {Platform.OS !== 'web' && <StayOpenHint />}
-                    <DeskOverview
-                        selectedId={subject?.id}
-                        onOpen={focus.show}
-                    />
+                    <DeskOverview selectedId={subject?.id} onOpen={focus.show}>
+                        {Platform.OS !== 'web' && <StayOpenHint />}
+                    </DeskOverview>
                 </Page>
             </View>
             <WatchMap

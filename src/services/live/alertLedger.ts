@@ -4,22 +4,20 @@ import type { AlertsById } from '../../stores/liveStore'
 // Enough that no copy still on its way can outlive the memory of its alert's resolution.
 const RESOLVED_KEPT = 500
 
-/** A moment in the order in which things were heard. Take one before asking the server. */
-export type Mark = number
-
 /** Merges what the socket, polls and replies say about alerts, in whatever order they arrive. */
 export interface AlertLedger {
     readonly alerts: () => AlertsById
-    readonly mark: () => Mark
+    /** A moment in the order in which things were heard. Take one before asking the server. */
+    readonly mark: () => number
     readonly takeEvent: (alert: Alert) => void
-    readonly takeSnapshot: (alerts: readonly Alert[], connected: Mark) => void
-    readonly takePoll: (alerts: readonly Alert[], asked: Mark) => void
-    readonly takeReply: (alerts: readonly Alert[], asked: Mark) => void
+    readonly takeSnapshot: (alerts: readonly Alert[], connected: number) => void
+    readonly takePoll: (alerts: readonly Alert[], asked: number) => void
+    readonly takeReply: (alerts: readonly Alert[], asked: number) => void
 }
 
 interface Entry {
     readonly alert: Alert
-    readonly heard: Mark
+    readonly heard: number
 }
 
 export function createAlertLedger(): AlertLedger {
@@ -30,7 +28,7 @@ export function createAlertLedger(): AlertLedger {
     let lastSnapshot = 0
     let lastWholeSet = 0
 
-    function mark(): Mark {
+    function mark(): number {
         moment += 1
         return moment
     }
@@ -53,8 +51,8 @@ export function createAlertLedger(): AlertLedger {
     /** The server read `alerts` after `asked`. Of those it left out, only what was heard after `spareFrom` stays. */
     function replace(
         alerts: readonly Alert[],
-        asked: Mark,
-        spareFrom: Mark,
+        asked: number,
+        spareFrom: number,
     ): void {
         const listed = new Set(alerts.map(({ id }) => id))
         for (const [id, { alert, heard }] of entries) {

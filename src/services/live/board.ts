@@ -15,6 +15,8 @@ import type { LiveFeed } from './liveFeed'
 // Rounds become due, and stop being recent, with no event to say so.
 const READ_EVERY = MINUTE
 const READ_WHILE_POLLING_EVERY = 10 * SECOND
+// A larger board costs more to draw, so it is drawn less often and an emergency finds the thread free.
+const REDRAW = { soonest: SECOND / 2, perRound: 5, latest: 5 * SECOND }
 
 export interface Board {
     readonly store: BoardStore
@@ -24,7 +26,7 @@ export interface Board {
     readonly take: (round: RoundSummary) => void
 }
 
-/** The desk's rounds and positions. However fast events come, screens are told only a few times a second. */
+/** The desk's rounds and positions. However fast events come, screens are told at most twice a second. */
 export function createBoard(
     { api, clock, session }: Core,
     feed: LiveFeed,
@@ -35,14 +37,26 @@ export function createBoard(
     let changedDuringRead = new Set<string>()
     let readAt = 0
 
-    function publishRounds(): void {
-        if (store.getState().rounds)
-            store.setState({ rounds: [...rounds.values()] })
+    function publish(): void {
+        store.setState({
+            rounds: [...rounds.values()],
+            positions: new Map(positions),
+            error: null,
+        })
     }
-    const publishRoundsSoon = gathering(SECOND / 4, publishRounds)
-    const publishPositionsSoon = gathering(SECOND, () => {
-        store.setState({ positions: new Map(positions) })
-    })
+
+    function publishOnceRead(): void {
+        if (store.getState().rounds) publish()
+    }
+
+    const publishSoon = gathering(
+        () =>
+            Math.min(
+                REDRAW.latest,
+                REDRAW.soonest + rounds.size * REDRAW.perRound,
+            ),
+        publishOnceRead,
+    )
 
     function mergeRound(round: RoundSummary): void {
         changedDuringRead.add(round.id)
@@ -74,18 +88,14 @@ export function createBoard(
                 positions.delete(id)
             }
             readAt = clock.now()
-            store.setState({
-                rounds: [...rounds.values()],
-                positions: new Map(positions),
-                error: null,
-            })
+            publish()
         } catch (error) {
             if (isOvertaken()) return
             readAt = 0
             store.setState({ error: error as Error })
         }
     }
-    const readSoon = gathering(SECOND / 20, read)
+    const readSoon = gathering(() => SECOND / 20, read)
 
     function readIfOlderThan(age: number): void {
         if (clock.now() - readAt >= age) readSoon()
@@ -102,10 +112,10 @@ export function createBoard(
         if (!isOnDuty(session.store.getState())) return
         if (frame.type === 'position.updated') {
             mergePositions(frame.positions)
-            publishPositionsSoon()
+            publishSoon()
         } else if (frame.type === 'round.updated') {
             mergeRound(frame.round)
-            publishRoundsSoon()
+            publishSoon()
         } else if (frame.type === 'heartbeat') readIfOlderThan(READ_EVERY)
         else if (frame.type === 'snapshot' || frame.type === 'rounds.changed')
             readSoon()
@@ -124,7 +134,7 @@ export function createBoard(
         read,
         take: (round) => {
             mergeRound(round)
-            publishRounds()
+            publishOnceRead()
         },
     }
 }

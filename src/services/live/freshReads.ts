@@ -33,21 +33,24 @@ export function keepReadsFresh(
     let subjects = new Set<string>()
     let caughtUpAt = 0
 
-    const readSoon = gathering(SECOND / 10, () => {
-        const [lists, ids] = [endpoints, subjects]
-        endpoints = new Set()
-        subjects = new Set()
-        return Promise.all([
-            reads.refresh(...lists),
-            reads.client.invalidateQueries({
-                predicate: ({ queryKey }) => {
-                    const params = (queryKey[1] as CallParts | undefined)
-                        ?.params
-                    return ids.has(params?.roundId ?? params?.alertId ?? '')
-                },
-            }),
-        ])
-    })
+    const readSoon = gathering(
+        () => SECOND / 10,
+        () => {
+            const [lists, ids] = [endpoints, subjects]
+            endpoints = new Set()
+            subjects = new Set()
+            return Promise.all([
+                reads.refresh(...lists),
+                reads.client.invalidateQueries({
+                    predicate: ({ queryKey }) => {
+                        const params = (queryKey[1] as CallParts | undefined)
+                            ?.params
+                        return ids.has(params?.roundId ?? params?.alertId ?? '')
+                    },
+                }),
+            ])
+        },
+    )
 
     /** `id` names a round or an alert, whose own reads are stale too. */
     function outdate(stale: readonly Endpoint[], id?: string): void {

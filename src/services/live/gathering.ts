@@ -1,5 +1,5 @@
 /** Gives a function that asks for the work. Requests within the wait share one run, and runs never overlap. */
-export function gathering(wait: number, work: () => unknown): () => void {
+export function gathering(wait: () => number, work: () => unknown): () => void {
     let isWanted = false
     let isBusy = false
 
@@ -12,7 +12,7 @@ export function gathering(wait: number, work: () => unknown): () => void {
         isWanted = true
         if (isBusy) return
         isBusy = true
-        setTimeout(() => void run().finally(finish), wait)
+        setTimeout(() => void run().finally(finish), wait())
     }
 
     function finish(): void {

@@ -39,7 +39,7 @@ function frameIn(text: string): ServerFrame | undefined {
 /** Doubles with each failure, and is scattered so that a restarted server is not met by every client at once. */
 function pauseAfter(failures: number): number {
     const longest = Math.min(LONGEST_PAUSE, FIRST_PAUSE * 2 ** failures)
-    // eslint-disable-next-line sonarjs/pseudo-random -- jitter keeps no secret
+
     return longest * (0.5 + Math.random() / 2)
 }
 

@@ -104,6 +104,7 @@ export function InboxScreen(): ReactNode {
     const { reads } = useServices()
     const isWide = useWide()
     const mapPlace = useRoomy() ? 'beside' : 'within'
+    const unresolved = useUnresolved()
     const waiting = useWaitingAlerts()
     const [filter, setFilter] = useState<InboxFilter>({ status: 'unresolved' })
     const [openId, setOpenId] = useState<string | null>(null)
@@ -120,7 +121,7 @@ export function InboxScreen(): ReactNode {
         .map(({ id }) => id)
     const tickedIds = tickableIds.filter((id) => ticks?.includes(id))
     const isPaged =
-        isFull(useUnresolved()) ||
+        isFull(unresolved) ||
         filter.status === undefined ||
         filter.status === 'resolved'
     const whenEmpty = <NoAlerts filter={filter} onChange={setFilter} />

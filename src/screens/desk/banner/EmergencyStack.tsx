@@ -13,7 +13,7 @@ import { CallStrip } from './CallStrip'
 import { HandledStrip } from './HandledStrip'
 
 const DOUBLE_PRESS = 700
-const MOST_OF_THE_SCREEN = 0.42
+const MOST_OF_THE_SCREEN = 0.55
 
 interface EmergencyStackProps {
     /** Unresolved, the unacknowledged first. */

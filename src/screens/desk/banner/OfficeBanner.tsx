@@ -65,7 +65,7 @@ export function OfficeBanner(): ReactNode {
                         icon="volume-off"
                         tone="warn"
                         text={t('desk.sound.blocked')}
-                        aside={t('desk.sound.blockedHint')}
+                        aside={!isRinging && t('desk.sound.blockedHint')}
                         remedy={t('desk.sound.unblock')}
                         onRemedy={() => void devices.alarm.unblock()}
                     />

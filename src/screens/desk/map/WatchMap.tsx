@@ -18,7 +18,7 @@ import { useTrail } from '../../../context/live/useTrail'
 import { useRead } from '../../../context/useRead'
 import { useFormats } from '../../../i18n/formats'
 import type { Subject } from '../../../stores/focusStore'
-import { isEmergency, needsHelp } from '../../../stores/liveStore'
+import { needsHelp } from '../../../stores/liveStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { patrollerMarkers, sceneOfAlerts } from './liveScene'
 
@@ -43,28 +43,31 @@ export function WatchMap({
     onOpen,
     ...given
 }: WatchMapProps): ReactNode {
-    const { t } = useTranslation()
-    const lettering = { t, formats: useFormats(), now: useSlowNow() }
     const roundId = given.roundId ?? alert?.round?.id ?? ''
-    const subjectId = alert?.id ?? roundId
-    const round = useRoundIfAny(roundId)
+    const { t } = useTranslation()
     const { page } = usePalette()
+    const formats = useFormats()
+    const now = useSlowNow()
+    const round = useRoundIfAny(roundId)
     const siteList = useRead(sitesApi.list).data
-    const sites = (siteList?.sites ?? []).filter(
-        ({ id }) => !siteId || id === siteId,
-    )
-    const board = useBoard().data ?? []
+    const board = useBoard().data
     const positions = usePositions()
     const unresolved = useUnresolved()
-    const isCall = alert !== undefined && needsHelp(alert)
     const trail = useTrail(
         roundId,
-        alert && isEmergency(alert) ? alert.id : '',
+        alert?.facts.type === 'emergency' ? alert.id : '',
         positions.get(roundId),
     )
 
+    // Nothing is built above the last hook: the compiler could not keep it, and the map would be redrawn with the banner.
+    const lettering = { t, formats, now }
+    const subjectId = alert?.id ?? roundId
+    const isCall = alert !== undefined && needsHelp(alert)
+    const sites = (siteList?.sites ?? []).filter(
+        ({ id }) => !siteId || id === siteId,
+    )
     const showsEveryone = onOpen !== undefined || isCall
-    const rounds = board.filter(
+    const rounds = (board ?? []).filter(
         ({ round: { id, site }, pulse }) =>
             id === roundId ||
             (showsEveryone &&

@@ -87,6 +87,8 @@ export function ReassignPrompt({
         >
             {patrollers.length > MOST_LISTED && (
                 <Searchbar
+                    icon="magnify"
+                    clearIcon="close"
                     value={search}
                     placeholder={t('common.search')}
                     style={{ backgroundColor: raised }}
