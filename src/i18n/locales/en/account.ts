@@ -70,7 +70,7 @@ export const account = {
     signOut: {
         blockedTitle: 'Your SOS has not been sent',
         blockedHint:
-            'You cannot sign out until it reaches the server. Find a signal, or call the emergency number.',
+            'You cannot sign out until it reaches the server. Open it to see what is in the way, or to call the emergency number.',
         seeSos: 'Open the SOS',
         unsentTitle: 'Sign out with unsent work?',
         unsent_one:

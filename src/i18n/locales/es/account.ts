@@ -76,7 +76,7 @@ export const account: Translated<typeof english> = {
     signOut: {
         blockedTitle: 'Tu SOS no se ha enviado',
         blockedHint:
-            'No puedes cerrar sesión hasta que llegue al servidor. Busca cobertura o llama al número de emergencias.',
+            'No puedes cerrar sesión hasta que llegue al servidor. Ábrelo para ver qué lo impide o para llamar al número de emergencias.',
         seeSos: 'Abrir el SOS',
         unsentTitle: '¿Cerrar sesión con envíos pendientes?',
         unsent_one:
