@@ -16,7 +16,7 @@ interface EmergencyNoticesProps {
     readonly dialReason: DialReason | null
 }
 
-/** What the patroller should know or do while the emergency is live, the most pressing first. */
+/** What the patroller should know or do while the emergency is live. */
 export function EmergencyNotices({
     state,
     dialReason,
@@ -26,6 +26,13 @@ export function EmergencyNotices({
     const mistake = mistakeOf(state)
     return (
         <>
+            {background === false && (
+                <Notice
+                    icon="cellphone-screenshot"
+                    tone="warn"
+                    text={t('emergency.keepOpen')}
+                />
+            )}
             {dialReason && (
                 <Notice
                     icon="phone-alert"
@@ -39,13 +46,6 @@ export function EmergencyNotices({
                     icon="content-save-off-outline"
                     tone="warn"
                     text={t('emergency.unsaved')}
-                />
-            )}
-            {background === false && (
-                <Notice
-                    icon="cellphone-screenshot"
-                    tone="warn"
-                    text={t('emergency.keepOpen')}
                 />
             )}
             {!fix && <LocationNotice />}

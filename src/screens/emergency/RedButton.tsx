@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react'
 import { Pressable, type PressableProps, View } from 'react-native'
-import { Glyph } from '../../components/Glyph'
+import { Glyph, type GlyphName } from '../../components/Glyph'
 import { Words } from '../../components/Words'
 import { usePalette } from '../../theme/paperThemes'
 
 interface RedButtonProps extends PressableProps {
     readonly label: string
+    readonly icon?: GlyphName
     readonly floating?: boolean
 }
 
@@ -21,6 +22,7 @@ const SHAPES = {
 
 export function RedButton({
     label,
+    icon,
     floating,
     ...pressable
 }: Readonly<RedButtonProps>): ReactNode {
@@ -42,11 +44,13 @@ export function RedButton({
                         opacity: pressed ? 0.8 : 1,
                     }}
                 >
-                    <Glyph
-                        name="alarm-light"
-                        size={floating ? 26 : 20}
-                        color={ink}
-                    />
+                    {icon && (
+                        <Glyph
+                            name={icon}
+                            size={floating ? 26 : 20}
+                            color={ink}
+                        />
+                    )}
                     <Words
                         variant={floating ? 'titleMedium' : 'labelLarge'}
                         tone="emergency"

@@ -45,6 +45,7 @@ export function SosButton({ floating }: SosButtonProps): ReactNode {
     return (
         <>
             <RedButton
+                icon="alarm-light"
                 label={t('emergency.sos')}
                 accessibilityHint={t('emergency.sosHint')}
                 floating={floating}

@@ -21,6 +21,10 @@ interface SosProgressProps {
     readonly now: number
 }
 
+// On a short phone the beacon gives way to the steps and notices.
+const ROOM_FOR_WORDS = 660
+const BEACON = { least: 72, most: 200 }
+
 const BEACONS: Record<SosStage, Emblem> = {
     unsent: { icon: 'alarm-light', tone: 'emergency' },
     open: { icon: 'alarm-light', tone: 'emergency' },
@@ -44,15 +48,17 @@ export function SosProgress(progress: SosProgressProps): ReactNode {
     const { state, stage, now } = progress
     const { t } = useTranslation()
     const formats = useFormats()
-    const { height } = useWindowDimensions()
+    const spare = useWindowDimensions().height - ROOM_FOR_WORDS
     const operator = stage === 'acknowledged' && state.alert?.acknowledged?.by
     return (
         <>
             <View aria-live="assertive" className="items-center gap-1 pt-2">
-                <Beacon
-                    {...BEACONS[stage]}
-                    size={Math.max(88, Math.min(200, height - 660))}
-                />
+                {spare >= BEACON.least && (
+                    <Beacon
+                        {...BEACONS[stage]}
+                        size={Math.min(BEACON.most, spare)}
+                    />
+                )}
                 <Words
                     role="heading"
                     aria-level={2}
