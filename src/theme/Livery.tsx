@@ -7,6 +7,7 @@ import { type ReactNode, useEffect } from 'react'
 import { useColorScheme } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 import { Glyph, type GlyphName } from '../components/Glyph'
+import { iconFont } from './iconFont'
 import { dayTheme, nightTheme } from './paperThemes'
 import './layout.css'
 
@@ -32,6 +33,7 @@ export function Livery({ children }: LiveryProps): ReactNode {
     const [fontsLoaded, fontError] = useFonts({
         Inter_400Regular,
         Inter_600SemiBold,
+        ...iconFont,
     })
 
     useEffect(() => {

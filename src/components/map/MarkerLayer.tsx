@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Words } from '../Words'
-import { type Cluster, groupMarkers } from './clusters'
+import { type Cluster, groupForView } from './clusters'
 import { MarkerDot } from './MarkerDot'
 import { boxAround, MARKER_SIZES, placeMarkers } from './placement'
 import type { MapMarker, MapScene } from './scene'
@@ -24,11 +24,7 @@ export function MarkerLayer({
     onPressCluster,
 }: MarkerLayerProps): ReactNode {
     const { t } = useTranslation()
-    const { singles, clusters } = groupMarkers(
-        markers,
-        Math.floor(view.zoom),
-        selectedId,
-    )
+    const { singles, clusters } = groupForView(markers, view, selectedId)
     const crowds = clusters
         .map((cluster) => ({ cluster, at: toPixel(view, cluster.point) }))
         .filter(({ at }) => isInside(view, at, -MARKER_SIZES.patroller))

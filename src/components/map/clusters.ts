@@ -1,8 +1,10 @@
 import type { Point } from '@wardline/domain/geo/position'
 import Supercluster from 'supercluster'
 import type { MapMarker } from './scene'
+import { isInside, toPixel, type Viewport } from './viewport'
 
 const CLUSTER_RADIUS_PX = 36
+const MOST_DOTS_IN_VIEW = 50
 
 export interface Cluster {
     readonly id: string
@@ -60,6 +62,27 @@ export function groupMarkers(
         })
     }
     return { singles, clusters }
+}
+
+/** Gathers more widely until what is in view can be taken in at a glance. */
+export function groupForView(
+    markers: readonly MapMarker[],
+    view: Viewport,
+    selectedId?: string | null,
+): Grouping {
+    for (let level = Math.floor(view.zoom); ; level -= 1) {
+        const grouping = groupMarkers(markers, level, selectedId)
+        const dots = [
+            ...grouping.clusters,
+            ...grouping.singles.filter(({ kind }) => kind === 'patroller'),
+        ]
+        if (
+            level === 0 ||
+            dots.filter(({ point }) => isInside(view, toPixel(view, point), 0))
+                .length <= MOST_DOTS_IN_VIEW
+        )
+            return grouping
+    }
 }
 
 /** Patrollers on one spot cannot be told apart by zooming, so each press on their cluster picks the next. */

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals'
 import { metresBetween, pointFrom } from '@wardline/domain/geo/distance'
 import * as fc from 'fast-check'
-import { groupMarkers, nextMember } from './clusters'
+import { groupForView, groupMarkers, nextMember } from './clusters'
 import { placeMarkers } from './placement'
 import {
     fitting,
@@ -114,4 +114,29 @@ test('where labels would cover each other, the emergency keeps its own and is dr
         ['a', true],
         ['sos', true],
     ])
+})
+
+test('a thousand patrollers across a city are a few dozen dots that add up to a thousand', () => {
+    const markers = Array.from({ length: 1000 }, (_, index) =>
+        marker(
+            String(index),
+            'patroller',
+            pointFrom(spot, 300 * Math.sqrt(index), index * 137.5),
+        ),
+    )
+    const monitor = { width: 1000, height: 900 }
+
+    const { singles, clusters } = groupForView(markers, {
+        ...fitting(
+            markers.map(({ point }) => point),
+            monitor,
+        ),
+        ...monitor,
+    })
+
+    expect(singles.length + clusters.length).toBeLessThanOrEqual(50)
+    expect([
+        ...singles,
+        ...clusters.flatMap(({ members }) => members),
+    ]).toHaveLength(1000)
 })

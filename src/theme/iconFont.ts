@@ -1,0 +1,2 @@
+/** Phones have the whole icon font built in. */
+export const iconFont = {}
