@@ -21,7 +21,7 @@ async function firstSite(page: Page, look: Look) {
     await look(page, 'guide')
     await press(page, 'Add a site')
     await press(page, 'Save site')
-    await expect(page.getByText('Needs attention')).toBeVisible()
+    await expect(page.getByText('Needs attention: Name')).toBeVisible()
     await look(page, 'site-faults')
     await field(page, 'Name').fill('City Library')
     await field(page, 'Address').fill('2 Market Square')

@@ -23,6 +23,8 @@ export function SearchField({
     return (
         <Searchbar
             role="searchbox"
+            icon="magnify"
+            clearIcon="close"
             value={value}
             placeholder={label}
             aria-label={label}

@@ -29,6 +29,7 @@ test("a plan is edited with the phone's pickers, and saved without someone who h
     server.on(plansApi.update, PLAN)
     async function pick(field: string, moment: string) {
         await user.press(await button(field))
+        // eslint-disable-next-line testing-library/no-await-sync-events -- it is async from version 14
         await fireEvent(
             await screen.findByLabelText('System picker'),
             'valueChange',
