@@ -38,7 +38,7 @@ function StayOpenHint(): ReactNode {
 
 function PhoneDesk({ subject }: DeskProps): ReactNode {
     const { t } = useTranslation()
-    const { card, hairline } = usePalette()
+    const { hairline } = usePalette()
     const alert = useStore(
         useServices().live.store,
         ({ alerts }) => alerts[subject?.id ?? ''],
@@ -46,20 +46,22 @@ function PhoneDesk({ subject }: DeskProps): ReactNode {
     const siteId = useChosenSite()
     const [isEnlarged, setIsEnlarged] = useState(false)
     const map = (
-        <View className="flex-1">
-            <WatchMap
-                alert={alert?.status === 'resolved' ? undefined : alert}
-                siteId={siteId}
-                large={isEnlarged}
-                onOpen={openPage}
-            />
-            <View
-                className="absolute right-2 top-2 rounded-2xl border"
-                style={{ backgroundColor: card, borderColor: hairline }}
-            >
+        <WatchMap
+            alert={alert?.status === 'resolved' ? undefined : alert}
+            siteId={siteId}
+            large={isEnlarged}
+            onOpen={openPage}
+        />
+    )
+
+    return (
+        <Page
+            bare
+            width="full"
+            title={t('common.places.desk')}
+            actions={
                 <IconAction
-                    icon={isEnlarged ? 'arrow-collapse' : 'arrow-expand'}
-                    size={20}
+                    icon={isEnlarged ? 'format-list-bulleted' : 'map-outline'}
                     label={
                         isEnlarged ? t('desk.shrinkMap') : t('desk.enlargeMap')
                     }
@@ -67,12 +69,8 @@ function PhoneDesk({ subject }: DeskProps): ReactNode {
                         setIsEnlarged(!isEnlarged)
                     }}
                 />
-            </View>
-        </View>
-    )
-
-    return (
-        <Page bare width="full" title={t('common.places.desk')}>
+            }
+        >
             {isEnlarged ? (
                 map
             ) : (

@@ -36,7 +36,7 @@ export const desk = {
         test: 'Sound on. Press to test it',
         tested: 'If you heard no chime, turn the volume up',
     },
-    stayOpen: 'Keep Wardline open. A locked phone cannot ring.',
+    stayOpen: 'Keep Wardline open.\nA locked phone cannot ring.',
     noSites: 'No sites yet',
     noSitesHint: 'The map fills in once an administrator adds one.',
     lapsed: {

@@ -41,7 +41,7 @@ export const desk: Translated<typeof english> = {
         test: 'Con sonido. Pulsa para probarlo',
         tested: 'Si no has oído el aviso, sube el volumen',
     },
-    stayOpen: 'Mantén Wardline abierto. Un teléfono bloqueado no suena.',
+    stayOpen: 'Mantén Wardline abierto.\nUn teléfono bloqueado no suena.',
     noSites: 'Aún no hay recintos',
     noSitesHint: 'El mapa aparece cuando un administrador añade uno.',
     lapsed: {
