@@ -31,7 +31,10 @@ export function liveAddress(url: string): string {
     return url.replace(/^http/, 'ws') + LIVE_PATH
 }
 
-function applyFrame(alerts: Map<string, Alert>, frame: ServerFrame): void {
+export function applyFrame(
+    alerts: Map<string, Alert>,
+    frame: ServerFrame,
+): void {
     if (frame.type === 'snapshot') {
         alerts.clear()
         for (const alert of frame.alerts) alerts.set(alert.id, alert)

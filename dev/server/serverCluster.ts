@@ -12,7 +12,15 @@ import {
 import type { Venue } from './stage.ts'
 
 export interface MemberOptions extends Partial<
-    Pick<ProcessOptions, 'databaseUrl' | 'patience' | 'execArgv'>
+    Pick<
+        ProcessOptions,
+        | 'databaseUrl'
+        | 'patience'
+        | 'execArgv'
+        | 'port'
+        | 'webRoot'
+        | 'settings'
+    >
 > {
     readonly linkTimings?: Partial<LinkTimings>
 }

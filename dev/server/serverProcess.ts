@@ -12,9 +12,15 @@ export interface ProcessOptions {
     readonly ticking: boolean
     readonly settings: Settings
     readonly patience?: Patience
+    /** Any free one, unless given. */
+    readonly port?: number
+    readonly webRoot?: string
     /** Options for Node itself, such as `--cpu-prof`. */
     readonly execArgv?: string[]
 }
+
+/** A moment to advance to, or a question. */
+export type Request = number | 'residentBytes'
 
 export interface ServerProcess {
     readonly url: string
@@ -22,6 +28,7 @@ export interface ServerProcess {
     readonly loggedErrors: string[]
     /** Sets the clock, then fires every deadline that is due. One call at a time. */
     readonly advanceTo: (at: number) => Promise<void>
+    readonly residentBytes: () => Promise<number>
     /** Lets it close its sockets and finish its work. */
     readonly stop: () => Promise<void>
     /** Gives it no chance to. */
@@ -47,7 +54,7 @@ export async function startServerProcess({
             loggedErrors.push(line),
         )
 
-    async function ask(message: ProcessOptions | number): Promise<string> {
+    async function ask(message: ProcessOptions | Request): Promise<string> {
         child.send(message)
         const [answer] = (await once(child, 'message', {
             signal: gone.signal,
@@ -67,6 +74,7 @@ export async function startServerProcess({
         advanceTo: async (at) => {
             await ask(at)
         },
+        residentBytes: async () => Number(await ask('residentBytes')),
         stop: () => end('SIGTERM'),
         kill: () => end('SIGKILL'),
     }

@@ -4,7 +4,7 @@ import { connectDatabase } from '@wardline/server/platform/database'
 import { smtpMailer } from '@wardline/server/platform/mailer'
 import { movableClock } from './movableClock.ts'
 import { LOOPBACK } from './ports.ts'
-import type { ProcessOptions } from './serverProcess.ts'
+import type { ProcessOptions, Request } from './serverProcess.ts'
 
 process.on('disconnect', () => process.exit(1))
 const [options] = (await once(process, 'message')) as [ProcessOptions]
@@ -16,6 +16,7 @@ const { app, sweeper } = await buildServer({
     clock,
     mailer: smtpMailer(options.smtpUrl, 'Wardline <wardline@example.com>'),
     settings: options.settings,
+    webRoot: options.webRoot,
     logger: { level: 'error' },
 })
 
@@ -31,6 +32,10 @@ async function stop(): Promise<void> {
     process.exit(0)
 }
 
-process.on('message', (at: number) => void advanceTo(at))
+process.on('message', (request: Request) => {
+    if (request === 'residentBytes') process.send?.(process.memoryUsage.rss())
+    else void advanceTo(request)
+})
 process.once('SIGTERM', () => void stop())
-process.send?.(await app.listen({ port: 0, host: LOOPBACK }))
+process.send?.(await app.listen({ port: options.port ?? 0, host: LOOPBACK }))
+if (options.ticking) sweeper.start()

@@ -30,7 +30,7 @@ function outsiderToken({ db, clock }: Stage) {
 async function expectOthersTurnedAway(
     { endpoint, allowed }: RouteCase,
     call: CallParts,
-    { stage, people }: Patch,
+    { stage, people }: Patch<Stage>,
     outsider: string,
 ) {
     const callers: [Standing, string | undefined, number, string][] = [
@@ -56,8 +56,8 @@ async function expectOthersTurnedAway(
 async function expectOutOfReach(
     { endpoint, allowed: [role] }: RouteCase,
     call: CallParts,
-    ours: Patch,
-    other: Patch,
+    ours: Patch<Stage>,
+    other: Patch<Stage>,
 ) {
     const kinds = kindsIn(call, ours)
     const attempt = (swapped: Kind[], idOf: (kind: Kind) => string) =>

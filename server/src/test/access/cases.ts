@@ -1,3 +1,4 @@
+import type { Stage } from '../../../../dev/server/stage.ts'
 import { accountCases } from './accountCases.ts'
 import { deskCases } from './deskCases.ts'
 import type { Patch } from './patch.ts'
@@ -17,7 +18,7 @@ export function nameOf({ method, path }: { method: string; path: string }) {
     return `${method} ${path}`
 }
 
-export async function allReadsOf(patch: Patch) {
+export async function allReadsOf(patch: Patch<Stage>) {
     const reads = cases.filter(({ endpoint }) => endpoint.method === 'GET')
     const replies = []
     for (const { endpoint, allowed, callFor } of reads)

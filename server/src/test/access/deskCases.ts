@@ -4,7 +4,6 @@ import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { reportsApi } from '@wardline/domain/reports/api'
 import { fixAt } from '../../../../dev/server/walking.ts'
-import { NIGHT } from '../scenario.ts'
 import type { Patch } from './patch.ts'
 import { DESK, GUARDS, MEMBERS, route } from './routeCase.ts'
 
@@ -50,9 +49,9 @@ export const deskCases = [
     route(sosApi.press, GUARDS, ({ ids, stamp }) => ({
         body: { ...stamp(), roundId: ids.round },
     })),
-    route(sosApi.locate, GUARDS, ({ ids, depot }) => ({
+    route(sosApi.locate, GUARDS, ({ ids, depot, stage }) => ({
         params: { pressId: ids.press },
-        body: { fix: fixAt(depot.site, NIGHT) },
+        body: { fix: fixAt(depot.site, stage.clock.now()) },
     })),
     route(sosApi.mistake, GUARDS, ({ ids, stamp }) => ({
         params: { pressId: ids.press },

@@ -4,7 +4,11 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { MINUTE } from '@wardline/domain/time/units'
-import { planDepot, uploadPhoto } from '../../../../dev/server/depot.ts'
+import {
+    type DepotOptions,
+    planDepot,
+    uploadPhoto,
+} from '../../../../dev/server/depot.ts'
 import { type Firm, foundFirm } from '../../../../dev/server/firm.ts'
 import type { Stage } from '../../../../dev/server/stage.ts'
 import {
@@ -17,15 +21,22 @@ import {
 } from '../../../../dev/server/walking.ts'
 import { softAuthenticator } from '../softAuthenticator.ts'
 
-export type Patch = Awaited<ReturnType<typeof workPatch>>
+/** All that a route's case needs of a server, which may be in another process. */
+export type Ground = Pick<Stage, 'url' | 'clock' | 'mailbox'>
+
+export type Patch<Place extends Ground = Ground> = Awaited<
+    ReturnType<typeof workPatch<Place>>
+>
 
 /** One guard's patch, mid-shift, with a record of every kind. Whatever has a name carries the patch's. */
-export async function workPatch(stage: Stage, firm: Firm, name: string) {
+export async function workPatch<Place extends Ground>(
+    stage: Place,
+    firm: Firm,
+    name: string,
+    moreStops: DepotOptions['stops'] = {},
+) {
     const { admin, operator, guard } = firm
-    const plan = (
-        suffix: string,
-        options: Parameters<typeof planDepot>[1] = {},
-    ) =>
+    const plan = (suffix: string, options: DepotOptions = {}) =>
         planDepot(firm, {
             site: { name: `${name} ${suffix}` },
             plan: { name },
@@ -46,6 +57,7 @@ export async function workPatch(stage: Stage, firm: Firm, name: string) {
         stops: {
             [`${name} dock`]: ['nfc', 'photo'],
             [`${name} fence`]: ['geo'],
+            ...moreStops,
         },
     })
     const { round } = depot

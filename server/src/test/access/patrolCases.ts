@@ -6,7 +6,6 @@ import { trackingApi } from '@wardline/domain/tracking/api'
 import { uploadPhoto } from '../../../../dev/server/depot.ts'
 import { drawPhoto } from '../../../../dev/server/drawPhoto.ts'
 import { fixAt, stopOf, STRAY_TAG } from '../../../../dev/server/walking.ts'
-import { NIGHT } from '../scenario.ts'
 import type { Patch } from './patch.ts'
 import { DESK, GUARDS, MEMBERS, route } from './routeCase.ts'
 
@@ -37,12 +36,12 @@ export const patrolCases = [
         ...ofRound(patch),
         body: {
             clientId: randomUUID(),
-            points: [fixAt(patch.depot.site, NIGHT)],
+            points: [fixAt(patch.depot.site, patch.stage.clock.now())],
         },
     })),
-    route(photosApi.upload, MEMBERS, async ({ ids }) => ({
+    route(photosApi.upload, MEMBERS, async ({ ids, stage }) => ({
         params: { photoId: randomUUID() },
-        query: { at: NIGHT, threadId: ids.round },
+        query: { at: stage.clock.now(), threadId: ids.round },
         body: await drawPhoto('Lamp'),
     })),
     route(photosApi.read, MEMBERS, ({ ids }) => ({
