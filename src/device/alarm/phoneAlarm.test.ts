@@ -13,12 +13,16 @@ jest.mock('../../../assets/sounds/chime.wav', () => 'chime')
 let heard: string[] = []
 
 beforeEach(() => {
+    jest.useFakeTimers()
+    jest.clearAllTimers()
     heard = []
     jest.spyOn(Vibration, 'vibrate').mockClear().mockReturnValue()
     jest.spyOn(Vibration, 'cancel').mockClear().mockReturnValue()
     const player = (sound: string) => ({
         loop: false,
+        playing: false,
         play() {
+            this.playing = true
             heard.push(`${this.loop ? 'loop' : 'play'} ${sound}`)
         },
         seekTo: (second: number) => heard.push(`seek ${sound} to ${second}`),
@@ -40,6 +44,22 @@ test('two emergencies make one alarm, which sounds and vibrates even on silent',
     expect(jest.mocked(Vibration.vibrate).mock.calls).toEqual([
         [Platform.OS === 'ios' ? [0, 1250] : [0, 600, 650], true],
     ])
+})
+
+test('an alarm that the system stopped starts again by itself, until it is silenced', () => {
+    const alarm = phoneAlarm()
+    alarm.ring()
+    const siren = jest.mocked(createAudioPlayer).mock.results.at(-1)!.value
+    jest.advanceTimersByTime(2500)
+    expect(heard).toEqual(['loop alarm'])
+
+    Object.assign(siren, { playing: false })
+    jest.advanceTimersByTime(2500)
+    expect(heard).toEqual(['loop alarm', 'loop alarm'])
+
+    alarm.silence()
+    jest.advanceTimersByTime(60_000)
+    expect(Vibration.vibrate).toHaveBeenCalledTimes(3)
 })
 
 test('silence leaves no player for the system to resume, and the next emergency rings again', () => {

@@ -11,6 +11,7 @@ import { type Alarm, BUZZ } from './alarm'
 // iOS buzzes for a fixed time, and reads a pattern as the gaps alone.
 const PATTERN =
     Platform.OS === 'ios' ? [0, BUZZ.on + BUZZ.off] : [0, BUZZ.on, BUZZ.off]
+const INSIST_EVERY = 2 * (BUZZ.on + BUZZ.off)
 
 function playerOf(sound: number): AudioPlayer {
     void setAudioModeAsync({
@@ -20,20 +21,28 @@ function playerOf(sound: number): AudioPlayer {
     return createAudioPlayer(sound)
 }
 
+// A call, another app's sound or an unplugged headset stops the player for good, and a locked screen ends the vibration.
+function insist(siren: AudioPlayer): void {
+    Vibration.vibrate(PATTERN, true)
+    if (!siren.playing) siren.play()
+}
+
 export function phoneAlarm(): Alarm {
     let siren: AudioPlayer | null = null
     let bell: AudioPlayer | null = null
+    let ticker: ReturnType<typeof setInterval> | undefined
 
     return {
         ring: () => {
             if (siren) return
-            Vibration.vibrate(PATTERN, true)
             siren = playerOf(alarmSound)
             siren.loop = true
-            siren.play()
+            ticker = setInterval(insist, INSIST_EVERY, siren)
+            insist(siren)
         },
         silence: () => {
             if (!siren) return
+            clearInterval(ticker)
             Vibration.cancel()
             // A player that is only paused in the background starts again when the app comes to the front.
             siren.pause()

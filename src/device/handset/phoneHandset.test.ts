@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import { expect, jest, test } from '@jest/globals'
 import { notificationAsync, selectionAsync } from 'expo-haptics'
 import { openSettings, openURL } from 'expo-linking'
@@ -5,15 +6,25 @@ import { AppState } from 'react-native'
 import { phoneHandset } from './phoneHandset'
 
 const mockWakeTags = new Set<string>()
+let mockWindow: { staysOn: boolean } | null = null
 
 jest.mock('expo-haptics')
 jest.mock('expo-linking', () => ({
     openURL: jest.fn(),
     openSettings: jest.fn(),
 }))
+// As the library's Android side behaves.
 jest.mock('expo-keep-awake', () => ({
-    activateKeepAwakeAsync: async (tag: string) => mockWakeTags.add(tag),
-    deactivateKeepAwake: async (tag: string) => mockWakeTags.delete(tag),
+    activateKeepAwakeAsync: async (tag = 'default') => {
+        if (!mockWindow) throw new Error('The activity is not available')
+        if (mockWakeTags.size === 0) mockWindow.staysOn = true
+        mockWakeTags.add(tag)
+    },
+    deactivateKeepAwake: async (tag = 'default') => {
+        if (!mockWindow) throw new Error('The activity is not available')
+        if (mockWakeTags.delete(tag) && mockWakeTags.size === 0)
+            mockWindow.staysOn = false
+    },
 }))
 
 test.each([
@@ -46,15 +57,32 @@ test('each result feels different', () => {
     ])
 })
 
-test('the screen stays on until the last holder lets go', () => {
+test('the screen stays on until the last holder lets go', async () => {
+    mockWindow = { staysOn: false }
     const [letGoOfRound, letGoOfSos] = [
         phoneHandset.keepAwake(),
         phoneHandset.keepAwake(),
     ]
     letGoOfRound()
-    expect(mockWakeTags.size).toBe(1)
+    await nextTurn()
+    expect(mockWindow.staysOn).toBe(true)
     letGoOfSos()
-    expect(mockWakeTags.size).toBe(0)
+    await nextTurn()
+    expect(mockWindow.staysOn).toBe(false)
+})
+
+test('a screen that comes later, or is made anew, stays on too', async () => {
+    mockWindow = null
+    const listen = jest.spyOn(AppState, 'addEventListener')
+    const letGo = phoneHandset.keepAwake()
+    await nextTurn()
+
+    for (mockWindow of [{ staysOn: false }, { staysOn: false }]) {
+        listen.mock.lastCall![1]('active')
+        await nextTurn()
+        expect(mockWindow.staysOn).toBe(true)
+    }
+    letGo()
 })
 
 test('tells of coming to the front, and not of leaving it', () => {

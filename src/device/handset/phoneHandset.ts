@@ -1,5 +1,4 @@
 import { setStringAsync } from 'expo-clipboard'
-import { randomUUID } from 'expo-crypto'
 import {
     notificationAsync,
     NotificationFeedbackType,
@@ -16,6 +15,25 @@ const HAPTICS: Record<Haptic, () => Promise<void>> = {
     success: () => notificationAsync(NotificationFeedbackType.Success),
     warning: () => notificationAsync(NotificationFeedbackType.Warning),
     failure: () => notificationAsync(NotificationFeedbackType.Error),
+}
+
+const wakeHolders = new Set<unknown>()
+
+// Android flags its window only as the first tag is taken, and a new window has no flag, so the one tag is given
+// back first. It refuses both calls while the background task runs with no screen.
+async function renewWake(): Promise<void> {
+    await deactivateKeepAwake().catch(() => undefined)
+    if (wakeHolders.size > 0)
+        await activateKeepAwakeAsync().catch(() => undefined)
+}
+
+function onForeground(handler: () => void): () => void {
+    const subscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') handler()
+    })
+    return () => {
+        subscription.remove()
+    }
 }
 
 export const phoneHandset: Handset = {
@@ -36,20 +54,14 @@ export const phoneHandset: Handset = {
         return true
     },
     keepAwake: () => {
-        // Each holder has a tag of its own, so the screen stays on until the last lets go.
-        const tag = randomUUID()
-        // Android refuses both while the background task runs with no screen.
-        activateKeepAwakeAsync(tag).catch(() => undefined)
+        const stopRenewing = onForeground(() => void renewWake())
+        wakeHolders.add(stopRenewing)
+        void renewWake()
         return () => {
-            deactivateKeepAwake(tag).catch(() => undefined)
+            stopRenewing()
+            wakeHolders.delete(stopRenewing)
+            void renewWake()
         }
     },
-    onForeground: (handler) => {
-        const subscription = AppState.addEventListener('change', (state) => {
-            if (state === 'active') handler()
-        })
-        return () => {
-            subscription.remove()
-        }
-    },
+    onForeground,
 }
