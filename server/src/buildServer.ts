@@ -25,7 +25,8 @@ import { refusePlainHttp, sendSecurityHeaders } from './platform/safeguards.ts'
 import { serveWebBuild } from './platform/webBuild.ts'
 
 const MAX_JSON_BYTES = 64 * 1024
-const TIME_TO_SEND_A_REQUEST = 2 * MINUTE
+// As long as a phone gives a photo on the slowest link.
+const TIME_TO_SEND_A_REQUEST = 8 * MINUTE
 const COMPRESS_FROM_BYTES = 4096
 
 export interface ServerParts {

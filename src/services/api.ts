@@ -9,7 +9,7 @@ import {
 } from '@wardline/domain/api/endpoint'
 import { errorReply } from '@wardline/domain/api/problems'
 import { PHOTO_TYPE, photosApi } from '@wardline/domain/photos/api'
-import { SECOND } from '@wardline/domain/time/units'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import axios, { type AxiosResponse } from 'axios'
 import type { Devices } from '../device/devices'
 import { translator } from '../i18n/translator'
@@ -19,7 +19,7 @@ import { ApiFailure } from './apiFailure'
 import type { ServerClock } from './serverClock'
 
 const USUAL_TIMEOUT = 15 * SECOND
-const PHOTO_TIMEOUT = 60 * SECOND
+const PHOTO_TIMEOUT = { least: MINUTE, most: 8 * MINUTE }
 
 /** Rejects with an `ApiFailure`, and with nothing else. */
 export type ApiCall = <E extends Endpoint>(
@@ -57,6 +57,23 @@ export function createApi({
         transitional: { silentJSONParsing: false },
     })
 
+    // Each photo gets twice as long as the last one took, so a slow link gets its time and a dead request does not.
+    const photoTimeouts = new Map<Endpoint, number>([
+        [photosApi.upload, PHOTO_TIMEOUT.least],
+        [photosApi.read, PHOTO_TIMEOUT.least],
+    ])
+
+    function learnPace(
+        endpoint: Endpoint,
+        took: number,
+        passed: boolean,
+    ): void {
+        const given = photoTimeouts.get(endpoint)
+        if (given === undefined) return
+        const next = Math.max(2 * took, passed ? PHOTO_TIMEOUT.least : given)
+        photoTimeouts.set(endpoint, Math.min(next, PHOTO_TIMEOUT.most))
+    }
+
     function send(
         endpoint: Endpoint,
         parts: CallParts,
@@ -73,9 +90,7 @@ export function createApi({
             url: addressOf(endpoint, parts),
             data: photo ?? parts.body,
             responseType: readsPhoto(endpoint) ? 'arraybuffer' : 'json',
-            timeout:
-                timeout ??
-                (photo || readsPhoto(endpoint) ? PHOTO_TIMEOUT : USUAL_TIMEOUT),
+            timeout: timeout ?? photoTimeouts.get(endpoint) ?? USUAL_TIMEOUT,
             headers: {
                 Authorization: token && `Bearer ${token}`,
                 'Accept-Language': translator.language,
@@ -96,6 +111,7 @@ export function createApi({
                 endpoint.access === 'public'
                     ? null
                     : sessionStore.getState().token
+            const sentAt = devices.clock.now()
             const reply = await send(
                 endpoint,
                 (call ?? {}) as CallParts,
@@ -105,6 +121,7 @@ export function createApi({
             const serverTime = Number(reply?.headers[SERVER_TIME_HEADER])
             // A Wi-Fi sign-in page answers 200 too.
             const isOurs = reply !== null && Number.isFinite(serverTime)
+            learnPace(endpoint, devices.clock.now() - sentAt, isOurs)
             reach.setState({ reachable: isOurs })
             if (!isOurs) throw new ApiFailure(null)
 

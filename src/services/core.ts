@@ -27,7 +27,7 @@ export function createCore(devices: Devices): Core {
     const sessionStore = createSessionStore()
     const toasts = createToastStore()
     const api = createApi({ devices, clock, sessionStore, reach })
-    const session = createSession(sessionStore, api, devices)
+    const session = createSession(sessionStore, api, reach, devices)
     devices.network.watch((connected) => {
         reach.setState({ connected })
     })

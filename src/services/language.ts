@@ -66,14 +66,13 @@ export function createLanguageSetting(
     return {
         store,
         restore: async () => {
-            await apply(
-                language.safeParse(await storage.getItem(KEY)).data ?? 'device',
-            )
+            const stored = await storage.getItem(KEY).catch(() => null)
+            await apply(language.safeParse(stored).data ?? 'device')
         },
         choose: async (choice) => {
             await apply(choice)
             tellServer()
-            await storage.setItem(KEY, choice)
+            await storage.setItem(KEY, choice).catch(() => undefined)
         },
     }
 }

@@ -58,13 +58,21 @@ export function createReads(
     let restoring = Promise.resolve()
 
     function keepFor(userId: string): void {
+        const persister = createAsyncStoragePersister({
+            storage,
+            key: `wardline.reads.${userId}`,
+            throttleTime: 200,
+        })
         const [stop, restored] = persistQueryClient({
             queryClient: client,
-            persister: createAsyncStoragePersister({
-                storage,
-                key: `wardline.reads.${userId}`,
-                throttleTime: 200,
-            }),
+            persister: {
+                ...persister,
+                // After a restore that fails, the library would keep nothing more.
+                restoreClient: () =>
+                    Promise.resolve(persister.restoreClient()).catch(
+                        () => undefined,
+                    ),
+            },
             maxAge: Infinity,
             dehydrateOptions: {
                 shouldDehydrateQuery: ({ queryKey, state }) =>

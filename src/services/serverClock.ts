@@ -25,7 +25,8 @@ export function createServerClock({
             storage.setItem(KEY, String(error)).catch(() => undefined)
         },
         restore: async () => {
-            error = Number(await storage.getItem(KEY))
+            const stored = Number(await storage.getItem(KEY).catch(() => null))
+            error = Number.isFinite(stored) ? stored : 0
         },
     }
 }

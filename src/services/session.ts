@@ -9,13 +9,21 @@ import {
 } from '@wardline/domain/accounts/usersApi'
 import { SECOND } from '@wardline/domain/time/units'
 import type { Devices } from '../device/devices'
+import { onReconnect, type ReachStore } from '../stores/reachStore'
 import { type SessionStore, SIGNED_OUT } from '../stores/sessionStore'
 import type { Api } from './api'
+import { parseRow } from './field/rows'
+
+const FIRST_WAIT = SECOND / 2
+const LONGEST_WAIT = 5 * SECOND
+const LONGEST_BLANK = 2 * SECOND
 
 export interface Session {
     readonly store: SessionStore
-    /** Brings back the last sign-in, with no need of a connection. */
+    /** Brings back the last sign-in, with no need of a connection. After a few failures it settles, and goes on trying. */
     readonly restore: () => Promise<void>
+    /** Whether there may be a sign-in that has yet to come back. */
+    readonly isRestoring: () => boolean
     readonly begin: (admission: Admission) => Promise<void>
     /** Reads the account again. With no connection, the one that is known stays. */
     readonly refresh: () => Promise<void>
@@ -28,22 +36,16 @@ function accountKey(token: string): string {
     return `wardline.account.${token.slice(0, 8)}`
 }
 
+function pause(milliseconds: number): Promise<void> {
+    return new Promise((resolve) => setTimeout(resolve, milliseconds))
+}
+
 export function createSession(
     store: SessionStore,
     api: Api,
-    { tokenStore, storage }: Pick<Devices, 'tokenStore' | 'storage'>,
+    reach: ReachStore,
+    { tokenStore, storage, handset }: Devices,
 ): Session {
-    // A keychain that is locked or busy is not a sign-out.
-    async function readToken(): Promise<string | null> {
-        for (;;) {
-            try {
-                return await tokenStore.read()
-            } catch {
-                await new Promise((resolve) => setTimeout(resolve, SECOND))
-            }
-        }
-    }
-
     // This copy only serves a start with no connection, so a full disk must not keep anyone from signing in.
     function remember(token: string, account: Account): Promise<void> {
         return storage
@@ -51,6 +53,12 @@ export function createSession(
             .catch(() => undefined)
     }
 
+    async function forget(token: string | null): Promise<void> {
+        if (token !== null)
+            await storage.removeItem(accountKey(token)).catch(() => undefined)
+    }
+
+    let isRestoring = false
     let callsMade = 0
     let latestHeard = 0
 
@@ -72,25 +80,63 @@ export function createSession(
         return learn(() => api.call(signInApi.me).catch(() => null))
     }
 
+    async function resume(): Promise<void> {
+        // A keychain that is locked or busy is not a sign-out.
+        const token = await tokenStore.read().catch(() => undefined)
+        if (token === null) isRestoring = false
+        if (!token) return
+        const row = await storage.getItem(accountKey(token)).catch(() => null)
+        if (!isRestoring) return
+        const account = parseRow(accountSchema, row)
+        store.setState({ token, account })
+        const refreshing = refresh()
+        if (!account) await refreshing
+    }
+
+    async function keepResuming(): Promise<void> {
+        let wait = FIRST_WAIT
+        while (isRestoring) {
+            await pause(wait)
+            wait = Math.min(2 * wait, LONGEST_WAIT)
+            await resume()
+        }
+    }
+
+    function resumeNow(): void {
+        if (isRestoring) void resume()
+    }
+
+    store.subscribe(({ account, lapsed }) => {
+        if (account || lapsed) isRestoring = false
+    })
+    onReconnect(reach, resumeNow)
+    handset.onForeground(resumeNow)
+
     return {
         store,
         refresh,
         restore: async () => {
-            const token = await readToken()
-            if (token === null) return
-            const stored = await storage.getItem(accountKey(token))
-            const account =
-                accountSchema.safeParse(JSON.parse(stored ?? 'null')).data ??
-                null
-            store.setState({ token, account })
-            const refreshing = refresh()
-            if (!account) await refreshing
+            isRestoring = true
+            await resume()
+            await new Promise<void>((resolve) => {
+                const limit = setTimeout(resolve, LONGEST_BLANK)
+                void keepResuming().then(() => {
+                    clearTimeout(limit)
+                    resolve()
+                })
+            })
         },
+        isRestoring: () => isRestoring,
         begin: async ({ token, account }) => {
-            const earlier = store.getState().token
-            if (earlier !== null) await storage.removeItem(accountKey(earlier))
+            isRestoring = false
+            await forget(store.getState().token)
             await remember(token, account)
-            await tokenStore.write(token)
+            try {
+                await tokenStore.write(token)
+            } catch {
+                // This sign-in lasts while the app runs, and a restart must not bring back the one before it.
+                await tokenStore.clear().catch(() => undefined)
+            }
             store.setState({ token, account, lapsed: false })
         },
         changeProfile: (body) =>
@@ -103,11 +149,11 @@ export function createSession(
             }),
         end: async () => {
             const { token } = store.getState()
-            await tokenStore.clear()
+            await tokenStore.clear().catch(() => undefined)
             // Nothing is awaited between these two, or the closing socket would pass for a lost sign-in.
             api.call(signInApi.signOut).catch(() => undefined)
             store.setState(SIGNED_OUT)
-            if (token !== null) await storage.removeItem(accountKey(token))
+            await forget(token)
         },
     }
 }

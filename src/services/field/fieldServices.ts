@@ -9,6 +9,7 @@ import { onPatroller, onSignedInAgain } from './patroller'
 import { createPhotos, type Photos } from './photos/photos'
 import { referencePhotoKeeper } from './photos/referencePhotos'
 import { createSos, type Sos } from './sos/sos'
+import { SOS_RETRY_EVERY } from './sos/sosLane'
 import { isLive, unsentPress } from './sos/sosRecord'
 import { createStamps } from './stamps'
 import { todaysList } from './todaysList'
@@ -73,6 +74,7 @@ export function createFieldServices(core: Core & LiveServices): FieldServices {
         stamps.observe()
         void recorder.review()
         bearings.renew()
+        void outbox.reread()
         sendEverything()
     })
     sos.store.subscribe((now, before) => {
@@ -95,9 +97,13 @@ export function createFieldServices(core: Core & LiveServices): FieldServices {
     const begun = new Promise<void>((resolve) => {
         begin = resolve
     })
+    let workedAt = 0
     devices.locator.onBackgroundFixes(async (fixes) => {
         await begun
         await bearings.take(fixes)
+        // iOS ignores the interval that it is asked for, and gives a fix every second.
+        if (Math.abs(clock.now() - workedAt) < SOS_RETRY_EVERY) return
+        workedAt = clock.now()
         await workInBackground()
     })
 
@@ -115,7 +121,8 @@ export function createFieldServices(core: Core & LiveServices): FieldServices {
         }),
         fieldRestored: async () => {
             await Promise.all([stamps.restore(), tookOver])
-            bearings.renew()
+            // A task left running may be all that keeps an unsent SOS going, once its sign-in comes back.
+            if (!session.isRestoring()) bearings.renew()
             begin()
             photos.sweep().catch(() => undefined)
         },

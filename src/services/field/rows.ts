@@ -9,6 +9,13 @@ export class NotSaved extends Error {
     }
 }
 
+/** A photo that keeps failing to be read. Its message is ready to be shown. */
+export class PhotoNotRead extends Error {
+    constructor(cause: unknown) {
+        super(translator.t('sync.photoNotRead'), { cause })
+    }
+}
+
 /** Null where the row is missing or cannot be read. */
 export function parseRow<Value>(
     schema: z.ZodType<Value>,

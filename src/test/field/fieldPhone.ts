@@ -203,6 +203,13 @@ export async function fieldPhone({
             await rig.app.ready
             await settle()
         },
+        /** A second tab of the same browser. The first stays open. */
+        openTab: async () => {
+            const tab = launch()
+            await tab.ready
+            await settle()
+            return tab
+        },
         /** The system starts a killed app, with no screen, to hand it fixes. */
         wakeKilled: (fixes: Fix[]) => {
             kill()

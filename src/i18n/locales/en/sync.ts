@@ -3,6 +3,7 @@ export const sync = {
     notSaved:
         'Not saved: this phone’s storage is full. Free some space and try again.',
     notRead: 'This phone’s storage could not be read.',
+    photoNotRead: 'Its photo could not be read from this phone’s storage.',
     trackingNotice: 'Location is in use.',
     notices: {
         offline: 'Offline · updated {{ago}}',

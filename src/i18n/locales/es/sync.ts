@@ -6,6 +6,8 @@ export const sync: Translated<typeof english> = {
     notSaved:
         'No se ha guardado: el teléfono no tiene espacio. Libera espacio e inténtalo de nuevo.',
     notRead: 'No se ha podido leer el almacenamiento del teléfono.',
+    photoNotRead:
+        'No se ha podido leer su foto del almacenamiento del teléfono.',
     trackingNotice: 'La ubicación está en uso.',
     notices: {
         offline: 'Sin conexión · actualizado {{ago}}',

@@ -2,6 +2,7 @@ import type { Round } from '@wardline/domain/rounds/schemas'
 import { type Clock, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { translator } from '../../../i18n/translator'
 import { ApiFailure } from '../../apiFailure'
+import { PhotoNotRead } from '../rows'
 import type { Queue } from './queue'
 import type { OutboxItem } from './storedItem'
 
@@ -22,7 +23,8 @@ export interface Courier {
     readonly run: () => Promise<void>
 }
 
-function isRefusal(error: unknown): error is ApiFailure {
+function isRefusal(error: unknown): error is Error {
+    if (error instanceof PhotoNotRead) return true
     return error instanceof ApiFailure && !error.passing && error.status !== 401
 }
 

@@ -104,9 +104,9 @@ test('the background task sends as soon as there is signal, but gives a failing 
     await phone.say('two')
     await phone.inPocket(5 * SECOND)
     phone.server.behave()
-    await phone.inPocket(9 * SECOND)
+    await phone.inPocket(7 * SECOND)
     expect(said(phone)).toEqual(['one'])
-    await phone.inPocket(SECOND)
+    await phone.inPocket(3 * SECOND)
     expect(said(phone)).toEqual(['one', 'two'])
 })
 

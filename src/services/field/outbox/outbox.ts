@@ -43,6 +43,8 @@ export interface Outbox {
     /** The patroller has seen why each refused item was refused. */
     readonly noteRefusals: () => Promise<void>
     readonly restored: () => Promise<void>
+    /** Takes in what another tab of the same browser has queued or sent. */
+    readonly reread: () => Promise<void>
 }
 
 interface OutboxParts extends Core {
@@ -160,6 +162,9 @@ export function createOutbox(parts: OutboxParts): Outbox {
         // Storage that cannot be read just now is tried again by whatever needs it next.
         restored: async () => {
             await lane?.queue.open().catch(() => undefined)
+        },
+        reread: async () => {
+            await lane?.queue.reread().catch(() => undefined)
         },
     }
 }

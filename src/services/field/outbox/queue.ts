@@ -19,6 +19,7 @@ export type StampedWrite = Write & Stamp & { readonly at: number }
 export interface Queue {
     readonly store: OutboxStore
     readonly open: () => Promise<void>
+    readonly reread: () => Promise<void>
     readonly add: (write: StampedWrite) => Promise<void>
     /** Changes the items that `change` gives a new copy of. */
     readonly revise: (change: (item: OutboxItem) => OutboxItem) => Promise<void>
@@ -37,15 +38,24 @@ export function createQueue(shelf: Shelf): Queue {
     const turn = takeTurns()
     let isOpen = false
     // The server dedupes a chunk by its id, so one that may have been sent must never grow. This is not
-    // stored, because after a restart any of them may have been.
-    let growingChunk: string | undefined
+    // stored, because after a restart any of them may have been. So may one that another tab has read.
+    let growing: { clientId: string; opening: string | null } | undefined
+
+    async function read(): Promise<void> {
+        const { rounds, ...stored } = await shelf.open()
+        const news = Object.entries(rounds).filter(([, copy]) => isNews(copy))
+        store.setState((held) => ({
+            ...stored,
+            rounds: { ...held.rounds, ...Object.fromEntries(news) },
+        }))
+        isOpen = true
+    }
 
     function inTurn<Result>(
         job: () => Result | Promise<Result>,
     ): Promise<Result> {
         return turn(async () => {
-            if (!isOpen) store.setState(await shelf.open())
-            isOpen = true
+            if (!isOpen) await read()
             return job()
         })
     }
@@ -81,10 +91,12 @@ export function createQueue(shelf: Shelf): Queue {
 
     async function add(write: StampedWrite): Promise<void> {
         const last = store.getState().items.at(-1)
+        const opening = await shelf.latestOpening()
         if (
             write.kind === 'track' &&
             last?.kind === 'track' &&
-            last.clientId === growingChunk &&
+            last.clientId === growing?.clientId &&
+            opening === growing.opening &&
             last.params.roundId === write.params.roundId &&
             last.payload.points.length < POINTS_A_CHUNK
         ) {
@@ -100,7 +112,7 @@ export function createQueue(shelf: Shelf): Queue {
             status: 'waiting',
             ...write,
         })
-        growingChunk = write.clientId
+        growing = { clientId: write.clientId, opening }
     }
 
     function isNews(round: Round | null): round is Round {
@@ -147,6 +159,7 @@ export function createQueue(shelf: Shelf): Queue {
     return {
         store,
         open: () => inTurn(() => undefined),
+        reread: () => turn(read),
         add: (write) => saving(() => add(write)),
         revise: (change) =>
             saving(async () => {
@@ -163,7 +176,7 @@ export function createQueue(shelf: Shelf): Queue {
         take: () =>
             inTurn(() => {
                 const next = store.getState().items.find(isWaiting)
-                if (next?.clientId === growingChunk) growingChunk = undefined
+                if (next?.clientId === growing?.clientId) growing = undefined
                 return next
             }),
         delivered: (item, reply) => inTurn(() => delivered(item, reply)),

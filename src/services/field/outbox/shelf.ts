@@ -1,4 +1,5 @@
 import { round, type Round } from '@wardline/domain/rounds/schemas'
+import { randomUUID } from 'expo-crypto'
 import type { KeyValueStorage } from '../../../device/devices'
 import type { OutboxState } from '../../../stores/outboxStore'
 import { parseRow, rowsUnder } from '../rows'
@@ -6,12 +7,15 @@ import { type OutboxItem, storedItem } from './storedItem'
 
 export const ITEM_KEYS = 'wardline.outbox.'
 const ROUND_KEYS = 'wardline.round.'
+const OPENING_KEYS = 'wardline.opening.'
 
 /** One author's rows on the device: one for each item, and one for each round they worked on. */
 export interface Shelf {
     readonly open: () => Promise<
         Pick<OutboxState, 'items' | 'rounds' | 'unreadable'>
     >
+    /** Changes each time that the shelf is opened, by this tab of a browser or by another. */
+    readonly latestOpening: () => Promise<string | null>
     readonly put: (item: OutboxItem) => Promise<void>
     readonly remove: (clientId: string) => Promise<void>
     readonly putRound: (copy: Round) => Promise<void>
@@ -21,8 +25,12 @@ export interface Shelf {
 export function shelfOf(storage: KeyValueStorage, authorId: string): Shelf {
     const itemKeys = `${ITEM_KEYS}${authorId}.`
     const roundKeys = `${ROUND_KEYS}${authorId}.`
+    const openingKey = OPENING_KEYS + authorId
     return {
         open: async () => {
+            await storage
+                .setItem(openingKey, randomUUID())
+                .catch(() => undefined)
             const rows = await rowsUnder(storage, itemKeys)
             const items = rows.flatMap((row) => parseRow(storedItem, row) ?? [])
             items.sort((one, other) => one.seq - other.seq)
@@ -37,6 +45,8 @@ export function shelfOf(storage: KeyValueStorage, authorId: string): Shelf {
                 ),
             }
         },
+        latestOpening: () =>
+            storage.getItem(openingKey).catch(() => randomUUID()),
         put: (item) =>
             storage.setItem(itemKeys + item.clientId, JSON.stringify(item)),
         remove: (clientId) => storage.removeItem(itemKeys + clientId),

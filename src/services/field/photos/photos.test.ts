@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { expect, test } from '@jest/globals'
+import { expect, jest, test } from '@jest/globals'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { photosApi } from '@wardline/domain/photos/api'
 import { DAY, MINUTE, SECOND } from '@wardline/domain/time/units'
@@ -67,6 +67,43 @@ test('text whose photo is refused can be sent without it', async () => {
     expect(phone.server.records).toMatchObject([
         { body: { body: 'Look', photoId: null } },
     ])
+})
+
+test('a photo that needs three minutes on a slow link is given them', async () => {
+    const phone = await fieldPhone()
+    phone.server.misbehave(({ endpoint }) =>
+        endpoint === photosApi.upload ? 'hang' : undefined,
+    )
+    await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))
+
+    await phone.pass(3.5 * MINUTE, 5 * SECOND)
+    expect(phone.tries(photosApi.upload)).toHaveLength(3)
+    await phone.pass(3 * MINUTE, 5 * SECOND)
+
+    expect(phone.tries(photosApi.upload)).toHaveLength(3)
+    expect(phone.outbox().sending).toBe(true)
+})
+
+test('a photo that cannot be read is set aside with its record, and holds nothing else up', async () => {
+    const phone = await fieldPhone()
+    const read = jest
+        .spyOn(phone.app.devices.photoFiles, 'read')
+        .mockRejectedValue(new Error('EIO'))
+    await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))
+    await phone.say('All quiet')
+    await phone.pass(15 * SECOND)
+
+    expect(phone.server.records).toMatchObject([
+        { body: { body: 'All quiet' } },
+    ])
+    const [{ clientId, lastError }] = phone.outbox().items
+    expect(lastError).toContain('photo could not be read')
+
+    read.mockRestore()
+    await phone.app.outbox.retry([clientId])
+    await phone.settle()
+    expect(phone.stored(photosApi.upload)).toHaveLength(1)
+    expect(phone.outbox().items).toEqual([])
 })
 
 test('a photo that never joined a record goes after a day, and one in anyone’s queue stays', async () => {

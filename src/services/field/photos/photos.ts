@@ -10,12 +10,13 @@ import { z } from 'zod'
 import type { TrackerStore } from '../../../stores/trackerStore'
 import type { Core } from '../../core'
 import { ITEM_KEYS } from '../outbox/shelf'
-import { NotSaved, parseRow, rowsUnder } from '../rows'
+import { NotSaved, parseRow, PhotoNotRead, rowsUnder } from '../rows'
 import { referenceFile } from './referencePhotos'
 
 const FACTS_KEYS = 'wardline.photo.'
 const TAKEN_FILE = /^taken-(.+)\.jpg$/
 const BYTES_AT_A_TIME = 8192
+const TRIES_TO_READ = 3
 
 /** When and where a photo was taken, by the phone. It waits beside the file. */
 const storedFacts = z.object({
@@ -64,12 +65,28 @@ export function createPhotos(
     tracked: TrackerStore,
 ): Photos {
     const { photoFiles, storage, clock } = devices
+    const failedReads = new Map<string, number>()
 
     async function factsOf(photoId: string): Promise<StoredFacts | null> {
         return parseRow(
             storedFacts,
             await storage.getItem(FACTS_KEYS + photoId),
         )
+    }
+
+    async function load(
+        photoId: string,
+    ): Promise<[Uint8Array | null, StoredFacts | null]> {
+        try {
+            return [
+                await photoFiles.read(takenFile(photoId)),
+                await factsOf(photoId),
+            ]
+        } catch (cause) {
+            const failures = (failedReads.get(photoId) ?? 0) + 1
+            failedReads.set(photoId, failures)
+            throw failures < TRIES_TO_READ ? cause : new PhotoNotRead(cause)
+        }
     }
 
     // What will not go now is an orphan, and the next sweep takes it.
@@ -106,8 +123,7 @@ export function createPhotos(
             return photoId
         },
         upload: async (photoId, threadId, mayGo = () => true) => {
-            const jpeg = await photoFiles.read(takenFile(photoId))
-            const facts = await factsOf(photoId)
+            const [jpeg, facts] = await load(photoId)
             if (!jpeg || !mayGo()) return
             await api.call(photosApi.upload, {
                 params: { photoId },

@@ -277,3 +277,18 @@ test('an old resolved emergency is not shown, and does not pass for the answer t
     await phone.pass(5 * SECOND)
     expect(stage(phone)).toBeNull()
 })
+
+test('a press that one tab left unsent is kept and sent by another', async () => {
+    const phone = await fieldPhone()
+    const other = await phone.openTab()
+    await phone.set({ airplane: true })
+    other.sos.press('First tab')
+    await phone.settle()
+    other.session.store.setState({ account: null })
+
+    await pressed(phone, 'Second tab')
+    expect([...phone.rows.values()].join()).toContain('First tab')
+    await phone.set({ airplane: false })
+
+    expect(phone.stored(sosApi.press)).toHaveLength(2)
+})

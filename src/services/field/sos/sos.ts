@@ -80,7 +80,10 @@ export function createSos(parts: SosParts): Sos {
 
     return {
         store,
-        sendNow,
+        sendNow: () => {
+            void shelf?.reread()
+            return sendNow()
+        },
         press: (note = '') => {
             const { fix, roundId } = bearings.store.getState()
             store.setState((state) =>

@@ -1,11 +1,22 @@
+import { SECOND } from '@wardline/domain/time/units'
 import type { KeyValueStorage } from '../../../device/devices'
 import type { SosStore } from '../../../stores/sosStore'
 import { takeTurns } from '../inTurn'
 import { parseRow } from '../rows'
-import { SOS_FORMAT, type SosRecord, storedSos, withAlert } from './sosRecord'
+import {
+    SOS_FORMAT,
+    type SosRecord,
+    storedSos,
+    withAlert,
+    withPress,
+} from './sosRecord'
+
+const REREAD_EVERY = 5 * SECOND
 
 export interface SosShelf {
     readonly restored: Promise<void>
+    /** Takes in presses that another tab of the same browser left, or that an earlier read failed to bring. */
+    readonly reread: () => Promise<void>
     readonly close: () => void
 }
 
@@ -27,15 +38,13 @@ export function keepSos(
 ): SosShelf {
     const key = `wardline.sos.${patrollerId}`
     const inTurn = takeTurns()
+    const known = new Set<string>()
     let isRead = false
     let isClosed = false
     // Once the phone has changed hands, the store is someone else's.
     let latest = store.getState()
 
-    async function read(): Promise<void> {
-        const stored = parseRow(storedSos, await storage.getItem(key))
-        isRead = true
-        if (!stored || isClosed) return
+    function restore(stored: SosRecord): void {
         // SOS may have been pressed, and even answered, while the row was being read.
         const since = store.getState()
         const merged: SosRecord = {
@@ -50,10 +59,30 @@ export function keepSos(
         })
     }
 
-    // A row that has not been read yet may hold an unsent press, so it is never written over.
+    function withOthers(stored: SosRecord | null): SosRecord {
+        return (stored?.unsent ?? [])
+            .filter((call) => call.kind === 'press')
+            .filter(({ clientId }) => !known.has(clientId))
+            .reduce<SosRecord>(withPress, latest)
+    }
+
+    /** Gives the record with every unsent press of the row in it. */
+    async function read(): Promise<SosRecord> {
+        const stored = parseRow(storedSos, await storage.getItem(key))
+        if (stored && !isRead && !isClosed) restore(stored)
+        isRead = true
+        const whole = withOthers(stored)
+        if (!isClosed) store.setState(whole)
+        return whole
+    }
+
+    async function reread(): Promise<void> {
+        await inTurn(read).catch(() => undefined)
+    }
+
+    // The row may hold an unsent press that is not known here, so it is never written over unread.
     async function save(): Promise<void> {
-        if (!isRead) await read()
-        await storage.setItem(key, rowOf(latest))
+        await storage.setItem(key, rowOf(await read()))
     }
 
     function report(unsaved: boolean): void {
@@ -62,6 +91,7 @@ export function keepSos(
 
     const unsubscribe = store.subscribe((now, before) => {
         latest = store.getState()
+        for (const { clientId } of now.unsent) known.add(clientId)
         if (rowOf(now) === rowOf(before)) return
         void inTurn(save)
             .then(
@@ -71,9 +101,13 @@ export function keepSos(
             .then(report)
     })
 
+    const ticker = setInterval(() => void reread(), REREAD_EVERY)
+
     return {
-        restored: inTurn(read).catch(() => undefined),
+        restored: reread(),
+        reread,
         close: () => {
+            clearInterval(ticker)
             isClosed = true
             unsubscribe()
         },

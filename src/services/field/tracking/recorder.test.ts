@@ -146,3 +146,41 @@ test('a chunk whose reply was lost never grows, before or after a restart', asyn
             .filter(Boolean),
     ).toEqual([1, 2])
 })
+
+test('a chunk that another tab has read never grows', async () => {
+    const phone = await fieldPhone()
+    await phone.set({ airplane: true })
+    await phone.app.patrol.start(phone.round)
+    const note = (metres: number) =>
+        phone.app.outbox.add({
+            kind: 'track',
+            params: { roundId: phone.round.id },
+            payload: { points: [fixAt(metres)] },
+        })
+    await note(0)
+    const other = await phone.openTab()
+    await note(30)
+
+    phone.app.session.store.setState({ lapsed: true })
+    await phone.set({ airplane: false })
+    expect(pointsOf(phone)).toHaveLength(1)
+    await phone.foreground()
+
+    expect(pointsOf(phone)).toHaveLength(2)
+    expect(other.outbox.store.getState().items).toEqual([])
+})
+
+test('a fix every second is recorded, while a dead link is tried only every 3 s', async () => {
+    const phone = await walking()
+    phone.server.misbehave(() => 'wifiPage')
+    await phone.inPocket(SECOND, () => [fixAt(0)])
+    const before = phone.tries(trackingApi.record).length
+
+    for (let second = 1; second <= 12; second += 1)
+        await phone.inPocket(SECOND, () => [fixAt(25 * second)])
+
+    expect(phone.tries(trackingApi.record)).toHaveLength(before + 4)
+    phone.server.behave()
+    await phone.foreground()
+    expect(pointsOf(phone)).toHaveLength(13)
+})

@@ -1,0 +1,147 @@
+import { expect, jest, test } from '@jest/globals'
+import { signInApi } from '@wardline/domain/accounts/signInApi'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import { createSimulatedPhone } from '../../dev/app/phone/simulatedPhone'
+import { NIGHT, sampleAccount, sampleAlert } from '../test/samples'
+import { scriptedNetwork } from '../test/scriptedNetwork'
+import { memoryStorage, testDevices } from '../test/testDevices'
+import { createServices } from './services'
+
+const account = sampleAccount('patroller')
+const FAULT = new Error('I/O error')
+const pass = (milliseconds: number) =>
+    jest.advanceTimersByTimeAsync(milliseconds)
+
+/** A phone whose app was killed while a patroller's SOS was still unsent. */
+async function killedWithSos() {
+    jest.useFakeTimers({ now: NIGHT })
+    const server = scriptedNetwork()
+    const phone = createSimulatedPhone()
+    const rows = new Map<string, string>()
+    const devices = {
+        ...testDevices(server.network, phone),
+        storage: memoryStorage(rows),
+    }
+    const first = createServices({
+        ...devices,
+        network: scriptedNetwork().network,
+    })
+    await first.ready
+    await first.session.begin({ token: 'token', account })
+    first.sos.press()
+    await pass(0)
+    jest.clearAllTimers()
+    server.on(sosApi.press, sampleAlert())
+
+    async function launch() {
+        const app = createServices(devices)
+        await Promise.all([app.ready, pass(3 * SECOND)])
+        return app
+    }
+    return { server, phone, rows, devices, launch }
+}
+
+test('a keychain that keeps failing leads to sign-in, and the sign-in comes back when it recovers', async () => {
+    const { server, devices, launch } = await killedWithSos()
+    const read = jest.spyOn(devices.tokenStore, 'read').mockRejectedValue(FAULT)
+    const stopTask = jest.spyOn(devices.locator, 'stopBackground')
+
+    const { session } = await launch()
+    await pass(MINUTE)
+    expect(session.store.getState().token).toBeNull()
+    expect(stopTask).not.toHaveBeenCalled()
+
+    read.mockRestore()
+    await pass(5 * SECOND)
+    expect(session.store.getState().account).toEqual(account)
+    expect(server.callsTo(sosApi.press)).not.toEqual([])
+})
+
+test('signing in over a broken keychain and a full disk works, and ends the retries', async () => {
+    const { devices, launch } = await killedWithSos()
+    const read = jest.spyOn(devices.tokenStore, 'read').mockRejectedValue(FAULT)
+    jest.spyOn(devices.tokenStore, 'write').mockRejectedValue(FAULT)
+    jest.spyOn(devices.storage, 'setItem').mockRejectedValue(FAULT)
+    jest.spyOn(devices.storage, 'removeItem').mockRejectedValue(FAULT)
+    const { session } = await launch()
+
+    await session.begin({ token: 'second', account })
+    await session.begin({ token: 'third', account })
+    await pass(5 * SECOND)
+    read.mockClear()
+    await pass(MINUTE)
+
+    expect(session.store.getState().token).toBe('third')
+    expect(read).not.toHaveBeenCalled()
+    read.mockRestore()
+    expect(await devices.tokenStore.read()).toBeNull()
+})
+
+test('storage that cannot be read at first costs neither the sign-in, the SOS nor the background task', async () => {
+    const { server, devices, launch } = await killedWithSos()
+    const read = jest.spyOn(devices.storage, 'getItem').mockRejectedValue(FAULT)
+    const task = jest.spyOn(devices.locator, 'onBackgroundFixes')
+
+    const { session } = await launch()
+    await task.mock.lastCall![0]([])
+    read.mockRestore()
+    await pass(5 * SECOND)
+
+    expect(session.store.getState().account).toEqual(account)
+    expect(server.callsTo(sosApi.press)).not.toEqual([])
+})
+
+test('an SOS whose row could not be read at first is sent once it can', async () => {
+    const { server, devices, rows, launch } = await killedWithSos()
+    const read = jest
+        .spyOn(devices.storage, 'getItem')
+        .mockImplementation(async (key) => {
+            if (key.includes('.sos.')) throw FAULT
+            return rows.get(key) ?? null
+        })
+
+    await launch()
+    read.mockRestore()
+    await pass(10 * SECOND)
+
+    expect(server.callsTo(sosApi.press)).not.toEqual([])
+})
+
+test('corrupt rows are passed over, and rounds are kept for offline use all the same', async () => {
+    const { server, rows, launch } = await killedWithSos()
+    const kept = `reads.${account.membership!.user.id}`
+    for (const name of ['clockError', 'language', 'account.token', kept])
+        rows.set(`wardline.${name}`, '{"torn')
+
+    const { session, clock, reads } = await launch()
+    expect(clock.now()).toBe(Date.now())
+    server.on(signInApi.me, account)
+    server.on(roundsApi.today, { rounds: [] })
+    await pass(5 * SECOND)
+    await reads.client.fetchQuery(reads.optionsFor(roundsApi.today))
+    await pass(SECOND)
+
+    expect(session.store.getState().account).toEqual(account)
+    expect(rows.get(`wardline.${kept}`)).toContain(roundsApi.today.path)
+})
+
+test.each(['the connection', 'the app'])(
+    'a token with no stored account is signed in as soon as %s comes back',
+    async (what) => {
+        const { server, phone, rows, devices, launch } = await killedWithSos()
+        rows.delete('wardline.account.token')
+        phone.setState({ airplane: what === 'the connection' })
+        const listen = jest.mocked(devices.handset.onForeground).mockClear()
+        const { session } = await launch()
+        expect(session.store.getState().account).toBeNull()
+
+        server.on(signInApi.me, account)
+        if (what === 'the connection') phone.setState({ airplane: false })
+        else for (const [handler] of listen.mock.calls) handler()
+        await pass(0)
+
+        expect(session.store.getState().account).toEqual(account)
+    },
+)
