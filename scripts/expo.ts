@@ -21,6 +21,7 @@ export function startExpo(
             ...process.env,
             EXPO_OFFLINE: '1',
             EXPO_NO_TELEMETRY: '1',
+            EXPO_NO_TYPESCRIPT_SETUP: '1',
             ...env,
         },
         ...options,

@@ -69,7 +69,7 @@ export async function chooseFilter(page: Page, filter: string, choice: string) {
     await page.getByRole('button', { name: `${filter}: ` }).click()
     await page
         .getByRole('dialog', { name: filter })
-        .getByRole('button', { name: choice, exact: true })
+        .getByRole('radio', { name: choice, exact: true })
         .click()
 }
 

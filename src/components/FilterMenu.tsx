@@ -1,15 +1,9 @@
 import { type ReactNode, useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Chip, Searchbar } from 'react-native-paper'
+import { Chip } from 'react-native-paper'
 import { usePalette } from '../theme/paperThemes'
 import type { Choice } from './forms/ChoiceChips'
-import { Prompt } from './forms/Prompt'
+import { PickerPrompt } from './forms/PickerPrompt'
 import { Glyph, type GlyphName } from './Glyph'
-import { ListRow } from './ListRow'
-import { matchesSearch } from './matchesSearch'
-
-const SEARCH_FROM = 10
-const MOST_LISTED = 50
 
 interface FilterMenuProps<Value extends string> {
     readonly icon: GlyphName
@@ -31,18 +25,11 @@ export function FilterMenu<Value extends string>({
     value,
     onChange,
 }: FilterMenuProps<Value>): ReactNode {
-    const { t } = useTranslation()
     const palette = usePalette()
-    const [search, setSearch] = useState<string | null>(null)
+    const [isOpen, setIsOpen] = useState(false)
     const { ink, fill } = palette[value === undefined ? 'neutral' : 'primary']
     const label =
         choices.find((choice) => choice.value === value)?.label ?? allLabel
-    const matching =
-        search === null
-            ? []
-            : choices
-                  .filter((choice) => matchesSearch(choice.label, search))
-                  .slice(0, MOST_LISTED)
 
     return (
         <>
@@ -57,49 +44,34 @@ export function FilterMenu<Value extends string>({
                 }}
                 textStyle={{ color: ink, marginVertical: 10, flexShrink: 1 }}
                 onPress={() => {
-                    setSearch('')
+                    setIsOpen(true)
                 }}
             >
                 {label}
             </Chip>
-            {search !== null && (
-                <Prompt
+            {isOpen && (
+                <PickerPrompt
+                    kind="radio"
                     title={title}
-                    dismissLabel={t('common.close')}
-                    onDismiss={() => {
-                        setSearch(null)
+                    options={[
+                        { id: '', name: allLabel },
+                        ...choices.map((choice) => ({
+                            id: choice.value,
+                            name: choice.label,
+                        })),
+                    ]}
+                    chosen={[value ?? '']}
+                    onPick={(id) => {
+                        setIsOpen(false)
+                        onChange(
+                            choices.find((choice) => choice.value === id)
+                                ?.value,
+                        )
                     }}
-                >
-                    {choices.length >= SEARCH_FROM && (
-                        <Searchbar
-                            value={search}
-                            placeholder={t('common.search')}
-                            style={{ backgroundColor: palette.raised }}
-                            onChangeText={setSearch}
-                        />
-                    )}
-                    {[{ value: undefined, label: allLabel }, ...matching].map(
-                        (choice) => (
-                            <ListRow
-                                key={choice.value ?? ''}
-                                title={choice.label}
-                                selected={choice.value === value}
-                                trailing={
-                                    choice.value === value && (
-                                        <Glyph
-                                            name="check"
-                                            color={palette.primary.ink}
-                                        />
-                                    )
-                                }
-                                onPress={() => {
-                                    setSearch(null)
-                                    onChange(choice.value)
-                                }}
-                            />
-                        ),
-                    )}
-                </Prompt>
+                    onClose={() => {
+                        setIsOpen(false)
+                    }}
+                />
             )}
         </>
     )

@@ -49,7 +49,7 @@ export function SystemPicker({
         <Prompt
             title={title}
             action={{
-                label: t('admin.done'),
+                label: t('common.done'),
                 onPress: () => {
                     pick(shown)
                 },

@@ -28,7 +28,7 @@ const LABEL = {
     perCharacter: 7,
     slack: 12,
     widest: 180,
-    furthest: 48,
+    furthest: 56,
 }
 const SCALE_BAR = { left: 0, width: 160, height: 26 }
 
@@ -73,7 +73,7 @@ function labelChoices(
         height: LABEL.height,
         left: Math.max(0, Math.min(x - width / 2, view.width - width)),
     }
-    const reaches = [Math.min(ringPx, LABEL.furthest), 0].map(
+    const reaches = [ringPx <= LABEL.furthest ? ringPx : 0, 0].map(
         (ring) => Math.max(ring, MARKER_SIZES[kind] / 2) + LABEL.gap,
     )
     const choices = reaches.flatMap((reach) => {

@@ -3,13 +3,14 @@ import { useState } from 'react'
 import {
     fitting,
     isInside,
+    marginOf,
     type Outlook,
     type Size,
     toPixel,
     type Viewport,
 } from './viewport'
 
-const EDGE = 12
+const MARGIN_KEPT = 0.7
 const LOOSEST_FIT = 0.5
 
 interface Framing {
@@ -38,9 +39,10 @@ function stillFits(
         view.centre.lng === ideal.centre.lng
     )
         return true
+    const edge = MARGIN_KEPT * marginOf(Math.min(view.width, view.height))
     return (
         Math.abs(ideal.zoom - view.zoom) < LOOSEST_FIT &&
-        points.every((point) => isInside(view, toPixel(view, point), EDGE))
+        points.every((point) => isInside(view, toPixel(view, point), edge))
     )
 }
 

@@ -136,7 +136,12 @@ export function pointsOf({ markers, routes, circles }: MapScene): Point[] {
     ]
 }
 
-/** The closest outlook that shows every point, with room around them for markers and labels. */
+/** The room that a fit leaves at each end of a side, for markers, labels and the controls. */
+export function marginOf(length: number): number {
+    return clamp(length * 0.15, 32, 112)
+}
+
+/** The closest outlook that shows every point. */
 export function fitting(
     points: readonly Point[],
     { width, height }: Size,
@@ -155,7 +160,7 @@ export function fitting(
         bottom = Math.max(bottom, y)
     }
     const room = (length: number): number =>
-        Math.max(1, length - 2 * clamp(length * 0.12, 24, 72))
+        Math.max(1, length - 2 * marginOf(length))
     const zoom = Math.log2(
         Math.min(room(width) / (right - left), room(height) / (bottom - top)),
     )

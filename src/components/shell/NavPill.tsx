@@ -24,7 +24,7 @@ export function NavPill({ destination }: NavPillProps): ReactNode {
             style={{ borderRadius: 12 }}
             onPress={go}
         >
-            <View className="items-center gap-1 py-2">
+            <View className="items-center gap-0.5 py-1.5">
                 <View className="h-8 w-14 items-center justify-center">
                     {isCurrent && (
                         <View
@@ -46,7 +46,7 @@ export function NavPill({ destination }: NavPillProps): ReactNode {
                 >
                     {label}
                 </Words>
-                <View className="absolute left-1/2 top-1.5 ml-1">
+                <View className="absolute left-1/2 top-1 ml-1">
                     <CountBadge count={destination.count} />
                 </View>
             </View>

@@ -10,7 +10,7 @@ import { matchesSearch } from '../../components/matchesSearch'
 import { Placard } from '../../components/Placard'
 import { StatusChip } from '../../components/StatusChip'
 import { useMembership } from '../../context/useMembership'
-import { SearchField } from '../admin/parts/SearchField'
+import { SearchField } from '../../components/forms/SearchField'
 import { ACCESS_EMBLEMS, accessOf } from './standing'
 
 interface PeopleListProps {

@@ -1,11 +1,7 @@
 export const admin = {
-    done: 'Done',
     name: 'Name',
     check: 'Needs attention: {{parts}}.',
-    clearSearch: 'Clear the search',
-    noMatch: 'Nothing matches',
     noMatchHint: 'Check the spelling, or try fewer words.',
-    moreMatches: '{{count}} more. Search to find them.',
     deleteTitle: 'Delete {{name}}?',
     goneTitle: 'This is no longer here',
     goneHint: 'It may have been deleted. Its past rounds stay in the reports.',

@@ -2,13 +2,9 @@ import type { Translated } from '@wardline/domain/locales/languages'
 import type { admin as english } from '../en/admin'
 
 export const admin: Translated<typeof english> = {
-    done: 'Hecho',
     name: 'Nombre',
     check: 'Revisa: {{parts}}.',
-    clearSearch: 'Borrar la búsqueda',
-    noMatch: 'No hay coincidencias',
     noMatchHint: 'Revisa lo escrito o prueba con menos palabras.',
-    moreMatches: 'Hay {{count}} más. Usa la búsqueda.',
     deleteTitle: '¿Eliminar {{name}}?',
     goneTitle: 'Esto ya no está aquí',
     goneHint:

@@ -50,7 +50,7 @@ export function GuideStep({
                     numberOfLines={outcome ? 1 : undefined}
                 >
                     {outcome
-                        ? `${t('admin.done')} · ${outcome}`
+                        ? `${t('common.done')} · ${outcome}`
                         : t(`admin.guide.${name}.hint`)}
                 </Words>
             </View>

@@ -14,7 +14,7 @@ import { leavePage } from '../../../components/shell/PageHeader'
 import { SplitView } from '../../../components/shell/SplitView'
 import { useWide } from '../../../theme/useWide'
 import { AbsentPage } from './AbsentPage'
-import { SEARCH_FROM, SearchField } from './SearchField'
+import { SEARCH_FROM, SearchField } from '../../../components/forms/SearchField'
 
 // The list beside it already has the way back and the layout's notices.
 const BESIDE_THE_LIST = { onRail: true }
@@ -84,7 +84,7 @@ export function Catalogue<Item extends { readonly id: string }>({
             <Placard
                 icon="magnify"
                 tone="neutral"
-                title={t('admin.noMatch')}
+                title={t('common.noMatch')}
                 hint={t('admin.noMatchHint')}
             />
         ) : (

@@ -12,7 +12,7 @@ import { matchesSearch } from '../../../components/matchesSearch'
 import { Placard } from '../../../components/Placard'
 import { Page } from '../../../components/shell/Page'
 import { useRead } from '../../../context/useRead'
-import { SEARCH_FROM, SearchField } from '../parts/SearchField'
+import { SEARCH_FROM, SearchField } from '../../../components/forms/SearchField'
 import { TitledPanel } from '../parts/TitledPanel'
 import { PlanEditor } from './PlanEditor'
 

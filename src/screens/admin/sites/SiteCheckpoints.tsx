@@ -9,7 +9,7 @@ import { matchesSearch } from '../../../components/matchesSearch'
 import { Words } from '../../../components/Words'
 import { useFormats } from '../../../i18n/formats'
 import { MethodIcons } from '../parts/MethodIcons'
-import { SEARCH_FROM, SearchField } from '../parts/SearchField'
+import { SEARCH_FROM, SearchField } from '../../../components/forms/SearchField'
 
 interface SiteCheckpointsProps {
     readonly checkpoints: readonly Checkpoint[]
@@ -46,7 +46,7 @@ export function SiteCheckpoints({
             )}
             <View>
                 {matching.length === 0 && (
-                    <Words tone="neutral">{t('admin.noMatch')}</Words>
+                    <Words tone="neutral">{t('common.noMatch')}</Words>
                 )}
                 {matching.map(({ id, name, radiusM, methods, number }) => (
                     <ListRow

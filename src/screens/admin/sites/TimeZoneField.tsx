@@ -5,7 +5,7 @@ import { PickedField } from '../../../components/forms/PickedField'
 import { Prompt } from '../../../components/forms/Prompt'
 import { Loaded } from '../../../components/Loaded'
 import { useRead } from '../../../context/useRead'
-import { PickerPrompt } from '../parts/PickerPrompt'
+import { PickerPrompt } from '../../../components/forms/PickerPrompt'
 import { cityOf, offsetLabel } from './zoneWording'
 
 interface TimeZoneFieldProps {

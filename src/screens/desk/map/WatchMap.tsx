@@ -15,6 +15,7 @@ import {
     useSlowNow,
 } from '../../../context/live/useBoard'
 import { useTrail } from '../../../context/live/useTrail'
+import { useServices } from '../../../context/ServicesContext'
 import { useRead } from '../../../context/useRead'
 import { useFormats } from '../../../i18n/formats'
 import type { Subject } from '../../../stores/focusStore'
@@ -23,6 +24,7 @@ import { usePalette } from '../../../theme/paperThemes'
 import { patrollerMarkers, sceneOfAlerts } from './liveScene'
 
 const MOST_SITE_PINS = 100
+const FEW_SITES = 20
 
 interface WatchMapProps {
     readonly alert?: Alert
@@ -45,6 +47,7 @@ export function WatchMap({
 }: WatchMapProps): ReactNode {
     const roundId = given.roundId ?? alert?.round?.id ?? ''
     const { t } = useTranslation()
+    const services = useServices()
     const { page } = usePalette()
     const formats = useFormats()
     const now = useSlowNow()
@@ -89,12 +92,13 @@ export function WatchMap({
         ...ofRound.markers,
         ...live.markers.filter(({ id }) => id === subjectId || id === roundId),
     ].map(({ point }) => point)
-    // With nobody out, the sites keep the map from being blank.
+    // Among a few sites, their names say where everyone is. With nobody out, they keep the map from being blank.
     const sitePins = sites.slice(0, MOST_SITE_PINS).map((site): MapMarker => ({
         id: site.id,
         point: site,
         kind: 'pin',
         tone: 'neutral',
+        hollow: true,
         label: site.name,
     }))
     const isBlank = live.markers.length === 0 && roundId === ''
@@ -105,10 +109,14 @@ export function WatchMap({
             onOpen?.({ kind: 'alert', id })
         else if (positions.has(id)) onOpen?.({ kind: 'round', id })
         else if (roundId) onOpen?.({ kind: 'round', id: roundId })
+        else services.focus.store.setState({ siteId: id })
     }
 
     const scene = joinScenes(ofRound, live, {
-        markers: isBlank ? sitePins : [],
+        markers:
+            isBlank || (subjectId === '' && sites.length <= FEW_SITES)
+                ? sitePins
+                : [],
     })
     if (scene.markers.length === 0 && isBlank && siteList)
         return (
@@ -135,7 +143,7 @@ export function WatchMap({
             }
             selectedId={roundId}
             controls={large}
-            onPressMarker={onOpen && !isBlank ? open : undefined}
+            onPressMarker={onOpen && open}
         />
     )
 }

@@ -4,10 +4,10 @@ import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import { type ReactNode, useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Searchbar } from 'react-native-paper'
 import { ChoiceChips } from '../../../components/forms/ChoiceChips'
 import { FieldNote } from '../../../components/forms/FieldNote'
 import { Prompt } from '../../../components/forms/Prompt'
+import { SearchField } from '../../../components/forms/SearchField'
 import { Loaded } from '../../../components/Loaded'
 import { matchesSearch } from '../../../components/matchesSearch'
 import { Words } from '../../../components/Words'
@@ -15,7 +15,6 @@ import { useHeldFocus } from '../../../context/live/useHeldFocus'
 import { useServices } from '../../../context/ServicesContext'
 import { useDraft } from '../../../context/useDraft'
 import { useRead } from '../../../context/useRead'
-import { usePalette } from '../../../theme/paperThemes'
 
 const MOST_LISTED = 16
 
@@ -30,7 +29,6 @@ export function ReassignPrompt({
 }: ReassignPromptProps): ReactNode {
     const { t } = useTranslation()
     const { api, board, reads, toast } = useServices()
-    const { raised } = usePalette()
     const people = useRead(usersApi.list)
     const [search, setSearch] = useState('')
     const draft = useDraft(roundsApi.reassign.body, {
@@ -86,13 +84,10 @@ export function ReassignPrompt({
             onDismiss={onDismiss}
         >
             {patrollers.length > MOST_LISTED && (
-                <Searchbar
-                    icon="magnify"
-                    clearIcon="close"
+                <SearchField
+                    label={t('common.search')}
                     value={search}
-                    placeholder={t('common.search')}
-                    style={{ backgroundColor: raised }}
-                    onChangeText={setSearch}
+                    onChange={setSearch}
                 />
             )}
             <Loaded from={people}>

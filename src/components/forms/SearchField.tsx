@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Searchbar } from 'react-native-paper'
-import { usePalette } from '../../../theme/paperThemes'
-import { measures } from '../../../theme/tokens'
+import { usePalette } from '../../theme/paperThemes'
+import { measures } from '../../theme/tokens'
 
 /** A shorter list is taken in at a glance. */
 export const SEARCH_FROM = 8
@@ -29,7 +29,7 @@ export function SearchField({
             placeholder={label}
             aria-label={label}
             searchAccessibilityLabel={t('common.search')}
-            clearAccessibilityLabel={t('admin.clearSearch')}
+            clearAccessibilityLabel={t('common.clearSearch')}
             placeholderTextColor={muted}
             autoCorrect={false}
             style={{ backgroundColor: raised }}

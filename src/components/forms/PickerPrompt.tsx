@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
-import { Prompt } from '../../../components/forms/Prompt'
-import { Glyph } from '../../../components/Glyph'
-import { ListRow } from '../../../components/ListRow'
-import { matchesSearch } from '../../../components/matchesSearch'
-import { Words } from '../../../components/Words'
-import { usePalette } from '../../../theme/paperThemes'
+import { Prompt } from './Prompt'
+import { Glyph } from '../Glyph'
+import { ListRow } from '../ListRow'
+import { matchesSearch } from '../matchesSearch'
+import { Words } from '../Words'
+import { usePalette } from '../../theme/paperThemes'
 import { SEARCH_FROM, SearchField } from './SearchField'
 
 const MOST_LISTED = 50
@@ -59,7 +59,7 @@ export function PickerPrompt({
     return (
         <Prompt
             title={title}
-            dismissLabel={kind === 'checkbox' ? t('admin.done') : undefined}
+            dismissLabel={kind === 'checkbox' ? t('common.done') : undefined}
             onDismiss={onClose}
         >
             {options.length >= SEARCH_FROM && (
@@ -100,11 +100,11 @@ export function PickerPrompt({
                 ))}
             </View>
             {matching.length === 0 && (
-                <Words tone="neutral">{t('admin.noMatch')}</Words>
+                <Words tone="neutral">{t('common.noMatch')}</Words>
             )}
             {matching.length > MOST_LISTED && (
                 <Words tone="neutral">
-                    {t('admin.moreMatches', {
+                    {t('common.moreMatches', {
                         count: matching.length - MOST_LISTED,
                     })}
                 </Words>
