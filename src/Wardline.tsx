@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SideMargins } from './components/shell/SideMargins'
 import { ToastHost } from './components/ToastHost'
 import { ServicesContext } from './context/ServicesContext'
 import type { Services } from './services/services'
@@ -26,7 +27,7 @@ export function Wardline({ services, children }: WardlineProps): ReactNode {
             <ServicesContext value={services}>
                 <QueryClientProvider client={services.reads.client}>
                     <Livery>
-                        {isReady && children}
+                        <SideMargins>{isReady && children}</SideMargins>
                         <ToastHost />
                     </Livery>
                 </QueryClientProvider>

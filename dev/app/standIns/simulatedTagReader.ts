@@ -3,6 +3,7 @@ import type { SimulatedPhone } from '../phone/simulatedPhone'
 
 export function simulatedTagReader(phone: SimulatedPhone): TagReader {
     return {
+        coversScreen: false,
         state: () => Promise.resolve(phone.getState().nfc),
         read: (_prompt, signal) =>
             new Promise((resolve) => {

@@ -1,5 +1,5 @@
-import { usePreventRemove } from 'expo-router'
-import { type ReactNode, useState } from 'react'
+import { useIsFocused, usePreventRemove } from 'expo-router'
+import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Prompt } from './Prompt'
 
@@ -16,6 +16,14 @@ export function DiscardGuard({ when }: DiscardGuardProps): ReactNode {
     )
     const [discarded, setDiscarded] = useState(false)
     usePreventRemove(when && !discarded, setHeldBack)
+    const isFocused = useIsFocused()
+    // A question that was left for SOS is asked afresh by the next attempt to leave.
+    useEffect(
+        () => () => {
+            setHeldBack(null)
+        },
+        [isFocused],
+    )
 
     if (!heldBack || discarded) return null
     const discard = (): void => {

@@ -1,10 +1,17 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { Button, Dialog, Portal } from 'react-native-paper'
+import {
+    SafeAreaInsetsContext,
+    useSafeAreaFrame,
+    useSafeAreaInsets,
+} from 'react-native-safe-area-context'
 import { usePalette } from '../../theme/paperThemes'
 import { measures } from '../../theme/tokens'
 import { FailureNotice } from '../FailureNotice'
+import { HeadroomContext } from '../shell/chrome'
+import { useOverlay } from '../shell/overlays'
 import { Words } from '../Words'
 
 export interface PromptAction {
@@ -41,75 +48,86 @@ export function Prompt({
 }: PromptProps): ReactNode {
     const { t } = useTranslation()
     const { bad, hairline } = usePalette()
+    const { y } = useSafeAreaFrame()
+    const insets = useSafeAreaInsets()
+    const top = insets.top + use(HeadroomContext)
+    if (!useOverlay()) return null
     return (
         <Portal>
-            <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+            <KeyboardAvoidingView
+                behavior="padding"
+                keyboardVerticalOffset={y}
+                style={{ flex: 1 }}
+            >
                 <View className="flex-1">
-                    <Dialog
-                        visible
-                        dismissable={!holdsDraft}
-                        style={{
-                            width: '92%',
-                            maxWidth: 480,
-                            maxHeight: '90%',
-                            alignSelf: 'center',
-                            marginHorizontal: 0,
-                            marginVertical: 0,
-                            borderWidth: 1,
-                            borderColor: hairline,
-                        }}
-                        onDismiss={onDismiss}
-                    >
-                        <View
-                            role="dialog"
-                            aria-label={title}
-                            className="shrink gap-3"
+                    <SafeAreaInsetsContext value={{ ...insets, top }}>
+                        <Dialog
+                            visible
+                            dismissable={!holdsDraft}
+                            style={{
+                                width: '92%',
+                                maxWidth: 480,
+                                maxHeight: '90%',
+                                alignSelf: 'center',
+                                marginHorizontal: 0,
+                                marginVertical: 0,
+                                borderWidth: 1,
+                                borderColor: hairline,
+                            }}
+                            onDismiss={onDismiss}
                         >
-                            <Words
-                                role="heading"
-                                aria-level={2}
-                                variant="titleLarge"
-                                style={{ paddingHorizontal: 24 }}
+                            <View
+                                role="dialog"
+                                aria-label={title}
+                                className="shrink gap-3"
                             >
-                                {title}
-                            </Words>
-                            <ScrollView
-                                keyboardShouldPersistTaps="handled"
-                                contentContainerClassName="gap-3 px-6"
-                            >
-                                {text ? (
-                                    <Words tone="neutral">{text}</Words>
-                                ) : null}
-                                {children}
-                                <FailureNotice text={failure} />
-                            </ScrollView>
-                            <View className="flex-row flex-wrap justify-end gap-2 px-6 pb-5">
-                                <Button
-                                    contentStyle={thumbSized}
-                                    onPress={onDismiss}
+                                <Words
+                                    role="heading"
+                                    aria-level={2}
+                                    variant="titleLarge"
+                                    style={{ paddingHorizontal: 24 }}
                                 >
-                                    {dismissLabel ?? t('common.cancel')}
-                                </Button>
-                                {action && (
+                                    {title}
+                                </Words>
+                                <ScrollView
+                                    keyboardShouldPersistTaps="handled"
+                                    contentContainerClassName="gap-3 px-6"
+                                >
+                                    {text ? (
+                                        <Words tone="neutral">{text}</Words>
+                                    ) : null}
+                                    {children}
+                                    <FailureNotice text={failure} />
+                                </ScrollView>
+                                <View className="flex-row flex-wrap justify-end gap-2 px-6 pb-5">
                                     <Button
-                                        mode="contained"
-                                        loading={action.busy}
-                                        style={{ borderRadius: 24 }}
                                         contentStyle={thumbSized}
-                                        {...(action.destructive && {
-                                            buttonColor: bad.fill,
-                                            textColor: bad.ink,
-                                        })}
-                                        onPress={() => {
-                                            if (!action.busy) action.onPress()
-                                        }}
+                                        onPress={onDismiss}
                                     >
-                                        {action.label}
+                                        {dismissLabel ?? t('common.cancel')}
                                     </Button>
-                                )}
+                                    {action && (
+                                        <Button
+                                            mode="contained"
+                                            loading={action.busy}
+                                            style={{ borderRadius: 24 }}
+                                            contentStyle={thumbSized}
+                                            {...(action.destructive && {
+                                                buttonColor: bad.fill,
+                                                textColor: bad.ink,
+                                            })}
+                                            onPress={() => {
+                                                if (!action.busy)
+                                                    action.onPress()
+                                            }}
+                                        >
+                                            {action.label}
+                                        </Button>
+                                    )}
+                                </View>
                             </View>
-                        </View>
-                    </Dialog>
+                        </Dialog>
+                    </SafeAreaInsetsContext>
                 </View>
             </KeyboardAvoidingView>
         </Portal>

@@ -1,9 +1,9 @@
-import { useIsFocused } from 'expo-router'
 import { type ReactNode, use } from 'react'
 import { Modal, Portal } from 'react-native-paper'
 import { View } from 'react-native'
 import { IconAction } from '../IconAction'
 import { ChromeContext } from '../shell/chrome'
+import { useOverlay } from '../shell/overlays'
 import { Page } from '../shell/Page'
 
 interface CoverProps {
@@ -14,7 +14,7 @@ interface CoverProps {
     readonly onClose: () => void
 }
 
-// This is drawn in the role's portal host, so it finds the role's own header end there: a patroller's SOS.
+// This is drawn in the role's portal host, so it finds the role's own header end there: room for SOS.
 function CoverPage({
     title,
     closeLabel,
@@ -48,7 +48,7 @@ function CoverPage({
 
 /** A page laid over the one that mounts it. It steps aside when another page, such as SOS, opens on top. */
 export function Cover(cover: CoverProps): ReactNode {
-    if (!useIsFocused()) return null
+    if (!useOverlay()) return null
     return (
         <Portal>
             <Modal

@@ -7,14 +7,18 @@ import { useStore } from 'zustand'
 import { useServices } from '../../context/ServicesContext'
 import { MembershipContext } from '../../context/useMembership'
 import { useWide } from '../../theme/useWide'
-import { type Chrome, ChromeContext } from './chrome'
+import { type Chrome, ChromeContext, HeadroomContext } from './chrome'
 import { type Destinations, DestinationsContext } from './destinations'
 import { Rail } from './Rail'
+
+const PINNED_HEIGHT = 56
 
 interface RoleShellProps extends Pick<Chrome, 'headerEnd' | 'notices'> {
     readonly destinations: Destinations
     /** Lies across the top of every page. No dialog covers it, and it keeps clear of the status bar itself. */
     readonly banner?: ReactNode
+    /** Lies over the header of every page, and over every dialog. */
+    readonly pinned?: ReactNode
     readonly railEnd?: ReactNode
 }
 
@@ -22,6 +26,7 @@ interface RoleShellProps extends Pick<Chrome, 'headerEnd' | 'notices'> {
 export function RoleShell({
     destinations,
     banner,
+    pinned,
     railEnd,
     headerEnd,
     notices,
@@ -44,21 +49,24 @@ export function RoleShell({
                     <View key={membership.user.id} className="flex-1">
                         {banner}
                         <SafeAreaProvider>
-                            <Portal.Host>
-                                <View className="flex-1 flex-row">
-                                    {isWide && <Rail end={railEnd} />}
-                                    <View
-                                        role="main"
-                                        className="flex-1 overflow-hidden"
-                                    >
-                                        <Stack
-                                            screenOptions={{
-                                                headerShown: false,
-                                            }}
-                                        />
+                            {pinned}
+                            <HeadroomContext value={pinned ? PINNED_HEIGHT : 0}>
+                                <Portal.Host>
+                                    <View className="flex-1 flex-row">
+                                        {isWide && <Rail end={railEnd} />}
+                                        <View
+                                            role="main"
+                                            className="flex-1 overflow-hidden"
+                                        >
+                                            <Stack
+                                                screenOptions={{
+                                                    headerShown: false,
+                                                }}
+                                            />
+                                        </View>
                                     </View>
-                                </View>
-                            </Portal.Host>
+                                </Portal.Host>
+                            </HeadroomContext>
                         </SafeAreaProvider>
                     </View>
                 </ChromeContext>

@@ -7,7 +7,7 @@ import { useWide } from '../../theme/useWide'
 interface SplitViewProps {
     /** The list's `Page`. */
     readonly children: ReactNode
-    /** Shown only on a wide screen. On a phone, a row opens a page of its own. */
+    /** Shown only on a wide screen. On a phone, a row opens a page of its own. With none, the list has the screen. */
     readonly detail: ReactNode
     readonly listWidth?: number
 }
@@ -18,7 +18,7 @@ export function SplitView({
     listWidth = measures.pane,
 }: SplitViewProps): ReactNode {
     const { hairline, page } = usePalette()
-    const isWide = useWide()
+    const isWide = useWide() && detail !== undefined
     return (
         <View className="flex-1 flex-row" style={{ backgroundColor: page }}>
             <View style={isWide ? { width: listWidth } : { flex: 1 }}>

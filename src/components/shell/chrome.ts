@@ -11,4 +11,7 @@ export interface Chrome {
     readonly notices?: ReactNode
 }
 
+/** The height at the top of the screen that a dialog must leave free. */
+export const HeadroomContext = createContext(0)
+
 export const ChromeContext = createContext<Chrome>({})

@@ -8,6 +8,7 @@ declare class NDEFReader {
 }
 
 export const browserTagReader: TagReader = {
+    coversScreen: false,
     state: async () => {
         if (!('NDEFReader' in window)) return 'absent'
         const { state } = await navigator.permissions.query({

@@ -76,6 +76,7 @@ export function phoneTagReader(): TagReader {
     let radioFree = Promise.resolve()
 
     return {
+        coversScreen: Platform.OS === 'ios',
         state: async () => {
             if (!(await NfcManager.isSupported())) return 'absent'
             return (await NfcManager.isEnabled()) ? 'ready' : 'off'

@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { SECOND } from '@wardline/domain/time/units'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { openApp } from '../../test/openApp'
 import { NIGHT, PEOPLE, sampleAlert } from '../../test/samples'
 import { ScriptedRefusal } from '../../test/scriptedNetwork'
@@ -69,6 +70,38 @@ test('holding the SOS button itself sends', async () => {
     expect(pressesAt(server)).toHaveLength(1)
 })
 
+test('a hold keeps its touch from native scrolling, and says so if the system ends it', async () => {
+    const { server, devices } = await openAt('/patrol/sos')
+    const { props } = await button('Hold to send SOS')
+    const touch = {
+        persist: jest.fn(),
+        nativeEvent: {},
+        currentTarget: { measure: jest.fn() },
+    }
+
+    await act(async () => expect(props.onResponderGrant(touch)).toBe(true))
+    await act(() => jest.advanceTimersByTimeAsync(SECOND))
+    await act(async () => props.onResponderTerminate(touch))
+    await act(() => jest.advanceTimersByTimeAsync(3 * SECOND))
+
+    expect(screen.getByText(/^SOS was not sent/)).toBeOnTheScreen()
+    expect(devices.handset.haptic).toHaveBeenLastCalledWith('failure')
+    expect(pressesAt(server)).toEqual([])
+})
+
+test('SOS keeps clear of the navigation bar of a phone on its side', async () => {
+    await jest.mocked(useSafeAreaInsets).withImplementation(
+        () => ({ top: 24, bottom: 0, left: 0, right: 48 }),
+        async () => {
+            await openAt('/patrol/sync')
+            const [clear] = screen.container.queryAll(
+                ({ props }) => props.style?.marginRight === 48,
+            )
+            expect(clear).toContainElement(await button('SOS'))
+        },
+    )
+})
+
 test('a screen reader sends with no hold, and a 401 sends the guard to the phone', async () => {
     const { user, devices } = await openAt('/patrol/sos', () => {
         throw new ScriptedRefusal(401, 'Your sign-in has ended.')
@@ -85,5 +118,22 @@ test('a screen reader sends with no hold, and a 401 sends the guard to the phone
     ).toBeOnTheScreen()
     expect(screen.getByText('Not sent yet')).toBeOnTheScreen()
     await user.press(await button('Call emergency number'))
+    expect(devices.handset.dial).toHaveBeenCalledWith('+442079460999')
+})
+
+test('whoever signs in next is told of an unsent SOS, and can dial', async () => {
+    const { user, devices } = await openAt('/patrol/sync', () => {
+        throw new ScriptedRefusal(401, 'Your sign-in has ended.')
+    })
+    await user.longPress(await button('SOS'), { duration: 3 * SECOND })
+
+    await user.press(await button('Sign in again'))
+
+    expect(
+        await screen.findByText(
+            /^Amara Osei called for help.*If anyone else signs in/,
+        ),
+    ).toBeOnTheScreen()
+    await user.press(screen.getByText('Call emergency number'))
     expect(devices.handset.dial).toHaveBeenCalledWith('+442079460999')
 })

@@ -1,5 +1,6 @@
 import { SECOND } from '@wardline/domain/time/units'
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import type { PressableProps } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
 
@@ -19,16 +20,35 @@ interface Hold {
 
 /** The three-second hold that sends an SOS, with a tick each second. It looks for a fix meanwhile. */
 export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
-    const { devices, tracker } = useServices()
+    const { t } = useTranslation()
+    const { devices, tracker, toast } = useServices()
     const [secondsLeft, setSecondsLeft] = useState<number | null>(null)
     const stop = useRef<() => void>(undefined)
-    const wasHeld = useRef(false)
+    const touch = useRef<'undecided' | 'held'>(undefined)
 
-    useEffect(() => () => stop.current?.(), [])
+    // The system can take a touch away, or the button can go, while the finger believes that it is still holding.
+    function conclude(): void {
+        if (touch.current === 'undecided') {
+            devices.handset.haptic('failure')
+            toast(t('emergency.holdBroken'))
+        }
+        touch.current = undefined
+    }
+
+    const abandon = useEffectEvent(() => {
+        stop.current?.()
+        conclude()
+    })
+    useEffect(
+        () => () => {
+            abandon()
+        },
+        [],
+    )
 
     function begin(): void {
         stop.current?.()
-        wasHeld.current = false
+        touch.current = 'undecided'
         let left = HOLD_SECONDS
         const stopWatching = tracker.watch()
         // A timer of its own, because a long press is called off when a shaking finger moves ten points.
@@ -39,7 +59,7 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
                 setSecondsLeft(left)
                 return
             }
-            wasHeld.current = true
+            touch.current = 'held'
             onHeld()
             stop.current?.()
         }, SECOND)
@@ -57,18 +77,22 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
         secondsLeft,
         pressable: {
             role: 'button',
+            // Neither JavaScript nor Android's own scrolling may take over a finger that drifts.
             cancelable: false,
+            blockNativeResponder: true,
             pressRetentionOffset: 120,
             onPressIn: begin,
             onPressOut: () => {
                 stop.current?.()
                 // The press that follows this release is no tap, but a later one by a screen reader is.
                 setTimeout(() => {
-                    wasHeld.current = false
+                    if (!stop.current) conclude()
                 }, SECOND / 4)
             },
             onPress: () => {
-                if (!wasHeld.current) onTap()
+                if (touch.current === 'held') return
+                touch.current = undefined
+                onTap()
             },
             // Having a handler at all keeps a phone's browser from opening its own menu mid-hold.
             onLongPress: () => undefined,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { SplitView } from '../../components/shell/SplitView'
 
-/** Wide enough for a round's name beside the SOS button. */
+/** Wide enough for a round's name and the end of its header. */
 export const PATROL_PANE = 440
 
 interface BesideMapProps {

@@ -100,11 +100,14 @@ export function PastRoundsScreen(): ReactNode {
             <MoreButton pages={pages} />
         </Page>
     )
-    if (!shownId) return page
     return (
         <SplitView
             listWidth={PATROL_PANE}
-            detail={<PastRoundPane key={shownId} roundId={shownId} />}
+            detail={
+                shownId ? (
+                    <PastRoundPane key={shownId} roundId={shownId} />
+                ) : undefined
+            }
         >
             {page}
         </SplitView>

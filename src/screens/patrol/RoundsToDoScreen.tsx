@@ -104,9 +104,7 @@ export function RoundsToDoScreen(): ReactNode {
             </Loaded>
         </Page>
     )
-    return first ? (
-        <BesideMap map={<RoundMap round={first} />}>{page}</BesideMap>
-    ) : (
-        page
+    return (
+        <BesideMap map={first && <RoundMap round={first} />}>{page}</BesideMap>
     )
 }

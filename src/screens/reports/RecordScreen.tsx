@@ -83,7 +83,7 @@ export function RecordScreen(): ReactNode {
     )
 
     return (
-        <SplitView listWidth={480} detail={map}>
+        <SplitView listWidth={480} detail={map ?? null}>
             <Page
                 bare
                 title={record?.round.name ?? t('reports.record.title')}

@@ -7,7 +7,7 @@ import { RoleShell } from '../../components/shell/RoleShell'
 import { useServices } from '../../context/ServicesContext'
 import { isOutstanding, thingsIn } from '../../services/field/outbox/writes'
 import type { OutboxState } from '../../stores/outboxStore'
-import { SosButton } from '../emergency/SosButton'
+import { PinnedSos, RoomForSos } from '../emergency/sosPlaces'
 import { useReturnToEmergency } from '../emergency/useReturnToEmergency'
 import { useUnreadCount } from '../messages/useUnreadCount'
 import { PatrolNotices } from '../sync/PatrolNotices'
@@ -37,7 +37,8 @@ export function PatrolShell(): ReactNode {
 
     return (
         <RoleShell
-            headerEnd={<SosButton />}
+            pinned={<PinnedSos />}
+            headerEnd={<RoomForSos />}
             notices={<PatrolNotices />}
             destinations={{
                 tabs: [

@@ -1,5 +1,6 @@
 export const emergency = {
     sos: 'SOS',
+    holdBroken: 'SOS was not sent. Hold it again for 3 seconds.',
     sosHint: 'Opens the call for help',
     confirm: {
         title: 'Call for help',

@@ -72,8 +72,8 @@ export const patrol = {
                 row: 'Waiting for the tag',
             },
             stopped: {
-                title: 'Scanning has stopped',
-                hint: 'Scan again when you reach the tag',
+                title: 'Go to the tag',
+                hint: 'Scan it when you get there',
                 row: 'Not read yet',
             },
             failed: {

@@ -3,6 +3,8 @@ import type { emergency as english } from '../en/emergency'
 
 export const emergency: Translated<typeof english> = {
     sos: 'SOS',
+    holdBroken:
+        'El SOS no se ha enviado. Mantenlo pulsado otra vez 3 segundos.',
     sosHint: 'Abre la petición de ayuda',
     confirm: {
         title: 'Pedir ayuda',

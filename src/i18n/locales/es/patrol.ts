@@ -75,8 +75,8 @@ export const patrol: Translated<typeof english> = {
                 row: 'Esperando la etiqueta',
             },
             stopped: {
-                title: 'La lectura se ha detenido',
-                hint: 'Vuelve a leer cuando llegues a la etiqueta',
+                title: 'Ve a la etiqueta',
+                hint: 'Léela cuando llegues',
                 row: 'Aún sin leer',
             },
             failed: {

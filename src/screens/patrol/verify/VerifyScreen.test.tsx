@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals'
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { pointFrom } from '@wardline/domain/geo/distance'
 import type { Method } from '@wardline/domain/sites/schemas'
 import { HOUR, SECOND } from '@wardline/domain/time/units'
@@ -156,6 +156,7 @@ test('a read that was cancelled, or that failed, can be started again', async ()
             devices: {
                 tagReader: {
                     read,
+                    coversScreen: false,
                     state: async () => 'ready',
                     openSettings: async () => undefined,
                 },
@@ -171,6 +172,41 @@ test('a read that was cancelled, or that failed, can be started again', async ()
     await press('Retry')
 
     expect(await heading('Ready to submit')).toBeOnTheScreen()
+})
+
+test('a reader that covers the screen opens only when Scan is pressed, at each checkpoint', async () => {
+    const read = jest.fn<TagReader['read']>()
+    const tagReader: TagReader = {
+        read,
+        coversScreen: true,
+        state: async () => 'ready',
+        openSettings: async () => undefined,
+    }
+    const { press, wait, checkpoints } = await verifying(TAGS, {
+        devices: { tagReader },
+    })
+    read.mockResolvedValueOnce(checkpoints[0].nfcUid)
+
+    await press('Scan the tag')
+    expect(await heading('Reception')).toBeOnTheScreen()
+    await wait(SECOND)
+
+    expect(screen.getByText('Go to the tag')).toBeOnTheScreen()
+    expect(read).toHaveBeenCalledTimes(1)
+})
+
+test('a hold of SOS outlasts the page that it began on', async () => {
+    const { change, wait, services, checkpoints } = await verifying({
+        'Main gate': ['nfc'],
+    })
+
+    // eslint-disable-next-line testing-library/no-await-sync-events -- it is async in React Native Testing Library
+    await fireEvent(screen.getByRole('button', { name: 'SOS' }), 'pressIn')
+    await change({ tag: checkpoints[0].nfcUid })
+    expect(await heading('Ready to submit')).toBeOnTheScreen()
+    await wait(3 * SECOND)
+
+    expect(services.unsentWork().sos).toBe(true)
 })
 
 test('Confirm waits for a position that passes, and says what is wrong with each other', async () => {

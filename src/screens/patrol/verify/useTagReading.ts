@@ -1,6 +1,6 @@
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { SECOND } from '@wardline/domain/time/units'
-import { useEffect, useEffectEvent, useReducer, useState } from 'react'
+import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useServices } from '../../../context/ServicesContext'
 
@@ -21,7 +21,11 @@ export function useTagReading(
 ): TagReading {
     const { t } = useTranslation()
     const { tagReader, handset } = useServices().devices
-    const [phase, setPhase] = useState<TagPhase>('reading')
+    const [phase, setPhase] = useState<TagPhase>(
+        tagReader.coversScreen ? 'stopped' : 'reading',
+    )
+    // A reader that covers SOS is opened only at the tag, never for the walk there.
+    const askedFor = useRef<string>(undefined)
     const [starts, restart] = useReducer((count: number) => count + 1, 0)
     const take = useEffectEvent(takeTag)
     const soughtId = sought?.id
@@ -41,6 +45,7 @@ export function useTagReading(
         function show(next: TagPhase): void {
             if (signal.aborted) return
             if (next === 'failed') handset.haptic('failure')
+            if (next !== 'reading') askedFor.current = undefined
             setPhase(next)
         }
 
@@ -48,6 +53,8 @@ export function useTagReading(
             .state()
             .then((state) => {
                 if (state !== 'ready') return state
+                if (tagReader.coversScreen && askedFor.current !== soughtId)
+                    return 'stopped'
                 show('reading')
                 return signal.aborted ? 'stopped' : read()
             })
@@ -67,5 +74,11 @@ export function useTagReading(
         }
     }, [phase, soughtId])
 
-    return { phase, restart }
+    return {
+        phase,
+        restart: () => {
+            askedFor.current = soughtId
+            restart()
+        },
+    }
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { TabShell } from '../../../../components/shell/TabShell'
-import { SosButton } from '../../../../screens/emergency/SosButton'
+import { FloatingSos } from '../../../../screens/emergency/sosPlaces'
 
 export default function PatrolTabs(): ReactNode {
     return (
         <TabShell
             screens={['index', 'messages', 'history']}
-            floating={<SosButton floating />}
+            floating={<FloatingSos />}
         />
     )
 }
