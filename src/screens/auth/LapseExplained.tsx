@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { Panel } from '../../components/Panel'
 import { useServices } from '../../context/ServicesContext'
+import { UnsentWarning } from './UnsentWarning'
 
 const EXPLANATIONS = {
     patroller: 'auth.lapsedOnPatrol',
@@ -41,6 +42,7 @@ export function LapseExplained({
                         : 'auth.lapsedOutside',
                 )}
             />
+            {membership && <UnsentWarning name={membership.user.displayName} />}
             {membership?.user.role === 'patroller' && (
                 <Panel
                     className="px-gutter py-2"

@@ -27,6 +27,12 @@ export const auth = {
     lapsedAtDesk:
         'Your sign-in has ended. This desk receives no alerts or emergencies until you sign in.',
     lapsedOutside: 'Your sign-in has ended.',
+    unsentSos:
+        '{{name}} called for help, and the desk has not heard. Call the emergency number now. If anyone else signs in here, that SOS is not sent.',
+    unsentWork_one:
+        '{{count}} item by {{name}} is unsent. If anyone else signs in, it waits until {{name}} signs in here again.',
+    unsentWork_other:
+        '{{count}} items by {{name}} are unsent. If anyone else signs in, they wait until {{name}} signs in here again.',
     dial: 'Call emergency number',
     dialYourself: 'This device could not place the call. Dial {{number}}.',
     customersOnly: 'Wardline is for customers only',

@@ -30,6 +30,12 @@ export const auth: Translated<typeof english> = {
     lapsedAtDesk:
         'Tu sesión ha terminado. Esta central no recibe alertas ni emergencias hasta que entres.',
     lapsedOutside: 'Tu sesión ha terminado.',
+    unsentSos:
+        '{{name}} ha pedido ayuda y la central no lo sabe. Llama ya a emergencias. Si entra aquí otra persona, ese SOS no se envía.',
+    unsentWork_one:
+        'Hay {{count}} elemento de {{name}} sin enviar. Si entra otra persona, esperará hasta que {{name}} vuelva a entrar aquí.',
+    unsentWork_other:
+        'Hay {{count}} elementos de {{name}} sin enviar. Si entra otra persona, esperarán hasta que {{name}} vuelva a entrar aquí.',
     dial: 'Llamar a emergencias',
     dialYourself: 'Este dispositivo no pudo llamar. Marca el {{number}}.',
     customersOnly: 'Wardline es solo para clientes',
