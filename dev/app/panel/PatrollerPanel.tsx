@@ -7,6 +7,7 @@ import { nextVisit } from '../../../src/components/rounds/nextVisit'
 import { useMyRounds } from '../../../src/context/field/useMyRounds'
 import { newTagUid } from '../phone/newTagUid'
 import type { PhoneState } from '../phone/simulatedPhone'
+import { walkTo } from '../phone/walkTo'
 import { Key } from './Key'
 import { KeyGroup } from './KeyGroup'
 import { MemberPanel } from './MemberPanel'
@@ -50,7 +51,7 @@ const sensors = (
 )
 
 export function PatrollerPanel(): ReactNode {
-    const [phone, setPhone] = usePhone()
+    const [phone, setPhone, carried] = usePhone()
     const round = roundAtHand(useMyRounds().data ?? [])
     const visits = round?.visits ?? []
     // A choice holds until the round moves on. Then the panel follows the app again.
@@ -85,6 +86,10 @@ export function PatrollerPanel(): ReactNode {
     const moveTo = (point: Point | null): void => {
         setPhone({ point, tag: null })
     }
+    const setOffFor = (checkpoint: Point): void => {
+        hold(null)
+        walkTo(carried, shortOf(checkpoint, AT_HAND_M))
+    }
 
     return (
         <MemberPanel
@@ -96,7 +101,7 @@ export function PatrollerPanel(): ReactNode {
                         icon="walk"
                         label="Walk there"
                         onPress={() => {
-                            moveTo(shortOf(target, AT_HAND_M))
+                            setOffFor(target)
                         }}
                     />
                     <Key
@@ -119,7 +124,7 @@ export function PatrollerPanel(): ReactNode {
                         chosen={checkpoint.id === target.id}
                         onPress={() => {
                             setChoice({ stage, seq })
-                            moveTo(shortOf(checkpoint, AT_HAND_M))
+                            setOffFor(checkpoint)
                         }}
                     />
                 ))}

@@ -4,8 +4,12 @@ import type { PhoneState, SimulatedPhone } from '../phone/simulatedPhone'
 
 export const PhoneContext = createContext<SimulatedPhone | null>(null)
 
-export function usePhone(): [PhoneState, SimulatedPhone['setState']] {
+export function usePhone(): [
+    PhoneState,
+    SimulatedPhone['setState'],
+    SimulatedPhone,
+] {
     const phone = use(PhoneContext)
     if (!phone) throw new Error('This belongs inside the phone panel.')
-    return [useStore(phone), phone.setState]
+    return [useStore(phone), phone.setState, phone]
 }
