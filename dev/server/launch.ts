@@ -36,11 +36,11 @@ async function devDatabase(): Promise<string> {
 
 /** Asks for the page and its script, so that the address is printed when it opens at once. */
 async function firstBundle(appUrl: string): Promise<void> {
-    let page: string | undefined
-    while (page === undefined)
+    let page = ''
+    while (!page)
         page = await fetch(appUrl).then(
             (reply) => reply.text(),
-            () => pause(500, undefined),
+            () => pause(500, ''),
         )
     const script = /<script src="([^"]+)"/.exec(page)?.[1]
     if (script) await (await fetch(appUrl + script)).arrayBuffer()

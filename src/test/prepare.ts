@@ -31,6 +31,11 @@ jest.mock('react-native-maps', () => ({
     default: jest.fn(() => null),
     PROVIDER_GOOGLE: 'google',
 }))
+jest.mock(
+    '@react-native-community/datetimepicker',
+    () =>
+        jest.requireActual<{ BarePicker: unknown }>('./BarePicker').BarePicker,
+)
 
 let complaints: string[] = []
 

@@ -57,7 +57,7 @@ function tableOnPaper<Table extends ReportTable>(
 ): Html {
     const rows: ReportRows[Table][] = report.rows[table]
     const title = html`<h2>
-        ${voice.t(`reports.tables.${table as ReportTable}`)} (${rows.length})
+        ${voice.t(`reports.tables.${table}`)} (${rows.length})
     </h2>`
     if (rows.length === 0)
         return html`${title}

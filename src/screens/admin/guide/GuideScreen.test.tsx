@@ -1,16 +1,9 @@
-import { expect, jest, test } from '@jest/globals'
+import { expect, test } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import { plansApi } from '@wardline/domain/plans/api'
 import { openApp } from '../../../test/openApp'
 import { scriptEstate } from '../../../test/planningSamples'
 import { allowSortableWarnings } from '../../../test/sortableWarnings'
-
-jest.mock(
-    '@react-native-community/datetimepicker',
-    () =>
-        jest.requireActual<{ BarePicker: unknown }>('../../../test/BarePicker')
-            .BarePicker,
-)
 
 test('the guide picks up at the first step that is not done', async () => {
     allowSortableWarnings()

@@ -1,4 +1,4 @@
-import { expect, jest, test } from '@jest/globals'
+import { expect, test } from '@jest/globals'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { plansApi } from '@wardline/domain/plans/api'
 import { Platform } from 'react-native'
@@ -10,13 +10,6 @@ import {
     scriptEstate,
 } from '../../../test/planningSamples'
 import { allowSortableWarnings } from '../../../test/sortableWarnings'
-
-jest.mock(
-    '@react-native-community/datetimepicker',
-    () =>
-        jest.requireActual<{ BarePicker: unknown }>('../../../test/BarePicker')
-            .BarePicker,
-)
 
 const button = (name: string | RegExp) => screen.findByRole('button', { name })
 
