@@ -14,6 +14,8 @@ export interface Mailbox {
     readonly take: (to: string) => Promise<Mail>
     /** While it is down, it turns every connection away. */
     readonly setDown: (down: boolean) => void
+    /** While there is a reason, it answers every recipient with 550 and that reason. */
+    readonly refuseRecipients: (reason: string | null) => void
     readonly close: () => Promise<void>
 }
 
@@ -22,6 +24,7 @@ export async function openMailbox(): Promise<Mailbox> {
     const mails: Mail[] = []
     const arrivals = new EventEmitter().setMaxListeners(0)
     let isDown = false
+    let refusal: string | null = null
     const smtp = new SMTPServer({
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
@@ -34,6 +37,9 @@ export async function openMailbox(): Promise<Mailbox> {
                       })
                     : null,
             )
+        },
+        onRcptTo: (_address, _session, answer) => {
+            answer(refusal === null ? null : new Error(refusal))
         },
         onData: (stream, { envelope }, answer) => {
             simpleParser(stream).then(({ subject = '', text = '' }) => {
@@ -69,6 +75,9 @@ export async function openMailbox(): Promise<Mailbox> {
         take,
         setDown: (down) => {
             isDown = down
+        },
+        refuseRecipients: (reason) => {
+            refusal = reason
         },
         close: () =>
             new Promise((resolve) => {

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import { DAY, MINUTE, SECOND } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../platform/database.ts'
 import type { Mail } from '../platform/mailer.ts'
@@ -14,8 +14,12 @@ const AT_ONCE = 10
 const FIRST_RETRY = 5 * SECOND
 const SLOWEST_RETRY = MINUTE
 const TIME_TO_SEND = MINUTE
+/** A day of trying. Time for which no server ran does not count. */
+export const MOST_ATTEMPTS = DAY / SLOWEST_RETRY
+// The other 5.1.x codes can be about our own sender address, which some servers judge only at RCPT TO.
+const BAD_RECIPIENT = /^5\d\d[ -]#?5\.1\.(?:[1-46]|10)\b/
 
-/** The mail leaves once the transaction commits, and is tried until the mail server takes it. */
+/** The mail leaves once the transaction commits, and is tried for a day. */
 export async function queueMail(
     db: Db,
     mails: readonly Mail[],
@@ -30,11 +34,11 @@ export function queueUrgentMail(db: Db, mails: readonly Mail[]): Promise<void> {
 }
 
 function addressIsRefused(error: unknown): boolean {
-    const { command, responseCode = 0 } = error as {
+    const { command, response = '' } = error as {
         command?: string
-        responseCode?: number
+        response?: string
     }
-    return command === 'RCPT TO' && responseCode >= 500
+    return command === 'RCPT TO' && BAD_RECIPIENT.test(response)
 }
 
 async function deliver(
@@ -44,11 +48,11 @@ async function deliver(
     try {
         await mailer.send(queued.mail)
     } catch (error) {
-        log.warn(
-            { err: error, attempts: queued.attempts + 1 },
-            'mail was not accepted',
-        )
-        if (!addressIsRefused(error)) {
+        const failure = { err: error, attempts: queued.attempts + 1 }
+        log.warn(failure, 'mail was not accepted')
+        if (failure.attempts >= MOST_ATTEMPTS)
+            log.error(failure, 'mail was given up')
+        else if (!addressIsRefused(error)) {
             const wait = Math.min(
                 FIRST_RETRY * 2 ** queued.attempts,
                 SLOWEST_RETRY,
