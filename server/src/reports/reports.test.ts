@@ -1,5 +1,7 @@
+import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { plansApi } from '@wardline/domain/plans/api'
 import { reportsApi } from '@wardline/domain/reports/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
@@ -371,4 +373,53 @@ test('a reversed range and a made-up cursor are each refused with their reason',
             query: { ...THAT_DAY, cursor: "1'; --" },
         }),
     ).rejects.toMatchObject({ status: 400, code: 'staleCursor' })
+})
+
+test('occurrences and alerts count for their author, on a round that another claimed or that was withdrawn', async ({
+    stage,
+    firm,
+}) => {
+    const { guard, admin } = firm
+    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const claimed = await planDepot(firm, {
+        plan: { assigneeIds: [guard.id, luis.id] },
+    })
+    const withdrawn = await planDepot(firm, {
+        startAt: stage.clock.now() + HOUR,
+    })
+    await startRound(luis, claimed.round)
+    await reportOccurrence(guard, claimed.round)
+    await guard.call(sosApi.press, {
+        body: { ...guard.stamp(), roundId: claimed.round.id },
+    })
+    await reportOccurrence(guard, withdrawn.round)
+    await admin.call(plansApi.remove, { params: { planId: withdrawn.plan.id } })
+
+    for (const [patrollerId, counts] of [
+        [undefined, { notOver: 1, occurrences: 2, alerts: 3 }],
+        [guard.id, { notOver: 0, occurrences: 2, alerts: 3 }],
+        [luis.id, { notOver: 1, occurrences: 0, alerts: 0 }],
+    ] as const) {
+        const query = { ...THAT_DAY, patrollerId }
+        expect(await admin.call(reportsApi.summary, { query })).toMatchObject(
+            counts,
+        )
+        expect(
+            await everyRow(admin, reportsApi.occurrences, query),
+        ).toHaveLength(counts.occurrences)
+    }
+})
+
+test('a guard who became an operator can still be chosen', async ({ firm }) => {
+    const { guard, admin } = firm
+    await walkRound(guard, (await planDepot(firm)).round)
+
+    await admin.call(usersApi.change, {
+        params: { userId: guard.id },
+        body: { role: 'operator' },
+    })
+
+    expect((await admin.call(reportsApi.choices)).patrollers).toEqual([
+        { id: guard.id, name: guard.name },
+    ])
 })

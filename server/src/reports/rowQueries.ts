@@ -8,6 +8,7 @@ import {
     narrowedBy,
     type Scope,
     scopedAlerts,
+    scopedOccurrences,
     scopedRounds,
 } from './scopeQueries.ts'
 
@@ -39,9 +40,10 @@ async function selectPage<Row>(
     { after, most }: Wanted,
     list: RawBuilder<unknown>,
 ): Promise<(Row & Placed)[]> {
+    const onThisPage = sql`sort_at >= ${after?.sort_at} and (sort_at, sort_id, sort_seq) > (${after?.sort_at}, ${after?.sort_id}, ${after?.sort_seq})`
     const { rows } = await sql<Row & Placed>`
         select * from (${list}) list
-        where true ${narrowedBy(after, sql`sort_at >= ${after?.sort_at} and (sort_at, sort_id, sort_seq) > (${after?.sort_at}, ${after?.sort_id}, ${after?.sort_seq})`)}
+        where true ${narrowedBy(after, onThisPage)}
         order by sort_at, sort_id, sort_seq limit ${most}
     `.execute(db)
     return rows
@@ -51,11 +53,12 @@ export function selectRoundRows(
     db: Db,
     wanted: Wanted,
 ): Promise<({ id: string } & Placed)[]> {
+    const hasResult = sql`status = ${wanted.result}`
     return selectPage(
         db,
         wanted,
         sql`select id, scheduled_start as sort_at, id as sort_id, 0 as sort_seq from ${scopedRounds(wanted.scope)}
-            where ${IS_OVER} ${narrowedBy(wanted.result, sql`status = ${wanted.result}`)}`,
+            where ${IS_OVER} ${narrowedBy(wanted.result, hasResult)}`,
     )
 }
 
@@ -64,6 +67,7 @@ export function selectVisitRows(
     wanted: Wanted,
 ): Promise<(Zoned<VisitRow> & Placed)[]> {
     const { scope, status, checkpointId } = wanted
+    const isThere = sql`visits.checkpoint_id = ${checkpointId}`
     return selectPage(
         db,
         wanted,
@@ -78,7 +82,7 @@ export function selectVisitRows(
             from ${scopedRounds(scope)} join visits on visits.round_id = scoped.id
                 left join attempts on attempts.id = attempt_id
             where ${IS_OVER} and visits.status = any(${status ? [status] : ['missed', 'skipped']})
-                ${narrowedBy(checkpointId, sql`visits.checkpoint_id = ${checkpointId}`)}`,
+                ${narrowedBy(checkpointId, isThere)}`,
     )
 }
 
@@ -90,7 +94,7 @@ export function selectOccurrenceRows(
         db,
         wanted,
         sql`select at as sort_at, occurrences.id as sort_id, 0 as sort_seq, ${OF_ROUND}, ${OCCURRENCE} as occurrence
-            from ${scopedRounds(wanted.scope)} join occurrences on round_id = scoped.id where deleted_at is null`,
+            from ${scopedOccurrences(wanted.scope)}`,
     )
 }
 

@@ -47,20 +47,46 @@ function inRange(
         ({ time_zone, starts, ends }) =>
             sql`when ${time_zone} then ${at} >= ${starts} and ${at} < ${ends}`,
     )
-    return sql`${at} >= ${earliest} and ${at} < ${latest} and case ${timeZone} ${sql.join(byZone, sql` `)} end`
+    const cases = sql.join(byZone, sql` `)
+    return sql`${at} >= ${earliest} and ${at} < ${latest} and case ${timeZone} ${cases} end`
 }
 
-/** The rounds that a report is about, as a table named `scoped`. A round that nobody walked counts for each assignee. */
-export function scopedRounds(scope: Scope): RawBuilder<unknown> {
-    const { orgId, siteId, patrollerId } = scope
+/** The rounds planned in the range, withdrawn ones too, as a table named `scoped`. */
+function plannedRounds(scope: Scope, narrowing = sql``): RawBuilder<unknown> {
+    const { orgId, siteId } = scope
     return sql`(
         select rounds.*, sites.name as site_name, sites.time_zone
         from rounds join sites on sites.id = rounds.site_id
-        where rounds.org_id = ${orgId} and withdrawn_at is null
+        where rounds.org_id = ${orgId}
             and ${inRange(scope, 'scheduled_start', sql`sites.time_zone`)}
             ${narrowedBy(siteId, sql`site_id = ${siteId}`)}
-            ${narrowedBy(patrollerId, sql`coalesce(patroller_id = ${patrollerId}, ${patrollerId} = any(assignee_ids))`)}
+            ${narrowing}
     ) scoped`
+}
+
+/** A round counts for whoever walked it, and one that nobody walked for each assignee. */
+function countsFor(
+    patrollerId: string | undefined,
+    table: string,
+): RawBuilder<unknown> {
+    return sql`coalesce(${sql.id(table, 'patroller_id')} = ${patrollerId}, ${patrollerId} = any(assignee_ids))`
+}
+
+/** The rounds that a report is about, as a table named `scoped`. */
+export function scopedRounds(scope: Scope): RawBuilder<unknown> {
+    const { patrollerId } = scope
+    return plannedRounds(
+        scope,
+        sql`and withdrawn_at is null ${narrowedBy(patrollerId, countsFor(patrollerId, 'rounds'))}`,
+    )
+}
+
+/** `occurrences` beside their rounds as `scoped`. One counts for its author, whatever became of its round. */
+export function scopedOccurrences(scope: Scope): RawBuilder<unknown> {
+    const { patrollerId } = scope
+    const byThem = sql`occurrences.user_id = ${patrollerId}`
+    return sql`${plannedRounds(scope)} join occurrences on occurrences.round_id = scoped.id and deleted_at is null
+        ${narrowedBy(patrollerId, byThem)}`
 }
 
 /** `scopedRounds`, with `zone.day_starts` beside each. */
@@ -68,11 +94,16 @@ export function scopedRoundsWithDays(scope: Scope): RawBuilder<unknown> {
     return sql`${scopedRounds(scope)} join ${zonesOf(scope)} using (time_zone)`
 }
 
-/** The alerts of those rounds, and the emergencies received outside any round, as a table named `alerts`. */
+/**
+ * The alerts of the rounds planned in the range, and the emergencies received outside any round, as a table named `alerts`.
+ * Each counts for its own site and patroller, which need not be its round's.
+ */
 export function scopedAlerts(scope: Scope): RawBuilder<unknown> {
     const { orgId, siteId, patrollerId, zones } = scope
     return sql`(
-        select alerts.* from ${scopedRounds(scope)} join alerts on alerts.round_id = scoped.id
+        select alerts.* from ${plannedRounds({ ...scope, siteId: undefined })} join alerts on alerts.round_id = scoped.id
+            ${narrowedBy(siteId, sql`alerts.site_id = ${siteId}`)}
+            ${narrowedBy(patrollerId, sql`coalesce(alerts.patroller_id = ${patrollerId}, ${countsFor(patrollerId, 'scoped')})`)}
         union all
         select alerts.* from alerts left join sites on sites.id = alerts.site_id
         where alerts.org_id = ${orgId} and type = 'emergency' and round_id is null
@@ -94,6 +125,7 @@ export function selectSitesEverKept(
         .execute()
 }
 
+/** Those who patrolled before their role was changed are among them. */
 export function selectPatrollersEverKept(
     db: Db,
     orgId: string,
@@ -102,7 +134,14 @@ export function selectPatrollersEverKept(
         .selectFrom('users')
         .select(['id', 'display_name as name'])
         .where('org_id', '=', orgId)
-        .where('role', '=', 'patroller')
+        .where(
+            sql<boolean>`(role = 'patroller' or exists (
+                select from issued_rounds where user_id = users.id
+                union all
+                select from rounds where assignee_ids @> array[users.id]
+                union all
+                select from alerts where type = 'emergency' and patroller_id = users.id))`,
+        )
         .orderBy('display_name')
         .execute()
 }

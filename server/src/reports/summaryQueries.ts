@@ -5,6 +5,7 @@ import { found } from '../platform/refusal.ts'
 import {
     type Scope,
     scopedAlerts,
+    scopedOccurrences,
     scopedRoundsWithDays,
 } from './scopeQueries.ts'
 
@@ -63,7 +64,7 @@ export async function selectSummary(
             from counted
         ) of_rounds, (
             select count(*) as occurrences, coalesce(sum(cardinality(photo_ids)), 0) as photos
-            from counted join occurrences on occurrences.round_id = counted.id where deleted_at is null
+            from ${scopedOccurrences(scope)}
         ) of_occurrences, (
             select count(*) as alerts, ${medianUntil('first_acknowledged_at')} as "toAcknowledge",
                 ${medianUntil('resolved_at')} as "toResolve"
