@@ -115,3 +115,45 @@ test('a visit offered with someone else’s photo is a failed attempt, and the p
         expect(JSON.stringify(borrowed)).not.toContain(photoId)
     }
 })
+
+test('a report or message with someone else’s photo is stored without it', async ({
+    stage,
+    firm,
+}) => {
+    const { ours, colleagues, rivals } = await threePatches(stage, firm)
+    const withPhotos: Endpoint[] = [
+        occurrencesApi.report,
+        occurrencesApi.edit,
+        messagesApi.send,
+    ]
+    const rivalsSaw = await allReadsOf(rivals)
+
+    for (const { endpoint, callFor } of cases.filter((one) =>
+        withPhotos.includes(one.endpoint),
+    )) {
+        for (const other of [rivals, colleagues]) {
+            const call = await callFor(ours)
+            const photoId = other.ids.photo
+
+            const { status, text } = await send(
+                stage,
+                endpoint,
+                ours.people.patroller.token,
+                {
+                    ...call,
+                    body: {
+                        ...(call.body as object),
+                        photoId,
+                        photoIds: [photoId],
+                    },
+                },
+            )
+
+            expect
+                .soft([status, tracesOf(other, text)], `${nameOf(endpoint)}`)
+                .toEqual([200, []])
+        }
+    }
+
+    expect(await allReadsOf(rivals)).toEqual(rivalsSaw)
+})

@@ -68,7 +68,7 @@ async function confirmSuspension(warning: string): Promise<void> {
 }
 
 async function suspend(
-    db: Db,
+    { db, clock }: Vendor,
     nameOrId: string,
     confirmed: boolean,
 ): Promise<string> {
@@ -78,14 +78,15 @@ async function suspend(
         await confirmSuspension(
             `${name} is at work (rounds in progress: ${rounds}, unresolved emergencies: ${emergencies}).`,
         )
-    await suspendCustomer(db, id)
+    await suspendCustomer(db, id, clock.now())
     return `${name} is suspended, and everyone there is signed out.`
 }
 
 async function carryOut(vendor: Vendor, order: Order): Promise<string> {
     const { db } = vendor
     if (order.command === 'list') return tableOfCustomers(db)
-    if (order.command === 'suspend') return suspend(db, order.name, order.yes)
+    if (order.command === 'suspend')
+        return suspend(vendor, order.name, order.yes)
     if (order.command === 'resume') {
         const { id, name } = await findCustomer(db, order.name)
         await resumeCustomer(db, id)

@@ -106,7 +106,7 @@ export const alert = z.object({
     sentByMistake: z.boolean(),
     /** Desks that confirmed they are showing the latest press. */
     shownOnDesks: z.int(),
-    /** No desk was connected to receive the latest press, and none has shown it since. */
+    /** No desk was connected to receive the latest press or reminder, and none has attended to it since. */
     noDesk: z.boolean(),
     acknowledged: z.object({ by: named, at: instant }).nullable(),
     /** `by` is null where the alert resolved itself. */

@@ -11,7 +11,7 @@ import {
 import { SECOND } from '../time/units.ts'
 import { judgeEvidence } from './evidence.ts'
 import type { Attempt, Round, Shortfall } from './schemas.ts'
-import { opensAt } from './standing.ts'
+import { isBeforeOpening } from './standing.ts'
 import { isLocked } from './transitions.ts'
 
 const ECHO_LASTS = 5 * SECOND
@@ -65,7 +65,7 @@ export function judgeOffer(
         wrongTag: ['wrong_tag'],
     }
     const shortfalls = byKind[kind]
-    if (timing.at < opensAt(round) || isLocked(round, timing.at))
+    if (isBeforeOpening(round, timing.at) || isLocked(round, timing.at))
         shortfalls.push('outside_window')
     const sought = kind === 'skip' ? 'skipped' : 'verified'
 

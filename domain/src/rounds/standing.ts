@@ -1,3 +1,4 @@
+import { TRANSIT_ALLOWANCE } from '../time/capture.ts'
 import { MINUTE } from '../time/units.ts'
 import type { RoundStatus, RoundSummary } from './schemas.ts'
 
@@ -9,6 +10,11 @@ export function opensAt({
     scheduledStart,
 }: Pick<Window, 'scheduledStart'>): number {
     return scheduledStart - EARLY_START
+}
+
+/** A small clock error is left uncorrected, so a step that seems that little early is not. */
+export function isBeforeOpening(window: Window, at: number): boolean {
+    return at < opensAt(window) - TRANSIT_ALLOWANCE
 }
 
 /** From 15 minutes before the planned start until the window ends. */

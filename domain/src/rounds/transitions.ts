@@ -1,4 +1,5 @@
 import type { Named } from '../api/fields.ts'
+import { TRANSIT_ALLOWANCE } from '../time/capture.ts'
 import { MINUTE } from '../time/units.ts'
 import type {
     Attempt,
@@ -7,7 +8,7 @@ import type {
     Visit,
     VisitStatus,
 } from './schemas.ts'
-import { hasEnded, withinWindow } from './standing.ts'
+import { hasEnded, opensAt, withinWindow } from './standing.ts'
 
 // Each transition is judged by capture time and only moves a round forward. One that does not apply gives back
 // the same object. So a step can be applied twice, and before or after the window's end, with one result.
@@ -39,19 +40,22 @@ function latestAttempt(visits: readonly Visit[], notBefore: number): number {
     return Math.max(notBefore, ...visits.map(({ attempt }) => attempt?.at ?? 0))
 }
 
-/** A verification starts a new gap and a skip does not. With nothing pending, nothing is due. */
-function nextDueAt({
-    status,
+/** Whether this patroller's next step can have been taken then: within the window, and not before their last. */
+export function fitsWalk(round: Round, by: Named, at: number): boolean {
+    const earliest =
+        round.startedAt !== null && round.patroller?.id === by.id
+            ? latestAttempt(round.visits, round.startedAt)
+            : opensAt(round)
+    return at >= earliest - TRANSIT_ALLOWANCE && at < round.windowEnd
+}
+
+/** A verification starts a new gap and a skip does not. With nothing left to settle, there is no gap. */
+export function gapEndsAt({
     startedAt,
     visits,
     maxGapMin,
 }: Round): number | null {
-    if (
-        status !== 'in_progress' ||
-        startedAt === null ||
-        visits.every(isSettled)
-    )
-        return null
+    if (startedAt === null || visits.every(isSettled)) return null
     const verified = visits.filter((visit) => visit.status === 'verified')
     return latestAttempt(verified, startedAt) + maxGapMin * MINUTE
 }
@@ -61,7 +65,7 @@ function changed(round: Round, change: Partial<Round>): Round {
     return {
         ...next,
         progress: next.visits.map(({ status }) => status),
-        nextDueAt: nextDueAt(next),
+        nextDueAt: next.status === 'in_progress' ? gapEndsAt(next) : null,
     }
 }
 

@@ -7,6 +7,8 @@ import { SECOND } from './units.ts'
 export const capture = z.object({
     at: instant,
     unverified: z.boolean().default(false),
+    /** The same moment, corrected for the clock error that the phone then knew of. */
+    reckonedAt: instant.optional(),
 })
 export type Capture = z.infer<typeof capture>
 
@@ -25,20 +27,42 @@ export interface Arrival {
     readonly receivedAt: number
     /** The phone's clock as it sent the request, or null where it did not say. */
     readonly phoneTime: number | null
+    /** The clock's error at capture, where the clock has been changed since and `phoneTime` would mislead. */
+    readonly earlierError?: number
 }
 
 // A smaller difference is mostly time in transit, and correcting for it would only shuffle close records.
-const TRANSIT_ALLOWANCE = 5 * SECOND
+export const TRANSIT_ALLOWANCE = 5 * SECOND
 
 /** Moves a reading of the phone's clock onto the server's, and never past the receipt. */
 export function correctedTime(
     reading: number,
-    { receivedAt, phoneTime }: Arrival,
+    { receivedAt, phoneTime, earlierError }: Arrival,
 ): number {
     const error = phoneTime === null ? 0 : receivedAt - phoneTime
-    const corrected =
-        Math.abs(error) > TRANSIT_ALLOWANCE ? reading + error : reading
-    return Math.max(0, Math.min(corrected, receivedAt))
+    const correction =
+        earlierError ?? (Math.abs(error) > TRANSIT_ALLOWANCE ? error : 0)
+    return Math.max(0, Math.min(reading + correction, receivedAt))
+}
+
+/**
+ * A clock that is put right between capture and sending hides the error that it had. So where the usual correction
+ * gives an implausible time, and the phone's own reckoning a plausible one, the reckoning is taken as "time unverified".
+ * A clock that was set back has no reckoning worth taking.
+ */
+export function plausibleArrival(
+    { at, unverified, reckonedAt }: Capture,
+    arrival: Arrival,
+    isPlausible: (at: number) => boolean,
+): Arrival {
+    if (
+        unverified ||
+        reckonedAt === undefined ||
+        isPlausible(correctedTime(at, arrival))
+    )
+        return arrival
+    const reckoned = { ...arrival, earlierError: reckonedAt - at }
+    return isPlausible(correctedTime(at, reckoned)) ? reckoned : arrival
 }
 
 export function timingOf(
@@ -48,7 +72,7 @@ export function timingOf(
     return {
         at: correctedTime(at, arrival),
         receivedAt: arrival.receivedAt,
-        timeUnverified: unverified,
+        timeUnverified: unverified || arrival.earlierError !== undefined,
     }
 }
 

@@ -86,8 +86,16 @@ export function emergencyMail(
     const t = wordingIn(language)
     const { alert, deskConnected, publicUrl, siteInstructions } = escalation
     const name = alert.patroller?.name ?? ''
+    const unanswered = deskConnected ? 'alerts.unanswered' : 'alerts.noDesk'
     const paragraphs: Lines[] = [
-        [t(deskConnected ? 'alerts.unanswered' : 'alerts.noDesk', { name })],
+        [
+            alert.acknowledged
+                ? t('alerts.unattended', {
+                      name,
+                      operator: alert.acknowledged.by.name,
+                  })
+                : t(unanswered, { name }),
+        ],
         [t('alerts.open'), `${publicUrl}/alert/${alert.id}`],
         whoAndWhen(escalation, language),
         where(escalation, language),

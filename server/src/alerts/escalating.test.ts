@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { pointFrom } from '@wardline/domain/geo/distance'
@@ -136,6 +137,7 @@ test('ten untouched minutes bring a reminder, which a note or the owner clears',
     stage,
     firm,
 }) => {
+    await openLive(stage.url, firm.operator.token)
     const alert = await acknowledge(firm.operator, await press(firm.guard))
     const note = () =>
         firm.admin.call(alertsApi.addNote, {
@@ -164,6 +166,36 @@ test('ten untouched minutes bring a reminder, which a note or the owner clears',
         'acknowledged note reminded acknowledged reminded note resolved',
     )
     expect(stage.mailbox.mails).toEqual([])
+})
+
+test('a reminder with no desk to hear it is mailed, and the guard is told until someone attends', async ({
+    stage,
+    firm,
+}) => {
+    const alert = await press(firm.guard)
+    await firm.operator.call(alertsApi.shown, {
+        params: { alertId: alert.id },
+        body: { deskId: randomUUID(), presses: 1 },
+    })
+    await acknowledge(firm.operator, alert)
+
+    await stage.advance(10 * MINUTE - 1)
+    expect(stage.mailbox.mails).toEqual([])
+    await stage.advance(1)
+
+    expect(stage.mailbox.mails).toHaveLength(2)
+    expect(stage.mailbox.mails[0]?.text).toContain(
+        'Tomas Reid acknowledged it, but it is unresolved',
+    )
+    expect((await fileOf(firm, alert)).alert).toMatchObject({
+        status: 'acknowledged',
+        noDesk: true,
+    })
+    await stage.advance(10 * MINUTE)
+    expect(stage.mailbox.mails).toHaveLength(4)
+    expect(await acknowledge(firm.operator, alert)).toMatchObject({
+        noDesk: false,
+    })
 })
 
 test('what a guard typed stays text in the mail', async ({ stage, firm }) => {
@@ -197,7 +229,7 @@ test('mail about an emergency goes ahead of a backlog', async ({
     await queueMail(stage.db, backlog, NIGHT - MINUTE)
     await press(firm.guard)
 
-    await mailUnanswered(context, NIGHT)
+    await mailUnanswered(context, NIGHT, [])
     expect(await sendDueMail(context, NIGHT)).toBe(10)
 
     expect(

@@ -1,10 +1,11 @@
+import { type Failed, fireNext } from '../deadlines/rows.ts'
 import { queueUrgentMail } from '../mail/operations.ts'
 import type { Context } from '../platform/context.ts'
 import { deskStaff } from '../users/operations.ts'
 import { emergencyMail } from './emergencyMail.ts'
 import {
-    claimDueEscalations,
-    claimDueNotifications,
+    claimDueEscalation,
+    claimDueNotification,
 } from './escalationQueries.ts'
 import { readAlertFile } from './inbox.ts'
 import { revise } from './revising.ts'
@@ -14,21 +15,29 @@ import { mailing, notifyingAgain } from './transitions.ts'
 export function notifyDesksAgain(
     context: Context,
     now: number,
+    failed: Failed,
 ): Promise<number> {
-    return context.db.transaction().execute(async (db) => {
-        const due = await claimDueNotifications(db, new Date(now))
-        for (const alert of due)
-            await revise(db, alert, notifyingAgain(alert, now), now)
-        return due.length
-    })
+    const { processId } = context.database
+    return fireNext(
+        context.db,
+        (db) =>
+            claimDueNotification(db, { processId, now: new Date(now), failed }),
+        (db, alert) => revise(db, alert, notifyingAgain(alert, now), now),
+    )
 }
 
-export function mailUnanswered(context: Context, now: number): Promise<number> {
+export function mailUnanswered(
+    context: Context,
+    now: number,
+    failed: Failed,
+): Promise<number> {
     const { processId } = context.database
     const { publicUrl } = context.settings
-    return context.db.transaction().execute(async (db) => {
-        const due = await claimDueEscalations(db, processId, new Date(now))
-        for (const alert of due) {
+    return fireNext(
+        context.db,
+        (db) =>
+            claimDueEscalation(db, { processId, now: new Date(now), failed }),
+        async (db, alert) => {
             const { org_id: orgId, deskConnected } = alert
             const file = await readAlertFile(db, orgId, alert.id)
             const staff = await deskStaff(db, orgId)
@@ -39,7 +48,6 @@ export function mailUnanswered(context: Context, now: number): Promise<number> {
                 ),
             )
             await revise(db, alert, mailing(alert, staff.length, now), now)
-        }
-        return due.length
-    })
+        },
+    )
 }

@@ -1,44 +1,58 @@
 import { MAIL_SPACING } from '@wardline/domain/alerts/escalation'
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
+import { type Failed, notAmong } from '../deadlines/rows.ts'
 import { deskIsConnected } from '../live/presence.ts'
+import { notSuspended } from '../organisations/fragments.ts'
 import type { Db } from '../platform/database.ts'
-import { type AlertQuery, liveEmergencies } from './queries.ts'
-import type { AlertRow } from './tables.ts'
+import { liveEmergencies } from './queries.ts'
+import type { DueEmergency } from './tables.ts'
 
-// Few, because a further press waits for the batch that holds its emergency.
-const AT_ONCE = 10
-
-function claim(db: Db, deadline: 'notify_due_at' | 'mail_due_at'): AlertQuery {
-    return liveEmergencies(db)
-        .where(deadline, 'is not', null)
-        .orderBy(deadline)
-        .limit(AT_ONCE)
-        .forNoKeyUpdate()
-        .skipLocked()
+interface Sweep {
+    readonly processId: string
+    readonly now: Date
+    readonly failed: Failed
 }
 
-export function claimDueNotifications(db: Db, now: Date): Promise<AlertRow[]> {
-    return claim(db, 'notify_due_at')
-        .where('notify_due_at', '<=', now)
-        .execute()
+function connected({ processId, now }: Sweep): RawBuilder<boolean> {
+    return deskIsConnected({ orgId: sql.ref('alerts.org_id'), processId, now })
+}
+
+function claim(
+    db: Db,
+    sweep: Sweep,
+    deadline: 'notify_due_at' | 'mail_due_at',
+    isDue: RawBuilder<boolean>,
+): Promise<DueEmergency | undefined> {
+    return liveEmergencies(db)
+        .select(connected(sweep).as('deskConnected'))
+        .where(deadline, 'is not', null)
+        .where(isDue)
+        .where(notSuspended('alerts.org_id'))
+        .where(notAmong(sweep.failed, 'alerts.id'))
+        .orderBy(deadline)
+        .limit(1)
+        .forNoKeyUpdate()
+        .skipLocked()
+        .executeTakeFirst()
+}
+
+export function claimDueNotification(
+    db: Db,
+    sweep: Sweep,
+): Promise<DueEmergency | undefined> {
+    return claim(db, sweep, 'notify_due_at', sql`notify_due_at <= ${sweep.now}`)
 }
 
 /** A mail that is not yet due is brought forward while no desk is connected, also where the last one left after the press. */
-export function claimDueEscalations(
+export function claimDueEscalation(
     db: Db,
-    processId: string,
-    now: Date,
-): Promise<(AlertRow & { deskConnected: boolean })[]> {
-    const connected = deskIsConnected({
-        orgId: sql.ref('alerts.org_id'),
-        processId,
-        now,
-    })
-    const lately = new Date(now.getTime() - MAIL_SPACING)
-    return claim(db, 'mail_due_at')
-        .select(connected.as('deskConnected'))
-        .where(
-            sql<boolean>`(mail_due_at <= ${now} or (not ${connected} and (mailed_at > ${lately}) is not true))`,
-        )
-        .execute()
+    sweep: Sweep,
+): Promise<DueEmergency | undefined> {
+    const lately = new Date(sweep.now.getTime() - MAIL_SPACING)
+    return claim(
+        db,
+        sweep,
+        'mail_due_at',
+        sql`(mail_due_at <= ${sweep.now} or (not ${connected(sweep)} and (mailed_at > ${lately}) is not true))`,
+    )
 }

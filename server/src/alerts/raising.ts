@@ -1,4 +1,4 @@
-import type { AlertFacts } from '@wardline/domain/alerts/schemas'
+import { type AlertFacts, alertType } from '@wardline/domain/alerts/schemas'
 import type { Position } from '@wardline/domain/geo/position'
 import type { Db } from '../platform/database.ts'
 import {
@@ -68,6 +68,15 @@ export async function raiseAlert(
         ],
         now,
     )
+}
+
+/** Locks a round's routine alerts in one go, for a transaction that may come to change several. An SOS is never held up. */
+export async function holdRoutineAlerts(
+    db: Db,
+    roundId: string,
+): Promise<void> {
+    const types = alertType.options.filter((type) => type !== 'emergency')
+    await lockRoundAlerts(db, { roundId, types })
 }
 
 /** Adds an entry to a round's alerts of those types, resolved or not. */

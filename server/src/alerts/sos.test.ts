@@ -167,7 +167,7 @@ test('a press while the resolve note is typed refuses Resolve, and rings', async
         id: seen.id,
         status: 'open',
         acknowledged: null,
-        note: 'Two men',
+        note: null,
         waitingSince: NIGHT + MINUTE,
     })
     expect(await resolve(firm.admin, again)).toMatchObject({
@@ -330,4 +330,15 @@ test('an SOS waits neither for the usual pool nor for a lock on its round, site 
     } finally {
         await Promise.all(backlog.map((open) => open.rollback().execute()))
     }
+})
+
+test('a note that nobody has acknowledged outlives a further press', async ({
+    firm,
+}) => {
+    await press(firm.guard, { note: 'Two men' })
+
+    expect(await press(firm.guard)).toMatchObject({
+        presses: 2,
+        note: 'Two men',
+    })
 })

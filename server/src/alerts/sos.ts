@@ -1,3 +1,4 @@
+import { supersedes } from '@wardline/domain/alerts/place'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sosApi, type SosPress } from '@wardline/domain/alerts/sosApi'
 import type { Position } from '@wardline/domain/geo/position'
@@ -11,6 +12,8 @@ import { bearerOf, hashOfToken } from '../auth/tokens.ts'
 import type { Context } from '../platform/context.ts'
 import type { Database, Db } from '../platform/database.ts'
 import { found, Refusal } from '../platform/refusal.ts'
+import { roundIfReachable } from '../rounds/access.ts'
+import type { RoundRow } from '../rounds/tables.ts'
 import { handleOne } from './handling.ts'
 import { selectAlert } from './inboxQueries.ts'
 import { insertEmergency, type Opening } from './openingQueries.ts'
@@ -40,19 +43,24 @@ export async function admitPatroller(
     )
 }
 
-/** An older fix never replaces a newer one. Outside a round, the site follows the position. */
+/** The site is the round's, or else follows the position. A known site is never given up for none. */
 async function movedTo(
     db: Db,
     alert: AlertRow,
-    position: Position | null,
+    fix: Position | null,
+    round: RoundRow | undefined,
 ): Promise<AlertChange> {
-    if (!position || position.at < (alert.position?.at ?? 0)) return {}
+    // A position from the site that the patroller has left would send help the wrong way.
+    const hasLeft = round && alert.site_id && round.site_id !== alert.site_id
+    const held = hasLeft ? null : alert.position
+    const position = fix && supersedes(fix, held) ? fix : held
+    if (!round && position === alert.position) return {}
     const { round_name, ...whereabouts } = await selectWhereabouts(db, {
         orgId: alert.org_id,
-        roundId: alert.round_id,
+        roundId: round?.id ?? null,
         position,
     })
-    return { ...whereabouts, position }
+    return whereabouts.site_id ? { ...whereabouts, position } : { position }
 }
 
 /** Answers a press that opened nothing. Undefined where it is new and there is no longer an emergency to join. */
@@ -60,7 +68,15 @@ async function repeatOrJoin(
     db: Db,
     processId: string,
     patroller: Member,
-    { pressId, position, note, pressedAt, timeUnverified, now }: Opening,
+    {
+        pressId,
+        roundId,
+        position,
+        note,
+        pressedAt,
+        timeUnverified,
+        now,
+    }: Opening,
 ): Promise<AlertRow | undefined> {
     const { orgId } = patroller
     // The lock comes first, so that a copy of this press that got there earlier is seen.
@@ -90,7 +106,8 @@ async function repeatOrJoin(
         now,
     })
     const { change, entries } = pressingAgain(live, press, deskConnected)
-    const moved = await movedTo(db, live, position)
+    const round = await roundIfReachable(db, patroller, roundId)
+    const moved = await movedTo(db, live, position, round)
     return revise(
         db,
         live,
@@ -158,10 +175,21 @@ export async function refreshPosition(
         press.alert_id,
         async (alert, _now, db) => {
             requireOwn(alert, patroller)
-            return alert.status !== 'resolved' &&
-                (await insertPosition(db, alert.id, position))
-                ? { change: await movedTo(db, alert, position), entries: [] }
-                : null
+            if (
+                alert.status === 'resolved' ||
+                !(await insertPosition(db, alert.id, position))
+            )
+                return null
+            const first = await roundIfReachable(db, patroller, alert.round_id)
+            // A later press may have taken the emergency away from the round that it began on.
+            const round =
+                alert.site_id && first?.site_id === alert.site_id
+                    ? first
+                    : undefined
+            return {
+                change: await movedTo(db, alert, position, round),
+                entries: [],
+            }
         },
     )
 }

@@ -78,3 +78,4 @@ export interface AlertTables {
 export type AlertRow = Selectable<AlertTables['alerts']>
 export type AlertChange = Updateable<AlertTables['alerts']>
 export type PressRow = AlertTables['sos_presses']
+export type DueEmergency = AlertRow & { readonly deskConnected: boolean }

@@ -6,7 +6,7 @@ import {
 import type { Named } from '@wardline/domain/api/fields'
 import { Refusal } from '../platform/refusal.ts'
 import type { Revision } from './revising.ts'
-import type { AlertChange, AlertRow, PressRow } from './tables.ts'
+import type { AlertChange, AlertRow, DueEmergency, PressRow } from './tables.ts'
 
 /** The deadlines that a press sets going. */
 export function deadlinesOfPress(now: number): {
@@ -32,7 +32,8 @@ export function pressingAgain(
         change: {
             status: 'open',
             presses: press.number,
-            note: press.note ?? alert.note,
+            // A note that the desk has answered says nothing about this press.
+            note: press.note ?? (alert.status === 'open' ? alert.note : null),
             sent_by_mistake: false,
             shown_on_desks: 0,
             no_desk: !deskConnected,
@@ -81,7 +82,12 @@ export function showing(alert: AlertRow, by: Named): Revision {
 
 function attendedTo(alert: AlertRow, now: number): AlertChange {
     return alert.type === 'emergency'
-        ? { reminding: false, notify_due_at: new Date(now + REMIND_AFTER) }
+        ? {
+              reminding: false,
+              no_desk: false,
+              notify_due_at: new Date(now + REMIND_AFTER),
+              mail_due_at: null,
+          }
         : {}
 }
 
@@ -100,8 +106,6 @@ function taking(alert: AlertRow, by: Named, now: number): Revision {
             acknowledged_at: new Date(now),
             acknowledged_by: by.id,
             acknowledged_by_name: by.name,
-            no_desk: false,
-            mail_due_at: null,
             mailed_at: null,
         },
         entries: [{ kind: 'acknowledged', byId: by.id }],
@@ -160,9 +164,9 @@ export function resolving(
     const taken = alert.status === 'open' ? taking(alert, by, now) : null
     return {
         change: {
+            ...attendedTo(alert, now),
             ...taken?.change,
             status: 'resolved',
-            reminding: false,
             notify_due_at: null,
             resolved_at: new Date(now),
             resolved_by: by.id,
@@ -176,10 +180,15 @@ export function resolving(
     }
 }
 
-export function notifyingAgain(alert: AlertRow, now: number): Revision {
+/** A reminder that no desk is there to hear goes by mail, and the patroller is told. */
+export function notifyingAgain(alert: DueEmergency, now: number): Revision {
     const reminding = alert.status === 'acknowledged'
     return {
         change: {
+            ...(reminding && {
+                no_desk: !alert.deskConnected,
+                mail_due_at: alert.deskConnected ? null : new Date(now),
+            }),
             reminding,
             notified_at: new Date(now),
             notify_due_at: new Date(
@@ -191,7 +200,7 @@ export function notifyingAgain(alert: AlertRow, now: number): Revision {
 }
 
 export function mailing(
-    alert: AlertRow & { readonly deskConnected: boolean },
+    alert: DueEmergency,
     addresses: number,
     now: number,
 ): Revision {
@@ -199,7 +208,9 @@ export function mailing(
         change: {
             mail_due_at: null,
             mailed_at: new Date(now),
-            no_desk: !alert.deskConnected && alert.shown_on_desks === 0,
+            no_desk:
+                !alert.deskConnected &&
+                (alert.no_desk || alert.shown_on_desks === 0),
         },
         entries: [{ kind: 'mailed', count: addresses }],
     }

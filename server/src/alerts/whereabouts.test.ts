@@ -7,7 +7,7 @@ import { expect } from 'vitest'
 import { planDepot } from '../../../dev/server/depot.ts'
 import { type Actor, foundFirm } from '../../../dev/server/firm.ts'
 import { fixAt, stopOf } from '../../../dev/server/walking.ts'
-import { fileOf, press, resolve } from '../test/emergencies.ts'
+import { acknowledge, fileOf, press, resolve } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 
 function locate(guard: Actor, pressId: string, point: Point, at = NIGHT) {
@@ -42,20 +42,23 @@ test('outside a round, the site is that of a checkpoint within a kilometre', asy
         siteAddress: '14 Quay Road, gate B',
         patrollerPhone: '+447700900123',
     })
+    await resolve(firm.operator, alert)
     for (const bearing of [0, 90, 225]) {
-        expect(
-            await locate(firm.guard, alert.id, pointFrom(dock, 1010, bearing)),
-        ).toMatchObject({
+        const far = await press(firm.guard, {
+            fix: fixAt(pointFrom(dock, 1010, bearing), NIGHT),
+        })
+        expect(far).toMatchObject({
             site: null,
             place: null,
             clock: { timeZone: 'Europe/London' },
         })
         expect(
-            await locate(firm.guard, alert.id, pointFrom(dock, 990, bearing)),
+            await locate(firm.guard, far.id, pointFrom(dock, 990, bearing)),
         ).toMatchObject({
             site: { name: 'Harbour Depot' },
             place: { distanceM: 990 },
         })
+        await resolve(firm.operator, far)
     }
 })
 
@@ -126,3 +129,76 @@ test('nobody is followed once the emergency is resolved', async ({ firm }) => {
     )
     expect((await fileOf(firm, resolved)).trail).toEqual([])
 })
+
+test('a cell fix does not blur a sharp position, and leaving a site does not forget it', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm, { stops: { Gate: ['geo'] } })
+    const gate = stopOf(round, 1)
+    const { id, site, place, position } = await press(firm.guard, {
+        fix: fixAt(gate, NIGHT),
+    })
+    const away = fixAt(pointFrom(gate, 1500, 0), NIGHT + 3 * SECOND)
+    stage.clock.set(away.at)
+
+    expect(
+        await firm.guard.call(sosApi.locate, {
+            params: { pressId: id },
+            body: { fix: { ...away, accuracyM: 2000 } },
+        }),
+    ).toMatchObject({ site, place, position })
+    expect(await locate(firm.guard, id, away, away.at)).toMatchObject({
+        site: { name: 'Harbour Depot' },
+        place: { checkpointName: 'Gate', distanceM: 1500, direction: 'north' },
+    })
+})
+
+test.for([
+    { onRound: true, withFix: true },
+    { onRound: true, withFix: false },
+    { onRound: false, withFix: true },
+])(
+    'a further press takes the emergency to its own site (%o)',
+    async ({ onRound, withFix }, { stage, firm }) => {
+        const { round: first } = await planDepot(firm, {
+            stops: { Gate: ['geo'] },
+        })
+        const { round: second } = await planDepot(firm, {
+            stops: { Atrium: ['geo'] },
+            site: {
+                name: 'North Mall',
+                lat: 51.62,
+                address: '1 Mall Way',
+                timeZone: 'Europe/Dublin',
+            },
+        })
+        const alert = await press(firm.guard, {
+            roundId: first.id,
+            fix: fixAt(stopOf(first, 1), NIGHT),
+            note: 'Twisted ankle, no rush',
+        })
+        await acknowledge(firm.operator, alert)
+        const fix = fixAt(stopOf(second, 1), NIGHT + 30 * MINUTE)
+        stage.clock.set(fix.at)
+
+        await press(firm.guard, {
+            roundId: onRound ? second.id : null,
+            fix: withFix ? fix : null,
+        })
+
+        const atTheMall = {
+            site: { name: 'North Mall' },
+            clock: { timeZone: 'Europe/Dublin' },
+        }
+        const place = { checkpointName: 'Atrium', distanceM: 0 }
+        expect(await fileOf(firm, alert)).toMatchObject({
+            alert: { ...atTheMall, place: withFix ? place : null, note: null },
+            siteAddress: '1 Mall Way',
+        })
+        expect(await locate(firm.guard, alert.id, fix, fix.at)).toMatchObject({
+            ...atTheMall,
+            place,
+        })
+    },
+)

@@ -1,11 +1,16 @@
 import { setTimeout as pause } from 'node:timers/promises'
 import { SECOND } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
+import { type Failed, RowFailure } from './rows.ts'
 
 /** One kind of deadline. It claims a bounded batch of due rows with `FOR UPDATE SKIP LOCKED`, and says how many. */
 export interface Deadline {
     readonly name: string
-    readonly fireDue: (context: Context, now: number) => Promise<number>
+    readonly fireDue: (
+        context: Context,
+        now: number,
+        failed: Failed,
+    ) => Promise<number>
 }
 
 export interface Sweeper {
@@ -24,15 +29,19 @@ export function createSweeper(
     let loops: Promise<void>[] = []
 
     async function drain({ name, fireDue }: Deadline): Promise<void> {
-        try {
-            let fired = 1
-            while (fired > 0 && !stopping.signal.aborted)
-                fired = await fireDue(context, context.clock.now())
-        } catch (error) {
-            context.log.error(
-                { err: error, deadline: name },
-                'deadline failed and stays due',
-            )
+        const failed: string[] = []
+        while (!stopping.signal.aborted) {
+            try {
+                if ((await fireDue(context, context.clock.now(), failed)) === 0)
+                    return
+            } catch (error) {
+                context.log.error(
+                    { err: error, deadline: name },
+                    'deadline failed and stays due',
+                )
+                if (!(error instanceof RowFailure)) return
+                failed.push(error.rowId)
+            }
         }
     }
 

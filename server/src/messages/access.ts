@@ -1,8 +1,8 @@
 import type { Member } from '../auth/admit.ts'
 import type { Db } from '../platform/database.ts'
 import { Refusal } from '../platform/refusal.ts'
-import { reachableRound } from '../rounds/access.ts'
-import { selectPressedEmergency } from './accessQueries.ts'
+import { isOnRound, reachableRound } from '../rounds/access.ts'
+import { selectPressedEmergency, wasSentPhoto } from './accessQueries.ts'
 
 export interface ReachedThread {
     /** The id of the round, or of an emergency outside a round. */
@@ -27,4 +27,19 @@ export async function reachableThread(
         id: emergency.round_id ?? emergency.id,
         roundId: emergency.round_id,
     }
+}
+
+/** Whether the member may see a photo that someone else took for this thread. */
+export async function seesPhotoIn(
+    db: Db,
+    member: Member,
+    threadId: string,
+    photoId: string,
+): Promise<boolean> {
+    const { roundId } = await reachableThread(db, member, threadId)
+    return (
+        roundId === null ||
+        isOnRound(member, await reachableRound(db, member, roundId)) ||
+        wasSentPhoto(db, member, threadId, photoId)
+    )
 }

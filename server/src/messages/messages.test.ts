@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { messagesApi } from '@wardline/domain/messages/api'
 import type { Message } from '@wardline/domain/messages/schemas'
+import { reportsApi } from '@wardline/domain/reports/api'
 import { HOUR, MINUTE } from '@wardline/domain/time/units'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
@@ -10,7 +11,6 @@ import { openLive } from '../../../dev/server/liveClient.ts'
 import { startRound, walkRound } from '../../../dev/server/walking.ts'
 import { inboxOf, press, resolve } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { wholeThread } from './operations.ts'
 
 function say(actor: Actor, threadId: string, body: string, changes = {}) {
     return actor.call(messagesApi.send, {
@@ -148,7 +148,10 @@ test('Submit locks messages, in the API and in the database, but new ones are ac
             'audit record',
         )
     const late = await say(guard, round.id, 'One more thing')
-    expect(await wholeThread(stage.db, round.id)).toEqual([message, late])
+    const record = await firm.admin.call(reportsApi.record, {
+        params: { roundId: round.id },
+    })
+    expect(record.messages).toEqual([message, late])
     expect((await read(guard, round.id)).thread.lockedAt).toBe(NIGHT + MINUTE)
 })
 
@@ -238,9 +241,15 @@ test('threads and messages belong to their own people', async ({
     await expect(say(firm.guard, round.id, ' ')).rejects.toMatchObject({
         status: 400,
     })
-    await expect(
-        say(firm.guard, round.id, 'Look', { photoId: randomUUID() }),
-    ).rejects.toMatchObject({ status: 404 })
+})
+
+test('a message whose photo never came is stored without it', async ({
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    expect(
+        await say(firm.guard, round.id, 'Look', { photoId: randomUUID() }),
+    ).toMatchObject({ body: 'Look', photoId: null })
 })
 
 test("once a round is claimed, the desk's messages wait for the one who walks it", async ({

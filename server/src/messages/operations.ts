@@ -92,6 +92,7 @@ export async function readThread(
     const [thread] = await threadsOf(db, [row])
     const rows = await selectMessages(db, {
         threadId: row.id,
+        reader: member,
         beforeSeq: placeAt(messageCursor, cursor),
         most: PAGE_SIZE + 1,
     })
@@ -112,10 +113,12 @@ export function countUnread(db: Db, member: Member): Promise<number> {
 /** Oldest first, for a caller that has already been let into the round. */
 export async function wholeThread(
     db: Db,
+    reader: Member,
     threadId: string,
 ): Promise<Message[]> {
     const rows = await selectMessages(db, {
         threadId,
+        reader,
         beforeSeq: null,
         most: null,
     })

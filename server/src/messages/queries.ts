@@ -1,6 +1,8 @@
 import type { Message } from '@wardline/domain/messages/schemas'
 import type { Insertable, Selectable, Updateable } from 'kysely'
+import type { Member } from '../auth/admit.ts'
 import type { Db } from '../platform/database.ts'
+import { shownTo } from './accessQueries.ts'
 import type { MessageTables } from './tables.ts'
 
 type Messages = MessageTables['messages']
@@ -25,6 +27,7 @@ type Which =
     | { readonly ids: readonly string[] }
     | {
           readonly threadId: string
+          readonly reader: Member
           readonly beforeSeq: number | null
           readonly most: number | null
       }
@@ -47,6 +50,7 @@ export function selectMessages(db: Db, which: Which): Promise<MessageRow[]> {
         .where('thread_id', '=', which.threadId)
         .where('seq', '<', which.beforeSeq ?? Number.MAX_SAFE_INTEGER)
         .where('deleted_at', 'is', null)
+        .where(shownTo(which.reader))
         .limit(which.most)
         .execute()
 }
@@ -99,11 +103,11 @@ export async function updateMessage(
     await db.updateTable('messages').set(change).where('id', '=', id).execute()
 }
 
-/** Marks one side's messages as read, up to that one. Says whether any was unread. */
+/** Marks the other side's messages as read, up to that one. Says whether any was unread. */
 export async function markMessagesRead(
     db: Db,
     upTo: MessageRow,
-    fromDesk: boolean,
+    reader: Member,
     now: Date,
 ): Promise<boolean> {
     const { numUpdatedRows } = await db
@@ -111,7 +115,8 @@ export async function markMessagesRead(
         .set({ read_at: now })
         .where('thread_id', '=', upTo.thread_id)
         .where('seq', '<=', upTo.seq)
-        .where('from_desk', '=', fromDesk)
+        .where('from_desk', '=', reader.role === 'patroller')
+        .where(shownTo(reader))
         .where('read_at', 'is', null)
         .executeTakeFirst()
     return numUpdatedRows > 0

@@ -2,6 +2,7 @@ import { type RawBuilder, sql } from 'kysely'
 import type { Member } from '../auth/admit.ts'
 import type { Db } from '../platform/database.ts'
 import type { ReachedThread } from './access.ts'
+import { shownTo } from './accessQueries.ts'
 
 export interface ThreadRow {
     readonly id: string
@@ -27,9 +28,22 @@ function concerns({ id, role }: Member): RawBuilder<boolean> {
     return role === 'patroller' ? sql`${id} = any(${partyIds})` : sql`true`
 }
 
+/** The same threads as `concerns`, found through indexes, so that the rest of the organisation's are never read. */
+function threadsOf({ id, role }: Member): RawBuilder<unknown> {
+    if (role !== 'patroller') return sql`threads`
+    return sql`(
+        select * from threads
+        where joined_ids @> array[${id}::uuid] or id = any(array(
+            select id from rounds where patroller_id = ${id}
+            union all
+            select id from rounds where patroller_id is null and assignee_ids @> array[${id}::uuid]))
+        offset 0
+    )`
+}
+
 function unreadBy(member: Member): RawBuilder<boolean> {
     return sql`messages.read_at is null and messages.deleted_at is null
-        and messages.from_desk = ${member.role === 'patroller'} and ${concerns(member)}`
+        and messages.from_desk = ${member.role === 'patroller'} and ${concerns(member)} and ${shownTo(member)}`
 }
 
 async function describe(
@@ -46,7 +60,7 @@ async function describe(
             users.id as patroller_id, users.display_name as patroller_name,
             coalesce(${partyIds}, '{}') as party_ids,
             (select count(*) from messages where thread_id = threads.id and ${unreadBy(member)}) as unread,
-            (select id from messages where thread_id = threads.id and deleted_at is null
+            (select id from messages where thread_id = threads.id and deleted_at is null and ${shownTo(member)}
                 order by seq desc limit 1) as latest_id,
             round(extract(epoch from latest_at) * 1000) || '_' || latest_seq as cursor
         from (${threads}) threads
@@ -88,9 +102,8 @@ export function selectThreads(
     return describe(
         db,
         member,
-        sql`select threads.* from threads
-            left join rounds on rounds.id = threads.round_id
-            where threads.org_id = ${member.orgId} and ${onThisPage} and ${concerns(member)}
+        sql`select * from ${threadsOf(member)} threads
+            where org_id = ${member.orgId} and ${onThisPage}
                 and exists (select from messages where thread_id = threads.id and deleted_at is null)
             order by latest_at desc, latest_seq desc
             limit ${most}`,

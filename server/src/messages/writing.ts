@@ -7,12 +7,13 @@ import {
 } from '@wardline/domain/time/capture'
 import type { Member } from '../auth/admit.ts'
 import { announce } from '../live/announce.ts'
-import { requirePhotos } from '../photos/operations.ts'
+import { usablePhotos } from '../photos/operations.ts'
 import { type Db, violates } from '../platform/database.ts'
 import { found, Refusal } from '../platform/refusal.ts'
 import { lockedRound } from '../rounds/access.ts'
 import { noteContact } from '../tracking/contact.ts'
 import { reachableThread } from './access.ts'
+import { selectReaders } from './accessQueries.ts'
 import {
     insertChangeOnce,
     insertMessageOnce,
@@ -36,20 +37,22 @@ interface MessageAddress {
     readonly messageId: string
 }
 
-function announceThread(
+async function announceThread(
     db: Db,
     { orgId }: Member,
     thread: ThreadRow,
+    messageId: string,
     newFrom: string | null,
 ): Promise<void> {
-    return announce(
+    const userIds = await selectReaders(db, messageId, thread.party_ids)
+    await announce(
         db,
-        { orgId, desks: true, userIds: thread.party_ids },
+        { orgId, desks: true, userIds },
         { type: 'thread.changed', threadId: thread.id, newFrom },
     )
 }
 
-/** A new message is accepted however long ago its round ended. */
+/** A new message is accepted however long ago its round ended, and without its photo if that never came. */
 export function sendMessage(
     pool: Db,
     sender: Member,
@@ -67,7 +70,12 @@ export function sendMessage(
         const thread = await reachableThread(db, sender, threadId)
         const [known] = await selectMessages(db, { ids: [clientId] })
         if (!known) {
-            if (photoId) await requirePhotos(db, sender, [photoId], thread.id)
+            const [photo = null] = await usablePhotos(
+                db,
+                sender,
+                photoId ? [photoId] : [],
+                thread.id,
+            )
             if (thread.roundId === threadId && sender.role === 'patroller')
                 await noteContact(
                     db,
@@ -83,7 +91,7 @@ export function sendMessage(
                 sender_id: sender.id,
                 from_desk: sender.role !== 'patroller',
                 body,
-                photo_id: photoId,
+                photo_id: photo,
                 at: new Date(at),
                 received_at: new Date(receivedAt),
                 time_unverified: timeUnverified,
@@ -93,6 +101,7 @@ export function sendMessage(
                     db,
                     sender,
                     found(await selectThread(db, sender, thread)),
+                    clientId,
                     sender.id,
                 )
         }
@@ -152,7 +161,7 @@ function changeMessage(
             messageId,
             body === undefined ? { deleted_at: at } : { body, edited_at: at },
         )
-        await announceThread(db, sender, thread, null)
+        await announceThread(db, sender, thread, messageId, null)
     })
     // The trigger catches a round that ended after it was read here.
     return changing.catch((error: unknown) => {
@@ -195,7 +204,7 @@ export function markThreadRead(
         const isPatroller = reader.role === 'patroller'
         // A fellow assignee who looks in must not hide a message from the one who walks the round.
         if (isPatroller && !thread.party_ids.includes(reader.id)) return
-        if (await markMessagesRead(db, upTo, isPatroller, new Date(now)))
-            await announceThread(db, reader, thread, null)
+        if (await markMessagesRead(db, upTo, reader, new Date(now)))
+            await announceThread(db, reader, thread, messageId, null)
     })
 }

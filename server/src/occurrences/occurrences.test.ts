@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { occurrencesApi } from '@wardline/domain/occurrences/api'
 import type {
     Occurrence,
@@ -189,8 +190,28 @@ test("a colleague on the round cannot change a guard's occurrence, or use its id
         () => edit(luis, occurrence, { photoIds: [] }),
         () => remove(luis, occurrence),
         () => reportOccurrence(luis, round, { clientId: occurrence.id }),
-        () => reportOccurrence(luis, round, { photoIds }),
     ])
         await expect(trespass()).rejects.toMatchObject({ status: 404 })
     expect(await onDesk(firm, round)).toEqual(before)
+})
+
+test("a report is stored and alerts without a photo that never came or is someone else's", async ({
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    const own = await uploadPhoto(firm.guard, 'Fence', round.id)
+    const photoIds = [
+        randomUUID(),
+        own,
+        await uploadPhoto(firm.operator, 'Fence', round.id),
+    ]
+
+    const { occurrences } = await reportOccurrence(firm.guard, round, {
+        photoIds,
+    })
+    const edited = await edit(firm.guard, occurrences[0]!, { photoIds })
+
+    const kept = { photoIds: [own] }
+    expect([...occurrences, ...edited.occurrences]).toMatchObject([kept, kept])
+    expect(await alertsOf(firm)).toMatchObject([{ facts: kept }])
 })

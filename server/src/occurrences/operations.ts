@@ -6,7 +6,7 @@ import type { Round } from '@wardline/domain/rounds/schemas'
 import { isLocked, wasSubmitted } from '@wardline/domain/rounds/transitions'
 import { correctedPosition } from '@wardline/domain/time/capture'
 import { addToTimelines, raiseAlert } from '../alerts/raising.ts'
-import { requirePhotos } from '../photos/operations.ts'
+import { usablePhotos } from '../photos/operations.ts'
 import type { Context } from '../platform/context.ts'
 import { found, Refusal } from '../platform/refusal.ts'
 import type { Call } from '../platform/serve.ts'
@@ -32,6 +32,15 @@ function columnsOf({
     'category' | 'severity' | 'description' | 'photo_ids'
 > {
     return { category, severity, description, photo_ids: photoIds }
+}
+
+/** A photo that never came must not hold back the report, or its alert. */
+async function withUsablePhotos(
+    { db, patroller, round }: Step,
+    draft: OccurrenceDraft,
+): Promise<OccurrenceDraft> {
+    const photoIds = await usablePhotos(db, patroller, draft.photoIds, round.id)
+    return { ...draft, photoIds }
 }
 
 async function ownOccurrence(
@@ -94,12 +103,18 @@ function tellItsAlert(
     )
 }
 
-function requireUnlocked({ round, patroller, timing, now }: Step): void {
+function requireUnlocked({
+    round,
+    patroller,
+    capture,
+    timing,
+    now,
+}: Step): void {
     // An outbox sends in order, so nothing that follows its own Submit was captured before it.
     const followsSubmit =
         wasSubmitted(round) && round.patroller?.id === patroller.id
     // A clock that was set back cannot show that a change came before the end.
-    const at = timing.timeUnverified ? now : timing.at
+    const at = capture.unverified ? now : timing.at
     if (followsSubmit || isLocked(round, at))
         throw new Refusal(409, 'occurrenceLocked')
 }
@@ -112,14 +127,14 @@ export function reportOccurrence(
     const { fix } = call.body
     return takeStep(context, call, async (step) => {
         const { db, round, patroller, clientId, timing } = step
-        await requirePhotos(db, patroller, call.body.photoIds, round.id)
+        const draft = await withUsablePhotos(step, call.body)
         const isNew = await insertOccurrence(db, {
             id: clientId,
             round_id: round.id,
             user_id: patroller.id,
             point: fix && { lat: fix.lat, lng: fix.lng },
             near_checkpoint: checkpointNear(round, fix),
-            ...columnsOf(call.body),
+            ...columnsOf(draft),
             ...timingColumns(timing),
         })
         if (!isNew) {
@@ -129,8 +144,8 @@ export function reportOccurrence(
         await alertIfHigh(
             step,
             clientId,
-            call.body,
-            fix && correctedPosition(fix, call.arrival),
+            draft,
+            fix && correctedPosition(fix, step.arrival),
         )
         return wholeRound(db, round.id)
     })
@@ -141,7 +156,7 @@ export function editOccurrence(
     call: Call<typeof occurrencesApi.edit>,
 ): Promise<Round> {
     return takeStep(context, call, async (step) => {
-        const { db, round, patroller, clientId, timing } = step
+        const { db, round, clientId, timing } = step
         const {
             id,
             point,
@@ -151,21 +166,21 @@ export function editOccurrence(
         if (!(await recordStep(step, 'edit_occurrence'))) return round
         if (deletedAt) throw new Refusal(404, 'notFound')
         requireUnlocked(step)
-        await requirePhotos(db, patroller, call.body.photoIds, round.id)
+        const draft = await withUsablePhotos(step, call.body)
 
         await updateOccurrence(db, id, {
-            ...columnsOf(call.body),
+            ...columnsOf(draft),
             edited_at: new Date(timing.at),
             step_id: clientId,
         })
         await tellItsAlert(step, id, {
             kind: 'occurrence_edited',
-            text: call.body.description,
+            text: draft.description,
         })
         await alertIfHigh(
             step,
             id,
-            call.body,
+            draft,
             point && { ...point, accuracyM: null, at: at.getTime() },
         )
         return wholeRound(db, round.id)

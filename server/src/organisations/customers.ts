@@ -4,6 +4,7 @@ import { countLiveEmergencies } from '../alerts/raising.ts'
 import { revokeTokens } from '../auth/tokens.ts'
 import type { Db } from '../platform/database.ts'
 import type { Mailer } from '../platform/mailer.ts'
+import { suspendPlans } from '../plans/generation.ts'
 import { countLiveRounds } from '../rounds/access.ts'
 import { addColleague, invitationMail } from '../users/invitations.ts'
 import { listColleagues, type Newcomer } from '../users/operations.ts'
@@ -119,10 +120,15 @@ export async function liveAtCustomer(
     }
 }
 
-export function suspendCustomer(pool: Db, orgId: string): Promise<void> {
+export function suspendCustomer(
+    pool: Db,
+    orgId: string,
+    now: number,
+): Promise<void> {
     return pool.transaction().execute(async (db) => {
         await updateOrganisation(db, orgId, { active: false })
         await revokeTokens(db, { orgId })
+        await suspendPlans(db, orgId, now)
     })
 }
 

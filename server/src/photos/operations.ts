@@ -1,7 +1,7 @@
 import type { PhotoCopy, photosApi } from '@wardline/domain/photos/api'
 import { correctedTime } from '@wardline/domain/time/capture'
 import type { Member } from '../auth/admit.ts'
-import { reachableThread } from '../messages/access.ts'
+import { reachableThread, seesPhotoIn } from '../messages/access.ts'
 import type { Db } from '../platform/database.ts'
 import { found, Refusal } from '../platform/refusal.ts'
 import type { Call } from '../platform/serve.ts'
@@ -14,34 +14,52 @@ import {
     selectPhoto,
 } from './queries.ts'
 
-/** Refuses unless each is the member's own photo for that thread, or with no thread, a reference photo of their organisation. */
+/** Those that are the member's own photos for that thread, or with no thread, reference photos of their organisation. */
+export async function usablePhotos(
+    db: Db,
+    member: Member,
+    photoIds: readonly string[],
+    threadId: string | null,
+): Promise<string[]> {
+    if (photoIds.length === 0) return []
+    const fitting = (await selectOrigins(db, member.orgId, photoIds)).filter(
+        (photo) =>
+            photo.thread_id === threadId &&
+            (threadId === null || photo.user_id === member.id),
+    )
+    return photoIds.filter((photoId) =>
+        fitting.some(({ id }) => id === photoId),
+    )
+}
+
 export async function requirePhotos(
     db: Db,
     member: Member,
     photoIds: readonly string[],
     threadId: string | null,
 ): Promise<void> {
-    if (photoIds.length === 0) return
-    const fitting = (await selectOrigins(db, member.orgId, photoIds)).filter(
-        (photo) =>
-            photo.thread_id === threadId &&
-            (threadId === null || photo.user_id === member.id),
-    )
-    if (fitting.length < new Set(photoIds).size)
+    const usable = await usablePhotos(db, member, photoIds, threadId)
+    if (usable.length < photoIds.length)
         throw new Refusal(404, 'photoNotUploaded')
 }
 
-/** A photo proves one visit, for the patroller who took it and on the round that they took it for. */
+/** A photo proves one visit, for the patroller who took it, on the round that they took it for and within that span. */
 export function canProveVisit(
     db: Db,
     patroller: Member,
     photoId: string,
     roundId: string,
+    taken: { from: Date; to: Date },
 ): Promise<boolean> {
-    return isUnusedProof(db, photoId, {
-        user_id: patroller.id,
-        thread_id: roundId,
-    })
+    return isUnusedProof(
+        db,
+        photoId,
+        {
+            user_id: patroller.id,
+            thread_id: roundId,
+        },
+        taken,
+    )
 }
 
 async function threadFor(
@@ -85,9 +103,11 @@ async function requireVisible(
     const [origin] = await selectOrigins(db, member.orgId, [photoId])
     const { user_id: takenBy, thread_id: threadId } = found(origin)
     if (member.role !== 'patroller' || takenBy === member.id) return
-    if (threadId !== null) await reachableThread(db, member, threadId)
-    else if (!(await isGuideFor(db, member.id, photoId)))
-        throw new Refusal(404, 'notFound')
+    const isVisible =
+        threadId === null
+            ? await isGuideFor(db, member.id, photoId)
+            : await seesPhotoIn(db, member, threadId, photoId)
+    if (!isVisible) throw new Refusal(404, 'notFound')
 }
 
 /** Only the uploaded bytes are stored. A copy is made when it is asked for. */

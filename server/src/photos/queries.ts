@@ -23,10 +23,10 @@ export function selectOrigins(
     db: Db,
     orgId: string,
     photoIds: readonly string[],
-): Promise<PhotoOrigin[]> {
+): Promise<(PhotoOrigin & { id: string })[]> {
     return db
         .selectFrom('photos')
-        .select(['user_id', 'thread_id'])
+        .select(['id', 'user_id', 'thread_id'])
         .where('id', 'in', photoIds)
         .where('org_id', '=', orgId)
         .execute()
@@ -73,11 +73,13 @@ export async function isUnusedProof(
     db: Db,
     photoId: string,
     origin: PhotoOrigin,
+    taken: { from: Date; to: Date },
 ): Promise<boolean> {
     const row = await db
         .selectFrom('photos')
         .select('id')
         .where((eb) => eb.and({ id: photoId, ...origin }))
+        .where((eb) => eb.between('at', taken.from, taken.to))
         .where(
             sql<boolean>`not exists (select from attempts where photo_id = photos.id and outcome = 'verified')`,
         )

@@ -9,10 +9,11 @@ import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { planDepot } from '../../../dev/server/depot.ts'
-import { type Firm, foundFirm } from '../../../dev/server/firm.ts'
+import { type Firm, foundFirm, signInAs } from '../../../dev/server/firm.ts'
 import type { Stage } from '../../../dev/server/stage.ts'
 import { runVendorCommand } from '../../../dev/server/vendorCommand.ts'
 import { startRound, walkRound } from '../../../dev/server/walking.ts'
+import { entriesOf, inboxOf, press } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 import { generateDueRounds } from './generation.ts'
 
@@ -100,7 +101,7 @@ test("the site's midnight adds a day, once, however many servers sweep", async (
     expect(before).toHaveLength(7)
 
     const sweeps = [1, 2, 3].map(() =>
-        generateDueRounds(stage.server.app.context, NIGHT + 4 * HOUR),
+        generateDueRounds(stage.server.app.context, NIGHT + 4 * HOUR, []),
     )
 
     expect((await Promise.all(sweeps)).filter(Boolean)).toEqual([1])
@@ -232,6 +233,52 @@ test('an open round that nobody has started follows an edit, unless that would e
     ])
 })
 
+test('a new time in the past does not ask again for a round that was walked', async ({
+    stage,
+    firm,
+}) => {
+    const { plan, round } = await planDaily(firm, '01:00')
+    await walkRound(firm.guard, round)
+    await stage.advance(50 * MINUTE)
+
+    await edit(firm, plan, { recurrence: dailyAt('01:05', '01:55') })
+
+    expect((await starts(stage)).slice(0, 3)).toEqual([
+        '01-14T01:00',
+        '01-14T01:55',
+        '01-15T01:05',
+    ])
+})
+
+test.for(['retimed', 'deleted'])(
+    'a round whose start has passed is still missed when its plan is %s at the last minute',
+    async (fate, { stage, firm }) => {
+        const { plan, round } = await planDaily(firm, '01:00', '02:00')
+        await stage.advance(58 * MINUTE)
+
+        await (fate === 'retimed'
+            ? edit(firm, plan, { recurrence: dailyAt('00:30', '02:00') })
+            : firm.admin.call(plansApi.remove, { params: { planId: plan.id } }))
+        await stage.advance(2 * MINUTE)
+
+        expect(await inboxOf(firm)).toMatchObject([
+            { round: { id: round.id }, facts: { type: 'missed_round' } },
+        ])
+    },
+)
+
+test('such a round gives way to a new one that is open', async ({
+    stage,
+    firm,
+}) => {
+    const { plan } = await planDaily(firm, '01:00')
+    await stage.advance(20 * MINUTE)
+
+    await edit(firm, plan, { recurrence: dailyAt('01:30') })
+
+    expect((await starts(stage))[0]).toBe('01-14T01:30')
+})
+
 test('an edit cannot undo a miss that the sweep has yet to record', async ({
     stage,
     firm,
@@ -358,20 +405,26 @@ test('a plan that loses its last checkpoint rests until it is given another', as
     expect(await starts(stage)).toHaveLength(7)
 })
 
-test('a suspended organisation gets no new rounds, and catches up when it is resumed', async ({
+test('a suspended organisation misses no rounds and is not notified, and picks up when it is resumed', async ({
     stage,
     firm,
 }) => {
-    await planDaily(firm, '03:00')
-    await runVendorCommand(stage, 'suspend', firm.organisation.name)
-    await stage.advance(2 * DAY)
-    expect(await starts(stage)).not.toContain('01-21T03:00')
+    const { name } = firm.organisation
+    await planDaily(firm, '00:30', '03:00')
+    const emergency = await press(firm.guard)
+    await runVendorCommand(stage, 'suspend', name, '--yes')
+    await stage.advance(4 * HOUR)
+    expect(await starts(stage)).toEqual([])
+    expect(stage.mailbox.mails).toEqual([])
 
-    await runVendorCommand(stage, 'resume', firm.organisation.name)
-    await stage.advance(0)
+    await runVendorCommand(stage, 'resume', name)
+    await stage.advance(MINUTE)
 
-    expect((await starts(stage)).slice(-2)).toEqual([
-        '01-21T03:00',
-        '01-22T03:00',
+    const resumed = { ...firm, operator: await signInAs(stage, firm.operator) }
+    expect(await starts(stage)).toHaveLength(12)
+    expect(await inboxOf(resumed)).toMatchObject([{ id: emergency.id }])
+    expect((await entriesOf(resumed, emergency)).slice(2)).toEqual([
+        'renotified',
+        'mailed',
     ])
 })

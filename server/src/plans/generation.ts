@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto'
 import { nextGeneration, windowsOfWeek } from '@wardline/domain/plans/timetable'
+import { type Failed, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../platform/database.ts'
-import { scheduleRounds } from '../rounds/scheduling.ts'
+import { scheduleRounds, withdrawWaitingRounds } from '../rounds/scheduling.ts'
 import {
-    claimDuePlans,
+    claimDuePlan,
     insertItinerary,
     lockPlansAt,
+    makePlansDue,
     markPlanDeleted,
     setGenerationDue,
     type StoredPlan,
     upsertPlan,
 } from './queries.ts'
-
-const PLANS_PER_SWEEP = 20
 
 async function generateRounds(
     db: Db,
@@ -85,14 +85,25 @@ export async function reissuePlansThrough(
     }
 }
 
+/** Takes a suspended organisation's rounds away. The first sweep after it is resumed plans them again. */
+export async function suspendPlans(
+    db: Db,
+    orgId: string,
+    now: number,
+): Promise<void> {
+    await makePlansDue(db, orgId)
+    await withdrawWaitingRounds(db, orgId, now)
+}
+
 /** A midnight that passed while no server ran is still due, so the first sweep after a start catches up. */
 export function generateDueRounds(
     { db }: Context,
     now: number,
+    failed: Failed,
 ): Promise<number> {
-    return db.transaction().execute(async (tx) => {
-        const plans = await claimDuePlans(tx, new Date(now), PLANS_PER_SWEEP)
-        for (const plan of plans) await generateRounds(tx, plan, now)
-        return plans.length
-    })
+    return fireNext(
+        db,
+        (tx) => claimDuePlan(tx, new Date(now), failed),
+        (tx, plan) => generateRounds(tx, plan, now),
+    )
 }

@@ -5,6 +5,8 @@ import {
     type SelectQueryBuilder,
     sql,
 } from 'kysely'
+import { type Failed, notAmong } from '../deadlines/rows.ts'
+import { notSuspended } from '../organisations/fragments.ts'
 import type { Db } from '../platform/database.ts'
 import type { Tables } from '../platform/tables.ts'
 
@@ -122,23 +124,28 @@ export function lockPlansAt(db: Db, siteId: string): Promise<StoredPlan[]> {
 }
 
 /** A suspended organisation's plans stay due, and catch up when it is resumed. */
-export function claimDuePlans(
+export function claimDuePlan(
     db: Db,
     now: Date,
-    limit: number,
-): Promise<StoredPlan[]> {
+    failed: Failed,
+): Promise<StoredPlan | undefined> {
     return livePlans(db)
         .where('plans.generate_due_at', '<=', now)
-        .where('plans.org_id', 'in', (eb) =>
-            eb
-                .selectFrom('organisations')
-                .select('organisations.id')
-                .where('active', '=', true),
-        )
+        .where(notSuspended('plans.org_id'))
+        .where(notAmong(failed, 'plans.id'))
         .orderBy('plans.generate_due_at')
-        .limit(limit)
+        .limit(1)
         .forNoKeyUpdate('plans')
         .skipLocked()
+        .executeTakeFirst()
+}
+
+export async function makePlansDue(db: Db, orgId: string): Promise<void> {
+    await db
+        .updateTable('plans')
+        .set({ generate_due_at: new Date(0) })
+        .where('org_id', '=', orgId)
+        .where('deleted_at', 'is', null)
         .execute()
 }
 

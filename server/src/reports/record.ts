@@ -17,7 +17,7 @@ export async function recordOfRound(
     const [path, attempts, messages, alerts] = await Promise.all([
         walkedPath(db, member, roundId),
         attemptsOn(db, roundId),
-        wholeThread(db, roundId),
+        wholeThread(db, member, roundId),
         selectAlertsOfRound(db, roundId),
     ])
     // Someone who walked an older copy of the round may have been to a checkpoint that is not on this one.

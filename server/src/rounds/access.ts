@@ -10,7 +10,26 @@ export async function reachableRound(
     member: Member,
     roundId: string,
 ): Promise<RoundRow> {
-    return found(await selectReachable(db, member, roundId, { lock: false }))
+    return found(await roundIfReachable(db, member, roundId))
+}
+
+export async function roundIfReachable(
+    db: Db,
+    member: Member,
+    roundId: string | null,
+): Promise<RoundRow | undefined> {
+    return roundId === null
+        ? undefined
+        : selectReachable(db, member, roundId, { lock: false })
+}
+
+/** False for a patroller who was taken off the round. They can still write to it, but read only their own records. */
+export function isOnRound({ id, role }: Member, round: RoundRow): boolean {
+    return (
+        role !== 'patroller' ||
+        round.patroller_id === id ||
+        round.assignee_ids.includes(id)
+    )
 }
 
 /** As `reachableRound`, and nothing else changes the round until the transaction ends. */

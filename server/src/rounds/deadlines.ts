@@ -4,12 +4,13 @@ import { measureLateTrack, sweepOverdue } from './overdue.ts'
 export const roundDeadlines: Deadline[] = [
     {
         name: 'late checkpoint',
-        fireDue: (context, now) =>
-            sweepOverdue(context, 'late_alert_due_at', now),
+        fireDue: (context, now, failed) =>
+            sweepOverdue(context, 'late_alert_due_at', now, failed),
     },
     {
         name: 'window end',
-        fireDue: (context, now) => sweepOverdue(context, 'window_end', now),
+        fireDue: (context, now, failed) =>
+            sweepOverdue(context, 'window_end', now, failed),
     },
     { name: 'late track', fireDue: measureLateTrack },
 ]

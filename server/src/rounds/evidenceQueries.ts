@@ -35,6 +35,21 @@ export async function wasIssued(
     return row !== undefined
 }
 
+/** An itinerary of this round that went to the patroller's phone: the present one, if that did. */
+export async function selectIssuedItinerary(
+    db: Db,
+    round: Round,
+    userId: string,
+): Promise<string> {
+    const row = await db
+        .selectFrom('issued_rounds')
+        .select('itinerary_id')
+        .where((eb) => eb.and({ round_id: round.id, user_id: userId }))
+        .orderBy((eb) => eb('itinerary_id', '=', round.itineraryId), 'desc')
+        .executeTakeFirstOrThrow()
+    return row.itinerary_id
+}
+
 /** False where the step is stored already, as is any second Start by one patroller. */
 export async function insertStep(
     db: Db,

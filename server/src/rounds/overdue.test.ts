@@ -158,3 +158,40 @@ test('a late alert is told when the checkpoint turns out to have been verified i
         syncedLateAt: null,
     })
 })
+
+test('a gap that syncs after the window has ended still raises its one alert', async ({
+    stage,
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    await stage.advance(61 * MINUTE)
+
+    await startRound(guard, round, guard.stamp(minute(0)))
+    await verifyVisit(guard, round, 1, guard.stamp(minute(2)))
+    await verifyVisit(guard, round, 2, guard.stamp(minute(55)))
+    await verifyVisit(guard, round, 3, guard.stamp(minute(58)))
+
+    expect(await alertsOf(firm, 'late_checkpoint')).toMatchObject([
+        {
+            raisedAt: minute(12),
+            facts: { checkpointName: 'Reception', since: minute(2) },
+        },
+    ])
+})
+
+test('a withdrawn round that was started offline and abandoned raises incomplete_round', async ({
+    stage,
+    firm,
+}) => {
+    const { guard, admin } = firm
+    const { round, plan } = await planDepot(firm, { startAt: minute(5) })
+    await admin.call(plansApi.remove, { params: { planId: plan.id } })
+    await stage.advance(70 * MINUTE)
+
+    await startRound(guard, round, guard.stamp(minute(6)))
+
+    expect(await alertsOf(firm)).toMatchObject([
+        { facts: { type: 'incomplete_round' }, patroller: { id: guard.id } },
+    ])
+})

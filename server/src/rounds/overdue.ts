@@ -1,8 +1,13 @@
 import type { AlertFacts } from '@wardline/domain/alerts/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { applyWindowEnd, isSettled } from '@wardline/domain/rounds/transitions'
+import {
+    applyWindowEnd,
+    gapEndsAt,
+    isSettled,
+} from '@wardline/domain/rounds/transitions'
 import { MINUTE } from '@wardline/domain/time/units'
 import { raiseAlert } from '../alerts/raising.ts'
+import { type Failed, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../platform/database.ts'
 import { lastPosition, takeRoundToMeasure } from '../tracking/operations.ts'
@@ -17,7 +22,7 @@ import { announceRound, type Held, hold, saveRound } from './saving.ts'
 /** The moment that was missed tells one such alert from the next. */
 async function raiseOverdue(
     db: Db,
-    { row }: Held,
+    { row, round }: Held,
     facts: AlertFacts,
     dueAt: number,
     now: number,
@@ -27,7 +32,7 @@ async function raiseOverdue(
         {
             orgId: row.org_id,
             roundId: row.id,
-            patrollerId: row.patroller_id,
+            patrollerId: round.patroller?.id ?? null,
             facts,
             onceKey: String(dueAt),
             raisedAt: dueAt,
@@ -43,16 +48,17 @@ export async function raiseLateCheckpoint(
     held: Held,
     now: number,
 ): Promise<void> {
-    const { nextDueAt, maxGapMin, visits } = held.round
+    const { maxGapMin, visits } = held.round
+    const dueAt = gapEndsAt(held.round)
     const next = visits.find((visit) => !isSettled(visit))
-    if (nextDueAt === null || !next) return
+    if (dueAt === null || !next) return
     const facts: AlertFacts = {
         type: 'late_checkpoint',
         checkpointName: next.checkpoint.name,
         maxGapMin,
-        since: nextDueAt - maxGapMin * MINUTE,
+        since: dueAt - maxGapMin * MINUTE,
     }
-    await raiseOverdue(db, held, facts, nextDueAt, now)
+    await raiseOverdue(db, held, facts, dueAt, now)
 }
 
 function factsOfEnding({
@@ -77,6 +83,16 @@ function factsOfEnding({
     }
 }
 
+/** Raises the alert of a round that has just turned out missed or incomplete. */
+export async function raiseEnding(
+    db: Db,
+    held: Held,
+    now: number,
+): Promise<void> {
+    const facts = factsOfEnding(held.round)
+    if (facts) await raiseOverdue(db, held, facts, held.round.windowEnd, now)
+}
+
 async function fireLateCheckpoint(
     db: Db,
     held: Held,
@@ -94,8 +110,7 @@ async function fireLateCheckpoint(
 async function fireWindowEnd(db: Db, held: Held, now: number): Promise<Held> {
     const ended = applyWindowEnd(held.round, now)
     if (ended === held.round || held.row.withdrawn_at !== null) return held
-    const facts = factsOfEnding(ended)
-    if (facts) await raiseOverdue(db, held, facts, ended.windowEnd, now)
+    await raiseEnding(db, { ...held, round: ended }, now)
     return saveRound(db, held, ended, now)
 }
 
@@ -113,24 +128,26 @@ export function sweepOverdue(
     { db }: Context,
     due: DueColumn,
     now: number,
+    failed: Failed,
 ): Promise<number> {
-    return db.transaction().execute(async (trx) => {
-        const row = await claimOverdue(trx, due, new Date(now))
-        if (!row) return 0
-        await fireOverdue(trx, await hold(trx, row), now)
-        return 1
-    })
+    return fireNext(
+        db,
+        (trx) => claimOverdue(trx, due, new Date(now), failed),
+        async (trx, row) => fireOverdue(trx, await hold(trx, row), now),
+    )
 }
 
 export function measureLateTrack(
     { db }: Context,
     now: number,
+    failed: Failed,
 ): Promise<number> {
-    return db.transaction().execute(async (trx) => {
-        const roundId = await takeRoundToMeasure(trx)
-        if (roundId === undefined) return 0
-        const held = await hold(trx, await lockRound(trx, roundId))
-        await saveRound(trx, held, held.round, now)
-        return 1
-    })
+    return fireNext(
+        db,
+        (trx) => takeRoundToMeasure(trx, failed),
+        async (trx, { id }) => {
+            const held = await hold(trx, await lockRound(trx, id))
+            await saveRound(trx, held, held.round, now)
+        },
+    )
 }

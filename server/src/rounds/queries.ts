@@ -1,6 +1,7 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { sql, type Updateable } from 'kysely'
 import type { Member } from '../auth/admit.ts'
+import { type Failed, notAmong } from '../deadlines/rows.ts'
 import type { Db } from '../platform/database.ts'
 import { reachedBy } from './fragments.ts'
 import type { PatrolTables, RoundRow } from './tables.ts'
@@ -31,6 +32,7 @@ export function claimOverdue(
     db: Db,
     due: DueColumn,
     now: Date,
+    failed: Failed,
 ): Promise<RoundRow | undefined> {
     return db
         .selectFrom('rounds')
@@ -38,6 +40,7 @@ export function claimOverdue(
         .where('status', 'in', ['scheduled', 'in_progress'])
         .where('withdrawn_at', 'is', null)
         .where(due, '<=', now)
+        .where(notAmong(failed, 'id'))
         .orderBy(due)
         .limit(1)
         .forNoKeyUpdate()

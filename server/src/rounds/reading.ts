@@ -19,7 +19,8 @@ import type { Context } from '../platform/context.ts'
 import type { Db } from '../platform/database.ts'
 import { found, Refusal } from '../platform/refusal.ts'
 import { livePositions, measureWalk } from '../tracking/operations.ts'
-import { reachableRound } from './access.ts'
+import { isOnRound, reachableRound } from './access.ts'
+import { formerCopy } from './copies.ts'
 import { insertIssued } from './evidenceQueries.ts'
 import {
     selectDueBy,
@@ -75,6 +76,7 @@ export async function readRound(
 ): Promise<Round> {
     const row = await reachableRound(db, member, roundId)
     const round = await wholeRound(db, roundId)
+    if (!isOnRound(member, row)) return formerCopy(db, round, member)
     if (member.role === 'patroller') await insertIssued(db, member.id, [round])
     // The stored distance is that at the last step, and the patroller has walked on since.
     return round.status === 'in_progress'

@@ -1,15 +1,73 @@
 import type { RoundWindow } from '@wardline/domain/plans/schemas'
+import { withinWindow } from '@wardline/domain/rounds/standing'
+import { DAY } from '@wardline/domain/time/units'
 import { announce } from '../live/announce.ts'
 import type { Db } from '../platform/database.ts'
 import {
     type RoundPattern,
+    selectStandingRounds,
     selectWaitingAssignees,
+    type StandingRound,
     upsertRounds,
     withdrawRoundsExcept,
+    withdrawRoundsOf,
 } from './schedulingQueries.ts'
 
 // A NOTIFY payload has room for about 200 ids.
 const MOST_TOLD_BY_ID = 150
+
+function isAmong(window: RoundWindow, others: readonly RoundWindow[]): boolean {
+    return others.some(
+        (other) => other.scheduledStart === window.scheduledStart,
+    )
+}
+
+/** A new start in the past, where a round was already walked or missed, would ask for the same patrol twice. */
+function repeatsThePast(
+    window: RoundWindow,
+    standing: readonly StandingRound[],
+    now: number,
+): boolean {
+    return (
+        window.scheduledStart < now &&
+        !isAmong(window, standing) &&
+        standing.some(
+            ({ status, scheduledStart, windowEnd }) =>
+                status !== 'scheduled' &&
+                scheduledStart < window.windowEnd &&
+                window.scheduledStart < windowEnd,
+        )
+    )
+}
+
+/** A round whose start has passed is owed though the plan drops its time, unless a new open round takes its place. */
+function stillOwed(
+    wanted: readonly RoundWindow[],
+    standing: readonly StandingRound[],
+    now: number,
+): RoundWindow[] {
+    const replacements = wanted.filter(
+        (window) => withinWindow(window, now) && !isAmong(window, standing),
+    )
+    return standing
+        .filter(
+            (round) =>
+                round.status === 'scheduled' &&
+                round.scheduledStart < now &&
+                round.windowEnd > now &&
+                !isAmong(round, wanted),
+        )
+        .slice(replacements.length)
+}
+
+/** For an organisation whose people can no longer sign in, so that it misses nothing meanwhile. */
+export function withdrawWaitingRounds(
+    db: Db,
+    orgId: string,
+    now: number,
+): Promise<void> {
+    return withdrawRoundsOf(db, orgId, new Date(now))
+}
 
 /**
  * Makes a plan's waiting rounds, those that nobody has started and whose window has not ended, match these windows.
@@ -24,8 +82,18 @@ export async function scheduleRounds(
 ): Promise<void> {
     const moment = new Date(now)
     const assignedBefore = await selectWaitingAssignees(db, plan.id, moment)
-    const withdrawn = await withdrawRoundsExcept(db, plan.id, windows, moment)
-    const unended = windows.filter(({ windowEnd }) => windowEnd > now)
+    const standing = await selectStandingRounds(
+        db,
+        plan.id,
+        new Date(now - DAY),
+        new Date(now + DAY),
+    )
+    const wanted = windows.filter(
+        (window) => !repeatsThePast(window, standing, now),
+    )
+    const kept = [...wanted, ...stillOwed(wanted, standing, now)]
+    const withdrawn = await withdrawRoundsExcept(db, plan.id, kept, moment)
+    const unended = wanted.filter(({ windowEnd }) => windowEnd > now)
     const written = await upsertRounds(db, plan, unended, moment)
     if (withdrawn + written === 0) return
 

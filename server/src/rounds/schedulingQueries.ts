@@ -1,6 +1,9 @@
 import type { RoundWindow } from '@wardline/domain/plans/schemas'
-import { sql } from 'kysely'
+import type { RoundStatus } from '@wardline/domain/rounds/schemas'
+import { sql, type UpdateQueryBuilder, type UpdateResult } from 'kysely'
 import type { Db } from '../platform/database.ts'
+import type { Tables } from '../platform/tables.ts'
+import { instantOf } from './fragments.ts'
 
 /** What a plan gives each of its rounds. */
 export interface RoundPattern {
@@ -27,6 +30,50 @@ export async function selectWaitingAssignees(
     return rows.flatMap((row) => row.assignee_ids)
 }
 
+export interface StandingRound extends RoundWindow {
+    readonly status: RoundStatus
+}
+
+/** The plan's rounds that are not withdrawn, latest first. */
+export function selectStandingRounds(
+    db: Db,
+    planId: string,
+    from: Date,
+    to: Date,
+): Promise<StandingRound[]> {
+    return db
+        .selectFrom('rounds')
+        .select([
+            'status',
+            instantOf('scheduled_start').as('scheduledStart'),
+            instantOf('window_end').as('windowEnd'),
+        ])
+        .where('plan_id', '=', planId)
+        .where('withdrawn_at', 'is', null)
+        .where((eb) => eb.between('scheduled_start', from, to))
+        .orderBy('scheduled_start', 'desc')
+        .execute()
+}
+
+function withdrawal(
+    db: Db,
+    now: Date,
+): UpdateQueryBuilder<Tables, 'rounds', 'rounds', UpdateResult> {
+    return db
+        .updateTable('rounds')
+        .set((eb) => ({ withdrawn_at: now, version: eb('version', '+', 1) }))
+        .where('status', '=', 'scheduled')
+        .where('withdrawn_at', 'is', null)
+}
+
+export async function withdrawRoundsOf(
+    db: Db,
+    orgId: string,
+    now: Date,
+): Promise<void> {
+    await withdrawal(db, now).where('org_id', '=', orgId).execute()
+}
+
 /** Withdraws the plan's waiting rounds at any other start, and says how many. */
 export async function withdrawRoundsExcept(
     db: Db,
@@ -35,12 +82,8 @@ export async function withdrawRoundsExcept(
     now: Date,
 ): Promise<number> {
     const starts = windows.map(({ scheduledStart }) => new Date(scheduledStart))
-    const { numUpdatedRows } = await db
-        .updateTable('rounds')
-        .set((eb) => ({ withdrawn_at: now, version: eb('version', '+', 1) }))
+    const { numUpdatedRows } = await withdrawal(db, now)
         .where('plan_id', '=', planId)
-        .where('status', '=', 'scheduled')
-        .where('withdrawn_at', 'is', null)
         .where('window_end', '>', now)
         .where(sql<boolean>`scheduled_start <> all(${starts}::timestamptz[])`)
         .executeTakeFirstOrThrow()

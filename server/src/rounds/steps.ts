@@ -1,17 +1,21 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { hasEnded, standingOf } from '@wardline/domain/rounds/standing'
+import { fitsWalk } from '@wardline/domain/rounds/transitions'
 import {
     type Arrival,
     type Capture,
+    plausibleArrival,
     type Timing,
     timingOf,
 } from '@wardline/domain/time/capture'
-import { addToTimelines } from '../alerts/raising.ts'
+import { addToTimelines, holdRoutineAlerts } from '../alerts/raising.ts'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../platform/database.ts'
 import { noteContact } from '../tracking/contact.ts'
-import { lockedRound } from './access.ts'
+import { holdMarker } from '../tracking/operations.ts'
+import { isOnRound, lockedRound } from './access.ts'
+import { formerCopy } from './copies.ts'
 import { insertIssued, insertStep } from './evidenceQueries.ts'
 import { timingColumns } from './fragments.ts'
 import { fireOverdue } from './overdue.ts'
@@ -31,6 +35,8 @@ export interface Step extends Held {
     readonly db: Db
     readonly patroller: Member
     readonly clientId: string
+    readonly capture: Capture
+    readonly arrival: Arrival
     readonly timing: Timing
     readonly now: number
 }
@@ -74,7 +80,7 @@ async function markIfLate(
 /** Locks the round, lets `take` say what becomes of it, and stores that. `take` gives the same round back for no change. */
 export function takeStep(
     context: Context,
-    { caller, params, body, arrival }: StepCall,
+    { caller, params, body: { clientId, capture }, ...call }: StepCall,
     take: (step: Step) => Promise<Round>,
 ): Promise<Round> {
     return context.db.transaction().execute(async (db) => {
@@ -82,14 +88,22 @@ export function takeStep(
             db,
             await lockedRound(db, caller, params.roundId),
         )
+        // The order of locks everywhere: the round, its marker, then alerts by id.
+        await holdMarker(db, params.roundId)
+        await holdRoutineAlerts(db, params.roundId)
         const now = context.clock.now()
+        const arrival = plausibleArrival(capture, call.arrival, (at) =>
+            fitsWalk(locked.round, caller, at),
+        )
         const step: Step = {
             ...(await fireOverdue(db, locked, now)),
             db,
             now,
             patroller: caller,
-            clientId: body.clientId,
-            timing: timingOf(body.capture, arrival),
+            clientId,
+            capture,
+            arrival,
+            timing: timingOf(capture, arrival),
         }
         const after = await take(step)
         const { row, round } =
@@ -97,6 +111,7 @@ export function takeStep(
                 ? step
                 : await saveRound(db, step, await markIfLate(step, after), now)
         await noteContact(db, row, caller, now)
+        if (!isOnRound(caller, row)) return formerCopy(db, round, caller)
         // The phone keeps the reply, and may start from it.
         if (round.status === 'scheduled')
             await insertIssued(db, caller.id, [round])

@@ -223,3 +223,30 @@ test("someone else's round, checkpoint, itinerary or clientId is not found, and 
         status: 'in_progress',
     })
 })
+
+test.for([
+    ['before the round opened', -17, 'pending'],
+    ['once it had opened', -14, 'verified'],
+    ['after the attempt', 7, 'pending'],
+] as const)(
+    'a photo taken %s, at minute %i, leaves the checkpoint %s',
+    async ([, takenAt, status], { stage, firm }) => {
+        const { guard } = firm
+        const { round } = await planDepot(firm, { stops: { Dock: ['photo'] } })
+        await startRound(guard, round)
+        await stage.advance(8 * MINUTE)
+        const photoId = await uploadPhoto(
+            guard,
+            'Dock',
+            round.id,
+            fixAt(stopOf(round, 1), NIGHT + takenAt * MINUTE),
+        )
+
+        const { progress } = await verifyVisit(guard, round, 1, {
+            ...guard.stamp(NIGHT + 5 * MINUTE),
+            photoId,
+        })
+
+        expect(progress).toEqual([status])
+    },
+)

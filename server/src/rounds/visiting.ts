@@ -5,8 +5,11 @@ import {
     type Offer,
 } from '@wardline/domain/rounds/attempts'
 import type { Attempt, Round } from '@wardline/domain/rounds/schemas'
-import { applyAttempt } from '@wardline/domain/rounds/transitions'
+import { opensAt, standingOf } from '@wardline/domain/rounds/standing'
+import { applyAttempt, gapEndsAt } from '@wardline/domain/rounds/transitions'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
+import { type Arrival, correctedTime } from '@wardline/domain/time/capture'
+import { MINUTE } from '@wardline/domain/time/units'
 import { addToTimelines, raiseAlert } from '../alerts/raising.ts'
 import { canProveVisit } from '../photos/operations.ts'
 import type { Context } from '../platform/context.ts'
@@ -17,13 +20,41 @@ import { raiseLateCheckpoint } from './overdue.ts'
 import { type Step, type StepCall, takeStep } from './steps.ts'
 import { roundAsWalked } from './walking.ts'
 
+const PHOTO_ALLOWANCE = MINUTE
+
+/**
+ * From the round's opening to the attempt. A photo is timed by its own upload, so where the phone's clock was changed
+ * on the way, the span widens by as much as the two readings of the attempt's time differ.
+ */
+function spanForPhoto(
+    { round, capture, now }: Step,
+    arrival: Arrival,
+): { from: Date; to: Date } {
+    const corrected = correctedTime(capture.at, arrival)
+    const slack =
+        PHOTO_ALLOWANCE +
+        Math.abs((capture.reckonedAt ?? corrected) - corrected)
+    return {
+        from: new Date(opensAt(round) - slack),
+        to: new Date((capture.unverified ? now : corrected) + slack),
+    }
+}
+
 /** A photo that cannot prove this visit counts as none. */
 async function withOwnPhoto(
-    { db, patroller, round }: Step,
+    step: Step,
     offer: Offer,
+    arrival: Arrival,
 ): Promise<Offer> {
     if (offer.kind !== 'verify' || offer.photoId === null) return offer
-    return (await canProveVisit(db, patroller, offer.photoId, round.id))
+    const { db, patroller, round } = step
+    return (await canProveVisit(
+        db,
+        patroller,
+        offer.photoId,
+        round.id,
+        spanForPhoto(step, arrival),
+    ))
         ? offer
         : { ...offer, photoId: null }
 }
@@ -75,10 +106,11 @@ async function judgeGap(
     after: Round,
 ): Promise<void> {
     const { db, round, now } = step
-    const dueAt = round.nextDueAt
-    if (dueAt === null || dueAt > now || after.nextDueAt === dueAt) return
+    const dueAt = gapEndsAt(round)
+    if (dueAt === null || dueAt > now || gapEndsAt(after) === dueAt) return
     if (attempt.at > dueAt) await raiseLateCheckpoint(db, step, now)
-    else
+    // A new standing is told to all of the round's alerts when the step is saved.
+    else if (standingOf(after) === standingOf(round))
         await addToTimelines(
             db,
             {
@@ -103,9 +135,9 @@ export function visitCheckpoint(
         const attempt = found(
             judgeOffer(
                 walked,
-                await withOwnPhoto(step, offer),
+                await withOwnPhoto(step, offer, call.arrival),
                 step.patroller,
-                call.arrival,
+                step.arrival,
             ),
         )
         const { tagUid, shortfalls, at } = attempt

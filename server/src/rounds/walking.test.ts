@@ -1,7 +1,7 @@
 import { PHONE_TIME_HEADER } from '@wardline/domain/api/endpoint'
 import { plansApi } from '@wardline/domain/plans/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
-import { HOUR, MINUTE } from '@wardline/domain/time/units'
+import { HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { callerOf } from '../../../dev/server/caller.ts'
 import { planDepot } from '../../../dev/server/depot.ts'
@@ -148,6 +148,74 @@ test('a phone whose clock is three hours slow is judged by corrected times', asy
         at: minute(15),
         position: { at: minute(15) },
         timeUnverified: true,
+    })
+})
+
+test.for([
+    { wrongBy: -10, from: 6 },
+    { wrongBy: 40, from: 50 },
+])(
+    'a walk counts though the clock, wrong by $wrongBy minutes, was put right before it synced',
+    async ({ wrongBy, from }, { stage, firm }) => {
+        const { guard } = firm
+        const { round } = await planDepot(firm, { startAt: minute(20) })
+        const captured = (after: number) => ({
+            capture: {
+                at: minute(from + after + wrongBy),
+                reckonedAt: minute(from + after),
+                unverified: false,
+            },
+        })
+        await stage.advance(100 * MINUTE)
+
+        await startRound(guard, round, captured(0))
+        await verifyVisit(guard, round, 3, captured(2))
+        await verifyVisit(guard, round, 1, captured(9))
+        await verifyVisit(guard, round, 2, captured(16))
+
+        expect(await submitRound(guard, round, captured(17))).toMatchObject({
+            status: 'completed',
+            startedAt: minute(from),
+            endedAt: minute(from + 17),
+            visits: [9, 16, 2].map((after) => ({
+                attempt: { at: minute(from + after), timeUnverified: true },
+            })),
+        })
+    },
+)
+
+test('setting the clock back into the window starts nothing', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    await stage.advance(80 * MINUTE)
+    const call = callerOf(stage.url, firm.guard.token, {
+        [PHONE_TIME_HEADER]: String(minute(10)),
+    })
+    const capture = { at: minute(10), reckonedAt: minute(10), unverified: true }
+
+    await expect(
+        startRound({ ...firm.guard, call }, round, { capture }),
+    ).rejects.toMatchObject({ code: 'roundWindowOver' })
+})
+
+test('a phone four seconds slow can start and verify a second after the round opens', async ({
+    stage,
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm, { startAt: minute(15) })
+    await stage.advance(SECOND)
+    const reading = minute(0) - 3 * SECOND
+
+    await startRound(guard, round, guard.stamp(reading))
+
+    expect(
+        await verifyVisit(guard, round, 1, guard.stamp(reading)),
+    ).toMatchObject({
+        startedAt: minute(0),
+        progress: ['verified', 'pending', 'pending'],
     })
 })
 

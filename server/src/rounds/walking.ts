@@ -1,6 +1,6 @@
 import type { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { opensAt } from '@wardline/domain/rounds/standing'
+import { isBeforeOpening, opensAt } from '@wardline/domain/rounds/standing'
 import {
     applyAttempt,
     applyStart,
@@ -12,9 +12,11 @@ import { MINUTE } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
 import { Refusal } from '../platform/refusal.ts'
 import type { Call } from '../platform/serve.ts'
+import { issuedCopy } from './copies.ts'
 import { selectStart, wasIssued } from './evidenceQueries.ts'
+import { raiseEnding } from './overdue.ts'
 import { selectUnfinished } from './queries.ts'
-import { selectAttempts, selectItinerary } from './readQueries.ts'
+import { selectAttempts } from './readQueries.ts'
 import { recordStep, type Step, takeStep } from './steps.ts'
 
 /** A Start captured this long before that of the round in progress belongs to an earlier round, still syncing. */
@@ -24,32 +26,20 @@ const EARLIER_ROUND = MINUTE
 async function replay(
     { db, round, patroller }: Step,
     itineraryId: string,
-    startedAt: number,
+    tappedAt: number,
 ): Promise<Round> {
-    const { name, windowMin, maxGapMin, checkpoints } = await selectItinerary(
-        db,
-        itineraryId,
-    )
     const issued: Round = {
-        ...round,
-        itineraryId,
-        name,
-        maxGapMin,
-        windowEnd: round.scheduledStart + windowMin * MINUTE,
+        ...(await issuedCopy(db, round, itineraryId)),
         status: 'scheduled',
         patroller: null,
         startedAt: null,
         endedAt: null,
-        visits: checkpoints.map((checkpoint, index) => ({
-            seq: index + 1,
-            checkpoint,
-            status: 'pending',
-            attempt: null,
-        })),
     }
+    if (isBeforeOpening(round, tappedAt)) return issued
+    const startedAt = Math.max(tappedAt, opensAt(round))
     const attempts = await selectAttempts(db, round.id)
     return attempts
-        .filter(({ at }) => at >= startedAt)
+        .filter(({ at }) => at >= tappedAt)
         .reduce(applyAttempt, applyStart(issued, patroller, startedAt))
 }
 
@@ -96,7 +86,7 @@ export function startRound(
 ): Promise<Round> {
     const { itineraryId } = call.body
     return takeStep(context, call, async (step) => {
-        const { round, timing, now } = step
+        const { db, row, round, timing, now } = step
         await requireIssued(step, itineraryId)
         if (!(await recordStep(step, 'start', itineraryId))) return round
 
@@ -113,6 +103,9 @@ export function startRound(
             )
         if (round.patroller) return round
         if (walked.status === 'in_progress') await requireNoOtherRound(step)
+        // No window end was fired for a round that was withdrawn, or whose window is now longer than the phone's.
+        if (round.status === 'scheduled')
+            await raiseEnding(db, { row, round: walked }, now)
         return walked
     })
 }

@@ -1,5 +1,6 @@
 import { raiseAlert, resolveLostContact } from '../alerts/raising.ts'
 import type { Member } from '../auth/admit.ts'
+import { type Failed, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../platform/database.ts'
 import type { RoundRow } from '../rounds/tables.ts'
@@ -9,8 +10,6 @@ import {
     markLost,
     upsertContact,
 } from './queries.ts'
-
-const ALERTS_AT_ONCE = 20
 
 /** A word from the phone that is walking this round, which the caller has locked. */
 export async function noteContact(
@@ -49,10 +48,12 @@ export function stopWatching(db: Db, roundId: string): Promise<void> {
 export function reportSilentPhones(
     { db }: Context,
     now: number,
+    failed: Failed,
 ): Promise<number> {
-    return db.transaction().execute(async (trx) => {
-        const silent = await claimSilent(trx, new Date(now), ALERTS_AT_ONCE)
-        for (const phone of silent) {
+    return fireNext(
+        db,
+        (trx) => claimSilent(trx, new Date(now), failed),
+        async (trx, phone) => {
             const lastContactAt = phone.last_contact_at.getTime()
             await markLost(trx, [phone.round_id], true)
             await raiseAlert(
@@ -68,7 +69,6 @@ export function reportSilentPhones(
                 },
                 now,
             )
-        }
-        return silent.length
-    })
+        },
+    )
 }

@@ -3,11 +3,13 @@ import { OLDEST_FIX } from '@wardline/domain/rounds/evidence'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import { distanceWalked, pathOf } from '@wardline/domain/tracking/walk'
 import type { Member } from '../auth/admit.ts'
+import type { Failed } from '../deadlines/rows.ts'
 import type { Db } from '../platform/database.ts'
-import { reachableRound } from '../rounds/access.ts'
+import { isOnRound, reachableRound } from '../rounds/access.ts'
 import type { RoundRow } from '../rounds/tables.ts'
 import {
     claimUnmeasured,
+    lockLivePosition,
     selectFixes,
     selectLivePosition,
     selectLivePositions,
@@ -34,7 +36,8 @@ export async function walkedPath(
     member: Member,
     roundId: string,
 ): Promise<Position[]> {
-    return pathOf(await fixesOf(db, await reachableRound(db, member, roundId)))
+    const round = await reachableRound(db, member, roundId)
+    return isOnRound(member, round) ? pathOf(await fixesOf(db, round)) : []
 }
 
 export async function measureWalk(db: Db, walk: Walk): Promise<number> {
@@ -52,7 +55,15 @@ export function lastPosition(
     return selectLivePosition(db, roundId)
 }
 
+/** Keeps track batches and the watch for lost contact off the round's marker until the transaction ends. */
+export function holdMarker(db: Db, roundId: string): Promise<void> {
+    return lockLivePosition(db, roundId)
+}
+
 /** A round that has received points since it ended. The caller measures it in the same transaction. */
-export function takeRoundToMeasure(db: Db): Promise<string | undefined> {
-    return claimUnmeasured(db)
+export function takeRoundToMeasure(
+    db: Db,
+    failed: Failed,
+): Promise<{ id: string } | undefined> {
+    return claimUnmeasured(db, failed)
 }

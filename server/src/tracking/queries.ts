@@ -1,6 +1,7 @@
 import type { Fix, Position } from '@wardline/domain/geo/position'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import { type Insertable, type Selectable, sql } from 'kysely'
+import { type Failed, notAmong } from '../deadlines/rows.ts'
 import type { Db } from '../platform/database.ts'
 import { instantOf } from '../rounds/fragments.ts'
 import type { PatrolTables } from '../rounds/tables.ts'
@@ -52,6 +53,15 @@ export async function selectLivePosition(
     return row?.position ?? null
 }
 
+export async function lockLivePosition(db: Db, roundId: string): Promise<void> {
+    await db
+        .selectFrom('live_positions')
+        .select('round_id')
+        .where('round_id', '=', roundId)
+        .forNoKeyUpdate()
+        .execute()
+}
+
 export async function upsertContact(
     db: Db,
     contact: Insertable<LiveTable>,
@@ -101,32 +111,38 @@ export async function markLost(
 export function claimSilent(
     db: Db,
     now: Date,
-    limit: number,
-): Promise<(Selectable<LiveTable> & { lostAt: Date })[]> {
+    failed: Failed,
+): Promise<(Selectable<LiveTable> & { id: string; lostAt: Date }) | undefined> {
     const lostAt = sql<Date>`last_contact_at + lost_contact_min * interval '1 minute'`
     return db
         .selectFrom('live_positions')
         .innerJoin('organisations', 'organisations.id', 'org_id')
         .selectAll('live_positions')
-        .select(lostAt.as('lostAt'))
+        .select(['round_id as id', lostAt.as('lostAt')])
         .where('lost', '=', false)
         .where(lostAt, '<=', now)
-        .limit(limit)
+        .where(notAmong(failed, 'round_id'))
+        .limit(1)
         .forNoKeyUpdate('live_positions')
         .skipLocked()
-        .execute()
+        .executeTakeFirst()
 }
 
 /** Marks the late batches of one round as measured, and names that round. */
-export async function claimUnmeasured(db: Db): Promise<string | undefined> {
-    const { rows } = await sql<{ round_id: string }>`
+export async function claimUnmeasured(
+    db: Db,
+    failed: Failed,
+): Promise<{ id: string } | undefined> {
+    const { rows } = await sql<{ id: string }>`
         update track_batches set unmeasured = false
         where (user_id, id) in (
             select user_id, id from track_batches
             where unmeasured
-                and round_id = (select round_id from track_batches where unmeasured limit 1 for update skip locked)
+                and round_id = (
+                    select round_id from track_batches where unmeasured and ${notAmong(failed, 'round_id')}
+                    limit 1 for update skip locked)
             for update skip locked)
-        returning round_id
+        returning round_id as id
     `.execute(db)
-    return rows[0]?.round_id
+    return rows[0]
 }

@@ -37,19 +37,19 @@ function sentStep(alert: Alert, { t, formats }: Wording): SosStep {
 }
 
 function deskStep(alert: Alert, { t }: Wording): SosStep {
+    if (alert.noDesk)
+        return {
+            icon: 'monitor-off',
+            tone: 'bad',
+            title: t('emergency.steps.noDesk'),
+            detail: t('emergency.steps.noDeskHint'),
+        }
     const count = alert.shownOnDesks
     if (count > 0)
         return { ...DONE, title: t('emergency.steps.shown', { count }) }
-    if (alert.status !== 'open')
-        return { ...DONE, title: t('emergency.steps.seen') }
-    if (!alert.noDesk)
-        return { ...UNDER_WAY, title: t('emergency.steps.notShown') }
-    return {
-        icon: 'monitor-off',
-        tone: 'bad',
-        title: t('emergency.steps.noDesk'),
-        detail: t('emergency.steps.noDeskHint'),
-    }
+    return alert.status === 'open'
+        ? { ...UNDER_WAY, title: t('emergency.steps.notShown') }
+        : { ...DONE, title: t('emergency.steps.seen') }
 }
 
 function answerSteps(alert: Alert, { t, formats, now }: Wording): SosStep[] {

@@ -4,6 +4,8 @@ export const alerts = {
     noDesk: '{{name}} pressed SOS, and no operations desk is connected.',
     unanswered:
         '{{name}} pressed SOS, and nobody at the operations desk has acknowledged it.',
+    unattended:
+        '{{name}} pressed SOS. {{operator}} acknowledged it, but it is unresolved and no operations desk is connected.',
     open: 'Open the emergency and acknowledge it:',
     pressed: 'Pressed: {{time}}',
     received: 'Received: {{time}}',

@@ -6,6 +6,8 @@ export const alerts: Translated<typeof english> = {
     subjectAtSite: 'EMERGENCIA: {{name}} necesita ayuda en {{site}}',
     noDesk: '{{name}} ha pulsado SOS y no hay ninguna central conectada.',
     unanswered: '{{name}} ha pulsado SOS y nadie lo ha atendido en la central.',
+    unattended:
+        '{{name}} ha pulsado SOS. {{operator}} lo atendió, pero sigue sin resolver y no hay ninguna central conectada.',
     open: 'Abre la emergencia y atiéndela:',
     pressed: 'Pulsado: {{time}}',
     received: 'Recibido: {{time}}',

@@ -35,7 +35,7 @@ export const deskCases = [
     })),
     route(messagesApi.send, MEMBERS, (patch) => ({
         ...ofThread(patch),
-        body: { ...patch.stamp(), body: 'See this.', photoId: patch.ids.photo },
+        body: { ...patch.stamp(), body: 'Gate is open.', photoId: null },
     })),
     route(messagesApi.edit, MEMBERS, (patch) => ({
         ...ofMessage(patch),

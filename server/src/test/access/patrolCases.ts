@@ -18,12 +18,12 @@ const atDock = ({ ids, stamp }: Patch) => ({
     checkpointId: ids.dock,
     fix: null,
 })
-const damage = ({ ids, stamp }: Patch) => ({
+const damage = ({ stamp }: Patch) => ({
     ...stamp(),
     category: 'damage' as const,
     severity: 'low' as const,
     description: 'A lamp is broken.',
-    photoIds: [ids.photo],
+    photoIds: [],
 })
 
 export const patrolCases = [

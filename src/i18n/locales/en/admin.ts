@@ -144,7 +144,7 @@ export const admin = {
         whichSite: 'Which site is it for?',
         siteFirst: 'A plan needs a site with checkpoints. Add the site first.',
         editScope:
-            'Changes reach rounds that nobody has started. Started and past rounds stay as they are.',
+            'Changes reach rounds that nobody has started. One that is already due keeps its time unless the new time is open now.',
         route: 'Route',
         routeHint:
             'Drag the handles or use the arrows. About {{distance}} in straight lines.',
@@ -198,7 +198,7 @@ export const admin = {
         finished: 'No more starts',
         delete: 'Delete plan',
         deleteHint:
-            'Rounds that nobody has started are withdrawn. Past rounds and those under way are kept.',
+            'Future rounds are withdrawn. Past rounds and those already due or under way are kept.',
         deleted: 'Plan deleted',
     },
 } as const

@@ -150,7 +150,7 @@ export const admin: Translated<typeof english> = {
         siteFirst:
             'Un plan necesita un recinto con puntos de control. Añade primero el recinto.',
         editScope:
-            'Los cambios llegan a las rondas que nadie ha empezado. Las empezadas y las pasadas no cambian.',
+            'Los cambios llegan a las rondas que nadie ha empezado. La que ya toca mantiene su hora, salvo que la nueva ya se pueda empezar.',
         route: 'Recorrido',
         routeHint:
             'Arrastra los tiradores o usa las flechas. Unos {{distance}} en línea recta.',
@@ -207,7 +207,7 @@ export const admin: Translated<typeof english> = {
         finished: 'Sin más inicios',
         delete: 'Eliminar plan',
         deleteHint:
-            'Se retiran las rondas que nadie ha empezado. Las pasadas y las que están en curso se conservan.',
+            'Se retiran las rondas futuras. Se conservan las pasadas, las que ya tocan y las que están en curso.',
         deleted: 'Plan eliminado',
     },
 }

@@ -14,11 +14,11 @@ type AnyCall = (endpoint: Endpoint, parts: CallParts) => Promise<unknown>
 /** Sends one item. Every step of a round is answered with the round. */
 export async function post(
     { api }: Pick<Core, 'api'>,
-    { kind, params, payload, clientId, capture }: OutboxItem,
+    { kind, params, payload, clientId, capture, at }: OutboxItem,
 ): Promise<Round | null> {
     const reply = await (api.call as AnyCall)(ENDPOINTS[kind], {
         params,
-        body: { ...payload, clientId, capture },
+        body: { ...payload, clientId, capture: { ...capture, reckonedAt: at } },
     })
     return kind === 'track' || 'threadId' in params ? null : (reply as Round)
 }

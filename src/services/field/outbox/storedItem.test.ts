@@ -31,10 +31,14 @@ test('all that was stored in format 1 opens whole and is sent as it was captured
         phone.server.records.filter(({ body }) => body.clientId),
     ).toMatchObject([
         ...sos.unsent.map(({ kind, at, pressId, ...body }) => ({ body })),
-        ...items.map(({ kind, params, payload, clientId, capture }) => ({
+        ...items.map(({ kind, params, payload, clientId, capture, at }) => ({
             endpoint: { path: ENDPOINTS[kind].path },
             params,
-            body: { ...payload, clientId, capture },
+            body: {
+                ...payload,
+                clientId,
+                capture: { ...capture, reckonedAt: at },
+            },
         })),
     ])
     expect(phone.stored(photosApi.upload)).toMatchObject([

@@ -21,6 +21,12 @@ test.each([
     ['unanswered for 30 s', sent(), after(30), 'unanswered'],
     ['acknowledged', acknowledged, after(90), null],
     ['acknowledged, then offline', acknowledged, { online: false }, 'offline'],
+    [
+        'acknowledged, then left with no desk',
+        sent({ status: 'acknowledged', noDesk: true }),
+        {},
+        'noDesk',
+    ],
     ['resolved', sent({ status: 'resolved' }), { online: false }, null],
 ])('the reason to dial for an SOS %s', (_name, state, around, reason) => {
     expect(

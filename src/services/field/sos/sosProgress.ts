@@ -33,8 +33,8 @@ export function reasonToDial(
     if (!online) return 'offline'
     if (press && state.trouble)
         return state.trouble.answered ? 'failing' : 'offline'
-    if (stageOf(state) === 'acknowledged') return null
     if (!press && state.alert?.noDesk) return 'noDesk'
+    if (stageOf(state) === 'acknowledged') return null
     const since = press?.at ?? state.alert?.waitingSince ?? now
     return now - since >= PATIENCE ? 'unanswered' : null
 }

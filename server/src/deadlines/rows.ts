@@ -1,0 +1,38 @@
+import { type RawBuilder, sql } from 'kysely'
+import type { Db } from '../platform/database.ts'
+
+/** The ids of the rows that have failed in this sweep. */
+export type Failed = readonly string[]
+
+export class RowFailure extends Error {
+    readonly rowId: string
+
+    constructor(rowId: string, cause: unknown) {
+        super(`Row ${rowId} failed`, { cause })
+        this.rowId = rowId
+    }
+}
+
+export function notAmong(failed: Failed, column: string): RawBuilder<boolean> {
+    return sql`${sql.ref(column)} <> all(${failed}::uuid[])`
+}
+
+/** Claims and fires one due row in a transaction of its own, so that it fails alone. Says how many it fired. */
+export async function fireNext<Row extends { readonly id: string }>(
+    pool: Db,
+    claim: (db: Db) => Promise<Row | undefined>,
+    fire: (db: Db, row: Row) => Promise<unknown>,
+): Promise<number> {
+    let row: Row | undefined
+    return pool
+        .transaction()
+        .execute(async (db) => {
+            row = await claim(db)
+            if (!row) return 0
+            await fire(db, row)
+            return 1
+        })
+        .catch((error: unknown) => {
+            throw row ? new RowFailure(row.id, error) : error
+        })
+}

@@ -1,0 +1,81 @@
+import { DAY, MINUTE } from '@wardline/domain/time/units'
+import { sql } from 'kysely'
+import { expect } from 'vitest'
+import { planDepot } from '../../../dev/server/depot.ts'
+import { type Firm, foundFirm } from '../../../dev/server/firm.ts'
+import { startRound } from '../../../dev/server/walking.ts'
+import { entriesOf, inboxOf, press } from '../test/emergencies.ts'
+import { test } from '../test/scenario.ts'
+
+test('a row that fails is logged, holds up no other, and fires once it can', async ({
+    stage,
+    firm,
+}) => {
+    const rival = await foundFirm(stage, 'Rival Guarding')
+    for (const customer of [firm, rival]) {
+        const { round } = await planDepot(customer, {
+            stops: { Gate: ['geo'] },
+            plan: {
+                recurrence: { type: 'daily', weekdays: [4], times: ['01:00'] },
+            },
+        })
+        await startRound(customer.guard, round)
+        await press(customer.guard)
+        stage.clock.set(stage.clock.now() + MINUTE)
+    }
+    const firedFor = async (customer: Firm) => {
+        const alerts = await inboxOf(customer)
+        const rounds = await stage.db
+            .selectFrom('rounds')
+            .select('id')
+            .where('org_id', '=', customer.organisation.id)
+            .execute()
+        return {
+            alerts: alerts.map(({ facts }) => facts.type).sort(),
+            emergency: [
+                ...new Set(await entriesOf(customer, alerts.at(-1)!)),
+            ].slice(2),
+            rounds: rounds.length,
+        }
+    }
+    const tables = [sql.table('alerts'), sql.table('rounds')]
+    for (const table of tables)
+        await sql`alter table ${table} add constraint fault check (org_id <> ${sql.lit(firm.organisation.id)}) not valid`.execute(
+            stage.db,
+        )
+
+    await stage.advance(15 * MINUTE)
+    await stage.advance(DAY)
+
+    const everything = { emergency: ['renotified', 'mailed'], rounds: 2 }
+    expect(await firedFor(rival)).toEqual({
+        ...everything,
+        alerts: [
+            'emergency',
+            'incomplete_round',
+            'late_checkpoint',
+            'lost_contact',
+        ],
+    })
+    expect(
+        new Set(
+            stage.loggedErrors
+                .splice(0)
+                .map((entry) => JSON.parse(entry).deadline),
+        ),
+    ).toEqual(
+        new Set([
+            'round generation',
+            'late checkpoint',
+            'window end',
+            'lost contact',
+            'emergency re-notification',
+            'emergency mail',
+        ]),
+    )
+
+    for (const table of tables)
+        await sql`alter table ${table} drop constraint fault`.execute(stage.db)
+    await stage.advance(0)
+    expect(await firedFor(firm)).toMatchObject(everything)
+})
