@@ -68,12 +68,17 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
     const name = `wardline_scratch_${randomBytes(6).toString('hex')}`
     return {
         url: await ensureDatabase(name),
-        drop: async () => {
-            await administer((client) =>
-                client.query(
-                    `drop database ${pg.escapeIdentifier(name)} with (force)`,
-                ),
-            )
-        },
+        // "with (force)" is refused to an ordinary role while autovacuum is at work there.
+        drop: () =>
+            administer(async (client) => {
+                await client.query(
+                    `alter database ${name} allow_connections false`,
+                )
+                await client.query(
+                    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+                    [name],
+                )
+                await client.query(`drop database ${name}`)
+            }),
     }
 }

@@ -52,7 +52,7 @@ async function allRows<Table extends ReportTable>(
     filter: ReportFilter,
 ): Promise<ReportRows[Table][]> {
     const rows: ReportRows[Table][] = []
-    const endpoint = reportsApi[table]
+    const endpoint: (typeof reportsApi)[ReportTable] = reportsApi[table]
     let cursor: string | undefined
     do {
         const page = (await api.call(endpoint, {

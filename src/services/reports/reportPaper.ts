@@ -55,9 +55,10 @@ function tableOnPaper<Table extends ReportTable>(
     voice: Voice,
     under?: (row: ReportRows[Table]) => Html | false,
 ): Html {
+    const name: ReportTable = table
     const rows: ReportRows[Table][] = report.rows[table]
     const title = html`<h2>
-        ${voice.t(`reports.tables.${table}`)} (${rows.length})
+        ${voice.t(`reports.tables.${name}`)} (${rows.length})
     </h2>`
     if (rows.length === 0)
         return html`${title}
