@@ -1,3 +1,4 @@
+import { globSync } from 'node:fs'
 import { AxeBuilder } from '@axe-core/playwright'
 import { expect, type Page } from '@playwright/test'
 import { inEachGuise, tourNamed, tourNames } from './support/looks.ts'
@@ -10,6 +11,36 @@ const GUISES = {
     'at 320 px, light': { viewport: SMALLEST, colorScheme: 'light' },
     'on a monitor, dark': { viewport: MONITOR, colorScheme: 'dark' },
 } as const
+
+// The first pattern that matches a route names the tour that must show it.
+const CHARGES = {
+    messages: /messages|thread/,
+    accounts: /sign-in|customers-only|settings|people|person|organisation/,
+    emergency: /sos|emergency|sync/,
+    patrol: /^\/patrol/,
+    planning: /welcome|sites|plans/,
+    reports: /report|record/,
+    desk: /./,
+}
+
+const ROUTES = globSync('**/[^_+]*.tsx', {
+    cwd: new URL('../src/app', import.meta.url),
+})
+    .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx/g, ''))
+    .filter(Boolean)
+
+function routesMissedBy(part: string, addresses: string[]) {
+    return ROUTES.filter(
+        (route) =>
+            Object.keys(CHARGES).find((tour) => CHARGES[tour].test(route)) ===
+            part,
+    ).filter((route) => {
+        const pattern = new RegExp(
+            `^${route.replace(/\[\w+Id\]/g, '[0-9a-f-]{36}').replace('[table]', '\\w+')}$`,
+        )
+        return !addresses.some((address) => pattern.test(address))
+    })
+}
 
 async function seriousFindings(page: Page) {
     const { violations } = await new AxeBuilder({ page })
@@ -51,10 +82,12 @@ for (const part of tourNames) {
         async ({ stage, firm, open, passTime }) => {
             test.setTimeout(600_000)
             const faults: string[] = []
+            const addresses: string[] = []
             const tour = await tourNamed(part)
 
             await tour({ stage, firm, open, passTime }, (page, name) =>
                 inEachGuise(page, GUISES, async (guise) => {
+                    addresses.push(new URL(page.url()).pathname)
                     const found = [
                         ...(await seriousFindings(page)),
                         ...(await sidewaysScrollers(page)),
@@ -66,6 +99,7 @@ for (const part of tourNames) {
             )
 
             expect(faults).toEqual([])
+            expect(routesMissedBy(part, addresses)).toEqual([])
         },
     )
 }

@@ -15,6 +15,7 @@ import {
     DestinationsContext,
     useSignpost,
 } from './destinations'
+import { useOverlay } from './overlays'
 
 interface SideMenuProps {
     readonly onLeave: () => void
@@ -44,8 +45,10 @@ export function SideMenu({ onLeave }: SideMenuProps): ReactNode {
     const { more, last } = use(DestinationsContext)
     const { top } = useSafeAreaInsets()
     const role = t(`common.roles.${user.role}`)
+    const isOpen = useDrawerStatus() === 'open'
+    useOverlay(isOpen)
     // A browser keeps a closed drawer beside the page, where the Tab key would still reach it.
-    if (useDrawerStatus() === 'closed' && Platform.OS === 'web') return null
+    if (!isOpen && Platform.OS === 'web') return null
 
     return (
         <ScrollView

@@ -5,11 +5,11 @@ import { create } from 'zustand'
 const useCount = create(() => 0)
 
 /** Whether a dialog is to be drawn. It steps aside while another page, such as SOS, is open on top of its own. */
-export function useOverlay(): boolean {
+export function useOverlay(isOpen = true): boolean {
     const isFocused = useIsFocused()
     // A page further back asks about its draft from there.
     const [openedInFront] = useState(isFocused)
-    const isShown = isFocused || !openedInFront
+    const isShown = isOpen && (isFocused || !openedInFront)
 
     useEffect(() => {
         if (!isShown) return
