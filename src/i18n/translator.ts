@@ -15,7 +15,7 @@ declare module 'i18next' {
     }
 }
 
-export function deviceLanguage(): Language {
+export function languageOfDevice(): Language {
     return languageAmong(getLocales().map(({ languageTag }) => languageTag))
 }
 
@@ -24,7 +24,7 @@ export const translator = createInstance()
 
 void translator.use(initReactI18next).init({
     resources: { en: { translation: english }, es: { translation: spanish } },
-    lng: deviceLanguage(),
+    lng: languageOfDevice(),
     fallbackLng: 'en',
     initAsync: false,
     // React escapes what it shows.

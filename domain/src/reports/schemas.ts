@@ -18,7 +18,6 @@ export const roundResult = z.enum(['completed', 'incomplete', 'missed'])
 export type RoundResult = z.infer<typeof roundResult>
 
 export const visitResult = visitStatus.exclude(['pending'])
-export type VisitResult = z.infer<typeof visitResult>
 
 const roundTally = z.record(roundResult, z.int())
 const visitTally = z.record(visitResult, z.int())

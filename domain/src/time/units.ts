@@ -1,7 +1,9 @@
-export const SECOND = 1000
-export const MINUTE = 60 * SECOND
-export const HOUR = 60 * MINUTE
-export const DAY = 24 * HOUR
+export {
+    millisecondsInDay as DAY,
+    millisecondsInHour as HOUR,
+    millisecondsInMinute as MINUTE,
+    millisecondsInSecond as SECOND,
+} from 'date-fns/constants'
 
 /** The time in milliseconds since 1970, handed in wherever it is needed. */
 export interface Clock {
