@@ -1,5 +1,5 @@
 import { once } from 'node:events'
-import { buildServer } from '@wardline/server/buildServer'
+import { buildServer, LISTEN_BACKLOG } from '@wardline/server/buildServer'
 import { connectDatabase } from '@wardline/server/platform/database'
 import { smtpMailer } from '@wardline/server/platform/mailer'
 import { movableClock } from './movableClock.ts'
@@ -37,5 +37,11 @@ process.on('message', (request: Request) => {
     else void advanceTo(request)
 })
 process.once('SIGTERM', () => void stop())
-process.send?.(await app.listen({ port: options.port ?? 0, host: LOOPBACK }))
+process.send?.(
+    await app.listen({
+        port: options.port ?? 0,
+        host: LOOPBACK,
+        backlog: LISTEN_BACKLOG,
+    }),
+)
 if (options.ticking) sweeper.start()

@@ -29,6 +29,9 @@ const MAX_JSON_BYTES = 64 * 1024
 const TIME_TO_SEND_A_REQUEST = 8 * MINUTE
 const COMPRESS_FROM_BYTES = 4096
 
+/** A connection that finds this queue full is tried again only after a second. Node's own is 511 long. */
+export const LISTEN_BACKLOG = 4096
+
 export interface ServerParts {
     readonly database: Database
     readonly clock: Clock

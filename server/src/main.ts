@@ -1,5 +1,5 @@
 import { SECOND } from '@wardline/domain/time/units'
-import { buildServer } from './buildServer.ts'
+import { buildServer, LISTEN_BACKLOG } from './buildServer.ts'
 import { migrate } from './migrations/migrate.ts'
 import { ConfigProblem, readConfig } from './platform/config.ts'
 import { connectDatabase } from './platform/database.ts'
@@ -49,7 +49,7 @@ async function run(): Promise<void> {
     })
     await app.ready()
     await app
-        .listen({ host, port })
+        .listen({ host, port, backlog: LISTEN_BACKLOG })
         .catch(because('The port cannot be opened: check HOST and PORT'))
     sweeper.start()
 

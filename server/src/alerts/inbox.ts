@@ -14,7 +14,7 @@ import {
     inboxQuery,
     selectAlert,
     selectCounts,
-    selectLatestEmergency,
+    selectLatestEmergencies,
     selectUnresolved,
 } from './inboxQueries.ts'
 import { selectTrail } from './sosQueries.ts'
@@ -28,13 +28,25 @@ const TRAIL_LENGTH = 120
 export async function currentAlerts(db: Db, member: Member): Promise<Alert[]> {
     const rows =
         member.role === 'patroller'
-            ? await selectLatestEmergency(db, member.id)
+            ? await selectLatestEmergencies(db, [member.id])
             : await selectUnresolved(
                   db,
                   member.orgId,
                   ROUTINE_ALERTS_IN_SNAPSHOT,
               )
     return rows.map(alertOf)
+}
+
+/** `currentAlerts` for each of these patrollers, in one query. */
+export async function currentAlertsOfEach(
+    db: Db,
+    patrollerIds: readonly string[],
+): Promise<Alert[][]> {
+    const rows = await selectLatestEmergencies(db, [...new Set(patrollerIds)])
+    const byPatroller = Map.groupBy(rows, (row) => row.patroller_id)
+    return patrollerIds.map((patrollerId) =>
+        (byPatroller.get(patrollerId) ?? []).map(alertOf),
+    )
 }
 
 async function alertAtCursor(

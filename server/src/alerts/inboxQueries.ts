@@ -33,16 +33,19 @@ export function selectUnresolved(
         .execute()
 }
 
-export function selectLatestEmergency(
+export async function selectLatestEmergencies(
     db: Db,
-    patrollerId: string,
+    patrollerIds: readonly string[],
 ): Promise<AlertRow[]> {
-    return allAlerts(db)
+    const latest = allAlerts(db)
         .where(isEmergency)
-        .where('patroller_id', '=', patrollerId)
+        .where('patroller_id', '=', sql.ref<string>('patroller.id'))
         .orderBy('seq', 'desc')
         .limit(1)
-        .execute()
+    const { rows } = await sql<AlertRow>`
+        select latest.* from unnest(${patrollerIds}::uuid[]) as patroller (id), lateral ${latest} latest
+    `.execute(db)
+    return rows
 }
 
 export function inboxQuery(

@@ -1,7 +1,9 @@
 import { hash, randomBytes } from 'node:crypto'
 import { DAY } from '@wardline/domain/time/units'
 import { announceRevocation, type Revocation } from '../live/announce.ts'
+import type { Context } from '../platform/context.ts'
 import type { Db } from '../platform/database.ts'
+import { inGroups } from '../platform/groups.ts'
 import { noteSignIn } from '../users/operations.ts'
 import type { Bearer } from './admit.ts'
 import {
@@ -16,6 +18,7 @@ export { liveToken } from './tokenQueries.ts'
 
 const TOKEN_LIFE = 30 * DAY
 const RENEW_EVERY = DAY
+const TOKENS_A_GROUP = 200
 
 export function hashOfToken(token: string): Buffer {
     return hash('sha256', token, 'buffer')
@@ -69,6 +72,17 @@ export async function bearerOf(
 ): Promise<Bearer | null> {
     const [bearer = null] = await bearersOf(db, [token], now)
     return bearer
+}
+
+/** `bearerOf` for callers that come by the thousand: those of about 10 ms share one query. */
+export function bearersInGroups({
+    db,
+    clock,
+}: Context): (token: string) => Promise<Bearer | null> {
+    return inGroups({
+        work: (tokens: string[]) => bearersOf(db, tokens, clock.now()),
+        capacity: TOKENS_A_GROUP,
+    })
 }
 
 /** Ends sign-ins: their tokens stop working and their sockets close as the transaction commits. */

@@ -19,10 +19,15 @@ export type Revocation =
     | { readonly userId: string }
     | { readonly tokenHash: string }
 
+export interface FrameNotice {
+    readonly audience: Audience
+    readonly frame: ServerFrame
+}
+
 /** An alert's notice comes from a trigger on its table. */
 export type Notice =
     | { readonly alert: StoredAlert }
-    | { readonly audience: Audience; readonly frame: ServerFrame }
+    | FrameNotice
     | { readonly revoked: Revocation }
 
 async function notify(db: Db, notice: Notice): Promise<void> {
@@ -36,6 +41,16 @@ export function announce(
     frame: ServerFrame,
 ): Promise<void> {
     return notify(db, { audience, frame })
+}
+
+/** Many frames in one statement. */
+export async function announceAll(
+    db: Db,
+    notices: readonly FrameNotice[],
+): Promise<void> {
+    await sql`select count(announce(notice)::text) from json_array_elements_text(${JSON.stringify(notices)}::json) as notice`.execute(
+        db,
+    )
 }
 
 export function announceRevocation(db: Db, revoked: Revocation): Promise<void> {

@@ -1,8 +1,11 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { ServerFrame } from '@wardline/domain/live/frames'
-import { currentAlerts } from '../alerts/inbox.ts'
+import { currentAlerts, currentAlertsOfEach } from '../alerts/inbox.ts'
 import { alertOf, type StoredAlert } from '../alerts/wire.ts'
-import { bearerOf, hashOfToken } from '../auth/tokens.ts'
+import type { Bearer } from '../auth/admit.ts'
+import { bearersInGroups, hashOfToken } from '../auth/tokens.ts'
 import type { Context } from '../platform/context.ts'
+import { inGroups } from '../platform/groups.ts'
 import { Refusal } from '../platform/refusal.ts'
 import type { Audience, Notice } from './announce.ts'
 import { encode, type Line } from './line.ts'
@@ -12,13 +15,16 @@ import { isDesk, Roster, type Subscriber } from './roster.ts'
 import type { LinkTimings } from './timings.ts'
 
 export const MOST_SOCKETS_A_USER = 20
-const PATROLLERS_CAUGHT_UP_AT_ONCE = 4
+const PATROLLERS_CAUGHT_UP_AT_ONCE = 100
 
 /** Passes what this process hears from PostgreSQL to its sockets, and makes up for what it did not hear. */
 export class Hub implements Hearer {
     readonly recordPresence: () => Promise<void>
     readonly #context: Context
     readonly #timings: LinkTimings
+    // When a process dies, all its phones say hello at once. With a query each, the desks would wait behind them.
+    readonly #bearerOf: (token: string) => Promise<Bearer | null>
+    readonly #alertsOfPatroller: (id: string) => Promise<Alert[]>
     readonly #roster = new Roster()
     readonly #subscribers = new Map<Line, Subscriber>()
     #listening = false
@@ -27,6 +33,11 @@ export class Hub implements Hearer {
     constructor(context: Context, timings: LinkTimings) {
         this.#context = context
         this.#timings = timings
+        this.#bearerOf = bearersInGroups(context)
+        this.#alertsOfPatroller = inGroups({
+            work: (ids: string[]) => currentAlertsOfEach(context.db, ids),
+            capacity: PATROLLERS_CAUGHT_UP_AT_ONCE,
+        })
         this.recordPresence = presenceRecorder(context, () =>
             this.#roster.orgsWithDesks(),
         )
@@ -38,8 +49,7 @@ export class Hub implements Hearer {
 
     /** Answers a hello with a snapshot, or closes the line. */
     async subscribe(line: Line, token: string): Promise<void> {
-        const { db, clock } = this.#context
-        const member = (await bearerOf(db, token, clock.now()))?.member
+        const member = (await this.#bearerOf(token))?.member
         if (!member) throw new Refusal(401, 'signInNeeded')
         if (this.#roster.ofUser(member.id).length >= MOST_SOCKETS_A_USER)
             throw new Refusal(429, 'tooManySockets', {
@@ -80,7 +90,7 @@ export class Hub implements Hearer {
         clearTimeout(this.#grace)
         const everyone = this.#roster.everyone()
         for (const desk of everyone.filter(isDesk)) void this.#catchUp(desk)
-        // Thousands of patrollers share one queue, so that they do not take the whole pool.
+        // Thousands of patrollers share one queue, so that they do not hold up the event loop.
         const patrollers = everyone.filter((one) => !isDesk(one)).values()
         for (let lane = 0; lane < PATROLLERS_CAUGHT_UP_AT_ONCE; lane++)
             void this.#catchUpInTurn(patrollers)
@@ -117,8 +127,7 @@ export class Hub implements Hearer {
     }
 
     async #checkToken({ line, member, token }: Subscriber): Promise<void> {
-        const { db, clock } = this.#context
-        const current = (await bearerOf(db, token, clock.now()))?.member
+        const current = (await this.#bearerOf(token))?.member
         if (current?.id !== member.id) line.close('signedOut')
         else if (current.role !== member.role) line.close('roleChanged')
     }
@@ -130,7 +139,9 @@ export class Hub implements Hearer {
             // A revocation may have gone by unheard: while LISTEN was down, or just before this line was on the roster.
             await this.#checkToken(subscriber)
             if (isDesk(subscriber)) await this.recordPresence()
-            const alerts = await currentAlerts(db, member)
+            const alerts = await (isDesk(subscriber)
+                ? currentAlerts(db, member)
+                : this.#alertsOfPatroller(member.id))
             return { type: 'snapshot', now: clock.now(), alerts }
         })
         return this.#orClose(line, sending)

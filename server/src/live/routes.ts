@@ -22,12 +22,14 @@ export async function liveRoutes(app: FastifyInstance): Promise<void> {
         context.log.warn({ err: error }, 'connected desks were not recorded')
     }
 
+    // ws is already closing the socket, with the code that names the client's fault.
+    function noteFault(error: Error): void {
+        context.log.info({ err: error }, 'a socket broke the protocol')
+    }
+
     await app.register(websocket, {
-        options: { maxPayload: MOST_BYTES_A_FRAME },
-        // ws is already closing the socket, with the code that names the client's fault.
-        errorHandler: (error, _socket, request) => {
-            request.log.info({ err: error }, 'a socket broke the protocol')
-        },
+        options: { maxPayload: MOST_BYTES_A_FRAME, clientTracking: false },
+
         preClose: async () => {
             for (const line of lines) line.close('shuttingDown')
             await Promise.all(stops.map((stop) => stop()))
@@ -47,7 +49,14 @@ export async function liveRoutes(app: FastifyInstance): Promise<void> {
         )
     })
 
+    // A socket stays open all night, and its HTTP exchange weighs more than it does. Two things would keep that
+    // alive: the unused response, and the plugin's own error listener.
+    app.addHook('preHandler', (request, reply, next) => {
+        if (request.ws) reply.raw.detachSocket(request.socket)
+        next()
+    })
     app.get(LIVE_PATH, { websocket: true }, (socket, request) => {
+        socket.removeAllListeners('error').on('error', noteFault)
         const line = converse(
             { context, hub, timings },
             socket,

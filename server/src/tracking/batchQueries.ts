@@ -23,6 +23,11 @@ export interface Receipt {
     readonly wasSilent: boolean
 }
 
+/** As PostgreSQL reads an array. pg would quote and escape each element, which none of these needs. */
+function arrayOf(values: readonly (number | boolean | null)[]): string {
+    return `{${JSON.stringify(values).slice(1, -1)}}`
+}
+
 /**
  * Checks access, drops repeated batches, stores the points and moves the markers, all in one prepared statement and so
  * in one commit. A batch for a round that its sender cannot reach gets no receipt. Points from after the sender's
@@ -39,8 +44,8 @@ export async function insertBatches(
     )
     const ofBatches = (field: keyof Batch): unknown[] =>
         batches.map((batch) => batch[field])
-    const ofPoints = (field: keyof Fix): unknown[] =>
-        points.map((point) => point[field])
+    const ofPoints = (field: keyof Fix): string =>
+        arrayOf(points.map((point) => point[field]))
 
     const statement = sql`
         with allowed as (
@@ -63,7 +68,7 @@ export async function insertBatches(
             select round_id, user_id, point.*
             from (select distinct on (user_id, id) * from allowed join noted using (user_id, id)) batch
             join unnest(
-                ${places}::int[], ${ofPoints('lat')}::float8[], ${ofPoints('lng')}::float8[],
+                ${arrayOf(places)}::int[], ${ofPoints('lat')}::float8[], ${ofPoints('lng')}::float8[],
                 ${ofPoints('accuracyM')}::float8[], ${ofPoints('mocked')}::boolean[], ${ofPoints('at')}::int8[]
             ) with ordinality as point (place, lat, lng, accuracy_m, mocked, at, serial) using (place)
             where to_timestamp(at / 1000.0) <= until

@@ -1,7 +1,6 @@
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
-import { announce } from '../live/announce.ts'
+import { announceAll, type FrameNotice } from '../live/announce.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
 
 const MERGE_MS = 500
 /** A position is at most 220 bytes of JSON, so this many fit one NOTIFY payload of 8,000. */
@@ -17,23 +16,22 @@ interface Move {
     readonly position: LivePosition
 }
 
-async function announceMoves(db: Db, moves: readonly Move[]): Promise<void> {
+function* noticesOf(moves: Iterable<Move>): Generator<FrameNotice> {
     for (const [orgId, ofOrg] of Map.groupBy(moves, (move) => move.orgId)) {
         while (ofOrg.length > 0) {
             const positions = ofOrg
                 .splice(0, POSITIONS_A_FRAME)
                 .map(({ position }) => position)
-            await announce(
-                db,
-                { orgId, desks: true, userIds: [] },
-                { type: 'position.updated', positions },
-            )
+            yield {
+                audience: { orgId, desks: true, userIds: [] },
+                frame: { type: 'position.updated', positions },
+            }
         }
     }
 }
 
 /**
- * Tells the desks each guard's newest position, twice a second at most, in one transaction, because every commit with
+ * Tells the desks each guard's newest position, twice a second at most, in one statement, because every commit with
  * a NOTIFY takes its turn with the SOS. The positions are stored already, so a lost announcement loses nothing.
  */
 export function openPositionFeed({ db, log }: Context): PositionFeed {
@@ -42,11 +40,11 @@ export function openPositionFeed({ db, log }: Context): PositionFeed {
     let announcing = Promise.resolve()
 
     async function flush(): Promise<void> {
-        const merged = [...moves.values()]
+        const notices = [...noticesOf(moves.values())]
         moves.clear()
         timer = undefined
         try {
-            await db.transaction().execute((trx) => announceMoves(trx, merged))
+            await announceAll(db, notices)
         } catch (error) {
             log.warn({ err: error }, 'positions were not announced')
         }

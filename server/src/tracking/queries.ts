@@ -1,4 +1,6 @@
+import { LOST_CONTACT_MIN } from '@wardline/domain/accounts/organisationApi'
 import type { Fix, Position } from '@wardline/domain/geo/position'
+import { MINUTE } from '@wardline/domain/time/units'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import { type Insertable, type Selectable, sql } from 'kysely'
 import { type Failed, notAmong } from '../deadlines/rows.ts'
@@ -114,18 +116,26 @@ export function claimSilent(
     failed: Failed,
 ): Promise<(Selectable<LiveTable> & { id: string; lostAt: Date }) | undefined> {
     const lostAt = sql<Date>`last_contact_at + lost_contact_min * interval '1 minute'`
-    return db
-        .selectFrom('live_positions')
-        .innerJoin('organisations', 'organisations.id', 'org_id')
-        .selectAll('live_positions')
-        .select(['round_id as id', lostAt.as('lostAt')])
-        .where('lost', '=', false)
-        .where(lostAt, '<=', now)
-        .where(notAmong(failed, 'round_id'))
-        .limit(1)
-        .forNoKeyUpdate('live_positions')
-        .skipLocked()
-        .executeTakeFirst()
+    return (
+        db
+            .selectFrom('live_positions')
+            .innerJoin('organisations', 'organisations.id', 'org_id')
+            .selectAll('live_positions')
+            .select(['round_id as id', lostAt.as('lostAt')])
+            .where('lost', '=', false)
+            // Spares the join, each second, for the thousands of phones that no setting could call silent.
+            .where(
+                'last_contact_at',
+                '<=',
+                new Date(now.getTime() - LOST_CONTACT_MIN.least * MINUTE),
+            )
+            .where(lostAt, '<=', now)
+            .where(notAmong(failed, 'round_id'))
+            .limit(1)
+            .forNoKeyUpdate('live_positions')
+            .skipLocked()
+            .executeTakeFirst()
+    )
 }
 
 /** Marks the late batches of one round as measured, and names that round. */

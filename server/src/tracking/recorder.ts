@@ -2,7 +2,7 @@ import type { Context } from '../platform/context.ts'
 import { Refusal } from '../platform/refusal.ts'
 import { type Batch, insertBatches } from './batchQueries.ts'
 import { regainContact } from './contact.ts'
-import { inGroups } from './groups.ts'
+import { inGroups } from '../platform/groups.ts'
 import { openPositionFeed } from './positionFeed.ts'
 
 const POINTS_A_GROUP = 1000

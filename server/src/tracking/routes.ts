@@ -4,7 +4,8 @@ import { correctedTime } from '@wardline/domain/time/capture'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import type { FastifyInstance } from 'fastify'
 import { entitled } from '../auth/admit.ts'
-import { bearersOf } from '../auth/tokens.ts'
+import { bearersInGroups } from '../auth/tokens.ts'
+import { pacedAt } from '../platform/pacing.ts'
 import {
     arrivalOf,
     type Call,
@@ -12,26 +13,22 @@ import {
     serve,
     tokenOf,
 } from '../platform/serve.ts'
-import { inGroups } from './groups.ts'
 import { walkedPath } from './operations.ts'
 import { openRecorder } from './recorder.ts'
 
-const TOKENS_A_GROUP = 500
+/** About 20,000 points. */
+const BACKLOG_BYTES_A_SECOND = 2_000_000
 
 type Recording = typeof trackingApi.record
 type Admitted = Pick<Call<Recording>, 'caller' | 'arrival'>
 
 export function trackingRoutes(app: FastifyInstance): void {
-    const { db, clock } = app.context
+    const { db } = app.context
     const recorder = openRecorder(app.context)
     app.addHook('onClose', recorder.close)
 
     // Every phone on patrol calls this route all the time, so even its tokens are looked up in groups.
-    const bearerOf = inGroups({
-        work: (tokens: string[]) => bearersOf(db, tokens, clock.now()),
-        capacity: TOKENS_A_GROUP,
-        weigh: () => 1,
-    })
+    const bearerOf = bearersInGroups(app.context)
     app.route({
         ...describeRoute(trackingApi.record),
         onRequest: async (request) => {
@@ -42,6 +39,7 @@ export function trackingRoutes(app: FastifyInstance): void {
             )
             request.setDecorator<Admitted>('admitted', { caller, arrival })
         },
+        preParsing: pacedAt(BACKLOG_BYTES_A_SECOND),
         handler: async (request) => {
             const { caller, arrival } =
                 request.getDecorator<Admitted>('admitted')

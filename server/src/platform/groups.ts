@@ -13,14 +13,15 @@ export interface Grouping<Item, Result> {
     readonly work: (items: Item[]) => Promise<Result[]>
     /** The most that a group weighs, which bounds how long one holds the event loop. */
     readonly capacity: number
-    readonly weigh: (item: Item) => number
+    /** Each item weighs 1, unless this is given. */
+    readonly weigh?: (item: Item) => number
 }
 
 /** Gathers calls for about 10 ms and does them as one piece of work, one group at a time. */
 export function inGroups<Item, Result>({
     work,
     capacity,
-    weigh,
+    weigh = () => 1,
 }: Grouping<Item, Result>): (item: Item) => Promise<Result> {
     const groups: { calls: Waiting<Item, Result>[]; weight: number }[] = []
     let draining = false

@@ -1,0 +1,31 @@
+import { setTimeout as pause } from 'node:timers/promises'
+import { SECOND } from '@wardline/domain/time/units'
+
+const SMALL_BYTES = 4096
+
+/** The parts of a request that say how large its body is, and how large it may be. */
+interface Upload {
+    readonly headers: { readonly 'content-length'?: string }
+    readonly routeOptions: { readonly bodyLimit: number }
+}
+
+/**
+ * A `preParsing` hook that lets large bodies in one after another, at so many bytes a second, and small ones at once.
+ * When a mast comes back, hundreds of backlogs would otherwise be parsed in one turn of the event loop, ahead of an SOS.
+ * A turn ends by the clock, so a slow sender holds up nobody.
+ */
+export function pacedAt(
+    bytesASecond: number,
+    rest: (milliseconds: number) => Promise<unknown> = pause,
+): (request: Upload) => Promise<void> {
+    let nextTurn: Promise<unknown> = Promise.resolve()
+    return async (request) => {
+        const bytes = Number(request.headers['content-length'] ?? 0)
+        // One that is too large is refused unread.
+        if (bytes <= SMALL_BYTES || bytes > request.routeOptions.bodyLimit)
+            return
+        const turn = nextTurn
+        nextTurn = turn.then(() => rest((bytes / bytesASecond) * SECOND))
+        await turn
+    }
+}
