@@ -6,10 +6,13 @@ import {
 } from '@wardline/domain/photos/api'
 import { DAY, SECOND } from '@wardline/domain/time/units'
 import type { FastifyInstance } from 'fastify'
+import { pacedAt } from '../platform/pacing.ts'
 import { serve } from '../platform/serve.ts'
 import { requireJpeg } from './jpeg.ts'
 import { laneOf } from './lane.ts'
 import { readPhoto, storePhoto } from './operations.ts'
+
+const UPLOAD_BYTES_A_SECOND = 20 * PHOTO_MAX_BYTES
 
 // Phones and desks are shared, so a cached photo belongs to the token that fetched it.
 const PRIVATE_CACHING = {
@@ -39,7 +42,10 @@ export function photoRoutes(app: FastifyInstance): void {
             await storing(() => storePhoto(db, call))
             return DONE
         },
-        { bodyLimit: PHOTO_MAX_BYTES },
+        {
+            bodyLimit: PHOTO_MAX_BYTES,
+            preParsing: pacedAt(UPLOAD_BYTES_A_SECOND),
+        },
     )
     serve(app, photosApi.read, async ({ caller, params, query, reply }) => {
         const bytes = await copying(() =>

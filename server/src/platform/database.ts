@@ -77,7 +77,13 @@ export function connectDatabase(
         keepAliveInitialDelayMillis: 10 * SECOND,
     }
     const pool = openPool(
-        { ...link, application_name: 'wardline', max: CONNECTIONS },
+        {
+            ...link,
+            application_name: 'wardline',
+            max: CONNECTIONS,
+            // No query here runs for long enough to repay being compiled.
+            options: '-c jit=off',
+        },
         usual,
     )
     const emergencyPool = openPool(

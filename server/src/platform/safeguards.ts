@@ -39,8 +39,9 @@ export function sendSecurityHeaders(app: FastifyInstance): void {
         // Google checks a browser key against the origin that the referrer gives.
         referrerPolicy: { policy: 'strict-origin' },
     })
-    app.addHook('onRequest', (request, reply, next) => {
-        addHeaders(request.raw, reply.raw, next as () => void)
+    // As the reply leaves, so that an SOS is stored without waiting for them.
+    app.addHook('onSend', (request, reply, _payload, next) => {
+        addHeaders(request.raw, reply.raw, next)
     })
 }
 

@@ -84,7 +84,7 @@ export function serve<E extends Endpoint>(
     app: FastifyInstance,
     endpoint: E,
     answer: (call: Call<E>) => Promise<ReplyOf<E>> | ReplyOf<E>,
-    limits: Pick<RouteOptions, 'bodyLimit'> = {},
+    limits: Pick<RouteOptions, 'bodyLimit' | 'preParsing'> = {},
 ): void {
     app.route({
         ...describeRoute(endpoint),
