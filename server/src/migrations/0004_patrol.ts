@@ -28,9 +28,9 @@ create index on rounds (window_end) where status in ('scheduled', 'in_progress')
 create index on rounds (late_alert_due_at) where late_alert_due_at is not null;
 create index on rounds (org_id, status, scheduled_start) where status <> 'completed' and withdrawn_at is null;
 create index on rounds (org_id, ended_at) where ended_at is not null;
-create index on rounds (patroller_id, scheduled_start) where patroller_id is not null;
+create index on rounds (patroller_id, scheduled_start) include (id) where patroller_id is not null;
 create index on rounds (patroller_id) where status = 'in_progress';
-create index on rounds using gin (assignee_ids) with (fastupdate = off);
+create index on rounds using gin (assignee_ids) with (fastupdate = off) where patroller_id is null;
 
 -- Which copies of a round went to which phone. Work done offline is judged by one of these.
 create table issued_rounds (

@@ -11,6 +11,7 @@ create table threads (
     check (num_nonnulls(round_id, alert_id) = 1 and id = coalesce(round_id, alert_id))
 );
 create index on threads (org_id, latest_at, latest_seq);
+create index on threads using gin (joined_ids) with (fastupdate = off);
 
 create table messages (
     id uuid primary key,

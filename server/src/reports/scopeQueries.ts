@@ -138,7 +138,7 @@ export function selectPatrollersEverKept(
             sql<boolean>`(role = 'patroller' or exists (
                 select from issued_rounds where user_id = users.id
                 union all
-                select from rounds where assignee_ids @> array[users.id]
+                select from rounds where patroller_id is null and assignee_ids @> array[users.id]
                 union all
                 select from alerts where type = 'emergency' and patroller_id = users.id))`,
         )

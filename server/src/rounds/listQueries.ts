@@ -79,11 +79,9 @@ export function selectEndedFor(
         '=',
         patroller.id,
     )
-    const missed = newest(['missed']).where(
-        'assignee_ids',
-        '@>',
-        sql.val([patroller.id]),
-    )
+    const missed = newest(['missed'])
+        .where('patroller_id', 'is', null)
+        .where('assignee_ids', '@>', sql.val([patroller.id]))
     return idsOf(
         db
             .selectFrom(

@@ -1,6 +1,12 @@
-import type { RoundWindow } from '@wardline/domain/plans/schemas'
+import { type RoundWindow, WINDOW_MIN } from '@wardline/domain/plans/schemas'
+import { MINUTE } from '@wardline/domain/time/units'
 import type { RoundStatus } from '@wardline/domain/rounds/schemas'
-import { sql, type UpdateQueryBuilder, type UpdateResult } from 'kysely'
+import {
+    type RawBuilder,
+    sql,
+    type UpdateQueryBuilder,
+    type UpdateResult,
+} from 'kysely'
 import type { Db } from '../platform/database.ts'
 import type { Tables } from '../platform/tables.ts'
 import { instantOf } from './fragments.ts'
@@ -14,6 +20,12 @@ export interface RoundPattern {
     readonly assigneeIds: string[]
 }
 
+/** The bound on the start adds nothing, but lets the plan's own index skip its past. */
+function endsAfter(now: Date): RawBuilder<boolean> {
+    const earliestStart = new Date(now.getTime() - WINDOW_MIN.max * MINUTE)
+    return sql`window_end > ${now} and scheduled_start > ${earliestStart}`
+}
+
 export async function selectWaitingAssignees(
     db: Db,
     planId: string,
@@ -25,7 +37,7 @@ export async function selectWaitingAssignees(
         .distinct()
         .where('plan_id', '=', planId)
         .where('status', '=', 'scheduled')
-        .where('window_end', '>', now)
+        .where(endsAfter(now))
         .execute()
     return rows.flatMap((row) => row.assignee_ids)
 }
@@ -84,7 +96,7 @@ export async function withdrawRoundsExcept(
     const starts = windows.map(({ scheduledStart }) => new Date(scheduledStart))
     const { numUpdatedRows } = await withdrawal(db, now)
         .where('plan_id', '=', planId)
-        .where('window_end', '>', now)
+        .where(endsAfter(now))
         .where(sql<boolean>`scheduled_start <> all(${starts}::timestamptz[])`)
         .executeTakeFirstOrThrow()
     return Number(numUpdatedRows)
