@@ -4,9 +4,7 @@ import {
     type MemberAccess,
     ROLES_WITH_ACCESS,
 } from '@wardline/domain/api/endpoint'
-import type { Db } from '../platform/database.ts'
 import { Refusal } from '../platform/refusal.ts'
-import { bearerOf } from './tokens.ts'
 
 /** An active user of an active organisation. */
 export interface Member {
@@ -20,6 +18,8 @@ export interface Bearer {
     readonly email: string
     readonly member: Member | null
 }
+
+export type TokenLookUp = (token: string) => Promise<Bearer | null>
 
 function signedIn(bearer: Bearer | null): Bearer {
     if (!bearer) throw new Refusal(401, 'signInNeeded')
@@ -35,12 +35,11 @@ export function entitled(bearer: Bearer | null, access: MemberAccess): Member {
 }
 
 export async function admit(
-    db: Db,
+    lookUp: TokenLookUp,
     token: string | undefined,
     access: Access,
-    now: number,
 ): Promise<Bearer | Member | null> {
     if (access === 'public') return null
-    const bearer = token === undefined ? null : await bearerOf(db, token, now)
+    const bearer = token === undefined ? null : await lookUp(token)
     return access === 'signedIn' ? signedIn(bearer) : entitled(bearer, access)
 }

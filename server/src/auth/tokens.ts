@@ -5,7 +5,7 @@ import type { Context } from '../platform/context.ts'
 import type { Db } from '../platform/database.ts'
 import { inGroups } from '../platform/groups.ts'
 import { noteSignIn } from '../users/operations.ts'
-import type { Bearer } from './admit.ts'
+import type { Bearer, TokenLookUp } from './admit.ts'
 import {
     bindLooseTokens,
     deleteTokens,
@@ -75,10 +75,7 @@ export async function bearerOf(
 }
 
 /** `bearerOf` for callers that come by the thousand: those of about 10 ms share one query. */
-export function bearersInGroups({
-    db,
-    clock,
-}: Context): (token: string) => Promise<Bearer | null> {
+export function bearersInGroups({ db, clock }: Context): TokenLookUp {
     return inGroups({
         work: (tokens: string[]) => bearersOf(db, tokens, clock.now()),
         capacity: TOKENS_A_GROUP,

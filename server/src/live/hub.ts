@@ -2,7 +2,7 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { ServerFrame } from '@wardline/domain/live/frames'
 import { currentAlerts, currentAlertsOfEach } from '../alerts/inbox.ts'
 import { alertOf, type StoredAlert } from '../alerts/wire.ts'
-import type { Bearer } from '../auth/admit.ts'
+import type { TokenLookUp } from '../auth/admit.ts'
 import { bearersInGroups, hashOfToken } from '../auth/tokens.ts'
 import type { Context } from '../platform/context.ts'
 import { inGroups } from '../platform/groups.ts'
@@ -23,7 +23,7 @@ export class Hub implements Hearer {
     readonly #context: Context
     readonly #timings: LinkTimings
     // When a process dies, all its phones say hello at once. With a query each, the desks would wait behind them.
-    readonly #bearerOf: (token: string) => Promise<Bearer | null>
+    readonly #bearerOf: TokenLookUp
     readonly #alertsOfPatroller: (id: string) => Promise<Alert[]>
     readonly #roster = new Roster()
     readonly #subscribers = new Map<Line, Subscriber>()

@@ -6,7 +6,6 @@ import {
 } from '@wardline/domain/photos/api'
 import { DAY, SECOND } from '@wardline/domain/time/units'
 import type { FastifyInstance } from 'fastify'
-import { pacedAt } from '../platform/pacing.ts'
 import { serve } from '../platform/serve.ts'
 import { requireJpeg } from './jpeg.ts'
 import { laneOf } from './lane.ts'
@@ -44,7 +43,7 @@ export function photoRoutes(app: FastifyInstance): void {
         },
         {
             bodyLimit: PHOTO_MAX_BYTES,
-            preParsing: pacedAt(UPLOAD_BYTES_A_SECOND),
+            bytesASecond: UPLOAD_BYTES_A_SECOND,
         },
     )
     serve(app, photosApi.read, async ({ caller, params, query, reply }) => {

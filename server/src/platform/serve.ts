@@ -13,8 +13,15 @@ import type {
     FastifyRequest,
     RouteOptions,
 } from 'fastify'
-import { admit, type Bearer, type Member } from '../auth/admit.ts'
+import {
+    admit,
+    type Bearer,
+    type Member,
+    type TokenLookUp,
+} from '../auth/admit.ts'
+import { bearerOf, bearersInGroups } from '../auth/tokens.ts'
 import type { Context } from './context.ts'
+import { pacedAt } from './pacing.ts'
 
 declare module 'fastify' {
     interface FastifyInstance {
@@ -79,23 +86,32 @@ export function describeRoute(
     }
 }
 
+interface Limits extends Pick<RouteOptions, 'bodyLimit'> {
+    /** For a route that hundreds of phones may call at once. It paces their bodies, and looks their tokens up in groups. */
+    readonly bytesASecond?: number
+}
+
 /** Serves an endpoint. The caller is admitted before the body is read. */
 export function serve<E extends Endpoint>(
     app: FastifyInstance,
     endpoint: E,
     answer: (call: Call<E>) => Promise<ReplyOf<E>> | ReplyOf<E>,
-    limits: Pick<RouteOptions, 'bodyLimit' | 'preParsing'> = {},
+    { bytesASecond, ...limits }: Limits = {},
 ): void {
+    const { db, clock } = app.context
+    const lookUp: TokenLookUp = bytesASecond
+        ? bearersInGroups(app.context)
+        : (token) => bearerOf(db, token, clock.now())
     app.route({
         ...describeRoute(endpoint),
         ...limits,
+        ...(bytesASecond && { preParsing: pacedAt(bytesASecond) }),
         onRequest: async (request) => {
             const arrival = arrivalOf(request)
             const caller = await admit(
-                app.context.db,
+                lookUp,
                 tokenOf(request),
                 endpoint.access,
-                arrival.receivedAt,
             )
             request.setDecorator<Admitted>('admitted', { caller, arrival })
         },
