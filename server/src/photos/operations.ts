@@ -43,13 +43,13 @@ export async function requirePhotos(
         throw new Refusal(404, 'photoNotUploaded')
 }
 
-/** A photo proves one visit, for the patroller who took it, on the round that they took it for and within that span. */
+/** A photo proves one visit, for the patroller who took it, on the round that they took it for. */
 export function canProveVisit(
     db: Db,
     patroller: Member,
     photoId: string,
     roundId: string,
-    taken: { from: Date; to: Date },
+    takenSince: Date,
 ): Promise<boolean> {
     return isUnusedProof(
         db,
@@ -58,7 +58,7 @@ export function canProveVisit(
             user_id: patroller.id,
             thread_id: roundId,
         },
-        taken,
+        takenSince,
     )
 }
 

@@ -73,13 +73,13 @@ export async function isUnusedProof(
     db: Db,
     photoId: string,
     origin: PhotoOrigin,
-    taken: { from: Date; to: Date },
+    takenSince: Date,
 ): Promise<boolean> {
     const row = await db
         .selectFrom('photos')
         .select('id')
         .where((eb) => eb.and({ id: photoId, ...origin }))
-        .where((eb) => eb.between('at', taken.from, taken.to))
+        .where('at', '>=', takenSince)
         .where(
             sql<boolean>`not exists (select from attempts where photo_id = photos.id and outcome = 'verified')`,
         )

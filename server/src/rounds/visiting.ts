@@ -23,21 +23,16 @@ import { roundAsWalked } from './walking.ts'
 const PHOTO_ALLOWANCE = MINUTE
 
 /**
- * From the round's opening to the attempt. A photo is timed by its own upload, so where the phone's clock was changed
- * on the way, the span widens by as much as the two readings of the attempt's time differ.
+ * The round's opening. A photo is timed by its own upload, so where the phone's clock was changed on the way, this
+ * moves back by as much as the two readings of the attempt's time differ. There is no latest time: a slow upload
+ * makes a photo look later than it was.
  */
-function spanForPhoto(
-    { round, capture, now }: Step,
-    arrival: Arrival,
-): { from: Date; to: Date } {
+function earliestPhoto({ round, capture }: Step, arrival: Arrival): Date {
     const corrected = correctedTime(capture.at, arrival)
     const slack =
         PHOTO_ALLOWANCE +
         Math.abs((capture.reckonedAt ?? corrected) - corrected)
-    return {
-        from: new Date(opensAt(round) - slack),
-        to: new Date((capture.unverified ? now : corrected) + slack),
-    }
+    return new Date(opensAt(round) - slack)
 }
 
 /** A photo that cannot prove this visit counts as none. */
@@ -53,7 +48,7 @@ async function withOwnPhoto(
         patroller,
         offer.photoId,
         round.id,
-        spanForPhoto(step, arrival),
+        earliestPhoto(step, arrival),
     ))
         ? offer
         : { ...offer, photoId: null }
