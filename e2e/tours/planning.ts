@@ -148,6 +148,11 @@ export const tour: Tour = async ({ firm, open }, look) => {
     await press(page, 'Delete checkpoint')
     await expect(page.getByRole('dialog')).toContainText('Weekend unlock')
     await look(page, 'delete-checkpoint')
+    await page.goto(`/sites/${site.id}/edit`)
+    await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
+        site.name,
+    )
+    await look(page, 'site-form')
 
     await page.goto('/plans')
     await page.getByRole('button', { name: 'Weekend unlock' }).click()

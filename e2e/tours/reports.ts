@@ -32,6 +32,7 @@ export const tour: Tour = async ({ stage, firm, open }, look) => {
     const press = (name: string | RegExp) =>
         page.getByRole('button', { name }).first().click()
     await expect(page.getByText('Acknowledged in').first()).toBeVisible()
+    await page.getByRole('heading', { name: 'Reports' }).click()
     await look(page, 'week')
 
     await press('Export a table as CSV')

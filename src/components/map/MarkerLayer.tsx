@@ -17,19 +17,19 @@ interface MarkerLayerProps {
 }
 
 export function MarkerLayer({
-    scene: { markers, circles },
+    scene,
     view,
     selectedId,
     onPressMarker,
     onPressCluster,
 }: MarkerLayerProps): ReactNode {
     const { t } = useTranslation()
-    const { singles, clusters } = groupForView(markers, view, selectedId)
+    const { singles, clusters } = groupForView(scene.markers, view, selectedId)
     const crowds = clusters
         .map((cluster) => ({ cluster, at: toPixel(view, cluster.point) }))
         .filter(({ at }) => isInside(view, at, -MARKER_SIZES.patroller))
     const placed = placeMarkers(
-        { markers: singles, circles },
+        { ...scene, markers: singles },
         view,
         crowds.map(({ at }) => boxAround(at, MARKER_SIZES.patroller)),
     )

@@ -58,6 +58,24 @@ function overlap(one: Box, other: Box): boolean {
     )
 }
 
+function crosses([from, to]: readonly [Pixel, Pixel], box: Box): boolean {
+    const [across, down] = [to.x - from.x, to.y - from.y]
+    const bounds = {
+        left: Math.min(from.x, to.x),
+        top: Math.min(from.y, to.y),
+        width: Math.abs(across),
+        height: Math.abs(down),
+    }
+    const offLine =
+        down * (box.left + box.width / 2 - from.x) -
+        across * (box.top + box.height / 2 - from.y)
+    return (
+        overlap(bounds, box) &&
+        2 * Math.abs(offLine) <=
+            bounds.height * box.width + bounds.width * box.height
+    )
+}
+
 function labelChoices(
     { label = '', kind }: MapMarker,
     { x, y }: Pixel,
@@ -81,17 +99,27 @@ function labelChoices(
             { ...box, top: y - reach - LABEL.height },
             { ...box, top: y + reach },
         ]
-        // Outwards first, where the route between the checkpoints is least likely to run.
-        return y < view.height / 2 ? [above, below] : [below, above]
+        const beside = { ...box, top: y - LABEL.height / 2 }
+        const [before, after] = [
+            { ...beside, left: x - reach - width + LABEL.gap },
+            { ...beside, left: x + reach - LABEL.gap },
+        ]
+        // Outwards first, where there is most room.
+        return [
+            ...(y < view.height / 2 ? [above, below] : [below, above]),
+            ...(x < view.width / 2 ? [before, after] : [after, before]),
+        ]
     })
     return choices.filter(
-        ({ top }) => top >= 0 && top + LABEL.height <= view.height,
+        ({ left, top }) =>
+            isInside(view, { x: left, y: top }, 0) &&
+            isInside(view, { x: left + width, y: top + LABEL.height }, -1),
     )
 }
 
 /** The markers in view, lowest first. Each gets its label where that covers nothing, and the most urgent choose first. */
 export function placeMarkers(
-    { markers, circles }: Pick<MapScene, 'markers' | 'circles'>,
+    { markers, circles, routes }: MapScene,
     view: Viewport,
     obstacles: readonly Box[] = [],
 ): PlacedMarker[] {
@@ -114,12 +142,27 @@ export function placeMarkers(
     const rings = new Map(
         circles.map(({ id, radiusM }) => [id, radiusM / metresPerPixel(view)]),
     )
+    const legs = routes
+        .filter(({ kind }) => kind === 'planned')
+        .flatMap(({ points }) =>
+            points.map(
+                (point, stop) =>
+                    [
+                        toPixel(view, points[stop - 1] ?? point),
+                        toPixel(view, point),
+                    ] as const,
+            ),
+        )
     const placed = inView.map(({ marker, at }) => {
-        const labelBox = marker.label
-            ? labelChoices(marker, at, view, rings.get(marker.id) ?? 0).find(
-                  (box) => !taken.some((other) => overlap(box, other)),
-              )
-            : undefined
+        const choices = marker.label
+            ? labelChoices(marker, at, view, rings.get(marker.id) ?? 0)
+            : []
+        const free = choices.filter(
+            (box) => !taken.some((other) => overlap(box, other)),
+        )
+        const labelBox =
+            free.find((box) => !legs.some((leg) => crosses(leg, box))) ??
+            free[0]
         if (labelBox) taken.push(labelBox)
         return { marker, at, labelBox }
     })

@@ -95,6 +95,7 @@ test('where labels would cover each other, the emergency keeps its own and is dr
     const placed = placeMarkers(
         {
             circles: [],
+            routes: [],
             markers: [
                 marker('sos', 'emergency'),
                 marker('a'),
@@ -139,4 +140,21 @@ test('a thousand patrollers across a city are a few dozen dots that add up to a 
         ...singles,
         ...clusters.flatMap(({ members }) => members),
     ]).toHaveLength(1000)
+})
+
+test('a label steps aside from a route that runs straight through its place', () => {
+    const points = [pointFrom(spot, 80, 0), spot, pointFrom(spot, 80, 180)]
+    const scene = {
+        markers: [marker('gate', 'checkpoint')],
+        circles: [],
+        routes: [{ id: 'planned', kind: 'planned', points }],
+    }
+
+    const [{ at, labelBox }] = placeMarkers(scene, {
+        centre: spot,
+        zoom: 17,
+        ...size,
+    })
+
+    expect(labelBox.left).toBeGreaterThan(at.x)
 })
