@@ -126,13 +126,11 @@ test(
                 ...globalThis.seenByGoogle?.center,
                 ground: globalThis.seenByGoogle?.styles?.[0].stylers[0].color,
             }))
-        await expect
-            .poll(seen)
-            .toEqual({
-                lat: expect.closeTo(site.lat),
-                lng: expect.closeTo(site.lng),
-                ground: '#EBEFF9',
-            })
+        await expect.poll(seen).toEqual({
+            lat: expect.closeTo(site.lat),
+            lng: expect.closeTo(site.lng),
+            ground: '#EBEFF9',
+        })
         await page.emulateMedia({ colorScheme: 'dark' })
         await expect.poll(seen).toMatchObject({ ground: '#111828' })
 
