@@ -233,13 +233,13 @@ test('an open round that nobody has started follows an edit, unless that would e
     ])
 })
 
-test('a new time in the past does not ask again for a round that was walked', async ({
+test('a new time in the past does not ask again for a round that was walked, but the present minute does', async ({
     stage,
     firm,
 }) => {
     const { plan, round } = await planDaily(firm, '01:00')
     await walkRound(firm.guard, round)
-    await stage.advance(50 * MINUTE)
+    await stage.advance(55.5 * MINUTE)
 
     await edit(firm, plan, { recurrence: dailyAt('01:05', '01:55') })
 

@@ -1,6 +1,6 @@
 import type { RoundWindow } from '@wardline/domain/plans/schemas'
 import { withinWindow } from '@wardline/domain/rounds/standing'
-import { DAY } from '@wardline/domain/time/units'
+import { DAY, MINUTE } from '@wardline/domain/time/units'
 import { announce } from '../live/announce.ts'
 import type { Db } from '../platform/database.ts'
 import {
@@ -29,7 +29,8 @@ function repeatsThePast(
     now: number,
 ): boolean {
     return (
-        window.scheduledStart < now &&
+        // Times are whole minutes, so the present minute means "now".
+        window.scheduledStart + MINUTE <= now &&
         !isAmong(window, standing) &&
         standing.some(
             ({ status, scheduledStart, windowEnd }) =>
