@@ -106,11 +106,22 @@ test(
         const handle = (name: string) =>
             page.getByRole('img', { name: `${name}, drag handle` })
         await press(page, 'Edit plan')
+        // That press takes the warning away, which moves the page up.
+        await expect(page.getByText('Sound is blocked')).toBeHidden()
 
         await handle('1. Gate').hover()
         const target = (await handle('3. Dock').boundingBox())!
-        await page.mouse.down()
-        // The list lifts the row a few frames after the press, so the pointer keeps moving until the others give way.
+        // The list takes a drag only once it has measured its rows. A lifted row grows.
+        await expect(async () => {
+            await page.mouse.up()
+            await page.mouse.down()
+            await expect
+                .poll(async () => (await handle('1. Gate').boundingBox())!.x, {
+                    timeout: 3000,
+                })
+                .toBeLessThan(target.x)
+        }).toPass()
+        // The pointer keeps moving until the others give way.
         await expect(async () => {
             await page.mouse.move(target.x + 20, target.y, { steps: 5 })
             await page.mouse.move(

@@ -56,6 +56,8 @@ export function RouteFields({
                     rowGap={8}
                     customHandle
                     dragActivationDelay={0}
+                    // A quick pull on the handle is a drag too.
+                    dragActivationFailOffset={Infinity}
                     enableActiveItemSnap={false}
                     activeItemScale={1.02}
                     overDrag="vertical"
