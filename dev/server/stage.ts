@@ -47,6 +47,7 @@ export async function openStage({
 
     const clock = movableClock(startAt, ticking)
     const loggedErrors: string[] = []
+    let isClosing = false
     const port = await freePort()
     // Passkeys need a host name.
     const url = `http://localhost:${port}`
@@ -58,7 +59,12 @@ export async function openStage({
         settings: { publicUrl: url },
         logger: {
             level: 'error',
-            stream: { write: (entry) => loggedErrors.push(entry) },
+            // Closing cuts off requests that are under way, and their failure is no fault of the server.
+            stream: {
+                write: (entry) => {
+                    if (!isClosing) loggedErrors.push(entry)
+                },
+            },
         },
     })
     await server.app.listen({ port, host: LOOPBACK })
@@ -77,6 +83,7 @@ export async function openStage({
             await server.sweeper.sweep()
         },
         close: async () => {
+            isClosing = true
             const closing = server.app.close()
             server.app.server.closeAllConnections()
             await closing
