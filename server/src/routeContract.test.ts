@@ -26,7 +26,8 @@ test('a malformed or oversized request to any route gets the one error shape, an
             )
         const params = paramsOf(randomUUID())
         const query = { at: stage.clock.now() }
-        const malformed = ['{"note": "cut off', 'null', '[]', ''].map(
+        const absent = endpoint.body?.safeParse(null).success ? [] : ['null']
+        const malformed = ['{"note": "cut off', '[]', '', ...absent].map(
             (body) => ({ params, query, body }),
         )
         const faults: [CallParts[], number[]][] = [

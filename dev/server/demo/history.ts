@@ -65,7 +65,7 @@ async function* attend(
             body: { deskId: randomUUID(), presses },
         })
     yield urgent ? after(scene, 9, 16) : after(scene, 20, 110)
-    await operator.call(alertsApi.acknowledge, { params })
+    await operator.call(alertsApi.acknowledge, { params, body: { presses } })
     if (urgent) {
         yield after(scene, 40, 70)
         await operator.call(alertsApi.addNote, {

@@ -6,6 +6,12 @@ import { alert, alertFile, alertStatus, alertType } from './schemas.ts'
 export const MAX_ALERTS_AT_ONCE = 100
 export const deskNote = prose(1, 500)
 
+/** With a `clientId`, a note that is sent twice is stored once. The id counts only for its author, on that alert. */
+export const writtenNote = z.object({ clientId: id.optional(), note: deskNote })
+export type WrittenNote = z.infer<typeof writtenNote>
+
+/** The alert's `presses`, as the operator saw it. */
+const pressesSeen = z.int().min(0)
 const params = z.object({ alertId: id })
 const alertIds = distinctIds(1, MAX_ALERTS_AT_ONCE)
 const action = { method: 'POST', access: 'desk' } as const
@@ -62,16 +68,18 @@ export const alertsApi = {
     acknowledge: endpoint({
         ...action,
         path: '/api/alerts/:alertId/acknowledge',
-        summary: 'Take an alert. A second operator is told who has it',
+        summary:
+            'Take an alert. Refused if a colleague has it, or if SOS was pressed more often than the operator has seen',
         params,
+        body: z.object({ presses: pressesSeen.optional() }).nullish(),
         reply: alert,
     }),
     addNote: endpoint({
         ...action,
         path: '/api/alerts/:alertId/notes',
-        summary: 'Add a note to the timeline',
+        summary: 'Add a note to the timeline, also once it is resolved',
         params,
-        body: z.object({ note: deskNote }),
+        body: writtenNote,
         reply: alert,
     }),
     resolve: endpoint({
@@ -80,7 +88,7 @@ export const alertsApi = {
         summary:
             'Resolve with a note. Refused if SOS was pressed more often than the operator has seen',
         params,
-        body: z.object({ note: deskNote, presses: z.int().min(0) }),
+        body: writtenNote.extend({ presses: pressesSeen }),
         reply: alert,
     }),
     acknowledgeSeveral: endpoint({
@@ -94,7 +102,7 @@ export const alertsApi = {
         ...action,
         path: '/api/alerts/resolve',
         summary: 'Resolve several routine alerts with one note',
-        body: z.object({ alertIds, note: deskNote }),
+        body: writtenNote.extend({ alertIds }),
         reply: several,
     }),
 }

@@ -1,3 +1,4 @@
+import type { WrittenNote } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
@@ -7,6 +8,7 @@ import { lockAlerts } from './queries.ts'
 import { revise, type Revision } from './revising.ts'
 import { insertShowing } from './sosQueries.ts'
 import type { AlertRow } from './tables.ts'
+import { selectEntryByClientId } from './timelineQueries.ts'
 import {
     acknowledging,
     noting,
@@ -65,6 +67,22 @@ function handleRoutine(
     })
 }
 
+/** Leaves an alert as it is where its timeline already has this note from this author. */
+function unlessWritten(
+    author: Member,
+    { clientId, note }: WrittenNote,
+    decide: Decision,
+): Decision {
+    return async (alert, now, db) => {
+        const written =
+            clientId &&
+            (await selectEntryByClientId(db, alert.id, author.id, clientId))
+        if (!written) return decide(alert, now, db)
+        if (written.text !== note) throw new Refusal(409, 'clientIdInUse')
+        return null
+    }
+}
+
 /** Counts a desk once for each press, and only for the latest. */
 export function confirmShown(
     context: Context,
@@ -85,9 +103,10 @@ export function acknowledgeAlert(
     context: Context,
     operator: Member,
     alertId: string,
+    presses: number | undefined,
 ): Promise<Alert> {
     return handleOne(context, operator, alertId, (alert, now) =>
-        acknowledging(alert, operator, now),
+        acknowledging(alert, operator, presses, now),
     )
 }
 
@@ -95,10 +114,15 @@ export function addNote(
     context: Context,
     operator: Member,
     alertId: string,
-    note: string,
+    written: WrittenNote,
 ): Promise<Alert> {
-    return handleOne(context, operator, alertId, (alert, now) =>
-        noting(alert, operator, note, now),
+    return handleOne(
+        context,
+        operator,
+        alertId,
+        unlessWritten(operator, written, (alert, now) =>
+            noting(alert, operator, written, now),
+        ),
     )
 }
 
@@ -108,8 +132,13 @@ export function resolveAlert(
     alertId: string,
     resolution: Resolution,
 ): Promise<Alert> {
-    return handleOne(context, operator, alertId, (alert, now) =>
-        resolving(alert, operator, resolution, now),
+    return handleOne(
+        context,
+        operator,
+        alertId,
+        unlessWritten(operator, resolution, (alert, now) =>
+            resolving(alert, operator, resolution, now),
+        ),
     )
 }
 
@@ -120,19 +149,32 @@ export function acknowledgeSeveral(
     alertIds: readonly string[],
 ): Promise<Alert[]> {
     return handleRoutine(context, operator, alertIds, (alert, now) =>
-        alert.status === 'open' ? acknowledging(alert, operator, now) : null,
+        alert.status === 'open' ? acknowledging(alert, operator, 0, now) : null,
     )
 }
 
+/** One that was resolved meanwhile, by a colleague or by itself, keeps the note on its timeline. */
 export function resolveSeveral(
     context: Context,
     operator: Member,
     alertIds: readonly string[],
-    note: string,
+    written: WrittenNote,
 ): Promise<Alert[]> {
-    return handleRoutine(context, operator, alertIds, (alert, now) =>
-        alert.status === 'resolved'
-            ? null
-            : resolving(alert, operator, { note, presses: 0 }, now),
+    return handleRoutine(
+        context,
+        operator,
+        alertIds,
+        unlessWritten(operator, written, (alert, now) => {
+            if (alert.status !== 'resolved')
+                return resolving(
+                    alert,
+                    operator,
+                    { ...written, presses: 0 },
+                    now,
+                )
+            return alert.resolved_note === written.note
+                ? null
+                : noting(alert, operator, written, now)
+        }),
     )
 }

@@ -39,11 +39,11 @@ export function alertRoutes(app: FastifyInstance): void {
     serve(app, alertsApi.shown, ({ caller, params, body }) =>
         confirmShown(context, caller, params.alertId, body),
     )
-    serve(app, alertsApi.acknowledge, ({ caller, params }) =>
-        acknowledgeAlert(context, caller, params.alertId),
+    serve(app, alertsApi.acknowledge, ({ caller, params, body }) =>
+        acknowledgeAlert(context, caller, params.alertId, body?.presses),
     )
     serve(app, alertsApi.addNote, ({ caller, params, body }) =>
-        addNote(context, caller, params.alertId, body.note),
+        addNote(context, caller, params.alertId, body),
     )
     serve(app, alertsApi.resolve, ({ caller, params, body }) =>
         resolveAlert(context, caller, params.alertId, body),
@@ -52,6 +52,6 @@ export function alertRoutes(app: FastifyInstance): void {
         alerts: await acknowledgeSeveral(context, caller, body.alertIds),
     }))
     serve(app, alertsApi.resolveSeveral, async ({ caller, body }) => ({
-        alerts: await resolveSeveral(context, caller, body.alertIds, body.note),
+        alerts: await resolveSeveral(context, caller, body.alertIds, body),
     }))
 }

@@ -59,6 +59,7 @@ export interface AlertTables {
         by_id: string | null
         text: string | null
         count: number | null
+        client_id: string | null
     }
     sos_presses: {
         id: string

@@ -7,6 +7,7 @@ export interface NewEntry {
     readonly byId?: string | null
     readonly text?: string | null
     readonly count?: number
+    readonly clientId?: string
     /** When it happened, where that is not now. */
     readonly at?: number
 }
@@ -21,16 +22,32 @@ export async function insertEntries(
     await db
         .insertInto('alert_entries')
         .values(
-            entries.map(({ kind, byId, text, count, at = now }) => ({
+            entries.map(({ kind, byId, text, count, clientId, at = now }) => ({
                 alert_id: alertId,
                 kind,
                 at: new Date(at),
                 by_id: byId,
                 text,
                 count,
+                client_id: clientId,
             })),
         )
         .execute()
+}
+
+export function selectEntryByClientId(
+    db: Db,
+    alertId: string,
+    authorId: string,
+    clientId: string,
+): Promise<{ text: string | null } | undefined> {
+    return db
+        .selectFrom('alert_entries')
+        .select('text')
+        .where('alert_id', '=', alertId)
+        .where('by_id', '=', authorId)
+        .where('client_id', '=', clientId)
+        .executeTakeFirst()
 }
 
 export async function selectTimeline(

@@ -1,3 +1,4 @@
+import type { WrittenNote } from '@wardline/domain/alerts/api'
 import {
     MAIL_AFTER,
     REMIND_AFTER,
@@ -97,6 +98,16 @@ function alreadyResolved({ resolved_by_name: name }: AlertRow): Refusal {
         : new Refusal(409, 'alertResolved', { name })
 }
 
+/** An answer counts only for the press that the operator saw, so a late one never silences a newer call. */
+function requireAnswerable(alert: AlertRow, presses: number | undefined): void {
+    if (alert.status === 'resolved') throw alreadyResolved(alert)
+    if (alert.type === 'emergency' && alert.presses !== (presses ?? 1))
+        throw new Refusal(
+            409,
+            presses === undefined ? 'pressNotNamed' : 'pressedAgain',
+        )
+}
+
 function taking(alert: AlertRow, by: Named, now: number): Revision {
     return {
         change: {
@@ -116,10 +127,11 @@ function taking(alert: AlertRow, by: Named, now: number): Revision {
 export function acknowledging(
     alert: AlertRow,
     by: Named,
+    presses: number | undefined,
     now: number,
 ): Revision | null {
+    requireAnswerable(alert, presses)
     if (alert.status === 'open') return taking(alert, by, now)
-    if (alert.status === 'resolved') throw alreadyResolved(alert)
     if (alert.acknowledged_by !== by.id)
         throw new Refusal(409, 'alertTaken', {
             name: alert.acknowledged_by_name ?? '',
@@ -135,17 +147,16 @@ export function acknowledging(
 export function noting(
     alert: AlertRow,
     by: Named,
-    note: string,
+    { clientId, note }: WrittenNote,
     now: number,
 ): Revision {
     return {
         change: alert.status === 'acknowledged' ? attendedTo(alert, now) : {},
-        entries: [{ kind: 'note', byId: by.id, text: note }],
+        entries: [{ kind: 'note', byId: by.id, text: note, clientId }],
     }
 }
 
-export interface Resolution {
-    readonly note: string
+export interface Resolution extends WrittenNote {
     /** How many presses the operator had seen. */
     readonly presses: number
 }
@@ -153,14 +164,12 @@ export interface Resolution {
 export function resolving(
     alert: AlertRow,
     by: Named,
-    { note, presses }: Resolution,
+    { clientId, note, presses }: Resolution,
     now: number,
 ): Revision | null {
     // The same request again, because its reply was lost.
     if (alert.resolved_by === by.id && alert.resolved_note === note) return null
-    if (alert.status === 'resolved') throw alreadyResolved(alert)
-    if (alert.type === 'emergency' && alert.presses !== presses)
-        throw new Refusal(409, 'pressedAgain')
+    requireAnswerable(alert, presses)
     const taken = alert.status === 'open' ? taking(alert, by, now) : null
     return {
         change: {
@@ -175,7 +184,7 @@ export function resolving(
         },
         entries: [
             ...(taken?.entries ?? []),
-            { kind: 'resolved', byId: by.id, text: note },
+            { kind: 'resolved', byId: by.id, text: note, clientId },
         ],
     }
 }

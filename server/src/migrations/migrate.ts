@@ -7,6 +7,7 @@ import { planning } from './0003_planning.ts'
 import { patrol } from './0004_patrol.ts'
 import { alerts } from './0005_alerts.ts'
 import { messages } from './0006_messages.ts'
+import { noteIds } from './0007_note_ids.ts'
 
 function running(statements: string): Migration {
     return {
@@ -24,6 +25,7 @@ const migrations = {
     '0004_patrol': running(patrol),
     '0005_alerts': running(alerts),
     '0006_messages': running(messages),
+    '0007_note_ids': running(noteIds),
 }
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it works. */

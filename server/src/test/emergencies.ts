@@ -14,8 +14,11 @@ export function press(guard: Actor, changes: Record<string, unknown> = {}) {
     return guard.call(sosApi.press, { body: { ...guard.stamp(), ...changes } })
 }
 
-export function acknowledge(operator: Actor, { id }: Alert) {
-    return operator.call(alertsApi.acknowledge, { params: { alertId: id } })
+export function acknowledge(operator: Actor, { id, presses }: Alert) {
+    return operator.call(alertsApi.acknowledge, {
+        params: { alertId: id },
+        body: { presses },
+    })
 }
 
 export function resolve(

@@ -1,3 +1,4 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ApiFailure } from '../../services/apiFailure'
@@ -8,7 +9,7 @@ interface Acknowledging {
     readonly busy: boolean
 }
 
-export function useAcknowledge(alertId: string): Acknowledging {
+export function useAcknowledge(alert: Alert): Acknowledging {
     const { t } = useTranslation()
     const { desk, toast } = useServices()
     const [busy, setBusy] = useState(false)
@@ -28,7 +29,7 @@ export function useAcknowledge(alertId: string): Acknowledging {
         acknowledge: () => {
             setBusy(true)
             void desk
-                .acknowledge(alertId)
+                .acknowledge(alert)
                 .catch(explain)
                 .finally(() => {
                     setBusy(false)

@@ -9,7 +9,8 @@ const ACKNOWLEDGE_PATIENCE = 6 * SECOND
 
 /** What an operator does to alerts. Each rejects with an `ApiFailure`. */
 export interface AlertActions {
-    readonly acknowledge: (alertId: string) => Promise<Alert>
+    /** Takes the alert as the operator saw it, so that a press which came since is not answered unseen. */
+    readonly acknowledge: (seen: Alert) => Promise<Alert>
     readonly addNote: (alertId: string, note: string) => Promise<Alert>
     /** `presses` is how many presses of SOS the operator had seen when they began the note. */
     readonly resolve: (
@@ -48,10 +49,11 @@ export function createAlertActions(
     }
 
     return {
-        acknowledge: (alertId) =>
+        acknowledge: ({ id, presses }) =>
             act(() =>
                 api.within(ACKNOWLEDGE_PATIENCE)(alertsApi.acknowledge, {
-                    params: { alertId },
+                    params: { alertId: id },
+                    body: { presses },
                 }),
             ),
         addNote: (alertId, note) =>

@@ -127,7 +127,7 @@ test('with the socket down, the reply to an acknowledgement is enough to stop th
     snapshot(call)
     closeSocket(1006)
 
-    await desk.acknowledge(call.id)
+    await desk.acknowledge(call)
     stalePoll.resolve({ alerts: [call] })
     await pass(0)
 

@@ -3,7 +3,9 @@ export const alerts = {
     alertResolved: '{{name}} has already resolved this alert.',
     alertResolvedItself: 'This alert has already resolved itself.',
     pressedAgain:
-        'SOS was pressed again. Check on the patroller before you resolve this emergency.',
+        'SOS was pressed again. Look at the new call before you answer it.',
+    pressNotNamed:
+        'SOS was pressed more than once, and this answer does not say which press it is for. Reload or update Wardline.',
     emergencyAmongSeveral:
         'Emergencies are handled one at a time. Choose only routine alerts.',
     clientIdInUse: 'This clientId already belongs to another record.',

@@ -6,7 +6,9 @@ export const alerts: Translated<typeof english> = {
     alertResolved: '{{name}} ya ha resuelto esta alerta.',
     alertResolvedItself: 'Esta alerta ya se ha resuelto sola.',
     pressedAgain:
-        'Se ha vuelto a pulsar SOS. Comprueba cómo está el vigilante antes de resolver esta emergencia.',
+        'Se ha vuelto a pulsar SOS. Mira la nueva llamada antes de responder.',
+    pressNotNamed:
+        'Se ha pulsado SOS más de una vez y esta respuesta no indica a cuál corresponde. Recarga o actualiza Wardline.',
     emergencyAmongSeveral:
         'Las emergencias se atienden de una en una. Elige solo alertas ordinarias.',
     clientIdInUse: 'Este clientId ya pertenece a otro registro.',

@@ -13,6 +13,8 @@ const ofMessage = ({ ids }: Patch) => ({
     params: { threadId: ids.round, messageId: ids.message },
 })
 const ofEmergency = ({ ids }: Patch) => ({ params: { alertId: ids.emergency } })
+const pressesOf = async ({ people }: Patch) =>
+    (await people.patroller.call(alertsApi.current)).alerts[0]!.presses
 const tonight = ({ ids }: Patch) => ({
     query: {
         from: '2027-01-13T18:00',
@@ -67,23 +69,27 @@ export const deskCases = [
         ...ofEmergency(patch),
         body: { deskId: randomUUID(), presses: 1 },
     })),
-    route(alertsApi.acknowledge, DESK, ofEmergency),
+    route(alertsApi.acknowledge, DESK, async (patch) => ({
+        ...ofEmergency(patch),
+        body: { presses: await pressesOf(patch) },
+    })),
     route(alertsApi.addNote, DESK, (patch) => ({
         ...ofEmergency(patch),
-        body: { note },
+        body: { clientId: patch.stamp().clientId, note },
     })),
-    route(alertsApi.resolve, DESK, async (patch) => {
-        const { alerts } = await patch.people.patroller.call(alertsApi.current)
-        return {
-            ...ofEmergency(patch),
-            body: { note, presses: alerts[0]!.presses },
-        }
-    }),
+    route(alertsApi.resolve, DESK, async (patch) => ({
+        ...ofEmergency(patch),
+        body: {
+            clientId: patch.stamp().clientId,
+            note,
+            presses: await pressesOf(patch),
+        },
+    })),
     route(alertsApi.acknowledgeSeveral, DESK, ({ ids }) => ({
         body: { alertIds: [ids.alert] },
     })),
-    route(alertsApi.resolveSeveral, DESK, ({ ids }) => ({
-        body: { alertIds: [ids.alert], note },
+    route(alertsApi.resolveSeveral, DESK, ({ ids, stamp }) => ({
+        body: { clientId: stamp().clientId, alertIds: [ids.alert], note },
     })),
 
     route(reportsApi.choices, DESK),

@@ -53,7 +53,7 @@ function Ownership({
 /** Its owner answers a reminder by acknowledging again, and anyone else with a note. */
 function Reminder({ alert }: { readonly alert: Alert }): ReactNode {
     const { t } = useTranslation()
-    const { acknowledge } = useAcknowledge(alert.id)
+    const { acknowledge } = useAcknowledge(alert)
     const isOwner = useMembership().user.id === alert.acknowledged?.by.id
     return (
         <Notice

@@ -1,3 +1,4 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -25,14 +26,14 @@ import { timelineLines } from './timelineLines'
 import { useDial } from './useDial'
 
 interface DecisionsProps {
-    readonly alertId: string
-    readonly isOpen: boolean
+    readonly alert: Alert
     readonly onResolve: () => void
 }
 
-function Decisions({ alertId, isOpen, onResolve }: DecisionsProps): ReactNode {
+function Decisions({ alert, onResolve }: DecisionsProps): ReactNode {
     const { t } = useTranslation()
-    const { acknowledge, busy } = useAcknowledge(alertId)
+    const { acknowledge, busy } = useAcknowledge(alert)
+    const isOpen = alert.status === 'open'
     return (
         <>
             {isOpen && (
@@ -127,8 +128,7 @@ export function AlertPanel({
             footer={
                 isUnresolved && (
                     <Decisions
-                        alertId={alertId}
-                        isOpen={alert.status === 'open'}
+                        alert={alert}
                         onResolve={() => {
                             setIsResolving(true)
                         }}

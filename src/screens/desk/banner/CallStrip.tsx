@@ -38,7 +38,7 @@ export function CallStrip({
     const { ink, fill } = usePalette().emergency
     const isWide = useWide()
     const { id, presses } = alert
-    const { acknowledge, busy } = useAcknowledge(id)
+    const { acknowledge, busy } = useAcknowledge(alert)
     const remarks = [
         alert.sentByMistake && t('desk.banner.mistake'),
         presses > 1 && t('desk.banner.presses', { count: presses }),
