@@ -4,6 +4,7 @@ import type { Position } from '@wardline/domain/geo/position'
 import { type CompiledQuery, type RawBuilder, sql } from 'kysely'
 import { liveToken } from '../auth/tokens.ts'
 import { deskIsConnected } from '../live/presence.ts'
+import { idClaim } from '../platform/clientIds.ts'
 import type { Database } from '../platform/database.ts'
 import { reachedBy } from '../rounds/access.ts'
 import { whereabouts } from './whereaboutsQueries.ts'
@@ -11,7 +12,7 @@ import type { StoredAlert } from './wire.ts'
 
 export interface Opening {
     readonly tokenHash: Buffer
-    readonly pressId: string
+    readonly clientId: string
     readonly roundId: string | null
     readonly position: Position | null
     readonly note: string | null
@@ -39,10 +40,15 @@ function given<Name extends keyof Opening>(
 
 function compile({ emergencyDb, processId }: Database): CompiledQuery {
     const orgId = sql.ref('press.org_id')
+    const clientId = given('clientId')
+    // The emergency takes its first press's id, and a thread that of its emergency or round.
+    const isTaken = sql<boolean>`exists (select from alerts where id = ${clientId})
+        or exists (select from rounds where id = ${clientId})`
     return sql`
         with bearer as materialized ${liveToken(emergencyDb, given('tokenHash'), given('now'))},
         press as materialized (
-            select ${given('pressId')}::uuid as id, ${given('position')}::jsonb as position,
+            select (select id from ${idClaim(sql`(member ->> 'id')::uuid`, 'sos_presses', clientId, isTaken)}) as id,
+                ${given('position')}::jsonb as position,
                 ${given('now')}::timestamptz as now, (member ->> 'orgId')::uuid as org_id,
                 (member ->> 'id')::uuid as patroller_id, member ->> 'name' as patroller_name
             from bearer

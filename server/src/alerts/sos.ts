@@ -9,6 +9,7 @@ import {
 } from '@wardline/domain/time/capture'
 import { entitled, type Member } from '../auth/admit.ts'
 import { bearerOf, hashOfToken } from '../auth/tokens.ts'
+import { claimId, recordIdOf } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
 import type { Database, Db } from '../platform/database.ts'
 import { found, Refusal } from '../platform/refusal.ts'
@@ -69,7 +70,7 @@ async function repeatOrJoin(
     processId: string,
     patroller: Member,
     {
-        pressId,
+        clientId,
         roundId,
         position,
         note,
@@ -81,16 +82,12 @@ async function repeatOrJoin(
     const { orgId } = patroller
     // The lock comes first, so that a copy of this press that got there earlier is seen.
     const live = await lockLiveEmergency(db, patroller)
-    const known = await selectPress(db, pressId)
-    if (known) {
-        const alert = await selectAlert(db, orgId, known.alert_id)
-        if (alert?.patroller_id !== patroller.id)
-            throw new Refusal(409, 'clientIdInUse')
-        return alert
-    }
+    const { id } = await claimId(db, patroller.id, 'sos_presses', clientId)
+    const known = await selectPress(db, id)
+    if (known) return selectAlert(db, orgId, known.alert_id)
     if (!live) return undefined
     const press: PressRow = {
-        id: pressId,
+        id,
         alert_id: live.id,
         number: live.presses + 1,
         position,
@@ -127,7 +124,7 @@ export async function pressSos(
     const opening: Opening = {
         ...deadlinesOfPress(now),
         tokenHash: hashOfToken(token),
-        pressId: clientId,
+        clientId,
         roundId,
         position: fix && correctedPosition(fix, arrival),
         note,
@@ -147,7 +144,7 @@ export async function pressSos(
             )
         if (joined) return alertOf(joined)
     }
-    throw new Refusal(409, 'clientIdInUse')
+    throw new Error('An SOS could neither open an emergency nor join one.')
 }
 
 /** Runs the SOS statement, with no press, on each idle connection. A dead one is replaced before a press can meet it. */
@@ -156,6 +153,15 @@ export async function rehearseSos(database: Database): Promise<void> {
     await Promise.all(
         Array.from({ length }, () => insertEmergency(database, null)),
     )
+}
+
+async function pressNamed(
+    db: Db,
+    patroller: Member,
+    clientId: string,
+): Promise<PressRow> {
+    const id = await recordIdOf(db, patroller.id, 'sos_presses', clientId)
+    return found(await selectPress(db, id))
 }
 
 function requireOwn(alert: AlertRow, patroller: Member): void {
@@ -168,7 +174,7 @@ export async function refreshPosition(
     pressId: string,
     position: Position,
 ): Promise<Alert> {
-    const press = found(await selectPress(context.db, pressId))
+    const press = await pressNamed(context.db, patroller, pressId)
     return handleOne(
         context,
         patroller,
@@ -199,7 +205,7 @@ export async function reportMistake(
     patroller: Member,
     pressId: string,
 ): Promise<Alert> {
-    const press = found(await selectPress(context.db, pressId))
+    const press = await pressNamed(context.db, patroller, pressId)
     return handleOne(context, patroller, press.alert_id, (alert) => {
         requireOwn(alert, patroller)
         return takingBack(alert, press)

@@ -1,7 +1,12 @@
 import type { Member } from '../auth/admit.ts'
+import { recordIdOf } from '../platform/clientIds.ts'
 import type { Db } from '../platform/database.ts'
-import { Refusal } from '../platform/refusal.ts'
-import { isOnRound, reachableRound } from '../rounds/access.ts'
+import { found, Refusal } from '../platform/refusal.ts'
+import {
+    isOnRound,
+    reachableRound,
+    roundIfReachable,
+} from '../rounds/access.ts'
 import { selectPressedEmergency, wasSentPhoto } from './accessQueries.ts'
 
 export interface ReachedThread {
@@ -10,17 +15,21 @@ export interface ReachedThread {
     readonly roundId: string | null
 }
 
-/** A thread is named by its round, or by any SOS press in it, since a phone knows that id before any reply. */
+/**
+ * A thread is named by its round, or by any SOS press in it, since a phone knows that id before any reply.
+ * A round keeps its id even from a press that was sent with it.
+ */
 export async function reachableThread(
     db: Db,
     member: Member,
     threadId: string,
 ): Promise<ReachedThread> {
-    const emergency = await selectPressedEmergency(db, member.orgId, threadId)
-    if (!emergency) {
-        await reachableRound(db, member, threadId)
+    if (await roundIfReachable(db, member, threadId))
         return { id: threadId, roundId: threadId }
-    }
+    const pressId = await recordIdOf(db, member.id, 'sos_presses', threadId)
+    const emergency = found(
+        await selectPressedEmergency(db, member.orgId, pressId),
+    )
     if (member.role === 'patroller' && emergency.patroller_id !== member.id)
         throw new Refusal(404, 'notFound')
     return {

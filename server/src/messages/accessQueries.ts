@@ -9,7 +9,7 @@ export interface PressedEmergency {
     readonly patroller_id: string | null
 }
 
-/** The emergency that a press belongs to. A round keeps its id even from a press that was sent with it. */
+/** The emergency that a press belongs to. */
 export function selectPressedEmergency(
     db: Db,
     orgId: string,
@@ -21,16 +21,6 @@ export function selectPressedEmergency(
         .select(['alerts.id', 'round_id', 'patroller_id'])
         .where('sos_presses.id', '=', pressId)
         .where('org_id', '=', orgId)
-        .where((row) =>
-            row.not(
-                row.exists(
-                    row
-                        .selectFrom('rounds')
-                        .select('rounds.id')
-                        .where('rounds.id', '=', pressId),
-                ),
-            ),
-        )
         .executeTakeFirst()
 }
 

@@ -220,7 +220,6 @@ test('threads and messages belong to their own people', async ({
     const rival = await foundFirm(stage, 'Rival Guarding')
     const message = await say(firm.guard, round.id, 'Private')
     const emergency = await press(firm.guard)
-    await press(colleague, { clientId: round.id })
 
     for (const outsider of [colleague, rival.operator]) {
         for (const threadId of [round.id, emergency.id]) {

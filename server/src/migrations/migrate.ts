@@ -8,6 +8,7 @@ import { patrol } from './0004_patrol.ts'
 import { alerts } from './0005_alerts.ts'
 import { messages } from './0006_messages.ts'
 import { noteIds } from './0007_note_ids.ts'
+import { clientIds } from './0008_client_ids.ts'
 
 function running(statements: string): Migration {
     return {
@@ -26,6 +27,7 @@ const migrations = {
     '0005_alerts': running(alerts),
     '0006_messages': running(messages),
     '0007_note_ids': running(noteIds),
+    '0008_client_ids': running(clientIds),
 }
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it works. */

@@ -13,6 +13,12 @@ export interface Tables
         PatrolTables,
         AlertTables,
         MessageTables {
+    client_ids: {
+        owner_id: string
+        kind: keyof Tables
+        client_id: string
+        record_id: string
+    }
     mail_queue: {
         id: Generated<number>
         mail: Mail
