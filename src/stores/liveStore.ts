@@ -54,13 +54,17 @@ export function isGrave({ facts: { type } }: Alert): boolean {
 
 function rankOf(alert: Alert): number {
     return (
-        (isEmergency(alert) ? 0 : 4) +
+        (isEmergency(alert) ? 0 : 8) +
+        (alert.sentByMistake ? 4 : 0) +
         (alert.status === 'open' ? 0 : 2) +
         (isGrave(alert) ? 0 : 1)
     )
 }
 
-/** Emergencies first, the longest waiting on top. Then routine alerts, the grave and the new on top. Open ones lead both. */
+/**
+ * Real emergencies, then those sent by mistake, each with the longest waiting on top. Then routine alerts, the grave and
+ * the new on top. Open ones lead all three groups.
+ */
 export function unresolvedIn(alerts: AlertsById): Alert[] {
     return Object.values(alerts)
         .filter(({ status }) => status !== 'resolved')

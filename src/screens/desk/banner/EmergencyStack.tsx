@@ -16,8 +16,12 @@ const DOUBLE_PRESS = 700
 const MOST_OF_THE_SCREEN = 0.55
 
 interface EmergencyStackProps {
-    /** Unresolved, the unacknowledged first. */
+    /** Unresolved, the most pressing first. */
     readonly emergencies: readonly Alert[]
+}
+
+function isOpen({ status }: Alert): boolean {
+    return status === 'open'
 }
 
 export function EmergencyStack({
@@ -32,8 +36,13 @@ export function EmergencyStack({
     const [isUnfolded, setIsUnfolded] = useState(false)
     const [justTaken, setJustTaken] = useState<string | null>(null)
     const room = isWide ? 3 : 1
-    const folded = emergencies.slice(room)
-    const foldTone = folded[0]?.status === 'open' ? 'emergency' : 'bad'
+    // While the desk rings there is always an Acknowledge in sight, even if only for a call sent by mistake.
+    const firstOpen = emergencies.find(isOpen)
+    const inSight = emergencies.filter(
+        (alert, index) => index < room || alert === firstOpen,
+    )
+    const folded = emergencies.filter((alert) => !inSight.includes(alert))
+    const foldTone = folded.some(isOpen) ? 'emergency' : 'bad'
 
     useEffect(() => {
         if (justTaken === null) return undefined
@@ -79,9 +88,7 @@ export function EmergencyStack({
                 style={{ maxHeight: height * MOST_OF_THE_SCREEN, flexGrow: 0 }}
                 contentContainerClassName="gap-px"
             >
-                {(isUnfolded ? emergencies : emergencies.slice(0, room)).map(
-                    stripFor,
-                )}
+                {(isUnfolded ? emergencies : inSight).map(stripFor)}
             </ScrollView>
             {folded.length > 0 && (
                 <View style={{ backgroundColor: palette[foldTone].fill }}>
