@@ -7,6 +7,11 @@ export const point = z.object({
 })
 export type Point = z.infer<typeof point>
 
+/** What a receiver reports when it has no fix. */
+export function isZeroZero({ lat, lng }: Point): boolean {
+    return lat === 0 && lng === 0
+}
+
 /** Where someone was, and when. */
 export const position = point.extend({
     accuracyM: z.number().min(0).max(40_000_000).nullable(),

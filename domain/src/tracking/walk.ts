@@ -1,5 +1,5 @@
 import { metresBetween } from '../geo/distance.ts'
-import type { Position } from '../geo/position.ts'
+import { isZeroZero, type Position } from '../geo/position.ts'
 import { WORST_ACCURACY_M } from '../rounds/evidence.ts'
 import { SECOND } from '../time/units.ts'
 
@@ -100,7 +100,7 @@ function believable(stretches: readonly Stretch[]): Stretch[] {
 /** The path walked, oldest first, without poor fixes and impossible jumps. */
 export function pathOf(fixes: readonly Reading[]): Position[] {
     const sound = fixes
-        .filter(isSound)
+        .filter((fix) => isSound(fix) && !isZeroZero(fix))
         .map(({ lat, lng, accuracyM, at }) => ({ lat, lng, accuracyM, at }))
         .sort((a, b) => a.at - b.at)
     const steady = sound.filter(

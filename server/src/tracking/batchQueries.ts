@@ -1,7 +1,8 @@
+import { FIXES_LOOKED_BACK } from '@wardline/domain/geo/believedPosition'
 import type { Fix, Position } from '@wardline/domain/geo/position'
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
 import type { Database } from '../platform/database.ts'
-import { reachedBy } from '../rounds/fragments.ts'
+import { instantOf, reachedBy } from '../rounds/fragments.ts'
 
 export interface Batch {
     readonly clientId: string
@@ -9,6 +10,13 @@ export interface Batch {
     readonly userId: string
     /** Timed by the server's clock. */
     readonly points: readonly Fix[]
+}
+
+export interface Marker {
+    readonly roundId: string
+    readonly position: Position | null
+    /** The latest points that are newer than the position, and were not believed. */
+    readonly passedOver: Position[]
 }
 
 export interface Receipt {
@@ -28,30 +36,61 @@ function arrayOf(values: readonly (number | boolean | null)[]): string {
     return `{${JSON.stringify(values).slice(1, -1)}}`
 }
 
+async function runPrepared<Row extends object>(
+    { db, pool }: Database,
+    name: string,
+    statement: RawBuilder<Row>,
+): Promise<Row[]> {
+    const { sql: text, parameters } = statement.compile(db)
+    const { rows } = await pool.query<Row>({
+        name,
+        text,
+        values: [...parameters],
+    })
+    return rows
+}
+
+export function selectMarkers(
+    database: Database,
+    roundIds: readonly string[],
+): Promise<Marker[]> {
+    const statement = sql<Marker>`
+        select round_id as "roundId", position, array(
+            select json_build_object('lat', lat, 'lng', lng, 'accuracyM', accuracy_m, 'at', ${instantOf('at')})
+            from track_points
+            where (round_id, user_id) = (live.round_id, live.user_id) and not mocked
+                and at > to_timestamp((live.position -> 'at')::int8 / 1000.0)
+            order by at desc limit ${sql.lit(FIXES_LOOKED_BACK)}
+        ) as "passedOver"
+        from live_positions live where round_id = any(${roundIds}::uuid[])
+    `
+    return runPrepared(database, 'track-markers', statement)
+}
+
 /**
  * Checks access, drops repeated batches, stores the points and moves the markers, all in one prepared statement and so
  * in one commit. A batch for a round that its sender cannot reach gets no receipt. Points from after the sender's
- * round ended are not kept.
+ * round ended are not kept. A marker moves only for a new batch, and never to an older position.
  */
-export async function insertBatches(
-    { db, pool }: Database,
-    batches: readonly Batch[],
+export function insertBatches(
+    database: Database,
+    batches: readonly (Batch & { readonly believed: Position | null })[],
     now: Date,
 ): Promise<Receipt[]> {
     const points = batches.flatMap((batch) => batch.points)
     const places = batches.flatMap((batch, index) =>
         batch.points.map(() => index + 1),
     )
-    const ofBatches = (field: keyof Batch): unknown[] =>
+    const ofBatches = (field: keyof Batch | 'believed'): unknown[] =>
         batches.map((batch) => batch[field])
     const ofPoints = (field: keyof Fix): string =>
         arrayOf(points.map((point) => point[field]))
 
-    const statement = sql`
+    const statement = sql<Receipt>`
         with allowed as (
             select sent.*, round.*
-            from unnest(${ofBatches('clientId')}::uuid[], ${ofBatches('roundId')}::uuid[], ${ofBatches('userId')}::uuid[])
-                with ordinality as sent (id, round_id, user_id, place),
+            from unnest(${ofBatches('clientId')}::uuid[], ${ofBatches('roundId')}::uuid[], ${ofBatches('userId')}::uuid[],
+                ${ofBatches('believed')}::jsonb[]) with ordinality as sent (id, round_id, user_id, believed, place),
             lateral (
                 select org_id, ended_at is not null and patroller_id is not distinct from sent.user_id as late,
                     case when patroller_id = sent.user_id then coalesce(ended_at, window_end) else 'infinity' end as until
@@ -65,21 +104,19 @@ export async function insertBatches(
             on conflict do nothing
             returning user_id, id
         ), fresh as (
-            select round_id, user_id, point.*
-            from (select distinct on (user_id, id) * from allowed join noted using (user_id, id)) batch
-            join unnest(
-                ${arrayOf(places)}::int[], ${ofPoints('lat')}::float8[], ${ofPoints('lng')}::float8[],
-                ${ofPoints('accuracyM')}::float8[], ${ofPoints('mocked')}::boolean[], ${ofPoints('at')}::int8[]
-            ) with ordinality as point (place, lat, lng, accuracy_m, mocked, at, serial) using (place)
-            where to_timestamp(at / 1000.0) <= until
+            select distinct on (user_id, id) * from allowed join noted using (user_id, id)
         ), stored as (
             insert into track_points (round_id, user_id, lat, lng, accuracy_m, mocked, at)
-            select round_id, user_id, lat, lng, accuracy_m, mocked, to_timestamp(at / 1000.0) from fresh
+            select round_id, user_id, lat, lng, accuracy_m, mocked, to_timestamp(at / 1000.0)
+            from fresh join unnest(
+                ${arrayOf(places)}::int[], ${ofPoints('lat')}::float8[], ${ofPoints('lng')}::float8[],
+                ${ofPoints('accuracyM')}::float8[], ${ofPoints('mocked')}::boolean[], ${ofPoints('at')}::int8[]
+            ) as point (place, lat, lng, accuracy_m, mocked, at) using (place)
+            where to_timestamp(at / 1000.0) <= until
         ), newest as (
-            select distinct on (round_id, user_id) round_id, user_id,
-                jsonb_build_object('lat', lat, 'lng', lng, 'accuracyM', accuracy_m, 'at', at) as position
-            from fresh where not mocked
-            order by round_id, user_id, at desc, serial desc
+            select distinct on (round_id, user_id) round_id, user_id, believed as position
+            from fresh where to_timestamp((believed -> 'at')::int8 / 1000.0) <= until
+            order by round_id, user_id, believed -> 'at' desc, place desc
         ), locked as (
             select round_id, user_id from live_positions
             where round_id = any(${ofBatches('roundId')}::uuid[])
@@ -98,12 +135,6 @@ export async function insertBatches(
         select place - 1 as index, org_id as "orgId", round_id as "roundId", user_id as "userId",
             moved_to as "movedTo", coalesce(lost, late) as "wasSilent"
         from allowed left join heard using (round_id, user_id)
-    `.compile(db)
-
-    const { rows } = await pool.query<Receipt>({
-        name: 'track-batches',
-        text: statement.sql,
-        values: [...statement.parameters],
-    })
-    return rows
+    `
+    return runPrepared(database, 'track-batches', statement)
 }

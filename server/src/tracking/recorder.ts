@@ -1,6 +1,13 @@
+import { believedPosition } from '@wardline/domain/geo/believedPosition'
+import type { Position } from '@wardline/domain/geo/position'
 import type { Context } from '../platform/context.ts'
 import { Refusal } from '../platform/refusal.ts'
-import { type Batch, insertBatches } from './batchQueries.ts'
+import {
+    type Batch,
+    insertBatches,
+    type Marker,
+    selectMarkers,
+} from './batchQueries.ts'
 import { regainContact } from './contact.ts'
 import { inGroups } from '../platform/groups.ts'
 import { openPositionFeed } from './positionFeed.ts'
@@ -13,13 +20,33 @@ export interface Recorder {
     readonly close: () => Promise<void>
 }
 
+/** Null where the batch leaves the marker as it is. */
+function positionAfter({ points }: Batch, marker?: Marker): Position | null {
+    if (!marker) return null
+    const position = believedPosition(marker.position, [
+        ...marker.passedOver,
+        ...points.filter(({ mocked }) => !mocked),
+    ])
+    return position === marker.position ? null : position
+}
+
 export function openRecorder(context: Context): Recorder {
     const feed = openPositionFeed(context)
 
     async function storeGroup(batches: Batch[]): Promise<boolean[]> {
+        // Read without a lock. Where two processes move one marker the newer position stays, and a point that
+        // either of them missed is weighed with the next batch.
+        const read = await selectMarkers(
+            context.database,
+            batches.map(({ roundId }) => roundId),
+        )
+        const markers = new Map(read.map((marker) => [marker.roundId, marker]))
         const receipts = await insertBatches(
             context.database,
-            batches,
+            batches.map((batch) => ({
+                ...batch,
+                believed: positionAfter(batch, markers.get(batch.roundId)),
+            })),
             new Date(context.clock.now()),
         )
         for (const { orgId, roundId, userId, movedTo } of receipts) {

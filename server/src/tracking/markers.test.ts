@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import { SECOND } from '@wardline/domain/time/units'
+import { trackingApi } from '@wardline/domain/tracking/api'
+import { expect } from 'vitest'
+import { planDepot } from '../../../dev/server/depot.ts'
+import type { Firm } from '../../../dev/server/firm.ts'
+import { openLive } from '../../../dev/server/liveClient.ts'
+import { sendTrack, startRound } from '../../../dev/server/walking.ts'
+import { test as pairTest, through } from '../test/faults/scenario.ts'
+import { minute } from '../test/patrol.ts'
+import { NIGHT, test } from '../test/scenario.ts'
+import { FAR, fixNorth, WILD_FIXES } from '../test/wildFixes.ts'
+
+async function onPatrol(firm: Firm) {
+    return startRound(firm.guard, (await planDepot(firm)).round)
+}
+
+/** The second at which the marker's fix was taken. */
+async function markerOf({ operator }: Firm) {
+    const [marker] = (await operator.call(roundsApi.board)).positions
+    return marker && (marker.at - NIGHT) / SECOND
+}
+
+test.for(WILD_FIXES)(
+    'a fix %s is stored, and the marker waits for the next good one',
+    async ([, wild], { stage, firm }) => {
+        const round = await onPatrol(firm)
+        const desk = await openLive(stage.url, firm.operator.token)
+        stage.clock.set(minute(1))
+
+        await sendTrack(firm.guard, round, [fixNorth(0)])
+        await sendTrack(firm.guard, round, [wild(5)])
+        expect(await markerOf(firm)).toBe(0)
+        await sendTrack(firm.guard, round, [wild(15), fixNorth(10, 400)])
+
+        expect(await markerOf(firm)).toBe(10)
+        await desk.next(
+            'position.updated',
+            ({ positions }) => positions[0]?.at === fixNorth(10).at,
+        )
+        expect(
+            await stage.db.selectFrom('track_points').selectAll().execute(),
+        ).toHaveLength(4)
+    },
+)
+
+test('a phone that reports only 0, 0 has no marker and no path', async ({
+    stage,
+    firm,
+}) => {
+    const round = await onPatrol(firm)
+    stage.clock.set(minute(1))
+
+    await sendTrack(firm.guard, round, [{ ...fixNorth(5), lat: 0, lng: 0 }])
+
+    expect(await markerOf(firm)).toBeUndefined()
+    expect(
+        await firm.operator.call(trackingApi.read, {
+            params: { roundId: round.id },
+        }),
+    ).toEqual({ path: [] })
+})
+
+test('a batch that is sent again does not confirm its own jump', async ({
+    stage,
+    firm,
+}) => {
+    const round = await onPatrol(firm)
+    const clientId = randomUUID()
+    stage.clock.set(minute(1))
+    await sendTrack(firm.guard, round, [fixNorth(0)])
+
+    // Each try takes its own time in transit, so its points are corrected differently.
+    for (const late of [0, 1, 2])
+        await firm.guard.call(trackingApi.record, {
+            params: { roundId: round.id },
+            body: {
+                clientId,
+                points: [fixNorth(5 + late, FAR), fixNorth(10 + late, FAR)],
+            },
+        })
+
+    expect(await markerOf(firm)).toBe(0)
+})
+
+pairTest(
+    'fixes correct a wrong marker whichever process gets them, out of order and across a crash',
+    async ({ pair: { cluster, firm, frail, sound } }) => {
+        const round = await onPatrol(firm)
+        await cluster.advance(30 * SECOND, [frail, sound])
+        await sendTrack(firm.guard, round, [fixNorth(0, FAR)])
+        await sendTrack(through(frail, firm.guard), round, [fixNorth(15)])
+        await frail.kill()
+        await sendTrack(firm.guard, round, [fixNorth(5)])
+        expect(await markerOf(firm)).toBe(0)
+
+        const restarted = await cluster.start()
+        await sendTrack(through(restarted, firm.guard), round, [fixNorth(10)])
+
+        expect(await markerOf(firm)).toBe(15)
+    },
+)
