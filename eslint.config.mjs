@@ -91,6 +91,12 @@ export default defineConfig(
         files: ['{domain,server,dev/server,scripts}/**/*.test.ts'],
         extends: [vitest.configs.recommended],
         settings: { vitest: { vitestImports: [/\/scenario\.ts$/] } },
+        rules: {
+            'vitest/expect-expect': [
+                'error',
+                { assertFunctionNames: ['expect*'] },
+            ],
+        },
     },
     {
         files: ['{src,dev/app}/**/*.test.{ts,tsx}'],

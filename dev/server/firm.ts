@@ -36,15 +36,13 @@ function slug(name: string, separator: string): string {
     )
 }
 
-export async function signInAs(
-    { url, db, clock }: Venue,
-    user: Pick<Actor, 'id' | 'name' | 'email' | 'role'>,
-): Promise<Actor> {
-    const token = await issueToken(
-        db,
-        { email: user.email, userId: user.id },
-        clock.now(),
-    )
+type Person = Pick<Actor, 'id' | 'name' | 'email' | 'role'>
+
+export function actorWith(
+    { url, clock }: Venue,
+    user: Person,
+    token: string,
+): Actor {
     return {
         ...user,
         token,
@@ -54,6 +52,15 @@ export async function signInAs(
             capture: { at, unverified: false },
         }),
     }
+}
+
+export async function signInAs(venue: Venue, user: Person): Promise<Actor> {
+    const token = await issueToken(
+        venue.db,
+        { email: user.email, userId: user.id },
+        venue.clock.now(),
+    )
+    return actorWith(venue, user, token)
 }
 
 export async function hire(

@@ -5,13 +5,15 @@ import { smtpMailer } from '@wardline/server/platform/mailer'
 import { type Mailbox, openMailbox } from './mailbox.ts'
 import { type MovableClock, movableClock } from './movableClock.ts'
 import { freePort, LOOPBACK } from './ports.ts'
-import { createScratchDatabase } from './postgres.ts'
+import { createScratchDatabase, type ScratchDatabase } from './postgres.ts'
 
 export interface StageOptions {
     readonly startAt: number
     /** Whether the clock runs and deadlines are swept every second. Otherwise both wait for `advance`. */
     readonly ticking: boolean
     readonly webRoot?: string
+    /** Makes the database that is migrated and served. An empty one, unless given. */
+    readonly createDatabase?: () => Promise<ScratchDatabase>
 }
 
 /** A running server that people can be signed in to. */
@@ -37,9 +39,10 @@ export async function openStage({
     startAt,
     ticking,
     webRoot,
+    createDatabase = createScratchDatabase,
 }: StageOptions): Promise<Stage> {
     const [scratch, mailbox] = await Promise.all([
-        createScratchDatabase(),
+        createDatabase(),
         openMailbox(),
     ])
     const database = connectDatabase(scratch.url)

@@ -1,4 +1,10 @@
-import { generateKeyPairSync, hash, randomBytes, sign } from 'node:crypto'
+import {
+    createPrivateKey,
+    generateKeyPairSync,
+    hash,
+    randomBytes,
+    sign,
+} from 'node:crypto'
 import { isoCBOR } from '@simplewebauthn/server/helpers'
 import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
 import type { Actor } from '../../../dev/server/firm.ts'
@@ -13,14 +19,19 @@ function cbor(
     return Buffer.from(isoCBOR.encode(new Map(entries)))
 }
 
+function newPasskey() {
+    const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' })
+    return {
+        id: randomBytes(16).toString('base64url'),
+        key: privateKey.export({ format: 'jwk' }),
+    }
+}
+
 /** One P-256 passkey for this site, as the WebAuthn specification lays it out. */
-export function softAuthenticator(site: string) {
-    const { publicKey, privateKey } = generateKeyPairSync('ec', {
-        namedCurve: 'P-256',
-    })
-    const { x, y } = publicKey.export({ format: 'jwk' })
-    const credentialId = randomBytes(16)
-    const id = credentialId.toString('base64url')
+export function softAuthenticator(site: string, { id, key } = newPasskey()) {
+    const privateKey = createPrivateKey({ key, format: 'jwk' })
+    const { x, y } = key
+    const credentialId = Buffer.from(id, 'base64url')
     const identity = { id, rawId: id, type: 'public-key' as const }
     const header = (flags: number) =>
         Buffer.concat([
