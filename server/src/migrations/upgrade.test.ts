@@ -31,8 +31,8 @@ function allowingChanges(field, value) {
     return value
 }
 
-async function expectRecordedReplies(stage, file) {
-    for (const reply of recorded(file, allowingChanges))
+async function expectRecordedReplies(stage) {
+    for (const reply of recorded('replies', allowingChanges))
         expect
             .soft(
                 await send(stage, reply.as, reply.path),
@@ -44,7 +44,7 @@ async function expectRecordedReplies(stage, file) {
 test('every record, photo and report reads as it did in 1.0.0', async ({
     stage,
 }) => {
-    await expectRecordedReplies(stage, 'replies')
+    await expectRecordedReplies(stage)
 })
 
 test('the append-only tables keep every value, also those that no reply shows', async () => {
@@ -82,7 +82,7 @@ test('a write that 1.0.0 stored, and that a phone sends again, is not stored twi
             status: 200,
         })
 
-    await expectRecordedReplies(stage, 'replies')
+    await expectRecordedReplies(stage)
 })
 
 test('stored plans go on making exactly their rounds, over midnight and a clock change', async ({
@@ -90,7 +90,13 @@ test('stored plans go on making exactly their rounds, over midnight and a clock 
 }) => {
     for (let day = 0; day < 15; day++) await stage.advance(DAY)
 
-    await expectRecordedReplies(stage, 'laterRounds')
+    // Rounds that start together are listed by id, and new ids are random.
+    const inOrder = ({ items }) =>
+        items.toSorted((a, b) => a.name.localeCompare(b.name))
+    for (const { as, path, body } of recorded('laterRounds'))
+        expect(inOrder((await send(stage, as, path)).body)).toMatchObject(
+            inOrder(body),
+        )
 })
 
 test('a passkey, a challenge and a sign-in code from before the upgrade are accepted', async ({
