@@ -6,7 +6,6 @@ import type { Db } from '../platform/database.ts'
 import { found, Refusal } from '../platform/refusal.ts'
 import { lockAlerts } from './queries.ts'
 import { revise, type Revision } from './revising.ts'
-import { insertShowing } from './sosQueries.ts'
 import type { AlertRow } from './tables.ts'
 import { selectEntryByClientId } from './timelineQueries.ts'
 import {
@@ -14,7 +13,6 @@ import {
     noting,
     type Resolution,
     resolving,
-    showing,
 } from './transitions.ts'
 import { alertOf } from './wire.ts'
 
@@ -81,22 +79,6 @@ function unlessWritten(
         if (written.text !== note) throw new Refusal(409, 'clientIdInUse')
         return null
     }
-}
-
-/** Counts a desk once for each press, and only for the latest. */
-export function confirmShown(
-    context: Context,
-    operator: Member,
-    alertId: string,
-    { deskId, presses }: { deskId: string; presses: number },
-): Promise<Alert> {
-    return handleOne(context, operator, alertId, async (alert, _now, db) =>
-        alert.status !== 'resolved' &&
-        alert.presses === presses &&
-        (await insertShowing(db, alert, deskId))
-            ? showing(alert, operator)
-            : null,
-    )
 }
 
 export function acknowledgeAlert(

@@ -1,11 +1,10 @@
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { FastifyInstance } from 'fastify'
-import { serve } from '../platform/serve.ts'
+import { serve, tokenOf } from '../platform/serve.ts'
 import {
     acknowledgeAlert,
     acknowledgeSeveral,
     addNote,
-    confirmShown,
     resolveAlert,
     resolveSeveral,
 } from './handling.ts'
@@ -15,6 +14,7 @@ import {
     readAlertFile,
     readInbox,
 } from './inbox.ts'
+import { confirmShown } from './showings.ts'
 import { sosRoutes } from './sosRoutes.ts'
 
 export function alertRoutes(app: FastifyInstance): void {
@@ -36,8 +36,11 @@ export function alertRoutes(app: FastifyInstance): void {
         readAlertFile(db, caller.orgId, params.alertId),
     )
 
-    serve(app, alertsApi.shown, ({ caller, params, body }) =>
-        confirmShown(context, caller, params.alertId, body),
+    serve(app, alertsApi.shown, ({ caller, params, body, request }) =>
+        confirmShown(context, caller, params.alertId, {
+            ...body,
+            token: tokenOf(request) ?? '',
+        }),
     )
     serve(app, alertsApi.acknowledge, ({ caller, params, body }) =>
         acknowledgeAlert(context, caller, params.alertId, body?.presses),

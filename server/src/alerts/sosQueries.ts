@@ -4,7 +4,7 @@ import type { Member } from '../auth/admit.ts'
 import { deskIsConnected } from '../live/presence.ts'
 import type { Db } from '../platform/database.ts'
 import { liveEmergencies } from './queries.ts'
-import type { AlertRow, AlertTables, PressRow } from './tables.ts'
+import type { AlertRow, PressRow } from './tables.ts'
 
 export function lockLiveEmergency(
     db: Db,
@@ -39,39 +39,18 @@ export async function insertPress(db: Db, press: PressRow): Promise<void> {
     await db.insertInto('sos_presses').values(press).execute()
 }
 
-async function insertOnce(
-    db: Db,
-    table: 'sos_positions' | 'sos_showings',
-    row: AlertTables[typeof table],
-): Promise<boolean> {
-    const { numInsertedOrUpdatedRows } = await db
-        .insertInto(table)
-        .values(row)
-        .onConflict((conflict) => conflict.doNothing())
-        .executeTakeFirst()
-    return numInsertedOrUpdatedRows === 1n
-}
-
 /** Says whether the position is new. */
-export function insertPosition(
+export async function insertPosition(
     db: Db,
     alertId: string,
     position: Position,
 ): Promise<boolean> {
-    return insertOnce(db, 'sos_positions', { alert_id: alertId, position })
-}
-
-/** Says whether this desk had not yet confirmed the latest press. */
-export function insertShowing(
-    db: Db,
-    alert: AlertRow,
-    deskId: string,
-): Promise<boolean> {
-    return insertOnce(db, 'sos_showings', {
-        alert_id: alert.id,
-        press_number: alert.presses,
-        desk_id: deskId,
-    })
+    const { numInsertedOrUpdatedRows } = await db
+        .insertInto('sos_positions')
+        .values({ alert_id: alertId, position })
+        .onConflict((conflict) => conflict.doNothing())
+        .executeTakeFirst()
+    return numInsertedOrUpdatedRows === 1n
 }
 
 export async function selectTrail(

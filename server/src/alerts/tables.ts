@@ -72,8 +72,23 @@ export interface AlertTables {
         time_unverified: boolean
     }
     sos_positions: { alert_id: string; position: Position }
-    sos_showings: { alert_id: string; press_number: number; desk_id: string }
-    desk_presence: { org_id: string; process_id: string; seen_at: Date }
+    sos_showings: {
+        alert_id: string
+        press_number: number
+        desk_id: string
+        token_hash: Buffer
+    }
+    desk_presence: {
+        org_id: string
+        user_id: string
+        token_hash: Buffer
+        process_id: string
+        sockets: number
+        /** When this sign-in was last known to be there. */
+        seen_at: Date
+        /** When it last confirmed an emergency while it had no socket. */
+        polled_at: Date | null
+    }
 }
 
 export type AlertRow = Selectable<AlertTables['alerts']>

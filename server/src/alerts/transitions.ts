@@ -73,14 +73,6 @@ export function takingBack(alert: AlertRow, press: PressRow): Revision | null {
     }
 }
 
-export function showing(alert: AlertRow, by: Named): Revision {
-    const count = alert.shown_on_desks + 1
-    return {
-        change: { shown_on_desks: count, no_desk: false },
-        entries: [{ kind: 'shown', byId: by.id, count }],
-    }
-}
-
 function attendedTo(alert: AlertRow, now: number): AlertChange {
     return alert.type === 'emergency'
         ? {
@@ -189,13 +181,12 @@ export function resolving(
     }
 }
 
-/** A reminder that no desk is there to hear goes by mail, and the patroller is told. */
+/** A reminder that no desk is there to hear goes by mail. */
 export function notifyingAgain(alert: DueEmergency, now: number): Revision {
     const reminding = alert.status === 'acknowledged'
     return {
         change: {
             ...(reminding && {
-                no_desk: !alert.deskConnected,
                 mail_due_at: alert.deskConnected ? null : new Date(now),
             }),
             reminding,
@@ -217,9 +208,6 @@ export function mailing(
         change: {
             mail_due_at: null,
             mailed_at: new Date(now),
-            no_desk:
-                !alert.deskConnected &&
-                (alert.no_desk || alert.shown_on_desks === 0),
         },
         entries: [{ kind: 'mailed', count: addresses }],
     }

@@ -39,7 +39,7 @@ export class Hub implements Hearer {
             capacity: PATROLLERS_CAUGHT_UP_AT_ONCE,
         })
         this.recordPresence = presenceRecorder(context, () =>
-            this.#roster.orgsWithDesks(),
+            this.#roster.deskSockets(),
         )
     }
 

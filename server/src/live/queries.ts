@@ -1,22 +1,41 @@
+import { HEARTBEAT_EVERY } from '@wardline/domain/live/frames'
 import { type Expression, type RawBuilder, sql } from 'kysely'
 import type { Db } from '../platform/database.ts'
 
-/** Makes this process's rows exactly these, and clears away what dead processes left long ago. */
+/** A process that has not renewed its rows for this long is taken for dead, and its desks with it. */
+export const PRESENCE_LIFE = 3 * HEARTBEAT_EVERY
+
+/** One sign-in of an operator or admin. */
+export interface DeskSignIn {
+    readonly orgId: string
+    readonly userId: string
+    readonly tokenHash: Buffer
+}
+
+/** Makes this process's open sockets exactly these, notes when a sign-in's last one closed, and clears old rows away. */
 export async function replacePresence(
     db: Db,
     processId: string,
-    orgIds: readonly string[],
+    sockets: readonly DeskSignIn[],
     now: Date,
 ): Promise<void> {
+    const each = (field: keyof DeskSignIn): unknown[] =>
+        sockets.map((socket) => socket[field])
+    const isOpenHere = sql`process_id = ${processId} and token_hash = any(${each('tokenHash')})`
+    const wasOpenHere = sql`process_id = ${processId} and sockets > 0`
     await sql`
-        with gone as (
+        with closed as (
+            update desk_presence set sockets = 0, seen_at = ${now} where ${wasOpenHere} and not (${isOpenHere})
+        ), expired as (
             delete from desk_presence
-            where case when process_id = ${processId} then org_id <> all(${orgIds})
-                else seen_at < ${now}::timestamptz - interval '1 day' end
+            where seen_at < ${now}::timestamptz - interval '1 day' and not (${wasOpenHere} or ${isOpenHere})
         )
-        insert into desk_presence (org_id, process_id, seen_at)
-        select unnest(${orgIds}::uuid[]), ${processId}, ${now}
-        on conflict (org_id, process_id) do update set seen_at = excluded.seen_at
+        insert into desk_presence (org_id, user_id, token_hash, sockets, process_id, seen_at)
+        select socket.*, count(*), ${processId}, ${now}
+        from unnest(${each('orgId')}::uuid[], ${each('userId')}::uuid[], ${each('tokenHash')}::bytea[])
+            as socket (org_id, user_id, token_hash)
+        group by org_id, user_id, token_hash
+        on conflict (org_id, token_hash, process_id) do update set sockets = excluded.sockets, seen_at = excluded.seen_at
     `.execute(db)
 }
 
@@ -27,15 +46,53 @@ export interface PresenceQuestion {
     readonly now: Date | Expression<unknown>
 }
 
-export function presenceWithin(
-    life: number,
-    { orgId, processId, now }: PresenceQuestion,
+function isRecent(
+    column: 'seen_at' | 'polled_at',
+    { now }: PresenceQuestion,
 ): RawBuilder<boolean> {
-    return sql`exists (
-        select from desk_presence
-        where desk_presence.org_id = ${orgId} and (
-            process_id = ${processId}
-            or seen_at > ${now}::timestamptz - ${sql.lit(life)} * interval '1 millisecond'
-        )
+    return sql`(${sql.ref(column)} > ${now}::timestamptz - ${sql.lit(PRESENCE_LIFE)} * interval '1 millisecond') is true`
+}
+
+function hasSocket(question: PresenceQuestion): RawBuilder<boolean> {
+    return sql`sockets > 0 and (process_id = ${question.processId} or ${isRecent('seen_at', question)})`
+}
+
+/** Whether any process has a desk of that organisation connected, as a condition for a query. */
+export function deskIsConnected(
+    question: PresenceQuestion,
+): RawBuilder<boolean> {
+    return sql`exists (select from desk_presence where desk_presence.org_id = ${question.orgId} and ${hasSocket(question)})`
+}
+
+/** The organisation's desk sign-ins that have a socket or are polling, as a table for a query. */
+export function presentSignIns(question: PresenceQuestion): RawBuilder<{
+    user_id: string
+    token_hash: Buffer
+    sockets: number
+    polling: boolean
+}> {
+    const [connected, polling] = [
+        hasSocket(question),
+        isRecent('polled_at', question),
+    ]
+    return sql`(
+        select user_id, token_hash, coalesce(sum(sockets) filter (where ${connected}), 0) as sockets,
+            bool_or(${polling}) as polling
+        from desk_presence where desk_presence.org_id = ${question.orgId} and (${connected} or ${polling})
+        group by user_id, token_hash
     )`
+}
+
+/** A desk was heard from over HTTP. Where it has no socket, that makes it present for a while. */
+export async function notePollingDesk(
+    db: Db,
+    heard: DeskSignIn & PresenceQuestion,
+): Promise<void> {
+    const { orgId, userId, tokenHash, processId, now } = heard
+    await sql`
+        insert into desk_presence (org_id, user_id, token_hash, sockets, process_id, seen_at, polled_at)
+        select ${orgId}, ${userId}, ${tokenHash}, 0, ${processId}, ${now}, ${now}
+        where not exists (select from ${presentSignIns(heard)} present where token_hash = ${tokenHash} and sockets > 0)
+        on conflict (org_id, token_hash, process_id) do update set seen_at = excluded.seen_at, polled_at = excluded.polled_at
+    `.execute(db)
 }

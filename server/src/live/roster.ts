@@ -2,6 +2,7 @@ import { ROLES_WITH_ACCESS } from '@wardline/domain/api/endpoint'
 import type { Member } from '../auth/admit.ts'
 import type { Audience, Revocation } from './announce.ts'
 import type { Line } from './line.ts'
+import type { DeskSignIn } from './queries.ts'
 
 /** A socket whose hello was accepted. */
 export interface Subscriber {
@@ -54,10 +55,16 @@ export class Roster {
         return this.#byUser.of(userId)
     }
 
-    orgsWithDesks(): string[] {
-        return [...this.#desksByOrg.keys()].filter((orgId) =>
-            this.#desksByOrg.of(orgId).some(({ line }) => line.isOpen),
-        )
+    /** One entry for each socket that counts as a desk. */
+    deskSockets(): DeskSignIn[] {
+        return [...this.#desksByOrg.values()]
+            .flatMap((group) => [...group])
+            .filter(({ line }) => line.isOpen)
+            .map(({ member, tokenHash }) => ({
+                orgId: member.orgId,
+                userId: member.id,
+                tokenHash: Buffer.from(tokenHash, 'hex'),
+            }))
     }
 
     inAudience({ orgId, desks, userIds }: Audience): Iterable<Subscriber> {

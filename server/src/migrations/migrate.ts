@@ -9,6 +9,7 @@ import { alerts } from './0005_alerts.ts'
 import { messages } from './0006_messages.ts'
 import { noteIds } from './0007_note_ids.ts'
 import { clientIds } from './0008_client_ids.ts'
+import { deskPresence } from './0009_desk_presence.ts'
 
 function running(statements: string): Migration {
     return {
@@ -28,6 +29,7 @@ const migrations = {
     '0006_messages': running(messages),
     '0007_note_ids': running(noteIds),
     '0008_client_ids': running(clientIds),
+    '0009_desk_presence': running(deskPresence),
 }
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it works. */

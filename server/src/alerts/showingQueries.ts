@@ -1,0 +1,80 @@
+import { type RawBuilder, sql } from 'kysely'
+import { type Failed, notAmong } from '../deadlines/rows.ts'
+import { presentSignIns } from '../live/presence.ts'
+import type { Db } from '../platform/database.ts'
+import { liveEmergencies } from './queries.ts'
+import type { AlertRow, AlertTables } from './tables.ts'
+
+type DesksNow = Pick<AlertRow, 'shown_on_desks' | 'no_desk'>
+
+interface Asker {
+    readonly processId: string
+    readonly now: Date
+}
+
+/** One row for the current row of `alerts`. A sign-in accounts for no more desks than it has sockets. */
+function desksNow(asker: Asker): RawBuilder<DesksNow> {
+    const orgId = sql.ref('alerts.org_id')
+    return sql`(
+        with present as ${presentSignIns({ ...asker, orgId })}
+        select count(distinct desk_id)::int as shown_on_desks, not exists (select from present) as no_desk
+        from present join (
+            select desk_id, token_hash, row_number() over (partition by token_hash order by desk_id) as nth
+            from sos_showings where alert_id = alerts.id and press_number = alerts.presses
+        ) showings using (token_hash)
+        where polling or nth <= sockets
+    )`
+}
+
+export function selectDesksNow(
+    db: Db,
+    alertId: string,
+    asker: Asker,
+): Promise<DesksNow> {
+    return db
+        .selectFrom('alerts')
+        .crossJoinLateral(desksNow(asker).as('desks'))
+        .selectAll('desks')
+        .where('alerts.id', '=', alertId)
+        .executeTakeFirstOrThrow()
+}
+
+export function claimMiscounted(
+    db: Db,
+    asker: Asker,
+    failed: Failed,
+): Promise<AlertRow | undefined> {
+    return liveEmergencies(db)
+        .where(sql<boolean>`(shown_on_desks, no_desk) <> ${desksNow(asker)}`)
+        .where(notAmong(failed, 'alerts.id'))
+        .limit(1)
+        .forNoKeyUpdate()
+        .skipLocked()
+        .executeTakeFirst()
+}
+
+/** Every desk that has shown the latest press, whether or not it still does. */
+export async function selectDesksSoFar(
+    db: Db,
+    { id, presses }: AlertRow,
+): Promise<string[]> {
+    const rows = await db
+        .selectFrom('sos_showings')
+        .select('desk_id')
+        .distinct()
+        .where('alert_id', '=', id)
+        .where('press_number', '=', presses)
+        .execute()
+    return rows.map(({ desk_id }) => desk_id)
+}
+
+export async function insertShowing(
+    db: Db,
+    showing: AlertTables['sos_showings'],
+): Promise<void> {
+    await db
+        .insertInto('sos_showings')
+        .values(showing)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute()
+}

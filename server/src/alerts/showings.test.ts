@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto'
+import { signInApi } from '@wardline/domain/accounts/signInApi'
+import { alertsApi } from '@wardline/domain/alerts/api'
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import { expect } from 'vitest'
+import type { Actor } from '../../../dev/server/firm.ts'
+import { type LiveClient, openLive } from '../../../dev/server/liveClient.ts'
+import type { Stage } from '../../../dev/server/stage.ts'
+import { PRESENCE_LIFE } from '../live/presence.ts'
+import { acknowledge, fileOf, press } from '../test/emergencies.ts'
+import { test as pairTest } from '../test/faults/scenario.ts'
+import { test } from '../test/scenario.ts'
+
+const NOBODY = { shownOnDesks: 0, noDesk: true }
+const on = (shownOnDesks: number) => ({ shownOnDesks, noDesk: false })
+
+function show(desk: Actor, { id, presses }: Alert, deskId = randomUUID()) {
+    return desk.call(alertsApi.shown, {
+        params: { alertId: id },
+        body: { deskId, presses },
+    })
+}
+
+/** What the phone has heard of its emergency, after another sweep. */
+function heardBy(stage: Stage, phone: LiveClient) {
+    return async () => {
+        await stage.advance(0)
+        return [...phone.alerts.values()][0]
+    }
+}
+
+test('the patroller is told of each desk that comes and goes, and the timeline keeps who saw it', async ({
+    stage,
+    firm,
+}) => {
+    const heard = heardBy(stage, await openLive(stage.url, firm.guard.token))
+    const left = await openLive(stage.url, firm.operator.token)
+    const right = await openLive(stage.url, firm.operator.token)
+    await openLive(stage.url, firm.admin.token)
+    const alert = await press(firm.guard)
+    for (const desk of [firm.operator, firm.operator, firm.admin])
+        await show(desk, alert)
+    await stage.advance(30 * MINUTE)
+    await expect.poll(heard).toMatchObject(on(3))
+
+    await firm.admin.call(signInApi.signOut)
+    await expect.poll(heard).toMatchObject(on(2))
+    await left.close()
+    await expect.poll(heard).toMatchObject(on(1))
+    await right.close()
+    await expect.poll(heard).toMatchObject(NOBODY)
+
+    const relief = await firm.hire('operator', 'Ines Vidal')
+    await openLive(stage.url, relief.token)
+    await expect.poll(heard).toMatchObject(on(0))
+    await openLive(stage.url, firm.operator.token)
+    await expect.poll(heard).toMatchObject(on(1))
+    const { timeline } = await fileOf(firm, alert)
+    expect(timeline.filter(({ kind }) => kind === 'shown')).toMatchObject(
+        [1, 2, 3].map((count) => ({ count })),
+    )
+})
+
+test('two sign-ins in one browser are one desk, which stays until both have gone', async ({
+    stage,
+    firm,
+}) => {
+    const heard = heardBy(stage, await openLive(stage.url, firm.guard.token))
+    const first = await openLive(stage.url, firm.operator.token)
+    const second = await openLive(stage.url, firm.admin.token)
+    const [alert, deskId] = [await press(firm.guard), randomUUID()]
+    await show(firm.operator, alert, deskId)
+    expect(await show(firm.admin, alert, deskId)).toMatchObject(on(1))
+
+    await Promise.all([first.close(), second.close()])
+    await expect.poll(heard).toMatchObject(NOBODY)
+    await openLive(stage.url, firm.admin.token)
+
+    await expect.poll(heard).toMatchObject(on(1))
+})
+
+test('the patroller is told at once when the last desk leaves after acknowledging', async ({
+    stage,
+    firm,
+}) => {
+    const heard = heardBy(stage, await openLive(stage.url, firm.guard.token))
+    const desk = await openLive(stage.url, firm.operator.token)
+    await acknowledge(firm.operator, await press(firm.guard))
+
+    await desk.close()
+
+    await expect
+        .poll(heard)
+        .toMatchObject({ status: 'acknowledged', ...NOBODY })
+})
+
+test('a desk with no socket counts for as long as it keeps confirming', async ({
+    stage,
+    firm,
+}) => {
+    const [alert, deskId] = [await press(firm.guard), randomUUID()]
+    const current = async () => (await fileOf(firm, alert)).alert
+
+    for (let poll = 0; poll < 3; poll++) {
+        await show(firm.operator, alert, deskId)
+        await stage.advance(PRESENCE_LIFE - SECOND)
+        expect(await current()).toMatchObject(on(1))
+    }
+    await stage.advance(SECOND)
+
+    expect(await current()).toMatchObject(NOBODY)
+})
+
+pairTest(
+    'the desk of a killed process stops counting, until it connects to another',
+    async ({ pair: { cluster, firm, frail, sound } }) => {
+        await openLive(frail.url, firm.operator.token)
+        const alert = await press(firm.guard)
+        expect(await show(firm.operator, alert)).toMatchObject(on(1))
+
+        await frail.kill()
+        await cluster.advance(PRESENCE_LIFE, [sound])
+        expect((await fileOf(firm, alert)).alert).toMatchObject(NOBODY)
+
+        await openLive(sound.url, firm.operator.token)
+        await cluster.advance(SECOND, [sound])
+        expect((await fileOf(firm, alert)).alert).toMatchObject(on(1))
+    },
+)
