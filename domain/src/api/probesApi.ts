@@ -12,6 +12,6 @@ export const probesApi = {
     ready: endpoint({
         ...probe,
         path: '/ready',
-        summary: 'The process can reach its database',
+        summary: 'The process can store an SOS and hear alerts',
     }),
 }

@@ -20,6 +20,14 @@ export function sosRoutes(app: FastifyInstance): void {
     const { database, settings, log } = context
     let stopRehearsing: (() => Promise<void>) | undefined
 
+    app.readinessChecks.push({
+        passes: () =>
+            rehearseSos(database).then(
+                () => true,
+                () => false,
+            ),
+        problem: 'databaseAway',
+    })
     app.addHook('onReady', (next) => {
         stopRehearsing = repeat(
             linkTimingsOf(settings).probeEvery,

@@ -24,7 +24,7 @@ export async function keepListening(
         const lost = new AbortController()
         const signal = AbortSignal.any([lost.signal, stopping])
         const read = noticeReader()
-        const client = database.newClient(timings.listenSilence)
+        const client = await database.connectListener(timings.listenSilence)
         client.on('error', (error) => {
             lost.abort(error)
         })
@@ -38,7 +38,6 @@ export async function keepListening(
             }
         })
         try {
-            await client.connect()
             await client.query(`listen ${LIVE_CHANNEL}`)
             hearer.onListening()
             firstTry.resolve(null)

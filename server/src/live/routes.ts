@@ -42,6 +42,10 @@ export async function liveRoutes(app: FastifyInstance): Promise<void> {
             socket.destroy()
     })
 
+    app.readinessChecks.push({
+        passes: () => hub.isListening,
+        problem: 'notListening',
+    })
     app.addHook('onReady', async () => {
         stops.push(
             repeat(timings.heartbeatEvery, hub.recordPresence, warnOfPresence),

@@ -1,16 +1,38 @@
 import { DONE } from '@wardline/domain/api/fields'
 import { probesApi } from '@wardline/domain/api/probesApi'
+import type { ProblemCode } from '@wardline/domain/api/problems'
 import type { FastifyInstance } from 'fastify'
-import { sql } from 'kysely'
 import { Refusal } from './refusal.ts'
 import { serve } from './serve.ts'
 
+interface ReadinessCheck {
+    readonly passes: () => Promise<boolean> | boolean
+    readonly problem: ProblemCode
+}
+
+declare module 'fastify' {
+    interface FastifyInstance {
+        /** What `/ready` asks, in order. Concepts add theirs along with their routes. */
+        readinessChecks: ReadinessCheck[]
+    }
+}
+
 export function answerProbes(app: FastifyInstance): void {
+    let checking: Promise<void> | undefined
+
+    async function check(): Promise<void> {
+        for (const { passes, problem } of app.readinessChecks)
+            if (!(await passes())) throw new Refusal(503, problem)
+    }
+
+    app.decorate('readinessChecks', [])
     serve(app, probesApi.health, () => DONE)
-    serve(app, probesApi.ready, () =>
-        sql`select`.execute(app.context.db).then(
-            () => DONE,
-            () => Promise.reject(new Refusal(503, 'databaseAway')),
-        ),
-    )
+    serve(app, probesApi.ready, async () => {
+        // Anyone may ask, so callers share one check and cannot crowd the connections kept for emergencies.
+        checking ??= check().finally(() => {
+            checking = undefined
+        })
+        await checking
+        return DONE
+    })
 }

@@ -23,6 +23,7 @@ export const general = {
     tooOften: 'Too many attempts. Wait a few minutes and try again.',
     serverFault: 'The server could not finish this. Try again.',
     tlsNeeded: 'Wardline is served only over https.',
-    databaseAway: 'The database cannot be reached.',
+    databaseAway: 'The database cannot be reached, or takes no writes.',
+    notListening: 'This server is not receiving alerts from the database.',
     unreachable: 'The server cannot be reached. Check the connection.',
 } as const

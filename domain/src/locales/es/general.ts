@@ -26,6 +26,8 @@ export const general: Translated<typeof english> = {
     tooOften: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
     serverFault: 'El servidor no pudo terminar. Vuelve a intentarlo.',
     tlsNeeded: 'Wardline solo se sirve por https.',
-    databaseAway: 'No hay contacto con la base de datos.',
+    databaseAway:
+        'No hay contacto con la base de datos, o no admite escrituras.',
+    notListening: 'Este servidor no recibe las alertas de la base de datos.',
     unreachable: 'No hay contacto con el servidor. Revisa la conexión.',
 }
