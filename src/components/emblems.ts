@@ -1,4 +1,7 @@
-import type { AlertStatus, AlertType } from '@wardline/domain/alerts/schemas'
+import type {
+    AlertStatus,
+    ShownAlertType,
+} from '@wardline/domain/alerts/schemas'
 import type { Category, Severity } from '@wardline/domain/occurrences/schemas'
 import type { VisitStatus } from '@wardline/domain/rounds/schemas'
 import type { RoundStanding } from '@wardline/domain/rounds/standing'
@@ -39,7 +42,7 @@ export const SEVERITY_EMBLEMS: Record<Severity, Emblem> = {
     high: { icon: 'chevron-double-up', tone: 'bad' },
 }
 
-export const ALERT_EMBLEMS: Record<AlertType, Emblem> = {
+export const ALERT_EMBLEMS: Record<ShownAlertType, Emblem> = {
     emergency: { icon: 'alarm-light', tone: 'bad' },
     late_checkpoint: { icon: 'clock-alert-outline', tone: 'warn' },
     missed_round: { icon: 'calendar-remove-outline', tone: 'bad' },
@@ -47,6 +50,7 @@ export const ALERT_EMBLEMS: Record<AlertType, Emblem> = {
     nfc_mismatch: { icon: 'nfc-variant-off', tone: 'warn' },
     incomplete_round: { icon: 'progress-alert', tone: 'warn' },
     lost_contact: { icon: 'signal-off', tone: 'warn' },
+    general: { icon: 'bell-outline', tone: 'warn' },
 }
 
 export const ALERT_STATUS_EMBLEMS: Record<AlertStatus, Emblem> = {

@@ -11,6 +11,7 @@ import { browserPrinter } from './printer/browserPrinter'
 import { socketPushGateway } from './push/socketPushGateway'
 import { browserTagReader } from './tagReader/browserTagReader'
 import { browserTokenStore } from './tokenStore/browserTokenStore'
+import { browserWebBuild } from './webBuild/browserWebBuild'
 
 export function browserDevices(serverUrl = location.origin): Devices {
     return {
@@ -27,5 +28,6 @@ export function browserDevices(serverUrl = location.origin): Devices {
         storage: AsyncStorage,
         tagReader: browserTagReader,
         tokenStore: browserTokenStore(localStorage),
+        webBuild: browserWebBuild,
     }
 }

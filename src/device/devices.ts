@@ -11,6 +11,7 @@ import type { Printer } from './printer/printer'
 import type { PushGateway, PushLink } from './push/pushGateway'
 import type { TagReader } from './tagReader/tagReader'
 import type { TokenStore } from './tokenStore/tokenStore'
+import type { WebBuild } from './webBuild/webBuild'
 
 export type KeyValueStorage = Pick<
     AsyncStorageStatic,
@@ -33,4 +34,6 @@ export interface Devices {
     readonly storage: KeyValueStorage
     readonly tagReader: TagReader
     readonly tokenStore: TokenStore
+    /** Absent on a phone, which is updated from its app store. */
+    readonly webBuild?: WebBuild
 }

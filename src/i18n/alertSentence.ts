@@ -19,6 +19,7 @@ export function patrollerName(t: TFunction, { patroller }: Alert): string {
 
 /** A few words for a list: "Wrong tag at Side door". */
 export function alertTitle(t: TFunction, { facts, round }: Alert): string {
+    if ('unreadable' in facts) return t(`common.alertTypes.${facts.type}`)
     switch (facts.type) {
         case 'late_checkpoint':
         case 'nfc_mismatch':
@@ -46,6 +47,10 @@ export function alertSentence(t: TFunction, alert: Alert): string {
     const round = alert.round?.name ?? ''
     const timeOf = (at: number): string => formats().time(at, alert.clock)
 
+    if ('unreadable' in facts)
+        return t('alerts.sentences.unreadable', {
+            time: timeOf(alert.raisedAt),
+        })
     switch (facts.type) {
         case 'emergency':
             return t('alerts.sentences.emergency', {

@@ -8,6 +8,7 @@ import {
     SERVER_TIME_HEADER,
 } from '@wardline/domain/api/endpoint'
 import { errorReply } from '@wardline/domain/api/problems'
+import { readTolerantly } from '@wardline/domain/api/tolerantReader'
 import { PHOTO_TYPE, photosApi } from '@wardline/domain/photos/api'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import axios, { type AxiosResponse } from 'axios'
@@ -15,6 +16,7 @@ import type { Devices } from '../device/devices'
 import { translator } from '../i18n/translator'
 import type { ReachStore } from '../stores/reachStore'
 import type { SessionStore } from '../stores/sessionStore'
+import type { UpdateStore } from '../stores/updateStore'
 import { ApiFailure } from './apiFailure'
 import type { ServerClock } from './serverClock'
 
@@ -38,6 +40,7 @@ interface ApiParts {
     readonly clock: ServerClock
     readonly sessionStore: SessionStore
     readonly reach: ReachStore
+    readonly updates: UpdateStore
 }
 
 function readsPhoto(endpoint: Endpoint): boolean {
@@ -49,6 +52,7 @@ export function createApi({
     clock,
     sessionStore,
     reach,
+    updates,
 }: ApiParts): Api {
     const http = axios.create({
         baseURL: devices.network.serverUrl,
@@ -102,6 +106,25 @@ export function createApi({
         })
     }
 
+    function contentOf(
+        endpoint: Endpoint,
+        reply: AxiosResponse<unknown>,
+    ): unknown {
+        if (readsPhoto(endpoint))
+            return new Uint8Array(reply.data as ArrayBuffer)
+        const { data, complete } = readTolerantly(endpoint.reply, reply.data)
+        if (!complete) updates.setState({ outdated: true })
+        if (data !== undefined) return data
+        // A write has been stored whatever its reply holds, so it must not be reported as failed.
+        if (endpoint.method !== 'GET') return reply.data
+        throw new ApiFailure(reply.status, {
+            error: {
+                code: 'appOutdated',
+                message: translator.t('update.unreadable'),
+            },
+        })
+    }
+
     function within(timeout?: number): ApiCall {
         return async <E extends Endpoint>(
             endpoint: E,
@@ -138,11 +161,7 @@ export function createApi({
                     reply.status,
                     errorReply.safeParse(reply.data).data,
                 )
-            return (
-                readsPhoto(endpoint)
-                    ? new Uint8Array(reply.data as ArrayBuffer)
-                    : reply.data
-            ) as ReplyOf<E>
+            return contentOf(endpoint, reply) as ReplyOf<E>
         }
     }
 

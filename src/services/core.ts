@@ -2,6 +2,7 @@ import type { Devices } from '../device/devices'
 import { createReachStore, type ReachStore } from '../stores/reachStore'
 import { createSessionStore } from '../stores/sessionStore'
 import { createToastStore, type ToastStore } from '../stores/toastStore'
+import { createUpdateStore, type UpdateStore } from '../stores/updateStore'
 import { type Api, createApi } from './api'
 import { createLanguageSetting, type LanguageSetting } from './language'
 import { createReads, type Reads } from './reads'
@@ -13,6 +14,7 @@ export interface Core {
     readonly devices: Devices
     readonly clock: ServerClock
     readonly reach: ReachStore
+    readonly updates: UpdateStore
     readonly api: Api
     readonly session: Session
     readonly language: LanguageSetting
@@ -26,7 +28,8 @@ export function createCore(devices: Devices): Core {
     const reach = createReachStore()
     const sessionStore = createSessionStore()
     const toasts = createToastStore()
-    const api = createApi({ devices, clock, sessionStore, reach })
+    const updates = createUpdateStore()
+    const api = createApi({ devices, clock, sessionStore, reach, updates })
     const session = createSession(sessionStore, api, reach, devices)
     devices.network.watch((connected) => {
         reach.setState({ connected })
@@ -35,6 +38,7 @@ export function createCore(devices: Devices): Core {
         devices,
         clock,
         reach,
+        updates,
         api,
         session,
         language: createLanguageSetting(devices.storage, session, reach),

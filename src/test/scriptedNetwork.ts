@@ -116,6 +116,8 @@ export function scriptedNetwork() {
         /** The answer is a reply, or a function of `{ params, query, body }` that gives one. */
         on: (endpoint: Endpoint, answer: unknown) =>
             answers.set(endpoint, answer),
+        /** Puts an endpoint out of reach again. */
+        off: (endpoint: Endpoint) => answers.delete(endpoint),
         callsTo: (endpoint: Endpoint) =>
             calls.filter((call) => call.endpoint === endpoint),
         emit: (frame: ServerFrame) => {

@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises'
 import { alertsApi, MAX_ALERTS_AT_ONCE } from '@wardline/domain/alerts/api'
-import type { AlertType } from '@wardline/domain/alerts/schemas'
+import type { ShownAlertType } from '@wardline/domain/alerts/schemas'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { hasEnded, withinWindow } from '@wardline/domain/rounds/standing'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
@@ -15,7 +15,7 @@ const STRIDE_EVERY = 2 * SECOND
 const TIME_TO_WALK = 30 * MINUTE
 /** A deadline that fires this long after it fell due was waiting for the server to start. */
 const SERVER_WAS_OFF = 4 * MINUTE
-const BY_DEADLINE = new Set<AlertType>([
+const BY_DEADLINE = new Set<ShownAlertType>([
     'missed_round',
     'incomplete_round',
     'late_checkpoint',

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { id, instant, named } from '../api/fields.ts'
+import { withFallback } from '../api/tolerantReader.ts'
 import { position } from '../geo/position.ts'
 import { category, severity } from '../occurrences/schemas.ts'
 import { siteClock } from '../time/siteClock.ts'
@@ -15,7 +16,11 @@ export const alertType = z.enum([
 ])
 export type AlertType = z.infer<typeof alertType>
 
-export const alertStatus = z.enum(['open', 'acknowledged', 'resolved'])
+/** An app takes a status that it does not know for open, since that one rings. */
+export const alertStatus = withFallback(
+    z.enum(['open', 'acknowledged', 'resolved']),
+    () => 'open' as const,
+)
 export type AlertStatus = z.infer<typeof alertStatus>
 
 export const compassPoint = z.enum([
@@ -77,12 +82,27 @@ export const alertFacts = z.discriminatedUnion('type', [
 ])
 export type AlertFacts = z.infer<typeof alertFacts>
 
+/** What an app keeps of facts that it cannot read: their type, or `general` where that is unknown too. */
+interface UnreadableFacts {
+    type: AlertType | 'general'
+    unreadable: true
+}
+export type ShownAlertType = UnreadableFacts['type']
+
+const typedFacts = z.object({ type: alertType })
+
 export const alert = z.object({
     id,
     /** Rises with every change, so that an older copy never replaces a newer one. */
     version: z.int(),
     status: alertStatus,
-    facts: alertFacts,
+    facts: withFallback<z.ZodType<AlertFacts | UnreadableFacts>>(
+        alertFacts,
+        (sent) => ({
+            type: typedFacts.safeParse(sent).data?.type ?? 'general',
+            unreadable: true,
+        }),
+    ),
     round: named.nullable(),
     site: named.nullable(),
     clock: siteClock,
@@ -145,7 +165,10 @@ export type EntryKind = z.infer<typeof entryKind>
  */
 export const timelineEntry = z.object({
     seq: z.int(),
-    kind: entryKind,
+    kind: withFallback<z.ZodType<EntryKind | 'unknown'>>(
+        entryKind,
+        () => 'unknown',
+    ),
     at: instant,
     by: named.nullable(),
     text: z.string().nullable(),

@@ -1,6 +1,7 @@
 import { z } from 'zod'
+import { withFallback } from '../api/tolerantReader.ts'
 
-export const language = z.enum(['en', 'es'])
+export const language = withFallback(z.enum(['en', 'es']), () => 'en' as const)
 export type Language = z.infer<typeof language>
 
 /** The first of someone's preferred language tags that Wardline speaks. */

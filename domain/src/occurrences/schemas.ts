@@ -1,18 +1,16 @@
 import { z } from 'zod'
 import { distinctIds, id, instant, named, prose } from '../api/fields.ts'
+import { withFallback } from '../api/tolerantReader.ts'
 import { point } from '../geo/position.ts'
 import { timing } from '../time/capture.ts'
 
 export const DESCRIPTION_LENGTH = { min: 10, max: 1000 } as const
 export const MAX_OCCURRENCE_PHOTOS = 3
 
-export const category = z.enum([
-    'intrusion',
-    'damage',
-    'safety_hazard',
-    'maintenance',
-    'other',
-])
+export const category = withFallback(
+    z.enum(['intrusion', 'damage', 'safety_hazard', 'maintenance', 'other']),
+    () => 'other' as const,
+)
 export type Category = z.infer<typeof category>
 
 export const severity = z.enum(['low', 'medium', 'high'])

@@ -16,6 +16,7 @@ import { people } from './en/people'
 import { photos } from './en/photos'
 import { reports } from './en/reports'
 import { sync } from './en/sync'
+import { update } from './en/update'
 
 const problems: Record<ProblemCode, string> = problemsInEnglish
 
@@ -36,5 +37,6 @@ export const english = {
     photos,
     reports,
     sync,
+    update,
     problems,
 }

@@ -16,6 +16,7 @@ import { people } from './es/people'
 import { photos } from './es/photos'
 import { reports } from './es/reports'
 import { sync } from './es/sync'
+import { update } from './es/update'
 
 const problems: Record<ProblemCode, string> = problemsInSpanish
 
@@ -36,5 +37,6 @@ export const spanish = {
     photos,
     reports,
     sync,
+    update,
     problems,
 }

@@ -8,21 +8,24 @@ import { useServices } from '../../context/ServicesContext'
 import { isWaiting, thingsIn } from '../../services/field/outbox/writes'
 import { stageOf } from '../../services/field/sos/sosProgress'
 import { isOnline } from '../../stores/reachStore'
+import { hasUpdateNotice } from '../../stores/updateStore'
 import { LapsedNotice } from '../auth/LapsedNotice'
 import { OfflineNotice } from './OfflineNotice'
 
 /** What stands under the header of every patroller page. */
 export function PatrolNotices(): ReactNode {
     const { t } = useTranslation()
-    const { sos, outbox, reach, session } = useServices()
+    const { sos, outbox, reach, session, updates } = useServices()
     const stage = useStore(sos.store, stageOf)
     const online = useStore(reach, isOnline)
     const lapsed = useStore(session.store, (state) => state.lapsed)
+    const isOutdated = useStore(updates, hasUpdateNotice)
     const diskFull = useStore(outbox.store, (state) => state.diskFull)
     const held = useStore(outbox.store, (state) => state.items)
     const items = usePathname() === '/patrol/sync' ? [] : held
     const reason = items.find(({ status }) => status === 'refused')?.lastError
-    if (online && !stage && !lapsed && !diskFull && !reason) return null
+    if (online && !stage && !lapsed && !diskFull && !reason && !isOutdated)
+        return null
 
     return (
         <View className="gap-2 px-gutter pb-3">
@@ -63,6 +66,19 @@ export function PatrolNotices(): ReactNode {
             {!online && (
                 <OfflineNotice
                     waiting={thingsIn(items.filter(isWaiting)).length}
+                />
+            )}
+            {isOutdated && (
+                <Notice
+                    icon="update"
+                    tone="warn"
+                    text={`${t('update.needed')} ${t('update.outdated')}`}
+                    action={{
+                        label: t('common.close'),
+                        onPress: () => {
+                            updates.setState({ dismissed: true })
+                        },
+                    }}
                 />
             )}
         </View>

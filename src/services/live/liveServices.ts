@@ -7,6 +7,7 @@ import { changedHands, liveToken, worksTheDesk } from './duty'
 import { createFocus, type Focus } from './focus'
 import { keepReadsFresh } from './freshReads'
 import { createLiveFeed, type LiveFeed } from './liveFeed'
+import { checkForNewBuilds } from './newBuildCheck'
 import { createRinger, type Ringer } from './ringer'
 import { type ConfirmShown, createShownReceipts } from './shownReceipts'
 
@@ -27,6 +28,7 @@ export function createLiveServices(core: Core): LiveServices {
     // The ringer listens first: it sounds before anything is drawn, and sees a lost sign-in before the store is emptied.
     const ringer = createRinger(core, store)
     keepReadsFresh(core, feed)
+    checkForNewBuilds(core, feed)
 
     core.session.store.subscribe((now, before) => {
         if (!changedHands(now, before)) return

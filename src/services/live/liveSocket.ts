@@ -1,3 +1,4 @@
+import { readTolerantly } from '@wardline/domain/api/tolerantReader'
 import {
     type ClientFrame,
     CLOSED_SIGNED_OUT,
@@ -7,15 +8,24 @@ import {
     SILENCE_LIMIT,
 } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
+import { z } from 'zod'
 import type { Network, Socket } from '../../device/network/network'
+import { parseRow } from '../field/rows'
 
 const FIRST_PAUSE = SECOND
 const LONGEST_PAUSE = 15 * SECOND
+
+const anyFrame = z.looseObject({ type: z.string() })
+const KNOWN_FRAMES = new Set<string>(
+    serverFrame.options.map(({ shape }) => shape.type.value),
+)
 
 export interface LiveSocketEvents {
     readonly onDialling: () => void
     readonly onFrame: (frame: ServerFrame) => void
     readonly onUnreadable: () => void
+    /** A frame held something that only a newer app can read. */
+    readonly onOutdated: () => void
     /** It closed, fell silent or never opened. It will be dialled again. */
     readonly onLost: () => void
     readonly onSignedOut: () => void
@@ -26,14 +36,6 @@ export interface LiveSocket {
     readonly dial: () => void
     readonly send: (frame: ClientFrame) => void
     readonly hangUp: () => void
-}
-
-function frameIn(text: string): ServerFrame | undefined {
-    try {
-        return serverFrame.parse(JSON.parse(text))
-    } catch {
-        return undefined
-    }
 }
 
 /** Doubles with each failure, and is scattered so that a restarted server is not met by every client at once. */
@@ -76,8 +78,20 @@ export function createLiveSocket(
         timer = setTimeout(lose, SILENCE_LIMIT)
     }
 
+    function readFrame(sent: { type: string }): ServerFrame | undefined {
+        const { data, complete } = readTolerantly(serverFrame, sent)
+        if (!complete) events.onOutdated()
+        // Otherwise the round would stay on screen as it was before the change.
+        return !data && sent.type === 'round.updated'
+            ? { type: 'rounds.changed' }
+            : data
+    }
+
     function onText(text: string): void {
-        const frame = frameIn(text)
+        const sent = parseRow(anyFrame, text)
+        // A newer server's own kinds of frame replace none of those that this app knows.
+        if (sent && !KNOWN_FRAMES.has(sent.type)) return
+        const frame = sent && readFrame(sent)
         if (!frame) {
             events.onUnreadable()
             return

@@ -36,7 +36,7 @@ export interface Watch {
 
 /** Keeps the store true for one sign-in: by the socket, and by polling whenever that is down. */
 export function beginWatch(
-    { api, clock, devices, reach, session }: Core,
+    { api, clock, devices, reach, session, updates }: Core,
     store: LiveStore,
     token: string,
     events: WatchEvents,
@@ -118,6 +118,9 @@ export function beginWatch(
         onLost: fallBackOnPolling,
         // It may have been an alert.
         onUnreadable: () => void poll(),
+        onOutdated: () => {
+            updates.setState({ outdated: true })
+        },
         onDialling: () => {
             connected = ledger.mark()
         },

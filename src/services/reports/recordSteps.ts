@@ -1,4 +1,4 @@
-import type { Alert, AlertType } from '@wardline/domain/alerts/schemas'
+import type { Alert, ShownAlertType } from '@wardline/domain/alerts/schemas'
 import type { Category, Severity } from '@wardline/domain/occurrences/schemas'
 import type { RoundRecord } from '@wardline/domain/reports/schemas'
 import type { Round, VisitStatus } from '@wardline/domain/rounds/schemas'
@@ -19,7 +19,7 @@ export type StepKind =
     | { readonly standing: RoundStanding }
     | { readonly visit: VisitStatus | 'failed' }
     | { readonly category: Category; readonly severity: Severity }
-    | { readonly alert: AlertType }
+    | { readonly alert: ShownAlertType }
     | { readonly message: true }
 
 /** One entry on a round's timeline, worded for the screen and the page alike. */

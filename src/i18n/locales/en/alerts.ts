@@ -21,6 +21,8 @@ export const alerts = {
             '{{round}} ended with {{missed}} of {{total}} checkpoints missed.',
         lost_contact:
             'The phone of {{name}} fell silent at {{time}}, during {{round}}.',
+        unreadable:
+            'Raised at {{time}}. Its details need a newer version of Wardline.',
     },
     where: {
         unknown: 'Position unknown',
@@ -176,6 +178,8 @@ export const alerts = {
         contact_restored: 'Contact restored',
         resolved: 'Resolved by {{name}}',
         resolvedItself: 'Resolved itself',
+        unknown: 'An entry that needs a newer version',
+        unknownBy: 'Entry by {{name}}',
         verified: '{{checkpoint}} verified',
     },
 } as const

@@ -80,6 +80,7 @@ export const common = {
         nfc_mismatch: 'Wrong tag',
         incomplete_round: 'Incomplete round',
         lost_contact: 'Lost contact',
+        general: 'General alert',
     },
     alertStatuses: {
         open: 'Open',

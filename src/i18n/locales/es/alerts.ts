@@ -25,6 +25,8 @@ export const alerts: Translated<typeof english> = {
             '{{round}} terminó con {{missed}} de {{total}} puntos de control sin visitar.',
         lost_contact:
             'El teléfono de {{name}} dejó de responder a las {{time}}, durante {{round}}.',
+        unreadable:
+            'Generada a las {{time}}. Sus detalles requieren una versión más reciente de Wardline.',
     },
     where: {
         unknown: 'Posición desconocida',
@@ -180,6 +182,8 @@ export const alerts: Translated<typeof english> = {
         contact_restored: 'Contacto recuperado',
         resolved: 'Resuelta por {{name}}',
         resolvedItself: 'Se resolvió sola',
+        unknown: 'Una entrada que requiere una versión más reciente',
+        unknownBy: 'Entrada de {{name}}',
         verified: '{{checkpoint}} verificado',
     },
 }

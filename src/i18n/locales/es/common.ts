@@ -83,6 +83,7 @@ export const common: Translated<typeof english> = {
         nfc_mismatch: 'Etiqueta incorrecta',
         incomplete_round: 'Ronda incompleta',
         lost_contact: 'Contacto perdido',
+        general: 'Alerta general',
     },
     alertStatuses: {
         open: 'Abierta',

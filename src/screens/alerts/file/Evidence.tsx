@@ -24,6 +24,7 @@ function factsOf(
     { facts, clock }: Alert,
     round: Round | undefined,
 ): Fact[] {
+    if ('unreadable' in facts) return []
     switch (facts.type) {
         case 'emergency':
             return []
@@ -87,28 +88,27 @@ export function Evidence({ alert, round }: EvidenceProps): ReactNode {
         ['round', alert.round?.name],
         ...factsOf(t, formats, alert, round),
     ]
-    const photoIds =
-        alert.facts.type === 'high_occurrence' ? alert.facts.photoIds : []
+    const photoIds = 'photoIds' in alert.facts ? alert.facts.photoIds : []
+    const known = facts.filter(([, value]) => value)
+    if (known.length === 0) return null
 
     return (
         <View className="gap-2">
             <SectionTitle>{t('alerts.evidence.title')}</SectionTitle>
             <Panel className="gap-2 p-3">
-                {facts
-                    .filter(([, value]) => value)
-                    .map(([label, value]) => (
-                        <View
-                            key={label}
-                            className="flex-row flex-wrap justify-between gap-x-3"
-                        >
-                            <Words tone="neutral">
-                                {t(`alerts.evidence.facts.${label}`)}
-                            </Words>
-                            <Words selectable style={{ flexShrink: 1 }}>
-                                {value}
-                            </Words>
-                        </View>
-                    ))}
+                {known.map(([label, value]) => (
+                    <View
+                        key={label}
+                        className="flex-row flex-wrap justify-between gap-x-3"
+                    >
+                        <Words tone="neutral">
+                            {t(`alerts.evidence.facts.${label}`)}
+                        </Words>
+                        <Words selectable style={{ flexShrink: 1 }}>
+                            {value}
+                        </Words>
+                    </View>
+                ))}
                 {photoIds.length > 0 && (
                     <View className="flex-row flex-wrap gap-2 pt-1">
                         {photoIds.map((photoId, index) => (

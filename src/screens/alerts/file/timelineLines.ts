@@ -1,8 +1,4 @@
-import type {
-    Alert,
-    EntryKind,
-    TimelineEntry,
-} from '@wardline/domain/alerts/schemas'
+import type { Alert, TimelineEntry } from '@wardline/domain/alerts/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import type { RoundStanding } from '@wardline/domain/rounds/standing'
 import type { TFunction } from 'i18next'
@@ -17,7 +13,9 @@ export interface TimelineLine {
     readonly remark?: string | null
 }
 
-const TONES: Partial<Record<EntryKind, Tone>> = {
+type Kind = TimelineEntry['kind']
+
+const TONES: Partial<Record<Kind, Tone>> = {
     raised: 'bad',
     pressed_again: 'bad',
     renotified: 'warn',
@@ -31,7 +29,7 @@ const TONES: Partial<Record<EntryKind, Tone>> = {
 }
 
 /** A run of these is told in one line, at the time of the last. */
-const REPETITIVE = new Set<EntryKind>(['shown', 'renotified'])
+const REPETITIVE = new Set<Kind>(['shown', 'renotified'])
 
 function textOf(
     t: TFunction,
@@ -56,9 +54,25 @@ function textOf(
         case 'acknowledged':
         case 'note':
             return t(`alerts.timeline.${kind}`, { name: by?.name ?? '' })
+        case 'unknown':
+            return by
+                ? t('alerts.timeline.unknownBy', { name: by.name })
+                : t('alerts.timeline.unknown')
         default:
             return t(`alerts.timeline.${kind}`)
     }
+}
+
+function remarkOf(
+    t: TFunction,
+    { kind, by, text }: TimelineEntry,
+): string | null {
+    if (kind === 'synced_late' && text)
+        return t(`common.standings.${text as RoundStanding}`, {
+            defaultValue: '',
+        })
+    // Text that no person wrote may be a code.
+    return kind === 'unknown' && !by ? null : text
 }
 
 /** Where the patroller was last proved to be, before the alert. */
@@ -95,7 +109,7 @@ export function timelineLines(
     const lines = lastVerified(t, alert, round)
     let run = 0
     for (const [index, entry] of entries.entries()) {
-        const { seq, kind, at, text } = entry
+        const { seq, kind, at } = entry
         run += 1
         if (REPETITIVE.has(kind) && entries[index + 1]?.kind === kind) continue
         lines.push({
@@ -103,10 +117,7 @@ export function timelineLines(
             at,
             tone: TONES[kind] ?? 'neutral',
             text: textOf(t, alert, entry, run),
-            remark:
-                kind === 'synced_late' && text
-                    ? t(`common.standings.${text as RoundStanding}`)
-                    : text,
+            remark: remarkOf(t, entry),
         })
         run = 0
     }

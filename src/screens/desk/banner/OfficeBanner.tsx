@@ -8,9 +8,11 @@ import { useServices } from '../../../context/ServicesContext'
 import { useNow } from '../../../context/useNow'
 import { useFormats } from '../../../i18n/formats'
 import { emergenciesIn } from '../../../stores/liveStore'
+import { hasUpdateNotice } from '../../../stores/updateStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { LINK_EMBLEMS, useLinkStanding } from '../linkStanding'
 import { EmergencyStack } from './EmergencyStack'
+import { UpdateStrip } from './UpdateStrip'
 import { WarningStrip } from './WarningStrip'
 
 function DataAge(): ReactNode {
@@ -26,17 +28,19 @@ function DataAge(): ReactNode {
 /** Lies across every operator and admin screen: the emergencies, then whatever would keep the next from being heard. */
 export function OfficeBanner(): ReactNode {
     const { t } = useTranslation()
-    const { live, devices } = useServices()
+    const { live, devices, updates } = useServices()
     const { page, emergency } = usePalette()
     const { top } = useSafeAreaInsets()
     const emergencies = emergenciesIn(
         useStore(live.store, ({ alerts }) => alerts),
     )
     const soundBlocked = useStore(live.store, (state) => state.soundBlocked)
+    const hasUpdate = useStore(updates, hasUpdateNotice)
     const link = useLinkStanding()
     const isCutOff = link === 'reconnecting' || link === 'offline'
     const isRinging = emergencies[0]?.status === 'open'
-    if (emergencies.length === 0 && !isCutOff && !soundBlocked) return null
+    if (emergencies.length === 0 && !isCutOff && !soundBlocked && !hasUpdate)
+        return null
 
     return (
         <View
@@ -70,6 +74,7 @@ export function OfficeBanner(): ReactNode {
                         onRemedy={() => void devices.alarm.unblock()}
                     />
                 )}
+                {hasUpdate && <UpdateStrip />}
             </View>
         </View>
     )

@@ -1,0 +1,130 @@
+import { expect } from '@playwright/test'
+import { pointFrom } from '@wardline/domain/geo/distance'
+import { planDepot } from '../dev/server/depot.ts'
+import { walkRound } from '../dev/server/walking.ts'
+import {
+    acknowledgeButton,
+    alertPanel,
+    banner,
+    chooseFilter,
+    openDesk,
+    pressSos,
+    ringing,
+    untilLive,
+} from './support/desk.ts'
+import {
+    newerServer,
+    raiseNewerAlerts,
+    serveNewBuild,
+} from './support/newerServer.ts'
+import { exportPdf } from './support/paperwork.ts'
+import { button, heading, inSight } from './support/patrolling.ts'
+import { sendByKeyboard } from './support/sos.ts'
+import { setPhone, test } from './support/test.ts'
+
+const CODES = /drone|track_17|alertTypes|alerts\.timeline|undefined/
+
+test(
+    'alerts that only a newer server knows show as general ones on the desk, in the inbox and in reports',
+    { tag: '@upgrade' },
+    async ({ stage, firm, open }) => {
+        const { round } = await planDepot(firm)
+        await walkRound(firm.guard, round)
+        await raiseNewerAlerts({ stage, firm }, round)
+
+        const desk = await openDesk(open, firm.operator)
+        await expect(button(desk, /^Wrong tag Amara Osei/)).toBeVisible()
+        await expect(
+            desk.getByText('This version cannot show everything.'),
+        ).toBeVisible()
+
+        await button(desk, /^General alert Amara Osei/).click()
+        await expect(alertPanel(desk)).toContainText(
+            /Its details need a newer version.*An entry that needs a newer version.*Entry by Helen Marsh.*Police know/,
+        )
+        await expect(desk.locator('#root')).not.toContainText(CODES)
+        await button(desk, 'Resolve with a note').click()
+        await desk.getByLabel('What was done').fill('Phoned the guard.')
+        await button(desk, 'Resolve').click()
+        await expect(desk.getByText('Alert resolved')).toBeVisible()
+
+        await desk.getByRole('tab', { name: 'Alerts' }).click()
+        await chooseFilter(desk, 'Status', 'Resolved')
+        await expect(button(desk, /^General alert.*Resolved/)).toBeVisible()
+
+        await desk.getByRole('tab', { name: 'Reports' }).click()
+        await expect(button(desk, 'Completion: 100%')).toBeVisible()
+        const report = await exportPdf(desk)
+        await desk.goto(`/record/${round.id}`)
+        await expect(desk.getByText('Alert: General alert')).toBeVisible()
+        for (const { text } of [report, await exportPdf(desk)]) {
+            expect(text).toContain('Wrong tag')
+            expect(text).toContain('General alert')
+            expect(text).not.toMatch(CODES)
+        }
+    },
+)
+
+test(
+    'with a newer server an emergency is carried through, by the socket and by polling',
+    { tag: '@upgrade' },
+    async ({ stage, firm, open }) => {
+        const { round, checkpoints } = await planDepot(firm)
+        const server = newerServer()
+        const desk = await openDesk(open, firm.operator, { before: server.tap })
+        const phone = await open(firm.guard, {
+            phone: { point: pointFrom(checkpoints[0], 40, 0) },
+            before: server.tap,
+        })
+
+        await button(phone, 'SOS').click()
+        await sendByKeyboard(phone)
+        await expect(banner(desk)).toContainText(/Amara Osei needs help.*51\.5/)
+        await expect.poll(ringing(desk)).toBe(true)
+        await acknowledgeButton(desk).click()
+        await expect(heading(phone, 'Help acknowledged')).toBeVisible()
+        await expect.poll(ringing(desk)).toBe(false)
+
+        server.socketIsDown = true
+        await raiseNewerAlerts({ stage, firm }, round)
+        await pressSos(firm.guard)
+        await expect(desk.getByText(/^Reconnecting\./)).toBeVisible()
+        await expect(button(desk, /^General alert/)).toBeVisible()
+        await expect.poll(ringing(desk)).toBe(true)
+        await expect(heading(phone, 'Help requested')).toBeVisible()
+
+        await button(phone, 'Back').click()
+        await expect(inSight(phone, /^Update Wardline\./)).toBeVisible()
+        for (const page of [desk, phone])
+            await page.unrouteAll({ behavior: 'ignoreErrors' })
+    },
+)
+
+test(
+    'a browser desk is offered a newer build, and works on until its operator takes it',
+    { tag: '@upgrade' },
+    async ({ firm, open }) => {
+        const desk = await openDesk(open, firm.operator)
+        const offer = desk.getByText('A new version of Wardline is ready.')
+        let loads = 0
+        desk.on('load', () => (loads += 1))
+        await expect(offer).toBeHidden()
+
+        await setPhone(desk, { airplane: true })
+        await serveNewBuild(desk)
+        await setPhone(desk, { airplane: false })
+
+        await expect(offer).toBeVisible()
+        await pressSos(firm.guard)
+        await expect.poll(ringing(desk)).toBe(true)
+        expect(loads).toBe(0)
+
+        const checkedAgain = desk.waitForResponse('/')
+        await button(desk, 'Reload').click()
+        await (await checkedAgain).finished()
+        await untilLive(desk)
+        await expect(banner(desk)).toContainText('Amara Osei needs help')
+        await expect(offer).toBeHidden()
+        expect(loads).toBe(1)
+    },
+)

@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test'
+import { LIVE_PATH } from '@wardline/domain/live/frames'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { raiseAlert } from '@wardline/server/alerts/raising'
+import { insertEntries } from '@wardline/server/alerts/timelineQueries'
+import type { World } from './test.ts'
+
+/** Stores what a later version might: an alert of a new type with new kinds of entry, and a known type with other facts. */
+export async function raiseNewerAlerts(
+    { stage, firm }: Pick<World, 'stage' | 'firm'>,
+    round: Round,
+) {
+    const now = stage.clock.now()
+    for (const facts of [
+        { type: 'nfc_mismatch', tags: [{ uid: '04FFFFFF' }] },
+        { type: 'drone_sighted', heightM: 40 },
+    ]) {
+        const raising = {
+            orgId: firm.organisation.id,
+            roundId: round.id,
+            patrollerId: firm.guard.id,
+            facts,
+            onceKey: '',
+            raisedAt: now,
+        }
+        await raiseAlert(stage.db, raising, now)
+    }
+    const alert = await stage.db
+        .selectFrom('alerts')
+        .select('id')
+        .where('type', '=', 'drone_sighted')
+        .executeTakeFirstOrThrow()
+    await insertEntries(
+        stage.db,
+        alert.id,
+        [
+            { kind: 'drone_tracked', text: 'track_17' },
+            { kind: 'drone_told', byId: firm.admin.id, text: 'Police know' },
+        ],
+        now,
+    )
+}
+
+function newer(text: string) {
+    return text
+        .replace(/"direction":"\w+"/g, '"direction":"overhead"')
+        .replace(/"language":"\w+"/g, '"language":"cy"')
+}
+
+/** Puts choices and frames that no version knows into all that the server sends a page. Its socket can be cut. */
+export function newerServer() {
+    const server = {
+        socketIsDown: false,
+        tap: async (page: Page) => {
+            await page.route(
+                /\/api\/(me|sos.*|alerts\/current)$/,
+                async (route) => {
+                    const response = await route.fetch()
+                    const body = newer(await response.text())
+                    await route.fulfill({ response, body })
+                },
+            )
+            await page.routeWebSocket(`**${LIVE_PATH}`, (socket) => {
+                socket.connectToServer().onMessage((frame) => {
+                    if (server.socketIsDown) return void socket.close()
+                    socket.send('{"type":"drone.moved"}')
+                    socket.send(newer(String(frame)))
+                })
+            })
+        },
+    }
+    return server
+}
+
+/** The next time that it is asked, the server's page names another script, as it does after an upgrade. */
+export function serveNewBuild(page: Page) {
+    return page.route(
+        '/',
+        async (route) => {
+            const response = await route.fetch()
+            const body = (await response.text()).replace('.js"', '.js?next"')
+            await route.fulfill({ response, body })
+        },
+        { times: 1 },
+    )
+}

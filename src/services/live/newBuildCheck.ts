@@ -1,0 +1,39 @@
+import { MINUTE } from '@wardline/domain/time/units'
+import type { Core } from '../core'
+import { isOnDuty } from './duty'
+import type { LiveFeed } from './liveFeed'
+
+// Behind a load balancer, the check after a reconnection may reach a process that is not upgraded yet.
+const CHECK_EVERY = 5 * MINUTE
+
+/** Finds out when a browser desk could reload into a newer build. Only the operator reloads it. */
+export function checkForNewBuilds(
+    { clock, devices: { webBuild }, session, updates }: Core,
+    feed: LiveFeed,
+): void {
+    let checkedAt = 0
+
+    function check(): void {
+        if (!webBuild || !isOnDuty(session.store.getState())) return
+        checkedAt = clock.now()
+        webBuild.isReplaced().then(
+            (newBuild) => {
+                updates.setState({ newBuild })
+            },
+            () => undefined,
+        )
+    }
+
+    function checkIfDue(): void {
+        if (clock.now() - checkedAt >= CHECK_EVERY) check()
+    }
+
+    feed.onFrame(({ type }) => {
+        if (type === 'snapshot') check()
+        else if (type === 'heartbeat') checkIfDue()
+    })
+    feed.onPolled(checkIfDue)
+    updates.subscribe(({ outdated }, before) => {
+        if (outdated && !before.outdated) check()
+    })
+}
