@@ -110,7 +110,7 @@ const journeys = fc
     .tuple(
         fc.integer({ min: -80, max: 80 }),
         fc.integer({ min: -180, max: 180 }),
-        fc.array(leg, { minLength: 4, maxLength: 30, size: 'max' }),
+        fc.array(leg, { minLength: 3, maxLength: 30, size: 'max' }),
     )
     .map(([lat, lng, legs]) => {
         let here = { lat: lat + 0.5, lng, at: 0 }

@@ -1,4 +1,5 @@
 import { WORST_ACCURACY_M } from '../rounds/evidence.ts'
+import { TRANSIT_ALLOWANCE } from '../time/capture.ts'
 import { MINUTE, SECOND } from '../time/units.ts'
 import { metresBetween } from './distance.ts'
 import { isZeroZero, type Position } from './position.ts'
@@ -12,7 +13,9 @@ const CONFIRMATIONS_OF_A_JUMP = 2
 export const FIXES_LOOKED_BACK = 8
 
 function isReachable(from: Position, to: Position): boolean {
-    const reachM = ((to.at - from.at) / SECOND) * FASTEST_M_PER_S
+    // Times are corrected one request at a time, so fixes that seem closer together than this may not be.
+    const elapsed = Math.max(to.at - from.at, TRANSIT_ALLOWANCE)
+    const reachM = (elapsed / SECOND) * FASTEST_M_PER_S
     // Capped, or a fix could make any jump possible by claiming to be vague.
     const errorM =
         (from.accuracyM ?? 0) + Math.min(to.accuracyM ?? 0, WORST_ACCURACY_M)
@@ -76,6 +79,7 @@ function follow(held: Position | null, fixes: readonly Position[]): Position[] {
  * Where someone is taken to be. `fixes` are the new ones and any that came since `held`, in any order.
  * 0, 0 is no position, and an older fix moves nothing. Nor does a vague one whose circle covers a recent position.
  * A jump that no car could make counts once two further fixes agree with it, which also corrects a wrong first fix.
+ * Where nothing moves it, the result is `held` itself.
  */
 export function believedPosition(
     held: Position | null,
@@ -92,8 +96,8 @@ export function trailTo(
     const earlier = fixes.filter(({ at }) => at < position.at)
     const trail = [position]
     let next = position
-    for (const fix of follow(null, earlier).reverse()) {
-        if (!isReachable(fix, next)) continue
+    for (const fix of follow(null, [...earlier, position]).reverse()) {
+        if (fix.at === position.at || !isReachable(fix, next)) continue
         trail.push(fix)
         next = fix
     }

@@ -17,12 +17,10 @@ import {
     selectLatestEmergencies,
     selectUnresolved,
 } from './inboxQueries.ts'
-import { selectTrail } from './sosQueries.ts'
 import type { AlertRow } from './tables.ts'
 import { selectTimeline } from './timelineQueries.ts'
+import { trailOf } from './whereabouts.ts'
 import { alertOf } from './wire.ts'
-
-const TRAIL_LENGTH = 120
 
 /** What a snapshot holds: a desk's unresolved alerts, or a patroller's latest emergency. */
 export async function currentAlerts(db: Db, member: Member): Promise<Alert[]> {
@@ -97,7 +95,7 @@ export async function readAlertFile(
     return {
         alert: alertOf(row),
         timeline: await selectTimeline(db, alertId),
-        trail: await selectTrail(db, alertId, TRAIL_LENGTH),
+        trail: await trailOf(db, row),
         patrollerPhone: row.patrollerPhone,
         siteAddress: row.siteAddress,
         siteInstructions: row.siteInstructions,

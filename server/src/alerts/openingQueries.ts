@@ -7,6 +7,7 @@ import { deskIsConnected } from '../live/presence.ts'
 import { idClaim } from '../platform/clientIds.ts'
 import type { Database } from '../platform/database.ts'
 import { reachedBy } from '../rounds/access.ts'
+import { ownMarker } from './fixQueries.ts'
 import { whereabouts } from './whereaboutsQueries.ts'
 import type { StoredAlert } from './wire.ts'
 
@@ -14,6 +15,10 @@ export interface Opening {
     readonly tokenHash: Buffer
     readonly clientId: string
     readonly roundId: string | null
+    readonly fix: Position | null
+    /** The fix's time before it was corrected. */
+    readonly fixPhoneAt: number | null
+    /** What is believed of the fix. */
     readonly position: Position | null
     readonly note: string | null
     readonly pressedAt: Date
@@ -21,6 +26,12 @@ export interface Opening {
     readonly now: Date
     readonly notifyDueAt: Date
     readonly mailDueAt: Date
+}
+
+interface Opened {
+    readonly alert: StoredAlert
+    /** Where the patroller's round last had them. */
+    readonly marker: Position | null
 }
 
 /** Stands in the compiled statement where a press's own value goes. */
@@ -74,14 +85,16 @@ function compile({ emergencyDb, processId }: Database): CompiledQuery {
             returning *
         ), recorded as (
             insert into sos_presses (id, alert_id, number, position, note, at, received_at, time_unverified)
-            select id, id, presses, position, note, raised_at, received_at, ${given('timeUnverified')} from opened
+            select id, id, presses, ${given('fix')}::jsonb, note, raised_at, received_at, ${given('timeUnverified')} from opened
         ), logged as (
             insert into alert_entries (alert_id, kind, at, by_id, text)
             select id, 'raised', raised_at, patroller_id, note from opened
             union all
             select id, 'received', received_at, null, null from opened
         )
-        select row_to_json(opened) as alert from opened
+        select row_to_json(opened) as alert,
+            ${ownMarker(sql.ref('opened.round_id'), sql.ref('opened.patroller_id'))} as marker
+        from opened
     `.compile(emergencyDb)
 }
 
@@ -95,18 +108,16 @@ const statements = new WeakMap<Database, CompiledQuery>()
 export async function insertEmergency(
     database: Database,
     opening: Opening | null,
-): Promise<StoredAlert | undefined> {
+): Promise<Opened | undefined> {
     const statement = statements.get(database) ?? compile(database)
     statements.set(database, statement)
     // Kysely cannot name a statement, so this goes to pg itself.
-    const { rows } = await database.emergencyPool.query<{ alert: StoredAlert }>(
-        {
-            name: 'open_emergency',
-            text: statement.sql,
-            values: statement.parameters.map((value) =>
-                value instanceof Blank ? opening?.[value.name] : value,
-            ),
-        },
-    )
-    return rows[0]?.alert
+    const { rows } = await database.emergencyPool.query<Opened>({
+        name: 'open_emergency',
+        text: statement.sql,
+        values: statement.parameters.map((value) =>
+            value instanceof Blank ? opening?.[value.name] : value,
+        ),
+    })
+    return rows[0]
 }

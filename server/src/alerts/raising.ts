@@ -1,4 +1,5 @@
 import { type AlertFacts, alertType } from '@wardline/domain/alerts/schemas'
+import { believedPosition } from '@wardline/domain/geo/believedPosition'
 import type { Position } from '@wardline/domain/geo/position'
 import type { Db } from '../platform/database.ts'
 import {
@@ -33,11 +34,12 @@ export async function raiseAlert(
         facts,
         onceKey,
         raisedAt,
-        position = null,
+        position: fix,
     }: Raising,
     now: number,
 ): Promise<void> {
     const receivedAt = new Date(now)
+    const position = fix ? believedPosition(null, [fix]) : null
     const alert = await insertAlertOnce(db, {
         ...(await selectWhereabouts(db, { orgId, roundId, position })),
         org_id: orgId,

@@ -1,7 +1,7 @@
-import { supersedes } from '@wardline/domain/alerts/place'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sosApi, type SosPress } from '@wardline/domain/alerts/sosApi'
-import type { Position } from '@wardline/domain/geo/position'
+import { believedPosition } from '@wardline/domain/geo/believedPosition'
+import type { Fix } from '@wardline/domain/geo/position'
 import {
     type Arrival,
     correctedPosition,
@@ -13,22 +13,24 @@ import { claimId, recordIdOf } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
 import type { Database, Db } from '../platform/database.ts'
 import { found, Refusal } from '../platform/refusal.ts'
-import { roundIfReachable } from '../rounds/access.ts'
-import type { RoundRow } from '../rounds/tables.ts'
+import { insertFix } from './fixQueries.ts'
 import { handleOne } from './handling.ts'
 import { selectAlert } from './inboxQueries.ts'
 import { insertEmergency, type Opening } from './openingQueries.ts'
 import { revise } from './revising.ts'
 import {
-    insertPosition,
     insertPress,
     lockLiveEmergency,
     selectDeskIsConnected,
     selectPress,
 } from './sosQueries.ts'
-import type { AlertChange, AlertRow, PressRow } from './tables.ts'
+import type { AlertRow, PressRow } from './tables.ts'
 import { deadlinesOfPress, pressingAgain, takingBack } from './transitions.ts'
-import { selectWhereabouts } from './whereaboutsQueries.ts'
+import {
+    checkedAgainstMarker,
+    movedByFix,
+    movedByPress,
+} from './whereabouts.ts'
 import { alertOf } from './wire.ts'
 
 const TRIES_AT_A_PRESS = 5
@@ -44,26 +46,6 @@ export async function admitPatroller(
     )
 }
 
-/** The site is the round's, or else follows the position. A known site is never given up for none. */
-async function movedTo(
-    db: Db,
-    alert: AlertRow,
-    fix: Position | null,
-    round: RoundRow | undefined,
-): Promise<AlertChange> {
-    // A position from the site that the patroller has left would send help the wrong way.
-    const hasLeft = round && alert.site_id && round.site_id !== alert.site_id
-    const held = hasLeft ? null : alert.position
-    const position = fix && supersedes(fix, held) ? fix : held
-    if (!round && position === alert.position) return {}
-    const { round_name, ...whereabouts } = await selectWhereabouts(db, {
-        orgId: alert.org_id,
-        roundId: round?.id ?? null,
-        position,
-    })
-    return whereabouts.site_id ? { ...whereabouts, position } : { position }
-}
-
 /** Answers a press that opened nothing. Undefined where it is new and there is no longer an emergency to join. */
 async function repeatOrJoin(
     db: Db,
@@ -72,7 +54,8 @@ async function repeatOrJoin(
     {
         clientId,
         roundId,
-        position,
+        fix,
+        fixPhoneAt,
         note,
         pressedAt,
         timeUnverified,
@@ -90,7 +73,7 @@ async function repeatOrJoin(
         id,
         alert_id: live.id,
         number: live.presses + 1,
-        position,
+        position: fix,
         note,
         at: pressedAt,
         received_at: now,
@@ -103,8 +86,10 @@ async function repeatOrJoin(
         now,
     })
     const { change, entries } = pressingAgain(live, press, deskConnected)
-    const round = await roundIfReachable(db, patroller, roundId)
-    const moved = await movedTo(db, live, position, round)
+    const moved = await movedByPress(db, patroller, live, {
+        roundId,
+        fix: fix && (await insertFix(db, live.id, fix, fixPhoneAt)),
+    })
     return revise(
         db,
         live,
@@ -121,12 +106,15 @@ export async function pressSos(
     arrival: Arrival,
 ): Promise<Alert> {
     const now = arrival.receivedAt
+    const timedFix = fix && correctedPosition(fix, arrival)
     const opening: Opening = {
         ...deadlinesOfPress(now),
         tokenHash: hashOfToken(token),
         clientId,
         roundId,
-        position: fix && correctedPosition(fix, arrival),
+        fix: timedFix,
+        fixPhoneAt: fix?.at ?? null,
+        position: timedFix && believedPosition(null, [timedFix]),
         note,
         pressedAt: new Date(capture ? correctedTime(capture.at, arrival) : now),
         timeUnverified: capture?.unverified ?? true,
@@ -135,7 +123,15 @@ export async function pressSos(
     // It goes round again only where the live emergency was resolved between the two steps.
     for (let tried = 0; tried < TRIES_AT_A_PRESS; tried++) {
         const opened = await insertEmergency(database, opening)
-        if (opened) return alertOf(opened)
+        if (opened)
+            return alertOf(
+                await checkedAgainstMarker(
+                    database.emergencyDb,
+                    opened.alert,
+                    opened.marker,
+                    timedFix,
+                ),
+            )
         const patroller = await admitPatroller(database, token, now)
         const joined = await database.emergencyDb
             .transaction()
@@ -172,7 +168,8 @@ export async function refreshPosition(
     context: Context,
     patroller: Member,
     pressId: string,
-    position: Position,
+    fix: Fix,
+    arrival: Arrival,
 ): Promise<Alert> {
     const press = await pressNamed(context.db, patroller, pressId)
     return handleOne(
@@ -181,21 +178,11 @@ export async function refreshPosition(
         press.alert_id,
         async (alert, _now, db) => {
             requireOwn(alert, patroller)
-            if (
-                alert.status === 'resolved' ||
-                !(await insertPosition(db, alert.id, position))
-            )
-                return null
-            const first = await roundIfReachable(db, patroller, alert.round_id)
-            // A later press may have taken the emergency away from the round that it began on.
-            const round =
-                alert.site_id && first?.site_id === alert.site_id
-                    ? first
-                    : undefined
-            return {
-                change: await movedTo(db, alert, position, round),
-                entries: [],
-            }
+            if (alert.status === 'resolved') return null
+            const timedFix = correctedPosition(fix, arrival)
+            const fresh = await insertFix(db, alert.id, timedFix, fix.at)
+            const change = await movedByFix(db, alert, fresh)
+            return change && { change, entries: [] }
         },
     )
 }

@@ -1,5 +1,3 @@
-import type { Position } from '@wardline/domain/geo/position'
-import { sql } from 'kysely'
 import type { Member } from '../auth/admit.ts'
 import { deskIsConnected } from '../live/presence.ts'
 import type { Db } from '../platform/database.ts'
@@ -37,35 +35,4 @@ export function selectPress(db: Db, id: string): Promise<PressRow | undefined> {
 
 export async function insertPress(db: Db, press: PressRow): Promise<void> {
     await db.insertInto('sos_presses').values(press).execute()
-}
-
-/** Says whether the position is new. */
-export async function insertPosition(
-    db: Db,
-    alertId: string,
-    position: Position,
-): Promise<boolean> {
-    const { numInsertedOrUpdatedRows } = await db
-        .insertInto('sos_positions')
-        .values({ alert_id: alertId, position })
-        .onConflict((conflict) => conflict.doNothing())
-        .executeTakeFirst()
-    return numInsertedOrUpdatedRows === 1n
-}
-
-export async function selectTrail(
-    db: Db,
-    alertId: string,
-    most: number,
-): Promise<Position[]> {
-    const { rows } = await sql<{ position: Position }>`
-        select position from (
-            select position from sos_presses where alert_id = ${alertId} and position is not null
-            union
-            select position from sos_positions where alert_id = ${alertId}
-        ) trail
-        order by position -> 'at' desc
-        limit ${most}
-    `.execute(db)
-    return rows.map(({ position }) => position).reverse()
 }

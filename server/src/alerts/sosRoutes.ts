@@ -1,5 +1,4 @@
 import { sosApi, type SosPress } from '@wardline/domain/alerts/sosApi'
-import { correctedPosition } from '@wardline/domain/time/capture'
 import type { FastifyInstance } from 'fastify'
 import { repeat } from '../live/repeat.ts'
 import { linkTimingsOf } from '../live/timings.ts'
@@ -62,12 +61,7 @@ export function sosRoutes(app: FastifyInstance): void {
         },
     })
     serve(app, sosApi.locate, ({ caller, params, body, arrival }) =>
-        refreshPosition(
-            context,
-            caller,
-            params.pressId,
-            correctedPosition(body.fix, arrival),
-        ),
+        refreshPosition(context, caller, params.pressId, body.fix, arrival),
     )
     serve(app, sosApi.mistake, ({ caller, params }) =>
         reportMistake(context, caller, params.pressId),

@@ -20,6 +20,10 @@ export interface AlertTables {
         once_key: string | null
         round_id: string | null
         round_name: string | null
+        /** A further press took the emergency to the round below, or to none. */
+        round_changed: Generated<boolean>
+        latest_round_id: string | null
+        latest_round_name: string | null
         site_id: string | null
         site_name: string | null
         time_zone: string
@@ -71,7 +75,11 @@ export interface AlertTables {
         received_at: Date
         time_unverified: boolean
     }
-    sos_positions: { alert_id: string; position: Position }
+    sos_positions: {
+        alert_id: string
+        position: Position
+        phone_at: number | null
+    }
     sos_showings: {
         alert_id: string
         press_number: number

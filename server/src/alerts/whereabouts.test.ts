@@ -6,7 +6,7 @@ import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { planDepot } from '../../../dev/server/depot.ts'
 import { type Actor, foundFirm } from '../../../dev/server/firm.ts'
-import { fixAt, stopOf } from '../../../dev/server/walking.ts'
+import { fixAt, startRound, stopOf } from '../../../dev/server/walking.ts'
 import { acknowledge, fileOf, press, resolve } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 
@@ -139,7 +139,7 @@ test('a cell fix does not blur a sharp position, and leaving a site does not for
     const { id, site, place, position } = await press(firm.guard, {
         fix: fixAt(gate, NIGHT),
     })
-    const away = fixAt(pointFrom(gate, 1500, 0), NIGHT + 3 * SECOND)
+    const away = fixAt(pointFrom(gate, 1500, 0), NIGHT + MINUTE)
     stage.clock.set(away.at)
 
     expect(
@@ -159,13 +159,14 @@ test.for([
     { onRound: true, withFix: false },
     { onRound: false, withFix: true },
 ])(
-    'a further press takes the emergency to its own site (%o)',
+    'a further press takes the emergency to its own site and round (%o)',
     async ({ onRound, withFix }, { stage, firm }) => {
         const { round: first } = await planDepot(firm, {
             stops: { Gate: ['geo'] },
         })
         const { round: second } = await planDepot(firm, {
             stops: { Atrium: ['geo'] },
+            plan: { name: 'Mall lock-up' },
             site: {
                 name: 'North Mall',
                 lat: 51.62,
@@ -188,6 +189,8 @@ test.for([
         })
 
         const atTheMall = {
+            round: onRound ? { id: second.id, name: 'Mall lock-up' } : null,
+            threadId: alert.threadId,
             site: { name: 'North Mall' },
             clock: { timeZone: 'Europe/Dublin' },
         }
@@ -200,5 +203,31 @@ test.for([
             ...atTheMall,
             place,
         })
+        await stage.advance(SECOND)
+        const { text } = await stage.mailbox.take(firm.operator.email)
+        expect(text.includes('Mall lock-up')).toBe(onRound)
+        expect(text).not.toContain(first.name)
     },
 )
+
+test('a further press names the round being walked, and none once it is over', async ({
+    stage,
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    const { position } = await press(guard, {
+        fix: fixAt(stopOf(round, 1), NIGHT),
+    })
+    const { round: nextDoor } = await planDepot(firm, {
+        site: { name: 'Cold Store' },
+        plan: { name: 'Freezer check' },
+    })
+    await startRound(guard, nextDoor)
+    const onRound = { round: { name: 'Freezer check' }, position }
+
+    expect(await press(guard, { roundId: nextDoor.id })).toMatchObject(onRound)
+    expect(await press(guard)).toMatchObject(onRound)
+    await stage.advance(61 * MINUTE)
+    expect(await press(guard)).toMatchObject({ round: null, position })
+})

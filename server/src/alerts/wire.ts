@@ -22,6 +22,13 @@ export function namedOrNull(
     return id === null || name === null ? null : { id, name }
 }
 
+/** For an emergency, the round of its latest press. `round_id` stays that of the first, which has its thread and record. */
+export function roundOf(row: StoredAlert): Named | null {
+    return row.round_changed
+        ? namedOrNull(row.latest_round_id, row.latest_round_name)
+        : namedOrNull(row.round_id, row.round_name)
+}
+
 /** An alert as the API and the socket carry it. */
 export function alertOf(row: StoredAlert): Alert {
     const { position, landmark } = row
@@ -32,7 +39,7 @@ export function alertOf(row: StoredAlert): Alert {
         version: row.version,
         status: row.status,
         facts: row.facts,
-        round: namedOrNull(row.round_id, row.round_name),
+        round: roundOf(row),
         site: namedOrNull(row.site_id, row.site_name),
         clock: siteClockAround(row.time_zone, receivedAt),
         patroller: namedOrNull(row.patroller_id, row.patroller_name),

@@ -10,6 +10,7 @@ import { messages } from './0006_messages.ts'
 import { noteIds } from './0007_note_ids.ts'
 import { clientIds } from './0008_client_ids.ts'
 import { deskPresence } from './0009_desk_presence.ts'
+import { emergencyWhereabouts } from './0010_emergency_whereabouts.ts'
 
 function running(statements: string): Migration {
     return {
@@ -30,6 +31,7 @@ const migrations = {
     '0007_note_ids': running(noteIds),
     '0008_client_ids': running(clientIds),
     '0009_desk_presence': running(deskPresence),
+    '0010_emergency_whereabouts': running(emergencyWhereabouts),
 }
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it works. */

@@ -1,0 +1,76 @@
+import { FIXES_LOOKED_BACK } from '@wardline/domain/geo/believedPosition'
+import type { Position } from '@wardline/domain/geo/position'
+import { type Expression, type RawBuilder, sql } from 'kysely'
+import type { Db } from '../platform/database.ts'
+
+const takenAt = sql<number>`(position -> 'at')::int8`
+
+/** The marker of a round that this patroller is walking, as a value for a query. */
+export function ownMarker(
+    roundId: string | null | Expression<unknown>,
+    userId: string | null | Expression<unknown>,
+): RawBuilder<Position | null> {
+    return sql`(select position from live_positions where round_id = ${roundId} and user_id = ${userId})`
+}
+
+export async function selectOwnMarker(
+    db: Db,
+    roundId: string | null,
+    userId: string | null,
+): Promise<Position | null> {
+    const { marker } = await db
+        .selectNoFrom(ownMarker(roundId, userId).as('marker'))
+        .executeTakeFirstOrThrow()
+    return marker
+}
+
+/** Gives the fix back where it is new. `phoneAt` tells a repeat, whose corrected time differs with its time in transit. */
+export async function insertFix(
+    db: Db,
+    alertId: string,
+    position: Position,
+    phoneAt: number | null,
+): Promise<Position | null> {
+    const { numInsertedOrUpdatedRows } = await db
+        .insertInto('sos_positions')
+        .values({ alert_id: alertId, position, phone_at: phoneAt })
+        .onConflict((conflict) => conflict.doNothing())
+        .executeTakeFirst()
+    return numInsertedOrUpdatedRows === 1n ? position : null
+}
+
+/** The newest fix, and those before it that could confirm it. */
+export async function selectFixesAfter(
+    db: Db,
+    alertId: string,
+    after: number,
+): Promise<Position[]> {
+    const rows = await db
+        .selectFrom('sos_positions')
+        .select('position')
+        .where('alert_id', '=', alertId)
+        .where(takenAt, '>', after)
+        .orderBy(takenAt, 'desc')
+        .limit(FIXES_LOOKED_BACK + 1)
+        .execute()
+    return rows.map(({ position }) => position)
+}
+
+export async function selectFixesUpTo(
+    db: Db,
+    alertId: string,
+    until: number,
+    most: number,
+): Promise<Position[]> {
+    const { rows } = await sql<{ position: Position }>`
+        select position from (
+            select position from sos_presses where alert_id = ${alertId}
+            union
+            select position from sos_positions where alert_id = ${alertId}
+        ) fixes
+        where ${takenAt} <= ${until}
+        order by ${takenAt} desc
+        limit ${most}
+    `.execute(db)
+    return rows.map(({ position }) => position)
+}

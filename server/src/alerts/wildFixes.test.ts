@@ -1,0 +1,156 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { PHONE_TIME_HEADER } from '@wardline/domain/api/endpoint'
+import type { Fix } from '@wardline/domain/geo/position'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import { expect } from 'vitest'
+import { planDepot } from '../../../dev/server/depot.ts'
+import type { Actor, Firm } from '../../../dev/server/firm.ts'
+import {
+    readWrongTag,
+    sendTrack,
+    startRound,
+} from '../../../dev/server/walking.ts'
+import { fileOf, press } from '../test/emergencies.ts'
+import { test as pairTest, through } from '../test/faults/scenario.ts'
+import { alertsOf, minute } from '../test/patrol.ts'
+import { NIGHT, test } from '../test/scenario.ts'
+import { FAR, fixNorth, WILD_FIXES } from '../test/wildFixes.ts'
+
+const ZERO = { ...fixNorth(0), lat: 0, lng: 0 }
+
+function locate(guard: Actor, { id }: Alert, fix: Fix) {
+    return guard.call(sosApi.locate, { params: { pressId: id }, body: { fix } })
+}
+
+/** The seconds at which the trail's fixes were taken. */
+async function trailOf(firm: Firm, alert: Alert) {
+    const { trail } = await fileOf(firm, alert)
+    return trail.map(({ at }) => (at - NIGHT) / SECOND)
+}
+
+test.for(WILD_FIXES)(
+    'a fix %s is stored, and moves neither the emergency nor its trail',
+    async ([, wild], { stage, firm }) => {
+        await planDepot(firm)
+        const alert = await press(firm.guard, { fix: fixNorth(0) })
+        const { position, place, site } = alert
+        stage.clock.set(minute(1))
+
+        expect([
+            await locate(firm.guard, alert, wild(5)),
+            await press(firm.guard, { fix: wild(10) }),
+        ]).toMatchObject(Array(2).fill({ position, place, site }))
+
+        await locate(firm.guard, alert, fixNorth(15, 600))
+        expect(await trailOf(firm, alert)).toEqual([0, 15])
+        expect(
+            await stage.db.selectFrom('sos_positions').selectAll().execute(),
+        ).toHaveLength(3)
+    },
+)
+
+test.for(WILD_FIXES)(
+    "a first press with a fix %s is placed by the round's marker",
+    async ([, wild], { stage, firm }) => {
+        const { round } = await planDepot(firm)
+        await startRound(firm.guard, round)
+        await sendTrack(firm.guard, round, [fixNorth(0)])
+        stage.clock.set(wild(5).at)
+
+        const alert = await press(firm.guard, {
+            roundId: round.id,
+            fix: wild(5),
+        })
+
+        expect(alert.position?.at).toBe(NIGHT)
+        expect(alert.place?.distanceM).toBeLessThan(500)
+        expect((await fileOf(firm, alert)).alert).toEqual(alert)
+    },
+)
+
+test("a colleague's marker on the round says nothing about the caller", async ({
+    stage,
+    firm,
+}) => {
+    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const { round } = await planDepot(firm, {
+        plan: { assigneeIds: [firm.guard.id, luis.id] },
+    })
+    await startRound(luis, round)
+    await sendTrack(luis, round, [fixNorth(0)])
+    const fix = fixNorth(5, 900)
+    stage.clock.set(fix.at)
+
+    expect(await press(firm.guard, { roundId: round.id, fix })).toMatchObject({
+        round: { id: round.id },
+        position: { lat: fix.lat },
+    })
+})
+
+test('no alert is placed at 0, 0, and a vague fix is shown when it is all there is', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    await startRound(firm.guard, round)
+    await readWrongTag(firm.guard, round, 1, { fix: ZERO })
+    const alert = await press(firm.guard, { roundId: round.id, fix: ZERO })
+
+    expect(await alertsOf(firm)).toMatchObject(
+        Array(2).fill({ position: null, place: null }),
+    )
+    expect(
+        await stage.db.selectFrom('sos_presses').select('position').execute(),
+    ).toMatchObject([{ position: { lat: 0, lng: 0 } }])
+    expect(
+        await locate(firm.guard, alert, fixNorth(0, 900, 2000)),
+    ).toMatchObject({ position: { accuracyM: 2000 } })
+})
+
+test('a fix that is sent again over a slow link does not confirm its own jump', async ({
+    stage,
+    firm,
+}) => {
+    const alert = await press(firm.guard, { fix: fixNorth(0) })
+    stage.clock.set(minute(1))
+
+    for (const transit of [0, 6, 7, 8]) {
+        const { status } = await fetch(
+            `${stage.url}/api/sos/${alert.id}/position`,
+            {
+                method: 'POST',
+                headers: {
+                    authorization: `Bearer ${firm.guard.token}`,
+                    'content-type': 'application/json',
+                    [PHONE_TIME_HEADER]: String(minute(1) - transit * SECOND),
+                },
+                body: JSON.stringify({ fix: fixNorth(5, FAR) }),
+            },
+        )
+        expect(status).toBe(200)
+    }
+
+    expect(await trailOf(firm, alert)).toEqual([0])
+})
+
+pairTest(
+    'fixes correct a wrong first one whichever process gets them, out of order and across a crash',
+    async ({ pair: { cluster, firm, frail, sound } }) => {
+        await planDepot(firm)
+        const alert = await press(firm.guard, { fix: fixNorth(0, FAR) })
+        await cluster.advance(MINUTE / 2, [frail, sound])
+
+        await locate(through(frail, firm.guard), alert, fixNorth(15))
+        await frail.kill()
+        await Promise.all(
+            [10, 5].map((late) => locate(firm.guard, alert, fixNorth(late))),
+        )
+
+        expect((await fileOf(firm, alert)).alert).toMatchObject({
+            site: { name: 'Harbour Depot' },
+            position: { at: fixNorth(15).at },
+        })
+        expect(await trailOf(firm, alert)).toEqual([5, 10, 15])
+    },
+)
