@@ -1,8 +1,10 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { done, id, pageOf, pageQuery } from '../api/fields.ts'
+import { distinctIds, done, id, pageOf, pageQuery } from '../api/fields.ts'
 import { queuedWrite } from '../time/capture.ts'
-import { message, messageBody, thread } from './schemas.ts'
+import { message, messageBody, recipients, thread } from './schemas.ts'
+
+const MAX_RECIPIENTS = 100
 
 const ofThread = z.object({ threadId: id })
 const ofMessage = z.object({ threadId: id, messageId: id })
@@ -20,7 +22,7 @@ export const messagesApi = {
     unread: endpoint({
         method: 'GET',
         path: '/api/threads/unread',
-        summary: "How many messages the caller's side has not read",
+        summary: 'How many messages this patroller, or the desk, has not read',
         access: 'member',
         reply: z.object({ unread: z.int() }),
     }),
@@ -31,12 +33,18 @@ export const messagesApi = {
         access: 'member',
         params: ofThread,
         query: pageQuery,
-        reply: z.object({ thread, messages: pageOf(message) }),
+        reply: z.object({
+            thread,
+            messages: pageOf(message),
+            // Absent from a 1.0 server, and from what a 1.0 app has kept.
+            recipients: recipients.optional(),
+        }),
     }),
     markRead: endpoint({
         ...write,
         path: '/api/threads/:threadId/read',
-        summary: "Mark a thread as read by the caller's side, up to a message",
+        summary:
+            'Mark a thread as read by this patroller, or by the desk, up to a message',
         params: ofThread,
         body: z.object({ messageId: id }),
         reply: done,
@@ -44,9 +52,13 @@ export const messagesApi = {
     send: endpoint({
         ...write,
         path: '/api/threads/:threadId/messages',
-        summary: 'Send a message',
+        summary: 'Send a message. The desk may name its recipients',
         params: ofThread,
-        body: queuedWrite.extend({ body: messageBody, photoId: id.nullable() }),
+        body: queuedWrite.extend({
+            body: messageBody,
+            photoId: id.nullable(),
+            recipientIds: distinctIds(0, MAX_RECIPIENTS).optional(),
+        }),
         reply: message,
     }),
     edit: endpoint({

@@ -6,12 +6,14 @@ import { siteClock } from '../time/siteClock.ts'
 export const MAX_MESSAGE_LENGTH = 500
 export const messageBody = prose(1, MAX_MESSAGE_LENGTH)
 
-/** Its id is the `clientId` that it was sent with. */
+/** Its id is the `clientId` that it was sent with, unless someone else's message had that. */
 export const message = timing.extend({
     id,
     threadId: id,
     sender: named,
     fromDesk: z.boolean(),
+    /** The patrollers that it went to. The desk has every message. */
+    recipients: z.array(named).default([]),
     body: z.string(),
     photoId: id.nullable(),
     editedAt: instant.nullable(),
@@ -32,3 +34,11 @@ export const thread = z.object({
     latest: message.nullable(),
 })
 export type Thread = z.infer<typeof thread>
+
+export const recipients = z.object({
+    /** The patrollers who get a message that the caller writes now. */
+    usual: z.array(named),
+    /** For the desk: those who had a part in the thread, and get a message only where it names them. */
+    former: z.array(named),
+})
+export type Recipients = z.infer<typeof recipients>

@@ -1,26 +1,11 @@
 import { sosApi } from '@wardline/domain/alerts/sosApi'
-import { messagesApi } from '@wardline/domain/messages/api'
 import { expect } from 'vitest'
 import { planDepot } from '../../../dev/server/depot.ts'
-import { type Actor, foundFirm } from '../../../dev/server/firm.ts'
+import { foundFirm } from '../../../dev/server/firm.ts'
 import { fixAt } from '../../../dev/server/walking.ts'
 import { inboxOf, press, raiseRoutine } from '../test/emergencies.ts'
+import { bodiesFor, say } from '../test/messages.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-
-function say(sender: Actor, threadId: string, body: string) {
-    return sender.call(messagesApi.send, {
-        params: { threadId },
-        body: { ...sender.stamp(), body, photoId: null },
-    })
-}
-
-async function readBy(reader: Actor, threadId: string) {
-    const { messages } = await reader.call(messagesApi.read, {
-        params: { threadId },
-        query: {},
-    })
-    return messages.items.map(({ body }) => body)
-}
 
 test("an SOS under the id of another firm's round gets a thread of its own", async ({
     stage,
@@ -36,12 +21,12 @@ test("an SOS under the id of another firm's round gets a thread of its own", asy
     await say(rival.operator, second.clientId, 'Leave the site.')
 
     for (const name of [second.clientId, round.id, threadId])
-        expect(await readBy(rival.guard, name)).toEqual(['Leave the site.'])
-    expect(await readBy(rival.operator, second.clientId)).toEqual([
+        expect(await bodiesFor(rival.guard, name)).toEqual(['Leave the site.'])
+    expect(await bodiesFor(rival.operator, second.clientId)).toEqual([
         'Leave the site.',
     ])
     for (const reader of [firm.guard, firm.operator])
-        expect(await readBy(reader, round.id)).toEqual([
+        expect(await bodiesFor(reader, round.id)).toEqual([
             'The gate code is 4417.',
         ])
 })

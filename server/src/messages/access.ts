@@ -1,13 +1,9 @@
 import type { Member } from '../auth/admit.ts'
 import { recordIdOf } from '../platform/clientIds.ts'
 import type { Db } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
-import {
-    isOnRound,
-    reachableRound,
-    roundIfReachable,
-} from '../rounds/access.ts'
-import { selectPressedEmergency, wasSentPhoto } from './accessQueries.ts'
+import { found } from '../platform/refusal.ts'
+import { roundIfReachable } from '../rounds/access.ts'
+import { selectThreadShowing, selectThreadOfPress } from './accessQueries.ts'
 
 export interface ReachedThread {
     /** The id of the round, or of an emergency outside a round. */
@@ -16,8 +12,8 @@ export interface ReachedThread {
 }
 
 /**
- * A thread is named by its round, or by any SOS press in it, since a phone knows that id before any reply.
- * A round keeps its id even from a press that was sent with it.
+ * A patroller reaches the thread of their round, any in which they have a message, and that of their emergency.
+ * The last is also named by any of its presses, since a phone knows that id before any reply.
  */
 export async function reachableThread(
     db: Db,
@@ -26,29 +22,18 @@ export async function reachableThread(
 ): Promise<ReachedThread> {
     if (await roundIfReachable(db, member, threadId))
         return { id: threadId, roundId: threadId }
+    const shown = await selectThreadShowing(db, member, { thread_id: threadId })
+    if (shown) return shown
     const pressId = await recordIdOf(db, member.id, 'sos_presses', threadId)
-    const emergency = found(
-        await selectPressedEmergency(db, member.orgId, pressId),
-    )
-    if (member.role === 'patroller' && emergency.patroller_id !== member.id)
-        throw new Refusal(404, 'notFound')
-    return {
-        id: emergency.round_id ?? emergency.id,
-        roundId: emergency.round_id,
-    }
+    return found(await selectThreadOfPress(db, member, pressId))
 }
 
-/** Whether the member may see a photo that someone else took for this thread. */
-export async function seesPhotoIn(
+export async function wasSentPhoto(
     db: Db,
     member: Member,
     threadId: string,
     photoId: string,
 ): Promise<boolean> {
-    const { roundId } = await reachableThread(db, member, threadId)
-    return (
-        roundId === null ||
-        isOnRound(member, await reachableRound(db, member, roundId)) ||
-        wasSentPhoto(db, member, threadId, photoId)
-    )
+    const which = { thread_id: threadId, photo_id: photoId }
+    return (await selectThreadShowing(db, member, which)) !== undefined
 }

@@ -3,7 +3,11 @@ import {
     type Page,
     PAGE_SIZE,
 } from '@wardline/domain/api/fields'
-import type { Message, Thread } from '@wardline/domain/messages/schemas'
+import type {
+    Message,
+    Recipients,
+    Thread,
+} from '@wardline/domain/messages/schemas'
 import { siteClockAround } from '@wardline/domain/time/zones'
 import { z } from 'zod'
 import { namedOrNull } from '../alerts/wire.ts'
@@ -11,7 +15,8 @@ import type { Member } from '../auth/admit.ts'
 import type { Db } from '../platform/database.ts'
 import { found, Refusal } from '../platform/refusal.ts'
 import { reachableThread } from './access.ts'
-import { messageOf, selectMessages } from './queries.ts'
+import { messageOf, selectMessages, selectThreadMessages } from './queries.ts'
+import { recipientsOf } from './recipients.ts'
 import {
     selectThread,
     selectThreads,
@@ -35,9 +40,13 @@ function placeAt<Place>(
     return data
 }
 
-async function threadsOf(db: Db, rows: ThreadRow[]): Promise<Thread[]> {
+async function threadsOf(
+    db: Db,
+    member: Member,
+    rows: ThreadRow[],
+): Promise<Thread[]> {
     const ids = rows.flatMap((row) => row.latest_id ?? [])
-    const latest = (await selectMessages(db, { ids })).map(messageOf)
+    const latest = (await selectMessages(db, member, ids)).map(messageOf)
     return rows.map((row) => ({
         id: row.id,
         roundName: row.round_name,
@@ -77,7 +86,7 @@ export async function listThreads(
     )
     const more = rows.splice(PAGE_SIZE).length > 0
     return {
-        items: await threadsOf(db, rows),
+        items: await threadsOf(db, member, rows),
         next: more ? (rows.at(-1)?.cursor ?? null) : null,
     }
 }
@@ -87,18 +96,21 @@ export async function readThread(
     member: Member,
     threadId: string,
     cursor: string | undefined,
-): Promise<{ thread: Thread; messages: Page<Message> }> {
+): Promise<{
+    thread: Thread
+    messages: Page<Message>
+    recipients: Recipients
+}> {
     const row = await findThread(db, member, threadId)
-    const [thread] = await threadsOf(db, [row])
-    const rows = await selectMessages(db, {
-        threadId: row.id,
-        reader: member,
+    const [thread] = await threadsOf(db, member, [row])
+    const rows = await selectThreadMessages(db, member, row.id, {
         beforeSeq: placeAt(messageCursor, cursor),
         most: PAGE_SIZE + 1,
     })
     const more = rows.splice(PAGE_SIZE).length > 0
     return {
         thread: found(thread),
+        recipients: await recipientsOf(db, member, row),
         messages: {
             items: rows.map(messageOf),
             next: more ? String(rows.at(-1)?.seq) : null,
@@ -116,11 +128,6 @@ export async function wholeThread(
     reader: Member,
     threadId: string,
 ): Promise<Message[]> {
-    const rows = await selectMessages(db, {
-        threadId,
-        reader,
-        beforeSeq: null,
-        most: null,
-    })
+    const rows = await selectThreadMessages(db, reader, threadId)
     return rows.map(messageOf).reverse()
 }

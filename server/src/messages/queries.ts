@@ -1,12 +1,23 @@
+import type { Named } from '@wardline/domain/api/fields'
 import type { Message } from '@wardline/domain/messages/schemas'
-import type { Insertable, Selectable, Updateable } from 'kysely'
+import {
+    type Insertable,
+    type Selectable,
+    type SelectQueryBuilder,
+    sql,
+    type Updateable,
+} from 'kysely'
 import type { Member } from '../auth/admit.ts'
 import type { Db } from '../platform/database.ts'
-import { shownTo } from './accessQueries.ts'
+import type { Tables } from '../platform/tables.ts'
+import { heldBy } from './accessQueries.ts'
 import type { MessageTables } from './tables.ts'
 
 type Messages = MessageTables['messages']
-export type MessageRow = Selectable<Messages> & { sender_name: string }
+export type MessageRow = Selectable<Messages> & {
+    sender_name: string
+    readers: Named[]
+}
 
 export function messageOf(row: MessageRow): Message {
     return {
@@ -14,6 +25,7 @@ export function messageOf(row: MessageRow): Message {
         threadId: row.thread_id,
         sender: { id: row.sender_id, name: row.sender_name },
         fromDesk: row.from_desk,
+        recipients: row.readers.filter(({ id }) => id !== row.sender_id),
         body: row.body,
         photoId: row.photo_id,
         at: row.at.getTime(),
@@ -23,76 +35,73 @@ export function messageOf(row: MessageRow): Message {
     }
 }
 
-type Which =
-    | { readonly ids: readonly string[] }
-    | {
-          readonly threadId: string
-          readonly reader: Member
-          readonly beforeSeq: number | null
-          readonly most: number | null
-      }
+const READERS = sql<Named[]>`array(
+    select jsonb_build_object('id', id, 'name', display_name) from message_readers join users on id = user_id
+    where message_id = messages.id order by display_name, id)`
 
-/** Newest first, in the order of arrival. A thread's page leaves out what was deleted. */
-export function selectMessages(db: Db, which: Which): Promise<MessageRow[]> {
-    const query = db
+/** Newest first, in the order of arrival. */
+function messagesOf(
+    db: Db,
+    member: Member,
+): SelectQueryBuilder<Tables, 'messages' | 'users', MessageRow> {
+    return db
         .selectFrom('messages')
         .innerJoin('users', 'users.id', 'sender_id')
         .selectAll('messages')
-        .select('display_name as sender_name')
+        .select(['display_name as sender_name', READERS.as('readers')])
+        .where(heldBy(member))
         .orderBy('seq', 'desc')
-    if ('ids' in which)
-        return query
-            .where((row) =>
-                row('messages.id', '=', row.fn.any(row.val(which.ids))),
-            )
-            .execute()
-    return query
-        .where('thread_id', '=', which.threadId)
-        .where('seq', '<', which.beforeSeq ?? Number.MAX_SAFE_INTEGER)
+}
+
+export function selectMessages(
+    db: Db,
+    member: Member,
+    ids: readonly string[],
+): Promise<MessageRow[]> {
+    return messagesOf(db, member)
+        .where((row) => row('messages.id', '=', row.fn.any(row.val(ids))))
+        .execute()
+}
+
+export function selectThreadMessages(
+    db: Db,
+    member: Member,
+    threadId: string,
+    page?: { beforeSeq: number | null; most: number },
+): Promise<MessageRow[]> {
+    return messagesOf(db, member)
+        .where('thread_id', '=', threadId)
+        .where('seq', '<', page?.beforeSeq ?? Number.MAX_SAFE_INTEGER)
         .where('deleted_at', 'is', null)
-        .where(shownTo(which.reader))
-        .limit(which.most)
+        .limit(page?.most ?? null)
         .execute()
 }
 
 export function lockMessage(
     db: Db,
+    member: Member,
     threadId: string,
     id: string,
-): Promise<Selectable<Messages> | undefined> {
-    return db
-        .selectFrom('messages')
-        .selectAll()
-        .where('id', '=', id)
+): Promise<MessageRow | undefined> {
+    return messagesOf(db, member)
+        .where('messages.id', '=', id)
         .where('thread_id', '=', threadId)
-        .forNoKeyUpdate()
+        .forNoKeyUpdate('messages')
         .executeTakeFirst()
 }
 
-/** Says whether the message is new. */
-export async function insertMessageOnce(
+export async function insertMessage(
     db: Db,
     row: Insertable<Messages>,
-): Promise<boolean> {
-    const { numInsertedOrUpdatedRows } = await db
-        .insertInto('messages')
-        .values(row)
-        .onConflict((conflict) => conflict.doNothing())
-        .executeTakeFirst()
-    return numInsertedOrUpdatedRows === 1n
+): Promise<void> {
+    await db.insertInto('messages').values(row).execute()
 }
 
-/** Says whether the change is new. */
-export async function insertChangeOnce(
+export async function insertChange(
     db: Db,
     row: MessageTables['message_changes'],
-): Promise<boolean> {
-    const { numInsertedOrUpdatedRows } = await db
-        .insertInto('message_changes')
-        .values(row)
-        .onConflict((conflict) => conflict.doNothing())
-        .executeTakeFirst()
-    return numInsertedOrUpdatedRows === 1n
+): Promise<void> {
+    await db.insertInto('message_changes').values(row).execute()
 }
 
 export async function updateMessage(
@@ -101,23 +110,4 @@ export async function updateMessage(
     change: Updateable<Messages>,
 ): Promise<void> {
     await db.updateTable('messages').set(change).where('id', '=', id).execute()
-}
-
-/** Marks the other side's messages as read, up to that one. Says whether any was unread. */
-export async function markMessagesRead(
-    db: Db,
-    upTo: MessageRow,
-    reader: Member,
-    now: Date,
-): Promise<boolean> {
-    const { numUpdatedRows } = await db
-        .updateTable('messages')
-        .set({ read_at: now })
-        .where('thread_id', '=', upTo.thread_id)
-        .where('seq', '<=', upTo.seq)
-        .where('from_desk', '=', reader.role === 'patroller')
-        .where(shownTo(reader))
-        .where('read_at', 'is', null)
-        .executeTakeFirst()
-    return numUpdatedRows > 0
 }

@@ -3,12 +3,7 @@ import { messagesApi } from '@wardline/domain/messages/api'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../platform/serve.ts'
 import { countUnread, listThreads, readThread } from './operations.ts'
-import {
-    deleteMessage,
-    editMessage,
-    markThreadRead,
-    sendMessage,
-} from './writing.ts'
+import { changeMessage, markThreadRead, sendMessage } from './writing.ts'
 
 export function messageRoutes(app: FastifyInstance): void {
     const { db, clock } = app.context
@@ -30,13 +25,13 @@ export function messageRoutes(app: FastifyInstance): void {
         sendMessage(db, caller, params.threadId, { ...body, arrival }),
     )
     serve(app, messagesApi.edit, ({ caller, params, body, arrival }) =>
-        editMessage(db, caller, params, { ...body, arrival }),
+        changeMessage(db, caller, params, { ...body, arrival }),
     )
     serve(
         app,
         messagesApi.remove,
         async ({ caller, params, body, arrival }) => {
-            await deleteMessage(db, caller, params, { ...body, arrival })
+            await changeMessage(db, caller, params, { ...body, arrival })
             return DONE
         },
     )

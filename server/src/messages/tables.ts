@@ -6,7 +6,6 @@ export interface MessageTables {
         org_id: string
         round_id: string | null
         alert_id: string | null
-        joined_ids: string[]
         latest_at: Date
         latest_seq: Generated<number>
     }
@@ -24,7 +23,13 @@ export interface MessageTables {
         time_unverified: boolean
         edited_at: Date | null
         deleted_at: Date | null
-        /** When the other side read it. */
+        /** When the desk read a patroller's message. */
+        read_at: Date | null
+    }
+    message_readers: {
+        message_id: string
+        user_id: string
+        received_at: Date
         read_at: Date | null
     }
     message_changes: {

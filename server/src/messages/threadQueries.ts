@@ -4,8 +4,7 @@ import type { Db } from '../platform/database.ts'
 import type { ReachedThread } from './access.ts'
 import { shownTo } from './accessQueries.ts'
 
-export interface ThreadRow {
-    readonly id: string
+export interface ThreadRow extends ReachedThread {
     readonly round_name: string | null
     readonly site_name: string | null
     readonly time_zone: string
@@ -14,36 +13,32 @@ export interface ThreadRow {
     readonly window_end: Date | null
     readonly patroller_id: string | null
     readonly patroller_name: string | null
-    readonly party_ids: string[]
     readonly unread: number
     readonly latest_id: string | null
     readonly cursor: string | null
 }
 
-/** The patrollers' side: whoever walks the round, or until then its assignees, and any other who has joined in. */
-const partyIds = sql`(threads.joined_ids || case when rounds.patroller_id is null
-    then rounds.assignee_ids else array[rounds.patroller_id] end)`
-
-function concerns({ id, role }: Member): RawBuilder<boolean> {
-    return role === 'patroller' ? sql`${id} = any(${partyIds})` : sql`true`
-}
-
-/** The same threads as `concerns`, found through indexes, so that the rest of the organisation's are never read. */
-function threadsOf({ id, role }: Member): RawBuilder<unknown> {
-    if (role !== 'patroller') return sql`threads`
-    return sql`(
-        select * from threads
-        where joined_ids @> array[${id}::uuid] or id = any(array(
-            select id from rounds where patroller_id = ${id}
-            union all
-            select id from rounds where patroller_id is null and assignee_ids @> array[${id}::uuid]))
-        offset 0
-    )`
-}
-
 function unreadBy(member: Member): RawBuilder<boolean> {
-    return sql`messages.read_at is null and messages.deleted_at is null
-        and messages.from_desk = ${member.role === 'patroller'} and ${concerns(member)} and ${shownTo(member)}`
+    const isUnread =
+        member.role === 'patroller'
+            ? sql`messages.id = any(array(
+                select message_id from message_readers where user_id = ${member.id} and read_at is null))`
+            : sql`not messages.from_desk and messages.read_at is null`
+    return sql`${isUnread} and ${shownTo(member)}`
+}
+
+/** A patroller's are ordered by the latest message that they have, and so tell nothing of the others. */
+function threadsOf(member: Member): RawBuilder<unknown> {
+    if (member.role !== 'patroller')
+        return sql`select * from threads where org_id = ${member.orgId}
+            and exists (select from messages where thread_id = threads.id and ${shownTo(member)})`
+    return sql`
+        select threads.id, threads.round_id, reader.received_at as latest_at, latest.seq as latest_seq
+        from message_readers reader
+        join messages latest on latest.id = reader.message_id and latest.deleted_at is null
+        join threads on threads.org_id = ${member.orgId} and threads.id = latest.thread_id
+        where reader.user_id = ${member.id}
+            and not exists (select from messages where thread_id = latest.thread_id and seq > latest.seq and ${shownTo(member)})`
 }
 
 async function describe(
@@ -52,22 +47,20 @@ async function describe(
     threads: RawBuilder<unknown>,
 ): Promise<ThreadRow[]> {
     const { rows } = await sql<ThreadRow>`
-        select threads.id, itineraries.name as round_name, rounds.window_end,
+        select threads.id, threads.round_id as "roundId", itineraries.name as round_name, rounds.window_end,
             coalesce(sites.name, alerts.site_name) as site_name,
             coalesce(sites.time_zone, alerts.time_zone) as time_zone,
             coalesce(rounds.scheduled_start, alerts.received_at) as began_at,
             coalesce(rounds.ended_at, alerts.resolved_at) as ended_at,
             users.id as patroller_id, users.display_name as patroller_name,
-            coalesce(${partyIds}, '{}') as party_ids,
             (select count(*) from messages where thread_id = threads.id and ${unreadBy(member)}) as unread,
-            (select id from messages where thread_id = threads.id and deleted_at is null and ${shownTo(member)}
-                order by seq desc limit 1) as latest_id,
+            (select id from messages where thread_id = threads.id and ${shownTo(member)} order by seq desc limit 1) as latest_id,
             round(extract(epoch from latest_at) * 1000) || '_' || latest_seq as cursor
         from (${threads}) threads
-        left join rounds on rounds.id = threads.round_id
+        left join rounds on rounds.org_id = ${member.orgId} and rounds.id = threads.round_id
         left join itineraries on itineraries.id = rounds.itinerary_id
         left join sites on sites.id = rounds.site_id
-        left join alerts on alerts.id = threads.id and threads.round_id is null
+        left join alerts on alerts.org_id = ${member.orgId} and alerts.id = threads.id and threads.round_id is null
         left join users on users.id = coalesce(rounds.patroller_id, alerts.patroller_id,
             case when cardinality(rounds.assignee_ids) = 1 then rounds.assignee_ids[1] end)
         order by latest_at desc, latest_seq desc
@@ -84,8 +77,7 @@ export async function selectThread(
     const [thread] = await describe(
         db,
         member,
-        sql`select id, ${roundId}::uuid as round_id, joined_ids, latest_at, latest_seq
-            from (select ${id}::uuid as id) wanted left join threads using (id)`,
+        sql`select ${id}::uuid as id, ${roundId}::uuid as round_id, null::timestamptz as latest_at, 0 as latest_seq`,
     )
     return thread
 }
@@ -102,9 +94,8 @@ export function selectThreads(
     return describe(
         db,
         member,
-        sql`select * from ${threadsOf(member)} threads
-            where org_id = ${member.orgId} and ${onThisPage}
-                and exists (select from messages where thread_id = threads.id and deleted_at is null)
+        sql`select * from (${threadsOf(member)}) threads
+            where ${onThisPage}
             order by latest_at desc, latest_seq desc
             limit ${most}`,
     )
@@ -116,10 +107,7 @@ export async function selectUnreadCount(
 ): Promise<number> {
     const { count } = await db
         .selectFrom('messages')
-        .innerJoin('threads', 'threads.id', 'thread_id')
-        .leftJoin('rounds', 'rounds.id', 'threads.round_id')
         .select((row) => row.fn.countAll<number>().as('count'))
-        .where('messages.org_id', '=', member.orgId)
         .where(unreadBy(member))
         .executeTakeFirstOrThrow()
     return count
@@ -128,25 +116,21 @@ export async function selectUnreadCount(
 /** Makes the thread or brings it to the top. Its row stays locked, so messages commit in the order of their numbers. */
 export async function touchThread(
     db: Db,
-    sender: Member,
+    orgId: string,
     { id, roundId }: ReachedThread,
     now: Date,
 ): Promise<void> {
-    const writers = sender.role === 'patroller' ? [sender.id] : []
     await db
         .insertInto('threads')
         .values({
             id,
-            org_id: sender.orgId,
+            org_id: orgId,
             round_id: roundId,
             alert_id: roundId ? null : id,
-            joined_ids: sql`${writers}::uuid[] || array(
-                select patroller_id from alerts where type = 'emergency' and ${sql.ref(roundId ? 'round_id' : 'id')} = ${id})`,
             latest_at: now,
         })
         .onConflict((conflict) =>
-            conflict.column('id').doUpdateSet({
-                joined_ids: sql`array(select distinct unnest(threads.joined_ids || excluded.joined_ids))`,
+            conflict.columns(['id', 'org_id']).doUpdateSet({
                 latest_at: now,
                 latest_seq: sql`excluded.latest_seq`,
             }),

@@ -8,23 +8,24 @@ import {
 import type { Member } from '../auth/admit.ts'
 import { announce } from '../live/announce.ts'
 import { usablePhotos } from '../photos/operations.ts'
+import { claimId, recordIdOf } from '../platform/clientIds.ts'
 import { type Db, violates } from '../platform/database.ts'
 import { found, Refusal } from '../platform/refusal.ts'
-import { lockedRound } from '../rounds/access.ts'
+import { roundIfReachable } from '../rounds/access.ts'
 import { noteContact } from '../tracking/contact.ts'
-import { reachableThread } from './access.ts'
-import { selectReaders } from './accessQueries.ts'
+import { reachableThread, type ReachedThread } from './access.ts'
+import { findThread } from './operations.ts'
 import {
-    insertChangeOnce,
-    insertMessageOnce,
+    insertChange,
+    insertMessage,
     lockMessage,
-    markMessagesRead,
     messageOf,
     selectMessages,
     updateMessage,
 } from './queries.ts'
-import { findThread } from './operations.ts'
-import { selectThread, type ThreadRow, touchThread } from './threadQueries.ts'
+import { insertReaders, markReadUpTo } from './readerQueries.ts'
+import { readersOfNew } from './recipients.ts'
+import { type ThreadRow, touchThread } from './threadQueries.ts'
 
 interface QueuedWrite {
     readonly clientId: string
@@ -37,19 +38,55 @@ interface MessageAddress {
     readonly messageId: string
 }
 
-async function announceThread(
+interface NewMessage extends QueuedWrite, Pick<Message, 'body' | 'photoId'> {
+    readonly recipientIds?: string[]
+}
+
+function announceThread(
     db: Db,
     { orgId }: Member,
-    thread: ThreadRow,
-    messageId: string,
-    newFrom: string | null,
+    threadId: string,
+    userIds: readonly string[],
+    newFrom: string | null = null,
 ): Promise<void> {
-    const userIds = await selectReaders(db, messageId, thread.party_ids)
-    await announce(
+    return announce(
         db,
         { orgId, desks: true, userIds },
-        { type: 'thread.changed', threadId: thread.id, newFrom },
+        { type: 'thread.changed', threadId, newFrom },
     )
+}
+
+async function storeMessage(
+    db: Db,
+    sender: Member,
+    thread: ReachedThread,
+    id: string,
+    { capture, arrival, body, photoId, recipientIds }: NewMessage,
+): Promise<void> {
+    const { at, receivedAt, timeUnverified } = timingOf(capture, arrival)
+    const [photo = null] = await usablePhotos(
+        db,
+        sender,
+        photoId ? [photoId] : [],
+        thread.id,
+    )
+    const readers = await readersOfNew(db, sender, thread, { at, recipientIds })
+    const message = {
+        id,
+        thread_id: thread.id,
+        org_id: sender.orgId,
+        sender_id: sender.id,
+        from_desk: sender.role !== 'patroller',
+        body,
+        photo_id: photo,
+        at: new Date(at),
+        received_at: new Date(receivedAt),
+        time_unverified: timeUnverified,
+    }
+    await touchThread(db, sender.orgId, thread, message.received_at)
+    await insertMessage(db, message)
+    await insertReaders(db, message, readers)
+    await announceThread(db, sender, thread.id, readers, sender.id)
 }
 
 /** A new message is accepted however long ago its round ended, and without its photo if that never came. */
@@ -57,56 +94,23 @@ export function sendMessage(
     pool: Db,
     sender: Member,
     threadId: string,
-    {
-        clientId,
-        capture,
-        arrival,
-        body,
-        photoId,
-    }: QueuedWrite & Pick<Message, 'body' | 'photoId'>,
+    message: NewMessage,
 ): Promise<Message> {
-    const { at, receivedAt, timeUnverified } = timingOf(capture, arrival)
+    const { clientId, arrival } = message
     return pool.transaction().execute(async (db) => {
         const thread = await reachableThread(db, sender, threadId)
-        const [known] = await selectMessages(db, { ids: [clientId] })
-        if (!known) {
-            const [photo = null] = await usablePhotos(
-                db,
-                sender,
-                photoId ? [photoId] : [],
-                thread.id,
-            )
-            if (thread.roundId === threadId && sender.role === 'patroller')
-                await noteContact(
-                    db,
-                    await lockedRound(db, sender, thread.roundId),
-                    sender,
-                    receivedAt,
-                )
-            await touchThread(db, sender, thread, new Date(receivedAt))
-            const isNew = await insertMessageOnce(db, {
-                id: clientId,
-                thread_id: thread.id,
-                org_id: sender.orgId,
-                sender_id: sender.id,
-                from_desk: sender.role !== 'patroller',
-                body,
-                photo_id: photo,
-                at: new Date(at),
-                received_at: new Date(receivedAt),
-                time_unverified: timeUnverified,
-            })
-            if (isNew)
-                await announceThread(
-                    db,
-                    sender,
-                    found(await selectThread(db, sender, thread)),
-                    clientId,
-                    sender.id,
-                )
+        const { id, isNew } = await claimId(db, sender.id, 'messages', clientId)
+        if (isNew) {
+            const round =
+                sender.role === 'patroller' &&
+                (await roundIfReachable(db, sender, thread.roundId, {
+                    lock: true,
+                }))
+            if (round) await noteContact(db, round, sender, arrival.receivedAt)
+            await storeMessage(db, sender, thread, id, message)
         }
-        const [stored] = await selectMessages(db, { ids: [clientId] })
-        if (stored?.sender_id !== sender.id || stored.thread_id !== thread.id)
+        const [stored] = await selectMessages(db, sender, [id])
+        if (stored?.thread_id !== thread.id)
             throw new Refusal(409, 'clientIdInUse')
         return messageOf(stored)
     })
@@ -127,41 +131,43 @@ function requireUnlocked(thread: ThreadRow, sender: Member, at: number): void {
 }
 
 /** Edits a message, or with no body deletes it. The lock is judged by when the change was captured. */
-function changeMessage(
+export function changeMessage(
     pool: Db,
     sender: Member,
     { threadId, messageId }: MessageAddress,
     { clientId, capture, arrival, body }: QueuedWrite & { body?: string },
-): Promise<void> {
+): Promise<Message> {
     const captured = timingOf(capture, arrival)
     const changing = pool.transaction().execute(async (db) => {
         const thread = await findThread(db, sender, threadId)
-        const message = found(await lockMessage(db, thread.id, messageId))
+        const id = await recordIdOf(db, sender.id, 'messages', messageId)
+        const message = found(await lockMessage(db, sender, thread.id, id))
         if (message.sender_id !== sender.id)
             throw new Refusal(403, 'notYourMessage')
-        if (message.deleted_at && body === undefined) return
+        if (message.deleted_at && body === undefined) return messageOf(message)
+        const claim = await claimId(db, sender.id, 'message_changes', clientId)
+        if (!claim.isNew) return messageOf(message)
+        if (message.deleted_at) throw new Refusal(404, 'notFound')
         // A clock that was set back proves nothing, and no change comes before its message.
         const at = new Date(
             captured.timeUnverified
                 ? captured.receivedAt
                 : Math.max(captured.at, message.at.getTime()),
         )
-        const isNew = await insertChangeOnce(db, {
-            id: clientId,
-            message_id: messageId,
+        requireUnlocked(thread, sender, at.getTime())
+        await insertChange(db, {
+            id: claim.id,
+            message_id: id,
             body_before: message.body,
             at,
             received_at: new Date(captured.receivedAt),
         })
-        if (!isNew) return
-        if (message.deleted_at) throw new Refusal(404, 'notFound')
-        requireUnlocked(thread, sender, at.getTime())
-        await updateMessage(
-            db,
-            messageId,
-            body === undefined ? { deleted_at: at } : { body, edited_at: at },
-        )
-        await announceThread(db, sender, thread, messageId, null)
+        const change =
+            body === undefined ? { deleted_at: at } : { body, edited_at: at }
+        await updateMessage(db, id, change)
+        const readers = message.readers.map((reader) => reader.id)
+        await announceThread(db, sender, thread.id, readers)
+        return messageOf({ ...message, ...change })
     })
     // The trigger catches a round that ended after it was read here.
     return changing.catch((error: unknown) => {
@@ -171,26 +177,6 @@ function changeMessage(
     })
 }
 
-export async function editMessage(
-    db: Db,
-    sender: Member,
-    address: MessageAddress,
-    edit: QueuedWrite & { body: string },
-): Promise<Message> {
-    await changeMessage(db, sender, address, edit)
-    const [edited] = await selectMessages(db, { ids: [address.messageId] })
-    return messageOf(found(edited))
-}
-
-export function deleteMessage(
-    db: Db,
-    sender: Member,
-    address: MessageAddress,
-    write: QueuedWrite,
-): Promise<void> {
-    return changeMessage(db, sender, address, write)
-}
-
 export function markThreadRead(
     pool: Db,
     reader: Member,
@@ -198,13 +184,11 @@ export function markThreadRead(
     now: number,
 ): Promise<void> {
     return pool.transaction().execute(async (db) => {
-        const thread = await findThread(db, reader, threadId)
-        const named = await selectMessages(db, { ids: [messageId] })
+        const thread = await reachableThread(db, reader, threadId)
+        const named = await selectMessages(db, reader, [messageId])
         const upTo = found(named.find((one) => one.thread_id === thread.id))
-        const isPatroller = reader.role === 'patroller'
-        // A fellow assignee who looks in must not hide a message from the one who walks the round.
-        if (isPatroller && !thread.party_ids.includes(reader.id)) return
-        if (await markMessagesRead(db, upTo, reader, new Date(now)))
-            await announceThread(db, reader, thread, messageId, null)
+        const concerned = await markReadUpTo(db, reader, upTo, new Date(now))
+        if (concerned.length > 0)
+            await announceThread(db, reader, thread.id, concerned)
     })
 }

@@ -11,6 +11,7 @@ import { noteIds } from './0007_note_ids.ts'
 import { clientIds } from './0008_client_ids.ts'
 import { deskPresence } from './0009_desk_presence.ts'
 import { emergencyWhereabouts } from './0010_emergency_whereabouts.ts'
+import { messageReaders } from './0011_message_readers.ts'
 
 function running(statements: string): Migration {
     return {
@@ -32,6 +33,7 @@ const migrations = {
     '0008_client_ids': running(clientIds),
     '0009_desk_presence': running(deskPresence),
     '0010_emergency_whereabouts': running(emergencyWhereabouts),
+    '0011_message_readers': running(messageReaders),
 }
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it works. */

@@ -7,6 +7,7 @@ import { isLocked, wasSubmitted } from '@wardline/domain/rounds/transitions'
 import { correctedPosition } from '@wardline/domain/time/capture'
 import { addToTimelines, raiseAlert } from '../alerts/raising.ts'
 import { usablePhotos } from '../photos/operations.ts'
+import { claimId, recordIdOf } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
 import { found, Refusal } from '../platform/refusal.ts'
 import type { Call } from '../platform/serve.ts'
@@ -49,7 +50,7 @@ async function ownOccurrence(
 ): Promise<OccurrenceRow> {
     return found(
         await selectOwnOccurrence(db, {
-            id,
+            id: await recordIdOf(db, patroller.id, 'occurrences', id),
             round_id: round.id,
             user_id: patroller.id,
         }),
@@ -128,8 +129,9 @@ export function reportOccurrence(
     return takeStep(context, call, async (step) => {
         const { db, round, patroller, clientId, timing } = step
         const draft = await withUsablePhotos(step, call.body)
+        const { id } = await claimId(db, patroller.id, 'occurrences', clientId)
         const isNew = await insertOccurrence(db, {
-            id: clientId,
+            id,
             round_id: round.id,
             user_id: patroller.id,
             point: fix && { lat: fix.lat, lng: fix.lng },
@@ -143,7 +145,7 @@ export function reportOccurrence(
         }
         await alertIfHigh(
             step,
-            clientId,
+            id,
             draft,
             fix && correctedPosition(fix, step.arrival),
         )

@@ -1,65 +1,73 @@
 import type { PhotoCopy, photosApi } from '@wardline/domain/photos/api'
 import { correctedTime } from '@wardline/domain/time/capture'
 import type { Member } from '../auth/admit.ts'
-import { reachableThread, seesPhotoIn } from '../messages/access.ts'
+import { reachableThread, wasSentPhoto } from '../messages/access.ts'
+import { recordIdOf } from '../platform/clientIds.ts'
 import type { Db } from '../platform/database.ts'
 import { found, Refusal } from '../platform/refusal.ts'
 import type { Call } from '../platform/serve.ts'
+import { isOnRound, roundIfReachable } from '../rounds/access.ts'
 import { stampedCopy, thumbnailCopy } from './copies.ts'
 import {
     insertPhoto,
+    isEvidenceOn,
     isGuideFor,
     isUnusedProof,
-    selectOrigins,
+    type PhotoOrigin,
+    selectOrigin,
     selectPhoto,
 } from './queries.ts'
 
-/** Those that are the member's own photos for that thread, or with no thread, reference photos of their organisation. */
+async function photoNamed(
+    db: Db,
+    member: Member,
+    photoId: string,
+): Promise<PhotoOrigin | undefined> {
+    const id = await recordIdOf(db, member.id, 'photos', photoId)
+    return selectOrigin(db, member.orgId, id)
+}
+
+/** The stored ids of those that are the member's own photos for that thread, or with no thread, reference photos of their organisation. */
 export async function usablePhotos(
     db: Db,
     member: Member,
-    photoIds: readonly string[],
+    named: readonly string[],
     threadId: string | null,
 ): Promise<string[]> {
-    if (photoIds.length === 0) return []
-    const fitting = (await selectOrigins(db, member.orgId, photoIds)).filter(
-        (photo) =>
-            photo.thread_id === threadId &&
-            (threadId === null || photo.user_id === member.id),
-    )
-    return photoIds.filter((photoId) =>
-        fitting.some(({ id }) => id === photoId),
-    )
+    const usable = new Set<string>()
+    for (const photoId of named) {
+        const photo = await photoNamed(db, member, photoId)
+        if (
+            photo?.thread_id === threadId &&
+            (threadId === null || photo.user_id === member.id)
+        )
+            usable.add(photo.id)
+    }
+    return [...usable]
 }
 
-export async function requirePhotos(
+export async function requirePhoto(
     db: Db,
     member: Member,
-    photoIds: readonly string[],
+    photoId: string,
     threadId: string | null,
-): Promise<void> {
-    const usable = await usablePhotos(db, member, photoIds, threadId)
-    if (usable.length < photoIds.length)
-        throw new Refusal(404, 'photoNotUploaded')
+): Promise<string> {
+    const [usable] = await usablePhotos(db, member, [photoId], threadId)
+    if (!usable) throw new Refusal(404, 'photoNotUploaded')
+    return usable
 }
 
-/** A photo proves one visit, for the patroller who took it, on the round that they took it for. */
-export function canProveVisit(
+/** A photo proves one visit, for the patroller who took it, on the round that they took it for. Null where it cannot. */
+export async function photoAsProof(
     db: Db,
     patroller: Member,
     photoId: string,
     roundId: string,
     takenSince: Date,
-): Promise<boolean> {
-    return isUnusedProof(
-        db,
-        photoId,
-        {
-            user_id: patroller.id,
-            thread_id: roundId,
-        },
-        takenSince,
-    )
+): Promise<string | null> {
+    const id = await recordIdOf(db, patroller.id, 'photos', photoId)
+    const origin = { id, user_id: patroller.id, thread_id: roundId }
+    return (await isUnusedProof(db, origin, takenSince)) ? id : null
 }
 
 async function threadFor(
@@ -80,8 +88,7 @@ export async function storePhoto(
 ): Promise<void> {
     const { lat, lng } = query
     const threadId = await threadFor(db, caller, query.threadId)
-    const isNew = await insertPhoto(db, {
-        id: params.photoId,
+    const isNew = await insertPhoto(db, params.photoId, {
         org_id: caller.orgId,
         user_id: caller.id,
         thread_id: threadId,
@@ -91,23 +98,24 @@ export async function storePhoto(
         received_at: new Date(arrival.receivedAt),
         bytes: body,
     })
-    if (!isNew) await requirePhotos(db, caller, [params.photoId], threadId)
+    if (!isNew) await requirePhoto(db, caller, params.photoId, threadId)
 }
 
-/** The desk sees every photo of its organisation. A patroller sees those of their threads and their checkpoints. */
-async function requireVisible(
+/** The desk sees every photo of its organisation. A patroller sees those of their checkpoints, messages and rounds. */
+async function maySee(
     db: Db,
     member: Member,
-    photoId: string,
-): Promise<void> {
-    const [origin] = await selectOrigins(db, member.orgId, [photoId])
-    const { user_id: takenBy, thread_id: threadId } = found(origin)
-    if (member.role !== 'patroller' || takenBy === member.id) return
-    const isVisible =
-        threadId === null
-            ? await isGuideFor(db, member.id, photoId)
-            : await seesPhotoIn(db, member, threadId, photoId)
-    if (!isVisible) throw new Refusal(404, 'notFound')
+    { id, user_id: takenBy, thread_id: threadId }: PhotoOrigin,
+): Promise<boolean> {
+    if (member.role !== 'patroller' || takenBy === member.id) return true
+    if (threadId === null) return isGuideFor(db, member.id, id)
+    if (await wasSentPhoto(db, member, threadId, id)) return true
+    const round = await roundIfReachable(db, member, threadId)
+    return (
+        round !== undefined &&
+        isOnRound(member, round) &&
+        isEvidenceOn(db, round.id, id)
+    )
 }
 
 /** Only the uploaded bytes are stored. A copy is made when it is asked for. */
@@ -117,14 +125,15 @@ export async function readPhoto(
     photoId: string,
     copy: PhotoCopy,
 ): Promise<Uint8Array> {
-    await requireVisible(db, member, photoId)
+    const origin = found(await photoNamed(db, member, photoId))
+    if (!(await maySee(db, member, origin))) throw new Refusal(404, 'notFound')
     const {
         bytes,
         at,
         timeZone,
         point,
         taken_by: name,
-    } = await selectPhoto(db, photoId)
+    } = await selectPhoto(db, origin.id)
     if (copy === 'original') return bytes
     if (copy === 'thumbnail') return thumbnailCopy(bytes)
     return stampedCopy(bytes, { at: at.getTime(), timeZone, point, name })

@@ -1,35 +1,38 @@
-import { type Insertable, type Selectable, sql } from 'kysely'
+import { type Selectable, sql } from 'kysely'
+import { idClaim } from '../platform/clientIds.ts'
 import type { Db } from '../platform/database.ts'
 import type { PatrolTables } from '../rounds/tables.ts'
 
 type PhotoTable = PatrolTables['photos']
-export type PhotoOrigin = Pick<PhotoTable, 'user_id' | 'thread_id'>
+export type PhotoOrigin = Pick<PhotoTable, 'id' | 'user_id' | 'thread_id'>
 
-/** False where a photo with this id is stored already. */
+/** False where its uploader has stored one under this id already. */
 export async function insertPhoto(
     db: Db,
-    photo: Insertable<PhotoTable>,
+    clientId: string,
+    photo: Omit<PhotoTable, 'id'>,
 ): Promise<boolean> {
+    const id = sql<string>`(select id from ${idClaim(photo.user_id, 'photos', clientId)})`
     const row = await db
         .insertInto('photos')
-        .values(photo)
+        .values({ ...photo, id })
         .onConflict((conflict) => conflict.doNothing())
         .returning('id')
         .executeTakeFirst()
     return row !== undefined
 }
 
-export function selectOrigins(
+export function selectOrigin(
     db: Db,
     orgId: string,
-    photoIds: readonly string[],
-): Promise<(PhotoOrigin & { id: string })[]> {
+    photoId: string,
+): Promise<PhotoOrigin | undefined> {
     return db
         .selectFrom('photos')
         .select(['id', 'user_id', 'thread_id'])
-        .where('id', 'in', photoIds)
+        .where('id', '=', photoId)
         .where('org_id', '=', orgId)
-        .execute()
+        .executeTakeFirst()
 }
 
 /** With the time zone of its round, emergency or checkpoint, or else of any site of its organisation. */
@@ -69,16 +72,28 @@ export async function isGuideFor(
     return rows.length > 0
 }
 
+export async function isEvidenceOn(
+    db: Db,
+    roundId: string,
+    photoId: string,
+): Promise<boolean> {
+    const { rows } = await sql`
+        select from attempts where round_id = ${roundId} and photo_id = ${photoId}
+        union all
+        select from occurrences where round_id = ${roundId} and ${photoId} = any(photo_ids) and deleted_at is null
+    `.execute(db)
+    return rows.length > 0
+}
+
 export async function isUnusedProof(
     db: Db,
-    photoId: string,
     origin: PhotoOrigin,
     takenSince: Date,
 ): Promise<boolean> {
     const row = await db
         .selectFrom('photos')
         .select('id')
-        .where((eb) => eb.and({ id: photoId, ...origin }))
+        .where((eb) => eb.and(origin))
         .where('at', '>=', takenSince)
         .where(
             sql<boolean>`not exists (select from attempts where photo_id = photos.id and outcome = 'verified')`,

@@ -16,6 +16,7 @@ import type { Db } from '../platform/database.ts'
 import { found, Refusal } from '../platform/refusal.ts'
 import { listCheckpoints, requireSite } from '../sites/operations.ts'
 import {
+    idToSave,
     inPlanningTurn,
     requireWritable,
     type SaveTarget,
@@ -95,9 +96,9 @@ export function savePlan(
     draft: PlanDraft,
 ): Promise<Plan> {
     const { orgId } = admin
-    const plan = { ...draft, id: target.id }
     return inPlanningTurn(context, admin, async (db, now) => {
-        const stored = await selectPlanOwner(db, target.id)
+        const id = await idToSave(db, admin, 'plans', target)
+        const stored = await selectPlanOwner(db, id)
         requireWritable(admin, target, stored)
         const { timeZone } = await requireSite(db, orgId, draft.siteId)
         await requireStops(db, orgId, draft)
@@ -109,6 +110,7 @@ export function savePlan(
         if (retimed && nextWindows({ ...draft, timeZone }, now, 1).length === 0)
             throw new Refusal(400, 'timesPassed', {}, 'recurrence.date')
 
+        const plan = { ...draft, id }
         await issuePlan(db, { ...plan, orgId, timeZone }, now)
         return plan
     })

@@ -17,10 +17,11 @@ export async function roundIfReachable(
     db: Db,
     member: Member,
     roundId: string | null,
+    { lock = false } = {},
 ): Promise<RoundRow | undefined> {
     return roundId === null
         ? undefined
-        : selectReachable(db, member, roundId, { lock: false })
+        : selectReachable(db, member, roundId, { lock })
 }
 
 /** False for a patroller who was taken off the round. They can still write to it, but read only their own records. */
@@ -38,7 +39,7 @@ export async function lockedRound(
     member: Member,
     roundId: string,
 ): Promise<RoundRow> {
-    return found(await selectReachable(db, member, roundId, { lock: true }))
+    return found(await roundIfReachable(db, member, roundId, { lock: true }))
 }
 
 export function countLiveRounds(

@@ -79,15 +79,16 @@ export function selectStart(
         .executeTakeFirst()
 }
 
-export function selectAttemptOrigin(
+export async function selectRoundOfAttempt(
     db: Db,
     attemptId: string,
-): Promise<{ round_id: string; user_id: string } | undefined> {
-    return db
+): Promise<string> {
+    const row = await db
         .selectFrom('attempts')
-        .select(['round_id', 'user_id'])
+        .select('round_id')
         .where('id', '=', attemptId)
-        .executeTakeFirst()
+        .executeTakeFirstOrThrow()
+    return row.round_id
 }
 
 /** False where an attempt with this id is stored already. */

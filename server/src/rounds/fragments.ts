@@ -3,18 +3,11 @@ import type { Occurrence } from '@wardline/domain/occurrences/schemas'
 import type { Timing } from '@wardline/domain/time/capture'
 import { type Expression, type RawBuilder, sql } from 'kysely'
 
-/** The rounds that are assigned to a patroller, or that they claimed. */
-export function staffedBy(
-    userId: string | Expression<string>,
-): RawBuilder<boolean> {
-    return sql`(rounds.patroller_id = ${userId} or ${userId} = any(rounds.assignee_ids))`
-}
-
-/** A patroller can also write to any round that was issued to their phone, since they may have walked it offline. */
+/** The rounds that a patroller claimed or is assigned, and any issued to their phone, since they may have walked it offline. */
 export function reachedBy(
     userId: string | Expression<string>,
 ): RawBuilder<boolean> {
-    return sql`(${staffedBy(userId)}
+    return sql`(rounds.patroller_id = ${userId} or ${userId} = any(rounds.assignee_ids)
         or exists (select from issued_rounds issued where issued.round_id = rounds.id and issued.user_id = ${userId}))`
 }
 

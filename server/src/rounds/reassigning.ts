@@ -24,11 +24,17 @@ export function reassignRound(
         if (!isWaiting) throw new Refusal(409, 'roundNotReassignable')
         await requirePatrollers(trx, orgId, assigneeIds)
 
+        const addsSomeone = assigneeIds.some(
+            (id) => !before.assignee_ids.includes(id),
+        )
         const held = await hold(
             trx,
             await updateRound(trx, roundId, {
                 assignee_ids: assigneeIds,
                 reassigned: true,
+                ...(addsSomeone && {
+                    assignee_added_at: new Date(clock.now()),
+                }),
             }),
         )
         await announceRound(trx, held)

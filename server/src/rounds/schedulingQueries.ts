@@ -130,6 +130,8 @@ export async function upsertRounds(
                     itinerary_id: plan.itineraryId,
                     window_end: eb.ref('excluded.window_end'),
                     assignee_ids: sql`case when rounds.reassigned then rounds.assignee_ids else excluded.assignee_ids end`,
+                    assignee_added_at: sql`case when rounds.reassigned or excluded.assignee_ids <@ rounds.assignee_ids
+                        then rounds.assignee_added_at else ${now} end`,
                     withdrawn_at: null,
                     version: eb('rounds.version', '+', 1),
                 }))

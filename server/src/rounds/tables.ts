@@ -19,6 +19,8 @@ export interface PatrolTables {
         scheduled_start: Date
         window_end: Date
         assignee_ids: string[]
+        /** When someone was last added to those that it was made with. */
+        assignee_added_at: Date | null
         reassigned: Generated<boolean>
         withdrawn_at: Date | null
         status: Generated<RoundStatus>

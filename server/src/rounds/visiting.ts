@@ -11,11 +11,12 @@ import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { type Arrival, correctedTime } from '@wardline/domain/time/capture'
 import { MINUTE } from '@wardline/domain/time/units'
 import { addToTimelines, raiseAlert } from '../alerts/raising.ts'
-import { canProveVisit } from '../photos/operations.ts'
+import { photoAsProof } from '../photos/operations.ts'
+import { claimId } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
 import { found, Refusal } from '../platform/refusal.ts'
 import { checkpointWithTag } from '../sites/operations.ts'
-import { insertAttempt, selectAttemptOrigin } from './evidenceQueries.ts'
+import { insertAttempt, selectRoundOfAttempt } from './evidenceQueries.ts'
 import { raiseLateCheckpoint } from './overdue.ts'
 import { type Step, type StepCall, takeStep } from './steps.ts'
 import { roundAsWalked } from './walking.ts'
@@ -43,27 +44,27 @@ async function withOwnPhoto(
 ): Promise<Offer> {
     if (offer.kind !== 'verify' || offer.photoId === null) return offer
     const { db, patroller, round } = step
-    return (await canProveVisit(
+    const photoId = await photoAsProof(
         db,
         patroller,
         offer.photoId,
         round.id,
         earliestPhoto(step, arrival),
-    ))
-        ? offer
-        : { ...offer, photoId: null }
+    )
+    return { ...offer, photoId }
 }
 
-/** False where this patroller has sent it before. */
+/** The attempt as it is stored, or null where this patroller has sent it before. */
 async function store(
-    { db, round, patroller }: Step,
-    attempt: Attempt,
-): Promise<boolean> {
-    if (await insertAttempt(db, round.id, attempt)) return true
-    const origin = await selectAttemptOrigin(db, attempt.id)
-    if (origin?.user_id !== patroller.id || origin.round_id !== round.id)
-        throw new Refusal(404, 'notFound')
-    return false
+    { db, round, patroller, clientId }: Step,
+    judged: Attempt,
+): Promise<Attempt | null> {
+    const { id } = await claimId(db, patroller.id, 'attempts', clientId)
+    const attempt = { ...judged, id }
+    if (await insertAttempt(db, round.id, attempt)) return attempt
+    if ((await selectRoundOfAttempt(db, id)) !== round.id)
+        throw new Refusal(409, 'clientIdInUse')
+    return null
 }
 
 async function raiseMismatch(
@@ -127,7 +128,7 @@ export function visitCheckpoint(
     return takeStep(context, call, async (step) => {
         const walked = await roundAsWalked(step)
         const checkpoint = found(checkpointOn(walked, offer.checkpointId))
-        const attempt = found(
+        const judged = found(
             judgeOffer(
                 walked,
                 await withOwnPhoto(step, offer, call.arrival),
@@ -135,7 +136,7 @@ export function visitCheckpoint(
                 step.arrival,
             ),
         )
-        const { tagUid, shortfalls, at } = attempt
+        const { tagUid, shortfalls, at } = judged
         const isStray =
             tagUid !== null &&
             shortfalls.includes('wrong_tag') &&
@@ -145,7 +146,8 @@ export function visitCheckpoint(
                 throw new Refusal(400, 'tagIsTheRightOne')
             if (!isStray) return step.round
         }
-        if (!(await store(step, attempt))) return step.round
+        const attempt = await store(step, judged)
+        if (!attempt) return step.round
 
         if (isStray) await raiseMismatch(step, checkpoint, tagUid, attempt)
         const after = applyAttempt(step.round, attempt)

@@ -3,7 +3,7 @@ import type {
     CheckpointDraft,
 } from '@wardline/domain/sites/schemas'
 import type { Member } from '../auth/admit.ts'
-import { requirePhotos } from '../photos/operations.ts'
+import { requirePhoto } from '../photos/operations.ts'
 import { reissuePlansThrough } from '../plans/generation.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../platform/database.ts'
@@ -15,6 +15,7 @@ import {
 } from './checkpointQueries.ts'
 import { checkpointWithTag, requireSite } from './operations.ts'
 import {
+    idToSave,
     inPlanningTurn,
     requireWritable,
     type SaveTarget,
@@ -44,23 +45,21 @@ export function saveCheckpoint(
     draft: CheckpointDraft,
 ): Promise<Checkpoint> {
     const { orgId } = admin
-    const checkpoint = { ...draft, id: target.id }
     return inPlanningTurn(context, admin, async (db, now) => {
-        const stored = await selectCheckpointOwner(db, target.id)
+        const id = await idToSave(db, admin, 'checkpoints', target)
+        const stored = await selectCheckpointOwner(db, id)
         requireWritable(admin, target, stored)
         if (target.siteId) await requireSite(db, orgId, target.siteId)
         const siteId = found(stored?.siteId ?? target.siteId)
-        if (draft.refPhotoId)
-            await requirePhotos(db, admin, [draft.refPhotoId], null)
+        const refPhotoId =
+            draft.refPhotoId &&
+            (await requirePhoto(db, admin, draft.refPhotoId, null))
+        const checkpoint = { ...draft, id, refPhotoId }
         await requireFreeTag(db, orgId, checkpoint)
 
         await insertRevision(db, { orgId, siteId }, checkpoint, new Date(now))
         if (stored)
-            await reissuePlansThrough(
-                db,
-                { id: target.id, siteId, deleted: false },
-                now,
-            )
+            await reissuePlansThrough(db, { id, siteId, deleted: false }, now)
         return checkpoint
     })
 }

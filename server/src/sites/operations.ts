@@ -17,6 +17,7 @@ import {
     type TaggedCheckpoint,
 } from './checkpointQueries.ts'
 import {
+    idToSave,
     inPlanningTurn,
     requireWritable,
     type SaveTarget,
@@ -79,12 +80,13 @@ export function saveSite(
     draft: SiteDraft,
 ): Promise<Site> {
     return inPlanningTurn(context, admin, async (db, now) => {
-        const stored = await selectSiteOwner(db, target.id)
+        const id = await idToSave(db, admin, 'sites', target)
+        const stored = await selectSiteOwner(db, id)
         requireWritable(admin, target, stored)
         const timeZone = timeZoneNamed(draft.timeZone)
         if (!timeZone) throw new Refusal(400, 'unknownTimeZone', {}, 'timeZone')
 
-        const site = { ...draft, id: target.id, timeZone }
+        const site = { ...draft, id, timeZone }
         await upsertSite(db, admin.orgId, site)
         if (stored && stored.timeZone !== timeZone)
             await reissuePlansAt(db, site.id, now)

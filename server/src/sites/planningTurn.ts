@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { Member } from '../auth/admit.ts'
+import { claimId } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../platform/database.ts'
 import { Refusal } from '../platform/refusal.ts'
@@ -17,6 +18,16 @@ export function newRecord(clientId: string = randomUUID()): SaveTarget {
 
 export function existingRecord(id: string): SaveTarget {
     return { id, mayBeNew: false }
+}
+
+/** Sites, checkpoints and plans are the organisation's, so any of its admins can repeat a create. */
+export async function idToSave(
+    db: Db,
+    { orgId }: Member,
+    kind: 'sites' | 'checkpoints' | 'plans',
+    { id, mayBeNew }: SaveTarget,
+): Promise<string> {
+    return mayBeNew ? (await claimId(db, orgId, kind, id)).id : id
 }
 
 export function requireWritable(

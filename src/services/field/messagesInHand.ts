@@ -30,6 +30,7 @@ function withWrite(
             id: clientId,
             sender,
             fromDesk: false,
+            recipients: [],
             editedAt: null,
             at,
             receivedAt: at,

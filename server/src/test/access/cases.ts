@@ -18,10 +18,11 @@ export function nameOf({ method, path }: { method: string; path: string }) {
     return `${method} ${path}`
 }
 
-export async function allReadsOf(patch: Patch<Stage>) {
-    const reads = cases.filter(({ endpoint }) => endpoint.method === 'GET')
+export const reads = cases.filter(({ endpoint }) => endpoint.method === 'GET')
+
+export async function allReadsOf(patch: Patch<Stage>, which = reads) {
     const replies = []
-    for (const { endpoint, allowed, callFor } of reads)
+    for (const { endpoint, allowed, callFor } of which)
         replies.push(
             await send(
                 patch.stage,

@@ -39,6 +39,15 @@ export const deskCases = [
         ...ofThread(patch),
         body: { ...patch.stamp(), body: 'Gate is open.', photoId: null },
     })),
+    route(messagesApi.send, [...DESK, 'patroller'], (patch) => ({
+        ...ofThread(patch),
+        body: {
+            ...patch.stamp(),
+            body: 'Close it.',
+            photoId: null,
+            recipientIds: [patch.ids.user],
+        },
+    })),
     route(messagesApi.edit, MEMBERS, (patch) => ({
         ...ofMessage(patch),
         body: { ...patch.stamp(), body: 'All quiet.' },

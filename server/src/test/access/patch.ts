@@ -119,12 +119,13 @@ export async function workPatch<Place extends Ground>(
 }
 
 export async function threePatches(stage: Stage, firm: Firm) {
-    const secondGuard = await firm.hire('patroller', 'Luis Ferro')
+    const guard = await firm.hire('patroller', 'Luis Ferro')
+    const operator = await firm.hire('operator', 'Priya Nair')
     return {
         ours: await workPatch(stage, firm, 'Riverside'),
         colleagues: await workPatch(
             stage,
-            { ...firm, guard: secondGuard },
+            { ...firm, guard, operator },
             'Hilltop',
         ),
         rivals: await workPatch(

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { plansApi } from '@wardline/domain/plans/api'
 import { planDraft } from '@wardline/domain/plans/schemas'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
@@ -21,7 +22,9 @@ export const planningCases = [
     route(sitesApi.list, DESK),
     route(sitesApi.overview, ADMINS),
     route(sitesApi.timeZones, ADMINS),
-    route(sitesApi.create, ADMINS, () => ({ body: HARBOUR_DEPOT })),
+    route(sitesApi.create, ADMINS, () => ({
+        body: { ...HARBOUR_DEPOT, clientId: randomUUID() },
+    })),
     route(sitesApi.update, ADMINS, (patch) => ({
         ...ofSite(patch),
         body: { ...HARBOUR_DEPOT, name: 'Quay' },
@@ -29,7 +32,7 @@ export const planningCases = [
     route(checkpointsApi.list, ADMINS, ofSite),
     route(checkpointsApi.create, ADMINS, (patch) => ({
         ...ofSite(patch),
-        body: photographedStop(patch, 'Roof'),
+        body: { ...photographedStop(patch, 'Roof'), clientId: randomUUID() },
     })),
     route(checkpointsApi.revise, ADMINS, (patch) => ({
         ...ofDock(patch),
@@ -44,7 +47,10 @@ export const planningCases = [
         },
     })),
     route(plansApi.create, ADMINS, ({ depot }) => ({
-        body: planDraft.parse({ ...depot.plan, name: 'Lock-up' }),
+        body: {
+            ...planDraft.parse({ ...depot.plan, name: 'Lock-up' }),
+            clientId: randomUUID(),
+        },
     })),
     route(plansApi.update, ADMINS, (patch) => ({
         ...ofPlan(patch),

@@ -35,7 +35,10 @@ export async function send(
     return { status: reply.statusCode, text: reply.body }
 }
 
-function mapStrings(value: unknown, change: (text: string) => string): unknown {
+export function mapStrings(
+    value: unknown,
+    change: (text: string) => string,
+): unknown {
     if (typeof value === 'string') return change(value)
     if (Array.isArray(value))
         return value.map((item) => mapStrings(item, change))
@@ -73,16 +76,24 @@ export function tracesOf({ name, ids }: Patch, reply: string) {
     )
 }
 
-/** A digest of every row, by table. */
-export async function fingerprint({ db }: Stage) {
+/** One SQL aggregate over the rows `t` of each table, by table. */
+export async function acrossTables<Value>({ db }: Stage, aggregate: string) {
     const { rows: tables } = await sql<{
         name: string
-    }>`select tablename as name from pg_tables where schemaname = 'public'`.execute(
+    }>`select tablename as name from pg_tables where schemaname = 'public' order by name`.execute(
         db,
     )
-    const digests = tables.map(
+    const columns = tables.map(
         ({ name }) =>
-            sql`(select md5(string_agg(t::text, '' order by t::text)) from ${sql.table(name)} t) as ${sql.id(name)}`,
+            sql`(select ${sql.raw(aggregate)} from ${sql.table(name)} t) as ${sql.id(name)}`,
     )
-    return (await sql`select ${sql.join(digests)}`.execute(db)).rows
+    const { rows } = await sql<
+        Record<string, Value>
+    >`select ${sql.join(columns)}`.execute(db)
+    return rows[0]!
+}
+
+/** A digest of every row, by table. */
+export function fingerprint(stage: Stage) {
+    return acrossTables(stage, "md5(string_agg(t::text, '' order by t::text))")
 }

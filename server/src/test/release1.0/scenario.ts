@@ -12,22 +12,27 @@ import credentials from './credentials.json' with { type: 'json' }
 
 type Person = keyof typeof credentials.tokens
 
+export const DUMPED_AT = Date.parse('2027-03-17T22:30:00Z')
+
 const read = (file: string) =>
     readFileSync(new URL(file, import.meta.url), 'utf8')
 
-/** The database as 1.0.0 left it, not yet migrated. */
-export async function restoreDump() {
+/** The database as 1.0.0 left it, not yet migrated, with any further statements run on it. */
+export async function restoreDump(further = '') {
     const scratch = await createScratchDatabase()
     const client = new pg.Client(scratch.url)
     await client.connect()
-    await client.query(read('database.sql')).finally(() => client.end())
+    await client
+        .query(read('database.sql'))
+        .then(() => client.query(further))
+        .finally(() => client.end())
     return scratch
 }
 
 /** Today's server, started on that database at the moment when it was dumped. */
 export const test = base.extend({
     stageOptions: {
-        startAt: Date.parse('2027-03-17T22:30:00Z'),
+        startAt: DUMPED_AT,
         createDatabase: restoreDump,
     },
 })

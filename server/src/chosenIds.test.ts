@@ -1,0 +1,165 @@
+import { randomUUID } from 'node:crypto'
+import type { CallParts } from '@wardline/domain/api/endpoint'
+import { messagesApi } from '@wardline/domain/messages/api'
+import { occurrencesApi } from '@wardline/domain/occurrences/api'
+import { expect } from 'vitest'
+import type { Stage } from '../../dev/server/stage.ts'
+import { allReadsOf, cases, nameOf, reads } from './test/access/cases.ts'
+import {
+    chosenIdsIn,
+    idFieldsOf,
+    idsIn,
+    rowsAddedBy,
+} from './test/access/chosenIds.ts'
+import { type Patch, threePatches, workPatch } from './test/access/patch.ts'
+import { GUARDS, MEMBERS, type RouteCase } from './test/access/routeCase.ts'
+import { mapStrings, send } from './test/access/trespass.ts'
+import { test } from './test/scenario.ts'
+
+/** Makes a case's call once under each id, in place of whatever id its caller would have chosen. */
+async function sendUnder(
+    patch: Patch<Stage>,
+    { endpoint, allowed: [role], callFor }: RouteCase,
+    ids: string[],
+) {
+    const { stage, people } = patch
+    const call = await callFor(patch)
+    const chosen = await chosenIdsIn(stage, call)
+    if (chosen.length === 0) return null
+    const statuses: number[] = []
+    const rowsAdded = await rowsAddedBy(stage, async () => {
+        for (const id of ids) {
+            const swapped = mapStrings(call, (text) =>
+                chosen.includes(text) ? id : text,
+            )
+            const { status } = await send(
+                stage,
+                endpoint,
+                people[role].token,
+                swapped as CallParts,
+            )
+            statuses.push(status)
+        }
+    })
+    return { statuses, rowsAdded }
+}
+
+/** What these reads give where each id in their path is, in turn, each of the ids. */
+async function readUnder(
+    patch: Patch<Stage>,
+    which: RouteCase[],
+    ids: string[],
+) {
+    const named = which.flatMap((read) =>
+        (read.endpoint.path.match(/(?<=:)\w+/g) ?? []).flatMap((param) =>
+            ids.map((id) => ({
+                ...read,
+                callFor: async () => {
+                    const call = await read.callFor(patch)
+                    return { ...call, params: { ...call.params, [param]: id } }
+                },
+            })),
+        ),
+    )
+    return (await allReadsOf(patch, named)).filter(
+        ({ status }) => status === 200,
+    )
+}
+
+/** Records of one name or one instant come in no fixed order. */
+function inAnyOrder(replies: { text: string }[]) {
+    return replies.map(({ text }) => text.split(/[,[\]{}]/).sort())
+}
+
+const writesWithIds = cases.filter(
+    ({ endpoint }) =>
+        endpoint.method !== 'GET' && idFieldsOf(endpoint).length > 0,
+)
+
+test('the access cases fill every field in which a write takes an id, optional ones too', async ({
+    stage,
+    firm,
+}) => {
+    const patch = await workPatch(stage, firm, 'Riverside')
+    const declared = new Set<string>()
+    const filled = new Set<string>()
+
+    for (const { endpoint, callFor } of writesWithIds) {
+        for (const field of idFieldsOf(endpoint))
+            declared.add(`${nameOf(endpoint)} ${field}`)
+        for (const { field } of idsIn(await callFor(patch)))
+            filled.add(`${nameOf(endpoint)} ${field}`)
+    }
+
+    // A wrong photo is dropped from these and not refused, so they have a test of their own.
+    expect([...declared].filter((field) => !filled.has(field))).toEqual([
+        `${nameOf(messagesApi.send)} body.photoId`,
+        `${nameOf(occurrencesApi.report)} body.photoIds`,
+        `${nameOf(occurrencesApi.edit)} body.photoIds`,
+    ])
+})
+
+test(
+    'a write under someone else’s id goes as under a new one, and neither side gets anything of the other’s',
+    { timeout: 180_000 },
+    async ({ stage, firm }) => {
+        const { ours, colleagues, rivals } = await threePatches(stage, firm)
+        const everyKind = [...new Set(Object.values(ours.ids))]
+        const unshared = everyKind.map(() => randomUUID())
+        const writes = []
+        for (const routeCase of writesWithIds) {
+            // The first comes again at the end, as after a lost reply.
+            const first = randomUUID()
+            const usual = await sendUnder(ours, routeCase, [
+                first,
+                ...unshared,
+                first,
+            ])
+            if (usual) writes.push({ routeCase, first, usual })
+        }
+        expect(new Set(writes.map(({ usual }) => usual.statuses[0]))).toEqual(
+            new Set([200]),
+        )
+        const borrowed = [...everyKind, ...writes.map(({ first }) => first)]
+        const secrets = [ours.name, ...unshared]
+
+        // Colleagues share their firm's sites and plans, and all that its desk reads.
+        for (const [other, writers, readers] of [
+            [rivals, MEMBERS, MEMBERS],
+            [colleagues, ['patroller', 'operator'], GUARDS],
+        ] as [Patch<Stage>, readonly string[], readonly string[]][]) {
+            const apart = reads.filter(({ allowed }) =>
+                readers.includes(allowed[0]),
+            )
+            const oursSaw = await allReadsOf(ours, apart)
+
+            for (const { routeCase, first, usual } of writes) {
+                if (!writers.includes(routeCase.allowed[0])) continue
+                expect
+                    .soft(
+                        await sendUnder(other, routeCase, [
+                            first,
+                            ...everyKind,
+                            first,
+                        ]),
+                        `${nameOf(routeCase.endpoint)} by ${other.name}`,
+                    )
+                    .toEqual(usual)
+            }
+
+            const byOurIds = await readUnder(other, apart, borrowed)
+            const theySee = JSON.stringify([
+                byOurIds,
+                await allReadsOf(other, apart),
+            ])
+            expect
+                .soft(secrets.filter((secret) => theySee.includes(secret)))
+                .toEqual([])
+            for (const reply of byOurIds)
+                expect.soft(oursSaw).not.toContainEqual(reply)
+            expect
+                .soft(inAnyOrder(await allReadsOf(ours, apart)))
+                .toEqual(inAnyOrder(oursSaw))
+        }
+    },
+)

@@ -1,0 +1,87 @@
+import { photosApi } from '@wardline/domain/photos/api'
+import { sitesApi } from '@wardline/domain/sites/api'
+import { describe, expect } from 'vitest'
+import { fingerprint } from '../test/access/trespass.ts'
+import { bodiesFor, say, threadsOf } from '../test/messages.ts'
+import {
+    DUMPED_AT,
+    restoreDump,
+    stillSignedIn,
+    test,
+} from '../test/release1.0/scenario.ts'
+
+test('a photo or a site that 1.0.0 stored is not stored again under the same id', async ({
+    stage,
+}) => {
+    const amara = await stillSignedIn(stage, 'amara')
+    const helen = await stillSignedIn(stage, 'helen')
+    const photo = await stage.db
+        .selectFrom('photos')
+        .selectAll()
+        .where('user_id', '=', amara.id)
+        .executeTakeFirstOrThrow()
+    const [site] = (await helen.call(sitesApi.list)).sites
+    const before = await fingerprint(stage)
+
+    await amara.call(photosApi.upload, {
+        params: { photoId: photo.id },
+        query: { at: photo.at.getTime(), threadId: photo.thread_id },
+        body: photo.bytes,
+    })
+    await helen.call(sitesApi.create, { body: { ...site, clientId: site.id } })
+
+    expect(await fingerprint(stage)).toEqual(before)
+})
+
+// What 1.0.0 stored when Íñigo pressed SOS under the id of Northgate's "Shared round", and his desk wrote to him.
+const BORROWED_THREAD = `
+    reset search_path;
+    with borrowed as (
+        select threads.id, latest_at as at, users.org_id, users.id as user_id
+        from threads join rounds using (id) join itineraries on itineraries.id = itinerary_id, users
+        where name = 'Shared round' and email like 'inigo@%'
+    ), alert as (
+        insert into alerts (id, org_id, type, facts, status, presses, patroller_id, patroller_name, time_zone,
+            raised_at, received_at, waiting_since, notified_at)
+        select id, org_id, 'emergency', '{"type": "emergency"}', 'resolved', 1, user_id, 'Íñigo', 'UTC', at, at, at, at from borrowed
+    ), press as (
+        insert into sos_presses select id, id, 1, null, null, at, at, false from borrowed
+    )
+    insert into messages (id, thread_id, org_id, sender_id, from_desk, body, at, received_at, time_unverified)
+    select gen_random_uuid(), borrowed.id, users.org_id, users.id, true, 'Sal de ahí.', at, at, false
+    from borrowed, users where email like 'lucia@%'`
+
+describe('a thread that two firms shared in 1.0.0', () => {
+    test.override({
+        stageOptions: {
+            startAt: DUMPED_AT,
+            createDatabase: () => restoreDump(BORROWED_THREAD),
+        },
+    })
+
+    test('is divided between them', async ({ stage }) => {
+        const [gus, tomas, inigo, lucia] = await Promise.all(
+            ['gus', 'tomas', 'inigo', 'lucia'].map((name) =>
+                stillSignedIn(stage, name),
+            ),
+        )
+        const { id } = (await threadsOf(gus)).find(
+            ({ roundName }) => roundName === 'Shared round',
+        )
+
+        await say(lucia, id, '¿Sigues ahí?')
+
+        for (const reader of [inigo, lucia]) {
+            expect(await bodiesFor(reader, id)).toEqual([
+                'Sal de ahí.',
+                '¿Sigues ahí?',
+            ])
+            expect((await threadsOf(reader))[0]).toMatchObject({
+                id,
+                roundName: null,
+            })
+        }
+        for (const reader of [gus, tomas])
+            expect((await bodiesFor(reader, id)).join()).not.toContain('ahí')
+    })
+})

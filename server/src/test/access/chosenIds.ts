@@ -1,0 +1,65 @@
+import type { CallParts, Endpoint } from '@wardline/domain/api/endpoint'
+import { z } from 'zod'
+import type { Stage } from '../../../../dev/server/stage.ts'
+import { acrossTables } from './trespass.ts'
+
+type JsonSchema = z.core.JSONSchema.JSONSchema
+
+function idPathsOf(schema: JsonSchema, path: string): string[] {
+    if (schema.format === 'uuid') return [path]
+    const { properties = {}, items = [], anyOf = [], oneOf = [] } = schema
+    return [
+        ...Object.entries(properties).flatMap(([name, inner]) =>
+            idPathsOf(inner as JsonSchema, `${path}.${name}`),
+        ),
+        ...[items, anyOf, oneOf]
+            .flat()
+            .flatMap((inner) => idPathsOf(inner as JsonSchema, path)),
+    ]
+}
+
+/** Every field in which an endpoint takes an id, such as `body.clientId`. */
+export function idFieldsOf(endpoint: Endpoint) {
+    return (['params', 'query', 'body'] as const).flatMap((part) =>
+        idPathsOf(
+            z.toJSONSchema(endpoint[part] ?? z.any(), {
+                io: 'input',
+                unrepresentable: 'any',
+            }),
+            part,
+        ),
+    )
+}
+
+/** Each id in a call, with its field. */
+export function idsIn(
+    value: unknown,
+    path: string[] = [],
+): { field: string; id: string }[] {
+    const id = z.uuid().safeParse(value).data
+    if (id) return [{ field: path.join('.'), id }]
+    if (Array.isArray(value)) return value.flatMap((item) => idsIn(item, path))
+    if (value?.constructor !== Object) return []
+    return Object.entries(value).flatMap(([name, item]) =>
+        idsIn(item, [...path, name]),
+    )
+}
+
+/** The ids that the caller has made up for a call, which are those that no row holds yet. */
+export async function chosenIdsIn(stage: Stage, call: CallParts) {
+    const ids = idsIn(call).map(({ id }) => id)
+    const stored = JSON.stringify(
+        await acrossTables(stage, "json_agg(to_jsonb(t) - 'bytes')"),
+    )
+    return ids.filter((id) => !stored.includes(id))
+}
+
+/** How many rows some work added to each table. */
+export async function rowsAddedBy(stage: Stage, work: () => Promise<void>) {
+    const before = await acrossTables<number>(stage, 'count(*)')
+    await work()
+    const after = await acrossTables<number>(stage, 'count(*)')
+    return Object.entries(after)
+        .filter(([table, count]) => count !== before[table])
+        .map(([table, count]) => `${table}: ${count - before[table]!}`)
+}
