@@ -64,7 +64,6 @@ test(
             guard.getByRole('heading', { name: 'Help acknowledged' }),
         ).toBeVisible()
 
-        await banner(pocket).getByRole('button').click()
         await beginResolving(pocket, 'The mobile unit is with her.')
         await resolveButton(pocket).click()
 
@@ -189,7 +188,7 @@ test(
 )
 
 test(
-    "another guard's emergency stacks and rings at once, and takes the panel when the typing is over",
+    "another guard's emergency stacks and rings at once, and leaves the panel and the typing alone",
     { tag: '@desk' },
     async ({ firm, open }) => {
         const desk = await openDesk(open, firm.operator)
@@ -211,9 +210,7 @@ test(
             'She is safe.',
         )
         await resolveButton(desk).click()
-        await expect(
-            alertPanel(desk).getByRole('heading', { name: 'Mina Park' }),
-        ).toBeVisible()
+        await expect(alertPanel(desk)).toContainText('She is safe.')
         await expect(banner(desk)).not.toContainText('Amara Osei')
     },
 )

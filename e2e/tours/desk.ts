@@ -144,7 +144,9 @@ export const tour: Tour = async (world, look) => {
     const offDuty = await firm.hire('patroller', 'Noor Haddad')
     await pressSos(offDuty, offDuty.stamp(stage.clock.now() - 40 * MINUTE))
     await expect(banner(page)).toContainText('Noor Haddad')
-    await goTo(page, 'Desk', 'No position yet')
+    await goTo(page, 'Desk', 'Needs attention')
+    await banner(page).getByText('Noor Haddad').click()
+    await expect(alertPanel(page)).toContainText('No position yet')
     await look(page, 'desk-several-emergencies')
 
     for (const { id, presses } of (

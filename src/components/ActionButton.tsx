@@ -3,6 +3,7 @@ import { Button } from 'react-native-paper'
 import { usePalette } from '../theme/paperThemes'
 import { measures } from '../theme/tokens'
 import type { GlyphName } from './Glyph'
+import { PressGuard } from './PressGuard'
 
 const MODES = {
     main: 'contained',
@@ -24,6 +25,8 @@ interface ActionButtonProps {
     readonly grow?: boolean
     /** For screen readers, where the label alone does not say what it acts on. */
     readonly spokenLabel?: string
+    /** Takes a press from the moment that it appears. Only for the way to help. */
+    readonly immediate?: boolean
 }
 
 export function ActionButton({
@@ -35,28 +38,32 @@ export function ActionButton({
     disabled,
     grow,
     spokenLabel,
+    immediate,
 }: ActionButtonProps): ReactNode {
     const { hairline, bad } = usePalette()
     return (
-        <Button
-            mode={MODES[kind]}
-            icon={icon}
-            loading={busy}
-            disabled={disabled}
-            accessibilityLabel={spokenLabel}
-            textColor={kind === 'danger' ? bad.ink : undefined}
-            style={{
-                borderRadius: 28,
-                borderColor: hairline,
-                flexGrow: grow ? 1 : 0,
-                maxWidth: '100%',
-            }}
-            contentStyle={{ minHeight: kind === 'main' ? 56 : measures.target }}
-            onPress={() => {
-                if (!busy) onPress()
-            }}
+        <PressGuard
+            subject={label}
+            immediate={immediate}
+            style={{ flexGrow: grow ? 1 : 0, maxWidth: '100%' }}
         >
-            {label}
-        </Button>
+            <Button
+                mode={MODES[kind]}
+                icon={icon}
+                loading={busy}
+                disabled={disabled}
+                accessibilityLabel={spokenLabel}
+                textColor={kind === 'danger' ? bad.ink : undefined}
+                style={{ borderRadius: 28, borderColor: hairline }}
+                contentStyle={{
+                    minHeight: kind === 'main' ? 56 : measures.target,
+                }}
+                onPress={() => {
+                    if (!busy) onPress()
+                }}
+            >
+                {label}
+            </Button>
+        </PressGuard>
     )
 }

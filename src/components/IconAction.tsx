@@ -3,6 +3,7 @@ import { IconButton } from 'react-native-paper'
 import { usePalette } from '../theme/paperThemes'
 import { measures, type Tone } from '../theme/tokens'
 import type { GlyphName } from './Glyph'
+import { PressGuard } from './PressGuard'
 
 interface IconActionProps {
     readonly icon: GlyphName
@@ -28,12 +29,14 @@ export function IconAction({
 }: IconActionProps): ReactNode {
     const palette = usePalette()
     return (
-        <IconButton
-            accessibilityLabel={label}
-            size={size}
-            iconColor={tone ? palette[tone].ink : palette.text}
-            style={thumbSized}
-            {...button}
-        />
+        <PressGuard subject={label}>
+            <IconButton
+                accessibilityLabel={label}
+                size={size}
+                iconColor={tone ? palette[tone].ink : palette.text}
+                style={thumbSized}
+                {...button}
+            />
+        </PressGuard>
     )
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 import { usePalette } from '../theme/paperThemes'
+import { Touchable } from './Touchable'
 import { Words } from './Words'
 
 interface ListRowProps {
@@ -48,13 +48,8 @@ export function ListRow({
 
     if (!onPress) return <View style={frame}>{content}</View>
     return (
-        <TouchableRipple
-            role="button"
-            borderless
-            style={frame}
-            onPress={onPress}
-        >
+        <Touchable borderless style={frame} onPress={onPress}>
             {content}
-        </TouchableRipple>
+        </Touchable>
     )
 }

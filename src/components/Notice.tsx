@@ -5,6 +5,7 @@ import { usePalette } from '../theme/paperThemes'
 import { measures } from '../theme/tokens'
 import type { Emblem } from './emblems'
 import { Glyph } from './Glyph'
+import { PressGuard } from './PressGuard'
 import { Words } from './Words'
 
 interface NoticeProps extends Emblem {
@@ -29,14 +30,16 @@ export function Notice({ icon, tone, text, action }: NoticeProps): ReactNode {
                 </Words>
             </View>
             {action && (
-                <Button
-                    compact
-                    textColor={ink}
-                    contentStyle={{ minHeight: measures.target }}
-                    onPress={action.onPress}
-                >
-                    {action.label}
-                </Button>
+                <PressGuard subject={action.label}>
+                    <Button
+                        compact
+                        textColor={ink}
+                        contentStyle={{ minHeight: measures.target }}
+                        onPress={action.onPress}
+                    >
+                        {action.label}
+                    </Button>
+                </PressGuard>
             )}
         </View>
     )

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 import { usePalette } from '../theme/paperThemes'
 import { measures } from '../theme/tokens'
+import { Touchable } from './Touchable'
 
 interface PanelProps {
     readonly children: ReactNode
@@ -31,13 +31,8 @@ export function Panel({
 
     if (!onPress) return <View style={frame}>{content}</View>
     return (
-        <TouchableRipple
-            role="button"
-            borderless
-            style={frame}
-            onPress={onPress}
-        >
+        <Touchable borderless style={frame} onPress={onPress}>
             {content}
-        </TouchableRipple>
+        </Touchable>
     )
 }

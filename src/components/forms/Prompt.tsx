@@ -10,6 +10,7 @@ import {
 import { usePalette } from '../../theme/paperThemes'
 import { measures } from '../../theme/tokens'
 import { FailureNotice } from '../FailureNotice'
+import { PressGuard } from '../PressGuard'
 import { HeadroomContext } from '../shell/chrome'
 import { useOverlay } from '../shell/overlays'
 import { Words } from '../Words'
@@ -30,6 +31,8 @@ interface PromptProps {
     readonly dismissLabel?: string
     /** Set this once something is typed, so that a stray touch outside does not throw it away. */
     readonly holdsDraft?: boolean
+    /** Takes a press from the moment that it appears. Only for the way to help. */
+    readonly immediate?: boolean
     readonly onDismiss: () => void
 }
 
@@ -44,6 +47,7 @@ export function Prompt({
     failure,
     dismissLabel,
     holdsDraft,
+    immediate,
     onDismiss,
 }: PromptProps): ReactNode {
     const { t } = useTranslation()
@@ -59,7 +63,11 @@ export function Prompt({
                 keyboardVerticalOffset={y}
                 style={{ flex: 1 }}
             >
-                <View className="flex-1">
+                <PressGuard
+                    subject={[title, action?.label].join()}
+                    immediate={immediate}
+                    style={{ flex: 1 }}
+                >
                     <SafeAreaInsetsContext value={{ ...insets, top }}>
                         <Dialog
                             visible
@@ -128,7 +136,7 @@ export function Prompt({
                             </View>
                         </Dialog>
                     </SafeAreaInsetsContext>
-                </View>
+                </PressGuard>
             </KeyboardAvoidingView>
         </Portal>
     )

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { FAB } from 'react-native-paper'
 import { usePalette } from '../../theme/paperThemes'
 import type { GlyphName } from '../Glyph'
+import { PressGuard } from '../PressGuard'
 
 interface FloatingActionProps {
     readonly icon: GlyphName
@@ -12,10 +13,12 @@ interface FloatingActionProps {
 export function FloatingAction(action: FloatingActionProps): ReactNode {
     const { primary, onPrimary } = usePalette()
     return (
-        <FAB
-            color={onPrimary}
-            style={{ backgroundColor: primary.ink }}
-            {...action}
-        />
+        <PressGuard subject={action.label}>
+            <FAB
+                color={onPrimary}
+                style={{ backgroundColor: primary.ink }}
+                {...action}
+            />
+        </PressGuard>
     )
 }

@@ -7,8 +7,10 @@ import { useStore } from 'zustand'
 import { useServices } from '../../context/ServicesContext'
 import { MembershipContext } from '../../context/useMembership'
 import { useWide } from '../../theme/useWide'
+import { PressScope } from '../PressGuard'
 import { type Chrome, ChromeContext, HeadroomContext } from './chrome'
 import { type Destinations, DestinationsContext } from './destinations'
+import { useIsOverlaid } from './overlays'
 import { Rail } from './Rail'
 
 const PINNED_HEIGHT = 56
@@ -20,6 +22,15 @@ interface RoleShellProps extends Pick<Chrome, 'headerEnd' | 'notices'> {
     /** Lies over the header of every page, and over every dialog. */
     readonly pinned?: ReactNode
     readonly railEnd?: ReactNode
+}
+
+/** A page that a dialog or another page has just uncovered is as new to the finger as one that has just opened. */
+function PageStack(): ReactNode {
+    return (
+        <PressScope subject={[usePathname(), useIsOverlaid()].join()}>
+            <Stack screenOptions={{ headerShown: false }} />
+        </PressScope>
+    )
 }
 
 /** A role's stack of pages, with the rail beside it on a wide screen. */
@@ -58,11 +69,7 @@ export function RoleShell({
                                             role="main"
                                             className="flex-1 overflow-hidden"
                                         >
-                                            <Stack
-                                                screenOptions={{
-                                                    headerShown: false,
-                                                }}
-                                            />
+                                            <PageStack />
                                         </View>
                                     </View>
                                 </Portal.Host>

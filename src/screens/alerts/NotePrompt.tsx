@@ -3,7 +3,6 @@ import type { ReactNode } from 'react'
 import { FailureNotice } from '../../components/FailureNotice'
 import { Prompt } from '../../components/forms/Prompt'
 import { TextField } from '../../components/forms/TextField'
-import { useHeldFocus } from '../../context/live/useHeldFocus'
 import { useDraft } from '../../context/useDraft'
 
 interface NotePromptProps {
@@ -31,7 +30,6 @@ export function NotePrompt({
     onDismiss,
 }: NotePromptProps): ReactNode {
     const draft = useDraft(alertsApi.addNote.body, { note: '' })
-    useHeldFocus()
 
     function save(): void {
         draft.submit(async ({ note }) => {

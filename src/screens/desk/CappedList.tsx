@@ -2,22 +2,27 @@ import { PAGE_SIZE } from '@wardline/domain/api/fields'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
+import { GuardedRows } from '../../components/PressGuard'
 
 interface CappedListProps<Item> {
     readonly items: readonly Item[]
+    readonly rowsAbove?: number
     readonly children: (item: Item) => ReactNode
 }
 
 /** Draws a long list a page at a time. */
 export function CappedList<Item>({
     items,
+    rowsAbove,
     children,
 }: CappedListProps<Item>): ReactNode {
     const { t } = useTranslation()
     const [shown, setShown] = useState(PAGE_SIZE)
     return (
         <>
-            {items.slice(0, shown).map((item) => children(item))}
+            <GuardedRows rowsAbove={rowsAbove}>
+                {items.slice(0, shown).map((item) => children(item))}
+            </GuardedRows>
             {items.length > shown && (
                 <ActionButton
                     kind="outline"

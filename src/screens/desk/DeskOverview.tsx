@@ -8,6 +8,7 @@ import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { Loaded } from '../../components/Loaded'
 import { Placard } from '../../components/Placard'
+import { GuardedRows } from '../../components/PressGuard'
 import { SectionTitle } from '../../components/SectionTitle'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { useWaitingAlerts } from '../../context/live/useAlerts'
@@ -113,14 +114,16 @@ export function DeskOverview({
                 {alerts.length === 0 && (waiting.data ?? waiting.error) && (
                     <NothingWaiting isOffline={waiting.error !== null} />
                 )}
-                {alerts.slice(0, ALERTS_SHOWN).map((alert) => (
-                    <AlertRow
-                        key={alert.id}
-                        alert={alert}
-                        selected={alert.id === selectedId}
-                        onOpen={openAlert}
-                    />
-                ))}
+                <GuardedRows>
+                    {alerts.slice(0, ALERTS_SHOWN).map((alert) => (
+                        <AlertRow
+                            key={alert.id}
+                            alert={alert}
+                            selected={alert.id === selectedId}
+                            onOpen={openAlert}
+                        />
+                    ))}
+                </GuardedRows>
                 {alerts.length > ALERTS_SHOWN && (
                     <ActionButton
                         kind="quiet"
@@ -141,17 +144,24 @@ export function DeskOverview({
                                 hint={t('desk.nobodyOutHint')}
                             />
                         )}
-                        {rounds
-                            .slice(0, ROUNDS_SHOWN)
-                            .map(({ round, pulse }) => (
-                                <WatchedRoundCard
-                                    key={round.id}
-                                    round={round}
-                                    pulse={pulse}
-                                    selected={round.id === selectedId}
-                                    onOpen={openRound}
-                                />
-                            ))}
+                        <GuardedRows
+                            rowsAbove={Math.min(
+                                alerts.length,
+                                ALERTS_SHOWN + 1,
+                            )}
+                        >
+                            {rounds
+                                .slice(0, ROUNDS_SHOWN)
+                                .map(({ round, pulse }) => (
+                                    <WatchedRoundCard
+                                        key={round.id}
+                                        round={round}
+                                        pulse={pulse}
+                                        selected={round.id === selectedId}
+                                        onOpen={openRound}
+                                    />
+                                ))}
+                        </GuardedRows>
                         {rounds.length > ROUNDS_SHOWN && (
                             <ActionButton
                                 kind="quiet"

@@ -9,6 +9,7 @@ import { Words } from '../../components/Words'
 import { useChosenSite } from '../../context/live/useBoard'
 import { useServices } from '../../context/ServicesContext'
 import type { Subject } from '../../stores/focusStore'
+import { emergenciesIn } from '../../stores/liveStore'
 import { usePalette } from '../../theme/paperThemes'
 import { useWide } from '../../theme/useWide'
 import { AlertPanel } from '../alerts/file/AlertPanel'
@@ -39,15 +40,17 @@ function StayOpenHint(): ReactNode {
 function PhoneDesk({ subject }: DeskProps): ReactNode {
     const { t } = useTranslation()
     const { hairline } = usePalette()
-    const alert = useStore(
-        useServices().live.store,
-        ({ alerts }) => alerts[subject?.id ?? ''],
+    const call = useDeferredValue(
+        useStore(useServices().live.store, ({ alerts }) => {
+            const calls = emergenciesIn(alerts)
+            return calls.find(({ id }) => id === subject?.id) ?? calls.at(0)
+        }),
     )
     const siteId = useChosenSite()
     const [isEnlarged, setIsEnlarged] = useState(false)
     const map = (
         <WatchMap
-            alert={alert?.status === 'resolved' ? undefined : alert}
+            alert={call}
             siteId={siteId}
             large={isEnlarged}
             onOpen={openPage}

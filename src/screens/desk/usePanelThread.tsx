@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconAction } from '../../components/IconAction'
-import { useHeldFocus } from '../../context/live/useHeldFocus'
 import { useWide } from '../../theme/useWide'
 import { ThreadView } from '../messages/ThreadView'
 import { PanelHeading } from './PanelHeading'
@@ -19,7 +18,6 @@ function PanelThread({
     onBack,
 }: Correspondent & { readonly onBack: () => void }): ReactNode {
     const { t } = useTranslation()
-    useHeldFocus()
     return (
         <>
             <View className="py-3 pl-1 pr-gutter">

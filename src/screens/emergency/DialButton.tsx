@@ -18,6 +18,7 @@ export function DialButton({ main }: DialButtonProps): ReactNode {
         <>
             <FailureNotice text={failure} />
             <ActionButton
+                immediate
                 kind={main ? 'main' : 'outline'}
                 icon="phone"
                 label={t('emergency.call')}

@@ -100,6 +100,7 @@ export function SosConfirmScreen(): ReactNode {
                         enterKeyHint="done"
                     />
                     <ActionButton
+                        immediate
                         kind="quiet"
                         label={t('emergency.confirm.withoutHolding')}
                         onPress={ask}
@@ -108,6 +109,7 @@ export function SosConfirmScreen(): ReactNode {
             </Page>
             {isAsking && (
                 <Prompt
+                    immediate
                     title={t('emergency.confirm.sureTitle')}
                     text={t('emergency.confirm.silent')}
                     action={{

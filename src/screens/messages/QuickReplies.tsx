@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from 'react-native-paper'
+import { PressGuard } from '../../components/PressGuard'
 import { usePalette } from '../../theme/paperThemes'
 import { measures } from '../../theme/tokens'
 import { useSide } from './useSide'
@@ -18,29 +19,34 @@ interface QuickRepliesProps {
 export function QuickReplies({ onPick }: QuickRepliesProps): ReactNode {
     const { t } = useTranslation()
     const { hairline } = usePalette()
+    // Each pick is a new subject, so that a double tap sends one reply.
+    const [picks, setPicks] = useState(0)
     const replies = REPLIES[useSide()].map((reply) =>
         t(`messages.quick.${reply}`),
     )
     return (
-        <View className="max-w-md flex-row flex-wrap gap-2">
-            {replies.map((body) => (
-                <Button
-                    key={body}
-                    compact
-                    mode="outlined"
-                    style={{
-                        flexGrow: 1,
-                        borderRadius: 24,
-                        borderColor: hairline,
-                    }}
-                    contentStyle={{ minHeight: measures.target }}
-                    onPress={() => {
-                        onPick(body)
-                    }}
-                >
-                    {body}
-                </Button>
-            ))}
-        </View>
+        <PressGuard subject={picks}>
+            <View className="max-w-md flex-row flex-wrap gap-2">
+                {replies.map((body) => (
+                    <Button
+                        key={body}
+                        compact
+                        mode="outlined"
+                        style={{
+                            flexGrow: 1,
+                            borderRadius: 24,
+                            borderColor: hairline,
+                        }}
+                        contentStyle={{ minHeight: measures.target }}
+                        onPress={() => {
+                            setPicks(picks + 1)
+                            onPick(body)
+                        }}
+                    >
+                        {body}
+                    </Button>
+                ))}
+            </View>
+        </PressGuard>
     )
 }

@@ -2,10 +2,10 @@ import type { Thread } from '@wardline/domain/messages/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 import { CountBadge } from '../../components/CountBadge'
 import { ALERT_EMBLEMS } from '../../components/emblems'
 import { IconDisc, initialsOf } from '../../components/IconDisc'
+import { Touchable } from '../../components/Touchable'
 import { Words } from '../../components/Words'
 import { useMembership } from '../../context/useMembership'
 import { useFormats } from '../../i18n/formats'
@@ -55,8 +55,7 @@ export function ThreadRow({
         latest && day(latest.at, clock) === day(now, clock) ? time : day
 
     return (
-        <TouchableRipple
-            role="button"
+        <Touchable
             borderless
             style={{
                 marginHorizontal: -8,
@@ -122,6 +121,6 @@ export function ThreadRow({
                     </View>
                 </View>
             </View>
-        </TouchableRipple>
+        </Touchable>
     )
 }

@@ -11,6 +11,7 @@ import { Divider } from 'react-native-paper'
 import { Loaded } from '../../components/Loaded'
 import { MoreButton } from '../../components/MoreButton'
 import { Placard } from '../../components/Placard'
+import { GuardedRows } from '../../components/PressGuard'
 import { Page } from '../../components/shell/Page'
 import { SplitView } from '../../components/shell/SplitView'
 import { Words } from '../../components/Words'
@@ -115,19 +116,22 @@ export function ThreadsScreen({ rounds = [] }: ThreadsScreenProps): ReactNode {
                             />
                         ) : (
                             <View>
-                                {threads.map((thread) => (
-                                    <ThreadRow
-                                        key={thread.id}
-                                        thread={thread}
-                                        now={now}
-                                        selected={
-                                            isWide && thread.id === chosen?.id
-                                        }
-                                        onPress={() => {
-                                            open(thread)
-                                        }}
-                                    />
-                                ))}
+                                <GuardedRows>
+                                    {threads.map((thread) => (
+                                        <ThreadRow
+                                            key={thread.id}
+                                            thread={thread}
+                                            now={now}
+                                            selected={
+                                                isWide &&
+                                                thread.id === chosen?.id
+                                            }
+                                            onPress={() => {
+                                                open(thread)
+                                            }}
+                                        />
+                                    ))}
+                                </GuardedRows>
                             </View>
                         )
                     }

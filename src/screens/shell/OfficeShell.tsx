@@ -1,8 +1,10 @@
 import { type ReactNode, useDeferredValue } from 'react'
 import { useStore } from 'zustand'
+import { PressScope } from '../../components/PressGuard'
 import type { Destination } from '../../components/shell/destinations'
 import { RoleShell } from '../../components/shell/RoleShell'
 import { useServices } from '../../context/ServicesContext'
+import { needsHelp } from '../../stores/liveStore'
 import { userOf } from '../../stores/sessionStore'
 import { useWide } from '../../theme/useWide'
 import { OfficeBanner } from '../desk/banner/OfficeBanner'
@@ -71,10 +73,30 @@ function Office(): ReactNode {
     )
 }
 
+/** The banner grows and shrinks as emergencies come and are answered, which moves all that lies below it. */
+function BannerScope({
+    children,
+}: {
+    readonly children: ReactNode
+}): ReactNode {
+    const strips = useStore(useServices().live.store, ({ alerts }) => {
+        const calls = Object.values(alerts).filter(needsHelp)
+        const open = calls.filter(({ status }) => status === 'open')
+        return `${open.length} of ${calls.length}`
+    })
+    return <PressScope subject={strips}>{children}</PressScope>
+}
+
 export function OfficeShell(): ReactNode {
     const hasLapsed = useStore(
         useServices().session.store,
         ({ lapsed }) => lapsed,
     )
-    return hasLapsed ? <SignedOutDesk /> : <Office />
+    return hasLapsed ? (
+        <SignedOutDesk />
+    ) : (
+        <BannerScope>
+            <Office />
+        </BannerScope>
+    )
 }

@@ -11,56 +11,26 @@ import { changedHands } from './duty'
 export interface Focus {
     readonly store: FocusStore
     readonly show: (subject: Subject | null) => void
-    /** Shows an emergency as soon as the operator is not typing. */
-    readonly offer: (alertId: string) => void
-    /** Says that the operator is typing, until the result is called. */
-    readonly hold: () => () => void
 }
 
-/** Turns the desk's map and panel to each new call for help. */
+/** What the desk's map and panel show. A new call for help fills an empty panel, and never replaces what is open. */
 export function createFocus({ session }: Core, live: LiveStore): Focus {
     const store = createFocusStore()
-    let holds = 0
-    let offered: string | null = null
 
     function show(subject: Subject | null): void {
-        offered = null
         store.setState({ subject })
     }
 
-    function takeOffer(): void {
-        const waiting = emergenciesIn(live.getState().alerts).find(
-            ({ id }) => id === offered,
-        )
-        if (waiting && holds === 0) show({ kind: 'alert', id: waiting.id })
-    }
-
-    function offer(alertId: string): void {
-        offered = alertId
-        takeOffer()
-    }
-
     live.subscribe(({ alerts }, before) => {
-        if (alerts === before.alerts) return
+        if (alerts === before.alerts || store.getState().subject) return
         const call = emergenciesIn(alerts).find(
             ({ id, presses }) => presses !== before.alerts[id]?.presses,
         )
-        if (call) offer(call.id)
+        if (call) show({ kind: 'alert', id: call.id })
     })
     session.store.subscribe((now, before) => {
         if (changedHands(now, before)) store.setState(UNFOCUSED)
     })
 
-    return {
-        store,
-        show,
-        offer,
-        hold: () => {
-            holds += 1
-            return () => {
-                holds -= 1
-                takeOffer()
-            }
-        },
-    }
+    return { store, show }
 }

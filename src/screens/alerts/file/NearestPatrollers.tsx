@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconAction } from '../../../components/IconAction'
 import { IconDisc, initialsOf } from '../../../components/IconDisc'
+import { GuardedRows } from '../../../components/PressGuard'
 import { SectionTitle } from '../../../components/SectionTitle'
 import { Words } from '../../../components/Words'
 import {
@@ -65,58 +66,68 @@ export function NearestPatrollers({
             {nearest.length === 0 && (
                 <Words tone="neutral">{t('alerts.file.nobodyNear')}</Words>
             )}
-            {nearest.map(
-                ({ threadId, patroller: { id, name }, seenAt, metres }) => {
-                    const phone = users?.find((user) => user.id === id)?.phone
-                    return (
-                        <View
-                            key={threadId}
-                            className="-mr-3 flex-row items-center"
-                        >
-                            <IconDisc text={initialsOf(name)} tone="primary" />
-                            <View className="flex-1 pl-3">
-                                <Words variant="titleSmall" numberOfLines={1}>
-                                    {name}
-                                </Words>
-                                <Words
-                                    variant="bodySmall"
-                                    tone="neutral"
-                                    figures
-                                >
-                                    {t('alerts.file.away', {
-                                        distance: distance(metres),
-                                    })}{' '}
-                                    · <Elapsed since={seenAt} as="ago" />
-                                </Words>
-                            </View>
-                            {phone ? (
+            <GuardedRows>
+                {nearest.map(
+                    ({ threadId, patroller: { id, name }, seenAt, metres }) => {
+                        const phone = users?.find(
+                            (user) => user.id === id,
+                        )?.phone
+                        return (
+                            <View
+                                key={threadId}
+                                className="-mr-3 flex-row items-center"
+                            >
+                                <IconDisc
+                                    text={initialsOf(name)}
+                                    tone="primary"
+                                />
+                                <View className="flex-1 pl-3">
+                                    <Words
+                                        variant="titleSmall"
+                                        numberOfLines={1}
+                                    >
+                                        {name}
+                                    </Words>
+                                    <Words
+                                        variant="bodySmall"
+                                        tone="neutral"
+                                        figures
+                                    >
+                                        {t('alerts.file.away', {
+                                            distance: distance(metres),
+                                        })}{' '}
+                                        · <Elapsed since={seenAt} as="ago" />
+                                    </Words>
+                                </View>
+                                {phone ? (
+                                    <IconAction
+                                        icon="phone-outline"
+                                        size={20}
+                                        tone="primary"
+                                        label={t('alerts.actions.callName', {
+                                            name,
+                                        })}
+                                        onPress={() => {
+                                            dial(phone)
+                                        }}
+                                    />
+                                ) : null}
                                 <IconAction
-                                    icon="phone-outline"
+                                    icon="message-text-outline"
                                     size={20}
                                     tone="primary"
-                                    label={t('alerts.actions.callName', {
+                                    label={t('alerts.actions.messageName', {
                                         name,
                                     })}
                                     onPress={() => {
-                                        dial(phone)
+                                        onMessage({ threadId, name })
                                     }}
                                 />
-                            ) : null}
-                            <IconAction
-                                icon="message-text-outline"
-                                size={20}
-                                tone="primary"
-                                label={t('alerts.actions.messageName', {
-                                    name,
-                                })}
-                                onPress={() => {
-                                    onMessage({ threadId, name })
-                                }}
-                            />
-                        </View>
-                    )
-                },
-            )}
+                            </View>
+                        )
+                    },
+                )}
+            </GuardedRows>
         </View>
     )
 }

@@ -2,7 +2,6 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 import {
     ALERT_EMBLEMS,
     ALERT_STATUS_EMBLEMS,
@@ -11,6 +10,7 @@ import { Glyph } from '../../../components/Glyph'
 import { IconDisc } from '../../../components/IconDisc'
 import { Panel } from '../../../components/Panel'
 import { StatusChip } from '../../../components/StatusChip'
+import { Touchable } from '../../../components/Touchable'
 import { Words } from '../../../components/Words'
 import { alertSentence, alertTitle } from '../../../i18n/alertSentence'
 import { useFormats } from '../../../i18n/formats'
@@ -53,7 +53,7 @@ export function InboxCard({
     const { dayAndTime } = useFormats()
     const { primary } = usePalette()
     return (
-        <TouchableRipple
+        <Touchable
             role={tickable ? 'checkbox' : 'button'}
             aria-checked={tickable ? selected : undefined}
             borderless
@@ -102,6 +102,6 @@ export function InboxCard({
                     </View>
                 </View>
             </Panel>
-        </TouchableRipple>
+        </Touchable>
     )
 }

@@ -8,6 +8,7 @@ import { IconAction } from '../../../components/IconAction'
 import { Loaded } from '../../../components/Loaded'
 import { MoreButton } from '../../../components/MoreButton'
 import { Placard } from '../../../components/Placard'
+import { GuardedRows } from '../../../components/PressGuard'
 import { Page } from '../../../components/shell/Page'
 import { SplitView } from '../../../components/shell/SplitView'
 import {
@@ -40,9 +41,13 @@ function History({ filter, whenEmpty, children }: HistoryProps): ReactNode {
         <>
             <Loaded from={pages}>
                 {(alerts) =>
-                    alerts.length > 0
-                        ? alerts.map((alert) => children(alert))
-                        : whenEmpty
+                    alerts.length > 0 ? (
+                        <GuardedRows>
+                            {alerts.map((alert) => children(alert))}
+                        </GuardedRows>
+                    ) : (
+                        whenEmpty
+                    )
                 }
             </Loaded>
             <MoreButton pages={pages} />

@@ -2,8 +2,10 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button, TouchableRipple } from 'react-native-paper'
+import { Button } from 'react-native-paper'
 import { Glyph } from '../../../components/Glyph'
+import { PressGuard } from '../../../components/PressGuard'
+import { Touchable } from '../../../components/Touchable'
 import { Words } from '../../../components/Words'
 import { useAcknowledge } from '../../../context/live/useAcknowledge'
 import { useServices } from '../../../context/ServicesContext'
@@ -20,19 +22,11 @@ import { Elapsed } from '../Elapsed'
 
 interface CallStripProps {
     readonly alert: Alert
-    /** Another call has only just been acknowledged, and this one may have moved under the same finger. */
-    readonly guarded: boolean
-    readonly onAcknowledge: () => void
     readonly onOpen: () => void
 }
 
-/** An emergency that nobody has acknowledged. */
-export function CallStrip({
-    alert,
-    guarded,
-    onAcknowledge,
-    onOpen,
-}: CallStripProps): ReactNode {
+/** An emergency that nobody has acknowledged. Acknowledging it opens it. */
+export function CallStrip({ alert, onOpen }: CallStripProps): ReactNode {
     const { t } = useTranslation()
     const { desk } = useServices()
     const { ink, fill } = usePalette().emergency
@@ -57,7 +51,7 @@ export function CallStrip({
                 aria-live="assertive"
                 className={isWide ? 'flex-1' : undefined}
             >
-                <TouchableRipple role="button" onPress={onOpen}>
+                <Touchable onPress={onOpen}>
                     <View
                         className={`flex-row items-center px-gutter ${isWide ? 'gap-4 py-3' : 'gap-3 pb-2 pt-3'}`}
                     >
@@ -93,7 +87,7 @@ export function CallStrip({
                             </View>
                         </View>
                     </View>
-                </TouchableRipple>
+                </Touchable>
             </View>
             <View
                 className={`flex-row flex-wrap items-center gap-x-4 gap-y-2 px-gutter ${isWide ? '' : 'pb-3'}`}
@@ -106,10 +100,7 @@ export function CallStrip({
                         {t('desk.banner.unacknowledged')}
                     </Words>
                 </View>
-                <View
-                    pointerEvents={guarded ? 'none' : 'auto'}
-                    className="grow"
-                >
+                <PressGuard style={{ flexGrow: 1 }}>
                     <Button
                         mode="contained"
                         icon="check"
@@ -127,12 +118,12 @@ export function CallStrip({
                         onPress={() => {
                             if (busy) return
                             acknowledge()
-                            onAcknowledge()
+                            onOpen()
                         }}
                     >
                         {t('alerts.actions.acknowledge')}
                     </Button>
-                </View>
+                </PressGuard>
             </View>
         </View>
     )

@@ -1,10 +1,11 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { router, usePathname } from 'expo-router'
-import { type ReactNode, useEffect, useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 import { Glyph } from '../../../components/Glyph'
+import { GuardedRows } from '../../../components/PressGuard'
+import { Touchable } from '../../../components/Touchable'
 import { Words } from '../../../components/Words'
 import { useServices } from '../../../context/ServicesContext'
 import { usePalette } from '../../../theme/paperThemes'
@@ -12,7 +13,6 @@ import { useWide } from '../../../theme/useWide'
 import { CallStrip } from './CallStrip'
 import { HandledStrip } from './HandledStrip'
 
-const DOUBLE_PRESS = 700
 const MOST_OF_THE_SCREEN = 0.55
 
 interface EmergencyStackProps {
@@ -33,8 +33,8 @@ export function EmergencyStack({
     const { height } = useWindowDimensions()
     const isWide = useWide()
     const pathname = usePathname()
+    const hasPanel = isWide && pathname === '/desk'
     const [isUnfolded, setIsUnfolded] = useState(false)
-    const [justTaken, setJustTaken] = useState<string | null>(null)
     const room = isWide ? 3 : 1
     // While the desk rings there is always an Acknowledge in sight, even if only for a call sent by mistake.
     const firstOpen = emergencies.find(isOpen)
@@ -44,38 +44,16 @@ export function EmergencyStack({
     const folded = emergencies.filter((alert) => !inSight.includes(alert))
     const foldTone = folded.some(isOpen) ? 'emergency' : 'bad'
 
-    useEffect(() => {
-        if (justTaken === null) return undefined
-        const timer = setTimeout(() => {
-            setJustTaken(null)
-        }, DOUBLE_PRESS)
-        return () => {
-            clearTimeout(timer)
-        }
-    }, [justTaken])
-
     function stripFor(alert: Alert): ReactNode {
         const { id } = alert
         const open = (): void => {
             setIsUnfolded(false)
-            if (isWide && pathname === '/desk')
-                focus.show({ kind: 'alert', id })
-            else if (pathname !== `/alert/${id}`) router.push(`/alert/${id}`)
+            focus.show({ kind: 'alert', id })
+            if (!hasPanel && pathname !== `/alert/${id}`)
+                router.push(`/alert/${id}`)
         }
-        if (alert.status !== 'open')
-            return <HandledStrip key={id} alert={alert} onOpen={open} />
-        return (
-            <CallStrip
-                key={id}
-                alert={alert}
-                guarded={justTaken !== null && justTaken !== id}
-                onOpen={open}
-                onAcknowledge={() => {
-                    setJustTaken(id)
-                    focus.offer(id)
-                }}
-            />
-        )
+        const Strip = isOpen(alert) ? CallStrip : HandledStrip
+        return <Strip key={id} alert={alert} onOpen={open} />
     }
 
     return (
@@ -88,12 +66,13 @@ export function EmergencyStack({
                 style={{ maxHeight: height * MOST_OF_THE_SCREEN, flexGrow: 0 }}
                 contentContainerClassName="gap-px"
             >
-                {(isUnfolded ? emergencies : inSight).map(stripFor)}
+                <GuardedRows>
+                    {(isUnfolded ? emergencies : inSight).map(stripFor)}
+                </GuardedRows>
             </ScrollView>
             {folded.length > 0 && (
                 <View style={{ backgroundColor: palette[foldTone].fill }}>
-                    <TouchableRipple
-                        role="button"
+                    <Touchable
                         aria-expanded={isUnfolded}
                         onPress={() => {
                             setIsUnfolded(!isUnfolded)
@@ -114,7 +93,7 @@ export function EmergencyStack({
                                 color={palette[foldTone].ink}
                             />
                         </View>
-                    </TouchableRipple>
+                    </Touchable>
                 </View>
             )}
         </View>

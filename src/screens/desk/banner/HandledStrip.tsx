@@ -2,8 +2,8 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
 import { Glyph } from '../../../components/Glyph'
+import { Touchable } from '../../../components/Touchable'
 import { Words } from '../../../components/Words'
 import { emergencyHeadline, whereabouts } from '../../../i18n/alertSentence'
 import { usePalette } from '../../../theme/paperThemes'
@@ -21,7 +21,7 @@ export function HandledStrip({ alert, onOpen }: HandledStripProps): ReactNode {
     const { ink, fill } = usePalette()[tone]
     return (
         <View aria-live="polite" style={{ backgroundColor: fill }}>
-            <TouchableRipple role="button" onPress={onOpen}>
+            <Touchable onPress={onOpen}>
                 <View className="min-h-target flex-row items-center gap-3 px-gutter py-1.5 wide:gap-5 wide:px-8">
                     <Glyph
                         name={
@@ -55,7 +55,7 @@ export function HandledStrip({ alert, onOpen }: HandledStripProps): ReactNode {
                     </Words>
                     <Glyph name="chevron-right" color={ink} />
                 </View>
-            </TouchableRipple>
+            </Touchable>
         </View>
     )
 }

@@ -69,14 +69,22 @@ export function BoardScreen(): ReactNode {
         else router.push(`/round/${roundId}`)
     }
 
-    function section(group: RoundGroup): ReactNode {
-        const members =
-            board.data?.filter((watched) => groupOf(watched) === group) ?? []
+    function roundsIn(groups: readonly RoundGroup[]): WatchedRound[] {
+        return (
+            board.data?.filter((watched) =>
+                groups.includes(groupOf(watched)),
+            ) ?? []
+        )
+    }
+
+    function section(group: RoundGroup, index: number): ReactNode {
+        const members = roundsIn([group])
+        const above = roundsIn(ROUND_GROUPS.slice(0, index))
         if (members.length === 0) return null
         return (
             <Fragment key={group}>
                 <SectionTitle>{t(`desk.rounds.groups.${group}`)}</SectionTitle>
-                <CappedList items={members}>
+                <CappedList items={members} rowsAbove={above.length}>
                     {({ round, pulse }) => (
                         <WatchedRoundCard
                             key={round.id}

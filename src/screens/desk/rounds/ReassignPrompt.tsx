@@ -11,7 +11,6 @@ import { SearchField } from '../../../components/forms/SearchField'
 import { Loaded } from '../../../components/Loaded'
 import { matchesSearch } from '../../../components/matchesSearch'
 import { Words } from '../../../components/Words'
-import { useHeldFocus } from '../../../context/live/useHeldFocus'
 import { useServices } from '../../../context/ServicesContext'
 import { useDraft } from '../../../context/useDraft'
 import { useRead } from '../../../context/useRead'
@@ -38,7 +37,6 @@ export function ReassignPrompt({
         control: draft.control,
         name: 'assigneeIds',
     })
-    useHeldFocus()
 
     const patrollers = (people.data?.users ?? []).filter(
         ({ role, active }) => role === 'patroller' && active,

@@ -1,0 +1,87 @@
+import {
+    Children,
+    createContext,
+    type ReactNode,
+    use,
+    useEffect,
+    useState,
+} from 'react'
+import { StyleSheet, View, type ViewProps } from 'react-native'
+
+// Longer than a double tap, and than it takes to hold back a press that has begun.
+const IGNORE_PRESSES_FOR = 500
+
+const ScopeContext = createContext('')
+
+interface PressScopeProps {
+    /** What a press would act on, or whatever else decides which control lies where. */
+    readonly subject: string | number
+    readonly children: ReactNode
+}
+
+function useScoped(subject: PressScopeProps['subject']): string {
+    return `${use(ScopeContext)}/${subject}`
+}
+
+/** When its subject changes, every `PressGuard` inside it ignores presses for a moment. */
+export function PressScope({ subject, children }: PressScopeProps): ReactNode {
+    return <ScopeContext value={useScoped(subject)}>{children}</ScopeContext>
+}
+
+interface GuardedRowsProps {
+    /** In any list further up the page that changes by itself too. */
+    readonly rowsAbove?: number
+    readonly children: ReactNode
+}
+
+/** The keyed rows of a list that changes by itself. A row that moves ignores presses for a moment. */
+export function GuardedRows({
+    rowsAbove = 0,
+    children,
+}: GuardedRowsProps): ReactNode {
+    return Children.map(children, (row, index) => (
+        <PressScope subject={rowsAbove + index}>{row}</PressScope>
+    ))
+}
+
+interface PressGuardProps extends Partial<PressScopeProps> {
+    /** Takes every press, as the way to help must. */
+    readonly immediate?: boolean
+    readonly style?: ViewProps['style']
+}
+
+/**
+ * Ignores touches and clicks for a moment after it appears or its subject changes, since they were meant for what was
+ * there before. A transparent view takes them, so the control looks the same, and keys and screen readers still reach it.
+ */
+export function PressGuard({
+    subject = '',
+    immediate,
+    style,
+    children,
+}: PressGuardProps): ReactNode {
+    const current = useScoped(subject)
+    const [readyFor, setReadyFor] = useState<string | null>(null)
+
+    useEffect(() => {
+        const timer = setTimeout(() => {
+            setReadyFor(current)
+        }, IGNORE_PRESSES_FOR)
+        return () => {
+            clearTimeout(timer)
+            setReadyFor(null)
+        }
+    }, [current])
+
+    return (
+        <View style={style}>
+            {children}
+            {readyFor !== current && !immediate && (
+                <View
+                    collapsable={false}
+                    style={[StyleSheet.absoluteFill, { cursor: 'pointer' }]}
+                />
+            )}
+        </View>
+    )
+}
