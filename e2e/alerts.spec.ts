@@ -203,7 +203,8 @@ test(
         await pressSos(firm.guard, { from: HARBOUR_DEPOT })
 
         await expect(banner(desk)).toContainText('Amara Osei')
-        await expect(card(desk, /^Emergency Amara Osei/)).toBeVisible()
+        await expect(roundPanel(desk)).toContainText('Luis Ferro')
+        await card(desk, /^Emergency Amara Osei/).click()
         await chooseFilter(desk, 'Site', 'All sites')
         await expect(map.getByRole('button', { name: /^Mina/ })).toBeVisible()
         await expect(

@@ -79,8 +79,11 @@ export function tappedLine() {
         silent: false,
         tap: (page: Page) =>
             page.routeWebSocket(`**${LIVE_PATH}`, (socket) => {
+                // A real connection cannot lose some frames and then deliver later ones.
+                let isDead = false
                 socket.connectToServer().onMessage((frame) => {
-                    if (!line.silent) socket.send(frame)
+                    isDead ||= line.silent
+                    if (!isDead) socket.send(frame)
                 })
             }),
     }

@@ -133,7 +133,7 @@ export const tour: Tour = async (world, look) => {
     await pressSos(firm.guard, { from: cornered })
     await expect(page.getByText('while you were writing')).toBeVisible()
     await look(page, 'emergency-pressed-again')
-    await page.getByRole('button', { name: 'Cancel' }).click()
+    await page.getByRole('button', { name: 'Close', exact: true }).click()
 
     const slip = yard.guard.stamp()
     await pressSos(yard.guard, { ...slip, roundId: yard.round.id })
@@ -161,6 +161,10 @@ export const tour: Tour = async (world, look) => {
     await page.getByRole('button', { name: 'Amara Osei pressed SOS' }).click()
     await expect(alertPanel(page).getByText('who is safe')).toBeVisible()
     await look(page, 'alerts-history')
+    await page.getByRole('button', { name: 'Draft of what was done' }).click()
+    await expect(page.getByText('has already resolved')).toBeVisible()
+    await look(page, 'emergency-resolved-first')
+    await page.getByRole('button', { name: 'Save as a note' }).click()
 
     await goTo(page, 'Desk', 'Needs attention')
     await page.getByRole('button', { name: 'Close the panel' }).click()

@@ -1,11 +1,13 @@
 import type { Devices } from '../device/devices'
 import { type Core, createCore } from './core'
+import { createDrafts, type Drafts } from './drafts'
 import { createFieldServices, type FieldServices } from './field/fieldServices'
 import { createLiveServices, type LiveServices } from './live/liveServices'
 
 export type Services = Core &
     LiveServices &
     FieldServices & {
+        readonly drafts: Drafts
         /** Settles once what was stored on the device has been read. */
         readonly ready: Promise<void>
     }
@@ -15,12 +17,17 @@ export function createServices(devices: Devices): Services {
     const core = createCore(devices)
     const live = createLiveServices(core)
     const field = createFieldServices({ ...core, ...live })
+    const drafts = createDrafts(devices.storage)
 
     async function restore(): Promise<void> {
         await Promise.all([core.clock.restore(), core.language.restore()])
         await core.session.restore()
-        await Promise.all([core.reads.restored(), field.fieldRestored()])
+        await Promise.all([
+            core.reads.restored(),
+            field.fieldRestored(),
+            drafts.restore(),
+        ])
     }
 
-    return { ...core, ...live, ...field, ready: restore() }
+    return { ...core, ...live, ...field, drafts, ready: restore() }
 }

@@ -1,4 +1,5 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
+import type { TFunction } from 'i18next'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ALERT_EMBLEMS } from '../../components/emblems'
@@ -16,6 +17,12 @@ interface AlertRowProps {
 
 export function whoAndWhere({ patroller, site }: Alert): string {
     return [patroller?.name, site?.name].filter(Boolean).join(' · ')
+}
+
+export function alertInOneLine(t: TFunction, alert: Alert): string {
+    return [alertTitle(t, alert), whoAndWhere(alert)]
+        .filter(Boolean)
+        .join(' · ')
 }
 
 /** An unresolved alert in brief. */

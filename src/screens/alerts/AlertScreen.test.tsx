@@ -134,11 +134,13 @@ test.each<[AlertFacts, string]>([
     },
 )
 
-test('resolving an alert that someone else has just resolved says who, and keeps the note', async () => {
+test('a resolution that a colleague was ahead of says who, and can be saved as a note', async () => {
     const alert = wrongTagAlert()
+    const resolved = resolvedBy(PEOPLE.admin, alert)
     const { server, user, announce } = await openOffice(`/alert/${alert.id}`, {
         alerts: [alert],
     })
+    server.on(alertsApi.addNote, resolved)
     server.on(alertsApi.resolve, () => {
         throw new ScriptedRefusal(
             409,
@@ -147,14 +149,33 @@ test('resolving an alert that someone else has just resolved says who, and keeps
     })
 
     await user.press(button('Resolve with a note'))
+    expect(screen.getByText(/^Wrong tag.* · Amara Osei/)).toBeOnTheScreen()
     await user.paste(screen.getByLabelText('What was done'), 'Tag replaced')
-    await announce(resolvedBy(PEOPLE.admin, alert))
     await user.press(button('Resolve'))
-
+    await announce(resolved)
     expect(
-        await screen.findByText('Helen Marsh has already resolved this alert.'),
+        screen.getByText(/^Helen Marsh has already resolved/),
     ).toBeOnTheScreen()
-    expect(screen.getByDisplayValue('Tag replaced')).toBeOnTheScreen()
+    await user.press(button('Save as a note'))
+
+    const [{ body: tried }] = server.callsTo(alertsApi.resolve)
+    expect(server.callsTo(alertsApi.addNote)).toMatchObject([
+        { body: { clientId: tried.clientId, note: 'Tag replaced' } },
+    ])
+})
+
+test('a note that is closed waits on the panel until it is discarded', async () => {
+    const alert = wrongTagAlert()
+    const { user } = await openOffice(`/alert/${alert.id}`, { alerts: [alert] })
+
+    await user.press(button(/Add a note/))
+    await user.paste(screen.getByLabelText('Note'), 'Tag is loose')
+    await user.press(button('Close'))
+    await user.press(button(/“Tag is loose”/))
+    expect(screen.getByDisplayValue('Tag is loose')).toBeOnTheScreen()
+    await user.press(button(/Discard the draft/))
+
+    expect(screen.queryByText(/Tag is loose/)).not.toBeOnTheScreen()
 })
 
 test('the inbox acknowledges several routine alerts at once, leaves emergencies out, and says who got there first', async () => {

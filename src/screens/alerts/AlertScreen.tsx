@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/shell/Page'
 import { useWide } from '../../theme/useWide'
 import { AlertPanel } from './file/AlertPanel'
+import { useNotePrompts } from './file/useNotePrompts'
 
 interface AlertScreenProps {
     readonly alertId: string
@@ -11,9 +12,16 @@ interface AlertScreenProps {
 export function AlertScreen({ alertId }: AlertScreenProps): ReactNode {
     const { t } = useTranslation()
     const mapPlace = useWide() ? 'beside' : 'within'
+    const { prompt, write } = useNotePrompts(alertId)
     return (
         <Page bare width="full" title={t('alerts.file.pageTitle')}>
-            <AlertPanel key={alertId} alertId={alertId} mapPlace={mapPlace} />
+            <AlertPanel
+                key={alertId}
+                alertId={alertId}
+                mapPlace={mapPlace}
+                onWrite={write}
+            />
+            {prompt}
         </Page>
     )
 }

@@ -1,12 +1,29 @@
-import { alertsApi } from '@wardline/domain/alerts/api'
-import type { ReactNode } from 'react'
+import { deskNote, type WrittenNote } from '@wardline/domain/alerts/api'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import { ActionButton } from '../../components/ActionButton'
 import { FailureNotice } from '../../components/FailureNotice'
 import { Prompt } from '../../components/forms/Prompt'
 import { TextField } from '../../components/forms/TextField'
-import { useDraft } from '../../context/useDraft'
+import { type DraftOptions, useSavedForm } from '../../context/useSavedDraft'
+
+export const NOTE_KINDS = ['note', 'resolution'] as const
+export type NoteKind = (typeof NOTE_KINDS)[number]
+
+const noteForm = z.object({ note: deskNote })
+const shape = z.object({ note: z.string() })
+type NoteDraft = DraftOptions<z.infer<typeof shape>>
+
+export function noteDraft(kind: NoteKind, about: string): NoteDraft {
+    return { subject: `${kind}.${about}`, shape, blank: { note: '' } }
+}
 
 interface NotePromptProps {
+    readonly draft: NoteDraft
     readonly title: string
+    /** Whom the note is about, where the title does not say. */
+    readonly text?: string
     readonly label: string
     readonly hint: string
     readonly actionLabel: string
@@ -14,13 +31,15 @@ interface NotePromptProps {
     readonly news?: ReactNode
     /** The news already says why the last try failed. */
     readonly failureExplained?: boolean
-    readonly onSave: (note: string) => Promise<unknown>
+    readonly onSave: (written: WrittenNote) => Promise<unknown>
     readonly onDismiss: () => void
 }
 
-/** Asks for a note, and keeps it through any refusal. */
+/** Asks for a note, which stays a draft until it is saved or discarded. */
 export function NotePrompt({
+    draft,
     title,
+    text,
     label,
     hint,
     actionLabel,
@@ -29,11 +48,13 @@ export function NotePrompt({
     onSave,
     onDismiss,
 }: NotePromptProps): ReactNode {
-    const draft = useDraft(alertsApi.addNote.body, { note: '' })
+    const { t } = useTranslation()
+    const form = useSavedForm(noteForm, draft)
+    const [isResumed] = useState(!form.isBlank)
 
     function save(): void {
-        draft.submit(async ({ note }) => {
-            await onSave(note)
+        form.submit(async ({ note }, clientId) => {
+            await onSave({ clientId, note })
             onDismiss()
         })
     }
@@ -41,20 +62,33 @@ export function NotePrompt({
     return (
         <Prompt
             title={title}
-            action={{ label: actionLabel, busy: draft.saving, onPress: save }}
-            holdsDraft={draft.unsaved || draft.saving}
+            text={text}
+            action={{ label: actionLabel, busy: form.saving, onPress: save }}
+            dismissLabel={t('common.close')}
+            holdsDraft={!form.isBlank}
             onDismiss={onDismiss}
         >
             {news}
-            {!failureExplained && <FailureNotice text={draft.failure} />}
+            {!failureExplained && <FailureNotice text={form.failure} />}
             <TextField
                 autoFocus
                 multiline
-                control={draft.control}
+                control={form.control}
                 name="note"
                 label={label}
                 hint={hint}
             />
+            {isResumed && (
+                <ActionButton
+                    kind="danger"
+                    icon="delete-outline"
+                    label={t('alerts.drafts.discard')}
+                    onPress={() => {
+                        form.discard()
+                        onDismiss()
+                    }}
+                />
+            )}
         </Prompt>
     )
 }

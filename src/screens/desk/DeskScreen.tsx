@@ -13,6 +13,8 @@ import { emergenciesIn } from '../../stores/liveStore'
 import { usePalette } from '../../theme/paperThemes'
 import { useWide } from '../../theme/useWide'
 import { AlertPanel } from '../alerts/file/AlertPanel'
+import { useNotePrompts } from '../alerts/file/useNotePrompts'
+import type { NoteKind } from '../alerts/NotePrompt'
 import { DeskOverview } from './DeskOverview'
 import { LinkChip } from './LinkChip'
 import { WatchMap } from './map/WatchMap'
@@ -96,7 +98,11 @@ function PhoneDesk({ subject }: DeskProps): ReactNode {
     )
 }
 
-function MonitorDesk({ subject }: DeskProps): ReactNode {
+interface MonitorDeskProps extends DeskProps {
+    readonly onWrite: (kind: NoteKind) => void
+}
+
+function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
     const { t } = useTranslation()
     const { live, focus } = useServices()
     const { card, hairline } = usePalette()
@@ -152,6 +158,7 @@ function MonitorDesk({ subject }: DeskProps): ReactNode {
                         <AlertPanel
                             alertId={subject.id}
                             mapPlace="elsewhere"
+                            onWrite={onWrite}
                             onClose={close}
                         />
                     ) : (
@@ -172,9 +179,18 @@ export function DeskScreen(): ReactNode {
     const subject = useDeferredValue(
         useStore(useServices().focus.store, (focus) => focus.subject),
     )
-    return useWide() ? (
-        <MonitorDesk subject={subject} />
-    ) : (
-        <PhoneDesk subject={subject} />
+    const isWide = useWide()
+    const { prompt, write } = useNotePrompts(
+        subject?.kind === 'alert' ? subject.id : null,
+    )
+    return (
+        <>
+            {isWide ? (
+                <MonitorDesk subject={subject} onWrite={write} />
+            ) : (
+                <PhoneDesk subject={subject} />
+            )}
+            {prompt}
+        </>
     )
 }

@@ -6,23 +6,26 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, type TextInputKeyPressEvent, View } from 'react-native'
 import { IconButton, TextInput } from 'react-native-paper'
+import { z } from 'zod'
 import { FailureNotice } from '../../components/FailureNotice'
 import { FieldNote } from '../../components/forms/FieldNote'
 import { IconAction } from '../../components/IconAction'
 import { PhotoCapture } from '../../components/photos/PhotoCapture'
 import { StoredPhoto } from '../../components/photos/StoredPhoto'
 import { Words } from '../../components/Words'
+import { useSavedDraft } from '../../context/useSavedDraft'
 import { wordProblem } from '../../i18n/translator'
 import { usePalette } from '../../theme/paperThemes'
 import { QuickReplies } from './QuickReplies'
-import type { MessageDraft } from './useMessaging'
+import type { MessageDraft, Messaging } from './useMessaging'
 
 const ONE_LINE = 24
+const BLANK: MessageDraft = { body: '', photoId: null }
+const shape = z.object({ body: z.string(), photoId: z.string().nullable() })
 
 interface ComposerProps {
-    readonly draft: MessageDraft
-    readonly onChange: (change: Partial<MessageDraft>) => void
-    readonly onSend: (message: MessageDraft) => Promise<void>
+    readonly threadId: string
+    readonly onSend: Messaging['send']
 }
 
 function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
@@ -32,17 +35,36 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
     return key === 'Enter' && !shiftKey && !isComposing
 }
 
-export function Composer({
-    draft: { body, photoId },
-    onChange,
-    onSend,
-}: ComposerProps): ReactNode {
+export function Composer({ threadId, onSend }: ComposerProps): ReactNode {
     const { t } = useTranslation()
     const { card, hairline, primary, onPrimary } = usePalette()
     const [isCapturing, setCapturing] = useState(false)
-    const sending = useMutation({ mutationFn: onSend })
+    const draft = useSavedDraft({
+        subject: `message.${threadId}`,
+        shape,
+        blank: BLANK,
+    })
+    const { body, photoId } = draft.value
     const typed = tidyText(body)
     const isEmpty = typed === '' && photoId === null
+    const sending = useMutation({
+        mutationFn: (message: MessageDraft) =>
+            draft.send(
+                message,
+                (clientId) => onSend(message, clientId),
+                // What was typed while it was on its way begins the next message.
+                (now) => ({
+                    body: now.body.startsWith(body)
+                        ? now.body.slice(body.length)
+                        : now.body,
+                    photoId: now.photoId === photoId ? null : now.photoId,
+                }),
+            ),
+        // A quick reply that failed waits in the field, like any other unsent message.
+        onError: (_error, message) => {
+            if (isEmpty) draft.change(message)
+        },
+    })
     // Every message has a body, so a photo on its own is given one.
     const checked = messageBody.safeParse(typed || t('messages.photo'))
     const issue = checked.error?.issues[0]
@@ -71,7 +93,7 @@ export function Composer({
                         icon="close"
                         label={t('messages.removePhoto')}
                         onPress={() => {
-                            onChange({ photoId: null })
+                            draft.change({ photoId: null })
                         }}
                     />
                 </View>
@@ -108,7 +130,7 @@ export function Composer({
                                 : 1,
                     })}
                     onChangeText={(text) => {
-                        onChange({ body: text })
+                        draft.change({ body: text })
                     }}
                     onKeyPress={(event) => {
                         if (!isSendKey(event)) return
@@ -141,7 +163,7 @@ export function Composer({
                     subject={t('messages.photo')}
                     onTaken={(taken) => {
                         setCapturing(false)
-                        onChange({ photoId: taken })
+                        draft.change({ photoId: taken })
                     }}
                     onCancel={() => {
                         setCapturing(false)

@@ -6,10 +6,11 @@ import { z } from 'zod'
 import { ActionButton } from '../../components/ActionButton'
 import { Prompt } from '../../components/forms/Prompt'
 import { TextField } from '../../components/forms/TextField'
-import { useDraft } from '../../context/useDraft'
+import { useSavedForm } from '../../context/useSavedDraft'
 import type { Messaging } from './useMessaging'
 
 const wording = z.object({ body: messageBody })
+const shape = z.object({ body: z.string() })
 
 interface MessagePromptProps {
     readonly message: Message
@@ -27,7 +28,11 @@ export function MessagePrompt({
     onClose,
 }: MessagePromptProps): ReactNode {
     const { t } = useTranslation()
-    const draft = useDraft(wording, { body: message.body })
+    const draft = useSavedForm(wording, {
+        subject: `edit.${message.id}`,
+        shape,
+        blank: { body: message.body },
+    })
     const [isDeleting, setDeleting] = useState(false)
     const removal = useMutation({
         mutationFn: messaging.remove,
@@ -35,8 +40,9 @@ export function MessagePrompt({
     })
 
     function save(): void {
-        draft.submit(async ({ body }) => {
-            if (body !== message.body) await messaging.edit(message.id, body)
+        draft.submit(async ({ body }, clientId) => {
+            if (body !== message.body)
+                await messaging.edit(message.id, body, clientId)
             onClose()
         })
     }
@@ -64,7 +70,7 @@ export function MessagePrompt({
         <Prompt
             title={t('messages.editTitle')}
             failure={isLocked ? t('messages.locked') : draft.failure}
-            holdsDraft={draft.unsaved}
+            holdsDraft={!draft.isBlank}
             action={
                 isLocked
                     ? undefined
@@ -74,7 +80,10 @@ export function MessagePrompt({
                           onPress: save,
                       }
             }
-            onDismiss={onClose}
+            onDismiss={() => {
+                draft.discard()
+                onClose()
+            }}
         >
             <TextField
                 multiline

@@ -18,7 +18,7 @@ export function ThreadScreen({
     const heading = useThreadHeading(thread ?? (round && blankThreadOf(round)))
     return (
         <Page bare {...heading}>
-            <ThreadView asksOnLeaving threadId={threadId} round={round} />
+            <ThreadView threadId={threadId} round={round} />
         </Page>
     )
 }

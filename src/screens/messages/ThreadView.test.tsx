@@ -14,8 +14,8 @@ import {
 } from '../../test/scriptedNetwork'
 import { blankThreadOf } from './useThreadHeading'
 
-function withUnread(round: Round, from: keyof typeof PEOPLE) {
-    const latest = {
+function sampleMessage(round: Round, from: keyof typeof PEOPLE) {
+    return {
         id: randomUUID(),
         threadId: round.id,
         sender: PEOPLE[from],
@@ -27,6 +27,10 @@ function withUnread(round: Round, from: keyof typeof PEOPLE) {
         receivedAt: NIGHT,
         timeUnverified: false,
     }
+}
+
+function withUnread(round: Round, from: keyof typeof PEOPLE) {
+    const latest = sampleMessage(round, from)
     const thread = { ...blankThreadOf(round), unread: 1, latest }
     return (server: ReturnType<typeof scriptedNetwork>) => {
         server.on(messagesApi.threads, { items: [thread], next: null })
@@ -135,4 +139,24 @@ test('the desk cannot send more than 500 characters, and keeps a draft that was 
     await user.press(screen.getByRole('button', { name: 'Send' }))
     expect(await screen.findByText('Too many attempts.')).toBeOnTheScreen()
     expect(field).toHaveDisplayValue('It is expected')
+})
+
+test('what is typed while a message is on its way begins the next one', async () => {
+    const { user, server } = await openApp('/messages', {
+        role: 'operator',
+        script: withUnread(startedRound(), 'patroller'),
+    })
+    const reply = Promise.withResolvers()
+    server.on(messagesApi.send, () => reply.promise)
+    await user.press(await screen.findByRole('button', { name: /Amara Osei/ }))
+    const field = await screen.findByPlaceholderText('Message')
+
+    await user.paste(field, 'Stay there.')
+    await user.press(screen.getByRole('button', { name: 'Send' }))
+    await user.type(field, 'Help')
+    await act(async () =>
+        reply.resolve(sampleMessage(startedRound(), 'operator')),
+    )
+
+    expect(await screen.findByDisplayValue('Help')).toBeOnTheScreen()
 })

@@ -1,7 +1,6 @@
 import { messagesApi } from '@wardline/domain/messages/api'
 import type { Capture } from '@wardline/domain/time/capture'
 import { randomUUID } from 'expo-crypto'
-import { useRef } from 'react'
 import { useServices } from '../../context/ServicesContext'
 import { useSide } from './useSide'
 
@@ -11,34 +10,23 @@ export interface MessageDraft {
 }
 
 export interface Messaging {
-    readonly send: (draft: MessageDraft) => Promise<void>
-    readonly edit: (messageId: string, body: string) => Promise<void>
+    readonly send: (draft: MessageDraft, clientId: string) => Promise<void>
+    readonly edit: (
+        messageId: string,
+        body: string,
+        clientId: string,
+    ) => Promise<void>
     readonly remove: (messageId: string) => Promise<void>
 }
 
-interface Stamp {
-    readonly clientId: string
-    readonly capture: Capture
-}
-
-/** A patroller writes through the outbox. The desk writes directly, and hears at once when that fails. */
+/** A patroller writes through the outbox, which has its own ids. The desk writes directly, and hears at once when that fails. */
 export function useMessaging(threadId: string): Messaging {
     const { api, reads, devices, patrol, photos } = useServices()
-    const unconfirmed = useRef(new Map<string, string>())
 
-    // A write whose reply was lost may have been stored, so trying it again must use the same clientId.
     async function directly(
-        what: unknown[],
-        write: (stamp: Stamp) => Promise<unknown>,
+        write: (capture: Capture) => Promise<unknown>,
     ): Promise<void> {
-        const key = JSON.stringify([threadId, ...what])
-        const clientId = unconfirmed.current.get(key) ?? randomUUID()
-        unconfirmed.current.set(key, clientId)
-        await write({
-            clientId,
-            capture: { at: devices.clock.now(), unverified: false },
-        })
-        unconfirmed.current.delete(key)
+        await write({ at: devices.clock.now(), unverified: false })
         void reads.refresh(messagesApi.read, messagesApi.threads)
     }
 
@@ -50,26 +38,27 @@ export function useMessaging(threadId: string): Messaging {
             remove: (messageId) => patrol.deleteMessage(threadId, messageId),
         }
     return {
-        send: (draft) =>
-            directly(['send', draft], async (stamp) => {
+        send: (draft, clientId) =>
+            directly(async (capture) => {
                 if (draft.photoId) await photos.upload(draft.photoId, threadId)
                 await api.call(messagesApi.send, {
                     params: { threadId },
-                    body: { ...stamp, ...draft },
+                    body: { clientId, capture, ...draft },
                 })
             }),
-        edit: (messageId, body) =>
-            directly(['edit', messageId, body], (stamp) =>
+        edit: (messageId, body, clientId) =>
+            directly((capture) =>
                 api.call(messagesApi.edit, {
                     params: { threadId, messageId },
-                    body: { ...stamp, body },
+                    body: { clientId, capture, body },
                 }),
             ),
+        // Deleting twice does no harm, so a second try needs no id from the first.
         remove: (messageId) =>
-            directly(['remove', messageId], (stamp) =>
+            directly((capture) =>
                 api.call(messagesApi.remove, {
                     params: { threadId, messageId },
-                    body: stamp,
+                    body: { clientId: randomUUID(), capture },
                 }),
             ),
     }

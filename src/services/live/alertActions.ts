@@ -1,4 +1,4 @@
-import { alertsApi } from '@wardline/domain/alerts/api'
+import { alertsApi, type WrittenNote } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { SECOND } from '@wardline/domain/time/units'
 import type { Core } from '../core'
@@ -11,11 +11,11 @@ const ACKNOWLEDGE_PATIENCE = 6 * SECOND
 export interface AlertActions {
     /** Takes the alert as the operator saw it, so that a press which came since is not answered unseen. */
     readonly acknowledge: (seen: Alert) => Promise<Alert>
-    readonly addNote: (alertId: string, note: string) => Promise<Alert>
+    readonly addNote: (alertId: string, written: WrittenNote) => Promise<Alert>
     /** `presses` is how many presses of SOS the operator had seen when they began the note. */
     readonly resolve: (
         alertId: string,
-        note: string,
+        written: WrittenNote,
         presses: number,
     ) => Promise<Alert>
     readonly acknowledgeSeveral: (
@@ -23,7 +23,7 @@ export interface AlertActions {
     ) => Promise<{ alerts: Alert[] }>
     readonly resolveSeveral: (
         alertIds: string[],
-        note: string,
+        written: WrittenNote,
     ) => Promise<{ alerts: Alert[] }>
 }
 
@@ -56,28 +56,28 @@ export function createAlertActions(
                     body: { presses },
                 }),
             ),
-        addNote: (alertId, note) =>
+        addNote: (alertId, written) =>
             act(() =>
                 api.call(alertsApi.addNote, {
                     params: { alertId },
-                    body: { note },
+                    body: written,
                 }),
             ),
-        resolve: (alertId, note, presses) =>
+        resolve: (alertId, written, presses) =>
             act(() =>
                 api.call(alertsApi.resolve, {
                     params: { alertId },
-                    body: { note, presses },
+                    body: { ...written, presses },
                 }),
             ),
         acknowledgeSeveral: (alertIds) =>
             act(() =>
                 api.call(alertsApi.acknowledgeSeveral, { body: { alertIds } }),
             ),
-        resolveSeveral: (alertIds, note) =>
+        resolveSeveral: (alertIds, written) =>
             act(() =>
                 api.call(alertsApi.resolveSeveral, {
-                    body: { alertIds, note },
+                    body: { ...written, alertIds },
                 }),
             ),
     }

@@ -84,6 +84,7 @@ export const alerts = {
         messageName: 'Message {{name}}',
         messagePatroller: 'Message patroller',
         addNote: 'Add a note',
+        saveAsNote: 'Save as a note',
         stillOnIt: 'Still on it',
         openRound: 'Open the round',
         notAcknowledged: 'Not acknowledged. {{reason}}',
@@ -100,12 +101,19 @@ export const alerts = {
         hint: 'It is kept for good, and a resolved alert cannot be reopened.',
         done: 'Alert resolved',
         refused: 'Not resolved. {{reason}}',
+        tooLate: '{{reason}} What you wrote can still go on its timeline.',
         pressTaken:
             '{{name}} pressed SOS again while you were writing, and {{operator}} has acknowledged it.',
         pressedAgain:
             '{{name}} pressed SOS again while you were writing. Acknowledge the new call before you resolve it.',
     },
+    drafts: {
+        note: 'Draft of a note',
+        resolution: 'Draft of what was done',
+        discard: 'Discard the draft',
+    },
     noting: {
+        emergencyTitle: 'Note on the emergency of {{name}}',
         label: 'Note',
         hint: 'Every desk sees it on the timeline, and it is kept for good.',
     },

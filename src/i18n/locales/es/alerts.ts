@@ -88,6 +88,7 @@ export const alerts: Translated<typeof english> = {
         messageName: 'Escribir a {{name}}',
         messagePatroller: 'Escribir al vigilante',
         addNote: 'Añadir una nota',
+        saveAsNote: 'Guardar como nota',
         stillOnIt: 'Sigo en ello',
         openRound: 'Abrir la ronda',
         notAcknowledged: 'No se ha atendido. {{reason}}',
@@ -104,12 +105,19 @@ export const alerts: Translated<typeof english> = {
         hint: 'Se guarda para siempre, y una alerta resuelta no se puede reabrir.',
         done: 'Alerta resuelta',
         refused: 'No se ha resuelto. {{reason}}',
+        tooLate: '{{reason}} Lo que has escrito aún puede ir a su cronología.',
         pressTaken:
             '{{name}} ha vuelto a pulsar SOS mientras escribías, y {{operator}} lo ha atendido.',
         pressedAgain:
             '{{name}} ha vuelto a pulsar SOS mientras escribías. Atiende la nueva llamada antes de resolverla.',
     },
+    drafts: {
+        note: 'Borrador de una nota',
+        resolution: 'Borrador de lo que se ha hecho',
+        discard: 'Descartar el borrador',
+    },
     noting: {
+        emergencyTitle: 'Nota sobre la emergencia de {{name}}',
         label: 'Nota',
         hint: 'Todos los puestos la ven en la cronología, y se guarda para siempre.',
     },

@@ -1,10 +1,11 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { router } from 'expo-router'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { Loaded } from '../../../components/Loaded'
+import { PressScope } from '../../../components/PressGuard'
 import { SectionTitle } from '../../../components/SectionTitle'
 import { Words } from '../../../components/Words'
 import { useAcknowledge } from '../../../context/live/useAcknowledge'
@@ -15,12 +16,12 @@ import { WatchMap } from '../../desk/map/WatchMap'
 import { MapAndPanel, type MapPlace } from '../../desk/MapAndPanel'
 import { PendingPanel } from '../../desk/PendingPanel'
 import { usePanelThread } from '../../desk/usePanelThread'
-import { AddNote } from './AddNote'
+import { NOTE_KINDS, type NoteKind } from '../NotePrompt'
 import { AlertHead } from './AlertHead'
+import { DraftRow } from './DraftRow'
 import { Evidence } from './Evidence'
 import { NearestPatrollers } from './NearestPatrollers'
 import { Particulars } from './Particulars'
-import { ResolvePrompt } from './ResolvePrompt'
 import { Timeline } from './Timeline'
 import { timelineLines } from './timelineLines'
 import { useDial } from './useDial'
@@ -35,7 +36,7 @@ function Decisions({ alert, onResolve }: DecisionsProps): ReactNode {
     const { acknowledge, busy } = useAcknowledge(alert)
     const isOpen = alert.status === 'open'
     return (
-        <>
+        <PressScope subject={alert.status}>
             {isOpen && (
                 <ActionButton
                     grow
@@ -51,7 +52,7 @@ function Decisions({ alert, onResolve }: DecisionsProps): ReactNode {
                 label={t('alerts.actions.resolveWithNote')}
                 onPress={onResolve}
             />
-        </>
+        </PressScope>
     )
 }
 
@@ -92,6 +93,8 @@ function Contact({ phone, onMessage }: ContactProps): ReactNode {
 interface AlertPanelProps {
     readonly alertId: string
     readonly mapPlace: MapPlace
+    /** Opens one of the screen's `useNotePrompts`. */
+    readonly onWrite: (kind: NoteKind) => void
     readonly onClose?: () => void
 }
 
@@ -99,13 +102,13 @@ interface AlertPanelProps {
 export function AlertPanel({
     alertId,
     mapPlace,
+    onWrite,
     onClose,
 }: AlertPanelProps): ReactNode {
     const { t } = useTranslation()
     const { alert, file } = useAlert(alertId)
     const round = useRoundIfAny(alert?.round?.id)
     const { thread, message } = usePanelThread()
-    const [isResolving, setIsResolving] = useState(false)
     if (!alert) return <PendingPanel reading={file} onClose={onClose} />
 
     const isUnresolved = alert.status !== 'resolved'
@@ -130,12 +133,20 @@ export function AlertPanel({
                     <Decisions
                         alert={alert}
                         onResolve={() => {
-                            setIsResolving(true)
+                            onWrite('resolution')
                         }}
                     />
                 )
             }
         >
+            {NOTE_KINDS.map((kind) => (
+                <DraftRow
+                    key={kind}
+                    kind={kind}
+                    alertId={alertId}
+                    onWrite={onWrite}
+                />
+            ))}
             {!isEmergency(alert) && <Evidence alert={alert} round={round} />}
             <Particulars alert={alert} file={file.data} />
             <Contact
@@ -166,7 +177,15 @@ export function AlertPanel({
                 )}
             </Loaded>
             <View className="flex-row flex-wrap gap-2">
-                <AddNote alertId={alertId} offered={isUnresolved} />
+                <ActionButton
+                    grow
+                    kind="quiet"
+                    icon="note-plus-outline"
+                    label={t('alerts.actions.addNote')}
+                    onPress={() => {
+                        onWrite('note')
+                    }}
+                />
                 {round && (
                     <ActionButton
                         grow
@@ -179,14 +198,6 @@ export function AlertPanel({
                     />
                 )}
             </View>
-            {isResolving && (
-                <ResolvePrompt
-                    alert={alert}
-                    onDismiss={() => {
-                        setIsResolving(false)
-                    }}
-                />
-            )}
         </MapAndPanel>
     )
 }

@@ -1,11 +1,14 @@
+import type { WrittenNote } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../../components/Notice'
 import { useServices } from '../../../context/ServicesContext'
+import { useMembership } from '../../../context/useMembership'
 import { patrollerName } from '../../../i18n/alertSentence'
 import { isEmergency } from '../../../stores/liveStore'
-import { NotePrompt } from '../NotePrompt'
+import { alertInOneLine } from '../AlertRow'
+import { noteDraft, NotePrompt } from '../NotePrompt'
 
 interface ResolvePromptProps {
     readonly alert: Alert
@@ -18,14 +21,41 @@ export function ResolvePrompt({
 }: ResolvePromptProps): ReactNode {
     const { t } = useTranslation()
     const { desk, toast } = useServices()
+    const { user } = useMembership()
     const [atFirst] = useState(alert.presses)
     const [lastTried, setLastTried] = useState<number | null>(null)
     const name = patrollerName(t, alert)
     // A press that came during the note counts as seen only once it is acknowledged. Until then the server refuses.
     const seen = alert.status === 'open' ? atFirst : alert.presses
     const wasOvertaken = lastTried !== null && lastTried < alert.presses
+    // The socket can tell of this dialog's own resolution before the reply does.
+    const isOwn = lastTried !== null && alert.resolved?.by?.id === user.id
+    const earlier = isOwn ? null : alert.resolved
+
+    async function save(written: WrittenNote): Promise<void> {
+        if (earlier) {
+            setLastTried(null)
+            await desk.addNote(alert.id, written)
+            return
+        }
+        setLastTried(seen)
+        await desk.resolve(alert.id, written, seen)
+        toast(t('alerts.resolving.done'))
+    }
 
     function news(): ReactNode {
+        if (earlier) {
+            const reason = earlier.by
+                ? t('problems.alertResolved', { name: earlier.by.name })
+                : t('problems.alertResolvedItself')
+            return (
+                <Notice
+                    icon="information-outline"
+                    tone="primary"
+                    text={t('alerts.resolving.tooLate', { reason })}
+                />
+            )
+        }
         if (alert.presses === atFirst) return null
         if (alert.status !== 'open') {
             const operator = alert.acknowledged?.by.name ?? ''
@@ -53,21 +83,21 @@ export function ResolvePrompt({
 
     return (
         <NotePrompt
-            title={
-                isEmergency(alert)
-                    ? t('alerts.resolving.emergencyTitle', { name })
-                    : t('alerts.resolving.title')
-            }
+            {...(isEmergency(alert)
+                ? { title: t('alerts.resolving.emergencyTitle', { name }) }
+                : {
+                      title: t('alerts.resolving.title'),
+                      text: alertInOneLine(t, alert),
+                  })}
+            draft={noteDraft('resolution', alert.id)}
             label={t('alerts.resolving.label')}
-            hint={t('alerts.resolving.hint')}
-            actionLabel={t('alerts.actions.resolve')}
+            hint={t(earlier ? 'alerts.noting.hint' : 'alerts.resolving.hint')}
+            actionLabel={t(
+                `alerts.actions.${earlier ? 'saveAsNote' : 'resolve'}`,
+            )}
             news={news()}
-            failureExplained={wasOvertaken}
-            onSave={async (note) => {
-                setLastTried(seen)
-                await desk.resolve(alert.id, note, seen)
-                toast(t('alerts.resolving.done'))
-            }}
+            failureExplained={earlier ? lastTried !== null : wasOvertaken}
+            onSave={save}
             onDismiss={onDismiss}
         />
     )

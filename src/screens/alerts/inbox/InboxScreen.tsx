@@ -23,6 +23,7 @@ import { useWide } from '../../../theme/useWide'
 import { CappedList } from '../../desk/CappedList'
 import { useRoomy } from '../../desk/useRoomy'
 import { AlertPanel } from '../file/AlertPanel'
+import { useNotePrompts } from '../file/useNotePrompts'
 import { InboxCard } from './InboxCard'
 import { InboxFilters } from './InboxFilters'
 import { SeveralActions } from './SeveralActions'
@@ -114,6 +115,7 @@ export function InboxScreen(): ReactNode {
     const [filter, setFilter] = useState<InboxFilter>({ status: 'unresolved' })
     const [openId, setOpenId] = useState<string | null>(null)
     const [ticks, setTicks] = useState<string[] | null>(null)
+    const { prompt, write } = useNotePrompts(openId)
 
     const { type, status = 'unresolved' } = filter
     const matching = (waiting.data ?? []).filter(
@@ -172,6 +174,7 @@ export function InboxScreen(): ReactNode {
                         key={openId}
                         alertId={openId}
                         mapPlace={mapPlace}
+                        onWrite={write}
                     />
                 ) : (
                     <Placard
@@ -241,6 +244,7 @@ export function InboxScreen(): ReactNode {
                         }
                     </Loaded>
                 )}
+                {prompt}
             </Page>
         </SplitView>
     )

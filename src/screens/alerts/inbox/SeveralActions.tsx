@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import { MAX_ALERTS_AT_ONCE } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
+import type { Named } from '@wardline/domain/api/fields'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -9,13 +10,17 @@ import { FailureNotice } from '../../../components/FailureNotice'
 import { Words } from '../../../components/Words'
 import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
-import { NotePrompt } from '../NotePrompt'
+import { noteDraft, NotePrompt } from '../NotePrompt'
 
 interface SeveralActionsProps {
     readonly tickedIds: string[]
     readonly tickableIds: readonly string[]
     readonly onTick: (alertIds: string[]) => void
     readonly onDone: () => void
+}
+
+function namesOf(people: readonly Named[]): string {
+    return [...new Set(people.map(({ name }) => name))].join(', ')
 }
 
 /** Acknowledges or resolves the ticked routine alerts together. */
@@ -26,9 +31,9 @@ export function SeveralActions({
     onDone,
 }: SeveralActionsProps): ReactNode {
     const { t } = useTranslation()
-    const { desk, toast } = useServices()
+    const { desk, live, toast } = useServices()
     const { user } = useMembership()
-    const [resolving, setResolving] = useState<string[] | null>(null)
+    const [resolving, setResolving] = useState<Alert[] | null>(null)
     const count = tickedIds.length
     const all = tickableIds.slice(0, MAX_ALERTS_AT_ONCE)
     const hasAll = count > 0 && count >= all.length
@@ -43,12 +48,11 @@ export function SeveralActions({
         const done = t(`alerts.several.${deed}`, {
             count: doers.length - others.length,
         })
-        const names = [...new Set(others.map(({ name }) => name))].join(', ')
         toast(
             others.length > 0
                 ? t('alerts.several.othersFirst', {
                       done,
-                      names,
+                      names: namesOf(others),
                       others: others.length,
                   })
                 : done,
@@ -114,22 +118,30 @@ export function SeveralActions({
                     label={t('alerts.actions.resolve')}
                     disabled={count === 0 || isTooMany}
                     onPress={() => {
-                        setResolving(tickedIds)
+                        const { alerts } = live.store.getState()
+                        setResolving(
+                            tickedIds.flatMap((id) => alerts[id] ?? []),
+                        )
                     }}
                 />
             </View>
             {resolving && (
                 <NotePrompt
+                    draft={noteDraft('resolution', 'several')}
                     title={t('alerts.several.resolveTitle', {
                         count: resolving.length,
                     })}
+                    text={namesOf(
+                        resolving.flatMap(({ patroller }) => patroller ?? []),
+                    )}
                     label={t('alerts.resolving.label')}
                     hint={t('alerts.resolving.hint')}
                     actionLabel={t('alerts.actions.resolve')}
-                    onSave={async (note) => {
+                    onSave={async (written) => {
+                        const ids = resolving.map(({ id }) => id)
                         report(
                             'resolved',
-                            (await desk.resolveSeveral(resolving, note)).alerts,
+                            (await desk.resolveSeveral(ids, written)).alerts,
                         )
                     }}
                     onDismiss={() => {

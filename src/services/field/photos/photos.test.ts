@@ -6,6 +6,7 @@ import { DAY, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { COLLEAGUE, fieldPhone } from '../../../test/field/fieldPhone'
 import { DEPOT, sampleRound } from '../../../test/samples'
 import { TINY_JPEG } from '../../../test/testDevices'
+import { draftKey } from '../../drafts'
 
 test('a photo waits as a file, goes before its record with when and where it was taken, and is then removed', async () => {
     const phone = await fieldPhone({ phone: { point: DEPOT } })
@@ -106,21 +107,26 @@ test('a photo that cannot be read is set aside with its record, and holds nothin
     expect(phone.outbox().items).toEqual([])
 })
 
-test('a photo that never joined a record goes after a day, and one in anyone’s queue stays', async () => {
+test('a photo that never joined a record goes after a day, and one in anyone’s queue or draft stays', async () => {
     const phone = await fieldPhone()
     await phone.set({ airplane: true })
     const queued = await phone.app.photos.keep(TINY_JPEG)
     await phone.say('Look', queued)
+    const drafted = await phone.app.photos.keep(TINY_JPEG)
+    phone.app.drafts.save(draftKey(randomUUID(), 'message.1'), {
+        photoId: drafted,
+    })
     await phone.app.photos.keep(TINY_JPEG)
     await phone.signIn(COLLEAGUE)
     await phone.set({ clockAhead: 2 * DAY })
-    const inDraft = await phone.app.photos.keep(TINY_JPEG)
+    const justTaken = await phone.app.photos.keep(TINY_JPEG)
 
     await phone.restart()
 
     expect(await phone.files()).toEqual([
         `taken-${queued}.jpg`,
-        `taken-${inDraft}.jpg`,
+        `taken-${drafted}.jpg`,
+        `taken-${justTaken}.jpg`,
     ])
 })
 

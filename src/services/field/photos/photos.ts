@@ -9,6 +9,7 @@ import { randomUUID } from 'expo-crypto'
 import { z } from 'zod'
 import type { TrackerStore } from '../../../stores/trackerStore'
 import type { Core } from '../../core'
+import { DRAFT_KEYS } from '../../drafts'
 import { ITEM_KEYS } from '../outbox/shelf'
 import { NotSaved, parseRow, PhotoNotRead, rowsUnder } from '../rows'
 import { referenceFile } from './referencePhotos'
@@ -39,7 +40,7 @@ export interface Photos {
     readonly discard: (photoId: string) => Promise<void>
     /** An address that an `Image` can show: the file where there is one, and otherwise the server's copy. */
     readonly uriOf: (photoId: string, copy: PhotoCopy) => Promise<string>
-    /** Removes photos that were taken over a day ago and never became part of anyone's record. */
+    /** Removes photos that were taken over a day ago and never became part of anyone's record or draft. */
     readonly sweep: () => Promise<void>
 }
 
@@ -152,10 +153,13 @@ export function createPhotos(
         sweep: async () => {
             const names = await photoFiles.names()
             // The raw text of every author's rows, so that even a row which cannot be read keeps its photos.
-            const queued = (await rowsUnder(storage, ITEM_KEYS)).join()
+            const inUse = [
+                ...(await rowsUnder(storage, ITEM_KEYS)),
+                ...(await rowsUnder(storage, DRAFT_KEYS)),
+            ].join()
             for (const name of names) {
                 const photoId = TAKEN_FILE.exec(name)?.[1]
-                if (!photoId || queued.includes(photoId)) continue
+                if (!photoId || inUse.includes(photoId)) continue
                 const takenAt = (await factsOf(photoId))?.at ?? 0
                 if (clock.now() - takenAt > DAY) await discard(photoId)
             }
