@@ -1,6 +1,15 @@
 import { expect } from '@playwright/test'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
-import { banner, openDesk, pressSos, ringing } from './support/desk.ts'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import {
+    banner,
+    openDesk,
+    pressSos,
+    ringing,
+    untilLive,
+} from './support/desk.ts'
+import { button } from './support/patrolling.ts'
+import { heard } from './support/sound.ts'
 import { PHONE, test } from './support/test.ts'
 
 test(
@@ -33,5 +42,32 @@ test(
         )
         await expect(acknowledge('Amara Osei')).toBeVisible()
         expect(ringing(desk)()).toBe(true)
+    },
+)
+
+test(
+    'a desk that goes offline says so in its title at once, and aloud if it stays offline',
+    { tag: '@desk' },
+    async ({ firm, open }) => {
+        const desk = await openDesk(open, firm.operator, {
+            before: (page) => page.clock.install(),
+        })
+        const usualTitle = await desk.title()
+        const sounds = () => heard(desk).chimes
+
+        await desk.context().setOffline(true)
+        await expect(desk).toHaveTitle(/^Offline/)
+        expect(sounds()).toBe(0)
+
+        await desk.clock.fastForward(20 * SECOND)
+        await expect.poll(sounds).toBe(1)
+        await button(desk, 'Silence').click()
+        await desk.clock.fastForward(MINUTE)
+        await expect(button(desk, 'Try now')).toBeVisible()
+        await expect(desk).toHaveTitle(/^Offline/)
+
+        await desk.context().setOffline(false)
+        await untilLive(desk)
+        await expect(desk).toHaveTitle(usualTitle)
     },
 )

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import path from 'node:path'
 import sharp, { type Sharp } from 'sharp'
-import { alarmSound, chimeSound } from './assets/sounds.ts'
+import { alarmSound, chimeSound, warningSound } from './assets/sounds.ts'
 import { REPOSITORY } from './expo.ts'
 
 interface Colours {
@@ -76,7 +76,11 @@ const images = {
     'splash-dark': picture(byNight, { side: 512 }),
     favicon: picture(byDay, { side: 48 }),
 }
-const sounds = { alarm: alarmSound(), chime: chimeSound() }
+const sounds = {
+    alarm: alarmSound(),
+    chime: chimeSound(),
+    warning: warningSound(),
+}
 
 for (const [name, image] of Object.entries(images))
     await image

@@ -35,11 +35,10 @@ function sine(hertz: number, seconds: number): number {
     return Math.sin(2 * Math.PI * hertz * seconds)
 }
 
-/** Four alternating pulses and a rest. The overtones carry it through small speakers. */
-export function alarmSound(): Buffer {
-    const pulse = 0.25
-    return wavOf(5 * pulse, (seconds) => {
-        const pitch = [988, 740, 988, 740][Math.floor(seconds / pulse)]
+/** A pulse at each pitch, and a rest. The overtones carry it through small speakers. */
+function pulses(pitches: readonly number[], pulse: number): Buffer {
+    return wavOf((pitches.length + 1) * pulse, (seconds) => {
+        const pitch = pitches[Math.floor(seconds / pulse)]
         if (pitch === undefined) return 0
         const into = seconds % pulse
         const swell = Math.min(1, into / 0.01, (pulse - into) / 0.03)
@@ -50,6 +49,15 @@ export function alarmSound(): Buffer {
                 0.22 * sine(3 * pitch, into))
         )
     })
+}
+
+export function alarmSound(): Buffer {
+    return pulses([988, 740, 988, 740], 0.25)
+}
+
+/** Slower, lower and falling, so that it is not taken for an emergency. */
+export function warningSound(): Buffer {
+    return pulses([659, 523, 392], 0.35)
 }
 
 /** Two rising bell notes. */

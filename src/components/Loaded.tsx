@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useIsStale } from '../context/live/useIsStale'
 import { ApiFailure } from '../services/apiFailure'
 import { ActionButton } from './ActionButton'
 import { Placard } from './Placard'
@@ -13,18 +14,27 @@ export interface Reading<Data> {
 
 interface LoadedProps<Data> {
     readonly from: Reading<Data>
+    /** Whether the data says that there is nothing. An empty array does so by default. */
+    readonly empty?: boolean
     readonly children: (data: Data) => ReactNode
 }
 
-/** Shows a read's data as soon as there is any, and until then its loading, offline or error state. */
+/**
+ * Shows a read's data as soon as there is any, and until then its loading, offline or error state. Stale data that is
+ * empty counts as none, since "nothing here" may no longer be true.
+ */
 export function Loaded<Data>({
-    from: { data, error, refetch },
+    from,
+    empty = Array.isArray(from.data) && from.data.length === 0,
     children,
 }: LoadedProps<Data>): ReactNode {
     const { t } = useTranslation()
-    if (data !== undefined) return children(data)
-    if (!error) return <Skeleton />
+    const isStale = useIsStale(from)
+    const { data, refetch } = from
+    if (data === undefined && !from.error) return <Skeleton />
+    if (data !== undefined && !(empty && isStale)) return children(data)
 
+    const error = from.error ?? new ApiFailure(null)
     const isOffline = error instanceof ApiFailure && error.status === null
     const look = isOffline
         ? ({

@@ -5,12 +5,18 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 /** While it is `reconnecting`, alerts are polled. It is `offline` once a poll has failed too. */
 export type Link = 'live' | 'reconnecting' | 'offline'
 
+/** A desk's time offline, from the moment that it begins. */
+type Outage = 'brief' | 'sounding' | 'silenced'
+
 export type AlertsById = Readonly<Record<string, Alert>>
 
 export interface LiveState {
     readonly link: Link
     /** When the alerts were last known to be complete. Null until they first are. */
     readonly heardAt: number | null
+    /** Events may have been missed since then: a poll has failed, or none has answered yet after a long silence. */
+    readonly stale: boolean
+    readonly outage: Outage | null
     /** Every unresolved alert, and those lately seen resolved. A patroller has only their own emergencies. */
     readonly alerts: AlertsById
     readonly soundBlocked: boolean
@@ -22,6 +28,8 @@ export function createLiveStore(): LiveStore {
     return createStore<LiveState>(() => ({
         link: 'reconnecting',
         heardAt: null,
+        stale: false,
+        outage: null,
         alerts: {},
         soundBlocked: false,
     }))

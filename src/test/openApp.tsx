@@ -4,6 +4,7 @@ import { jest } from '@jest/globals'
 import { render, userEvent } from '@testing-library/react-native'
 import type { Role } from '@wardline/domain/accounts/schemas'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
+import { alertsApi } from '@wardline/domain/alerts/api'
 import { ExpoRoot } from 'expo-router'
 import {
     createSimulatedPhone,
@@ -43,6 +44,7 @@ export async function openApp(
     jest.useFakeTimers({ now: NIGHT })
     const server = scriptedNetwork()
     if (role) server.on(signInApi.me, sampleAccount(role))
+    server.on(alertsApi.current, { alerts: [] })
     script?.(server)
     const phone = createSimulatedPhone(given.phone)
     const devices = { ...testDevices(server.network, phone), ...given.devices }

@@ -48,6 +48,7 @@ export function testDevices(network: Network, phone: SimulatedPhone): Devices {
             ring: jest.fn(),
             silence: jest.fn(),
             chime: jest.fn(),
+            warn: jest.fn(),
             proclaim: jest.fn(),
             unblock: done(),
             watchBlocked: (onChange) => {

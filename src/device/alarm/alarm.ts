@@ -1,6 +1,8 @@
 export interface Headline {
     readonly title: string
     readonly body: string
+    /** The system is not notified. */
+    readonly titleOnly?: boolean
 }
 
 /** How a desk calls its operator. */
@@ -9,6 +11,8 @@ export interface Alarm {
     readonly ring: () => void
     readonly silence: () => void
     readonly chime: () => void
+    /** Falling notes and a buzz, once: something is wrong with the desk itself. */
+    readonly warn: () => void
     /** Tells whether sound is blocked, as in a browser before the first press: now, and at each change. */
     readonly watchBlocked: (onChange: (blocked: boolean) => void) => () => void
     /** Must be called from a press. It also asks to show system notifications. */

@@ -2,6 +2,7 @@ import { Asset } from 'expo-asset'
 import { createStore } from 'zustand/vanilla'
 import alarmSound from '../../../assets/sounds/alarm.wav'
 import chimeSound from '../../../assets/sounds/chime.wav'
+import warningSound from '../../../assets/sounds/warning.wav'
 import { vibrateBrowser } from '../handset/vibrateBrowser'
 import { type Alarm, BUZZ } from './alarm'
 import { askToNotify, browserHeadline } from './browserHeadline'
@@ -14,6 +15,8 @@ function buzz(): void {
 export function browserAlarm(): Alarm {
     const siren = new Audio(Asset.fromModule(alarmSound).uri)
     const bell = new Audio(Asset.fromModule(chimeSound).uri)
+    // Fetched now, because it plays when the server is out of reach.
+    const warning = new Audio(Asset.fromModule(warningSound).uri)
     const blocked = createStore(() => false)
     let buzzing: ReturnType<typeof setInterval> | null = null
     siren.loop = true
@@ -28,9 +31,11 @@ export function browserAlarm(): Alarm {
 
     /** Starting and stopping in one step makes no sound. Safari lifts its block for each element apart. */
     function tryOut(): void {
-        for (const sound of [bell, siren].filter(({ paused }) => paused)) {
+        for (const sound of [bell, warning, siren].filter(
+            ({ paused }) => paused,
+        )) {
             play(sound)
-            if (sound === bell || !buzzing) sound.pause()
+            if (sound !== siren || !buzzing) sound.pause()
         }
     }
 
@@ -66,6 +71,10 @@ export function browserAlarm(): Alarm {
         },
         chime: () => {
             play(bell)
+        },
+        warn: () => {
+            play(warning)
+            buzz()
         },
         watchBlocked: (onChange) => {
             onChange(blocked.getState())

@@ -31,7 +31,10 @@ export function browserHeadline(): (headline: Headline | null) => void {
 
     function tellSystem(): void {
         notification?.close()
-        notification = current && document.hidden ? notify(current) : null
+        notification =
+            current && !current.titleOnly && document.hidden
+                ? notify(current)
+                : null
     }
 
     document.addEventListener('visibilitychange', tellSystem)
@@ -39,7 +42,8 @@ export function browserHeadline(): (headline: Headline | null) => void {
     return (headline) => {
         if (
             headline?.title === current?.title &&
-            headline?.body === current?.body
+            headline?.body === current?.body &&
+            headline?.titleOnly === current?.titleOnly
         )
             return
         if (!current) usualTitle = document.title

@@ -9,6 +9,7 @@ jest.mock('expo-audio', () => ({
 }))
 jest.mock('../../../assets/sounds/alarm.wav', () => 'alarm')
 jest.mock('../../../assets/sounds/chime.wav', () => 'chime')
+jest.mock('../../../assets/sounds/warning.wav', () => 'warning')
 
 let heard: string[] = []
 
@@ -84,4 +85,16 @@ test('each chime is rewound, because a finished player stays at its end', () => 
     alarm.chime()
     expect(heard.slice(2)).toEqual(['seek chime to 0', 'play chime'])
     expect(Vibration.vibrate).not.toHaveBeenCalled()
+})
+
+test("a warning sounds and buzzes once, and leaves a siren's vibration alone", () => {
+    const alarm = phoneAlarm()
+    alarm.warn()
+    alarm.ring()
+    alarm.warn()
+    expect(heard.filter((sound) => sound === 'play warning')).toHaveLength(2)
+    expect(jest.mocked(Vibration.vibrate).mock.calls).toEqual([
+        [600],
+        [expect.any(Array), true],
+    ])
 })

@@ -6,6 +6,7 @@ import {
 import { Platform, Vibration } from 'react-native'
 import alarmSound from '../../../assets/sounds/alarm.wav'
 import chimeSound from '../../../assets/sounds/chime.wav'
+import warningSound from '../../../assets/sounds/warning.wav'
 import { type Alarm, BUZZ } from './alarm'
 
 // iOS buzzes for a fixed time, and reads a pattern as the gaps alone.
@@ -27,9 +28,15 @@ function insist(siren: AudioPlayer): void {
     if (!siren.playing) siren.play()
 }
 
+function playFromStart(player: AudioPlayer): void {
+    void player.seekTo(0)
+    player.play()
+}
+
 export function phoneAlarm(): Alarm {
     let siren: AudioPlayer | null = null
     let bell: AudioPlayer | null = null
+    let warning: AudioPlayer | null = null
     let ticker: ReturnType<typeof setInterval> | undefined
 
     return {
@@ -52,8 +59,13 @@ export function phoneAlarm(): Alarm {
         },
         chime: () => {
             bell ??= playerOf(chimeSound)
-            void bell.seekTo(0)
-            bell.play()
+            playFromStart(bell)
+        },
+        warn: () => {
+            warning ??= playerOf(warningSound)
+            playFromStart(warning)
+            // A single buzz would replace the siren's pattern.
+            if (!siren) Vibration.vibrate(BUZZ.on)
         },
         watchBlocked: (onChange) => {
             onChange(false)

@@ -7,6 +7,7 @@ import { Loaded } from '../../components/Loaded'
 import { Placard } from '../../components/Placard'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { useMessagesWithOutbox } from '../../context/field/useMessagesWithOutbox'
+import { useIsStale } from '../../context/live/useIsStale'
 import { ApiFailure } from '../../services/apiFailure'
 import { MessageList } from './MessageList'
 import { MessagePrompt } from './MessagePrompt'
@@ -43,14 +44,13 @@ export function Conversation({
     const messages = useMessagesWithOutbox(threadId, pages.data?.messages ?? [])
     const thread = pages.data?.thread
     const isLocked = useLock(pages, round)
+    const isStale = useIsStale()
     const [newest] = messages
 
     if (!newest) {
         const writesOffline =
             side === 'patroller' &&
-            !thread &&
-            pages.error instanceof ApiFailure &&
-            pages.error.passing
+            (pages.error instanceof ApiFailure ? pages.error.passing : isStale)
         return (
             <PageScroll>
                 {writesOffline ? (
@@ -61,7 +61,7 @@ export function Conversation({
                         hint={t('messages.notLoadedHint')}
                     />
                 ) : (
-                    <Loaded from={pages}>
+                    <Loaded empty from={pages}>
                         {() => (
                             <Placard
                                 icon="message-text-outline"

@@ -11,6 +11,7 @@ import { Placard } from '../../components/Placard'
 import { SectionTitle } from '../../components/SectionTitle'
 import { Page } from '../../components/shell/Page'
 import { useMyRounds } from '../../context/field/useMyRounds'
+import { useIsStale } from '../../context/live/useIsStale'
 import { useMembership } from '../../context/useMembership'
 import { useNow } from '../../context/useNow'
 import { addresses } from './addresses'
@@ -31,6 +32,7 @@ export function RoundsToDoScreen(): ReactNode {
     const { t } = useTranslation()
     const { user } = useMembership()
     const reading = useMyRounds()
+    const isStale = useIsStale(reading)
     const rounds = reading.data ?? []
     const agenda = agendaOf(rounds, user.id, useNow(5 * SECOND))
     const [first] = SECTIONS.flatMap((section) => agenda[section])
@@ -50,7 +52,8 @@ export function RoundsToDoScreen(): ReactNode {
             }
             onRefresh={reading.refetch}
         >
-            <Loaded from={reading}>
+            {/* The offline notice gives this list's age, so it is shown even when it is empty. */}
+            <Loaded from={reading} empty={false}>
                 {() =>
                     first ? (
                         <>
@@ -95,9 +98,13 @@ export function RoundsToDoScreen(): ReactNode {
                         </>
                     ) : (
                         <Placard
-                            icon="routes"
+                            icon={isStale ? 'cloud-off-outline' : 'routes'}
                             title={t('patrol.list.empty')}
-                            hint={t('patrol.list.emptyHint')}
+                            hint={t(
+                                isStale
+                                    ? 'patrol.list.staleHint'
+                                    : 'patrol.list.emptyHint',
+                            )}
                         />
                     )
                 }

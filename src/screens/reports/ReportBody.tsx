@@ -15,8 +15,8 @@ import { Placard } from '../../components/Placard'
 import { SectionTitle } from '../../components/SectionTitle'
 import {
     figuresOf,
+    isEmptyReport,
     type ReportFigure,
-    rowCounts,
     type RowsWanted,
 } from '../../services/reports/figures'
 import { useWide } from '../../theme/useWide'
@@ -52,7 +52,7 @@ export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
     )
     const column = isWide ? 'flex-1 gap-3' : 'gap-3'
 
-    if (totalOf(rowCounts(summary)) === 0) {
+    if (isEmptyReport(summary)) {
         return (
             <>
                 {card(results)}

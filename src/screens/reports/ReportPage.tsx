@@ -20,6 +20,7 @@ import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
 import { useRead } from '../../context/useRead'
 import { exportReport, exportTable } from '../../services/reports/exporting'
+import { isEmptyReport } from '../../services/reports/figures'
 import { useWide } from '../../theme/useWide'
 import { CsvPrompt } from './CsvPrompt'
 import { DateBar } from './DateBar'
@@ -123,7 +124,10 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
                     />
                 </View>
             </View>
-            <Loaded from={summary}>
+            <Loaded
+                from={summary}
+                empty={summary.data && isEmptyReport(summary.data)}
+            >
                 {(figures) => <ReportBody summary={figures} filter={filter} />}
             </Loaded>
             {isChoosingTable && summary.data && (

@@ -8,6 +8,7 @@ import { createFocus, type Focus } from './focus'
 import { keepReadsFresh } from './freshReads'
 import { createLiveFeed, type LiveFeed } from './liveFeed'
 import { checkForNewBuilds } from './newBuildCheck'
+import { createOutageAlarm, type OutageAlarm } from './outageAlarm'
 import { createRinger, type Ringer } from './ringer'
 import { type ConfirmShown, createShownReceipts } from './shownReceipts'
 
@@ -18,7 +19,8 @@ export interface LiveServices {
     readonly board: Board
     readonly focus: Focus
     readonly desk: AlertActions &
-        Ringer & { readonly confirmShown: ConfirmShown }
+        Ringer &
+        OutageAlarm & { readonly confirmShown: ConfirmShown }
 }
 
 export function createLiveServices(core: Core): LiveServices {
@@ -50,6 +52,7 @@ export function createLiveServices(core: Core): LiveServices {
         desk: {
             ...createAlertActions(core, feed),
             ...ringer,
+            ...createOutageAlarm(core, store),
             confirmShown: createShownReceipts(core),
         },
     }

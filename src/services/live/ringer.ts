@@ -7,7 +7,11 @@ import {
 } from '../../i18n/alertSentence'
 import { formatsIn } from '../../i18n/formats'
 import { translator } from '../../i18n/translator'
-import { emergenciesIn, type LiveStore } from '../../stores/liveStore'
+import {
+    emergenciesIn,
+    type LiveState,
+    type LiveStore,
+} from '../../stores/liveStore'
 import type { Core } from '../core'
 import { isOnDuty, worksTheDesk } from './duty'
 
@@ -58,6 +62,24 @@ function callAbout(
     }
 }
 
+function withOutage(
+    headline: Headline | null,
+    { outage }: LiveState,
+): Headline | null {
+    const { t } = translator
+    if (!outage) return headline
+    if (headline)
+        return {
+            ...headline,
+            title: `${t('desk.link.offline')} · ${headline.title}`,
+        }
+    return {
+        title: t('desk.link.notices.offline'),
+        body: t('desk.link.offlineHint'),
+        titleOnly: outage !== 'sounding',
+    }
+}
+
 /** Calls the operator, whatever screen is showing and whatever they chose for routine notifications. */
 export function createRinger(
     { devices: { alarm, handset }, session }: Core,
@@ -93,14 +115,18 @@ export function createRinger(
         )
     }
 
+    function proclaim(): void {
+        alarm.proclaim(withOutage(current.headline, store.getState()))
+    }
+
     function update(): void {
         const call = dueCall()
         if (call.occasion === current.occasion) return
         if (call.sound === 'ring') alarm.ring()
         else if (current.sound === 'ring') alarm.silence()
         if (call.sound === 'chime') alarm.chime()
-        alarm.proclaim(call.headline)
         current = call
+        proclaim()
     }
 
     function takeUpDuty(): (() => void)[] {
@@ -112,8 +138,9 @@ export function createRinger(
         ]
     }
 
-    store.subscribe(({ alerts }, before) => {
+    store.subscribe(({ alerts, outage }, before) => {
         if (alerts !== before.alerts) update()
+        if (outage !== before.outage) proclaim()
     })
     session.store.subscribe((now, before) => {
         if (isOnDuty(now) !== isOnDuty(before)) {

@@ -167,3 +167,21 @@ test('signing out closes the socket, and a reply that was still on its way shows
     expect(server.sockets.size).toBe(0)
     expect(alarm.ring).not.toHaveBeenCalled()
 })
+
+test('what a desk holds is stale after a silence until a poll answers, but not after a socket that merely closed', async () => {
+    const { server, live, snapshot, closeSocket } = await startLive('operator')
+    const slow = Promise.withResolvers()
+    snapshot()
+    closeSocket(1012)
+    expect(live.store.getState().stale).toBe(false)
+    await pass(SECOND)
+    snapshot()
+
+    server.on(alertsApi.current, () => slow.promise)
+    await pass(SILENCE_LIMIT)
+    expect(live.store.getState().stale).toBe(true)
+
+    slow.resolve({ alerts: [] })
+    await pass(0)
+    expect(live.store.getState().stale).toBe(false)
+})

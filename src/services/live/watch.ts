@@ -2,8 +2,8 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import {
     type ClientFrame,
+    HEARTBEAT_EVERY,
     type ServerFrame,
-    SILENCE_LIMIT,
 } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
 import {
@@ -51,6 +51,11 @@ export function beginWatch(
 
     const isLive = (): boolean => store.getState().link === 'live'
 
+    function missedHeartbeat(): boolean {
+        const { heardAt } = store.getState()
+        return heardAt !== null && clock.now() - heardAt > 2 * HEARTBEAT_EVERY
+    }
+
     function publish(changes?: Partial<LiveState>): void {
         if (!hasEnded) store.setState({ alerts: ledger.alerts(), ...changes })
     }
@@ -77,8 +82,8 @@ export function beginWatch(
         pollLater()
         publish(
             reply
-                ? { link: 'reconnecting', heardAt: clock.now() }
-                : { link: 'offline' },
+                ? { link: 'reconnecting', heardAt: clock.now(), stale: false }
+                : { link: 'offline', stale: true },
         )
         if (reply) events.onPolled()
     }
@@ -95,7 +100,7 @@ export function beginWatch(
             clock.learn(frame.now)
             ledger.takeSnapshot(frame.alerts, connected)
             wasCutShort = isFull(frame.alerts)
-            publish({ link: 'live', heardAt: frame.now })
+            publish({ link: 'live', heardAt: frame.now, stale: false })
         } else if (frame.type === 'heartbeat' && isLive()) {
             clock.learn(frame.now)
             publish({ heardAt: frame.now })
@@ -110,6 +115,7 @@ export function beginWatch(
 
     function fallBackOnPolling(): void {
         if (isLive()) publish({ link: 'reconnecting' })
+        if (missedHeartbeat()) publish({ stale: true })
         void poll()
     }
 
@@ -143,8 +149,7 @@ export function beginWatch(
         }),
         devices.handset.onForeground(() => {
             // The watchdog does not run while the app is suspended.
-            const quietFor = clock.now() - (store.getState().heardAt ?? 0)
-            if (!isLive() || quietFor > SILENCE_LIMIT) startOver()
+            if (!isLive() || missedHeartbeat()) startOver()
         }),
     ]
     socket.dial()
@@ -166,7 +171,12 @@ export function beginWatch(
             clearTimeout(nextPoll)
             socket.hangUp()
             for (const stop of stops) stop()
-            store.setState({ link: 'reconnecting', heardAt: null, alerts: {} })
+            store.setState({
+                link: 'reconnecting',
+                heardAt: null,
+                stale: false,
+                alerts: {},
+            })
         },
     }
 }

@@ -182,3 +182,7 @@ export function chartOf(
         tallest: Math.max(1, ...bars.map(({ rounds }) => totalOf(rounds))),
     }
 }
+
+export function isEmptyReport(summary: ReportSummary): boolean {
+    return totalOf(rowCounts(summary)) === 0
+}

@@ -26,6 +26,8 @@ export const desk = {
         },
         updated: 'Last updated {{ago}}',
         reconnect: 'Try now',
+        silence: 'Silence',
+        offlineHint: 'Check the connection, or open a desk on another network.',
     },
     sound: {
         on: 'Sound on',

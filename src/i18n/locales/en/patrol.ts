@@ -8,6 +8,7 @@ export const patrol = {
         done: 'Done',
         empty: 'No rounds scheduled',
         emptyHint: 'Rounds appear here as soon as they are assigned to you.',
+        staleHint: 'This list may be out of date. Connect to see new rounds.',
     },
     history: {
         empty: 'No past rounds yet',

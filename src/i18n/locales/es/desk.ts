@@ -31,6 +31,8 @@ export const desk: Translated<typeof english> = {
         },
         updated: 'Actualizado {{ago}}',
         reconnect: 'Reintentar',
+        silence: 'Silenciar',
+        offlineHint: 'Revisa la conexión o abre un puesto en otra red.',
     },
     sound: {
         on: 'Con sonido',

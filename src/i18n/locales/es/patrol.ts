@@ -11,6 +11,8 @@ export const patrol: Translated<typeof english> = {
         done: 'Hechas',
         empty: 'No hay rondas programadas',
         emptyHint: 'Las rondas aparecen aquí en cuanto te las asignan.',
+        staleHint:
+            'Puede que esta lista no esté al día. Conéctate para ver las rondas nuevas.',
     },
     history: {
         empty: 'Aún no hay rondas pasadas',

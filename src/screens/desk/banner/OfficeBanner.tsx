@@ -5,25 +5,14 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { useServices } from '../../../context/ServicesContext'
-import { useNow } from '../../../context/useNow'
-import { useFormats } from '../../../i18n/formats'
 import { emergenciesIn } from '../../../stores/liveStore'
 import { hasUpdateNotice } from '../../../stores/updateStore'
 import { usePalette } from '../../../theme/paperThemes'
-import { LINK_EMBLEMS, useLinkStanding } from '../linkStanding'
+import { useLinkStanding } from '../linkStanding'
 import { EmergencyStack } from './EmergencyStack'
+import { LinkStrip } from './LinkStrip'
 import { UpdateStrip } from './UpdateStrip'
 import { WarningStrip } from './WarningStrip'
-
-function DataAge(): ReactNode {
-    const { t } = useTranslation()
-    const { ago } = useFormats()
-    const heardAt = useStore(useServices().live.store, (live) => live.heardAt)
-    const now = useNow()
-    return heardAt === null
-        ? null
-        : t('desk.link.updated', { ago: ago(now - heardAt) })
-}
 
 /** Lies across every operator and admin screen: the emergencies, then whatever would keep the next from being heard. */
 export function OfficeBanner(): ReactNode {
@@ -55,15 +44,7 @@ export function OfficeBanner(): ReactNode {
                 {emergencies.length > 0 && (
                     <EmergencyStack emergencies={emergencies} />
                 )}
-                {isCutOff && (
-                    <WarningStrip
-                        {...LINK_EMBLEMS[link]}
-                        text={t(`desk.link.notices.${link}`)}
-                        aside={<DataAge />}
-                        remedy={t('desk.link.reconnect')}
-                        onRemedy={live.reconnect}
-                    />
-                )}
+                {isCutOff && <LinkStrip link={link} />}
                 {soundBlocked && (
                     <WarningStrip
                         icon="volume-off"

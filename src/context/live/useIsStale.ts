@@ -1,0 +1,10 @@
+import { useStore } from 'zustand'
+import { useServices } from '../ServicesContext'
+
+/** Whether what was read may have changed unseen: its latest read failed, or the server's events are not arriving. */
+export function useIsStale(reading?: {
+    readonly error: Error | null
+}): boolean {
+    const isCutOff = useStore(useServices().live.store, ({ stale }) => stale)
+    return isCutOff || Boolean(reading?.error)
+}

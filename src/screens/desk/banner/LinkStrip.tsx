@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { useServices } from '../../../context/ServicesContext'
+import { useNow } from '../../../context/useNow'
+import { useFormats } from '../../../i18n/formats'
+import { LINK_EMBLEMS } from '../linkStanding'
+import { WarningStrip } from './WarningStrip'
+
+function DataAge(): ReactNode {
+    const { t } = useTranslation()
+    const { ago } = useFormats()
+    const heardAt = useStore(useServices().live.store, (live) => live.heardAt)
+    const now = useNow()
+    return heardAt === null
+        ? null
+        : t('desk.link.updated', { ago: ago(now - heardAt) })
+}
+
+interface LinkStripProps {
+    readonly link: 'reconnecting' | 'offline'
+}
+
+export function LinkStrip({ link }: LinkStripProps): ReactNode {
+    const { t } = useTranslation()
+    const { live, desk } = useServices()
+    const isSounding = useStore(
+        live.store,
+        ({ outage }) => outage === 'sounding',
+    )
+    return (
+        <WarningStrip
+            {...LINK_EMBLEMS[link]}
+            text={t(`desk.link.notices.${link}`)}
+            aside={<DataAge />}
+            remedy={t(isSounding ? 'desk.link.silence' : 'desk.link.reconnect')}
+            onRemedy={isSounding ? desk.silenceOutage : live.reconnect}
+        />
+    )
+}
