@@ -10,21 +10,20 @@ create table message_readers (
 
 -- Nothing recorded who was on a round when, so each patroller keeps what they could read until now.
 insert into message_readers
-select messages.id, users.id, received_at, case when from_desk then read_at else received_at end
+select messages.id, reader.id, received_at, case when from_desk then read_at else received_at end
 from messages
-join users on users.org_id = messages.org_id and users.id = any(array(
+left join rounds on rounds.id = thread_id and rounds.org_id = messages.org_id
+join threads on threads.id = thread_id
+cross join lateral (
     select sender_id where not from_desk
-    union all
-    select unnest(assignee_ids || patroller_id) from rounds where id = thread_id
-    intersect
-    select unnest(joined_ids || case when patroller_id is null then assignee_ids else array[patroller_id] end)
-    from threads join rounds using (id) where id = thread_id
-    union all
-    select patroller_id from alerts where id = thread_id and not exists (select from rounds where id = thread_id and org_id = alerts.org_id)
-    union all
-    select patroller_id from alerts
-    where from_desk and round_id = thread_id and type = 'emergency'
-        and messages.received_at between alerts.received_at and coalesce(resolved_at, 'infinity')));
+    union select rounds.patroller_id
+    union select assignee from unnest(assignee_ids) assignee where rounds.patroller_id is null or assignee = any(joined_ids)
+    union select patroller_id from alerts where alerts.id = thread_id and rounds.id is null
+    union select patroller_id from alerts
+    where from_desk and alerts.round_id = rounds.id and type = 'emergency'
+        and messages.received_at between alerts.received_at and coalesce(resolved_at, 'infinity')
+) reader (id)
+where reader.id is not null;
 create index on message_readers (user_id, received_at);
 create index message_readers_unread on message_readers (user_id) where read_at is null;
 
