@@ -1,7 +1,7 @@
 import { FIXES_LOOKED_BACK } from '@wardline/domain/geo/believedPosition'
 import type { Fix, Position } from '@wardline/domain/geo/position'
-import { type RawBuilder, sql } from 'kysely'
-import type { Database } from '../platform/database.ts'
+import { sql } from 'kysely'
+import type { Database, Db } from '../platform/database.ts'
 import { instantOf, reachedBy } from '../rounds/fragments.ts'
 
 export interface Batch {
@@ -36,25 +36,12 @@ function arrayOf(values: readonly (number | boolean | null)[]): string {
     return `{${JSON.stringify(values).slice(1, -1)}}`
 }
 
-async function runPrepared<Row extends object>(
-    { db, pool }: Database,
-    name: string,
-    statement: RawBuilder<Row>,
-): Promise<Row[]> {
-    const { sql: text, parameters } = statement.compile(db)
-    const { rows } = await pool.query<Row>({
-        name,
-        text,
-        values: [...parameters],
-    })
-    return rows
-}
-
-export function selectMarkers(
-    database: Database,
+/** Not prepared: a plan that was made while there were few points would go on reading them all. */
+export async function selectMarkers(
+    db: Db,
     roundIds: readonly string[],
 ): Promise<Marker[]> {
-    const statement = sql<Marker>`
+    const { rows } = await sql<Marker>`
         select round_id as "roundId", position, array(
             select json_build_object('lat', lat, 'lng', lng, 'accuracyM', accuracy_m, 'at', ${instantOf('at')})
             from track_points
@@ -63,8 +50,8 @@ export function selectMarkers(
             order by at desc limit ${sql.lit(FIXES_LOOKED_BACK)}
         ) as "passedOver"
         from live_positions live where round_id = any(${roundIds}::uuid[])
-    `
-    return runPrepared(database, 'track-markers', statement)
+    `.execute(db)
+    return rows
 }
 
 /**
@@ -72,8 +59,8 @@ export function selectMarkers(
  * in one commit. A batch for a round that its sender cannot reach gets no receipt. Points from after the sender's
  * round ended are not kept. A marker moves only for a new batch, and never to an older position.
  */
-export function insertBatches(
-    database: Database,
+export async function insertBatches(
+    { db, pool }: Database,
     batches: readonly (Batch & { readonly believed: Position | null })[],
     now: Date,
 ): Promise<Receipt[]> {
@@ -86,7 +73,7 @@ export function insertBatches(
     const ofPoints = (field: keyof Fix): string =>
         arrayOf(points.map((point) => point[field]))
 
-    const statement = sql<Receipt>`
+    const statement = sql`
         with allowed as (
             select sent.*, round.*
             from unnest(${ofBatches('clientId')}::uuid[], ${ofBatches('roundId')}::uuid[], ${ofBatches('userId')}::uuid[],
@@ -135,6 +122,12 @@ export function insertBatches(
         select place - 1 as index, org_id as "orgId", round_id as "roundId", user_id as "userId",
             moved_to as "movedTo", coalesce(lost, late) as "wasSilent"
         from allowed left join heard using (round_id, user_id)
-    `
-    return runPrepared(database, 'track-batches', statement)
+    `.compile(db)
+
+    const { rows } = await pool.query<Receipt>({
+        name: 'track-batches',
+        text: statement.sql,
+        values: [...statement.parameters],
+    })
+    return rows
 }

@@ -37,7 +37,7 @@ export function openRecorder(context: Context): Recorder {
         // Read without a lock. Where two processes move one marker the newer position stays, and a point that
         // either of them missed is weighed with the next batch.
         const read = await selectMarkers(
-            context.database,
+            context.db,
             batches.map(({ roundId }) => roundId),
         )
         const markers = new Map(read.map((marker) => [marker.roundId, marker]))
