@@ -56,15 +56,15 @@ test('each desk counts once, and only for the latest press', async ({
 }) => {
     const { id, noDesk } = await press(firm.guard)
     const [left, right] = [randomUUID(), randomUUID()]
-    const show = (deskId: string, presses: number) =>
-        firm.operator.call(alertsApi.shown, {
+    const show = (deskId: string, presses: number, desk = firm.operator) =>
+        desk.call(alertsApi.shown, {
             params: { alertId: id },
             body: { deskId, presses },
         })
 
     expect(noDesk).toBe(true)
     await Promise.all([show(left, 1), show(left, 1)])
-    expect(await show(right, 1)).toMatchObject({
+    expect(await show(right, 1, firm.admin)).toMatchObject({
         shownOnDesks: 2,
         noDesk: false,
     })

@@ -12,7 +12,7 @@ interface Asker {
     readonly now: Date
 }
 
-/** One row for the current row of `alerts`. A sign-in accounts for no more desks than it has sockets. */
+/** One row for the current row of `alerts`. A sign-in accounts for a desk on each socket, or for one where it polls. */
 function desksNow(asker: Asker): RawBuilder<DesksNow> {
     const orgId = sql.ref('alerts.org_id')
     return sql`(
@@ -22,7 +22,7 @@ function desksNow(asker: Asker): RawBuilder<DesksNow> {
             select desk_id, token_hash, row_number() over (partition by token_hash order by desk_id) as nth
             from sos_showings where alert_id = alerts.id and press_number = alerts.presses
         ) showings using (token_hash)
-        where polling or nth <= sockets
+        where nth <= greatest(sockets, 1)
     )`
 }
 

@@ -69,15 +69,13 @@ export function presentSignIns(question: PresenceQuestion): RawBuilder<{
     user_id: string
     token_hash: Buffer
     sockets: number
-    polling: boolean
 }> {
     const [connected, polling] = [
         hasSocket(question),
         isRecent('polled_at', question),
     ]
     return sql`(
-        select user_id, token_hash, coalesce(sum(sockets) filter (where ${connected}), 0) as sockets,
-            bool_or(${polling}) as polling
+        select user_id, token_hash, coalesce(sum(sockets) filter (where ${connected}), 0) as sockets
         from desk_presence where desk_presence.org_id = ${question.orgId} and (${connected} or ${polling})
         group by user_id, token_hash
     )`
