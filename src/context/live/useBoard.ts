@@ -64,5 +64,6 @@ export function useRoundIfAny(roundId = ''): Round | undefined {
 /** An SOS that came with no position is placed by its round's last track point, until it has one. */
 export function useAlertPosition(alert: Alert): Position | undefined {
     const tracked = usePosition(alert.round?.id ?? '')
-    return alert.position ?? (needsHelp(alert) ? tracked : undefined)
+    const isTheirs = needsHelp(alert) && tracked?.userId === alert.patroller?.id
+    return alert.position ?? (isTheirs ? tracked : undefined)
 }

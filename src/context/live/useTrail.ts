@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query'
 import { alertsApi } from '@wardline/domain/alerts/api'
+import { trailTo } from '@wardline/domain/geo/believedPosition'
 import type { Position } from '@wardline/domain/geo/position'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import { useState } from 'react'
+import { needsHelp } from '../../stores/liveStore'
 import { useServices } from '../ServicesContext'
 
 const LONGEST_TAIL = 500
@@ -32,9 +34,13 @@ export function useTrail(
 
     const path = track.data?.path ?? []
     const trackedUntil = path.at(-1)?.at ?? 0
-    return [
+    const positions = [
         ...path,
         ...tail.filter(({ at }) => at > trackedUntil),
         ...(file.data?.trail ?? []),
     ].sort((one, other) => one.at - other.at)
+    const alert = file.data?.alert
+    const end = (alert && needsHelp(alert) ? alert.position : null) ?? latest
+    // Joined, they may still hold a position that has since been corrected.
+    return end ? trailTo(end, positions) : positions
 }

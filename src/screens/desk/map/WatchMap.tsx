@@ -56,10 +56,16 @@ export function WatchMap({
     const board = useBoard().data
     const positions = usePositions()
     const unresolved = useUnresolved()
+    const emergency = alert?.facts.type === 'emergency' ? alert : undefined
+    // A round that a colleague is walking says nothing about where the caller has been.
+    const trackedId =
+        !emergency || emergency.patroller?.id === round?.patroller?.id
+            ? roundId
+            : ''
     const trail = useTrail(
-        roundId,
-        alert?.facts.type === 'emergency' ? alert.id : '',
-        positions.get(roundId),
+        trackedId,
+        emergency?.id ?? '',
+        positions.get(trackedId),
     )
 
     // Nothing is built above the last hook: the compiler could not keep it, and the map would be redrawn with the banner.

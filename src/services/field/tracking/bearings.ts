@@ -1,4 +1,4 @@
-import type { Fix } from '@wardline/domain/geo/position'
+import { type Fix, isZeroZero } from '@wardline/domain/geo/position'
 import type { Devices } from '../../../device/devices'
 import { translator } from '../../../i18n/translator'
 import {
@@ -33,9 +33,10 @@ export function createBearings({ locator, clock }: Devices): Bearings {
     let stopWatching: (() => void) | null = null
 
     function remember(fix: Fix | null): void {
+        if (!fix || isZeroZero(fix)) return
         const held = store.getState().fix
         // A held fix from the future was timed before the clock was set back.
-        if (fix && (!held || fix.at >= held.at || held.at > clock.now()))
+        if (!held || fix.at >= held.at || held.at > clock.now())
             store.setState({ fix })
     }
 
