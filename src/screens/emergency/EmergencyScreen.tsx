@@ -1,33 +1,38 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
+import { Notice } from '../../components/Notice'
 import { Placard } from '../../components/Placard'
 import { ChromeContext } from '../../components/shell/chrome'
 import { Page } from '../../components/shell/Page'
+import { PageScroll } from '../../components/shell/PageScroll'
 import { useServices } from '../../context/ServicesContext'
-import { useNow } from '../../context/useNow'
-import { reasonToDial, stageOf } from '../../services/field/sos/sosProgress'
+import {
+    mistakeOf,
+    reasonToDial,
+    stageOf,
+    warningsOf,
+} from '../../services/field/sos/sosProgress'
 import { isLive } from '../../services/field/sos/sosRecord'
-import { isOnline } from '../../stores/reachStore'
 import { EmergencyActions } from './EmergencyActions'
-import { EmergencyNotices } from './EmergencyNotices'
+import { EmergencyWarning } from './EmergencyWarning'
 import { RedButton } from './RedButton'
 import { SosButton } from './SosButton'
 import { SosProgress } from './SosProgress'
+import { usePhoneConditions } from './usePhoneConditions'
 
 export function EmergencyScreen(): ReactNode {
     const { t } = useTranslation()
-    const { sos, reach, session, tracker, devices } = useServices()
+    const { sos, devices } = useServices()
     const state = useStore(sos.store)
-    const online = useStore(reach, isOnline)
-    const lapsed = useStore(session.store, (signIn) => signIn.lapsed)
-    const hasFix = useStore(tracker.store, ({ fix }) => fix !== null)
-    const now = useNow()
+    const phone = usePhoneConditions()
     const stage = stageOf(state)
     const isOn = isLive(state)
-    const dialReason = reasonToDial(state, { online, lapsed, now })
+    const warnings = warningsOf(state, phone)
+    const mistake = isOn && mistakeOf(state)
 
     const headerEnd = isOn ? (
         <RedButton
@@ -41,7 +46,10 @@ export function EmergencyScreen(): ReactNode {
         <SosButton />
     )
     const footer = isOn ? (
-        <EmergencyActions state={state} dialFirst={dialReason !== null} />
+        <EmergencyActions
+            state={state}
+            dialFirst={reasonToDial(state, phone) !== null}
+        />
     ) : (
         <ActionButton
             label={t('emergency.done')}
@@ -54,26 +62,46 @@ export function EmergencyScreen(): ReactNode {
 
     return (
         <ChromeContext value={{ headerEnd }}>
-            <Page title={t('emergency.title')} footer={footer}>
-                {stage ? (
-                    <SosProgress
-                        state={state}
-                        stage={stage}
-                        inTouch={online && !lapsed}
-                        hasFix={hasFix}
-                        now={now}
-                    />
-                ) : (
-                    <Placard
-                        icon="shield-check-outline"
-                        tone="good"
-                        title={t('emergency.noneTitle')}
-                        hint={t('emergency.noneHint')}
-                    />
-                )}
-                {isOn && (
-                    <EmergencyNotices state={state} dialReason={dialReason} />
-                )}
+            <Page bare title={t('emergency.title')} footer={footer}>
+                {/* The key takes a page that was scrolled back to its top, where a new warning is. */}
+                <PageScroll key={warnings.join()}>
+                    {warnings.length > 0 && (
+                        <View className="gap-2">
+                            {warnings.map((warning) => (
+                                <EmergencyWarning
+                                    key={warning}
+                                    warning={warning}
+                                />
+                            ))}
+                        </View>
+                    )}
+                    {stage ? (
+                        <SosProgress
+                            state={state}
+                            stage={stage}
+                            phone={phone}
+                            warnings={warnings.length}
+                        />
+                    ) : (
+                        <Placard
+                            icon="shield-check-outline"
+                            tone="good"
+                            title={t('emergency.noneTitle')}
+                            hint={t('emergency.noneHint')}
+                        />
+                    )}
+                    {mistake && (
+                        <Notice
+                            icon="information-outline"
+                            tone="primary"
+                            text={t(
+                                mistake === 'told'
+                                    ? 'emergency.mistakeTold'
+                                    : 'emergency.mistakeWaiting',
+                            )}
+                        />
+                    )}
+                </PageScroll>
             </Page>
         </ChromeContext>
     )

@@ -86,7 +86,7 @@ export function SosConfirmScreen(): ReactNode {
                         tone="warn"
                         text={t(
                             lapsed
-                                ? 'emergency.dialBecause.lapsed'
+                                ? 'emergency.warnings.lapsed'
                                 : 'emergency.confirm.offline',
                         )}
                     />

@@ -8,21 +8,26 @@ import { ListRow } from '../../components/ListRow'
 import { Panel } from '../../components/Panel'
 import { Words } from '../../components/Words'
 import { useFormats } from '../../i18n/formats'
-import type { SosStage } from '../../services/field/sos/sosProgress'
+import {
+    isInTouch,
+    type PhoneConditions,
+    sharingOf,
+    type SosStage,
+} from '../../services/field/sos/sosProgress'
 import type { SosState } from '../../stores/sosStore'
 import { sosSteps } from './sosSteps'
 
 interface SosProgressProps {
     readonly state: SosState
     readonly stage: SosStage
-    /** Whether this phone is getting through to the server. */
-    readonly inTouch: boolean
-    readonly hasFix: boolean
-    readonly now: number
+    readonly phone: PhoneConditions
+    /** How many warnings stand above it. */
+    readonly warnings: number
 }
 
-// On a short phone the beacon gives way to the steps and notices.
-const ROOM_FOR_WORDS = 660
+// On a short phone the beacon gives way to the steps and warnings.
+const ROOM_FOR_WORDS = 600
+const ROOM_FOR_A_WARNING = 80
 const BEACON = { least: 72, most: 200 }
 
 const BEACONS: Record<SosStage, Emblem> = {
@@ -32,24 +37,23 @@ const BEACONS: Record<SosStage, Emblem> = {
     resolved: { icon: 'shield-check', tone: 'good' },
 }
 
-function sharingOf({
+export function SosProgress({
     state,
     stage,
-    inTouch,
-    hasFix,
-}: SosProgressProps): 'ended' | 'willShare' | 'none' | 'shared' | 'lastOnly' {
-    if (stage === 'resolved') return 'ended'
-    if (stage === 'unsent' || !state.alert?.position)
-        return hasFix ? 'willShare' : 'none'
-    return inTouch && state.pressId !== null ? 'shared' : 'lastOnly'
-}
-
-export function SosProgress(progress: SosProgressProps): ReactNode {
-    const { state, stage, now } = progress
+    phone,
+    warnings,
+}: SosProgressProps): ReactNode {
     const { t } = useTranslation()
     const formats = useFormats()
-    const spare = useWindowDimensions().height - ROOM_FOR_WORDS
-    const operator = stage === 'acknowledged' && state.alert?.acknowledged?.by
+    const { alert } = state
+    const spare =
+        useWindowDimensions().height -
+        ROOM_FOR_WORDS -
+        warnings * ROOM_FOR_A_WARNING
+    const isAttended =
+        stage === 'acknowledged' && isInTouch(phone) && !alert?.noDesk
+    const operator = isAttended && alert?.acknowledged?.by
+    const ago = formats.ago(phone.now - (alert?.position?.at ?? phone.now))
     return (
         <>
             <View aria-live="assertive" className="items-center gap-1 pt-2">
@@ -74,11 +78,13 @@ export function SosProgress(progress: SosProgressProps): ReactNode {
                     </Words>
                 ) : null}
                 <Words tone="neutral" centred>
-                    {t(`emergency.position.${sharingOf(progress)}`)}
+                    {t(`emergency.position.${sharingOf(state, phone)}`, {
+                        ago,
+                    })}
                 </Words>
             </View>
             <Panel className="px-gutter py-2">
-                {sosSteps(state, { t, formats, now }).map(
+                {sosSteps(state, phone, { t, formats }).map(
                     ({ title, detail, ...emblem }) => (
                         <ListRow
                             key={title}

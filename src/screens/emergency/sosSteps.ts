@@ -2,6 +2,12 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { TFunction } from 'i18next'
 import type { Emblem } from '../../components/emblems'
 import type { Formats } from '../../i18n/formats'
+import {
+    isInTouch,
+    type PhoneConditions,
+    type Sharing,
+    sharingOf,
+} from '../../services/field/sos/sosProgress'
 import { shownAlert, unsentPress } from '../../services/field/sos/sosRecord'
 import type { SosState } from '../../stores/sosStore'
 
@@ -13,55 +19,87 @@ export interface SosStep extends Emblem {
 interface Wording {
     readonly t: TFunction
     readonly formats: Formats
-    readonly now: number
 }
 
 const DONE: Emblem = { icon: 'check', tone: 'good' }
 const UNDER_WAY: Emblem = { icon: 'dots-horizontal', tone: 'warn' }
 const AHEAD: Emblem = { icon: 'circle-outline', tone: 'neutral' }
 
-function sentStep(alert: Alert, { t, formats }: Wording): SosStep {
-    const accuracyM = alert.position?.accuracyM ?? null
-    const vague = alert.position ? 'withPosition' : 'noPosition'
-    const position =
-        accuracyM === null
-            ? t(`emergency.steps.${vague}`)
-            : t('emergency.steps.accuracy', {
-                  distance: formats.distance(accuracyM),
-              })
+function positionDetail(
+    { position }: Alert,
+    sharing: Sharing,
+    { t, formats }: Wording,
+): string | null {
+    if (!position) return t('emergency.steps.noPosition')
+    if (sharing === 'lastOnly' || sharing === 'ended') return null
+    return position.accuracyM === null
+        ? t('emergency.steps.withPosition')
+        : t('emergency.steps.accuracy', {
+              distance: formats.distance(position.accuracyM),
+          })
+}
+
+function sentStep(alert: Alert, sharing: Sharing, wording: Wording): SosStep {
+    const { t, formats } = wording
+    const lines = [
+        [
+            formats.exactTime(alert.waitingSince, alert.clock),
+            positionDetail(alert, sharing, wording),
+        ],
+        [alert.round?.name, alert.site?.name],
+    ]
     return {
         ...DONE,
         title: t(`emergency.steps.${alert.presses > 1 ? 'sentAgain' : 'sent'}`),
-        detail: `${formats.exactTime(alert.waitingSince, alert.clock)} · ${position}`,
+        detail: lines
+            .map((parts) => parts.filter(Boolean).join(' · '))
+            .join('\n')
+            .trim(),
     }
 }
 
-function deskStep(alert: Alert, { t }: Wording): SosStep {
-    if (alert.noDesk)
+function deskStep(
+    { noDesk, shownOnDesks: count }: Alert,
+    { t }: Wording,
+): SosStep {
+    if (noDesk)
         return {
             icon: 'monitor-off',
             tone: 'bad',
             title: t('emergency.steps.noDesk'),
             detail: t('emergency.steps.noDeskHint'),
         }
-    const count = alert.shownOnDesks
-    if (count > 0)
-        return { ...DONE, title: t('emergency.steps.shown', { count }) }
-    return alert.status === 'open'
-        ? { ...UNDER_WAY, title: t('emergency.steps.notShown') }
-        : { ...DONE, title: t('emergency.steps.seen') }
+    return count > 0
+        ? { ...DONE, title: t('emergency.steps.shown', { count }) }
+        : { ...UNDER_WAY, title: t('emergency.steps.notShown') }
 }
 
-function answerSteps(alert: Alert, { t, formats, now }: Wording): SosStep[] {
-    const { acknowledged, resolved, clock } = alert
-    if (alert.status === 'open')
+function waitingSteps(
+    alert: Alert,
+    phone: PhoneConditions,
+    wording: Wording,
+): SosStep[] {
+    const { t, formats } = wording
+    if (!isInTouch(phone))
         return [
             {
                 ...UNDER_WAY,
-                title: t('emergency.steps.waiting'),
-                detail: formats.span(now - alert.waitingSince),
+                title: t('emergency.steps.noNews'),
+                detail: t('emergency.steps.noNewsHint'),
             },
         ]
+    return [
+        deskStep(alert, wording),
+        {
+            ...UNDER_WAY,
+            title: t('emergency.steps.waiting'),
+            detail: formats.span(phone.now - alert.waitingSince),
+        },
+    ]
+}
+
+function answerSteps(alert: Alert, { t, formats }: Wording): SosStep[] {
+    const { acknowledged, resolved, clock } = alert
     return [
         acknowledged && {
             ...DONE,
@@ -80,23 +118,28 @@ function answerSteps(alert: Alert, { t, formats, now }: Wording): SosStep[] {
     ].filter((step) => step !== null)
 }
 
-/** The way of the latest press to an operator. A step is ticked only on the server's word. */
-export function sosSteps(state: SosState, wording: Wording): SosStep[] {
-    const { t, formats, now } = wording
+/** The way of the latest press to an operator. A step is ticked only on the server's word, and only while it holds. */
+export function sosSteps(
+    state: SosState,
+    phone: PhoneConditions,
+    wording: Wording,
+): SosStep[] {
+    const { t, formats } = wording
     const press = unsentPress(state)
     const alert = shownAlert(state)
     if (alert && !press)
         return [
-            sentStep(alert, wording),
-            deskStep(alert, wording),
-            ...answerSteps(alert, wording),
+            sentStep(alert, sharingOf(state, phone), wording),
+            ...(alert.status === 'open'
+                ? waitingSteps(alert, phone, wording)
+                : answerSteps(alert, wording)),
         ]
 
     const sending = press && {
         ...UNDER_WAY,
         title: t('emergency.steps.notSent'),
         detail: t('emergency.steps.retrying', {
-            ago: formats.ago(now - press.at),
+            ago: formats.ago(phone.now - press.at),
         }),
     }
     return [

@@ -53,7 +53,7 @@ export function createLiveServices(core: Core): LiveServices {
             ...createAlertActions(core, feed),
             ...ringer,
             ...createOutageAlarm(core, store),
-            confirmShown: createShownReceipts(core),
+            confirmShown: createShownReceipts(core, feed),
         },
     }
 }

@@ -2,8 +2,11 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { SECOND } from '@wardline/domain/time/units'
 import { randomUUID } from 'expo-crypto'
 import type { KeyValueStorage } from '../../device/devices'
+import { emergenciesIn } from '../../stores/liveStore'
 import { ApiFailure } from '../apiFailure'
 import type { Core } from '../core'
+import { isOnDuty } from './duty'
+import type { LiveFeed } from './liveFeed'
 
 const DESK_KEY = 'wardline.deskId'
 const RETRY_AFTER = 2 * SECOND
@@ -19,31 +22,48 @@ async function deskIdIn(storage: KeyValueStorage): Promise<string> {
     return deskId
 }
 
-export function createShownReceipts({ api, devices }: Core): ConfirmShown {
+export function createShownReceipts(
+    { api, devices, session }: Core,
+    feed: LiveFeed,
+): ConfirmShown {
+    const showings = new Set<{ alertId: string }>()
     let deskId: Promise<string> | undefined
 
-    return (alertId, presses) => {
-        let isShowing = true
+    async function post(alertId: string, presses: number): Promise<void> {
+        // A full disk must not keep the patroller from learning that they are seen.
+        deskId ??= deskIdIn(devices.storage).catch(() => randomUUID())
+        await api.within(PATIENCE)(alertsApi.shown, {
+            params: { alertId },
+            body: { deskId: await deskId, presses },
+        })
+    }
 
-        async function confirm(): Promise<void> {
-            // A full disk must not keep the patroller from learning that they are seen.
-            deskId ??= deskIdIn(devices.storage).catch(() => randomUUID())
-            const body = { deskId: await deskId, presses }
-            if (!isShowing) return
-            try {
-                await api.within(PATIENCE)(alertsApi.shown, {
-                    params: { alertId },
-                    body,
-                })
-            } catch (error) {
+    // With no socket, only these tell the server that this desk is still there.
+    feed.onPolled(() => {
+        if (!isOnDuty(session.store.getState())) return
+        const shown = new Set([...showings].map(({ alertId }) => alertId))
+        const emergencies = emergenciesIn(feed.store.getState().alerts)
+        for (const { id, presses, status } of emergencies) {
+            if (status === 'acknowledged' || shown.has(id))
+                post(id, presses).catch(() => undefined)
+        }
+    })
+
+    return (alertId, presses) => {
+        const showing = { alertId }
+
+        function confirm(): void {
+            if (!showings.has(showing)) return
+            post(alertId, presses).catch((error: unknown) => {
                 if (error instanceof ApiFailure && error.passing)
-                    setTimeout(() => void confirm(), RETRY_AFTER)
-            }
+                    setTimeout(confirm, RETRY_AFTER)
+            })
         }
 
-        void confirm()
+        showings.add(showing)
+        confirm()
         return () => {
-            isShowing = false
+            showings.delete(showing)
         }
     }
 }

@@ -31,7 +31,8 @@ export const emergency: Translated<typeof english> = {
     position: {
         shared: 'La central ve tu posición hasta que se resuelva.',
         willShare: 'Tu posición se envía con el aviso.',
-        lastOnly: 'La central solo tiene la última posición que llegó.',
+        unwatched: 'Tu posición se está enviando.',
+        lastOnly: 'Última posición conocida: {{ago}}.',
         none: 'Aún no hay posición. Se enviará en cuanto el teléfono la tenga.',
         ended: 'Tu posición ya no se comparte por esta emergencia.',
     },
@@ -45,30 +46,29 @@ export const emergency: Translated<typeof english> = {
         noPosition: 'posición desconocida',
         notShown: 'Aún no aparece en ninguna central',
         noDesk: 'No hay ninguna central conectada',
-        noDeskHint:
-            'Se está avisando por correo a operadores y administradores',
+        noDeskHint: 'Sonará en cuanto se conecte una',
         shown_one: 'Visible en {{count}} central',
         shown_other: 'Visible en {{count}} centrales',
-        seen: 'Visto en la central',
+        noNews: 'Sin noticias de la central',
+        noNewsHint: 'Puede que ya haya respondido',
         notAcknowledged: 'Aún sin atender',
         waiting: 'Esperando a un operador',
         acknowledged: 'Atendido por {{name}}',
         resolvedBy: 'Resuelto por {{name}}',
     },
-    dialBecause: {
+    warnings: {
         lapsed: 'Tu sesión ha terminado y este teléfono no llega a la central. Llama para pedir ayuda.',
-        offline:
-            'Sin conexión con la central. Llama para pedir ayuda si puedes.',
+        offline: 'Sin conexión con la central. Llama si puedes.',
         failing: 'El servidor aún no lo acepta. Llama para pedir ayuda.',
         noDesk: 'No hay nadie en la central. Llama para pedir ayuda.',
+        deskLeft:
+            'La central se ha desconectado. Llama si necesitas más ayuda.',
         unanswered: 'Nadie ha respondido todavía. Llama para pedir ayuda.',
+        locationOff: 'Ubicación desactivada. La central no puede seguirte.',
+        noPosition: 'La central no ve dónde estás ahora.',
+        unsaved: 'No queda espacio. No cierres Wardline hasta que se envíe.',
+        keepOpen: 'Mantén Wardline abierto hasta que se resuelva.',
     },
-    keepOpen:
-        'Mantén Wardline abierto hasta que se resuelva. La pantalla seguirá encendida.',
-    unsaved:
-        'El teléfono no tiene espacio. No cierres Wardline hasta que se envíe.',
-    noPermission:
-        'La ubicación no está permitida, así que la central no ve dónde estás.',
     allow: 'Permitir',
     allowInBrowser:
         'Permite la ubicación en los ajustes de este sitio, junto a la barra de direcciones del navegador.',
@@ -84,7 +84,7 @@ export const emergency: Translated<typeof english> = {
     mistakeConfirm: 'Avisar a la central',
     mistakeWaiting: 'Se avisará a la central de que se envió por error.',
     mistakeTold:
-        'La central sabe que se envió por error. Solo la central puede resolverlo.',
+        'Consta como enviado por error. Solo la central puede resolverlo.',
     done: 'Volver a las rondas',
     noneTitle: 'No hay ninguna emergencia',
     noneHint: 'Si necesitas ayuda, mantén pulsado SOS 3 segundos.',

@@ -1,31 +1,20 @@
-import { useQuery } from '@tanstack/react-query'
-import { type ReactNode, useEffect } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../../components/Notice'
+import { useLocationPermission } from '../../../context/field/useLocationPermission'
 import { useServices } from '../../../context/ServicesContext'
 
 /** During a round, says where the location permission falls short of tracking all of it. */
 export function TrackingWarning(): ReactNode {
     const { t } = useTranslation()
-    const {
-        toast,
-        devices: { locator, handset },
-    } = useServices()
-    const { data: permission, refetch } = useQuery({
-        queryKey: ['locationPermission'],
-        queryFn: locator.permission,
-        gcTime: 0,
-    })
-    useEffect(
-        () => handset.onForeground(() => void refetch()),
-        [handset, refetch],
-    )
+    const { toast, devices } = useServices()
+    const permission = useLocationPermission()
 
     if (permission === undefined || permission === 'always') return null
     const isPartial = permission === 'foreground'
 
     async function openSettings(): Promise<void> {
-        if (!(await handset.openSettings()))
+        if (!(await devices.handset.openSettings()))
             toast(t(`patrol.location.${isPartial ? 'keepOpen' : 'inBrowser'}`))
     }
 

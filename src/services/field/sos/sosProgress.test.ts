@@ -2,12 +2,21 @@ import { expect, test } from '@jest/globals'
 import { SECOND } from '@wardline/domain/time/units'
 import { NO_SOS } from '../../../stores/sosStore'
 import { NIGHT, sampleAlert } from '../../../test/samples'
-import { reasonToDial } from './sosProgress'
+import { reasonToDial, sharingOf, warningsOf } from './sosProgress'
 
 const pressed = { ...NO_SOS, unsent: [{ kind: 'press', at: NIGHT }] }
 const failed = (answered) => ({ ...pressed, trouble: { answered } })
 const sent = (changes = {}) => ({ ...NO_SOS, alert: sampleAlert(changes) })
-const after = (seconds) => ({ now: NIGHT + seconds * SECOND })
+const after = (seconds) => {
+    const now = NIGHT + seconds * SECOND
+    return { now, heardAt: now }
+}
+const phone = (changes) => ({
+    online: true,
+    hasFix: true,
+    ...after(0),
+    ...changes,
+})
 const acknowledged = sent({ status: 'acknowledged' })
 
 test.each([
@@ -25,16 +34,60 @@ test.each([
         'acknowledged, then left with no desk',
         sent({ status: 'acknowledged', noDesk: true }),
         {},
-        'noDesk',
+        'deskLeft',
+    ],
+    [
+        'that had no desk when the app was last open',
+        sent({ noDesk: true }),
+        { heardAt: null },
+        null,
     ],
     ['resolved', sent({ status: 'resolved' }), { online: false }, null],
 ])('the reason to dial for an SOS %s', (_name, state, around, reason) => {
-    expect(
-        reasonToDial(state, {
-            online: true,
-            lapsed: false,
-            now: NIGHT,
-            ...around,
-        }),
-    ).toBe(reason)
+    expect(reasonToDial(state, phone(around))).toBe(reason)
 })
+
+const position = { lat: 51, lng: 0, accuracyM: 8, at: NIGHT }
+const located = sent({ status: 'acknowledged', position })
+
+test.each([
+    ['a minute old', located, after(60), 'shared', []],
+    ['older', located, after(61), 'lastOnly', ['noPosition']],
+    [
+        'denied since',
+        located,
+        { locationOff: true },
+        'lastOnly',
+        ['locationOff'],
+    ],
+    ['on a silent link', located, { now: NIGHT + 13 * SECOND }, 'lastOnly', []],
+    [
+        'current with no desk to see it',
+        sent({ position, noDesk: true }),
+        {},
+        'unwatched',
+        ['noDesk'],
+    ],
+    ['yet to be sent', pressed, {}, 'willShare', []],
+    ['unknown', sent(), { hasFix: false }, 'none', ['noPosition']],
+    [
+        'one trouble of several',
+        located,
+        { online: false, locationOff: true, foregroundOnly: true },
+        'lastOnly',
+        ['offline', 'locationOff', 'keepOpen'],
+    ],
+    [
+        'no longer needed',
+        sent({ status: 'resolved', position }),
+        { locationOff: true },
+        'ended',
+        [],
+    ],
+])(
+    'what is said of a position that is %s',
+    (_name, state, around, sharing, warnings) => {
+        expect(sharingOf(state, phone(around))).toBe(sharing)
+        expect(warningsOf(state, phone(around))).toEqual(warnings)
+    },
+)

@@ -1,0 +1,63 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { Emblem } from '../../components/emblems'
+import { Notice } from '../../components/Notice'
+import { useServices } from '../../context/ServicesContext'
+import type { SosWarning } from '../../services/field/sos/sosProgress'
+
+interface EmergencyWarningProps {
+    readonly warning: SosWarning
+}
+
+const DIAL: Emblem = { icon: 'phone-alert', tone: 'bad' }
+const NO_POSITION: Emblem = { icon: 'map-marker-off-outline', tone: 'warn' }
+
+const EMBLEMS: Record<SosWarning, Emblem> = {
+    lapsed: DIAL,
+    offline: DIAL,
+    failing: DIAL,
+    noDesk: DIAL,
+    deskLeft: DIAL,
+    unanswered: DIAL,
+    unsaved: { icon: 'content-save-off-outline', tone: 'warn' },
+    locationOff: NO_POSITION,
+    noPosition: NO_POSITION,
+    keepOpen: { icon: 'cellphone-screenshot', tone: 'warn' },
+}
+
+export function EmergencyWarning({
+    warning,
+}: EmergencyWarningProps): ReactNode {
+    const { t } = useTranslation()
+    const { devices, tracker, toast } = useServices()
+
+    // An SOS asks for no permission. Once it is on its way, this offers to add the position.
+    async function allowLocation(): Promise<void> {
+        const answer = await devices.locator.askPermission('foreground')
+        if (answer !== 'denied') tracker.renew()
+        else if (!(await devices.handset.openSettings()))
+            toast(t('emergency.allowInBrowser'))
+    }
+
+    const remedies = {
+        lapsed: {
+            label: t('auth.signInAgain'),
+            onPress: () => {
+                router.push('/sign-in')
+            },
+        },
+        locationOff: {
+            label: t('emergency.allow'),
+            onPress: () => void allowLocation(),
+        },
+    }
+    const hasRemedy = warning === 'lapsed' || warning === 'locationOff'
+    return (
+        <Notice
+            {...EMBLEMS[warning]}
+            text={t(`emergency.warnings.${warning}`)}
+            action={hasRemedy ? remedies[warning] : undefined}
+        />
+    )
+}
