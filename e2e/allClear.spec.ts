@@ -1,16 +1,88 @@
-import { expect } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import { planDepot } from '../dev/server/depot.ts'
+import { readWrongTag, startRound } from '../dev/server/walking.ts'
 import {
     banner,
+    chooseFilter,
     openDesk,
     pressSos,
     ringing,
     untilLive,
 } from './support/desk.ts'
-import { button } from './support/patrolling.ts'
+import { button, inSight } from './support/patrolling.ts'
 import { heard } from './support/sound.ts'
-import { PHONE, test } from './support/test.ts'
+import { PHONE, setPhone, test } from './support/test.ts'
+
+const openTab = (page: Page, name: string) =>
+    page.getByRole('tab', { name }).click()
+
+test(
+    'a site filter never makes the desk look clear while other sites have alerts',
+    { tag: '@desk' },
+    async ({ firm, open }) => {
+        const { round } = await planDepot(firm)
+        await planDepot(firm, { site: { name: 'City Library' } })
+        const desk = await openDesk(open, firm.operator)
+        await chooseFilter(desk, 'Site', 'City Library')
+        await expect(inSight(desk, 'All clear')).toBeVisible()
+
+        await startRound(firm.guard, round)
+        await readWrongTag(firm.guard, round, 1)
+
+        await expect(inSight(desk, 'All clear')).toBeHidden()
+        await expect(inSight(desk, '1 alert at another site')).toBeVisible()
+        await expect(button(desk, 'Open alerts: 0 of 1')).toBeVisible()
+        await expect(
+            inSight(desk, 'Nobody is on patrol at this site'),
+        ).toBeVisible()
+
+        await openTab(desk, 'Rounds')
+        await expect(
+            desk.getByRole('group', { name: 'On patrol: 0 of 1' }),
+        ).toBeVisible()
+
+        await openTab(desk, 'Alerts')
+        await expect(inSight(desk, 'No alerts match')).toBeVisible()
+        await button(desk, 'Show all').click()
+        await expect(button(desk, /^Wrong tag at Main gate/)).toBeVisible()
+    },
+)
+
+test(
+    'offline, no screen says that there is nothing',
+    { tag: '@desk' },
+    async ({ firm, open }) => {
+        const claims = {
+            Alerts: 'No alerts waiting',
+            Rounds: 'No rounds right now',
+            Messages: 'No messages yet',
+            Reports: 'Nothing to report',
+            Desk: 'Nobody is on patrol',
+        }
+        const desk = await openDesk(open, firm.operator)
+        for (const [tab, claim] of Object.entries(claims)) {
+            await openTab(desk, tab)
+            await expect(inSight(desk, claim)).toBeVisible()
+        }
+
+        await setPhone(desk, { airplane: true })
+
+        for (const [tab, claim] of Object.entries(claims)) {
+            await openTab(desk, tab)
+            await expect(desk.getByText(claim)).toHaveCount(0)
+            await expect(button(desk, 'Retry')).toBeVisible()
+        }
+        await expect(desk.getByText('All clear')).toHaveCount(0)
+        await expect(desk.getByLabel(/: 0$/)).toHaveCount(0)
+        await expect(desk).toHaveTitle(/^Offline/)
+
+        await setPhone(desk, { airplane: false })
+        await expect(inSight(desk, 'All clear')).toBeVisible()
+        await expect(button(desk, 'On patrol: 0')).toBeVisible()
+    },
+)
 
 test(
     'on a phone a real call outranks an earlier one that was sent by mistake',

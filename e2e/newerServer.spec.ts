@@ -119,6 +119,7 @@ test(
         await expect.poll(ringing(desk)).toBe(true)
         expect(loads).toBe(0)
 
+        await desk.unrouteAll()
         const checkedAgain = desk.waitForResponse('/')
         await button(desk, 'Reload').click()
         await (await checkedAgain).finished()

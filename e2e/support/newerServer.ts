@@ -72,15 +72,11 @@ export function newerServer() {
     return server
 }
 
-/** The next time that it is asked, the server's page names another script, as it does after an upgrade. */
+/** From now on the server's page names another script, as it does after an upgrade. */
 export function serveNewBuild(page: Page) {
-    return page.route(
-        '/',
-        async (route) => {
-            const response = await route.fetch()
-            const body = (await response.text()).replace('.js"', '.js?next"')
-            await route.fulfill({ response, body })
-        },
-        { times: 1 },
-    )
+    return page.route('/', async (route) => {
+        const response = await route.fetch()
+        const body = (await response.text()).replace('.js"', '.js?next"')
+        await route.fulfill({ response, body })
+    })
 }

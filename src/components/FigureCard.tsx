@@ -16,6 +16,14 @@ interface FigureCardProps {
     readonly figures: readonly Figure[]
 }
 
+/** A zero that may be out of date would reassure, so it is shown as unknown. */
+export function countOrDash(
+    count: number | undefined,
+    isStale: boolean,
+): Figure['value'] {
+    return count === undefined || (isStale && count === 0) ? '–' : count
+}
+
 function FigureCell({ label, value, tone, onPress }: Figure): ReactNode {
     const cell = {
         'aria-label': `${label}: ${value}`,

@@ -3,8 +3,7 @@ import type { Alert, AlertFile } from '@wardline/domain/alerts/schemas'
 import { useDeferredValue } from 'react'
 import { useStore } from 'zustand'
 import type { Reading } from '../../components/Loaded'
-import { ApiFailure } from '../../services/apiFailure'
-import { isEmergency, unresolvedIn } from '../../stores/liveStore'
+import { unresolvedIn } from '../../stores/liveStore'
 import { useServices } from '../ServicesContext'
 import { useRead } from '../useRead'
 
@@ -14,24 +13,6 @@ export function useUnresolved(): Alert[] {
         useStore(useServices().live.store, (live) => live.alerts),
     )
     return unresolvedIn(alerts)
-}
-
-/** The unresolved alerts of the chosen site, and the emergencies of every site. */
-export function useWaitingAlerts(): Reading<Alert[]> {
-    const { live, focus } = useServices()
-    const siteId = useStore(focus.store, (state) => state.siteId)
-    const isKnown = useDeferredValue(
-        useStore(live.store, ({ heardAt }) => heardAt !== null),
-    )
-    const isOffline = useStore(live.store, ({ link }) => link === 'offline')
-    const waiting = useUnresolved().filter(
-        (alert) => !siteId || alert.site?.id === siteId || isEmergency(alert),
-    )
-    return {
-        data: isKnown ? waiting : undefined,
-        error: isOffline ? new ApiFailure(null) : null,
-        refetch: live.poll,
-    }
 }
 
 interface OpenedAlert {

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react'
 import { useStore } from 'zustand'
 import { useServices } from '../ServicesContext'
 
@@ -5,6 +6,9 @@ import { useServices } from '../ServicesContext'
 export function useIsStale(reading?: {
     readonly error: Error | null
 }): boolean {
-    const isCutOff = useStore(useServices().live.store, ({ stale }) => stale)
+    // Deferred like the lists, or a reconnection would vouch for their old content for a frame.
+    const isCutOff = useDeferredValue(
+        useStore(useServices().live.store, ({ stale }) => stale),
+    )
     return isCutOff || Boolean(reading?.error)
 }

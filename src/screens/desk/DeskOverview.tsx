@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
 import { FigureCard } from '../../components/FigureCard'
 import { IconDisc } from '../../components/IconDisc'
@@ -11,12 +12,19 @@ import { Placard } from '../../components/Placard'
 import { GuardedRows } from '../../components/PressGuard'
 import { SectionTitle } from '../../components/SectionTitle'
 import { PageScroll } from '../../components/shell/PageScroll'
-import { useWaitingAlerts } from '../../context/live/useAlerts'
-import { useBoard, useChosenSite } from '../../context/live/useBoard'
+import { useChosenSite } from '../../context/live/useBoard'
+import {
+    useSiteBoard,
+    useWaitingAlerts,
+} from '../../context/live/useSiteReadings'
+import { useServices } from '../../context/ServicesContext'
+import { isDue, isOnPatrol } from '../../services/live/roundPulse'
 import type { Subject } from '../../stores/focusStore'
 import { AlertRow } from '../alerts/AlertRow'
+import { AlertsElsewhere } from './AlertsElsewhere'
 import { WatchedRoundCard } from './rounds/WatchedRoundCard'
 import { SiteFilter } from './SiteFilter'
+import { useCountFigure } from './useCountFigure'
 
 const ALERTS_SHOWN = 4
 const ROUNDS_SHOWN = 10
@@ -36,17 +44,17 @@ function toRounds(): void {
     router.navigate('/rounds')
 }
 
-function NothingWaiting({
-    isOffline,
-}: {
-    readonly isOffline: boolean
-}): ReactNode {
+function NothingWaiting({ isStale }: { readonly isStale: boolean }): ReactNode {
     const { t } = useTranslation()
-    return isOffline ? (
+    const isOutdated = useStore(
+        useServices().updates,
+        ({ outdated }) => outdated,
+    )
+    return isStale || isOutdated ? (
         <ListRow
             leading={<IconDisc icon="help" tone="neutral" />}
             title={t('desk.unsure')}
-            detail={t('desk.unsureHint')}
+            detail={t(isStale ? 'desk.unsureHint' : 'update.outdated')}
         />
     ) : (
         <ListRow
@@ -64,16 +72,15 @@ export function DeskOverview({
     onOpen,
 }: DeskOverviewProps): ReactNode {
     const { t } = useTranslation()
-    const board = useBoard(useChosenSite())
+    const siteId = useChosenSite()
+    const board = useSiteBoard()
     const waiting = useWaitingAlerts()
+    const countRounds = useCountFigure(board)
+    const countAlerts = useCountFigure(waiting)
     const alerts = waiting.data ?? []
-    const walking = board.data?.filter(
-        ({ round }) => round.status === 'in_progress',
-    )
-    const due = board.data?.filter(
-        ({ round }) => round.status === 'scheduled',
-    ).length
-    const open = waiting.data?.filter(({ status }) => status === 'open').length
+    const elsewhere = waiting.elsewhere.length
+    const notices = elsewhere > 0 ? 1 : 0
+    const walking = board.data?.filter(isOnPatrol)
     const openAlert = (id: string): void => {
         onOpen({ kind: 'alert', id })
     }
@@ -90,18 +97,20 @@ export function DeskOverview({
                 figures={[
                     {
                         label: t('desk.figures.onPatrol'),
-                        value: walking?.length ?? '–',
+                        ...countRounds(isOnPatrol),
                         onPress: toRounds,
                     },
                     {
                         label: t('desk.figures.openAlerts'),
-                        value: open ?? '–',
-                        tone: open ? 'warn' : undefined,
+                        ...countAlerts(
+                            ({ status }) => status === 'open',
+                            'warn',
+                        ),
                         onPress: toAlerts,
                     },
                     {
                         label: t('desk.rounds.groups.dueNext'),
-                        value: due ?? '–',
+                        ...countRounds(isDue),
                         onPress: toRounds,
                     },
                 ]}
@@ -111,10 +120,16 @@ export function DeskOverview({
                     <SectionTitle>{t('desk.attention')}</SectionTitle>
                     <SiteFilter />
                 </View>
-                {alerts.length === 0 && (waiting.data ?? waiting.error) && (
-                    <NothingWaiting isOffline={waiting.error !== null} />
+                {elsewhere > 0 && (
+                    <View className="py-1">
+                        <AlertsElsewhere count={elsewhere} />
+                    </View>
                 )}
-                <GuardedRows>
+                {alerts.length + elsewhere === 0 &&
+                    (waiting.data ?? waiting.error) && (
+                        <NothingWaiting isStale={waiting.error !== null} />
+                    )}
+                <GuardedRows rowsAbove={notices}>
                     {alerts.slice(0, ALERTS_SHOWN).map((alert) => (
                         <AlertRow
                             key={alert.id}
@@ -140,15 +155,19 @@ export function DeskOverview({
                         {rounds.length === 0 && (
                             <Placard
                                 icon="walk"
-                                title={t('desk.nobodyOut')}
+                                title={t(
+                                    siteId
+                                        ? 'desk.nobodyOutHere'
+                                        : 'desk.nobodyOut',
+                                )}
                                 hint={t('desk.nobodyOutHint')}
                             />
                         )}
                         <GuardedRows
-                            rowsAbove={Math.min(
-                                alerts.length,
-                                ALERTS_SHOWN + 1,
-                            )}
+                            rowsAbove={
+                                notices +
+                                Math.min(alerts.length, ALERTS_SHOWN + 1)
+                            }
                         >
                             {rounds
                                 .slice(0, ROUNDS_SHOWN)

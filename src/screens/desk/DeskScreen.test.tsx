@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from '@jest/globals'
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { roundsApi } from '@wardline/domain/rounds/api'
-import { MINUTE } from '@wardline/domain/time/units'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { wrongTagAlert } from '../../test/deskSamples'
-import { openOffice } from '../../test/openOffice'
+import { letPass, openOffice } from '../../test/openOffice'
 import {
     DEPOT,
     NIGHT,
@@ -81,4 +81,22 @@ test('a round that nobody has started is at risk, and cannot be reassigned to no
     expect(server.callsTo(roundsApi.reassign).map(({ body }) => body)).toEqual([
         { assigneeIds: [mina.id] },
     ])
+})
+
+test('a desk that is cut off calls no round on time, and one that could not read an alert does not say all clear', async () => {
+    const round = sampleRound({ status: 'in_progress', startedAt: NIGHT })
+    const { phone, server } = await openOffice('/desk', { rounds: [round] })
+    expect(screen.getByText('On time')).toBeOnTheScreen()
+
+    await act(() => phone.setState({ airplane: true }))
+    await letPass(SECOND)
+    expect(screen.queryByText('On time')).not.toBeOnTheScreen()
+
+    await act(() => phone.setState({ airplane: false }))
+    expect(await screen.findByText('All clear')).toBeOnTheScreen()
+    await act(() =>
+        server.emit({ type: 'snapshot', now: NIGHT, alerts: [{ id: 7 }] }),
+    )
+    expect(screen.getByText('No alerts known')).toBeOnTheScreen()
+    expect(screen.getByText('Update Wardline.')).toBeOnTheScreen()
 })

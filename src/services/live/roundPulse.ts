@@ -86,3 +86,11 @@ export function groupOf({ round, pulse }: WatchedRound): RoundGroup {
     if (pulse === null) return hasEnded(round) ? 'justEnded' : 'dueNext'
     return pulse === 'onTime' ? 'inProgress' : 'atRisk'
 }
+
+export function isOnPatrol({ round }: WatchedRound): boolean {
+    return round.status === 'in_progress'
+}
+
+export function isDue({ round }: WatchedRound): boolean {
+    return round.status === 'scheduled'
+}

@@ -50,11 +50,15 @@ export const desk = {
     figures: {
         onPatrol: 'On patrol',
         openAlerts: 'Open alerts',
+        someOf: '{{shown}} of {{total}}',
     },
     enlargeMap: 'Enlarge the map',
     shrinkMap: 'Shrink the map',
     site: 'Site',
     allSites: 'All sites',
+    showAllSites: 'Show all',
+    elsewhere_one: '{{count}} alert at another site',
+    elsewhere_other: '{{count}} alerts at other sites',
     attention: 'Needs attention',
     allClear: 'All clear',
     allClearHint: 'No alert is waiting.',
@@ -63,6 +67,8 @@ export const desk = {
     allAlerts: 'See all {{count}} alerts',
     inProgress: 'Rounds in progress',
     nobodyOut: 'Nobody is on patrol',
+    nobodyOutHere: 'Nobody is on patrol at this site',
+    nobodyLocated: 'No other patroller’s position is known.',
     nobodyOutHint:
         'A round appears here, and on the map, when its patroller starts it.',
     allRounds: 'See all {{count}} rounds',
@@ -94,6 +100,7 @@ export const desk = {
         ended: 'ended {{time}}',
         nobody: 'Nobody assigned',
         emptyTitle: 'No rounds right now',
+        emptyHere: 'No rounds at this site right now',
         emptyHint:
             'Rounds appear here as they come due. An administrator plans them.',
         chooseTitle: 'No round to show',

@@ -55,11 +55,15 @@ export const desk: Translated<typeof english> = {
     figures: {
         onPatrol: 'De ronda',
         openAlerts: 'Alertas abiertas',
+        someOf: '{{shown}} de {{total}}',
     },
     enlargeMap: 'Ampliar el mapa',
     shrinkMap: 'Reducir el mapa',
     site: 'Recinto',
     allSites: 'Todos los recintos',
+    showAllSites: 'Ver todas',
+    elsewhere_one: '{{count}} alerta en otro recinto',
+    elsewhere_other: '{{count}} alertas en otros recintos',
     attention: 'Requiere atención',
     allClear: 'Todo en orden',
     allClearHint: 'No hay ninguna alerta pendiente.',
@@ -68,6 +72,8 @@ export const desk: Translated<typeof english> = {
     allAlerts: 'Ver las {{count}} alertas',
     inProgress: 'Rondas en curso',
     nobodyOut: 'No hay nadie de ronda',
+    nobodyOutHere: 'No hay nadie de ronda en este recinto',
+    nobodyLocated: 'No se conoce la posición de ningún otro vigilante.',
     nobodyOutHint:
         'Una ronda aparece aquí y en el mapa cuando su vigilante la inicia.',
     allRounds: 'Ver las {{count}} rondas',
@@ -99,6 +105,7 @@ export const desk: Translated<typeof english> = {
         ended: 'terminó a las {{time}}',
         nobody: 'Sin asignar',
         emptyTitle: 'Ahora no hay rondas',
+        emptyHere: 'Ahora no hay rondas en este recinto',
         emptyHint:
             'Las rondas aparecen aquí cuando se acerca su hora. Las planifica un administrador.',
         chooseTitle: 'Ninguna ronda que mostrar',

@@ -14,8 +14,10 @@ import {
     useBoard,
     usePositions,
 } from '../../../context/live/useBoard'
+import { useIsStale } from '../../../context/live/useIsStale'
 import { useRead } from '../../../context/useRead'
 import { useFormats } from '../../../i18n/formats'
+import { isOnPatrol } from '../../../services/live/roundPulse'
 import { Elapsed } from '../../desk/Elapsed'
 import type { Correspondent } from '../../desk/usePanelThread'
 import { useDial } from './useDial'
@@ -36,20 +38,18 @@ export function NearestPatrollers({
     const dial = useDial()
     const users = useRead(usersApi.list).data?.users
     const positions = usePositions()
-    const rounds = useBoard().data
+    const board = useBoard()
+    const isStale = useIsStale(board)
     const to = useAlertPosition(alert)
-    if (!rounds || !to) return null
+    if (!board.data || !to) return null
 
-    const nearest = rounds
-        .flatMap(({ round: { id, status, patroller } }) => {
+    const others = board.data
+        .filter(isOnPatrol)
+        .filter(({ round }) => round.patroller?.id !== alert.patroller?.id)
+    const nearest = others
+        .flatMap(({ round: { id, patroller } }) => {
             const position = positions.get(id)
-            if (
-                !position ||
-                !patroller ||
-                patroller.id === alert.patroller?.id ||
-                status !== 'in_progress'
-            )
-                return []
+            if (!position || !patroller) return []
             return {
                 threadId: id,
                 patroller,
@@ -64,7 +64,13 @@ export function NearestPatrollers({
         <View className="gap-1">
             <SectionTitle>{t('alerts.file.nearest')}</SectionTitle>
             {nearest.length === 0 && (
-                <Words tone="neutral">{t('alerts.file.nobodyNear')}</Words>
+                <Words tone="neutral">
+                    {t(
+                        others.length > 0 || isStale
+                            ? 'desk.nobodyLocated'
+                            : 'alerts.file.nobodyNear',
+                    )}
+                </Words>
             )}
             <GuardedRows>
                 {nearest.map(

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ALERT_STATUS_EMBLEMS } from '../../../components/emblems'
-import { FigureCard } from '../../../components/FigureCard'
+import { countOrDash, FigureCard } from '../../../components/FigureCard'
 import { FilterMenu } from '../../../components/FilterMenu'
+import { useIsStale } from '../../../context/live/useIsStale'
 import { useRead } from '../../../context/useRead'
 import { SiteFilter } from '../../desk/SiteFilter'
 
@@ -20,7 +21,9 @@ export function InboxFilters({
     onChange,
 }: InboxFiltersProps): ReactNode {
     const { t } = useTranslation()
-    const counts = useRead(alertsApi.counts).data
+    const reading = useRead(alertsApi.counts)
+    const isStale = useIsStale(reading)
+    const counts = reading.data
     return (
         <>
             <FigureCard
@@ -29,7 +32,7 @@ export function InboxFilters({
                         status === 'resolved'
                             ? t('alerts.inbox.resolvedLately')
                             : t(`common.alertStatuses.${status}`),
-                    value: counts?.[status] ?? '–',
+                    value: countOrDash(counts?.[status], isStale),
                     tone: counts?.[status]
                         ? ALERT_STATUS_EMBLEMS[status].tone
                         : undefined,

@@ -3,29 +3,28 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
 import { IconAction } from '../../../components/IconAction'
 import { Loaded } from '../../../components/Loaded'
 import { MoreButton } from '../../../components/MoreButton'
 import { Placard } from '../../../components/Placard'
-import { GuardedRows } from '../../../components/PressGuard'
+import { GuardedRows, PressScope } from '../../../components/PressGuard'
 import { Page } from '../../../components/shell/Page'
 import { SplitView } from '../../../components/shell/SplitView'
-import {
-    useUnresolved,
-    useWaitingAlerts,
-} from '../../../context/live/useAlerts'
+import { useUnresolved } from '../../../context/live/useAlerts'
 import { useChosenSite } from '../../../context/live/useBoard'
+import { useWaitingAlerts } from '../../../context/live/useSiteReadings'
 import { useServices } from '../../../context/ServicesContext'
 import { usePages } from '../../../context/useRead'
 import { isEmergency, isFull } from '../../../stores/liveStore'
 import { useWide } from '../../../theme/useWide'
+import { AlertsElsewhere } from '../../desk/AlertsElsewhere'
 import { CappedList } from '../../desk/CappedList'
 import { useRoomy } from '../../desk/useRoomy'
 import { AlertPanel } from '../file/AlertPanel'
 import { useNotePrompts } from '../file/useNotePrompts'
 import { InboxCard } from './InboxCard'
 import { InboxFilters } from './InboxFilters'
+import { NoAlerts } from './NoAlerts'
 import { SeveralActions } from './SeveralActions'
 
 interface HistoryProps {
@@ -56,54 +55,6 @@ function History({ filter, whenEmpty, children }: HistoryProps): ReactNode {
     )
 }
 
-interface NoAlertsProps {
-    readonly filter: InboxFilter
-    readonly onChange: (filter: InboxFilter) => void
-}
-
-function NoAlerts({
-    filter: { type, status },
-    onChange,
-}: NoAlertsProps): ReactNode {
-    const { t } = useTranslation()
-    if (type || (status && status !== 'unresolved')) {
-        return (
-            <Placard
-                icon="filter-off-outline"
-                tone="neutral"
-                title={t('alerts.inbox.noMatchTitle')}
-                hint={t('alerts.inbox.noMatchHint')}
-            >
-                <ActionButton
-                    kind="tonal"
-                    label={t('alerts.inbox.clearFilters')}
-                    onPress={() => {
-                        onChange({})
-                    }}
-                />
-            </Placard>
-        )
-    }
-    return (
-        <Placard
-            icon="bell-check-outline"
-            tone="good"
-            title={t('alerts.inbox.clearTitle')}
-            hint={t('alerts.inbox.clearHint')}
-        >
-            {status && (
-                <ActionButton
-                    kind="tonal"
-                    label={t('alerts.inbox.seeHistory')}
-                    onPress={() => {
-                        onChange({ status: 'resolved' })
-                    }}
-                />
-            )}
-        </Placard>
-    )
-}
-
 /** Unresolved alerts come from the live feed, with emergencies on top. History is paged from the server. */
 export function InboxScreen(): ReactNode {
     const { t } = useTranslation()
@@ -131,6 +82,7 @@ export function InboxScreen(): ReactNode {
         isFull(unresolved) ||
         filter.status === undefined ||
         filter.status === 'resolved'
+    const elsewhere = waiting.elsewhere.length
     const whenEmpty = <NoAlerts filter={filter} onChange={setFilter} />
     const [mostPressing] = matching
     if (openId === null && mostPressing) setOpenId(mostPressing.id)
@@ -227,23 +179,26 @@ export function InboxScreen(): ReactNode {
                 }
             >
                 <InboxFilters filter={filter} onChange={setFilter} />
-                {isPaged ? (
-                    <History filter={filter} whenEmpty={whenEmpty}>
-                        {cardFor}
-                    </History>
-                ) : (
-                    <Loaded from={waiting}>
-                        {() =>
-                            matching.length > 0 ? (
-                                <CappedList items={matching}>
-                                    {cardFor}
-                                </CappedList>
-                            ) : (
-                                whenEmpty
-                            )
-                        }
-                    </Loaded>
-                )}
+                {elsewhere > 0 && <AlertsElsewhere count={elsewhere} />}
+                <PressScope subject={String(elsewhere > 0)}>
+                    {isPaged ? (
+                        <History filter={filter} whenEmpty={whenEmpty}>
+                            {cardFor}
+                        </History>
+                    ) : (
+                        <Loaded from={waiting}>
+                            {() =>
+                                matching.length > 0 ? (
+                                    <CappedList items={matching}>
+                                        {cardFor}
+                                    </CappedList>
+                                ) : (
+                                    whenEmpty
+                                )
+                            }
+                        </Loaded>
+                    )}
+                </PressScope>
                 {prompt}
             </Page>
         </SplitView>

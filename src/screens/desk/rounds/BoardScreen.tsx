@@ -7,9 +7,15 @@ import { Placard } from '../../../components/Placard'
 import { SectionTitle } from '../../../components/SectionTitle'
 import { Page } from '../../../components/shell/Page'
 import { SplitView } from '../../../components/shell/SplitView'
-import { useBoard, useChosenSite } from '../../../context/live/useBoard'
+import { useChosenSite } from '../../../context/live/useBoard'
+import {
+    type SiteReading,
+    useSiteBoard,
+} from '../../../context/live/useSiteReadings'
 import {
     groupOf,
+    isDue,
+    isOnPatrol,
     ROUND_GROUPS,
     type RoundGroup,
     type WatchedRound,
@@ -17,39 +23,30 @@ import {
 import { useWide } from '../../../theme/useWide'
 import { CappedList } from '../CappedList'
 import { SiteFilter } from '../SiteFilter'
+import { useCountFigure } from '../useCountFigure'
 import { useRoomy } from '../useRoomy'
 import { RoundPanel } from './RoundPanel'
 import { WatchedRoundCard } from './WatchedRoundCard'
 
 function BoardFigures({
-    rounds,
+    board,
 }: {
-    readonly rounds: readonly WatchedRound[]
+    readonly board: SiteReading<WatchedRound>
 }): ReactNode {
     const { t } = useTranslation()
-    const atRisk = rounds.filter(
-        (watched) => groupOf(watched) === 'atRisk',
-    ).length
+    const count = useCountFigure(board)
     return (
         <FigureCard
             figures={[
-                {
-                    label: t('desk.figures.onPatrol'),
-                    value: rounds.filter(
-                        ({ round }) => round.status === 'in_progress',
-                    ).length,
-                },
+                { label: t('desk.figures.onPatrol'), ...count(isOnPatrol) },
                 {
                     label: t('desk.rounds.groups.atRisk'),
-                    value: atRisk,
-                    tone: atRisk > 0 ? 'warn' : undefined,
+                    ...count(
+                        (watched) => groupOf(watched) === 'atRisk',
+                        'warn',
+                    ),
                 },
-                {
-                    label: t('desk.rounds.groups.dueNext'),
-                    value: rounds.filter(
-                        ({ round }) => round.status === 'scheduled',
-                    ).length,
-                },
+                { label: t('desk.rounds.groups.dueNext'), ...count(isDue) },
             ]}
         />
     )
@@ -57,7 +54,8 @@ function BoardFigures({
 
 export function BoardScreen(): ReactNode {
     const { t } = useTranslation()
-    const board = useBoard(useChosenSite())
+    const siteId = useChosenSite()
+    const board = useSiteBoard()
     const isWide = useWide()
     const mapPlace = useRoomy() ? 'beside' : 'within'
     const [openId, setOpenId] = useState<string | null>(null)
@@ -120,15 +118,19 @@ export function BoardScreen(): ReactNode {
             }
         >
             <Page title={t('common.places.rounds')} onRefresh={board.refetch}>
+                <BoardFigures board={board} />
+                <SiteFilter />
                 <Loaded from={board}>
                     {(rounds) => (
                         <>
-                            <BoardFigures rounds={rounds} />
-                            <SiteFilter />
                             {rounds.length === 0 && (
                                 <Placard
                                     icon="routes"
-                                    title={t('desk.rounds.emptyTitle')}
+                                    title={t(
+                                        siteId
+                                            ? 'desk.rounds.emptyHere'
+                                            : 'desk.rounds.emptyTitle',
+                                    )}
                                     hint={t('desk.rounds.emptyHint')}
                                 />
                             )}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Notice } from '../../components/Notice'
+import { useServices } from '../../context/ServicesContext'
+
+interface AlertsElsewhereProps {
+    readonly count: number
+}
+
+/** Stands for the unresolved alerts that the site filter hides. */
+export function AlertsElsewhere({ count }: AlertsElsewhereProps): ReactNode {
+    const { t } = useTranslation()
+    const { focus } = useServices()
+    return (
+        <Notice
+            icon="bell-ring-outline"
+            tone="warn"
+            text={t('desk.elsewhere', { count })}
+            action={{
+                label: t('desk.showAllSites'),
+                onPress: () => {
+                    focus.store.setState({ siteId: undefined })
+                },
+            }}
+        />
+    )
+}
