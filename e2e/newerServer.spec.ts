@@ -115,11 +115,15 @@ test(
         await setPhone(desk, { airplane: false })
 
         await expect(offer).toBeVisible()
+        await setPhone(desk, { airplane: true })
+        await expect(offer).toBeHidden()
+        await setPhone(desk, { airplane: false })
+        await untilLive(desk)
         await pressSos(firm.guard)
         await expect.poll(ringing(desk)).toBe(true)
         expect(loads).toBe(0)
 
-        await desk.unrouteAll()
+        await desk.unrouteAll({ behavior: 'wait' })
         const checkedAgain = desk.waitForResponse('/')
         await button(desk, 'Reload').click()
         await (await checkedAgain).finished()

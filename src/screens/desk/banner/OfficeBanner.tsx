@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
+import { PressScope } from '../../../components/PressGuard'
 import { useServices } from '../../../context/ServicesContext'
 import { emergenciesIn } from '../../../stores/liveStore'
 import { hasUpdateNotice } from '../../../stores/updateStore'
@@ -31,6 +32,11 @@ export function OfficeBanner(): ReactNode {
     if (emergencies.length === 0 && !isCutOff && !soundBlocked && !hasUpdate)
         return null
 
+    const layout = [
+        isCutOff,
+        soundBlocked,
+        ...emergencies.map(({ status }) => status),
+    ].join()
     return (
         <View
             role="banner"
@@ -44,18 +50,21 @@ export function OfficeBanner(): ReactNode {
                 {emergencies.length > 0 && (
                     <EmergencyStack emergencies={emergencies} />
                 )}
-                {isCutOff && <LinkStrip link={link} />}
-                {soundBlocked && (
-                    <WarningStrip
-                        icon="volume-off"
-                        tone="warn"
-                        text={t('desk.sound.blocked')}
-                        aside={!isRinging && t('desk.sound.blockedHint')}
-                        remedy={t('desk.sound.unblock')}
-                        onRemedy={() => void devices.alarm.unblock()}
-                    />
-                )}
-                {hasUpdate && <UpdateStrip />}
+                <PressScope subject={layout}>
+                    {isCutOff && <LinkStrip link={link} />}
+                    {soundBlocked && (
+                        <WarningStrip
+                            icon="volume-off"
+                            tone="warn"
+                            text={t('desk.sound.blocked')}
+                            aside={!isRinging && t('desk.sound.blockedHint')}
+                            remedy={t('desk.sound.unblock')}
+                            onRemedy={() => void devices.alarm.unblock()}
+                        />
+                    )}
+                    {/* A page that is reloaded offline does not come back by itself. */}
+                    {hasUpdate && link !== 'offline' && <UpdateStrip />}
+                </PressScope>
             </View>
         </View>
     )

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { Button } from 'react-native-paper'
 import type { Emblem } from '../../../components/emblems'
 import { Glyph } from '../../../components/Glyph'
+import { PressGuard } from '../../../components/PressGuard'
 import { Words } from '../../../components/Words'
 import { usePalette } from '../../../theme/paperThemes'
 import { measures } from '../../../theme/tokens'
@@ -15,7 +16,7 @@ interface WarningStripProps extends Emblem {
     readonly onRemedy: () => void
 }
 
-/** Something that would keep this desk from hearing a call, with one press to put it right. */
+/** Something that is wrong with the desk itself, with one press to put it right. */
 export function WarningStrip({
     icon,
     tone,
@@ -47,14 +48,16 @@ export function WarningStrip({
                     </Words>
                 ) : null}
             </View>
-            <Button
-                compact
-                textColor={ink}
-                contentStyle={{ minHeight: measures.target }}
-                onPress={onRemedy}
-            >
-                {remedy}
-            </Button>
+            <PressGuard subject={remedy}>
+                <Button
+                    compact
+                    textColor={ink}
+                    contentStyle={{ minHeight: measures.target }}
+                    onPress={onRemedy}
+                >
+                    {remedy}
+                </Button>
+            </PressGuard>
         </View>
     )
 }
