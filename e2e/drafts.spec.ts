@@ -65,7 +65,9 @@ test(
         await expect(field(desk)).toHaveValue('Police attended and')
         await desk.setViewportSize(PHONE)
         await expect(alertPanel(desk)).toBeHidden()
-        await expect(field(desk)).toHaveValue('Police attended and')
+        await desk.keyboard.type('.')
+        await expect(field(desk)).toHaveValue('Police attended and.')
+        await desk.keyboard.press('Backspace')
         await desk.setViewportSize(MONITOR)
 
         await desk.goto(`/alert/${call.id}`)

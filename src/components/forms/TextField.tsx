@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import {
     type Control,
     type FieldValues,
@@ -26,6 +26,7 @@ export function TextField<Typed extends FieldValues, Parsed>({
     name,
     label,
     hint,
+    onFocus,
     ...input
 }: Readonly<TextFieldProps<Typed, Parsed>>): ReactNode {
     const { card } = usePalette()
@@ -33,6 +34,10 @@ export function TextField<Typed extends FieldValues, Parsed>({
         field: { ref, value, onChange, onBlur },
         fieldState: { error },
     } = useController({ control, name })
+    // A browser would put the caret in front of the text that a field opens with.
+    const [caret, setCaret] = useState(() =>
+        input.autoFocus ? { start: String(value).length } : undefined,
+    )
     return (
         <View>
             <TextInput
@@ -46,6 +51,11 @@ export function TextField<Typed extends FieldValues, Parsed>({
                 style={{ backgroundColor: card }}
                 contentStyle={input.multiline && { minHeight: 104 }}
                 onChangeText={onChange}
+                selection={caret}
+                onFocus={(event) => {
+                    setCaret(undefined)
+                    onFocus?.(event)
+                }}
                 onBlur={onBlur}
                 {...input}
             />

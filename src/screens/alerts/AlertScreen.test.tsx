@@ -164,6 +164,28 @@ test('a resolution that a colleague was ahead of says who, and can be saved as a
     ])
 })
 
+test('a resolution that is reworded after its reply was lost can be saved as a note', async () => {
+    const alert = wrongTagAlert()
+    const resolved = resolvedBy(PEOPLE.operator, alert)
+    const { server, user, announce } = await openOffice(`/alert/${alert.id}`, {
+        alerts: [alert],
+    })
+    async function tryResolving(note: string, status: number) {
+        server.on(alertsApi.resolve, () => {
+            throw new ScriptedRefusal(status, 'Not done.')
+        })
+        await user.paste(screen.getByLabelText('What was done'), note)
+        await user.press(button('Resolve'))
+    }
+
+    await user.press(button('Resolve with a note'))
+    await tryResolving(resolved.resolved.note, 504)
+    await announce(resolved)
+    await tryResolving('Tag replaced at last', 409)
+
+    expect(button('Save as a note')).toBeOnTheScreen()
+})
+
 test('a note that is closed waits on the panel until it is discarded', async () => {
     const alert = wrongTagAlert()
     const { user } = await openOffice(`/alert/${alert.id}`, { alerts: [alert] })

@@ -15,6 +15,11 @@ interface ResolvePromptProps {
     readonly onDismiss: () => void
 }
 
+interface Attempt {
+    readonly note: string
+    readonly presses: number
+}
+
 export function ResolvePrompt({
     alert,
     onDismiss,
@@ -23,13 +28,16 @@ export function ResolvePrompt({
     const { desk, toast } = useServices()
     const { user } = useMembership()
     const [atFirst] = useState(alert.presses)
-    const [lastTried, setLastTried] = useState<number | null>(null)
+    const [lastTried, setLastTried] = useState<Attempt | null>(null)
     const name = patrollerName(t, alert)
     // A press that came during the note counts as seen only once it is acknowledged. Until then the server refuses.
     const seen = alert.status === 'open' ? atFirst : alert.presses
-    const wasOvertaken = lastTried !== null && lastTried < alert.presses
+    const wasOvertaken = lastTried !== null && lastTried.presses < alert.presses
     // The socket can tell of this dialog's own resolution before the reply does.
-    const isOwn = lastTried !== null && alert.resolved?.by?.id === user.id
+    const isOwn =
+        lastTried !== null &&
+        alert.resolved?.by?.id === user.id &&
+        alert.resolved.note === lastTried.note
     const earlier = isOwn ? null : alert.resolved
 
     async function save(written: WrittenNote): Promise<void> {
@@ -38,7 +46,7 @@ export function ResolvePrompt({
             await desk.addNote(alert.id, written)
             return
         }
-        setLastTried(seen)
+        setLastTried({ note: written.note, presses: seen })
         await desk.resolve(alert.id, written, seen)
         toast(t('alerts.resolving.done'))
     }
