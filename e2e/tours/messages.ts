@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test'
 import { messagesApi } from '@wardline/domain/messages/api'
+import { roundsApi } from '@wardline/domain/rounds/api'
 import { MINUTE } from '@wardline/domain/time/units'
 import { planDepot, uploadPhoto } from '../../dev/server/depot.ts'
 import type { Actor } from '../../dev/server/firm.ts'
@@ -101,4 +102,29 @@ export const tour: Tour = async ({ firm, open, passTime }, look) => {
     await button(deskPhone, 'Send').click()
     await expect(inSight(deskPhone, /cannot be reached/)).toBeVisible()
     await look(deskPhone, '8-not-sent')
+
+    const { round: later } = await planDepot(firm, {
+        site: { name: 'City Library' },
+        plan: { name: 'Lock-up', assigneeIds: [guard.id, colleague.id] },
+    })
+    await say(operator, later.id, 'Which of you can take this one?')
+    await say(guard, later.id, 'Not me. I am still at the depot.')
+    await setPhone(phone, { airplane: false })
+    await phone.goto(`/patrol/thread/${later.id}`)
+    await expect(inSight(phone, /^To the desk and/)).toBeVisible()
+    await look(phone, '9-shared-round')
+
+    await desk.goto(`/thread/${later.id}`)
+    await expect(button(desk, 'Change who gets this')).toBeVisible()
+    await desk
+        .getByRole('textbox', { name: 'Message' })
+        .fill('Stay where you are.')
+    await operator.call(roundsApi.reassign, {
+        params: { roundId: later.id },
+        body: { assigneeIds: [colleague.id] },
+    })
+    await expect(inSight(desk, /is no longer on this round/)).toBeVisible()
+    await look(desk, '10-reassigned')
+    await button(desk, 'Change who gets this').click()
+    await look(desk, '11-recipients')
 }

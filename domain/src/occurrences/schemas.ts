@@ -24,7 +24,7 @@ export const occurrenceDraft = z.object({
 })
 export type OccurrenceDraft = z.infer<typeof occurrenceDraft>
 
-/** Its id is the `clientId` that it was reported with, so a phone can edit it before it has synced. */
+/** Its author can name it by the `clientId` that it was reported with, so a phone can edit it before it has synced. */
 export const occurrence = timing.extend({
     id,
     roundId: id,

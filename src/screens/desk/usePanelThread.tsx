@@ -1,3 +1,4 @@
+import type { Named } from '@wardline/domain/api/fields'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,11 +11,14 @@ import { PanelHeading } from './PanelHeading'
 export interface Correspondent {
     readonly threadId: string
     readonly name: string
+    /** With none, a message goes to whoever is on the round. */
+    readonly addressee?: Named
 }
 
 function PanelThread({
     threadId,
     name,
+    addressee,
     onBack,
 }: Correspondent & { readonly onBack: () => void }): ReactNode {
     const { t } = useTranslation()
@@ -33,7 +37,7 @@ function PanelThread({
                     detail={t('common.places.messages')}
                 />
             </View>
-            <ThreadView threadId={threadId} />
+            <ThreadView threadId={threadId} addressee={addressee} />
         </>
     )
 }
@@ -58,8 +62,13 @@ export function usePanelThread(): Messaging {
             />
         ),
         message: (correspondent) => {
+            const { threadId, addressee } = correspondent
             if (isWide) setOpen(correspondent)
-            else router.push(`/thread/${correspondent.threadId}`)
+            else
+                router.push({
+                    pathname: '/thread/[threadId]',
+                    params: { threadId, to: addressee?.id },
+                })
         },
     }
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query'
 import { tidyText } from '@wardline/domain/api/fields'
 import { problemOf } from '@wardline/domain/api/problems'
 import { messageBody } from '@wardline/domain/messages/schemas'
@@ -6,27 +5,21 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, type TextInputKeyPressEvent, View } from 'react-native'
 import { IconButton, TextInput } from 'react-native-paper'
-import { z } from 'zod'
 import { FailureNotice } from '../../components/FailureNotice'
 import { FieldNote } from '../../components/forms/FieldNote'
 import { IconAction } from '../../components/IconAction'
 import { PhotoCapture } from '../../components/photos/PhotoCapture'
 import { StoredPhoto } from '../../components/photos/StoredPhoto'
+import { PressScope } from '../../components/PressGuard'
 import { Words } from '../../components/Words'
-import { useSavedDraft } from '../../context/useSavedDraft'
 import { wordProblem } from '../../i18n/translator'
 import { usePalette } from '../../theme/paperThemes'
 import { QuickReplies } from './QuickReplies'
-import type { MessageDraft, Messaging } from './useMessaging'
+import { RecipientLine } from './RecipientLine'
+import { namesOf } from './recipients'
+import { type MessageDraftOptions, useMessageDraft } from './useMessageDraft'
 
 const ONE_LINE = 24
-const BLANK: MessageDraft = { body: '', photoId: null }
-const shape = z.object({ body: z.string(), photoId: z.string().nullable() })
-
-interface ComposerProps {
-    readonly threadId: string
-    readonly onSend: Messaging['send']
-}
 
 function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
     if (Platform.OS !== 'web') return false
@@ -35,49 +28,30 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
     return key === 'Enter' && !shiftKey && !isComposing
 }
 
-export function Composer({ threadId, onSend }: ComposerProps): ReactNode {
+export function Composer(props: MessageDraftOptions): ReactNode {
+    const { recipients } = props
     const { t } = useTranslation()
     const { card, hairline, primary, onPrimary } = usePalette()
     const [isCapturing, setCapturing] = useState(false)
-    const draft = useSavedDraft({
-        subject: `message.${threadId}`,
-        shape,
-        blank: BLANK,
-    })
-    const { body, photoId } = draft.value
-    const typed = tidyText(body)
-    const isEmpty = typed === '' && photoId === null
-    const sending = useMutation({
-        mutationFn: (message: MessageDraft) =>
-            draft.send(
-                message,
-                (clientId) => onSend(message, clientId),
-                // What was typed while it was on its way begins the next message.
-                (now) => ({
-                    body: now.body.startsWith(body)
-                        ? now.body.slice(body.length)
-                        : now.body,
-                    photoId: now.photoId === photoId ? null : now.photoId,
-                }),
-            ),
-        // A quick reply that failed waits in the field, like any other unsent message.
-        onError: (_error, message) => {
-            if (isEmpty) draft.change(message)
-        },
-    })
+    const draft = useMessageDraft(props)
+    const { body, photoId, to, isEmpty } = draft
+    const isForNobody = to?.length === 0
     // Every message has a body, so a photo on its own is given one.
-    const checked = messageBody.safeParse(typed || t('messages.photo'))
+    const checked = messageBody.safeParse(tidyText(body) || t('messages.photo'))
     const issue = checked.error?.issues[0]
 
     function send(text: string | undefined): void {
-        if (text !== undefined && !sending.isPending)
-            sending.mutate({ body: text, photoId })
+        if (text !== undefined && !isForNobody) draft.send(text)
     }
 
     return (
         <View className="gap-2 px-gutter py-3">
-            {isEmpty && <QuickReplies onPick={send} />}
-            <FailureNotice text={sending.error?.message} />
+            {isEmpty && !isForNobody && (
+                <PressScope subject={namesOf(to ?? [])}>
+                    <QuickReplies onPick={send} />
+                </PressScope>
+            )}
+            <FailureNotice text={draft.failure} />
             {photoId !== null && (
                 <View className="flex-row items-center gap-3">
                     <StoredPhoto
@@ -97,6 +71,15 @@ export function Composer({ threadId, onSend }: ComposerProps): ReactNode {
                         }}
                     />
                 </View>
+            )}
+            {recipients && (
+                <RecipientLine
+                    recipients={recipients}
+                    to={to ?? []}
+                    onChange={(chosen) => {
+                        draft.change({ to: chosen })
+                    }}
+                />
             )}
             <View className="flex-row items-center gap-2">
                 <IconAction
@@ -144,8 +127,8 @@ export function Composer({ threadId, onSend }: ComposerProps): ReactNode {
                     accessibilityLabel={t('messages.send')}
                     containerColor={primary.ink}
                     iconColor={onPrimary}
-                    loading={sending.isPending}
-                    disabled={isEmpty || !checked.success}
+                    loading={draft.isSending}
+                    disabled={isEmpty || !checked.success || isForNobody}
                     style={{
                         margin: 0,
                         width: 52,

@@ -1,5 +1,6 @@
 import type { Message } from '@wardline/domain/messages/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { hasEnded } from '@wardline/domain/rounds/standing'
 import type { SiteClock } from '@wardline/domain/time/siteClock'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,7 +12,6 @@ import { useIsStale } from '../../context/live/useIsStale'
 import { ApiFailure } from '../../services/apiFailure'
 import { MessageList } from './MessageList'
 import { MessagePrompt } from './MessagePrompt'
-import { useLock } from './useLock'
 import type { Messaging } from './useMessaging'
 import { useSide } from './useSide'
 import type { ThreadPages } from './useThread'
@@ -43,7 +43,8 @@ export function Conversation({
     const [changing, setChanging] = useState<Message | null>(null)
     const messages = useMessagesWithOutbox(threadId, pages.data?.messages ?? [])
     const thread = pages.data?.thread
-    const isLocked = useLock(pages, round)
+    const isLocked =
+        Boolean(thread?.lockedAt) || (round !== undefined && hasEnded(round))
     const isStale = useIsStale()
     const [newest] = messages
 

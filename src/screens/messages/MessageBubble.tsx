@@ -12,11 +12,14 @@ import type { ShownMessage } from '../../context/field/useMessagesWithOutbox'
 import { useMembership } from '../../context/useMembership'
 import { useFormats } from '../../i18n/formats'
 import { usePalette } from '../../theme/paperThemes'
+import { namesOf } from './recipients'
 import { useSide } from './useSide'
 
 interface MessageBubbleProps {
     readonly message: ShownMessage
     readonly clock: SiteClock
+    /** The desk is then shown which of them each message went to. */
+    readonly hasSeveralPatrollers: boolean
     /** Absent once the thread is locked. */
     readonly onChange?: () => void
 }
@@ -28,6 +31,7 @@ function openSync(): void {
 export function MessageBubble({
     message,
     clock,
+    hasSeveralPatrollers,
     onChange,
 }: MessageBubbleProps): ReactNode {
     const { t } = useTranslation()
@@ -39,6 +43,11 @@ export function MessageBubble({
     const { icon, tone } = DELIVERY_EMBLEMS[delivery]
     const change = delivery === 'refused' ? openSync : onChange
     const marks = [
+        hasSeveralPatrollers &&
+            isOurSide &&
+            message.fromDesk &&
+            message.recipients.length > 0 &&
+            t('messages.to.names', { names: namesOf(message.recipients) }),
         message.editedAt !== null && t('messages.edited'),
         time(message.at, clock),
         message.timeUnverified && t('common.timeUnverified'),

@@ -7,6 +7,7 @@ import type { ShownMessage } from '../../context/field/useMessagesWithOutbox'
 import { useMembership } from '../../context/useMembership'
 import { useFormats } from '../../i18n/formats'
 import { MessageBubble } from './MessageBubble'
+import { everyoneIn } from './recipients'
 import { useMarkingRead } from './useMarkingRead'
 import type { ThreadPages } from './useThread'
 
@@ -70,6 +71,12 @@ export function MessageList({
                         <MessageBubble
                             message={item}
                             clock={clock}
+                            hasSeveralPatrollers={
+                                everyoneIn(
+                                    pages.data?.recipients,
+                                    item.recipients,
+                                ).length > 1
+                            }
                             onChange={
                                 onChange &&
                                 (() => {

@@ -1,3 +1,4 @@
+import type { Named } from '@wardline/domain/api/fields'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -6,6 +7,7 @@ import { Composer } from './Composer'
 import { Conversation } from './Conversation'
 import { useMessaging } from './useMessaging'
 import { useThread } from './useThread'
+import { useThreadRefresh } from './useThreadRefresh'
 
 const NO_SUCH_THREAD = new Set<number | null>([400, 404])
 
@@ -13,12 +15,24 @@ interface ThreadViewProps {
     readonly threadId: string
     /** The patroller's own copy, which knows of a Submit that has not synced. */
     readonly round?: RoundSummary
+    /** The one patroller whom the desk came to write to. */
+    readonly addressee?: Named
 }
 
 /** A thread and its composer, filling their parent. */
-export function ThreadView({ threadId, round }: ThreadViewProps): ReactNode {
+export function ThreadView({
+    threadId,
+    round,
+    addressee,
+}: ThreadViewProps): ReactNode {
     const pages = useThread(threadId)
+    useThreadRefresh(pages)
     const messaging = useMessaging(threadId)
+    const { thread, recipients } = pages.data ?? {}
+    // A reply is meant for whoever wrote last, even if they have left the round.
+    const unanswered = recipients?.former.find(
+        ({ id }) => id === thread?.latest?.sender.id,
+    )
     const isUnknown =
         pages.error instanceof ApiFailure &&
         NO_SUCH_THREAD.has(pages.error.status)
@@ -38,6 +52,8 @@ export function ThreadView({ threadId, round }: ThreadViewProps): ReactNode {
                 <Composer
                     key={threadId}
                     threadId={threadId}
+                    recipients={recipients}
+                    addressee={addressee ?? unanswered}
                     onSend={messaging.send}
                 />
             )}

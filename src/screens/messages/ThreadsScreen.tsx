@@ -90,7 +90,9 @@ export function ThreadsScreen({ rounds = [] }: ThreadsScreenProps): ReactNode {
             detail={
                 chosen ? (
                     <ThreadPane
-                        thread={chosen}
+                        thread={
+                            data?.find(({ id }) => id === chosen.id) ?? chosen
+                        }
                         round={rounds.find(({ id }) => id === chosen.id)}
                     />
                 ) : (

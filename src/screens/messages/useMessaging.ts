@@ -1,3 +1,4 @@
+import type { Named } from '@wardline/domain/api/fields'
 import { messagesApi } from '@wardline/domain/messages/api'
 import type { Capture } from '@wardline/domain/time/capture'
 import { randomUUID } from 'expo-crypto'
@@ -7,6 +8,8 @@ import { useSide } from './useSide'
 export interface MessageDraft {
     readonly body: string
     readonly photoId: string | null
+    /** The patrollers that the desk is writing to. With null, the server decides. */
+    readonly to: Named[] | null
 }
 
 export interface Messaging {
@@ -32,18 +35,24 @@ export function useMessaging(threadId: string): Messaging {
 
     if (useSide() === 'patroller')
         return {
-            send: (draft) => patrol.sendMessage(threadId, draft),
+            send: ({ body, photoId }) =>
+                patrol.sendMessage(threadId, { body, photoId }),
             edit: (messageId, body) =>
                 patrol.editMessage(threadId, messageId, body),
             remove: (messageId) => patrol.deleteMessage(threadId, messageId),
         }
     return {
-        send: (draft, clientId) =>
+        send: ({ to, ...draft }, clientId) =>
             directly(async (capture) => {
                 if (draft.photoId) await photos.upload(draft.photoId, threadId)
                 await api.call(messagesApi.send, {
                     params: { threadId },
-                    body: { clientId, capture, ...draft },
+                    body: {
+                        clientId,
+                        capture,
+                        ...draft,
+                        recipientIds: to?.map(({ id }) => id),
+                    },
                 })
             }),
         edit: (messageId, body, clientId) =>

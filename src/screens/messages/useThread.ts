@@ -3,11 +3,16 @@ import {
     type UseInfiniteQueryResult,
 } from '@tanstack/react-query'
 import { messagesApi } from '@wardline/domain/messages/api'
-import type { Message, Thread } from '@wardline/domain/messages/schemas'
+import type {
+    Message,
+    Recipients,
+    Thread,
+} from '@wardline/domain/messages/schemas'
 import { useServices } from '../../context/ServicesContext'
 
 export type ThreadPages = UseInfiniteQueryResult<{
     readonly thread: Thread | undefined
+    readonly recipients: Recipients | undefined
     /** From every page read so far, newest first. */
     readonly messages: Message[]
 }>
@@ -26,6 +31,7 @@ export function useThread(threadId: string): ThreadPages {
         getNextPageParam: ({ messages }) => messages.next,
         select: ({ pages }) => ({
             thread: pages[0]?.thread,
+            recipients: pages[0]?.recipients,
             messages: pages.flatMap(({ messages }) => messages.items),
         }),
     })

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react'
 import { ThreadScreen } from '../../../screens/messages/ThreadScreen'
 
 export default function ThreadRoute(): ReactNode {
-    const { threadId } = useLocalSearchParams<{ threadId: string }>()
-    return <ThreadScreen threadId={threadId} />
+    const { threadId, to } = useLocalSearchParams<{
+        threadId: string
+        to?: string
+    }>()
+    return <ThreadScreen threadId={threadId} addresseeId={to} />
 }

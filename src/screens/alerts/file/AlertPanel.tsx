@@ -155,6 +155,7 @@ export function AlertPanel({
                     message({
                         threadId: alert.threadId,
                         name: alert.patroller?.name ?? alert.round?.name ?? '',
+                        addressee: alert.patroller ?? undefined,
                     })
                 }}
             />

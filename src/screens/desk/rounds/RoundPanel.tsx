@@ -167,7 +167,11 @@ export function RoundPanel({
                         icon="message-text-outline"
                         label={t('alerts.actions.message')}
                         onPress={() => {
-                            message({ threadId: roundId, name })
+                            message({
+                                threadId: roundId,
+                                name,
+                                addressee: round.patroller ?? undefined,
+                            })
                         }}
                     />
                     {round.status === 'scheduled' ? (

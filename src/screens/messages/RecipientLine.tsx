@@ -1,0 +1,137 @@
+import type { Named } from '@wardline/domain/api/fields'
+import type { Recipients } from '@wardline/domain/messages/schemas'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from 'react-native-paper'
+import { ChoiceChips } from '../../components/forms/ChoiceChips'
+import { Prompt } from '../../components/forms/Prompt'
+import { Glyph } from '../../components/Glyph'
+import { PressGuard } from '../../components/PressGuard'
+import { Words } from '../../components/Words'
+import { usePalette } from '../../theme/paperThemes'
+import { measures } from '../../theme/tokens'
+import { everyoneIn, isAmong, namesOf } from './recipients'
+import { useSide } from './useSide'
+
+interface RecipientLineProps {
+    readonly recipients: Recipients
+    readonly to: Named[]
+    readonly onChange: (to: Named[]) => void
+}
+
+function RecipientPrompt({
+    recipients,
+    to,
+    onChange,
+    onDismiss,
+}: RecipientLineProps & { readonly onDismiss: () => void }): ReactNode {
+    const { t } = useTranslation()
+    // Someone who is known only from the draft keeps their chip when it is unticked.
+    const [first] = useState(to)
+    const everyone = everyoneIn(recipients, first)
+    return (
+        <Prompt
+            title={t('messages.to.title')}
+            text={t('messages.to.hint')}
+            dismissLabel={t('messages.to.done')}
+            onDismiss={onDismiss}
+        >
+            <PressGuard subject={namesOf(everyone)}>
+                <ChoiceChips
+                    several
+                    label={t('messages.to.title')}
+                    choices={everyone.map((person) => ({
+                        value: person.id,
+                        label: isAmong(recipients.usual, person)
+                            ? person.name
+                            : t('messages.to.formerChoice', person),
+                        icon: isAmong(to, person) ? 'check' : 'account-outline',
+                    }))}
+                    chosen={to.map(({ id }) => id)}
+                    onPick={(id) => {
+                        onChange(
+                            everyone.filter(
+                                (person) =>
+                                    isAmong(to, person) !== (person.id === id),
+                            ),
+                        )
+                    }}
+                />
+            </PressGuard>
+        </Prompt>
+    )
+}
+
+function DeskRecipients(props: RecipientLineProps): ReactNode {
+    const { recipients, to } = props
+    const { t } = useTranslation()
+    const palette = usePalette()
+    const [isChoosing, setChoosing] = useState(false)
+    const former = to.filter((person) => !isAmong(recipients.usual, person))
+    const hasChoice = everyoneIn(recipients, to).length > Math.min(to.length, 1)
+    const tone = to.length === 0 || former.length > 0 ? 'warn' : 'neutral'
+    const nobody = t(hasChoice ? 'messages.to.choose' : 'messages.to.nobody')
+
+    return (
+        <View className="flex-row items-center gap-2 pl-3">
+            <Glyph
+                name={
+                    tone === 'warn'
+                        ? 'account-alert-outline'
+                        : 'account-outline'
+                }
+                size={20}
+                color={palette[tone].ink}
+            />
+            <View aria-live="polite" className="shrink">
+                <Words variant="labelLarge" tone={tone}>
+                    {to.length > 0
+                        ? t('messages.to.names', { names: namesOf(to) })
+                        : nobody}
+                </Words>
+                {former.length > 0 && (
+                    <Words variant="bodySmall" tone="warn">
+                        {t('messages.to.former', {
+                            names: namesOf(former),
+                            count: former.length,
+                        })}
+                    </Words>
+                )}
+            </View>
+            {hasChoice && (
+                <Button
+                    compact
+                    accessibilityLabel={t('messages.to.changeLabel')}
+                    contentStyle={{ minHeight: measures.target }}
+                    onPress={() => {
+                        setChoosing(true)
+                    }}
+                >
+                    {t('messages.to.change')}
+                </Button>
+            )}
+            {isChoosing && (
+                <RecipientPrompt
+                    {...props}
+                    onDismiss={() => {
+                        setChoosing(false)
+                    }}
+                />
+            )}
+        </View>
+    )
+}
+
+/** Who will get the message. A patroller is told only where that is more than the desk. */
+export function RecipientLine(props: RecipientLineProps): ReactNode {
+    const { t } = useTranslation()
+    const { usual } = props.recipients
+    if (useSide() === 'desk') return <DeskRecipients {...props} />
+    if (usual.length === 0) return null
+    return (
+        <Words variant="labelLarge" tone="neutral" style={{ paddingLeft: 12 }}>
+            {t('messages.to.deskAnd', { names: namesOf(usual) })}
+        </Words>
+    )
+}

@@ -1,0 +1,98 @@
+import { useMutation } from '@tanstack/react-query'
+import { named, type Named, tidyText } from '@wardline/domain/api/fields'
+import type { Recipients } from '@wardline/domain/messages/schemas'
+import { useState } from 'react'
+import { z } from 'zod'
+import { useSavedDraft } from '../../context/useSavedDraft'
+import { suggestedRecipients } from './recipients'
+import type { MessageDraft, Messaging } from './useMessaging'
+import { useSide } from './useSide'
+
+const BLANK: MessageDraft = { body: '', photoId: null, to: null }
+const shape = z.object({
+    body: z.string(),
+    photoId: z.string().nullable(),
+    to: z.array(named).nullable(),
+})
+
+export interface MessageDraftOptions {
+    readonly threadId: string
+    /** Unknown until the thread has been read. */
+    readonly recipients: Recipients | undefined
+    readonly addressee: Named | undefined
+    readonly onSend: Messaging['send']
+}
+
+interface Composing extends MessageDraft {
+    readonly isEmpty: boolean
+    readonly isSending: boolean
+    readonly failure: string | undefined
+    readonly change: (part: Partial<MessageDraft>) => void
+    readonly send: (body: string) => void
+}
+
+function isEmpty({ body, photoId }: MessageDraft): boolean {
+    return tidyText(body) === '' && photoId === null
+}
+
+function addressed(draft: MessageDraft): MessageDraft {
+    return isEmpty(draft) ? { ...draft, to: null } : draft
+}
+
+/** A draft keeps the recipients that it was begun for, even if the round is reassigned. An empty one follows the round. */
+export function useMessageDraft({
+    threadId,
+    recipients,
+    addressee,
+    onSend,
+}: MessageDraftOptions): Composing {
+    const suggested =
+        useSide() === 'desk' ? suggestedRecipients(recipients, addressee) : null
+    const saved = useSavedDraft({
+        subject: `message.${threadId}`,
+        shape,
+        blank: BLANK,
+    })
+    // Recipients other than the usual ones hold for the next message too, while the thread is open.
+    const [chosen, setChosen] = useState<Named[] | null>(null)
+    const draft = { ...saved.value, to: saved.value.to ?? chosen ?? suggested }
+
+    const sending = useMutation({
+        mutationFn: (message: MessageDraft) =>
+            saved.send(
+                message,
+                (clientId) => onSend(message, clientId),
+                // What was typed while it was on its way begins the next message.
+                (now) =>
+                    addressed({
+                        body: now.body.startsWith(draft.body)
+                            ? now.body.slice(draft.body.length)
+                            : now.body,
+                        photoId:
+                            now.photoId === draft.photoId ? null : now.photoId,
+                        to: now.to,
+                    }),
+            ),
+        // A quick reply that failed waits in the field, like any other unsent message.
+        onError: (_error, message) => {
+            if (isEmpty(draft)) saved.change(message)
+        },
+    })
+
+    return {
+        ...draft,
+        isEmpty: isEmpty(draft),
+        isSending: sending.isPending,
+        failure: sending.error?.message,
+        change: (part) => {
+            if (part.to) setChosen(part.to)
+            saved.change(addressed({ ...draft, ...part }))
+        },
+        send: (body) => {
+            if (sending.isPending) return
+            if (JSON.stringify(draft.to) !== JSON.stringify(recipients?.usual))
+                setChosen(draft.to)
+            sending.mutate({ ...draft, body })
+        },
+    }
+}
