@@ -14,8 +14,14 @@ export interface Mailbox {
     readonly take: (to: string) => Promise<Mail>
     /** While it is down, it turns every connection away. */
     readonly setDown: (down: boolean) => void
-    /** While there is a reason, it answers every recipient with 550 and that reason. */
-    readonly refuseRecipients: (reason: string | null) => void
+    /** While there is a reason, it answers every recipient, or those that match, with 550 and that reason. */
+    readonly refuseRecipients: (
+        reason: string | null,
+        recipients?: RegExp,
+    ) => void
+    /** Leaves recipients that match unanswered at RCPT TO. Null accepts those that are waiting. */
+    readonly hangAt: (recipients: RegExp | null) => void
+    readonly countHanging: () => number
     readonly close: () => Promise<void>
 }
 
@@ -24,7 +30,9 @@ export async function openMailbox(): Promise<Mailbox> {
     const mails: Mail[] = []
     const arrivals = new EventEmitter().setMaxListeners(0)
     let isDown = false
-    let refusal: string | null = null
+    let refusal: { reason: string; recipients: RegExp } | null = null
+    let hangingAt: RegExp | null = null
+    const hanging: (() => void)[] = []
     const smtp = new SMTPServer({
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
@@ -38,8 +46,11 @@ export async function openMailbox(): Promise<Mailbox> {
                     : null,
             )
         },
-        onRcptTo: (_address, _session, answer) => {
-            answer(refusal === null ? null : new Error(refusal))
+        onRcptTo: ({ address }, _session, answer) => {
+            if (hangingAt?.test(address)) hanging.push(answer)
+            else if (refusal?.recipients.test(address))
+                answer(new Error(refusal.reason))
+            else answer()
         },
         onData: (stream, { envelope }, answer) => {
             simpleParser(stream).then(({ subject = '', text = '' }) => {
@@ -76,9 +87,14 @@ export async function openMailbox(): Promise<Mailbox> {
         setDown: (down) => {
             isDown = down
         },
-        refuseRecipients: (reason) => {
-            refusal = reason
+        refuseRecipients: (reason, recipients = /./) => {
+            refusal = reason === null ? null : { reason, recipients }
         },
+        hangAt: (recipients) => {
+            hangingAt = recipients
+            if (!recipients) for (const answer of hanging.splice(0)) answer()
+        },
+        countHanging: () => hanging.length,
         close: () =>
             new Promise((resolve) => {
                 smtp.close(() => {

@@ -1,10 +1,15 @@
-import { MINUTE } from '../time/units.ts'
+import { HOUR, MINUTE } from '../time/units.ts'
 
 /** An unacknowledged emergency is sent to the desks again this often. */
 export const RENOTIFY_EVERY = MINUTE
 /** Operators and admins are mailed once it has waited this long, or at once where no desk is connected. */
 export const MAIL_AFTER = 2 * MINUTE
-/** Further presses mail them again, but no closer together than this. */
+/** A further press, or the last desk leaving, mails them again, but mails with no desk connected come no closer together than this. */
 export const MAIL_SPACING = MINUTE
 /** The desk is reminded of an acknowledged emergency that nobody has touched for this long. */
 export const REMIND_AFTER = 10 * MINUTE
+
+/** Until someone acknowledges, the mail is repeated every 10 minutes for an hour from the first, and then hourly. */
+export function nextMailAt(firstMailAt: number, now: number): number {
+    return now + (now - firstMailAt < HOUR ? 10 * MINUTE : HOUR)
+}

@@ -147,6 +147,7 @@ export const entryKind = z.enum([
     'shown',
     'renotified',
     'mailed',
+    'mail_failed',
     'acknowledged',
     'reminded',
     'note',
@@ -160,8 +161,8 @@ export const entryKind = z.enum([
 export type EntryKind = z.infer<typeof entryKind>
 
 /**
- * One line of an alert's permanent timeline. `text` is what someone wrote, or for `synced_late` the round's
- * new standing. `count` is the number of desks so far for `shown`, and of addresses for `mailed`.
+ * One line of an alert's permanent timeline. `text` is what someone wrote, the round's new standing for `synced_late`,
+ * or the addresses for `mail_failed`. `count` is the number of desks so far for `shown`, and of addresses for mail.
  */
 export const timelineEntry = z.object({
     seq: z.int(),

@@ -1,9 +1,21 @@
 import type { Deadline } from '../deadlines/sweeper.ts'
 import { mailUnanswered, notifyDesksAgain } from './escalating.ts'
+import { sendDueAlertMail } from './mailQueue.ts'
 import { recountDesks } from './showings.ts'
 
 export const alertDeadlines: Deadline[] = [
     { name: 'desks showing an emergency', fireDue: recountDesks },
-    { name: 'emergency re-notification', fireDue: notifyDesksAgain },
-    { name: 'emergency mail', fireDue: mailUnanswered },
+    {
+        name: 'emergency re-notification',
+        fireDue: notifyDesksAgain,
+        emergency: true,
+    },
+    { name: 'emergency escalation', fireDue: mailUnanswered, emergency: true },
+    {
+        name: 'alert mail',
+        fireDue: sendDueAlertMail,
+        emergency: true,
+        // One starts each second, and a silent mail server holds it for 20 s.
+        mostAtOnce: 30,
+    },
 ]

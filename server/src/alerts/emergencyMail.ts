@@ -2,15 +2,23 @@ import type { User } from '@wardline/domain/accounts/schemas'
 import type { Alert, AlertFile, Place } from '@wardline/domain/alerts/schemas'
 import type { Position } from '@wardline/domain/geo/position'
 import type { Language } from '@wardline/domain/locales/languages'
+import { MINUTE } from '@wardline/domain/time/units'
 import type { TFunction } from 'i18next'
+import type { Context } from '../platform/context.ts'
 import type { Mail } from '../platform/mailer.ts'
 import { wordingIn } from '../platform/wording.ts'
+import { deskStaff } from '../users/operations.ts'
+import { readAlertFile } from './inbox.ts'
+import type { ComposedMail } from './mailQueue.ts'
+import { selectDeskIsConnected } from './sosQueries.ts'
+import type { AlertMailTopic } from './tables.ts'
 
 const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES' }
 
-export interface Escalation extends AlertFile {
+interface Escalation extends AlertFile {
     readonly deskConnected: boolean
     readonly publicUrl: string
+    readonly now: number
 }
 
 type Lines = (string | false | null)[]
@@ -79,7 +87,7 @@ function where(
     ]
 }
 
-export function emergencyMail(
+function emergencyMail(
     escalation: Escalation,
     { email, language }: Pick<User, 'email' | 'language'>,
 ): Mail {
@@ -87,6 +95,7 @@ export function emergencyMail(
     const { alert, deskConnected, publicUrl, siteInstructions } = escalation
     const name = alert.patroller?.name ?? ''
     const unanswered = deskConnected ? 'alerts.unanswered' : 'alerts.noDesk'
+    const minutes = Math.floor((escalation.now - alert.waitingSince) / MINUTE)
     const paragraphs: Lines[] = [
         [
             alert.acknowledged
@@ -95,6 +104,9 @@ export function emergencyMail(
                       operator: alert.acknowledged.by.name,
                   })
                 : t(unanswered, { name }),
+            !alert.acknowledged &&
+                minutes > 0 &&
+                t('alerts.waiting', { minutes }),
         ],
         [t('alerts.open'), `${publicUrl}/alert/${alert.id}`],
         whoAndWhen(escalation, language),
@@ -111,5 +123,28 @@ export function emergencyMail(
             .map((lines) => lines.filter(Boolean).join('\n'))
             .filter(Boolean)
             .join('\n\n'),
+    }
+}
+
+/** Mail is called for while the emergency is unacknowledged, or while a reminder has no desk to hear it. */
+export async function composeEmergencyMail(
+    { db, clock, database: { processId }, settings: { publicUrl } }: Context,
+    { org_id: orgId, alert_ids: [alertId] }: AlertMailTopic,
+): Promise<ComposedMail | null> {
+    const now = clock.now()
+    const file = await readAlertFile(db, orgId, alertId)
+    const deskConnected = await selectDeskIsConnected(db, {
+        orgId,
+        processId,
+        now: new Date(now),
+    })
+    const { status, reminding } = file.alert
+    if (status !== 'open' && (!reminding || deskConnected)) return null
+    const escalation = { ...file, deskConnected, publicUrl, now }
+    return {
+        alertIds: [alertId],
+        mails: (await deskStaff(db, orgId)).map((user) =>
+            emergencyMail(escalation, user),
+        ),
     }
 }

@@ -1,13 +1,12 @@
 import { type Failed, fireNext } from '../deadlines/rows.ts'
-import { queueUrgentMail } from '../mail/operations.ts'
 import type { Context } from '../platform/context.ts'
-import { deskStaff } from '../users/operations.ts'
-import { emergencyMail } from './emergencyMail.ts'
 import {
     claimDueEscalation,
     claimDueNotification,
+    clearNoDeskMailed,
 } from './escalationQueries.ts'
-import { readAlertFile } from './inbox.ts'
+import { queueAlertMail } from './mailQueue.ts'
+import { updateAlert } from './queries.ts'
 import { revise } from './revising.ts'
 import { mailing, notifyingAgain } from './transitions.ts'
 
@@ -26,28 +25,25 @@ export function notifyDesksAgain(
     )
 }
 
-export function mailUnanswered(
+export async function mailUnanswered(
     context: Context,
     now: number,
     failed: Failed,
 ): Promise<number> {
     const { processId } = context.database
-    const { publicUrl } = context.settings
+    const sweep = { processId, now: new Date(now), failed }
+    await clearNoDeskMailed(context.db, sweep)
     return fireNext(
         context.db,
-        (db) =>
-            claimDueEscalation(db, { processId, now: new Date(now), failed }),
+        (db) => claimDueEscalation(db, sweep),
         async (db, alert) => {
-            const { org_id: orgId, deskConnected } = alert
-            const file = await readAlertFile(db, orgId, alert.id)
-            const staff = await deskStaff(db, orgId)
-            await queueUrgentMail(
+            const { id, org_id } = alert
+            await queueAlertMail(
                 db,
-                staff.map((user) =>
-                    emergencyMail({ ...file, deskConnected, publicUrl }, user),
-                ),
+                { kind: 'emergency', org_id, alert_ids: [id] },
+                now,
             )
-            await revise(db, alert, mailing(alert, staff.length, now), now)
+            await updateAlert(db, id, mailing(alert, now))
         },
     )
 }

@@ -43,7 +43,7 @@ export function claimDueNotification(
     return claim(db, sweep, 'notify_due_at', sql`notify_due_at <= ${sweep.now}`)
 }
 
-/** A mail that is not yet due is brought forward while no desk is connected, also where the last one left after the press. */
+/** A mail that is not yet due is brought forward when there is no desk and no mail has said so. */
 export function claimDueEscalation(
     db: Db,
     sweep: Sweep,
@@ -53,6 +53,24 @@ export function claimDueEscalation(
         db,
         sweep,
         'mail_due_at',
-        sql`(mail_due_at <= ${sweep.now} or (not ${connected(sweep)} and (mailed_at > ${lately}) is not true))`,
+        sql`(mail_due_at <= ${sweep.now}
+            or (not no_desk_mailed and not ${connected(sweep)} and (mailed_at > ${lately}) is not true))`,
     )
+}
+
+/** Once a desk is back, its leaving is news again. */
+export async function clearNoDeskMailed(db: Db, sweep: Sweep): Promise<void> {
+    const staffedAgain = liveEmergencies(db)
+        .clearSelect()
+        .select('id')
+        .where('status', '=', 'open')
+        .where('no_desk_mailed', '=', true)
+        .where(connected(sweep))
+        .forNoKeyUpdate()
+        .skipLocked()
+    await db
+        .updateTable('alerts')
+        .set({ no_desk_mailed: false })
+        .where(sql<boolean>`id = any(array${staffedAgain})`)
+        .execute()
 }

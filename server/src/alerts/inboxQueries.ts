@@ -27,8 +27,12 @@ export function selectUnresolved(
         .where(isUnresolved)
         .where('type', '<>', 'emergency')
         .limit(mostRoutine)
-    return liveEmergencies(db)
+    const emergencies = liveEmergencies(db)
         .where('org_id', '=', orgId)
+        .orderBy('seq', 'desc')
+    return db
+        .selectFrom(emergencies.as('emergencies'))
+        .selectAll()
         .unionAll(db.selectFrom(routine.as('routine')).selectAll())
         .execute()
 }

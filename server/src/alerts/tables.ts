@@ -8,6 +8,15 @@ import type {
 import type { Position } from '@wardline/domain/geo/position'
 import type { Generated, Selectable, Updateable } from 'kysely'
 
+export type AlertMailKind = 'emergency'
+
+/** What a mail is about: one or more alerts of one organisation. */
+export interface AlertMailTopic {
+    kind: AlertMailKind
+    org_id: string
+    alert_ids: [string, ...string[]]
+}
+
 export interface AlertTables {
     alerts: {
         id: Generated<string>
@@ -44,7 +53,12 @@ export interface AlertTables {
         /** An emergency's next re-notification while it is open, or reminder once it is acknowledged. */
         notify_due_at: Date | null
         mail_due_at: Date | null
+        /** When the present series of repeated mails began. */
+        mailing_since: Date | null
+        /** When the latest mail was queued that had no desk connected. */
         mailed_at: Date | null
+        /** No desk has connected, and SOS has not been pressed, since that mail. */
+        no_desk_mailed: Generated<boolean>
         /** A new press clears the acknowledgement, but never this. */
         first_acknowledged_at: Date | null
         acknowledged_at: Date | null
@@ -64,6 +78,13 @@ export interface AlertTables {
         text: string | null
         count: number | null
         client_id: string | null
+    }
+    alert_mail_queue: AlertMailTopic & {
+        id: Generated<number>
+        due_at: Date
+        attempts: Generated<number>
+        /** The addresses that the mail server has accepted, or refused for good. */
+        done_with: Generated<string[]>
     }
     sos_presses: {
         id: string
@@ -101,5 +122,6 @@ export interface AlertTables {
 
 export type AlertRow = Selectable<AlertTables['alerts']>
 export type AlertChange = Updateable<AlertTables['alerts']>
+export type QueuedAlertMail = Selectable<AlertTables['alert_mail_queue']>
 export type PressRow = AlertTables['sos_presses']
 export type DueEmergency = AlertRow & { readonly deskConnected: boolean }

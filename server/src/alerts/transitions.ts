@@ -1,6 +1,7 @@
 import type { WrittenNote } from '@wardline/domain/alerts/api'
 import {
     MAIL_AFTER,
+    nextMailAt,
     REMIND_AFTER,
     RENOTIFY_EVERY,
 } from '@wardline/domain/alerts/escalation'
@@ -42,7 +43,12 @@ export function pressingAgain(
             waiting_since: press.received_at,
             notified_at: press.received_at,
             notify_due_at: notifyDueAt,
-            mail_due_at: alert.mail_due_at ?? mailDueAt,
+            mail_due_at:
+                alert.mail_due_at && alert.mail_due_at < mailDueAt
+                    ? alert.mail_due_at
+                    : mailDueAt,
+            mailing_since: null,
+            no_desk_mailed: false,
             acknowledged_at: null,
             acknowledged_by: null,
             acknowledged_by_name: null,
@@ -199,16 +205,18 @@ export function notifyingAgain(alert: DueEmergency, now: number): Revision {
     }
 }
 
-export function mailing(
-    alert: DueEmergency,
-    addresses: number,
-    now: number,
-): Revision {
+/** Sets the next mail as one is queued. The first with no desk connected starts the series again. */
+export function mailing(alert: DueEmergency, now: number): AlertChange {
+    if (alert.status !== 'open') return { mail_due_at: null }
+    const noDesk = !alert.deskConnected
+    const since =
+        noDesk && !alert.no_desk_mailed
+            ? now
+            : (alert.mailing_since?.getTime() ?? now)
     return {
-        change: {
-            mail_due_at: null,
-            mailed_at: new Date(now),
-        },
-        entries: [{ kind: 'mailed', count: addresses }],
+        mail_due_at: new Date(nextMailAt(since, now)),
+        mailing_since: new Date(since),
+        no_desk_mailed: noDesk,
+        ...(noDesk && { mailed_at: new Date(now) }),
     }
 }

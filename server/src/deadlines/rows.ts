@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../platform/database.ts'
+import type { Tables } from '../platform/tables.ts'
 
 /** The ids of the rows that have failed in this sweep. */
 export type Failed = readonly string[]
@@ -15,6 +16,18 @@ export class RowFailure extends Error {
 
 export function notAmong(failed: Failed, column: string): RawBuilder<boolean> {
     return sql`${sql.ref(column)} <> all(${failed}::uuid[])`
+}
+
+/** A condition that locks and picks the longest due rows of a queue, leaving out any that another process has locked. */
+export function dueRows(
+    queue: keyof Tables,
+    now: Date,
+    most: number,
+): RawBuilder<boolean> {
+    return sql`id = any(array(
+        select id from ${sql.table(queue)} where due_at <= ${now}
+        order by due_at limit ${most} for update skip locked
+    ))`
 }
 
 /** Claims and fires one due row in a transaction of its own, so that it fails alone. Says how many it fired. */

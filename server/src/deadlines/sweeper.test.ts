@@ -70,7 +70,7 @@ test('a row that fails is logged, holds up no other, and fires once it can', asy
             'window end',
             'lost contact',
             'emergency re-notification',
-            'emergency mail',
+            'emergency escalation',
         ]),
     )
 

@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises'
 import { SECOND } from '@wardline/domain/time/units'
-import type { Context } from '../platform/context.ts'
+import { type Context, emergencyContext } from '../platform/context.ts'
 import { type Failed, RowFailure } from './rows.ts'
 
 /** One kind of deadline. It claims a bounded batch of due rows with `FOR UPDATE SKIP LOCKED`, and says how many. */
@@ -11,6 +11,10 @@ export interface Deadline {
         now: number,
         failed: Failed,
     ) => Promise<number>
+    /** Whether it runs on the connections kept for emergencies. */
+    readonly emergency?: boolean
+    /** How many of its sweeps may overlap, for a kind that waits on another server. Otherwise 1. */
+    readonly mostAtOnce?: number
 }
 
 export interface Sweeper {
@@ -22,13 +26,20 @@ export interface Sweeper {
 }
 
 export function createSweeper(
-    context: Context,
+    usualContext: Context,
     deadlines: readonly Deadline[],
 ): Sweeper {
     let stopping = new AbortController()
     let loops: Promise<void>[] = []
 
-    async function drain({ name, fireDue }: Deadline): Promise<void> {
+    async function drain({
+        name,
+        fireDue,
+        emergency,
+    }: Deadline): Promise<void> {
+        const context = emergency
+            ? emergencyContext(usualContext)
+            : usualContext
         const failed: string[] = []
         while (!stopping.signal.aborted) {
             try {
@@ -46,12 +57,17 @@ export function createSweeper(
     }
 
     async function keepSweeping(deadline: Deadline): Promise<void> {
+        const sweeps = new Set<Promise<void>>()
         while (!stopping.signal.aborted) {
-            await drain(deadline)
+            const sweep = drain(deadline).finally(() => sweeps.delete(sweep))
+            sweeps.add(sweep)
+            if (sweeps.size >= (deadline.mostAtOnce ?? 1))
+                await Promise.race(sweeps)
             await pause(SECOND, undefined, { signal: stopping.signal }).catch(
                 () => undefined,
             )
         }
+        await Promise.all(sweeps)
     }
 
     return {

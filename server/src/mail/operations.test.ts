@@ -1,9 +1,10 @@
 import { MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { NIGHT, test } from '../test/scenario.ts'
-import { MOST_ATTEMPTS, queueMail } from './operations.ts'
+import { queueMail } from './operations.ts'
+import { MOST_ATTEMPTS } from './sending.ts'
 
-const MAIL = { to: 'helen@example.com', subject: 'EMERGENCY', text: 'Help' }
+const MAIL = { to: 'helen@example.com', subject: 'Join us', text: 'Hello' }
 
 test.for([
     ['5.7.1 Relay access denied', 1],

@@ -1,3 +1,4 @@
+import { dueRows } from '../deadlines/rows.ts'
 import type { Db } from '../platform/database.ts'
 import type { Mail } from '../platform/mailer.ts'
 
@@ -18,7 +19,6 @@ export async function insertMail(
         .execute()
 }
 
-/** Takes due mail by putting it off, so that it falls due again if this process dies while sending. */
 export function claimDueMail(
     db: Db,
     now: Date,
@@ -26,19 +26,9 @@ export function claimDueMail(
     most: number,
 ): Promise<QueuedMail[]> {
     return db
-        .with('due', (query) =>
-            query
-                .selectFrom('mail_queue')
-                .select('id')
-                .where('due_at', '<=', now)
-                .orderBy('due_at')
-                .limit(most)
-                .forUpdate()
-                .skipLocked(),
-        )
         .updateTable('mail_queue')
         .set({ due_at: until })
-        .where('id', 'in', (query) => query.selectFrom('due').select('due.id'))
+        .where(dueRows('mail_queue', now, most))
         .returning(['id', 'mail', 'attempts'])
         .execute()
 }

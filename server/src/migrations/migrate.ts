@@ -12,6 +12,7 @@ import { clientIds } from './0008_client_ids.ts'
 import { deskPresence } from './0009_desk_presence.ts'
 import { emergencyWhereabouts } from './0010_emergency_whereabouts.ts'
 import { messageReaders } from './0011_message_readers.ts'
+import { alertMail } from './0012_alert_mail.ts'
 
 function running(statements: string): Migration {
     return {
@@ -34,6 +35,7 @@ const migrations = {
     '0009_desk_presence': running(deskPresence),
     '0010_emergency_whereabouts': running(emergencyWhereabouts),
     '0011_message_readers': running(messageReaders),
+    '0012_alert_mail': running(alertMail),
 }
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it works. */

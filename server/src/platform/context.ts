@@ -27,3 +27,8 @@ export interface Context {
     readonly settings: Settings
     readonly log: FastifyBaseLogger
 }
+
+/** The same context on the connections kept for emergencies. They are few, so work on them must be brief. */
+export function emergencyContext(context: Context): Context {
+    return { ...context, db: context.database.emergencyDb }
+}

@@ -52,7 +52,7 @@ export async function reachableColleague(
     return found(colleague)
 }
 
-/** The active operators and admins. */
+/** The active operators and admins. A suspended organisation has none. */
 export function deskStaff(db: Db, orgId: string): Promise<User[]> {
     return selectDeskStaff(db, orgId)
 }

@@ -2,6 +2,7 @@ import type { User } from '@wardline/domain/accounts/schemas'
 import type { Colleague } from '@wardline/domain/accounts/usersApi'
 import type { Insertable, Updateable } from 'kysely'
 import type { AccountTables } from '../auth/tables.ts'
+import { notSuspended } from '../organisations/fragments.ts'
 import type { Db } from '../platform/database.ts'
 
 export const ONE_ACTIVE_ACCOUNT = 'users_one_active_account'
@@ -71,6 +72,7 @@ export function selectDeskStaff(db: Db, orgId: string): Promise<User[]> {
         .where('org_id', '=', orgId)
         .where('active', '=', true)
         .where('role', 'in', ['operator', 'admin'])
+        .where(notSuspended('org_id'))
         .orderBy('email')
         .execute()
 }

@@ -6,6 +6,7 @@ export const alerts = {
         '{{name}} pressed SOS, and nobody at the operations desk has acknowledged it.',
     unattended:
         '{{name}} pressed SOS. {{operator}} acknowledged it, but it is unresolved and no operations desk is connected.',
+    waiting: 'It has waited {{minutes}} min for an answer.',
     open: 'Open the emergency and acknowledge it:',
     pressed: 'Pressed: {{time}}',
     received: 'Received: {{time}}',

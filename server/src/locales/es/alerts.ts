@@ -8,6 +8,7 @@ export const alerts: Translated<typeof english> = {
     unanswered: '{{name}} ha pulsado SOS y nadie lo ha atendido en la central.',
     unattended:
         '{{name}} ha pulsado SOS. {{operator}} lo atendió, pero sigue sin resolver y no hay ninguna central conectada.',
+    waiting: 'Lleva {{minutes}} min sin respuesta.',
     open: 'Abre la emergencia y atiéndela:',
     pressed: 'Pulsado: {{time}}',
     received: 'Recibido: {{time}}',

@@ -176,6 +176,8 @@ export const alerts = {
         renotified_other: 'Desks notified again, {{count}} times',
         mailed_one: 'E-mailed to {{count}} person',
         mailed_other: 'E-mailed to {{count}} people',
+        mail_failed_one: 'Could not e-mail {{count}} person',
+        mail_failed_other: 'Could not e-mail {{count}} people',
         acknowledged: 'Acknowledged by {{name}}',
         reminded: 'Desks reminded',
         note: 'Note by {{name}}',

@@ -180,6 +180,8 @@ export const alerts: Translated<typeof english> = {
         renotified_other: 'Nuevo aviso a la central, {{count}} veces',
         mailed_one: 'Enviada por correo a {{count}} persona',
         mailed_other: 'Enviada por correo a {{count}} personas',
+        mail_failed_one: 'No se pudo enviar el correo a {{count}} persona',
+        mail_failed_other: 'No se pudo enviar el correo a {{count}} personas',
         acknowledged: 'Atendida por {{name}}',
         reminded: 'Recordatorio a la central',
         note: 'Nota de {{name}}',

@@ -20,6 +20,7 @@ const TONES: Partial<Record<Kind, Tone>> = {
     pressed_again: 'bad',
     renotified: 'warn',
     mailed: 'warn',
+    mail_failed: 'bad',
     reminded: 'warn',
     sent_by_mistake: 'warn',
     acknowledged: 'primary',
@@ -30,6 +31,7 @@ const TONES: Partial<Record<Kind, Tone>> = {
 
 /** A run of these is told in one line, at the time of the last. */
 const REPETITIVE = new Set<Kind>(['shown', 'renotified'])
+const ADDRESSES_LISTED = 3
 
 function textOf(
     t: TFunction,
@@ -44,6 +46,7 @@ function textOf(
                 : t('alerts.timeline.raised')
         case 'shown':
         case 'mailed':
+        case 'mail_failed':
             return t(`alerts.timeline.${kind}`, { count: count ?? 1 })
         case 'renotified':
             return t('alerts.timeline.renotified', { count: run })
@@ -71,6 +74,11 @@ function remarkOf(
         return t(`common.standings.${text as RoundStanding}`, {
             defaultValue: '',
         })
+    if (kind === 'mail_failed' && text) {
+        const addresses = text.split(', ')
+        const listed = addresses.slice(0, ADDRESSES_LISTED).join('\n')
+        return addresses.length > ADDRESSES_LISTED ? `${listed}\n…` : listed
+    }
     // Text that no person wrote may be a code.
     return kind === 'unknown' && !by ? null : text
 }

@@ -1,0 +1,129 @@
+import {
+    attemptMail,
+    nextAttemptAt,
+    type SendOutcome,
+    TIME_TO_SEND,
+} from '../mail/sending.ts'
+import type { Context } from '../platform/context.ts'
+import type { Db } from '../platform/database.ts'
+import type { Mail } from '../platform/mailer.ts'
+import { composeEmergencyMail } from './emergencyMail.ts'
+import {
+    announceUnlessLocked,
+    claimDueAlertMail,
+    deleteAlertMail,
+    replaceAlertMail,
+    selectLastMailEntry,
+    updateAlertMail,
+} from './mailQueueQueries.ts'
+import type {
+    AlertMailKind,
+    AlertMailTopic,
+    QueuedAlertMail,
+} from './tables.ts'
+import { insertEntries, type NewEntry } from './timelineQueries.ts'
+
+const AT_ONCE = 10
+
+export interface ComposedMail {
+    /** One for each recipient. */
+    readonly mails: readonly Mail[]
+    /** The alerts that the mails tell of, and whose timelines get the outcome. */
+    readonly alertIds: readonly string[]
+}
+
+/** Each attempt composes the mail anew, from the alerts and the staff as they are then. Null drops it unsent. */
+const COMPOSERS: Record<
+    AlertMailKind,
+    (context: Context, topic: AlertMailTopic) => Promise<ComposedMail | null>
+> = { emergency: composeEmergencyMail }
+
+type AddressesByOutcome = Record<SendOutcome, string[]>
+
+/** The mail leaves once the transaction commits, behind no ordinary mail. It replaces any on the same topic that still waits. */
+export function queueAlertMail(
+    db: Db,
+    topic: AlertMailTopic,
+    now: number,
+): Promise<void> {
+    return replaceAlertMail(db, topic, new Date(now))
+}
+
+async function sendToEach(
+    context: Context,
+    { done_with, attempts }: QueuedAlertMail,
+    mails: readonly Mail[],
+): Promise<AddressesByOutcome> {
+    const sent: AddressesByOutcome = { accepted: [], tryAgain: [], givenUp: [] }
+    await Promise.all(
+        mails
+            .filter(({ to }) => !done_with.includes(to))
+            .map(async (mail) => {
+                sent[await attemptMail(context, mail, attempts)].push(mail.to)
+            }),
+    )
+    return sent
+}
+
+/** A failure is written once, however often it repeats. */
+async function writeOutcome(
+    db: Db,
+    alertId: string,
+    { accepted, tryAgain, givenUp }: AddressesByOutcome,
+    now: number,
+): Promise<void> {
+    const failed = [...tryAgain, ...givenUp].sort((a, b) => a.localeCompare(b))
+    const text = failed.join(', ')
+    const last = await selectLastMailEntry(db, alertId)
+    const entries: NewEntry[] = []
+    if (accepted.length > 0)
+        entries.push({ kind: 'mailed', count: accepted.length })
+    if (failed.length > 0 && (accepted.length > 0 || last?.text !== text))
+        entries.push({ kind: 'mail_failed', count: failed.length, text })
+    if (entries.length === 0) return
+    await announceUnlessLocked(db, alertId)
+    await insertEntries(db, alertId, entries, now)
+}
+
+async function deliver(
+    context: Context,
+    queued: QueuedAlertMail,
+): Promise<void> {
+    const { id, kind, attempts, done_with } = queued
+    const composed = await COMPOSERS[kind](context, queued)
+    if (!composed) return deleteAlertMail(context.db, id)
+    const sent = await sendToEach(context, queued, composed.mails)
+    const now = context.clock.now()
+    await context.db.transaction().execute(async (db) => {
+        if (sent.tryAgain.length === 0) await deleteAlertMail(db, id)
+        else
+            await updateAlertMail(db, id, {
+                due_at: nextAttemptAt(now, attempts),
+                attempts: attempts + 1,
+                done_with: [...done_with, ...sent.accepted, ...sent.givenUp],
+            })
+        for (const alertId of composed.alertIds)
+            await writeOutcome(db, alertId, sent, now)
+    })
+}
+
+/** No transaction or connection is held while the mail server is waited for. */
+export async function sendDueAlertMail(
+    context: Context,
+    now: number,
+): Promise<number> {
+    const due = await claimDueAlertMail(
+        context.db,
+        new Date(now),
+        new Date(now + TIME_TO_SEND),
+        AT_ONCE,
+    )
+    await Promise.all(
+        due.map((queued) =>
+            deliver(context, queued).catch((error: unknown) => {
+                context.log.error({ err: error }, 'alert mail stays queued')
+            }),
+        ),
+    )
+    return due.length
+}
