@@ -18,3 +18,13 @@ export async function sendByKeyboard(page: Page) {
     await button(page, 'Send SOS').press('Enter')
     await expect(heading(page, 'Help requested')).toBeVisible()
 }
+
+/** From the emergency screen with one desk open, as far as the warning. */
+export async function beginSigningOut(page: Page) {
+    await expect(page.getByText('Showing on 1 desk')).toBeVisible()
+    await button(page, 'Back').click()
+    await button(page, 'Open the menu').click()
+    await page.getByText('Settings', { exact: true }).click()
+    await button(page, 'Sign out').click()
+    await expect(heading(page, 'Sign out during your emergency?')).toBeVisible()
+}

@@ -78,7 +78,9 @@ async function suspend(
         await confirmSuspension(
             `${name} is at work (rounds in progress: ${rounds}, unresolved emergencies: ${emergencies}).`,
         )
-    await suspendCustomer(db, id, clock.now())
+    await suspendCustomer(db, id, clock.now(), {
+        evenInEmergency: confirmed || emergencies > 0,
+    })
     return `${name} is suspended, and everyone there is signed out.`
 }
 

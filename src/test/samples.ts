@@ -117,6 +117,7 @@ export function sampleAlert(changes: Partial<Alert> = {}): Alert {
         note: null,
         presses: 1,
         sentByMistake: false,
+        cutOff: null,
         shownOnDesks: 0,
         noDesk: false,
         acknowledged: null,

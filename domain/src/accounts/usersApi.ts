@@ -45,6 +45,13 @@ export const commitments = z.object({
 })
 export type Commitments = z.infer<typeof commitments>
 
+const deactivation = z.object({
+    evenIfLive: z.boolean().default(false),
+    /** False keeps `evenIfLive` from covering an emergency, such as one that began after the commitments were read. */
+    evenInEmergency: z.boolean().optional(),
+})
+export type Deactivation = z.infer<typeof deactivation>
+
 const params = z.object({ userId: id })
 
 export const usersApi = {
@@ -94,7 +101,7 @@ export const usersApi = {
         summary: 'End someone’s access at once',
         access: 'admin',
         params,
-        body: z.object({ evenIfLive: z.boolean().default(false) }),
+        body: deactivation,
         reply: colleague,
     }),
     reactivate: endpoint({

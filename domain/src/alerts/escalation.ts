@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from '../time/units.ts'
 export const RENOTIFY_EVERY = MINUTE
 /** Operators and admins are mailed once it has waited this long, or at once where no desk is connected. */
 export const MAIL_AFTER = 2 * MINUTE
-/** A further press, or the last desk leaving, mails them again, but mails with no desk connected come no closer together than this. */
+/** With no desk connected, mails are at least this far apart, however often SOS is pressed or a desk comes and goes. */
 export const MAIL_SPACING = MINUTE
 /** The desk is reminded of an acknowledged emergency that nobody has touched for this long. */
 export const REMIND_AFTER = 10 * MINUTE

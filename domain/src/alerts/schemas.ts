@@ -91,6 +91,10 @@ export type ShownAlertType = UnreadableFacts['type']
 
 const typedFacts = z.object({ type: alertType })
 
+/** Why the phone that sent an SOS can no longer send its position or get messages. */
+const cutOff = z.enum(['signed_out', 'deactivated'])
+export type CutOff = z.infer<typeof cutOff>
+
 export const alert = z.object({
     id,
     /** Rises with every change, so that an older copy never replaces a newer one. */
@@ -128,6 +132,8 @@ export const alert = z.object({
     shownOnDesks: z.int(),
     /** No desk was connected to receive the latest press or reminder, and none has attended to it since. */
     noDesk: z.boolean(),
+    /** Null once it is resolved. The copy that a phone stored under 1.0.0 lacks it. */
+    cutOff: cutOff.nullable().default(null),
     acknowledged: z.object({ by: named, at: instant }).nullable(),
     /** `by` is null where the alert resolved itself. */
     resolved: z
@@ -152,6 +158,10 @@ export const entryKind = z.enum([
     'reminded',
     'note',
     'sent_by_mistake',
+    'signed_out',
+    'signed_in',
+    'deactivated',
+    'reactivated',
     'synced_late',
     'occurrence_edited',
     'occurrence_deleted',

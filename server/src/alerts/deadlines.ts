@@ -1,10 +1,12 @@
 import type { Deadline } from '../deadlines/sweeper.ts'
+import { reportCutOffs } from './cutOff.ts'
 import { mailUnanswered, notifyDesksAgain } from './escalating.ts'
 import { sendDueAlertMail } from './mailQueue.ts'
 import { recountDesks } from './showings.ts'
 
 export const alertDeadlines: Deadline[] = [
     { name: 'desks showing an emergency', fireDue: recountDesks },
+    { name: 'patrollers cut off', fireDue: reportCutOffs },
     {
         name: 'emergency re-notification',
         fireDue: notifyDesksAgain,

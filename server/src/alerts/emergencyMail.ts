@@ -64,6 +64,7 @@ function whoAndWhen(
                 time: siteTime(waitingSince, alert, language),
             }),
         alert.sentByMistake && t('alerts.byMistake'),
+        alert.cutOff && t('alerts.cutOff'),
     ]
 }
 

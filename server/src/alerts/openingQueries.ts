@@ -64,6 +64,7 @@ function compile({ emergencyDb, processId }: Database): CompiledQuery {
                 (member ->> 'id')::uuid as patroller_id, member ->> 'name' as patroller_name
             from bearer
             where member ->> 'role' = any(${ROLES_WITH_ACCESS[sosApi.press.access]})
+                and hold_access((member ->> 'id')::uuid, (member ->> 'orgId')::uuid, member ->> 'role')
         ), opened as (
             insert into alerts (
                 id, org_id, type, facts, presses, patroller_id, patroller_name, position, note,
@@ -84,8 +85,10 @@ function compile({ emergencyDb, processId }: Database): CompiledQuery {
             on conflict do nothing
             returning *
         ), recorded as (
-            insert into sos_presses (id, alert_id, number, position, note, at, received_at, time_unverified)
-            select id, id, presses, ${given('fix')}::jsonb, note, raised_at, received_at, ${given('timeUnverified')} from opened
+            insert into sos_presses (id, alert_id, number, position, note, at, received_at, time_unverified, token_hash)
+            select id, id, presses, ${given('fix')}::jsonb, note, raised_at, received_at,
+                ${given('timeUnverified')}, ${given('tokenHash')}
+            from opened
         ), logged as (
             insert into alert_entries (alert_id, kind, at, by_id, text)
             select id, 'raised', raised_at, patroller_id, note from opened

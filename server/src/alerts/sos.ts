@@ -52,6 +52,7 @@ async function repeatOrJoin(
     processId: string,
     patroller: Member,
     {
+        tokenHash,
         clientId,
         roundId,
         fix,
@@ -78,6 +79,7 @@ async function repeatOrJoin(
         at: pressedAt,
         received_at: now,
         time_unverified: timeUnverified,
+        token_hash: tokenHash,
     }
     await insertPress(db, press)
     const deskConnected = await selectDeskIsConnected(db, {

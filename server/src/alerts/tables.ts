@@ -3,6 +3,7 @@ import type {
     AlertFacts,
     AlertStatus,
     AlertType,
+    CutOff,
     EntryKind,
 } from '@wardline/domain/alerts/schemas'
 import type { Position } from '@wardline/domain/geo/position'
@@ -49,6 +50,7 @@ export interface AlertTables {
         sent_by_mistake: Generated<boolean>
         shown_on_desks: Generated<number>
         no_desk: Generated<boolean>
+        cut_off: CutOff | null
         reminding: Generated<boolean>
         /** An emergency's next re-notification while it is open, or reminder once it is acknowledged. */
         notify_due_at: Date | null
@@ -95,6 +97,7 @@ export interface AlertTables {
         at: Date
         received_at: Date
         time_unverified: boolean
+        token_hash: Buffer | null
     }
     sos_positions: {
         alert_id: string

@@ -175,6 +175,7 @@ export function resolving(
             ...taken?.change,
             status: 'resolved',
             notify_due_at: null,
+            cut_off: null,
             resolved_at: new Date(now),
             resolved_by: by.id,
             resolved_by_name: by.name,

@@ -56,6 +56,7 @@ export function alertOf(row: StoredAlert): Alert {
         sentByMistake: row.sent_by_mistake,
         shownOnDesks: row.shown_on_desks,
         noDesk: row.no_desk,
+        cutOff: row.cut_off,
         acknowledged:
             owner && row.acknowledged_at
                 ? { by: owner, at: instantOf(row.acknowledged_at) }

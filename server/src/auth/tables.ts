@@ -28,6 +28,7 @@ export interface AccountTables {
         hash: Buffer
         email: string
         user_id: string | null
+        issued_at: Date | null
         expires_at: Date
     }
     sign_in_codes: {

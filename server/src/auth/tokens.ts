@@ -34,6 +34,7 @@ export async function issueToken(
         hash: hashOfToken(token),
         email: holder.email,
         user_id: holder.userId,
+        issued_at: new Date(now),
         expires_at: new Date(now + TOKEN_LIFE),
     })
     if (holder.userId !== null) await noteSignIn(db, holder.userId, now)

@@ -13,6 +13,7 @@ import { deskPresence } from './0009_desk_presence.ts'
 import { emergencyWhereabouts } from './0010_emergency_whereabouts.ts'
 import { messageReaders } from './0011_message_readers.ts'
 import { alertMail } from './0012_alert_mail.ts'
+import { patrollerAccess } from './0013_patroller_access.ts'
 
 function running(statements: string): Migration {
     return {
@@ -36,6 +37,7 @@ const migrations = {
     '0010_emergency_whereabouts': running(emergencyWhereabouts),
     '0011_message_readers': running(messageReaders),
     '0012_alert_mail': running(alertMail),
+    '0013_patroller_access': running(patrollerAccess),
 }
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it works. */

@@ -1,5 +1,6 @@
 import type { Organisation } from '@wardline/domain/accounts/schemas'
 import type { Clock } from '@wardline/domain/time/units'
+import { allowCutOff, wouldCutOff } from '../alerts/cutOff.ts'
 import { countLiveEmergencies } from '../alerts/raising.ts'
 import { revokeTokens } from '../auth/tokens.ts'
 import type { Db } from '../platform/database.ts'
@@ -124,12 +125,23 @@ export function suspendCustomer(
     pool: Db,
     orgId: string,
     now: number,
+    { evenInEmergency }: { evenInEmergency: boolean },
 ): Promise<void> {
-    return pool.transaction().execute(async (db) => {
-        await updateOrganisation(db, orgId, { active: false })
-        await revokeTokens(db, { orgId })
-        await suspendPlans(db, orgId, now)
-    })
+    return pool
+        .transaction()
+        .execute(async (db) => {
+            if (evenInEmergency) await allowCutOff(db)
+            await updateOrganisation(db, orgId, { active: false })
+            await revokeTokens(db, { orgId })
+            await suspendPlans(db, orgId, now)
+        })
+        .catch((error: unknown) => {
+            throw wouldCutOff(error)
+                ? new Error(
+                      'An emergency has just begun there, so nothing was changed.',
+                  )
+                : error
+        })
 }
 
 export async function resumeCustomer(db: Db, orgId: string): Promise<void> {
@@ -150,5 +162,5 @@ export async function releaseAddress(
         (colleague) => colleague.email === email,
     )
     if (!holder) throw new Error(`Nobody at ${name} has the address ${email}.`)
-    await deactivate(db, { orgId, userId: holder.id }, true)
+    await deactivate(db, { orgId, userId: holder.id }, { evenIfLive: true })
 }

@@ -424,6 +424,7 @@ test('a suspended organisation misses no rounds and is not notified, and picks u
     expect(await starts(stage)).toHaveLength(12)
     expect(await inboxOf(resumed)).toMatchObject([{ id: emergency.id }])
     expect((await entriesOf(resumed, emergency)).slice(2)).toEqual([
+        'signed_out',
         'renotified',
         'mailed',
     ])

@@ -32,7 +32,7 @@ export function userRoutes(app: FastifyInstance): void {
         commitmentsOf(db, { orgId, ...params }),
     )
     serve(app, usersApi.deactivate, ({ caller: { orgId }, params, body }) =>
-        deactivate(db, { orgId, ...params }, body.evenIfLive),
+        deactivate(db, { orgId, ...params }, body),
     )
     serve(app, usersApi.reactivate, ({ caller: { orgId }, params }) =>
         reactivate(context, { orgId, ...params }),

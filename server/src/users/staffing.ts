@@ -2,7 +2,10 @@ import type {
     Colleague,
     ColleagueChange,
     Commitments,
+    Deactivation,
 } from '@wardline/domain/accounts/usersApi'
+import type { ProblemCode } from '@wardline/domain/api/problems'
+import { allowCutOff, wouldCutOff } from '../alerts/cutOff.ts'
 import { countLiveEmergencies } from '../alerts/raising.ts'
 import { removeAllPasskeys } from '../auth/passkeys.ts'
 import { adoptTokens, revokeTokens } from '../auth/tokens.ts'
@@ -32,6 +35,22 @@ function changingColleague(
     })
 }
 
+function refusingCutOff(
+    db: Db,
+    { orgId, userId }: StaffMember,
+    code: ProblemCode,
+): (error: unknown) => Promise<never> {
+    return async (error) => {
+        if (!wouldCutOff(error)) throw error
+        const { displayName: name } = await reachableColleague(
+            db,
+            orgId,
+            userId,
+        )
+        throw new Refusal(409, code, { name })
+    }
+}
+
 async function requireAnotherAdmin(
     db: Db,
     orgId: string,
@@ -43,14 +62,6 @@ async function requireAnotherAdmin(
     })
     if (admins.every(({ id }) => id === leaving.id))
         throw new Refusal(409, 'lastAdmin', { name: leaving.displayName })
-}
-
-async function hasSomethingLive(db: Db, who: StaffMember): Promise<boolean> {
-    return (
-        (await countLiveRounds(db, who)) +
-            (await countLiveEmergencies(db, who)) >
-        0
-    )
 }
 
 export async function commitmentsOf(
@@ -80,7 +91,7 @@ export function changeColleague(
             // Only a patroller's screens can finish a round or follow an SOS.
             if (
                 before.role === 'patroller' &&
-                (await hasSomethingLive(db, who))
+                (await countLiveRounds(db, who)) > 0
             )
                 throw new Refusal(409, 'roleWhileLive', {
                     name: before.displayName,
@@ -92,25 +103,26 @@ export function changeColleague(
             role,
         })
         await announceAccountChange(db, who.orgId, who.userId)
-    })
+    }).catch(refusingCutOff(pool, who, 'roleWhileLive'))
 }
 
 export function deactivate(
     pool: Db,
     who: StaffMember,
-    evenIfLive: boolean,
+    { evenIfLive, evenInEmergency = evenIfLive }: Deactivation,
 ): Promise<Colleague> {
     return changingColleague(pool, who, async (db, before) => {
         await requireAnotherAdmin(db, who.orgId, before)
-        if (!evenIfLive && (await hasSomethingLive(db, who)))
+        if (!evenIfLive && (await countLiveRounds(db, who)) > 0)
             throw new Refusal(409, 'somethingLive', {
                 name: before.displayName,
             })
+        if (evenInEmergency) await allowCutOff(db)
         await updateUser(db, who.userId, { active: false })
         await revokeTokens(db, { userId: who.userId })
         // A lost phone must not get back in when its owner is reactivated.
         await removeAllPasskeys(db, who.userId)
-    })
+    }).catch(refusingCutOff(pool, who, 'somethingLive'))
 }
 
 export function reactivate(

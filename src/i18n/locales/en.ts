@@ -5,6 +5,7 @@ import { admin } from './en/admin'
 import { alerts } from './en/alerts'
 import { auth } from './en/auth'
 import { common } from './en/common'
+import { cutOff } from './en/cutOff'
 import { desk } from './en/desk'
 import { device } from './en/device'
 import { emergency } from './en/emergency'
@@ -26,6 +27,7 @@ export const english = {
     alerts,
     auth,
     common,
+    cutOff,
     desk,
     device,
     emergency,

@@ -5,6 +5,7 @@ import { admin } from './es/admin'
 import { alerts } from './es/alerts'
 import { auth } from './es/auth'
 import { common } from './es/common'
+import { cutOff } from './es/cutOff'
 import { desk } from './es/desk'
 import { device } from './es/device'
 import { emergency } from './es/emergency'
@@ -26,6 +27,7 @@ export const spanish = {
     alerts,
     auth,
     common,
+    cutOff,
     desk,
     device,
     emergency,

@@ -29,7 +29,10 @@ export function DeactivatePrompt({
         mutationFn: async () => {
             await api.call(usersApi.deactivate, {
                 params: { userId: id },
-                body: { evenIfLive: isLive },
+                body: {
+                    evenIfLive: isLive,
+                    evenInEmergency: Boolean(data?.liveEmergencies),
+                },
             })
             await (isOwn ? session.end() : reads.refresh(usersApi.list))
         },

@@ -13,6 +13,7 @@ export const alerts = {
     pressedAgain: 'Pressed {{presses}} times. Latest received: {{time}}',
     byMistake:
         'The patroller has since marked it as sent by mistake. Check on them.',
+    cutOff: 'The phone that sent the SOS is signed out, so it sends no position and gets no messages.',
     phone: 'Phone: {{phone}}',
     site: 'Site: {{site}}',
     address: 'Address: {{address}}',

@@ -15,6 +15,7 @@ export const alerts: Translated<typeof english> = {
     pressedAgain: 'Pulsado {{presses}} veces. Último recibido: {{time}}',
     byMistake:
         'Después lo ha marcado como enviado por error. Comprueba cómo está.',
+    cutOff: 'El teléfono que envió el SOS tiene la sesión cerrada: no envía su posición ni recibe mensajes.',
     phone: 'Teléfono: {{phone}}',
     site: 'Recinto: {{site}}',
     address: 'Dirección: {{address}}',

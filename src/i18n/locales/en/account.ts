@@ -72,6 +72,10 @@ export const account = {
         blockedHint:
             'You cannot sign out until it reaches the server. Open it to see what is in the way, or to call the emergency number.',
         seeSos: 'Open the SOS',
+        emergencyTitle: 'Sign out during your emergency?',
+        emergencyHint:
+            'Your emergency stays open, but this phone will stop sending your position. You will not see the desk’s messages, or be able to send SOS again.',
+        stay: 'Stay signed in',
         unsentTitle: 'Sign out with unsent work?',
         unsent_one:
             '{{count}} item has not reached the server. It stays on this device, and is sent only when you sign in here again.',

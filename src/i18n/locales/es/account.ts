@@ -78,6 +78,10 @@ export const account: Translated<typeof english> = {
         blockedHint:
             'No puedes cerrar sesión hasta que llegue al servidor. Ábrelo para ver qué lo impide o para llamar al número de emergencias.',
         seeSos: 'Abrir el SOS',
+        emergencyTitle: '¿Cerrar sesión durante tu emergencia?',
+        emergencyHint:
+            'Tu emergencia seguirá abierta, pero este teléfono dejará de enviar tu posición. No verás los mensajes de la central ni podrás enviar otro SOS.',
+        stay: 'Mantener la sesión',
         unsentTitle: '¿Cerrar sesión con envíos pendientes?',
         unsent_one:
             '{{count}} elemento no ha llegado al servidor. Se queda en este dispositivo y solo se enviará cuando vuelvas a entrar aquí.',

@@ -128,6 +128,13 @@ export function AlertHead({
                         : alertSentence(t, alert)}
                 </Words>
             </View>
+            {alert.cutOff && (
+                <Notice
+                    icon="logout"
+                    tone="warn"
+                    text={t(`cutOff.${alert.cutOff}.notice`, { name })}
+                />
+            )}
             <Ownership alert={alert} />
             {needsHelp(alert) && alert.sentByMistake && (
                 <Notice

@@ -122,7 +122,11 @@ export function Particulars({ alert, file }: ParticularsProps): ReactNode {
                 <Particular
                     icon="map-marker-question-outline"
                     title={t('alerts.file.noPosition')}
-                    detail={t('alerts.file.noPositionHint')}
+                    detail={
+                        alert.cutOff
+                            ? t(`cutOff.${alert.cutOff}.brief`)
+                            : t('alerts.file.noPositionHint')
+                    }
                 />
             )}
             {site && (

@@ -35,6 +35,7 @@ export function CallStrip({ alert, onOpen }: CallStripProps): ReactNode {
     const { acknowledge, busy } = useAcknowledge(alert)
     const remarks = [
         alert.sentByMistake && t('desk.banner.mistake'),
+        alert.cutOff && t(`cutOff.${alert.cutOff}.brief`),
         presses > 1 && t('desk.banner.presses', { count: presses }),
         lateArrival(t, alert),
     ].filter(Boolean)

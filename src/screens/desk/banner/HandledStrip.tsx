@@ -49,6 +49,11 @@ export function HandledStrip({ alert, onOpen }: HandledStripProps): ReactNode {
                                 ? t('desk.banner.mistake')
                                 : whereabouts(t, alert)}
                         </Words>
+                        {alert.cutOff && (
+                            <Words variant="labelMedium" tone={tone}>
+                                {t(`cutOff.${alert.cutOff}.brief`)}
+                            </Words>
+                        )}
                     </View>
                     <Words aria-hidden variant="labelLarge" tone={tone} figures>
                         <Elapsed since={alert.receivedAt} as="stopwatch" />

@@ -1,0 +1,60 @@
+import { expect } from '@playwright/test'
+import { planDepot } from '../dev/server/depot.ts'
+import { startRound } from '../dev/server/walking.ts'
+import { signInWithCode } from './support/accounts.ts'
+import { alertPanel, banner, openDesk, pressSos } from './support/desk.ts'
+import { button, heading } from './support/patrolling.ts'
+import { beginSigningOut, sendByKeyboard } from './support/sos.ts'
+import { test } from './support/test.ts'
+
+test(
+    'a guard is warned before signing out in an emergency, and the desk is told until they are back',
+    { tag: '@desk' },
+    async ({ stage, firm, open }) => {
+        const desk = await openDesk(open, firm.operator)
+        const phone = await open(firm.guard, { address: '/patrol/sos' })
+        await sendByKeyboard(phone)
+        const notice = alertPanel(desk).getByText('Amara Osei is signed out')
+
+        await beginSigningOut(phone)
+        await expect(phone.getByRole('dialog')).toContainText(
+            'this phone will stop sending your position',
+        )
+        await button(phone, 'Sign out anyway').click()
+
+        await expect(banner(desk)).toContainText('Patroller signed out')
+        await expect(notice).toBeVisible()
+
+        await signInWithCode(phone, stage.mailbox, firm.guard.email)
+
+        await expect(heading(phone, 'Help requested')).toBeVisible()
+        await expect(alertPanel(desk)).toContainText(
+            /phone was signed out.*The patroller is signed in again/,
+        )
+        await expect(notice).toBeHidden()
+        await expect(banner(desk)).not.toContainText('signed out')
+    },
+)
+
+test(
+    'confirming a deactivation for a round does not cut off an SOS that came since',
+    { tag: '@admin' },
+    async ({ firm, open }) => {
+        await startRound(firm.guard, (await planDepot(firm)).round)
+        const office = await open(firm.admin, { address: '/people' })
+        await button(office, /Amara Osei/).click()
+        await button(office, 'Deactivate').click()
+        const dialog = office.getByRole('dialog')
+        await expect(dialog).toContainText('is walking a round right now')
+
+        await pressSos(firm.guard)
+        await expect(banner(office)).toContainText('Amara Osei needs help')
+        await button(office, 'Deactivate anyway').click()
+
+        await expect(dialog).toContainText('unresolved emergency right now')
+        expect(await pressSos(firm.guard)).toMatchObject({ presses: 2 })
+
+        await button(office, 'Deactivate anyway').click()
+        await expect(banner(office)).toContainText('Patroller deactivated')
+    },
+)

@@ -1,0 +1,49 @@
+import type { CutOff, EntryKind } from '@wardline/domain/alerts/schemas'
+import { type Failed, fireNext } from '../deadlines/rows.ts'
+import type { Context } from '../platform/context.ts'
+import { type Db, violates } from '../platform/database.ts'
+import {
+    ACCESS_IN_EMERGENCY,
+    claimChangedCutOff,
+    waiveAccessInEmergency,
+} from './cutOffQueries.ts'
+import { revise } from './revising.ts'
+
+/** Whether a commit was refused because it would deactivate, suspend or change the role of a patroller in an emergency. */
+export function wouldCutOff(error: unknown): boolean {
+    return violates(error, ACCESS_IN_EMERGENCY)
+}
+
+/** Lets this transaction do so all the same, once someone has seen the emergency and confirmed. */
+export function allowCutOff(db: Db): Promise<void> {
+    return waiveAccessInEmergency(db)
+}
+
+function entryFor(before: CutOff | null, after: CutOff | null): EntryKind {
+    if (after === null) return 'signed_in'
+    return before === 'deactivated' ? 'reactivated' : after
+}
+
+/** Tells the desk when the patroller in an emergency can no longer be reached in the app, and when they are back. */
+export function reportCutOffs(
+    context: Context,
+    now: number,
+    failed: Failed,
+): Promise<number> {
+    return fireNext(
+        context.db,
+        (db) => claimChangedCutOff(db, new Date(now), failed),
+        (db, alert) =>
+            revise(
+                db,
+                alert,
+                {
+                    change: { cut_off: alert.cutOffNow },
+                    entries: [
+                        { kind: entryFor(alert.cut_off, alert.cutOffNow) },
+                    ],
+                },
+                now,
+            ),
+    )
+}
