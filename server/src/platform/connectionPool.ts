@@ -5,7 +5,8 @@ import { callbackify } from 'node:util'
 import pg from 'pg'
 
 const TOO_MANY_CONNECTIONS = '53300'
-const READ_ONLY_TRANSACTION = '25006'
+// The session is being ended, or it began on a read-only database and stays so after that has recovered.
+const UNFIT_SESSION = /^(?:57P|25006)/
 
 const RETRY_AFTER_MS = 50
 /** One for SOS and one for LISTEN, whether in this process or another. */
@@ -54,7 +55,7 @@ export class ConnectionPool extends pg.Pool {
     readonly #timeout: number
     readonly #onRefused: () => void
     readonly #open = new Set<pg.PoolClient>()
-    readonly #readOnly = new WeakSet<pg.PoolClient>()
+    readonly #unfit = new WeakSet<pg.PoolClient>()
     #shrunkAt = 0
     #growing: NodeJS.Timeout | undefined
 
@@ -131,10 +132,12 @@ export class ConnectionPool extends pg.Pool {
     #watch(client: pg.PoolClient): void {
         this.#open.add(client)
         client.on('error', leaveToTheQuery)
-        // A session that began on a read-only database stays so after the database has recovered.
-        client.connection.on('errorMessage', ({ code }: pg.DatabaseError) => {
-            if (code === READ_ONLY_TRANSACTION) this.#readOnly.add(client)
-        })
+        client.connection.on(
+            'errorMessage',
+            ({ code = '' }: pg.DatabaseError) => {
+                if (UNFIT_SESSION.test(code)) this.#unfit.add(client)
+            },
+        )
         const socket = socketOf(client)
         socket.on('timeout', () =>
             socket.destroy(
@@ -152,9 +155,7 @@ export class ConnectionPool extends pg.Pool {
         const release = client.release.bind(client)
         client.release = (failure) => {
             const close =
-                Boolean(failure) ||
-                this.#surplus > 0 ||
-                this.#readOnly.has(client)
+                Boolean(failure) || this.#surplus > 0 || this.#unfit.has(client)
             if (close) this.#open.delete(client)
             release(close)
         }

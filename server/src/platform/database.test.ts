@@ -159,6 +159,16 @@ testOnPair(
     },
 )
 
+test('a connection that PostgreSQL is ending is not used again', async ({
+    stage: { db },
+}) => {
+    await expect(
+        sql`select pg_terminate_backend(pg_backend_pid())`.execute(db),
+    ).rejects.toMatchObject({ code: '57P01' })
+
+    expect((await sql`select`.execute(db)).rows).toHaveLength(1)
+})
+
 test('a read-only database is not ready, and leaves no read-only connection behind when it recovers', async ({
     stage,
     firm,
