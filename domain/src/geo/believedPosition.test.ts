@@ -53,6 +53,19 @@ test.for<[string, Position[], number | null]>([
         [fix(0), fix(5, FAR), fix(10, FAR), fix(15), fix(20, FAR)],
         3,
     ],
+    [
+        'a jump whose confirmations lie far apart',
+        [
+            fix(0),
+            fix(5, FAR),
+            fix(10, FAR),
+            ...Array.from({ length: FIXES_LOOKED_BACK }, (_, n) =>
+                zero(15 + n),
+            ),
+            fix(60, FAR),
+        ],
+        0,
+    ],
     ['a wrong first fix', [fix(0, FAR), fix(5), fix(10), fix(15)], 3],
     [
         'a wrong first fix, and more noise',
@@ -74,9 +87,9 @@ test.for<[string, Position[], number | null]>([
     ['a good fix after a cell fix', [fix(0, 1500, 2000), fix(5)], 1],
     ['a slightly worse fix', [fix(0), fix(5, 10, 45)], 1],
 ])('which fix is believed after %s', ([, fixes, index]) => {
-    expect(receive(fixes.map((one) => [one])).at(-1)).toEqual(
-        index === null ? null : fixes[index],
-    )
+    const expected = index === null ? null : fixes[index]
+    expect(receive(fixes.map((one) => [one])).at(-1)).toEqual(expected)
+    expect(believedPosition(null, fixes)).toEqual(expected)
 })
 
 test('a position stored at 0, 0 gives way to the next fix', () => {

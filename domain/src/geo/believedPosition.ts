@@ -31,14 +31,20 @@ function onlyBlurs(held: Position, fix: Position): boolean {
     )
 }
 
-function inOrder(fixes: readonly Position[]): Position[] {
-    const distinct = new Map(
-        fixes.map(({ lat, lng, accuracyM, at }) => [
-            [lat, lng, accuracyM, at].join(),
-            { lat, lng, accuracyM, at },
-        ]),
-    )
-    return [...distinct.values()].sort((one, other) => one.at - other.at)
+function keyOf({ lat, lng, accuracyM, at }: Position): string {
+    return [lat, lng, accuracyM, at].join()
+}
+
+/** Oldest first, without repeats of each other or of the position held. */
+function inOrder(
+    held: Position | null,
+    fixes: readonly Position[],
+): Position[] {
+    const distinct = new Map(fixes.map((fix) => [keyOf(fix), fix]))
+    if (held) distinct.delete(keyOf(held))
+    return [...distinct.values()]
+        .map(({ lat, lng, accuracyM, at }) => ({ lat, lng, accuracyM, at }))
+        .sort((one, other) => one.at - other.at)
 }
 
 /** Each position that is believed in turn, from the one held. */
@@ -64,7 +70,7 @@ function follow(held: Position | null, fixes: readonly Position[]): Position[] {
             : [...agreeing, fix]
     }
 
-    for (const fix of inOrder(fixes)) {
+    for (const fix of inOrder(held, fixes)) {
         const steps = stepsTo(fix)
         believed.push(...steps)
         passedOver =

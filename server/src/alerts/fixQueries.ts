@@ -24,19 +24,27 @@ export async function selectOwnMarker(
     return marker
 }
 
-/** Gives the fix back where it is new. `phoneAt` tells a repeat, whose corrected time differs with its time in transit. */
+/** Gives the fix as it was first stored. `phoneAt` tells a repeat, whose corrected time differs with its time in transit. */
 export async function insertFix(
     db: Db,
     alertId: string,
     position: Position,
     phoneAt: number | null,
-): Promise<Position | null> {
-    const { numInsertedOrUpdatedRows } = await db
+): Promise<Position> {
+    const known = await db
+        .selectFrom('sos_positions')
+        .select('position')
+        .where('alert_id', '=', alertId)
+        .where('phone_at', '=', phoneAt)
+        .where(sql<boolean>`position - 'at' = ${position}::jsonb - 'at'`)
+        .executeTakeFirst()
+    if (known) return known.position
+    await db
         .insertInto('sos_positions')
         .values({ alert_id: alertId, position, phone_at: phoneAt })
         .onConflict((conflict) => conflict.doNothing())
-        .executeTakeFirst()
-    return numInsertedOrUpdatedRows === 1n ? position : null
+        .execute()
+    return position
 }
 
 /** The newest fix, and those before it that could confirm it. */

@@ -231,3 +231,18 @@ test('a further press names the round being walked, and none once it is over', a
     await stage.advance(61 * MINUTE)
     expect(await press(guard)).toMatchObject({ round: null, position })
 })
+
+test('a press on the way to another site keeps a fix that a follow-up had already brought', async ({
+    firm,
+}) => {
+    const { round: first } = await planDepot(firm)
+    const { round: next } = await planDepot(firm, {
+        site: { name: 'North Mall', lat: 51.62 },
+    })
+    const { id } = await press(firm.guard, { roundId: first.id })
+    const { position } = await locate(firm.guard, id, { lat: 51.56, lng: 0 })
+
+    expect(
+        await press(firm.guard, { roundId: next.id, fix: position }),
+    ).toMatchObject({ site: { name: 'North Mall' }, position })
+})

@@ -102,7 +102,8 @@ export async function movedByPress(
     // A position from the site that the patroller has left would send help the wrong way.
     const hasLeft =
         named &&
-        named.site_id !== alert.site_id &&
+        alert.site_id !== null &&
+        alert.site_id !== named.site_id &&
         (await isFarFrom(db, named, alert.position))
     const from = hasLeft ? { ...alert, position: null } : alert
     const position = await positionAfter(db, from, named?.id ?? null, press.fix)

@@ -72,6 +72,17 @@ test('it sends the last known fix with its age, and follows up until it is resol
     expect(phone.tries(sosApi.locate)).toHaveLength(followUps)
 })
 
+test('a receiver that reports 0, 0 does not cost the press its last known fix', async () => {
+    const phone = await fieldPhone({ phone: { point: DEPOT } })
+    phone.app.tracker.watch()
+    await phone.pass(5 * SECOND)
+    await phone.set({ point: { lat: 0, lng: 0 } })
+
+    await pressed(phone)
+
+    expect(phone.stored(sosApi.press)[0].body.fix.lat).toBe(DEPOT.lat)
+})
+
 test('500 points and 3 photos queued, then SOS, then a restart and a connection: the SOS arrives first', async () => {
     const round = sampleRound({ windowEnd: NIGHT + 4 * HOUR })
     const phone = await fieldPhone({ round })
