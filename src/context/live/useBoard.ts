@@ -24,8 +24,8 @@ export function useChosenSite(): string | undefined {
     return useStore(useServices().focus.store, ({ siteId }) => siteId)
 }
 
-/** The desk's rounds, of one site where that is given, the most urgent first. */
-export function useBoard(siteId?: string): Reading<WatchedRound[]> {
+/** The desk's rounds, the most urgent first. */
+export function useBoard(): Reading<WatchedRound[]> {
     const { board } = useServices()
     const rounds = useDeferredValue(
         useStore(board.store, (state) => state.rounds),
@@ -33,9 +33,8 @@ export function useBoard(siteId?: string): Reading<WatchedRound[]> {
     const error = useStore(board.store, (state) => state.error)
     const unresolved = useUnresolved()
     const now = useSlowNow()
-    const chosen = rounds?.filter(({ site }) => !siteId || site.id === siteId)
     return {
-        data: chosen && watchRounds(chosen, unresolved, now),
+        data: rounds && watchRounds(rounds, unresolved, now),
         error,
         refetch: board.read,
     }

@@ -30,6 +30,7 @@ test('an emergency rings whichever of its fields holds a choice that this app do
     const { facts, ...call } = sampleAlert({
         position: { lat: 51.5, lng: 0, accuracyM: 5, at: NIGHT },
         place: { checkpointName: 'Gate', distanceM: 40, direction: 'north' },
+        cutOff: 'signed_out',
     })
     const unreadable = withEachTextUnknown(call)
         .map((changed) => ({ ...changed, facts }))
