@@ -101,11 +101,10 @@ export function sendMessage(
         const thread = await reachableThread(db, sender, threadId)
         const { id, isNew } = await claimId(db, sender.id, 'messages', clientId)
         if (isNew) {
+            // A message that names its thread by an SOS press waits for no lock on the round.
             const round =
                 sender.role === 'patroller' &&
-                (await roundIfReachable(db, sender, thread.roundId, {
-                    lock: true,
-                }))
+                (await roundIfReachable(db, sender, threadId, { lock: true }))
             if (round) await noteContact(db, round, sender, arrival.receivedAt)
             await storeMessage(db, sender, thread, id, message)
         }

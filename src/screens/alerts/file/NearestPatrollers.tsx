@@ -126,7 +126,11 @@ export function NearestPatrollers({
                                         name,
                                     })}
                                     onPress={() => {
-                                        onMessage({ threadId, name })
+                                        onMessage({
+                                            threadId,
+                                            name,
+                                            addressee: { id, name },
+                                        })
                                     }}
                                 />
                             </View>
