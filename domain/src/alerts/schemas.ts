@@ -107,11 +107,12 @@ export const alert = z.object({
             unreadable: true,
         }),
     ),
+    /** For an emergency, the round of its latest press. */
     round: named.nullable(),
     site: named.nullable(),
     clock: siteClock,
     patroller: named.nullable(),
-    /** The round's thread, or the emergency's own. */
+    /** The thread of the round that it was raised on, or the emergency's own. */
     threadId: id,
     position: position.nullable(),
     place: place.nullable(),
@@ -128,9 +129,9 @@ export const alert = z.object({
     note: z.string().nullable(),
     presses: z.int(),
     sentByMistake: z.boolean(),
-    /** Desks that confirmed they are showing the latest press. */
+    /** Desks that confirmed they are showing the latest press, and are still there. */
     shownOnDesks: z.int(),
-    /** No desk was connected to receive the latest press or reminder, and none has attended to it since. */
+    /** The emergency is unresolved, and no desk is there now. */
     noDesk: z.boolean(),
     /** Null once it is resolved. The copy that a phone stored under 1.0.0 lacks it. */
     cutOff: cutOff.nullable().default(null),
@@ -191,7 +192,7 @@ export type TimelineEntry = z.infer<typeof timelineEntry>
 export const alertFile = z.object({
     alert,
     timeline: z.array(timelineEntry),
-    /** The latest positions that came with an emergency, oldest first. */
+    /** The way to an emergency's position, oldest first, without the fixes that were not believed. */
     trail: z.array(position),
     patrollerPhone: z.string().nullable(),
     siteAddress: z.string(),

@@ -182,8 +182,8 @@ export async function refreshPosition(
             requireOwn(alert, patroller)
             if (alert.status === 'resolved') return null
             const timedFix = correctedPosition(fix, arrival)
-            const fresh = await insertFix(db, alert.id, timedFix, fix.at)
-            const change = await movedByFix(db, alert, fresh)
+            const stored = await insertFix(db, alert.id, timedFix, fix.at)
+            const change = await movedByFix(db, alert, stored)
             return change && { change, entries: [] }
         },
     )

@@ -56,7 +56,7 @@ async function positionAfter(
 export async function movedByFix(
     db: Db,
     alert: AlertRow,
-    fix: Position | null,
+    fix: Position,
 ): Promise<AlertChange | null> {
     const roundId = roundOf(alert)?.id ?? null
     const position = await positionAfter(db, alert, roundId, fix)
