@@ -75,6 +75,8 @@ test(
         await expect(
             heading(admin, 'Your first rounds are planned'),
         ).toBeVisible()
+        // On going back, the address changes a moment after the screen.
+        await expect(admin).toHaveURL('/welcome')
         await admin.reload()
         await expect(admin).toHaveURL('/desk')
 

@@ -49,6 +49,9 @@ test(
         await page
             .getByRole('button', { name: 'Missed checkpoints: 3' })
             .click()
+        await expect(
+            page.getByRole('heading', { name: 'Missed checkpoints', level: 1 }),
+        ).toBeVisible()
         await page
             .getByRole('button', { name: /Reception.*City Library/ })
             .click()
