@@ -129,7 +129,7 @@ test(
         await expect(desk.getByText('This desk is signed out')).toBeVisible({
             timeout: 5000,
         })
-        await expect(desk.getByText('Night perimeter')).toHaveCount(0)
+        await expect(desk.locator('body')).not.toContainText('Night perimeter')
 
         await press(office, 'Reactivate')
         await expect(

@@ -212,7 +212,7 @@ test(
         ).toBeVisible()
         await expect(desk).toHaveTitle('This desk is signed out')
         await expect.poll(ringing(desk)).toBe(true)
-        await expect(desk.getByText('Needs attention')).toHaveCount(0)
+        await expect(desk.locator('body')).not.toContainText('Needs attention')
 
         await desk.getByRole('button', { name: 'Sign in again' }).click()
         await expect.poll(ringing(desk)).toBe(false)

@@ -10,6 +10,7 @@ import {
     invitePerson,
     signInWithCode,
 } from './support/accounts.ts'
+import { ignoreHiddenScreens } from './support/hiddenScreens.ts'
 import { holdUntilSent } from './support/sos.ts'
 import { heard, listen } from './support/sound.ts'
 import { MONITOR, noteComplaints, PHONE } from './support/test.ts'
@@ -73,6 +74,7 @@ test(
         expect((await mailbox.take('nora@keel.example')).text).toContain(url)
 
         noteComplaints(desk, complaints)
+        await ignoreHiddenScreens(desk)
         await listen(desk)
         const script = desk.waitForResponse(/\/index-.*\.js$/)
         await desk.goto(url)
@@ -100,6 +102,7 @@ test(
             },
         })
         noteComplaints(phone, complaints)
+        await ignoreHiddenScreens(phone)
         await phone.goto(url)
         await signInWithCode(phone, mailbox, 'ravi@keel.example')
         await holdUntilSent(phone)

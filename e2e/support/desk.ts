@@ -19,12 +19,9 @@ export const acknowledgeButton = (page: Page) =>
 export const ringing = (page: Page) => () => heard(page).ringing
 
 export async function untilLive(page: Page) {
-    await expect(
-        page
-            .getByText('Live', { exact: true })
-            .filter({ visible: true })
-            .first(),
-    ).toBeVisible({ timeout: 45_000 })
+    await expect(page.getByText('Live', { exact: true }).first()).toBeVisible({
+        timeout: 45_000,
+    })
 }
 
 /** Opens a desk that is live, may make sound, and can be listened to. */

@@ -7,7 +7,7 @@ import {
 import type { PhoneState } from '../../dev/app/phone/simulatedPhone.ts'
 import { type Actor, type Firm, foundFirm } from '../../dev/server/firm.ts'
 import { openStage, type Stage } from '../../dev/server/stage.ts'
-import { waitForPressesToRender } from './rendering.ts'
+import { ignoreHiddenScreens } from './hiddenScreens.ts'
 
 export const NIGHT = Date.parse('2027-01-14T01:00:00Z')
 export const PHONE = { width: 390, height: 844 }
@@ -91,7 +91,7 @@ export const test = base.extend<World>({
                 })
                 const page = await context.newPage()
                 noteComplaints(page, complaints)
-                await waitForPressesToRender(page)
+                await ignoreHiddenScreens(page)
                 const stored = {
                     'wardline.simulatedPhone': JSON.stringify({
                         clockAhead: stage.clock.now() - Date.now(),
