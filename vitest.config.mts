@@ -1,9 +1,15 @@
+import { tmpdir } from 'node:os'
+import path from 'node:path'
 import { defineConfig } from 'vitest/config'
 
 export default defineConfig({
     test: {
         include: ['{domain,server,dev/server,scripts}/**/*.test.ts'],
-        globalSetup: 'dev/server/checkDatabase.ts',
+        globalSetup: 'dev/server/templateDatabase.ts',
+        // Each test has a server and a database of its own and mocks no module, so files can share what they import.
+        isolate: false,
+        // For the server and vendor processes that tests start.
+        env: { NODE_COMPILE_CACHE: path.join(tmpdir(), 'node-compile-cache') },
         // Each server under test holds several connections, and PostgreSQL allows 100 by default.
         maxWorkers: 2,
         testTimeout: 60_000,

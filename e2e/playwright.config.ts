@@ -5,7 +5,7 @@ import { explainingSetup } from '../dev/server/setupProblem.ts'
 export default defineConfig({
     testMatch: '*.spec.ts',
     testIgnore: 'screenshots.spec.ts',
-    globalSetup: './support/prepare.ts',
+    globalSetup: ['../dev/server/templateDatabase.ts', './support/prepare.ts'],
     outputDir: '../test-results',
     fullyParallel: true,
     forbidOnly: true,

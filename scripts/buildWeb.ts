@@ -1,25 +1,43 @@
 import { glob, readFile, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { promisify } from 'node:util'
-import { brotliCompress, gzip } from 'node:zlib'
+import { brotliCompress, constants, gzip } from 'node:zlib'
 import { REPOSITORY, runExpo } from './expo.ts'
 
-const ENCODINGS = { br: promisify(brotliCompress), gz: promisify(gzip) }
-
-async function compress(file: string): Promise<void> {
-    const content = await readFile(file)
-    for (const [ending, encode] of Object.entries(ENCODINGS))
-        await writeFile(`${file}.${ending}`, await encode(content))
+export interface WebBuildOptions {
+    /** The folder that holds the entry. The production one, unless given. */
+    readonly project?: string
+    readonly brotliQuality?: number
 }
 
-/** Exports the production web build with compressed copies beside its files, and gives its full path. */
-export async function buildWeb(into: string): Promise<string> {
+async function compress(file: string, brotliQuality: number): Promise<void> {
+    const content = await readFile(file)
+    const params = { [constants.BROTLI_PARAM_QUALITY]: brotliQuality }
+    await writeFile(
+        `${file}.br`,
+        await promisify(brotliCompress)(content, { params }),
+    )
+    await writeFile(`${file}.gz`, await promisify(gzip)(content))
+}
+
+/** Exports a web build with compressed copies beside its files, and gives its full path. */
+export async function buildWeb(
+    into: string,
+    {
+        project = '.',
+        brotliQuality = constants.BROTLI_MAX_QUALITY,
+    }: WebBuildOptions = {},
+): Promise<string> {
     const folder = path.join(REPOSITORY, into)
-    await runExpo(['export', '--platform', 'web', '--output-dir', folder])
+    await runExpo(['export', '--platform', 'web', '--output-dir', folder], {
+        cwd: path.join(REPOSITORY, project),
+    })
     const files = await Array.fromAsync(
         glob('**/*.{js,css,html,ttf,wav,ico}', { cwd: folder }),
     )
-    await Promise.all(files.map((file) => compress(path.join(folder, file))))
+    await Promise.all(
+        files.map((file) => compress(path.join(folder, file), brotliQuality)),
+    )
     return folder
 }
 

@@ -47,27 +47,37 @@ export async function administer<Result>(
     }
 }
 
-export async function ensureDatabase(name: string): Promise<string> {
+export async function ensureDatabase(
+    name: string,
+    template = 'template1',
+): Promise<string> {
     await administer(async (client) => {
         const { rowCount } = await client.query(
             'select from pg_database where datname = $1',
             [name],
         )
         if (rowCount === 0)
-            await client.query(`create database ${pg.escapeIdentifier(name)}`)
+            await client.query(
+                `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)}`,
+            )
     })
     return addressOfDatabase(name)
 }
 
 export interface ScratchDatabase {
+    readonly name: string
     readonly url: string
     readonly drop: () => Promise<void>
 }
 
-export async function createScratchDatabase(): Promise<ScratchDatabase> {
+/** An empty database, or a copy of the one named. */
+export async function createScratchDatabase(
+    template?: string,
+): Promise<ScratchDatabase> {
     const name = `wardline_scratch_${randomBytes(6).toString('hex')}`
     return {
-        url: await ensureDatabase(name),
+        name,
+        url: await ensureDatabase(name, template),
         // "with (force)" is refused to an ordinary role while autovacuum is at work there.
         drop: () =>
             administer(async (client) => {

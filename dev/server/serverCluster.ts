@@ -3,13 +3,13 @@ import { migrate } from '@wardline/server/migrations/migrate'
 import { connectDatabase } from '@wardline/server/platform/database'
 import { type Mailbox, openMailbox } from './mailbox.ts'
 import { movableClock } from './movableClock.ts'
-import { createScratchDatabase } from './postgres.ts'
 import {
     type ProcessOptions,
     type ServerProcess,
     startServerProcess,
 } from './serverProcess.ts'
 import type { Venue } from './stage.ts'
+import { copyTemplate } from './templateDatabase.ts'
 
 export interface MemberOptions extends Partial<
     Pick<
@@ -44,7 +44,7 @@ export async function openCluster({
     ticking,
 }: Pick<ProcessOptions, 'startAt' | 'ticking'>): Promise<Cluster> {
     const [scratch, mailbox] = await Promise.all([
-        createScratchDatabase(),
+        copyTemplate(),
         openMailbox(),
     ])
     const database = connectDatabase(scratch.url, { usual: 0 })

@@ -5,14 +5,15 @@ import { smtpMailer } from '@wardline/server/platform/mailer'
 import { type Mailbox, openMailbox } from './mailbox.ts'
 import { type MovableClock, movableClock } from './movableClock.ts'
 import { freePort, LOOPBACK } from './ports.ts'
-import { createScratchDatabase, type ScratchDatabase } from './postgres.ts'
+import type { ScratchDatabase } from './postgres.ts'
+import { copyTemplate } from './templateDatabase.ts'
 
 export interface StageOptions {
     readonly startAt: number
     /** Whether the clock runs and deadlines are swept every second. Otherwise both wait for `advance`. */
     readonly ticking: boolean
     readonly webRoot?: string
-    /** Makes the database that is migrated and served. An empty one, unless given. */
+    /** Makes the database that is migrated and served. One with no records, unless given. */
     readonly createDatabase?: () => Promise<ScratchDatabase>
 }
 
@@ -39,7 +40,7 @@ export async function openStage({
     startAt,
     ticking,
     webRoot,
-    createDatabase = createScratchDatabase,
+    createDatabase = copyTemplate,
 }: StageOptions): Promise<Stage> {
     const [scratch, mailbox] = await Promise.all([
         createDatabase(),

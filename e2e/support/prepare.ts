@@ -1,17 +1,13 @@
-import path from 'node:path'
-import checkDatabase from '../../dev/server/checkDatabase.ts'
 import { buildWeb } from '../../scripts/buildWeb.ts'
-import { REPOSITORY, runExpo } from '../../scripts/expo.ts'
 
-async function buildDevEntry() {
-    const cwd = path.join(REPOSITORY, 'dev')
-    await runExpo(['export', '--platform', 'web'], { cwd })
-    return path.join(cwd, 'dist')
-}
+// With no compressed copy at all, the server would compress the bundle anew for every page that is opened.
+const QUICKLY = { brotliQuality: 1 }
 
 /** Builds both entries for the browser. Either variable can name a build to use again. */
 export default async function prepare() {
-    await checkDatabase()
-    process.env.WARDLINE_DEV_BUILD ??= await buildDevEntry()
-    process.env.WARDLINE_WEB_BUILD ??= await buildWeb('.expo/dist')
+    process.env.WARDLINE_DEV_BUILD ??= await buildWeb('dev/dist', {
+        ...QUICKLY,
+        project: 'dev',
+    })
+    process.env.WARDLINE_WEB_BUILD ??= await buildWeb('.expo/dist', QUICKLY)
 }
