@@ -1,6 +1,6 @@
 import { globSync } from 'node:fs'
-import { AxeBuilder } from '@axe-core/playwright'
 import { expect, type Page } from '@playwright/test'
+import axe from 'axe-core'
 import { inEachGuise, tourNamed, tourNames } from './support/looks.ts'
 import { MONITOR, test } from './support/test.ts'
 
@@ -43,10 +43,13 @@ function routesMissedBy(part: string, addresses: string[]) {
 }
 
 async function seriousFindings(page: Page) {
-    const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ resultTypes: ['violations'], iframes: false })
-        .analyze()
+    // Loading axe costs as much as running it, so a page keeps it.
+    if (!(await page.evaluate(() => 'axe' in globalThis)))
+        await page.evaluate(axe.source)
+    const violations = await page.evaluate(async () => {
+        const options = { resultTypes: ['violations'], iframes: false }
+        return (await globalThis.axe.run(options)).violations
+    })
     return violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .flatMap(({ id, nodes }) =>
