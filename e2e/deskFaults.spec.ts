@@ -58,10 +58,15 @@ test(
 
         const confirmedAgain = desk.waitForResponse('**/shown')
         await desk.reload()
-        expect(await (await confirmedAgain).json()).toMatchObject({
-            shownOnDesks: 1,
-            noDesk: false,
+        await confirmedAgain
+        // A sweep during the reload rightly counts no desk, until the next sweep.
+        await expect
+            .poll(async () => (await firm.guard.call(alertsApi.current)).alerts)
+            .toMatchObject([{ shownOnDesks: 1, noDesk: false }])
+        const { timeline } = await firm.operator.call(alertsApi.read, {
+            params: { alertId: call.id },
         })
+        expect(timeline.filter(({ kind }) => kind === 'shown')).toHaveLength(1)
     },
 )
 
