@@ -28,6 +28,13 @@ async function settle(page: Page) {
         for (let frames = 0; quiet < 6 && frames < 60; frames += 1) {
             quiet += 1
             await new Promise(requestAnimationFrame)
+            // Paper fades colours with CSS, which changes no attribute.
+            if (
+                document
+                    .getAnimations()
+                    .some((running) => running instanceof CSSTransition)
+            )
+                quiet = 0
         }
         watcher.disconnect()
     })
