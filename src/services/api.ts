@@ -10,6 +10,7 @@ import {
 import { errorReply } from '@wardline/domain/api/problems'
 import { readTolerantly } from '@wardline/domain/api/tolerantReader'
 import { PHOTO_TYPE, photosApi } from '@wardline/domain/photos/api'
+import { reportsApi } from '@wardline/domain/reports/api'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import axios, { type AxiosResponse } from 'axios'
 import type { Devices } from '../device/devices'
@@ -45,6 +46,14 @@ interface ApiParts {
 
 function readsPhoto(endpoint: Endpoint): boolean {
     return endpoint === photosApi.read
+}
+
+/** A report that lacks a part would mislead, and an administrator's form would save the gap. */
+function mustBeWhole(endpoint: Endpoint): boolean {
+    return (
+        endpoint.access === 'admin' ||
+        Object.values<Endpoint>(reportsApi).includes(endpoint)
+    )
 }
 
 export function createApi({
@@ -112,7 +121,9 @@ export function createApi({
     ): unknown {
         if (readsPhoto(endpoint))
             return new Uint8Array(reply.data as ArrayBuffer)
-        const { data, complete } = readTolerantly(endpoint.reply, reply.data)
+        const { data, complete } = readTolerantly(endpoint.reply, reply.data, {
+            mayOmit: !mustBeWhole(endpoint),
+        })
         if (!complete) updates.setState({ outdated: true })
         if (data !== undefined) return data
         // A write has been stored whatever its reply holds, so it must not be reported as failed.

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { id, instant, named } from '../api/fields.ts'
-import { withFallback } from '../api/tolerantReader.ts'
+import { withBlanks, withFallback } from '../api/tolerantReader.ts'
 import { position } from '../geo/position.ts'
 import { category, severity } from '../occurrences/schemas.ts'
 import { siteClock } from '../time/siteClock.ts'
@@ -95,7 +95,7 @@ const typedFacts = z.object({ type: alertType })
 const cutOff = z.enum(['signed_out', 'deactivated'])
 export type CutOff = z.infer<typeof cutOff>
 
-export const alert = z.object({
+const alertFields = z.object({
     id,
     /** Rises with every change, so that an older copy never replaces a newer one. */
     version: z.int(),
@@ -144,6 +144,28 @@ export const alert = z.object({
             note: z.string().nullable(),
         })
         .nullable(),
+})
+
+/** An emergency rings so long as its id and type can be read. */
+export const alert = withBlanks(alertFields, (sent) => {
+    const at =
+        [sent.receivedAt, sent.raisedAt].find(
+            (time) => typeof time === 'number',
+        ) ?? 0
+    return {
+        version: 0,
+        clock: { timeZone: 'UTC', offsetMin: 0, change: null },
+        threadId: String(sent.id),
+        raisedAt: at,
+        receivedAt: at,
+        waitingSince: at,
+        notifiedAt: at,
+        reminding: false,
+        presses: 1,
+        sentByMistake: false,
+        shownOnDesks: 0,
+        noDesk: false,
+    }
 })
 export type Alert = z.infer<typeof alert>
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { z } from 'zod'
-import { readTolerantly, withFallback } from './tolerantReader.ts'
+import { readTolerantly, withBlanks, withFallback } from './tolerantReader.ts'
 
 const colour = withFallback(z.enum(['red', 'grey']), () => 'grey' as const)
 const size = z.enum(['small', 'large'])
@@ -56,6 +56,19 @@ test('there is no data where nothing can stand in', () => {
         data: undefined,
         complete: false,
     })
+})
+
+test('where nothing may be omitted, only a fallback is taken', () => {
+    const sized = withBlanks(item.clone(), () => ({ size: 'small' as const }))
+    const readList = (sent: object, mayOmit: boolean) =>
+        readTolerantly(z.array(sized), [{ ...BALL, ...sent }], { mayOmit }).data
+
+    expect(readList({ size: 'huge' }, true)).toEqual([BALL])
+    expect(readList({ colour: 'teal' }, false)).toEqual([
+        { ...BALL, colour: 'grey' },
+    ])
+    for (const field of ['name', 'size', 'box', 'spare'])
+        expect(readList({ [field]: 7 }, false)).toBeUndefined()
 })
 
 test('a fallback leaves the schema strict', () => {

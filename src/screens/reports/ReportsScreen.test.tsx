@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals'
 import { screen, waitFor } from '@testing-library/react-native'
 import { reportsApi } from '@wardline/domain/reports/api'
 import { HOUR } from '@wardline/domain/time/units'
+import { z } from 'zod'
 import { openApp } from '../../test/openApp'
 import { DEPOT, LONDON, NIGHT, PEOPLE, sampleRound } from '../../test/samples'
 
@@ -97,6 +98,27 @@ test('an export follows every page', async () => {
             expect.stringMatching(/Night perimeter.*Second page/s),
         ),
     )
+})
+
+test('an export with a row that this version cannot read is refused, not left short', async () => {
+    const { user, devices, server } = await openApp('/reports', {
+        role: 'operator',
+        script: reportOf(2),
+    })
+    await screen.findByRole('button', { name: 'Completion: 100%' })
+    server.off(reportsApi.rounds)
+    server.on(
+        { ...reportsApi.rounds, reply: z.unknown() },
+        { items: [late, { ...late, status: 'postponed' }], next: null },
+    )
+
+    await user.press(
+        screen.getByRole('button', { name: 'Export a table as CSV' }),
+    )
+    await user.press(await screen.findByText('2 rows'))
+
+    expect(await screen.findByText(/cannot show this/)).toBeOnTheScreen()
+    expect(devices.printer.shareCsv).not.toHaveBeenCalled()
 })
 
 test('an export that is too large is refused with advice, and nothing is handed over', async () => {

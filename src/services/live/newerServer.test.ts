@@ -46,6 +46,21 @@ test('an emergency rings whichever of its fields holds a choice that this app do
     expect(silent).toEqual([])
 })
 
+test('an emergency rings whichever of its fields is missing or has changed its type', async () => {
+    const { desk, snapshot } = await startLive('operator')
+    const { id, facts, ...fields } = sampleAlert()
+
+    const silent = Object.keys(fields).filter((name) =>
+        [undefined, null, [{ new: 'shape' }]].some((value) => {
+            snapshot()
+            snapshot({ id, facts, ...fields, [name]: value })
+            return !desk.isRinging()
+        }),
+    )
+
+    expect(silent).toEqual([])
+})
+
 test('alerts are read one by one, from a snapshot and from a poll', async () => {
     const { live, server, snapshot, updates } = await startLive('operator')
     const typesHeld = () =>

@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { applyStart } from '@wardline/domain/rounds/transitions'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import { z } from 'zod'
 import type { PhoneState } from '../../../../dev/app/phone/simulatedPhone'
+import { ENDPOINTS } from '../../../services/field/outbox/writes'
 import { onPatrol, startedRound } from '../../../test/onPatrol'
 import { NIGHT, PEOPLE, sampleRound } from '../../../test/samples'
 
@@ -106,4 +108,20 @@ test('a checkpoint past its gap is shown as overdue', async () => {
     await wait(SECOND)
 
     expect(screen.getByText('Overdue by 2 min')).toBeOnTheScreen()
+})
+
+test('a step whose reply only a newer app can read counts as sent, and the round stays on the screen', async () => {
+    const round = sampleRound()
+    const { press, queued, server, wait } = await openFirst([round])
+    server.on(
+        { ...ENDPOINTS.start, reply: z.unknown() },
+        { ...round, version: 2, status: 'postponed' },
+    )
+
+    await press('Start round')
+    await wait(SECOND)
+
+    expect(queued('start')).toEqual([])
+    expect(screen.getByText('Main gate')).toBeOnTheScreen()
+    expect(screen.queryByText(/postponed/)).not.toBeOnTheScreen()
 })

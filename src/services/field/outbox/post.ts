@@ -1,8 +1,9 @@
 import type { CallParts, Endpoint } from '@wardline/domain/api/endpoint'
+import { readTolerantly } from '@wardline/domain/api/tolerantReader'
 import type { Position } from '@wardline/domain/geo/position'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
-import type { Round } from '@wardline/domain/rounds/schemas'
+import { round, type Round } from '@wardline/domain/rounds/schemas'
 import { hasEnded } from '@wardline/domain/rounds/standing'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import type { Core } from '../../core'
@@ -20,7 +21,9 @@ export async function post(
         params,
         body: { ...payload, clientId, capture: { ...capture, reckonedAt: at } },
     })
-    return kind === 'track' || 'threadId' in params ? null : (reply as Round)
+    if (kind === 'track' || 'threadId' in params) return null
+    // A write's reply comes back even where it cannot be read, and the screens could not draw that one.
+    return readTolerantly(round, reply).data ?? null
 }
 
 /** Brings the reads that a delivered item touches up to date. */
