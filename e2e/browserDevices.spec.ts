@@ -6,6 +6,7 @@ import type { Point } from '@wardline/domain/geo/position'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { findChromium } from '../dev/server/chromium.ts'
 import { planDepot } from '../dev/server/depot.ts'
+import { fixAt } from '../dev/server/walking.ts'
 import {
     beginVerifying,
     button,
@@ -89,21 +90,22 @@ async function hideTab(page: Page) {
             value: true,
             configurable: true,
         })
-        globalThis.showing = new Set()
+        globalThis.showing = new Map()
         globalThis.Notification = class extends Notification {
             constructor(title, options) {
                 super(title, options)
-                globalThis.showing.add(this)
+                globalThis.showing.set(this.tag, this)
             }
             close() {
                 super.close()
-                globalThis.showing.delete(this)
+                globalThis.showing.delete(this.tag)
             }
         }
     })
 }
 
 test('a desk in a hidden tab rings, retitles itself and notifies the system until the SOS is acknowledged', async ({
+    stage,
     firm,
     open,
 }) => {
@@ -113,7 +115,7 @@ test('a desk in a hidden tab rings, retitles itself and notifies the system unti
     })
     const notifications = () =>
         desk.evaluate(() =>
-            [...globalThis.showing].map(
+            [...globalThis.showing.values()].map(
                 ({ title, body }) => `${title} ${body}`,
             ),
         )
@@ -128,6 +130,14 @@ test('a desk in a hidden tab rings, retitles itself and notifies the system unti
         .poll(notifications)
         .toEqual([expect.stringContaining(firm.guard.name)])
     await expect(desk).not.toHaveTitle('Wardline')
+
+    await firm.guard.call(sosApi.locate, {
+        params: { pressId: id },
+        body: { fix: fixAt({ lat: 51.5, lng: -0.1 }, stage.clock.now()) },
+    })
+    await expect
+        .poll(notifications)
+        .toEqual([expect.stringContaining('51.50000, -0.10000')])
 
     await firm.operator.call(alertsApi.acknowledge, { params: { alertId: id } })
     await expect.poll(() => heard(desk).ringing).toBe(false)

@@ -1,4 +1,6 @@
 export interface Headline {
+    /** With the same tag as the last, it only rewords that one, and the operator is not called again. */
+    readonly tag: string
     readonly title: string
     readonly body: string
     /** The system is not notified. */

@@ -5,11 +5,12 @@ export async function askToNotify(): Promise<void> {
     if ('Notification' in window) await Notification.requestPermission()
 }
 
-function notify({ title, body }: Headline): Notification | null {
+function notify({ tag, title, body }: Headline): Notification | null {
     if (!('Notification' in window) || Notification.permission !== 'granted')
         return null
     try {
         const notification = new Notification(title, {
+            tag,
             body,
             requireInteraction: true,
         })
@@ -29,26 +30,32 @@ export function browserHeadline(): (headline: Headline | null) => void {
     let usualTitle = document.title
     let notification: Notification | null = null
 
-    function tellSystem(): void {
-        notification?.close()
-        notification =
+    function show(): void {
+        const shown =
             current && !current.titleOnly && document.hidden
                 ? notify(current)
                 : null
+        notification = shown
+        if (shown)
+            shown.onclose = () => {
+                if (notification === shown) notification = null
+            }
+    }
+
+    function tellSystem(): void {
+        notification?.close()
+        show()
     }
 
     document.addEventListener('visibilitychange', tellSystem)
 
     return (headline) => {
-        if (
-            headline?.title === current?.title &&
-            headline?.body === current?.body &&
-            headline?.titleOnly === current?.titleOnly
-        )
-            return
-        if (!current) usualTitle = document.title
+        const before = current
+        if (!before) usualTitle = document.title
         current = headline
         document.title = headline?.title ?? usualTitle
-        tellSystem()
+        if (headline?.tag !== before?.tag) tellSystem()
+        // The system replaces it in silence. One that the operator has dismissed stays away.
+        else if (notification) show()
     }
 }

@@ -24,7 +24,7 @@ test('the desk rings until the last emergency is acknowledged, even with notific
     expect(alarm.proclaim).toHaveBeenLastCalledWith(null)
 })
 
-test('a re-notification notifies again, and a new position does not', async () => {
+test('a new position rewords the headline, and only a re-notification makes it a new one', async () => {
     const { alarm, snapshot, announce } = await startLive('operator')
     const call = sampleAlert()
     const moved = changed(call, {
@@ -35,12 +35,17 @@ test('a re-notification notifies again, and a new position does not', async () =
     announce(moved)
     announce(changed(moved, { notifiedAt: NIGHT + MINUTE }))
 
-    expect(
-        jest.mocked(alarm.proclaim).mock.calls.map(([{ body }]) => body),
-    ).toEqual([
+    const headlines = jest
+        .mocked(alarm.proclaim)
+        .mock.calls.flatMap(([headline]) => headline ?? [])
+    expect(headlines.map(({ body }) => body)).toEqual([
         'Amara Osei · Harbour Depot, position unknown',
+        'Amara Osei · Harbour Depot, 51.50000, 0.00000',
         'Amara Osei · Harbour Depot, 51.50000, 0.00000 · SOS pressed 1 min ago',
     ])
+    const [first, reworded, repeated] = headlines.map(({ tag }) => tag)
+    expect(reworded).toBe(first)
+    expect(repeated).not.toBe(first)
 })
 
 test('each reminder chimes and takes the title, without the siren', async () => {

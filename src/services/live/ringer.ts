@@ -1,4 +1,5 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
+import { shallow } from 'zustand/vanilla/shallow'
 import type { Headline } from '../../device/alarm/alarm'
 import {
     emergencyHeadline,
@@ -25,7 +26,7 @@ interface Call {
     /** The operator is called anew whenever this changes. */
     readonly occasion: string
     readonly sound: 'ring' | 'chime' | null
-    readonly headline: Headline | null
+    readonly headline: Omit<Headline, 'tag'> | null
 }
 
 const NO_CALL: Call = { occasion: '', sound: null, headline: null }
@@ -62,18 +63,20 @@ function callAbout(
     }
 }
 
-function withOutage(
-    headline: Headline | null,
+function headlineOf(
+    { occasion, headline }: Call,
     { outage }: LiveState,
 ): Headline | null {
     const { t } = translator
-    if (!outage) return headline
+    if (!outage) return headline && { ...headline, tag: occasion }
     if (headline)
         return {
             ...headline,
+            tag: `offline ${occasion}`,
             title: `${t('desk.link.offline')} · ${headline.title}`,
         }
     return {
+        tag: outage,
         title: t('desk.link.notices.offline'),
         body: t('desk.link.offlineHint'),
         titleOnly: outage !== 'sounding',
@@ -86,6 +89,7 @@ export function createRinger(
     store: LiveStore,
 ): Ringer {
     let current = NO_CALL
+    let proclaimed: Headline | null = null
     let lapse: 'ringing' | 'hushed' | null = null
     let dutyStops: (() => void)[] = []
 
@@ -115,18 +119,20 @@ export function createRinger(
         )
     }
 
-    function proclaim(): void {
-        alarm.proclaim(withOutage(current.headline, store.getState()))
+    function play({ sound }: Call): void {
+        if (sound === 'ring') alarm.ring()
+        else if (current.sound === 'ring') alarm.silence()
+        if (sound === 'chime') alarm.chime()
     }
 
     function update(): void {
         const call = dueCall()
-        if (call.occasion === current.occasion) return
-        if (call.sound === 'ring') alarm.ring()
-        else if (current.sound === 'ring') alarm.silence()
-        if (call.sound === 'chime') alarm.chime()
+        if (call.occasion !== current.occasion) play(call)
         current = call
-        proclaim()
+        const headline = headlineOf(call, store.getState())
+        if (shallow(headline, proclaimed)) return
+        proclaimed = headline
+        alarm.proclaim(headline)
     }
 
     function takeUpDuty(): (() => void)[] {
@@ -139,8 +145,7 @@ export function createRinger(
     }
 
     store.subscribe(({ alerts, outage }, before) => {
-        if (alerts !== before.alerts) update()
-        if (outage !== before.outage) proclaim()
+        if (alerts !== before.alerts || outage !== before.outage) update()
     })
     session.store.subscribe((now, before) => {
         if (isOnDuty(now) !== isOnDuty(before)) {
