@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals'
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { AlertFacts } from '@wardline/domain/alerts/schemas'
 import { pointFrom } from '@wardline/domain/geo/distance'
@@ -222,4 +222,22 @@ test('the inbox acknowledges several routine alerts at once, leaves emergencies 
     expect(
         new Set(server.callsTo(alertsApi.acknowledgeSeveral)[0].body.alertIds),
     ).toEqual(new Set([mine.id, theirs.id]))
+})
+
+test('a note that is reopened while it is being saved closes once it is, and cannot be saved again', async () => {
+    const alert = wrongTagAlert()
+    const { server, user } = await openOffice(`/alert/${alert.id}`, {
+        alerts: [alert],
+    })
+    const reply = Promise.withResolvers()
+    server.on(alertsApi.addNote, () => reply.promise)
+
+    await user.press(button(/Add a note/))
+    await user.paste(screen.getByLabelText('Note'), 'Tag is loose')
+    await user.press(button('Save'))
+    await user.press(button('Close'))
+    await user.press(button(/“Tag is loose”/))
+    await act(async () => reply.resolve(alert))
+
+    expect(screen.queryByDisplayValue('Tag is loose')).not.toBeOnTheScreen()
 })

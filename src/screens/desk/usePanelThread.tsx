@@ -67,7 +67,11 @@ export function usePanelThread(): Messaging {
             else
                 router.push({
                     pathname: '/thread/[threadId]',
-                    params: { threadId, to: addressee?.id },
+                    params: {
+                        threadId,
+                        to: addressee?.id,
+                        name: addressee?.name,
+                    },
                 })
         },
     }

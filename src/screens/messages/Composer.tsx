@@ -29,12 +29,13 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
 }
 
 export function Composer(props: MessageDraftOptions): ReactNode {
-    const { recipients } = props
     const { t } = useTranslation()
     const { card, hairline, primary, onPrimary } = usePalette()
     const [isCapturing, setCapturing] = useState(false)
     const draft = useMessageDraft(props)
     const { body, photoId, to, isEmpty } = draft
+    // Until the thread has been read, only the addressee is known.
+    const recipients = props.recipients ?? (to && { usual: to, former: [] })
     const isForNobody = to?.length === 0
     // Every message has a body, so a photo on its own is given one.
     const checked = messageBody.safeParse(tidyText(body) || t('messages.photo'))

@@ -1,7 +1,7 @@
+import type { Named } from '@wardline/domain/api/fields'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import type { ReactNode } from 'react'
 import { Page } from '../../components/shell/Page'
-import { everyoneIn } from './recipients'
 import { ThreadView } from './ThreadView'
 import { useThread } from './useThread'
 import { blankThreadOf, useThreadHeading } from './useThreadHeading'
@@ -9,18 +9,15 @@ import { blankThreadOf, useThreadHeading } from './useThreadHeading'
 interface ThreadScreenProps {
     readonly threadId: string
     readonly round?: RoundSummary
-    readonly addresseeId?: string
+    readonly addressee?: Named
 }
 
 export function ThreadScreen({
     threadId,
     round,
-    addresseeId,
+    addressee,
 }: ThreadScreenProps): ReactNode {
-    const { thread, recipients } = useThread(threadId).data ?? {}
-    const addressee = everyoneIn(recipients).find(
-        ({ id }) => id === addresseeId,
-    )
+    const thread = useThread(threadId).data?.thread
     const heading = useThreadHeading(thread ?? (round && blankThreadOf(round)))
     return (
         <Page bare {...heading} title={addressee?.name ?? heading.title}>

@@ -7,11 +7,13 @@ import { trackingApi } from '@wardline/domain/tracking/api'
 import { AppState, type AppStateStatus } from 'react-native'
 import { onPatrol, startedRound } from '../../test/onPatrol'
 import { openApp } from '../../test/openApp'
-import { NIGHT, PEOPLE } from '../../test/samples'
+import { openOffice } from '../../test/openOffice'
+import { NIGHT, PEOPLE, sampleAlert } from '../../test/samples'
 import {
     type scriptedNetwork,
     ScriptedRefusal,
 } from '../../test/scriptedNetwork'
+import { memoryStorage } from '../../test/testDevices'
 import { blankThreadOf } from './useThreadHeading'
 
 function sampleMessage(round: Round, from: keyof typeof PEOPLE) {
@@ -120,7 +122,7 @@ test("a patroller's open round is listed before anyone has written, and takes a 
     ])
 })
 
-test('the desk cannot send more than 500 characters, and keeps a draft that was refused', async () => {
+test('the desk cannot send more than 500 characters, and is told of a refusal for as long as it keeps that draft', async () => {
     const { user, server } = await openApp('/messages', {
         role: 'operator',
         script: withUnread(startedRound(), 'patroller'),
@@ -139,6 +141,10 @@ test('the desk cannot send more than 500 characters, and keeps a draft that was 
     await user.press(screen.getByRole('button', { name: 'Send' }))
     expect(await screen.findByText('Too many attempts.')).toBeOnTheScreen()
     expect(field).toHaveDisplayValue('It is expected')
+
+    await user.clear(field)
+    await act(() => jest.advanceTimersByTimeAsync(0))
+    expect(screen.queryByText('Too many attempts.')).not.toBeOnTheScreen()
 })
 
 test('what is typed while a message is on its way begins the next one', async () => {
@@ -159,4 +165,46 @@ test('what is typed while a message is on its way begins the next one', async ()
     )
 
     expect(await screen.findByDisplayValue('Help')).toBeOnTheScreen()
+})
+
+test('a message that was queued just before the app died is not sent again from its draft', async () => {
+    const address = `/patrol/thread/${randomUUID()}`
+    const rows = new Map<string, string>()
+    const first = await onPatrol(address, [], {
+        devices: { storage: memoryStorage(rows) },
+    })
+    let rowsAtDeath: typeof rows | undefined
+    first.services.outbox.store.subscribe(({ items }) => {
+        if (items.length > 0) rowsAtDeath ??= new Map(rows)
+    })
+    await first.user.paste(
+        await screen.findByPlaceholderText('Message'),
+        'Gate B is open',
+    )
+    await first.press('Send')
+    await screen.unmount()
+
+    const { press, queued } = await onPatrol(address, [], {
+        devices: { storage: memoryStorage(rowsAtDeath) },
+    })
+    expect(await screen.findByDisplayValue('Gate B is open')).toBeOnTheScreen()
+    await press('Send')
+
+    expect(queued('sendMessage')).toMatchObject([{ body: 'Gate B is open' }])
+})
+
+test('on a phone, a message from an alert goes to its patroller even before the thread has been read', async () => {
+    const alert = sampleAlert()
+    const { user, server } = await openOffice(`/alert/${alert.id}`, {
+        alerts: [alert],
+    })
+    server.on(messagesApi.send, sampleMessage(startedRound(), 'operator'))
+
+    await user.press(screen.getByRole('button', { name: 'Message patroller' }))
+    await user.press(await screen.findByRole('button', { name: 'Understood' }))
+
+    expect(server.callsTo(messagesApi.send)).toMatchObject([
+        { body: { recipientIds: [PEOPLE.patroller.id] } },
+    ])
+    expect(screen.getByText('To Amara Osei')).toBeOnTheScreen()
 })

@@ -31,7 +31,6 @@ export function suggestedRecipients(
     addressee: Named | undefined,
 ): Named[] | null {
     if (!addressee) return recipients?.usual ?? null
-    return !recipients || isAmong(everyoneIn(recipients), addressee)
-        ? [addressee]
-        : []
+    if (!recipients) return [addressee]
+    return everyoneIn(recipients).filter(({ id }) => id === addressee.id)
 }

@@ -85,8 +85,10 @@ export function useMessageDraft({
         isSending: sending.isPending,
         failure: sending.error?.message,
         change: (part) => {
+            const changed = { ...draft, ...part }
             if (part.to) setChosen(part.to)
-            saved.change(addressed({ ...draft, ...part }))
+            if (sending.isError && isEmpty(changed)) sending.reset()
+            saved.change(addressed(changed))
         },
         send: (body) => {
             if (sending.isPending) return

@@ -22,7 +22,7 @@ export interface Messaging {
     readonly remove: (messageId: string) => Promise<void>
 }
 
-/** A patroller writes through the outbox, which has its own ids. The desk writes directly, and hears at once when that fails. */
+/** A patroller writes through the outbox. The desk writes directly, and hears at once when that fails. */
 export function useMessaging(threadId: string): Messaging {
     const { api, reads, devices, patrol, photos } = useServices()
 
@@ -35,8 +35,8 @@ export function useMessaging(threadId: string): Messaging {
 
     if (useSide() === 'patroller')
         return {
-            send: ({ body, photoId }) =>
-                patrol.sendMessage(threadId, { body, photoId }),
+            send: ({ body, photoId }, clientId) =>
+                patrol.sendMessage(threadId, { body, photoId }, clientId),
             edit: (messageId, body) =>
                 patrol.editMessage(threadId, messageId, body),
             remove: (messageId) => patrol.deleteMessage(threadId, messageId),

@@ -43,6 +43,7 @@ export interface Patrol {
     readonly sendMessage: (
         threadId: string,
         message: { readonly body: string; readonly photoId: string | null },
+        clientId?: string,
     ) => Saved
     readonly editMessage: (
         threadId: string,
@@ -109,8 +110,11 @@ export function createPatrol(
                 params: { roundId, occurrenceId },
                 payload: {},
             }),
-        sendMessage: (threadId, payload) =>
-            add({ kind: 'sendMessage', params: { threadId }, payload }),
+        sendMessage: (threadId, payload, clientId) =>
+            add(
+                { kind: 'sendMessage', params: { threadId }, payload },
+                clientId,
+            ),
         editMessage: (threadId, messageId, body) =>
             add({
                 kind: 'editMessage',

@@ -13,7 +13,7 @@ export interface Stamp {
 }
 
 export interface Stamps {
-    readonly next: () => Stamp
+    readonly next: (clientId?: string) => Stamp
     /** Reads the clock, so that setting it back behind this moment is noticed. */
     readonly observe: () => void
     /** For just after a reply: a clock that agrees with the server's is trusted again, whatever it read before. */
@@ -39,7 +39,7 @@ export function createStamps({
     }
 
     return {
-        next: () => ({ clientId: randomUUID(), capture: read() }),
+        next: (clientId = randomUUID()) => ({ clientId, capture: read() }),
         observe: read,
         vouch: () => {
             const { at, unverified } = read()

@@ -3,9 +3,15 @@ import type { ReactNode } from 'react'
 import { ThreadScreen } from '../../../screens/messages/ThreadScreen'
 
 export default function ThreadRoute(): ReactNode {
-    const { threadId, to } = useLocalSearchParams<{
+    const {
+        threadId,
+        to,
+        name = '',
+    } = useLocalSearchParams<{
         threadId: string
         to?: string
+        name?: string
     }>()
-    return <ThreadScreen threadId={threadId} addresseeId={to} />
+    const addressee = to ? { id: to, name } : undefined
+    return <ThreadScreen threadId={threadId} addressee={addressee} />
 }

@@ -2,6 +2,7 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import { useIsFocused } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { shallow } from 'zustand/vanilla/shallow'
 import { useAlert } from '../../../context/live/useAlerts'
 import { useServices } from '../../../context/ServicesContext'
 import { patrollerName } from '../../../i18n/alertSentence'
@@ -67,8 +68,8 @@ export function useNotePrompts(alertId: string | null): NotePrompts {
             <OpenPrompt
                 {...writing}
                 onDismiss={() => {
-                    // A slow save can end after another dialog has opened.
-                    setWriting((open) => (open === writing ? null : open))
+                    // A slow save can end after another dialog has opened, or after this one was opened again.
+                    setWriting((open) => (shallow(open, writing) ? null : open))
                 }}
             />
         ),

@@ -28,8 +28,8 @@ import {
 /** The signed-in patroller's unsent work. Anyone else's stays on the device, unseen and unsent. */
 export interface Outbox {
     readonly store: OutboxStore
-    /** Resolves once the write is on the device, and rejects where it could not be stored. */
-    readonly add: (write: Write) => Promise<void>
+    /** Resolves once the write is on the device, and rejects where it could not be stored. One `clientId` counts once. */
+    readonly add: (write: Write, clientId?: string) => Promise<void>
     /** Keeps a round in view for as long as it is walked, even if the server stops listing it. */
     readonly keepRound: (round: Round) => Promise<void>
     /** Tries at once, and settles when nothing more can go for now. */
@@ -124,10 +124,10 @@ export function createOutbox(parts: OutboxParts): Outbox {
     return {
         store,
         sendNow,
-        add: async (write) => {
+        add: async (write, clientId) => {
             await ownQueue().add({
                 ...write,
-                ...stamps.next(),
+                ...stamps.next(clientId),
                 at: clock.now(),
             })
             // Points come every few seconds, and trying on each would undo the backoff.

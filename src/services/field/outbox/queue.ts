@@ -90,7 +90,9 @@ export function createQueue(shelf: Shelf): Queue {
     }
 
     async function add(write: StampedWrite): Promise<void> {
-        const last = store.getState().items.at(-1)
+        const { items } = store.getState()
+        if (items.some(({ clientId }) => clientId === write.clientId)) return
+        const last = items.at(-1)
         const opening = await shelf.latestOpening()
         if (
             write.kind === 'track' &&

@@ -1,14 +1,13 @@
 import { translator } from '../../../i18n/translator'
 import type { Core } from '../../core'
 import type { Outbox } from './outbox'
-import type { Write } from './storedItem'
 import { isWaiting } from './writes'
 
 /** Adds what a person did, and tells them once if it has to wait. */
 export function addingWithToast(
     { toast }: Pick<Core, 'toast'>,
     outbox: Outbox,
-): (write: Write) => Promise<void> {
+): Outbox['add'] {
     let isUntold = false
 
     function tellIfStalled(): void {
@@ -24,8 +23,8 @@ export function addingWithToast(
 
     outbox.store.subscribe(tellIfStalled)
 
-    return async (write) => {
-        await outbox.add(write)
+    return async (write, clientId) => {
+        await outbox.add(write, clientId)
         isUntold = true
         tellIfStalled()
     }
