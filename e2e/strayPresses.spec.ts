@@ -127,7 +127,7 @@ test('a double tap on the last Confirm does not submit the round, and no tap tow
     await phone.clock.pauseAt(Date.now() + 60_000)
     await button(phone, 'SOS').click()
     await button(phone, /Call/).click({ trial: true })
-    await button(phone, 'Send without holding').click()
+    await button(phone, 'Send without holding').dblclick({ delay: 100 })
     await button(phone, 'Send SOS').click()
     await expect(heading(phone, 'Help requested')).toBeVisible()
 })

@@ -31,7 +31,7 @@ interface PromptProps {
     readonly dismissLabel?: string
     /** Set this once something is typed, so that a stray touch outside does not throw it away. */
     readonly holdsDraft?: boolean
-    /** Takes a press from the moment that it appears. Only for the way to help. */
+    /** Takes a press from the moment that it appears, and a second tap outside does not close it. Only for the way to help. */
     readonly immediate?: boolean
     readonly onDismiss: () => void
 }
@@ -71,7 +71,8 @@ export function Prompt({
                     <SafeAreaInsetsContext value={{ ...insets, top }}>
                         <Dialog
                             visible
-                            dismissable={!holdsDraft}
+                            dismissable={!holdsDraft && !immediate}
+                            dismissableBackButton={!holdsDraft}
                             style={{
                                 width: '92%',
                                 maxWidth: 480,
