@@ -127,7 +127,7 @@ export const tour: Tour = async (world, look) => {
     await expect(inSight(phone, 'No desk is connected now')).toBeVisible()
     await look(phone, 'sos-desk-left')
     await button(phone, 'Back').click()
-    await expect(inSight(phone, 'dealing with your SOS')).toBeVisible()
+    await expect(inSight(phone, 'No desk can see your SOS')).toBeVisible()
     await look(phone, 'sos-way-back')
 
     await button(phone, 'View').click()

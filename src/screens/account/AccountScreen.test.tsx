@@ -1,8 +1,12 @@
 import { expect, test } from '@jest/globals'
 import { act, screen } from '@testing-library/react-native'
 import { organisationApi } from '@wardline/domain/accounts/organisationApi'
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { router } from 'expo-router'
+import { resolvedBy } from '../../test/deskSamples'
 import { openApp } from '../../test/openApp'
-import { sampleRound } from '../../test/samples'
+import { PEOPLE, sampleAlert, sampleRound } from '../../test/samples'
 
 test('signing out warns of unsent work, and is refused while an SOS is unsent', async () => {
     const { user, services, devices } = await openApp('/patrol/settings', {
@@ -21,12 +25,32 @@ test('signing out warns of unsent work, and is refused while an SOS is unsent', 
     ).toBeOnTheScreen()
 
     await act(async () => services.sos.press())
-    await user.press(screen.getByRole('button', { name: 'Sign out anyway' }))
 
-    expect(
-        await screen.findByText('Your SOS has not been sent'),
-    ).toBeOnTheScreen()
+    expect(screen.getByText('Your SOS has not been sent')).toBeOnTheScreen()
+    expect(screen.queryByText('Sign out anyway')).not.toBeOnTheScreen()
     expect(await devices.tokenStore.read()).not.toBeNull()
+})
+
+test('the question about signing out ends with its emergency, and the next SOS does not bring it back', async () => {
+    const { user, server, services } = await openApp('/patrol/settings', {
+        role: 'patroller',
+    })
+    const call = sampleAlert()
+    const hear = (alert: Alert) =>
+        act(async () => server.emit({ type: 'alert.updated', alert }))
+    const question = () => screen.queryByText('Sign out during your emergency?')
+    server.on(sosApi.press, call)
+    await act(async () => services.sos.press())
+    await act(async () => router.navigate('/patrol/settings'))
+    await user.press(await screen.findByRole('button', { name: /Sign out$/ }))
+    expect(question()).toBeOnTheScreen()
+
+    await hear(resolvedBy(PEOPLE.operator, call))
+    server.on(sosApi.press, sampleAlert())
+    await act(async () => services.sos.press())
+
+    expect(services.sos.store.getState().alert?.status).toBe('open')
+    expect(question()).not.toBeOnTheScreen()
 })
 
 test('organisation settings that cannot be saved stay as they were typed', async () => {

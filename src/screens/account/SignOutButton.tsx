@@ -1,33 +1,31 @@
-import { router } from 'expo-router'
+import { router, useIsFocused } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
 import { Prompt } from '../../components/forms/Prompt'
 import { Notice } from '../../components/Notice'
+import { useUnsentWork } from '../../context/field/useUnsentWork'
 import { useServices } from '../../context/ServicesContext'
 import { isLive } from '../../services/field/sos/sosRecord'
 
 export function SignOutButton(): ReactNode {
     const { t } = useTranslation()
-    const { session, sos, unsentWork } = useServices()
+    const { session, sos } = useServices()
     const inEmergency = useStore(sos.store, isLive)
-    const [obstacle, setObstacle] = useState<ReturnType<
-        typeof unsentWork
-    > | null>(null)
-    const unsentText = obstacle?.items
-        ? t('account.signOut.unsent', { count: obstacle.items })
-        : undefined
-
-    function signOut({ warned }: { warned: boolean }): void {
-        const unsent = unsentWork()
-        const needsWarning = inEmergency || unsent.items > 0
-        if (unsent.sos || (needsWarning && !warned)) setObstacle(unsent)
-        else void session.end()
-    }
+    const unsent = useUnsentWork()
+    const needsWarning = inEmergency || unsent.items > 0
+    const [isAsking, setIsAsking] = useState(false)
+    const isFocused = useIsFocused()
+    // Otherwise a later SOS would bring the question up over the Emergency screen.
+    if (isAsking && !(needsWarning && isFocused)) setIsAsking(false)
+    const unsentText =
+        unsent.items > 0
+            ? t('account.signOut.unsent', { count: unsent.items })
+            : undefined
 
     function stay(): void {
-        setObstacle(null)
+        setIsAsking(false)
     }
 
     return (
@@ -37,10 +35,11 @@ export function SignOutButton(): ReactNode {
                 icon="logout"
                 label={t('auth.signOut')}
                 onPress={() => {
-                    signOut({ warned: false })
+                    if (needsWarning) setIsAsking(true)
+                    else void session.end()
                 }}
             />
-            {obstacle?.sos === true && (
+            {isAsking && unsent.sos && (
                 <Prompt
                     title={t('account.signOut.blockedTitle')}
                     text={t('account.signOut.blockedHint')}
@@ -55,7 +54,7 @@ export function SignOutButton(): ReactNode {
                     onDismiss={stay}
                 />
             )}
-            {obstacle?.sos === false && (inEmergency || obstacle.items > 0) && (
+            {isAsking && !unsent.sos && (
                 <Prompt
                     title={t(
                         inEmergency
@@ -71,9 +70,7 @@ export function SignOutButton(): ReactNode {
                     action={{
                         label: t('account.signOut.anyway'),
                         destructive: true,
-                        onPress: () => {
-                            signOut({ warned: true })
-                        },
+                        onPress: () => void session.end(),
                     }}
                     onDismiss={stay}
                 >

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useStore } from 'zustand'
 import { Notice } from '../../components/Notice'
-import { useServices } from '../../context/ServicesContext'
+import { useUnsentWork } from '../../context/field/useUnsentWork'
 
 interface UnsentWarningProps {
     readonly name: string
@@ -11,9 +10,7 @@ interface UnsentWarningProps {
 /** What a colleague would leave stranded on this phone by signing in. */
 export function UnsentWarning({ name }: UnsentWarningProps): ReactNode {
     const { t } = useTranslation()
-    const { sos, outbox, unsentWork } = useServices()
-    const hasSos = useStore(sos.store, () => unsentWork().sos)
-    const count = useStore(outbox.store, () => unsentWork().items)
+    const { sos: hasSos, items: count } = useUnsentWork()
     if (hasSos)
         return (
             <Notice

@@ -1,8 +1,10 @@
 import { expect, jest, test } from '@jest/globals'
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { SECOND } from '@wardline/domain/time/units'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { changed, takenBy } from '../../test/deskSamples'
 import { openApp } from '../../test/openApp'
 import { NIGHT, PEOPLE, sampleAlert } from '../../test/samples'
 import { ScriptedRefusal } from '../../test/scriptedNetwork'
@@ -62,6 +64,22 @@ test('a hold of under 3 s sends nothing, and a full one sends the note and follo
     })
     expect(screen.getByText('Help acknowledged')).toBeOnTheScreen()
     expect(screen.getByText('Tomas Reid is dealing with it.')).toBeOnTheScreen()
+})
+
+test('the other pages say so when the last desk leaves an acknowledged emergency', async () => {
+    const { user, server, services } = await openAt('/patrol/history')
+    const taken = takenBy(PEOPLE.operator, alert)
+    const hear = (alert: Alert) =>
+        act(async () => server.emit({ type: 'alert.updated', alert }))
+    await user.longPress(await button('SOS'), { duration: 3 * SECOND })
+    await user.press(await button('Message desk'))
+    await act(() => services.live.poll())
+
+    await hear(taken)
+    expect(screen.getByText('Your SOS was acknowledged')).toBeOnTheScreen()
+    await hear(changed(taken, { noDesk: true }))
+
+    expect(screen.getByText('No desk can see your SOS now')).toBeOnTheScreen()
 })
 
 test('holding the SOS button itself sends', async () => {

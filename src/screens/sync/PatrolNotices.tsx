@@ -17,6 +17,7 @@ export function PatrolNotices(): ReactNode {
     const { t } = useTranslation()
     const { sos, outbox, reach, session, updates } = useServices()
     const stage = useStore(sos.store, stageOf)
+    const noDesk = useStore(sos.store, ({ alert }) => alert?.noDesk)
     const online = useStore(reach, isOnline)
     const lapsed = useStore(session.store, (state) => state.lapsed)
     const isOutdated = useStore(updates, hasUpdateNotice)
@@ -26,6 +27,7 @@ export function PatrolNotices(): ReactNode {
     const reason = items.find(({ status }) => status === 'refused')?.lastError
     if (online && !stage && !lapsed && !diskFull && !reason && !isOutdated)
         return null
+    const isUnwatched = noDesk && online && !lapsed && stage !== 'unsent'
 
     return (
         <View className="gap-2 px-gutter pb-3">
@@ -33,7 +35,9 @@ export function PatrolNotices(): ReactNode {
                 <Notice
                     icon={stage === 'resolved' ? 'shield-check' : 'alarm-light'}
                     tone={stage === 'resolved' ? 'good' : 'emergency'}
-                    text={t(`emergency.notice.${stage}`)}
+                    text={t(
+                        `emergency.notice.${isUnwatched ? 'noDesk' : stage}`,
+                    )}
                     action={{
                         label: t('emergency.notice.view'),
                         onPress: () => {

@@ -86,7 +86,8 @@ export const emergency = {
     notice: {
         unsent: 'Your SOS is not sent yet',
         open: 'Your SOS is waiting for an operator',
-        acknowledged: 'The desk is dealing with your SOS',
+        acknowledged: 'Your SOS was acknowledged',
+        noDesk: 'No desk can see your SOS now',
         resolved: 'Your emergency was resolved',
         view: 'View',
     },

@@ -91,7 +91,8 @@ export const emergency: Translated<typeof english> = {
     notice: {
         unsent: 'Tu SOS aún no se ha enviado',
         open: 'Tu SOS espera a un operador',
-        acknowledged: 'La central está atendiendo tu SOS',
+        acknowledged: 'La central ha confirmado tu SOS',
+        noDesk: 'Nadie en la central ve tu SOS ahora',
         resolved: 'Tu emergencia se ha resuelto',
         view: 'Ver',
     },
