@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { alertsApi } from '@wardline/domain/alerts/api'
+import { MAIL_AFTER } from '@wardline/domain/alerts/escalation'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
@@ -8,9 +9,9 @@ import type { Actor } from '../../../dev/server/firm.ts'
 import { type LiveClient, openLive } from '../../../dev/server/liveClient.ts'
 import type { Stage } from '../../../dev/server/stage.ts'
 import { PRESENCE_LIFE } from '../live/presence.ts'
-import { acknowledge, fileOf, press } from '../test/emergencies.ts'
+import { acknowledge, entriesOf, fileOf, press } from '../test/emergencies.ts'
 import { test as pairTest } from '../test/faults/scenario.ts'
-import { test } from '../test/scenario.ts'
+import { NIGHT, test } from '../test/scenario.ts'
 
 const NOBODY = { shownOnDesks: 0, noDesk: true }
 const on = (shownOnDesks: number) => ({ shownOnDesks, noDesk: false })
@@ -110,6 +111,42 @@ test('a desk with no socket counts for as long as it keeps confirming', async ({
     await stage.advance(SECOND)
 
     expect(await current()).toMatchObject(NOBODY)
+})
+
+test('a desk that comes back is counted as it confirms, and named only once', async ({
+    stage,
+    firm,
+}) => {
+    const [alert, deskId] = [await press(firm.guard), randomUUID()]
+    await show(firm.operator, alert, deskId)
+    await stage.advance(PRESENCE_LIFE)
+
+    const back = await show(firm.operator, alert, deskId)
+
+    expect(back).toMatchObject(on(1))
+    expect(await show(firm.operator, alert, deskId)).toEqual(back)
+    expect(
+        (await entriesOf(firm, alert)).filter((kind) => kind === 'shown'),
+    ).toHaveLength(1)
+})
+
+test('a desk with no socket is a desk to a further press and to the mail, and its leaving is mailed', async ({
+    stage,
+    firm,
+}) => {
+    const mail = async () => (await stage.mailbox.take(firm.admin.email)).text
+    await show(firm.operator, await press(firm.guard))
+
+    const alert = await press(firm.guard)
+    expect(alert).toMatchObject(on(0))
+
+    stage.clock.set(NIGHT + MAIL_AFTER)
+    await show(firm.operator, alert)
+    await stage.advance(0)
+    expect(await mail()).toContain('nobody at the operations desk')
+
+    await stage.advance(PRESENCE_LIFE)
+    expect(await mail()).toContain('no operations desk is connected')
 })
 
 pairTest(

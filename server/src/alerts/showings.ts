@@ -41,11 +41,13 @@ export function confirmShown(
             desk_id: deskId,
             token_hash: tokenHash,
         })
-        if (soFar.includes(deskId)) return null
-        return {
-            change: await selectDesksNow(db, alert.id, asker),
-            entries: [{ kind: 'shown', byId: userId, count: soFar.length + 1 }],
-        }
+        const change = await selectDesksNow(db, alert.id, asker)
+        const count = soFar.length + 1
+        if (!soFar.includes(deskId))
+            return { change, entries: [{ kind: 'shown', byId: userId, count }] }
+        return change.shown_on_desks === alert.shown_on_desks
+            ? null
+            : { change, entries: [] }
     })
 }
 

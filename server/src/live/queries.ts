@@ -57,26 +57,26 @@ function hasSocket(question: PresenceQuestion): RawBuilder<boolean> {
     return sql`sockets > 0 and (process_id = ${question.processId} or ${isRecent('seen_at', question)})`
 }
 
-/** Whether any process has a desk of that organisation connected, as a condition for a query. */
+function isPresent(question: PresenceQuestion): RawBuilder<boolean> {
+    return sql`desk_presence.org_id = ${question.orgId} and (${hasSocket(question)} or ${isRecent('polled_at', question)})`
+}
+
+/** Whether the organisation has a desk that has a socket on any process or is polling, as a condition for a query. */
 export function deskIsConnected(
     question: PresenceQuestion,
 ): RawBuilder<boolean> {
-    return sql`exists (select from desk_presence where desk_presence.org_id = ${question.orgId} and ${hasSocket(question)})`
+    return sql`exists (select from desk_presence where ${isPresent(question)})`
 }
 
-/** The organisation's desk sign-ins that have a socket or are polling, as a table for a query. */
+/** The sign-ins of those desks, as a table for a query. */
 export function presentSignIns(question: PresenceQuestion): RawBuilder<{
     user_id: string
     token_hash: Buffer
     sockets: number
 }> {
-    const [connected, polling] = [
-        hasSocket(question),
-        isRecent('polled_at', question),
-    ]
     return sql`(
-        select user_id, token_hash, coalesce(sum(sockets) filter (where ${connected}), 0) as sockets
-        from desk_presence where desk_presence.org_id = ${question.orgId} and (${connected} or ${polling})
+        select user_id, token_hash, coalesce(sum(sockets) filter (where ${hasSocket(question)}), 0) as sockets
+        from desk_presence where ${isPresent(question)}
         group by user_id, token_hash
     )`
 }
