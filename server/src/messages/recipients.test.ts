@@ -260,3 +260,27 @@ test("a guard who calls for help on a round that is now another's hears the desk
     expect(await look(guard, photoId)).toEqual(await look(operator, photoId))
     expect(await bodiesFor(luis, round.id)).not.toContain('I am safe.')
 })
+
+test('after a further press on another round, the guard and the desk still reach only each other', async ({
+    firm,
+    luis,
+}) => {
+    const { guard, operator } = firm
+    const { round } = await planDepot(firm)
+    const { round: next } = await planDepot(firm, { site: { name: 'Library' } })
+    await press(guard, { roundId: round.id })
+    await startRound(luis, await assign(firm, round, luis))
+    await startRound(guard, next)
+    const again = guard.stamp()
+    const { threadId } = await press(guard, { ...again, roundId: next.id })
+
+    await say(guard, again.clientId, 'I am in the library.')
+    await say(operator, threadId, 'Stay there.', { recipientIds: [guard.id] })
+
+    expect(await bodiesFor(guard, threadId)).toEqual([
+        'I am in the library.',
+        'Stay there.',
+    ])
+    expect(await unread(guard, luis)).toEqual([1, 0])
+    expect(await threadsOf(luis)).toEqual([])
+})
