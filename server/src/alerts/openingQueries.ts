@@ -8,7 +8,7 @@ import { idClaim } from '../platform/clientIds.ts'
 import type { Database } from '../platform/database.ts'
 import { reachedBy } from '../rounds/access.ts'
 import { ownMarker } from './fixQueries.ts'
-import { whereabouts } from './whereaboutsQueries.ts'
+import { unlessFarFrom, whereabouts } from './whereaboutsQueries.ts'
 import type { StoredAlert } from './wire.ts'
 
 export interface Opening {
@@ -28,7 +28,8 @@ export interface Opening {
     readonly mailDueAt: Date
 }
 
-interface Opened {
+export interface Opened {
+    /** It has no position yet where the fix is far from the marker, since that could send help the wrong way. */
     readonly alert: StoredAlert
     /** Where the patroller's round last had them. */
     readonly marker: Position | null
@@ -59,10 +60,11 @@ function compile({ emergencyDb, processId }: Database): CompiledQuery {
         with bearer as materialized ${liveToken(emergencyDb, given('tokenHash'), given('now'))},
         press as materialized (
             select (select id from ${idClaim(sql`(member ->> 'id')::uuid`, 'sos_presses', clientId, isTaken)}) as id,
-                ${given('position')}::jsonb as position,
+                marker, ${unlessFarFrom(sql.ref('marker'), given('position'))} as position,
                 ${given('now')}::timestamptz as now, (member ->> 'orgId')::uuid as org_id,
                 (member ->> 'id')::uuid as patroller_id, member ->> 'name' as patroller_name
             from bearer
+            left join lateral ${ownMarker(given('roundId'), sql`(member ->> 'id')::uuid`)} live (marker) on true
             where member ->> 'role' = any(${ROLES_WITH_ACCESS[sosApi.press.access]})
                 and hold_access((member ->> 'id')::uuid, (member ->> 'orgId')::uuid, member ->> 'role')
         ), opened as (
@@ -95,9 +97,7 @@ function compile({ emergencyDb, processId }: Database): CompiledQuery {
             union all
             select id, 'received', received_at, null, null from opened
         )
-        select row_to_json(opened) as alert,
-            ${ownMarker(sql.ref('opened.round_id'), sql.ref('opened.patroller_id'))} as marker
-        from opened
+        select row_to_json(opened) as alert, marker from opened, press
     `.compile(emergencyDb)
 }
 

@@ -27,9 +27,10 @@ import {
 import type { AlertRow, PressRow } from './tables.ts'
 import { deadlinesOfPress, pressingAgain, takingBack } from './transitions.ts'
 import {
-    checkedAgainstMarker,
+    isPlacedRight,
     movedByFix,
     movedByPress,
+    placedByFirstPress,
 } from './whereabouts.ts'
 import { alertOf } from './wire.ts'
 
@@ -46,40 +47,37 @@ export async function admitPatroller(
     )
 }
 
-/** Answers a press that opened nothing. Undefined where it is new and there is no longer an emergency to join. */
+/**
+ * Answers a press that opened nothing, or is still to be placed, which its repeat therefore does after a crash.
+ * Undefined where it is new and there is no longer an emergency to join.
+ */
 async function repeatOrJoin(
     db: Db,
     processId: string,
     patroller: Member,
-    {
-        tokenHash,
-        clientId,
-        roundId,
-        fix,
-        fixPhoneAt,
-        note,
-        pressedAt,
-        timeUnverified,
-        now,
-    }: Opening,
+    opening: Opening,
 ): Promise<AlertRow | undefined> {
+    const { clientId, roundId, fix, fixPhoneAt, now } = opening
     const { orgId } = patroller
     // The lock comes first, so that a copy of this press that got there earlier is seen.
     const live = await lockLiveEmergency(db, patroller)
     const { id } = await claimId(db, patroller.id, 'sos_presses', clientId)
     const known = await selectPress(db, id)
-    if (known) return selectAlert(db, orgId, known.alert_id)
+    if (known)
+        return known.alert_id === live?.id
+            ? placedByFirstPress(db, live, opening)
+            : selectAlert(db, orgId, known.alert_id)
     if (!live) return undefined
     const press: PressRow = {
         id,
         alert_id: live.id,
         number: live.presses + 1,
         position: fix,
-        note,
-        at: pressedAt,
+        note: opening.note,
+        at: opening.pressedAt,
         received_at: now,
-        time_unverified: timeUnverified,
-        token_hash: tokenHash,
+        time_unverified: opening.timeUnverified,
+        token_hash: opening.tokenHash,
     }
     await insertPress(db, press)
     const deskConnected = await selectDeskIsConnected(db, {
@@ -125,15 +123,8 @@ export async function pressSos(
     // It goes round again only where the live emergency was resolved between the two steps.
     for (let tried = 0; tried < TRIES_AT_A_PRESS; tried++) {
         const opened = await insertEmergency(database, opening)
-        if (opened)
-            return alertOf(
-                await checkedAgainstMarker(
-                    database.emergencyDb,
-                    opened.alert,
-                    opened.marker,
-                    timedFix,
-                ),
-            )
+        if (opened && isPlacedRight(opened, timedFix))
+            return alertOf(opened.alert)
         const patroller = await admitPatroller(database, token, now)
         const joined = await database.emergencyDb
             .transaction()

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util'
 import { LANDMARK_REACH_M } from '@wardline/domain/alerts/place'
 import {
     believedPosition,
@@ -11,14 +12,16 @@ import type { Db } from '../platform/database.ts'
 import { roundIfReachable } from '../rounds/access.ts'
 import type { RoundRow } from '../rounds/tables.ts'
 import {
+    insertFix,
     selectFixesAfter,
     selectFixesUpTo,
     selectOwnMarker,
 } from './fixQueries.ts'
-import { lockAlerts, updateAlert } from './queries.ts'
+import type { Opened, Opening } from './openingQueries.ts'
+import { updateAlert } from './queries.ts'
 import type { AlertChange, AlertRow } from './tables.ts'
 import { selectWhereabouts } from './whereaboutsQueries.ts'
-import { roundOf, type StoredAlert } from './wire.ts'
+import { roundOf } from './wire.ts'
 
 const TRAIL_LENGTH = 120
 
@@ -119,27 +122,32 @@ export async function movedByPress(
     }
 }
 
-/** The desks are told of a first press before anything is read, so its fix is weighed against the marker just after. */
-export async function checkedAgainstMarker(
-    pool: Db,
-    opened: StoredAlert,
-    marker: Position | null,
+/** The desks are told of a first press in one statement, which cannot weigh its fix against the marker. */
+export function isPlacedRight(
+    { alert, marker }: Opened,
     fix: Position | null,
-): Promise<StoredAlert> {
-    if (!marker || !fix || believedPosition(marker, [fix]) !== marker)
-        return opened
-    return pool.transaction().execute(async (db) => {
-        const [alert] = await lockAlerts(db, opened.org_id, [opened.id])
-        if (
-            !alert ||
-            alert.status === 'resolved' ||
-            alert.presses > 1 ||
-            alert.position?.at !== opened.position?.at
-        )
-            return alert ?? opened
-        const { change } = await placedAt(db, alert, alert.round_id, marker)
-        return updateAlert(db, alert.id, change)
-    })
+): boolean {
+    return (
+        !fix ||
+        isDeepStrictEqual(alert.position, believedPosition(marker, [fix]))
+    )
+}
+
+/** Weighs the fix of a first press, unless another press or fix has come since. */
+export async function placedByFirstPress(
+    db: Db,
+    alert: AlertRow,
+    { fix, fixPhoneAt }: Opening,
+): Promise<AlertRow> {
+    if (!fix || alert.presses > 1 || (alert.position ?? fix).at !== fix.at)
+        return alert
+    const unplaced = { ...alert, position: null }
+    const position = await positionAfter(db, unplaced, alert.round_id, fix)
+    if (isDeepStrictEqual(position, alert.position)) return alert
+    // Later fixes may yet agree with it.
+    await insertFix(db, alert.id, fix, fixPhoneAt)
+    const { change } = await placedAt(db, alert, alert.round_id, position)
+    return updateAlert(db, alert.id, change)
 }
 
 export async function trailOf(

@@ -18,6 +18,18 @@ interface Clues {
 
 const reach = sql.lit(pointFrom({ lat: 0, lng: 0 }, LANDMARK_REACH_M, 0).lat)
 
+function pointOf(position: Expression<unknown>): RawBuilder<unknown> {
+    return sql`point((${position}::jsonb -> 'lng')::float8, (${position}::jsonb -> 'lat')::float8)`
+}
+
+/** The position, or null where there is a marker and it is further off than a landmark may be. */
+export function unlessFarFrom(
+    marker: Expression<unknown>,
+    position: Expression<unknown>,
+): RawBuilder<Position | null> {
+    return sql`case when (${pointOf(marker)} <-> ${pointOf(position)} > ${reach}) is not true then ${position}::jsonb end`
+}
+
 /**
  * Always one row. The site and the landmark come from the round, or else from the nearest live checkpoint in reach.
  * With no site, times are told in the zone where most of the organisation's sites are.

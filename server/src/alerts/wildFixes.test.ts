@@ -1,17 +1,20 @@
+import { MAIL_AFTER } from '@wardline/domain/alerts/escalation'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { PHONE_TIME_HEADER } from '@wardline/domain/api/endpoint'
 import type { Fix } from '@wardline/domain/geo/position'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import { sql } from 'kysely'
 import { expect } from 'vitest'
 import { planDepot } from '../../../dev/server/depot.ts'
 import type { Actor, Firm } from '../../../dev/server/firm.ts'
+import { openLive } from '../../../dev/server/liveClient.ts'
 import {
     readWrongTag,
     sendTrack,
     startRound,
 } from '../../../dev/server/walking.ts'
-import { fileOf, press } from '../test/emergencies.ts'
+import { fileOf, inboxOf, press } from '../test/emergencies.ts'
 import { test as pairTest, through } from '../test/faults/scenario.ts'
 import { alertsOf, minute } from '../test/patrol.ts'
 import { NIGHT, test } from '../test/scenario.ts'
@@ -68,6 +71,82 @@ test.for(WILD_FIXES)(
         expect((await fileOf(firm, alert)).alert).toEqual(alert)
     },
 )
+
+test('neither a desk nor the mail hears of a first fix that is far from the marker', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    await startRound(firm.guard, round)
+    await sendTrack(firm.guard, round, [fixNorth(0)])
+    const desk = await openLive(stage.url, firm.operator.token)
+    const fix = fixNorth(5, FAR, 330)
+    stage.clock.set(fix.at)
+
+    await press(firm.guard, { roundId: round.id, fix })
+
+    const site = { name: 'Harbour Depot' }
+    expect((await desk.next('alert.created')).alert).toMatchObject({
+        site,
+        position: null,
+    })
+    expect((await desk.next('alert.updated')).alert).toMatchObject({
+        site,
+        position: { at: NIGHT },
+    })
+    await stage.advance(MAIL_AFTER)
+    expect((await stage.mailbox.take(firm.admin.email)).text).toContain(
+        `Position: ${fixNorth(0).lat.toFixed(5)}`,
+    )
+})
+
+test.for([
+    { marker: 'was left behind by a car', seconds: 300, further: [] },
+    { marker: 'is wrong', seconds: 5, further: [10, 15] },
+])(
+    'a first fix is believed like any other where the marker $marker',
+    async ({ seconds, further }, { stage, firm }) => {
+        const { round } = await planDepot(firm)
+        await startRound(firm.guard, round)
+        await sendTrack(firm.guard, round, [fixNorth(0, 5000)])
+        stage.clock.set(minute(5))
+
+        const fix = fixNorth(seconds)
+        const alert = await press(firm.guard, { roundId: round.id, fix })
+        for (const later of further)
+            await locate(firm.guard, alert, fixNorth(later))
+
+        expect(await trailOf(firm, alert)).toEqual([seconds, ...further])
+    },
+)
+
+test('a first press that was stored but not yet placed is placed by its repeat', async ({
+    stage,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    await startRound(firm.guard, round)
+    await sendTrack(firm.guard, round, [fixNorth(0, 5000)])
+    const fix = fixNorth(300)
+    stage.clock.set(fix.at)
+    const sos = { ...firm.guard.stamp(), roundId: round.id, fix }
+    await sql`alter table sos_positions add constraint broken check (false)`.execute(
+        stage.db,
+    )
+    await expect(press(firm.guard, sos)).rejects.toMatchObject({ status: 500 })
+    expect(stage.loggedErrors.splice(0)).toHaveLength(1)
+    expect(await inboxOf(firm)).toMatchObject([
+        { status: 'open', position: null },
+    ])
+    await sql`alter table sos_positions drop constraint broken`.execute(
+        stage.db,
+    )
+
+    const placed = await press(firm.guard, sos)
+
+    expect(placed).toMatchObject({ presses: 1, position: { at: fix.at } })
+    expect(await press(firm.guard, sos)).toEqual(placed)
+})
 
 test("a colleague's marker on the round says nothing about the caller", async ({
     stage,
