@@ -8,7 +8,7 @@ create table message_readers (
     primary key (message_id, user_id)
 );
 
--- Nothing recorded who was on a round when, so each patroller keeps what they could read until now.
+-- Nothing recorded who was on a round when, so it is taken to have had its present assignees all along.
 insert into message_readers
 select messages.id, reader.id, received_at, case when from_desk then read_at else received_at end
 from messages
@@ -17,7 +17,8 @@ join threads on threads.id = thread_id
 cross join lateral (
     select sender_id where not from_desk
     union select rounds.patroller_id
-    union select assignee from unnest(assignee_ids) assignee where rounds.patroller_id is null or assignee = any(joined_ids)
+    union select assignee from unnest(assignee_ids) assignee
+    where messages.received_at < coalesce(started_at, 'infinity') or assignee = any(joined_ids)
     union select patroller_id from alerts where alerts.id = thread_id and rounds.id is null
     union select patroller_id from alerts
     where from_desk and alerts.round_id = rounds.id and type = 'emergency'

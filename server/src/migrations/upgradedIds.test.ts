@@ -85,3 +85,37 @@ describe('a thread that two firms shared in 1.0.0', () => {
             expect((await bodiesFor(reader, id)).join()).not.toContain('ahí')
     })
 })
+
+// The desk wrote to both assignees of "Shared round". Then Tomás started it, and it wrote again.
+const CLAIMED_ROUND = `
+    reset search_path;
+    with started as (
+        update rounds set status = 'in_progress', patroller_id = users.id, started_at = latest_at + interval '1 minute'
+        from itineraries, threads, users
+        where itineraries.id = itinerary_id and threads.id = rounds.id and name = 'Shared round' and email like 'tomas@%'
+        returning rounds.id, started_at as at
+    )
+    insert into messages (id, thread_id, org_id, sender_id, from_desk, body, at, received_at, time_unverified)
+    select gen_random_uuid(), thread_id, org_id, sender_id, true, 'The code is 12.', started.at, started.at, false
+    from started join messages on thread_id = started.id`
+
+describe('a round that one of two assignees had started in 1.0.0', () => {
+    test.override({
+        stageOptions: {
+            startAt: DUMPED_AT,
+            createDatabase: () => restoreDump(CLAIMED_ROUND),
+        },
+    })
+
+    test('leaves the other what was written until then', async ({ stage }) => {
+        const gus = await stillSignedIn(stage, 'gus')
+        const tomas = await stillSignedIn(stage, 'tomas')
+        const { id } = (await threadsOf(tomas)).find(
+            ({ roundName }) => roundName === 'Shared round',
+        )
+        const toBoth = 'The reception key is in the safe.'
+
+        expect(await bodiesFor(tomas, id)).toEqual([toBoth, 'The code is 12.'])
+        expect(await bodiesFor(gus, id)).toEqual([toBoth])
+    })
+})
