@@ -208,3 +208,44 @@ test('on a phone, a message from an alert goes to its patroller even before the 
     ])
     expect(screen.getByText('To Amara Osei')).toBeOnTheScreen()
 })
+
+test('a message that is tried again is the same one once its recipients are known, and a new one once they are changed', async () => {
+    const round = startedRound()
+    const colleague = { id: randomUUID(), name: 'Luis Ferro' }
+    const read = Promise.withResolvers()
+    const { user, server } = await openApp(`/thread/${round.id}`, {
+        role: 'operator',
+        script: (scripted) => scripted.on(messagesApi.read, () => read.promise),
+    })
+    server.on(messagesApi.send, () => {
+        throw new ScriptedRefusal(504, 'timedOut', 'Gateway timeout')
+    })
+    const send = async () => {
+        await user.press(screen.getByRole('button', { name: 'Send' }))
+        await act(() => jest.advanceTimersByTimeAsync(1000))
+    }
+    await user.paste(await screen.findByPlaceholderText('Message'), 'Thank you')
+    await send()
+
+    const recipients = { usual: [PEOPLE.patroller, colleague], former: [] }
+    read.resolve({
+        thread: blankThreadOf(round),
+        recipients,
+        messages: { items: [], next: null },
+    })
+    await screen.findByText(/^To Amara Osei/)
+    await send()
+    await user.press(screen.getByText('Change'))
+    await user.press(
+        await screen.findByRole('checkbox', { name: /Luis Ferro/ }),
+    )
+    await user.press(screen.getByText('Done'))
+    await send()
+
+    const [first, again, readdressed] = server
+        .callsTo(messagesApi.send)
+        .map(({ body }) => body)
+    expect(again.clientId).toBe(first.clientId)
+    expect(readdressed.recipientIds).toEqual([PEOPLE.patroller.id])
+    expect(readdressed.clientId).not.toBe(first.clientId)
+})

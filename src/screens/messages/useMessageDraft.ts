@@ -60,7 +60,8 @@ export function useMessageDraft({
     const sending = useMutation({
         mutationFn: (message: MessageDraft) =>
             saved.send(
-                message,
+                // The recipients may become known between two tries at one message.
+                { body: message.body, photoId: message.photoId },
                 (clientId) => onSend(message, clientId),
                 // What was typed while it was on its way begins the next message.
                 (now) =>
@@ -86,7 +87,11 @@ export function useMessageDraft({
         failure: sending.error?.message,
         change: (part) => {
             const changed = { ...draft, ...part }
-            if (part.to) setChosen(part.to)
+            if (part.to) {
+                setChosen(part.to)
+                // For other people it is a new message, whatever became of the last try.
+                saved.discard()
+            }
             if (sending.isError && isEmpty(changed)) sending.reset()
             saved.change(addressed(changed))
         },
