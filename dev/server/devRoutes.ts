@@ -1,6 +1,6 @@
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { MINUTE } from '@wardline/domain/time/units'
-import { issueToken } from '@wardline/server/auth/tokens'
+import { issueToken } from '@wardline/server/tokens/operations'
 import type { FastifyInstance } from 'fastify'
 import { z } from 'zod'
 import { callerOf } from './caller.ts'

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import type { Organisation, Role } from '@wardline/domain/accounts/schemas'
 import type { Capture } from '@wardline/domain/time/capture'
-import { issueToken } from '@wardline/server/auth/tokens'
+import { issueToken } from '@wardline/server/tokens/operations'
 import { createOrganisation } from '@wardline/server/organisations/operations'
-import { enrolUser } from '@wardline/server/users/operations'
+import { createUser } from '@wardline/server/users/operations'
 import { type Caller, callerOf } from './caller.ts'
 import type { Venue } from './stage.ts'
 
@@ -71,7 +71,7 @@ export async function hire(
 ): Promise<Actor> {
     const email = `${slug(name, '.')}@${slug(organisation.name, '-')}.example`
     // Ofcom keeps 07700 900000 to 900999 for fiction.
-    const { id } = await enrolUser(
+    const { id } = await createUser(
         venue.db,
         organisation.id,
         { email, displayName: name, role, phone: '+447700900123' },

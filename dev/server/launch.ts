@@ -5,9 +5,9 @@ import { setTimeout as pause } from 'node:timers/promises'
 import cors from '@fastify/cors'
 import { SERVER_TIME_HEADER } from '@wardline/domain/api/endpoint'
 import { buildServer } from '@wardline/server/buildServer'
-import { migrate } from '@wardline/server/migrations/migrate'
-import { connectDatabase } from '@wardline/server/platform/database'
-import { smtpMailer } from '@wardline/server/platform/mailer'
+import { migrate } from '@wardline/server/db/migrate'
+import { connectDatabase } from '@wardline/server/db/database'
+import { createSmtpMailer } from '@wardline/server/platform/mailer'
 import { REPOSITORY, startExpo } from '../../scripts/expo.ts'
 import { seedDemo } from './demo/seedDemo.ts'
 import { startWalkers } from './demo/walkers.ts'
@@ -77,7 +77,10 @@ async function launch(): Promise<void> {
     const { app, sweeper } = await buildServer({
         database,
         clock: venue.clock,
-        mailer: smtpMailer(mailbox.url, 'Wardline <wardline@example.com>'),
+        mailer: createSmtpMailer(
+            mailbox.url,
+            'Wardline <wardline@example.com>',
+        ),
         settings: { publicUrl: appUrl },
         logger: { level: 'warn' },
     })

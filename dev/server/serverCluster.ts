@@ -1,6 +1,6 @@
-import type { LinkTimings } from '@wardline/server/live/timings'
-import { migrate } from '@wardline/server/migrations/migrate'
-import { connectDatabase } from '@wardline/server/platform/database'
+import type { ConnectionTimings } from '@wardline/server/platform/connectionTimings'
+import { migrate } from '@wardline/server/db/migrate'
+import { connectDatabase } from '@wardline/server/db/database'
 import { type Mailbox, openMailbox } from './mailbox.ts'
 import { movableClock } from './movableClock.ts'
 import {
@@ -22,7 +22,7 @@ export interface MemberOptions extends Partial<
         | 'settings'
     >
 > {
-    readonly linkTimings?: Partial<LinkTimings>
+    readonly connectionTimings?: Partial<ConnectionTimings>
 }
 
 /** With one server's `url` added, it is a venue. */
@@ -47,7 +47,7 @@ export async function openCluster({
         copyTemplate(),
         openMailbox(),
     ])
-    const database = connectDatabase(scratch.url, { usual: 0 })
+    const database = connectDatabase(scratch.url, { main: 0 })
     await migrate(database.db)
     const clock = movableClock(startAt, ticking)
     const started: ServerProcess[] = []
@@ -57,7 +57,7 @@ export async function openCluster({
         databaseUrl: scratch.url,
         clock,
         mailbox,
-        start: async ({ linkTimings, ...options } = {}) => {
+        start: async ({ connectionTimings, ...options } = {}) => {
             const server = await startServerProcess({
                 databaseUrl: scratch.url,
                 smtpUrl: mailbox.url,
@@ -65,7 +65,7 @@ export async function openCluster({
                 ticking,
                 settings: {
                     publicUrl: 'https://wardline.example',
-                    linkTimings,
+                    connectionTimings,
                 },
                 ...options,
             })

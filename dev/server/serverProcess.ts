@@ -2,7 +2,7 @@ import { fork } from 'node:child_process'
 import { once } from 'node:events'
 import { createInterface } from 'node:readline'
 import type { Settings } from '@wardline/server/platform/context'
-import type { Patience } from '@wardline/server/platform/database'
+import type { PoolTimeouts } from '@wardline/server/db/database'
 
 export interface ProcessOptions {
     readonly databaseUrl: string
@@ -11,7 +11,7 @@ export interface ProcessOptions {
     /** Whether the clock runs and deadlines are swept every second. Otherwise both wait for `advanceTo`. */
     readonly ticking: boolean
     readonly settings: Settings
-    readonly patience?: Patience
+    readonly patience?: PoolTimeouts
     /** Any free one, unless given. */
     readonly port?: number
     readonly webRoot?: string

@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { buildServer, LISTEN_BACKLOG } from '@wardline/server/buildServer'
-import { connectDatabase } from '@wardline/server/platform/database'
-import { smtpMailer } from '@wardline/server/platform/mailer'
+import { connectDatabase } from '@wardline/server/db/database'
+import { createSmtpMailer } from '@wardline/server/platform/mailer'
 import { movableClock } from './movableClock.ts'
 import { LOOPBACK } from './ports.ts'
 import type { ProcessOptions, Request } from './serverProcess.ts'
@@ -14,7 +14,10 @@ const database = connectDatabase(options.databaseUrl, options.patience)
 const { app, sweeper } = await buildServer({
     database,
     clock,
-    mailer: smtpMailer(options.smtpUrl, 'Wardline <wardline@example.com>'),
+    mailer: createSmtpMailer(
+        options.smtpUrl,
+        'Wardline <wardline@example.com>',
+    ),
     settings: options.settings,
     webRoot: options.webRoot,
     logger: { level: 'error' },

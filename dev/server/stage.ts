@@ -1,7 +1,7 @@
 import { buildServer, type Server } from '@wardline/server/buildServer'
-import { migrate } from '@wardline/server/migrations/migrate'
-import { connectDatabase, type Db } from '@wardline/server/platform/database'
-import { smtpMailer } from '@wardline/server/platform/mailer'
+import { migrate } from '@wardline/server/db/migrate'
+import { connectDatabase, type Db } from '@wardline/server/db/database'
+import { createSmtpMailer } from '@wardline/server/platform/mailer'
 import { type Mailbox, openMailbox } from './mailbox.ts'
 import { type MovableClock, movableClock } from './movableClock.ts'
 import { freePort, LOOPBACK } from './ports.ts'
@@ -59,7 +59,10 @@ export async function openStage({
         database,
         clock,
         webRoot,
-        mailer: smtpMailer(mailbox.url, 'Wardline <wardline@example.com>'),
+        mailer: createSmtpMailer(
+            mailbox.url,
+            'Wardline <wardline@example.com>',
+        ),
         settings: { publicUrl: url },
         logger: {
             level: 'error',

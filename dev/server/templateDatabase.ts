@@ -1,5 +1,5 @@
-import { migrate } from '@wardline/server/migrations/migrate'
-import { connectDatabase } from '@wardline/server/platform/database'
+import { migrate } from '@wardline/server/db/migrate'
+import { connectDatabase } from '@wardline/server/db/database'
 import { createScratchDatabase, type ScratchDatabase } from './postgres.ts'
 import { explainingSetup } from './setupProblem.ts'
 

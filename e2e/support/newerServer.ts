@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { LIVE_PATH } from '@wardline/domain/live/frames'
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { raiseAlert } from '@wardline/server/alerts/raising'
+import { raiseAlert } from '@wardline/server/alerts/operations'
 import { insertEntries } from '@wardline/server/alerts/timelineQueries'
 import type { World } from './test.ts'
 

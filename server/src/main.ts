@@ -1,10 +1,10 @@
 import { SECOND } from '@wardline/domain/time/units'
 import { buildServer, LISTEN_BACKLOG } from './buildServer.ts'
-import { migrate } from './migrations/migrate.ts'
+import { migrate } from './db/migrate.ts'
 import { ConfigProblem, readConfig } from './platform/config.ts'
-import { connectDatabase } from './platform/database.ts'
+import { connectDatabase } from './db/database.ts'
 import { discreetLogger } from './platform/logging.ts'
-import { smtpMailer } from './platform/mailer.ts'
+import { createSmtpMailer } from './platform/mailer.ts'
 
 const TIME_TO_FINISH = 20 * SECOND
 
@@ -16,7 +16,7 @@ function because(advice: string): (error: NodeJS.ErrnoException) => never {
 
 async function prepareDatabase(url: string): Promise<void> {
     // A migration, or the wait for another process's, may outlast the usual patience with a query.
-    const { pool, db, close } = connectDatabase(url, { usual: 0 })
+    const { pool, db, close } = connectDatabase(url, { main: 0 })
     await pool
         .query('select')
         .catch(because('PostgreSQL cannot be reached: check DATABASE_URL'))
@@ -41,7 +41,7 @@ async function run(): Promise<void> {
     const { app, sweeper } = await buildServer({
         database,
         clock: Date,
-        mailer: smtpMailer(smtpUrl, mailFrom),
+        mailer: createSmtpMailer(smtpUrl, mailFrom),
         settings,
         transport,
         webRoot,

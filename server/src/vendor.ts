@@ -1,5 +1,5 @@
 import { createInterface } from 'node:readline/promises'
-import { migrate } from './migrations/migrate.ts'
+import { migrate } from './db/migrate.ts'
 import {
     createCustomer,
     findCustomer,
@@ -13,9 +13,9 @@ import {
 } from './organisations/customers.ts'
 import { type Order, readOrder, USAGE } from './organisations/vendorOrders.ts'
 import { readBasics } from './platform/config.ts'
-import { connectDatabase, type Db } from './platform/database.ts'
-import { smtpMailer } from './platform/mailer.ts'
-import { Refusal } from './platform/refusal.ts'
+import { connectDatabase, type Db } from './db/database.ts'
+import { createSmtpMailer } from './platform/mailer.ts'
+import { Refusal } from './platform/httpError.ts'
 import { wordProblem } from './platform/wording.ts'
 
 async function tableOfCustomers(db: Db): Promise<string> {
@@ -135,7 +135,7 @@ async function run(): Promise<string> {
                 db,
                 publicUrl,
                 clock: Date,
-                mailer: smtpMailer(smtpUrl, mailFrom),
+                mailer: createSmtpMailer(smtpUrl, mailFrom),
             },
             order,
         )

@@ -1,7 +1,7 @@
 import type { CutOff, EntryKind } from '@wardline/domain/alerts/schemas'
 import { type Failed, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
-import { type Db, violates } from '../platform/database.ts'
+import { type Db, violates } from '../db/database.ts'
 import {
     ACCESS_IN_EMERGENCY,
     claimChangedCutOff,

@@ -1,7 +1,7 @@
 import type { CutOff } from '@wardline/domain/alerts/schemas'
 import { type RawBuilder, sql } from 'kysely'
 import { type Failed, notAmong } from '../deadlines/rows.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { liveEmergencies } from './queries.ts'
 import type { AlertRow } from './tables.ts'
 

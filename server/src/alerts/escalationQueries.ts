@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely'
 import { type Failed, notAmong } from '../deadlines/rows.ts'
 import { deskIsConnected } from '../live/presence.ts'
 import { notSuspended } from '../organisations/fragments.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { liveEmergencies } from './queries.ts'
 import type { DueEmergency } from './tables.ts'
 

@@ -1,7 +1,7 @@
 import { FIXES_LOOKED_BACK } from '@wardline/domain/geo/believedPosition'
 import type { Position } from '@wardline/domain/geo/position'
 import { type Expression, type RawBuilder, sql } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 
 const takenAt = sql<number>`(position -> 'at')::int8`
 

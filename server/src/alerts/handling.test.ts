@@ -19,7 +19,7 @@ import {
     addToTimelines,
     countLiveEmergencies,
     resolveLostContact,
-} from './raising.ts'
+} from './operations.ts'
 
 test('of two operators at once, one owns the alert and the other is told who', async ({
     stage,

@@ -2,8 +2,8 @@ import type { WrittenNote } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import { lockAlerts } from './queries.ts'
 import { revise, type Revision } from './revising.ts'
 import type { AlertRow } from './tables.ts'
@@ -34,7 +34,7 @@ function handle(
         const now = clock.now()
         const handled: Alert[] = []
         for (const alertId of alertIds) {
-            const alert = found(locked.find(({ id }) => id === alertId))
+            const alert = orNotFound(locked.find(({ id }) => id === alertId))
             const revision = await decide(alert, now, open)
             handled.push(alertOf(await revise(open, alert, revision, now)))
         }
@@ -49,7 +49,7 @@ export async function handleOne(
     decide: Decision,
 ): Promise<Alert> {
     const [alert] = await handle(context, member, [alertId], decide)
-    return found(alert)
+    return orNotFound(alert)
 }
 
 function handleRoutine(

@@ -8,8 +8,8 @@ import { id, type Page, PAGE_SIZE } from '@wardline/domain/api/fields'
 import { ROUTINE_ALERTS_IN_SNAPSHOT } from '@wardline/domain/live/frames'
 import { DAY } from '@wardline/domain/time/units'
 import type { Member } from '../auth/admit.ts'
-import type { Db } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import {
     inboxQuery,
     selectAlert,
@@ -91,7 +91,7 @@ export async function readAlertFile(
     orgId: string,
     alertId: string,
 ): Promise<AlertFile> {
-    const row = found(await selectAlert(db, orgId, alertId))
+    const row = orNotFound(await selectAlert(db, orgId, alertId))
     return {
         alert: alertOf(row),
         timeline: await selectTimeline(db, alertId),

@@ -1,7 +1,7 @@
 import type { InboxFilter } from '@wardline/domain/alerts/api'
 import type { AlertFile, AlertStatus } from '@wardline/domain/alerts/schemas'
 import { sql } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import {
     type AlertQuery,
     allAlerts,

@@ -5,7 +5,7 @@ import {
     TIME_TO_SEND,
 } from '../mail/sending.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { Mail } from '../platform/mailer.ts'
 import { composeEmergencyMail } from './emergencyMail.ts'
 import {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 import { dueRows } from '../deadlines/rows.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { AlertMailTopic, QueuedAlertMail } from './tables.ts'
 
 /** The new row has a new id, so an attempt that is under way cannot settle it. */

@@ -1,6 +1,6 @@
 import type { AlertType } from '@wardline/domain/alerts/schemas'
 import { type Insertable, type SelectQueryBuilder, sql } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
 import type { AlertChange, AlertRow, AlertTables } from './tables.ts'
 

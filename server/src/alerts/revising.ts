@@ -1,4 +1,4 @@
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { updateAlert } from './queries.ts'
 import type { AlertChange, AlertRow } from './tables.ts'
 import { insertEntries, type NewEntry } from './timelineQueries.ts'

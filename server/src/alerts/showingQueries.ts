@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely'
 import { type Failed, notAmong } from '../deadlines/rows.ts'
 import { presentSignIns } from '../live/presence.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { liveEmergencies } from './queries.ts'
 import type { AlertRow, AlertTables } from './tables.ts'
 

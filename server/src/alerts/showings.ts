@@ -1,6 +1,6 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Member } from '../auth/admit.ts'
-import { hashOfToken } from '../auth/tokens.ts'
+import { hashOfToken } from '../tokens/operations.ts'
 import { type Failed, fireNext } from '../deadlines/rows.ts'
 import { notePollingDesk } from '../live/presence.ts'
 import type { Context } from '../platform/context.ts'

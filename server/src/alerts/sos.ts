@@ -8,11 +8,11 @@ import {
     correctedTime,
 } from '@wardline/domain/time/capture'
 import { entitled, type Member } from '../auth/admit.ts'
-import { bearerOf, hashOfToken } from '../auth/tokens.ts'
+import { bearerOf, hashOfToken } from '../tokens/operations.ts'
 import { claimId, recordIdOf } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
-import type { Database, Db } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import type { Database, Db } from '../db/database.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import { insertFix } from './fixQueries.ts'
 import { handleOne } from './handling.ts'
 import { selectAlert } from './inboxQueries.ts'
@@ -150,7 +150,7 @@ async function pressNamed(
     clientId: string,
 ): Promise<PressRow> {
     const id = await recordIdOf(db, patroller.id, 'sos_presses', clientId)
-    return found(await selectPress(db, id))
+    return orNotFound(await selectPress(db, id))
 }
 
 function requireOwn(alert: AlertRow, patroller: Member): void {

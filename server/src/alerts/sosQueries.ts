@@ -1,6 +1,6 @@
 import type { Member } from '../auth/admit.ts'
 import { deskIsConnected } from '../live/presence.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { liveEmergencies } from './queries.ts'
 import type { AlertRow, PressRow } from './tables.ts'
 

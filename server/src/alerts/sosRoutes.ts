@@ -1,7 +1,7 @@
 import { sosApi, type SosPress } from '@wardline/domain/alerts/sosApi'
 import type { FastifyInstance } from 'fastify'
 import { repeat } from '../live/repeat.ts'
-import { linkTimingsOf } from '../live/timings.ts'
+import { linkTimingsOf } from '../platform/connectionTimings.ts'
 import { arrivalOf, describeRoute, serve, tokenOf } from '../platform/serve.ts'
 import {
     admitPatroller,
@@ -29,7 +29,7 @@ export function sosRoutes(app: FastifyInstance): void {
     })
     app.addHook('onReady', (next) => {
         stopRehearsing = repeat(
-            linkTimingsOf(settings).probeEvery,
+            linkTimingsOf(settings).probeInterval,
             () => rehearseSos(database),
             (error) => {
                 log.warn({ err: error }, 'a connection kept for SOS failed')

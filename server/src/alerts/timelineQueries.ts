@@ -1,5 +1,5 @@
 import type { EntryKind, TimelineEntry } from '@wardline/domain/alerts/schemas'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { namedOrNull } from './wire.ts'
 
 export interface NewEntry {

@@ -6,7 +6,7 @@ import {
     RENOTIFY_EVERY,
 } from '@wardline/domain/alerts/escalation'
 import type { Named } from '@wardline/domain/api/fields'
-import { Refusal } from '../platform/refusal.ts'
+import { Refusal } from '../platform/httpError.ts'
 import type { Revision } from './revising.ts'
 import type { AlertChange, AlertRow, DueEmergency, PressRow } from './tables.ts'
 

@@ -8,7 +8,7 @@ import { metresBetween } from '@wardline/domain/geo/distance'
 import type { Position } from '@wardline/domain/geo/position'
 import { hasEnded } from '@wardline/domain/rounds/standing'
 import type { Member } from '../auth/admit.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { roundIfReachable } from '../rounds/access.ts'
 import type { RoundRow } from '../rounds/tables.ts'
 import {

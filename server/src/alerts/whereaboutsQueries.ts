@@ -2,7 +2,7 @@ import { LANDMARK_REACH_M } from '@wardline/domain/alerts/place'
 import { pointFrom } from '@wardline/domain/geo/distance'
 import type { Position } from '@wardline/domain/geo/position'
 import { type Expression, type RawBuilder, sql } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { AlertRow } from './tables.ts'
 
 export type Whereabouts = Pick<

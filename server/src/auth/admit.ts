@@ -4,7 +4,7 @@ import {
     type MemberAccess,
     ROLES_WITH_ACCESS,
 } from '@wardline/domain/api/endpoint'
-import { Refusal } from '../platform/refusal.ts'
+import { Refusal } from '../platform/httpError.ts'
 
 /** An active user of an active organisation. */
 export interface Member {

@@ -1,4 +1,4 @@
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 
 export interface HashedCode {
     readonly email: string

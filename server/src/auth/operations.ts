@@ -2,12 +2,17 @@ import type { Account } from '@wardline/domain/accounts/schemas'
 import type { Admission } from '@wardline/domain/accounts/signInApi'
 import { organisationById } from '../organisations/operations.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
-import { found } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound } from '../platform/httpError.ts'
 import { holderOfAddress, userById } from '../users/operations.ts'
 import type { Bearer } from './admit.ts'
 import { deleteExpired } from './expiryQueries.ts'
-import { bearerOf, hashOfToken, issueToken, revokeTokens } from './tokens.ts'
+import {
+    bearerOf,
+    hashOfToken,
+    issueToken,
+    revokeTokens,
+} from '../tokens/operations.ts'
 
 const CLEARED_AT_ONCE = 500
 
@@ -34,7 +39,10 @@ export async function signIn(
     const token = await issueToken(db, { email, userId }, now)
     return {
         token,
-        account: await accountOf(db, found(await bearerOf(db, token, now))),
+        account: await accountOf(
+            db,
+            orNotFound(await bearerOf(db, token, now)),
+        ),
     }
 }
 

@@ -1,6 +1,6 @@
 import type { Passkey } from '@wardline/domain/accounts/passkeysApi'
 import type { Insertable, Selectable } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { AccountTables } from './tables.ts'
 
 export type PasskeyRow = Selectable<AccountTables['passkeys']>

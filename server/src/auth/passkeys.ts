@@ -14,8 +14,8 @@ import type { Admission } from '@wardline/domain/accounts/signInApi'
 import type { ReplyOf } from '@wardline/domain/api/endpoint'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import { holderOfAddress, userById } from '../users/operations.ts'
 import { signIn } from './operations.ts'
 import {
@@ -147,7 +147,7 @@ export async function removePasskey(
     id: string,
 ): Promise<void> {
     const [removed] = await deletePasskeys(db, { user_id: userId, id })
-    found(removed)
+    orNotFound(removed)
 }
 
 export async function removeAllPasskeys(db: Db, userId: string): Promise<void> {

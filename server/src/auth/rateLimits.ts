@@ -1,8 +1,8 @@
 import type { ProblemCode } from '@wardline/domain/api/problems'
 import { HOUR, MINUTE } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
-import { Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { Refusal } from '../platform/httpError.ts'
 import { countOneLess, countOneMore } from './rateQueries.ts'
 
 interface Limit {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 
 /** Counts one more. A count whose window has ended starts afresh, with a window that lasts `until`. */
 export function countOneMore(

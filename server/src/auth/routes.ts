@@ -2,7 +2,7 @@ import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { DONE } from '@wardline/domain/api/fields'
 import type { FastifyInstance } from 'fastify'
-import { found } from '../platform/refusal.ts'
+import { orNotFound } from '../platform/httpError.ts'
 import { serve, tokenOf } from '../platform/serve.ts'
 import { languageOf } from '../platform/wording.ts'
 import { sendCode, signInWithCode } from './codes.ts'
@@ -38,7 +38,7 @@ export function authRoutes(app: FastifyInstance): void {
     )
     serve(app, signInApi.me, ({ caller }) => accountOf(db, caller))
     serve(app, signInApi.signOut, async ({ request }) => {
-        await signOut(db, found(tokenOf(request)))
+        await signOut(db, orNotFound(tokenOf(request)))
         return DONE
     })
 

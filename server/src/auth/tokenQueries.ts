@@ -6,7 +6,7 @@ import {
 } from 'kysely'
 import { jsonObjectFrom } from 'kysely/helpers/postgres'
 import type { Revocation } from '../live/announce.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
 import type { Bearer } from './admit.ts'
 import type { AccountTables } from './tables.ts'

@@ -1,5 +1,5 @@
 import { type RawBuilder, sql } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
 
 /** The ids of the rows that have failed in this sweep. */

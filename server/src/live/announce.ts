@@ -1,7 +1,7 @@
 import type { ServerFrame } from '@wardline/domain/live/frames'
 import { sql } from 'kysely'
 import type { StoredAlert } from '../alerts/wire.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 
 /** Where the database's `announce` function sends notices. */
 export const LIVE_CHANNEL = 'wardline_live'

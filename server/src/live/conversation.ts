@@ -3,17 +3,17 @@ import { type ClientFrame, clientFrame } from '@wardline/domain/live/frames'
 import type { Language } from '@wardline/domain/locales/languages'
 import type { Context } from '../platform/context.ts'
 import { bodyOfRefusal } from '../platform/errorReplies.ts'
-import { Refusal } from '../platform/refusal.ts'
+import { Refusal } from '../platform/httpError.ts'
 import type { Hub } from './hub.ts'
 import { encode, Line } from './line.ts'
-import type { LinkTimings } from './timings.ts'
+import type { ConnectionTimings } from '../platform/connectionTimings.ts'
 
 export const MOST_FRAMES_A_HEARTBEAT = 50
 
 interface Surroundings {
     readonly context: Context
     readonly hub: Hub
-    readonly timings: LinkTimings
+    readonly timings: ConnectionTimings
 }
 
 function frameIn(data: Buffer): ClientFrame | undefined {
@@ -37,12 +37,12 @@ export function converse(
 
     const helloDeadline = setTimeout(() => {
         dismiss(new Refusal(408, 'helloFirst'))
-    }, timings.helloWithin)
+    }, timings.helloTimeout)
     // Each socket has its own timers, so thousands of heartbeats never fall in one turn of the event loop.
-    const heartbeat = setInterval(beat, timings.heartbeatEvery)
+    const heartbeat = setInterval(beat, timings.heartbeatInterval)
     const recheck = setInterval(() => {
         hub.recheck(line)
-    }, timings.recheckEvery)
+    }, timings.tokenCheckInterval)
 
     function refuse(refusal: Refusal): void {
         line.say({ type: 'error', ...bodyOfRefusal(refusal, language) })
@@ -61,7 +61,7 @@ export function converse(
     function beat(): void {
         framesThisBeat = 0
         quietBeats++
-        if (quietBeats * timings.heartbeatEvery > timings.clientSilence)
+        if (quietBeats * timings.heartbeatInterval > timings.clientTimeout)
             socket.terminate()
         // A heartbeat tells the client that it is missing nothing.
         else if (hub.isListening && !line.isHolding)

@@ -3,16 +3,16 @@ import type { ServerFrame } from '@wardline/domain/live/frames'
 import { currentAlerts, currentAlertsOfEach } from '../alerts/inbox.ts'
 import { alertOf, type StoredAlert } from '../alerts/wire.ts'
 import type { TokenLookUp } from '../auth/admit.ts'
-import { bearersInGroups, hashOfToken } from '../auth/tokens.ts'
+import { bearersInGroups, hashOfToken } from '../tokens/operations.ts'
 import type { Context } from '../platform/context.ts'
 import { inGroups } from '../platform/groups.ts'
-import { Refusal } from '../platform/refusal.ts'
+import { Refusal } from '../platform/httpError.ts'
 import type { Audience, Notice } from './announce.ts'
 import { encode, type Line } from './line.ts'
 import type { Hearer } from './listener.ts'
 import { presenceRecorder } from './presence.ts'
 import { isDesk, Roster, type Subscriber } from './roster.ts'
-import type { LinkTimings } from './timings.ts'
+import type { ConnectionTimings } from '../platform/connectionTimings.ts'
 
 export const MOST_SOCKETS_A_USER = 20
 const PATROLLERS_CAUGHT_UP_AT_ONCE = 100
@@ -21,7 +21,7 @@ const PATROLLERS_CAUGHT_UP_AT_ONCE = 100
 export class Hub implements Hearer {
     readonly recordPresence: () => Promise<void>
     readonly #context: Context
-    readonly #timings: LinkTimings
+    readonly #timings: ConnectionTimings
     // When a process dies, all its phones say hello at once. With a query each, the desks would wait behind them.
     readonly #bearerOf: TokenLookUp
     readonly #alertsOfPatroller: (id: string) => Promise<Alert[]>
@@ -30,7 +30,7 @@ export class Hub implements Hearer {
     #listening = false
     #grace: NodeJS.Timeout | undefined
 
-    constructor(context: Context, timings: LinkTimings) {
+    constructor(context: Context, timings: ConnectionTimings) {
         this.#context = context
         this.#timings = timings
         this.#bearerOf = bearersInGroups(context)
@@ -101,7 +101,7 @@ export class Hub implements Hearer {
         this.#listening = false
         this.#grace = setTimeout(() => {
             for (const line of this.#subscribers.keys()) line.close('tryAgain')
-        }, this.#timings.deafGrace).unref()
+        }, this.#timings.listenLostTimeout).unref()
     }
 
     #publishAlert(row: StoredAlert): void {

@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises'
 import type { Context } from '../platform/context.ts'
 import { LIVE_CHANNEL, type Notice, noticeReader } from './announce.ts'
 import { repeat } from './repeat.ts'
-import type { LinkTimings } from './timings.ts'
+import type { ConnectionTimings } from '../platform/connectionTimings.ts'
 
 export interface Hearer {
     readonly onNotice: (notice: Notice) => void
@@ -15,7 +15,7 @@ export interface Hearer {
 /** Keeps a LISTEN connection, and replaces one that ends or stops answering. Resolves, after the first try, to its stop. */
 export async function keepListening(
     { database, log }: Context,
-    timings: LinkTimings,
+    timings: ConnectionTimings,
     hearer: Hearer,
 ): Promise<() => Promise<void>> {
     const firstTry = Promise.withResolvers<null>()
@@ -24,7 +24,7 @@ export async function keepListening(
         const lost = new AbortController()
         const signal = AbortSignal.any([lost.signal, stopping])
         const read = noticeReader()
-        const client = await database.connectListener(timings.listenSilence)
+        const client = await database.connectListener(timings.listenTimeout)
         client.on('error', (error) => {
             lost.abort(error)
         })
@@ -42,7 +42,7 @@ export async function keepListening(
             hearer.onListening()
             firstTry.resolve(null)
             for (;;) {
-                await pause(timings.probeEvery, undefined, { signal })
+                await pause(timings.probeInterval, undefined, { signal })
                 await client.query('select 1')
             }
         } finally {
@@ -52,11 +52,15 @@ export async function keepListening(
         }
     }
 
-    const stop = repeat(timings.relistenAfter, listenUntilLost, (error) => {
-        log.warn({ err: error }, 'LISTEN is down')
-        hearer.onDeaf()
-        firstTry.resolve(null)
-    })
+    const stop = repeat(
+        timings.listenRetryInterval,
+        listenUntilLost,
+        (error) => {
+            log.warn({ err: error }, 'LISTEN is down')
+            hearer.onDeaf()
+            firstTry.resolve(null)
+        },
+    )
     await firstTry.promise
     return stop
 }

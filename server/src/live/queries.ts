@@ -1,6 +1,6 @@
 import { HEARTBEAT_EVERY } from '@wardline/domain/live/frames'
 import { type Expression, type RawBuilder, sql } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 
 /** A process that has not renewed its rows for this long is taken for dead, and its desks with it. */
 export const PRESENCE_LIFE = 3 * HEARTBEAT_EVERY

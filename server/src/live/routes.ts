@@ -7,7 +7,7 @@ import { Hub } from './hub.ts'
 import type { Line } from './line.ts'
 import { keepListening } from './listener.ts'
 import { repeat } from './repeat.ts'
-import { linkTimingsOf } from './timings.ts'
+import { linkTimingsOf } from '../platform/connectionTimings.ts'
 
 const MOST_BYTES_A_FRAME = 1024
 
@@ -48,7 +48,11 @@ export async function liveRoutes(app: FastifyInstance): Promise<void> {
     })
     app.addHook('onReady', async () => {
         stops.push(
-            repeat(timings.heartbeatEvery, hub.recordPresence, warnOfPresence),
+            repeat(
+                timings.heartbeatInterval,
+                hub.recordPresence,
+                warnOfPresence,
+            ),
             await keepListening(context, timings, hub),
         )
     })

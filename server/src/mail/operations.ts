@@ -1,5 +1,5 @@
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { Mail } from '../platform/mailer.ts'
 import {
     claimDueMail,

@@ -1,5 +1,5 @@
 import { dueRows } from '../deadlines/rows.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { Mail } from '../platform/mailer.ts'
 
 export interface QueuedMail {

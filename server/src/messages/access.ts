@@ -1,7 +1,7 @@
 import type { Member } from '../auth/admit.ts'
 import { recordIdOf } from '../platform/clientIds.ts'
-import type { Db } from '../platform/database.ts'
-import { found } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound } from '../platform/httpError.ts'
 import { roundIfReachable } from '../rounds/access.ts'
 import { selectThreadShowing, selectThreadOfPress } from './accessQueries.ts'
 
@@ -25,7 +25,7 @@ export async function reachableThread(
     const shown = await selectThreadShowing(db, member, { thread_id: threadId })
     if (shown) return shown
     const pressId = await recordIdOf(db, member.id, 'sos_presses', threadId)
-    return found(await selectThreadOfPress(db, member, pressId))
+    return orNotFound(await selectThreadOfPress(db, member, pressId))
 }
 
 export async function wasSentPhoto(

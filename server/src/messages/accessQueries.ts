@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely'
 import type { Member } from '../auth/admit.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { ReachedThread } from './access.ts'
 
 /** The condition on `messages` that every read needs. The desk has its organisation's, and a patroller those they wrote or were sent. */

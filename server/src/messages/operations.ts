@@ -12,8 +12,8 @@ import { siteClockAround } from '@wardline/domain/time/zones'
 import { z } from 'zod'
 import { namedOrNull } from '../alerts/wire.ts'
 import type { Member } from '../auth/admit.ts'
-import type { Db } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import { reachableThread } from './access.ts'
 import { messageOf, selectMessages, selectThreadMessages } from './queries.ts'
 import { recipientsOf } from './recipients.ts'
@@ -64,7 +64,7 @@ export async function findThread(
     member: Member,
     threadId: string,
 ): Promise<ThreadRow> {
-    return found(
+    return orNotFound(
         await selectThread(
             db,
             member,
@@ -109,7 +109,7 @@ export async function readThread(
     })
     const more = rows.splice(PAGE_SIZE).length > 0
     return {
-        thread: found(thread),
+        thread: orNotFound(thread),
         recipients: await recipientsOf(db, member, row),
         messages: {
             items: rows.map(messageOf),

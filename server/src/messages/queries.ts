@@ -8,7 +8,7 @@ import {
     type Updateable,
 } from 'kysely'
 import type { Member } from '../auth/admit.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
 import { heldBy } from './accessQueries.ts'
 import type { MessageTables } from './tables.ts'

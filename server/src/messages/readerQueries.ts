@@ -1,7 +1,7 @@
 import type { Named } from '@wardline/domain/api/fields'
 import { sql } from 'kysely'
 import type { Member } from '../auth/admit.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { ReachedThread } from './access.ts'
 import type { MessageRow } from './queries.ts'
 

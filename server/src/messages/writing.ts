@@ -9,8 +9,8 @@ import type { Member } from '../auth/admit.ts'
 import { announce } from '../live/announce.ts'
 import { usablePhotos } from '../photos/operations.ts'
 import { claimId, recordIdOf } from '../platform/clientIds.ts'
-import { type Db, violates } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import { type Db, violates } from '../db/database.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import { roundIfReachable } from '../rounds/access.ts'
 import { noteContact } from '../tracking/contact.ts'
 import { reachableThread, type ReachedThread } from './access.ts'
@@ -140,7 +140,7 @@ export function changeMessage(
     const changing = pool.transaction().execute(async (db) => {
         const thread = await findThread(db, sender, threadId)
         const id = await recordIdOf(db, sender.id, 'messages', messageId)
-        const message = found(await lockMessage(db, sender, thread.id, id))
+        const message = orNotFound(await lockMessage(db, sender, thread.id, id))
         if (message.sender_id !== sender.id)
             throw new Refusal(403, 'notYourMessage')
         if (message.deleted_at && body === undefined) return messageOf(message)
@@ -185,7 +185,9 @@ export function markThreadRead(
     return pool.transaction().execute(async (db) => {
         const thread = await reachableThread(db, reader, threadId)
         const named = await selectMessages(db, reader, [messageId])
-        const upTo = found(named.find((one) => one.thread_id === thread.id))
+        const upTo = orNotFound(
+            named.find((one) => one.thread_id === thread.id),
+        )
         const concerned = await markReadUpTo(db, reader, upTo, new Date(now))
         if (concerned.length > 0)
             await announceThread(db, reader, thread.id, concerned)

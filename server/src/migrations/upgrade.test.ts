@@ -11,7 +11,7 @@ import { expect, onTestFinished } from 'vitest'
 import { callerOf } from '../../../dev/server/caller.ts'
 import { openLive } from '../../../dev/server/liveClient.ts'
 import { fixAt, submitRound, verifyVisit } from '../../../dev/server/walking.ts'
-import { connectDatabase } from '../platform/database.ts'
+import { connectDatabase } from '../db/database.ts'
 import { acknowledge, press, resolve } from '../test/emergencies.ts'
 import credentials from '../test/release1.0/credentials.json' with { type: 'json' }
 import {
@@ -22,7 +22,7 @@ import {
     test,
 } from '../test/release1.0/scenario.ts'
 import { softAuthenticator } from '../test/softAuthenticator.ts'
-import { migrate } from './migrate.ts'
+import { migrate } from '../db/migrate.ts'
 
 /** A reply may gain fields. Every other way in which it may differ from 1.0.0's is listed here. */
 function allowingChanges(field, value) {

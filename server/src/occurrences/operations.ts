@@ -5,11 +5,11 @@ import type { OccurrenceDraft } from '@wardline/domain/occurrences/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { isLocked, wasSubmitted } from '@wardline/domain/rounds/transitions'
 import { correctedPosition } from '@wardline/domain/time/capture'
-import { addToTimelines, raiseAlert } from '../alerts/raising.ts'
+import { addToTimelines, raiseAlert } from '../alerts/operations.ts'
 import { usablePhotos } from '../photos/operations.ts'
 import { claimId, recordIdOf } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import type { Call } from '../platform/serve.ts'
 import { timingColumns } from '../rounds/fragments.ts'
 import { wholeRound } from '../rounds/reading.ts'
@@ -48,7 +48,7 @@ async function ownOccurrence(
     { db, round, patroller }: Step,
     id: string,
 ): Promise<OccurrenceRow> {
-    return found(
+    return orNotFound(
         await selectOwnOccurrence(db, {
             id: await recordIdOf(db, patroller.id, 'occurrences', id),
             round_id: round.id,

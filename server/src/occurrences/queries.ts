@@ -1,5 +1,5 @@
 import type { Insertable, Updateable } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { PatrolTables } from '../rounds/tables.ts'
 
 type OccurrenceTable = PatrolTables['occurrences']

@@ -1,7 +1,7 @@
 import type { OrganisationSettings } from '@wardline/domain/accounts/organisationApi'
 import type { Organisation } from '@wardline/domain/accounts/schemas'
 import { announce } from '../live/announce.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import {
     insertOrganisation,
     lockOrganisation,

@@ -1,7 +1,7 @@
 import type { Organisation } from '@wardline/domain/accounts/schemas'
 import { type Insertable, sql, type Updateable } from 'kysely'
 import type { AccountTables } from '../auth/tables.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 
 const columns = [
     'id',

@@ -1,6 +1,6 @@
 import { PHOTO_LONG_EDGE_PX } from '@wardline/domain/photos/api'
 import sharp from 'sharp'
-import { Refusal } from '../platform/refusal.ts'
+import { Refusal } from '../platform/httpError.ts'
 
 const START_OF_IMAGE = Buffer.from([0xff, 0xd8, 0xff])
 const END_OF_IMAGE = Buffer.from([0xff, 0xd9])

@@ -3,8 +3,8 @@ import { correctedTime } from '@wardline/domain/time/capture'
 import type { Member } from '../auth/admit.ts'
 import { reachableThread, wasSentPhoto } from '../messages/access.ts'
 import { recordIdOf } from '../platform/clientIds.ts'
-import type { Db } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import type { Call } from '../platform/serve.ts'
 import { isOnRound, roundIfReachable } from '../rounds/access.ts'
 import { stampedCopy, thumbnailCopy } from './copies.ts'
@@ -125,7 +125,7 @@ export async function readPhoto(
     photoId: string,
     copy: PhotoCopy,
 ): Promise<Uint8Array> {
-    const origin = found(await photoNamed(db, member, photoId))
+    const origin = orNotFound(await photoNamed(db, member, photoId))
     if (!(await maySee(db, member, origin))) throw new Refusal(404, 'notFound')
     const {
         bytes,

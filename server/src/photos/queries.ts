@@ -1,6 +1,6 @@
 import { type Selectable, sql } from 'kysely'
 import { idClaim } from '../platform/clientIds.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { PatrolTables } from '../rounds/tables.ts'
 
 type PhotoTable = PatrolTables['photos']

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { nextGeneration, windowsOfWeek } from '@wardline/domain/plans/timetable'
 import { type Failed, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { scheduleRounds, withdrawWaitingRounds } from '../rounds/scheduling.ts'
 import {
     claimDuePlan,

@@ -12,8 +12,8 @@ import { nextStart, nextWindows } from '@wardline/domain/plans/timetable'
 import { siteClockAround } from '@wardline/domain/time/zones'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import { listCheckpoints, requireSite } from '../sites/operations.ts'
 import {
     idToSave,
@@ -124,7 +124,7 @@ export function deletePlan(
     return inPlanningTurn(context, admin, async (db, now) => {
         await retirePlan(
             db,
-            found(await lockPlan(db, admin.orgId, planId)),
+            orNotFound(await lockPlan(db, admin.orgId, planId)),
             now,
         )
     })

@@ -7,7 +7,7 @@ import {
 } from 'kysely'
 import { type Failed, notAmong } from '../deadlines/rows.ts'
 import { notSuspended } from '../organisations/fragments.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
 
 /** A plan with all that generation needs. */

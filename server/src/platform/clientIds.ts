@@ -1,5 +1,5 @@
 import { type Expression, type RawBuilder, sql } from 'kysely'
-import type { Db } from './database.ts'
+import type { Db } from '../db/database.ts'
 import type { Tables } from './tables.ts'
 
 /** The table that a record goes in. One `clientId` can stand for one record of each kind. */

@@ -1,7 +1,7 @@
 import type { Clock } from '@wardline/domain/time/units'
 import type { FastifyBaseLogger } from 'fastify'
-import type { LinkTimings } from '../live/timings.ts'
-import type { Database, Db } from './database.ts'
+import type { ConnectionTimings } from './connectionTimings.ts'
+import type { Database, Db } from '../db/database.ts'
 import type { Mailer } from './mailer.ts'
 
 export interface Settings {
@@ -15,7 +15,7 @@ export interface Settings {
         readonly fingerprints: readonly string[]
     }
     /** Heartbeats and watchdogs of the socket and of LISTEN, where they are not the usual ones. */
-    readonly linkTimings?: Partial<LinkTimings>
+    readonly connectionTimings?: Partial<ConnectionTimings>
 }
 
 /** What every operation works with. */

@@ -2,7 +2,7 @@ import { type ErrorReply, problemOf } from '@wardline/domain/api/problems'
 import type { Language } from '@wardline/domain/locales/languages'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { ZodError } from 'zod'
-import { Refusal } from './refusal.ts'
+import { Refusal } from './httpError.ts'
 import { languageOf, wordProblem } from './wording.ts'
 
 const MOST_FIELDS_NAMED = 20

@@ -12,7 +12,7 @@ export interface Mailer {
     readonly send: (mail: Mail) => Promise<void>
 }
 
-export function smtpMailer(url: string, from: string): Mailer {
+export function createSmtpMailer(url: string, from: string): Mailer {
     const patience = {
         connectionTimeout: 10 * SECOND,
         greetingTimeout: 10 * SECOND,

@@ -2,7 +2,7 @@ import { DONE } from '@wardline/domain/api/fields'
 import { probesApi } from '@wardline/domain/api/probesApi'
 import type { ProblemCode } from '@wardline/domain/api/problems'
 import type { FastifyInstance } from 'fastify'
-import { Refusal } from './refusal.ts'
+import { Refusal } from './httpError.ts'
 import { serve } from './serve.ts'
 
 interface ReadinessCheck {

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify'
 import helmet from 'helmet'
-import { Refusal } from './refusal.ts'
+import { Refusal } from './httpError.ts'
 
 const GOOGLE_MAPS = ['https://*.googleapis.com', 'https://*.gstatic.com']
 

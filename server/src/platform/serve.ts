@@ -19,7 +19,7 @@ import {
     type Member,
     type TokenLookUp,
 } from '../auth/admit.ts'
-import { bearerOf, bearersInGroups } from '../auth/tokens.ts'
+import { bearerOf, bearersInGroups } from '../tokens/operations.ts'
 import type { Context } from './context.ts'
 import { pacedAt } from './pacing.ts'
 

@@ -1,6 +1,6 @@
 import fastifyStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
-import { Refusal } from './refusal.ts'
+import { Refusal } from './httpError.ts'
 
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/
 

@@ -11,8 +11,8 @@ import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import { siteClockAround } from '@wardline/domain/time/zones'
 import { z } from 'zod'
 import { alertOf } from '../alerts/wire.ts'
-import type { Db } from '../platform/database.ts'
-import { Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { Refusal } from '../platform/httpError.ts'
 import { summariesOf } from '../rounds/reading.ts'
 import {
     type Placed,

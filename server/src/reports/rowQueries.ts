@@ -2,7 +2,7 @@ import type { RowsQuery } from '@wardline/domain/reports/api'
 import type { OccurrenceRow, VisitRow } from '@wardline/domain/reports/schemas'
 import { type RawBuilder, sql } from 'kysely'
 import type { AlertRow } from '../alerts/tables.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { instantOf, OCCURRENCE } from '../rounds/fragments.ts'
 import {
     narrowedBy,

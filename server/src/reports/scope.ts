@@ -2,8 +2,8 @@ import type { ReportChoices } from '@wardline/domain/reports/api'
 import { daysOf, type Range } from '@wardline/domain/reports/range'
 import type { ReportFilter } from '@wardline/domain/reports/schemas'
 import { siteClockAround, siteInstant } from '@wardline/domain/time/zones'
-import type { Db } from '../platform/database.ts'
-import { found } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound } from '../platform/httpError.ts'
 import {
     type Scope,
     selectColleague,
@@ -40,9 +40,9 @@ export async function scopeOf(
     { siteId, patrollerId, ...range }: ReportFilter,
 ): Promise<Scope> {
     const sites = await selectSitesEverKept(db, orgId)
-    if (patrollerId) found(await selectColleague(db, orgId, patrollerId))
+    if (patrollerId) orNotFound(await selectColleague(db, orgId, patrollerId))
     const [usual, ...others] = timeZonesOf(
-        siteId ? [found(sites.find(({ id }) => id === siteId))] : sites,
+        siteId ? [orNotFound(sites.find(({ id }) => id === siteId))] : sites,
     )
     return {
         orgId,

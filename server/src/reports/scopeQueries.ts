@@ -1,6 +1,6 @@
 import type { Named } from '@wardline/domain/api/fields'
 import { type RawBuilder, sql } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 
 /** The report's range as one time zone lives it. */
 export interface ZoneSpan {

@@ -1,7 +1,7 @@
 import type { ReportSummary } from '@wardline/domain/reports/schemas'
 import { type RawBuilder, sql } from 'kysely'
-import type { Db } from '../platform/database.ts'
-import { found } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound } from '../platform/httpError.ts'
 import {
     type Scope,
     scopedAlerts,
@@ -71,5 +71,5 @@ export async function selectSummary(
             from ${scopedAlerts(scope)}
         ) of_alerts
     `.execute(db)
-    return found(rows[0])
+    return orNotFound(rows[0])
 }

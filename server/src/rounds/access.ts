@@ -1,6 +1,6 @@
 import type { Member } from '../auth/admit.ts'
-import type { Db } from '../platform/database.ts'
-import { found } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound } from '../platform/httpError.ts'
 import { countInProgress, selectReachable } from './queries.ts'
 import type { RoundRow } from './tables.ts'
 
@@ -10,7 +10,7 @@ export async function reachableRound(
     member: Member,
     roundId: string,
 ): Promise<RoundRow> {
-    return found(await roundIfReachable(db, member, roundId))
+    return orNotFound(await roundIfReachable(db, member, roundId))
 }
 
 export async function roundIfReachable(
@@ -39,7 +39,9 @@ export async function lockedRound(
     member: Member,
     roundId: string,
 ): Promise<RoundRow> {
-    return found(await roundIfReachable(db, member, roundId, { lock: true }))
+    return orNotFound(
+        await roundIfReachable(db, member, roundId, { lock: true }),
+    )
 }
 
 export function countLiveRounds(

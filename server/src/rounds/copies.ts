@@ -1,7 +1,7 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { Member } from '../auth/admit.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { selectIssuedItinerary } from './evidenceQueries.ts'
 import { selectItinerary } from './readQueries.ts'
 

@@ -1,6 +1,6 @@
 import type { Attempt, Round } from '@wardline/domain/rounds/schemas'
 import type { Insertable, NotNull } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { timingColumns } from './fragments.ts'
 import type { PatrolTables } from './tables.ts'
 

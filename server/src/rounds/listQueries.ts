@@ -1,7 +1,7 @@
 import type { RoundStatus } from '@wardline/domain/rounds/schemas'
 import { type SelectQueryBuilder, sql } from 'kysely'
 import type { Member } from '../auth/admit.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
 import { instantOf } from './fragments.ts'
 

@@ -6,10 +6,10 @@ import {
     isSettled,
 } from '@wardline/domain/rounds/transitions'
 import { MINUTE } from '@wardline/domain/time/units'
-import { raiseAlert } from '../alerts/raising.ts'
+import { raiseAlert } from '../alerts/operations.ts'
 import { type Failed, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { lastPosition, takeRoundToMeasure } from '../tracking/operations.ts'
 import {
     claimOverdue,

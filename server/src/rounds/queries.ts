@@ -2,7 +2,7 @@ import type { Round } from '@wardline/domain/rounds/schemas'
 import { sql, type Updateable } from 'kysely'
 import type { Member } from '../auth/admit.ts'
 import { type Failed, notAmong } from '../deadlines/rows.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { reachedBy } from './fragments.ts'
 import type { PatrolTables, RoundRow } from './tables.ts'
 

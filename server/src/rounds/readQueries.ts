@@ -6,7 +6,7 @@ import type {
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { siteClockAround } from '@wardline/domain/time/zones'
 import { type RawBuilder, sql } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { instantOf, OCCURRENCE, personOf, timingFields } from './fragments.ts'
 
 const STOPS = sql`

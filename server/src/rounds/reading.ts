@@ -16,8 +16,8 @@ import { siteDate } from '@wardline/domain/time/zones'
 import { z } from 'zod'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import { livePositions, measureWalk } from '../tracking/operations.ts'
 import { isOnRound, reachableRound } from './access.ts'
 import { formerCopy } from './copies.ts'
@@ -41,7 +41,7 @@ const historyCursor = z.tuple([instantInQuery, id])
 
 export async function wholeRound(db: Db, roundId: string): Promise<Round> {
     const [round] = await selectRounds(db, [roundId])
-    return found(round)
+    return orNotFound(round)
 }
 
 /** The site's day, anything still open from last night, and the next 16 hours. Each copy is noted as issued. */

@@ -3,7 +3,7 @@ import { hasEnded } from '@wardline/domain/rounds/standing'
 import { wasSubmitted } from '@wardline/domain/rounds/transitions'
 import { MINUTE } from '@wardline/domain/time/units'
 import { announce } from '../live/announce.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { stopWatching } from '../tracking/contact.ts'
 import { measureWalk } from '../tracking/operations.ts'
 import {

@@ -2,7 +2,7 @@ import type { RoundWindow } from '@wardline/domain/plans/schemas'
 import { withinWindow } from '@wardline/domain/rounds/standing'
 import { DAY, MINUTE } from '@wardline/domain/time/units'
 import { announce } from '../live/announce.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import {
     type RoundPattern,
     selectStandingRounds,

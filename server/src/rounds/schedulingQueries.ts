@@ -7,7 +7,7 @@ import {
     type UpdateQueryBuilder,
     type UpdateResult,
 } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
 import { instantOf } from './fragments.ts'
 

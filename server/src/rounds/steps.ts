@@ -8,10 +8,10 @@ import {
     type Timing,
     timingOf,
 } from '@wardline/domain/time/capture'
-import { addToTimelines, holdRoutineAlerts } from '../alerts/raising.ts'
+import { addToTimelines, holdRoutineAlerts } from '../alerts/operations.ts'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { noteContact } from '../tracking/contact.ts'
 import { holdMarker } from '../tracking/operations.ts'
 import { isOnRound, lockedRound } from './access.ts'

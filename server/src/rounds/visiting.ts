@@ -10,11 +10,11 @@ import { applyAttempt, gapEndsAt } from '@wardline/domain/rounds/transitions'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { type Arrival, correctedTime } from '@wardline/domain/time/capture'
 import { MINUTE } from '@wardline/domain/time/units'
-import { addToTimelines, raiseAlert } from '../alerts/raising.ts'
+import { addToTimelines, raiseAlert } from '../alerts/operations.ts'
 import { photoAsProof } from '../photos/operations.ts'
 import { claimId } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import { checkpointWithTag } from '../sites/operations.ts'
 import { insertAttempt, selectRoundOfAttempt } from './evidenceQueries.ts'
 import { raiseLateCheckpoint } from './overdue.ts'
@@ -127,8 +127,8 @@ export function visitCheckpoint(
 ): Promise<Round> {
     return takeStep(context, call, async (step) => {
         const walked = await roundAsWalked(step)
-        const checkpoint = found(checkpointOn(walked, offer.checkpointId))
-        const judged = found(
+        const checkpoint = orNotFound(checkpointOn(walked, offer.checkpointId))
+        const judged = orNotFound(
             judgeOffer(
                 walked,
                 await withOwnPhoto(step, offer, call.arrival),

@@ -10,7 +10,7 @@ import {
 } from '@wardline/domain/rounds/transitions'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
-import { Refusal } from '../platform/refusal.ts'
+import { Refusal } from '../platform/httpError.ts'
 import type { Call } from '../platform/serve.ts'
 import { issuedCopy } from './copies.ts'
 import { selectStart, wasIssued } from './evidenceQueries.ts'

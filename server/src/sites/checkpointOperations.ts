@@ -6,8 +6,8 @@ import type { Member } from '../auth/admit.ts'
 import { requirePhoto } from '../photos/operations.ts'
 import { reissuePlansThrough } from '../plans/generation.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import {
     insertRevision,
     markCheckpointDeleted,
@@ -50,7 +50,7 @@ export function saveCheckpoint(
         const stored = await selectCheckpointOwner(db, id)
         requireWritable(admin, target, stored)
         if (target.siteId) await requireSite(db, orgId, target.siteId)
-        const siteId = found(stored?.siteId ?? target.siteId)
+        const siteId = orNotFound(stored?.siteId ?? target.siteId)
         const refPhotoId =
             draft.refPhotoId &&
             (await requirePhoto(db, admin, draft.refPhotoId, null))
@@ -70,7 +70,7 @@ export function deleteCheckpoint(
     id: string,
 ): Promise<void> {
     return inPlanningTurn(context, admin, async (db, now) => {
-        const { siteId } = found(
+        const { siteId } = orNotFound(
             await markCheckpointDeleted(db, admin.orgId, id, new Date(now)),
         )
         await reissuePlansThrough(db, { id, siteId, deleted: true }, now)

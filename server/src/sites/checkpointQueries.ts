@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { Ownership } from './queries.ts'
 
 export interface TaggedCheckpoint {

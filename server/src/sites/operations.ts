@@ -9,8 +9,8 @@ import { siteDate } from '@wardline/domain/time/zones'
 import type { Member } from '../auth/admit.ts'
 import { reissuePlansAt, retirePlansAt } from '../plans/generation.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import {
     selectCheckpoints,
     selectCheckpointWithTag,
@@ -52,7 +52,7 @@ export async function requireSite(
     orgId: string,
     siteId: string,
 ): Promise<Site> {
-    return found(await selectSite(db, orgId, siteId))
+    return orNotFound(await selectSite(db, orgId, siteId))
 }
 
 export async function listCheckpoints(

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto'
 import type { Member } from '../auth/admit.ts'
 import { claimId } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
-import { Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { Refusal } from '../platform/httpError.ts'
 import { lockPlanning, type Ownership } from './queries.ts'
 
 /** The record that a save writes. A create that is sent again finds its record there, and changes it. */

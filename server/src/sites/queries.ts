@@ -1,6 +1,6 @@
 import type { Site, SiteOverview } from '@wardline/domain/sites/schemas'
 import { type SelectQueryBuilder, sql } from 'kysely'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
 
 /** Whose a stored site, checkpoint or plan is, and whether it still stands. */

@@ -6,7 +6,7 @@ import type { Round } from '@wardline/domain/rounds/schemas'
 import { sql } from 'kysely'
 import type { Actor, Firm } from '../../../dev/server/firm.ts'
 import type { Venue } from '../../../dev/server/stage.ts'
-import { raiseAlert, type Raising } from '../alerts/raising.ts'
+import { raiseAlert, type NewAlert } from '../alerts/operations.ts'
 
 type Ground = Pick<Venue, 'db' | 'clock'>
 
@@ -49,10 +49,10 @@ export async function raiseRoutine(
     { db, clock }: Ground,
     firm: Firm,
     round: Round,
-    changes: Partial<Raising> = {},
+    changes: Partial<NewAlert> = {},
 ) {
     const now = clock.now()
-    const raising: Raising = {
+    const raising: NewAlert = {
         orgId: firm.organisation.id,
         roundId: round.id,
         patrollerId: firm.guard.id,

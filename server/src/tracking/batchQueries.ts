@@ -1,7 +1,7 @@
 import { FIXES_LOOKED_BACK } from '@wardline/domain/geo/believedPosition'
 import type { Fix, Position } from '@wardline/domain/geo/position'
 import { sql } from 'kysely'
-import type { Database, Db } from '../platform/database.ts'
+import type { Database, Db } from '../db/database.ts'
 import { instantOf, reachedBy } from '../rounds/fragments.ts'
 
 export interface Batch {

@@ -1,8 +1,8 @@
-import { raiseAlert, resolveLostContact } from '../alerts/raising.ts'
+import { raiseAlert, resolveLostContact } from '../alerts/operations.ts'
 import type { Member } from '../auth/admit.ts'
 import { type Failed, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import type { RoundRow } from '../rounds/tables.ts'
 import {
     claimSilent,

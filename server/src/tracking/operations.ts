@@ -4,7 +4,7 @@ import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import { distanceWalked, pathOf } from '@wardline/domain/tracking/walk'
 import type { Member } from '../auth/admit.ts'
 import type { Failed } from '../deadlines/rows.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { isOnRound, reachableRound } from '../rounds/access.ts'
 import type { RoundRow } from '../rounds/tables.ts'
 import {

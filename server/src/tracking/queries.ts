@@ -4,7 +4,7 @@ import { MINUTE } from '@wardline/domain/time/units'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import { type Insertable, type Selectable, sql } from 'kysely'
 import { type Failed, notAmong } from '../deadlines/rows.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { instantOf } from '../rounds/fragments.ts'
 import type { PatrolTables } from '../rounds/tables.ts'
 

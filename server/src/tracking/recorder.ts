@@ -1,7 +1,7 @@
 import { believedPosition } from '@wardline/domain/geo/believedPosition'
 import type { Position } from '@wardline/domain/geo/position'
 import type { Context } from '../platform/context.ts'
-import { Refusal } from '../platform/refusal.ts'
+import { Refusal } from '../platform/httpError.ts'
 import {
     type Batch,
     insertBatches,

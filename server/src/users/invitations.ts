@@ -2,16 +2,16 @@ import type { Organisation, User } from '@wardline/domain/accounts/schemas'
 import type { Colleague, Invitation } from '@wardline/domain/accounts/usersApi'
 import type { Member } from '../auth/admit.ts'
 import { spendAllowance } from '../auth/rateLimits.ts'
-import { adoptTokens } from '../auth/tokens.ts'
+import { adoptTokens } from '../tokens/operations.ts'
 import { queueMail } from '../mail/operations.ts'
 import { changingStaff, organisationById } from '../organisations/operations.ts'
 import type { Context } from '../platform/context.ts'
-import { type Db, violates } from '../platform/database.ts'
+import { type Db, violates } from '../db/database.ts'
 import type { Mail } from '../platform/mailer.ts'
-import { Refusal } from '../platform/refusal.ts'
+import { Refusal } from '../platform/httpError.ts'
 import { wordingIn } from '../platform/wording.ts'
 import {
-    enrolUser,
+    createUser,
     type Newcomer,
     reachableColleague,
     userById,
@@ -59,7 +59,7 @@ export async function addColleague(
             { name: known.displayName },
             'email',
         )
-    const user = await enrolUser(db, orgId, newcomer, now).catch(
+    const user = await createUser(db, orgId, newcomer, now).catch(
         refuseTakenAddress,
     )
     await adoptTokens(db, user, now)

@@ -5,8 +5,8 @@ import type {
 } from '@wardline/domain/accounts/usersApi'
 import type { Member } from '../auth/admit.ts'
 import { announce } from '../live/announce.ts'
-import type { Db } from '../platform/database.ts'
-import { found, Refusal } from '../platform/refusal.ts'
+import type { Db } from '../db/database.ts'
+import { orNotFound, Refusal } from '../platform/httpError.ts'
 import {
     holdActiveUserId,
     insertUser,
@@ -21,7 +21,7 @@ import {
 export type Newcomer = Pick<User, 'email' | 'displayName' | 'role'> &
     Partial<Pick<User, 'phone' | 'language'>>
 
-export function enrolUser(
+export function createUser(
     db: Db,
     orgId: string,
     { displayName, ...rest }: Newcomer,
@@ -49,7 +49,7 @@ export async function reachableColleague(
     id: string,
 ): Promise<Colleague> {
     const [colleague] = await selectColleagues(db, orgId, { id })
-    return found(colleague)
+    return orNotFound(colleague)
 }
 
 /** The active operators and admins. A suspended organisation has none. */

@@ -3,7 +3,7 @@ import type { Colleague } from '@wardline/domain/accounts/usersApi'
 import type { Insertable, Updateable } from 'kysely'
 import type { AccountTables } from '../auth/tables.ts'
 import { notSuspended } from '../organisations/fragments.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 
 export const ONE_ACTIVE_ACCOUNT = 'users_one_active_account'
 

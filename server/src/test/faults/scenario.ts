@@ -38,15 +38,15 @@ export const test = base.extend<{ pair: Pair }>({
                 cluster.start(),
                 cluster.start({
                     databaseUrl: link.url,
-                    patience: { usual: 3 * SECOND, emergency: 2 * SECOND },
-                    linkTimings: {
-                        helloWithin: 2 * SECOND,
-                        heartbeatEvery: 200,
-                        clientSilence: 4 * SECOND,
-                        probeEvery: 100,
-                        listenSilence: 2 * SECOND,
-                        relistenAfter: 100,
-                        deafGrace: 3 * SECOND,
+                    patience: { main: 3 * SECOND, emergency: 2 * SECOND },
+                    connectionTimings: {
+                        helloTimeout: 2 * SECOND,
+                        heartbeatInterval: 200,
+                        clientTimeout: 4 * SECOND,
+                        probeInterval: 100,
+                        listenTimeout: 2 * SECOND,
+                        listenRetryInterval: 100,
+                        listenLostTimeout: 3 * SECOND,
                     },
                 }),
             ])

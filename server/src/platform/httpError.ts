@@ -23,7 +23,7 @@ export class Refusal extends Error {
 }
 
 /** Someone else's record gets the same answer as one that does not exist. */
-export function found<Row>(row: Row | null | undefined): Row {
+export function orNotFound<Row>(row: Row | null | undefined): Row {
     if (row === undefined || row === null) throw new Refusal(404, 'notFound')
     return row
 }

@@ -2,19 +2,19 @@ import { hash, randomBytes } from 'node:crypto'
 import { DAY } from '@wardline/domain/time/units'
 import { announceRevocation, type Revocation } from '../live/announce.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import { inGroups } from '../platform/groups.ts'
 import { noteSignIn } from '../users/operations.ts'
-import type { Bearer, TokenLookUp } from './admit.ts'
+import type { Bearer, TokenLookUp } from '../auth/admit.ts'
 import {
     bindLooseTokens,
     deleteTokens,
     extendTokens,
     insertToken,
     selectLiveTokens,
-} from './tokenQueries.ts'
+} from '../auth/tokenQueries.ts'
 
-export { liveToken } from './tokenQueries.ts'
+export { liveToken } from '../auth/tokenQueries.ts'
 
 const TOKEN_LIFE = 30 * DAY
 const RENEW_EVERY = DAY

@@ -1,7 +1,7 @@
 import { type AlertFacts, alertType } from '@wardline/domain/alerts/schemas'
 import { believedPosition } from '@wardline/domain/geo/believedPosition'
 import type { Position } from '@wardline/domain/geo/position'
-import type { Db } from '../platform/database.ts'
+import type { Db } from '../db/database.ts'
 import {
     insertAlertOnce,
     lockLostContacts,
@@ -13,7 +13,7 @@ import { revise, type Revision } from './revising.ts'
 import { insertEntries, type NewEntry } from './timelineQueries.ts'
 import { selectWhereabouts } from './whereaboutsQueries.ts'
 
-export interface Raising {
+export interface NewAlert {
     readonly orgId: string
     readonly roundId: string
     readonly patrollerId: string | null
@@ -35,7 +35,7 @@ export async function raiseAlert(
         onceKey,
         raisedAt,
         position: fix,
-    }: Raising,
+    }: NewAlert,
     now: number,
 ): Promise<void> {
     const receivedAt = new Date(now)

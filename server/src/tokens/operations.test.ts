@@ -3,7 +3,7 @@ import { DAY } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { callerOf } from '../../../dev/server/caller.ts'
 import { test } from '../test/scenario.ts'
-import { issueToken } from './tokens.ts'
+import { issueToken } from './operations.ts'
 
 test('signing out ends that token and leaves the person’s other devices signed in', async ({
     stage,

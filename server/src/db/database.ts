@@ -6,8 +6,8 @@ import {
     ConnectionPool,
     connectWhenGranted,
     hasCode,
-} from './connectionPool.ts'
-import type { Tables } from './tables.ts'
+} from '../platform/connectionPool.ts'
+import type { Tables } from '../platform/tables.ts'
 
 /** A pool or an open transaction. */
 export type Db = Kysely<Tables>
@@ -26,8 +26,8 @@ export interface Database {
 }
 
 /** How long a connection in use may be silent before both ends give it up, for each pool. 0 is for ever. */
-export interface Patience {
-    readonly usual?: number
+export interface PoolTimeouts {
+    readonly main?: number
     readonly emergency?: number
 }
 
@@ -50,7 +50,7 @@ async function endQueryWithSocket(client: pg.ClientBase): Promise<void> {
 /** When connections are scarce, SOS and LISTEN get one each, then ordinary work one, then SOS the rest that it needs. */
 export function connectDatabase(
     url: string,
-    { usual = 30 * SECOND, emergency = 5 * SECOND }: Patience = {},
+    { main: usual = 30 * SECOND, emergency = 5 * SECOND }: PoolTimeouts = {},
 ): Database {
     const link = {
         connectionString: url,
