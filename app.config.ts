@@ -76,7 +76,7 @@ export default function describeApp(): ExpoConfig {
         version,
         platforms: ['ios', 'android', 'web'],
         userInterfaceStyle: 'automatic',
-        primaryColor: lightPalette.primary.ink,
+        primaryColor: lightPalette.primary.foreground,
         icon: './assets/images/icon.png',
         locales,
         experiments: { reactCompiler: true },
@@ -97,7 +97,7 @@ export default function describeApp(): ExpoConfig {
             adaptiveIcon: {
                 foregroundImage: './assets/images/adaptive-icon.png',
                 monochromeImage: './assets/images/themed-icon.png',
-                backgroundColor: lightPalette.primary.ink,
+                backgroundColor: lightPalette.primary.foreground,
             },
             blockedPermissions: [
                 'android.permission.ACCESS_WIFI_STATE',

@@ -7,14 +7,14 @@ import { alarmSound, chimeSound, warningSound } from './assets/sounds.ts'
 import { REPOSITORY } from './expo.ts'
 
 interface Colours {
-    readonly primary: { readonly ink: string }
+    readonly primary: { readonly foreground: string }
     readonly onPrimary: string
 }
 
 // The app's package is not marked as ES modules, so Node and tsc both object to importing from it.
 const require = createRequire(import.meta.url)
-const { markSvg } = require('../src/theme/mark.ts') as {
-    markSvg: (shield: string, route: string) => string
+const { createLogoSvg } = require('../src/theme/logo.ts') as {
+    createLogoSvg: (shield: string, route: string) => string
 }
 const { lightPalette, darkPalette } =
     require('../src/theme/tokens.ts') as Record<
@@ -46,7 +46,7 @@ function picture(mark: string, { side, share = 1, ground }: Layout): Sharp {
 
 /** Android tints a themed icon by its alpha alone, so the route is cut out of the shield. */
 async function stencil(layout: Layout): Promise<Sharp> {
-    const shape = picture(markSvg('white', 'black'), {
+    const shape = picture(createLogoSvg('white', 'black'), {
         ...layout,
         ground: 'black',
     })
@@ -60,10 +60,13 @@ async function stencil(layout: Layout): Promise<Sharp> {
     }).joinChannel(await shape.extractChannel('red').png().toBuffer())
 }
 
-const blue = lightPalette.primary.ink
-const onBlue = markSvg(lightPalette.onPrimary, blue)
-const byDay = markSvg(blue, lightPalette.onPrimary)
-const byNight = markSvg(darkPalette.primary.ink, darkPalette.onPrimary)
+const blue = lightPalette.primary.foreground
+const onBlue = createLogoSvg(lightPalette.onPrimary, blue)
+const byDay = createLogoSvg(blue, lightPalette.onPrimary)
+const byNight = createLogoSvg(
+    darkPalette.primary.foreground,
+    darkPalette.onPrimary,
+)
 // Launchers crop an adaptive icon to as little as its middle 61%.
 const adaptive = { side: 1024, share: 0.48 }
 

@@ -5,7 +5,7 @@ import { SideMargins } from './components/shell/SideMargins'
 import { ToastHost } from './components/ToastHost'
 import { ServicesContext } from './context/ServicesContext'
 import type { Services } from './services/services'
-import { Livery } from './theme/Livery'
+import { AppTheme } from './components/AppTheme'
 
 interface WardlineProps {
     readonly services: Services
@@ -26,10 +26,10 @@ export function Wardline({ services, children }: WardlineProps): ReactNode {
         <GestureHandlerRootView>
             <ServicesContext value={services}>
                 <QueryClientProvider client={services.reads.client}>
-                    <Livery>
+                    <AppTheme>
                         <SideMargins>{isReady && children}</SideMargins>
                         <ToastHost />
-                    </Livery>
+                    </AppTheme>
                 </QueryClientProvider>
             </ServicesContext>
         </GestureHandlerRootView>

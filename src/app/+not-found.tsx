@@ -1,1 +1,1 @@
-export { LostScreen as default } from '../screens/shell/LostScreen'
+export { NotFoundScreen as default } from '../screens/shell/NotFoundScreen'

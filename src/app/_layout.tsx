@@ -1,2 +1,2 @@
-export { FaultScreen as ErrorBoundary } from '../screens/shell/FaultScreen'
-export { Gatehouse as default } from '../screens/shell/Gatehouse'
+export { ErrorScreen as ErrorBoundary } from '../screens/shell/ErrorScreen'
+export { RoleGuard as default } from '../screens/shell/RoleGuard'

@@ -1,1 +1,1 @@
-export { WayHome as default } from '../screens/shell/WayHome'
+export { HomeRedirect as default } from '../screens/shell/HomeRedirect'

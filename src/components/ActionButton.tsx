@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { Button } from 'react-native-paper'
 import { usePalette } from '../theme/paperThemes'
-import { measures } from '../theme/tokens'
-import type { GlyphName } from './Glyph'
+import { sizes } from '../theme/tokens'
+import type { IconName } from './Icon'
 import { PressGuard } from './PressGuard'
 
 const MODES = {
@@ -18,13 +18,13 @@ interface ActionButtonProps {
     readonly onPress: () => void
     /** A screen has one `main` action. */
     readonly kind?: keyof typeof MODES
-    readonly icon?: GlyphName
+    readonly icon?: IconName
     readonly busy?: boolean
     readonly disabled?: boolean
     /** Shares a wrapping row with its neighbours, and takes a line of its own where its label would not fit. */
     readonly grow?: boolean
     /** For screen readers, where the label alone does not say what it acts on. */
-    readonly spokenLabel?: string
+    readonly accessibilityLabel?: string
     /** Takes a press from the moment that it appears. Only for the way to help. */
     readonly immediate?: boolean
 }
@@ -37,13 +37,13 @@ export function ActionButton({
     busy,
     disabled,
     grow,
-    spokenLabel,
+    accessibilityLabel,
     immediate,
 }: ActionButtonProps): ReactNode {
     const { hairline, bad } = usePalette()
     return (
         <PressGuard
-            subject={label}
+            resetKey={label}
             immediate={immediate}
             style={{ flexGrow: grow ? 1 : 0, maxWidth: '100%' }}
         >
@@ -52,11 +52,11 @@ export function ActionButton({
                 icon={icon}
                 loading={busy}
                 disabled={disabled}
-                accessibilityLabel={spokenLabel}
-                textColor={kind === 'danger' ? bad.ink : undefined}
+                accessibilityLabel={accessibilityLabel}
+                textColor={kind === 'danger' ? bad.foreground : undefined}
                 style={{ borderRadius: 28, borderColor: hairline }}
                 contentStyle={{
-                    minHeight: kind === 'main' ? 56 : measures.target,
+                    minHeight: kind === 'main' ? 56 : sizes.target,
                 }}
                 onPress={() => {
                     if (!busy) onPress()

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { Badge } from 'react-native-paper'
-import { TYPEFACE, usePalette } from '../theme/paperThemes'
+import { FONT_FAMILY, usePalette } from '../theme/paperThemes'
 
 interface CountBadgeProps {
     readonly count: number | undefined
@@ -14,9 +14,9 @@ export function CountBadge({ count }: CountBadgeProps): ReactNode {
         <Badge
             size={18}
             style={{
-                backgroundColor: primary.ink,
+                backgroundColor: primary.foreground,
                 color: onPrimary,
-                fontFamily: TYPEFACE.strong,
+                fontFamily: FONT_FAMILY.strong,
                 fontSize: 11,
                 alignSelf: 'center',
             }}

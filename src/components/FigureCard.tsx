@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import type { Tone } from '../theme/tokens'
 import { Panel } from './Panel'
-import { Words } from './Words'
+import { AppText } from './AppText'
 
 export interface Figure {
     readonly label: string
@@ -32,12 +32,12 @@ function FigureCell({ label, value, tone, onPress }: Figure): ReactNode {
     }
     const content = (
         <View className="grow items-center justify-between px-1 py-3">
-            <Words variant="bodySmall" tone="neutral" centred>
+            <AppText variant="bodySmall" tone="neutral" centred>
                 {label}
-            </Words>
-            <Words variant="titleLarge" tone={tone} figures centred>
+            </AppText>
+            <AppText variant="titleLarge" tone={tone} tabular centred>
                 {value}
-            </Words>
+            </AppText>
         </View>
     )
     return onPress ? (

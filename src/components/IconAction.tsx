@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { IconButton } from 'react-native-paper'
 import { usePalette } from '../theme/paperThemes'
-import { measures, type Tone } from '../theme/tokens'
-import type { GlyphName } from './Glyph'
+import { sizes, type Tone } from '../theme/tokens'
+import type { IconName } from './Icon'
 import { PressGuard } from './PressGuard'
 
 interface IconActionProps {
-    readonly icon: GlyphName
+    readonly icon: IconName
     readonly label: string
     readonly onPress: () => void
     readonly tone?: Tone
@@ -16,9 +16,9 @@ interface IconActionProps {
 
 const thumbSized = {
     margin: 0,
-    width: measures.target,
-    height: measures.target,
-    borderRadius: measures.target / 2,
+    width: sizes.target,
+    height: sizes.target,
+    borderRadius: sizes.target / 2,
 }
 
 export function IconAction({
@@ -29,11 +29,11 @@ export function IconAction({
 }: IconActionProps): ReactNode {
     const palette = usePalette()
     return (
-        <PressGuard subject={label}>
+        <PressGuard resetKey={label}>
             <IconButton
                 accessibilityLabel={label}
                 size={size}
-                iconColor={tone ? palette[tone].ink : palette.text}
+                iconColor={tone ? palette[tone].foreground : palette.text}
                 style={thumbSized}
                 {...button}
             />

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { usePalette } from '../theme/paperThemes'
 import type { Tone } from '../theme/tokens'
-import { Glyph, type GlyphName } from './Glyph'
-import { Words } from './Words'
+import { Icon, type IconName } from './Icon'
+import { AppText } from './AppText'
 
 interface IconDiscProps {
     readonly tone: Tone
-    readonly icon?: GlyphName
+    readonly icon?: IconName
     /** A number or initials, in place of an icon. */
     readonly text?: string
     readonly size?: number
@@ -15,7 +15,7 @@ interface IconDiscProps {
     readonly solid?: boolean
 }
 
-export function initialsOf(name: string): string {
+export function getInitials(name: string): string {
     const letters = name.split(' ').map(([first = '']) => first.toUpperCase())
     return letters
         .filter((_, index) => index === 0 || index === letters.length - 1)
@@ -30,26 +30,30 @@ export function IconDisc({
     solid,
 }: IconDiscProps): ReactNode {
     const palette = usePalette()
-    const { ink, fill } = solid
-        ? { ink: palette.card, fill: palette[tone].ink }
+    const { foreground, background } = solid
+        ? { foreground: palette.card, background: palette[tone].foreground }
         : palette[tone]
     return (
         <View
             aria-hidden
             className="items-center justify-center rounded-full"
-            style={{ width: size, height: size, backgroundColor: fill }}
+            style={{ width: size, height: size, backgroundColor: background }}
         >
             {icon ? (
-                <Glyph name={icon} size={Math.round(size * 0.55)} color={ink} />
+                <Icon
+                    name={icon}
+                    size={Math.round(size * 0.55)}
+                    color={foreground}
+                />
             ) : (
-                <Words
+                <AppText
                     variant={size > 44 ? 'titleMedium' : 'labelLarge'}
-                    figures
+                    tabular
                     allowFontScaling={false}
-                    style={{ color: ink }}
+                    style={{ color: foreground }}
                 >
                     {text}
-                </Words>
+                </AppText>
             )}
         </View>
     )

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { usePalette } from '../theme/paperThemes'
 import { Touchable } from './Touchable'
-import { Words } from './Words'
+import { AppText } from './AppText'
 
 interface ListRowProps {
     readonly title: string
@@ -27,19 +27,19 @@ export function ListRow({
     const frame = {
         marginHorizontal: -8,
         borderRadius: 12,
-        backgroundColor: selected ? primary.fill : undefined,
+        backgroundColor: selected ? primary.background : undefined,
     }
     const content = (
         <View className="min-h-target flex-row items-center gap-3 p-2">
             {leading}
             <View className="flex-1">
-                <Words variant="titleSmall" numberOfLines={2}>
+                <AppText variant="titleSmall" numberOfLines={2}>
                     {title}
-                </Words>
+                </AppText>
                 {detail ? (
-                    <Words variant="bodySmall" tone="neutral">
+                    <AppText variant="bodySmall" tone="neutral">
                         {detail}
-                    </Words>
+                    </AppText>
                 ) : null}
             </View>
             {trailing}

@@ -2,7 +2,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from './ActionButton'
-import { FailureNotice } from './FailureNotice'
+import { ErrorNotice } from './ErrorNotice'
 
 interface MoreButtonProps {
     readonly pages: Pick<
@@ -22,7 +22,7 @@ export function MoreButton({ pages }: MoreButtonProps): ReactNode {
     return (
         <>
             {pages.isFetchNextPageError && (
-                <FailureNotice text={pages.error?.message} />
+                <ErrorNotice text={pages.error?.message} />
             )}
             <ActionButton
                 kind="outline"

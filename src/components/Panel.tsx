@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { usePalette } from '../theme/paperThemes'
-import { measures } from '../theme/tokens'
+import { sizes } from '../theme/tokens'
 import { Touchable } from './Touchable'
 
 interface PanelProps {
@@ -22,9 +22,9 @@ export function Panel({
     const { card, hairline, primary } = usePalette()
     const frame = {
         backgroundColor: card,
-        borderColor: selected ? primary.ink : hairline,
+        borderColor: selected ? primary.foreground : hairline,
         borderWidth: 1,
-        borderRadius: measures.radius,
+        borderRadius: sizes.radius,
         overflow: 'hidden',
     } as const
     const content = <View className={className}>{children}</View>

@@ -15,17 +15,17 @@ const ScopeContext = createContext('')
 
 interface PressScopeProps {
     /** What a press would act on, or whatever else decides which control lies where. */
-    readonly subject: string | number
+    readonly resetKey: string | number
     readonly children: ReactNode
 }
 
-function useScoped(subject: PressScopeProps['subject']): string {
-    return `${use(ScopeContext)}/${subject}`
+function useScoped(resetKey: PressScopeProps['resetKey']): string {
+    return `${use(ScopeContext)}/${resetKey}`
 }
 
 /** When its subject changes, every `PressGuard` inside it ignores presses for a moment. */
-export function PressScope({ subject, children }: PressScopeProps): ReactNode {
-    return <ScopeContext value={useScoped(subject)}>{children}</ScopeContext>
+export function PressScope({ resetKey, children }: PressScopeProps): ReactNode {
+    return <ScopeContext value={useScoped(resetKey)}>{children}</ScopeContext>
 }
 
 interface GuardedRowsProps {
@@ -40,7 +40,7 @@ export function GuardedRows({
     children,
 }: GuardedRowsProps): ReactNode {
     return Children.map(children, (row, index) => (
-        <PressScope subject={rowsAbove + index}>{row}</PressScope>
+        <PressScope resetKey={rowsAbove + index}>{row}</PressScope>
     ))
 }
 
@@ -55,12 +55,12 @@ interface PressGuardProps extends Partial<PressScopeProps> {
  * there before. A transparent view takes them, so the control looks the same, and keys and screen readers still reach it.
  */
 export function PressGuard({
-    subject = '',
+    resetKey = '',
     immediate,
     style,
     children,
 }: PressGuardProps): ReactNode {
-    const current = useScoped(subject)
+    const current = useScoped(resetKey)
     const [readyFor, setReadyFor] = useState<string | null>(null)
 
     useEffect(() => {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { usePalette } from '../theme/paperThemes'
-import { VISIT_EMBLEMS } from './emblems'
+import { VISIT_STATUS_STYLES } from './statusStyles'
 
 interface ProgressStripProps {
     readonly progress: readonly VisitStatus[]
@@ -40,7 +40,8 @@ export function ProgressStrip({ progress }: ProgressStripProps): ReactNode {
                         backgroundColor:
                             status === 'pending'
                                 ? palette.hairline
-                                : palette[VISIT_EMBLEMS[status].tone].ink,
+                                : palette[VISIT_STATUS_STYLES[status].tone]
+                                      .foreground,
                     }}
                 />
             ))}

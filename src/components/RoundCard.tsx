@@ -3,8 +3,8 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Panel } from './Panel'
 import { countDone, ProgressStrip } from './ProgressStrip'
-import { StandingChip } from './StandingChip'
-import { Words } from './Words'
+import { RoundStatusChip } from './RoundStatusChip'
+import { AppText } from './AppText'
 
 interface RoundCardProps {
     readonly round: Pick<
@@ -31,28 +31,28 @@ export function RoundCard({
         <Panel selected={selected} onPress={onPress}>
             <View className="flex-row flex-wrap items-start justify-between gap-2">
                 <View className="max-w-full">
-                    <Words variant="titleMedium" numberOfLines={2}>
+                    <AppText variant="titleMedium" numberOfLines={2}>
                         {round.name}
-                    </Words>
-                    <Words tone="neutral" numberOfLines={1}>
+                    </AppText>
+                    <AppText tone="neutral" numberOfLines={1}>
                         {subtitle}
-                    </Words>
+                    </AppText>
                 </View>
-                {chip ?? <StandingChip round={round} />}
+                {chip ?? <RoundStatusChip round={round} />}
             </View>
             <ProgressStrip progress={round.progress} />
             <View className="flex-row justify-between gap-2">
-                <Words
+                <AppText
                     variant="bodySmall"
                     tone="neutral"
-                    figures
+                    tabular
                     style={{ flex: 1 }}
                 >
                     {footnote}
-                </Words>
-                <Words variant="labelMedium" tone="neutral" figures>
+                </AppText>
+                <AppText variant="labelMedium" tone="neutral" tabular>
                     {countDone(round.progress)}/{round.progress.length}
-                </Words>
+                </AppText>
             </View>
         </Panel>
     )

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Words } from './Words'
+import { AppText } from './AppText'
 
 interface SectionTitleProps {
     readonly children: string
@@ -7,13 +7,13 @@ interface SectionTitleProps {
 
 export function SectionTitle({ children }: SectionTitleProps): ReactNode {
     return (
-        <Words
+        <AppText
             role="heading"
             aria-level={2}
             variant="titleSmall"
             tone="neutral"
         >
             {children}
-        </Words>
+        </AppText>
     )
 }

@@ -11,7 +11,7 @@ import {
     useFormState,
 } from 'react-hook-form'
 import type { z } from 'zod'
-import { wordProblem } from '../i18n/translator'
+import { formatProblem } from '../i18n/translator'
 import { ApiFailure } from '../services/apiFailure'
 
 export interface Draft<Typed extends FieldValues, Parsed> {
@@ -35,7 +35,7 @@ export function useDraft<Typed extends FieldValues, Parsed>(
     const form = useForm<Typed, unknown, Parsed>({
         defaultValues,
         resolver: zodResolver(schema, {
-            error: (issue) => wordProblem(problemOf(issue)),
+            error: (issue) => formatProblem(problemOf(issue)),
         }),
     })
     const { isSubmitting, isSubmitSuccessful, isDirty } = useFormState({

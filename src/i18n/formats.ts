@@ -106,10 +106,10 @@ const byLanguage: Record<Language, Formats> = {
     es: createFormats('es', 'es-ES'),
 }
 
-export function formatsIn(languageTag: string): Formats {
+export function getFormats(languageTag: string): Formats {
     return byLanguage[languageAmong([languageTag])]
 }
 
 export function useFormats(): Formats {
-    return formatsIn(useTranslation().i18n.language)
+    return getFormats(useTranslation().i18n.language)
 }

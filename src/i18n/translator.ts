@@ -15,7 +15,7 @@ declare module 'i18next' {
     }
 }
 
-export function languageOfDevice(): Language {
+export function getDeviceLanguage(): Language {
     return languageAmong(getLocales().map(({ languageTag }) => languageTag))
 }
 
@@ -24,13 +24,13 @@ export const translator = createInstance()
 
 void translator.use(initReactI18next).init({
     resources: { en: { translation: english }, es: { translation: spanish } },
-    lng: languageOfDevice(),
+    lng: getDeviceLanguage(),
     fallbackLng: 'en',
     initAsync: false,
     // React escapes what it shows.
     interpolation: { escapeValue: false },
 })
 
-export function wordProblem({ code, values }: Problem): string {
+export function formatProblem({ code, values }: Problem): string {
     return translator.t(`problems.${code}`, { replace: values })
 }

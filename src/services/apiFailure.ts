@@ -1,5 +1,5 @@
 import type { ErrorReply } from '@wardline/domain/api/problems'
-import { wordProblem } from '../i18n/translator'
+import { formatProblem } from '../i18n/translator'
 
 const WORTH_RETRYING = new Set([408, 429])
 
@@ -12,7 +12,7 @@ export class ApiFailure extends Error {
 
     constructor(status: number | null, reply?: ErrorReply) {
         const unexplained = status === null ? 'unreachable' : 'serverFault'
-        super(reply?.error.message ?? wordProblem({ code: unexplained }))
+        super(reply?.error.message ?? formatProblem({ code: unexplained }))
         this.status = status
         this.code = reply?.error.code ?? unexplained
         this.fields = reply?.error.fields ?? {}

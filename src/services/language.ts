@@ -1,7 +1,7 @@
 import { language, type Language } from '@wardline/domain/locales/languages'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { KeyValueStorage } from '../device/devices'
-import { languageOfDevice, translator } from '../i18n/translator'
+import { getDeviceLanguage, translator } from '../i18n/translator'
 import { onReconnect, type ReachStore } from '../stores/reachStore'
 import { userOf } from '../stores/sessionStore'
 import { declarePageLanguage } from './pageLanguage'
@@ -31,7 +31,7 @@ export function createLanguageSetting(
 
     function spoken(): Language {
         const { choice } = store.getState()
-        return choice === 'device' ? languageOfDevice() : choice
+        return choice === 'device' ? getDeviceLanguage() : choice
     }
 
     async function apply(choice: LanguageChoice): Promise<void> {

@@ -6,7 +6,7 @@ import {
 } from 'react-native-paper'
 import { darkPalette, lightPalette, type Palette } from './tokens'
 
-export const TYPEFACE = {
+export const FONT_FAMILY = {
     regular: 'Inter_400Regular',
     strong: 'Inter_600SemiBold',
 } as const
@@ -21,8 +21,8 @@ const fonts = Object.fromEntries(
         {
             ...font,
             fontFamily: /^(body|default)/.test(variant)
-                ? TYPEFACE.regular
-                : TYPEFACE.strong,
+                ? FONT_FAMILY.regular
+                : FONT_FAMILY.strong,
             fontWeight: 'normal',
             letterSpacing: 0,
         },
@@ -51,18 +51,18 @@ function themeFrom(
         fonts,
         colors: {
             ...base.colors,
-            primary: primary.ink,
+            primary: primary.foreground,
             onPrimary,
-            primaryContainer: primary.fill,
-            onPrimaryContainer: primary.ink,
-            secondary: primary.ink,
+            primaryContainer: primary.background,
+            onPrimaryContainer: primary.foreground,
+            secondary: primary.foreground,
             onSecondary: onPrimary,
-            secondaryContainer: primary.fill,
-            onSecondaryContainer: primary.ink,
-            error: bad.ink,
+            secondaryContainer: primary.background,
+            onSecondaryContainer: primary.foreground,
+            error: bad.foreground,
             onError: page,
-            errorContainer: bad.fill,
-            onErrorContainer: bad.ink,
+            errorContainer: bad.background,
+            onErrorContainer: bad.foreground,
             background: page,
             onBackground: text,
             surface: card,
@@ -73,7 +73,7 @@ function themeFrom(
             outlineVariant: hairline,
             inverseSurface: opposite.raised,
             inverseOnSurface: opposite.text,
-            inversePrimary: opposite.primary.ink,
+            inversePrimary: opposite.primary.foreground,
             backdrop: 'rgba(6, 9, 18, 0.6)',
             elevation: {
                 level0: 'transparent',
@@ -87,8 +87,8 @@ function themeFrom(
     }
 }
 
-export const dayTheme = themeFrom(MD3LightTheme, lightPalette, darkPalette)
-export const nightTheme = themeFrom(MD3DarkTheme, darkPalette, lightPalette)
+export const lightTheme = themeFrom(MD3LightTheme, lightPalette, darkPalette)
+export const darkTheme = themeFrom(MD3DarkTheme, darkPalette, lightPalette)
 
 export function usePalette(): Palette {
     return useTheme<WardlineTheme>().palette

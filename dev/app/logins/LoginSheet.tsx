@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { IconAction } from '../../../src/components/IconAction'
-import { Words } from '../../../src/components/Words'
+import { AppText } from '../../../src/components/AppText'
 import { useServices } from '../../../src/context/ServicesContext'
 import { usePalette } from '../../../src/theme/paperThemes'
 import { signInAs } from './devServer'
@@ -31,7 +31,7 @@ export function LoginSheet(): ReactNode {
             }}
         >
             <View className="flex-row items-center justify-between pl-gutter">
-                <Words variant="titleSmall">Test logins</Words>
+                <AppText variant="titleSmall">Test logins</AppText>
                 <IconAction
                     icon="close"
                     label="Close the test logins"

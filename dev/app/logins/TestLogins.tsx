@@ -2,12 +2,12 @@ import { useMutation, useQuery } from '@tanstack/react-query'
 import { Fragment, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
-import { FailureNotice } from '../../../src/components/FailureNotice'
+import { ErrorNotice } from '../../../src/components/ErrorNotice'
 import { IconAction } from '../../../src/components/IconAction'
 import { IconDisc } from '../../../src/components/IconDisc'
 import { ListRow } from '../../../src/components/ListRow'
 import { Notice } from '../../../src/components/Notice'
-import { Words } from '../../../src/components/Words'
+import { AppText } from '../../../src/components/AppText'
 import { useServices } from '../../../src/context/ServicesContext'
 import { readTestLogins, type TestLogin } from './devServer'
 
@@ -58,20 +58,20 @@ export function TestLogins({
 
     return (
         <View>
-            <FailureNotice text={picking.error?.message} />
+            <ErrorNotice text={picking.error?.message} />
             {logins.map((login, index) => {
                 const { word, ...emblem } = ROLES[login.role ?? 'none']
                 return (
                     <Fragment key={login.email}>
                         {login.organisation !==
                             logins[index - 1]?.organisation && (
-                            <Words
+                            <AppText
                                 variant="labelMedium"
                                 tone="neutral"
                                 style={{ paddingVertical: 6 }}
                             >
                                 {login.organisation ?? 'No organisation'}
-                            </Words>
+                            </AppText>
                         )}
                         <View className="flex-row items-center gap-2">
                             <View className="flex-1">

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
-import { Glyph, type GlyphName } from '../../../src/components/Glyph'
-import { Words } from '../../../src/components/Words'
+import { Icon, type IconName } from '../../../src/components/Icon'
+import { AppText } from '../../../src/components/AppText'
 import { usePalette } from '../../../src/theme/paperThemes'
 
 interface KeyProps {
     readonly label: string
     readonly onPress: () => void
-    readonly icon?: GlyphName
+    readonly icon?: IconName
     /** Given, it makes the key one of a set of choices. */
     readonly chosen?: boolean
     /** Fills its share of the row, in the main colour. */
@@ -26,10 +26,10 @@ export function Key({
     disabled,
 }: KeyProps): ReactNode {
     const palette = usePalette()
-    const { ink, fill } =
+    const { foreground, background } =
         main || chosen
             ? palette.primary
-            : { ink: palette.text, fill: palette.raised }
+            : { foreground: palette.text, background: palette.raised }
     return (
         <TouchableRipple
             role={chosen === undefined ? 'button' : 'radio'}
@@ -37,8 +37,8 @@ export function Key({
             borderless
             disabled={disabled}
             style={{
-                backgroundColor: fill,
-                borderColor: chosen ? ink : fill,
+                backgroundColor: background,
+                borderColor: chosen ? foreground : background,
                 borderWidth: 1,
                 borderRadius: 10,
                 flexGrow: main ? 1 : 0,
@@ -51,14 +51,14 @@ export function Key({
                 className="flex-row items-center justify-center gap-1.5 px-2.5"
                 style={{ minHeight: main ? 42 : 34 }}
             >
-                {icon && <Glyph name={icon} size={18} color={ink} />}
-                <Words
+                {icon && <Icon name={icon} size={18} color={foreground} />}
+                <AppText
                     variant={main ? 'labelLarge' : 'labelMedium'}
                     numberOfLines={1}
-                    style={{ color: ink }}
+                    style={{ color: foreground }}
                 >
                     {label}
-                </Words>
+                </AppText>
             </View>
         </TouchableRipple>
     )

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Words } from '../../../src/components/Words'
+import { AppText } from '../../../src/components/AppText'
 
 interface KeyGroupProps {
     readonly title: string
@@ -10,9 +10,9 @@ interface KeyGroupProps {
 export function KeyGroup({ title, children }: KeyGroupProps): ReactNode {
     return (
         <View role="group" aria-label={title} className="gap-1.5">
-            <Words variant="labelMedium" tone="neutral">
+            <AppText variant="labelMedium" tone="neutral">
                 {title}
-            </Words>
+            </AppText>
             <View className="flex-row flex-wrap gap-1.5">{children}</View>
         </View>
     )

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import { type ReactNode, useState } from 'react'
-import { FailureNotice } from '../../../src/components/FailureNotice'
+import { ErrorNotice } from '../../../src/components/ErrorNotice'
 import { useServices } from '../../../src/context/ServicesContext'
 import { moveServerClock } from '../logins/devServer'
 import { openInNewTab } from '../logins/newTab'
@@ -72,7 +72,7 @@ export function MemberPanel({
                     />
                 ))}
             </KeyGroup>
-            <FailureNotice text={leap.error?.message} />
+            <ErrorNotice text={leap.error?.message} />
         </PanelFrame>
     )
 }

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
-import { Glyph } from '../../../src/components/Glyph'
+import { Icon } from '../../../src/components/Icon'
 import { IconAction } from '../../../src/components/IconAction'
-import { Words } from '../../../src/components/Words'
-import { measures } from '../../../src/theme/tokens'
+import { AppText } from '../../../src/components/AppText'
+import { sizes } from '../../../src/theme/tokens'
 import { Dock } from './Dock'
 
 const TAB_HEIGHT = 28
@@ -31,7 +31,7 @@ export function PanelFrame({
 }: PanelFrameProps): ReactNode {
     const { width, height } = useWindowDimensions()
     const [wantsAll, setWantsAll] = useState(false)
-    const isBeside = width - SIDE_WIDTH >= measures.wide
+    const isBeside = width - SIDE_WIDTH >= sizes.wide
     const canShrink = !isBeside && Boolean(shortcuts)
     const showsAll = wantsAll || !canShrink
     const heightBelow = showsAll ? Math.round(height * 0.42) : COMPACT_HEIGHT
@@ -48,11 +48,11 @@ export function PanelFrame({
                     }}
                 >
                     <View className="flex-1 flex-row items-center justify-center gap-1.5">
-                        <Glyph name="flask-outline" size={14} />
-                        <Words variant="labelMedium" tone="neutral">
+                        <Icon name="flask-outline" size={14} />
+                        <AppText variant="labelMedium" tone="neutral">
                             {title}
-                        </Words>
-                        <Glyph name="chevron-up" size={16} />
+                        </AppText>
+                        <Icon name="chevron-up" size={16} />
                     </View>
                 </TouchableRipple>
             </Dock>
@@ -69,10 +69,14 @@ export function PanelFrame({
                 style={{ height: isBeside ? 64 : 50 }}
             >
                 <View className="flex-1">
-                    <Words variant="titleSmall">{title}</Words>
-                    <Words variant="bodySmall" tone="neutral" numberOfLines={1}>
+                    <AppText variant="titleSmall">{title}</AppText>
+                    <AppText
+                        variant="bodySmall"
+                        tone="neutral"
+                        numberOfLines={1}
+                    >
                         {status}
-                    </Words>
+                    </AppText>
                 </View>
                 {canShrink && (
                     <IconAction

@@ -3,7 +3,7 @@ import type { Point } from '@wardline/domain/geo/position'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
-import { nextVisit } from '../../../src/components/rounds/nextVisit'
+import { findNextVisit } from '../../../src/components/rounds/nextVisit'
 import { useMyRounds } from '../../../src/context/field/useMyRounds'
 import { newTagUid } from '../phone/newTagUid'
 import type { PhoneState } from '../phone/simulatedPhone'
@@ -60,7 +60,8 @@ export function PatrollerPanel(): ReactNode {
     const chosen = visits.find(
         ({ seq }) => choice.stage === stage && choice.seq === seq,
     )
-    const target = (chosen ?? nextVisit(visits) ?? visits.at(-1))?.checkpoint
+    const target = (chosen ?? findNextVisit(visits) ?? visits.at(-1))
+        ?.checkpoint
 
     const travelToSite = useEffectEvent(() => {
         if (

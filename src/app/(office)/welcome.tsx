@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
-import { GuideScreen } from '../../screens/admin/guide/GuideScreen'
+import { OnboardingScreen } from '../../screens/admin/onboarding/OnboardingScreen'
 import { AdminOnly } from '../../screens/shell/AdminOnly'
 
 export default function WelcomeRoute(): ReactNode {
     return (
         <AdminOnly>
-            <GuideScreen />
+            <OnboardingScreen />
         </AdminOnly>
     )
 }

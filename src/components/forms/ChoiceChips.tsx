@@ -3,13 +3,13 @@ import { View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import { usePalette } from '../../theme/paperThemes'
 import type { Tone } from '../../theme/tokens'
-import { Glyph, type GlyphName } from '../Glyph'
-import { Words } from '../Words'
+import { Icon, type IconName } from '../Icon'
+import { AppText } from '../AppText'
 
 export interface Choice<Value> {
     readonly value: Value
     readonly label: string
-    readonly icon?: GlyphName
+    readonly icon?: IconName
     /** Its colour when chosen. */
     readonly tone?: Tone
 }
@@ -19,7 +19,7 @@ interface ChoiceChipsProps<Value> {
     readonly choices: readonly Choice<Value>[]
     readonly chosen: readonly (Value | undefined)[]
     /** Check boxes, where they are otherwise radio buttons. */
-    readonly several?: boolean
+    readonly multiple?: boolean
     readonly onPick: (value: Value) => void
 }
 
@@ -28,30 +28,32 @@ export function ChoiceChips<Value extends string | number>({
     label,
     choices,
     chosen,
-    several,
+    multiple,
     onPick,
 }: ChoiceChipsProps<Value>): ReactNode {
     const palette = usePalette()
     return (
         <View
-            role={several ? 'group' : 'radiogroup'}
+            role={multiple ? 'group' : 'radiogroup'}
             aria-label={label}
             className="flex-row flex-wrap gap-2"
         >
             {choices.map(({ value, icon, tone = 'primary', ...choice }) => {
                 const isChosen = chosen.includes(value)
-                const { ink, fill } = isChosen
+                const { foreground, background } = isChosen
                     ? palette[tone]
-                    : { ink: palette.muted, fill: palette.card }
+                    : { foreground: palette.muted, background: palette.card }
                 return (
                     <TouchableRipple
                         key={value}
-                        role={several ? 'checkbox' : 'radio'}
+                        role={multiple ? 'checkbox' : 'radio'}
                         aria-checked={isChosen}
                         borderless
                         style={{
-                            backgroundColor: fill,
-                            borderColor: isChosen ? ink : palette.hairline,
+                            backgroundColor: background,
+                            borderColor: isChosen
+                                ? foreground
+                                : palette.hairline,
                             borderWidth: 1,
                             borderRadius: 12,
                             maxWidth: '100%',
@@ -62,14 +64,18 @@ export function ChoiceChips<Value extends string | number>({
                     >
                         <View className="min-h-target min-w-target flex-row items-center justify-center gap-2 px-3">
                             {icon && (
-                                <Glyph name={icon} size={18} color={ink} />
+                                <Icon
+                                    name={icon}
+                                    size={18}
+                                    color={foreground}
+                                />
                             )}
-                            <Words
+                            <AppText
                                 variant="labelLarge"
-                                style={{ color: ink, flexShrink: 1 }}
+                                style={{ color: foreground, flexShrink: 1 }}
                             >
                                 {choice.label}
-                            </Words>
+                            </AppText>
                         </View>
                     </TouchableRipple>
                 )

@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react'
 import { useFormats } from '../../i18n/formats'
-import type { DateFieldProps } from './momentFields'
-import { PickedField } from './PickedField'
+import type { DateFieldProps } from './dateTimeFieldProps'
+import { PickerField } from './PickerField'
 import { SystemPicker } from './SystemPicker'
 
 export function DateField({
     label,
     value,
     onChange,
-    fault,
+    error,
 }: DateFieldProps): ReactNode {
     const { locale } = useFormats()
     const [isOpen, setIsOpen] = useState(false)
@@ -21,11 +21,11 @@ export function DateField({
     })
     return (
         <>
-            <PickedField
+            <PickerField
                 label={label}
                 text={text}
                 icon="calendar-outline"
-                fault={fault}
+                error={error}
                 onPress={() => {
                     setIsOpen(true)
                 }}

@@ -2,15 +2,15 @@ import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { TextInput, useTheme } from 'react-native-paper'
 import { usePalette } from '../../theme/paperThemes'
-import { FieldNote } from './FieldNote'
-import type { DateFieldProps } from './momentFields'
+import { FieldHelperText } from './FieldHelperText'
+import type { DateFieldProps } from './dateTimeFieldProps'
 
 /** The browser's own date input with its calendar. A date that is left half typed goes back to the last whole one. */
 export function DateField({
     label,
     value,
     onChange,
-    fault,
+    error,
 }: DateFieldProps): ReactNode {
     const { card, text } = usePalette()
     const { dark, fonts } = useTheme()
@@ -50,14 +50,14 @@ export function DateField({
                 mode="outlined"
                 label={label}
                 value={value}
-                error={fault !== undefined}
+                error={error !== undefined}
                 outlineStyle={{ borderRadius: 12 }}
                 style={{ backgroundColor: card }}
                 render={({ onLayout }) => (
                     <View onLayout={onLayout}>{input}</View>
                 )}
             />
-            <FieldNote fault={fault} />
+            <FieldHelperText error={error} />
         </View>
     )
 }

@@ -1,7 +1,7 @@
 import { useIsFocused, usePreventRemove } from 'expo-router'
 import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Prompt } from './Prompt'
+import { FormDialog } from './FormDialog'
 
 interface DiscardGuardProps {
     /** Usually the `unsaved` of a draft. */
@@ -31,7 +31,7 @@ export function DiscardGuard({ when }: DiscardGuardProps): ReactNode {
         heldBack.repeat()
     }
     return (
-        <Prompt
+        <FormDialog
             title={t('common.discardTitle')}
             text={t('common.discardHint')}
             dismissLabel={t('common.keepEditing')}

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Searchbar } from 'react-native-paper'
 import { usePalette } from '../../theme/paperThemes'
-import { measures } from '../../theme/tokens'
+import { sizes } from '../../theme/tokens'
 
 /** A shorter list is taken in at a glance. */
-export const SEARCH_FROM = 8
+export const MIN_ITEMS_FOR_SEARCH = 8
 
 interface SearchFieldProps {
     readonly label: string
@@ -33,7 +33,7 @@ export function SearchField({
             placeholderTextColor={muted}
             autoCorrect={false}
             style={{ backgroundColor: raised }}
-            inputStyle={{ minHeight: measures.target }}
+            inputStyle={{ minHeight: sizes.target }}
             onChangeText={onChange}
         />
     )

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { useFormats } from '../../i18n/formats'
-import { Prompt } from './Prompt'
+import { FormDialog } from './FormDialog'
 
 interface SystemPickerProps {
     readonly title: string
@@ -46,7 +46,7 @@ export function SystemPicker({
             />
         )
     return (
-        <Prompt
+        <FormDialog
             title={title}
             action={{
                 label: t('common.done'),
@@ -67,6 +67,6 @@ export function SystemPicker({
                     setShown(moment)
                 }}
             />
-        </Prompt>
+        </FormDialog>
     )
 }

@@ -8,7 +8,7 @@ import {
 import { View } from 'react-native'
 import { TextInput, type TextInputProps } from 'react-native-paper'
 import { usePalette } from '../../theme/paperThemes'
-import { FieldNote } from './FieldNote'
+import { FieldHelperText } from './FieldHelperText'
 
 interface TextFieldProps<Typed extends FieldValues, Parsed> extends Omit<
     TextInputProps,
@@ -59,7 +59,7 @@ export function TextField<Typed extends FieldValues, Parsed>({
                 onBlur={onBlur}
                 {...input}
             />
-            <FieldNote fault={error?.message} hint={hint} />
+            <FieldHelperText error={error?.message} hint={hint} />
         </View>
     )
 }

@@ -1,22 +1,22 @@
 import { type ReactNode, useState } from 'react'
-import type { TimeFieldProps } from './momentFields'
-import { PickedField } from './PickedField'
+import type { TimeFieldProps } from './dateTimeFieldProps'
+import { PickerField } from './PickerField'
 import { SystemPicker } from './SystemPicker'
 
 export function TimeField({
     label,
     value,
     onChange,
-    fault,
+    error,
 }: TimeFieldProps): ReactNode {
     const [isOpen, setIsOpen] = useState(false)
     return (
         <>
-            <PickedField
+            <PickerField
                 label={label}
                 text={value}
                 icon="clock-outline"
-                fault={fault}
+                error={error}
                 onPress={() => {
                     setIsOpen(true)
                 }}

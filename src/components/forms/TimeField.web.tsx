@@ -3,34 +3,34 @@ import { readClockTime } from '@wardline/domain/typing/clockTime'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { TextInput } from 'react-native-paper'
-import { wordProblem } from '../../i18n/translator'
+import { formatProblem } from '../../i18n/translator'
 import { usePalette } from '../../theme/paperThemes'
-import { FieldNote } from './FieldNote'
-import type { TimeFieldProps } from './momentFields'
+import { FieldHelperText } from './FieldHelperText'
+import type { TimeFieldProps } from './dateTimeFieldProps'
 
 /** At a keyboard a time is typed. It is read on Enter or on leaving the field, since "22" may be half of "2230". */
 export function TimeField({
     label,
     value,
     onChange,
-    onUnread,
-    fault,
+    onInvalidChange,
+    error,
 }: TimeFieldProps): ReactNode {
     const { card } = usePalette()
     const [typing, setTyping] = useState<{
         text: string
-        fault?: ProblemCode
+        error?: ProblemCode
     } | null>(null)
-    const shownFault = typing?.fault
-        ? wordProblem({ code: typing.fault })
-        : fault
+    const shownFault = typing?.error
+        ? formatProblem({ code: typing.error })
+        : error
 
     function finish(): void {
         if (!typing) return
         const meaning = typing.text.trim() ? readClockTime(typing.text) : null
         const isUnread = meaning !== null && 'fault' in meaning
         setTyping(isUnread ? { ...typing, ...meaning } : null)
-        onUnread?.(isUnread)
+        onInvalidChange?.(isUnread)
         if (meaning && !isUnread) onChange(meaning.value)
     }
 
@@ -54,7 +54,7 @@ export function TimeField({
                 }}
                 onBlur={finish}
             />
-            <FieldNote fault={shownFault} />
+            <FieldHelperText error={shownFault} />
         </View>
     )
 }

@@ -2,9 +2,9 @@ import { APIProvider, Map as GoogleMap } from '@vis.gl/react-google-maps'
 import { type ReactNode, useEffect } from 'react'
 import { create } from 'zustand'
 import { usePalette } from '../../theme/paperThemes'
-import { type GoogleGroundProps, tileStyle } from './googleTiles'
+import { type GoogleBaseMapProps, tileStyle } from './googleTiles'
 
-interface BrowserTilesProps extends GoogleGroundProps {
+interface BrowserTilesProps extends GoogleBaseMapProps {
     readonly apiKey: string
 }
 

@@ -15,17 +15,17 @@ import {
     useTapGesture,
 } from 'react-native-gesture-handler'
 import {
-    type Outlook,
-    panned,
+    type MapCamera,
+    panCamera,
     type Pixel,
     type Viewport,
-    zoomed,
+    zoomCamera,
 } from './viewport'
 
 const WHEEL_PIXELS_A_LEVEL = 240
 
 interface MapGesturesProps {
-    readonly steer: (move: (view: Viewport) => Outlook) => void
+    readonly steer: (move: (view: Viewport) => MapCamera) => void
     readonly onTap: (at: Pixel) => void
     readonly children: ReactNode
 }
@@ -41,14 +41,17 @@ export function MapGestures({
         disableReanimated: true,
         averageTouches: true,
         onUpdate: ({ changeX, changeY }) => {
-            steer((view) => panned(view, { x: changeX, y: changeY }))
+            steer((view) => panCamera(view, { x: changeX, y: changeY }))
         },
     })
     const pinch = usePinchGesture({
         disableReanimated: true,
         onUpdate: ({ scaleChange, focalX, focalY }) => {
             steer((view) =>
-                zoomed(view, Math.log2(scaleChange), { x: focalX, y: focalY }),
+                zoomCamera(view, Math.log2(scaleChange), {
+                    x: focalX,
+                    y: focalY,
+                }),
             )
         },
     })
@@ -69,7 +72,7 @@ export function MapGestures({
             event.currentTarget as HTMLElement
         ).getBoundingClientRect()
         steer((view) =>
-            zoomed(view, -event.deltaY / WHEEL_PIXELS_A_LEVEL, {
+            zoomCamera(view, -event.deltaY / WHEEL_PIXELS_A_LEVEL, {
                 x: event.clientX - left,
                 y: event.clientY - top,
             }),

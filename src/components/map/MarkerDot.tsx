@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { usePalette } from '../../theme/paperThemes'
-import { measures, type Palette } from '../../theme/tokens'
-import { Glyph } from '../Glyph'
-import { Words } from '../Words'
+import { sizes, type Palette } from '../../theme/tokens'
+import { Icon } from '../Icon'
+import { AppText } from '../AppText'
 import { boxAround, MARKER_SIZES } from './placement'
 import type { MapMarker } from './scene'
 import type { Pixel } from './viewport'
@@ -15,15 +15,31 @@ interface MarkerDotProps {
     readonly onPress?: () => void
 }
 
-export function coloursOf(
+export function getMarkerColours(
     { tone, hollow }: Pick<MapMarker, 'tone' | 'hollow'>,
     palette: Palette,
-): Record<'accent' | 'fill' | 'ink' | 'rim', string> {
-    const { ink, fill } = palette[tone]
-    if (tone === 'emergency') return { accent: fill, fill, ink, rim: ink }
+): Record<'accent' | 'background' | 'foreground' | 'border', string> {
+    const { foreground, background } = palette[tone]
+    if (tone === 'emergency')
+        return {
+            accent: background,
+            background,
+            foreground,
+            border: foreground,
+        }
     if (hollow)
-        return { accent: ink, fill: palette.card, ink: palette.text, rim: ink }
-    return { accent: ink, fill: ink, ink: palette.card, rim: palette.card }
+        return {
+            accent: foreground,
+            background: palette.card,
+            foreground: palette.text,
+            border: foreground,
+        }
+    return {
+        accent: foreground,
+        background: foreground,
+        foreground: palette.card,
+        border: palette.card,
+    }
 }
 
 export function MarkerDot({
@@ -32,17 +48,20 @@ export function MarkerDot({
     haloed,
     onPress,
 }: MarkerDotProps): ReactNode {
-    const { accent, fill, ink, rim } = coloursOf(marker, usePalette())
+    const { accent, background, foreground, border } = getMarkerColours(
+        marker,
+        usePalette(),
+    )
     const size = MARKER_SIZES[marker.kind]
     const selectionHalo = haloed ? [size + 20] : []
     const halos = marker.kind === 'emergency' ? [108, 72] : selectionHalo
-    const spoken = marker.spokenLabel ?? marker.label ?? marker.text
+    const spoken = marker.accessibilityLabel ?? marker.label ?? marker.text
     const frame = {
         position: 'absolute',
         alignItems: 'center',
         justifyContent: 'center',
-        borderRadius: measures.target,
-        ...boxAround(at, measures.target),
+        borderRadius: sizes.target,
+        ...boxAround(at, sizes.target),
     } as const
     const dot = (
         <View
@@ -50,23 +69,23 @@ export function MarkerDot({
             style={{
                 width: size,
                 height: size,
-                backgroundColor: fill,
-                borderColor: rim,
+                backgroundColor: background,
+                borderColor: border,
             }}
         >
             {marker.text ? (
-                <Words
+                <AppText
                     variant="labelMedium"
-                    figures
+                    tabular
                     allowFontScaling={false}
                     selectable={false}
-                    style={{ color: ink }}
+                    style={{ color: foreground }}
                 >
                     {marker.text}
-                </Words>
+                </AppText>
             ) : (
                 marker.kind === 'pin' && (
-                    <Glyph name="map-marker" size={18} color={ink} />
+                    <Icon name="map-marker" size={18} color={foreground} />
                 )
             )}
         </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Words } from '../Words'
+import { AppText } from '../AppText'
 import { type Cluster, groupForView } from './clusters'
 import { MarkerDot } from './MarkerDot'
 import { boxAround, MARKER_SIZES, placeMarkers } from './placement'
@@ -46,7 +46,7 @@ export function MarkerLayer({
                             className="absolute"
                             style={labelBox}
                         >
-                            <Words
+                            <AppText
                                 variant="bodySmall"
                                 tone={
                                     marker.kind === 'checkpoint'
@@ -59,7 +59,7 @@ export function MarkerLayer({
                                 selectable={false}
                             >
                                 {marker.label}
-                            </Words>
+                            </AppText>
                         </View>
                     ),
             )}
@@ -78,7 +78,7 @@ export function MarkerLayer({
                             kind: 'patroller',
                             tone: 'primary',
                             text,
-                            spokenLabel: t('map.cluster', { count }),
+                            accessibilityLabel: t('map.cluster', { count }),
                         }}
                         onPress={() => {
                             onPressCluster(cluster)

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, Polyline } from 'react-native-svg'
 import { usePalette } from '../../theme/paperThemes'
-import { coloursOf } from './MarkerDot'
+import { getMarkerColours } from './MarkerDot'
 import type { MapRoute, MapScene } from './scene'
 import { metresPerPixel, toPixel, type Viewport } from './viewport'
 
@@ -11,7 +11,7 @@ interface ShapeLayerProps extends Pick<MapScene, 'routes' | 'circles'> {
 }
 
 /** A route as the `points` of an SVG polyline. */
-export function polylineOf({ points }: MapRoute, view: Viewport): string {
+export function toPolyline({ points }: MapRoute, view: Viewport): string {
     return points
         .map((point) => toPixel(view, point))
         .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
@@ -30,7 +30,7 @@ export function ShapeLayer({
             strokeWidth: 1.5,
             strokeDasharray: '3 7',
         },
-        walked: { stroke: palette.primary.ink, strokeWidth: 4 },
+        walked: { stroke: palette.primary.foreground, strokeWidth: 4 },
     }
     return (
         <View aria-hidden pointerEvents="none" className="absolute inset-0">
@@ -43,7 +43,7 @@ export function ShapeLayer({
                             cx={x}
                             cy={y}
                             r={radiusM / metresPerPixel(view)}
-                            fill={coloursOf({ tone }, palette).accent}
+                            fill={getMarkerColours({ tone }, palette).accent}
                             fillOpacity={0.14}
                         />
                     )
@@ -53,7 +53,7 @@ export function ShapeLayer({
                     .map((route) => (
                         <Polyline
                             key={route.id}
-                            points={polylineOf(route, view)}
+                            points={toPolyline(route, view)}
                             fill="none"
                             strokeLinecap="round"
                             strokeLinejoin="round"

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import MapView from 'react-native-maps'
 import { appSettings } from '../../device/appSettings'
 import '../../i18n/translator'
-import { Livery } from '../../theme/Livery'
+import { AppTheme } from '../AppTheme'
 import { joinScenes } from './scene'
 import { SiteMap } from './SiteMap'
 
@@ -23,9 +23,9 @@ const scene = joinScenes({
 function showMap() {
     return render(
         <GestureHandlerRootView>
-            <Livery>
+            <AppTheme>
                 <SiteMap scene={scene} fitKey="depot" caption="Harbour Depot" />
-            </Livery>
+            </AppTheme>
         </GestureHandlerRootView>,
     )
 }

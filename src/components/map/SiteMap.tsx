@@ -2,24 +2,24 @@ import type { Point } from '@wardline/domain/geo/position'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type LayoutChangeEvent, View } from 'react-native'
-import { Words } from '../Words'
+import { AppText } from '../AppText'
 import { type Cluster, nextMember } from './clusters'
-import { GoogleGround } from './GoogleGround'
+import { GoogleBaseMap } from './GoogleBaseMap'
 import type { TileState } from './googleTiles'
 import { MapControls } from './MapControls'
 import { MapGestures } from './MapGestures'
 import { MarkerLayer } from './MarkerLayer'
-import { PlanGround } from './PlanGround'
+import { GridBaseMap } from './GridBaseMap'
 import type { MapMarker, MapScene } from './scene'
 import { ShapeLayer } from './ShapeLayer'
-import { useOutlook } from './useOutlook'
+import { useMapCamera } from './useMapCamera'
 import {
-    fitting,
+    fitCamera,
     type Pixel,
-    pointsOf,
+    getScenePoints,
     toPoint,
     ZOOM,
-    zoomed,
+    zoomCamera,
 } from './viewport'
 
 const UNTIL_MEASURED = { width: 360, height: 240 }
@@ -52,8 +52,8 @@ export function SiteMap({
     const { t } = useTranslation()
     const [size, setSize] = useState(UNTIL_MEASURED)
     const [tiles, setTiles] = useState<TileState>('waiting')
-    const points = focus?.length ? focus : pointsOf(scene)
-    const { view, isHeld, steer, release } = useOutlook(points, size, fitKey)
+    const points = focus?.length ? focus : getScenePoints(scene)
+    const { view, isHeld, steer, release } = useMapCamera(points, size, fitKey)
 
     function measure({
         nativeEvent: {
@@ -71,7 +71,7 @@ export function SiteMap({
     }
 
     function openCluster(cluster: Cluster): void {
-        const closer = fitting(
+        const closer = fitCamera(
             cluster.members.map(({ point }) => point),
             size,
             ZOOM.max,
@@ -90,14 +90,14 @@ export function SiteMap({
         >
             <MapGestures steer={steer} onTap={tapGround}>
                 {tiles !== 'refused' && (
-                    <GoogleGround
+                    <GoogleBaseMap
                         centre={view.centre}
                         zoom={view.zoom}
                         onTiles={setTiles}
                     />
                 )}
                 {tiles !== 'shown' && (
-                    <PlanGround view={view} withScale={points.length > 0} />
+                    <GridBaseMap view={view} withScale={points.length > 0} />
                 )}
             </MapGestures>
             <ShapeLayer
@@ -117,13 +117,13 @@ export function SiteMap({
                     pointerEvents="none"
                     className="absolute inset-x-gutter top-3"
                 >
-                    <Words variant="titleMedium" numberOfLines={1}>
+                    <AppText variant="titleMedium" numberOfLines={1}>
                         {caption}
-                    </Words>
+                    </AppText>
                     {tiles !== 'shown' && (
-                        <Words variant="bodySmall" tone="neutral">
+                        <AppText variant="bodySmall" tone="neutral">
                             {t('map.planView')}
-                        </Words>
+                        </AppText>
                     )}
                 </View>
             ) : null}
@@ -132,7 +132,9 @@ export function SiteMap({
                     onZoom={
                         controls
                             ? (levels) => {
-                                  steer((current) => zoomed(current, levels))
+                                  steer((current) =>
+                                      zoomCamera(current, levels),
+                                  )
                               }
                             : undefined
                     }

@@ -1,10 +1,10 @@
 import type { Palette } from '../../theme/tokens'
-import type { Outlook } from './viewport'
+import type { MapCamera } from './viewport'
 
 export type TileState = 'waiting' | 'shown' | 'refused'
 
 /** Google draws only the ground, and follows our outlook. So markers and routes work whatever becomes of it. */
-export interface GoogleGroundProps extends Outlook {
+export interface GoogleBaseMapProps extends MapCamera {
     readonly onTiles: (state: TileState) => void
 }
 
@@ -16,7 +16,7 @@ interface StyleRule {
 
 /** Google's map in the app's own colours, with nothing on it that could be taken for a marker. */
 export function tileStyle({
-    ground,
+    mapBackground,
     raised,
     hairline,
     muted,
@@ -24,7 +24,7 @@ export function tileStyle({
     primary,
 }: Palette): StyleRule[] {
     return [
-        { elementType: 'geometry', stylers: [{ color: ground }] },
+        { elementType: 'geometry', stylers: [{ color: mapBackground }] },
         { elementType: 'labels.icon', stylers: [{ visibility: 'off' }] },
         { elementType: 'labels.text.fill', stylers: [{ color: muted }] },
         { elementType: 'labels.text.stroke', stylers: [{ color: page }] },
@@ -46,7 +46,7 @@ export function tileStyle({
         {
             featureType: 'water',
             elementType: 'geometry',
-            stylers: [{ color: primary.fill }],
+            stylers: [{ color: primary.background }],
         },
     ]
 }

@@ -1,10 +1,10 @@
 import type { Point } from '@wardline/domain/geo/position'
 import type { Visit } from '@wardline/domain/rounds/schemas'
-import { VISIT_EMBLEMS } from '../emblems'
+import { VISIT_STATUS_STYLES } from '../statusStyles'
 import type { MapScene } from './scene'
 
 /** A round's checkpoints with their radii, the planned route between them, and the path that was walked. */
-export function sceneOfRound(
+export function createRoundScene(
     visits: readonly Pick<Visit, 'seq' | 'checkpoint' | 'status'>[],
     path: readonly Point[] = [],
 ): MapScene {
@@ -14,7 +14,10 @@ export function sceneOfRound(
             id: checkpoint.id,
             point: checkpoint,
             kind: 'checkpoint',
-            tone: seq === next?.seq ? 'primary' : VISIT_EMBLEMS[status].tone,
+            tone:
+                seq === next?.seq
+                    ? 'primary'
+                    : VISIT_STATUS_STYLES[status].tone,
             text: String(seq),
             label: checkpoint.name,
             hollow: status === 'pending',
@@ -31,7 +34,7 @@ export function sceneOfRound(
             id: checkpoint.id,
             centre: checkpoint,
             radiusM: checkpoint.radiusM,
-            tone: VISIT_EMBLEMS[status].tone,
+            tone: VISIT_STATUS_STYLES[status].tone,
         })),
     }
 }

@@ -12,7 +12,7 @@ export interface MapMarker {
     /** Beside the marker, where there is room. */
     readonly label?: string
     /** For screen readers, where the label does not say it all. */
-    readonly spokenLabel?: string
+    readonly accessibilityLabel?: string
     /** An outline only: a checkpoint that is still to do, or a position that is stale. */
     readonly hollow?: boolean
 }

@@ -4,13 +4,13 @@ import * as fc from 'fast-check'
 import { groupForView, groupMarkers, nextMember } from './clusters'
 import { placeMarkers } from './placement'
 import {
-    fitting,
+    fitCamera,
     isInside,
     metresPerPixel,
     toPixel,
     toPoint,
     ZOOM,
-    zoomed,
+    zoomCamera,
 } from './viewport'
 
 const size = { width: 390, height: 260 }
@@ -37,7 +37,7 @@ test('fitting shows every point, on the date line too', async () => {
             const points = offsets.map(([metres, bearing]) =>
                 pointFrom(centre, metres, bearing),
             )
-            const view = { ...fitting(points, size), ...size }
+            const view = { ...fitCamera(points, size), ...size }
 
             expect(
                 points.filter(
@@ -58,7 +58,10 @@ test('zooming keeps what is under the finger, and the scale is true', async () =
             fc.integer({ min: -2, max: 5 }),
             (centre, x, levels) => {
                 const view = { centre, zoom: 17, ...size }
-                const after = { ...zoomed(view, levels, { x, y: 40 }), ...size }
+                const after = {
+                    ...zoomCamera(view, levels, { x, y: 40 }),
+                    ...size,
+                }
 
                 expect(
                     metresBetween(
@@ -128,7 +131,7 @@ test('a thousand patrollers across a city are a few dozen dots that add up to a 
     const monitor = { width: 1000, height: 900 }
 
     const { singles, clusters } = groupForView(markers, {
-        ...fitting(
+        ...fitCamera(
             markers.map(({ point }) => point),
             monitor,
         ),

@@ -20,12 +20,12 @@ export interface Pixel {
     readonly y: number
 }
 
-export interface Outlook {
+export interface MapCamera {
     readonly centre: Point
     readonly zoom: number
 }
 
-export type Viewport = Outlook & Size
+export type Viewport = MapCamera & Size
 
 function clamp(value: number, min: number, max: number): number {
     return Math.min(max, Math.max(min, value))
@@ -73,7 +73,7 @@ export function toPoint(
     }
 }
 
-export function metresPerPixel({ centre, zoom }: Outlook): number {
+export function metresPerPixel({ centre, zoom }: MapCamera): number {
     return (
         (EQUATOR_M *
             Math.cos(
@@ -97,7 +97,7 @@ export function isInside(
     )
 }
 
-export function panned(view: Viewport, by: Pixel): Outlook {
+export function panCamera(view: Viewport, by: Pixel): MapCamera {
     return {
         zoom: view.zoom,
         centre: toPoint(view, {
@@ -108,23 +108,27 @@ export function panned(view: Viewport, by: Pixel): Outlook {
 }
 
 /** Zooms by some levels, and keeps what is under the anchor where it is. */
-export function zoomed(
+export function zoomCamera(
     view: Viewport,
     levels: number,
     anchor: Pixel = { x: view.width / 2, y: view.height / 2 },
-): Outlook {
+): MapCamera {
     const onAnchor = {
         ...view,
         centre: toPoint(view, anchor),
         zoom: clamp(view.zoom + levels, ZOOM.min, ZOOM.max),
     }
-    return panned(onAnchor, {
+    return panCamera(onAnchor, {
         x: anchor.x - view.width / 2,
         y: anchor.y - view.height / 2,
     })
 }
 
-export function pointsOf({ markers, routes, circles }: MapScene): Point[] {
+export function getScenePoints({
+    markers,
+    routes,
+    circles,
+}: MapScene): Point[] {
     return [
         ...markers.map(({ point }) => point),
         ...routes.flatMap(({ points }) => points),
@@ -137,16 +141,16 @@ export function pointsOf({ markers, routes, circles }: MapScene): Point[] {
 }
 
 /** The room that a fit leaves at each end of a side, for markers, labels and the controls. */
-export function marginOf(length: number): number {
+export function getFitMargin(length: number): number {
     return clamp(length * 0.15, 32, 112)
 }
 
 /** The closest outlook that shows every point. */
-export function fitting(
+export function fitCamera(
     points: readonly Point[],
     { width, height }: Size,
     closest: number = ZOOM.closestFit,
-): Outlook {
+): MapCamera {
     const [first] = points
     if (!first) return { centre: { lat: 20, lng: 0 }, zoom: ZOOM.min }
 
@@ -160,7 +164,7 @@ export function fitting(
         bottom = Math.max(bottom, y)
     }
     const room = (length: number): number =>
-        Math.max(1, length - 2 * marginOf(length))
+        Math.max(1, length - 2 * getFitMargin(length))
     const zoom = Math.log2(
         Math.min(room(width) / (right - left), room(height) / (bottom - top)),
     )

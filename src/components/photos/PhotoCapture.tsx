@@ -7,18 +7,18 @@ import type { Shutter } from '../../device/camera/camera'
 import { NotSaved } from '../../services/field/rows'
 import { usePalette } from '../../theme/paperThemes'
 import { ActionButton } from '../ActionButton'
-import { FailureNotice } from '../FailureNotice'
+import { ErrorNotice } from '../ErrorNotice'
 import { Panel } from '../Panel'
-import { Words } from '../Words'
-import { CameraTrouble } from './CameraTrouble'
-import { Cover } from './Cover'
+import { AppText } from '../AppText'
+import { CameraErrorMessage } from './CameraErrorMessage'
+import { FullScreenDialog } from './FullScreenDialog'
 import { StoredPhoto } from './StoredPhoto'
 
 interface PhotoCaptureProps {
     /** What is being photographed. */
     readonly subject: string
     /** A reference photo, shown in a corner so that the same view can be found. */
-    readonly guidePhotoId?: string | null
+    readonly referencePhotoId?: string | null
     /** The photo is on the device by now. */
     readonly onTaken: (photoId: string) => void
     readonly onCancel: () => void
@@ -29,7 +29,7 @@ type Lens = 'asking' | 'starting' | 'ready' | 'denied' | 'unavailable'
 /** The camera, over the whole page for as long as it is mounted. */
 export function PhotoCapture({
     subject,
-    guidePhotoId,
+    referencePhotoId,
     onTaken,
     onCancel,
 }: PhotoCaptureProps): ReactNode {
@@ -84,14 +84,14 @@ export function PhotoCapture({
     }
 
     return (
-        <Cover
+        <FullScreenDialog
             title={subject}
             closeLabel={t('photos.closeCamera')}
             onClose={onCancel}
             footer={
                 !isTroubled && (
                     <View className="w-full max-w-form gap-2 self-center">
-                        <FailureNotice text={failure} />
+                        <ErrorNotice text={failure} />
                         <ActionButton
                             icon="camera"
                             label={t('photos.take')}
@@ -104,7 +104,7 @@ export function PhotoCapture({
             }
         >
             {isTroubled ? (
-                <CameraTrouble
+                <CameraErrorMessage
                     trouble={lens}
                     onRetry={() => {
                         setLens('asking')
@@ -127,23 +127,23 @@ export function PhotoCapture({
                             }}
                         />
                     )}
-                    {guidePhotoId ? (
+                    {referencePhotoId ? (
                         <View className="absolute right-3 top-3">
                             <Panel className="items-center gap-1 p-1">
                                 <StoredPhoto
-                                    photoId={guidePhotoId}
+                                    photoId={referencePhotoId}
                                     copy="original"
                                     label={t('photos.referenceOf', { subject })}
                                     style={{ width: 112, height: 84 }}
                                 />
-                                <Words variant="labelMedium">
+                                <AppText variant="labelMedium">
                                     {t('photos.reference')}
-                                </Words>
+                                </AppText>
                             </Panel>
                         </View>
                     ) : null}
                 </View>
             )}
-        </Cover>
+        </FullScreenDialog>
     )
 }

@@ -7,15 +7,15 @@ import { Image, View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
 import { ApiFailure } from '../../services/apiFailure'
 import { photoQueryKey } from '../../services/field/photos/photos'
-import { Glyph } from '../Glyph'
-import { Placard } from '../Placard'
+import { Icon } from '../Icon'
+import { StatusMessage } from '../StatusMessage'
 
 interface PhotoImageProps {
     readonly photoId: string
     readonly copy: PhotoCopy
     readonly label: string
     /** Shows all of the photo, where otherwise it is cropped to fill. */
-    readonly whole?: boolean
+    readonly uncropped?: boolean
 }
 
 const FILL = { width: '100%', height: '100%' } as const
@@ -25,7 +25,7 @@ export function PhotoImage({
     photoId,
     copy,
     label,
-    whole,
+    uncropped,
 }: PhotoImageProps): ReactNode {
     const { t } = useTranslation()
     const { photos } = useServices()
@@ -44,14 +44,14 @@ export function PhotoImage({
                 accessible
                 aria-label={label}
                 source={{ uri }}
-                resizeMode={whole ? 'contain' : 'cover'}
+                resizeMode={uncropped ? 'contain' : 'cover'}
                 style={FILL}
             />
         )
     const hasFailed = errorUpdateCount > 0
-    if (hasFailed && whole)
+    if (hasFailed && uncropped)
         return (
-            <Placard
+            <StatusMessage
                 icon="image-off-outline"
                 tone="warn"
                 title={t('photos.notLoaded')}
@@ -60,7 +60,7 @@ export function PhotoImage({
         )
     return (
         <View className="items-center justify-center" style={FILL}>
-            <Glyph
+            <Icon
                 name={hasFailed ? 'image-off-outline' : 'image-outline'}
                 size={24}
                 label={t(hasFailed ? 'photos.notLoaded' : 'common.loading')}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import { usePalette } from '../../theme/paperThemes'
-import { measures } from '../../theme/tokens'
-import { Glyph } from '../Glyph'
+import { sizes } from '../../theme/tokens'
+import { Icon } from '../Icon'
 import { IconDisc } from '../IconDisc'
-import { Words } from '../Words'
+import { AppText } from '../AppText'
 import { PhotoCapture } from './PhotoCapture'
 import { StoredPhoto } from './StoredPhoto'
 
@@ -23,9 +23,9 @@ const CORNER = {
     position: 'absolute',
     top: -4,
     right: -4,
-    width: measures.target,
-    height: measures.target,
-    borderRadius: measures.target / 2,
+    width: sizes.target,
+    height: sizes.target,
+    borderRadius: sizes.target / 2,
     alignItems: 'center',
     justifyContent: 'center',
 } as const
@@ -69,7 +69,10 @@ export function PhotoPicker({
                     role="button"
                     aria-label={t('photos.add')}
                     borderless
-                    style={{ borderRadius: 12, backgroundColor: primary.fill }}
+                    style={{
+                        borderRadius: 12,
+                        backgroundColor: primary.background,
+                    }}
                     onPress={() => {
                         setIsTaking(true)
                     }}
@@ -78,14 +81,14 @@ export function PhotoPicker({
                         className="items-center justify-center gap-1 p-2"
                         style={{ minWidth: TILE, minHeight: TILE }}
                     >
-                        <Glyph
+                        <Icon
                             name="camera-plus-outline"
                             size={26}
-                            color={primary.ink}
+                            color={primary.foreground}
                         />
-                        <Words variant="labelMedium" tone="primary">
+                        <AppText variant="labelMedium" tone="primary">
                             {t('photos.add')}
-                        </Words>
+                        </AppText>
                     </View>
                 </TouchableRipple>
             )}

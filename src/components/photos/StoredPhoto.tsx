@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { type StyleProp, View, type ViewStyle } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import { usePalette } from '../../theme/paperThemes'
-import { Cover } from './Cover'
+import { FullScreenDialog } from './FullScreenDialog'
 import { PhotoImage } from './PhotoImage'
 
 interface StoredPhotoProps {
@@ -14,13 +14,13 @@ interface StoredPhotoProps {
     /** Must give it a size. */
     readonly style?: StyleProp<ViewStyle>
     /** For use inside another control: pressing it does not open it. */
-    readonly still?: boolean
+    readonly pressDisabled?: boolean
 }
 
 /** A photo from the phone or the server, which opens large. */
 export function StoredPhoto({
     style,
-    still,
+    pressDisabled,
     ...photo
 }: StoredPhotoProps): ReactNode {
     const { t } = useTranslation()
@@ -35,7 +35,7 @@ export function StoredPhoto({
             <PhotoImage {...photo} />
         </View>
     )
-    if (still) return <View style={frame}>{image}</View>
+    if (pressDisabled) return <View style={frame}>{image}</View>
 
     return (
         <>
@@ -51,7 +51,7 @@ export function StoredPhoto({
                 {image}
             </TouchableRipple>
             {isOpen && (
-                <Cover
+                <FullScreenDialog
                     title={photo.label}
                     closeLabel={t('photos.closePhoto')}
                     onClose={() => {
@@ -61,7 +61,7 @@ export function StoredPhoto({
                     <View className="mb-gutter flex-1">
                         <PhotoImage
                             {...photo}
-                            whole
+                            uncropped
                             copy={
                                 photo.copy === 'original'
                                     ? 'original'
@@ -69,7 +69,7 @@ export function StoredPhoto({
                             }
                         />
                     </View>
-                </Cover>
+                </FullScreenDialog>
             )}
         </>
     )

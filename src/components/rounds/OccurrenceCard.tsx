@@ -6,7 +6,7 @@ import { View } from 'react-native'
 import { useFormats } from '../../i18n/formats'
 import { Panel } from '../Panel'
 import { StoredPhoto } from '../photos/StoredPhoto'
-import { Words } from '../Words'
+import { AppText } from '../AppText'
 import { OccurrenceRow } from './OccurrenceRow'
 
 interface OccurrenceCardProps {
@@ -28,7 +28,7 @@ export function OccurrenceCard({
     return (
         <Panel className="gap-2 px-gutter pb-gutter pt-2">
             <OccurrenceRow occurrence={occurrence} clock={clock} />
-            <Words>{description}</Words>
+            <AppText>{description}</AppText>
             {photoIds.length > 0 && (
                 <View className="flex-row flex-wrap gap-2">
                     {photoIds.map((photoId, index) => (
@@ -46,9 +46,9 @@ export function OccurrenceCard({
                 </View>
             )}
             {editedAt !== null && (
-                <Words variant="bodySmall" tone="neutral">
+                <AppText variant="bodySmall" tone="neutral">
                     {t('occurrences.edited', { time: time(editedAt, clock) })}
-                </Words>
+                </AppText>
             )}
             {children}
         </Panel>

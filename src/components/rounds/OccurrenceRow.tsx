@@ -3,7 +3,7 @@ import type { SiteClock } from '@wardline/domain/time/siteClock'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormats } from '../../i18n/formats'
-import { CATEGORY_ICONS, SEVERITY_EMBLEMS } from '../emblems'
+import { CATEGORY_ICONS, SEVERITY_STYLES } from '../statusStyles'
 import { IconDisc } from '../IconDisc'
 import { ListRow } from '../ListRow'
 import { StatusChip } from '../StatusChip'
@@ -27,7 +27,7 @@ export function OccurrenceRow({
 }: OccurrenceRowProps): ReactNode {
     const { t } = useTranslation()
     const { time, dayAndTime } = useFormats()
-    const emblem = SEVERITY_EMBLEMS[severity]
+    const emblem = SEVERITY_STYLES[severity]
     return (
         <ListRow
             title={t(`common.categories.${category}`)}

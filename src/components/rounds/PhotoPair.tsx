@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { StoredPhoto } from '../photos/StoredPhoto'
-import { Words } from '../Words'
+import { AppText } from '../AppText'
 
 interface PhotoPairProps {
     readonly checkpoint: Pick<Checkpoint, 'name' | 'refPhotoId'>
@@ -32,9 +32,9 @@ export function PhotoPair({
                                 label={t(`patrol.visit.${side}Of`, { name })}
                                 style={{ width: '100%', aspectRatio: 4 / 3 }}
                             />
-                            <Words variant="bodySmall" tone="neutral" centred>
+                            <AppText variant="bodySmall" tone="neutral" centred>
                                 {t(`patrol.visit.${side}`)}
-                            </Words>
+                            </AppText>
                         </View>
                     ),
             )}

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useFormats } from '../../i18n/formats'
-import { METHOD_ICONS, VISIT_EMBLEMS } from '../emblems'
+import { METHOD_ICONS, VISIT_STATUS_STYLES } from '../statusStyles'
 import { IconDisc } from '../IconDisc'
 import { ListRow } from '../ListRow'
-import { Words } from '../Words'
+import { AppText } from '../AppText'
 import { PhotoPair } from './PhotoPair'
 
 interface VisitEvidenceProps {
@@ -35,9 +35,11 @@ export function VisitEvidence({
             <ListRow
                 title={t(`common.visits.${status}`)}
                 detail={facts.filter(Boolean).join(' · ')}
-                leading={<IconDisc {...VISIT_EMBLEMS[status]} />}
+                leading={<IconDisc {...VISIT_STATUS_STYLES[status]} />}
             />
-            {attempt?.skipReason ? <Words>{attempt.skipReason}</Words> : null}
+            {attempt?.skipReason ? (
+                <AppText>{attempt.skipReason}</AppText>
+            ) : null}
             {attempt?.tagUid ? (
                 <ListRow
                     title={t('common.methods.nfc')}

@@ -4,9 +4,9 @@ import type { Round, Visit } from '@wardline/domain/rounds/schemas'
 import { Fragment, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useFormats } from '../../i18n/formats'
-import { CaptionRule } from '../CaptionRule'
-import { nextVisit } from './nextVisit'
-import { useDue } from './useDue'
+import { CaptionDivider } from '../CaptionDivider'
+import { findNextVisit } from './nextVisit'
+import { useDueLabel } from './useDueLabel'
 import { VisitRow } from './VisitRow'
 
 interface VisitListProps {
@@ -17,8 +17,8 @@ interface VisitListProps {
 }
 
 function DueCaption({ dueAt }: { readonly dueAt: number }): ReactNode {
-    const { tone, text } = useDue(dueAt)
-    return <CaptionRule tone={tone}>{text}</CaptionRule>
+    const { tone, text } = useDueLabel(dueAt)
+    return <CaptionDivider tone={tone}>{text}</CaptionDivider>
 }
 
 interface LegCaptionProps {
@@ -35,10 +35,10 @@ function LegCaption({ from, to }: LegCaptionProps): ReactNode {
     )
         return null
     return (
-        <CaptionRule>
+        <CaptionDivider>
             {span(to.attempt.at - from.attempt.at)} ·{' '}
             {distance(metresBetween(from.checkpoint, to.checkpoint))}
-        </CaptionRule>
+        </CaptionDivider>
     )
 }
 
@@ -48,7 +48,7 @@ export function VisitList({
     position,
     onPressVisit,
 }: VisitListProps): ReactNode {
-    const next = status === 'in_progress' ? nextVisit(visits) : undefined
+    const next = status === 'in_progress' ? findNextVisit(visits) : undefined
     return (
         <View>
             {visits.map((visit, index) => (

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useFormats } from '../../i18n/formats'
-import { METHOD_ICONS, VISIT_EMBLEMS } from '../emblems'
-import { Glyph } from '../Glyph'
+import { METHOD_ICONS, VISIT_STATUS_STYLES } from '../statusStyles'
+import { Icon } from '../Icon'
 import { IconDisc } from '../IconDisc'
 import { ListRow } from '../ListRow'
 
@@ -65,13 +65,13 @@ export function VisitRow({
                 status === 'pending' ? (
                     number
                 ) : (
-                    <IconDisc {...VISIT_EMBLEMS[status]} />
+                    <IconDisc {...VISIT_STATUS_STYLES[status]} />
                 )
             }
             trailing={
                 <View className="flex-row gap-1.5">
                     {checkpoint.methods.map((method) => (
-                        <Glyph
+                        <Icon
                             key={method}
                             name={METHOD_ICONS[method]}
                             size={18}

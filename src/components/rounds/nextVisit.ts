@@ -1,6 +1,6 @@
 import type { Visit } from '@wardline/domain/rounds/schemas'
 
-export function pendingAfter(
+export function findPendingAfter(
     visits: readonly Visit[],
     seq: number,
 ): Visit | undefined {
@@ -8,7 +8,7 @@ export function pendingAfter(
 }
 
 /** The visit that was verified or skipped most recently. */
-export function latestVisit(visits: readonly Visit[]): Visit | undefined {
+export function findLatestVisit(visits: readonly Visit[]): Visit | undefined {
     let latest: Visit | undefined
     for (const visit of visits) {
         if (visit.attempt && visit.attempt.at >= (latest?.attempt?.at ?? 0))
@@ -18,9 +18,9 @@ export function latestVisit(visits: readonly Visit[]): Visit | undefined {
 }
 
 /** Onwards from the checkpoint dealt with last, and only then back to any that were passed by. */
-export function nextVisit(visits: readonly Visit[]): Visit | undefined {
+export function findNextVisit(visits: readonly Visit[]): Visit | undefined {
     return (
-        pendingAfter(visits, latestVisit(visits)?.seq ?? 0) ??
-        pendingAfter(visits, 0)
+        findPendingAfter(visits, findLatestVisit(visits)?.seq ?? 0) ??
+        findPendingAfter(visits, 0)
     )
 }

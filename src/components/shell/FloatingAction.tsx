@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
 import { FAB } from 'react-native-paper'
 import { usePalette } from '../../theme/paperThemes'
-import type { GlyphName } from '../Glyph'
+import type { IconName } from '../Icon'
 import { PressGuard } from '../PressGuard'
 
 interface FloatingActionProps {
-    readonly icon: GlyphName
+    readonly icon: IconName
     readonly label: string
     readonly onPress: () => void
 }
@@ -13,10 +13,10 @@ interface FloatingActionProps {
 export function FloatingAction(action: FloatingActionProps): ReactNode {
     const { primary, onPrimary } = usePalette()
     return (
-        <PressGuard subject={action.label}>
+        <PressGuard resetKey={action.label}>
             <FAB
                 color={onPrimary}
-                style={{ backgroundColor: primary.ink }}
+                style={{ backgroundColor: primary.foreground }}
                 {...action}
             />
         </PressGuard>

@@ -6,13 +6,13 @@ import {
 } from 'react-native-safe-area-context'
 import { usePalette } from '../../theme/paperThemes'
 import { useWide } from '../../theme/useWide'
-import { ChromeContext } from './chrome'
+import { PageSlotsContext } from './pageSlots'
 import { PageHeader, type PageHeaderProps } from './PageHeader'
 import { PageScroll } from './PageScroll'
 
 const COLUMNS = {
     form: 'w-full max-w-form self-center',
-    sheet: 'w-full max-w-sheet self-center',
+    content: 'w-full max-w-content self-center',
     full: 'w-full',
 }
 
@@ -39,7 +39,7 @@ export function Page({
     onRefresh,
     ...header
 }: PageProps): ReactNode {
-    const chrome = use(ChromeContext)
+    const chrome = use(PageSlotsContext)
     const { page } = usePalette()
     const insets = useSafeAreaInsets()
     const { y } = useSafeAreaFrame()

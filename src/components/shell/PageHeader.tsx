@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useWide } from '../../theme/useWide'
 import { IconAction } from '../IconAction'
-import { Words } from '../Words'
-import { ChromeContext } from './chrome'
+import { AppText } from '../AppText'
+import { PageSlotsContext } from './pageSlots'
 
 export interface PageHeaderProps {
     readonly title: string
@@ -23,7 +23,7 @@ export function leavePage(): void {
 
 function WayOut(): ReactNode {
     const { t } = useTranslation()
-    const { openMenu, onRail } = use(ChromeContext)
+    const { openMenu, onRail } = use(PageSlotsContext)
     if (useWide() && (openMenu || onRail)) return <View className="w-2" />
     if (openMenu)
         return (
@@ -48,12 +48,12 @@ export function PageHeader({
     actions,
     leading,
 }: PageHeaderProps): ReactNode {
-    const { headerEnd } = use(ChromeContext)
+    const { headerEnd } = use(PageSlotsContext)
     return (
         <View className="min-h-16 flex-row items-center gap-1 pl-1 pr-gutter">
             {leading ?? <WayOut />}
             <View className="flex-1">
-                <Words
+                <AppText
                     role="heading"
                     aria-level={1}
                     variant="titleLarge"
@@ -61,11 +61,15 @@ export function PageHeader({
                     style={{ fontSize: 20 }}
                 >
                     {title}
-                </Words>
+                </AppText>
                 {subtitle ? (
-                    <Words variant="bodySmall" tone="neutral" numberOfLines={1}>
+                    <AppText
+                        variant="bodySmall"
+                        tone="neutral"
+                        numberOfLines={1}
+                    >
                         {subtitle}
-                    </Words>
+                    </AppText>
                 ) : null}
             </View>
             <View className="flex-row items-center gap-2">

@@ -21,8 +21,8 @@ export function PageScroll({
     const pull = onRefresh && (
         <RefreshControl
             refreshing={refreshing}
-            tintColor={primary.ink}
-            colors={[primary.ink]}
+            tintColor={primary.foreground}
+            colors={[primary.foreground]}
             progressBackgroundColor={card}
             onRefresh={() => {
                 setRefreshing(true)

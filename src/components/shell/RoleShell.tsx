@@ -8,14 +8,18 @@ import { useServices } from '../../context/ServicesContext'
 import { MembershipContext } from '../../context/useMembership'
 import { useWide } from '../../theme/useWide'
 import { PressScope } from '../PressGuard'
-import { type Chrome, ChromeContext, HeadroomContext } from './chrome'
+import {
+    type PageSlots,
+    PageSlotsContext,
+    DialogTopInsetContext,
+} from './pageSlots'
 import { type Destinations, DestinationsContext } from './destinations'
 import { useIsOverlaid } from './overlays'
-import { Rail } from './Rail'
+import { NavigationRail } from './NavigationRail'
 
 const PINNED_HEIGHT = 56
 
-interface RoleShellProps extends Pick<Chrome, 'headerEnd' | 'notices'> {
+interface RoleShellProps extends Pick<PageSlots, 'headerEnd' | 'notices'> {
     readonly destinations: Destinations
     /** Lies across the top of every page. No dialog covers it, and it keeps clear of the status bar itself. */
     readonly banner?: ReactNode
@@ -27,7 +31,7 @@ interface RoleShellProps extends Pick<Chrome, 'headerEnd' | 'notices'> {
 /** A page that a dialog or another page has just uncovered is as new to the finger as one that has just opened. */
 function PageStack(): ReactNode {
     return (
-        <PressScope subject={[usePathname(), useIsOverlaid()].join()}>
+        <PressScope resetKey={[usePathname(), useIsOverlaid()].join()}>
             <Stack screenOptions={{ headerShown: false }} />
         </PressScope>
     )
@@ -56,15 +60,19 @@ export function RoleShell({
     return (
         <MembershipContext value={membership}>
             <DestinationsContext value={destinations}>
-                <ChromeContext value={{ headerEnd, notices, onRail }}>
+                <PageSlotsContext value={{ headerEnd, notices, onRail }}>
                     <View key={membership.user.id} className="flex-1">
                         {banner}
                         <SafeAreaProvider>
                             {pinned}
-                            <HeadroomContext value={pinned ? PINNED_HEIGHT : 0}>
+                            <DialogTopInsetContext
+                                value={pinned ? PINNED_HEIGHT : 0}
+                            >
                                 <Portal.Host>
                                     <View className="flex-1 flex-row">
-                                        {isWide && <Rail end={railEnd} />}
+                                        {isWide && (
+                                            <NavigationRail end={railEnd} />
+                                        )}
                                         <View
                                             role="main"
                                             className="flex-1 overflow-hidden"
@@ -73,10 +81,10 @@ export function RoleShell({
                                         </View>
                                     </View>
                                 </Portal.Host>
-                            </HeadroomContext>
+                            </DialogTopInsetContext>
                         </SafeAreaProvider>
                     </View>
-                </ChromeContext>
+                </PageSlotsContext>
             </DestinationsContext>
         </MembershipContext>
     )

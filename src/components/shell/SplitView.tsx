@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { usePalette } from '../../theme/paperThemes'
-import { measures } from '../../theme/tokens'
+import { sizes } from '../../theme/tokens'
 import { useWide } from '../../theme/useWide'
 
 interface SplitViewProps {
@@ -15,7 +15,7 @@ interface SplitViewProps {
 export function SplitView({
     children,
     detail,
-    listWidth = measures.pane,
+    listWidth = sizes.pane,
 }: SplitViewProps): ReactNode {
     const { hairline, page } = usePalette()
     const isWide = useWide() && detail !== undefined

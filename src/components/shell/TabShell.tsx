@@ -5,9 +5,9 @@ import { Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { usePalette } from '../../theme/paperThemes'
 import { useWide } from '../../theme/useWide'
-import { ChromeContext } from './chrome'
+import { PageSlotsContext } from './pageSlots'
 import { DestinationsContext } from './destinations'
-import { NavPill } from './NavPill'
+import { NavigationItem } from './NavigationItem'
 
 interface TabShellProps {
     /** The route files in the tabs' folder. */
@@ -29,7 +29,7 @@ function TabBar(): ReactNode {
         >
             {tabs.map((destination) => (
                 <View key={destination.href} className="flex-1">
-                    <NavPill destination={destination} />
+                    <NavigationItem destination={destination} />
                 </View>
             ))}
         </View>
@@ -48,12 +48,12 @@ function TabScene({ children }: { readonly children: ReactNode }): ReactNode {
 
 export function TabShell({ screens, floating }: TabShellProps): ReactNode {
     const navigation = useNavigation()
-    const { notices, headerEnd } = use(ChromeContext)
+    const { notices, headerEnd } = use(PageSlotsContext)
     const openMenu = (): void => {
         navigation.dispatch(DrawerActions.openDrawer())
     }
     return (
-        <ChromeContext
+        <PageSlotsContext
             value={{
                 openMenu,
                 floating,
@@ -71,6 +71,6 @@ export function TabShell({ screens, floating }: TabShellProps): ReactNode {
                     <Tabs.Screen key={name} name={name} />
                 ))}
             </Tabs>
-        </ChromeContext>
+        </PageSlotsContext>
     )
 }

@@ -2,12 +2,12 @@ import { router, usePathname } from 'expo-router'
 import { createContext } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { common } from '../../i18n/locales/en/common'
-import type { GlyphName } from '../Glyph'
+import type { IconName } from '../Icon'
 
 export interface Destination {
     readonly href: `/${string}`
-    readonly place: keyof typeof common.places
-    readonly icon: GlyphName
+    readonly labelKey: keyof typeof common.destinations
+    readonly icon: IconName
     readonly count?: number
 }
 
@@ -26,17 +26,23 @@ export const DestinationsContext = createContext<Destinations>({
 
 interface Signpost {
     readonly label: string
-    readonly spokenLabel: string
+    readonly accessibilityLabel: string
     readonly isCurrent: boolean
     readonly go: () => void
 }
 
-export function useSignpost({ href, place, count }: Destination): Signpost {
+export function useDestinationLink({
+    href,
+    labelKey,
+    count,
+}: Destination): Signpost {
     const { t } = useTranslation()
-    const label = t(`common.places.${place}`)
+    const label = t(`common.destinations.${labelKey}`)
     return {
         label,
-        spokenLabel: count ? t('common.countedLabel', { label, count }) : label,
+        accessibilityLabel: count
+            ? t('common.countedLabel', { label, count })
+            : label,
         isCurrent: usePathname() === href,
         go: () => {
             // A desk stays open for days, so pages must not pile up behind the one in front.

@@ -6,7 +6,7 @@ import { SECOND } from '@wardline/domain/time/units'
 import { useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
-import type { Reading } from '../../components/Loaded'
+import type { QueryResult } from '../queryResult'
 import { roundInHand, roundsInHand } from '../../services/field/roundsInHand'
 import type { OutboxState } from '../../stores/outboxStore'
 import { useServices } from '../ServicesContext'
@@ -42,7 +42,7 @@ function useWindowEnds(rounds: readonly Round[]): Round[] {
 }
 
 /** Today's rounds as the patroller has left them, sent or not. */
-export function useMyRounds(): Reading<Round[]> {
+export function useMyRounds(): QueryResult<Round[]> {
     const { data, error, refetch } = useRead(roundsApi.today)
     const work = useWork()
     const author = useAuthor()
@@ -55,7 +55,7 @@ export function useMyRounds(): Reading<Round[]> {
 }
 
 /** One of them. A round that is not on today's list is read by itself. */
-export function useMyRound(roundId: string): Reading<Round> {
+export function useMyRound(roundId: string): QueryResult<Round> {
     const { reads } = useServices()
     const today = useRead(roundsApi.today)
     const work = useWork()

@@ -2,7 +2,7 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import type { Alert, AlertFile } from '@wardline/domain/alerts/schemas'
 import { useDeferredValue } from 'react'
 import { useStore } from 'zustand'
-import type { Reading } from '../../components/Loaded'
+import type { QueryResult } from '../queryResult'
 import { unresolvedIn } from '../../stores/liveStore'
 import { useServices } from '../ServicesContext'
 import { useRead } from '../useRead'
@@ -18,7 +18,7 @@ export function useUnresolved(): Alert[] {
 interface OpenedAlert {
     /** There at once where the desk already has it, whether or not its file can be read. */
     readonly alert: Alert | undefined
-    readonly file: Reading<AlertFile>
+    readonly file: QueryResult<AlertFile>
 }
 
 export function useAlert(alertId: string): OpenedAlert {

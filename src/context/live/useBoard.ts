@@ -7,7 +7,7 @@ import { SECOND } from '@wardline/domain/time/units'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import { useDeferredValue } from 'react'
 import { useStore } from 'zustand'
-import type { Reading } from '../../components/Loaded'
+import type { QueryResult } from '../queryResult'
 import { type WatchedRound, watchRounds } from '../../services/live/roundPulse'
 import type { PositionsByRound } from '../../stores/boardStore'
 import { needsHelp } from '../../stores/liveStore'
@@ -25,7 +25,7 @@ export function useChosenSite(): string | undefined {
 }
 
 /** The desk's rounds, the most urgent first. */
-export function useBoard(): Reading<WatchedRound[]> {
+export function useBoard(): QueryResult<WatchedRound[]> {
     const { board } = useServices()
     const rounds = useDeferredValue(
         useStore(board.store, (state) => state.rounds),

@@ -1,7 +1,7 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { useDeferredValue } from 'react'
 import { useStore } from 'zustand'
-import type { Reading } from '../../components/Loaded'
+import type { QueryResult } from '../queryResult'
 import { ApiFailure } from '../../services/apiFailure'
 import type { WatchedRound } from '../../services/live/roundPulse'
 import { isEmergency } from '../../stores/liveStore'
@@ -11,13 +11,13 @@ import { useBoard, useChosenSite } from './useBoard'
 import { useIsStale } from './useIsStale'
 
 /** A list as the desk's site filter leaves it. */
-export interface SiteReading<Item> extends Reading<Item[]> {
+export interface SiteReading<Item> extends QueryResult<Item[]> {
     /** What the filter hides. */
     readonly elsewhere: Item[]
 }
 
 function narrowed<Item>(
-    reading: Reading<Item[]>,
+    reading: QueryResult<Item[]>,
     isShown: (item: Item) => boolean,
 ): SiteReading<Item> {
     return {

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Glyph } from '../../components/Glyph'
+import { Icon } from '../../components/Icon'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { Page } from '../../components/shell/Page'
@@ -10,7 +10,7 @@ import { useServices } from '../../context/ServicesContext'
 import { useMembership } from '../../context/useMembership'
 import { ContactRows } from './ContactRows'
 import { LanguageChoices } from './LanguageChoices'
-import { Nameplate } from './Nameplate'
+import { ProfileHeader } from './ProfileHeader'
 import { NotificationSettings } from './NotificationSettings'
 import { PasskeySettings } from './PasskeySettings'
 import { ProfileEditor } from './ProfileEditor'
@@ -23,11 +23,11 @@ export function AccountScreen(): ReactNode {
     const { session } = useServices()
     const { user } = useMembership()
     return (
-        <Page title={t('common.places.settings')} width="sheet">
+        <Page title={t('common.destinations.settings')} width="content">
             <View className="gap-3 wide:flex-row wide:gap-6">
                 <View className="gap-3 wide:flex-1">
                     <SettingsGroup title={t('account.profile.title')}>
-                        <Nameplate user={user} />
+                        <ProfileHeader user={user} />
                         <ContactRows user={user} />
                         <ProfileEditor
                             label={t('account.profile.edit')}
@@ -43,7 +43,7 @@ export function AccountScreen(): ReactNode {
                                 leading={
                                     <IconDisc icon="domain" tone="neutral" />
                                 }
-                                trailing={<Glyph name="chevron-right" />}
+                                trailing={<Icon name="chevron-right" />}
                                 onPress={() => {
                                     router.push('/organisation')
                                 }}

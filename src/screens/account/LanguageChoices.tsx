@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { ChoiceChips } from '../../components/forms/ChoiceChips'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
 import { LANGUAGE_NAMES } from '../../i18n/languageNames'
 import type { LanguageChoice } from '../../services/language'
@@ -23,9 +23,9 @@ export function LanguageChoices(): ReactNode {
                 chosen={[choice]}
                 onPick={(picked) => void language.choose(picked)}
             />
-            <Words variant="bodySmall" tone="neutral">
+            <AppText variant="bodySmall" tone="neutral">
                 {t('account.language.hint')}
-            </Words>
+            </AppText>
         </SettingsGroup>
     )
 }

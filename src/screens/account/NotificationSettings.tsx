@@ -3,12 +3,12 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Switch } from 'react-native-paper'
 import { ActionButton } from '../../components/ActionButton'
-import type { Emblem } from '../../components/emblems'
-import { FailureNotice } from '../../components/FailureNotice'
+import type { StatusStyle } from '../../components/statusStyles'
+import { ErrorNotice } from '../../components/ErrorNotice'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
 import { useMembership } from '../../context/useMembership'
 import {
@@ -17,7 +17,7 @@ import {
 } from '../../services/notificationTest'
 import { SettingsGroup } from './SettingsGroup'
 
-const OUTCOME_EMBLEMS: Record<TestOutcome, Emblem> = {
+const OUTCOME_EMBLEMS: Record<TestOutcome, StatusStyle> = {
     arrived: { icon: 'check', tone: 'good' },
     lost: { icon: 'cloud-off-outline', tone: 'bad' },
     heldBack: { icon: 'volume-off', tone: 'warn' },
@@ -62,7 +62,7 @@ export function NotificationSettings(): ReactNode {
                     />
                 }
             />
-            <FailureNotice text={switching.error?.message} />
+            <ErrorNotice text={switching.error?.message} />
             <ActionButton
                 kind="tonal"
                 icon="volume-high"
@@ -78,9 +78,9 @@ export function NotificationSettings(): ReactNode {
                     text={t(`account.notifications.${testing.data}`)}
                 />
             )}
-            <Words variant="bodySmall" tone="neutral">
+            <AppText variant="bodySmall" tone="neutral">
                 {t('account.notifications.testHint')}
-            </Words>
+            </AppText>
         </SettingsGroup>
     )
 }

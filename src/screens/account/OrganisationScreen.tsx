@@ -8,7 +8,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { ActionButton } from '../../components/ActionButton'
-import { FailureNotice } from '../../components/FailureNotice'
+import { ErrorNotice } from '../../components/ErrorNotice'
 import { DiscardGuard } from '../../components/forms/DiscardGuard'
 import { TextField } from '../../components/forms/TextField'
 import { Page } from '../../components/shell/Page'
@@ -56,7 +56,7 @@ export function OrganisationScreen(): ReactNode {
             title={t('account.organisation.title')}
             footer={
                 <>
-                    <FailureNotice text={draft.failure} />
+                    <ErrorNotice text={draft.failure} />
                     <ActionButton
                         icon="check"
                         label={t('common.save')}

@@ -5,7 +5,7 @@ import {
 } from '@wardline/domain/accounts/passkeysApi'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Prompt } from '../../components/forms/Prompt'
+import { FormDialog } from '../../components/forms/FormDialog'
 import { IconAction } from '../../components/IconAction'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
@@ -57,7 +57,7 @@ export function PasskeyRow({ passkey }: PasskeyRowProps): ReactNode {
                 }
             />
             {isAsking && (
-                <Prompt
+                <FormDialog
                     title={t('account.passkeys.removeTitle', { name })}
                     text={t('account.passkeys.removeHint')}
                     action={{
@@ -66,7 +66,7 @@ export function PasskeyRow({ passkey }: PasskeyRowProps): ReactNode {
                         busy: removal.isPending,
                         onPress: removal.mutate,
                     }}
-                    failure={removal.error?.message}
+                    error={removal.error?.message}
                     onDismiss={() => {
                         setIsAsking(false)
                     }}

@@ -5,11 +5,11 @@ import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
-import { Loaded } from '../../components/Loaded'
+import { QueryView } from '../../components/QueryView'
 import { Notice } from '../../components/Notice'
 import { useServices } from '../../context/ServicesContext'
 import { useRead } from '../../context/useRead'
-import { AddPasskeyPrompt } from './AddPasskeyPrompt'
+import { AddPasskeyDialog } from './AddPasskeyDialog'
 import { PasskeyRow } from './PasskeyRow'
 import { SettingsGroup } from './SettingsGroup'
 
@@ -21,7 +21,7 @@ export function PasskeySettings(): ReactNode {
 
     return (
         <SettingsGroup title={t('account.passkeys.title')}>
-            <Loaded from={reading}>
+            <QueryView query={reading}>
                 {({ passkeys }) => (
                     <View>
                         {passkeys.map((passkey) => (
@@ -41,7 +41,7 @@ export function PasskeySettings(): ReactNode {
                         )}
                     </View>
                 )}
-            </Loaded>
+            </QueryView>
             {devices.passkeys.supported() ? (
                 <ActionButton
                     kind="tonal"
@@ -59,7 +59,7 @@ export function PasskeySettings(): ReactNode {
                 />
             )}
             {isAdding && (
-                <AddPasskeyPrompt
+                <AddPasskeyDialog
                     onClose={() => {
                         setIsAdding(false)
                     }}

@@ -3,7 +3,7 @@ import { profile } from '@wardline/domain/accounts/usersApi'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
-import { Prompt } from '../../components/forms/Prompt'
+import { FormDialog } from '../../components/forms/FormDialog'
 import { TextField } from '../../components/forms/TextField'
 import { useDraft } from '../../context/useDraft'
 
@@ -32,15 +32,15 @@ function ProfilePrompt({
     }
 
     return (
-        <Prompt
+        <FormDialog
             title={label}
             action={{
                 label: t('common.save'),
                 busy: draft.saving,
                 onPress: save,
             }}
-            failure={draft.failure}
-            holdsDraft={draft.unsaved}
+            error={draft.failure}
+            dirty={draft.unsaved}
             onDismiss={onClose}
         >
             <TextField
@@ -58,7 +58,7 @@ function ProfilePrompt({
                 inputMode="tel"
                 onSubmitEditing={save}
             />
-        </Prompt>
+        </FormDialog>
     )
 }
 

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
-import { Prompt } from '../../components/forms/Prompt'
+import { FormDialog } from '../../components/forms/FormDialog'
 import { Notice } from '../../components/Notice'
 import { useUnsentWork } from '../../context/field/useUnsentWork'
 import { useServices } from '../../context/ServicesContext'
@@ -40,7 +40,7 @@ export function SignOutButton(): ReactNode {
                 }}
             />
             {isAsking && unsent.sos && (
-                <Prompt
+                <FormDialog
                     title={t('account.signOut.blockedTitle')}
                     text={t('account.signOut.blockedHint')}
                     dismissLabel={t('common.close')}
@@ -55,7 +55,7 @@ export function SignOutButton(): ReactNode {
                 />
             )}
             {isAsking && !unsent.sos && (
-                <Prompt
+                <FormDialog
                     title={t(
                         inEmergency
                             ? 'account.signOut.emergencyTitle'
@@ -81,7 +81,7 @@ export function SignOutButton(): ReactNode {
                             text={unsentText}
                         />
                     ) : null}
-                </Prompt>
+                </FormDialog>
             )}
         </>
     )

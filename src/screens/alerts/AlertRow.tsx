@@ -2,11 +2,11 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { TFunction } from 'i18next'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ALERT_EMBLEMS } from '../../components/emblems'
+import { ALERT_TYPE_STYLES } from '../../components/statusStyles'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
-import { Words } from '../../components/Words'
-import { alertTitle } from '../../i18n/alertSentence'
+import { AppText } from '../../components/AppText'
+import { formatAlertTitle } from '../../i18n/formatAlert'
 import { Elapsed } from '../desk/Elapsed'
 
 interface AlertRowProps {
@@ -20,7 +20,7 @@ export function whoAndWhere({ patroller, site }: Alert): string {
 }
 
 export function alertInOneLine(t: TFunction, alert: Alert): string {
-    return [alertTitle(t, alert), whoAndWhere(alert)]
+    return [formatAlertTitle(t, alert), whoAndWhere(alert)]
         .filter(Boolean)
         .join(' · ')
 }
@@ -35,16 +35,16 @@ export function AlertRow({
     const owner =
         alert.status === 'acknowledged' &&
         alert.acknowledged &&
-        t('alerts.file.takenBy', { name: alert.acknowledged.by.name })
+        t('alerts.details.takenBy', { name: alert.acknowledged.by.name })
     return (
         <ListRow
-            leading={<IconDisc {...ALERT_EMBLEMS[alert.facts.type]} />}
-            title={alertTitle(t, alert)}
+            leading={<IconDisc {...ALERT_TYPE_STYLES[alert.facts.type]} />}
+            title={formatAlertTitle(t, alert)}
             detail={[whoAndWhere(alert), owner].filter(Boolean).join('\n')}
             trailing={
-                <Words variant="bodySmall" tone="neutral" figures>
+                <AppText variant="bodySmall" tone="neutral" tabular>
                     <Elapsed since={alert.waitingSince} as="span" />
-                </Words>
+                </AppText>
             }
             selected={selected}
             onPress={() => {

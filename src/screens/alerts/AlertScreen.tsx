@@ -14,7 +14,7 @@ export function AlertScreen({ alertId }: AlertScreenProps): ReactNode {
     const mapPlace = useWide() ? 'beside' : 'within'
     const { prompt, write } = useNotePrompts(alertId)
     return (
-        <Page bare width="full" title={t('alerts.file.pageTitle')}>
+        <Page bare width="full" title={t('alerts.details.pageTitle')}>
             <AlertPanel
                 key={alertId}
                 alertId={alertId}

@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { ActionButton } from '../../components/ActionButton'
-import { FailureNotice } from '../../components/FailureNotice'
-import { Prompt } from '../../components/forms/Prompt'
+import { ErrorNotice } from '../../components/ErrorNotice'
+import { FormDialog } from '../../components/forms/FormDialog'
 import { TextField } from '../../components/forms/TextField'
 import { type DraftOptions, useSavedForm } from '../../context/useSavedDraft'
 
@@ -60,16 +60,16 @@ export function NotePrompt({
     }
 
     return (
-        <Prompt
+        <FormDialog
             title={title}
             text={text}
             action={{ label: actionLabel, busy: form.saving, onPress: save }}
             dismissLabel={t('common.close')}
-            holdsDraft={!form.isBlank}
+            dirty={!form.isBlank}
             onDismiss={onDismiss}
         >
             {news}
-            {!failureExplained && <FailureNotice text={form.failure} />}
+            {!failureExplained && <ErrorNotice text={form.failure} />}
             <TextField
                 autoFocus
                 multiline
@@ -89,6 +89,6 @@ export function NotePrompt({
                     }}
                 />
             )}
-        </Prompt>
+        </FormDialog>
     )
 }

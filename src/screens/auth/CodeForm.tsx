@@ -8,12 +8,12 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
-import { FailureNotice } from '../../components/FailureNotice'
+import { ErrorNotice } from '../../components/ErrorNotice'
 import { TextField } from '../../components/forms/TextField'
 import { Notice } from '../../components/Notice'
 import { useServices } from '../../context/ServicesContext'
 import { useDraft } from '../../context/useDraft'
-import { PorchHeading } from './PorchHeading'
+import { AuthHeading } from './AuthHeading'
 
 interface CodeFormProps {
     readonly email: string
@@ -40,7 +40,7 @@ export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactNode {
 
     return (
         <>
-            <PorchHeading
+            <AuthHeading
                 title={t('auth.codeTitle')}
                 hint={t('auth.codeHint', { email, minutes: CODE.minutes })}
             />
@@ -59,7 +59,7 @@ export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactNode {
                 }}
                 onSubmitEditing={signIn}
             />
-            <FailureNotice
+            <ErrorNotice
                 text={
                     resending.isIdle ? draft.failure : resending.error?.message
                 }

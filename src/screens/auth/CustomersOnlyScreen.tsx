@@ -8,9 +8,9 @@ import { ListRow } from '../../components/ListRow'
 import { Panel } from '../../components/Panel'
 import { useServices } from '../../context/ServicesContext'
 import { appSettings } from '../../device/appSettings'
-import { LapsedNotice } from './LapsedNotice'
-import { Porch } from './Porch'
-import { PorchHeading } from './PorchHeading'
+import { SessionExpiredNotice } from './SessionExpiredNotice'
+import { AuthLayout } from './AuthLayout'
+import { AuthHeading } from './AuthHeading'
 
 export function CustomersOnlyScreen(): ReactNode {
     const { t } = useTranslation()
@@ -23,7 +23,7 @@ export function CustomersOnlyScreen(): ReactNode {
             toast(
                 t(
                     reach.getState().reachable
-                        ? 'auth.stillOutside'
+                        ? 'auth.stillNoAccess'
                         : 'problems.unreachable',
                 ),
             )
@@ -38,9 +38,9 @@ export function CustomersOnlyScreen(): ReactNode {
     }
 
     return (
-        <Porch>
-            <LapsedNotice />
-            <PorchHeading
+        <AuthLayout>
+            <SessionExpiredNotice />
+            <AuthHeading
                 title={t('auth.customersOnly')}
                 hint={t('auth.customersOnlyHint', { email })}
             />
@@ -86,6 +86,6 @@ export function CustomersOnlyScreen(): ReactNode {
                 label={t('auth.signOut')}
                 onPress={() => void session.end()}
             />
-        </Porch>
+        </AuthLayout>
     )
 }

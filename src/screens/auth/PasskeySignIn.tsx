@@ -3,8 +3,8 @@ import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
-import { CaptionRule } from '../../components/CaptionRule'
-import { FailureNotice } from '../../components/FailureNotice'
+import { CaptionDivider } from '../../components/CaptionDivider'
+import { ErrorNotice } from '../../components/ErrorNotice'
 import { Notice } from '../../components/Notice'
 import { useServices } from '../../context/ServicesContext'
 
@@ -30,7 +30,7 @@ export function PasskeySignIn(): ReactNode {
 
     return (
         <>
-            <CaptionRule>{t('auth.or')}</CaptionRule>
+            <CaptionDivider>{t('auth.or')}</CaptionDivider>
             <ActionButton
                 kind="outline"
                 icon="fingerprint"
@@ -40,7 +40,7 @@ export function PasskeySignIn(): ReactNode {
                     attempt.mutate()
                 }}
             />
-            <FailureNotice text={attempt.error?.message} />
+            <ErrorNotice text={attempt.error?.message} />
             {attempt.data === 'cancelled' && (
                 <Notice
                     icon="information-outline"

@@ -4,10 +4,10 @@ import { useStore } from 'zustand'
 import { Panel } from '../../components/Panel'
 import { leavePage } from '../../components/shell/PageHeader'
 import { useServices } from '../../context/ServicesContext'
-import { AddressForm } from './AddressForm'
+import { EmailForm } from './EmailForm'
 import { CodeForm } from './CodeForm'
-import { LapseExplained } from './LapseExplained'
-import { Porch } from './Porch'
+import { SessionExpiredDetails } from './SessionExpiredDetails'
+import { AuthLayout } from './AuthLayout'
 
 /** An invitation's link ends in `#email=` and the address. */
 function useInvitedAddress(): string | undefined {
@@ -26,11 +26,11 @@ export function SignInScreen(): ReactNode {
     const email = sentTo ?? invited ?? lapsedAccount?.email ?? ''
 
     return (
-        <Porch
+        <AuthLayout
             illustrated={!lapsedAccount}
             onBack={lapsedAccount ? leavePage : undefined}
         >
-            {lapsedAccount && <LapseExplained account={lapsedAccount} />}
+            {lapsedAccount && <SessionExpiredDetails account={lapsedAccount} />}
             <Panel className="gap-3 p-5">
                 {awaitsCode ? (
                     <CodeForm
@@ -40,7 +40,7 @@ export function SignInScreen(): ReactNode {
                         }}
                     />
                 ) : (
-                    <AddressForm
+                    <EmailForm
                         email={email}
                         onSent={(address) => {
                             setSentTo(address)
@@ -49,6 +49,6 @@ export function SignInScreen(): ReactNode {
                     />
                 )}
             </Panel>
-        </Porch>
+        </AuthLayout>
     )
 }

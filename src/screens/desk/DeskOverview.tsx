@@ -7,8 +7,8 @@ import { ActionButton } from '../../components/ActionButton'
 import { FigureCard } from '../../components/FigureCard'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
-import { Loaded } from '../../components/Loaded'
-import { Placard } from '../../components/Placard'
+import { QueryView } from '../../components/QueryView'
+import { StatusMessage } from '../../components/StatusMessage'
 import { GuardedRows } from '../../components/PressGuard'
 import { SectionTitle } from '../../components/SectionTitle'
 import { PageScroll } from '../../components/shell/PageScroll'
@@ -53,8 +53,8 @@ function NothingWaiting({ isStale }: { readonly isStale: boolean }): ReactNode {
     return isStale || isOutdated ? (
         <ListRow
             leading={<IconDisc icon="help" tone="neutral" />}
-            title={t('desk.unsure')}
-            detail={t(isStale ? 'desk.unsureHint' : 'update.outdated')}
+            title={t('desk.noAlertsKnown')}
+            detail={t(isStale ? 'desk.noAlertsKnownHint' : 'update.outdated')}
         />
     ) : (
         <ListRow
@@ -149,18 +149,18 @@ export function DeskOverview({
             </View>
 
             <SectionTitle>{t('desk.inProgress')}</SectionTitle>
-            <Loaded from={{ ...board, data: walking }}>
+            <QueryView query={{ ...board, data: walking }}>
                 {(rounds) => (
                     <>
                         {rounds.length === 0 && (
-                            <Placard
+                            <StatusMessage
                                 icon="walk"
                                 title={t(
                                     siteId
-                                        ? 'desk.nobodyOutHere'
-                                        : 'desk.nobodyOut',
+                                        ? 'desk.nobodyOnPatrolHere'
+                                        : 'desk.nobodyOnPatrol',
                                 )}
-                                hint={t('desk.nobodyOutHint')}
+                                hint={t('desk.nobodyOnPatrolHint')}
                             />
                         )}
                         <GuardedRows
@@ -192,7 +192,7 @@ export function DeskOverview({
                         )}
                     </>
                 )}
-            </Loaded>
+            </QueryView>
         </PageScroll>
     )
 }

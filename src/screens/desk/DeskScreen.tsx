@@ -5,7 +5,7 @@ import { Platform, View } from 'react-native'
 import { useStore } from 'zustand'
 import { IconAction } from '../../components/IconAction'
 import { Page } from '../../components/shell/Page'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import { useChosenSite } from '../../context/live/useBoard'
 import { useServices } from '../../context/ServicesContext'
 import type { Subject } from '../../stores/focusStore'
@@ -33,9 +33,9 @@ function openPage({ kind, id }: Subject): void {
 function StayOpenHint(): ReactNode {
     const { t } = useTranslation()
     return (
-        <Words variant="bodySmall" tone="neutral">
+        <AppText variant="bodySmall" tone="neutral">
             {t('desk.stayOpen')}
-        </Words>
+        </AppText>
     )
 }
 
@@ -63,7 +63,7 @@ function PhoneDesk({ subject }: DeskProps): ReactNode {
         <Page
             bare
             width="full"
-            title={t('common.places.desk')}
+            title={t('common.destinations.desk')}
             actions={
                 <IconAction
                     icon={isEnlarged ? 'format-list-bulleted' : 'map-outline'}
@@ -128,7 +128,7 @@ function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
             >
                 <Page
                     bare
-                    title={t('common.places.desk')}
+                    title={t('common.destinations.desk')}
                     actions={
                         <>
                             <LinkChip />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Glyph } from '../../components/Glyph'
+import { Icon } from '../../components/Icon'
 import { StatusChip } from '../../components/StatusChip'
 import { usePalette } from '../../theme/paperThemes'
 import { LINK_EMBLEMS, useLinkStanding } from './linkStanding'
@@ -15,9 +15,14 @@ export function LinkChip({ tight }: LinkChipProps): ReactNode {
     const palette = usePalette()
     const link = useLinkStanding()
     const { icon, tone } = LINK_EMBLEMS[link]
-    const label = t(`desk.link.${link}`)
+    const label = t(`desk.connection.${link}`)
     return tight && link !== 'live' ? (
-        <Glyph name={icon} size={24} color={palette[tone].ink} label={label} />
+        <Icon
+            name={icon}
+            size={24}
+            color={palette[tone].foreground}
+            label={label}
+        />
     ) : (
         <StatusChip icon={icon} tone={tone} label={label} />
     )

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconAction } from '../../components/IconAction'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 
 interface PanelHeadingProps {
     readonly leading: ReactNode
@@ -22,12 +22,12 @@ export function PanelHeading({
         <View className="min-h-target flex-row items-center gap-3">
             {leading}
             <View className="flex-1">
-                <Words role="heading" aria-level={2} variant="titleMedium">
+                <AppText role="heading" aria-level={2} variant="titleMedium">
                     {title}
-                </Words>
-                <Words variant="bodySmall" tone="neutral">
+                </AppText>
+                <AppText variant="bodySmall" tone="neutral">
                     {detail}
-                </Words>
+                </AppText>
             </View>
             {onClose && (
                 <View className="-mx-3">

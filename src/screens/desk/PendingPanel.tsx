@@ -2,10 +2,11 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconAction } from '../../components/IconAction'
-import { Loaded, type Reading } from '../../components/Loaded'
+import { QueryView } from '../../components/QueryView'
+import type { QueryResult } from '../../context/queryResult'
 
 interface PendingPanelProps {
-    readonly reading: Reading<unknown>
+    readonly reading: QueryResult<unknown>
     readonly onClose?: () => void
 }
 
@@ -27,7 +28,7 @@ export function PendingPanel({
                     />
                 </View>
             )}
-            <Loaded from={reading}>{() => null}</Loaded>
+            <QueryView query={reading}>{() => null}</QueryView>
         </View>
     )
 }

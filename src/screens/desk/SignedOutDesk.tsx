@@ -3,8 +3,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
-import { Beacon } from '../../components/Beacon'
-import { Words } from '../../components/Words'
+import { HaloIcon } from '../../components/HaloIcon'
+import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
 import { usePalette } from '../../theme/paperThemes'
 
@@ -18,24 +18,24 @@ export function SignedOutDesk(): ReactNode {
             style={{ backgroundColor: usePalette().page }}
             contentContainerClassName="grow items-center justify-center gap-6 px-gutter py-12"
         >
-            <Beacon icon="lock-alert-outline" tone="bad" />
+            <HaloIcon icon="lock-alert-outline" tone="bad" />
             <View role="alert" aria-live="assertive" className="max-w-sm gap-2">
-                <Words
+                <AppText
                     role="heading"
                     aria-level={1}
                     variant="headlineSmall"
                     centred
                 >
-                    {t('desk.lapsed.title')}
-                </Words>
-                <Words variant="bodyLarge" tone="neutral" centred>
-                    {t('desk.lapsed.hint')}
-                </Words>
+                    {t('desk.expired.title')}
+                </AppText>
+                <AppText variant="bodyLarge" tone="neutral" centred>
+                    {t('desk.expired.hint')}
+                </AppText>
             </View>
             <View className="w-full max-w-sm gap-2">
                 <ActionButton
                     icon="login"
-                    label={t('desk.lapsed.signIn')}
+                    label={t('desk.expired.signIn')}
                     onPress={() => {
                         desk.hushLapse()
                         router.push('/sign-in')
@@ -44,7 +44,7 @@ export function SignedOutDesk(): ReactNode {
                 <ActionButton
                     kind="outline"
                     icon="volume-off"
-                    label={t('desk.lapsed.hush')}
+                    label={t('desk.expired.silence')}
                     onPress={desk.hushLapse}
                 />
             </View>

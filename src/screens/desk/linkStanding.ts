@@ -1,12 +1,12 @@
 import { useStore } from 'zustand'
-import type { Emblem } from '../../components/emblems'
+import type { StatusStyle } from '../../components/statusStyles'
 import { useServices } from '../../context/ServicesContext'
 import type { Link } from '../../stores/liveStore'
 
 /** `connecting` is the moment after opening, which is no cause for a warning. */
 type LinkStanding = Link | 'connecting'
 
-export const LINK_EMBLEMS: Record<LinkStanding, Emblem> = {
+export const LINK_EMBLEMS: Record<LinkStanding, StatusStyle> = {
     live: { icon: 'access-point', tone: 'good' },
     connecting: { icon: 'sync', tone: 'neutral' },
     reconnecting: { icon: 'sync-alert', tone: 'warn' },

@@ -34,7 +34,7 @@ function PanelThread({
                         />
                     }
                     title={name}
-                    detail={t('common.places.messages')}
+                    detail={t('common.destinations.messages')}
                 />
             </View>
             <ThreadView threadId={threadId} addressee={addressee} />

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
-import { FailureNotice } from '../../components/FailureNotice'
+import { ErrorNotice } from '../../components/ErrorNotice'
 import { useServices } from '../../context/ServicesContext'
 import { useMembership } from '../../context/useMembership'
 
@@ -16,7 +16,7 @@ export function DialButton({ main }: DialButtonProps): ReactNode {
     const [failure, setFailure] = useState<string | null>(null)
     return (
         <>
-            <FailureNotice text={failure} />
+            <ErrorNotice text={failure} />
             <ActionButton
                 immediate
                 kind={main ? 'main' : 'outline'}

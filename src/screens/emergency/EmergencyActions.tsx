@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
-import { Prompt } from '../../components/forms/Prompt'
+import { FormDialog } from '../../components/forms/FormDialog'
 import { useServices } from '../../context/ServicesContext'
 import { mistakeOf } from '../../services/field/sos/sosProgress'
 import { shownAlert, unsentPress } from '../../services/field/sos/sosRecord'
@@ -55,7 +55,7 @@ export function EmergencyActions({
                 />
             </View>
             {isAsking && (
-                <Prompt
+                <FormDialog
                     title={t('emergency.mistakeTitle')}
                     text={t('emergency.mistakeHint')}
                     action={{

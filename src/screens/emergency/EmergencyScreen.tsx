@@ -5,8 +5,8 @@ import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
 import { Notice } from '../../components/Notice'
-import { Placard } from '../../components/Placard'
-import { ChromeContext } from '../../components/shell/chrome'
+import { StatusMessage } from '../../components/StatusMessage'
+import { PageSlotsContext } from '../../components/shell/pageSlots'
 import { Page } from '../../components/shell/Page'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { useServices } from '../../context/ServicesContext'
@@ -61,7 +61,7 @@ export function EmergencyScreen(): ReactNode {
     )
 
     return (
-        <ChromeContext value={{ headerEnd }}>
+        <PageSlotsContext value={{ headerEnd }}>
             <Page bare title={t('emergency.title')} footer={footer}>
                 {/* The key takes a page that was scrolled back to its top, where a new warning is. */}
                 <PageScroll key={warnings.join()}>
@@ -83,7 +83,7 @@ export function EmergencyScreen(): ReactNode {
                             warnings={warnings.length}
                         />
                     ) : (
-                        <Placard
+                        <StatusMessage
                             icon="shield-check-outline"
                             tone="good"
                             title={t('emergency.noneTitle')}
@@ -103,6 +103,6 @@ export function EmergencyScreen(): ReactNode {
                     )}
                 </PageScroll>
             </Page>
-        </ChromeContext>
+        </PageSlotsContext>
     )
 }

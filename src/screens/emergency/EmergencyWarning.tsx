@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { Emblem } from '../../components/emblems'
+import type { StatusStyle } from '../../components/statusStyles'
 import { Notice } from '../../components/Notice'
 import { useServices } from '../../context/ServicesContext'
 import type { SosWarning } from '../../services/field/sos/sosProgress'
@@ -10,10 +10,13 @@ interface EmergencyWarningProps {
     readonly warning: SosWarning
 }
 
-const DIAL: Emblem = { icon: 'phone-alert', tone: 'bad' }
-const NO_POSITION: Emblem = { icon: 'map-marker-off-outline', tone: 'warn' }
+const DIAL: StatusStyle = { icon: 'phone-alert', tone: 'bad' }
+const NO_POSITION: StatusStyle = {
+    icon: 'map-marker-off-outline',
+    tone: 'warn',
+}
 
-const EMBLEMS: Record<SosWarning, Emblem> = {
+const EMBLEMS: Record<SosWarning, StatusStyle> = {
     lapsed: DIAL,
     offline: DIAL,
     failing: DIAL,

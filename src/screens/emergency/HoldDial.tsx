@@ -11,8 +11,8 @@ import {
     withTiming,
 } from 'react-native-reanimated'
 import Svg, { Circle } from 'react-native-svg'
-import { Glyph } from '../../components/Glyph'
-import { Words } from '../../components/Words'
+import { Icon } from '../../components/Icon'
+import { AppText } from '../../components/AppText'
 import { usePalette } from '../../theme/paperThemes'
 import { HOLD_SECONDS } from './useHold'
 
@@ -69,24 +69,30 @@ export function HoldDial({ secondsLeft }: HoldDialProps): ReactNode {
         >
             <View className="absolute inset-0 -rotate-90">
                 <Svg width={SIZE} height={SIZE}>
-                    <Circle {...RING} stroke={bad.fill} />
-                    {secondsLeft !== null && <ClosingRing colour={bad.ink} />}
+                    <Circle {...RING} stroke={bad.background} />
+                    {secondsLeft !== null && (
+                        <ClosingRing colour={bad.foreground} />
+                    )}
                 </Svg>
             </View>
             <View
                 className="h-44 w-44 items-center justify-center rounded-full"
-                style={{ backgroundColor: emergency.fill }}
+                style={{ backgroundColor: emergency.background }}
             >
-                <Glyph name="alarm-light" size={56} color={emergency.ink} />
-                <Words
+                <Icon
+                    name="alarm-light"
+                    size={56}
+                    color={emergency.foreground}
+                />
+                <AppText
                     variant="headlineLarge"
                     tone="emergency"
-                    figures
+                    tabular
                     selectable={false}
                     allowFontScaling={false}
                 >
                     {secondsLeft ?? t('emergency.sos')}
-                </Words>
+                </AppText>
             </View>
         </View>
     )

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { Pressable, type PressableProps, View } from 'react-native'
-import { Glyph, type GlyphName } from '../../components/Glyph'
-import { Words } from '../../components/Words'
+import { Icon, type IconName } from '../../components/Icon'
+import { AppText } from '../../components/AppText'
 import { usePalette } from '../../theme/paperThemes'
 
 interface RedButtonProps extends PressableProps {
     readonly label: string
-    readonly icon?: GlyphName
+    readonly icon?: IconName
     readonly floating?: boolean
 }
 
@@ -26,7 +26,7 @@ export function RedButton({
     floating,
     ...pressable
 }: Readonly<RedButtonProps>): ReactNode {
-    const { ink, fill } = usePalette().emergency
+    const { foreground, background } = usePalette().emergency
     const shape = floating ? SHAPES.floating : SHAPES.inHeader
     return (
         <Pressable
@@ -40,25 +40,25 @@ export function RedButton({
                     className="flex-row items-center gap-2"
                     style={{
                         ...shape,
-                        backgroundColor: fill,
+                        backgroundColor: background,
                         opacity: pressed ? 0.8 : 1,
                     }}
                 >
                     {icon && (
-                        <Glyph
+                        <Icon
                             name={icon}
                             size={floating ? 26 : 20}
-                            color={ink}
+                            color={foreground}
                         />
                     )}
-                    <Words
+                    <AppText
                         variant={floating ? 'titleMedium' : 'labelLarge'}
                         tone="emergency"
                         selectable={false}
                         maxFontSizeMultiplier={1.3}
                     >
                         {label}
-                    </Words>
+                    </AppText>
                 </View>
             )}
         </Pressable>

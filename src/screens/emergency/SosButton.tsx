@@ -5,10 +5,10 @@ import { View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { Panel } from '../../components/Panel'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
 import { isLive } from '../../services/field/sos/sosRecord'
-import { measures } from '../../theme/tokens'
+import { sizes } from '../../theme/tokens'
 import { HoldDial } from './HoldDial'
 import { RedButton } from './RedButton'
 import { useHold } from './useHold'
@@ -20,7 +20,7 @@ interface SosButtonProps {
 // Late enough that a tap does not flash it.
 const AFTER_A_TAP = FadeIn.delay(250).duration(150)
 const LIFTED = {
-    borderRadius: measures.radius,
+    borderRadius: sizes.radius,
     boxShadow: '0 8px 32px rgba(0, 0, 0, 0.35)',
 }
 
@@ -60,15 +60,15 @@ export function SosButton({ floating }: SosButtonProps): ReactNode {
                         <Animated.View entering={AFTER_A_TAP} style={LIFTED}>
                             <Panel className="items-center gap-1 p-6">
                                 <HoldDial secondsLeft={secondsLeft} />
-                                <Words
+                                <AppText
                                     variant="titleLarge"
                                     style={{ marginTop: 12 }}
                                 >
                                     {t('emergency.confirm.keepHolding')}
-                                </Words>
-                                <Words tone="neutral">
+                                </AppText>
+                                <AppText tone="neutral">
                                     {t('emergency.confirm.letGo')}
-                                </Words>
+                                </AppText>
                             </Panel>
                         </Animated.View>
                     </View>

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
-import { Prompt } from '../../components/forms/Prompt'
+import { FormDialog } from '../../components/forms/FormDialog'
 import { TextField } from '../../components/forms/TextField'
 import { Notice } from '../../components/Notice'
 import { Panel } from '../../components/Panel'
-import { ChromeContext } from '../../components/shell/chrome'
+import { PageSlotsContext } from '../../components/shell/pageSlots'
 import { Page } from '../../components/shell/Page'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import { useFixAtHand } from '../../context/field/useFix'
 import { useServices } from '../../context/ServicesContext'
 import { isOnline } from '../../stores/reachStore'
@@ -52,7 +52,7 @@ export function SosConfirmScreen(): ReactNode {
     const hint = isHolding ? 'letGo' : idleHint
 
     return (
-        <ChromeContext value={{}}>
+        <PageSlotsContext value={{}}>
             <Page
                 title={t('emergency.confirm.title')}
                 footer={<DialButton main={lapsed || !online} />}
@@ -67,18 +67,18 @@ export function SosConfirmScreen(): ReactNode {
                     >
                         <HoldDial secondsLeft={secondsLeft} />
                     </Pressable>
-                    <Words variant="headlineSmall" centred>
+                    <AppText variant="headlineSmall" centred>
                         {t(
                             `emergency.confirm.${isHolding ? 'keepHolding' : 'hold'}`,
                         )}
-                    </Words>
-                    <Words
+                    </AppText>
+                    <AppText
                         aria-live="polite"
                         tone={hint === 'tooShort' ? 'bad' : 'neutral'}
                         centred
                     >
                         {t(`emergency.confirm.${hint}`)}
-                    </Words>
+                    </AppText>
                 </View>
                 {(lapsed || !online) && (
                     <Notice
@@ -108,7 +108,7 @@ export function SosConfirmScreen(): ReactNode {
                 </Panel>
             </Page>
             {isAsking && (
-                <Prompt
+                <FormDialog
                     immediate
                     title={t('emergency.confirm.sureTitle')}
                     text={t('emergency.confirm.silent')}
@@ -122,6 +122,6 @@ export function SosConfirmScreen(): ReactNode {
                     }}
                 />
             )}
-        </ChromeContext>
+        </PageSlotsContext>
     )
 }

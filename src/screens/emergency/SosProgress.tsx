@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
-import { Beacon } from '../../components/Beacon'
-import type { Emblem } from '../../components/emblems'
+import { HaloIcon } from '../../components/HaloIcon'
+import type { StatusStyle } from '../../components/statusStyles'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { Panel } from '../../components/Panel'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import { useFormats } from '../../i18n/formats'
 import {
     isInTouch,
@@ -30,7 +30,7 @@ const ROOM_FOR_WORDS = 600
 const ROOM_FOR_A_WARNING = 80
 const BEACON = { least: 72, most: 200 }
 
-const BEACONS: Record<SosStage, Emblem> = {
+const BEACONS: Record<SosStage, StatusStyle> = {
     unsent: { icon: 'alarm-light', tone: 'emergency' },
     open: { icon: 'alarm-light', tone: 'emergency' },
     acknowledged: { icon: 'account-check', tone: 'primary' },
@@ -58,12 +58,12 @@ export function SosProgress({
         <>
             <View aria-live="assertive" className="items-center gap-1 pt-2">
                 {spare >= BEACON.least && (
-                    <Beacon
+                    <HaloIcon
                         {...BEACONS[stage]}
                         size={Math.min(BEACON.most, spare)}
                     />
                 )}
-                <Words
+                <AppText
                     role="heading"
                     aria-level={2}
                     variant="headlineMedium"
@@ -71,17 +71,17 @@ export function SosProgress({
                     style={{ marginTop: 8 }}
                 >
                     {t(`emergency.stages.${stage}`)}
-                </Words>
+                </AppText>
                 {operator ? (
-                    <Words variant="titleMedium" tone="primary" centred>
+                    <AppText variant="titleMedium" tone="primary" centred>
                         {t('emergency.handledBy', { name: operator.name })}
-                    </Words>
+                    </AppText>
                 ) : null}
-                <Words tone="neutral" centred>
+                <AppText tone="neutral" centred>
                     {t(`emergency.position.${sharingOf(state, phone)}`, {
                         ago,
                     })}
-                </Words>
+                </AppText>
             </View>
             <Panel className="px-gutter py-2">
                 {sosSteps(state, phone, { t, formats }).map(

@@ -1,6 +1,6 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { TFunction } from 'i18next'
-import type { Emblem } from '../../components/emblems'
+import type { StatusStyle } from '../../components/statusStyles'
 import type { Formats } from '../../i18n/formats'
 import {
     isInTouch,
@@ -11,7 +11,7 @@ import {
 import { shownAlert, unsentPress } from '../../services/field/sos/sosRecord'
 import type { SosState } from '../../stores/sosStore'
 
-export interface SosStep extends Emblem {
+export interface SosStep extends StatusStyle {
     readonly title: string
     readonly detail?: string
 }
@@ -21,9 +21,9 @@ interface Wording {
     readonly formats: Formats
 }
 
-const DONE: Emblem = { icon: 'check', tone: 'good' }
-const UNDER_WAY: Emblem = { icon: 'dots-horizontal', tone: 'warn' }
-const AHEAD: Emblem = { icon: 'circle-outline', tone: 'neutral' }
+const DONE: StatusStyle = { icon: 'check', tone: 'good' }
+const UNDER_WAY: StatusStyle = { icon: 'dots-horizontal', tone: 'warn' }
+const AHEAD: StatusStyle = { icon: 'circle-outline', tone: 'neutral' }
 
 function positionDetail(
     { position }: Alert,

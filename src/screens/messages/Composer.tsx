@@ -5,14 +5,14 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, type TextInputKeyPressEvent, View } from 'react-native'
 import { IconButton, TextInput } from 'react-native-paper'
-import { FailureNotice } from '../../components/FailureNotice'
-import { FieldNote } from '../../components/forms/FieldNote'
+import { ErrorNotice } from '../../components/ErrorNotice'
+import { FieldHelperText } from '../../components/forms/FieldHelperText'
 import { IconAction } from '../../components/IconAction'
 import { PhotoCapture } from '../../components/photos/PhotoCapture'
 import { StoredPhoto } from '../../components/photos/StoredPhoto'
 import { PressScope } from '../../components/PressGuard'
-import { Words } from '../../components/Words'
-import { wordProblem } from '../../i18n/translator'
+import { AppText } from '../../components/AppText'
+import { formatProblem } from '../../i18n/translator'
 import { usePalette } from '../../theme/paperThemes'
 import { QuickReplies } from './QuickReplies'
 import { RecipientLine } from './RecipientLine'
@@ -48,11 +48,11 @@ export function Composer(props: MessageDraftOptions): ReactNode {
     return (
         <View className="gap-2 px-gutter py-3">
             {isEmpty && !isForNobody && (
-                <PressScope subject={namesOf(to ?? [])}>
+                <PressScope resetKey={namesOf(to ?? [])}>
                     <QuickReplies onPick={send} />
                 </PressScope>
             )}
-            <FailureNotice text={draft.failure} />
+            <ErrorNotice text={draft.failure} />
             {photoId !== null && (
                 <View className="flex-row items-center gap-3">
                     <StoredPhoto
@@ -61,9 +61,9 @@ export function Composer(props: MessageDraftOptions): ReactNode {
                         label={t('messages.photo')}
                         style={{ width: 64, height: 64 }}
                     />
-                    <Words tone="neutral" style={{ flex: 1 }}>
+                    <AppText tone="neutral" style={{ flex: 1 }}>
                         {t('messages.photoAttached')}
-                    </Words>
+                    </AppText>
                     <IconAction
                         icon="close"
                         label={t('messages.removePhoto')}
@@ -126,7 +126,7 @@ export function Composer(props: MessageDraftOptions): ReactNode {
                     icon="send"
                     mode="contained"
                     accessibilityLabel={t('messages.send')}
-                    containerColor={primary.ink}
+                    containerColor={primary.foreground}
                     iconColor={onPrimary}
                     loading={draft.isSending}
                     disabled={isEmpty || !checked.success || isForNobody}
@@ -141,7 +141,7 @@ export function Composer(props: MessageDraftOptions): ReactNode {
                     }}
                 />
             </View>
-            <FieldNote fault={issue && wordProblem(problemOf(issue))} />
+            <FieldHelperText error={issue && formatProblem(problemOf(issue))} />
             {isCapturing && (
                 <PhotoCapture
                     subject={t('messages.photo')}

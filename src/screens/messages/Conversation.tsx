@@ -4,8 +4,8 @@ import { hasEnded } from '@wardline/domain/rounds/standing'
 import type { SiteClock } from '@wardline/domain/time/siteClock'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Loaded } from '../../components/Loaded'
-import { Placard } from '../../components/Placard'
+import { QueryView } from '../../components/QueryView'
+import { StatusMessage } from '../../components/StatusMessage'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { useMessagesWithOutbox } from '../../context/field/useMessagesWithOutbox'
 import { useIsStale } from '../../context/live/useIsStale'
@@ -55,22 +55,22 @@ export function Conversation({
         return (
             <PageScroll>
                 {writesOffline ? (
-                    <Placard
+                    <StatusMessage
                         icon="cloud-off-outline"
                         tone="neutral"
                         title={t('messages.notLoaded')}
                         hint={t('messages.notLoadedHint')}
                     />
                 ) : (
-                    <Loaded empty from={pages}>
+                    <QueryView empty query={pages}>
                         {() => (
-                            <Placard
+                            <StatusMessage
                                 icon="message-text-outline"
                                 title={t('messages.noThreads')}
                                 hint={t(`messages.emptyHint.${side}`)}
                             />
                         )}
-                    </Loaded>
+                    </QueryView>
                 )}
             </PageScroll>
         )

@@ -3,11 +3,11 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Glyph } from '../../components/Glyph'
+import { Icon } from '../../components/Icon'
 import { IconAction } from '../../components/IconAction'
 import { StoredPhoto } from '../../components/photos/StoredPhoto'
-import { DELIVERY_EMBLEMS } from '../../components/rounds/deliveryEmblems'
-import { Words } from '../../components/Words'
+import { DELIVERY_STYLES } from '../../components/rounds/deliveryStyles'
+import { AppText } from '../../components/AppText'
 import type { ShownMessage } from '../../context/field/useMessagesWithOutbox'
 import { useMembership } from '../../context/useMembership'
 import { useFormats } from '../../i18n/formats'
@@ -40,7 +40,7 @@ export function MessageBubble({
     const { sender, body, photoId, delivery, refusal } = message
     const isOwn = sender.id === useMembership().user.id
     const isOurSide = message.fromDesk === (useSide() === 'desk')
-    const { icon, tone } = DELIVERY_EMBLEMS[delivery]
+    const { icon, tone } = DELIVERY_STYLES[delivery]
     const change = delivery === 'refused' ? openSync : onChange
     const marks = [
         hasSeveralPatrollers &&
@@ -55,8 +55,8 @@ export function MessageBubble({
     ]
     const shape = isOurSide
         ? {
-              backgroundColor: primary.fill,
-              borderColor: primary.fill,
+              backgroundColor: primary.background,
+              borderColor: primary.background,
               borderBottomRightRadius: 4,
           }
         : {
@@ -83,13 +83,13 @@ export function MessageBubble({
                 style={[shape, photoId !== null && { width: 280 }]}
             >
                 {!isOwn && (
-                    <Words
+                    <AppText
                         variant="labelMedium"
                         tone="primary"
                         numberOfLines={1}
                     >
                         {sender.name}
-                    </Words>
+                    </AppText>
                 )}
                 {photoId !== null && (
                     <StoredPhoto
@@ -99,23 +99,23 @@ export function MessageBubble({
                         style={{ aspectRatio: 4 / 3, marginVertical: 4 }}
                     />
                 )}
-                <Words variant="bodyLarge" selectable>
+                <AppText variant="bodyLarge" selectable>
                     {body}
-                </Words>
+                </AppText>
                 <View className="flex-row items-center justify-end gap-1">
-                    <Words
+                    <AppText
                         variant="bodySmall"
                         tone={tone}
-                        figures
+                        tabular
                         style={{ flexShrink: 1 }}
                     >
                         {marks.filter(Boolean).join(' · ')}
-                    </Words>
+                    </AppText>
                     {isOwn && (
-                        <Glyph
+                        <Icon
                             name={icon}
                             size={14}
-                            color={palette[tone].ink}
+                            color={palette[tone].foreground}
                             label={
                                 delivery === 'sent'
                                     ? t('messages.delivery.sent')
@@ -125,9 +125,9 @@ export function MessageBubble({
                     )}
                 </View>
                 {refusal !== null && (
-                    <Words variant="bodySmall" tone="bad">
+                    <AppText variant="bodySmall" tone="bad">
                         {refusal}
-                    </Words>
+                    </AppText>
                 )}
             </View>
         </View>

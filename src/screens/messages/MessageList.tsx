@@ -1,7 +1,7 @@
 import type { SiteClock } from '@wardline/domain/time/siteClock'
 import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { FlatList, View } from 'react-native'
-import { CaptionRule } from '../../components/CaptionRule'
+import { CaptionDivider } from '../../components/CaptionDivider'
 import { MoreButton } from '../../components/MoreButton'
 import type { ShownMessage } from '../../context/field/useMessagesWithOutbox'
 import { useMembership } from '../../context/useMembership'
@@ -66,7 +66,9 @@ export function MessageList({
                 return (
                     <View className="gap-3 pt-2">
                         {opensDay && (
-                            <CaptionRule>{day(item.at, clock)}</CaptionRule>
+                            <CaptionDivider>
+                                {day(item.at, clock)}
+                            </CaptionDivider>
                         )}
                         <MessageBubble
                             message={item}

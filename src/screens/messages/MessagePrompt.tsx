@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { ActionButton } from '../../components/ActionButton'
-import { Prompt } from '../../components/forms/Prompt'
+import { FormDialog } from '../../components/forms/FormDialog'
 import { TextField } from '../../components/forms/TextField'
 import { useSavedForm } from '../../context/useSavedDraft'
 import type { Messaging } from './useMessaging'
@@ -49,10 +49,10 @@ export function MessagePrompt({
 
     if (isDeleting && !isLocked)
         return (
-            <Prompt
+            <FormDialog
                 title={t('messages.deleteTitle')}
                 text={message.body}
-                failure={removal.error?.message}
+                error={removal.error?.message}
                 action={{
                     label: t('common.delete'),
                     destructive: true,
@@ -67,10 +67,10 @@ export function MessagePrompt({
             />
         )
     return (
-        <Prompt
+        <FormDialog
             title={t('messages.editTitle')}
-            failure={isLocked ? t('messages.locked') : draft.failure}
-            holdsDraft={!draft.isBlank}
+            error={isLocked ? t('messages.locked') : draft.failure}
+            dirty={!draft.isBlank}
             action={
                 isLocked
                     ? undefined
@@ -101,6 +101,6 @@ export function MessagePrompt({
                     }}
                 />
             )}
-        </Prompt>
+        </FormDialog>
     )
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Button } from 'react-native-paper'
 import { PressGuard } from '../../components/PressGuard'
 import { usePalette } from '../../theme/paperThemes'
-import { measures } from '../../theme/tokens'
+import { sizes } from '../../theme/tokens'
 import { useSide } from './useSide'
 
 const REPLIES = {
@@ -25,7 +25,7 @@ export function QuickReplies({ onPick }: QuickRepliesProps): ReactNode {
         t(`messages.quick.${reply}`),
     )
     return (
-        <PressGuard subject={picks}>
+        <PressGuard resetKey={picks}>
             <View className="max-w-md flex-row flex-wrap gap-2">
                 {replies.map((body) => (
                     <Button
@@ -37,7 +37,7 @@ export function QuickReplies({ onPick }: QuickRepliesProps): ReactNode {
                             borderRadius: 24,
                             borderColor: hairline,
                         }}
-                        contentStyle={{ minHeight: measures.target }}
+                        contentStyle={{ minHeight: sizes.target }}
                         onPress={() => {
                             setPicks(picks + 1)
                             onPick(body)

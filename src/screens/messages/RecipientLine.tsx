@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from 'react-native-paper'
 import { ChoiceChips } from '../../components/forms/ChoiceChips'
-import { Prompt } from '../../components/forms/Prompt'
-import { Glyph } from '../../components/Glyph'
+import { FormDialog } from '../../components/forms/FormDialog'
+import { Icon } from '../../components/Icon'
 import { PressGuard } from '../../components/PressGuard'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import { usePalette } from '../../theme/paperThemes'
-import { measures } from '../../theme/tokens'
+import { sizes } from '../../theme/tokens'
 import { everyoneIn, isAmong, namesOf } from './recipients'
 import { useSide } from './useSide'
 
@@ -31,15 +31,15 @@ function RecipientPrompt({
     const [first] = useState(to)
     const everyone = everyoneIn(recipients, first)
     return (
-        <Prompt
+        <FormDialog
             title={t('messages.to.title')}
             text={t('messages.to.hint')}
             dismissLabel={t('messages.to.done')}
             onDismiss={onDismiss}
         >
-            <PressGuard subject={namesOf(everyone)}>
+            <PressGuard resetKey={namesOf(everyone)}>
                 <ChoiceChips
-                    several
+                    multiple
                     label={t('messages.to.title')}
                     choices={everyone.map((person) => ({
                         value: person.id,
@@ -59,7 +59,7 @@ function RecipientPrompt({
                     }}
                 />
             </PressGuard>
-        </Prompt>
+        </FormDialog>
     )
 }
 
@@ -75,35 +75,35 @@ function DeskRecipients(props: RecipientLineProps): ReactNode {
 
     return (
         <View className="flex-row items-center gap-2 pl-3">
-            <Glyph
+            <Icon
                 name={
                     tone === 'warn'
                         ? 'account-alert-outline'
                         : 'account-outline'
                 }
                 size={20}
-                color={palette[tone].ink}
+                color={palette[tone].foreground}
             />
             <View aria-live="polite" className="shrink">
-                <Words variant="labelLarge" tone={tone}>
+                <AppText variant="labelLarge" tone={tone}>
                     {to.length > 0
                         ? t('messages.to.names', { names: namesOf(to) })
                         : nobody}
-                </Words>
+                </AppText>
                 {former.length > 0 && (
-                    <Words variant="bodySmall" tone="warn">
+                    <AppText variant="bodySmall" tone="warn">
                         {t('messages.to.former', {
                             names: namesOf(former),
                             count: former.length,
                         })}
-                    </Words>
+                    </AppText>
                 )}
             </View>
             {hasChoice && (
                 <Button
                     compact
                     accessibilityLabel={t('messages.to.changeLabel')}
-                    contentStyle={{ minHeight: measures.target }}
+                    contentStyle={{ minHeight: sizes.target }}
                     onPress={() => {
                         setChoosing(true)
                     }}
@@ -130,8 +130,12 @@ export function RecipientLine(props: RecipientLineProps): ReactNode {
     if (useSide() === 'desk') return <DeskRecipients {...props} />
     if (usual.length === 0) return null
     return (
-        <Words variant="labelLarge" tone="neutral" style={{ paddingLeft: 12 }}>
+        <AppText
+            variant="labelLarge"
+            tone="neutral"
+            style={{ paddingLeft: 12 }}
+        >
             {t('messages.to.deskAnd', { names: namesOf(usual) })}
-        </Words>
+        </AppText>
     )
 }

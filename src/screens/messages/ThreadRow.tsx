@@ -3,10 +3,10 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { CountBadge } from '../../components/CountBadge'
-import { ALERT_EMBLEMS } from '../../components/emblems'
-import { IconDisc, initialsOf } from '../../components/IconDisc'
+import { ALERT_TYPE_STYLES } from '../../components/statusStyles'
+import { IconDisc, getInitials } from '../../components/IconDisc'
 import { Touchable } from '../../components/Touchable'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import { useMembership } from '../../context/useMembership'
 import { useFormats } from '../../i18n/formats'
 import { usePalette } from '../../theme/paperThemes'
@@ -23,11 +23,11 @@ interface ThreadRowProps {
 function ThreadDisc({ thread }: Pick<ThreadRowProps, 'thread'>): ReactNode {
     const side = useSide()
     if (thread.roundName === null)
-        return <IconDisc {...ALERT_EMBLEMS.emergency} size={44} />
+        return <IconDisc {...ALERT_TYPE_STYLES.emergency} size={44} />
     if (side === 'desk' && thread.patroller)
         return (
             <IconDisc
-                text={initialsOf(thread.patroller.name)}
+                text={getInitials(thread.patroller.name)}
                 tone="neutral"
                 size={44}
             />
@@ -60,7 +60,7 @@ export function ThreadRow({
             style={{
                 marginHorizontal: -8,
                 borderRadius: 12,
-                backgroundColor: selected ? primary.fill : undefined,
+                backgroundColor: selected ? primary.background : undefined,
             }}
             onPress={onPress}
         >
@@ -68,34 +68,34 @@ export function ThreadRow({
                 <ThreadDisc thread={thread} />
                 <View className="flex-1">
                     <View className="flex-row items-center gap-2">
-                        <Words
+                        <AppText
                             variant="titleSmall"
                             numberOfLines={1}
                             style={{ flex: 1 }}
                         >
                             {title}
-                        </Words>
+                        </AppText>
                         {latest && (
-                            <Words
+                            <AppText
                                 variant="bodySmall"
                                 tone={unread > 0 ? 'primary' : 'neutral'}
-                                figures
+                                tabular
                             >
                                 {when(latest.at, clock)}
-                            </Words>
+                            </AppText>
                         )}
                     </View>
                     {subtitle ? (
-                        <Words
+                        <AppText
                             variant="bodySmall"
                             tone="neutral"
                             numberOfLines={1}
                         >
                             {subtitle}
-                        </Words>
+                        </AppText>
                     ) : null}
                     <View className="flex-row items-center gap-2 pt-0.5">
-                        <Words
+                        <AppText
                             tone={unread > 0 ? undefined : 'neutral'}
                             numberOfLines={1}
                             style={{ flex: 1 }}
@@ -106,7 +106,7 @@ export function ThreadRow({
                                       body: latest.body,
                                   })
                                 : t('messages.startThread')}
-                        </Words>
+                        </AppText>
                         {unread > 0 && (
                             <View
                                 accessible

@@ -8,13 +8,13 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Divider } from 'react-native-paper'
-import { Loaded } from '../../components/Loaded'
+import { QueryView } from '../../components/QueryView'
 import { MoreButton } from '../../components/MoreButton'
-import { Placard } from '../../components/Placard'
+import { StatusMessage } from '../../components/StatusMessage'
 import { GuardedRows } from '../../components/PressGuard'
 import { Page } from '../../components/shell/Page'
 import { SplitView } from '../../components/shell/SplitView'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import { useNow } from '../../context/useNow'
 import { usePages } from '../../context/useRead'
 import { useWide } from '../../theme/useWide'
@@ -35,17 +35,17 @@ function ThreadPane({ thread, round }: ThreadPaneProps): ReactNode {
     return (
         <>
             <View className="min-h-16 justify-center px-gutter">
-                <Words
+                <AppText
                     role="heading"
                     aria-level={2}
                     variant="titleMedium"
                     numberOfLines={1}
                 >
                     {title}
-                </Words>
-                <Words variant="bodySmall" tone="neutral" numberOfLines={1}>
+                </AppText>
+                <AppText variant="bodySmall" tone="neutral" numberOfLines={1}>
                     {subtitle}
-                </Words>
+                </AppText>
             </View>
             <Divider />
             <View className="w-full max-w-4xl flex-1 self-center">
@@ -96,7 +96,7 @@ export function ThreadsScreen({ rounds = [] }: ThreadsScreenProps): ReactNode {
                         round={rounds.find(({ id }) => id === chosen.id)}
                     />
                 ) : (
-                    <Placard
+                    <StatusMessage
                         icon="forum-outline"
                         tone="neutral"
                         title={t('messages.pickThread')}
@@ -105,13 +105,16 @@ export function ThreadsScreen({ rounds = [] }: ThreadsScreenProps): ReactNode {
                 )
             }
         >
-            <Page title={t('common.places.messages')} onRefresh={pages.refetch}>
-                <Loaded
-                    from={{ data, error: pages.error, refetch: pages.refetch }}
+            <Page
+                title={t('common.destinations.messages')}
+                onRefresh={pages.refetch}
+            >
+                <QueryView
+                    query={{ data, error: pages.error, refetch: pages.refetch }}
                 >
                     {(threads) =>
                         threads.length === 0 ? (
-                            <Placard
+                            <StatusMessage
                                 icon="message-text-outline"
                                 title={t('messages.noThreads')}
                                 hint={t(`messages.noThreadsHint.${side}`)}
@@ -137,7 +140,7 @@ export function ThreadsScreen({ rounds = [] }: ThreadsScreenProps): ReactNode {
                             </View>
                         )
                     }
-                </Loaded>
+                </QueryView>
                 <MoreButton pages={pages} />
             </Page>
         </SplitView>

@@ -29,7 +29,9 @@ export function useThreadHeading(thread: Thread | undefined): ThreadHeading {
     if (!thread)
         return {
             title: t(
-                side === 'desk' ? 'common.places.messages' : 'messages.desk',
+                side === 'desk'
+                    ? 'common.destinations.messages'
+                    : 'messages.desk',
             ),
         }
     const subject = thread.roundName ?? t('messages.emergencyThread')

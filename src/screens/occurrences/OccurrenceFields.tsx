@@ -10,9 +10,9 @@ import type { ReactNode } from 'react'
 import { type Control, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { CATEGORY_ICONS, SEVERITY_EMBLEMS } from '../../components/emblems'
+import { CATEGORY_ICONS, SEVERITY_STYLES } from '../../components/statusStyles'
 import { type Choice, ChoiceChips } from '../../components/forms/ChoiceChips'
-import { FieldNote } from '../../components/forms/FieldNote'
+import { FieldHelperText } from '../../components/forms/FieldHelperText'
 import { TextField } from '../../components/forms/TextField'
 import { Panel } from '../../components/Panel'
 import { PhotoPicker } from '../../components/photos/PhotoPicker'
@@ -47,7 +47,7 @@ function ChoiceField({
                     onPick={field.onChange}
                 />
             </View>
-            <FieldNote fault={fieldState.error?.message} hint={hint} />
+            <FieldHelperText error={fieldState.error?.message} hint={hint} />
         </View>
     )
 }
@@ -71,7 +71,7 @@ function DescriptionField({ control }: OccurrenceFieldsProps): ReactNode {
                 name="description"
                 label={t('occurrences.description')}
             />
-            <FieldNote hint={count} />
+            <FieldHelperText hint={count} />
         </View>
     )
 }
@@ -99,7 +99,7 @@ export function OccurrenceFields({
                 choices={severity.options.map((value) => ({
                     value,
                     label: t(`common.severities.${value}`),
-                    ...SEVERITY_EMBLEMS[value],
+                    ...SEVERITY_STYLES[value],
                     // Grey would not show that it is chosen.
                     ...(value === 'low' && { tone: 'primary' }),
                 }))}

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
-import { FailureNotice } from '../../components/FailureNotice'
+import { ErrorNotice } from '../../components/ErrorNotice'
 import { DiscardGuard } from '../../components/forms/DiscardGuard'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
@@ -91,7 +91,7 @@ export function OccurrenceScreen({ round }: OccurrenceScreenProps): ReactNode {
             subtitle={round.name}
             footer={
                 <>
-                    <FailureNotice text={draft.failure} />
+                    <ErrorNotice text={draft.failure} />
                     <ActionButton
                         label={
                             isLockedOut ? t('occurrences.saveAsNew') : saveLabel

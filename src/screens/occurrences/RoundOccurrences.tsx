@@ -7,8 +7,8 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
-import { Prompt } from '../../components/forms/Prompt'
-import { DELIVERY_EMBLEMS } from '../../components/rounds/deliveryEmblems'
+import { FormDialog } from '../../components/forms/FormDialog'
+import { DELIVERY_STYLES } from '../../components/rounds/deliveryStyles'
 import { OccurrenceCard } from '../../components/rounds/OccurrenceCard'
 import { SectionTitle } from '../../components/SectionTitle'
 import { StatusChip } from '../../components/StatusChip'
@@ -40,7 +40,7 @@ function Changes({ round, occurrence }: OwnOccurrenceProps): ReactNode {
                 kind="outline"
                 icon="pencil-outline"
                 label={t('common.edit')}
-                spokenLabel={t('occurrences.editLabel', { category })}
+                accessibilityLabel={t('occurrences.editLabel', { category })}
                 onPress={() => {
                     router.push(addresses.occurrence(round, occurrence.id))
                 }}
@@ -50,18 +50,18 @@ function Changes({ round, occurrence }: OwnOccurrenceProps): ReactNode {
                 kind="danger"
                 icon="delete-outline"
                 label={t('common.delete')}
-                spokenLabel={t('occurrences.deleteLabel', { category })}
+                accessibilityLabel={t('occurrences.deleteLabel', { category })}
                 onPress={() => {
                     setDeleting(true)
                 }}
             />
             {isDeleting && (
-                <Prompt
+                <FormDialog
                     title={t('occurrences.deleteTitle')}
                     text={t(
                         `occurrences.${occurrence.severity === 'high' ? 'alertKept' : 'deleteHint'}`,
                     )}
-                    failure={removal.error?.message}
+                    error={removal.error?.message}
                     action={{
                         label: t('common.delete'),
                         destructive: true,
@@ -87,7 +87,7 @@ function OwnOccurrence({ round, occurrence }: OwnOccurrenceProps): ReactNode {
             {delivery !== 'sent' && (
                 <View className="flex-row">
                     <StatusChip
-                        {...DELIVERY_EMBLEMS[delivery]}
+                        {...DELIVERY_STYLES[delivery]}
                         label={t(`messages.delivery.${delivery}`)}
                     />
                 </View>

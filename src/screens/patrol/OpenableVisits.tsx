@@ -4,7 +4,7 @@ import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { VisitList } from '../../components/rounds/VisitList'
-import { VisitPrompt } from '../../components/rounds/VisitPrompt'
+import { VisitDialog } from '../../components/rounds/VisitDialog'
 import { useMembership } from '../../context/useMembership'
 import { addresses } from './addresses'
 import { isWalkedBy } from './agenda'
@@ -40,7 +40,7 @@ export function OpenableVisits({
                 }}
             />
             {shown && (
-                <VisitPrompt
+                <VisitDialog
                     visit={shown}
                     clock={round.clock}
                     action={

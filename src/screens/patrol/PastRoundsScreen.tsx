@@ -5,9 +5,9 @@ import { router } from 'expo-router'
 import { Fragment, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Loaded } from '../../components/Loaded'
+import { QueryView } from '../../components/QueryView'
 import { MoreButton } from '../../components/MoreButton'
-import { Placard } from '../../components/Placard'
+import { StatusMessage } from '../../components/StatusMessage'
 import { SectionTitle } from '../../components/SectionTitle'
 import { Page } from '../../components/shell/Page'
 import { PageScroll } from '../../components/shell/PageScroll'
@@ -37,7 +37,7 @@ function withEndedToday(
 
 function PastRoundPane({ roundId }: { readonly roundId: string }): ReactNode {
     return (
-        <Loaded from={useMyRound(roundId)}>
+        <QueryView query={useMyRound(roundId)}>
             {(round) => (
                 <>
                     <View className="h-2/5">
@@ -48,7 +48,7 @@ function PastRoundPane({ roundId }: { readonly roundId: string }): ReactNode {
                     </PageScroll>
                 </>
             )}
-        </Loaded>
+        </QueryView>
     )
 }
 
@@ -68,17 +68,20 @@ export function PastRoundsScreen(): ReactNode {
     const shownId = chosenId ?? rounds[0]?.id
 
     const page = (
-        <Page title={t('common.places.history')} onRefresh={pages.refetch}>
+        <Page
+            title={t('common.destinations.history')}
+            onRefresh={pages.refetch}
+        >
             {rounds.length === 0 && (
-                <Loaded from={pages}>
+                <QueryView query={pages}>
                     {() => (
-                        <Placard
+                        <StatusMessage
                             icon="history"
                             title={t('patrol.history.empty')}
                             hint={t('patrol.history.emptyHint')}
                         />
                     )}
-                </Loaded>
+                </QueryView>
             )}
             {rounds.map((round, index) => (
                 <Fragment key={round.id}>

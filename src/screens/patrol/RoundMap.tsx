@@ -4,10 +4,10 @@ import type { Round, Visit } from '@wardline/domain/rounds/schemas'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { sceneOfRound } from '../../components/map/roundScene'
+import { createRoundScene } from '../../components/map/roundScene'
 import { joinScenes, type MapMarker } from '../../components/map/scene'
 import { SiteMap } from '../../components/map/SiteMap'
-import { nextVisit } from '../../components/rounds/nextVisit'
+import { findNextVisit } from '../../components/rounds/nextVisit'
 import { useWalkedPath } from '../../context/field/useWalkedPath'
 import { useWide } from '../../theme/useWide'
 
@@ -32,18 +32,18 @@ export function RoundMap({
 }: RoundMapProps): ReactNode {
     const { t } = useTranslation()
     const isWide = useWide()
-    const { markers, ...shapes } = sceneOfRound(
+    const { markers, ...shapes } = createRoundScene(
         round.visits,
         useWalkedPath(round.id).path,
     )
-    const soughtId = (heading ?? nextVisit(round.visits))?.checkpoint.id
+    const soughtId = (heading ?? findNextVisit(round.visits))?.checkpoint.id
     const checkpoints = markers.map((marker): MapMarker => ({
         ...marker,
         ...(marker.hollow && {
             tone: marker.id === soughtId ? 'primary' : 'neutral',
         }),
         label: isWide ? marker.label : undefined,
-        spokenLabel: marker.label,
+        accessibilityLabel: marker.label,
     }))
     const self: MapMarker[] = position
         ? [
@@ -52,7 +52,7 @@ export function RoundMap({
                   kind: 'self',
                   tone: 'primary',
                   point: position,
-                  spokenLabel: t('patrol.visit.you'),
+                  accessibilityLabel: t('patrol.visit.you'),
               },
           ]
         : []

@@ -6,8 +6,8 @@ import { Fragment, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FigureCard } from '../../components/FigureCard'
 import { IconAction } from '../../components/IconAction'
-import { Loaded } from '../../components/Loaded'
-import { Placard } from '../../components/Placard'
+import { QueryView } from '../../components/QueryView'
+import { StatusMessage } from '../../components/StatusMessage'
 import { SectionTitle } from '../../components/SectionTitle'
 import { Page } from '../../components/shell/Page'
 import { useMyRounds } from '../../context/field/useMyRounds'
@@ -53,7 +53,7 @@ export function RoundsToDoScreen(): ReactNode {
             onRefresh={reading.refetch}
         >
             {/* The offline notice gives this list's age, so it is shown even when it is empty. */}
-            <Loaded from={reading} empty={false}>
+            <QueryView query={reading} empty={false}>
                 {() =>
                     first ? (
                         <>
@@ -65,7 +65,7 @@ export function RoundsToDoScreen(): ReactNode {
                                     },
                                     {
                                         label: t(
-                                            'common.standings.in_progress',
+                                            'common.roundStatuses.in_progress',
                                         ),
                                         value: count('in_progress'),
                                         tone: 'primary',
@@ -97,7 +97,7 @@ export function RoundsToDoScreen(): ReactNode {
                             ))}
                         </>
                     ) : (
-                        <Placard
+                        <StatusMessage
                             icon={isStale ? 'cloud-off-outline' : 'routes'}
                             title={t('patrol.list.empty')}
                             hint={t(
@@ -108,7 +108,7 @@ export function RoundsToDoScreen(): ReactNode {
                         />
                     )
                 }
-            </Loaded>
+            </QueryView>
         </Page>
     )
     return (

@@ -35,7 +35,7 @@ export function SideActions({ round }: SideActionsProps): ReactNode {
                 {...(unread > 0 && {
                     icon: 'message-badge',
                     label: `${label} (${unread})`,
-                    spokenLabel: t('common.countedLabel', {
+                    accessibilityLabel: t('common.countedLabel', {
                         label,
                         count: unread,
                     }),

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { ChoiceChips } from '../../components/forms/ChoiceChips'
-import { Prompt } from '../../components/forms/Prompt'
+import { FormDialog } from '../../components/forms/FormDialog'
 import { TextField } from '../../components/forms/TextField'
 import { useServices } from '../../context/ServicesContext'
 import { useDraft } from '../../context/useDraft'
@@ -55,11 +55,11 @@ export function SkipPrompt({
     }
 
     return (
-        <Prompt
+        <FormDialog
             title={t('patrol.skip.title', { name: checkpoint.name })}
             text={text}
-            failure={draft.failure}
-            holdsDraft={draft.unsaved}
+            error={draft.failure}
+            dirty={draft.unsaved}
             action={{ label: actionLabel, busy: draft.saving, onPress: skip }}
             onDismiss={onDismiss}
         >
@@ -75,6 +75,6 @@ export function SkipPrompt({
                 name="reason"
                 label={t('patrol.skip.reason')}
             />
-        </Prompt>
+        </FormDialog>
     )
 }

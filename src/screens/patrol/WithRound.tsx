@@ -2,7 +2,7 @@ import type { Round } from '@wardline/domain/rounds/schemas'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Loaded } from '../../components/Loaded'
+import { QueryView } from '../../components/QueryView'
 import { Page } from '../../components/shell/Page'
 import { useMyRound } from '../../context/field/useMyRounds'
 
@@ -19,7 +19,7 @@ export function WithRound({ children }: WithRoundProps): ReactNode {
     if (reading.data) return children(reading.data)
     return (
         <Page title={t('patrol.round.title')}>
-            <Loaded from={reading}>{children}</Loaded>
+            <QueryView query={reading}>{children}</QueryView>
         </Page>
     )
 }

@@ -4,14 +4,14 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
-import { FailureNotice } from '../../components/FailureNotice'
+import { ErrorNotice } from '../../components/ErrorNotice'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
 import { useFormats } from '../../i18n/formats'
 import { SettingsGroup } from '../account/SettingsGroup'
-import { DeactivatePrompt } from './DeactivatePrompt'
+import { DeactivateDialog } from './DeactivateDialog'
 import { ACCESS_EMBLEMS, accessOf } from './standing'
 
 interface AccessPanelProps {
@@ -50,11 +50,11 @@ export function AccessPanel({ person }: AccessPanelProps): ReactNode {
     return (
         <SettingsGroup title={t('people.access')}>
             <ListRow
-                title={t(`people.standings.${standing}`)}
+                title={t(`people.accessStatuses.${standing}`)}
                 detail={<AccessHistory person={person} />}
                 leading={<IconDisc {...ACCESS_EMBLEMS[standing]} />}
             />
-            <FailureNotice
+            <ErrorNotice
                 text={(person.active ? resending : reactivation).error?.message}
             />
             <View className="flex-row flex-wrap gap-2">
@@ -90,7 +90,7 @@ export function AccessPanel({ person }: AccessPanelProps): ReactNode {
                 )}
             </View>
             {isAsking && (
-                <DeactivatePrompt
+                <DeactivateDialog
                     person={person}
                     onClose={() => {
                         setIsAsking(false)

@@ -1,12 +1,12 @@
 import type { Commitments } from '@wardline/domain/accounts/usersApi'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { Reading } from '../../components/Loaded'
+import type { QueryResult } from '../../context/queryResult'
 import { Notice } from '../../components/Notice'
 
 interface CommitmentNoticesProps {
     readonly name: string
-    readonly from: Reading<Commitments>
+    readonly from: QueryResult<Commitments>
 }
 
 /** What someone would leave behind if they stopped patrolling now. */

@@ -4,10 +4,10 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 import { FigureCard } from '../../components/FigureCard'
-import { IconDisc, initialsOf } from '../../components/IconDisc'
+import { IconDisc, getInitials } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { matchesSearch } from '../../components/matchesSearch'
-import { Placard } from '../../components/Placard'
+import { StatusMessage } from '../../components/StatusMessage'
 import { StatusChip } from '../../components/StatusChip'
 import { useMembership } from '../../context/useMembership'
 import { SearchField } from '../../components/forms/SearchField'
@@ -39,7 +39,7 @@ function PersonRow({
             detail={t(`common.roles.${role}`)}
             leading={
                 <IconDisc
-                    text={initialsOf(name)}
+                    text={getInitials(name)}
                     tone={active ? 'primary' : 'neutral'}
                     size={40}
                     solid={id === selectedId}
@@ -49,7 +49,7 @@ function PersonRow({
                 standing !== 'active' && (
                     <StatusChip
                         {...ACCESS_EMBLEMS[standing]}
-                        label={t(`people.standings.${standing}`)}
+                        label={t(`people.accessStatuses.${standing}`)}
                     />
                 )
             }
@@ -73,7 +73,7 @@ export function PeopleList({ people, ...row }: PeopleListProps): ReactNode {
                 person.email,
                 person.phone,
                 t(`common.roles.${person.role}`),
-                t(`people.standings.${accessOf(person)}`),
+                t(`people.accessStatuses.${accessOf(person)}`),
             ].join(' '),
             search,
         ),
@@ -102,7 +102,7 @@ export function PeopleList({ people, ...row }: PeopleListProps): ReactNode {
                 contentContainerClassName="grow px-gutter pb-24"
                 renderItem={({ item }) => <PersonRow person={item} {...row} />}
                 ListEmptyComponent={
-                    <Placard
+                    <StatusMessage
                         icon="account-search-outline"
                         tone="neutral"
                         title={t('people.noMatch')}
@@ -111,7 +111,7 @@ export function PeopleList({ people, ...row }: PeopleListProps): ReactNode {
                 }
                 ListFooterComponent={
                     people.length === 1 && search === '' ? (
-                        <Placard
+                        <StatusMessage
                             icon="account-multiple-plus-outline"
                             title={t('people.alone')}
                             hint={t('people.aloneHint')}

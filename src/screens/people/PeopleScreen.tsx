@@ -2,15 +2,15 @@ import { type Colleague, usersApi } from '@wardline/domain/accounts/usersApi'
 import { router, useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Loaded } from '../../components/Loaded'
-import { Placard } from '../../components/Placard'
+import { QueryView } from '../../components/QueryView'
+import { StatusMessage } from '../../components/StatusMessage'
 import { FloatingAction } from '../../components/shell/FloatingAction'
 import { Page } from '../../components/shell/Page'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { SplitView } from '../../components/shell/SplitView'
 import { useRead } from '../../context/useRead'
 import { useWide } from '../../theme/useWide'
-import { InvitePrompt } from './InvitePrompt'
+import { InviteDialog } from './InviteDialog'
 import { PeopleList } from './PeopleList'
 import { PersonDetail } from './PersonDetail'
 
@@ -41,7 +41,7 @@ export function PeopleScreen(): ReactNode {
                     </PageScroll>
                 ) : (
                     reading.data && (
-                        <Placard
+                        <StatusMessage
                             icon="account-multiple-outline"
                             title={t('people.choose')}
                             hint={t('people.chooseHint')}
@@ -52,7 +52,7 @@ export function PeopleScreen(): ReactNode {
         >
             <Page
                 bare
-                title={t('common.places.people')}
+                title={t('common.destinations.people')}
                 floating={
                     <FloatingAction
                         icon="account-plus-outline"
@@ -63,7 +63,7 @@ export function PeopleScreen(): ReactNode {
                     />
                 }
             >
-                <Loaded from={reading}>
+                <QueryView query={reading}>
                     {({ users }) => (
                         <PeopleList
                             people={users}
@@ -71,9 +71,9 @@ export function PeopleScreen(): ReactNode {
                             onOpen={open}
                         />
                     )}
-                </Loaded>
+                </QueryView>
                 {isInviting && (
-                    <InvitePrompt
+                    <InviteDialog
                         onInvited={({ id }) => {
                             setSelectedId(id)
                         }}

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
 import { ContactRows } from '../account/ContactRows'
-import { Nameplate } from '../account/Nameplate'
+import { ProfileHeader } from '../account/ProfileHeader'
 import { ProfileEditor } from '../account/ProfileEditor'
 import { SettingsGroup } from '../account/SettingsGroup'
 import { AccessPanel } from './AccessPanel'
 import { RoleChoices } from './RoleChoices'
-import { RolePrompt } from './RolePrompt'
+import { ChangeRoleDialog } from './ChangeRoleDialog'
 import { useStaffRefresh } from './useStaffRefresh'
 
 interface PersonDetailProps {
@@ -26,7 +26,7 @@ export function PersonDetail({ person }: PersonDetailProps): ReactNode {
     return (
         <>
             <View className="pb-2">
-                <Nameplate user={person} />
+                <ProfileHeader user={person} />
             </View>
             <SettingsGroup title={t('people.contact')}>
                 <ContactRows user={person} />
@@ -53,7 +53,7 @@ export function PersonDetail({ person }: PersonDetailProps): ReactNode {
             </SettingsGroup>
             <AccessPanel person={person} />
             {newRole && (
-                <RolePrompt
+                <ChangeRoleDialog
                     person={person}
                     newRole={newRole}
                     onClose={() => {

@@ -2,8 +2,8 @@ import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Loaded } from '../../components/Loaded'
-import { Placard } from '../../components/Placard'
+import { QueryView } from '../../components/QueryView'
+import { StatusMessage } from '../../components/StatusMessage'
 import { Page } from '../../components/shell/Page'
 import { useRead } from '../../context/useRead'
 import { PersonDetail } from './PersonDetail'
@@ -13,22 +13,25 @@ export function PersonScreen(): ReactNode {
     const { userId } = useLocalSearchParams<{ userId: string }>()
     const reading = useRead(usersApi.list)
     return (
-        <Page title={t('common.places.people')} onRefresh={reading.refetch}>
-            <Loaded from={reading}>
+        <Page
+            title={t('common.destinations.people')}
+            onRefresh={reading.refetch}
+        >
+            <QueryView query={reading}>
                 {({ users }) => {
                     const person = users.find(({ id }) => id === userId)
                     return person ? (
                         <PersonDetail person={person} />
                     ) : (
-                        <Placard
+                        <StatusMessage
                             icon="account-question-outline"
                             tone="neutral"
-                            title={t('people.gone')}
-                            hint={t('people.goneHint')}
+                            title={t('people.notFound')}
+                            hint={t('people.notFoundHint')}
                         />
                     )
                 }}
-            </Loaded>
+            </QueryView>
         </Page>
     )
 }

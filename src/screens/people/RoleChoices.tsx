@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ChoiceChips } from '../../components/forms/ChoiceChips'
-import { FieldNote } from '../../components/forms/FieldNote'
+import { FieldHelperText } from '../../components/forms/FieldHelperText'
 
 interface RoleChoicesProps {
     readonly chosen: Role
@@ -23,7 +23,7 @@ export function RoleChoices({ chosen, onPick }: RoleChoicesProps): ReactNode {
                 chosen={[chosen]}
                 onPick={onPick}
             />
-            <FieldNote hint={t(`people.duties.${chosen}`)} />
+            <FieldHelperText hint={t(`people.roleHints.${chosen}`)} />
         </View>
     )
 }

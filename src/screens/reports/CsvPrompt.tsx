@@ -4,7 +4,7 @@ import type {
 } from '@wardline/domain/reports/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Prompt } from '../../components/forms/Prompt'
+import { FormDialog } from '../../components/forms/FormDialog'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { rowCounts } from '../../services/reports/figures'
@@ -19,7 +19,7 @@ export function CsvPrompt({ summary, onClose }: CsvPromptProps): ReactNode {
     const { t } = useTranslation()
     const counts = Object.entries(rowCounts(summary)) as [ReportTable, number][]
     return (
-        <Prompt
+        <FormDialog
             title={t('reports.export.csv')}
             text={t('reports.export.csvHint')}
             onDismiss={() => {
@@ -37,6 +37,6 @@ export function CsvPrompt({ summary, onClose }: CsvPromptProps): ReactNode {
                     }}
                 />
             ))}
-        </Prompt>
+        </FormDialog>
     )
 }

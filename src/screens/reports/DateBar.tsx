@@ -10,7 +10,7 @@ import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { IconAction } from '../../components/IconAction'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import { rangeWords } from '../../services/reports/rangeWords'
 import { RangePrompt } from './RangePrompt'
 import { useVoice } from './useVoice'
@@ -39,7 +39,7 @@ export function DateBar({ range, wall, onChoose }: DateBarProps): ReactNode {
                     onChoose(shiftedRange(range, -1))
                 }}
             />
-            <Words
+            <AppText
                 variant="titleSmall"
                 centred
                 aria-live="polite"
@@ -50,7 +50,7 @@ export function DateBar({ range, wall, onChoose }: DateBarProps): ReactNode {
                     formats.locale,
                     !range.from.startsWith(String(wall.getUTCFullYear())),
                 )}
-            </Words>
+            </AppText>
             <IconAction
                 icon="chevron-right"
                 label={t('reports.range.later')}
@@ -61,7 +61,9 @@ export function DateBar({ range, wall, onChoose }: DateBarProps): ReactNode {
             <ActionButton
                 kind="tonal"
                 label={presetName}
-                spokenLabel={t('reports.range.change', { preset: presetName })}
+                accessibilityLabel={t('reports.range.change', {
+                    preset: presetName,
+                })}
                 onPress={() => {
                     setIsChoosing(true)
                 }}

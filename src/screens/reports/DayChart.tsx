@@ -6,10 +6,10 @@ import {
 } from '@wardline/domain/reports/schemas'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { STANDING_EMBLEMS } from '../../components/emblems'
+import { ROUND_STATUS_STYLES } from '../../components/statusStyles'
 import { Panel } from '../../components/Panel'
 import { StatusChip } from '../../components/StatusChip'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import {
     caveatsOf,
     chartOf,
@@ -40,9 +40,9 @@ export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
 
     return (
         <Panel className="gap-1 px-gutter pb-3 pt-gutter">
-            <Words role="heading" aria-level={2} variant="titleSmall">
+            <AppText role="heading" aria-level={2} variant="titleSmall">
                 {title}
-            </Words>
+            </AppText>
             <View
                 className="mt-2 flex-row justify-center"
                 style={{ gap: bars.length > 10 ? 2 : 12 }}
@@ -82,13 +82,13 @@ export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
                                                 backgroundColor:
                                                     palette[
                                                         RESULT_TONES[result]
-                                                    ].ink,
+                                                    ].foreground,
                                             }}
                                         />
                                     ),
                             )}
                         </View>
-                        <Words
+                        <AppText
                             variant="bodySmall"
                             tone="neutral"
                             centred
@@ -96,7 +96,7 @@ export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
                             style={{ width: 48, fontSize: 11 }}
                         >
                             {label}
-                        </Words>
+                        </AppText>
                     </Pressable>
                 ))}
             </View>
@@ -111,16 +111,16 @@ export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
                         }}
                     >
                         <StatusChip
-                            {...STANDING_EMBLEMS[result]}
+                            {...ROUND_STATUS_STYLES[result]}
                             label={counted(summary.rounds, result)}
                         />
                     </Pressable>
                 ))}
             </View>
             {caveats ? (
-                <Words variant="bodySmall" tone="neutral">
+                <AppText variant="bodySmall" tone="neutral">
                     {caveats}
-                </Words>
+                </AppText>
             ) : null}
         </Panel>
     )

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ProgressBar } from 'react-native-paper'
-import { Prompt } from '../../components/forms/Prompt'
+import { FormDialog } from '../../components/forms/FormDialog'
 import type { Export } from './useExport'
 
 interface ExportPromptProps {
@@ -17,19 +17,19 @@ export function ExportPrompt({
     const { done, total, failure } = progress
     if (failure)
         return (
-            <Prompt
+            <FormDialog
                 title={t('reports.export.failed')}
-                failure={failure}
+                error={failure}
                 dismissLabel={t('common.close')}
                 onDismiss={cancel}
             />
         )
 
     return (
-        <Prompt
+        <FormDialog
             title={t('reports.export.working')}
             text={t('reports.export.progress', { done, total })}
-            holdsDraft
+            dirty
             onDismiss={cancel}
         >
             <View className="h-2">
@@ -39,6 +39,6 @@ export function ExportPrompt({
                     style={{ height: 8, borderRadius: 4 }}
                 />
             </View>
-        </Prompt>
+        </FormDialog>
     )
 }

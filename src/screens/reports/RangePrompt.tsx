@@ -8,12 +8,12 @@ import {
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { CaptionRule } from '../../components/CaptionRule'
+import { CaptionDivider } from '../../components/CaptionDivider'
 import { ChoiceChips } from '../../components/forms/ChoiceChips'
 import { DateField } from '../../components/forms/DateField'
-import { Prompt } from '../../components/forms/Prompt'
+import { FormDialog } from '../../components/forms/FormDialog'
 import { TimeField } from '../../components/forms/TimeField'
-import { wordProblem } from '../../i18n/translator'
+import { formatProblem } from '../../i18n/translator'
 
 interface RangePromptProps {
     readonly range: Range
@@ -37,10 +37,10 @@ export function RangePrompt({
     }
 
     return (
-        <Prompt
+        <FormDialog
             title={t('reports.range.title')}
             text={t('reports.range.hint')}
-            failure={issue && wordProblem(problemOf(issue))}
+            error={issue && formatProblem(problemOf(issue))}
             action={{ label: t('reports.range.apply'), onPress: apply }}
             onDismiss={onDismiss}
         >
@@ -53,7 +53,7 @@ export function RangePrompt({
                 chosen={[preset]}
                 onPick={onChoose}
             />
-            <CaptionRule>{t('reports.presets.custom')}</CaptionRule>
+            <CaptionDivider>{t('reports.presets.custom')}</CaptionDivider>
             {(['from', 'to'] as const).map((end) => {
                 const [date = '', time = ''] = draft[end].split('T')
                 return (
@@ -80,7 +80,7 @@ export function RangePrompt({
                                         [end]: `${date}T${picked}`,
                                     })
                                 }}
-                                onUnread={(isUnread) => {
+                                onInvalidChange={(isUnread) => {
                                     setUnread({ ...unread, [end]: isUnread })
                                 }}
                             />
@@ -88,6 +88,6 @@ export function RangePrompt({
                     </View>
                 )
             })}
-        </Prompt>
+        </FormDialog>
     )
 }

@@ -5,16 +5,16 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { FigureCard } from '../../components/FigureCard'
-import { Loaded } from '../../components/Loaded'
-import { sceneOfRound } from '../../components/map/roundScene'
+import { QueryView } from '../../components/QueryView'
+import { createRoundScene } from '../../components/map/roundScene'
 import { SiteMap } from '../../components/map/SiteMap'
-import { Placard } from '../../components/Placard'
+import { StatusMessage } from '../../components/StatusMessage'
 import { SectionTitle } from '../../components/SectionTitle'
 import { Page } from '../../components/shell/Page'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { SplitView } from '../../components/shell/SplitView'
-import { StandingChip } from '../../components/StandingChip'
-import { Words } from '../../components/Words'
+import { RoundStatusChip } from '../../components/RoundStatusChip'
+import { AppText } from '../../components/AppText'
 import { useRead } from '../../context/useRead'
 import { walkersOf } from '../../services/reports/columns'
 import { figuresOfRound, stepsOf } from '../../services/reports/recordSteps'
@@ -34,18 +34,18 @@ function Timeline({ record }: { readonly record: RoundRecord }): ReactNode {
         <PageScroll className="py-3">
             <View className="flex-row flex-wrap items-center justify-between gap-2">
                 <View className="max-w-full">
-                    <Words variant="titleMedium">{walkersOf(round)}</Words>
-                    <Words variant="bodySmall" tone="neutral" figures>
+                    <AppText variant="titleMedium">{walkersOf(round)}</AppText>
+                    <AppText variant="bodySmall" tone="neutral" tabular>
                         {formats.dayAndTime(round.scheduledStart, round.clock)}–
                         {formats.time(round.windowEnd, round.clock)}
-                    </Words>
+                    </AppText>
                 </View>
-                <StandingChip round={round} />
+                <RoundStatusChip round={round} />
             </View>
             <FigureCard figures={figuresOfRound(round, voice)} />
             <SectionTitle>{t('reports.record.timeline')}</SectionTitle>
             {steps.length === 0 ? (
-                <Placard
+                <StatusMessage
                     icon="clock-outline"
                     title={t('reports.record.notStarted')}
                     hint={t('reports.record.notStartedHint')}
@@ -75,7 +75,7 @@ export function RecordScreen(): ReactNode {
     const record = reading.data
     const map = record && (
         <SiteMap
-            scene={sceneOfRound(record.round.visits, record.path)}
+            scene={createRoundScene(record.round.visits, record.path)}
             fitKey={roundId}
             controls={isWide}
             caption={isWide ? t('reports.record.route') : undefined}
@@ -106,9 +106,9 @@ export function RecordScreen(): ReactNode {
                 }
             >
                 {map && !isWide && <View className="h-1/3">{map}</View>}
-                <Loaded from={reading}>
+                <QueryView query={reading}>
                     {(loaded) => <Timeline record={loaded} />}
-                </Loaded>
+                </QueryView>
                 <ExportPrompt running={running} />
             </Page>
         </SplitView>

@@ -6,12 +6,12 @@ import { totalOf } from '@wardline/domain/reports/shares'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { VISIT_EMBLEMS } from '../../components/emblems'
+import { VISIT_STATUS_STYLES } from '../../components/statusStyles'
 import { FigureCard } from '../../components/FigureCard'
-import { Glyph } from '../../components/Glyph'
+import { Icon } from '../../components/Icon'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
-import { Placard } from '../../components/Placard'
+import { StatusMessage } from '../../components/StatusMessage'
 import { SectionTitle } from '../../components/SectionTitle'
 import {
     figuresOf,
@@ -56,7 +56,7 @@ export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
         return (
             <>
                 {card(results)}
-                <Placard
+                <StatusMessage
                     icon="chart-box-outline"
                     title={t('reports.empty')}
                     hint={t('reports.emptyHint')}
@@ -92,12 +92,10 @@ export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
                                         })}
                                         leading={
                                             <IconDisc
-                                                {...VISIT_EMBLEMS.missed}
+                                                {...VISIT_STATUS_STYLES.missed}
                                             />
                                         }
-                                        trailing={
-                                            <Glyph name="chevron-right" />
-                                        }
+                                        trailing={<Icon name="chevron-right" />}
                                         onPress={() => {
                                             open({
                                                 table: 'visits',

@@ -11,10 +11,10 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
-import { FilterMenu } from '../../components/FilterMenu'
+import { FilterMenu } from '../../components/forms/FilterMenu'
 import type { Choice } from '../../components/forms/ChoiceChips'
 import { IconAction } from '../../components/IconAction'
-import { Loaded } from '../../components/Loaded'
+import { QueryView } from '../../components/QueryView'
 import { Page } from '../../components/shell/Page'
 import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
@@ -77,8 +77,8 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
 
     return (
         <Page
-            title={t('common.places.reports')}
-            width="sheet"
+            title={t('common.destinations.reports')}
+            width="content"
             actions={
                 <>
                     <IconAction
@@ -124,12 +124,12 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
                     />
                 </View>
             </View>
-            <Loaded
-                from={summary}
+            <QueryView
+                query={summary}
                 empty={summary.data && isEmptyReport(summary.data)}
             >
                 {(figures) => <ReportBody summary={figures} filter={filter} />}
-            </Loaded>
+            </QueryView>
             {isChoosingTable && summary.data && (
                 <CsvPrompt
                     summary={summary.data}

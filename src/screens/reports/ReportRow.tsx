@@ -2,15 +2,18 @@ import type { ReportRows, ReportTable } from '@wardline/domain/reports/schemas'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { ALERT_EMBLEMS, VISIT_EMBLEMS } from '../../components/emblems'
+import {
+    ALERT_TYPE_STYLES,
+    VISIT_STATUS_STYLES,
+} from '../../components/statusStyles'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { StoredPhoto } from '../../components/photos/StoredPhoto'
 import { RoundCard } from '../../components/RoundCard'
 import { OccurrenceRow } from '../../components/rounds/OccurrenceRow'
 import { StatusChip } from '../../components/StatusChip'
-import { Words } from '../../components/Words'
-import { alertTitle } from '../../i18n/alertSentence'
+import { AppText } from '../../components/AppText'
+import { formatAlertTitle } from '../../i18n/formatAlert'
 import { walkersOf } from '../../services/reports/columns'
 import { useVoice } from './useVoice'
 
@@ -54,9 +57,9 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
             .join(' · ')
         return (
             <ListRow
-                title={alertTitle(t, alert)}
+                title={formatAlertTitle(t, alert)}
                 detail={`${when}\n${response || t('common.alertStatuses.open')}`}
-                leading={<IconDisc {...ALERT_EMBLEMS[alert.facts.type]} />}
+                leading={<IconDisc {...ALERT_TYPE_STYLES[alert.facts.type]} />}
                 onPress={() => {
                     router.push(`/alert/${alert.id}`)
                 }}
@@ -74,10 +77,12 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
                     onPress={toRecord(row.round.id)}
                 />
                 <View className="gap-2 pb-2 pl-12">
-                    <Words numberOfLines={4}>{occurrence.description}</Words>
-                    <Words variant="bodySmall" tone="neutral">
+                    <AppText numberOfLines={4}>
+                        {occurrence.description}
+                    </AppText>
+                    <AppText variant="bodySmall" tone="neutral">
                         {occurrence.by.name} · {row.siteName}
-                    </Words>
+                    </AppText>
                     {occurrence.photoIds.length > 0 && (
                         <View className="flex-row gap-2">
                             {occurrence.photoIds.map((photoId) => (
@@ -96,7 +101,7 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
         )
     }
     if ('seq' in row) {
-        const emblem = VISIT_EMBLEMS[row.status]
+        const emblem = VISIT_STATUS_STYLES[row.status]
         const context = [
             formats.dayAndTime(row.at, row.clock),
             row.siteName,

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
-import { Loaded } from '../../components/Loaded'
+import { QueryView } from '../../components/QueryView'
 import { SectionTitle } from '../../components/SectionTitle'
 import { useRead } from '../../context/useRead'
 import { keyOfRow, ReportRow } from './ReportRow'
@@ -32,13 +32,13 @@ export function RowsPreview({
     return (
         <View className="gap-1">
             <SectionTitle>{t(`reports.tables.${table}`)}</SectionTitle>
-            <Loaded from={reading}>
+            <QueryView query={reading}>
                 {({ items }) =>
                     items.map((row) => (
                         <ReportRow key={keyOfRow(row)} row={row} />
                     ))
                 }
-            </Loaded>
+            </QueryView>
             {count > SHOWN[table] && (
                 <ActionButton
                     kind="outline"

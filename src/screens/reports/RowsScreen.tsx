@@ -7,10 +7,10 @@ import { REPORT_ROWS, type ReportTable } from '@wardline/domain/reports/schemas'
 import { Redirect, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Loaded } from '../../components/Loaded'
+import { QueryView } from '../../components/QueryView'
 import { MoreButton } from '../../components/MoreButton'
 import { Panel } from '../../components/Panel'
-import { Placard } from '../../components/Placard'
+import { StatusMessage } from '../../components/StatusMessage'
 import { Page } from '../../components/shell/Page'
 import { usePages } from '../../context/useRead'
 import { rangeWords } from '../../services/reports/rangeWords'
@@ -31,17 +31,17 @@ function RowsPage({ table, query }: RowsPageProps): ReactNode {
         ? t(`reports.figures.${query.status}`)
         : t(`reports.tables.${table}`)
     const subtitle = [
-        query.result && t(`common.standings.${query.result}`),
+        query.result && t(`common.roundStatuses.${query.result}`),
         rangeWords(query, formats.locale, true),
     ]
         .filter(Boolean)
         .join(' · ')
     return (
         <Page title={title} subtitle={subtitle} onRefresh={pages.refetch}>
-            <Loaded from={pages}>
+            <QueryView query={pages}>
                 {(rows) =>
                     rows.length === 0 ? (
-                        <Placard
+                        <StatusMessage
                             icon="text-box-check-outline"
                             title={t('reports.noRows')}
                             hint={t('reports.noRowsHint')}
@@ -58,7 +58,7 @@ function RowsPage({ table, query }: RowsPageProps): ReactNode {
                         </Frame>
                     )
                 }
-            </Loaded>
+            </QueryView>
             <MoreButton pages={pages} />
         </Page>
     )

@@ -2,18 +2,18 @@ import type { SiteClock } from '@wardline/domain/time/siteClock'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import {
-    ALERT_EMBLEMS,
+    ALERT_TYPE_STYLES,
     CATEGORY_ICONS,
-    type Emblem,
-    SEVERITY_EMBLEMS,
-    STANDING_EMBLEMS,
-    SYNCED_LATE_EMBLEM,
-    VISIT_EMBLEMS,
-} from '../../components/emblems'
+    type StatusStyle,
+    SEVERITY_STYLES,
+    ROUND_STATUS_STYLES,
+    SYNCED_LATE_STYLE,
+    VISIT_STATUS_STYLES,
+} from '../../components/statusStyles'
 import { IconDisc } from '../../components/IconDisc'
 import { StoredPhoto } from '../../components/photos/StoredPhoto'
 import { StatusChip } from '../../components/StatusChip'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import { useFormats } from '../../i18n/formats'
 import type { Step, StepKind } from '../../services/reports/recordSteps'
 import { usePalette } from '../../theme/paperThemes'
@@ -24,19 +24,19 @@ interface StepRowProps {
     readonly isLast: boolean
 }
 
-export function emblemOf(kind: StepKind): Emblem {
-    if ('standing' in kind) return STANDING_EMBLEMS[kind.standing]
+export function emblemOf(kind: StepKind): StatusStyle {
+    if ('standing' in kind) return ROUND_STATUS_STYLES[kind.standing]
     if ('visit' in kind)
         return kind.visit === 'failed'
             ? { icon: 'close', tone: 'bad' }
-            : VISIT_EMBLEMS[kind.visit]
+            : VISIT_STATUS_STYLES[kind.visit]
     if ('category' in kind)
         return {
             icon: CATEGORY_ICONS[kind.category],
-            tone: SEVERITY_EMBLEMS[kind.severity].tone,
+            tone: SEVERITY_STYLES[kind.severity].tone,
         }
     return 'alert' in kind
-        ? ALERT_EMBLEMS[kind.alert]
+        ? ALERT_TYPE_STYLES[kind.alert]
         : { icon: 'message-text-outline', tone: 'neutral' }
 }
 
@@ -60,27 +60,27 @@ export function StepRow({
             </View>
             <View className="flex-1 items-start gap-1 pb-5">
                 <View className="w-full flex-row items-baseline gap-2">
-                    <Words variant="titleSmall" style={{ flex: 1 }}>
+                    <AppText variant="titleSmall" style={{ flex: 1 }}>
                         {title}
-                    </Words>
-                    <Words variant="bodySmall" tone="neutral" figures>
+                    </AppText>
+                    <AppText variant="bodySmall" tone="neutral" tabular>
                         {exactTime(at, clock)}
-                    </Words>
+                    </AppText>
                 </View>
                 {details ? (
-                    <Words
+                    <AppText
                         variant="bodySmall"
                         tone="neutral"
                         style={{ width: '100%' }}
                     >
                         {details}
-                    </Words>
+                    </AppText>
                 ) : null}
                 {quote ? (
-                    <Words style={{ width: '100%' }}>{quote}</Words>
+                    <AppText style={{ width: '100%' }}>{quote}</AppText>
                 ) : null}
                 {caution ? (
-                    <StatusChip {...SYNCED_LATE_EMBLEM} label={caution} />
+                    <StatusChip {...SYNCED_LATE_STYLE} label={caution} />
                 ) : null}
                 <View className="w-full flex-row gap-2">
                     {pictures.map(({ photoId, caption }) => (
@@ -95,9 +95,9 @@ export function StepRow({
                                 style={{ aspectRatio: 4 / 3 }}
                             />
                             {caption ? (
-                                <Words variant="bodySmall" tone="neutral">
+                                <AppText variant="bodySmall" tone="neutral">
                                     {caption}
-                                </Words>
+                                </AppText>
                             ) : null}
                         </View>
                     ))}

@@ -1,12 +1,12 @@
 import type { RoundRecord } from '@wardline/domain/reports/schemas'
 import { standingOf } from '@wardline/domain/rounds/standing'
 import { html, type Html } from '@wardline/domain/text/html'
-import { STANDING_EMBLEMS } from '../../components/emblems'
-import { coloursOf } from '../../components/map/MarkerDot'
+import { ROUND_STATUS_STYLES } from '../../components/statusStyles'
+import { getMarkerColours } from '../../components/map/MarkerDot'
 import { placeMarkers } from '../../components/map/placement'
-import { sceneOfRound } from '../../components/map/roundScene'
-import { polylineOf } from '../../components/map/ShapeLayer'
-import { fitting, pointsOf } from '../../components/map/viewport'
+import { createRoundScene } from '../../components/map/roundScene'
+import { toPolyline } from '../../components/map/ShapeLayer'
+import { fitCamera, getScenePoints } from '../../components/map/viewport'
 import { walkersOf } from '../../services/reports/columns'
 import { allPhotos, type ExportJob } from '../../services/reports/exporting'
 import {
@@ -26,20 +26,20 @@ const PLAN_SIZE = { width: 860, height: 340 }
 const MOST_STAMPED_PHOTOS = 40
 
 function planOnPaper({ round, path }: RoundRecord): Html {
-    const { ground, muted, primary } = lightPalette
-    const scene = { ...sceneOfRound(round.visits, path), circles: [] }
+    const { mapBackground, muted, primary } = lightPalette
+    const scene = { ...createRoundScene(round.visits, path), circles: [] }
     const view = {
-        ...fitting(pointsOf(scene), PLAN_SIZE),
+        ...fitCamera(getScenePoints(scene), PLAN_SIZE),
         ...PLAN_SIZE,
     }
     const strokes = {
         planned: `stroke: ${muted}; stroke-width: 1.5; stroke-dasharray: 3 7`,
-        walked: `stroke: ${primary.ink}; stroke-width: 3`,
+        walked: `stroke: ${primary.foreground}; stroke-width: 3`,
     }
     const routes = scene.routes.map(
         (route) =>
             html`<polyline
-                points="${polylineOf(route, view)}"
+                points="${toPolyline(route, view)}"
                 fill="none"
                 stroke-linejoin="round"
                 style="${strokes[route.kind]}"
@@ -47,7 +47,10 @@ function planOnPaper({ round, path }: RoundRecord): Html {
     )
     const markers = placeMarkers(scene, view).map(
         ({ marker, at, labelBox }) => {
-            const { fill, ink, rim } = coloursOf(marker, lightPalette)
+            const { background, foreground, border } = getMarkerColours(
+                marker,
+                lightPalette,
+            )
             const label =
                 labelBox &&
                 html`<text
@@ -60,12 +63,12 @@ function planOnPaper({ round, path }: RoundRecord): Html {
                     cx="${at.x}"
                     cy="${at.y}"
                     r="12"
-                    fill="${fill}"
-                    stroke="${rim}"
+                    fill="${background}"
+                    stroke="${border}"
                 /><text
                     x="${at.x}"
                     y="${at.y + 4}"
-                    fill="${ink}"
+                    fill="${foreground}"
                     font-weight="600"
                     >${marker.text}</text
                 >${label}`
@@ -75,7 +78,7 @@ function planOnPaper({ round, path }: RoundRecord): Html {
         viewBox="0 0 ${view.width} ${view.height}"
         font-size="12"
         text-anchor="middle"
-        style="background: ${ground}; border-radius: 8pt"
+        style="background: ${mapBackground}; border-radius: 8pt"
     >
         ${routes}${markers}
     </svg>`
@@ -117,8 +120,8 @@ export async function exportRecord(
     ]
     const result = {
         label: t('reports.columns.result'),
-        value: t(`common.standings.${standing}`),
-        tone: STANDING_EMBLEMS[standing].tone,
+        value: t(`common.roundStatuses.${standing}`),
+        tone: ROUND_STATUS_STYLES[standing].tone,
     }
     const rows = steps.map(
         ({ at, kind, title, details, quote, caution, pictures = [] }) =>

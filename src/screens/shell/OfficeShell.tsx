@@ -13,9 +13,9 @@ import { SignedOutDesk } from '../desk/SignedOutDesk'
 import { useUnreadCount } from '../messages/useUnreadCount'
 
 const ADMINISTRATION: Destination[] = [
-    { href: '/sites', place: 'sites', icon: 'office-building-outline' },
-    { href: '/plans', place: 'plans', icon: 'calendar-clock-outline' },
-    { href: '/people', place: 'people', icon: 'account-multiple-outline' },
+    { href: '/sites', labelKey: 'sites', icon: 'office-building-outline' },
+    { href: '/plans', labelKey: 'plans', icon: 'calendar-clock-outline' },
+    { href: '/people', labelKey: 'people', icon: 'account-multiple-outline' },
 ]
 
 function Office(): ReactNode {
@@ -40,23 +40,27 @@ function Office(): ReactNode {
             railEnd={<LinkChip tight />}
             destinations={{
                 tabs: [
-                    { href: '/desk', place: 'desk', icon: 'map-marker-radius' },
+                    {
+                        href: '/desk',
+                        labelKey: 'desk',
+                        icon: 'map-marker-radius',
+                    },
                     {
                         href: '/alerts',
-                        place: 'alerts',
+                        labelKey: 'alerts',
                         icon: 'bell-outline',
                         count: open,
                     },
-                    { href: '/rounds', place: 'rounds', icon: 'routes' },
+                    { href: '/rounds', labelKey: 'rounds', icon: 'routes' },
                     {
                         href: '/messages',
-                        place: 'messages',
+                        labelKey: 'messages',
                         icon: 'message-text-outline',
                         count: unread,
                     },
                     {
                         href: '/reports',
-                        place: 'reports',
+                        labelKey: 'reports',
                         icon: 'chart-box-outline',
                     },
                 ],
@@ -64,7 +68,7 @@ function Office(): ReactNode {
                 last: [
                     {
                         href: '/settings',
-                        place: 'settings',
+                        labelKey: 'settings',
                         icon: 'cog-outline',
                     },
                 ],
@@ -84,7 +88,7 @@ function BannerScope({
         const open = calls.filter(({ status }) => status === 'open')
         return `${open.length} of ${calls.length}`
     })
-    return <PressScope subject={strips}>{children}</PressScope>
+    return <PressScope resetKey={strips}>{children}</PressScope>
 }
 
 export function OfficeShell(): ReactNode {

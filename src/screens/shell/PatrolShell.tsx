@@ -42,23 +42,23 @@ export function PatrolShell(): ReactNode {
             notices={<PatrolNotices />}
             destinations={{
                 tabs: [
-                    { href: '/patrol', place: 'rounds', icon: 'routes' },
+                    { href: '/patrol', labelKey: 'rounds', icon: 'routes' },
                     {
                         href: '/patrol/messages',
-                        place: 'messages',
+                        labelKey: 'messages',
                         icon: 'message-text-outline',
                         count: unread,
                     },
                     {
                         href: '/patrol/history',
-                        place: 'history',
+                        labelKey: 'history',
                         icon: 'history',
                     },
                 ],
                 more: [
                     {
                         href: '/patrol/sync',
-                        place: 'sync',
+                        labelKey: 'sync',
                         icon: 'cloud-sync-outline',
                         count: unsent,
                     },
@@ -66,7 +66,7 @@ export function PatrolShell(): ReactNode {
                 last: [
                     {
                         href: '/patrol/settings',
-                        place: 'settings',
+                        labelKey: 'settings',
                         icon: 'cog-outline',
                     },
                 ],

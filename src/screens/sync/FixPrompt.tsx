@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Switch } from 'react-native-paper'
 import { z } from 'zod'
-import { Prompt } from '../../components/forms/Prompt'
+import { FormDialog } from '../../components/forms/FormDialog'
 import { TextField } from '../../components/forms/TextField'
 import { ListRow } from '../../components/ListRow'
 import { useServices } from '../../context/ServicesContext'
@@ -41,7 +41,7 @@ export function FixPrompt({ item, onDone }: FixPromptProps): ReactNode {
     }
 
     return (
-        <Prompt
+        <FormDialog
             title={t('sync.fixTitle')}
             text={item.lastError ?? undefined}
             action={{
@@ -49,8 +49,8 @@ export function FixPrompt({ item, onDone }: FixPromptProps): ReactNode {
                 busy: draft.saving,
                 onPress: send,
             }}
-            failure={draft.failure}
-            holdsDraft={draft.unsaved}
+            error={draft.failure}
+            dirty={draft.unsaved}
             onDismiss={onDone}
         >
             <TextField
@@ -73,6 +73,6 @@ export function FixPrompt({ item, onDone }: FixPromptProps): ReactNode {
                     }
                 />
             )}
-        </Prompt>
+        </FormDialog>
     )
 }

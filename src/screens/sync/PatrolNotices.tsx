@@ -9,7 +9,7 @@ import { isWaiting, thingsIn } from '../../services/field/outbox/writes'
 import { stageOf } from '../../services/field/sos/sosProgress'
 import { isOnline } from '../../stores/reachStore'
 import { hasUpdateNotice } from '../../stores/updateStore'
-import { LapsedNotice } from '../auth/LapsedNotice'
+import { SessionExpiredNotice } from '../auth/SessionExpiredNotice'
 import { OfflineNotice } from './OfflineNotice'
 
 /** What stands under the header of every patroller page. */
@@ -46,7 +46,7 @@ export function PatrolNotices(): ReactNode {
                     }}
                 />
             )}
-            <LapsedNotice />
+            <SessionExpiredNotice />
             {diskFull && (
                 <Notice
                     icon="content-save-off-outline"

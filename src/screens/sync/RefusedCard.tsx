@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
-import { FailureNotice } from '../../components/FailureNotice'
-import { Prompt } from '../../components/forms/Prompt'
+import { ErrorNotice } from '../../components/ErrorNotice'
+import { FormDialog } from '../../components/forms/FormDialog'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { Panel } from '../../components/Panel'
-import { Words } from '../../components/Words'
+import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
 import { textOf, type Thing } from '../../services/field/outbox/writes'
 import { FixPrompt } from './FixPrompt'
@@ -34,10 +34,16 @@ export function RefusedCard({
         })
     }
 
-    function labelled(label: string): { label: string; spokenLabel: string } {
+    function labelled(label: string): {
+        label: string
+        accessibilityLabel: string
+    } {
         return {
             label,
-            spokenLabel: t('sync.actionOn', { action: label, item: title }),
+            accessibilityLabel: t('sync.actionOn', {
+                action: label,
+                item: title,
+            }),
         }
     }
 
@@ -53,13 +59,13 @@ export function RefusedCard({
                     detail={detail}
                     leading={<IconDisc icon={icon} tone="bad" />}
                 />
-                {text !== null && <Words selectable>{text}</Words>}
+                {text !== null && <AppText selectable>{text}</AppText>}
             </View>
-            <FailureNotice text={item.lastError} />
+            <ErrorNotice text={item.lastError} />
             {text === null && (
-                <Words variant="bodySmall" tone="neutral">
+                <AppText variant="bodySmall" tone="neutral">
                     {t('sync.evidenceStays')}
-                </Words>
+                </AppText>
             )}
             <View className="flex-row flex-wrap gap-2">
                 {text !== null && (
@@ -95,7 +101,7 @@ export function RefusedCard({
             </View>
             {prompt === 'fix' && <FixPrompt item={item} onDone={close} />}
             {prompt === 'discard' && (
-                <Prompt
+                <FormDialog
                     title={t('sync.discardTitle')}
                     text={t('sync.discardHint')}
                     action={{

@@ -3,13 +3,13 @@ import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
-import { CaptionRule } from '../../components/CaptionRule'
+import { CaptionDivider } from '../../components/CaptionDivider'
 import { FigureCard } from '../../components/FigureCard'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { Panel } from '../../components/Panel'
-import { Placard } from '../../components/Placard'
+import { StatusMessage } from '../../components/StatusMessage'
 import { SectionTitle } from '../../components/SectionTitle'
 import { Page } from '../../components/shell/Page'
 import { useServices } from '../../context/ServicesContext'
@@ -42,7 +42,7 @@ export function SyncScreen(): ReactNode {
 
     return (
         <Page
-            title={t('common.places.sync')}
+            title={t('common.destinations.sync')}
             footer={
                 waiting.length > 0 && (
                     <ActionButton
@@ -61,7 +61,7 @@ export function SyncScreen(): ReactNode {
                 />
             )}
             {items.length + unreadable === 0 ? (
-                <Placard
+                <StatusMessage
                     icon="cloud-check-outline"
                     tone="good"
                     title={t('sync.allSent')}
@@ -115,9 +115,9 @@ export function SyncScreen(): ReactNode {
                 </>
             )}
             {waiting.length > LISTED && (
-                <CaptionRule>
+                <CaptionDivider>
                     {t('sync.andMore', { count: waiting.length - LISTED })}
-                </CaptionRule>
+                </CaptionDivider>
             )}
         </Page>
     )

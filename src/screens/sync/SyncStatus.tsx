@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
-import { CaptionRule } from '../../components/CaptionRule'
-import { Words } from '../../components/Words'
+import { CaptionDivider } from '../../components/CaptionDivider'
+import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
 import { useFormats } from '../../i18n/formats'
@@ -21,22 +21,22 @@ export function SyncStatus(): ReactNode {
 
     if (lapsed || isSosFirst)
         return (
-            <Words tone="neutral">
+            <AppText tone="neutral">
                 {t(lapsed ? 'sync.afterSignIn' : 'sync.afterSos')}
-            </Words>
+            </AppText>
         )
     return (
         <>
             {stall && (
-                <Words tone="neutral">
+                <AppText tone="neutral">
                     {t('sync.stalled', { reason: stall.reason })}
-                </Words>
+                </AppText>
             )}
-            <CaptionRule>
+            <CaptionDivider>
                 {stall && !sending
                     ? t('sync.nextTry', { span: span(stall.retryAt - now) })
                     : t('sync.sending')}
-            </CaptionRule>
+            </CaptionDivider>
         </>
     )
 }

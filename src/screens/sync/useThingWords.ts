@@ -2,7 +2,7 @@ import { checkpointOn } from '@wardline/domain/rounds/attempts'
 import { SECOND } from '@wardline/domain/time/units'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
-import type { GlyphName } from '../../components/Glyph'
+import type { IconName } from '../../components/Icon'
 import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
 import { useFormats } from '../../i18n/formats'
@@ -13,7 +13,7 @@ import {
     threadOf,
 } from '../../services/field/outbox/writes'
 
-const ICONS: Record<OutboxItem['kind'], GlyphName> = {
+const ICONS: Record<OutboxItem['kind'], IconName> = {
     start: 'play',
     verify: 'map-marker-check-outline',
     skip: 'debug-step-over',
@@ -29,7 +29,7 @@ const ICONS: Record<OutboxItem['kind'], GlyphName> = {
 }
 
 export interface ThingWords {
-    readonly icon: GlyphName
+    readonly icon: IconName
     readonly title: string
     readonly detail: string
 }

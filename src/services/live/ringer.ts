@@ -2,11 +2,11 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import { shallow } from 'zustand/vanilla/shallow'
 import type { Headline } from '../../device/alarm/alarm'
 import {
-    emergencyHeadline,
-    patrollerName,
-    whereabouts,
-} from '../../i18n/alertSentence'
-import { formatsIn } from '../../i18n/formats'
+    formatEmergencyHeadline,
+    getPatrollerName,
+    formatAlertLocation,
+} from '../../i18n/formatAlert'
+import { getFormats } from '../../i18n/formats'
 import { translator } from '../../i18n/translator'
 import {
     emergenciesIn,
@@ -33,10 +33,10 @@ const NO_CALL: Call = { occasion: '', sound: null, headline: null }
 
 function lineAbout(alert: Alert): string {
     const { t, language } = translator
-    const ago = formatsIn(language).ago(alert.notifiedAt - alert.raisedAt)
+    const ago = getFormats(language).ago(alert.notifiedAt - alert.raisedAt)
     const since =
         alert.notifiedAt > alert.receivedAt && t('desk.banner.since', { ago })
-    return [patrollerName(t, alert), whereabouts(t, alert), since]
+    return [getPatrollerName(t, alert), formatAlertLocation(t, alert), since]
         .filter(Boolean)
         .join(' · ')
 }
@@ -50,7 +50,7 @@ function callAbout(
     const title =
         alerts.length > 1 && sound === 'ring'
             ? translator.t('desk.banner.several', { count: alerts.length })
-            : emergencyHeadline(translator.t, first)
+            : formatEmergencyHeadline(translator.t, first)
     return {
         sound,
         occasion: alerts
@@ -73,12 +73,12 @@ function headlineOf(
         return {
             ...headline,
             tag: `offline ${occasion}`,
-            title: `${t('desk.link.offline')} · ${headline.title}`,
+            title: `${t('desk.connection.offline')} · ${headline.title}`,
         }
     return {
         tag: outage,
-        title: t('desk.link.notices.offline'),
-        body: t('desk.link.offlineHint'),
+        title: t('desk.connection.notices.offline'),
+        body: t('desk.connection.offlineHint'),
         titleOnly: outage !== 'sounding',
     }
 }
@@ -99,8 +99,8 @@ export function createRinger(
                 occasion: lapse,
                 sound: lapse === 'ringing' ? 'ring' : null,
                 headline: {
-                    title: translator.t('desk.lapsed.title'),
-                    body: translator.t('desk.lapsed.hint'),
+                    title: translator.t('desk.expired.title'),
+                    body: translator.t('desk.expired.hint'),
                 },
             }
         }

@@ -4,7 +4,7 @@ import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import { standingOf } from '@wardline/domain/rounds/standing'
 import type { SiteClock } from '@wardline/domain/time/siteClock'
 import type { TFunction } from 'i18next'
-import { alertSentence } from '../../i18n/alertSentence'
+import { formatAlertSentence } from '../../i18n/formatAlert'
 
 /** Paper and spreadsheets each write times and lengths of time in their own way. */
 export type Cell =
@@ -61,7 +61,7 @@ const COLUMNS: {
         { heading: t('reports.patroller'), cell: walkersOf },
         {
             heading: t('reports.columns.result'),
-            cell: (row) => t(`common.standings.${standingOf(row)}`),
+            cell: (row) => t(`common.roundStatuses.${standingOf(row)}`),
         },
         {
             heading: t('reports.columns.started'),
@@ -195,7 +195,7 @@ const COLUMNS: {
         },
         {
             heading: t('reports.columns.what'),
-            cell: ({ alert }) => alertSentence(t, alert),
+            cell: ({ alert }) => formatAlertSentence(t, alert),
         },
         {
             heading: t('reports.columns.toAcknowledge'),

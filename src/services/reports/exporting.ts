@@ -122,7 +122,7 @@ export async function exportReport(
         new Map(photoIds.map((photoId) => [photoId, 'thumbnail'])),
     )
 
-    const heading = job.t('reports.paper.title')
+    const heading = job.t('reports.pdf.title')
     const file = fileName(heading, subject, job)
     await job.printer.sharePdf(
         file,

@@ -1,6 +1,6 @@
 import { html, type Html } from '@wardline/domain/text/html'
 import { type SiteClock, wallTime } from '@wardline/domain/time/siteClock'
-import { markSvg } from '../../theme/mark'
+import { createLogoSvg } from '../../theme/logo'
 import { lightPalette, type Tone } from '../../theme/tokens'
 import type { Voice } from './figures'
 import { wallWords } from './rangeWords'
@@ -12,7 +12,7 @@ const STYLES = `
 @page { margin: 15mm 14mm 17mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: ${muted}; } @bottom-left { content: "Wardline"; font: 8pt sans-serif; color: ${muted}; } }
 * { box-sizing: border-box; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
 body { margin: 0; font: 9pt/1.4 Inter, -apple-system, Roboto, "Segoe UI", Arial, sans-serif; color: ${text}; font-variant-numeric: tabular-nums; }
-header { display: flex; gap: 10pt; align-items: center; padding-bottom: 9pt; border-bottom: 2pt solid ${primary.ink}; }
+header { display: flex; gap: 10pt; align-items: center; padding-bottom: 9pt; border-bottom: 2pt solid ${primary.foreground}; }
 header svg { width: 38pt; flex: none; }
 h1 { margin: 0; font-size: 19pt; line-height: 1.2; }
 h2 { margin: 16pt 0 6pt; font-size: 11.5pt; break-after: avoid; }
@@ -57,7 +57,7 @@ export interface Letterhead extends Voice {
 }
 
 export function inkOf(tone: Tone | undefined): string {
-    return tone ? lightPalette[tone].ink : text
+    return tone ? lightPalette[tone].foreground : text
 }
 
 export function fullMoment(
@@ -126,13 +126,13 @@ export function onPaper(
             </head>
             <body>
                 <header>
-                    ${{ markup: markSvg(primary.ink, onPrimary) }}
+                    ${{ markup: createLogoSvg(primary.foreground, onPrimary) }}
                     <div style="flex: 1">
                         <h1>${names.heading}</h1>
                         <p>${organisation}</p>
                     </div>
                     <small
-                        >${t('reports.paper.made', { moment: fullMoment(now, letterhead) })}</small
+                        >${t('reports.pdf.made', { moment: fullMoment(now, letterhead) })}</small
                     >
                 </header>
                 ${content}

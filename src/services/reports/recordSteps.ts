@@ -9,7 +9,7 @@ import {
 } from '@wardline/domain/rounds/standing'
 import type { Timing } from '@wardline/domain/time/capture'
 import { MINUTE } from '@wardline/domain/time/units'
-import { alertSentence } from '../../i18n/alertSentence'
+import { formatAlertSentence } from '../../i18n/formatAlert'
 import type { Voice } from './figures'
 import type { Fact, Picture } from './paper'
 
@@ -150,7 +150,7 @@ function alertStep(alert: Alert, { t, formats }: Voice): Step {
             type: t(`common.alertTypes.${facts.type}`),
         }),
         details: [
-            alertSentence(t, alert),
+            formatAlertSentence(t, alert),
             joined(
                 acknowledged &&
                     t('reports.record.acknowledged', {
@@ -174,7 +174,7 @@ function endStep(round: Round, { t, formats }: Voice): Step {
         key: 'end',
         at: round.endedAt ?? round.windowEnd,
         kind: { standing },
-        title: t(`common.standings.${standing}`),
+        title: t(`common.roundStatuses.${standing}`),
         details: joined(
             ...missed.map(({ checkpoint: { name } }) =>
                 t('reports.record.outcomes.missed', { name }),

@@ -62,7 +62,7 @@ function tableOnPaper<Table extends ReportTable>(
     </h2>`
     if (rows.length === 0)
         return html`${title}
-            <p>${voice.t('reports.paper.none')}</p>`
+            <p>${voice.t('reports.pdf.none')}</p>`
 
     const columns = columnsOf(table, voice.t).filter(
         ({ omitted }) =>
@@ -133,7 +133,7 @@ export function reportOnPaper(report: WholeReport, voice: Voice): Html {
     const facts = [
         { label: t('reports.site'), value: report.siteName },
         {
-            label: t('reports.paper.range'),
+            label: t('reports.pdf.range'),
             value: rangeWords(report.filter, formats.locale, true),
         },
         {
@@ -166,5 +166,5 @@ export function reportOnPaper(report: WholeReport, voice: Voice): Html {
                 >`,
         ),
     ]
-    return html`${factList(facts, 'facts')}${factList(Object.values(figuresOf(report.summary, voice)).flat(), 'figures')}<small>${t('reports.paper.method')}</small>${chartOnPaper(report, voice)}${tables}`
+    return html`${factList(facts, 'facts')}${factList(Object.values(figuresOf(report.summary, voice)).flat(), 'figures')}<small>${t('reports.pdf.method')}</small>${chartOnPaper(report, voice)}${tables}`
 }

@@ -1,1 +1,1 @@
-export { MenuShell as default } from '../../../components/shell/MenuShell'
+export { DrawerShell as default } from '../../../components/shell/DrawerShell'

@@ -1,14 +1,15 @@
 export const admin = {
     name: 'Name',
-    check: 'Needs attention: {{parts}}.',
+    invalidFields: 'Needs attention: {{parts}}.',
     noMatchHint: 'Check the spelling, or try fewer words.',
     deleteTitle: 'Delete {{name}}?',
-    goneTitle: 'This is no longer here',
-    goneHint: 'It may have been deleted. Its past rounds stay in the reports.',
+    notFoundTitle: 'This is no longer here',
+    notFoundHint:
+        'It may have been deleted. Its past rounds stay in the reports.',
     checkpointCount_zero: 'No checkpoints',
     checkpointCount_one: '{{count}} checkpoint',
     checkpointCount_other: '{{count}} checkpoints',
-    guide: {
+    onboarding: {
         title: 'Welcome to Wardline',
         heading: 'Four steps to your first round',
         hint: 'It takes a few minutes, and everything can be changed later.',
@@ -42,7 +43,7 @@ export const admin = {
         hint: 'Paste coordinates or a map link, or tap the map.',
         capture: 'Use my position',
         captured: 'Captured to within ±{{accuracy}}.',
-        promptTitle: 'Your position',
+        dialogTitle: 'Your position',
         waiting: 'Waiting for a GPS fix',
         waitingHint: 'It comes sooner under open sky.',
         accuracy: 'Accurate to ±{{accuracy}}',
@@ -176,7 +177,7 @@ export const admin = {
         gap: 'Longest gap (minutes)',
         gapShort: 'Longest gap',
         gapHint: 'The desk is alerted when the next checkpoint takes longer.',
-        gapIdle:
+        gapTooLong:
             'The gap is as long as the window, so the desk will hardly ever hear of a late checkpoint.',
         patrollers: 'Patrollers',
         choosePatrollers: 'Choose patrollers',
@@ -185,7 +186,7 @@ export const admin = {
         noPatrollers: 'There is no patroller to assign yet.',
         invite: 'Invite',
         nextRounds: 'Next rounds',
-        previewWaits: 'Set a start time and a window to see them.',
+        previewIncomplete: 'Set a start time and a window to see them.',
         noneToCome: 'None: every time in this plan has passed.',
         openNow: 'Open now',
         startsIn: 'in {{span}}',
@@ -193,7 +194,7 @@ export const admin = {
         unstaffed: 'Nobody assigned',
         unstaffedHint:
             'Nobody active is assigned, so these rounds will be missed.',
-        restingHint:
+        noCheckpointsHint:
             'This plan has no checkpoints left, so it makes no rounds.',
         finished: 'No more starts',
         delete: 'Delete plan',

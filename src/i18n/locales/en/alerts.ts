@@ -24,7 +24,7 @@ export const alerts = {
         unreadable:
             'Raised at {{time}}. Its details need a newer version of Wardline.',
     },
-    where: {
+    location: {
         unknown: 'Position unknown',
         unknownAt: '{{site}}, position unknown',
         at: 'at {{checkpoint}}',
@@ -57,7 +57,7 @@ export const alerts = {
         chooseTitle: 'No alert to show',
         chooseHint: 'An alert’s evidence and timeline open here.',
     },
-    several: {
+    bulk: {
         begin: 'Select several',
         end: 'Stop selecting',
         all: 'Select all',
@@ -94,7 +94,7 @@ export const alerts = {
         copied: 'Copied',
         couldNotCopy: 'This could not be copied',
     },
-    resolving: {
+    resolveDialog: {
         title: 'Resolve this alert',
         emergencyTitle: 'Resolve the emergency of {{name}}',
         label: 'What was done',
@@ -112,12 +112,12 @@ export const alerts = {
         resolution: 'Draft of what was done',
         discard: 'Discard the draft',
     },
-    noting: {
+    noteDialog: {
         emergencyTitle: 'Note on the emergency of {{name}}',
         label: 'Note',
         hint: 'Every desk sees it on the timeline, and it is kept for good.',
     },
-    file: {
+    details: {
         pageTitle: 'Alert',
         outsideRound: 'Not on a round',
         acknowledgedBy: 'Acknowledged by {{name}} at {{time}}',

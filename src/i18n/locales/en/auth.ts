@@ -1,8 +1,8 @@
 export const auth = {
     title: 'Sign in',
     hint: 'No password: we will e-mail you a code.',
-    motto: 'Every round walked. Every call answered.',
-    mottoHint:
+    tagline: 'Every round walked. Every call answered.',
+    taglineHint:
         'Checkpoints verified by tag, photo and position, with a live desk behind each patroller.',
     email: 'E-mail address',
     sendCode: 'Send me a code',
@@ -20,13 +20,14 @@ export const auth = {
     resend: 'Send a new code',
     resent: 'A new code is on its way. The earlier one no longer works.',
     otherAddress: 'Change address',
-    lapsed: 'Your sign-in has ended. Nothing is sent or received until you sign in.',
+    expired:
+        'Your sign-in has ended. Nothing is sent or received until you sign in.',
     signInAgain: 'Sign in again',
-    lapsedOnPatrol:
+    expiredOnPatrol:
         'Your sign-in has ended, so an SOS cannot reach the desk. Unsent work stays on this device until you sign in.',
-    lapsedAtDesk:
+    expiredAtDesk:
         'Your sign-in has ended. This desk receives no alerts or emergencies until you sign in.',
-    lapsedOutside: 'Your sign-in has ended.',
+    expiredWithoutOrganisation: 'Your sign-in has ended.',
     unsentSos:
         '{{name}} called for help, and the desk has not heard. Call the emergency number now. If anyone else signs in here, that SOS is not sent.',
     unsentWork_one:
@@ -45,6 +46,6 @@ export const auth = {
     awaitingTitle: 'Does your employer use it?',
     awaitingHint: 'Ask your administrator to invite this address.',
     checkAgain: 'Check again',
-    stillOutside: 'This address has no access yet.',
+    stillNoAccess: 'This address has no access yet.',
     signOut: 'Sign out',
 } as const

@@ -22,14 +22,14 @@ export const common = {
     discardHint: 'What you entered here has not been saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
-    lostTitle: 'There is nothing at this address',
-    lostHint: 'The link may be old, or meant for another role.',
+    notFoundTitle: 'There is nothing at this address',
+    notFoundHint: 'The link may be old, or meant for another role.',
     goHome: 'Go to the start',
-    faultTitle: 'This screen ran into a fault',
-    faultHint: 'Saved work is safe, and anything waiting is still being sent.',
+    errorTitle: 'This screen ran into a fault',
+    errorHint: 'Saved work is safe, and anything waiting is still being sent.',
     countedLabel: '{{label}}, {{count}} new',
     progress: '{{done}} of {{total}} checkpoints',
-    places: {
+    destinations: {
         desk: 'Desk',
         alerts: 'Alerts',
         rounds: 'Rounds',
@@ -47,7 +47,7 @@ export const common = {
         operator: 'Operator',
         admin: 'Administrator',
     },
-    standings: {
+    roundStatuses: {
         scheduled: 'Scheduled',
         in_progress: 'In progress',
         completed: 'Completed',

@@ -15,7 +15,7 @@ export const desk = {
         since: 'SOS pressed {{ago}}',
         fewer: 'Show fewer',
     },
-    link: {
+    connection: {
         live: 'Live',
         connecting: 'Connecting',
         reconnecting: 'Reconnecting',
@@ -41,11 +41,11 @@ export const desk = {
     stayOpen: 'Keep Wardline open.\nA locked phone cannot ring.',
     noSites: 'No sites yet',
     noSitesHint: 'The map fills in once an administrator adds one.',
-    lapsed: {
+    expired: {
         title: 'This desk is signed out',
         hint: 'No emergency can reach it until someone signs in.',
         signIn: 'Sign in again',
-        hush: 'Silence the alarm',
+        silence: 'Silence the alarm',
     },
     figures: {
         onPatrol: 'On patrol',
@@ -62,14 +62,14 @@ export const desk = {
     attention: 'Needs attention',
     allClear: 'All clear',
     allClearHint: 'No alert is waiting.',
-    unsure: 'No alerts known',
-    unsureHint: 'New ones cannot arrive while the desk is offline.',
+    noAlertsKnown: 'No alerts known',
+    noAlertsKnownHint: 'New ones cannot arrive while the desk is offline.',
     allAlerts: 'See all {{count}} alerts',
     inProgress: 'Rounds in progress',
-    nobodyOut: 'Nobody is on patrol',
-    nobodyOutHere: 'Nobody is on patrol at this site',
+    nobodyOnPatrol: 'Nobody is on patrol',
+    nobodyOnPatrolHere: 'Nobody is on patrol at this site',
     nobodyLocated: 'No other patroller’s position is known.',
-    nobodyOutHint:
+    nobodyOnPatrolHint:
         'A round appears here, and on the map, when its patroller starts it.',
     allRounds: 'See all {{count}} rounds',
     closeThread: 'Leave the messages',
@@ -85,7 +85,7 @@ export const desk = {
             dueNext: 'Due next',
             justEnded: 'Just ended',
         },
-        pulses: {
+        urgencies: {
             sos: 'SOS',
             silent: 'No contact',
             late: 'Late',

@@ -1,12 +1,12 @@
 export const people = {
     search: 'Search people',
     counts: { patroller: 'Patrollers', operator: 'Operators', admin: 'Admins' },
-    standings: {
+    accessStatuses: {
         active: 'Active',
         invited: 'Invited',
         deactivated: 'Deactivated',
     },
-    duties: {
+    roleHints: {
         patroller: 'Walks rounds, reports occurrences and can send an SOS.',
         operator: 'Watches the desk, answers alerts and runs reports.',
         admin: 'Does all that an operator does, and manages sites, plans and people.',
@@ -19,8 +19,8 @@ export const people = {
         'Invite patrollers to walk the rounds, and operators to watch the desk.',
     choose: 'Choose someone',
     chooseHint: 'See their details, change their role or end their access.',
-    gone: 'This person could not be found',
-    goneHint: 'The link may be old, or meant for another organisation.',
+    notFound: 'This person could not be found',
+    notFoundHint: 'The link may be old, or meant for another organisation.',
     contact: 'Contact',
     editDetails: 'Edit details',
     role: 'Role',

@@ -100,7 +100,7 @@ export const reports = {
             'This PDF would hold more than {{limit}} photos. Choose a shorter range, one site or one patroller.',
         failed: 'Not exported',
     },
-    paper: {
+    pdf: {
         title: 'Patrol report',
         range: 'Range',
         made: 'Made by Wardline on {{moment}}',

@@ -3,16 +3,16 @@ import type { admin as english } from '../en/admin'
 
 export const admin: Translated<typeof english> = {
     name: 'Nombre',
-    check: 'Revisa: {{parts}}.',
+    invalidFields: 'Revisa: {{parts}}.',
     noMatchHint: 'Revisa lo escrito o prueba con menos palabras.',
     deleteTitle: '¿Eliminar {{name}}?',
-    goneTitle: 'Esto ya no está aquí',
-    goneHint:
+    notFoundTitle: 'Esto ya no está aquí',
+    notFoundHint:
         'Puede que se haya eliminado. Sus rondas pasadas siguen en los informes.',
     checkpointCount_zero: 'Sin puntos de control',
     checkpointCount_one: '{{count}} punto de control',
     checkpointCount_other: '{{count}} puntos de control',
-    guide: {
+    onboarding: {
         title: 'Empieza con Wardline',
         heading: 'Cuatro pasos hasta tu primera ronda',
         hint: 'Son unos minutos, y todo se puede cambiar después.',
@@ -46,7 +46,7 @@ export const admin: Translated<typeof english> = {
         hint: 'Pega unas coordenadas o un enlace de mapa, o toca el mapa.',
         capture: 'Usar mi posición',
         captured: 'Capturada con un margen de ±{{accuracy}}.',
-        promptTitle: 'Tu posición',
+        dialogTitle: 'Tu posición',
         waiting: 'Esperando señal GPS',
         waitingHint: 'Llega antes a cielo abierto.',
         accuracy: 'Precisión de ±{{accuracy}}',
@@ -184,7 +184,7 @@ export const admin: Translated<typeof english> = {
         gap: 'Intervalo máximo (minutos)',
         gapShort: 'Intervalo máximo',
         gapHint: 'Se avisa a la central si el siguiente punto tarda más.',
-        gapIdle:
+        gapTooLong:
             'El intervalo es tan largo como la franja, así que la central casi nunca sabrá de un retraso.',
         patrollers: 'Vigilantes',
         choosePatrollers: 'Elegir vigilantes',
@@ -194,7 +194,8 @@ export const admin: Translated<typeof english> = {
         noPatrollers: 'Aún no hay ningún vigilante que asignar.',
         invite: 'Invitar',
         nextRounds: 'Próximas rondas',
-        previewWaits: 'Indica una hora de inicio y una franja para verlas.',
+        previewIncomplete:
+            'Indica una hora de inicio y una franja para verlas.',
         noneToCome: 'Ninguna: todas las horas de este plan han pasado.',
         openNow: 'Abierta ahora',
         startsIn: 'en {{span}}',
@@ -202,7 +203,7 @@ export const admin: Translated<typeof english> = {
         unstaffed: 'Sin asignar',
         unstaffedHint:
             'No hay nadie activo asignado, así que estas rondas no se harán.',
-        restingHint:
+        noCheckpointsHint:
             'A este plan no le quedan puntos, así que no genera rondas.',
         finished: 'Sin más inicios',
         delete: 'Eliminar plan',

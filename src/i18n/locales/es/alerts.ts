@@ -28,7 +28,7 @@ export const alerts: Translated<typeof english> = {
         unreadable:
             'Generada a las {{time}}. Sus detalles requieren una versión más reciente de Wardline.',
     },
-    where: {
+    location: {
         unknown: 'Posición desconocida',
         unknownAt: '{{site}}, posición desconocida',
         at: 'en {{checkpoint}}',
@@ -61,7 +61,7 @@ export const alerts: Translated<typeof english> = {
         chooseTitle: 'Ninguna alerta que mostrar',
         chooseHint: 'Las pruebas y la cronología de una alerta se abren aquí.',
     },
-    several: {
+    bulk: {
         begin: 'Seleccionar varias',
         end: 'Dejar de seleccionar',
         all: 'Todas',
@@ -98,7 +98,7 @@ export const alerts: Translated<typeof english> = {
         copied: 'Copiado',
         couldNotCopy: 'No se ha podido copiar',
     },
-    resolving: {
+    resolveDialog: {
         title: 'Resolver esta alerta',
         emergencyTitle: 'Resolver la emergencia de {{name}}',
         label: 'Qué se ha hecho',
@@ -116,12 +116,12 @@ export const alerts: Translated<typeof english> = {
         resolution: 'Borrador de lo que se ha hecho',
         discard: 'Descartar el borrador',
     },
-    noting: {
+    noteDialog: {
         emergencyTitle: 'Nota sobre la emergencia de {{name}}',
         label: 'Nota',
         hint: 'Todos los puestos la ven en la cronología, y se guarda para siempre.',
     },
-    file: {
+    details: {
         pageTitle: 'Alerta',
         outsideRound: 'Fuera de ronda',
         acknowledgedBy: 'Atendida por {{name}} a las {{time}}',

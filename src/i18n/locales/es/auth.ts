@@ -4,8 +4,8 @@ import type { auth as english } from '../en/auth'
 export const auth: Translated<typeof english> = {
     title: 'Inicia sesión',
     hint: 'Sin contraseña: te enviamos un código.',
-    motto: 'Cada ronda, hecha. Cada llamada, atendida.',
-    mottoHint:
+    tagline: 'Cada ronda, hecha. Cada llamada, atendida.',
+    taglineHint:
         'Puntos de control verificados por etiqueta, foto y posición, con una central en directo detrás de cada vigilante.',
     email: 'Correo electrónico',
     sendCode: 'Enviarme un código',
@@ -23,13 +23,14 @@ export const auth: Translated<typeof english> = {
     resend: 'Enviar otro código',
     resent: 'Hay un código nuevo en camino. El anterior ya no sirve.',
     otherAddress: 'Cambiar dirección',
-    lapsed: 'Tu sesión ha terminado. No se envía ni se recibe nada hasta que vuelvas a entrar.',
+    expired:
+        'Tu sesión ha terminado. No se envía ni se recibe nada hasta que vuelvas a entrar.',
     signInAgain: 'Volver a entrar',
-    lapsedOnPatrol:
+    expiredOnPatrol:
         'Tu sesión ha terminado, así que un SOS no llega a la central. Lo pendiente se queda en este dispositivo hasta que entres.',
-    lapsedAtDesk:
+    expiredAtDesk:
         'Tu sesión ha terminado. Esta central no recibe alertas ni emergencias hasta que entres.',
-    lapsedOutside: 'Tu sesión ha terminado.',
+    expiredWithoutOrganisation: 'Tu sesión ha terminado.',
     unsentSos:
         '{{name}} ha pedido ayuda y la central no lo sabe. Llama ya a emergencias. Si entra aquí otra persona, ese SOS no se envía.',
     unsentWork_one:
@@ -48,6 +49,6 @@ export const auth: Translated<typeof english> = {
     awaitingTitle: '¿Tu empresa ya lo usa?',
     awaitingHint: 'Pide a tu administrador que invite a esta dirección.',
     checkAgain: 'Volver a comprobar',
-    stillOutside: 'Esta dirección aún no tiene acceso.',
+    stillNoAccess: 'Esta dirección aún no tiene acceso.',
     signOut: 'Cerrar sesión',
 }

@@ -25,14 +25,14 @@ export const common: Translated<typeof english> = {
     discardHint: 'Lo que has escrito aquí no se ha guardado.',
     discard: 'Descartar',
     keepEditing: 'Seguir editando',
-    lostTitle: 'No hay nada en esta dirección',
-    lostHint: 'Puede que el enlace sea antiguo o de otro rol.',
+    notFoundTitle: 'No hay nada en esta dirección',
+    notFoundHint: 'Puede que el enlace sea antiguo o de otro rol.',
     goHome: 'Ir al inicio',
-    faultTitle: 'Esta pantalla ha tenido un fallo',
-    faultHint: 'Lo guardado está a salvo y lo pendiente se sigue enviando.',
+    errorTitle: 'Esta pantalla ha tenido un fallo',
+    errorHint: 'Lo guardado está a salvo y lo pendiente se sigue enviando.',
     countedLabel: '{{label}}, {{count}} sin ver',
     progress: '{{done}} de {{total}} puntos de control',
-    places: {
+    destinations: {
         desk: 'Central',
         alerts: 'Alertas',
         rounds: 'Rondas',
@@ -50,7 +50,7 @@ export const common: Translated<typeof english> = {
         operator: 'Operador',
         admin: 'Administrador',
     },
-    standings: {
+    roundStatuses: {
         scheduled: 'Programada',
         in_progress: 'En curso',
         completed: 'Completada',

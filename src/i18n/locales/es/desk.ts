@@ -18,7 +18,7 @@ export const desk: Translated<typeof english> = {
         since: 'SOS pulsado {{ago}}',
         fewer: 'Ver menos',
     },
-    link: {
+    connection: {
         live: 'En vivo',
         connecting: 'Conectando',
         reconnecting: 'Reconectando',
@@ -46,11 +46,11 @@ export const desk: Translated<typeof english> = {
     stayOpen: 'Mantén Wardline abierto.\nUn teléfono bloqueado no suena.',
     noSites: 'Aún no hay recintos',
     noSitesHint: 'El mapa aparece cuando un administrador añade uno.',
-    lapsed: {
+    expired: {
         title: 'Se ha cerrado la sesión de este puesto',
         hint: 'No le llegará ninguna emergencia hasta que alguien inicie sesión.',
         signIn: 'Volver a iniciar sesión',
-        hush: 'Silenciar la alarma',
+        silence: 'Silenciar la alarma',
     },
     figures: {
         onPatrol: 'De ronda',
@@ -67,14 +67,14 @@ export const desk: Translated<typeof english> = {
     attention: 'Requiere atención',
     allClear: 'Todo en orden',
     allClearHint: 'No hay ninguna alerta pendiente.',
-    unsure: 'No consta ninguna alerta',
-    unsureHint: 'Sin conexión no pueden llegar alertas nuevas.',
+    noAlertsKnown: 'No consta ninguna alerta',
+    noAlertsKnownHint: 'Sin conexión no pueden llegar alertas nuevas.',
     allAlerts: 'Ver las {{count}} alertas',
     inProgress: 'Rondas en curso',
-    nobodyOut: 'No hay nadie de ronda',
-    nobodyOutHere: 'No hay nadie de ronda en este recinto',
+    nobodyOnPatrol: 'No hay nadie de ronda',
+    nobodyOnPatrolHere: 'No hay nadie de ronda en este recinto',
     nobodyLocated: 'No se conoce la posición de ningún otro vigilante.',
-    nobodyOutHint:
+    nobodyOnPatrolHint:
         'Una ronda aparece aquí y en el mapa cuando su vigilante la inicia.',
     allRounds: 'Ver las {{count}} rondas',
     closeThread: 'Salir de los mensajes',
@@ -90,7 +90,7 @@ export const desk: Translated<typeof english> = {
             dueNext: 'Próximas',
             justEnded: 'Recién terminadas',
         },
-        pulses: {
+        urgencies: {
             sos: 'SOS',
             silent: 'Sin contacto',
             late: 'Con retraso',

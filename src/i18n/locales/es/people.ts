@@ -8,12 +8,12 @@ export const people: Translated<typeof english> = {
         operator: 'Operadores',
         admin: 'Admins.',
     },
-    standings: {
+    accessStatuses: {
         active: 'Con acceso',
         invited: 'Pendiente',
         deactivated: 'Sin acceso',
     },
-    duties: {
+    roleHints: {
         patroller: 'Hace rondas, comunica incidencias y puede enviar un SOS.',
         operator:
             'Atiende la central, responde a las alertas y genera informes.',
@@ -27,8 +27,8 @@ export const people: Translated<typeof english> = {
         'Invita a vigilantes para hacer las rondas y a operadores para atender la central.',
     choose: 'Elige a alguien',
     chooseHint: 'Consulta sus datos, cambia su rol o retira su acceso.',
-    gone: 'No se ha encontrado a esta persona',
-    goneHint: 'Puede que el enlace sea antiguo o de otra organización.',
+    notFound: 'No se ha encontrado a esta persona',
+    notFoundHint: 'Puede que el enlace sea antiguo o de otra organización.',
     contact: 'Contacto',
     editDetails: 'Editar datos',
     role: 'Rol',

@@ -103,7 +103,7 @@ export const reports: Translated<typeof english> = {
             'El PDF tendría más de {{limit}} fotos. Elige un periodo más corto, un recinto o un vigilante.',
         failed: 'No se ha exportado',
     },
-    paper: {
+    pdf: {
         title: 'Informe de rondas',
         range: 'Periodo',
         made: 'Generado por Wardline el {{moment}}',

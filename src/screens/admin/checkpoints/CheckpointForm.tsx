@@ -26,13 +26,13 @@ import { leavePage } from '../../../components/shell/PageHeader'
 import { useServices } from '../../../context/ServicesContext'
 import { useDraft } from '../../../context/useDraft'
 import { useFormats } from '../../../i18n/formats'
-import { FaultSummary } from '../parts/FaultSummary'
-import { MapPage } from '../parts/MapPage'
-import { useAfterSave } from '../parts/useAfterSave'
+import { ErrorSummary } from '../shared/ErrorSummary'
+import { MapPage } from '../shared/MapPage'
+import { useAfterSave } from '../shared/useAfterSave'
 import { PositionFields } from '../position/PositionFields'
 import { usePin } from '../position/usePin'
 import { checkpointScene } from './checkpointScene'
-import { DeleteCheckpointPrompt } from './DeleteCheckpointPrompt'
+import { DeleteCheckpointDialog } from './DeleteCheckpointDialog'
 import { ProofFields } from './ProofFields'
 import { RadiusSlider } from './RadiusSlider'
 
@@ -119,7 +119,7 @@ export function CheckpointForm({
     }
     const footer = (
         <>
-            <FaultSummary draft={draft} labels={labels} />
+            <ErrorSummary draft={draft} labels={labels} />
             <View className="flex-row flex-wrap items-center gap-2">
                 <ActionButton
                     kind={checkpoint ? 'main' : 'outline'}
@@ -196,7 +196,7 @@ export function CheckpointForm({
             </Panel>
             <ProofFields draft={draft} />
             {checkpoint && isDeleting && (
-                <DeleteCheckpointPrompt
+                <DeleteCheckpointDialog
                     checkpoint={checkpoint}
                     onDismiss={() => {
                         setIsDeleting(false)

@@ -3,8 +3,8 @@ import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useRead } from '../../../context/useRead'
-import { AbsentPage } from '../parts/AbsentPage'
-import { together } from '../parts/planningReads'
+import { RecordFallbackPage } from '../shared/RecordFallbackPage'
+import { together } from '../shared/planningReads'
 import { CheckpointForm } from './CheckpointForm'
 
 interface CheckpointScreenProps {
@@ -28,7 +28,7 @@ export function CheckpointScreen({
     const checkpoint = checkpoints.find(({ id }) => id === checkpointId)
     if (!site || (checkpointId && !checkpoint))
         return (
-            <AbsentPage
+            <RecordFallbackPage
                 title={
                     checkpointId
                         ? t('admin.checkpoints.editTitle')

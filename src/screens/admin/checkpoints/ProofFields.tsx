@@ -10,16 +10,16 @@ import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
-import { METHOD_ICONS } from '../../../components/emblems'
+import { METHOD_ICONS } from '../../../components/statusStyles'
 import { ChoiceChips } from '../../../components/forms/ChoiceChips'
-import { FieldNote } from '../../../components/forms/FieldNote'
+import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { TextField } from '../../../components/forms/TextField'
 import { useServices } from '../../../context/ServicesContext'
 import type { Draft } from '../../../context/useDraft'
-import { TitledPanel } from '../parts/TitledPanel'
-import { toggled } from '../parts/toggled'
+import { TitledPanel } from '../shared/TitledPanel'
+import { toggled } from '../shared/toggleItem'
 import { ReferencePhotoField } from './ReferencePhotoField'
-import { TagPrompt } from './TagPrompt'
+import { ScanTagDialog } from './ScanTagDialog'
 
 interface ProofFieldsProps {
     readonly draft: Draft<TypedCheckpoint, CheckpointDraft>
@@ -63,7 +63,7 @@ export function ProofFields({
             <TitledPanel title={t('admin.checkpoints.methods')}>
                 <View>
                     <ChoiceChips
-                        several
+                        multiple
                         label={t('admin.checkpoints.methods')}
                         choices={method.options.map((value) => ({
                             value,
@@ -75,8 +75,8 @@ export function ProofFields({
                             methods.field.onChange(toggled(chosen, picked))
                         }}
                     />
-                    <FieldNote
-                        fault={methods.fieldState.error?.message}
+                    <FieldHelperText
+                        error={methods.fieldState.error?.message}
                         hint={t('admin.checkpoints.methodsHint')}
                     />
                 </View>
@@ -102,7 +102,7 @@ export function ProofFields({
                         setIsScanning(true)
                     }}
                 />
-                {isScanning && <TagPrompt onEnd={endScan} />}
+                {isScanning && <ScanTagDialog onEnd={endScan} />}
             </TitledPanel>
             <TitledPanel title={t('admin.checkpoints.photo')}>
                 <ReferencePhotoField

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconAction } from '../../../components/IconAction'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useFormats } from '../../../i18n/formats'
 import { usePalette } from '../../../theme/paperThemes'
-import { measures } from '../../../theme/tokens'
+import { sizes } from '../../../theme/tokens'
 
 const STEP_M = 5
 
@@ -27,10 +27,12 @@ export function RadiusSlider({
     return (
         <View>
             <View className="flex-row items-center justify-between px-1">
-                <Words tone="neutral">{t('admin.checkpoints.radius')}</Words>
-                <Words variant="titleMedium" figures aria-live="polite">
+                <AppText tone="neutral">
+                    {t('admin.checkpoints.radius')}
+                </AppText>
+                <AppText variant="titleMedium" tabular aria-live="polite">
                     {distance(value)}
-                </Words>
+                </AppText>
             </View>
             <View className="flex-row items-center">
                 <IconAction
@@ -52,10 +54,10 @@ export function RadiusSlider({
                     step={STEP_M}
                     value={value}
                     tapToSeek
-                    minimumTrackTintColor={primary.ink}
+                    minimumTrackTintColor={primary.foreground}
                     maximumTrackTintColor={hairline}
-                    thumbTintColor={primary.ink}
-                    style={{ flex: 1, height: measures.target }}
+                    thumbTintColor={primary.foreground}
+                    style={{ flex: 1, height: sizes.target }}
                     onValueChange={onChange}
                 />
                 <IconAction

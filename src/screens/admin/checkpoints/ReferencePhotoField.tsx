@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
-import { FieldNote } from '../../../components/forms/FieldNote'
+import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { PhotoCapture } from '../../../components/photos/PhotoCapture'
 import { StoredPhoto } from '../../../components/photos/StoredPhoto'
 
@@ -58,8 +58,8 @@ export function ReferencePhotoField({
                         />
                     ) : null}
                 </View>
-                <FieldNote
-                    fault={fault}
+                <FieldHelperText
+                    error={fault}
                     hint={t('admin.checkpoints.photoHint')}
                 />
             </View>

@@ -1,7 +1,7 @@
 import type { Point } from '@wardline/domain/geo/position'
 import type { Checkpoint, Site } from '@wardline/domain/sites/schemas'
 import { joinScenes, type MapScene } from '../../../components/map/scene'
-import { sceneOfSite, surroundings } from '../parts/scenes'
+import { sceneOfSite, surroundings } from '../shared/scenes'
 
 // Wider than most radii, so that the circle is seen to grow and the map does not zoom with it.
 const SHOWN_AROUND_M = 70
@@ -30,7 +30,7 @@ export function checkpointScene(
                     point,
                     kind: 'pin',
                     tone: 'primary',
-                    spokenLabel: label,
+                    accessibilityLabel: label,
                 },
             ],
             circles: [

@@ -2,8 +2,8 @@ import { planForm } from '@wardline/domain/plans/forms'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Words } from '../../../components/Words'
-import { TitledPanel } from '../parts/TitledPanel'
+import { AppText } from '../../../components/AppText'
+import { TitledPanel } from '../shared/TitledPanel'
 import { NextRounds } from './NextRounds'
 import type { PlanControl } from './planControl'
 
@@ -28,7 +28,9 @@ export function DraftPreview({ control }: DraftPreviewProps): ReactNode {
             {timetable ? (
                 <NextRounds {...timetable} />
             ) : (
-                <Words tone="neutral">{t('admin.plans.previewWaits')}</Words>
+                <AppText tone="neutral">
+                    {t('admin.plans.previewIncomplete')}
+                </AppText>
             )}
         </TitledPanel>
     )

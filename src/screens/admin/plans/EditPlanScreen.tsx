@@ -2,7 +2,7 @@ import { plansApi } from '@wardline/domain/plans/api'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useRead } from '../../../context/useRead'
-import { AbsentPage } from '../parts/AbsentPage'
+import { RecordFallbackPage } from '../shared/RecordFallbackPage'
 import { PlanEditor } from './PlanEditor'
 
 interface EditPlanScreenProps {
@@ -16,6 +16,6 @@ export function EditPlanScreen({ planId }: EditPlanScreenProps): ReactNode {
     return plan ? (
         <PlanEditor siteId={plan.siteId} plan={plan} />
     ) : (
-        <AbsentPage title={t('admin.plans.editTitle')} from={reading} />
+        <RecordFallbackPage title={t('admin.plans.editTitle')} from={reading} />
     )
 }

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { TextField } from '../../../components/forms/TextField'
 import { Notice } from '../../../components/Notice'
-import { TitledPanel } from '../parts/TitledPanel'
+import { TitledPanel } from '../shared/TitledPanel'
 import type { PlanControl } from './planControl'
 
 const typedLimits = planForm.pick({ windowMin: true, maxGapMin: true })
@@ -41,7 +41,7 @@ export function LimitFields({ control }: LimitFieldsProps): ReactNode {
                 <Notice
                     icon="clock-alert-outline"
                     tone="warn"
-                    text={t('admin.plans.gapIdle')}
+                    text={t('admin.plans.gapTooLong')}
                 />
             )}
         </TitledPanel>

@@ -4,16 +4,19 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
-import { Glyph } from '../../../components/Glyph'
+import { Icon } from '../../../components/Icon'
 import { IconDisc } from '../../../components/IconDisc'
 import { ListRow } from '../../../components/ListRow'
-import { Loaded } from '../../../components/Loaded'
+import { QueryView } from '../../../components/QueryView'
 import { matchesSearch } from '../../../components/matchesSearch'
-import { Placard } from '../../../components/Placard'
+import { StatusMessage } from '../../../components/StatusMessage'
 import { Page } from '../../../components/shell/Page'
 import { useRead } from '../../../context/useRead'
-import { SEARCH_FROM, SearchField } from '../../../components/forms/SearchField'
-import { TitledPanel } from '../parts/TitledPanel'
+import {
+    MIN_ITEMS_FOR_SEARCH,
+    SearchField,
+} from '../../../components/forms/SearchField'
+import { TitledPanel } from '../shared/TitledPanel'
 import { PlanEditor } from './PlanEditor'
 
 interface NewPlanScreenProps {
@@ -32,7 +35,7 @@ export function NewPlanScreen({ siteId }: NewPlanScreenProps): ReactNode {
 
     const choice = (
         <TitledPanel title={t('admin.plans.whichSite')}>
-            {sites.length >= SEARCH_FROM && (
+            {sites.length >= MIN_ITEMS_FOR_SEARCH && (
                 <SearchField
                     label={t('admin.sites.search')}
                     value={search}
@@ -53,7 +56,7 @@ export function NewPlanScreen({ siteId }: NewPlanScreenProps): ReactNode {
                                     tone="primary"
                                 />
                             }
-                            trailing={<Glyph name="chevron-right" />}
+                            trailing={<Icon name="chevron-right" />}
                             onPress={() => {
                                 setPickedId(id)
                             }}
@@ -63,7 +66,7 @@ export function NewPlanScreen({ siteId }: NewPlanScreenProps): ReactNode {
         </TitledPanel>
     )
     const noSite = (
-        <Placard
+        <StatusMessage
             icon="office-building-outline"
             title={t('admin.sites.emptyTitle')}
             hint={t('admin.plans.siteFirst')}
@@ -75,13 +78,13 @@ export function NewPlanScreen({ siteId }: NewPlanScreenProps): ReactNode {
                     router.replace('/sites/new')
                 }}
             />
-        </Placard>
+        </StatusMessage>
     )
     return (
         <Page title={t('admin.plans.newTitle')}>
-            <Loaded from={reading}>
+            <QueryView query={reading}>
                 {() => (sites.length > 0 ? choice : noSite)}
-            </Loaded>
+            </QueryView>
         </Page>
     )
 }

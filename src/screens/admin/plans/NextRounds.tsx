@@ -6,9 +6,9 @@ import { MINUTE } from '@wardline/domain/time/units'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Loaded } from '../../../components/Loaded'
+import { QueryView } from '../../../components/QueryView'
 import { StatusChip } from '../../../components/StatusChip'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
 import { useNow } from '../../../context/useNow'
 import { useFormats } from '../../../i18n/formats'
@@ -35,26 +35,26 @@ export function NextRounds({
         refetchInterval: MINUTE,
     })
     if (preview.data?.rounds.length === 0)
-        return <Words tone="neutral">{t('admin.plans.noneToCome')}</Words>
+        return <AppText tone="neutral">{t('admin.plans.noneToCome')}</AppText>
 
     return (
-        <Loaded from={preview}>
+        <QueryView query={preview}>
             {({ rounds }) =>
                 rounds.map(({ clock, ...round }) => (
                     <View
                         key={round.scheduledStart}
                         className="flex-row flex-wrap items-center gap-x-3"
                     >
-                        <Words tone="neutral" style={{ minWidth: 80 }}>
+                        <AppText tone="neutral" style={{ minWidth: 80 }}>
                             {day(round.scheduledStart, clock)}
-                        </Words>
-                        <Words
+                        </AppText>
+                        <AppText
                             variant="titleSmall"
-                            figures
+                            tabular
                             style={{ flexGrow: 1 }}
                         >
                             {`${time(round.scheduledStart, clock)}–${time(round.windowEnd, clock)}`}
-                        </Words>
+                        </AppText>
                         {withinWindow(round, now) ? (
                             <StatusChip
                                 icon="play-outline"
@@ -62,15 +62,15 @@ export function NextRounds({
                                 label={t('admin.plans.openNow')}
                             />
                         ) : (
-                            <Words variant="bodySmall" tone="neutral">
+                            <AppText variant="bodySmall" tone="neutral">
                                 {t('admin.plans.startsIn', {
                                     span: span(round.scheduledStart - now),
                                 })}
-                            </Words>
+                            </AppText>
                         )}
                     </View>
                 ))
             }
-        </Loaded>
+        </QueryView>
     )
 }

@@ -5,11 +5,11 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
-import { FieldNote } from '../../../components/forms/FieldNote'
+import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { Notice } from '../../../components/Notice'
-import { PickerPrompt } from '../../../components/forms/PickerPrompt'
-import { TitledPanel } from '../parts/TitledPanel'
-import { toggled } from '../parts/toggled'
+import { PickerDialog } from '../../../components/forms/PickerDialog'
+import { TitledPanel } from '../shared/TitledPanel'
+import { toggled } from '../shared/toggleItem'
 import type { PlanControl } from './planControl'
 import { withIds } from './planMembers'
 import { RemovableChips } from './RemovableChips'
@@ -64,13 +64,13 @@ export function PatrollerFields({
                         }}
                     />
                 )}
-                <FieldNote
-                    fault={error?.message}
+                <FieldHelperText
+                    error={error?.message}
                     hint={t('admin.plans.patrollersHint')}
                 />
             </View>
             {isChoosing && (
-                <PickerPrompt
+                <PickerDialog
                     title={t('admin.plans.choosePatrollers')}
                     kind="checkbox"
                     options={options}

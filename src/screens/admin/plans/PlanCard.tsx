@@ -2,11 +2,11 @@ import type { PlanOverview } from '@wardline/domain/plans/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import type { Emblem } from '../../../components/emblems'
+import type { StatusStyle } from '../../../components/statusStyles'
 import { StatusChip } from '../../../components/StatusChip'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useFormats } from '../../../i18n/formats'
-import { useScheduleWording } from './useScheduleWording'
+import { useScheduleWording } from './useScheduleFormats'
 
 interface PlanCardProps {
     readonly plan: PlanOverview
@@ -17,7 +17,7 @@ export function PlanCard({ plan }: PlanCardProps): ReactNode {
     const { dayAndTime } = useFormats()
     const { schedule } = useScheduleWording()
 
-    function outlook(): Emblem & { label: string } {
+    function outlook(): StatusStyle & { label: string } {
         if (plan.checkpointIds.length === 0)
             return {
                 icon: 'map-marker-off-outline',
@@ -48,15 +48,15 @@ export function PlanCard({ plan }: PlanCardProps): ReactNode {
     return (
         <>
             <View>
-                <Words variant="titleMedium" numberOfLines={2}>
+                <AppText variant="titleMedium" numberOfLines={2}>
                     {plan.name}
-                </Words>
-                <Words tone="neutral" numberOfLines={1}>
+                </AppText>
+                <AppText tone="neutral" numberOfLines={1}>
                     {plan.siteName}
-                </Words>
-                <Words variant="bodySmall" tone="neutral">
+                </AppText>
+                <AppText variant="bodySmall" tone="neutral">
                     {schedule(plan.recurrence)}
-                </Words>
+                </AppText>
             </View>
             <View className="flex-row">
                 <StatusChip {...outlook()} />

@@ -8,22 +8,22 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FigureCard } from '../../../components/FigureCard'
-import { IconDisc, initialsOf } from '../../../components/IconDisc'
+import { IconDisc, getInitials } from '../../../components/IconDisc'
 import { ListRow } from '../../../components/ListRow'
-import { Loaded } from '../../../components/Loaded'
+import { QueryView } from '../../../components/QueryView'
 import { SiteMap } from '../../../components/map/SiteMap'
 import { Notice } from '../../../components/Notice'
 import { useServices } from '../../../context/ServicesContext'
 import { useRead } from '../../../context/useRead'
 import { useFormats } from '../../../i18n/formats'
-import { DeletePrompt } from '../parts/DeletePrompt'
-import { DetailPage } from '../parts/DetailPage'
-import { MethodIcons } from '../parts/MethodIcons'
-import { sceneOfRoute } from '../parts/scenes'
-import { TitledPanel } from '../parts/TitledPanel'
+import { DeleteDialog } from '../shared/DeleteDialog'
+import { DetailPage } from '../shared/DetailPage'
+import { MethodIcons } from '../shared/MethodIcons'
+import { sceneOfRoute } from '../shared/scenes'
+import { TitledPanel } from '../shared/TitledPanel'
 import { NextRounds } from './NextRounds'
 import { assignable, withIds } from './planMembers'
-import { useScheduleWording } from './useScheduleWording'
+import { useScheduleWording } from './useScheduleFormats'
 
 interface PlanDetailProps {
     readonly plan: PlanOverview
@@ -67,7 +67,9 @@ export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
         <ListRow
             key={id}
             title={displayName}
-            leading={<IconDisc text={initialsOf(displayName)} tone="primary" />}
+            leading={
+                <IconDisc text={getInitials(displayName)} tone="primary" />
+            }
         />
     ))
     return (
@@ -79,9 +81,9 @@ export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
             aside={
                 hasRoute && (
                     <TitledPanel title={t('admin.plans.route')}>
-                        <Loaded from={places}>
+                        <QueryView query={places}>
                             {() => <View>{stopRows}</View>}
-                        </Loaded>
+                        </QueryView>
                     </TitledPanel>
                 )
             }
@@ -94,7 +96,7 @@ export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
                 <Notice
                     icon="map-marker-off-outline"
                     tone="warn"
-                    text={t('admin.plans.restingHint')}
+                    text={t('admin.plans.noCheckpointsHint')}
                     action={edit}
                 />
             )}
@@ -133,13 +135,13 @@ export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
             )}
             {plan.staffed && (
                 <TitledPanel title={t('admin.plans.patrollers')}>
-                    <Loaded from={people}>
+                    <QueryView query={people}>
                         {() => <View>{patrollerRows}</View>}
-                    </Loaded>
+                    </QueryView>
                 </TitledPanel>
             )}
             {isDeleting && (
-                <DeletePrompt
+                <DeleteDialog
                     kind="plans"
                     name={plan.name}
                     remove={() =>

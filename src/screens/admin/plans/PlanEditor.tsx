@@ -5,11 +5,11 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
-import { Placard } from '../../../components/Placard'
+import { StatusMessage } from '../../../components/StatusMessage'
 import { Page } from '../../../components/shell/Page'
 import { useRead } from '../../../context/useRead'
-import { AbsentPage } from '../parts/AbsentPage'
-import { together } from '../parts/planningReads'
+import { RecordFallbackPage } from '../shared/RecordFallbackPage'
+import { together } from '../shared/planningReads'
 import { PlanForm } from './PlanForm'
 import { assignable } from './planMembers'
 
@@ -29,7 +29,7 @@ export function PlanEditor({ siteId, plan }: PlanEditorProps): ReactNode {
     const { sites = [], checkpoints = [], users = [] } = reading.data ?? {}
     const site = sites.find(({ id }) => id === siteId)
     const title = plan ? t('admin.plans.editTitle') : t('admin.plans.newTitle')
-    if (!site) return <AbsentPage title={title} from={reading} />
+    if (!site) return <RecordFallbackPage title={title} from={reading} />
     if (checkpoints.length > 0)
         return (
             <PlanForm
@@ -42,7 +42,7 @@ export function PlanEditor({ siteId, plan }: PlanEditorProps): ReactNode {
 
     return (
         <Page title={title} subtitle={site.name}>
-            <Placard
+            <StatusMessage
                 icon="map-marker-plus-outline"
                 title={t('admin.checkpointCount', { count: 0 })}
                 hint={t('admin.sites.noCheckpointsHint')}
@@ -54,7 +54,7 @@ export function PlanEditor({ siteId, plan }: PlanEditorProps): ReactNode {
                         router.push(`/sites/${siteId}/checkpoints/new`)
                     }}
                 />
-            </Placard>
+            </StatusMessage>
         </Page>
     )
 }

@@ -22,17 +22,17 @@ import { Panel } from '../../../components/Panel'
 import { leavePage } from '../../../components/shell/PageHeader'
 import { useServices } from '../../../context/ServicesContext'
 import { useDraft } from '../../../context/useDraft'
-import { FaultSummary } from '../parts/FaultSummary'
-import { MapPage, type Scroller } from '../parts/MapPage'
-import { useAfterSave } from '../parts/useAfterSave'
-import { sceneOfRoute } from '../parts/scenes'
+import { ErrorSummary } from '../shared/ErrorSummary'
+import { MapPage, type Scroller } from '../shared/MapPage'
+import { useAfterSave } from '../shared/useAfterSave'
+import { sceneOfRoute } from '../shared/scenes'
 import { DraftPreview } from './DraftPreview'
 import { LimitFields } from './LimitFields'
 import { PatrollerFields } from './PatrollerFields'
 import { withIds } from './planMembers'
 import { RouteFields } from './RouteFields'
 import { ScheduleFields } from './ScheduleFields'
-import { WEEKDAYS } from './useScheduleWording'
+import { WEEKDAYS } from './useScheduleFormats'
 
 interface PlanFormProps {
     readonly site: SiteOverview
@@ -116,7 +116,7 @@ export function PlanForm({
             map={{ scene: sceneOfRoute(stops), fitKey: site.id }}
             footer={
                 <>
-                    <FaultSummary draft={draft} labels={labels} />
+                    <ErrorSummary draft={draft} labels={labels} />
                     <ActionButton
                         icon="check"
                         label={t('admin.plans.save')}

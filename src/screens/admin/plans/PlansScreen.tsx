@@ -3,7 +3,7 @@ import { plansApi } from '@wardline/domain/plans/api'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { ReactNode } from 'react'
 import { useServices } from '../../../context/ServicesContext'
-import { Catalogue } from '../parts/Catalogue'
+import { ListDetailView } from '../shared/ListDetailView'
 import { PlanCard } from './PlanCard'
 import { PlanDetail } from './PlanDetail'
 
@@ -19,7 +19,7 @@ export function PlansScreen({ planId }: PlansScreenProps): ReactNode {
         refetchInterval: MINUTE,
     })
     return (
-        <Catalogue
+        <ListDetailView
             kind="plans"
             icon="calendar-clock-outline"
             from={{ data: data?.plans, error, refetch }}

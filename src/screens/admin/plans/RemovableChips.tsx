@@ -3,8 +3,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
-import { Glyph } from '../../../components/Glyph'
-import { Words } from '../../../components/Words'
+import { Icon } from '../../../components/Icon'
+import { AppText } from '../../../components/AppText'
 import { usePalette } from '../../../theme/paperThemes'
 
 interface RemovableChipsProps {
@@ -17,7 +17,7 @@ export function RemovableChips({
     onRemove,
 }: RemovableChipsProps): ReactNode {
     const { t } = useTranslation()
-    const { ink, fill } = usePalette().primary
+    const { foreground, background } = usePalette().primary
     if (items.length === 0) return null
     return (
         <View className="flex-row flex-wrap gap-2">
@@ -28,7 +28,7 @@ export function RemovableChips({
                     aria-label={t('admin.plans.remove', { name })}
                     borderless
                     style={{
-                        backgroundColor: fill,
+                        backgroundColor: background,
                         borderRadius: 12,
                         maxWidth: '100%',
                     }}
@@ -37,15 +37,15 @@ export function RemovableChips({
                     }}
                 >
                     <View className="min-h-target flex-row items-center gap-2 px-3">
-                        <Words
+                        <AppText
                             variant="labelLarge"
                             tone="primary"
-                            figures
+                            tabular
                             style={{ flexShrink: 1 }}
                         >
                             {name}
-                        </Words>
-                        <Glyph name="close" size={16} color={ink} />
+                        </AppText>
+                        <Icon name="close" size={16} color={foreground} />
                     </View>
                 </TouchableRipple>
             ))}

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Sortable from 'react-native-sortables'
 import { ActionButton } from '../../../components/ActionButton'
-import { FieldNote } from '../../../components/forms/FieldNote'
+import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { useFormats } from '../../../i18n/formats'
-import type { Scroller } from '../parts/MapPage'
-import { PickerPrompt } from '../../../components/forms/PickerPrompt'
-import { TitledPanel } from '../parts/TitledPanel'
-import { toggled } from '../parts/toggled'
+import type { Scroller } from '../shared/MapPage'
+import { PickerDialog } from '../../../components/forms/PickerDialog'
+import { TitledPanel } from '../shared/TitledPanel'
+import { toggled } from '../shared/toggleItem'
 import type { PlanControl } from './planControl'
 import { withIds } from './planMembers'
 import { StopRow } from './StopRow'
@@ -76,8 +76,8 @@ export function RouteFields({
                         move(fromIndex, toIndex)
                     }}
                 />
-                <FieldNote
-                    fault={error?.message}
+                <FieldHelperText
+                    error={error?.message}
                     hint={
                         stops.length > 1
                             ? t('admin.plans.routeHint', {
@@ -96,7 +96,7 @@ export function RouteFields({
                 }}
             />
             {isChoosing && (
-                <PickerPrompt
+                <PickerDialog
                     title={t('admin.plans.chooseCheckpoints')}
                     kind="checkbox"
                     options={checkpoints}

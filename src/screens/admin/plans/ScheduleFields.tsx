@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ChoiceChips } from '../../../components/forms/ChoiceChips'
 import { DateField } from '../../../components/forms/DateField'
-import { FieldNote } from '../../../components/forms/FieldNote'
-import { TitledPanel } from '../parts/TitledPanel'
-import { toggled } from '../parts/toggled'
+import { FieldHelperText } from '../../../components/forms/FieldHelperText'
+import { TitledPanel } from '../shared/TitledPanel'
+import { toggled } from '../shared/toggleItem'
 import type { PlanControl } from './planControl'
 import { StartTimesFields } from './StartTimesFields'
-import { useScheduleWording, WEEKDAYS } from './useScheduleWording'
+import { useScheduleWording, WEEKDAYS } from './useScheduleFormats'
 
 interface ScheduleFieldsProps {
     readonly control: PlanControl
@@ -49,7 +49,7 @@ export function ScheduleFields({
             {isDaily ? (
                 <View>
                     <ChoiceChips
-                        several
+                        multiple
                         label={t('admin.plans.weekdays')}
                         choices={WEEKDAYS.map((value) => ({
                             value,
@@ -60,13 +60,13 @@ export function ScheduleFields({
                             days.field.onChange(toggled(days.field.value, day))
                         }}
                     />
-                    <FieldNote fault={days.fieldState.error?.message} />
+                    <FieldHelperText error={days.fieldState.error?.message} />
                 </View>
             ) : (
                 <DateField
                     label={t('admin.plans.date')}
                     value={date.field.value}
-                    fault={date.fieldState.error?.message}
+                    error={date.fieldState.error?.message}
                     onChange={date.field.onChange}
                 />
             )}

@@ -4,12 +4,12 @@ import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
-import { FieldNote } from '../../../components/forms/FieldNote'
+import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { TimeField } from '../../../components/forms/TimeField'
 import { Notice } from '../../../components/Notice'
-import { toggled } from '../parts/toggled'
-import { cityOf } from '../sites/zoneWording'
-import { IntervalPrompt } from './IntervalPrompt'
+import { toggled } from '../shared/toggleItem'
+import { cityOf } from '../shared/formatTimeZone'
+import { IntervalDialog } from './IntervalDialog'
 import type { PlanControl } from './planControl'
 import { RemovableChips } from './RemovableChips'
 
@@ -41,13 +41,13 @@ export function StartTimesFields({
                 <TimeField
                     label={t('admin.plans.addTime')}
                     value=""
-                    fault={error?.message}
+                    error={error?.message}
                     onChange={(time) => {
                         onChange([...times, time])
                     }}
-                    onUnread={setUnread}
+                    onInvalidChange={setUnread}
                 />
-                <FieldNote
+                <FieldHelperText
                     hint={t('admin.plans.timesHint', {
                         city: cityOf(timeZone),
                     })}
@@ -75,7 +75,7 @@ export function StartTimesFields({
                 }}
             />
             {isFilling && (
-                <IntervalPrompt
+                <IntervalDialog
                     replaces={times.length > 0}
                     onFill={(filled) => {
                         onChange(filled)

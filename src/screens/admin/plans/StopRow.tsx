@@ -3,10 +3,10 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Sortable from 'react-native-sortables'
-import { Glyph } from '../../../components/Glyph'
+import { Icon } from '../../../components/Icon'
 import { IconAction } from '../../../components/IconAction'
 import { IconDisc } from '../../../components/IconDisc'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { usePalette } from '../../../theme/paperThemes'
 
 interface StopRowProps {
@@ -37,7 +37,7 @@ export function StopRow({
                     className="min-h-target flex-row items-center gap-1 pl-1 pr-3"
                     style={{ cursor: 'pointer' }}
                 >
-                    <Glyph name="drag-vertical" size={24} />
+                    <Icon name="drag-vertical" size={24} />
                     <IconDisc
                         text={String(index + 1)}
                         tone="primary"
@@ -46,9 +46,9 @@ export function StopRow({
                     />
                 </View>
             </Sortable.Handle>
-            <Words variant="titleSmall" numberOfLines={2} style={{ flex: 1 }}>
+            <AppText variant="titleSmall" numberOfLines={2} style={{ flex: 1 }}>
                 {name}
-            </Words>
+            </AppText>
             <IconAction
                 icon="arrow-up"
                 size={20}

@@ -11,8 +11,8 @@ import { ActionButton } from '../../../components/ActionButton'
 import { TextField } from '../../../components/forms/TextField'
 import { useServices } from '../../../context/ServicesContext'
 import { useFormats } from '../../../i18n/formats'
-import { FixPrompt } from './FixPrompt'
-import { LocationRefusedPrompt } from './LocationRefusedPrompt'
+import { CapturePositionDialog } from './CapturePositionDialog'
+import { LocationDeniedDialog } from './LocationDeniedDialog'
 
 interface PositionFieldsProps<Typed extends FieldValues, Parsed> {
     readonly control: Control<Typed, unknown, Parsed>
@@ -80,15 +80,13 @@ export function PositionFields<Typed extends FieldValues, Parsed>({
                 onPress={() => void ask()}
             />
             {prompt === 'fix' && (
-                <FixPrompt
+                <CapturePositionDialog
                     precise={precise}
                     onUse={capture}
                     onDismiss={close}
                 />
             )}
-            {prompt === 'refused' && (
-                <LocationRefusedPrompt onDismiss={close} />
-            )}
+            {prompt === 'refused' && <LocationDeniedDialog onDismiss={close} />}
         </>
     )
 }

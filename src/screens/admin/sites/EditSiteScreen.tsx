@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { leavePage } from '../../../components/shell/PageHeader'
 import { useRead } from '../../../context/useRead'
-import { AbsentPage } from '../parts/AbsentPage'
+import { RecordFallbackPage } from '../shared/RecordFallbackPage'
 import { SiteForm } from './SiteForm'
 
 interface EditSiteScreenProps {
@@ -17,6 +17,6 @@ export function EditSiteScreen({ siteId }: EditSiteScreenProps): ReactNode {
     return site ? (
         <SiteForm site={site} onSaved={leavePage} />
     ) : (
-        <AbsentPage title={t('admin.sites.editTitle')} from={reading} />
+        <RecordFallbackPage title={t('admin.sites.editTitle')} from={reading} />
     )
 }

@@ -6,10 +6,13 @@ import { View } from 'react-native'
 import { IconDisc } from '../../../components/IconDisc'
 import { ListRow } from '../../../components/ListRow'
 import { matchesSearch } from '../../../components/matchesSearch'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useFormats } from '../../../i18n/formats'
-import { MethodIcons } from '../parts/MethodIcons'
-import { SEARCH_FROM, SearchField } from '../../../components/forms/SearchField'
+import { MethodIcons } from '../shared/MethodIcons'
+import {
+    MIN_ITEMS_FOR_SEARCH,
+    SearchField,
+} from '../../../components/forms/SearchField'
 
 interface SiteCheckpointsProps {
     readonly checkpoints: readonly Checkpoint[]
@@ -29,7 +32,9 @@ export function SiteCheckpoints({
     const [search, setSearch] = useState('')
     if (checkpoints.length === 0)
         return (
-            <Words tone="neutral">{t('admin.sites.noCheckpointsHint')}</Words>
+            <AppText tone="neutral">
+                {t('admin.sites.noCheckpointsHint')}
+            </AppText>
         )
 
     const matching = checkpoints
@@ -37,7 +42,7 @@ export function SiteCheckpoints({
         .filter((checkpoint) => matchesSearch(searchedText(checkpoint), search))
     return (
         <>
-            {(checkpoints.length >= SEARCH_FROM || search !== '') && (
+            {(checkpoints.length >= MIN_ITEMS_FOR_SEARCH || search !== '') && (
                 <SearchField
                     label={t('admin.checkpoints.search')}
                     value={search}
@@ -46,7 +51,7 @@ export function SiteCheckpoints({
             )}
             <View>
                 {matching.length === 0 && (
-                    <Words tone="neutral">{t('common.noMatch')}</Words>
+                    <AppText tone="neutral">{t('common.noMatch')}</AppText>
                 )}
                 {matching.map(({ id, name, radiusM, methods, number }) => (
                     <ListRow

@@ -4,18 +4,18 @@ import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
-import { Loaded } from '../../../components/Loaded'
+import { QueryView } from '../../../components/QueryView'
 import { SiteMap } from '../../../components/map/SiteMap'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
 import { useRead } from '../../../context/useRead'
-import { DeletePrompt } from '../parts/DeletePrompt'
-import { DetailPage } from '../parts/DetailPage'
-import { sceneOfSite } from '../parts/scenes'
-import { TitledPanel } from '../parts/TitledPanel'
+import { DeleteDialog } from '../shared/DeleteDialog'
+import { DetailPage } from '../shared/DetailPage'
+import { sceneOfSite } from '../shared/scenes'
+import { TitledPanel } from '../shared/TitledPanel'
 import { SiteCheckpoints } from './SiteCheckpoints'
 import { SitePlans } from './SitePlans'
-import { cityOf } from './zoneWording'
+import { cityOf } from '../shared/formatTimeZone'
 
 interface SiteDetailProps {
     readonly site: Site
@@ -38,7 +38,7 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
 
     const aside = (
         <>
-            <TitledPanel title={t('common.places.plans')}>
+            <TitledPanel title={t('common.destinations.plans')}>
                 <SitePlans
                     siteId={site.id}
                     onOpen={(id) => {
@@ -57,9 +57,9 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
                 )}
             </TitledPanel>
             <TitledPanel title={t('admin.sites.instructions')}>
-                <Words tone={site.instructions ? undefined : 'neutral'}>
+                <AppText tone={site.instructions ? undefined : 'neutral'}>
                     {site.instructions || t('admin.sites.noInstructions')}
-                </Words>
+                </AppText>
             </TitledPanel>
         </>
     )
@@ -98,17 +98,17 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
                         openCheckpoint('new')
                     }}
                 />
-                <Loaded from={reading}>
+                <QueryView query={reading}>
                     {() => (
                         <SiteCheckpoints
                             checkpoints={checkpoints}
                             onOpen={openCheckpoint}
                         />
                     )}
-                </Loaded>
+                </QueryView>
             </TitledPanel>
             {isDeleting && (
-                <DeletePrompt
+                <DeleteDialog
                     kind="sites"
                     name={site.name}
                     remove={() => api.call(sitesApi.remove, { params })}
@@ -121,7 +121,7 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
                         siteId={site.id}
                         lead={t('admin.sites.deletePlans')}
                     />
-                </DeletePrompt>
+                </DeleteDialog>
             )}
         </DetailPage>
     )

@@ -15,11 +15,11 @@ import { Panel } from '../../../components/Panel'
 import { useServices } from '../../../context/ServicesContext'
 import { useDraft } from '../../../context/useDraft'
 import { useFormats } from '../../../i18n/formats'
-import { FaultSummary } from '../parts/FaultSummary'
-import { MapPage } from '../parts/MapPage'
-import { useAfterSave } from '../parts/useAfterSave'
-import { surroundings } from '../parts/scenes'
-import { TitledPanel } from '../parts/TitledPanel'
+import { ErrorSummary } from '../shared/ErrorSummary'
+import { MapPage } from '../shared/MapPage'
+import { useAfterSave } from '../shared/useAfterSave'
+import { surroundings } from '../shared/scenes'
+import { TitledPanel } from '../shared/TitledPanel'
 import { PositionFields } from '../position/PositionFields'
 import { usePin } from '../position/usePin'
 import { TimeZoneField } from './TimeZoneField'
@@ -91,7 +91,7 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
                                   point,
                                   kind: 'pin',
                                   tone: 'primary',
-                                  spokenLabel: labels.position,
+                                  accessibilityLabel: labels.position,
                               },
                           ]
                         : [],
@@ -103,7 +103,7 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
             }}
             footer={
                 <>
-                    <FaultSummary draft={draft} labels={labels} />
+                    <ErrorSummary draft={draft} labels={labels} />
                     <ActionButton
                         icon="check"
                         label={t('admin.sites.save')}

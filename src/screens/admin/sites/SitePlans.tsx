@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconDisc } from '../../../components/IconDisc'
 import { ListRow } from '../../../components/ListRow'
-import { Loaded } from '../../../components/Loaded'
-import { Words } from '../../../components/Words'
+import { QueryView } from '../../../components/QueryView'
+import { AppText } from '../../../components/AppText'
 import { useRead } from '../../../context/useRead'
-import { useScheduleWording } from '../plans/useScheduleWording'
+import { useScheduleWording } from '../plans/useScheduleFormats'
 
 interface SitePlansProps {
     readonly siteId: string
@@ -22,13 +22,15 @@ export function SitePlans({ siteId, lead, onOpen }: SitePlansProps): ReactNode {
     const { data, error, refetch } = useRead(plansApi.list)
     const here = data?.plans.filter((plan) => plan.siteId === siteId)
     if (here?.length === 0)
-        return <Words tone="neutral">{t('admin.sites.noPlans')}</Words>
+        return <AppText tone="neutral">{t('admin.sites.noPlans')}</AppText>
 
     return (
-        <Loaded from={{ data: here, error, refetch }}>
+        <QueryView query={{ data: here, error, refetch }}>
             {(plans) => (
                 <View>
-                    {lead ? <Words variant="titleSmall">{lead}</Words> : null}
+                    {lead ? (
+                        <AppText variant="titleSmall">{lead}</AppText>
+                    ) : null}
                     {plans.map(({ id, name, recurrence }) => (
                         <ListRow
                             key={id}
@@ -50,6 +52,6 @@ export function SitePlans({ siteId, lead, onOpen }: SitePlansProps): ReactNode {
                     ))}
                 </View>
             )}
-        </Loaded>
+        </QueryView>
     )
 }

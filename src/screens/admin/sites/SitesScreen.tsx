@@ -3,9 +3,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconDisc } from '../../../components/IconDisc'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useRead } from '../../../context/useRead'
-import { Catalogue } from '../parts/Catalogue'
+import { ListDetailView } from '../shared/ListDetailView'
 import { SiteDetail } from './SiteDetail'
 
 interface SitesScreenProps {
@@ -16,7 +16,7 @@ export function SitesScreen({ siteId }: SitesScreenProps): ReactNode {
     const { t } = useTranslation()
     const { data, error, refetch } = useRead(sitesApi.overview)
     return (
-        <Catalogue
+        <ListDetailView
             kind="sites"
             icon="office-building-outline"
             from={{ data: data?.sites, error, refetch }}
@@ -33,20 +33,20 @@ export function SitesScreen({ siteId }: SitesScreenProps): ReactNode {
                         size={44}
                     />
                     <View className="flex-1">
-                        <Words variant="titleMedium" numberOfLines={2}>
+                        <AppText variant="titleMedium" numberOfLines={2}>
                             {name}
-                        </Words>
+                        </AppText>
                         {address ? (
-                            <Words tone="neutral" numberOfLines={1}>
+                            <AppText tone="neutral" numberOfLines={1}>
                                 {address}
-                            </Words>
+                            </AppText>
                         ) : null}
-                        <Words
+                        <AppText
                             variant="bodySmall"
                             tone={count > 0 ? 'neutral' : 'warn'}
                         >
                             {t('admin.checkpointCount', { count })}
-                        </Words>
+                        </AppText>
                     </View>
                 </View>
             )}

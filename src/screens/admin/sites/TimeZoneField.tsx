@@ -1,12 +1,12 @@
 import { sitesApi } from '@wardline/domain/sites/api'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { PickedField } from '../../../components/forms/PickedField'
-import { Prompt } from '../../../components/forms/Prompt'
-import { Loaded } from '../../../components/Loaded'
+import { PickerField } from '../../../components/forms/PickerField'
+import { FormDialog } from '../../../components/forms/FormDialog'
+import { QueryView } from '../../../components/QueryView'
 import { useRead } from '../../../context/useRead'
-import { PickerPrompt } from '../../../components/forms/PickerPrompt'
-import { cityOf, offsetLabel } from './zoneWording'
+import { PickerDialog } from '../../../components/forms/PickerDialog'
+import { cityOf, offsetLabel } from '../shared/formatTimeZone'
 
 interface TimeZoneFieldProps {
     readonly value: string
@@ -38,7 +38,7 @@ export function TimeZoneField({
 
     return (
         <>
-            <PickedField
+            <PickerField
                 label={title}
                 text={
                     current
@@ -47,18 +47,18 @@ export function TimeZoneField({
                 }
                 icon="menu-down"
                 hint={t('admin.sites.timeZoneHint')}
-                fault={fault}
+                error={fault}
                 onPress={() => {
                     setIsOpen(true)
                 }}
             />
             {isOpen && !reading.data && (
-                <Prompt title={title} onDismiss={close}>
-                    <Loaded from={reading}>{() => null}</Loaded>
-                </Prompt>
+                <FormDialog title={title} onDismiss={close}>
+                    <QueryView query={reading}>{() => null}</QueryView>
+                </FormDialog>
             )}
             {isOpen && reading.data && (
-                <PickerPrompt
+                <PickerDialog
                     title={title}
                     kind="radio"
                     options={options}

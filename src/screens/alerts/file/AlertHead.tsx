@@ -6,22 +6,22 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import {
-    ALERT_EMBLEMS,
-    ALERT_STATUS_EMBLEMS,
-    SYNCED_LATE_EMBLEM,
-} from '../../../components/emblems'
-import { IconDisc, initialsOf } from '../../../components/IconDisc'
+    ALERT_TYPE_STYLES,
+    ALERT_STATUS_STYLES,
+    SYNCED_LATE_STYLE,
+} from '../../../components/statusStyles'
+import { IconDisc, getInitials } from '../../../components/IconDisc'
 import { Notice } from '../../../components/Notice'
 import { countDone } from '../../../components/ProgressStrip'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useAcknowledge } from '../../../context/live/useAcknowledge'
 import { useMembership } from '../../../context/useMembership'
 import {
-    alertSentence,
-    alertTitle,
-    lateArrival,
-    patrollerName,
-} from '../../../i18n/alertSentence'
+    formatAlertSentence,
+    formatAlertTitle,
+    formatLateArrival,
+    getPatrollerName,
+} from '../../../i18n/formatAlert'
 import { useFormats } from '../../../i18n/formats'
 import { isEmergency, needsHelp } from '../../../stores/liveStore'
 import { usePalette } from '../../../theme/paperThemes'
@@ -40,11 +40,14 @@ function Ownership({
     const time = formats.time(deed.at, clock)
     return (
         <Notice
-            {...ALERT_STATUS_EMBLEMS[status]}
+            {...ALERT_STATUS_STYLES[status]}
             text={
                 deed.by
-                    ? t(`alerts.file.${status}By`, { name: deed.by.name, time })
-                    : t('alerts.file.resolvedItself', { time })
+                    ? t(`alerts.details.${status}By`, {
+                          name: deed.by.name,
+                          time,
+                      })
+                    : t('alerts.details.resolvedItself', { time })
             }
         />
     )
@@ -59,7 +62,9 @@ function Reminder({ alert }: { readonly alert: Alert }): ReactNode {
         <Notice
             icon="bell-ring-outline"
             tone="warn"
-            text={t('alerts.file.reminder', { minutes: REMIND_AFTER / MINUTE })}
+            text={t('alerts.details.reminder', {
+                minutes: REMIND_AFTER / MINUTE,
+            })}
             action={
                 isOwner
                     ? {
@@ -86,24 +91,24 @@ export function AlertHead({
 }: AlertHeadProps): ReactNode {
     const { t } = useTranslation()
     const palette = usePalette()
-    const { icon, tone } = ALERT_EMBLEMS[alert.facts.type]
-    const name = patrollerName(t, alert)
+    const { icon, tone } = ALERT_TYPE_STYLES[alert.facts.type]
+    const name = getPatrollerName(t, alert)
     const progress =
         round &&
         t('common.progress', {
             done: countDone(round.progress),
             total: round.progress.length,
         })
-    const late = isEmergency(alert) && lateArrival(t, alert)
+    const late = isEmergency(alert) && formatLateArrival(t, alert)
 
     return (
         <>
             {isEmergency(alert) ? (
                 <PanelHeading
-                    leading={<IconDisc text={initialsOf(name)} tone={tone} />}
+                    leading={<IconDisc text={getInitials(name)} tone={tone} />}
                     title={name}
                     detail={[
-                        alert.round?.name ?? t('alerts.file.outsideRound'),
+                        alert.round?.name ?? t('alerts.details.outsideRound'),
                         progress,
                     ]
                         .filter(Boolean)
@@ -113,20 +118,20 @@ export function AlertHead({
             ) : (
                 <PanelHeading
                     leading={<IconDisc icon={icon} tone={tone} />}
-                    title={alertTitle(t, alert)}
+                    title={formatAlertTitle(t, alert)}
                     detail={whoAndWhere(alert)}
                     onClose={onClose}
                 />
             )}
             <View
                 className="rounded-xl p-3"
-                style={{ backgroundColor: palette[tone].fill }}
+                style={{ backgroundColor: palette[tone].background }}
             >
-                <Words selectable tone={tone}>
+                <AppText selectable tone={tone}>
                     {isEmergency(alert) && alert.note
-                        ? t('alerts.file.quoted', { text: alert.note })
-                        : alertSentence(t, alert)}
-                </Words>
+                        ? t('alerts.details.quoted', { text: alert.note })
+                        : formatAlertSentence(t, alert)}
+                </AppText>
             </View>
             {alert.cutOff && (
                 <Notice
@@ -140,11 +145,11 @@ export function AlertHead({
                 <Notice
                     icon="undo-variant"
                     tone="warn"
-                    text={t('alerts.file.mistake', { name })}
+                    text={t('alerts.details.mistake', { name })}
                 />
             )}
             {needsHelp(alert) && alert.reminding && <Reminder alert={alert} />}
-            {late ? <Notice {...SYNCED_LATE_EMBLEM} text={late} /> : null}
+            {late ? <Notice {...SYNCED_LATE_STYLE} text={late} /> : null}
         </>
     )
 }

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
-import { Loaded } from '../../../components/Loaded'
+import { QueryView } from '../../../components/QueryView'
 import { PressScope } from '../../../components/PressGuard'
 import { SectionTitle } from '../../../components/SectionTitle'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useAcknowledge } from '../../../context/live/useAcknowledge'
 import { useAlert } from '../../../context/live/useAlerts'
 import { useRoundIfAny } from '../../../context/live/useBoard'
@@ -36,7 +36,7 @@ function Decisions({ alert, onResolve }: DecisionsProps): ReactNode {
     const { acknowledge, busy } = useAcknowledge(alert)
     const isOpen = alert.status === 'open'
     return (
-        <PressScope subject={alert.status}>
+        <PressScope resetKey={alert.status}>
             {isOpen && (
                 <ActionButton
                     grow
@@ -83,7 +83,7 @@ function Contact({ phone, onMessage }: ContactProps): ReactNode {
                 kind="tonal"
                 icon="message-text-outline"
                 label={phone ? t('alerts.actions.message') : inFull}
-                spokenLabel={inFull}
+                accessibilityLabel={inFull}
                 onPress={onMessage}
             />
         </View>
@@ -119,7 +119,7 @@ export function AlertPanel({
 
     return (
         <MapAndPanel
-            label={t('alerts.file.pageTitle')}
+            label={t('alerts.details.pageTitle')}
             mapPlace={mapPlace}
             map={
                 hasMap && (
@@ -161,22 +161,24 @@ export function AlertPanel({
             />
             {instructions ? (
                 <View className="gap-2">
-                    <SectionTitle>{t('alerts.file.instructions')}</SectionTitle>
-                    <Words selectable>{instructions}</Words>
+                    <SectionTitle>
+                        {t('alerts.details.instructions')}
+                    </SectionTitle>
+                    <AppText selectable>{instructions}</AppText>
                 </View>
             ) : null}
             {needsHelp(alert) && (
                 <NearestPatrollers alert={alert} onMessage={message} />
             )}
-            <SectionTitle>{t('alerts.file.timeline')}</SectionTitle>
-            <Loaded from={file}>
+            <SectionTitle>{t('alerts.details.timeline')}</SectionTitle>
+            <QueryView query={file}>
                 {({ timeline }) => (
                     <Timeline
                         lines={timelineLines(t, alert, timeline, round)}
                         clock={alert.clock}
                     />
                 )}
-            </Loaded>
+            </QueryView>
             <View className="flex-row flex-wrap gap-2">
                 <ActionButton
                     grow

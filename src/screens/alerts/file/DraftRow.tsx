@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Glyph } from '../../../components/Glyph'
+import { Icon } from '../../../components/Icon'
 import { IconDisc } from '../../../components/IconDisc'
 import { ListRow } from '../../../components/ListRow'
 import { useSavedDraft } from '../../../context/useSavedDraft'
@@ -22,9 +22,9 @@ export function DraftRow({ kind, alertId, onWrite }: DraftRowProps): ReactNode {
     return (
         <ListRow
             leading={<IconDisc icon="pencil-outline" tone="warn" />}
-            title={t('alerts.file.quoted', { text })}
+            title={t('alerts.details.quoted', { text })}
             detail={t(`alerts.drafts.${kind}`)}
-            trailing={<Glyph name="chevron-right" color={muted} />}
+            trailing={<Icon name="chevron-right" color={muted} />}
             onPress={() => {
                 onWrite(kind)
             }}

@@ -9,7 +9,7 @@ import { View } from 'react-native'
 import { Panel } from '../../../components/Panel'
 import { StoredPhoto } from '../../../components/photos/StoredPhoto'
 import { SectionTitle } from '../../../components/SectionTitle'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { type Formats, useFormats } from '../../../i18n/formats'
 import type { alerts } from '../../../i18n/locales/en/alerts'
 
@@ -101,12 +101,12 @@ export function Evidence({ alert, round }: EvidenceProps): ReactNode {
                         key={label}
                         className="flex-row flex-wrap justify-between gap-x-3"
                     >
-                        <Words tone="neutral">
+                        <AppText tone="neutral">
                             {t(`alerts.evidence.facts.${label}`)}
-                        </Words>
-                        <Words selectable style={{ flexShrink: 1 }}>
+                        </AppText>
+                        <AppText selectable style={{ flexShrink: 1 }}>
                             {value}
-                        </Words>
+                        </AppText>
                     </View>
                 ))}
                 {photoIds.length > 0 && (

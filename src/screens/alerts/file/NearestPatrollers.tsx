@@ -5,10 +5,10 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconAction } from '../../../components/IconAction'
-import { IconDisc, initialsOf } from '../../../components/IconDisc'
+import { IconDisc, getInitials } from '../../../components/IconDisc'
 import { GuardedRows } from '../../../components/PressGuard'
 import { SectionTitle } from '../../../components/SectionTitle'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import {
     useAlertPosition,
     useBoard,
@@ -62,15 +62,15 @@ export function NearestPatrollers({
 
     return (
         <View className="gap-1">
-            <SectionTitle>{t('alerts.file.nearest')}</SectionTitle>
+            <SectionTitle>{t('alerts.details.nearest')}</SectionTitle>
             {nearest.length === 0 && (
-                <Words tone="neutral">
+                <AppText tone="neutral">
                     {t(
                         others.length > 0 || isStale
                             ? 'desk.nobodyLocated'
-                            : 'alerts.file.nobodyNear',
+                            : 'alerts.details.nobodyNear',
                     )}
-                </Words>
+                </AppText>
             )}
             <GuardedRows>
                 {nearest.map(
@@ -84,26 +84,26 @@ export function NearestPatrollers({
                                 className="-mr-3 flex-row items-center"
                             >
                                 <IconDisc
-                                    text={initialsOf(name)}
+                                    text={getInitials(name)}
                                     tone="primary"
                                 />
                                 <View className="flex-1 pl-3">
-                                    <Words
+                                    <AppText
                                         variant="titleSmall"
                                         numberOfLines={1}
                                     >
                                         {name}
-                                    </Words>
-                                    <Words
+                                    </AppText>
+                                    <AppText
                                         variant="bodySmall"
                                         tone="neutral"
-                                        figures
+                                        tabular
                                     >
-                                        {t('alerts.file.away', {
+                                        {t('alerts.details.away', {
                                             distance: distance(metres),
                                         })}{' '}
                                         · <Elapsed since={seenAt} as="ago" />
-                                    </Words>
+                                    </AppText>
                                 </View>
                                 {phone ? (
                                     <IconAction

@@ -3,19 +3,19 @@ import type { Position } from '@wardline/domain/geo/position'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Glyph, type GlyphName } from '../../../components/Glyph'
+import { Icon, type IconName } from '../../../components/Icon'
 import { IconAction } from '../../../components/IconAction'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useAlertPosition } from '../../../context/live/useBoard'
 import { useServices } from '../../../context/ServicesContext'
 import { useNow } from '../../../context/useNow'
-import { patrollerName } from '../../../i18n/alertSentence'
+import { getPatrollerName } from '../../../i18n/formatAlert'
 import { useFormats } from '../../../i18n/formats'
 import { STALE_AFTER } from '../../../services/live/roundPulse'
 import { needsHelp } from '../../../stores/liveStore'
 
 interface ParticularProps {
-    readonly icon: GlyphName
+    readonly icon: IconName
     readonly title: string
     readonly detail: ReactNode
     readonly copy?: { readonly what: string; readonly text: string }
@@ -26,15 +26,15 @@ function Particular({ icon, title, detail, copy }: ParticularProps): ReactNode {
     const { devices, toast } = useServices()
     return (
         <View className="min-h-target flex-row items-center gap-3">
-            <Glyph name={icon} size={22} />
+            <Icon name={icon} size={22} />
             <View className="flex-1 py-1">
-                <Words selectable variant="titleSmall">
+                <AppText selectable variant="titleSmall">
                     {title}
-                </Words>
+                </AppText>
                 {detail ? (
-                    <Words selectable variant="bodySmall" tone="neutral">
+                    <AppText selectable variant="bodySmall" tone="neutral">
                         {detail}
-                    </Words>
+                    </AppText>
                 ) : null}
             </View>
             {copy && (
@@ -70,13 +70,13 @@ function Freshness({
     const { ago } = useFormats()
     const age = useNow() - at
     return (
-        <Words
+        <AppText
             variant="bodySmall"
             tone={age > STALE_AFTER ? 'warn' : 'neutral'}
-            figures
+            tabular
         >
-            {t('alerts.file.updated', { ago: ago(age) })}
-        </Words>
+            {t('alerts.details.updated', { ago: ago(age) })}
+        </AppText>
     )
 }
 
@@ -92,7 +92,7 @@ export function Particulars({ alert, file }: ParticularsProps): ReactNode {
     const position = useAlertPosition(alert)
     const { site } = alert
     const isCall = needsHelp(alert)
-    const name = patrollerName(t, alert)
+    const name = getPatrollerName(t, alert)
     const phone = file?.patrollerPhone
 
     return (
@@ -104,7 +104,7 @@ export function Particulars({ alert, file }: ParticularsProps): ReactNode {
                     detail={
                         <>
                             {position.accuracyM !== null &&
-                                `${t('alerts.file.accuracy', { distance: distance(position.accuracyM) })} · `}
+                                `${t('alerts.details.accuracy', { distance: distance(position.accuracyM) })} · `}
                             {isCall ? (
                                 <Freshness position={position} />
                             ) : (
@@ -113,7 +113,7 @@ export function Particulars({ alert, file }: ParticularsProps): ReactNode {
                         </>
                     }
                     copy={{
-                        what: t('alerts.file.coordinates'),
+                        what: t('alerts.details.coordinates'),
                         text: coordinates(position),
                     }}
                 />
@@ -121,11 +121,11 @@ export function Particulars({ alert, file }: ParticularsProps): ReactNode {
             {isCall && !position && (
                 <Particular
                     icon="map-marker-question-outline"
-                    title={t('alerts.file.noPosition')}
+                    title={t('alerts.details.noPosition')}
                     detail={
                         alert.cutOff
                             ? t(`cutOff.${alert.cutOff}.brief`)
-                            : t('alerts.file.noPositionHint')
+                            : t('alerts.details.noPositionHint')
                     }
                 />
             )}
@@ -137,7 +137,7 @@ export function Particulars({ alert, file }: ParticularsProps): ReactNode {
                     copy={
                         file?.siteAddress
                             ? {
-                                  what: t('alerts.file.address'),
+                                  what: t('alerts.details.address'),
                                   text: `${site.name}, ${file.siteAddress}`,
                               }
                             : undefined
@@ -148,15 +148,15 @@ export function Particulars({ alert, file }: ParticularsProps): ReactNode {
                 <Particular
                     icon="cellphone"
                     title={phone}
-                    detail={t('alerts.file.phoneOf', { name })}
-                    copy={{ what: t('alerts.file.phone'), text: phone }}
+                    detail={t('alerts.details.phoneOf', { name })}
+                    copy={{ what: t('alerts.details.phone'), text: phone }}
                 />
             ) : null}
             {isCall && phone === null && (
                 <Particular
                     icon="phone-off-outline"
-                    title={t('alerts.file.noPhone')}
-                    detail={t('alerts.file.noPhoneHint')}
+                    title={t('alerts.details.noPhone')}
+                    detail={t('alerts.details.noPhoneHint')}
                 />
             )}
         </View>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Notice } from '../../../components/Notice'
 import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
-import { patrollerName } from '../../../i18n/alertSentence'
+import { getPatrollerName } from '../../../i18n/formatAlert'
 import { isEmergency } from '../../../stores/liveStore'
 import { alertInOneLine } from '../AlertRow'
 import { noteDraft, NotePrompt } from '../NotePrompt'
@@ -29,7 +29,7 @@ export function ResolvePrompt({
     const { user } = useMembership()
     const [atFirst] = useState(alert.presses)
     const [lastTried, setLastTried] = useState<Attempt | null>(null)
-    const name = patrollerName(t, alert)
+    const name = getPatrollerName(t, alert)
     // A press that came during the note counts as seen only once it is acknowledged. Until then the server refuses.
     const seen = alert.status === 'open' ? atFirst : alert.presses
     const wasOvertaken = lastTried !== null && lastTried.presses < alert.presses
@@ -48,7 +48,7 @@ export function ResolvePrompt({
         }
         setLastTried({ note: written.note, presses: seen })
         await desk.resolve(alert.id, written, seen)
-        toast(t('alerts.resolving.done'))
+        toast(t('alerts.resolveDialog.done'))
     }
 
     function news(): ReactNode {
@@ -60,7 +60,7 @@ export function ResolvePrompt({
                 <Notice
                     icon="information-outline"
                     tone="primary"
-                    text={t('alerts.resolving.tooLate', { reason })}
+                    text={t('alerts.resolveDialog.tooLate', { reason })}
                 />
             )
         }
@@ -71,18 +71,21 @@ export function ResolvePrompt({
                 <Notice
                     icon="alarm-light-outline"
                     tone="warn"
-                    text={t('alerts.resolving.pressTaken', { name, operator })}
+                    text={t('alerts.resolveDialog.pressTaken', {
+                        name,
+                        operator,
+                    })}
                 />
             )
         }
-        const reason = t('alerts.resolving.pressedAgain', { name })
+        const reason = t('alerts.resolveDialog.pressedAgain', { name })
         return (
             <Notice
                 icon="alarm-light"
                 tone="bad"
                 text={
                     wasOvertaken
-                        ? t('alerts.resolving.refused', { reason })
+                        ? t('alerts.resolveDialog.refused', { reason })
                         : reason
                 }
             />
@@ -92,14 +95,18 @@ export function ResolvePrompt({
     return (
         <NotePrompt
             {...(isEmergency(alert)
-                ? { title: t('alerts.resolving.emergencyTitle', { name }) }
+                ? { title: t('alerts.resolveDialog.emergencyTitle', { name }) }
                 : {
-                      title: t('alerts.resolving.title'),
+                      title: t('alerts.resolveDialog.title'),
                       text: alertInOneLine(t, alert),
                   })}
             draft={noteDraft('resolution', alert.id)}
-            label={t('alerts.resolving.label')}
-            hint={t(earlier ? 'alerts.noting.hint' : 'alerts.resolving.hint')}
+            label={t('alerts.resolveDialog.label')}
+            hint={t(
+                earlier
+                    ? 'alerts.noteDialog.hint'
+                    : 'alerts.resolveDialog.hint',
+            )}
             actionLabel={t(
                 `alerts.actions.${earlier ? 'saveAsNote' : 'resolve'}`,
             )}

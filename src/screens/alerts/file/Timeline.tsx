@@ -2,8 +2,8 @@ import type { SiteClock } from '@wardline/domain/time/siteClock'
 import { MINUTE } from '@wardline/domain/time/units'
 import { Fragment, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { CaptionRule } from '../../../components/CaptionRule'
-import { Words } from '../../../components/Words'
+import { CaptionDivider } from '../../../components/CaptionDivider'
+import { AppText } from '../../../components/AppText'
 import { useNow } from '../../../context/useNow'
 import { useFormats } from '../../../i18n/formats'
 import { usePalette } from '../../../theme/paperThemes'
@@ -21,24 +21,24 @@ export function Timeline({ lines, clock }: TimelineProps): ReactNode {
     return lines.map(({ key, at, tone, text, remark }, index) => (
         <Fragment key={key}>
             {day(at, clock) !== day(lines[index - 1]?.at ?? now, clock) && (
-                <CaptionRule>{day(at, clock)}</CaptionRule>
+                <CaptionDivider>{day(at, clock)}</CaptionDivider>
             )}
             <View className="flex-row items-start gap-3">
                 <View className="min-h-5 flex-row items-center gap-3">
-                    <Words variant="bodySmall" tone="neutral" figures>
+                    <AppText variant="bodySmall" tone="neutral" tabular>
                         {exactTime(at, clock)}
-                    </Words>
+                    </AppText>
                     <View
                         className="h-2 w-2 rounded-full"
-                        style={{ backgroundColor: palette[tone].ink }}
+                        style={{ backgroundColor: palette[tone].foreground }}
                     />
                 </View>
                 <View className="flex-1">
-                    <Words>{text}</Words>
+                    <AppText>{text}</AppText>
                     {remark ? (
-                        <Words selectable tone="neutral">
+                        <AppText selectable tone="neutral">
                             {remark}
-                        </Words>
+                        </AppText>
                     ) : null}
                 </View>
             </View>

@@ -74,7 +74,7 @@ function remarkOf(
     { kind, by, text }: TimelineEntry,
 ): string | null {
     if (kind === 'synced_late' && text)
-        return t(`common.standings.${text as RoundStanding}`, {
+        return t(`common.roundStatuses.${text as RoundStanding}`, {
             defaultValue: '',
         })
     if (kind === 'mail_failed' && text) {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { shallow } from 'zustand/vanilla/shallow'
 import { useAlert } from '../../../context/live/useAlerts'
 import { useServices } from '../../../context/ServicesContext'
-import { patrollerName } from '../../../i18n/alertSentence'
+import { getPatrollerName } from '../../../i18n/formatAlert'
 import { isEmergency } from '../../../stores/liveStore'
 import { alertInOneLine } from '../AlertRow'
 import { noteDraft, type NoteKind, NotePrompt } from '../NotePrompt'
@@ -19,18 +19,18 @@ interface AddNotePromptProps {
 function AddNotePrompt({ alert, onDismiss }: AddNotePromptProps): ReactNode {
     const { t } = useTranslation()
     const { desk } = useServices()
-    const name = patrollerName(t, alert)
+    const name = getPatrollerName(t, alert)
     return (
         <NotePrompt
             {...(isEmergency(alert)
-                ? { title: t('alerts.noting.emergencyTitle', { name }) }
+                ? { title: t('alerts.noteDialog.emergencyTitle', { name }) }
                 : {
                       title: t('alerts.actions.addNote'),
                       text: alertInOneLine(t, alert),
                   })}
             draft={noteDraft('note', alert.id)}
-            label={t('alerts.noting.label')}
-            hint={t('alerts.noting.hint')}
+            label={t('alerts.noteDialog.label')}
+            hint={t('alerts.noteDialog.hint')}
             actionLabel={t('common.save')}
             onSave={(written) => desk.addNote(alert.id, written)}
             onDismiss={onDismiss}

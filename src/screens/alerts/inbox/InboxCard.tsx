@@ -3,19 +3,22 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import {
-    ALERT_EMBLEMS,
-    ALERT_STATUS_EMBLEMS,
-} from '../../../components/emblems'
-import { Glyph } from '../../../components/Glyph'
+    ALERT_TYPE_STYLES,
+    ALERT_STATUS_STYLES,
+} from '../../../components/statusStyles'
+import { Icon } from '../../../components/Icon'
 import { IconDisc } from '../../../components/IconDisc'
 import { Panel } from '../../../components/Panel'
 import { StatusChip } from '../../../components/StatusChip'
 import { Touchable } from '../../../components/Touchable'
-import { Words } from '../../../components/Words'
-import { alertSentence, alertTitle } from '../../../i18n/alertSentence'
+import { AppText } from '../../../components/AppText'
+import {
+    formatAlertSentence,
+    formatAlertTitle,
+} from '../../../i18n/formatAlert'
 import { useFormats } from '../../../i18n/formats'
 import { usePalette } from '../../../theme/paperThemes'
-import { measures } from '../../../theme/tokens'
+import { sizes } from '../../../theme/tokens'
 import { Elapsed } from '../../desk/Elapsed'
 
 interface InboxCardProps {
@@ -33,10 +36,10 @@ function StatusOf({
     const owner = status === 'acknowledged' ? acknowledged?.by.name : undefined
     return (
         <StatusChip
-            {...ALERT_STATUS_EMBLEMS[status]}
+            {...ALERT_STATUS_STYLES[status]}
             label={
                 owner
-                    ? t('alerts.file.takenBy', { name: owner })
+                    ? t('alerts.details.takenBy', { name: owner })
                     : t(`common.alertStatuses.${status}`)
             }
         />
@@ -57,7 +60,7 @@ export function InboxCard({
             role={tickable ? 'checkbox' : 'button'}
             aria-checked={tickable ? selected : undefined}
             borderless
-            style={{ borderRadius: measures.radius }}
+            style={{ borderRadius: sizes.radius }}
             onPress={() => {
                 onPress(alert.id)
             }}
@@ -65,28 +68,28 @@ export function InboxCard({
             <Panel selected={selected} className="flex-row gap-3 p-3">
                 {tickable ? (
                     <View className="h-9 w-9 items-center justify-center">
-                        <Glyph
+                        <Icon
                             name={
                                 selected
                                     ? 'checkbox-marked'
                                     : 'checkbox-blank-outline'
                             }
                             size={26}
-                            color={primary.ink}
+                            color={primary.foreground}
                         />
                     </View>
                 ) : (
-                    <IconDisc {...ALERT_EMBLEMS[alert.facts.type]} />
+                    <IconDisc {...ALERT_TYPE_STYLES[alert.facts.type]} />
                 )}
                 <View className="flex-1 gap-1">
-                    <Words variant="titleSmall" numberOfLines={2}>
-                        {alertTitle(t, alert)}
-                    </Words>
-                    <Words tone="neutral" numberOfLines={3}>
-                        {alertSentence(t, alert)}
-                    </Words>
+                    <AppText variant="titleSmall" numberOfLines={2}>
+                        {formatAlertTitle(t, alert)}
+                    </AppText>
+                    <AppText tone="neutral" numberOfLines={3}>
+                        {formatAlertSentence(t, alert)}
+                    </AppText>
                     <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-                        <Words
+                        <AppText
                             variant="bodySmall"
                             tone="neutral"
                             style={{ flexShrink: 1 }}
@@ -97,7 +100,7 @@ export function InboxCard({
                             ) : (
                                 <Elapsed since={alert.raisedAt} as="ago" />
                             )}
-                        </Words>
+                        </AppText>
                         <StatusOf alert={alert} />
                     </View>
                 </View>

@@ -3,9 +3,9 @@ import { alertStatus, alertType } from '@wardline/domain/alerts/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { ALERT_STATUS_EMBLEMS } from '../../../components/emblems'
+import { ALERT_STATUS_STYLES } from '../../../components/statusStyles'
 import { countOrDash, FigureCard } from '../../../components/FigureCard'
-import { FilterMenu } from '../../../components/FilterMenu'
+import { FilterMenu } from '../../../components/forms/FilterMenu'
 import { useIsStale } from '../../../context/live/useIsStale'
 import { useRead } from '../../../context/useRead'
 import { SiteFilter } from '../../desk/SiteFilter'
@@ -34,7 +34,7 @@ export function InboxFilters({
                             : t(`common.alertStatuses.${status}`),
                     value: countOrDash(counts?.[status], isStale),
                     tone: counts?.[status]
-                        ? ALERT_STATUS_EMBLEMS[status].tone
+                        ? ALERT_STATUS_STYLES[status].tone
                         : undefined,
                     onPress: () => {
                         onChange({ ...filter, status })

@@ -4,9 +4,9 @@ import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconAction } from '../../../components/IconAction'
-import { Loaded } from '../../../components/Loaded'
+import { QueryView } from '../../../components/QueryView'
 import { MoreButton } from '../../../components/MoreButton'
-import { Placard } from '../../../components/Placard'
+import { StatusMessage } from '../../../components/StatusMessage'
 import { GuardedRows, PressScope } from '../../../components/PressGuard'
 import { Page } from '../../../components/shell/Page'
 import { SplitView } from '../../../components/shell/SplitView'
@@ -39,7 +39,7 @@ function History({ filter, whenEmpty, children }: HistoryProps): ReactNode {
     })
     return (
         <>
-            <Loaded from={pages}>
+            <QueryView query={pages}>
                 {(alerts) =>
                     alerts.length > 0 ? (
                         <GuardedRows>
@@ -49,7 +49,7 @@ function History({ filter, whenEmpty, children }: HistoryProps): ReactNode {
                         whenEmpty
                     )
                 }
-            </Loaded>
+            </QueryView>
             <MoreButton pages={pages} />
         </>
     )
@@ -129,7 +129,7 @@ export function InboxScreen(): ReactNode {
                         onWrite={write}
                     />
                 ) : (
-                    <Placard
+                    <StatusMessage
                         icon="bell-outline"
                         tone="neutral"
                         title={t('alerts.inbox.chooseTitle')}
@@ -139,7 +139,7 @@ export function InboxScreen(): ReactNode {
             }
         >
             <Page
-                title={t('common.places.alerts')}
+                title={t('common.destinations.alerts')}
                 actions={
                     (ticks !== null || tickableIds.length > 1) && (
                         <IconAction
@@ -150,8 +150,8 @@ export function InboxScreen(): ReactNode {
                             }
                             label={
                                 ticks
-                                    ? t('alerts.several.end')
-                                    : t('alerts.several.begin')
+                                    ? t('alerts.bulk.end')
+                                    : t('alerts.bulk.begin')
                             }
                             onPress={() => {
                                 setTicks(ticks ? null : [])
@@ -180,13 +180,13 @@ export function InboxScreen(): ReactNode {
             >
                 <InboxFilters filter={filter} onChange={setFilter} />
                 {elsewhere > 0 && <AlertsElsewhere count={elsewhere} />}
-                <PressScope subject={String(elsewhere > 0)}>
+                <PressScope resetKey={String(elsewhere > 0)}>
                     {isPaged ? (
                         <History filter={filter} whenEmpty={whenEmpty}>
                             {cardFor}
                         </History>
                     ) : (
-                        <Loaded from={waiting}>
+                        <QueryView query={waiting}>
                             {() =>
                                 matching.length > 0 ? (
                                     <CappedList items={matching}>
@@ -196,7 +196,7 @@ export function InboxScreen(): ReactNode {
                                     whenEmpty
                                 )
                             }
-                        </Loaded>
+                        </QueryView>
                     )}
                 </PressScope>
                 {prompt}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../../components/ActionButton'
-import { Placard } from '../../../components/Placard'
+import { StatusMessage } from '../../../components/StatusMessage'
 import { useChosenSite } from '../../../context/live/useBoard'
 import { useServices } from '../../../context/ServicesContext'
 
@@ -24,7 +24,7 @@ export function NoAlerts({
 
     if (siteId || type || (status && status !== 'unresolved')) {
         return (
-            <Placard
+            <StatusMessage
                 icon="filter-off-outline"
                 tone="neutral"
                 title={t('alerts.inbox.noMatchTitle')}
@@ -38,21 +38,21 @@ export function NoAlerts({
                         onChange({})
                     }}
                 />
-            </Placard>
+            </StatusMessage>
         )
     }
     if (isOutdated) {
         return (
-            <Placard
+            <StatusMessage
                 icon="help"
                 tone="neutral"
-                title={t('desk.unsure')}
+                title={t('desk.noAlertsKnown')}
                 hint={t('update.outdated')}
             />
         )
     }
     return (
-        <Placard
+        <StatusMessage
             icon="bell-check-outline"
             tone="good"
             title={t('alerts.inbox.clearTitle')}
@@ -67,6 +67,6 @@ export function NoAlerts({
                     }}
                 />
             )}
-        </Placard>
+        </StatusMessage>
     )
 }

@@ -6,8 +6,8 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
-import { FailureNotice } from '../../../components/FailureNotice'
-import { Words } from '../../../components/Words'
+import { ErrorNotice } from '../../../components/ErrorNotice'
+import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
 import { noteDraft, NotePrompt } from '../NotePrompt'
@@ -45,12 +45,12 @@ export function SeveralActions({
     ): void {
         const doers = alerts.flatMap((alert) => alert[deed]?.by ?? [])
         const others = doers.filter(({ id }) => id !== user.id)
-        const done = t(`alerts.several.${deed}`, {
+        const done = t(`alerts.bulk.${deed}`, {
             count: doers.length - others.length,
         })
         toast(
             others.length > 0
-                ? t('alerts.several.othersFirst', {
+                ? t('alerts.bulk.othersFirst', {
                       done,
                       names: namesOf(others),
                       others: others.length,
@@ -69,10 +69,10 @@ export function SeveralActions({
 
     return (
         <>
-            <FailureNotice
+            <ErrorNotice
                 text={
                     isTooMany
-                        ? t('alerts.several.limit', {
+                        ? t('alerts.bulk.limit', {
                               count: MAX_ALERTS_AT_ONCE,
                           })
                         : acknowledging.error?.message
@@ -80,19 +80,17 @@ export function SeveralActions({
             />
             <View className="flex-row items-center gap-2">
                 <View className="flex-1">
-                    <Words aria-live="polite" variant="titleSmall">
-                        {t('alerts.several.count', { count })}
-                    </Words>
-                    <Words variant="bodySmall" tone="neutral">
-                        {t('alerts.several.hint')}
-                    </Words>
+                    <AppText aria-live="polite" variant="titleSmall">
+                        {t('alerts.bulk.count', { count })}
+                    </AppText>
+                    <AppText variant="bodySmall" tone="neutral">
+                        {t('alerts.bulk.hint')}
+                    </AppText>
                 </View>
                 <ActionButton
                     kind="quiet"
                     label={
-                        hasAll
-                            ? t('alerts.several.none')
-                            : t('alerts.several.all')
+                        hasAll ? t('alerts.bulk.none') : t('alerts.bulk.all')
                     }
                     onPress={() => {
                         onTick(hasAll ? [] : all)
@@ -128,14 +126,14 @@ export function SeveralActions({
             {resolving && (
                 <NotePrompt
                     draft={noteDraft('resolution', 'several')}
-                    title={t('alerts.several.resolveTitle', {
+                    title={t('alerts.bulk.resolveTitle', {
                         count: resolving.length,
                     })}
                     text={namesOf(
                         resolving.flatMap(({ patroller }) => patroller ?? []),
                     )}
-                    label={t('alerts.resolving.label')}
-                    hint={t('alerts.resolving.hint')}
+                    label={t('alerts.resolveDialog.label')}
+                    hint={t('alerts.resolveDialog.hint')}
                     actionLabel={t('alerts.actions.resolve')}
                     onSave={async (written) => {
                         const ids = resolving.map(({ id }) => id)

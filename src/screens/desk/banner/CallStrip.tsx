@@ -3,20 +3,20 @@ import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from 'react-native-paper'
-import { Glyph } from '../../../components/Glyph'
+import { Icon } from '../../../components/Icon'
 import { PressGuard } from '../../../components/PressGuard'
 import { Touchable } from '../../../components/Touchable'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useAcknowledge } from '../../../context/live/useAcknowledge'
 import { useServices } from '../../../context/ServicesContext'
 import {
-    emergencyHeadline,
-    lateArrival,
-    patrollerName,
-    whereabouts,
-} from '../../../i18n/alertSentence'
+    formatEmergencyHeadline,
+    formatLateArrival,
+    getPatrollerName,
+    formatAlertLocation,
+} from '../../../i18n/formatAlert'
 import { usePalette } from '../../../theme/paperThemes'
-import { lightPalette, measures } from '../../../theme/tokens'
+import { lightPalette, sizes } from '../../../theme/tokens'
 import { useWide } from '../../../theme/useWide'
 import { Elapsed } from '../Elapsed'
 
@@ -29,7 +29,7 @@ interface CallStripProps {
 export function CallStrip({ alert, onOpen }: CallStripProps): ReactNode {
     const { t } = useTranslation()
     const { desk } = useServices()
-    const { ink, fill } = usePalette().emergency
+    const { foreground, background } = usePalette().emergency
     const isWide = useWide()
     const { id, presses } = alert
     const { acknowledge, busy } = useAcknowledge(alert)
@@ -37,7 +37,7 @@ export function CallStrip({ alert, onOpen }: CallStripProps): ReactNode {
         alert.sentByMistake && t('desk.banner.mistake'),
         alert.cutOff && t(`cutOff.${alert.cutOff}.brief`),
         presses > 1 && t('desk.banner.presses', { count: presses }),
-        lateArrival(t, alert),
+        formatLateArrival(t, alert),
     ].filter(Boolean)
 
     useEffect(() => desk.confirmShown(id, presses), [desk, id, presses])
@@ -45,7 +45,7 @@ export function CallStrip({ alert, onOpen }: CallStripProps): ReactNode {
     return (
         <View
             className={isWide ? 'flex-row items-center px-2' : undefined}
-            style={{ backgroundColor: fill }}
+            style={{ backgroundColor: background }}
         >
             <View
                 role="alert"
@@ -56,34 +56,34 @@ export function CallStrip({ alert, onOpen }: CallStripProps): ReactNode {
                     <View
                         className={`flex-row items-center px-gutter ${isWide ? 'gap-4 py-3' : 'gap-3 pb-2 pt-3'}`}
                     >
-                        <Glyph
+                        <Icon
                             name="alarm-light"
                             size={isWide ? 34 : 28}
-                            color={ink}
+                            color={foreground}
                         />
                         <View className="flex-1">
-                            <Words
+                            <AppText
                                 variant={isWide ? 'titleLarge' : 'titleMedium'}
                                 tone="emergency"
                                 numberOfLines={2}
                             >
-                                {emergencyHeadline(t, alert)}
-                            </Words>
+                                {formatEmergencyHeadline(t, alert)}
+                            </AppText>
                             <View className="flex-row flex-wrap gap-x-4">
-                                <Words
+                                <AppText
                                     tone="emergency"
                                     style={{ flexShrink: 1 }}
                                 >
-                                    {whereabouts(t, alert)}
-                                </Words>
+                                    {formatAlertLocation(t, alert)}
+                                </AppText>
                                 {remarks.length > 0 && (
-                                    <Words
+                                    <AppText
                                         variant="labelLarge"
                                         tone="emergency"
                                         style={{ flexShrink: 1 }}
                                     >
                                         {remarks.join(' · ')}
-                                    </Words>
+                                    </AppText>
                                 )}
                             </View>
                         </View>
@@ -94,26 +94,26 @@ export function CallStrip({ alert, onOpen }: CallStripProps): ReactNode {
                 className={`flex-row flex-wrap items-center gap-x-4 gap-y-2 px-gutter ${isWide ? '' : 'pb-3'}`}
             >
                 <View role="timer" className={isWide ? 'items-end' : undefined}>
-                    <Words variant="titleLarge" tone="emergency" figures>
+                    <AppText variant="titleLarge" tone="emergency" tabular>
                         <Elapsed since={alert.waitingSince} as="stopwatch" />
-                    </Words>
-                    <Words variant="bodySmall" tone="emergency">
+                    </AppText>
+                    <AppText variant="bodySmall" tone="emergency">
                         {t('desk.banner.unacknowledged')}
-                    </Words>
+                    </AppText>
                 </View>
                 <PressGuard style={{ flexGrow: 1 }}>
                     <Button
                         mode="contained"
                         icon="check"
                         loading={busy}
-                        buttonColor={ink}
-                        textColor={lightPalette.bad.ink}
+                        buttonColor={foreground}
+                        textColor={lightPalette.bad.foreground}
                         accessibilityLabel={t('desk.banner.acknowledgeName', {
-                            name: patrollerName(t, alert),
+                            name: getPatrollerName(t, alert),
                         })}
                         style={{ borderRadius: 28 }}
                         contentStyle={{
-                            minHeight: measures.target,
+                            minHeight: sizes.target,
                             paddingHorizontal: isWide ? 12 : 0,
                         }}
                         onPress={() => {

@@ -3,10 +3,10 @@ import { router, usePathname } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
-import { Glyph } from '../../../components/Glyph'
+import { Icon } from '../../../components/Icon'
 import { GuardedRows } from '../../../components/PressGuard'
 import { Touchable } from '../../../components/Touchable'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
 import { usePalette } from '../../../theme/paperThemes'
 import { useWide } from '../../../theme/useWide'
@@ -71,7 +71,7 @@ export function EmergencyStack({
                 </GuardedRows>
             </ScrollView>
             {folded.length > 0 && (
-                <View style={{ backgroundColor: palette[foldTone].fill }}>
+                <View style={{ backgroundColor: palette[foldTone].background }}>
                     <Touchable
                         aria-expanded={isUnfolded}
                         onPress={() => {
@@ -79,18 +79,18 @@ export function EmergencyStack({
                         }}
                     >
                         <View className="min-h-11 flex-row items-center justify-center gap-1">
-                            <Words variant="labelLarge" tone={foldTone}>
+                            <AppText variant="labelLarge" tone={foldTone}>
                                 {isUnfolded
                                     ? t('desk.banner.fewer')
                                     : t('desk.banner.more', {
                                           count: folded.length,
                                       })}
-                            </Words>
-                            <Glyph
+                            </AppText>
+                            <Icon
                                 name={
                                     isUnfolded ? 'chevron-up' : 'chevron-down'
                                 }
-                                color={palette[foldTone].ink}
+                                color={palette[foldTone].foreground}
                             />
                         </View>
                     </Touchable>

@@ -2,10 +2,13 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Glyph } from '../../../components/Glyph'
+import { Icon } from '../../../components/Icon'
 import { Touchable } from '../../../components/Touchable'
-import { Words } from '../../../components/Words'
-import { emergencyHeadline, whereabouts } from '../../../i18n/alertSentence'
+import { AppText } from '../../../components/AppText'
+import {
+    formatEmergencyHeadline,
+    formatAlertLocation,
+} from '../../../i18n/formatAlert'
 import { usePalette } from '../../../theme/paperThemes'
 import { Elapsed } from '../Elapsed'
 
@@ -18,47 +21,52 @@ interface HandledStripProps {
 export function HandledStrip({ alert, onOpen }: HandledStripProps): ReactNode {
     const { t } = useTranslation()
     const tone = alert.reminding ? 'warn' : 'bad'
-    const { ink, fill } = usePalette()[tone]
+    const { foreground, background } = usePalette()[tone]
     return (
-        <View aria-live="polite" style={{ backgroundColor: fill }}>
+        <View aria-live="polite" style={{ backgroundColor: background }}>
             <Touchable onPress={onOpen}>
                 <View className="min-h-target flex-row items-center gap-3 px-gutter py-1.5 wide:gap-5 wide:px-8">
-                    <Glyph
+                    <Icon
                         name={
                             alert.reminding
                                 ? 'bell-ring-outline'
                                 : 'alarm-light-outline'
                         }
                         size={22}
-                        color={ink}
+                        color={foreground}
                     />
                     <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-                        <Words
+                        <AppText
                             variant="titleSmall"
                             tone={tone}
                             numberOfLines={2}
                         >
-                            {emergencyHeadline(t, alert)}
-                        </Words>
-                        <Words
+                            {formatEmergencyHeadline(t, alert)}
+                        </AppText>
+                        <AppText
                             variant="bodySmall"
                             tone={tone}
                             numberOfLines={1}
                         >
                             {alert.sentByMistake
                                 ? t('desk.banner.mistake')
-                                : whereabouts(t, alert)}
-                        </Words>
+                                : formatAlertLocation(t, alert)}
+                        </AppText>
                         {alert.cutOff && (
-                            <Words variant="labelMedium" tone={tone}>
+                            <AppText variant="labelMedium" tone={tone}>
                                 {t(`cutOff.${alert.cutOff}.brief`)}
-                            </Words>
+                            </AppText>
                         )}
                     </View>
-                    <Words aria-hidden variant="labelLarge" tone={tone} figures>
+                    <AppText
+                        aria-hidden
+                        variant="labelLarge"
+                        tone={tone}
+                        tabular
+                    >
                         <Elapsed since={alert.receivedAt} as="stopwatch" />
-                    </Words>
-                    <Glyph name="chevron-right" color={ink} />
+                    </AppText>
+                    <Icon name="chevron-right" color={foreground} />
                 </View>
             </Touchable>
         </View>

@@ -14,7 +14,7 @@ function DataAge(): ReactNode {
     const now = useNow()
     return heardAt === null
         ? null
-        : t('desk.link.updated', { ago: ago(now - heardAt) })
+        : t('desk.connection.updated', { ago: ago(now - heardAt) })
 }
 
 interface LinkStripProps {
@@ -31,9 +31,13 @@ export function LinkStrip({ link }: LinkStripProps): ReactNode {
     return (
         <WarningStrip
             {...LINK_EMBLEMS[link]}
-            text={t(`desk.link.notices.${link}`)}
+            text={t(`desk.connection.notices.${link}`)}
             aside={<DataAge />}
-            remedy={t(isSounding ? 'desk.link.silence' : 'desk.link.reconnect')}
+            remedy={t(
+                isSounding
+                    ? 'desk.connection.silence'
+                    : 'desk.connection.reconnect',
+            )}
             onRemedy={isSounding ? desk.silenceOutage : live.reconnect}
         />
     )

@@ -42,7 +42,7 @@ export function OfficeBanner(): ReactNode {
             role="banner"
             style={{
                 paddingTop: top,
-                backgroundColor: isRinging ? emergency.fill : page,
+                backgroundColor: isRinging ? emergency.background : page,
             }}
         >
             {isRinging && <StatusBar style="light" />}
@@ -50,7 +50,7 @@ export function OfficeBanner(): ReactNode {
                 {emergencies.length > 0 && (
                     <EmergencyStack emergencies={emergencies} />
                 )}
-                <PressScope subject={layout}>
+                <PressScope resetKey={layout}>
                     {isCutOff && <LinkStrip link={link} />}
                     {soundBlocked && (
                         <WarningStrip

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button } from 'react-native-paper'
-import type { Emblem } from '../../../components/emblems'
-import { Glyph } from '../../../components/Glyph'
+import type { StatusStyle } from '../../../components/statusStyles'
+import { Icon } from '../../../components/Icon'
 import { PressGuard } from '../../../components/PressGuard'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { usePalette } from '../../../theme/paperThemes'
-import { measures } from '../../../theme/tokens'
+import { sizes } from '../../../theme/tokens'
 
-interface WarningStripProps extends Emblem {
+interface WarningStripProps extends StatusStyle {
     readonly text: string
     /** Follows the text. It may tick, since a screen reader is not told when it changes. */
     readonly aside?: ReactNode
@@ -25,15 +25,15 @@ export function WarningStrip({
     remedy,
     onRemedy,
 }: WarningStripProps): ReactNode {
-    const { ink, fill } = usePalette()[tone]
+    const { foreground, background } = usePalette()[tone]
     return (
         <View
             className="flex-row items-center gap-3 pl-gutter pr-2 wide:gap-5 wide:pl-8 wide:pr-6"
-            style={{ backgroundColor: fill }}
+            style={{ backgroundColor: background }}
         >
-            <Glyph name={icon} size={22} color={ink} />
+            <Icon name={icon} size={22} color={foreground} />
             <View className="flex-1 flex-row flex-wrap items-center gap-x-3 py-2">
-                <Words
+                <AppText
                     role="status"
                     aria-live="polite"
                     variant="labelLarge"
@@ -41,18 +41,18 @@ export function WarningStrip({
                     style={{ flexShrink: 1 }}
                 >
                     {text}
-                </Words>
+                </AppText>
                 {aside ? (
-                    <Words variant="bodySmall" tone={tone} figures>
+                    <AppText variant="bodySmall" tone={tone} tabular>
                         {aside}
-                    </Words>
+                    </AppText>
                 ) : null}
             </View>
-            <PressGuard subject={remedy}>
+            <PressGuard resetKey={remedy}>
                 <Button
                     compact
-                    textColor={ink}
-                    contentStyle={{ minHeight: measures.target }}
+                    textColor={foreground}
+                    contentStyle={{ minHeight: sizes.target }}
                     onPress={onRemedy}
                 >
                     {remedy}

@@ -3,10 +3,10 @@ import { sitesApi } from '@wardline/domain/sites/api'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { sceneOfRound } from '../../../components/map/roundScene'
+import { createRoundScene } from '../../../components/map/roundScene'
 import { joinScenes, type MapMarker } from '../../../components/map/scene'
 import { SiteMap } from '../../../components/map/SiteMap'
-import { Placard } from '../../../components/Placard'
+import { StatusMessage } from '../../../components/StatusMessage'
 import { useUnresolved } from '../../../context/live/useAlerts'
 import {
     useBoard,
@@ -89,7 +89,7 @@ export function WatchMap({
             (showsEveryone || other.round?.id === roundId),
     )
     const alerts = alert ? [...otherCalls, alert] : otherCalls
-    const ofRound = sceneOfRound(round?.visits ?? [], trail)
+    const ofRound = createRoundScene(round?.visits ?? [], trail)
     const live = joinScenes(
         { markers: patrollerMarkers(lettering, rounds, positions, alerts) },
         sceneOfAlerts(lettering, alerts),
@@ -130,7 +130,7 @@ export function WatchMap({
                 className="flex-1 overflow-hidden"
                 style={{ backgroundColor: page }}
             >
-                <Placard
+                <StatusMessage
                     icon="map-marker-off-outline"
                     tone="neutral"
                     title={t('desk.noSites')}

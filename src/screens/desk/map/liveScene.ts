@@ -1,13 +1,13 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { TFunction } from 'i18next'
-import { ALERT_EMBLEMS } from '../../../components/emblems'
-import { initialsOf } from '../../../components/IconDisc'
+import { ALERT_TYPE_STYLES } from '../../../components/statusStyles'
+import { getInitials } from '../../../components/IconDisc'
 import {
     joinScenes,
     type MapMarker,
     type MapScene,
 } from '../../../components/map/scene'
-import { alertTitle, patrollerName } from '../../../i18n/alertSentence'
+import { formatAlertTitle, getPatrollerName } from '../../../i18n/formatAlert'
 import type { Formats } from '../../../i18n/formats'
 import {
     STALE_AFTER,
@@ -63,14 +63,14 @@ export function patrollerMarkers(
             point,
             kind: 'patroller',
             tone: PULSE_EMBLEMS[pulse].tone,
-            text: initialsOf(patroller.name),
+            text: getInitials(patroller.name),
             label: labelOf(lettering, patroller.name, point.at),
             hollow: lettering.now - point.at > STALE_AFTER,
             // An SOS that came with no position must still stay out of every cluster.
             ...(pulse === 'sos' && {
                 kind: 'emergency',
                 tone: 'emergency',
-                text: lettering.t('desk.rounds.pulses.sos'),
+                text: lettering.t('desk.rounds.urgencies.sos'),
             }),
         }
     })
@@ -81,7 +81,7 @@ function sceneOfAlert(lettering: Lettering, alert: Alert): Partial<MapScene> {
     const { id, position } = alert
     if (!position) return {}
     if (!needsHelp(alert)) {
-        const { tone } = ALERT_EMBLEMS[alert.facts.type]
+        const { tone } = ALERT_TYPE_STYLES[alert.facts.type]
         return {
             markers: [
                 {
@@ -89,12 +89,12 @@ function sceneOfAlert(lettering: Lettering, alert: Alert): Partial<MapScene> {
                     point: position,
                     kind: 'pin',
                     tone,
-                    spokenLabel: alertTitle(t, alert),
+                    accessibilityLabel: formatAlertTitle(t, alert),
                 },
             ],
         }
     }
-    const label = labelOf(lettering, patrollerName(t, alert), position.at)
+    const label = labelOf(lettering, getPatrollerName(t, alert), position.at)
     return {
         markers: [
             {
@@ -103,8 +103,10 @@ function sceneOfAlert(lettering: Lettering, alert: Alert): Partial<MapScene> {
                 point: position,
                 kind: 'emergency',
                 tone: 'emergency',
-                text: t('desk.rounds.pulses.sos'),
-                spokenLabel: t('desk.markers.emergency', { name: label }),
+                text: t('desk.rounds.urgencies.sos'),
+                accessibilityLabel: t('desk.markers.emergency', {
+                    name: label,
+                }),
             },
         ],
         circles: position.accuracyM

@@ -2,8 +2,8 @@ import { router } from 'expo-router'
 import { Fragment, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FigureCard } from '../../../components/FigureCard'
-import { Loaded } from '../../../components/Loaded'
-import { Placard } from '../../../components/Placard'
+import { QueryView } from '../../../components/QueryView'
+import { StatusMessage } from '../../../components/StatusMessage'
 import { SectionTitle } from '../../../components/SectionTitle'
 import { Page } from '../../../components/shell/Page'
 import { SplitView } from '../../../components/shell/SplitView'
@@ -108,7 +108,7 @@ export function BoardScreen(): ReactNode {
                         mapPlace={mapPlace}
                     />
                 ) : (
-                    <Placard
+                    <StatusMessage
                         icon="map-marker-path"
                         tone="neutral"
                         title={t('desk.rounds.chooseTitle')}
@@ -117,14 +117,17 @@ export function BoardScreen(): ReactNode {
                 )
             }
         >
-            <Page title={t('common.places.rounds')} onRefresh={board.refetch}>
+            <Page
+                title={t('common.destinations.rounds')}
+                onRefresh={board.refetch}
+            >
                 <BoardFigures board={board} />
                 <SiteFilter />
-                <Loaded from={board}>
+                <QueryView query={board}>
                     {(rounds) => (
                         <>
                             {rounds.length === 0 && (
-                                <Placard
+                                <StatusMessage
                                     icon="routes"
                                     title={t(
                                         siteId
@@ -137,7 +140,7 @@ export function BoardScreen(): ReactNode {
                             {ROUND_GROUPS.map(section)}
                         </>
                     )}
-                </Loaded>
+                </QueryView>
             </Page>
         </SplitView>
     )

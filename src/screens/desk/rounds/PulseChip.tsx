@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StandingChip } from '../../../components/StandingChip'
+import { RoundStatusChip } from '../../../components/RoundStatusChip'
 import { StatusChip } from '../../../components/StatusChip'
 import { useIsStale } from '../../../context/live/useIsStale'
 import type { WatchedRound } from '../../../services/live/roundPulse'
@@ -13,9 +13,9 @@ export function PulseChip({ round, pulse }: WatchedRound): ReactNode {
     return pulse && !(isStale && pulse === 'onTime') ? (
         <StatusChip
             {...PULSE_EMBLEMS[pulse]}
-            label={t(`desk.rounds.pulses.${pulse}`)}
+            label={t(`desk.rounds.urgencies.${pulse}`)}
         />
     ) : (
-        <StandingChip round={round} />
+        <RoundStatusChip round={round} />
     )
 }

@@ -5,12 +5,12 @@ import { type ReactNode, useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ChoiceChips } from '../../../components/forms/ChoiceChips'
-import { FieldNote } from '../../../components/forms/FieldNote'
-import { Prompt } from '../../../components/forms/Prompt'
+import { FieldHelperText } from '../../../components/forms/FieldHelperText'
+import { FormDialog } from '../../../components/forms/FormDialog'
 import { SearchField } from '../../../components/forms/SearchField'
-import { Loaded } from '../../../components/Loaded'
+import { QueryView } from '../../../components/QueryView'
 import { matchesSearch } from '../../../components/matchesSearch'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
 import { useDraft } from '../../../context/useDraft'
 import { useRead } from '../../../context/useRead'
@@ -69,7 +69,7 @@ export function ReassignPrompt({
     }
 
     return (
-        <Prompt
+        <FormDialog
             title={t('desk.round.reassignTitle', { round: round.name })}
             text={t('desk.round.reassignHint')}
             action={{
@@ -77,8 +77,8 @@ export function ReassignPrompt({
                 busy: draft.saving,
                 onPress: save,
             }}
-            failure={draft.failure}
-            holdsDraft={draft.unsaved}
+            error={draft.failure}
+            dirty={draft.unsaved}
             onDismiss={onDismiss}
         >
             {patrollers.length > MOST_LISTED && (
@@ -88,11 +88,11 @@ export function ReassignPrompt({
                     onChange={setSearch}
                 />
             )}
-            <Loaded from={people}>
+            <QueryView query={people}>
                 {() => (
                     <>
                         <ChoiceChips
-                            several
+                            multiple
                             label={t('desk.round.patrollers')}
                             choices={listed.map(({ id, displayName }) => ({
                                 value: id,
@@ -111,12 +111,12 @@ export function ReassignPrompt({
                             }}
                         />
                         {matching.length === 0 && (
-                            <Words tone="neutral">
+                            <AppText tone="neutral">
                                 {t('desk.round.noMatch')}
-                            </Words>
+                            </AppText>
                         )}
-                        <FieldNote
-                            fault={fieldState.error?.message}
+                        <FieldHelperText
+                            error={fieldState.error?.message}
                             hint={
                                 matching.length > MOST_LISTED
                                     ? t('desk.round.narrow')
@@ -125,7 +125,7 @@ export function ReassignPrompt({
                         />
                     </>
                 )}
-            </Loaded>
-        </Prompt>
+            </QueryView>
+        </FormDialog>
     )
 }

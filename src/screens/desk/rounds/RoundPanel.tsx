@@ -10,9 +10,9 @@ import { IconDisc } from '../../../components/IconDisc'
 import { countDone, ProgressStrip } from '../../../components/ProgressStrip'
 import { OccurrenceCard } from '../../../components/rounds/OccurrenceCard'
 import { VisitList } from '../../../components/rounds/VisitList'
-import { VisitPrompt } from '../../../components/rounds/VisitPrompt'
+import { VisitDialog } from '../../../components/rounds/VisitDialog'
 import { SectionTitle } from '../../../components/SectionTitle'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useUnresolved } from '../../../context/live/useAlerts'
 import { usePosition, useSlowNow } from '../../../context/live/useBoard'
 import { useRead } from '../../../context/useRead'
@@ -42,9 +42,9 @@ function RoundStanding({ round }: OfRound): ReactNode {
         <>
             <View className="flex-row flex-wrap items-center justify-between gap-2">
                 {watched && <PulseChip {...watched} />}
-                <Words variant="bodySmall" tone="neutral" figures>
+                <AppText variant="bodySmall" tone="neutral" tabular>
                     <RoundTiming round={round} />
-                </Words>
+                </AppText>
             </View>
             <ProgressStrip progress={round.progress} />
         </>
@@ -110,7 +110,7 @@ function RoundProgress({ round }: OfRound): ReactNode {
                 />
             ))}
             {inspected && (
-                <VisitPrompt
+                <VisitDialog
                     visit={inspected}
                     clock={clock}
                     onDismiss={() => {

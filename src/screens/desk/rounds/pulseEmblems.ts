@@ -1,15 +1,15 @@
 import {
-    ALERT_EMBLEMS,
-    type Emblem,
-    STANDING_EMBLEMS,
-} from '../../../components/emblems'
+    ALERT_TYPE_STYLES,
+    type StatusStyle,
+    ROUND_STATUS_STYLES,
+} from '../../../components/statusStyles'
 import type { Pulse } from '../../../services/live/roundPulse'
 
-export const PULSE_EMBLEMS: Record<Pulse, Emblem> = {
-    sos: ALERT_EMBLEMS.emergency,
-    silent: ALERT_EMBLEMS.lost_contact,
-    late: ALERT_EMBLEMS.late_checkpoint,
+export const PULSE_EMBLEMS: Record<Pulse, StatusStyle> = {
+    sos: ALERT_TYPE_STYLES.emergency,
+    silent: ALERT_TYPE_STYLES.lost_contact,
+    late: ALERT_TYPE_STYLES.late_checkpoint,
     closing: { icon: 'timer-sand', tone: 'warn' },
     notStarted: { icon: 'timer-sand', tone: 'warn' },
-    onTime: STANDING_EMBLEMS.in_progress,
+    onTime: ROUND_STATUS_STYLES.in_progress,
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Prompt } from '../../../components/forms/Prompt'
+import { FormDialog } from '../../../components/forms/FormDialog'
 import { Notice } from '../../../components/Notice'
 import { useServices } from '../../../context/ServicesContext'
 
@@ -25,10 +25,10 @@ export function LocationPrompt({
         },
     })
     return (
-        <Prompt
+        <FormDialog
             title={t(`patrol.location.${bar}Title`)}
             text={t(`patrol.location.${bar}Hint`)}
-            failure={settings.error?.message}
+            error={settings.error?.message}
             dismissLabel={t('common.close')}
             action={
                 settings.data === false
@@ -49,6 +49,6 @@ export function LocationPrompt({
                     text={t('patrol.location.inBrowser')}
                 />
             )}
-        </Prompt>
+        </FormDialog>
     )
 }

@@ -7,11 +7,11 @@ import { useWindowDimensions, View } from 'react-native'
 import { Divider } from 'react-native-paper'
 import { ActionButton } from '../../../components/ActionButton'
 import { Notice } from '../../../components/Notice'
-import { nextVisit } from '../../../components/rounds/nextVisit'
+import { findNextVisit } from '../../../components/rounds/nextVisit'
 import { Page } from '../../../components/shell/Page'
 import { PageScroll } from '../../../components/shell/PageScroll'
-import { StandingChip } from '../../../components/StandingChip'
-import { Words } from '../../../components/Words'
+import { RoundStatusChip } from '../../../components/RoundStatusChip'
+import { AppText } from '../../../components/AppText'
 import { useFix } from '../../../context/field/useFix'
 import { useMembership } from '../../../context/useMembership'
 import { useWide } from '../../../theme/useWide'
@@ -35,7 +35,7 @@ interface RoundScreenProps {
 function MainAction({ round }: RoundScreenProps): ReactNode {
     const { t } = useTranslation()
     const { user } = useMembership()
-    const next = nextVisit(round.visits)
+    const next = findNextVisit(round.visits)
 
     if (round.status === 'scheduled') return <StartAction round={round} />
     if (!hasEnded(round) && round.patroller && round.patroller.id !== user.id)
@@ -95,10 +95,10 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
                 )}
                 <PageScroll className="py-3">
                     <View className="flex-row flex-wrap items-center justify-between gap-2">
-                        <Words tone="neutral" figures>
+                        <AppText tone="neutral" tabular>
                             <RoundWindow round={round} />
-                        </Words>
-                        <StandingChip round={round} />
+                        </AppText>
+                        <RoundStatusChip round={round} />
                     </View>
                     {isWalking && <TrackingWarning />}
                     <OpenableVisits round={round} position={fix} />

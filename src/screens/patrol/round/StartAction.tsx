@@ -5,7 +5,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
-import { FailureNotice } from '../../../components/FailureNotice'
+import { ErrorNotice } from '../../../components/ErrorNotice'
 import { Notice } from '../../../components/Notice'
 import { useMyRounds } from '../../../context/field/useMyRounds'
 import { useServices } from '../../../context/ServicesContext'
@@ -51,7 +51,7 @@ export function StartAction({ round }: StartActionProps): ReactNode {
 
     return (
         <>
-            <FailureNotice text={starting.error?.message} />
+            <ErrorNotice text={starting.error?.message} />
             {now < opening && (
                 <Notice
                     icon="clock-outline"

@@ -24,7 +24,7 @@ export function TrackingWarning(): ReactNode {
             tone={isPartial ? 'warn' : 'bad'}
             text={t(`patrol.location.${isPartial ? 'background' : 'lost'}`)}
             action={{
-                label: t('common.places.settings'),
+                label: t('common.destinations.settings'),
                 onPress: () => void openSettings(),
             }}
         />

@@ -5,15 +5,15 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import {
-    type Emblem,
-    STANDING_EMBLEMS,
-    SYNCED_LATE_EMBLEM,
-} from '../../../components/emblems'
+    type StatusStyle,
+    ROUND_STATUS_STYLES,
+    SYNCED_LATE_STYLE,
+} from '../../../components/statusStyles'
 import { IconDisc } from '../../../components/IconDisc'
 import { Notice } from '../../../components/Notice'
-import { DELIVERY_EMBLEMS } from '../../../components/rounds/deliveryEmblems'
+import { DELIVERY_STYLES } from '../../../components/rounds/deliveryStyles'
 import { SectionTitle } from '../../../components/SectionTitle'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import { useDelivery } from '../../../context/field/useDelivery'
 import { useFormats } from '../../../i18n/formats'
 import { RoundOccurrences } from '../../occurrences/RoundOccurrences'
@@ -21,7 +21,7 @@ import { OpenableVisits } from '../OpenableVisits'
 import { RoundWindow } from '../RoundWindow'
 import { RoundFigures } from './RoundFigures'
 
-const READY: Emblem = { icon: 'flag-checkered', tone: 'primary' }
+const READY: StatusStyle = { icon: 'flag-checkered', tone: 'primary' }
 
 interface RoundAccountProps {
     readonly round: Round
@@ -38,7 +38,7 @@ function SyncNotices({
         <>
             {syncedLateAt !== null && (
                 <Notice
-                    {...SYNCED_LATE_EMBLEM}
+                    {...SYNCED_LATE_STYLE}
                     text={t('patrol.summary.syncedLate', {
                         ended: dayAndTime(endedAt, clock),
                         received: dayAndTime(syncedLateAt, clock),
@@ -47,7 +47,7 @@ function SyncNotices({
             )}
             {delivery !== 'sent' && (
                 <Notice
-                    {...DELIVERY_EMBLEMS[delivery]}
+                    {...DELIVERY_STYLES[delivery]}
                     text={t(`patrol.summary.delivery.${delivery}`)}
                     action={{
                         label: t('patrol.summary.seeSync'),
@@ -72,11 +72,11 @@ export function RoundAccount({ round }: RoundAccountProps): ReactNode {
         <>
             <View className="flex-row items-center gap-3 py-1">
                 <IconDisc
-                    {...(isReady ? READY : STANDING_EMBLEMS[standing])}
+                    {...(isReady ? READY : ROUND_STATUS_STYLES[standing])}
                     size={56}
                 />
                 <View className="flex-1">
-                    <Words
+                    <AppText
                         role="heading"
                         aria-level={2}
                         aria-live="polite"
@@ -84,12 +84,12 @@ export function RoundAccount({ round }: RoundAccountProps): ReactNode {
                     >
                         {isReady
                             ? t('patrol.summary.ready')
-                            : t(`common.standings.${standing}`)}
-                    </Words>
-                    <Words tone="neutral" figures>
+                            : t(`common.roundStatuses.${standing}`)}
+                    </AppText>
+                    <AppText tone="neutral" tabular>
                         {day(round.scheduledStart, round.clock)} ·{' '}
                         <RoundWindow round={round} />
-                    </Words>
+                    </AppText>
                 </View>
             </View>
             <SyncNotices round={round} />

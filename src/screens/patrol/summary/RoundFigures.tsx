@@ -1,7 +1,7 @@
 import type { Round, VisitStatus } from '@wardline/domain/rounds/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { VISIT_EMBLEMS } from '../../../components/emblems'
+import { VISIT_STATUS_STYLES } from '../../../components/statusStyles'
 import { type Figure, FigureCard } from '../../../components/FigureCard'
 import { useWalkedPath } from '../../../context/field/useWalkedPath'
 import { useNow } from '../../../context/useNow'
@@ -24,7 +24,7 @@ export function RoundFigures({ round }: RoundFiguresProps): ReactNode {
         return {
             label: t(`patrol.summary.${status}`),
             value,
-            tone: value > 0 ? VISIT_EMBLEMS[status].tone : undefined,
+            tone: value > 0 ? VISIT_STATUS_STYLES[status].tone : undefined,
         }
     }
 

@@ -3,8 +3,8 @@ import type { Round } from '@wardline/domain/rounds/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
-import { FailureNotice } from '../../../components/FailureNotice'
-import { Words } from '../../../components/Words'
+import { ErrorNotice } from '../../../components/ErrorNotice'
+import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
 import { SkipPrompt } from '../SkipPrompt'
 
@@ -29,7 +29,7 @@ export function SubmitAction({ round }: SubmitActionProps): ReactNode {
 
     return (
         <>
-            <FailureNotice text={submitting.error?.message} />
+            <ErrorNotice text={submitting.error?.message} />
             <ActionButton
                 label={t('patrol.summary.submit')}
                 busy={submitting.isPending}
@@ -38,7 +38,7 @@ export function SubmitAction({ round }: SubmitActionProps): ReactNode {
                     else submitting.mutate()
                 }}
             />
-            <Words
+            <AppText
                 variant="bodySmall"
                 tone={first ? 'warn' : 'neutral'}
                 centred
@@ -46,7 +46,7 @@ export function SubmitAction({ round }: SubmitActionProps): ReactNode {
                 {first
                     ? t('patrol.summary.stillPending', { count })
                     : t('patrol.summary.locks')}
-            </Words>
+            </AppText>
             {isExcusing && first && (
                 <SkipPrompt
                     key={first.seq}

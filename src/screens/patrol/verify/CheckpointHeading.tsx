@@ -2,12 +2,12 @@ import type { Round, Visit } from '@wardline/domain/rounds/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { VISIT_EMBLEMS } from '../../../components/emblems'
+import { VISIT_STATUS_STYLES } from '../../../components/statusStyles'
 import { ProgressStrip } from '../../../components/ProgressStrip'
-import { latestVisit } from '../../../components/rounds/nextVisit'
-import { useDue } from '../../../components/rounds/useDue'
+import { findLatestVisit } from '../../../components/rounds/nextVisit'
+import { useDueLabel } from '../../../components/rounds/useDueLabel'
 import { StatusChip } from '../../../components/StatusChip'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 
 interface CheckpointHeadingProps {
     readonly round: Round
@@ -15,11 +15,11 @@ interface CheckpointHeadingProps {
 }
 
 function DueLine({ dueAt }: { readonly dueAt: number }): ReactNode {
-    const { tone, text } = useDue(dueAt)
+    const { tone, text } = useDueLabel(dueAt)
     return (
-        <Words tone={tone} figures>
+        <AppText tone={tone} tabular>
             {text}
-        </Words>
+        </AppText>
     )
 }
 
@@ -29,11 +29,11 @@ export function CheckpointHeading({
     visit,
 }: CheckpointHeadingProps): ReactNode {
     const { t } = useTranslation()
-    const previous = latestVisit(round.visits)
+    const previous = findLatestVisit(round.visits)
     return (
         <View className="gap-1">
             <ProgressStrip progress={round.progress} />
-            <Words
+            <AppText
                 role="heading"
                 aria-level={2}
                 variant="headlineMedium"
@@ -41,7 +41,7 @@ export function CheckpointHeading({
                 style={{ paddingTop: 12 }}
             >
                 {visit.checkpoint.name}
-            </Words>
+            </AppText>
             <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
                 {round.nextDueAt !== null && (
                     <DueLine dueAt={round.nextDueAt} />
@@ -50,7 +50,7 @@ export function CheckpointHeading({
                     {(previous?.status === 'verified' ||
                         previous?.status === 'skipped') && (
                         <StatusChip
-                            {...VISIT_EMBLEMS[previous.status]}
+                            {...VISIT_STATUS_STYLES[previous.status]}
                             label={t(
                                 `patrol.verify.previous.${previous.status}`,
                                 { name: previous.checkpoint.name },

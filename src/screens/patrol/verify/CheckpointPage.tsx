@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
-import { FailureNotice } from '../../../components/FailureNotice'
+import { ErrorNotice } from '../../../components/ErrorNotice'
 import { DiscardGuard } from '../../../components/forms/DiscardGuard'
 import { PhotoCapture } from '../../../components/photos/PhotoCapture'
 import { Page } from '../../../components/shell/Page'
@@ -71,7 +71,7 @@ export function CheckpointPage({
 
     const footer = (
         <>
-            <FailureNotice text={trial.failure} />
+            <ErrorNotice text={trial.failure} />
             {cue.actions.map((action) => (
                 <ActionButton
                     key={action.label}
@@ -123,7 +123,7 @@ export function CheckpointPage({
             {overlay === 'camera' && (
                 <PhotoCapture
                     subject={checkpoint.name}
-                    guidePhotoId={checkpoint.refPhotoId}
+                    referencePhotoId={checkpoint.refPhotoId}
                     onTaken={(photoId) => {
                         closeOverlay()
                         verification.offerPhoto(photoId)

@@ -2,10 +2,10 @@ import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
-import { Beacon } from '../../../components/Beacon'
+import { HaloIcon } from '../../../components/HaloIcon'
 import { StoredPhoto } from '../../../components/photos/StoredPhoto'
 import { PhotoPair } from '../../../components/rounds/PhotoPair'
-import { Words } from '../../../components/Words'
+import { AppText } from '../../../components/AppText'
 import type { Cue } from './useCue'
 
 /** What the header, the methods and the actions need of a small screen, before the picture gets any. */
@@ -40,7 +40,7 @@ function CuePicture({ cue, checkpoint, photoId }: CueStageProps): ReactNode {
                 style={{ height: size, width: (size * 4) / 3, marginBottom: 8 }}
             />
         )
-    return <Beacon icon={cue.icon} tone={cue.tone} size={size} />
+    return <HaloIcon icon={cue.icon} tone={cue.tone} size={size} />
 }
 
 /** The middle of the screen, to be read at arm's length. */
@@ -50,12 +50,12 @@ export function CueStage(props: CueStageProps): ReactNode {
         <View className="grow items-center justify-center gap-3">
             <CuePicture {...props} />
             <View role="status" aria-live="polite" className="w-full">
-                <Words variant="titleLarge" figures centred>
+                <AppText variant="titleLarge" tabular centred>
                     {title}
-                </Words>
-                <Words tone="neutral" centred>
+                </AppText>
+                <AppText tone="neutral" centred>
                     {hint}
-                </Words>
+                </AppText>
             </View>
         </View>
     )

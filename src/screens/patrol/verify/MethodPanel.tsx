@@ -3,8 +3,11 @@ import type { PositionVerdict } from '@wardline/domain/rounds/evidence'
 import type { Checkpoint, Method } from '@wardline/domain/sites/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { METHOD_ICONS, VISIT_EMBLEMS } from '../../../components/emblems'
-import { Glyph } from '../../../components/Glyph'
+import {
+    METHOD_ICONS,
+    VISIT_STATUS_STYLES,
+} from '../../../components/statusStyles'
+import { Icon } from '../../../components/Icon'
 import { IconDisc } from '../../../components/IconDisc'
 import { ListRow } from '../../../components/ListRow'
 import { Panel } from '../../../components/Panel'
@@ -39,7 +42,7 @@ export function MethodPanel({
     const { distance } = useFormats()
     const fault = positionFault(shortfall)
     const accuracyM = fix?.accuracyM ?? null
-    const measures = [
+    const sizes = [
         distanceM !== null &&
             cue.method !== 'geo' &&
             t('patrol.visit.away', { distance: distance(distanceM) }),
@@ -51,7 +54,7 @@ export function MethodPanel({
         : t(`patrol.verify.tag.${tagPhase}.row`)
 
     function disc(method: Method, passes: boolean): ReactNode {
-        if (passes) return <IconDisc {...VISIT_EMBLEMS.verified} />
+        if (passes) return <IconDisc {...VISIT_STATUS_STYLES.verified} />
         return (
             <IconDisc
                 icon={METHOD_ICONS[method]}
@@ -65,7 +68,7 @@ export function MethodPanel({
             {methods.includes('geo') && (
                 <ListRow
                     title={t('common.methods.geo')}
-                    detail={measures.filter(Boolean).join(' · ')}
+                    detail={sizes.filter(Boolean).join(' · ')}
                     leading={disc('geo', shortfall === null)}
                     trailing={
                         <StatusChip
@@ -95,7 +98,7 @@ export function MethodPanel({
                         `patrol.verify.${trial.photoId === null ? 'photoDue' : 'photoTaken'}`,
                     )}
                     leading={disc('photo', trial.photoId !== null)}
-                    trailing={<Glyph name="chevron-right" />}
+                    trailing={<Icon name="chevron-right" />}
                     onPress={onOpenCamera}
                 />
             )}

@@ -2,7 +2,7 @@ import type { Round } from '@wardline/domain/rounds/schemas'
 import { hasEnded } from '@wardline/domain/rounds/standing'
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useEffect, useState } from 'react'
-import { pendingAfter } from '../../../components/rounds/nextVisit'
+import { findPendingAfter } from '../../../components/rounds/nextVisit'
 import { Page } from '../../../components/shell/Page'
 import { Skeleton } from '../../../components/Skeleton'
 import { useMembership } from '../../../context/useMembership'
@@ -28,7 +28,7 @@ export function VerifyScreen({ round }: VerifyScreenProps): ReactNode {
             seq === place.seq && !place.isPassed && status !== 'verified',
     )
     const visit = isWalking
-        ? (chosen ?? pendingAfter(round.visits, place.seq))
+        ? (chosen ?? findPendingAfter(round.visits, place.seq))
         : undefined
     const onward =
         isWalking || hasEnded(round)

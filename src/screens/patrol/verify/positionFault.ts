@@ -1,5 +1,5 @@
 import type { Shortfall } from '@wardline/domain/rounds/schemas'
-import type { Emblem } from '../../../components/emblems'
+import type { StatusStyle } from '../../../components/statusStyles'
 
 const EMBLEMS = {
     none: { icon: 'map-marker-check', tone: 'good' },
@@ -8,11 +8,11 @@ const EMBLEMS = {
     weak_fix: { icon: 'signal-cellular-1', tone: 'warn' },
     stale_fix: { icon: 'timer-sand', tone: 'warn' },
     mocked_fix: { icon: 'map-marker-alert', tone: 'bad' },
-} as const satisfies Record<string, Emblem>
+} as const satisfies Record<string, StatusStyle>
 
 interface PositionFault {
     readonly name: keyof typeof EMBLEMS
-    readonly emblem: Emblem
+    readonly emblem: StatusStyle
 }
 
 /** Takes the shortfall of a `PositionVerdict`, which is never about a tag or a photo. */

@@ -1,14 +1,17 @@
 import type { PositionVerdict } from '@wardline/domain/rounds/evidence'
 import type { Checkpoint, Method } from '@wardline/domain/sites/schemas'
 import { useTranslation } from 'react-i18next'
-import { type Emblem, METHOD_ICONS } from '../../../components/emblems'
+import {
+    type StatusStyle,
+    METHOD_ICONS,
+} from '../../../components/statusStyles'
 import { useServices } from '../../../context/ServicesContext'
 import { useFormats } from '../../../i18n/formats'
 import { positionFault } from './positionFault'
 import type { TagPhase, TagReading } from './useTagReading'
 import type { Verification } from './useVerification'
 
-const TAG_EMBLEMS: Record<TagPhase, Emblem> = {
+const TAG_EMBLEMS: Record<TagPhase, StatusStyle> = {
     reading: { icon: 'nfc', tone: 'primary' },
     stopped: { icon: 'nfc', tone: 'neutral' },
     failed: { icon: 'nfc', tone: 'bad' },
@@ -23,7 +26,7 @@ interface CueAction {
 }
 
 /** The one thing that the screen asks of the patroller now. */
-export interface Cue extends Emblem {
+export interface Cue extends StatusStyle {
     /** Null once nothing is left to gather. */
     readonly method: Method | null
     readonly title: string

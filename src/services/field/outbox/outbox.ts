@@ -1,6 +1,6 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { DAY } from '@wardline/domain/time/units'
-import { wordProblem } from '../../../i18n/translator'
+import { formatProblem } from '../../../i18n/translator'
 import {
     createOutboxStore,
     EMPTY_OUTBOX,
@@ -101,7 +101,7 @@ export function createOutbox(parts: OutboxParts): Outbox {
     })
 
     function ownQueue(): Queue {
-        if (!lane) throw new Error(wordProblem({ code: 'notYourRole' }))
+        if (!lane) throw new Error(formatProblem({ code: 'notYourRole' }))
         return lane.queue
     }
 

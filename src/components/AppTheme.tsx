@@ -1,0 +1,49 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
+import { useFonts } from 'expo-font'
+import { StatusBar } from 'expo-status-bar'
+import { setBackgroundColorAsync } from 'expo-system-ui'
+import { type ReactNode, useEffect } from 'react'
+import { useColorScheme } from 'react-native'
+import { PaperProvider } from 'react-native-paper'
+import { Icon, type IconName } from './Icon'
+import { iconFont } from '../theme/iconFont'
+import { lightTheme, darkTheme } from '../theme/paperThemes'
+import '../theme/layout.css'
+
+interface AppThemeProps {
+    readonly children: ReactNode
+}
+
+const paperSettings = {
+    icon: ({
+        name,
+        size,
+        color,
+    }: {
+        name: string
+        size: number
+        color?: string
+    }) => <Icon name={name as IconName} size={size} color={color} />,
+}
+
+/** Dresses the app in its typeface and in the light or dark colours that the system asks for. */
+export function AppTheme({ children }: AppThemeProps): ReactNode {
+    const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme
+    const [fontsLoaded, fontError] = useFonts({
+        Inter_400Regular,
+        Inter_600SemiBold,
+        ...iconFont,
+    })
+
+    useEffect(() => {
+        void setBackgroundColorAsync(theme.palette.page)
+    }, [theme])
+
+    return (
+        <PaperProvider theme={theme} settings={paperSettings}>
+            <StatusBar style="auto" />
+            {fontsLoaded || fontError ? children : null}
+        </PaperProvider>
+    )
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { QueryResult } from '../context/queryResult'
+import { useIsStale } from '../context/live/useIsStale'
+import { ApiFailure } from '../services/apiFailure'
+import { ActionButton } from './ActionButton'
+import { StatusMessage } from './StatusMessage'
+import { Skeleton } from './Skeleton'
+
+interface QueryViewProps<Data> {
+    readonly query: QueryResult<Data>
+    /** Whether the data says that there is nothing. An empty array does so by default. */
+    readonly empty?: boolean
+    readonly children: (data: Data) => ReactNode
+}
+
+/**
+ * Shows a read's data as soon as there is any, and until then its loading, offline or error state. Stale data that is
+ * empty counts as none, since "nothing here" may no longer be true.
+ */
+export function QueryView<Data>({
+    query,
+    empty = Array.isArray(query.data) && query.data.length === 0,
+    children,
+}: QueryViewProps<Data>): ReactNode {
+    const { t } = useTranslation()
+    const isStale = useIsStale(query)
+    const { data, refetch } = query
+    if (data === undefined && !query.error) return <Skeleton />
+    if (data !== undefined && !(empty && isStale)) return children(data)
+
+    const error = query.error ?? new ApiFailure(null)
+    const isOffline = error instanceof ApiFailure && error.status === null
+    const look = isOffline
+        ? ({
+              icon: 'cloud-off-outline',
+              tone: 'warn',
+              title: t('common.noConnection'),
+          } as const)
+        : ({
+              icon: 'alert-circle-outline',
+              tone: 'bad',
+              title: t('common.couldNotLoad'),
+          } as const)
+    return (
+        <StatusMessage {...look} hint={error.message}>
+            <ActionButton
+                kind="tonal"
+                icon="refresh"
+                label={t('common.retry')}
+                onPress={() => void refetch()}
+            />
+        </StatusMessage>
+    )
+}

@@ -1,0 +1,30 @@
+import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { standingOf } from '@wardline/domain/rounds/standing'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ROUND_STATUS_STYLES, SYNCED_LATE_STYLE } from './statusStyles'
+import { StatusChip } from './StatusChip'
+
+interface RoundStatusChipProps {
+    readonly round: Pick<RoundSummary, 'status' | 'progress' | 'syncedLateAt'>
+}
+
+export function RoundStatusChip({ round }: RoundStatusChipProps): ReactNode {
+    const { t } = useTranslation()
+    const standing = standingOf(round)
+    return (
+        <View className="max-w-full flex-row flex-wrap gap-1">
+            <StatusChip
+                {...ROUND_STATUS_STYLES[standing]}
+                label={t(`common.roundStatuses.${standing}`)}
+            />
+            {round.syncedLateAt !== null && (
+                <StatusChip
+                    {...SYNCED_LATE_STYLE}
+                    label={t('common.syncedLate')}
+                />
+            )}
+        </View>
+    )
+}

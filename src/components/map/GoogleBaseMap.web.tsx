@@ -1,0 +1,21 @@
+import { lazy, type ReactNode, Suspense } from 'react'
+import { appSettings } from '../../device/appSettings'
+import type { GoogleBaseMapProps } from './googleTiles'
+
+// Loaded apart, so that a desk with no key never fetches it. Where it cannot be fetched, the plan view stays.
+const BrowserTiles = lazy(() =>
+    import('./BrowserTiles').then(
+        (loaded) => ({ default: loaded.BrowserTiles }),
+        () => ({ default: () => null }),
+    ),
+)
+
+export function GoogleBaseMap(ground: GoogleBaseMapProps): ReactNode {
+    const { webKey } = appSettings.maps
+    if (!webKey) return null
+    return (
+        <Suspense>
+            <BrowserTiles apiKey={webKey} {...ground} />
+        </Suspense>
+    )
+}

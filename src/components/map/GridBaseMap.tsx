@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import Svg, { Path } from 'react-native-svg'
+import { useFormats } from '../../i18n/formats'
+import { usePalette } from '../../theme/paperThemes'
+import { AppText } from '../AppText'
+import { metresPerPixel, toPixel, type Viewport } from './viewport'
+
+const SMALLEST_CELL = 48
+const LONGEST_SCALE_BAR = 96
+
+interface GridBaseMapProps {
+    readonly view: Viewport
+    /** A map with nothing on it has no scale to speak of. */
+    readonly withScale: boolean
+}
+
+function gridLines(view: Viewport): string {
+    const cell = SMALLEST_CELL * 2 ** (view.zoom % 1)
+    const origin = toPixel(view, { lat: 0, lng: 0 })
+    const steps = (start: number, length: number): number[] =>
+        Array.from(
+            { length: Math.ceil(length / cell) + 1 },
+            (_, step) => Math.round((start % cell) + step * cell) + 0.5,
+        )
+    return [
+        ...steps(origin.x, view.width).map((x) => `M${x} 0V${view.height}`),
+        ...steps(origin.y, view.height).map((y) => `M0 ${y}H${view.width}`),
+    ].join('')
+}
+
+function roundLength(longest: number): number {
+    const power = 10 ** Math.floor(Math.log10(longest))
+    return power * ([5, 2].find((step) => step * power <= longest) ?? 1)
+}
+
+/** The ground where there are no map tiles: a grid that moves with the map, and a scale bar. */
+export function GridBaseMap({ view, withScale }: GridBaseMapProps): ReactNode {
+    const { mapBackground, hairline, muted } = usePalette()
+    const formats = useFormats()
+    const metres = roundLength(LONGEST_SCALE_BAR * metresPerPixel(view))
+    return (
+        <View
+            aria-hidden
+            className="absolute inset-0"
+            style={{ backgroundColor: mapBackground }}
+        >
+            <Svg width={view.width} height={view.height}>
+                <Path
+                    d={gridLines(view)}
+                    stroke={hairline}
+                    strokeOpacity={0.5}
+                    fill="none"
+                />
+            </Svg>
+            {withScale && (
+                <View className="absolute bottom-2 left-gutter flex-row items-center gap-2">
+                    <View
+                        className="h-1.5 border-x border-b"
+                        style={{
+                            width: metres / metresPerPixel(view),
+                            borderColor: muted,
+                        }}
+                    />
+                    <AppText
+                        variant="bodySmall"
+                        tone="neutral"
+                        selectable={false}
+                    >
+                        {formats.distance(metres)}
+                    </AppText>
+                </View>
+            )}
+        </View>
+    )
+}

@@ -1,0 +1,48 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useServices } from '../../context/ServicesContext'
+import { ActionButton } from '../ActionButton'
+import { StatusMessage } from '../StatusMessage'
+
+interface CameraErrorMessageProps {
+    readonly trouble: 'denied' | 'unavailable'
+    readonly onRetry: () => void
+}
+
+export function CameraErrorMessage({
+    trouble,
+    onRetry,
+}: CameraErrorMessageProps): ReactNode {
+    const { t } = useTranslation()
+    const { handset } = useServices().devices
+    const [hasSettings, setHasSettings] = useState(true)
+    const isDenied = trouble === 'denied'
+    return (
+        <StatusMessage
+            icon="camera-off-outline"
+            tone="warn"
+            title={t(`photos.${trouble}`)}
+            hint={t(
+                isDenied && !hasSettings
+                    ? 'photos.deniedInBrowser'
+                    : `photos.${trouble}Hint`,
+            )}
+        >
+            {isDenied && hasSettings && (
+                <ActionButton
+                    icon="cog-outline"
+                    label={t('photos.openSettings')}
+                    onPress={() =>
+                        void handset.openSettings().then(setHasSettings)
+                    }
+                />
+            )}
+            <ActionButton
+                kind="tonal"
+                icon="refresh"
+                label={t('common.retry')}
+                onPress={onRetry}
+            />
+        </StatusMessage>
+    )
+}

@@ -1,8 +1,0 @@
-import type { Emblem } from '../emblems'
-
-/** How far something that a patroller wrote has got. */
-export const DELIVERY_EMBLEMS = {
-    sent: { icon: 'check', tone: 'neutral' },
-    waiting: { icon: 'clock-outline', tone: 'neutral' },
-    refused: { icon: 'alert-circle-outline', tone: 'bad' },
-} as const satisfies Record<string, Emblem>

@@ -1,0 +1,157 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { MINUTE } from '@wardline/domain/time/units'
+import type { TFunction } from 'i18next'
+import { type Formats, getFormats } from './formats'
+import { translator } from './translator'
+
+// Closer than this, a direction would only be the position's own error.
+const AT_CHECKPOINT_M = 10
+const LATE_AFTER = MINUTE
+
+// Each function takes the screen's `t`, so that what it gave is worked out anew when the language changes.
+function formats(): Formats {
+    return getFormats(translator.language)
+}
+
+export function getPatrollerName(t: TFunction, { patroller }: Alert): string {
+    return patroller?.name ?? t('alerts.somebody')
+}
+
+/** A few words for a list: "Wrong tag at Side door". */
+export function formatAlertTitle(
+    t: TFunction,
+    { facts, round }: Alert,
+): string {
+    if ('unreadable' in facts) return t(`common.alertTypes.${facts.type}`)
+    switch (facts.type) {
+        case 'late_checkpoint':
+        case 'nfc_mismatch':
+            return t(`alerts.titles.${facts.type}`, {
+                checkpoint: facts.checkpointName,
+            })
+        case 'missed_round':
+        case 'incomplete_round':
+            return t(`alerts.titles.${facts.type}`, {
+                round: round?.name ?? '',
+            })
+        case 'high_occurrence':
+            return t('alerts.titles.high_occurrence', {
+                category: t(`common.categories.${facts.category}`),
+            })
+        default:
+            return t(`common.alertTypes.${facts.type}`)
+    }
+}
+
+/** What happened, as a sentence that stays true after the alert is resolved. */
+export function formatAlertSentence(t: TFunction, alert: Alert): string {
+    const { facts } = alert
+    const name = getPatrollerName(t, alert)
+    const round = alert.round?.name ?? ''
+    const timeOf = (at: number): string => formats().time(at, alert.clock)
+
+    if ('unreadable' in facts)
+        return t('alerts.sentences.unreadable', {
+            time: timeOf(alert.raisedAt),
+        })
+    switch (facts.type) {
+        case 'emergency':
+            return t('alerts.sentences.emergency', {
+                name,
+                time: timeOf(alert.raisedAt),
+            })
+        case 'late_checkpoint':
+            return t('alerts.sentences.late_checkpoint', {
+                name,
+                checkpoint: facts.checkpointName,
+                minutes: facts.maxGapMin,
+                time: timeOf(facts.since),
+            })
+        case 'missed_round':
+            return t('alerts.sentences.missed_round', {
+                round,
+                start: timeOf(facts.scheduledStart),
+                end: timeOf(facts.windowEnd),
+            })
+        case 'high_occurrence':
+            return t('alerts.sentences.high_occurrence', {
+                name,
+                description: facts.description,
+            })
+        case 'nfc_mismatch':
+            return facts.tagBelongsTo === null
+                ? t('alerts.sentences.nfc_mismatch', {
+                      name,
+                      checkpoint: facts.checkpointName,
+                  })
+                : t('alerts.sentences.tagOfAnother', {
+                      name,
+                      checkpoint: facts.checkpointName,
+                      other: facts.tagBelongsTo,
+                  })
+        case 'incomplete_round':
+            return t('alerts.sentences.incomplete_round', {
+                round,
+                missed: facts.missedCount,
+                total: facts.checkpointCount,
+            })
+        case 'lost_contact':
+            return t('alerts.sentences.lost_contact', {
+                name,
+                round,
+                time: timeOf(facts.lastContactAt),
+            })
+    }
+}
+
+/** "Harbour Depot, 60 m south-west of Loading dock", or as much of it as is known. */
+export function formatAlertLocation(
+    t: TFunction,
+    { site, position, place }: Alert,
+): string {
+    if (!position)
+        return site
+            ? t('alerts.location.unknownAt', { site: site.name })
+            : t('alerts.location.unknown')
+    let spot = formats().coordinates(position)
+    if (place) {
+        const checkpoint = place.checkpointName
+        spot =
+            place.distanceM < AT_CHECKPOINT_M
+                ? t('alerts.location.at', { checkpoint })
+                : t('alerts.location.near', {
+                      checkpoint,
+                      distance: formats().distance(place.distanceM),
+                      direction: t(`alerts.directions.${place.direction}`),
+                  })
+    }
+    return site ? `${site.name}, ${spot}` : spot
+}
+
+/** The first line of an unresolved emergency, in the banner and in the tab's title. */
+export function formatEmergencyHeadline(t: TFunction, alert: Alert): string {
+    const name = getPatrollerName(t, alert)
+    if (alert.status === 'open' || !alert.acknowledged)
+        return t('desk.banner.needsHelp', { name })
+    return alert.reminding
+        ? t('desk.banner.reminder', { name })
+        : t('desk.banner.handled', {
+              name,
+              operator: alert.acknowledged.by.name,
+          })
+}
+
+/** Both times of an SOS that took a minute or more to arrive. */
+export function formatLateArrival(
+    t: TFunction,
+    { raisedAt, receivedAt, clock }: Alert,
+): string | null {
+    if (receivedAt - raisedAt < LATE_AFTER) return null
+    const { day, time } = formats()
+    const sameDay = day(raisedAt, clock) === day(receivedAt, clock)
+    const pressed = time(raisedAt, clock)
+    return t('desk.banner.late', {
+        pressed: sameDay ? pressed : `${pressed} (${day(raisedAt, clock)})`,
+        received: time(receivedAt, clock),
+    })
+}

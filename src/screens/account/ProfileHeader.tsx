@@ -1,0 +1,31 @@
+import type { User } from '@wardline/domain/accounts/schemas'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { IconDisc, getInitials } from '../../components/IconDisc'
+import { AppText } from '../../components/AppText'
+import { useMembership } from '../../context/useMembership'
+
+interface ProfileHeaderProps {
+    readonly user: User
+}
+
+export function ProfileHeader({ user }: ProfileHeaderProps): ReactNode {
+    const { t } = useTranslation()
+    const { organisation } = useMembership()
+    return (
+        <View className="flex-row items-center gap-gutter">
+            <IconDisc
+                text={getInitials(user.displayName)}
+                tone={user.active ? 'primary' : 'neutral'}
+                size={56}
+            />
+            <View className="flex-1">
+                <AppText variant="titleLarge">{user.displayName}</AppText>
+                <AppText tone="neutral">
+                    {t(`common.roles.${user.role}`)} · {organisation.name}
+                </AppText>
+            </View>
+        </View>
+    )
+}

@@ -1,0 +1,87 @@
+import { plansApi } from '@wardline/domain/plans/api'
+import { router } from 'expo-router'
+import { type ReactNode, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../../components/ActionButton'
+import { QueryView } from '../../../components/QueryView'
+import { Page } from '../../../components/shell/Page'
+import { useMembership } from '../../../context/useMembership'
+import { useRead } from '../../../context/useRead'
+import { InviteDialog } from '../../people/InviteDialog'
+import { OnboardingProgress } from './OnboardingProgress'
+import { OnboardingStep } from './OnboardingStep'
+import { useOnboardingSteps } from './useOnboardingSteps'
+
+function openDesk(): void {
+    router.dismissTo('/desk')
+}
+
+/** Leads an empty organisation to its first plan. Opened in one that already has a plan, it gives way to the desk. */
+export function OnboardingScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { organisation } = useMembership()
+    const [isInviting, setIsInviting] = useState(false)
+    const [isNeeded, setIsNeeded] = useState<boolean>()
+    const plans = useRead(plansApi.list).data?.plans
+    const reading = useOnboardingSteps(() => {
+        setIsInviting(true)
+    })
+    if (plans && isNeeded === undefined) setIsNeeded(plans.length === 0)
+
+    useEffect(() => {
+        if (isNeeded === false) openDesk()
+    }, [isNeeded])
+    if (isNeeded === false) return null
+
+    const current = reading.data?.find(({ outcome }) => !outcome)
+    const stopInviting = (): void => {
+        setIsInviting(false)
+    }
+    const footer = current?.begin ? (
+        <>
+            <ActionButton
+                icon={current.icon}
+                label={t(`admin.onboarding.${current.name}.title`)}
+                onPress={current.begin}
+            />
+            <ActionButton
+                kind="quiet"
+                label={t('admin.onboarding.skip')}
+                onPress={openDesk}
+            />
+        </>
+    ) : (
+        <ActionButton
+            icon="map-marker-radius"
+            label={t('admin.onboarding.openDesk')}
+            onPress={openDesk}
+        />
+    )
+    return (
+        <Page
+            title={isNeeded ? t('admin.onboarding.title') : t('common.appName')}
+            subtitle={organisation.name}
+            leading={<View className="w-2" />}
+            footer={footer}
+        >
+            <QueryView query={reading}>
+                {(steps) => (
+                    <>
+                        <OnboardingProgress steps={steps} />
+                        {steps.map((step) => (
+                            <OnboardingStep
+                                key={step.name}
+                                step={step}
+                                isCurrent={step === current}
+                            />
+                        ))}
+                    </>
+                )}
+            </QueryView>
+            {isInviting && (
+                <InviteDialog onInvited={stopInviting} onClose={stopInviting} />
+            )}
+        </Page>
+    )
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Icon, type IconName } from '../../../components/Icon'
+import { IconDisc } from '../../../components/IconDisc'
+import { Panel } from '../../../components/Panel'
+import { AppText } from '../../../components/AppText'
+
+export interface Step {
+    readonly name: 'site' | 'checkpoint' | 'people' | 'plan'
+    readonly icon: IconName
+    /** What it has produced. Empty until it is done. */
+    readonly outcome: string
+    /** Absent while it waits for an earlier step. */
+    readonly begin: (() => void) | undefined
+}
+
+interface OnboardingStepProps {
+    readonly step: Step
+    readonly isCurrent: boolean
+}
+
+export function OnboardingStep({
+    step: { name, icon, outcome, begin },
+    isCurrent,
+}: OnboardingStepProps): ReactNode {
+    const { t } = useTranslation()
+    return (
+        <Panel
+            className="flex-row items-center gap-3 px-gutter py-3"
+            selected={isCurrent}
+            onPress={begin}
+        >
+            {outcome ? (
+                <IconDisc icon="check" tone="good" size={44} />
+            ) : (
+                <IconDisc
+                    icon={icon}
+                    tone={isCurrent ? 'primary' : 'neutral'}
+                    solid={isCurrent}
+                    size={44}
+                />
+            )}
+            <View className="flex-1">
+                <AppText variant="titleMedium">
+                    {t(`admin.onboarding.${name}.title`)}
+                </AppText>
+                <AppText
+                    tone={outcome ? 'good' : 'neutral'}
+                    numberOfLines={outcome ? 1 : undefined}
+                >
+                    {outcome
+                        ? `${t('common.done')} · ${outcome}`
+                        : t(`admin.onboarding.${name}.hint`)}
+                </AppText>
+            </View>
+            {begin && <Icon name={outcome ? 'plus' : 'chevron-right'} />}
+        </Panel>
+    )
+}

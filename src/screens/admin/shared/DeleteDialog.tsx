@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FormDialog } from '../../../components/forms/FormDialog'
+import { useServices } from '../../../context/ServicesContext'
+import { ApiFailure } from '../../../services/apiFailure'
+import { refreshPlanning } from './planningReads'
+
+interface DeleteDialogProps {
+    readonly kind: 'sites' | 'checkpoints' | 'plans'
+    readonly name: string
+    /** What else it touches. */
+    readonly children?: ReactNode
+    readonly remove: () => Promise<unknown>
+    readonly onDeleted?: () => void
+    readonly onDismiss: () => void
+}
+
+// If the reply to the first try was lost, the second finds it gone, which is what was asked for.
+function unlessGone(error: unknown): void {
+    if (!(error instanceof ApiFailure && error.status === 404)) throw error
+}
+
+export function DeleteDialog({
+    kind,
+    name,
+    children,
+    remove,
+    onDeleted,
+    onDismiss,
+}: DeleteDialogProps): ReactNode {
+    const { t } = useTranslation()
+    const { reads, toast } = useServices()
+    const deletion = useMutation({
+        mutationFn: () => remove().catch(unlessGone),
+        onSuccess: async () => {
+            toast(t(`admin.${kind}.deleted`))
+            onDeleted?.()
+            await refreshPlanning(reads)
+            onDismiss()
+        },
+    })
+    return (
+        <FormDialog
+            title={t('admin.deleteTitle', { name })}
+            text={t(`admin.${kind}.deleteHint`)}
+            error={deletion.error?.message}
+            action={{
+                label: t('common.delete'),
+                destructive: true,
+                busy: deletion.isPending,
+                onPress: deletion.mutate,
+            }}
+            onDismiss={onDismiss}
+        >
+            {children}
+        </FormDialog>
+    )
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
+import { QueryView } from '../../../components/QueryView'
+import type { QueryResult } from '../../../context/queryResult'
+import { StatusMessage } from '../../../components/StatusMessage'
+import { Page } from '../../../components/shell/Page'
+import { leavePage } from '../../../components/shell/PageHeader'
+import { ApiFailure } from '../../../services/apiFailure'
+
+interface RecordFallbackPageProps {
+    readonly title: string
+    readonly from: QueryResult<unknown>
+}
+
+/** Stands in for a page whose record is still loading, could not be read, or is gone. */
+export function RecordFallbackPage({
+    title,
+    from,
+}: RecordFallbackPageProps): ReactNode {
+    const { t } = useTranslation()
+    const { error } = from
+    // A 400 is an address whose id is not one.
+    const isUnknown =
+        error instanceof ApiFailure &&
+        (error.status === 404 || error.status === 400)
+    const gone = (
+        <StatusMessage
+            icon="map-marker-off-outline"
+            tone="neutral"
+            title={t('admin.notFoundTitle')}
+            hint={t('admin.notFoundHint')}
+        >
+            <ActionButton
+                kind="tonal"
+                label={t('common.close')}
+                onPress={leavePage}
+            />
+        </StatusMessage>
+    )
+    return (
+        <Page title={title}>
+            {isUnknown ? (
+                gone
+            ) : (
+                <QueryView query={from}>{() => gone}</QueryView>
+            )}
+        </Page>
+    )
+}

@@ -1,0 +1,28 @@
+import type { ErrorBoundaryProps } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../components/ActionButton'
+import { StatusMessage } from '../../components/StatusMessage'
+import { Page } from '../../components/shell/Page'
+
+/** It is a `Page`, so a patroller still has SOS on it. */
+export function ErrorScreen({
+    retry,
+}: Readonly<ErrorBoundaryProps>): ReactNode {
+    const { t } = useTranslation()
+    return (
+        <Page title={t('common.appName')}>
+            <StatusMessage
+                icon="alert-circle-outline"
+                tone="bad"
+                title={t('common.errorTitle')}
+                hint={t('common.errorHint')}
+            >
+                <ActionButton
+                    label={t('common.retry')}
+                    onPress={() => void retry()}
+                />
+            </StatusMessage>
+        </Page>
+    )
+}

@@ -1,0 +1,47 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTheme } from 'react-native-paper'
+import { useStore } from 'zustand'
+import { useServices } from '../../context/ServicesContext'
+import type { WardlineTheme } from '../../theme/paperThemes'
+import { ErrorScreen } from './ErrorScreen'
+
+/** Lets each person reach only the screens of their role. */
+export function RoleGuard(): ReactNode {
+    const { dark, palette } = useTheme<WardlineTheme>()
+    const { account, lapsed } = useStore(useServices().session.store)
+    const role = account?.membership?.user.role
+    const base = dark ? DarkTheme : DefaultTheme
+    const gates = {
+        'sign-in': !account || lapsed,
+        'customers-only': account?.membership === null,
+        patrol: role === 'patroller',
+        '(office)': role === 'operator' || role === 'admin',
+    }
+
+    return (
+        <ThemeProvider
+            value={{
+                ...base,
+                colors: {
+                    ...base.colors,
+                    background: palette.page,
+                    border: palette.hairline,
+                },
+            }}
+        >
+            {/* Each screen fails alone, so the emergency banner outlives it. */}
+            <Stack
+                screenOptions={{ headerShown: false }}
+                unstable_screenErrorBoundary={ErrorScreen}
+            >
+                <Stack.Screen name="index" />
+                {Object.entries(gates).map(([name, isOpen]) => (
+                    <Stack.Protected key={name} guard={isOpen}>
+                        <Stack.Screen name={name} />
+                    </Stack.Protected>
+                ))}
+            </Stack>
+        </ThemeProvider>
+    )
+}
