@@ -3,7 +3,7 @@ import { version } from './package.json'
 import type { AppSettings } from './src/device/appSettings'
 import { device as english } from './src/i18n/locales/en/device.ts'
 import { device as spanish } from './src/i18n/locales/es/device.ts'
-import { buildSettingsFrom } from './src/plugins/buildSettings.ts'
+import { parseBuildSettings } from './src/plugins/buildSettings.ts'
 import { darkPalette, lightPalette } from './src/theme/tokens.ts'
 
 /** The stores want a higher one with each upload. */
@@ -56,7 +56,7 @@ const libraryPlugins: NonNullable<ExpoConfig['plugins']> = [
 
 /** docs/phones.md lists the settings. */
 export default function describeApp(): ExpoConfig {
-    const build = buildSettingsFrom(process.env)
+    const build = parseBuildSettings(process.env)
     const {
         WARDLINE_APP_ID: releaseId = 'com.wardline.patrol',
         WARDLINE_SALES_URL: salesUrl = 'https://wardline.example/sales',
@@ -119,7 +119,7 @@ export default function describeApp(): ExpoConfig {
                 { androidGoogleMapsApiKey, iosGoogleMapsApiKey },
             ],
             ['./src/plugins/withKeyPinning', build],
-            './src/plugins/withRoomForOutbox',
+            './src/plugins/withAsyncStorageSize',
             './src/plugins/withoutBackgroundFetch',
         ],
         extra: {

@@ -1,5 +1,5 @@
 import '@expo/metro-runtime'
-import { phoneDevices } from './src/device/phoneDevices'
+import { createPhoneDevices } from './src/device/phoneDevices'
 import { startWardline } from './src/startWardline'
 
-startWardline(phoneDevices())
+startWardline(createPhoneDevices())

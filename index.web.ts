@@ -1,5 +1,5 @@
 import '@expo/metro-runtime'
-import { browserDevices } from './src/device/browserDevices'
+import { createBrowserDevices } from './src/device/browserDevices'
 import { startWardline } from './src/startWardline'
 
-startWardline(browserDevices())
+startWardline(createBrowserDevices())

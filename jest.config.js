@@ -18,8 +18,8 @@ function on(platform, testMatch) {
         roots: ['<rootDir>/src', '<rootDir>/dev/app'],
         testMatch,
         resolver: 'react-native-reanimated/jest/resolver',
-        moduleNameMapper: { '\\.css$': '<rootDir>/src/test/noStyles.ts' },
-        setupFilesAfterEnv: ['<rootDir>/src/test/prepare.ts'],
+        moduleNameMapper: { '\\.css$': '<rootDir>/src/test/cssStub.ts' },
+        setupFilesAfterEnv: ['<rootDir>/src/test/setupTests.ts'],
         transformIgnorePatterns: [
             `/node_modules/(?!${UNCOMPILED.join('|')})`,
             '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

@@ -3,7 +3,7 @@ import { ExpoRoot } from 'expo-router'
 import type { ComponentType, ReactNode } from 'react'
 import type { Devices } from './device/devices'
 import { createServices } from './services/services'
-import { Wardline } from './Wardline'
+import { AppProviders } from './AppProviders'
 
 /** Starts the app on these devices. An entry point may lay a component of its own over the screens. */
 export function startWardline(devices: Devices, Overlay?: ComponentType): void {
@@ -12,10 +12,10 @@ export function startWardline(devices: Devices, Overlay?: ComponentType): void {
 
     function Root(): ReactNode {
         return (
-            <Wardline services={services}>
+            <AppProviders services={services}>
                 <ExpoRoot context={routes} />
                 {Overlay && <Overlay />}
-            </Wardline>
+            </AppProviders>
         )
     }
 

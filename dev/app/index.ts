@@ -1,7 +1,7 @@
 import '@expo/metro-runtime'
-import { phoneDevices } from '../../src/device/phoneDevices'
+import { createPhoneDevices } from '../../src/device/phoneDevices'
 import { startWardline } from '../../src/startWardline'
 import { LoginSheet } from './logins/LoginSheet'
 
 // A development build is for trying the real devices, so it adds only the test logins.
-startWardline(phoneDevices(), LoginSheet)
+startWardline(createPhoneDevices(), LoginSheet)

@@ -1,7 +1,7 @@
 import '@expo/metro-runtime'
 import { appSettings } from '../../src/device/appSettings'
-import { browserDevices } from '../../src/device/browserDevices'
-import { browserTokenStore } from '../../src/device/tokenStore/browserTokenStore'
+import { createBrowserDevices } from '../../src/device/browserDevices'
+import { createBrowserTokenStore } from '../../src/device/tokenStore/browserTokenStore'
 import { startWardline } from '../../src/startWardline'
 import { takeRequestedLogin } from './logins/newTab'
 import { phonePanel } from './panel/phonePanel'
@@ -14,7 +14,7 @@ import { withAirplaneMode } from './standIns/withAirplaneMode'
 import { withNotedCalls } from './standIns/withNotedCalls'
 
 const phone = phoneOfThisTab()
-const browser = browserDevices(appSettings.serverUrl)
+const browser = createBrowserDevices(appSettings.serverUrl)
 const simulatedSensors = {
     camera: sceneryCamera,
     locator: simulatedLocator(phone),
@@ -26,10 +26,10 @@ startWardline(
         ...browser,
         ...(phone.getState().sensors === 'simulated' && simulatedSensors),
         clock: { now: () => timeOn(phone) },
-        handset: withNotedCalls(browser.handset, phone),
+        system: withNotedCalls(browser.system, phone),
         network: withAirplaneMode(browser.network, phone),
         // Each tab signs in by itself, so a guard and an operator can sit side by side.
-        tokenStore: browserTokenStore(sessionStorage),
+        tokenStore: createBrowserTokenStore(sessionStorage),
     },
     phonePanel({ phone, requestedLogin: takeRequestedLogin() }),
 )

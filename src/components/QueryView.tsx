@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { QueryResult } from '../context/queryResult'
 import { useIsStale } from '../context/live/useIsStale'
-import { ApiFailure } from '../services/apiFailure'
+import { ApiError } from '../services/apiError'
 import { ActionButton } from './ActionButton'
 import { StatusMessage } from './StatusMessage'
 import { Skeleton } from './Skeleton'
@@ -29,8 +29,8 @@ export function QueryView<Data>({
     if (data === undefined && !query.error) return <Skeleton />
     if (data !== undefined && !(empty && isStale)) return children(data)
 
-    const error = query.error ?? new ApiFailure(null)
-    const isOffline = error instanceof ApiFailure && error.status === null
+    const error = query.error ?? new ApiError(null)
+    const isOffline = error instanceof ApiError && error.status === null
     const look = isOffline
         ? ({
               icon: 'cloud-off-outline',

@@ -12,7 +12,7 @@ import {
 } from 'react-hook-form'
 import type { z } from 'zod'
 import { formatProblem } from '../i18n/translator'
-import { ApiFailure } from '../services/apiFailure'
+import { ApiError } from '../services/apiError'
 
 export interface Draft<Typed extends FieldValues, Parsed> {
     readonly form: UseFormReturn<Typed, unknown, Parsed>
@@ -44,7 +44,7 @@ export function useDraft<Typed extends FieldValues, Parsed>(
 
     function showFailure(error: unknown): void {
         const faults = Object.entries(
-            error instanceof ApiFailure ? error.fields : {},
+            error instanceof ApiError ? error.fields : {},
         ) as [Path<Typed>, string][]
         const ours = faults.filter(
             ([name]) => form.getValues(name) !== undefined,

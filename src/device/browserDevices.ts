@@ -1,33 +1,33 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { browserAlarm } from './alarm/browserAlarm'
-import { systemCamera } from './camera/systemCamera'
+import { createBrowserAlarm } from './alarm/browserAlarm'
+import { expoCamera } from './camera/expoCamera'
 import type { Devices } from './devices'
-import { browserHandset } from './handset/browserHandset'
-import { browserLocator } from './locator/browserLocator'
-import { systemNetwork } from './network/systemNetwork'
+import { browserSystem } from './system/browserSystem'
+import { createBrowserLocator } from './locator/browserLocator'
+import { createNetwork } from './network/createNetwork'
 import { browserPasskeys } from './passkeys/browserPasskeys'
-import { browserPhotoFiles } from './photoFiles/browserPhotoFiles'
-import { browserPrinter } from './printer/browserPrinter'
-import { socketPushGateway } from './push/socketPushGateway'
+import { createBrowserPhotoFiles } from './photoFiles/browserPhotoFiles'
+import { createBrowserFileSharer } from './fileSharer/browserFileSharer'
+import { createSocketPushGateway } from './push/socketPushGateway'
 import { browserTagReader } from './tagReader/browserTagReader'
-import { browserTokenStore } from './tokenStore/browserTokenStore'
+import { createBrowserTokenStore } from './tokenStore/browserTokenStore'
 import { browserWebBuild } from './webBuild/browserWebBuild'
 
-export function browserDevices(serverUrl = location.origin): Devices {
+export function createBrowserDevices(serverUrl = location.origin): Devices {
     return {
-        alarm: browserAlarm(),
-        camera: systemCamera,
+        alarm: createBrowserAlarm(),
+        camera: expoCamera,
         clock: Date,
-        handset: browserHandset,
-        locator: browserLocator(),
-        network: systemNetwork(serverUrl),
+        system: browserSystem,
+        locator: createBrowserLocator(),
+        network: createNetwork(serverUrl),
         passkeys: browserPasskeys,
-        photoFiles: browserPhotoFiles(),
-        printer: browserPrinter(),
-        pushOver: socketPushGateway,
+        photoFiles: createBrowserPhotoFiles(),
+        fileSharer: createBrowserFileSharer(),
+        createPushGateway: createSocketPushGateway,
         storage: AsyncStorage,
         tagReader: browserTagReader,
-        tokenStore: browserTokenStore(localStorage),
+        tokenStore: createBrowserTokenStore(localStorage),
         webBuild: browserWebBuild,
     }
 }

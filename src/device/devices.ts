@@ -2,12 +2,12 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import type { Clock } from '@wardline/domain/time/units'
 import type { Alarm } from './alarm/alarm'
 import type { Camera } from './camera/camera'
-import type { Handset } from './handset/handset'
+import type { System } from './system/system'
 import type { Locator } from './locator/locator'
 import type { Network } from './network/network'
 import type { Passkeys } from './passkeys/passkeys'
 import type { PhotoFiles } from './photoFiles/photoFiles'
-import type { Printer } from './printer/printer'
+import type { FileSharer } from './fileSharer/fileSharer'
 import type { PushGateway, PushLink } from './push/pushGateway'
 import type { TagReader } from './tagReader/tagReader'
 import type { TokenStore } from './tokenStore/tokenStore'
@@ -24,13 +24,13 @@ export interface Devices {
     readonly camera: Camera
     /** The device's own clock, right or wrong. */
     readonly clock: Clock
-    readonly handset: Handset
+    readonly system: System
     readonly locator: Locator
     readonly network: Network
     readonly passkeys: Passkeys
     readonly photoFiles: PhotoFiles
-    readonly printer: Printer
-    readonly pushOver: (link: PushLink) => PushGateway
+    readonly fileSharer: FileSharer
+    readonly createPushGateway: (link: PushLink) => PushGateway
     readonly storage: KeyValueStorage
     readonly tagReader: TagReader
     readonly tokenStore: TokenStore

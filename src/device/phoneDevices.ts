@@ -1,19 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { phoneAlarm } from './alarm/phoneAlarm'
+import { createPhoneAlarm } from './alarm/phoneAlarm'
 import { appSettings } from './appSettings'
-import { systemCamera } from './camera/systemCamera'
+import { expoCamera } from './camera/expoCamera'
 import type { Devices } from './devices'
-import { phoneHandset } from './handset/phoneHandset'
+import { phoneSystem } from './system/phoneSystem'
 import { phoneLocator } from './locator/phoneLocator'
-import { systemNetwork } from './network/systemNetwork'
+import { createNetwork } from './network/createNetwork'
 import { phonePasskeys } from './passkeys/phonePasskeys'
-import { phonePhotoFiles } from './photoFiles/phonePhotoFiles'
-import { phonePrinter } from './printer/phonePrinter'
-import { socketPushGateway } from './push/socketPushGateway'
-import { phoneTagReader } from './tagReader/phoneTagReader'
+import { createPhonePhotoFiles } from './photoFiles/phonePhotoFiles'
+import { phoneFileSharer } from './fileSharer/phoneFileSharer'
+import { createSocketPushGateway } from './push/socketPushGateway'
+import { createPhoneTagReader } from './tagReader/phoneTagReader'
 import { phoneTokenStore } from './tokenStore/phoneTokenStore'
 
-export function phoneDevices(): Devices {
+export function createPhoneDevices(): Devices {
     const { serverUrl } = appSettings
     if (!serverUrl)
         throw new Error(
@@ -21,18 +21,18 @@ export function phoneDevices(): Devices {
         )
 
     return {
-        alarm: phoneAlarm(),
-        camera: systemCamera,
+        alarm: createPhoneAlarm(),
+        camera: expoCamera,
         clock: Date,
-        handset: phoneHandset,
+        system: phoneSystem,
         locator: phoneLocator,
-        network: systemNetwork(serverUrl),
+        network: createNetwork(serverUrl),
         passkeys: phonePasskeys,
-        photoFiles: phonePhotoFiles(),
-        printer: phonePrinter,
-        pushOver: socketPushGateway,
+        photoFiles: createPhonePhotoFiles(),
+        fileSharer: phoneFileSharer,
+        createPushGateway: createSocketPushGateway,
         storage: AsyncStorage,
-        tagReader: phoneTagReader(),
+        tagReader: createPhoneTagReader(),
         tokenStore: phoneTokenStore,
     }
 }

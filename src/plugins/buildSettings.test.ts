@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 import { expect, test } from '@jest/globals'
-import { buildSettingsFrom } from './buildSettings'
+import { parseBuildSettings } from './buildSettings'
 
 const pinOf = (key: string) => createHash('sha256').update(key).digest('base64')
 const [LIVE, SPARE] = [pinOf('live'), pinOf('spare')]
@@ -10,7 +10,7 @@ const RELEASE = {
 }
 
 test('a build is a pinned release unless it says otherwise', () => {
-    expect(buildSettingsFrom(RELEASE)).toEqual({
+    expect(parseBuildSettings(RELEASE)).toEqual({
         isDevelopment: false,
         serverUrl: 'https://desk.example.com:8443',
         pinning: { host: 'desk.example.com', pins: [LIVE, SPARE] },
@@ -19,7 +19,7 @@ test('a build is a pinned release unless it says otherwise', () => {
 
 test('a development build may use plain HTTP and no pins', () => {
     expect(
-        buildSettingsFrom({
+        parseBuildSettings({
             WARDLINE_BUILD: 'development',
             WARDLINE_SERVER_URL: 'http://localhost:3000',
         }),
@@ -30,7 +30,7 @@ test('a development build may use plain HTTP and no pins', () => {
 })
 
 test('a web build needs no settings', () => {
-    expect(buildSettingsFrom({})).toEqual({ isDevelopment: false })
+    expect(parseBuildSettings({})).toEqual({ isDevelopment: false })
 })
 
 test.each([
@@ -48,5 +48,5 @@ test.each([
     [{ WARDLINE_PINS: `${LIVE},sha256/${SPARE}` }, 'is not the base64 SHA-256'],
     [{ WARDLINE_PINS: `${LIVE},${pinOf('')}` }, 'is not the base64 SHA-256'],
 ])('a release with %j is refused: %s', (change, reason) => {
-    expect(() => buildSettingsFrom({ ...RELEASE, ...change })).toThrow(reason)
+    expect(() => parseBuildSettings({ ...RELEASE, ...change })).toThrow(reason)
 })

@@ -60,7 +60,7 @@ function pinsFrom(given = ''): string[] {
 }
 
 /** Throws where what is given would make an unsafe app. A web build gives nothing, so that is left to `withKeyPinning`. */
-export function buildSettingsFrom(environment: Environment): BuildSettings {
+export function parseBuildSettings(environment: Environment): BuildSettings {
     const {
         WARDLINE_BUILD: kind,
         WARDLINE_SERVER_URL: address,

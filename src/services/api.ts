@@ -15,10 +15,10 @@ import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import axios, { type AxiosResponse } from 'axios'
 import type { Devices } from '../device/devices'
 import { translator } from '../i18n/translator'
-import type { ReachStore } from '../stores/reachStore'
+import type { ConnectivityStore } from '../stores/connectivityStore'
 import type { SessionStore } from '../stores/sessionStore'
 import type { UpdateStore } from '../stores/updateStore'
-import { ApiFailure } from './apiFailure'
+import { ApiError } from './apiError'
 import type { ServerClock } from './serverClock'
 
 const USUAL_TIMEOUT = 15 * SECOND
@@ -33,14 +33,14 @@ export type ApiCall = <E extends Endpoint>(
 export interface Api {
     readonly call: ApiCall
     /** The same, giving up after this many milliseconds. */
-    readonly within: (timeout: number) => ApiCall
+    readonly withTimeout: (timeout: number) => ApiCall
 }
 
 interface ApiParts {
     readonly devices: Pick<Devices, 'network' | 'clock'>
     readonly clock: ServerClock
     readonly sessionStore: SessionStore
-    readonly reach: ReachStore
+    readonly connectivity: ConnectivityStore
     readonly updates: UpdateStore
 }
 
@@ -60,7 +60,7 @@ export function createApi({
     devices,
     clock,
     sessionStore,
-    reach,
+    connectivity,
     updates,
 }: ApiParts): Api {
     const http = axios.create({
@@ -128,7 +128,7 @@ export function createApi({
         if (data !== undefined) return data
         // A write has been stored whatever its reply holds, so it must not be reported as failed.
         if (endpoint.method !== 'GET') return reply.data
-        throw new ApiFailure(reply.status, {
+        throw new ApiError(reply.status, {
             error: {
                 code: 'appOutdated',
                 message: translator.t('update.unreadable'),
@@ -136,7 +136,7 @@ export function createApi({
         })
     }
 
-    function within(timeout?: number): ApiCall {
+    function withTimeout(timeout?: number): ApiCall {
         return async <E extends Endpoint>(
             endpoint: E,
             ...[call]: CallArguments<E>
@@ -156,19 +156,19 @@ export function createApi({
             // A Wi-Fi sign-in page answers 200 too.
             const isOurs = reply !== null && Number.isFinite(serverTime)
             learnPace(endpoint, devices.clock.now() - sentAt, isOurs)
-            reach.setState({ reachable: isOurs })
-            if (!isOurs) throw new ApiFailure(null)
+            connectivity.setState({ reachable: isOurs })
+            if (!isOurs) throw new ApiError(null)
 
             // A photo may come from the HTTP cache, with the time at which it was first sent.
-            if (!readsPhoto(endpoint)) clock.learn(serverTime)
+            if (!readsPhoto(endpoint)) clock.sync(serverTime)
             if (
                 reply.status === 401 &&
                 token !== null &&
                 token === sessionStore.getState().token
             )
-                sessionStore.setState({ lapsed: true })
+                sessionStore.setState({ expired: true })
             if (reply.status >= 300)
-                throw new ApiFailure(
+                throw new ApiError(
                     reply.status,
                     errorReply.safeParse(reply.data).data,
                 )
@@ -176,5 +176,5 @@ export function createApi({
         }
     }
 
-    return { call: within(), within }
+    return { call: withTimeout(), withTimeout }
 }

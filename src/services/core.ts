@@ -1,11 +1,14 @@
 import type { Devices } from '../device/devices'
-import { createReachStore, type ReachStore } from '../stores/reachStore'
+import {
+    createConnectivityStore,
+    type ConnectivityStore,
+} from '../stores/connectivityStore'
 import { createSessionStore } from '../stores/sessionStore'
 import { createToastStore, type ToastStore } from '../stores/toastStore'
 import { createUpdateStore, type UpdateStore } from '../stores/updateStore'
 import { type Api, createApi } from './api'
 import { createLanguageSetting, type LanguageSetting } from './language'
-import { createReads, type Reads } from './reads'
+import { createQueries, type Queries } from './queries'
 import { createServerClock, type ServerClock } from './serverClock'
 import { createSession, type Session } from './session'
 
@@ -13,36 +16,42 @@ import { createSession, type Session } from './session'
 export interface Core {
     readonly devices: Devices
     readonly clock: ServerClock
-    readonly reach: ReachStore
+    readonly connectivity: ConnectivityStore
     readonly updates: UpdateStore
     readonly api: Api
     readonly session: Session
     readonly language: LanguageSetting
-    readonly reads: Reads
+    readonly queries: Queries
     readonly toasts: ToastStore
     readonly toast: (text: string) => void
 }
 
 export function createCore(devices: Devices): Core {
     const clock = createServerClock(devices)
-    const reach = createReachStore()
+    const connectivity = createConnectivityStore()
     const sessionStore = createSessionStore()
     const toasts = createToastStore()
     const updates = createUpdateStore()
-    const api = createApi({ devices, clock, sessionStore, reach, updates })
-    const session = createSession(sessionStore, api, reach, devices)
+    const api = createApi({
+        devices,
+        clock,
+        sessionStore,
+        connectivity,
+        updates,
+    })
+    const session = createSession(sessionStore, api, connectivity, devices)
     devices.network.watch((connected) => {
-        reach.setState({ connected })
+        connectivity.setState({ connected })
     })
     return {
         devices,
         clock,
-        reach,
+        connectivity,
         updates,
         api,
         session,
-        language: createLanguageSetting(devices.storage, session, reach),
-        reads: createReads(api, sessionStore, devices.storage),
+        language: createLanguageSetting(devices.storage, session, connectivity),
+        queries: createQueries(api, sessionStore, devices.storage),
         toasts,
         toast: toasts.getState().show,
     }

@@ -1,11 +1,11 @@
 import { expect, jest, test } from '@jest/globals'
 import * as fc from 'fast-check'
-import { memoryStorage } from '../test/testDevices'
+import { createMemoryStorage } from '../test/testDevices'
 import { createDrafts, draftKey } from './drafts'
 
 const KEY = draftKey('tomas', 'note.1')
 
-async function started(storage = memoryStorage()) {
+async function started(storage = createMemoryStorage()) {
     const drafts = createDrafts(storage)
     await drafts.restore()
     return drafts
@@ -18,7 +18,7 @@ test('through lost requests, lost replies, edits and restarts, a text that is se
     )
     await fc.assert(
         fc.asyncProperty(steps, async (story) => {
-            const storage = memoryStorage()
+            const storage = createMemoryStorage()
             const server = new Map<string, unknown>()
             const arrived = new Set<unknown>()
             let drafts = await started(storage)
@@ -52,7 +52,7 @@ test('through lost requests, lost replies, edits and restarts, a text that is se
 
 test('a draft of format 1 opens with its clientId, beside a row that cannot be read', async () => {
     const drafts = await started(
-        memoryStorage(
+        createMemoryStorage(
             new Map([
                 ['wardline.draft.tomas.note.0', '{"format":1,"ke'],
                 [
@@ -73,7 +73,7 @@ test('a draft of format 1 opens with its clientId, beside a row that cannot be r
 
 test('a device that is full still holds a draft, and sends it', async () => {
     const drafts = await started({
-        ...memoryStorage(),
+        ...createMemoryStorage(),
         setItem: () => Promise.reject(new Error('SQLITE_FULL')),
     })
     const write = jest.fn(async () => undefined)

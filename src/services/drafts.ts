@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto'
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { KeyValueStorage } from '../device/devices'
-import { parseRow, rowsUnder } from './field/rows'
+import { parseJson, readByPrefix } from './storage'
 
 export const DRAFT_KEYS = 'wardline.draft.'
 
@@ -72,9 +72,9 @@ export function createDrafts(storage: KeyValueStorage): Drafts {
                 put(key, { attempt: undefined })
         },
         restore: async () => {
-            const rows = await rowsUnder(storage, DRAFT_KEYS).catch(() => [])
+            const rows = await readByPrefix(storage, DRAFT_KEYS).catch(() => [])
             for (const row of rows) {
-                const draft = parseRow(storedDraft, row)
+                const draft = parseJson(storedDraft, row)
                 if (draft) store.setState({ [draft.key]: draft })
             }
         },

@@ -2,9 +2,12 @@ import { language, type Language } from '@wardline/domain/locales/languages'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { KeyValueStorage } from '../device/devices'
 import { getDeviceLanguage, translator } from '../i18n/translator'
-import { onReconnect, type ReachStore } from '../stores/reachStore'
-import { userOf } from '../stores/sessionStore'
-import { declarePageLanguage } from './pageLanguage'
+import {
+    onReconnect,
+    type ConnectivityStore,
+} from '../stores/connectivityStore'
+import { getUser } from '../stores/sessionStore'
+import { setPageLanguage } from './pageLanguage'
 import type { Session } from './session'
 
 const KEY = 'wardline.language'
@@ -21,7 +24,7 @@ export interface LanguageSetting {
 export function createLanguageSetting(
     storage: KeyValueStorage,
     session: Session,
-    reach: ReachStore,
+    connectivity: ConnectivityStore,
 ): LanguageSetting {
     const store: LanguageSetting['store'] = createStore(() => ({
         choice: 'device',
@@ -36,13 +39,13 @@ export function createLanguageSetting(
 
     async function apply(choice: LanguageChoice): Promise<void> {
         store.setState({ choice })
-        declarePageLanguage(spoken())
+        setPageLanguage(spoken())
         await translator.changeLanguage(spoken())
     }
 
     function tellServer(): void {
         telling = telling.then(async () => {
-            const user = userOf(session.store.getState())
+            const user = getUser(session.store.getState())
             isUntold = false
             if (!user || user.language === spoken()) return
             await session.changeProfile({ language: spoken() }).catch(() => {
@@ -55,11 +58,11 @@ export function createLanguageSetting(
     session.store.subscribe((now, before) => {
         if (
             now.token !== before.token ||
-            userOf(now)?.id !== userOf(before)?.id
+            getUser(now)?.id !== getUser(before)?.id
         )
             tellServer()
     })
-    onReconnect(reach, () => {
+    onReconnect(connectivity, () => {
         if (isUntold) tellServer()
     })
 

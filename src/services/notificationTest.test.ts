@@ -3,19 +3,19 @@ import type { Role } from '@wardline/domain/accounts/schemas'
 import { SECOND } from '@wardline/domain/time/units'
 import { createSimulatedPhone } from '../../dev/app/phone/simulatedPhone'
 import { NIGHT, sampleAccount, sampleAlert } from '../test/samples'
-import { scriptedNetwork } from '../test/scriptedNetwork'
-import { testDevices } from '../test/testDevices'
+import { createScriptedNetwork } from '../test/scriptedNetwork'
+import { createTestDevices } from '../test/testDevices'
 import { testNotifications } from './notificationTest'
 import { createServices } from './services'
 
 async function signedInAs(role: Role) {
     jest.useFakeTimers({ now: NIGHT })
-    const server = scriptedNetwork()
+    const server = createScriptedNetwork()
     const services = createServices(
-        testDevices(server.network, createSimulatedPhone()),
+        createTestDevices(server.network, createSimulatedPhone()),
     )
     await services.ready
-    await services.session.begin({
+    await services.session.signIn({
         token: 'token',
         account: sampleAccount(role),
     })

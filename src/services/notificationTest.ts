@@ -1,6 +1,6 @@
 import { SECOND } from '@wardline/domain/time/units'
-import { emergenciesIn } from '../stores/liveStore'
-import { worksTheDesk } from './live/duty'
+import { getEmergencies } from '../stores/liveStore'
+import { hasDeskRole } from './live/duty'
 import type { Services } from './services'
 
 // Shorter than the hold that sends an SOS, which must find the phone silent.
@@ -18,9 +18,9 @@ export async function testNotifications({
     unsentWork,
 }: Services): Promise<TestOutcome> {
     const mayBeHiding = (): boolean =>
-        !worksTheDesk(session.store.getState()) &&
+        !hasDeskRole(session.store.getState()) &&
         (unsentWork().sos ||
-            emergenciesIn(live.store.getState().alerts).length > 0)
+            getEmergencies(live.store.getState().alerts).length > 0)
     if (mayBeHiding()) return 'heldBack'
 
     // The browser's question about system notifications may never be answered.

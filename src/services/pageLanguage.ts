@@ -1,4 +1,4 @@
 import type { Language } from '@wardline/domain/locales/languages'
 
 /** A phone has no page. */
-export function declarePageLanguage(_language: Language): void {}
+export function setPageLanguage(_language: Language): void {}

@@ -7,7 +7,7 @@ const NOTICEABLE = SECOND
 
 /** The time to show and to plan by: the device's clock, less the error last seen against the server's. */
 export interface ServerClock extends Clock {
-    readonly learn: (serverTime: number) => void
+    readonly sync: (serverTime: number) => void
     readonly restore: () => Promise<void>
 }
 
@@ -18,7 +18,7 @@ export function createServerClock({
     let error = 0
     return {
         now: () => clock.now() + error,
-        learn: (serverTime) => {
+        sync: (serverTime) => {
             const seen = serverTime - clock.now()
             if (Math.abs(seen - error) < NOTICEABLE) return
             error = seen

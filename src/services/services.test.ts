@@ -5,8 +5,8 @@ import { roundsApi } from '@wardline/domain/rounds/api'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { createSimulatedPhone } from '../../dev/app/phone/simulatedPhone'
 import { NIGHT, sampleAccount, sampleAlert } from '../test/samples'
-import { scriptedNetwork } from '../test/scriptedNetwork'
-import { memoryStorage, testDevices } from '../test/testDevices'
+import { createScriptedNetwork } from '../test/scriptedNetwork'
+import { createMemoryStorage, createTestDevices } from '../test/testDevices'
 import { createServices } from './services'
 
 const account = sampleAccount('patroller')
@@ -17,19 +17,19 @@ const pass = (milliseconds: number) =>
 /** A phone whose app was killed while a patroller's SOS was still unsent. */
 async function killedWithSos() {
     jest.useFakeTimers({ now: NIGHT })
-    const server = scriptedNetwork()
+    const server = createScriptedNetwork()
     const phone = createSimulatedPhone()
     const rows = new Map<string, string>()
     const devices = {
-        ...testDevices(server.network, phone),
-        storage: memoryStorage(rows),
+        ...createTestDevices(server.network, phone),
+        storage: createMemoryStorage(rows),
     }
     const first = createServices({
         ...devices,
-        network: scriptedNetwork().network,
+        network: createScriptedNetwork().network,
     })
     await first.ready
-    await first.session.begin({ token: 'token', account })
+    await first.session.signIn({ token: 'token', account })
     first.sos.press()
     await pass(0)
     jest.clearAllTimers()
@@ -67,8 +67,8 @@ test('signing in over a broken keychain and a full disk works, and ends the retr
     jest.spyOn(devices.storage, 'removeItem').mockRejectedValue(FAULT)
     const { session } = await launch()
 
-    await session.begin({ token: 'second', account })
-    await session.begin({ token: 'third', account })
+    await session.signIn({ token: 'second', account })
+    await session.signIn({ token: 'third', account })
     await pass(5 * SECOND)
     read.mockClear()
     await pass(MINUTE)
@@ -115,12 +115,12 @@ test('corrupt rows are passed over, and rounds are kept for offline use all the 
     for (const name of ['clockError', 'language', 'account.token', kept])
         rows.set(`wardline.${name}`, '{"torn')
 
-    const { session, clock, reads } = await launch()
+    const { session, clock, queries } = await launch()
     expect(clock.now()).toBe(Date.now())
     server.on(signInApi.me, account)
     server.on(roundsApi.today, { rounds: [] })
     await pass(5 * SECOND)
-    await reads.client.fetchQuery(reads.optionsFor(roundsApi.today))
+    await queries.client.fetchQuery(queries.getOptions(roundsApi.today))
     await pass(SECOND)
 
     expect(session.store.getState().account).toEqual(account)
@@ -133,7 +133,7 @@ test.each(['the connection', 'the app'])(
         const { server, phone, rows, devices, launch } = await killedWithSos()
         rows.delete('wardline.account.token')
         phone.setState({ airplane: what === 'the connection' })
-        const listen = jest.mocked(devices.handset.onForeground).mockClear()
+        const listen = jest.mocked(devices.system.onForeground).mockClear()
         const { session } = await launch()
         expect(session.store.getState().account).toBeNull()
 

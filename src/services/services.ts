@@ -1,12 +1,15 @@
 import type { Devices } from '../device/devices'
 import { type Core, createCore } from './core'
 import { createDrafts, type Drafts } from './drafts'
-import { createFieldServices, type FieldServices } from './field/fieldServices'
+import {
+    createPatrollerServices,
+    type PatrollerServices,
+} from './patroller/patrollerServices'
 import { createLiveServices, type LiveServices } from './live/liveServices'
 
 export type Services = Core &
     LiveServices &
-    FieldServices & {
+    PatrollerServices & {
         readonly drafts: Drafts
         /** Settles once what was stored on the device has been read. */
         readonly ready: Promise<void>
@@ -16,14 +19,14 @@ export type Services = Core &
 export function createServices(devices: Devices): Services {
     const core = createCore(devices)
     const live = createLiveServices(core)
-    const field = createFieldServices({ ...core, ...live })
+    const field = createPatrollerServices({ ...core, ...live })
     const drafts = createDrafts(devices.storage)
 
     async function restore(): Promise<void> {
         await Promise.all([core.clock.restore(), core.language.restore()])
         await core.session.restore()
         await Promise.all([
-            core.reads.restored(),
+            core.queries.restored(),
             field.fieldRestored(),
             drafts.restore(),
         ])

@@ -4,25 +4,25 @@ import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { SECOND } from '@wardline/domain/time/units'
 import { createSimulatedPhone } from '../../dev/app/phone/simulatedPhone'
 import { translator } from '../i18n/translator'
-import { userOf } from '../stores/sessionStore'
+import { getUser } from '../stores/sessionStore'
 import { sampleAccount } from '../test/samples'
-import { scriptedNetwork } from '../test/scriptedNetwork'
-import { testDevices } from '../test/testDevices'
+import { createScriptedNetwork } from '../test/scriptedNetwork'
+import { createTestDevices } from '../test/testDevices'
 import { createCore } from './core'
 
 const account = sampleAccount('patroller')
 
 async function signedIn() {
     jest.useFakeTimers()
-    const server = scriptedNetwork()
+    const server = createScriptedNetwork()
     server.on(usersApi.changeProfile, ({ body }) => ({
         ...account.membership?.user,
         ...body,
     }))
     const phone = createSimulatedPhone()
-    const core = createCore(testDevices(server.network, phone))
+    const core = createCore(createTestDevices(server.network, phone))
     await core.language.restore()
-    await core.session.begin({ token: 'token', account })
+    await core.session.signIn({ token: 'token', account })
     const languagesSent = async () => {
         await jest.advanceTimersByTimeAsync(0)
         return server.callsTo(usersApi.changeProfile).map(({ body }) => body)
@@ -45,7 +45,7 @@ test('a sign-in comes back with no connection, and outlasts a keychain that is l
     expect(session.store.getState()).toEqual({
         token: 'token',
         account,
-        lapsed: false,
+        expired: false,
     })
 })
 
@@ -61,11 +61,11 @@ test('a slow read of the account undoes neither a later change nor a sign-out', 
         session.changeProfile({ pushEnabled: false }),
         jest.advanceTimersByTimeAsync(SECOND),
     ])
-    expect(userOf(session.store.getState())?.pushEnabled).toBe(false)
+    expect(getUser(session.store.getState())?.pushEnabled).toBe(false)
 
     await Promise.all([
         session.refresh(),
-        session.end(),
+        session.signOut(),
         jest.advanceTimersByTimeAsync(SECOND),
     ])
     expect(session.store.getState().account).toBeNull()

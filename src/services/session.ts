@@ -9,10 +9,13 @@ import {
 } from '@wardline/domain/accounts/usersApi'
 import { SECOND } from '@wardline/domain/time/units'
 import type { Devices } from '../device/devices'
-import { onReconnect, type ReachStore } from '../stores/reachStore'
+import {
+    onReconnect,
+    type ConnectivityStore,
+} from '../stores/connectivityStore'
 import { type SessionStore, SIGNED_OUT } from '../stores/sessionStore'
 import type { Api } from './api'
-import { parseRow } from './field/rows'
+import { parseJson } from './storage'
 
 const FIRST_WAIT = SECOND / 2
 const LONGEST_WAIT = 5 * SECOND
@@ -24,11 +27,11 @@ export interface Session {
     readonly restore: () => Promise<void>
     /** Whether there may be a sign-in that has yet to come back. */
     readonly isRestoring: () => boolean
-    readonly begin: (admission: Admission) => Promise<void>
+    readonly signIn: (admission: Admission) => Promise<void>
     /** Reads the account again. With no connection, the one that is known stays. */
     readonly refresh: () => Promise<void>
     readonly changeProfile: (change: ProfileChange) => Promise<void>
-    readonly end: () => Promise<void>
+    readonly signOut: () => Promise<void>
 }
 
 // Named after the start of its token, so that a stored account can never be paired with someone else's.
@@ -43,8 +46,8 @@ function pause(milliseconds: number): Promise<void> {
 export function createSession(
     store: SessionStore,
     api: Api,
-    reach: ReachStore,
-    { tokenStore, storage, handset }: Devices,
+    connectivity: ConnectivityStore,
+    { tokenStore, storage, system }: Devices,
 ): Session {
     // This copy only serves a start with no connection, so a full disk must not keep anyone from signing in.
     function remember(token: string, account: Account): Promise<void> {
@@ -87,7 +90,7 @@ export function createSession(
         if (!token) return
         const row = await storage.getItem(accountKey(token)).catch(() => null)
         if (!isRestoring) return
-        const account = parseRow(accountSchema, row)
+        const account = parseJson(accountSchema, row)
         store.setState({ token, account })
         const refreshing = refresh()
         if (!account) await refreshing
@@ -106,11 +109,11 @@ export function createSession(
         if (isRestoring) void resume()
     }
 
-    store.subscribe(({ account, lapsed }) => {
-        if (account || lapsed) isRestoring = false
+    store.subscribe(({ account, expired }) => {
+        if (account || expired) isRestoring = false
     })
-    onReconnect(reach, resumeNow)
-    handset.onForeground(resumeNow)
+    onReconnect(connectivity, resumeNow)
+    system.onForeground(resumeNow)
 
     return {
         store,
@@ -127,7 +130,7 @@ export function createSession(
             })
         },
         isRestoring: () => isRestoring,
-        begin: async ({ token, account }) => {
+        signIn: async ({ token, account }) => {
             isRestoring = false
             await forget(store.getState().token)
             await remember(token, account)
@@ -137,7 +140,7 @@ export function createSession(
                 // This sign-in lasts while the app runs, and a restart must not bring back the one before it.
                 await tokenStore.clear().catch(() => undefined)
             }
-            store.setState({ token, account, lapsed: false })
+            store.setState({ token, account, expired: false })
         },
         changeProfile: (body) =>
             learn(async () => {
@@ -147,7 +150,7 @@ export function createSession(
                     ? { email: user.email, membership: { ...membership, user } }
                     : null
             }),
-        end: async () => {
+        signOut: async () => {
             const { token } = store.getState()
             await tokenStore.clear().catch(() => undefined)
             // Nothing is awaited between these two, or the closing socket would pass for a lost sign-in.

@@ -14,12 +14,12 @@ export interface BoardState {
 
 export type BoardStore = StoreApi<BoardState>
 
-export const BLANK_BOARD: BoardState = {
+export const EMPTY_BOARD: BoardState = {
     rounds: undefined,
     positions: new Map(),
     error: null,
 }
 
 export function createBoardStore(): BoardStore {
-    return createStore<BoardState>(() => BLANK_BOARD)
+    return createStore<BoardState>(() => EMPTY_BOARD)
 }

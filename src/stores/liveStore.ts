@@ -3,7 +3,7 @@ import { ROUTINE_ALERTS_IN_SNAPSHOT } from '@wardline/domain/live/frames'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 /** While it is `reconnecting`, alerts are polled. It is `offline` once a poll has failed too. */
-export type Link = 'live' | 'reconnecting' | 'offline'
+export type ConnectionStatus = 'live' | 'reconnecting' | 'offline'
 
 /** A desk's time offline, from the moment that it begins. */
 type Outage = 'brief' | 'sounding' | 'silenced'
@@ -11,9 +11,9 @@ type Outage = 'brief' | 'sounding' | 'silenced'
 export type AlertsById = Readonly<Record<string, Alert>>
 
 export interface LiveState {
-    readonly link: Link
+    readonly connectionStatus: ConnectionStatus
     /** When the alerts were last known to be complete. Null until they first are. */
-    readonly heardAt: number | null
+    readonly syncedAt: number | null
     /** Events may have been missed since then: a poll has failed, or none has answered yet after a long silence. */
     readonly stale: boolean
     readonly outage: Outage | null
@@ -26,8 +26,8 @@ export type LiveStore = StoreApi<LiveState>
 
 export function createLiveStore(): LiveStore {
     return createStore<LiveState>(() => ({
-        link: 'reconnecting',
-        heardAt: null,
+        connectionStatus: 'reconnecting',
+        syncedAt: null,
         stale: false,
         outage: null,
         alerts: {},
@@ -39,12 +39,12 @@ export function isEmergency({ facts }: Alert): boolean {
     return facts.type === 'emergency'
 }
 
-export function needsHelp(alert: Alert): boolean {
+export function isActiveEmergency(alert: Alert): boolean {
     return isEmergency(alert) && alert.status !== 'resolved'
 }
 
 /** Whether the server may have older routine alerts than these. */
-export function isFull(unresolved: readonly Alert[]): boolean {
+export function isTruncated(unresolved: readonly Alert[]): boolean {
     return (
         unresolved.filter((alert) => !isEmergency(alert)).length >=
         ROUTINE_ALERTS_IN_SNAPSHOT
@@ -52,7 +52,7 @@ export function isFull(unresolved: readonly Alert[]): boolean {
 }
 
 /** Someone may be in danger. */
-export function isGrave({ facts: { type } }: Alert): boolean {
+export function isCritical({ facts: { type } }: Alert): boolean {
     return (
         type === 'emergency' ||
         type === 'high_occurrence' ||
@@ -65,7 +65,7 @@ function rankOf(alert: Alert): number {
         (isEmergency(alert) ? 0 : 8) +
         (alert.sentByMistake ? 4 : 0) +
         (alert.status === 'open' ? 0 : 2) +
-        (isGrave(alert) ? 0 : 1)
+        (isCritical(alert) ? 0 : 1)
     )
 }
 
@@ -73,7 +73,7 @@ function rankOf(alert: Alert): number {
  * Real emergencies, then those sent by mistake, each with the longest waiting on top. Then routine alerts, the grave and
  * the new on top. Open ones lead all three groups.
  */
-export function unresolvedIn(alerts: AlertsById): Alert[] {
+export function getUnresolvedAlerts(alerts: AlertsById): Alert[] {
     return Object.values(alerts)
         .filter(({ status }) => status !== 'resolved')
         .sort(
@@ -86,6 +86,6 @@ export function unresolvedIn(alerts: AlertsById): Alert[] {
 }
 
 /** The unresolved ones, in the same order. */
-export function emergenciesIn(alerts: AlertsById): Alert[] {
-    return unresolvedIn(alerts).filter(isEmergency)
+export function getEmergencies(alerts: AlertsById): Alert[] {
+    return getUnresolvedAlerts(alerts).filter(isEmergency)
 }

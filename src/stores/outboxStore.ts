@@ -1,6 +1,6 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import type { OutboxItem } from '../services/field/outbox/storedItem'
+import type { OutboxItem } from '../services/patroller/outbox/storedItem'
 
 export interface Stall {
     readonly reason: string
@@ -15,7 +15,7 @@ export interface OutboxState {
     /** The newest copy of each round that was worked on here, by id. */
     readonly rounds: Readonly<Record<string, Round>>
     /** The latest delivered writes to threads, which a thread that was read before them still lacks. */
-    readonly echoes: readonly OutboxItem[]
+    readonly recentlySent: readonly OutboxItem[]
     /** Rows that this release cannot read. They stay on the device. */
     readonly unreadable: number
     /** The latest attempt to store something failed. */
@@ -30,7 +30,7 @@ export type OutboxStore = StoreApi<OutboxState>
 export const EMPTY_OUTBOX: OutboxState = {
     items: [],
     rounds: {},
-    echoes: [],
+    recentlySent: [],
     unreadable: 0,
     diskFull: false,
     sending: false,

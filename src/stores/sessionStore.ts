@@ -5,7 +5,7 @@ export interface SessionState {
     readonly token: string | null
     readonly account: Account | null
     /** The server no longer takes the token. The account and its unsent work stay until someone signs in. */
-    readonly lapsed: boolean
+    readonly expired: boolean
 }
 
 export type SessionStore = StoreApi<SessionState>
@@ -13,13 +13,13 @@ export type SessionStore = StoreApi<SessionState>
 export const SIGNED_OUT: SessionState = {
     token: null,
     account: null,
-    lapsed: false,
+    expired: false,
 }
 
 export function createSessionStore(): SessionStore {
     return createStore<SessionState>(() => SIGNED_OUT)
 }
 
-export function userOf({ account }: SessionState): User | null {
+export function getUser({ account }: SessionState): User | null {
     return account?.membership?.user ?? null
 }

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import type { SosRecord } from '../services/field/sos/sosRecord'
+import type { SosRecord } from '../services/patroller/sos/sosRecord'
 
 export interface SosState extends SosRecord {
     /** Why the first unsent call has not gone. */
-    readonly trouble: {
+    readonly sendError: {
         readonly reason: string
         readonly answered: boolean
     } | null
@@ -18,7 +18,7 @@ export const NO_SOS: SosState = {
     pressId: null,
     alert: null,
     dismissed: false,
-    trouble: null,
+    sendError: null,
     unsaved: false,
 }
 

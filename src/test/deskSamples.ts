@@ -10,8 +10,8 @@ import type { Devices } from '../device/devices'
 import { createCore } from '../services/core'
 import { createLiveServices } from '../services/live/liveServices'
 import { NIGHT, sampleAccount, sampleAlert } from './samples'
-import { scriptedNetwork } from './scriptedNetwork'
-import { testDevices } from './testDevices'
+import { createScriptedNetwork } from './scriptedNetwork'
+import { createTestDevices } from './testDevices'
 
 export function changed(alert: Alert, changes: Partial<Alert>): Alert {
     return { ...alert, version: alert.version + 1, ...changes }
@@ -53,17 +53,17 @@ export async function startLive(
     jest.useFakeTimers({ now: NIGHT })
     const account = sampleAccount(role)
     Object.assign(account.membership.user, given.user)
-    const server = scriptedNetwork()
+    const server = createScriptedNetwork()
     server.on(signInApi.me, account)
     server.on(alertsApi.current, { alerts: [] })
     server.on(roundsApi.board, { rounds: [], positions: [] })
     const phone = createSimulatedPhone()
     const core = createCore({
-        ...testDevices(server.network, phone),
+        ...createTestDevices(server.network, phone),
         ...given.devices,
     })
     const services = createLiveServices(core)
-    await core.session.begin({ token: 'the-token', account })
+    await core.session.signIn({ token: 'the-token', account })
     await jest.advanceTimersByTimeAsync(0)
 
     return {
@@ -74,7 +74,7 @@ export async function startLive(
         alarm: core.devices.alarm,
         snapshot: (...alerts: Alert[]) =>
             server.emit({ type: 'snapshot', now: Date.now(), alerts }),
-        announce: (alert: Alert) =>
+        publish: (alert: Alert) =>
             server.emit({
                 type: alert.version === 1 ? 'alert.created' : 'alert.updated',
                 alert,

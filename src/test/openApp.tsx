@@ -12,10 +12,10 @@ import {
 } from '../../dev/app/phone/simulatedPhone'
 import type { Devices } from '../device/devices'
 import { createServices } from '../services/services'
-import { Wardline } from '../Wardline'
+import { AppProviders } from '../AppProviders'
 import { NIGHT, sampleAccount } from './samples'
-import { scriptedNetwork } from './scriptedNetwork'
-import { testDevices } from './testDevices'
+import { createScriptedNetwork } from './scriptedNetwork'
+import { createTestDevices } from './testDevices'
 
 const folder = path.join(__dirname, '../app')
 const routes = Object.assign(
@@ -31,7 +31,7 @@ const routes = Object.assign(
 interface Opening {
     /** Signed out, where there is none. */
     readonly role?: Role
-    readonly script?: (server: ReturnType<typeof scriptedNetwork>) => void
+    readonly script?: (server: ReturnType<typeof createScriptedNetwork>) => void
     readonly phone?: Partial<PhoneState>
     readonly devices?: Partial<Devices>
 }
@@ -42,24 +42,27 @@ export async function openApp(
     { role, script, ...given }: Opening = {},
 ) {
     jest.useFakeTimers({ now: NIGHT })
-    const server = scriptedNetwork()
+    const server = createScriptedNetwork()
     if (role) server.on(signInApi.me, sampleAccount(role))
     server.on(alertsApi.current, { alerts: [] })
     script?.(server)
     const phone = createSimulatedPhone(given.phone)
-    const devices = { ...testDevices(server.network, phone), ...given.devices }
+    const devices = {
+        ...createTestDevices(server.network, phone),
+        ...given.devices,
+    }
     const services = createServices(devices)
     await services.ready
     if (role)
-        await services.session.begin({
+        await services.session.signIn({
             token: `token-of-${role}`,
             account: sampleAccount(role),
         })
 
     await render(
-        <Wardline services={services}>
+        <AppProviders services={services}>
             <ExpoRoot context={routes} location={address} />
-        </Wardline>,
+        </AppProviders>,
     )
     return { server, phone, devices, services, user: userEvent.setup() }
 }

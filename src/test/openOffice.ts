@@ -18,7 +18,7 @@ interface Night {
     readonly positions?: LivePosition[]
 }
 
-export const letPass = (milliseconds: number) =>
+export const advanceTime = (milliseconds: number) =>
     act(() => jest.advanceTimersByTimeAsync(milliseconds))
 
 /** Opens an operator's screen, live, on a server that holds this night. */
@@ -58,12 +58,12 @@ export async function openOffice(
     await act(() =>
         opened.server.emit({ type: 'snapshot', now: Date.now(), alerts }),
     )
-    await letPass(200)
+    await advanceTime(200)
 
-    async function announce(alert: Alert) {
+    async function publish(alert: Alert) {
         latest.set(alert.id, alert)
         await act(() => opened.server.emit({ type: 'alert.updated', alert }))
-        await letPass(200)
+        await advanceTime(200)
     }
-    return { ...opened, announce }
+    return { ...opened, publish }
 }

@@ -5,7 +5,7 @@ import type { PlanOverview } from '@wardline/domain/plans/schemas'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import type { Checkpoint, SiteOverview } from '@wardline/domain/sites/schemas'
 import { LONDON, NIGHT, sampleAccount } from './samples'
-import type { scriptedNetwork } from './scriptedNetwork'
+import type { createScriptedNetwork } from './scriptedNetwork'
 
 const idOf = (serial: number) =>
     `00000000-0000-4000-8000-${String(serial).padStart(12, '7')}`
@@ -66,7 +66,9 @@ export const PLAN: PlanOverview = {
 }
 
 /** An organisation with one site and one plan. */
-export function scriptEstate(server: ReturnType<typeof scriptedNetwork>) {
+export function scriptPlanning(
+    server: ReturnType<typeof createScriptedNetwork>,
+) {
     server.on(sitesApi.overview, { sites: [SITE] })
     server.on(sitesApi.timeZones, {
         zones: [

@@ -28,7 +28,7 @@ function paramsOf(endpoint: Endpoint, method: string, pathname: string) {
 }
 
 /** A server that says what the test tells it to. Calls and replies are held to their schemas, and anything else is out of reach. */
-export function scriptedNetwork() {
+export function createScriptedNetwork() {
     const answers = new Map<Endpoint, unknown>()
     const calls: {
         endpoint: Endpoint

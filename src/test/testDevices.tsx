@@ -7,19 +7,19 @@ import { withAirplaneMode } from '../../dev/app/standIns/withAirplaneMode'
 import type { ViewfinderProps } from '../device/camera/camera'
 import type { Devices } from '../device/devices'
 import type { Network } from '../device/network/network'
-import { socketPushGateway } from '../device/push/socketPushGateway'
+import { createSocketPushGateway } from '../device/push/socketPushGateway'
 
 export const TINY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)
 
 function Viewfinder({ ref, onReady }: ViewfinderProps) {
-    useImperativeHandle(ref, () => ({ release: async () => TINY_JPEG }))
+    useImperativeHandle(ref, () => ({ capture: async () => TINY_JPEG }))
     useEffect(() => {
         onReady()
     }, [onReady])
     return null
 }
 
-export function memoryStorage(
+export function createMemoryStorage(
     rows = new Map<string, string>(),
 ): Devices['storage'] {
     return {
@@ -37,7 +37,10 @@ export function memoryStorage(
 }
 
 /** Devices that keep everything in memory. Handing the same ones to new services is an app restart. */
-export function testDevices(network: Network, phone: SimulatedPhone): Devices {
+export function createTestDevices(
+    network: Network,
+    phone: SimulatedPhone,
+): Devices {
     const files = new Map<string, Uint8Array>()
     let token: string | null = null
     const done = () => jest.fn(async () => undefined)
@@ -49,7 +52,7 @@ export function testDevices(network: Network, phone: SimulatedPhone): Devices {
             silence: jest.fn(),
             chime: jest.fn(),
             warn: jest.fn(),
-            proclaim: jest.fn(),
+            setNotification: jest.fn(),
             unblock: done(),
             watchBlocked: (onChange) => {
                 onChange(false)
@@ -58,7 +61,7 @@ export function testDevices(network: Network, phone: SimulatedPhone): Devices {
         },
         camera: { askPermission: async () => true, Viewfinder },
         clock: { now: () => timeOn(phone) },
-        handset: {
+        system: {
             haptic: jest.fn(),
             dial: done(),
             openLink: done(),
@@ -72,23 +75,23 @@ export function testDevices(network: Network, phone: SimulatedPhone): Devices {
         passkeys: {
             supported: () => true,
             create: async () => null,
-            prove: async () => null,
+            authenticate: async () => null,
         },
         photoFiles: {
             save: async (name, jpeg) => {
                 files.set(name, jpeg)
             },
             read: async (name) => files.get(name) ?? null,
-            uriOf: async (name) =>
+            getUri: async (name) =>
                 files.has(name) ? `file:///photos/${name}` : null,
             remove: async (name) => {
                 files.delete(name)
             },
             names: async () => [...files.keys()],
         },
-        printer: { sharePdf: done(), shareCsv: done() },
-        pushOver: socketPushGateway,
-        storage: memoryStorage(),
+        fileSharer: { sharePdf: done(), shareCsv: done() },
+        createPushGateway: createSocketPushGateway,
+        storage: createMemoryStorage(),
         tagReader: simulatedTagReader(phone),
         tokenStore: {
             read: async () => token,

@@ -7,9 +7,9 @@ import {
 } from '@testing-library/react-native'
 import axios from 'axios'
 import { createServices } from '../../../src/services/services'
-import { scriptedNetwork } from '../../../src/test/scriptedNetwork'
-import { testDevices } from '../../../src/test/testDevices'
-import { Wardline } from '../../../src/Wardline'
+import { createScriptedNetwork } from '../../../src/test/scriptedNetwork'
+import { createTestDevices } from '../../../src/test/testDevices'
+import { AppProviders } from '../../../src/AppProviders'
 import { createSimulatedPhone } from '../phone/simulatedPhone'
 import { LoginSheet } from './LoginSheet'
 
@@ -34,14 +34,14 @@ test("a phone's development build offers the test logins once the server answers
     jest.spyOn(axios, 'post').mockResolvedValue({
         data: { token: 'token-of-robin', account: { email, membership: null } },
     })
-    const devices = testDevices(
-        scriptedNetwork().network,
+    const devices = createTestDevices(
+        createScriptedNetwork().network,
         createSimulatedPhone(),
     )
     await render(
-        <Wardline services={createServices(devices)}>
+        <AppProviders services={createServices(devices)}>
             <LoginSheet />
-        </Wardline>,
+        </AppProviders>,
     )
 
     await userEvent.press(

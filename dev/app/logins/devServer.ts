@@ -30,7 +30,7 @@ export async function signInAs(core: Core, email: string): Promise<void> {
     const { data } = await axios.post<Admission>(devAddress(core, 'logins'), {
         email,
     })
-    await core.session.begin(data)
+    await core.session.signIn(data)
 }
 
 export async function moveServerClock(
@@ -38,5 +38,5 @@ export async function moveServerClock(
     minutes: number,
 ): Promise<void> {
     await axios.post(devAddress(core, 'clock'), { minutes })
-    await core.reads.client.invalidateQueries()
+    await core.queries.client.invalidateQueries()
 }

@@ -1,7 +1,7 @@
 import { pointFrom } from '@wardline/domain/geo/distance'
 import { sitesApi } from '@wardline/domain/sites/api'
 import { type ReactNode, useEffect, useState } from 'react'
-import { useRead } from '../../../src/context/useRead'
+import { useApiQuery } from '../../../src/context/useApiQuery'
 import { newTagUid } from '../phone/newTagUid'
 import { Key } from './Key'
 import { KeyGroup } from './KeyGroup'
@@ -14,7 +14,7 @@ const STRIDE_M = 80
 
 export function AdminPanel(): ReactNode {
     const [{ point, tag }, setPhone] = usePhone()
-    const sites = useRead(sitesApi.list).data?.sites ?? []
+    const sites = useApiQuery(sitesApi.list).data?.sites ?? []
     // Each walk turns a little, so that checkpoints registered one after another make a ring.
     const [bearing, setBearing] = useState(20)
     const here = point ?? DOCKLANDS

@@ -28,7 +28,7 @@ interface PanelProps {
 
 function PanelForRole({ phone, requestedLogin }: PanelProps): ReactNode {
     const { session, toast } = useServices()
-    const { account, lapsed } = useStore(session.store)
+    const { account, expired } = useStore(session.store)
     const signIn = useEffectEvent(useTestSignIn())
 
     useEffect(() => {
@@ -47,7 +47,7 @@ function PanelForRole({ phone, requestedLogin }: PanelProps): ReactNode {
         [phone, toast],
     )
 
-    if (!account || lapsed) return <LoginPanel />
+    if (!account || expired) return <LoginPanel />
     const Panel = account.membership
         ? PANELS[account.membership.user.role]
         : MemberPanel

@@ -1,5 +1,5 @@
 import { useServices } from '../../../src/context/ServicesContext'
-import { userOf } from '../../../src/stores/sessionStore'
+import { getUser } from '../../../src/stores/sessionStore'
 import { signInAs } from '../logins/devServer'
 import { usePhone } from './usePhone'
 
@@ -10,7 +10,7 @@ export function useTestSignIn(): (email: string) => Promise<void> {
     return async (email) => {
         await signInAs(services, email)
         const isGuard =
-            userOf(services.session.store.getState())?.role === 'patroller'
+            getUser(services.session.store.getState())?.role === 'patroller'
         setPhone({ panel: isGuard ? 'open' : 'folded' })
     }
 }

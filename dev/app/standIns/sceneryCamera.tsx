@@ -8,7 +8,7 @@ const SENSOR_WIDTH_PX = 2400
 
 function Viewfinder({ ref, subject, onReady }: ViewfinderProps): ReactNode {
     const uri = `data:image/svg+xml,${encodeURIComponent(drawScene(subject, SENSOR_WIDTH_PX))}`
-    useImperativeHandle(ref, () => ({ release: () => compressPhoto(uri) }))
+    useImperativeHandle(ref, () => ({ capture: () => compressPhoto(uri) }))
 
     return (
         <img

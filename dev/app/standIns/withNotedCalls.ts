@@ -1,20 +1,17 @@
-import type { Handset } from '../../../src/device/handset/handset'
-import { telAddress } from '../../../src/device/handset/telAddress'
+import type { System } from '../../../src/device/system/system'
+import { toTelUrl } from '../../../src/device/system/telUrl'
 import type { SimulatedPhone } from '../phone/simulatedPhone'
 
 /** The same handset, which notes calls and links on the simulated phone, so that nobody rings a real emergency number. */
-export function withNotedCalls(
-    handset: Handset,
-    phone: SimulatedPhone,
-): Handset {
+export function withNotedCalls(system: System, phone: SimulatedPhone): System {
     function note(address: string): Promise<void> {
         phone.setState(({ opened }) => ({ opened: [...opened, address] }))
         return Promise.resolve()
     }
 
     return {
-        ...handset,
-        dial: (number) => note(telAddress(number)),
+        ...system,
+        dial: (number) => note(toTelUrl(number)),
         openLink: note,
     }
 }

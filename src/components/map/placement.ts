@@ -94,15 +94,15 @@ function labelChoices(
     const reaches = [ringPx <= LABEL.furthest ? ringPx : 0, 0].map(
         (ring) => Math.max(ring, MARKER_SIZES[kind] / 2) + LABEL.gap,
     )
-    const choices = reaches.flatMap((reach) => {
+    const choices = reaches.flatMap((connectivity) => {
         const [above, below] = [
-            { ...box, top: y - reach - LABEL.height },
-            { ...box, top: y + reach },
+            { ...box, top: y - connectivity - LABEL.height },
+            { ...box, top: y + connectivity },
         ]
         const beside = { ...box, top: y - LABEL.height / 2 }
         const [before, after] = [
-            { ...beside, left: x - reach - width + LABEL.gap },
-            { ...beside, left: x + reach - LABEL.gap },
+            { ...beside, left: x - connectivity - width + LABEL.gap },
+            { ...beside, left: x + connectivity - LABEL.gap },
         ]
         // Outwards first, where there is most room.
         return [

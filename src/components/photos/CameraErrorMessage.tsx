@@ -14,7 +14,7 @@ export function CameraErrorMessage({
     onRetry,
 }: CameraErrorMessageProps): ReactNode {
     const { t } = useTranslation()
-    const { handset } = useServices().devices
+    const { system } = useServices().devices
     const [hasSettings, setHasSettings] = useState(true)
     const isDenied = trouble === 'denied'
     return (
@@ -33,7 +33,7 @@ export function CameraErrorMessage({
                     icon="cog-outline"
                     label={t('photos.openSettings')}
                     onPress={() =>
-                        void handset.openSettings().then(setHasSettings)
+                        void system.openSettings().then(setHasSettings)
                     }
                 />
             )}

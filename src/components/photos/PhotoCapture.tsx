@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
-import { useFixAtHand } from '../../context/field/useFix'
+import { useLocationWatch } from '../../context/patroller/useFix'
 import { useServices } from '../../context/ServicesContext'
-import type { Shutter } from '../../device/camera/camera'
-import { NotSaved } from '../../services/field/rows'
+import type { CameraHandle } from '../../device/camera/camera'
+import { NotSavedError } from '../../services/storage'
 import { usePalette } from '../../theme/paperThemes'
 import { ActionButton } from '../ActionButton'
 import { ErrorNotice } from '../ErrorNotice'
@@ -35,14 +35,14 @@ export function PhotoCapture({
 }: PhotoCaptureProps): ReactNode {
     const { t } = useTranslation()
     const { photos, devices } = useServices()
-    const { camera, handset } = devices
+    const { camera, system } = devices
     const { raised } = usePalette()
-    const shutter = useRef<Shutter>(null)
+    const shutter = useRef<CameraHandle>(null)
     const [lens, setLens] = useState<Lens>('asking')
     const [isTaking, setIsTaking] = useState(false)
     const [failure, setFailure] = useState<string | null>(null)
     const isTroubled = lens === 'denied' || lens === 'unavailable'
-    useFixAtHand()
+    useLocationWatch()
 
     useEffect(() => {
         if (lens !== 'asking') return
@@ -62,17 +62,17 @@ export function PhotoCapture({
         setIsTaking(true)
         setFailure(null)
         void shutter.current
-            .release()
+            .capture()
             .then(photos.keep)
             .then(
                 (photoId) => {
-                    handset.haptic('tick')
+                    system.haptic('tick')
                     onTaken(photoId)
                 },
                 (error: unknown) => {
-                    handset.haptic('failure')
+                    system.haptic('failure')
                     setFailure(
-                        error instanceof NotSaved
+                        error instanceof NotSavedError
                             ? error.message
                             : t('photos.notTaken'),
                     )

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Image, View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
-import { ApiFailure } from '../../services/apiFailure'
-import { photoQueryKey } from '../../services/field/photos/photos'
+import { ApiError } from '../../services/apiError'
+import { getPhotoQueryKey } from '../../services/patroller/photos/photos'
 import { Icon } from '../Icon'
 import { StatusMessage } from '../StatusMessage'
 
@@ -30,12 +30,12 @@ export function PhotoImage({
     const { t } = useTranslation()
     const { photos } = useServices()
     const { data: uri, errorUpdateCount } = useQuery({
-        queryKey: [...photoQueryKey(photoId), copy],
-        queryFn: () => photos.uriOf(photoId, copy),
+        queryKey: [...getPhotoQueryKey(photoId), copy],
+        queryFn: () => photos.getUri(photoId, copy),
         staleTime: Infinity,
         gcTime: MINUTE,
         refetchInterval: ({ state: { error } }) =>
-            error instanceof ApiFailure && error.passing && 10 * SECOND,
+            error instanceof ApiError && error.retryable && 10 * SECOND,
     })
 
     if (uri !== undefined)

@@ -24,7 +24,7 @@ test('a photo gets past a refused camera and a full disk, opens large, and can b
 
     await user.press(await button('Add photo'))
     await user.press(await button('Open settings'))
-    expect(devices.handset.openSettings).toHaveBeenCalledTimes(1)
+    expect(devices.system.openSettings).toHaveBeenCalledTimes(1)
     await user.press(await button('Retry'))
 
     await user.press(await button('Take photo'))

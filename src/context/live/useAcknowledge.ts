@@ -1,7 +1,7 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ApiFailure } from '../../services/apiFailure'
+import { ApiError } from '../../services/apiError'
 import { useServices } from '../ServicesContext'
 
 interface Acknowledging {
@@ -15,10 +15,10 @@ export function useAcknowledge(alert: Alert): Acknowledging {
     const [busy, setBusy] = useState(false)
 
     function explain(error: unknown): void {
-        if (!(error instanceof ApiFailure)) throw error
+        if (!(error instanceof ApiError)) throw error
         const reason = error.message
         toast(
-            error.passing
+            error.retryable
                 ? t('alerts.actions.notAcknowledged', { reason })
                 : reason,
         )

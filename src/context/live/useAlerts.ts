@@ -3,16 +3,16 @@ import type { Alert, AlertFile } from '@wardline/domain/alerts/schemas'
 import { useDeferredValue } from 'react'
 import { useStore } from 'zustand'
 import type { QueryResult } from '../queryResult'
-import { unresolvedIn } from '../../stores/liveStore'
+import { getUnresolvedAlerts } from '../../stores/liveStore'
 import { useServices } from '../ServicesContext'
-import { useRead } from '../useRead'
+import { useApiQuery } from '../useApiQuery'
 
 /** Every unresolved alert, the most pressing first. It is deferred, so that the banner is painted before any list. */
-export function useUnresolved(): Alert[] {
+export function useUnresolvedAlerts(): Alert[] {
     const alerts = useDeferredValue(
         useStore(useServices().live.store, (live) => live.alerts),
     )
-    return unresolvedIn(alerts)
+    return getUnresolvedAlerts(alerts)
 }
 
 interface OpenedAlert {
@@ -26,7 +26,7 @@ export function useAlert(alertId: string): OpenedAlert {
         useServices().live.store,
         ({ alerts }) => alerts[alertId],
     )
-    const file = useRead(alertsApi.read, { params: { alertId } })
+    const file = useApiQuery(alertsApi.read, { params: { alertId } })
     const read = file.data?.alert
     return {
         file,

@@ -8,12 +8,15 @@ import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import { useDeferredValue } from 'react'
 import { useStore } from 'zustand'
 import type { QueryResult } from '../queryResult'
-import { type WatchedRound, watchRounds } from '../../services/live/roundPulse'
+import {
+    type BoardRound,
+    toBoardRounds,
+} from '../../services/live/roundUrgency'
 import type { PositionsByRound } from '../../stores/boardStore'
-import { needsHelp } from '../../stores/liveStore'
+import { isActiveEmergency } from '../../stores/liveStore'
 import { useServices } from '../ServicesContext'
 import { useNow } from '../useNow'
-import { useUnresolved } from './useAlerts'
+import { useUnresolvedAlerts } from './useAlerts'
 
 /** The time for what is worked out across every round, where a timer that ticks each second would be waste. */
 export function useSlowNow(): number {
@@ -21,20 +24,20 @@ export function useSlowNow(): number {
 }
 
 export function useChosenSite(): string | undefined {
-    return useStore(useServices().focus.store, ({ siteId }) => siteId)
+    return useStore(useServices().selection.store, ({ siteId }) => siteId)
 }
 
 /** The desk's rounds, the most urgent first. */
-export function useBoard(): QueryResult<WatchedRound[]> {
+export function useBoard(): QueryResult<BoardRound[]> {
     const { board } = useServices()
     const rounds = useDeferredValue(
         useStore(board.store, (state) => state.rounds),
     )
     const error = useStore(board.store, (state) => state.error)
-    const unresolved = useUnresolved()
+    const unresolved = useUnresolvedAlerts()
     const now = useSlowNow()
     return {
-        data: rounds && watchRounds(rounds, unresolved, now),
+        data: rounds && toBoardRounds(rounds, unresolved, now),
         error,
         refetch: board.read,
     }
@@ -53,8 +56,8 @@ export function usePosition(roundId: string): LivePosition | undefined {
     )
 }
 
-export function useRoundIfAny(roundId = ''): Round | undefined {
-    const options = useServices().reads.optionsFor(roundsApi.read, {
+export function useOptionalRound(roundId = ''): Round | undefined {
+    const options = useServices().queries.getOptions(roundsApi.read, {
         params: { roundId },
     })
     return useQuery({ ...options, enabled: roundId !== '' }).data
@@ -63,6 +66,7 @@ export function useRoundIfAny(roundId = ''): Round | undefined {
 /** An SOS that came with no position is placed by its round's last track point, until it has one. */
 export function useAlertPosition(alert: Alert): Position | undefined {
     const tracked = usePosition(alert.round?.id ?? '')
-    const isTheirs = needsHelp(alert) && tracked?.userId === alert.patroller?.id
+    const isTheirs =
+        isActiveEmergency(alert) && tracked?.userId === alert.patroller?.id
     return alert.position ?? (isTheirs ? tracked : undefined)
 }

@@ -4,7 +4,7 @@ import { trailTo } from '@wardline/domain/geo/believedPosition'
 import type { Position } from '@wardline/domain/geo/position'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import { useState } from 'react'
-import { needsHelp } from '../../stores/liveStore'
+import { isActiveEmergency } from '../../stores/liveStore'
 import { useServices } from '../ServicesContext'
 
 const LONGEST_TAIL = 500
@@ -15,13 +15,13 @@ export function useTrail(
     alertId: string,
     latest: Position | undefined,
 ): Position[] {
-    const { reads } = useServices()
+    const { queries } = useServices()
     const track = useQuery({
-        ...reads.optionsFor(trackingApi.read, { params: { roundId } }),
+        ...queries.getOptions(trackingApi.read, { params: { roundId } }),
         enabled: roundId !== '',
     })
     const file = useQuery({
-        ...reads.optionsFor(alertsApi.read, { params: { alertId } }),
+        ...queries.getOptions(alertsApi.read, { params: { alertId } }),
         enabled: alertId !== '',
     })
     const [seen, setSeen] = useState<{ roundId: string; tail: Position[] }>({
@@ -40,7 +40,8 @@ export function useTrail(
         ...(file.data?.trail ?? []),
     ].sort((one, other) => one.at - other.at)
     const alert = file.data?.alert
-    const end = (alert && needsHelp(alert) ? alert.position : null) ?? latest
+    const end =
+        (alert && isActiveEmergency(alert) ? alert.position : null) ?? latest
     // Joined, they may still hold a position that has since been corrected.
     return end ? trailTo(end, positions) : positions
 }

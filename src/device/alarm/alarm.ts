@@ -1,4 +1,4 @@
-export interface Headline {
+export interface AlarmNotification {
     /** With the same tag as the last, it only rewords that one, and the operator is not called again. */
     readonly tag: string
     readonly title: string
@@ -20,7 +20,7 @@ export interface Alarm {
     /** Must be called from a press. It also asks to show system notifications. */
     readonly unblock: () => Promise<void>
     /** In a browser, takes over the tab's title and notifies the system where the tab is hidden. Null takes it back. */
-    readonly proclaim: (headline: Headline | null) => void
+    readonly setNotification: (headline: AlarmNotification | null) => void
 }
 
 /** Milliseconds of each buzz, and of the rest between two. */

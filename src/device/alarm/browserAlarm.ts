@@ -3,16 +3,16 @@ import { createStore } from 'zustand/vanilla'
 import alarmSound from '../../../assets/sounds/alarm.wav'
 import chimeSound from '../../../assets/sounds/chime.wav'
 import warningSound from '../../../assets/sounds/warning.wav'
-import { vibrateBrowser } from '../handset/vibrateBrowser'
+import { vibrateBrowser } from '../system/vibrateBrowser'
 import { type Alarm, BUZZ } from './alarm'
-import { askToNotify, browserHeadline } from './browserHeadline'
+import { askToNotify, createBrowserNotifier } from './browserNotifier'
 
 function buzz(): void {
     vibrateBrowser(BUZZ.on)
 }
 
 /** The audio element does the looping, because a hidden tab's timers can sleep for a minute. */
-export function browserAlarm(): Alarm {
+export function createBrowserAlarm(): Alarm {
     const siren = new Audio(Asset.fromModule(alarmSound).uri)
     const bell = new Audio(Asset.fromModule(chimeSound).uri)
     // Fetched now, because it plays when the server is out of reach.
@@ -96,6 +96,6 @@ export function browserAlarm(): Alarm {
             tryOut()
             return askToNotify()
         },
-        proclaim: browserHeadline(),
+        setNotification: createBrowserNotifier(),
     }
 }

@@ -1,7 +1,7 @@
 import { beforeEach, expect, jest, test } from '@jest/globals'
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
 import { Platform, Vibration } from 'react-native'
-import { phoneAlarm } from './phoneAlarm'
+import { createPhoneAlarm } from './phoneAlarm'
 
 jest.mock('expo-audio', () => ({
     createAudioPlayer: jest.fn(),
@@ -35,7 +35,7 @@ beforeEach(() => {
 })
 
 test('two emergencies make one alarm, which sounds and vibrates even on silent', () => {
-    const alarm = phoneAlarm()
+    const alarm = createPhoneAlarm()
     alarm.ring()
     alarm.ring()
     expect(heard).toEqual(['loop alarm'])
@@ -48,7 +48,7 @@ test('two emergencies make one alarm, which sounds and vibrates even on silent',
 })
 
 test('an alarm that the system stopped starts again by itself, until it is silenced', () => {
-    const alarm = phoneAlarm()
+    const alarm = createPhoneAlarm()
     alarm.ring()
     const siren = jest.mocked(createAudioPlayer).mock.results.at(-1)!.value
     jest.advanceTimersByTime(2500)
@@ -64,7 +64,7 @@ test('an alarm that the system stopped starts again by itself, until it is silen
 })
 
 test('silence leaves no player for the system to resume, and the next emergency rings again', () => {
-    const alarm = phoneAlarm()
+    const alarm = createPhoneAlarm()
     alarm.ring()
     alarm.silence()
     alarm.silence()
@@ -80,7 +80,7 @@ test('silence leaves no player for the system to resume, and the next emergency 
 })
 
 test('each chime is rewound, because a finished player stays at its end', () => {
-    const alarm = phoneAlarm()
+    const alarm = createPhoneAlarm()
     alarm.chime()
     alarm.chime()
     expect(heard.slice(2)).toEqual(['seek chime to 0', 'play chime'])
@@ -88,7 +88,7 @@ test('each chime is rewound, because a finished player stays at its end', () => 
 })
 
 test("a warning sounds and buzzes once, and leaves a siren's vibration alone", () => {
-    const alarm = phoneAlarm()
+    const alarm = createPhoneAlarm()
     alarm.warn()
     alarm.ring()
     alarm.warn()

@@ -33,7 +33,7 @@ function playFromStart(player: AudioPlayer): void {
     player.play()
 }
 
-export function phoneAlarm(): Alarm {
+export function createPhoneAlarm(): Alarm {
     let siren: AudioPlayer | null = null
     let bell: AudioPlayer | null = null
     let warning: AudioPlayer | null = null
@@ -72,6 +72,6 @@ export function phoneAlarm(): Alarm {
             return () => undefined
         },
         unblock: () => Promise.resolve(),
-        proclaim: () => undefined,
+        setNotification: () => undefined,
     }
 }

@@ -1,12 +1,12 @@
 import type { ComponentType, Ref } from 'react'
 
-export interface Shutter {
+export interface CameraHandle {
     /** A JPEG within the photo limits. */
-    readonly release: () => Promise<Uint8Array>
+    readonly capture: () => Promise<Uint8Array>
 }
 
 export interface ViewfinderProps {
-    readonly ref: Ref<Shutter>
+    readonly ref: Ref<CameraHandle>
     /** What is being photographed, for screen readers. */
     readonly subject: string
     readonly onReady: () => void

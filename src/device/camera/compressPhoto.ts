@@ -3,7 +3,7 @@ import {
     PHOTO_MAX_BYTES,
 } from '@wardline/domain/photos/api'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
-import { discardScratch } from './discardScratch'
+import { deleteTempFile } from './deleteTempFile'
 
 const QUALITIES = [0.8, 0.6, 0.4, 0.25]
 // The grain of a night shot can defeat every quality at full size.
@@ -27,7 +27,7 @@ async function fitAt(
                 compress,
                 base64: true,
             })
-            discardScratch(saved.uri)
+            deleteTempFile(saved.uri)
             if (!saved.base64)
                 throw new Error('The photo could not be encoded.')
             const bytes = atob(saved.base64)

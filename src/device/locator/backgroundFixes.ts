@@ -1,7 +1,7 @@
 import type { Fix } from '@wardline/domain/geo/position'
 import type { LocationObject } from 'expo-location'
 import { defineTask } from 'expo-task-manager'
-import { fixFrom } from './fixes'
+import { toFix } from './fixes'
 
 export const TRACKING_TASK = 'wardline.tracking'
 
@@ -23,6 +23,6 @@ defineTask<{ locations: LocationObject[] }>(
     async ({ data, error }) => {
         const handler = await currentHandler
         // A wake-up with no fix is still a chance to send what is waiting.
-        await handler(error ? [] : data.locations.map(fixFrom))
+        await handler(error ? [] : data.locations.map(toFix))
     },
 )

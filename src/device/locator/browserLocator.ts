@@ -1,6 +1,6 @@
 import type { Fix } from '@wardline/domain/geo/position'
 import { SECOND } from '@wardline/domain/time/units'
-import { FIX_INTERVAL, fixFrom } from './fixes'
+import { FIX_INTERVAL, toFix } from './fixes'
 import type { LocationPermission, Locator } from './locator'
 
 const FRESH = {
@@ -10,7 +10,7 @@ const FRESH = {
 }
 
 /** Talks to the browser itself, because expo-location stays silent there when permission is denied. */
-export function browserLocator(): Locator {
+export function createBrowserLocator(): Locator {
     let latest: Fix | null = null
     // Safari and Firefox go on reporting "prompt" after an answer that holds only for this visit.
     let answer: LocationPermission = 'undetermined'
@@ -29,7 +29,7 @@ export function browserLocator(): Locator {
             navigator.geolocation.getCurrentPosition(
                 (reading) => {
                     answer = 'foreground'
-                    latest = fixFrom(reading)
+                    latest = toFix(reading)
                     resolve(latest)
                 },
                 (error) => {

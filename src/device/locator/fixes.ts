@@ -14,7 +14,7 @@ interface Reading {
     readonly mocked?: boolean
 }
 
-export function fixFrom({ coords, timestamp, mocked = false }: Reading): Fix {
+export function toFix({ coords, timestamp, mocked = false }: Reading): Fix {
     const { latitude, longitude, accuracy } = coords
     // iOS marks an invalid fix with a negative accuracy, and gives fractions of a millisecond.
     return {

@@ -13,7 +13,7 @@ export interface TrackingNotice {
 export interface Locator {
     readonly permission: () => Promise<LocationPermission>
     readonly askPermission: (
-        reach: 'foreground' | 'always',
+        level: 'foreground' | 'always',
     ) => Promise<LocationPermission>
     /** A fix about every 5 s while the app is open, and none without permission. The result stops it. */
     readonly watch: (onFix: (fix: Fix) => void) => () => void

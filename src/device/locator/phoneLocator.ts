@@ -1,7 +1,7 @@
 import * as Location from 'expo-location'
 import { PermissionsAndroid, Platform } from 'react-native'
 import { onBackgroundFixes, TRACKING_TASK } from './backgroundFixes'
-import { FIX_INTERVAL, fixFrom } from './fixes'
+import { FIX_INTERVAL, toFix } from './fixes'
 import type { LocationPermission, Locator } from './locator'
 
 // With Android's default of 50 m between fixes, a live distance would freeze.
@@ -23,13 +23,13 @@ async function permission(): Promise<LocationPermission> {
 }
 
 async function askForAndroidExtras(
-    reach: 'foreground' | 'always',
+    level: 'foreground' | 'always',
 ): Promise<void> {
     // It rejects where the person leaves location switched off, which `permission` then reports.
     if (!(await Location.hasServicesEnabledAsync()))
         await Location.enableNetworkProviderAsync().catch(() => undefined)
     // From Android 13, the notice that tells a guard of the tracking is hidden without this.
-    if (reach === 'always')
+    if (level === 'always')
         await PermissionsAndroid.request(
             'android.permission.POST_NOTIFICATIONS',
         )
@@ -37,11 +37,11 @@ async function askForAndroidExtras(
 
 export const phoneLocator: Locator = {
     permission,
-    askPermission: async (reach) => {
+    askPermission: async (level) => {
         const { granted } = await Location.requestForegroundPermissionsAsync()
         if (granted && Platform.OS === 'android')
-            await askForAndroidExtras(reach)
-        if (granted && reach === 'always')
+            await askForAndroidExtras(level)
+        if (granted && level === 'always')
             await Location.requestBackgroundPermissionsAsync()
         return permission()
     },
@@ -54,7 +54,7 @@ export const phoneLocator: Locator = {
             Location.watchPositionAsync(
                 { ...PACE, mayShowUserSettingsDialog: false },
                 (reading) => {
-                    if (!isStopped) onFix(fixFrom(reading))
+                    if (!isStopped) onFix(toFix(reading))
                 },
             ).then(
                 (started) => {
@@ -79,7 +79,7 @@ export const phoneLocator: Locator = {
         const reading = await Location.getLastKnownPositionAsync().catch(
             () => null,
         )
-        return reading && fixFrom(reading)
+        return reading && toFix(reading)
     },
     startBackground: async ({ title, body }) => {
         try {

@@ -19,6 +19,6 @@ export const browserPasskeys: Passkeys = {
     supported: browserSupportsWebAuthn,
     create: (optionsJSON) =>
         startRegistration({ optionsJSON }).catch(unlessCancelled),
-    prove: (optionsJSON) =>
+    authenticate: (optionsJSON) =>
         startAuthentication({ optionsJSON }).catch(unlessCancelled),
 }

@@ -11,7 +11,7 @@ export interface Passkeys {
     readonly create: (
         options: PublicKeyCredentialCreationOptionsJSON,
     ) => Promise<RegistrationResponseJSON | null>
-    readonly prove: (
+    readonly authenticate: (
         options: PublicKeyCredentialRequestOptionsJSON,
     ) => Promise<AuthenticationResponseJSON | null>
 }

@@ -57,7 +57,7 @@ test("the phone's answers are completed to what WebAuthn requires", async () => 
     expect(JSON.parse(ceremony.mock.lastCall![0])).toEqual(INVITATION)
 
     answerWith({ id: 'a2V5', response: { signature: 'c2ln' } })
-    expect(await phonePasskeys.prove(CHALLENGE)).toEqual({
+    expect(await phonePasskeys.authenticate(CHALLENGE)).toEqual({
         ...whole,
         response: { signature: 'c2ln' },
     })
@@ -68,7 +68,7 @@ test.each(['UserCancelled', 'NoCredentials', 'TimedOut'])(
     '%s gives no passkey and no error',
     async (code) => {
         ceremony.mockRejectedValueOnce({ code })
-        expect(await phonePasskeys.prove(CHALLENGE)).toBeNull()
+        expect(await phonePasskeys.authenticate(CHALLENGE)).toBeNull()
     },
 )
 
@@ -77,7 +77,7 @@ test('other refusals become errors, named as a browser names them', async () => 
         code: 'BadConfiguration',
         message: 'RP ID cannot be validated.',
     })
-    await expect(phonePasskeys.prove(CHALLENGE)).rejects.toThrow(
+    await expect(phonePasskeys.authenticate(CHALLENGE)).rejects.toThrow(
         'RP ID cannot be validated.',
     )
     ceremony.mockRejectedValueOnce({ code: 'CredentialAlreadyExists' })

@@ -37,7 +37,7 @@ export const phonePasskeys: Passkeys = {
             }),
             unlessCancelled,
         ),
-    prove: (options) =>
+    authenticate: (options) =>
         Passkey.get(options as PasskeyGetRequest).then(
             ({ id, rawId = id, response }) => ({
                 id,

@@ -11,7 +11,7 @@ async function find(name: string): Promise<Blob | undefined> {
     return kept?.blob()
 }
 
-export function browserPhotoFiles(): PhotoFiles {
+export function createBrowserPhotoFiles(): PhotoFiles {
     const addresses = new Map<string, string>()
 
     function forgetAddress(name: string): void {
@@ -30,7 +30,7 @@ export function browserPhotoFiles(): PhotoFiles {
             const file = await find(name)
             return file ? new Uint8Array(await file.arrayBuffer()) : null
         },
-        uriOf: async (name) => {
+        getUri: async (name) => {
             const file = await find(name)
             if (!file) return null
             const address = addresses.get(name) ?? URL.createObjectURL(file)

@@ -1,25 +1,25 @@
 import { expect, jest, test } from '@jest/globals'
 import { File, Paths } from 'expo-file-system'
-import { phonePhotoFiles } from './phonePhotoFiles'
+import { createPhonePhotoFiles } from './phonePhotoFiles'
 
 const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)
 
 test('a photo is kept among the documents, across a restart, until it is removed', async () => {
-    expect(await phonePhotoFiles().names()).toEqual([])
-    await phonePhotoFiles().save('gate.jpg', Uint8Array.of(1))
-    await phonePhotoFiles().save('gate.jpg', JPEG)
+    expect(await createPhonePhotoFiles().names()).toEqual([])
+    await createPhonePhotoFiles().save('gate.jpg', Uint8Array.of(1))
+    await createPhonePhotoFiles().save('gate.jpg', JPEG)
 
-    const files = phonePhotoFiles()
+    const files = createPhonePhotoFiles()
     expect(await files.names()).toEqual(['gate.jpg'])
     expect(await files.read('gate.jpg')).toEqual(JPEG)
-    expect(await files.uriOf('gate.jpg')).toBe(
+    expect(await files.getUri('gate.jpg')).toBe(
         `${Paths.document.uri}photos/gate.jpg`,
     )
 
     await files.remove('gate.jpg')
     await files.remove('gate.jpg')
     expect(await files.read('gate.jpg')).toBeNull()
-    expect(await files.uriOf('gate.jpg')).toBeNull()
+    expect(await files.getUri('gate.jpg')).toBeNull()
 })
 
 test('a disk that fills half-way is reported, and no broken photo is kept', async () => {
@@ -29,7 +29,7 @@ test('a disk that fills half-way is reported, and no broken photo is kept', asyn
         this.writeSync(JPEG.slice(0, 2))
         throw new Error('No space left on device')
     })
-    const files = phonePhotoFiles()
+    const files = createPhonePhotoFiles()
     await expect(files.save('dock.jpg', JPEG)).rejects.toThrow('No space left')
     expect(await files.read('dock.jpg')).toBeNull()
 })

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system'
 import type { PhotoFiles } from './photoFiles'
 
 /** The system purges the cache folder, so photos live among the documents. Their address changes when iOS updates the app. */
-export function phonePhotoFiles(): PhotoFiles {
+export function createPhonePhotoFiles(): PhotoFiles {
     const folder = new Directory(Paths.document, 'photos')
 
     function find(name: string): File | null {
@@ -19,7 +19,7 @@ export function phonePhotoFiles(): PhotoFiles {
             await draft.move(new File(folder, name), { overwrite: true })
         },
         read: async (name) => (await find(name)?.bytes()) ?? null,
-        uriOf: (name) => Promise.resolve(find(name)?.uri ?? null),
+        getUri: (name) => Promise.resolve(find(name)?.uri ?? null),
         remove: (name) => {
             find(name)?.delete()
             return Promise.resolve()

@@ -4,7 +4,7 @@ export interface PhotoFiles {
     readonly save: (name: string, jpeg: Uint8Array) => Promise<void>
     readonly read: (name: string) => Promise<Uint8Array | null>
     /** An address that an `Image` can show, or null where there is no such file. */
-    readonly uriOf: (name: string) => Promise<string | null>
+    readonly getUri: (name: string) => Promise<string | null>
     readonly remove: (name: string) => Promise<void>
     readonly names: () => Promise<string[]>
 }

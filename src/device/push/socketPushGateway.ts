@@ -15,7 +15,7 @@ function isPush(frame: ServerFrame): frame is Push {
 }
 
 /** There is no push vendor: notifications come over the live socket, while the app is open. */
-export function socketPushGateway(link: PushLink): PushGateway {
+export function createSocketPushGateway(link: PushLink): PushGateway {
     return {
         register: link.connectAs,
         onReceive: (handler) =>

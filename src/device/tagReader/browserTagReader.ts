@@ -1,5 +1,5 @@
 import type { TagReader } from './tagReader'
-import { uidFromAndroid } from './uidFromAndroid'
+import { parseAndroidUid } from './androidUid'
 
 // Web NFC, which only Chrome on Android has. TypeScript's DOM library lacks it.
 declare class NDEFReader {
@@ -22,7 +22,7 @@ export const browserTagReader: TagReader = {
         return new Promise<string | null>((resolve, reject) => {
             const reader = new NDEFReader()
             reader.onreading = ({ serialNumber }) => {
-                if (serialNumber) resolve(uidFromAndroid(serialNumber))
+                if (serialNumber) resolve(parseAndroidUid(serialNumber))
             }
             signal.addEventListener(
                 'abort',

@@ -62,7 +62,7 @@ for (const [name, method] of Object.entries(nativeSide))
     NativeModules.NfcManager[name] = (...given: never[]) =>
         setTimeout(method, 1, ...given)
 
-const { phoneTagReader } =
+const { createPhoneTagReader } =
     jest.requireActual<typeof Adapter>('./phoneTagReader')
 const pass = (milliseconds: number) =>
     jest.advanceTimersByTimeAsync(milliseconds)
@@ -81,7 +81,7 @@ async function touch(tagId: string) {
     await pass(10)
 }
 
-function beginRead(reader = phoneTagReader()) {
+function beginRead(reader = createPhoneTagReader()) {
     const screen = new AbortController()
     return {
         uid: reader.read('Hold phone to tag', screen.signal),
@@ -95,7 +95,7 @@ beforeEach(() => {
 })
 
 test('tells a phone with no NFC from one where it is off, which an iPhone never is', async () => {
-    const reader = phoneTagReader()
+    const reader = createPhoneTagReader()
     expect(await settled(reader.state())).toBe('ready')
     radio.on = false
     expect(await settled(reader.state())).toBe(isIos ? 'ready' : 'off')
@@ -124,7 +124,7 @@ test('an ISO 15693 tag has one UID on both phones', async () => {
 })
 
 test('the next checkpoint can be asked for while the last read is still closing', async () => {
-    const reader = phoneTagReader()
+    const reader = createPhoneTagReader()
     const next = beginRead(reader).uid.then(() => beginRead(reader).uid)
     await touch('04000000000001')
     await touch('04000000000002')
@@ -134,7 +134,7 @@ test('the next checkpoint can be asked for while the last read is still closing'
 test.each([0, 1, 2, 3, 4, 500])(
     'leaving the screen %i ms in gives no tag, and the next read works',
     async (milliseconds) => {
-        const reader = phoneTagReader()
+        const reader = createPhoneTagReader()
         const { uid, leave } = beginRead(reader)
         await pass(milliseconds)
         leave()

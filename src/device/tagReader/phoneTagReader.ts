@@ -6,7 +6,7 @@ import NfcManager, {
     NfcTech,
 } from 'react-native-nfc-manager'
 import type { TagReader } from './tagReader'
-import { uidFromAndroid } from './uidFromAndroid'
+import { parseAndroidUid } from './androidUid'
 
 // On iOS `Ndef` matches every tag, blank ones too. On Android it would miss those.
 const { technologies, uidFrom } =
@@ -14,7 +14,7 @@ const { technologies, uidFrom } =
         ? { technologies: [NfcTech.Ndef], uidFrom: canonicalUid }
         : {
               technologies: [NfcTech.NfcA, NfcTech.NfcV],
-              uidFrom: uidFromAndroid,
+              uidFrom: parseAndroidUid,
           }
 
 // Without reader mode, Android pauses the app at each tag, which interrupts its location updates.
@@ -71,7 +71,7 @@ async function freeRadio(
     while (!progress.isOver)
 }
 
-export function phoneTagReader(): TagReader {
+export function createPhoneTagReader(): TagReader {
     // The radio takes one request at a time, and Android needs a second to close one.
     let radioFree = Promise.resolve()
 

@@ -2,7 +2,7 @@ import type { TokenStore } from './tokenStore'
 
 const KEY = 'wardline.token'
 
-export function browserTokenStore(storage: Storage): TokenStore {
+export function createBrowserTokenStore(storage: Storage): TokenStore {
     return {
         read: () => Promise.resolve(storage.getItem(KEY)),
         write: (token) => {

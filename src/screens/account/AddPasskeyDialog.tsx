@@ -14,7 +14,7 @@ export function AddPasskeyDialog({
     onClose,
 }: AddPasskeyDialogProps): ReactNode {
     const { t } = useTranslation()
-    const { api, devices, reads, toast } = useServices()
+    const { api, devices, queries, toast } = useServices()
     const draft = useDraft(passkeyName, { name: '' })
 
     function explain(cause: unknown): never {
@@ -38,7 +38,7 @@ export function AddPasskeyDialog({
                 .catch(explain)
             if (!credential) throw new Error(t('account.passkeys.cancelled'))
             await api.call(passkeysApi.add, { body: { name, credential } })
-            await reads.refresh(passkeysApi.list)
+            await queries.refresh(passkeysApi.list)
             toast(t('account.passkeys.added'))
             onClose()
         })

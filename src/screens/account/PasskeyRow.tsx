@@ -29,13 +29,13 @@ function Usage({ passkey: { createdAt, usedAt } }: PasskeyRowProps): ReactNode {
 
 export function PasskeyRow({ passkey }: PasskeyRowProps): ReactNode {
     const { t } = useTranslation()
-    const { api, reads } = useServices()
+    const { api, queries } = useServices()
     const { id, name } = passkey
     const [isAsking, setIsAsking] = useState(false)
     const removal = useMutation({
         mutationFn: () =>
             api.call(passkeysApi.remove, { params: { passkeyId: id } }),
-        onSettled: () => reads.refresh(passkeysApi.list),
+        onSettled: () => queries.refresh(passkeysApi.list),
     })
 
     return (

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow'
 import { QueryView } from '../../components/QueryView'
 import { Notice } from '../../components/Notice'
 import { useServices } from '../../context/ServicesContext'
-import { useRead } from '../../context/useRead'
+import { useApiQuery } from '../../context/useApiQuery'
 import { AddPasskeyDialog } from './AddPasskeyDialog'
 import { PasskeyRow } from './PasskeyRow'
 import { SettingsGroup } from './SettingsGroup'
@@ -16,7 +16,7 @@ import { SettingsGroup } from './SettingsGroup'
 export function PasskeySettings(): ReactNode {
     const { t } = useTranslation()
     const { devices } = useServices()
-    const reading = useRead(passkeysApi.list)
+    const reading = useApiQuery(passkeysApi.list)
     const [isAdding, setIsAdding] = useState(false)
 
     return (

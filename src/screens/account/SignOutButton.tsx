@@ -5,14 +5,14 @@ import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
 import { FormDialog } from '../../components/forms/FormDialog'
 import { Notice } from '../../components/Notice'
-import { useUnsentWork } from '../../context/field/useUnsentWork'
+import { useUnsentWork } from '../../context/patroller/useUnsentWork'
 import { useServices } from '../../context/ServicesContext'
-import { isLive } from '../../services/field/sos/sosRecord'
+import { isSosActive } from '../../services/patroller/sos/sosRecord'
 
 export function SignOutButton(): ReactNode {
     const { t } = useTranslation()
     const { session, sos } = useServices()
-    const inEmergency = useStore(sos.store, isLive)
+    const inEmergency = useStore(sos.store, isSosActive)
     const unsent = useUnsentWork()
     const needsWarning = inEmergency || unsent.items > 0
     const [isAsking, setIsAsking] = useState(false)
@@ -36,7 +36,7 @@ export function SignOutButton(): ReactNode {
                 label={t('auth.signOut')}
                 onPress={() => {
                     if (needsWarning) setIsAsking(true)
-                    else void session.end()
+                    else void session.signOut()
                 }}
             />
             {isAsking && unsent.sos && (
@@ -70,7 +70,7 @@ export function SignOutButton(): ReactNode {
                     action={{
                         label: t('account.signOut.anyway'),
                         destructive: true,
-                        onPress: () => void session.end(),
+                        onPress: () => void session.signOut(),
                     }}
                     onDismiss={stay}
                 >

@@ -71,11 +71,11 @@ test('an SOS with no position of its own is placed by its round, with everything
     await user.press(button('Copy coordinates'))
     await user.press(button('Copy address'))
     await user.press(button(/Call$/))
-    expect(devices.handset.copy.mock.calls).toEqual([
+    expect(devices.system.copy.mock.calls).toEqual([
         ['51.50740, -0.02180'],
         ['Harbour Depot, 14 Quay Road'],
     ])
-    expect(devices.handset.dial).toHaveBeenCalledWith('+447700900123')
+    expect(devices.system.dial).toHaveBeenCalledWith('+447700900123')
 })
 
 test.each<[AlertFacts, string]>([
@@ -137,7 +137,7 @@ test.each<[AlertFacts, string]>([
 test('a resolution that a colleague was ahead of says who, and can be saved as a note', async () => {
     const alert = wrongTagAlert()
     const resolved = resolvedBy(PEOPLE.admin, alert)
-    const { server, user, announce } = await openOffice(`/alert/${alert.id}`, {
+    const { server, user, publish } = await openOffice(`/alert/${alert.id}`, {
         alerts: [alert],
     })
     server.on(alertsApi.addNote, resolved)
@@ -152,7 +152,7 @@ test('a resolution that a colleague was ahead of says who, and can be saved as a
     expect(screen.getByText(/^Wrong tag.* · Amara Osei/)).toBeOnTheScreen()
     await user.paste(screen.getByLabelText('What was done'), 'Tag replaced')
     await user.press(button('Resolve'))
-    await announce(resolved)
+    await publish(resolved)
     expect(
         screen.getByText(/^Helen Marsh has already resolved/),
     ).toBeOnTheScreen()
@@ -167,7 +167,7 @@ test('a resolution that a colleague was ahead of says who, and can be saved as a
 test('a resolution that is reworded after its reply was lost can be saved as a note', async () => {
     const alert = wrongTagAlert()
     const resolved = resolvedBy(PEOPLE.operator, alert)
-    const { server, user, announce } = await openOffice(`/alert/${alert.id}`, {
+    const { server, user, publish } = await openOffice(`/alert/${alert.id}`, {
         alerts: [alert],
     })
     async function tryResolving(note: string, status: number) {
@@ -180,7 +180,7 @@ test('a resolution that is reworded after its reply was lost can be saved as a n
 
     await user.press(button('Resolve with a note'))
     await tryResolving(resolved.resolved.note, 504)
-    await announce(resolved)
+    await publish(resolved)
     await tryResolving('Tag replaced at last', 409)
 
     expect(button('Save as a note')).toBeOnTheScreen()

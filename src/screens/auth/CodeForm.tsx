@@ -34,7 +34,7 @@ export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactNode {
     function signIn(): void {
         resending.reset()
         draft.submit(async (body) => {
-            await session.begin(await api.call(signInApi.verifyCode, { body }))
+            await session.signIn(await api.call(signInApi.verifyCode, { body }))
         })
     }
 

@@ -14,7 +14,7 @@ import { AuthHeading } from './AuthHeading'
 
 export function CustomersOnlyScreen(): ReactNode {
     const { t } = useTranslation()
-    const { session, devices, reach, toast } = useServices()
+    const { session, devices, connectivity, toast } = useServices()
     const email = useStore(session.store, ({ account }) => account?.email ?? '')
     const checking = useMutation({
         mutationFn: session.refresh,
@@ -22,7 +22,7 @@ export function CustomersOnlyScreen(): ReactNode {
             if (session.store.getState().account?.membership) return
             toast(
                 t(
-                    reach.getState().reachable
+                    connectivity.getState().reachable
                         ? 'auth.stillNoAccess'
                         : 'problems.unreachable',
                 ),
@@ -32,7 +32,7 @@ export function CustomersOnlyScreen(): ReactNode {
 
     function contactSales(): void {
         const url = appSettings.salesUrl
-        devices.handset.openLink(url).catch(() => {
+        devices.system.openLink(url).catch(() => {
             toast(t('auth.openYourself', { url }))
         })
     }
@@ -84,7 +84,7 @@ export function CustomersOnlyScreen(): ReactNode {
                 kind="outline"
                 icon="logout"
                 label={t('auth.signOut')}
-                onPress={() => void session.end()}
+                onPress={() => void session.signOut()}
             />
         </AuthLayout>
     )

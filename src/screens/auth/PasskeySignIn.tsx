@@ -15,12 +15,12 @@ export function PasskeySignIn(): ReactNode {
         mutationFn: async () => {
             const options = await api.call(passkeysApi.signInOptions)
             const proof = await devices.passkeys
-                .prove(options)
+                .authenticate(options)
                 .catch((cause: unknown) => {
                     throw new Error(t('auth.passkeyFailed'), { cause })
                 })
             if (!proof) return 'cancelled'
-            await session.begin(
+            await session.signIn(
                 await api.call(passkeysApi.signIn, { body: proof }),
             )
             return 'admitted'

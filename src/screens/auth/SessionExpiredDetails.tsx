@@ -26,7 +26,7 @@ export function SessionExpiredDetails({
     const { devices, toast } = useServices()
 
     function dial(number: string): void {
-        devices.handset.dial(number).catch(() => {
+        devices.system.dial(number).catch(() => {
             toast(t('auth.dialYourself', { number }))
         })
     }

@@ -7,11 +7,11 @@ import { useServices } from '../../context/ServicesContext'
 
 export function SessionExpiredNotice(): ReactNode {
     const { t } = useTranslation()
-    const lapsed = useStore(
+    const expired = useStore(
         useServices().session.store,
-        (session) => session.lapsed,
+        (session) => session.expired,
     )
-    if (!lapsed) return null
+    if (!expired) return null
     return (
         <Notice
             icon="account-lock-outline"

@@ -52,7 +52,7 @@ test('an address with no organisation is pointed to sales, and can sign out', as
     await user.press(
         await screen.findByRole('button', { name: /Contact sales$/ }),
     )
-    expect(devices.handset.openLink).toHaveBeenCalledWith(appSettings.salesUrl)
+    expect(devices.system.openLink).toHaveBeenCalledWith(appSettings.salesUrl)
 
     await user.press(screen.getByRole('button', { name: /Sign out$/ }))
     expect(

@@ -18,7 +18,7 @@ function useInvitedAddress(): string | undefined {
 export function SignInScreen(): ReactNode {
     const lapsedAccount = useStore(
         useServices().session.store,
-        ({ lapsed, account }) => (lapsed ? account : null),
+        ({ expired, account }) => (expired ? account : null),
     )
     const invited = useInvitedAddress()
     const [sentTo, setSentTo] = useState<string>()

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../components/Notice'
-import { useUnsentWork } from '../../context/field/useUnsentWork'
+import { useUnsentWork } from '../../context/patroller/useUnsentWork'
 
 interface UnsentWarningProps {
     readonly name: string

@@ -10,7 +10,7 @@ interface AlertsElsewhereProps {
 /** Stands for the unresolved alerts that the site filter hides. */
 export function AlertsElsewhere({ count }: AlertsElsewhereProps): ReactNode {
     const { t } = useTranslation()
-    const { focus } = useServices()
+    const { selection } = useServices()
     return (
         <Notice
             icon="bell-ring-outline"
@@ -19,7 +19,7 @@ export function AlertsElsewhere({ count }: AlertsElsewhereProps): ReactNode {
             action={{
                 label: t('desk.showAllSites'),
                 onPress: () => {
-                    focus.store.setState({ siteId: undefined })
+                    selection.store.setState({ siteId: undefined })
                 },
             }}
         />

@@ -13,13 +13,10 @@ import { GuardedRows } from '../../components/PressGuard'
 import { SectionTitle } from '../../components/SectionTitle'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { useChosenSite } from '../../context/live/useBoard'
-import {
-    useSiteBoard,
-    useWaitingAlerts,
-} from '../../context/live/useSiteReadings'
+import { useSiteBoard, useWaitingAlerts } from '../../context/live/useSiteLists'
 import { useServices } from '../../context/ServicesContext'
-import { isDue, isOnPatrol } from '../../services/live/roundPulse'
-import type { Subject } from '../../stores/focusStore'
+import { isDue, isOnPatrol } from '../../services/live/roundUrgency'
+import type { SelectedItem } from '../../stores/selectionStore'
 import { AlertRow } from '../alerts/AlertRow'
 import { AlertsElsewhere } from './AlertsElsewhere'
 import { WatchedRoundCard } from './rounds/WatchedRoundCard'
@@ -33,7 +30,7 @@ interface DeskOverviewProps {
     /** Scrolls with the rest, above it. */
     readonly children?: ReactNode
     readonly selectedId: string | undefined
-    readonly onOpen: (subject: Subject) => void
+    readonly onOpen: (subject: SelectedItem) => void
 }
 
 function toAlerts(): void {
@@ -171,11 +168,11 @@ export function DeskOverview({
                         >
                             {rounds
                                 .slice(0, ROUNDS_SHOWN)
-                                .map(({ round, pulse }) => (
+                                .map(({ round, urgency }) => (
                                     <WatchedRoundCard
                                         key={round.id}
                                         round={round}
-                                        pulse={pulse}
+                                        urgency={urgency}
                                         selected={round.id === selectedId}
                                         onOpen={openRound}
                                     />

@@ -5,7 +5,7 @@ import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { wrongTagAlert } from '../../test/deskSamples'
-import { letPass, openOffice } from '../../test/openOffice'
+import { advanceTime, openOffice } from '../../test/openOffice'
 import {
     DEPOT,
     NIGHT,
@@ -89,7 +89,7 @@ test('a desk that is cut off calls no round on time, and one that could not read
     expect(screen.getByText('On time')).toBeOnTheScreen()
 
     await act(() => phone.setState({ airplane: true }))
-    await letPass(SECOND)
+    await advanceTime(SECOND)
     expect(screen.queryByText('On time')).not.toBeOnTheScreen()
 
     await act(() => phone.setState({ airplane: false }))

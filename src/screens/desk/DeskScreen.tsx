@@ -8,8 +8,8 @@ import { Page } from '../../components/shell/Page'
 import { AppText } from '../../components/AppText'
 import { useChosenSite } from '../../context/live/useBoard'
 import { useServices } from '../../context/ServicesContext'
-import type { Subject } from '../../stores/focusStore'
-import { emergenciesIn } from '../../stores/liveStore'
+import type { SelectedItem } from '../../stores/selectionStore'
+import { getEmergencies } from '../../stores/liveStore'
 import { usePalette } from '../../theme/paperThemes'
 import { useWide } from '../../theme/useWide'
 import { AlertPanel } from '../alerts/file/AlertPanel'
@@ -23,10 +23,10 @@ import { SoundChip } from './SoundChip'
 import { useRoomy } from './useRoomy'
 
 interface DeskProps {
-    readonly subject: Subject | null
+    readonly subject: SelectedItem | null
 }
 
-function openPage({ kind, id }: Subject): void {
+function openPage({ kind, id }: SelectedItem): void {
     router.push(`/${kind}/${id}`)
 }
 
@@ -44,7 +44,7 @@ function PhoneDesk({ subject }: DeskProps): ReactNode {
     const { hairline } = usePalette()
     const call = useDeferredValue(
         useStore(useServices().live.store, ({ alerts }) => {
-            const calls = emergenciesIn(alerts)
+            const calls = getEmergencies(alerts)
             return calls.find(({ id }) => id === subject?.id) ?? calls.at(0)
         }),
     )
@@ -104,7 +104,7 @@ interface MonitorDeskProps extends DeskProps {
 
 function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
     const { t } = useTranslation()
-    const { live, focus } = useServices()
+    const { live, selection } = useServices()
     const { card, hairline } = usePalette()
     const alert = useStore(
         live.store,
@@ -114,7 +114,7 @@ function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
     // With no room for all three, the list gives way to the panel and the map keeps its size.
     const showsList = useRoomy() || subject === null
     const close = (): void => {
-        focus.show(null)
+        selection.select(null)
     }
 
     return (
@@ -136,7 +136,10 @@ function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
                         </>
                     }
                 >
-                    <DeskOverview selectedId={subject?.id} onOpen={focus.show}>
+                    <DeskOverview
+                        selectedId={subject?.id}
+                        onOpen={selection.select}
+                    >
                         {Platform.OS !== 'web' && <StayOpenHint />}
                     </DeskOverview>
                 </Page>
@@ -146,7 +149,7 @@ function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
                 alert={alert}
                 roundId={subject?.kind === 'round' ? subject.id : undefined}
                 siteId={siteId}
-                onOpen={focus.show}
+                onOpen={selection.select}
             />
             {subject && (
                 <View
@@ -177,7 +180,10 @@ function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
 export function DeskScreen(): ReactNode {
     // Deferred, so that a new emergency's banner is painted before its map and panel are worked out.
     const subject = useDeferredValue(
-        useStore(useServices().focus.store, (focus) => focus.subject),
+        useStore(
+            useServices().selection.store,
+            (selection) => selection.selected,
+        ),
     )
     const isWide = useWide()
     const { prompt, write } = useNotePrompts(

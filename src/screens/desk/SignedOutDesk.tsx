@@ -37,7 +37,7 @@ export function SignedOutDesk(): ReactNode {
                     icon="login"
                     label={t('desk.expired.signIn')}
                     onPress={() => {
-                        desk.hushLapse()
+                        desk.silenceExpiry()
                         router.push('/sign-in')
                     }}
                 />
@@ -45,7 +45,7 @@ export function SignedOutDesk(): ReactNode {
                     kind="outline"
                     icon="volume-off"
                     label={t('desk.expired.silence')}
-                    onPress={desk.hushLapse}
+                    onPress={desk.silenceExpiry}
                 />
             </View>
         </ScrollView>

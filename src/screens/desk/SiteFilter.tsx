@@ -5,20 +5,20 @@ import { View } from 'react-native'
 import { FilterMenu } from '../../components/forms/FilterMenu'
 import { useChosenSite } from '../../context/live/useBoard'
 import { useServices } from '../../context/ServicesContext'
-import { useRead } from '../../context/useRead'
+import { useApiQuery } from '../../context/useApiQuery'
 
 /** Narrows the desk, the inbox and the rounds together. With one site there is nothing to choose. */
 export function SiteFilter(): ReactNode {
     const { t } = useTranslation()
-    const { focus } = useServices()
+    const { selection } = useServices()
     const chosen = useChosenSite()
-    const sites = useRead(sitesApi.list).data?.sites
+    const sites = useApiQuery(sitesApi.list).data?.sites
     const wasDeleted =
         chosen !== undefined && sites?.every(({ id }) => id !== chosen)
 
     useEffect(() => {
-        if (wasDeleted) focus.store.setState({ siteId: undefined })
-    }, [focus, wasDeleted])
+        if (wasDeleted) selection.store.setState({ siteId: undefined })
+    }, [selection, wasDeleted])
 
     if (!sites || (sites.length < 2 && !chosen)) return null
     return (
@@ -33,7 +33,7 @@ export function SiteFilter(): ReactNode {
                 }))}
                 value={chosen}
                 onChange={(siteId) => {
-                    focus.store.setState({ siteId })
+                    selection.store.setState({ siteId })
                 }}
             />
         </View>

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand'
 import type { StatusStyle } from '../../components/statusStyles'
 import { useServices } from '../../context/ServicesContext'
-import type { Link } from '../../stores/liveStore'
+import type { ConnectionStatus } from '../../stores/liveStore'
 
 /** `connecting` is the moment after opening, which is no cause for a warning. */
-type LinkStanding = Link | 'connecting'
+type LinkStanding = ConnectionStatus | 'connecting'
 
 export const LINK_EMBLEMS: Record<LinkStanding, StatusStyle> = {
     live: { icon: 'access-point', tone: 'good' },
@@ -14,7 +14,9 @@ export const LINK_EMBLEMS: Record<LinkStanding, StatusStyle> = {
 }
 
 export function useLinkStanding(): LinkStanding {
-    return useStore(useServices().live.store, ({ link, heardAt }) =>
-        link === 'reconnecting' && heardAt === null ? 'connecting' : link,
+    return useStore(
+        useServices().live.store,
+        ({ connectionStatus: link, syncedAt }) =>
+            link === 'reconnecting' && syncedAt === null ? 'connecting' : link,
     )
 }

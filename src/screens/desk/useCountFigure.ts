@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { countOrDash, type Figure } from '../../components/FigureCard'
 import { useIsStale } from '../../context/live/useIsStale'
-import type { SiteReading } from '../../context/live/useSiteReadings'
+import type { SiteList } from '../../context/live/useSiteLists'
 import type { Tone } from '../../theme/tokens'
 
 /** The tone applies where there is any match, at whatever site. */
@@ -12,7 +12,7 @@ type CountFigure<Item> = (
 
 /** Counts for a `FigureCard`, as "1 of 3" where the site filter hides some. */
 export function useCountFigure<Item>(
-    reading: SiteReading<Item>,
+    reading: SiteList<Item>,
 ): CountFigure<Item> {
     const { t } = useTranslation()
     const isStale = useIsStale(reading)

@@ -11,7 +11,7 @@ interface DialButtonProps {
 
 export function DialButton({ main }: DialButtonProps): ReactNode {
     const { t } = useTranslation()
-    const { handset } = useServices().devices
+    const { system } = useServices().devices
     const number = useMembership().organisation.emergencyNumber
     const [failure, setFailure] = useState<string | null>(null)
     return (
@@ -23,7 +23,7 @@ export function DialButton({ main }: DialButtonProps): ReactNode {
                 icon="phone"
                 label={t('emergency.call')}
                 onPress={() => {
-                    handset.dial(number).catch(() => {
+                    system.dial(number).catch(() => {
                         setFailure(t('emergency.cannotDial', { number }))
                     })
                 }}

@@ -5,8 +5,11 @@ import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { FormDialog } from '../../components/forms/FormDialog'
 import { useServices } from '../../context/ServicesContext'
-import { mistakeOf } from '../../services/field/sos/sosProgress'
-import { shownAlert, unsentPress } from '../../services/field/sos/sosRecord'
+import { getMistakeStatus } from '../../services/patroller/sos/sosProgress'
+import {
+    getShownAlert,
+    findUnsentPress,
+} from '../../services/patroller/sos/sosRecord'
 import type { SosState } from '../../stores/sosStore'
 import { DialButton } from './DialButton'
 
@@ -24,8 +27,8 @@ export function EmergencyActions({
     const { sos } = useServices()
     const [isAsking, setIsAsking] = useState(false)
     const threadId =
-        shownAlert(state)?.threadId ??
-        unsentPress(state)?.roundId ??
+        getShownAlert(state)?.threadId ??
+        findUnsentPress(state)?.roundId ??
         state.pressId
 
     return (
@@ -47,7 +50,8 @@ export function EmergencyActions({
                     kind="outline"
                     label={t('emergency.mistake')}
                     disabled={
-                        state.pressId === null || mistakeOf(state) !== null
+                        state.pressId === null ||
+                        getMistakeStatus(state) !== null
                     }
                     onPress={() => {
                         setIsAsking(true)

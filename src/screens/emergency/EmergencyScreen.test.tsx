@@ -106,7 +106,7 @@ test('a hold keeps its touch from native scrolling, and says so if the system en
     await act(() => jest.advanceTimersByTimeAsync(3 * SECOND))
 
     expect(screen.getByText(/^SOS was not sent/)).toBeOnTheScreen()
-    expect(devices.handset.haptic).toHaveBeenLastCalledWith('failure')
+    expect(devices.system.haptic).toHaveBeenLastCalledWith('failure')
     expect(pressesAt(server)).toEqual([])
 })
 
@@ -139,7 +139,7 @@ test('a screen reader sends with no hold, and a 401 sends the guard to the phone
     ).toBeOnTheScreen()
     expect(screen.getByText('Not sent yet')).toBeOnTheScreen()
     await user.press(await button('Call emergency number'))
-    expect(devices.handset.dial).toHaveBeenCalledWith('+442079460999')
+    expect(devices.system.dial).toHaveBeenCalledWith('+442079460999')
 })
 
 test('whoever signs in next is told of an unsent SOS, and can dial', async () => {
@@ -156,5 +156,5 @@ test('whoever signs in next is told of an unsent SOS, and can dial', async () =>
         ),
     ).toBeOnTheScreen()
     await user.press(screen.getByText('Call emergency number'))
-    expect(devices.handset.dial).toHaveBeenCalledWith('+442079460999')
+    expect(devices.system.dial).toHaveBeenCalledWith('+442079460999')
 })

@@ -11,12 +11,12 @@ import { Page } from '../../components/shell/Page'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { useServices } from '../../context/ServicesContext'
 import {
-    mistakeOf,
-    reasonToDial,
-    stageOf,
-    warningsOf,
-} from '../../services/field/sos/sosProgress'
-import { isLive } from '../../services/field/sos/sosRecord'
+    getMistakeStatus,
+    getDialReason,
+    getSosStage,
+    getSosWarnings,
+} from '../../services/patroller/sos/sosProgress'
+import { isSosActive } from '../../services/patroller/sos/sosRecord'
 import { EmergencyActions } from './EmergencyActions'
 import { EmergencyWarning } from './EmergencyWarning'
 import { RedButton } from './RedButton'
@@ -29,17 +29,17 @@ export function EmergencyScreen(): ReactNode {
     const { sos, devices } = useServices()
     const state = useStore(sos.store)
     const phone = usePhoneConditions()
-    const stage = stageOf(state)
-    const isOn = isLive(state)
-    const warnings = warningsOf(state, phone)
-    const mistake = isOn && mistakeOf(state)
+    const stage = getSosStage(state)
+    const isOn = isSosActive(state)
+    const warnings = getSosWarnings(state, phone)
+    const mistake = isOn && getMistakeStatus(state)
 
     const headerEnd = isOn ? (
         <RedButton
             label={t('emergency.sendAgain')}
             onPress={() => {
                 sos.press()
-                devices.handset.haptic('success')
+                devices.system.haptic('success')
             }}
         />
     ) : (
@@ -48,7 +48,7 @@ export function EmergencyScreen(): ReactNode {
     const footer = isOn ? (
         <EmergencyActions
             state={state}
-            dialFirst={reasonToDial(state, phone) !== null}
+            dialFirst={getDialReason(state, phone) !== null}
         />
     ) : (
         <ActionButton

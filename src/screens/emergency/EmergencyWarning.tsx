@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { StatusStyle } from '../../components/statusStyles'
 import { Notice } from '../../components/Notice'
 import { useServices } from '../../context/ServicesContext'
-import type { SosWarning } from '../../services/field/sos/sosProgress'
+import type { SosWarning } from '../../services/patroller/sos/sosProgress'
 
 interface EmergencyWarningProps {
     readonly warning: SosWarning
@@ -17,7 +17,7 @@ const NO_POSITION: StatusStyle = {
 }
 
 const EMBLEMS: Record<SosWarning, StatusStyle> = {
-    lapsed: DIAL,
+    expired: DIAL,
     offline: DIAL,
     failing: DIAL,
     noDesk: DIAL,
@@ -33,18 +33,18 @@ export function EmergencyWarning({
     warning,
 }: EmergencyWarningProps): ReactNode {
     const { t } = useTranslation()
-    const { devices, tracker, toast } = useServices()
+    const { devices, locationWatcher, toast } = useServices()
 
     // An SOS asks for no permission. Once it is on its way, this offers to add the position.
     async function allowLocation(): Promise<void> {
         const answer = await devices.locator.askPermission('foreground')
-        if (answer !== 'denied') tracker.renew()
-        else if (!(await devices.handset.openSettings()))
+        if (answer !== 'denied') locationWatcher.renew()
+        else if (!(await devices.system.openSettings()))
             toast(t('emergency.allowInBrowser'))
     }
 
     const remedies = {
-        lapsed: {
+        expired: {
             label: t('auth.signInAgain'),
             onPress: () => {
                 router.push('/sign-in')
@@ -55,7 +55,7 @@ export function EmergencyWarning({
             onPress: () => void allowLocation(),
         },
     }
-    const hasRemedy = warning === 'lapsed' || warning === 'locationOff'
+    const hasRemedy = warning === 'expired' || warning === 'locationOff'
     return (
         <Notice
             {...EMBLEMS[warning]}

@@ -7,7 +7,7 @@ import Animated, { FadeIn } from 'react-native-reanimated'
 import { Panel } from '../../components/Panel'
 import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
-import { isLive } from '../../services/field/sos/sosRecord'
+import { isSosActive } from '../../services/patroller/sos/sosRecord'
 import { sizes } from '../../theme/tokens'
 import { HoldDial } from './HoldDial'
 import { RedButton } from './RedButton'
@@ -35,7 +35,7 @@ export function SosButton({ floating }: SosButtonProps): ReactNode {
         },
         onTap: () => {
             router.navigate(
-                isLive(sos.store.getState())
+                isSosActive(sos.store.getState())
                     ? '/patrol/emergency'
                     : '/patrol/sos',
             )

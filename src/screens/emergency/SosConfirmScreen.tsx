@@ -13,23 +13,23 @@ import { Panel } from '../../components/Panel'
 import { PageSlotsContext } from '../../components/shell/pageSlots'
 import { Page } from '../../components/shell/Page'
 import { AppText } from '../../components/AppText'
-import { useFixAtHand } from '../../context/field/useFix'
+import { useLocationWatch } from '../../context/patroller/useFix'
 import { useServices } from '../../context/ServicesContext'
-import { isOnline } from '../../stores/reachStore'
+import { isOnline } from '../../stores/connectivityStore'
 import { DialButton } from './DialButton'
 import { HoldDial } from './HoldDial'
 import { useHold } from './useHold'
 
 export function SosConfirmScreen(): ReactNode {
     const { t } = useTranslation()
-    const { sos, reach, session } = useServices()
-    const online = useStore(reach, isOnline)
-    const lapsed = useStore(session.store, (state) => state.lapsed)
+    const { sos, connectivity, session } = useServices()
+    const online = useStore(connectivity, isOnline)
+    const expired = useStore(session.store, (state) => state.expired)
     // The note is never validated: nothing that is typed may stand between the hold and the desk.
     const form = useForm({ defaultValues: { note: '' } })
     const [isAsking, setIsAsking] = useState(false)
     const [wasShort, setWasShort] = useState(false)
-    useFixAtHand()
+    useLocationWatch()
 
     function send(): void {
         sos.press(form.getValues('note'))
@@ -55,7 +55,7 @@ export function SosConfirmScreen(): ReactNode {
         <PageSlotsContext value={{}}>
             <Page
                 title={t('emergency.confirm.title')}
-                footer={<DialButton main={lapsed || !online} />}
+                footer={<DialButton main={expired || !online} />}
             >
                 <View className="grow items-center justify-center gap-1 py-2">
                     <Pressable
@@ -80,13 +80,13 @@ export function SosConfirmScreen(): ReactNode {
                         {t(`emergency.confirm.${hint}`)}
                     </AppText>
                 </View>
-                {(lapsed || !online) && (
+                {(expired || !online) && (
                     <Notice
                         icon="cloud-off-outline"
                         tone="warn"
                         text={t(
-                            lapsed
-                                ? 'emergency.warnings.lapsed'
+                            expired
+                                ? 'emergency.warnings.expired'
                                 : 'emergency.confirm.offline',
                         )}
                     />

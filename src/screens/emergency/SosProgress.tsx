@@ -9,11 +9,11 @@ import { Panel } from '../../components/Panel'
 import { AppText } from '../../components/AppText'
 import { useFormats } from '../../i18n/formats'
 import {
-    isInTouch,
+    isUpToDate,
     type PhoneConditions,
-    sharingOf,
+    getPositionSharing,
     type SosStage,
-} from '../../services/field/sos/sosProgress'
+} from '../../services/patroller/sos/sosProgress'
 import type { SosState } from '../../stores/sosStore'
 import { sosSteps } from './sosSteps'
 
@@ -51,7 +51,7 @@ export function SosProgress({
         ROOM_FOR_WORDS -
         warnings * ROOM_FOR_A_WARNING
     const isAttended =
-        stage === 'acknowledged' && isInTouch(phone) && !alert?.noDesk
+        stage === 'acknowledged' && isUpToDate(phone) && !alert?.noDesk
     const operator = isAttended && alert?.acknowledged?.by
     const ago = formats.ago(phone.now - (alert?.position?.at ?? phone.now))
     return (
@@ -78,9 +78,12 @@ export function SosProgress({
                     </AppText>
                 ) : null}
                 <AppText tone="neutral" centred>
-                    {t(`emergency.position.${sharingOf(state, phone)}`, {
-                        ago,
-                    })}
+                    {t(
+                        `emergency.position.${getPositionSharing(state, phone)}`,
+                        {
+                            ago,
+                        },
+                    )}
                 </AppText>
             </View>
             <Panel className="px-gutter py-2">

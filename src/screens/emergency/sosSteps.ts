@@ -3,12 +3,15 @@ import type { TFunction } from 'i18next'
 import type { StatusStyle } from '../../components/statusStyles'
 import type { Formats } from '../../i18n/formats'
 import {
-    isInTouch,
+    isUpToDate,
     type PhoneConditions,
-    type Sharing,
-    sharingOf,
-} from '../../services/field/sos/sosProgress'
-import { shownAlert, unsentPress } from '../../services/field/sos/sosRecord'
+    type PositionSharing,
+    getPositionSharing,
+} from '../../services/patroller/sos/sosProgress'
+import {
+    getShownAlert,
+    findUnsentPress,
+} from '../../services/patroller/sos/sosRecord'
 import type { SosState } from '../../stores/sosStore'
 
 export interface SosStep extends StatusStyle {
@@ -27,7 +30,7 @@ const AHEAD: StatusStyle = { icon: 'circle-outline', tone: 'neutral' }
 
 function positionDetail(
     { position }: Alert,
-    sharing: Sharing,
+    sharing: PositionSharing,
     { t, formats }: Wording,
 ): string | null {
     if (!position) return t('emergency.steps.noPosition')
@@ -39,7 +42,11 @@ function positionDetail(
           })
 }
 
-function sentStep(alert: Alert, sharing: Sharing, wording: Wording): SosStep {
+function sentStep(
+    alert: Alert,
+    sharing: PositionSharing,
+    wording: Wording,
+): SosStep {
     const { t, formats } = wording
     const lines = [
         [
@@ -80,7 +87,7 @@ function waitingSteps(
     wording: Wording,
 ): SosStep[] {
     const { t, formats } = wording
-    if (!isInTouch(phone))
+    if (!isUpToDate(phone))
         return [
             {
                 ...UNDER_WAY,
@@ -125,11 +132,11 @@ export function sosSteps(
     wording: Wording,
 ): SosStep[] {
     const { t, formats } = wording
-    const press = unsentPress(state)
-    const alert = shownAlert(state)
+    const press = findUnsentPress(state)
+    const alert = getShownAlert(state)
     if (alert && !press)
         return [
-            sentStep(alert, sharingOf(state, phone), wording),
+            sentStep(alert, getPositionSharing(state, phone), wording),
             ...(alert.status === 'open'
                 ? waitingSteps(alert, phone, wording)
                 : answerSteps(alert, wording)),

@@ -21,7 +21,7 @@ interface Hold {
 /** The three-second hold that sends an SOS, with a tick each second. It looks for a fix meanwhile. */
 export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
     const { t } = useTranslation()
-    const { devices, tracker, toast } = useServices()
+    const { devices, locationWatcher, toast } = useServices()
     const [secondsLeft, setSecondsLeft] = useState<number | null>(null)
     const stop = useRef<() => void>(undefined)
     const touch = useRef<'undecided' | 'held'>(undefined)
@@ -29,7 +29,7 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
     // The system can take a touch away, or the button can go, while the finger believes that it is still holding.
     function conclude(): void {
         if (touch.current === 'undecided') {
-            devices.handset.haptic('failure')
+            devices.system.haptic('failure')
             toast(t('emergency.holdBroken'))
         }
         touch.current = undefined
@@ -50,11 +50,11 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
         stop.current?.()
         touch.current = 'undecided'
         let left = HOLD_SECONDS
-        const stopWatching = tracker.watch()
+        const stopWatching = locationWatcher.watch()
         // A timer of its own, because a long press is called off when a shaking finger moves ten points.
         const ticker = setInterval(() => {
             left -= 1
-            devices.handset.haptic(left > 0 ? 'tick' : 'success')
+            devices.system.haptic(left > 0 ? 'tick' : 'success')
             if (left > 0) {
                 setSecondsLeft(left)
                 return
@@ -69,7 +69,7 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
             stopWatching()
             setSecondsLeft(null)
         }
-        devices.handset.haptic('tick')
+        devices.system.haptic('tick')
         setSecondsLeft(left)
     }
 

@@ -1,24 +1,27 @@
 import { useStore } from 'zustand'
-import { useLocationPermission } from '../../context/field/useLocationPermission'
+import { useLocationPermission } from '../../context/patroller/useLocationPermission'
 import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
-import type { PhoneConditions } from '../../services/field/sos/sosProgress'
-import { isOnline } from '../../stores/reachStore'
+import type { PhoneConditions } from '../../services/patroller/sos/sosProgress'
+import { isOnline } from '../../stores/connectivityStore'
 
 export function usePhoneConditions(): PhoneConditions {
-    const { reach, live, session, tracker } = useServices()
-    const reachable = useStore(reach, isOnline)
-    const pollFailed = useStore(live.store, ({ link }) => link === 'offline')
+    const { connectivity, live, session, locationWatcher } = useServices()
+    const reachable = useStore(connectivity, isOnline)
+    const pollFailed = useStore(
+        live.store,
+        ({ connectionStatus: link }) => link === 'offline',
+    )
     const permission = useLocationPermission()
     return {
         now: useNow(),
         online: reachable && !pollFailed,
-        lapsed: useStore(session.store, ({ lapsed }) => lapsed),
-        heardAt: useStore(live.store, ({ heardAt }) => heardAt),
+        expired: useStore(session.store, ({ expired }) => expired),
+        syncedAt: useStore(live.store, ({ syncedAt }) => syncedAt),
         locationOff: permission === 'denied' || permission === 'undetermined',
-        hasFix: useStore(tracker.store, ({ fix }) => fix !== null),
+        hasFix: useStore(locationWatcher.store, ({ fix }) => fix !== null),
         foregroundOnly: useStore(
-            tracker.store,
+            locationWatcher.store,
             ({ background }) => background === false,
         ),
     }

@@ -1,14 +1,17 @@
 import { router, usePathname } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
 import { useServices } from '../../context/ServicesContext'
-import { isLive } from '../../services/field/sos/sosRecord'
+import { isSosActive } from '../../services/patroller/sos/sosRecord'
 
 /** An app that is opened, or signed in to, in the middle of an emergency shows that first. */
 export function useReturnToEmergency(): void {
     const { sos } = useServices()
     const pathname = usePathname()
     const show = useEffectEvent(() => {
-        if (isLive(sos.store.getState()) && pathname !== '/patrol/emergency')
+        if (
+            isSosActive(sos.store.getState()) &&
+            pathname !== '/patrol/emergency'
+        )
             router.navigate('/patrol/emergency')
     })
 

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next'
 import { QueryView } from '../../components/QueryView'
 import { StatusMessage } from '../../components/StatusMessage'
 import { PageScroll } from '../../components/shell/PageScroll'
-import { useMessagesWithOutbox } from '../../context/field/useMessagesWithOutbox'
+import { useMessagesWithOutbox } from '../../context/patroller/useMessagesWithOutbox'
 import { useIsStale } from '../../context/live/useIsStale'
-import { ApiFailure } from '../../services/apiFailure'
+import { ApiError } from '../../services/apiError'
 import { MessageList } from './MessageList'
 import { MessagePrompt } from './MessagePrompt'
 import type { Messaging } from './useMessaging'
@@ -51,7 +51,7 @@ export function Conversation({
     if (!newest) {
         const writesOffline =
             side === 'patroller' &&
-            (pages.error instanceof ApiFailure ? pages.error.passing : isStale)
+            (pages.error instanceof ApiError ? pages.error.retryable : isStale)
         return (
             <PageScroll>
                 {writesOffline ? (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { useMyRounds } from '../../context/field/useMyRounds'
+import { useMyRounds } from '../../context/patroller/useMyRounds'
 import { ThreadsScreen } from './ThreadsScreen'
 
 export function PatrolThreadsScreen(): ReactNode {

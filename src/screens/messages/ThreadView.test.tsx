@@ -5,15 +5,15 @@ import { messagesApi } from '@wardline/domain/messages/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import { AppState, type AppStateStatus } from 'react-native'
-import { onPatrol, startedRound } from '../../test/onPatrol'
+import { openPatrolApp, startedRound } from '../../test/openPatrolApp'
 import { openApp } from '../../test/openApp'
 import { openOffice } from '../../test/openOffice'
 import { NIGHT, PEOPLE, sampleAlert } from '../../test/samples'
 import {
-    type scriptedNetwork,
+    type createScriptedNetwork,
     ScriptedRefusal,
 } from '../../test/scriptedNetwork'
-import { memoryStorage } from '../../test/testDevices'
+import { createMemoryStorage } from '../../test/testDevices'
 import { blankThreadOf } from './useThreadHeading'
 
 function sampleMessage(round: Round, from: keyof typeof PEOPLE) {
@@ -34,7 +34,7 @@ function sampleMessage(round: Round, from: keyof typeof PEOPLE) {
 function withUnread(round: Round, from: keyof typeof PEOPLE) {
     const latest = sampleMessage(round, from)
     const thread = { ...blankThreadOf(round), unread: 1, latest }
-    return (server: ReturnType<typeof scriptedNetwork>) => {
+    return (server: ReturnType<typeof createScriptedNetwork>) => {
         server.on(messagesApi.threads, { items: [thread], next: null })
         server.on(messagesApi.read, {
             thread,
@@ -60,7 +60,7 @@ function moveAppTo(state: AppStateStatus) {
 
 test('a message reaches a patroller who is verifying, and is read only once it is in view', async () => {
     const round = startedRound()
-    const { press, server, wait } = await onPatrol(
+    const { press, server, wait } = await openPatrolApp(
         `/patrol/round/${round.id}/verify`,
         [round],
         { script: withUnread(round, 'operator') },
@@ -81,7 +81,7 @@ test('a message reaches a patroller who is verifying, and is read only once it i
 })
 
 test("an emergency's thread that was never loaded can be written to, edited and deleted offline", async () => {
-    const { press, user, queued } = await onPatrol(
+    const { press, user, queued } = await openPatrolApp(
         `/patrol/thread/${randomUUID()}`,
         [],
     )
@@ -108,7 +108,7 @@ test("an emergency's thread that was never loaded can be written to, edited and 
 })
 
 test("a patroller's open round is listed before anyone has written, and takes a photo with no text", async () => {
-    const { press, queued } = await onPatrol('/patrol/messages', [
+    const { press, queued } = await openPatrolApp('/patrol/messages', [
         startedRound(),
     ])
 
@@ -170,8 +170,8 @@ test('what is typed while a message is on its way begins the next one', async ()
 test('a message that was queued just before the app died is not sent again from its draft', async () => {
     const address = `/patrol/thread/${randomUUID()}`
     const rows = new Map<string, string>()
-    const first = await onPatrol(address, [], {
-        devices: { storage: memoryStorage(rows) },
+    const first = await openPatrolApp(address, [], {
+        devices: { storage: createMemoryStorage(rows) },
     })
     let rowsAtDeath: typeof rows | undefined
     first.services.outbox.store.subscribe(({ items }) => {
@@ -184,8 +184,8 @@ test('a message that was queued just before the app died is not sent again from 
     await first.press('Send')
     await screen.unmount()
 
-    const { press, queued } = await onPatrol(address, [], {
-        devices: { storage: memoryStorage(rowsAtDeath) },
+    const { press, queued } = await openPatrolApp(address, [], {
+        devices: { storage: createMemoryStorage(rowsAtDeath) },
     })
     expect(await screen.findByDisplayValue('Gate B is open')).toBeOnTheScreen()
     await press('Send')

@@ -2,7 +2,7 @@ import type { Named } from '@wardline/domain/api/fields'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { ApiFailure } from '../../services/apiFailure'
+import { ApiError } from '../../services/apiError'
 import { Composer } from './Composer'
 import { Conversation } from './Conversation'
 import { useMessaging } from './useMessaging'
@@ -34,7 +34,7 @@ export function ThreadView({
         ({ id }) => id === thread?.latest?.sender.id,
     )
     const isUnknown =
-        pages.error instanceof ApiFailure &&
+        pages.error instanceof ApiError &&
         NO_SUCH_THREAD.has(pages.error.status)
 
     return (

@@ -16,7 +16,7 @@ import { Page } from '../../components/shell/Page'
 import { SplitView } from '../../components/shell/SplitView'
 import { AppText } from '../../components/AppText'
 import { useNow } from '../../context/useNow'
-import { usePages } from '../../context/useRead'
+import { usePagedQuery } from '../../context/useApiQuery'
 import { useWide } from '../../theme/useWide'
 import { ThreadRow } from './ThreadRow'
 import { ThreadView } from './ThreadView'
@@ -65,7 +65,7 @@ export function ThreadsScreen({ rounds = [] }: ThreadsScreenProps): ReactNode {
     const side = useSide()
     const isWide = useWide()
     const now = useNow(MINUTE)
-    const pages = usePages(messagesApi.threads, { query: {} })
+    const pages = usePagedQuery(messagesApi.threads, { query: {} })
     const [chosen, setChosen] = useState<Thread | null>(null)
     const blank = rounds
         .filter(

@@ -4,7 +4,7 @@ import { useEffect, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 import { useStore } from 'zustand'
 import { useServices } from '../../context/ServicesContext'
-import { isOnline } from '../../stores/reachStore'
+import { isOnline } from '../../stores/connectivityStore'
 
 function watchAppState(onChange: () => void): () => void {
     const subscription = AppState.addEventListener('change', onChange)
@@ -18,13 +18,13 @@ export function useMarkingRead(
     threadId: string,
     messageId: string | undefined,
 ): void {
-    const { api, reads, reach } = useServices()
+    const { api, queries, connectivity } = useServices()
     const isFocused = useIsFocused()
     const isInFront = useSyncExternalStore(
         watchAppState,
         () => AppState.currentState === 'active',
     )
-    const canTell = useStore(reach, isOnline) && isFocused && isInFront
+    const canTell = useStore(connectivity, isOnline) && isFocused && isInFront
 
     useEffect(() => {
         if (!canTell || messageId === undefined) return
@@ -33,7 +33,7 @@ export function useMarkingRead(
             body: { messageId },
         })
             .then(() =>
-                reads.refresh(
+                queries.refresh(
                     messagesApi.unread,
                     messagesApi.threads,
                     messagesApi.read,
@@ -41,5 +41,5 @@ export function useMarkingRead(
             )
             // The thread stays unread, and is marked when it is next in view.
             .catch(() => undefined)
-    }, [api, reads, canTell, threadId, messageId])
+    }, [api, queries, canTell, threadId, messageId])
 }

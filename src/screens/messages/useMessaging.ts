@@ -24,13 +24,13 @@ export interface Messaging {
 
 /** A patroller writes through the outbox. The desk writes directly, and hears at once when that fails. */
 export function useMessaging(threadId: string): Messaging {
-    const { api, reads, devices, patrol, photos } = useServices()
+    const { api, queries, devices, patrol, photos } = useServices()
 
     async function directly(
         write: (capture: Capture) => Promise<unknown>,
     ): Promise<void> {
         await write({ at: devices.clock.now(), unverified: false })
-        void reads.refresh(messagesApi.read, messagesApi.threads)
+        void queries.refresh(messagesApi.read, messagesApi.threads)
     }
 
     if (useSide() === 'patroller')

@@ -1,7 +1,7 @@
 import { messagesApi } from '@wardline/domain/messages/api'
-import { useRead } from '../../context/useRead'
+import { useApiQuery } from '../../context/useApiQuery'
 
 /** How many messages the signed-in user's side has not read. */
 export function useUnreadCount(): number {
-    return useRead(messagesApi.unread).data?.unread ?? 0
+    return useApiQuery(messagesApi.unread).data?.unread ?? 0
 }

@@ -1,14 +1,14 @@
 import { expect, test } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import { HOUR, SECOND } from '@wardline/domain/time/units'
-import { onPatrol, startedRound } from '../../test/onPatrol'
+import { openPatrolApp, startedRound } from '../../test/openPatrolApp'
 import { DEPOT } from '../../test/samples'
 
 const description = () => screen.getByLabelText('What happened')
 
 async function describing(text: string) {
     const round = startedRound()
-    const app = await onPatrol(`/patrol/round/${round.id}`, [round], {
+    const app = await openPatrolApp(`/patrol/round/${round.id}`, [round], {
         phone: { point: DEPOT },
     })
     await app.press('Occurrence')

@@ -16,7 +16,7 @@ import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { Page } from '../../components/shell/Page'
 import { leavePage } from '../../components/shell/PageHeader'
-import { useFix } from '../../context/field/useFix'
+import { useFix } from '../../context/patroller/useFix'
 import { useServices } from '../../context/ServicesContext'
 import { useDraft } from '../../context/useDraft'
 import { useMembership } from '../../context/useMembership'
@@ -80,7 +80,7 @@ export function OccurrenceScreen({ round }: OccurrenceScreenProps): ReactNode {
             await (editing
                 ? patrol.editOccurrence(round.id, editing.id, occurrence)
                 : patrol.reportOccurrence(round.id, occurrence))
-            devices.handset.haptic('success')
+            devices.system.haptic('success')
             leavePage()
         })
     }

@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { DAY, HOUR } from '@wardline/domain/time/units'
-import { onPatrol } from '../../test/onPatrol'
+import { openPatrolApp } from '../../test/openPatrolApp'
 import { NIGHT, sampleRound } from '../../test/samples'
 
 function missed(name: string, ago: number) {
@@ -22,7 +22,7 @@ test('history is grouped by day across pages, and opens a round that is no longe
         missed('Yard', 5 * HOUR),
         missed('Roof', 2 * DAY),
     ]
-    const { press } = await onPatrol('/patrol/history', [lockUp], {
+    const { press } = await openPatrolApp('/patrol/history', [lockUp], {
         script: (server) => {
             server.on(roundsApi.history, ({ query }) =>
                 query.cursor

@@ -12,8 +12,8 @@ import { SectionTitle } from '../../components/SectionTitle'
 import { Page } from '../../components/shell/Page'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { SplitView } from '../../components/shell/SplitView'
-import { useMyRound, useMyRounds } from '../../context/field/useMyRounds'
-import { usePages } from '../../context/useRead'
+import { useMyRound, useMyRounds } from '../../context/patroller/useMyRounds'
+import { usePagedQuery } from '../../context/useApiQuery'
 import { useFormats } from '../../i18n/formats'
 import { useWide } from '../../theme/useWide'
 import { addresses } from './addresses'
@@ -56,7 +56,7 @@ export function PastRoundsScreen(): ReactNode {
     const { t } = useTranslation()
     const { day } = useFormats()
     const isWide = useWide()
-    const pages = usePages(roundsApi.history, { query: {} })
+    const pages = usePagedQuery(roundsApi.history, { query: {} })
     const [chosenId, setChosenId] = useState<string | null>(null)
     const rounds = withEndedToday(
         pages.data ?? [],

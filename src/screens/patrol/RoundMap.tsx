@@ -8,7 +8,7 @@ import { createRoundScene } from '../../components/map/roundScene'
 import { joinScenes, type MapMarker } from '../../components/map/scene'
 import { SiteMap } from '../../components/map/SiteMap'
 import { findNextVisit } from '../../components/rounds/nextVisit'
-import { useWalkedPath } from '../../context/field/useWalkedPath'
+import { useWalkedPath } from '../../context/patroller/useWalkedPath'
 import { useWide } from '../../theme/useWide'
 
 interface RoundMapProps {

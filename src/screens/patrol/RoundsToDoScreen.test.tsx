@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { HOUR } from '@wardline/domain/time/units'
-import { onPatrol, startedRound } from '../../test/onPatrol'
+import { openPatrolApp, startedRound } from '../../test/openPatrolApp'
 import { NIGHT, sampleRound } from '../../test/samples'
 
 function roundAt(name: string, hours: number) {
@@ -15,7 +15,7 @@ function roundAt(name: string, hours: number) {
 }
 
 test('the round in progress comes first, then those to come, and a missed one is not counted as done', async () => {
-    await onPatrol('/patrol', [
+    await openPatrolApp('/patrol', [
         roundAt('Lock-up', -3),
         roundAt('Unlock', 4),
         roundAt('Yard', -0.5),
@@ -35,7 +35,7 @@ test('the round in progress comes first, then those to come, and a missed one is
 })
 
 test('an empty day says so, until a refresh finds a round', async () => {
-    const { server, press } = await onPatrol('/patrol', [])
+    const { server, press } = await openPatrolApp('/patrol', [])
     expect(await screen.findByText('No rounds scheduled')).toBeOnTheScreen()
 
     server.on(roundsApi.today, { rounds: [sampleRound()] })

@@ -49,7 +49,7 @@ export function SkipPrompt({
     function skip(): void {
         draft.submit(async ({ reason }) => {
             await patrol.skip(roundId, { checkpointId: checkpoint.id, reason })
-            devices.handset.haptic('warning')
+            devices.system.haptic('warning')
             onSkipped()
         })
     }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { QueryView } from '../../components/QueryView'
 import { Page } from '../../components/shell/Page'
-import { useMyRound } from '../../context/field/useMyRounds'
+import { useMyRound } from '../../context/patroller/useMyRounds'
 
 interface WithRoundProps {
     readonly children: (round: Round) => ReactNode

@@ -29,7 +29,7 @@ function AccessHistory({
 
 export function AccessPanel({ person }: AccessPanelProps): ReactNode {
     const { t } = useTranslation()
-    const { api, reads, toast } = useServices()
+    const { api, queries, toast } = useServices()
     const [isAsking, setIsAsking] = useState(false)
     const standing = accessOf(person)
     const params = { userId: person.id }
@@ -42,7 +42,7 @@ export function AccessPanel({ person }: AccessPanelProps): ReactNode {
     const reactivation = useMutation({
         mutationFn: async () => {
             await api.call(usersApi.reactivate, { params })
-            await reads.refresh(usersApi.list)
+            await queries.refresh(usersApi.list)
             toast(t('people.reactivated', { name: person.displayName }))
         },
     })

@@ -19,7 +19,7 @@ export function DeactivateDialog({
     onClose,
 }: DeactivateDialogProps): ReactNode {
     const { t } = useTranslation()
-    const { api, reads, session } = useServices()
+    const { api, queries, session } = useServices()
     const isOwn = useMembership().user.id === id
     const commitments = useCommitments(id)
     const { data } = commitments
@@ -34,7 +34,7 @@ export function DeactivateDialog({
                     evenInEmergency: Boolean(data?.liveEmergencies),
                 },
             })
-            await (isOwn ? session.end() : reads.refresh(usersApi.list))
+            await (isOwn ? session.signOut() : queries.refresh(usersApi.list))
         },
         onSuccess: onClose,
         // A round or an emergency may have begun while this was open.

@@ -26,7 +26,7 @@ export function InviteDialog({
     onClose,
 }: InviteDialogProps): ReactNode {
     const { t } = useTranslation()
-    const { api, reads, toast } = useServices()
+    const { api, queries, toast } = useServices()
     const { user } = useMembership()
     const draft = useDraft(invitation, {
         displayName: '',
@@ -42,7 +42,7 @@ export function InviteDialog({
     function send(): void {
         draft.submit(async (body) => {
             const colleague = await api.call(usersApi.invite, { body })
-            await reads.refresh(usersApi.list)
+            await queries.refresh(usersApi.list)
             toast(t('people.invited', { email: colleague.email }))
             onInvited(colleague)
             onClose()

@@ -8,7 +8,7 @@ import { FloatingAction } from '../../components/shell/FloatingAction'
 import { Page } from '../../components/shell/Page'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { SplitView } from '../../components/shell/SplitView'
-import { useRead } from '../../context/useRead'
+import { useApiQuery } from '../../context/useApiQuery'
 import { useWide } from '../../theme/useWide'
 import { InviteDialog } from './InviteDialog'
 import { PeopleList } from './PeopleList'
@@ -18,7 +18,7 @@ export function PeopleScreen(): ReactNode {
     const { t } = useTranslation()
     const { invite } = useLocalSearchParams<{ invite?: string }>()
     const isWide = useWide()
-    const reading = useRead(usersApi.list)
+    const reading = useApiQuery(usersApi.list)
     const [selectedId, setSelectedId] = useState<string>()
     const [isInviting, setIsInviting] = useState(invite !== undefined)
     const selected = reading.data?.users.find(({ id }) => id === selectedId)

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next'
 import { QueryView } from '../../components/QueryView'
 import { StatusMessage } from '../../components/StatusMessage'
 import { Page } from '../../components/shell/Page'
-import { useRead } from '../../context/useRead'
+import { useApiQuery } from '../../context/useApiQuery'
 import { PersonDetail } from './PersonDetail'
 
 export function PersonScreen(): ReactNode {
     const { t } = useTranslation()
     const { userId } = useLocalSearchParams<{ userId: string }>()
-    const reading = useRead(usersApi.list)
+    const reading = useApiQuery(usersApi.list)
     return (
         <Page
             title={t('common.destinations.people')}

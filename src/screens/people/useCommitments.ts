@@ -4,9 +4,9 @@ import { useServices } from '../../context/ServicesContext'
 
 /** Never from the cache, because a decision is about to be taken on it. */
 export function useCommitments(userId: string): UseQueryResult<Commitments> {
-    const { reads } = useServices()
+    const { queries } = useServices()
     return useQuery({
-        ...reads.optionsFor(usersApi.commitments, { params: { userId } }),
+        ...queries.getOptions(usersApi.commitments, { params: { userId } }),
         gcTime: 0,
     })
 }

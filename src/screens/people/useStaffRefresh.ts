@@ -3,8 +3,8 @@ import { useServices } from '../../context/ServicesContext'
 
 /** Reads the people again after a change, and the account too, since an admin may have changed their own. */
 export function useStaffRefresh(): () => Promise<void> {
-    const { reads, session } = useServices()
+    const { queries, session } = useServices()
     return async () => {
-        await Promise.all([reads.refresh(usersApi.list), session.refresh()])
+        await Promise.all([queries.refresh(usersApi.list), session.refresh()])
     }
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { FormDialog } from '../../components/forms/FormDialog'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
-import { rowCounts } from '../../services/reports/figures'
+import { countRows } from '../../services/reports/figures'
 
 interface CsvPromptProps {
     readonly summary: ReportSummary
@@ -17,7 +17,7 @@ interface CsvPromptProps {
 
 export function CsvPrompt({ summary, onClose }: CsvPromptProps): ReactNode {
     const { t } = useTranslation()
-    const counts = Object.entries(rowCounts(summary)) as [ReportTable, number][]
+    const counts = Object.entries(countRows(summary)) as [ReportTable, number][]
     return (
         <FormDialog
             title={t('reports.export.csv')}

@@ -11,7 +11,7 @@ import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { IconAction } from '../../components/IconAction'
 import { AppText } from '../../components/AppText'
-import { rangeWords } from '../../services/reports/rangeWords'
+import { formatRange } from '../../services/reports/formatRange'
 import { RangePrompt } from './RangePrompt'
 import { useVoice } from './useVoice'
 
@@ -45,7 +45,7 @@ export function DateBar({ range, wall, onChoose }: DateBarProps): ReactNode {
                 aria-live="polite"
                 style={{ flex: 1 }}
             >
-                {rangeWords(
+                {formatRange(
                     range,
                     formats.locale,
                     !range.from.startsWith(String(wall.getUTCFullYear())),

@@ -11,12 +11,12 @@ import { Panel } from '../../components/Panel'
 import { StatusChip } from '../../components/StatusChip'
 import { AppText } from '../../components/AppText'
 import {
-    caveatsOf,
-    chartOf,
+    formatCaveats,
+    buildChart,
     RESULT_TONES,
-    type RowsWanted,
+    type RowsQuery,
 } from '../../services/reports/figures'
-import { rangeWords } from '../../services/reports/rangeWords'
+import { formatRange } from '../../services/reports/formatRange'
 import { usePalette } from '../../theme/paperThemes'
 import { useWide } from '../../theme/useWide'
 import { useVoice } from './useVoice'
@@ -24,19 +24,20 @@ import { useVoice } from './useVoice'
 interface DayChartProps {
     readonly summary: ReportSummary
     readonly range: Range
-    readonly onOpen: (rows: RowsWanted) => void
+    readonly onOpen: (rows: RowsQuery) => void
 }
 
 export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
-    const voice = useVoice()
+    const reportLocale = useVoice()
     const palette = usePalette()
     const height = useWide() ? 150 : 96
-    const { title, bars, tallest } = chartOf(summary, range, voice)
-    const caveats = caveatsOf(summary, voice.t)
+    const { title, bars, tallest } = buildChart(summary, range, reportLocale)
+    const caveats = formatCaveats(summary, reportLocale.t)
     const counted = (
         rounds: ReportSummary['rounds'],
         result: RoundResult,
-    ): string => voice.t(`reports.chart.${result}`, { count: rounds[result] })
+    ): string =>
+        reportLocale.t(`reports.chart.${result}`, { count: rounds[result] })
 
     return (
         <Panel className="gap-1 px-gutter pb-3 pt-gutter">
@@ -52,7 +53,11 @@ export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
                         key={span.from}
                         role="button"
                         aria-label={[
-                            rangeWords(span, voice.formats.locale, false),
+                            formatRange(
+                                span,
+                                reportLocale.formats.locale,
+                                false,
+                            ),
                             ...roundResult.options.map((result) =>
                                 counted(rounds, result),
                             ),

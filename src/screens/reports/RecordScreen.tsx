@@ -15,9 +15,12 @@ import { PageScroll } from '../../components/shell/PageScroll'
 import { SplitView } from '../../components/shell/SplitView'
 import { RoundStatusChip } from '../../components/RoundStatusChip'
 import { AppText } from '../../components/AppText'
-import { useRead } from '../../context/useRead'
-import { walkersOf } from '../../services/reports/columns'
-import { figuresOfRound, stepsOf } from '../../services/reports/recordSteps'
+import { useApiQuery } from '../../context/useApiQuery'
+import { formatPatrollerNames } from '../../services/reports/columns'
+import {
+    getRoundFigures,
+    getRecordSteps,
+} from '../../services/reports/recordSteps'
 import { useWide } from '../../theme/useWide'
 import { ExportPrompt } from './ExportPrompt'
 import { exportRecord } from './recordPaper'
@@ -26,15 +29,17 @@ import { useExport } from './useExport'
 import { useVoice } from './useVoice'
 
 function Timeline({ record }: { readonly record: RoundRecord }): ReactNode {
-    const voice = useVoice()
-    const { t, formats } = voice
+    const reportLocale = useVoice()
+    const { t, formats } = reportLocale
     const { round } = record
-    const steps = stepsOf(record, voice)
+    const steps = getRecordSteps(record, reportLocale)
     return (
         <PageScroll className="py-3">
             <View className="flex-row flex-wrap items-center justify-between gap-2">
                 <View className="max-w-full">
-                    <AppText variant="titleMedium">{walkersOf(round)}</AppText>
+                    <AppText variant="titleMedium">
+                        {formatPatrollerNames(round)}
+                    </AppText>
                     <AppText variant="bodySmall" tone="neutral" tabular>
                         {formats.dayAndTime(round.scheduledStart, round.clock)}–
                         {formats.time(round.windowEnd, round.clock)}
@@ -42,7 +47,7 @@ function Timeline({ record }: { readonly record: RoundRecord }): ReactNode {
                 </View>
                 <RoundStatusChip round={round} />
             </View>
-            <FigureCard figures={figuresOfRound(round, voice)} />
+            <FigureCard figures={getRoundFigures(round, reportLocale)} />
             <SectionTitle>{t('reports.record.timeline')}</SectionTitle>
             {steps.length === 0 ? (
                 <StatusMessage
@@ -69,7 +74,7 @@ function Timeline({ record }: { readonly record: RoundRecord }): ReactNode {
 export function RecordScreen(): ReactNode {
     const { t } = useVoice()
     const { roundId } = useLocalSearchParams<{ roundId: string }>()
-    const reading = useRead(reportsApi.record, { params: { roundId } })
+    const reading = useApiQuery(reportsApi.record, { params: { roundId } })
     const running = useExport()
     const isWide = useWide()
     const record = reading.data

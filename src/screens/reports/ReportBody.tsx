@@ -14,10 +14,10 @@ import { ListRow } from '../../components/ListRow'
 import { StatusMessage } from '../../components/StatusMessage'
 import { SectionTitle } from '../../components/SectionTitle'
 import {
-    figuresOf,
+    getFigures,
     isEmptyReport,
     type ReportFigure,
-    type RowsWanted,
+    type RowsQuery,
 } from '../../services/reports/figures'
 import { useWide } from '../../theme/useWide'
 import { DayChart } from './DayChart'
@@ -30,11 +30,11 @@ interface ReportBodyProps {
 }
 
 export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
-    const voice = useVoice()
-    const { t } = voice
+    const reportLocale = useVoice()
+    const { t } = reportLocale
     const isWide = useWide()
-    const { results, events, response } = figuresOf(summary, voice)
-    const open = (rows: RowsWanted): void => {
+    const { results, events, response } = getFigures(summary, reportLocale)
+    const open = (rows: RowsQuery): void => {
         router.push({
             pathname: '/report/[table]',
             params: { ...filter, ...rows },

@@ -18,8 +18,8 @@ import { QueryView } from '../../components/QueryView'
 import { Page } from '../../components/shell/Page'
 import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
-import { useRead } from '../../context/useRead'
-import { exportReport, exportTable } from '../../services/reports/exporting'
+import { useApiQuery } from '../../context/useApiQuery'
+import { exportReport, exportTable } from '../../services/reports/exportReport'
 import { isEmptyReport } from '../../services/reports/figures'
 import { useWide } from '../../theme/useWide'
 import { CsvPrompt } from './CsvPrompt'
@@ -38,7 +38,7 @@ function asChoice({ id, name }: Named): Choice<string> {
 
 export function ReportPage({ choices }: ReportPageProps): ReactNode {
     const { t } = useTranslation()
-    const { reads } = useServices()
+    const { queries } = useServices()
     const isWide = useWide()
     const running = useExport()
     const [period, setPeriod] = useState<Preset | Range>('week')
@@ -56,7 +56,7 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
         ...(siteId && { siteId }),
         ...(patrollerId && { patrollerId }),
     }
-    const summary = useRead(reportsApi.summary, { query: filter })
+    const summary = useApiQuery(reportsApi.summary, { query: filter })
     const subject = {
         filter,
         siteName: site?.name ?? t('reports.allSites'),
@@ -93,7 +93,7 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
                 </>
             }
             footer={!isWide && exportButton}
-            onRefresh={() => reads.refresh(...Object.values(reportsApi))}
+            onRefresh={() => queries.refresh(...Object.values(reportsApi))}
         >
             <View
                 className={

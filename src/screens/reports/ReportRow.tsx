@@ -14,7 +14,7 @@ import { OccurrenceRow } from '../../components/rounds/OccurrenceRow'
 import { StatusChip } from '../../components/StatusChip'
 import { AppText } from '../../components/AppText'
 import { formatAlertTitle } from '../../i18n/formatAlert'
-import { walkersOf } from '../../services/reports/columns'
+import { formatPatrollerNames } from '../../services/reports/columns'
 import { useVoice } from './useVoice'
 
 interface ReportRowProps {
@@ -127,7 +127,7 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
     return (
         <RoundCard
             round={row}
-            subtitle={`${row.site.name} · ${walkersOf(row)}`}
+            subtitle={`${row.site.name} · ${formatPatrollerNames(row)}`}
             footnote={formats.dayAndTime(row.scheduledStart, row.clock)}
             onPress={toRecord(row.id)}
         />

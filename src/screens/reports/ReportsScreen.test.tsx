@@ -93,7 +93,7 @@ test('an export follows every page', async () => {
     await user.press(await screen.findByText('2 rows'))
 
     await waitFor(() =>
-        expect(devices.printer.shareCsv).toHaveBeenCalledWith(
+        expect(devices.fileSharer.shareCsv).toHaveBeenCalledWith(
             'Rounds, All sites, 8–14 Jan 2027',
             expect.stringMatching(/Night perimeter.*Second page/s),
         ),
@@ -118,7 +118,7 @@ test('an export with a row that this version cannot read is refused, not left sh
     await user.press(await screen.findByText('2 rows'))
 
     expect(await screen.findByText(/cannot show this/)).toBeOnTheScreen()
-    expect(devices.printer.shareCsv).not.toHaveBeenCalled()
+    expect(devices.fileSharer.shareCsv).not.toHaveBeenCalled()
 })
 
 test('an export that is too large is refused with advice, and nothing is handed over', async () => {
@@ -134,5 +134,5 @@ test('an export that is too large is refused with advice, and nothing is handed 
             /more than 5,000 rows\. Choose a shorter range/,
         ),
     ).toBeOnTheScreen()
-    expect(devices.printer.sharePdf).not.toHaveBeenCalled()
+    expect(devices.fileSharer.sharePdf).not.toHaveBeenCalled()
 })

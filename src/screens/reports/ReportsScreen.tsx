@@ -3,12 +3,12 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { QueryView } from '../../components/QueryView'
 import { Page } from '../../components/shell/Page'
-import { useRead } from '../../context/useRead'
+import { useApiQuery } from '../../context/useApiQuery'
 import { ReportPage } from './ReportPage'
 
 export function ReportsScreen(): ReactNode {
     const { t } = useTranslation()
-    const choices = useRead(reportsApi.choices)
+    const choices = useApiQuery(reportsApi.choices)
     // "Today" is the site's day, so nothing can be asked for until the sites' clocks are known.
     if (choices.data) return <ReportPage choices={choices.data} />
     return (

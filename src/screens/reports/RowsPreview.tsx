@@ -6,7 +6,7 @@ import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { QueryView } from '../../components/QueryView'
 import { SectionTitle } from '../../components/SectionTitle'
-import { useRead } from '../../context/useRead'
+import { useApiQuery } from '../../context/useApiQuery'
 import { keyOfRow, ReportRow } from './ReportRow'
 
 const SHOWN = { occurrences: 3, alerts: 5 }
@@ -26,7 +26,7 @@ export function RowsPreview({
     onSeeAll,
 }: RowsPreviewProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useRead(reportsApi[table], {
+    const reading = useApiQuery(reportsApi[table], {
         query: { ...filter, size: SHOWN[table] },
     })
     return (

@@ -12,8 +12,8 @@ import { MoreButton } from '../../components/MoreButton'
 import { Panel } from '../../components/Panel'
 import { StatusMessage } from '../../components/StatusMessage'
 import { Page } from '../../components/shell/Page'
-import { usePages } from '../../context/useRead'
-import { rangeWords } from '../../services/reports/rangeWords'
+import { usePagedQuery } from '../../context/useApiQuery'
+import { formatRange } from '../../services/reports/formatRange'
 import { keyOfRow, ReportRow } from './ReportRow'
 import { useVoice } from './useVoice'
 
@@ -24,7 +24,7 @@ interface RowsPageProps {
 
 function RowsPage({ table, query }: RowsPageProps): ReactNode {
     const { t, formats } = useVoice()
-    const pages = usePages(reportsApi[table], { query })
+    const pages = usePagedQuery(reportsApi[table], { query })
     // Rounds are cards already.
     const Frame = table === 'rounds' ? View : Panel
     const title = query.status
@@ -32,7 +32,7 @@ function RowsPage({ table, query }: RowsPageProps): ReactNode {
         : t(`reports.tables.${table}`)
     const subtitle = [
         query.result && t(`common.roundStatuses.${query.result}`),
-        rangeWords(query, formats.locale, true),
+        formatRange(query, formats.locale, true),
     ]
         .filter(Boolean)
         .join(' · ')

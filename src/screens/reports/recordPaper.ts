@@ -7,17 +7,23 @@ import { placeMarkers } from '../../components/map/placement'
 import { createRoundScene } from '../../components/map/roundScene'
 import { toPolyline } from '../../components/map/ShapeLayer'
 import { fitCamera, getScenePoints } from '../../components/map/viewport'
-import { walkersOf } from '../../services/reports/columns'
-import { allPhotos, type ExportJob } from '../../services/reports/exporting'
+import { formatPatrollerNames } from '../../services/reports/columns'
 import {
-    factList,
-    fullMoment,
-    inkOf,
-    onPaper,
-    photoStrip,
-    typedText,
-} from '../../services/reports/paper'
-import { figuresOfRound, stepsOf } from '../../services/reports/recordSteps'
+    fetchPhotos,
+    type ExportJob,
+} from '../../services/reports/exportReport'
+import {
+    renderFacts,
+    formatDateTime,
+    getToneColor,
+    renderPdfDocument,
+    renderPhotos,
+    renderUserText,
+} from '../../services/reports/pdfTemplate'
+import {
+    getRoundFigures,
+    getRecordSteps,
+} from '../../services/reports/recordSteps'
 import { lightPalette } from '../../theme/tokens'
 import { emblemOf } from './StepRow'
 
@@ -90,7 +96,7 @@ export async function exportRecord(
 ): Promise<void> {
     const { t, formats } = job
     const { round } = record
-    const steps = stepsOf(record, job)
+    const steps = getRecordSteps(record, job)
     const photoIds = new Set(
         steps.flatMap(({ pictures = [] }) =>
             pictures.map(({ photoId }) => photoId),
@@ -98,13 +104,13 @@ export async function exportRecord(
     )
     const copy = photoIds.size > MOST_STAMPED_PHOTOS ? 'thumbnail' : 'stamped'
     job.expect(photoIds.size)
-    const photos = await allPhotos(
+    const photos = await fetchPhotos(
         job,
         new Map([...photoIds].map((photoId) => [photoId, copy])),
     )
 
     const standing = standingOf(round)
-    const planned = fullMoment(round.scheduledStart, {
+    const planned = formatDateTime(round.scheduledStart, {
         formats,
         clock: round.clock,
     })
@@ -116,7 +122,7 @@ export async function exportRecord(
             value: `${planned}–${formats.time(round.windowEnd, round.clock)}`,
         },
         { label: t('reports.columns.timeZone'), value: round.clock.timeZone },
-        { label: t('reports.patroller'), value: walkersOf(round) },
+        { label: t('reports.patroller'), value: formatPatrollerNames(round) },
     ]
     const result = {
         label: t('reports.columns.result'),
@@ -129,18 +135,18 @@ export async function exportRecord(
                 <tr>
                     <td class="whole">${formats.exactTime(at, round.clock)}</td>
                     <td style="width: 100%">
-                        <b style="color: ${inkOf(emblemOf(kind).tone)}"
+                        <b style="color: ${getToneColor(emblemOf(kind).tone)}"
                             >${title}</b
                         >
                         <p>${details}</p>
-                        ${quote && typedText(quote)}
-                        <p style="color: ${inkOf('warn')}">${caution}</p>
-                        ${photoStrip(pictures, photos)}
+                        ${quote && renderUserText(quote)}
+                        <p style="color: ${getToneColor('warn')}">${caution}</p>
+                        ${renderPhotos(pictures, photos)}
                     </td>
                 </tr>
             </tbody>`,
     )
-    const content = html`${factList(facts, 'facts')}${factList([result, ...figuresOfRound(round, job)], 'figures')}
+    const content = html`${renderFacts(facts, 'facts')}${renderFacts([result, ...getRoundFigures(round, job)], 'figures')}
         <h2>${t('reports.record.route')}</h2>
         ${planOnPaper(record)}
         <h2>${t('reports.record.timeline')}</h2>
@@ -156,5 +162,8 @@ export async function exportRecord(
 
     const heading = t('reports.record.title')
     const file = `${round.name}, ${round.site.name}, ${planned}`
-    await job.printer.sharePdf(file, onPaper(job, { heading, file }, content))
+    await job.fileSharer.sharePdf(
+        file,
+        renderPdfDocument(job, { heading, file }, content),
+    )
 }

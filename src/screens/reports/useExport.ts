@@ -2,7 +2,7 @@ import type { SiteClock } from '@wardline/domain/time/siteClock'
 import { useRef, useState } from 'react'
 import { useServices } from '../../context/ServicesContext'
 import { useMembership } from '../../context/useMembership'
-import type { ExportJob } from '../../services/reports/exporting'
+import type { ExportJob } from '../../services/reports/exportReport'
 import { useVoice } from './useVoice'
 
 export interface ExportProgress {
@@ -24,7 +24,7 @@ export interface Export {
 export function useExport(): Export {
     const services = useServices()
     const { organisation } = useMembership()
-    const voice = useVoice()
+    const reportLocale = useVoice()
     const [progress, setProgress] = useState<ExportProgress | null>(null)
     const current = useRef<ExportJob | null>(null)
 
@@ -40,10 +40,10 @@ export function useExport(): Export {
             setProgress((before) => before && change(before))
         }
         const job: ExportJob = {
-            ...voice,
+            ...reportLocale,
             clock,
             api: services.api,
-            printer: services.devices.printer,
+            fileSharer: services.devices.fileSharer,
             organisation: organisation.name,
             now: services.clock.now(),
             expect: (total) => {

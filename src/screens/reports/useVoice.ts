@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { useFormats } from '../../i18n/formats'
-import type { Voice } from '../../services/reports/figures'
+import type { ReportLocale } from '../../services/reports/figures'
 
-export function useVoice(): Voice {
+export function useVoice(): ReportLocale {
     const { t } = useTranslation()
     return { t, formats: useFormats() }
 }

@@ -4,8 +4,8 @@ import { PressScope } from '../../components/PressGuard'
 import type { Destination } from '../../components/shell/destinations'
 import { RoleShell } from '../../components/shell/RoleShell'
 import { useServices } from '../../context/ServicesContext'
-import { needsHelp } from '../../stores/liveStore'
-import { userOf } from '../../stores/sessionStore'
+import { isActiveEmergency } from '../../stores/liveStore'
+import { getUser } from '../../stores/sessionStore'
 import { useWide } from '../../theme/useWide'
 import { OfficeBanner } from '../desk/banner/OfficeBanner'
 import { LinkChip } from '../desk/LinkChip'
@@ -21,7 +21,7 @@ const ADMINISTRATION: Destination[] = [
 function Office(): ReactNode {
     const isAdmin = useStore(
         useServices().session.store,
-        (session) => userOf(session)?.role === 'admin',
+        (session) => getUser(session)?.role === 'admin',
     )
     const isWide = useWide()
     const unread = useUnreadCount()
@@ -84,7 +84,7 @@ function BannerScope({
     readonly children: ReactNode
 }): ReactNode {
     const strips = useStore(useServices().live.store, ({ alerts }) => {
-        const calls = Object.values(alerts).filter(needsHelp)
+        const calls = Object.values(alerts).filter(isActiveEmergency)
         const open = calls.filter(({ status }) => status === 'open')
         return `${open.length} of ${calls.length}`
     })
@@ -94,7 +94,7 @@ function BannerScope({
 export function OfficeShell(): ReactNode {
     const hasLapsed = useStore(
         useServices().session.store,
-        ({ lapsed }) => lapsed,
+        ({ expired }) => expired,
     )
     return hasLapsed ? (
         <SignedOutDesk />

@@ -5,7 +5,10 @@ import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { RoleShell } from '../../components/shell/RoleShell'
 import { useServices } from '../../context/ServicesContext'
-import { isOutstanding, thingsIn } from '../../services/field/outbox/writes'
+import {
+    isOutstanding,
+    groupItems,
+} from '../../services/patroller/outbox/writes'
 import type { OutboxState } from '../../stores/outboxStore'
 import { PinnedSos, RoomForSos } from '../emergency/sosPlaces'
 import { useReturnToEmergency } from '../emergency/useReturnToEmergency'
@@ -14,7 +17,7 @@ import { PatrolNotices } from '../sync/PatrolNotices'
 
 // A point passes through every few seconds, and counts only when it is held up.
 function countUnsent({ items, stall }: OutboxState): number {
-    return thingsIn(
+    return groupItems(
         items.filter(
             (item) =>
                 isOutstanding(item) &&
@@ -24,13 +27,13 @@ function countUnsent({ items, stall }: OutboxState): number {
 }
 
 export function PatrolShell(): ReactNode {
-    const { outbox, reads } = useServices()
+    const { outbox, queries } = useServices()
     const unsent = useStore(outbox.store, countUnsent)
     const unread = useUnreadCount()
     useReturnToEmergency()
     // The list reaches 16 hours ahead, so whatever page is open, it is read again before the signal goes.
     useQuery({
-        ...reads.optionsFor(roundsApi.today),
+        ...queries.getOptions(roundsApi.today),
         refetchInterval: 10 * MINUTE,
         notifyOnChangeProps: [],
     })

@@ -9,11 +9,11 @@ import { ErrorScreen } from './ErrorScreen'
 /** Lets each person reach only the screens of their role. */
 export function RoleGuard(): ReactNode {
     const { dark, palette } = useTheme<WardlineTheme>()
-    const { account, lapsed } = useStore(useServices().session.store)
+    const { account, expired } = useStore(useServices().session.store)
     const role = account?.membership?.user.role
     const base = dark ? DarkTheme : DefaultTheme
     const gates = {
-        'sign-in': !account || lapsed,
+        'sign-in': !account || expired,
         'customers-only': account?.membership === null,
         patrol: role === 'patroller',
         '(office)': role === 'operator' || role === 'admin',

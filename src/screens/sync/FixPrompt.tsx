@@ -10,8 +10,11 @@ import { TextField } from '../../components/forms/TextField'
 import { ListRow } from '../../components/ListRow'
 import { useServices } from '../../context/ServicesContext'
 import { useDraft } from '../../context/useDraft'
-import type { OutboxItem } from '../../services/field/outbox/storedItem'
-import { photosOf, textOf } from '../../services/field/outbox/writes'
+import type { OutboxItem } from '../../services/patroller/outbox/storedItem'
+import {
+    getPhotoIds,
+    getEditableText,
+} from '../../services/patroller/outbox/writes'
 
 interface FixPromptProps {
     readonly item: OutboxItem
@@ -30,7 +33,7 @@ export function FixPrompt({ item, onDone }: FixPromptProps): ReactNode {
     const { outbox } = useServices()
     const [keepPhotos, setKeepPhotos] = useState(true)
     const draft = useDraft(z.object({ text: ruleFor(item) }), {
-        text: textOf(item) ?? '',
+        text: getEditableText(item) ?? '',
     })
 
     function send(): void {
@@ -61,7 +64,7 @@ export function FixPrompt({ item, onDone }: FixPromptProps): ReactNode {
                 multiline
                 autoFocus
             />
-            {photosOf(item).length > 0 && (
+            {getPhotoIds(item).length > 0 && (
                 <ListRow
                     title={t('sync.keepPhotos')}
                     trailing={

@@ -5,9 +5,9 @@ import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { Notice } from '../../components/Notice'
 import { useServices } from '../../context/ServicesContext'
-import { isWaiting, thingsIn } from '../../services/field/outbox/writes'
-import { stageOf } from '../../services/field/sos/sosProgress'
-import { isOnline } from '../../stores/reachStore'
+import { isWaiting, groupItems } from '../../services/patroller/outbox/writes'
+import { getSosStage } from '../../services/patroller/sos/sosProgress'
+import { isOnline } from '../../stores/connectivityStore'
 import { hasUpdateNotice } from '../../stores/updateStore'
 import { SessionExpiredNotice } from '../auth/SessionExpiredNotice'
 import { OfflineNotice } from './OfflineNotice'
@@ -15,19 +15,19 @@ import { OfflineNotice } from './OfflineNotice'
 /** What stands under the header of every patroller page. */
 export function PatrolNotices(): ReactNode {
     const { t } = useTranslation()
-    const { sos, outbox, reach, session, updates } = useServices()
-    const stage = useStore(sos.store, stageOf)
+    const { sos, outbox, connectivity, session, updates } = useServices()
+    const stage = useStore(sos.store, getSosStage)
     const noDesk = useStore(sos.store, ({ alert }) => alert?.noDesk)
-    const online = useStore(reach, isOnline)
-    const lapsed = useStore(session.store, (state) => state.lapsed)
+    const online = useStore(connectivity, isOnline)
+    const expired = useStore(session.store, (state) => state.expired)
     const isOutdated = useStore(updates, hasUpdateNotice)
     const diskFull = useStore(outbox.store, (state) => state.diskFull)
     const held = useStore(outbox.store, (state) => state.items)
     const items = usePathname() === '/patrol/sync' ? [] : held
     const reason = items.find(({ status }) => status === 'refused')?.lastError
-    if (online && !stage && !lapsed && !diskFull && !reason && !isOutdated)
+    if (online && !stage && !expired && !diskFull && !reason && !isOutdated)
         return null
-    const isUnwatched = noDesk && online && !lapsed && stage !== 'unsent'
+    const isUnwatched = noDesk && online && !expired && stage !== 'unsent'
 
     return (
         <View className="gap-2 px-gutter pb-3">
@@ -69,7 +69,7 @@ export function PatrolNotices(): ReactNode {
             ) : null}
             {!online && (
                 <OfflineNotice
-                    waiting={thingsIn(items.filter(isWaiting)).length}
+                    waiting={groupItems(items.filter(isWaiting)).length}
                 />
             )}
             {isOutdated && (

@@ -9,12 +9,15 @@ import { ListRow } from '../../components/ListRow'
 import { Panel } from '../../components/Panel'
 import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
-import { textOf, type Thing } from '../../services/field/outbox/writes'
+import {
+    getEditableText,
+    type ItemGroup,
+} from '../../services/patroller/outbox/writes'
 import { FixPrompt } from './FixPrompt'
 import type { ThingWords } from './useThingWords'
 
 interface RefusedCardProps {
-    readonly thing: Thing
+    readonly thing: ItemGroup
     readonly words: ThingWords
 }
 
@@ -26,7 +29,7 @@ export function RefusedCard({
     const { outbox, toast } = useServices()
     const [prompt, setPrompt] = useState<'fix' | 'discard' | null>(null)
     const [item] = thing
-    const text = textOf(item)
+    const text = getEditableText(item)
 
     function attempt(change: Promise<void>): void {
         change.catch((error: unknown) => {

@@ -15,9 +15,9 @@ import { Page } from '../../components/shell/Page'
 import { useServices } from '../../context/ServicesContext'
 import {
     isWaiting,
-    photosOf,
-    thingsIn,
-} from '../../services/field/outbox/writes'
+    getPhotoIds,
+    groupItems,
+} from '../../services/patroller/outbox/writes'
 import { RefusedCard } from './RefusedCard'
 import { SyncStatus } from './SyncStatus'
 import { useThingWords } from './useThingWords'
@@ -30,9 +30,9 @@ export function SyncScreen(): ReactNode {
     const items = useStore(outbox.store, (state) => state.items)
     const unreadable = useStore(outbox.store, (state) => state.unreadable)
     const wordsFor = useThingWords()
-    const waiting = thingsIn(items.filter(isWaiting))
-    const refused = thingsIn(items.filter((item) => !isWaiting(item)))
-    const photos = new Set(items.filter(isWaiting).flatMap(photosOf)).size
+    const waiting = groupItems(items.filter(isWaiting))
+    const refused = groupItems(items.filter((item) => !isWaiting(item)))
+    const photos = new Set(items.filter(isWaiting).flatMap(getPhotoIds)).size
     const isReading =
         useIsFocused() && items.some(({ status }) => status === 'refused')
 

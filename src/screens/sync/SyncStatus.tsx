@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
 import { useFormats } from '../../i18n/formats'
-import { stageOf } from '../../services/field/sos/sosProgress'
+import { getSosStage } from '../../services/patroller/sos/sosProgress'
 
 /** Why the waiting work has not gone yet, and when it is tried next. */
 export function SyncStatus(): ReactNode {
@@ -15,14 +15,14 @@ export function SyncStatus(): ReactNode {
     const { outbox, sos, session } = useServices()
     const stall = useStore(outbox.store, (state) => state.stall)
     const sending = useStore(outbox.store, (state) => state.sending)
-    const lapsed = useStore(session.store, (state) => state.lapsed)
-    const isSosFirst = useStore(sos.store, stageOf) === 'unsent'
+    const expired = useStore(session.store, (state) => state.expired)
+    const isSosFirst = useStore(sos.store, getSosStage) === 'unsent'
     const now = useNow()
 
-    if (lapsed || isSosFirst)
+    if (expired || isSosFirst)
         return (
             <AppText tone="neutral">
-                {t(lapsed ? 'sync.afterSignIn' : 'sync.afterSos')}
+                {t(expired ? 'sync.afterSignIn' : 'sync.afterSos')}
             </AppText>
         )
     return (

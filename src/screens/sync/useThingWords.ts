@@ -6,12 +6,12 @@ import type { IconName } from '../../components/Icon'
 import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
 import { useFormats } from '../../i18n/formats'
-import type { OutboxItem } from '../../services/field/outbox/storedItem'
+import type { OutboxItem } from '../../services/patroller/outbox/storedItem'
 import {
-    photosOf,
-    type Thing,
-    threadOf,
-} from '../../services/field/outbox/writes'
+    getPhotoIds,
+    type ItemGroup,
+    getThreadId,
+} from '../../services/patroller/outbox/writes'
 
 const ICONS: Record<OutboxItem['kind'], IconName> = {
     start: 'play',
@@ -35,15 +35,15 @@ export interface ThingWords {
 }
 
 /** Words something in the outbox as the patroller knows it. */
-export function useThingWords(): (thing: Thing) => ThingWords {
+export function useThingWords(): (thing: ItemGroup) => ThingWords {
     const { t } = useTranslation()
     const formats = useFormats()
     const now = useNow(10 * SECOND)
     const rounds = useStore(useServices().outbox.store, (held) => held.rounds)
 
-    function subjectOf(thing: Thing): string | undefined {
+    function subjectOf(thing: ItemGroup): string | undefined {
         const [item] = thing
-        const round = rounds[threadOf(item)]
+        const round = rounds[getThreadId(item)]
         if ('checkpointId' in item.payload)
             return round && checkpointOn(round, item.payload.checkpointId)?.name
         if ('category' in item.payload)
@@ -57,8 +57,8 @@ export function useThingWords(): (thing: Thing) => ThingWords {
 
     return (thing) => {
         const [item] = thing
-        const clock = rounds[threadOf(item)]?.clock
-        const count = photosOf(item).length
+        const clock = rounds[getThreadId(item)]?.clock
+        const count = getPhotoIds(item).length
         return {
             icon: ICONS[item.kind],
             title: t(`sync.kinds.${item.kind}`),

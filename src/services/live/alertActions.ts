@@ -51,7 +51,7 @@ export function createAlertActions(
     return {
         acknowledge: ({ id, presses }) =>
             act(() =>
-                api.within(ACKNOWLEDGE_PATIENCE)(alertsApi.acknowledge, {
+                api.withTimeout(ACKNOWLEDGE_PATIENCE)(alertsApi.acknowledge, {
                     params: { alertId: id },
                     body: { presses },
                 }),

@@ -3,13 +3,13 @@ import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import {
-    BLANK_BOARD,
+    EMPTY_BOARD,
     type BoardStore,
     createBoardStore,
 } from '../../stores/boardStore'
 import type { Core } from '../core'
 import { changedHands, isOnDuty } from './duty'
-import { gathering } from './gathering'
+import { coalesce } from './coalesce'
 import type { LiveFeed } from './liveFeed'
 
 // Rounds become due, and stop being recent, with no event to say so.
@@ -49,7 +49,7 @@ export function createBoard(
         if (store.getState().rounds) publish()
     }
 
-    const publishSoon = gathering(
+    const publishSoon = coalesce(
         () =>
             Math.min(
                 REDRAW.latest,
@@ -95,15 +95,19 @@ export function createBoard(
             store.setState({ error: error as Error })
         }
     }
-    const readSoon = gathering(() => SECOND / 20, read)
+    const readSoon = coalesce(() => SECOND / 20, read)
 
     function readIfOlderThan(age: number): void {
         if (clock.now() - readAt >= age) readSoon()
     }
 
     // A desk that is opened offline shows why it has no rounds.
-    feed.store.subscribe(({ link }, before) => {
-        if (link === 'offline' && before.link !== 'offline') readSoon()
+    feed.store.subscribe(({ connectionStatus }, before) => {
+        if (
+            connectionStatus === 'offline' &&
+            before.connectionStatus !== 'offline'
+        )
+            readSoon()
     })
     feed.onPolled(() => {
         readIfOlderThan(READ_WHILE_POLLING_EVERY)
@@ -126,7 +130,7 @@ export function createBoard(
         positions.clear()
         changedDuringRead = new Set()
         readAt = 0
-        store.setState(BLANK_BOARD)
+        store.setState(EMPTY_BOARD)
     })
 
     return {

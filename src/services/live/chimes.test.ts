@@ -9,11 +9,11 @@ const messageFrom = ({ id }) =>
 const endBurst = () => jest.advanceTimersByTimeAsync(10 * SECOND)
 
 test('a burst of routine alerts chimes once, and so does one that was raised while the socket was down', async () => {
-    const { alarm, snapshot, announce } = await startLive('operator')
+    const { alarm, snapshot, publish } = await startLive('operator')
     snapshot(wrongTagAlert())
     expect(alarm.chime).not.toHaveBeenCalled()
 
-    for (let count = 0; count < 20; count += 1) announce(wrongTagAlert())
+    for (let count = 0; count < 20; count += 1) publish(wrongTagAlert())
     expect(alarm.chime).toHaveBeenCalledTimes(1)
 
     await endBurst()
@@ -23,11 +23,11 @@ test('a burst of routine alerts chimes once, and so does one that was raised whi
 })
 
 test('with notifications off, only the test chimes', async () => {
-    const { alarm, server, announce } = await startLive('operator', {
+    const { alarm, server, publish } = await startLive('operator', {
         user: { pushEnabled: false },
     })
 
-    announce(wrongTagAlert())
+    publish(wrongTagAlert())
     server.emit(messageFrom(PEOPLE.patroller))
     expect(alarm.chime).not.toHaveBeenCalled()
 
@@ -38,7 +38,7 @@ test('with notifications off, only the test chimes', async () => {
 test("whichever gateway is handed in, another's message chimes and one's own does not", async () => {
     const gateway = fakePushGateway()
     const { alarm } = await startLive('patroller', {
-        devices: { pushOver: () => gateway },
+        devices: { createPushGateway: () => gateway },
     })
 
     gateway.deliver(messageFrom(PEOPLE.patroller))
@@ -49,21 +49,21 @@ test("whichever gateway is handed in, another's message chimes and one's own doe
 })
 
 test("a patroller's phone makes no sound from the press of SOS until the emergency is resolved", async () => {
-    const { alarm, live, server, announce } = await startLive('patroller')
+    const { alarm, live, server, publish } = await startLive('patroller')
     const call = sampleAlert()
     let isUnsent = true
     live.keepQuietWhile(() => isUnsent)
     server.emit(messageFrom(PEOPLE.operator))
     await endBurst()
 
-    announce(call)
+    publish(call)
     isUnsent = false
     server.emit(messageFrom(PEOPLE.operator))
     server.emit({ type: 'push.test' })
     expect(alarm.chime).not.toHaveBeenCalled()
     expect(alarm.ring).not.toHaveBeenCalled()
 
-    announce(resolvedBy(PEOPLE.operator, call))
+    publish(resolvedBy(PEOPLE.operator, call))
     await endBurst()
     server.emit(messageFrom(PEOPLE.operator))
     expect(alarm.chime).toHaveBeenCalledTimes(1)

@@ -2,13 +2,13 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import { SECOND } from '@wardline/domain/time/units'
 import type { PushGateway } from '../../device/push/pushGateway'
 import {
-    emergenciesIn,
+    getEmergencies,
     isEmergency,
     type LiveStore,
 } from '../../stores/liveStore'
-import { userOf } from '../../stores/sessionStore'
+import { getUser } from '../../stores/sessionStore'
 import type { Core } from '../core'
-import { worksTheDesk } from './duty'
+import { hasDeskRole } from './duty'
 
 const BURST = 10 * SECOND
 
@@ -28,21 +28,21 @@ export function createChimes(
     push: PushGateway,
 ): Chimes {
     const reasonsForQuiet = [
-        () => emergenciesIn(store.getState().alerts).length > 0,
+        () => getEmergencies(store.getState().alerts).length > 0,
     ]
     let burstBegan = -Infinity
 
     // A sound could give away a patroller who is hiding.
     function chime(): void {
         if (
-            worksTheDesk(session.store.getState()) ||
+            hasDeskRole(session.store.getState()) ||
             !reasonsForQuiet.some((holds) => holds())
         )
             devices.alarm.chime()
     }
 
     function announce(): void {
-        if (!userOf(session.store.getState())?.pushEnabled) return
+        if (!getUser(session.store.getState())?.pushEnabled) return
         if (Math.abs(clock.now() - burstBegan) < BURST) return
         burstBegan = clock.now()
         chime()
@@ -55,15 +55,15 @@ export function createChimes(
         if (
             pushed.type === 'thread.changed' &&
             pushed.newFrom !== null &&
-            pushed.newFrom !== userOf(session.store.getState())?.id
+            pushed.newFrom !== getUser(session.store.getState())?.id
         )
             announce()
     })
     // What was raised while the socket was down is never pushed. It turns up in a poll or a snapshot.
-    store.subscribe(({ alerts, heardAt }, before) => {
+    store.subscribe(({ alerts, syncedAt }, before) => {
         const caughtUp =
-            before.heardAt !== null &&
-            heardAt !== before.heardAt &&
+            before.syncedAt !== null &&
+            syncedAt !== before.syncedAt &&
             alerts !== before.alerts
         if (
             caughtUp &&

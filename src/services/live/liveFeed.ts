@@ -3,7 +3,7 @@ import type { ServerFrame } from '@wardline/domain/live/frames'
 import type { PushLink } from '../../device/push/pushGateway'
 import { createLiveStore, type LiveStore } from '../../stores/liveStore'
 import type { Core } from '../core'
-import { beginWatch, type Watch } from './watch'
+import { beginWatch, type Watch } from './liveConnection'
 
 /** The one owner of the socket. The store already holds a frame's alerts when its handlers run. */
 export interface LiveFeed extends PushLink {

@@ -3,13 +3,13 @@ import type { Core } from '../core'
 import { type AlertActions, createAlertActions } from './alertActions'
 import { type Board, createBoard } from './board'
 import { type Chimes, createChimes } from './chimes'
-import { changedHands, liveToken, worksTheDesk } from './duty'
-import { createFocus, type Focus } from './focus'
-import { keepReadsFresh } from './freshReads'
+import { changedHands, liveToken, hasDeskRole } from './duty'
+import { createDeskSelection, type DeskSelection } from './deskSelection'
+import { invalidateQueriesOnEvents } from './queryInvalidation'
 import { createLiveFeed, type LiveFeed } from './liveFeed'
 import { checkForNewBuilds } from './newBuildCheck'
 import { createOutageAlarm, type OutageAlarm } from './outageAlarm'
-import { createRinger, type Ringer } from './ringer'
+import { createEmergencyAlarm, type EmergencyAlarm } from './emergencyAlarm'
 import { type ConfirmShown, createShownReceipts } from './shownReceipts'
 
 export interface LiveServices {
@@ -17,25 +17,25 @@ export interface LiveServices {
         Chimes
     readonly push: PushGateway
     readonly board: Board
-    readonly focus: Focus
+    readonly selection: DeskSelection
     readonly desk: AlertActions &
-        Ringer &
+        EmergencyAlarm &
         OutageAlarm & { readonly confirmShown: ConfirmShown }
 }
 
 export function createLiveServices(core: Core): LiveServices {
     const feed = createLiveFeed(core)
     const { store, onFrame, poll, reconnect } = feed
-    const push = core.devices.pushOver(feed)
+    const push = core.devices.createPushGateway(feed)
     // The ringer listens first: it sounds before anything is drawn, and sees a lost sign-in before the store is emptied.
-    const ringer = createRinger(core, store)
-    keepReadsFresh(core, feed)
+    const emergencyAlarm = createEmergencyAlarm(core, store)
+    invalidateQueriesOnEvents(core, feed)
     checkForNewBuilds(core, feed)
 
     core.session.store.subscribe((now, before) => {
         if (!changedHands(now, before)) return
         push.register(liveToken(now))
-        if (now.lapsed && worksTheDesk(now)) core.reads.client.clear()
+        if (now.expired && hasDeskRole(now)) core.queries.client.clear()
     })
 
     return {
@@ -48,10 +48,10 @@ export function createLiveServices(core: Core): LiveServices {
             ...createChimes(core, store, push),
         },
         board: createBoard(core, feed),
-        focus: createFocus(core, store),
+        selection: createDeskSelection(core, store),
         desk: {
             ...createAlertActions(core, feed),
-            ...ringer,
+            ...emergencyAlarm,
             ...createOutageAlarm(core, store),
             confirmShown: createShownReceipts(core, feed),
         },

@@ -10,7 +10,7 @@ import {
 import { SECOND } from '@wardline/domain/time/units'
 import { z } from 'zod'
 import type { Network, Socket } from '../../device/network/network'
-import { parseRow } from '../field/rows'
+import { parseJson } from '../storage'
 
 const FIRST_PAUSE = SECOND
 const LONGEST_PAUSE = 15 * SECOND
@@ -88,7 +88,7 @@ export function createLiveSocket(
     }
 
     function onText(text: string): void {
-        const sent = parseRow(anyFrame, text)
+        const sent = parseJson(anyFrame, text)
         // A newer server's own kinds of frame replace none of those that this app knows.
         if (sent && !KNOWN_FRAMES.has(sent.type)) return
         const frame = sent && readFrame(sent)

@@ -76,7 +76,7 @@ test('alerts are read one by one, from a snapshot and from a poll', async () => 
 
     snapshot(...mixed())
     expect(typesHeld()).toEqual(['general', 'lost_contact', 'emergency'])
-    expect(live.store.getState().link).toBe('live')
+    expect(live.store.getState().connectionStatus).toBe('live')
     expect(updates.getState().outdated).toBe(true)
 
     server.on(anyReplyOf(alertsApi.current), { alerts: mixed().reverse() })

@@ -15,7 +15,8 @@ async function startDesk(role: 'operator' | 'patroller' = 'operator') {
     started.snapshot()
     return {
         ...started,
-        headline: () => jest.mocked(started.alarm.proclaim).mock.lastCall?.[0],
+        headline: () =>
+            jest.mocked(started.alarm.setNotification).mock.lastCall?.[0],
         setOffline: async (airplane: boolean, milliseconds = 0) => {
             started.phone.setState({ airplane })
             await pass(milliseconds)
@@ -64,7 +65,7 @@ test('a server that answers only with faults is an outage too, which signing out
 
     closeSocket(1011)
     await pass(20 * SECOND)
-    await session.end()
+    await session.signOut()
     await pass(5 * MINUTE)
 
     expect(alarm.warn).toHaveBeenCalledTimes(1)

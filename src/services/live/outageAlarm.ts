@@ -25,9 +25,9 @@ export function createOutageAlarm(
         store.setState({ outage: 'sounding' })
     }
 
-    store.subscribe(({ link, outage }) => {
+    store.subscribe(({ connectionStatus, outage }) => {
         const isOffline =
-            link === 'offline' && isOnDuty(session.store.getState())
+            connectionStatus === 'offline' && isOnDuty(session.store.getState())
         if (isOffline === (outage !== null)) return
         clearTimeout(timer)
         if (isOffline) timer = setTimeout(sound, SOUND_AFTER)

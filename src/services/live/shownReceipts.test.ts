@@ -3,7 +3,7 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { SILENCE_LIMIT } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
 import { takenBy } from '../../test/deskSamples'
-import { letPass, openOffice } from '../../test/openOffice'
+import { advanceTime, openOffice } from '../../test/openOffice'
 import { PEOPLE, sampleAlert } from '../../test/samples'
 
 test('a desk confirms once while it has a socket, and with each poll when it has none', async () => {
@@ -18,8 +18,8 @@ test('a desk confirms once while it has a socket, and with each poll when it has
                     .filter(({ params }) => params.alertId === id).length,
         )
 
-    await letPass(SILENCE_LIMIT - SECOND)
+    await advanceTime(SILENCE_LIMIT - SECOND)
     expect(confirmations()).toEqual([1, 0])
-    await letPass(5 * SECOND)
+    await advanceTime(5 * SECOND)
     expect(confirmations()).toEqual([3, 2])
 })

@@ -2,8 +2,8 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { SECOND } from '@wardline/domain/time/units'
 import { randomUUID } from 'expo-crypto'
 import type { KeyValueStorage } from '../../device/devices'
-import { emergenciesIn } from '../../stores/liveStore'
-import { ApiFailure } from '../apiFailure'
+import { getEmergencies } from '../../stores/liveStore'
+import { ApiError } from '../apiError'
 import type { Core } from '../core'
 import { isOnDuty } from './duty'
 import type { LiveFeed } from './liveFeed'
@@ -32,7 +32,7 @@ export function createShownReceipts(
     async function post(alertId: string, presses: number): Promise<void> {
         // A full disk must not keep the patroller from learning that they are seen.
         deskId ??= deskIdIn(devices.storage).catch(() => randomUUID())
-        await api.within(PATIENCE)(alertsApi.shown, {
+        await api.withTimeout(PATIENCE)(alertsApi.shown, {
             params: { alertId },
             body: { deskId: await deskId, presses },
         })
@@ -42,7 +42,7 @@ export function createShownReceipts(
     feed.onPolled(() => {
         if (!isOnDuty(session.store.getState())) return
         const shown = new Set([...showings].map(({ alertId }) => alertId))
-        const emergencies = emergenciesIn(feed.store.getState().alerts)
+        const emergencies = getEmergencies(feed.store.getState().alerts)
         for (const { id, presses, status } of emergencies) {
             if (status === 'acknowledged' || shown.has(id))
                 post(id, presses).catch(() => undefined)
@@ -55,7 +55,7 @@ export function createShownReceipts(
         function confirm(): void {
             if (!showings.has(showing)) return
             post(alertId, presses).catch((error: unknown) => {
-                if (error instanceof ApiFailure && error.passing)
+                if (error instanceof ApiError && error.retryable)
                     setTimeout(confirm, RETRY_AFTER)
             })
         }

@@ -25,7 +25,10 @@ export interface Column<Row> {
     readonly omitted?: 'paper' | 'site'
 }
 
-export function walkersOf({ patroller, assignees }: RoundSummary): string {
+export function formatPatrollerNames({
+    patroller,
+    assignees,
+}: RoundSummary): string {
     return (patroller ? [patroller] : assignees)
         .map(({ name }) => name)
         .join(', ')
@@ -58,7 +61,7 @@ const COLUMNS: {
             omitted: 'site',
         },
         { heading: t('reports.columns.round'), cell: (row) => row.name },
-        { heading: t('reports.patroller'), cell: walkersOf },
+        { heading: t('reports.patroller'), cell: formatPatrollerNames },
         {
             heading: t('reports.columns.result'),
             cell: (row) => t(`common.roundStatuses.${standingOf(row)}`),
@@ -224,7 +227,7 @@ const COLUMNS: {
     ],
 }
 
-export function columnsOf<Table extends ReportTable>(
+export function getColumns<Table extends ReportTable>(
     table: Table,
     t: TFunction,
 ): Column<ReportRows[Table]>[] {

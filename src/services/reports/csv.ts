@@ -2,8 +2,8 @@ import type { ReportRows, ReportTable } from '@wardline/domain/reports/schemas'
 import { wallTime } from '@wardline/domain/time/siteClock'
 import { HOUR } from '@wardline/domain/time/units'
 import Papa from 'papaparse'
-import { type Cell, columnsOf } from './columns'
-import type { Voice } from './figures'
+import { type Cell, getColumns } from './columns'
+import type { ReportLocale } from './figures'
 
 const READ_AS_FORMULA = /^[=+\-@\t\r]/
 
@@ -22,12 +22,12 @@ function forSpreadsheet(cell: Cell): string | number | null {
     )
 }
 
-export function csvOf<Table extends ReportTable>(
+export function toCsv<Table extends ReportTable>(
     table: Table,
     rows: readonly ReportRows[Table][],
-    { t, formats }: Voice,
+    { t, formats }: ReportLocale,
 ): string {
-    const columns = columnsOf(table, t)
+    const columns = getColumns(table, t)
     // Where the comma is the decimal mark, spreadsheets expect semicolons.
     const delimiter = (0.5).toLocaleString(formats.locale).includes(',')
         ? ';'

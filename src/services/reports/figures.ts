@@ -13,7 +13,7 @@ import {
 import type { TFunction } from 'i18next'
 import type { Formats } from '../../i18n/formats'
 import type { Tone } from '../../theme/tokens'
-import { wallWords } from './rangeWords'
+import { formatWallDate } from './formatRange'
 
 const NOTHING = '–'
 const MOST_DAILY_BARS = 62
@@ -26,18 +26,18 @@ export const RESULT_TONES: Record<RoundResult, Tone> = {
 }
 
 /** How a report is put into words, on screen and on paper. */
-export interface Voice {
+export interface ReportLocale {
     readonly t: TFunction
     readonly formats: Formats
 }
 
-export type RowsWanted = Partial<RowsFilter> & { readonly table: ReportTable }
+export type RowsQuery = Partial<RowsFilter> & { readonly table: ReportTable }
 
 export interface ReportFigure {
     readonly label: string
     readonly value: string | number
     readonly tone?: Tone
-    readonly rows: RowsWanted
+    readonly rows: RowsQuery
 }
 
 function share(percent: number | null): Pick<ReportFigure, 'value' | 'tone'> {
@@ -47,9 +47,9 @@ function share(percent: number | null): Pick<ReportFigure, 'value' | 'tone'> {
 }
 
 /** The report's figures, in the rows that they are shown in. */
-export function figuresOf(
+export function getFigures(
     summary: ReportSummary,
-    { t, formats }: Voice,
+    { t, formats }: ReportLocale,
 ): Record<'results' | 'events' | 'response', ReportFigure[]> {
     const { missed, skipped } = summary.visits
     return {
@@ -101,7 +101,7 @@ export function figuresOf(
 }
 
 /** What the three results alone would hide. */
-export function caveatsOf(
+export function formatCaveats(
     { completedWithSkips, syncedLate, notOver }: ReportSummary,
     t: TFunction,
 ): string {
@@ -116,7 +116,7 @@ export function caveatsOf(
         .join(' · ')
 }
 
-export function rowCounts({
+export function countRows({
     rounds,
     visits,
     occurrences,
@@ -143,10 +143,10 @@ export interface Chart {
     readonly tallest: number
 }
 
-export function chartOf(
+export function buildChart(
     summary: ReportSummary,
     range: Range,
-    { t, formats }: Voice,
+    { t, formats }: ReportLocale,
 ): Chart {
     const days = daysOf(range)
     const daysABar = days.length > MOST_DAILY_BARS ? 7 : 1
@@ -165,7 +165,7 @@ export function chartOf(
             range: { from, to: starts[bar + 1]?.from ?? range.to },
             label:
                 bar % labelEvery === Math.floor(labelEvery / 2)
-                    ? wallWords(onWall(from), formats.locale, labelled)
+                    ? formatWallDate(onWall(from), formats.locale, labelled)
                     : '',
             rounds: {
                 completed: sum('completed'),
@@ -184,5 +184,5 @@ export function chartOf(
 }
 
 export function isEmptyReport(summary: ReportSummary): boolean {
-    return totalOf(rowCounts(summary)) === 0
+    return totalOf(countRows(summary)) === 0
 }

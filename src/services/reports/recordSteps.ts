@@ -10,8 +10,8 @@ import {
 import type { Timing } from '@wardline/domain/time/capture'
 import { MINUTE } from '@wardline/domain/time/units'
 import { formatAlertSentence } from '../../i18n/formatAlert'
-import type { Voice } from './figures'
-import type { Fact, Picture } from './paper'
+import type { ReportLocale } from './figures'
+import type { Fact, Picture } from './pdfTemplate'
 
 const LATE_AFTER = 2 * MINUTE
 
@@ -43,7 +43,7 @@ function joined(...parts: (string | false | null | undefined)[]): string {
 function timed(
     { id, at, receivedAt, timeUnverified }: Timing & { id: string },
     { clock }: Round,
-    { t, formats }: Voice,
+    { t, formats }: ReportLocale,
 ): Pick<Step, 'key' | 'at' | 'caution'> {
     const late =
         receivedAt - at > LATE_AFTER &&
@@ -57,8 +57,11 @@ function timed(
     }
 }
 
-function attemptSteps({ round, attempts }: RoundRecord, voice: Voice): Step[] {
-    const { t, formats } = voice
+function attemptSteps(
+    { round, attempts }: RoundRecord,
+    reportLocale: ReportLocale,
+): Step[] {
+    const { t, formats } = reportLocale
     return attempts.map(
         ({
             outcome,
@@ -83,7 +86,7 @@ function attemptSteps({ round, attempts }: RoundRecord, voice: Voice): Step[] {
                 ? [{ photoId: reference, caption: t('patrol.visit.reference') }]
                 : []
             return {
-                ...timed(attempt, round, voice),
+                ...timed(attempt, round, reportLocale),
                 kind: { visit: outcome },
                 title: t(`reports.record.outcomes.${outcome}`, { name }),
                 details: joined(
@@ -106,11 +109,14 @@ function attemptSteps({ round, attempts }: RoundRecord, voice: Voice): Step[] {
     )
 }
 
-function writtenSteps({ round, messages }: RoundRecord, voice: Voice): Step[] {
-    const { t } = voice
+function writtenSteps(
+    { round, messages }: RoundRecord,
+    reportLocale: ReportLocale,
+): Step[] {
+    const { t } = reportLocale
     return [
         ...round.occurrences.map((occurrence) => ({
-            ...timed(occurrence, round, voice),
+            ...timed(occurrence, round, reportLocale),
             kind: {
                 category: occurrence.category,
                 severity: occurrence.severity,
@@ -128,7 +134,7 @@ function writtenSteps({ round, messages }: RoundRecord, voice: Voice): Step[] {
             pictures: occurrence.photoIds.map((photoId) => ({ photoId })),
         })),
         ...messages.map((message) => ({
-            ...timed(message, round, voice),
+            ...timed(message, round, reportLocale),
             kind: { message: true } as const,
             title: t('reports.record.message', message.sender),
             details: joined(
@@ -140,7 +146,7 @@ function writtenSteps({ round, messages }: RoundRecord, voice: Voice): Step[] {
     ]
 }
 
-function alertStep(alert: Alert, { t, formats }: Voice): Step {
+function alertStep(alert: Alert, { t, formats }: ReportLocale): Step {
     const { acknowledged, resolved, clock, facts } = alert
     return {
         key: alert.id,
@@ -167,7 +173,7 @@ function alertStep(alert: Alert, { t, formats }: Voice): Step {
     }
 }
 
-function endStep(round: Round, { t, formats }: Voice): Step {
+function endStep(round: Round, { t, formats }: ReportLocale): Step {
     const standing = standingOf(round)
     const missed = round.visits.filter(({ status }) => status === 'missed')
     return {
@@ -190,7 +196,10 @@ function endStep(round: Round, { t, formats }: Voice): Step {
 }
 
 /** In the order in which they were captured. */
-export function stepsOf(record: RoundRecord, voice: Voice): Step[] {
+export function getRecordSteps(
+    record: RoundRecord,
+    reportLocale: ReportLocale,
+): Step[] {
     const { round } = record
     const start: Step[] =
         round.startedAt === null
@@ -200,22 +209,22 @@ export function stepsOf(record: RoundRecord, voice: Voice): Step[] {
                       key: 'start',
                       at: round.startedAt,
                       kind: { standing: 'in_progress' },
-                      title: voice.t('reports.record.started'),
+                      title: reportLocale.t('reports.record.started'),
                       details: round.patroller?.name,
                   },
               ]
     return [
         ...start,
-        ...attemptSteps(record, voice),
-        ...writtenSteps(record, voice),
-        ...(hasEnded(round) ? [endStep(round, voice)] : []),
-        ...record.alerts.map((alert) => alertStep(alert, voice)),
+        ...attemptSteps(record, reportLocale),
+        ...writtenSteps(record, reportLocale),
+        ...(hasEnded(round) ? [endStep(round, reportLocale)] : []),
+        ...record.alerts.map((alert) => alertStep(alert, reportLocale)),
     ].sort((one, other) => one.at - other.at)
 }
 
-export function figuresOfRound(
+export function getRoundFigures(
     { progress, startedAt, endedAt, distanceM }: Round,
-    { t, formats }: Voice,
+    { t, formats }: ReportLocale,
 ): Fact[] {
     const verified = progress.filter((status) => status === 'verified').length
     return [

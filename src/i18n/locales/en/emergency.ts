@@ -54,7 +54,8 @@ export const emergency = {
         resolvedBy: 'Resolved by {{name}}',
     },
     warnings: {
-        lapsed: 'Your sign-in has ended, so this phone cannot reach the desk. Call for help.',
+        expired:
+            'Your sign-in has ended, so this phone cannot reach the desk. Call for help.',
         offline: 'No connection to the desk. Call for help if you can.',
         failing: 'The server is not taking it yet. Call for help.',
         noDesk: 'Nobody is at a desk. Call for help.',

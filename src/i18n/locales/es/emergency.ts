@@ -57,7 +57,8 @@ export const emergency: Translated<typeof english> = {
         resolvedBy: 'Resuelto por {{name}}',
     },
     warnings: {
-        lapsed: 'Tu sesión ha terminado y este teléfono no llega a la central. Llama para pedir ayuda.',
+        expired:
+            'Tu sesión ha terminado y este teléfono no llega a la central. Llama para pedir ayuda.',
         offline: 'Sin conexión con la central. Llama si puedes.',
         failing: 'El servidor aún no lo acepta. Llama para pedir ayuda.',
         noDesk: 'No hay nadie en la central. Llama para pedir ayuda.',

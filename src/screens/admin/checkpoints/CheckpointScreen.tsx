@@ -2,7 +2,7 @@ import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { RecordFallbackPage } from '../shared/RecordFallbackPage'
 import { together } from '../shared/planningReads'
 import { CheckpointForm } from './CheckpointForm'
@@ -20,8 +20,8 @@ export function CheckpointScreen({
     const { t } = useTranslation()
     const [previous, setPrevious] = useState<Checkpoint>()
     const reading = together(
-        useRead(sitesApi.overview),
-        useRead(checkpointsApi.list, { params: { siteId } }),
+        useApiQuery(sitesApi.overview),
+        useApiQuery(checkpointsApi.list, { params: { siteId } }),
     )
     const { sites = [], checkpoints = [] } = reading.data ?? {}
     const site = sites.find(({ id }) => id === siteId)

@@ -10,7 +10,7 @@ import { QueryView } from '../../../components/QueryView'
 import { leavePage } from '../../../components/shell/PageHeader'
 import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { DeleteDialog } from '../shared/DeleteDialog'
 
 interface DeleteCheckpointDialogProps {
@@ -24,7 +24,7 @@ export function DeleteCheckpointDialog({
 }: DeleteCheckpointDialogProps): ReactNode {
     const { t } = useTranslation()
     const { api } = useServices()
-    const { data, error, refetch } = useRead(plansApi.list)
+    const { data, error, refetch } = useApiQuery(plansApi.list)
     const touched = data?.plans.filter(({ checkpointIds }) =>
         checkpointIds.includes(checkpoint.id),
     )

@@ -30,7 +30,7 @@ export function ProofFields({
     draft: { control, form },
 }: ProofFieldsProps): ReactNode {
     const { t } = useTranslation()
-    const { handset } = useServices().devices
+    const { system } = useServices().devices
     const [isScanning, setIsScanning] = useState(false)
     const name = useWatch({ control, name: 'name' })
     const methods = useController({
@@ -50,7 +50,7 @@ export function ProofFields({
     function endScan(uid: string | null): void {
         setIsScanning(false)
         if (uid === null) return
-        handset.haptic('success')
+        system.haptic('success')
         choose('nfc')
         form.setValue('nfcUid', printedUid(uid), {
             shouldDirty: true,

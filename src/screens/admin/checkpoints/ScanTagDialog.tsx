@@ -25,7 +25,7 @@ interface ScanTagDialogProps {
 /** Waits for a tag for as long as it is mounted. */
 export function ScanTagDialog({ onEnd }: ScanTagDialogProps): ReactNode {
     const { t } = useTranslation()
-    const { tagReader, handset } = useServices().devices
+    const { tagReader, system } = useServices().devices
     const [scanning, setScanning] = useState<Scanning>('ready')
     const tryAgain = (): void => {
         setScanning('ready')
@@ -46,7 +46,7 @@ export function ScanTagDialog({ onEnd }: ScanTagDialogProps): ReactNode {
 
     useEffect(() => {
         if (scanning !== 'ready')
-            return handset.onForeground(() => {
+            return system.onForeground(() => {
                 setScanning((last) => (last === 'off' ? 'ready' : last))
             })
         const waiting = new AbortController()
@@ -56,7 +56,7 @@ export function ScanTagDialog({ onEnd }: ScanTagDialogProps): ReactNode {
         return () => {
             waiting.abort()
         }
-    }, [scanning, handset])
+    }, [scanning, system])
 
     const actions: Partial<Record<Scanning, DialogAction>> = {
         off: {

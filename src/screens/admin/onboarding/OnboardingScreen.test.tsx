@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import { plansApi } from '@wardline/domain/plans/api'
 import { openApp } from '../../../test/openApp'
-import { scriptEstate } from '../../../test/planningSamples'
+import { scriptPlanning } from '../../../test/planningSamples'
 import { allowSortableWarnings } from '../../../test/sortableWarnings'
 
 test('the guide picks up at the first step that is not done', async () => {
@@ -10,7 +10,7 @@ test('the guide picks up at the first step that is not done', async () => {
     const { user } = await openApp('/', {
         role: 'admin',
         script: (server) => {
-            scriptEstate(server)
+            scriptPlanning(server)
             server.on(plansApi.list, { plans: [] })
         },
     })
@@ -28,7 +28,7 @@ test('the guide picks up at the first step that is not done', async () => {
 })
 
 test('an organisation that has a plan goes straight to the desk', async () => {
-    await openApp('/', { role: 'admin', script: scriptEstate })
+    await openApp('/', { role: 'admin', script: scriptPlanning })
 
     expect(
         await screen.findByRole('heading', { name: 'Desk' }),

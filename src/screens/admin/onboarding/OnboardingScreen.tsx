@@ -7,7 +7,7 @@ import { ActionButton } from '../../../components/ActionButton'
 import { QueryView } from '../../../components/QueryView'
 import { Page } from '../../../components/shell/Page'
 import { useMembership } from '../../../context/useMembership'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { InviteDialog } from '../../people/InviteDialog'
 import { OnboardingProgress } from './OnboardingProgress'
 import { OnboardingStep } from './OnboardingStep'
@@ -23,7 +23,7 @@ export function OnboardingScreen(): ReactNode {
     const { organisation } = useMembership()
     const [isInviting, setIsInviting] = useState(false)
     const [isNeeded, setIsNeeded] = useState<boolean>()
-    const plans = useRead(plansApi.list).data?.plans
+    const plans = useApiQuery(plansApi.list).data?.plans
     const reading = useOnboardingSteps(() => {
         setIsInviting(true)
     })

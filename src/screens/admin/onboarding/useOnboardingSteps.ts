@@ -4,7 +4,7 @@ import { sitesApi } from '@wardline/domain/sites/api'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import type { QueryResult } from '../../../context/queryResult'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { together } from '../shared/planningReads'
 import { assignable } from '../plans/planMembers'
 import type { Step } from './OnboardingStep'
@@ -19,8 +19,8 @@ function opens(address: string): () => void {
 export function useOnboardingSteps(invite: () => void): QueryResult<Step[]> {
     const { t } = useTranslation()
     const reading = together(
-        together(useRead(sitesApi.overview), useRead(usersApi.list)),
-        useRead(plansApi.list),
+        together(useApiQuery(sitesApi.overview), useApiQuery(usersApi.list)),
+        useApiQuery(plansApi.list),
     )
     if (!reading.data) return { ...reading, data: undefined }
 

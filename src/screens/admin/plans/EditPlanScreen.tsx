@@ -1,7 +1,7 @@
 import { plansApi } from '@wardline/domain/plans/api'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { RecordFallbackPage } from '../shared/RecordFallbackPage'
 import { PlanEditor } from './PlanEditor'
 
@@ -11,7 +11,7 @@ interface EditPlanScreenProps {
 
 export function EditPlanScreen({ planId }: EditPlanScreenProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useRead(plansApi.list)
+    const reading = useApiQuery(plansApi.list)
     const plan = reading.data?.plans.find(({ id }) => id === planId)
     return plan ? (
         <PlanEditor siteId={plan.siteId} plan={plan} />

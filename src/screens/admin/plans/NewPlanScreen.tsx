@@ -11,7 +11,7 @@ import { QueryView } from '../../../components/QueryView'
 import { matchesSearch } from '../../../components/matchesSearch'
 import { StatusMessage } from '../../../components/StatusMessage'
 import { Page } from '../../../components/shell/Page'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import {
     MIN_ITEMS_FOR_SEARCH,
     SearchField,
@@ -26,7 +26,7 @@ interface NewPlanScreenProps {
 /** Asks for the site first, unless the address names it or there is only one. */
 export function NewPlanScreen({ siteId }: NewPlanScreenProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useRead(sitesApi.overview)
+    const reading = useApiQuery(sitesApi.overview)
     const [pickedId, setPickedId] = useState(siteId)
     const [search, setSearch] = useState('')
     const sites = reading.data?.sites ?? []

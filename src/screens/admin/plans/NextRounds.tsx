@@ -24,11 +24,11 @@ export function NextRounds({
     windowMin,
 }: NextRoundsProps): ReactNode {
     const { t } = useTranslation()
-    const { reads } = useServices()
+    const { queries } = useServices()
     const { day, time, span } = useFormats()
     const now = useNow(MINUTE)
     const preview = useQuery({
-        ...reads.optionsFor(plansApi.preview, {
+        ...queries.getOptions(plansApi.preview, {
             body: { siteId, recurrence, windowMin },
         }),
         placeholderData: keepPreviousData,

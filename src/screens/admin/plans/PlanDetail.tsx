@@ -14,7 +14,7 @@ import { QueryView } from '../../../components/QueryView'
 import { SiteMap } from '../../../components/map/SiteMap'
 import { Notice } from '../../../components/Notice'
 import { useServices } from '../../../context/ServicesContext'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { useFormats } from '../../../i18n/formats'
 import { DeleteDialog } from '../shared/DeleteDialog'
 import { DetailPage } from '../shared/DetailPage'
@@ -36,10 +36,10 @@ export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
     const { span } = useFormats()
     const { schedule } = useScheduleWording()
     const [isDeleting, setIsDeleting] = useState(false)
-    const places = useRead(checkpointsApi.list, {
+    const places = useApiQuery(checkpointsApi.list, {
         params: { siteId: plan.siteId },
     })
-    const people = useRead(usersApi.list)
+    const people = useApiQuery(usersApi.list)
     const stops = withIds(places.data?.checkpoints ?? [], plan.checkpointIds)
     const patrollers = withIds(
         assignable(people.data?.users ?? []),

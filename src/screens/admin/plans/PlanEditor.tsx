@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
 import { StatusMessage } from '../../../components/StatusMessage'
 import { Page } from '../../../components/shell/Page'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { RecordFallbackPage } from '../shared/RecordFallbackPage'
 import { together } from '../shared/planningReads'
 import { PlanForm } from './PlanForm'
@@ -22,10 +22,10 @@ interface PlanEditorProps {
 export function PlanEditor({ siteId, plan }: PlanEditorProps): ReactNode {
     const { t } = useTranslation()
     const places = together(
-        useRead(sitesApi.overview),
-        useRead(checkpointsApi.list, { params: { siteId } }),
+        useApiQuery(sitesApi.overview),
+        useApiQuery(checkpointsApi.list, { params: { siteId } }),
     )
-    const reading = together(places, useRead(usersApi.list))
+    const reading = together(places, useApiQuery(usersApi.list))
     const { sites = [], checkpoints = [], users = [] } = reading.data ?? {}
     const site = sites.find(({ id }) => id === siteId)
     const title = plan ? t('admin.plans.editTitle') : t('admin.plans.newTitle')

@@ -64,7 +64,7 @@ export function PlanForm({
     plan,
 }: PlanFormProps): ReactNode {
     const { t } = useTranslation()
-    const { api, reads } = useServices()
+    const { api, queries } = useServices()
     const afterSave = useAfterSave()
     const [clientId] = useState(randomUUID)
     const scroller: Scroller = useAnimatedRef()
@@ -92,7 +92,7 @@ export function PlanForm({
             : api.call(plansApi.create, { body: { ...body, clientId } })
         await saving.catch((error: unknown) => {
             // Another admin may have removed one just now, and the next try should know.
-            void reads.refresh(checkpointsApi.list, usersApi.list)
+            void queries.refresh(checkpointsApi.list, usersApi.list)
             throw error
         })
         await afterSave(t('admin.plans.saved'), leavePage)

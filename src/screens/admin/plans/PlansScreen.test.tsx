@@ -7,7 +7,7 @@ import {
     CHECKPOINTS,
     GUARD,
     PLAN,
-    scriptEstate,
+    scriptPlanning,
 } from '../../../test/planningSamples'
 import { allowSortableWarnings } from '../../../test/sortableWarnings'
 
@@ -17,7 +17,7 @@ test("a plan is edited with the phone's pickers, and saved without someone who h
     allowSortableWarnings()
     const { user, server } = await openApp('/plans', {
         role: 'admin',
-        script: scriptEstate,
+        script: scriptPlanning,
     })
     server.on(plansApi.update, PLAN)
     async function pick(field: string, moment: string) {
@@ -59,7 +59,7 @@ test("a plan is edited with the phone's pickers, and saved without someone who h
 test('a deleted plan leaves the list', async () => {
     const { user, server } = await openApp('/plans', {
         role: 'admin',
-        script: scriptEstate,
+        script: scriptPlanning,
     })
     server.on(plansApi.remove, () => {
         server.on(plansApi.list, { plans: [] })

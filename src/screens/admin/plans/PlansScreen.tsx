@@ -12,10 +12,10 @@ interface PlansScreenProps {
 }
 
 export function PlansScreen({ planId }: PlansScreenProps): ReactNode {
-    const { reads } = useServices()
+    const { queries } = useServices()
     // Each card names its next start, which passes while the page is open.
     const { data, error, refetch } = useQuery({
-        ...reads.optionsFor(plansApi.list),
+        ...queries.getOptions(plansApi.list),
         refetchInterval: MINUTE,
     })
     return (

@@ -11,11 +11,11 @@ export function LocationDeniedDialog({
     onDismiss,
 }: LocationDeniedDialogProps): ReactNode {
     const { t } = useTranslation()
-    const { handset } = useServices().devices
+    const { system } = useServices().devices
     const [hasSettings, setHasSettings] = useState(true)
 
     async function openSettings(): Promise<void> {
-        if (await handset.openSettings()) onDismiss()
+        if (await system.openSettings()) onDismiss()
         else setHasSettings(false)
     }
 

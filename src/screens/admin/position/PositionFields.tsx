@@ -29,7 +29,7 @@ export function PositionFields<Typed extends FieldValues, Parsed>({
     onCapture,
 }: Readonly<PositionFieldsProps<Typed, Parsed>>): ReactNode {
     const { t } = useTranslation()
-    const { locator, handset } = useServices().devices
+    const { locator, system } = useServices().devices
     const { coordinates, distance } = useFormats()
     const text: unknown = useWatch({ control, name })
     const [prompt, setPrompt] = useState<'fix' | 'refused' | null>(null)
@@ -50,7 +50,7 @@ export function PositionFields<Typed extends FieldValues, Parsed>({
     }
 
     function capture(fix: Fix): void {
-        handset.haptic('success')
+        system.haptic('success')
         setCaptured(fix)
         onCapture(coordinates(fix))
         close()

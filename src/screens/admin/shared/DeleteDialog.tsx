@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormDialog } from '../../../components/forms/FormDialog'
 import { useServices } from '../../../context/ServicesContext'
-import { ApiFailure } from '../../../services/apiFailure'
+import { ApiError } from '../../../services/apiError'
 import { refreshPlanning } from './planningReads'
 
 interface DeleteDialogProps {
@@ -18,7 +18,7 @@ interface DeleteDialogProps {
 
 // If the reply to the first try was lost, the second finds it gone, which is what was asked for.
 function unlessGone(error: unknown): void {
-    if (!(error instanceof ApiFailure && error.status === 404)) throw error
+    if (!(error instanceof ApiError && error.status === 404)) throw error
 }
 
 export function DeleteDialog({
@@ -30,13 +30,13 @@ export function DeleteDialog({
     onDismiss,
 }: DeleteDialogProps): ReactNode {
     const { t } = useTranslation()
-    const { reads, toast } = useServices()
+    const { queries, toast } = useServices()
     const deletion = useMutation({
         mutationFn: () => remove().catch(unlessGone),
         onSuccess: async () => {
             toast(t(`admin.${kind}.deleted`))
             onDeleted?.()
-            await refreshPlanning(reads)
+            await refreshPlanning(queries)
             onDismiss()
         },
     })

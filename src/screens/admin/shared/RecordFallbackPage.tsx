@@ -6,7 +6,7 @@ import type { QueryResult } from '../../../context/queryResult'
 import { StatusMessage } from '../../../components/StatusMessage'
 import { Page } from '../../../components/shell/Page'
 import { leavePage } from '../../../components/shell/PageHeader'
-import { ApiFailure } from '../../../services/apiFailure'
+import { ApiError } from '../../../services/apiError'
 
 interface RecordFallbackPageProps {
     readonly title: string
@@ -22,7 +22,7 @@ export function RecordFallbackPage({
     const { error } = from
     // A 400 is an address whose id is not one.
     const isUnknown =
-        error instanceof ApiFailure &&
+        error instanceof ApiError &&
         (error.status === 404 || error.status === 400)
     const gone = (
         <StatusMessage

@@ -1,7 +1,7 @@
 import { plansApi } from '@wardline/domain/plans/api'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import type { QueryResult } from '../../../context/queryResult'
-import type { Reads } from '../../../services/reads'
+import type { Queries } from '../../../services/queries'
 
 const PLANNING_READS = [
     sitesApi.list,
@@ -15,10 +15,10 @@ const PLANNING_READS = [
  * Sites, checkpoints and plans show one another, so a change to any is followed by reading them all.
  * What is off screen is forgotten, or the next form would open on the old values.
  */
-export function refreshPlanning(reads: Reads): Promise<void> {
+export function refreshPlanning(queries: Queries): Promise<void> {
     for (const { path } of PLANNING_READS)
-        reads.client.removeQueries({ queryKey: [path], type: 'inactive' })
-    return reads.refresh(...PLANNING_READS)
+        queries.client.removeQueries({ queryKey: [path], type: 'inactive' })
+    return queries.refresh(...PLANNING_READS)
 }
 
 /** Two replies as one, which is there once both are. */

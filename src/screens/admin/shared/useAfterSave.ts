@@ -7,10 +7,10 @@ export function useAfterSave(): (
     message: string,
     moveOn: () => void,
 ) => Promise<void> {
-    const { reads, toast } = useServices()
+    const { queries, toast } = useServices()
     const navigation = useNavigation()
     return async (message, moveOn) => {
-        await refreshPlanning(reads)
+        await refreshPlanning(queries)
         toast(message)
         if (navigation.isFocused()) moveOn()
     }

@@ -2,7 +2,7 @@ import { sitesApi } from '@wardline/domain/sites/api'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { leavePage } from '../../../components/shell/PageHeader'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { RecordFallbackPage } from '../shared/RecordFallbackPage'
 import { SiteForm } from './SiteForm'
 
@@ -12,7 +12,7 @@ interface EditSiteScreenProps {
 
 export function EditSiteScreen({ siteId }: EditSiteScreenProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useRead(sitesApi.overview)
+    const reading = useApiQuery(sitesApi.overview)
     const site = reading.data?.sites.find(({ id }) => id === siteId)
     return site ? (
         <SiteForm site={site} onSaved={leavePage} />

@@ -8,7 +8,7 @@ import { QueryView } from '../../../components/QueryView'
 import { SiteMap } from '../../../components/map/SiteMap'
 import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { DeleteDialog } from '../shared/DeleteDialog'
 import { DetailPage } from '../shared/DetailPage'
 import { sceneOfSite } from '../shared/scenes'
@@ -27,7 +27,7 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
     const { api } = useServices()
     const [isDeleting, setIsDeleting] = useState(false)
     const params = { siteId: site.id }
-    const reading = useRead(checkpointsApi.list, { params })
+    const reading = useApiQuery(checkpointsApi.list, { params })
     const checkpoints = reading.data?.checkpoints ?? []
     const edit = (): void => {
         router.push(`/sites/${site.id}/edit`)

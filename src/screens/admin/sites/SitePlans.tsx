@@ -6,7 +6,7 @@ import { IconDisc } from '../../../components/IconDisc'
 import { ListRow } from '../../../components/ListRow'
 import { QueryView } from '../../../components/QueryView'
 import { AppText } from '../../../components/AppText'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { useScheduleWording } from '../plans/useScheduleFormats'
 
 interface SitePlansProps {
@@ -19,7 +19,7 @@ interface SitePlansProps {
 export function SitePlans({ siteId, lead, onOpen }: SitePlansProps): ReactNode {
     const { t } = useTranslation()
     const { schedule } = useScheduleWording()
-    const { data, error, refetch } = useRead(plansApi.list)
+    const { data, error, refetch } = useApiQuery(plansApi.list)
     const here = data?.plans.filter((plan) => plan.siteId === siteId)
     if (here?.length === 0)
         return <AppText tone="neutral">{t('admin.sites.noPlans')}</AppText>

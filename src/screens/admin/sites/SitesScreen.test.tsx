@@ -2,7 +2,11 @@ import { expect, test } from '@jest/globals'
 import { act, screen } from '@testing-library/react-native'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import { openApp } from '../../../test/openApp'
-import { CHECKPOINTS, scriptEstate, SITE } from '../../../test/planningSamples'
+import {
+    CHECKPOINTS,
+    scriptPlanning,
+    SITE,
+} from '../../../test/planningSamples'
 import { ScriptedRefusal } from '../../../test/scriptedNetwork'
 
 const button = (name: string | RegExp) => screen.findByRole('button', { name })
@@ -10,7 +14,7 @@ const button = (name: string | RegExp) => screen.findByRole('button', { name })
 test('a site is edited, and its draft outlives a fault and a failed save', async () => {
     const { user, server } = await openApp('/sites', {
         role: 'admin',
-        script: scriptEstate,
+        script: scriptPlanning,
     })
     await user.press(await button(/Harbour Depot/))
     await user.press(await button('Edit site'))
@@ -42,7 +46,7 @@ test('a checkpoint shows every fault at once, and leads through refused location
         `/sites/${SITE.id}/checkpoints/new`,
         {
             role: 'admin',
-            script: scriptEstate,
+            script: scriptPlanning,
             phone: {
                 permission: 'denied',
                 nfc: 'off',
@@ -71,7 +75,7 @@ test('a checkpoint shows every fault at once, and leads through refused location
     ).toBeOnTheScreen()
     await user.press(await button(/Use my position/))
     await user.press(await button('Open settings'))
-    expect(devices.handset.openSettings).toHaveBeenCalled()
+    expect(devices.system.openSettings).toHaveBeenCalled()
     await act(() => phone.setState({ permission: 'foreground' }))
     await user.press(await button(/Use my position/))
     expect(
@@ -108,7 +112,7 @@ test('a checkpoint shows every fault at once, and leads through refused location
 test('deleting a site first names the plans that go with it', async () => {
     const { user, server } = await openApp('/sites', {
         role: 'admin',
-        script: scriptEstate,
+        script: scriptPlanning,
     })
     server.on(sitesApi.remove, () => {
         server.on(sitesApi.overview, { sites: [] })

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconDisc } from '../../../components/IconDisc'
 import { AppText } from '../../../components/AppText'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { ListDetailView } from '../shared/ListDetailView'
 import { SiteDetail } from './SiteDetail'
 
@@ -14,7 +14,7 @@ interface SitesScreenProps {
 
 export function SitesScreen({ siteId }: SitesScreenProps): ReactNode {
     const { t } = useTranslation()
-    const { data, error, refetch } = useRead(sitesApi.overview)
+    const { data, error, refetch } = useApiQuery(sitesApi.overview)
     return (
         <ListDetailView
             kind="sites"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { PickerField } from '../../../components/forms/PickerField'
 import { FormDialog } from '../../../components/forms/FormDialog'
 import { QueryView } from '../../../components/QueryView'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { PickerDialog } from '../../../components/forms/PickerDialog'
 import { cityOf, offsetLabel } from '../shared/formatTimeZone'
 
@@ -20,7 +20,7 @@ export function TimeZoneField({
     onChange,
 }: TimeZoneFieldProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useRead(sitesApi.timeZones)
+    const reading = useApiQuery(sitesApi.timeZones)
     const [isOpen, setIsOpen] = useState(false)
     const title = t('admin.sites.timeZone')
     const zones = reading.data?.zones ?? []

@@ -23,7 +23,7 @@ import {
     getPatrollerName,
 } from '../../../i18n/formatAlert'
 import { useFormats } from '../../../i18n/formats'
-import { isEmergency, needsHelp } from '../../../stores/liveStore'
+import { isEmergency, isActiveEmergency } from '../../../stores/liveStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { PanelHeading } from '../../desk/PanelHeading'
 import { whoAndWhere } from '../AlertRow'
@@ -141,14 +141,16 @@ export function AlertHead({
                 />
             )}
             <Ownership alert={alert} />
-            {needsHelp(alert) && alert.sentByMistake && (
+            {isActiveEmergency(alert) && alert.sentByMistake && (
                 <Notice
                     icon="undo-variant"
                     tone="warn"
                     text={t('alerts.details.mistake', { name })}
                 />
             )}
-            {needsHelp(alert) && alert.reminding && <Reminder alert={alert} />}
+            {isActiveEmergency(alert) && alert.reminding && (
+                <Reminder alert={alert} />
+            )}
             {late ? <Notice {...SYNCED_LATE_STYLE} text={late} /> : null}
         </>
     )

@@ -10,8 +10,12 @@ import { SectionTitle } from '../../../components/SectionTitle'
 import { AppText } from '../../../components/AppText'
 import { useAcknowledge } from '../../../context/live/useAcknowledge'
 import { useAlert } from '../../../context/live/useAlerts'
-import { useRoundIfAny } from '../../../context/live/useBoard'
-import { isEmergency, isGrave, needsHelp } from '../../../stores/liveStore'
+import { useOptionalRound } from '../../../context/live/useBoard'
+import {
+    isEmergency,
+    isCritical,
+    isActiveEmergency,
+} from '../../../stores/liveStore'
 import { WatchMap } from '../../desk/map/WatchMap'
 import { MapAndPanel, type MapPlace } from '../../desk/MapAndPanel'
 import { PendingPanel } from '../../desk/PendingPanel'
@@ -107,13 +111,13 @@ export function AlertPanel({
 }: AlertPanelProps): ReactNode {
     const { t } = useTranslation()
     const { alert, file } = useAlert(alertId)
-    const round = useRoundIfAny(alert?.round?.id)
+    const round = useOptionalRound(alert?.round?.id)
     const { thread, message } = usePanelThread()
     if (!alert) return <PendingPanel reading={file} onClose={onClose} />
 
     const isUnresolved = alert.status !== 'resolved'
     const instructions =
-        isGrave(alert) && isUnresolved && file.data?.siteInstructions
+        isCritical(alert) && isUnresolved && file.data?.siteInstructions
     const hasMap =
         mapPlace === 'beside' || alert.position !== null || alert.round !== null
 
@@ -167,7 +171,7 @@ export function AlertPanel({
                     <AppText selectable>{instructions}</AppText>
                 </View>
             ) : null}
-            {needsHelp(alert) && (
+            {isActiveEmergency(alert) && (
                 <NearestPatrollers alert={alert} onMessage={message} />
             )}
             <SectionTitle>{t('alerts.details.timeline')}</SectionTitle>

@@ -15,9 +15,9 @@ import {
     usePositions,
 } from '../../../context/live/useBoard'
 import { useIsStale } from '../../../context/live/useIsStale'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { useFormats } from '../../../i18n/formats'
-import { isOnPatrol } from '../../../services/live/roundPulse'
+import { isOnPatrol } from '../../../services/live/roundUrgency'
 import { Elapsed } from '../../desk/Elapsed'
 import type { Correspondent } from '../../desk/usePanelThread'
 import { useDial } from './useDial'
@@ -36,7 +36,7 @@ export function NearestPatrollers({
     const { t } = useTranslation()
     const { distance } = useFormats()
     const dial = useDial()
-    const users = useRead(usersApi.list).data?.users
+    const users = useApiQuery(usersApi.list).data?.users
     const positions = usePositions()
     const board = useBoard()
     const isStale = useIsStale(board)

@@ -11,8 +11,8 @@ import { useServices } from '../../../context/ServicesContext'
 import { useNow } from '../../../context/useNow'
 import { getPatrollerName } from '../../../i18n/formatAlert'
 import { useFormats } from '../../../i18n/formats'
-import { STALE_AFTER } from '../../../services/live/roundPulse'
-import { needsHelp } from '../../../stores/liveStore'
+import { STALE_AFTER } from '../../../services/live/roundUrgency'
+import { isActiveEmergency } from '../../../stores/liveStore'
 
 interface ParticularProps {
     readonly icon: IconName
@@ -45,7 +45,7 @@ function Particular({ icon, title, detail, copy }: ParticularProps): ReactNode {
                         tone="neutral"
                         label={t('alerts.actions.copy', { what: copy.what })}
                         onPress={() => {
-                            devices.handset.copy(copy.text).then(
+                            devices.system.copy(copy.text).then(
                                 () => {
                                     toast(t('alerts.actions.copied'))
                                 },
@@ -91,7 +91,7 @@ export function Particulars({ alert, file }: ParticularsProps): ReactNode {
     const { coordinates, distance, dayAndTime } = useFormats()
     const position = useAlertPosition(alert)
     const { site } = alert
-    const isCall = needsHelp(alert)
+    const isCall = isActiveEmergency(alert)
     const name = getPatrollerName(t, alert)
     const phone = file?.patrollerPhone
 

@@ -5,7 +5,7 @@ export function useDial(): (number: string) => void {
     const { t } = useTranslation()
     const { devices, toast } = useServices()
     return (number) => {
-        devices.handset.dial(number).catch(() => {
+        devices.system.dial(number).catch(() => {
             toast(t('alerts.actions.couldNotCall', { number }))
         })
     }

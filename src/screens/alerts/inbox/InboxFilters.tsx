@@ -7,7 +7,7 @@ import { ALERT_STATUS_STYLES } from '../../../components/statusStyles'
 import { countOrDash, FigureCard } from '../../../components/FigureCard'
 import { FilterMenu } from '../../../components/forms/FilterMenu'
 import { useIsStale } from '../../../context/live/useIsStale'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { SiteFilter } from '../../desk/SiteFilter'
 
 interface InboxFiltersProps {
@@ -21,7 +21,7 @@ export function InboxFilters({
     onChange,
 }: InboxFiltersProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useRead(alertsApi.counts)
+    const reading = useApiQuery(alertsApi.counts)
     const isStale = useIsStale(reading)
     const counts = reading.data
     return (

@@ -10,12 +10,12 @@ import { StatusMessage } from '../../../components/StatusMessage'
 import { GuardedRows, PressScope } from '../../../components/PressGuard'
 import { Page } from '../../../components/shell/Page'
 import { SplitView } from '../../../components/shell/SplitView'
-import { useUnresolved } from '../../../context/live/useAlerts'
+import { useUnresolvedAlerts } from '../../../context/live/useAlerts'
 import { useChosenSite } from '../../../context/live/useBoard'
-import { useWaitingAlerts } from '../../../context/live/useSiteReadings'
+import { useWaitingAlerts } from '../../../context/live/useSiteLists'
 import { useServices } from '../../../context/ServicesContext'
-import { usePages } from '../../../context/useRead'
-import { isEmergency, isFull } from '../../../stores/liveStore'
+import { usePagedQuery } from '../../../context/useApiQuery'
+import { isEmergency, isTruncated } from '../../../stores/liveStore'
 import { useWide } from '../../../theme/useWide'
 import { AlertsElsewhere } from '../../desk/AlertsElsewhere'
 import { CappedList } from '../../desk/CappedList'
@@ -34,7 +34,7 @@ interface HistoryProps {
 }
 
 function History({ filter, whenEmpty, children }: HistoryProps): ReactNode {
-    const pages = usePages(alertsApi.inbox, {
+    const pages = usePagedQuery(alertsApi.inbox, {
         query: { ...filter, siteId: useChosenSite() },
     })
     return (
@@ -58,10 +58,10 @@ function History({ filter, whenEmpty, children }: HistoryProps): ReactNode {
 /** Unresolved alerts come from the live feed, with emergencies on top. History is paged from the server. */
 export function InboxScreen(): ReactNode {
     const { t } = useTranslation()
-    const { reads } = useServices()
+    const { queries } = useServices()
     const isWide = useWide()
     const mapPlace = useRoomy() ? 'beside' : 'within'
-    const unresolved = useUnresolved()
+    const unresolved = useUnresolvedAlerts()
     const waiting = useWaitingAlerts()
     const [filter, setFilter] = useState<InboxFilter>({ status: 'unresolved' })
     const [openId, setOpenId] = useState<string | null>(null)
@@ -79,7 +79,7 @@ export function InboxScreen(): ReactNode {
         .map(({ id }) => id)
     const tickedIds = tickableIds.filter((id) => ticks?.includes(id))
     const isPaged =
-        isFull(unresolved) ||
+        isTruncated(unresolved) ||
         filter.status === undefined ||
         filter.status === 'resolved'
     const elsewhere = waiting.elsewhere.length
@@ -174,7 +174,7 @@ export function InboxScreen(): ReactNode {
                 onRefresh={() =>
                     Promise.all([
                         waiting.refetch(),
-                        reads.refresh(alertsApi.inbox, alertsApi.counts),
+                        queries.refresh(alertsApi.inbox, alertsApi.counts),
                     ])
                 }
             >

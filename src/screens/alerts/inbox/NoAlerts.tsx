@@ -18,7 +18,7 @@ export function NoAlerts({
     onChange,
 }: NoAlertsProps): ReactNode {
     const { t } = useTranslation()
-    const { focus, updates } = useServices()
+    const { selection, updates } = useServices()
     const siteId = useChosenSite()
     const isOutdated = useStore(updates, ({ outdated }) => outdated)
 
@@ -34,7 +34,7 @@ export function NoAlerts({
                     kind="tonal"
                     label={t('alerts.inbox.clearFilters')}
                     onPress={() => {
-                        focus.store.setState({ siteId: undefined })
+                        selection.store.setState({ siteId: undefined })
                         onChange({})
                     }}
                 />

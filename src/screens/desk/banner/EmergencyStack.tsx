@@ -28,7 +28,7 @@ export function EmergencyStack({
     emergencies,
 }: EmergencyStackProps): ReactNode {
     const { t } = useTranslation()
-    const { focus } = useServices()
+    const { selection } = useServices()
     const palette = usePalette()
     const { height } = useWindowDimensions()
     const isWide = useWide()
@@ -48,7 +48,7 @@ export function EmergencyStack({
         const { id } = alert
         const open = (): void => {
             setIsUnfolded(false)
-            focus.show({ kind: 'alert', id })
+            selection.select({ kind: 'alert', id })
             if (!hasPanel && pathname !== `/alert/${id}`)
                 router.push(`/alert/${id}`)
         }

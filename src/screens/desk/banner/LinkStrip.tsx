@@ -10,11 +10,11 @@ import { WarningStrip } from './WarningStrip'
 function DataAge(): ReactNode {
     const { t } = useTranslation()
     const { ago } = useFormats()
-    const heardAt = useStore(useServices().live.store, (live) => live.heardAt)
+    const syncedAt = useStore(useServices().live.store, (live) => live.syncedAt)
     const now = useNow()
-    return heardAt === null
+    return syncedAt === null
         ? null
-        : t('desk.connection.updated', { ago: ago(now - heardAt) })
+        : t('desk.connection.updated', { ago: ago(now - syncedAt) })
 }
 
 interface LinkStripProps {

@@ -4,7 +4,7 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { CLOSED_SIGNED_OUT } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
 import { changed, takenBy } from '../../../test/deskSamples'
-import { letPass, openOffice } from '../../../test/openOffice'
+import { advanceTime, openOffice } from '../../../test/openOffice'
 import { NIGHT, PEOPLE, sampleAlert } from '../../../test/samples'
 import { ScriptedRefusal } from '../../../test/scriptedNetwork'
 
@@ -12,17 +12,17 @@ const acknowledgeButton = (name = 'Amara Osei') =>
     screen.getByRole('button', { name: `Acknowledge the emergency of ${name}` })
 
 test('the banner counts the wait, and confirms each press until the server has it', async () => {
-    const { server, announce } = await openOffice('/rounds')
+    const { server, publish } = await openOffice('/rounds')
     const call = sampleAlert()
     server.on(alertsApi.shown, () => {
         throw new ScriptedRefusal(503, 'Busy')
     })
 
-    await announce(call)
+    await publish(call)
     server.on(alertsApi.shown, call)
-    await letPass(7 * SECOND)
+    await advanceTime(7 * SECOND)
     expect(screen.getByText('0:07')).toBeOnTheScreen()
-    await announce(changed(call, { presses: 2 }))
+    await publish(changed(call, { presses: 2 }))
 
     const bodies = server.callsTo(alertsApi.shown).map(({ body }) => body)
     expect(bodies.map(({ presses }) => presses)).toEqual([1, 1, 2])
@@ -60,7 +60,7 @@ test('an acknowledgement that does not get through says so, and the desk rings o
         alerts: [sampleAlert()],
     })
     await act(() => phone.setState({ airplane: true }))
-    await letPass(5 * SECOND)
+    await advanceTime(5 * SECOND)
 
     await user.press(acknowledgeButton())
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { PressScope } from '../../../components/PressGuard'
 import { useServices } from '../../../context/ServicesContext'
-import { emergenciesIn } from '../../../stores/liveStore'
+import { getEmergencies } from '../../../stores/liveStore'
 import { hasUpdateNotice } from '../../../stores/updateStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { useLinkStanding } from '../linkStanding'
@@ -21,7 +21,7 @@ export function OfficeBanner(): ReactNode {
     const { live, devices, updates } = useServices()
     const { page, emergency } = usePalette()
     const { top } = useSafeAreaInsets()
-    const emergencies = emergenciesIn(
+    const emergencies = getEmergencies(
         useStore(live.store, ({ alerts }) => alerts),
     )
     const soundBlocked = useStore(live.store, (state) => state.soundBlocked)

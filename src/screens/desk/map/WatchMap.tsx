@@ -7,19 +7,19 @@ import { createRoundScene } from '../../../components/map/roundScene'
 import { joinScenes, type MapMarker } from '../../../components/map/scene'
 import { SiteMap } from '../../../components/map/SiteMap'
 import { StatusMessage } from '../../../components/StatusMessage'
-import { useUnresolved } from '../../../context/live/useAlerts'
+import { useUnresolvedAlerts } from '../../../context/live/useAlerts'
 import {
     useBoard,
     usePositions,
-    useRoundIfAny,
+    useOptionalRound,
     useSlowNow,
 } from '../../../context/live/useBoard'
 import { useTrail } from '../../../context/live/useTrail'
 import { useServices } from '../../../context/ServicesContext'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { useFormats } from '../../../i18n/formats'
-import type { Subject } from '../../../stores/focusStore'
-import { needsHelp } from '../../../stores/liveStore'
+import type { SelectedItem } from '../../../stores/selectionStore'
+import { isActiveEmergency } from '../../../stores/liveStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { patrollerMarkers, sceneOfAlerts } from './liveScene'
 
@@ -34,7 +34,7 @@ interface WatchMapProps {
     /** With a caption and zoom buttons. */
     readonly large?: boolean
     /** Given on the desk, whose map shows everyone and not only its subject. */
-    readonly onOpen?: (subject: Subject) => void
+    readonly onOpen?: (subject: SelectedItem) => void
 }
 
 /** The live map, framed on an alert or a round where one is given. */
@@ -51,11 +51,11 @@ export function WatchMap({
     const { page } = usePalette()
     const formats = useFormats()
     const now = useSlowNow()
-    const round = useRoundIfAny(roundId)
-    const siteList = useRead(sitesApi.list).data
+    const round = useOptionalRound(roundId)
+    const siteList = useApiQuery(sitesApi.list).data
     const board = useBoard().data
     const positions = usePositions()
-    const unresolved = useUnresolved()
+    const unresolved = useUnresolvedAlerts()
     const emergency = alert?.facts.type === 'emergency' ? alert : undefined
     // A round that a colleague is walking says nothing about where the caller has been.
     const trackedId =
@@ -71,20 +71,20 @@ export function WatchMap({
     // Nothing is built above the last hook: the compiler could not keep it, and the map would be redrawn with the banner.
     const lettering = { t, formats, now }
     const subjectId = alert?.id ?? roundId
-    const isCall = alert !== undefined && needsHelp(alert)
+    const isCall = alert !== undefined && isActiveEmergency(alert)
     const sites = (siteList?.sites ?? []).filter(
         ({ id }) => !siteId || id === siteId,
     )
     const showsEveryone = onOpen !== undefined || isCall
     const rounds = (board ?? []).filter(
-        ({ round: { id, site }, pulse }) =>
+        ({ round: { id, site }, urgency }) =>
             id === roundId ||
             (showsEveryone &&
-                (!siteId || site.id === siteId || pulse === 'sos')),
+                (!siteId || site.id === siteId || urgency === 'sos')),
     )
     const otherCalls = unresolved.filter(
         (other) =>
-            needsHelp(other) &&
+            isActiveEmergency(other) &&
             other.id !== alert?.id &&
             (showsEveryone || other.round?.id === roundId),
     )
@@ -115,7 +115,7 @@ export function WatchMap({
             onOpen?.({ kind: 'alert', id })
         else if (positions.has(id)) onOpen?.({ kind: 'round', id })
         else if (roundId) onOpen?.({ kind: 'round', id: roundId })
-        else services.focus.store.setState({ siteId: id })
+        else services.selection.store.setState({ siteId: id })
     }
 
     const scene = joinScenes(ofRound, live, {

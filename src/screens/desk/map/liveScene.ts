@@ -11,10 +11,10 @@ import { formatAlertTitle, getPatrollerName } from '../../../i18n/formatAlert'
 import type { Formats } from '../../../i18n/formats'
 import {
     STALE_AFTER,
-    type WatchedRound,
-} from '../../../services/live/roundPulse'
+    type BoardRound,
+} from '../../../services/live/roundUrgency'
 import type { PositionsByRound } from '../../../stores/boardStore'
-import { needsHelp } from '../../../stores/liveStore'
+import { isActiveEmergency } from '../../../stores/liveStore'
 import { PULSE_EMBLEMS } from '../rounds/pulseEmblems'
 
 export interface Lettering {
@@ -39,21 +39,21 @@ function labelOf(
 /** A marker has the id of its round. Whoever has an emergency on the map is shown by that alone. */
 export function patrollerMarkers(
     lettering: Lettering,
-    rounds: readonly WatchedRound[],
+    rounds: readonly BoardRound[],
     positions: PositionsByRound,
     alerts: readonly Alert[],
 ): MapMarker[] {
     const calling = new Set(
         alerts
-            .filter((alert) => needsHelp(alert) && alert.position)
+            .filter((alert) => isActiveEmergency(alert) && alert.position)
             .map(({ patroller }) => patroller?.id),
     )
-    return rounds.flatMap(({ round: { id, patroller, status }, pulse }) => {
+    return rounds.flatMap(({ round: { id, patroller, status }, urgency }) => {
         const point = positions.get(id)
         if (
             !point ||
             !patroller ||
-            !pulse ||
+            !urgency ||
             status !== 'in_progress' ||
             calling.has(patroller.id)
         )
@@ -62,12 +62,12 @@ export function patrollerMarkers(
             id,
             point,
             kind: 'patroller',
-            tone: PULSE_EMBLEMS[pulse].tone,
+            tone: PULSE_EMBLEMS[urgency].tone,
             text: getInitials(patroller.name),
             label: labelOf(lettering, patroller.name, point.at),
             hollow: lettering.now - point.at > STALE_AFTER,
             // An SOS that came with no position must still stay out of every cluster.
-            ...(pulse === 'sos' && {
+            ...(urgency === 'sos' && {
                 kind: 'emergency',
                 tone: 'emergency',
                 text: lettering.t('desk.rounds.urgencies.sos'),
@@ -80,7 +80,7 @@ function sceneOfAlert(lettering: Lettering, alert: Alert): Partial<MapScene> {
     const { t } = lettering
     const { id, position } = alert
     if (!position) return {}
-    if (!needsHelp(alert)) {
+    if (!isActiveEmergency(alert)) {
         const { tone } = ALERT_TYPE_STYLES[alert.facts.type]
         return {
             markers: [

@@ -8,18 +8,15 @@ import { SectionTitle } from '../../../components/SectionTitle'
 import { Page } from '../../../components/shell/Page'
 import { SplitView } from '../../../components/shell/SplitView'
 import { useChosenSite } from '../../../context/live/useBoard'
+import { type SiteList, useSiteBoard } from '../../../context/live/useSiteLists'
 import {
-    type SiteReading,
-    useSiteBoard,
-} from '../../../context/live/useSiteReadings'
-import {
-    groupOf,
+    getRoundGroup,
     isDue,
     isOnPatrol,
     ROUND_GROUPS,
     type RoundGroup,
-    type WatchedRound,
-} from '../../../services/live/roundPulse'
+    type BoardRound,
+} from '../../../services/live/roundUrgency'
 import { useWide } from '../../../theme/useWide'
 import { CappedList } from '../CappedList'
 import { SiteFilter } from '../SiteFilter'
@@ -31,7 +28,7 @@ import { WatchedRoundCard } from './WatchedRoundCard'
 function BoardFigures({
     board,
 }: {
-    readonly board: SiteReading<WatchedRound>
+    readonly board: SiteList<BoardRound>
 }): ReactNode {
     const { t } = useTranslation()
     const count = useCountFigure(board)
@@ -42,7 +39,7 @@ function BoardFigures({
                 {
                     label: t('desk.rounds.groups.atRisk'),
                     ...count(
-                        (watched) => groupOf(watched) === 'atRisk',
+                        (watched) => getRoundGroup(watched) === 'atRisk',
                         'warn',
                     ),
                 },
@@ -67,10 +64,10 @@ export function BoardScreen(): ReactNode {
         else router.push(`/round/${roundId}`)
     }
 
-    function roundsIn(groups: readonly RoundGroup[]): WatchedRound[] {
+    function roundsIn(groups: readonly RoundGroup[]): BoardRound[] {
         return (
             board.data?.filter((watched) =>
-                groups.includes(groupOf(watched)),
+                groups.includes(getRoundGroup(watched)),
             ) ?? []
         )
     }
@@ -83,11 +80,11 @@ export function BoardScreen(): ReactNode {
             <Fragment key={group}>
                 <SectionTitle>{t(`desk.rounds.groups.${group}`)}</SectionTitle>
                 <CappedList items={members} rowsAbove={above.length}>
-                    {({ round, pulse }) => (
+                    {({ round, urgency }) => (
                         <WatchedRoundCard
                             key={round.id}
                             round={round}
-                            pulse={pulse}
+                            urgency={urgency}
                             selected={isWide && round.id === openId}
                             onOpen={open}
                         />

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next'
 import { RoundStatusChip } from '../../../components/RoundStatusChip'
 import { StatusChip } from '../../../components/StatusChip'
 import { useIsStale } from '../../../context/live/useIsStale'
-import type { WatchedRound } from '../../../services/live/roundPulse'
+import type { BoardRound } from '../../../services/live/roundUrgency'
 import { PULSE_EMBLEMS } from './pulseEmblems'
 
 /** A desk that is cut off cannot vouch for "On time", and gives the round's plain status. */
-export function PulseChip({ round, pulse }: WatchedRound): ReactNode {
+export function PulseChip({ round, urgency }: BoardRound): ReactNode {
     const { t } = useTranslation()
     const isStale = useIsStale()
-    return pulse && !(isStale && pulse === 'onTime') ? (
+    return urgency && !(isStale && urgency === 'onTime') ? (
         <StatusChip
-            {...PULSE_EMBLEMS[pulse]}
-            label={t(`desk.rounds.urgencies.${pulse}`)}
+            {...PULSE_EMBLEMS[urgency]}
+            label={t(`desk.rounds.urgencies.${urgency}`)}
         />
     ) : (
         <RoundStatusChip round={round} />

@@ -13,7 +13,7 @@ import { matchesSearch } from '../../../components/matchesSearch'
 import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
 import { useDraft } from '../../../context/useDraft'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 
 const MOST_LISTED = 16
 
@@ -27,8 +27,8 @@ export function ReassignPrompt({
     onDismiss,
 }: ReassignPromptProps): ReactNode {
     const { t } = useTranslation()
-    const { api, board, reads, toast } = useServices()
-    const people = useRead(usersApi.list)
+    const { api, board, queries, toast } = useServices()
+    const people = useApiQuery(usersApi.list)
     const [search, setSearch] = useState('')
     const draft = useDraft(roundsApi.reassign.body, {
         assigneeIds: round.assignees.map(({ id }) => id),
@@ -62,7 +62,7 @@ export function ReassignPrompt({
                     body,
                 }),
             )
-            await reads.refresh(roundsApi.read)
+            await queries.refresh(roundsApi.read)
             toast(t('desk.round.reassigned'))
             onDismiss()
         })

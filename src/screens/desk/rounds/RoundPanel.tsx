@@ -13,11 +13,11 @@ import { VisitList } from '../../../components/rounds/VisitList'
 import { VisitDialog } from '../../../components/rounds/VisitDialog'
 import { SectionTitle } from '../../../components/SectionTitle'
 import { AppText } from '../../../components/AppText'
-import { useUnresolved } from '../../../context/live/useAlerts'
+import { useUnresolvedAlerts } from '../../../context/live/useAlerts'
 import { usePosition, useSlowNow } from '../../../context/live/useBoard'
-import { useRead } from '../../../context/useRead'
+import { useApiQuery } from '../../../context/useApiQuery'
 import { useFormats } from '../../../i18n/formats'
-import { watchRounds } from '../../../services/live/roundPulse'
+import { toBoardRounds } from '../../../services/live/roundUrgency'
 import { AlertRow } from '../../alerts/AlertRow'
 import { WatchMap } from '../map/WatchMap'
 import { MapAndPanel, type MapPlace } from '../MapAndPanel'
@@ -26,7 +26,7 @@ import { PendingPanel } from '../PendingPanel'
 import { usePanelThread } from '../usePanelThread'
 import { PulseChip } from './PulseChip'
 import { ReassignPrompt } from './ReassignPrompt'
-import { RoundTiming, walkersOf } from './WatchedRoundCard'
+import { RoundTiming, formatPatrollerNames } from './WatchedRoundCard'
 
 interface OfRound {
     readonly round: Round
@@ -37,7 +37,11 @@ function openAlert(alertId: string): void {
 }
 
 function RoundStanding({ round }: OfRound): ReactNode {
-    const [watched] = watchRounds([round], useUnresolved(), useSlowNow())
+    const [watched] = toBoardRounds(
+        [round],
+        useUnresolvedAlerts(),
+        useSlowNow(),
+    )
     return (
         <>
             <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -55,7 +59,7 @@ function RoundProgress({ round }: OfRound): ReactNode {
     const { t } = useTranslation()
     const { time } = useFormats()
     const position = usePosition(round.id)
-    const alerts = useUnresolved().filter(
+    const alerts = useUnresolvedAlerts().filter(
         (alert) => alert.round?.id === round.id,
     )
     const [inspected, setInspected] = useState<Visit | null>(null)
@@ -135,13 +139,13 @@ export function RoundPanel({
     onClose,
 }: RoundPanelProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useRead(roundsApi.read, { params: { roundId } })
+    const reading = useApiQuery(roundsApi.read, { params: { roundId } })
     const { thread, message } = usePanelThread()
     const [isReassigning, setIsReassigning] = useState(false)
     const round = reading.data
     if (!round) return <PendingPanel reading={reading} onClose={onClose} />
 
-    const name = walkersOf(t, round)
+    const name = formatPatrollerNames(t, round)
     return (
         <MapAndPanel
             label={t('desk.round.pageTitle')}

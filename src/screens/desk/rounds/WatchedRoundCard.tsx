@@ -7,11 +7,11 @@ import { RoundCard } from '../../../components/RoundCard'
 import { usePosition } from '../../../context/live/useBoard'
 import { useNow } from '../../../context/useNow'
 import { useFormats } from '../../../i18n/formats'
-import type { WatchedRound } from '../../../services/live/roundPulse'
+import type { BoardRound } from '../../../services/live/roundUrgency'
 import { PulseChip } from './PulseChip'
 
 /** Whoever walks the round, or is meant to. */
-export function walkersOf(
+export function formatPatrollerNames(
     t: TFunction,
     { patroller, assignees }: RoundSummary,
 ): string {
@@ -23,7 +23,7 @@ export function walkersOf(
 }
 
 /** Ticking text: when the patroller was last seen, or where the round stands in its window. */
-export function RoundTiming({ round }: Pick<WatchedRound, 'round'>): ReactNode {
+export function RoundTiming({ round }: Pick<BoardRound, 'round'>): ReactNode {
     const { t } = useTranslation()
     const { time, span, ago } = useFormats()
     const position = usePosition(round.id)
@@ -48,14 +48,14 @@ export function RoundTiming({ round }: Pick<WatchedRound, 'round'>): ReactNode {
     return `${time(scheduledStart, clock)}–${time(windowEnd, clock)} · ${standing}`
 }
 
-interface WatchedRoundCardProps extends WatchedRound {
+interface WatchedRoundCardProps extends BoardRound {
     readonly selected: boolean
     readonly onOpen: (roundId: string) => void
 }
 
 export function WatchedRoundCard({
     round,
-    pulse,
+    urgency,
     selected,
     onOpen,
 }: WatchedRoundCardProps): ReactNode {
@@ -63,13 +63,13 @@ export function WatchedRoundCard({
     return (
         <RoundCard
             round={round}
-            subtitle={walkersOf(t, round)}
+            subtitle={formatPatrollerNames(t, round)}
             footnote={
                 <>
                     {round.site.name} · <RoundTiming round={round} />
                 </>
             }
-            chip={<PulseChip round={round} pulse={pulse} />}
+            chip={<PulseChip round={round} urgency={urgency} />}
             selected={selected}
             onPress={() => {
                 onOpen(round.id)

@@ -3,9 +3,9 @@ import {
     type StatusStyle,
     ROUND_STATUS_STYLES,
 } from '../../../components/statusStyles'
-import type { Pulse } from '../../../services/live/roundPulse'
+import type { RoundUrgency } from '../../../services/live/roundUrgency'
 
-export const PULSE_EMBLEMS: Record<Pulse, StatusStyle> = {
+export const PULSE_EMBLEMS: Record<RoundUrgency, StatusStyle> = {
     sos: ALERT_TYPE_STYLES.emergency,
     silent: ALERT_TYPE_STYLES.lost_contact,
     late: ALERT_TYPE_STYLES.late_checkpoint,

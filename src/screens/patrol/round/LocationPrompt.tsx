@@ -17,9 +17,9 @@ export function LocationPrompt({
     onDismiss,
 }: LocationPromptProps): ReactNode {
     const { t } = useTranslation()
-    const { handset } = useServices().devices
+    const { system } = useServices().devices
     const settings = useMutation({
-        mutationFn: handset.openSettings,
+        mutationFn: system.openSettings,
         onSuccess: (opened) => {
             if (opened) onDismiss()
         },

@@ -5,12 +5,12 @@ import { applyStart } from '@wardline/domain/rounds/transitions'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { z } from 'zod'
 import type { PhoneState } from '../../../../dev/app/phone/simulatedPhone'
-import { ENDPOINTS } from '../../../services/field/outbox/writes'
-import { onPatrol, startedRound } from '../../../test/onPatrol'
+import { ENDPOINTS } from '../../../services/patroller/outbox/writes'
+import { openPatrolApp, startedRound } from '../../../test/openPatrolApp'
 import { NIGHT, PEOPLE, sampleRound } from '../../../test/samples'
 
 function openFirst(rounds: Round[], phone?: Partial<PhoneState>) {
-    return onPatrol(`/patrol/round/${rounds[0].id}`, rounds, { phone })
+    return openPatrolApp(`/patrol/round/${rounds[0].id}`, rounds, { phone })
 }
 
 const start = () => screen.findByRole('button', { name: /Start round/ })
@@ -48,7 +48,7 @@ test.each([
         expect(await screen.findByText(title)).toBeOnTheScreen()
         await press('Open settings')
 
-        expect(devices.handset.openSettings).toHaveBeenCalledTimes(1)
+        expect(devices.system.openSettings).toHaveBeenCalledTimes(1)
         expect(queued('start')).toEqual([])
     },
 )
@@ -57,7 +57,7 @@ test('a browser, which cannot open its settings, says where they are', async () 
     const { press, devices } = await openFirst([sampleRound()], {
         permission: 'denied',
     })
-    jest.mocked(devices.handset.openSettings).mockResolvedValue(false)
+    jest.mocked(devices.system.openSettings).mockResolvedValue(false)
 
     await press('Start round')
     await press('Open settings')
@@ -90,7 +90,7 @@ test('a round that a colleague claimed says so, even from the address of its ver
         { id: PEOPLE.admin.id, name: 'Luis Ferro' },
         NIGHT,
     )
-    await onPatrol(`/patrol/round/${round.id}/verify`, [round])
+    await openPatrolApp(`/patrol/round/${round.id}/verify`, [round])
 
     expect(
         await screen.findByText('Luis Ferro has started this round.'),

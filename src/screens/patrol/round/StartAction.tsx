@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
 import { ErrorNotice } from '../../../components/ErrorNotice'
 import { Notice } from '../../../components/Notice'
-import { useMyRounds } from '../../../context/field/useMyRounds'
+import { useMyRounds } from '../../../context/patroller/useMyRounds'
 import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
 import { useNow } from '../../../context/useNow'
@@ -26,7 +26,7 @@ export function StartAction({ round }: StartActionProps): ReactNode {
     const {
         patrol,
         clock,
-        devices: { locator, handset },
+        devices: { locator, system },
     } = useServices()
     const { user } = useMembership()
     const now = useNow()
@@ -36,14 +36,14 @@ export function StartAction({ round }: StartActionProps): ReactNode {
     async function start(): Promise<LocationBar | null> {
         const permission = await locator.askPermission('foreground')
         if (permission !== 'foreground' && permission !== 'always') {
-            handset.haptic('failure')
+            system.haptic('failure')
             return permission === 'approximate' ? permission : 'denied'
         }
         if (permission === 'foreground') await locator.askPermission('always')
         // The system's questions can outlast the window.
         if (withinWindow(round, clock.now())) {
             await patrol.start(round)
-            handset.haptic('success')
+            system.haptic('success')
         }
         return null
     }

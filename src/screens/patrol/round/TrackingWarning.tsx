@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../../components/Notice'
-import { useLocationPermission } from '../../../context/field/useLocationPermission'
+import { useLocationPermission } from '../../../context/patroller/useLocationPermission'
 import { useServices } from '../../../context/ServicesContext'
 
 /** During a round, says where the location permission falls short of tracking all of it. */
@@ -14,7 +14,7 @@ export function TrackingWarning(): ReactNode {
     const isPartial = permission === 'foreground'
 
     async function openSettings(): Promise<void> {
-        if (!(await devices.handset.openSettings()))
+        if (!(await devices.system.openSettings()))
             toast(t(`patrol.location.${isPartial ? 'keepOpen' : 'inBrowser'}`))
     }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { VISIT_STATUS_STYLES } from '../../../components/statusStyles'
 import { type Figure, FigureCard } from '../../../components/FigureCard'
-import { useWalkedPath } from '../../../context/field/useWalkedPath'
+import { useWalkedPath } from '../../../context/patroller/useWalkedPath'
 import { useNow } from '../../../context/useNow'
 import { useFormats } from '../../../i18n/formats'
 

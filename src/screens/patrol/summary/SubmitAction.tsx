@@ -23,7 +23,7 @@ export function SubmitAction({ round }: SubmitActionProps): ReactNode {
     const submitting = useMutation({
         mutationFn: () => patrol.submit(round.id),
         onSettled: (_, error) => {
-            devices.handset.haptic(error ? 'failure' : 'success')
+            devices.system.haptic(error ? 'failure' : 'success')
         },
     })
 

@@ -4,12 +4,12 @@ import { skipReason } from '@wardline/domain/rounds/api'
 import { MINUTE } from '@wardline/domain/time/units'
 import { patrol as english } from '../../../i18n/locales/en/patrol'
 import { patrol as spanish } from '../../../i18n/locales/es/patrol'
-import { onPatrol, startedRound } from '../../../test/onPatrol'
+import { openPatrolApp, startedRound } from '../../../test/openPatrolApp'
 import { NIGHT } from '../../../test/samples'
 
 test('Submit waits for a reason for every pending checkpoint, and keeps those given so far', async () => {
     const round = startedRound({ 'Main gate': ['nfc'], Roof: ['geo'] })
-    const { press, queued } = await onPatrol(
+    const { press, queued } = await openPatrolApp(
         `/patrol/round/${round.id}/summary`,
         [round],
     )
@@ -52,7 +52,7 @@ test('a round that synced late shows both times', async () => {
         endedAt: NIGHT + 40 * MINUTE,
         syncedLateAt: NIGHT + 80 * MINUTE,
     }
-    await onPatrol(`/patrol/round/${round.id}/summary`, [round])
+    await openPatrolApp(`/patrol/round/${round.id}/summary`, [round])
 
     expect(
         await screen.findByText(

@@ -4,7 +4,7 @@ import { pointFrom } from '@wardline/domain/geo/distance'
 import type { Method } from '@wardline/domain/sites/schemas'
 import { HOUR, SECOND } from '@wardline/domain/time/units'
 import type { TagReader } from '../../../device/tagReader/tagReader'
-import { onPatrol, startedRound } from '../../../test/onPatrol'
+import { openPatrolApp, startedRound } from '../../../test/openPatrolApp'
 
 const STRAY = '04DEADBEEF0001'
 const TAGS: Record<string, Method[]> = {
@@ -15,10 +15,14 @@ const TAGS: Record<string, Method[]> = {
 
 async function verifying(
     stops: Record<string, Method[]>,
-    opening?: Parameters<typeof onPatrol>[2],
+    opening?: Parameters<typeof openPatrolApp>[2],
 ) {
     const round = startedRound(stops)
-    const app = await onPatrol(`/patrol/round/${round.id}`, [round], opening)
+    const app = await openPatrolApp(
+        `/patrol/round/${round.id}`,
+        [round],
+        opening,
+    )
     await app.press(/^Verify /)
     await screen.findByRole('heading', { name: /^Checkpoint 1 of/ })
     return {
@@ -39,7 +43,7 @@ test('a tag read three times while the screen advances is one visit and no alert
         checkpoints: [gate],
     } = await verifying(TAGS)
 
-    for (let reads = 0; reads < 3; reads += 1)
+    for (let queries = 0; queries < 3; queries += 1)
         await change({ tag: gate.nfcUid })
 
     expect(await heading('Reception')).toBeOnTheScreen()
@@ -48,9 +52,7 @@ test('a tag read three times while the screen advances is one visit and no alert
         { checkpointId: gate.id, tagUid: gate.nfcUid },
     ])
     expect(queued('wrongTag')).toEqual([])
-    expect(jest.mocked(devices.handset.haptic).mock.calls).toEqual([
-        ['success'],
-    ])
+    expect(jest.mocked(devices.system.haptic).mock.calls).toEqual([['success']])
 
     await wait(6 * SECOND)
     await change({ tag: gate.nfcUid })
@@ -69,9 +71,9 @@ test('a wrong tag is reported once for each checkpoint, however often it is read
         checkpoints: [gate, reception],
     } = await verifying(TAGS)
 
-    for (let reads = 0; reads < 2; reads += 1) {
+    for (let queries = 0; queries < 2; queries += 1) {
         await change({ tag: STRAY })
-        expect(devices.handset.haptic).toHaveBeenLastCalledWith('failure')
+        expect(devices.system.haptic).toHaveBeenLastCalledWith('failure')
         await press('Retry')
     }
     await change({ tag: gate.nfcUid })
@@ -235,7 +237,7 @@ test('Confirm waits for a position that passes, and says what is wrong with each
 
     await change({ point: fence })
     await act(async () =>
-        services.tracker.store.setState(({ fix }) => ({
+        services.locationWatcher.store.setState(({ fix }) => ({
             fix: { ...fix!, mocked: true },
         })),
     )

@@ -20,7 +20,7 @@ export function usePositionVerdict(
     checkpoint: Checkpoint,
     fix: Fix | null,
 ): PositionVerdict {
-    const { clock, handset } = useServices().devices
+    const { clock, system } = useServices().devices
     const judge = (): PositionVerdict =>
         judgePosition(checkpoint, fix, clock.now())
     const shortfall = useSyncExternalStore(everySecond, () => judge().shortfall)
@@ -29,8 +29,8 @@ export function usePositionVerdict(
 
     // So that a patroller can watch their step, and not the distance.
     useEffect(() => {
-        if (hasArrived) handset.haptic('tick')
-    }, [handset, hasArrived])
+        if (hasArrived) system.haptic('tick')
+    }, [system, hasArrived])
 
     return { shortfall, distanceM }
 }

@@ -20,7 +20,7 @@ export function useTagReading(
     takeTag: (uid: string) => boolean,
 ): TagReading {
     const { t } = useTranslation()
-    const { tagReader, handset } = useServices().devices
+    const { tagReader, system } = useServices().devices
     const [phase, setPhase] = useState<TagPhase>(
         tagReader.coversScreen ? 'stopped' : 'reading',
     )
@@ -44,7 +44,7 @@ export function useTagReading(
 
         function show(next: TagPhase): void {
             if (signal.aborted) return
-            if (next === 'failed') handset.haptic('failure')
+            if (next === 'failed') system.haptic('failure')
             if (next !== 'reading') askedFor.current = undefined
             setPhase(next)
         }
@@ -64,7 +64,7 @@ export function useTagReading(
         return () => {
             reading.abort()
         }
-    }, [tagReader, handset, soughtId, prompt, starts])
+    }, [tagReader, system, soughtId, prompt, starts])
 
     useEffect(() => {
         if (phase !== 'off' || soughtId === undefined) return

@@ -64,7 +64,7 @@ export function useVerification({
     onVerified,
 }: VerificationParts): Verification {
     const { patrol, clock, devices } = useServices()
-    const { haptic } = devices.handset
+    const { haptic } = devices.system
     const [trials, setTrials] = useState<Record<number, Trial>>({})
     const reported = useRef(new Set<string>())
     const trialAt = ({ seq }: Visit): Trial => trials[seq] ?? UNTRIED

@@ -1,0 +1,40 @@
+import { type ReactNode, useEffect, useState } from 'react'
+import { QueryClientProvider } from '@tanstack/react-query'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SideMargins } from './components/shell/SideMargins'
+import { ToastHost } from './components/ToastHost'
+import { ServicesContext } from './context/ServicesContext'
+import type { Services } from './services/services'
+import { AppTheme } from './components/AppTheme'
+
+interface AppProvidersProps {
+    readonly services: Services
+    readonly children: ReactNode
+}
+
+/** Hands the services and the theme to the screens, once what the device had stored is read. */
+export function AppProviders({
+    services,
+    children,
+}: AppProvidersProps): ReactNode {
+    const [isReady, setIsReady] = useState(false)
+
+    useEffect(() => {
+        void services.ready.finally(() => {
+            setIsReady(true)
+        })
+    }, [services])
+
+    return (
+        <GestureHandlerRootView>
+            <ServicesContext value={services}>
+                <QueryClientProvider client={services.queries.client}>
+                    <AppTheme>
+                        <SideMargins>{isReady && children}</SideMargins>
+                        <ToastHost />
+                    </AppTheme>
+                </QueryClientProvider>
+            </ServicesContext>
+        </GestureHandlerRootView>
+    )
+}

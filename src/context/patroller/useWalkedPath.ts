@@ -1,0 +1,35 @@
+import type { Position } from '@wardline/domain/geo/position'
+import { trackingApi } from '@wardline/domain/tracking/api'
+import { distanceWalked, pathOf } from '@wardline/domain/tracking/walk'
+import { useStore } from 'zustand'
+import { getTrackPoints } from '../../services/patroller/outbox/writes'
+import { useServices } from '../ServicesContext'
+import { useApiQuery } from '../useApiQuery'
+
+export interface WalkedPath {
+    readonly path: Position[]
+    readonly distanceM: number
+}
+
+/** The route of a round so far: what the server has, and what is still on the phone. */
+export function useWalkedPath(roundId: string): WalkedPath {
+    const { store } = useServices().outbox
+    const sent = useApiQuery(trackingApi.read, { params: { roundId } }).data
+        ?.path
+    const items = useStore(store, (state) => state.items)
+    const sentM = useStore(store, ({ rounds }) => rounds[roundId]?.distanceM)
+    const unsent = items.flatMap((item) =>
+        item.kind === 'track' && item.params.roundId === roundId
+            ? getTrackPoints(item)
+            : [],
+    )
+    const path = pathOf([...(sent ?? []), ...unsent])
+    return {
+        path,
+        // After a restart with no connection, only the length of the part that was sent is known.
+        distanceM: Math.max(
+            distanceWalked(path),
+            (sentM ?? 0) + distanceWalked(unsent),
+        ),
+    }
+}

@@ -1,0 +1,63 @@
+import type { AlarmNotification } from './alarm'
+
+/** Browsers ask only in answer to a press. */
+export async function askToNotify(): Promise<void> {
+    if ('Notification' in window) await Notification.requestPermission()
+}
+
+function notify({ tag, title, body }: AlarmNotification): Notification | null {
+    if (!('Notification' in window) || Notification.permission !== 'granted')
+        return null
+    try {
+        const notification = new Notification(title, {
+            tag,
+            body,
+            requireInteraction: true,
+        })
+        notification.onclick = () => {
+            window.focus()
+        }
+        return notification
+    } catch {
+        // Chrome on Android grants the permission and then refuses the constructor.
+        return null
+    }
+}
+
+/** Puts a headline on the tab, and before the system for as long as the tab is hidden. */
+export function createBrowserNotifier(): (
+    headline: AlarmNotification | null,
+) => void {
+    let current: AlarmNotification | null = null
+    let usualTitle = document.title
+    let notification: Notification | null = null
+
+    function show(): void {
+        const shown =
+            current && !current.titleOnly && document.hidden
+                ? notify(current)
+                : null
+        notification = shown
+        if (shown)
+            shown.onclose = () => {
+                if (notification === shown) notification = null
+            }
+    }
+
+    function tellSystem(): void {
+        notification?.close()
+        show()
+    }
+
+    document.addEventListener('visibilitychange', tellSystem)
+
+    return (headline) => {
+        const before = current
+        if (!before) usualTitle = document.title
+        current = headline
+        document.title = headline?.title ?? usualTitle
+        if (headline?.tag !== before?.tag) tellSystem()
+        // The system replaces it in silence. One that the operator has dismissed stays away.
+        else if (notification) show()
+    }
+}

@@ -1,0 +1,52 @@
+import { Camera as ExpoCamera, CameraView } from 'expo-camera'
+import { type ReactNode, useImperativeHandle, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { Camera, ViewfinderProps } from './camera'
+import { compressPhoto } from './compressPhoto'
+import { deleteTempFile } from './deleteTempFile'
+
+async function takePhoto(lens: CameraView | null): Promise<Uint8Array> {
+    if (!lens) throw new Error('The camera is closed.')
+    // A guard may be photographing an intruder.
+    const { uri } = await lens.takePictureAsync({ shutterSound: false })
+    try {
+        return await compressPhoto(uri)
+    } finally {
+        deleteTempFile(uri)
+    }
+}
+
+function Viewfinder({
+    ref,
+    subject,
+    onReady,
+    onUnavailable,
+}: ViewfinderProps): ReactNode {
+    const lens = useRef<CameraView>(null)
+    useImperativeHandle(ref, () => ({ capture: () => takePhoto(lens.current) }))
+
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={subject}
+            style={StyleSheet.absoluteFill}
+        >
+            <CameraView
+                ref={lens}
+                facing="back"
+                flash="auto"
+                style={StyleSheet.absoluteFill}
+                onCameraReady={onReady}
+                onMountError={onUnavailable}
+            />
+        </View>
+    )
+}
+
+/** The camera of a phone or of a browser. */
+export const expoCamera: Camera = {
+    askPermission: async () =>
+        (await ExpoCamera.requestCameraPermissionsAsync()).granted,
+    Viewfinder,
+}

@@ -1,0 +1,50 @@
+import { MINUTE } from '@wardline/domain/time/units'
+import { fileName } from './fileName'
+import type { FileSharer } from './fileSharer'
+
+export function createBrowserFileSharer(): FileSharer {
+    // Some browsers return from print() with the dialog still open, so a frame stays until the next one.
+    let lastFrame: HTMLIFrameElement | null = null
+
+    return {
+        sharePdf: async (title, html) => {
+            const frame = document.createElement('iframe')
+            Object.assign(frame, {
+                title,
+                srcdoc: html,
+                tabIndex: -1,
+                ariaHidden: 'true',
+            })
+            frame.style.cssText = 'position:fixed;width:0;height:0;border:0'
+            lastFrame?.remove()
+            lastFrame = frame
+            // A frame's load event waits for its images, but not for its fonts.
+            await new Promise((resolve) => {
+                frame.onload = resolve
+                document.body.append(frame)
+            })
+            const sheet = frame.contentWindow
+            if (!sheet)
+                throw new Error(
+                    'The document could not be opened for printing.',
+                )
+            await Promise.all(
+                Array.from(sheet.document.fonts, (font) => font.load()),
+            )
+            sheet.document.title = title
+            sheet.print()
+        },
+        shareCsv: (title, csv) => {
+            const link = document.createElement('a')
+            link.download = fileName(title, 'csv')
+            link.href = URL.createObjectURL(
+                new Blob([csv], { type: 'text/csv;charset=utf-8' }),
+            )
+            link.click()
+            setTimeout(() => {
+                URL.revokeObjectURL(link.href)
+            }, MINUTE)
+            return Promise.resolve()
+        },
+    }
+}

@@ -1,7 +1,0 @@
-/** A number as people write it, as an address that a dialler takes. The 0 in "+44 (0)20" is not dialled. */
-export function telAddress(number: string): string {
-    const dialled = number.trim().startsWith('+')
-        ? number.replace('(0)', '')
-        : number
-    return `tel:${dialled.replace(/[^\d+*#,;]/g, '').replaceAll('#', '%23')}`
-}

@@ -1,0 +1,58 @@
+import type { System, Haptic } from './system'
+import { toTelUrl } from './telUrl'
+import { vibrateBrowser } from './vibrateBrowser'
+
+const PATTERNS: Record<Haptic, number[]> = {
+    tick: [10],
+    success: [30, 60, 30],
+    warning: [120],
+    failure: [80, 60, 80, 60, 80],
+}
+
+function onForeground(handler: () => void): () => void {
+    const look = (): void => {
+        if (!document.hidden) handler()
+    }
+    document.addEventListener('visibilitychange', look)
+    return () => {
+        document.removeEventListener('visibilitychange', look)
+    }
+}
+
+/** Null where the browser refuses, as it does for a hidden tab or a low battery. */
+async function lockScreenOn(): Promise<WakeLockSentinel | null> {
+    try {
+        return await navigator.wakeLock.request()
+    } catch {
+        return null
+    }
+}
+
+export const browserSystem: System = {
+    haptic: (kind) => {
+        vibrateBrowser(PATTERNS[kind])
+    },
+    dial: (number) => {
+        // Navigating this tab instead would close its socket in some browsers.
+        window.open(toTelUrl(number), '_blank', 'noopener')
+        return Promise.resolve()
+    },
+    openLink: (url) => {
+        window.open(url, '_blank', 'noopener')
+        return Promise.resolve()
+    },
+    copy: (text) => navigator.clipboard.writeText(text),
+    openSettings: () => Promise.resolve(false),
+    keepAwake: () => {
+        let lock = lockScreenOn()
+        // A browser lets go of the lock whenever the tab is hidden.
+        const stopRenewing = onForeground(() => {
+            lock = lockScreenOn()
+        })
+        return () => {
+            stopRenewing()
+            void lock.then((held) => held?.release())
+        }
+    },
+    onForeground,
+}

@@ -1,0 +1,67 @@
+import { setStringAsync } from 'expo-clipboard'
+import {
+    notificationAsync,
+    NotificationFeedbackType,
+    selectionAsync,
+} from 'expo-haptics'
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
+import { openSettings, openURL } from 'expo-linking'
+import { AppState } from 'react-native'
+import type { System, Haptic } from './system'
+import { toTelUrl } from './telUrl'
+
+const HAPTICS: Record<Haptic, () => Promise<void>> = {
+    tick: () => selectionAsync(),
+    success: () => notificationAsync(NotificationFeedbackType.Success),
+    warning: () => notificationAsync(NotificationFeedbackType.Warning),
+    failure: () => notificationAsync(NotificationFeedbackType.Error),
+}
+
+const wakeHolders = new Set<unknown>()
+
+// Android flags its window only as the first tag is taken, and a new window has no flag, so the one tag is given
+// back first. It refuses both calls while the background task runs with no screen.
+async function renewWake(): Promise<void> {
+    await deactivateKeepAwake().catch(() => undefined)
+    if (wakeHolders.size > 0)
+        await activateKeepAwakeAsync().catch(() => undefined)
+}
+
+function onForeground(handler: () => void): () => void {
+    const subscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') handler()
+    })
+    return () => {
+        subscription.remove()
+    }
+}
+
+export const phoneSystem: System = {
+    haptic: (kind) => {
+        void HAPTICS[kind]()
+    },
+    dial: async (number) => {
+        await openURL(toTelUrl(number))
+    },
+    openLink: async (url) => {
+        await openURL(url)
+    },
+    copy: async (text) => {
+        await setStringAsync(text)
+    },
+    openSettings: async () => {
+        await openSettings()
+        return true
+    },
+    keepAwake: () => {
+        const stopRenewing = onForeground(() => void renewWake())
+        wakeHolders.add(stopRenewing)
+        void renewWake()
+        return () => {
+            stopRenewing()
+            wakeHolders.delete(stopRenewing)
+            void renewWake()
+        }
+    },
+    onForeground,
+}

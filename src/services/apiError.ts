@@ -1,0 +1,29 @@
+import type { ErrorReply } from '@wardline/domain/api/problems'
+import { formatProblem } from '../i18n/translator'
+
+const WORTH_RETRYING = new Set([408, 429])
+
+/** A call that did not succeed. Its message is ready to be shown. */
+export class ApiError extends Error {
+    /** Null where no reply of ours came. */
+    readonly status: number | null
+    readonly code: string
+    readonly fields: Record<string, string>
+
+    constructor(status: number | null, reply?: ErrorReply) {
+        const unexplained = status === null ? 'unreachable' : 'serverFault'
+        super(reply?.error.message ?? formatProblem({ code: unexplained }))
+        this.status = status
+        this.code = reply?.error.code ?? unexplained
+        this.fields = reply?.error.fields ?? {}
+    }
+
+    /** Whether the same call may succeed later. */
+    get retryable(): boolean {
+        return (
+            this.status === null ||
+            this.status >= 500 ||
+            WORTH_RETRYING.has(this.status)
+        )
+    }
+}

@@ -1,0 +1,150 @@
+import { expect, test } from '@jest/globals'
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import * as fc from 'fast-check'
+import { getUnresolvedAlerts } from '../../stores/liveStore'
+import { sampleAlert } from '../../test/samples'
+import { createAlertCache } from './alertCache'
+
+const revised = (alert: Alert, status: Alert['status']): Alert => ({
+    ...alert,
+    status,
+    version: alert.version + 1,
+})
+
+/** A server and a desk. Frames keep their order, but any may be lost with the socket, and replies come in any order. */
+function simulation() {
+    const ledger = createAlertCache()
+    const server: Alert[] = []
+    const replies: (() => void)[] = []
+    let frames: (() => void)[] | null = null
+    let pollReply: (() => void) | null = null
+    const unresolved = () =>
+        server.filter(({ status }) => status !== 'resolved')
+
+    function commit(alert: Alert, index = server.length) {
+        server[index] = alert
+        frames?.push(() => ledger.takeEvent(alert))
+    }
+
+    function revise(pick: number, status: Alert['status']) {
+        const alert = unresolved()[pick % unresolved().length]
+        if (alert) commit(revised(alert, status), server.indexOf(alert))
+    }
+
+    const steps = {
+        raise: () => commit(sampleAlert()),
+        acknowledge: (pick: number) => revise(pick, 'acknowledged'),
+        pressAgain: (pick: number) => revise(pick, 'open'),
+        resolve: (pick: number) => revise(pick, 'resolved'),
+        connect: () => {
+            const [connected, alerts] = [ledger.mark(), unresolved()]
+            frames ??= [() => ledger.takeSnapshot(alerts, connected)]
+        },
+        drop: () => {
+            frames = null
+        },
+        poll: () => {
+            const [asked, alerts] = [ledger.mark(), unresolved()]
+            pollReply ??= () => ledger.takePoll(alerts, asked)
+        },
+        ask: (pick: number) => {
+            const [asked, alert] = [ledger.mark(), server[pick % server.length]]
+            if (alert) replies.push(() => ledger.takeReply([alert], asked))
+        },
+        hearFrame: () => frames?.shift()?.(),
+        hearFrames: () => frames?.splice(0).forEach((hear) => hear()),
+        hearReply: (pick: number) =>
+            replies.splice(pick % replies.length, 1)[0]?.(),
+        hearPoll: () => {
+            pollReply?.()
+            pollReply = null
+        },
+    }
+    return { ledger, steps, replies, unresolved }
+}
+
+const histories = fc.array(
+    fc.tuple(fc.constantFrom(...Object.keys(simulation().steps)), fc.nat(20)),
+    { maxLength: 80, size: 'max' },
+)
+const seeded = { seed: 20270114, numRuns: 1500 }
+
+test('once the socket has caught up, the desk has exactly the unresolved alerts, whatever late replies follow', async () => {
+    await fc.assert(
+        fc.property(histories, (history) => {
+            const { ledger, steps, replies, unresolved } = simulation()
+            for (const [step, pick] of history) steps[step](pick)
+
+            steps.connect()
+            steps.hearFrames()
+            steps.hearPoll()
+            for (const hear of replies) hear()
+
+            expect(new Set(getUnresolvedAlerts(ledger.alerts()))).toEqual(
+                new Set(unresolved()),
+            )
+        }),
+        seeded,
+    )
+})
+
+test('with no socket at all, one fresh poll gives the desk exactly the unresolved alerts', async () => {
+    await fc.assert(
+        fc.property(histories, (history) => {
+            const { ledger, steps, replies, unresolved } = simulation()
+            for (const [step, pick] of history) steps[step](pick)
+
+            steps.drop()
+            steps.hearPoll()
+            steps.poll()
+            steps.hearPoll()
+            for (const hear of replies) hear()
+
+            expect(new Set(getUnresolvedAlerts(ledger.alerts()))).toEqual(
+                new Set(unresolved()),
+            )
+        }),
+        seeded,
+    )
+})
+
+test('an alert that the desk has seen resolved never comes back, even for a moment', async () => {
+    await fc.assert(
+        fc.property(histories, (history) => {
+            const { ledger, steps } = simulation()
+            const seenResolved = new Set<string>()
+            const revived: Alert[] = []
+            for (const [step, pick] of history) {
+                steps[step](pick)
+                for (const alert of Object.values(ledger.alerts())) {
+                    if (alert.status === 'resolved') seenResolved.add(alert.id)
+                    else if (seenResolved.has(alert.id)) revived.push(alert)
+                }
+            }
+            expect(revived).toEqual([])
+        }),
+        seeded,
+    )
+})
+
+test('after the database is restored from a backup, its older copy of an emergency is believed', () => {
+    const ledger = createAlertCache()
+    const backedUp = sampleAlert()
+    ledger.takeEvent(revised(backedUp, 'resolved'))
+
+    ledger.takeSnapshot([backedUp], ledger.mark())
+
+    expect(getUnresolvedAlerts(ledger.alerts())).toEqual([backedUp])
+})
+
+test('a desk that is open for days forgets old resolved alerts, and no unresolved one', () => {
+    const ledger = createAlertCache()
+    const waiting = sampleAlert()
+    ledger.takeEvent(waiting)
+
+    for (let count = 0; count < 2000; count += 1)
+        ledger.takeEvent(sampleAlert({ status: 'resolved' }))
+
+    expect(Object.keys(ledger.alerts())).toHaveLength(501)
+    expect(getUnresolvedAlerts(ledger.alerts())).toEqual([waiting])
+})

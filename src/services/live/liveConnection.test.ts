@@ -1,0 +1,187 @@
+import { expect, jest, test } from '@jest/globals'
+import { alertsApi } from '@wardline/domain/alerts/api'
+import {
+    ROUTINE_ALERTS_IN_SNAPSHOT,
+    SILENCE_LIMIT,
+} from '@wardline/domain/live/frames'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import {
+    resolvedBy,
+    startLive,
+    takenBy,
+    wrongTagAlert,
+} from '../../test/deskSamples'
+import { NIGHT, PEOPLE, sampleAlert } from '../../test/samples'
+
+const pass = (milliseconds: number) =>
+    jest.advanceTimersByTimeAsync(milliseconds)
+
+test('the socket says hello, is live from its snapshot, answers heartbeats and needs no polls', async () => {
+    const { server, live, snapshot } = await startLive('operator')
+    expect(live.store.getState().connectionStatus).toBe('reconnecting')
+
+    snapshot()
+    await pass(10 * SECOND)
+    server.emit({ type: 'heartbeat', now: Date.now() })
+    await pass(10 * SECOND)
+
+    expect(server.framesSent).toEqual([
+        { type: 'hello', token: 'the-token' },
+        { type: 'heartbeat' },
+    ])
+    expect(live.store.getState()).toMatchObject({
+        connectionStatus: 'live',
+        syncedAt: NIGHT + 10 * SECOND,
+    })
+    expect(server.callsTo(alertsApi.current)).toEqual([])
+})
+
+test('a link that falls silent is noticed within 15 s, and a poll finds the emergency that it swallowed', async () => {
+    const { server, live, alarm, snapshot } = await startLive('operator')
+    snapshot()
+    server.on(alertsApi.current, { alerts: [sampleAlert()] })
+
+    await pass(15 * SECOND)
+
+    expect(live.store.getState().connectionStatus).toBe('reconnecting')
+    expect(alarm.ring).toHaveBeenCalled()
+    expect(server.sockets.size).toBe(1)
+})
+
+test('a socket that never opens is given up and dialled again, after pauses that grow to 15 s', async () => {
+    const { server, closeSocket } = await startLive('operator')
+    const dialled: number[] = []
+    const close = jest.fn()
+    server.network.openSocket = () => {
+        dialled.push(Date.now())
+        return { send: jest.fn(), close }
+    }
+
+    closeSocket(1012)
+    await pass(3 * MINUTE)
+
+    for (const [index, longest] of [2, 4, 8, 15, 15].entries()) {
+        const pause =
+            (dialled[index + 1] - dialled[index] - SILENCE_LIMIT) / SECOND
+        expect(pause).toBeGreaterThanOrEqual(longest / 2)
+        expect(pause).toBeLessThanOrEqual(longest)
+    }
+    expect(close.mock.calls.length).toBeGreaterThanOrEqual(dialled.length - 1)
+})
+
+test('losing the connection shows at once, and getting it back dials at once', async () => {
+    const { server, live, phone, snapshot } = await startLive('operator')
+    snapshot()
+
+    phone.setState({ airplane: true })
+    await pass(0)
+    expect(live.store.getState()).toMatchObject({
+        connectionStatus: 'offline',
+        syncedAt: NIGHT,
+    })
+
+    await pass(2 * MINUTE)
+    expect(server.sockets.size).toBe(0)
+    phone.setState({ airplane: false })
+    expect(server.sockets.size).toBe(1)
+})
+
+test('an app that wakes from suspension does not trust its old socket', async () => {
+    const { devices, live, server, snapshot } = await startLive('operator')
+    snapshot()
+    const [old] = server.sockets
+
+    jest.setSystemTime(NIGHT + 5 * MINUTE)
+    for (const [wake] of jest.mocked(devices.system.onForeground).mock.calls)
+        wake()
+
+    expect(live.store.getState().connectionStatus).toBe('reconnecting')
+    expect([server.sockets.has(old), server.sockets.size]).toEqual([false, 1])
+})
+
+test.each(['<html>', '{"type":"alert.created","alert":{"id":7}}'])(
+    'the unreadable frame %s harms nothing, and is made up for by a poll',
+    async (text) => {
+        const { server, live, snapshot } = await startLive('operator')
+        const call = sampleAlert()
+        snapshot()
+        server.on(alertsApi.current, { alerts: [call] })
+
+        for (const socket of server.sockets) socket.onText(text)
+        await pass(0)
+
+        expect(live.store.getState()).toMatchObject({
+            connectionStatus: 'live',
+            alerts: { [call.id]: { status: 'open' } },
+        })
+    },
+)
+
+test('with the socket down, the reply to an acknowledgement is enough to stop the alarm', async () => {
+    const { server, desk, alarm, snapshot, closeSocket } =
+        await startLive('operator')
+    const call = sampleAlert()
+    const stalePoll = Promise.withResolvers()
+    server.on(alertsApi.current, () => stalePoll.promise)
+    server.on(alertsApi.acknowledge, takenBy(PEOPLE.operator, call))
+    snapshot(call)
+    closeSocket(1006)
+
+    await desk.acknowledge(call)
+    stalePoll.resolve({ alerts: [call] })
+    await pass(0)
+
+    expect(alarm.silence).toHaveBeenCalledTimes(1)
+    expect(desk.isRinging()).toBe(false)
+})
+
+test('routine alerts that did not fit in the snapshot are fetched once there is room', async () => {
+    const { server, live, snapshot, publish } = await startLive('operator')
+    const [oldest, first, ...rest] = Array.from(
+        { length: ROUTINE_ALERTS_IN_SNAPSHOT + 1 },
+        () => wrongTagAlert(),
+    )
+    snapshot(first, ...rest)
+    server.on(alertsApi.current, { alerts: [oldest, ...rest] })
+
+    publish(resolvedBy(PEOPLE.admin, first))
+    server.emit({ type: 'heartbeat', now: NIGHT })
+    await pass(0)
+
+    expect(live.store.getState().alerts).toHaveProperty(oldest.id)
+})
+
+test('signing out closes the socket, and a reply that was still on its way shows nothing', async () => {
+    const { server, live, session, alarm, snapshot } =
+        await startLive('operator')
+    const late = Promise.withResolvers()
+    server.on(alertsApi.current, () => late.promise)
+    snapshot(wrongTagAlert())
+    void live.poll()
+
+    await session.signOut()
+    late.resolve({ alerts: [sampleAlert()] })
+    await pass(MINUTE)
+
+    expect(live.store.getState().alerts).toEqual({})
+    expect(server.sockets.size).toBe(0)
+    expect(alarm.ring).not.toHaveBeenCalled()
+})
+
+test('what a desk holds is stale after a silence until a poll answers, but not after a socket that merely closed', async () => {
+    const { server, live, snapshot, closeSocket } = await startLive('operator')
+    const slow = Promise.withResolvers()
+    snapshot()
+    closeSocket(1012)
+    expect(live.store.getState().stale).toBe(false)
+    await pass(SECOND)
+    snapshot()
+
+    server.on(alertsApi.current, () => slow.promise)
+    await pass(SILENCE_LIMIT)
+    expect(live.store.getState().stale).toBe(true)
+
+    slow.resolve({ alerts: [] })
+    await pass(0)
+    expect(live.store.getState().stale).toBe(false)
+})

@@ -1,0 +1,91 @@
+import { alertsApi } from '@wardline/domain/alerts/api'
+import type { CallParts, Endpoint } from '@wardline/domain/api/endpoint'
+import { messagesApi } from '@wardline/domain/messages/api'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import { sitesApi } from '@wardline/domain/sites/api'
+import { SECOND } from '@wardline/domain/time/units'
+import { trackingApi } from '@wardline/domain/tracking/api'
+import type { Core } from '../core'
+import { coalesce } from './coalesce'
+import type { LiveFeed } from './liveFeed'
+
+const CATCH_UP_EVERY = 10 * SECOND
+
+const ROUND_LISTS = [roundsApi.today, roundsApi.history]
+const THREADS = [messagesApi.threads, messagesApi.unread, messagesApi.read]
+const ALERT_LISTS = [alertsApi.inbox, alertsApi.counts]
+const ALL_THAT_IS_LIVE = [
+    ...ROUND_LISTS,
+    ...THREADS,
+    ...ALERT_LISTS,
+    roundsApi.read,
+    trackingApi.read,
+    sitesApi.list,
+    alertsApi.read,
+]
+
+/** Reads again whatever an event has made stale, and all of it where events may have been missed. */
+export function invalidateQueriesOnEvents(
+    { clock, queries, session }: Core,
+    feed: LiveFeed,
+): void {
+    let endpoints = new Set<Endpoint>()
+    let subjects = new Set<string>()
+    let caughtUpAt = 0
+
+    const readSoon = coalesce(
+        () => SECOND / 10,
+        () => {
+            const [lists, ids] = [endpoints, subjects]
+            endpoints = new Set()
+            subjects = new Set()
+            return Promise.all([
+                queries.refresh(...lists),
+                queries.client.invalidateQueries({
+                    predicate: ({ queryKey }) => {
+                        const params = (queryKey[1] as CallParts | undefined)
+                            ?.params
+                        return ids.has(params?.roundId ?? params?.alertId ?? '')
+                    },
+                }),
+            ])
+        },
+    )
+
+    /** `id` names a round or an alert, whose own reads are stale too. */
+    function outdate(stale: readonly Endpoint[], id?: string): void {
+        for (const endpoint of stale) endpoints.add(endpoint)
+        if (id) subjects.add(id)
+        readSoon()
+    }
+
+    function catchUp(): void {
+        caughtUpAt = clock.now()
+        outdate(ALL_THAT_IS_LIVE)
+    }
+
+    feed.onFrame((frame) => {
+        if (frame.type === 'snapshot') catchUp()
+        else if (frame.type === 'round.updated')
+            outdate(ROUND_LISTS, frame.round.id)
+        else if (frame.type === 'rounds.changed')
+            outdate([...ROUND_LISTS, roundsApi.read, sitesApi.list])
+        else if (frame.type === 'thread.changed') outdate(THREADS)
+        if (frame.type === 'snapshot' || frame.type === 'account.changed')
+            void session.refresh()
+    })
+    feed.onPolled(() => {
+        if (clock.now() - caughtUpAt >= CATCH_UP_EVERY) catchUp()
+    })
+    feed.store.subscribe(({ alerts }, before) => {
+        if (alerts === before.alerts) return
+        for (const alert of Object.values(alerts)) {
+            const known = before.alerts[alert.id]
+            if (alert !== known)
+                outdate(
+                    alert.status === known?.status ? [] : ALERT_LISTS,
+                    alert.id,
+                )
+        }
+    })
+}

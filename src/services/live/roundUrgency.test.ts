@@ -1,0 +1,61 @@
+import { expect, test } from '@jest/globals'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { MINUTE } from '@wardline/domain/time/units'
+import { NIGHT, PEOPLE, sampleAlert, sampleRound } from '../../test/samples'
+import { getRoundGroup, toBoardRounds } from './roundUrgency'
+
+const walking = (changes: Partial<Round> = {}) =>
+    sampleRound({ status: 'in_progress', patroller: PEOPLE.admin, ...changes })
+
+test.each([
+    ['is due', sampleRound(), 5, null, 'dueNext'],
+    ['nobody has started', sampleRound(), 6, 'notStarted', 'atRisk'],
+    [
+        'is within its gap',
+        walking({ nextDueAt: NIGHT + 10 * MINUTE }),
+        10,
+        'onTime',
+        'inProgress',
+    ],
+    [
+        'is past its gap',
+        walking({ nextDueAt: NIGHT + 10 * MINUTE }),
+        11,
+        'late',
+        'atRisk',
+    ],
+    ['is running out of window', walking(), 51, 'closing', 'atRisk'],
+    [
+        'has only Submit left',
+        walking({ progress: ['verified', 'skipped'] }),
+        59,
+        'onTime',
+        'inProgress',
+    ],
+    ['was missed', sampleRound({ status: 'missed' }), 61, null, 'justEnded'],
+])('a round that %s', (_story, round, minutes, urgency, group) => {
+    const [watched] = toBoardRounds([round], [], NIGHT + minutes * MINUTE)
+
+    expect([watched.urgency, getRoundGroup(watched)]).toEqual([urgency, group])
+})
+
+test('a patroller who needs help comes first, then one who has fallen silent', () => {
+    const [fine, silent, calling] = [
+        walking(),
+        walking(),
+        walking({ patroller: PEOPLE.patroller }),
+    ]
+    const alerts = [
+        sampleAlert(),
+        sampleAlert({
+            round: silent,
+            facts: { type: 'lost_contact', lastContactAt: NIGHT },
+        }),
+    ]
+
+    expect(toBoardRounds([fine, silent, calling], alerts, NIGHT)).toEqual([
+        { round: calling, urgency: 'sos' },
+        { round: silent, urgency: 'silent' },
+        { round: fine, urgency: 'onTime' },
+    ])
+})

@@ -1,0 +1,98 @@
+import type { Alert, AlertType } from '@wardline/domain/alerts/schemas'
+import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { hasEnded } from '@wardline/domain/rounds/standing'
+import { MINUTE } from '@wardline/domain/time/units'
+
+/** Four track points in a row have failed to come. */
+export const STALE_AFTER = MINUTE
+const CLOSING_WITHIN = 10 * MINUTE
+const START_GRACE = 5 * MINUTE
+
+const MOST_URGENT_FIRST = [
+    'sos',
+    'silent',
+    'late',
+    'closing',
+    'notStarted',
+    'onTime',
+] as const
+
+/** How a round is going, as the desk sees it. */
+export type RoundUrgency = (typeof MOST_URGENT_FIRST)[number]
+
+export const ROUND_GROUPS = [
+    'atRisk',
+    'inProgress',
+    'dueNext',
+    'justEnded',
+] as const
+export type RoundGroup = (typeof ROUND_GROUPS)[number]
+
+export interface BoardRound {
+    readonly round: RoundSummary
+    /** Null for a round that has ended or is not due yet. */
+    readonly urgency: RoundUrgency | null
+}
+
+function pulseByTheClock(round: RoundSummary, now: number): RoundUrgency {
+    if (!round.progress.includes('pending')) return 'onTime'
+    if (round.nextDueAt !== null && round.nextDueAt < now) return 'late'
+    return round.windowEnd - now < CLOSING_WITHIN ? 'closing' : 'onTime'
+}
+
+function urgencyOf({ urgency }: BoardRound): number {
+    return urgency
+        ? MOST_URGENT_FIRST.indexOf(urgency)
+        : MOST_URGENT_FIRST.length
+}
+
+function turnOf({ round }: BoardRound): number {
+    return hasEnded(round)
+        ? -(round.endedAt ?? round.windowEnd)
+        : round.scheduledStart
+}
+
+/** Each round with its pulse: the most urgent first, then the soonest due or the latest ended. */
+export function toBoardRounds(
+    rounds: readonly RoundSummary[],
+    unresolved: readonly Alert[],
+    now: number,
+): BoardRound[] {
+    const ofType = (type: AlertType): Alert[] =>
+        unresolved.filter(({ facts }) => facts.type === type)
+    const calling = new Set(
+        ofType('emergency').map(({ patroller }) => patroller?.id),
+    )
+    const silent = new Set(ofType('lost_contact').map(({ round }) => round?.id))
+
+    function pulseOf(round: RoundSummary): RoundUrgency | null {
+        if (hasEnded(round)) return null
+        if (round.status === 'scheduled')
+            return now - round.scheduledStart > START_GRACE
+                ? 'notStarted'
+                : null
+        if (calling.has(round.patroller?.id)) return 'sos'
+        return silent.has(round.id) ? 'silent' : pulseByTheClock(round, now)
+    }
+
+    return rounds
+        .map((round) => ({ round, urgency: pulseOf(round) }))
+        .sort(
+            (one, other) =>
+                urgencyOf(one) - urgencyOf(other) ||
+                turnOf(one) - turnOf(other),
+        )
+}
+
+export function getRoundGroup({ round, urgency }: BoardRound): RoundGroup {
+    if (urgency === null) return hasEnded(round) ? 'justEnded' : 'dueNext'
+    return urgency === 'onTime' ? 'inProgress' : 'atRisk'
+}
+
+export function isOnPatrol({ round }: BoardRound): boolean {
+    return round.status === 'in_progress'
+}
+
+export function isDue({ round }: BoardRound): boolean {
+    return round.status === 'scheduled'
+}

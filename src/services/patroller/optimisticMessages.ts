@@ -1,0 +1,74 @@
+import type { Named } from '@wardline/domain/api/fields'
+import type { Message } from '@wardline/domain/messages/schemas'
+import type { OutboxState } from '../../stores/outboxStore'
+import type { OutboxItem } from './outbox/storedItem'
+import {
+    type Delivery,
+    getDelivery,
+    isAbout,
+    isWaiting,
+    getThreadId,
+} from './outbox/writes'
+
+export interface ShownMessage extends Message {
+    readonly delivery: Delivery
+    /** The server's words, where it refused the message or a change to it. */
+    readonly refusal: string | null
+}
+
+function withWrite(
+    messages: readonly Message[],
+    item: OutboxItem,
+    sender: Named,
+): readonly Message[] {
+    const { clientId, at, capture } = item
+    if (item.kind === 'sendMessage') {
+        if (messages.some(({ id }) => id === clientId)) return messages
+        const written: Message = {
+            ...item.params,
+            ...item.payload,
+            id: clientId,
+            sender,
+            fromDesk: false,
+            recipients: [],
+            editedAt: null,
+            at,
+            receivedAt: at,
+            timeUnverified: capture.unverified,
+        }
+        return [written, ...messages]
+    }
+    if (!isWaiting(item)) return messages
+    if (item.kind === 'editMessage')
+        return messages.map((held) =>
+            held.id === item.params.messageId
+                ? { ...held, ...item.payload, editedAt: at }
+                : held,
+        )
+    return item.kind === 'deleteMessage'
+        ? messages.filter(({ id }) => id !== item.params.messageId)
+        : messages
+}
+
+/** A thread's messages, newest first, with what was written here and is not yet among them. */
+export function applyOutboxToMessages(
+    threadId: string,
+    read: readonly Message[],
+    { items, recentlySent }: Pick<OutboxState, 'items' | 'recentlySent'>,
+    sender: Named,
+): ShownMessage[] {
+    const inThread = (item: OutboxItem): boolean =>
+        'threadId' in item.params && getThreadId(item) === threadId
+    const unsent = items.filter(inThread)
+    return [...recentlySent.filter(inThread), ...unsent]
+        .reduce((messages, item) => withWrite(messages, item, sender), read)
+        .map((message) => {
+            const own = unsent.filter((item) => isAbout(item, message.id))
+            return {
+                ...message,
+                delivery: getDelivery(own),
+                refusal:
+                    own.find((item) => !isWaiting(item))?.lastError ?? null,
+            }
+        })
+}

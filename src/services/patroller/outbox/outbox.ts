@@ -1,0 +1,172 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { DAY } from '@wardline/domain/time/units'
+import { formatProblem } from '../../../i18n/translator'
+import {
+    createOutboxStore,
+    EMPTY_OUTBOX,
+    type OutboxStore,
+} from '../../../stores/outboxStore'
+import type { Core } from '../../core'
+import { onPatroller, getPatroller } from '../patroller'
+import type { Photos } from '../photos/photos'
+import type { Stamps } from '../stamps'
+import { type OutboxSender, createOutboxSender } from './outboxSender'
+import { post, showDelivered } from './post'
+import { createQueue, type Queue } from './queue'
+import { createOutboxStorage } from './outboxStorage'
+import type { OutboxItem, Write } from './storedItem'
+import {
+    applyCorrection,
+    type Correction,
+    isAbout,
+    isWaiting,
+    getPhotoIds,
+    getEditableText,
+    getThreadId,
+} from './writes'
+
+/** The signed-in patroller's unsent work. Anyone else's stays on the device, unseen and unsent. */
+export interface Outbox {
+    readonly store: OutboxStore
+    /** Resolves once the write is on the device, and rejects where it could not be stored. One `clientId` counts once. */
+    readonly add: (write: Write, clientId?: string) => Promise<void>
+    /** Keeps a round in view for as long as it is walked, even if the server stops listing it. */
+    readonly keepRound: (round: Round) => Promise<void>
+    /** Tries at once, and settles when nothing more can go for now. */
+    readonly sendNow: () => Promise<void>
+    /** Puts refused items back in their places. */
+    readonly retry: (clientIds: readonly string[]) => Promise<void>
+    /** Sends refused text again, with its first capture time. */
+    readonly fix: (clientId: string, correction: Correction) => Promise<void>
+    /** Throws refused text away. Anything else stays. */
+    readonly discard: (clientId: string) => Promise<void>
+    /** The patroller has seen why each refused item was refused. */
+    readonly noteRefusals: () => Promise<void>
+    readonly restored: () => Promise<void>
+    /** Takes in what another tab of the same browser has queued or sent. */
+    readonly reread: () => Promise<void>
+}
+
+interface OutboxParts extends Core {
+    readonly photos: Photos
+    readonly stamps: Stamps
+    /** Whether something more urgent has to go first. */
+    readonly mustYield: () => boolean
+}
+
+interface Lane {
+    readonly queue: Queue
+    readonly sender: OutboxSender
+    readonly close: () => void
+}
+
+export function createOutbox(parts: OutboxParts): Outbox {
+    const { devices, clock, session, photos, stamps, mustYield } = parts
+    const store = createOutboxStore()
+    let lane: Lane | null = null
+
+    function openLane(authorId: string): Lane {
+        const queue = createQueue(
+            createOutboxStorage(devices.storage, authorId),
+        )
+        // A call carries whatever token is current, so this is asked again after every wait.
+        const isCurrent = (): boolean =>
+            lane?.queue === queue &&
+            getPatroller(session.store.getState())?.id === authorId
+        const mayGo = (): boolean =>
+            isCurrent() && !session.store.getState().expired && !mustYield()
+        const sender = createOutboxSender({
+            queue,
+            clock,
+            mayGo,
+            uploadPhotos: async (item) => {
+                for (const photoId of getPhotoIds(item))
+                    await photos.upload(photoId, getThreadId(item), mayGo)
+            },
+            post: async (item) => {
+                const reply = await post(parts, item)
+                stamps.vouch()
+                if (isCurrent()) showDelivered(parts, item, reply)
+                return reply
+            },
+        })
+        const close = queue.store.subscribe((state) => {
+            store.setState(state)
+        })
+        return { queue, sender, close }
+    }
+
+    onPatroller(session.store, (authorId) => {
+        lane?.close()
+        lane = authorId === null ? null : openLane(authorId)
+        store.setState(EMPTY_OUTBOX)
+    })
+
+    function ownQueue(): Queue {
+        if (!lane) throw new Error(formatProblem({ code: 'notYourRole' }))
+        return lane.queue
+    }
+
+    async function sendNow(): Promise<void> {
+        await lane?.sender.run()
+    }
+
+    async function sendAgain(
+        clientIds: readonly string[],
+        change = (item: OutboxItem) => item,
+    ): Promise<void> {
+        await ownQueue().revise((item) =>
+            clientIds.includes(item.clientId) && !isWaiting(item)
+                ? { ...change(item), status: 'waiting' }
+                : item,
+        )
+        void sendNow()
+    }
+
+    return {
+        store,
+        sendNow,
+        add: async (write, clientId) => {
+            await ownQueue().add({
+                ...write,
+                ...stamps.next(clientId),
+                at: clock.now(),
+            })
+            // Points come every few seconds, and trying on each would undo the backoff.
+            if (write.kind !== 'track' || !store.getState().stall)
+                void sendNow()
+        },
+        keepRound: async (round) => {
+            const queue = ownQueue()
+            await queue.forgetRounds(clock.now() - DAY).catch(() => undefined)
+            await queue.keepRound(round)
+        },
+        retry: (clientIds) => sendAgain(clientIds),
+        fix: (clientId, correction) =>
+            sendAgain([clientId], (item) => applyCorrection(item, correction)),
+        discard: async (clientId) => {
+            const refused = store
+                .getState()
+                .items.filter((item) => !isWaiting(item))
+            const draft = refused.find((item) => item.clientId === clientId)
+            if (!draft || getEditableText(draft) === null) return
+            // Edits and deletes of a record that never arrived were refused for its sake.
+            for (const item of refused) {
+                if (isAbout(item, clientId))
+                    await ownQueue().remove(item.clientId)
+            }
+        },
+        noteRefusals: async () => {
+            await ownQueue().revise((item) =>
+                item.status === 'refused' ? { ...item, status: 'noted' } : item,
+            )
+        },
+        // Storage that cannot be read just now is tried again by whatever needs it next.
+        restored: async () => {
+            await lane?.queue.open().catch(() => undefined)
+        },
+        reread: async () => {
+            await lane?.queue.reread().catch(() => undefined)
+        },
+    }
+}

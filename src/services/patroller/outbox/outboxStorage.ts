@@ -1,0 +1,62 @@
+import { round, type Round } from '@wardline/domain/rounds/schemas'
+import { randomUUID } from 'expo-crypto'
+import type { KeyValueStorage } from '../../../device/devices'
+import type { OutboxState } from '../../../stores/outboxStore'
+import { parseJson, readByPrefix } from '../../storage'
+import { type OutboxItem, storedItem } from './storedItem'
+
+export const ITEM_KEYS = 'wardline.outbox.'
+const ROUND_KEYS = 'wardline.round.'
+const OPENING_KEYS = 'wardline.opening.'
+
+/** One author's rows on the device: one for each item, and one for each round they worked on. */
+export interface OutboxStorage {
+    readonly open: () => Promise<
+        Pick<OutboxState, 'items' | 'rounds' | 'unreadable'>
+    >
+    /** Changes each time that the shelf is opened, by this tab of a browser or by another. */
+    readonly latestOpening: () => Promise<string | null>
+    readonly put: (item: OutboxItem) => Promise<void>
+    readonly remove: (clientId: string) => Promise<void>
+    readonly putRound: (copy: Round) => Promise<void>
+    readonly removeRound: (roundId: string) => Promise<void>
+}
+
+export function createOutboxStorage(
+    storage: KeyValueStorage,
+    authorId: string,
+): OutboxStorage {
+    const itemKeys = `${ITEM_KEYS}${authorId}.`
+    const roundKeys = `${ROUND_KEYS}${authorId}.`
+    const openingKey = OPENING_KEYS + authorId
+    return {
+        open: async () => {
+            await storage
+                .setItem(openingKey, randomUUID())
+                .catch(() => undefined)
+            const rows = await readByPrefix(storage, itemKeys)
+            const items = rows.flatMap(
+                (row) => parseJson(storedItem, row) ?? [],
+            )
+            items.sort((one, other) => one.seq - other.seq)
+            const rounds = (await readByPrefix(storage, roundKeys)).flatMap(
+                (row) => parseJson(round, row) ?? [],
+            )
+            return {
+                items,
+                unreadable: rows.length - items.length,
+                rounds: Object.fromEntries(
+                    rounds.map((copy) => [copy.id, copy]),
+                ),
+            }
+        },
+        latestOpening: () =>
+            storage.getItem(openingKey).catch(() => randomUUID()),
+        put: (item) =>
+            storage.setItem(itemKeys + item.clientId, JSON.stringify(item)),
+        remove: (clientId) => storage.removeItem(itemKeys + clientId),
+        putRound: (copy) =>
+            storage.setItem(roundKeys + copy.id, JSON.stringify(copy)),
+        removeRound: (roundId) => storage.removeItem(roundKeys + roundId),
+    }
+}

@@ -1,0 +1,202 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import {
+    createOutboxStore,
+    type OutboxStore,
+} from '../../../stores/outboxStore'
+import { takeTurns } from '../inTurn'
+import { NotSavedError } from '../../storage'
+import type { Stamp } from '../stamps'
+import type { OutboxStorage } from './outboxStorage'
+import { ITEM_FORMAT, type OutboxItem, type Write } from './storedItem'
+import { isWaiting, getThreadId } from './writes'
+
+export const POINTS_A_CHUNK = 50
+const ECHOES_KEPT = 50
+
+export type StampedWrite = Write & Stamp & { readonly at: number }
+
+/** One author's unsent work. Each change is on the device before it is in the store. */
+export interface Queue {
+    readonly store: OutboxStore
+    readonly open: () => Promise<void>
+    readonly reread: () => Promise<void>
+    readonly add: (write: StampedWrite) => Promise<void>
+    /** Changes the items that `change` gives a new copy of. */
+    readonly revise: (change: (item: OutboxItem) => OutboxItem) => Promise<void>
+    readonly remove: (clientId: string) => Promise<void>
+    /** The next item to send. From now on, no point is added to it. */
+    readonly take: () => Promise<OutboxItem | undefined>
+    readonly delivered: (item: OutboxItem, reply: Round | null) => Promise<void>
+    readonly failed: (item: OutboxItem) => Promise<void>
+    readonly keepRound: (round: Round) => Promise<void>
+    /** Forgets rounds whose window ended before this, unless something of theirs is unsent. */
+    readonly forgetRounds: (before: number) => Promise<void>
+}
+
+export function createQueue(outboxStorage: OutboxStorage): Queue {
+    const store = createOutboxStore()
+    const turn = takeTurns()
+    let isOpen = false
+    // The server dedupes a chunk by its id, so one that may have been sent must never grow. This is not
+    // stored, because after a restart any of them may have been. So may one that another tab has read.
+    let growing: { clientId: string; opening: string | null } | undefined
+
+    async function read(): Promise<void> {
+        const { rounds, ...stored } = await outboxStorage.open()
+        const news = Object.entries(rounds).filter(([, copy]) => isNews(copy))
+        store.setState((held) => ({
+            ...stored,
+            rounds: { ...held.rounds, ...Object.fromEntries(news) },
+        }))
+        isOpen = true
+    }
+
+    function inTurn<Result>(
+        job: () => Result | Promise<Result>,
+    ): Promise<Result> {
+        return turn(async () => {
+            if (!isOpen) await read()
+            return job()
+        })
+    }
+
+    function saving(job: () => Promise<void>): Promise<void> {
+        return inTurn(job).catch((cause: unknown) => {
+            store.setState({ diskFull: true })
+            throw new NotSavedError(cause)
+        })
+    }
+
+    function show(item: OutboxItem): void {
+        store.setState(({ items }) => ({
+            items: items.some(({ clientId }) => clientId === item.clientId)
+                ? items.map((held) =>
+                      held.clientId === item.clientId ? item : held,
+                  )
+                : [...items, item],
+        }))
+    }
+
+    async function put(item: OutboxItem): Promise<void> {
+        await outboxStorage.put(item)
+        show(item)
+        if (store.getState().diskFull) store.setState({ diskFull: false })
+    }
+
+    function without(clientId: string): OutboxItem[] {
+        return store
+            .getState()
+            .items.filter((item) => item.clientId !== clientId)
+    }
+
+    async function add(write: StampedWrite): Promise<void> {
+        const { items } = store.getState()
+        if (items.some(({ clientId }) => clientId === write.clientId)) return
+        const last = items.at(-1)
+        const opening = await outboxStorage.latestOpening()
+        if (
+            write.kind === 'track' &&
+            last?.kind === 'track' &&
+            last.clientId === growing?.clientId &&
+            opening === growing.opening &&
+            last.params.roundId === write.params.roundId &&
+            last.payload.points.length < POINTS_A_CHUNK
+        ) {
+            const points = [...last.payload.points, ...write.payload.points]
+            await put({ ...last, payload: { points } })
+            return
+        }
+        await put({
+            format: ITEM_FORMAT,
+            seq: (last?.seq ?? 0) + 1,
+            attempts: 0,
+            lastError: null,
+            status: 'waiting',
+            ...write,
+        })
+        growing = { clientId: write.clientId, opening }
+    }
+
+    function isNews(round: Round | null): round is Round {
+        const held = round && store.getState().rounds[round.id]
+        return round !== null && round.version >= (held?.version ?? 0)
+    }
+
+    async function delivered(
+        item: OutboxItem,
+        reply: Round | null,
+    ): Promise<void> {
+        // The reply is stored before the item goes, so that dying in between loses nothing from view.
+        // A row that will not go is only sent once more after a restart.
+        const news = isNews(reply) && { [reply.id]: reply }
+        if (isNews(reply))
+            await outboxStorage.putRound(reply).catch(() => undefined)
+        await outboxStorage.remove(item.clientId).catch(() => undefined)
+        store.setState(({ rounds, recentlySent }) => ({
+            items: without(item.clientId),
+            rounds: news ? { ...rounds, ...news } : rounds,
+            recentlySent:
+                'threadId' in item.params
+                    ? [...recentlySent, item].slice(-ECHOES_KEPT)
+                    : recentlySent,
+        }))
+    }
+
+    async function forgetRounds(before: number): Promise<void> {
+        const { items, rounds } = store.getState()
+        const needed = new Set(items.map(getThreadId))
+        const old = Object.values(rounds).filter(
+            ({ id, windowEnd }) => windowEnd < before && !needed.has(id),
+        )
+        if (old.length === 0) return
+        await Promise.all(old.map(({ id }) => outboxStorage.removeRound(id)))
+        store.setState({
+            rounds: Object.fromEntries(
+                Object.entries(rounds).filter(
+                    ([, copy]) => !old.includes(copy),
+                ),
+            ),
+        })
+    }
+
+    return {
+        store,
+        open: () => inTurn(() => undefined),
+        reread: () => turn(read),
+        add: (write) => saving(() => add(write)),
+        revise: (change) =>
+            saving(async () => {
+                for (const item of store.getState().items) {
+                    const changed = change(item)
+                    if (changed !== item) await put(changed)
+                }
+            }),
+        remove: (clientId) =>
+            saving(async () => {
+                await outboxStorage.remove(clientId)
+                store.setState({ items: without(clientId) })
+            }),
+        take: () =>
+            inTurn(() => {
+                const next = store.getState().items.find(isWaiting)
+                if (next?.clientId === growing?.clientId) growing = undefined
+                return next
+            }),
+        delivered: (item, reply) => inTurn(() => delivered(item, reply)),
+        failed: (item) =>
+            inTurn(async () => {
+                // On a full disk the row stays as it was, and the queue must still move on.
+                await outboxStorage.put(item).catch(() => undefined)
+                show(item)
+            }),
+        keepRound: (round) =>
+            saving(async () => {
+                if (!isNews(round)) return
+                await outboxStorage.putRound(round)
+                store.setState(({ rounds }) => ({
+                    rounds: { ...rounds, [round.id]: round },
+                }))
+            }),
+        forgetRounds: (before) => inTurn(() => forgetRounds(before)),
+    }
+}

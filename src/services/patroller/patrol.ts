@@ -1,0 +1,131 @@
+import type { Fix } from '@wardline/domain/geo/position'
+import type { OccurrenceDraft } from '@wardline/domain/occurrences/schemas'
+import type { Evidence } from '@wardline/domain/rounds/evidence'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { MINUTE } from '@wardline/domain/time/units'
+import type { LocationStore } from '../../stores/locationStore'
+import type { Core } from '../core'
+import type { Outbox } from './outbox/outbox'
+import { addingWithToast } from './outbox/queuedToast'
+
+// A record shows its position with no age, so an older one would say where the patroller no longer was.
+const OLDEST_POSITION = 2 * MINUTE
+
+interface AtCheckpoint {
+    readonly checkpointId: string
+}
+
+type Saved = Promise<void>
+
+/** All that a patroller can do. Each resolves once it is stored on the device, and rejects where it could not be. */
+export interface Patrol {
+    readonly start: (round: Round) => Saved
+    readonly verify: (roundId: string, visit: AtCheckpoint & Evidence) => Saved
+    readonly skip: (
+        roundId: string,
+        skip: AtCheckpoint & { readonly reason: string },
+    ) => Saved
+    readonly wrongTag: (
+        roundId: string,
+        read: AtCheckpoint & { readonly tagUid: string },
+    ) => Saved
+    readonly submit: (roundId: string) => Saved
+    readonly reportOccurrence: (
+        roundId: string,
+        draft: OccurrenceDraft,
+    ) => Saved
+    readonly editOccurrence: (
+        roundId: string,
+        occurrenceId: string,
+        draft: OccurrenceDraft,
+    ) => Saved
+    readonly deleteOccurrence: (roundId: string, occurrenceId: string) => Saved
+    readonly sendMessage: (
+        threadId: string,
+        message: { readonly body: string; readonly photoId: string | null },
+        clientId?: string,
+    ) => Saved
+    readonly editMessage: (
+        threadId: string,
+        messageId: string,
+        body: string,
+    ) => Saved
+    readonly deleteMessage: (threadId: string, messageId: string) => Saved
+}
+
+export function createPatrol(
+    core: Core,
+    outbox: Outbox,
+    tracked: LocationStore,
+): Patrol {
+    const add = addingWithToast(core, outbox)
+
+    function here(): { fix: Fix | null } {
+        const { fix } = tracked.getState()
+        const isFresh =
+            fix !== null && core.devices.clock.now() - fix.at <= OLDEST_POSITION
+        return { fix: isFresh ? fix : null }
+    }
+
+    return {
+        start: async (round) => {
+            await outbox.keepRound(round)
+            await add({
+                kind: 'start',
+                params: { roundId: round.id },
+                payload: { itineraryId: round.itineraryId },
+            })
+        },
+        verify: (roundId, payload) =>
+            add({ kind: 'verify', params: { roundId }, payload }),
+        skip: (roundId, skip) =>
+            add({
+                kind: 'skip',
+                params: { roundId },
+                payload: { ...skip, ...here() },
+            }),
+        wrongTag: (roundId, read) =>
+            add({
+                kind: 'wrongTag',
+                params: { roundId },
+                payload: { ...read, ...here() },
+            }),
+        submit: (roundId) =>
+            add({ kind: 'submit', params: { roundId }, payload: {} }),
+        reportOccurrence: (roundId, draft) =>
+            add({
+                kind: 'reportOccurrence',
+                params: { roundId },
+                payload: { ...draft, ...here() },
+            }),
+        editOccurrence: (roundId, occurrenceId, payload) =>
+            add({
+                kind: 'editOccurrence',
+                params: { roundId, occurrenceId },
+                payload,
+            }),
+        deleteOccurrence: (roundId, occurrenceId) =>
+            add({
+                kind: 'deleteOccurrence',
+                params: { roundId, occurrenceId },
+                payload: {},
+            }),
+        sendMessage: (threadId, payload, clientId) =>
+            add(
+                { kind: 'sendMessage', params: { threadId }, payload },
+                clientId,
+            ),
+        editMessage: (threadId, messageId, body) =>
+            add({
+                kind: 'editMessage',
+                params: { threadId, messageId },
+                payload: { body },
+            }),
+        deleteMessage: (threadId, messageId) =>
+            add({
+                kind: 'deleteMessage',
+                params: { threadId, messageId },
+                payload: {},
+            }),
+    }
+}

@@ -1,0 +1,175 @@
+import {
+    PHOTO_TYPE,
+    type PhotoCopy,
+    photosApi,
+} from '@wardline/domain/photos/api'
+import { OLDEST_FIX } from '@wardline/domain/rounds/evidence'
+import { DAY } from '@wardline/domain/time/units'
+import { randomUUID } from 'expo-crypto'
+import { z } from 'zod'
+import type { LocationStore } from '../../../stores/locationStore'
+import type { Core } from '../../core'
+import { DRAFT_KEYS } from '../../drafts'
+import { ITEM_KEYS } from '../outbox/outboxStorage'
+import {
+    NotSavedError,
+    parseJson,
+    PhotoNotReadError,
+    readByPrefix,
+} from '../../storage'
+import { referenceFile } from './referencePhotos'
+
+const FACTS_KEYS = 'wardline.photo.'
+const TAKEN_FILE = /^taken-(.+)\.jpg$/
+const BYTES_AT_A_TIME = 8192
+const TRIES_TO_READ = 3
+
+/** When and where a photo was taken, by the phone. It waits beside the file. */
+const storedFacts = z.object({
+    format: z.literal(1),
+    at: z.number(),
+    lat: z.number().optional(),
+    lng: z.number().optional(),
+})
+type StoredFacts = z.infer<typeof storedFacts>
+
+export interface Photos {
+    /** Stores a photo that was just taken, with the time and position, and gives its id. */
+    readonly keep: (jpeg: Uint8Array) => Promise<string>
+    /** Sends a kept photo, if it is still here, and then removes it. A reference photo has no thread. */
+    readonly upload: (
+        photoId: string,
+        threadId: string | null,
+        mayGo?: () => boolean,
+    ) => Promise<void>
+    readonly discard: (photoId: string) => Promise<void>
+    /** An address that an `Image` can show: the file where there is one, and otherwise the server's copy. */
+    readonly getUri: (photoId: string, copy: PhotoCopy) => Promise<string>
+    /** Removes photos that were taken over a day ago and never became part of anyone's record or draft. */
+    readonly sweep: () => Promise<void>
+}
+
+function takenFile(photoId: string): string {
+    return `taken-${photoId}.jpg`
+}
+
+export function getPhotoQueryKey(photoId: string): string[] {
+    return [photosApi.read.path, photoId]
+}
+
+function dataUri(jpeg: Uint8Array): string {
+    let bytes = ''
+    for (let from = 0; from < jpeg.length; from += BYTES_AT_A_TIME)
+        bytes += String.fromCharCode(
+            ...jpeg.subarray(from, from + BYTES_AT_A_TIME),
+        )
+    return `data:${PHOTO_TYPE};base64,${btoa(bytes)}`
+}
+
+export function createPhotos(
+    { api, queries, devices }: Core,
+    tracked: LocationStore,
+): Photos {
+    const { photoFiles, storage, clock } = devices
+    const failedReads = new Map<string, number>()
+
+    async function factsOf(photoId: string): Promise<StoredFacts | null> {
+        return parseJson(
+            storedFacts,
+            await storage.getItem(FACTS_KEYS + photoId),
+        )
+    }
+
+    async function load(
+        photoId: string,
+    ): Promise<[Uint8Array | null, StoredFacts | null]> {
+        try {
+            return [
+                await photoFiles.read(takenFile(photoId)),
+                await factsOf(photoId),
+            ]
+        } catch (cause) {
+            const failures = (failedReads.get(photoId) ?? 0) + 1
+            failedReads.set(photoId, failures)
+            throw failures < TRIES_TO_READ
+                ? cause
+                : new PhotoNotReadError(cause)
+        }
+    }
+
+    // What will not go now is an orphan, and the next sweep takes it.
+    async function discard(photoId: string): Promise<void> {
+        await photoFiles
+            .remove(takenFile(photoId))
+            .then(() => storage.removeItem(FACTS_KEYS + photoId))
+            .catch(() => undefined)
+    }
+
+    return {
+        discard,
+        keep: async (jpeg) => {
+            const photoId = randomUUID()
+            const at = clock.now()
+            const { fix } = tracked.getState()
+            const here = fix && at - fix.at <= OLDEST_FIX ? fix : null
+            const facts: StoredFacts = {
+                format: 1,
+                at,
+                lat: here?.lat,
+                lng: here?.lng,
+            }
+            try {
+                await storage.setItem(
+                    FACTS_KEYS + photoId,
+                    JSON.stringify(facts),
+                )
+                await photoFiles.save(takenFile(photoId), jpeg)
+            } catch (cause) {
+                await discard(photoId)
+                throw new NotSavedError(cause)
+            }
+            return photoId
+        },
+        upload: async (photoId, threadId, mayGo = () => true) => {
+            const [jpeg, facts] = await load(photoId)
+            if (!jpeg || !mayGo()) return
+            await api.call(photosApi.upload, {
+                params: { photoId },
+                query: {
+                    at: facts?.at ?? clock.now(),
+                    lat: facts?.lat,
+                    lng: facts?.lng,
+                    threadId: threadId ?? undefined,
+                },
+                body: jpeg,
+            })
+            await discard(photoId)
+            void queries.client.invalidateQueries({
+                queryKey: getPhotoQueryKey(photoId),
+            })
+        },
+        getUri: async (photoId, copy) =>
+            (await photoFiles.getUri(takenFile(photoId))) ??
+            (await photoFiles.getUri(referenceFile(photoId))) ??
+            dataUri(
+                await api.call(photosApi.read, {
+                    params: { photoId },
+                    query: { copy },
+                }),
+            ),
+        sweep: async () => {
+            const names = await photoFiles.names()
+            // The raw text of every author's rows, so that even a row which cannot be read keeps its photos.
+            const inUse = [
+                ...(await readByPrefix(storage, ITEM_KEYS)),
+                ...(await readByPrefix(storage, DRAFT_KEYS)),
+            ].join()
+            for (const name of names) {
+                const photoId = TAKEN_FILE.exec(name)?.[1]
+                if (!photoId || inUse.includes(photoId)) continue
+                const takenAt = (await factsOf(photoId))?.at ?? 0
+                if (clock.now() - takenAt > DAY) await discard(photoId)
+            }
+        },
+    }
+}

@@ -1,0 +1,122 @@
+import { createSosStore, NO_SOS, type SosStore } from '../../../stores/sosStore'
+import { isEmergency } from '../../../stores/liveStore'
+import type { Core } from '../../core'
+import type { LiveServices } from '../../live/liveServices'
+import { onPatroller, getPatroller } from '../patroller'
+import type { Stamps } from '../stamps'
+import type { LocationWatcher } from '../tracking/locationWatcher'
+import { SOS_RETRY_EVERY, sosLane } from './sosSender'
+import { isSosActive, withAlert, withPress } from './sosRecord'
+import { keepSos, type SosShelf } from './sosStorage'
+
+export interface Sos {
+    readonly store: SosStore
+    /** Calls for help at once, with the last known fix or none. It cannot fail: it is tried until it arrives. */
+    readonly press: (note?: string) => void
+    /** Tells the desk that the latest press was a mistake. Only the desk resolves. */
+    readonly sentByMistake: () => void
+    /** Puts a resolved emergency away. */
+    readonly dismiss: () => void
+    readonly sendNow: () => Promise<void>
+    readonly restored: () => Promise<void>
+}
+
+interface SosParts extends Core, Pick<LiveServices, 'live'> {
+    readonly locationWatcher: LocationWatcher
+    readonly stamps: Stamps
+}
+
+export function createSos(parts: SosParts): Sos {
+    const { devices, clock, session, live, locationWatcher, stamps } = parts
+    const store = createSosStore()
+    const sendNow = sosLane(parts, store, locationWatcher.store)
+    let shelf: SosShelf | null = null
+    let ticker: ReturnType<typeof setInterval> | undefined
+    let letSleep: (() => void) | undefined
+
+    function hearLive(): void {
+        const patrollerId = getPatroller(session.store.getState())?.id
+        if (!patrollerId) return
+        for (const alert of Object.values(live.store.getState().alerts)) {
+            if (isEmergency(alert) && alert.patroller?.id === patrollerId)
+                store.setState((state) => withAlert(state, alert))
+        }
+    }
+
+    function stayUp(): void {
+        const state = store.getState()
+        const isBusy = isSosActive(state) || state.unsent.length > 0
+        if (isBusy) {
+            ticker ??= setInterval(() => void sendNow(), SOS_RETRY_EVERY)
+        } else {
+            clearInterval(ticker)
+            ticker = undefined
+        }
+        locationWatcher.need('sos', isBusy)
+        if (isBusy && locationWatcher.store.getState().background === false) {
+            letSleep ??= devices.system.keepAwake()
+        } else {
+            letSleep?.()
+            letSleep = undefined
+        }
+    }
+
+    onPatroller(session.store, (patrollerId) => {
+        shelf?.close()
+        store.setState(NO_SOS)
+        shelf =
+            patrollerId === null
+                ? null
+                : keepSos(devices.storage, patrollerId, store)
+    })
+    store.subscribe(stayUp)
+    locationWatcher.store.subscribe((now, before) => {
+        if (now.background !== before.background) stayUp()
+    })
+    live.store.subscribe((now, before) => {
+        if (now.alerts !== before.alerts) hearLive()
+    })
+    live.keepQuietWhile(() => isSosActive(store.getState()))
+
+    return {
+        store,
+        sendNow: () => {
+            void shelf?.reread()
+            return sendNow()
+        },
+        press: (note = '') => {
+            const { fix, roundId } = locationWatcher.store.getState()
+            store.setState((state) =>
+                withPress(state, {
+                    kind: 'press',
+                    ...stamps.next(),
+                    at: clock.now(),
+                    roundId,
+                    fix,
+                    note: note.trim() || null,
+                }),
+            )
+            void sendNow()
+        },
+        sentByMistake: () => {
+            const { pressId, unsent } = store.getState()
+            if (pressId === null || unsent.at(-1)?.kind === 'mistake') return
+            store.setState({
+                unsent: unsent.concat({
+                    kind: 'mistake',
+                    ...stamps.next(),
+                    at: clock.now(),
+                    pressId,
+                }),
+            })
+            void sendNow()
+        },
+        dismiss: () => {
+            if (!isSosActive(store.getState()))
+                store.setState({ dismissed: true, pressId: null, unsent: [] })
+        },
+        restored: async () => {
+            await shelf?.restored
+        },
+    }
+}

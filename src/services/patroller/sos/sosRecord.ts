@@ -1,0 +1,96 @@
+import { alert, type Alert } from '@wardline/domain/alerts/schemas'
+import { z } from 'zod'
+import { storedCapture, storedFix } from '../outbox/storedItem'
+
+const stamped = z.object({
+    clientId: z.string(),
+    capture: storedCapture,
+    /** The capture time as it is shown. */
+    at: z.number(),
+})
+
+const press = stamped.extend({
+    kind: z.literal('press'),
+    roundId: z.string().nullable(),
+    fix: storedFix.nullable().catch(null),
+    note: z.string().nullable(),
+})
+export type Press = z.infer<typeof press>
+
+const call = z.discriminatedUnion('kind', [
+    press,
+    stamped.extend({ kind: z.literal('mistake'), pressId: z.string() }),
+])
+export type SosCall = z.infer<typeof call>
+
+const sosRecord = z.object({
+    /** What the server has yet to hear, oldest first. */
+    unsent: z.array(call),
+    /** The latest press made here, by which follow-ups name the emergency. */
+    pressId: z.string().nullable(),
+    /** The server's newest copy. One that cannot be read is fetched again, and must not cost an unsent press. */
+    alert: alert.nullable().catch(null),
+    /** The patroller has seen that the alert is resolved. */
+    dismissed: z.boolean(),
+})
+export type SosRecord = z.infer<typeof sosRecord>
+
+export const SOS_FORMAT = 1
+export const storedSos = sosRecord.extend({ format: z.literal(SOS_FORMAT) })
+
+export function findUnsentPress({ unsent }: SosRecord): Press | undefined {
+    return unsent.find((waiting) => waiting.kind === 'press')
+}
+
+/** From the press until the desk resolves it. */
+export function isSosActive(record: SosRecord): boolean {
+    if (findUnsentPress(record)) return true
+    return record.alert
+        ? record.alert.status !== 'resolved'
+        : record.pressId !== null
+}
+
+/** The alert that the patroller is to be shown. */
+export function getShownAlert(record: SosRecord): Alert | null {
+    const isPast =
+        record.alert?.status === 'resolved' &&
+        (record.dismissed || findUnsentPress(record) !== undefined)
+    return isPast ? null : record.alert
+}
+
+/** Takes a copy of the patroller's emergency, from any source and in any order, unless a newer one is held. */
+export function withAlert<Held extends SosRecord>(
+    record: Held,
+    heard: Alert,
+): Held {
+    const held = record.alert
+    if (held?.id === heard.id)
+        return heard.version > held.version
+            ? { ...record, alert: heard }
+            : record
+    const isOver = heard.status === 'resolved'
+    const lead = held ? heard.receivedAt - held.receivedAt : 1
+    if (lead < 0 || (lead === 0 && isOver)) return record
+    return {
+        ...record,
+        alert: heard,
+        // An emergency that was raised on another phone cannot be named by an older press from this one.
+        pressId: isSosActive(record) ? record.pressId : null,
+        dismissed: isOver && !isSosActive(record),
+    }
+}
+
+/** A press outweighs an unsent "Sent by mistake", which must not hold it up. */
+export function withPress<Held extends SosRecord>(
+    record: Held,
+    pressed: Press,
+): Held {
+    return {
+        ...record,
+        unsent: [
+            ...record.unsent.filter(({ kind }) => kind === 'press'),
+            pressed,
+        ],
+        pressId: pressed.clientId,
+    }
+}

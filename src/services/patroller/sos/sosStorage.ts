@@ -1,0 +1,115 @@
+import { SECOND } from '@wardline/domain/time/units'
+import type { KeyValueStorage } from '../../../device/devices'
+import type { SosStore } from '../../../stores/sosStore'
+import { takeTurns } from '../inTurn'
+import { parseJson } from '../../storage'
+import {
+    SOS_FORMAT,
+    type SosRecord,
+    storedSos,
+    withAlert,
+    withPress,
+} from './sosRecord'
+
+const REREAD_EVERY = 5 * SECOND
+
+export interface SosShelf {
+    readonly restored: Promise<void>
+    /** Takes in presses that another tab of the same browser left, or that an earlier read failed to bring. */
+    readonly reread: () => Promise<void>
+    readonly close: () => void
+}
+
+function rowOf({ unsent, pressId, alert, dismissed }: SosRecord): string {
+    return JSON.stringify({
+        format: SOS_FORMAT,
+        unsent,
+        pressId,
+        alert,
+        dismissed,
+    })
+}
+
+/** Keeps one patroller's SOS on the device. Nothing waits for it, so a full or slow disk never holds up a press. */
+export function keepSos(
+    storage: KeyValueStorage,
+    patrollerId: string,
+    store: SosStore,
+): SosShelf {
+    const key = `wardline.sos.${patrollerId}`
+    const inTurn = takeTurns()
+    const known = new Set<string>()
+    let isRead = false
+    let isClosed = false
+    // Once the phone has changed hands, the store is someone else's.
+    let latest = store.getState()
+
+    function restore(stored: SosRecord): void {
+        // SOS may have been pressed, and even answered, while the row was being read.
+        const since = store.getState()
+        const merged: SosRecord = {
+            alert: stored.alert,
+            dismissed: stored.dismissed,
+            unsent: [...stored.unsent, ...since.unsent],
+            pressId: stored.pressId,
+        }
+        store.setState({
+            ...(since.alert ? withAlert(merged, since.alert) : merged),
+            ...(since.pressId && { pressId: since.pressId }),
+        })
+    }
+
+    function withOthers(stored: SosRecord | null): SosRecord {
+        return (stored?.unsent ?? [])
+            .filter((call) => call.kind === 'press')
+            .filter(({ clientId }) => !known.has(clientId))
+            .reduce<SosRecord>(withPress, latest)
+    }
+
+    /** Gives the record with every unsent press of the row in it. */
+    async function read(): Promise<SosRecord> {
+        const stored = parseJson(storedSos, await storage.getItem(key))
+        if (stored && !isRead && !isClosed) restore(stored)
+        isRead = true
+        const whole = withOthers(stored)
+        if (!isClosed) store.setState(whole)
+        return whole
+    }
+
+    async function reread(): Promise<void> {
+        await inTurn(read).catch(() => undefined)
+    }
+
+    // The row may hold an unsent press that is not known here, so it is never written over unread.
+    async function save(): Promise<void> {
+        await storage.setItem(key, rowOf(await read()))
+    }
+
+    function report(unsaved: boolean): void {
+        if (!isClosed && unsaved !== latest.unsaved) store.setState({ unsaved })
+    }
+
+    const unsubscribe = store.subscribe((now, before) => {
+        latest = store.getState()
+        for (const { clientId } of now.unsent) known.add(clientId)
+        if (rowOf(now) === rowOf(before)) return
+        void inTurn(save)
+            .then(
+                () => false,
+                () => true,
+            )
+            .then(report)
+    })
+
+    const ticker = setInterval(() => void reread(), REREAD_EVERY)
+
+    return {
+        restored: reread(),
+        reread,
+        close: () => {
+            clearInterval(ticker)
+            isClosed = true
+            unsubscribe()
+        },
+    }
+}

@@ -1,0 +1,106 @@
+import { type Fix, isZeroZero } from '@wardline/domain/geo/position'
+import type { Devices } from '../../../device/devices'
+import { translator } from '../../../i18n/translator'
+import {
+    createLocationStore,
+    type LocationStore,
+} from '../../../stores/locationStore'
+import { takeTurns } from '../inTurn'
+
+type Purpose = 'round' | 'sos'
+
+/** The one user of the locator, shared by screens, the round being walked and an SOS. */
+export interface LocationWatcher {
+    readonly store: LocationStore
+    /** Keeps the store's fix fresh while the app is open, until the result is called. */
+    readonly watch: () => () => void
+    /** Keeps fixes coming in the background too, for as long as any purpose needs them. */
+    readonly need: (purpose: Purpose, isNeeded: boolean) => void
+    /** Asks the system again, since permission may have changed or a killed app may have left its task running. */
+    readonly renew: () => void
+    readonly take: (fixes: readonly Fix[]) => Promise<void>
+    readonly onFix: (handler: (fix: Fix) => Promise<void>) => void
+    /** Settles once the background task is as it should be. */
+    readonly settled: () => Promise<void>
+}
+
+export function createLocationWatcher({
+    locator,
+    clock,
+}: Devices): LocationWatcher {
+    const store = createLocationStore()
+    const inTurn = takeTurns()
+    const purposes = new Set<Purpose>()
+    const handlers: ((fix: Fix) => Promise<void>)[] = []
+    let watchers = 0
+    let stopWatching: (() => void) | null = null
+
+    function remember(fix: Fix | null): void {
+        if (!fix || isZeroZero(fix)) return
+        const held = store.getState().fix
+        // A held fix from the future was timed before the clock was set back.
+        if (!held || fix.at >= held.at || held.at > clock.now())
+            store.setState({ fix })
+    }
+
+    async function take(fixes: readonly Fix[]): Promise<void> {
+        for (const fix of fixes) {
+            remember(fix)
+            await Promise.all(handlers.map((handle) => handle(fix)))
+        }
+    }
+
+    // A watch that began without permission stays silent, so each new user starts it afresh.
+    function rewatch(): void {
+        stopWatching?.()
+        stopWatching = null
+        if (watchers + purposes.size === 0) return
+        stopWatching = locator.watch((fix) => void take([fix]))
+        locator.lastKnown().then(remember, () => undefined)
+    }
+
+    async function setBackground(): Promise<void> {
+        if (purposes.size === 0) {
+            store.setState({ background: null })
+            await locator.stopBackground().catch(() => undefined)
+            return
+        }
+        // The same words for a round and an SOS: whoever sees the phone must not learn that help was called.
+        const background = await locator
+            .startBackground({
+                title: translator.t('common.appName'),
+                body: translator.t('sync.trackingNotice'),
+            })
+            .catch(() => false)
+        store.setState({ background })
+    }
+
+    function renew(): void {
+        rewatch()
+        void inTurn(setBackground)
+    }
+
+    return {
+        store,
+        take,
+        renew,
+        watch: () => {
+            watchers += 1
+            rewatch()
+            return () => {
+                watchers -= 1
+                if (watchers + purposes.size === 0) rewatch()
+            }
+        },
+        need: (purpose, isNeeded) => {
+            if (purposes.has(purpose) === isNeeded) return
+            if (isNeeded) purposes.add(purpose)
+            else purposes.delete(purpose)
+            renew()
+        },
+        onFix: (handler) => {
+            handlers.push(handler)
+        },
+        settled: () => inTurn(() => Promise.resolve()),
+    }
+}

@@ -1,0 +1,165 @@
+import type { Page } from '@wardline/domain/api/fields'
+import {
+    PHOTO_TYPE,
+    type PhotoCopy,
+    photosApi,
+} from '@wardline/domain/photos/api'
+import { LARGEST_PAGE, reportsApi } from '@wardline/domain/reports/api'
+import type {
+    ReportFilter,
+    ReportRows,
+    ReportTable,
+} from '@wardline/domain/reports/schemas'
+import { totalOf } from '@wardline/domain/reports/shares'
+import { fromByteArray } from 'base64-js'
+import type { FileSharer } from '../../device/fileSharer/fileSharer'
+import type { Api } from '../api'
+import { toCsv } from './csv'
+import { countRows } from './figures'
+import {
+    type PdfHeader,
+    renderPdfDocument,
+    type PhotoSources,
+} from './pdfTemplate'
+import { formatRange } from './formatRange'
+import { renderReport, type ReportSubject } from './reportPdf'
+
+export const EXPORT_LIMITS = { pdfRows: 5000, pdfPhotos: 300, csvRows: 50_000 }
+const PHOTOS_AT_ONCE = 4
+
+export interface ExportJob extends PdfHeader {
+    readonly api: Api
+    readonly fileSharer: FileSharer
+    /** Says how many rows and photos there are to fetch. */
+    readonly expect: (total: number) => void
+    /** Counts those that have come. It throws where the export was cancelled. */
+    readonly advance: (count: number) => void
+}
+
+function holdTo(
+    { t, formats }: ExportJob,
+    limit: number,
+    count: number,
+    what: 'tooManyRows' | 'tooManyPhotos',
+): void {
+    if (count > limit)
+        throw new Error(
+            t(`reports.export.${what}`, {
+                limit: limit.toLocaleString(formats.locale),
+            }),
+        )
+}
+
+async function allRows<Table extends ReportTable>(
+    { api, advance }: ExportJob,
+    table: Table,
+    filter: ReportFilter,
+): Promise<ReportRows[Table][]> {
+    const rows: ReportRows[Table][] = []
+    const endpoint: (typeof reportsApi)[ReportTable] = reportsApi[table]
+    let cursor: string | undefined
+    do {
+        const page = (await api.call(endpoint, {
+            query: { ...filter, cursor, size: LARGEST_PAGE },
+        })) as Page<ReportRows[Table]>
+        rows.push(...page.items)
+        advance(page.items.length)
+        cursor = page.next ?? undefined
+    } while (cursor)
+    return rows
+}
+
+/** iOS prints only the images that are inside the document. */
+export async function fetchPhotos(
+    { api, advance }: ExportJob,
+    wanted: ReadonlyMap<string, PhotoCopy>,
+): Promise<PhotoSources> {
+    const sources = new Map<string, string>()
+    const queue = wanted.entries()
+    async function fetchInTurn(): Promise<void> {
+        for (const [photoId, copy] of queue) {
+            const jpeg = await api.call(photosApi.read, {
+                params: { photoId },
+                query: { copy },
+            })
+            sources.set(
+                photoId,
+                `data:${PHOTO_TYPE};base64,${fromByteArray(jpeg)}`,
+            )
+            advance(1)
+        }
+    }
+    await Promise.all(Array.from({ length: PHOTOS_AT_ONCE }, fetchInTurn))
+    return sources
+}
+
+function fileName(
+    heading: string,
+    { filter, siteName }: ReportSubject,
+    { formats }: ExportJob,
+): string {
+    return `${heading}, ${siteName}, ${formatRange(filter, formats.locale, true)}`
+}
+
+export async function exportReport(
+    job: ExportJob,
+    subject: ReportSubject,
+): Promise<void> {
+    const { filter } = subject
+    const summary = await job.api.call(reportsApi.summary, { query: filter })
+    const rowCount = totalOf(countRows(summary))
+    holdTo(job, EXPORT_LIMITS.pdfRows, rowCount, 'tooManyRows')
+    holdTo(job, EXPORT_LIMITS.pdfPhotos, summary.photos, 'tooManyPhotos')
+    job.expect(rowCount + summary.photos)
+
+    const [rounds, visits, occurrences, alerts] = await Promise.all([
+        allRows(job, 'rounds', filter),
+        allRows(job, 'visits', filter),
+        allRows(job, 'occurrences', filter),
+        allRows(job, 'alerts', filter),
+    ])
+    const photoIds = occurrences.flatMap(
+        ({ occurrence }) => occurrence.photoIds,
+    )
+    const photos = await fetchPhotos(
+        job,
+        new Map(photoIds.map((photoId) => [photoId, 'thumbnail'])),
+    )
+
+    const heading = job.t('reports.pdf.title')
+    const file = fileName(heading, subject, job)
+    await job.fileSharer.sharePdf(
+        file,
+        renderPdfDocument(
+            job,
+            { heading, file },
+            renderReport(
+                {
+                    ...subject,
+                    summary,
+                    photos,
+                    rows: { rounds, visits, occurrences, alerts },
+                },
+                job,
+            ),
+        ),
+    )
+}
+
+export async function exportTable(
+    job: ExportJob,
+    subject: ReportSubject,
+    table: ReportTable,
+): Promise<void> {
+    const rowCount = countRows(
+        await job.api.call(reportsApi.summary, { query: subject.filter }),
+    )[table]
+    holdTo(job, EXPORT_LIMITS.csvRows, rowCount, 'tooManyRows')
+    job.expect(rowCount)
+
+    const rows = await allRows(job, table, subject.filter)
+    await job.fileSharer.shareCsv(
+        fileName(job.t(`reports.tables.${table}`), subject, job),
+        toCsv(table, rows, job),
+    )
+}

@@ -1,0 +1,141 @@
+import { html, type Html } from '@wardline/domain/text/html'
+import { type SiteClock, wallTime } from '@wardline/domain/time/siteClock'
+import { createLogoSvg } from '../../theme/logo'
+import { lightPalette, type Tone } from '../../theme/tokens'
+import type { ReportLocale } from './figures'
+import { formatWallDate } from './formatRange'
+
+const { text, muted, hairline, raised, primary, onPrimary } = lightPalette
+
+// Each row is a tbody of its own, so that it stays on one page with the lines that belong under it.
+const STYLES = `
+@page { margin: 15mm 14mm 17mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: ${muted}; } @bottom-left { content: "Wardline"; font: 8pt sans-serif; color: ${muted}; } }
+* { box-sizing: border-box; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
+body { margin: 0; font: 9pt/1.4 Inter, -apple-system, Roboto, "Segoe UI", Arial, sans-serif; color: ${text}; font-variant-numeric: tabular-nums; }
+header { display: flex; gap: 10pt; align-items: center; padding-bottom: 9pt; border-bottom: 2pt solid ${primary.foreground}; }
+header svg { width: 38pt; flex: none; }
+h1 { margin: 0; font-size: 19pt; line-height: 1.2; }
+h2 { margin: 16pt 0 6pt; font-size: 11.5pt; break-after: avoid; }
+p { margin: 0; }
+dl { display: flex; flex-wrap: wrap; gap: 6pt 24pt; margin: 10pt 0; break-inside: avoid; }
+dt, small, figcaption { color: ${muted}; font-size: 8pt; }
+dd { margin: 0; font-weight: 600; }
+dl.figures { display: grid; grid-template-columns: repeat(4, 1fr); gap: 6pt; }
+dl.figures div { padding: 7pt 9pt; border: 0.75pt solid ${hairline}; border-radius: 8pt; }
+dl.figures dd { font-size: 16pt; }
+table { width: 100%; border-collapse: collapse; font-size: 8pt; }
+thead { display: table-header-group; break-after: avoid; }
+tbody { break-inside: avoid; border-bottom: 0.5pt solid ${hairline}; }
+th { background: ${raised}; color: ${muted}; text-align: left; }
+th, td { padding: 3.5pt 5pt; vertical-align: top; }
+.typed { white-space: pre-wrap; overflow-wrap: break-word; unicode-bidi: plaintext; }
+.long { overflow-wrap: anywhere; }
+.whole { white-space: nowrap; }
+.photos { display: flex; gap: 6pt; }
+figure { margin: 4pt 0 2pt; }
+img { display: block; height: 32mm; max-width: 56mm; object-fit: contain; border-radius: 4pt; }
+`
+
+/** Data addresses of photos, by id. */
+export type PhotoSources = ReadonlyMap<string, string>
+
+export interface Picture {
+    readonly photoId: string
+    readonly caption?: string
+}
+
+export interface Fact {
+    readonly label: string
+    readonly value: string | number
+    readonly tone?: Tone
+}
+
+export interface PdfHeader extends ReportLocale {
+    readonly organisation: string
+    readonly now: number
+    readonly clock: SiteClock
+}
+
+export function getToneColor(tone: Tone | undefined): string {
+    return tone ? lightPalette[tone].foreground : text
+}
+
+export function formatDateTime(
+    at: number,
+    { clock, formats }: Pick<PdfHeader, 'clock' | 'formats'>,
+): string {
+    const date = formatWallDate(wallTime(at, clock).getTime(), formats.locale, {
+        day: 'numeric',
+        month: 'short',
+        year: 'numeric',
+    })
+    return `${date} ${formats.time(at, clock)}`
+}
+
+/** What a person wrote, with its line breaks. Only a word too long for any column is broken. */
+export function renderUserText(typed: string): Html {
+    const classes = typed.split(/\s/).some((word) => word.length > 20)
+        ? 'typed long'
+        : 'typed'
+    // prettier-ignore
+    return html`<p class="${classes}">${typed}</p>`
+}
+
+export function renderFacts(
+    facts: readonly Fact[],
+    look: 'facts' | 'figures',
+): Html {
+    const items = facts.map(
+        ({ label, value, tone }) =>
+            html`<div>
+                <dt>${label}</dt>
+                <dd style="color: ${getToneColor(tone)}">${value}</dd>
+            </div>`,
+    )
+    return html`<dl class="${look}">${items}</dl>`
+}
+
+export function renderPhotos(
+    pictures: readonly Picture[],
+    sources: PhotoSources,
+): Html {
+    const figures = pictures.map(
+        ({ photoId, caption }) =>
+            html`<figure>
+                <img alt="" src="${sources.get(photoId)}" />
+                <figcaption>${caption}</figcaption>
+            </figure>`,
+    )
+    return html`<div class="photos">${figures}</div>`
+}
+
+/** A whole document under the Wardline heading. Phones and browsers print the same one. */
+export function renderPdfDocument(
+    header: PdfHeader,
+    names: { heading: string; file: string },
+    content: Html,
+): string {
+    const { t, formats, organisation, now } = header
+    const styles: Html = { markup: `<style>${STYLES}</style>` }
+    return html`<!doctype html>
+        <html lang="${formats.locale}">
+            <head>
+                <meta charset="utf-8" />
+                <title>${names.file}</title>
+                ${styles}
+            </head>
+            <body>
+                <header>
+                    ${{ markup: createLogoSvg(primary.foreground, onPrimary) }}
+                    <div style="flex: 1">
+                        <h1>${names.heading}</h1>
+                        <p>${organisation}</p>
+                    </div>
+                    <small
+                        >${t('reports.pdf.made', { moment: formatDateTime(now, header) })}</small
+                    >
+                </header>
+                ${content}
+            </body>
+        </html>`.markup
+}

@@ -1,0 +1,76 @@
+import { alertsApi } from '@wardline/domain/alerts/api'
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { DONE } from '@wardline/domain/api/fields'
+import { photosApi } from '@wardline/domain/photos/api'
+import { roundsApi } from '@wardline/domain/rounds/api'
+import { judgeOffer } from '@wardline/domain/rounds/attempts'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import {
+    applyAttempt,
+    applyStart,
+    applySubmit,
+} from '@wardline/domain/rounds/transitions'
+import { openMemoryServer } from '../../dev/memoryServer/memoryServer'
+import { ENDPOINTS } from '../services/patroller/outbox/writes'
+import { PEOPLE, sampleAlert } from './samples'
+import { TINY_JPEG } from './testDevices'
+
+function afterStep(round: Round, kind: string, body): Round {
+    const by = PEOPLE.patroller
+    if (kind === 'start') return applyStart(round, by, body.capture.at)
+    if (kind === 'submit') return applySubmit(round, body.capture.at)
+    if (kind !== 'verify' && kind !== 'skip') return round
+    const arrival = { receivedAt: Date.now(), phoneTime: null }
+    return applyAttempt(
+        round,
+        judgeOffer(round, { kind, ...body }, by, arrival)!,
+    )
+}
+
+/** The in-memory server, with the replies that a phone needs about one round and one emergency. */
+export async function startPatrolServer(round: Round) {
+    const server = await openMemoryServer({ now: () => Date.now() })
+    const world = { round, listed: true, alert: null as Alert | null }
+    const changeAlert = (changes: Partial<Alert>) =>
+        (world.alert = {
+            ...world.alert!,
+            ...changes,
+            version: world.alert!.version + 1,
+        })
+
+    for (const [kind, endpoint] of Object.entries(ENDPOINTS)) {
+        server.on(endpoint, ({ body, params }, isNew) => {
+            if (kind === 'track' || params.threadId) return DONE
+            if (isNew)
+                world.round = {
+                    ...afterStep(world.round, kind, body),
+                    version: world.round.version + 1,
+                }
+            return world.round
+        })
+    }
+    server.on(roundsApi.today, () => ({
+        rounds: world.listed ? [world.round] : [],
+    }))
+    server.on(photosApi.upload, () => DONE)
+    server.on(photosApi.read, () => TINY_JPEG)
+    server.on(alertsApi.current, () => ({
+        alerts: world.alert ? [world.alert] : [],
+    }))
+    server.on(sosApi.press, ({ at }, isNew) => {
+        if (!isNew) return world.alert
+        if (world.alert && world.alert.status !== 'resolved')
+            return changeAlert({
+                status: 'open',
+                presses: world.alert.presses + 1,
+                sentByMistake: false,
+            })
+        world.alert = sampleAlert({ receivedAt: at, waitingSince: at })
+        return world.alert
+    })
+    server.on(sosApi.locate, ({ body }) => changeAlert({ position: body.fix }))
+    server.on(sosApi.mistake, () => changeAlert({ sentByMistake: true }))
+
+    return { ...server, world, changeAlert }
+}

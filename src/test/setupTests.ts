@@ -1,0 +1,58 @@
+import { format } from 'node:util'
+import { afterEach, beforeEach, jest } from '@jest/globals'
+import 'react-native-gesture-handler/jestSetup'
+
+jest.mock('react-native-worklets', () =>
+    jest.requireActual('react-native-worklets/src/mock'),
+)
+jest.mock(
+    'react-native-safe-area-context',
+    () =>
+        jest.requireActual<{ default: unknown }>(
+            'react-native-safe-area-context/jest/mock',
+        ).default,
+)
+jest.mock('expo-crypto', () => ({
+    randomUUID: () => jest.requireActual<Crypto>('node:crypto').randomUUID(),
+}))
+jest.mock('expo-linking', () => ({
+    ...jest.requireActual<object>('expo-linking'),
+    createURL: (path) => `wardline://${path}`,
+    addEventListener: () => ({ remove: () => undefined }),
+}))
+jest.mock('../device/appSettings', () => ({
+    appSettings: {
+        salesUrl: 'https://wardline.example/sales',
+        maps: { android: false, ios: false },
+    },
+}))
+jest.mock('react-native-maps', () => ({
+    __esModule: true,
+    default: jest.fn(() => null),
+    PROVIDER_GOOGLE: 'google',
+}))
+jest.mock(
+    '@react-native-community/datetimepicker',
+    () =>
+        jest.requireActual<{ MockDateTimePicker: unknown }>(
+            './MockDateTimePicker',
+        ).MockDateTimePicker,
+)
+
+let complaints: string[] = []
+
+beforeEach(() => {
+    complaints = []
+    for (const level of ['error', 'warn'] as const) {
+        jest.spyOn(console, level).mockImplementation((...said) =>
+            complaints.push(format(...said)),
+        )
+    }
+})
+
+afterEach(() => {
+    if (complaints.length > 0)
+        throw new Error(
+            `The console was not silent:\n${complaints.join('\n').slice(0, 1500)}`,
+        )
+})
