@@ -7,7 +7,7 @@ import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { AppText } from '../../components/AppText'
 import { formatAlertTitle } from '../../i18n/formatAlert'
-import { Elapsed } from '../desk/Elapsed'
+import { ElapsedTime } from '../../components/desk/ElapsedTime'
 
 interface AlertRowProps {
     readonly alert: Alert
@@ -43,7 +43,7 @@ export function AlertRow({
             detail={[whoAndWhere(alert), owner].filter(Boolean).join('\n')}
             trailing={
                 <AppText variant="bodySmall" tone="neutral" tabular>
-                    <Elapsed since={alert.waitingSince} as="span" />
+                    <ElapsedTime since={alert.waitingSince} as="span" />
                 </AppText>
             }
             selected={selected}

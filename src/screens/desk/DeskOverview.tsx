@@ -18,10 +18,10 @@ import { useServices } from '../../context/ServicesContext'
 import { isDue, isOnPatrol } from '../../services/live/roundUrgency'
 import type { SelectedItem } from '../../stores/selectionStore'
 import { AlertRow } from '../alerts/AlertRow'
-import { AlertsElsewhere } from './AlertsElsewhere'
-import { WatchedRoundCard } from './rounds/WatchedRoundCard'
-import { SiteFilter } from './SiteFilter'
-import { useCountFigure } from './useCountFigure'
+import { HiddenAlertsNotice } from '../../components/desk/HiddenAlertsNotice'
+import { BoardRoundCard } from './rounds/BoardRoundCard'
+import { SiteFilter } from '../../components/desk/SiteFilter'
+import { useCountFigure } from '../../components/desk/useCountFigure'
 
 const ALERTS_SHOWN = 4
 const ROUNDS_SHOWN = 10
@@ -119,7 +119,7 @@ export function DeskOverview({
                 </View>
                 {elsewhere > 0 && (
                     <View className="py-1">
-                        <AlertsElsewhere count={elsewhere} />
+                        <HiddenAlertsNotice count={elsewhere} />
                     </View>
                 )}
                 {alerts.length + elsewhere === 0 &&
@@ -169,7 +169,7 @@ export function DeskOverview({
                             {rounds
                                 .slice(0, ROUNDS_SHOWN)
                                 .map(({ round, urgency }) => (
-                                    <WatchedRoundCard
+                                    <BoardRoundCard
                                         key={round.id}
                                         round={round}
                                         urgency={urgency}

@@ -12,15 +12,15 @@ import type { SelectedItem } from '../../stores/selectionStore'
 import { getEmergencies } from '../../stores/liveStore'
 import { usePalette } from '../../theme/paperThemes'
 import { useWide } from '../../theme/useWide'
-import { AlertPanel } from '../alerts/file/AlertPanel'
-import { useNotePrompts } from '../alerts/file/useNotePrompts'
-import type { NoteKind } from '../alerts/NotePrompt'
+import { AlertPanel } from '../alerts/details/AlertPanel'
+import { useNoteDialogs } from '../alerts/details/useNoteDialogs'
+import type { NoteKind } from '../alerts/NoteDialog'
 import { DeskOverview } from './DeskOverview'
-import { LinkChip } from './LinkChip'
-import { WatchMap } from './map/WatchMap'
+import { ConnectionChip } from './ConnectionChip'
+import { LiveMap } from '../../components/desk/LiveMap'
 import { RoundPanel } from './rounds/RoundPanel'
 import { SoundChip } from './SoundChip'
-import { useRoomy } from './useRoomy'
+import { useExtraWide } from '../../components/desk/useExtraWide'
 
 interface DeskProps {
     readonly subject: SelectedItem | null
@@ -51,7 +51,7 @@ function PhoneDesk({ subject }: DeskProps): ReactNode {
     const siteId = useChosenSite()
     const [isEnlarged, setIsEnlarged] = useState(false)
     const map = (
-        <WatchMap
+        <LiveMap
             alert={call}
             siteId={siteId}
             large={isEnlarged}
@@ -112,7 +112,7 @@ function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
     )
     const siteId = useChosenSite()
     // With no room for all three, the list gives way to the panel and the map keeps its size.
-    const showsList = useRoomy() || subject === null
+    const showsList = useExtraWide() || subject === null
     const close = (): void => {
         selection.select(null)
     }
@@ -131,7 +131,7 @@ function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
                     title={t('common.destinations.desk')}
                     actions={
                         <>
-                            <LinkChip />
+                            <ConnectionChip />
                             <SoundChip />
                         </>
                     }
@@ -144,7 +144,7 @@ function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
                     </DeskOverview>
                 </Page>
             </View>
-            <WatchMap
+            <LiveMap
                 large
                 alert={alert}
                 roundId={subject?.kind === 'round' ? subject.id : undefined}
@@ -186,7 +186,7 @@ export function DeskScreen(): ReactNode {
         ),
     )
     const isWide = useWide()
-    const { prompt, write } = useNotePrompts(
+    const { prompt, write } = useNoteDialogs(
         subject?.kind === 'alert' ? subject.id : null,
     )
     return (

@@ -9,7 +9,7 @@ import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
 import { isSosActive } from '../../services/patroller/sos/sosRecord'
 import { sizes } from '../../theme/tokens'
-import { HoldDial } from './HoldDial'
+import { HoldProgress } from './HoldProgress'
 import { RedButton } from './RedButton'
 import { useHold } from './useHold'
 
@@ -59,7 +59,7 @@ export function SosButton({ floating }: SosButtonProps): ReactNode {
                     >
                         <Animated.View entering={AFTER_A_TAP} style={LIFTED}>
                             <Panel className="items-center gap-1 p-6">
-                                <HoldDial secondsLeft={secondsLeft} />
+                                <HoldProgress secondsLeft={secondsLeft} />
                                 <AppText
                                     variant="titleLarge"
                                     style={{ marginTop: 12 }}

@@ -17,7 +17,7 @@ import { useLocationWatch } from '../../context/patroller/useFix'
 import { useServices } from '../../context/ServicesContext'
 import { isOnline } from '../../stores/connectivityStore'
 import { DialButton } from './DialButton'
-import { HoldDial } from './HoldDial'
+import { HoldProgress } from './HoldProgress'
 import { useHold } from './useHold'
 
 export function SosConfirmScreen(): ReactNode {
@@ -65,7 +65,7 @@ export function SosConfirmScreen(): ReactNode {
                         style={{ borderRadius: 999, marginBottom: 16 }}
                         onAccessibilityAction={ask}
                     >
-                        <HoldDial secondsLeft={secondsLeft} />
+                        <HoldProgress secondsLeft={secondsLeft} />
                     </Pressable>
                     <AppText variant="headlineSmall" centred>
                         {t(

@@ -13,7 +13,7 @@ import { useMembership } from '../../context/useMembership'
 import { useFormats } from '../../i18n/formats'
 import { usePalette } from '../../theme/paperThemes'
 import { namesOf } from './recipients'
-import { useSide } from './useSide'
+import { useThreadSide } from './useThreadSide'
 
 interface MessageBubbleProps {
     readonly message: ShownMessage
@@ -39,7 +39,7 @@ export function MessageBubble({
     const { card, hairline, primary, ...palette } = usePalette()
     const { sender, body, photoId, delivery, refusal } = message
     const isOwn = sender.id === useMembership().user.id
-    const isOurSide = message.fromDesk === (useSide() === 'desk')
+    const isOurSide = message.fromDesk === (useThreadSide() === 'desk')
     const { icon, tone } = DELIVERY_STYLES[delivery]
     const change = delivery === 'refused' ? openSync : onChange
     const marks = [

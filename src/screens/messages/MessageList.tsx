@@ -8,7 +8,7 @@ import { useMembership } from '../../context/useMembership'
 import { useFormats } from '../../i18n/formats'
 import { MessageBubble } from './MessageBubble'
 import { everyoneIn } from './recipients'
-import { useMarkingRead } from './useMarkingRead'
+import { useMarkRead } from './useMarkRead'
 import type { ThreadPages } from './useThread'
 
 /** Scrolled back further than this, the newest message is out of sight. */
@@ -35,7 +35,7 @@ export function MessageList({
     const list = useRef<FlatList<ShownMessage>>(null)
     const [isAtNewest, setAtNewest] = useState(true)
     const justSent = messages[0]?.sender.id === user.id ? messages[0].id : null
-    useMarkingRead(
+    useMarkRead(
         threadId,
         isAtNewest && pages.data?.thread?.unread
             ? pages.data.messages[0]?.id

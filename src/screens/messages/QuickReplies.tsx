@@ -5,7 +5,7 @@ import { Button } from 'react-native-paper'
 import { PressGuard } from '../../components/PressGuard'
 import { usePalette } from '../../theme/paperThemes'
 import { sizes } from '../../theme/tokens'
-import { useSide } from './useSide'
+import { useThreadSide } from './useThreadSide'
 
 const REPLIES = {
     patroller: ['allClear', 'runningLate', 'callMe'],
@@ -21,7 +21,7 @@ export function QuickReplies({ onPick }: QuickRepliesProps): ReactNode {
     const { hairline } = usePalette()
     // Each pick is a new subject, so that a double tap sends one reply.
     const [picks, setPicks] = useState(0)
-    const replies = REPLIES[useSide()].map((reply) =>
+    const replies = REPLIES[useThreadSide()].map((reply) =>
         t(`messages.quick.${reply}`),
     )
     return (

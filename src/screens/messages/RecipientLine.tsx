@@ -12,7 +12,7 @@ import { AppText } from '../../components/AppText'
 import { usePalette } from '../../theme/paperThemes'
 import { sizes } from '../../theme/tokens'
 import { everyoneIn, isAmong, namesOf } from './recipients'
-import { useSide } from './useSide'
+import { useThreadSide } from './useThreadSide'
 
 interface RecipientLineProps {
     readonly recipients: Recipients
@@ -127,7 +127,7 @@ function DeskRecipients(props: RecipientLineProps): ReactNode {
 export function RecipientLine(props: RecipientLineProps): ReactNode {
     const { t } = useTranslation()
     const { usual } = props.recipients
-    if (useSide() === 'desk') return <DeskRecipients {...props} />
+    if (useThreadSide() === 'desk') return <DeskRecipients {...props} />
     if (usual.length === 0) return null
     return (
         <AppText

@@ -10,7 +10,7 @@ import { AppText } from '../../components/AppText'
 import { useMembership } from '../../context/useMembership'
 import { useFormats } from '../../i18n/formats'
 import { usePalette } from '../../theme/paperThemes'
-import { useSide } from './useSide'
+import { useThreadSide } from './useThreadSide'
 import { useThreadHeading } from './useThreadHeading'
 
 interface ThreadRowProps {
@@ -21,7 +21,7 @@ interface ThreadRowProps {
 }
 
 function ThreadDisc({ thread }: Pick<ThreadRowProps, 'thread'>): ReactNode {
-    const side = useSide()
+    const side = useThreadSide()
     if (thread.roundName === null)
         return <IconDisc {...ALERT_TYPE_STYLES.emergency} size={44} />
     if (side === 'desk' && thread.patroller)

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { ApiError } from '../../services/apiError'
 import { Composer } from './Composer'
-import { Conversation } from './Conversation'
+import { ThreadMessages } from './ThreadMessages'
 import { useMessaging } from './useMessaging'
 import { useThread } from './useThread'
 import { useThreadRefresh } from './useThreadRefresh'
@@ -40,7 +40,7 @@ export function ThreadView({
     return (
         <View className="flex-1">
             <View className="flex-1">
-                <Conversation
+                <ThreadMessages
                     key={threadId}
                     threadId={threadId}
                     pages={pages}

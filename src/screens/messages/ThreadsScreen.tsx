@@ -20,7 +20,7 @@ import { usePagedQuery } from '../../context/useApiQuery'
 import { useWide } from '../../theme/useWide'
 import { ThreadRow } from './ThreadRow'
 import { ThreadView } from './ThreadView'
-import { useSide } from './useSide'
+import { useThreadSide } from './useThreadSide'
 import { blankThreadOf, useThreadHeading } from './useThreadHeading'
 
 const THREAD_PAGES = { patroller: '/patrol/thread', desk: '/thread' } as const
@@ -62,7 +62,7 @@ interface ThreadsScreenProps {
 
 export function ThreadsScreen({ rounds = [] }: ThreadsScreenProps): ReactNode {
     const { t } = useTranslation()
-    const side = useSide()
+    const side = useThreadSide()
     const isWide = useWide()
     const now = useNow(MINUTE)
     const pages = usePagedQuery(messagesApi.threads, { query: {} })

@@ -6,7 +6,7 @@ import { z } from 'zod'
 import { useSavedDraft } from '../../context/useSavedDraft'
 import { suggestedRecipients } from './recipients'
 import type { MessageDraft, Messaging } from './useMessaging'
-import { useSide } from './useSide'
+import { useThreadSide } from './useThreadSide'
 
 const BLANK: MessageDraft = { body: '', photoId: null, to: null }
 const shape = z.object({
@@ -47,7 +47,9 @@ export function useMessageDraft({
     onSend,
 }: MessageDraftOptions): Composing {
     const suggested =
-        useSide() === 'desk' ? suggestedRecipients(recipients, addressee) : null
+        useThreadSide() === 'desk'
+            ? suggestedRecipients(recipients, addressee)
+            : null
     const saved = useSavedDraft({
         subject: `message.${threadId}`,
         shape,

@@ -3,7 +3,7 @@ import { messagesApi } from '@wardline/domain/messages/api'
 import type { Capture } from '@wardline/domain/time/capture'
 import { randomUUID } from 'expo-crypto'
 import { useServices } from '../../context/ServicesContext'
-import { useSide } from './useSide'
+import { useThreadSide } from './useThreadSide'
 
 export interface MessageDraft {
     readonly body: string
@@ -33,7 +33,7 @@ export function useMessaging(threadId: string): Messaging {
         void queries.refresh(messagesApi.read, messagesApi.threads)
     }
 
-    if (useSide() === 'patroller')
+    if (useThreadSide() === 'patroller')
         return {
             send: ({ body, photoId }, clientId) =>
                 patrol.sendMessage(threadId, { body, photoId }, clientId),

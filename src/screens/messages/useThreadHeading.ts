@@ -1,7 +1,7 @@
 import type { Thread } from '@wardline/domain/messages/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import { useTranslation } from 'react-i18next'
-import { useSide } from './useSide'
+import { useThreadSide } from './useThreadSide'
 
 interface ThreadHeading {
     readonly title: string
@@ -25,7 +25,7 @@ export function blankThreadOf(round: RoundSummary): Thread {
 /** The desk knows a thread by its patroller, and a patroller by its round. */
 export function useThreadHeading(thread: Thread | undefined): ThreadHeading {
     const { t } = useTranslation()
-    const side = useSide()
+    const side = useThreadSide()
     if (!thread)
         return {
             title: t(

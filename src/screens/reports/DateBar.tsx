@@ -12,8 +12,8 @@ import { ActionButton } from '../../components/ActionButton'
 import { IconAction } from '../../components/IconAction'
 import { AppText } from '../../components/AppText'
 import { formatRange } from '../../services/reports/formatRange'
-import { RangePrompt } from './RangePrompt'
-import { useVoice } from './useVoice'
+import { DateRangeDialog } from './DateRangeDialog'
+import { useReportLocale } from './useReportLocale'
 
 interface DateBarProps {
     readonly range: Range
@@ -23,7 +23,7 @@ interface DateBarProps {
 }
 
 export function DateBar({ range, wall, onChoose }: DateBarProps): ReactNode {
-    const { t, formats } = useVoice()
+    const { t, formats } = useReportLocale()
     const [isChoosing, setIsChoosing] = useState(false)
     const preset = PRESETS.find((candidate) =>
         sameRange(presetRange(candidate, wall), range),
@@ -69,7 +69,7 @@ export function DateBar({ range, wall, onChoose }: DateBarProps): ReactNode {
                 }}
             />
             {isChoosing && (
-                <RangePrompt
+                <DateRangeDialog
                     range={range}
                     preset={preset}
                     onChoose={(choice) => {

@@ -19,7 +19,7 @@ import {
 import { formatRange } from '../../services/reports/formatRange'
 import { usePalette } from '../../theme/paperThemes'
 import { useWide } from '../../theme/useWide'
-import { useVoice } from './useVoice'
+import { useReportLocale } from './useReportLocale'
 
 interface DayChartProps {
     readonly summary: ReportSummary
@@ -28,7 +28,7 @@ interface DayChartProps {
 }
 
 export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
-    const reportLocale = useVoice()
+    const reportLocale = useReportLocale()
     const palette = usePalette()
     const height = useWide() ? 150 : 96
     const { title, bars, tallest } = buildChart(summary, range, reportLocale)

@@ -22,14 +22,14 @@ import {
     getRecordSteps,
 } from '../../services/reports/recordSteps'
 import { useWide } from '../../theme/useWide'
-import { ExportPrompt } from './ExportPrompt'
-import { exportRecord } from './recordPaper'
+import { ExportProgressDialog } from './ExportProgressDialog'
+import { exportRecord } from './recordPdf'
 import { StepRow } from './StepRow'
 import { useExport } from './useExport'
-import { useVoice } from './useVoice'
+import { useReportLocale } from './useReportLocale'
 
 function Timeline({ record }: { readonly record: RoundRecord }): ReactNode {
-    const reportLocale = useVoice()
+    const reportLocale = useReportLocale()
     const { t, formats } = reportLocale
     const { round } = record
     const steps = getRecordSteps(record, reportLocale)
@@ -72,7 +72,7 @@ function Timeline({ record }: { readonly record: RoundRecord }): ReactNode {
 }
 
 export function RecordScreen(): ReactNode {
-    const { t } = useVoice()
+    const { t } = useReportLocale()
     const { roundId } = useLocalSearchParams<{ roundId: string }>()
     const reading = useApiQuery(reportsApi.record, { params: { roundId } })
     const running = useExport()
@@ -114,7 +114,7 @@ export function RecordScreen(): ReactNode {
                 <QueryView query={reading}>
                     {(loaded) => <Timeline record={loaded} />}
                 </QueryView>
-                <ExportPrompt running={running} />
+                <ExportProgressDialog running={running} />
             </Page>
         </SplitView>
     )

@@ -22,7 +22,7 @@ import {
 import { useWide } from '../../theme/useWide'
 import { DayChart } from './DayChart'
 import { RowsPreview } from './RowsPreview'
-import { useVoice } from './useVoice'
+import { useReportLocale } from './useReportLocale'
 
 interface ReportBodyProps {
     readonly summary: ReportSummary
@@ -30,7 +30,7 @@ interface ReportBodyProps {
 }
 
 export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
-    const reportLocale = useVoice()
+    const reportLocale = useReportLocale()
     const { t } = reportLocale
     const isWide = useWide()
     const { results, events, response } = getFigures(summary, reportLocale)

@@ -22,9 +22,9 @@ import { useApiQuery } from '../../context/useApiQuery'
 import { exportReport, exportTable } from '../../services/reports/exportReport'
 import { isEmptyReport } from '../../services/reports/figures'
 import { useWide } from '../../theme/useWide'
-import { CsvPrompt } from './CsvPrompt'
+import { CsvExportDialog } from './CsvExportDialog'
 import { DateBar } from './DateBar'
-import { ExportPrompt } from './ExportPrompt'
+import { ExportProgressDialog } from './ExportProgressDialog'
 import { ReportBody } from './ReportBody'
 import { useExport } from './useExport'
 
@@ -131,7 +131,7 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
                 {(figures) => <ReportBody summary={figures} filter={filter} />}
             </QueryView>
             {isChoosingTable && summary.data && (
-                <CsvPrompt
+                <CsvExportDialog
                     summary={summary.data}
                     onClose={(table) => {
                         setIsChoosingTable(false)
@@ -142,7 +142,7 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
                     }}
                 />
             )}
-            <ExportPrompt running={running} />
+            <ExportProgressDialog running={running} />
         </Page>
     )
 }

@@ -15,7 +15,7 @@ import { StatusChip } from '../../components/StatusChip'
 import { AppText } from '../../components/AppText'
 import { formatAlertTitle } from '../../i18n/formatAlert'
 import { formatPatrollerNames } from '../../services/reports/columns'
-import { useVoice } from './useVoice'
+import { useReportLocale } from './useReportLocale'
 
 interface ReportRowProps {
     readonly row: ReportRows[ReportTable]
@@ -35,7 +35,7 @@ export function keyOfRow(row: ReportRowProps['row']): string {
 
 /** A row of any of the report's tables. It opens the record behind it. */
 export function ReportRow({ row }: ReportRowProps): ReactNode {
-    const { t, formats } = useVoice()
+    const { t, formats } = useReportLocale()
 
     if ('alert' in row) {
         const { alert, toAcknowledge, toResolve } = row

@@ -15,7 +15,7 @@ import { Page } from '../../components/shell/Page'
 import { usePagedQuery } from '../../context/useApiQuery'
 import { formatRange } from '../../services/reports/formatRange'
 import { keyOfRow, ReportRow } from './ReportRow'
-import { useVoice } from './useVoice'
+import { useReportLocale } from './useReportLocale'
 
 interface RowsPageProps {
     readonly table: ReportTable
@@ -23,7 +23,7 @@ interface RowsPageProps {
 }
 
 function RowsPage({ table, query }: RowsPageProps): ReactNode {
-    const { t, formats } = useVoice()
+    const { t, formats } = useReportLocale()
     const pages = usePagedQuery(reportsApi[table], { query })
     // Rounds are cards already.
     const Frame = table === 'rounds' ? View : Panel

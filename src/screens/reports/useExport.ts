@@ -3,7 +3,7 @@ import { useRef, useState } from 'react'
 import { useServices } from '../../context/ServicesContext'
 import { useMembership } from '../../context/useMembership'
 import type { ExportJob } from '../../services/reports/exportReport'
-import { useVoice } from './useVoice'
+import { useReportLocale } from './useReportLocale'
 
 export interface ExportProgress {
     readonly done: number
@@ -24,7 +24,7 @@ export interface Export {
 export function useExport(): Export {
     const services = useServices()
     const { organisation } = useMembership()
-    const reportLocale = useVoice()
+    const reportLocale = useReportLocale()
     const [progress, setProgress] = useState<ExportProgress | null>(null)
     const current = useRef<ExportJob | null>(null)
 

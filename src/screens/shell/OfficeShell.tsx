@@ -8,7 +8,7 @@ import { isActiveEmergency } from '../../stores/liveStore'
 import { getUser } from '../../stores/sessionStore'
 import { useWide } from '../../theme/useWide'
 import { OfficeBanner } from '../desk/banner/OfficeBanner'
-import { LinkChip } from '../desk/LinkChip'
+import { ConnectionChip } from '../desk/ConnectionChip'
 import { SignedOutDesk } from '../desk/SignedOutDesk'
 import { useUnreadCount } from '../messages/useUnreadCount'
 
@@ -36,8 +36,8 @@ function Office(): ReactNode {
     return (
         <RoleShell
             banner={<OfficeBanner />}
-            headerEnd={!isWide && <LinkChip tight />}
-            railEnd={<LinkChip tight />}
+            headerEnd={!isWide && <ConnectionChip tight />}
+            railEnd={<ConnectionChip tight />}
             destinations={{
                 tabs: [
                     {

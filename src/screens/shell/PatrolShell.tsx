@@ -10,7 +10,7 @@ import {
     groupItems,
 } from '../../services/patroller/outbox/writes'
 import type { OutboxState } from '../../stores/outboxStore'
-import { PinnedSos, RoomForSos } from '../emergency/sosPlaces'
+import { PinnedSos, SosSpacer } from '../emergency/sosPlacements'
 import { useReturnToEmergency } from '../emergency/useReturnToEmergency'
 import { useUnreadCount } from '../messages/useUnreadCount'
 import { PatrolNotices } from '../sync/PatrolNotices'
@@ -41,7 +41,7 @@ export function PatrolShell(): ReactNode {
     return (
         <RoleShell
             pinned={<PinnedSos />}
-            headerEnd={<RoomForSos />}
+            headerEnd={<SosSpacer />}
             notices={<PatrolNotices />}
             destinations={{
                 tabs: [

@@ -13,8 +13,8 @@ import {
     getEditableText,
     type ItemGroup,
 } from '../../services/patroller/outbox/writes'
-import { FixPrompt } from './FixPrompt'
-import type { ThingWords } from './useThingWords'
+import { EditRefusedDialog } from './EditRefusedDialog'
+import type { ThingWords } from './useItemGroupLabels'
 
 interface RefusedCardProps {
     readonly thing: ItemGroup
@@ -102,7 +102,9 @@ export function RefusedCard({
                     />
                 )}
             </View>
-            {prompt === 'fix' && <FixPrompt item={item} onDone={close} />}
+            {prompt === 'fix' && (
+                <EditRefusedDialog item={item} onDone={close} />
+            )}
             {prompt === 'discard' && (
                 <FormDialog
                     title={t('sync.discardTitle')}

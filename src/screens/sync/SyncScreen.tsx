@@ -20,7 +20,7 @@ import {
 } from '../../services/patroller/outbox/writes'
 import { RefusedCard } from './RefusedCard'
 import { SyncStatus } from './SyncStatus'
-import { useThingWords } from './useThingWords'
+import { useItemGroupLabels } from './useItemGroupLabels'
 
 const LISTED = 50
 
@@ -29,7 +29,7 @@ export function SyncScreen(): ReactNode {
     const { outbox } = useServices()
     const items = useStore(outbox.store, (state) => state.items)
     const unreadable = useStore(outbox.store, (state) => state.unreadable)
-    const wordsFor = useThingWords()
+    const wordsFor = useItemGroupLabels()
     const waiting = groupItems(items.filter(isWaiting))
     const refused = groupItems(items.filter((item) => !isWaiting(item)))
     const photos = new Set(items.filter(isWaiting).flatMap(getPhotoIds)).size

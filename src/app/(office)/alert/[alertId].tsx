@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { AlertScreen } from '../../../screens/alerts/AlertScreen'
+import { AlertScreen } from '../../../screens/alerts/details/AlertScreen'
 
 export default function AlertRoute(): ReactNode {
     const { alertId } = useLocalSearchParams<{ alertId: string }>()

@@ -19,7 +19,7 @@ import {
 import { useFormats } from '../../../i18n/formats'
 import { usePalette } from '../../../theme/paperThemes'
 import { sizes } from '../../../theme/tokens'
-import { Elapsed } from '../../desk/Elapsed'
+import { ElapsedTime } from '../../../components/desk/ElapsedTime'
 
 interface InboxCardProps {
     readonly alert: Alert
@@ -98,7 +98,7 @@ export function InboxCard({
                             {alert.status === 'resolved' ? (
                                 dayAndTime(alert.raisedAt, alert.clock)
                             ) : (
-                                <Elapsed since={alert.raisedAt} as="ago" />
+                                <ElapsedTime since={alert.raisedAt} as="ago" />
                             )}
                         </AppText>
                         <StatusOf alert={alert} />

@@ -8,7 +8,7 @@ import { countOrDash, FigureCard } from '../../../components/FigureCard'
 import { FilterMenu } from '../../../components/forms/FilterMenu'
 import { useIsStale } from '../../../context/live/useIsStale'
 import { useApiQuery } from '../../../context/useApiQuery'
-import { SiteFilter } from '../../desk/SiteFilter'
+import { SiteFilter } from '../../../components/desk/SiteFilter'
 
 interface InboxFiltersProps {
     readonly filter: InboxFilter

@@ -17,15 +17,15 @@ import { useServices } from '../../../context/ServicesContext'
 import { usePagedQuery } from '../../../context/useApiQuery'
 import { isEmergency, isTruncated } from '../../../stores/liveStore'
 import { useWide } from '../../../theme/useWide'
-import { AlertsElsewhere } from '../../desk/AlertsElsewhere'
-import { CappedList } from '../../desk/CappedList'
-import { useRoomy } from '../../desk/useRoomy'
-import { AlertPanel } from '../file/AlertPanel'
-import { useNotePrompts } from '../file/useNotePrompts'
+import { HiddenAlertsNotice } from '../../../components/desk/HiddenAlertsNotice'
+import { CappedList } from '../../../components/desk/CappedList'
+import { useExtraWide } from '../../../components/desk/useExtraWide'
+import { AlertPanel } from '../details/AlertPanel'
+import { useNoteDialogs } from '../details/useNoteDialogs'
 import { InboxCard } from './InboxCard'
 import { InboxFilters } from './InboxFilters'
 import { NoAlerts } from './NoAlerts'
-import { SeveralActions } from './SeveralActions'
+import { BulkActions } from './BulkActions'
 
 interface HistoryProps {
     readonly filter: InboxFilter
@@ -60,13 +60,13 @@ export function InboxScreen(): ReactNode {
     const { t } = useTranslation()
     const { queries } = useServices()
     const isWide = useWide()
-    const mapPlace = useRoomy() ? 'beside' : 'within'
+    const mapPlace = useExtraWide() ? 'beside' : 'within'
     const unresolved = useUnresolvedAlerts()
     const waiting = useWaitingAlerts()
     const [filter, setFilter] = useState<InboxFilter>({ status: 'unresolved' })
     const [openId, setOpenId] = useState<string | null>(null)
     const [ticks, setTicks] = useState<string[] | null>(null)
-    const { prompt, write } = useNotePrompts(openId)
+    const { prompt, write } = useNoteDialogs(openId)
 
     const { type, status = 'unresolved' } = filter
     const matching = (waiting.data ?? []).filter(
@@ -161,7 +161,7 @@ export function InboxScreen(): ReactNode {
                 }
                 footer={
                     ticks && (
-                        <SeveralActions
+                        <BulkActions
                             tickedIds={tickedIds}
                             tickableIds={tickableIds}
                             onTick={setTicks}
@@ -179,7 +179,7 @@ export function InboxScreen(): ReactNode {
                 }
             >
                 <InboxFilters filter={filter} onChange={setFilter} />
-                {elsewhere > 0 && <AlertsElsewhere count={elsewhere} />}
+                {elsewhere > 0 && <HiddenAlertsNotice count={elsewhere} />}
                 <PressScope resetKey={String(elsewhere > 0)}>
                     {isPaged ? (
                         <History filter={filter} whenEmpty={whenEmpty}>

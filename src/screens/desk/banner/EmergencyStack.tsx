@@ -10,8 +10,8 @@ import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
 import { usePalette } from '../../../theme/paperThemes'
 import { useWide } from '../../../theme/useWide'
-import { CallStrip } from './CallStrip'
-import { HandledStrip } from './HandledStrip'
+import { OpenEmergencyStrip } from './OpenEmergencyStrip'
+import { AcknowledgedEmergencyStrip } from './AcknowledgedEmergencyStrip'
 
 const MOST_OF_THE_SCREEN = 0.55
 
@@ -52,7 +52,9 @@ export function EmergencyStack({
             if (!hasPanel && pathname !== `/alert/${id}`)
                 router.push(`/alert/${id}`)
         }
-        const Strip = isOpen(alert) ? CallStrip : HandledStrip
+        const Strip = isOpen(alert)
+            ? OpenEmergencyStrip
+            : AcknowledgedEmergencyStrip
         return <Strip key={id} alert={alert} onOpen={open} />
     }
 

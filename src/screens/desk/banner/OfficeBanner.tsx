@@ -9,9 +9,9 @@ import { useServices } from '../../../context/ServicesContext'
 import { getEmergencies } from '../../../stores/liveStore'
 import { hasUpdateNotice } from '../../../stores/updateStore'
 import { usePalette } from '../../../theme/paperThemes'
-import { useLinkStanding } from '../linkStanding'
+import { useConnectionStatus } from '../connectionStatus'
 import { EmergencyStack } from './EmergencyStack'
-import { LinkStrip } from './LinkStrip'
+import { ConnectionStrip } from './ConnectionStrip'
 import { UpdateStrip } from './UpdateStrip'
 import { WarningStrip } from './WarningStrip'
 
@@ -26,7 +26,7 @@ export function OfficeBanner(): ReactNode {
     )
     const soundBlocked = useStore(live.store, (state) => state.soundBlocked)
     const hasUpdate = useStore(updates, hasUpdateNotice)
-    const link = useLinkStanding()
+    const link = useConnectionStatus()
     const isCutOff = link === 'reconnecting' || link === 'offline'
     const isRinging = emergencies[0]?.status === 'open'
     if (emergencies.length === 0 && !isCutOff && !soundBlocked && !hasUpdate)
@@ -51,7 +51,7 @@ export function OfficeBanner(): ReactNode {
                     <EmergencyStack emergencies={emergencies} />
                 )}
                 <PressScope resetKey={layout}>
-                    {isCutOff && <LinkStrip link={link} />}
+                    {isCutOff && <ConnectionStrip link={link} />}
                     {soundBlocked && (
                         <WarningStrip
                             icon="volume-off"

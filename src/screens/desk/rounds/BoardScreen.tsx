@@ -18,12 +18,12 @@ import {
     type BoardRound,
 } from '../../../services/live/roundUrgency'
 import { useWide } from '../../../theme/useWide'
-import { CappedList } from '../CappedList'
-import { SiteFilter } from '../SiteFilter'
-import { useCountFigure } from '../useCountFigure'
-import { useRoomy } from '../useRoomy'
+import { CappedList } from '../../../components/desk/CappedList'
+import { SiteFilter } from '../../../components/desk/SiteFilter'
+import { useCountFigure } from '../../../components/desk/useCountFigure'
+import { useExtraWide } from '../../../components/desk/useExtraWide'
 import { RoundPanel } from './RoundPanel'
-import { WatchedRoundCard } from './WatchedRoundCard'
+import { BoardRoundCard } from './BoardRoundCard'
 
 function BoardFigures({
     board,
@@ -54,7 +54,7 @@ export function BoardScreen(): ReactNode {
     const siteId = useChosenSite()
     const board = useSiteBoard()
     const isWide = useWide()
-    const mapPlace = useRoomy() ? 'beside' : 'within'
+    const mapPlace = useExtraWide() ? 'beside' : 'within'
     const [openId, setOpenId] = useState<string | null>(null)
     const [mostUrgent] = board.data ?? []
     if (openId === null && mostUrgent) setOpenId(mostUrgent.round.id)
@@ -81,7 +81,7 @@ export function BoardScreen(): ReactNode {
                 <SectionTitle>{t(`desk.rounds.groups.${group}`)}</SectionTitle>
                 <CappedList items={members} rowsAbove={above.length}>
                     {({ round, urgency }) => (
-                        <WatchedRoundCard
+                        <BoardRoundCard
                             key={round.id}
                             round={round}
                             urgency={urgency}

@@ -19,14 +19,17 @@ import { useApiQuery } from '../../../context/useApiQuery'
 import { useFormats } from '../../../i18n/formats'
 import { toBoardRounds } from '../../../services/live/roundUrgency'
 import { AlertRow } from '../../alerts/AlertRow'
-import { WatchMap } from '../map/WatchMap'
-import { MapAndPanel, type MapPlace } from '../MapAndPanel'
-import { PanelHeading } from '../PanelHeading'
-import { PendingPanel } from '../PendingPanel'
-import { usePanelThread } from '../usePanelThread'
-import { PulseChip } from './PulseChip'
-import { ReassignPrompt } from './ReassignPrompt'
-import { RoundTiming, formatPatrollerNames } from './WatchedRoundCard'
+import { LiveMap } from '../../../components/desk/LiveMap'
+import {
+    MapAndPanel,
+    type MapPlace,
+} from '../../../components/desk/MapAndPanel'
+import { PanelHeading } from '../../../components/desk/PanelHeading'
+import { PendingPanel } from '../../../components/desk/PendingPanel'
+import { usePanelThread } from '../../messages/usePanelThread'
+import { UrgencyChip } from './UrgencyChip'
+import { ReassignDialog } from './ReassignDialog'
+import { RoundTiming, formatPatrollerNames } from './BoardRoundCard'
 
 interface OfRound {
     readonly round: Round
@@ -45,7 +48,7 @@ function RoundStanding({ round }: OfRound): ReactNode {
     return (
         <>
             <View className="flex-row flex-wrap items-center justify-between gap-2">
-                {watched && <PulseChip {...watched} />}
+                {watched && <UrgencyChip {...watched} />}
                 <AppText variant="bodySmall" tone="neutral" tabular>
                     <RoundTiming round={round} />
                 </AppText>
@@ -150,7 +153,7 @@ export function RoundPanel({
         <MapAndPanel
             label={t('desk.round.pageTitle')}
             mapPlace={mapPlace}
-            map={<WatchMap roundId={roundId} large={mapPlace === 'beside'} />}
+            map={<LiveMap roundId={roundId} large={mapPlace === 'beside'} />}
             cover={thread}
             head={
                 <>
@@ -204,7 +207,7 @@ export function RoundPanel({
         >
             <RoundProgress round={round} />
             {isReassigning && (
-                <ReassignPrompt
+                <ReassignDialog
                     round={round}
                     onDismiss={() => {
                         setIsReassigning(false)

@@ -15,14 +15,14 @@ import { AppText } from '../../../components/AppText'
 import { useFix } from '../../../context/patroller/useFix'
 import { useMembership } from '../../../context/useMembership'
 import { useWide } from '../../../theme/useWide'
-import { RoundOccurrences } from '../../occurrences/RoundOccurrences'
-import { addresses } from '../addresses'
+import { RoundOccurrences } from '../occurrences/RoundOccurrences'
+import { patrolPaths } from '../patrolPaths'
 import { isWalkedBy } from '../agenda'
-import { BesideMap } from '../BesideMap'
-import { OpenableVisits } from '../OpenableVisits'
+import { MapSplitView } from '../MapSplitView'
+import { PatrolVisitList } from '../PatrolVisitList'
 import { RoundMap } from '../RoundMap'
 import { RoundWindow } from '../RoundWindow'
-import { SideActions } from '../SideActions'
+import { SecondaryActions } from '../SecondaryActions'
 import { StartAction } from './StartAction'
 import { TrackingWarning } from './TrackingWarning'
 
@@ -53,7 +53,7 @@ function MainAction({ round }: RoundScreenProps): ReactNode {
             <ActionButton
                 label={t('patrol.round.verify', { name: next.checkpoint.name })}
                 onPress={() => {
-                    router.push(addresses.verify(round, next))
+                    router.push(patrolPaths.verify(round, next))
                 }}
             />
         )
@@ -63,7 +63,7 @@ function MainAction({ round }: RoundScreenProps): ReactNode {
                 `patrol.round.${hasEnded(round) ? 'seeSummary' : 'review'}`,
             )}
             onPress={() => {
-                router.push(addresses.summary(round))
+                router.push(patrolPaths.summary(round))
             }}
         />
     )
@@ -78,14 +78,14 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
     const map = <RoundMap round={round} position={fix} />
 
     return (
-        <BesideMap map={map}>
+        <MapSplitView map={map}>
             <Page
                 bare
                 title={round.name}
                 subtitle={round.site.name}
                 footer={
                     <>
-                        <SideActions round={round} />
+                        <SecondaryActions round={round} />
                         <MainAction round={round} />
                     </>
                 }
@@ -101,7 +101,7 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
                         <RoundStatusChip round={round} />
                     </View>
                     {isWalking && <TrackingWarning />}
-                    <OpenableVisits round={round} position={fix} />
+                    <PatrolVisitList round={round} position={fix} />
                     <RoundOccurrences round={round} />
                     {isWalking && round.progress.includes('pending') && (
                         <ActionButton
@@ -109,13 +109,13 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
                             icon="flag-checkered"
                             label={t('patrol.round.finishEarly')}
                             onPress={() => {
-                                router.push(addresses.summary(round))
+                                router.push(patrolPaths.summary(round))
                             }}
                         />
                     )}
                 </PageScroll>
                 <Divider />
             </Page>
-        </BesideMap>
+        </MapSplitView>
     )
 }

@@ -12,9 +12,12 @@ import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
 import { useNow } from '../../../context/useNow'
 import { useFormats } from '../../../i18n/formats'
-import { addresses } from '../addresses'
+import { patrolPaths } from '../patrolPaths'
 import { isWalkedBy } from '../agenda'
-import { type LocationBar, LocationPrompt } from './LocationPrompt'
+import {
+    type LocationBar,
+    LocationPermissionDialog,
+} from './LocationPermissionDialog'
 
 interface StartActionProps {
     readonly round: Round
@@ -70,7 +73,7 @@ export function StartAction({ round }: StartActionProps): ReactNode {
                     action={{
                         label: t('patrol.round.openOther'),
                         onPress: () => {
-                            router.replace(addresses.round(other))
+                            router.replace(patrolPaths.round(other))
                         },
                     }}
                 />
@@ -85,7 +88,7 @@ export function StartAction({ round }: StartActionProps): ReactNode {
                 }}
             />
             {starting.data && (
-                <LocationPrompt
+                <LocationPermissionDialog
                     bar={starting.data}
                     onDismiss={starting.reset}
                 />

@@ -6,7 +6,7 @@ import { ActionButton } from '../../../components/ActionButton'
 import { ErrorNotice } from '../../../components/ErrorNotice'
 import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
-import { SkipPrompt } from '../SkipPrompt'
+import { SkipDialog } from '../SkipDialog'
 
 interface SubmitActionProps {
     readonly round: Round
@@ -48,7 +48,7 @@ export function SubmitAction({ round }: SubmitActionProps): ReactNode {
                     : t('patrol.summary.locks')}
             </AppText>
             {isExcusing && first && (
-                <SkipPrompt
+                <SkipDialog
                     key={first.seq}
                     roundId={round.id}
                     checkpoint={first.checkpoint}

@@ -8,10 +8,10 @@ import { Page } from '../../../components/shell/Page'
 import { PageScroll } from '../../../components/shell/PageScroll'
 import { useMembership } from '../../../context/useMembership'
 import { isWalkedBy } from '../agenda'
-import { BesideMap } from '../BesideMap'
+import { MapSplitView } from '../MapSplitView'
 import { RoundMap } from '../RoundMap'
-import { SideActions } from '../SideActions'
-import { RoundAccount } from './RoundAccount'
+import { SecondaryActions } from '../SecondaryActions'
+import { SummaryBody } from './SummaryBody'
 import { SubmitAction } from './SubmitAction'
 
 interface SummaryScreenProps {
@@ -31,24 +31,24 @@ export function SummaryScreen({ round }: SummaryScreenProps): ReactNode {
         />
     )
     return (
-        <BesideMap map={<RoundMap round={round} />}>
+        <MapSplitView map={<RoundMap round={round} />}>
             <Page
                 bare
                 title={t('patrol.summary.title')}
                 subtitle={`${round.name} · ${round.site.name}`}
                 footer={
                     <>
-                        <SideActions round={round} />
+                        <SecondaryActions round={round} />
                         {mainAction}
                     </>
                 }
             >
                 {/* The key scrolls back up to the result when the round ends. */}
                 <PageScroll key={round.status}>
-                    <RoundAccount round={round} />
+                    <SummaryBody round={round} />
                 </PageScroll>
                 <Divider />
             </Page>
-        </BesideMap>
+        </MapSplitView>
     )
 }

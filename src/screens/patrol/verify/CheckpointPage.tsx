@@ -8,15 +8,15 @@ import { DiscardGuard } from '../../../components/forms/DiscardGuard'
 import { PhotoCapture } from '../../../components/photos/PhotoCapture'
 import { Page } from '../../../components/shell/Page'
 import { useFix } from '../../../context/patroller/useFix'
-import { BesideMap } from '../BesideMap'
+import { MapSplitView } from '../MapSplitView'
 import { RoundMap } from '../RoundMap'
-import { SkipPrompt } from '../SkipPrompt'
+import { SkipDialog } from '../SkipDialog'
 import { CheckpointHeading } from './CheckpointHeading'
-import { CueStage } from './CueStage'
+import { InstructionView } from './InstructionView'
 import { MethodPanel } from './MethodPanel'
 import { UnreadNotice } from './UnreadNotice'
-import { useCue } from './useCue'
-import { usePositionVerdict } from './usePositionVerdict'
+import { useInstruction } from './useInstruction'
+import { usePositionResult } from './usePositionResult'
 import { useTagReading } from './useTagReading'
 import { useVerification } from './useVerification'
 
@@ -37,7 +37,7 @@ export function CheckpointPage({
     const { checkpoint } = visit
     const isFocused = useIsFocused()
     const fix = useFix()
-    const position = usePositionVerdict(checkpoint, fix)
+    const position = usePositionResult(checkpoint, fix)
     const [overlay, setOverlay] = useState<'camera' | 'skip' | null>(null)
     const openCamera = (): void => {
         setOverlay('camera')
@@ -61,7 +61,7 @@ export function CheckpointPage({
         awaitsTag && isFocused && !overlay ? checkpoint : null,
         verification.offerTag,
     )
-    const cue = useCue({
+    const cue = useInstruction({
         checkpoint,
         verification,
         reading,
@@ -92,7 +92,7 @@ export function CheckpointPage({
         </>
     )
     return (
-        <BesideMap
+        <MapSplitView
             map={<RoundMap round={round} position={fix} heading={visit} />}
         >
             <Page
@@ -104,7 +104,7 @@ export function CheckpointPage({
             >
                 <CheckpointHeading round={round} visit={visit} />
                 <UnreadNotice round={round} />
-                <CueStage
+                <InstructionView
                     cue={cue}
                     checkpoint={checkpoint}
                     photoId={trial.photoId}
@@ -132,7 +132,7 @@ export function CheckpointPage({
                 />
             )}
             {overlay === 'skip' && (
-                <SkipPrompt
+                <SkipDialog
                     roundId={round.id}
                     checkpoint={checkpoint}
                     text={t('patrol.skip.hint')}
@@ -144,6 +144,6 @@ export function CheckpointPage({
                     onDismiss={closeOverlay}
                 />
             )}
-        </BesideMap>
+        </MapSplitView>
     )
 }

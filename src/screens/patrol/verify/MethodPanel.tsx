@@ -13,8 +13,8 @@ import { ListRow } from '../../../components/ListRow'
 import { Panel } from '../../../components/Panel'
 import { StatusChip } from '../../../components/StatusChip'
 import { useFormats } from '../../../i18n/formats'
-import { positionFault } from './positionFault'
-import type { Cue } from './useCue'
+import { getPositionStatus } from './positionStatus'
+import type { Cue } from './useInstruction'
 import type { TagPhase } from './useTagReading'
 import type { Trial } from './useVerification'
 
@@ -40,7 +40,7 @@ export function MethodPanel({
 }: MethodPanelProps): ReactNode {
     const { t } = useTranslation()
     const { distance } = useFormats()
-    const fault = positionFault(shortfall)
+    const fault = getPositionStatus(shortfall)
     const accuracyM = fix?.accuracyM ?? null
     const sizes = [
         distanceM !== null &&

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../../components/Notice'
 import { useThread } from '../../messages/useThread'
-import { addresses } from '../addresses'
+import { patrolPaths } from '../patrolPaths'
 
 interface UnreadNoticeProps {
     readonly round: Round
@@ -23,7 +23,7 @@ export function UnreadNotice({ round }: UnreadNoticeProps): ReactNode {
             action={{
                 label: t('messages.read'),
                 onPress: () => {
-                    router.push(addresses.thread(round))
+                    router.push(patrolPaths.thread(round))
                 },
             }}
         />

@@ -6,7 +6,7 @@ import { findPendingAfter } from '../../../components/rounds/nextVisit'
 import { Page } from '../../../components/shell/Page'
 import { Skeleton } from '../../../components/Skeleton'
 import { useMembership } from '../../../context/useMembership'
-import { addresses } from '../addresses'
+import { patrolPaths } from '../patrolPaths'
 import { isWalkedBy } from '../agenda'
 import { CheckpointPage } from './CheckpointPage'
 
@@ -32,8 +32,8 @@ export function VerifyScreen({ round }: VerifyScreenProps): ReactNode {
         : undefined
     const onward =
         isWalking || hasEnded(round)
-            ? addresses.summary(round)
-            : addresses.round(round)
+            ? patrolPaths.summary(round)
+            : patrolPaths.round(round)
     const mustLeave = isFocused && !visit
 
     useEffect(() => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { TabShell } from '../../../../components/shell/TabShell'
-import { FloatingSos } from '../../../../screens/emergency/sosPlaces'
+import { FloatingSos } from '../../../../screens/emergency/sosPlacements'
 
 export default function PatrolTabs(): ReactNode {
     return (

@@ -1,1 +1,1 @@
-export { PastRoundsScreen as default } from '../../../../screens/patrol/PastRoundsScreen'
+export { PastRoundsScreen as default } from '../../../../screens/patrol/lists/PastRoundsScreen'

@@ -1,1 +1,1 @@
-export { RoundsToDoScreen as default } from '../../../../screens/patrol/RoundsToDoScreen'
+export { RoundsToDoScreen as default } from '../../../../screens/patrol/lists/RoundsToDoScreen'

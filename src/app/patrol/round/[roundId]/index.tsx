@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { RoundScreen } from '../../../../screens/patrol/round/RoundScreen'
-import { WithRound } from '../../../../screens/patrol/WithRound'
+import { RoundLoader } from '../../../../screens/patrol/RoundLoader'
 
 export default function RoundRoute(): ReactNode {
-    return <WithRound>{(round) => <RoundScreen round={round} />}</WithRound>
+    return <RoundLoader>{(round) => <RoundScreen round={round} />}</RoundLoader>
 }

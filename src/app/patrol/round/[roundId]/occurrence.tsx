@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react'
-import { OccurrenceScreen } from '../../../../screens/occurrences/OccurrenceScreen'
-import { WithRound } from '../../../../screens/patrol/WithRound'
+import { OccurrenceScreen } from '../../../../screens/patrol/occurrences/OccurrenceScreen'
+import { RoundLoader } from '../../../../screens/patrol/RoundLoader'
 
 export default function OccurrenceRoute(): ReactNode {
     return (
-        <WithRound>{(round) => <OccurrenceScreen round={round} />}</WithRound>
+        <RoundLoader>
+            {(round) => <OccurrenceScreen round={round} />}
+        </RoundLoader>
     )
 }

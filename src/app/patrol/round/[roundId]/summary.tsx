@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react'
 import { SummaryScreen } from '../../../../screens/patrol/summary/SummaryScreen'
-import { WithRound } from '../../../../screens/patrol/WithRound'
+import { RoundLoader } from '../../../../screens/patrol/RoundLoader'
 
 export default function SummaryRoute(): ReactNode {
-    return <WithRound>{(round) => <SummaryScreen round={round} />}</WithRound>
+    return (
+        <RoundLoader>{(round) => <SummaryScreen round={round} />}</RoundLoader>
+    )
 }

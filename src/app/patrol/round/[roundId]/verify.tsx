@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react'
 import { VerifyScreen } from '../../../../screens/patrol/verify/VerifyScreen'
-import { WithRound } from '../../../../screens/patrol/WithRound'
+import { RoundLoader } from '../../../../screens/patrol/RoundLoader'
 
 export default function VerifyRoute(): ReactNode {
-    return <WithRound>{(round) => <VerifyScreen round={round} />}</WithRound>
+    return (
+        <RoundLoader>{(round) => <VerifyScreen round={round} />}</RoundLoader>
+    )
 }

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { IconAction } from '../IconAction'
+import { AppText } from '../AppText'
+
+interface PanelHeadingProps {
+    readonly leading: ReactNode
+    readonly title: string
+    readonly detail: string
+    readonly onClose?: () => void
+}
+
+export function PanelHeading({
+    leading,
+    title,
+    detail,
+    onClose,
+}: PanelHeadingProps): ReactNode {
+    const { t } = useTranslation()
+    return (
+        <View className="min-h-target flex-row items-center gap-3">
+            {leading}
+            <View className="flex-1">
+                <AppText role="heading" aria-level={2} variant="titleMedium">
+                    {title}
+                </AppText>
+                <AppText variant="bodySmall" tone="neutral">
+                    {detail}
+                </AppText>
+            </View>
+            {onClose && (
+                <View className="-mx-3">
+                    <IconAction
+                        icon="close"
+                        tone="neutral"
+                        label={t('desk.closePanel')}
+                        onPress={onClose}
+                    />
+                </View>
+            )}
+        </View>
+    )
+}

@@ -1,0 +1,94 @@
+import { deskNote, type WrittenNote } from '@wardline/domain/alerts/api'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import { ActionButton } from '../../components/ActionButton'
+import { ErrorNotice } from '../../components/ErrorNotice'
+import { FormDialog } from '../../components/forms/FormDialog'
+import { TextField } from '../../components/forms/TextField'
+import { type DraftOptions, useSavedForm } from '../../context/useSavedDraft'
+
+export const NOTE_KINDS = ['note', 'resolution'] as const
+export type NoteKind = (typeof NOTE_KINDS)[number]
+
+const noteForm = z.object({ note: deskNote })
+const shape = z.object({ note: z.string() })
+type NoteDraft = DraftOptions<z.infer<typeof shape>>
+
+export function noteDraft(kind: NoteKind, about: string): NoteDraft {
+    return { subject: `${kind}.${about}`, shape, blank: { note: '' } }
+}
+
+interface NoteDialogProps {
+    readonly draft: NoteDraft
+    readonly title: string
+    /** Whom the note is about, where the title does not say. */
+    readonly text?: string
+    readonly label: string
+    readonly hint: string
+    readonly actionLabel: string
+    /** What has happened since the note was begun. */
+    readonly news?: ReactNode
+    /** The news already says why the last try failed. */
+    readonly failureExplained?: boolean
+    readonly onSave: (written: WrittenNote) => Promise<unknown>
+    readonly onDismiss: () => void
+}
+
+/** Asks for a note, which stays a draft until it is saved or discarded. */
+export function NoteDialog({
+    draft,
+    title,
+    text,
+    label,
+    hint,
+    actionLabel,
+    news,
+    failureExplained,
+    onSave,
+    onDismiss,
+}: NoteDialogProps): ReactNode {
+    const { t } = useTranslation()
+    const form = useSavedForm(noteForm, draft)
+    const [isResumed] = useState(!form.isBlank)
+
+    function save(): void {
+        form.submit(async ({ note }, clientId) => {
+            await onSave({ clientId, note })
+            onDismiss()
+        })
+    }
+
+    return (
+        <FormDialog
+            title={title}
+            text={text}
+            action={{ label: actionLabel, busy: form.saving, onPress: save }}
+            dismissLabel={t('common.close')}
+            dirty={!form.isBlank}
+            onDismiss={onDismiss}
+        >
+            {news}
+            {!failureExplained && <ErrorNotice text={form.failure} />}
+            <TextField
+                autoFocus
+                multiline
+                control={form.control}
+                name="note"
+                label={label}
+                hint={hint}
+            />
+            {isResumed && (
+                <ActionButton
+                    kind="danger"
+                    icon="delete-outline"
+                    label={t('alerts.drafts.discard')}
+                    onPress={() => {
+                        form.discard()
+                        onDismiss()
+                    }}
+                />
+            )}
+        </FormDialog>
+    )
+}

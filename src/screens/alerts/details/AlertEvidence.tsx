@@ -1,0 +1,130 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { printedUid } from '@wardline/domain/sites/tagUid'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { MINUTE } from '@wardline/domain/time/units'
+import type { TFunction } from 'i18next'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Panel } from '../../../components/Panel'
+import { StoredPhoto } from '../../../components/photos/StoredPhoto'
+import { SectionTitle } from '../../../components/SectionTitle'
+import { AppText } from '../../../components/AppText'
+import { type Formats, useFormats } from '../../../i18n/formats'
+import type { alerts } from '../../../i18n/locales/en/alerts'
+
+type Fact = readonly [
+    label: keyof typeof alerts.evidence.facts,
+    value: string | null | undefined,
+]
+
+function factsOf(
+    t: TFunction,
+    { time, dayAndTime, span }: Formats,
+    { facts, clock }: Alert,
+    round: Round | undefined,
+): Fact[] {
+    if ('unreadable' in facts) return []
+    switch (facts.type) {
+        case 'emergency':
+            return []
+        case 'late_checkpoint':
+            return [
+                ['checkpoint', facts.checkpointName],
+                ['gapBegan', dayAndTime(facts.since, clock)],
+                ['gapAllowed', span(facts.maxGapMin * MINUTE)],
+            ]
+        case 'missed_round':
+            return [
+                [
+                    'window',
+                    `${dayAndTime(facts.scheduledStart, clock)}–${time(facts.windowEnd, clock)}`,
+                ],
+                ['assigned', facts.assigneeNames.join(', ')],
+            ]
+        case 'high_occurrence':
+            return [
+                ['category', t(`common.categories.${facts.category}`)],
+                ['severity', t(`common.severities.${facts.severity}`)],
+            ]
+        case 'nfc_mismatch':
+            return [
+                ['checkpoint', facts.checkpointName],
+                [
+                    'expectedTag',
+                    facts.expectedUid && printedUid(facts.expectedUid),
+                ],
+                ['readTag', printedUid(facts.readUid)],
+                [
+                    'tagOwner',
+                    facts.tagBelongsTo ?? t('alerts.evidence.noCheckpoint'),
+                ],
+            ]
+        case 'incomplete_round':
+            return [
+                [
+                    'missed',
+                    round?.visits
+                        .filter(({ status }) => status === 'missed')
+                        .map(({ checkpoint }) => checkpoint.name)
+                        .join(', '),
+                ],
+            ]
+        case 'lost_contact':
+            return [['lastContact', dayAndTime(facts.lastContactAt, clock)]]
+    }
+}
+
+interface AlertEvidenceProps {
+    readonly alert: Alert
+    readonly round: Round | undefined
+}
+
+/** What a routine alert was raised on. */
+export function AlertEvidence({ alert, round }: AlertEvidenceProps): ReactNode {
+    const { t } = useTranslation()
+    const formats = useFormats()
+    const facts: Fact[] = [
+        ['round', alert.round?.name],
+        ...factsOf(t, formats, alert, round),
+    ]
+    const photoIds = 'photoIds' in alert.facts ? alert.facts.photoIds : []
+    const known = facts.filter(([, value]) => value)
+    if (known.length === 0) return null
+
+    return (
+        <View className="gap-2">
+            <SectionTitle>{t('alerts.evidence.title')}</SectionTitle>
+            <Panel className="gap-2 p-3">
+                {known.map(([label, value]) => (
+                    <View
+                        key={label}
+                        className="flex-row flex-wrap justify-between gap-x-3"
+                    >
+                        <AppText tone="neutral">
+                            {t(`alerts.evidence.facts.${label}`)}
+                        </AppText>
+                        <AppText selectable style={{ flexShrink: 1 }}>
+                            {value}
+                        </AppText>
+                    </View>
+                ))}
+                {photoIds.length > 0 && (
+                    <View className="flex-row flex-wrap gap-2 pt-1">
+                        {photoIds.map((photoId, index) => (
+                            <StoredPhoto
+                                key={photoId}
+                                photoId={photoId}
+                                copy="thumbnail"
+                                label={t('alerts.evidence.photo', {
+                                    number: index + 1,
+                                })}
+                                style={{ width: 92, height: 92 }}
+                            />
+                        ))}
+                    </View>
+                )}
+            </Panel>
+        </View>
+    )
+}

@@ -1,0 +1,157 @@
+import { REMIND_AFTER } from '@wardline/domain/alerts/escalation'
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { MINUTE } from '@wardline/domain/time/units'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import {
+    ALERT_TYPE_STYLES,
+    ALERT_STATUS_STYLES,
+    SYNCED_LATE_STYLE,
+} from '../../../components/statusStyles'
+import { IconDisc, getInitials } from '../../../components/IconDisc'
+import { Notice } from '../../../components/Notice'
+import { countDone } from '../../../components/ProgressStrip'
+import { AppText } from '../../../components/AppText'
+import { useAcknowledge } from '../../../context/live/useAcknowledge'
+import { useMembership } from '../../../context/useMembership'
+import {
+    formatAlertSentence,
+    formatAlertTitle,
+    formatLateArrival,
+    getPatrollerName,
+} from '../../../i18n/formatAlert'
+import { useFormats } from '../../../i18n/formats'
+import { isEmergency, isActiveEmergency } from '../../../stores/liveStore'
+import { usePalette } from '../../../theme/paperThemes'
+import { PanelHeading } from '../../../components/desk/PanelHeading'
+import { whoAndWhere } from '../AlertRow'
+
+function Ownership({
+    alert: { status, acknowledged, resolved, clock },
+}: {
+    readonly alert: Alert
+}): ReactNode {
+    const { t } = useTranslation()
+    const formats = useFormats()
+    const deed = resolved ?? acknowledged
+    if (status === 'open' || !deed) return null
+    const time = formats.time(deed.at, clock)
+    return (
+        <Notice
+            {...ALERT_STATUS_STYLES[status]}
+            text={
+                deed.by
+                    ? t(`alerts.details.${status}By`, {
+                          name: deed.by.name,
+                          time,
+                      })
+                    : t('alerts.details.resolvedItself', { time })
+            }
+        />
+    )
+}
+
+/** Its owner answers a reminder by acknowledging again, and anyone else with a note. */
+function Reminder({ alert }: { readonly alert: Alert }): ReactNode {
+    const { t } = useTranslation()
+    const { acknowledge } = useAcknowledge(alert)
+    const isOwner = useMembership().user.id === alert.acknowledged?.by.id
+    return (
+        <Notice
+            icon="bell-ring-outline"
+            tone="warn"
+            text={t('alerts.details.reminder', {
+                minutes: REMIND_AFTER / MINUTE,
+            })}
+            action={
+                isOwner
+                    ? {
+                          label: t('alerts.actions.stillOnIt'),
+                          onPress: acknowledge,
+                      }
+                    : undefined
+            }
+        />
+    )
+}
+
+interface AlertHeaderProps {
+    readonly alert: Alert
+    readonly round: Round | undefined
+    readonly onClose?: () => void
+}
+
+/** Who, what happened, and who has it in hand. */
+export function AlertHeader({
+    alert,
+    round,
+    onClose,
+}: AlertHeaderProps): ReactNode {
+    const { t } = useTranslation()
+    const palette = usePalette()
+    const { icon, tone } = ALERT_TYPE_STYLES[alert.facts.type]
+    const name = getPatrollerName(t, alert)
+    const progress =
+        round &&
+        t('common.progress', {
+            done: countDone(round.progress),
+            total: round.progress.length,
+        })
+    const late = isEmergency(alert) && formatLateArrival(t, alert)
+
+    return (
+        <>
+            {isEmergency(alert) ? (
+                <PanelHeading
+                    leading={<IconDisc text={getInitials(name)} tone={tone} />}
+                    title={name}
+                    detail={[
+                        alert.round?.name ?? t('alerts.details.outsideRound'),
+                        progress,
+                    ]
+                        .filter(Boolean)
+                        .join(' · ')}
+                    onClose={onClose}
+                />
+            ) : (
+                <PanelHeading
+                    leading={<IconDisc icon={icon} tone={tone} />}
+                    title={formatAlertTitle(t, alert)}
+                    detail={whoAndWhere(alert)}
+                    onClose={onClose}
+                />
+            )}
+            <View
+                className="rounded-xl p-3"
+                style={{ backgroundColor: palette[tone].background }}
+            >
+                <AppText selectable tone={tone}>
+                    {isEmergency(alert) && alert.note
+                        ? t('alerts.details.quoted', { text: alert.note })
+                        : formatAlertSentence(t, alert)}
+                </AppText>
+            </View>
+            {alert.cutOff && (
+                <Notice
+                    icon="logout"
+                    tone="warn"
+                    text={t(`cutOff.${alert.cutOff}.notice`, { name })}
+                />
+            )}
+            <Ownership alert={alert} />
+            {isActiveEmergency(alert) && alert.sentByMistake && (
+                <Notice
+                    icon="undo-variant"
+                    tone="warn"
+                    text={t('alerts.details.mistake', { name })}
+                />
+            )}
+            {isActiveEmergency(alert) && alert.reminding && (
+                <Reminder alert={alert} />
+            )}
+            {late ? <Notice {...SYNCED_LATE_STYLE} text={late} /> : null}
+        </>
+    )
+}

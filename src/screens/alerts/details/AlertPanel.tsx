@@ -1,0 +1,215 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ActionButton } from '../../../components/ActionButton'
+import { QueryView } from '../../../components/QueryView'
+import { PressScope } from '../../../components/PressGuard'
+import { SectionTitle } from '../../../components/SectionTitle'
+import { AppText } from '../../../components/AppText'
+import { useAcknowledge } from '../../../context/live/useAcknowledge'
+import { useAlert } from '../../../context/live/useAlerts'
+import { useOptionalRound } from '../../../context/live/useBoard'
+import {
+    isEmergency,
+    isCritical,
+    isActiveEmergency,
+} from '../../../stores/liveStore'
+import { LiveMap } from '../../../components/desk/LiveMap'
+import {
+    MapAndPanel,
+    type MapPlace,
+} from '../../../components/desk/MapAndPanel'
+import { PendingPanel } from '../../../components/desk/PendingPanel'
+import { usePanelThread } from '../../messages/usePanelThread'
+import { NOTE_KINDS, type NoteKind } from '../NoteDialog'
+import { AlertHeader } from './AlertHeader'
+import { DraftRow } from './DraftRow'
+import { AlertEvidence } from './AlertEvidence'
+import { NearestPatrollers } from './NearestPatrollers'
+import { DispatchDetails } from './DispatchDetails'
+import { Timeline } from './Timeline'
+import { timelineLines } from './timelineLines'
+import { useDial } from './useDial'
+
+interface DecisionsProps {
+    readonly alert: Alert
+    readonly onResolve: () => void
+}
+
+function Decisions({ alert, onResolve }: DecisionsProps): ReactNode {
+    const { t } = useTranslation()
+    const { acknowledge, busy } = useAcknowledge(alert)
+    const isOpen = alert.status === 'open'
+    return (
+        <PressScope resetKey={alert.status}>
+            {isOpen && (
+                <ActionButton
+                    grow
+                    icon="check"
+                    label={t('alerts.actions.acknowledge')}
+                    busy={busy}
+                    onPress={acknowledge}
+                />
+            )}
+            <ActionButton
+                grow
+                kind={isOpen ? 'outline' : 'main'}
+                label={t('alerts.actions.resolveWithNote')}
+                onPress={onResolve}
+            />
+        </PressScope>
+    )
+}
+
+interface ContactProps {
+    readonly phone: string | null | undefined
+    readonly onMessage: () => void
+}
+
+function Contact({ phone, onMessage }: ContactProps): ReactNode {
+    const { t } = useTranslation()
+    const dial = useDial()
+    const inFull = t('alerts.actions.messagePatroller')
+    return (
+        <View className="flex-row flex-wrap gap-3">
+            {phone ? (
+                <ActionButton
+                    grow
+                    kind="tonal"
+                    icon="phone"
+                    label={t('alerts.actions.call')}
+                    onPress={() => {
+                        dial(phone)
+                    }}
+                />
+            ) : null}
+            <ActionButton
+                grow
+                kind="tonal"
+                icon="message-text-outline"
+                label={phone ? t('alerts.actions.message') : inFull}
+                accessibilityLabel={inFull}
+                onPress={onMessage}
+            />
+        </View>
+    )
+}
+
+interface AlertPanelProps {
+    readonly alertId: string
+    readonly mapPlace: MapPlace
+    /** Opens one of the screen's `useNotePrompts`. */
+    readonly onWrite: (kind: NoteKind) => void
+    readonly onClose?: () => void
+}
+
+/** One alert, with all that an operator needs in order to act on it. */
+export function AlertPanel({
+    alertId,
+    mapPlace,
+    onWrite,
+    onClose,
+}: AlertPanelProps): ReactNode {
+    const { t } = useTranslation()
+    const { alert, file } = useAlert(alertId)
+    const round = useOptionalRound(alert?.round?.id)
+    const { thread, message } = usePanelThread()
+    if (!alert) return <PendingPanel reading={file} onClose={onClose} />
+
+    const isUnresolved = alert.status !== 'resolved'
+    const instructions =
+        isCritical(alert) && isUnresolved && file.data?.siteInstructions
+    const hasMap =
+        mapPlace === 'beside' || alert.position !== null || alert.round !== null
+
+    return (
+        <MapAndPanel
+            label={t('alerts.details.pageTitle')}
+            mapPlace={mapPlace}
+            map={
+                hasMap && (
+                    <LiveMap alert={alert} large={mapPlace === 'beside'} />
+                )
+            }
+            cover={thread}
+            head={<AlertHeader alert={alert} round={round} onClose={onClose} />}
+            footer={
+                isUnresolved && (
+                    <Decisions
+                        alert={alert}
+                        onResolve={() => {
+                            onWrite('resolution')
+                        }}
+                    />
+                )
+            }
+        >
+            {NOTE_KINDS.map((kind) => (
+                <DraftRow
+                    key={kind}
+                    kind={kind}
+                    alertId={alertId}
+                    onWrite={onWrite}
+                />
+            ))}
+            {!isEmergency(alert) && (
+                <AlertEvidence alert={alert} round={round} />
+            )}
+            <DispatchDetails alert={alert} file={file.data} />
+            <Contact
+                phone={file.data?.patrollerPhone}
+                onMessage={() => {
+                    message({
+                        threadId: alert.threadId,
+                        name: alert.patroller?.name ?? alert.round?.name ?? '',
+                        addressee: alert.patroller ?? undefined,
+                    })
+                }}
+            />
+            {instructions ? (
+                <View className="gap-2">
+                    <SectionTitle>
+                        {t('alerts.details.instructions')}
+                    </SectionTitle>
+                    <AppText selectable>{instructions}</AppText>
+                </View>
+            ) : null}
+            {isActiveEmergency(alert) && (
+                <NearestPatrollers alert={alert} onMessage={message} />
+            )}
+            <SectionTitle>{t('alerts.details.timeline')}</SectionTitle>
+            <QueryView query={file}>
+                {({ timeline }) => (
+                    <Timeline
+                        lines={timelineLines(t, alert, timeline, round)}
+                        clock={alert.clock}
+                    />
+                )}
+            </QueryView>
+            <View className="flex-row flex-wrap gap-2">
+                <ActionButton
+                    grow
+                    kind="quiet"
+                    icon="note-plus-outline"
+                    label={t('alerts.actions.addNote')}
+                    onPress={() => {
+                        onWrite('note')
+                    }}
+                />
+                {round && (
+                    <ActionButton
+                        grow
+                        kind="quiet"
+                        icon="routes"
+                        label={t('alerts.actions.openRound')}
+                        onPress={() => {
+                            router.push(`/round/${round.id}`)
+                        }}
+                    />
+                )}
+            </View>
+        </MapAndPanel>
+    )
+}

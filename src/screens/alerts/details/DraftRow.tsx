@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Icon } from '../../../components/Icon'
+import { IconDisc } from '../../../components/IconDisc'
+import { ListRow } from '../../../components/ListRow'
+import { useSavedDraft } from '../../../context/useSavedDraft'
+import { usePalette } from '../../../theme/paperThemes'
+import { noteDraft, type NoteKind } from '../NoteDialog'
+
+interface DraftRowProps {
+    readonly kind: NoteKind
+    readonly alertId: string
+    readonly onWrite: (kind: NoteKind) => void
+}
+
+/** Leads back to a note that was left half written. */
+export function DraftRow({ kind, alertId, onWrite }: DraftRowProps): ReactNode {
+    const { t } = useTranslation()
+    const { muted } = usePalette()
+    const text = useSavedDraft(noteDraft(kind, alertId)).value.note.trim()
+    if (!text) return null
+    return (
+        <ListRow
+            leading={<IconDisc icon="pencil-outline" tone="warn" />}
+            title={t('alerts.details.quoted', { text })}
+            detail={t(`alerts.drafts.${kind}`)}
+            trailing={<Icon name="chevron-right" color={muted} />}
+            onPress={() => {
+                onWrite(kind)
+            }}
+        />
+    )
+}

@@ -1,0 +1,137 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { type ReactNode, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from 'react-native-paper'
+import { Icon } from '../../../components/Icon'
+import { PressGuard } from '../../../components/PressGuard'
+import { Touchable } from '../../../components/Touchable'
+import { AppText } from '../../../components/AppText'
+import { useAcknowledge } from '../../../context/live/useAcknowledge'
+import { useServices } from '../../../context/ServicesContext'
+import {
+    formatEmergencyHeadline,
+    formatLateArrival,
+    getPatrollerName,
+    formatAlertLocation,
+} from '../../../i18n/formatAlert'
+import { usePalette } from '../../../theme/paperThemes'
+import { lightPalette, sizes } from '../../../theme/tokens'
+import { useWide } from '../../../theme/useWide'
+import { ElapsedTime } from '../../../components/desk/ElapsedTime'
+
+interface OpenEmergencyStripProps {
+    readonly alert: Alert
+    readonly onOpen: () => void
+}
+
+/** An emergency that nobody has acknowledged. Acknowledging it opens it. */
+export function OpenEmergencyStrip({
+    alert,
+    onOpen,
+}: OpenEmergencyStripProps): ReactNode {
+    const { t } = useTranslation()
+    const { desk } = useServices()
+    const { foreground, background } = usePalette().emergency
+    const isWide = useWide()
+    const { id, presses } = alert
+    const { acknowledge, busy } = useAcknowledge(alert)
+    const remarks = [
+        alert.sentByMistake && t('desk.banner.mistake'),
+        alert.cutOff && t(`cutOff.${alert.cutOff}.brief`),
+        presses > 1 && t('desk.banner.presses', { count: presses }),
+        formatLateArrival(t, alert),
+    ].filter(Boolean)
+
+    useEffect(() => desk.confirmShown(id, presses), [desk, id, presses])
+
+    return (
+        <View
+            className={isWide ? 'flex-row items-center px-2' : undefined}
+            style={{ backgroundColor: background }}
+        >
+            <View
+                role="alert"
+                aria-live="assertive"
+                className={isWide ? 'flex-1' : undefined}
+            >
+                <Touchable onPress={onOpen}>
+                    <View
+                        className={`flex-row items-center px-gutter ${isWide ? 'gap-4 py-3' : 'gap-3 pb-2 pt-3'}`}
+                    >
+                        <Icon
+                            name="alarm-light"
+                            size={isWide ? 34 : 28}
+                            color={foreground}
+                        />
+                        <View className="flex-1">
+                            <AppText
+                                variant={isWide ? 'titleLarge' : 'titleMedium'}
+                                tone="emergency"
+                                numberOfLines={2}
+                            >
+                                {formatEmergencyHeadline(t, alert)}
+                            </AppText>
+                            <View className="flex-row flex-wrap gap-x-4">
+                                <AppText
+                                    tone="emergency"
+                                    style={{ flexShrink: 1 }}
+                                >
+                                    {formatAlertLocation(t, alert)}
+                                </AppText>
+                                {remarks.length > 0 && (
+                                    <AppText
+                                        variant="labelLarge"
+                                        tone="emergency"
+                                        style={{ flexShrink: 1 }}
+                                    >
+                                        {remarks.join(' · ')}
+                                    </AppText>
+                                )}
+                            </View>
+                        </View>
+                    </View>
+                </Touchable>
+            </View>
+            <View
+                className={`flex-row flex-wrap items-center gap-x-4 gap-y-2 px-gutter ${isWide ? '' : 'pb-3'}`}
+            >
+                <View role="timer" className={isWide ? 'items-end' : undefined}>
+                    <AppText variant="titleLarge" tone="emergency" tabular>
+                        <ElapsedTime
+                            since={alert.waitingSince}
+                            as="stopwatch"
+                        />
+                    </AppText>
+                    <AppText variant="bodySmall" tone="emergency">
+                        {t('desk.banner.unacknowledged')}
+                    </AppText>
+                </View>
+                <PressGuard style={{ flexGrow: 1 }}>
+                    <Button
+                        mode="contained"
+                        icon="check"
+                        loading={busy}
+                        buttonColor={foreground}
+                        textColor={lightPalette.bad.foreground}
+                        accessibilityLabel={t('desk.banner.acknowledgeName', {
+                            name: getPatrollerName(t, alert),
+                        })}
+                        style={{ borderRadius: 28 }}
+                        contentStyle={{
+                            minHeight: sizes.target,
+                            paddingHorizontal: isWide ? 12 : 0,
+                        }}
+                        onPress={() => {
+                            if (busy) return
+                            acknowledge()
+                            onOpen()
+                        }}
+                    >
+                        {t('alerts.actions.acknowledge')}
+                    </Button>
+                </PressGuard>
+            </View>
+        </View>
+    )
+}

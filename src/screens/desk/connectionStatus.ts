@@ -1,0 +1,22 @@
+import { useStore } from 'zustand'
+import type { StatusStyle } from '../../components/statusStyles'
+import { useServices } from '../../context/ServicesContext'
+import type { ConnectionStatus } from '../../stores/liveStore'
+
+/** `connecting` is the moment after opening, which is no cause for a warning. */
+type ConnectionDisplayStatus = ConnectionStatus | 'connecting'
+
+export const CONNECTION_STYLES: Record<ConnectionDisplayStatus, StatusStyle> = {
+    live: { icon: 'access-point', tone: 'good' },
+    connecting: { icon: 'sync', tone: 'neutral' },
+    reconnecting: { icon: 'sync-alert', tone: 'warn' },
+    offline: { icon: 'cloud-off-outline', tone: 'bad' },
+}
+
+export function useConnectionStatus(): ConnectionDisplayStatus {
+    return useStore(
+        useServices().live.store,
+        ({ connectionStatus: link, syncedAt }) =>
+            link === 'reconnecting' && syncedAt === null ? 'connecting' : link,
+    )
+}

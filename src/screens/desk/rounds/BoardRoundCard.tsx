@@ -1,0 +1,79 @@
+import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { hasEnded } from '@wardline/domain/rounds/standing'
+import type { TFunction } from 'i18next'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { RoundCard } from '../../../components/RoundCard'
+import { usePosition } from '../../../context/live/useBoard'
+import { useNow } from '../../../context/useNow'
+import { useFormats } from '../../../i18n/formats'
+import type { BoardRound } from '../../../services/live/roundUrgency'
+import { UrgencyChip } from './UrgencyChip'
+
+/** Whoever walks the round, or is meant to. */
+export function formatPatrollerNames(
+    t: TFunction,
+    { patroller, assignees }: RoundSummary,
+): string {
+    return (
+        patroller?.name ??
+        (assignees.map(({ name }) => name).join(', ') ||
+            t('desk.rounds.nobody'))
+    )
+}
+
+/** Ticking text: when the patroller was last seen, or where the round stands in its window. */
+export function RoundTiming({ round }: Pick<BoardRound, 'round'>): ReactNode {
+    const { t } = useTranslation()
+    const { time, span, ago } = useFormats()
+    const position = usePosition(round.id)
+    const now = useNow()
+    const { scheduledStart, windowEnd, clock } = round
+    if (round.status === 'in_progress')
+        return position
+            ? t('desk.rounds.seen', { ago: ago(now - position.at) })
+            : t('desk.rounds.notSeen')
+
+    let standing: string = t('desk.rounds.left', {
+        span: span(windowEnd - now),
+    })
+    if (hasEnded(round))
+        standing = t('desk.rounds.ended', {
+            time: time(round.endedAt ?? windowEnd, clock),
+        })
+    else if (now < scheduledStart)
+        standing = t('desk.rounds.startsIn', {
+            span: span(scheduledStart - now),
+        })
+    return `${time(scheduledStart, clock)}–${time(windowEnd, clock)} · ${standing}`
+}
+
+interface BoardRoundCardProps extends BoardRound {
+    readonly selected: boolean
+    readonly onOpen: (roundId: string) => void
+}
+
+export function BoardRoundCard({
+    round,
+    urgency,
+    selected,
+    onOpen,
+}: BoardRoundCardProps): ReactNode {
+    const { t } = useTranslation()
+    return (
+        <RoundCard
+            round={round}
+            subtitle={formatPatrollerNames(t, round)}
+            footnote={
+                <>
+                    {round.site.name} · <RoundTiming round={round} />
+                </>
+            }
+            chip={<UrgencyChip round={round} urgency={urgency} />}
+            selected={selected}
+            onPress={() => {
+                onOpen(round.id)
+            }}
+        />
+    )
+}

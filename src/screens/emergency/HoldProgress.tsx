@@ -1,0 +1,99 @@
+import { SECOND } from '@wardline/domain/time/units'
+import { type ReactNode, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import {
+    createAnimatedComponent,
+    Easing,
+    ReduceMotion,
+    useAnimatedProps,
+    useSharedValue,
+    withTiming,
+} from 'react-native-reanimated'
+import Svg, { Circle } from 'react-native-svg'
+import { Icon } from '../../components/Icon'
+import { AppText } from '../../components/AppText'
+import { usePalette } from '../../theme/paperThemes'
+import { HOLD_SECONDS } from './useHold'
+
+interface HoldProgressProps {
+    readonly secondsLeft: number | null
+}
+
+const SIZE = 232
+const RING = {
+    cx: SIZE / 2,
+    cy: SIZE / 2,
+    r: 108,
+    strokeWidth: 12,
+    fill: 'none',
+}
+const AROUND = 2 * Math.PI * RING.r
+const MovingCircle = createAnimatedComponent(Circle)
+
+function ClosingRing({ colour }: { readonly colour: string }): ReactNode {
+    const gap = useSharedValue(AROUND)
+    const closing = useAnimatedProps(() => ({ strokeDashoffset: gap.get() }))
+
+    useEffect(() => {
+        gap.set(
+            withTiming(0, {
+                duration: HOLD_SECONDS * SECOND,
+                easing: Easing.linear,
+                // A ring that jumped to full would say "sent" three seconds early.
+                reduceMotion: ReduceMotion.Never,
+            }),
+        )
+    }, [gap])
+
+    return (
+        <MovingCircle
+            {...RING}
+            stroke={colour}
+            strokeLinecap="round"
+            strokeDasharray={AROUND}
+            animatedProps={closing}
+        />
+    )
+}
+
+/** The red disc, and the ring that closes around it while it is held. */
+export function HoldProgress({ secondsLeft }: HoldProgressProps): ReactNode {
+    const { t } = useTranslation()
+    const { emergency, bad } = usePalette()
+    return (
+        <View
+            aria-hidden
+            className="items-center justify-center"
+            style={{ width: SIZE, height: SIZE, pointerEvents: 'none' }}
+        >
+            <View className="absolute inset-0 -rotate-90">
+                <Svg width={SIZE} height={SIZE}>
+                    <Circle {...RING} stroke={bad.background} />
+                    {secondsLeft !== null && (
+                        <ClosingRing colour={bad.foreground} />
+                    )}
+                </Svg>
+            </View>
+            <View
+                className="h-44 w-44 items-center justify-center rounded-full"
+                style={{ backgroundColor: emergency.background }}
+            >
+                <Icon
+                    name="alarm-light"
+                    size={56}
+                    color={emergency.foreground}
+                />
+                <AppText
+                    variant="headlineLarge"
+                    tone="emergency"
+                    tabular
+                    selectable={false}
+                    allowFontScaling={false}
+                >
+                    {secondsLeft ?? t('emergency.sos')}
+                </AppText>
+            </View>
+        </View>
+    )
+}

@@ -1,0 +1,39 @@
+import { useSegments } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useIsOverlaid } from '../../components/shell/overlays'
+import { RedButton } from './RedButton'
+import { SosButton } from './SosButton'
+
+/** One button above every page and dialog, so that nothing covers it and a hold outlasts any change beneath it. */
+export function PinnedSos(): ReactNode {
+    const { top } = useSafeAreaInsets()
+    const page = useSegments().at(1)
+    const isOverlaid = useIsOverlaid()
+    const hasItsOwn =
+        page === 'sos' ||
+        page === 'emergency' ||
+        (page === '(menu)' && !isOverlaid)
+    if (!page || hasItsOwn) return null
+    return (
+        <View className="absolute right-gutter z-10 mt-2" style={{ top }}>
+            <SosButton />
+        </View>
+    )
+}
+
+/** The room that a header leaves for the pinned button. */
+export function SosSpacer(): ReactNode {
+    const { t } = useTranslation()
+    return (
+        <View aria-hidden style={{ opacity: 0, pointerEvents: 'none' }}>
+            <RedButton disabled icon="alarm-light" label={t('emergency.sos')} />
+        </View>
+    )
+}
+
+export function FloatingSos(): ReactNode {
+    return useIsOverlaid() ? null : <SosButton floating />
+}

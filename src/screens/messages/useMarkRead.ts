@@ -1,0 +1,45 @@
+import { messagesApi } from '@wardline/domain/messages/api'
+import { useIsFocused } from 'expo-router'
+import { useEffect, useSyncExternalStore } from 'react'
+import { AppState } from 'react-native'
+import { useStore } from 'zustand'
+import { useServices } from '../../context/ServicesContext'
+import { isOnline } from '../../stores/connectivityStore'
+
+function watchAppState(onChange: () => void): () => void {
+    const subscription = AppState.addEventListener('change', onChange)
+    return () => {
+        subscription.remove()
+    }
+}
+
+/** Marks a thread as read up to a message, but not behind another page, in a hidden tab or in a pocket. */
+export function useMarkRead(
+    threadId: string,
+    messageId: string | undefined,
+): void {
+    const { api, queries, connectivity } = useServices()
+    const isFocused = useIsFocused()
+    const isInFront = useSyncExternalStore(
+        watchAppState,
+        () => AppState.currentState === 'active',
+    )
+    const canTell = useStore(connectivity, isOnline) && isFocused && isInFront
+
+    useEffect(() => {
+        if (!canTell || messageId === undefined) return
+        api.call(messagesApi.markRead, {
+            params: { threadId },
+            body: { messageId },
+        })
+            .then(() =>
+                queries.refresh(
+                    messagesApi.unread,
+                    messagesApi.threads,
+                    messagesApi.read,
+                ),
+            )
+            // The thread stays unread, and is marked when it is next in view.
+            .catch(() => undefined)
+    }, [api, queries, canTell, threadId, messageId])
+}

@@ -1,0 +1,119 @@
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { hasEnded } from '@wardline/domain/rounds/standing'
+import { SECOND } from '@wardline/domain/time/units'
+import { router } from 'expo-router'
+import { Fragment, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FigureCard } from '../../../components/FigureCard'
+import { IconAction } from '../../../components/IconAction'
+import { QueryView } from '../../../components/QueryView'
+import { StatusMessage } from '../../../components/StatusMessage'
+import { SectionTitle } from '../../../components/SectionTitle'
+import { Page } from '../../../components/shell/Page'
+import { useMyRounds } from '../../../context/patroller/useMyRounds'
+import { useIsStale } from '../../../context/live/useIsStale'
+import { useMembership } from '../../../context/useMembership'
+import { useNow } from '../../../context/useNow'
+import { patrolPaths } from '../patrolPaths'
+import { agendaOf } from '../agenda'
+import { MapSplitView } from '../MapSplitView'
+import { PatrolRoundCard } from './PatrolRoundCard'
+import { RoundMap } from '../RoundMap'
+
+const SECTIONS = ['now', 'later', 'done'] as const
+
+function open(round: Round): void {
+    router.push(
+        hasEnded(round) ? patrolPaths.summary(round) : patrolPaths.round(round),
+    )
+}
+
+export function RoundsToDoScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { user } = useMembership()
+    const reading = useMyRounds()
+    const isStale = useIsStale(reading)
+    const rounds = reading.data ?? []
+    const agenda = agendaOf(rounds, user.id, useNow(5 * SECOND))
+    const [first] = SECTIONS.flatMap((section) => agenda[section])
+    const count = (status: Round['status']): number =>
+        rounds.filter((round) => round.status === status).length
+
+    const page = (
+        <Page
+            title={t('patrol.list.title')}
+            actions={
+                <IconAction
+                    icon="refresh"
+                    tone="neutral"
+                    label={t('patrol.list.refresh')}
+                    onPress={() => void reading.refetch()}
+                />
+            }
+            onRefresh={reading.refetch}
+        >
+            {/* The offline notice gives this list's age, so it is shown even when it is empty. */}
+            <QueryView query={reading} empty={false}>
+                {() =>
+                    first ? (
+                        <>
+                            <FigureCard
+                                figures={[
+                                    {
+                                        label: t('patrol.list.toDo'),
+                                        value: count('scheduled'),
+                                    },
+                                    {
+                                        label: t(
+                                            'common.roundStatuses.in_progress',
+                                        ),
+                                        value: count('in_progress'),
+                                        tone: 'primary',
+                                    },
+                                    {
+                                        label: t('patrol.list.done'),
+                                        value: count('completed'),
+                                        tone: 'good',
+                                    },
+                                ]}
+                            />
+                            {SECTIONS.filter(
+                                (section) => agenda[section].length > 0,
+                            ).map((section) => (
+                                <Fragment key={section}>
+                                    <SectionTitle>
+                                        {t(`patrol.list.${section}`)}
+                                    </SectionTitle>
+                                    {agenda[section].map((round) => (
+                                        <PatrolRoundCard
+                                            key={round.id}
+                                            round={round}
+                                            onPress={() => {
+                                                open(round)
+                                            }}
+                                        />
+                                    ))}
+                                </Fragment>
+                            ))}
+                        </>
+                    ) : (
+                        <StatusMessage
+                            icon={isStale ? 'cloud-off-outline' : 'routes'}
+                            title={t('patrol.list.empty')}
+                            hint={t(
+                                isStale
+                                    ? 'patrol.list.staleHint'
+                                    : 'patrol.list.emptyHint',
+                            )}
+                        />
+                    )
+                }
+            </QueryView>
+        </Page>
+    )
+    return (
+        <MapSplitView map={first && <RoundMap round={first} />}>
+            {page}
+        </MapSplitView>
+    )
+}

@@ -1,0 +1,85 @@
+import { expect, test } from '@jest/globals'
+import { screen } from '@testing-library/react-native'
+import { HOUR, SECOND } from '@wardline/domain/time/units'
+import { openPatrolApp, startedRound } from '../../../test/openPatrolApp'
+import { DEPOT } from '../../../test/samples'
+
+const description = () => screen.getByLabelText('What happened')
+
+async function describing(text: string) {
+    const round = startedRound()
+    const app = await openPatrolApp(`/patrol/round/${round.id}`, [round], {
+        phone: { point: DEPOT },
+    })
+    await app.press('Occurrence')
+    await app.press('Damage', 'radio')
+    await app.user.paste(description(), text)
+    return app
+}
+
+test('an occurrence needs a severity and 10 to 1,000 characters, and takes three photos and the position', async () => {
+    const { press, user, queued } = await describing('x'.repeat(1001))
+    await press('Save occurrence')
+    expect(
+        await screen.findByText('Use at most 1000 characters.'),
+    ).toBeOnTheScreen()
+    expect(screen.getByText('1001 / 1000')).toBeOnTheScreen()
+    expect(screen.getByText('Choose one of the options.')).toBeOnTheScreen()
+
+    await user.paste(description(), '  The fence is cut. ')
+    await press('High', 'radio')
+    for (let taken = 0; taken < 3; taken += 1) {
+        await press('Add photo')
+        await press('Take photo')
+    }
+    expect(
+        screen.queryByRole('button', { name: 'Add photo' }),
+    ).not.toBeOnTheScreen()
+    await press('Save and alert the desk')
+
+    expect(await screen.findByText('The fence is cut.')).toBeOnTheScreen()
+    expect(queued('reportOccurrence')).toMatchObject([
+        {
+            category: 'damage',
+            severity: 'high',
+            photoIds: { length: 3 },
+            fix: { lat: DEPOT.lat },
+        },
+    ])
+})
+
+test('typed text survives a full disk, and going back asks first', async () => {
+    const { press, fillDisk } = await describing('The barrier arm is bent.')
+    await press('Low', 'radio')
+    fillDisk()
+
+    await press('Save occurrence')
+    expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen()
+    await press('Back')
+    await press('Keep editing')
+
+    expect(description()).toHaveDisplayValue('The barrier arm is bent.')
+})
+
+test("an edit that the round's end overtakes is saved as a new occurrence", async () => {
+    const { press, user, change, wait, queued } = await describing(
+        'The barrier arm is bent.',
+    )
+    await press('Low', 'radio')
+    await press('Save occurrence')
+    await press('Edit Damage')
+    await user.paste(description(), 'The barrier arm has now come off.')
+
+    await change({ airplane: true, clockAhead: HOUR })
+    await wait(SECOND)
+    await press('Save as a new occurrence')
+
+    expect(
+        await screen.findByText('The barrier arm has now come off.'),
+    ).toBeOnTheScreen()
+    expect(screen.getByText('The barrier arm is bent.')).toBeOnTheScreen()
+    expect(
+        screen.queryByRole('button', { name: /^(Edit|Delete)/ }),
+    ).not.toBeOnTheScreen()
+    expect(queued('editOccurrence')).toEqual([])
+})

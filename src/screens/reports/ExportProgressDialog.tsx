@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ProgressBar } from 'react-native-paper'
+import { FormDialog } from '../../components/forms/FormDialog'
+import type { Export } from './useExport'
+
+interface ExportProgressDialogProps {
+    readonly running: Export
+}
+
+export function ExportProgressDialog({
+    running: { progress, cancel },
+}: ExportProgressDialogProps): ReactNode {
+    const { t } = useTranslation()
+    if (!progress) return null
+    const { done, total, failure } = progress
+    if (failure)
+        return (
+            <FormDialog
+                title={t('reports.export.failed')}
+                error={failure}
+                dismissLabel={t('common.close')}
+                onDismiss={cancel}
+            />
+        )
+
+    return (
+        <FormDialog
+            title={t('reports.export.working')}
+            text={t('reports.export.progress', { done, total })}
+            dirty
+            onDismiss={cancel}
+        >
+            <View className="h-2">
+                <ProgressBar
+                    aria-label={t('reports.export.working')}
+                    progress={total ? done / total : 0}
+                    style={{ height: 8, borderRadius: 4 }}
+                />
+            </View>
+        </FormDialog>
+    )
+}
