@@ -12,7 +12,7 @@ import globals from 'globals'
 import ts from 'typescript-eslint'
 import { importDirections } from './scripts/importDirections.js'
 
-const nodeCode = ['{domain,server,dev/server,bench,scripts}/**/*.ts']
+const nodeCode = ['{domain,server,dev/server,testing,bench,scripts}/**/*.ts']
 const testCode = ['**/*.test.{ts,tsx}', '{src,server/src}/test/**', 'e2e/**']
 
 export default defineConfig(
@@ -88,7 +88,7 @@ export default defineConfig(
         },
     },
     {
-        files: ['{domain,server,dev/server,scripts}/**/*.test.ts'],
+        files: ['{domain,server,dev/server,testing,scripts}/**/*.test.ts'],
         extends: [vitest.configs.recommended],
         settings: { vitest: { vitestImports: [/\/scenario\.ts$/] } },
         rules: {

@@ -4,8 +4,8 @@ import { defineConfig } from 'vitest/config'
 
 export default defineConfig({
     test: {
-        include: ['{domain,server,dev/server,scripts}/**/*.test.ts'],
-        globalSetup: 'dev/server/templateDatabase.ts',
+        include: ['{domain,server,dev/server,testing,scripts}/**/*.test.ts'],
+        globalSetup: 'testing/templateDatabase.ts',
         // Each test has a server and a database of its own and mocks no module, so files can share what they import.
         isolate: false,
         // For the server and vendor processes that tests start.

@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
-import { planDepot } from '../dev/server/depot.ts'
-import { mailedCode } from '../dev/server/mailedCode.ts'
-import { startRound } from '../dev/server/walking.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
+import { takeSignInCode } from '../testing/signInCode.ts'
+import { startRound } from '../dev/server/fixtures/roundSteps.ts'
 import {
     askForCode,
     attachAuthenticator,
@@ -20,14 +20,14 @@ function press(page: Page, name: string) {
 test(
     'someone with no organisation sees the customers-only notice, and no data',
     { tag: '@check-02' },
-    async ({ stage, firm, open }) => {
+    async ({ testServer, firm, open }) => {
         const { round } = await planDepot(firm)
         const page = await open(null, { viewport: PHONE })
         const notice = page.getByRole('heading', {
             name: 'Wardline is for customers only',
         })
 
-        await signInWithCode(page, stage.mailbox, 'sam@elsewhere.example')
+        await signInWithCode(page, testServer.mailbox, 'sam@elsewhere.example')
 
         await expect(notice).toBeVisible()
         await press(page, 'Contact sales')
@@ -59,7 +59,7 @@ test(
 )
 
 test('an invited patroller follows the link, signs in with the mailed code, and signs out', async ({
-    stage,
+    testServer,
     firm,
     open,
 }) => {
@@ -74,24 +74,24 @@ test('an invited patroller follows the link, signs in with the mailed code, and 
         office.getByRole('button', { name: /Luis Ferro.*Invited/ }),
     ).toBeVisible()
 
-    const [link] = /http\S+/.exec((await stage.mailbox.take(email)).text)!
+    const [link] = /http\S+/.exec((await testServer.mailbox.take(email)).text)!
     const phone = await open(null, { address: link, viewport: PHONE })
     await expect(
         phone.getByRole('textbox', { name: 'E-mail address' }),
     ).toHaveValue(email)
-    stage.mailbox.setDown(true)
+    testServer.mailbox.setDown(true)
     await press(phone, 'Send me a code')
     await expect(phone.getByRole('alert')).toContainText(
         'The code could not be sent',
     )
-    stage.mailbox.setDown(false)
+    testServer.mailbox.setDown(false)
     await press(phone, 'Send me a code')
-    const replaced = await mailedCode(stage.mailbox, email)
+    const replaced = await takeSignInCode(testServer.mailbox, email)
     await press(phone, 'Send a new code')
     await expect(phone.getByText('A new code is on its way')).toBeVisible()
     await enterCode(phone, replaced)
     await expect(phone.getByRole('alert')).toContainText('Tries left: 4')
-    await enterCode(phone, await mailedCode(stage.mailbox, email))
+    await enterCode(phone, await takeSignInCode(testServer.mailbox, email))
     await expect(phone).toHaveURL('/patrol')
 
     await phone.goto('/patrol/settings')
@@ -100,7 +100,7 @@ test('an invited patroller follows the link, signs in with the mailed code, and 
     await expect(phone).toHaveURL('/sign-in')
     await expect
         .poll(() =>
-            stage.db
+            testServer.db
                 .selectFrom('tokens')
                 .select('email')
                 .where('email', '=', email)
@@ -112,7 +112,7 @@ test('an invited patroller follows the link, signs in with the mailed code, and 
 test(
     'a deactivated operator’s desk closes at once',
     { tag: '@admin' },
-    async ({ stage, firm, open }) => {
+    async ({ testServer, firm, open }) => {
         await startRound(firm.guard, (await planDepot(firm)).round)
         const desk = await open(firm.operator)
         await expect(desk.getByText('Night perimeter').first()).toBeVisible()
@@ -136,7 +136,7 @@ test(
             office.getByText('Tomas Reid can sign in again'),
         ).toBeVisible()
         await press(desk, 'Sign in again')
-        await signInWithCode(desk, stage.mailbox, firm.operator.email)
+        await signInWithCode(desk, testServer.mailbox, firm.operator.email)
         await expect(desk.getByText('Night perimeter').first()).toBeVisible()
     },
 )
@@ -174,7 +174,7 @@ test(
 )
 
 test('a patroller whose sign-in has ended can dial for help, go back, and carry on where they were', async ({
-    stage,
+    testServer,
     firm,
     open,
 }) => {
@@ -189,7 +189,10 @@ test('a patroller whose sign-in has ended can dial for help, go back, and carry 
     await press(page, 'Back')
     await press(page, 'Sign in again')
     await askForCode(page, firm.guard.email)
-    await enterCode(page, await mailedCode(stage.mailbox, firm.guard.email))
+    await enterCode(
+        page,
+        await takeSignInCode(testServer.mailbox, firm.guard.email),
+    )
     await expect(page).toHaveURL('/patrol/history')
     await expect(
         page.getByRole('button', { name: 'Sign in again' }),
@@ -197,7 +200,7 @@ test('a patroller whose sign-in has ended can dial for help, go back, and carry 
 })
 
 test('settings are tested and saved, and the chosen language outlasts a restart and reaches the mail', async ({
-    stage,
+    testServer,
     firm,
     open,
 }) => {
@@ -236,5 +239,7 @@ test('settings are tested and saved, and the chosen language outlasts a restart 
     await admin.call(usersApi.resendInvitation, {
         params: { userId: admin.id },
     })
-    expect((await stage.mailbox.take(admin.email)).subject).toContain('Únete')
+    expect((await testServer.mailbox.take(admin.email)).subject).toContain(
+        'Únete',
+    )
 })

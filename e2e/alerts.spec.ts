@@ -1,18 +1,18 @@
 import { expect, type Page } from '@playwright/test'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { AlertType } from '@wardline/domain/alerts/schemas'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { HOUR, MINUTE } from '@wardline/domain/time/units'
-import { HARBOUR_DEPOT, planDepot } from '../dev/server/depot.ts'
-import type { Firm } from '../dev/server/firm.ts'
+import { HARBOUR_DEPOT, planDepot } from '../dev/server/fixtures/depot.ts'
+import type { Firm } from '../dev/server/fixtures/firm.ts'
 import {
     readWrongTag,
     reportOccurrence,
     startRound,
     verifyVisit,
     walkTo,
-} from '../dev/server/walking.ts'
+} from '../dev/server/fixtures/roundSteps.ts'
 import {
     alertPanel,
     banner,
@@ -165,16 +165,16 @@ test(
     async ({ firm, open }) => {
         const library = {
             name: 'City Library',
-            ...pointFrom(HARBOUR_DEPOT, 4000, 90),
+            ...offsetPoint(HARBOUR_DEPOT, 4000, 90),
         }
         const beats = [
             { guard: firm.guard, site: HARBOUR_DEPOT },
             {
-                guard: await firm.hire('patroller', 'Mina Park'),
+                guard: await firm.addUser('patroller', 'Mina Park'),
                 site: { ...HARBOUR_DEPOT, name: 'Harbour Annexe' },
             },
             {
-                guard: await firm.hire('patroller', 'Luis Ferro'),
+                guard: await firm.addUser('patroller', 'Luis Ferro'),
                 site: library,
             },
         ]
@@ -183,7 +183,7 @@ test(
             const { round } = await planDepot(firm, {
                 guard,
                 site,
-                stops: { Gate: ['geo'] },
+                checkpoints: { Gate: ['geo'] },
             })
             await startRound(guard, round)
             await walkTo(guard, round, site)
@@ -218,7 +218,7 @@ test(
     { tag: '@desk' },
     async ({ firm, open, passTime }) => {
         const { round } = await planDepot(firm)
-        const relief = await firm.hire('patroller', 'Mina Park')
+        const relief = await firm.addUser('patroller', 'Mina Park')
         const desk = await openDesk(open, firm.operator, { address: '/rounds' })
         await passTime(20 * MINUTE)
         await expect(card(desk, /^Night perimeter/)).toContainText(

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
-import { planDepot } from '../dev/server/depot.ts'
-import { readWrongTag, startRound } from '../dev/server/walking.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
+import { readWrongTag, startRound } from '../dev/server/fixtures/roundSteps.ts'
 import {
     banner,
     chooseFilter,
@@ -88,13 +88,13 @@ test(
     'on a phone a real call outranks an earlier one that was sent by mistake',
     { tag: '@desk' },
     async ({ firm, open }) => {
-        const slip = firm.guard.stamp()
+        const slip = firm.guard.newWrite()
         await pressSos(firm.guard, slip)
         await firm.guard.call(sosApi.mistake, {
             params: { pressId: slip.clientId },
-            body: firm.guard.stamp(),
+            body: firm.guard.newWrite(),
         })
-        await pressSos(await firm.hire('patroller', 'Mina Park'))
+        await pressSos(await firm.addUser('patroller', 'Mina Park'))
 
         const desk = await openDesk(open, firm.operator, { viewport: PHONE })
         const acknowledge = (name: string) =>

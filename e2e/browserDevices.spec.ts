@@ -1,12 +1,12 @@
 import { expect, type Page } from '@playwright/test'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import { roundsApi } from '@wardline/domain/rounds/api'
-import { findChromium } from '../dev/server/chromium.ts'
-import { planDepot } from '../dev/server/depot.ts'
-import { fixAt } from '../dev/server/walking.ts'
+import { findChromium } from '../testing/chromium.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
+import { fixAt } from '../dev/server/fixtures/roundSteps.ts'
 import {
     beginVerifying,
     button,
@@ -39,11 +39,13 @@ test("a checkpoint is verified with the browser's own location and camera", asyn
     const {
         round,
         checkpoints: [store],
-    } = await planDepot(firm, { stops: { 'Fuel store': ['photo', 'geo'] } })
+    } = await planDepot(firm, {
+        checkpoints: { 'Fuel store': ['photo', 'geo'] },
+    })
     const page = await open(firm.guard, {
         phone: { sensors: 'browser', clockAhead: 0 },
         permissions: ['geolocation', 'camera'],
-        geolocation: geolocationAt(pointFrom(store, 80, 0)),
+        geolocation: geolocationAt(offsetPoint(store, 80, 0)),
     })
     await startRound(page, round)
     await beginVerifying(page)
@@ -105,7 +107,7 @@ async function hideTab(page: Page) {
 }
 
 test('a desk in a hidden tab rings, retitles itself and notifies the system until the SOS is acknowledged', async ({
-    stage,
+    testServer,
     firm,
     open,
 }) => {
@@ -123,7 +125,7 @@ test('a desk in a hidden tab rings, retitles itself and notifies the system unti
     await desk.keyboard.press('a')
 
     const { id } = await firm.guard.call(sosApi.press, {
-        body: firm.guard.stamp(),
+        body: firm.guard.newWrite(),
     })
     await expect.poll(() => heard(desk).ringing).toBe(true)
     await expect
@@ -133,7 +135,7 @@ test('a desk in a hidden tab rings, retitles itself and notifies the system unti
 
     await firm.guard.call(sosApi.locate, {
         params: { pressId: id },
-        body: { fix: fixAt({ lat: 51.5, lng: -0.1 }, stage.clock.now()) },
+        body: { fix: fixAt({ lat: 51.5, lng: -0.1 }, testServer.clock.now()) },
     })
     await expect
         .poll(notifications)

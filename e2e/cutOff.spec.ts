@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
-import { planDepot } from '../dev/server/depot.ts'
-import { startRound } from '../dev/server/walking.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
+import { startRound } from '../dev/server/fixtures/roundSteps.ts'
 import { signInWithCode } from './support/accounts.ts'
 import { alertPanel, banner, openDesk, pressSos } from './support/desk.ts'
 import { button, heading } from './support/patrolling.ts'
@@ -10,7 +10,7 @@ import { test } from './support/test.ts'
 test(
     'a guard is warned before signing out in an emergency, and the desk is told until they are back',
     { tag: '@desk' },
-    async ({ stage, firm, open }) => {
+    async ({ testServer, firm, open }) => {
         const desk = await openDesk(open, firm.operator)
         const phone = await open(firm.guard, { address: '/patrol/sos' })
         await sendByKeyboard(phone)
@@ -25,7 +25,7 @@ test(
         await expect(banner(desk)).toContainText('Patroller signed out')
         await expect(notice).toBeVisible()
 
-        await signInWithCode(phone, stage.mailbox, firm.guard.email)
+        await signInWithCode(phone, testServer.mailbox, firm.guard.email)
 
         await expect(heading(phone, 'Help requested')).toBeVisible()
         await expect(alertPanel(desk)).toContainText(

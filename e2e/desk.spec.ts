@@ -1,11 +1,15 @@
 import { expect, type Page } from '@playwright/test'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { MINUTE } from '@wardline/domain/time/units'
-import { planDepot } from '../dev/server/depot.ts'
-import { fixAt, startRound, stopOf } from '../dev/server/walking.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
+import {
+    fixAt,
+    startRound,
+    getCheckpoint,
+} from '../dev/server/fixtures/roundSteps.ts'
 import {
     acknowledgeButton,
     alertPanel,
@@ -81,18 +85,18 @@ test(
 test(
     'the panel follows a moving emergency, takes messages and notes, and reminds a desk that leaves it',
     { tag: '@desk' },
-    async ({ firm, stage, open, passTime }) => {
+    async ({ firm, testServer, open, passTime }) => {
         const { round } = await planDepot(firm)
         await startRound(firm.guard, round)
         const desk = await openDesk(open, firm.operator)
         const panel = alertPanel(desk)
-        const press = firm.guard.stamp()
+        const press = firm.guard.newWrite()
 
         await pressSos(firm.guard, {
             ...press,
             roundId: round.id,
             note: 'Dock door forced',
-            from: pointFrom(stopOf(round, 3), 60, 45),
+            from: offsetPoint(getCheckpoint(round, 3), 60, 45),
         })
         await expect(banner(desk)).toContainText(
             'Harbour Depot, 60 m north-east of Loading dock',
@@ -107,7 +111,9 @@ test(
 
         await firm.guard.call(sosApi.locate, {
             params: { pressId: press.clientId },
-            body: { fix: fixAt(stopOf(round, 3), stage.clock.now()) },
+            body: {
+                fix: fixAt(getCheckpoint(round, 3), testServer.clock.now()),
+            },
         })
         await expect(banner(desk)).toContainText(
             'Harbour Depot, at Loading dock',
@@ -146,7 +152,7 @@ test(
     { tag: '@desk' },
     async ({ firm, open }) => {
         const desk = await openDesk(open, firm.operator)
-        const press = firm.guard.stamp()
+        const press = firm.guard.newWrite()
         const { id } = await pressSos(firm.guard, press)
         const stored = async () =>
             (
@@ -156,7 +162,7 @@ test(
             ).alert
         await firm.guard.call(sosApi.mistake, {
             params: { pressId: press.clientId },
-            body: firm.guard.stamp(),
+            body: firm.guard.newWrite(),
         })
         await expect(banner(desk)).toContainText('Sent by mistake')
         await acknowledgeButton(desk).click()
@@ -197,7 +203,7 @@ test(
         await expect(banner(desk)).toContainText('is helping')
         await beginResolving(desk, 'She is safe.')
 
-        await pressSos(await firm.hire('patroller', 'Mina Park'))
+        await pressSos(await firm.addUser('patroller', 'Mina Park'))
 
         await expect(banner(desk)).toContainText(
             /Mina Park needs help.*Tomas Reid is helping Amara Osei/,
@@ -218,14 +224,14 @@ test(
 test(
     'an SOS that arrives 40 minutes late, with no round and no fix, rings and shows both times',
     { tag: '@desk' },
-    async ({ firm, stage, open }) => {
+    async ({ firm, testServer, open }) => {
         const desk = await openDesk(open, firm.operator, {
             address: '/reports',
         })
 
         const { raisedAt, receivedAt } = await pressSos(
             firm.guard,
-            firm.guard.stamp(stage.clock.now() - 40 * MINUTE),
+            firm.guard.newWrite(testServer.clock.now() - 40 * MINUTE),
         )
 
         const [pressed, received] = [raisedAt, receivedAt].map((at) =>

@@ -39,10 +39,10 @@ function hideTab(page: Page) {
 test(
     'with no desk connected the operators are mailed, and the link opens a desk that rings',
     { tag: '@desk' },
-    async ({ firm, stage, open }) => {
+    async ({ firm, testServer, open }) => {
         const call = await pressSos(firm.guard)
         expect(call.noDesk).toBe(true)
-        const { text } = await stage.mailbox.take(firm.operator.email)
+        const { text } = await testServer.mailbox.take(firm.operator.email)
 
         const desk = await openDesk(open, firm.operator, {
             address: /http\S+/.exec(text)![0],
@@ -144,7 +144,7 @@ test(
             params: { alertId: id },
             body: { note: 'She is safe.', presses: 1 },
         })
-        await pressSos(await firm.hire('patroller', 'Mina Park'))
+        await pressSos(await firm.addUser('patroller', 'Mina Park'))
         await setPhone(desk, { airplane: false })
 
         await expect(banner(desk)).toContainText('Mina Park')
@@ -204,7 +204,7 @@ test(
 test(
     'a desk that loses its sign-in says so aloud, and shows no more data',
     { tag: '@desk' },
-    async ({ firm, stage, open }) => {
+    async ({ firm, testServer, open }) => {
         const desk = await openDesk(open, firm.operator)
 
         await firm.admin.call(usersApi.deactivate, {
@@ -221,7 +221,7 @@ test(
 
         await desk.getByRole('button', { name: 'Sign in again' }).click()
         await expect.poll(ringing(desk)).toBe(false)
-        await signInWithCode(desk, stage.mailbox, firm.admin.email)
+        await signInWithCode(desk, testServer.mailbox, firm.admin.email)
         await untilLive(desk)
         await expect(desk).not.toHaveTitle('This desk is signed out')
     },

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { messagesApi } from '@wardline/domain/messages/api'
-import type { Firm } from '../dev/server/firm.ts'
+import type { Firm } from '../dev/server/fixtures/firm.ts'
 import { signInWithCode } from './support/accounts.ts'
 import { alertPanel, banner, openDesk, pressSos } from './support/desk.ts'
 import { button, inSight, sendMessage } from './support/patrolling.ts'
@@ -36,9 +36,9 @@ async function writtenOn({ admin }: Firm, { id }: Alert) {
 test(
     'half-written notes and messages outlast another call, a narrow window and a reload, and the next user sees none',
     { tag: '@desk' },
-    async ({ firm, stage, open }) => {
+    async ({ firm, testServer, open }) => {
         const call = await pressSos(firm.guard)
-        await pressSos(await firm.hire('patroller', 'Mina Park'))
+        await pressSos(await firm.addUser('patroller', 'Mina Park'))
         const desk = await openDesk(open, firm.operator)
         const halves = [
             ['Resolve with a note', 'Police attended and'],
@@ -76,7 +76,7 @@ test(
 
         await desk.getByRole('tab', { name: 'Settings' }).click()
         await button(desk, 'Sign out').click()
-        await signInWithCode(desk, stage.mailbox, firm.admin.email)
+        await signInWithCode(desk, testServer.mailbox, firm.admin.email)
         await openCall(desk, 'Amara Osei')
         await expectEachField(() => '')
     },

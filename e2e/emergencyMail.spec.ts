@@ -6,8 +6,8 @@ import { test } from './support/test.ts'
 test(
     'the timeline says that mail failed, and that it went only once it has',
     { tag: '@desk' },
-    async ({ stage, firm, open, passTime }) => {
-        stage.mailbox.setDown(true)
+    async ({ testServer, firm, open, passTime }) => {
+        testServer.mailbox.setDown(true)
         const desk = await openDesk(open, firm.operator)
         const { id } = await pressSos(firm.guard)
         await desk.goto(`/alert/${id}`)
@@ -21,7 +21,7 @@ test(
         await expect(alertPanel(desk)).toContainText(firm.admin.email)
         await expect(success).toBeHidden()
 
-        stage.mailbox.setDown(false)
+        testServer.mailbox.setDown(false)
         await passTime(MINUTE)
 
         await expect(success).toBeVisible()

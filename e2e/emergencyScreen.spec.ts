@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 import { LIVE_PATH } from '@wardline/domain/live/frames'
 import { MINUTE } from '@wardline/domain/time/units'
-import { HARBOUR_DEPOT, planDepot } from '../dev/server/depot.ts'
+import { HARBOUR_DEPOT, planDepot } from '../dev/server/fixtures/depot.ts'
 import {
     acknowledgeButton,
     alertPanel,
@@ -26,8 +26,8 @@ async function callForHelp({ firm, open }: Pick<World, 'firm' | 'open'>) {
 
 async function expectFirst(phone: Page, warning: Locator) {
     await expect(warning).toBeInViewport({ ratio: 1 })
-    const stage = (await heading(phone, /^Help /).boundingBox())!
-    expect((await warning.boundingBox())!.y).toBeLessThan(stage.y)
+    const testServer = (await heading(phone, /^Help /).boundingBox())!
+    expect((await warning.boundingBox())!.y).toBeLessThan(testServer.y)
 }
 
 test(

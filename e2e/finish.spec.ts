@@ -82,13 +82,13 @@ for (const part of tourNames) {
     test(
         `the screens of ${part} are accessible and fit the smallest phone`,
         { tag: '@finish' },
-        async ({ stage, firm, open, passTime }) => {
+        async ({ testServer, firm, open, passTime }) => {
             test.setTimeout(600_000)
             const faults: string[] = []
             const addresses: string[] = []
             const tour = await tourNamed(part)
 
-            await tour({ stage, firm, open, passTime }, (page, name) =>
+            await tour({ testServer, firm, open, passTime }, (page, name) =>
                 inEachGuise(page, GUISES, async (guise) => {
                     addresses.push(new URL(page.url()).pathname)
                     const found = [

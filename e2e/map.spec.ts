@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test'
-import { planDepot } from '../dev/server/depot.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
 import { test } from './support/test.ts'
 
 const PLAN_VIEW = 'Plan view, without map tiles'

@@ -1,8 +1,12 @@
 import { expect } from '@playwright/test'
 import { PAGE_SIZE } from '@wardline/domain/api/fields'
 import { messagesApi } from '@wardline/domain/messages/api'
-import { planDepot } from '../dev/server/depot.ts'
-import { startRound, submitRound, verifyVisit } from '../dev/server/walking.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
+import {
+    startRound,
+    submitRound,
+    verifyVisit,
+} from '../dev/server/fixtures/roundSteps.ts'
 import {
     button,
     inSight,
@@ -15,7 +19,9 @@ test('a patroller and the desk talk live, and can change their words until the r
     firm,
     open,
 }) => {
-    const { round } = await planDepot(firm, { stops: { 'Main gate': ['nfc'] } })
+    const { round } = await planDepot(firm, {
+        checkpoints: { 'Main gate': ['nfc'] },
+    })
     await startRound(firm.guard, round)
     const desk = await open(firm.operator, { address: '/messages' })
     const phone = await open(firm.guard, {
@@ -82,20 +88,20 @@ test('a draft at the desk outlasts another thread and a lost reply, and a long t
         await firm.guard.call(messagesApi.send, {
             params,
             body: {
-                ...firm.guard.stamp(),
+                ...firm.guard.newWrite(),
                 body: `Door ${door} is locked`,
                 photoId: null,
             },
         })
     }
-    const colleague = await firm.hire('patroller', 'Luis Ferro')
+    const colleague = await firm.addUser('patroller', 'Luis Ferro')
     const { round: other } = await planDepot(firm, {
         guard: colleague,
         site: { name: 'City Library' },
     })
     await colleague.call(messagesApi.send, {
         params: { threadId: other.id },
-        body: { ...colleague.stamp(), body: 'All clear', photoId: null },
+        body: { ...colleague.newWrite(), body: 'All clear', photoId: null },
     })
     const desk = await open(firm.operator, { address: '/messages' })
     const field = desk.getByRole('textbox', { name: 'Message' })

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test'
-import { pointFrom } from '@wardline/domain/geo/distance'
-import { planDepot } from '../dev/server/depot.ts'
-import { walkRound } from '../dev/server/walking.ts'
+import { offsetPoint } from '@wardline/domain/geo/distance'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
+import { walkRound } from '../dev/server/fixtures/roundSteps.ts'
 import {
     acknowledgeButton,
     alertPanel,
@@ -27,10 +27,10 @@ const CODES = /drone|track_17|alertTypes|alerts\.timeline|undefined/
 test(
     'alerts that only a newer server knows show as general ones on the desk, in the inbox and in reports',
     { tag: '@upgrade' },
-    async ({ stage, firm, open }) => {
+    async ({ testServer, firm, open }) => {
         const { round } = await planDepot(firm)
         await walkRound(firm.guard, round)
-        await raiseNewerAlerts({ stage, firm }, round)
+        await raiseNewerAlerts({ testServer, firm }, round)
 
         const desk = await openDesk(open, firm.operator)
         await expect(button(desk, /^Wrong tag Amara Osei/)).toBeVisible()
@@ -68,12 +68,12 @@ test(
 test(
     'with a newer server an emergency is carried through, by the socket and by polling',
     { tag: '@upgrade' },
-    async ({ stage, firm, open }) => {
+    async ({ testServer, firm, open }) => {
         const { round, checkpoints } = await planDepot(firm)
         const server = newerServer()
         const desk = await openDesk(open, firm.operator, { before: server.tap })
         const phone = await open(firm.guard, {
-            phone: { point: pointFrom(checkpoints[0], 40, 0) },
+            phone: { point: offsetPoint(checkpoints[0], 40, 0) },
             before: server.tap,
         })
 
@@ -86,7 +86,7 @@ test(
         await expect.poll(ringing(desk)).toBe(false)
 
         server.socketIsDown = true
-        await raiseNewerAlerts({ stage, firm }, round)
+        await raiseNewerAlerts({ testServer, firm }, round)
         await pressSos(firm.guard)
         await expect(desk.getByText(/^Reconnecting\./)).toBeVisible()
         await expect(button(desk, /^General alert/)).toBeVisible()

@@ -3,8 +3,8 @@ import { messagesApi } from '@wardline/domain/messages/api'
 import { photosApi } from '@wardline/domain/photos/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { HOUR, MINUTE } from '@wardline/domain/time/units'
-import { planDepot } from '../dev/server/depot.ts'
-import type { Stage } from '../dev/server/stage.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
+import type { TestServer } from '../testing/testServer.ts'
 import {
     beginVerifying,
     button,
@@ -27,7 +27,7 @@ function photoFiles(page: Page) {
     })
 }
 
-async function countOf({ db }: Stage, table: 'attempts' | 'photos') {
+async function countOf({ db }: TestServer, table: 'attempts' | 'photos') {
     return (await db.selectFrom(table).select('id').execute()).length
 }
 
@@ -43,7 +43,7 @@ async function reconnectOnSyncScreen(page: Page) {
 test(
     'two checkpoints verified in airplane mode reach the server exactly once, though a reply is lost',
     { tag: '@check-05' },
-    async ({ stage, firm, open }) => {
+    async ({ testServer, firm, open }) => {
         const { round, checkpoints } = await planDepot(firm)
         const phone = await open(firm.guard)
         await startRound(phone, round)
@@ -51,7 +51,7 @@ test(
         await beginVerifying(phone)
         await verifyCheckpoint(phone, checkpoints[0])
         await verifyCheckpoint(phone, checkpoints[1])
-        expect(await countOf(stage, 'attempts')).toBe(0)
+        expect(await countOf(testServer, 'attempts')).toBe(0)
         let offers = 0
         await phone.route('**/visits', async (route) => {
             const response = await route.fetch()
@@ -66,17 +66,17 @@ test(
         })
         expect(progress).toEqual(['verified', 'verified', 'pending'])
         expect(offers).toBe(3)
-        expect(await countOf(stage, 'attempts')).toBe(2)
+        expect(await countOf(testServer, 'attempts')).toBe(2)
     },
 )
 
 test(
     'a whole round with photos and no connection, reloaded halfway and synced after its window, is on the server once',
     { tag: '@offline' },
-    async ({ stage, firm, open, passTime }) => {
+    async ({ testServer, firm, open, passTime }) => {
         test.slow()
         const { round, checkpoints } = await planDepot(firm, {
-            stops: {
+            checkpoints: {
                 'Main gate': ['nfc', 'photo'],
                 Reception: ['geo'],
                 'Loading dock': ['nfc', 'photo', 'geo'],
@@ -152,8 +152,8 @@ test(
             query: {},
         })
         expect(messages.items).toMatchObject([{ body: 'No signal down here' }])
-        expect(await countOf(stage, 'attempts')).toBe(3)
-        expect(await countOf(stage, 'photos')).toBe(2 + 4)
+        expect(await countOf(testServer, 'attempts')).toBe(3)
+        expect(await countOf(testServer, 'photos')).toBe(2 + 4)
         expect(await photoFiles(phone)).not.toContain('taken')
     },
 )

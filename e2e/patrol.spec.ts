@@ -1,17 +1,17 @@
 import { expect } from '@playwright/test'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import {
     PHOTO_LONG_EDGE_PX,
-    PHOTO_MAX_BYTES,
+    MAX_PHOTO_BYTES,
     photosApi,
 } from '@wardline/domain/photos/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import sharp from 'sharp'
-import { planDepot } from '../dev/server/depot.ts'
-import type { Firm } from '../dev/server/firm.ts'
-import { STRAY_TAG } from '../dev/server/walking.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
+import type { Firm } from '../dev/server/fixtures/firm.ts'
+import { UNKNOWN_TAG_UID } from '../dev/server/fixtures/roundSteps.ts'
 import {
     beginVerifying,
     button,
@@ -46,7 +46,7 @@ test('a patroller walks a round from Start to Submit, and the server has all its
     passTime,
 }) => {
     const { round, checkpoints } = await planDepot(firm, {
-        stops: {
+        checkpoints: {
             'Main gate': ['nfc'],
             Reception: ['geo'],
             'Fuel store': ['photo'],
@@ -100,7 +100,7 @@ test('a patroller walks a round from Start to Submit, and the server has all its
     })
     const { width, height } = await sharp(photo).metadata()
     expect(Math.max(width, height)).toBe(PHOTO_LONG_EDGE_PX)
-    expect(photo.byteLength).toBeLessThan(PHOTO_MAX_BYTES)
+    expect(photo.byteLength).toBeLessThan(MAX_PHOTO_BYTES)
 
     await button(page, 'Back to rounds').click()
     await expect(page.getByRole('button', { name: round.name })).toContainText(
@@ -143,7 +143,7 @@ test(
         await beginVerifying(page)
         await expect(inSight(desk, 'No alerts waiting')).toBeVisible()
 
-        await setPhone(page, { tag: STRAY_TAG })
+        await setPhone(page, { tag: UNKNOWN_TAG_UID })
 
         await expect(
             desk.getByRole('button', { name: /^Wrong tag at Main gate/ }),
@@ -166,9 +166,9 @@ test(
         const {
             round,
             checkpoints: [fence],
-        } = await planDepot(firm, { stops: { 'East fence': ['geo'] } })
+        } = await planDepot(firm, { checkpoints: { 'East fence': ['geo'] } })
         const page = await open(firm.guard, {
-            phone: { point: pointFrom(fence, 80, 0), accuracyM: 8 },
+            phone: { point: offsetPoint(fence, 80, 0), accuracyM: 8 },
         })
         await startRound(page, round)
         await beginVerifying(page)
@@ -176,11 +176,11 @@ test(
         await expect(inSight(page, '80 m away')).toBeVisible()
         await expect(button(page, 'Confirm')).toBeDisabled()
 
-        await standAt(page, pointFrom(fence, 39, 0))
+        await standAt(page, offsetPoint(fence, 39, 0))
         await expect(inSight(page, '39 m away')).toBeVisible()
         await expect(button(page, 'Confirm')).toBeDisabled()
 
-        await standAt(page, pointFrom(fence, 38, 0))
+        await standAt(page, offsetPoint(fence, 38, 0))
         await button(page, 'Confirm').click()
         await expect
             .poll(async () => (await stored(firm, round)).visits[0].attempt)
@@ -224,7 +224,7 @@ test(
     { tag: '@check-12' },
     async ({ firm, open }) => {
         const { round, checkpoints } = await planDepot(firm, {
-            stops: { 'Main gate': ['nfc'] },
+            checkpoints: { 'Main gate': ['nfc'] },
         })
         const page = await open(firm.guard, {
             phone: { point: checkpoints[0] },

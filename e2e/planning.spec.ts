@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { plansApi } from '@wardline/domain/plans/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { checkpointsApi } from '@wardline/domain/sites/api'
-import { HARBOUR_DEPOT, planDepot } from '../dev/server/depot.ts'
-import { startRound, walkRound } from '../dev/server/walking.ts'
+import { HARBOUR_DEPOT, planDepot } from '../dev/server/fixtures/depot.ts'
+import { startRound, walkRound } from '../dev/server/fixtures/roundSteps.ts'
 import { createCustomer, signInWithCode } from './support/accounts.ts'
 import {
     addStartTime,
@@ -21,18 +21,18 @@ import { PHONE, setPhone, test } from './support/test.ts'
 test(
     'an admin takes an empty organisation to a round that its patroller sees today',
     { tag: '@check-01' },
-    async ({ stage, open }) => {
+    async ({ testServer, open }) => {
         test.slow()
         async function acceptInvitation(email: string) {
-            const { text } = await stage.mailbox.take(email)
+            const { text } = await testServer.mailbox.take(email)
             const page = await open(null, {
                 address: /http\S+/.exec(text)![0],
                 viewport: PHONE,
             })
-            await signInWithCode(page, stage.mailbox, email)
+            await signInWithCode(page, testServer.mailbox, email)
             return page
         }
-        await createCustomer(stage, {
+        await createCustomer(testServer, {
             name: 'Quayside Guarding',
             adminName: 'Helen Marsh',
             adminEmail: 'helen@quayside.example',
@@ -50,7 +50,7 @@ test(
 
         await press(admin, 'Register checkpoints')
         await field(admin, 'Name').fill('Main gate')
-        await captureAt(admin, pointFrom(HARBOUR_DEPOT, 80, 270))
+        await captureAt(admin, offsetPoint(HARBOUR_DEPOT, 80, 270))
         await press(admin, 'Scan tag')
         await expect(admin.getByText('Hold phone to tag')).toBeVisible()
         await setPhone(admin, { tag: '04A23F1B6C8091' })
@@ -97,7 +97,7 @@ test(
     { tag: '@admin' },
     async ({ firm, open }) => {
         const { plan } = await planDepot(firm, {
-            stops: {
+            checkpoints: {
                 Gate: ['geo'],
                 Yard: ['geo'],
                 Dock: ['geo'],
@@ -157,7 +157,7 @@ test(
     { tag: '@admin' },
     async ({ firm, open }) => {
         const { round } = await planDepot(firm, {
-            stops: { Gate: ['geo'], Yard: ['geo'] },
+            checkpoints: { Gate: ['geo'], Yard: ['geo'] },
             plan: {
                 recurrence: {
                     type: 'once',
@@ -208,7 +208,7 @@ test(
     { tag: '@admin' },
     async ({ firm, open }) => {
         const { site, checkpoints } = await planDepot(firm, {
-            stops: { 'Main gate': ['nfc'] },
+            checkpoints: { 'Main gate': ['nfc'] },
         })
         const page = await open(firm.admin, { address: '/sites' })
         await press(page, 'Add checkpoint')

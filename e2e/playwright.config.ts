@@ -1,11 +1,11 @@
 import { defineConfig } from '@playwright/test'
-import { findChromium } from '../dev/server/chromium.ts'
-import { explainingSetup } from '../dev/server/setupProblem.ts'
+import { findChromium } from '../testing/chromium.ts'
+import { exitOnSetupError } from '../dev/server/setupError.ts'
 
 export default defineConfig({
     testMatch: '*.spec.ts',
     testIgnore: 'screenshots.spec.ts',
-    globalSetup: ['../dev/server/templateDatabase.ts', './support/prepare.ts'],
+    globalSetup: ['../testing/templateDatabase.ts', './support/prepare.ts'],
     outputDir: '../test-results',
     fullyParallel: true,
     forbidOnly: true,
@@ -15,7 +15,7 @@ export default defineConfig({
     expect: { timeout: 15_000 },
     reporter: 'list',
     use: {
-        launchOptions: await explainingSetup(findChromium),
+        launchOptions: await exitOnSetupError(findChromium),
         actionTimeout: 15_000,
         locale: 'en-GB',
         screenshot: 'only-on-failure',

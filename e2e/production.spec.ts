@@ -1,10 +1,10 @@
 import { execFile } from 'node:child_process'
 import { promisify } from 'node:util'
 import { expect, test as base } from '@playwright/test'
-import { type Mailbox, openMailbox } from '../dev/server/mailbox.ts'
-import { freePort } from '../dev/server/ports.ts'
+import { type Mailbox, openMailbox } from '../dev/server/standIns/mailbox.ts'
+import { findFreePort } from '../dev/server/ports.ts'
 import { createScratchDatabase } from '../dev/server/postgres.ts'
-import { runProductionEntry } from '../dev/server/productionEntry.ts'
+import { runProductionEntry } from '../testing/productionEntry.ts'
 import {
     createCustomer,
     invitePerson,
@@ -37,7 +37,7 @@ const test = base.extend<{
         const [database, mailbox, port] = await Promise.all([
             createScratchDatabase(),
             openMailbox(),
-            freePort(),
+            findFreePort(),
         ])
         const url = `https://localhost:${port}`
         const server = await runProductionEntry({

@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { planDepot } from '../dev/server/depot.ts'
-import type { Actor, Firm } from '../dev/server/firm.ts'
-import { startRound } from '../dev/server/walking.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
+import type { Actor, Firm } from '../dev/server/fixtures/firm.ts'
+import { startRound } from '../dev/server/fixtures/roundSteps.ts'
 import { press } from '../server/src/test/emergencies.ts'
-import { bodiesFor } from '../server/src/test/messages.ts'
+import { getMessageBodies } from '../server/src/test/messages.ts'
 import { button, inSight, sendMessage } from './support/patrolling.ts'
 import { PHONE, test } from './support/test.ts'
 
@@ -20,7 +20,7 @@ test('a conversation stays with its guard when the round is reassigned, and so d
     firm,
     open,
 }) => {
-    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
     const { round } = await planDepot(firm)
     const address = `/patrol/thread/${round.id}`
     const amara = await open(firm.guard, { address })
@@ -58,8 +58,10 @@ test('a conversation stays with its guard when the round is reassigned, and so d
     await desk.reload()
     await expect(warning).toBeVisible()
     await sendMessage(desk, 'In full')
-    expect(await bodiesFor(luis, round.id)).toEqual(['The gate code is 4471'])
-    expect(await bodiesFor(firm.guard, round.id)).toEqual([
+    expect(await getMessageBodies(luis, round.id)).toEqual([
+        'The gate code is 4471',
+    ])
+    expect(await getMessageBodies(firm.guard, round.id)).toEqual([
         'I am at the hospital',
         'I will find cover',
         'How is your father?',
@@ -73,7 +75,7 @@ test("a message from an emergency goes to its guard alone, on a round that is no
     firm,
     open,
 }) => {
-    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
     const { round } = await planDepot(firm)
     await startRound(luis, await reassign(firm, round, luis))
     const { id } = await press(firm.guard, { roundId: round.id })
@@ -88,6 +90,8 @@ test("a message from an emergency goes to its guard alone, on a round that is no
         await sendMessage(desk, 'Stay hidden')
     }
 
-    await expect.poll(() => bodiesFor(firm.guard, round.id)).toHaveLength(2)
-    expect(await bodiesFor(luis, round.id)).toEqual([])
+    await expect
+        .poll(() => getMessageBodies(firm.guard, round.id))
+        .toHaveLength(2)
+    expect(await getMessageBodies(luis, round.id)).toEqual([])
 })

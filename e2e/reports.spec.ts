@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises'
 import { expect, type Page } from '@playwright/test'
 import { DAY, HOUR } from '@wardline/domain/time/units'
 import Papa from 'papaparse'
-import { planDepot, uploadPhoto } from '../dev/server/depot.ts'
+import { planDepot, uploadPhoto } from '../dev/server/fixtures/depot.ts'
 import {
     reportOccurrence,
     skipVisit,
@@ -10,7 +10,7 @@ import {
     submitRound,
     verifyVisit,
     walkRound,
-} from '../dev/server/walking.ts'
+} from '../dev/server/fixtures/roundSteps.ts'
 import { exportPdf } from './support/paperwork.ts'
 import { test } from './support/test.ts'
 
@@ -137,7 +137,7 @@ test(
             (_, hour) => `${String(hour).padStart(2, '0')}:00`,
         )
         await planDepot(firm, {
-            stops: { Gate: ['geo'] },
+            checkpoints: { Gate: ['geo'] },
             plan: {
                 recurrence: {
                     type: 'daily',

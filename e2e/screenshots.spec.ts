@@ -12,10 +12,15 @@ const GUISES = {
 } as const
 
 for (const part of tourNames) {
-    test(`pictures of ${part}`, async ({ stage, firm, open, passTime }) => {
+    test(`pictures of ${part}`, async ({
+        testServer,
+        firm,
+        open,
+        passTime,
+    }) => {
         test.slow()
         const tour = await tourNamed(part)
-        await tour({ stage, firm, open, passTime }, (page, name) =>
+        await tour({ testServer, firm, open, passTime }, (page, name) =>
             inEachGuise(page, GUISES, async (guise) => {
                 await expect(page.locator('#root')).not.toBeEmpty()
                 await page.screenshot({

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test'
 import { alertsApi } from '@wardline/domain/alerts/api'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
-import { planDepot } from '../dev/server/depot.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
 import { banner, openDesk, ringing } from './support/desk.ts'
 import {
     beginVerifying,
@@ -26,7 +26,7 @@ test(
         const [gate, , dock] = checkpoints
         const desk = await openDesk(open, firm.operator)
         const phone = await open(firm.guard, {
-            phone: { point: pointFrom(dock, 40, 0) },
+            phone: { point: offsetPoint(dock, 40, 0) },
             before: listen,
         })
         await startRound(phone, round)
@@ -48,7 +48,7 @@ test(
         expect(await firm.operator.call(alertsApi.current)).toMatchObject({
             alerts: [{ note: 'Two men at the fence' }],
         })
-        await standAt(phone, pointFrom(gate, 40, 180))
+        await standAt(phone, offsetPoint(gate, 40, 180))
         await expect(banner(desk)).toContainText('40 m south of Main gate')
 
         await banner(desk)
@@ -127,7 +127,9 @@ test('a shaking finger on the SOS button over the camera sends at once', async (
     firm,
     open,
 }) => {
-    const { round } = await planDepot(firm, { stops: { Yard: ['photo'] } })
+    const { round } = await planDepot(firm, {
+        checkpoints: { Yard: ['photo'] },
+    })
     const phone = await open(firm.guard, { hasTouch: true })
     await startRound(phone, round)
     await beginVerifying(phone)

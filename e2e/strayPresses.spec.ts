@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test'
 import { alertsApi } from '@wardline/domain/alerts/api'
-import { planDepot } from '../dev/server/depot.ts'
-import type { Actor, Firm } from '../dev/server/firm.ts'
-import { startRound, stopOf } from '../dev/server/walking.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
+import type { Actor, Firm } from '../dev/server/fixtures/firm.ts'
+import { startRound, getCheckpoint } from '../dev/server/fixtures/roundSteps.ts'
 import {
     acknowledgeButton,
     alertPanel,
@@ -56,7 +56,7 @@ test(
     'a call that arrives leaves the open panel alone, takes no click meant for another, and opens once it is acknowledged',
     { tag: '@desk' },
     async ({ firm, open }) => {
-        const mina = await firm.hire('patroller', 'Mina Park')
+        const mina = await firm.addUser('patroller', 'Mina Park')
         await acknowledgedCall(firm, firm.guard)
         await acknowledgedCall(firm, mina)
         const desk = await openDesk(open, firm.operator)
@@ -84,7 +84,7 @@ test(
     { tag: '@desk' },
     async ({ firm, open }) => {
         const first = await pressSos(firm.guard)
-        await pressSos(await firm.hire('patroller', 'Mina Park'))
+        await pressSos(await firm.addUser('patroller', 'Mina Park'))
         const desk = await openDesk(open, firm.operator, { viewport: PHONE })
 
         await clickAsItBecomes(acknowledgeButton(desk), 'Mina Park', () =>
@@ -107,14 +107,16 @@ test('a double tap on the last Confirm does not submit the round, and no tap tow
     firm,
     open,
 }) => {
-    const { round } = await planDepot(firm, { stops: { 'Main gate': ['geo'] } })
+    const { round } = await planDepot(firm, {
+        checkpoints: { 'Main gate': ['geo'] },
+    })
     await startRound(firm.guard, round)
     const phone = await open(firm.guard, {
         address: `/patrol/round/${round.id}/verify`,
     })
     const confirm = button(phone, 'Confirm')
     await expect(heading(phone, 'Main gate')).toBeVisible()
-    await standAt(phone, stopOf(round, 1))
+    await standAt(phone, getCheckpoint(round, 1))
     await expect(inSight(phone, 'In range')).toBeVisible()
 
     await clickAsItBecomes(confirm, 'Submit round', () => confirm.click())

@@ -1,24 +1,28 @@
 import { expect, type Page } from '@playwright/test'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import { SECOND } from '@wardline/domain/time/units'
-import { planDepot } from '../dev/server/depot.ts'
-import { fixAt, sendTrack, startRound } from '../dev/server/walking.ts'
+import { planDepot } from '../dev/server/fixtures/depot.ts'
+import {
+    fixAt,
+    sendTrack,
+    startRound,
+} from '../dev/server/fixtures/roundSteps.ts'
 import { banner, openDesk, pressSos } from './support/desk.ts'
 import { test } from './support/test.ts'
 
 test(
     'the desk follows no wild fix, and a wrong first one leaves its map',
     { tag: '@desk' },
-    async ({ firm, stage, open, passTime }) => {
+    async ({ firm, testServer, open, passTime }) => {
         const { guard } = firm
         const { round, checkpoints } = await planDepot(firm, {
-            stops: { Gate: ['geo'] },
+            checkpoints: { Gate: ['geo'] },
         })
-        const north = (metres: number) => pointFrom(checkpoints[0], metres, 0)
+        const north = (metres: number) => offsetPoint(checkpoints[0], metres, 0)
         await startRound(guard, round)
-        const wrong = fixAt(north(-200_000), stage.clock.now())
+        const wrong = fixAt(north(-200_000), testServer.clock.now())
         await sendTrack(guard, round, [wrong])
         const { id } = await pressSos(guard, { roundId: round.id, fix: wrong })
         const desk = await openDesk(open, firm.operator)
@@ -26,7 +30,7 @@ test(
 
         async function report(point: Point, accuracyM = 8) {
             await passTime(5 * SECOND)
-            const fix = { ...fixAt(point, stage.clock.now()), accuracyM }
+            const fix = { ...fixAt(point, testServer.clock.now()), accuracyM }
             await sendTrack(guard, round, [fix])
             await guard.call(sosApi.locate, {
                 params: { pressId: id },

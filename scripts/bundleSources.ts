@@ -4,7 +4,7 @@ export interface SourceMap {
 }
 
 const LANDMARK = 'src/startWardline.tsx'
-const NOT_PRODUCT = /^(dev|e2e|bench|server|src\/test)\//
+const NOT_PRODUCT = /^(dev|testing|e2e|bench|server|src\/test)\//
 
 export function sourcesOf({
     sources = [],

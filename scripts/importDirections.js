@@ -1,7 +1,7 @@
 const ban = (regex, message) => ({ regex, message })
 
 const dev = ban(
-    '(^|/)(dev|e2e|bench|test)/',
+    '(^|/)(dev|testing|e2e|bench|test)/',
     'The product never imports development code.',
 )
 const server = ban(

@@ -6,7 +6,7 @@ import { startWardline } from '../../src/startWardline'
 import { takeRequestedLogin } from './logins/newTab'
 import { phonePanel } from './panel/phonePanel'
 import { phoneOfThisTab } from './phone/phoneOfThisTab'
-import { timeOn } from './phone/simulatedPhone'
+import { getPhoneTime } from './phone/simulatedPhone'
 import { sceneryCamera } from './standIns/sceneryCamera'
 import { simulatedLocator } from './standIns/simulatedLocator'
 import { simulatedTagReader } from './standIns/simulatedTagReader'
@@ -25,7 +25,7 @@ startWardline(
     {
         ...browser,
         ...(phone.getState().sensors === 'simulated' && simulatedSensors),
-        clock: { now: () => timeOn(phone) },
+        clock: { now: () => getPhoneTime(phone) },
         system: withNotedCalls(browser.system, phone),
         network: withAirplaneMode(browser.network, phone),
         // Each tab signs in by itself, so a guard and an operator can sit side by side.

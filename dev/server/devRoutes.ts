@@ -3,11 +3,11 @@ import { MINUTE } from '@wardline/domain/time/units'
 import { issueToken } from '@wardline/server/tokens/operations'
 import type { FastifyInstance } from 'fastify'
 import { z } from 'zod'
-import { callerOf } from './caller.ts'
+import { createCaller } from './fixtures/caller.ts'
 import { DEMO_LOGINS } from './demo/logins.ts'
-import type { Mailbox } from './mailbox.ts'
+import type { Mailbox } from './standIns/mailbox.ts'
 import { mailPage } from './mailPage.ts'
-import type { Venue } from './stage.ts'
+import type { RunningServer } from './runningServer.ts'
 
 const login = z.object({ email: z.enum(DEMO_LOGINS.map(({ email }) => email)) })
 const leap = z.object({
@@ -20,7 +20,7 @@ const leap = z.object({
 /** Test logins, the mailbox's page and the clock. The production server has none of them. */
 export function addDevRoutes(
     app: FastifyInstance,
-    { url, db, clock }: Venue,
+    { url, db, clock }: RunningServer,
     mailbox: Mailbox,
 ): void {
     app.get('/dev/logins', () => ({ logins: DEMO_LOGINS }))
@@ -38,7 +38,7 @@ export function addDevRoutes(
             { email, userId: user?.id ?? null },
             clock.now(),
         )
-        return { token, account: await callerOf(url, token)(signInApi.me) }
+        return { token, account: await createCaller(url, token)(signInApi.me) }
     })
 
     app.post('/dev/clock', ({ body }) => {

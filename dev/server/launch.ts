@@ -12,17 +12,17 @@ import { REPOSITORY, startExpo } from '../../scripts/expo.ts'
 import { seedDemo } from './demo/seedDemo.ts'
 import { startWalkers } from './demo/walkers.ts'
 import { addDevRoutes } from './devRoutes.ts'
-import { openMailbox } from './mailbox.ts'
-import { movableClock } from './movableClock.ts'
-import { freePort, LOOPBACK } from './ports.ts'
-import { administer, ensureDatabase } from './postgres.ts'
-import { explainingSetup, SetupProblem } from './setupProblem.ts'
+import { openMailbox } from './standIns/mailbox.ts'
+import { createMovableClock } from './standIns/movableClock.ts'
+import { findFreePort, LOOPBACK } from './ports.ts'
+import { withAdminClient, ensureDatabase } from './postgres.ts'
+import { exitOnSetupError, SetupError } from './setupError.ts'
 
 function claimPort(variable: string, usual: number): Promise<number> {
     const port = Number(process.env[variable] ?? usual)
-    return freePort(port).catch(() =>
+    return findFreePort(port).catch(() =>
         Promise.reject(
-            new SetupProblem(
+            new SetupError(
                 `Port ${port} is taken. Stop what is using it, or set ${variable} to another.`,
             ),
         ),
@@ -30,7 +30,7 @@ function claimPort(variable: string, usual: number): Promise<number> {
 }
 
 async function devDatabase(): Promise<string> {
-    await administer((client) => client.query('select'))
+    await withAdminClient((client) => client.query('select'))
     return process.env.DATABASE_URL ?? ensureDatabase('wardline_dev')
 }
 
@@ -72,7 +72,7 @@ async function launch(): Promise<void> {
     const venue = {
         url,
         db: database.db,
-        clock: movableClock(Date.now(), true),
+        clock: createMovableClock(Date.now(), true),
     }
     const { app, sweeper } = await buildServer({
         database,
@@ -113,4 +113,4 @@ async function launch(): Promise<void> {
     )
 }
 
-await explainingSetup(launch)
+await exitOnSetupError(launch)

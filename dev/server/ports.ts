@@ -4,7 +4,7 @@ import { type AddressInfo, connect, createServer } from 'node:net'
 export const LOOPBACK = '127.0.0.1'
 
 /** Gives back that port, or any free one for 0. It rejects where the port is taken. */
-export async function freePort(wanted = 0): Promise<number> {
+export async function findFreePort(wanted = 0): Promise<number> {
     const probe = createServer((socket) => socket.destroy()).listen(
         wanted,
         LOOPBACK,

@@ -2,13 +2,13 @@ import { randomBytes } from 'node:crypto'
 import { existsSync } from 'node:fs'
 import { userInfo } from 'node:os'
 import pg from 'pg'
-import { SetupProblem } from './setupProblem.ts'
+import { SetupError } from './setupError.ts'
 
 // Where Debian's and everyone else's PostgreSQL keep their sockets. psql looks there too, and pg does not.
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp']
 
 /** A database on the server that `DATABASE_URL` or the usual `PG*` variables name, or else on this computer. */
-export function addressOfDatabase(name: string): string {
+export function getDatabaseUrl(name: string): string {
     const {
         DATABASE_URL,
         PGHOST,
@@ -27,19 +27,19 @@ export function addressOfDatabase(name: string): string {
     return `postgres://${encodeURIComponent(PGUSER)}@${encodeURIComponent(host)}:${PGPORT}/${name}`
 }
 
-export async function administer<Result>(
+export async function withAdminClient<Result>(
     work: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
     const client = new pg.Client(
         process.env.DATABASE_URL ??
-            addressOfDatabase(process.env.PGDATABASE ?? 'postgres'),
+            getDatabaseUrl(process.env.PGDATABASE ?? 'postgres'),
     )
     try {
         await client.connect()
         return await work(client)
     } catch (error) {
         const { message, code } = error as NodeJS.ErrnoException
-        throw new SetupProblem(
+        throw new SetupError(
             `PostgreSQL at ${client.host}:${client.port} cannot be used (${message || String(code)}). Start it and let "${String(client.user)}" create databases (sudo -u postgres createuser --createdb ${String(client.user)}), or set DATABASE_URL.`,
         )
     } finally {
@@ -51,7 +51,7 @@ export async function ensureDatabase(
     name: string,
     template = 'template1',
 ): Promise<string> {
-    await administer(async (client) => {
+    await withAdminClient(async (client) => {
         const { rowCount } = await client.query(
             'select from pg_database where datname = $1',
             [name],
@@ -61,7 +61,7 @@ export async function ensureDatabase(
                 `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)}`,
             )
     })
-    return addressOfDatabase(name)
+    return getDatabaseUrl(name)
 }
 
 export interface ScratchDatabase {
@@ -80,7 +80,7 @@ export async function createScratchDatabase(
         url: await ensureDatabase(name, template),
         // "with (force)" is refused to an ordinary role while autovacuum is at work there.
         drop: () =>
-            administer(async (client) => {
+            withAdminClient(async (client) => {
                 await client.query(
                     `alter database ${name} allow_connections false`,
                 )

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test'
-import type { Mailbox } from '../../dev/server/mailbox.ts'
-import { mailedCode } from '../../dev/server/mailedCode.ts'
-import type { Stage } from '../../dev/server/stage.ts'
-import { runVendorCommand } from '../../dev/server/vendorCommand.ts'
+import type { Mailbox } from '../../dev/server/standIns/mailbox.ts'
+import { takeSignInCode } from '../../testing/signInCode.ts'
+import type { TestServer } from '../../testing/testServer.ts'
+import { runVendorCommand } from '../../testing/vendorCommand.ts'
 
 export interface NewCustomer {
     readonly name: string
@@ -12,7 +12,7 @@ export interface NewCustomer {
 
 /** The vendor's command, after which the first admin's invitation is in the mailbox. */
 export async function createCustomer(
-    venue: Pick<Stage, 'databaseUrl' | 'mailbox' | 'url'>,
+    venue: Pick<TestServer, 'databaseUrl' | 'mailbox' | 'url'>,
     { name, adminName, adminEmail }: NewCustomer,
 ) {
     const outcome = await runVendorCommand(
@@ -43,7 +43,7 @@ export async function signInWithCode(
     email: string,
 ) {
     await askForCode(page, email)
-    await enterCode(page, await mailedCode(mailbox, email))
+    await enterCode(page, await takeSignInCode(mailbox, email))
     await expect(
         page.getByRole('heading', { name: 'Check your e-mail' }),
     ).toBeHidden()

@@ -1,4 +1,4 @@
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import type { Method } from '@wardline/domain/sites/schemas'
@@ -8,18 +8,18 @@ import {
     HARBOUR_DEPOT,
     planDepot,
     uploadPhoto,
-} from '../../dev/server/depot.ts'
-import type { Actor } from '../../dev/server/firm.ts'
+} from '../../dev/server/fixtures/depot.ts'
+import type { Actor } from '../../dev/server/fixtures/firm.ts'
 import {
     readWrongTag,
     reportOccurrence,
     skipVisit,
     startRound,
-    stopOf,
+    getCheckpoint,
     verifyVisit,
     walkRound,
     walkTo,
-} from '../../dev/server/walking.ts'
+} from '../../dev/server/fixtures/roundSteps.ts'
 import type { World } from './test.ts'
 
 interface Beat {
@@ -50,11 +50,11 @@ function tagged(names: string[]): Record<string, Method[]> {
 }
 
 function beyond({ round }: Beat, seq: number, bearing: number): Point {
-    return pointFrom(stopOf(round, seq), 45, bearing)
+    return offsetPoint(getCheckpoint(round, seq), 45, bearing)
 }
 
 /** Plays the first 18 minutes of a night through the API, leaving every kind of routine alert on the desk. */
-export async function playBusyNight({ firm, stage, passTime }: World) {
+export async function playBusyNight({ firm, testServer, passTime }: World) {
     let sites = 0
     async function beat(
         guardName: string,
@@ -63,18 +63,18 @@ export async function playBusyNight({ firm, stage, passTime }: World) {
         { plan, startAt }: DepotOptions = {},
     ): Promise<Beat> {
         sites += 1
-        const guard = await firm.hire('patroller', guardName)
+        const guard = await firm.addUser('patroller', guardName)
         const place = {
             name: site,
             address: `${sites * 7} Canal Street`,
             instructions: '',
-            ...pointFrom(HARBOUR_DEPOT, 500 + sites * 130, sites * 75),
+            ...offsetPoint(HARBOUR_DEPOT, 500 + sites * 130, sites * 75),
         }
         const { round } = await planDepot(firm, {
             guard,
             startAt,
             site: place,
-            stops: tagged(INTERIOR),
+            checkpoints: tagged(INTERIOR),
             plan: { name, maxGapMin: 30, ...plan },
         })
         return { guard, round }
@@ -83,7 +83,8 @@ export async function playBusyNight({ firm, stage, passTime }: World) {
     const brief = { plan: { windowMin: 15, maxGapMin: 15 } }
     const perimeter = {
         guard: firm.guard,
-        round: (await planDepot(firm, { stops: tagged(PERIMETER) })).round,
+        round: (await planDepot(firm, { checkpoints: tagged(PERIMETER) }))
+            .round,
     }
     const library = await beat('Luis Ferro', 'Floors 1–3', 'City Library')
     const campus = await beat('Mina Park', 'Lock-up', 'North Campus', {
@@ -105,7 +106,7 @@ export async function playBusyNight({ firm, stage, passTime }: World) {
     await beat('Sara Lindqvist', 'Gate check', 'Gasworks Lane', brief)
     await beat('Kofi Mensah', 'Car decks', 'Station Car Park')
     await beat('Elena Rossi', 'Unlock', 'Town Hall', {
-        startAt: stage.clock.now() + 50 * MINUTE,
+        startAt: testServer.clock.now() + 50 * MINUTE,
     })
 
     await walkRound(arcade.guard, arcade.round)
@@ -153,11 +154,11 @@ export async function playBusyNight({ firm, stage, passTime }: World) {
     await reach(perimeter, 3)
     await fourMinutesOn(beyond(perimeter, 3, 110))
     await readWrongTag(library.guard, library.round, 5, {
-        tagUid: stopOf(library.round, 6).nfcUid!,
+        tagUid: getCheckpoint(library.round, 6).nfcUid!,
     })
     await passTime(2 * MINUTE)
     await keepInTouch()
-    const cornered = pointFrom(stopOf(perimeter.round, 4), 60, 205)
+    const cornered = offsetPoint(getCheckpoint(perimeter.round, 4), 60, 205)
     await walkTo(perimeter.guard, perimeter.round, cornered)
 
     return { perimeter, yard, cornered, keepInTouch }

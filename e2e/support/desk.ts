@@ -3,8 +3,8 @@ import { sosApi } from '@wardline/domain/alerts/sosApi'
 import type { CallOf } from '@wardline/domain/api/endpoint'
 import type { Point } from '@wardline/domain/geo/position'
 import { LIVE_PATH } from '@wardline/domain/live/frames'
-import type { Actor } from '../../dev/server/firm.ts'
-import { fixAt } from '../../dev/server/walking.ts'
+import type { Actor } from '../../dev/server/fixtures/firm.ts'
+import { fixAt } from '../../dev/server/fixtures/roundSteps.ts'
 import { heard, listen } from './sound.ts'
 import type { Opening, World } from './test.ts'
 
@@ -52,11 +52,11 @@ export function pressSos(
         ...changes
     }: Partial<CallOf<typeof sosApi.press>['body']> & { from?: Point } = {},
 ) {
-    const stamp = guard.stamp()
+    const newWrite = guard.newWrite()
     return guard.call(sosApi.press, {
         body: {
-            ...stamp,
-            fix: from && fixAt(from, stamp.capture.at),
+            ...newWrite,
+            fix: from && fixAt(from, newWrite.capture.at),
             ...changes,
         },
     })

@@ -7,10 +7,10 @@ import type { World } from './test.ts'
 
 /** Stores what a later version might: an alert of a new type with new kinds of entry, and a known type with other facts. */
 export async function raiseNewerAlerts(
-    { stage, firm }: Pick<World, 'stage' | 'firm'>,
+    { testServer, firm }: Pick<World, 'testServer' | 'firm'>,
     round: Round,
 ) {
-    const now = stage.clock.now()
+    const now = testServer.clock.now()
     for (const facts of [
         { type: 'nfc_mismatch', tags: [{ uid: '04FFFFFF' }] },
         { type: 'drone_sighted', heightM: 40 },
@@ -23,15 +23,15 @@ export async function raiseNewerAlerts(
             onceKey: '',
             raisedAt: now,
         }
-        await raiseAlert(stage.db, raising, now)
+        await raiseAlert(testServer.db, raising, now)
     }
-    const alert = await stage.db
+    const alert = await testServer.db
         .selectFrom('alerts')
         .select('id')
         .where('type', '=', 'drone_sighted')
         .executeTakeFirstOrThrow()
     await insertEntries(
-        stage.db,
+        testServer.db,
         alert.id,
         [
             { kind: 'drone_tracked', text: 'track_17' },

@@ -5,8 +5,12 @@ import {
     type Page,
 } from '@playwright/test'
 import type { PhoneState } from '../../dev/app/phone/simulatedPhone.ts'
-import { type Actor, type Firm, foundFirm } from '../../dev/server/firm.ts'
-import { openStage, type Stage } from '../../dev/server/stage.ts'
+import {
+    type Actor,
+    type Firm,
+    createFirm,
+} from '../../dev/server/fixtures/firm.ts'
+import { startTestServer, type TestServer } from '../../testing/testServer.ts'
 import { ignoreHiddenScreens } from './hiddenScreens.ts'
 
 export const NIGHT = Date.parse('2027-01-14T01:00:00Z')
@@ -25,7 +29,7 @@ export interface Opening extends BrowserContextOptions {
 
 export interface World {
     /** A real server on a database of its own. Its clock runs on from `NIGHT`. */
-    readonly stage: Stage
+    readonly testServer: TestServer
     readonly firm: Firm
     /** Opens the app in a browser of its own, signed in as this person: a phone for a patroller, and otherwise a monitor. */
     readonly open: (
@@ -59,23 +63,23 @@ export function noteComplaints(page: Page, complaints: string[]) {
 }
 
 export const test = base.extend<World>({
-    stage: async ({ browserName }, use) => {
-        const stage = await openStage({
+    testServer: async ({ browserName }, use) => {
+        const testServer = await startTestServer({
             startAt: NIGHT,
             ticking: true,
             webRoot: process.env.WARDLINE_DEV_BUILD,
         })
-        await use(stage)
-        await stage.close()
+        await use(testServer)
+        await testServer.close()
         expect(
-            stage.loggedErrors,
+            testServer.loggedErrors,
             `errors that the server logged while serving ${browserName}`,
         ).toEqual([])
     },
-    firm: async ({ stage }, use) => {
-        await use(await foundFirm(stage))
+    firm: async ({ testServer }, use) => {
+        await use(await createFirm(testServer))
     },
-    open: async ({ browser, stage }, use) => {
+    open: async ({ browser, testServer }, use) => {
         const complaints: string[] = []
         await use(
             async (
@@ -84,7 +88,7 @@ export const test = base.extend<World>({
             ) => {
                 // A zone far from any site's shows up every time that is not given in site time.
                 const context = await browser.newContext({
-                    baseURL: stage.url,
+                    baseURL: testServer.url,
                     timezoneId: 'Asia/Kathmandu',
                     viewport: who?.role === 'patroller' ? PHONE : MONITOR,
                     ...options,
@@ -94,7 +98,7 @@ export const test = base.extend<World>({
                 await ignoreHiddenScreens(page)
                 const stored = {
                     'wardline.simulatedPhone': JSON.stringify({
-                        clockAhead: stage.clock.now() - Date.now(),
+                        clockAhead: testServer.clock.now() - Date.now(),
                         panel: 'hidden',
                         ...phone,
                     }),
@@ -115,7 +119,7 @@ export const test = base.extend<World>({
         await Promise.all(browser.contexts().map((context) => context.close()))
         expect(complaints, 'errors in the browser console').toEqual([])
     },
-    passTime: async ({ browser, stage }, use) => {
+    passTime: async ({ browser, testServer }, use) => {
         await use(async (milliseconds) => {
             const pages = browser
                 .contexts()
@@ -133,7 +137,7 @@ export const test = base.extend<World>({
                     ),
                 ),
             )
-            await stage.advance(milliseconds)
+            await testServer.advance(milliseconds)
         })
     },
 })

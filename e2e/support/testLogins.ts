@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
-import type { Firm } from '../../dev/server/firm.ts'
+import type { Firm } from '../../dev/server/fixtures/firm.ts'
 
 /** Answers for the test logins of `npm run dev`, with this firm's people. Pass the result to `open` as `before`. */
 export function offerLogins({ guard, operator, admin, organisation }: Firm) {

@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
-import { planDepot } from '../../dev/server/depot.ts'
-import { mailedCode } from '../../dev/server/mailedCode.ts'
-import { startRound } from '../../dev/server/walking.ts'
+import { planDepot } from '../../dev/server/fixtures/depot.ts'
+import { takeSignInCode } from '../../testing/signInCode.ts'
+import { startRound } from '../../dev/server/fixtures/roundSteps.ts'
 import {
     askForCode,
     attachAuthenticator,
@@ -23,7 +23,7 @@ function shown(page: Page, text: string) {
     ).toBeVisible()
 }
 
-const signingIn: Tour = async ({ stage, open }, look) => {
+const signingIn: Tour = async ({ testServer, open }, look) => {
     const email = 'sam.whitlock@elsewhere.example'
     const page = await open(null)
     await shown(page, 'Send me a code')
@@ -32,7 +32,7 @@ const signingIn: Tour = async ({ stage, open }, look) => {
     await enterCode(page, '4821 0937')
     await shown(page, 'Tries left')
     await look(page, 'wrong-code')
-    await enterCode(page, await mailedCode(stage.mailbox, email))
+    await enterCode(page, await takeSignInCode(testServer.mailbox, email))
     await shown(page, 'Contact sales')
     await look(page, 'customers-only')
     await page.close()
@@ -42,8 +42,8 @@ const people: Tour = async ({ firm, open }, look) => {
     const { admin, guard } = firm
     await startRound(guard, (await planDepot(firm)).round)
     for (const name of ['Luis Ferro', 'Mina Park', 'Jonas Weber'])
-        await firm.hire('patroller', name)
-    const former = await firm.hire('operator', 'Dev Anand')
+        await firm.addUser('patroller', name)
+    const former = await firm.addUser('operator', 'Dev Anand')
     await admin.call(usersApi.deactivate, {
         params: { userId: former.id },
         body: {},

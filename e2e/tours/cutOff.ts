@@ -6,8 +6,11 @@ import { button } from '../support/patrolling.ts'
 import { beginSigningOut, sendByKeyboard } from '../support/sos.ts'
 import type { Tour } from '../support/tour.ts'
 
-export const tour: Tour = async ({ stage, firm, open, passTime }, look) => {
-    stage.mailbox.setDown(true)
+export const tour: Tour = async (
+    { testServer, firm, open, passTime },
+    look,
+) => {
+    testServer.mailbox.setDown(true)
     const desk = await openDesk(open, firm.operator)
     const phone = await open(firm.guard, { address: '/patrol/sos' })
     await sendByKeyboard(phone)

@@ -5,7 +5,7 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { MINUTE } from '@wardline/domain/time/units'
-import { walkTo } from '../../dev/server/walking.ts'
+import { walkTo } from '../../dev/server/fixtures/roundSteps.ts'
 import { playBusyNight } from '../support/busyNight.ts'
 import {
     acknowledgeButton,
@@ -99,7 +99,7 @@ async function routineWork(page: Page, { firm }: World, look: Look) {
 }
 
 export const tour: Tour = async (world, look) => {
-    const { firm, stage, open } = world
+    const { firm, testServer, open } = world
     const page = await openDesk(open, firm.operator)
     await quietNight(page, look)
     const { perimeter, yard, cornered, keepInTouch } =
@@ -135,14 +135,17 @@ export const tour: Tour = async (world, look) => {
     await look(page, 'emergency-pressed-again')
     await page.getByRole('button', { name: 'Close', exact: true }).click()
 
-    const slip = yard.guard.stamp()
+    const slip = yard.guard.newWrite()
     await pressSos(yard.guard, { ...slip, roundId: yard.round.id })
     await yard.guard.call(sosApi.mistake, {
         params: { pressId: slip.clientId },
-        body: yard.guard.stamp(),
+        body: yard.guard.newWrite(),
     })
-    const offDuty = await firm.hire('patroller', 'Noor Haddad')
-    await pressSos(offDuty, offDuty.stamp(stage.clock.now() - 40 * MINUTE))
+    const offDuty = await firm.addUser('patroller', 'Noor Haddad')
+    await pressSos(
+        offDuty,
+        offDuty.newWrite(testServer.clock.now() - 40 * MINUTE),
+    )
     await expect(banner(page)).toContainText('Noor Haddad')
     await goTo(page, 'Desk', 'Needs attention')
     await banner(page).getByText('Noor Haddad').click()

@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test'
-import { planDepot } from '../../dev/server/depot.ts'
-import { readWrongTag, startRound } from '../../dev/server/walking.ts'
+import { planDepot } from '../../dev/server/fixtures/depot.ts'
+import {
+    readWrongTag,
+    startRound,
+} from '../../dev/server/fixtures/roundSteps.ts'
 import { chooseFilter, openDesk } from '../support/desk.ts'
 import { raiseNewerAlerts, serveNewBuild } from '../support/newerServer.ts'
 import { button, inSight } from '../support/patrolling.ts'

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { SERVER_TIME_HEADER } from '@wardline/domain/api/endpoint'
 import { MINUTE } from '@wardline/domain/time/units'
-import { planDepot } from '../../dev/server/depot.ts'
+import { planDepot } from '../../dev/server/fixtures/depot.ts'
 import { openDesk } from '../support/desk.ts'
 import {
     beginVerifying,
@@ -16,11 +16,16 @@ import {
 import { setPhone, type World } from '../support/test.ts'
 import type { Look, Tour } from '../support/tour.ts'
 
-function refuse(page: Page, { stage }: World, path: string, message: string) {
+function refuse(
+    page: Page,
+    { testServer }: World,
+    path: string,
+    message: string,
+) {
     return page.route(path, (route) =>
         route.fulfill({
             status: 409,
-            headers: { [SERVER_TIME_HEADER]: String(stage.clock.now()) },
+            headers: { [SERVER_TIME_HEADER]: String(testServer.clock.now()) },
             json: { error: { code: 'refused', message } },
         }),
     )
@@ -29,7 +34,7 @@ function refuse(page: Page, { stage }: World, path: string, message: string) {
 async function workOffline(world: World, look: Look) {
     const { firm, open, passTime } = world
     const { round, checkpoints } = await planDepot(firm, {
-        stops: {
+        checkpoints: {
             'Refrigerated container park, north-east service gate': ['photo'],
             Reception: ['geo'],
         },

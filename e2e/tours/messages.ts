@@ -2,9 +2,9 @@ import { expect } from '@playwright/test'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { MINUTE } from '@wardline/domain/time/units'
-import { planDepot, uploadPhoto } from '../../dev/server/depot.ts'
-import type { Actor } from '../../dev/server/firm.ts'
-import { startRound } from '../../dev/server/walking.ts'
+import { planDepot, uploadPhoto } from '../../dev/server/fixtures/depot.ts'
+import type { Actor } from '../../dev/server/fixtures/firm.ts'
+import { startRound } from '../../dev/server/fixtures/roundSteps.ts'
 import {
     button,
     inSight,
@@ -22,7 +22,7 @@ function say(
 ) {
     return who.call(messagesApi.send, {
         params: { threadId },
-        body: { ...who.stamp(), body, photoId },
+        body: { ...who.newWrite(), body, photoId },
     })
 }
 
@@ -32,7 +32,7 @@ export const tour: Tour = async ({ firm, open, passTime }, look) => {
     await expect(inSight(desk, 'No messages yet')).toBeVisible()
     await look(desk, '1-desk-empty')
 
-    const colleague = await firm.hire(
+    const colleague = await firm.addUser(
         'patroller',
         'Maximiliana Featherstonehaugh-Okonkwo',
     )

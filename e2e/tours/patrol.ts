@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { HOUR, MINUTE } from '@wardline/domain/time/units'
-import { type Depot, planDepot } from '../../dev/server/depot.ts'
-import * as byApi from '../../dev/server/walking.ts'
+import { type Depot, planDepot } from '../../dev/server/fixtures/depot.ts'
+import * as byApi from '../../dev/server/fixtures/roundSteps.ts'
 import {
     beginVerifying,
     button,
@@ -40,7 +40,7 @@ async function starting({ page, look, round, checkpoints }: Scene) {
     await button(page, 'Close').click()
 
     await setPhone(page, { permission: 'foreground' })
-    await standAt(page, pointFrom(checkpoints[0], 35, 170))
+    await standAt(page, offsetPoint(checkpoints[0], 35, 170))
     await button(page, 'Start round').click()
     await expect(inSight(page, /Tracking pauses/)).toBeVisible()
     await look(page, '05-background-warning')
@@ -53,7 +53,7 @@ async function walking({ page, look, passTime, round, checkpoints }: Scene) {
         await walkOver(page, checkpoint, () => passTime(3 * MINUTE))
         await verifyCheckpoint(page, checkpoint)
     }
-    await walkOver(page, pointFrom(checkpoints[3], 42, 255), () =>
+    await walkOver(page, offsetPoint(checkpoints[3], 42, 255), () =>
         passTime(MINUTE),
     )
     await button(page, 'Back').click()
@@ -69,7 +69,7 @@ async function walking({ page, look, passTime, round, checkpoints }: Scene) {
 async function verifying({ page, look, passTime, checkpoints }: Scene) {
     const [dock, fuelStore, fence, carPark] = checkpoints.slice(3)
     await beginVerifying(page)
-    await standAt(page, pointFrom(dock, 12, 255))
+    await standAt(page, offsetPoint(dock, 12, 255))
     await expect(inSight(page, 'In range')).toBeVisible()
     await look(page, '08-verify-tag')
 
@@ -91,7 +91,7 @@ async function verifying({ page, look, passTime, checkpoints }: Scene) {
     await button(page, 'Confirm').click()
 
     await expect(heading(page, fence.name)).toBeVisible()
-    await standAt(page, pointFrom(fence, 80, 350))
+    await standAt(page, offsetPoint(fence, 80, 350))
     await look(page, '13-out-of-range')
     await setPhone(page, { accuracyM: 70 })
     await look(page, '14-weak-signal')
@@ -144,7 +144,10 @@ async function finishing({ page, look, checkpoints }: Scene) {
     await button(page, 'Back to rounds').click()
 }
 
-export const tour: Tour = async ({ stage, firm, open, passTime }, look) => {
+export const tour: Tour = async (
+    { testServer, firm, open, passTime },
+    look,
+) => {
     const { guard } = firm
     const today = `**${roundsApi.today.path}`
     const page = await open(guard, {
@@ -158,7 +161,7 @@ export const tour: Tour = async ({ stage, firm, open, passTime }, look) => {
     await look(page, '02-no-rounds')
 
     const depot = await planDepot(firm, {
-        stops: {
+        checkpoints: {
             'Main gate': ['nfc'],
             Reception: ['nfc'],
             'Server room': ['nfc', 'photo'],
@@ -171,12 +174,12 @@ export const tour: Tour = async ({ stage, firm, open, passTime }, look) => {
     const { round: later } = await planDepot(firm, {
         site: { name: 'Royal Victoria Dock Logistics and Distribution Park' },
         plan: { name: LONG_NAME, windowMin: 45 },
-        startAt: stage.clock.now() + 2 * HOUR,
+        startAt: testServer.clock.now() + 2 * HOUR,
     })
     await planDepot(firm, {
         site: { name: 'City Library' },
         plan: { name: 'Unlock', windowMin: 30 },
-        startAt: stage.clock.now() + 3 * HOUR,
+        startAt: testServer.clock.now() + 3 * HOUR,
     })
 
     const scene = { ...depot, page, look, passTime }
@@ -185,7 +188,7 @@ export const tour: Tour = async ({ stage, firm, open, passTime }, look) => {
 
     await passTime(4 * HOUR)
     const minute = (count: number) =>
-        guard.stamp(later.scheduledStart + count * MINUTE)
+        guard.newWrite(later.scheduledStart + count * MINUTE)
     await byApi.startRound(guard, later, minute(1))
     for (const { seq } of later.visits)
         await byApi.verifyVisit(guard, later, seq, minute(seq * 6))

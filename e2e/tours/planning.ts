@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { plansApi } from '@wardline/domain/plans/api'
 import { sitesApi } from '@wardline/domain/sites/api'
-import { HARBOUR_DEPOT, planDepot } from '../../dev/server/depot.ts'
-import type { Firm } from '../../dev/server/firm.ts'
+import { HARBOUR_DEPOT, planDepot } from '../../dev/server/fixtures/depot.ts'
+import type { Firm } from '../../dev/server/fixtures/firm.ts'
 import {
     addStartTime,
     assign,
@@ -37,7 +37,7 @@ async function firstCheckpoint(page: Page, look: Look) {
     await press(page, 'Register checkpoints')
     await field(page, 'Name').fill('Side door')
     await setPhone(page, {
-        point: pointFrom(HARBOUR_DEPOT, 50, 250),
+        point: offsetPoint(HARBOUR_DEPOT, 50, 250),
         accuracyM: 85,
     })
     await press(page, 'Use my position')
@@ -78,7 +78,7 @@ async function firstPlan(page: Page, look: Look) {
 
 async function growEstate(firm: Firm) {
     const depot = await planDepot(firm, {
-        stops: {
+        checkpoints: {
             'Main gate': ['nfc'],
             Reception: ['nfc', 'geo'],
             'Server room': ['nfc', 'photo'],
@@ -97,7 +97,7 @@ async function growEstate(firm: Firm) {
             },
         },
     })
-    const leaver = await firm.hire('patroller', 'Luis Ferro')
+    const leaver = await firm.addUser('patroller', 'Luis Ferro')
     await firm.admin.call(plansApi.create, {
         body: {
             ...depot.plan,

@@ -3,7 +3,7 @@ import { stageDemo } from '../support/demoFirm.ts'
 import { setPhone } from '../support/test.ts'
 import type { Tour } from '../support/tour.ts'
 
-export const tour: Tour = async ({ stage, firm, open }, look) => {
+export const tour: Tour = async ({ testServer, firm, open }, look) => {
     const newcomer = await open(firm.operator, { address: '/reports' })
     await expect(
         newcomer.getByText('Nothing to report in this range'),
@@ -17,17 +17,17 @@ export const tour: Tour = async ({ stage, firm, open }, look) => {
     await newcomer.close()
 
     // The demo firm takes the same name and addresses.
-    await stage.db
+    await testServer.db
         .updateTable('organisations')
         .set({ name: 'Former customer' })
         .execute()
-    await stage.db
+    await testServer.db
         .updateTable('users')
         .set((users) => ({
             email: users('display_name', '||', '@former.example'),
         }))
         .execute()
-    const cast = await stageDemo(stage)
+    const cast = await stageDemo(testServer)
     const page = await open(cast('Helen Marsh'), { address: '/reports' })
     const press = (name: string | RegExp) =>
         page.getByRole('button', { name }).first().click()

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test'
-import { planDepot } from '../../dev/server/depot.ts'
+import { planDepot } from '../../dev/server/fixtures/depot.ts'
 import { beginVerifying, button, startRound } from '../support/patrolling.ts'
 import { PHONE } from '../support/test.ts'
 import { offerLogins, panelOf } from '../support/testLogins.ts'

@@ -6,29 +6,35 @@ import { photosApi } from '@wardline/domain/photos/api'
 import { reportsApi } from '@wardline/domain/reports/api'
 import { checkpointsApi } from '@wardline/domain/sites/api'
 import { expect } from 'vitest'
-import { uploadPhoto } from '../../dev/server/depot.ts'
-import { drawPhoto } from '../../dev/server/drawPhoto.ts'
-import { type Actor, foundFirm } from '../../dev/server/firm.ts'
-import { reportOccurrence, verifyVisit } from '../../dev/server/walking.ts'
-import { allReadsOf, cases, nameOf } from './test/access/cases.ts'
-import { threePatches, workPatch } from './test/access/patch.ts'
-import { send, tracesOf } from './test/access/trespass.ts'
+import { uploadPhoto } from '../../dev/server/fixtures/depot.ts'
+import { drawPhoto } from '../../dev/server/fixtures/drawPhoto.ts'
+import { type Actor, createFirm } from '../../dev/server/fixtures/firm.ts'
+import {
+    reportOccurrence,
+    verifyVisit,
+} from '../../dev/server/fixtures/roundSteps.ts'
+import { sendAllReads, cases, formatRoute } from './test/access/cases.ts'
+import {
+    createTenantFixtures,
+    createTenantFixture,
+} from './test/access/tenantFixture.ts'
+import { send, findLeaks } from './test/access/isolationChecks.ts'
 import { test } from './test/scenario.ts'
 
 test('a record that was sent under someone else’s id is still named by it, for its own author', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const { ours, rivals } = await threePatches(stage, firm)
+    const { ours, rivals } = await createTenantFixtures(testServer, firm)
     const { patroller: guard, admin } = ours.people
     const { round, checkpoints } = ours.depot
     const { photo, referencePhoto, occurrence, message } = rivals.ids
-    const rivalsSaw = await allReadsOf(rivals)
+    const rivalsSaw = await sendAllReads(rivals)
     const jpeg = await drawPhoto('Lamp')
     const upload = (by: Actor, photoId: string, threadId?: string) =>
         by.call(photosApi.upload, {
             params: { photoId },
-            query: { at: stage.clock.now(), threadId },
+            query: { at: testServer.clock.now(), threadId },
             body: jpeg,
         })
 
@@ -38,7 +44,7 @@ test('a record that was sent under someone else’s id is still named by it, for
     await guard.call(occurrencesApi.edit, {
         params: { roundId: round.id, occurrenceId: occurrence },
         body: {
-            ...guard.stamp(),
+            ...guard.newWrite(),
             category: 'damage',
             severity: 'low',
             description: 'A lamp is broken.',
@@ -48,7 +54,7 @@ test('a record that was sent under someone else’s id is still named by it, for
     await guard.call(messagesApi.send, {
         params: { threadId: round.id },
         body: {
-            ...guard.stamp(),
+            ...guard.newWrite(),
             clientId: message,
             body: 'Lok',
             photoId: photo,
@@ -56,7 +62,7 @@ test('a record that was sent under someone else’s id is still named by it, for
     })
     await guard.call(messagesApi.edit, {
         params: { threadId: round.id, messageId: message },
-        body: { ...guard.stamp(), body: 'Look' },
+        body: { ...guard.newWrite(), body: 'Look' },
     })
     await upload(admin, referencePhoto)
     const { refPhotoId } = await admin.call(checkpointsApi.revise, {
@@ -85,34 +91,37 @@ test('a record that was sent under someone else’s id is still named by it, for
             }),
         ).toEqual(new Uint8Array(jpeg))
     expect(refPhotoId).not.toBe(referencePhoto)
-    expect(await allReadsOf(rivals)).toEqual(rivalsSaw)
+    expect(await sendAllReads(rivals)).toEqual(rivalsSaw)
 })
 
 test('an SOS that names someone else’s round is raised without it', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const theirs = await workPatch(stage, firm, 'Riverside')
+    const theirs = await createTenantFixture(testServer, firm, 'Riverside')
     const strangers = [
-        await firm.hire('patroller', 'Luis Ferro'),
-        (await foundFirm(stage, 'Southbank')).guard,
+        await firm.addUser('patroller', 'Luis Ferro'),
+        (await createFirm(testServer, 'Southbank')).guard,
     ]
 
-    for (const { call, stamp } of strangers) {
+    for (const { call, newWrite } of strangers) {
         const emergency = await call(sosApi.press, {
-            body: { ...stamp(), roundId: theirs.ids.round },
+            body: { ...newWrite(), roundId: theirs.ids.round },
         })
 
         expect(emergency.status).toBe('open')
-        expect(tracesOf(theirs, JSON.stringify(emergency))).toEqual([])
+        expect(findLeaks(theirs, JSON.stringify(emergency))).toEqual([])
     }
 })
 
 test('a visit offered with someone else’s photo is a failed attempt, and the photo stays theirs to use', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const { ours, colleagues, rivals } = await threePatches(stage, firm)
+    const { ours, colleagues, rivals } = await createTenantFixtures(
+        testServer,
+        firm,
+    )
 
     for (const { people, depot } of [colleagues, rivals]) {
         const photoId = await uploadPhoto(
@@ -140,16 +149,19 @@ test('a visit offered with someone else’s photo is a failed attempt, and the p
 })
 
 test('a report or message with someone else’s photo is stored without it', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const { ours, colleagues, rivals } = await threePatches(stage, firm)
+    const { ours, colleagues, rivals } = await createTenantFixtures(
+        testServer,
+        firm,
+    )
     const withPhotos: Endpoint[] = [
         occurrencesApi.report,
         occurrencesApi.edit,
         messagesApi.send,
     ]
-    const rivalsSaw = await allReadsOf(rivals)
+    const rivalsSaw = await sendAllReads(rivals)
 
     for (const { endpoint, allowed, callFor } of cases.filter((one) =>
         withPhotos.includes(one.endpoint),
@@ -159,7 +171,7 @@ test('a report or message with someone else’s photo is stored without it', asy
             const photoId = other.ids.photo
 
             const { status, text } = await send(
-                stage,
+                testServer,
                 endpoint,
                 ours.people[allowed[0]].token,
                 {
@@ -173,10 +185,13 @@ test('a report or message with someone else’s photo is stored without it', asy
             )
 
             expect
-                .soft([status, tracesOf(other, text)], `${nameOf(endpoint)}`)
+                .soft(
+                    [status, findLeaks(other, text)],
+                    `${formatRoute(endpoint)}`,
+                )
                 .toEqual([200, []])
         }
     }
 
-    expect(await allReadsOf(rivals)).toEqual(rivalsSaw)
+    expect(await sendAllReads(rivals)).toEqual(rivalsSaw)
 })

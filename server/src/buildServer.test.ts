@@ -2,9 +2,9 @@ import { expect } from 'vitest'
 import { NIGHT, test } from './test/scenario.ts'
 
 test('an unknown address gets the one error shape, in the language asked for', async ({
-    stage,
+    testServer,
 }) => {
-    const reply = await fetch(`${stage.url}/api/nothing`, {
+    const reply = await fetch(`${testServer.url}/api/nothing`, {
         headers: { 'accept-language': 'fr-CA, es-MX;q=0.8' },
     })
 
@@ -16,13 +16,13 @@ test('an unknown address gets the one error shape, in the language asked for', a
 })
 
 test('the OpenAPI document describes every endpoint that is served', async ({
-    stage,
+    testServer,
 }) => {
     const { paths } = await (
-        await fetch(`${stage.url}/api/openapi.json`)
+        await fetch(`${testServer.url}/api/openapi.json`)
     ).json()
 
-    const undescribed = stage.server.routes.filter(
+    const undescribed = testServer.server.routes.filter(
         ({ endpoint, path, method }) =>
             endpoint &&
             paths[path.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()]

@@ -3,37 +3,41 @@ import type { CallParts } from '@wardline/domain/api/endpoint'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { occurrencesApi } from '@wardline/domain/occurrences/api'
 import { expect } from 'vitest'
-import type { Stage } from '../../dev/server/stage.ts'
-import { allReadsOf, cases, nameOf, reads } from './test/access/cases.ts'
+import type { TestServer } from '../../testing/testServer.ts'
+import { sendAllReads, cases, formatRoute, reads } from './test/access/cases.ts'
 import {
-    chosenIdsIn,
-    idFieldsOf,
-    idsIn,
-    rowsAddedBy,
+    findChosenIds,
+    listIdFields,
+    findIds,
+    countAddedRows,
 } from './test/access/chosenIds.ts'
-import { type Patch, threePatches, workPatch } from './test/access/patch.ts'
+import {
+    type TenantFixture,
+    createTenantFixtures,
+    createTenantFixture,
+} from './test/access/tenantFixture.ts'
 import { GUARDS, MEMBERS, type RouteCase } from './test/access/routeCase.ts'
-import { mapStrings, send } from './test/access/trespass.ts'
+import { mapStrings, send } from './test/access/isolationChecks.ts'
 import { test } from './test/scenario.ts'
 
 /** Makes a case's call once under each id, in place of whatever id its caller would have chosen. */
 async function sendUnder(
-    patch: Patch<Stage>,
+    fixture: TenantFixture<TestServer>,
     { endpoint, allowed: [role], callFor }: RouteCase,
     ids: string[],
 ) {
-    const { stage, people } = patch
-    const call = await callFor(patch)
-    const chosen = await chosenIdsIn(stage, call)
+    const { testServer, people } = fixture
+    const call = await callFor(fixture)
+    const chosen = await findChosenIds(testServer, call)
     if (chosen.length === 0) return null
     const statuses: number[] = []
-    const rowsAdded = await rowsAddedBy(stage, async () => {
+    const rowsAdded = await countAddedRows(testServer, async () => {
         for (const id of ids) {
             const swapped = mapStrings(call, (text) =>
                 chosen.includes(text) ? id : text,
             )
             const { status } = await send(
-                stage,
+                testServer,
                 endpoint,
                 people[role].token,
                 swapped as CallParts,
@@ -46,7 +50,7 @@ async function sendUnder(
 
 /** What these reads give where each id in their path is, in turn, each of the ids. */
 async function readUnder(
-    patch: Patch<Stage>,
+    fixture: TenantFixture<TestServer>,
     which: RouteCase[],
     ids: string[],
 ) {
@@ -55,13 +59,13 @@ async function readUnder(
             ids.map((id) => ({
                 ...read,
                 callFor: async () => {
-                    const call = await read.callFor(patch)
+                    const call = await read.callFor(fixture)
                     return { ...call, params: { ...call.params, [param]: id } }
                 },
             })),
         ),
     )
-    return (await allReadsOf(patch, named)).filter(
+    return (await sendAllReads(fixture, named)).filter(
         ({ status }) => status === 200,
     )
 }
@@ -73,37 +77,40 @@ function inAnyOrder(replies: { text: string }[]) {
 
 const writesWithIds = cases.filter(
     ({ endpoint }) =>
-        endpoint.method !== 'GET' && idFieldsOf(endpoint).length > 0,
+        endpoint.method !== 'GET' && listIdFields(endpoint).length > 0,
 )
 
 test('the access cases fill every field in which a write takes an id, optional ones too', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const patch = await workPatch(stage, firm, 'Riverside')
+    const fixture = await createTenantFixture(testServer, firm, 'Riverside')
     const declared = new Set<string>()
     const filled = new Set<string>()
 
     for (const { endpoint, callFor } of writesWithIds) {
-        for (const field of idFieldsOf(endpoint))
-            declared.add(`${nameOf(endpoint)} ${field}`)
-        for (const { field } of idsIn(await callFor(patch)))
-            filled.add(`${nameOf(endpoint)} ${field}`)
+        for (const field of listIdFields(endpoint))
+            declared.add(`${formatRoute(endpoint)} ${field}`)
+        for (const { field } of findIds(await callFor(fixture)))
+            filled.add(`${formatRoute(endpoint)} ${field}`)
     }
 
     // A wrong photo is dropped from these and not refused, so they have a test of their own.
     expect([...declared].filter((field) => !filled.has(field))).toEqual([
-        `${nameOf(messagesApi.send)} body.photoId`,
-        `${nameOf(occurrencesApi.report)} body.photoIds`,
-        `${nameOf(occurrencesApi.edit)} body.photoIds`,
+        `${formatRoute(messagesApi.send)} body.photoId`,
+        `${formatRoute(occurrencesApi.report)} body.photoIds`,
+        `${formatRoute(occurrencesApi.edit)} body.photoIds`,
     ])
 })
 
 test(
     'a write under someone else’s id goes as under a new one, and neither side gets anything of the other’s',
     { timeout: 180_000 },
-    async ({ stage, firm }) => {
-        const { ours, colleagues, rivals } = await threePatches(stage, firm)
+    async ({ testServer, firm }) => {
+        const { ours, colleagues, rivals } = await createTenantFixtures(
+            testServer,
+            firm,
+        )
         const everyKind = [...new Set(Object.values(ours.ids))]
         const unshared = everyKind.map(() => randomUUID())
         const writes = []
@@ -127,11 +134,15 @@ test(
         for (const [other, writers, readers] of [
             [rivals, MEMBERS, MEMBERS],
             [colleagues, ['patroller', 'operator'], GUARDS],
-        ] as [Patch<Stage>, readonly string[], readonly string[]][]) {
+        ] as [
+            TenantFixture<TestServer>,
+            readonly string[],
+            readonly string[],
+        ][]) {
             const apart = reads.filter(({ allowed }) =>
                 readers.includes(allowed[0]),
             )
-            const oursSaw = await allReadsOf(ours, apart)
+            const oursSaw = await sendAllReads(ours, apart)
 
             for (const { routeCase, first, usual } of writes) {
                 if (!writers.includes(routeCase.allowed[0])) continue
@@ -142,7 +153,7 @@ test(
                             ...everyKind,
                             first,
                         ]),
-                        `${nameOf(routeCase.endpoint)} by ${other.name}`,
+                        `${formatRoute(routeCase.endpoint)} by ${other.name}`,
                     )
                     .toEqual(usual)
             }
@@ -150,7 +161,7 @@ test(
             const byOurIds = await readUnder(other, apart, borrowed)
             const theySee = JSON.stringify([
                 byOurIds,
-                await allReadsOf(other, apart),
+                await sendAllReads(other, apart),
             ])
             expect
                 .soft(secrets.filter((secret) => theySee.includes(secret)))
@@ -158,7 +169,7 @@ test(
             for (const reply of byOurIds)
                 expect.soft(oursSaw).not.toContainEqual(reply)
             expect
-                .soft(inAnyOrder(await allReadsOf(ours, apart)))
+                .soft(inAnyOrder(await sendAllReads(ours, apart)))
                 .toEqual(inAnyOrder(oursSaw))
         }
     },

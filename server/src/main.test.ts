@@ -8,27 +8,27 @@ import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { photosApi } from '@wardline/domain/photos/api'
 import { reportsApi } from '@wardline/domain/reports/api'
 import { expect, onTestFinished } from 'vitest'
-import { callerOf } from '../../dev/server/caller.ts'
-import { planDepot } from '../../dev/server/depot.ts'
-import { mailedCode } from '../../dev/server/mailedCode.ts'
-import { freePort, LOOPBACK } from '../../dev/server/ports.ts'
+import { createCaller } from '../../dev/server/fixtures/caller.ts'
+import { planDepot } from '../../dev/server/fixtures/depot.ts'
+import { takeSignInCode } from '../../testing/signInCode.ts'
+import { findFreePort, LOOPBACK } from '../../dev/server/ports.ts'
 import { createScratchDatabase } from '../../dev/server/postgres.ts'
-import { runProductionEntry } from '../../dev/server/productionEntry.ts'
-import { walkRound } from '../../dev/server/walking.ts'
+import { runProductionEntry } from '../../testing/productionEntry.ts'
+import { walkRound } from '../../dev/server/fixtures/roundSteps.ts'
 import { test } from './test/scenario.ts'
 
 const VIA_PROXY = { 'x-forwarded-proto': 'https' }
 
-async function start(stage, changes = {}) {
+async function start(testServer, changes = {}) {
     const web = await mkdtempDisposable(path.join(tmpdir(), 'wardline-'))
     await writeFile(
         path.join(web.path, 'index.html'),
         '<title>Wardline</title>',
     )
-    const port = await freePort()
+    const port = await findFreePort()
     const run = await runProductionEntry({
-        DATABASE_URL: stage.databaseUrl,
-        SMTP_URL: stage.mailbox.url,
+        DATABASE_URL: testServer.databaseUrl,
+        SMTP_URL: testServer.mailbox.url,
         PUBLIC_URL: 'https://wardline.example',
         TRUSTED_PROXIES: LOOPBACK,
         WEB_ROOT: web.path,
@@ -43,13 +43,13 @@ async function start(stage, changes = {}) {
 }
 
 async function signIn({ url }, { mailbox }, email) {
-    const call = callerOf(url, undefined, VIA_PROXY)
+    const call = createCaller(url, undefined, VIA_PROXY)
     await call(signInApi.requestCode, { body: { email } })
-    const code = await mailedCode(mailbox, email)
+    const code = await takeSignInCode(mailbox, email)
     const { token } = await call(signInApi.verifyCode, {
         body: { email, code },
     })
-    return { code, token, call: callerOf(url, token, VIA_PROXY) }
+    return { code, token, call: createCaller(url, token, VIA_PROXY) }
 }
 
 async function emptyDatabase() {
@@ -59,7 +59,7 @@ async function emptyDatabase() {
 }
 
 test('a wrong setting stops the start with one line that names it', async ({
-    stage,
+    testServer,
 }) => {
     const cases = [
         [
@@ -68,12 +68,14 @@ test('a wrong setting stops the start with one line that names it', async ({
         ],
         [{ SMTP_URL: '', PORT: 'eighty' }, /^SMTP_URL must .* PORT must .*\n$/],
         [
-            { DATABASE_URL: `postgres://${LOOPBACK}:${await freePort()}/none` },
+            {
+                DATABASE_URL: `postgres://${LOOPBACK}:${await findFreePort()}/none`,
+            },
             /^PostgreSQL cannot be reached: .*\n$/,
         ],
     ] as const
     for (const [changes, line] of cases) {
-        const run = await start(stage, changes)
+        const run = await start(testServer, changes)
 
         expect(await run.ended).toBe(1)
         expect(run.output()).toMatch(line)
@@ -81,12 +83,12 @@ test('a wrong setting stops the start with one line that names it', async ({
 })
 
 test('two processes migrate one empty database together, and each answers only over TLS that its own proxy vouches for', async ({
-    stage,
+    testServer,
 }) => {
     const DATABASE_URL = await emptyDatabase()
     const [behindUs, behindAnother] = await Promise.all([
-        start(stage, { DATABASE_URL }),
-        start(stage, { DATABASE_URL, TRUSTED_PROXIES: '127.0.0.9' }),
+        start(testServer, { DATABASE_URL }),
+        start(testServer, { DATABASE_URL, TRUSTED_PROXIES: '127.0.0.9' }),
     ])
 
     const page = await fetch(`${behindUs.url}/desk`, {
@@ -97,25 +99,31 @@ test('two processes migrate one empty database together, and each answers only o
     expect(page.headers.get('content-security-policy')).toContain(
         "frame-ancestors 'none'",
     )
-    await expect(callerOf(behindUs.url)(signInApi.me)).rejects.toMatchObject({
+    await expect(
+        createCaller(behindUs.url)(signInApi.me),
+    ).rejects.toMatchObject({
         code: 'tlsNeeded',
     })
     await expect(
-        callerOf(behindAnother.url, undefined, VIA_PROXY)(signInApi.me),
+        createCaller(behindAnother.url, undefined, VIA_PROXY)(signInApi.me),
     ).rejects.toMatchObject({ code: 'tlsNeeded' })
     expect((await fetch(`${behindAnother.url}/ready`)).status).toBe(200)
 })
 
 test('it stops cleanly on SIGTERM, and its log holds no token, code or position', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const run = await start(stage)
-    const { code, token, call } = await signIn(run, stage, firm.guard.email)
+    const run = await start(testServer)
+    const { code, token, call } = await signIn(
+        run,
+        testServer,
+        firm.guard.email,
+    )
     const place = { lat: 51.50742, lng: -0.02183, at: Date.now() }
     await call(sosApi.press, {
         body: {
-            ...firm.guard.stamp(Date.now()),
+            ...firm.guard.newWrite(Date.now()),
             fix: { ...place, accuracyM: 8 },
         },
     })
@@ -136,7 +144,7 @@ test('it stops cleanly on SIGTERM, and its log holds no token, code or position'
 })
 
 test('a dump restored into a new database gives the same report and photos', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
@@ -164,7 +172,7 @@ test('a dump restored into a new database gives the same report and photos', asy
     await promisify(execFile)('pg_dump', [
         '--format=custom',
         `--file=${dump}`,
-        stage.databaseUrl,
+        testServer.databaseUrl,
     ])
     await promisify(execFile)('pg_restore', [
         '--no-owner',
@@ -174,8 +182,8 @@ test('a dump restored into a new database gives the same report and photos', asy
     ])
 
     const restored = await signIn(
-        await start(stage, { DATABASE_URL }),
-        stage,
+        await start(testServer, { DATABASE_URL }),
+        testServer,
         firm.admin.email,
     )
     expect(before[0].rounds.completed).toBe(1)

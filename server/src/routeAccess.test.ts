@@ -1,25 +1,28 @@
 import { randomUUID } from 'node:crypto'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import type { CallParts } from '@wardline/domain/api/endpoint'
-import { CLOSED_SIGNED_OUT, LIVE_PATH } from '@wardline/domain/live/frames'
+import { SIGNED_OUT_CLOSE_CODE, LIVE_PATH } from '@wardline/domain/live/frames'
 import { expect } from 'vitest'
-import { dialLive } from '../../dev/server/liveClient.ts'
-import type { Stage } from '../../dev/server/stage.ts'
+import { openLiveWithoutHello } from '../../dev/server/fixtures/liveClient.ts'
+import type { TestServer } from '../../testing/testServer.ts'
 import { issueToken } from './tokens/operations.ts'
-import { allReadsOf, cases, nameOf } from './test/access/cases.ts'
-import { type Patch, threePatches } from './test/access/patch.ts'
-import type { RouteCase, Standing } from './test/access/routeCase.ts'
+import { sendAllReads, cases, formatRoute } from './test/access/cases.ts'
+import {
+    type TenantFixture,
+    createTenantFixtures,
+} from './test/access/tenantFixture.ts'
+import type { RouteCase, CallerKind } from './test/access/routeCase.ts'
 import {
     fingerprint,
-    type Kind,
-    kindsIn,
+    type RecordKind,
+    findRecordKinds,
     send,
-    tracesOf,
-    withIds,
-} from './test/access/trespass.ts'
+    findLeaks,
+    replaceIds,
+} from './test/access/isolationChecks.ts'
 import { test } from './test/scenario.ts'
 
-function outsiderToken({ db, clock }: Stage) {
+function outsiderToken({ db, clock }: TestServer) {
     return issueToken(
         db,
         { email: 'kim@elsewhere.example', userId: null },
@@ -30,10 +33,10 @@ function outsiderToken({ db, clock }: Stage) {
 async function expectOthersTurnedAway(
     { endpoint, allowed }: RouteCase,
     call: CallParts,
-    { stage, people }: Patch<Stage>,
+    { testServer, people }: TenantFixture<TestServer>,
     outsider: string,
 ) {
-    const callers: [Standing, string | undefined, number, string][] = [
+    const callers: [CallerKind, string | undefined, number, string][] = [
         ['nobody', undefined, 401, 'signInNeeded'],
         ['nobody', 'never-issued', 401, 'signInNeeded'],
         ['outsider', outsider, 403, 'customersOnly'],
@@ -45,8 +48,8 @@ async function expectOthersTurnedAway(
         if (allowed.includes(standing)) continue
         expect
             .soft(
-                await send(stage, endpoint, token, call),
-                `${nameOf(endpoint)} as ${standing}`,
+                await send(testServer, endpoint, token, call),
+                `${formatRoute(endpoint)} as ${standing}`,
             )
             .toEqual({ status, text: expect.stringContaining(code) })
     }
@@ -56,23 +59,26 @@ async function expectOthersTurnedAway(
 async function expectOutOfReach(
     { endpoint, allowed: [role] }: RouteCase,
     call: CallParts,
-    ours: Patch<Stage>,
-    other: Patch<Stage>,
+    ours: TenantFixture<TestServer>,
+    other: TenantFixture<TestServer>,
 ) {
-    const kinds = kindsIn(call, ours)
-    const attempt = (swapped: Kind[], idOf: (kind: Kind) => string) =>
+    const kinds = findRecordKinds(call, ours)
+    const attempt = (
+        swapped: RecordKind[],
+        idOf: (kind: RecordKind) => string,
+    ) =>
         send(
-            ours.stage,
+            ours.testServer,
             endpoint,
             ours.people[role].token,
-            withIds(call, ours, swapped, idOf),
+            replaceIds(call, ours, swapped, idOf),
         )
 
     for (const swapped of [
         ...kinds.map((kind) => [kind]),
         ...(kinds.length > 1 ? [kinds] : []),
     ]) {
-        const what = `${nameOf(endpoint)} with ${other.name}'s ${swapped.join(', ')}`
+        const what = `${formatRoute(endpoint)} with ${other.name}'s ${swapped.join(', ')}`
         const reply = await attempt(swapped, (kind) => other.ids[kind])
         expect
             .soft(reply, `${what}, against ids that do not exist`)
@@ -88,14 +94,14 @@ async function expectOutOfReach(
     }
 }
 
-test('every route that the server has is tried here', ({ stage }) => {
+test('every route that the server has is tried here', ({ testServer }) => {
     const tried = new Set(cases.map(({ endpoint }) => endpoint))
 
-    const others = stage.server.routes.filter(
+    const others = testServer.server.routes.filter(
         ({ endpoint }) => !endpoint || !tried.has(endpoint),
     )
 
-    expect(others.map(nameOf)).toEqual([
+    expect(others.map(formatRoute)).toEqual([
         'GET /api/openapi.json',
         `GET ${LIVE_PATH}`,
     ])
@@ -104,10 +110,13 @@ test('every route that the server has is tried here', ({ stage }) => {
 test(
     'each route serves its rightful caller, and for anyone else shows and changes nothing',
     { timeout: 180_000 },
-    async ({ stage, firm }) => {
-        const { ours, colleagues, rivals } = await threePatches(stage, firm)
-        const outsider = await outsiderToken(stage)
-        const rivalsSaw = await allReadsOf(rivals)
+    async ({ testServer, firm }) => {
+        const { ours, colleagues, rivals } = await createTenantFixtures(
+            testServer,
+            firm,
+        )
+        const outsider = await outsiderToken(testServer)
+        const rivalsSaw = await sendAllReads(rivals)
 
         for (const routeCase of cases) {
             const {
@@ -117,7 +126,7 @@ test(
             const strangers =
                 role === 'patroller' ? [rivals, colleagues] : [rivals]
             const call = await routeCase.callFor(ours)
-            const before = await fingerprint(stage)
+            const before = await fingerprint(testServer)
 
             await expectOthersTurnedAway(routeCase, call, ours, outsider)
             // An SOS is never refused for its round, so it has a test of its own.
@@ -125,13 +134,13 @@ test(
                 await expectOutOfReach(routeCase, call, ours, other)
             expect
                 .soft(
-                    await fingerprint(stage),
-                    `rows after refusing ${nameOf(endpoint)}`,
+                    await fingerprint(testServer),
+                    `rows after refusing ${formatRoute(endpoint)}`,
                 )
                 .toEqual(before)
 
             const { status, text } = await send(
-                stage,
+                testServer,
                 endpoint,
                 ours.people[role].token,
                 call,
@@ -139,29 +148,29 @@ test(
             expect
                 .soft(
                     status,
-                    `${nameOf(endpoint)} as ${role}: ${text.slice(0, 150)}`,
+                    `${formatRoute(endpoint)} as ${role}: ${text.slice(0, 150)}`,
                 )
                 .toBe(200)
             expect
                 .soft(
-                    strangers.flatMap((other) => tracesOf(other, text)),
-                    `the reply to ${nameOf(endpoint)}`,
+                    strangers.flatMap((other) => findLeaks(other, text)),
+                    `the reply to ${formatRoute(endpoint)}`,
                 )
                 .toEqual([])
         }
 
-        expect(await allReadsOf(rivals)).toEqual(rivalsSaw)
+        expect(await sendAllReads(rivals)).toEqual(rivalsSaw)
     },
 )
 
 test('the socket sends no snapshot to an unknown token, or to an address with no organisation', async ({
-    stage,
+    testServer,
 }) => {
-    for (const token of ['never-issued', await outsiderToken(stage)]) {
-        const client = await dialLive(stage.url)
+    for (const token of ['never-issued', await outsiderToken(testServer)]) {
+        const client = await openLiveWithoutHello(testServer.url)
         client.send({ type: 'hello', token })
 
-        expect(await client.closed).toBe(CLOSED_SIGNED_OUT)
+        expect(await client.closed).toBe(SIGNED_OUT_CLOSE_CODE)
         expect(client.frames.filter(({ type }) => type !== 'error')).toEqual([])
     }
 })

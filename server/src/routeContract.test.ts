@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto'
 import type { CallParts } from '@wardline/domain/api/endpoint'
 import { errorReply } from '@wardline/domain/api/problems'
 import { expect } from 'vitest'
-import { cases, nameOf } from './test/access/cases.ts'
-import { fingerprint, send } from './test/access/trespass.ts'
+import { cases, formatRoute } from './test/access/cases.ts'
+import { fingerprint, send } from './test/access/isolationChecks.ts'
 import { test } from './test/scenario.ts'
 
 test('a malformed or oversized request to any route gets the one error shape, and changes nothing', async ({
-    stage,
+    testServer,
     firm: { admin, operator, guard },
 }) => {
     const people = { admin, operator, patroller: guard }
-    const before = await fingerprint(stage)
+    const before = await fingerprint(testServer)
 
     for (const {
         endpoint,
@@ -25,7 +25,7 @@ test('a malformed or oversized request to any route gets the one error shape, an
                 ]),
             )
         const params = paramsOf(randomUUID())
-        const query = { at: stage.clock.now() }
+        const query = { at: testServer.clock.now() }
         const absent = endpoint.body?.safeParse(null).success ? [] : ['null']
         const malformed = ['{"note": "cut off', '[]', '', ...absent].map(
             (body) => ({ params, query, body }),
@@ -52,30 +52,32 @@ test('a malformed or oversized request to any route gets the one error shape, an
         for (const [calls, statuses] of faults) {
             for (const call of calls) {
                 const { status, text } = await send(
-                    stage,
+                    testServer,
                     endpoint,
                     people[role].token,
                     call,
                 )
                 expect
-                    .soft(statuses, `${nameOf(endpoint)}: ${text}`)
+                    .soft(statuses, `${formatRoute(endpoint)}: ${text}`)
                     .toContain(status)
                 expect
                     .soft(
                         errorReply.strict().safeParse(JSON.parse(text)).error,
-                        `${nameOf(endpoint)}: ${text}`,
+                        `${formatRoute(endpoint)}: ${text}`,
                     )
                     .toBeUndefined()
             }
         }
     }
 
-    expect(await fingerprint(stage)).toEqual(before)
+    expect(await fingerprint(testServer)).toEqual(before)
 })
 
-test('the OpenAPI document describes every endpoint', async ({ stage }) => {
+test('the OpenAPI document describes every endpoint', async ({
+    testServer,
+}) => {
     const { paths } = (
-        await stage.server.app.inject('/api/openapi.json')
+        await testServer.server.app.inject('/api/openapi.json')
     ).json()
 
     const undescribed = cases.filter(

@@ -1,12 +1,12 @@
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
-import { CLOSED_SIGNED_OUT } from '@wardline/domain/live/frames'
+import { SIGNED_OUT_CLOSE_CODE } from '@wardline/domain/live/frames'
 import { expect } from 'vitest'
-import { foundFirm } from '../../dev/server/firm.ts'
-import { openLive } from '../../dev/server/liveClient.ts'
+import { createFirm } from '../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../dev/server/fixtures/liveClient.ts'
 import { createScratchDatabase } from '../../dev/server/postgres.ts'
-import { runVendorCommand as org } from '../../dev/server/vendorCommand.ts'
+import { runVendorCommand as org } from '../../testing/vendorCommand.ts'
 import { test } from './test/scenario.ts'
 import { signInByMail } from './test/signInByMail.ts'
 
@@ -20,12 +20,12 @@ const CREATE = [
 ]
 
 test('the first customer is created on an empty database, and listed', async ({
-    stage,
+    testServer,
     onTestFinished,
 }) => {
     const empty = await createScratchDatabase()
     onTestFinished(empty.drop)
-    const venue = { ...stage, databaseUrl: empty.url }
+    const venue = { ...testServer, databaseUrl: empty.url }
 
     expect(await org(venue, ...CREATE, '--language', 'es')).toEqual({
         succeeded: true,
@@ -33,7 +33,7 @@ test('the first customer is created on an empty database, and listed', async ({
         stderr: '',
     })
 
-    expect((await stage.mailbox.take('ines@example.com')).subject).toBe(
+    expect((await testServer.mailbox.take('ines@example.com')).subject).toBe(
         'Únete a Faro Seguridad en Wardline',
     )
     expect((await org(venue, 'list')).stdout).toMatch(
@@ -45,11 +45,11 @@ test('the first customer is created on an empty database, and listed', async ({
 })
 
 test('nothing is created while the invitation cannot be mailed', async ({
-    stage,
+    testServer,
 }) => {
-    stage.mailbox.setDown(true)
+    testServer.mailbox.setDown(true)
 
-    expect(await org(stage, ...CREATE)).toEqual({
+    expect(await org(testServer, ...CREATE)).toEqual({
         succeeded: false,
         stdout: '',
         stderr: expect.stringMatching(
@@ -57,18 +57,18 @@ test('nothing is created while the invitation cannot be mailed', async ({
         ),
     })
     expect(
-        await stage.db.selectFrom('organisations').selectAll().execute(),
+        await testServer.db.selectFrom('organisations').selectAll().execute(),
     ).toEqual([])
 })
 
 test('the vendor lets a new admin into a customer that is locked out', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    await org(stage, 'invite', firm.organisation.id, ...INES)
+    await org(testServer, 'invite', firm.organisation.id, ...INES)
 
     expect(
-        (await signInByMail(stage, 'ines@example.com')).account.membership,
+        (await signInByMail(testServer, 'ines@example.com')).account.membership,
     ).toMatchObject({
         user: { role: 'admin' },
         organisation: firm.organisation,
@@ -76,45 +76,48 @@ test('the vendor lets a new admin into a customer that is locked out', async ({
 })
 
 test('suspending asks first during an emergency, then ends that customer’s sign-ins until it is resumed', async ({
-    stage,
+    testServer,
     firm: { guard, operator },
 }) => {
-    const other = await foundFirm(stage, 'Southbank Guarding')
-    const desk = await openLive(stage.url, operator.token)
-    await guard.call(sosApi.press, { body: guard.stamp() })
+    const other = await createFirm(testServer, 'Southbank Guarding')
+    const desk = await openLive(testServer.url, operator.token)
+    await guard.call(sosApi.press, { body: guard.newWrite() })
 
-    expect(await org(stage, 'suspend', 'northgate security')).toMatchObject({
+    expect(
+        await org(testServer, 'suspend', 'northgate security'),
+    ).toMatchObject({
         succeeded: false,
         stderr: 'Northgate Security is at work (rounds in progress: 0, unresolved emergencies: 1). Add --yes to suspend it anyway.\n',
     })
     await guard.call(signInApi.me)
-    await org(stage, 'suspend', 'northgate security', '--yes')
+    await org(testServer, 'suspend', 'northgate security', '--yes')
 
-    expect(await desk.closed).toBe(CLOSED_SIGNED_OUT)
+    expect(await desk.closed).toBe(SIGNED_OUT_CLOSE_CODE)
     expect(
-        (await signInByMail(stage, guard.email)).account.membership,
+        (await signInByMail(testServer, guard.email)).account.membership,
     ).toBeNull()
     expect((await other.guard.call(signInApi.me)).membership).not.toBeNull()
 
-    await org(stage, 'resume', 'Northgate Security')
+    await org(testServer, 'resume', 'Northgate Security')
     await expect(guard.call(signInApi.me)).rejects.toMatchObject({
         status: 401,
     })
     expect(
-        (await signInByMail(stage, guard.email)).account.membership?.user.id,
+        (await signInByMail(testServer, guard.email)).account.membership?.user
+            .id,
     ).toBe(guard.id)
 })
 
 test('a guard is released from a customer only once it is suspended, and can then join another', async ({
-    stage,
+    testServer,
     firm: { guard },
 }) => {
-    const { admin } = await foundFirm(stage, 'Southbank Guarding')
+    const { admin } = await createFirm(testServer, 'Southbank Guarding')
     const release = () =>
-        org(stage, 'release', 'Northgate Security', '--email', guard.email)
+        org(testServer, 'release', 'Northgate Security', '--email', guard.email)
     expect((await release()).stderr).toContain('Northgate Security is active')
 
-    await org(stage, 'suspend', 'Northgate Security')
+    await org(testServer, 'suspend', 'Northgate Security')
     await release()
 
     await expect(

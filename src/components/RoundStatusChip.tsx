@@ -1,5 +1,5 @@
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { standingOf } from '@wardline/domain/rounds/standing'
+import { roundDisplayStatus } from '@wardline/domain/rounds/status'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -12,7 +12,7 @@ interface RoundStatusChipProps {
 
 export function RoundStatusChip({ round }: RoundStatusChipProps): ReactNode {
     const { t } = useTranslation()
-    const standing = standingOf(round)
+    const standing = roundDisplayStatus(round)
     return (
         <View className="max-w-full flex-row flex-wrap gap-1">
             <StatusChip

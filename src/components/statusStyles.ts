@@ -4,7 +4,7 @@ import type {
 } from '@wardline/domain/alerts/schemas'
 import type { Category, Severity } from '@wardline/domain/occurrences/schemas'
 import type { VisitStatus } from '@wardline/domain/rounds/schemas'
-import type { RoundStanding } from '@wardline/domain/rounds/standing'
+import type { RoundDisplayStatus } from '@wardline/domain/rounds/status'
 import type { Method } from '@wardline/domain/sites/schemas'
 import type { Tone } from '../theme/tokens'
 import type { IconName } from './Icon'
@@ -15,7 +15,7 @@ export interface StatusStyle {
     readonly tone: Tone
 }
 
-export const ROUND_STATUS_STYLES: Record<RoundStanding, StatusStyle> = {
+export const ROUND_STATUS_STYLES: Record<RoundDisplayStatus, StatusStyle> = {
     scheduled: { icon: 'clock-outline', tone: 'neutral' },
     in_progress: { icon: 'walk', tone: 'primary' },
     completed: { icon: 'check', tone: 'good' },

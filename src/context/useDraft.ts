@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { problemOf } from '@wardline/domain/api/problems'
+import { toProblem } from '@wardline/domain/api/problems'
 import { useState } from 'react'
 import {
     type Control,
@@ -35,7 +35,7 @@ export function useDraft<Typed extends FieldValues, Parsed>(
     const form = useForm<Typed, unknown, Parsed>({
         defaultValues,
         resolver: zodResolver(schema, {
-            error: (issue) => formatProblem(problemOf(issue)),
+            error: (issue) => formatProblem(toProblem(issue)),
         }),
     })
     const { isSubmitting, isSubmitSuccessful, isDirty } = useFormState({

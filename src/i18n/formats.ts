@@ -1,9 +1,6 @@
 import type { Point } from '@wardline/domain/geo/position'
-import {
-    type Language,
-    languageAmong,
-} from '@wardline/domain/locales/languages'
-import { type SiteClock, wallTime } from '@wardline/domain/time/siteClock'
+import { type Language, pickLanguage } from '@wardline/domain/locales/languages'
+import { type SiteClock, toWallTime } from '@wardline/domain/time/siteClock'
 import { DAY, HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { useTranslation } from 'react-i18next'
 import { translator } from './translator'
@@ -56,10 +53,10 @@ function createFormats(language: Language, locale: string): Formats {
             ...options,
             timeZone: 'UTC',
         })
-        return (at, clock) => format.format(wallTime(at, clock))
+        return (at, clock) => format.format(toWallTime(at, clock))
     }
     const exactTime: InSiteTime = (at, clock) =>
-        wallTime(at, clock).toISOString().slice(11, 19)
+        toWallTime(at, clock).toISOString().slice(11, 19)
     const time: InSiteTime = (at, clock) => exactTime(at, clock).slice(0, 5)
     const day = inSiteTime({ weekday: 'short', day: 'numeric', month: 'short' })
 
@@ -107,7 +104,7 @@ const byLanguage: Record<Language, Formats> = {
 }
 
 export function getFormats(languageTag: string): Formats {
-    return byLanguage[languageAmong([languageTag])]
+    return byLanguage[pickLanguage([languageTag])]
 }
 
 export function useFormats(): Formats {

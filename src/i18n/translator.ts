@@ -1,7 +1,4 @@
-import {
-    type Language,
-    languageAmong,
-} from '@wardline/domain/locales/languages'
+import { type Language, pickLanguage } from '@wardline/domain/locales/languages'
 import type { Problem } from '@wardline/domain/api/problems'
 import { getLocales } from 'expo-localization'
 import { createInstance } from 'i18next'
@@ -16,7 +13,7 @@ declare module 'i18next' {
 }
 
 export function getDeviceLanguage(): Language {
-    return languageAmong(getLocales().map(({ languageTag }) => languageTag))
+    return pickLanguage(getLocales().map(({ languageTag }) => languageTag))
 }
 
 /** Screens reach this through `useTranslation`. Services, which have no React tree, use it directly. */

@@ -1,5 +1,5 @@
 import {
-    addressOf,
+    buildPath,
     type CallArguments,
     type CallParts,
     type Endpoint,
@@ -100,7 +100,7 @@ export function createApi({
                 : undefined
         return http.request({
             method: endpoint.method,
-            url: addressOf(endpoint, parts),
+            url: buildPath(endpoint, parts),
             data: photo ?? parts.body,
             responseType: readsPhoto(endpoint) ? 'arraybuffer' : 'json',
             timeout: timeout ?? photoTimeouts.get(endpoint) ?? USUAL_TIMEOUT,

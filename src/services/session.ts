@@ -2,7 +2,10 @@ import {
     account as accountSchema,
     type Account,
 } from '@wardline/domain/accounts/schemas'
-import { type Admission, signInApi } from '@wardline/domain/accounts/signInApi'
+import {
+    type SignInResult,
+    signInApi,
+} from '@wardline/domain/accounts/signInApi'
 import {
     type ProfileChange,
     usersApi,
@@ -27,7 +30,7 @@ export interface Session {
     readonly restore: () => Promise<void>
     /** Whether there may be a sign-in that has yet to come back. */
     readonly isRestoring: () => boolean
-    readonly signIn: (admission: Admission) => Promise<void>
+    readonly signIn: (admission: SignInResult) => Promise<void>
     /** Reads the account again. With no connection, the one that is known stays. */
     readonly refresh: () => Promise<void>
     readonly changeProfile: (change: ProfileChange) => Promise<void>

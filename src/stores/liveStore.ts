@@ -1,5 +1,5 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
-import { ROUTINE_ALERTS_IN_SNAPSHOT } from '@wardline/domain/live/frames'
+import { MAX_SNAPSHOT_ROUTINE_ALERTS } from '@wardline/domain/live/frames'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 /** While it is `reconnecting`, alerts are polled. It is `offline` once a poll has failed too. */
@@ -47,7 +47,7 @@ export function isActiveEmergency(alert: Alert): boolean {
 export function isTruncated(unresolved: readonly Alert[]): boolean {
     return (
         unresolved.filter((alert) => !isEmergency(alert)).length >=
-        ROUTINE_ALERTS_IN_SNAPSHOT
+        MAX_SNAPSHOT_ROUTINE_ALERTS
     )
 }
 

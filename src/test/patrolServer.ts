@@ -1,17 +1,17 @@
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
-import { DONE } from '@wardline/domain/api/fields'
+import { OK_REPLY } from '@wardline/domain/api/fields'
 import { photosApi } from '@wardline/domain/photos/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
-import { judgeOffer } from '@wardline/domain/rounds/attempts'
+import { evaluateAttempt } from '@wardline/domain/rounds/attempts'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import {
     applyAttempt,
     applyStart,
     applySubmit,
 } from '@wardline/domain/rounds/transitions'
-import { openMemoryServer } from '../../dev/memoryServer/memoryServer'
+import { openMemoryServer } from '../../testing/memoryServer'
 import { ENDPOINTS } from '../services/patroller/outbox/writes'
 import { PEOPLE, sampleAlert } from './samples'
 import { TINY_JPEG } from './testDevices'
@@ -24,7 +24,7 @@ function afterStep(round: Round, kind: string, body): Round {
     const arrival = { receivedAt: Date.now(), phoneTime: null }
     return applyAttempt(
         round,
-        judgeOffer(round, { kind, ...body }, by, arrival)!,
+        evaluateAttempt(round, { kind, ...body }, by, arrival)!,
     )
 }
 
@@ -41,7 +41,7 @@ export async function startPatrolServer(round: Round) {
 
     for (const [kind, endpoint] of Object.entries(ENDPOINTS)) {
         server.on(endpoint, ({ body, params }, isNew) => {
-            if (kind === 'track' || params.threadId) return DONE
+            if (kind === 'track' || params.threadId) return OK_REPLY
             if (isNew)
                 world.round = {
                     ...afterStep(world.round, kind, body),
@@ -53,7 +53,7 @@ export async function startPatrolServer(round: Round) {
     server.on(roundsApi.today, () => ({
         rounds: world.listed ? [world.round] : [],
     }))
-    server.on(photosApi.upload, () => DONE)
+    server.on(photosApi.upload, () => OK_REPLY)
     server.on(photosApi.read, () => TINY_JPEG)
     server.on(alertsApi.current, () => ({
         alerts: world.alert ? [world.alert] : [],

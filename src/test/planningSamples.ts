@@ -1,5 +1,5 @@
 import { usersApi } from '@wardline/domain/accounts/usersApi'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { plansApi } from '@wardline/domain/plans/api'
 import type { PlanOverview } from '@wardline/domain/plans/schemas'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
@@ -24,7 +24,7 @@ export const SITE: SiteOverview = {
 
 export const CHECKPOINTS = ['Gate', 'Yard', 'Dock'].map(
     (name, index): Checkpoint => ({
-        ...pointFrom(SITE, 100, index * 90),
+        ...offsetPoint(SITE, 100, index * 90),
         id: idOf(200 + index),
         name,
         nfcUid: null,

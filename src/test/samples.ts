@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { Account, Role } from '@wardline/domain/accounts/schemas'
 import type { Alert } from '@wardline/domain/alerts/schemas'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import type { Method } from '@wardline/domain/sites/schemas'
 import { HOUR } from '@wardline/domain/time/units'
@@ -67,7 +67,7 @@ export function sampleRound(
             radiusM: 30,
             refPhotoId: null,
             nfcUid: methods.includes('nfc') ? `04A1B2C3D4E5F${index}` : null,
-            ...pointFrom(DEPOT, 130, index * 45),
+            ...offsetPoint(DEPOT, 130, index * 45),
         },
     }))
     return {

@@ -1,6 +1,9 @@
 import { jest } from '@jest/globals'
 import { useEffect, useImperativeHandle } from 'react'
-import { type SimulatedPhone, timeOn } from '../../dev/app/phone/simulatedPhone'
+import {
+    type SimulatedPhone,
+    getPhoneTime,
+} from '../../dev/app/phone/simulatedPhone'
 import { simulatedLocator } from '../../dev/app/standIns/simulatedLocator'
 import { simulatedTagReader } from '../../dev/app/standIns/simulatedTagReader'
 import { withAirplaneMode } from '../../dev/app/standIns/withAirplaneMode'
@@ -60,7 +63,7 @@ export function createTestDevices(
             },
         },
         camera: { askPermission: async () => true, Viewfinder },
-        clock: { now: () => timeOn(phone) },
+        clock: { now: () => getPhoneTime(phone) },
         system: {
             haptic: jest.fn(),
             dial: done(),

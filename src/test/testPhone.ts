@@ -10,7 +10,7 @@ import {
     createSimulatedPhone,
     type PhoneState,
 } from '../../dev/app/phone/simulatedPhone'
-import { httpLink } from '../../dev/memoryServer/httpLink'
+import { createHttpAdapter } from '../../testing/httpAdapter'
 import type { Network } from '../device/network/network'
 import { applyOutboxToRounds } from '../services/patroller/optimisticRounds'
 import { createTodaysRounds } from '../services/patroller/todaysRounds'
@@ -49,7 +49,7 @@ export async function startTestPhone({
 }: Setting = {}) {
     jest.useFakeTimers({ now: NIGHT, doNotFake: ['nextTick'] })
     const server = await startPatrolServer(round)
-    const link = httpLink()
+    const link = createHttpAdapter()
     const phone = createSimulatedPhone(setting.phone)
     const rows = new Map<string, string>()
     const network: Network = {
@@ -147,7 +147,7 @@ export async function startTestPhone({
     async function settle() {
         for (let quiet = 0; quiet < 4;) {
             await nextTurn()
-            quiet = link.inFlight() === server.hanging() ? quiet + 1 : 0
+            quiet = link.inFlight() === server.countHanging() ? quiet + 1 : 0
         }
     }
 

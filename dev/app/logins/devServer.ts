@@ -1,5 +1,5 @@
 import type { Role } from '@wardline/domain/accounts/schemas'
-import type { Admission } from '@wardline/domain/accounts/signInApi'
+import type { SignInResult } from '@wardline/domain/accounts/signInApi'
 import axios from 'axios'
 import type { Core } from '../../../src/services/core'
 
@@ -27,9 +27,12 @@ export async function readTestLogins(core: Core): Promise<TestLogin[]> {
 }
 
 export async function signInAs(core: Core, email: string): Promise<void> {
-    const { data } = await axios.post<Admission>(devAddress(core, 'logins'), {
-        email,
-    })
+    const { data } = await axios.post<SignInResult>(
+        devAddress(core, 'logins'),
+        {
+            email,
+        },
+    )
     await core.session.signIn(data)
 }
 

@@ -1,4 +1,4 @@
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { sitesApi } from '@wardline/domain/sites/api'
 import { type ReactNode, useEffect, useState } from 'react'
 import { useApiQuery } from '../../../src/context/useApiQuery'
@@ -38,7 +38,7 @@ export function AdminPanel(): ReactNode {
                         label={`Walk ${STRIDE_M} m`}
                         onPress={() => {
                             setPhone({
-                                point: pointFrom(here, STRIDE_M, bearing),
+                                point: offsetPoint(here, STRIDE_M, bearing),
                                 tag: null,
                             })
                             setBearing(bearing + 50)

@@ -1,4 +1,4 @@
-import { metresBetween, pointFrom } from '@wardline/domain/geo/distance'
+import { metresBetween, offsetPoint } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
@@ -20,7 +20,7 @@ const DISTANCES_M = [20, 40, 80, 200]
 const ANOTHER_SITE_M = 1000
 
 function shortOf(checkpoint: Point, metres: number): Point {
-    return pointFrom(checkpoint, metres, 200)
+    return offsetPoint(checkpoint, metres, 200)
 }
 
 function roundAtHand(rounds: readonly Round[]): Round | undefined {

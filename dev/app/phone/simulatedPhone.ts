@@ -42,6 +42,6 @@ export function createSimulatedPhone(
     }))
 }
 
-export function timeOn(phone: SimulatedPhone): number {
+export function getPhoneTime(phone: SimulatedPhone): number {
     return Date.now() + phone.getState().clockAhead
 }

@@ -1,11 +1,11 @@
 import { expect, jest, test } from '@jest/globals'
-import { metresBetween, pointFrom } from '@wardline/domain/geo/distance'
+import { metresBetween, offsetPoint } from '@wardline/domain/geo/distance'
 import type { Fix } from '@wardline/domain/geo/position'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import {
-    distanceWalked,
-    isWorthRecording,
-} from '@wardline/domain/tracking/walk'
+    getDistanceWalked,
+    shouldRecordFix,
+} from '@wardline/domain/tracking/track'
 import { DEPOT } from '../../../src/test/samples'
 import { simulatedLocator } from '../standIns/simulatedLocator'
 import { createSimulatedPhone } from './simulatedPhone'
@@ -16,20 +16,20 @@ test('a walk of 200 m is measured as one', () => {
     const phone = createSimulatedPhone({ point: DEPOT })
     const route: Fix[] = []
     simulatedLocator(phone).watch((fix) => {
-        if (isWorthRecording(route.at(-1) ?? null, fix)) route.push(fix)
+        if (shouldRecordFix(route.at(-1) ?? null, fix)) route.push(fix)
     })
     jest.advanceTimersByTime(1)
 
-    walkTo(phone, pointFrom(DEPOT, 200, 90))
+    walkTo(phone, offsetPoint(DEPOT, 200, 90))
     jest.advanceTimersByTime(MINUTE)
 
-    expect(distanceWalked(route)).toBe(200)
+    expect(getDistanceWalked(route)).toBe(200)
 })
 
 test('a phone that is put somewhere else stops walking', () => {
     jest.useFakeTimers()
     const phone = createSimulatedPhone({ point: DEPOT })
-    walkTo(phone, pointFrom(DEPOT, 200, 90))
+    walkTo(phone, offsetPoint(DEPOT, 200, 90))
     jest.advanceTimersByTime(SECOND)
 
     phone.setState({ point: DEPOT })

@@ -1,7 +1,7 @@
 import type { Fix } from '@wardline/domain/geo/position'
 import { SECOND } from '@wardline/domain/time/units'
 import type { Locator } from '../../../src/device/locator/locator'
-import { type SimulatedPhone, timeOn } from '../phone/simulatedPhone'
+import { type SimulatedPhone, getPhoneTime } from '../phone/simulatedPhone'
 
 export function simulatedLocator(phone: SimulatedPhone): Locator {
     function currentFix(): Fix | null {
@@ -12,7 +12,7 @@ export function simulatedLocator(phone: SimulatedPhone): Locator {
             lat: point.lat,
             lng: point.lng,
             accuracyM,
-            at: timeOn(phone),
+            at: getPhoneTime(phone),
             mocked: false,
         }
     }

@@ -1,11 +1,13 @@
-import { type Actor, signInAs } from '../firm.ts'
-import type { Venue } from '../stage.ts'
+import { type Actor, signInAs } from '../fixtures/firm.ts'
+import type { RunningServer } from '../runningServer.ts'
 import { LOGINS } from './logins.ts'
 
 /** The demo firm's people by name, signed in. It throws for someone who was since renamed. */
 export type Cast = (name: string) => Actor
 
-export async function demoFirmId({ db }: Venue): Promise<string | undefined> {
+export async function demoFirmId({
+    db,
+}: RunningServer): Promise<string | undefined> {
     const founder = await db
         .selectFrom('users')
         .select('org_id')
@@ -15,7 +17,7 @@ export async function demoFirmId({ db }: Venue): Promise<string | undefined> {
     return founder?.org_id
 }
 
-export async function gatherCast(venue: Venue): Promise<Cast> {
+export async function gatherCast(venue: RunningServer): Promise<Cast> {
     const orgId = await demoFirmId(venue)
     if (orgId === undefined)
         throw new Error('The demo firm has not been seeded.')

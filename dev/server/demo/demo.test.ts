@@ -2,12 +2,12 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { metresBetween } from '@wardline/domain/geo/distance'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
-import { withinWindow } from '@wardline/domain/rounds/standing'
+import { isWithinWindow } from '@wardline/domain/rounds/status'
 import { DAY, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { expect, onTestFinished, test } from 'vitest'
-import { movableClock } from '../movableClock.ts'
-import { openStage } from '../stage.ts'
-import { walkRound } from '../walking.ts'
+import { createMovableClock } from '../standIns/movableClock.ts'
+import { startTestServer } from '../../../testing/testServer.ts'
+import { walkRound } from '../fixtures/roundSteps.ts'
 import { gatherCast } from './cast.ts'
 import { NEWCOMER_BEAT, ROVING_BEATS } from './estate.ts'
 import { DEMO_LOGINS, LOGINS } from './logins.ts'
@@ -17,16 +17,20 @@ import { rehearse, startWalkers } from './walkers.ts'
 const SLOW = { timeout: 180_000 }
 
 async function seededAt(moment: string) {
-    const stage = await openStage({
+    const testServer = await startTestServer({
         startAt: Date.parse(moment),
         ticking: false,
     })
-    onTestFinished(stage.close)
+    onTestFinished(testServer.close)
     // As in development: the clock runs while the demo is seeded, and the sweeper does not.
-    Object.assign(stage.clock, movableClock(Date.parse(moment), true))
-    const seed = () => seedDemo({ ...stage, sweep: stage.server.sweeper.sweep })
+    Object.assign(
+        testServer.clock,
+        createMovableClock(Date.parse(moment), true),
+    )
+    const seed = () =>
+        seedDemo({ ...testServer, sweep: testServer.server.sweeper.sweep })
     await seed()
-    const cast = await gatherCast(stage)
+    const cast = await gatherCast(testServer)
     const [operator, guard] = [
         cast(LOGINS.operator.name),
         cast(LOGINS.guard.name),
@@ -36,7 +40,7 @@ async function seededAt(moment: string) {
             ({ status }) => status === 'scheduled',
         )
     return {
-        stage,
+        testServer,
         seed,
         operator,
         guard,
@@ -45,7 +49,7 @@ async function seededAt(moment: string) {
             (await waiting()).filter(
                 (round) =>
                     round.name === NEWCOMER_BEAT.name &&
-                    withinWindow(round, stage.clock.now()),
+                    isWithinWindow(round, testServer.clock.now()),
             ),
         unresolved: async () =>
             (await operator.call(alertsApi.current)).alerts
@@ -64,7 +68,7 @@ test.for([
     SLOW,
     async ([, moment]) => {
         const {
-            stage,
+            testServer,
             operator,
             guard,
             waiting,
@@ -73,14 +77,17 @@ test.for([
             positions,
         } = await seededAt(moment)
 
-        const elapsed = stage.clock.now() - Date.parse(moment)
+        const elapsed = testServer.clock.now() - Date.parse(moment)
         expect(elapsed).toBeGreaterThan(0)
         expect(elapsed).toBeLessThan(SLOW.timeout)
         expect(await unresolved()).toEqual(['late_checkpoint', 'nfc_mismatch'])
         expect((await positions()).length).toBeGreaterThanOrEqual(
             ROVING_BEATS.length,
         )
-        const rounds = await stage.db.selectFrom('rounds').selectAll().execute()
+        const rounds = await testServer.db
+            .selectFrom('rounds')
+            .selectAll()
+            .execute()
         const count = (status: string) =>
             rounds.filter((round) => round.status === status).length
         expect([count('missed'), count('incomplete')]).toEqual([2, 1])
@@ -96,7 +103,7 @@ test.for([
         expect(await walkRound(guard, (await ready())[0]!)).toMatchObject({
             status: 'completed',
         })
-        const users = await stage.db
+        const users = await testServer.db
             .selectFrom('users')
             .select(['email', 'role'])
             .execute()
@@ -106,7 +113,7 @@ test.for([
                     users.find((user) => user.email === email)?.role ?? null,
             ),
         ).toEqual(DEMO_LOGINS.map(({ role }) => role))
-        expect(stage.loggedErrors).toEqual([])
+        expect(testServer.loggedErrors).toEqual([])
     },
 )
 
@@ -114,13 +121,13 @@ test(
     'guards keep walking, and take up again when the demo is started days later',
     SLOW,
     async () => {
-        const { stage, seed, guard, ready, unresolved, positions } =
+        const { testServer, seed, guard, ready, unresolved, positions } =
             await seededAt('2027-06-09T19:03:00Z')
         const opening = await positions()
-        const stride = await rehearse(stage)
+        const stride = await rehearse(testServer)
         const walkFor = async (strides: number) => {
             for (let done = 0; done < strides; done += 1) {
-                await stage.advance(15 * SECOND)
+                await testServer.advance(15 * SECOND)
                 expect(await stride()).toEqual([])
             }
         }
@@ -143,10 +150,10 @@ test(
         ).toBe(true)
         expect(await ready()).toHaveLength(1)
 
-        await stage.advance(3 * DAY + 7 * MINUTE)
+        await testServer.advance(3 * DAY + 7 * MINUTE)
         await seed()
         expect((await unresolved()).length).toBeGreaterThan(20)
-        const stop = await startWalkers(stage)
+        const stop = await startWalkers(testServer)
         await stop()
         expect(await unresolved()).toEqual(['late_checkpoint', 'nfc_mismatch'])
         expect((await positions()).length).toBeGreaterThanOrEqual(
@@ -154,8 +161,11 @@ test(
         )
         expect(await ready()).toHaveLength(1)
         expect(
-            await stage.db.selectFrom('organisations').select('name').execute(),
+            await testServer.db
+                .selectFrom('organisations')
+                .select('name')
+                .execute(),
         ).toHaveLength(2)
-        expect(stage.loggedErrors).toEqual([])
+        expect(testServer.loggedErrors).toEqual([])
     },
 )

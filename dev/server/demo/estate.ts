@@ -1,5 +1,5 @@
 import type { Method, SiteDraft } from '@wardline/domain/sites/schemas'
-import { HARBOUR_DEPOT } from '../depot.ts'
+import { HARBOUR_DEPOT } from '../fixtures/depot.ts'
 import { LOGINS } from './logins.ts'
 
 export const TIME_ZONE = HARBOUR_DEPOT.timeZone

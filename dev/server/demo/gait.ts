@@ -1,13 +1,13 @@
 import {
     bearingBetween,
     metresBetween,
-    pointFrom,
+    offsetPoint,
 } from '@wardline/domain/geo/distance'
 import type { Fix, Point, Position } from '@wardline/domain/geo/position'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { SECOND } from '@wardline/domain/time/units'
-import { RECORD_EVERY } from '@wardline/domain/tracking/walk'
-import { fixAt, stopOf } from '../walking.ts'
+import { TRACK_INTERVAL } from '@wardline/domain/tracking/track'
+import { fixAt, getCheckpoint } from '../fixtures/roundSteps.ts'
 
 const PACE_M_PER_S = 1.6
 const ARRIVED_WITHIN_M = 6
@@ -15,7 +15,7 @@ const SWAY_DEGREES = 24
 
 /** Where a guard is on pressing Start: a little short of the first checkpoint. */
 export function settingOut(round: Round, at: number): Fix {
-    return fixAt(pointFrom(stopOf(round, 1), 35, 205), at)
+    return fixAt(offsetPoint(getCheckpoint(round, 1), 35, 205), at)
 }
 
 export function hasArrived(here: Point, goal: Point): boolean {
@@ -24,10 +24,10 @@ export function hasArrived(here: Point, goal: Point): boolean {
 
 /** The next fix on the way, which bends as a path between buildings does. A leap of the clock is still one stride. */
 export function strideTowards(from: Position, goal: Point, at: number): Fix {
-    const seconds = Math.min(at - from.at, RECORD_EVERY) / SECOND
+    const seconds = Math.min(at - from.at, TRACK_INTERVAL) / SECOND
     const wave = Math.sin(at / (14 * SECOND))
     const metres = Math.min(seconds * PACE_M_PER_S, metresBetween(from, goal))
-    const point = pointFrom(
+    const point = offsetPoint(
         from,
         metres,
         bearingBetween(from, goal) + SWAY_DEGREES * wave,
@@ -37,6 +37,6 @@ export function strideTowards(from: Position, goal: Point, at: number): Fix {
 
 export function legTo(from: Position, goal: Point): Fix[] {
     if (hasArrived(from, goal)) return []
-    const next = strideTowards(from, goal, from.at + RECORD_EVERY)
+    const next = strideTowards(from, goal, from.at + TRACK_INTERVAL)
     return [next, ...legTo(next, goal)]
 }

@@ -7,9 +7,9 @@ import { messagesApi } from '@wardline/domain/messages/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round, Visit } from '@wardline/domain/rounds/schemas'
 import { type Clock, MINUTE, SECOND } from '@wardline/domain/time/units'
-import { uploadPhoto } from '../depot.ts'
-import type { Actor } from '../firm.ts'
-import { openLive } from '../liveClient.ts'
+import { uploadPhoto } from '../fixtures/depot.ts'
+import type { Actor } from '../fixtures/firm.ts'
+import { openLive } from '../fixtures/liveClient.ts'
 import {
     readWrongTag,
     reportOccurrence,
@@ -18,7 +18,7 @@ import {
     startRound,
     submitRound,
     verifyVisit,
-} from '../walking.ts'
+} from '../fixtures/roundSteps.ts'
 import { legTo, settingOut } from './gait.ts'
 import type { Incident } from './incidents.ts'
 import type { Playback, Story } from './playback.ts'
@@ -101,7 +101,7 @@ async function* converse(scene: Scene, lines: string[]): Story {
         yield after(scene, 25, 60)
         const { id } = await speaker.call(messagesApi.send, {
             params,
-            body: { ...speaker.stamp(), body, photoId: null },
+            body: { ...speaker.newWrite(), body, photoId: null },
         })
         if (lines.length > 1)
             await listener.call(messagesApi.markRead, {
@@ -134,7 +134,7 @@ async function* befall(
         const desk = await openLive(scene.url, scene.operator.token)
         await guard.call(sosApi.press, {
             body: {
-                ...guard.stamp(),
+                ...guard.newWrite(),
                 roundId: round.id,
                 fix,
                 note: incident.sos,
@@ -168,7 +168,7 @@ async function* walk(scene: Scene, dueAt: number): Story {
     const { guard, round, incident } = scene
     let fix = settingOut(round, dueAt + roughly(10, 70, dueAt))
     yield fix.at
-    await startRound(guard, round, guard.stamp(fix.at))
+    await startRound(guard, round, guard.newWrite(fix.at))
     // A round that is over before anyone looks sends its track in one batch, which makes seeding quicker.
     const isWatched = round.windowEnd > scene.present
     const unsent = [fix]
@@ -186,7 +186,7 @@ async function* walk(scene: Scene, dueAt: number): Story {
             fix = { ...fix, at: after(scene, 10, 30) }
             yield fix.at
         }
-        const step = { ...guard.stamp(fix.at), fix }
+        const step = { ...guard.newWrite(fix.at), fix }
         if (eventful && incident.skip)
             await skipVisit(guard, round, visit.seq, {
                 ...step,
@@ -197,7 +197,7 @@ async function* walk(scene: Scene, dueAt: number): Story {
     const endedAt = fix.at + 20 * SECOND
     yield endedAt
     await sendTrack(guard, round, unsent)
-    await submitRound(guard, round, guard.stamp(endedAt))
+    await submitRound(guard, round, guard.newWrite(endedAt))
 }
 
 export async function* workRound(

@@ -1,9 +1,9 @@
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { plansApi } from '@wardline/domain/plans/api'
 import type { Recurrence } from '@wardline/domain/plans/schemas'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
-import { onceAt, registerCheckpoint } from '../depot.ts'
-import type { Actor } from '../firm.ts'
+import { onceAt, registerCheckpoint } from '../fixtures/depot.ts'
+import type { Actor } from '../fixtures/firm.ts'
 import type { Cast } from './cast.ts'
 import { type Beat, type Ground, TIME_ZONE } from './estate.ts'
 import { LOGINS } from './logins.ts'
@@ -17,7 +17,7 @@ export async function layOut(
     const site = await admin.call(sitesApi.create, { body: draft })
     for (const [name, [east, north, ...methods]] of Object.entries(checkpoints))
         await registerCheckpoint(admin, site, {
-            ...pointFrom(pointFrom(site, east, 90), north, 0),
+            ...offsetPoint(offsetPoint(site, east, 90), north, 0),
             name,
             methods,
         })

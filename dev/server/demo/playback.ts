@@ -1,4 +1,4 @@
-import type { MovableClock } from '../movableClock.ts'
+import type { MovableClock } from '../standIns/movableClock.ts'
 
 /** Something that people did. It yields the moment at which it goes on. */
 export type Story = AsyncGenerator<number, void>

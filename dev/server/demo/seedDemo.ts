@@ -1,8 +1,12 @@
 import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
-import { daysAfter, siteDate, siteInstant } from '@wardline/domain/time/zones'
+import {
+    addDays,
+    toSiteDate,
+    siteTimeToInstant,
+} from '@wardline/domain/time/zones'
 import { createOrganisation } from '@wardline/server/organisations/operations'
-import { foundFirm, hire } from '../firm.ts'
-import type { Venue } from '../stage.ts'
+import { createFirm, addUser } from '../fixtures/firm.ts'
+import type { RunningServer } from '../runningServer.ts'
 import { type Cast, demoFirmId, gatherCast } from './cast.ts'
 import {
     type Beat,
@@ -24,12 +28,12 @@ const DAYS_OF_HISTORY = 7
 const ALL_OVER = 2 * HOUR
 const LONGEST_WALK = 20 * MINUTE
 
-async function foundCustomers(venue: Venue): Promise<void> {
-    const firm = await foundFirm(venue, DEMO_FIRM)
+async function foundCustomers(venue: RunningServer): Promise<void> {
+    const firm = await createFirm(venue, DEMO_FIRM)
     for (const name of new Set(BEATS.map(({ guard }) => guard))) {
-        if (name !== firm.guard.name) await firm.hire('patroller', name)
+        if (name !== firm.guard.name) await firm.addUser('patroller', name)
     }
-    await firm.hire('operator', 'Ines Duarte')
+    await firm.addUser('operator', 'Ines Duarte')
     await Promise.all(GROUNDS.map((ground) => layOut(firm.admin, ground)))
 
     const { name, organisation } = LOGINS.newAdmin
@@ -38,7 +42,7 @@ async function foundCustomers(venue: Venue): Promise<void> {
         { name: organisation, emergencyNumber: '+442079460111' },
         venue.clock.now(),
     )
-    await hire(venue, empty, 'admin', name)
+    await addUser(venue, empty, 'admin', name)
 }
 
 function startsBetween(
@@ -47,10 +51,10 @@ function startsBetween(
     to: number,
 ): number[] {
     return Array.from({ length: DAYS_OF_HISTORY + 2 }, (_, day) =>
-        daysAfter(siteDate(TIME_ZONE, from), day),
+        addDays(toSiteDate(TIME_ZONE, from), day),
     )
         .flatMap((date) =>
-            times.map((time) => siteInstant(TIME_ZONE, date, time)),
+            times.map((time) => siteTimeToInstant(TIME_ZONE, date, time)),
         )
         .filter((start) => start >= from && start < to)
 }
@@ -87,9 +91,9 @@ async function* presentRound(studio: Studio, cast: Cast, beat: Beat): Story {
 
 async function* midnights({ sweep, clock }: Studio): Story {
     for (let day = 0; day <= DAYS_OF_HISTORY; day += 1) {
-        yield siteInstant(
+        yield siteTimeToInstant(
             TIME_ZONE,
-            daysAfter(siteDate(TIME_ZONE, clock.now()), 1),
+            addDays(toSiteDate(TIME_ZONE, clock.now()), 1),
             '00:00',
         )
         await sweep()
@@ -101,7 +105,7 @@ async function* midnights({ sweep, clock }: Studio): Story {
  * be running meanwhile. Where the firm exists already, it does nothing.
  */
 export async function seedDemo(
-    venue: Venue & { sweep: () => Promise<void> },
+    venue: RunningServer & { sweep: () => Promise<void> },
 ): Promise<void> {
     if (await demoFirmId(venue)) return
     const present = venue.clock.now()
@@ -115,9 +119,9 @@ export async function seedDemo(
     }
     // No plan's window is open at noon.
     clock.set(
-        siteInstant(
+        siteTimeToInstant(
             TIME_ZONE,
-            siteDate(TIME_ZONE, present - DAYS_OF_HISTORY * DAY),
+            toSiteDate(TIME_ZONE, present - DAYS_OF_HISTORY * DAY),
             '12:00',
         ),
     )

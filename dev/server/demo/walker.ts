@@ -3,8 +3,13 @@ import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { isSettled } from '@wardline/domain/rounds/transitions'
 import { trackingApi } from '@wardline/domain/tracking/api'
-import type { Actor } from '../firm.ts'
-import { sendTrack, startRound, submitRound, verifyVisit } from '../walking.ts'
+import type { Actor } from '../fixtures/firm.ts'
+import {
+    sendTrack,
+    startRound,
+    submitRound,
+    verifyVisit,
+} from '../fixtures/roundSteps.ts'
 import type { Cast } from './cast.ts'
 import type { Beat } from './estate.ts'
 import { hasArrived, settingOut, strideTowards } from './gait.ts'

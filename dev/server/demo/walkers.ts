@@ -2,9 +2,9 @@ import { setTimeout as pause } from 'node:timers/promises'
 import { alertsApi, MAX_ALERTS_AT_ONCE } from '@wardline/domain/alerts/api'
 import type { ShownAlertType } from '@wardline/domain/alerts/schemas'
 import { roundsApi } from '@wardline/domain/rounds/api'
-import { hasEnded, withinWindow } from '@wardline/domain/rounds/standing'
+import { hasEnded, isWithinWindow } from '@wardline/domain/rounds/status'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
-import type { Venue } from '../stage.ts'
+import type { RunningServer } from '../runningServer.ts'
 import { type Cast, gatherCast } from './cast.ts'
 import { BEATS, NEWCOMER_BEAT } from './estate.ts'
 import { LOGINS } from './logins.ts'
@@ -29,7 +29,7 @@ async function keepRoundReady(cast: Cast, now: number): Promise<void> {
     const isReady = own.some(
         (round) =>
             !hasEnded(round) &&
-            withinWindow(
+            isWithinWindow(
                 round,
                 round.startedAt === null ? now + TIME_TO_WALK : now,
             ),
@@ -64,7 +64,9 @@ async function clearDowntime(cast: Cast): Promise<void> {
 }
 
 /** Gives a function that moves the whole demo on by one stride, and says what went wrong. */
-export async function rehearse(venue: Venue): Promise<() => Promise<string[]>> {
+export async function rehearse(
+    venue: RunningServer,
+): Promise<() => Promise<string[]>> {
     const cast = await gatherCast(venue)
     const caughtUpBy = venue.clock.now() + MINUTE
     const parts = [
@@ -86,7 +88,9 @@ export async function rehearse(venue: Venue): Promise<() => Promise<string[]>> {
 }
 
 /** Keeps the demo's guards on patrol until the function that it gives is called. */
-export async function startWalkers(venue: Venue): Promise<() => Promise<void>> {
+export async function startWalkers(
+    venue: RunningServer,
+): Promise<() => Promise<void>> {
     const stride = await rehearse(venue)
     const stopping = new AbortController()
     const { signal } = stopping

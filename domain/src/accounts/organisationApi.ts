@@ -1,18 +1,15 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { line } from '../api/fields.ts'
+import { singleLineText } from '../api/fields.ts'
 import { phoneNumber } from './phoneNumber.ts'
 import { organisation } from './schemas.ts'
 
-export const LOST_CONTACT_MIN = { least: 2, most: 60 } as const
+export const LOST_CONTACT_MIN = { min: 2, max: 60 } as const
 
 export const organisationSettings = z.object({
-    name: line(1, 80),
+    name: singleLineText(1, 80),
     emergencyNumber: phoneNumber,
-    lostContactMin: z
-        .int()
-        .min(LOST_CONTACT_MIN.least)
-        .max(LOST_CONTACT_MIN.most),
+    lostContactMin: z.int().min(LOST_CONTACT_MIN.min).max(LOST_CONTACT_MIN.max),
 })
 export type OrganisationSettings = z.infer<typeof organisationSettings>
 

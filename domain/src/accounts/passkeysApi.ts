@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { done, id, instant, line } from '../api/fields.ts'
-import { admission } from './signInApi.ts'
+import { okReply, id, instant, singleLineText } from '../api/fields.ts'
+import { signInResult } from './signInApi.ts'
 
 export const passkey = z.object({
     id,
@@ -20,7 +20,7 @@ const credential = z.object({
     type: publicKey,
 })
 
-export const passkeyName = z.object({ name: line(1, 60) })
+export const passkeyName = z.object({ name: singleLineText(1, 60) })
 
 export const newPasskey = passkeyName.extend({
     credential: credential.extend({
@@ -29,14 +29,14 @@ export const newPasskey = passkeyName.extend({
 })
 export type NewPasskey = z.infer<typeof newPasskey>
 
-export const passkeyProof = credential.extend({
+export const passkeyAssertion = credential.extend({
     response: z.object({
         clientDataJSON: bytes,
         authenticatorData: bytes,
         signature: bytes,
     }),
 })
-export type PasskeyProof = z.infer<typeof passkeyProof>
+export type PasskeyAssertion = z.infer<typeof passkeyAssertion>
 
 export const passkeysApi = {
     signInOptions: endpoint({
@@ -51,8 +51,8 @@ export const passkeysApi = {
         path: '/api/sign-in/passkey',
         summary: 'Exchange a signed challenge for a token',
         access: 'public',
-        body: passkeyProof,
-        reply: admission,
+        body: passkeyAssertion,
+        reply: signInResult,
     }),
     list: endpoint({
         method: 'GET',
@@ -93,7 +93,7 @@ export const passkeysApi = {
         summary: 'Remove one of your passkeys',
         access: 'member',
         params: z.object({ passkeyId: id }),
-        reply: done,
+        reply: okReply,
     }),
     androidAssociation: endpoint({
         method: 'GET',

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { problemOf } from '../api/problems.ts'
+import { toProblem } from '../api/problems.ts'
 import { optionalPhoneNumber, phoneNumber } from './phoneNumber.ts'
 
 test.each([
@@ -19,7 +19,7 @@ test.each([
     '44+20',
     'control room',
 ])('%j is not one number', (typed) => {
-    expect(phoneNumber.safeParse(typed).error?.issues.map(problemOf)).toEqual([
+    expect(phoneNumber.safeParse(typed).error?.issues.map(toProblem)).toEqual([
         { code: 'notAPhoneNumber' },
     ])
 })

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { because } from '../api/problems.ts'
+import { withProblem } from '../api/problems.ts'
 
 const DIALLABLE = /^\+?\d{2,15}$/
 // Numbers copied from a phone's contacts carry invisible direction marks (Cf).
@@ -18,7 +18,7 @@ export const phoneNumber = z
     .string()
     .overwrite(toDial)
     .min(1)
-    .refine((number) => DIALLABLE.test(number), because('notAPhoneNumber'))
+    .refine((number) => DIALLABLE.test(number), withProblem('notAPhoneNumber'))
 
 /** Left blank, it is null. */
 export const optionalPhoneNumber = z

@@ -1,10 +1,10 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { done } from '../api/fields.ts'
-import { because } from '../api/problems.ts'
+import { okReply } from '../api/fields.ts'
+import { withProblem } from '../api/problems.ts'
 import { account, emailAddress } from './schemas.ts'
 
-export const CODE = { digits: 8, minutes: 10, tries: 5 } as const
+export const SIGN_IN_CODE = { digits: 8, minutes: 10, tries: 5 } as const
 
 export const oneTimeCode = z
     .string()
@@ -12,15 +12,15 @@ export const oneTimeCode = z
         typed.normalize('NFKC').replace(/[\s.\p{Pd}\p{Cf}]/gu, ''),
     )
     .refine(
-        (code) => code.length === CODE.digits && /^\d+$/.test(code),
-        because('notACode'),
+        (code) => code.length === SIGN_IN_CODE.digits && /^\d+$/.test(code),
+        withProblem('notACode'),
     )
 
 export const codeRequest = z.object({ email: emailAddress })
-export const codeAnswer = codeRequest.extend({ code: oneTimeCode })
+export const codeVerification = codeRequest.extend({ code: oneTimeCode })
 
-export const admission = z.object({ token: z.string(), account })
-export type Admission = z.infer<typeof admission>
+export const signInResult = z.object({ token: z.string(), account })
+export type SignInResult = z.infer<typeof signInResult>
 
 export const signInApi = {
     requestCode: endpoint({
@@ -29,15 +29,15 @@ export const signInApi = {
         summary: 'Mail a one-time code. Every address gets the same answer',
         access: 'public',
         body: codeRequest,
-        reply: done,
+        reply: okReply,
     }),
     verifyCode: endpoint({
         method: 'POST',
         path: '/api/sign-in',
         summary: 'Exchange a one-time code for a token',
         access: 'public',
-        body: codeAnswer,
-        reply: admission,
+        body: codeVerification,
+        reply: signInResult,
     }),
     me: endpoint({
         method: 'GET',
@@ -51,6 +51,6 @@ export const signInApi = {
         path: '/api/sign-out',
         summary: 'End this token',
         access: 'signedIn',
-        reply: done,
+        reply: okReply,
     }),
 }

@@ -1,11 +1,11 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { done, id, instant, line, named } from '../api/fields.ts'
+import { okReply, id, instant, singleLineText, named } from '../api/fields.ts'
 import { language } from '../locales/languages.ts'
 import { optionalPhoneNumber } from './phoneNumber.ts'
 import { emailAddress, role, user } from './schemas.ts'
 
-export const personName = line(1, 80)
+export const personName = singleLineText(1, 80)
 
 export const profile = z.object({
     displayName: personName,
@@ -76,7 +76,7 @@ export const usersApi = {
         summary: 'Mail the invitation again',
         access: 'admin',
         params,
-        reply: done,
+        reply: okReply,
     }),
     change: endpoint({
         method: 'PATCH',

@@ -1,14 +1,20 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { distinctIds, id, pageOf, pageQuery, prose } from '../api/fields.ts'
-import { alert, alertFile, alertStatus, alertType } from './schemas.ts'
+import {
+    distinctIds,
+    id,
+    pageOf,
+    pageQuery,
+    multilineText,
+} from '../api/fields.ts'
+import { alert, alertDetails, alertStatus, alertType } from './schemas.ts'
 
 export const MAX_ALERTS_AT_ONCE = 100
-export const deskNote = prose(1, 500)
+export const deskNote = multilineText(1, 500)
 
 /** With a `clientId`, a note that is sent twice is stored once. The id counts only for its author, on that alert. */
-export const writtenNote = z.object({ clientId: id.optional(), note: deskNote })
-export type WrittenNote = z.infer<typeof writtenNote>
+export const noteRequest = z.object({ clientId: id.optional(), note: deskNote })
+export type NoteRequest = z.infer<typeof noteRequest>
 
 /** The alert's `presses`, as the operator saw it. */
 const pressesSeen = z.int().min(0)
@@ -55,7 +61,7 @@ export const alertsApi = {
         summary: 'One alert with its timeline',
         access: 'desk',
         params,
-        reply: alertFile,
+        reply: alertDetails,
     }),
     shown: endpoint({
         ...action,
@@ -79,7 +85,7 @@ export const alertsApi = {
         path: '/api/alerts/:alertId/notes',
         summary: 'Add a note to the timeline, also once it is resolved',
         params,
-        body: writtenNote,
+        body: noteRequest,
         reply: alert,
     }),
     resolve: endpoint({
@@ -88,7 +94,7 @@ export const alertsApi = {
         summary:
             'Resolve with a note. Refused if SOS was pressed more often than the operator has seen',
         params,
-        body: writtenNote.extend({ presses: pressesSeen }),
+        body: noteRequest.extend({ presses: pressesSeen }),
         reply: alert,
     }),
     acknowledgeSeveral: endpoint({
@@ -102,7 +108,7 @@ export const alertsApi = {
         ...action,
         path: '/api/alerts/resolve',
         summary: 'Resolve several routine alerts with one note',
-        body: writtenNote.extend({ alertIds }),
+        body: noteRequest.extend({ alertIds }),
         reply: several,
     }),
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { pointFrom } from '../geo/distance.ts'
-import { placeBeside } from './place.ts'
+import { offsetPoint } from '../geo/distance.ts'
+import { toPlace } from './place.ts'
 
 test.each([
     [22, 'north'],
@@ -14,7 +14,7 @@ test.each([
     (bearing, direction) => {
         const jetty = { name: 'Jetty', lat: -16.8, lng: 179.9999 }
 
-        expect(placeBeside(jetty, pointFrom(jetty, 60, bearing))).toEqual({
+        expect(toPlace(jetty, offsetPoint(jetty, 60, bearing))).toEqual({
             checkpointName: 'Jetty',
             distanceM: 60,
             direction,

@@ -3,21 +3,21 @@ import type { Point } from '../geo/position.ts'
 import { type CompassPoint, compassPoint, type Place } from './schemas.ts'
 
 /** Outside a round, a checkpoint further away than this says nothing about where someone is. */
-export const LANDMARK_REACH_M = 1000
+export const MAX_LANDMARK_DISTANCE_M = 1000
 
 export interface Landmark extends Point {
     readonly name: string
 }
 
-export function compassPointOf(bearing: number): CompassPoint {
+export function toCompassPoint(bearing: number): CompassPoint {
     // The last half sector rounds past the end of the list, which is north again.
     return compassPoint.options[Math.round(bearing / 45)] ?? 'north'
 }
 
-export function placeBeside(landmark: Landmark, point: Point): Place {
+export function toPlace(landmark: Landmark, point: Point): Place {
     return {
         checkpointName: landmark.name,
         distanceM: Math.round(metresBetween(landmark, point)),
-        direction: compassPointOf(bearingBetween(landmark, point)),
+        direction: toCompassPoint(bearingBetween(landmark, point)),
     }
 }

@@ -211,7 +211,7 @@ export const timelineEntry = z.object({
 export type TimelineEntry = z.infer<typeof timelineEntry>
 
 /** An alert with all that the desk needs in order to act on it. */
-export const alertFile = z.object({
+export const alertDetails = z.object({
     alert,
     timeline: z.array(timelineEntry),
     /** The way to an emergency's position, oldest first, without the fixes that were not believed. */
@@ -220,4 +220,4 @@ export const alertFile = z.object({
     siteAddress: z.string(),
     siteInstructions: z.string(),
 })
-export type AlertFile = z.infer<typeof alertFile>
+export type AlertDetails = z.infer<typeof alertDetails>

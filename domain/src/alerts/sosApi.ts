@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { id, tidyText } from '../api/fields.ts'
+import { id, normaliseText } from '../api/fields.ts'
 import { fix } from '../geo/position.ts'
 import { capture, queuedWrite } from '../time/capture.ts'
 import { alert } from './schemas.ts'
@@ -16,7 +16,7 @@ export const sosPress = z.object({
     note: z
         .string()
         .overwrite((typed) =>
-            tidyText(typed.trim().slice(0, MAX_SOS_NOTE_LENGTH)),
+            normaliseText(typed.trim().slice(0, MAX_SOS_NOTE_LENGTH)),
         )
         .min(1)
         .nullable()

@@ -59,7 +59,7 @@ export function endpoint<const E extends Endpoint>(definition: E): E {
     return definition
 }
 
-export function addressOf(
+export function buildPath(
     { path }: Pick<Endpoint, 'path'>,
     { params = {}, query = {} }: CallParts,
 ): string {

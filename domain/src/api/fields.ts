@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { because } from './problems.ts'
+import { withProblem } from './problems.ts'
 
 export const id = z.uuid().toLowerCase()
 
@@ -9,9 +9,9 @@ const YEAR_2200 = 7_258_118_400_000
 export const instant = z.int().min(0).max(YEAR_2200)
 export const instantInQuery = z.coerce.number<number>().pipe(instant)
 
-export const done = z.object({ ok: z.literal(true) })
-export type Done = z.infer<typeof done>
-export const DONE: Done = { ok: true }
+export const okReply = z.object({ ok: z.literal(true) })
+export type OkReply = z.infer<typeof okReply>
+export const OK_REPLY: OkReply = { ok: true }
 
 export const named = z.object({ id, name: z.string() })
 export type Named = z.infer<typeof named>
@@ -19,7 +19,7 @@ export type Named = z.infer<typeof named>
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /\0|\p{Surrogate}/gu
 
-export function tidyText(typed: string): string {
+export function normaliseText(typed: string): string {
     return typed
         .replace(UNSTORABLE, '')
         .replace(/\r\n?/g, '\n')
@@ -28,15 +28,15 @@ export function tidyText(typed: string): string {
 }
 
 /** Free text, measured without the space around it. */
-export function prose(min: number, max: number): z.ZodString {
-    return z.string().overwrite(tidyText).min(min).max(max)
+export function multilineText(min: number, max: number): z.ZodString {
+    return z.string().overwrite(normaliseText).min(min).max(max)
 }
 
 /** A name or other single line, with runs of white space folded. */
-export function line(min: number, max: number): z.ZodString {
+export function singleLineText(min: number, max: number): z.ZodString {
     return z
         .string()
-        .overwrite((typed) => tidyText(typed).replace(/\s+/g, ' '))
+        .overwrite((typed) => normaliseText(typed).replace(/\s+/g, ' '))
         .min(min)
         .max(max)
 }
@@ -48,7 +48,7 @@ export function distinctIds(min: number, max: number): z.ZodArray<typeof id> {
         .max(max)
         .refine(
             (ids) => new Set(ids).size === ids.length,
-            because('repeatedChoice'),
+            withProblem('repeatedChoice'),
         )
 }
 

@@ -1,7 +1,7 @@
 import { endpoint } from './endpoint.ts'
-import { done } from './fields.ts'
+import { okReply } from './fields.ts'
 
-const probe = { method: 'GET', access: 'public', reply: done } as const
+const probe = { method: 'GET', access: 'public', reply: okReply } as const
 
 export const probesApi = {
     health: endpoint({

@@ -21,7 +21,7 @@ export const errorReply = z.object({
 export type ErrorReply = z.infer<typeof errorReply>
 
 /** Options for a zod refinement that name its fault, so that it can be worded in any language. */
-export function because(
+export function withProblem(
     code: ProblemCode,
     values?: ProblemValues,
 ): { params: { problem: Problem } } {
@@ -41,7 +41,7 @@ function tooBig(origin: string, max: number): Problem {
     return { code: origin === 'array' ? 'tooMany' : 'tooHigh', values: { max } }
 }
 
-export function problemOf(issue: Issue): Problem {
+export function toProblem(issue: Issue): Problem {
     switch (issue.code) {
         case 'custom':
             return (

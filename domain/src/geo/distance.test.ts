@@ -1,6 +1,6 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { bearingBetween, metresBetween, pointFrom } from './distance.ts'
+import { bearingBetween, metresBetween, offsetPoint } from './distance.ts'
 
 const between = (min: number, max: number) =>
     fc.double({ min, max, noNaN: true })
@@ -36,7 +36,7 @@ test('going so far on a bearing ends that far away on that bearing', async () =>
             between(1, 50_000),
             between(1, 359),
             (from, metres, bearing) => {
-                const to = pointFrom(from, metres, bearing)
+                const to = offsetPoint(from, metres, bearing)
                 expect(metresBetween(from, to)).toBeCloseTo(metres, 2)
                 expect(bearingBetween(from, to)).toBeCloseTo(bearing, 2)
             },

@@ -28,7 +28,11 @@ export function bearingBetween(from: Point, to: Point): number {
 }
 
 /** Where one arrives after going that far on that bearing. */
-export function pointFrom(from: Point, metres: number, bearing: number): Point {
+export function offsetPoint(
+    from: Point,
+    metres: number,
+    bearing: number,
+): Point {
     const [start, arc, heading] = [
         from.lat * RADIANS,
         metres / EARTH_RADIUS_M,

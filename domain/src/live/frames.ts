@@ -9,13 +9,13 @@ import { livePosition } from '../tracking/schemas.ts'
 export const LIVE_PATH = '/api/live'
 
 /** The server sends a heartbeat this often, and the client answers each, so a hidden tab needs no timer. */
-export const HEARTBEAT_EVERY = 5 * SECOND
+export const HEARTBEAT_INTERVAL = 5 * SECOND
 /** A link that has been quiet this long is taken for dead. */
-export const SILENCE_LIMIT = 12 * SECOND
+export const HEARTBEAT_TIMEOUT = 12 * SECOND
 /** The close code for a token that is unknown or revoked. After any other, reconnect. */
-export const CLOSED_SIGNED_OUT = 4401
+export const SIGNED_OUT_CLOSE_CODE = 4401
 /** A desk's snapshot holds every unresolved emergency, and the newest routine alerts up to this many. */
-export const ROUTINE_ALERTS_IN_SNAPSHOT = 500
+export const MAX_SNAPSHOT_ROUTINE_ALERTS = 500
 
 export const clientFrame = z.discriminatedUnion('type', [
     z.object({ type: z.literal('hello'), token: z.string().max(200) }),

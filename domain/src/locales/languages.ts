@@ -5,7 +5,7 @@ export const language = withFallback(z.enum(['en', 'es']), () => 'en' as const)
 export type Language = z.infer<typeof language>
 
 /** The first of someone's preferred language tags that Wardline speaks. */
-export function languageAmong(tags: readonly string[]): Language {
+export function pickLanguage(tags: readonly string[]): Language {
     const spoken = tags.map(
         (tag) =>
             language.safeParse(tag.trim().toLowerCase().split(/[-_;]/)[0]).data,

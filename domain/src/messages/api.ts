@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { distinctIds, done, id, pageOf, pageQuery } from '../api/fields.ts'
+import { distinctIds, okReply, id, pageOf, pageQuery } from '../api/fields.ts'
 import { queuedWrite } from '../time/capture.ts'
 import { message, messageBody, recipients, thread } from './schemas.ts'
 
@@ -47,7 +47,7 @@ export const messagesApi = {
             'Mark a thread as read by this patroller, or by the desk, up to a message',
         params: ofThread,
         body: z.object({ messageId: id }),
-        reply: done,
+        reply: okReply,
     }),
     send: endpoint({
         ...write,
@@ -75,6 +75,6 @@ export const messagesApi = {
         summary: "Delete one's own message before the round ends",
         params: ofMessage,
         body: queuedWrite,
-        reply: done,
+        reply: okReply,
     }),
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod'
-import { id, instant, named, prose } from '../api/fields.ts'
+import { id, instant, named, multilineText } from '../api/fields.ts'
 import { timing } from '../time/capture.ts'
 import { siteClock } from '../time/siteClock.ts'
 
 export const MAX_MESSAGE_LENGTH = 500
-export const messageBody = prose(1, MAX_MESSAGE_LENGTH)
+export const messageBody = multilineText(1, MAX_MESSAGE_LENGTH)
 
 /** Its id is the `clientId` that it was sent with, unless someone else's message had that. */
 export const message = timing.extend({

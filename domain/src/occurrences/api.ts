@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
 import { id } from '../api/fields.ts'
 import { fix } from '../geo/position.ts'
-import { ofRound } from '../rounds/api.ts'
+import { roundParams } from '../rounds/api.ts'
 import { round } from '../rounds/schemas.ts'
 import { queuedWrite } from '../time/capture.ts'
 import { occurrenceDraft } from './schemas.ts'
@@ -15,7 +15,7 @@ export const occurrencesApi = {
         ...write,
         path: '/api/rounds/:roundId/occurrences',
         summary: 'Report an occurrence. High severity raises an alert',
-        params: ofRound,
+        params: roundParams,
         body: queuedWrite.extend({
             ...occurrenceDraft.shape,
             fix: fix.nullable(),

@@ -4,7 +4,7 @@ import type { Round } from '../rounds/schemas.ts'
 import { RADIUS_M } from '../sites/schemas.ts'
 
 /** The name of the round's closest checkpoint, unless even that one is too far away to describe the place. */
-export function checkpointNear(
+export function findNearbyCheckpointName(
     { visits }: Pick<Round, 'visits'>,
     point: Point | null,
 ): string | null {

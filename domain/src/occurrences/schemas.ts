@@ -1,5 +1,11 @@
 import { z } from 'zod'
-import { distinctIds, id, instant, named, prose } from '../api/fields.ts'
+import {
+    distinctIds,
+    id,
+    instant,
+    named,
+    multilineText,
+} from '../api/fields.ts'
 import { withFallback } from '../api/tolerantReader.ts'
 import { point } from '../geo/position.ts'
 import { timing } from '../time/capture.ts'
@@ -19,7 +25,7 @@ export type Severity = z.infer<typeof severity>
 export const occurrenceDraft = z.object({
     category,
     severity,
-    description: prose(DESCRIPTION_LENGTH.min, DESCRIPTION_LENGTH.max),
+    description: multilineText(DESCRIPTION_LENGTH.min, DESCRIPTION_LENGTH.max),
     photoIds: distinctIds(0, MAX_OCCURRENCE_PHOTOS),
 })
 export type OccurrenceDraft = z.infer<typeof occurrenceDraft>

@@ -1,10 +1,10 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { done, id, instantInQuery } from '../api/fields.ts'
+import { okReply, id, instantInQuery } from '../api/fields.ts'
 import { point } from '../geo/position.ts'
 
 export const PHOTO_LONG_EDGE_PX = 1600
-export const PHOTO_MAX_BYTES = 500_000
+export const MAX_PHOTO_BYTES = 500_000
 export const PHOTO_TYPE = 'image/jpeg'
 
 /** `original` is the uploaded bytes. The other two are copies, and `stamped` has the time and position burnt in. */
@@ -14,13 +14,13 @@ export type PhotoCopy = z.infer<typeof photoCopy>
 const params = z.object({ photoId: id })
 
 /** When and where a photo was taken, by the phone. `threadId` is its round or emergency, and a reference photo has none. */
-export const photoFacts = z.object({
+export const photoMetadata = z.object({
     at: instantInQuery,
     lat: z.coerce.number<number>().pipe(point.shape.lat).optional(),
     lng: z.coerce.number<number>().pipe(point.shape.lng).optional(),
     threadId: id.optional(),
 })
-export type PhotoFacts = z.infer<typeof photoFacts>
+export type PhotoMetadata = z.infer<typeof photoMetadata>
 
 const jpeg = z.instanceof(Uint8Array) as z.ZodType<Uint8Array, Uint8Array>
 
@@ -31,9 +31,9 @@ export const photosApi = {
         summary: 'Store a JPEG under an id that the phone chose',
         access: 'member',
         params,
-        query: photoFacts,
+        query: photoMetadata,
         body: jpeg,
-        reply: done,
+        reply: okReply,
     }),
     read: endpoint({
         method: 'GET',

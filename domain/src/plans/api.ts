@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { done, id } from '../api/fields.ts'
+import { okReply, id } from '../api/fields.ts'
 import { siteClock } from '../time/siteClock.ts'
 import { plan, planDraft, planOverview, roundWindow } from './schemas.ts'
 
@@ -53,6 +53,6 @@ export const plansApi = {
         summary: 'Delete a plan and withdraw its future rounds',
         access: 'admin',
         params,
-        reply: done,
+        reply: okReply,
     }),
 }

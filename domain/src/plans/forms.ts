@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { because } from '../api/problems.ts'
-import { readMinutes } from '../typing/minutes.ts'
-import { typed } from '../typing/typed.ts'
+import { withProblem } from '../api/problems.ts'
+import { parseMinutes } from '../parsing/minutes.ts'
+import { parsedText } from '../parsing/parsedText.ts'
 import {
     type PlanDraft,
     planDraft,
@@ -16,7 +16,9 @@ const typedRecurrence = z.object({
     weekdays: z.array(z.number()),
     times: z.array(z.string()),
     /** A time was typed that could not be read. Saving now would silently leave it out. */
-    unreadTime: z.boolean().refine((unread) => !unread, because('notATime')),
+    hasInvalidTime: z
+        .boolean()
+        .refine((unread) => !unread, withProblem('notATime')),
 })
 
 /** A plan as it is typed. */
@@ -26,20 +28,23 @@ export const planForm = planDraft.extend({
             type === 'once' ? { type, date, times } : { type, weekdays, times },
         )
         .pipe(recurrence),
-    windowMin: typed(readMinutes).pipe(planDraft.shape.windowMin),
-    maxGapMin: typed(readMinutes).pipe(planDraft.shape.maxGapMin),
+    windowMin: parsedText(parseMinutes).pipe(planDraft.shape.windowMin),
+    maxGapMin: parsedText(parseMinutes).pipe(planDraft.shape.maxGapMin),
 })
-export type TypedPlan = z.input<typeof planForm>
+export type PlanFormValues = z.input<typeof planForm>
 
 /** What the form opens with. `today` is the date that "once" then starts on. */
-export function typedPlan(plan: PlanDraft, today: string): TypedPlan {
+export function toPlanFormValues(
+    plan: PlanDraft,
+    today: string,
+): PlanFormValues {
     return {
         ...plan,
         recurrence: {
             date: today,
             weekdays: [],
             ...plan.recurrence,
-            unreadTime: false,
+            hasInvalidTime: false,
         },
         windowMin: String(plan.windowMin),
         maxGapMin: String(plan.maxGapMin),

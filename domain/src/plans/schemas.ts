@@ -1,10 +1,10 @@
 import { z } from 'zod'
-import { distinctIds, id, instant, line } from '../api/fields.ts'
-import { because } from '../api/problems.ts'
+import { distinctIds, id, instant, singleLineText } from '../api/fields.ts'
+import { withProblem } from '../api/problems.ts'
 import { siteClock } from '../time/siteClock.ts'
 
 export const WINDOW_MIN = { min: 15, max: 480 } as const
-export const MAX_STOPS = 100
+export const MAX_PLAN_CHECKPOINTS = 100
 export const MAX_TIMES = 48
 export const MAX_ASSIGNEES = 20
 
@@ -18,7 +18,7 @@ const times = z
 
 const date = z.iso
     .date()
-    .refine((given) => given.startsWith('20'), because('notADate'))
+    .refine((given) => given.startsWith('20'), withProblem('notADate'))
 
 /** Times are `HH:mm` in site time. Weekdays run from 1 for Monday to 7 for Sunday. */
 export const recurrence = z.discriminatedUnion('type', [
@@ -36,8 +36,8 @@ export type Recurrence = z.infer<typeof recurrence>
 
 export const planDraft = z.object({
     siteId: id,
-    name: line(1, 80),
-    checkpointIds: distinctIds(1, MAX_STOPS),
+    name: singleLineText(1, 80),
+    checkpointIds: distinctIds(1, MAX_PLAN_CHECKPOINTS),
     recurrence,
     windowMin: z.int().min(WINDOW_MIN.min).max(WINDOW_MIN.max),
     maxGapMin: z.int().min(1).max(WINDOW_MIN.max),

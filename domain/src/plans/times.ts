@@ -7,14 +7,14 @@ function minuteOf(time: string): number {
 }
 
 /** `HH:mm` at so many minutes after a midnight. */
-export function timeAtMinute(minute: number): string {
+export function formatMinuteOfDay(minute: number): string {
     return [Math.floor(minute / 60) % 24, minute % 60]
         .map((part) => String(part).padStart(2, '0'))
         .join(':')
 }
 
 /** Times at even steps from one time up to and including another, across midnight if need be. Equal ends mean all day. */
-export function timesEvery(
+export function generateTimes(
     stepMin: number,
     from: string,
     to: string,
@@ -24,12 +24,12 @@ export function timesEvery(
         (minuteOf(to) - first + MINUTES_IN_DAY) % MINUTES_IN_DAY ||
         MINUTES_IN_DAY - 1
     return Array.from({ length: Math.floor(span / stepMin) + 1 }, (_, step) =>
-        timeAtMinute(first + step * stepMin),
+        formatMinuteOfDay(first + step * stepMin),
     )
 }
 
 /** Distinct times in the order of a shift, which begins after the longest pause: 22:00, 00:00, 02:00. */
-export function inShiftOrder(times: readonly string[]): string[] {
+export function sortInShiftOrder(times: readonly string[]): string[] {
     const minutes = [...new Set(times.map(minuteOf))].sort((a, b) => a - b)
     const pauses = minutes.map(
         (minute, index) =>
@@ -38,13 +38,13 @@ export function inShiftOrder(times: readonly string[]): string[] {
     )
     const first = pauses.indexOf(Math.max(...pauses))
     return [...minutes.slice(first), ...minutes.slice(0, first)].map(
-        timeAtMinute,
+        formatMinuteOfDay,
     )
 }
 
 /** Times belong to calendar days, so only a plan that runs every day has whole shifts across midnight. */
-export function timesInOrder(recurrence: Recurrence): string[] {
-    const shift = inShiftOrder(recurrence.times)
+export function getSortedTimes(recurrence: Recurrence): string[] {
+    const shift = sortInShiftOrder(recurrence.times)
     const isEveryDay =
         recurrence.type === 'daily' && recurrence.weekdays.length === 7
     return isEveryDay

@@ -1,14 +1,14 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { DAY, HOUR, MINUTE } from '../time/units.ts'
-import { siteDate } from '../time/zones.ts'
-import { timeAtMinute } from './times.ts'
+import { toSiteDate } from '../time/zones.ts'
+import { formatMinuteOfDay } from './times.ts'
 import {
-    nextGeneration,
-    nextStart,
-    nextWindows,
+    getNextGenerationAt,
+    getNextStart,
+    getNextWindows,
     type Timetable,
-    windowsOfWeek,
+    getWeekWindows,
 } from './timetable.ts'
 
 const SEEDED = { seed: 20270328, numRuns: 200 }
@@ -18,7 +18,7 @@ const daily = fc.record({
     type: fc.constant('daily' as const),
     weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
     times: fc.uniqueArray(
-        fc.nat(47).map((half) => timeAtMinute(half * 30)),
+        fc.nat(47).map((half) => formatMinuteOfDay(half * 30)),
         { minLength: 1, maxLength: 6 },
     ),
 })
@@ -58,11 +58,11 @@ test('with no clock change, a week has each time once on each chosen weekday', a
             nearAChange,
             (timetable, now) => {
                 const { timeZone, recurrence } = timetable
-                const readings = windowsOfWeek(timetable, now)
+                const readings = getWeekWindows(timetable, now)
                     .filter(
                         ({ scheduledStart }) =>
-                            siteDate(timeZone, scheduledStart) >=
-                            siteDate(timeZone, now),
+                            toSiteDate(timeZone, scheduledStart) >=
+                            toSiteDate(timeZone, now),
                     )
                     .map(({ scheduledStart }) => {
                         const start = new Date(scheduledStart)
@@ -90,7 +90,7 @@ test('starts are distinct and in order, and a window keeps its length across a c
     await fc.assert(
         fc.property(changing, nearAChange, (timetable, now) => {
             let previous = 0
-            for (const { scheduledStart, windowEnd } of windowsOfWeek(
+            for (const { scheduledStart, windowEnd } of getWeekWindows(
                 timetable,
                 now,
             )) {
@@ -109,17 +109,17 @@ test('starts are distinct and in order, and a window keeps its length across a c
 test('generation is next due at the first moment of the next site day, and then keeps every unended round', async () => {
     await fc.assert(
         fc.property(changing, nearAChange, (timetable, now) => {
-            const midnight = nextGeneration(timetable, now)!
-            const today = siteDate(timetable.timeZone, now)
-            const unended = windowsOfWeek(timetable, now).filter(
+            const midnight = getNextGenerationAt(timetable, now)!
+            const today = toSiteDate(timetable.timeZone, now)
+            const unended = getWeekWindows(timetable, now).filter(
                 ({ windowEnd }) => windowEnd > midnight,
             )
 
-            expect(siteDate(timetable.timeZone, midnight - 1)).toBe(today)
-            expect(Date.parse(siteDate(timetable.timeZone, midnight))).toBe(
+            expect(toSiteDate(timetable.timeZone, midnight - 1)).toBe(today)
+            expect(Date.parse(toSiteDate(timetable.timeZone, midnight))).toBe(
                 Date.parse(today) + DAY,
             )
-            expect(windowsOfWeek(timetable, midnight)).toEqual(
+            expect(getWeekWindows(timetable, midnight)).toEqual(
                 expect.arrayContaining(unended),
             )
         }),
@@ -130,10 +130,10 @@ test('generation is next due at the first moment of the next site day, and then 
 test('the preview is always full, and begins with the rounds that generation makes', async () => {
     await fc.assert(
         fc.property(changing, nearAChange, (timetable, now) => {
-            const generated = windowsOfWeek(timetable, now)
+            const generated = getWeekWindows(timetable, now)
                 .filter(({ windowEnd }) => windowEnd > now)
                 .slice(0, 5)
-            const preview = nextWindows(timetable, now, 5)
+            const preview = getNextWindows(timetable, now, 5)
 
             expect(preview).toHaveLength(5)
             expect(preview.slice(0, generated.length)).toEqual(generated)
@@ -150,12 +150,12 @@ test('a single date far ahead is previewed now, generated in its week, and then 
         timeZone: 'UTC',
     }
 
-    expect(nextStart(once, start - 90 * DAY)).toBe(start)
-    expect(windowsOfWeek(once, start - 7 * DAY)).toEqual([])
-    expect(nextGeneration(once, start - 7 * DAY)).toBe(
+    expect(getNextStart(once, start - 90 * DAY)).toBe(start)
+    expect(getWeekWindows(once, start - 7 * DAY)).toEqual([])
+    expect(getNextGenerationAt(once, start - 7 * DAY)).toBe(
         start - 7 * DAY + 2 * HOUR,
     )
-    expect(windowsOfWeek(once, start - 6 * DAY)).toHaveLength(1)
-    expect(nextGeneration(once, start - 6 * DAY)).toBeNull()
-    expect(nextStart(once, start)).toBeNull()
+    expect(getWeekWindows(once, start - 6 * DAY)).toHaveLength(1)
+    expect(getNextGenerationAt(once, start - 6 * DAY)).toBeNull()
+    expect(getNextStart(once, start)).toBeNull()
 })

@@ -1,6 +1,6 @@
 // Only the server imports this file, since it needs time zones.
 import { MINUTE } from '../time/units.ts'
-import { daysAfter, siteDate, siteInstant } from '../time/zones.ts'
+import { addDays, toSiteDate, siteTimeToInstant } from '../time/zones.ts'
 import type { Recurrence, RoundWindow } from './schemas.ts'
 
 const DAYS_GENERATED = 7
@@ -28,7 +28,9 @@ function windowsOn(
     // A time that a clock change skips can move onto another of the plan's times.
     const starts = new Set(
         dates.flatMap((date) =>
-            recurrence.times.map((time) => siteInstant(timeZone, date, time)),
+            recurrence.times.map((time) =>
+                siteTimeToInstant(timeZone, date, time),
+            ),
         ),
     )
     return [...starts]
@@ -45,14 +47,14 @@ function runningDates(
     now: number,
     days: number,
 ): string[] {
-    const today = siteDate(timeZone, now)
+    const today = toSiteDate(timeZone, now)
     return Array.from({ length: days + 1 }, (_, day) =>
-        daysAfter(today, day - 1),
+        addDays(today, day - 1),
     ).filter((date) => runsOn(recurrence, date))
 }
 
 /** Every window from the site's yesterday to the end of the seven days that begin today, ended ones included. */
-export function windowsOfWeek(
+export function getWeekWindows(
     timetable: Timetable,
     now: number,
 ): RoundWindow[] {
@@ -60,7 +62,7 @@ export function windowsOfWeek(
 }
 
 /** The first windows that have not ended, however far ahead they lie. */
-export function nextWindows(
+export function getNextWindows(
     timetable: Timetable,
     now: number,
     count: number,
@@ -79,23 +81,23 @@ export function nextWindows(
         .slice(0, count)
 }
 
-export function nextStart(timetable: Timetable, now: number): number | null {
+export function getNextStart(timetable: Timetable, now: number): number | null {
     return (
-        nextWindows({ ...timetable, windowMin: 0 }, now, 1)[0]
+        getNextWindows({ ...timetable, windowMin: 0 }, now, 1)[0]
             ?.scheduledStart ?? null
     )
 }
 
 /** The site's next midnight, or null when no later day can bring another round. */
-export function nextGeneration(
+export function getNextGenerationAt(
     { recurrence, timeZone }: Timetable,
     now: number,
 ): number | null {
-    const today = siteDate(timeZone, now)
+    const today = toSiteDate(timeZone, now)
     if (
         recurrence.type === 'once' &&
-        recurrence.date < daysAfter(today, DAYS_GENERATED)
+        recurrence.date < addDays(today, DAYS_GENERATED)
     )
         return null
-    return siteInstant(timeZone, daysAfter(today, 1), '00:00')
+    return siteTimeToInstant(timeZone, addDays(today, 1), '00:00')
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
 import { id, named, PAGE_SIZE, pageOf, pageQuery } from '../api/fields.ts'
-import { ofRound } from '../rounds/api.ts'
+import { roundParams } from '../rounds/api.ts'
 import { siteClock } from '../time/siteClock.ts'
 import {
     REPORT_ROWS,
@@ -12,7 +12,7 @@ import {
     visitResult,
 } from './schemas.ts'
 
-export const LARGEST_PAGE = 1000
+export const MAX_PAGE_SIZE = 1000
 
 export const rowsQuery = reportFilter.safeExtend({
     ...pageQuery.shape,
@@ -20,7 +20,7 @@ export const rowsQuery = reportFilter.safeExtend({
         .number<number>()
         .int()
         .min(1)
-        .max(LARGEST_PAGE)
+        .max(MAX_PAGE_SIZE)
         .default(PAGE_SIZE),
     /** Narrows the rounds. */
     result: roundResult.optional(),
@@ -85,7 +85,7 @@ export const reportsApi = {
         ...read,
         path: '/api/rounds/:roundId/record',
         summary: 'All that is on record for one round',
-        params: ofRound,
+        params: roundParams,
         reply: roundRecord,
     }),
 }

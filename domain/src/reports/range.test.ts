@@ -1,15 +1,15 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { problemOf } from '../api/problems.ts'
+import { toProblem } from '../api/problems.ts'
 import { MINUTE } from '../time/units.ts'
 import {
-    daysOf,
-    presetRange,
+    splitIntoDays,
+    getPresetRange,
     range,
-    rangeBetween,
-    shiftedRange,
+    createRange,
+    shiftRange,
 } from './range.ts'
-import { completionOf } from './shares.ts'
+import { getCompletionPercent } from './percentages.ts'
 
 const wall = new Date('2027-03-01T07:30:00Z')
 
@@ -19,15 +19,15 @@ test.for([
     ['week', '2027-02-23T00:00', '2027-03-02T00:00'],
     ['month', '2027-03-01T00:00', '2027-04-01T00:00'],
 ] as const)('%s runs from %s to %s', ([preset, from, to]) => {
-    expect(presetRange(preset, wall)).toEqual({ from, to })
+    expect(getPresetRange(preset, wall)).toEqual({ from, to })
 })
 
 test('the range before a month is a month, and the one before a night is a night', () => {
-    expect(shiftedRange(presetRange('month', wall), -1)).toEqual({
+    expect(shiftRange(getPresetRange('month', wall), -1)).toEqual({
         from: '2027-02-01T00:00',
         to: '2027-03-01T00:00',
     })
-    expect(shiftedRange(presetRange('lastNight', wall), -1)).toEqual({
+    expect(shiftRange(getPresetRange('lastNight', wall), -1)).toEqual({
         from: '2027-02-27T18:00',
         to: '2027-02-28T06:00',
     })
@@ -40,7 +40,7 @@ test.for([
     ['2027-02-30T00:00', '2027-03-05T00:00', 'notUnderstood'],
     ['2027-02-01T00:00Z', '2027-03-05T00:00', 'notUnderstood'],
 ])('%s to %s is refused as %s', ([from, to, code]) => {
-    expect(problemOf(range.safeParse({ from, to }).error.issues[0]).code).toBe(
+    expect(toProblem(range.safeParse({ from, to }).error.issues[0]).code).toBe(
         code,
     )
 })
@@ -51,11 +51,11 @@ test("a range's days cover it exactly, each within one date", async () => {
             fc.nat(600_000),
             fc.integer({ min: 1, max: 60_000 }),
             (start, length) => {
-                const whole = rangeBetween(
+                const whole = createRange(
                     wall.getTime() + start * MINUTE,
                     wall.getTime() + (start + length) * MINUTE,
                 )
-                const days = daysOf(whole)
+                const days = splitIntoDays(whole)
 
                 expect([whole.from, ...days.map(({ to }) => to)]).toEqual([
                     ...days.map(({ from }) => from),
@@ -81,7 +81,9 @@ test.for([
     '%i completed and %i missed is a completion of %s',
     ([completed, missed, percent]) => {
         expect(
-            completionOf({ rounds: { completed, missed, incomplete: 0 } }),
+            getCompletionPercent({
+                rounds: { completed, missed, incomplete: 0 },
+            }),
         ).toBe(percent)
     },
 )

@@ -1,8 +1,8 @@
 import { z } from 'zod'
-import { because } from '../api/problems.ts'
+import { withProblem } from '../api/problems.ts'
 import { DAY, HOUR } from '../time/units.ts'
 
-export const LONGEST_RANGE_DAYS = 366
+export const MAX_RANGE_DAYS = 366
 const NIGHT = { from: 18 * HOUR, until: 6 * HOUR }
 
 /** `YYYY-MM-DDTHH:mm` on a site's wall clock. */
@@ -11,7 +11,7 @@ const reading = z.iso
     .regex(/^2[01].{14}$/)
 
 /** A reading as a number, for calendar arithmetic. It is no moment in time until it meets a time zone. */
-export function onWall(wallReading: string): number {
+export function parseWallTime(wallReading: string): number {
     return Date.parse(`${wallReading}Z`)
 }
 
@@ -20,13 +20,14 @@ export const range = z
     .object({ from: reading, to: reading })
     .refine(({ from, to }) => from < to, {
         path: ['to'],
-        ...because('rangeReversed'),
+        ...withProblem('rangeReversed'),
     })
     .refine(
-        ({ from, to }) => onWall(to) - onWall(from) <= LONGEST_RANGE_DAYS * DAY,
+        ({ from, to }) =>
+            parseWallTime(to) - parseWallTime(from) <= MAX_RANGE_DAYS * DAY,
         {
             path: ['to'],
-            ...because('rangeTooLong', { days: LONGEST_RANGE_DAYS }),
+            ...withProblem('rangeTooLong', { days: MAX_RANGE_DAYS }),
         },
     )
 export type Range = z.infer<typeof range>
@@ -34,7 +35,7 @@ export type Range = z.infer<typeof range>
 export const PRESETS = ['today', 'lastNight', 'week', 'month'] as const
 export type Preset = (typeof PRESETS)[number]
 
-export function rangeBetween(from: number, to: number): Range {
+export function createRange(from: number, to: number): Range {
     return {
         from: new Date(from).toISOString().slice(0, 16),
         to: new Date(to).toISOString().slice(0, 16),
@@ -43,49 +44,49 @@ export function rangeBetween(from: number, to: number): Range {
 
 function monthOf(wall: Date, later = 0): Range {
     const [year, month] = [wall.getUTCFullYear(), wall.getUTCMonth() + later]
-    return rangeBetween(Date.UTC(year, month), Date.UTC(year, month + 1))
+    return createRange(Date.UTC(year, month), Date.UTC(year, month + 1))
 }
 
 /** `wall` is the site's clock now, as `wallTime` gives it. Last night is the one that ends this morning. */
-export function presetRange(preset: Preset, wall: Date): Range {
+export function getPresetRange(preset: Preset, wall: Date): Range {
     const midnight = Math.floor(wall.getTime() / DAY) * DAY
     switch (preset) {
         case 'today':
-            return rangeBetween(midnight, midnight + DAY)
+            return createRange(midnight, midnight + DAY)
         case 'lastNight':
-            return rangeBetween(
+            return createRange(
                 midnight - DAY + NIGHT.from,
                 midnight + NIGHT.until,
             )
         case 'week':
-            return rangeBetween(midnight - 6 * DAY, midnight + DAY)
+            return createRange(midnight - 6 * DAY, midnight + DAY)
         case 'month':
             return monthOf(wall)
     }
 }
 
-export function sameRange(one: Range, other: Range): boolean {
+export function isSameRange(one: Range, other: Range): boolean {
     return one.from === other.from && one.to === other.to
 }
 
 export function isWholeMonth(span: Range): boolean {
-    return sameRange(span, monthOf(new Date(onWall(span.from))))
+    return isSameRange(span, monthOf(new Date(parseWallTime(span.from))))
 }
 
 /** The range before or after this one: a month for a month, and otherwise by whole days, so a night stays a night. */
-export function shiftedRange(span: Range, steps: number): Range {
-    const [from, to] = [onWall(span.from), onWall(span.to)]
+export function shiftRange(span: Range, steps: number): Range {
+    const [from, to] = [parseWallTime(span.from), parseWallTime(span.to)]
     if (isWholeMonth(span)) return monthOf(new Date(from), steps)
     const shift = steps * Math.ceil((to - from) / DAY) * DAY
-    return rangeBetween(from + shift, to + shift)
+    return createRange(from + shift, to + shift)
 }
 
 /** The range cut at each midnight. */
-export function daysOf(span: Range): Range[] {
-    const [from, to] = [onWall(span.from), onWall(span.to)]
+export function splitIntoDays(span: Range): Range[] {
+    const [from, to] = [parseWallTime(span.from), parseWallTime(span.to)]
     const first = Math.floor(from / DAY)
     return Array.from({ length: Math.ceil(to / DAY) - first }, (_, day) =>
-        rangeBetween(
+        createRange(
             Math.max(from, (first + day) * DAY),
             Math.min(to, (first + day + 1) * DAY),
         ),

@@ -1,21 +1,27 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { distinctIds, id, pageOf, pageQuery, prose } from '../api/fields.ts'
+import {
+    distinctIds,
+    id,
+    pageOf,
+    pageQuery,
+    multilineText,
+} from '../api/fields.ts'
 import { fix } from '../geo/position.ts'
 import { MAX_ASSIGNEES } from '../plans/schemas.ts'
-import { canonicalUid } from '../sites/tagUid.ts'
+import { normaliseUid } from '../sites/tagUid.ts'
 import { queuedWrite } from '../time/capture.ts'
 import { livePosition } from '../tracking/schemas.ts'
 import { round, roundSummary } from './schemas.ts'
 
-export const ofRound = z.object({ roundId: id })
+export const roundParams = z.object({ roundId: id })
 
-export const skipReason = prose(10, 500)
+export const skipReason = multilineText(10, 500)
 
 const tagRead = z
     .string()
     .max(64)
-    .overwrite(canonicalUid)
+    .overwrite(normaliseUid)
     .regex(/^[0-9A-F]+$/)
 const atCheckpoint = queuedWrite.extend({
     checkpointId: id,
@@ -26,7 +32,7 @@ const atCheckpoint = queuedWrite.extend({
 const step = {
     method: 'POST',
     access: 'patroller',
-    params: ofRound,
+    params: roundParams,
     reply: round,
 } as const
 
@@ -63,7 +69,7 @@ export const roundsApi = {
         path: '/api/rounds/:roundId',
         summary: 'One round with its visits and occurrences',
         access: 'member',
-        params: ofRound,
+        params: roundParams,
         reply: round,
     }),
     reassign: endpoint({
@@ -71,7 +77,7 @@ export const roundsApi = {
         path: '/api/rounds/:roundId/assignees',
         summary: 'Give a scheduled round to other patrollers',
         access: 'desk',
-        params: ofRound,
+        params: roundParams,
         body: z.object({ assigneeIds: distinctIds(1, MAX_ASSIGNEES) }),
         reply: round,
     }),

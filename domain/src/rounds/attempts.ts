@@ -1,23 +1,23 @@
 import type { Named } from '../api/fields.ts'
 import type { Fix } from '../geo/position.ts'
 import type { Checkpoint } from '../sites/schemas.ts'
-import { canonicalUid } from '../sites/tagUid.ts'
+import { normaliseUid } from '../sites/tagUid.ts'
 import {
     type Arrival,
     type Capture,
-    correctedPosition,
-    timingOf,
+    withServerTime,
+    toTiming,
 } from '../time/capture.ts'
 import { SECOND } from '../time/units.ts'
-import { judgeEvidence } from './evidence.ts'
+import { evaluateEvidence } from './evidence.ts'
 import type { Attempt, Round, Shortfall } from './schemas.ts'
-import { isBeforeOpening } from './standing.ts'
+import { isBeforeOpening } from './status.ts'
 import { isLocked } from './transitions.ts'
 
 const ECHO_LASTS = 5 * SECOND
 
 /** What a patroller did at a checkpoint: the body of the request of that name. */
-export type Offer = {
+export type AttemptInput = {
     readonly clientId: string
     readonly capture: Capture
     readonly checkpointId: string
@@ -32,7 +32,7 @@ export type Offer = {
     | { readonly kind: 'wrongTag'; readonly tagUid: string }
 )
 
-export function checkpointOn(
+export function findCheckpoint(
     { visits }: Pick<Round, 'visits'>,
     checkpointId: string,
 ): Checkpoint | undefined {
@@ -41,25 +41,25 @@ export function checkpointOn(
 }
 
 /** Judges an offer by the round's own checkpoints and window. Null where the checkpoint is not on the round. */
-export function judgeOffer(
+export function evaluateAttempt(
     round: Round,
-    offer: Offer,
+    offer: AttemptInput,
     by: Named,
     arrival: Arrival,
 ): Attempt | null {
     const { kind, fix, capture, checkpointId } = offer
-    const checkpoint = checkpointOn(round, checkpointId)
+    const checkpoint = findCheckpoint(round, checkpointId)
     if (!checkpoint) return null
 
-    const timing = timingOf(capture, arrival)
+    const timing = toTiming(capture, arrival)
     const tagUid = kind === 'skip' ? null : offer.tagUid
     const photoId = kind === 'verify' ? offer.photoId : null
-    const verdict = judgeEvidence(
+    const verdict = evaluateEvidence(
         checkpoint,
         { tagUid, photoId, fix },
         capture.at,
     )
-    const byKind: Record<Offer['kind'], Shortfall[]> = {
+    const byKind: Record<AttemptInput['kind'], Shortfall[]> = {
         verify: verdict.shortfalls,
         skip: [],
         wrongTag: ['wrong_tag'],
@@ -79,19 +79,19 @@ export function judgeOffer(
         methods: kind === 'skip' ? [] : checkpoint.methods,
         tagUid,
         photoId,
-        position: fix && correctedPosition(fix, arrival),
+        position: fix && withServerTime(fix, arrival),
         distanceM: verdict.distanceM,
         skipReason: kind === 'skip' ? offer.reason : null,
     }
 }
 
 /** The tag that was just verified, read again because the phone is still held to it. */
-export function isEcho(
+export function isRepeatedTagRead(
     { visits }: Pick<Round, 'visits'>,
     tagUid: string,
     at: number,
 ): boolean {
-    const read = canonicalUid(tagUid)
+    const read = normaliseUid(tagUid)
     return visits.some(
         ({ attempt }) =>
             attempt?.tagUid === read && Math.abs(at - attempt.at) < ECHO_LASTS,

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { pointFrom } from '../geo/distance.ts'
+import { offsetPoint } from '../geo/distance.ts'
 import type { Fix } from '../geo/position.ts'
 import { type Checkpoint, method } from '../sites/schemas.ts'
 import { SECOND } from '../time/units.ts'
-import { judgeEvidence, judgePosition, judgeTag } from './evidence.ts'
+import { evaluateEvidence, evaluatePosition, evaluateTag } from './evidence.ts'
 
 const NOW = Date.parse('2027-01-14T01:00:00Z')
 const dock: Checkpoint = {
@@ -20,7 +20,7 @@ const dock: Checkpoint = {
 
 function fixFrom(metres: number, change: Partial<Fix> = {}): Fix {
     return {
-        ...pointFrom(dock, metres, 70),
+        ...offsetPoint(dock, metres, 70),
         accuracyM: 8,
         at: NOW,
         mocked: false,
@@ -42,10 +42,12 @@ test.for([
 ] as const)(
     'radius 30, %i m away with %o: %s',
     ([distanceM, change, shortfall]) => {
-        expect(judgePosition(dock, fixFrom(distanceM, change), NOW)).toEqual({
-            shortfall,
-            distanceM,
-        })
+        expect(evaluatePosition(dock, fixFrom(distanceM, change), NOW)).toEqual(
+            {
+                shortfall,
+                distanceM,
+            },
+        )
     },
 )
 
@@ -64,10 +66,10 @@ test('the boundary is the radius plus the accuracy up to 25 m, anywhere and in a
                 const edge = fence.radiusM + Math.min(accuracyM, 25)
                 const verdicts = [edge, edge + 0.02].map(
                     (metres) =>
-                        judgePosition(
+                        evaluatePosition(
                             fence,
                             fixFrom(0, {
-                                ...pointFrom(fence, metres, bearing),
+                                ...offsetPoint(fence, metres, bearing),
                                 accuracyM,
                             }),
                             NOW,
@@ -81,9 +83,9 @@ test('the boundary is the radius plus the accuracy up to 25 m, anywhere and in a
 })
 
 test('a tag matches in any spelling, and only in full', () => {
-    expect(judgeTag(dock, '04:a2:7c:5e:91:6b:80')).toBeNull()
-    expect(judgeTag(dock, '04A27C5E')).toBe('wrong_tag')
-    expect(judgeTag(dock, null)).toBe('no_tag')
+    expect(evaluateTag(dock, '04:a2:7c:5e:91:6b:80')).toBeNull()
+    expect(evaluateTag(dock, '04A27C5E')).toBe('wrong_tag')
+    expect(evaluateTag(dock, null)).toBe('no_tag')
 })
 
 test('a checkpoint passes exactly when every method that it requires does', async () => {
@@ -101,7 +103,7 @@ test('a checkpoint passes exactly when every method that it requires does', asyn
                     (required) => !given.includes(required),
                 )
                 expect(
-                    judgeEvidence({ ...dock, methods }, evidence, NOW)
+                    evaluateEvidence({ ...dock, methods }, evidence, NOW)
                         .shortfalls,
                 ).toHaveLength(lacking.length)
             },

@@ -1,12 +1,12 @@
 import { metresBetween } from '../geo/distance.ts'
 import type { Fix } from '../geo/position.ts'
 import type { Checkpoint, Method } from '../sites/schemas.ts'
-import { canonicalUid } from '../sites/tagUid.ts'
+import { normaliseUid } from '../sites/tagUid.ts'
 import { SECOND } from '../time/units.ts'
 import type { Shortfall } from './schemas.ts'
 
-export const WORST_ACCURACY_M = 50
-export const OLDEST_FIX = 30 * SECOND
+export const MAX_ACCURACY_M = 50
+export const MAX_FIX_AGE = 30 * SECOND
 const ACCURACY_ALLOWANCE_M = 25
 
 export interface Evidence {
@@ -15,12 +15,12 @@ export interface Evidence {
     readonly fix: Fix | null
 }
 
-export interface PositionVerdict {
+export interface PositionResult {
     readonly shortfall: Shortfall | null
     readonly distanceM: number | null
 }
 
-export interface Verdict {
+export interface EvidenceResult {
     /** Empty when every required method passes. */
     readonly shortfalls: Shortfall[]
     readonly distanceM: number | null
@@ -35,8 +35,8 @@ function faultOfFix(
     at: number,
 ): Shortfall | null {
     if (fix.mocked) return 'mocked_fix'
-    if (Math.abs(at - fix.at) > OLDEST_FIX) return 'stale_fix'
-    if (fix.accuracyM === null || fix.accuracyM > WORST_ACCURACY_M)
+    if (Math.abs(at - fix.at) > MAX_FIX_AGE) return 'stale_fix'
+    if (fix.accuracyM === null || fix.accuracyM > MAX_ACCURACY_M)
         return 'weak_fix'
     return distanceM <= radiusM + Math.min(fix.accuracyM, ACCURACY_ALLOWANCE_M)
         ? null
@@ -44,11 +44,11 @@ function faultOfFix(
 }
 
 /** `at` is the moment of confirming, on the same clock as the fix: the phone's. */
-export function judgePosition(
+export function evaluatePosition(
     fence: Fence,
     fix: Fix | null,
     at: number,
-): PositionVerdict {
+): PositionResult {
     if (!fix) return { shortfall: 'no_fix', distanceM: null }
     // Centimetres, so that the phone's and the server's trigonometry agree on the boundary.
     const distanceM = Math.round(metresBetween(fence, fix) * 100) / 100
@@ -58,22 +58,26 @@ export function judgePosition(
     }
 }
 
-export function judgeTag(
+export function evaluateTag(
     { nfcUid }: Pick<Checkpoint, 'nfcUid'>,
     read: string | null,
 ): Shortfall | null {
     if (read === null) return 'no_tag'
-    return canonicalUid(read) === nfcUid ? null : 'wrong_tag'
+    return normaliseUid(read) === nfcUid ? null : 'wrong_tag'
 }
 
-export function judgeEvidence(
+export function evaluateEvidence(
     checkpoint: Checkpoint,
     evidence: Evidence,
     at: number,
-): Verdict {
-    const { shortfall, distanceM } = judgePosition(checkpoint, evidence.fix, at)
+): EvidenceResult {
+    const { shortfall, distanceM } = evaluatePosition(
+        checkpoint,
+        evidence.fix,
+        at,
+    )
     const byMethod: Record<Method, Shortfall | null> = {
-        nfc: judgeTag(checkpoint, evidence.tagUid),
+        nfc: evaluateTag(checkpoint, evidence.tagUid),
         photo: evidence.photoId === null ? 'no_photo' : null,
         geo: shortfall,
     }

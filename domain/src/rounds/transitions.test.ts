@@ -1,9 +1,9 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { HOUR, MINUTE, SECOND } from '../time/units.ts'
-import { isEcho, judgeOffer } from './attempts.ts'
+import { isRepeatedTagRead, evaluateAttempt } from './attempts.ts'
 import type { Round } from './schemas.ts'
-import { standingOf } from './standing.ts'
+import { roundDisplayStatus } from './status.ts'
 import {
     applyAttempt,
     applyStart,
@@ -74,7 +74,7 @@ function offering(kind: 'verify' | 'skip' | 'wrongTag') {
             }
             return applyAttempt(
                 round,
-                judgeOffer(round, offer, by, {
+                evaluateAttempt(round, offer, by, {
                     receivedAt: at,
                     phoneTime: null,
                 })!,
@@ -115,7 +115,9 @@ test('the end of the window misses, leaves incomplete or completes', () => {
         progress: ['missed', 'verified'],
     })
     expect(
-        standingOf(after(start(0), verify('AA', 5), skip('BB', 6), windowEnds)),
+        roundDisplayStatus(
+            after(start(0), verify('AA', 5), skip('BB', 6), windowEnds),
+        ),
     ).toBe('completed_with_skips')
 })
 
@@ -148,9 +150,9 @@ test('the first to start claims the round, and nobody else settles its visits', 
 
 test('the tag just verified is an echo for five seconds', () => {
     const round = after(start(0), verify('AA', 5))
-    expect(isEcho(round, 'aa', minute(5) + 4 * SECOND)).toBe(true)
-    expect(isEcho(round, 'AA', minute(5) + 5 * SECOND)).toBe(false)
-    expect(isEcho(round, 'CC', minute(5))).toBe(false)
+    expect(isRepeatedTagRead(round, 'aa', minute(5) + 4 * SECOND)).toBe(true)
+    expect(isRepeatedTagRead(round, 'AA', minute(5) + 5 * SECOND)).toBe(false)
+    expect(isRepeatedTagRead(round, 'CC', minute(5))).toBe(false)
 })
 
 const deeds = fc.array(

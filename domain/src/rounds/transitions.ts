@@ -1,5 +1,5 @@
 import type { Named } from '../api/fields.ts'
-import { TRANSIT_ALLOWANCE } from '../time/capture.ts'
+import { CLOCK_SKEW_TOLERANCE } from '../time/capture.ts'
 import { MINUTE } from '../time/units.ts'
 import type {
     Attempt,
@@ -8,7 +8,7 @@ import type {
     Visit,
     VisitStatus,
 } from './schemas.ts'
-import { hasEnded, opensAt, withinWindow } from './standing.ts'
+import { hasEnded, getOpeningTime, isWithinWindow } from './status.ts'
 
 // Each transition is judged by capture time and only moves a round forward. One that does not apply gives back
 // the same object. So a step can be applied twice, and before or after the window's end, with one result.
@@ -41,16 +41,20 @@ function latestAttempt(visits: readonly Visit[], notBefore: number): number {
 }
 
 /** Whether this patroller's next step can have been taken then: within the window, and not before their last. */
-export function fitsWalk(round: Round, by: Named, at: number): boolean {
+export function isPlausibleStepTime(
+    round: Round,
+    by: Named,
+    at: number,
+): boolean {
     const earliest =
         round.startedAt !== null && round.patroller?.id === by.id
             ? latestAttempt(round.visits, round.startedAt)
-            : opensAt(round)
-    return at >= earliest - TRANSIT_ALLOWANCE && at < round.windowEnd
+            : getOpeningTime(round)
+    return at >= earliest - CLOCK_SKEW_TOLERANCE && at < round.windowEnd
 }
 
 /** A verification starts a new gap and a skip does not. With nothing left to settle, there is no gap. */
-export function gapEndsAt({
+export function getGapEnd({
     startedAt,
     visits,
     maxGapMin,
@@ -65,7 +69,7 @@ function changed(round: Round, change: Partial<Round>): Round {
     return {
         ...next,
         progress: next.visits.map(({ status }) => status),
-        nextDueAt: next.status === 'in_progress' ? gapEndsAt(next) : null,
+        nextDueAt: next.status === 'in_progress' ? getGapEnd(next) : null,
     }
 }
 
@@ -75,7 +79,7 @@ function resultOf(visits: readonly Visit[]): Round['status'] {
 
 /** The first Start within the window claims the round. */
 export function applyStart(round: Round, by: Named, at: number): Round {
-    if (round.startedAt !== null || !withinWindow(round, at)) return round
+    if (round.startedAt !== null || !isWithinWindow(round, at)) return round
     return changed(round, {
         status: hasEnded(round) ? 'incomplete' : 'in_progress',
         patroller: { id: by.id, name: by.name },

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { done, id } from '../api/fields.ts'
+import { okReply, id } from '../api/fields.ts'
 import {
     checkpoint,
     checkpointDraft,
@@ -54,7 +54,7 @@ export const sitesApi = {
             'Delete a site with its checkpoints and plans, and keep their history',
         access: 'admin',
         params: ofSite,
-        reply: done,
+        reply: okReply,
     }),
     timeZones: endpoint({
         method: 'GET',
@@ -103,6 +103,6 @@ export const checkpointsApi = {
         summary: 'Delete a checkpoint and keep its history',
         access: 'admin',
         params: ofCheckpoint,
-        reply: done,
+        reply: okReply,
     }),
 }

@@ -1,15 +1,15 @@
 import { z } from 'zod'
-import { readCoordinates } from '../typing/coordinates.ts'
-import { typed } from '../typing/typed.ts'
+import { parseCoordinates } from '../parsing/coordinates.ts'
+import { parsedText } from '../parsing/parsedText.ts'
 import {
-    checkMethodNeeds,
+    checkMethodRequirements,
     type CheckpointDraft,
     checkpointDraft,
     type SiteDraft,
     siteDraft,
 } from './schemas.ts'
 
-const position = typed(readCoordinates)
+const position = parsedText(parseCoordinates)
 
 /** A site as it is typed. */
 export const siteForm = siteDraft
@@ -33,9 +33,9 @@ export const checkpointForm = z
             .pipe(checkpointDraft.shape.nfcUid),
     })
     // Runs whatever else is wrong, so that one press of Save shows every fault.
-    .superRefine(checkMethodNeeds, { when: () => true })
+    .superRefine(checkMethodRequirements, { when: () => true })
     .transform(({ position: point, ...rest }): CheckpointDraft => ({
         ...rest,
         ...point,
     }))
-export type TypedCheckpoint = z.input<typeof checkpointForm>
+export type CheckpointFormValues = z.input<typeof checkpointForm>

@@ -10,6 +10,6 @@ const RENAMED: Partial<Record<string, string>> = {
     'Europe/Kiev': 'Europe/Kyiv',
 }
 
-export function presentZoneName(name: string): string {
+export function toCurrentZoneName(name: string): string {
     return RENAMED[name] ?? name
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { id, line, prose } from '../api/fields.ts'
-import { because } from '../api/problems.ts'
+import { id, singleLineText, multilineText } from '../api/fields.ts'
+import { withProblem } from '../api/problems.ts'
 import { point } from '../geo/position.ts'
 import { registrableUid } from './tagUid.ts'
 
@@ -10,10 +10,10 @@ export const method = z.enum(['nfc', 'photo', 'geo'])
 export type Method = z.infer<typeof method>
 
 export const siteDraft = point.extend({
-    name: line(1, 80),
-    timeZone: line(1, 64),
-    address: line(0, 200),
-    instructions: prose(0, 1000),
+    name: singleLineText(1, 80),
+    timeZone: singleLineText(1, 64),
+    address: singleLineText(0, 200),
+    instructions: multilineText(0, 1000),
 })
 export type SiteDraft = z.infer<typeof siteDraft>
 
@@ -34,7 +34,7 @@ export const siteOverview = site.extend({
 export type SiteOverview = z.infer<typeof siteOverview>
 
 const checkpointFields = point.extend({
-    name: line(1, 80),
+    name: singleLineText(1, 80),
     nfcUid: registrableUid.nullable(),
     refPhotoId: id.nullable(),
     radiusM: z
@@ -47,11 +47,11 @@ const checkpointFields = point.extend({
         .overwrite((chosen) =>
             method.options.filter((each) => chosen.includes(each)),
         )
-        .refine((chosen) => chosen.length > 0, because('methodNeeded')),
+        .refine((chosen) => chosen.length > 0, withProblem('methodNeeded')),
 })
 
 /** Each method must have what it is judged against. */
-export function checkMethodNeeds(
+export function checkMethodRequirements(
     {
         methods,
         nfcUid,
@@ -63,17 +63,19 @@ export function checkMethodNeeds(
         context.addIssue({
             code: 'custom',
             path: ['nfcUid'],
-            ...because('tagNeeded'),
+            ...withProblem('tagNeeded'),
         })
     if (methods.includes('photo') && refPhotoId === null)
         context.addIssue({
             code: 'custom',
             path: ['refPhotoId'],
-            ...because('referencePhotoNeeded'),
+            ...withProblem('referencePhotoNeeded'),
         })
 }
 
-export const checkpointDraft = checkpointFields.superRefine(checkMethodNeeds)
+export const checkpointDraft = checkpointFields.superRefine(
+    checkMethodRequirements,
+)
 export type CheckpointDraft = z.infer<typeof checkpointDraft>
 
 export const checkpoint = point.extend({

@@ -1,13 +1,13 @@
 import { z } from 'zod'
-import { because } from '../api/problems.ts'
+import { withProblem } from '../api/problems.ts'
 
 /** The one form in which tags are stored and compared: upper-case hex with no separators. */
-export function canonicalUid(typed: string): string {
+export function normaliseUid(typed: string): string {
     return typed.toUpperCase().replace(/0X|[\s:.,-]/g, '')
 }
 
 /** A UID as it is printed on tags, for people to read. */
-export function printedUid(uid: string): string {
+export function formatUid(uid: string): string {
     return uid.replace(/(..)(?=.)/g, '$1:')
 }
 
@@ -19,7 +19,7 @@ const RANDOM_UID = /^08.{6}$/
 /** A UID that can stand for a checkpoint. */
 export const registrableUid = z
     .string()
-    .overwrite(canonicalUid)
-    .refine((uid) => /^[0-9A-F]*$/.test(uid), because('tagNotHex'))
-    .refine((uid) => UID_DIGITS.includes(uid.length), because('tagLength'))
-    .refine((uid) => !RANDOM_UID.test(uid), because('tagRandom'))
+    .overwrite(normaliseUid)
+    .refine((uid) => /^[0-9A-F]*$/.test(uid), withProblem('tagNotHex'))
+    .refine((uid) => UID_DIGITS.includes(uid.length), withProblem('tagLength'))
+    .refine((uid) => !RANDOM_UID.test(uid), withProblem('tagRandom'))

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { correctedTime, timingOf } from './capture.ts'
+import { toServerTime, toTiming } from './capture.ts'
 import { DAY, HOUR, MINUTE, SECOND } from './units.ts'
 
 const receivedAt = Date.parse('2027-01-14T02:20:00Z')
@@ -9,7 +9,7 @@ const span = fc.integer({ min: -20 * DAY, max: 20 * DAY })
 test('a phone three hours fast has its capture moved back by three hours', () => {
     const phoneTime = receivedAt + 3 * HOUR
     expect(
-        timingOf(
+        toTiming(
             { at: phoneTime - 40 * MINUTE, unverified: true },
             { receivedAt, phoneTime },
         ),
@@ -24,7 +24,7 @@ test('whatever the error of the clock, the true moment is found to within five s
     await fc.assert(
         fc.property(span, fc.nat(DAY), (error, age) => {
             const truth = receivedAt - age
-            const found = correctedTime(truth + error, {
+            const found = toServerTime(truth + error, {
                 receivedAt,
                 phoneTime: receivedAt + error,
             })
@@ -45,9 +45,9 @@ test('captures keep their order and are never later than their receipt', async (
                     receivedAt,
                     phoneTime: error === null ? null : receivedAt + error,
                 }
-                const second = correctedTime(receivedAt + offset + gap, arrival)
+                const second = toServerTime(receivedAt + offset + gap, arrival)
                 expect(
-                    correctedTime(receivedAt + offset, arrival),
+                    toServerTime(receivedAt + offset, arrival),
                 ).toBeLessThanOrEqual(second)
                 expect(second).toBeLessThanOrEqual(receivedAt)
             },

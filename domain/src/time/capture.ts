@@ -32,16 +32,16 @@ export interface Arrival {
 }
 
 // A smaller difference is mostly time in transit, and correcting for it would only shuffle close records.
-export const TRANSIT_ALLOWANCE = 5 * SECOND
+export const CLOCK_SKEW_TOLERANCE = 5 * SECOND
 
 /** Moves a reading of the phone's clock onto the server's, and never past the receipt. */
-export function correctedTime(
+export function toServerTime(
     reading: number,
     { receivedAt, phoneTime, earlierError }: Arrival,
 ): number {
     const error = phoneTime === null ? 0 : receivedAt - phoneTime
     const correction =
-        earlierError ?? (Math.abs(error) > TRANSIT_ALLOWANCE ? error : 0)
+        earlierError ?? (Math.abs(error) > CLOCK_SKEW_TOLERANCE ? error : 0)
     return Math.max(0, Math.min(reading + correction, receivedAt))
 }
 
@@ -50,7 +50,7 @@ export function correctedTime(
  * gives an implausible time, and the phone's own reckoning a plausible one, the reckoning is taken as "time unverified".
  * A clock that was set back has no reckoning worth taking.
  */
-export function plausibleArrival(
+export function getPlausibleArrival(
     { at, unverified, reckonedAt }: Capture,
     arrival: Arrival,
     isPlausible: (at: number) => boolean,
@@ -58,27 +58,27 @@ export function plausibleArrival(
     if (
         unverified ||
         reckonedAt === undefined ||
-        isPlausible(correctedTime(at, arrival))
+        isPlausible(toServerTime(at, arrival))
     )
         return arrival
     const reckoned = { ...arrival, earlierError: reckonedAt - at }
-    return isPlausible(correctedTime(at, reckoned)) ? reckoned : arrival
+    return isPlausible(toServerTime(at, reckoned)) ? reckoned : arrival
 }
 
-export function timingOf(
+export function toTiming(
     { at, unverified }: Capture,
     arrival: Arrival,
 ): Timing {
     return {
-        at: correctedTime(at, arrival),
+        at: toServerTime(at, arrival),
         receivedAt: arrival.receivedAt,
         timeUnverified: unverified || arrival.earlierError !== undefined,
     }
 }
 
-export function correctedPosition(
+export function withServerTime(
     { lat, lng, accuracyM, at }: Position,
     arrival: Arrival,
 ): Position {
-    return { lat, lng, accuracyM, at: correctedTime(at, arrival) }
+    return { lat, lng, accuracyM, at: toServerTime(at, arrival) }
 }

@@ -1,9 +1,14 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { timeAtMinute } from '../plans/times.ts'
-import { wallTime } from './siteClock.ts'
+import { formatMinuteOfDay } from '../plans/times.ts'
+import { toWallTime } from './siteClock.ts'
 import { DAY, HOUR, MINUTE } from './units.ts'
-import { daysAfter, siteClockAround, siteDate, siteInstant } from './zones.ts'
+import {
+    addDays,
+    getSiteClock,
+    toSiteDate,
+    siteTimeToInstant,
+} from './zones.ts'
 
 const SEEDED = { seed: 20271031, numRuns: 500 }
 // Clock changes at 01:00, at 02:00 and at midnight, of half an hour and of two, and on both sides of the date line.
@@ -33,7 +38,9 @@ test.each([
     ['2027-10-31', '01:30', '2027-10-31T00:30Z'],
     ['2027-03-28', '01:30', '2027-03-28T01:30Z'],
 ])('in London, %s %s is %s', (date, time, moment) => {
-    expect(siteInstant('Europe/London', date, time)).toBe(Date.parse(moment))
+    expect(siteTimeToInstant('Europe/London', date, time)).toBe(
+        Date.parse(moment),
+    )
 })
 
 test('a reading that the clock really shows means its first passing', async () => {
@@ -49,7 +56,11 @@ test('a reading that the clock really shows means its first passing', async () =
                     .filter((moment) => reading(zone, moment) === shown)
 
                 expect(
-                    siteInstant(zone, shown.slice(0, 10), shown.slice(11)),
+                    siteTimeToInstant(
+                        zone,
+                        shown.slice(0, 10),
+                        shown.slice(11),
+                    ),
                 ).toBe(passings[0])
             },
         ),
@@ -67,8 +78,11 @@ test.each([
     (zone, date, from, skipped) => {
         for (let minute = from; minute < from + skipped; minute += 1)
             expect(
-                reading(zone, siteInstant(zone, date, timeAtMinute(minute))),
-            ).toBe(`${date} ${timeAtMinute(minute + skipped)}`)
+                reading(
+                    zone,
+                    siteTimeToInstant(zone, date, formatMinuteOfDay(minute)),
+                ),
+            ).toBe(`${date} ${formatMinuteOfDay(minute + skipped)}`)
     },
 )
 
@@ -84,15 +98,15 @@ test('the site date and the clock sent to phones agree with Intl for a week on e
             ([zone, date], toRecord, toMoment) => {
                 const record = Date.parse(date) + toRecord
                 const at = record + toMoment
-                const onPhone = wallTime(
+                const onPhone = toWallTime(
                     at,
-                    siteClockAround(zone, record),
+                    getSiteClock(zone, record),
                 ).toISOString()
 
                 expect(onPhone.slice(0, 16).replace('T', ' ')).toBe(
                     reading(zone, at),
                 )
-                expect(siteDate(zone, at)).toBe(onPhone.slice(0, 10))
+                expect(toSiteDate(zone, at)).toBe(onPhone.slice(0, 10))
             },
         ),
         SEEDED,
@@ -102,7 +116,7 @@ test('the site date and the clock sent to phones agree with Intl for a week on e
 test('a clock change is found to the millisecond', () => {
     const change = Date.parse('2027-10-31T01:00Z')
 
-    expect(siteClockAround('Europe/London', change - 3 * DAY)).toEqual({
+    expect(getSiteClock('Europe/London', change - 3 * DAY)).toEqual({
         timeZone: 'Europe/London',
         offsetMin: 60,
         change: { at: change, offsetMin: 0 },
@@ -110,6 +124,6 @@ test('a clock change is found to the millisecond', () => {
 })
 
 test('days are counted across a leap day and a new year', () => {
-    expect(daysAfter('2028-02-28', 2)).toBe('2028-03-01')
-    expect(daysAfter('2027-01-01', -1)).toBe('2026-12-31')
+    expect(addDays('2028-02-28', 2)).toBe('2028-03-01')
+    expect(addDays('2027-01-01', -1)).toBe('2026-12-31')
 })

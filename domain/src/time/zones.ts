@@ -24,7 +24,7 @@ function clockBetween(timeZone: string, from: number, to: number): SiteClock {
 }
 
 /** The site's clock, right from a week before the moment to a week after it. */
-export function siteClockAround(timeZone: string, at: number): SiteClock {
+export function getSiteClock(timeZone: string, at: number): SiteClock {
     const day = Math.floor(at / DAY)
     const key = `${timeZone} ${day}`
     let clock = remembered.get(key)
@@ -37,13 +37,13 @@ export function siteClockAround(timeZone: string, at: number): SiteClock {
 }
 
 /** The site's calendar date at that moment, as `YYYY-MM-DD`. */
-export function siteDate(timeZone: string, at: number): string {
+export function toSiteDate(timeZone: string, at: number): string {
     return new Date(at + offsetAt(timeZone, at) * MINUTE)
         .toISOString()
         .slice(0, 10)
 }
 
-export function daysAfter(date: string, days: number): string {
+export function addDays(date: string, days: number): string {
     return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10)
 }
 
@@ -51,7 +51,7 @@ export function daysAfter(date: string, days: number): string {
  * The moment at which the site's clock reads `HH:mm` on that date.
  * A time that a clock change repeats means its first passing, and one that it skips moves forward.
  */
-export function siteInstant(
+export function siteTimeToInstant(
     timeZone: string,
     date: string,
     time: string,

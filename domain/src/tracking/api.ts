@@ -1,10 +1,10 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { done, id } from '../api/fields.ts'
+import { okReply, id } from '../api/fields.ts'
 import { fix, position } from '../geo/position.ts'
-import { ofRound } from '../rounds/api.ts'
+import { roundParams } from '../rounds/api.ts'
 
-export const MAX_POINTS_A_BATCH = 250
+export const MAX_POINTS_PER_BATCH = 250
 
 export const trackingApi = {
     record: endpoint({
@@ -13,12 +13,12 @@ export const trackingApi = {
         summary:
             'Store a batch of track points. An empty batch says only that the phone is there',
         access: 'patroller',
-        params: ofRound,
+        params: roundParams,
         body: z.object({
             clientId: id,
-            points: z.array(fix).max(MAX_POINTS_A_BATCH),
+            points: z.array(fix).max(MAX_POINTS_PER_BATCH),
         }),
-        reply: done,
+        reply: okReply,
     }),
     read: endpoint({
         method: 'GET',
@@ -26,7 +26,7 @@ export const trackingApi = {
         summary:
             'The path walked, oldest first, without poor fixes and impossible jumps',
         access: 'member',
-        params: ofRound,
+        params: roundParams,
         reply: z.object({ path: z.array(position) }),
     }),
 }

@@ -3,14 +3,18 @@ import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { SECOND } from '@wardline/domain/time/units'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
-import { type Actor, type Firm, signInAs } from '../../../dev/server/firm.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
-import type { Stage } from '../../../dev/server/stage.ts'
+import {
+    type Actor,
+    type Firm,
+    signInAs,
+} from '../../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
+import type { TestServer } from '../../../testing/testServer.ts'
 import { suspendCustomer } from '../organisations/customers.ts'
 import {
-    entriesOf,
-    fileOf,
-    inboxOf,
+    getTimelineKinds,
+    getAlertDetails,
+    getInbox,
     press,
     resolve,
 } from '../test/emergencies.ts'
@@ -20,14 +24,14 @@ function deactivate({ admin }: Firm, { id }: Actor, body = {}) {
     return admin.call(usersApi.deactivate, { params: { userId: id }, body })
 }
 
-async function untilOneWaitsForALock({ db }: Stage) {
+async function untilOneWaitsForALock({ db }: TestServer) {
     const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
     await expect
         .poll(async () => (await waiting.execute(db)).rows)
         .toHaveLength(1)
 }
 
-test.for<[string, (firm: Firm, stage: Stage) => Promise<unknown>]>([
+test.for<[string, (firm: Firm, testServer: TestServer) => Promise<unknown>]>([
     ['a deactivation', (firm) => deactivate(firm, firm.guard)],
     [
         'a deactivation that was confirmed only for a round',
@@ -54,11 +58,13 @@ test.for<[string, (firm: Firm, stage: Stage) => Promise<unknown>]>([
     ],
 ])(
     'an SOS does not wait for %s that is under way, which is then refused',
-    async ([, endAccess], { stage, firm }) => {
-        const obstacle = await stage.db.startTransaction().execute()
+    async ([, endAccess], { testServer, firm }) => {
+        const obstacle = await testServer.db.startTransaction().execute()
         await sql`select from users, tokens for update`.execute(obstacle)
-        const outcome = endAccess(firm, stage).catch(({ message }) => message)
-        await untilOneWaitsForALock(stage)
+        const outcome = endAccess(firm, testServer).catch(
+            ({ message }) => message,
+        )
+        await untilOneWaitsForALock(testServer)
 
         await press(firm.guard).finally(() => obstacle.rollback().execute())
 
@@ -68,34 +74,34 @@ test.for<[string, (firm: Firm, stage: Stage) => Promise<unknown>]>([
 )
 
 test('an SOS that meets a deactivation as it commits is refused, and opens nothing', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const committing = await stage.db.startTransaction().execute()
+    const committing = await testServer.db.startTransaction().execute()
     await sql`update users set active = false where id = ${firm.guard.id}`.execute(
         committing,
     )
     await sql`set constraints all immediate`.execute(committing)
     const outcome = press(firm.guard).catch(({ status }) => status)
 
-    await untilOneWaitsForALock(stage).finally(() =>
+    await untilOneWaitsForALock(testServer).finally(() =>
         committing.commit().execute(),
     )
 
     expect(await outcome).toBe(403)
-    expect(await inboxOf(firm)).toEqual([])
+    expect(await getInbox(firm)).toEqual([])
 })
 
 test('of a deactivation and an SOS that race, exactly one succeeds', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     for (let race = 0; race < 30; race++) {
-        const guard = await firm.hire('patroller', `Guard ${race}`)
+        const guard = await firm.addUser('patroller', `Guard ${race}`)
         // Each race gives the deactivation a longer start.
         const pressLate = async () => {
             for (let trip = 0; trip < race; trip++)
-                await sql`select`.execute(stage.db)
+                await sql`select`.execute(testServer.db)
             return press(guard)
         }
 
@@ -111,27 +117,27 @@ test('of a deactivation and an SOS that race, exactly one succeeds', async ({
 })
 
 test('the desk and the mail are told of a sign-out, whatever older sign-in is left, until the guard is back', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const spare = await signInAs(stage, firm.guard)
-    const inADrawer = await signInAs(stage, firm.guard)
-    await stage.advance(SECOND)
+    const spare = await signInAs(testServer, firm.guard)
+    const inADrawer = await signInAs(testServer, firm.guard)
+    await testServer.advance(SECOND)
     const alert = await press(firm.guard)
     const cutOffAfter = async (step: Promise<unknown>) => {
         await step
-        await stage.advance(SECOND)
-        return (await fileOf(firm, alert)).alert.cutOff
+        await testServer.advance(SECOND)
+        return (await getAlertDetails(firm, alert)).alert.cutOff
     }
 
     expect(await cutOffAfter(firm.guard.call(signInApi.signOut))).toBe(
         'signed_out',
     )
-    expect((await stage.mailbox.take(firm.admin.email)).text).toContain(
+    expect((await testServer.mailbox.take(firm.admin.email)).text).toContain(
         'is signed out',
     )
 
-    const again = signInAs(stage, firm.guard)
+    const again = signInAs(testServer, firm.guard)
     expect(await cutOffAfter(again)).toBeNull()
     expect(await cutOffAfter(inADrawer.call(signInApi.signOut))).toBeNull()
     expect(await cutOffAfter((await again).call(signInApi.signOut))).toBe(
@@ -139,32 +145,32 @@ test('the desk and the mail are told of a sign-out, whatever older sign-in is le
     )
     expect(await cutOffAfter(press(spare))).toBeNull()
     expect(
-        (await entriesOf(firm, alert)).filter((kind) =>
+        (await getTimelineKinds(firm, alert)).filter((kind) =>
             kind.startsWith('sign'),
         ),
     ).toEqual(['signed_out', 'signed_in', 'signed_out', 'signed_in'])
 })
 
 test('the desk is told of a confirmed deactivation, for as long as the emergency lasts', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const desk = await openLive(stage.url, firm.operator.token)
+    const desk = await openLive(testServer.url, firm.operator.token)
     const alert = await press(firm.guard)
     const cutOffOnDesk = () => desk.alerts.get(alert.id)?.cutOff
 
     await deactivate(firm, firm.guard, { evenIfLive: true })
-    await stage.advance(0)
+    await testServer.advance(0)
     await expect.poll(cutOffOnDesk).toBe('deactivated')
 
     await firm.admin.call(usersApi.reactivate, {
         params: { userId: firm.guard.id },
     })
-    await stage.advance(0)
+    await testServer.advance(0)
     await expect.poll(cutOffOnDesk).toBe('signed_out')
 
     expect(await resolve(firm.operator, alert)).toMatchObject({ cutOff: null })
-    expect((await entriesOf(firm, alert)).slice(2, 4)).toEqual([
+    expect((await getTimelineKinds(firm, alert)).slice(2, 4)).toEqual([
         'deactivated',
         'reactivated',
     ])

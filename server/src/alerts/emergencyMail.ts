@@ -1,5 +1,9 @@
 import type { User } from '@wardline/domain/accounts/schemas'
-import type { Alert, AlertFile, Place } from '@wardline/domain/alerts/schemas'
+import type {
+    Alert,
+    AlertDetails,
+    Place,
+} from '@wardline/domain/alerts/schemas'
 import type { Position } from '@wardline/domain/geo/position'
 import type { Language } from '@wardline/domain/locales/languages'
 import { MINUTE } from '@wardline/domain/time/units'
@@ -15,7 +19,7 @@ import type { AlertMailTopic } from './tables.ts'
 
 const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES' }
 
-interface Escalation extends AlertFile {
+interface Escalation extends AlertDetails {
     readonly deskConnected: boolean
     readonly publicUrl: string
     readonly now: number
@@ -49,7 +53,7 @@ function quoted(heading: string, text: string | null): Lines {
 }
 
 function whoAndWhen(
-    { alert, patrollerPhone: phone }: AlertFile,
+    { alert, patrollerPhone: phone }: AlertDetails,
     language: Language,
 ): Lines {
     const t = wordingIn(language)
@@ -69,7 +73,7 @@ function whoAndWhen(
 }
 
 function where(
-    { alert, siteAddress: address }: AlertFile,
+    { alert, siteAddress: address }: AlertDetails,
     language: Language,
 ): Lines {
     const t = wordingIn(language)

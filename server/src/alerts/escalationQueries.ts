@@ -1,4 +1,4 @@
-import { MAIL_SPACING } from '@wardline/domain/alerts/escalation'
+import { MIN_MAIL_INTERVAL } from '@wardline/domain/alerts/escalation'
 import { type RawBuilder, sql } from 'kysely'
 import { type Failed, notAmong } from '../deadlines/rows.ts'
 import { deskIsConnected } from '../live/presence.ts'
@@ -48,7 +48,7 @@ export function claimDueEscalation(
     db: Db,
     sweep: Sweep,
 ): Promise<DueEmergency | undefined> {
-    const lately = new Date(sweep.now.getTime() - MAIL_SPACING)
+    const lately = new Date(sweep.now.getTime() - MIN_MAIL_INTERVAL)
     return claim(
         db,
         sweep,

@@ -1,4 +1,4 @@
-import { FIXES_LOOKED_BACK } from '@wardline/domain/geo/believedPosition'
+import { MAX_LOOKBACK_FIXES } from '@wardline/domain/geo/positionFilter'
 import type { Position } from '@wardline/domain/geo/position'
 import { type Expression, type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
@@ -59,7 +59,7 @@ export async function selectFixesAfter(
         .where('alert_id', '=', alertId)
         .where(takenAt, '>', after)
         .orderBy(takenAt, 'desc')
-        .limit(FIXES_LOOKED_BACK + 1)
+        .limit(MAX_LOOKBACK_FIXES + 1)
         .execute()
     return rows.map(({ position }) => position)
 }

@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
-import { foundFirm } from '../../../dev/server/firm.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
+import { createFirm } from '../../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
 import {
     acknowledge,
-    entriesOf,
-    fileOf,
-    inboxOf,
+    getTimelineKinds,
+    getAlertDetails,
+    getInbox,
     press,
-    raiseRoutine,
+    raiseRoutineAlert,
     resolve,
 } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
@@ -22,11 +22,11 @@ import {
 } from './operations.ts'
 
 test('of two operators at once, one owns the alert and the other is told who', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const alert = await press(firm.guard)
-    const phone = await openLive(stage.url, firm.guard.token)
+    const phone = await openLive(testServer.url, firm.guard.token)
     const rivals = [firm.operator, firm.admin]
 
     const tries = await Promise.allSettled(
@@ -74,12 +74,15 @@ test('each desk counts once, and only for the latest press', async ({
 })
 
 test('resolving needs a note, acknowledges too, and happens once', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const alert = await press(firm.guard)
     const live = (userId?: string) =>
-        countLiveEmergencies(stage.db, { orgId: firm.organisation.id, userId })
+        countLiveEmergencies(testServer.db, {
+            orgId: firm.organisation.id,
+            userId,
+        })
     await expect(resolve(firm.operator, alert, '  ')).rejects.toMatchObject({
         fields: { note: 'This is required.' },
     })
@@ -106,7 +109,7 @@ test('resolving needs a note, acknowledges too, and happens once', async ({
         params: { alertId: alert.id },
         body: { note: 'Client told.' },
     })
-    expect(await entriesOf(firm, alert)).toEqual([
+    expect(await getTimelineKinds(firm, alert)).toEqual([
         'raised',
         'received',
         'acknowledged',
@@ -117,18 +120,21 @@ test('resolving needs a note, acknowledges too, and happens once', async ({
 })
 
 test('routine alerts are handled several at a time, and emergencies never', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
     const { call } = firm.operator
     const taken = await acknowledge(
         firm.admin,
-        await raiseRoutine(stage, firm, round),
+        await raiseRoutineAlert(testServer, firm, round),
     )
-    const alertIds = [(await raiseRoutine(stage, firm, round)).id, taken.id]
+    const alertIds = [
+        (await raiseRoutineAlert(testServer, firm, round)).id,
+        taken.id,
+    ]
     const mixed = [...alertIds, (await press(firm.guard)).id]
-    const before = await inboxOf(firm)
+    const before = await getInbox(firm)
     const note = 'Mast was down.'
 
     const refused = { code: 'emergencyAmongSeveral' }
@@ -138,7 +144,7 @@ test('routine alerts are handled several at a time, and emergencies never', asyn
     await expect(
         call(alertsApi.resolveSeveral, { body: { alertIds: mixed, note } }),
     ).rejects.toMatchObject(refused)
-    expect(await inboxOf(firm)).toEqual(before)
+    expect(await getInbox(firm)).toEqual(before)
 
     const { alerts } = await call(alertsApi.acknowledgeSeveral, {
         body: { alertIds },
@@ -157,42 +163,48 @@ test('routine alerts are handled several at a time, and emergencies never', asyn
     ])
 })
 
-test("another organisation's alert does not exist", async ({ stage, firm }) => {
+test("another organisation's alert does not exist", async ({
+    testServer,
+    firm,
+}) => {
     const alert = await press(firm.guard)
-    const rival = await foundFirm(stage, 'Rival Guarding')
+    const rival = await createFirm(testServer, 'Rival Guarding')
 
-    await expect(fileOf(rival, alert)).rejects.toMatchObject({ status: 404 })
+    await expect(getAlertDetails(rival, alert)).rejects.toMatchObject({
+        status: 404,
+    })
     await expect(acknowledge(rival.operator, alert)).rejects.toMatchObject({
         status: 404,
     })
     await expect(resolve(rival.admin, alert)).rejects.toMatchObject({
         status: 404,
     })
-    expect(await inboxOf(rival)).toEqual([])
+    expect(await getInbox(rival)).toEqual([])
 })
 
 test('a key raises one alert for ever, whose timeline still grows once it is resolved', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
-    const raise = () => raiseRoutine(stage, firm, round, { onceKey: 'first' })
+    const raise = () =>
+        raiseRoutineAlert(testServer, firm, round, { onceKey: 'first' })
     const [alert] = await Promise.all([raise(), raise()])
 
-    await resolveLostContact(stage.db, [round.id], NIGHT)
+    await resolveLostContact(testServer.db, [round.id], NIGHT)
     await raise()
     for (const onceKey of ['first', 'other'])
         await addToTimelines(
-            stage.db,
+            testServer.db,
             { roundId: round.id, types: ['lost_contact'], onceKey },
             { kind: 'synced_late' },
             NIGHT,
         )
 
-    expect(await inboxOf(firm)).toMatchObject([
+    expect(await getInbox(firm)).toMatchObject([
         { version: 3, acknowledged: null, resolved: { by: null } },
     ])
-    expect(await entriesOf(firm, alert)).toEqual([
+    expect(await getTimelineKinds(firm, alert)).toEqual([
         'raised',
         'received',
         'contact_restored',
@@ -205,7 +217,7 @@ test('a key raises one alert for ever, whose timeline still grows once it is res
 })
 
 test('the database refuses to delete, rewrite or reopen the record', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     await resolve(firm.operator, await press(firm.guard))
@@ -223,7 +235,7 @@ test('the database refuses to delete, rewrite or reopen the record', async ({
         'delete from sos_presses',
         'truncate sos_positions',
     ])
-        await expect(sql.raw(statement).execute(stage.db)).rejects.toThrow(
+        await expect(sql.raw(statement).execute(testServer.db)).rejects.toThrow(
             'audit record',
         )
 })

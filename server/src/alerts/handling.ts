@@ -1,4 +1,4 @@
-import type { WrittenNote } from '@wardline/domain/alerts/api'
+import type { NoteRequest } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
@@ -68,7 +68,7 @@ function handleRoutine(
 /** Leaves an alert as it is where its timeline already has this note from this author. */
 function unlessWritten(
     author: Member,
-    { clientId, note }: WrittenNote,
+    { clientId, note }: NoteRequest,
     decide: Decision,
 ): Decision {
     return async (alert, now, db) => {
@@ -96,7 +96,7 @@ export function addNote(
     context: Context,
     operator: Member,
     alertId: string,
-    written: WrittenNote,
+    written: NoteRequest,
 ): Promise<Alert> {
     return handleOne(
         context,
@@ -140,7 +140,7 @@ export function resolveSeveral(
     context: Context,
     operator: Member,
     alertIds: readonly string[],
-    written: WrittenNote,
+    written: NoteRequest,
 ): Promise<Alert[]> {
     return handleRoutine(
         context,

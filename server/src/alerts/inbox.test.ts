@@ -1,34 +1,34 @@
 import { randomUUID } from 'node:crypto'
 import { alertsApi, type InboxFilter } from '@wardline/domain/alerts/api'
-import { ROUTINE_ALERTS_IN_SNAPSHOT } from '@wardline/domain/live/frames'
+import { MAX_SNAPSHOT_ROUTINE_ALERTS } from '@wardline/domain/live/frames'
 import { DAY, HOUR } from '@wardline/domain/time/units'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
 import {
     acknowledge,
-    multiply,
+    duplicateAlert,
     press,
-    raiseRoutine,
+    raiseRoutineAlert,
     resolve,
 } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 import { inboxQuery } from './inboxQueries.ts'
 
 test('the inbox filters by type, status and site, and counts', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round, site } = await planDepot(firm)
     const { call } = firm.operator
     const resolved = await resolve(
         firm.operator,
-        await raiseRoutine(stage, firm, round),
+        await raiseRoutineAlert(testServer, firm, round),
     )
     const taken = await acknowledge(
         firm.operator,
-        await raiseRoutine(stage, firm, round),
+        await raiseRoutineAlert(testServer, firm, round),
     )
     const emergency = await press(firm.guard)
     const listed = async (query: InboxFilter) =>
@@ -44,7 +44,7 @@ test('the inbox filters by type, status and site, and counts', async ({
         acknowledged: 1,
         resolved: 1,
     })
-    stage.clock.set(NIGHT + DAY)
+    testServer.clock.set(NIGHT + DAY)
     expect(await call(alertsApi.counts)).toEqual({
         open: 1,
         acknowledged: 1,
@@ -53,7 +53,7 @@ test('the inbox filters by type, status and site, and counts', async ({
 })
 
 test('pages neither skip nor repeat while alerts of the same moment arrive', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
@@ -61,10 +61,10 @@ test('pages neither skip nor repeat while alerts of the same moment arrive', asy
         firm.operator.call(alertsApi.inbox, { query: { cursor } })
     const raised = []
     for (let count = 0; count < 35; count++)
-        raised.unshift(await raiseRoutine(stage, firm, round))
+        raised.unshift(await raiseRoutineAlert(testServer, firm, round))
 
     const first = await page()
-    await raiseRoutine(stage, firm, round)
+    await raiseRoutineAlert(testServer, firm, round)
     const second = await page(first.next!)
 
     expect([...first.items, ...second.items]).toEqual(raised)
@@ -77,17 +77,17 @@ test('pages neither skip nor repeat while alerts of the same moment arrive', asy
 })
 
 test('a page of a long history reads few blocks, whatever the filter', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round, site } = await planDepot(firm)
-    await multiply(
-        stage,
-        await raiseRoutine(stage, firm, round),
+    await duplicateAlert(
+        testServer,
+        await raiseRoutineAlert(testServer, firm, round),
         10_000,
         'resolved',
     )
-    await sql`analyze alerts`.execute(stage.db)
+    await sql`analyze alerts`.execute(testServer.db)
     const filters = [undefined, 'emergency', 'lost_contact'].flatMap((type) =>
         [undefined, 'open', 'unresolved', 'resolved'].flatMap((status) =>
             [undefined, site.id, randomUUID()].map(
@@ -102,7 +102,7 @@ test('a page of a long history reads few blocks, whatever the filter', async ({
             { received_at: new Date(NIGHT + HOUR), seq: 1 },
         ]) {
             const query = inboxQuery(
-                stage.db,
+                testServer.db,
                 firm.organisation.id,
                 filter,
                 after,
@@ -120,17 +120,22 @@ test('a page of a long history reads few blocks, whatever the filter', async ({
 })
 
 test('thousands of newer routine alerts never crowd an emergency out of the snapshot', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
     const emergency = await press(firm.guard)
-    await multiply(stage, await raiseRoutine(stage, firm, round), 3000, 'open')
+    await duplicateAlert(
+        testServer,
+        await raiseRoutineAlert(testServer, firm, round),
+        3000,
+        'open',
+    )
 
-    const desk = await openLive(stage.url, firm.operator.token)
+    const desk = await openLive(testServer.url, firm.operator.token)
 
     const { alerts } = await firm.operator.call(alertsApi.current)
-    expect(alerts).toHaveLength(ROUTINE_ALERTS_IN_SNAPSHOT + 1)
+    expect(alerts).toHaveLength(MAX_SNAPSHOT_ROUTINE_ALERTS + 1)
     expect(alerts).toContainEqual(emergency)
     expect(desk.frames[0]).toEqual({ type: 'snapshot', now: NIGHT, alerts })
 })

@@ -1,11 +1,11 @@
 import type { InboxFilter } from '@wardline/domain/alerts/api'
 import type {
     Alert,
-    AlertFile,
+    AlertDetails,
     AlertStatus,
 } from '@wardline/domain/alerts/schemas'
 import { id, type Page, PAGE_SIZE } from '@wardline/domain/api/fields'
-import { ROUTINE_ALERTS_IN_SNAPSHOT } from '@wardline/domain/live/frames'
+import { MAX_SNAPSHOT_ROUTINE_ALERTS } from '@wardline/domain/live/frames'
 import { DAY } from '@wardline/domain/time/units'
 import type { Member } from '../auth/admit.ts'
 import type { Db } from '../db/database.ts'
@@ -30,7 +30,7 @@ export async function currentAlerts(db: Db, member: Member): Promise<Alert[]> {
             : await selectUnresolved(
                   db,
                   member.orgId,
-                  ROUTINE_ALERTS_IN_SNAPSHOT,
+                  MAX_SNAPSHOT_ROUTINE_ALERTS,
               )
     return rows.map(alertOf)
 }
@@ -90,7 +90,7 @@ export async function readAlertFile(
     db: Db,
     orgId: string,
     alertId: string,
-): Promise<AlertFile> {
+): Promise<AlertDetails> {
     const row = orNotFound(await selectAlert(db, orgId, alertId))
     return {
         alert: alertOf(row),

@@ -1,5 +1,5 @@
 import type { InboxFilter } from '@wardline/domain/alerts/api'
-import type { AlertFile, AlertStatus } from '@wardline/domain/alerts/schemas'
+import type { AlertDetails, AlertStatus } from '@wardline/domain/alerts/schemas'
 import { sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import {
@@ -93,7 +93,7 @@ export function selectCounts(
 }
 
 type Contacts = Pick<
-    AlertFile,
+    AlertDetails,
     'patrollerPhone' | 'siteAddress' | 'siteInstructions'
 >
 

@@ -3,14 +3,14 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
-import type { Actor, Firm } from '../../../dev/server/firm.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
+import type { Actor, Firm } from '../../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
 import {
     acknowledge,
-    fileOf,
+    getAlertDetails,
     press,
-    raiseRoutine,
+    raiseRoutineAlert,
     resolve,
 } from '../test/emergencies.ts'
 import { test } from '../test/scenario.ts'
@@ -23,17 +23,17 @@ function addNote(by: Actor, { id }: Alert, note: string, clientId?: string) {
 }
 
 async function writtenOn(firm: Firm, alert: Alert) {
-    const { timeline } = await fileOf(firm, alert)
+    const { timeline } = await getAlertDetails(firm, alert)
     return timeline
         .filter(({ text }) => text)
         .map(({ kind, by, text }) => `${kind} by ${by?.name}: ${text}`)
 }
 
 test('an Acknowledge that a newer press overtook is refused, and that press still escalates', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    await openLive(stage.url, firm.operator.token)
+    await openLive(testServer.url, firm.operator.token)
     const seen = await press(firm.guard)
     const newer = await press(firm.guard)
 
@@ -42,10 +42,10 @@ test('an Acknowledge that a newer press overtook is refused, and that press stil
         code: 'pressedAgain',
     })
     await addNote(firm.operator, seen, 'Calling her now.')
-    await stage.advance(2 * MINUTE)
+    await testServer.advance(2 * MINUTE)
 
-    expect((await fileOf(firm, seen)).alert.status).toBe('open')
-    expect(stage.mailbox.mails).toHaveLength(2)
+    expect((await getAlertDetails(firm, seen)).alert.status).toBe('open')
+    expect(testServer.mailbox.mails).toHaveLength(2)
     expect(await acknowledge(firm.operator, newer)).toMatchObject({
         status: 'acknowledged',
     })
@@ -63,7 +63,7 @@ test('an Acknowledge that arrives a second time does not answer the press in bet
 })
 
 test('an Acknowledge that names no press is taken only where there is no choice of presses', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
@@ -75,7 +75,7 @@ test('an Acknowledge that names no press is taken only where there is no choice 
     const taken = { status: 'acknowledged' }
 
     expect(
-        await withNoBody(await raiseRoutine(stage, firm, round)),
+        await withNoBody(await raiseRoutineAlert(testServer, firm, round)),
     ).toMatchObject(taken)
     expect(await withNoBody(await press(firm.guard))).toMatchObject(taken)
     await expect(withNoBody(await press(firm.guard))).rejects.toMatchObject({
@@ -125,12 +125,12 @@ test('a resolution whose reply was lost is not stored again as a note', async ({
 })
 
 test('of several alerts resolved together, one that a colleague resolved first keeps the note, once', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
-    const theirs = await raiseRoutine(stage, firm, round)
-    const ours = await raiseRoutine(stage, firm, round)
+    const theirs = await raiseRoutineAlert(testServer, firm, round)
+    const ours = await raiseRoutineAlert(testServer, firm, round)
     await resolve(firm.admin, theirs, 'Flat battery.')
     const body = {
         clientId: randomUUID(),

@@ -1,5 +1,5 @@
 import { type AlertFacts, alertType } from '@wardline/domain/alerts/schemas'
-import { believedPosition } from '@wardline/domain/geo/believedPosition'
+import { getAcceptedPosition } from '@wardline/domain/geo/positionFilter'
 import type { Position } from '@wardline/domain/geo/position'
 import type { Db } from '../db/database.ts'
 import {
@@ -39,7 +39,7 @@ export async function raiseAlert(
     now: number,
 ): Promise<void> {
     const receivedAt = new Date(now)
-    const position = fix ? believedPosition(null, [fix]) : null
+    const position = fix ? getAcceptedPosition(null, [fix]) : null
     const alert = await insertAlertOnce(db, {
         ...(await selectWhereabouts(db, { orgId, roundId, position })),
         org_id: orgId,

@@ -5,11 +5,19 @@ import { MAIL_AFTER } from '@wardline/domain/alerts/escalation'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import type { Actor } from '../../../dev/server/firm.ts'
-import { type LiveClient, openLive } from '../../../dev/server/liveClient.ts'
-import type { Stage } from '../../../dev/server/stage.ts'
+import type { Actor } from '../../../dev/server/fixtures/firm.ts'
+import {
+    type LiveClient,
+    openLive,
+} from '../../../dev/server/fixtures/liveClient.ts'
+import type { TestServer } from '../../../testing/testServer.ts'
 import { PRESENCE_LIFE } from '../live/presence.ts'
-import { acknowledge, entriesOf, fileOf, press } from '../test/emergencies.ts'
+import {
+    acknowledge,
+    getTimelineKinds,
+    getAlertDetails,
+    press,
+} from '../test/emergencies.ts'
 import { test as pairTest } from '../test/faults/scenario.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 
@@ -24,25 +32,28 @@ function show(desk: Actor, { id, presses }: Alert, deskId = randomUUID()) {
 }
 
 /** What the phone has heard of its emergency, after another sweep. */
-function heardBy(stage: Stage, phone: LiveClient) {
+function heardBy(testServer: TestServer, phone: LiveClient) {
     return async () => {
-        await stage.advance(0)
+        await testServer.advance(0)
         return [...phone.alerts.values()][0]
     }
 }
 
 test('the patroller is told of each desk that comes and goes, and the timeline keeps who saw it', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const heard = heardBy(stage, await openLive(stage.url, firm.guard.token))
-    const left = await openLive(stage.url, firm.operator.token)
-    const right = await openLive(stage.url, firm.operator.token)
-    await openLive(stage.url, firm.admin.token)
+    const heard = heardBy(
+        testServer,
+        await openLive(testServer.url, firm.guard.token),
+    )
+    const left = await openLive(testServer.url, firm.operator.token)
+    const right = await openLive(testServer.url, firm.operator.token)
+    await openLive(testServer.url, firm.admin.token)
     const alert = await press(firm.guard)
     for (const desk of [firm.operator, firm.operator, firm.admin])
         await show(desk, alert)
-    await stage.advance(30 * MINUTE)
+    await testServer.advance(30 * MINUTE)
     await expect.poll(heard).toMatchObject(on(3))
 
     await firm.admin.call(signInApi.signOut)
@@ -52,41 +63,47 @@ test('the patroller is told of each desk that comes and goes, and the timeline k
     await right.close()
     await expect.poll(heard).toMatchObject(NOBODY)
 
-    const relief = await firm.hire('operator', 'Ines Vidal')
-    await openLive(stage.url, relief.token)
+    const relief = await firm.addUser('operator', 'Ines Vidal')
+    await openLive(testServer.url, relief.token)
     await expect.poll(heard).toMatchObject(on(0))
-    await openLive(stage.url, firm.operator.token)
+    await openLive(testServer.url, firm.operator.token)
     await expect.poll(heard).toMatchObject(on(1))
-    const { timeline } = await fileOf(firm, alert)
+    const { timeline } = await getAlertDetails(firm, alert)
     expect(timeline.filter(({ kind }) => kind === 'shown')).toMatchObject(
         [1, 2, 3].map((count) => ({ count })),
     )
 })
 
 test('two sign-ins in one browser are one desk, which stays until both have gone', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const heard = heardBy(stage, await openLive(stage.url, firm.guard.token))
-    const first = await openLive(stage.url, firm.operator.token)
-    const second = await openLive(stage.url, firm.admin.token)
+    const heard = heardBy(
+        testServer,
+        await openLive(testServer.url, firm.guard.token),
+    )
+    const first = await openLive(testServer.url, firm.operator.token)
+    const second = await openLive(testServer.url, firm.admin.token)
     const [alert, deskId] = [await press(firm.guard), randomUUID()]
     await show(firm.operator, alert, deskId)
     expect(await show(firm.admin, alert, deskId)).toMatchObject(on(1))
 
     await Promise.all([first.close(), second.close()])
     await expect.poll(heard).toMatchObject(NOBODY)
-    await openLive(stage.url, firm.admin.token)
+    await openLive(testServer.url, firm.admin.token)
 
     await expect.poll(heard).toMatchObject(on(1))
 })
 
 test('the patroller is told at once when the last desk leaves after acknowledging', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const heard = heardBy(stage, await openLive(stage.url, firm.guard.token))
-    const desk = await openLive(stage.url, firm.operator.token)
+    const heard = heardBy(
+        testServer,
+        await openLive(testServer.url, firm.guard.token),
+    )
+    const desk = await openLive(testServer.url, firm.operator.token)
     await acknowledge(firm.operator, await press(firm.guard))
 
     await desk.close()
@@ -97,71 +114,74 @@ test('the patroller is told at once when the last desk leaves after acknowledgin
 })
 
 test('a desk with no socket counts for as long as it keeps confirming', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const [alert, deskId] = [await press(firm.guard), randomUUID()]
-    const current = async () => (await fileOf(firm, alert)).alert
+    const current = async () => (await getAlertDetails(firm, alert)).alert
 
     for (let poll = 0; poll < 3; poll++) {
         await show(firm.operator, alert, deskId)
-        await stage.advance(PRESENCE_LIFE - SECOND)
+        await testServer.advance(PRESENCE_LIFE - SECOND)
         expect(await current()).toMatchObject(on(1))
     }
-    await stage.advance(SECOND)
+    await testServer.advance(SECOND)
 
     expect(await current()).toMatchObject(NOBODY)
 })
 
 test('a desk that comes back is counted as it confirms, and named only once', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const [alert, deskId] = [await press(firm.guard), randomUUID()]
     await show(firm.operator, alert, deskId)
-    await stage.advance(PRESENCE_LIFE)
+    await testServer.advance(PRESENCE_LIFE)
 
     const back = await show(firm.operator, alert, deskId)
 
     expect(back).toMatchObject(on(1))
     expect(await show(firm.operator, alert, deskId)).toEqual(back)
     expect(
-        (await entriesOf(firm, alert)).filter((kind) => kind === 'shown'),
+        (await getTimelineKinds(firm, alert)).filter(
+            (kind) => kind === 'shown',
+        ),
     ).toHaveLength(1)
 })
 
 test('a desk with no socket is a desk to a further press and to the mail, and its leaving is mailed', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const mail = async () => (await stage.mailbox.take(firm.admin.email)).text
+    const mail = async () =>
+        (await testServer.mailbox.take(firm.admin.email)).text
     await show(firm.operator, await press(firm.guard))
 
     const alert = await press(firm.guard)
     expect(alert).toMatchObject(on(0))
 
-    stage.clock.set(NIGHT + MAIL_AFTER)
+    testServer.clock.set(NIGHT + MAIL_AFTER)
     await show(firm.operator, alert)
-    await stage.advance(0)
+    await testServer.advance(0)
     expect(await mail()).toContain('nobody at the operations desk')
 
-    await stage.advance(PRESENCE_LIFE)
+    await testServer.advance(PRESENCE_LIFE)
     expect(await mail()).toContain('no operations desk is connected')
 })
 
 pairTest(
     'the desk of a killed process stops counting, until it connects to another',
-    async ({ pair: { cluster, firm, frail, sound } }) => {
-        await openLive(frail.url, firm.operator.token)
+    async ({ pair: { cluster, firm, faulty, healthy } }) => {
+        await openLive(faulty.url, firm.operator.token)
         const alert = await press(firm.guard)
         expect(await show(firm.operator, alert)).toMatchObject(on(1))
 
-        await frail.kill()
-        await cluster.advance(PRESENCE_LIFE, [sound])
-        expect((await fileOf(firm, alert)).alert).toMatchObject(NOBODY)
+        await faulty.kill()
+        await cluster.advance(PRESENCE_LIFE, [healthy])
+        expect((await getAlertDetails(firm, alert)).alert).toMatchObject(NOBODY)
 
-        await openLive(sound.url, firm.operator.token)
-        await cluster.advance(SECOND, [sound])
-        expect((await fileOf(firm, alert)).alert).toMatchObject(on(1))
+        await openLive(healthy.url, firm.operator.token)
+        await cluster.advance(SECOND, [healthy])
+        expect((await getAlertDetails(firm, alert)).alert).toMatchObject(on(1))
     },
 )

@@ -3,32 +3,35 @@ import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { PHONE_TIME_HEADER } from '@wardline/domain/api/endpoint'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
-import { callerOf } from '../../../dev/server/caller.ts'
-import { planDepot } from '../../../dev/server/depot.ts'
-import { foundFirm } from '../../../dev/server/firm.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
-import { fixAt, stopOf } from '../../../dev/server/walking.ts'
+import { createCaller } from '../../../dev/server/fixtures/caller.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
+import { createFirm } from '../../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
+import {
+    fixAt,
+    getCheckpoint,
+} from '../../../dev/server/fixtures/roundSteps.ts'
 import {
     acknowledge,
-    entriesOf,
-    fileOf,
-    inboxOf,
+    getTimelineKinds,
+    getAlertDetails,
+    getInbox,
     press,
     resolve,
 } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 
 test('a guard with no rounds and no fix rings every desk', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const desks = await Promise.all(
         [firm.operator, firm.admin].map(({ token }) =>
-            openLive(stage.url, token),
+            openLive(testServer.url, token),
         ),
     )
     const clientId = randomUUID()
@@ -52,7 +55,7 @@ test('an SOS names its site and place before the Start has synced', async ({
     firm,
 }) => {
     const { round } = await planDepot(firm)
-    const fix = fixAt(pointFrom(stopOf(round, 3), 60, 45), NIGHT)
+    const fix = fixAt(offsetPoint(getCheckpoint(round, 3), 60, 45), NIGHT)
 
     expect(await press(firm.guard, { roundId: round.id, fix })).toMatchObject({
         round: { name: 'Night perimeter' },
@@ -69,15 +72,15 @@ test('an SOS names its site and place before the Start has synced', async ({
 test('a reply lost three times leaves one alert and one press', async ({
     firm,
 }) => {
-    const stamp = firm.guard.stamp()
+    const newWrite = firm.guard.newWrite()
     const replies = await Promise.all(
-        [1, 2, 3].map(() => press(firm.guard, stamp)),
+        [1, 2, 3].map(() => press(firm.guard, newWrite)),
     )
-    const last = await press(firm.guard, stamp)
+    const last = await press(firm.guard, newWrite)
 
     expect(replies).toEqual([last, last, last])
-    expect(await inboxOf(firm)).toMatchObject([{ presses: 1, version: 1 }])
-    expect(await entriesOf(firm, last)).toEqual(['raised', 'received'])
+    expect(await getInbox(firm)).toMatchObject([{ presses: 1, version: 1 }])
+    expect(await getTimelineKinds(firm, last)).toEqual(['raised', 'received'])
 })
 
 test('bad optional fields are dropped, and a huge note is cut', async ({
@@ -99,18 +102,20 @@ test('bad optional fields are dropped, and a huge note is cut', async ({
 })
 
 test("a round that is unknown, a colleague's or a stranger's is dropped", async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const colleagues = await planDepot(firm)
-    const strangers = await planDepot(await foundFirm(stage, 'Rival Guarding'))
+    const strangers = await planDepot(
+        await createFirm(testServer, 'Rival Guarding'),
+    )
 
     for (const roundId of [
         randomUUID(),
         colleagues.round.id,
         strangers.round.id,
     ]) {
-        const guard = await firm.hire('patroller', roundId)
+        const guard = await firm.addUser('patroller', roundId)
         expect(await press(guard, { roundId })).toMatchObject({
             status: 'open',
             round: null,
@@ -120,21 +125,21 @@ test("a round that is unknown, a colleague's or a stranger's is dropped", async 
 })
 
 test('presses at the same moment, each sent twice, join one emergency', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const stamps = Array.from({ length: 20 }, () => firm.guard.stamp())
+    const stamps = Array.from({ length: 20 }, () => firm.guard.newWrite())
 
     const replies = await Promise.all(
-        stamps.flatMap((stamp) => [
-            press(firm.guard, stamp),
-            press(firm.guard, stamp),
+        stamps.flatMap((newWrite) => [
+            press(firm.guard, newWrite),
+            press(firm.guard, newWrite),
         ]),
     )
 
     expect(new Set(replies.map(({ id }) => id)).size).toBe(1)
-    expect(await inboxOf(firm)).toMatchObject([{ presses: 20 }])
-    const stored = await stage.db
+    expect(await getInbox(firm)).toMatchObject([{ presses: 20 }])
+    const stored = await testServer.db
         .selectFrom('sos_presses')
         .select('id')
         .execute()
@@ -144,15 +149,15 @@ test('presses at the same moment, each sent twice, join one emergency', async ({
 })
 
 test('a press while the resolve note is typed refuses Resolve, and rings', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const seen = await acknowledge(
         firm.operator,
         await press(firm.guard, { note: 'Two men' }),
     )
-    const desk = await openLive(stage.url, firm.operator.token)
-    await stage.advance(MINUTE)
+    const desk = await openLive(testServer.url, firm.operator.token)
+    await testServer.advance(MINUTE)
 
     const again = await press(firm.guard)
 
@@ -174,7 +179,7 @@ test('a press while the resolve note is typed refuses Resolve, and rings', async
         status: 'resolved',
     })
     expect(
-        await stage.db
+        await testServer.db
             .selectFrom('alerts')
             .select('first_acknowledged_at')
             .execute(),
@@ -200,32 +205,32 @@ test('a press that races Resolve always leaves an emergency ringing', async ({
 test('replaying the presses of a resolved emergency reopens nothing', async ({
     firm,
 }) => {
-    const stamps = [firm.guard.stamp(), firm.guard.stamp()]
+    const stamps = [firm.guard.newWrite(), firm.guard.newWrite()]
     await press(firm.guard, stamps[0])
     const resolved = await resolve(
         firm.operator,
         await press(firm.guard, stamps[1]),
     )
 
-    for (const stamp of stamps)
-        expect(await press(firm.guard, stamp)).toEqual(resolved)
+    for (const newWrite of stamps)
+        expect(await press(firm.guard, newWrite)).toEqual(resolved)
     const next = await press(firm.guard)
-    for (const stamp of stamps)
-        expect(await press(firm.guard, stamp)).toEqual(resolved)
+    for (const newWrite of stamps)
+        expect(await press(firm.guard, newWrite)).toEqual(resolved)
 
-    expect(await inboxOf(firm)).toEqual([next, resolved])
+    expect(await getInbox(firm)).toEqual([next, resolved])
 })
 
 test('an SOS that is 40 minutes late, from a phone an hour fast, shows both times', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const call = callerOf(stage.url, firm.guard.token, {
+    const call = createCaller(testServer.url, firm.guard.token, {
         [PHONE_TIME_HEADER]: String(NIGHT + HOUR),
     })
 
     const alert = await call(sosApi.press, {
-        body: firm.guard.stamp(NIGHT + 20 * MINUTE),
+        body: firm.guard.newWrite(NIGHT + 20 * MINUTE),
     })
 
     expect(alert).toMatchObject({
@@ -233,7 +238,7 @@ test('an SOS that is 40 minutes late, from a phone an hour fast, shows both time
         raisedAt: NIGHT - 40 * MINUTE,
         receivedAt: NIGHT,
     })
-    expect((await fileOf(firm, alert)).timeline).toMatchObject([
+    expect((await getAlertDetails(firm, alert)).timeline).toMatchObject([
         { kind: 'raised', at: NIGHT - 40 * MINUTE, by: { name: 'Amara Osei' } },
         { kind: 'received', at: NIGHT },
     ])
@@ -246,7 +251,7 @@ test('"sent by mistake" resolves nothing, and lasts until the next press', async
     const takeBack = () =>
         firm.guard.call(sosApi.mistake, {
             params: { pressId: alert.id },
-            body: firm.guard.stamp(),
+            body: firm.guard.newWrite(),
         })
 
     await takeBack()
@@ -261,11 +266,11 @@ test('"sent by mistake" resolves nothing, and lasts until the next press', async
 
 test("one guard cannot read or take back another's press", async ({ firm }) => {
     const { id } = await press(firm.guard)
-    const other = await firm.hire('patroller', 'Ben Okafor')
+    const other = await firm.addUser('patroller', 'Ben Okafor')
     const params = { pressId: id }
 
     await expect(
-        other.call(sosApi.mistake, { params, body: other.stamp() }),
+        other.call(sosApi.mistake, { params, body: other.newWrite() }),
     ).rejects.toMatchObject({ status: 404 })
     await expect(
         other.call(sosApi.locate, {
@@ -273,16 +278,16 @@ test("one guard cannot read or take back another's press", async ({ firm }) => {
             body: { fix: fixAt({ lat: 1, lng: 1 }, NIGHT) },
         }),
     ).rejects.toMatchObject({ status: 404 })
-    expect(await inboxOf(firm)).toMatchObject([{ version: 1 }])
+    expect(await getInbox(firm)).toMatchObject([{ version: 1 }])
 })
 
-test('only a signed-in patroller can press', async ({ stage, firm }) => {
-    const gone = await firm.hire('patroller', 'Ben Okafor')
+test('only a signed-in patroller can press', async ({ testServer, firm }) => {
+    const gone = await firm.addUser('patroller', 'Ben Okafor')
     await firm.admin.call(usersApi.deactivate, {
         params: { userId: gone.id },
         body: {},
     })
-    const nobody = { ...gone, call: callerOf(stage.url) }
+    const nobody = { ...gone, call: createCaller(testServer.url) }
 
     await expect(press(gone)).rejects.toMatchObject({ status: 401 })
     await expect(press(nobody, { clientId: 7 })).rejects.toMatchObject({
@@ -293,23 +298,23 @@ test('only a signed-in patroller can press', async ({ stage, firm }) => {
         status: 400,
         code: 'invalidFields',
     })
-    stage.clock.set(NIGHT + 31 * DAY)
+    testServer.clock.set(NIGHT + 31 * DAY)
     await expect(press(firm.guard)).rejects.toMatchObject({ status: 401 })
-    expect(await stage.db.selectFrom('alerts').select('id').execute()).toEqual(
-        [],
-    )
+    expect(
+        await testServer.db.selectFrom('alerts').select('id').execute(),
+    ).toEqual([])
 })
 
 test('an SOS waits neither for the usual pool nor for a lock on its round, site or sender', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
-    const desk = await openLive(stage.url, firm.operator.token)
-    const { pool } = stage.server.app.context.database
+    const desk = await openLive(testServer.url, firm.operator.token)
+    const { pool } = testServer.server.app.context.database
     const backlog = await Promise.all(
         Array.from({ length: pool.options.max }, () =>
-            stage.db.startTransaction().execute(),
+            testServer.db.startTransaction().execute(),
         ),
     )
     try {

@@ -1,11 +1,11 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sosApi, type SosPress } from '@wardline/domain/alerts/sosApi'
-import { believedPosition } from '@wardline/domain/geo/believedPosition'
+import { getAcceptedPosition } from '@wardline/domain/geo/positionFilter'
 import type { Fix } from '@wardline/domain/geo/position'
 import {
     type Arrival,
-    correctedPosition,
-    correctedTime,
+    withServerTime,
+    toServerTime,
 } from '@wardline/domain/time/capture'
 import { entitled, type Member } from '../auth/admit.ts'
 import { bearerOf, hashOfToken } from '../tokens/operations.ts'
@@ -106,7 +106,7 @@ export async function pressSos(
     arrival: Arrival,
 ): Promise<Alert> {
     const now = arrival.receivedAt
-    const timedFix = fix && correctedPosition(fix, arrival)
+    const timedFix = fix && withServerTime(fix, arrival)
     const opening: Opening = {
         ...deadlinesOfPress(now),
         tokenHash: hashOfToken(token),
@@ -114,9 +114,9 @@ export async function pressSos(
         roundId,
         fix: timedFix,
         fixPhoneAt: fix?.at ?? null,
-        position: timedFix && believedPosition(null, [timedFix]),
+        position: timedFix && getAcceptedPosition(null, [timedFix]),
         note,
-        pressedAt: new Date(capture ? correctedTime(capture.at, arrival) : now),
+        pressedAt: new Date(capture ? toServerTime(capture.at, arrival) : now),
         timeUnverified: capture?.unverified ?? true,
         now: new Date(now),
     }
@@ -172,7 +172,7 @@ export async function refreshPosition(
         async (alert, _now, db) => {
             requireOwn(alert, patroller)
             if (alert.status === 'resolved') return null
-            const timedFix = correctedPosition(fix, arrival)
+            const timedFix = withServerTime(fix, arrival)
             const stored = await insertFix(db, alert.id, timedFix, fix.at)
             const change = await movedByFix(db, alert, stored)
             return change && { change, entries: [] }

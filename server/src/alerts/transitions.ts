@@ -1,9 +1,9 @@
-import type { WrittenNote } from '@wardline/domain/alerts/api'
+import type { NoteRequest } from '@wardline/domain/alerts/api'
 import {
     MAIL_AFTER,
-    nextMailAt,
+    getNextMailAt,
     REMIND_AFTER,
-    RENOTIFY_EVERY,
+    RENOTIFY_INTERVAL,
 } from '@wardline/domain/alerts/escalation'
 import type { Named } from '@wardline/domain/api/fields'
 import { Refusal } from '../platform/httpError.ts'
@@ -16,7 +16,7 @@ export function deadlinesOfPress(now: number): {
     mailDueAt: Date
 } {
     return {
-        notifyDueAt: new Date(now + RENOTIFY_EVERY),
+        notifyDueAt: new Date(now + RENOTIFY_INTERVAL),
         mailDueAt: new Date(now + MAIL_AFTER),
     }
 }
@@ -145,7 +145,7 @@ export function acknowledging(
 export function noting(
     alert: AlertRow,
     by: Named,
-    { clientId, note }: WrittenNote,
+    { clientId, note }: NoteRequest,
     now: number,
 ): Revision {
     return {
@@ -154,7 +154,7 @@ export function noting(
     }
 }
 
-export interface Resolution extends WrittenNote {
+export interface Resolution extends NoteRequest {
     /** How many presses the operator had seen. */
     readonly presses: number
 }
@@ -199,7 +199,7 @@ export function notifyingAgain(alert: DueEmergency, now: number): Revision {
             reminding,
             notified_at: new Date(now),
             notify_due_at: new Date(
-                now + (reminding ? REMIND_AFTER : RENOTIFY_EVERY),
+                now + (reminding ? REMIND_AFTER : RENOTIFY_INTERVAL),
             ),
         },
         entries: [{ kind: reminding ? 'reminded' : 'renotified' }],
@@ -215,7 +215,7 @@ export function mailing(alert: DueEmergency, now: number): AlertChange {
             ? now
             : (alert.mailing_since?.getTime() ?? now)
     return {
-        mail_due_at: new Date(nextMailAt(since, now)),
+        mail_due_at: new Date(getNextMailAt(since, now)),
         mailing_since: new Date(since),
         no_desk_mailed: noDesk,
         ...(noDesk && { mailed_at: new Date(now) }),

@@ -1,35 +1,42 @@
 import { MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { openLive } from '../../../dev/server/liveClient.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
 import { PRESENCE_LIFE } from '../live/presence.ts'
-import { acknowledge, entriesOf, fileOf, press } from '../test/emergencies.ts'
-import { test, through } from '../test/faults/scenario.ts'
+import {
+    acknowledge,
+    getTimelineKinds,
+    getAlertDetails,
+    press,
+} from '../test/emergencies.ts'
+import { test, viaServer } from '../test/faults/scenario.ts'
 
 test('an SOS posted to one process rings on the other, and each deadline fires once', async ({
     pair,
 }) => {
-    const { cluster, firm, frail, sound } = pair
-    const desk = await openLive(frail.url, firm.operator.token)
+    const { cluster, firm, faulty, healthy } = pair
+    const desk = await openLive(faulty.url, firm.operator.token)
     const first = await press(firm.guard)
     expect((await desk.next('alert.created')).alert).toEqual({
         ...first,
         noDesk: false,
     })
-    await openLive(sound.url, firm.admin.token)
+    await openLive(healthy.url, firm.admin.token)
     const alerts = [first]
     while (alerts.length < 12)
         alerts.push(
-            await press(await firm.hire('patroller', `Guard ${alerts.length}`)),
+            await press(
+                await firm.addUser('patroller', `Guard ${alerts.length}`),
+            ),
         )
 
-    await cluster.advance(MINUTE, [sound, frail])
-    await cluster.advance(MINUTE, [sound, frail])
+    await cluster.advance(MINUTE, [healthy, faulty])
+    await cluster.advance(MINUTE, [healthy, faulty])
     for (const alert of alerts)
-        await acknowledge(through(frail, firm.operator), alert)
-    await cluster.advance(10 * MINUTE, [sound, frail])
+        await acknowledge(viaServer(faulty, firm.operator), alert)
+    await cluster.advance(10 * MINUTE, [healthy, faulty])
 
     for (const alert of alerts)
-        expect((await entriesOf(firm, alert)).join(' ')).toBe(
+        expect((await getTimelineKinds(firm, alert)).join(' ')).toBe(
             'raised received renotified renotified mailed acknowledged reminded',
         )
     expect(cluster.mailbox.mails).toHaveLength(2 * alerts.length)
@@ -38,36 +45,36 @@ test('an SOS posted to one process rings on the other, and each deadline fires o
 test('the desks of a killed process soon stop counting, and the mail goes then', async ({
     pair,
 }) => {
-    const { cluster, firm, frail, sound } = pair
-    await openLive(frail.url, firm.operator.token)
-    await cluster.advance(5 * MINUTE, [sound, frail])
+    const { cluster, firm, faulty, healthy } = pair
+    await openLive(faulty.url, firm.operator.token)
+    await cluster.advance(5 * MINUTE, [healthy, faulty])
     await expect
         .poll(() =>
             cluster.db.selectFrom('desk_presence').select('seen_at').execute(),
         )
         .toEqual([{ seen_at: new Date(cluster.clock.now()) }])
-    await frail.kill()
+    await faulty.kill()
 
     const alert = await press(firm.guard)
-    await cluster.advance(PRESENCE_LIFE - 1, [sound])
+    await cluster.advance(PRESENCE_LIFE - 1, [healthy])
     expect(cluster.mailbox.mails).toEqual([])
-    await cluster.advance(1, [sound])
+    await cluster.advance(1, [healthy])
 
     expect(cluster.mailbox.mails).toHaveLength(2)
-    expect((await fileOf(firm, alert)).alert.noDesk).toBe(true)
+    expect((await getAlertDetails(firm, alert)).alert.noDesk).toBe(true)
 })
 
 test('a mail server that is down delays only the mail, which outlives its process', async ({
     pair,
 }) => {
-    const { cluster, firm, frail, sound } = pair
+    const { cluster, firm, faulty, healthy } = pair
     cluster.mailbox.setDown(true)
     await press(firm.guard)
-    await cluster.advance(0, [frail])
-    await frail.kill()
+    await cluster.advance(0, [faulty])
+    await faulty.kill()
 
-    const desk = await openLive(sound.url, firm.operator.token)
-    await cluster.advance(MINUTE, [sound])
+    const desk = await openLive(healthy.url, firm.operator.token)
+    await cluster.advance(MINUTE, [healthy])
     await desk.next(
         'alert.updated',
         (frame) => frame.alert.notifiedAt === cluster.clock.now(),
@@ -75,7 +82,7 @@ test('a mail server that is down delays only the mail, which outlives its proces
     expect(cluster.mailbox.mails).toEqual([])
 
     cluster.mailbox.setDown(false)
-    await cluster.advance(MINUTE, [sound])
+    await cluster.advance(MINUTE, [healthy])
     expect(new Set(cluster.mailbox.mails.map(({ to }) => to))).toEqual(
         new Set([firm.operator.email, firm.admin.email]),
     )

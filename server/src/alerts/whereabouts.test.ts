@@ -1,13 +1,22 @@
 import { sosApi } from '@wardline/domain/alerts/sosApi'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import { checkpointsApi } from '@wardline/domain/sites/api'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
-import { type Actor, foundFirm } from '../../../dev/server/firm.ts'
-import { fixAt, startRound, stopOf } from '../../../dev/server/walking.ts'
-import { acknowledge, fileOf, press, resolve } from '../test/emergencies.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
+import { type Actor, createFirm } from '../../../dev/server/fixtures/firm.ts'
+import {
+    fixAt,
+    startRound,
+    getCheckpoint,
+} from '../../../dev/server/fixtures/roundSteps.ts'
+import {
+    acknowledge,
+    getAlertDetails,
+    press,
+    resolve,
+} from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 
 function locate(guard: Actor, pressId: string, point: Point, at = NIGHT) {
@@ -21,15 +30,15 @@ test('outside a round, the site is that of a checkpoint within a kilometre', asy
     firm,
 }) => {
     const { round } = await planDepot(firm, {
-        stops: { 'Loading dock': ['geo'] },
+        checkpoints: { 'Loading dock': ['geo'] },
     })
-    const dock = stopOf(round, 1)
+    const dock = getCheckpoint(round, 1)
 
     const alert = await press(firm.guard, {
-        fix: fixAt(pointFrom(dock, 60, 225), NIGHT),
+        fix: fixAt(offsetPoint(dock, 60, 225), NIGHT),
     })
 
-    expect(await fileOf(firm, alert)).toMatchObject({
+    expect(await getAlertDetails(firm, alert)).toMatchObject({
         alert: {
             round: null,
             site: { name: 'Harbour Depot' },
@@ -45,7 +54,7 @@ test('outside a round, the site is that of a checkpoint within a kilometre', asy
     await resolve(firm.operator, alert)
     for (const bearing of [0, 90, 225]) {
         const far = await press(firm.guard, {
-            fix: fixAt(pointFrom(dock, 1010, bearing), NIGHT),
+            fix: fixAt(offsetPoint(dock, 1010, bearing), NIGHT),
         })
         expect(far).toMatchObject({
             site: null,
@@ -53,7 +62,7 @@ test('outside a round, the site is that of a checkpoint within a kilometre', asy
             clock: { timeZone: 'Europe/London' },
         })
         expect(
-            await locate(firm.guard, far.id, pointFrom(dock, 990, bearing)),
+            await locate(firm.guard, far.id, offsetPoint(dock, 990, bearing)),
         ).toMatchObject({
             site: { name: 'Harbour Depot' },
             place: { distanceM: 990 },
@@ -63,12 +72,12 @@ test('outside a round, the site is that of a checkpoint within a kilometre', asy
 })
 
 test("a deleted checkpoint and another organisation's are no landmarks", async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
-    const dock = stopOf(round, 3)
-    const rival = await foundFirm(stage, 'Rival Guarding')
+    const dock = getCheckpoint(round, 3)
+    const rival = await createFirm(testServer, 'Rival Guarding')
     await firm.admin.call(checkpointsApi.remove, {
         params: { checkpointId: dock.id },
     })
@@ -84,29 +93,32 @@ test("a deleted checkpoint and another organisation's are no landmarks", async (
 })
 
 test('an older fix joins the trail but never replaces a newer one', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
     const { guard } = firm
     const { id } = await press(guard, { roundId: round.id })
-    await stage.advance(MINUTE)
+    await testServer.advance(MINUTE)
 
     const newest = await locate(
         guard,
         id,
-        stopOf(round, 3),
+        getCheckpoint(round, 3),
         NIGHT + 30 * SECOND,
     )
     expect(
-        await locate(guard, id, stopOf(round, 3), NIGHT + 30 * SECOND),
+        await locate(guard, id, getCheckpoint(round, 3), NIGHT + 30 * SECOND),
     ).toEqual(newest)
-    const second = guard.stamp()
-    await press(guard, { ...second, fix: fixAt(stopOf(round, 1), NIGHT) })
+    const second = guard.newWrite()
+    await press(guard, {
+        ...second,
+        fix: fixAt(getCheckpoint(round, 1), NIGHT),
+    })
     const alert = await locate(
         guard,
         second.clientId,
-        stopOf(round, 2),
+        getCheckpoint(round, 2),
         NIGHT + 10 * SECOND,
     )
 
@@ -114,10 +126,10 @@ test('an older fix joins the trail but never replaces a newer one', async ({
         position: newest.position,
         place: { checkpointName: 'Loading dock' },
     })
-    const { trail } = await fileOf(firm, alert)
+    const { trail } = await getAlertDetails(firm, alert)
     expect(trail.map(({ at }) => (at - NIGHT) / SECOND)).toEqual([0, 10, 30])
     expect(
-        await stage.db.selectFrom('track_points').selectAll().execute(),
+        await testServer.db.selectFrom('track_points').selectAll().execute(),
     ).toEqual([])
 })
 
@@ -127,20 +139,20 @@ test('nobody is followed once the emergency is resolved', async ({ firm }) => {
     expect(await locate(firm.guard, resolved.id, { lat: 51, lng: 0 })).toEqual(
         resolved,
     )
-    expect((await fileOf(firm, resolved)).trail).toEqual([])
+    expect((await getAlertDetails(firm, resolved)).trail).toEqual([])
 })
 
 test('a cell fix does not blur a sharp position, and leaving a site does not forget it', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const { round } = await planDepot(firm, { stops: { Gate: ['geo'] } })
-    const gate = stopOf(round, 1)
+    const { round } = await planDepot(firm, { checkpoints: { Gate: ['geo'] } })
+    const gate = getCheckpoint(round, 1)
     const { id, site, place, position } = await press(firm.guard, {
         fix: fixAt(gate, NIGHT),
     })
-    const away = fixAt(pointFrom(gate, 1500, 0), NIGHT + MINUTE)
-    stage.clock.set(away.at)
+    const away = fixAt(offsetPoint(gate, 1500, 0), NIGHT + MINUTE)
+    testServer.clock.set(away.at)
 
     expect(
         await firm.guard.call(sosApi.locate, {
@@ -160,12 +172,12 @@ test.for([
     { onRound: false, withFix: true },
 ])(
     'a further press takes the emergency to its own site and round (%o)',
-    async ({ onRound, withFix }, { stage, firm }) => {
+    async ({ onRound, withFix }, { testServer, firm }) => {
         const { round: first } = await planDepot(firm, {
-            stops: { Gate: ['geo'] },
+            checkpoints: { Gate: ['geo'] },
         })
         const { round: second } = await planDepot(firm, {
-            stops: { Atrium: ['geo'] },
+            checkpoints: { Atrium: ['geo'] },
             plan: { name: 'Mall lock-up' },
             site: {
                 name: 'North Mall',
@@ -176,12 +188,12 @@ test.for([
         })
         const alert = await press(firm.guard, {
             roundId: first.id,
-            fix: fixAt(stopOf(first, 1), NIGHT),
+            fix: fixAt(getCheckpoint(first, 1), NIGHT),
             note: 'Twisted ankle, no rush',
         })
         await acknowledge(firm.operator, alert)
-        const fix = fixAt(stopOf(second, 1), NIGHT + 30 * MINUTE)
-        stage.clock.set(fix.at)
+        const fix = fixAt(getCheckpoint(second, 1), NIGHT + 30 * MINUTE)
+        testServer.clock.set(fix.at)
 
         await press(firm.guard, {
             roundId: onRound ? second.id : null,
@@ -195,7 +207,7 @@ test.for([
             clock: { timeZone: 'Europe/Dublin' },
         }
         const place = { checkpointName: 'Atrium', distanceM: 0 }
-        expect(await fileOf(firm, alert)).toMatchObject({
+        expect(await getAlertDetails(firm, alert)).toMatchObject({
             alert: { ...atTheMall, place: withFix ? place : null, note: null },
             siteAddress: '1 Mall Way',
         })
@@ -203,21 +215,21 @@ test.for([
             ...atTheMall,
             place,
         })
-        await stage.advance(SECOND)
-        const { text } = await stage.mailbox.take(firm.operator.email)
+        await testServer.advance(SECOND)
+        const { text } = await testServer.mailbox.take(firm.operator.email)
         expect(text.includes('Mall lock-up')).toBe(onRound)
         expect(text).not.toContain(first.name)
     },
 )
 
 test('a further press names the round being walked, and none once it is over', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm)
     const { position } = await press(guard, {
-        fix: fixAt(stopOf(round, 1), NIGHT),
+        fix: fixAt(getCheckpoint(round, 1), NIGHT),
     })
     const { round: nextDoor } = await planDepot(firm, {
         site: { name: 'Cold Store' },
@@ -228,7 +240,7 @@ test('a further press names the round being walked, and none once it is over', a
 
     expect(await press(guard, { roundId: nextDoor.id })).toMatchObject(onRound)
     expect(await press(guard)).toMatchObject(onRound)
-    await stage.advance(61 * MINUTE)
+    await testServer.advance(61 * MINUTE)
     expect(await press(guard)).toMatchObject({ round: null, position })
 })
 

@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util'
-import { LANDMARK_REACH_M } from '@wardline/domain/alerts/place'
+import { MAX_LANDMARK_DISTANCE_M } from '@wardline/domain/alerts/place'
 import {
-    believedPosition,
-    trailTo,
-} from '@wardline/domain/geo/believedPosition'
+    getAcceptedPosition,
+    buildTrail,
+} from '@wardline/domain/geo/positionFilter'
 import { metresBetween } from '@wardline/domain/geo/distance'
 import type { Position } from '@wardline/domain/geo/position'
-import { hasEnded } from '@wardline/domain/rounds/standing'
+import { hasEnded } from '@wardline/domain/rounds/status'
 import type { Member } from '../auth/admit.ts'
 import type { Db } from '../db/database.ts'
 import { roundIfReachable } from '../rounds/access.ts'
@@ -52,7 +52,7 @@ async function positionAfter(
         alert.position ??
         (await selectOwnMarker(db, roundId, alert.patroller_id))
     const since = held ? await selectFixesAfter(db, alert.id, held.at) : []
-    return believedPosition(held, [...since, fix])
+    return getAcceptedPosition(held, [...since, fix])
 }
 
 /** What a follow-up changes. Null where its fix is not believed. */
@@ -78,7 +78,9 @@ async function isFarFrom(
         roundId,
         position,
     })
-    return !landmark || metresBetween(landmark, position) > LANDMARK_REACH_M
+    return (
+        !landmark || metresBetween(landmark, position) > MAX_LANDMARK_DISTANCE_M
+    )
 }
 
 /** The emergency's round, while it has not ended and the patroller has not left it. */
@@ -129,7 +131,7 @@ export function isPlacedRight(
 ): boolean {
     return (
         !fix ||
-        isDeepStrictEqual(alert.position, believedPosition(marker, [fix]))
+        isDeepStrictEqual(alert.position, getAcceptedPosition(marker, [fix]))
     )
 }
 
@@ -156,5 +158,5 @@ export async function trailOf(
 ): Promise<Position[]> {
     if (type !== 'emergency' || !position) return []
     const fixes = await selectFixesUpTo(db, id, position.at, TRAIL_LENGTH)
-    return trailTo(position, fixes)
+    return buildTrail(position, fixes)
 }

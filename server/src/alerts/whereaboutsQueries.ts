@@ -1,5 +1,5 @@
-import { LANDMARK_REACH_M } from '@wardline/domain/alerts/place'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { MAX_LANDMARK_DISTANCE_M } from '@wardline/domain/alerts/place'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Position } from '@wardline/domain/geo/position'
 import { type Expression, type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
@@ -16,7 +16,9 @@ interface Clues {
     readonly position: Position | null | Expression<unknown>
 }
 
-const reach = sql.lit(pointFrom({ lat: 0, lng: 0 }, LANDMARK_REACH_M, 0).lat)
+const reach = sql.lit(
+    offsetPoint({ lat: 0, lng: 0 }, MAX_LANDMARK_DISTANCE_M, 0).lat,
+)
 
 function pointOf(position: Expression<unknown>): RawBuilder<unknown> {
     return sql`point((${position}::jsonb -> 'lng')::float8, (${position}::jsonb -> 'lat')::float8)`

@@ -6,19 +6,19 @@ import type { Fix } from '@wardline/domain/geo/position'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
-import type { Actor, Firm } from '../../../dev/server/firm.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
+import type { Actor, Firm } from '../../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
 import {
     readWrongTag,
     sendTrack,
     startRound,
-} from '../../../dev/server/walking.ts'
-import { fileOf, inboxOf, press } from '../test/emergencies.ts'
-import { test as pairTest, through } from '../test/faults/scenario.ts'
-import { alertsOf, minute } from '../test/patrol.ts'
+} from '../../../dev/server/fixtures/roundSteps.ts'
+import { getAlertDetails, getInbox, press } from '../test/emergencies.ts'
+import { test as pairTest, viaServer } from '../test/faults/scenario.ts'
+import { getAlerts, minute } from '../test/patrol.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { FAR, fixNorth, WILD_FIXES } from '../test/wildFixes.ts'
+import { FAR, fixNorth, OUTLIER_FIXES } from '../test/outlierFixes.ts'
 
 const ZERO = { ...fixNorth(0), lat: 0, lng: 0 }
 
@@ -28,17 +28,17 @@ function locate(guard: Actor, { id }: Alert, fix: Fix) {
 
 /** The seconds at which the trail's fixes were taken. */
 async function trailOf(firm: Firm, alert: Alert) {
-    const { trail } = await fileOf(firm, alert)
+    const { trail } = await getAlertDetails(firm, alert)
     return trail.map(({ at }) => (at - NIGHT) / SECOND)
 }
 
-test.for(WILD_FIXES)(
+test.for(OUTLIER_FIXES)(
     'a fix %s is stored, and moves neither the emergency nor its trail',
-    async ([, wild], { stage, firm }) => {
+    async ([, wild], { testServer, firm }) => {
         await planDepot(firm)
         const alert = await press(firm.guard, { fix: fixNorth(0) })
         const { position, place, site } = alert
-        stage.clock.set(minute(1))
+        testServer.clock.set(minute(1))
 
         expect([
             await locate(firm.guard, alert, wild(5)),
@@ -48,18 +48,21 @@ test.for(WILD_FIXES)(
         await locate(firm.guard, alert, fixNorth(15, 600))
         expect(await trailOf(firm, alert)).toEqual([0, 15])
         expect(
-            await stage.db.selectFrom('sos_positions').selectAll().execute(),
+            await testServer.db
+                .selectFrom('sos_positions')
+                .selectAll()
+                .execute(),
         ).toHaveLength(3)
     },
 )
 
-test.for(WILD_FIXES)(
+test.for(OUTLIER_FIXES)(
     "a first press with a fix %s is placed by the round's marker",
-    async ([, wild], { stage, firm }) => {
+    async ([, wild], { testServer, firm }) => {
         const { round } = await planDepot(firm)
         await startRound(firm.guard, round)
         await sendTrack(firm.guard, round, [fixNorth(0)])
-        stage.clock.set(wild(5).at)
+        testServer.clock.set(wild(5).at)
 
         const alert = await press(firm.guard, {
             roundId: round.id,
@@ -68,20 +71,20 @@ test.for(WILD_FIXES)(
 
         expect(alert.position?.at).toBe(NIGHT)
         expect(alert.place?.distanceM).toBeLessThan(500)
-        expect((await fileOf(firm, alert)).alert).toEqual(alert)
+        expect((await getAlertDetails(firm, alert)).alert).toEqual(alert)
     },
 )
 
 test('neither a desk nor the mail hears of a first fix that is far from the marker', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
     await startRound(firm.guard, round)
     await sendTrack(firm.guard, round, [fixNorth(0)])
-    const desk = await openLive(stage.url, firm.operator.token)
+    const desk = await openLive(testServer.url, firm.operator.token)
     const fix = fixNorth(5, FAR, 330)
-    stage.clock.set(fix.at)
+    testServer.clock.set(fix.at)
 
     await press(firm.guard, { roundId: round.id, fix })
 
@@ -94,8 +97,8 @@ test('neither a desk nor the mail hears of a first fix that is far from the mark
         site,
         position: { at: NIGHT },
     })
-    await stage.advance(MAIL_AFTER)
-    expect((await stage.mailbox.take(firm.admin.email)).text).toContain(
+    await testServer.advance(MAIL_AFTER)
+    expect((await testServer.mailbox.take(firm.admin.email)).text).toContain(
         `Position: ${fixNorth(0).lat.toFixed(5)}`,
     )
 })
@@ -105,11 +108,11 @@ test.for([
     { marker: 'is wrong', seconds: 5, further: [10, 15] },
 ])(
     'a first fix is believed like any other where the marker $marker',
-    async ({ seconds, further }, { stage, firm }) => {
+    async ({ seconds, further }, { testServer, firm }) => {
         const { round } = await planDepot(firm)
         await startRound(firm.guard, round)
         await sendTrack(firm.guard, round, [fixNorth(0, 5000)])
-        stage.clock.set(minute(5))
+        testServer.clock.set(minute(5))
 
         const fix = fixNorth(seconds)
         const alert = await press(firm.guard, { roundId: round.id, fix })
@@ -121,25 +124,25 @@ test.for([
 )
 
 test('a first press that was stored but not yet placed is placed by its repeat', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
     await startRound(firm.guard, round)
     await sendTrack(firm.guard, round, [fixNorth(0, 5000)])
     const fix = fixNorth(300)
-    stage.clock.set(fix.at)
-    const sos = { ...firm.guard.stamp(), roundId: round.id, fix }
+    testServer.clock.set(fix.at)
+    const sos = { ...firm.guard.newWrite(), roundId: round.id, fix }
     await sql`alter table sos_positions add constraint broken check (false)`.execute(
-        stage.db,
+        testServer.db,
     )
     await expect(press(firm.guard, sos)).rejects.toMatchObject({ status: 500 })
-    expect(stage.loggedErrors.splice(0)).toHaveLength(1)
-    expect(await inboxOf(firm)).toMatchObject([
+    expect(testServer.loggedErrors.splice(0)).toHaveLength(1)
+    expect(await getInbox(firm)).toMatchObject([
         { status: 'open', position: null },
     ])
     await sql`alter table sos_positions drop constraint broken`.execute(
-        stage.db,
+        testServer.db,
     )
 
     const placed = await press(firm.guard, sos)
@@ -149,17 +152,17 @@ test('a first press that was stored but not yet placed is placed by its repeat',
 })
 
 test("a colleague's marker on the round says nothing about the caller", async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
     const { round } = await planDepot(firm, {
         plan: { assigneeIds: [firm.guard.id, luis.id] },
     })
     await startRound(luis, round)
     await sendTrack(luis, round, [fixNorth(0)])
     const fix = fixNorth(5, 900)
-    stage.clock.set(fix.at)
+    testServer.clock.set(fix.at)
 
     expect(await press(firm.guard, { roundId: round.id, fix })).toMatchObject({
         round: { id: round.id },
@@ -168,7 +171,7 @@ test("a colleague's marker on the round says nothing about the caller", async ({
 })
 
 test('no alert is placed at 0, 0, and a vague fix is shown when it is all there is', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
@@ -176,11 +179,14 @@ test('no alert is placed at 0, 0, and a vague fix is shown when it is all there 
     await readWrongTag(firm.guard, round, 1, { fix: ZERO })
     const alert = await press(firm.guard, { roundId: round.id, fix: ZERO })
 
-    expect(await alertsOf(firm)).toMatchObject(
+    expect(await getAlerts(firm)).toMatchObject(
         Array(2).fill({ position: null, place: null }),
     )
     expect(
-        await stage.db.selectFrom('sos_presses').select('position').execute(),
+        await testServer.db
+            .selectFrom('sos_presses')
+            .select('position')
+            .execute(),
     ).toMatchObject([{ position: { lat: 0, lng: 0 } }])
     expect(
         await locate(firm.guard, alert, fixNorth(0, 900, 2000)),
@@ -188,15 +194,15 @@ test('no alert is placed at 0, 0, and a vague fix is shown when it is all there 
 })
 
 test('a fix that is sent again over a slow link does not confirm its own jump', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const alert = await press(firm.guard, { fix: fixNorth(0) })
-    stage.clock.set(minute(1))
+    testServer.clock.set(minute(1))
 
     for (const transit of [0, 6, 7, 8]) {
         const { status } = await fetch(
-            `${stage.url}/api/sos/${alert.id}/position`,
+            `${testServer.url}/api/sos/${alert.id}/position`,
             {
                 method: 'POST',
                 headers: {
@@ -215,18 +221,18 @@ test('a fix that is sent again over a slow link does not confirm its own jump', 
 
 pairTest(
     'fixes correct a wrong first one whichever process gets them, out of order and across a crash',
-    async ({ pair: { cluster, firm, frail, sound } }) => {
+    async ({ pair: { cluster, firm, faulty, healthy } }) => {
         await planDepot(firm)
         const alert = await press(firm.guard, { fix: fixNorth(0, FAR) })
-        await cluster.advance(MINUTE / 2, [frail, sound])
+        await cluster.advance(MINUTE / 2, [faulty, healthy])
 
-        await locate(through(frail, firm.guard), alert, fixNorth(15))
-        await frail.kill()
+        await locate(viaServer(faulty, firm.guard), alert, fixNorth(15))
+        await faulty.kill()
         await Promise.all(
             [10, 5].map((late) => locate(firm.guard, alert, fixNorth(late))),
         )
 
-        expect((await fileOf(firm, alert)).alert).toMatchObject({
+        expect((await getAlertDetails(firm, alert)).alert).toMatchObject({
             site: { name: 'Harbour Depot' },
             position: { at: fixNorth(15).at },
         })

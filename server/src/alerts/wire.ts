@@ -1,7 +1,7 @@
-import { placeBeside } from '@wardline/domain/alerts/place'
+import { toPlace } from '@wardline/domain/alerts/place'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Named } from '@wardline/domain/api/fields'
-import { siteClockAround } from '@wardline/domain/time/zones'
+import { getSiteClock } from '@wardline/domain/time/zones'
 import type { AlertRow } from './tables.ts'
 
 type OrText<Value> = Value extends Date ? Date | string : Value
@@ -41,11 +41,11 @@ export function alertOf(row: StoredAlert): Alert {
         facts: row.facts,
         round: roundOf(row),
         site: namedOrNull(row.site_id, row.site_name),
-        clock: siteClockAround(row.time_zone, receivedAt),
+        clock: getSiteClock(row.time_zone, receivedAt),
         patroller: namedOrNull(row.patroller_id, row.patroller_name),
         threadId: row.round_id ?? row.id,
         position,
-        place: position && landmark && placeBeside(landmark, position),
+        place: position && landmark && toPlace(landmark, position),
         raisedAt: instantOf(row.raised_at),
         receivedAt,
         waitingSince: instantOf(row.waiting_since),

@@ -1,25 +1,29 @@
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { HOUR, MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { callerOf } from '../../../dev/server/caller.ts'
-import { mailedCode } from '../../../dev/server/mailedCode.ts'
-import type { Stage } from '../../../dev/server/stage.ts'
+import { createCaller } from '../../../dev/server/fixtures/caller.ts'
+import { takeSignInCode } from '../../../testing/signInCode.ts'
+import type { TestServer } from '../../../testing/testServer.ts'
 import { buildServer } from '../buildServer.ts'
 import { test } from '../test/scenario.ts'
 
 const EMAIL = 'sam@elsewhere.example'
 
-function ask(stage: Stage, email = EMAIL) {
-    return callerOf(stage.url)(signInApi.requestCode, { body: { email } })
+function ask(testServer: TestServer, email = EMAIL) {
+    return createCaller(testServer.url)(signInApi.requestCode, {
+        body: { email },
+    })
 }
 
-async function codeFor(stage: Stage, email = EMAIL) {
-    await ask(stage, email)
-    return mailedCode(stage.mailbox, email)
+async function codeFor(testServer: TestServer, email = EMAIL) {
+    await ask(testServer, email)
+    return takeSignInCode(testServer.mailbox, email)
 }
 
-function enter(stage: Stage, code: string, email = EMAIL) {
-    return callerOf(stage.url)(signInApi.verifyCode, { body: { email, code } })
+function enter(testServer: TestServer, code: string, email = EMAIL) {
+    return createCaller(testServer.url)(signInApi.verifyCode, {
+        body: { email, code },
+    })
 }
 
 function otherThan(code: string) {
@@ -34,170 +38,181 @@ async function outcomesOf(attempts: Promise<unknown>[]) {
 }
 
 test('a guard signs in with the mailed code, however the address and code are typed', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { email, id } = firm.guard
-    await ask(stage, `  ${email.toUpperCase()} `)
-    const code = await mailedCode(stage.mailbox, email)
+    await ask(testServer, `  ${email.toUpperCase()} `)
+    const code = await takeSignInCode(testServer.mailbox, email)
 
     const { token, account } = await enter(
-        stage,
+        testServer,
         ` ${code.replace(' ', ' – ')}\n`,
         ` ${email}`,
     )
 
     expect(account.membership?.user.id).toBe(id)
-    expect(await callerOf(stage.url, token)(signInApi.me)).toEqual(account)
+    expect(await createCaller(testServer.url, token)(signInApi.me)).toEqual(
+        account,
+    )
 })
 
 test('a stranger gets the same answer and mail as a customer, and then an account with no organisation', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    expect(await ask(stage)).toEqual(await ask(stage, firm.guard.email))
-    const [toStranger, toGuard] = stage.mailbox.mails.map(
+    expect(await ask(testServer)).toEqual(
+        await ask(testServer, firm.guard.email),
+    )
+    const [toStranger, toGuard] = testServer.mailbox.mails.map(
         ({ subject, text }) => subject + text.replace(/\d/g, '0'),
     )
     expect(toStranger).toBe(toGuard)
 
     const { account } = await enter(
-        stage,
-        await mailedCode(stage.mailbox, EMAIL),
+        testServer,
+        await takeSignInCode(testServer.mailbox, EMAIL),
     )
 
     expect(account).toEqual({ email: EMAIL, membership: null })
 })
 
 test('the code comes in the language of the screen that asked for it', async ({
-    stage,
+    testServer,
 }) => {
-    await callerOf(stage.url, undefined, { 'accept-language': 'es' })(
+    await createCaller(testServer.url, undefined, { 'accept-language': 'es' })(
         signInApi.requestCode,
         { body: { email: EMAIL } },
     )
 
-    expect((await stage.mailbox.take(EMAIL)).subject).toBe(
+    expect((await testServer.mailbox.take(EMAIL)).subject).toBe(
         'Tu código de acceso a Wardline',
     )
 })
 
 test('a code works once, even when it is sent several times at once', async ({
-    stage,
+    testServer,
 }) => {
-    const code = await codeFor(stage)
+    const code = await codeFor(testServer)
 
-    const outcomes = await outcomesOf([1, 2, 3].map(() => enter(stage, code)))
+    const outcomes = await outcomesOf(
+        [1, 2, 3].map(() => enter(testServer, code)),
+    )
 
     expect(outcomes.toSorted()).toEqual(['accepted', 'codeSpent', 'codeSpent'])
 })
 
-test('a code works for ten minutes', async ({ stage }) => {
-    const prompt = await codeFor(stage, 'prompt@elsewhere.example')
-    const late = await codeFor(stage)
+test('a code works for ten minutes', async ({ testServer }) => {
+    const prompt = await codeFor(testServer, 'prompt@elsewhere.example')
+    const late = await codeFor(testServer)
 
-    stage.clock.set(stage.clock.now() + 10 * MINUTE - 1)
+    testServer.clock.set(testServer.clock.now() + 10 * MINUTE - 1)
     await expect(
-        enter(stage, prompt, 'prompt@elsewhere.example'),
+        enter(testServer, prompt, 'prompt@elsewhere.example'),
     ).resolves.toHaveProperty('token')
-    stage.clock.set(stage.clock.now() + 1)
-    await expect(enter(stage, late)).rejects.toMatchObject({
+    testServer.clock.set(testServer.clock.now() + 1)
+    await expect(enter(testServer, late)).rejects.toMatchObject({
         fields: { code: 'This code no longer works. Ask for a new one.' },
     })
 })
 
 test('the fifth try can still succeed, and a code of the wrong length costs none', async ({
-    stage,
+    testServer,
 }) => {
-    const code = await codeFor(stage)
+    const code = await codeFor(testServer)
     for (const left of [4, 3, 2, 1])
-        await expect(enter(stage, otherThan(code))).rejects.toThrow(
+        await expect(enter(testServer, otherThan(code))).rejects.toThrow(
             `Tries left: ${left}.`,
         )
-    await expect(enter(stage, code.slice(1))).rejects.toMatchObject({
+    await expect(enter(testServer, code.slice(1))).rejects.toMatchObject({
         fields: { code: 'Enter the 8 digits from the e-mail.' },
     })
 
-    await expect(enter(stage, code)).resolves.toHaveProperty('token')
+    await expect(enter(testServer, code)).resolves.toHaveProperty('token')
 })
 
 test('thirty guesses at once get five tries between them, and then the right code is spent', async ({
-    stage,
+    testServer,
 }) => {
-    const code = await codeFor(stage)
+    const code = await codeFor(testServer)
 
     const outcomes = await outcomesOf(
-        Array.from({ length: 30 }, () => enter(stage, otherThan(code))),
+        Array.from({ length: 30 }, () => enter(testServer, otherThan(code))),
     )
 
     expect(outcomes.filter((outcome) => outcome === 'wrongCode')).toHaveLength(
         4,
     )
     expect(
-        await stage.db.selectFrom('sign_in_codes').select('tries').execute(),
+        await testServer.db
+            .selectFrom('sign_in_codes')
+            .select('tries')
+            .execute(),
     ).toEqual([{ tries: 5 }])
-    await expect(enter(stage, code)).rejects.toMatchObject({
+    await expect(enter(testServer, code)).rejects.toMatchObject({
         code: 'codeSpent',
     })
 })
 
 test('a new code replaces the one before, and opens only its own address', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const first = await codeFor(stage)
-    const second = await codeFor(stage)
-    await codeFor(stage, firm.admin.email)
+    const first = await codeFor(testServer)
+    const second = await codeFor(testServer)
+    await codeFor(testServer, firm.admin.email)
 
-    await expect(enter(stage, first)).rejects.toMatchObject({
+    await expect(enter(testServer, first)).rejects.toMatchObject({
         code: 'wrongCode',
     })
-    await expect(enter(stage, second, firm.admin.email)).rejects.toMatchObject({
+    await expect(
+        enter(testServer, second, firm.admin.email),
+    ).rejects.toMatchObject({
         code: 'wrongCode',
     })
-    await expect(enter(stage, second)).resolves.toHaveProperty('token')
+    await expect(enter(testServer, second)).resolves.toHaveProperty('token')
 })
 
 test('neither a code nor a token can be read from the database', async ({
-    stage,
+    testServer,
 }) => {
     const contents = async (table: 'sign_in_codes' | 'tokens') =>
-        (await stage.db.selectFrom(table).selectAll().execute())
+        (await testServer.db.selectFrom(table).selectAll().execute())
             .flatMap(Object.values)
             .join('|')
-    const code = await codeFor(stage)
+    const code = await codeFor(testServer)
     const codes = await contents('sign_in_codes')
-    const { token } = await enter(stage, code)
+    const { token } = await enter(testServer, code)
 
     expect(codes).toContain(EMAIL)
     expect(codes).not.toMatch(new RegExp(code.replace(' ', ' ?')))
     expect(await contents('tokens')).not.toContain(token)
     expect(
-        await stage.db.selectFrom('mail_queue').selectAll().execute(),
+        await testServer.db.selectFrom('mail_queue').selectAll().execute(),
     ).toEqual([])
 })
 
 test('with the mail server down, asking says so and costs neither the earlier code nor the allowance', async ({
-    stage,
+    testServer,
 }) => {
-    const earlier = await codeFor(stage)
-    stage.mailbox.setDown(true)
+    const earlier = await codeFor(testServer)
+    testServer.mailbox.setDown(true)
     for (let attempt = 0; attempt < 6; attempt += 1)
-        await expect(ask(stage)).rejects.toMatchObject({
+        await expect(ask(testServer)).rejects.toMatchObject({
             status: 503,
             code: 'mailUndelivered',
         })
-    stage.mailbox.setDown(false)
+    testServer.mailbox.setDown(false)
 
-    await expect(enter(stage, earlier)).resolves.toHaveProperty('token')
-    await expect(ask(stage)).resolves.toEqual({ ok: true })
+    await expect(enter(testServer, earlier)).resolves.toHaveProperty('token')
+    await expect(ask(testServer)).resolves.toEqual({ ok: true })
 })
 
 test('the limit on codes holds across servers, and spares the same address on another network', async ({
-    stage,
+    testServer,
 }) => {
     const second = await buildServer({
-        ...stage.server.app.context,
+        ...testServer.server.app.context,
         logger: false,
     })
     const askSecond = (remoteAddress: string) =>
@@ -208,26 +223,26 @@ test('the limit on codes holds across servers, and spares the same address on an
             remoteAddress,
         })
     const outcomes = await outcomesOf(
-        Array.from({ length: 7 }, () => ask(stage)),
+        Array.from({ length: 7 }, () => ask(testServer)),
     )
     expect(outcomes.filter((outcome) => outcome === 'accepted')).toHaveLength(5)
-    stage.clock.set(stage.clock.now() + 4 * MINUTE)
+    testServer.clock.set(testServer.clock.now() + 4 * MINUTE)
 
     expect((await askSecond('127.0.0.1')).json().error.message).toContain(
         'Try again in 11 min',
     )
     expect((await askSecond('127.0.0.2')).statusCode).toBe(200)
-    stage.clock.set(stage.clock.now() + 11 * MINUTE)
+    testServer.clock.set(testServer.clock.now() + 11 * MINUTE)
     expect((await askSecond('127.0.0.1')).statusCode).toBe(200)
     await second.app.close()
 })
 
 test('an address gets thirty codes an hour, from however many networks', async ({
-    stage,
+    testServer,
 }) => {
     const replies = await Promise.all(
         Array.from({ length: 32 }, (_, index) =>
-            stage.server.app.inject({
+            testServer.server.app.inject({
                 method: 'POST',
                 url: signInApi.requestCode.path,
                 body: { email: EMAIL },
@@ -239,18 +254,20 @@ test('an address gets thirty codes an hour, from however many networks', async (
     expect(replies.filter(({ statusCode }) => statusCode === 429)).toHaveLength(
         2,
     )
-    expect(stage.mailbox.mails).toHaveLength(30)
+    expect(testServer.mailbox.mails).toHaveLength(30)
 })
 
 test('a hundred guards behind one address sign in at shift change, each with a slip of the thumb', async ({
-    stage,
+    testServer,
 }) => {
     const outcomes = await outcomesOf(
         Array.from({ length: 100 }, async (_, index) => {
             const email = `guard${index}@elsewhere.example`
-            const code = await codeFor(stage, email)
-            await enter(stage, otherThan(code), email).catch(() => undefined)
-            return enter(stage, code, email)
+            const code = await codeFor(testServer, email)
+            await enter(testServer, otherThan(code), email).catch(
+                () => undefined,
+            )
+            return enter(testServer, code, email)
         }),
     )
 
@@ -258,17 +275,21 @@ test('a hundred guards behind one address sign in at shift change, each with a s
 })
 
 test('codes and counts are cleared away once they have run out', async ({
-    stage,
+    testServer,
 }) => {
     const rowsLeft = async () =>
-        (await stage.db.selectFrom('sign_in_codes').select('email').execute())
-            .length +
-        (await stage.db.selectFrom('rate_counts').select('key').execute())
+        (
+            await testServer.db
+                .selectFrom('sign_in_codes')
+                .select('email')
+                .execute()
+        ).length +
+        (await testServer.db.selectFrom('rate_counts').select('key').execute())
             .length
-    await codeFor(stage)
+    await codeFor(testServer)
 
-    await stage.advance(MINUTE)
+    await testServer.advance(MINUTE)
     expect(await rowsLeft()).toBe(4)
-    await stage.advance(HOUR)
+    await testServer.advance(HOUR)
     expect(await rowsLeft()).toBe(0)
 })

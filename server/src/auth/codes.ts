@@ -1,5 +1,8 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto'
-import { type Admission, CODE } from '@wardline/domain/accounts/signInApi'
+import {
+    type SignInResult,
+    SIGN_IN_CODE,
+} from '@wardline/domain/accounts/signInApi'
 import type { Language } from '@wardline/domain/locales/languages'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
@@ -27,13 +30,13 @@ function hashOfCode(code: string, salt: Buffer): Promise<Buffer> {
 
 function codeMail(to: string, code: string, language: Language): Mail {
     const t = wordingIn(language)
-    const half = CODE.digits / 2
+    const half = SIGN_IN_CODE.digits / 2
     return {
         to,
         subject: t('accounts.code.subject'),
         text: t('accounts.code.text', {
             code: `${code.slice(0, half)} ${code.slice(half)}`,
-            minutes: CODE.minutes,
+            minutes: SIGN_IN_CODE.minutes,
         }),
     }
 }
@@ -50,7 +53,10 @@ export async function sendCode(
     await spendAllowance(context, 'codesToAddressFromNetwork', fromHere)
     await spendAllowance(context, 'codesToAddress', email)
 
-    const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0')
+    const code = String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(
+        SIGN_IN_CODE.digits,
+        '0',
+    )
     const salt = randomBytes(16)
     const hash = await hashOfCode(code, salt)
     try {
@@ -65,7 +71,7 @@ export async function sendCode(
     await replaceCode(
         db,
         { email, salt, hash },
-        new Date(clock.now() + CODE.minutes * MINUTE),
+        new Date(clock.now() + SIGN_IN_CODE.minutes * MINUTE),
     )
 }
 
@@ -73,15 +79,20 @@ export async function signInWithCode(
     context: Context,
     { email, network }: Applicant,
     code: string,
-): Promise<Admission> {
+): Promise<SignInResult> {
     const now = context.clock.now()
     const spent = new Refusal(400, 'codeSpent', {}, 'code')
     await spendAllowance(context, 'attemptsFromNetwork', network)
 
-    const stored = await spendTry(context.db, email, CODE.tries, new Date(now))
+    const stored = await spendTry(
+        context.db,
+        email,
+        SIGN_IN_CODE.tries,
+        new Date(now),
+    )
     if (!stored) throw spent
     if (!timingSafeEqual(stored.hash, await hashOfCode(code, stored.salt))) {
-        const left = CODE.tries - stored.tries
+        const left = SIGN_IN_CODE.tries - stored.tries
         throw left > 0 ? new Refusal(400, 'wrongCode', { left }, 'code') : spent
     }
     return context.db.transaction().execute(async (db) => {

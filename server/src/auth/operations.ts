@@ -1,5 +1,5 @@
 import type { Account } from '@wardline/domain/accounts/schemas'
-import type { Admission } from '@wardline/domain/accounts/signInApi'
+import type { SignInResult } from '@wardline/domain/accounts/signInApi'
 import { organisationById } from '../organisations/operations.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
@@ -34,7 +34,7 @@ export async function signIn(
     db: Db,
     email: string,
     now: number,
-): Promise<Admission> {
+): Promise<SignInResult> {
     const userId = await holderOfAddress(db, email)
     const token = await issueToken(db, { email, userId }, now)
     return {

@@ -2,36 +2,37 @@ import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { callerOf } from '../../../dev/server/caller.ts'
-import type { Stage } from '../../../dev/server/stage.ts'
+import { createCaller } from '../../../dev/server/fixtures/caller.ts'
+import type { TestServer } from '../../../testing/testServer.ts'
 import { buildServer } from '../buildServer.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { softAuthenticator } from '../test/softAuthenticator.ts'
+import { createSoftAuthenticator } from '../test/softAuthenticator.ts'
 
 const REFUSED = { status: 400, code: 'passkeyRefused' }
 
-async function challengeFrom(stage: Stage) {
-    return (await callerOf(stage.url)(passkeysApi.signInOptions)).challenge
+async function challengeFrom(testServer: TestServer) {
+    return (await createCaller(testServer.url)(passkeysApi.signInOptions))
+        .challenge
 }
 
 function signIn(
-    stage: Stage,
-    body: ReturnType<ReturnType<typeof softAuthenticator>['prove']>,
+    testServer: TestServer,
+    body: ReturnType<ReturnType<typeof createSoftAuthenticator>['prove']>,
 ) {
-    return callerOf(stage.url)(passkeysApi.signIn, { body })
+    return createCaller(testServer.url)(passkeysApi.signIn, { body })
 }
 
 test('a passkey signs its owner in until it is removed', async ({
-    stage,
+    testServer,
     firm: { guard },
 }) => {
-    const phone = softAuthenticator(stage.url)
+    const phone = createSoftAuthenticator(testServer.url)
     const { id } = await phone.addTo(guard, '  Work   phone ')
-    await stage.advance(MINUTE)
+    await testServer.advance(MINUTE)
 
     const { account } = await signIn(
-        stage,
-        phone.prove(await challengeFrom(stage)),
+        testServer,
+        phone.getAssertion(await challengeFrom(testServer)),
     )
     expect(account.membership?.user.id).toBe(guard.id)
     expect(await guard.call(passkeysApi.list)).toEqual({
@@ -47,43 +48,45 @@ test('a passkey signs its owner in until it is removed', async ({
 
     await guard.call(passkeysApi.remove, { params: { passkeyId: id } })
     await expect(
-        signIn(stage, phone.prove(await challengeFrom(stage))),
+        signIn(testServer, phone.getAssertion(await challengeFrom(testServer))),
     ).rejects.toMatchObject(REFUSED)
 })
 
 test('a proof is refused when replayed, stale, for another site, from a locked phone or by another key', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const phone = softAuthenticator(stage.url)
+    const phone = createSoftAuthenticator(testServer.url)
     await phone.addTo(firm.guard)
-    const used = phone.prove(await challengeFrom(stage))
-    await signIn(stage, used)
-    await expect(signIn(stage, used)).rejects.toMatchObject(REFUSED)
-    const stale = phone.prove(await challengeFrom(stage))
-    stage.clock.set(NIGHT + 5 * MINUTE)
+    const used = phone.getAssertion(await challengeFrom(testServer))
+    await signIn(testServer, used)
+    await expect(signIn(testServer, used)).rejects.toMatchObject(REFUSED)
+    const stale = phone.getAssertion(await challengeFrom(testServer))
+    testServer.clock.set(NIGHT + 5 * MINUTE)
 
     for (const proof of [
         stale,
-        phone.prove(await challengeFrom(stage), {
+        phone.getAssertion(await challengeFrom(testServer), {
             origin: 'https://lookalike.example',
         }),
-        phone.prove(await challengeFrom(stage), { unlocked: false }),
+        phone.getAssertion(await challengeFrom(testServer), {
+            unlocked: false,
+        }),
         {
             ...used,
-            response: softAuthenticator(stage.url).prove(
-                await challengeFrom(stage),
+            response: createSoftAuthenticator(testServer.url).getAssertion(
+                await challengeFrom(testServer),
             ).response,
         },
     ])
-        await expect(signIn(stage, proof)).rejects.toMatchObject(REFUSED)
+        await expect(signIn(testServer, proof)).rejects.toMatchObject(REFUSED)
 })
 
 test('a passkey is added only with its owner’s challenge, once, and ten at most', async ({
-    stage,
+    testServer,
     firm: { guard, admin },
 }) => {
-    const phone = softAuthenticator(stage.url)
+    const phone = createSoftAuthenticator(testServer.url)
     const { challenge } = await guard.call(passkeysApi.addOptions)
     await expect(
         admin.call(passkeysApi.add, {
@@ -97,17 +100,17 @@ test('a passkey is added only with its owner’s challenge, once, and ten at mos
     })
 
     for (let kept = 1; kept < 10; kept += 1)
-        await softAuthenticator(stage.url).addTo(guard)
+        await createSoftAuthenticator(testServer.url).addTo(guard)
     await expect(guard.call(passkeysApi.addOptions)).rejects.toThrow(
         'You can keep 10 passkeys.',
     )
 })
 
 test('deactivation ends a passkey for good', async ({
-    stage,
+    testServer,
     firm: { guard, admin },
 }) => {
-    const lostPhone = softAuthenticator(stage.url)
+    const lostPhone = createSoftAuthenticator(testServer.url)
     await lostPhone.addTo(guard)
     const params = { userId: guard.id }
 
@@ -115,12 +118,15 @@ test('deactivation ends a passkey for good', async ({
     await admin.call(usersApi.reactivate, { params })
 
     await expect(
-        signIn(stage, lostPhone.prove(await challengeFrom(stage))),
+        signIn(
+            testServer,
+            lostPhone.getAssertion(await challengeFrom(testServer)),
+        ),
     ).rejects.toMatchObject(REFUSED)
 })
 
 test('the phone apps are named to their systems, and Android’s origin is accepted only once it is set', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const fingerprint =
@@ -128,9 +134,9 @@ test('the phone apps are named to their systems, and Android’s origin is accep
     const origin =
         'android:apk-key-hash:kffL-daBUxvHpY-4M8yhTavt5QnFEI2LsexohxrGPYU'
     const { app } = await buildServer({
-        ...stage.server.app.context,
+        ...testServer.server.app.context,
         settings: {
-            publicUrl: stage.url,
+            publicUrl: testServer.url,
             appleAppId: 'ABCDE12345.com.example.wardline',
             androidApp: {
                 packageName: 'com.example.wardline',
@@ -139,16 +145,19 @@ test('the phone apps are named to their systems, and Android’s origin is accep
         },
         logger: false,
     })
-    const phone = softAuthenticator(stage.url)
+    const phone = createSoftAuthenticator(testServer.url)
     await phone.addTo(firm.guard)
 
     await expect(
-        signIn(stage, phone.prove(await challengeFrom(stage), { origin })),
+        signIn(
+            testServer,
+            phone.getAssertion(await challengeFrom(testServer), { origin }),
+        ),
     ).rejects.toMatchObject(REFUSED)
     const admitted = await app.inject({
         method: 'POST',
         url: passkeysApi.signIn.path,
-        body: phone.prove(await challengeFrom(stage), { origin }),
+        body: phone.getAssertion(await challengeFrom(testServer), { origin }),
     })
     expect(admitted.json().account.email).toBe(firm.guard.email)
 

@@ -7,10 +7,10 @@ import {
 import type {
     NewPasskey,
     Passkey,
-    PasskeyProof,
+    PasskeyAssertion,
     passkeysApi,
 } from '@wardline/domain/accounts/passkeysApi'
-import type { Admission } from '@wardline/domain/accounts/signInApi'
+import type { SignInResult } from '@wardline/domain/accounts/signInApi'
 import type { ReplyOf } from '@wardline/domain/api/endpoint'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
@@ -171,8 +171,8 @@ export async function optionsToSignIn(
 
 export async function signInWithPasskey(
     context: Context,
-    proof: PasskeyProof,
-): Promise<Admission> {
+    proof: PasskeyAssertion,
+): Promise<SignInResult> {
     const now = context.clock.now()
     const refused = new Refusal(400, 'passkeyRefused')
     const kept = await selectByCredential(context.db, proof.id)

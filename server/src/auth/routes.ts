@@ -1,6 +1,6 @@
 import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
-import { DONE } from '@wardline/domain/api/fields'
+import { OK_REPLY } from '@wardline/domain/api/fields'
 import type { FastifyInstance } from 'fastify'
 import { orNotFound } from '../platform/httpError.ts'
 import { serve, tokenOf } from '../platform/serve.ts'
@@ -27,7 +27,7 @@ export function authRoutes(app: FastifyInstance): void {
             { email: body.email, network: request.ip },
             languageOf(request),
         )
-        return DONE
+        return OK_REPLY
     })
     serve(app, signInApi.verifyCode, ({ body, request }) =>
         signInWithCode(
@@ -39,7 +39,7 @@ export function authRoutes(app: FastifyInstance): void {
     serve(app, signInApi.me, ({ caller }) => accountOf(db, caller))
     serve(app, signInApi.signOut, async ({ request }) => {
         await signOut(db, orNotFound(tokenOf(request)))
-        return DONE
+        return OK_REPLY
     })
 
     serve(app, passkeysApi.signInOptions, ({ request }) =>
@@ -59,7 +59,7 @@ export function authRoutes(app: FastifyInstance): void {
     )
     serve(app, passkeysApi.remove, async ({ caller, params }) => {
         await removePasskey(db, caller.id, params.passkeyId)
-        return DONE
+        return OK_REPLY
     })
     serve(app, passkeysApi.androidAssociation, () =>
         androidAssociation(settings),

@@ -1,31 +1,31 @@
 import { DAY, MINUTE } from '@wardline/domain/time/units'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
-import { type Firm, foundFirm } from '../../../dev/server/firm.ts'
-import { startRound } from '../../../dev/server/walking.ts'
-import { entriesOf, inboxOf, press } from '../test/emergencies.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
+import { type Firm, createFirm } from '../../../dev/server/fixtures/firm.ts'
+import { startRound } from '../../../dev/server/fixtures/roundSteps.ts'
+import { getTimelineKinds, getInbox, press } from '../test/emergencies.ts'
 import { test } from '../test/scenario.ts'
 
 test('a row that fails is logged, holds up no other, and fires once it can', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const rival = await foundFirm(stage, 'Rival Guarding')
+    const rival = await createFirm(testServer, 'Rival Guarding')
     for (const customer of [firm, rival]) {
         const { round } = await planDepot(customer, {
-            stops: { Gate: ['geo'] },
+            checkpoints: { Gate: ['geo'] },
             plan: {
                 recurrence: { type: 'daily', weekdays: [4], times: ['01:00'] },
             },
         })
         await startRound(customer.guard, round)
         await press(customer.guard)
-        stage.clock.set(stage.clock.now() + MINUTE)
+        testServer.clock.set(testServer.clock.now() + MINUTE)
     }
     const firedFor = async (customer: Firm) => {
-        const alerts = await inboxOf(customer)
-        const rounds = await stage.db
+        const alerts = await getInbox(customer)
+        const rounds = await testServer.db
             .selectFrom('rounds')
             .select('id')
             .where('org_id', '=', customer.organisation.id)
@@ -33,7 +33,7 @@ test('a row that fails is logged, holds up no other, and fires once it can', asy
         return {
             alerts: alerts.map(({ facts }) => facts.type).sort(),
             emergency: [
-                ...new Set(await entriesOf(customer, alerts.at(-1)!)),
+                ...new Set(await getTimelineKinds(customer, alerts.at(-1)!)),
             ].slice(2),
             rounds: rounds.length,
         }
@@ -41,11 +41,11 @@ test('a row that fails is logged, holds up no other, and fires once it can', asy
     const tables = [sql.table('alerts'), sql.table('rounds')]
     for (const table of tables)
         await sql`alter table ${table} add constraint fault check (org_id <> ${sql.lit(firm.organisation.id)}) not valid`.execute(
-            stage.db,
+            testServer.db,
         )
 
-    await stage.advance(15 * MINUTE)
-    await stage.advance(DAY)
+    await testServer.advance(15 * MINUTE)
+    await testServer.advance(DAY)
 
     const everything = { emergency: ['renotified', 'mailed'], rounds: 2 }
     expect(await firedFor(rival)).toEqual({
@@ -59,7 +59,7 @@ test('a row that fails is logged, holds up no other, and fires once it can', asy
     })
     expect(
         new Set(
-            stage.loggedErrors
+            testServer.loggedErrors
                 .splice(0)
                 .map((entry) => JSON.parse(entry).deadline),
         ),
@@ -75,7 +75,9 @@ test('a row that fails is logged, holds up no other, and fires once it can', asy
     )
 
     for (const table of tables)
-        await sql`alter table ${table} drop constraint fault`.execute(stage.db)
-    await stage.advance(0)
+        await sql`alter table ${table} drop constraint fault`.execute(
+            testServer.db,
+        )
+    await testServer.advance(0)
     expect(await firedFor(firm)).toMatchObject(everything)
 })

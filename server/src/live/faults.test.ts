@@ -1,17 +1,17 @@
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
-import { CLOSED_SIGNED_OUT } from '@wardline/domain/live/frames'
+import { SIGNED_OUT_CLOSE_CODE } from '@wardline/domain/live/frames'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
-import type { Firm } from '../../../dev/server/firm.ts'
+import type { Firm } from '../../../dev/server/fixtures/firm.ts'
 import {
-    dialLive,
+    openLiveWithoutHello,
     type LiveClient,
     openLive,
-} from '../../../dev/server/liveClient.ts'
+} from '../../../dev/server/fixtures/liveClient.ts'
 import { acknowledge, press, resolve } from '../test/emergencies.ts'
-import { persistently, test, through } from '../test/faults/scenario.ts'
+import { retryUntilSuccess, test, viaServer } from '../test/faults/scenario.ts'
 
 function unresolvedOn({ alerts }: LiveClient) {
     return new Set(
@@ -22,7 +22,7 @@ function unresolvedOn({ alerts }: LiveClient) {
 function hireGuards(firm: Firm, length: number) {
     return Promise.all(
         Array.from({ length }, (_, index) =>
-            firm.hire('patroller', `Guard ${index}`),
+            firm.addUser('patroller', `Guard ${index}`),
         ),
     )
 }
@@ -39,13 +39,15 @@ async function carryOn(firm: Firm, earlier: Alert) {
 test.for(['ended', 'stalled'])(
     'after LISTEN is %s, open sockets catch up and a revoked one closes',
     async (fault, { pair }) => {
-        const { firm, frail, sound, link } = pair
+        const { firm, faulty, healthy, link } = pair
         const earlier = await press(firm.guard)
         const desks = await Promise.all(
-            [frail, sound].map(({ url }) => openLive(url, firm.operator.token)),
+            [faulty, healthy].map(({ url }) =>
+                openLive(url, firm.operator.token),
+            ),
         )
-        const phone = await openLive(frail.url, firm.guard.token)
-        const leaver = await openLive(frail.url, firm.admin.token)
+        const phone = await openLive(faulty.url, firm.guard.token)
+        const leaver = await openLive(faulty.url, firm.admin.token)
 
         link.stall('wardline-listen')
         await firm.admin.call(signInApi.signOut)
@@ -57,24 +59,24 @@ test.for(['ended', 'stalled'])(
         await expect
             .poll(() => phone.alerts.get(earlier.id)?.status)
             .toBe('resolved')
-        expect(await leaver.closed).toBe(CLOSED_SIGNED_OUT)
+        expect(await leaver.closed).toBe(SIGNED_OUT_CLOSE_CODE)
     },
 )
 
 test('while the database link is cut no desk is told that it is live, and afterwards none has missed anything', async ({
     pair,
 }) => {
-    const { firm, frail, link } = pair
+    const { firm, faulty, link } = pair
     const earlier = await press(firm.guard)
-    const desk = await openLive(frail.url, firm.operator.token)
+    const desk = await openLive(faulty.url, firm.operator.token)
     await desk.next('heartbeat')
 
     link.cut()
-    const stamp = firm.guard.stamp()
+    const newWrite = firm.guard.newWrite()
     await expect(
-        press(through(frail, firm.guard), stamp),
+        press(viaServer(faulty, firm.guard), newWrite),
     ).rejects.toMatchObject({ status: 500 })
-    await expect(openLive(frail.url, firm.admin.token)).rejects.toThrow('1013')
+    await expect(openLive(faulty.url, firm.admin.token)).rejects.toThrow('1013')
     const heard = desk.frames.length
     const unresolved = await carryOn(firm, earlier)
     expect(await desk.closed).toBe(1013)
@@ -82,72 +84,76 @@ test('while the database link is cut no desk is told that it is live, and afterw
 
     link.restore()
     unresolved.add(
-        await persistently(() => press(through(frail, firm.guard), stamp)),
+        await retryUntilSuccess(() =>
+            press(viaServer(faulty, firm.guard), newWrite),
+        ),
     )
-    const again = await persistently(() =>
-        openLive(frail.url, firm.operator.token),
+    const again = await retryUntilSuccess(() =>
+        openLive(faulty.url, firm.operator.token),
     )
     expect(unresolvedOn(again)).toEqual(unresolved)
 })
 
 test('stalled connections in both pools are given up and replaced', async ({
-    pair: { firm, frail, link },
+    pair: { firm, faulty, link },
 }) => {
     const [guard, operator] = [
-        through(frail, firm.guard),
-        through(frail, firm.operator),
+        viaServer(faulty, firm.guard),
+        viaServer(faulty, firm.operator),
     ]
     await Promise.all([1, 2, 3].map(() => press(guard)))
     await operator.call(alertsApi.counts)
-    const stamp = guard.stamp()
+    const newWrite = guard.newWrite()
 
     link.stall()
 
-    const alert = await persistently(() => press(guard, stamp))
+    const alert = await retryUntilSuccess(() => press(guard, newWrite))
     expect(
-        await persistently(() => acknowledge(operator, alert)),
+        await retryUntilSuccess(() => acknowledge(operator, alert)),
     ).toMatchObject({ presses: 4, status: 'acknowledged' })
-    expect(frail.loggedErrors.join()).toContain('PostgreSQL was silent')
+    expect(faulty.loggedErrors.join()).toContain('PostgreSQL was silent')
 })
 
 test('a server that falls silent holding an emergency does not keep it locked', async ({
     pair,
 }) => {
-    const { cluster, firm, frail, link } = pair
+    const { cluster, firm, faulty, link } = pair
     const alert = await press(firm.guard)
     const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
 
     await cluster.db.transaction().execute(async (db) => {
         await sql`select from alerts for update`.execute(db)
-        acknowledge(through(frail, firm.operator), alert).catch(() => null)
+        acknowledge(viaServer(faulty, firm.operator), alert).catch(() => null)
         await expect
             .poll(async () => (await waiting.execute(cluster.db)).rows)
             .toHaveLength(1)
         link.stall()
     })
 
-    const stamp = firm.guard.stamp()
-    expect(await persistently(() => press(firm.guard, stamp))).toMatchObject({
+    const newWrite = firm.guard.newWrite()
+    expect(
+        await retryUntilSuccess(() => press(firm.guard, newWrite)),
+    ).toMatchObject({
         presses: 2,
         version: 2,
     })
 })
 
 test('a server killed among presses loses none and doubles none', async ({
-    pair: { firm, frail, sound },
+    pair: { firm, faulty, healthy },
 }) => {
     const guards = await hireGuards(firm, 40)
-    const doomed = await openLive(frail.url, firm.operator.token)
-    const survivor = await openLive(sound.url, firm.admin.token)
+    const doomed = await openLive(faulty.url, firm.operator.token)
+    const survivor = await openLive(healthy.url, firm.admin.token)
 
     const pressing = guards.map((guard) => {
-        const stamp = guard.stamp()
-        return press(through(frail, guard), stamp).catch(() =>
-            press(guard, stamp),
+        const newWrite = guard.newWrite()
+        return press(viaServer(faulty, guard), newWrite).catch(() =>
+            press(guard, newWrite),
         )
     })
     await survivor.next('alert.created')
-    await frail.kill()
+    await faulty.kill()
 
     const raised = new Set(await Promise.all(pressing))
     expect([...raised].map(({ presses }) => presses)).toEqual(
@@ -155,7 +161,7 @@ test('a server killed among presses loses none and doubles none', async ({
     )
     expect(await doomed.closed).toBe(1006)
     expect(
-        unresolvedOn(await openLive(sound.url, firm.operator.token)),
+        unresolvedOn(await openLive(healthy.url, firm.operator.token)),
     ).toEqual(raised)
     await expect.poll(() => unresolvedOn(survivor)).toEqual(raised)
     expect(
@@ -164,18 +170,18 @@ test('a server killed among presses loses none and doubles none', async ({
 })
 
 test('a client that never says hello, or stops answering, is let go', async ({
-    pair: { firm, frail },
+    pair: { firm, faulty },
 }) => {
-    const answering = await openLive(frail.url, firm.admin.token)
-    const mute = await dialLive(frail.url)
-    const asleep = await openLive(frail.url, firm.operator.token)
+    const answering = await openLive(faulty.url, firm.admin.token)
+    const mute = await openLiveWithoutHello(faulty.url)
+    const asleep = await openLive(faulty.url, firm.operator.token)
 
     asleep.socket.removeAllListeners('message')
 
     expect(await Promise.all([mute.closed, asleep.closed])).toEqual([
         1008, 1006,
     ])
-    await frail.stop()
+    await faulty.stop()
     expect(await answering.closed).toBe(1001)
     expect(await press(firm.guard)).toMatchObject({ noDesk: true })
 })

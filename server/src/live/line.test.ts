@@ -3,14 +3,14 @@ import type { AddressInfo } from 'node:net'
 import type { ServerFrame } from '@wardline/domain/live/frames'
 import { expect, onTestFinished, test } from 'vitest'
 import { WebSocketServer } from 'ws'
-import { dialLive } from '../../../dev/server/liveClient.ts'
+import { openLiveWithoutHello } from '../../../dev/server/fixtures/liveClient.ts'
 import { LOOPBACK } from '../../../dev/server/ports.ts'
 import { encode, Line } from './line.ts'
 
 async function openLine() {
     const server = new WebSocketServer({ host: LOOPBACK, port: 0 })
     await once(server, 'listening')
-    const client = await dialLive(
+    const client = await openLiveWithoutHello(
         `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`,
     )
     onTestFinished(async () => {

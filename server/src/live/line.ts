@@ -1,6 +1,6 @@
 import type { WebSocket } from '@fastify/websocket'
 import {
-    CLOSED_SIGNED_OUT,
+    SIGNED_OUT_CLOSE_CODE,
     type ServerFrame,
 } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
@@ -13,7 +13,7 @@ export const CLOSE_CODES = {
     brokeTheRules: 1008,
     roleChanged: 1012,
     tryAgain: 1013,
-    signedOut: CLOSED_SIGNED_OUT,
+    signedOut: SIGNED_OUT_CLOSE_CODE,
 }
 export type CloseReason = keyof typeof CLOSE_CODES
 

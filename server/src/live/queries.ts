@@ -1,9 +1,9 @@
-import { HEARTBEAT_EVERY } from '@wardline/domain/live/frames'
+import { HEARTBEAT_INTERVAL } from '@wardline/domain/live/frames'
 import { type Expression, type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 
 /** A process that has not renewed its rows for this long is taken for dead, and its desks with it. */
-export const PRESENCE_LIFE = 3 * HEARTBEAT_EVERY
+export const PRESENCE_LIFE = 3 * HEARTBEAT_INTERVAL
 
 /** One sign-in of an operator or admin. */
 export interface DeskSignIn {

@@ -3,21 +3,21 @@ import { once } from 'node:events'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import type { AlertFacts } from '@wardline/domain/alerts/schemas'
-import { CLOSED_SIGNED_OUT } from '@wardline/domain/live/frames'
+import { SIGNED_OUT_CLOSE_CODE } from '@wardline/domain/live/frames'
 import { expect } from 'vitest'
 import { WebSocket } from 'ws'
-import { planDepot } from '../../../dev/server/depot.ts'
-import { foundFirm } from '../../../dev/server/firm.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
+import { createFirm } from '../../../dev/server/fixtures/firm.ts'
 import {
-    dialLive,
-    liveAddress,
+    openLiveWithoutHello,
+    getLiveUrl,
     type LiveClient,
     openLive,
-} from '../../../dev/server/liveClient.ts'
+} from '../../../dev/server/fixtures/liveClient.ts'
 import {
     acknowledge,
     press,
-    raiseRoutine,
+    raiseRoutineAlert,
     resolve,
 } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
@@ -25,21 +25,21 @@ import { MOST_FRAMES_A_HEARTBEAT } from './conversation.ts'
 import { MOST_SOCKETS_A_USER } from './hub.ts'
 
 test('a patroller hears only of their own emergencies, and a stranger of nothing', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
-    const colleague = await firm.hire('patroller', 'Ben Okafor')
-    const rival = await foundFirm(stage, 'Rival Guarding')
-    const phone = await openLive(stage.url, firm.guard.token)
-    const desk = await openLive(stage.url, firm.operator.token)
-    const stranger = await openLive(stage.url, rival.operator.token)
+    const colleague = await firm.addUser('patroller', 'Ben Okafor')
+    const rival = await createFirm(testServer, 'Rival Guarding')
+    const phone = await openLive(testServer.url, firm.guard.token)
+    const desk = await openLive(testServer.url, firm.operator.token)
+    const stranger = await openLive(testServer.url, rival.operator.token)
     const heardUpTo = async (client: LiveClient, lastId: string) => {
         await client.next('alert.created', ({ alert }) => alert.id === lastId)
         return [...client.alerts.values()]
     }
 
-    const routine = await raiseRoutine(stage, firm, round)
+    const routine = await raiseRoutineAlert(testServer, firm, round)
     const others = await press(colleague)
     const own = await press(firm.guard)
     const foreign = await press(rival.guard)
@@ -50,33 +50,33 @@ test('a patroller hears only of their own emergencies, and a stranger of nothing
 })
 
 test("a guard's snapshot holds their latest emergency, even a resolved one", async ({
-    stage,
+    testServer,
     firm,
 }) => {
     await resolve(firm.operator, await press(firm.guard))
     const latest = await resolve(firm.operator, await press(firm.guard))
 
     expect(
-        (await openLive(stage.url, firm.guard.token)).frames[0],
+        (await openLive(testServer.url, firm.guard.token)).frames[0],
     ).toMatchObject({ alerts: [latest] })
     expect(
-        (await openLive(stage.url, firm.operator.token)).frames[0],
+        (await openLive(testServer.url, firm.operator.token)).frames[0],
     ).toMatchObject({ alerts: [] })
 })
 
 test('desks that connect while alerts are raised miss none', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const guards = await Promise.all(
         Array.from({ length: 15 }, (_, index) =>
-            firm.hire('patroller', `Guard ${index}`),
+            firm.addUser('patroller', `Guard ${index}`),
         ),
     )
     const opening: Promise<LiveClient>[] = []
 
     for (const guard of guards) {
-        opening.push(openLive(stage.url, firm.operator.token))
+        opening.push(openLive(testServer.url, firm.operator.token))
         await press(guard)
     }
 
@@ -85,11 +85,11 @@ test('desks that connect while alerts are raised miss none', async ({
 })
 
 test('an alert many times too long for a NOTIFY commits and arrives whole', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
-    const desk = await openLive(stage.url, firm.operator.token)
+    const desk = await openLive(testServer.url, firm.operator.token)
     const facts: AlertFacts = {
         type: 'missed_round',
         scheduledStart: NIGHT,
@@ -97,7 +97,7 @@ test('an alert many times too long for a NOTIFY commits and arrives whole', asyn
         assigneeNames: ['a'.repeat(20_000), '警備😀"\\'.repeat(2000)],
     }
 
-    const alert = await raiseRoutine(stage, firm, round, { facts })
+    const alert = await raiseRoutineAlert(testServer, firm, round, { facts })
     const taken = await acknowledge(firm.operator, alert)
 
     expect((await desk.next('alert.created')).alert).toEqual({
@@ -108,10 +108,10 @@ test('an alert many times too long for a NOTIFY commits and arrives whole', asyn
 })
 
 test('malformed frames are answered and harm nothing', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const desk = await dialLive(stage.url)
+    const desk = await openLiveWithoutHello(testServer.url)
     desk.send({ type: 'push.test' })
     expect((await desk.next('error')).error.code).toBe('helloFirst')
     desk.send({ type: 'hello', token: firm.operator.token })
@@ -140,17 +140,17 @@ test('malformed frames are answered and harm nothing', async ({
 })
 
 test('a huge frame, a flood and one socket too many each close only that socket', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { token } = firm.operator
     const [huge, flood, calm] = await Promise.all(
         Array.from({ length: MOST_SOCKETS_A_USER }, () =>
-            openLive(stage.url, token),
+            openLive(testServer.url, token),
         ),
     )
 
-    const extra = await dialLive(stage.url)
+    const extra = await openLiveWithoutHello(testServer.url)
     extra.send({ type: 'hello', token })
     expect((await extra.next('error')).error.code).toBe('tooManySockets')
     huge!.socket.send('x'.repeat(2000))
@@ -165,12 +165,12 @@ test('a huge frame, a flood and one socket too many each close only that socket'
 })
 
 test('an unknown token, a sign-out and a deactivation close with 4401', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const stranger = await dialLive(stage.url)
-    const desk = await openLive(stage.url, firm.operator.token)
-    const phone = await openLive(stage.url, firm.guard.token)
+    const stranger = await openLiveWithoutHello(testServer.url)
+    const desk = await openLive(testServer.url, firm.operator.token)
+    const phone = await openLive(testServer.url, firm.guard.token)
 
     stranger.send({ type: 'hello', token: randomUUID() })
     await firm.operator.call(signInApi.signOut)
@@ -180,14 +180,14 @@ test('an unknown token, a sign-out and a deactivation close with 4401', async ({
     })
 
     for (const { closed } of [stranger, desk, phone])
-        expect(await closed).toBe(CLOSED_SIGNED_OUT)
+        expect(await closed).toBe(SIGNED_OUT_CLOSE_CODE)
 })
 
 test("an operator who is made a patroller loses the desk's socket", async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const desk = await openLive(stage.url, firm.operator.token)
+    const desk = await openLive(testServer.url, firm.operator.token)
 
     await firm.admin.call(usersApi.change, {
         params: { userId: firm.operator.id },
@@ -197,9 +197,9 @@ test("an operator who is made a patroller loses the desk's socket", async ({
     expect(await desk.closed).toBe(1012)
 })
 
-test('an upgrade to any other address is ended', async ({ stage }) => {
+test('an upgrade to any other address is ended', async ({ testServer }) => {
     const socket = new WebSocket(
-        liveAddress(stage.url).replace('/live', '/alerts'),
+        getLiveUrl(testServer.url).replace('/live', '/alerts'),
     )
 
     await expect(once(socket, 'open')).rejects.toMatchObject({

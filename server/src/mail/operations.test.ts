@@ -13,37 +13,37 @@ test.for([
     ['5.1.1 No such user', 0],
 ] as const)(
     'mail refused with "%s" is then delivered %i times',
-    async ([reason, times], { stage }) => {
-        stage.mailbox.refuseRecipients(reason)
-        await queueMail(stage.db, [MAIL], NIGHT)
-        await stage.advance(0)
-        expect(stage.mailbox.mails).toEqual([])
+    async ([reason, times], { testServer }) => {
+        testServer.mailbox.refuseRecipients(reason)
+        await queueMail(testServer.db, [MAIL], NIGHT)
+        await testServer.advance(0)
+        expect(testServer.mailbox.mails).toEqual([])
 
-        stage.mailbox.refuseRecipients(null)
-        await stage.advance(MINUTE)
+        testServer.mailbox.refuseRecipients(null)
+        await testServer.advance(MINUTE)
 
-        expect(stage.mailbox.mails).toHaveLength(times)
+        expect(testServer.mailbox.mails).toHaveLength(times)
     },
 )
 
 test('mail is given up after a day of trying, with an error in the log', async ({
-    stage,
+    testServer,
 }) => {
-    stage.mailbox.setDown(true)
-    await queueMail(stage.db, [MAIL], NIGHT)
-    await stage.db
+    testServer.mailbox.setDown(true)
+    await queueMail(testServer.db, [MAIL], NIGHT)
+    await testServer.db
         .updateTable('mail_queue')
         .set({ attempts: MOST_ATTEMPTS - 2 })
         .execute()
-    await stage.advance(0)
-    expect(stage.loggedErrors).toEqual([])
+    await testServer.advance(0)
+    expect(testServer.loggedErrors).toEqual([])
 
-    await stage.advance(MINUTE)
-    stage.mailbox.setDown(false)
-    await stage.advance(MINUTE)
+    await testServer.advance(MINUTE)
+    testServer.mailbox.setDown(false)
+    await testServer.advance(MINUTE)
 
-    expect(stage.loggedErrors.splice(0)).toEqual([
+    expect(testServer.loggedErrors.splice(0)).toEqual([
         expect.stringContaining('mail was given up'),
     ])
-    expect(stage.mailbox.mails).toEqual([])
+    expect(testServer.mailbox.mails).toEqual([])
 })

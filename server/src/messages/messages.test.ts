@@ -5,23 +5,33 @@ import { reportsApi } from '@wardline/domain/reports/api'
 import { HOUR, MINUTE } from '@wardline/domain/time/units'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
-import { planDepot, uploadPhoto } from '../../../dev/server/depot.ts'
-import { foundFirm } from '../../../dev/server/firm.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
-import { startRound, walkRound } from '../../../dev/server/walking.ts'
-import { inboxOf, press, resolve } from '../test/emergencies.ts'
-import { edit, markRead, read, remove, say, unread } from '../test/messages.ts'
+import { planDepot, uploadPhoto } from '../../../dev/server/fixtures/depot.ts'
+import { createFirm } from '../../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
+import {
+    startRound,
+    walkRound,
+} from '../../../dev/server/fixtures/roundSteps.ts'
+import { getInbox, press, resolve } from '../test/emergencies.ts'
+import {
+    edit,
+    markRead,
+    read,
+    remove,
+    sendMessage,
+    countUnread,
+} from '../test/messages.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 
 const LOCKED = { status: 409, code: 'threadLocked' }
 
 test('a guard and the desk talk, and each side has its own unread count', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard, operator, admin } = firm
     const { round } = await planDepot(firm)
-    const phone = await openLive(stage.url, guard.token)
+    const phone = await openLive(testServer.url, guard.token)
     expect((await read(operator, round.id)).thread).toMatchObject({
         roundName: 'Night perimeter',
         patroller: { name: 'Amara Osei' },
@@ -29,16 +39,18 @@ test('a guard and the desk talk, and each side has its own unread count', async 
     })
 
     const photoId = await uploadPhoto(guard, 'Gate', round.id)
-    const first = await say(guard, round.id, 'The gate is open.', { photoId })
-    await say(guard, round.id, 'Shall I close it?')
-    const answer = await say(operator, round.id, 'Yes, please.')
+    const first = await sendMessage(guard, round.id, 'The gate is open.', {
+        photoId,
+    })
+    await sendMessage(guard, round.id, 'Shall I close it?')
+    const answer = await sendMessage(operator, round.id, 'Yes, please.')
 
     await phone.next('thread.changed', ({ newFrom }) => newFrom === operator.id)
     expect(first).toMatchObject({ photoId, fromDesk: false })
-    expect(await unread(guard, operator, admin)).toEqual([1, 2, 2])
+    expect(await countUnread(guard, operator, admin)).toEqual([1, 2, 2])
     await markRead(admin, first)
     await markRead(guard, answer)
-    expect(await unread(guard, operator)).toEqual([0, 1])
+    expect(await countUnread(guard, operator)).toEqual([0, 1])
     expect(
         (await operator.call(messagesApi.threads, { query: {} })).items,
     ).toMatchObject([
@@ -49,10 +61,10 @@ test('a guard and the desk talk, and each side has its own unread count', async 
 test('a write sent twice is applied once', async ({ firm }) => {
     const { guard, operator } = firm
     const { round } = await planDepot(firm)
-    const [sending, editing] = [guard.stamp(), guard.stamp()]
+    const [sending, editing] = [guard.newWrite(), guard.newWrite()]
     const [message, copy] = await Promise.all([
-        say(guard, round.id, 'One', sending),
-        say(guard, round.id, 'One', sending),
+        sendMessage(guard, round.id, 'One', sending),
+        sendMessage(guard, round.id, 'One', sending),
     ])
     expect(copy).toEqual(message)
 
@@ -64,35 +76,37 @@ test('a write sent twice is applied once', async ({ firm }) => {
     ])
 
     await Promise.all([remove(guard, message), remove(guard, message)])
-    await say(guard, round.id, 'One', sending)
+    await sendMessage(guard, round.id, 'One', sending)
     expect((await read(operator, round.id)).messages.items).toEqual([])
-    expect(await unread(operator)).toEqual([0])
+    expect(await countUnread(operator)).toEqual([0])
     await expect(edit(guard, message, 'Four')).rejects.toMatchObject({
         status: 404,
     })
     const { threadId: another } = await press(guard)
-    await expect(say(guard, another, 'One', sending)).rejects.toMatchObject({
+    await expect(
+        sendMessage(guard, another, 'One', sending),
+    ).rejects.toMatchObject({
         code: 'clientIdInUse',
     })
 })
 
 test('Submit locks messages, in the API and in the database, but new ones are accepted', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm)
     const message = await edit(
         guard,
-        await say(guard, round.id, 'Al quiet'),
+        await sendMessage(guard, round.id, 'Al quiet'),
         'All quiet',
     )
-    await stage.advance(MINUTE)
+    await testServer.advance(MINUTE)
     await walkRound(guard, round)
 
     await expect(remove(guard, message)).rejects.toMatchObject(LOCKED)
     await expect(
-        edit(guard, message, 'Backdated', guard.stamp(NIGHT)),
+        edit(guard, message, 'Backdated', guard.newWrite(NIGHT)),
     ).rejects.toMatchObject(LOCKED)
     for (const statement of [
         "update messages set body = 'Rewritten'",
@@ -100,10 +114,10 @@ test('Submit locks messages, in the API and in the database, but new ones are ac
         'update messages set from_desk = true',
         'delete from messages',
     ])
-        await expect(sql.raw(statement).execute(stage.db)).rejects.toThrow(
+        await expect(sql.raw(statement).execute(testServer.db)).rejects.toThrow(
             'audit record',
         )
-    const late = await say(guard, round.id, 'One more thing')
+    const late = await sendMessage(guard, round.id, 'One more thing')
     const record = await firm.admin.call(reportsApi.record, {
         params: { roundId: round.id },
     })
@@ -112,20 +126,20 @@ test('Submit locks messages, in the API and in the database, but new ones are ac
 })
 
 test('an edit that syncs after the window is judged by when it was captured', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm)
-    const message = await say(guard, round.id, 'Door 4')
-    await stage.advance(2 * HOUR)
+    const message = await sendMessage(guard, round.id, 'Door 4')
+    await testServer.advance(2 * HOUR)
     const setBack = {
         clientId: randomUUID(),
         capture: { at: NIGHT, unverified: true },
     }
 
     await expect(
-        edit(guard, message, 'Door 6', guard.stamp(round.windowEnd)),
+        edit(guard, message, 'Door 6', guard.newWrite(round.windowEnd)),
     ).rejects.toMatchObject(LOCKED)
     await expect(edit(guard, message, 'Door 6', setBack)).rejects.toMatchObject(
         LOCKED,
@@ -133,13 +147,18 @@ test('an edit that syncs after the window is judged by when it was captured', as
     await expect(
         edit(
             guard,
-            await say(guard, round.id, 'Late'),
+            await sendMessage(guard, round.id, 'Late'),
             'Later',
-            guard.stamp(NIGHT),
+            guard.newWrite(NIGHT),
         ),
     ).rejects.toMatchObject(LOCKED)
     expect(
-        await edit(guard, message, 'Door 5', guard.stamp(round.windowEnd - 1)),
+        await edit(
+            guard,
+            message,
+            'Door 5',
+            guard.newWrite(round.windowEnd - 1),
+        ),
     ).toMatchObject({ body: 'Door 5' })
 })
 
@@ -148,12 +167,12 @@ test('an emergency outside a round has a thread that any of its presses names', 
 }) => {
     const { guard, operator } = firm
     await press(guard)
-    const second = guard.stamp()
+    const second = guard.newWrite()
     const alert = await press(guard, second)
 
-    await say(operator, alert.threadId, 'Can you talk?')
-    expect(await unread(guard)).toEqual([1])
-    const answer = await say(guard, second.clientId, 'No')
+    await sendMessage(operator, alert.threadId, 'Can you talk?')
+    expect(await countUnread(guard)).toEqual([1])
+    const answer = await sendMessage(guard, second.clientId, 'No')
     await edit(guard, answer, 'No. Hiding.')
     await resolve(operator, alert)
 
@@ -168,13 +187,13 @@ test('an emergency outside a round has a thread that any of its presses names', 
 })
 
 test('threads and messages belong to their own people', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
-    const colleague = await firm.hire('patroller', 'Ben Okafor')
-    const rival = await foundFirm(stage, 'Rival Guarding')
-    const message = await say(firm.guard, round.id, 'Private')
+    const colleague = await firm.addUser('patroller', 'Ben Okafor')
+    const rival = await createFirm(testServer, 'Rival Guarding')
+    const message = await sendMessage(firm.guard, round.id, 'Private')
     const emergency = await press(firm.guard)
 
     for (const outsider of [colleague, rival.operator]) {
@@ -183,7 +202,7 @@ test('threads and messages belong to their own people', async ({
                 status: 404,
             })
             await expect(
-                say(outsider, threadId, 'Hello'),
+                sendMessage(outsider, threadId, 'Hello'),
             ).rejects.toMatchObject({ status: 404 })
         }
         expect(
@@ -193,7 +212,7 @@ test('threads and messages belong to their own people', async ({
     await expect(remove(firm.admin, message)).rejects.toMatchObject({
         code: 'notYourMessage',
     })
-    await expect(say(firm.guard, round.id, ' ')).rejects.toMatchObject({
+    await expect(sendMessage(firm.guard, round.id, ' ')).rejects.toMatchObject({
         status: 400,
     })
 })
@@ -203,21 +222,23 @@ test('a message whose photo never came is stored without it', async ({
 }) => {
     const { round } = await planDepot(firm)
     expect(
-        await say(firm.guard, round.id, 'Look', { photoId: randomUUID() }),
+        await sendMessage(firm.guard, round.id, 'Look', {
+            photoId: randomUUID(),
+        }),
     ).toMatchObject({ body: 'Look', photoId: null })
 })
 
 test('a message from a silent phone restores contact', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
     await startRound(firm.guard, round)
-    await stage.advance(6 * MINUTE)
+    await testServer.advance(6 * MINUTE)
 
-    await say(firm.guard, round.id, 'I was in the basement.')
+    await sendMessage(firm.guard, round.id, 'I was in the basement.')
 
-    expect(await inboxOf(firm)).toMatchObject([
+    expect(await getInbox(firm)).toMatchObject([
         { facts: { type: 'lost_contact' }, status: 'resolved' },
     ])
 })
@@ -228,11 +249,11 @@ test('threads and messages page from the latest', async ({ firm }) => {
     const sent: Message[] = []
     for (let count = 0; count < 32; count++) {
         const { id } = await resolve(operator, await press(guard))
-        threadIds.unshift((await say(guard, id, 'Sorry')).threadId)
+        threadIds.unshift((await sendMessage(guard, id, 'Sorry')).threadId)
     }
     const oldest = threadIds.pop()!
     for (let count = 0; count < 30; count++)
-        sent.unshift(await say(operator, oldest, String(count)))
+        sent.unshift(await sendMessage(operator, oldest, String(count)))
 
     const first = await guard.call(messagesApi.threads, { query: {} })
     const second = await guard.call(messagesApi.threads, {

@@ -8,7 +8,7 @@ import type {
     Recipients,
     Thread,
 } from '@wardline/domain/messages/schemas'
-import { siteClockAround } from '@wardline/domain/time/zones'
+import { getSiteClock } from '@wardline/domain/time/zones'
 import { z } from 'zod'
 import { namedOrNull } from '../alerts/wire.ts'
 import type { Member } from '../auth/admit.ts'
@@ -52,7 +52,7 @@ async function threadsOf(
         roundName: row.round_name,
         siteName: row.site_name,
         patroller: namedOrNull(row.patroller_id, row.patroller_name),
-        clock: siteClockAround(row.time_zone, row.began_at.getTime()),
+        clock: getSiteClock(row.time_zone, row.began_at.getTime()),
         lockedAt: row.ended_at?.getTime() ?? null,
         unread: row.unread,
         latest: latest.find(({ id }) => id === row.latest_id) ?? null,

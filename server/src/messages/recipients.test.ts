@@ -4,27 +4,30 @@ import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { SECOND } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { planDepot, uploadPhoto } from '../../../dev/server/depot.ts'
-import type { Actor, Firm } from '../../../dev/server/firm.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
-import { reportOccurrence, startRound } from '../../../dev/server/walking.ts'
+import { planDepot, uploadPhoto } from '../../../dev/server/fixtures/depot.ts'
+import type { Actor, Firm } from '../../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
+import {
+    reportOccurrence,
+    startRound,
+} from '../../../dev/server/fixtures/roundSteps.ts'
 import { press, resolve } from '../test/emergencies.ts'
 import {
-    bodiesFor,
+    getMessageBodies,
     edit,
-    look,
+    getPhoto,
     markRead,
     read,
     remove,
-    say,
-    threadsOf,
-    unread,
+    sendMessage,
+    getThreads,
+    countUnread,
 } from '../test/messages.ts'
 import { test as base } from '../test/scenario.ts'
 
 const test = base.extend<{ luis: Actor }>({
     luis: async ({ firm }, use) => {
-        await use(await firm.hire('patroller', 'Luis Ferro'))
+        await use(await firm.addUser('patroller', 'Luis Ferro'))
     },
 })
 
@@ -48,31 +51,37 @@ test('a guard keeps what was written while they were on the round, and the next 
     const { guard, operator } = firm
     const { round } = await planDepot(firm)
     const photoId = await uploadPhoto(guard, 'Sick note', round.id)
-    await say(guard, round.id, 'I am at the hospital.', { photoId })
-    const answer = await say(operator, round.id, 'Take the night off.')
+    await sendMessage(guard, round.id, 'I am at the hospital.', { photoId })
+    const answer = await sendMessage(operator, round.id, 'Take the night off.')
 
     await assign(firm, round, luis)
 
-    expect(await bodiesFor(luis, round.id)).toEqual([])
-    expect(await threadsOf(luis)).toEqual([])
-    expect(await unread(guard, luis)).toEqual([1, 0])
-    await expect(look(luis, photoId)).rejects.toMatchObject(UNKNOWN)
+    expect(await getMessageBodies(luis, round.id)).toEqual([])
+    expect(await getThreads(luis)).toEqual([])
+    expect(await countUnread(guard, luis)).toEqual([1, 0])
+    await expect(getPhoto(luis, photoId)).rejects.toMatchObject(UNKNOWN)
     await expect(markRead(luis, answer)).rejects.toMatchObject(UNKNOWN)
     await expect(remove(luis, answer)).rejects.toMatchObject(UNKNOWN)
 
     const keypad = await uploadPhoto(operator, 'Keypad', round.id)
-    await say(operator, round.id, 'The code is 4471.', { photoId: keypad })
+    await sendMessage(operator, round.id, 'The code is 4471.', {
+        photoId: keypad,
+    })
 
-    expect(await bodiesFor(guard, round.id)).toEqual([
+    expect(await getMessageBodies(guard, round.id)).toEqual([
         'I am at the hospital.',
         'Take the night off.',
     ])
-    expect(await threadsOf(guard)).toMatchObject([
+    expect(await getThreads(guard)).toMatchObject([
         { unread: 1, latest: answer },
     ])
-    await expect(look(guard, keypad)).rejects.toMatchObject(UNKNOWN)
-    expect(await bodiesFor(luis, round.id)).toEqual(['The code is 4471.'])
-    expect(await look(luis, keypad)).toEqual(await look(operator, keypad))
+    await expect(getPhoto(guard, keypad)).rejects.toMatchObject(UNKNOWN)
+    expect(await getMessageBodies(luis, round.id)).toEqual([
+        'The code is 4471.',
+    ])
+    expect(await getPhoto(luis, keypad)).toEqual(
+        await getPhoto(operator, keypad),
+    )
 })
 
 test('a guard whose phone never saw the round keeps its message, and can answer', async ({
@@ -81,47 +90,51 @@ test('a guard whose phone never saw the round keeps its message, and can answer'
 }) => {
     const { round } = await planDepot(firm)
     await assign(firm, round, luis)
-    await say(firm.operator, round.id, 'Can you take this one?')
+    await sendMessage(firm.operator, round.id, 'Can you take this one?')
     await assign(firm, round, firm.guard)
 
-    await say(luis, round.id, 'Sorry, I was asleep.')
+    await sendMessage(luis, round.id, 'Sorry, I was asleep.')
 
-    expect(await bodiesFor(luis, round.id)).toEqual([
+    expect(await getMessageBodies(luis, round.id)).toEqual([
         'Can you take this one?',
         'Sorry, I was asleep.',
     ])
-    expect(await bodiesFor(firm.guard, round.id)).toEqual([])
+    expect(await getMessageBodies(firm.guard, round.id)).toEqual([])
 })
 
 test("neither a guard's socket nor the order of their threads tells of another's messages", async ({
-    stage,
+    testServer,
     firm,
     luis,
 }) => {
     const { guard, operator } = firm
     const { round } = await planDepot(firm)
     const { round: next } = await planDepot(firm, { site: { name: 'Library' } })
-    const hers = await say(guard, round.id, 'I am ill.')
-    await say(guard, next.id, 'This one too.')
+    const hers = await sendMessage(guard, round.id, 'I am ill.')
+    await sendMessage(guard, next.id, 'This one too.')
     await assign(firm, round, luis)
     await assign(firm, next, guard, luis)
     const phones = [
-        await openLive(stage.url, guard.token),
-        await openLive(stage.url, luis.token),
+        await openLive(testServer.url, guard.token),
+        await openLive(testServer.url, luis.token),
     ]
 
     await edit(guard, hers, 'I am very ill.')
     await markRead(operator, hers)
     await markRead(
         luis,
-        await edit(operator, await say(operator, round.id, 'Hi'), 'Hello'),
+        await edit(
+            operator,
+            await sendMessage(operator, round.id, 'Hi'),
+            'Hello',
+        ),
     )
 
-    expect(await threadsOf(guard)).toMatchObject([
+    expect(await getThreads(guard)).toMatchObject([
         { id: next.id },
         { id: round.id },
     ])
-    await say(operator, next.id, 'To you both.')
+    await sendMessage(operator, next.id, 'To you both.')
     const notices = []
     for (const phone of phones) {
         await phone.next(
@@ -147,41 +160,43 @@ test('two assignees each have their own unread count, until one claims the round
     const { round } = await planDepot(firm, {
         plan: { assigneeIds: [guard.id, luis.id] },
     })
-    await say(guard, round.id, 'I can take it.')
-    const message = await say(operator, round.id, 'Check the roof.')
+    await sendMessage(guard, round.id, 'I can take it.')
+    const message = await sendMessage(operator, round.id, 'Check the roof.')
 
     await markRead(luis, message)
 
-    expect(await unread(guard, luis)).toEqual([1, 0])
+    expect(await countUnread(guard, luis)).toEqual([1, 0])
     expect(message.recipients).toEqual(named(guard, luis))
     expect((await read(luis, round.id)).recipients.usual).toEqual(named(guard))
 
     await startRound(guard, round)
-    await say(operator, round.id, 'The hatch code is 12.')
-    await say(luis, round.id, 'May I go home?')
+    await sendMessage(operator, round.id, 'The hatch code is 12.')
+    await sendMessage(luis, round.id, 'May I go home?')
     const photoId = await uploadPhoto(guard, 'Roof', round.id)
-    await expect(look(luis, photoId)).rejects.toMatchObject(UNKNOWN)
+    await expect(getPhoto(luis, photoId)).rejects.toMatchObject(UNKNOWN)
     await reportOccurrence(guard, round, { photoIds: [photoId] })
 
     const shared = ['I can take it.', 'Check the roof.']
-    expect(await bodiesFor(guard, round.id)).toEqual([
+    expect(await getMessageBodies(guard, round.id)).toEqual([
         ...shared,
         'The hatch code is 12.',
     ])
-    expect(await bodiesFor(luis, round.id)).toEqual([
+    expect(await getMessageBodies(luis, round.id)).toEqual([
         ...shared,
         'May I go home?',
     ])
-    expect(await look(luis, photoId)).toEqual(await look(guard, photoId))
+    expect(await getPhoto(luis, photoId)).toEqual(
+        await getPhoto(guard, photoId),
+    )
 })
 
 test.for(['the desk', 'a change to the plan'])(
     'a message that waited in an outbox does not reach a guard whom %s added meanwhile',
-    async (by, { stage, firm, luis }) => {
+    async (by, { testServer, firm, luis }) => {
         const { guard } = firm
         const { round, plan } = await planDepot(firm)
-        const waiting = guard.stamp()
-        await stage.advance(SECOND)
+        const waiting = guard.newWrite()
+        await testServer.advance(SECOND)
         if (by === 'the desk') await assign(firm, round, guard, luis)
         else
             await firm.admin.call(plansApi.update, {
@@ -189,10 +204,15 @@ test.for(['the desk', 'a change to the plan'])(
                 body: { ...plan, assigneeIds: [guard.id, luis.id] },
             })
 
-        await say(guard, round.id, 'Please do not pair me with Luis.', waiting)
-        await say(guard, round.id, 'Hello, Luis.')
+        await sendMessage(
+            guard,
+            round.id,
+            'Please do not pair me with Luis.',
+            waiting,
+        )
+        await sendMessage(guard, round.id, 'Hello, Luis.')
 
-        expect(await bodiesFor(luis, round.id)).toEqual(['Hello, Luis.'])
+        expect(await getMessageBodies(luis, round.id)).toEqual(['Hello, Luis.'])
     },
 )
 
@@ -202,13 +222,18 @@ test('the desk is told who gets a message, and one that names its recipients goe
 }) => {
     const { guard, operator } = firm
     const { round } = await planDepot(firm)
-    await say(guard, round.id, 'I am ill.')
+    await sendMessage(guard, round.id, 'I am ill.')
     await assign(firm, round, luis)
     const toHer = { recipientIds: [guard.id] }
 
-    const answer = await say(operator, round.id, 'Get well soon.', toHer)
+    const answer = await sendMessage(
+        operator,
+        round.id,
+        'Get well soon.',
+        toHer,
+    )
 
-    expect(await unread(guard, luis)).toEqual([1, 0])
+    expect(await countUnread(guard, luis)).toEqual([1, 0])
     expect(answer.recipients).toEqual(named(guard))
     expect((await read(operator, round.id)).recipients).toEqual({
         usual: named(luis),
@@ -218,7 +243,9 @@ test('the desk is told who gets a message, and one that names its recipients goe
         usual: [],
         former: [],
     })
-    await expect(say(luis, round.id, 'Hello', toHer)).rejects.toMatchObject({
+    await expect(
+        sendMessage(luis, round.id, 'Hello', toHer),
+    ).rejects.toMatchObject({
         code: 'notYourRole',
     })
 
@@ -228,9 +255,9 @@ test('the desk is told who gets a message, and one that names its recipients goe
     })
 
     expect((await read(operator, round.id)).recipients.former).toEqual([])
-    await expect(say(operator, round.id, 'Hello', toHer)).rejects.toMatchObject(
-        { code: 'userDeactivated' },
-    )
+    await expect(
+        sendMessage(operator, round.id, 'Hello', toHer),
+    ).rejects.toMatchObject({ code: 'userDeactivated' })
 })
 
 test("a guard who calls for help on a round that is now another's hears the desk until it is resolved", async ({
@@ -240,25 +267,27 @@ test("a guard who calls for help on a round that is now another's hears the desk
     const { guard, operator } = firm
     const { round } = await planDepot(firm)
     await startRound(luis, await assign(firm, round, luis))
-    await say(operator, round.id, 'Luis, the alarm code is 4471.')
+    await sendMessage(operator, round.id, 'Luis, the alarm code is 4471.')
 
     const emergency = await press(guard, { roundId: round.id })
     expect((await read(operator, round.id)).recipients.usual).toEqual(
         named(guard, luis),
     )
     const photoId = await uploadPhoto(operator, 'Exit', round.id)
-    await say(operator, round.id, 'Leave by this door.', { photoId })
-    await say(luis, round.id, 'I am at the gate.')
+    await sendMessage(operator, round.id, 'Leave by this door.', { photoId })
+    await sendMessage(luis, round.id, 'I am at the gate.')
     await resolve(operator, emergency)
-    await say(guard, round.id, 'I am safe.')
-    await say(operator, round.id, 'Luis, the new code is 9035.')
+    await sendMessage(guard, round.id, 'I am safe.')
+    await sendMessage(operator, round.id, 'Luis, the new code is 9035.')
 
-    expect(await bodiesFor(guard, round.id)).toEqual([
+    expect(await getMessageBodies(guard, round.id)).toEqual([
         'Leave by this door.',
         'I am safe.',
     ])
-    expect(await look(guard, photoId)).toEqual(await look(operator, photoId))
-    expect(await bodiesFor(luis, round.id)).not.toContain('I am safe.')
+    expect(await getPhoto(guard, photoId)).toEqual(
+        await getPhoto(operator, photoId),
+    )
+    expect(await getMessageBodies(luis, round.id)).not.toContain('I am safe.')
 })
 
 test('after a further press on another round, the guard and the desk still reach only each other', async ({
@@ -271,16 +300,18 @@ test('after a further press on another round, the guard and the desk still reach
     await press(guard, { roundId: round.id })
     await startRound(luis, await assign(firm, round, luis))
     await startRound(guard, next)
-    const again = guard.stamp()
+    const again = guard.newWrite()
     const { threadId } = await press(guard, { ...again, roundId: next.id })
 
-    await say(guard, again.clientId, 'I am in the library.')
-    await say(operator, threadId, 'Stay there.', { recipientIds: [guard.id] })
+    await sendMessage(guard, again.clientId, 'I am in the library.')
+    await sendMessage(operator, threadId, 'Stay there.', {
+        recipientIds: [guard.id],
+    })
 
-    expect(await bodiesFor(guard, threadId)).toEqual([
+    expect(await getMessageBodies(guard, threadId)).toEqual([
         'I am in the library.',
         'Stay there.',
     ])
-    expect(await unread(guard, luis)).toEqual([1, 0])
-    expect(await threadsOf(luis)).toEqual([])
+    expect(await countUnread(guard, luis)).toEqual([1, 0])
+    expect(await getThreads(luis)).toEqual([])
 })

@@ -1,4 +1,4 @@
-import { DONE } from '@wardline/domain/api/fields'
+import { OK_REPLY } from '@wardline/domain/api/fields'
 import { messagesApi } from '@wardline/domain/messages/api'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../platform/serve.ts'
@@ -19,7 +19,7 @@ export function messageRoutes(app: FastifyInstance): void {
     )
     serve(app, messagesApi.markRead, async ({ caller, params, body }) => {
         await markThreadRead(db, caller, { ...params, ...body }, clock.now())
-        return DONE
+        return OK_REPLY
     })
     serve(app, messagesApi.send, ({ caller, params, body, arrival }) =>
         sendMessage(db, caller, params.threadId, { ...body, arrival }),
@@ -32,7 +32,7 @@ export function messageRoutes(app: FastifyInstance): void {
         messagesApi.remove,
         async ({ caller, params, body, arrival }) => {
             await changeMessage(db, caller, params, { ...body, arrival })
-            return DONE
+            return OK_REPLY
         },
     )
 }

@@ -3,7 +3,7 @@ import { isLocked, wasSubmitted } from '@wardline/domain/rounds/transitions'
 import {
     type Arrival,
     type Capture,
-    timingOf,
+    toTiming,
 } from '@wardline/domain/time/capture'
 import type { Member } from '../auth/admit.ts'
 import { announce } from '../live/announce.ts'
@@ -63,7 +63,7 @@ async function storeMessage(
     id: string,
     { capture, arrival, body, photoId, recipientIds }: NewMessage,
 ): Promise<void> {
-    const { at, receivedAt, timeUnverified } = timingOf(capture, arrival)
+    const { at, receivedAt, timeUnverified } = toTiming(capture, arrival)
     const [photo = null] = await usablePhotos(
         db,
         sender,
@@ -136,7 +136,7 @@ export function changeMessage(
     { threadId, messageId }: MessageAddress,
     { clientId, capture, arrival, body }: QueuedWrite & { body?: string },
 ): Promise<Message> {
-    const captured = timingOf(capture, arrival)
+    const captured = toTiming(capture, arrival)
     const changing = pool.transaction().execute(async (db) => {
         const thread = await findThread(db, sender, threadId)
         const id = await recordIdOf(db, sender.id, 'messages', messageId)

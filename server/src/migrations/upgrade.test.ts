@@ -2,26 +2,30 @@ import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { DAY, MINUTE } from '@wardline/domain/time/units'
 import { sql } from 'kysely'
 import { expect, onTestFinished } from 'vitest'
-import { callerOf } from '../../../dev/server/caller.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
-import { fixAt, submitRound, verifyVisit } from '../../../dev/server/walking.ts'
+import { createCaller } from '../../../dev/server/fixtures/caller.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
+import {
+    fixAt,
+    submitRound,
+    verifyVisit,
+} from '../../../dev/server/fixtures/roundSteps.ts'
 import { connectDatabase } from '../db/database.ts'
 import { acknowledge, press, resolve } from '../test/emergencies.ts'
 import credentials from '../test/release1.0/credentials.json' with { type: 'json' }
 import {
-    recorded,
+    readRecorded,
     restoreDump,
     send,
-    stillSignedIn,
+    getRecordedActor,
     test,
 } from '../test/release1.0/scenario.ts'
-import { softAuthenticator } from '../test/softAuthenticator.ts'
+import { createSoftAuthenticator } from '../test/softAuthenticator.ts'
 import { migrate } from '../db/migrate.ts'
 
 /** A reply may gain fields. Every other way in which it may differ from 1.0.0's is listed here. */
@@ -31,20 +35,20 @@ function allowingChanges(field, value) {
     return value
 }
 
-async function expectRecordedReplies(stage) {
-    for (const reply of recorded('replies', allowingChanges))
+async function expectRecordedReplies(testServer) {
+    for (const reply of readRecorded('replies', allowingChanges))
         expect
             .soft(
-                await send(stage, reply.as, reply.path),
+                await send(testServer, reply.as, reply.path),
                 `${reply.path} as ${reply.as}`,
             )
             .toMatchObject(reply)
 }
 
 test('every record, photo and report reads as it did in 1.0.0', async ({
-    stage,
+    testServer,
 }) => {
-    await expectRecordedReplies(stage)
+    await expectRecordedReplies(testServer)
 })
 
 test('the append-only tables keep every value, also those that no reply shows', async () => {
@@ -74,39 +78,41 @@ test('the append-only tables keep every value, also those that no reply shows', 
 })
 
 test('a write that 1.0.0 stored, and that a phone sends again, is not stored twice', async ({
-    stage,
+    testServer,
 }) => {
-    for (const { as, path, body } of recorded('writes'))
-        expect(await send(stage, as, path, body)).toMatchObject({
+    for (const { as, path, body } of readRecorded('writes'))
+        expect(await send(testServer, as, path, body)).toMatchObject({
             path,
             status: 200,
         })
 
-    await expectRecordedReplies(stage)
+    await expectRecordedReplies(testServer)
 })
 
 test('stored plans go on making exactly their rounds, over midnight and a clock change', async ({
-    stage,
+    testServer,
 }) => {
-    for (let day = 0; day < 15; day++) await stage.advance(DAY)
+    for (let day = 0; day < 15; day++) await testServer.advance(DAY)
 
     // Rounds that start together are listed by id, and new ids are random.
     const inOrder = ({ items }) =>
         items.toSorted((a, b) => a.name.localeCompare(b.name))
-    for (const { as, path, body } of recorded('laterRounds'))
-        expect(inOrder((await send(stage, as, path)).body)).toMatchObject(
+    for (const { as, path, body } of readRecorded('laterRounds'))
+        expect(inOrder((await send(testServer, as, path)).body)).toMatchObject(
             inOrder(body),
         )
 })
 
 test('a passkey, a challenge and a sign-in code from before the upgrade are accepted', async ({
-    stage,
+    testServer,
 }) => {
     const { passkey, passkeyChallenge, signInCode } = credentials
-    const call = callerOf(stage.url)
+    const call = createCaller(testServer.url)
 
     const byPasskey = await call(passkeysApi.signIn, {
-        body: softAuthenticator(stage.url, passkey).prove(passkeyChallenge),
+        body: createSoftAuthenticator(testServer.url, passkey).getAssertion(
+            passkeyChallenge,
+        ),
     })
     const byCode = await call(signInApi.verifyCode, { body: signInCode })
 
@@ -114,11 +120,11 @@ test('a passkey, a challenge and a sign-in code from before the upgrade are acce
     expect(byCode.account.membership.user.displayName).toBe('Tomas Reid')
 })
 
-test('mail that was waiting is sent', async ({ stage }) => {
-    await stage.advance(MINUTE)
+test('mail that was waiting is sent', async ({ testServer }) => {
+    await testServer.advance(MINUTE)
 
     const subjectFor = async (name) =>
-        (await stage.mailbox.take(`${name}@northgate.example`)).subject
+        (await testServer.mailbox.take(`${name}@northgate.example`)).subject
     expect(await subjectFor('nadia')).toMatch(/^Join Northgate Security/)
     expect(await subjectFor('helen')).toMatch(/^EMERGENCY: Amara Osei/)
     expect(await subjectFor('tomas')).toMatch(/^EMERGENCY: Amara Osei/)
@@ -126,18 +132,18 @@ test('mail that was waiting is sent', async ({ stage }) => {
 })
 
 test('the unanswered emergency rings again, takes another press and is carried to its end', async ({
-    stage,
+    testServer,
 }) => {
-    const amara = await stillSignedIn(stage, 'amara')
-    const tomas = await stillSignedIn(stage, 'tomas')
+    const amara = await getRecordedActor(testServer, 'amara')
+    const tomas = await getRecordedActor(testServer, 'tomas')
     const [{ id }] = (await amara.call(alertsApi.current)).alerts
-    const desk = await openLive(stage.url, tomas.token)
+    const desk = await openLive(testServer.url, tomas.token)
     expect(desk.alerts.get(id)).toMatchObject({ status: 'open', presses: 3 })
 
-    await stage.advance(MINUTE)
+    await testServer.advance(MINUTE)
     await expect
         .poll(() => desk.alerts.get(id).notifiedAt)
-        .toBe(stage.clock.now())
+        .toBe(testServer.clock.now())
 
     const pressed = await press(amara)
     expect(pressed).toMatchObject({ id, presses: 4 })
@@ -147,24 +153,24 @@ test('the unanswered emergency rings again, takes another press and is carried t
 })
 
 test('a phone still reaches its emergency by the id of a press from before the upgrade', async ({
-    stage,
+    testServer,
 }) => {
-    const ben = await stillSignedIn(stage, 'ben')
-    const tomas = await stillSignedIn(stage, 'tomas')
-    const pressId = recorded('writes').findLast(
+    const ben = await getRecordedActor(testServer, 'ben')
+    const tomas = await getRecordedActor(testServer, 'tomas')
+    const pressId = readRecorded('writes').findLast(
         ({ as, path }) => as === 'ben' && path === '/api/sos',
     ).body.clientId
     const [{ id, position, threadId }] = (await ben.call(alertsApi.current))
         .alerts
-    const moved = pointFrom(position, 10, 90)
+    const moved = offsetPoint(position, 10, 90)
 
     const located = await ben.call(sosApi.locate, {
         params: { pressId },
-        body: { fix: fixAt(moved, stage.clock.now()) },
+        body: { fix: fixAt(moved, testServer.clock.now()) },
     })
     await ben.call(messagesApi.send, {
         params: { threadId: pressId },
-        body: { ...ben.stamp(), body: 'I can hear it.', photoId: null },
+        body: { ...ben.newWrite(), body: 'I can hear it.', photoId: null },
     })
 
     expect(located).toMatchObject({ id, position: moved })
@@ -179,8 +185,8 @@ test('a phone still reaches its emergency by the id of a press from before the u
     ])
 })
 
-test('the round that was under way can be finished', async ({ stage }) => {
-    const amara = await stillSignedIn(stage, 'amara')
+test('the round that was under way can be finished', async ({ testServer }) => {
+    const amara = await getRecordedActor(testServer, 'amara')
     const { rounds } = await amara.call(roundsApi.today)
     const round = rounds.find(({ status }) => status === 'in_progress')
 

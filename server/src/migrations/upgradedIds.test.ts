@@ -1,27 +1,27 @@
 import { photosApi } from '@wardline/domain/photos/api'
 import { sitesApi } from '@wardline/domain/sites/api'
 import { describe, expect } from 'vitest'
-import { fingerprint } from '../test/access/trespass.ts'
-import { bodiesFor, say, threadsOf } from '../test/messages.ts'
+import { fingerprint } from '../test/access/isolationChecks.ts'
+import { getMessageBodies, sendMessage, getThreads } from '../test/messages.ts'
 import {
     DUMPED_AT,
     restoreDump,
-    stillSignedIn,
+    getRecordedActor,
     test,
 } from '../test/release1.0/scenario.ts'
 
 test('a photo or a site that 1.0.0 stored is not stored again under the same id', async ({
-    stage,
+    testServer,
 }) => {
-    const amara = await stillSignedIn(stage, 'amara')
-    const helen = await stillSignedIn(stage, 'helen')
-    const photo = await stage.db
+    const amara = await getRecordedActor(testServer, 'amara')
+    const helen = await getRecordedActor(testServer, 'helen')
+    const photo = await testServer.db
         .selectFrom('photos')
         .selectAll()
         .where('user_id', '=', amara.id)
         .executeTakeFirstOrThrow()
     const [site] = (await helen.call(sitesApi.list)).sites
-    const before = await fingerprint(stage)
+    const before = await fingerprint(testServer)
 
     await amara.call(photosApi.upload, {
         params: { photoId: photo.id },
@@ -30,7 +30,7 @@ test('a photo or a site that 1.0.0 stored is not stored again under the same id'
     })
     await helen.call(sitesApi.create, { body: { ...site, clientId: site.id } })
 
-    expect(await fingerprint(stage)).toEqual(before)
+    expect(await fingerprint(testServer)).toEqual(before)
 })
 
 // What 1.0.0 stored when Íñigo pressed SOS under the id of Northgate's "Shared round", and his desk wrote to him.
@@ -53,36 +53,38 @@ const BORROWED_THREAD = `
 
 describe('a thread that two firms shared in 1.0.0', () => {
     test.override({
-        stageOptions: {
+        testServerOptions: {
             startAt: DUMPED_AT,
             createDatabase: () => restoreDump(BORROWED_THREAD),
         },
     })
 
-    test('is divided between them', async ({ stage }) => {
+    test('is divided between them', async ({ testServer }) => {
         const [gus, tomas, inigo, lucia] = await Promise.all(
             ['gus', 'tomas', 'inigo', 'lucia'].map((name) =>
-                stillSignedIn(stage, name),
+                getRecordedActor(testServer, name),
             ),
         )
-        const { id } = (await threadsOf(gus)).find(
+        const { id } = (await getThreads(gus)).find(
             ({ roundName }) => roundName === 'Shared round',
         )
 
-        await say(lucia, id, '¿Sigues ahí?')
+        await sendMessage(lucia, id, '¿Sigues ahí?')
 
         for (const reader of [inigo, lucia]) {
-            expect(await bodiesFor(reader, id)).toEqual([
+            expect(await getMessageBodies(reader, id)).toEqual([
                 'Sal de ahí.',
                 '¿Sigues ahí?',
             ])
-            expect((await threadsOf(reader))[0]).toMatchObject({
+            expect((await getThreads(reader))[0]).toMatchObject({
                 id,
                 roundName: null,
             })
         }
         for (const reader of [gus, tomas])
-            expect((await bodiesFor(reader, id)).join()).not.toContain('ahí')
+            expect((await getMessageBodies(reader, id)).join()).not.toContain(
+                'ahí',
+            )
     })
 })
 
@@ -101,21 +103,26 @@ const CLAIMED_ROUND = `
 
 describe('a round that one of two assignees had started in 1.0.0', () => {
     test.override({
-        stageOptions: {
+        testServerOptions: {
             startAt: DUMPED_AT,
             createDatabase: () => restoreDump(CLAIMED_ROUND),
         },
     })
 
-    test('leaves the other what was written until then', async ({ stage }) => {
-        const gus = await stillSignedIn(stage, 'gus')
-        const tomas = await stillSignedIn(stage, 'tomas')
-        const { id } = (await threadsOf(tomas)).find(
+    test('leaves the other what was written until then', async ({
+        testServer,
+    }) => {
+        const gus = await getRecordedActor(testServer, 'gus')
+        const tomas = await getRecordedActor(testServer, 'tomas')
+        const { id } = (await getThreads(tomas)).find(
             ({ roundName }) => roundName === 'Shared round',
         )
         const toBoth = 'The reception key is in the safe.'
 
-        expect(await bodiesFor(tomas, id)).toEqual([toBoth, 'The code is 12.'])
-        expect(await bodiesFor(gus, id)).toEqual([toBoth])
+        expect(await getMessageBodies(tomas, id)).toEqual([
+            toBoth,
+            'The code is 12.',
+        ])
+        expect(await getMessageBodies(gus, id)).toEqual([toBoth])
     })
 })

@@ -6,14 +6,14 @@ import type {
 } from '@wardline/domain/occurrences/schemas'
 import { HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { planDepot, uploadPhoto } from '../../../dev/server/depot.ts'
-import type { Actor } from '../../../dev/server/firm.ts'
+import { planDepot, uploadPhoto } from '../../../dev/server/fixtures/depot.ts'
+import type { Actor } from '../../../dev/server/fixtures/firm.ts'
 import {
     reportOccurrence,
     startRound,
     walkRound,
-} from '../../../dev/server/walking.ts'
-import { alertsOf, minute, onDesk, timelineOf } from '../test/patrol.ts'
+} from '../../../dev/server/fixtures/roundSteps.ts'
+import { getAlerts, minute, getRound, getTimeline } from '../test/patrol.ts'
 import { test } from '../test/scenario.ts'
 
 const LOCKED = { status: 409, code: 'occurrenceLocked' }
@@ -22,22 +22,22 @@ function edit(
     actor: Actor,
     occurrence: Occurrence,
     change: Partial<OccurrenceDraft>,
-    stamp = actor.stamp(),
+    newWrite = actor.newWrite(),
 ) {
     return actor.call(occurrencesApi.edit, {
         params: { roundId: occurrence.roundId, occurrenceId: occurrence.id },
-        body: { ...occurrence, ...change, ...stamp },
+        body: { ...occurrence, ...change, ...newWrite },
     })
 }
 
 function remove(
     actor: Actor,
     { id, roundId }: Occurrence,
-    stamp = actor.stamp(),
+    newWrite = actor.newWrite(),
 ) {
     return actor.call(occurrencesApi.remove, {
         params: { roundId, occurrenceId: id },
-        body: stamp,
+        body: newWrite,
     })
 }
 
@@ -48,7 +48,7 @@ test('a high occurrence alerts once, and the alert keeps what was first reported
     const { round } = await planDepot(firm)
     await startRound(guard, round)
     const report = {
-        ...guard.stamp(),
+        ...guard.newWrite(),
         description: 'A man is on the roof',
         photoIds: [await uploadPhoto(guard, 'Roof', round.id)],
     }
@@ -71,7 +71,7 @@ test('a high occurrence alerts once, and the alert keeps what was first reported
     expect((await reportOccurrence(guard, round, report)).occurrences).toEqual(
         [],
     )
-    expect(await alertsOf(firm)).toMatchObject([
+    expect(await getAlerts(firm)).toMatchObject([
         {
             status: 'open',
             facts: {
@@ -80,12 +80,12 @@ test('a high occurrence alerts once, and the alert keeps what was first reported
             },
         },
     ])
-    expect((await timelineOf(firm, 'high_occurrence')).slice(-2)).toMatchObject(
-        [
-            { kind: 'occurrence_edited', text: 'It was the lift engineer' },
-            { kind: 'occurrence_deleted', by: { name: 'Amara Osei' } },
-        ],
-    )
+    expect(
+        (await getTimeline(firm, 'high_occurrence')).slice(-2),
+    ).toMatchObject([
+        { kind: 'occurrence_edited', text: 'It was the lift engineer' },
+        { kind: 'occurrence_deleted', by: { name: 'Amara Osei' } },
+    ])
 })
 
 test('an occurrence alerts when it is edited up to high, and a repeated edit undoes no later one', async ({
@@ -96,9 +96,9 @@ test('an occurrence alerts when it is edited up to high, and a repeated edit und
     const occurrence = (
         await reportOccurrence(guard, round, { severity: 'low' })
     ).occurrences[0]!
-    const first = guard.stamp()
+    const first = guard.newWrite()
     await edit(guard, occurrence, { severity: 'medium' }, first)
-    expect(await alertsOf(firm)).toEqual([])
+    expect(await getAlerts(firm)).toEqual([])
 
     await edit(guard, occurrence, { severity: 'high' })
 
@@ -106,42 +106,45 @@ test('an occurrence alerts when it is edited up to high, and a repeated edit und
         (await edit(guard, occurrence, { severity: 'medium' }, first))
             .occurrences,
     ).toMatchObject([{ severity: 'high' }])
-    expect(await alertsOf(firm)).toHaveLength(1)
+    expect(await getAlerts(firm)).toHaveLength(1)
 })
 
 test('Submit locks occurrences, whatever time a later change claims', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm)
     const occurrence = (await reportOccurrence(guard, round)).occurrences[0]!
-    const earlier = guard.stamp()
+    const earlier = guard.newWrite()
     await edit(guard, occurrence, { category: 'damage' }, earlier)
-    await stage.advance(5 * MINUTE)
+    await testServer.advance(5 * MINUTE)
     const submitted = await walkRound(guard, round)
 
     await expect(remove(guard, occurrence)).rejects.toMatchObject(LOCKED)
     await expect(
-        edit(guard, occurrence, {}, guard.stamp(minute(1))),
+        edit(guard, occurrence, {}, guard.newWrite(minute(1))),
     ).rejects.toMatchObject(LOCKED)
     expect(
         await edit(guard, occurrence, { category: 'damage' }, earlier),
     ).toEqual(submitted)
 })
 
-test('the end of the window locks by capture time', async ({ stage, firm }) => {
+test('the end of the window locks by capture time', async ({
+    testServer,
+    firm,
+}) => {
     const { guard } = firm
     const { round } = await planDepot(firm)
     await startRound(guard, round)
     const occurrence = (await reportOccurrence(guard, round)).occurrences[0]!
-    await stage.advance(80 * MINUTE)
+    await testServer.advance(80 * MINUTE)
 
     await expect(
-        remove(guard, occurrence, guard.stamp(minute(61))),
+        remove(guard, occurrence, guard.newWrite(minute(61))),
     ).rejects.toMatchObject(LOCKED)
     const setBack = {
-        ...guard.stamp(),
+        ...guard.newWrite(),
         capture: { at: minute(30), unverified: true },
     }
     await expect(remove(guard, occurrence, setBack)).rejects.toMatchObject(
@@ -151,7 +154,7 @@ test('the end of the window locks by capture time', async ({ stage, firm }) => {
         guard,
         occurrence,
         { category: 'damage' },
-        guard.stamp(minute(59)),
+        guard.newWrite(minute(59)),
     )
     expect(occurrences).toMatchObject([
         { category: 'damage', editedAt: minute(59) },
@@ -159,26 +162,26 @@ test('the end of the window locks by capture time', async ({ stage, firm }) => {
 })
 
 test('an intruder reported 30 s after the window ends is stored, and alerts', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
     await walkRound(firm.guard, round)
-    await stage.advance(HOUR + 30 * SECOND)
+    await testServer.advance(HOUR + 30 * SECOND)
 
     await reportOccurrence(firm.guard, round, { fix: null })
 
-    expect(await onDesk(firm, round)).toMatchObject({
+    expect(await getRound(firm, round)).toMatchObject({
         syncedLateAt: null,
         occurrences: [{ category: 'intrusion', point: null }],
     })
-    expect(await alertsOf(firm, 'high_occurrence')).toHaveLength(1)
+    expect(await getAlerts(firm, 'high_occurrence')).toHaveLength(1)
 })
 
 test("a colleague on the round cannot change a guard's occurrence", async ({
     firm,
 }) => {
-    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
     const { round } = await planDepot(firm, {
         plan: { assigneeIds: [firm.guard.id, luis.id] },
     })
@@ -191,7 +194,7 @@ test("a colleague on the round cannot change a guard's occurrence", async ({
         () => remove(luis, occurrence),
     ])
         await expect(trespass()).rejects.toMatchObject({ status: 404 })
-    expect(await onDesk(firm, round)).toEqual(before)
+    expect(await getRound(firm, round)).toEqual(before)
 })
 
 test("a report is stored and alerts without a photo that never came or is someone else's", async ({
@@ -212,5 +215,5 @@ test("a report is stored and alerts without a photo that never came or is someon
 
     const kept = { photoIds: [own] }
     expect([...occurrences, ...edited.occurrences]).toMatchObject([kept, kept])
-    expect(await alertsOf(firm)).toMatchObject([{ facts: kept }])
+    expect(await getAlerts(firm)).toMatchObject([{ facts: kept }])
 })

@@ -1,10 +1,10 @@
 import type { Position } from '@wardline/domain/geo/position'
 import type { occurrencesApi } from '@wardline/domain/occurrences/api'
-import { checkpointNear } from '@wardline/domain/occurrences/nearby'
+import { findNearbyCheckpointName } from '@wardline/domain/occurrences/nearby'
 import type { OccurrenceDraft } from '@wardline/domain/occurrences/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { isLocked, wasSubmitted } from '@wardline/domain/rounds/transitions'
-import { correctedPosition } from '@wardline/domain/time/capture'
+import { withServerTime } from '@wardline/domain/time/capture'
 import { addToTimelines, raiseAlert } from '../alerts/operations.ts'
 import { usablePhotos } from '../photos/operations.ts'
 import { claimId, recordIdOf } from '../platform/clientIds.ts'
@@ -135,7 +135,7 @@ export function reportOccurrence(
             round_id: round.id,
             user_id: patroller.id,
             point: fix && { lat: fix.lat, lng: fix.lng },
-            near_checkpoint: checkpointNear(round, fix),
+            near_checkpoint: findNearbyCheckpointName(round, fix),
             ...columnsOf(draft),
             ...timingColumns(timing),
         })
@@ -147,7 +147,7 @@ export function reportOccurrence(
             step,
             id,
             draft,
-            fix && correctedPosition(fix, step.arrival),
+            fix && withServerTime(fix, step.arrival),
         )
         return wholeRound(db, round.id)
     })

@@ -3,7 +3,7 @@ import { organisationSettings } from '@wardline/domain/accounts/organisationApi'
 import { phoneNumber } from '@wardline/domain/accounts/phoneNumber'
 import { emailAddress } from '@wardline/domain/accounts/schemas'
 import { personName } from '@wardline/domain/accounts/usersApi'
-import { problemOf } from '@wardline/domain/api/problems'
+import { toProblem } from '@wardline/domain/api/problems'
 import { language } from '@wardline/domain/locales/languages'
 import { z } from 'zod'
 import { wordProblem } from '../platform/wording.ts'
@@ -67,7 +67,7 @@ function wordFault(issue: z.core.$ZodIssue): string {
         return `--language: Use ${language.options.join(' or ')}.`
     if (issue.code === 'unrecognized_keys')
         return `This command takes no ${issue.keys.map(labelOf).join(' or ')}.`
-    return `${labelOf(key)}: ${wordProblem(problemOf(issue), 'en')}`
+    return `${labelOf(key)}: ${wordProblem(toProblem(issue), 'en')}`
 }
 
 /** Reads a command line. Null asks for the usage. */

@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module'
 import type { Point } from '@wardline/domain/geo/position'
-import { wallTime } from '@wardline/domain/time/siteClock'
-import { siteClockAround } from '@wardline/domain/time/zones'
+import { toWallTime } from '@wardline/domain/time/siteClock'
+import { getSiteClock } from '@wardline/domain/time/zones'
 import sharp, { type Sharp } from 'sharp'
 
 // A server may have no fonts of its own, and sharp would then draw boxes.
@@ -24,7 +24,7 @@ export interface Stamp {
 
 /** Figures and names only, so that it reads the same in every language. */
 export function linesOf({ at, timeZone, point, name }: Stamp): string[] {
-    const wall = wallTime(at, siteClockAround(timeZone, at)).toISOString()
+    const wall = toWallTime(at, getSiteClock(timeZone, at)).toISOString()
     return [
         `${wall.slice(0, 10)} ${wall.slice(11, 19)} · ${timeZone.replaceAll('_', ' ')}`,
         point

@@ -1,5 +1,5 @@
 import type { PhotoCopy, photosApi } from '@wardline/domain/photos/api'
-import { correctedTime } from '@wardline/domain/time/capture'
+import { toServerTime } from '@wardline/domain/time/capture'
 import type { Member } from '../auth/admit.ts'
 import { reachableThread, wasSentPhoto } from '../messages/access.ts'
 import { recordIdOf } from '../platform/clientIds.ts'
@@ -94,7 +94,7 @@ export async function storePhoto(
         thread_id: threadId,
         taken_by: caller.name,
         point: lat === undefined || lng === undefined ? null : { lat, lng },
-        at: new Date(correctedTime(query.at, arrival)),
+        at: new Date(toServerTime(query.at, arrival)),
         received_at: new Date(arrival.receivedAt),
         bytes: body,
     })

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import {
-    PHOTO_MAX_BYTES,
+    MAX_PHOTO_BYTES,
     type PhotoCopy,
-    type PhotoFacts,
+    type PhotoMetadata,
     photosApi,
 } from '@wardline/domain/photos/api'
 import sharp from 'sharp'
 import { expect } from 'vitest'
-import { planDepot, uploadPhoto } from '../../../dev/server/depot.ts'
-import { type Actor, foundFirm } from '../../../dev/server/firm.ts'
-import { stopOf } from '../../../dev/server/walking.ts'
-import { say } from '../test/messages.ts'
+import { planDepot, uploadPhoto } from '../../../dev/server/fixtures/depot.ts'
+import { type Actor, createFirm } from '../../../dev/server/fixtures/firm.ts'
+import { getCheckpoint } from '../../../dev/server/fixtures/roundSteps.ts'
+import { sendMessage } from '../test/messages.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 import { linesOf } from './copies.ts'
 import { laneOf } from './lane.ts'
@@ -22,7 +22,7 @@ const grey = (width: number, height: number) =>
 async function put(
     actor: Actor,
     body: Uint8Array,
-    facts: Partial<PhotoFacts> = {},
+    facts: Partial<PhotoMetadata> = {},
     photoId: string = randomUUID(),
 ) {
     await actor.call(photosApi.upload, {
@@ -56,10 +56,10 @@ async function shadesIn(photo: Buffer, top: number) {
 }
 
 test('the uploaded bytes are kept, and the stamp is burnt into a copy whatever the name holds', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const guard = await firm.hire('patroller', 'Seán <b>O\'Neil & "Co"')
+    const guard = await firm.addUser('patroller', 'Seán <b>O\'Neil & "Co"')
     const { round } = await planDepot(firm, { guard })
     const bytes = await grey(1600, 1200).jpeg().toBuffer()
     const facts = { threadId: round.id, lat: 51.5074, lng: -0.0218 }
@@ -74,7 +74,7 @@ test('the uploaded bytes are kept, and the stamp is burnt into a copy whatever t
     expect(
         await sharp(await get(guard, photoId, 'thumbnail')).metadata(),
     ).toMatchObject({ width: 320, height: 240 })
-    const { headers } = await fetch(`${stage.url}/api/photos/${photoId}`, {
+    const { headers } = await fetch(`${testServer.url}/api/photos/${photoId}`, {
         headers: { authorization: `Bearer ${guard.token}` },
     })
     expect(headers.get('cache-control')).toMatch(/^private, max-age/)
@@ -82,13 +82,13 @@ test('the uploaded bytes are kept, and the stamp is burnt into a copy whatever t
 })
 
 test('the stamp gives site time, position and name', () => {
-    const stamp = {
+    const newWrite = {
         at: NIGHT,
         timeZone: 'America/New_York',
         point: { lat: 40.7, lng: -74.006 },
         name: 'Amara Osei',
     }
-    expect(linesOf(stamp)).toEqual([
+    expect(linesOf(newWrite)).toEqual([
         '2027-01-13 20:00:00 · America/New York',
         '40.70000, -74.00600 · Amara Osei',
     ])
@@ -112,7 +112,7 @@ test('a photo of any shape is stamped, the right way up', async ({ firm }) => {
 })
 
 test('what is not a whole JPEG within the limits is refused, and nothing is stored', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const jpeg = await grey(800, 600).jpeg().toBuffer()
@@ -125,36 +125,36 @@ test('what is not a whole JPEG within the limits is refused, and nothing is stor
         [jpeg.subarray(0, -500), 'photoNotJpeg'],
         [Buffer.from([0xff, 0xd8, 0xff, 0xd9]), 'photoNotJpeg'],
         [await grey(900, 1601).jpeg().toBuffer(), 'photoTooManyPixels'],
-        [Buffer.concat([jpeg], PHOTO_MAX_BYTES + 1), 'requestTooLarge'],
+        [Buffer.concat([jpeg], MAX_PHOTO_BYTES + 1), 'requestTooLarge'],
     ] as const
 
     for (const [bytes, code] of uploads)
         await expect(put(firm.admin, bytes)).rejects.toMatchObject({ code })
 
-    expect(await stage.db.selectFrom('photos').select('id').execute()).toEqual(
-        [],
-    )
+    expect(
+        await testServer.db.selectFrom('photos').select('id').execute(),
+    ).toEqual([])
 })
 
 test('a patroller sees the photos of their own rounds and emergencies, and the desk those of its organisation', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard, operator } = firm
     const [luis, rival] = [
-        await firm.hire('patroller', 'Luis Ferro'),
-        await foundFirm(stage, 'Rival Guarding'),
+        await firm.addUser('patroller', 'Luis Ferro'),
+        await createFirm(testServer, 'Rival Guarding'),
     ]
     const { round } = await planDepot(firm)
-    const press = guard.stamp()
+    const press = guard.newWrite()
     await guard.call(sosApi.press, { body: press })
     const sendPhoto = async (threadId: string) => {
         const photoId = await uploadPhoto(operator, 'Gate', threadId)
-        await say(operator, threadId, 'This gate.', { photoId })
+        await sendMessage(operator, threadId, 'This gate.', { photoId })
         return photoId
     }
     const photoIds = [
-        stopOf(round, 3).refPhotoId!,
+        getCheckpoint(round, 3).refPhotoId!,
         await uploadPhoto(guard, 'Gate', round.id),
         await sendPhoto(round.id),
         await sendPhoto(press.clientId),

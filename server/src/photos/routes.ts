@@ -1,6 +1,6 @@
-import { DONE } from '@wardline/domain/api/fields'
+import { OK_REPLY } from '@wardline/domain/api/fields'
 import {
-    PHOTO_MAX_BYTES,
+    MAX_PHOTO_BYTES,
     PHOTO_TYPE,
     photosApi,
 } from '@wardline/domain/photos/api'
@@ -11,7 +11,7 @@ import { requireJpeg } from './jpeg.ts'
 import { laneOf } from './lane.ts'
 import { readPhoto, storePhoto } from './operations.ts'
 
-const UPLOAD_BYTES_A_SECOND = 20 * PHOTO_MAX_BYTES
+const UPLOAD_BYTES_A_SECOND = 20 * MAX_PHOTO_BYTES
 
 // Phones and desks are shared, so a cached photo belongs to the token that fetched it.
 const PRIVATE_CACHING = {
@@ -39,10 +39,10 @@ export function photoRoutes(app: FastifyInstance): void {
         async (call) => {
             await requireJpeg(call.body)
             await storing(() => storePhoto(db, call))
-            return DONE
+            return OK_REPLY
         },
         {
-            bodyLimit: PHOTO_MAX_BYTES,
+            bodyLimit: MAX_PHOTO_BYTES,
             bytesASecond: UPLOAD_BYTES_A_SECOND,
         },
     )

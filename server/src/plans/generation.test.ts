@@ -8,12 +8,19 @@ import { roundsApi } from '@wardline/domain/rounds/api'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
-import { type Firm, foundFirm, signInAs } from '../../../dev/server/firm.ts'
-import type { Stage } from '../../../dev/server/stage.ts'
-import { runVendorCommand } from '../../../dev/server/vendorCommand.ts'
-import { startRound, walkRound } from '../../../dev/server/walking.ts'
-import { entriesOf, inboxOf, press } from '../test/emergencies.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
+import {
+    type Firm,
+    createFirm,
+    signInAs,
+} from '../../../dev/server/fixtures/firm.ts'
+import type { TestServer } from '../../../testing/testServer.ts'
+import { runVendorCommand } from '../../../testing/vendorCommand.ts'
+import {
+    startRound,
+    walkRound,
+} from '../../../dev/server/fixtures/roundSteps.ts'
+import { getTimelineKinds, getInbox, press } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 import { generateDueRounds } from './generation.ts'
 
@@ -23,7 +30,7 @@ function dailyAt(...times: string[]): Recurrence {
 
 function planDaily(firm: Firm, ...times: string[]) {
     return planDepot(firm, {
-        stops: { Gate: ['nfc'], Yard: ['geo'] },
+        checkpoints: { Gate: ['nfc'], Yard: ['geo'] },
         plan: { recurrence: dailyAt(...times) },
     })
 }
@@ -40,7 +47,7 @@ function read({ operator }: Firm, { id }: { id: string }) {
 }
 
 /** No endpoint lists a whole week, so this looks in the table. */
-async function standingRounds({ db }: Stage) {
+async function standingRounds({ db }: TestServer) {
     const rows = await db
         .selectFrom('rounds')
         .selectAll()
@@ -53,34 +60,34 @@ async function standingRounds({ db }: Stage) {
     }))
 }
 
-async function starts(stage: Stage) {
-    return (await standingRounds(stage)).map(({ start }) => start)
+async function starts(testServer: TestServer) {
+    return (await standingRounds(testServer)).map(({ start }) => start)
 }
 
 test('saving makes seven days of rounds, with the open one and without the ended one', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     await planDaily(firm, '00:00', '00:30')
 
-    const made = await starts(stage)
+    const made = await starts(testServer)
     expect(made).toHaveLength(13)
     expect([made[0], made.at(-1)]).toEqual(['01-14T00:30', '01-20T00:30'])
 })
 
 test("last night's round is made while its window is open, and only chosen weekdays count", async ({
-    stage,
+    testServer,
     firm,
 }) => {
     await planDepot(firm, {
-        stops: { Yard: ['geo'] },
+        checkpoints: { Yard: ['geo'] },
         plan: {
             recurrence: { type: 'daily', weekdays: [3, 7], times: ['23:00'] },
             windowMin: 180,
         },
     })
 
-    expect(await starts(stage)).toEqual([
+    expect(await starts(testServer)).toEqual([
         '01-13T23:00',
         '01-17T23:00',
         '01-20T23:00',
@@ -88,49 +95,49 @@ test("last night's round is made while its window is open, and only chosen weekd
 })
 
 test("the site's midnight adds a day, once, however many servers sweep", async ({
-    stage,
+    testServer,
     firm,
 }) => {
     await planDepot(firm, {
         site: { timeZone: 'America/New_York' },
-        stops: { Yard: ['geo'] },
+        checkpoints: { Yard: ['geo'] },
         plan: { recurrence: dailyAt('22:00') },
     })
-    await stage.advance(4 * HOUR - 1)
-    const before = await standingRounds(stage)
+    await testServer.advance(4 * HOUR - 1)
+    const before = await standingRounds(testServer)
     expect(before).toHaveLength(7)
 
     const sweeps = [1, 2, 3].map(() =>
-        generateDueRounds(stage.server.app.context, NIGHT + 4 * HOUR, []),
+        generateDueRounds(testServer.server.app.context, NIGHT + 4 * HOUR, []),
     )
 
     expect((await Promise.all(sweeps)).filter(Boolean)).toEqual([1])
-    expect(await standingRounds(stage)).toEqual([
+    expect(await standingRounds(testServer)).toEqual([
         ...before,
         expect.objectContaining({ start: '01-21T03:00' }),
     ])
 })
 
 test('a server that starts after ten days catches up, and makes no round that is already over', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     await planDaily(firm, '01:00')
 
-    await stage.advance(10 * DAY + 2 * HOUR)
+    await testServer.advance(10 * DAY + 2 * HOUR)
 
-    expect((await starts(stage)).slice(6)).toEqual(
+    expect((await starts(testServer)).slice(6)).toEqual(
         [20, 25, 26, 27, 28, 29, 30].map((day) => `01-${day}T01:00`),
     )
 })
 
 test('when the clocks go back in London, 22:00 moves with them and 01:30 runs once', async ({
-    stage,
+    testServer,
 }) => {
-    stage.clock.set(Date.parse('2027-10-30T12:00Z'))
-    await planDaily(await foundFirm(stage), '01:30', '22:00')
+    testServer.clock.set(Date.parse('2027-10-30T12:00Z'))
+    await planDaily(await createFirm(testServer), '01:30', '22:00')
 
-    expect((await starts(stage)).slice(0, 4)).toEqual([
+    expect((await starts(testServer)).slice(0, 4)).toEqual([
         '10-30T21:00',
         '10-31T00:30',
         '10-31T22:00',
@@ -139,12 +146,12 @@ test('when the clocks go back in London, 22:00 moves with them and 01:30 runs on
 })
 
 test('when they go forward, a skipped time moves forward, and is one round with a time that it lands on', async ({
-    stage,
+    testServer,
 }) => {
-    stage.clock.set(Date.parse('2027-03-27T22:00Z'))
-    await planDaily(await foundFirm(stage), '01:15', '01:30', '02:30')
+    testServer.clock.set(Date.parse('2027-03-27T22:00Z'))
+    await planDaily(await createFirm(testServer), '01:15', '01:30', '02:30')
 
-    expect((await starts(stage)).slice(0, 3)).toEqual([
+    expect((await starts(testServer)).slice(0, 3)).toEqual([
         '03-28T01:15',
         '03-28T01:30',
         '03-29T00:15',
@@ -152,7 +159,7 @@ test('when they go forward, a skipped time moves forward, and is one round with 
 })
 
 test('an edit moves waiting rounds under their ids, and leaves started and past ones alone', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { plan, round } = await planDaily(
@@ -163,15 +170,15 @@ test('an edit moves waiting rounds under their ids, and leaves started and past 
         '05:00',
     )
     await walkRound(firm.guard, round)
-    await stage.advance(90 * MINUTE)
+    await testServer.advance(90 * MINUTE)
     const { rounds } = await firm.guard.call(roundsApi.today)
     await startRound(
         firm.guard,
         rounds.find(
-            ({ scheduledStart }) => scheduledStart === stage.clock.now(),
+            ({ scheduledStart }) => scheduledStart === testServer.clock.now(),
         )!,
     )
-    const before = await standingRounds(stage)
+    const before = await standingRounds(testServer)
 
     await edit(firm, plan, {
         name: 'Reversed',
@@ -179,7 +186,7 @@ test('an edit moves waiting rounds under their ids, and leaves started and past 
         checkpointIds: plan.checkpointIds.toReversed(),
     })
 
-    const after = await standingRounds(stage)
+    const after = await standingRounds(testServer)
     expect(before.slice(0, 4).map(({ status }) => status)).toEqual([
         'completed',
         'missed',
@@ -218,15 +225,15 @@ test('a time that is taken out and put back is the same round again', async ({
 })
 
 test('an open round that nobody has started follows an edit, unless that would end it on the spot', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { plan, round } = await planDaily(firm, '01:00')
-    await stage.advance(30 * MINUTE)
+    await testServer.advance(30 * MINUTE)
 
     await edit(firm, plan, { windowMin: 45 })
     await edit(firm, plan, { windowMin: 20 })
-    await stage.advance(MINUTE)
+    await testServer.advance(MINUTE)
 
     expect((await firm.guard.call(roundsApi.today)).rounds).toMatchObject([
         { id: round.id, status: 'scheduled', windowEnd: NIGHT + 45 * MINUTE },
@@ -234,16 +241,16 @@ test('an open round that nobody has started follows an edit, unless that would e
 })
 
 test('a new time in the past does not ask again for a round that was walked, but the present minute does', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { plan, round } = await planDaily(firm, '01:00')
     await walkRound(firm.guard, round)
-    await stage.advance(55.5 * MINUTE)
+    await testServer.advance(55.5 * MINUTE)
 
     await edit(firm, plan, { recurrence: dailyAt('01:05', '01:55') })
 
-    expect((await starts(stage)).slice(0, 3)).toEqual([
+    expect((await starts(testServer)).slice(0, 3)).toEqual([
         '01-14T01:00',
         '01-14T01:55',
         '01-15T01:05',
@@ -252,43 +259,43 @@ test('a new time in the past does not ask again for a round that was walked, but
 
 test.for(['retimed', 'deleted'])(
     'a round whose start has passed is still missed when its plan is %s at the last minute',
-    async (fate, { stage, firm }) => {
+    async (fate, { testServer, firm }) => {
         const { plan, round } = await planDaily(firm, '01:00', '02:00')
-        await stage.advance(58 * MINUTE)
+        await testServer.advance(58 * MINUTE)
 
         await (fate === 'retimed'
             ? edit(firm, plan, { recurrence: dailyAt('00:30', '02:00') })
             : firm.admin.call(plansApi.remove, { params: { planId: plan.id } }))
-        await stage.advance(2 * MINUTE)
+        await testServer.advance(2 * MINUTE)
 
-        expect(await inboxOf(firm)).toMatchObject([
+        expect(await getInbox(firm)).toMatchObject([
             { round: { id: round.id }, facts: { type: 'missed_round' } },
         ])
     },
 )
 
 test('such a round gives way to a new one that is open', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { plan } = await planDaily(firm, '01:00')
-    await stage.advance(20 * MINUTE)
+    await testServer.advance(20 * MINUTE)
 
     await edit(firm, plan, { recurrence: dailyAt('01:30') })
 
-    expect((await starts(stage))[0]).toBe('01-14T01:30')
+    expect((await starts(testServer))[0]).toBe('01-14T01:30')
 })
 
 test('an edit cannot undo a miss that the sweep has yet to record', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { plan, round } = await planDaily(firm, '01:00')
-    stage.clock.set(round.windowEnd)
+    testServer.clock.set(round.windowEnd)
 
     await edit(firm, plan, { windowMin: 120 })
     await firm.admin.call(plansApi.remove, { params: { planId: plan.id } })
-    await stage.advance(0)
+    await testServer.advance(0)
 
     expect(await read(firm, round)).toMatchObject({
         status: 'missed',
@@ -297,12 +304,12 @@ test('an edit cannot undo a miss that the sweep has yet to record', async ({
 })
 
 test("the desk's reassignment of one round outlives a plan edit", async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { plan, round } = await planDaily(firm, '03:00')
-    const cover = await firm.hire('patroller', 'Luis Ferro')
-    const successor = await firm.hire('patroller', 'Mina Park')
+    const cover = await firm.addUser('patroller', 'Luis Ferro')
+    const successor = await firm.addUser('patroller', 'Mina Park')
     await firm.operator.call(roundsApi.reassign, {
         params: { roundId: round.id },
         body: { assigneeIds: [cover.id] },
@@ -314,27 +321,27 @@ test("the desk's reassignment of one round outlives a plan edit", async ({
         name: 'Renamed',
         assignees: [{ id: cover.id }],
     })
-    expect((await standingRounds(stage))[1]?.assignee_ids).toEqual([
+    expect((await standingRounds(testServer))[1]?.assignee_ids).toEqual([
         successor.id,
     ])
 })
 
 test('deleting a plan keeps its started round, withdraws the rest and makes no more', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { plan, round } = await planDaily(firm, '01:00', '03:00')
     await startRound(firm.guard, round)
 
     await firm.admin.call(plansApi.remove, { params: { planId: plan.id } })
-    await stage.advance(2 * DAY)
+    await testServer.advance(2 * DAY)
 
-    expect(await standingRounds(stage)).toMatchObject([{ id: round.id }])
+    expect(await standingRounds(testServer)).toMatchObject([{ id: round.id }])
     expect(await firm.admin.call(plansApi.list)).toEqual({ plans: [] })
 })
 
 test('a new time zone re-plans the waiting rounds, and moves the midnight of generation', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { site, round } = await planDaily(firm, '01:00')
@@ -344,16 +351,16 @@ test('a new time zone re-plans the waiting rounds, and moves the midnight of gen
         params: { siteId: site.id },
         body: { ...site, timeZone: 'Europe/Madrid' },
     })
-    await stage.advance(22 * HOUR)
+    await testServer.advance(22 * HOUR)
 
-    expect(await starts(stage)).toEqual([
+    expect(await starts(testServer)).toEqual([
         '01-14T01:00',
         ...[15, 16, 17, 18, 19, 20, 21].map((day) => `01-${day}T00:00`),
     ])
 })
 
 test("a checkpoint's revision and deletion reach waiting rounds, and not the one under way", async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round, checkpoints } = await planDaily(firm, '01:00')
@@ -372,14 +379,14 @@ test("a checkpoint's revision and deletion reach waiting rounds, and not the one
         (await read(firm, round)).visits.map(({ checkpoint }) => checkpoint),
     ).toEqual([gate, yard])
     expect(
-        (await read(firm, (await standingRounds(stage))[1]!)).visits,
+        (await read(firm, (await standingRounds(testServer))[1]!)).visits,
     ).toMatchObject([
         { seq: 1, checkpoint: { id: yard.id, name: 'Back yard', radiusM: 80 } },
     ])
 })
 
 test('a plan that loses its last checkpoint rests until it is given another', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { site, plan, checkpoints } = await planDaily(firm, '03:00')
@@ -390,8 +397,8 @@ test('a plan that loses its last checkpoint rests until it is given another', as
             }),
         ),
     )
-    await stage.advance(DAY)
-    expect(await starts(stage)).toEqual([])
+    await testServer.advance(DAY)
+    expect(await starts(testServer)).toEqual([])
     expect((await firm.admin.call(plansApi.list)).plans).toMatchObject([
         { checkpointIds: [], nextStart: null },
     ])
@@ -402,28 +409,31 @@ test('a plan that loses its last checkpoint rests until it is given another', as
     })
     await edit(firm, plan, { checkpointIds: [id] })
 
-    expect(await starts(stage)).toHaveLength(7)
+    expect(await starts(testServer)).toHaveLength(7)
 })
 
 test('a suspended organisation misses no rounds and is not notified, and picks up when it is resumed', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { name } = firm.organisation
     await planDaily(firm, '00:30', '03:00')
     const emergency = await press(firm.guard)
-    await runVendorCommand(stage, 'suspend', name, '--yes')
-    await stage.advance(4 * HOUR)
-    expect(await starts(stage)).toEqual([])
-    expect(stage.mailbox.mails).toEqual([])
+    await runVendorCommand(testServer, 'suspend', name, '--yes')
+    await testServer.advance(4 * HOUR)
+    expect(await starts(testServer)).toEqual([])
+    expect(testServer.mailbox.mails).toEqual([])
 
-    await runVendorCommand(stage, 'resume', name)
-    await stage.advance(MINUTE)
+    await runVendorCommand(testServer, 'resume', name)
+    await testServer.advance(MINUTE)
 
-    const resumed = { ...firm, operator: await signInAs(stage, firm.operator) }
-    expect(await starts(stage)).toHaveLength(12)
-    expect(await inboxOf(resumed)).toMatchObject([{ id: emergency.id }])
-    expect((await entriesOf(resumed, emergency)).slice(2)).toEqual([
+    const resumed = {
+        ...firm,
+        operator: await signInAs(testServer, firm.operator),
+    }
+    expect(await starts(testServer)).toHaveLength(12)
+    expect(await getInbox(resumed)).toMatchObject([{ id: emergency.id }])
+    expect((await getTimelineKinds(resumed, emergency)).slice(2)).toEqual([
         'signed_out',
         'renotified',
         'mailed',

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { nextGeneration, windowsOfWeek } from '@wardline/domain/plans/timetable'
+import {
+    getNextGenerationAt,
+    getWeekWindows,
+} from '@wardline/domain/plans/timetable'
 import { type Failed, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
@@ -22,8 +25,13 @@ async function generateRounds(
 ): Promise<void> {
     // A plan whose last checkpoint was deleted rests until it is given another.
     const resting = plan.checkpointIds.length === 0
-    const dueAt = resting ? null : nextGeneration(plan, now)
-    await scheduleRounds(db, plan, resting ? [] : windowsOfWeek(plan, now), now)
+    const dueAt = resting ? null : getNextGenerationAt(plan, now)
+    await scheduleRounds(
+        db,
+        plan,
+        resting ? [] : getWeekWindows(plan, now),
+        now,
+    )
     await setGenerationDue(db, plan.id, dueAt === null ? null : new Date(dueAt))
 }
 

@@ -5,13 +5,16 @@ import type { PlanDraft } from '@wardline/domain/plans/schemas'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { DAY, HOUR } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { type DepotOptions, planDepot } from '../../../dev/server/depot.ts'
-import { foundFirm } from '../../../dev/server/firm.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
+import {
+    type DepotOptions,
+    planDepot,
+} from '../../../dev/server/fixtures/depot.ts'
+import { createFirm } from '../../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 import { plansLeftWithNobody } from './operations.ts'
 
-const YARD: DepotOptions = { stops: { Yard: ['geo'] } }
+const YARD: DepotOptions = { checkpoints: { Yard: ['geo'] } }
 
 test('a create that is sent three times at once makes one plan with one round', async ({
     firm,
@@ -31,12 +34,12 @@ test('a create that is sent three times at once makes one plan with one round', 
 })
 
 test("another organisation's ids, and another site's checkpoints, are not found", async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { plan } = await planDepot(firm, YARD)
     const nextDoor = await planDepot(firm, YARD)
-    const rival = await foundFirm(stage, 'Rival Guards')
+    const rival = await createFirm(testServer, 'Rival Guards')
     const { plan: theirs } = await planDepot(rival, YARD)
     const strays = [
         { siteId: theirs.siteId },
@@ -112,11 +115,11 @@ test('each fault in a plan is named beside its field', async ({ firm }) => {
 })
 
 test('a plan whose date has passed can still be renamed', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { plan } = await planDepot(firm, YARD)
-    await stage.advance(2 * DAY)
+    await testServer.advance(2 * DAY)
 
     await firm.admin.call(plansApi.update, {
         params: { planId: plan.id },
@@ -151,16 +154,16 @@ test('the preview looks past the generated week, and counts a repeated time once
 })
 
 test('a plan is left with nobody only when no other active patroller shares it', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
     const { plan } = await planDepot(firm, {
         ...YARD,
         plan: { assigneeIds: [firm.guard.id, luis.id] },
     })
     const withoutAmara = () =>
-        plansLeftWithNobody(stage.db, firm.organisation.id, firm.guard.id)
+        plansLeftWithNobody(testServer.db, firm.organisation.id, firm.guard.id)
     const deactivate = (userId: string) =>
         firm.admin.call(usersApi.deactivate, { params: { userId }, body: {} })
     expect(await withoutAmara()).toEqual([])
@@ -178,14 +181,14 @@ test('a plan is left with nobody only when no other active patroller shares it',
 })
 
 test('a change of assignee is announced to the desk, to who loses the rounds and to who gains them', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { plan } = await planDepot(firm, YARD)
-    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
     const sockets = await Promise.all(
         [firm.operator, firm.guard, luis].map(({ token }) =>
-            openLive(stage.url, token),
+            openLive(testServer.url, token),
         ),
     )
 

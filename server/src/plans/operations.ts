@@ -8,8 +8,8 @@ import {
     planOverview,
     type PlanOverview,
 } from '@wardline/domain/plans/schemas'
-import { nextStart, nextWindows } from '@wardline/domain/plans/timetable'
-import { siteClockAround } from '@wardline/domain/time/zones'
+import { getNextStart, getNextWindows } from '@wardline/domain/plans/timetable'
+import { getSiteClock } from '@wardline/domain/time/zones'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
@@ -38,12 +38,13 @@ export async function listPlans(
 ): Promise<PlanOverview[]> {
     const now = clock.now()
     return (await selectPlans(db, orgId)).map((plan) => {
-        const next = plan.checkpointIds.length > 0 ? nextStart(plan, now) : null
+        const next =
+            plan.checkpointIds.length > 0 ? getNextStart(plan, now) : null
         // Parsing leaves out the columns that only generation uses.
         return planOverview.parse({
             ...plan,
             nextStart: next,
-            clock: siteClockAround(plan.timeZone, next ?? now),
+            clock: getSiteClock(plan.timeZone, next ?? now),
         })
     })
 }
@@ -54,7 +55,7 @@ export async function previewRounds(
     { siteId, ...timetable }: ParsedCallOf<typeof plansApi.preview>['body'],
 ): Promise<ReplyOf<typeof plansApi.preview>> {
     const { timeZone } = await requireSite(db, orgId, siteId)
-    const windows = nextWindows(
+    const windows = getNextWindows(
         { ...timetable, timeZone },
         clock.now(),
         ROUNDS_PREVIEWED,
@@ -62,7 +63,7 @@ export async function previewRounds(
     return {
         rounds: windows.map((window) => ({
             ...window,
-            clock: siteClockAround(timeZone, window.scheduledStart),
+            clock: getSiteClock(timeZone, window.scheduledStart),
         })),
     }
 }
@@ -107,7 +108,10 @@ export function savePlan(
         if (stored && stored.siteId !== draft.siteId)
             throw new Refusal(409, 'planStaysAtSite', {}, 'siteId')
         const retimed = !isDeepStrictEqual(stored?.recurrence, draft.recurrence)
-        if (retimed && nextWindows({ ...draft, timeZone }, now, 1).length === 0)
+        if (
+            retimed &&
+            getNextWindows({ ...draft, timeZone }, now, 1).length === 0
+        )
             throw new Refusal(400, 'timesPassed', {}, 'recurrence.date')
 
         const plan = { ...draft, id }

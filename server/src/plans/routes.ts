@@ -1,4 +1,4 @@
-import { DONE } from '@wardline/domain/api/fields'
+import { OK_REPLY } from '@wardline/domain/api/fields'
 import { plansApi } from '@wardline/domain/plans/api'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../platform/serve.ts'
@@ -22,6 +22,6 @@ export function planRoutes(app: FastifyInstance): void {
     )
     serve(app, plansApi.remove, async ({ caller, params }) => {
         await deletePlan(context, caller, params.planId)
-        return DONE
+        return OK_REPLY
     })
 }

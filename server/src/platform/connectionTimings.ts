@@ -1,11 +1,14 @@
-import { HEARTBEAT_EVERY, SILENCE_LIMIT } from '@wardline/domain/live/frames'
+import {
+    HEARTBEAT_INTERVAL,
+    HEARTBEAT_TIMEOUT,
+} from '@wardline/domain/live/frames'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 
 /** These watch real links, so they run on real timers and not on the clock that is handed in. */
 const USUAL_LINK_TIMINGS = {
     helloTimeout: 10 * SECOND,
-    heartbeatInterval: HEARTBEAT_EVERY,
-    clientTimeout: SILENCE_LIMIT,
+    heartbeatInterval: HEARTBEAT_INTERVAL,
+    clientTimeout: HEARTBEAT_TIMEOUT,
     /** How often an open socket's token is looked up again, which also renews it. */
     tokenCheckInterval: 5 * MINUTE,
     probeInterval: 2 * SECOND,

@@ -1,4 +1,4 @@
-import { type ErrorReply, problemOf } from '@wardline/domain/api/problems'
+import { type ErrorReply, toProblem } from '@wardline/domain/api/problems'
 import type { Language } from '@wardline/domain/locales/languages'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { ZodError } from 'zod'
@@ -24,7 +24,7 @@ function bodyOfFaults({ issues }: ZodError, language: Language): ErrorReply {
             (issue) =>
                 [
                     issue.path.join('.'),
-                    wordProblem(problemOf(issue), language),
+                    wordProblem(toProblem(issue), language),
                 ] as const,
         )
     const [field, fault] = faults[0] ?? []

@@ -1,4 +1,4 @@
-import { DONE } from '@wardline/domain/api/fields'
+import { OK_REPLY } from '@wardline/domain/api/fields'
 import { probesApi } from '@wardline/domain/api/probesApi'
 import type { ProblemCode } from '@wardline/domain/api/problems'
 import type { FastifyInstance } from 'fastify'
@@ -26,13 +26,13 @@ export function answerProbes(app: FastifyInstance): void {
     }
 
     app.decorate('readinessChecks', [])
-    serve(app, probesApi.health, () => DONE)
+    serve(app, probesApi.health, () => OK_REPLY)
     serve(app, probesApi.ready, async () => {
         // Anyone may ask, so callers share one check and cannot crowd the connections kept for emergencies.
         checking ??= check().finally(() => {
             checking = undefined
         })
         await checking
-        return DONE
+        return OK_REPLY
     })
 }

@@ -1,9 +1,6 @@
 import { problemsInEnglish } from '@wardline/domain/locales/en'
 import { problemsInSpanish } from '@wardline/domain/locales/es'
-import {
-    type Language,
-    languageAmong,
-} from '@wardline/domain/locales/languages'
+import { type Language, pickLanguage } from '@wardline/domain/locales/languages'
 import type { Problem } from '@wardline/domain/api/problems'
 import type { FastifyRequest } from 'fastify'
 import { createInstance, type TFunction } from 'i18next'
@@ -49,7 +46,7 @@ export function wordProblem(
 }
 
 export function languageOf(request: FastifyRequest): Language {
-    return languageAmong(
+    return pickLanguage(
         request.headers['accept-language']?.split(',', 10) ?? [],
     )
 }

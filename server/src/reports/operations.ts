@@ -8,7 +8,7 @@ import type {
     VisitRow,
 } from '@wardline/domain/reports/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { siteClockAround } from '@wardline/domain/time/zones'
+import { getSiteClock } from '@wardline/domain/time/zones'
 import { z } from 'zod'
 import { alertOf } from '../alerts/wire.ts'
 import type { Db } from '../db/database.ts'
@@ -98,7 +98,7 @@ export async function listVisits(
         next,
         items: items.map(({ timeZone, ...row }) => ({
             ...row,
-            clock: siteClockAround(timeZone, row.at),
+            clock: getSiteClock(timeZone, row.at),
         })),
     }
 }
@@ -118,7 +118,7 @@ export async function listOccurrences(
         next,
         items: items.map(({ timeZone, ...row }) => ({
             ...row,
-            clock: siteClockAround(timeZone, row.occurrence.at),
+            clock: getSiteClock(timeZone, row.occurrence.at),
         })),
     }
 }

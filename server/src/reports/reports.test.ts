@@ -7,7 +7,7 @@ import { roundsApi } from '@wardline/domain/rounds/api'
 import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
 import * as fc from 'fast-check'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
 import {
     readWrongTag,
     reportOccurrence,
@@ -16,7 +16,7 @@ import {
     submitRound,
     verifyVisit,
     walkRound,
-} from '../../../dev/server/walking.ts'
+} from '../../../dev/server/fixtures/roundSteps.ts'
 import { test } from '../test/scenario.ts'
 
 const THAT_DAY = { from: '2027-01-14T00:00', to: '2027-01-15T00:00' }
@@ -80,12 +80,14 @@ async function play(walker, round, { starts, steps, reports }) {
 test(
     'the figures equal a plain count over a random history that crosses midnight and a clock change',
     { timeout: 180_000 },
-    async ({ stage, firm }) => {
+    async ({ testServer, firm }) => {
         const { operator } = firm
         const begins = Date.parse('2027-10-29T20:00:00Z')
         // Tokens last while they are used.
-        while (stage.clock.now() < begins) {
-            stage.clock.set(Math.min(begins, stage.clock.now() + 20 * DAY))
+        while (testServer.clock.now() < begins) {
+            testServer.clock.set(
+                Math.min(begins, testServer.clock.now() + 20 * DAY),
+            )
             await Promise.all(
                 [firm.admin, operator].map(({ call }) =>
                     call(reportsApi.choices),
@@ -93,15 +95,15 @@ test(
             )
         }
         const guards = [
-            await firm.hire('patroller', 'Mina Park'),
-            await firm.hire('patroller', 'Luis Ferro'),
+            await firm.addUser('patroller', 'Mina Park'),
+            await firm.addUser('patroller', 'Luis Ferro'),
         ]
         const sites = []
         for (const timeZone of ['Europe/London', 'America/New_York']) {
             const { site } = await planDepot(firm, {
                 guard: guards[0],
                 site: { name: timeZone, timeZone },
-                stops: { Gate: ['geo'], Yard: ['geo'] },
+                checkpoints: { Gate: ['geo'], Yard: ['geo'] },
                 plan: {
                     windowMin: 20,
                     assigneeIds: guards.map(({ id }) => id),
@@ -114,7 +116,7 @@ test(
             })
             sites.push(site)
         }
-        const planned = await stage.db
+        const planned = await testServer.db
             .selectFrom('rounds')
             .select(['id', 'scheduled_start'])
             .where('scheduled_start', '<', new Date(begins + 4 * DAY))
@@ -140,8 +142,10 @@ test(
         const history = []
         for (const [index, { id, scheduled_start }] of planned.entries()) {
             // Late in its window, so that the round before it has ended.
-            await stage.advance(
-                scheduled_start.getTime() + 15 * MINUTE - stage.clock.now(),
+            await testServer.advance(
+                scheduled_start.getTime() +
+                    15 * MINUTE -
+                    testServer.clock.now(),
             )
             const walker = guards[fates[index].by]
             const round = await walker.call(roundsApi.read, {
@@ -156,7 +160,7 @@ test(
                 ...(await play(walker, round, fates[index])),
             })
         }
-        await stage.advance(HOUR)
+        await testServer.advance(HOUR)
         expect(
             Math.min(
                 ...Object.values(
@@ -263,17 +267,17 @@ test(
 )
 
 test('a round that is not over is left out, and an emergency outside any round is timed', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { operator, guard } = firm
     await planDepot(firm)
     const { id: alertId } = await guard.call(sosApi.press, {
-        body: guard.stamp(),
+        body: guard.newWrite(),
     })
-    await stage.advance(40_000)
+    await testServer.advance(40_000)
     await operator.call(alertsApi.acknowledge, { params: { alertId } })
-    await stage.advance(5 * MINUTE)
+    await testServer.advance(5 * MINUTE)
     await operator.call(alertsApi.resolve, {
         params: { alertId },
         body: { note: 'Guard is safe', presses: 1 },
@@ -294,13 +298,13 @@ test('a round that is not over is left out, and an emergency outside any round i
 })
 
 test('a report for one site holds nothing of another, not even the name behind a wrong tag', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const depot = await planDepot(firm)
     const library = await planDepot(firm, {
         site: { name: 'City Library', lat: 52 },
-        stops: { 'Library vault': ['nfc'] },
+        checkpoints: { 'Library vault': ['nfc'] },
         plan: { name: 'Library lock-up' },
     })
     await startRound(firm.guard, depot.round)
@@ -310,7 +314,7 @@ test('a report for one site holds nothing of another, not even the name behind a
     await reportOccurrence(firm.guard, library.round, {
         description: 'Library window is broken',
     })
-    await stage.advance(2 * HOUR)
+    await testServer.advance(2 * HOUR)
 
     const wholeReport = async (query) =>
         JSON.stringify(
@@ -376,21 +380,21 @@ test('a reversed range and a made-up cursor are each refused with their reason',
 })
 
 test('occurrences and alerts count for their author, on a round that another claimed or that was withdrawn', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard, admin } = firm
-    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
     const claimed = await planDepot(firm, {
         plan: { assigneeIds: [guard.id, luis.id] },
     })
     const withdrawn = await planDepot(firm, {
-        startAt: stage.clock.now() + HOUR,
+        startAt: testServer.clock.now() + HOUR,
     })
     await startRound(luis, claimed.round)
     await reportOccurrence(guard, claimed.round)
     await guard.call(sosApi.press, {
-        body: { ...guard.stamp(), roundId: claimed.round.id },
+        body: { ...guard.newWrite(), roundId: claimed.round.id },
     })
     await reportOccurrence(guard, withdrawn.round)
     await admin.call(plansApi.remove, { params: { planId: withdrawn.plan.id } })

@@ -1,7 +1,7 @@
 import type { ReportChoices } from '@wardline/domain/reports/api'
-import { daysOf, type Range } from '@wardline/domain/reports/range'
+import { splitIntoDays, type Range } from '@wardline/domain/reports/range'
 import type { ReportFilter } from '@wardline/domain/reports/schemas'
-import { siteClockAround, siteInstant } from '@wardline/domain/time/zones'
+import { getSiteClock, siteTimeToInstant } from '@wardline/domain/time/zones'
 import type { Db } from '../db/database.ts'
 import { orNotFound } from '../platform/httpError.ts'
 import {
@@ -25,12 +25,18 @@ function timeZonesOf(
 
 function spanIn(timeZone: string, range: Range): ZoneSpan {
     const momentOf = (reading: string): Date =>
-        new Date(siteInstant(timeZone, reading.slice(0, 10), reading.slice(11)))
+        new Date(
+            siteTimeToInstant(
+                timeZone,
+                reading.slice(0, 10),
+                reading.slice(11),
+            ),
+        )
     return {
         time_zone: timeZone,
         starts: momentOf(range.from),
         ends: momentOf(range.to),
-        day_starts: daysOf(range).map(({ from }) => momentOf(from)),
+        day_starts: splitIntoDays(range).map(({ from }) => momentOf(from)),
     }
 }
 
@@ -62,10 +68,10 @@ export async function reportChoices(
 ): Promise<ReportChoices> {
     const sites = await selectSitesEverKept(db, orgId)
     return {
-        clock: siteClockAround(timeZonesOf(sites)[0], now),
+        clock: getSiteClock(timeZonesOf(sites)[0], now),
         sites: sites.map(({ timeZone, ...site }) => ({
             ...site,
-            clock: siteClockAround(timeZone, now),
+            clock: getSiteClock(timeZone, now),
         })),
         patrollers: await selectPatrollersEverKept(db, orgId),
     }

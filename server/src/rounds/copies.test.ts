@@ -2,23 +2,23 @@ import { roundsApi } from '@wardline/domain/rounds/api'
 import { checkpointsApi } from '@wardline/domain/sites/api'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import { expect } from 'vitest'
-import { planDepot, uploadPhoto } from '../../../dev/server/depot.ts'
-import type { Firm } from '../../../dev/server/firm.ts'
+import { planDepot, uploadPhoto } from '../../../dev/server/fixtures/depot.ts'
+import type { Firm } from '../../../dev/server/fixtures/firm.ts'
 import {
     reportOccurrence,
     startRound,
-    stopOf,
+    getCheckpoint,
     verifyVisit,
     walkTo,
-} from '../../../dev/server/walking.ts'
-import { look } from '../test/messages.ts'
+} from '../../../dev/server/fixtures/roundSteps.ts'
+import { getPhoto } from '../test/messages.ts'
 import { test } from '../test/scenario.ts'
 
 /** The firm's guard has listed the round. Then it goes to Luis, who starts it with a new tag on its gate. */
 async function takeOver(firm: Firm) {
     const { round: cached } = await planDepot(firm)
-    const luis = await firm.hire('patroller', 'Luis Ferro')
-    const gate = stopOf(cached, 1)
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
+    const gate = getCheckpoint(cached, 1)
     await firm.admin.call(checkpointsApi.revise, {
         params: { checkpointId: gate.id },
         body: { ...gate, nfcUid: '04A1B2C3D4E5F6' },
@@ -54,5 +54,7 @@ test('a guard who was taken off a round still writes to it, and reads only their
     expect(await guard.call(roundsApi.read, { params })).toEqual(reply)
     expect(await guard.call(trackingApi.read, { params })).toEqual({ path: [] })
     expect((await luis.call(trackingApi.read, { params })).path).toHaveLength(1)
-    await expect(look(guard, photoId)).rejects.toMatchObject({ status: 404 })
+    await expect(getPhoto(guard, photoId)).rejects.toMatchObject({
+        status: 404,
+    })
 })

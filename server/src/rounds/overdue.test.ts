@@ -2,30 +2,34 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { plansApi } from '@wardline/domain/plans/api'
 import { HOUR, MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
 import {
     skipVisit,
     startRound,
     verifyVisit,
-} from '../../../dev/server/walking.ts'
-import { alertsOf, minute, onDesk, timelineOf } from '../test/patrol.ts'
+} from '../../../dev/server/fixtures/roundSteps.ts'
+import { getAlerts, minute, getRound, getTimeline } from '../test/patrol.ts'
 import { test } from '../test/scenario.ts'
 
 test('a round that nobody starts is missed, with one alert however many sweep at once', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
-    await stage.advance(HOUR - 1)
-    expect(await onDesk(firm, round)).toMatchObject({ status: 'scheduled' })
+    await testServer.advance(HOUR - 1)
+    expect(await getRound(firm, round)).toMatchObject({ status: 'scheduled' })
 
-    await Promise.all([stage.advance(1), stage.advance(0), stage.advance(0)])
+    await Promise.all([
+        testServer.advance(1),
+        testServer.advance(0),
+        testServer.advance(0),
+    ])
 
-    expect(await onDesk(firm, round)).toMatchObject({
+    expect(await getRound(firm, round)).toMatchObject({
         status: 'missed',
         progress: ['missed', 'missed', 'missed'],
     })
-    expect(await alertsOf(firm)).toMatchObject([
+    expect(await getAlerts(firm)).toMatchObject([
         {
             raisedAt: minute(60),
             facts: { type: 'missed_round', assigneeNames: ['Amara Osei'] },
@@ -33,30 +37,30 @@ test('a round that nobody starts is missed, with one alert however many sweep at
     ])
 })
 
-test('a withdrawn round is not missed', async ({ stage, firm }) => {
+test('a withdrawn round is not missed', async ({ testServer, firm }) => {
     const { plan } = await planDepot(firm, { startAt: minute(30) })
     await firm.admin.call(plansApi.remove, { params: { planId: plan.id } })
-    await stage.advance(2 * HOUR)
-    expect(await alertsOf(firm)).toEqual([])
+    await testServer.advance(2 * HOUR)
+    expect(await getAlerts(firm)).toEqual([])
 })
 
 test('a window that ends with two checkpoints pending leaves the round incomplete', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
     await startRound(firm.guard, round)
     await verifyVisit(firm.guard, round, 1)
 
-    await stage.advance(HOUR)
+    await testServer.advance(HOUR)
 
-    expect(await onDesk(firm, round)).toMatchObject({
+    expect(await getRound(firm, round)).toMatchObject({
         status: 'incomplete',
         progress: ['verified', 'missed', 'missed'],
         endedAt: minute(60),
         nextDueAt: null,
     })
-    expect(await alertsOf(firm, 'incomplete_round')).toMatchObject([
+    expect(await getAlerts(firm, 'incomplete_round')).toMatchObject([
         {
             patroller: { name: 'Amara Osei' },
             facts: { missedCount: 2, checkpointCount: 3 },
@@ -65,34 +69,34 @@ test('a window that ends with two checkpoints pending leaves the round incomplet
 })
 
 test('a window that ends with nothing pending completes the round, with no Submit and no alert', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const { round } = await planDepot(firm, { stops: { Gate: ['nfc'] } })
+    const { round } = await planDepot(firm, { checkpoints: { Gate: ['nfc'] } })
     await startRound(firm.guard, round)
     await verifyVisit(firm.guard, round, 1)
 
-    await stage.advance(HOUR)
+    await testServer.advance(HOUR)
 
-    expect(await onDesk(firm, round)).toMatchObject({
+    expect(await getRound(firm, round)).toMatchObject({
         status: 'completed',
         syncedLateAt: null,
     })
-    expect(await alertsOf(firm)).toEqual([])
+    expect(await getAlerts(firm)).toEqual([])
 })
 
 test('a gap raises one late alert, and only a verification starts another', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard, operator } = firm
     const { round } = await planDepot(firm, { plan: { windowMin: 120 } })
-    const late = () => alertsOf(firm, 'late_checkpoint')
+    const late = () => getAlerts(firm, 'late_checkpoint')
     await startRound(guard, round)
-    await stage.advance(9 * MINUTE)
+    await testServer.advance(9 * MINUTE)
     expect(await late()).toEqual([])
 
-    await stage.advance(2 * MINUTE)
+    await testServer.advance(2 * MINUTE)
     const [alert] = await late()
     expect(alert).toMatchObject({
         raisedAt: minute(10),
@@ -103,11 +107,11 @@ test('a gap raises one late alert, and only a verification starts another', asyn
         body: { note: 'Rang her', presses: 0 },
     })
     await skipVisit(guard, round, 1)
-    await stage.advance(30 * MINUTE)
+    await testServer.advance(30 * MINUTE)
     await verifyVisit(guard, round, 2)
     expect(await late()).toHaveLength(1)
 
-    await stage.advance(11 * MINUTE)
+    await testServer.advance(11 * MINUTE)
     expect(await late()).toMatchObject([
         { facts: { checkpointName: 'Loading dock', since: minute(41) } },
         { id: alert!.id },
@@ -115,64 +119,64 @@ test('a gap raises one late alert, and only a verification starts another', asyn
 })
 
 test('a backlog is judged by its capture times: only a gap that really ran over alerts', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm)
-    await stage.advance(45 * MINUTE)
+    await testServer.advance(45 * MINUTE)
 
-    await startRound(guard, round, guard.stamp(minute(0)))
+    await startRound(guard, round, guard.newWrite(minute(0)))
     for (const [seq, at] of [
         [1, 8],
         [2, 25],
         [3, 30],
     ] as const) {
-        await stage.advance(0)
-        await verifyVisit(guard, round, seq, guard.stamp(minute(at)))
+        await testServer.advance(0)
+        await verifyVisit(guard, round, seq, guard.newWrite(minute(at)))
     }
-    await stage.advance(2 * MINUTE)
+    await testServer.advance(2 * MINUTE)
 
-    expect(await alertsOf(firm)).toMatchObject([
+    expect(await getAlerts(firm)).toMatchObject([
         { raisedAt: minute(18), facts: { checkpointName: 'Reception' } },
     ])
 })
 
 test('a late alert is told when the checkpoint turns out to have been verified in time', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm)
     await startRound(guard, round)
-    await stage.advance(12 * MINUTE)
+    await testServer.advance(12 * MINUTE)
 
-    await verifyVisit(guard, round, 1, guard.stamp(minute(7)))
+    await verifyVisit(guard, round, 1, guard.newWrite(minute(7)))
 
-    expect((await timelineOf(firm, 'late_checkpoint')).at(-1)).toMatchObject({
+    expect((await getTimeline(firm, 'late_checkpoint')).at(-1)).toMatchObject({
         kind: 'synced_late',
         text: 'in_progress',
     })
-    expect(await onDesk(firm, round)).toMatchObject({
+    expect(await getRound(firm, round)).toMatchObject({
         nextDueAt: minute(17),
         syncedLateAt: null,
     })
 })
 
 test('a gap that syncs after the window has ended still raises its one alert', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm)
-    await stage.advance(61 * MINUTE)
+    await testServer.advance(61 * MINUTE)
 
-    await startRound(guard, round, guard.stamp(minute(0)))
-    await verifyVisit(guard, round, 1, guard.stamp(minute(2)))
-    await verifyVisit(guard, round, 2, guard.stamp(minute(55)))
-    await verifyVisit(guard, round, 3, guard.stamp(minute(58)))
+    await startRound(guard, round, guard.newWrite(minute(0)))
+    await verifyVisit(guard, round, 1, guard.newWrite(minute(2)))
+    await verifyVisit(guard, round, 2, guard.newWrite(minute(55)))
+    await verifyVisit(guard, round, 3, guard.newWrite(minute(58)))
 
-    expect(await alertsOf(firm, 'late_checkpoint')).toMatchObject([
+    expect(await getAlerts(firm, 'late_checkpoint')).toMatchObject([
         {
             raisedAt: minute(12),
             facts: { checkpointName: 'Reception', since: minute(2) },
@@ -181,17 +185,17 @@ test('a gap that syncs after the window has ended still raises its one alert', a
 })
 
 test('a withdrawn round that was started offline and abandoned raises incomplete_round', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard, admin } = firm
     const { round, plan } = await planDepot(firm, { startAt: minute(5) })
     await admin.call(plansApi.remove, { params: { planId: plan.id } })
-    await stage.advance(70 * MINUTE)
+    await testServer.advance(70 * MINUTE)
 
-    await startRound(guard, round, guard.stamp(minute(6)))
+    await startRound(guard, round, guard.newWrite(minute(6)))
 
-    expect(await alertsOf(firm)).toMatchObject([
+    expect(await getAlerts(firm)).toMatchObject([
         { facts: { type: 'incomplete_round' }, patroller: { id: guard.id } },
     ])
 })

@@ -2,7 +2,7 @@ import type { AlertFacts } from '@wardline/domain/alerts/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import {
     applyWindowEnd,
-    gapEndsAt,
+    getGapEnd,
     isSettled,
 } from '@wardline/domain/rounds/transitions'
 import { MINUTE } from '@wardline/domain/time/units'
@@ -49,7 +49,7 @@ export async function raiseLateCheckpoint(
     now: number,
 ): Promise<void> {
     const { maxGapMin, visits } = held.round
-    const dueAt = gapEndsAt(held.round)
+    const dueAt = getGapEnd(held.round)
     const next = visits.find((visit) => !isSettled(visit))
     if (dueAt === null || !next) return
     const facts: AlertFacts = {

@@ -4,7 +4,7 @@ import type {
     RoundSummary,
 } from '@wardline/domain/rounds/schemas'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
-import { siteClockAround } from '@wardline/domain/time/zones'
+import { getSiteClock } from '@wardline/domain/time/zones'
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { instantOf, OCCURRENCE, personOf, timingFields } from './fragments.ts'
@@ -72,7 +72,7 @@ async function selectByIds<Shape extends RoundSummary>(
         (row) =>
             ({
                 ...row,
-                clock: siteClockAround(row.clock, row.scheduledStart),
+                clock: getSiteClock(row.clock, row.scheduledStart),
             }) as Shape,
     )
 }

@@ -1,13 +1,20 @@
 import { PAGE_SIZE } from '@wardline/domain/api/fields'
-import { MAX_ASSIGNEES, MAX_STOPS } from '@wardline/domain/plans/schemas'
+import {
+    MAX_ASSIGNEES,
+    MAX_PLAN_CHECKPOINTS,
+} from '@wardline/domain/plans/schemas'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Method } from '@wardline/domain/sites/schemas'
 import { HOUR, MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
-import { foundFirm } from '../../../dev/server/firm.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
-import { startRound, walkRound, walkTo } from '../../../dev/server/walking.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
+import { createFirm } from '../../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
+import {
+    startRound,
+    walkRound,
+    walkTo,
+} from '../../../dev/server/fixtures/roundSteps.ts'
 import { minute } from '../test/patrol.ts'
 import { test } from '../test/scenario.ts'
 
@@ -18,7 +25,7 @@ const dailyAt = (...times: string[]) => ({
 })
 
 test("today is the site's day, what is still open from last night, and the next 16 hours", async ({
-    stage,
+    testServer,
     firm,
 }) => {
     await planDepot(firm, {
@@ -39,7 +46,7 @@ test("today is the site's day, what is still open from last night, and the next 
         '14T15:00',
         '14T23:30',
     ])
-    await stage.advance(21 * HOUR)
+    await testServer.advance(21 * HOUR)
     expect(await listed()).toEqual([
         '14T01:00',
         '14T15:00',
@@ -49,7 +56,7 @@ test("today is the site's day, what is still open from last night, and the next 
 })
 
 test('history pages through walked and missed rounds, newest first', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
@@ -61,7 +68,7 @@ test('history pages through walked and missed rounds, newest first', async ({
         plan: { recurrence: dailyAt(...hourly), windowMin: 30 },
     })
     await walkRound(guard, round)
-    await stage.advance(32 * HOUR)
+    await testServer.advance(32 * HOUR)
 
     const first = await guard.call(roundsApi.history, { query: {} })
     const second = await guard.call(roundsApi.history, {
@@ -83,14 +90,14 @@ test('history pages through walked and missed rounds, newest first', async ({
     await expect(
         guard.call(roundsApi.history, { query: { cursor: 'yesterday' } }),
     ).rejects.toMatchObject({ code: 'staleCursor' })
-    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
     expect((await luis.call(roundsApi.history, { query: {} })).items).toEqual(
         [],
     )
 })
 
 test("the board holds its own organisation's rounds: in progress, due next and just ended", async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard, operator } = firm
@@ -116,13 +123,13 @@ test("the board holds its own organisation's rounds: in progress, due next and j
             lat: walking.checkpoints[1]!.lat,
         },
     ])
-    const rival = await foundFirm(stage, 'Rival Guarding')
+    const rival = await createFirm(testServer, 'Rival Guarding')
     expect(await rival.operator.call(roundsApi.board)).toEqual({
         rounds: [],
         positions: [],
     })
 
-    await stage.advance(14 * HOUR)
+    await testServer.advance(14 * HOUR)
     expect(await operator.call(roundsApi.board)).toMatchObject({
         rounds: [{ id: due.round.id }],
         positions: [],
@@ -130,14 +137,14 @@ test("the board holds its own organisation's rounds: in progress, due next and j
 })
 
 test('the desk gives a scheduled round to another patroller, and both phones are told', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
     const { round } = await planDepot(firm)
     const phones = [
-        await openLive(stage.url, firm.guard.token),
-        await openLive(stage.url, luis.token),
+        await openLive(testServer.url, firm.guard.token),
+        await openLive(testServer.url, luis.token),
     ]
     const giveTo = ({ id }: { id: string }) =>
         firm.operator.call(roundsApi.reassign, {
@@ -154,7 +161,7 @@ test('the desk gives a scheduled round to another patroller, and both phones are
         { id: round.id },
     ])
 
-    await stage.advance(MINUTE)
+    await testServer.advance(MINUTE)
     await startRound(luis, round)
     await expect(giveTo(firm.guard)).rejects.toMatchObject({
         code: 'roundNotReassignable',
@@ -162,30 +169,30 @@ test('the desk gives a scheduled round to another patroller, and both phones are
 })
 
 test('a change to the largest possible round reaches the desk and its patrollers whole', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const name = '警'.repeat(80)
     const guards = await Promise.all(
         Array.from({ length: MAX_ASSIGNEES }, () =>
-            firm.hire('patroller', name),
+            firm.addUser('patroller', name),
         ),
     )
     const stops = Object.fromEntries(
-        Array.from({ length: MAX_STOPS }, (_, index): [string, Method[]] => [
-            `Door ${index}`,
-            ['geo'],
-        ]),
+        Array.from(
+            { length: MAX_PLAN_CHECKPOINTS },
+            (_, index): [string, Method[]] => [`Door ${index}`, ['geo']],
+        ),
     )
     const { round } = await planDepot(firm, {
-        stops,
+        checkpoints: stops,
         guard: guards[0],
         site: { name },
         plan: { name, assigneeIds: guards.map(({ id }) => id) },
     })
     const sockets = [
-        await openLive(stage.url, firm.operator.token),
-        await openLive(stage.url, guards.at(-1)!.token),
+        await openLive(testServer.url, firm.operator.token),
+        await openLive(testServer.url, guards.at(-1)!.token),
     ]
 
     const started = await startRound(guards[0]!, round)

@@ -12,7 +12,7 @@ import type {
     RoundSummary,
 } from '@wardline/domain/rounds/schemas'
 import { HOUR } from '@wardline/domain/time/units'
-import { siteDate } from '@wardline/domain/time/zones'
+import { toSiteDate } from '@wardline/domain/time/zones'
 import { z } from 'zod'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
@@ -59,7 +59,7 @@ export async function todaysRounds(
     const listed = near.filter(
         ({ scheduledStart, windowEnd, timeZone }) =>
             (windowEnd > now && scheduledStart <= now + LOOK_AHEAD) ||
-            siteDate(timeZone, scheduledStart) === siteDate(timeZone, now),
+            toSiteDate(timeZone, scheduledStart) === toSiteDate(timeZone, now),
     )
     const rounds = await selectRounds(
         db,

@@ -1,12 +1,12 @@
 import { HOUR } from '@wardline/domain/time/units'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
 import {
     reportOccurrence,
     startRound,
     walkRound,
-} from '../../../dev/server/walking.ts'
+} from '../../../dev/server/fixtures/roundSteps.ts'
 import { test } from '../test/scenario.ts'
 
 const KEPT = [
@@ -20,7 +20,7 @@ const KEPT = [
 ]
 
 test('the database itself refuses to delete or rewrite the record', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const [submitted, incomplete] = [
@@ -31,7 +31,7 @@ test('the database itself refuses to delete or rewrite the record', async ({
     await reportOccurrence(firm.guard, submitted.round)
     await walkRound(firm.guard, submitted.round)
     await startRound(firm.guard, incomplete.round)
-    await stage.advance(HOUR)
+    await testServer.advance(HOUR)
 
     const rewrite = (status: string, change: string) =>
         `update rounds set version = version + 1, ${change} where status = '${status}'`
@@ -67,7 +67,7 @@ test('the database itself refuses to delete or rewrite the record', async ({
     for (const statement of statements) {
         const answer = await sql
             .raw(statement)
-            .execute(stage.db)
+            .execute(testServer.db)
             .then(() => 'done', String)
         if (!answer.includes('is part of the audit record'))
             allowed.push([statement, answer])

@@ -1,5 +1,5 @@
 import { type Round, roundSummary } from '@wardline/domain/rounds/schemas'
-import { hasEnded } from '@wardline/domain/rounds/standing'
+import { hasEnded } from '@wardline/domain/rounds/status'
 import { wasSubmitted } from '@wardline/domain/rounds/transitions'
 import { MINUTE } from '@wardline/domain/time/units'
 import { announce } from '../live/announce.ts'

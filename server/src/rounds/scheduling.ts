@@ -1,5 +1,5 @@
 import type { RoundWindow } from '@wardline/domain/plans/schemas'
-import { withinWindow } from '@wardline/domain/rounds/standing'
+import { isWithinWindow } from '@wardline/domain/rounds/status'
 import { DAY, MINUTE } from '@wardline/domain/time/units'
 import { announce } from '../live/announce.ts'
 import type { Db } from '../db/database.ts'
@@ -48,7 +48,7 @@ function stillOwed(
     now: number,
 ): RoundWindow[] {
     const replacements = wanted.filter(
-        (window) => withinWindow(window, now) && !isAmong(window, standing),
+        (window) => isWithinWindow(window, now) && !isAmong(window, standing),
     )
     return standing
         .filter(

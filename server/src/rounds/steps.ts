@@ -1,12 +1,12 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { hasEnded, standingOf } from '@wardline/domain/rounds/standing'
-import { fitsWalk } from '@wardline/domain/rounds/transitions'
+import { hasEnded, roundDisplayStatus } from '@wardline/domain/rounds/status'
+import { isPlausibleStepTime } from '@wardline/domain/rounds/transitions'
 import {
     type Arrival,
     type Capture,
-    plausibleArrival,
+    getPlausibleArrival,
     type Timing,
-    timingOf,
+    toTiming,
 } from '@wardline/domain/time/capture'
 import { addToTimelines, holdRoutineAlerts } from '../alerts/operations.ts'
 import type { Member } from '../auth/admit.ts'
@@ -63,8 +63,8 @@ async function markIfLate(
 ): Promise<Round> {
     const wasOver = hasEnded(round) || now >= after.windowEnd
     if (!wasOver || !resultDiffers(round, after)) return after
-    const standing = standingOf(after)
-    if (standing !== standingOf(round))
+    const standing = roundDisplayStatus(after)
+    if (standing !== roundDisplayStatus(round))
         await addToTimelines(
             db,
             {
@@ -92,8 +92,8 @@ export function takeStep(
         await holdMarker(db, params.roundId)
         await holdRoutineAlerts(db, params.roundId)
         const now = context.clock.now()
-        const arrival = plausibleArrival(capture, call.arrival, (at) =>
-            fitsWalk(locked.round, caller, at),
+        const arrival = getPlausibleArrival(capture, call.arrival, (at) =>
+            isPlausibleStepTime(locked.round, caller, at),
         )
         const step: Step = {
             ...(await fireOverdue(db, locked, now)),
@@ -103,7 +103,7 @@ export function takeStep(
             clientId,
             capture,
             arrival,
-            timing: timingOf(capture, arrival),
+            timing: toTiming(capture, arrival),
         }
         const after = await take(step)
         const { row, round } =

@@ -1,24 +1,24 @@
 import { randomUUID } from 'node:crypto'
-import { pointFrom } from '@wardline/domain/geo/distance'
-import { standingOf } from '@wardline/domain/rounds/standing'
+import { offsetPoint } from '@wardline/domain/geo/distance'
+import { roundDisplayStatus } from '@wardline/domain/rounds/status'
 import { checkpointsApi } from '@wardline/domain/sites/api'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { photosApi } from '@wardline/domain/photos/api'
 import { expect } from 'vitest'
-import { drawPhoto } from '../../../dev/server/drawPhoto.ts'
-import { callerOf } from '../../../dev/server/caller.ts'
-import { planDepot, uploadPhoto } from '../../../dev/server/depot.ts'
-import { foundFirm } from '../../../dev/server/firm.ts'
+import { drawPhoto } from '../../../dev/server/fixtures/drawPhoto.ts'
+import { createCaller } from '../../../dev/server/fixtures/caller.ts'
+import { planDepot, uploadPhoto } from '../../../dev/server/fixtures/depot.ts'
+import { createFirm } from '../../../dev/server/fixtures/firm.ts'
 import {
     fixAt,
     readWrongTag,
     skipVisit,
     startRound,
-    stopOf,
+    getCheckpoint,
     submitRound,
     verifyVisit,
-} from '../../../dev/server/walking.ts'
-import { onDesk } from '../test/patrol.ts'
+} from '../../../dev/server/fixtures/roundSteps.ts'
+import { getRound } from '../test/patrol.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 import { attemptsOn } from './reading.ts'
 
@@ -34,7 +34,7 @@ test('checkpoints are taken in any order, and Submit waits for a reason for each
 
     const reply = await verifyVisit(guard, round, 3)
     expect(reply.progress).toEqual(['pending', 'pending', 'verified'])
-    expect(reply).toEqual(await onDesk(firm, round))
+    expect(reply).toEqual(await getRound(firm, round))
     await expect(submitRound(guard, round)).rejects.toThrow(
         '“Main gate” is still pending',
     )
@@ -48,18 +48,18 @@ test('checkpoints are taken in any order, and Submit waits for a reason for each
     await skipVisit(guard, round, 3)
     const submitted = await submitRound(guard, round)
     expect(submitted.progress).toEqual(['skipped', 'verified', 'verified'])
-    expect(standingOf(submitted)).toBe('completed_with_skips')
+    expect(roundDisplayStatus(submitted)).toBe('completed_with_skips')
     expect(await verifyVisit(guard, round, 1)).toEqual(submitted)
 })
 
 test('the server judges evidence itself, and stores what fails as a failed attempt', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm)
     const away = (metres: number) =>
-        fixAt(pointFrom(stopOf(round, 2), metres, 0), NIGHT)
+        fixAt(offsetPoint(getCheckpoint(round, 2), metres, 0), NIGHT)
     await startRound(guard, round)
 
     for (const fix of [
@@ -69,7 +69,7 @@ test('the server judges evidence itself, and stores what fails as a failed attem
         { ...away(0), at: NIGHT - MINUTE },
     ]) {
         await verifyVisit(guard, round, 2, { fix })
-        await stage.advance(SECOND)
+        await testServer.advance(SECOND)
     }
     await verifyVisit(guard, round, 3, {
         fix: null,
@@ -78,7 +78,7 @@ test('the server judges evidence itself, and stores what fails as a failed attem
     })
 
     expect(
-        (await attemptsOn(stage.db, round.id)).map(
+        (await attemptsOn(testServer.db, round.id)).map(
             ({ outcome, shortfalls }) => [outcome, ...shortfalls],
         ),
     ).toEqual([
@@ -88,7 +88,7 @@ test('the server judges evidence itself, and stores what fails as a failed attem
         ['failed', 'stale_fix'],
         ['failed', 'no_tag', 'no_photo', 'no_fix'],
     ])
-    expect((await onDesk(firm, round)).progress).not.toContain('verified')
+    expect((await getRound(firm, round)).progress).not.toContain('verified')
     const { visits } = await verifyVisit(guard, round, 2, { fix: away(38) })
     expect(visits[1]).toMatchObject({
         status: 'verified',
@@ -101,15 +101,17 @@ test('a photo proves one visit, for the guard who took it and the round it was t
 }) => {
     const { guard, operator } = firm
     const { round } = await planDepot(firm, {
-        stops: { Gate: ['photo'], Dock: ['photo'] },
+        checkpoints: { Gate: ['photo'], Dock: ['photo'] },
     })
-    const { round: other } = await planDepot(firm, { stops: { Yard: ['geo'] } })
+    const { round: other } = await planDepot(firm, {
+        checkpoints: { Yard: ['geo'] },
+    })
     await startRound(guard, round)
     const { visits } = await verifyVisit(guard, round, 1)
 
     for (const photoId of [
         visits[0]!.attempt!.photoId,
-        stopOf(round, 2).refPhotoId,
+        getCheckpoint(round, 2).refPhotoId,
         await uploadPhoto(guard, 'Dock', other.id),
         await uploadPhoto(operator, 'Dock', round.id),
         randomUUID(),
@@ -131,9 +133,9 @@ test('moving, renaming or deleting a checkpoint changes neither the verdicts nor
     const { round, checkpoints } = await planDepot(firm)
     const alter = (seq: number) =>
         admin.call(checkpointsApi.revise, {
-            params: { checkpointId: stopOf(round, seq).id },
+            params: { checkpointId: getCheckpoint(round, seq).id },
             body: {
-                ...stopOf(round, seq),
+                ...getCheckpoint(round, seq),
                 name: `Moved ${seq}`,
                 lat: 40,
                 nfcUid: `0411223344556${seq}`,
@@ -144,7 +146,7 @@ test('moving, renaming or deleting a checkpoint changes neither the verdicts nor
     await startRound(guard, round)
     await alter(2)
     await admin.call(checkpointsApi.remove, {
-        params: { checkpointId: stopOf(round, 3).id },
+        params: { checkpointId: getCheckpoint(round, 3).id },
     })
     for (const { seq } of round.visits) await verifyVisit(guard, round, seq)
     const submitted = await submitRound(guard, round)
@@ -154,72 +156,72 @@ test('moving, renaming or deleting a checkpoint changes neither the verdicts nor
     expect(submitted.visits.map(({ checkpoint }) => checkpoint)).toEqual(
         checkpoints,
     )
-    expect(await onDesk(firm, round)).toEqual(submitted)
+    expect(await getRound(firm, round)).toEqual(submitted)
 })
 
 test('each step sent three times at once is stored once', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm, {
-        stops: { Gate: ['nfc'], Dock: ['nfc'] },
+        checkpoints: { Gate: ['nfc'], Dock: ['nfc'] },
     })
     const steps: ((
-        stamp: ReturnType<typeof guard.stamp>,
+        newWrite: ReturnType<typeof guard.newWrite>,
     ) => Promise<unknown>)[] = [
-        (stamp) => startRound(guard, round, stamp),
-        (stamp) => verifyVisit(guard, round, 1, stamp),
-        (stamp) => readWrongTag(guard, round, 2, stamp),
-        (stamp) => skipVisit(guard, round, 2, stamp),
-        (stamp) => submitRound(guard, round, stamp),
+        (newWrite) => startRound(guard, round, newWrite),
+        (newWrite) => verifyVisit(guard, round, 1, newWrite),
+        (newWrite) => readWrongTag(guard, round, 2, newWrite),
+        (newWrite) => skipVisit(guard, round, 2, newWrite),
+        (newWrite) => submitRound(guard, round, newWrite),
     ]
 
     for (const send of steps) {
-        const stamp = guard.stamp()
+        const newWrite = guard.newWrite()
         const [first, ...repeats] = await Promise.all([
-            send(stamp),
-            send(stamp),
-            send(stamp),
+            send(newWrite),
+            send(newWrite),
+            send(newWrite),
         ])
         expect(repeats).toEqual([first, first])
     }
 
-    expect(await attemptsOn(stage.db, round.id)).toHaveLength(3)
-    expect(await onDesk(firm, round)).toMatchObject({
+    expect(await attemptsOn(testServer.db, round.id)).toHaveLength(3)
+    expect(await getRound(firm, round)).toMatchObject({
         status: 'completed',
         version: round.version + 4,
     })
 })
 
 test("someone else's round, checkpoint or itinerary is not found, and changes nothing", async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const rival = await foundFirm(stage, 'Rival Guarding')
+    const rival = await createFirm(testServer, 'Rival Guarding')
     const [{ round }, { round: theirs }] = [
         await planDepot(firm),
         await planDepot(rival),
     ]
-    const colleague = await firm.hire('patroller', 'Luis Ferro')
-    const started = firm.guard.stamp()
+    const colleague = await firm.addUser('patroller', 'Luis Ferro')
+    const started = firm.guard.newWrite()
     await startRound(firm.guard, round, started)
     const before = await verifyVisit(firm.guard, round, 1)
 
     for (const trespass of [
-        () => onDesk(rival, round),
+        () => getRound(rival, round),
         () => startRound(colleague, round),
         () => skipVisit(rival.guard, round, 2),
         () =>
             startRound(rival.guard, theirs, { itineraryId: round.itineraryId }),
         () =>
             skipVisit(rival.guard, theirs, 1, {
-                checkpointId: stopOf(round, 1).id,
+                checkpointId: getCheckpoint(round, 1).id,
             }),
     ])
         await expect(trespass()).rejects.toMatchObject({ status: 404 })
 
-    expect(await onDesk(firm, round)).toEqual(before)
+    expect(await getRound(firm, round)).toEqual(before)
     expect(await startRound(rival.guard, theirs, started)).toMatchObject({
         id: theirs.id,
         status: 'in_progress',
@@ -231,20 +233,22 @@ test.for([
     ['once it had opened', -14, 'verified'],
 ] as const)(
     'a photo taken %s, at minute %i, leaves the checkpoint %s',
-    async ([, takenAt, status], { stage, firm }) => {
+    async ([, takenAt, status], { testServer, firm }) => {
         const { guard } = firm
-        const { round } = await planDepot(firm, { stops: { Dock: ['photo'] } })
+        const { round } = await planDepot(firm, {
+            checkpoints: { Dock: ['photo'] },
+        })
         await startRound(guard, round)
-        await stage.advance(8 * MINUTE)
+        await testServer.advance(8 * MINUTE)
         const photoId = await uploadPhoto(
             guard,
             'Dock',
             round.id,
-            fixAt(stopOf(round, 1), NIGHT + takenAt * MINUTE),
+            fixAt(getCheckpoint(round, 1), NIGHT + takenAt * MINUTE),
         )
 
         const { progress } = await verifyVisit(guard, round, 1, {
-            ...guard.stamp(NIGHT + 5 * MINUTE),
+            ...guard.newWrite(NIGHT + 5 * MINUTE),
             photoId,
         })
 
@@ -253,25 +257,27 @@ test.for([
 )
 
 test('a photo that spends minutes on its way still proves its visit', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
-    const { round } = await planDepot(firm, { stops: { Gate: ['photo'] } })
-    await startRound(guard, round)
-    const [stamp, photoId] = [guard.stamp(), randomUUID()]
-    const sentAtOnce = callerOf(stage.url, guard.token, {
-        'x-phone-time': String(stamp.capture.at),
+    const { round } = await planDepot(firm, {
+        checkpoints: { Gate: ['photo'] },
     })
-    await stage.advance(4 * 60_000)
+    await startRound(guard, round)
+    const [newWrite, photoId] = [guard.newWrite(), randomUUID()]
+    const sentAtOnce = createCaller(testServer.url, guard.token, {
+        'x-phone-time': String(newWrite.capture.at),
+    })
+    await testServer.advance(4 * 60_000)
 
     await sentAtOnce(photosApi.upload, {
         params: { photoId },
-        query: { at: stamp.capture.at, threadId: round.id },
+        query: { at: newWrite.capture.at, threadId: round.id },
         body: await drawPhoto('Gate'),
     })
 
     expect(
-        (await verifyVisit(guard, round, 1, { ...stamp, photoId })).progress,
+        (await verifyVisit(guard, round, 1, { ...newWrite, photoId })).progress,
     ).toEqual(['verified'])
 })

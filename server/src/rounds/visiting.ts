@@ -1,14 +1,17 @@
 import {
-    checkpointOn,
-    isEcho,
-    judgeOffer,
-    type Offer,
+    findCheckpoint,
+    isRepeatedTagRead,
+    evaluateAttempt,
+    type AttemptInput,
 } from '@wardline/domain/rounds/attempts'
 import type { Attempt, Round } from '@wardline/domain/rounds/schemas'
-import { opensAt, standingOf } from '@wardline/domain/rounds/standing'
-import { applyAttempt, gapEndsAt } from '@wardline/domain/rounds/transitions'
+import {
+    getOpeningTime,
+    roundDisplayStatus,
+} from '@wardline/domain/rounds/status'
+import { applyAttempt, getGapEnd } from '@wardline/domain/rounds/transitions'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
-import { type Arrival, correctedTime } from '@wardline/domain/time/capture'
+import { type Arrival, toServerTime } from '@wardline/domain/time/capture'
 import { MINUTE } from '@wardline/domain/time/units'
 import { addToTimelines, raiseAlert } from '../alerts/operations.ts'
 import { photoAsProof } from '../photos/operations.ts'
@@ -29,19 +32,19 @@ const PHOTO_ALLOWANCE = MINUTE
  * makes a photo look later than it was.
  */
 function earliestPhoto({ round, capture }: Step, arrival: Arrival): Date {
-    const corrected = correctedTime(capture.at, arrival)
+    const corrected = toServerTime(capture.at, arrival)
     const slack =
         PHOTO_ALLOWANCE +
         Math.abs((capture.reckonedAt ?? corrected) - corrected)
-    return new Date(opensAt(round) - slack)
+    return new Date(getOpeningTime(round) - slack)
 }
 
 /** A photo that cannot prove this visit counts as none. */
 async function withOwnPhoto(
     step: Step,
-    offer: Offer,
+    offer: AttemptInput,
     arrival: Arrival,
-): Promise<Offer> {
+): Promise<AttemptInput> {
     if (offer.kind !== 'verify' || offer.photoId === null) return offer
     const { db, patroller, round } = step
     const photoId = await photoAsProof(
@@ -102,11 +105,11 @@ async function judgeGap(
     after: Round,
 ): Promise<void> {
     const { db, round, now } = step
-    const dueAt = gapEndsAt(round)
-    if (dueAt === null || dueAt > now || gapEndsAt(after) === dueAt) return
+    const dueAt = getGapEnd(round)
+    if (dueAt === null || dueAt > now || getGapEnd(after) === dueAt) return
     if (attempt.at > dueAt) await raiseLateCheckpoint(db, step, now)
     // A new standing is told to all of the round's alerts when the step is saved.
-    else if (standingOf(after) === standingOf(round))
+    else if (roundDisplayStatus(after) === roundDisplayStatus(round))
         await addToTimelines(
             db,
             {
@@ -123,13 +126,15 @@ async function judgeGap(
 export function visitCheckpoint(
     context: Context,
     call: StepCall,
-    offer: Offer,
+    offer: AttemptInput,
 ): Promise<Round> {
     return takeStep(context, call, async (step) => {
         const walked = await roundAsWalked(step)
-        const checkpoint = orNotFound(checkpointOn(walked, offer.checkpointId))
+        const checkpoint = orNotFound(
+            findCheckpoint(walked, offer.checkpointId),
+        )
         const judged = orNotFound(
-            judgeOffer(
+            evaluateAttempt(
                 walked,
                 await withOwnPhoto(step, offer, call.arrival),
                 step.patroller,
@@ -140,7 +145,7 @@ export function visitCheckpoint(
         const isStray =
             tagUid !== null &&
             shortfalls.includes('wrong_tag') &&
-            !isEcho(walked, tagUid, at)
+            !isRepeatedTagRead(walked, tagUid, at)
         if (offer.kind === 'wrongTag') {
             if (tagUid === checkpoint.nfcUid)
                 throw new Refusal(400, 'tagIsTheRightOne')

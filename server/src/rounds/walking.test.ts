@@ -3,31 +3,31 @@ import { plansApi } from '@wardline/domain/plans/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { callerOf } from '../../../dev/server/caller.ts'
-import { planDepot } from '../../../dev/server/depot.ts'
+import { createCaller } from '../../../dev/server/fixtures/caller.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
 import {
     startRound,
     submitRound,
     verifyVisit,
-} from '../../../dev/server/walking.ts'
+} from '../../../dev/server/fixtures/roundSteps.ts'
 import {
-    alertsOf,
+    getAlerts,
     minute,
-    onDesk,
-    syncWalk,
-    timelineOf,
+    getRound,
+    syncOfflineRound,
+    getTimeline,
 } from '../test/patrol.ts'
 import { test } from '../test/scenario.ts'
 import { countLiveRounds } from './access.ts'
 import { attemptsOn } from './reading.ts'
 
-test('Start is refused outside the window', async ({ stage, firm }) => {
+test('Start is refused outside the window', async ({ testServer, firm }) => {
     const { round } = await planDepot(firm, { startAt: minute(16) })
     await expect(startRound(firm.guard, round)).rejects.toMatchObject({
         status: 409,
         code: 'roundNotOpenYet',
     })
-    await stage.advance(76 * MINUTE)
+    await testServer.advance(76 * MINUTE)
     await expect(startRound(firm.guard, round)).rejects.toMatchObject({
         status: 409,
         code: 'roundWindowOver',
@@ -35,7 +35,7 @@ test('Start is refused outside the window', async ({ stage, firm }) => {
 })
 
 test('a guard has one round in progress, even when two Starts race', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const rounds = [
@@ -49,9 +49,9 @@ test('a guard has one round in progress, even when two Starts race', async ({
         [{ reason: { code: 'anotherRoundInProgress' } }],
     )
     const orgId = firm.organisation.id
-    expect(await countLiveRounds(stage.db, { orgId })).toBe(1)
+    expect(await countLiveRounds(testServer.db, { orgId })).toBe(1)
     expect(
-        await countLiveRounds(stage.db, { orgId, userId: firm.admin.id }),
+        await countLiveRounds(testServer.db, { orgId, userId: firm.admin.id }),
     ).toBe(0)
 })
 
@@ -59,9 +59,11 @@ test('evidence sent while its Start stood refused counts once the Start is retri
     firm,
 }) => {
     const { guard } = firm
-    const { round: first } = await planDepot(firm, { stops: { Gate: ['nfc'] } })
+    const { round: first } = await planDepot(firm, {
+        checkpoints: { Gate: ['nfc'] },
+    })
     const { round: second } = await planDepot(firm)
-    const start = guard.stamp()
+    const start = guard.newWrite()
     await startRound(guard, first)
     await expect(startRound(guard, second, start)).rejects.toThrow(
         'Finish “Night perimeter”',
@@ -80,14 +82,14 @@ test('evidence sent while its Start stood refused counts once the Start is retri
 
 test.for([true, false])(
     'a round walked offline and synced after its window is completed, synced late (swept first: %s)',
-    async (swept, { stage, firm }) => {
+    async (swept, { testServer, firm }) => {
         const { round } = await planDepot(firm)
-        stage.clock.set(minute(80))
-        if (swept) await stage.advance(0)
+        testServer.clock.set(minute(80))
+        if (swept) await testServer.advance(0)
 
-        await syncWalk(firm.guard, round, 10)
+        await syncOfflineRound(firm.guard, round, 10)
 
-        const record = await onDesk(firm, round)
+        const record = await getRound(firm, round)
         expect(record).toMatchObject({
             status: 'completed',
             startedAt: minute(10),
@@ -98,10 +100,10 @@ test.for([true, false])(
             at: minute(15),
             receivedAt: minute(80),
         })
-        expect(await alertsOf(firm)).toMatchObject([
+        expect(await getAlerts(firm)).toMatchObject([
             { status: 'open', facts: { type: 'missed_round' } },
         ])
-        expect((await timelineOf(firm, 'missed_round')).at(-1)).toMatchObject({
+        expect((await getTimeline(firm, 'missed_round')).at(-1)).toMatchObject({
             kind: 'synced_late',
             text: 'completed',
             at: minute(80),
@@ -110,35 +112,35 @@ test.for([true, false])(
 )
 
 test('evidence captured after the window is kept, and moves nothing', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm)
-    await stage.advance(80 * MINUTE)
+    await testServer.advance(80 * MINUTE)
 
-    expect(await syncWalk(guard, round, 48)).toMatchObject({
+    expect(await syncOfflineRound(guard, round, 48)).toMatchObject({
         status: 'incomplete',
         progress: ['verified', 'verified', 'missed'],
     })
-    expect((await attemptsOn(stage.db, round.id)).at(-1)).toMatchObject({
+    expect((await attemptsOn(testServer.db, round.id)).at(-1)).toMatchObject({
         outcome: 'failed',
         shortfalls: ['outside_window'],
     })
 })
 
 test('a phone whose clock is three hours slow is judged by corrected times', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
-    await stage.advance(80 * MINUTE)
-    const call = callerOf(stage.url, firm.guard.token, {
+    await testServer.advance(80 * MINUTE)
+    const call = createCaller(testServer.url, firm.guard.token, {
         [PHONE_TIME_HEADER]: String(minute(80) - 3 * HOUR),
     })
     const slow = { ...firm.guard, call }
 
-    await startRound(slow, round, slow.stamp(minute(10) - 3 * HOUR))
+    await startRound(slow, round, slow.newWrite(minute(10) - 3 * HOUR))
     const { startedAt, visits } = await verifyVisit(slow, round, 2, {
         capture: { at: minute(15) - 3 * HOUR, unverified: true },
     })
@@ -156,7 +158,7 @@ test.for([
     { wrongBy: 40, from: 50 },
 ])(
     'a walk counts though the clock, wrong by $wrongBy minutes, was put right before it synced',
-    async ({ wrongBy, from }, { stage, firm }) => {
+    async ({ wrongBy, from }, { testServer, firm }) => {
         const { guard } = firm
         const { round } = await planDepot(firm, { startAt: minute(20) })
         const captured = (after: number) => ({
@@ -166,7 +168,7 @@ test.for([
                 unverified: false,
             },
         })
-        await stage.advance(100 * MINUTE)
+        await testServer.advance(100 * MINUTE)
 
         await startRound(guard, round, captured(0))
         await verifyVisit(guard, round, 3, captured(2))
@@ -185,12 +187,12 @@ test.for([
 )
 
 test('setting the clock back into the window starts nothing', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { round } = await planDepot(firm)
-    await stage.advance(80 * MINUTE)
-    const call = callerOf(stage.url, firm.guard.token, {
+    await testServer.advance(80 * MINUTE)
+    const call = createCaller(testServer.url, firm.guard.token, {
         [PHONE_TIME_HEADER]: String(minute(10)),
     })
     const capture = { at: minute(10), reckonedAt: minute(10), unverified: true }
@@ -201,18 +203,18 @@ test('setting the clock back into the window starts nothing', async ({
 })
 
 test('a phone four seconds slow can start and verify a second after the round opens', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm, { startAt: minute(15) })
-    await stage.advance(SECOND)
+    await testServer.advance(SECOND)
     const reading = minute(0) - 3 * SECOND
 
-    await startRound(guard, round, guard.stamp(reading))
+    await startRound(guard, round, guard.newWrite(reading))
 
     expect(
-        await verifyVisit(guard, round, 1, guard.stamp(reading)),
+        await verifyVisit(guard, round, 1, guard.newWrite(reading)),
     ).toMatchObject({
         startedAt: minute(0),
         progress: ['verified', 'pending', 'pending'],
@@ -220,7 +222,7 @@ test('a phone four seconds slow can start and verify a second after the round op
 })
 
 test('a backlog of three rounds syncs cleanly, though the first was never submitted', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
@@ -232,11 +234,11 @@ test('a backlog of three rounds syncs cleanly, though the first was never submit
         await planAt(100),
     ]
     await startRound(guard, first)
-    stage.clock.set(minute(105))
+    testServer.clock.set(minute(105))
 
-    await syncWalk(guard, second, 70)
-    await startRound(guard, third, guard.stamp(minute(101)))
-    await stage.advance(0)
+    await syncOfflineRound(guard, second, 70)
+    await startRound(guard, third, guard.newWrite(minute(101)))
+    await testServer.advance(0)
 
     const { rounds } = await guard.call(roundsApi.today)
     expect(rounds.map(({ status }) => status)).toEqual([
@@ -247,7 +249,7 @@ test('a backlog of three rounds syncs cleanly, though the first was never submit
 })
 
 test('a round is judged by the stops and window issued to the phone, though it was missed under newer ones', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard, admin } = firm
@@ -262,15 +264,15 @@ test('a round is judged by the stops and window issued to the phone, though it w
             checkpointIds: plan.checkpointIds.toSpliced(1, 1),
         },
     })
-    await stage.advance(70 * MINUTE)
-    expect(await onDesk(firm, round)).toMatchObject({
+    await testServer.advance(70 * MINUTE)
+    expect(await getRound(firm, round)).toMatchObject({
         status: 'missed',
         progress: ['missed', 'missed'],
     })
 
-    await syncWalk(guard, round, 45)
+    await syncOfflineRound(guard, round, 45)
 
-    const record = await onDesk(firm, round)
+    const record = await getRound(firm, round)
     expect(record).toMatchObject({
         status: 'completed',
         windowEnd: minute(80),
@@ -282,11 +284,11 @@ test('a round is judged by the stops and window issued to the phone, though it w
 })
 
 test('a cached round that was meanwhile withdrawn or reassigned is recorded for the guard who walked it', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard, admin, operator } = firm
-    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
     const withdrawn = await planDepot(firm, { startAt: minute(20) })
     const reassigned = await planDepot(firm, { startAt: minute(60) })
     await admin.call(plansApi.remove, { params: { planId: withdrawn.plan.id } })
@@ -295,10 +297,10 @@ test('a cached round that was meanwhile withdrawn or reassigned is recorded for 
         body: { assigneeIds: [luis.id] },
     })
     expect(await guard.call(roundsApi.today)).toEqual({ rounds: [] })
-    await stage.advance(100 * MINUTE)
+    await testServer.advance(100 * MINUTE)
 
-    await syncWalk(guard, withdrawn.round, 20)
-    await syncWalk(guard, reassigned.round, 60)
+    await syncOfflineRound(guard, withdrawn.round, 20)
+    await syncOfflineRound(guard, reassigned.round, 60)
 
     const walked = { status: 'completed', patroller: { name: 'Amara Osei' } }
     expect(
@@ -310,10 +312,10 @@ test('a cached round that was meanwhile withdrawn or reassigned is recorded for 
 })
 
 test("work on a round that another guard claimed is stored under its own guard's name", async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const luis = await firm.hire('patroller', 'Luis Ferro')
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
     const { round, plan } = await planDepot(firm, {
         plan: { assigneeIds: [firm.guard.id, luis.id] },
     })
@@ -322,9 +324,9 @@ test("work on a round that another guard claimed is stored under its own guard's
         body: { ...plan, checkpointIds: plan.checkpointIds.slice(0, 1) },
     })
     await startRound(luis, (await luis.call(roundsApi.today)).rounds[0]!)
-    await stage.advance(30 * MINUTE)
+    await testServer.advance(30 * MINUTE)
 
-    const reply = await syncWalk(firm.guard, round, 1)
+    const reply = await syncOfflineRound(firm.guard, round, 1)
 
     expect(reply).toMatchObject({
         status: 'in_progress',
@@ -332,7 +334,7 @@ test("work on a round that another guard claimed is stored under its own guard's
         progress: ['pending'],
     })
     const hers = { outcome: 'verified', by: { name: 'Amara Osei' } }
-    expect(await attemptsOn(stage.db, round.id)).toMatchObject([
+    expect(await attemptsOn(testServer.db, round.id)).toMatchObject([
         hers,
         hers,
         hers,

@@ -1,6 +1,6 @@
 import type { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { isBeforeOpening, opensAt } from '@wardline/domain/rounds/standing'
+import { isBeforeOpening, getOpeningTime } from '@wardline/domain/rounds/status'
 import {
     applyAttempt,
     applyStart,
@@ -36,7 +36,7 @@ async function replay(
         endedAt: null,
     }
     if (isBeforeOpening(round, tappedAt)) return issued
-    const startedAt = Math.max(tappedAt, opensAt(round))
+    const startedAt = Math.max(tappedAt, getOpeningTime(round))
     const attempts = await selectAttempts(db, round.id)
     return attempts
         .filter(({ at }) => at >= tappedAt)
@@ -97,7 +97,7 @@ export function startRound(
         if (walked.startedAt === null)
             throw new Refusal(
                 409,
-                timing.at < opensAt(round)
+                timing.at < getOpeningTime(round)
                     ? 'roundNotOpenYet'
                     : 'roundWindowOver',
             )

@@ -1,14 +1,14 @@
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
 import {
     readWrongTag,
     startRound,
-    stopOf,
-    STRAY_TAG,
+    getCheckpoint,
+    UNKNOWN_TAG_UID,
     verifyVisit,
-} from '../../../dev/server/walking.ts'
-import { alertsOf } from '../test/patrol.ts'
+} from '../../../dev/server/fixtures/roundSteps.ts'
+import { getAlerts } from '../test/patrol.ts'
 import { test } from '../test/scenario.ts'
 import { attemptsOn } from './reading.ts'
 
@@ -17,7 +17,7 @@ test('a wrong tag alerts once for each checkpoint and tag, and says whose tag it
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm)
-    const dockTag = stopOf(round, 3).nfcUid!
+    const dockTag = getCheckpoint(round, 3).nfcUid!
     await startRound(guard, round)
 
     await readWrongTag(guard, round, 1)
@@ -29,16 +29,16 @@ test('a wrong tag alerts once for each checkpoint and tag, and says whose tag it
     ).rejects.toMatchObject({ code: 'tagIsTheRightOne' })
 
     expect(progress).not.toContain('verified')
-    const facts = (await alertsOf(firm)).map((alert) => alert.facts)
+    const facts = (await getAlerts(firm)).map((alert) => alert.facts)
     expect(facts).toHaveLength(3)
     const atGate = {
         type: 'nfc_mismatch',
         checkpointName: 'Main gate',
-        expectedUid: stopOf(round, 1).nfcUid,
+        expectedUid: getCheckpoint(round, 1).nfcUid,
     }
     expect(facts).toContainEqual({
         ...atGate,
-        readUid: STRAY_TAG,
+        readUid: UNKNOWN_TAG_UID,
         tagBelongsTo: null,
     })
     expect(facts).toContainEqual({
@@ -49,26 +49,26 @@ test('a wrong tag alerts once for each checkpoint and tag, and says whose tag it
 })
 
 test('tag A read three times while the screen advances to B is one visit and no alert', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
     const { round } = await planDepot(firm, {
-        stops: { A: ['nfc'], B: ['nfc'] },
+        checkpoints: { A: ['nfc'], B: ['nfc'] },
     })
-    const tagUid = stopOf(round, 1).nfcUid!
+    const tagUid = getCheckpoint(round, 1).nfcUid!
     await startRound(guard, round)
 
     await verifyVisit(guard, round, 1)
     await readWrongTag(guard, round, 2, { tagUid })
-    await stage.advance(2 * SECOND)
+    await testServer.advance(2 * SECOND)
     await readWrongTag(guard, round, 2, { tagUid })
-    expect(await attemptsOn(stage.db, round.id)).toHaveLength(1)
-    expect(await alertsOf(firm)).toEqual([])
+    expect(await attemptsOn(testServer.db, round.id)).toHaveLength(1)
+    expect(await getAlerts(firm)).toEqual([])
 
-    await stage.advance(MINUTE)
+    await testServer.advance(MINUTE)
     await readWrongTag(guard, round, 2, { tagUid })
-    expect(await alertsOf(firm)).toMatchObject([
+    expect(await getAlerts(firm)).toMatchObject([
         { facts: { checkpointName: 'B', tagBelongsTo: 'A' } },
     ])
 })

@@ -8,9 +8,9 @@ import {
     HARBOUR_DEPOT,
     planDepot,
     uploadPhoto,
-} from '../../../dev/server/depot.ts'
-import { type Firm, foundFirm } from '../../../dev/server/firm.ts'
-import { walkRound } from '../../../dev/server/walking.ts'
+} from '../../../dev/server/fixtures/depot.ts'
+import { type Firm, createFirm } from '../../../dev/server/fixtures/firm.ts'
+import { walkRound } from '../../../dev/server/fixtures/roundSteps.ts'
 import { test } from '../test/scenario.ts'
 
 const GATE: CheckpointDraft = {
@@ -86,7 +86,7 @@ test('a create that is sent again, even corrected, leaves one record', async ({
 })
 
 test('a tag belongs to one live checkpoint in an organisation, and the refusal names it', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const [here, there] = [await openSite(firm), await openSite(firm)]
@@ -98,7 +98,7 @@ test('a tag belongs to one live checkpoint in an organisation, and the refusal n
             nfcUid: 'This tag already belongs to “Main gate” at Harbour Depot.',
         },
     })
-    const rival = await openSite(await foundFirm(stage, 'Rival Guards'))
+    const rival = await openSite(await createFirm(testServer, 'Rival Guards'))
     expect(await rival.register()).toMatchObject({ nfcUid: GATE.nfcUid })
 
     await firm.admin.call(checkpointsApi.remove, {
@@ -135,10 +135,10 @@ test('each fault in a checkpoint is named beside its field, and nothing is store
 })
 
 test("another organisation's photo is not found, and the ids of its records make new ones", async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const rival = await foundFirm(stage, 'Rival Guards')
+    const rival = await createFirm(testServer, 'Rival Guards')
     const [ours, theirs] = [await openSite(firm), await openSite(rival)]
     const theirGate = await theirs.register()
     const refPhotoId = await uploadPhoto(rival.admin, 'Main gate')
@@ -162,7 +162,7 @@ test('deleting a site ends its plans and frees its tags, and its history stays',
     firm,
 }) => {
     const { site, round, checkpoints } = await planDepot(firm, {
-        stops: { Gate: ['nfc'] },
+        checkpoints: { Gate: ['nfc'] },
         plan: {
             recurrence: {
                 type: 'once',

@@ -4,8 +4,8 @@ import type {
     SiteDraft,
     SiteOverview,
 } from '@wardline/domain/sites/schemas'
-import { timeZoneNamed } from '@wardline/domain/sites/timeZoneNames'
-import { siteDate } from '@wardline/domain/time/zones'
+import { parseTimeZone } from '@wardline/domain/sites/timeZoneNames'
+import { toSiteDate } from '@wardline/domain/time/zones'
 import type { Member } from '../auth/admit.ts'
 import { reissuePlansAt, retirePlansAt } from '../plans/generation.ts'
 import type { Context } from '../platform/context.ts'
@@ -43,7 +43,7 @@ export async function listSiteOverviews(
     const sites = await selectSiteOverviews(db, orgId)
     return sites.map((site) => ({
         ...site,
-        today: siteDate(site.timeZone, now),
+        today: toSiteDate(site.timeZone, now),
     }))
 }
 
@@ -83,7 +83,7 @@ export function saveSite(
         const id = await idToSave(db, admin, 'sites', target)
         const stored = await selectSiteOwner(db, id)
         requireWritable(admin, target, stored)
-        const timeZone = timeZoneNamed(draft.timeZone)
+        const timeZone = parseTimeZone(draft.timeZone)
         if (!timeZone) throw new Refusal(400, 'unknownTimeZone', {}, 'timeZone')
 
         const site = { ...draft, id, timeZone }

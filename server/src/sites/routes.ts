@@ -1,6 +1,6 @@
-import { DONE } from '@wardline/domain/api/fields'
+import { OK_REPLY } from '@wardline/domain/api/fields'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
-import { timeZonesAt } from '@wardline/domain/sites/timeZoneNames'
+import { listTimeZones } from '@wardline/domain/sites/timeZoneNames'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../platform/serve.ts'
 import { deleteCheckpoint, saveCheckpoint } from './checkpointOperations.ts'
@@ -23,7 +23,9 @@ export function siteRoutes(app: FastifyInstance): void {
     serve(app, sitesApi.overview, async ({ caller }) => ({
         sites: await listSiteOverviews(db, caller.orgId, clock.now()),
     }))
-    serve(app, sitesApi.timeZones, () => ({ zones: timeZonesAt(clock.now()) }))
+    serve(app, sitesApi.timeZones, () => ({
+        zones: listTimeZones(clock.now()),
+    }))
     serve(app, sitesApi.create, ({ caller, body: { clientId, ...draft } }) =>
         saveSite(context, caller, newRecord(clientId), draft),
     )
@@ -32,7 +34,7 @@ export function siteRoutes(app: FastifyInstance): void {
     )
     serve(app, sitesApi.remove, async ({ caller, params }) => {
         await deleteSite(context, caller, params.siteId)
-        return DONE
+        return OK_REPLY
     })
 
     serve(app, checkpointsApi.list, async ({ caller, params }) => ({
@@ -59,6 +61,6 @@ export function siteRoutes(app: FastifyInstance): void {
     )
     serve(app, checkpointsApi.remove, async ({ caller, params }) => {
         await deleteCheckpoint(context, caller, params.checkpointId)
-        return DONE
+        return OK_REPLY
     })
 }

@@ -4,14 +4,16 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { sql } from 'kysely'
-import type { Actor, Firm } from '../../../dev/server/firm.ts'
-import type { Venue } from '../../../dev/server/stage.ts'
+import type { Actor, Firm } from '../../../dev/server/fixtures/firm.ts'
+import type { RunningServer } from '../../../dev/server/runningServer.ts'
 import { raiseAlert, type NewAlert } from '../alerts/operations.ts'
 
-type Ground = Pick<Venue, 'db' | 'clock'>
+type Ground = Pick<RunningServer, 'db' | 'clock'>
 
 export function press(guard: Actor, changes: Record<string, unknown> = {}) {
-    return guard.call(sosApi.press, { body: { ...guard.stamp(), ...changes } })
+    return guard.call(sosApi.press, {
+        body: { ...guard.newWrite(), ...changes },
+    })
 }
 
 export function acknowledge(operator: Actor, { id, presses }: Alert) {
@@ -32,20 +34,20 @@ export function resolve(
     })
 }
 
-export function fileOf({ operator }: Firm, { id }: Alert) {
+export function getAlertDetails({ operator }: Firm, { id }: Alert) {
     return operator.call(alertsApi.read, { params: { alertId: id } })
 }
 
-export async function entriesOf(firm: Firm, alert: Alert) {
-    return (await fileOf(firm, alert)).timeline.map(({ kind }) => kind)
+export async function getTimelineKinds(firm: Firm, alert: Alert) {
+    return (await getAlertDetails(firm, alert)).timeline.map(({ kind }) => kind)
 }
 
-export async function inboxOf({ operator }: Firm) {
+export async function getInbox({ operator }: Firm) {
     return (await operator.call(alertsApi.inbox, { query: {} })).items
 }
 
 /** Gives back the newest alert afterwards. */
-export async function raiseRoutine(
+export async function raiseRoutineAlert(
     { db, clock }: Ground,
     firm: Firm,
     round: Round,
@@ -62,11 +64,11 @@ export async function raiseRoutine(
         ...changes,
     }
     await db.transaction().execute((open) => raiseAlert(open, raising, now))
-    return (await inboxOf(firm))[0]!
+    return (await getInbox(firm))[0]!
 }
 
 /** Stores copies of a routine alert, each received a second after the last. */
-export async function multiply(
+export async function duplicateAlert(
     { db }: Ground,
     { id }: Alert,
     copies: number,

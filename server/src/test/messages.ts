@@ -1,9 +1,9 @@
 import { messagesApi } from '@wardline/domain/messages/api'
 import type { Message } from '@wardline/domain/messages/schemas'
 import { photosApi } from '@wardline/domain/photos/api'
-import type { Actor } from '../../../dev/server/firm.ts'
+import type { Actor } from '../../../dev/server/fixtures/firm.ts'
 
-export function say(
+export function sendMessage(
     actor: Actor,
     threadId: string,
     body: string,
@@ -11,7 +11,7 @@ export function say(
 ) {
     return actor.call(messagesApi.send, {
         params: { threadId },
-        body: { ...actor.stamp(), body, photoId: null, ...changes },
+        body: { ...actor.newWrite(), body, photoId: null, ...changes },
     })
 }
 
@@ -19,18 +19,18 @@ export function edit(
     actor: Actor,
     { threadId, id }: Message,
     body: string,
-    stamp = actor.stamp(),
+    newWrite = actor.newWrite(),
 ) {
     return actor.call(messagesApi.edit, {
         params: { threadId, messageId: id },
-        body: { ...stamp, body },
+        body: { ...newWrite, body },
     })
 }
 
 export function remove(actor: Actor, { threadId, id }: Message) {
     return actor.call(messagesApi.remove, {
         params: { threadId, messageId: id },
-        body: actor.stamp(),
+        body: actor.newWrite(),
     })
 }
 
@@ -48,23 +48,23 @@ export function markRead(actor: Actor, { threadId, id }: Message) {
     })
 }
 
-export function unread(...actors: Actor[]) {
+export function countUnread(...actors: Actor[]) {
     return Promise.all(
         actors.map(async ({ call }) => (await call(messagesApi.unread)).unread),
     )
 }
 
 /** Oldest first. */
-export async function bodiesFor(actor: Actor, threadId: string) {
+export async function getMessageBodies(actor: Actor, threadId: string) {
     const { messages } = await read(actor, threadId)
     return messages.items.map(({ body }) => body).reverse()
 }
 
-export async function threadsOf({ call }: Actor) {
+export async function getThreads({ call }: Actor) {
     return (await call(messagesApi.threads, { query: {} })).items
 }
 
-export function look(actor: Actor, photoId: string) {
+export function getPhoto(actor: Actor, photoId: string) {
     return actor.call(photosApi.read, {
         params: { photoId },
         query: { copy: 'original' },

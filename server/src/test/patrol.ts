@@ -3,27 +3,27 @@ import type { AlertType } from '@wardline/domain/alerts/schemas'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { MINUTE } from '@wardline/domain/time/units'
-import type { Actor, Firm } from '../../../dev/server/firm.ts'
+import type { Actor, Firm } from '../../../dev/server/fixtures/firm.ts'
 import {
     startRound,
     submitRound,
     verifyVisit,
-} from '../../../dev/server/walking.ts'
+} from '../../../dev/server/fixtures/roundSteps.ts'
 import { NIGHT } from './scenario.ts'
 
 /** So many minutes after 01:00. */
 export const minute = (count: number) => NIGHT + count * MINUTE
 
-export function onDesk({ operator }: Firm, { id }: Pick<Round, 'id'>) {
+export function getRound({ operator }: Firm, { id }: Pick<Round, 'id'>) {
     return operator.call(roundsApi.read, { params: { roundId: id } })
 }
 
-export async function alertsOf({ operator }: Firm, type?: AlertType) {
+export async function getAlerts({ operator }: Firm, type?: AlertType) {
     return (await operator.call(alertsApi.inbox, { query: { type } })).items
 }
 
-export async function timelineOf(firm: Firm, type: AlertType) {
-    const [alert] = await alertsOf(firm, type)
+export async function getTimeline(firm: Firm, type: AlertType) {
+    const [alert] = await getAlerts(firm, type)
     return (
         await firm.operator.call(alertsApi.read, {
             params: { alertId: alert!.id },
@@ -32,8 +32,12 @@ export async function timelineOf(firm: Firm, type: AlertType) {
 }
 
 /** Sends a whole walk that began at that minute, with a step every five. */
-export async function syncWalk(guard: Actor, round: Round, from: number) {
-    const captured = (step: number) => guard.stamp(minute(from + 5 * step))
+export async function syncOfflineRound(
+    guard: Actor,
+    round: Round,
+    from: number,
+) {
+    const captured = (step: number) => guard.newWrite(minute(from + 5 * step))
     await startRound(guard, round, captured(0))
     for (const { seq } of round.visits)
         await verifyVisit(guard, round, seq, captured(seq))

@@ -1,35 +1,35 @@
 import { test as base } from 'vitest'
-import { type Firm, foundFirm } from '../../../dev/server/firm.ts'
+import { type Firm, createFirm } from '../../../dev/server/fixtures/firm.ts'
 import {
-    openStage,
-    type Stage,
-    type StageOptions,
-} from '../../../dev/server/stage.ts'
+    startTestServer,
+    type TestServer,
+    type TestServerOptions,
+} from '../../../testing/testServer.ts'
 
 /** A Thursday night in winter, when London time is UTC. */
 export const NIGHT = Date.parse('2027-01-14T01:00:00Z')
 
 /** A fresh database, the real server, a mailbox and a clock that stands still. A logged error fails the test. */
 export const test = base.extend<{
-    stageOptions: Partial<StageOptions>
-    stage: Stage
+    testServerOptions: Partial<TestServerOptions>
+    testServer: TestServer
     firm: Firm
 }>({
-    stageOptions: {},
-    stage: async ({ task, stageOptions }, use) => {
-        const stage = await openStage({
+    testServerOptions: {},
+    testServer: async ({ task, testServerOptions }, use) => {
+        const testServer = await startTestServer({
             startAt: NIGHT,
             ticking: false,
-            ...stageOptions,
+            ...testServerOptions,
         })
-        await use(stage)
-        await stage.close()
-        if (stage.loggedErrors.length > 0)
+        await use(testServer)
+        await testServer.close()
+        if (testServer.loggedErrors.length > 0)
             throw new Error(
-                `"${task.name}" logged:\n${stage.loggedErrors.join('')}`,
+                `"${task.name}" logged:\n${testServer.loggedErrors.join('')}`,
             )
     },
-    firm: async ({ stage }, use) => {
-        await use(await foundFirm(stage))
+    firm: async ({ testServer }, use) => {
+        await use(await createFirm(testServer))
     },
 })

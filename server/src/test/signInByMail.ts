@@ -1,12 +1,15 @@
 import { signInApi } from '@wardline/domain/accounts/signInApi'
-import { callerOf } from '../../../dev/server/caller.ts'
-import { mailedCode } from '../../../dev/server/mailedCode.ts'
-import type { Stage } from '../../../dev/server/stage.ts'
+import { createCaller } from '../../../dev/server/fixtures/caller.ts'
+import { takeSignInCode } from '../../../testing/signInCode.ts'
+import type { TestServer } from '../../../testing/testServer.ts'
 
-export async function signInByMail({ url, mailbox }: Stage, email: string) {
-    const call = callerOf(url)
+export async function signInByMail(
+    { url, mailbox }: TestServer,
+    email: string,
+) {
+    const call = createCaller(url)
     await call(signInApi.requestCode, { body: { email } })
     return call(signInApi.verifyCode, {
-        body: { email, code: await mailedCode(mailbox, email) },
+        body: { email, code: await takeSignInCode(mailbox, email) },
     })
 }

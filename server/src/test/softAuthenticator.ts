@@ -7,7 +7,7 @@ import {
 } from 'node:crypto'
 import { isoCBOR } from '@simplewebauthn/server/helpers'
 import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
-import type { Actor } from '../../../dev/server/firm.ts'
+import type { Actor } from '../../../dev/server/fixtures/firm.ts'
 
 const PRESENT = 0x01
 const VERIFIED = 0x04
@@ -28,7 +28,10 @@ function newPasskey() {
 }
 
 /** One P-256 passkey for this site, as the WebAuthn specification lays it out. */
-export function softAuthenticator(site: string, { id, key } = newPasskey()) {
+export function createSoftAuthenticator(
+    site: string,
+    { id, key } = newPasskey(),
+) {
     const privateKey = createPrivateKey({ key, format: 'jwk' })
     const { x, y } = key
     const credentialId = Buffer.from(id, 'base64url')
@@ -72,7 +75,10 @@ export function softAuthenticator(site: string, { id, key } = newPasskey()) {
         }
     }
 
-    function prove(challenge: string, { origin = site, unlocked = true } = {}) {
+    function getAssertion(
+        challenge: string,
+        { origin = site, unlocked = true } = {},
+    ) {
         const authData = header(unlocked ? PRESENT | VERIFIED : PRESENT)
         const clientData = JSON.stringify({
             type: 'webauthn.get',
@@ -102,5 +108,5 @@ export function softAuthenticator(site: string, { id, key } = newPasskey()) {
         })
     }
 
-    return { create, prove, addTo }
+    return { create, getAssertion, addTo }
 }

@@ -1,21 +1,21 @@
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { DAY } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { callerOf } from '../../../dev/server/caller.ts'
+import { createCaller } from '../../../dev/server/fixtures/caller.ts'
 import { test } from '../test/scenario.ts'
 import { issueToken } from './operations.ts'
 
 test('signing out ends that token and leaves the person’s other devices signed in', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const { guard } = firm
-    const otherPhone = callerOf(
-        stage.url,
+    const otherPhone = createCaller(
+        testServer.url,
         await issueToken(
-            stage.db,
+            testServer.db,
             { email: guard.email, userId: guard.id },
-            stage.clock.now(),
+            testServer.clock.now(),
         ),
     )
 
@@ -34,12 +34,12 @@ test('signing out ends that token and leaves the person’s other devices signed
 })
 
 test('a token in use is renewed, and one left alone ends after 30 days', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    await stage.advance(29 * DAY)
+    await testServer.advance(29 * DAY)
     await firm.guard.call(signInApi.me)
-    await stage.advance(29 * DAY)
+    await testServer.advance(29 * DAY)
 
     await expect(firm.guard.call(signInApi.me)).resolves.toMatchObject({
         email: firm.guard.email,

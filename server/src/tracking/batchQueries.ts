@@ -1,4 +1,4 @@
-import { FIXES_LOOKED_BACK } from '@wardline/domain/geo/believedPosition'
+import { MAX_LOOKBACK_FIXES } from '@wardline/domain/geo/positionFilter'
 import type { Fix, Position } from '@wardline/domain/geo/position'
 import { sql } from 'kysely'
 import type { Database, Db } from '../db/database.ts'
@@ -47,7 +47,7 @@ export async function selectMarkers(
             from track_points
             where (round_id, user_id) = (live.round_id, live.user_id) and not mocked
                 and at > to_timestamp((live.position -> 'at')::int8 / 1000.0)
-            order by at desc limit ${sql.lit(FIXES_LOOKED_BACK)}
+            order by at desc limit ${sql.lit(MAX_LOOKBACK_FIXES)}
         ) as "passedOver"
         from live_positions live where round_id = any(${roundIds}::uuid[])
     `.execute(db)

@@ -3,14 +3,17 @@ import { roundsApi } from '@wardline/domain/rounds/api'
 import { SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
-import type { Firm } from '../../../dev/server/firm.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
-import { sendTrack, startRound } from '../../../dev/server/walking.ts'
-import { test as pairTest, through } from '../test/faults/scenario.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
+import type { Firm } from '../../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
+import {
+    sendTrack,
+    startRound,
+} from '../../../dev/server/fixtures/roundSteps.ts'
+import { test as pairTest, viaServer } from '../test/faults/scenario.ts'
 import { minute } from '../test/patrol.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { FAR, fixNorth, WILD_FIXES } from '../test/wildFixes.ts'
+import { FAR, fixNorth, OUTLIER_FIXES } from '../test/outlierFixes.ts'
 
 async function onPatrol(firm: Firm) {
     return startRound(firm.guard, (await planDepot(firm)).round)
@@ -22,12 +25,12 @@ async function markerOf({ operator }: Firm) {
     return marker && (marker.at - NIGHT) / SECOND
 }
 
-test.for(WILD_FIXES)(
+test.for(OUTLIER_FIXES)(
     'a fix %s is stored, and the marker waits for the next good one',
-    async ([, wild], { stage, firm }) => {
+    async ([, wild], { testServer, firm }) => {
         const round = await onPatrol(firm)
-        const desk = await openLive(stage.url, firm.operator.token)
-        stage.clock.set(minute(1))
+        const desk = await openLive(testServer.url, firm.operator.token)
+        testServer.clock.set(minute(1))
 
         await sendTrack(firm.guard, round, [fixNorth(0)])
         await sendTrack(firm.guard, round, [wild(5)])
@@ -40,17 +43,20 @@ test.for(WILD_FIXES)(
             ({ positions }) => positions[0]?.at === fixNorth(10).at,
         )
         expect(
-            await stage.db.selectFrom('track_points').selectAll().execute(),
+            await testServer.db
+                .selectFrom('track_points')
+                .selectAll()
+                .execute(),
         ).toHaveLength(4)
     },
 )
 
 test('a phone that reports only 0, 0 has no marker and no path', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const round = await onPatrol(firm)
-    stage.clock.set(minute(1))
+    testServer.clock.set(minute(1))
 
     await sendTrack(firm.guard, round, [{ ...fixNorth(5), lat: 0, lng: 0 }])
 
@@ -63,12 +69,12 @@ test('a phone that reports only 0, 0 has no marker and no path', async ({
 })
 
 test('a batch that is sent again does not confirm its own jump', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const round = await onPatrol(firm)
     const clientId = randomUUID()
-    stage.clock.set(minute(1))
+    testServer.clock.set(minute(1))
     await sendTrack(firm.guard, round, [fixNorth(0)])
 
     // Each try takes its own time in transit, so its points are corrected differently.
@@ -86,17 +92,17 @@ test('a batch that is sent again does not confirm its own jump', async ({
 
 pairTest(
     'fixes correct a wrong marker whichever process gets them, out of order and across a crash',
-    async ({ pair: { cluster, firm, frail, sound } }) => {
+    async ({ pair: { cluster, firm, faulty, healthy } }) => {
         const round = await onPatrol(firm)
-        await cluster.advance(30 * SECOND, [frail, sound])
+        await cluster.advance(30 * SECOND, [faulty, healthy])
         await sendTrack(firm.guard, round, [fixNorth(0, FAR)])
-        await sendTrack(through(frail, firm.guard), round, [fixNorth(15)])
-        await frail.kill()
+        await sendTrack(viaServer(faulty, firm.guard), round, [fixNorth(15)])
+        await faulty.kill()
         await sendTrack(firm.guard, round, [fixNorth(5)])
         expect(await markerOf(firm)).toBe(0)
 
         const restarted = await cluster.start()
-        await sendTrack(through(restarted, firm.guard), round, [fixNorth(10)])
+        await sendTrack(viaServer(restarted, firm.guard), round, [fixNorth(10)])
 
         expect(await markerOf(firm)).toBe(15)
     },

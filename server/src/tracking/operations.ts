@@ -1,7 +1,7 @@
 import type { Fix, Position } from '@wardline/domain/geo/position'
-import { OLDEST_FIX } from '@wardline/domain/rounds/evidence'
+import { MAX_FIX_AGE } from '@wardline/domain/rounds/evidence'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
-import { distanceWalked, pathOf } from '@wardline/domain/tracking/walk'
+import { getDistanceWalked, cleanTrack } from '@wardline/domain/tracking/track'
 import type { Member } from '../auth/admit.ts'
 import type { Failed } from '../deadlines/rows.ts'
 import type { Db } from '../db/database.ts'
@@ -26,7 +26,7 @@ async function fixesOf(db: Db, walk: Walk): Promise<Fix[]> {
     return selectFixes(db, {
         roundId: walk.id,
         userId: walk.patroller_id,
-        from: new Date(walk.started_at.getTime() - OLDEST_FIX),
+        from: new Date(walk.started_at.getTime() - MAX_FIX_AGE),
         to: walk.ended_at ?? walk.window_end,
     })
 }
@@ -37,11 +37,11 @@ export async function walkedPath(
     roundId: string,
 ): Promise<Position[]> {
     const round = await reachableRound(db, member, roundId)
-    return isOnRound(member, round) ? pathOf(await fixesOf(db, round)) : []
+    return isOnRound(member, round) ? cleanTrack(await fixesOf(db, round)) : []
 }
 
 export async function measureWalk(db: Db, walk: Walk): Promise<number> {
-    return distanceWalked(await fixesOf(db, walk))
+    return getDistanceWalked(await fixesOf(db, walk))
 }
 
 export function livePositions(db: Db, orgId: string): Promise<LivePosition[]> {

@@ -127,7 +127,7 @@ export function claimSilent(
             .where(
                 'last_contact_at',
                 '<=',
-                new Date(now.getTime() - LOST_CONTACT_MIN.least * MINUTE),
+                new Date(now.getTime() - LOST_CONTACT_MIN.min * MINUTE),
             )
             .where(lostAt, '<=', now)
             .where(notAmong(failed, 'round_id'))

@@ -1,4 +1,4 @@
-import { believedPosition } from '@wardline/domain/geo/believedPosition'
+import { getAcceptedPosition } from '@wardline/domain/geo/positionFilter'
 import type { Position } from '@wardline/domain/geo/position'
 import type { Context } from '../platform/context.ts'
 import { Refusal } from '../platform/httpError.ts'
@@ -23,7 +23,7 @@ export interface Recorder {
 /** Null where the batch leaves the marker as it is. */
 function positionAfter({ points }: Batch, marker?: Marker): Position | null {
     if (!marker) return null
-    const position = believedPosition(marker.position, [
+    const position = getAcceptedPosition(marker.position, [
         ...marker.passedOver,
         ...points.filter(({ mocked }) => !mocked),
     ])

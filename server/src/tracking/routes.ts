@@ -1,5 +1,5 @@
-import { DONE } from '@wardline/domain/api/fields'
-import { correctedTime } from '@wardline/domain/time/capture'
+import { OK_REPLY } from '@wardline/domain/api/fields'
+import { toServerTime } from '@wardline/domain/time/capture'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../platform/serve.ts'
@@ -24,10 +24,10 @@ export function trackingRoutes(app: FastifyInstance): void {
                 userId: caller.id,
                 points: body.points.map((point) => ({
                     ...point,
-                    at: correctedTime(point.at, arrival),
+                    at: toServerTime(point.at, arrival),
                 })),
             })
-            return DONE
+            return OK_REPLY
         },
         { bytesASecond: BACKLOG_BYTES_A_SECOND },
     )

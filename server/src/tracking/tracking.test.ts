@@ -1,33 +1,36 @@
 import { randomUUID } from 'node:crypto'
 import { organisationApi } from '@wardline/domain/accounts/organisationApi'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
-import { callerOf } from '../../../dev/server/caller.ts'
-import { HARBOUR_DEPOT, planDepot } from '../../../dev/server/depot.ts'
-import type { Firm } from '../../../dev/server/firm.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
-import type { Stage } from '../../../dev/server/stage.ts'
+import { createCaller } from '../../../dev/server/fixtures/caller.ts'
+import { HARBOUR_DEPOT, planDepot } from '../../../dev/server/fixtures/depot.ts'
+import type { Firm } from '../../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
+import type { TestServer } from '../../../testing/testServer.ts'
 import {
     fixAt,
     sendTrack,
     startRound,
     verifyVisit,
-} from '../../../dev/server/walking.ts'
-import { alertsOf, minute, onDesk } from '../test/patrol.ts'
+} from '../../../dev/server/fixtures/roundSteps.ts'
+import { getAlerts, minute, getRound } from '../test/patrol.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 import { openPositionFeed } from './positionFeed.ts'
 import { openRecorder } from './recorder.ts'
 
 const step = (count: number) =>
-    fixAt(pointFrom(HARBOUR_DEPOT, count * 20, 90), NIGHT + count * 15 * SECOND)
+    fixAt(
+        offsetPoint(HARBOUR_DEPOT, count * 20, 90),
+        NIGHT + count * 15 * SECOND,
+    )
 /** 400 m in five minutes. */
 const WALK = Array.from({ length: 21 }, (_, count) => step(count))
 
-const storedPoints = ({ db }: Stage) =>
+const storedPoints = ({ db }: TestServer) =>
     db.selectFrom('track_points').selectAll().execute()
 
 async function onPatrol(firm: Firm) {
@@ -35,43 +38,43 @@ async function onPatrol(firm: Firm) {
 }
 
 test('points are stored raw and once, and a spike is in neither the path nor the distance', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const round = await onPatrol(firm)
     const params = { roundId: round.id }
     const spike = {
         ...step(9.5),
-        ...pointFrom(step(9.5), 550, 0),
+        ...offsetPoint(step(9.5), 550, 0),
         accuracyM: 20,
     }
     const body = { clientId: randomUUID(), points: [...WALK, spike] }
     const send = () => firm.guard.call(trackingApi.record, { params, body })
-    stage.clock.set(minute(5))
+    testServer.clock.set(minute(5))
 
     await Promise.all([send(), send(), send()])
     await send()
 
-    expect(await storedPoints(stage)).toHaveLength(22)
+    expect(await storedPoints(testServer)).toHaveLength(22)
     const { path } = await firm.operator.call(trackingApi.read, { params })
     expect(WALK).toMatchObject(path)
-    expect((await onDesk(firm, round)).distanceM).toBe(400)
+    expect((await getRound(firm, round)).distanceM).toBe(400)
 })
 
 test('an old or mocked point is stored, and the live marker stays', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const round = await onPatrol(firm)
-    const desk = await openLive(stage.url, firm.operator.token)
-    stage.clock.set(minute(4))
+    const desk = await openLive(testServer.url, firm.operator.token)
+    testServer.clock.set(minute(4))
 
     await sendTrack(firm.guard, round, [step(12), step(11)])
     await sendTrack(firm.guard, round, [step(3), { ...step(13), mocked: true }])
 
     const { mocked, ...newest } = step(12)
     const positions = [{ ...newest, roundId: round.id, userId: firm.guard.id }]
-    expect(await storedPoints(stage)).toHaveLength(4)
+    expect(await storedPoints(testServer)).toHaveLength(4)
     expect((await desk.next('position.updated')).positions).toEqual(positions)
     expect((await firm.operator.call(roundsApi.board)).positions).toEqual(
         positions,
@@ -79,20 +82,20 @@ test('an old or mocked point is stored, and the live marker stays', async ({
 })
 
 test('points that arrive after the window count towards the distance, and those captured after it are dropped', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const round = await onPatrol(firm)
-    await stage.advance(80 * MINUTE)
+    await testServer.advance(80 * MINUTE)
 
     await sendTrack(firm.guard, round, [
         ...WALK,
         { ...step(21), at: minute(61) },
     ])
-    await stage.advance(SECOND)
+    await testServer.advance(SECOND)
 
-    expect(await storedPoints(stage)).toHaveLength(21)
-    expect(await onDesk(firm, round)).toMatchObject({
+    expect(await storedPoints(testServer)).toHaveLength(21)
+    expect(await getRound(firm, round)).toMatchObject({
         status: 'incomplete',
         distanceM: 400,
         syncedLateAt: null,
@@ -100,12 +103,12 @@ test('points that arrive after the window count towards the distance, and those 
 })
 
 test('requests that share a group are each admitted or refused on their own', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const round = await onPatrol(firm)
-    const luis = await firm.hire('patroller', 'Luis Ferro')
-    const stranger = { ...luis, call: callerOf(stage.url, 'unknown') }
+    const luis = await firm.addUser('patroller', 'Luis Ferro')
+    const stranger = { ...luis, call: createCaller(testServer.url, 'unknown') }
 
     const results = await Promise.allSettled(
         [stranger, firm.operator, firm.guard, luis].map((sender) =>
@@ -119,17 +122,17 @@ test('requests that share a group are each admitted or refused on their own', as
         { status: 'fulfilled' },
         { reason: { status: 404 } },
     ])
-    expect(await storedPoints(stage)).toMatchObject([
+    expect(await storedPoints(testServer)).toMatchObject([
         { user_id: firm.guard.id },
     ])
 })
 
 test('batches that come together share a commit, and one that the database rejects fails alone', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const round = await onPatrol(firm)
-    const recorder = openRecorder(stage.server.app.context)
+    const recorder = openRecorder(testServer.server.app.context)
     const record = (lat: number) =>
         recorder.record({
             clientId: randomUUID(),
@@ -137,12 +140,14 @@ test('batches that come together share a commit, and one that the database rejec
             userId: firm.guard.id,
             points: [{ ...step(0), lat }],
         })
-    await sql`alter table track_points add check (lat <> 13)`.execute(stage.db)
+    await sql`alter table track_points add check (lat <> 13)`.execute(
+        testServer.db,
+    )
 
     await Promise.all([1, 2, 3].map(record))
     const commits =
         await sql`select distinct xmin::text from track_points`.execute(
-            stage.db,
+            testServer.db,
         )
     const results = await Promise.allSettled([12, 13, 14].map(record))
     await recorder.close()
@@ -153,15 +158,15 @@ test('batches that come together share a commit, and one that the database rejec
         'rejected',
         'fulfilled',
     ])
-    expect(await storedPoints(stage)).toHaveLength(5)
+    expect(await storedPoints(testServer)).toHaveLength(5)
 })
 
 test('positions go out merged for each guard, in frames that fit a NOTIFY', async ({
-    stage,
+    testServer,
     firm,
 }) => {
-    const desk = await openLive(stage.url, firm.operator.token)
-    const feed = openPositionFeed(stage.server.app.context)
+    const desk = await openLive(testServer.url, firm.operator.token)
+    const feed = openPositionFeed(testServer.server.app.context)
     const longest = 0.000_001_234_567_890_123_456_7
     const guards = Array.from({ length: 100 }, () => ({
         roundId: randomUUID(),
@@ -191,18 +196,18 @@ test('positions go out merged for each guard, in frames that fit a NOTIFY', asyn
 })
 
 test('five silent minutes raise lost contact, which resolves itself at any word from the phone', async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const round = await onPatrol(firm)
-    const lost = () => alertsOf(firm, 'lost_contact')
-    await stage.advance(4 * MINUTE)
+    const lost = () => getAlerts(firm, 'lost_contact')
+    await testServer.advance(4 * MINUTE)
     await sendTrack(firm.guard, round, [step(16)])
-    await stage.advance(4 * MINUTE)
+    await testServer.advance(4 * MINUTE)
     expect(await lost()).toEqual([])
 
-    await stage.advance(MINUTE)
-    await stage.advance(10 * MINUTE)
+    await testServer.advance(MINUTE)
+    await testServer.advance(10 * MINUTE)
     expect(await lost()).toMatchObject([
         {
             status: 'open',
@@ -215,7 +220,7 @@ test('five silent minutes raise lost contact, which resolves itself at any word 
         { status: 'resolved', resolved: { by: null } },
     ])
 
-    await stage.advance(5 * MINUTE)
+    await testServer.advance(5 * MINUTE)
     expect(await lost()).toMatchObject([
         { status: 'open' },
         { status: 'resolved' },
@@ -228,24 +233,24 @@ test('five silent minutes raise lost contact, which resolves itself at any word 
 })
 
 test("lost contact follows the organisation's setting, and outlives the round until the phone is heard", async ({
-    stage,
+    testServer,
     firm,
 }) => {
     const round = await onPatrol(firm)
     await firm.admin.call(organisationApi.change, {
         body: { ...firm.organisation, lostContactMin: 20 },
     })
-    await stage.advance(19 * MINUTE)
-    expect(await alertsOf(firm, 'lost_contact')).toEqual([])
+    await testServer.advance(19 * MINUTE)
+    expect(await getAlerts(firm, 'lost_contact')).toEqual([])
 
-    await stage.advance(MINUTE)
-    await stage.advance(HOUR)
-    expect(await alertsOf(firm, 'lost_contact')).toMatchObject([
+    await testServer.advance(MINUTE)
+    await testServer.advance(HOUR)
+    expect(await getAlerts(firm, 'lost_contact')).toMatchObject([
         { status: 'open', raisedAt: minute(20) },
     ])
 
     await sendTrack(firm.guard, round, WALK)
-    expect(await alertsOf(firm, 'lost_contact')).toMatchObject([
+    expect(await getAlerts(firm, 'lost_contact')).toMatchObject([
         { status: 'resolved' },
     ])
 })

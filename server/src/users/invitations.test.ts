@@ -2,8 +2,8 @@ import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
-import { callerOf } from '../../../dev/server/caller.ts'
-import { foundFirm } from '../../../dev/server/firm.ts'
+import { createCaller } from '../../../dev/server/fixtures/caller.ts'
+import { createFirm } from '../../../dev/server/fixtures/firm.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 import { signInByMail } from '../test/signInByMail.ts'
 
@@ -14,7 +14,7 @@ const LUIS = {
 } as const
 
 test('an invited patroller is mailed a link, signs in, and shows as joined', async ({
-    stage,
+    testServer,
     firm: { admin },
 }) => {
     const invited = await admin.call(usersApi.invite, {
@@ -24,16 +24,16 @@ test('an invited patroller is mailed a link, signs in, and shows as joined', asy
             email: ' Luis+Night@Example.com',
         },
     })
-    await stage.advance(MINUTE)
+    await testServer.advance(MINUTE)
 
     expect(invited).toMatchObject({ ...LUIS, invitedAt: NIGHT, joinedAt: null })
-    expect(await stage.mailbox.take(LUIS.email)).toMatchObject({
+    expect(await testServer.mailbox.take(LUIS.email)).toMatchObject({
         subject: 'Join Northgate Security on Wardline',
         text: expect.stringContaining(
-            `${stage.url}/sign-in#email=luis%2Bnight%40example.com`,
+            `${testServer.url}/sign-in#email=luis%2Bnight%40example.com`,
         ),
     })
-    await signInByMail(stage, LUIS.email)
+    await signInByMail(testServer, LUIS.email)
     expect((await admin.call(usersApi.list)).users).toContainEqual({
         ...invited,
         joinedAt: NIGHT + MINUTE,
@@ -41,7 +41,7 @@ test('an invited patroller is mailed a link, signs in, and shows as joined', asy
 })
 
 test('an invitation is in the language chosen for it, or else in the inviter’s', async ({
-    stage,
+    testServer,
     firm: { admin },
 }) => {
     await admin.call(usersApi.changeProfile, { body: { language: 'es' } })
@@ -49,25 +49,25 @@ test('an invitation is in the language chosen for it, or else in the inviter’s
     await admin.call(usersApi.invite, {
         body: { ...LUIS, email: 'mina@example.com', language: 'en' },
     })
-    await stage.advance(0)
+    await testServer.advance(0)
 
-    expect((await stage.mailbox.take(LUIS.email)).text).toContain(
+    expect((await testServer.mailbox.take(LUIS.email)).text).toContain(
         'Tienes el rol de vigilante',
     )
-    expect((await stage.mailbox.take('mina@example.com')).text).toContain(
+    expect((await testServer.mailbox.take('mina@example.com')).text).toContain(
         'added as a patroller',
     )
 })
 
-test('names stay text in the mail and its headers', async ({ stage }) => {
-    const { admin } = await foundFirm(stage, 'Núñez & <Sons>')
+test('names stay text in the mail and its headers', async ({ testServer }) => {
+    const { admin } = await createFirm(testServer, 'Núñez & <Sons>')
     const displayName = '{{link}} $t(accounts.code.subject) $& <b>'
     await admin.call(usersApi.invite, {
         body: { ...LUIS, displayName: `${displayName}\r\nBcc: x@example.com` },
     })
-    await stage.advance(0)
+    await testServer.advance(0)
 
-    expect(stage.mailbox.mails).toEqual([
+    expect(testServer.mailbox.mails).toEqual([
         {
             to: LUIS.email,
             subject: 'Join Núñez & <Sons> on Wardline',
@@ -79,10 +79,10 @@ test('names stay text in the mail and its headers', async ({ stage }) => {
 })
 
 test('an address that is taken says where, beside the field, and mails nobody', async ({
-    stage,
+    testServer,
     firm: { admin, guard, operator },
 }) => {
-    const rival = await foundFirm(stage, 'Southbank Guarding')
+    const rival = await createFirm(testServer, 'Southbank Guarding')
     await admin.call(usersApi.deactivate, {
         params: { userId: operator.id },
         body: {},
@@ -101,17 +101,17 @@ test('an address that is taken says where, beside the field, and mails nobody', 
     expect(await faultOf(rival.guard.email)).toContain(
         'in use in another organisation',
     )
-    await stage.advance(0)
-    expect(stage.mailbox.mails).toEqual([])
+    await testServer.advance(0)
+    expect(testServer.mailbox.mails).toEqual([])
 })
 
 test('someone who signed in with no organisation becomes a member once invited, with the token they hold', async ({
-    stage,
+    testServer,
     firm: { admin },
 }) => {
-    const luis = callerOf(
-        stage.url,
-        (await signInByMail(stage, LUIS.email)).token,
+    const luis = createCaller(
+        testServer.url,
+        (await signInByMail(testServer, LUIS.email)).token,
     )
 
     const { id, joinedAt } = await admin.call(usersApi.invite, { body: LUIS })
@@ -123,10 +123,10 @@ test('someone who signed in with no organisation becomes a member once invited, 
 })
 
 test('a guard who has left one customer can join another, and the first cannot take them back meanwhile', async ({
-    stage,
+    testServer,
     firm: { admin, guard },
 }) => {
-    const rival = await foundFirm(stage, 'Southbank Guarding')
+    const rival = await createFirm(testServer, 'Southbank Guarding')
     const params = { userId: guard.id }
     await admin.call(usersApi.deactivate, { params, body: {} })
 
@@ -135,7 +135,7 @@ test('a guard who has left one customer can join another, and the first cannot t
     })
 
     expect(
-        (await signInByMail(stage, guard.email)).account.membership
+        (await signInByMail(testServer, guard.email)).account.membership
             ?.organisation,
     ).toEqual(rival.organisation)
     await expect(
@@ -144,15 +144,15 @@ test('a guard who has left one customer can join another, and the first cannot t
 })
 
 test('an invitation can be sent again three times in a quarter of an hour, and not to someone deactivated', async ({
-    stage,
+    testServer,
     firm: { admin, guard },
 }) => {
     const params = { userId: guard.id }
     const resend = () => admin.call(usersApi.resendInvitation, { params })
     await Promise.all([resend(), resend(), resend()])
     await expect(resend()).rejects.toMatchObject({ status: 429 })
-    await stage.advance(15 * MINUTE)
-    expect(stage.mailbox.mails.map(({ to }) => to)).toEqual(
+    await testServer.advance(15 * MINUTE)
+    expect(testServer.mailbox.mails.map(({ to }) => to)).toEqual(
         Array(3).fill(guard.email),
     )
 

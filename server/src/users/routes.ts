@@ -1,5 +1,5 @@
 import { usersApi } from '@wardline/domain/accounts/usersApi'
-import { DONE } from '@wardline/domain/api/fields'
+import { OK_REPLY } from '@wardline/domain/api/fields'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../platform/serve.ts'
 import { invite, resendInvitation } from './invitations.ts'
@@ -23,7 +23,7 @@ export function userRoutes(app: FastifyInstance): void {
     )
     serve(app, usersApi.resendInvitation, async ({ caller, params }) => {
         await resendInvitation(context, caller.orgId, params.userId)
-        return DONE
+        return OK_REPLY
     })
     serve(app, usersApi.change, ({ caller: { orgId }, params, body }) =>
         changeColleague(db, { orgId, ...params }, body),

@@ -2,12 +2,12 @@ import { organisationApi } from '@wardline/domain/accounts/organisationApi'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
-import { CLOSED_SIGNED_OUT } from '@wardline/domain/live/frames'
+import { SIGNED_OUT_CLOSE_CODE } from '@wardline/domain/live/frames'
 import { expect } from 'vitest'
-import { planDepot } from '../../../dev/server/depot.ts'
-import type { Actor } from '../../../dev/server/firm.ts'
-import { openLive } from '../../../dev/server/liveClient.ts'
-import { startRound } from '../../../dev/server/walking.ts'
+import { planDepot } from '../../../dev/server/fixtures/depot.ts'
+import type { Actor } from '../../../dev/server/fixtures/firm.ts'
+import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
+import { startRound } from '../../../dev/server/fixtures/roundSteps.ts'
 import { test } from '../test/scenario.ts'
 import { signInByMail } from '../test/signInByMail.ts'
 
@@ -26,23 +26,24 @@ function giveRole(admin: Actor, { id }: Actor, role: Actor['role']) {
 }
 
 test('deactivation ends tokens and sockets at once, and reactivation does not revive them', async ({
-    stage,
+    testServer,
     firm: { admin, operator },
 }) => {
-    const desk = await openLive(stage.url, operator.token)
+    const desk = await openLive(testServer.url, operator.token)
 
     await deactivate(admin, operator)
 
-    expect(await desk.closed).toBe(CLOSED_SIGNED_OUT)
+    expect(await desk.closed).toBe(SIGNED_OUT_CLOSE_CODE)
     expect(
-        (await signInByMail(stage, operator.email)).account.membership,
+        (await signInByMail(testServer, operator.email)).account.membership,
     ).toBeNull()
     await admin.call(usersApi.reactivate, { params: { userId: operator.id } })
     await expect(operator.call(signInApi.me)).rejects.toMatchObject({
         status: 401,
     })
     expect(
-        (await signInByMail(stage, operator.email)).account.membership?.user.id,
+        (await signInByMail(testServer, operator.email)).account.membership
+            ?.user.id,
     ).toBe(operator.id)
 })
 
@@ -51,7 +52,7 @@ test('a guard on a round is deactivated only on confirmation, and the plans left
 }) => {
     const { admin, guard } = firm
     const { round, plan } = await planDepot(firm)
-    const partner = await firm.hire('patroller', 'Luis Ferro')
+    const partner = await firm.addUser('patroller', 'Luis Ferro')
     await planDepot(firm, {
         site: { name: 'City Library' },
         plan: { name: 'Lock-up', assigneeIds: [guard.id, partner.id] },
@@ -82,7 +83,7 @@ test('a guard on a round is deactivated only on confirmation, and the plans left
 test('a guard with an unresolved emergency keeps their role, and their access until that is confirmed', async ({
     firm: { admin, guard },
 }) => {
-    await guard.call(sosApi.press, { body: guard.stamp() })
+    await guard.call(sosApi.press, { body: guard.newWrite() })
 
     await expect(giveRole(admin, guard, 'operator')).rejects.toMatchObject({
         code: 'roleWhileLive',
@@ -112,7 +113,7 @@ test('when four admins all step down at once, one stays', async ({ firm }) => {
     const [first, ...others] = [
         firm.admin,
         ...(await Promise.all(
-            ['Ana', 'Bo', 'Cy'].map((name) => firm.hire('admin', name)),
+            ['Ana', 'Bo', 'Cy'].map((name) => firm.addUser('admin', name)),
         )),
     ]
     // Connections that are already open let the calls overlap.
@@ -130,17 +131,17 @@ test('when four admins all step down at once, one stays', async ({ firm }) => {
 })
 
 test('a change of role keeps the sign-in, and leaves no socket with the old role', async ({
-    stage,
+    testServer,
     firm: { admin, operator, guard },
 }) => {
-    const desk = await openLive(stage.url, operator.token)
+    const desk = await openLive(testServer.url, operator.token)
 
     await giveRole(admin, operator, 'patroller')
 
     await desk.next('account.changed')
-    expect(await desk.closed).not.toBe(CLOSED_SIGNED_OUT)
-    await guard.call(sosApi.press, { body: guard.stamp() })
-    expect((await openLive(stage.url, operator.token)).alerts.size).toBe(0)
+    expect(await desk.closed).not.toBe(SIGNED_OUT_CLOSE_CODE)
+    await guard.call(sosApi.press, { body: guard.newWrite() })
+    expect((await openLive(testServer.url, operator.token)).alerts.size).toBe(0)
     await expect(operator.call(usersApi.list)).rejects.toMatchObject({
         code: 'notYourRole',
     })
@@ -170,10 +171,10 @@ test('a profile changes only in what is sent, and never in role', async ({
 })
 
 test('a new emergency number reaches the guards’ phones', async ({
-    stage,
+    testServer,
     firm: { admin, guard },
 }) => {
-    const phone = await openLive(stage.url, guard.token)
+    const phone = await openLive(testServer.url, guard.token)
     const body = {
         name: 'Northgate',
         emergencyNumber: '020 7946 0111',

@@ -1,5 +1,5 @@
 import type { ProblemCode } from '@wardline/domain/api/problems'
-import { readClockTime } from '@wardline/domain/typing/clockTime'
+import { parseClockTime } from '@wardline/domain/parsing/clockTime'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { TextInput } from 'react-native-paper'
@@ -27,8 +27,8 @@ export function TimeField({
 
     function finish(): void {
         if (!typing) return
-        const meaning = typing.text.trim() ? readClockTime(typing.text) : null
-        const isUnread = meaning !== null && 'fault' in meaning
+        const meaning = typing.text.trim() ? parseClockTime(typing.text) : null
+        const isUnread = meaning !== null && 'problem' in meaning
         setTyping(isUnread ? { ...typing, ...meaning } : null)
         onInvalidChange?.(isUnread)
         if (meaning && !isUnread) onChange(meaning.value)

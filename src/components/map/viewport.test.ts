@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals'
-import { metresBetween, pointFrom } from '@wardline/domain/geo/distance'
+import { metresBetween, offsetPoint } from '@wardline/domain/geo/distance'
 import * as fc from 'fast-check'
 import { groupForView, groupMarkers, nextMember } from './clusters'
 import { placeMarkers } from './placement'
@@ -35,7 +35,7 @@ test('fitting shows every point, on the date line too', async () => {
     await fc.assert(
         fc.property(anywhere, around, (centre, offsets) => {
             const points = offsets.map(([metres, bearing]) =>
-                pointFrom(centre, metres, bearing),
+                offsetPoint(centre, metres, bearing),
             )
             const view = { ...fitCamera(points, size), ...size }
 
@@ -125,7 +125,7 @@ test('a thousand patrollers across a city are a few dozen dots that add up to a 
         marker(
             String(index),
             'patroller',
-            pointFrom(spot, 300 * Math.sqrt(index), index * 137.5),
+            offsetPoint(spot, 300 * Math.sqrt(index), index * 137.5),
         ),
     )
     const monitor = { width: 1000, height: 900 }
@@ -146,7 +146,7 @@ test('a thousand patrollers across a city are a few dozen dots that add up to a 
 })
 
 test('a label steps aside from a route that runs straight through its place', () => {
-    const points = [pointFrom(spot, 80, 0), spot, pointFrom(spot, 80, 180)]
+    const points = [offsetPoint(spot, 80, 0), spot, offsetPoint(spot, 80, 180)]
     const scene = {
         markers: [marker('gate', 'checkpoint')],
         circles: [],

@@ -1,4 +1,4 @@
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import type { MapScene } from './scene'
 
@@ -134,7 +134,7 @@ export function getScenePoints({
         ...routes.flatMap(({ points }) => points),
         ...circles.flatMap(({ centre, radiusM }) =>
             [0, 90, 180, 270].map((bearing) =>
-                pointFrom(centre, radiusM, bearing),
+                offsetPoint(centre, radiusM, bearing),
             ),
         ),
     ]

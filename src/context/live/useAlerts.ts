@@ -1,5 +1,5 @@
 import { alertsApi } from '@wardline/domain/alerts/api'
-import type { Alert, AlertFile } from '@wardline/domain/alerts/schemas'
+import type { Alert, AlertDetails } from '@wardline/domain/alerts/schemas'
 import { useDeferredValue } from 'react'
 import { useStore } from 'zustand'
 import type { QueryResult } from '../queryResult'
@@ -18,7 +18,7 @@ export function useUnresolvedAlerts(): Alert[] {
 interface OpenedAlert {
     /** There at once where the desk already has it, whether or not its file can be read. */
     readonly alert: Alert | undefined
-    readonly file: QueryResult<AlertFile>
+    readonly file: QueryResult<AlertDetails>
 }
 
 export function useAlert(alertId: string): OpenedAlert {

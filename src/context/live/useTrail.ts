@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import { alertsApi } from '@wardline/domain/alerts/api'
-import { trailTo } from '@wardline/domain/geo/believedPosition'
+import { buildTrail } from '@wardline/domain/geo/positionFilter'
 import type { Position } from '@wardline/domain/geo/position'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import { useState } from 'react'
@@ -43,5 +43,5 @@ export function useTrail(
     const end =
         (alert && isActiveEmergency(alert) ? alert.position : null) ?? latest
     // Joined, they may still hold a position that has since been corrected.
-    return end ? trailTo(end, positions) : positions
+    return end ? buildTrail(end, positions) : positions
 }

@@ -1,6 +1,6 @@
 import type { Position } from '@wardline/domain/geo/position'
 import { trackingApi } from '@wardline/domain/tracking/api'
-import { distanceWalked, pathOf } from '@wardline/domain/tracking/walk'
+import { getDistanceWalked, cleanTrack } from '@wardline/domain/tracking/track'
 import { useStore } from 'zustand'
 import { getTrackPoints } from '../../services/patroller/outbox/writes'
 import { useServices } from '../ServicesContext'
@@ -23,13 +23,13 @@ export function useWalkedPath(roundId: string): WalkedPath {
             ? getTrackPoints(item)
             : [],
     )
-    const path = pathOf([...(sent ?? []), ...unsent])
+    const path = cleanTrack([...(sent ?? []), ...unsent])
     return {
         path,
         // After a restart with no connection, only the length of the part that was sent is known.
         distanceM: Math.max(
-            distanceWalked(path),
-            (sentM ?? 0) + distanceWalked(unsent),
+            getDistanceWalked(path),
+            (sentM ?? 0) + getDistanceWalked(unsent),
         ),
     }
 }

@@ -1,6 +1,6 @@
 import {
     PHOTO_LONG_EDGE_PX,
-    PHOTO_MAX_BYTES,
+    MAX_PHOTO_BYTES,
 } from '@wardline/domain/photos/api'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { deleteTempFile } from './deleteTempFile'
@@ -31,7 +31,7 @@ async function fitAt(
             if (!saved.base64)
                 throw new Error('The photo could not be encoded.')
             const bytes = atob(saved.base64)
-            if (bytes.length < PHOTO_MAX_BYTES)
+            if (bytes.length < MAX_PHOTO_BYTES)
                 return Uint8Array.from(bytes, (byte) => byte.charCodeAt(0))
         }
         return null

@@ -1,4 +1,4 @@
-import { canonicalUid } from '@wardline/domain/sites/tagUid'
+import { normaliseUid } from '@wardline/domain/sites/tagUid'
 import { Platform } from 'react-native'
 import NfcManager, {
     NfcAdapter,
@@ -11,7 +11,7 @@ import { parseAndroidUid } from './androidUid'
 // On iOS `Ndef` matches every tag, blank ones too. On Android it would miss those.
 const { technologies, uidFrom } =
     Platform.OS === 'ios'
-        ? { technologies: [NfcTech.Ndef], uidFrom: canonicalUid }
+        ? { technologies: [NfcTech.Ndef], uidFrom: normaliseUid }
         : {
               technologies: [NfcTech.NfcA, NfcTech.NfcV],
               uidFrom: parseAndroidUid,

@@ -3,7 +3,7 @@ import {
     organisationApi,
     organisationSettings,
 } from '@wardline/domain/accounts/organisationApi'
-import { because } from '@wardline/domain/api/problems'
+import { withProblem } from '@wardline/domain/api/problems'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
@@ -25,7 +25,7 @@ const typedSettings = organisationSettings.extend({
         .min(1)
         .refine(
             (typed) => /^\d+([.,]0)?( ?min)?$/i.test(typed),
-            because('notWhole'),
+            withProblem('notWhole'),
         )
         .transform((typed) => Number.parseInt(typed))
         .pipe(organisationSettings.shape.lostContactMin),

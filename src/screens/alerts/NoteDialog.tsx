@@ -1,4 +1,4 @@
-import { deskNote, type WrittenNote } from '@wardline/domain/alerts/api'
+import { deskNote, type NoteRequest } from '@wardline/domain/alerts/api'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
@@ -31,7 +31,7 @@ interface NoteDialogProps {
     readonly news?: ReactNode
     /** The news already says why the last try failed. */
     readonly failureExplained?: boolean
-    readonly onSave: (written: WrittenNote) => Promise<unknown>
+    readonly onSave: (written: NoteRequest) => Promise<unknown>
     readonly onDismiss: () => void
 }
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import {
-    CODE,
-    codeAnswer,
+    SIGN_IN_CODE,
+    codeVerification,
     signInApi,
 } from '@wardline/domain/accounts/signInApi'
 import type { ReactNode } from 'react'
@@ -23,7 +23,7 @@ interface CodeFormProps {
 export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactNode {
     const { t } = useTranslation()
     const { api, session } = useServices()
-    const draft = useDraft(codeAnswer, { email, code: '' })
+    const draft = useDraft(codeVerification, { email, code: '' })
     const resending = useMutation({
         mutationFn: () => api.call(signInApi.requestCode, { body: { email } }),
         onSuccess: () => {
@@ -42,7 +42,10 @@ export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactNode {
         <>
             <AuthHeading
                 title={t('auth.codeTitle')}
-                hint={t('auth.codeHint', { email, minutes: CODE.minutes })}
+                hint={t('auth.codeHint', {
+                    email,
+                    minutes: SIGN_IN_CODE.minutes,
+                })}
             />
             <TextField
                 control={draft.control}

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
 import type { Account } from '@wardline/domain/accounts/schemas'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
-import { DONE } from '@wardline/domain/api/fields'
+import { OK_REPLY } from '@wardline/domain/api/fields'
 import { appSettings } from '../../device/appSettings'
 import { openApp } from '../../test/openApp'
 import { sampleAccount } from '../../test/samples'
@@ -11,7 +11,7 @@ import { sampleAccount } from '../../test/samples'
 async function signInAs(account: Account) {
     const app = await openApp('/', {
         script: (server) => {
-            server.on(signInApi.requestCode, DONE)
+            server.on(signInApi.requestCode, OK_REPLY)
             server.on(signInApi.verifyCode, { token: 'issued-token', account })
         },
     })

@@ -1,5 +1,5 @@
-import { tidyText } from '@wardline/domain/api/fields'
-import { problemOf } from '@wardline/domain/api/problems'
+import { normaliseText } from '@wardline/domain/api/fields'
+import { toProblem } from '@wardline/domain/api/problems'
 import { messageBody } from '@wardline/domain/messages/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -38,7 +38,9 @@ export function Composer(props: MessageDraftOptions): ReactNode {
     const recipients = props.recipients ?? (to && { usual: to, former: [] })
     const isForNobody = to?.length === 0
     // Every message has a body, so a photo on its own is given one.
-    const checked = messageBody.safeParse(tidyText(body) || t('messages.photo'))
+    const checked = messageBody.safeParse(
+        normaliseText(body) || t('messages.photo'),
+    )
     const issue = checked.error?.issues[0]
 
     function send(text: string | undefined): void {
@@ -141,7 +143,7 @@ export function Composer(props: MessageDraftOptions): ReactNode {
                     }}
                 />
             </View>
-            <FieldHelperText error={issue && formatProblem(problemOf(issue))} />
+            <FieldHelperText error={issue && formatProblem(toProblem(issue))} />
             {isCapturing && (
                 <PhotoCapture
                     subject={t('messages.photo')}

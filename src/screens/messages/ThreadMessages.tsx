@@ -1,6 +1,6 @@
 import type { Message } from '@wardline/domain/messages/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { hasEnded } from '@wardline/domain/rounds/standing'
+import { hasEnded } from '@wardline/domain/rounds/status'
 import type { SiteClock } from '@wardline/domain/time/siteClock'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'

@@ -1,7 +1,7 @@
 import { messagesApi } from '@wardline/domain/messages/api'
 import type { Thread } from '@wardline/domain/messages/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { hasEnded, withinWindow } from '@wardline/domain/rounds/standing'
+import { hasEnded, isWithinWindow } from '@wardline/domain/rounds/status'
 import { MINUTE } from '@wardline/domain/time/units'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
@@ -71,7 +71,7 @@ export function ThreadsScreen({ rounds = [] }: ThreadsScreenProps): ReactNode {
         .filter(
             (round) =>
                 !hasEnded(round) &&
-                withinWindow(round, now) &&
+                isWithinWindow(round, now) &&
                 !pages.data?.some(({ id }) => id === round.id),
         )
         .map(blankThreadOf)

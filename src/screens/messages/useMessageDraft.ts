@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
-import { named, type Named, tidyText } from '@wardline/domain/api/fields'
+import { named, type Named, normaliseText } from '@wardline/domain/api/fields'
 import type { Recipients } from '@wardline/domain/messages/schemas'
 import { useState } from 'react'
 import { z } from 'zod'
@@ -32,7 +32,7 @@ interface Composing extends MessageDraft {
 }
 
 function isEmpty({ body, photoId }: MessageDraft): boolean {
-    return tidyText(body) === '' && photoId === null
+    return normaliseText(body) === '' && photoId === null
 }
 
 function addressed(draft: MessageDraft): MessageDraft {

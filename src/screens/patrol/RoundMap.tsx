@@ -1,4 +1,4 @@
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import type { Round, Visit } from '@wardline/domain/rounds/schemas'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
@@ -20,7 +20,7 @@ interface RoundMapProps {
 
 function rimOf(checkpoint: Checkpoint): Point[] {
     return [0, 90, 180, 270].map((bearing) =>
-        pointFrom(checkpoint, checkpoint.radiusM, bearing),
+        offsetPoint(checkpoint, checkpoint.radiusM, bearing),
     )
 }
 

@@ -1,5 +1,5 @@
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { hasEnded, opensAt } from '@wardline/domain/rounds/standing'
+import { hasEnded, getOpeningTime } from '@wardline/domain/rounds/status'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useNow } from '../../context/useNow'
@@ -13,8 +13,10 @@ function Outlook({ round }: RoundWindowProps): ReactNode {
     const { t } = useTranslation()
     const { time, span } = useFormats()
     const now = useNow()
-    return now < opensAt(round)
-        ? t('patrol.window.opens', { time: time(opensAt(round), round.clock) })
+    return now < getOpeningTime(round)
+        ? t('patrol.window.opens', {
+              time: time(getOpeningTime(round), round.clock),
+          })
         : t('patrol.window.left', { span: span(round.windowEnd - now) })
 }
 

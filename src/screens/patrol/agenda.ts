@@ -1,5 +1,5 @@
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { hasEnded, opensAt } from '@wardline/domain/rounds/standing'
+import { hasEnded, getOpeningTime } from '@wardline/domain/rounds/status'
 
 export type Agenda<Listed> = Record<'now' | 'later' | 'done', Listed[]>
 
@@ -22,7 +22,7 @@ export function agendaOf<Listed extends RoundSummary>(
     )) {
         if (hasEnded(round)) agenda.done.unshift(round)
         else if (isWalkedBy(round, userId)) agenda.now.unshift(round)
-        else agenda[now < opensAt(round) ? 'later' : 'now'].push(round)
+        else agenda[now < getOpeningTime(round) ? 'later' : 'now'].push(round)
     }
     return agenda
 }

@@ -1,10 +1,10 @@
 import {
     type Preset,
-    presetRange,
+    getPresetRange,
     PRESETS,
     type Range,
-    sameRange,
-    shiftedRange,
+    isSameRange,
+    shiftRange,
 } from '@wardline/domain/reports/range'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
@@ -26,7 +26,7 @@ export function DateBar({ range, wall, onChoose }: DateBarProps): ReactNode {
     const { t, formats } = useReportLocale()
     const [isChoosing, setIsChoosing] = useState(false)
     const preset = PRESETS.find((candidate) =>
-        sameRange(presetRange(candidate, wall), range),
+        isSameRange(getPresetRange(candidate, wall), range),
     )
     const presetName = t(`reports.presets.${preset ?? 'custom'}`)
 
@@ -36,7 +36,7 @@ export function DateBar({ range, wall, onChoose }: DateBarProps): ReactNode {
                 icon="chevron-left"
                 label={t('reports.range.earlier')}
                 onPress={() => {
-                    onChoose(shiftedRange(range, -1))
+                    onChoose(shiftRange(range, -1))
                 }}
             />
             <AppText
@@ -55,7 +55,7 @@ export function DateBar({ range, wall, onChoose }: DateBarProps): ReactNode {
                 icon="chevron-right"
                 label={t('reports.range.later')}
                 onPress={() => {
-                    onChoose(shiftedRange(range, 1))
+                    onChoose(shiftRange(range, 1))
                 }}
             />
             <ActionButton

@@ -1,4 +1,4 @@
-import { problemOf } from '@wardline/domain/api/problems'
+import { toProblem } from '@wardline/domain/api/problems'
 import {
     type Preset,
     PRESETS,
@@ -40,7 +40,7 @@ export function DateRangeDialog({
         <FormDialog
             title={t('reports.range.title')}
             text={t('reports.range.hint')}
-            error={issue && formatProblem(problemOf(issue))}
+            error={issue && formatProblem(toProblem(issue))}
             action={{ label: t('reports.range.apply'), onPress: apply }}
             onDismiss={onDismiss}
         >

@@ -2,7 +2,7 @@ import type {
     ReportFilter,
     ReportSummary,
 } from '@wardline/domain/reports/schemas'
-import { totalOf } from '@wardline/domain/reports/shares'
+import { sumCounts } from '@wardline/domain/reports/percentages'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -88,7 +88,7 @@ export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
                                         detail={t('reports.missedTimes', {
                                             lapses:
                                                 visits.missed + visits.skipped,
-                                            total: totalOf(visits),
+                                            total: sumCounts(visits),
                                         })}
                                         leading={
                                             <IconDisc

@@ -2,10 +2,10 @@ import type { Named } from '@wardline/domain/api/fields'
 import { type ReportChoices, reportsApi } from '@wardline/domain/reports/api'
 import {
     type Preset,
-    presetRange,
+    getPresetRange,
     type Range,
 } from '@wardline/domain/reports/range'
-import { wallTime } from '@wardline/domain/time/siteClock'
+import { toWallTime } from '@wardline/domain/time/siteClock'
 import { MINUTE } from '@wardline/domain/time/units'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -48,9 +48,9 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
 
     const site = choices.sites.find(({ id }) => id === siteId)
     const { clock } = site ?? choices
-    const wall = wallTime(useNow(MINUTE), clock)
+    const wall = toWallTime(useNow(MINUTE), clock)
     const range =
-        typeof period === 'string' ? presetRange(period, wall) : period
+        typeof period === 'string' ? getPresetRange(period, wall) : period
     const filter = {
         ...range,
         ...(siteId && { siteId }),

@@ -1,5 +1,5 @@
 import type { RoundRecord } from '@wardline/domain/reports/schemas'
-import { standingOf } from '@wardline/domain/rounds/standing'
+import { roundDisplayStatus } from '@wardline/domain/rounds/status'
 import { html, type Html } from '@wardline/domain/text/html'
 import { ROUND_STATUS_STYLES } from '../../components/statusStyles'
 import { getMarkerColours } from '../../components/map/MarkerDot'
@@ -109,7 +109,7 @@ export async function exportRecord(
         new Map([...photoIds].map((photoId) => [photoId, copy])),
     )
 
-    const standing = standingOf(round)
+    const standing = roundDisplayStatus(round)
     const planned = formatDateTime(round.scheduledStart, {
         formats,
         clock: round.clock,

@@ -1,4 +1,4 @@
-import { checkpointOn } from '@wardline/domain/rounds/attempts'
+import { findCheckpoint } from '@wardline/domain/rounds/attempts'
 import { SECOND } from '@wardline/domain/time/units'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
@@ -45,7 +45,9 @@ export function useItemGroupLabels(): (thing: ItemGroup) => ThingWords {
         const [item] = thing
         const round = rounds[getThreadId(item)]
         if ('checkpointId' in item.payload)
-            return round && checkpointOn(round, item.payload.checkpointId)?.name
+            return (
+                round && findCheckpoint(round, item.payload.checkpointId)?.name
+            )
         if ('category' in item.payload)
             return t(`common.categories.${item.payload.category}`)
         if (item.kind !== 'track') return round?.name

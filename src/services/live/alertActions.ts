@@ -1,4 +1,4 @@
-import { alertsApi, type WrittenNote } from '@wardline/domain/alerts/api'
+import { alertsApi, type NoteRequest } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { SECOND } from '@wardline/domain/time/units'
 import type { Core } from '../core'
@@ -11,11 +11,11 @@ const ACKNOWLEDGE_PATIENCE = 6 * SECOND
 export interface AlertActions {
     /** Takes the alert as the operator saw it, so that a press which came since is not answered unseen. */
     readonly acknowledge: (seen: Alert) => Promise<Alert>
-    readonly addNote: (alertId: string, written: WrittenNote) => Promise<Alert>
+    readonly addNote: (alertId: string, written: NoteRequest) => Promise<Alert>
     /** `presses` is how many presses of SOS the operator had seen when they began the note. */
     readonly resolve: (
         alertId: string,
-        written: WrittenNote,
+        written: NoteRequest,
         presses: number,
     ) => Promise<Alert>
     readonly acknowledgeSeveral: (
@@ -23,7 +23,7 @@ export interface AlertActions {
     ) => Promise<{ alerts: Alert[] }>
     readonly resolveSeveral: (
         alertIds: string[],
-        written: WrittenNote,
+        written: NoteRequest,
     ) => Promise<{ alerts: Alert[] }>
 }
 

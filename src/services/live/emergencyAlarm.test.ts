@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals'
-import { CLOSED_SIGNED_OUT } from '@wardline/domain/live/frames'
+import { SIGNED_OUT_CLOSE_CODE } from '@wardline/domain/live/frames'
 import { MINUTE } from '@wardline/domain/time/units'
 import { changed, startLive, takenBy } from '../../test/deskSamples'
 import { NIGHT, PEOPLE, sampleAlert } from '../../test/samples'
@@ -74,7 +74,7 @@ test('a desk that loses its sign-in rings until it is hushed, keeps no alerts an
         await startLive('operator')
     snapshot(takenBy(PEOPLE.operator, sampleAlert()))
 
-    closeSocket(CLOSED_SIGNED_OUT)
+    closeSocket(SIGNED_OUT_CLOSE_CODE)
     await jest.advanceTimersByTimeAsync(MINUTE)
 
     expect(desk.isRinging()).toBe(true)

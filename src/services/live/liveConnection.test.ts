@@ -1,8 +1,8 @@
 import { expect, jest, test } from '@jest/globals'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import {
-    ROUTINE_ALERTS_IN_SNAPSHOT,
-    SILENCE_LIMIT,
+    MAX_SNAPSHOT_ROUTINE_ALERTS,
+    HEARTBEAT_TIMEOUT,
 } from '@wardline/domain/live/frames'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import {
@@ -62,7 +62,7 @@ test('a socket that never opens is given up and dialled again, after pauses that
 
     for (const [index, longest] of [2, 4, 8, 15, 15].entries()) {
         const pause =
-            (dialled[index + 1] - dialled[index] - SILENCE_LIMIT) / SECOND
+            (dialled[index + 1] - dialled[index] - HEARTBEAT_TIMEOUT) / SECOND
         expect(pause).toBeGreaterThanOrEqual(longest / 2)
         expect(pause).toBeLessThanOrEqual(longest)
     }
@@ -138,7 +138,7 @@ test('with the socket down, the reply to an acknowledgement is enough to stop th
 test('routine alerts that did not fit in the snapshot are fetched once there is room', async () => {
     const { server, live, snapshot, publish } = await startLive('operator')
     const [oldest, first, ...rest] = Array.from(
-        { length: ROUTINE_ALERTS_IN_SNAPSHOT + 1 },
+        { length: MAX_SNAPSHOT_ROUTINE_ALERTS + 1 },
         () => wrongTagAlert(),
     )
     snapshot(first, ...rest)
@@ -178,7 +178,7 @@ test('what a desk holds is stale after a silence until a poll answers, but not a
     snapshot()
 
     server.on(alertsApi.current, () => slow.promise)
-    await pass(SILENCE_LIMIT)
+    await pass(HEARTBEAT_TIMEOUT)
     expect(live.store.getState().stale).toBe(true)
 
     slow.resolve({ alerts: [] })

@@ -2,7 +2,7 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import {
     type ClientFrame,
-    HEARTBEAT_EVERY,
+    HEARTBEAT_INTERVAL,
     type ServerFrame,
 } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
@@ -53,7 +53,9 @@ export function beginWatch(
 
     function missedHeartbeat(): boolean {
         const { syncedAt } = store.getState()
-        return syncedAt !== null && clock.now() - syncedAt > 2 * HEARTBEAT_EVERY
+        return (
+            syncedAt !== null && clock.now() - syncedAt > 2 * HEARTBEAT_INTERVAL
+        )
     }
 
     function publish(changes?: Partial<LiveState>): void {

@@ -1,11 +1,11 @@
 import { readTolerantly } from '@wardline/domain/api/tolerantReader'
 import {
     type ClientFrame,
-    CLOSED_SIGNED_OUT,
+    SIGNED_OUT_CLOSE_CODE,
     LIVE_PATH,
     serverFrame,
     type ServerFrame,
-    SILENCE_LIMIT,
+    HEARTBEAT_TIMEOUT,
 } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
 import { z } from 'zod'
@@ -75,7 +75,7 @@ export function createLiveSocket(
 
     function expectWord(): void {
         clearTimeout(timer)
-        timer = setTimeout(lose, SILENCE_LIMIT)
+        timer = setTimeout(lose, HEARTBEAT_TIMEOUT)
     }
 
     function readFrame(sent: { type: string }): ServerFrame | undefined {
@@ -115,7 +115,7 @@ export function createLiveSocket(
                 send({ type: 'hello', token })
             },
             onClose: (code) => {
-                if (code !== CLOSED_SIGNED_OUT) {
+                if (code !== SIGNED_OUT_CLOSE_CODE) {
                     lose()
                     return
                 }

@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { alert } from '@wardline/domain/alerts/schemas'
 import type { Endpoint } from '@wardline/domain/api/endpoint'
-import { HEARTBEAT_EVERY } from '@wardline/domain/live/frames'
+import { HEARTBEAT_INTERVAL } from '@wardline/domain/live/frames'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { z } from 'zod'
@@ -130,8 +130,8 @@ test('a build that is replaced under a live socket is found within five minutes'
     snapshot()
     webBuild.isReplaced.mockResolvedValue(true)
 
-    for (let waited = 0; waited < 5 * MINUTE; waited += HEARTBEAT_EVERY) {
-        await pass(HEARTBEAT_EVERY)
+    for (let waited = 0; waited < 5 * MINUTE; waited += HEARTBEAT_INTERVAL) {
+        await pass(HEARTBEAT_INTERVAL)
         server.emit({ type: 'heartbeat', now: Date.now() })
     }
     await pass(0)

@@ -1,6 +1,6 @@
 import type { Alert, AlertType } from '@wardline/domain/alerts/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { hasEnded } from '@wardline/domain/rounds/standing'
+import { hasEnded } from '@wardline/domain/rounds/status'
 import { MINUTE } from '@wardline/domain/time/units'
 
 /** Four track points in a row have failed to come. */

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals'
 import { alertsApi } from '@wardline/domain/alerts/api'
-import { SILENCE_LIMIT } from '@wardline/domain/live/frames'
+import { HEARTBEAT_TIMEOUT } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
 import { takenBy } from '../../test/deskSamples'
 import { advanceTime, openOffice } from '../../test/openOffice'
@@ -18,7 +18,7 @@ test('a desk confirms once while it has a socket, and with each poll when it has
                     .filter(({ params }) => params.alertId === id).length,
         )
 
-    await advanceTime(SILENCE_LIMIT - SECOND)
+    await advanceTime(HEARTBEAT_TIMEOUT - SECOND)
     expect(confirmations()).toEqual([1, 0])
     await advanceTime(5 * SECOND)
     expect(confirmations()).toEqual([3, 2])

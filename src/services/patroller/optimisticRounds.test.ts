@@ -87,7 +87,7 @@ test.each([
 
 test('a round that is withdrawn while it is being walked stays in hand', async () => {
     const phone = await startTestPhone()
-    phone.server.misbehave(({ body }) => (body.clientId ? 500 : undefined))
+    phone.server.injectFaults(({ body }) => (body.clientId ? 500 : undefined))
     await phone.app.patrol.start(phone.round)
 
     phone.server.world.listed = false

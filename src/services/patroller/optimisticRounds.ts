@@ -1,6 +1,9 @@
 import type { Named } from '@wardline/domain/api/fields'
 import type { Occurrence } from '@wardline/domain/occurrences/schemas'
-import { judgeOffer, type Offer } from '@wardline/domain/rounds/attempts'
+import {
+    evaluateAttempt,
+    type AttemptInput,
+} from '@wardline/domain/rounds/attempts'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import {
     applyAttempt,
@@ -63,8 +66,13 @@ function withStep(round: Round, item: OutboxItem, by: Named): Round {
             return applySubmit(round, at)
         case 'verify':
         case 'skip': {
-            const offer = { kind, clientId, capture, ...item.payload } as Offer
-            const attempt = judgeOffer(round, offer, by, {
+            const offer = {
+                kind,
+                clientId,
+                capture,
+                ...item.payload,
+            } as AttemptInput
+            const attempt = evaluateAttempt(round, offer, by, {
                 receivedAt: at,
                 phoneTime: capture.at,
             })

@@ -1,7 +1,7 @@
 import type { Point } from '@wardline/domain/geo/position'
 import type { ReportRows, ReportTable } from '@wardline/domain/reports/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { standingOf } from '@wardline/domain/rounds/standing'
+import { roundDisplayStatus } from '@wardline/domain/rounds/status'
 import type { SiteClock } from '@wardline/domain/time/siteClock'
 import type { TFunction } from 'i18next'
 import { formatAlertSentence } from '../../i18n/formatAlert'
@@ -64,7 +64,7 @@ const COLUMNS: {
         { heading: t('reports.patroller'), cell: formatPatrollerNames },
         {
             heading: t('reports.columns.result'),
-            cell: (row) => t(`common.roundStatuses.${standingOf(row)}`),
+            cell: (row) => t(`common.roundStatuses.${roundDisplayStatus(row)}`),
         },
         {
             heading: t('reports.columns.started'),

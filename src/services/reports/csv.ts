@@ -1,5 +1,5 @@
 import type { ReportRows, ReportTable } from '@wardline/domain/reports/schemas'
-import { wallTime } from '@wardline/domain/time/siteClock'
+import { toWallTime } from '@wardline/domain/time/siteClock'
 import { HOUR } from '@wardline/domain/time/units'
 import Papa from 'papaparse'
 import { type Cell, getColumns } from './columns'
@@ -11,7 +11,7 @@ const READ_AS_FORMULA = /^[=+\-@\t\r]/
 function forSpreadsheet(cell: Cell): string | number | null {
     if (cell === null || typeof cell !== 'object') return cell
     if ('at' in cell)
-        return wallTime(cell.at, cell.clock)
+        return toWallTime(cell.at, cell.clock)
             .toISOString()
             .slice(0, 19)
             .replace('T', ' ')

@@ -4,13 +4,13 @@ import {
     type PhotoCopy,
     photosApi,
 } from '@wardline/domain/photos/api'
-import { LARGEST_PAGE, reportsApi } from '@wardline/domain/reports/api'
+import { MAX_PAGE_SIZE, reportsApi } from '@wardline/domain/reports/api'
 import type {
     ReportFilter,
     ReportRows,
     ReportTable,
 } from '@wardline/domain/reports/schemas'
-import { totalOf } from '@wardline/domain/reports/shares'
+import { sumCounts } from '@wardline/domain/reports/percentages'
 import { fromByteArray } from 'base64-js'
 import type { FileSharer } from '../../device/fileSharer/fileSharer'
 import type { Api } from '../api'
@@ -60,7 +60,7 @@ async function allRows<Table extends ReportTable>(
     let cursor: string | undefined
     do {
         const page = (await api.call(endpoint, {
-            query: { ...filter, cursor, size: LARGEST_PAGE },
+            query: { ...filter, cursor, size: MAX_PAGE_SIZE },
         })) as Page<ReportRows[Table]>
         rows.push(...page.items)
         advance(page.items.length)
@@ -107,7 +107,7 @@ export async function exportReport(
 ): Promise<void> {
     const { filter } = subject
     const summary = await job.api.call(reportsApi.summary, { query: filter })
-    const rowCount = totalOf(countRows(summary))
+    const rowCount = sumCounts(countRows(summary))
     holdTo(job, EXPORT_LIMITS.pdfRows, rowCount, 'tooManyRows')
     holdTo(job, EXPORT_LIMITS.pdfPhotos, summary.photos, 'tooManyPhotos')
     job.expect(rowCount + summary.photos)

@@ -1,15 +1,19 @@
 import type { RowsFilter } from '@wardline/domain/reports/api'
-import { daysOf, onWall, type Range } from '@wardline/domain/reports/range'
+import {
+    splitIntoDays,
+    parseWallTime,
+    type Range,
+} from '@wardline/domain/reports/range'
 import type {
     ReportSummary,
     ReportTable,
     RoundResult,
 } from '@wardline/domain/reports/schemas'
 import {
-    completionOf,
-    totalOf,
-    verifiedShareOf,
-} from '@wardline/domain/reports/shares'
+    getCompletionPercent,
+    sumCounts,
+    getVerifiedPercent,
+} from '@wardline/domain/reports/percentages'
 import type { TFunction } from 'i18next'
 import type { Formats } from '../../i18n/formats'
 import type { Tone } from '../../theme/tokens'
@@ -56,12 +60,12 @@ export function getFigures(
         results: [
             {
                 label: t('reports.figures.completion'),
-                ...share(completionOf(summary)),
+                ...share(getCompletionPercent(summary)),
                 rows: { table: 'rounds' },
             },
             {
                 label: t('reports.figures.verified'),
-                ...share(verifiedShareOf(summary)),
+                ...share(getVerifiedPercent(summary)),
                 rows: { table: 'visits', status: 'verified' },
             },
             {
@@ -123,7 +127,7 @@ export function countRows({
     alerts,
 }: ReportSummary): Record<ReportTable, number> {
     return {
-        rounds: totalOf(rounds),
+        rounds: sumCounts(rounds),
         visits: visits.missed + visits.skipped,
         occurrences,
         alerts,
@@ -148,7 +152,7 @@ export function buildChart(
     range: Range,
     { t, formats }: ReportLocale,
 ): Chart {
-    const days = daysOf(range)
+    const days = splitIntoDays(range)
     const daysABar = days.length > MOST_DAILY_BARS ? 7 : 1
     const starts = days.filter((_, day) => day % daysABar === 0)
     const labelEvery = Math.ceil(starts.length / MOST_LABELS)
@@ -165,7 +169,11 @@ export function buildChart(
             range: { from, to: starts[bar + 1]?.from ?? range.to },
             label:
                 bar % labelEvery === Math.floor(labelEvery / 2)
-                    ? formatWallDate(onWall(from), formats.locale, labelled)
+                    ? formatWallDate(
+                          parseWallTime(from),
+                          formats.locale,
+                          labelled,
+                      )
                     : '',
             rounds: {
                 completed: sum('completed'),
@@ -179,10 +187,10 @@ export function buildChart(
             daysABar === 1 ? 'reports.chart.byDay' : 'reports.chart.byWeek',
         ),
         bars,
-        tallest: Math.max(1, ...bars.map(({ rounds }) => totalOf(rounds))),
+        tallest: Math.max(1, ...bars.map(({ rounds }) => sumCounts(rounds))),
     }
 }
 
 export function isEmptyReport(summary: ReportSummary): boolean {
-    return totalOf(countRows(summary)) === 0
+    return sumCounts(countRows(summary)) === 0
 }

@@ -1,6 +1,6 @@
 import {
     isWholeMonth,
-    onWall,
+    parseWallTime,
     type Range,
 } from '@wardline/domain/reports/range'
 import { DAY } from '@wardline/domain/time/units'
@@ -23,7 +23,7 @@ export function formatRange(
     locale: string,
     withYear: boolean,
 ): string {
-    const [from, to] = [onWall(range.from), onWall(range.to)]
+    const [from, to] = [parseWallTime(range.from), parseWallTime(range.to)]
     const date = (reading: number, weekday?: 'short'): string =>
         formatWallDate(reading, locale, {
             weekday,

@@ -1,5 +1,5 @@
 import { html, type Html } from '@wardline/domain/text/html'
-import { type SiteClock, wallTime } from '@wardline/domain/time/siteClock'
+import { type SiteClock, toWallTime } from '@wardline/domain/time/siteClock'
 import { createLogoSvg } from '../../theme/logo'
 import { lightPalette, type Tone } from '../../theme/tokens'
 import type { ReportLocale } from './figures'
@@ -64,11 +64,15 @@ export function formatDateTime(
     at: number,
     { clock, formats }: Pick<PdfHeader, 'clock' | 'formats'>,
 ): string {
-    const date = formatWallDate(wallTime(at, clock).getTime(), formats.locale, {
-        day: 'numeric',
-        month: 'short',
-        year: 'numeric',
-    })
+    const date = formatWallDate(
+        toWallTime(at, clock).getTime(),
+        formats.locale,
+        {
+            day: 'numeric',
+            month: 'short',
+            year: 'numeric',
+        },
+    )
     return `${date} ${formats.time(at, clock)}`
 }
 

@@ -4,9 +4,9 @@ import type { RoundRecord } from '@wardline/domain/reports/schemas'
 import type { Round, VisitStatus } from '@wardline/domain/rounds/schemas'
 import {
     hasEnded,
-    type RoundStanding,
-    standingOf,
-} from '@wardline/domain/rounds/standing'
+    type RoundDisplayStatus,
+    roundDisplayStatus,
+} from '@wardline/domain/rounds/status'
 import type { Timing } from '@wardline/domain/time/capture'
 import { MINUTE } from '@wardline/domain/time/units'
 import { formatAlertSentence } from '../../i18n/formatAlert'
@@ -16,7 +16,7 @@ import type { Fact, Picture } from './pdfTemplate'
 const LATE_AFTER = 2 * MINUTE
 
 export type StepKind =
-    | { readonly standing: RoundStanding }
+    | { readonly standing: RoundDisplayStatus }
     | { readonly visit: VisitStatus | 'failed' }
     | { readonly category: Category; readonly severity: Severity }
     | { readonly alert: ShownAlertType }
@@ -174,7 +174,7 @@ function alertStep(alert: Alert, { t, formats }: ReportLocale): Step {
 }
 
 function endStep(round: Round, { t, formats }: ReportLocale): Step {
-    const standing = standingOf(round)
+    const standing = roundDisplayStatus(round)
     const missed = round.visits.filter(({ status }) => status === 'missed')
     return {
         key: 'end',

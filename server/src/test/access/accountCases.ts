@@ -3,19 +3,21 @@ import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { probesApi } from '@wardline/domain/api/probesApi'
-import { mailedCode } from '../../../../dev/server/mailedCode.ts'
-import type { Patch } from './patch.ts'
+import { takeSignInCode } from '../../../../testing/signInCode.ts'
+import type { TenantFixture } from './tenantFixture.ts'
 import { ADMINS, ANYONE, DESK, MEMBERS, route, SIGNED_IN } from './routeCase.ts'
 
 const email = 'sam@elsewhere.example'
-const ofRecruit = ({ ids }: Patch) => ({ params: { userId: ids.recruit } })
+const ofRecruit = ({ ids }: TenantFixture) => ({
+    params: { userId: ids.recruit },
+})
 
 export const accountCases = [
     route(probesApi.health, ANYONE),
     route(probesApi.ready, ANYONE),
     route(signInApi.requestCode, ANYONE, () => ({ body: { email } })),
-    route(signInApi.verifyCode, ANYONE, async ({ stage }) => ({
-        body: { email, code: await mailedCode(stage.mailbox, email) },
+    route(signInApi.verifyCode, ANYONE, async ({ testServer }) => ({
+        body: { email, code: await takeSignInCode(testServer.mailbox, email) },
     })),
     route(signInApi.me, SIGNED_IN),
     route(passkeysApi.androidAssociation, ANYONE),
@@ -25,7 +27,7 @@ export const accountCases = [
         const { challenge } = await people.patroller.call(
             passkeysApi.signInOptions,
         )
-        return { body: authenticator.prove(challenge) }
+        return { body: authenticator.getAssertion(challenge) }
     }),
     route(passkeysApi.list, MEMBERS),
     route(passkeysApi.addOptions, MEMBERS),
@@ -41,12 +43,12 @@ export const accountCases = [
     })),
     route(usersApi.resendInvitation, ADMINS, ofRecruit),
     route(usersApi.commitments, ADMINS, ofRecruit),
-    route(usersApi.change, ADMINS, (patch) => ({
-        ...ofRecruit(patch),
+    route(usersApi.change, ADMINS, (fixture) => ({
+        ...ofRecruit(fixture),
         body: { role: 'admin' as const },
     })),
-    route(usersApi.deactivate, ADMINS, (patch) => ({
-        ...ofRecruit(patch),
+    route(usersApi.deactivate, ADMINS, (fixture) => ({
+        ...ofRecruit(fixture),
         body: {},
     })),
     route(usersApi.reactivate, ADMINS, ofRecruit),

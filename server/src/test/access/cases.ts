@@ -1,10 +1,10 @@
-import type { Stage } from '../../../../dev/server/stage.ts'
+import type { TestServer } from '../../../../testing/testServer.ts'
 import { accountCases } from './accountCases.ts'
 import { deskCases } from './deskCases.ts'
-import type { Patch } from './patch.ts'
+import type { TenantFixture } from './tenantFixture.ts'
 import { patrolCases } from './patrolCases.ts'
 import { planningCases } from './planningCases.ts'
-import { send } from './trespass.ts'
+import { send } from './isolationChecks.ts'
 
 // In this order each rightful call can succeed after those before it.
 export const cases = [
@@ -14,21 +14,30 @@ export const cases = [
     ...accountCases,
 ]
 
-export function nameOf({ method, path }: { method: string; path: string }) {
+export function formatRoute({
+    method,
+    path,
+}: {
+    method: string
+    path: string
+}) {
     return `${method} ${path}`
 }
 
 export const reads = cases.filter(({ endpoint }) => endpoint.method === 'GET')
 
-export async function allReadsOf(patch: Patch<Stage>, which = reads) {
+export async function sendAllReads(
+    fixture: TenantFixture<TestServer>,
+    which = reads,
+) {
     const replies = []
     for (const { endpoint, allowed, callFor } of which)
         replies.push(
             await send(
-                patch.stage,
+                fixture.testServer,
                 endpoint,
-                patch.people[allowed[0]].token,
-                await callFor(patch),
+                fixture.people[allowed[0]].token,
+                await callFor(fixture),
             ),
         )
     return replies

@@ -1,7 +1,7 @@
 import type { CallParts, Endpoint } from '@wardline/domain/api/endpoint'
 import { z } from 'zod'
-import type { Stage } from '../../../../dev/server/stage.ts'
-import { acrossTables } from './trespass.ts'
+import type { TestServer } from '../../../../testing/testServer.ts'
+import { aggregateTables } from './isolationChecks.ts'
 
 type JsonSchema = z.core.JSONSchema.JSONSchema
 
@@ -19,7 +19,7 @@ function idPathsOf(schema: JsonSchema, path: string): string[] {
 }
 
 /** Every field in which an endpoint takes an id, such as `body.clientId`. */
-export function idFieldsOf(endpoint: Endpoint) {
+export function listIdFields(endpoint: Endpoint) {
     return (['params', 'query', 'body'] as const).flatMap((part) =>
         idPathsOf(
             z.toJSONSchema(endpoint[part] ?? z.any(), {
@@ -32,33 +32,37 @@ export function idFieldsOf(endpoint: Endpoint) {
 }
 
 /** Each id in a call, with its field. */
-export function idsIn(
+export function findIds(
     value: unknown,
     path: string[] = [],
 ): { field: string; id: string }[] {
     const id = z.uuid().safeParse(value).data
     if (id) return [{ field: path.join('.'), id }]
-    if (Array.isArray(value)) return value.flatMap((item) => idsIn(item, path))
+    if (Array.isArray(value))
+        return value.flatMap((item) => findIds(item, path))
     if (value?.constructor !== Object) return []
     return Object.entries(value).flatMap(([name, item]) =>
-        idsIn(item, [...path, name]),
+        findIds(item, [...path, name]),
     )
 }
 
 /** The ids that the caller has made up for a call, which are those that no row holds yet. */
-export async function chosenIdsIn(stage: Stage, call: CallParts) {
-    const ids = idsIn(call).map(({ id }) => id)
+export async function findChosenIds(testServer: TestServer, call: CallParts) {
+    const ids = findIds(call).map(({ id }) => id)
     const stored = JSON.stringify(
-        await acrossTables(stage, "json_agg(to_jsonb(t) - 'bytes')"),
+        await aggregateTables(testServer, "json_agg(to_jsonb(t) - 'bytes')"),
     )
     return ids.filter((id) => !stored.includes(id))
 }
 
 /** How many rows some work added to each table. */
-export async function rowsAddedBy(stage: Stage, work: () => Promise<void>) {
-    const before = await acrossTables<number>(stage, 'count(*)')
+export async function countAddedRows(
+    testServer: TestServer,
+    work: () => Promise<void>,
+) {
+    const before = await aggregateTables<number>(testServer, 'count(*)')
     await work()
-    const after = await acrossTables<number>(stage, 'count(*)')
+    const after = await aggregateTables<number>(testServer, 'count(*)')
     return Object.entries(after)
         .filter(([table, count]) => count !== before[table])
         .map(([table, count]) => `${table}: ${count - before[table]!}`)

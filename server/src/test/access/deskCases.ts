@@ -3,19 +3,23 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { reportsApi } from '@wardline/domain/reports/api'
-import { fixAt } from '../../../../dev/server/walking.ts'
-import type { Patch } from './patch.ts'
+import { fixAt } from '../../../../dev/server/fixtures/roundSteps.ts'
+import type { TenantFixture } from './tenantFixture.ts'
 import { DESK, GUARDS, MEMBERS, route } from './routeCase.ts'
 
 const note = 'Spoke to the guard.'
-const ofThread = ({ ids }: Patch) => ({ params: { threadId: ids.round } })
-const ofMessage = ({ ids }: Patch) => ({
+const ofThread = ({ ids }: TenantFixture) => ({
+    params: { threadId: ids.round },
+})
+const ofMessage = ({ ids }: TenantFixture) => ({
     params: { threadId: ids.round, messageId: ids.message },
 })
-const ofEmergency = ({ ids }: Patch) => ({ params: { alertId: ids.emergency } })
-const pressesOf = async ({ people }: Patch) =>
+const ofEmergency = ({ ids }: TenantFixture) => ({
+    params: { alertId: ids.emergency },
+})
+const pressesOf = async ({ people }: TenantFixture) =>
     (await people.patroller.call(alertsApi.current)).alerts[0]!.presses
-const tonight = ({ ids }: Patch) => ({
+const tonight = ({ ids }: TenantFixture) => ({
     query: {
         from: '2027-01-13T18:00',
         to: '2027-01-14T06:00',
@@ -31,42 +35,42 @@ export const deskCases = [
         params: { threadId: ids.press },
         query: {},
     })),
-    route(messagesApi.markRead, MEMBERS, (patch) => ({
-        ...ofThread(patch),
-        body: { messageId: patch.ids.message },
+    route(messagesApi.markRead, MEMBERS, (fixture) => ({
+        ...ofThread(fixture),
+        body: { messageId: fixture.ids.message },
     })),
-    route(messagesApi.send, MEMBERS, (patch) => ({
-        ...ofThread(patch),
-        body: { ...patch.stamp(), body: 'Gate is open.', photoId: null },
+    route(messagesApi.send, MEMBERS, (fixture) => ({
+        ...ofThread(fixture),
+        body: { ...fixture.newWrite(), body: 'Gate is open.', photoId: null },
     })),
-    route(messagesApi.send, [...DESK, 'patroller'], (patch) => ({
-        ...ofThread(patch),
+    route(messagesApi.send, [...DESK, 'patroller'], (fixture) => ({
+        ...ofThread(fixture),
         body: {
-            ...patch.stamp(),
+            ...fixture.newWrite(),
             body: 'Close it.',
             photoId: null,
-            recipientIds: [patch.ids.user],
+            recipientIds: [fixture.ids.user],
         },
     })),
-    route(messagesApi.edit, MEMBERS, (patch) => ({
-        ...ofMessage(patch),
-        body: { ...patch.stamp(), body: 'All quiet.' },
+    route(messagesApi.edit, MEMBERS, (fixture) => ({
+        ...ofMessage(fixture),
+        body: { ...fixture.newWrite(), body: 'All quiet.' },
     })),
-    route(messagesApi.remove, MEMBERS, (patch) => ({
-        ...ofMessage(patch),
-        body: patch.stamp(),
+    route(messagesApi.remove, MEMBERS, (fixture) => ({
+        ...ofMessage(fixture),
+        body: fixture.newWrite(),
     })),
 
-    route(sosApi.press, GUARDS, ({ ids, stamp }) => ({
-        body: { ...stamp(), roundId: ids.round },
+    route(sosApi.press, GUARDS, ({ ids, newWrite }) => ({
+        body: { ...newWrite(), roundId: ids.round },
     })),
-    route(sosApi.locate, GUARDS, ({ ids, depot, stage }) => ({
+    route(sosApi.locate, GUARDS, ({ ids, depot, testServer }) => ({
         params: { pressId: ids.press },
-        body: { fix: fixAt(depot.site, stage.clock.now()) },
+        body: { fix: fixAt(depot.site, testServer.clock.now()) },
     })),
-    route(sosApi.mistake, GUARDS, ({ ids, stamp }) => ({
+    route(sosApi.mistake, GUARDS, ({ ids, newWrite }) => ({
         params: { pressId: ids.press },
-        body: stamp(),
+        body: newWrite(),
     })),
     route(alertsApi.current, MEMBERS),
     route(alertsApi.inbox, DESK, ({ ids }) => ({
@@ -74,38 +78,41 @@ export const deskCases = [
     })),
     route(alertsApi.counts, DESK),
     route(alertsApi.read, DESK, ofEmergency),
-    route(alertsApi.shown, DESK, (patch) => ({
-        ...ofEmergency(patch),
+    route(alertsApi.shown, DESK, (fixture) => ({
+        ...ofEmergency(fixture),
         body: { deskId: randomUUID(), presses: 1 },
     })),
-    route(alertsApi.acknowledge, DESK, async (patch) => ({
-        ...ofEmergency(patch),
-        body: { presses: await pressesOf(patch) },
+    route(alertsApi.acknowledge, DESK, async (fixture) => ({
+        ...ofEmergency(fixture),
+        body: { presses: await pressesOf(fixture) },
     })),
-    route(alertsApi.addNote, DESK, (patch) => ({
-        ...ofEmergency(patch),
-        body: { clientId: patch.stamp().clientId, note },
+    route(alertsApi.addNote, DESK, (fixture) => ({
+        ...ofEmergency(fixture),
+        body: { clientId: fixture.newWrite().clientId, note },
     })),
-    route(alertsApi.resolve, DESK, async (patch) => ({
-        ...ofEmergency(patch),
+    route(alertsApi.resolve, DESK, async (fixture) => ({
+        ...ofEmergency(fixture),
         body: {
-            clientId: patch.stamp().clientId,
+            clientId: fixture.newWrite().clientId,
             note,
-            presses: await pressesOf(patch),
+            presses: await pressesOf(fixture),
         },
     })),
     route(alertsApi.acknowledgeSeveral, DESK, ({ ids }) => ({
         body: { alertIds: [ids.alert] },
     })),
-    route(alertsApi.resolveSeveral, DESK, ({ ids, stamp }) => ({
-        body: { clientId: stamp().clientId, alertIds: [ids.alert], note },
+    route(alertsApi.resolveSeveral, DESK, ({ ids, newWrite }) => ({
+        body: { clientId: newWrite().clientId, alertIds: [ids.alert], note },
     })),
 
     route(reportsApi.choices, DESK),
     route(reportsApi.summary, DESK, tonight),
     route(reportsApi.rounds, DESK, tonight),
-    route(reportsApi.visits, DESK, (patch) => ({
-        query: { ...tonight(patch).query, checkpointId: patch.ids.skippedStop },
+    route(reportsApi.visits, DESK, (fixture) => ({
+        query: {
+            ...tonight(fixture).query,
+            checkpointId: fixture.ids.skippedStop,
+        },
     })),
     route(reportsApi.occurrences, DESK, tonight),
     route(reportsApi.alerts, DESK, tonight),

@@ -3,23 +3,27 @@ import { occurrencesApi } from '@wardline/domain/occurrences/api'
 import { photosApi } from '@wardline/domain/photos/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { trackingApi } from '@wardline/domain/tracking/api'
-import { uploadPhoto } from '../../../../dev/server/depot.ts'
-import { drawPhoto } from '../../../../dev/server/drawPhoto.ts'
-import { fixAt, stopOf, STRAY_TAG } from '../../../../dev/server/walking.ts'
-import type { Patch } from './patch.ts'
+import { uploadPhoto } from '../../../../dev/server/fixtures/depot.ts'
+import { drawPhoto } from '../../../../dev/server/fixtures/drawPhoto.ts'
+import {
+    fixAt,
+    getCheckpoint,
+    UNKNOWN_TAG_UID,
+} from '../../../../dev/server/fixtures/roundSteps.ts'
+import type { TenantFixture } from './tenantFixture.ts'
 import { DESK, GUARDS, MEMBERS, route } from './routeCase.ts'
 
-const ofRound = ({ ids }: Patch) => ({ params: { roundId: ids.round } })
-const ofOccurrence = ({ ids }: Patch) => ({
+const ofRound = ({ ids }: TenantFixture) => ({ params: { roundId: ids.round } })
+const ofOccurrence = ({ ids }: TenantFixture) => ({
     params: { roundId: ids.round, occurrenceId: ids.occurrence },
 })
-const atDock = ({ ids, stamp }: Patch) => ({
-    ...stamp(),
+const atDock = ({ ids, newWrite }: TenantFixture) => ({
+    ...newWrite(),
     checkpointId: ids.dock,
     fix: null,
 })
-const damage = ({ stamp }: Patch) => ({
-    ...stamp(),
+const damage = ({ newWrite }: TenantFixture) => ({
+    ...newWrite(),
     category: 'damage' as const,
     severity: 'low' as const,
     description: 'A lamp is broken.',
@@ -32,16 +36,16 @@ export const patrolCases = [
     route(roundsApi.board, DESK),
     route(roundsApi.read, MEMBERS, ofRound),
     route(trackingApi.read, MEMBERS, ofRound),
-    route(trackingApi.record, GUARDS, (patch) => ({
-        ...ofRound(patch),
+    route(trackingApi.record, GUARDS, (fixture) => ({
+        ...ofRound(fixture),
         body: {
             clientId: randomUUID(),
-            points: [fixAt(patch.depot.site, patch.stage.clock.now())],
+            points: [fixAt(fixture.depot.site, fixture.testServer.clock.now())],
         },
     })),
-    route(photosApi.upload, MEMBERS, async ({ ids, stage }) => ({
+    route(photosApi.upload, MEMBERS, async ({ ids, testServer }) => ({
         params: { photoId: randomUUID() },
-        query: { at: stage.clock.now(), threadId: ids.round },
+        query: { at: testServer.clock.now(), threadId: ids.round },
         body: await drawPhoto('Lamp'),
     })),
     route(photosApi.read, MEMBERS, ({ ids }) => ({
@@ -52,52 +56,52 @@ export const patrolCases = [
         params: { photoId: ids.referencePhoto },
         query: {},
     })),
-    route(roundsApi.wrongTag, GUARDS, (patch) => ({
-        ...ofRound(patch),
-        body: { ...atDock(patch), tagUid: STRAY_TAG },
+    route(roundsApi.wrongTag, GUARDS, (fixture) => ({
+        ...ofRound(fixture),
+        body: { ...atDock(fixture), tagUid: UNKNOWN_TAG_UID },
     })),
-    route(roundsApi.verify, GUARDS, async (patch) => ({
-        ...ofRound(patch),
+    route(roundsApi.verify, GUARDS, async (fixture) => ({
+        ...ofRound(fixture),
         body: {
-            ...atDock(patch),
-            tagUid: stopOf(patch.depot.round, 1).nfcUid,
+            ...atDock(fixture),
+            tagUid: getCheckpoint(fixture.depot.round, 1).nfcUid,
             photoId: await uploadPhoto(
-                patch.people.patroller,
+                fixture.people.patroller,
                 'Dock',
-                patch.ids.round,
+                fixture.ids.round,
             ),
         },
     })),
-    route(roundsApi.skip, GUARDS, (patch) => ({
-        ...ofRound(patch),
+    route(roundsApi.skip, GUARDS, (fixture) => ({
+        ...ofRound(fixture),
         body: {
-            ...atDock(patch),
-            checkpointId: patch.ids.fence,
+            ...atDock(fixture),
+            checkpointId: fixture.ids.fence,
             reason: 'Blocked by a lorry',
         },
     })),
-    route(occurrencesApi.report, GUARDS, (patch) => ({
-        ...ofRound(patch),
-        body: { ...damage(patch), fix: null },
+    route(occurrencesApi.report, GUARDS, (fixture) => ({
+        ...ofRound(fixture),
+        body: { ...damage(fixture), fix: null },
     })),
-    route(occurrencesApi.edit, GUARDS, (patch) => ({
-        ...ofOccurrence(patch),
-        body: damage(patch),
+    route(occurrencesApi.edit, GUARDS, (fixture) => ({
+        ...ofOccurrence(fixture),
+        body: damage(fixture),
     })),
-    route(occurrencesApi.remove, GUARDS, (patch) => ({
-        ...ofOccurrence(patch),
-        body: patch.stamp(),
+    route(occurrencesApi.remove, GUARDS, (fixture) => ({
+        ...ofOccurrence(fixture),
+        body: fixture.newWrite(),
     })),
-    route(roundsApi.submit, GUARDS, (patch) => ({
-        ...ofRound(patch),
-        body: patch.stamp(),
+    route(roundsApi.submit, GUARDS, (fixture) => ({
+        ...ofRound(fixture),
+        body: fixture.newWrite(),
     })),
     route(roundsApi.reassign, DESK, ({ ids }) => ({
         params: { roundId: ids.nextRound },
         body: { assigneeIds: [ids.user, ids.recruit] },
     })),
-    route(roundsApi.start, GUARDS, ({ ids, stamp }) => ({
+    route(roundsApi.start, GUARDS, ({ ids, newWrite }) => ({
         params: { roundId: ids.nextRound },
-        body: { ...stamp(), itineraryId: ids.nextItinerary },
+        body: { ...newWrite(), itineraryId: ids.nextItinerary },
     })),
 ]

@@ -3,14 +3,16 @@ import { plansApi } from '@wardline/domain/plans/api'
 import { planDraft } from '@wardline/domain/plans/schemas'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import { checkpointDraft } from '@wardline/domain/sites/schemas'
-import { HARBOUR_DEPOT } from '../../../../dev/server/depot.ts'
-import type { Patch } from './patch.ts'
+import { HARBOUR_DEPOT } from '../../../../dev/server/fixtures/depot.ts'
+import type { TenantFixture } from './tenantFixture.ts'
 import { ADMINS, DESK, route } from './routeCase.ts'
 
-const ofSite = ({ ids }: Patch) => ({ params: { siteId: ids.site } })
-const ofDock = ({ ids }: Patch) => ({ params: { checkpointId: ids.dock } })
-const ofPlan = ({ ids }: Patch) => ({ params: { planId: ids.plan } })
-const photographedStop = ({ depot }: Patch, name: string) =>
+const ofSite = ({ ids }: TenantFixture) => ({ params: { siteId: ids.site } })
+const ofDock = ({ ids }: TenantFixture) => ({
+    params: { checkpointId: ids.dock },
+})
+const ofPlan = ({ ids }: TenantFixture) => ({ params: { planId: ids.plan } })
+const photographedStop = ({ depot }: TenantFixture, name: string) =>
     checkpointDraft.parse({
         ...depot.checkpoints[0],
         name,
@@ -25,18 +27,18 @@ export const planningCases = [
     route(sitesApi.create, ADMINS, () => ({
         body: { ...HARBOUR_DEPOT, clientId: randomUUID() },
     })),
-    route(sitesApi.update, ADMINS, (patch) => ({
-        ...ofSite(patch),
+    route(sitesApi.update, ADMINS, (fixture) => ({
+        ...ofSite(fixture),
         body: { ...HARBOUR_DEPOT, name: 'Quay' },
     })),
     route(checkpointsApi.list, ADMINS, ofSite),
-    route(checkpointsApi.create, ADMINS, (patch) => ({
-        ...ofSite(patch),
-        body: { ...photographedStop(patch, 'Roof'), clientId: randomUUID() },
+    route(checkpointsApi.create, ADMINS, (fixture) => ({
+        ...ofSite(fixture),
+        body: { ...photographedStop(fixture, 'Roof'), clientId: randomUUID() },
     })),
-    route(checkpointsApi.revise, ADMINS, (patch) => ({
-        ...ofDock(patch),
-        body: photographedStop(patch, 'Dock'),
+    route(checkpointsApi.revise, ADMINS, (fixture) => ({
+        ...ofDock(fixture),
+        body: photographedStop(fixture, 'Dock'),
     })),
     route(plansApi.list, ADMINS),
     route(plansApi.preview, ADMINS, ({ ids, depot }) => ({
@@ -52,9 +54,9 @@ export const planningCases = [
             clientId: randomUUID(),
         },
     })),
-    route(plansApi.update, ADMINS, (patch) => ({
-        ...ofPlan(patch),
-        body: planDraft.parse(patch.depot.plan),
+    route(plansApi.update, ADMINS, (fixture) => ({
+        ...ofPlan(fixture),
+        body: planDraft.parse(fixture.depot.plan),
     })),
     route(plansApi.remove, ADMINS, ofPlan),
     route(checkpointsApi.remove, ADMINS, ofDock),

@@ -1,28 +1,25 @@
 import { SECOND } from '@wardline/domain/time/units'
 import { test as base, vi } from 'vitest'
-import { callerOf } from '../../../../dev/server/caller.ts'
+import { createCaller } from '../../../../dev/server/fixtures/caller.ts'
 import {
     type FaultyLink,
     openFaultyLink,
-} from '../../../../dev/server/faultyLink.ts'
+} from '../../../../testing/faultyLink.ts'
 import {
     type Actor,
     type Firm,
-    foundFirm,
-} from '../../../../dev/server/firm.ts'
-import {
-    type Cluster,
-    openCluster,
-} from '../../../../dev/server/serverCluster.ts'
-import type { ServerProcess } from '../../../../dev/server/serverProcess.ts'
+    createFirm,
+} from '../../../../dev/server/fixtures/firm.ts'
+import { type Cluster, openCluster } from '../../../../testing/serverCluster.ts'
+import type { ServerProcess } from '../../../../testing/serverProcess.ts'
 import { NIGHT } from '../scenario.ts'
 
 interface Pair {
     readonly cluster: Cluster
     /** Reaches PostgreSQL directly. A logged error there fails the test. */
-    readonly sound: ServerProcess
+    readonly healthy: ServerProcess
     /** Reaches PostgreSQL through `link`, and has quick watchdogs. */
-    readonly frail: ServerProcess
+    readonly faulty: ServerProcess
     readonly link: FaultyLink
     /** Its people call the sound server. */
     readonly firm: Firm
@@ -34,7 +31,7 @@ export const test = base.extend<{ pair: Pair }>({
         const cluster = await openCluster({ startAt: NIGHT, ticking: false })
         const link = await openFaultyLink(cluster.databaseUrl)
         try {
-            const [sound, frail] = await Promise.all([
+            const [healthy, faulty] = await Promise.all([
                 cluster.start(),
                 cluster.start({
                     databaseUrl: link.url,
@@ -52,14 +49,14 @@ export const test = base.extend<{ pair: Pair }>({
             ])
             await use({
                 cluster,
-                sound,
-                frail,
+                healthy,
+                faulty,
                 link,
-                firm: await foundFirm({ ...cluster, url: sound.url }),
+                firm: await createFirm({ ...cluster, url: healthy.url }),
             })
-            if (sound.loggedErrors.length > 0)
+            if (healthy.loggedErrors.length > 0)
                 throw new Error(
-                    `"${task.name}" logged:\n${sound.loggedErrors.join('\n')}`,
+                    `"${task.name}" logged:\n${healthy.loggedErrors.join('\n')}`,
                 )
         } finally {
             link.close()
@@ -68,11 +65,11 @@ export const test = base.extend<{ pair: Pair }>({
     },
 })
 
-export function through({ url }: ServerProcess, actor: Actor): Actor {
-    return { ...actor, call: callerOf(url, actor.token) }
+export function viaServer({ url }: ServerProcess, actor: Actor): Actor {
+    return { ...actor, call: createCaller(url, actor.token) }
 }
 
 /** Tries until it works, as a phone or a desk does. */
-export function persistently<Result>(work: () => Promise<Result>) {
+export function retryUntilSuccess<Result>(work: () => Promise<Result>) {
     return vi.waitFor(work, { timeout: 40 * SECOND, interval: 100 })
 }

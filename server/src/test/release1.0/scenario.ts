@@ -3,10 +3,10 @@ import { readFileSync } from 'node:fs'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { PHOTO_TYPE } from '@wardline/domain/photos/api'
 import pg from 'pg'
-import { callerOf } from '../../../../dev/server/caller.ts'
-import { actorWith } from '../../../../dev/server/firm.ts'
+import { createCaller } from '../../../../dev/server/fixtures/caller.ts'
+import { createActor } from '../../../../dev/server/fixtures/firm.ts'
 import { createScratchDatabase } from '../../../../dev/server/postgres.ts'
-import type { Venue } from '../../../../dev/server/stage.ts'
+import type { RunningServer } from '../../../../dev/server/runningServer.ts'
 import { test as base } from '../scenario.ts'
 import credentials from './credentials.json' with { type: 'json' }
 
@@ -31,13 +31,13 @@ export async function restoreDump(further = '') {
 
 /** Today's server, started on that database at the moment when it was dumped. */
 export const test = base.extend({
-    stageOptions: {
+    testServerOptions: {
         startAt: DUMPED_AT,
         createDatabase: restoreDump,
     },
 })
 
-export function recorded(
+export function readRecorded(
     file: 'replies' | 'writes' | 'laterRounds',
     revive?: (field: string, value: never) => unknown,
 ) {
@@ -49,7 +49,7 @@ export function recorded(
 
 /** Sends a request as 1.0.0 took it, bypassing today's schemas, and gives the reply in the recorded form. */
 export async function send(
-    { url }: Venue,
+    { url }: RunningServer,
     as: Person,
     path: string,
     json?: unknown,
@@ -70,9 +70,9 @@ export async function send(
 }
 
 /** Someone who is still signed in with their token from 1.0.0. */
-export async function stillSignedIn(venue: Venue, person: Person) {
+export async function getRecordedActor(venue: RunningServer, person: Person) {
     const token = credentials.tokens[person]
-    const { membership } = await callerOf(venue.url, token)(signInApi.me)
+    const { membership } = await createCaller(venue.url, token)(signInApi.me)
     const { id, displayName, email, role } = membership!.user
-    return actorWith(venue, { id, name: displayName, email, role }, token)
+    return createActor(venue, { id, name: displayName, email, role }, token)
 }

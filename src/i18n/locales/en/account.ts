@@ -65,7 +65,7 @@ export const account = {
             'Patrollers dial it when an SOS cannot reach the desk or goes unanswered. Use a line that is answered at all hours.',
         lostContact: 'Minutes of silence',
         lostContactHint:
-            'From {{least}} to {{most}}. The desk is alerted when a phone on a round is silent for this long.',
+            'From {{min}} to {{max}}. The desk is alerted when a phone on a round is silent for this long.',
     },
     signOut: {
         blockedTitle: 'Your SOS has not been sent',

@@ -71,7 +71,7 @@ export const account: Translated<typeof english> = {
             'Los vigilantes lo marcan cuando un SOS no llega a la central o nadie lo atiende. Usa una línea atendida a todas horas.',
         lostContact: 'Minutos de silencio',
         lostContactHint:
-            'De {{least}} a {{most}}. La central recibe una alerta cuando un teléfono en ronda lleva este tiempo sin dar señal.',
+            'De {{min}} a {{max}}. La central recibe una alerta cuando un teléfono en ronda lleva este tiempo sin dar señal.',
     },
     signOut: {
         blockedTitle: 'Tu SOS no se ha enviado',

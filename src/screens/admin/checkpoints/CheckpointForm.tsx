@@ -2,7 +2,7 @@ import { metresBetween } from '@wardline/domain/geo/distance'
 import { checkpointsApi } from '@wardline/domain/sites/api'
 import {
     checkpointForm,
-    type TypedCheckpoint,
+    type CheckpointFormValues,
 } from '@wardline/domain/sites/forms'
 import {
     type Checkpoint,
@@ -10,7 +10,7 @@ import {
     RADIUS_M,
     type Site,
 } from '@wardline/domain/sites/schemas'
-import { printedUid } from '@wardline/domain/sites/tagUid'
+import { formatUid } from '@wardline/domain/sites/tagUid'
 import { randomUUID } from 'expo-crypto'
 import { type ReactNode, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
@@ -62,14 +62,17 @@ export function CheckpointForm({
     const [clientId] = useState(randomUUID)
     const [isDeleting, setIsDeleting] = useState(false)
     const pattern = checkpoint ?? previous
-    const draft = useDraft<TypedCheckpoint, CheckpointDraft>(checkpointForm, {
-        name: checkpoint?.name ?? '',
-        position: checkpoint ? coordinates(checkpoint) : '',
-        nfcUid: printedUid(checkpoint?.nfcUid ?? ''),
-        refPhotoId: checkpoint?.refPhotoId ?? null,
-        radiusM: pattern?.radiusM ?? RADIUS_M.usual,
-        methods: pattern?.methods ?? ['geo'],
-    })
+    const draft = useDraft<CheckpointFormValues, CheckpointDraft>(
+        checkpointForm,
+        {
+            name: checkpoint?.name ?? '',
+            position: checkpoint ? coordinates(checkpoint) : '',
+            nfcUid: formatUid(checkpoint?.nfcUid ?? ''),
+            refPhotoId: checkpoint?.refPhotoId ?? null,
+            radiusM: pattern?.radiusM ?? RADIUS_M.usual,
+            methods: pattern?.methods ?? ['geo'],
+        },
+    )
     const { control, form } = draft
     const { field: radius } = useController({ control, name: 'radiusM' })
     const setPosition = (text: string): void => {

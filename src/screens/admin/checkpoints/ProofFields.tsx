@@ -1,10 +1,10 @@
-import type { TypedCheckpoint } from '@wardline/domain/sites/forms'
+import type { CheckpointFormValues } from '@wardline/domain/sites/forms'
 import {
     type CheckpointDraft,
     type Method,
     method,
 } from '@wardline/domain/sites/schemas'
-import { printedUid, registrableUid } from '@wardline/domain/sites/tagUid'
+import { formatUid, registrableUid } from '@wardline/domain/sites/tagUid'
 import { type ReactNode, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -22,7 +22,7 @@ import { ReferencePhotoField } from './ReferencePhotoField'
 import { ScanTagDialog } from './ScanTagDialog'
 
 interface ProofFieldsProps {
-    readonly draft: Draft<TypedCheckpoint, CheckpointDraft>
+    readonly draft: Draft<CheckpointFormValues, CheckpointDraft>
 }
 
 /** The methods, and the tag and photo that they are judged against. */
@@ -52,7 +52,7 @@ export function ProofFields({
         if (uid === null) return
         system.haptic('success')
         choose('nfc')
-        form.setValue('nfcUid', printedUid(uid), {
+        form.setValue('nfcUid', formatUid(uid), {
             shouldDirty: true,
             shouldValidate: true,
         })

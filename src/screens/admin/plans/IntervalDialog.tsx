@@ -1,4 +1,4 @@
-import { timesEvery } from '@wardline/domain/plans/times'
+import { generateTimes } from '@wardline/domain/plans/times'
 import { MINUTE } from '@wardline/domain/time/units'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -31,7 +31,7 @@ export function IntervalDialog({
     const [ends, setEnds] = useState({ fillFrom: '22:00', fillTo: '06:00' })
     const [unread, setUnread] = useState({ fillFrom: false, fillTo: false })
     const isClear = !unread.fillFrom && !unread.fillTo
-    const times = timesEvery(stepMin, ends.fillFrom, ends.fillTo)
+    const times = generateTimes(stepMin, ends.fillFrom, ends.fillTo)
 
     return (
         <FormDialog

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { plansApi } from '@wardline/domain/plans/api'
 import type { PlanDraft } from '@wardline/domain/plans/schemas'
-import { withinWindow } from '@wardline/domain/rounds/standing'
+import { isWithinWindow } from '@wardline/domain/rounds/status'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -55,7 +55,7 @@ export function NextRounds({
                         >
                             {`${time(round.scheduledStart, clock)}–${time(round.windowEnd, clock)}`}
                         </AppText>
-                        {withinWindow(round, now) ? (
+                        {isWithinWindow(round, now) ? (
                             <StatusChip
                                 icon="play-outline"
                                 tone="primary"

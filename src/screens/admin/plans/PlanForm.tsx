@@ -1,9 +1,9 @@
 import type { User } from '@wardline/domain/accounts/schemas'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { plansApi } from '@wardline/domain/plans/api'
-import { planForm, typedPlan } from '@wardline/domain/plans/forms'
+import { planForm, toPlanFormValues } from '@wardline/domain/plans/forms'
 import {
-    MAX_STOPS,
+    MAX_PLAN_CHECKPOINTS,
     type Plan,
     type PlanDraft,
 } from '@wardline/domain/plans/schemas'
@@ -49,7 +49,9 @@ function usualPlan(
     return {
         siteId,
         name: '',
-        checkpointIds: checkpoints.slice(0, MAX_STOPS).map(({ id }) => id),
+        checkpointIds: checkpoints
+            .slice(0, MAX_PLAN_CHECKPOINTS)
+            .map(({ id }) => id),
         recurrence: { type: 'daily', weekdays: WEEKDAYS, times: [] },
         windowMin: 60,
         maxGapMin: 15,
@@ -70,7 +72,7 @@ export function PlanForm({
     const scroller: Scroller = useAnimatedRef()
     const draft = useDraft(
         planForm,
-        typedPlan(plan ?? usualPlan(site.id, checkpoints), site.today),
+        toPlanFormValues(plan ?? usualPlan(site.id, checkpoints), site.today),
     )
     const { control } = draft
     const stops = withIds(

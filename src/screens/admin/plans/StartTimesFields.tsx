@@ -1,4 +1,4 @@
-import { inShiftOrder, timesInOrder } from '@wardline/domain/plans/times'
+import { sortInShiftOrder, getSortedTimes } from '@wardline/domain/plans/times'
 import { type ReactNode, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -30,10 +30,10 @@ export function StartTimesFields({
     } = useController({ control, name: 'recurrence.times' })
     const {
         field: { onChange: setUnread },
-    } = useController({ control, name: 'recurrence.unreadTime' })
+    } = useController({ control, name: 'recurrence.hasInvalidTime' })
     const recurrence = useWatch({ control, name: 'recurrence' })
-    const times = timesInOrder(recurrence)
-    const splitsANight = inShiftOrder(times)[0] !== times[0]
+    const times = getSortedTimes(recurrence)
+    const splitsANight = sortInShiftOrder(times)[0] !== times[0]
 
     return (
         <>

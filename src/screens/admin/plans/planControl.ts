@@ -1,5 +1,5 @@
-import type { TypedPlan } from '@wardline/domain/plans/forms'
+import type { PlanFormValues } from '@wardline/domain/plans/forms'
 import type { PlanDraft } from '@wardline/domain/plans/schemas'
 import type { Control } from 'react-hook-form'
 
-export type PlanControl = Control<TypedPlan, unknown, PlanDraft>
+export type PlanControl = Control<PlanFormValues, unknown, PlanDraft>

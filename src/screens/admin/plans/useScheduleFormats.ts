@@ -1,5 +1,5 @@
 import type { Recurrence } from '@wardline/domain/plans/schemas'
-import { timesInOrder } from '@wardline/domain/plans/times'
+import { getSortedTimes } from '@wardline/domain/plans/times'
 import { useTranslation } from 'react-i18next'
 import { useFormats } from '../../../i18n/formats'
 
@@ -51,7 +51,7 @@ export function useScheduleWording(): ScheduleWording {
                 recurrence.type === 'once'
                     ? dates.format(Date.parse(recurrence.date))
                     : wordDays(recurrence.weekdays)
-            return `${days} · ${wordTimes(timesInOrder(recurrence))}`
+            return `${days} · ${wordTimes(getSortedTimes(recurrence))}`
         },
     }
 }

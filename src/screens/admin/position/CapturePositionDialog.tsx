@@ -1,5 +1,5 @@
 import type { Fix } from '@wardline/domain/geo/position'
-import { judgePosition } from '@wardline/domain/rounds/evidence'
+import { evaluatePosition } from '@wardline/domain/rounds/evidence'
 import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormDialog } from '../../../components/forms/FormDialog'
@@ -30,7 +30,7 @@ export function CapturePositionDialog({
     useEffect(
         () =>
             locator.watch((fix) => {
-                const { shortfall } = judgePosition(
+                const { shortfall } = evaluatePosition(
                     { ...fix, radiusM: 0 },
                     fix,
                     clock.now(),

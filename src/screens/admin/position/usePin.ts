@@ -1,5 +1,5 @@
 import type { Point } from '@wardline/domain/geo/position'
-import { readCoordinates } from '@wardline/domain/typing/coordinates'
+import { parseCoordinates } from '@wardline/domain/parsing/coordinates'
 import { useState } from 'react'
 import { useFormats } from '../../../i18n/formats'
 
@@ -17,7 +17,7 @@ export function usePin(text: string, onChange: (text: string) => void): Pin {
         text: string
         fitKey: string
     } | null>(null)
-    const meaning = readCoordinates(text)
+    const meaning = parseCoordinates(text)
     const fitKey = tapped?.text === text ? tapped.fitKey : text
     return {
         point: 'value' in meaning ? meaning.value : null,

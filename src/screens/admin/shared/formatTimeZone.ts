@@ -1,4 +1,4 @@
-import { timeAtMinute } from '@wardline/domain/plans/times'
+import { formatMinuteOfDay } from '@wardline/domain/plans/times'
 
 /** New York, for America/New_York. */
 export function cityOf(timeZone: string): string {
@@ -6,5 +6,5 @@ export function cityOf(timeZone: string): string {
 }
 
 export function offsetLabel(offsetMin: number): string {
-    return `UTC${offsetMin < 0 ? '-' : '+'}${timeAtMinute(Math.abs(offsetMin))}`
+    return `UTC${offsetMin < 0 ? '-' : '+'}${formatMinuteOfDay(Math.abs(offsetMin))}`
 }

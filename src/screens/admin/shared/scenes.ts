@@ -1,4 +1,4 @@
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import type { Checkpoint, Site } from '@wardline/domain/sites/schemas'
 import { createRoundScene } from '../../../components/map/roundScene'
@@ -56,6 +56,6 @@ export function sceneOfRoute(stops: readonly Checkpoint[]): MapScene {
 /** What the map must frame to show this far on every side of a point. */
 export function surroundings(centre: Point, metres: number): Point[] {
     return [0, 90, 180, 270].map((bearing) =>
-        pointFrom(centre, metres, bearing),
+        offsetPoint(centre, metres, bearing),
     )
 }

@@ -1,5 +1,5 @@
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
-import { printedUid } from '@wardline/domain/sites/tagUid'
+import { formatUid } from '@wardline/domain/sites/tagUid'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -20,7 +20,7 @@ interface SiteCheckpointsProps {
 }
 
 function searchedText({ name, nfcUid }: Checkpoint): string {
-    return nfcUid ? `${name} ${nfcUid} ${printedUid(nfcUid)}` : name
+    return nfcUid ? `${name} ${nfcUid} ${formatUid(nfcUid)}` : name
 }
 
 export function SiteCheckpoints({

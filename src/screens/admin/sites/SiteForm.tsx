@@ -1,6 +1,6 @@
 import { sitesApi } from '@wardline/domain/sites/api'
 import { siteForm } from '@wardline/domain/sites/forms'
-import { presentZoneName } from '@wardline/domain/sites/renamedZones'
+import { toCurrentZoneName } from '@wardline/domain/sites/renamedZones'
 import type { Site, SiteDraft } from '@wardline/domain/sites/schemas'
 import { randomUUID } from 'expo-crypto'
 import { getCalendars } from 'expo-localization'
@@ -42,7 +42,8 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
         address: site?.address ?? '',
         position: site ? coordinates(site) : '',
         timeZone:
-            site?.timeZone ?? presentZoneName(getCalendars()[0].timeZone ?? ''),
+            site?.timeZone ??
+            toCurrentZoneName(getCalendars()[0].timeZone ?? ''),
         instructions: site?.instructions ?? '',
     })
     const { control, form } = draft

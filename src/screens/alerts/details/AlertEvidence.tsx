@@ -1,5 +1,5 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
-import { printedUid } from '@wardline/domain/sites/tagUid'
+import { formatUid } from '@wardline/domain/sites/tagUid'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { TFunction } from 'i18next'
@@ -52,9 +52,9 @@ function factsOf(
                 ['checkpoint', facts.checkpointName],
                 [
                     'expectedTag',
-                    facts.expectedUid && printedUid(facts.expectedUid),
+                    facts.expectedUid && formatUid(facts.expectedUid),
                 ],
-                ['readTag', printedUid(facts.readUid)],
+                ['readTag', formatUid(facts.readUid)],
                 [
                     'tagOwner',
                     facts.tagBelongsTo ?? t('alerts.evidence.noCheckpoint'),

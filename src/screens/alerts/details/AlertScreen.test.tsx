@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals'
 import { act, screen } from '@testing-library/react-native'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { AlertFacts } from '@wardline/domain/alerts/schemas'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { HOUR } from '@wardline/domain/time/units'
 import { resolvedBy, takenBy, wrongTagAlert } from '../../../test/deskSamples'
 import { openOffice } from '../../../test/openOffice'
@@ -29,7 +29,7 @@ test('an SOS with no position of its own is placed by its round, with everything
     const positions = [own, other].map(({ id, patroller }, index) => ({
         roundId: id,
         userId: patroller.id,
-        ...pointFrom(DEPOT, index * 240, 0),
+        ...offsetPoint(DEPOT, index * 240, 0),
         accuracyM: 8,
         at: NIGHT,
     }))

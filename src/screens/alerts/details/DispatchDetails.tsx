@@ -1,4 +1,4 @@
-import type { Alert, AlertFile } from '@wardline/domain/alerts/schemas'
+import type { Alert, AlertDetails } from '@wardline/domain/alerts/schemas'
 import type { Position } from '@wardline/domain/geo/position'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -82,7 +82,7 @@ function Freshness({
 
 interface DispatchDetailsProps {
     readonly alert: Alert
-    readonly file: AlertFile | undefined
+    readonly file: AlertDetails | undefined
 }
 
 /** What an operator reads out to the police or pastes to a mobile unit. */

@@ -1,4 +1,4 @@
-import type { WrittenNote } from '@wardline/domain/alerts/api'
+import type { NoteRequest } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -40,7 +40,7 @@ export function ResolveDialog({
         alert.resolved.note === lastTried.note
     const earlier = isOwn ? null : alert.resolved
 
-    async function save(written: WrittenNote): Promise<void> {
+    async function save(written: NoteRequest): Promise<void> {
         if (earlier) {
             setLastTried(null)
             await desk.addNote(alert.id, written)

@@ -1,6 +1,6 @@
 import type { Alert, TimelineEntry } from '@wardline/domain/alerts/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
-import type { RoundStanding } from '@wardline/domain/rounds/standing'
+import type { RoundDisplayStatus } from '@wardline/domain/rounds/status'
 import type { TFunction } from 'i18next'
 import { isEmergency } from '../../../stores/liveStore'
 import type { Tone } from '../../../theme/tokens'
@@ -74,7 +74,7 @@ function remarkOf(
     { kind, by, text }: TimelineEntry,
 ): string | null {
     if (kind === 'synced_late' && text)
-        return t(`common.roundStatuses.${text as RoundStanding}`, {
+        return t(`common.roundStatuses.${text as RoundDisplayStatus}`, {
             defaultValue: '',
         })
     if (kind === 'mail_failed' && text) {

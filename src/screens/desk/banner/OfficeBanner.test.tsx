@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals'
 import { act, screen } from '@testing-library/react-native'
 import { alertsApi } from '@wardline/domain/alerts/api'
-import { CLOSED_SIGNED_OUT } from '@wardline/domain/live/frames'
+import { SIGNED_OUT_CLOSE_CODE } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
 import { changed, takenBy } from '../../../test/deskSamples'
 import { advanceTime, openOffice } from '../../../test/openOffice'
@@ -79,7 +79,7 @@ test('a desk that is signed out shows nothing else, and leads to the sign-in', a
 
     await act(() =>
         [...server.sockets].forEach((socket) =>
-            socket.onClose(CLOSED_SIGNED_OUT),
+            socket.onClose(SIGNED_OUT_CLOSE_CODE),
         ),
     )
 

@@ -1,5 +1,5 @@
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { hasEnded } from '@wardline/domain/rounds/standing'
+import { hasEnded } from '@wardline/domain/rounds/status'
 import type { TFunction } from 'i18next'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'

@@ -39,7 +39,7 @@ function openAlert(alertId: string): void {
     router.push(`/alert/${alertId}`)
 }
 
-function RoundStanding({ round }: OfRound): ReactNode {
+function RoundDisplayStatus({ round }: OfRound): ReactNode {
     const [watched] = toBoardRounds(
         [round],
         useUnresolvedAlerts(),
@@ -163,7 +163,7 @@ export function RoundPanel({
                         detail={`${name} · ${round.site.name}`}
                         onClose={onClose}
                     />
-                    <RoundStanding round={round} />
+                    <RoundDisplayStatus round={round} />
                 </>
             }
             footer={

@@ -1,6 +1,6 @@
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { hasEnded } from '@wardline/domain/rounds/standing'
+import { hasEnded } from '@wardline/domain/rounds/status'
 import { router } from 'expo-router'
 import { Fragment, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'

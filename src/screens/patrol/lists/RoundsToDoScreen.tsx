@@ -1,5 +1,5 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { hasEnded } from '@wardline/domain/rounds/standing'
+import { hasEnded } from '@wardline/domain/rounds/status'
 import { SECOND } from '@wardline/domain/time/units'
 import { router } from 'expo-router'
 import { Fragment, type ReactNode } from 'react'

@@ -1,4 +1,4 @@
-import { tidyText } from '@wardline/domain/api/fields'
+import { normaliseText } from '@wardline/domain/api/fields'
 import {
     category,
     DESCRIPTION_LENGTH,
@@ -61,7 +61,7 @@ function DescriptionField({ control }: OccurrenceFieldsProps): ReactNode {
         control,
         name: 'description',
     })
-    const { length } = tidyText(field.value)
+    const { length } = normaliseText(field.value)
     const count = t(
         `occurrences.${length < DESCRIPTION_LENGTH.min && !fieldState.error ? 'countSoFar' : 'count'}`,
         { length, ...DESCRIPTION_LENGTH },

@@ -3,7 +3,7 @@ import {
     occurrenceDraft,
 } from '@wardline/domain/occurrences/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { hasEnded } from '@wardline/domain/rounds/standing'
+import { hasEnded } from '@wardline/domain/rounds/status'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'

@@ -1,5 +1,5 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { hasEnded } from '@wardline/domain/rounds/standing'
+import { hasEnded } from '@wardline/domain/rounds/status'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'

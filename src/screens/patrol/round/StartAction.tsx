@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { opensAt, withinWindow } from '@wardline/domain/rounds/standing'
+import { getOpeningTime, isWithinWindow } from '@wardline/domain/rounds/status'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -34,7 +34,7 @@ export function StartAction({ round }: StartActionProps): ReactNode {
     const { user } = useMembership()
     const now = useNow()
     const other = useMyRounds().data?.find((mine) => isWalkedBy(mine, user.id))
-    const opening = opensAt(round)
+    const opening = getOpeningTime(round)
 
     async function start(): Promise<LocationBar | null> {
         const permission = await locator.askPermission('foreground')
@@ -44,7 +44,7 @@ export function StartAction({ round }: StartActionProps): ReactNode {
         }
         if (permission === 'foreground') await locator.askPermission('always')
         // The system's questions can outlast the window.
-        if (withinWindow(round, clock.now())) {
+        if (isWithinWindow(round, clock.now())) {
             await patrol.start(round)
             system.haptic('success')
         }
@@ -82,7 +82,7 @@ export function StartAction({ round }: StartActionProps): ReactNode {
                 icon="play"
                 label={t('patrol.round.start')}
                 busy={starting.isPending}
-                disabled={other !== undefined || !withinWindow(round, now)}
+                disabled={other !== undefined || !isWithinWindow(round, now)}
                 onPress={() => {
                     starting.mutate()
                 }}

@@ -1,5 +1,5 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { standingOf } from '@wardline/domain/rounds/standing'
+import { roundDisplayStatus } from '@wardline/domain/rounds/status'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -65,7 +65,7 @@ function SyncNotices({
 export function SummaryBody({ round }: SummaryBodyProps): ReactNode {
     const { t } = useTranslation()
     const { day } = useFormats()
-    const standing = standingOf(round)
+    const standing = roundDisplayStatus(round)
     const isReady =
         standing === 'in_progress' && !round.progress.includes('pending')
     return (

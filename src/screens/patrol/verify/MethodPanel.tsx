@@ -1,5 +1,5 @@
 import type { Fix } from '@wardline/domain/geo/position'
-import type { PositionVerdict } from '@wardline/domain/rounds/evidence'
+import type { PositionResult } from '@wardline/domain/rounds/evidence'
 import type { Checkpoint, Method } from '@wardline/domain/sites/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -24,7 +24,7 @@ interface MethodPanelProps {
     readonly trial: Trial
     readonly tagPhase: TagPhase
     readonly fix: Fix | null
-    readonly position: PositionVerdict
+    readonly position: PositionResult
     readonly onOpenCamera: () => void
 }
 

@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals'
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Method } from '@wardline/domain/sites/schemas'
 import { HOUR, SECOND } from '@wardline/domain/time/units'
 import type { TagReader } from '../../../device/tagReader/tagReader'
@@ -227,7 +227,7 @@ test('Confirm waits for a position that passes, and says what is wrong with each
     ).toBeOnTheScreen()
     expect(confirm()).toBeDisabled()
 
-    await change({ point: pointFrom(fence, 55, 0), accuracyM: 50 })
+    await change({ point: offsetPoint(fence, 55, 0), accuracyM: 50 })
     expect(confirm()).toBeEnabled()
 
     await change({ point: null, clockAhead: 30 * SECOND })

@@ -1,5 +1,5 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { hasEnded } from '@wardline/domain/rounds/standing'
+import { hasEnded } from '@wardline/domain/rounds/status'
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useEffect, useState } from 'react'
 import { findPendingAfter } from '../../../components/rounds/nextVisit'

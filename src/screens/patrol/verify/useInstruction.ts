@@ -1,4 +1,4 @@
-import type { PositionVerdict } from '@wardline/domain/rounds/evidence'
+import type { PositionResult } from '@wardline/domain/rounds/evidence'
 import type { Checkpoint, Method } from '@wardline/domain/sites/schemas'
 import { useTranslation } from 'react-i18next'
 import {
@@ -41,7 +41,7 @@ interface CueParts {
     readonly checkpoint: Checkpoint
     readonly verification: Verification
     readonly reading: TagReading
-    readonly position: PositionVerdict
+    readonly position: PositionResult
     readonly openCamera: () => void
 }
 
@@ -141,7 +141,7 @@ export function useInstruction({
         }
     }
 
-    function positionCue({ shortfall, distanceM }: PositionVerdict): Cue {
+    function positionCue({ shortfall, distanceM }: PositionResult): Cue {
         const fault = getPositionStatus(shortfall)
         return {
             method: 'geo',

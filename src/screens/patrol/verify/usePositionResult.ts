@@ -1,7 +1,7 @@
 import type { Fix } from '@wardline/domain/geo/position'
 import {
-    judgePosition,
-    type PositionVerdict,
+    evaluatePosition,
+    type PositionResult,
 } from '@wardline/domain/rounds/evidence'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { SECOND } from '@wardline/domain/time/units'
@@ -19,10 +19,10 @@ function everySecond(onTick: () => void): () => void {
 export function usePositionResult(
     checkpoint: Checkpoint,
     fix: Fix | null,
-): PositionVerdict {
+): PositionResult {
     const { clock, system } = useServices().devices
-    const judge = (): PositionVerdict =>
-        judgePosition(checkpoint, fix, clock.now())
+    const judge = (): PositionResult =>
+        evaluatePosition(checkpoint, fix, clock.now())
     const shortfall = useSyncExternalStore(everySecond, () => judge().shortfall)
     const distanceM = useSyncExternalStore(everySecond, () => judge().distanceM)
     const hasArrived = shortfall === null && checkpoint.methods.includes('geo')

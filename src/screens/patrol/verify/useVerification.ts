@@ -1,8 +1,8 @@
 import type { Fix } from '@wardline/domain/geo/position'
-import { isEcho } from '@wardline/domain/rounds/attempts'
-import { judgeEvidence, judgeTag } from '@wardline/domain/rounds/evidence'
+import { isRepeatedTagRead } from '@wardline/domain/rounds/attempts'
+import { evaluateEvidence, evaluateTag } from '@wardline/domain/rounds/evidence'
 import type { Round, Visit } from '@wardline/domain/rounds/schemas'
-import { correctedTime } from '@wardline/domain/time/capture'
+import { toServerTime } from '@wardline/domain/time/capture'
 import { SECOND } from '@wardline/domain/time/units'
 import { useRef, useState } from 'react'
 import { useServices } from '../../../context/ServicesContext'
@@ -84,7 +84,7 @@ export function useVerification({
     function gather(at: Visit, piece: Partial<Trial>): void {
         const { tagUid, photoId } = { ...trialAt(at), ...piece }
         const evidence = { tagUid, photoId, fix }
-        const { shortfalls } = judgeEvidence(
+        const { shortfalls } = evaluateEvidence(
             at.checkpoint,
             evidence,
             devices.clock.now(),
@@ -123,16 +123,16 @@ export function useVerification({
     }
 
     function offerTag(uid: string): boolean {
-        if (judgeTag(visit.checkpoint, uid) === null) {
+        if (evaluateTag(visit.checkpoint, uid) === null) {
             gather(visit, { tagUid: uid })
             return true
         }
         const phoneTime = devices.clock.now()
         if (
-            isEcho(
+            isRepeatedTagRead(
                 round,
                 uid,
-                correctedTime(phoneTime, {
+                toServerTime(phoneTime, {
                     phoneTime,
                     receivedAt: clock.now(),
                 }),
@@ -142,7 +142,7 @@ export function useVerification({
 
         haptic('failure')
         const owner = round.visits.find(
-            ({ checkpoint }) => judgeTag(checkpoint, uid) === null,
+            ({ checkpoint }) => evaluateTag(checkpoint, uid) === null,
         )
         note(visit, { stray: { uid, at: phoneTime, owner } })
         reportOnce(uid)

@@ -1,11 +1,11 @@
 import { expect, test } from '@jest/globals'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { messagesApi } from '@wardline/domain/messages/api'
-import { PHOTO_MAX_BYTES, photosApi } from '@wardline/domain/photos/api'
+import { MAX_PHOTO_BYTES, photosApi } from '@wardline/domain/photos/api'
 import { HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import * as fc from 'fast-check'
-import type { Fault } from '../../../../dev/memoryServer/memoryServer'
+import type { Fault } from '../../../../testing/memoryServer'
 import { closePhones, startTestPhone } from '../../../test/testPhone'
 import { DEPOT, NIGHT, sampleRound } from '../../../test/samples'
 import { TINY_JPEG } from '../../../test/testDevices'
@@ -45,7 +45,7 @@ async function play(moves: (string | number)[], fates: (Fault | undefined)[]) {
     const presses: string[] = []
     const overtakers: unknown[] = []
     const toCome = [...fates]
-    phone.server.misbehave(({ endpoint, body }) => {
+    phone.server.injectFaults(({ endpoint, body }) => {
         if (endpoint.method === 'GET') return undefined
         const heard = phone.stored(sosApi.press).map((sos) => sos.body.note)
         if (
@@ -159,7 +159,7 @@ test('a 12-hour backlog of 3,000 points and 100 photos fits Android’s storage,
     const phone = await startTestPhone({ round })
     await phone.set({ airplane: true })
     await phone.app.patrol.start(round)
-    const jpeg = new Uint8Array(PHOTO_MAX_BYTES)
+    const jpeg = new Uint8Array(MAX_PHOTO_BYTES)
     for (let point = 0; point < 3000; point += 1) {
         await phone.inPocket(15 * SECOND, () => [fixNow()])
         if (point % 30 === 0)

@@ -14,7 +14,7 @@ const WILL_SYNC = 'Saved on this phone. It will sync when it can.'
 const said = (phone: TestPhone) =>
     phone.stored(messagesApi.send).map(({ body }) => body.body)
 const failMessages = (phone: TestPhone, fault) =>
-    phone.server.misbehave(({ endpoint }) =>
+    phone.server.injectFaults(({ endpoint }) =>
         endpoint === messagesApi.send ? fault : undefined,
     )
 
@@ -50,7 +50,7 @@ test('the wait between tries doubles from 5 s to 5 min, and starts over once som
         { attempts: 9, lastError: 'The server answered 500.' },
     ])
 
-    phone.server.behave()
+    phone.server.clearFaults()
     await phone.foreground()
     expect(said(phone)).toEqual(['one'])
     failMessages(phone, 500)
@@ -72,7 +72,7 @@ test.each([408, 429, 500, 503, 'hang', 'loseReply', 'wifiPage'])(
         ])
         expect(phone.app.toasts.getState().text).toBe(WILL_SYNC)
 
-        phone.server.behave()
+        phone.server.clearFaults()
         await phone.pass(5 * MINUTE, 5 * SECOND)
 
         expect(said(phone)).toEqual(['one', 'two'])
@@ -96,14 +96,14 @@ test('the background task sends as soon as there is signal, but gives a failing 
     const phone = await startTestPhone()
     failMessages(phone, 'wifiPage')
     await phone.say('one')
-    phone.server.behave()
+    phone.server.clearFaults()
     await phone.inPocket(SECOND)
     expect(said(phone)).toEqual(['one'])
 
     failMessages(phone, 503)
     await phone.say('two')
     await phone.inPocket(5 * SECOND)
-    phone.server.behave()
+    phone.server.clearFaults()
     await phone.inPocket(7 * SECOND)
     expect(said(phone)).toEqual(['one'])
     await phone.inPocket(3 * SECOND)
@@ -125,7 +125,9 @@ test('item 2 of 5 gets a 400: four are delivered, and one is kept until it is fi
     await phone.set({ airplane: true })
     const writtenAt = Date.now()
     for (const text of ['1', '2', '3', '4', '5']) await phone.say(text)
-    phone.server.misbehave(({ body }) => (body.body === '2' ? 400 : undefined))
+    phone.server.injectFaults(({ body }) =>
+        body.body === '2' ? 400 : undefined,
+    )
 
     await phone.set({ airplane: false })
     await phone.restart()
@@ -155,7 +157,7 @@ test('item 2 of 5 gets a 400: four are delivered, and one is kept until it is fi
 test('refused text can be discarded with the changes made to it, and refused evidence can only be tried again', async () => {
     const phone = await startTestPhone()
     const { patrol, outbox } = phone.app
-    phone.server.misbehave(({ body }) => (body.clientId ? 409 : undefined))
+    phone.server.injectFaults(({ body }) => (body.clientId ? 409 : undefined))
     await patrol.start(phone.round)
     await phone.say('draft')
     const [start, message] = phone.outbox().items
@@ -167,7 +169,7 @@ test('refused text can be discarded with the changes made to it, and refused evi
     await outbox.discard(message.clientId)
     expect(phone.outbox().items).toMatchObject([{ kind: 'start' }])
 
-    phone.server.behave()
+    phone.server.clearFaults()
     await outbox.retry([start.clientId])
     await phone.settle()
     expect(phone.stored(roundsApi.start)).toHaveLength(1)
@@ -176,7 +178,7 @@ test('refused text can be discarded with the changes made to it, and refused evi
 
 test('a 401 pauses the queue until its author signs in again, and the next user sees and sends none of it', async () => {
     const phone = await startTestPhone()
-    phone.server.misbehave(({ token }) =>
+    phone.server.injectFaults(({ token }) =>
         token === AMARA.token ? 401 : undefined,
     )
     await phone.app.patrol.start(phone.round)
@@ -203,7 +205,7 @@ test('a 401 pauses the queue until its author signs in again, and the next user 
 
 test('signing in again on the same account lets a paused queue go on', async () => {
     const phone = await startTestPhone()
-    phone.server.misbehave(({ token }) =>
+    phone.server.injectFaults(({ token }) =>
         token === AMARA.token ? 401 : undefined,
     )
     await phone.say('one')

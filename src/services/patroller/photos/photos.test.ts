@@ -41,11 +41,11 @@ test('a photo waits as a file, goes before its record with when and where it was
 
 test('a photo that the server has is not uploaded again when its record has to be', async () => {
     const phone = await startTestPhone()
-    phone.server.misbehave(({ endpoint }) =>
+    phone.server.injectFaults(({ endpoint }) =>
         endpoint === messagesApi.send ? 500 : undefined,
     )
     await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))
-    phone.server.behave()
+    phone.server.clearFaults()
 
     await phone.pass(5 * SECOND)
 
@@ -55,7 +55,7 @@ test('a photo that the server has is not uploaded again when its record has to b
 
 test('text whose photo is refused can be sent without it', async () => {
     const phone = await startTestPhone()
-    phone.server.misbehave(({ endpoint }) =>
+    phone.server.injectFaults(({ endpoint }) =>
         endpoint === photosApi.upload ? 415 : undefined,
     )
     await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))
@@ -72,7 +72,7 @@ test('text whose photo is refused can be sent without it', async () => {
 
 test('a photo that needs three minutes on a slow link is given them', async () => {
     const phone = await startTestPhone()
-    phone.server.misbehave(({ endpoint }) =>
+    phone.server.injectFaults(({ endpoint }) =>
         endpoint === photosApi.upload ? 'hang' : undefined,
     )
     await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))

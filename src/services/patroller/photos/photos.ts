@@ -3,7 +3,7 @@ import {
     type PhotoCopy,
     photosApi,
 } from '@wardline/domain/photos/api'
-import { OLDEST_FIX } from '@wardline/domain/rounds/evidence'
+import { MAX_FIX_AGE } from '@wardline/domain/rounds/evidence'
 import { DAY } from '@wardline/domain/time/units'
 import { randomUUID } from 'expo-crypto'
 import { z } from 'zod'
@@ -111,7 +111,7 @@ export function createPhotos(
             const photoId = randomUUID()
             const at = clock.now()
             const { fix } = tracked.getState()
-            const here = fix && at - fix.at <= OLDEST_FIX ? fix : null
+            const here = fix && at - fix.at <= MAX_FIX_AGE ? fix : null
             const facts: StoredFacts = {
                 format: 1,
                 at,

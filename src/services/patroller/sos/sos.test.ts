@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { photosApi } from '@wardline/domain/photos/api'
 import { HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
@@ -60,7 +60,7 @@ test('it sends the last known fix with its age, and follows up until it is resol
     await pressed(phone)
     expect(phone.stored(sosApi.press)[0].body.fix).toMatchObject({ at: seenAt })
 
-    const outside = pointFrom(DEPOT, 60, 0)
+    const outside = offsetPoint(DEPOT, 60, 0)
     await phone.set({ point: outside })
     await phone.pass(5 * SECOND)
     expect(phone.server.world.alert?.position).toMatchObject(outside)
@@ -110,7 +110,7 @@ test('500 points and 3 photos queued, then SOS, then a restart and a connection:
 
 test('the reply is lost three times: one press is stored', async () => {
     const phone = await startTestPhone()
-    phone.server.misbehave(({ endpoint }) =>
+    phone.server.injectFaults(({ endpoint }) =>
         endpoint === sosApi.press && phone.tries(endpoint).length <= 3
             ? 'loseReply'
             : undefined,
@@ -129,7 +129,7 @@ test.each([500, 429, 400, 'hang', 'wifiPage'])(
     'against an answer of %s it is tried every 2 to 5 s without end, across a restart',
     async (fault) => {
         const phone = await startTestPhone()
-        phone.server.misbehave(() => fault)
+        phone.server.injectFaults(() => fault)
         const pressedAt = Date.now()
         await pressed(phone)
 
@@ -141,7 +141,7 @@ test.each([500, 429, 400, 'hang', 'wifiPage'])(
         const gaps = times.slice(1).map((at, index) => at - times[index])
         expect(Math.min(...gaps)).toBeGreaterThanOrEqual(2 * SECOND)
         expect(Math.max(...gaps)).toBeLessThanOrEqual(5 * SECOND)
-        phone.server.behave()
+        phone.server.clearFaults()
         await phone.pass(5 * SECOND)
         expect(phone.stored(sosApi.press)).toMatchObject([
             { body: { capture: { at: pressedAt } } },
@@ -151,7 +151,7 @@ test.each([500, 429, 400, 'hang', 'wifiPage'])(
 
 test('it does not wait behind a photo that is hanging', async () => {
     const phone = await startTestPhone()
-    phone.server.misbehave(({ endpoint }) =>
+    phone.server.injectFaults(({ endpoint }) =>
         endpoint === photosApi.upload ? 'hang' : undefined,
     )
     await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))
@@ -175,11 +175,11 @@ test('it is sent when the disk is full, and the guard can be told that it is not
 
 test('pressed in a basement between rounds, pocketed, carried outside: it is sent', async () => {
     const phone = await startTestPhone()
-    phone.server.misbehave(() => 'wifiPage')
+    phone.server.injectFaults(() => 'wifiPage')
     await pressed(phone)
     expect(phone.state).toMatchObject({ inBackground: true, awake: 0 })
 
-    phone.server.behave()
+    phone.server.clearFaults()
     await phone.inPocket(40 * MINUTE, here)
     expect(phone.stored(sosApi.press)).toMatchObject([
         { body: { fix: { lat: DEPOT.lat } } },
@@ -248,7 +248,7 @@ test('"Sent by mistake" follows its press and never replaces it, and "Send again
 
 test('after a 401 it waits for its own author, and nobody else sends or sees it', async () => {
     const phone = await startTestPhone()
-    phone.server.misbehave(({ token }) =>
+    phone.server.injectFaults(({ token }) =>
         token === AMARA.token ? 401 : undefined,
     )
     await pressed(phone)
@@ -269,14 +269,14 @@ test('an old resolved emergency is not shown, and does not pass for the answer t
     await phone.pass(5 * SECOND)
     expect(stage(phone)).toBeNull()
 
-    phone.server.misbehave(({ endpoint }) =>
+    phone.server.injectFaults(({ endpoint }) =>
         endpoint === sosApi.press ? 500 : undefined,
     )
     await pressed(phone)
     await phone.pass(5 * SECOND)
     expect(stage(phone)).toBe('unsent')
 
-    phone.server.behave()
+    phone.server.clearFaults()
     await phone.pass(5 * SECOND)
     expect(stage(phone)).toBe('open')
     await resolve(phone)

@@ -1,5 +1,5 @@
 import type { Alert, AlertStatus } from '@wardline/domain/alerts/schemas'
-import { SILENCE_LIMIT } from '@wardline/domain/live/frames'
+import { HEARTBEAT_TIMEOUT } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
 import type { SosState } from '../../../stores/sosStore'
 import { STALE_AFTER } from '../../live/roundUrgency'
@@ -38,7 +38,7 @@ export function isUpToDate({
         online &&
         !expired &&
         syncedAt !== null &&
-        now - syncedAt <= SILENCE_LIMIT
+        now - syncedAt <= HEARTBEAT_TIMEOUT
     )
 }
 

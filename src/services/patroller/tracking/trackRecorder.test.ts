@@ -1,12 +1,12 @@
 import { expect, test } from '@jest/globals'
-import { pointFrom } from '@wardline/domain/geo/distance'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import { type TestPhone, startTestPhone } from '../../../test/testPhone'
 import { DEPOT, NIGHT, sampleRound } from '../../../test/samples'
 
 const fixAt = (metres: number, at = Date.now()) => ({
-    ...pointFrom(DEPOT, metres, 90),
+    ...offsetPoint(DEPOT, metres, 90),
     accuracyM: 8,
     mocked: false,
     at,
@@ -118,7 +118,7 @@ test('with no fix, the server still hears every half minute that the phone is th
 
 test('points that are held up behind a failing item do not leave the desk without word', async () => {
     const phone = await walking({ phone: { point: DEPOT } })
-    phone.server.misbehave(({ body }) => (body.body ? 500 : undefined))
+    phone.server.injectFaults(({ body }) => (body.body ? 500 : undefined))
     await phone.say('Stuck')
 
     await phone.pass(2 * MINUTE)
@@ -130,13 +130,13 @@ test('points that are held up behind a failing item do not leave the desk withou
 
 test('a chunk whose reply was lost never grows, before or after a restart', async () => {
     const phone = await walking()
-    phone.server.misbehave(() => 'loseReply')
+    phone.server.injectFaults(() => 'loseReply')
     await phone.inPocket(15 * SECOND, () => [fixAt(0)])
     await phone.restart()
     await phone.inPocket(15 * SECOND, () => [fixAt(0)])
     await phone.inPocket(15 * SECOND, () => [fixAt(0)])
 
-    phone.server.behave()
+    phone.server.clearFaults()
     await phone.foreground()
 
     expect(
@@ -172,7 +172,7 @@ test('a chunk that another tab has read never grows', async () => {
 
 test('a fix every second is recorded, while a dead link is tried only every 3 s', async () => {
     const phone = await walking()
-    phone.server.misbehave(() => 'wifiPage')
+    phone.server.injectFaults(() => 'wifiPage')
     await phone.inPocket(SECOND, () => [fixAt(0)])
     const before = phone.tries(trackingApi.record).length
 
@@ -180,7 +180,7 @@ test('a fix every second is recorded, while a dead link is tried only every 3 s'
         await phone.inPocket(SECOND, () => [fixAt(25 * second)])
 
     expect(phone.tries(trackingApi.record)).toHaveLength(before + 4)
-    phone.server.behave()
+    phone.server.clearFaults()
     await phone.foreground()
     expect(pointsOf(phone)).toHaveLength(13)
 })

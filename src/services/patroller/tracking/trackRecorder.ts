@@ -2,7 +2,7 @@ import type { Fix } from '@wardline/domain/geo/position'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
-import { isWorthRecording } from '@wardline/domain/tracking/walk'
+import { shouldRecordFix } from '@wardline/domain/tracking/track'
 import type { Core } from '../../core'
 import type { Outbox } from '../outbox/outbox'
 import { isWaiting } from '../outbox/writes'
@@ -53,7 +53,7 @@ export function createRecorder({
         if (at < since || at >= walked.windowEnd) return
         // After the clock is set back, every new fix would pass for a replay.
         if (previous && previous.at > phoneNow + LOOK_EVERY) previous = null
-        if (!isWorthRecording(previous, fix)) return
+        if (!shouldRecordFix(previous, fix)) return
         previous = fix
         const isHeldUp = outbox.store.getState().items.some(isWaiting)
         try {

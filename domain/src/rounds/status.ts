@@ -1,0 +1,39 @@
+import { CLOCK_SKEW_TOLERANCE } from '../time/capture.ts'
+import { MINUTE } from '../time/units.ts'
+import type { RoundStatus, RoundSummary } from './schemas.ts'
+
+const EARLY_START = 15 * MINUTE
+
+type Window = Pick<RoundSummary, 'scheduledStart' | 'windowEnd'>
+
+export function getOpeningTime({
+    scheduledStart,
+}: Pick<Window, 'scheduledStart'>): number {
+    return scheduledStart - EARLY_START
+}
+
+/** A small clock error is left uncorrected, so a step that seems that little early is not. */
+export function isBeforeOpening(window: Window, at: number): boolean {
+    return at < getOpeningTime(window) - CLOCK_SKEW_TOLERANCE
+}
+
+/** From 15 minutes before the planned start until the window ends. */
+export function isWithinWindow(window: Window, at: number): boolean {
+    return at >= getOpeningTime(window) && at < window.windowEnd
+}
+
+export function hasEnded({ status }: Pick<RoundSummary, 'status'>): boolean {
+    return status !== 'scheduled' && status !== 'in_progress'
+}
+
+/** The status as people read it: a skip is never hidden inside "completed". */
+export type RoundDisplayStatus = RoundStatus | 'completed_with_skips'
+
+export function roundDisplayStatus({
+    status,
+    progress,
+}: Pick<RoundSummary, 'status' | 'progress'>): RoundDisplayStatus {
+    return status === 'completed' && progress.includes('skipped')
+        ? 'completed_with_skips'
+        : status
+}

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto'
+import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
+import { alertsApi } from '@wardline/domain/alerts/api'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { messagesApi } from '@wardline/domain/messages/api'
+import { MINUTE } from '@wardline/domain/time/units'
+import {
+    type DepotOptions,
+    planDepot,
+    uploadPhoto,
+} from '../../../../dev/server/fixtures/depot.ts'
+import { type Firm, createFirm } from '../../../../dev/server/fixtures/firm.ts'
+import type { TestServer } from '../../../../testing/testServer.ts'
+import {
+    reportOccurrence,
+    skipVisit,
+    startRound,
+    getCheckpoint,
+    submitRound,
+    walkTo,
+} from '../../../../dev/server/fixtures/roundSteps.ts'
+import { createSoftAuthenticator } from '../softAuthenticator.ts'
+
+/** All that a route's case needs of a server, which may be in another process. */
+export type FixtureServer = Pick<TestServer, 'url' | 'clock' | 'mailbox'>
+
+export type TenantFixture<Place extends FixtureServer = FixtureServer> =
+    Awaited<ReturnType<typeof createTenantFixture<Place>>>
+
+/** One guard's patch, mid-shift, with a record of every kind. Whatever has a name carries the patch's. */
+export async function createTenantFixture<Place extends FixtureServer>(
+    testServer: Place,
+    firm: Firm,
+    name: string,
+    moreStops: DepotOptions['checkpoints'] = {},
+) {
+    const { admin, operator, guard } = firm
+    const plan = (suffix: string, options: DepotOptions = {}) =>
+        planDepot(firm, {
+            site: { name: `${name} ${suffix}` },
+            plan: { name },
+            checkpoints: { [`${name} gate`]: ['geo'] },
+            ...options,
+        })
+
+    const past = await plan('Yard')
+    await startRound(guard, past.round)
+    await skipVisit(guard, past.round, 1)
+    await reportOccurrence(guard, past.round)
+    await submitRound(guard, past.round)
+
+    const next = await plan('Library', {
+        startAt: testServer.clock.now() + 10 * MINUTE,
+    })
+    const depot = await plan('Depot', {
+        checkpoints: {
+            [`${name} dock`]: ['nfc', 'photo'],
+            [`${name} fence`]: ['geo'],
+            ...moreStops,
+        },
+    })
+    const { round } = depot
+    const [occurrence, message, press] = [
+        guard.newWrite(),
+        guard.newWrite(),
+        guard.newWrite(),
+    ]
+    await startRound(guard, round)
+    await walkTo(guard, round, 1)
+    await reportOccurrence(guard, round, {
+        ...occurrence,
+        description: `${name} fence is cut.`,
+    })
+    await guard.call(messagesApi.send, {
+        params: { threadId: round.id },
+        body: { ...message, body: `${name} is quiet.`, photoId: null },
+    })
+    const emergency = await guard.call(sosApi.press, {
+        body: { ...press, roundId: round.id, note: name },
+    })
+    const { alerts } = await operator.call(alertsApi.current)
+    const authenticator = createSoftAuthenticator(testServer.url)
+    const { challenge } = await guard.call(passkeysApi.addOptions)
+
+    return {
+        name,
+        testServer,
+        depot,
+        authenticator,
+        unaddedPasskey: createSoftAuthenticator(testServer.url).create(
+            challenge,
+        ),
+        people: { admin, operator, patroller: guard },
+        newWrite: guard.newWrite,
+        ids: {
+            user: guard.id,
+            recruit: (
+                await firm.addUser('patroller', `Recruit ${randomUUID()}`)
+            ).id,
+            passkey: (await authenticator.addTo(guard, name)).id,
+            site: depot.site.id,
+            dock: getCheckpoint(round, 1).id,
+            fence: getCheckpoint(round, 2).id,
+            referencePhoto: getCheckpoint(round, 1).refPhotoId!,
+            plan: depot.plan.id,
+            round: round.id,
+            pastSite: past.site.id,
+            skippedStop: getCheckpoint(past.round, 1).id,
+            nextRound: next.round.id,
+            nextItinerary: next.round.itineraryId,
+            photo: await uploadPhoto(guard, name, round.id),
+            occurrence: occurrence.clientId,
+            message: message.clientId,
+            press: press.clientId,
+            emergency: emergency.id,
+            alert: alerts.find(
+                (one) => one.round?.id === round.id && one.id !== emergency.id,
+            )!.id,
+        },
+    }
+}
+
+export async function createTenantFixtures(testServer: TestServer, firm: Firm) {
+    const guard = await firm.addUser('patroller', 'Luis Ferro')
+    const operator = await firm.addUser('operator', 'Priya Nair')
+    return {
+        ours: await createTenantFixture(testServer, firm, 'Riverside'),
+        colleagues: await createTenantFixture(
+            testServer,
+            { ...firm, guard, operator },
+            'Hilltop',
+        ),
+        rivals: await createTenantFixture(
+            testServer,
+            await createFirm(testServer, 'Southbank'),
+            'Southbank',
+        ),
+    }
+}

@@ -1,0 +1,43 @@
+import { execFile } from 'node:child_process'
+import { fileURLToPath } from 'node:url'
+import type { TestServer } from './testServer.ts'
+
+const COMMAND = fileURLToPath(
+    new URL('@wardline/server/vendor', import.meta.url),
+)
+
+export interface Outcome {
+    readonly succeeded: boolean
+    readonly stdout: string
+    readonly stderr: string
+}
+
+/** Runs what `npm run org --` runs, against a stage's database and mailbox. */
+export function runVendorCommand(
+    {
+        databaseUrl,
+        mailbox,
+        url,
+    }: Pick<TestServer, 'databaseUrl' | 'mailbox' | 'url'>,
+    ...words: string[]
+): Promise<Outcome> {
+    const env = {
+        ...process.env,
+        // Test runners set this, and beside NO_COLOR it makes Node warn on stderr.
+        FORCE_COLOR: undefined,
+        DATABASE_URL: databaseUrl,
+        SMTP_URL: mailbox.url,
+        MAIL_FROM: 'Wardline <wardline@example.com>',
+        PUBLIC_URL: url,
+    }
+    return new Promise((resolve) => {
+        execFile(
+            process.execPath,
+            [COMMAND, ...words],
+            { env },
+            (error, stdout, stderr) => {
+                resolve({ succeeded: error === null, stdout, stderr })
+            },
+        )
+    })
+}
