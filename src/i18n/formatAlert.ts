@@ -1,11 +1,10 @@
+import { isAtCheckpoint } from '@wardline/domain/alerts/place'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { TFunction } from 'i18next'
 import { type Formats, getFormats } from './formats'
 import { translator } from './translator'
 
-// Closer than this, a direction would only be the position's own error.
-const AT_CHECKPOINT_M = 10
 const LATE_AFTER = MINUTE
 
 // Each function takes the screen's `t`, so that what it gave is worked out anew when the language changes.
@@ -116,14 +115,13 @@ export function formatAlertLocation(
     let spot = formats().coordinates(position)
     if (place) {
         const checkpoint = place.checkpointName
-        spot =
-            place.distanceM < AT_CHECKPOINT_M
-                ? t('alerts.location.at', { checkpoint })
-                : t('alerts.location.near', {
-                      checkpoint,
-                      distance: formats().distance(place.distanceM),
-                      direction: t(`alerts.directions.${place.direction}`),
-                  })
+        spot = isAtCheckpoint(place)
+            ? t('alerts.location.at', { checkpoint })
+            : t('alerts.location.near', {
+                  checkpoint,
+                  distance: formats().distance(place.distanceM),
+                  direction: t(`alerts.directions.${place.direction}`),
+              })
     }
     return site ? `${site.name}, ${spot}` : spot
 }

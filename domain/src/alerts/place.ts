@@ -5,6 +5,8 @@ import { type CompassPoint, compassPoint, type Place } from './schemas.ts'
 /** Outside a round, a checkpoint further away than this says nothing about where someone is. */
 export const MAX_LANDMARK_DISTANCE_M = 1000
 
+const MIN_DIRECTION_DISTANCE_M = 10
+
 export interface Landmark extends Point {
     readonly name: string
 }
@@ -20,4 +22,9 @@ export function toPlace(landmark: Landmark, point: Point): Place {
         distanceM: Math.round(metresBetween(landmark, point)),
         direction: toCompassPoint(bearingBetween(landmark, point)),
     }
+}
+
+/** This close, a direction would show only the position's own error, so the desk and mail both say "at". */
+export function isAtCheckpoint({ distanceM }: Place): boolean {
+    return distanceM < MIN_DIRECTION_DISTANCE_M
 }

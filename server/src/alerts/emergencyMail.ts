@@ -1,13 +1,14 @@
 import type { User } from '@wardline/domain/accounts/schemas'
+import { isAtCheckpoint } from '@wardline/domain/alerts/place'
 import type {
     Alert,
     AlertDetails,
     Place,
 } from '@wardline/domain/alerts/schemas'
 import type { Position } from '@wardline/domain/geo/position'
+import { COMPASS_NAMES } from '@wardline/domain/locales/compass'
 import type { Language } from '@wardline/domain/locales/languages'
 import { MINUTE } from '@wardline/domain/time/units'
-import type { TFunction } from 'i18next'
 import type { Context } from '../platform/context.ts'
 import type { Mail } from '../platform/mailer.ts'
 import { wordingIn } from '../platform/wording.ts'
@@ -40,10 +41,11 @@ function coordinates({ lat, lng, accuracyM }: Position): string {
     return `${lat.toFixed(5)}, ${lng.toFixed(5)}${accuracy}`
 }
 
-function placeLine(t: TFunction, place: Place): string {
-    return t(place.distanceM === 0 ? 'alerts.atPlace' : 'alerts.place', {
+function formatPlace(place: Place, language: Language): string {
+    const t = wordingIn(language)
+    return t(isAtCheckpoint(place) ? 'alerts.atPlace' : 'alerts.place', {
         ...place,
-        direction: t(`alerts.directions.${place.direction}`),
+        direction: COMPASS_NAMES[language][place.direction],
     })
 }
 
@@ -82,7 +84,7 @@ function where(
         site && t('alerts.site', { site: site.name }),
         address && t('alerts.address', { address }),
         round && t('alerts.round', { round: round.name }),
-        place && placeLine(t, place),
+        place && formatPlace(place, language),
         position
             ? t('alerts.position', {
                   position: coordinates(position),

@@ -96,6 +96,28 @@ test('with no desk, operators and admins are mailed at once, each in their langu
     expect(testServer.mailbox.mails).toEqual([])
 })
 
+test.for([
+    [9, 'Where: at Loading dock'],
+    [10, 'Where: 10 m south-west of Loading dock'],
+] as const)(
+    '%i m from a checkpoint, mail says "%s", as the desk does',
+    async ([metres, line], { testServer, firm }) => {
+        const { round } = await planDepot(firm, {
+            checkpoints: { 'Loading dock': ['geo'] },
+        })
+        const fix = fixAt(
+            offsetPoint(getCheckpoint(round, 1), metres, 225),
+            NIGHT,
+        )
+
+        await press(firm.guard, { roundId: round.id, fix })
+        await testServer.advance(0)
+
+        for (const { email } of [firm.operator, firm.admin])
+            expect((await testServer.mailbox.take(email)).text).toContain(line)
+    },
+)
+
 test('an unanswered emergency is re-notified every minute, and mailed after two', async ({
     testServer,
     firm,

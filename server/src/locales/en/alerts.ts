@@ -24,14 +24,4 @@ export const alerts = {
     noPosition: 'Position: unknown',
     note: 'Note from the patroller:',
     instructions: 'Site instructions:',
-    directions: {
-        north: 'north',
-        northEast: 'north-east',
-        east: 'east',
-        southEast: 'south-east',
-        south: 'south',
-        southWest: 'south-west',
-        west: 'west',
-        northWest: 'north-west',
-    },
 } as const

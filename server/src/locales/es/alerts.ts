@@ -26,14 +26,4 @@ export const alerts: Translated<typeof english> = {
     noPosition: 'Posición: desconocida',
     note: 'Nota del vigilante:',
     instructions: 'Instrucciones del recinto:',
-    directions: {
-        north: 'norte',
-        northEast: 'noreste',
-        east: 'este',
-        southEast: 'sureste',
-        south: 'sur',
-        southWest: 'suroeste',
-        west: 'oeste',
-        northWest: 'noroeste',
-    },
 }

@@ -1,3 +1,5 @@
+import { COMPASS_NAMES } from '@wardline/domain/locales/compass'
+
 export const alerts = {
     somebody: 'A patroller',
     titles: {
@@ -30,16 +32,7 @@ export const alerts = {
         at: 'at {{checkpoint}}',
         near: '{{distance}} {{direction}} of {{checkpoint}}',
     },
-    directions: {
-        north: 'north',
-        northEast: 'north-east',
-        east: 'east',
-        southEast: 'south-east',
-        south: 'south',
-        southWest: 'south-west',
-        west: 'west',
-        northWest: 'north-west',
-    },
+    directions: COMPASS_NAMES.en,
     inbox: {
         status: 'Status',
         allStatuses: 'All statuses',

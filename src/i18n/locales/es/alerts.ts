@@ -1,3 +1,4 @@
+import { COMPASS_NAMES } from '@wardline/domain/locales/compass'
 import type { Translated } from '@wardline/domain/locales/languages'
 import type { alerts as english } from '../en/alerts'
 
@@ -34,16 +35,7 @@ export const alerts: Translated<typeof english> = {
         at: 'en {{checkpoint}}',
         near: '{{distance}} al {{direction}} de {{checkpoint}}',
     },
-    directions: {
-        north: 'norte',
-        northEast: 'noreste',
-        east: 'este',
-        southEast: 'sureste',
-        south: 'sur',
-        southWest: 'suroeste',
-        west: 'oeste',
-        northWest: 'noroeste',
-    },
+    directions: COMPASS_NAMES.es,
     inbox: {
         status: 'Estado',
         allStatuses: 'Todos los estados',
