@@ -42,16 +42,16 @@ export function useDraft<Typed extends FieldValues, Parsed>(
         control: form.control,
     })
 
-    function showFailure(error: unknown): void {
-        const faults = Object.entries(
+    function showError(error: unknown): void {
+        const fieldErrors = Object.entries(
             error instanceof ApiError ? error.fields : {},
         ) as [Path<Typed>, string][]
-        const ours = faults.filter(
+        const ownErrors = fieldErrors.filter(
             ([name]) => form.getValues(name) !== undefined,
         )
-        for (const [name, message] of ours)
+        for (const [name, message] of ownErrors)
             form.setError(name, { message }, { shouldFocus: true })
-        if (ours.length === 0)
+        if (ownErrors.length === 0)
             setFailure(error instanceof Error ? error.message : String(error))
     }
 
@@ -61,9 +61,7 @@ export function useDraft<Typed extends FieldValues, Parsed>(
         submit: (save) => {
             if (isSubmitting) return
             setFailure(null)
-            void form.handleSubmit((parsed) =>
-                save(parsed).catch(showFailure),
-            )()
+            void form.handleSubmit((parsed) => save(parsed).catch(showError))()
         },
         saving: isSubmitting,
         unsaved:

@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto'
 import { expect, test } from '@jest/globals'
 import { parseBuildSettings } from './buildSettings'
 
-const pinOf = (key: string) => createHash('sha256').update(key).digest('base64')
-const [LIVE, SPARE] = [pinOf('live'), pinOf('spare')]
+const toPin = (key: string) => createHash('sha256').update(key).digest('base64')
+const [LIVE, SPARE] = [toPin('live'), toPin('spare')]
 const RELEASE = {
     WARDLINE_SERVER_URL: 'https://Desk.Example.com:8443/',
     WARDLINE_PINS: ` ${LIVE}, ${SPARE}\n`,
@@ -46,7 +46,7 @@ test.each([
     [{ WARDLINE_PINS: undefined }, 'two different pins'],
     [{ WARDLINE_PINS: `${LIVE},${LIVE}` }, 'two different pins'],
     [{ WARDLINE_PINS: `${LIVE},sha256/${SPARE}` }, 'is not the base64 SHA-256'],
-    [{ WARDLINE_PINS: `${LIVE},${pinOf('')}` }, 'is not the base64 SHA-256'],
+    [{ WARDLINE_PINS: `${LIVE},${toPin('')}` }, 'is not the base64 SHA-256'],
 ])('a release with %j is refused: %s', (change, reason) => {
     expect(() => parseBuildSettings({ ...RELEASE, ...change })).toThrow(reason)
 })

@@ -14,46 +14,46 @@ type Environment = Readonly<Record<string, string | undefined>>
 
 const PIN = /^[A-Za-z0-9+/]{43}=$/
 // What the usual openssl pipeline prints when its first step fails.
-const PIN_OF_NOTHING = '47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='
+const EMPTY_INPUT_PIN = '47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='
 
-function refuse(problem: string): never {
+function fail(problem: string): never {
     throw new Error(`${problem} See docs/phones.md.`)
 }
 
-function addressFrom(given: string): URL {
+function parseServerUrl(given: string): URL {
     const url = URL.parse(given)
     if (
         !url ||
         !/^https?:$/.test(url.protocol) ||
         url.href !== `${url.origin}/`
     )
-        refuse(
+        fail(
             'WARDLINE_SERVER_URL must be an address with no path, such as https://wardline.example.com.',
         )
     return url
 }
 
-function pinnedHost({ protocol, hostname }: URL): string {
+function getPinnedHost({ protocol, hostname }: URL): string {
     if (protocol !== 'https:')
-        refuse(
+        fail(
             'A release needs an https address in WARDLINE_SERVER_URL. For a development build, set WARDLINE_BUILD=development.',
         )
     if (!/\.[a-z][a-z\d-]+$/.test(hostname) || hostname.endsWith('.local'))
-        refuse(
+        fail(
             `A release needs a domain name in WARDLINE_SERVER_URL, because iOS cannot pin "${hostname}".`,
         )
     return hostname
 }
 
-function pinsFrom(given = ''): string[] {
+function parsePins(given = ''): string[] {
     const pins = [...new Set(given.split(/[\s,]+/).filter(Boolean))]
-    const wrong = pins.find((pin) => !PIN.test(pin) || pin === PIN_OF_NOTHING)
+    const wrong = pins.find((pin) => !PIN.test(pin) || pin === EMPTY_INPUT_PIN)
     if (wrong)
-        refuse(
+        fail(
             `"${wrong}" in WARDLINE_PINS is not the base64 SHA-256 of a public key.`,
         )
     if (pins.length < 2)
-        refuse(
+        fail(
             "A release needs two different pins in WARDLINE_PINS: the server's key and a spare. Without a spare, a change of key cuts off every SOS.",
         )
     return pins
@@ -68,17 +68,17 @@ export function parseBuildSettings(environment: Environment): BuildSettings {
     } = environment
     const isDevelopment = kind === 'development'
     if (kind && kind !== 'release' && !isDevelopment)
-        refuse(
+        fail(
             `WARDLINE_BUILD must be "release" or "development", not "${kind}".`,
         )
     if (!address) return { isDevelopment }
 
-    const url = addressFrom(address)
+    const url = parseServerUrl(address)
     return {
         isDevelopment,
         serverUrl: url.origin,
         pinning: isDevelopment
             ? undefined
-            : { host: pinnedHost(url), pins: pinsFrom(pins) },
+            : { host: getPinnedHost(url), pins: parsePins(pins) },
     }
 }

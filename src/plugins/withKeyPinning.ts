@@ -13,7 +13,7 @@ import type { BuildSettings, Pinning } from './buildSettings'
 const ANDROID_RULES = 'network_security_config'
 const SOCKET_POLICY = 'PinnedSocketPolicy.m'
 
-function androidRules({ host, pins }: Pinning): string {
+function renderAndroidRules({ host, pins }: Pinning): string {
     const entries = pins.map((pin) => `<pin digest="SHA-256">${pin}</pin>`)
     return `<?xml version="1.0" encoding="utf-8"?>
 <network-security-config>
@@ -47,7 +47,7 @@ const withAndroidPins: ConfigPlugin<Pinning> = (config, pinning) => {
             mkdirSync(folder, { recursive: true })
             writeFileSync(
                 path.join(folder, `${ANDROID_RULES}.xml`),
-                androidRules(pinning),
+                renderAndroidRules(pinning),
             )
             return mod
         },
@@ -75,7 +75,7 @@ const withIosPins: ConfigPlugin<Pinning> = (config, { host, pins }) => {
     })
 }
 
-function refuseWithoutServer(): never {
+function failWithoutServer(): never {
     throw new Error(
         'A phone build needs WARDLINE_SERVER_URL. A release needs an https address there and two pins in WARDLINE_PINS. See docs/phones.md.',
     )
@@ -89,8 +89,8 @@ const withKeyPinning: ConfigPlugin<BuildSettings> = (
     // Mods run only when a native project is written, so a web build never meets this refusal.
     if (!serverUrl)
         return withInfoPlist(
-            withAndroidManifest(config, refuseWithoutServer),
-            refuseWithoutServer,
+            withAndroidManifest(config, failWithoutServer),
+            failWithoutServer,
         )
     return pinning
         ? withIosPins(withAndroidPins(config, pinning), pinning)

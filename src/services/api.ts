@@ -21,8 +21,8 @@ import type { UpdateStore } from '../stores/updateStore'
 import { ApiError } from './apiError'
 import type { ServerClock } from './serverClock'
 
-const USUAL_TIMEOUT = 15 * SECOND
-const PHOTO_TIMEOUT = { least: MINUTE, most: 8 * MINUTE }
+const DEFAULT_TIMEOUT = 15 * SECOND
+const PHOTO_TIMEOUT = { min: MINUTE, max: 8 * MINUTE }
 
 /** Rejects with an `ApiFailure`, and with nothing else. */
 export type ApiCall = <E extends Endpoint>(
@@ -36,7 +36,7 @@ export interface Api {
     readonly withTimeout: (timeout: number) => ApiCall
 }
 
-interface ApiParts {
+interface ApiDeps {
     readonly devices: Pick<Devices, 'network' | 'clock'>
     readonly clock: ServerClock
     readonly sessionStore: SessionStore
@@ -44,12 +44,12 @@ interface ApiParts {
     readonly updates: UpdateStore
 }
 
-function readsPhoto(endpoint: Endpoint): boolean {
+function isPhotoDownload(endpoint: Endpoint): boolean {
     return endpoint === photosApi.read
 }
 
 /** A report that lacks a part would mislead, and an administrator's form would save the gap. */
-function mustBeWhole(endpoint: Endpoint): boolean {
+function mustBeComplete(endpoint: Endpoint): boolean {
     return (
         endpoint.access === 'admin' ||
         Object.values<Endpoint>(reportsApi).includes(endpoint)
@@ -62,7 +62,7 @@ export function createApi({
     sessionStore,
     connectivity,
     updates,
-}: ApiParts): Api {
+}: ApiDeps): Api {
     const http = axios.create({
         baseURL: devices.network.serverUrl,
         adapter: devices.network.send,
@@ -72,19 +72,22 @@ export function createApi({
 
     // Each photo gets twice as long as the last one took, so a slow link gets its time and a dead request does not.
     const photoTimeouts = new Map<Endpoint, number>([
-        [photosApi.upload, PHOTO_TIMEOUT.least],
-        [photosApi.read, PHOTO_TIMEOUT.least],
+        [photosApi.upload, PHOTO_TIMEOUT.min],
+        [photosApi.read, PHOTO_TIMEOUT.min],
     ])
 
-    function learnPace(
+    function adjustPhotoTimeout(
         endpoint: Endpoint,
-        took: number,
-        passed: boolean,
+        duration: number,
+        succeeded: boolean,
     ): void {
-        const given = photoTimeouts.get(endpoint)
-        if (given === undefined) return
-        const next = Math.max(2 * took, passed ? PHOTO_TIMEOUT.least : given)
-        photoTimeouts.set(endpoint, Math.min(next, PHOTO_TIMEOUT.most))
+        const current = photoTimeouts.get(endpoint)
+        if (current === undefined) return
+        const next = Math.max(
+            2 * duration,
+            succeeded ? PHOTO_TIMEOUT.min : current,
+        )
+        photoTimeouts.set(endpoint, Math.min(next, PHOTO_TIMEOUT.max))
     }
 
     function send(
@@ -102,8 +105,8 @@ export function createApi({
             method: endpoint.method,
             url: buildPath(endpoint, parts),
             data: photo ?? parts.body,
-            responseType: readsPhoto(endpoint) ? 'arraybuffer' : 'json',
-            timeout: timeout ?? photoTimeouts.get(endpoint) ?? USUAL_TIMEOUT,
+            responseType: isPhotoDownload(endpoint) ? 'arraybuffer' : 'json',
+            timeout: timeout ?? photoTimeouts.get(endpoint) ?? DEFAULT_TIMEOUT,
             headers: {
                 Authorization: token && `Bearer ${token}`,
                 'Accept-Language': translator.language,
@@ -115,14 +118,14 @@ export function createApi({
         })
     }
 
-    function contentOf(
+    function parseReply(
         endpoint: Endpoint,
         reply: AxiosResponse<unknown>,
     ): unknown {
-        if (readsPhoto(endpoint))
+        if (isPhotoDownload(endpoint))
             return new Uint8Array(reply.data as ArrayBuffer)
         const { data, complete } = readTolerantly(endpoint.reply, reply.data, {
-            mayOmit: !mustBeWhole(endpoint),
+            mayOmit: !mustBeComplete(endpoint),
         })
         if (!complete) updates.setState({ outdated: true })
         if (data !== undefined) return data
@@ -154,13 +157,17 @@ export function createApi({
             ).catch(() => null)
             const serverTime = Number(reply?.headers[SERVER_TIME_HEADER])
             // A Wi-Fi sign-in page answers 200 too.
-            const isOurs = reply !== null && Number.isFinite(serverTime)
-            learnPace(endpoint, devices.clock.now() - sentAt, isOurs)
-            connectivity.setState({ reachable: isOurs })
-            if (!isOurs) throw new ApiError(null)
+            const isFromServer = reply !== null && Number.isFinite(serverTime)
+            adjustPhotoTimeout(
+                endpoint,
+                devices.clock.now() - sentAt,
+                isFromServer,
+            )
+            connectivity.setState({ reachable: isFromServer })
+            if (!isFromServer) throw new ApiError(null)
 
             // A photo may come from the HTTP cache, with the time at which it was first sent.
-            if (!readsPhoto(endpoint)) clock.sync(serverTime)
+            if (!isPhotoDownload(endpoint)) clock.sync(serverTime)
             if (
                 reply.status === 401 &&
                 token !== null &&
@@ -172,7 +179,7 @@ export function createApi({
                     reply.status,
                     errorReply.safeParse(reply.data).data,
                 )
-            return contentOf(endpoint, reply) as ReplyOf<E>
+            return parseReply(endpoint, reply) as ReplyOf<E>
         }
     }
 

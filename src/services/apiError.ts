@@ -1,7 +1,7 @@
 import type { ErrorReply } from '@wardline/domain/api/problems'
 import { formatProblem } from '../i18n/translator'
 
-const WORTH_RETRYING = new Set([408, 429])
+const RETRYABLE_STATUSES = new Set([408, 429])
 
 /** A call that did not succeed. Its message is ready to be shown. */
 export class ApiError extends Error {
@@ -11,10 +11,10 @@ export class ApiError extends Error {
     readonly fields: Record<string, string>
 
     constructor(status: number | null, reply?: ErrorReply) {
-        const unexplained = status === null ? 'unreachable' : 'serverFault'
-        super(reply?.error.message ?? formatProblem({ code: unexplained }))
+        const fallbackCode = status === null ? 'unreachable' : 'serverFault'
+        super(reply?.error.message ?? formatProblem({ code: fallbackCode }))
         this.status = status
-        this.code = reply?.error.code ?? unexplained
+        this.code = reply?.error.code ?? fallbackCode
         this.fields = reply?.error.fields ?? {}
     }
 
@@ -23,7 +23,7 @@ export class ApiError extends Error {
         return (
             this.status === null ||
             this.status >= 500 ||
-            WORTH_RETRYING.has(this.status)
+            RETRYABLE_STATUSES.has(this.status)
         )
     }
 }

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { KeyValueStorage } from '../device/devices'
 import { parseJson, readByPrefix } from './storage'
 
-export const DRAFT_KEYS = 'wardline.draft.'
+export const DRAFT_KEY_PREFIX = 'wardline.draft.'
 
 const storedDraft = z.object({
     format: z.literal(1),
@@ -17,7 +17,7 @@ type StoredDraft = z.infer<typeof storedDraft>
 
 /** Devices are shared, so a draft belongs to a user as well as to a subject. */
 export function draftKey(userId: string, subject: string): string {
-    return `${DRAFT_KEYS}${userId}.${subject}`
+    return `${DRAFT_KEY_PREFIX}${userId}.${subject}`
 }
 
 /** What was typed on this device and not yet sent, by `draftKey`. */
@@ -72,7 +72,9 @@ export function createDrafts(storage: KeyValueStorage): Drafts {
                 put(key, { attempt: undefined })
         },
         restore: async () => {
-            const rows = await readByPrefix(storage, DRAFT_KEYS).catch(() => [])
+            const rows = await readByPrefix(storage, DRAFT_KEY_PREFIX).catch(
+                () => [],
+            )
             for (const row of rows) {
                 const draft = parseJson(storedDraft, row)
                 if (draft) store.setState({ [draft.key]: draft })

@@ -30,27 +30,29 @@ export function createLanguageSetting(
         choice: 'device',
     }))
     let telling = Promise.resolve()
-    let isUntold = false
+    let isUnsynced = false
 
-    function spoken(): Language {
+    function getLanguage(): Language {
         const { choice } = store.getState()
         return choice === 'device' ? getDeviceLanguage() : choice
     }
 
     async function apply(choice: LanguageChoice): Promise<void> {
         store.setState({ choice })
-        setPageLanguage(spoken())
-        await translator.changeLanguage(spoken())
+        setPageLanguage(getLanguage())
+        await translator.changeLanguage(getLanguage())
     }
 
-    function tellServer(): void {
+    function syncToServer(): void {
         telling = telling.then(async () => {
             const user = getUser(session.store.getState())
-            isUntold = false
-            if (!user || user.language === spoken()) return
-            await session.changeProfile({ language: spoken() }).catch(() => {
-                isUntold = true
-            })
+            isUnsynced = false
+            if (!user || user.language === getLanguage()) return
+            await session
+                .changeProfile({ language: getLanguage() })
+                .catch(() => {
+                    isUnsynced = true
+                })
         })
     }
 
@@ -60,10 +62,10 @@ export function createLanguageSetting(
             now.token !== before.token ||
             getUser(now)?.id !== getUser(before)?.id
         )
-            tellServer()
+            syncToServer()
     })
     onReconnect(connectivity, () => {
-        if (isUntold) tellServer()
+        if (isUnsynced) syncToServer()
     })
 
     return {
@@ -74,7 +76,7 @@ export function createLanguageSetting(
         },
         choose: async (choice) => {
             await apply(choice)
-            tellServer()
+            syncToServer()
             await storage.setItem(KEY, choice).catch(() => undefined)
         },
     }

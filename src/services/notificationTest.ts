@@ -4,7 +4,7 @@ import { hasDeskRole } from './live/duty'
 import type { Services } from './services'
 
 // Shorter than the hold that sends an SOS, which must find the phone silent.
-const RING_FOR = 2.5 * SECOND
+const RING_DURATION = 2.5 * SECOND
 
 export type TestOutcome = 'arrived' | 'lost' | 'heldBack'
 
@@ -35,6 +35,6 @@ export async function testNotifications({
     alarm.ring()
     setTimeout(() => {
         if (!desk.isRinging()) alarm.silence()
-    }, RING_FOR)
+    }, RING_DURATION)
     return 'arrived'
 }

@@ -14,13 +14,13 @@ import { type SessionStore, getUser } from '../stores/sessionStore'
 import type { Api } from './api'
 
 /** What a patroller needs when the app opens with no connection. */
-const KEPT_PATHS: readonly unknown[] = [
+const PERSISTED_PATHS: readonly unknown[] = [
     roundsApi.today,
     roundsApi.history,
     messagesApi.threads,
     messagesApi.read,
 ].map(({ path }) => path)
-const KEPT_FOR = 3 * DAY
+const MAX_PERSISTED_AGE = 3 * DAY
 
 export interface QueryOptions<Reply> {
     readonly queryKey: QueryKey
@@ -51,7 +51,7 @@ export function createQueries(
             mutations: { networkMode: 'always' },
         },
     })
-    for (const path of KEPT_PATHS)
+    for (const path of PERSISTED_PATHS)
         client.setQueryDefaults([path], { gcTime: Infinity })
 
     let stopKeeping: (() => void) | undefined
@@ -76,8 +76,8 @@ export function createQueries(
             maxAge: Infinity,
             dehydrateOptions: {
                 shouldDehydrateQuery: ({ queryKey, state }) =>
-                    KEPT_PATHS.includes(queryKey[0]) &&
-                    state.dataUpdatedAt > Date.now() - KEPT_FOR,
+                    PERSISTED_PATHS.includes(queryKey[0]) &&
+                    state.dataUpdatedAt > Date.now() - MAX_PERSISTED_AGE,
             },
         })
         stopKeeping = stop

@@ -3,7 +3,7 @@ import type { Devices } from '../device/devices'
 
 const KEY = 'wardline.clockError'
 // Smaller differences are time in transit, and following them would make timers stutter.
-const NOTICEABLE = SECOND
+const MIN_OFFSET_CHANGE = SECOND
 
 /** The time to show and to plan by: the device's clock, less the error last seen against the server's. */
 export interface ServerClock extends Clock {
@@ -15,18 +15,18 @@ export function createServerClock({
     clock,
     storage,
 }: Pick<Devices, 'clock' | 'storage'>): ServerClock {
-    let error = 0
+    let offset = 0
     return {
-        now: () => clock.now() + error,
+        now: () => clock.now() + offset,
         sync: (serverTime) => {
-            const seen = serverTime - clock.now()
-            if (Math.abs(seen - error) < NOTICEABLE) return
-            error = seen
-            storage.setItem(KEY, String(error)).catch(() => undefined)
+            const measured = serverTime - clock.now()
+            if (Math.abs(measured - offset) < MIN_OFFSET_CHANGE) return
+            offset = measured
+            storage.setItem(KEY, String(offset)).catch(() => undefined)
         },
         restore: async () => {
             const stored = Number(await storage.getItem(KEY).catch(() => null))
-            error = Number.isFinite(stored) ? stored : 0
+            offset = Number.isFinite(stored) ? stored : 0
         },
     }
 }

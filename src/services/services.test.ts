@@ -10,8 +10,8 @@ import { createMemoryStorage, createTestDevices } from '../test/testDevices'
 import { createServices } from './services'
 
 const account = sampleAccount('patroller')
-const FAULT = new Error('I/O error')
-const pass = (milliseconds: number) =>
+const IO_ERROR = new Error('I/O error')
+const advanceTime = (milliseconds: number) =>
     jest.advanceTimersByTimeAsync(milliseconds)
 
 /** A phone whose app was killed while a patroller's SOS was still unsent. */
@@ -31,13 +31,13 @@ async function killedWithSos() {
     await first.ready
     await first.session.signIn({ token: 'token', account })
     first.sos.press()
-    await pass(0)
+    await advanceTime(0)
     jest.clearAllTimers()
     server.on(sosApi.press, sampleAlert())
 
     async function launch() {
         const app = createServices(devices)
-        await Promise.all([app.ready, pass(3 * SECOND)])
+        await Promise.all([app.ready, advanceTime(3 * SECOND)])
         return app
     }
     return { server, phone, rows, devices, launch }
@@ -45,33 +45,37 @@ async function killedWithSos() {
 
 test('a keychain that keeps failing leads to sign-in, and the sign-in comes back when it recovers', async () => {
     const { server, devices, launch } = await killedWithSos()
-    const read = jest.spyOn(devices.tokenStore, 'read').mockRejectedValue(FAULT)
+    const read = jest
+        .spyOn(devices.tokenStore, 'read')
+        .mockRejectedValue(IO_ERROR)
     const stopTask = jest.spyOn(devices.locator, 'stopBackground')
 
     const { session } = await launch()
-    await pass(MINUTE)
+    await advanceTime(MINUTE)
     expect(session.store.getState().token).toBeNull()
     expect(stopTask).not.toHaveBeenCalled()
 
     read.mockRestore()
-    await pass(5 * SECOND)
+    await advanceTime(5 * SECOND)
     expect(session.store.getState().account).toEqual(account)
     expect(server.callsTo(sosApi.press)).not.toEqual([])
 })
 
 test('signing in over a broken keychain and a full disk works, and ends the retries', async () => {
     const { devices, launch } = await killedWithSos()
-    const read = jest.spyOn(devices.tokenStore, 'read').mockRejectedValue(FAULT)
-    jest.spyOn(devices.tokenStore, 'write').mockRejectedValue(FAULT)
-    jest.spyOn(devices.storage, 'setItem').mockRejectedValue(FAULT)
-    jest.spyOn(devices.storage, 'removeItem').mockRejectedValue(FAULT)
+    const read = jest
+        .spyOn(devices.tokenStore, 'read')
+        .mockRejectedValue(IO_ERROR)
+    jest.spyOn(devices.tokenStore, 'write').mockRejectedValue(IO_ERROR)
+    jest.spyOn(devices.storage, 'setItem').mockRejectedValue(IO_ERROR)
+    jest.spyOn(devices.storage, 'removeItem').mockRejectedValue(IO_ERROR)
     const { session } = await launch()
 
     await session.signIn({ token: 'second', account })
     await session.signIn({ token: 'third', account })
-    await pass(5 * SECOND)
+    await advanceTime(5 * SECOND)
     read.mockClear()
-    await pass(MINUTE)
+    await advanceTime(MINUTE)
 
     expect(session.store.getState().token).toBe('third')
     expect(read).not.toHaveBeenCalled()
@@ -81,13 +85,15 @@ test('signing in over a broken keychain and a full disk works, and ends the retr
 
 test('storage that cannot be read at first costs neither the sign-in, the SOS nor the background task', async () => {
     const { server, devices, launch } = await killedWithSos()
-    const read = jest.spyOn(devices.storage, 'getItem').mockRejectedValue(FAULT)
+    const read = jest
+        .spyOn(devices.storage, 'getItem')
+        .mockRejectedValue(IO_ERROR)
     const task = jest.spyOn(devices.locator, 'onBackgroundFixes')
 
     const { session } = await launch()
     await task.mock.lastCall![0]([])
     read.mockRestore()
-    await pass(5 * SECOND)
+    await advanceTime(5 * SECOND)
 
     expect(session.store.getState().account).toEqual(account)
     expect(server.callsTo(sosApi.press)).not.toEqual([])
@@ -98,13 +104,13 @@ test('an SOS whose row could not be read at first is sent once it can', async ()
     const read = jest
         .spyOn(devices.storage, 'getItem')
         .mockImplementation(async (key) => {
-            if (key.includes('.sos.')) throw FAULT
+            if (key.includes('.sos.')) throw IO_ERROR
             return rows.get(key) ?? null
         })
 
     await launch()
     read.mockRestore()
-    await pass(10 * SECOND)
+    await advanceTime(10 * SECOND)
 
     expect(server.callsTo(sosApi.press)).not.toEqual([])
 })
@@ -119,9 +125,9 @@ test('corrupt rows are passed over, and rounds are kept for offline use all the 
     expect(clock.now()).toBe(Date.now())
     server.on(signInApi.me, account)
     server.on(roundsApi.today, { rounds: [] })
-    await pass(5 * SECOND)
+    await advanceTime(5 * SECOND)
     await queries.client.fetchQuery(queries.getOptions(roundsApi.today))
-    await pass(SECOND)
+    await advanceTime(SECOND)
 
     expect(session.store.getState().account).toEqual(account)
     expect(rows.get(`wardline.${kept}`)).toContain(roundsApi.today.path)
@@ -140,7 +146,7 @@ test.each(['the connection', 'the app'])(
         server.on(signInApi.me, account)
         if (what === 'the connection') phone.setState({ airplane: false })
         else for (const [handler] of listen.mock.calls) handler()
-        await pass(0)
+        await advanceTime(0)
 
         expect(session.store.getState().account).toEqual(account)
     },

@@ -20,9 +20,9 @@ import { type SessionStore, SIGNED_OUT } from '../stores/sessionStore'
 import type { Api } from './api'
 import { parseJson } from './storage'
 
-const FIRST_WAIT = SECOND / 2
-const LONGEST_WAIT = 5 * SECOND
-const LONGEST_BLANK = 2 * SECOND
+const MIN_RETRY_DELAY = SECOND / 2
+const MAX_RETRY_DELAY = 5 * SECOND
+const RESTORE_TIMEOUT = 2 * SECOND
 
 export interface Session {
     readonly store: SessionStore
@@ -38,11 +38,11 @@ export interface Session {
 }
 
 // Named after the start of its token, so that a stored account can never be paired with someone else's.
-function accountKey(token: string): string {
+function getAccountKey(token: string): string {
     return `wardline.account.${token.slice(0, 8)}`
 }
 
-function pause(milliseconds: number): Promise<void> {
+function sleep(milliseconds: number): Promise<void> {
     return new Promise((resolve) => setTimeout(resolve, milliseconds))
 }
 
@@ -53,37 +53,45 @@ export function createSession(
     { tokenStore, storage, system }: Devices,
 ): Session {
     // This copy only serves a start with no connection, so a full disk must not keep anyone from signing in.
-    function remember(token: string, account: Account): Promise<void> {
+    function saveAccount(token: string, account: Account): Promise<void> {
         return storage
-            .setItem(accountKey(token), JSON.stringify(account))
+            .setItem(getAccountKey(token), JSON.stringify(account))
             .catch(() => undefined)
     }
 
-    async function forget(token: string | null): Promise<void> {
+    async function removeAccount(token: string | null): Promise<void> {
         if (token !== null)
-            await storage.removeItem(accountKey(token)).catch(() => undefined)
+            await storage
+                .removeItem(getAccountKey(token))
+                .catch(() => undefined)
     }
 
     let isRestoring = false
-    let callsMade = 0
-    let latestHeard = 0
+    let requestCount = 0
+    let latestAnswered = 0
 
     /** A reply is dropped where a later call was answered first, or someone else has signed in. */
-    async function learn(ask: () => Promise<Account | null>): Promise<void> {
+    async function updateAccount(
+        fetchAccount: () => Promise<Account | null>,
+    ): Promise<void> {
         const { token } = store.getState()
         if (token === null) return
-        callsMade += 1
-        const call = callsMade
-        const account = await ask()
-        if (!account || call < latestHeard || token !== store.getState().token)
+        requestCount += 1
+        const call = requestCount
+        const account = await fetchAccount()
+        if (
+            !account ||
+            call < latestAnswered ||
+            token !== store.getState().token
+        )
             return
-        latestHeard = call
+        latestAnswered = call
         store.setState({ account })
-        await remember(token, account)
+        await saveAccount(token, account)
     }
 
     function refresh(): Promise<void> {
-        return learn(() => api.call(signInApi.me).catch(() => null))
+        return updateAccount(() => api.call(signInApi.me).catch(() => null))
     }
 
     async function resume(): Promise<void> {
@@ -91,7 +99,9 @@ export function createSession(
         const token = await tokenStore.read().catch(() => undefined)
         if (token === null) isRestoring = false
         if (!token) return
-        const row = await storage.getItem(accountKey(token)).catch(() => null)
+        const row = await storage
+            .getItem(getAccountKey(token))
+            .catch(() => null)
         if (!isRestoring) return
         const account = parseJson(accountSchema, row)
         store.setState({ token, account })
@@ -99,11 +109,11 @@ export function createSession(
         if (!account) await refreshing
     }
 
-    async function keepResuming(): Promise<void> {
-        let wait = FIRST_WAIT
+    async function retryResume(): Promise<void> {
+        let delay = MIN_RETRY_DELAY
         while (isRestoring) {
-            await pause(wait)
-            wait = Math.min(2 * wait, LONGEST_WAIT)
+            await sleep(delay)
+            delay = Math.min(2 * delay, MAX_RETRY_DELAY)
             await resume()
         }
     }
@@ -125,8 +135,8 @@ export function createSession(
             isRestoring = true
             await resume()
             await new Promise<void>((resolve) => {
-                const limit = setTimeout(resolve, LONGEST_BLANK)
-                void keepResuming().then(() => {
+                const limit = setTimeout(resolve, RESTORE_TIMEOUT)
+                void retryResume().then(() => {
                     clearTimeout(limit)
                     resolve()
                 })
@@ -135,8 +145,8 @@ export function createSession(
         isRestoring: () => isRestoring,
         signIn: async ({ token, account }) => {
             isRestoring = false
-            await forget(store.getState().token)
-            await remember(token, account)
+            await removeAccount(store.getState().token)
+            await saveAccount(token, account)
             try {
                 await tokenStore.write(token)
             } catch {
@@ -146,7 +156,7 @@ export function createSession(
             store.setState({ token, account, expired: false })
         },
         changeProfile: (body) =>
-            learn(async () => {
+            updateAccount(async () => {
                 const user = await api.call(usersApi.changeProfile, { body })
                 const membership = store.getState().account?.membership
                 return membership
@@ -159,7 +169,7 @@ export function createSession(
             // Nothing is awaited between these two, or the closing socket would pass for a lost sign-in.
             api.call(signInApi.signOut).catch(() => undefined)
             store.setState(SIGNED_OUT)
-            await forget(token)
+            await removeAccount(token)
         },
     }
 }

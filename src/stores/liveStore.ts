@@ -60,7 +60,7 @@ export function isCritical({ facts: { type } }: Alert): boolean {
     )
 }
 
-function rankOf(alert: Alert): number {
+function getRank(alert: Alert): number {
     return (
         (isEmergency(alert) ? 0 : 8) +
         (alert.sentByMistake ? 4 : 0) +
@@ -78,7 +78,7 @@ export function getUnresolvedAlerts(alerts: AlertsById): Alert[] {
         .filter(({ status }) => status !== 'resolved')
         .sort(
             (one, other) =>
-                rankOf(one) - rankOf(other) ||
+                getRank(one) - getRank(other) ||
                 (one.waitingSince - other.waitingSince) *
                     (isEmergency(one) ? 1 : -1) ||
                 one.id.localeCompare(other.id),

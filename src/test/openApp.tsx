@@ -28,7 +28,7 @@ const routes = Object.assign(
     },
 )
 
-interface Opening {
+interface OpenAppOptions {
     /** Signed out, where there is none. */
     readonly role?: Role
     readonly script?: (server: ReturnType<typeof createScriptedNetwork>) => void
@@ -39,7 +39,7 @@ interface Opening {
 /** Opens the whole app at an address, with its real routes, services and translations, on a fake clock at `NIGHT`. */
 export async function openApp(
     address: string,
-    { role, script, ...given }: Opening = {},
+    { role, script, ...given }: OpenAppOptions = {},
 ) {
     jest.useFakeTimers({ now: NIGHT })
     const server = createScriptedNetwork()

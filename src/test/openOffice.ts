@@ -11,7 +11,7 @@ import { trackingApi } from '@wardline/domain/tracking/api'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import { openApp } from './openApp'
 
-interface Night {
+interface OfficeData {
     readonly alerts?: Alert[]
     readonly timeline?: TimelineEntry[]
     readonly rounds?: Round[]
@@ -24,7 +24,12 @@ export const advanceTime = (milliseconds: number) =>
 /** Opens an operator's screen, live, on a server that holds this night. */
 export async function openOffice(
     address: string,
-    { alerts = [], timeline = [], rounds = [], positions = [] }: Night = {},
+    {
+        alerts = [],
+        timeline = [],
+        rounds = [],
+        positions = [],
+    }: OfficeData = {},
 ) {
     const latest = new Map(alerts.map((alert) => [alert.id, alert]))
     const opened = await openApp(address, {

@@ -19,7 +19,7 @@ export function startedRound(
 export async function openPatrolApp(
     address: string,
     rounds: Round[],
-    { script, ...opening }: Parameters<typeof openApp>[1] = {},
+    { script, ...options }: Parameters<typeof openApp>[1] = {},
 ) {
     const app = await openApp(address, {
         role: 'patroller',
@@ -27,7 +27,7 @@ export async function openPatrolApp(
             server.on(roundsApi.today, { rounds })
             script?.(server)
         },
-        ...opening,
+        ...options,
     })
     const wait = (milliseconds: number) =>
         act(() => jest.advanceTimersByTimeAsync(milliseconds))

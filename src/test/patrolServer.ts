@@ -31,46 +31,46 @@ function afterStep(round: Round, kind: string, body): Round {
 /** The in-memory server, with the replies that a phone needs about one round and one emergency. */
 export async function startPatrolServer(round: Round) {
     const server = await openMemoryServer({ now: () => Date.now() })
-    const world = { round, listed: true, alert: null as Alert | null }
+    const state = { round, listed: true, alert: null as Alert | null }
     const changeAlert = (changes: Partial<Alert>) =>
-        (world.alert = {
-            ...world.alert!,
+        (state.alert = {
+            ...state.alert!,
             ...changes,
-            version: world.alert!.version + 1,
+            version: state.alert!.version + 1,
         })
 
     for (const [kind, endpoint] of Object.entries(ENDPOINTS)) {
         server.on(endpoint, ({ body, params }, isNew) => {
             if (kind === 'track' || params.threadId) return OK_REPLY
             if (isNew)
-                world.round = {
-                    ...afterStep(world.round, kind, body),
-                    version: world.round.version + 1,
+                state.round = {
+                    ...afterStep(state.round, kind, body),
+                    version: state.round.version + 1,
                 }
-            return world.round
+            return state.round
         })
     }
     server.on(roundsApi.today, () => ({
-        rounds: world.listed ? [world.round] : [],
+        rounds: state.listed ? [state.round] : [],
     }))
     server.on(photosApi.upload, () => OK_REPLY)
     server.on(photosApi.read, () => TINY_JPEG)
     server.on(alertsApi.current, () => ({
-        alerts: world.alert ? [world.alert] : [],
+        alerts: state.alert ? [state.alert] : [],
     }))
     server.on(sosApi.press, ({ at }, isNew) => {
-        if (!isNew) return world.alert
-        if (world.alert && world.alert.status !== 'resolved')
+        if (!isNew) return state.alert
+        if (state.alert && state.alert.status !== 'resolved')
             return changeAlert({
                 status: 'open',
-                presses: world.alert.presses + 1,
+                presses: state.alert.presses + 1,
                 sentByMistake: false,
             })
-        world.alert = sampleAlert({ receivedAt: at, waitingSince: at })
-        return world.alert
+        state.alert = sampleAlert({ receivedAt: at, waitingSince: at })
+        return state.alert
     })
     server.on(sosApi.locate, ({ body }) => changeAlert({ position: body.fix }))
     server.on(sosApi.mistake, () => changeAlert({ sentByMistake: true }))
 
-    return { ...server, world, changeAlert }
+    return { ...server, state, changeAlert }
 }

@@ -39,20 +39,20 @@ jest.mock(
         ).MockDateTimePicker,
 )
 
-let complaints: string[] = []
+let messages: string[] = []
 
 beforeEach(() => {
-    complaints = []
+    messages = []
     for (const level of ['error', 'warn'] as const) {
-        jest.spyOn(console, level).mockImplementation((...said) =>
-            complaints.push(format(...said)),
+        jest.spyOn(console, level).mockImplementation((...args) =>
+            messages.push(format(...args)),
         )
     }
 })
 
 afterEach(() => {
-    if (complaints.length > 0)
+    if (messages.length > 0)
         throw new Error(
-            `The console was not silent:\n${complaints.join('\n').slice(0, 1500)}`,
+            `The console was not silent:\n${messages.join('\n').slice(0, 1500)}`,
         )
 })

@@ -8,8 +8,8 @@ const EXPECTED =
 /** Lets the real drag list mount in this test. Any other warning still fails it. */
 export function allowSortableWarnings() {
     const warn = jest.mocked(console.warn)
-    const complain = warn.getMockImplementation()
-    warn.mockImplementation((...said) => {
-        if (!EXPECTED.test(String(said[0]))) complain?.(...said)
+    const original = warn.getMockImplementation()
+    warn.mockImplementation((...args) => {
+        if (!EXPECTED.test(String(args[0]))) original?.(...args)
     })
 }

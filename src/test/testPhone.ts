@@ -20,10 +20,10 @@ import { createMemoryStorage, createTestDevices } from './testDevices'
 import { startPatrolServer } from './patrolServer'
 
 const NEVER = new Promise<never>(() => undefined)
-const closings: (() => Promise<void>)[] = []
+const cleanups: (() => Promise<void>)[] = []
 
 export async function closePhones() {
-    for (const close of closings.splice(0)) await close()
+    for (const close of cleanups.splice(0)) await close()
 }
 afterEach(closePhones)
 
@@ -37,7 +37,7 @@ export const COLLEAGUE = {
     },
 }
 
-interface Setting {
+interface TestPhoneOptions {
     readonly round?: Round
     readonly phone?: Partial<PhoneState>
 }
@@ -45,12 +45,12 @@ interface Setting {
 /** A signed-in patroller's services with no screen, on a fake clock, talking real HTTP to the in-memory server. */
 export async function startTestPhone({
     round = sampleRound(),
-    ...setting
-}: Setting = {}) {
+    ...options
+}: TestPhoneOptions = {}) {
     jest.useFakeTimers({ now: NIGHT, doNotFake: ['nextTick'] })
     const server = await startPatrolServer(round)
     const link = createHttpAdapter()
-    const phone = createSimulatedPhone(setting.phone)
+    const phone = createSimulatedPhone(options.phone)
     const rows = new Map<string, string>()
     const network: Network = {
         serverUrl: server.url,
@@ -61,7 +61,7 @@ export async function startTestPhone({
         },
         openSocket: () => ({ send: jest.fn(), close: jest.fn() }),
     }
-    const hardware = {
+    const devices = {
         ...createTestDevices(network, phone),
         storage: createMemoryStorage(rows),
     }
@@ -71,17 +71,17 @@ export async function startTestPhone({
         inBackground: false,
         writes: [] as [key: string, value: string][],
         /** The app is killed just before a device call for which this is true. */
-        diesAt: null as ((call: string, first: unknown) => boolean) | null,
+        killBefore: null as ((call: string, first: unknown) => boolean) | null,
     }
     const handlers = {
         foreground: new Set<() => void>(),
         fixes: (_fixes: Fix[]) => Promise.resolve(),
     }
-    let life = { isOver: false }
+    let instance = { isKilled: false }
 
     function kill() {
-        life.isOver = true
-        state.diesAt = null
+        instance.isKilled = true
+        state.killBefore = null
         state.awake = 0
         handlers.foreground.clear()
         link.cut()
@@ -92,35 +92,35 @@ export async function startTestPhone({
     }
 
     function launch() {
-        const own = { isOver: false }
-        life = own
+        const own = { isKilled: false }
+        instance = own
         // What a killed app had begun never finishes, and it can begin nothing more.
-        const haltIfOver = () => own.isOver && NEVER
-        const mortal = <Device extends object>(device: Device) =>
+        const haltIfKilled = () => own.isKilled && NEVER
+        const withFaults = <Device extends object>(device: Device) =>
             Object.fromEntries(
                 Object.entries(device).map(([name, call]) => [
                     name,
                     async (...given) => {
-                        if (!own.isOver && state.diesAt?.(name, given[0]))
+                        if (!own.isKilled && state.killBefore?.(name, given[0]))
                             kill()
-                        if (own.isOver) return NEVER
+                        if (own.isKilled) return NEVER
                         if (state.diskFull && /setItem|save/.test(name))
                             throw new Error('No space left on device')
                         if (name === 'setItem') state.writes.push(given)
-                        return call(...given).finally(haltIfOver)
+                        return call(...given).finally(haltIfKilled)
                     },
                 ]),
             ) as Device
         return createServices({
-            ...hardware,
-            storage: mortal(hardware.storage),
-            photoFiles: mortal(hardware.photoFiles),
+            ...devices,
+            storage: withFaults(devices.storage),
+            photoFiles: withFaults(devices.photoFiles),
             network: {
-                ...hardware.network,
-                ...mortal({ send: hardware.network.send }),
+                ...devices.network,
+                ...withFaults({ send: devices.network.send }),
             },
             system: {
-                ...hardware.system,
+                ...devices.system,
                 onForeground: (handler) => {
                     handlers.foreground.add(handler)
                     return () => handlers.foreground.delete(handler)
@@ -131,12 +131,12 @@ export async function startTestPhone({
                 },
             },
             locator: {
-                ...hardware.locator,
+                ...devices.locator,
                 onBackgroundFixes: (handler) => (handlers.fixes = handler),
-                ...mortal({
+                ...withFaults({
                     startBackground: async (notice) =>
                         (state.inBackground =
-                            await hardware.locator.startBackground(notice)),
+                            await devices.locator.startBackground(notice)),
                     stopBackground: async () => (state.inBackground = false),
                 }),
             },
@@ -154,53 +154,53 @@ export async function startTestPhone({
     const to = (endpoint: Endpoint) => (request: { endpoint: Endpoint }) =>
         request.endpoint === endpoint
 
-    const rig = {
+    const testPhone = {
         app: launch(),
         server,
         round,
         rows,
         state,
         settle,
-        files: hardware.photoFiles.names,
-        alarm: hardware.alarm,
-        isDead: () => life.isOver,
+        files: devices.photoFiles.names,
+        alarm: devices.alarm,
+        isKilled: () => instance.isKilled,
         stored: (endpoint: Endpoint) => server.records.filter(to(endpoint)),
         tries: (endpoint: Endpoint) => server.requests.filter(to(endpoint)),
-        outbox: () => rig.app.outbox.store.getState(),
+        outbox: () => testPhone.app.outbox.store.getState(),
         /** The round as the screens would show it. */
         shown: () =>
             applyOutboxToRounds(
-                createTodaysRounds(rig.app.queries).rounds(),
-                rig.outbox(),
+                createTodaysRounds(testPhone.app.queries).rounds(),
+                testPhone.outbox(),
                 PEOPLE.patroller,
             )[0],
-        say: async (body: string, photoId: string | null = null) => {
-            await rig.app.patrol.sendMessage(round.id, { body, photoId })
+        sendMessage: async (body: string, photoId: string | null = null) => {
+            await testPhone.app.patrol.sendMessage(round.id, { body, photoId })
             await settle()
         },
         set: async (changes: Partial<PhoneState>) => {
             phone.setState(changes)
             await settle()
         },
-        pass: async (milliseconds: number, step = SECOND) => {
+        advanceTime: async (milliseconds: number, step = SECOND) => {
             for (let left = milliseconds; left > 0; left -= step) {
                 jest.advanceTimersByTime(Math.min(step, left))
                 await settle()
             }
         },
         readList: async () => {
-            const { client, getOptions } = rig.app.queries
+            const { client, getOptions } = testPhone.app.queries
             await client.fetchQuery(getOptions(roundsApi.today))
             await settle()
         },
         signIn: async (admission = AMARA) => {
-            await rig.app.session.signIn(admission)
+            await testPhone.app.session.signIn(admission)
             await settle()
         },
         restart: async () => {
             kill()
-            rig.app = launch()
-            await rig.app.ready
+            testPhone.app = launch()
+            await testPhone.app.ready
             await settle()
         },
         /** A second tab of the same browser. The first stays open. */
@@ -211,9 +211,9 @@ export async function startTestPhone({
             return tab
         },
         /** The system starts a killed app, with no screen, to hand it fixes. */
-        wakeKilled: (fixes: Fix[]) => {
+        launchInBackground: (fixes: Fix[]) => {
             kill()
-            rig.app = launch()
+            testPhone.app = launch()
             return handlers.fixes(fixes)
         },
         foreground: async () => {
@@ -221,22 +221,25 @@ export async function startTestPhone({
             await settle()
         },
         /** Time passes with no timer firing, as on Android in a pocket, and then the task gets its turn. */
-        inPocket: (milliseconds: number, fixes = () => [] as Fix[]) => {
+        runBackgroundTask: (
+            milliseconds: number,
+            fixes = () => [] as Fix[],
+        ) => {
             jest.setSystemTime(Date.now() + milliseconds)
             return handlers.fixes(fixes())
         },
     }
 
-    closings.push(async () => {
+    cleanups.push(async () => {
         kill()
         await server.close()
     })
-    await rig.app.ready
-    await rig.signIn()
-    await rig.readList()
+    await testPhone.app.ready
+    await testPhone.signIn()
+    await testPhone.readList()
     // The list is stored a moment after it is read.
-    await rig.pass(SECOND, SECOND / 4)
-    return rig
+    await testPhone.advanceTime(SECOND, SECOND / 4)
+    return testPhone
 }
 
 export type TestPhone = Awaited<ReturnType<typeof startTestPhone>>

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next'
 import { ApiError } from '../../services/apiError'
 import { useServices } from '../ServicesContext'
 
-interface Acknowledging {
+interface AcknowledgeAction {
     readonly acknowledge: () => void
     readonly busy: boolean
 }
 
-export function useAcknowledge(alert: Alert): Acknowledging {
+export function useAcknowledge(alert: Alert): AcknowledgeAction {
     const { t } = useTranslation()
     const { desk, toast } = useServices()
     const [busy, setBusy] = useState(false)
 
-    function explain(error: unknown): void {
+    function showError(error: unknown): void {
         if (!(error instanceof ApiError)) throw error
         const reason = error.message
         toast(
@@ -30,7 +30,7 @@ export function useAcknowledge(alert: Alert): Acknowledging {
             setBusy(true)
             void desk
                 .acknowledge(alert)
-                .catch(explain)
+                .catch(showError)
                 .finally(() => {
                     setBusy(false)
                 })

@@ -22,7 +22,7 @@ interface OpenedAlert {
 }
 
 export function useAlert(alertId: string): OpenedAlert {
-    const heard = useStore(
+    const cached = useStore(
         useServices().live.store,
         ({ alerts }) => alerts[alertId],
     )
@@ -30,6 +30,6 @@ export function useAlert(alertId: string): OpenedAlert {
     const read = file.data?.alert
     return {
         file,
-        alert: read && read.version > (heard?.version ?? 0) ? read : heard,
+        alert: read && read.version > (cached?.version ?? 0) ? read : cached,
     }
 }

@@ -3,12 +3,10 @@ import { useStore } from 'zustand'
 import { useServices } from '../ServicesContext'
 
 /** Whether what was read may have changed unseen: its latest read failed, or the server's events are not arriving. */
-export function useIsStale(reading?: {
-    readonly error: Error | null
-}): boolean {
+export function useIsStale(result?: { readonly error: Error | null }): boolean {
     // Deferred like the lists, or a reconnection would vouch for their old content for a frame.
     const isCutOff = useDeferredValue(
         useStore(useServices().live.store, ({ stale }) => stale),
     )
-    return isCutOff || Boolean(reading?.error)
+    return isCutOff || Boolean(result?.error)
 }

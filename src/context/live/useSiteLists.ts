@@ -16,14 +16,14 @@ export interface SiteList<Item> extends QueryResult<Item[]> {
     readonly elsewhere: Item[]
 }
 
-function narrowed<Item>(
-    reading: QueryResult<Item[]>,
+function filterList<Item>(
+    result: QueryResult<Item[]>,
     isShown: (item: Item) => boolean,
 ): SiteList<Item> {
     return {
-        ...reading,
-        data: reading.data?.filter(isShown),
-        elsewhere: reading.data?.filter((item) => !isShown(item)) ?? [],
+        ...result,
+        data: result.data?.filter(isShown),
+        elsewhere: result.data?.filter((item) => !isShown(item)) ?? [],
     }
 }
 
@@ -36,7 +36,7 @@ export function useWaitingAlerts(): SiteList<Alert> {
     )
     const isStale = useIsStale()
     const unresolved = useUnresolvedAlerts()
-    return narrowed(
+    return filterList(
         {
             data: isKnown ? unresolved : undefined,
             error: isStale ? new ApiError(null) : null,
@@ -48,7 +48,7 @@ export function useWaitingAlerts(): SiteList<Alert> {
 
 export function useSiteBoard(): SiteList<BoardRound> {
     const siteId = useChosenSite()
-    return narrowed(
+    return filterList(
         useBoard(),
         ({ round }) => !siteId || round.site.id === siteId,
     )

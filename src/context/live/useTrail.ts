@@ -7,7 +7,7 @@ import { useState } from 'react'
 import { isActiveEmergency } from '../../stores/liveStore'
 import { useServices } from '../ServicesContext'
 
-const LONGEST_TAIL = 500
+const MAX_TAIL_LENGTH = 500
 
 /** Where a patroller has been: the round's track, an emergency's own positions, and each live one since. Either id may be empty. */
 export function useTrail(
@@ -30,7 +30,7 @@ export function useTrail(
     })
     const tail = seen.roundId === roundId ? seen.tail : []
     if (latest && latest.at > (tail.at(-1)?.at ?? -1))
-        setSeen({ roundId, tail: [...tail.slice(-LONGEST_TAIL), latest] })
+        setSeen({ roundId, tail: [...tail.slice(-MAX_TAIL_LENGTH), latest] })
 
     const path = track.data?.path ?? []
     const trackedUntil = path.at(-1)?.at ?? 0

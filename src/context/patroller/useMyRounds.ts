@@ -16,15 +16,15 @@ import { useServices } from '../ServicesContext'
 import { useApiQuery } from '../useApiQuery'
 import { useAuthor } from './useAuthor'
 
-function useWork(): Pick<OutboxState, 'items' | 'rounds'> {
+function useOutboxWork(): Pick<OutboxState, 'items' | 'rounds'> {
     return useStore(
         useServices().outbox.store,
         useShallow(({ items, rounds }) => ({ items, rounds })),
     )
 }
 
-function everySecond(look: () => void): () => void {
-    const ticker = setInterval(look, SECOND)
+function subscribeEverySecond(onTick: () => void): () => void {
+    const ticker = setInterval(onTick, SECOND)
     return () => {
         clearInterval(ticker)
     }
@@ -33,7 +33,7 @@ function everySecond(look: () => void): () => void {
 /** Ends each round when its window does, with no need of the server, and renders again only then. */
 function useWindowEnds(rounds: readonly Round[]): Round[] {
     const { clock } = useServices()
-    const latestPassed = useSyncExternalStore(everySecond, () =>
+    const latestPassed = useSyncExternalStore(subscribeEverySecond, () =>
         Math.max(
             0,
             ...rounds
@@ -47,7 +47,7 @@ function useWindowEnds(rounds: readonly Round[]): Round[] {
 /** Today's rounds as the patroller has left them, sent or not. */
 export function useMyRounds(): QueryResult<Round[]> {
     const { data, error, refetch } = useApiQuery(roundsApi.today)
-    const work = useWork()
+    const work = useOutboxWork()
     const author = useAuthor()
     const rounds = useWindowEnds(
         applyOutboxToRounds(data?.rounds ?? [], work, author),
@@ -63,7 +63,7 @@ export function useMyRounds(): QueryResult<Round[]> {
 export function useMyRound(roundId: string): QueryResult<Round> {
     const { queries } = useServices()
     const today = useApiQuery(roundsApi.today)
-    const work = useWork()
+    const work = useOutboxWork()
     const author = useAuthor()
     const listed = today.data?.rounds.find(({ id }) => id === roundId)
     const alone = useQuery({

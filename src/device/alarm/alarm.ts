@@ -20,8 +20,8 @@ export interface Alarm {
     /** Must be called from a press. It also asks to show system notifications. */
     readonly unblock: () => Promise<void>
     /** In a browser, takes over the tab's title and notifies the system where the tab is hidden. Null takes it back. */
-    readonly setNotification: (headline: AlarmNotification | null) => void
+    readonly setNotification: (content: AlarmNotification | null) => void
 }
 
 /** Milliseconds of each buzz, and of the rest between two. */
-export const BUZZ = { on: 600, off: 650 } as const
+export const VIBRATION = { on: 600, off: 650 } as const

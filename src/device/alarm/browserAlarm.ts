@@ -4,21 +4,24 @@ import alarmSound from '../../../assets/sounds/alarm.wav'
 import chimeSound from '../../../assets/sounds/chime.wav'
 import warningSound from '../../../assets/sounds/warning.wav'
 import { vibrateBrowser } from '../system/vibrateBrowser'
-import { type Alarm, BUZZ } from './alarm'
-import { askToNotify, createBrowserNotifier } from './browserNotifier'
+import { type Alarm, VIBRATION } from './alarm'
+import {
+    requestNotificationPermission,
+    createBrowserNotifier,
+} from './browserNotifier'
 
-function buzz(): void {
-    vibrateBrowser(BUZZ.on)
+function vibrate(): void {
+    vibrateBrowser(VIBRATION.on)
 }
 
 /** The audio element does the looping, because a hidden tab's timers can sleep for a minute. */
 export function createBrowserAlarm(): Alarm {
     const siren = new Audio(Asset.fromModule(alarmSound).uri)
-    const bell = new Audio(Asset.fromModule(chimeSound).uri)
+    const chime = new Audio(Asset.fromModule(chimeSound).uri)
     // Fetched now, because it plays when the server is out of reach.
     const warning = new Audio(Asset.fromModule(warningSound).uri)
     const blocked = createStore(() => false)
-    let buzzing: ReturnType<typeof setInterval> | null = null
+    let vibrationTimer: ReturnType<typeof setInterval> | null = null
     siren.loop = true
 
     function play(sound: HTMLAudioElement): void {
@@ -30,51 +33,51 @@ export function createBrowserAlarm(): Alarm {
     }
 
     /** Starting and stopping in one step makes no sound. Safari lifts its block for each element apart. */
-    function tryOut(): void {
-        for (const sound of [bell, warning, siren].filter(
+    function probeAutoplay(): void {
+        for (const sound of [chime, warning, siren].filter(
             ({ paused }) => paused,
         )) {
             play(sound)
-            if (sound !== siren || !buzzing) sound.pause()
+            if (sound !== siren || !vibrationTimer) sound.pause()
         }
     }
 
-    tryOut()
+    probeAutoplay()
     for (const press of ['click', 'keyup']) {
         document.addEventListener(
             press,
             () => {
                 // Later, so that a button that shows only while sound is blocked still gets its press.
-                if (blocked.getState()) setTimeout(tryOut)
+                if (blocked.getState()) setTimeout(probeAutoplay)
             },
             { capture: true },
         )
     }
     // A headset's pause key must not silence an emergency.
     siren.onpause = () => {
-        if (buzzing) play(siren)
+        if (vibrationTimer) play(siren)
     }
 
     return {
         ring: () => {
-            if (buzzing) return
-            buzzing = setInterval(buzz, BUZZ.on + BUZZ.off)
+            if (vibrationTimer) return
+            vibrationTimer = setInterval(vibrate, VIBRATION.on + VIBRATION.off)
             play(siren)
-            buzz()
+            vibrate()
         },
         silence: () => {
-            if (!buzzing) return
-            clearInterval(buzzing)
-            buzzing = null
+            if (!vibrationTimer) return
+            clearInterval(vibrationTimer)
+            vibrationTimer = null
             siren.pause()
             siren.currentTime = 0
         },
         chime: () => {
-            play(bell)
+            play(chime)
         },
         warn: () => {
             play(warning)
-            buzz()
+            vibrate()
         },
         watchBlocked: (onChange) => {
             onChange(blocked.getState())
@@ -82,7 +85,7 @@ export function createBrowserAlarm(): Alarm {
                 onChange(isBlocked)
             })
             // Only a desk watches. One that was signed in to by hand is never blocked, and so is never unblocked.
-            const ask = (): void => void askToNotify()
+            const ask = (): void => void requestNotificationPermission()
             document.addEventListener('click', ask, {
                 capture: true,
                 once: true,
@@ -93,8 +96,8 @@ export function createBrowserAlarm(): Alarm {
             }
         },
         unblock: () => {
-            tryOut()
-            return askToNotify()
+            probeAutoplay()
+            return requestNotificationPermission()
         },
         setNotification: createBrowserNotifier(),
     }

@@ -1,7 +1,7 @@
 import type { AlarmNotification } from './alarm'
 
 /** Browsers ask only in answer to a press. */
-export async function askToNotify(): Promise<void> {
+export async function requestNotificationPermission(): Promise<void> {
     if ('Notification' in window) await Notification.requestPermission()
 }
 
@@ -26,10 +26,10 @@ function notify({ tag, title, body }: AlarmNotification): Notification | null {
 
 /** Puts a headline on the tab, and before the system for as long as the tab is hidden. */
 export function createBrowserNotifier(): (
-    headline: AlarmNotification | null,
+    content: AlarmNotification | null,
 ) => void {
     let current: AlarmNotification | null = null
-    let usualTitle = document.title
+    let originalTitle = document.title
     let notification: Notification | null = null
 
     function show(): void {
@@ -44,19 +44,19 @@ export function createBrowserNotifier(): (
             }
     }
 
-    function tellSystem(): void {
+    function replaceNotification(): void {
         notification?.close()
         show()
     }
 
-    document.addEventListener('visibilitychange', tellSystem)
+    document.addEventListener('visibilitychange', replaceNotification)
 
-    return (headline) => {
+    return (content) => {
         const before = current
-        if (!before) usualTitle = document.title
-        current = headline
-        document.title = headline?.title ?? usualTitle
-        if (headline?.tag !== before?.tag) tellSystem()
+        if (!before) originalTitle = document.title
+        current = content
+        document.title = content?.title ?? originalTitle
+        if (content?.tag !== before?.tag) replaceNotification()
         // The system replaces it in silence. One that the operator has dismissed stays away.
         else if (notification) show()
     }

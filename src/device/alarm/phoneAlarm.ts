@@ -7,14 +7,16 @@ import { Platform, Vibration } from 'react-native'
 import alarmSound from '../../../assets/sounds/alarm.wav'
 import chimeSound from '../../../assets/sounds/chime.wav'
 import warningSound from '../../../assets/sounds/warning.wav'
-import { type Alarm, BUZZ } from './alarm'
+import { type Alarm, VIBRATION } from './alarm'
 
 // iOS buzzes for a fixed time, and reads a pattern as the gaps alone.
 const PATTERN =
-    Platform.OS === 'ios' ? [0, BUZZ.on + BUZZ.off] : [0, BUZZ.on, BUZZ.off]
-const INSIST_EVERY = 2 * (BUZZ.on + BUZZ.off)
+    Platform.OS === 'ios'
+        ? [0, VIBRATION.on + VIBRATION.off]
+        : [0, VIBRATION.on, VIBRATION.off]
+const RESUME_INTERVAL = 2 * (VIBRATION.on + VIBRATION.off)
 
-function playerOf(sound: number): AudioPlayer {
+function createPlayer(sound: number): AudioPlayer {
     void setAudioModeAsync({
         playsInSilentMode: true,
         interruptionMode: 'duckOthers',
@@ -23,7 +25,7 @@ function playerOf(sound: number): AudioPlayer {
 }
 
 // A call, another app's sound or an unplugged headset stops the player for good, and a locked screen ends the vibration.
-function insist(siren: AudioPlayer): void {
+function ensurePlaying(siren: AudioPlayer): void {
     Vibration.vibrate(PATTERN, true)
     if (!siren.playing) siren.play()
 }
@@ -35,21 +37,21 @@ function playFromStart(player: AudioPlayer): void {
 
 export function createPhoneAlarm(): Alarm {
     let siren: AudioPlayer | null = null
-    let bell: AudioPlayer | null = null
+    let chime: AudioPlayer | null = null
     let warning: AudioPlayer | null = null
-    let ticker: ReturnType<typeof setInterval> | undefined
+    let timer: ReturnType<typeof setInterval> | undefined
 
     return {
         ring: () => {
             if (siren) return
-            siren = playerOf(alarmSound)
+            siren = createPlayer(alarmSound)
             siren.loop = true
-            ticker = setInterval(insist, INSIST_EVERY, siren)
-            insist(siren)
+            timer = setInterval(ensurePlaying, RESUME_INTERVAL, siren)
+            ensurePlaying(siren)
         },
         silence: () => {
             if (!siren) return
-            clearInterval(ticker)
+            clearInterval(timer)
             Vibration.cancel()
             // A player that is only paused in the background starts again when the app comes to the front.
             siren.pause()
@@ -58,14 +60,14 @@ export function createPhoneAlarm(): Alarm {
             siren = null
         },
         chime: () => {
-            bell ??= playerOf(chimeSound)
-            playFromStart(bell)
+            chime ??= createPlayer(chimeSound)
+            playFromStart(chime)
         },
         warn: () => {
-            warning ??= playerOf(warningSound)
+            warning ??= createPlayer(warningSound)
             playFromStart(warning)
             // A single buzz would replace the siren's pattern.
-            if (!siren) Vibration.vibrate(BUZZ.on)
+            if (!siren) Vibration.vibrate(VIBRATION.on)
         },
         watchBlocked: (onChange) => {
             onChange(false)

@@ -9,7 +9,7 @@ const QUALITIES = [0.8, 0.6, 0.4, 0.25]
 // The grain of a night shot can defeat every quality at full size.
 const LONG_EDGES = [1, 0.75, 0.5].map((share) => share * PHOTO_LONG_EDGE_PX)
 
-async function fitAt(
+async function compressAtSize(
     uri: string,
     longEdge: number,
 ): Promise<Uint8Array | null> {
@@ -43,7 +43,7 @@ async function fitAt(
 /** The best JPEG of this picture that is within the photo limits. */
 export async function compressPhoto(uri: string): Promise<Uint8Array> {
     for (const longEdge of LONG_EDGES) {
-        const jpeg = await fitAt(uri, longEdge)
+        const jpeg = await compressAtSize(uri, longEdge)
         if (jpeg) return jpeg
     }
     throw new Error('The photo could not be made small enough.')

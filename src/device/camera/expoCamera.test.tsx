@@ -20,7 +20,7 @@ jest.mock('expo-camera', () => {
         Camera: { requestCameraPermissionsAsync: jest.fn() },
         CameraView: function Lens({ ref, ...props }: { ref: unknown }) {
             useImperativeHandle!(ref, () => ({
-                takePictureAsync: async () => ({ uri: mockScratchFile() }),
+                takePictureAsync: async () => ({ uri: mockTempFile() }),
             }))
             return createElement!('View', { ...props, testID: 'lens' })
         },
@@ -31,7 +31,7 @@ let filesMade = 0
 let bitmapsHeld = 0
 let tries: string[] = []
 
-function mockScratchFile() {
+function mockTempFile() {
     filesMade += 1
     const file = new File(Paths.cache, `${filesMade}.jpg`)
     file.create()
@@ -58,7 +58,7 @@ function encodeTo(bytesAt: (longEdge: number, quality: number) => number) {
                     bytesAt(maxWidth!, compress),
                     0xd8,
                 ).toString('base64')
-                return { uri: mockScratchFile(), base64 }
+                return { uri: mockTempFile(), base64 }
             },
         }),
     })
@@ -116,9 +116,9 @@ test('tells of a refused permission, a ready camera and one that will not start'
 
     const { onReady, onUnavailable } = await openViewfinder()
     expect(screen.getByRole('img', { name: 'Main gate' })).toBeTruthy()
-    const lens = screen.getByTestId('lens').props
-    lens.onCameraReady()
+    const camera = screen.getByTestId('lens').props
+    camera.onCameraReady()
     expect(onReady).toHaveBeenCalledTimes(1)
-    lens.onMountError()
+    camera.onMountError()
     expect(onUnavailable).toHaveBeenCalledTimes(1)
 })

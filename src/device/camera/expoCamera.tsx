@@ -5,10 +5,10 @@ import type { Camera, ViewfinderProps } from './camera'
 import { compressPhoto } from './compressPhoto'
 import { deleteTempFile } from './deleteTempFile'
 
-async function takePhoto(lens: CameraView | null): Promise<Uint8Array> {
-    if (!lens) throw new Error('The camera is closed.')
+async function takePhoto(camera: CameraView | null): Promise<Uint8Array> {
+    if (!camera) throw new Error('The camera is closed.')
     // A guard may be photographing an intruder.
-    const { uri } = await lens.takePictureAsync({ shutterSound: false })
+    const { uri } = await camera.takePictureAsync({ shutterSound: false })
     try {
         return await compressPhoto(uri)
     } finally {
@@ -22,8 +22,10 @@ function Viewfinder({
     onReady,
     onUnavailable,
 }: ViewfinderProps): ReactNode {
-    const lens = useRef<CameraView>(null)
-    useImperativeHandle(ref, () => ({ capture: () => takePhoto(lens.current) }))
+    const camera = useRef<CameraView>(null)
+    useImperativeHandle(ref, () => ({
+        capture: () => takePhoto(camera.current),
+    }))
 
     return (
         <View
@@ -33,7 +35,7 @@ function Viewfinder({
             style={StyleSheet.absoluteFill}
         >
             <CameraView
-                ref={lens}
+                ref={camera}
                 facing="back"
                 flash="auto"
                 style={StyleSheet.absoluteFill}

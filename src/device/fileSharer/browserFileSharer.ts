@@ -1,5 +1,5 @@
 import { MINUTE } from '@wardline/domain/time/units'
-import { fileName } from './fileName'
+import { toFileName } from './fileName'
 import type { FileSharer } from './fileSharer'
 
 export function createBrowserFileSharer(): FileSharer {
@@ -36,7 +36,7 @@ export function createBrowserFileSharer(): FileSharer {
         },
         shareCsv: (title, csv) => {
             const link = document.createElement('a')
-            link.download = fileName(title, 'csv')
+            link.download = toFileName(title, 'csv')
             link.href = URL.createObjectURL(
                 new Blob([csv], { type: 'text/csv;charset=utf-8' }),
             )

@@ -1,11 +1,11 @@
 // At up to four bytes a character, this stays under the usual limit of 255 bytes.
-const LONGEST = 60
+const MAX_LENGTH = 60
 
 /** A title as a name that every file system and file address takes. */
-export function fileName(title: string, extension: 'pdf' | 'csv'): string {
+export function toFileName(title: string, extension: 'pdf' | 'csv'): string {
     const plain = title.replace(/[\s\p{Cc}/\\:*?"<>|#%[\]{}^`]+/gu, ' ')
     const stem = Array.from(plain.replace(/^[. ]+/, ''))
-        .slice(0, LONGEST)
+        .slice(0, MAX_LENGTH)
         .join('')
         .trim()
     return `${stem || 'Wardline'}.${extension}`

@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals'
 import { File, Paths } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
-import { fileName } from './fileName'
+import { toFileName } from './fileName'
 import { phoneFileSharer } from './phoneFileSharer'
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }))
@@ -48,5 +48,5 @@ test.each([
     ['///', 'Wardline.pdf'],
     ['ñ'.repeat(300), `${'ñ'.repeat(60)}.pdf`],
 ])('any title makes a safe file name (%#)', (title, name) => {
-    expect(fileName(title, 'pdf')).toBe(name)
+    expect(toFileName(title, 'pdf')).toBe(name)
 })

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
-import { fileName } from './fileName'
+import { toFileName } from './fileName'
 import type { FileSharer } from './fileSharer'
 
 // In points. Only iOS reads the margins: Android takes them from the document's CSS.
@@ -22,7 +22,7 @@ function exportFile(name: string): File {
 export const phoneFileSharer: FileSharer = {
     sharePdf: async (title, html) => {
         const printed = await printToFileAsync({ html, ...A4 })
-        const file = exportFile(fileName(title, 'pdf'))
+        const file = exportFile(toFileName(title, 'pdf'))
         await new File(printed.uri).move(file)
         await shareAsync(file.uri, {
             dialogTitle: title,
@@ -31,7 +31,7 @@ export const phoneFileSharer: FileSharer = {
         })
     },
     shareCsv: async (title, csv) => {
-        const file = exportFile(fileName(title, 'csv'))
+        const file = exportFile(toFileName(title, 'csv'))
         await file.write(csv)
         await shareAsync(file.uri, {
             dialogTitle: title,

@@ -4,7 +4,7 @@ import { onBackgroundFixes, TRACKING_TASK } from './backgroundFixes'
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }))
 
-const wakeUp = (...times: number[]) =>
+const runTask = (...times: number[]) =>
     ({
         error: null,
         data: {
@@ -21,7 +21,7 @@ test('fixes that come before the services wait for them in order, and keep the a
     expect(name).toBe(TRACKING_TASK)
 
     const finished = jest.fn()
-    void Promise.all([task(wakeUp(1, 2)), task(wakeUp(3))]).then(finished)
+    void Promise.all([task(runTask(1, 2)), task(runTask(3))]).then(finished)
     await jest.advanceTimersByTimeAsync(1000)
 
     const batches: number[][] = []

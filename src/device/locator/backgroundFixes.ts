@@ -7,14 +7,14 @@ export const TRACKING_TASK = 'wardline.tracking'
 
 type FixHandler = (fixes: Fix[]) => Promise<void>
 
-let handOver: (handler: FixHandler) => void
+let resolveHandler: (handler: FixHandler) => void
 // The system may start the app for this task alone, so fixes can come before the services are there to take them.
 let currentHandler = new Promise<FixHandler>((resolve) => {
-    handOver = resolve
+    resolveHandler = resolve
 })
 
 export function onBackgroundFixes(handler: FixHandler): void {
-    handOver(handler)
+    resolveHandler(handler)
     currentHandler = Promise.resolve(handler)
 }
 

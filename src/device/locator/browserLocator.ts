@@ -65,11 +65,11 @@ export function createBrowserLocator(): Locator {
                     if (fix && !isStopped) onFix(fix)
                 })
             }
-            const ticker = setInterval(report, FIX_INTERVAL)
+            const timer = setInterval(report, FIX_INTERVAL)
             report()
             return () => {
                 isStopped = true
-                clearInterval(ticker)
+                clearInterval(timer)
             }
         },
         lastKnown: async () =>

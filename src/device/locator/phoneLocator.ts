@@ -5,7 +5,7 @@ import { FIX_INTERVAL, toFix } from './fixes'
 import type { LocationPermission, Locator } from './locator'
 
 // With Android's default of 50 m between fixes, a live distance would freeze.
-const PACE = {
+const UPDATE_OPTIONS = {
     accuracy: Location.Accuracy.Highest,
     timeInterval: FIX_INTERVAL,
     distanceInterval: 0,
@@ -52,7 +52,7 @@ export const phoneLocator: Locator = {
 
         function subscribe(): void {
             Location.watchPositionAsync(
-                { ...PACE, mayShowUserSettingsDialog: false },
+                { ...UPDATE_OPTIONS, mayShowUserSettingsDialog: false },
                 (reading) => {
                     if (!isStopped) onFix(toFix(reading))
                 },
@@ -84,7 +84,7 @@ export const phoneLocator: Locator = {
     startBackground: async ({ title, body }) => {
         try {
             await Location.startLocationUpdatesAsync(TRACKING_TASK, {
-                ...PACE,
+                ...UPDATE_OPTIONS,
                 pausesUpdatesAutomatically: false,
                 showsBackgroundLocationIndicator: true,
                 foregroundService: {

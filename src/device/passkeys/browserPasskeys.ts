@@ -6,7 +6,7 @@ import {
 import type { Passkeys } from './passkeys'
 
 /** For privacy, browsers give one error for a cancel, a time-out and having no passkey. */
-function unlessCancelled(error: unknown): null {
+function rethrowUnlessCancelled(error: unknown): null {
     if (
         error instanceof Error &&
         ['NotAllowedError', 'AbortError'].includes(error.name)
@@ -18,7 +18,7 @@ function unlessCancelled(error: unknown): null {
 export const browserPasskeys: Passkeys = {
     supported: browserSupportsWebAuthn,
     create: (optionsJSON) =>
-        startRegistration({ optionsJSON }).catch(unlessCancelled),
+        startRegistration({ optionsJSON }).catch(rethrowUnlessCancelled),
     authenticate: (optionsJSON) =>
-        startAuthentication({ optionsJSON }).catch(unlessCancelled),
+        startAuthentication({ optionsJSON }).catch(rethrowUnlessCancelled),
 }

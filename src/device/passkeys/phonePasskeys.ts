@@ -8,7 +8,7 @@ import {
 import type { Passkeys } from './passkeys'
 
 // A browser reports all three as a cancel.
-const GAVE_UP = ['UserCancelled', 'NoCredentials', 'TimedOut']
+const CANCEL_ERRORS = ['UserCancelled', 'NoCredentials', 'TimedOut']
 
 // The phones may leave these out, and WebAuthn requires them. No extension is in use.
 const STANDARD_PARTS = {
@@ -17,9 +17,9 @@ const STANDARD_PARTS = {
 } as const
 
 /** The library rejects with plain objects. They become the errors that a browser would throw. */
-function unlessCancelled(thrown: unknown): null {
+function rethrowUnlessCancelled(thrown: unknown): null {
     const { error, message } = thrown as PasskeyError
-    if (GAVE_UP.includes(error)) return null
+    if (CANCEL_ERRORS.includes(error)) return null
     const name =
         error === 'CredentialAlreadyExists' ? 'InvalidStateError' : error
     throw Object.assign(new Error(message), { name })
@@ -35,7 +35,7 @@ export const phonePasskeys: Passkeys = {
                 response,
                 ...STANDARD_PARTS,
             }),
-            unlessCancelled,
+            rethrowUnlessCancelled,
         ),
     authenticate: (options) =>
         Passkey.get(options as PasskeyGetRequest).then(
@@ -45,6 +45,6 @@ export const phonePasskeys: Passkeys = {
                 response,
                 ...STANDARD_PARTS,
             }),
-            unlessCancelled,
+            rethrowUnlessCancelled,
         ),
 }

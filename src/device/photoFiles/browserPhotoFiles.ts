@@ -3,28 +3,28 @@ import type { PhotoFiles } from './photoFiles'
 
 const FOLDER = '/photo-files/'
 
-const shelf = (): Promise<Cache> => caches.open('wardline.photos')
-const keyOf = (name: string): string => FOLDER + encodeURIComponent(name)
+const openCache = (): Promise<Cache> => caches.open('wardline.photos')
+const toKey = (name: string): string => FOLDER + encodeURIComponent(name)
 
 async function find(name: string): Promise<Blob | undefined> {
-    const kept = await (await shelf()).match(keyOf(name))
+    const kept = await (await openCache()).match(toKey(name))
     return kept?.blob()
 }
 
 export function createBrowserPhotoFiles(): PhotoFiles {
-    const addresses = new Map<string, string>()
+    const objectUrls = new Map<string, string>()
 
-    function forgetAddress(name: string): void {
-        const address = addresses.get(name)
-        if (address) URL.revokeObjectURL(address)
-        addresses.delete(name)
+    function revokeUrl(name: string): void {
+        const objectUrl = objectUrls.get(name)
+        if (objectUrl) URL.revokeObjectURL(objectUrl)
+        objectUrls.delete(name)
     }
 
     return {
         save: async (name, jpeg) => {
             const file = new Blob([jpeg.slice()], { type: PHOTO_TYPE })
-            await (await shelf()).put(keyOf(name), new Response(file))
-            forgetAddress(name)
+            await (await openCache()).put(toKey(name), new Response(file))
+            revokeUrl(name)
         },
         read: async (name) => {
             const file = await find(name)
@@ -33,16 +33,16 @@ export function createBrowserPhotoFiles(): PhotoFiles {
         getUri: async (name) => {
             const file = await find(name)
             if (!file) return null
-            const address = addresses.get(name) ?? URL.createObjectURL(file)
-            addresses.set(name, address)
-            return address
+            const objectUrl = objectUrls.get(name) ?? URL.createObjectURL(file)
+            objectUrls.set(name, objectUrl)
+            return objectUrl
         },
         remove: async (name) => {
-            await (await shelf()).delete(keyOf(name))
-            forgetAddress(name)
+            await (await openCache()).delete(toKey(name))
+            revokeUrl(name)
         },
         names: async () =>
-            (await (await shelf()).keys()).map(({ url }) =>
+            (await (await openCache()).keys()).map(({ url }) =>
                 decodeURIComponent(new URL(url).pathname.slice(FOLDER.length)),
             ),
     }

@@ -10,17 +10,17 @@ const PATTERNS: Record<Haptic, number[]> = {
 }
 
 function onForeground(handler: () => void): () => void {
-    const look = (): void => {
+    const onChange = (): void => {
         if (!document.hidden) handler()
     }
-    document.addEventListener('visibilitychange', look)
+    document.addEventListener('visibilitychange', onChange)
     return () => {
-        document.removeEventListener('visibilitychange', look)
+        document.removeEventListener('visibilitychange', onChange)
     }
 }
 
 /** Null where the browser refuses, as it does for a hidden tab or a low battery. */
-async function lockScreenOn(): Promise<WakeLockSentinel | null> {
+async function requestWakeLock(): Promise<WakeLockSentinel | null> {
     try {
         return await navigator.wakeLock.request()
     } catch {
@@ -44,10 +44,10 @@ export const browserSystem: System = {
     copy: (text) => navigator.clipboard.writeText(text),
     openSettings: () => Promise.resolve(false),
     keepAwake: () => {
-        let lock = lockScreenOn()
+        let lock = requestWakeLock()
         // A browser lets go of the lock whenever the tab is hidden.
         const stopRenewing = onForeground(() => {
-            lock = lockScreenOn()
+            lock = requestWakeLock()
         })
         return () => {
             stopRenewing()

@@ -17,13 +17,13 @@ const HAPTICS: Record<Haptic, () => Promise<void>> = {
     failure: () => notificationAsync(NotificationFeedbackType.Error),
 }
 
-const wakeHolders = new Set<unknown>()
+const wakeLockHolders = new Set<unknown>()
 
 // Android flags its window only as the first tag is taken, and a new window has no flag, so the one tag is given
 // back first. It refuses both calls while the background task runs with no screen.
-async function renewWake(): Promise<void> {
+async function renewWakeLock(): Promise<void> {
     await deactivateKeepAwake().catch(() => undefined)
-    if (wakeHolders.size > 0)
+    if (wakeLockHolders.size > 0)
         await activateKeepAwakeAsync().catch(() => undefined)
 }
 
@@ -54,13 +54,13 @@ export const phoneSystem: System = {
         return true
     },
     keepAwake: () => {
-        const stopRenewing = onForeground(() => void renewWake())
-        wakeHolders.add(stopRenewing)
-        void renewWake()
+        const stopRenewing = onForeground(() => void renewWakeLock())
+        wakeLockHolders.add(stopRenewing)
+        void renewWakeLock()
         return () => {
             stopRenewing()
-            wakeHolders.delete(stopRenewing)
-            void renewWake()
+            wakeLockHolders.delete(stopRenewing)
+            void renewWakeLock()
         }
     },
     onForeground,

@@ -1,7 +1,7 @@
 import { afterEach, expect, test } from '@jest/globals'
 import { browserTagReader } from './browserTagReader'
 
-function fitWebNfc(refusal?: Error) {
+function mockWebNfc(refusal?: Error) {
     const scans: {
         signal: AbortSignal
         touch: (serialNumber: string) => void
@@ -29,7 +29,7 @@ test('a browser without Web NFC has no reader', async () => {
 })
 
 test('gives the same UID as the phone apps, and stops scanning', async () => {
-    const scans = fitWebNfc()
+    const scans = mockWebNfc()
     const uid = browserTagReader.read('', new AbortController().signal)
     // eslint-disable-next-line sonarjs/no-hardcoded-ip -- it is a tag's serial number
     scans[0]!.touch('ad:3c:11:7e:00:01:04:e0')
@@ -38,7 +38,7 @@ test('gives the same UID as the phone apps, and stops scanning', async () => {
 })
 
 test('leaving the screen ends the scan', async () => {
-    const scans = fitWebNfc()
+    const scans = mockWebNfc()
     const screen = new AbortController()
     const uid = browserTagReader.read('', screen.signal)
     screen.abort()
@@ -47,7 +47,7 @@ test('leaving the screen ends the scan', async () => {
 })
 
 test('a refused scan is reported', async () => {
-    fitWebNfc(new Error('NFC permission request denied.'))
+    mockWebNfc(new Error('NFC permission request denied.'))
     await expect(
         browserTagReader.read('', new AbortController().signal),
     ).rejects.toThrow('denied')

@@ -64,21 +64,21 @@ for (const [name, method] of Object.entries(nativeSide))
 
 const { createPhoneTagReader } =
     jest.requireActual<typeof Adapter>('./phoneTagReader')
-const pass = (milliseconds: number) =>
+const advanceTime = (milliseconds: number) =>
     jest.advanceTimersByTimeAsync(milliseconds)
 
 async function settled<Result>(work: Promise<Result>) {
     work.catch(() => undefined)
-    await pass(3000)
+    await advanceTime(3000)
     return work
 }
 
 async function touch(tagId: string) {
-    await pass(1500)
+    await advanceTime(1500)
     radio.tagId = tagId
     if (isIos || radio.listening)
         radio.request!.reply(null, radio.request!.technologies[0])
-    await pass(10)
+    await advanceTime(10)
 }
 
 function beginRead(reader = createPhoneTagReader()) {
@@ -107,7 +107,7 @@ test('tells a phone with no NFC from one where it is off, which an iPhone never 
 
 test('asks in the way that finds blank tags, and frees the radio after reading one', async () => {
     const { uid } = beginRead()
-    await pass(10)
+    await advanceTime(10)
     expect(radio.request).toMatchObject({
         technologies: isIos ? ['Ndef'] : ['NfcA', 'NfcV'],
         options: { alertMessage: 'Hold phone to tag' },
@@ -136,9 +136,9 @@ test.each([0, 1, 2, 3, 4, 500])(
     async (milliseconds) => {
         const reader = createPhoneTagReader()
         const { uid, leave } = beginRead(reader)
-        await pass(milliseconds)
+        await advanceTime(milliseconds)
         leave()
-        await pass(3000)
+        await advanceTime(3000)
         expect(radio).toMatchObject({ request: null, listening: false })
         expect(await uid).toBeNull()
 
@@ -151,7 +151,7 @@ test.each([0, 1, 2, 3, 4, 500])(
 test('the person closing the sheet, or iOS timing it out, is no failure', async () => {
     for (const ending of [CANCELLED, isIos ? 'NFCError:201' : CANCELLED]) {
         const { uid } = beginRead()
-        await pass(10)
+        await advanceTime(10)
         radio.request!.reply(ending)
         expect(await settled(uid)).toBeNull()
     }
@@ -159,7 +159,7 @@ test('the person closing the sheet, or iOS timing it out, is no failure', async 
 
 test('goes on waiting after the phone only brushes past a tag', async () => {
     const { uid } = beginRead()
-    await pass(10)
+    await advanceTime(10)
     radio.request!.reply(null, null)
     await touch('04000000000003')
     expect(await uid).toBe('04000000000003')
@@ -167,7 +167,7 @@ test('goes on waiting after the phone only brushes past a tag', async () => {
 
 test('a fault is reported, and the radio is freed', async () => {
     const { uid } = beginRead()
-    await pass(10)
+    await advanceTime(10)
     radio.request!.reply('The NFC service died')
     await expect(settled(uid)).rejects.toThrow('The NFC service died')
     expect(radio.request).toBeNull()

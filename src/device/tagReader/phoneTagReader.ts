@@ -9,12 +9,12 @@ import type { TagReader } from './tagReader'
 import { parseAndroidUid } from './androidUid'
 
 // On iOS `Ndef` matches every tag, blank ones too. On Android it would miss those.
-const { technologies, uidFrom } =
+const { technologies, parseUid } =
     Platform.OS === 'ios'
-        ? { technologies: [NfcTech.Ndef], uidFrom: normaliseUid }
+        ? { technologies: [NfcTech.Ndef], parseUid: normaliseUid }
         : {
               technologies: [NfcTech.NfcA, NfcTech.NfcV],
-              uidFrom: parseAndroidUid,
+              parseUid: parseAndroidUid,
           }
 
 // Without reader mode, Android pauses the app at each tag, which interrupts its location updates.
@@ -39,15 +39,15 @@ async function waitForTag(
             })
             const tag =
                 connected && (await NfcManager.getTag({ readNdef: false }))
-            if (tag?.id) return uidFrom(tag.id)
+            if (tag?.id) return parseUid(tag.id)
             // The phone only brushed past the tag.
             await NfcManager.cancelTechnologyRequest()
         }
     } catch (error) {
-        const gaveUp =
+        const isCancelled =
             error instanceof NfcError.UserCancel ||
             error instanceof NfcError.Timeout
-        if (!gaveUp && !signal.aborted) throw error
+        if (!isCancelled && !signal.aborted) throw error
     }
     return null
 }

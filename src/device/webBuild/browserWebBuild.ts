@@ -2,7 +2,7 @@ import { SERVER_TIME_HEADER } from '@wardline/domain/api/endpoint'
 import type { WebBuild } from './webBuild'
 
 // The bundler names each script after its content.
-function scriptsOf(page: Document): (string | null)[] {
+function getScripts(page: Document): (string | null)[] {
     return Array.from(page.querySelectorAll('script[src]'), (script) =>
         script.getAttribute('src'),
     )
@@ -17,8 +17,8 @@ export const browserWebBuild: WebBuild = {
             await reply.text(),
             'text/html',
         )
-        const running = scriptsOf(document)
-        return scriptsOf(served).some((script) => !running.includes(script))
+        const running = getScripts(document)
+        return getScripts(served).some((script) => !running.includes(script))
     },
     reload: () => {
         location.reload()

@@ -5,7 +5,7 @@ import type { Core } from '../core'
 import type { LiveFeed } from './liveFeed'
 
 // An operator whose acknowledgement is going nowhere must learn it while it still matters.
-const ACKNOWLEDGE_PATIENCE = 6 * SECOND
+const ACKNOWLEDGE_TIMEOUT = 6 * SECOND
 
 /** What an operator does to alerts. Each rejects with an `ApiFailure`. */
 export interface AlertActions {
@@ -32,14 +32,14 @@ export function createAlertActions(
     feed: LiveFeed,
 ): AlertActions {
     /** The reply goes into the store, so that the desk's own actions show with the socket down. */
-    async function act<Reply extends Alert | { alerts: Alert[] }>(
+    async function send<Reply extends Alert | { alerts: Alert[] }>(
         request: () => Promise<Reply>,
     ): Promise<Reply> {
-        const take = feed.expectReply()
+        const applyReply = feed.expectReply()
         try {
             const reply = await request()
-            const told: Alert | { alerts: Alert[] } = reply
-            take('alerts' in told ? told.alerts : [told])
+            const result: Alert | { alerts: Alert[] } = reply
+            applyReply('alerts' in result ? result.alerts : [result])
             return reply
         } catch (error) {
             // A refusal means that this desk was behind, and a lost reply that it may be.
@@ -50,32 +50,32 @@ export function createAlertActions(
 
     return {
         acknowledge: ({ id, presses }) =>
-            act(() =>
-                api.withTimeout(ACKNOWLEDGE_PATIENCE)(alertsApi.acknowledge, {
+            send(() =>
+                api.withTimeout(ACKNOWLEDGE_TIMEOUT)(alertsApi.acknowledge, {
                     params: { alertId: id },
                     body: { presses },
                 }),
             ),
         addNote: (alertId, written) =>
-            act(() =>
+            send(() =>
                 api.call(alertsApi.addNote, {
                     params: { alertId },
                     body: written,
                 }),
             ),
         resolve: (alertId, written, presses) =>
-            act(() =>
+            send(() =>
                 api.call(alertsApi.resolve, {
                     params: { alertId },
                     body: { ...written, presses },
                 }),
             ),
         acknowledgeSeveral: (alertIds) =>
-            act(() =>
+            send(() =>
                 api.call(alertsApi.acknowledgeSeveral, { body: { alertIds } }),
             ),
         resolveSeveral: (alertIds, written) =>
-            act(() =>
+            send(() =>
                 api.call(alertsApi.resolveSeveral, {
                     body: { ...written, alertIds },
                 }),

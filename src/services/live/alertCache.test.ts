@@ -5,15 +5,15 @@ import { getUnresolvedAlerts } from '../../stores/liveStore'
 import { sampleAlert } from '../../test/samples'
 import { createAlertCache } from './alertCache'
 
-const revised = (alert: Alert, status: Alert['status']): Alert => ({
+const withStatus = (alert: Alert, status: Alert['status']): Alert => ({
     ...alert,
     status,
     version: alert.version + 1,
 })
 
 /** A server and a desk. Frames keep their order, but any may be lost with the socket, and replies come in any order. */
-function simulation() {
-    const ledger = createAlertCache()
+function createSimulation() {
+    const cache = createAlertCache()
     const server: Alert[] = []
     const replies: (() => void)[] = []
     let frames: (() => void)[] | null = null
@@ -23,12 +23,12 @@ function simulation() {
 
     function commit(alert: Alert, index = server.length) {
         server[index] = alert
-        frames?.push(() => ledger.takeEvent(alert))
+        frames?.push(() => cache.applyEvent(alert))
     }
 
     function revise(pick: number, status: Alert['status']) {
         const alert = unresolved()[pick % unresolved().length]
-        if (alert) commit(revised(alert, status), server.indexOf(alert))
+        if (alert) commit(withStatus(alert, status), server.indexOf(alert))
     }
 
     const steps = {
@@ -37,19 +37,22 @@ function simulation() {
         pressAgain: (pick: number) => revise(pick, 'open'),
         resolve: (pick: number) => revise(pick, 'resolved'),
         connect: () => {
-            const [connected, alerts] = [ledger.mark(), unresolved()]
-            frames ??= [() => ledger.takeSnapshot(alerts, connected)]
+            const [connected, alerts] = [cache.nextSeq(), unresolved()]
+            frames ??= [() => cache.applySnapshot(alerts, connected)]
         },
         drop: () => {
             frames = null
         },
         poll: () => {
-            const [asked, alerts] = [ledger.mark(), unresolved()]
-            pollReply ??= () => ledger.takePoll(alerts, asked)
+            const [asked, alerts] = [cache.nextSeq(), unresolved()]
+            pollReply ??= () => cache.applyPoll(alerts, asked)
         },
         ask: (pick: number) => {
-            const [asked, alert] = [ledger.mark(), server[pick % server.length]]
-            if (alert) replies.push(() => ledger.takeReply([alert], asked))
+            const [asked, alert] = [
+                cache.nextSeq(),
+                server[pick % server.length],
+            ]
+            if (alert) replies.push(() => cache.applyReply([alert], asked))
         },
         hearFrame: () => frames?.shift()?.(),
         hearFrames: () => frames?.splice(0).forEach((hear) => hear()),
@@ -60,11 +63,14 @@ function simulation() {
             pollReply = null
         },
     }
-    return { ledger, steps, replies, unresolved }
+    return { cache, steps, replies, unresolved }
 }
 
 const histories = fc.array(
-    fc.tuple(fc.constantFrom(...Object.keys(simulation().steps)), fc.nat(20)),
+    fc.tuple(
+        fc.constantFrom(...Object.keys(createSimulation().steps)),
+        fc.nat(20),
+    ),
     { maxLength: 80, size: 'max' },
 )
 const seeded = { seed: 20270114, numRuns: 1500 }
@@ -72,7 +78,7 @@ const seeded = { seed: 20270114, numRuns: 1500 }
 test('once the socket has caught up, the desk has exactly the unresolved alerts, whatever late replies follow', async () => {
     await fc.assert(
         fc.property(histories, (history) => {
-            const { ledger, steps, replies, unresolved } = simulation()
+            const { cache, steps, replies, unresolved } = createSimulation()
             for (const [step, pick] of history) steps[step](pick)
 
             steps.connect()
@@ -80,7 +86,7 @@ test('once the socket has caught up, the desk has exactly the unresolved alerts,
             steps.hearPoll()
             for (const hear of replies) hear()
 
-            expect(new Set(getUnresolvedAlerts(ledger.alerts()))).toEqual(
+            expect(new Set(getUnresolvedAlerts(cache.alerts()))).toEqual(
                 new Set(unresolved()),
             )
         }),
@@ -91,7 +97,7 @@ test('once the socket has caught up, the desk has exactly the unresolved alerts,
 test('with no socket at all, one fresh poll gives the desk exactly the unresolved alerts', async () => {
     await fc.assert(
         fc.property(histories, (history) => {
-            const { ledger, steps, replies, unresolved } = simulation()
+            const { cache, steps, replies, unresolved } = createSimulation()
             for (const [step, pick] of history) steps[step](pick)
 
             steps.drop()
@@ -100,7 +106,7 @@ test('with no socket at all, one fresh poll gives the desk exactly the unresolve
             steps.hearPoll()
             for (const hear of replies) hear()
 
-            expect(new Set(getUnresolvedAlerts(ledger.alerts()))).toEqual(
+            expect(new Set(getUnresolvedAlerts(cache.alerts()))).toEqual(
                 new Set(unresolved()),
             )
         }),
@@ -111,12 +117,12 @@ test('with no socket at all, one fresh poll gives the desk exactly the unresolve
 test('an alert that the desk has seen resolved never comes back, even for a moment', async () => {
     await fc.assert(
         fc.property(histories, (history) => {
-            const { ledger, steps } = simulation()
+            const { cache, steps } = createSimulation()
             const seenResolved = new Set<string>()
             const revived: Alert[] = []
             for (const [step, pick] of history) {
                 steps[step](pick)
-                for (const alert of Object.values(ledger.alerts())) {
+                for (const alert of Object.values(cache.alerts())) {
                     if (alert.status === 'resolved') seenResolved.add(alert.id)
                     else if (seenResolved.has(alert.id)) revived.push(alert)
                 }
@@ -128,23 +134,23 @@ test('an alert that the desk has seen resolved never comes back, even for a mome
 })
 
 test('after the database is restored from a backup, its older copy of an emergency is believed', () => {
-    const ledger = createAlertCache()
+    const cache = createAlertCache()
     const backedUp = sampleAlert()
-    ledger.takeEvent(revised(backedUp, 'resolved'))
+    cache.applyEvent(withStatus(backedUp, 'resolved'))
 
-    ledger.takeSnapshot([backedUp], ledger.mark())
+    cache.applySnapshot([backedUp], cache.nextSeq())
 
-    expect(getUnresolvedAlerts(ledger.alerts())).toEqual([backedUp])
+    expect(getUnresolvedAlerts(cache.alerts())).toEqual([backedUp])
 })
 
 test('a desk that is open for days forgets old resolved alerts, and no unresolved one', () => {
-    const ledger = createAlertCache()
+    const cache = createAlertCache()
     const waiting = sampleAlert()
-    ledger.takeEvent(waiting)
+    cache.applyEvent(waiting)
 
     for (let count = 0; count < 2000; count += 1)
-        ledger.takeEvent(sampleAlert({ status: 'resolved' }))
+        cache.applyEvent(sampleAlert({ status: 'resolved' }))
 
-    expect(Object.keys(ledger.alerts())).toHaveLength(501)
-    expect(getUnresolvedAlerts(ledger.alerts())).toEqual([waiting])
+    expect(Object.keys(cache.alerts())).toHaveLength(501)
+    expect(getUnresolvedAlerts(cache.alerts())).toEqual([waiting])
 })

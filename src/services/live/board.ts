@@ -13,10 +13,10 @@ import { coalesce } from './coalesce'
 import type { LiveFeed } from './liveFeed'
 
 // Rounds become due, and stop being recent, with no event to say so.
-const READ_EVERY = MINUTE
-const READ_WHILE_POLLING_EVERY = 10 * SECOND
+const READ_INTERVAL = MINUTE
+const POLLING_READ_INTERVAL = 10 * SECOND
 // A larger board costs more to draw, so it is drawn less often and an emergency finds the thread free.
-const REDRAW = { soonest: SECOND / 2, perRound: 5, latest: 5 * SECOND }
+const REDRAW_DELAY = { min: SECOND / 2, perRound: 5, max: 5 * SECOND }
 
 export interface Board {
     readonly store: BoardStore
@@ -37,7 +37,7 @@ export function createBoard(
     let changedDuringRead = new Set<string>()
     let readAt = 0
 
-    function publish(): void {
+    function updateStore(): void {
         store.setState({
             rounds: [...rounds.values()],
             positions: new Map(positions),
@@ -45,17 +45,17 @@ export function createBoard(
         })
     }
 
-    function publishOnceRead(): void {
-        if (store.getState().rounds) publish()
+    function updateStoreIfLoaded(): void {
+        if (store.getState().rounds) updateStore()
     }
 
-    const publishSoon = coalesce(
+    const updateStoreSoon = coalesce(
         () =>
             Math.min(
-                REDRAW.latest,
-                REDRAW.soonest + rounds.size * REDRAW.perRound,
+                REDRAW_DELAY.max,
+                REDRAW_DELAY.min + rounds.size * REDRAW_DELAY.perRound,
             ),
-        publishOnceRead,
+        updateStoreIfLoaded,
     )
 
     function mergeRound(round: RoundSummary): void {
@@ -75,10 +75,10 @@ export function createBoard(
         if (!isOnDuty(session.store.getState())) return
         const current = new Set<string>()
         changedDuringRead = current
-        const isOvertaken = (): boolean => changedDuringRead !== current
+        const isSuperseded = (): boolean => changedDuringRead !== current
         try {
             const reply = await api.call(roundsApi.board)
-            if (isOvertaken()) return
+            if (isSuperseded()) return
             for (const round of reply.rounds) mergeRound(round)
             mergePositions(reply.positions)
             for (const id of [...rounds.keys(), ...positions.keys()].filter(
@@ -88,9 +88,9 @@ export function createBoard(
                 positions.delete(id)
             }
             readAt = clock.now()
-            publish()
+            updateStore()
         } catch (error) {
-            if (isOvertaken()) return
+            if (isSuperseded()) return
             readAt = 0
             store.setState({ error: error as Error })
         }
@@ -110,17 +110,17 @@ export function createBoard(
             readSoon()
     })
     feed.onPolled(() => {
-        readIfOlderThan(READ_WHILE_POLLING_EVERY)
+        readIfOlderThan(POLLING_READ_INTERVAL)
     })
     feed.onFrame((frame) => {
         if (!isOnDuty(session.store.getState())) return
         if (frame.type === 'position.updated') {
             mergePositions(frame.positions)
-            publishSoon()
+            updateStoreSoon()
         } else if (frame.type === 'round.updated') {
             mergeRound(frame.round)
-            publishSoon()
-        } else if (frame.type === 'heartbeat') readIfOlderThan(READ_EVERY)
+            updateStoreSoon()
+        } else if (frame.type === 'heartbeat') readIfOlderThan(READ_INTERVAL)
         else if (frame.type === 'snapshot' || frame.type === 'rounds.changed')
             readSoon()
     })
@@ -138,7 +138,7 @@ export function createBoard(
         read,
         take: (round) => {
             mergeRound(round)
-            publishOnceRead()
+            updateStoreIfLoaded()
         },
     }
 }

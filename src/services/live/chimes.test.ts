@@ -52,7 +52,7 @@ test("a patroller's phone makes no sound from the press of SOS until the emergen
     const { alarm, live, server, publish } = await startLive('patroller')
     const call = sampleAlert()
     let isUnsent = true
-    live.keepQuietWhile(() => isUnsent)
+    live.muteWhile(() => isUnsent)
     server.emit(messageFrom(PEOPLE.operator))
     await endBurst()
 

@@ -10,14 +10,14 @@ import { getUser } from '../../stores/sessionStore'
 import type { Core } from '../core'
 import { hasDeskRole } from './duty'
 
-const BURST = 10 * SECOND
+const MIN_CHIME_INTERVAL = 10 * SECOND
 
 export interface Chimes {
     /** Keeps a patroller's phone silent while this holds, as for an SOS that the server has not heard of yet. */
-    readonly keepQuietWhile: (holds: () => boolean) => void
+    readonly muteWhile: (condition: () => boolean) => void
 }
 
-function isRoutineNews(alert: Alert): boolean {
+function isOpenRoutineAlert(alert: Alert): boolean {
     return alert.status === 'open' && !isEmergency(alert)
 }
 
@@ -27,37 +27,37 @@ export function createChimes(
     store: LiveStore,
     push: PushGateway,
 ): Chimes {
-    const reasonsForQuiet = [
+    const muteConditions = [
         () => getEmergencies(store.getState().alerts).length > 0,
     ]
-    let burstBegan = -Infinity
+    let lastChimeAt = -Infinity
 
     // A sound could give away a patroller who is hiding.
     function chime(): void {
         if (
             hasDeskRole(session.store.getState()) ||
-            !reasonsForQuiet.some((holds) => holds())
+            !muteConditions.some((condition) => condition())
         )
             devices.alarm.chime()
     }
 
-    function announce(): void {
+    function chimeThrottled(): void {
         if (!getUser(session.store.getState())?.pushEnabled) return
-        if (Math.abs(clock.now() - burstBegan) < BURST) return
-        burstBegan = clock.now()
+        if (Math.abs(clock.now() - lastChimeAt) < MIN_CHIME_INTERVAL) return
+        lastChimeAt = clock.now()
         chime()
     }
 
     push.onReceive((pushed) => {
         if (pushed.type === 'push.test') chime()
-        if (pushed.type === 'alert.created' && isRoutineNews(pushed.alert))
-            announce()
+        if (pushed.type === 'alert.created' && isOpenRoutineAlert(pushed.alert))
+            chimeThrottled()
         if (
             pushed.type === 'thread.changed' &&
             pushed.newFrom !== null &&
             pushed.newFrom !== getUser(session.store.getState())?.id
         )
-            announce()
+            chimeThrottled()
     })
     // What was raised while the socket was down is never pushed. It turns up in a poll or a snapshot.
     store.subscribe(({ alerts, syncedAt }, before) => {
@@ -68,15 +68,16 @@ export function createChimes(
         if (
             caughtUp &&
             Object.values(alerts).some(
-                (alert) => isRoutineNews(alert) && !(alert.id in before.alerts),
+                (alert) =>
+                    isOpenRoutineAlert(alert) && !(alert.id in before.alerts),
             )
         )
-            announce()
+            chimeThrottled()
     })
 
     return {
-        keepQuietWhile: (holds) => {
-            reasonsForQuiet.push(holds)
+        muteWhile: (condition) => {
+            muteConditions.push(condition)
         },
     }
 }

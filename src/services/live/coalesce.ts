@@ -1,23 +1,26 @@
 /** Gives a function that asks for the work. Requests within the wait share one run, and runs never overlap. */
-export function coalesce(wait: () => number, work: () => unknown): () => void {
-    let isWanted = false
+export function coalesce(
+    getDelay: () => number,
+    work: () => unknown,
+): () => void {
+    let isRequested = false
     let isBusy = false
 
     async function run(): Promise<void> {
-        isWanted = false
+        isRequested = false
         await work()
     }
 
     function request(): void {
-        isWanted = true
+        isRequested = true
         if (isBusy) return
         isBusy = true
-        setTimeout(() => void run().finally(finish), wait())
+        setTimeout(() => void run().finally(finish), getDelay())
     }
 
     function finish(): void {
         isBusy = false
-        if (isWanted) request()
+        if (isRequested) request()
     }
 
     return request

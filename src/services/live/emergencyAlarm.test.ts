@@ -35,15 +35,15 @@ test('a new position rewords the headline, and only a re-notification makes it a
     publish(moved)
     publish(changed(moved, { notifiedAt: NIGHT + MINUTE }))
 
-    const headlines = jest
+    const notifications = jest
         .mocked(alarm.setNotification)
-        .mock.calls.flatMap(([headline]) => headline ?? [])
-    expect(headlines.map(({ body }) => body)).toEqual([
+        .mock.calls.flatMap(([notification]) => notification ?? [])
+    expect(notifications.map(({ body }) => body)).toEqual([
         'Amara Osei · Harbour Depot, position unknown',
         'Amara Osei · Harbour Depot, 51.50000, 0.00000',
         'Amara Osei · Harbour Depot, 51.50000, 0.00000 · SOS pressed 1 min ago',
     ])
-    const [first, reworded, repeated] = headlines.map(({ tag }) => tag)
+    const [first, reworded, repeated] = notifications.map(({ tag }) => tag)
     expect(reworded).toBe(first)
     expect(repeated).not.toBe(first)
 })

@@ -26,10 +26,10 @@ interface Call {
     /** The operator is called anew whenever this changes. */
     readonly occasion: string
     readonly sound: 'ring' | 'chime' | null
-    readonly headline: Omit<AlarmNotification, 'tag'> | null
+    readonly notification: Omit<AlarmNotification, 'tag'> | null
 }
 
-const NO_CALL: Call = { occasion: '', sound: null, headline: null }
+const NO_CALL: Call = { occasion: '', sound: null, notification: null }
 
 function lineAbout(alert: Alert): string {
     const { t, language } = translator
@@ -59,21 +59,21 @@ function callAbout(
                     `${sound} ${id} ${presses} ${notifiedAt}`,
             )
             .join(),
-        headline: { title, body: alerts.map(lineAbout).join('\n') },
+        notification: { title, body: alerts.map(lineAbout).join('\n') },
     }
 }
 
 function headlineOf(
-    { occasion, headline }: Call,
+    { occasion, notification }: Call,
     { outage }: LiveState,
 ): AlarmNotification | null {
     const { t } = translator
-    if (!outage) return headline && { ...headline, tag: occasion }
-    if (headline)
+    if (!outage) return notification && { ...notification, tag: occasion }
+    if (notification)
         return {
-            ...headline,
+            ...notification,
             tag: `offline ${occasion}`,
-            title: `${t('desk.connection.offline')} · ${headline.title}`,
+            title: `${t('desk.connection.offline')} · ${notification.title}`,
         }
     return {
         tag: outage,
@@ -98,7 +98,7 @@ export function createEmergencyAlarm(
             return {
                 occasion: lapse,
                 sound: lapse === 'ringing' ? 'ring' : null,
-                headline: {
+                notification: {
                     title: translator.t('desk.expired.title'),
                     body: translator.t('desk.expired.hint'),
                 },
@@ -129,10 +129,10 @@ export function createEmergencyAlarm(
         const call = dueCall()
         if (call.occasion !== current.occasion) play(call)
         current = call
-        const headline = headlineOf(call, store.getState())
-        if (shallow(headline, proclaimed)) return
-        proclaimed = headline
-        alarm.setNotification(headline)
+        const notification = headlineOf(call, store.getState())
+        if (shallow(notification, proclaimed)) return
+        proclaimed = notification
+        alarm.setNotification(notification)
     }
 
     function takeUpDuty(): (() => void)[] {

@@ -13,7 +13,7 @@ import {
 } from '../../test/deskSamples'
 import { NIGHT, PEOPLE, sampleAlert } from '../../test/samples'
 
-const pass = (milliseconds: number) =>
+const advanceTime = (milliseconds: number) =>
     jest.advanceTimersByTimeAsync(milliseconds)
 
 test('the socket says hello, is live from its snapshot, answers heartbeats and needs no polls', async () => {
@@ -21,9 +21,9 @@ test('the socket says hello, is live from its snapshot, answers heartbeats and n
     expect(live.store.getState().connectionStatus).toBe('reconnecting')
 
     snapshot()
-    await pass(10 * SECOND)
+    await advanceTime(10 * SECOND)
     server.emit({ type: 'heartbeat', now: Date.now() })
-    await pass(10 * SECOND)
+    await advanceTime(10 * SECOND)
 
     expect(server.framesSent).toEqual([
         { type: 'hello', token: 'the-token' },
@@ -41,7 +41,7 @@ test('a link that falls silent is noticed within 15 s, and a poll finds the emer
     snapshot()
     server.on(alertsApi.current, { alerts: [sampleAlert()] })
 
-    await pass(15 * SECOND)
+    await advanceTime(15 * SECOND)
 
     expect(live.store.getState().connectionStatus).toBe('reconnecting')
     expect(alarm.ring).toHaveBeenCalled()
@@ -50,23 +50,26 @@ test('a link that falls silent is noticed within 15 s, and a poll finds the emer
 
 test('a socket that never opens is given up and dialled again, after pauses that grow to 15 s', async () => {
     const { server, closeSocket } = await startLive('operator')
-    const dialled: number[] = []
+    const connectedAt: number[] = []
     const close = jest.fn()
     server.network.openSocket = () => {
-        dialled.push(Date.now())
+        connectedAt.push(Date.now())
         return { send: jest.fn(), close }
     }
 
     closeSocket(1012)
-    await pass(3 * MINUTE)
+    await advanceTime(3 * MINUTE)
 
     for (const [index, longest] of [2, 4, 8, 15, 15].entries()) {
         const pause =
-            (dialled[index + 1] - dialled[index] - HEARTBEAT_TIMEOUT) / SECOND
+            (connectedAt[index + 1] - connectedAt[index] - HEARTBEAT_TIMEOUT) /
+            SECOND
         expect(pause).toBeGreaterThanOrEqual(longest / 2)
         expect(pause).toBeLessThanOrEqual(longest)
     }
-    expect(close.mock.calls.length).toBeGreaterThanOrEqual(dialled.length - 1)
+    expect(close.mock.calls.length).toBeGreaterThanOrEqual(
+        connectedAt.length - 1,
+    )
 })
 
 test('losing the connection shows at once, and getting it back dials at once', async () => {
@@ -74,13 +77,13 @@ test('losing the connection shows at once, and getting it back dials at once', a
     snapshot()
 
     phone.setState({ airplane: true })
-    await pass(0)
+    await advanceTime(0)
     expect(live.store.getState()).toMatchObject({
         connectionStatus: 'offline',
         syncedAt: NIGHT,
     })
 
-    await pass(2 * MINUTE)
+    await advanceTime(2 * MINUTE)
     expect(server.sockets.size).toBe(0)
     phone.setState({ airplane: false })
     expect(server.sockets.size).toBe(1)
@@ -108,7 +111,7 @@ test.each(['<html>', '{"type":"alert.created","alert":{"id":7}}'])(
         server.on(alertsApi.current, { alerts: [call] })
 
         for (const socket of server.sockets) socket.onText(text)
-        await pass(0)
+        await advanceTime(0)
 
         expect(live.store.getState()).toMatchObject({
             connectionStatus: 'live',
@@ -129,7 +132,7 @@ test('with the socket down, the reply to an acknowledgement is enough to stop th
 
     await desk.acknowledge(call)
     stalePoll.resolve({ alerts: [call] })
-    await pass(0)
+    await advanceTime(0)
 
     expect(alarm.silence).toHaveBeenCalledTimes(1)
     expect(desk.isRinging()).toBe(false)
@@ -146,7 +149,7 @@ test('routine alerts that did not fit in the snapshot are fetched once there is 
 
     publish(resolvedBy(PEOPLE.admin, first))
     server.emit({ type: 'heartbeat', now: NIGHT })
-    await pass(0)
+    await advanceTime(0)
 
     expect(live.store.getState().alerts).toHaveProperty(oldest.id)
 })
@@ -161,7 +164,7 @@ test('signing out closes the socket, and a reply that was still on its way shows
 
     await session.signOut()
     late.resolve({ alerts: [sampleAlert()] })
-    await pass(MINUTE)
+    await advanceTime(MINUTE)
 
     expect(live.store.getState().alerts).toEqual({})
     expect(server.sockets.size).toBe(0)
@@ -174,14 +177,14 @@ test('what a desk holds is stale after a silence until a poll answers, but not a
     snapshot()
     closeSocket(1012)
     expect(live.store.getState().stale).toBe(false)
-    await pass(SECOND)
+    await advanceTime(SECOND)
     snapshot()
 
     server.on(alertsApi.current, () => slow.promise)
-    await pass(HEARTBEAT_TIMEOUT)
+    await advanceTime(HEARTBEAT_TIMEOUT)
     expect(live.store.getState().stale).toBe(true)
 
     slow.resolve({ alerts: [] })
-    await pass(0)
+    await advanceTime(0)
     expect(live.store.getState().stale).toBe(false)
 })

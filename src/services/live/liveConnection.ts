@@ -17,37 +17,37 @@ import type { Core } from '../core'
 import { createAlertCache } from './alertCache'
 import { createLiveSocket } from './liveSocket'
 
-const POLL_EVERY = 3 * SECOND
-const POLL_PATIENCE = 8 * SECOND
+const POLL_INTERVAL = 3 * SECOND
+const POLL_TIMEOUT = 8 * SECOND
 
-export interface WatchEvents {
+export interface LiveConnectionEvents {
     readonly onFrame: (frame: ServerFrame) => void
     /** A poll was answered while the socket is down. */
     readonly onPolled: () => void
 }
 
-export interface Watch {
+export interface LiveConnection {
     readonly send: (frame: ClientFrame) => void
     readonly poll: () => Promise<void>
     readonly reconnect: () => void
     readonly expectReply: () => (alerts: readonly Alert[]) => void
-    readonly end: () => void
+    readonly close: () => void
 }
 
 /** Keeps the store true for one sign-in: by the socket, and by polling whenever that is down. */
-export function beginWatch(
+export function openLiveConnection(
     { api, clock, devices, connectivity, session, updates }: Core,
     store: LiveStore,
     token: string,
-    events: WatchEvents,
-): Watch {
-    const ledger = createAlertCache()
-    let connected = ledger.mark()
+    events: LiveConnectionEvents,
+): LiveConnection {
+    const cache = createAlertCache()
+    let connected = cache.nextSeq()
     let nextPoll: ReturnType<typeof setTimeout> | undefined
     let polling: Promise<void> | undefined
-    let hasEnded = false
+    let isClosed = false
     // The server sends only the newest routine alerts, so the older ones are asked for once there is room.
-    let wasCutShort = false
+    let wasTruncated = false
 
     const isLive = (): boolean => store.getState().connectionStatus === 'live'
 
@@ -58,31 +58,31 @@ export function beginWatch(
         )
     }
 
-    function publish(changes?: Partial<LiveState>): void {
-        if (!hasEnded) store.setState({ alerts: ledger.alerts(), ...changes })
+    function updateStore(changes?: Partial<LiveState>): void {
+        if (!isClosed) store.setState({ alerts: cache.alerts(), ...changes })
     }
 
     function pollLater(): void {
-        nextPoll = setTimeout(() => void poll(), POLL_EVERY)
+        nextPoll = setTimeout(() => void poll(), POLL_INTERVAL)
     }
 
     async function pollOnce(): Promise<void> {
-        const asked = ledger.mark()
+        const requestSeq = cache.nextSeq()
         const reply = await api
-            .withTimeout(POLL_PATIENCE)(alertsApi.current)
+            .withTimeout(POLL_TIMEOUT)(alertsApi.current)
             .catch(() => null)
         polling = undefined
-        if (hasEnded) return
+        if (isClosed) return
         if (reply) {
-            ledger.takePoll(reply.alerts, asked)
-            wasCutShort = isTruncated(reply.alerts)
+            cache.applyPoll(reply.alerts, requestSeq)
+            wasTruncated = isTruncated(reply.alerts)
         }
         if (isLive()) {
-            publish()
+            updateStore()
             return
         }
         pollLater()
-        publish(
+        updateStore(
             reply
                 ? {
                       connectionStatus: 'reconnecting',
@@ -104,31 +104,31 @@ export function beginWatch(
         if (frame.type === 'snapshot') {
             clearTimeout(nextPoll)
             clock.sync(frame.now)
-            ledger.takeSnapshot(frame.alerts, connected)
-            wasCutShort = isTruncated(frame.alerts)
-            publish({
+            cache.applySnapshot(frame.alerts, connected)
+            wasTruncated = isTruncated(frame.alerts)
+            updateStore({
                 connectionStatus: 'live',
                 syncedAt: frame.now,
                 stale: false,
             })
         } else if (frame.type === 'heartbeat' && isLive()) {
             clock.sync(frame.now)
-            publish({ syncedAt: frame.now })
+            updateStore({ syncedAt: frame.now })
             if (
-                wasCutShort &&
-                !isTruncated(getUnresolvedAlerts(ledger.alerts()))
+                wasTruncated &&
+                !isTruncated(getUnresolvedAlerts(cache.alerts()))
             )
                 void poll()
         } else if ('alert' in frame) {
-            ledger.takeEvent(frame.alert)
-            publish()
+            cache.applyEvent(frame.alert)
+            updateStore()
         }
         events.onFrame(frame)
     }
 
     function fallBackOnPolling(): void {
-        if (isLive()) publish({ connectionStatus: 'reconnecting' })
-        if (missedHeartbeat()) publish({ stale: true })
+        if (isLive()) updateStore({ connectionStatus: 'reconnecting' })
+        if (missedHeartbeat()) updateStore({ stale: true })
         void poll()
     }
 
@@ -140,49 +140,49 @@ export function beginWatch(
         onOutdated: () => {
             updates.setState({ outdated: true })
         },
-        onDialling: () => {
-            connected = ledger.mark()
+        onConnecting: () => {
+            connected = cache.nextSeq()
         },
         onSignedOut: () => {
             session.store.setState({ expired: true })
         },
     })
 
-    function startOver(): void {
-        socket.dial()
+    function reconnect(): void {
+        socket.connect()
         fallBackOnPolling()
     }
 
     const stops = [
         onReconnect(connectivity, () => {
-            if (!isLive()) startOver()
+            if (!isLive()) reconnect()
         }),
         connectivity.subscribe((now, before) => {
-            if (before.connected && !now.connected) startOver()
+            if (before.connected && !now.connected) reconnect()
         }),
         devices.system.onForeground(() => {
             // The watchdog does not run while the app is suspended.
-            if (!isLive() || missedHeartbeat()) startOver()
+            if (!isLive() || missedHeartbeat()) reconnect()
         }),
     ]
-    socket.dial()
+    socket.connect()
     pollLater()
 
     return {
         poll,
         send: socket.send,
-        reconnect: startOver,
+        reconnect,
         expectReply: () => {
-            const asked = ledger.mark()
+            const requestSeq = cache.nextSeq()
             return (alerts) => {
-                ledger.takeReply(alerts, asked)
-                publish()
+                cache.applyReply(alerts, requestSeq)
+                updateStore()
             }
         },
-        end: () => {
-            hasEnded = true
+        close: () => {
+            isClosed = true
             clearTimeout(nextPoll)
-            socket.hangUp()
+            socket.close()
             for (const stop of stops) stop()
             store.setState({
                 connectionStatus: 'reconnecting',

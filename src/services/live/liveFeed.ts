@@ -3,7 +3,7 @@ import type { ServerFrame } from '@wardline/domain/live/frames'
 import type { PushLink } from '../../device/push/pushGateway'
 import { createLiveStore, type LiveStore } from '../../stores/liveStore'
 import type { Core } from '../core'
-import { beginWatch, type Watch } from './liveConnection'
+import { openLiveConnection, type LiveConnection } from './liveConnection'
 
 /** The one owner of the socket. The store already holds a frame's alerts when its handlers run. */
 export interface LiveFeed extends PushLink {
@@ -22,15 +22,15 @@ export function createLiveFeed(core: Core): LiveFeed {
     const store = createLiveStore()
     const frameHandlers = new Set<(frame: ServerFrame) => void>()
     const pollHandlers = new Set<() => void>()
-    let watch: Watch | undefined
+    let connection: LiveConnection | undefined
 
     return {
         store,
         connectAs: (token) => {
-            watch?.end()
-            watch = undefined
+            connection?.close()
+            connection = undefined
             if (token === null) return
-            watch = beginWatch(core, store, token, {
+            connection = openLiveConnection(core, store, token, {
                 onFrame: (frame) => {
                     for (const handler of frameHandlers) handler(frame)
                 },
@@ -47,9 +47,9 @@ export function createLiveFeed(core: Core): LiveFeed {
             pollHandlers.add(handler)
             return () => pollHandlers.delete(handler)
         },
-        send: (frame) => watch?.send(frame),
-        poll: async () => watch?.poll(),
-        reconnect: () => watch?.reconnect(),
-        expectReply: () => watch?.expectReply() ?? (() => undefined),
+        send: (frame) => connection?.send(frame),
+        poll: async () => connection?.poll(),
+        reconnect: () => connection?.reconnect(),
+        expectReply: () => connection?.expectReply() ?? (() => undefined),
     }
 }

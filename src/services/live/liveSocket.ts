@@ -12,8 +12,8 @@ import { z } from 'zod'
 import type { Network, Socket } from '../../device/network/network'
 import { parseJson } from '../storage'
 
-const FIRST_PAUSE = SECOND
-const LONGEST_PAUSE = 15 * SECOND
+const MIN_RECONNECT_DELAY = SECOND
+const MAX_RECONNECT_DELAY = 15 * SECOND
 
 const anyFrame = z.looseObject({ type: z.string() })
 const KNOWN_FRAMES = new Set<string>(
@@ -21,7 +21,7 @@ const KNOWN_FRAMES = new Set<string>(
 )
 
 export interface LiveSocketEvents {
-    readonly onDialling: () => void
+    readonly onConnecting: () => void
     readonly onFrame: (frame: ServerFrame) => void
     readonly onUnreadable: () => void
     /** A frame held something that only a newer app can read. */
@@ -33,16 +33,19 @@ export interface LiveSocketEvents {
 
 export interface LiveSocket {
     /** Connects now, in place of any connection or pause under way. */
-    readonly dial: () => void
+    readonly connect: () => void
     readonly send: (frame: ClientFrame) => void
-    readonly hangUp: () => void
+    readonly close: () => void
 }
 
 /** Doubles with each failure, and is scattered so that a restarted server is not met by every client at once. */
-function pauseAfter(failures: number): number {
-    const longest = Math.min(LONGEST_PAUSE, FIRST_PAUSE * 2 ** failures)
+function getReconnectDelay(failures: number): number {
+    const max = Math.min(
+        MAX_RECONNECT_DELAY,
+        MIN_RECONNECT_DELAY * 2 ** failures,
+    )
 
-    return longest * (0.5 + Math.random() / 2)
+    return max * (0.5 + Math.random() / 2)
 }
 
 /** Keeps one socket up for the holder of a token. */
@@ -60,22 +63,22 @@ export function createLiveSocket(
         socket?.send(JSON.stringify(frame))
     }
 
-    function hangUp(): void {
+    function close(): void {
         clearTimeout(timer)
         socket?.close()
         socket = undefined
     }
 
-    function lose(): void {
-        hangUp()
-        timer = setTimeout(dial, pauseAfter(failures))
+    function handleLost(): void {
+        close()
+        timer = setTimeout(connect, getReconnectDelay(failures))
         failures += 1
         events.onLost()
     }
 
-    function expectWord(): void {
+    function resetWatchdog(): void {
         clearTimeout(timer)
-        timer = setTimeout(lose, HEARTBEAT_TIMEOUT)
+        timer = setTimeout(handleLost, HEARTBEAT_TIMEOUT)
     }
 
     function readFrame(sent: { type: string }): ServerFrame | undefined {
@@ -96,7 +99,7 @@ export function createLiveSocket(
             events.onUnreadable()
             return
         }
-        expectWord()
+        resetWatchdog()
         if (frame.type === 'heartbeat') {
             // A link that drops straight after its snapshot has not earned a short pause.
             failures = 0
@@ -105,10 +108,10 @@ export function createLiveSocket(
         events.onFrame(frame)
     }
 
-    function dial(): void {
-        hangUp()
-        expectWord()
-        events.onDialling()
+    function connect(): void {
+        close()
+        resetWatchdog()
+        events.onConnecting()
         socket = network.openSocket(LIVE_PATH, {
             onText,
             onOpen: () => {
@@ -116,14 +119,14 @@ export function createLiveSocket(
             },
             onClose: (code) => {
                 if (code !== SIGNED_OUT_CLOSE_CODE) {
-                    lose()
+                    handleLost()
                     return
                 }
-                hangUp()
+                close()
                 events.onSignedOut()
             },
         })
     }
 
-    return { dial, send, hangUp }
+    return { connect, send, close }
 }

@@ -4,7 +4,7 @@ import { isOnDuty } from './duty'
 import type { LiveFeed } from './liveFeed'
 
 // Behind a load balancer, the check after a reconnection may reach a process that is not upgraded yet.
-const CHECK_EVERY = 5 * MINUTE
+const CHECK_INTERVAL = 5 * MINUTE
 
 /** Finds out when a browser desk could reload into a newer build. Only the operator reloads it. */
 export function checkForNewBuilds(
@@ -25,7 +25,7 @@ export function checkForNewBuilds(
     }
 
     function checkIfDue(): void {
-        if (clock.now() - checkedAt >= CHECK_EVERY) check()
+        if (clock.now() - checkedAt >= CHECK_INTERVAL) check()
     }
 
     feed.onFrame(({ type }) => {

@@ -9,7 +9,7 @@ import { z } from 'zod'
 import { startLive, wrongTagAlert } from '../../test/deskSamples'
 import { NIGHT, sampleAlert, sampleRound } from '../../test/samples'
 
-const pass = (milliseconds: number) =>
+const advanceTime = (milliseconds: number) =>
     jest.advanceTimersByTimeAsync(milliseconds)
 
 /** The scripted server would hold the reply to today's schema. */
@@ -90,7 +90,7 @@ test('unknown kinds of frame cause no polls and no warning', async () => {
     snapshot()
 
     server.emit({ type: 'drone.moved' })
-    await pass(SECOND)
+    await advanceTime(SECOND)
 
     expect(server.callsTo(alertsApi.current)).toEqual([])
     expect(updates.getState().outdated).toBe(false)
@@ -102,7 +102,7 @@ test('a round that takes an unknown status leaves the board, and reading it says
     const postponed = { ...round, version: 2, status: 'postponed' }
     server.on(roundsApi.board, { rounds: [round, other], positions: [] })
     snapshot()
-    await pass(SECOND)
+    await advanceTime(SECOND)
 
     server.off(roundsApi.board)
     server.on(anyReplyOf(roundsApi.board), {
@@ -111,7 +111,7 @@ test('a round that takes an unknown status leaves the board, and reading it says
     })
     server.on(anyReplyOf(roundsApi.read), postponed)
     server.emit({ type: 'round.updated', round: postponed })
-    await pass(SECOND)
+    await advanceTime(SECOND)
 
     expect(board.store.getState().rounds).toMatchObject([{ id: other.id }])
     await expect(
@@ -131,10 +131,10 @@ test('a build that is replaced under a live socket is found within five minutes'
     webBuild.isReplaced.mockResolvedValue(true)
 
     for (let waited = 0; waited < 5 * MINUTE; waited += HEARTBEAT_INTERVAL) {
-        await pass(HEARTBEAT_INTERVAL)
+        await advanceTime(HEARTBEAT_INTERVAL)
         server.emit({ type: 'heartbeat', now: Date.now() })
     }
-    await pass(0)
+    await advanceTime(0)
 
     expect(updates.getState().newBuild).toBe(true)
     expect(webBuild.isReplaced).toHaveBeenCalledTimes(2)

@@ -5,7 +5,7 @@ import { changed, startLive, takenBy } from '../../test/deskSamples'
 import { PEOPLE, sampleAlert } from '../../test/samples'
 import { ScriptedRefusal } from '../../test/scriptedNetwork'
 
-const pass = (milliseconds: number) =>
+const advanceTime = (milliseconds: number) =>
     jest.advanceTimersByTimeAsync(milliseconds)
 
 const OFFLINE = 'Offline. No emergency can reach this desk.'
@@ -15,42 +15,45 @@ async function startDesk(role: 'operator' | 'patroller' = 'operator') {
     started.snapshot()
     return {
         ...started,
-        headline: () =>
+        notification: () =>
             jest.mocked(started.alarm.setNotification).mock.lastCall?.[0],
         setOffline: async (airplane: boolean, milliseconds = 0) => {
             started.phone.setState({ airplane })
-            await pass(milliseconds)
+            await advanceTime(milliseconds)
         },
     }
 }
 
 test('short outages take the title, but neither sound nor notify', async () => {
-    const { alarm, headline, setOffline } = await startDesk()
+    const { alarm, notification, setOffline } = await startDesk()
 
     for (let outages = 0; outages < 3; outages += 1) {
         await setOffline(true, 19 * SECOND)
-        expect(headline()).toMatchObject({ title: OFFLINE, titleOnly: true })
+        expect(notification()).toMatchObject({
+            title: OFFLINE,
+            titleOnly: true,
+        })
         await setOffline(false)
-        expect(headline()).toBeNull()
+        expect(notification()).toBeNull()
     }
-    await pass(5 * MINUTE)
+    await advanceTime(5 * MINUTE)
 
     expect(alarm.warn).not.toHaveBeenCalled()
 })
 
 test('an outage sounds after 20 s and each minute until it is silenced, and the next one sounds again', async () => {
-    const { alarm, desk, headline, setOffline } = await startDesk()
+    const { alarm, desk, notification, setOffline } = await startDesk()
 
     await setOffline(true, 20 * SECOND)
     expect(alarm.warn).toHaveBeenCalledTimes(1)
-    expect(headline()).toMatchObject({ title: OFFLINE, titleOnly: false })
-    await pass(2 * MINUTE)
+    expect(notification()).toMatchObject({ title: OFFLINE, titleOnly: false })
+    await advanceTime(2 * MINUTE)
     expect(alarm.warn).toHaveBeenCalledTimes(3)
 
     desk.silenceOutage()
-    await pass(5 * MINUTE)
+    await advanceTime(5 * MINUTE)
     expect(alarm.warn).toHaveBeenCalledTimes(3)
-    expect(headline()).toMatchObject({ title: OFFLINE })
+    expect(notification()).toMatchObject({ title: OFFLINE })
 
     await setOffline(false)
     await setOffline(true, 20 * SECOND)
@@ -58,22 +61,24 @@ test('an outage sounds after 20 s and each minute until it is silenced, and the 
 })
 
 test('a server that answers only with faults is an outage too, which signing out ends', async () => {
-    const { alarm, server, session, closeSocket, headline } = await startDesk()
+    const { alarm, server, session, closeSocket, notification } =
+        await startDesk()
     server.on(alertsApi.current, () => {
         throw new ScriptedRefusal(503, 'The database cannot be reached.')
     })
 
     closeSocket(1011)
-    await pass(20 * SECOND)
+    await advanceTime(20 * SECOND)
     await session.signOut()
-    await pass(5 * MINUTE)
+    await advanceTime(5 * MINUTE)
 
     expect(alarm.warn).toHaveBeenCalledTimes(1)
-    expect(headline()).toBeNull()
+    expect(notification()).toBeNull()
 })
 
 test('an emergency keeps the title through an outage, and its reminder does not chime again', async () => {
-    const { alarm, server, snapshot, headline, setOffline } = await startDesk()
+    const { alarm, server, snapshot, notification, setOffline } =
+        await startDesk()
     const call = changed(takenBy(PEOPLE.admin, sampleAlert()), {
         reminding: true,
     })
@@ -82,10 +87,10 @@ test('an emergency keeps the title through an outage, and its reminder does not 
     snapshot(call)
 
     await setOffline(true)
-    expect(headline()).toMatchObject({ title: `Offline · ${title}` })
+    expect(notification()).toMatchObject({ title: `Offline · ${title}` })
     await setOffline(false)
 
-    expect(headline()).toMatchObject({ title })
+    expect(notification()).toMatchObject({ title })
     expect(alarm.chime).toHaveBeenCalledTimes(1)
 })
 

@@ -5,7 +5,7 @@ import { isOnDuty } from './duty'
 
 /** Longer than a change of network or a restart of the server takes. */
 const SOUND_AFTER = 20 * SECOND
-const REPEAT_EVERY = MINUTE
+const REPEAT_INTERVAL = MINUTE
 
 export interface OutageAlarm {
     /** Stops the sound for the rest of this outage. */
@@ -20,7 +20,7 @@ export function createOutageAlarm(
     let timer: ReturnType<typeof setTimeout> | undefined
 
     function sound(): void {
-        timer = setTimeout(sound, REPEAT_EVERY)
+        timer = setTimeout(sound, REPEAT_INTERVAL)
         alarm.warn()
         store.setState({ outage: 'sounding' })
     }

@@ -9,12 +9,12 @@ import type { Core } from '../core'
 import { coalesce } from './coalesce'
 import type { LiveFeed } from './liveFeed'
 
-const CATCH_UP_EVERY = 10 * SECOND
+const CATCH_UP_INTERVAL = 10 * SECOND
 
 const ROUND_LISTS = [roundsApi.today, roundsApi.history]
 const THREADS = [messagesApi.threads, messagesApi.unread, messagesApi.read]
 const ALERT_LISTS = [alertsApi.inbox, alertsApi.counts]
-const ALL_THAT_IS_LIVE = [
+const LIVE_ENDPOINTS = [
     ...ROUND_LISTS,
     ...THREADS,
     ...ALERT_LISTS,
@@ -30,15 +30,15 @@ export function invalidateQueriesOnEvents(
     feed: LiveFeed,
 ): void {
     let endpoints = new Set<Endpoint>()
-    let subjects = new Set<string>()
+    let recordIds = new Set<string>()
     let caughtUpAt = 0
 
-    const readSoon = coalesce(
+    const refetchSoon = coalesce(
         () => SECOND / 10,
         () => {
-            const [lists, ids] = [endpoints, subjects]
+            const [lists, ids] = [endpoints, recordIds]
             endpoints = new Set()
-            subjects = new Set()
+            recordIds = new Set()
             return Promise.all([
                 queries.refresh(...lists),
                 queries.client.invalidateQueries({
@@ -53,36 +53,36 @@ export function invalidateQueriesOnEvents(
     )
 
     /** `id` names a round or an alert, whose own reads are stale too. */
-    function outdate(stale: readonly Endpoint[], id?: string): void {
+    function invalidate(stale: readonly Endpoint[], id?: string): void {
         for (const endpoint of stale) endpoints.add(endpoint)
-        if (id) subjects.add(id)
-        readSoon()
+        if (id) recordIds.add(id)
+        refetchSoon()
     }
 
     function catchUp(): void {
         caughtUpAt = clock.now()
-        outdate(ALL_THAT_IS_LIVE)
+        invalidate(LIVE_ENDPOINTS)
     }
 
     feed.onFrame((frame) => {
         if (frame.type === 'snapshot') catchUp()
         else if (frame.type === 'round.updated')
-            outdate(ROUND_LISTS, frame.round.id)
+            invalidate(ROUND_LISTS, frame.round.id)
         else if (frame.type === 'rounds.changed')
-            outdate([...ROUND_LISTS, roundsApi.read, sitesApi.list])
-        else if (frame.type === 'thread.changed') outdate(THREADS)
+            invalidate([...ROUND_LISTS, roundsApi.read, sitesApi.list])
+        else if (frame.type === 'thread.changed') invalidate(THREADS)
         if (frame.type === 'snapshot' || frame.type === 'account.changed')
             void session.refresh()
     })
     feed.onPolled(() => {
-        if (clock.now() - caughtUpAt >= CATCH_UP_EVERY) catchUp()
+        if (clock.now() - caughtUpAt >= CATCH_UP_INTERVAL) catchUp()
     })
     feed.store.subscribe(({ alerts }, before) => {
         if (alerts === before.alerts) return
         for (const alert of Object.values(alerts)) {
             const known = before.alerts[alert.id]
             if (alert !== known)
-                outdate(
+                invalidate(
                     alert.status === known?.status ? [] : ALERT_LISTS,
                     alert.id,
                 )

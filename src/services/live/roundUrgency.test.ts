@@ -4,7 +4,7 @@ import { MINUTE } from '@wardline/domain/time/units'
 import { NIGHT, PEOPLE, sampleAlert, sampleRound } from '../../test/samples'
 import { getRoundGroup, toBoardRounds } from './roundUrgency'
 
-const walking = (changes: Partial<Round> = {}) =>
+const inProgress = (changes: Partial<Round> = {}) =>
     sampleRound({ status: 'in_progress', patroller: PEOPLE.admin, ...changes })
 
 test.each([
@@ -12,22 +12,22 @@ test.each([
     ['nobody has started', sampleRound(), 6, 'notStarted', 'atRisk'],
     [
         'is within its gap',
-        walking({ nextDueAt: NIGHT + 10 * MINUTE }),
+        inProgress({ nextDueAt: NIGHT + 10 * MINUTE }),
         10,
         'onTime',
         'inProgress',
     ],
     [
         'is past its gap',
-        walking({ nextDueAt: NIGHT + 10 * MINUTE }),
+        inProgress({ nextDueAt: NIGHT + 10 * MINUTE }),
         11,
         'late',
         'atRisk',
     ],
-    ['is running out of window', walking(), 51, 'closing', 'atRisk'],
+    ['is running out of window', inProgress(), 51, 'closing', 'atRisk'],
     [
         'has only Submit left',
-        walking({ progress: ['verified', 'skipped'] }),
+        inProgress({ progress: ['verified', 'skipped'] }),
         59,
         'onTime',
         'inProgress',
@@ -41,9 +41,9 @@ test.each([
 
 test('a patroller who needs help comes first, then one who has fallen silent', () => {
     const [fine, silent, calling] = [
-        walking(),
-        walking(),
-        walking({ patroller: PEOPLE.patroller }),
+        inProgress(),
+        inProgress(),
+        inProgress({ patroller: PEOPLE.patroller }),
     ]
     const alerts = [
         sampleAlert(),

@@ -8,7 +8,7 @@ export const STALE_AFTER = MINUTE
 const CLOSING_WITHIN = 10 * MINUTE
 const START_GRACE = 5 * MINUTE
 
-const MOST_URGENT_FIRST = [
+const URGENCY_ORDER = [
     'sos',
     'silent',
     'late',
@@ -18,7 +18,7 @@ const MOST_URGENT_FIRST = [
 ] as const
 
 /** How a round is going, as the desk sees it. */
-export type RoundUrgency = (typeof MOST_URGENT_FIRST)[number]
+export type RoundUrgency = (typeof URGENCY_ORDER)[number]
 
 export const ROUND_GROUPS = [
     'atRisk',
@@ -34,19 +34,17 @@ export interface BoardRound {
     readonly urgency: RoundUrgency | null
 }
 
-function pulseByTheClock(round: RoundSummary, now: number): RoundUrgency {
+function getUrgencyByTime(round: RoundSummary, now: number): RoundUrgency {
     if (!round.progress.includes('pending')) return 'onTime'
     if (round.nextDueAt !== null && round.nextDueAt < now) return 'late'
     return round.windowEnd - now < CLOSING_WITHIN ? 'closing' : 'onTime'
 }
 
-function urgencyOf({ urgency }: BoardRound): number {
-    return urgency
-        ? MOST_URGENT_FIRST.indexOf(urgency)
-        : MOST_URGENT_FIRST.length
+function getRank({ urgency }: BoardRound): number {
+    return urgency ? URGENCY_ORDER.indexOf(urgency) : URGENCY_ORDER.length
 }
 
-function turnOf({ round }: BoardRound): number {
+function getSortTime({ round }: BoardRound): number {
     return hasEnded(round)
         ? -(round.endedAt ?? round.windowEnd)
         : round.scheduledStart
@@ -65,22 +63,22 @@ export function toBoardRounds(
     )
     const silent = new Set(ofType('lost_contact').map(({ round }) => round?.id))
 
-    function pulseOf(round: RoundSummary): RoundUrgency | null {
+    function getUrgency(round: RoundSummary): RoundUrgency | null {
         if (hasEnded(round)) return null
         if (round.status === 'scheduled')
             return now - round.scheduledStart > START_GRACE
                 ? 'notStarted'
                 : null
         if (calling.has(round.patroller?.id)) return 'sos'
-        return silent.has(round.id) ? 'silent' : pulseByTheClock(round, now)
+        return silent.has(round.id) ? 'silent' : getUrgencyByTime(round, now)
     }
 
     return rounds
-        .map((round) => ({ round, urgency: pulseOf(round) }))
+        .map((round) => ({ round, urgency: getUrgency(round) }))
         .sort(
             (one, other) =>
-                urgencyOf(one) - urgencyOf(other) ||
-                turnOf(one) - turnOf(other),
+                getRank(one) - getRank(other) ||
+                getSortTime(one) - getSortTime(other),
         )
 }
 

@@ -9,14 +9,14 @@ import { isOnDuty } from './duty'
 import type { LiveFeed } from './liveFeed'
 
 const DESK_KEY = 'wardline.deskId'
-const RETRY_AFTER = 2 * SECOND
-const PATIENCE = 5 * SECOND
+const RETRY_DELAY = 2 * SECOND
+const REQUEST_TIMEOUT = 5 * SECOND
 
 /** Tells the server that this desk shows a press, and keeps trying until it knows or the result is called. */
 export type ConfirmShown = (alertId: string, presses: number) => () => void
 
 /** Kept on the device, so that the patroller is not told of a second desk when one is reloaded. */
-async function deskIdIn(storage: KeyValueStorage): Promise<string> {
+async function loadDeskId(storage: KeyValueStorage): Promise<string> {
     const deskId = (await storage.getItem(DESK_KEY)) ?? randomUUID()
     await storage.setItem(DESK_KEY, deskId)
     return deskId
@@ -26,13 +26,13 @@ export function createShownReceipts(
     { api, devices, session }: Core,
     feed: LiveFeed,
 ): ConfirmShown {
-    const showings = new Set<{ alertId: string }>()
+    const banners = new Set<{ alertId: string }>()
     let deskId: Promise<string> | undefined
 
     async function post(alertId: string, presses: number): Promise<void> {
         // A full disk must not keep the patroller from learning that they are seen.
-        deskId ??= deskIdIn(devices.storage).catch(() => randomUUID())
-        await api.withTimeout(PATIENCE)(alertsApi.shown, {
+        deskId ??= loadDeskId(devices.storage).catch(() => randomUUID())
+        await api.withTimeout(REQUEST_TIMEOUT)(alertsApi.shown, {
             params: { alertId },
             body: { deskId: await deskId, presses },
         })
@@ -41,7 +41,7 @@ export function createShownReceipts(
     // With no socket, only these tell the server that this desk is still there.
     feed.onPolled(() => {
         if (!isOnDuty(session.store.getState())) return
-        const shown = new Set([...showings].map(({ alertId }) => alertId))
+        const shown = new Set([...banners].map(({ alertId }) => alertId))
         const emergencies = getEmergencies(feed.store.getState().alerts)
         for (const { id, presses, status } of emergencies) {
             if (status === 'acknowledged' || shown.has(id))
@@ -50,20 +50,20 @@ export function createShownReceipts(
     })
 
     return (alertId, presses) => {
-        const showing = { alertId }
+        const banner = { alertId }
 
         function confirm(): void {
-            if (!showings.has(showing)) return
+            if (!banners.has(banner)) return
             post(alertId, presses).catch((error: unknown) => {
                 if (error instanceof ApiError && error.retryable)
-                    setTimeout(confirm, RETRY_AFTER)
+                    setTimeout(confirm, RETRY_DELAY)
             })
         }
 
-        showings.add(showing)
+        banners.add(banner)
         confirm()
         return () => {
-            showings.delete(showing)
+            banners.delete(banner)
         }
     }
 }

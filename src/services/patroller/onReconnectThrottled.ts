@@ -1,7 +1,7 @@
 import { SECOND } from '@wardline/domain/time/units'
 import type { ConnectivityStore } from '../../stores/connectivityStore'
 
-const REST = 5 * SECOND
+const THROTTLE_INTERVAL = 5 * SECOND
 
 /**
  * Tells at once when the connection comes back, and at most every 5 s when the server does. Behind a proxy that
@@ -11,22 +11,22 @@ export function onReconnectThrottled(
     connectivity: ConnectivityStore,
     handler: () => void,
 ): void {
-    let isResting = false
-    let isOwed = false
+    let isThrottled = false
+    let isPending = false
 
-    function tell(): void {
-        isOwed = isResting
-        if (isResting) return
-        isResting = true
+    function callThrottled(): void {
+        isPending = isThrottled
+        if (isThrottled) return
+        isThrottled = true
         setTimeout(() => {
-            isResting = false
-            if (isOwed) tell()
-        }, REST)
+            isThrottled = false
+            if (isPending) callThrottled()
+        }, THROTTLE_INTERVAL)
         handler()
     }
 
     connectivity.subscribe((now, before) => {
         if (now.connected && !before.connected) handler()
-        else if (now.reachable && !before.reachable) tell()
+        else if (now.reachable && !before.reachable) callThrottled()
     })
 }

@@ -51,7 +51,7 @@ test('a list that was read before a step and lands after it does not undo it', a
     await verifyGate(phone)
     await phone.settle()
 
-    phone.server.world.round = phone.round
+    phone.server.state.round = phone.round
     await phone.readList()
 
     expect(phone.shown().progress[0]).toBe('verified')
@@ -66,11 +66,11 @@ test.each([
         const phone = await startTestPhone()
         await phone.app.patrol.start(phone.round)
         await phone.settle()
-        phone.state.diesAt = (call, key) =>
+        phone.state.killBefore = (call, key) =>
             call === fatalCall && String(key).startsWith(fatalKey)
         await verifyGate(phone)
         await phone.settle()
-        expect(phone.isDead()).toBe(true)
+        expect(phone.isKilled()).toBe(true)
 
         await phone.set({ airplane: true })
         await phone.restart()
@@ -90,7 +90,7 @@ test('a round that is withdrawn while it is being walked stays in hand', async (
     phone.server.injectFaults(({ body }) => (body.clientId ? 500 : undefined))
     await phone.app.patrol.start(phone.round)
 
-    phone.server.world.listed = false
+    phone.server.state.listed = false
     await phone.readList()
 
     expect(phone.shown()).toMatchObject({
@@ -128,8 +128,8 @@ test('a message shows as waiting, and stays in view between its delivery and the
             PEOPLE.patroller,
         )
     await phone.set({ airplane: true })
-    await phone.say('one')
-    await phone.say('tow')
+    await phone.sendMessage('one')
+    await phone.sendMessage('tow')
     await phone.app.patrol.editMessage(phone.round.id, thread()[0].id, 'two')
     expect(thread()).toMatchObject([
         { body: 'two', delivery: 'waiting' },

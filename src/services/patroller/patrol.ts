@@ -6,10 +6,10 @@ import { MINUTE } from '@wardline/domain/time/units'
 import type { LocationStore } from '../../stores/locationStore'
 import type { Core } from '../core'
 import type { Outbox } from './outbox/outbox'
-import { addingWithToast } from './outbox/queuedToast'
+import { withQueuedToast } from './outbox/queuedToast'
 
 // A record shows its position with no age, so an older one would say where the patroller no longer was.
-const OLDEST_POSITION = 2 * MINUTE
+const MAX_POSITION_AGE = 2 * MINUTE
 
 interface AtCheckpoint {
     readonly checkpointId: string
@@ -56,14 +56,15 @@ export interface Patrol {
 export function createPatrol(
     core: Core,
     outbox: Outbox,
-    tracked: LocationStore,
+    location: LocationStore,
 ): Patrol {
-    const add = addingWithToast(core, outbox)
+    const add = withQueuedToast(core, outbox)
 
-    function here(): { fix: Fix | null } {
-        const { fix } = tracked.getState()
+    function getFreshFix(): { fix: Fix | null } {
+        const { fix } = location.getState()
         const isFresh =
-            fix !== null && core.devices.clock.now() - fix.at <= OLDEST_POSITION
+            fix !== null &&
+            core.devices.clock.now() - fix.at <= MAX_POSITION_AGE
         return { fix: isFresh ? fix : null }
     }
 
@@ -82,13 +83,13 @@ export function createPatrol(
             add({
                 kind: 'skip',
                 params: { roundId },
-                payload: { ...skip, ...here() },
+                payload: { ...skip, ...getFreshFix() },
             }),
         wrongTag: (roundId, read) =>
             add({
                 kind: 'wrongTag',
                 params: { roundId },
-                payload: { ...read, ...here() },
+                payload: { ...read, ...getFreshFix() },
             }),
         submit: (roundId) =>
             add({ kind: 'submit', params: { roundId }, payload: {} }),
@@ -96,7 +97,7 @@ export function createPatrol(
             add({
                 kind: 'reportOccurrence',
                 params: { roundId },
-                payload: { ...draft, ...here() },
+                payload: { ...draft, ...getFreshFix() },
             }),
         editOccurrence: (roundId, occurrenceId, payload) =>
             add({

@@ -7,9 +7,9 @@ import { isOutstanding, groupItems } from './outbox/writes'
 import { createPatrol, type Patrol } from './patrol'
 import { onPatroller, onSignedInAgain } from './patroller'
 import { createPhotos, type Photos } from './photos/photos'
-import { referencePhotoKeeper } from './photos/referencePhotos'
+import { createReferencePhotoSync } from './photos/referencePhotos'
 import { createSos, type Sos } from './sos/sos'
-import { SOS_RETRY_EVERY } from './sos/sosSender'
+import { SOS_RETRY_INTERVAL } from './sos/sosSender'
 import { isSosActive, findUnsentPress } from './sos/sosRecord'
 import { createStamps } from './stamps'
 import { createTodaysRounds } from './todaysRounds'
@@ -17,7 +17,7 @@ import {
     type LocationWatcher,
     createLocationWatcher,
 } from './tracking/locationWatcher'
-import { createRecorder } from './tracking/trackRecorder'
+import { createTrackRecorder } from './tracking/trackRecorder'
 
 export interface PatrollerServices {
     readonly patrol: Patrol
@@ -40,17 +40,24 @@ export function createPatrollerServices(
     const locationWatcher = createLocationWatcher(devices)
     const today = createTodaysRounds(queries)
     const photos = createPhotos(core, locationWatcher.store)
-    const keepReferencePhotos = referencePhotoKeeper(core, today.rounds)
+    const syncReferencePhotos = createReferencePhotoSync(core, today.rounds)
     const sos = createSos({ ...core, locationWatcher, stamps })
 
     let restoring = 0
     const hasUnsentSos = (): boolean =>
         findUnsentPress(sos.store.getState()) !== undefined
     // Until its row has been read, there may be one.
-    const mustYield = (): boolean => restoring > 0 || hasUnsentSos()
-    const parts = { ...core, stamps, locationWatcher, today, photos, mustYield }
-    const outbox = createOutbox(parts)
-    const recorder = createRecorder({ ...parts, outbox })
+    const isSosPending = (): boolean => restoring > 0 || hasUnsentSos()
+    const deps = {
+        ...core,
+        stamps,
+        locationWatcher,
+        today,
+        photos,
+        isSosPending,
+    }
+    const outbox = createOutbox(deps)
+    const recorder = createTrackRecorder({ ...deps, outbox })
 
     function sendEverything(): void {
         void sos.sendNow()
@@ -65,23 +72,23 @@ export function createPatrollerServices(
             queries.restored(),
         ])
         restoring -= 1
-        void recorder.review()
+        void recorder.update()
         sendEverything()
-        void keepReferencePhotos()
+        void syncReferencePhotos()
     }
 
     let tookOver = Promise.resolve()
     onPatroller(session.store, (patrollerId) => {
-        void recorder.review()
+        void recorder.update()
         locationWatcher.store.setState({ fix: null })
-        if (patrollerId === null) void keepReferencePhotos()
+        if (patrollerId === null) void syncReferencePhotos()
         else tookOver = takeOver()
     })
     onSignedInAgain(session.store, sendEverything)
     onReconnectThrottled(connectivity, sendEverything)
     devices.system.onForeground(() => {
         stamps.observe()
-        void recorder.review()
+        void recorder.update()
         locationWatcher.renew()
         void outbox.reread()
         sendEverything()
@@ -90,11 +97,11 @@ export function createPatrollerServices(
         if (findUnsentPress(before) && !findUnsentPress(now))
             void outbox.sendNow()
     })
-    today.onRead(() => void keepReferencePhotos())
+    today.onRead(() => void syncReferencePhotos())
 
     // Android pauses timers in the background, so the task does all that they would have.
     async function workInBackground(): Promise<void> {
-        await Promise.all([sos.sendNow(), recorder.review()])
+        await Promise.all([sos.sendNow(), recorder.update()])
         const { stall } = outbox.store.getState()
         // Signal may have come back at any step. A server that asked for time still gets it.
         if (!stall?.answered || clock.now() >= stall.retryAt)
@@ -112,7 +119,7 @@ export function createPatrollerServices(
         await begun
         await locationWatcher.take(fixes)
         // iOS ignores the interval that it is asked for, and gives a fix every second.
-        if (Math.abs(clock.now() - workedAt) < SOS_RETRY_EVERY) return
+        if (Math.abs(clock.now() - workedAt) < SOS_RETRY_INTERVAL) return
         workedAt = clock.now()
         await workInBackground()
     })
@@ -122,7 +129,7 @@ export function createPatrollerServices(
         sos,
         photos,
         patrol: createPatrol(core, outbox, locationWatcher.store),
-        locationWatcher: locationWatcher,
+        locationWatcher,
         listAge: keepListAge(core, today),
         unsentWork: () => ({
             sos: hasUnsentSos(),

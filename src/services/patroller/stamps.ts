@@ -5,7 +5,7 @@ import type { Core } from '../core'
 
 const KEY = 'wardline.latestClockReading'
 // Phones step their clocks by this little when they synchronise them.
-const SLIP = 2 * SECOND
+const CLOCK_TOLERANCE = 2 * SECOND
 
 export interface Stamp {
     readonly clientId: string
@@ -17,7 +17,7 @@ export interface Stamps {
     /** Reads the clock, so that setting it back behind this moment is noticed. */
     readonly observe: () => void
     /** For just after a reply: a clock that agrees with the server's is trusted again, whatever it read before. */
-    readonly vouch: () => void
+    readonly verifyClock: () => void
     readonly restore: () => Promise<void>
 }
 
@@ -27,23 +27,24 @@ export function createStamps({
 }: Pick<Core, 'devices' | 'clock'>): Stamps {
     let latest = 0
 
-    function remember(reading: number): void {
+    function saveLatest(reading: number): void {
         latest = reading
         devices.storage.setItem(KEY, String(reading)).catch(() => undefined)
     }
 
     function read(): Capture {
         const at = devices.clock.now()
-        if (at > latest) remember(at)
-        return { at, unverified: at < latest - SLIP }
+        if (at > latest) saveLatest(at)
+        return { at, unverified: at < latest - CLOCK_TOLERANCE }
     }
 
     return {
         next: (clientId = randomUUID()) => ({ clientId, capture: read() }),
         observe: read,
-        vouch: () => {
+        verifyClock: () => {
             const { at, unverified } = read()
-            if (unverified && Math.abs(clock.now() - at) <= SLIP) remember(at)
+            if (unverified && Math.abs(clock.now() - at) <= CLOCK_TOLERANCE)
+                saveLatest(at)
         },
         restore: async () => {
             const stored = await devices.storage.getItem(KEY).catch(() => null)

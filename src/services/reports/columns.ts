@@ -34,7 +34,11 @@ export function formatPatrollerNames({
         .join(', ')
 }
 
-function moment(at: number | null, clock: SiteClock, dayIsKnown = false): Cell {
+function toTimeCell(
+    at: number | null,
+    clock: SiteClock,
+    dayIsKnown = false,
+): Cell {
     return at === null ? null : { at, clock, dayIsKnown }
 }
 
@@ -43,7 +47,7 @@ function length(span: number | null): Cell {
 }
 
 // With no minus sign or bare decimal, no spreadsheet takes it for a formula or for thousands.
-function inDegrees({ lat, lng }: Point): string {
+function formatDegrees({ lat, lng }: Point): string {
     return `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lng).toFixed(5)}° ${lng < 0 ? 'W' : 'E'}`
 }
 
@@ -53,7 +57,7 @@ const COLUMNS: {
     rounds: (t) => [
         {
             heading: t('reports.columns.planned'),
-            cell: (row) => moment(row.scheduledStart, row.clock),
+            cell: (row) => toTimeCell(row.scheduledStart, row.clock),
         },
         {
             heading: t('reports.site'),
@@ -68,12 +72,12 @@ const COLUMNS: {
         },
         {
             heading: t('reports.columns.started'),
-            cell: (row) => moment(row.startedAt, row.clock, true),
+            cell: (row) => toTimeCell(row.startedAt, row.clock, true),
         },
         {
             heading: t('reports.columns.ended'),
             cell: (row) =>
-                moment(
+                toTimeCell(
                     row.startedAt === null ? null : row.endedAt,
                     row.clock,
                     true,
@@ -95,7 +99,7 @@ const COLUMNS: {
         },
         {
             heading: t('common.syncedLate'),
-            cell: (row) => moment(row.syncedLateAt, row.clock),
+            cell: (row) => toTimeCell(row.syncedLateAt, row.clock),
             omitted: 'paper',
         },
         {
@@ -107,7 +111,7 @@ const COLUMNS: {
     visits: (t) => [
         {
             heading: t('reports.columns.time'),
-            cell: (row) => moment(row.at, row.clock),
+            cell: (row) => toTimeCell(row.at, row.clock),
         },
         {
             heading: t('reports.site'),
@@ -137,7 +141,7 @@ const COLUMNS: {
     occurrences: (t) => [
         {
             heading: t('reports.columns.time'),
-            cell: (row) => moment(row.occurrence.at, row.clock),
+            cell: (row) => toTimeCell(row.occurrence.at, row.clock),
         },
         {
             heading: t('reports.site'),
@@ -168,12 +172,12 @@ const COLUMNS: {
         },
         {
             heading: t('reports.columns.position'),
-            cell: ({ occurrence: { point } }) => point && inDegrees(point),
+            cell: ({ occurrence: { point } }) => point && formatDegrees(point),
             omitted: 'paper',
         },
         {
             heading: t('reports.columns.received'),
-            cell: (row) => moment(row.occurrence.receivedAt, row.clock),
+            cell: (row) => toTimeCell(row.occurrence.receivedAt, row.clock),
             omitted: 'paper',
         },
         {
@@ -185,7 +189,7 @@ const COLUMNS: {
     alerts: (t) => [
         {
             heading: t('reports.columns.time'),
-            cell: ({ alert }) => moment(alert.raisedAt, alert.clock),
+            cell: ({ alert }) => toTimeCell(alert.raisedAt, alert.clock),
         },
         {
             heading: t('reports.site'),
@@ -216,7 +220,7 @@ const COLUMNS: {
         },
         {
             heading: t('reports.columns.received'),
-            cell: ({ alert }) => moment(alert.receivedAt, alert.clock),
+            cell: ({ alert }) => toTimeCell(alert.receivedAt, alert.clock),
             omitted: 'paper',
         },
         {

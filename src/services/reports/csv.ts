@@ -5,10 +5,10 @@ import Papa from 'papaparse'
 import { type Cell, getColumns } from './columns'
 import type { ReportLocale } from './figures'
 
-const READ_AS_FORMULA = /^[=+\-@\t\r]/
+const FORMULA_START = /^[=+\-@\t\r]/
 
 /** Times are `2027-01-14 02:00:00` and lengths of time are `0:01:30`, which spreadsheets read in any region. */
-function forSpreadsheet(cell: Cell): string | number | null {
+function formatCell(cell: Cell): string | number | null {
     if (cell === null || typeof cell !== 'object') return cell
     if ('at' in cell)
         return toWallTime(cell.at, cell.clock)
@@ -34,13 +34,11 @@ export function toCsv<Table extends ReportTable>(
         : ','
     const lines = [
         columns.map(({ heading }) => heading),
-        ...rows.map((row) =>
-            columns.map(({ cell }) => forSpreadsheet(cell(row))),
-        ),
+        ...rows.map((row) => columns.map(({ cell }) => formatCell(cell(row)))),
     ]
     // Without the byte order mark, Excel does not read the file as UTF-8.
     return (
         Papa.BYTE_ORDER_MARK +
-        Papa.unparse(lines, { delimiter, escapeFormulae: READ_AS_FORMULA })
+        Papa.unparse(lines, { delimiter, escapeFormulae: FORMULA_START })
     )
 }

@@ -25,7 +25,7 @@ import { formatRange } from './formatRange'
 import { renderReport, type ReportSubject } from './reportPdf'
 
 export const EXPORT_LIMITS = { pdfRows: 5000, pdfPhotos: 300, csvRows: 50_000 }
-const PHOTOS_AT_ONCE = 4
+const PHOTO_CONCURRENCY = 4
 
 export interface ExportJob extends PdfHeader {
     readonly api: Api
@@ -36,7 +36,7 @@ export interface ExportJob extends PdfHeader {
     readonly advance: (count: number) => void
 }
 
-function holdTo(
+function assertWithinLimit(
     { t, formats }: ExportJob,
     limit: number,
     count: number,
@@ -50,7 +50,7 @@ function holdTo(
         )
 }
 
-async function allRows<Table extends ReportTable>(
+async function fetchRows<Table extends ReportTable>(
     { api, advance }: ExportJob,
     table: Table,
     filter: ReportFilter,
@@ -89,11 +89,11 @@ export async function fetchPhotos(
             advance(1)
         }
     }
-    await Promise.all(Array.from({ length: PHOTOS_AT_ONCE }, fetchInTurn))
+    await Promise.all(Array.from({ length: PHOTO_CONCURRENCY }, fetchInTurn))
     return sources
 }
 
-function fileName(
+function formatFileName(
     heading: string,
     { filter, siteName }: ReportSubject,
     { formats }: ExportJob,
@@ -108,15 +108,20 @@ export async function exportReport(
     const { filter } = subject
     const summary = await job.api.call(reportsApi.summary, { query: filter })
     const rowCount = sumCounts(countRows(summary))
-    holdTo(job, EXPORT_LIMITS.pdfRows, rowCount, 'tooManyRows')
-    holdTo(job, EXPORT_LIMITS.pdfPhotos, summary.photos, 'tooManyPhotos')
+    assertWithinLimit(job, EXPORT_LIMITS.pdfRows, rowCount, 'tooManyRows')
+    assertWithinLimit(
+        job,
+        EXPORT_LIMITS.pdfPhotos,
+        summary.photos,
+        'tooManyPhotos',
+    )
     job.expect(rowCount + summary.photos)
 
     const [rounds, visits, occurrences, alerts] = await Promise.all([
-        allRows(job, 'rounds', filter),
-        allRows(job, 'visits', filter),
-        allRows(job, 'occurrences', filter),
-        allRows(job, 'alerts', filter),
+        fetchRows(job, 'rounds', filter),
+        fetchRows(job, 'visits', filter),
+        fetchRows(job, 'occurrences', filter),
+        fetchRows(job, 'alerts', filter),
     ])
     const photoIds = occurrences.flatMap(
         ({ occurrence }) => occurrence.photoIds,
@@ -127,7 +132,7 @@ export async function exportReport(
     )
 
     const heading = job.t('reports.pdf.title')
-    const file = fileName(heading, subject, job)
+    const file = formatFileName(heading, subject, job)
     await job.fileSharer.sharePdf(
         file,
         renderPdfDocument(
@@ -154,12 +159,12 @@ export async function exportTable(
     const rowCount = countRows(
         await job.api.call(reportsApi.summary, { query: subject.filter }),
     )[table]
-    holdTo(job, EXPORT_LIMITS.csvRows, rowCount, 'tooManyRows')
+    assertWithinLimit(job, EXPORT_LIMITS.csvRows, rowCount, 'tooManyRows')
     job.expect(rowCount)
 
-    const rows = await allRows(job, table, subject.filter)
+    const rows = await fetchRows(job, table, subject.filter)
     await job.fileSharer.shareCsv(
-        fileName(job.t(`reports.tables.${table}`), subject, job),
+        formatFileName(job.t(`reports.tables.${table}`), subject, job),
         toCsv(table, rows, job),
     )
 }

@@ -19,9 +19,9 @@ import type { Formats } from '../../i18n/formats'
 import type { Tone } from '../../theme/tokens'
 import { formatWallDate } from './formatRange'
 
-const NOTHING = '–'
-const MOST_DAILY_BARS = 62
-const MOST_LABELS = 7
+const NO_VALUE = '–'
+const MAX_DAILY_BARS = 62
+const MAX_LABELS = 7
 
 export const RESULT_TONES: Record<RoundResult, Tone> = {
     completed: 'good',
@@ -44,8 +44,10 @@ export interface ReportFigure {
     readonly rows: RowsQuery
 }
 
-function share(percent: number | null): Pick<ReportFigure, 'value' | 'tone'> {
-    if (percent === null) return { value: NOTHING }
+function toPercentFigure(
+    percent: number | null,
+): Pick<ReportFigure, 'value' | 'tone'> {
+    if (percent === null) return { value: NO_VALUE }
     const poor = percent >= 60 ? 'warn' : 'bad'
     return { value: `${percent}%`, tone: percent >= 85 ? 'good' : poor }
 }
@@ -60,12 +62,12 @@ export function getFigures(
         results: [
             {
                 label: t('reports.figures.completion'),
-                ...share(getCompletionPercent(summary)),
+                ...toPercentFigure(getCompletionPercent(summary)),
                 rows: { table: 'rounds' },
             },
             {
                 label: t('reports.figures.verified'),
-                ...share(getVerifiedPercent(summary)),
+                ...toPercentFigure(getVerifiedPercent(summary)),
                 rows: { table: 'visits', status: 'verified' },
             },
             {
@@ -97,7 +99,7 @@ export function getFigures(
             label: t(`reports.figures.${median}`),
             value:
                 summary[median] === null
-                    ? NOTHING
+                    ? NO_VALUE
                     : formats.span(summary[median]),
             rows: { table: 'alerts' },
         })),
@@ -153,16 +155,19 @@ export function buildChart(
     { t, formats }: ReportLocale,
 ): Chart {
     const days = splitIntoDays(range)
-    const daysABar = days.length > MOST_DAILY_BARS ? 7 : 1
-    const starts = days.filter((_, day) => day % daysABar === 0)
-    const labelEvery = Math.ceil(starts.length / MOST_LABELS)
+    const daysPerBar = days.length > MAX_DAILY_BARS ? 7 : 1
+    const starts = days.filter((_, day) => day % daysPerBar === 0)
+    const labelEvery = Math.ceil(starts.length / MAX_LABELS)
     const labelled =
-        days.length <= MOST_LABELS
+        days.length <= MAX_LABELS
             ? ({ weekday: 'short' } as const)
             : ({ day: 'numeric', month: 'short' } as const)
 
     const bars = starts.map(({ from }, bar) => {
-        const tallies = summary.days.slice(bar * daysABar, (bar + 1) * daysABar)
+        const tallies = summary.days.slice(
+            bar * daysPerBar,
+            (bar + 1) * daysPerBar,
+        )
         const sum = (result: RoundResult): number =>
             tallies.reduce((total, tally) => total + tally[result], 0)
         return {
@@ -184,7 +189,7 @@ export function buildChart(
     })
     return {
         title: t(
-            daysABar === 1 ? 'reports.chart.byDay' : 'reports.chart.byWeek',
+            daysPerBar === 1 ? 'reports.chart.byDay' : 'reports.chart.byWeek',
         ),
         bars,
         tallest: Math.max(1, ...bars.map(({ rounds }) => sumCounts(rounds))),

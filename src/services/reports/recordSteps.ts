@@ -36,11 +36,11 @@ export interface Step {
     readonly pictures?: readonly Picture[]
 }
 
-function joined(...parts: (string | false | null | undefined)[]): string {
+function joinParts(...parts: (string | false | null | undefined)[]): string {
     return parts.filter(Boolean).join(' · ')
 }
 
-function timed(
+function getTiming(
     { id, at, receivedAt, timeUnverified }: Timing & { id: string },
     { clock }: Round,
     { t, formats }: ReportLocale,
@@ -53,11 +53,11 @@ function timed(
     return {
         key: id,
         at,
-        caution: joined(late, timeUnverified && t('common.timeUnverified')),
+        caution: joinParts(late, timeUnverified && t('common.timeUnverified')),
     }
 }
 
-function attemptSteps(
+function getAttemptSteps(
     { round, attempts }: RoundRecord,
     reportLocale: ReportLocale,
 ): Step[] {
@@ -86,10 +86,10 @@ function attemptSteps(
                 ? [{ photoId: reference, caption: t('patrol.visit.reference') }]
                 : []
             return {
-                ...timed(attempt, round, reportLocale),
+                ...getTiming(attempt, round, reportLocale),
                 kind: { visit: outcome },
                 title: t(`reports.record.outcomes.${outcome}`, { name }),
-                details: joined(
+                details: joinParts(
                     ...shortfalls.map((shortfall) =>
                         t(`reports.record.shortfalls.${shortfall}`),
                     ),
@@ -109,23 +109,23 @@ function attemptSteps(
     )
 }
 
-function writtenSteps(
+function getWrittenSteps(
     { round, messages }: RoundRecord,
     reportLocale: ReportLocale,
 ): Step[] {
     const { t } = reportLocale
     return [
         ...round.occurrences.map((occurrence) => ({
-            ...timed(occurrence, round, reportLocale),
+            ...getTiming(occurrence, round, reportLocale),
             kind: {
                 category: occurrence.category,
                 severity: occurrence.severity,
             },
-            title: joined(
+            title: joinParts(
                 t(`common.categories.${occurrence.category}`),
                 t(`common.severities.${occurrence.severity}`),
             ),
-            details: joined(
+            details: joinParts(
                 occurrence.nearCheckpoint,
                 t('reports.record.by', occurrence.by),
                 occurrence.editedAt !== null && t('reports.record.edited'),
@@ -134,10 +134,10 @@ function writtenSteps(
             pictures: occurrence.photoIds.map((photoId) => ({ photoId })),
         })),
         ...messages.map((message) => ({
-            ...timed(message, round, reportLocale),
+            ...getTiming(message, round, reportLocale),
             kind: { message: true } as const,
             title: t('reports.record.message', message.sender),
-            details: joined(
+            details: joinParts(
                 message.editedAt !== null && t('reports.record.edited'),
             ),
             quote: message.body,
@@ -146,7 +146,7 @@ function writtenSteps(
     ]
 }
 
-function alertStep(alert: Alert, { t, formats }: ReportLocale): Step {
+function toAlertStep(alert: Alert, { t, formats }: ReportLocale): Step {
     const { acknowledged, resolved, clock, facts } = alert
     return {
         key: alert.id,
@@ -157,7 +157,7 @@ function alertStep(alert: Alert, { t, formats }: ReportLocale): Step {
         }),
         details: [
             formatAlertSentence(t, alert),
-            joined(
+            joinParts(
                 acknowledged &&
                     t('reports.record.acknowledged', {
                         name: acknowledged.by.name,
@@ -173,7 +173,7 @@ function alertStep(alert: Alert, { t, formats }: ReportLocale): Step {
     }
 }
 
-function endStep(round: Round, { t, formats }: ReportLocale): Step {
+function toEndStep(round: Round, { t, formats }: ReportLocale): Step {
     const standing = roundDisplayStatus(round)
     const missed = round.visits.filter(({ status }) => status === 'missed')
     return {
@@ -181,12 +181,12 @@ function endStep(round: Round, { t, formats }: ReportLocale): Step {
         at: round.endedAt ?? round.windowEnd,
         kind: { standing },
         title: t(`common.roundStatuses.${standing}`),
-        details: joined(
+        details: joinParts(
             ...missed.map(({ checkpoint: { name } }) =>
                 t('reports.record.outcomes.missed', { name }),
             ),
         ),
-        caution: joined(
+        caution: joinParts(
             round.syncedLateAt !== null &&
                 t('reports.record.receivedLate', {
                     moment: formats.dayAndTime(round.syncedLateAt, round.clock),
@@ -215,10 +215,10 @@ export function getRecordSteps(
               ]
     return [
         ...start,
-        ...attemptSteps(record, reportLocale),
-        ...writtenSteps(record, reportLocale),
-        ...(hasEnded(round) ? [endStep(round, reportLocale)] : []),
-        ...record.alerts.map((alert) => alertStep(alert, reportLocale)),
+        ...getAttemptSteps(record, reportLocale),
+        ...getWrittenSteps(record, reportLocale),
+        ...(hasEnded(round) ? [toEndStep(round, reportLocale)] : []),
+        ...record.alerts.map((alert) => toAlertStep(alert, reportLocale)),
     ].sort((one, other) => one.at - other.at)
 }
 

@@ -32,13 +32,13 @@ export interface ReportSubject {
     readonly patrollerName: string
 }
 
-export interface WholeReport extends ReportSubject {
+export interface FullReport extends ReportSubject {
     readonly summary: ReportSummary
     readonly rows: { [Table in ReportTable]: ReportRows[Table][] }
     readonly photos: PhotoSources
 }
 
-function cellOnPaper(cell: Cell, { formats }: ReportLocale): Html {
+function renderCell(cell: Cell, { formats }: ReportLocale): Html {
     if (typeof cell === 'string') return html`<td>${renderUserText(cell)}</td>`
     if (cell === null || typeof cell === 'number')
         return html`<td>${cell ?? '–'}</td>`
@@ -49,9 +49,9 @@ function cellOnPaper(cell: Cell, { formats }: ReportLocale): Html {
     </td>`
 }
 
-function tableOnPaper<Table extends ReportTable>(
+function renderTable<Table extends ReportTable>(
     table: Table,
-    report: WholeReport,
+    report: FullReport,
     reportLocale: ReportLocale,
     under?: (row: ReportRows[Table]) => Html | false,
 ): Html {
@@ -81,7 +81,7 @@ function tableOnPaper<Table extends ReportTable>(
             </tr>`
         return html`<tbody>
             <tr>
-                ${columns.map(({ cell }) => cellOnPaper(cell(row), reportLocale))}
+                ${columns.map(({ cell }) => renderCell(cell(row), reportLocale))}
             </tr>
             ${secondLine}
         </tbody>`
@@ -97,8 +97,8 @@ function tableOnPaper<Table extends ReportTable>(
         </table>`
 }
 
-function chartOnPaper(
-    { summary, filter }: WholeReport,
+function renderChart(
+    { summary, filter }: FullReport,
     reportLocale: ReportLocale,
 ): Html {
     const { title, bars, tallest } = buildChart(summary, filter, reportLocale)
@@ -116,12 +116,12 @@ function chartOnPaper(
         </div>`
     })
     const legend = roundResult.options.map((result) => {
-        const words = reportLocale.t(`reports.chart.${result}`, {
+        const label = reportLocale.t(`reports.chart.${result}`, {
             count: summary.rounds[result],
         })
         return html`<b
             style="color: ${getToneColor(RESULT_TONES[result])}; margin-right: 10pt"
-            >■ ${words}</b
+            >■ ${label}</b
         >`
     })
     return html`<h2>${title}</h2>
@@ -134,7 +134,7 @@ function chartOnPaper(
 }
 
 export function renderReport(
-    report: WholeReport,
+    report: FullReport,
     reportLocale: ReportLocale,
 ): Html {
     const { t, formats } = reportLocale
@@ -151,7 +151,7 @@ export function renderReport(
         { label: t('reports.patroller'), value: report.patrollerName },
     ]
     const tables = [
-        tableOnPaper(
+        renderTable(
             'occurrences',
             report,
             reportLocale,
@@ -161,9 +161,9 @@ export function renderReport(
                     report.photos,
                 )}`,
         ),
-        tableOnPaper('visits', report, reportLocale),
-        tableOnPaper('alerts', report, reportLocale),
-        tableOnPaper(
+        renderTable('visits', report, reportLocale),
+        renderTable('alerts', report, reportLocale),
+        renderTable(
             'rounds',
             report,
             reportLocale,
@@ -174,5 +174,5 @@ export function renderReport(
                 >`,
         ),
     ]
-    return html`${renderFacts(facts, 'facts')}${renderFacts(Object.values(getFigures(report.summary, reportLocale)).flat(), 'figures')}<small>${t('reports.pdf.method')}</small>${chartOnPaper(report, reportLocale)}${tables}`
+    return html`${renderFacts(facts, 'facts')}${renderFacts(Object.values(getFigures(report.summary, reportLocale)).flat(), 'figures')}<small>${t('reports.pdf.method')}</small>${renderChart(report, reportLocale)}${tables}`
 }

@@ -22,14 +22,14 @@ const fixNow = (accuracyM = 7.912345886230469) => ({
     at: Date.now(),
 })
 
-const move = fc.oneof(
+const action = fc.oneof(
     { weight: 6, arbitrary: fc.constantFrom('message', 'photo', 'point') },
     { weight: 4, arbitrary: fc.constantFrom('wait', 'signal', 'restart') },
     { weight: 1, arbitrary: fc.constant('sos') },
     // The app is killed this many device calls from now, in the middle of whatever it is doing.
     { weight: 1, arbitrary: fc.integer({ min: 1, max: 12 }) },
 )
-const fate = fc.constantFrom<Fault | undefined>(
+const fault = fc.constantFrom<Fault | undefined>(
     ...Array.from({ length: 5 }, () => undefined),
     ...(['loseReply', 'loseReply', 'hang', 'wifiPage'] as const),
     500,
@@ -38,13 +38,16 @@ const fate = fc.constantFrom<Fault | undefined>(
 )
 
 /** Plays the moves against the fates, then lets everything through. Each write carries its number. */
-async function play(moves: (string | number)[], fates: (Fault | undefined)[]) {
+async function runActions(
+    actions: (string | number)[],
+    faults: (Fault | undefined)[],
+) {
     const phone = await startTestPhone()
     const params = { roundId: phone.round.id }
     const accepted: number[] = []
     const presses: string[] = []
     const overtakers: unknown[] = []
-    const toCome = [...fates]
+    const toCome = [...faults]
     phone.server.injectFaults(({ endpoint, body }) => {
         if (endpoint.method === 'GET') return undefined
         const heard = phone.stored(sosApi.press).map((sos) => sos.body.note)
@@ -58,18 +61,20 @@ async function play(moves: (string | number)[], fates: (Fault | undefined)[]) {
 
     const write = (number: number, saving: Promise<void>) =>
         void saving.then(() => accepted.push(number))
-    const say = (number: number, photoId: string | null) =>
+    const sendMessage = (number: number, photoId: string | null) =>
         phone.app.patrol.sendMessage(params.roundId, {
             body: String(number),
             photoId,
         })
     let airplane = false
     const doing = {
-        message: (number) => write(number, say(number, null)),
+        message: (number) => write(number, sendMessage(number, null)),
         photo: (number) =>
             write(
                 number,
-                phone.app.photos.keep(TINY_JPEG).then((id) => say(number, id)),
+                phone.app.photos
+                    .keep(TINY_JPEG)
+                    .then((id) => sendMessage(number, id)),
             ),
         point: (number) =>
             write(
@@ -83,9 +88,9 @@ async function play(moves: (string | number)[], fates: (Fault | undefined)[]) {
         sos: async (number) => {
             phone.app.sos.press(String(number))
             await phone.settle()
-            if (!phone.isDead()) presses.push(String(number))
+            if (!phone.isKilled()) presses.push(String(number))
         },
-        wait: () => phone.pass(20 * SECOND, 5 * SECOND),
+        wait: () => phone.advanceTime(20 * SECOND, 5 * SECOND),
         signal: () => {
             airplane = !airplane
             return phone.set({ airplane })
@@ -93,31 +98,29 @@ async function play(moves: (string | number)[], fates: (Fault | undefined)[]) {
         restart: phone.restart,
     }
 
-    for (const [number, next] of moves.entries()) {
+    for (const [number, next] of actions.entries()) {
         let calls = 0
         if (typeof next === 'string') await doing[next](number)
-        else phone.state.diesAt = () => ++calls === next
+        else phone.state.killBefore = () => ++calls === next
         await phone.settle()
-        if (phone.isDead()) await phone.restart()
+        if (phone.isKilled()) await phone.restart()
     }
-    phone.state.diesAt = null
+    phone.state.killBefore = null
     toCome.length = 0
     await phone.set({ airplane: false })
-    await phone.pass(7 * MINUTE, MINUTE / 4)
+    await phone.advanceTime(7 * MINUTE, MINUTE / 4)
     return { phone, accepted, presses, overtakers }
 }
 
 test('through random failures, lost replies and restarts, everything accepted arrives once and in order, and an SOS goes first', async () => {
     await fc.assert(
         fc.asyncProperty(
-            fc.array(move, { minLength: 10, maxLength: 40, size: 'max' }),
-            fc.array(fate, { maxLength: 60, size: 'max' }),
-            async (moves, fates) => {
+            fc.array(action, { minLength: 10, maxLength: 40, size: 'max' }),
+            fc.array(fault, { maxLength: 60, size: 'max' }),
+            async (actions, faults) => {
                 await closePhones()
-                const { phone, accepted, presses, overtakers } = await play(
-                    moves,
-                    fates,
-                )
+                const { phone, accepted, presses, overtakers } =
+                    await runActions(actions, faults)
 
                 const { records } = phone.server
                 const arrived = records.flatMap(({ endpoint, body }) =>
@@ -161,9 +164,12 @@ test('a 12-hour backlog of 3,000 points and 100 photos fits Android’s storage,
     await phone.app.patrol.start(round)
     const jpeg = new Uint8Array(MAX_PHOTO_BYTES)
     for (let point = 0; point < 3000; point += 1) {
-        await phone.inPocket(15 * SECOND, () => [fixNow()])
+        await phone.runBackgroundTask(15 * SECOND, () => [fixNow()])
         if (point % 30 === 0)
-            await phone.say('x'.repeat(500), await phone.app.photos.keep(jpeg))
+            await phone.sendMessage(
+                'x'.repeat(500),
+                await phone.app.photos.keep(jpeg),
+            )
     }
 
     const sizes = [...phone.rows].map((row) => Buffer.byteLength(row.join('')))

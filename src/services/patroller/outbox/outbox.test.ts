@@ -11,7 +11,7 @@ import {
 
 const WILL_SYNC = 'Saved on this phone. It will sync when it can.'
 
-const said = (phone: TestPhone) =>
+const getSentMessages = (phone: TestPhone) =>
     phone.stored(messagesApi.send).map(({ body }) => body.body)
 const failMessages = (phone: TestPhone, fault) =>
     phone.server.injectFaults(({ endpoint }) =>
@@ -21,15 +21,15 @@ const failMessages = (phone: TestPhone, fault) =>
 test('work done offline outlives a restart, and goes in order the moment the connection is back', async () => {
     const phone = await startTestPhone()
     await phone.set({ airplane: true })
-    await phone.say('one')
-    await phone.say('two')
+    await phone.sendMessage('one')
+    await phone.sendMessage('two')
     await phone.restart()
-    await phone.say('three')
+    await phone.sendMessage('three')
     expect(phone.app.unsentWork()).toEqual({ sos: false, items: 3 })
 
     await phone.set({ airplane: false })
 
-    expect(said(phone)).toEqual(['one', 'two', 'three'])
+    expect(getSentMessages(phone)).toEqual(['one', 'two', 'three'])
     await phone.restart()
     expect(phone.tries(messagesApi.send)).toHaveLength(3)
     expect(phone.app.unsentWork().items).toBe(0)
@@ -38,9 +38,9 @@ test('work done offline outlives a restart, and goes in order the moment the con
 test('the wait between tries doubles from 5 s to 5 min, and starts over once something has gone', async () => {
     const phone = await startTestPhone()
     failMessages(phone, 500)
-    await phone.say('one')
+    await phone.sendMessage('one')
 
-    await phone.pass(16 * MINUTE, 5 * SECOND)
+    await phone.advanceTime(16 * MINUTE, 5 * SECOND)
 
     const times = phone.tries(messagesApi.send).map(({ at }) => at / SECOND)
     expect(times.slice(1).map((at, index) => at - times[index])).toEqual([
@@ -52,9 +52,9 @@ test('the wait between tries doubles from 5 s to 5 min, and starts over once som
 
     phone.server.clearFaults()
     await phone.foreground()
-    expect(said(phone)).toEqual(['one'])
+    expect(getSentMessages(phone)).toEqual(['one'])
     failMessages(phone, 500)
-    await phone.say('two')
+    await phone.sendMessage('two')
     expect(phone.outbox().stall?.retryAt).toBe(Date.now() + 5 * SECOND)
 })
 
@@ -63,9 +63,9 @@ test.each([408, 429, 500, 503, 'hang', 'loseReply', 'wifiPage'])(
     async (fault) => {
         const phone = await startTestPhone()
         failMessages(phone, fault)
-        await phone.say('one')
-        await phone.say('two')
-        await phone.pass(15 * SECOND)
+        await phone.sendMessage('one')
+        await phone.sendMessage('two')
+        await phone.advanceTime(15 * SECOND)
         expect(phone.outbox().items).toMatchObject([
             { status: 'waiting' },
             { status: 'waiting', attempts: 0 },
@@ -73,21 +73,21 @@ test.each([408, 429, 500, 503, 'hang', 'loseReply', 'wifiPage'])(
         expect(phone.app.toasts.getState().text).toBe(WILL_SYNC)
 
         phone.server.clearFaults()
-        await phone.pass(5 * MINUTE, 5 * SECOND)
+        await phone.advanceTime(5 * MINUTE, 5 * SECOND)
 
-        expect(said(phone)).toEqual(['one', 'two'])
+        expect(getSentMessages(phone)).toEqual(['one', 'two'])
         expect(phone.outbox().items).toEqual([])
     },
 )
 
 test('what goes straight through needs no toast, and what waits gets one however often it is tried', async () => {
     const phone = await startTestPhone()
-    await phone.say('one')
+    await phone.sendMessage('one')
     expect(phone.app.toasts.getState().shown).toBe(0)
 
     await phone.set({ airplane: true })
-    await phone.say('two')
-    await phone.pass(MINUTE)
+    await phone.sendMessage('two')
+    await phone.advanceTime(MINUTE)
 
     expect(phone.app.toasts.getState().shown).toBe(1)
 })
@@ -95,27 +95,27 @@ test('what goes straight through needs no toast, and what waits gets one however
 test('the background task sends as soon as there is signal, but gives a failing server its time', async () => {
     const phone = await startTestPhone()
     failMessages(phone, 'wifiPage')
-    await phone.say('one')
+    await phone.sendMessage('one')
     phone.server.clearFaults()
-    await phone.inPocket(SECOND)
-    expect(said(phone)).toEqual(['one'])
+    await phone.runBackgroundTask(SECOND)
+    expect(getSentMessages(phone)).toEqual(['one'])
 
     failMessages(phone, 503)
-    await phone.say('two')
-    await phone.inPocket(5 * SECOND)
+    await phone.sendMessage('two')
+    await phone.runBackgroundTask(5 * SECOND)
     phone.server.clearFaults()
-    await phone.inPocket(7 * SECOND)
-    expect(said(phone)).toEqual(['one'])
-    await phone.inPocket(3 * SECOND)
-    expect(said(phone)).toEqual(['one', 'two'])
+    await phone.runBackgroundTask(7 * SECOND)
+    expect(getSentMessages(phone)).toEqual(['one'])
+    await phone.runBackgroundTask(3 * SECOND)
+    expect(getSentMessages(phone)).toEqual(['one', 'two'])
 })
 
 test('a link that answers reads and drops writes is not hammered', async () => {
     const phone = await startTestPhone()
     failMessages(phone, 'wifiPage')
-    await phone.say('one')
+    await phone.sendMessage('one')
 
-    for (let queries = 0; queries < 20; queries += 1) await phone.readList()
+    for (let count = 0; count < 20; count += 1) await phone.readList()
 
     expect(phone.tries(messagesApi.send)).toHaveLength(2)
 })
@@ -124,16 +124,16 @@ test('item 2 of 5 gets a 400: four are delivered, and one is kept until it is fi
     const phone = await startTestPhone()
     await phone.set({ airplane: true })
     const writtenAt = Date.now()
-    for (const text of ['1', '2', '3', '4', '5']) await phone.say(text)
+    for (const text of ['1', '2', '3', '4', '5']) await phone.sendMessage(text)
     phone.server.injectFaults(({ body }) =>
         body.body === '2' ? 400 : undefined,
     )
 
     await phone.set({ airplane: false })
     await phone.restart()
-    await phone.pass(10 * MINUTE, MINUTE)
+    await phone.advanceTime(10 * MINUTE, MINUTE)
 
-    expect(said(phone)).toEqual(['1', '3', '4', '5'])
+    expect(getSentMessages(phone)).toEqual(['1', '3', '4', '5'])
     const [draft] = phone.outbox().items
     expect(draft).toMatchObject({
         status: 'refused',
@@ -159,7 +159,7 @@ test('refused text can be discarded with the changes made to it, and refused evi
     const { patrol, outbox } = phone.app
     phone.server.injectFaults(({ body }) => (body.clientId ? 409 : undefined))
     await patrol.start(phone.round)
-    await phone.say('draft')
+    await phone.sendMessage('draft')
     const [start, message] = phone.outbox().items
     await patrol.deleteMessage(phone.round.id, message.clientId)
     await phone.settle()
@@ -182,16 +182,16 @@ test('a 401 pauses the queue until its author signs in again, and the next user 
         token === AMARA.token ? 401 : undefined,
     )
     await phone.app.patrol.start(phone.round)
-    await phone.say('mine')
-    await phone.pass(10 * MINUTE, MINUTE)
+    await phone.sendMessage('mine')
+    await phone.advanceTime(10 * MINUTE, MINUTE)
     expect(phone.tries(roundsApi.start)).toHaveLength(1)
 
     await phone.signIn(COLLEAGUE)
     expect(phone.outbox()).toMatchObject({ items: [], stall: null })
     expect(phone.shown()).toBeUndefined()
     expect(phone.app.locationWatcher.store.getState().roundId).toBeNull()
-    await phone.say('theirs')
-    await phone.pass(10 * MINUTE, MINUTE)
+    await phone.sendMessage('theirs')
+    await phone.advanceTime(10 * MINUTE, MINUTE)
 
     await phone.signIn({ ...AMARA, token: 'amara-2' })
     expect(
@@ -208,11 +208,11 @@ test('signing in again on the same account lets a paused queue go on', async () 
     phone.server.injectFaults(({ token }) =>
         token === AMARA.token ? 401 : undefined,
     )
-    await phone.say('one')
+    await phone.sendMessage('one')
 
     await phone.signIn({ ...AMARA, token: 'amara-2' })
 
-    expect(said(phone)).toEqual(['one'])
+    expect(getSentMessages(phone)).toEqual(['one'])
 })
 
 test('a full disk is said plainly, and nothing is shown as saved', async () => {
@@ -223,28 +223,28 @@ test('a full disk is said plainly, and nothing is shown as saved', async () => {
     await expect(phone.app.patrol.start(phone.round)).rejects.toThrow(
         'Not saved: this phone’s storage is full.',
     )
-    await expect(phone.say('one')).rejects.toThrow('Not saved')
+    await expect(phone.sendMessage('one')).rejects.toThrow('Not saved')
 
     expect(phone.shown().status).toBe('scheduled')
     expect(phone.outbox()).toMatchObject({ items: [], diskFull: true })
     expect(phone.app.toasts.getState().text).toBeNull()
     phone.state.diskFull = false
-    await phone.say('one')
+    await phone.sendMessage('one')
     expect(phone.outbox().diskFull).toBe(false)
 })
 
 test('a record made after the clock was set back is marked, across a restart, until the clock agrees with the server', async () => {
     const phone = await startTestPhone()
-    await phone.say('honest')
+    await phone.sendMessage('honest')
     await phone.set({ clockAhead: -HOUR })
     await phone.restart()
-    await phone.say('set back')
-    await phone.say('still set back')
+    await phone.sendMessage('set back')
+    await phone.sendMessage('still set back')
     await phone.set({ clockAhead: 24 * HOUR })
-    await phone.say('far ahead')
+    await phone.sendMessage('far ahead')
     await phone.set({ clockAhead: 0 })
-    await phone.say('put right')
-    await phone.say('trusted again')
+    await phone.sendMessage('put right')
+    await phone.sendMessage('trusted again')
 
     expect(
         phone

@@ -11,7 +11,7 @@ import { onPatroller, getPatroller } from '../patroller'
 import type { Photos } from '../photos/photos'
 import type { Stamps } from '../stamps'
 import { type OutboxSender, createOutboxSender } from './outboxSender'
-import { post, showDelivered } from './post'
+import { post, updateQueries } from './post'
 import { createQueue, type Queue } from './queue'
 import { createOutboxStorage } from './outboxStorage'
 import type { OutboxItem, Write } from './storedItem'
@@ -47,11 +47,11 @@ export interface Outbox {
     readonly reread: () => Promise<void>
 }
 
-interface OutboxParts extends Core {
+interface OutboxDeps extends Core {
     readonly photos: Photos
     readonly stamps: Stamps
     /** Whether something more urgent has to go first. */
-    readonly mustYield: () => boolean
+    readonly isSosPending: () => boolean
 }
 
 interface Lane {
@@ -60,8 +60,8 @@ interface Lane {
     readonly close: () => void
 }
 
-export function createOutbox(parts: OutboxParts): Outbox {
-    const { devices, clock, session, photos, stamps, mustYield } = parts
+export function createOutbox(deps: OutboxDeps): Outbox {
+    const { devices, clock, session, photos, stamps, isSosPending } = deps
     const store = createOutboxStore()
     let lane: Lane | null = null
 
@@ -73,20 +73,20 @@ export function createOutbox(parts: OutboxParts): Outbox {
         const isCurrent = (): boolean =>
             lane?.queue === queue &&
             getPatroller(session.store.getState())?.id === authorId
-        const mayGo = (): boolean =>
-            isCurrent() && !session.store.getState().expired && !mustYield()
+        const canSend = (): boolean =>
+            isCurrent() && !session.store.getState().expired && !isSosPending()
         const sender = createOutboxSender({
             queue,
             clock,
-            mayGo,
+            canSend,
             uploadPhotos: async (item) => {
                 for (const photoId of getPhotoIds(item))
-                    await photos.upload(photoId, getThreadId(item), mayGo)
+                    await photos.upload(photoId, getThreadId(item), canSend)
             },
             post: async (item) => {
-                const reply = await post(parts, item)
-                stamps.vouch()
-                if (isCurrent()) showDelivered(parts, item, reply)
+                const reply = await post(deps, item)
+                stamps.verifyClock()
+                if (isCurrent()) updateQueries(deps, item, reply)
                 return reply
             },
         })
@@ -115,7 +115,7 @@ export function createOutbox(parts: OutboxParts): Outbox {
         clientIds: readonly string[],
         change = (item: OutboxItem) => item,
     ): Promise<void> {
-        await ownQueue().revise((item) =>
+        await ownQueue().update((item) =>
             clientIds.includes(item.clientId) && !isWaiting(item)
                 ? { ...change(item), status: 'waiting' }
                 : item,
@@ -157,7 +157,7 @@ export function createOutbox(parts: OutboxParts): Outbox {
             }
         },
         noteRefusals: async () => {
-            await ownQueue().revise((item) =>
+            await ownQueue().update((item) =>
                 item.status === 'refused' ? { ...item, status: 'noted' } : item,
             )
         },

@@ -6,13 +6,13 @@ import { PhotoNotReadError } from '../../storage'
 import type { Queue } from './queue'
 import type { OutboxItem } from './storedItem'
 
-const FIRST_WAIT = 5 * SECOND
-const LONGEST_WAIT = 5 * MINUTE
+const MIN_RETRY_DELAY = 5 * SECOND
+const MAX_RETRY_DELAY = 5 * MINUTE
 
 interface OutboxSenderDeps {
     readonly queue: Queue
     readonly clock: Clock
-    readonly mayGo: () => boolean
+    readonly canSend: () => boolean
     readonly uploadPhotos: (item: OutboxItem) => Promise<void>
     /** Gives the round, where that is the reply. */
     readonly post: (item: OutboxItem) => Promise<Round | null>
@@ -31,41 +31,41 @@ function isRefusal(error: unknown): error is Error {
 export function createOutboxSender({
     queue,
     clock,
-    mayGo,
+    canSend,
     uploadPhotos,
     post,
 }: OutboxSenderDeps): OutboxSender {
     let running: Promise<void> | null = null
-    let asked = 0
-    let wait = FIRST_WAIT
+    let runsRequested = 0
+    let delay = MIN_RETRY_DELAY
     let retry: { at: number; timer: ReturnType<typeof setTimeout> } | null =
         null
 
-    function endWait(next: number): void {
+    function resetRetry(next: number): void {
         clearTimeout(retry?.timer)
         retry = null
-        wait = Math.min(next, LONGEST_WAIT)
+        delay = Math.min(next, MAX_RETRY_DELAY)
     }
 
-    function planRetry(): NonNullable<typeof retry> {
+    function scheduleRetry(): NonNullable<typeof retry> {
         const timer = setTimeout(() => {
-            endWait(2 * wait)
+            resetRetry(2 * delay)
             void run()
-        }, wait)
-        return { timer, at: clock.now() + wait }
+        }, delay)
+        return { timer, at: clock.now() + delay }
     }
 
     function backOff(error: unknown): string {
-        const isCall = error instanceof ApiError
-        const reason = isCall ? error.message : translator.t('sync.notRead')
+        const isApiError = error instanceof ApiError
+        const reason = isApiError ? error.message : translator.t('sync.notRead')
         // In the background the wait runs out with no timer firing.
-        if (retry && clock.now() >= retry.at) endWait(2 * wait)
+        if (retry && clock.now() >= retry.at) resetRetry(2 * delay)
         // A try ahead of its time, such as "Send now", does not put the next one off.
-        retry ??= planRetry()
+        retry ??= scheduleRetry()
         queue.store.setState({
             stall: {
                 reason,
-                answered: isCall && error.status !== null,
+                answered: isApiError && error.status !== null,
                 retryAt: retry.at,
             },
         })
@@ -77,7 +77,7 @@ export function createOutboxSender({
         const tried = { ...item, attempts: item.attempts + 1 }
         try {
             await uploadPhotos(item)
-            if (!mayGo()) return false
+            if (!canSend()) return false
             await queue.delivered(item, await post(item))
         } catch (error) {
             if (!isRefusal(error)) {
@@ -90,13 +90,13 @@ export function createOutboxSender({
                 status: 'refused',
             })
         }
-        endWait(FIRST_WAIT)
+        resetRetry(MIN_RETRY_DELAY)
         queue.store.setState({ stall: null })
         return true
     }
 
     async function drain(): Promise<void> {
-        while (mayGo()) {
+        while (canSend()) {
             const item = await queue.take()
             if (!item) return
             queue.store.setState({ sending: true })
@@ -105,10 +105,10 @@ export function createOutboxSender({
     }
 
     // The connection may come back while a request is still hanging on the old one, so each ask gets a try of its own.
-    async function answerEveryAsk(): Promise<void> {
+    async function drainForEachRequest(): Promise<void> {
         let answered = 0
-        while (answered !== asked) {
-            answered = asked
+        while (answered !== runsRequested) {
+            answered = runsRequested
             await drain().catch(backOff)
         }
         running = null
@@ -116,8 +116,8 @@ export function createOutboxSender({
     }
 
     function run(): Promise<void> {
-        asked += 1
-        running ??= answerEveryAsk()
+        runsRequested += 1
+        running ??= drainForEachRequest()
         return running
     }
 

@@ -5,9 +5,9 @@ import type { OutboxState } from '../../../stores/outboxStore'
 import { parseJson, readByPrefix } from '../../storage'
 import { type OutboxItem, storedItem } from './storedItem'
 
-export const ITEM_KEYS = 'wardline.outbox.'
-const ROUND_KEYS = 'wardline.round.'
-const OPENING_KEYS = 'wardline.opening.'
+export const ITEM_KEY_PREFIX = 'wardline.outbox.'
+const ROUND_KEY_PREFIX = 'wardline.round.'
+const OPEN_ID_KEY_PREFIX = 'wardline.opening.'
 
 /** One author's rows on the device: one for each item, and one for each round they worked on. */
 export interface OutboxStorage {
@@ -15,7 +15,7 @@ export interface OutboxStorage {
         Pick<OutboxState, 'items' | 'rounds' | 'unreadable'>
     >
     /** Changes each time that the shelf is opened, by this tab of a browser or by another. */
-    readonly latestOpening: () => Promise<string | null>
+    readonly getOpenId: () => Promise<string | null>
     readonly put: (item: OutboxItem) => Promise<void>
     readonly remove: (clientId: string) => Promise<void>
     readonly putRound: (copy: Round) => Promise<void>
@@ -26,13 +26,13 @@ export function createOutboxStorage(
     storage: KeyValueStorage,
     authorId: string,
 ): OutboxStorage {
-    const itemKeys = `${ITEM_KEYS}${authorId}.`
-    const roundKeys = `${ROUND_KEYS}${authorId}.`
-    const openingKey = OPENING_KEYS + authorId
+    const itemKeys = `${ITEM_KEY_PREFIX}${authorId}.`
+    const roundKeys = `${ROUND_KEY_PREFIX}${authorId}.`
+    const openIdKey = OPEN_ID_KEY_PREFIX + authorId
     return {
         open: async () => {
             await storage
-                .setItem(openingKey, randomUUID())
+                .setItem(openIdKey, randomUUID())
                 .catch(() => undefined)
             const rows = await readByPrefix(storage, itemKeys)
             const items = rows.flatMap(
@@ -50,8 +50,7 @@ export function createOutboxStorage(
                 ),
             }
         },
-        latestOpening: () =>
-            storage.getItem(openingKey).catch(() => randomUUID()),
+        getOpenId: () => storage.getItem(openIdKey).catch(() => randomUUID()),
         put: (item) =>
             storage.setItem(itemKeys + item.clientId, JSON.stringify(item)),
         remove: (clientId) => storage.removeItem(itemKeys + clientId),

@@ -27,7 +27,7 @@ export async function post(
 }
 
 /** Brings the reads that a delivered item touches up to date. */
-export function showDelivered(
+export function updateQueries(
     { queries }: Pick<Core, 'queries'>,
     item: OutboxItem,
     reply: Round | null,

@@ -10,8 +10,8 @@ import type { OutboxStorage } from './outboxStorage'
 import { ITEM_FORMAT, type OutboxItem, type Write } from './storedItem'
 import { isWaiting, getThreadId } from './writes'
 
-export const POINTS_A_CHUNK = 50
-const ECHOES_KEPT = 50
+export const MAX_CHUNK_POINTS = 50
+const MAX_RECENTLY_SENT = 50
 
 export type StampedWrite = Write & Stamp & { readonly at: number }
 
@@ -22,7 +22,7 @@ export interface Queue {
     readonly reread: () => Promise<void>
     readonly add: (write: StampedWrite) => Promise<void>
     /** Changes the items that `change` gives a new copy of. */
-    readonly revise: (change: (item: OutboxItem) => OutboxItem) => Promise<void>
+    readonly update: (change: (item: OutboxItem) => OutboxItem) => Promise<void>
     readonly remove: (clientId: string) => Promise<void>
     /** The next item to send. From now on, no point is added to it. */
     readonly take: () => Promise<OutboxItem | undefined>
@@ -35,39 +35,39 @@ export interface Queue {
 
 export function createQueue(outboxStorage: OutboxStorage): Queue {
     const store = createOutboxStore()
-    const turn = takeTurns()
+    const limit = takeTurns()
     let isOpen = false
     // The server dedupes a chunk by its id, so one that may have been sent must never grow. This is not
     // stored, because after a restart any of them may have been. So may one that another tab has read.
-    let growing: { clientId: string; opening: string | null } | undefined
+    let openChunk: { clientId: string; openId: string | null } | undefined
 
     async function read(): Promise<void> {
         const { rounds, ...stored } = await outboxStorage.open()
-        const news = Object.entries(rounds).filter(([, copy]) => isNews(copy))
+        const newer = Object.entries(rounds).filter(([, copy]) => isNewer(copy))
         store.setState((held) => ({
             ...stored,
-            rounds: { ...held.rounds, ...Object.fromEntries(news) },
+            rounds: { ...held.rounds, ...Object.fromEntries(newer) },
         }))
         isOpen = true
     }
 
-    function inTurn<Result>(
+    function exclusive<Result>(
         job: () => Result | Promise<Result>,
     ): Promise<Result> {
-        return turn(async () => {
+        return limit(async () => {
             if (!isOpen) await read()
             return job()
         })
     }
 
-    function saving(job: () => Promise<void>): Promise<void> {
-        return inTurn(job).catch((cause: unknown) => {
+    function save(job: () => Promise<void>): Promise<void> {
+        return exclusive(job).catch((cause: unknown) => {
             store.setState({ diskFull: true })
             throw new NotSavedError(cause)
         })
     }
 
-    function show(item: OutboxItem): void {
+    function upsertInStore(item: OutboxItem): void {
         store.setState(({ items }) => ({
             items: items.some(({ clientId }) => clientId === item.clientId)
                 ? items.map((held) =>
@@ -79,7 +79,7 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
 
     async function put(item: OutboxItem): Promise<void> {
         await outboxStorage.put(item)
-        show(item)
+        upsertInStore(item)
         if (store.getState().diskFull) store.setState({ diskFull: false })
     }
 
@@ -93,14 +93,14 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
         const { items } = store.getState()
         if (items.some(({ clientId }) => clientId === write.clientId)) return
         const last = items.at(-1)
-        const opening = await outboxStorage.latestOpening()
+        const openId = await outboxStorage.getOpenId()
         if (
             write.kind === 'track' &&
             last?.kind === 'track' &&
-            last.clientId === growing?.clientId &&
-            opening === growing.opening &&
+            last.clientId === openChunk?.clientId &&
+            openId === openChunk.openId &&
             last.params.roundId === write.params.roundId &&
-            last.payload.points.length < POINTS_A_CHUNK
+            last.payload.points.length < MAX_CHUNK_POINTS
         ) {
             const points = [...last.payload.points, ...write.payload.points]
             await put({ ...last, payload: { points } })
@@ -114,10 +114,10 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
             status: 'waiting',
             ...write,
         })
-        growing = { clientId: write.clientId, opening }
+        openChunk = { clientId: write.clientId, openId }
     }
 
-    function isNews(round: Round | null): round is Round {
+    function isNewer(round: Round | null): round is Round {
         const held = round && store.getState().rounds[round.id]
         return round !== null && round.version >= (held?.version ?? 0)
     }
@@ -128,16 +128,16 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
     ): Promise<void> {
         // The reply is stored before the item goes, so that dying in between loses nothing from view.
         // A row that will not go is only sent once more after a restart.
-        const news = isNews(reply) && { [reply.id]: reply }
-        if (isNews(reply))
+        const newer = isNewer(reply) && { [reply.id]: reply }
+        if (isNewer(reply))
             await outboxStorage.putRound(reply).catch(() => undefined)
         await outboxStorage.remove(item.clientId).catch(() => undefined)
         store.setState(({ rounds, recentlySent }) => ({
             items: without(item.clientId),
-            rounds: news ? { ...rounds, ...news } : rounds,
+            rounds: newer ? { ...rounds, ...newer } : rounds,
             recentlySent:
                 'threadId' in item.params
-                    ? [...recentlySent, item].slice(-ECHOES_KEPT)
+                    ? [...recentlySent, item].slice(-MAX_RECENTLY_SENT)
                     : recentlySent,
         }))
     }
@@ -161,42 +161,43 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
 
     return {
         store,
-        open: () => inTurn(() => undefined),
-        reread: () => turn(read),
-        add: (write) => saving(() => add(write)),
-        revise: (change) =>
-            saving(async () => {
+        open: () => exclusive(() => undefined),
+        reread: () => limit(read),
+        add: (write) => save(() => add(write)),
+        update: (change) =>
+            save(async () => {
                 for (const item of store.getState().items) {
                     const changed = change(item)
                     if (changed !== item) await put(changed)
                 }
             }),
         remove: (clientId) =>
-            saving(async () => {
+            save(async () => {
                 await outboxStorage.remove(clientId)
                 store.setState({ items: without(clientId) })
             }),
         take: () =>
-            inTurn(() => {
+            exclusive(() => {
                 const next = store.getState().items.find(isWaiting)
-                if (next?.clientId === growing?.clientId) growing = undefined
+                if (next?.clientId === openChunk?.clientId)
+                    openChunk = undefined
                 return next
             }),
-        delivered: (item, reply) => inTurn(() => delivered(item, reply)),
+        delivered: (item, reply) => exclusive(() => delivered(item, reply)),
         failed: (item) =>
-            inTurn(async () => {
+            exclusive(async () => {
                 // On a full disk the row stays as it was, and the queue must still move on.
                 await outboxStorage.put(item).catch(() => undefined)
-                show(item)
+                upsertInStore(item)
             }),
         keepRound: (round) =>
-            saving(async () => {
-                if (!isNews(round)) return
+            save(async () => {
+                if (!isNewer(round)) return
                 await outboxStorage.putRound(round)
                 store.setState(({ rounds }) => ({
                     rounds: { ...rounds, [round.id]: round },
                 }))
             }),
-        forgetRounds: (before) => inTurn(() => forgetRounds(before)),
+        forgetRounds: (before) => exclusive(() => forgetRounds(before)),
     }
 }

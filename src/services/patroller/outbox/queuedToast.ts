@@ -4,28 +4,28 @@ import type { Outbox } from './outbox'
 import { isWaiting } from './writes'
 
 /** Adds what a person did, and tells them once if it has to wait. */
-export function addingWithToast(
+export function withQueuedToast(
     { toast }: Pick<Core, 'toast'>,
     outbox: Outbox,
 ): Outbox['add'] {
-    let isUntold = false
+    let isToastDue = false
 
-    function tellIfStalled(): void {
-        if (!isUntold) return
+    function toastIfStalled(): void {
+        if (!isToastDue) return
         const { items, stall } = outbox.store.getState()
-        isUntold = items.some(
+        isToastDue = items.some(
             (item) => isWaiting(item) && item.kind !== 'track',
         )
-        if (!isUntold || !stall) return
-        isUntold = false
+        if (!isToastDue || !stall) return
+        isToastDue = false
         toast(translator.t('sync.willSync'))
     }
 
-    outbox.store.subscribe(tellIfStalled)
+    outbox.store.subscribe(toastIfStalled)
 
     return async (write, clientId) => {
         await outbox.add(write, clientId)
-        isUntold = true
-        tellIfStalled()
+        isToastDue = true
+        toastIfStalled()
     }
 }

@@ -60,7 +60,7 @@ test('a row that cannot be read is counted, kept with its photo, and blocks noth
     await phone.set({ clockAhead: 2 * DAY })
 
     await phone.restart()
-    await phone.say('Still here')
+    await phone.sendMessage('Still here')
 
     expect(phone.stored(messagesApi.send)).toEqual(phone.server.records)
     expect(phone.outbox()).toMatchObject({ items: [], unreadable: 2 })

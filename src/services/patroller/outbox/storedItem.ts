@@ -33,7 +33,7 @@ const occurrence = {
     photoIds: z.array(text),
 }
 
-function shape<
+function defineWrite<
     Kind extends string,
     Params extends z.ZodRawShape,
     Payload extends z.ZodRawShape,
@@ -54,22 +54,22 @@ function shape<
 }
 
 const write = z.discriminatedUnion('kind', [
-    shape('start', ofRound, { itineraryId: text }),
-    shape('verify', ofRound, {
+    defineWrite('start', ofRound, { itineraryId: text }),
+    defineWrite('verify', ofRound, {
         ...atCheckpoint,
         tagUid: text.nullable(),
         photoId,
     }),
-    shape('skip', ofRound, { ...atCheckpoint, reason: text }),
-    shape('wrongTag', ofRound, { ...atCheckpoint, tagUid: text }),
-    shape('submit', ofRound, {}),
-    shape('track', ofRound, { points: z.array(storedFix) }),
-    shape('reportOccurrence', ofRound, { ...occurrence, fix }),
-    shape('editOccurrence', ofOccurrence, occurrence),
-    shape('deleteOccurrence', ofOccurrence, {}),
-    shape('sendMessage', ofThread, { body: text, photoId }),
-    shape('editMessage', ofMessage, { body: text }),
-    shape('deleteMessage', ofMessage, {}),
+    defineWrite('skip', ofRound, { ...atCheckpoint, reason: text }),
+    defineWrite('wrongTag', ofRound, { ...atCheckpoint, tagUid: text }),
+    defineWrite('submit', ofRound, {}),
+    defineWrite('track', ofRound, { points: z.array(storedFix) }),
+    defineWrite('reportOccurrence', ofRound, { ...occurrence, fix }),
+    defineWrite('editOccurrence', ofOccurrence, occurrence),
+    defineWrite('deleteOccurrence', ofOccurrence, {}),
+    defineWrite('sendMessage', ofThread, { body: text, photoId }),
+    defineWrite('editMessage', ofMessage, { body: text }),
+    defineWrite('deleteMessage', ofMessage, {}),
 ])
 /** Something that a patroller did. */
 export type Write = z.infer<typeof write>

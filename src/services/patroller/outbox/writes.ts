@@ -115,14 +115,14 @@ export function isOutstanding(item: OutboxItem): boolean {
 export type ItemGroup = [OutboxItem, ...OutboxItem[]]
 
 export function groupItems(items: readonly OutboxItem[]): ItemGroup[] {
-    const things = new Map<string, ItemGroup>()
+    const groups = new Map<string, ItemGroup>()
     for (const item of items) {
         const key = item.kind === 'track' ? item.params.roundId : item.clientId
-        const thing = things.get(key)
-        if (thing) thing.push(item)
-        else things.set(key, [item])
+        const group = groups.get(key)
+        if (group) group.push(item)
+        else groups.set(key, [item])
     }
-    return [...things.values()]
+    return [...groups.values()]
 }
 
 export type Delivery = 'sent' | 'waiting' | 'refused'

@@ -14,8 +14,8 @@ test('a photo waits as a file, goes before its record with when and where it was
     await phone.set({ airplane: true })
     const takenAt = Date.now()
     const photoId = await phone.app.photos.keep(TINY_JPEG)
-    await phone.say('Look', photoId)
-    await phone.pass(MINUTE)
+    await phone.sendMessage('Look', photoId)
+    await phone.advanceTime(MINUTE)
     await phone.restart()
     expect(await phone.app.photos.getUri(photoId, 'stamped')).toMatch(/^file:/)
 
@@ -44,10 +44,10 @@ test('a photo that the server has is not uploaded again when its record has to b
     phone.server.injectFaults(({ endpoint }) =>
         endpoint === messagesApi.send ? 500 : undefined,
     )
-    await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))
+    await phone.sendMessage('Look', await phone.app.photos.keep(TINY_JPEG))
     phone.server.clearFaults()
 
-    await phone.pass(5 * SECOND)
+    await phone.advanceTime(5 * SECOND)
 
     expect(phone.stored(messagesApi.send)).toHaveLength(1)
     expect(phone.tries(photosApi.upload)).toHaveLength(1)
@@ -58,7 +58,7 @@ test('text whose photo is refused can be sent without it', async () => {
     phone.server.injectFaults(({ endpoint }) =>
         endpoint === photosApi.upload ? 415 : undefined,
     )
-    await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))
+    await phone.sendMessage('Look', await phone.app.photos.keep(TINY_JPEG))
     const [{ clientId, status }] = phone.outbox().items
     expect(status).toBe('refused')
 
@@ -75,11 +75,11 @@ test('a photo that needs three minutes on a slow link is given them', async () =
     phone.server.injectFaults(({ endpoint }) =>
         endpoint === photosApi.upload ? 'hang' : undefined,
     )
-    await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))
+    await phone.sendMessage('Look', await phone.app.photos.keep(TINY_JPEG))
 
-    await phone.pass(3.5 * MINUTE, 5 * SECOND)
+    await phone.advanceTime(3.5 * MINUTE, 5 * SECOND)
     expect(phone.tries(photosApi.upload)).toHaveLength(3)
-    await phone.pass(3 * MINUTE, 5 * SECOND)
+    await phone.advanceTime(3 * MINUTE, 5 * SECOND)
 
     expect(phone.tries(photosApi.upload)).toHaveLength(3)
     expect(phone.outbox().sending).toBe(true)
@@ -90,9 +90,9 @@ test('a photo that cannot be read is set aside with its record, and holds nothin
     const read = jest
         .spyOn(phone.app.devices.photoFiles, 'read')
         .mockRejectedValue(new Error('EIO'))
-    await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))
-    await phone.say('All quiet')
-    await phone.pass(15 * SECOND)
+    await phone.sendMessage('Look', await phone.app.photos.keep(TINY_JPEG))
+    await phone.sendMessage('All quiet')
+    await phone.advanceTime(15 * SECOND)
 
     expect(phone.server.records).toMatchObject([
         { body: { body: 'All quiet' } },
@@ -111,7 +111,7 @@ test('a photo that never joined a record goes after a day, and one in anyone’s
     const phone = await startTestPhone()
     await phone.set({ airplane: true })
     const queued = await phone.app.photos.keep(TINY_JPEG)
-    await phone.say('Look', queued)
+    await phone.sendMessage('Look', queued)
     const drafted = await phone.app.photos.keep(TINY_JPEG)
     phone.app.drafts.save(draftKey(randomUUID(), 'message.1'), {
         photoId: drafted,

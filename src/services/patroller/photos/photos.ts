@@ -9,29 +9,29 @@ import { randomUUID } from 'expo-crypto'
 import { z } from 'zod'
 import type { LocationStore } from '../../../stores/locationStore'
 import type { Core } from '../../core'
-import { DRAFT_KEYS } from '../../drafts'
-import { ITEM_KEYS } from '../outbox/outboxStorage'
+import { DRAFT_KEY_PREFIX } from '../../drafts'
+import { ITEM_KEY_PREFIX } from '../outbox/outboxStorage'
 import {
     NotSavedError,
     parseJson,
     PhotoNotReadError,
     readByPrefix,
 } from '../../storage'
-import { referenceFile } from './referencePhotos'
+import { getReferenceFileName } from './referencePhotos'
 
-const FACTS_KEYS = 'wardline.photo.'
+const METADATA_KEY_PREFIX = 'wardline.photo.'
 const TAKEN_FILE = /^taken-(.+)\.jpg$/
 const BYTES_AT_A_TIME = 8192
-const TRIES_TO_READ = 3
+const MAX_READ_ATTEMPTS = 3
 
 /** When and where a photo was taken, by the phone. It waits beside the file. */
-const storedFacts = z.object({
+const storedMetadata = z.object({
     format: z.literal(1),
     at: z.number(),
     lat: z.number().optional(),
     lng: z.number().optional(),
 })
-type StoredFacts = z.infer<typeof storedFacts>
+type StoredMetadata = z.infer<typeof storedMetadata>
 
 export interface Photos {
     /** Stores a photo that was just taken, with the time and position, and gives its id. */
@@ -40,7 +40,7 @@ export interface Photos {
     readonly upload: (
         photoId: string,
         threadId: string | null,
-        mayGo?: () => boolean,
+        canSend?: () => boolean,
     ) => Promise<void>
     readonly discard: (photoId: string) => Promise<void>
     /** An address that an `Image` can show: the file where there is one, and otherwise the server's copy. */
@@ -49,7 +49,7 @@ export interface Photos {
     readonly sweep: () => Promise<void>
 }
 
-function takenFile(photoId: string): string {
+function getTakenFileName(photoId: string): string {
     return `taken-${photoId}.jpg`
 }
 
@@ -68,30 +68,32 @@ function dataUri(jpeg: Uint8Array): string {
 
 export function createPhotos(
     { api, queries, devices }: Core,
-    tracked: LocationStore,
+    location: LocationStore,
 ): Photos {
     const { photoFiles, storage, clock } = devices
     const failedReads = new Map<string, number>()
 
-    async function factsOf(photoId: string): Promise<StoredFacts | null> {
+    async function readMetadata(
+        photoId: string,
+    ): Promise<StoredMetadata | null> {
         return parseJson(
-            storedFacts,
-            await storage.getItem(FACTS_KEYS + photoId),
+            storedMetadata,
+            await storage.getItem(METADATA_KEY_PREFIX + photoId),
         )
     }
 
     async function load(
         photoId: string,
-    ): Promise<[Uint8Array | null, StoredFacts | null]> {
+    ): Promise<[Uint8Array | null, StoredMetadata | null]> {
         try {
             return [
-                await photoFiles.read(takenFile(photoId)),
-                await factsOf(photoId),
+                await photoFiles.read(getTakenFileName(photoId)),
+                await readMetadata(photoId),
             ]
         } catch (cause) {
             const failures = (failedReads.get(photoId) ?? 0) + 1
             failedReads.set(photoId, failures)
-            throw failures < TRIES_TO_READ
+            throw failures < MAX_READ_ATTEMPTS
                 ? cause
                 : new PhotoNotReadError(cause)
         }
@@ -100,8 +102,8 @@ export function createPhotos(
     // What will not go now is an orphan, and the next sweep takes it.
     async function discard(photoId: string): Promise<void> {
         await photoFiles
-            .remove(takenFile(photoId))
-            .then(() => storage.removeItem(FACTS_KEYS + photoId))
+            .remove(getTakenFileName(photoId))
+            .then(() => storage.removeItem(METADATA_KEY_PREFIX + photoId))
             .catch(() => undefined)
     }
 
@@ -110,35 +112,35 @@ export function createPhotos(
         keep: async (jpeg) => {
             const photoId = randomUUID()
             const at = clock.now()
-            const { fix } = tracked.getState()
-            const here = fix && at - fix.at <= MAX_FIX_AGE ? fix : null
-            const facts: StoredFacts = {
+            const { fix } = location.getState()
+            const position = fix && at - fix.at <= MAX_FIX_AGE ? fix : null
+            const metadata: StoredMetadata = {
                 format: 1,
                 at,
-                lat: here?.lat,
-                lng: here?.lng,
+                lat: position?.lat,
+                lng: position?.lng,
             }
             try {
                 await storage.setItem(
-                    FACTS_KEYS + photoId,
-                    JSON.stringify(facts),
+                    METADATA_KEY_PREFIX + photoId,
+                    JSON.stringify(metadata),
                 )
-                await photoFiles.save(takenFile(photoId), jpeg)
+                await photoFiles.save(getTakenFileName(photoId), jpeg)
             } catch (cause) {
                 await discard(photoId)
                 throw new NotSavedError(cause)
             }
             return photoId
         },
-        upload: async (photoId, threadId, mayGo = () => true) => {
-            const [jpeg, facts] = await load(photoId)
-            if (!jpeg || !mayGo()) return
+        upload: async (photoId, threadId, canSend = () => true) => {
+            const [jpeg, metadata] = await load(photoId)
+            if (!jpeg || !canSend()) return
             await api.call(photosApi.upload, {
                 params: { photoId },
                 query: {
-                    at: facts?.at ?? clock.now(),
-                    lat: facts?.lat,
-                    lng: facts?.lng,
+                    at: metadata?.at ?? clock.now(),
+                    lat: metadata?.lat,
+                    lng: metadata?.lng,
                     threadId: threadId ?? undefined,
                 },
                 body: jpeg,
@@ -149,8 +151,8 @@ export function createPhotos(
             })
         },
         getUri: async (photoId, copy) =>
-            (await photoFiles.getUri(takenFile(photoId))) ??
-            (await photoFiles.getUri(referenceFile(photoId))) ??
+            (await photoFiles.getUri(getTakenFileName(photoId))) ??
+            (await photoFiles.getUri(getReferenceFileName(photoId))) ??
             dataUri(
                 await api.call(photosApi.read, {
                     params: { photoId },
@@ -161,13 +163,13 @@ export function createPhotos(
             const names = await photoFiles.names()
             // The raw text of every author's rows, so that even a row which cannot be read keeps its photos.
             const inUse = [
-                ...(await readByPrefix(storage, ITEM_KEYS)),
-                ...(await readByPrefix(storage, DRAFT_KEYS)),
+                ...(await readByPrefix(storage, ITEM_KEY_PREFIX)),
+                ...(await readByPrefix(storage, DRAFT_KEY_PREFIX)),
             ].join()
             for (const name of names) {
                 const photoId = TAKEN_FILE.exec(name)?.[1]
                 if (!photoId || inUse.includes(photoId)) continue
-                const takenAt = (await factsOf(photoId))?.at ?? 0
+                const takenAt = (await readMetadata(photoId))?.at ?? 0
                 if (clock.now() - takenAt > DAY) await discard(photoId)
             }
         },

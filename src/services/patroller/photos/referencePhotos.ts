@@ -5,31 +5,31 @@ import { takeTurns } from '../inTurn'
 
 const PREFIX = 'reference-'
 
-export function referenceFile(photoId: string): string {
+export function getReferenceFileName(photoId: string): string {
     return `${PREFIX}${photoId}.jpg`
 }
 
 /** Gives a function that leaves exactly the reference photos of the listed rounds on the device, as far as it can. */
-export function referencePhotoKeeper(
+export function createReferencePhotoSync(
     { api, connectivity, devices: { photoFiles } }: Core,
-    listed: () => readonly Round[],
+    getRounds: () => readonly Round[],
 ): () => Promise<void> {
-    const inTurn = takeTurns()
+    const limit = takeTurns()
 
     async function download(photoId: string): Promise<void> {
         const jpeg = await api.call(photosApi.read, {
             params: { photoId },
             query: { copy: 'original' },
         })
-        await photoFiles.save(referenceFile(photoId), jpeg)
+        await photoFiles.save(getReferenceFileName(photoId), jpeg)
     }
 
-    async function keep(): Promise<void> {
+    async function sync(): Promise<void> {
         const wanted = new Map(
-            listed()
+            getRounds()
                 .flatMap(({ visits }) => visits)
                 .flatMap(({ checkpoint }) => checkpoint.refPhotoId ?? [])
-                .map((photoId) => [referenceFile(photoId), photoId]),
+                .map((photoId) => [getReferenceFileName(photoId), photoId]),
         )
         for (const name of await photoFiles.names()) {
             const isWanted = wanted.delete(name)
@@ -43,5 +43,5 @@ export function referencePhotoKeeper(
         }
     }
 
-    return () => inTurn(keep).catch(() => undefined)
+    return () => limit(sync).catch(() => undefined)
 }

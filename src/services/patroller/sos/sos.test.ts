@@ -33,7 +33,7 @@ async function resolve(phone: TestPhone) {
         status: 'resolved',
         resolved: { by: PEOPLE.operator, at: Date.now(), note: 'Safe' },
     })
-    await phone.pass(5 * SECOND)
+    await phone.advanceTime(5 * SECOND)
 }
 
 test('a guard with no round, no permission and no fix is heard at once, and in silence', async () => {
@@ -45,7 +45,7 @@ test('a guard with no round, no permission and no fix is heard at once, and in s
         { body: { roundId: null, fix: null, note: 'By the fuel store' } },
     ])
     expect(stage(phone)).toBe('open')
-    await phone.pass(10 * SECOND)
+    await phone.advanceTime(10 * SECOND)
     expect(phone.alarm.ring).not.toHaveBeenCalled()
     expect(phone.alarm.chime).not.toHaveBeenCalled()
 })
@@ -55,27 +55,27 @@ test('it sends the last known fix with its age, and follows up until it is resol
     phone.app.locationWatcher.watch()()
     const seenAt = Date.now()
     await phone.set({ point: null })
-    await phone.pass(10 * MINUTE, MINUTE)
+    await phone.advanceTime(10 * MINUTE, MINUTE)
 
     await pressed(phone)
     expect(phone.stored(sosApi.press)[0].body.fix).toMatchObject({ at: seenAt })
 
     const outside = offsetPoint(DEPOT, 60, 0)
     await phone.set({ point: outside })
-    await phone.pass(5 * SECOND)
-    expect(phone.server.world.alert?.position).toMatchObject(outside)
+    await phone.advanceTime(5 * SECOND)
+    expect(phone.server.state.alert?.position).toMatchObject(outside)
     expect(phone.tries(trackingApi.record)).toEqual([])
 
     await resolve(phone)
     const followUps = phone.tries(sosApi.locate).length
-    await phone.pass(MINUTE)
+    await phone.advanceTime(MINUTE)
     expect(phone.tries(sosApi.locate)).toHaveLength(followUps)
 })
 
 test('a receiver that reports 0, 0 does not cost the press its last known fix', async () => {
     const phone = await startTestPhone({ phone: { point: DEPOT } })
     phone.app.locationWatcher.watch()
-    await phone.pass(5 * SECOND)
+    await phone.advanceTime(5 * SECOND)
     await phone.set({ point: { lat: 0, lng: 0 } })
 
     await pressed(phone)
@@ -89,9 +89,9 @@ test('500 points and 3 photos queued, then SOS, then a restart and a connection:
     await phone.set({ airplane: true })
     await phone.app.patrol.start(round)
     for (let point = 0; point < 500; point += 1)
-        await phone.inPocket(15 * SECOND, here)
+        await phone.runBackgroundTask(15 * SECOND, here)
     for (const text of ['one', 'two', 'three'])
-        await phone.say(text, await phone.app.photos.keep(TINY_JPEG))
+        await phone.sendMessage(text, await phone.app.photos.keep(TINY_JPEG))
     await pressed(phone)
     expect(phone.app.unsentWork().sos).toBe(true)
 
@@ -118,7 +118,7 @@ test('the reply is lost three times: one press is stored', async () => {
 
     await pressed(phone)
     expect(stage(phone)).toBe('unsent')
-    await phone.pass(15 * SECOND)
+    await phone.advanceTime(15 * SECOND)
 
     expect(phone.tries(sosApi.press).length).toBeGreaterThan(3)
     expect(phone.stored(sosApi.press)).toHaveLength(1)
@@ -133,16 +133,16 @@ test.each([500, 429, 400, 'hang', 'wifiPage'])(
         const pressedAt = Date.now()
         await pressed(phone)
 
-        await phone.pass(MINUTE + 2 * SECOND)
+        await phone.advanceTime(MINUTE + 2 * SECOND)
         await phone.restart()
-        await phone.pass(MINUTE)
+        await phone.advanceTime(MINUTE)
 
         const times = phone.tries(sosApi.press).map(({ at }) => at)
         const gaps = times.slice(1).map((at, index) => at - times[index])
         expect(Math.min(...gaps)).toBeGreaterThanOrEqual(2 * SECOND)
         expect(Math.max(...gaps)).toBeLessThanOrEqual(5 * SECOND)
         phone.server.clearFaults()
-        await phone.pass(5 * SECOND)
+        await phone.advanceTime(5 * SECOND)
         expect(phone.stored(sosApi.press)).toMatchObject([
             { body: { capture: { at: pressedAt } } },
         ])
@@ -154,7 +154,7 @@ test('it does not wait behind a photo that is hanging', async () => {
     phone.server.injectFaults(({ endpoint }) =>
         endpoint === photosApi.upload ? 'hang' : undefined,
     )
-    await phone.say('Look', await phone.app.photos.keep(TINY_JPEG))
+    await phone.sendMessage('Look', await phone.app.photos.keep(TINY_JPEG))
 
     await pressed(phone)
 
@@ -180,13 +180,13 @@ test('pressed in a basement between rounds, pocketed, carried outside: it is sen
     expect(phone.state).toMatchObject({ inBackground: true, awake: 0 })
 
     phone.server.clearFaults()
-    await phone.inPocket(40 * MINUTE, here)
+    await phone.runBackgroundTask(40 * MINUTE, here)
     expect(phone.stored(sosApi.press)).toMatchObject([
         { body: { fix: { lat: DEPOT.lat } } },
     ])
 
     phone.server.changeAlert({ status: 'resolved' })
-    await phone.inPocket(5 * SECOND)
+    await phone.runBackgroundTask(5 * SECOND)
     expect(phone.state.inBackground).toBe(false)
 })
 
@@ -195,7 +195,7 @@ test('it keeps the background task past the window’s end, and records no more 
     await phone.app.patrol.start(phone.round)
     await pressed(phone)
 
-    await phone.inPocket(2 * HOUR, here)
+    await phone.runBackgroundTask(2 * HOUR, here)
 
     expect(phone.state.inBackground).toBe(true)
     expect(phone.stored(sosApi.locate)).toHaveLength(1)
@@ -215,14 +215,14 @@ test('where it cannot have the background task, the screen stays awake until it 
 test('with the socket down the acknowledgement is polled, kept across a restart, and never undone by an older copy', async () => {
     const phone = await startTestPhone()
     await pressed(phone)
-    const older = phone.server.world.alert
+    const older = phone.server.state.alert
     phone.server.changeAlert({ status: 'acknowledged' })
-    await phone.pass(5 * SECOND)
+    await phone.advanceTime(5 * SECOND)
     expect(stage(phone)).toBe('acknowledged')
 
-    phone.server.world.alert = older
+    phone.server.state.alert = older
     await phone.restart()
-    await phone.pass(5 * SECOND)
+    await phone.advanceTime(5 * SECOND)
 
     expect(stage(phone)).toBe('acknowledged')
 })
@@ -255,7 +255,7 @@ test('after a 401 it waits for its own author, and nobody else sends or sees it'
     expect(stage(phone)).toBe('unsent')
 
     await phone.signIn(COLLEAGUE)
-    await phone.pass(10 * SECOND)
+    await phone.advanceTime(10 * SECOND)
     expect(stage(phone)).toBeNull()
     expect(phone.stored(sosApi.press)).toEqual([])
 
@@ -265,19 +265,19 @@ test('after a 401 it waits for its own author, and nobody else sends or sees it'
 
 test('an old resolved emergency is not shown, and does not pass for the answer to a new press', async () => {
     const phone = await startTestPhone()
-    phone.server.world.alert = sampleAlert({ status: 'resolved', version: 9 })
-    await phone.pass(5 * SECOND)
+    phone.server.state.alert = sampleAlert({ status: 'resolved', version: 9 })
+    await phone.advanceTime(5 * SECOND)
     expect(stage(phone)).toBeNull()
 
     phone.server.injectFaults(({ endpoint }) =>
         endpoint === sosApi.press ? 500 : undefined,
     )
     await pressed(phone)
-    await phone.pass(5 * SECOND)
+    await phone.advanceTime(5 * SECOND)
     expect(stage(phone)).toBe('unsent')
 
     phone.server.clearFaults()
-    await phone.pass(5 * SECOND)
+    await phone.advanceTime(5 * SECOND)
     expect(stage(phone)).toBe('open')
     await resolve(phone)
     expect(stage(phone)).toBe('resolved')
@@ -285,7 +285,7 @@ test('an old resolved emergency is not shown, and does not pass for the answer t
     phone.app.sos.dismiss()
     await phone.settle()
     await phone.restart()
-    await phone.pass(5 * SECOND)
+    await phone.advanceTime(5 * SECOND)
     expect(stage(phone)).toBeNull()
 })
 

@@ -5,9 +5,9 @@ import type { LiveServices } from '../../live/liveServices'
 import { onPatroller, getPatroller } from '../patroller'
 import type { Stamps } from '../stamps'
 import type { LocationWatcher } from '../tracking/locationWatcher'
-import { SOS_RETRY_EVERY, sosLane } from './sosSender'
+import { SOS_RETRY_INTERVAL, createSosSender } from './sosSender'
 import { isSosActive, withAlert, withPress } from './sosRecord'
-import { keepSos, type SosShelf } from './sosStorage'
+import { persistSos, type PersistedSos } from './sosStorage'
 
 export interface Sos {
     readonly store: SosStore
@@ -21,20 +21,20 @@ export interface Sos {
     readonly restored: () => Promise<void>
 }
 
-interface SosParts extends Core, Pick<LiveServices, 'live'> {
+interface SosDeps extends Core, Pick<LiveServices, 'live'> {
     readonly locationWatcher: LocationWatcher
     readonly stamps: Stamps
 }
 
-export function createSos(parts: SosParts): Sos {
-    const { devices, clock, session, live, locationWatcher, stamps } = parts
+export function createSos(deps: SosDeps): Sos {
+    const { devices, clock, session, live, locationWatcher, stamps } = deps
     const store = createSosStore()
-    const sendNow = sosLane(parts, store, locationWatcher.store)
-    let shelf: SosShelf | null = null
-    let ticker: ReturnType<typeof setInterval> | undefined
-    let letSleep: (() => void) | undefined
+    const sendNow = createSosSender(deps, store, locationWatcher.store)
+    let persisted: PersistedSos | null = null
+    let timer: ReturnType<typeof setInterval> | undefined
+    let releaseWakeLock: (() => void) | undefined
 
-    function hearLive(): void {
+    function applyLiveAlerts(): void {
         const patrollerId = getPatroller(session.store.getState())?.id
         if (!patrollerId) return
         for (const alert of Object.values(live.store.getState().alerts)) {
@@ -43,45 +43,45 @@ export function createSos(parts: SosParts): Sos {
         }
     }
 
-    function stayUp(): void {
+    function updateKeepAlive(): void {
         const state = store.getState()
         const isBusy = isSosActive(state) || state.unsent.length > 0
         if (isBusy) {
-            ticker ??= setInterval(() => void sendNow(), SOS_RETRY_EVERY)
+            timer ??= setInterval(() => void sendNow(), SOS_RETRY_INTERVAL)
         } else {
-            clearInterval(ticker)
-            ticker = undefined
+            clearInterval(timer)
+            timer = undefined
         }
-        locationWatcher.need('sos', isBusy)
+        locationWatcher.setBackgroundNeed('sos', isBusy)
         if (isBusy && locationWatcher.store.getState().background === false) {
-            letSleep ??= devices.system.keepAwake()
+            releaseWakeLock ??= devices.system.keepAwake()
         } else {
-            letSleep?.()
-            letSleep = undefined
+            releaseWakeLock?.()
+            releaseWakeLock = undefined
         }
     }
 
     onPatroller(session.store, (patrollerId) => {
-        shelf?.close()
+        persisted?.close()
         store.setState(NO_SOS)
-        shelf =
+        persisted =
             patrollerId === null
                 ? null
-                : keepSos(devices.storage, patrollerId, store)
+                : persistSos(devices.storage, patrollerId, store)
     })
-    store.subscribe(stayUp)
+    store.subscribe(updateKeepAlive)
     locationWatcher.store.subscribe((now, before) => {
-        if (now.background !== before.background) stayUp()
+        if (now.background !== before.background) updateKeepAlive()
     })
     live.store.subscribe((now, before) => {
-        if (now.alerts !== before.alerts) hearLive()
+        if (now.alerts !== before.alerts) applyLiveAlerts()
     })
-    live.keepQuietWhile(() => isSosActive(store.getState()))
+    live.muteWhile(() => isSosActive(store.getState()))
 
     return {
         store,
         sendNow: () => {
-            void shelf?.reread()
+            void persisted?.reread()
             return sendNow()
         },
         press: (note = '') => {
@@ -116,7 +116,7 @@ export function createSos(parts: SosParts): Sos {
                 store.setState({ dismissed: true, pressId: null, unsent: [] })
         },
         restored: async () => {
-            await shelf?.restored
+            await persisted?.restored
         },
     }
 }

@@ -5,7 +5,7 @@ import type { SosState } from '../../../stores/sosStore'
 import { STALE_AFTER } from '../../live/roundUrgency'
 import { isSosActive, getShownAlert, findUnsentPress } from './sosRecord'
 
-const PATIENCE = 30 * SECOND
+const ANSWER_TIMEOUT = 30 * SECOND
 
 export type SosStage = 'unsent' | AlertStatus
 
@@ -45,18 +45,18 @@ export function isUpToDate({
 type DialReason =
     'expired' | 'offline' | 'failing' | 'noDesk' | 'deskLeft' | 'unanswered'
 
-function reasonWhileUnsent(
+function getReasonWhileUnsent(
     { sendError }: SosState,
     waited: number,
 ): DialReason | null {
     if (sendError) return sendError.answered ? 'failing' : 'offline'
-    return waited >= PATIENCE ? 'unanswered' : null
+    return waited >= ANSWER_TIMEOUT ? 'unanswered' : null
 }
 
-function reasonOnceSent(alert: Alert, now: number): DialReason | null {
+function getReasonOnceSent(alert: Alert, now: number): DialReason | null {
     if (alert.status !== 'open') return alert.noDesk ? 'deskLeft' : null
     if (alert.noDesk) return 'noDesk'
-    return now - alert.waitingSince >= PATIENCE ? 'unanswered' : null
+    return now - alert.waitingSince >= ANSWER_TIMEOUT ? 'unanswered' : null
 }
 
 /** Why dialling should be the main action, if it should. */
@@ -68,9 +68,9 @@ export function getDialReason(
     if (phone.expired) return 'expired'
     if (!phone.online) return 'offline'
     const press = findUnsentPress(state)
-    if (press) return reasonWhileUnsent(state, phone.now - press.at)
+    if (press) return getReasonWhileUnsent(state, phone.now - press.at)
     return state.alert && isUpToDate(phone)
-        ? reasonOnceSent(state.alert, phone.now)
+        ? getReasonOnceSent(state.alert, phone.now)
         : null
 }
 

@@ -61,19 +61,19 @@ export function getShownAlert(record: SosRecord): Alert | null {
 /** Takes a copy of the patroller's emergency, from any source and in any order, unless a newer one is held. */
 export function withAlert<Held extends SosRecord>(
     record: Held,
-    heard: Alert,
+    incoming: Alert,
 ): Held {
     const held = record.alert
-    if (held?.id === heard.id)
-        return heard.version > held.version
-            ? { ...record, alert: heard }
+    if (held?.id === incoming.id)
+        return incoming.version > held.version
+            ? { ...record, alert: incoming }
             : record
-    const isOver = heard.status === 'resolved'
-    const lead = held ? heard.receivedAt - held.receivedAt : 1
+    const isOver = incoming.status === 'resolved'
+    const lead = held ? incoming.receivedAt - held.receivedAt : 1
     if (lead < 0 || (lead === 0 && isOver)) return record
     return {
         ...record,
-        alert: heard,
+        alert: incoming,
         // An emergency that was raised on another phone cannot be named by an older press from this one.
         pressId: isSosActive(record) ? record.pressId : null,
         dismissed: isOver && !isSosActive(record),

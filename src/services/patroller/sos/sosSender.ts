@@ -9,20 +9,20 @@ import type { Core } from '../../core'
 import { getPatroller } from '../patroller'
 import { isSosActive, type SosCall, withAlert } from './sosRecord'
 
-export const SOS_RETRY_EVERY = 3 * SECOND
+export const SOS_RETRY_INTERVAL = 3 * SECOND
 // Tries overlap, so a slow link gets its time and a dead request costs none. Android allows five at once to a host.
-const PATIENCE = 3 * SOS_RETRY_EVERY
+const REQUEST_TIMEOUT = 3 * SOS_RETRY_INTERVAL
 
 /** Gives a function that tries once to tell the server what it has yet to hear. It never rejects. */
-export function sosLane(
+export function createSosSender(
     { api, session }: Core,
     store: SosStore,
-    tracked: LocationStore,
+    location: LocationStore,
 ): () => Promise<void> {
-    const call = api.withTimeout(PATIENCE)
-    const holder = (): string | undefined =>
+    const call = api.withTimeout(REQUEST_TIMEOUT)
+    const getPatrollerId = (): string | undefined =>
         getPatroller(session.store.getState())?.id
-    let fixTold: Fix | null = null
+    let sentFix: Fix | null = null
 
     function post(unsent: SosCall): Promise<Alert> {
         const { clientId, capture } = unsent
@@ -32,35 +32,33 @@ export function sosLane(
                 body: { clientId, capture },
             })
         const { roundId, note } = unsent
-        const fix = unsent.fix ?? tracked.getState().fix
-        fixTold = fix
+        const fix = unsent.fix ?? location.getState().fix
+        sentFix = fix
         return call(sosApi.press, {
             body: { clientId, capture, roundId, note, fix },
         })
     }
 
     async function send(first: SosCall): Promise<void> {
-        const sender = holder()
+        const patrollerId = getPatrollerId()
         const outcome = await post(first).catch(
             (error: unknown) => error as ApiError,
         )
-        if (holder() !== sender) return
-        const failure = outcome instanceof ApiError ? outcome : null
-        if (!failure)
+        if (getPatrollerId() !== patrollerId) return
+        const error = outcome instanceof ApiError ? outcome : null
+        if (!error)
             store.setState((state) => withAlert(state, outcome as Alert))
         if (!store.getState().unsent.includes(first)) return
 
         // A press is tried for ever, whatever the answer. Only "Sent by mistake" takes no for one.
         if (
-            failure &&
-            (first.kind === 'press' ||
-                failure.retryable ||
-                failure.status === 401)
+            error &&
+            (first.kind === 'press' || error.retryable || error.status === 401)
         ) {
             store.setState({
                 sendError: {
-                    reason: failure.message,
-                    answered: failure.status !== null,
+                    reason: error.message,
+                    answered: error.status !== null,
                 },
             })
             return
@@ -71,19 +69,19 @@ export function sosLane(
     }
 
     async function followUp(pressId: string): Promise<void> {
-        const sender = holder()
-        const { fix } = tracked.getState()
-        if (!fix || fix === fixTold) return
-        fixTold = fix
+        const patrollerId = getPatrollerId()
+        const { fix } = location.getState()
+        if (!fix || fix === sentFix) return
+        sentFix = fix
         try {
             const alert = await call(sosApi.locate, {
                 params: { pressId },
                 body: { fix },
             })
-            if (holder() === sender)
+            if (getPatrollerId() === patrollerId)
                 store.setState((state) => withAlert(state, alert))
         } catch {
-            fixTold = null
+            sentFix = null
         }
     }
 

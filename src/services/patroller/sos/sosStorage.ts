@@ -11,16 +11,16 @@ import {
     withPress,
 } from './sosRecord'
 
-const REREAD_EVERY = 5 * SECOND
+const REREAD_INTERVAL = 5 * SECOND
 
-export interface SosShelf {
+export interface PersistedSos {
     readonly restored: Promise<void>
     /** Takes in presses that another tab of the same browser left, or that an earlier read failed to bring. */
     readonly reread: () => Promise<void>
     readonly close: () => void
 }
 
-function rowOf({ unsent, pressId, alert, dismissed }: SosRecord): string {
+function serialize({ unsent, pressId, alert, dismissed }: SosRecord): string {
     return JSON.stringify({
         format: SOS_FORMAT,
         unsent,
@@ -31,13 +31,13 @@ function rowOf({ unsent, pressId, alert, dismissed }: SosRecord): string {
 }
 
 /** Keeps one patroller's SOS on the device. Nothing waits for it, so a full or slow disk never holds up a press. */
-export function keepSos(
+export function persistSos(
     storage: KeyValueStorage,
     patrollerId: string,
     store: SosStore,
-): SosShelf {
+): PersistedSos {
     const key = `wardline.sos.${patrollerId}`
-    const inTurn = takeTurns()
+    const limit = takeTurns()
     const known = new Set<string>()
     let isRead = false
     let isClosed = false
@@ -71,43 +71,43 @@ export function keepSos(
         const stored = parseJson(storedSos, await storage.getItem(key))
         if (stored && !isRead && !isClosed) restore(stored)
         isRead = true
-        const whole = withOthers(stored)
-        if (!isClosed) store.setState(whole)
-        return whole
+        const merged = withOthers(stored)
+        if (!isClosed) store.setState(merged)
+        return merged
     }
 
     async function reread(): Promise<void> {
-        await inTurn(read).catch(() => undefined)
+        await limit(read).catch(() => undefined)
     }
 
     // The row may hold an unsent press that is not known here, so it is never written over unread.
     async function save(): Promise<void> {
-        await storage.setItem(key, rowOf(await read()))
+        await storage.setItem(key, serialize(await read()))
     }
 
-    function report(unsaved: boolean): void {
+    function setUnsaved(unsaved: boolean): void {
         if (!isClosed && unsaved !== latest.unsaved) store.setState({ unsaved })
     }
 
     const unsubscribe = store.subscribe((now, before) => {
         latest = store.getState()
         for (const { clientId } of now.unsent) known.add(clientId)
-        if (rowOf(now) === rowOf(before)) return
-        void inTurn(save)
+        if (serialize(now) === serialize(before)) return
+        void limit(save)
             .then(
                 () => false,
                 () => true,
             )
-            .then(report)
+            .then(setUnsaved)
     })
 
-    const ticker = setInterval(() => void reread(), REREAD_EVERY)
+    const timer = setInterval(() => void reread(), REREAD_INTERVAL)
 
     return {
         restored: reread(),
         reread,
         close: () => {
-            clearInterval(ticker)
+            clearInterval(timer)
             isClosed = true
             unsubscribe()
         },

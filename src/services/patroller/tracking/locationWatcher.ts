@@ -15,7 +15,7 @@ export interface LocationWatcher {
     /** Keeps the store's fix fresh while the app is open, until the result is called. */
     readonly watch: () => () => void
     /** Keeps fixes coming in the background too, for as long as any purpose needs them. */
-    readonly need: (purpose: Purpose, isNeeded: boolean) => void
+    readonly setBackgroundNeed: (purpose: Purpose, isNeeded: boolean) => void
     /** Asks the system again, since permission may have changed or a killed app may have left its task running. */
     readonly renew: () => void
     readonly take: (fixes: readonly Fix[]) => Promise<void>
@@ -29,13 +29,13 @@ export function createLocationWatcher({
     clock,
 }: Devices): LocationWatcher {
     const store = createLocationStore()
-    const inTurn = takeTurns()
+    const limit = takeTurns()
     const purposes = new Set<Purpose>()
     const handlers: ((fix: Fix) => Promise<void>)[] = []
     let watchers = 0
     let stopWatching: (() => void) | null = null
 
-    function remember(fix: Fix | null): void {
+    function updateFix(fix: Fix | null): void {
         if (!fix || isZeroZero(fix)) return
         const held = store.getState().fix
         // A held fix from the future was timed before the clock was set back.
@@ -45,18 +45,18 @@ export function createLocationWatcher({
 
     async function take(fixes: readonly Fix[]): Promise<void> {
         for (const fix of fixes) {
-            remember(fix)
+            updateFix(fix)
             await Promise.all(handlers.map((handle) => handle(fix)))
         }
     }
 
     // A watch that began without permission stays silent, so each new user starts it afresh.
-    function rewatch(): void {
+    function restartWatch(): void {
         stopWatching?.()
         stopWatching = null
         if (watchers + purposes.size === 0) return
         stopWatching = locator.watch((fix) => void take([fix]))
-        locator.lastKnown().then(remember, () => undefined)
+        locator.lastKnown().then(updateFix, () => undefined)
     }
 
     async function setBackground(): Promise<void> {
@@ -76,8 +76,8 @@ export function createLocationWatcher({
     }
 
     function renew(): void {
-        rewatch()
-        void inTurn(setBackground)
+        restartWatch()
+        void limit(setBackground)
     }
 
     return {
@@ -86,13 +86,13 @@ export function createLocationWatcher({
         renew,
         watch: () => {
             watchers += 1
-            rewatch()
+            restartWatch()
             return () => {
                 watchers -= 1
-                if (watchers + purposes.size === 0) rewatch()
+                if (watchers + purposes.size === 0) restartWatch()
             }
         },
-        need: (purpose, isNeeded) => {
+        setBackgroundNeed: (purpose, isNeeded) => {
             if (purposes.has(purpose) === isNeeded) return
             if (isNeeded) purposes.add(purpose)
             else purposes.delete(purpose)
@@ -101,6 +101,6 @@ export function createLocationWatcher({
         onFix: (handler) => {
             handlers.push(handler)
         },
-        settled: () => inTurn(() => Promise.resolve()),
+        settled: () => limit(() => Promise.resolve()),
     }
 }

@@ -11,10 +11,10 @@ const fixAt = (metres: number, at = Date.now()) => ({
     mocked: false,
     at,
 })
-const pointsOf = (phone: TestPhone) =>
+const getSentPoints = (phone: TestPhone) =>
     phone.stored(trackingApi.record).flatMap(({ body }) => body.points)
 
-async function walking(setting?: Parameters<typeof startTestPhone>[0]) {
+async function startOnRound(setting?: Parameters<typeof startTestPhone>[0]) {
     const phone = await startTestPhone(setting)
     await phone.app.patrol.start(phone.round)
     await phone.settle()
@@ -25,7 +25,7 @@ test('nothing is recorded outside a round, even while a screen is watching the p
     const phone = await startTestPhone({ phone: { point: DEPOT } })
     phone.app.locationWatcher.watch()
 
-    await phone.pass(2 * MINUTE)
+    await phone.advanceTime(2 * MINUTE)
 
     expect(phone.app.locationWatcher.store.getState().fix).not.toBeNull()
     expect(phone.tries(trackingApi.record)).toEqual([])
@@ -33,18 +33,18 @@ test('nothing is recorded outside a round, even while a screen is watching the p
 })
 
 test('in a pocket, a point is recorded and sent every 15 s or 20 m, and a replayed fix never', async () => {
-    const phone = await walking()
+    const phone = await startOnRound()
     const startedAt = Date.now()
     expect(phone.state.inBackground).toBe(true)
 
-    await phone.inPocket(0, () => [fixAt(900, startedAt - MINUTE)])
+    await phone.runBackgroundTask(0, () => [fixAt(900, startedAt - MINUTE)])
     for (const metres of [0, 5, 10, 15, 36, 40])
-        await phone.inPocket(5 * SECOND, () => [fixAt(metres)])
-    await phone.inPocket(0, () => [fixAt(900, startedAt + SECOND)])
+        await phone.runBackgroundTask(5 * SECOND, () => [fixAt(metres)])
+    await phone.runBackgroundTask(0, () => [fixAt(900, startedAt + SECOND)])
 
-    expect(pointsOf(phone).map(({ at }) => (at - startedAt) / SECOND)).toEqual([
-        5, 20, 25,
-    ])
+    expect(
+        getSentPoints(phone).map(({ at }) => (at - startedAt) / SECOND),
+    ).toEqual([5, 20, 25])
     expect(phone.app.toasts.getState().shown).toBe(0)
 })
 
@@ -52,9 +52,9 @@ test('a killed app that the system wakes offline goes on recording, with no toas
     const phone = await startTestPhone()
     await phone.set({ airplane: true })
     await phone.app.patrol.start(phone.round)
-    await phone.pass(MINUTE)
+    await phone.advanceTime(MINUTE)
 
-    await phone.wakeKilled([fixAt(0)])
+    await phone.launchInBackground([fixAt(0)])
 
     expect(phone.outbox().items).toMatchObject([
         { kind: 'start' },
@@ -66,50 +66,53 @@ test('a killed app that the system wakes offline goes on recording, with no toas
 
 test('Submit stops it, offline too', async () => {
     const round = sampleRound({}, { Gate: ['geo'] })
-    const phone = await walking({ round, phone: { point: DEPOT } })
+    const phone = await startOnRound({ round, phone: { point: DEPOT } })
     await phone.set({ airplane: true })
-    await phone.pass(31 * SECOND)
+    await phone.advanceTime(31 * SECOND)
     await phone.app.patrol.skip(round.id, {
         checkpointId: round.visits[0].checkpoint.id,
         reason: 'The way is flooded.',
     })
 
     await phone.app.patrol.submit(round.id)
-    await phone.pass(MINUTE)
+    await phone.advanceTime(MINUTE)
 
     expect(phone.state.inBackground).toBe(false)
     await phone.set({ airplane: false })
-    expect(pointsOf(phone)).toHaveLength(3)
+    expect(getSentPoints(phone)).toHaveLength(3)
 })
 
 test('the window’s end stops it, offline and with no timer running', async () => {
-    const phone = await walking()
+    const phone = await startOnRound()
     await phone.set({ airplane: true })
     const end = phone.round.windowEnd
 
-    await phone.inPocket(HOUR, () => [fixAt(0, end - SECOND), fixAt(50, end)])
+    await phone.runBackgroundTask(HOUR, () => [
+        fixAt(0, end - SECOND),
+        fixAt(50, end),
+    ])
 
     expect(phone.state.inBackground).toBe(false)
     await phone.set({ airplane: false })
-    expect(pointsOf(phone)).toEqual([fixAt(0, end - SECOND)])
+    expect(getSentPoints(phone)).toEqual([fixAt(0, end - SECOND)])
 })
 
 test('a task that a killed app left running is stopped if its round has since ended', async () => {
-    const phone = await walking({
+    const phone = await startOnRound({
         round: sampleRound({ windowEnd: NIGHT + MINUTE }),
     })
     await phone.set({ airplane: true, clockAhead: 2 * MINUTE })
 
-    await phone.wakeKilled([fixAt(0, NIGHT + 2 * MINUTE)])
+    await phone.launchInBackground([fixAt(0, NIGHT + 2 * MINUTE)])
 
     expect(phone.state.inBackground).toBe(false)
     expect(phone.outbox().items).toEqual([])
 })
 
 test('with no fix, the server still hears every half minute that the phone is there', async () => {
-    const phone = await walking()
+    const phone = await startOnRound()
 
-    await phone.pass(2 * MINUTE)
+    await phone.advanceTime(2 * MINUTE)
 
     expect(
         phone.stored(trackingApi.record).map(({ body }) => body.points),
@@ -117,11 +120,11 @@ test('with no fix, the server still hears every half minute that the phone is th
 })
 
 test('points that are held up behind a failing item do not leave the desk without word', async () => {
-    const phone = await walking({ phone: { point: DEPOT } })
+    const phone = await startOnRound({ phone: { point: DEPOT } })
     phone.server.injectFaults(({ body }) => (body.body ? 500 : undefined))
-    await phone.say('Stuck')
+    await phone.sendMessage('Stuck')
 
-    await phone.pass(2 * MINUTE)
+    await phone.advanceTime(2 * MINUTE)
 
     expect(phone.stored(trackingApi.record).at(-1)?.at).toBeGreaterThan(
         Date.now() - MINUTE,
@@ -129,12 +132,12 @@ test('points that are held up behind a failing item do not leave the desk withou
 })
 
 test('a chunk whose reply was lost never grows, before or after a restart', async () => {
-    const phone = await walking()
+    const phone = await startOnRound()
     phone.server.injectFaults(() => 'loseReply')
-    await phone.inPocket(15 * SECOND, () => [fixAt(0)])
+    await phone.runBackgroundTask(15 * SECOND, () => [fixAt(0)])
     await phone.restart()
-    await phone.inPocket(15 * SECOND, () => [fixAt(0)])
-    await phone.inPocket(15 * SECOND, () => [fixAt(0)])
+    await phone.runBackgroundTask(15 * SECOND, () => [fixAt(0)])
+    await phone.runBackgroundTask(15 * SECOND, () => [fixAt(0)])
 
     phone.server.clearFaults()
     await phone.foreground()
@@ -163,24 +166,24 @@ test('a chunk that another tab has read never grows', async () => {
 
     phone.app.session.store.setState({ expired: true })
     await phone.set({ airplane: false })
-    expect(pointsOf(phone)).toHaveLength(1)
+    expect(getSentPoints(phone)).toHaveLength(1)
     await phone.foreground()
 
-    expect(pointsOf(phone)).toHaveLength(2)
+    expect(getSentPoints(phone)).toHaveLength(2)
     expect(other.outbox.store.getState().items).toEqual([])
 })
 
 test('a fix every second is recorded, while a dead link is tried only every 3 s', async () => {
-    const phone = await walking()
+    const phone = await startOnRound()
     phone.server.injectFaults(() => 'wifiPage')
-    await phone.inPocket(SECOND, () => [fixAt(0)])
+    await phone.runBackgroundTask(SECOND, () => [fixAt(0)])
     const before = phone.tries(trackingApi.record).length
 
     for (let second = 1; second <= 12; second += 1)
-        await phone.inPocket(SECOND, () => [fixAt(25 * second)])
+        await phone.runBackgroundTask(SECOND, () => [fixAt(25 * second)])
 
     expect(phone.tries(trackingApi.record)).toHaveLength(before + 4)
     phone.server.clearFaults()
     await phone.foreground()
-    expect(pointsOf(phone)).toHaveLength(13)
+    expect(getSentPoints(phone)).toHaveLength(13)
 })

@@ -12,24 +12,24 @@ import type { Stamps } from '../stamps'
 import type { TodaysRounds } from '../todaysRounds'
 import type { LocationWatcher } from './locationWatcher'
 
-const LOOK_EVERY = 5 * SECOND
-const CHECK_IN_EVERY = MINUTE / 2
+const UPDATE_INTERVAL = 5 * SECOND
+const CHECK_IN_INTERVAL = MINUTE / 2
 
-interface RecorderParts extends Core {
+interface TrackRecorderDeps extends Core {
     readonly outbox: Outbox
     readonly locationWatcher: LocationWatcher
     readonly stamps: Stamps
     readonly today: TodaysRounds
-    readonly mustYield: () => boolean
+    readonly isSosPending: () => boolean
 }
 
-export interface Recorder {
+export interface TrackRecorder {
     /** Starts or stops recording as the rounds and the time require, and checks in if the phone has been quiet. */
-    readonly review: () => Promise<void>
+    readonly update: () => Promise<void>
 }
 
 /** Records the route of the round in progress. Nothing is stored about that: it follows from the rounds, so it resumes by itself. */
-export function createRecorder({
+export function createTrackRecorder({
     api,
     clock,
     devices,
@@ -38,32 +38,33 @@ export function createRecorder({
     locationWatcher,
     stamps,
     today,
-    mustYield,
-}: RecorderParts): Recorder {
-    let walked: Round | null = null
+    isSosPending,
+}: TrackRecorderDeps): TrackRecorder {
+    let activeRound: Round | null = null
     let previous: Fix | null = null
-    let lastWordAt = 0
-    let ticker: ReturnType<typeof setInterval> | undefined
+    let lastContactAt = 0
+    let timer: ReturnType<typeof setInterval> | undefined
 
     async function record(fix: Fix): Promise<void> {
-        if (!walked) return
+        if (!activeRound) return
         const phoneNow = devices.clock.now()
         const at = fix.at + clock.now() - phoneNow
-        const since = (walked.startedAt ?? 0) - LOOK_EVERY
-        if (at < since || at >= walked.windowEnd) return
+        const since = (activeRound.startedAt ?? 0) - UPDATE_INTERVAL
+        if (at < since || at >= activeRound.windowEnd) return
         // After the clock is set back, every new fix would pass for a replay.
-        if (previous && previous.at > phoneNow + LOOK_EVERY) previous = null
+        if (previous && previous.at > phoneNow + UPDATE_INTERVAL)
+            previous = null
         if (!shouldRecordFix(previous, fix)) return
         previous = fix
         const isHeldUp = outbox.store.getState().items.some(isWaiting)
         try {
             await outbox.add({
                 kind: 'track',
-                params: { roundId: walked.id },
+                params: { roundId: activeRound.id },
                 payload: { points: [fix] },
             })
             // A point that is held up behind something else tells the desk nothing.
-            if (!isHeldUp) lastWordAt = clock.now()
+            if (!isHeldUp) lastContactAt = clock.now()
         } catch {
             // The outbox shows that the disk is full, and checking in goes on.
         }
@@ -71,9 +72,9 @@ export function createRecorder({
 
     // It says that the phone is there now, so it is never queued.
     async function checkIn(roundId: string): Promise<void> {
-        if (Math.abs(clock.now() - lastWordAt) < CHECK_IN_EVERY) return
-        if (mustYield() || session.store.getState().expired) return
-        lastWordAt = clock.now()
+        if (Math.abs(clock.now() - lastContactAt) < CHECK_IN_INTERVAL) return
+        if (isSosPending() || session.store.getState().expired) return
+        lastContactAt = clock.now()
         await api
             .call(trackingApi.record, {
                 params: { roundId },
@@ -82,10 +83,10 @@ export function createRecorder({
             .catch(() => undefined)
     }
 
-    async function review(): Promise<void> {
+    async function update(): Promise<void> {
         const patroller = getPatroller(session.store.getState())
-        const before = walked
-        walked =
+        const before = activeRound
+        activeRound =
             patroller &&
             findActiveRound(
                 applyOutboxToRounds(
@@ -96,23 +97,24 @@ export function createRecorder({
                 patroller,
                 clock.now(),
             )
-        if (walked?.id !== before?.id) {
+        if (activeRound?.id !== before?.id) {
             previous = null
-            lastWordAt = clock.now()
-            clearInterval(ticker)
-            if (walked) ticker = setInterval(() => void review(), LOOK_EVERY)
-            locationWatcher.store.setState({ roundId: walked?.id ?? null })
-            locationWatcher.need('round', walked !== null)
+            lastContactAt = clock.now()
+            clearInterval(timer)
+            if (activeRound)
+                timer = setInterval(() => void update(), UPDATE_INTERVAL)
+            locationWatcher.store.setState({ roundId: activeRound?.id ?? null })
+            locationWatcher.setBackgroundNeed('round', activeRound !== null)
         }
-        if (walked) await checkIn(walked.id)
+        if (activeRound) await checkIn(activeRound.id)
     }
 
     locationWatcher.onFix(record)
-    today.onRead(() => void review())
+    today.onRead(() => void update())
     outbox.store.subscribe((now, before) => {
         if (now.items !== before.items || now.rounds !== before.rounds)
-            void review()
+            void update()
     })
 
-    return { review }
+    return { update }
 }
