@@ -21,7 +21,7 @@ import {
     pressSos,
     roundPanel,
 } from './support/desk.ts'
-import { heard } from './support/sound.ts'
+import { getPlayedAudio } from './support/sound.ts'
 import { test } from './support/test.ts'
 
 const card = (page: Page, name: string | RegExp) =>
@@ -34,12 +34,12 @@ async function storedAlerts({ operator }: Firm, type: AlertType) {
 test(
     'a round whose window passes without a start is missed, and alerts the desk',
     { tag: '@check-07' },
-    async ({ firm, open, passTime }) => {
+    async ({ firm, open, advanceClocks }) => {
         const { round } = await planDepot(firm)
         const desk = await openDesk(open, firm.operator, { address: '/rounds' })
         await expect(card(desk, /^Night perimeter/)).toContainText('Scheduled')
 
-        await passTime(HOUR)
+        await advanceClocks(HOUR)
 
         await expect(card(desk, /^Night perimeter/)).toContainText('Missed')
         await desk.getByRole('tab', { name: 'Alerts, 1 new' }).click()
@@ -59,7 +59,7 @@ test(
 test(
     'a window that ends with 2 checkpoints pending leaves the round incomplete and those visits missed',
     { tag: '@check-08' },
-    async ({ firm, open, passTime }) => {
+    async ({ firm, open, advanceClocks }) => {
         const { round } = await planDepot(firm)
         await startRound(firm.guard, round)
         const desk = await openDesk(open, firm.operator, {
@@ -69,7 +69,7 @@ test(
         await verifyVisit(firm.guard, round, 1)
         await expect(panel.getByText('Pending', { exact: true })).toHaveCount(2)
 
-        await passTime(HOUR)
+        await advanceClocks(HOUR)
 
         await expect(
             panel.getByText('Incomplete', { exact: true }),
@@ -91,14 +91,14 @@ test(
 test(
     '11 minutes with no verification, against a gap of 10, raise exactly one alert',
     { tag: '@check-09' },
-    async ({ firm, open, passTime }) => {
+    async ({ firm, open, advanceClocks }) => {
         const { round } = await planDepot(firm, { plan: { maxGapMin: 10 } })
         const desk = await openDesk(open, firm.operator, { address: '/alerts' })
         await startRound(firm.guard, round)
-        await passTime(9 * MINUTE)
+        await advanceClocks(9 * MINUTE)
         expect(await storedAlerts(firm, 'late_checkpoint')).toHaveLength(0)
 
-        await passTime(2 * MINUTE)
+        await advanceClocks(2 * MINUTE)
 
         await expect(card(desk, 'Late for Main gate')).toHaveCount(1)
         await card(desk, 'Late for Main gate').click()
@@ -113,7 +113,7 @@ test(
             /Acknowledged by Tomas Reid.*Resolved by Tomas Reid\s*Held up by a delivery/,
         )
 
-        await passTime(30 * MINUTE)
+        await advanceClocks(30 * MINUTE)
 
         await chooseFilter(desk, 'Status', 'All statuses')
         await expect(card(desk, 'Late for Main gate')).toContainText('Resolved')
@@ -136,8 +136,8 @@ test(
             })
 
         await expect(card(desk, 'Open: 33')).toBeVisible()
-        await expect.poll(() => heard(desk).chimes).toBeGreaterThan(0)
-        expect(heard(desk).ringing).toBe(false)
+        await expect.poll(() => getPlayedAudio(desk).chimes).toBeGreaterThan(0)
+        expect(getPlayedAudio(desk).ringing).toBe(false)
         await chooseFilter(desk, 'Type', 'Wrong tag')
         await desk.getByRole('button', { name: 'Select several' }).click()
         await desk.getByRole('button', { name: 'Select all' }).click()
@@ -167,7 +167,7 @@ test(
             name: 'City Library',
             ...offsetPoint(HARBOUR_DEPOT, 4000, 90),
         }
-        const beats = [
+        const guardRounds = [
             { guard: firm.guard, site: HARBOUR_DEPOT },
             {
                 guard: await firm.addUser('patroller', 'Mina Park'),
@@ -179,7 +179,7 @@ test(
             },
         ]
         const desk = await openDesk(open, firm.operator)
-        for (const { guard, site } of beats) {
+        for (const { guard, site } of guardRounds) {
             const { round } = await planDepot(firm, {
                 guard,
                 site,
@@ -216,11 +216,11 @@ test(
 test(
     'the desk gives a round that nobody has started to another patroller',
     { tag: '@desk' },
-    async ({ firm, open, passTime }) => {
+    async ({ firm, open, advanceClocks }) => {
         const { round } = await planDepot(firm)
         const relief = await firm.addUser('patroller', 'Mina Park')
         const desk = await openDesk(open, firm.operator, { address: '/rounds' })
-        await passTime(20 * MINUTE)
+        await advanceClocks(20 * MINUTE)
         await expect(card(desk, /^Night perimeter/)).toContainText(
             'Not started',
         )

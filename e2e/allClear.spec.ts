@@ -9,10 +9,10 @@ import {
     openDesk,
     pressSos,
     ringing,
-    untilLive,
+    waitUntilLive,
 } from './support/desk.ts'
-import { button, inSight } from './support/patrolling.ts'
-import { heard } from './support/sound.ts'
+import { button, visibleText } from './support/patrol.ts'
+import { getPlayedAudio } from './support/sound.ts'
 import { PHONE, setPhone, test } from './support/test.ts'
 
 const openTab = (page: Page, name: string) =>
@@ -26,16 +26,16 @@ test(
         await planDepot(firm, { site: { name: 'City Library' } })
         const desk = await openDesk(open, firm.operator)
         await chooseFilter(desk, 'Site', 'City Library')
-        await expect(inSight(desk, 'All clear')).toBeVisible()
+        await expect(visibleText(desk, 'All clear')).toBeVisible()
 
         await startRound(firm.guard, round)
         await readWrongTag(firm.guard, round, 1)
 
-        await expect(inSight(desk, 'All clear')).toBeHidden()
-        await expect(inSight(desk, '1 alert at another site')).toBeVisible()
+        await expect(visibleText(desk, 'All clear')).toBeHidden()
+        await expect(visibleText(desk, '1 alert at another site')).toBeVisible()
         await expect(button(desk, 'Open alerts: 0 of 1')).toBeVisible()
         await expect(
-            inSight(desk, 'Nobody is on patrol at this site'),
+            visibleText(desk, 'Nobody is on patrol at this site'),
         ).toBeVisible()
 
         await openTab(desk, 'Rounds')
@@ -44,7 +44,7 @@ test(
         ).toBeVisible()
 
         await openTab(desk, 'Alerts')
-        await expect(inSight(desk, 'No alerts match')).toBeVisible()
+        await expect(visibleText(desk, 'No alerts match')).toBeVisible()
         await button(desk, 'Show all').click()
         await expect(button(desk, /^Wrong tag at Main gate/)).toBeVisible()
     },
@@ -64,7 +64,7 @@ test(
         const desk = await openDesk(open, firm.operator)
         for (const [tab, claim] of Object.entries(claims)) {
             await openTab(desk, tab)
-            await expect(inSight(desk, claim)).toBeVisible()
+            await expect(visibleText(desk, claim)).toBeVisible()
         }
 
         await setPhone(desk, { airplane: true })
@@ -79,7 +79,7 @@ test(
         await expect(desk).toHaveTitle(/^Offline/)
 
         await setPhone(desk, { airplane: false })
-        await expect(inSight(desk, 'All clear')).toBeVisible()
+        await expect(visibleText(desk, 'All clear')).toBeVisible()
         await expect(button(desk, 'On patrol: 0')).toBeVisible()
     },
 )
@@ -88,10 +88,10 @@ test(
     'on a phone a real call outranks an earlier one that was sent by mistake',
     { tag: '@desk' },
     async ({ firm, open }) => {
-        const slip = firm.guard.newWrite()
-        await pressSos(firm.guard, slip)
+        const mistakenSos = firm.guard.newWrite()
+        await pressSos(firm.guard, mistakenSos)
         await firm.guard.call(sosApi.mistake, {
-            params: { pressId: slip.clientId },
+            params: { pressId: mistakenSos.clientId },
             body: firm.guard.newWrite(),
         })
         await pressSos(await firm.addUser('patroller', 'Mina Park'))
@@ -125,7 +125,7 @@ test(
             before: (page) => page.clock.install(),
         })
         const usualTitle = await desk.title()
-        const sounds = () => heard(desk).chimes
+        const sounds = () => getPlayedAudio(desk).chimes
 
         await desk.context().setOffline(true)
         await expect(desk).toHaveTitle(/^Offline/)
@@ -139,7 +139,7 @@ test(
         await expect(desk).toHaveTitle(/^Offline/)
 
         await desk.context().setOffline(false)
-        await untilLive(desk)
+        await waitUntilLive(desk)
         await expect(desk).toHaveTitle(usualTitle)
     },
 )

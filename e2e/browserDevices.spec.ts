@@ -10,12 +10,12 @@ import { fixAt } from '../dev/server/fixtures/roundSteps.ts'
 import {
     beginVerifying,
     button,
-    inSight,
+    visibleText,
     openRound,
     startRound,
     takePhoto,
-} from './support/patrolling.ts'
-import { heard, listen } from './support/sound.ts'
+} from './support/patrol.ts'
+import { getPlayedAudio, trackAudio } from './support/sound.ts'
 import { test } from './support/test.ts'
 
 const chromium = findChromium()
@@ -49,10 +49,10 @@ test("a checkpoint is verified with the browser's own location and camera", asyn
     })
     await startRound(page, round)
     await beginVerifying(page)
-    await expect(inSight(page, '80 m away')).toBeVisible()
+    await expect(visibleText(page, '80 m away')).toBeVisible()
 
     await page.context().setGeolocation(geolocationAt(store))
-    await expect(inSight(page, 'In range')).toBeVisible()
+    await expect(visibleText(page, 'In range')).toBeVisible()
     await button(page, 'Open camera').click()
     await takePhoto(page)
     await button(page, 'Confirm').click()
@@ -86,7 +86,7 @@ test('a browser that denies location blocks Start', async ({ firm, open }) => {
 
 /** Playwright keeps every tab in front and shows no notifications, so the page is told otherwise and its notifications are listed. */
 async function hideTab(page: Page) {
-    await listen(page)
+    await trackAudio(page)
     await page.addInitScript(() => {
         Object.defineProperty(document, 'hidden', {
             value: true,
@@ -127,7 +127,7 @@ test('a desk in a hidden tab rings, retitles itself and notifies the system unti
     const { id } = await firm.guard.call(sosApi.press, {
         body: firm.guard.newWrite(),
     })
-    await expect.poll(() => heard(desk).ringing).toBe(true)
+    await expect.poll(() => getPlayedAudio(desk).ringing).toBe(true)
     await expect
         .poll(notifications)
         .toEqual([expect.stringContaining(firm.guard.name)])
@@ -142,7 +142,7 @@ test('a desk in a hidden tab rings, retitles itself and notifies the system unti
         .toEqual([expect.stringContaining('51.50000, -0.10000')])
 
     await firm.operator.call(alertsApi.acknowledge, { params: { alertId: id } })
-    await expect.poll(() => heard(desk).ringing).toBe(false)
+    await expect.poll(() => getPlayedAudio(desk).ringing).toBe(false)
     await expect.poll(notifications).toEqual([])
     await expect(desk).toHaveTitle('Wardline')
 })

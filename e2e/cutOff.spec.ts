@@ -3,7 +3,7 @@ import { planDepot } from '../dev/server/fixtures/depot.ts'
 import { startRound } from '../dev/server/fixtures/roundSteps.ts'
 import { signInWithCode } from './support/accounts.ts'
 import { alertPanel, banner, openDesk, pressSos } from './support/desk.ts'
-import { button, heading } from './support/patrolling.ts'
+import { button, heading } from './support/patrol.ts'
 import { beginSigningOut, sendByKeyboard } from './support/sos.ts'
 import { test } from './support/test.ts'
 

@@ -18,7 +18,7 @@ import {
     pressSos,
     ringing,
 } from './support/desk.ts'
-import { heard, listen } from './support/sound.ts'
+import { getPlayedAudio, trackAudio } from './support/sound.ts'
 import { sendByKeyboard } from './support/sos.ts'
 import { PHONE, test } from './support/test.ts'
 
@@ -34,19 +34,19 @@ test(
     'two desks ring for a guard, and one press stops both and tells the guard',
     { tag: '@desk' },
     async ({ firm, open }) => {
-        const monitor = await openDesk(open, firm.operator)
-        const pocket = await openDesk(open, firm.admin, {
+        const desktop = await openDesk(open, firm.operator)
+        const phoneDesk = await openDesk(open, firm.admin, {
             address: '/people',
             viewport: PHONE,
         })
         const guard = await open(firm.guard, {
             address: '/patrol/sos',
-            before: listen,
+            before: trackAudio,
         })
 
         await sendByKeyboard(guard)
 
-        for (const desk of [monitor, pocket]) {
+        for (const desk of [desktop, phoneDesk]) {
             await expect(banner(desk)).toContainText(
                 'Emergency: Amara Osei needs help',
             )
@@ -55,9 +55,9 @@ test(
         }
         await expect(guard.getByText('Showing on 2 desks')).toBeVisible()
 
-        await acknowledgeButton(pocket).click()
+        await acknowledgeButton(phoneDesk).click()
 
-        for (const desk of [monitor, pocket]) {
+        for (const desk of [desktop, phoneDesk]) {
             await expect(banner(desk)).toContainText(
                 'Helen Marsh is helping Amara Osei',
             )
@@ -68,24 +68,24 @@ test(
             guard.getByRole('heading', { name: 'Help acknowledged' }),
         ).toBeVisible()
 
-        await beginResolving(pocket, 'The mobile unit is with her.')
-        await resolveButton(pocket).click()
+        await beginResolving(phoneDesk, 'The mobile unit is with her.')
+        await resolveButton(phoneDesk).click()
 
-        await expect(banner(monitor)).toBeHidden()
-        await expect(alertPanel(monitor)).toContainText(
+        await expect(banner(desktop)).toBeHidden()
+        await expect(alertPanel(desktop)).toContainText(
             'The mobile unit is with her.',
         )
         await expect(
             guard.getByRole('heading', { name: 'Emergency resolved' }),
         ).toBeVisible()
-        expect(heard(guard)).toEqual({ ringing: false, chimes: 0 })
+        expect(getPlayedAudio(guard)).toEqual({ ringing: false, chimes: 0 })
     },
 )
 
 test(
     'the panel follows a moving emergency, takes messages and notes, and reminds a desk that leaves it',
     { tag: '@desk' },
-    async ({ firm, testServer, open, passTime }) => {
+    async ({ firm, testServer, open, advanceClocks }) => {
         const { round } = await planDepot(firm)
         await startRound(firm.guard, round)
         const desk = await openDesk(open, firm.operator)
@@ -128,7 +128,7 @@ test(
             .toEqual({ unread: 1 })
         await panel.getByRole('button', { name: 'Leave the messages' }).click()
 
-        await passTime(10 * MINUTE)
+        await advanceClocks(10 * MINUTE)
         await expect(banner(desk)).toContainText(
             'Still unresolved: the emergency of Amara Osei',
         )

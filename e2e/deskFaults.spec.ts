@@ -10,10 +10,10 @@ import {
     openDesk,
     pressSos,
     ringing,
-    tappedLine,
-    untilLive,
+    createSocketProxy,
+    waitUntilLive,
 } from './support/desk.ts'
-import { heard, listen } from './support/sound.ts'
+import { getPlayedAudio, trackAudio } from './support/sound.ts'
 import { setPhone, test } from './support/test.ts'
 
 /** Headless Chromium has no hidden tabs and no notification centre, so the page is given both. Like a hidden tab, it gets no frames. */
@@ -78,7 +78,7 @@ test(
 
         const desk = await open(firm.operator, {
             address: '/desk',
-            before: listen,
+            before: trackAudio,
         })
 
         // Looking into the page would count as a press, so the server is asked whether the banner is up.
@@ -87,7 +87,7 @@ test(
                 timeout: 45 * SECOND,
             })
             .toMatchObject({ alerts: [{ shownOnDesks: 1 }] })
-        expect(heard(desk).ringing).toBe(false)
+        expect(getPlayedAudio(desk).ringing).toBe(false)
         await expect(desk.getByText('Sound is blocked')).toBeVisible()
         await expect(
             alertPanel(desk).getByRole('heading', { name: 'Amara Osei' }),
@@ -104,13 +104,13 @@ test(
     'a socket that goes silent without closing is noticed, and the emergency comes by polling',
     { tag: '@desk' },
     async ({ firm, open }) => {
-        const line = tappedLine()
-        const desk = await openDesk(open, firm.operator, { before: line.tap })
+        const proxy = createSocketProxy()
+        const desk = await openDesk(open, firm.operator, { before: proxy.tap })
         const warning = desk.getByText(
             'Reconnecting. Alerts may be a few seconds late.',
         )
 
-        line.silent = true
+        proxy.silent = true
         await pressSos(firm.guard)
 
         await expect(warning).toBeVisible({ timeout: 20 * SECOND })
@@ -119,8 +119,8 @@ test(
         await acknowledgeButton(desk).click()
         await expect.poll(ringing(desk)).toBe(false)
 
-        line.silent = false
-        await untilLive(desk)
+        proxy.silent = false
+        await waitUntilLive(desk)
         await expect(warning).toBeHidden()
         await expect(banner(desk)).toContainText(
             'Tomas Reid is helping Amara Osei',
@@ -149,14 +149,14 @@ test(
 
         await expect(banner(desk)).toContainText('Mina Park')
         await expect(banner(desk)).not.toContainText('Amara Osei')
-        await untilLive(desk)
+        await waitUntilLive(desk)
     },
 )
 
 test(
     'a hidden tab rings, and notifies the system again after each minute unanswered',
     { tag: '@desk' },
-    async ({ firm, open, passTime }) => {
+    async ({ firm, open, advanceClocks }) => {
         const desk = await openDesk(open, firm.operator)
         const notified = () => desk.evaluate(() => globalThis.notified)
         const headline =
@@ -170,7 +170,7 @@ test(
         await expect
             .poll(() => firm.guard.call(alertsApi.current))
             .toMatchObject({ alerts: [{ shownOnDesks: 1 }] })
-        await passTime(MINUTE)
+        await advanceClocks(MINUTE)
         await expect
             .poll(notified)
             .toEqual([headline, `${headline} · SOS pressed 1 min ago`])
@@ -222,7 +222,7 @@ test(
         await desk.getByRole('button', { name: 'Sign in again' }).click()
         await expect.poll(ringing(desk)).toBe(false)
         await signInWithCode(desk, testServer.mailbox, firm.admin.email)
-        await untilLive(desk)
+        await waitUntilLive(desk)
         await expect(desk).not.toHaveTitle('This desk is signed out')
     },
 )

@@ -5,8 +5,8 @@ import { messagesApi } from '@wardline/domain/messages/api'
 import type { Firm } from '../dev/server/fixtures/firm.ts'
 import { signInWithCode } from './support/accounts.ts'
 import { alertPanel, banner, openDesk, pressSos } from './support/desk.ts'
-import { button, inSight, sendMessage } from './support/patrolling.ts'
-import { MONITOR, PHONE, test } from './support/test.ts'
+import { button, visibleText, sendMessage } from './support/patrol.ts'
+import { DESKTOP, PHONE, test } from './support/test.ts'
 
 const field = (page: Page) => page.getByRole('textbox')
 
@@ -26,7 +26,7 @@ function loseNextReply(page: Page, address: string) {
     )
 }
 
-async function writtenOn({ admin }: Firm, { id }: Alert) {
+async function getNotes({ admin }: Firm, { id }: Alert) {
     const { timeline } = await admin.call(alertsApi.read, {
         params: { alertId: id },
     })
@@ -40,22 +40,22 @@ test(
         const call = await pressSos(firm.guard)
         await pressSos(await firm.addUser('patroller', 'Mina Park'))
         const desk = await openDesk(open, firm.operator)
-        const halves = [
+        const drafts = [
             ['Resolve with a note', 'Police attended and'],
             ['Add a note', 'Police log 44'],
             ['Message patroller', 'Stay where'],
         ]
-        async function expectEachField(textOf: (half: string) => string) {
-            for (const [action, half] of halves) {
+        async function expectEachField(getText: (draft: string) => string) {
+            for (const [action, draft] of drafts) {
                 await button(desk, action).click()
-                await expect(field(desk)).toHaveValue(textOf(half))
+                await expect(field(desk)).toHaveValue(getText(draft))
                 await button(desk, /^(Close|Leave the messages)$/).click()
             }
         }
 
-        for (const [action, half] of halves) {
+        for (const [action, draft] of drafts) {
             await button(desk, action).click()
-            await field(desk).fill(half)
+            await field(desk).fill(draft)
             await openCall(desk, 'Mina Park')
             await button(desk, action).click()
             await expect(field(desk)).toHaveValue('')
@@ -68,11 +68,11 @@ test(
         await desk.keyboard.type('.')
         await expect(field(desk)).toHaveValue('Police attended and.')
         await desk.keyboard.press('Backspace')
-        await desk.setViewportSize(MONITOR)
+        await desk.setViewportSize(DESKTOP)
 
         await desk.goto(`/alert/${call.id}`)
         await expect(alertPanel(desk)).toContainText('“Police log 44”')
-        await expectEachField((half) => half)
+        await expectEachField((draft) => draft)
 
         await desk.getByRole('tab', { name: 'Settings' }).click()
         await button(desk, 'Sign out').click()
@@ -93,13 +93,13 @@ test(
         await button(desk, 'Add a note').click()
         await field(desk).fill('Police log 4471')
         await button(desk, 'Save').click()
-        await expect(inSight(desk, /cannot be reached/)).toBeVisible()
+        await expect(visibleText(desk, /cannot be reached/)).toBeVisible()
         await desk.reload()
         await button(desk, 'Add a note').click()
         await field(desk).fill('Police log 4471')
         await button(desk, 'Save').click()
         await expect(field(desk)).toBeHidden()
-        expect(await writtenOn(firm, call)).toEqual(['Police log 4471'])
+        expect(await getNotes(firm, call)).toEqual(['Police log 4471'])
 
         await button(desk, 'Resolve with a note').click()
         await field(desk).fill('The dock is secure.')
@@ -117,7 +117,7 @@ test(
         await button(desk, 'Save').click()
         await expect(field(desk)).toBeHidden()
 
-        expect(await writtenOn(firm, call)).toEqual([
+        expect(await getNotes(firm, call)).toEqual([
             'Police log 4471',
             'She is safe.',
             'The dock is secure.',

@@ -8,13 +8,13 @@ import {
     openDesk,
     pressSos,
 } from './support/desk.ts'
-import { button, heading, inSight, startRound } from './support/patrolling.ts'
+import { button, heading, visibleText, startRound } from './support/patrol.ts'
 import { sendByKeyboard } from './support/sos.ts'
-import { setPhone, test, type World } from './support/test.ts'
+import { setPhone, test, type Fixtures } from './support/test.ts'
 
 const SHARED = 'The desk can see your position'
 
-async function callForHelp({ firm, open }: Pick<World, 'firm' | 'open'>) {
+async function callForHelp({ firm, open }: Pick<Fixtures, 'firm' | 'open'>) {
     const phone = await open(firm.guard, {
         address: '/patrol/sos',
         viewport: { width: 320, height: 568 },
@@ -33,17 +33,17 @@ async function expectFirst(phone: Page, warning: Locator) {
 test(
     'the guard is told when the only desk closes, before and after it acknowledges',
     { tag: '@emergency-screen' },
-    async ({ firm, open, passTime }) => {
+    async ({ firm, open, advanceClocks }) => {
         const first = await openDesk(open, firm.operator)
         const phone = await callForHelp({ firm, open })
-        const showing = inSight(phone, 'Showing on 1 desk')
+        const showing = visibleText(phone, 'Showing on 1 desk')
         await showing.scrollIntoViewIfNeeded()
 
         await first.close()
 
         await expect(showing).toBeHidden()
-        await expectFirst(phone, inSight(phone, 'Nobody is at a desk'))
-        await expect(inSight(phone, SHARED)).toBeHidden()
+        await expectFirst(phone, visibleText(phone, 'Nobody is at a desk'))
+        await expect(visibleText(phone, SHARED)).toBeHidden()
 
         // A desk whose socket is blocked shows the call by polling.
         const second = await open(firm.operator, {
@@ -54,51 +54,61 @@ test(
                 ),
         })
         await expect(showing).toBeVisible()
-        await passTime(MINUTE)
-        await expect(inSight(phone, 'Nobody has answered yet')).toBeVisible()
+        await advanceClocks(MINUTE)
+        await expect(
+            visibleText(phone, 'Nobody has answered yet'),
+        ).toBeVisible()
         await expect(showing).toBeVisible()
         await acknowledgeButton(second).click()
-        const handling = inSight(phone, 'Tomas Reid is dealing with it')
+        const handling = visibleText(phone, 'Tomas Reid is dealing with it')
         await expect(handling).toBeVisible()
 
         await second.close()
-        await passTime(MINUTE)
+        await advanceClocks(MINUTE)
 
-        await expectFirst(phone, inSight(phone, 'No desk is connected now'))
+        await expectFirst(phone, visibleText(phone, 'No desk is connected now'))
         await expect(handling).toBeHidden()
-        await expect(inSight(phone, 'Acknowledged by Tomas Reid')).toBeVisible()
+        await expect(
+            visibleText(phone, 'Acknowledged by Tomas Reid'),
+        ).toBeVisible()
     },
 )
 
 test(
     'the guard is told when the desk has no current position, and when the phone is out of touch',
     { tag: '@emergency-screen' },
-    async ({ firm, open, passTime }) => {
+    async ({ firm, open, advanceClocks }) => {
         await openDesk(open, firm.operator)
         const phone = await callForHelp({ firm, open })
-        const denied = inSight(phone, /^Location is/)
-        await expect(inSight(phone, 'Showing on 1 desk')).toBeVisible()
-        await expect(inSight(phone, SHARED)).toBeVisible()
+        const denied = visibleText(phone, /^Location is/)
+        await expect(visibleText(phone, 'Showing on 1 desk')).toBeVisible()
+        await expect(visibleText(phone, SHARED)).toBeVisible()
 
         await setPhone(phone, { permission: 'denied' })
 
-        await expect(inSight(phone, SHARED)).toBeHidden()
+        await expect(visibleText(phone, SHARED)).toBeHidden()
         await expectFirst(phone, denied)
 
         await setPhone(phone, { airplane: true })
 
-        await expect(inSight(phone, 'Showing on 1 desk')).toBeHidden()
-        await expectFirst(phone, inSight(phone, 'No connection to the desk'))
+        await expect(visibleText(phone, 'Showing on 1 desk')).toBeHidden()
+        await expectFirst(
+            phone,
+            visibleText(phone, 'No connection to the desk'),
+        )
         await expectFirst(phone, denied)
         await expect(button(phone, 'Allow')).toBeInViewport({ ratio: 1 })
 
         await setPhone(phone, { airplane: false, permission: 'always' })
-        await expect(inSight(phone, SHARED)).toBeVisible()
+        await expect(visibleText(phone, SHARED)).toBeVisible()
         await setPhone(phone, { point: null })
-        await passTime(2 * MINUTE)
+        await advanceClocks(2 * MINUTE)
 
-        await expectFirst(phone, inSight(phone, 'cannot see where you are now'))
-        await expect(inSight(phone, 'position: 2 min ago')).toBeVisible()
+        await expectFirst(
+            phone,
+            visibleText(phone, 'cannot see where you are now'),
+        )
+        await expect(visibleText(phone, 'position: 2 min ago')).toBeVisible()
     },
 )
 
@@ -124,6 +134,8 @@ test(
 
         await expect(alertPanel(desk)).toContainText('Mall lock-up')
         await expect(alertPanel(desk)).not.toContainText('Night perimeter')
-        await expect(inSight(phone, 'Mall lock-up · North Mall')).toBeVisible()
+        await expect(
+            visibleText(phone, 'Mall lock-up · North Mall'),
+        ).toBeVisible()
     },
 )

@@ -5,7 +5,7 @@ import { test } from './support/test.ts'
 const PLAN_VIEW = 'Plan view, without map tiles'
 
 /** As much of Google's script as the app calls, after its documented interface. It draws nothing. */
-function standInForGoogle() {
+function fakeGoogleMaps() {
     const listeners = []
     const addListener = (_map, event, handler) => {
         listeners.push({ event, handler })
@@ -78,11 +78,11 @@ test(
         let askedGoogle
         const page = await open(firm.operator, {
             address: `/record/${round.id}`,
-            before: (opening) => {
-                askedGoogle = opening.waitForRequest(
+            before: (newPage) => {
+                askedGoogle = newPage.waitForRequest(
                     /maps\.googleapis\.com.*key=test-key/,
                 )
-                return withKey()(opening)
+                return withKey()(newPage)
             },
         })
         await askedGoogle
@@ -119,7 +119,7 @@ test(
         const { round, site } = await planDepot(firm)
         const page = await open(firm.operator, {
             address: `/record/${round.id}`,
-            before: withKey(standInForGoogle),
+            before: withKey(fakeGoogleMaps),
         })
         const seen = () =>
             page.evaluate(() => ({

@@ -9,10 +9,10 @@ import {
 } from '../dev/server/fixtures/roundSteps.ts'
 import {
     button,
-    inSight,
+    visibleText,
     sendMessage,
     takePhoto,
-} from './support/patrolling.ts'
+} from './support/patrol.ts'
 import { setPhone, test } from './support/test.ts'
 
 test('a patroller and the desk talk live, and can change their words until the round ends', async ({
@@ -27,7 +27,7 @@ test('a patroller and the desk talk live, and can change their words until the r
     const phone = await open(firm.guard, {
         address: `/patrol/round/${round.id}`,
     })
-    await expect(inSight(desk, 'No messages yet')).toBeVisible()
+    await expect(visibleText(desk, 'No messages yet')).toBeVisible()
 
     await button(phone, 'Message').click()
     await button(phone, 'Add a photo').click()
@@ -46,29 +46,29 @@ test('a patroller and the desk talk live, and can change their words until the r
         .getByRole('textbox')
         .fill('A van is parked at gate B')
     await button(phone, 'Save').click()
-    await expect(inSight(desk, /^A van is parked at gate B/)).toBeVisible()
+    await expect(visibleText(desk, /^A van is parked at gate B/)).toBeVisible()
 
     await button(phone, 'Back').click()
     await expect(button(phone, 'Occurrence')).toBeVisible()
     await desk.getByRole('textbox', { name: 'Message' }).fill('It is expected')
     await desk.keyboard.press('Enter')
     await button(phone, 'Message, 1 new').click()
-    await expect(inSight(phone, 'It is expected')).toBeVisible()
+    await expect(visibleText(phone, 'It is expected')).toBeVisible()
     await expect
         .poll(() => firm.guard.call(messagesApi.unread))
         .toEqual({ unread: 0 })
 
     await setPhone(phone, { airplane: true })
     await button(phone, 'Running late').click()
-    await expect(inSight(phone, /· Waiting to send/)).toBeVisible()
+    await expect(visibleText(phone, /· Waiting to send/)).toBeVisible()
     await setPhone(phone, { airplane: false })
-    await expect(inSight(desk, /^Running late/)).toBeVisible()
-    await expect(inSight(phone, /· Waiting to send/)).toBeHidden()
+    await expect(visibleText(desk, /^Running late/)).toBeVisible()
+    await expect(visibleText(phone, /· Waiting to send/)).toBeHidden()
 
     await button(phone, 'Edit or delete: Running late').click()
     await button(phone, 'Delete message').click()
     await button(phone, 'Delete').click()
-    await expect(inSight(desk, /^Running late/)).toBeHidden()
+    await expect(visibleText(desk, /^Running late/)).toBeHidden()
 
     await expect(button(desk, /^Edit or delete/)).toHaveCount(1)
     await verifyVisit(firm.guard, round, 1)
@@ -120,7 +120,7 @@ test('a draft at the desk outlasts another thread and a lost reply, and a long t
     await expect(field).toHaveValue('')
     await button(desk, /^Amara Osei/).click()
     await button(desk, 'Send').click()
-    await expect(inSight(desk, /cannot be reached/)).toBeVisible()
+    await expect(visibleText(desk, /cannot be reached/)).toBeVisible()
     await expect(field).toHaveValue('Thank you')
     await button(desk, 'Send').click()
     await expect(field).toHaveValue('')
@@ -130,7 +130,7 @@ test('a draft at the desk outlasts another thread and a lost reply, and a long t
         query: {},
     })
     expect(messages.items.filter(({ fromDesk }) => fromDesk)).toHaveLength(1)
-    await expect(inSight(desk, 'Door 1 is locked')).toBeHidden()
+    await expect(visibleText(desk, 'Door 1 is locked')).toBeHidden()
     await button(desk, 'Show more').click()
-    await expect(inSight(desk, 'Door 1 is locked')).toBeVisible()
+    await expect(visibleText(desk, 'Door 1 is locked')).toBeVisible()
 })

@@ -10,15 +10,15 @@ import {
     openDesk,
     pressSos,
     ringing,
-    untilLive,
+    waitUntilLive,
 } from './support/desk.ts'
 import {
-    newerServer,
+    createNewerServer,
     raiseNewerAlerts,
     serveNewBuild,
 } from './support/newerServer.ts'
-import { exportPdf } from './support/paperwork.ts'
-import { button, heading, inSight } from './support/patrolling.ts'
+import { exportPdf } from './support/pdf.ts'
+import { button, heading, visibleText } from './support/patrol.ts'
 import { sendByKeyboard } from './support/sos.ts'
 import { setPhone, test } from './support/test.ts'
 
@@ -70,7 +70,7 @@ test(
     { tag: '@upgrade' },
     async ({ testServer, firm, open }) => {
         const { round, checkpoints } = await planDepot(firm)
-        const server = newerServer()
+        const server = createNewerServer()
         const desk = await openDesk(open, firm.operator, { before: server.tap })
         const phone = await open(firm.guard, {
             phone: { point: offsetPoint(checkpoints[0], 40, 0) },
@@ -94,7 +94,7 @@ test(
         await expect(heading(phone, 'Help requested')).toBeVisible()
 
         await button(phone, 'Back').click()
-        await expect(inSight(phone, /^Update Wardline\./)).toBeVisible()
+        await expect(visibleText(phone, /^Update Wardline\./)).toBeVisible()
         for (const page of [desk, phone])
             await page.unrouteAll({ behavior: 'ignoreErrors' })
     },
@@ -105,20 +105,22 @@ test(
     { tag: '@upgrade' },
     async ({ firm, open }) => {
         const desk = await openDesk(open, firm.operator)
-        const offer = desk.getByText('A new version of Wardline is ready.')
+        const updateNotice = desk.getByText(
+            'A new version of Wardline is ready.',
+        )
         let loads = 0
         desk.on('load', () => (loads += 1))
-        await expect(offer).toBeHidden()
+        await expect(updateNotice).toBeHidden()
 
         await setPhone(desk, { airplane: true })
         await serveNewBuild(desk)
         await setPhone(desk, { airplane: false })
 
-        await expect(offer).toBeVisible()
+        await expect(updateNotice).toBeVisible()
         await setPhone(desk, { airplane: true })
-        await expect(offer).toBeHidden()
+        await expect(updateNotice).toBeHidden()
         await setPhone(desk, { airplane: false })
-        await untilLive(desk)
+        await waitUntilLive(desk)
         await pressSos(firm.guard)
         await expect.poll(ringing(desk)).toBe(true)
         expect(loads).toBe(0)
@@ -127,9 +129,9 @@ test(
         const checkedAgain = desk.waitForResponse('/')
         await button(desk, 'Reload').click()
         await (await checkedAgain).finished()
-        await untilLive(desk)
+        await waitUntilLive(desk)
         await expect(banner(desk)).toContainText('Amara Osei needs help')
-        await expect(offer).toBeHidden()
+        await expect(updateNotice).toBeHidden()
         expect(loads).toBe(1)
     },
 )

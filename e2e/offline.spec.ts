@@ -9,7 +9,7 @@ import {
     beginVerifying,
     button,
     heading,
-    inSight,
+    visibleText,
     openRound,
     reportOccurrence,
     sendMessage,
@@ -17,7 +17,7 @@ import {
     submitRound,
     verifyCheckpoint,
     walkOver,
-} from './support/patrolling.ts'
+} from './support/patrol.ts'
 import { setPhone, test } from './support/test.ts'
 
 function photoFiles(page: Page) {
@@ -27,7 +27,7 @@ function photoFiles(page: Page) {
     })
 }
 
-async function countOf({ db }: TestServer, table: 'attempts' | 'photos') {
+async function countRows({ db }: TestServer, table: 'attempts' | 'photos') {
     return (await db.selectFrom(table).select('id').execute()).length
 }
 
@@ -35,7 +35,7 @@ async function reconnectOnSyncScreen(page: Page) {
     await button(page, /^\d+ waiting$/).click()
     await expect(heading(page, 'Sync')).toBeVisible()
     await setPhone(page, { airplane: false })
-    await expect(inSight(page, 'Everything is sent')).toBeVisible({
+    await expect(visibleText(page, 'Everything is sent')).toBeVisible({
         timeout: 45_000,
     })
 }
@@ -51,12 +51,12 @@ test(
         await beginVerifying(phone)
         await verifyCheckpoint(phone, checkpoints[0])
         await verifyCheckpoint(phone, checkpoints[1])
-        expect(await countOf(testServer, 'attempts')).toBe(0)
-        let offers = 0
+        expect(await countRows(testServer, 'attempts')).toBe(0)
+        let attempts = 0
         await phone.route('**/visits', async (route) => {
             const response = await route.fetch()
-            offers += 1
-            await (offers === 1 ? route.abort() : route.fulfill({ response }))
+            attempts += 1
+            await (attempts === 1 ? route.abort() : route.fulfill({ response }))
         })
 
         await reconnectOnSyncScreen(phone)
@@ -65,15 +65,15 @@ test(
             params: { roundId: round.id },
         })
         expect(progress).toEqual(['verified', 'verified', 'pending'])
-        expect(offers).toBe(3)
-        expect(await countOf(testServer, 'attempts')).toBe(2)
+        expect(attempts).toBe(3)
+        expect(await countRows(testServer, 'attempts')).toBe(2)
     },
 )
 
 test(
     'a whole round with photos and no connection, reloaded halfway and synced after its window, is on the server once',
     { tag: '@offline' },
-    async ({ testServer, firm, open, passTime }) => {
+    async ({ testServer, firm, open, advanceClocks }) => {
         test.slow()
         const { round, checkpoints } = await planDepot(firm, {
             checkpoints: {
@@ -91,10 +91,10 @@ test(
             .poll(() => phone.evaluate(() => JSON.stringify(localStorage)))
             .toContain(round.id)
         await setPhone(phone, { airplane: true })
-        await passTime(10 * MINUTE)
+        await advanceClocks(10 * MINUTE)
         await phone.reload()
         await expect(
-            inSight(phone, /^Offline · updated 1\d min ago$/),
+            visibleText(phone, /^Offline · updated 1\d min ago$/),
         ).toBeVisible()
 
         await startRound(phone, round)
@@ -111,15 +111,15 @@ test(
         await verifyCheckpoint(phone, checkpoints[0])
 
         await phone.goto('/')
-        await expect(inSight(phone, '1/3')).toBeVisible()
+        await expect(visibleText(phone, '1/3')).toBeVisible()
         await openRound(phone, round)
         await beginVerifying(phone)
         for (const checkpoint of checkpoints.slice(1)) {
-            await walkOver(phone, checkpoint, () => passTime(3 * MINUTE))
+            await walkOver(phone, checkpoint, () => advanceClocks(3 * MINUTE))
             await verifyCheckpoint(phone, checkpoint)
         }
         await submitRound(phone)
-        await passTime(HOUR)
+        await advanceClocks(HOUR)
         await expect
             .poll(() => firm.operator.call(roundsApi.read, { params }))
             .toMatchObject({ status: 'missed' })
@@ -152,8 +152,8 @@ test(
             query: {},
         })
         expect(messages.items).toMatchObject([{ body: 'No signal down here' }])
-        expect(await countOf(testServer, 'attempts')).toBe(3)
-        expect(await countOf(testServer, 'photos')).toBe(2 + 4)
+        expect(await countRows(testServer, 'attempts')).toBe(3)
+        expect(await countRows(testServer, 'photos')).toBe(2 + 4)
         expect(await photoFiles(phone)).not.toContain('taken')
     },
 )

@@ -17,7 +17,7 @@ import {
     button,
     giveReason,
     heading,
-    inSight,
+    visibleText,
     openRound,
     reportOccurrence,
     skipCheckpoint,
@@ -26,7 +26,7 @@ import {
     submitRound,
     verifyCheckpoint,
     walkOver,
-} from './support/patrolling.ts'
+} from './support/patrol.ts'
 import { setPhone, test } from './support/test.ts'
 
 function stored({ operator }: Firm, { id }: Round) {
@@ -43,7 +43,7 @@ async function storedOnceCompleted(firm: Firm, round: Round) {
 test('a patroller walks a round from Start to Submit, and the server has all its evidence', async ({
     firm,
     open,
-    passTime,
+    advanceClocks,
 }) => {
     const { round, checkpoints } = await planDepot(firm, {
         checkpoints: {
@@ -58,7 +58,7 @@ test('a patroller walks a round from Start to Submit, and the server has all its
     await startRound(page, round)
     await beginVerifying(page)
     for (const [index, checkpoint] of checkpoints.entries()) {
-        await walkOver(page, checkpoint, () => passTime(2 * MINUTE))
+        await walkOver(page, checkpoint, () => advanceClocks(2 * MINUTE))
         await verifyCheckpoint(page, checkpoint)
         // A clock that jumps with a request in flight would look like a phone's clock error.
         await expect
@@ -141,7 +141,7 @@ test(
         const page = await open(firm.guard)
         await startRound(page, round)
         await beginVerifying(page)
-        await expect(inSight(desk, 'No alerts waiting')).toBeVisible()
+        await expect(visibleText(desk, 'No alerts waiting')).toBeVisible()
 
         await setPhone(page, { tag: UNKNOWN_TAG_UID })
 
@@ -149,7 +149,7 @@ test(
             desk.getByRole('button', { name: /^Wrong tag at Main gate/ }),
         ).toBeVisible({ timeout: 10 * SECOND })
         await expect(
-            inSight(page, 'This is not the tag registered for Main gate'),
+            visibleText(page, 'This is not the tag registered for Main gate'),
         ).toBeVisible()
         await expect(button(page, 'Skip with a reason')).toBeVisible()
         expect((await stored(firm, round)).progress[0]).toBe('pending')
@@ -173,11 +173,11 @@ test(
         await startRound(page, round)
         await beginVerifying(page)
 
-        await expect(inSight(page, '80 m away')).toBeVisible()
+        await expect(visibleText(page, '80 m away')).toBeVisible()
         await expect(button(page, 'Confirm')).toBeDisabled()
 
         await standAt(page, offsetPoint(fence, 39, 0))
-        await expect(inSight(page, '39 m away')).toBeVisible()
+        await expect(visibleText(page, '39 m away')).toBeVisible()
         await expect(button(page, 'Confirm')).toBeDisabled()
 
         await standAt(page, offsetPoint(fence, 38, 0))
@@ -198,20 +198,20 @@ test(
 
         await button(page, 'Start round').click()
 
-        const prompt = page.getByRole('dialog', {
+        const dialog = page.getByRole('dialog', {
             name: 'Allow location to start',
         })
         await expect(
-            prompt.getByRole('button', { name: 'Open settings' }),
+            dialog.getByRole('button', { name: 'Open settings' }),
         ).toBeVisible()
         await button(page, 'Close').click()
-        await expect(inSight(page, 'Scheduled')).toBeVisible()
+        await expect(visibleText(page, 'Scheduled')).toBeVisible()
         expect((await stored(firm, round)).status).toBe('scheduled')
 
         await setPhone(page, { permission: 'foreground' })
         await button(page, 'Start round').click()
         await expect(
-            inSight(
+            visibleText(
                 page,
                 'Tracking pauses while Wardline is in the background.',
             ),
@@ -263,7 +263,7 @@ test(
         await submitRound(page)
 
         await expect(
-            inSight(page, 'The barrier arm is broken off.'),
+            visibleText(page, 'The barrier arm is broken off.'),
         ).toBeVisible()
         await expect(button(page, /^(Delete|Edit)/)).toHaveCount(0)
         const { occurrences } = await storedOnceCompleted(firm, round)
@@ -285,7 +285,7 @@ test(
             .poll(async () => (await stored(firm, round)).occurrences)
             .toHaveLength(2)
         await expect(
-            inSight(page, 'Someone ran in as I was leaving.'),
+            visibleText(page, 'Someone ran in as I was leaving.'),
         ).toBeVisible()
         await expect(button(page, /^(Delete|Edit)/)).toHaveCount(0)
     },

@@ -5,7 +5,7 @@ import { exitOnSetupError } from '../dev/server/setupError.ts'
 export default defineConfig({
     testMatch: '*.spec.ts',
     testIgnore: 'screenshots.spec.ts',
-    globalSetup: ['../testing/templateDatabase.ts', './support/prepare.ts'],
+    globalSetup: ['../testing/templateDatabase.ts', './support/globalSetup.ts'],
     outputDir: '../test-results',
     fullyParallel: true,
     forbidOnly: true,

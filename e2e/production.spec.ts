@@ -12,14 +12,14 @@ import {
 } from './support/accounts.ts'
 import { ignoreHiddenScreens } from './support/hiddenScreens.ts'
 import { holdUntilSent } from './support/sos.ts'
-import { heard, listen } from './support/sound.ts'
-import { MONITOR, noteComplaints, PHONE } from './support/test.ts'
+import { getPlayedAudio, trackAudio } from './support/sound.ts'
+import { DESKTOP, collectPageErrors, PHONE } from './support/test.ts'
 
 const test = base.extend<{
     production: { url: string; databaseUrl: string; mailbox: Mailbox }
 }>({
     ignoreHTTPSErrors: true,
-    viewport: MONITOR,
+    viewport: DESKTOP,
     production: async ({ context }, use) => {
         const [cert, key] = [
             test.info().outputPath('cert.pem'),
@@ -65,7 +65,7 @@ test(
     { tag: '@production' },
     async ({ production, page: desk, browser, request }) => {
         const { url, mailbox } = production
-        const complaints: string[] = []
+        const pageErrors: string[] = []
         await createCustomer(production, {
             name: 'Keel Security',
             adminName: 'Nora Quill',
@@ -73,9 +73,9 @@ test(
         })
         expect((await mailbox.take('nora@keel.example')).text).toContain(url)
 
-        noteComplaints(desk, complaints)
+        collectPageErrors(desk, pageErrors)
         await ignoreHiddenScreens(desk)
-        await listen(desk)
+        await trackAudio(desk)
         const script = desk.waitForResponse(/\/index-.*\.js$/)
         await desk.goto(url)
         expect((await script).headers()).toMatchObject({
@@ -101,7 +101,7 @@ test(
                 accuracy: 8,
             },
         })
-        noteComplaints(phone, complaints)
+        collectPageErrors(phone, pageErrors)
         await ignoreHiddenScreens(phone)
         await phone.goto(url)
         await signInWithCode(phone, mailbox, 'ravi@keel.example')
@@ -113,7 +113,7 @@ test(
         await expect(
             desk.getByRole('region', { name: 'Emergencies' }),
         ).toContainText('51.50742')
-        await expect.poll(() => heard(desk).ringing).toBe(true)
+        await expect.poll(() => getPlayedAudio(desk).ringing).toBe(true)
         expect(await desk.evaluate(() => 'simulatedPhone' in globalThis)).toBe(
             false,
         )
@@ -126,7 +126,7 @@ test(
             const reply = await request.fetch(`${url}/dev/${route}`, { method })
             expect(reply.status(), `${method} /dev/${route}`).toBe(404)
         }
-        expect(complaints).toEqual([])
+        expect(pageErrors).toEqual([])
         await phone.close()
     },
 )

@@ -6,7 +6,7 @@ import type { Actor, Firm } from '../dev/server/fixtures/firm.ts'
 import { startRound } from '../dev/server/fixtures/roundSteps.ts'
 import { press } from '../server/src/test/emergencies.ts'
 import { getMessageBodies } from '../server/src/test/messages.ts'
-import { button, inSight, sendMessage } from './support/patrolling.ts'
+import { button, visibleText, sendMessage } from './support/patrol.ts'
 import { PHONE, test } from './support/test.ts'
 
 function reassign({ admin }: Firm, round: Round, guard: Actor) {
@@ -27,32 +27,32 @@ test('a conversation stays with its guard when the round is reassigned, and so d
     const desk = await open(firm.operator, { address: `/thread/${round.id}` })
     const field = desk.getByRole('textbox', { name: 'Message' })
     await sendMessage(amara, 'I am at the hospital')
-    await expect(inSight(desk, 'I am at the hospital')).toBeVisible()
+    await expect(visibleText(desk, 'I am at the hospital')).toBeVisible()
     await sendMessage(desk, 'I will find cover')
 
     await field.fill('How is your father?')
     await reassign(firm, round, luis)
     const his = await open(luis, { address })
 
-    await expect(inSight(his, 'No messages yet')).toBeVisible()
-    const warning = inSight(desk, 'Amara Osei is no longer on this round.')
+    await expect(visibleText(his, 'No messages yet')).toBeVisible()
+    const warning = visibleText(desk, 'Amara Osei is no longer on this round.')
     await expect(warning).toBeVisible()
     await desk.reload()
     await expect(warning).toBeVisible()
     await button(desk, 'Send').click()
     await expect(field).toHaveValue('')
     await sendMessage(desk, 'Take the night off')
-    await expect(inSight(amara, 'Take the night off')).toBeVisible()
+    await expect(visibleText(amara, 'Take the night off')).toBeVisible()
 
     await button(desk, 'Change who gets this').click()
     await desk.getByRole('checkbox', { name: 'Amara Osei' }).click()
     await desk.getByRole('checkbox', { name: 'Luis Ferro' }).click()
     await button(desk, 'Done').click()
-    await expect(inSight(desk, /^To Luis Ferro$/)).toBeVisible()
+    await expect(visibleText(desk, /^To Luis Ferro$/)).toBeVisible()
     await sendMessage(desk, 'The gate code is 4471')
 
-    await expect(inSight(his, 'The gate code is 4471')).toBeVisible()
-    await expect(inSight(desk, /^To Amara Osei · /)).toHaveCount(3)
+    await expect(visibleText(his, 'The gate code is 4471')).toBeVisible()
+    await expect(visibleText(desk, /^To Amara Osei · /)).toHaveCount(3)
 
     await sendMessage(amara, 'Will I be paid?')
     await desk.reload()
@@ -86,7 +86,7 @@ test("a message from an emergency goes to its guard alone, on a round that is no
             address: `/alert/${id}`,
         })
         await button(desk, 'Message patroller').click()
-        await expect(inSight(desk, /^To Amara Osei$/)).toBeVisible()
+        await expect(visibleText(desk, /^To Amara Osei$/)).toBeVisible()
         await sendMessage(desk, 'Stay hidden')
     }
 

@@ -11,7 +11,7 @@ import {
     verifyVisit,
     walkRound,
 } from '../dev/server/fixtures/roundSteps.ts'
-import { exportPdf } from './support/paperwork.ts'
+import { exportPdf } from './support/pdf.ts'
 import { test } from './support/test.ts'
 
 async function exportCsv(page: Page, button: string, table: string) {
@@ -24,13 +24,13 @@ async function exportCsv(page: Page, button: string, table: string) {
 test(
     'one completed and one missed round are a completion of 50%, on screen and in the PDF',
     { tag: '@check-10' },
-    async ({ firm, open, passTime }) => {
+    async ({ firm, open, advanceClocks }) => {
         await walkRound(firm.guard, (await planDepot(firm)).round)
         await planDepot(firm, {
             site: { name: 'City Library' },
             plan: { name: 'Lock-up' },
         })
-        await passTime(2 * HOUR)
+        await advanceClocks(2 * HOUR)
         const page = await open(firm.admin, { address: '/reports' })
 
         await page.getByRole('button', { name: 'Date range' }).click()
@@ -131,7 +131,7 @@ test(
 test(
     'a long table repeats its header on each page, and a reversed range says so',
     { tag: '@reports' },
-    async ({ firm, open, passTime }) => {
+    async ({ firm, open, advanceClocks }) => {
         const times = Array.from(
             { length: 24 },
             (_, hour) => `${String(hour).padStart(2, '0')}:00`,
@@ -146,7 +146,7 @@ test(
                 },
             },
         })
-        await passTime(4 * DAY)
+        await advanceClocks(4 * DAY)
         const page = await open(firm.operator, { address: '/reports' })
         await expect(
             page.getByRole('button', { name: 'Completion: 0%' }),

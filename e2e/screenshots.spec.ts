@@ -1,14 +1,18 @@
 import path from 'node:path'
 import { expect } from '@playwright/test'
 import { REPOSITORY } from '../scripts/expo.ts'
-import { inEachGuise, tourNamed, tourNames } from './support/looks.ts'
-import { MONITOR, PHONE, test } from './support/test.ts'
+import {
+    forEachViewportTheme,
+    loadTour,
+    tourNames,
+} from './support/viewportThemes.ts'
+import { DESKTOP, PHONE, test } from './support/test.ts'
 
-const GUISES = {
+const VIEWPORT_THEMES = {
     'phone-light': { viewport: PHONE, colorScheme: 'light' },
     'phone-dark': { viewport: PHONE, colorScheme: 'dark' },
-    'desk-dark': { viewport: MONITOR, colorScheme: 'dark' },
-    'desk-light': { viewport: MONITOR, colorScheme: 'light' },
+    'desk-dark': { viewport: DESKTOP, colorScheme: 'dark' },
+    'desk-light': { viewport: DESKTOP, colorScheme: 'light' },
 } as const
 
 for (const part of tourNames) {
@@ -16,23 +20,27 @@ for (const part of tourNames) {
         testServer,
         firm,
         open,
-        passTime,
+        advanceClocks,
     }) => {
         test.slow()
-        const tour = await tourNamed(part)
-        await tour({ testServer, firm, open, passTime }, (page, name) =>
-            inEachGuise(page, GUISES, async (guise) => {
-                await expect(page.locator('#root')).not.toBeEmpty()
-                await page.screenshot({
-                    animations: 'disabled',
-                    path: path.join(
-                        REPOSITORY,
-                        'screenshots',
-                        part,
-                        `${name}.${guise}.png`,
-                    ),
-                })
-            }),
+        const tour = await loadTour(part)
+        await tour({ testServer, firm, open, advanceClocks }, (page, name) =>
+            forEachViewportTheme(
+                page,
+                VIEWPORT_THEMES,
+                async (viewportTheme) => {
+                    await expect(page.locator('#root')).not.toBeEmpty()
+                    await page.screenshot({
+                        animations: 'disabled',
+                        path: path.join(
+                            REPOSITORY,
+                            'screenshots',
+                            part,
+                            `${name}.${viewportTheme}.png`,
+                        ),
+                    })
+                },
+            ),
         )
     })
 }

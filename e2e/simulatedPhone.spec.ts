@@ -4,13 +4,13 @@ import {
     beginVerifying,
     button,
     heading,
-    inSight,
+    visibleText,
     startRound,
     submitRound,
     takePhoto,
-} from './support/patrolling.ts'
+} from './support/patrol.ts'
 import { PHONE, readPhone, test } from './support/test.ts'
-import { offerLogins, panelOf } from './support/testLogins.ts'
+import { serveTestLogins, devPanel } from './support/testLogins.ts'
 
 test('a newcomer signs in with one tap and walks a round with the panel open', async ({
     firm,
@@ -20,9 +20,9 @@ test('a newcomer signs in with one tap and walks a round with the panel open', a
     const page = await open(null, {
         viewport: PHONE,
         phone: { panel: 'folded' },
-        before: offerLogins(firm),
+        before: serveTestLogins(firm),
     })
-    const panel = panelOf(page)
+    const panel = devPanel(page)
 
     await panel
         .getByRole('button', { name: `${firm.guard.name}, guard` })
@@ -39,7 +39,7 @@ test('a newcomer signs in with one tap and walks a round with the panel open', a
     await expect(heading(page, 'Reception')).toBeVisible()
     await button(page, '80 m').click()
     await button(page, 'Fewer controls').click()
-    await expect(inSight(page, '80 m away')).toBeVisible()
+    await expect(visibleText(page, '80 m away')).toBeVisible()
     await button(page, 'Walk there').click()
     await button(page, 'Confirm').click()
 
@@ -57,17 +57,17 @@ test("another person opens in a new tab, with a phone of their own, and the guar
 }) => {
     const page = await open(firm.guard, {
         phone: { panel: 'folded' },
-        before: offerLogins(firm),
+        before: serveTestLogins(firm),
     })
     await button(page, 'Simulated phone').click()
     await page.getByRole('radio', { name: 'Airplane mode' }).click()
     await button(page, 'Another person').click()
 
-    const opening = page.context().waitForEvent('page')
+    const newTab = page.context().waitForEvent('page')
     await page
         .getByRole('button', { name: `${firm.operator.name}, operator` })
         .click()
-    const desk = await opening
+    const desk = await newTab
     await expect(desk).toHaveURL('/desk')
     expect((await readPhone(desk)).airplane).toBe(false)
 

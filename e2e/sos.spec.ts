@@ -9,13 +9,13 @@ import {
     beginVerifying,
     button,
     heading,
-    inSight,
+    visibleText,
     sendMessage,
     standAt,
     startRound,
-} from './support/patrolling.ts'
+} from './support/patrol.ts'
 import { holdUntilSent, sendByKeyboard } from './support/sos.ts'
-import { heard, listen } from './support/sound.ts'
+import { getPlayedAudio, trackAudio } from './support/sound.ts'
 import { readPhone, setPhone, test } from './support/test.ts'
 
 test(
@@ -27,13 +27,13 @@ test(
         const desk = await openDesk(open, firm.operator)
         const phone = await open(firm.guard, {
             phone: { point: offsetPoint(dock, 40, 0) },
-            before: listen,
+            before: trackAudio,
         })
         await startRound(phone, round)
         await button(phone, 'SOS').click()
         await phone.getByRole('textbox').fill('Two men at the fence')
         await button(phone, 'Hold to send SOS').click({ delay: SECOND / 2 })
-        await expect(inSight(phone, /^Not sent/)).toBeVisible()
+        await expect(visibleText(phone, /^Not sent/)).toBeVisible()
         expect(await firm.operator.call(alertsApi.current)).toEqual({
             alerts: [],
         })
@@ -44,7 +44,7 @@ test(
         await expect(banner(desk)).toContainText('Amara Osei needs help')
         await expect(banner(desk)).toContainText('40 m north of Loading dock')
         await expect.poll(ringing(desk)).toBe(true)
-        await expect(inSight(phone, 'Showing on 1 desk')).toBeVisible()
+        await expect(visibleText(phone, 'Showing on 1 desk')).toBeVisible()
         expect(await firm.operator.call(alertsApi.current)).toMatchObject({
             alerts: [{ note: 'Two men at the fence' }],
         })
@@ -56,11 +56,13 @@ test(
             .click()
 
         await expect(heading(phone, 'Help acknowledged')).toBeVisible()
-        await expect(inSight(phone, 'Acknowledged by Tomas Reid')).toBeVisible()
+        await expect(
+            visibleText(phone, 'Acknowledged by Tomas Reid'),
+        ).toBeVisible()
         await expect.poll(ringing(desk)).toBe(false)
 
         await button(phone, 'Send again').click()
-        await expect(inSight(phone, 'Sent again')).toBeVisible()
+        await expect(visibleText(phone, 'Sent again')).toBeVisible()
         await expect.poll(ringing(desk)).toBe(true)
 
         const { alerts } = await firm.operator.call(alertsApi.current)
@@ -72,39 +74,39 @@ test(
         await expect(heading(phone, 'Emergency resolved')).toBeVisible()
         await button(phone, 'Back to rounds').click()
         await expect(heading(phone, 'Rounds to do')).toBeVisible()
-        expect(heard(phone).ringing).toBe(false)
+        expect(getPlayedAudio(phone).ringing).toBe(false)
     },
 )
 
 test('an SOS sent by keyboard with no connection and no fix offers dialling, outlives a reload, and rings 40 minutes late', async ({
     firm,
     open,
-    passTime,
+    advanceClocks,
 }) => {
     const desk = await openDesk(open, firm.operator)
     const phone = await open(firm.guard, { phone: { permission: 'denied' } })
-    await expect(inSight(phone, 'No rounds scheduled')).toBeVisible()
+    await expect(visibleText(phone, 'No rounds scheduled')).toBeVisible()
     await setPhone(phone, { airplane: true })
     await button(phone, 'SOS').press('Enter')
     await sendByKeyboard(phone)
 
-    await expect(inSight(phone, 'Not sent yet')).toBeVisible()
-    await expect(inSight(phone, 'Keep Wardline open')).toBeVisible()
+    await expect(visibleText(phone, 'Not sent yet')).toBeVisible()
+    await expect(visibleText(phone, 'Keep Wardline open')).toBeVisible()
     await button(phone, 'Call emergency number').click()
     expect((await readPhone(phone)).opened.join()).toContain('+442079460999')
     await button(phone, 'Message desk').click()
     await sendMessage(phone, 'Locked in the basement')
-    await expect(inSight(phone, 'Your SOS is not sent yet')).toBeVisible()
+    await expect(visibleText(phone, 'Your SOS is not sent yet')).toBeVisible()
 
     await phone.goto('/')
     await expect(heading(phone, 'Help requested')).toBeVisible()
-    await passTime(40 * MINUTE)
+    await advanceClocks(40 * MINUTE)
     await setPhone(phone, { airplane: false })
 
     await expect(banner(desk)).toContainText('Position unknown')
     await expect(banner(desk)).toContainText(/Pressed at .+, received at/)
     await expect.poll(ringing(desk)).toBe(true)
-    await expect(inSight(phone, 'Showing on 1 desk')).toBeVisible()
+    await expect(visibleText(phone, 'Showing on 1 desk')).toBeVisible()
 
     await button(phone, 'Sent by mistake').click()
     await button(phone, 'Tell the desk').click()
@@ -185,9 +187,9 @@ test('an SOS left unsent in a tab that is closed is sent by another tab', async 
 }) => {
     const closing = await open(firm.guard, { address: '/patrol/sos' })
     await expect(button(closing, 'Hold to send SOS')).toBeVisible()
-    const opening = closing.context().waitForEvent('page')
+    const newTab = closing.context().waitForEvent('page')
     await closing.evaluate(() => void window.open('/patrol'))
-    await expect(heading(await opening, 'Rounds to do')).toBeVisible()
+    await expect(heading(await newTab, 'Rounds to do')).toBeVisible()
 
     await setPhone(closing, { airplane: true })
     await sendByKeyboard(closing)

@@ -11,8 +11,8 @@ import {
     pressSos,
     ringing,
 } from './support/desk.ts'
-import { button, heading, inSight, standAt } from './support/patrolling.ts'
-import { clickAsItBecomes } from './support/pointer.ts'
+import { button, heading, visibleText, standAt } from './support/patrol.ts'
+import { clickWhenReplaced } from './support/pointer.ts'
 import { PHONE, test } from './support/test.ts'
 
 const guardInPanel = (page: Page) =>
@@ -62,7 +62,7 @@ test(
         const desk = await openDesk(open, firm.operator)
         await expect(guardInPanel(desk)).toHaveText('Amara Osei')
 
-        await clickAsItBecomes(
+        await clickWhenReplaced(
             button(desk, /^Emergency Amara Osei/),
             'Mina Park',
             () => pressSos(mina),
@@ -87,7 +87,7 @@ test(
         await pressSos(await firm.addUser('patroller', 'Mina Park'))
         const desk = await openDesk(open, firm.operator, { viewport: PHONE })
 
-        await clickAsItBecomes(acknowledgeButton(desk), 'Mina Park', () =>
+        await clickWhenReplaced(acknowledgeButton(desk), 'Mina Park', () =>
             firm.admin.call(alertsApi.acknowledge, {
                 params: { alertId: first.id },
                 body: { presses: 1 },
@@ -117,9 +117,9 @@ test('a double tap on the last Confirm does not submit the round, and no tap tow
     const confirm = button(phone, 'Confirm')
     await expect(heading(phone, 'Main gate')).toBeVisible()
     await standAt(phone, getCheckpoint(round, 1))
-    await expect(inSight(phone, 'In range')).toBeVisible()
+    await expect(visibleText(phone, 'In range')).toBeVisible()
 
-    await clickAsItBecomes(confirm, 'Submit round', () => confirm.click())
+    await clickWhenReplaced(confirm, 'Submit round', () => confirm.click())
 
     await button(phone, 'Submit round').click()
     await expect(heading(phone, /^Completed/)).toBeVisible()

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest'
-import { sourcesOf, strangersAmong } from './bundleSources.ts'
+import { listSources, findNonProductSources } from './bundleSources.ts'
 
-test("a stand-in is found inside an indexed source map, and a library's own dev folder is let be", () => {
-    const sources = sourcesOf({
+test("a stand-in is found inside an indexed source map, and a library's own dev folder is ignored", () => {
+    const sources = listSources({
         sections: [
             {
                 map: {
@@ -16,11 +16,20 @@ test("a stand-in is found inside an indexed source map, and a library's own dev 
         ],
     })
 
-    expect(strangersAmong(sources)).toEqual([
+    expect(findNonProductSources(sources)).toEqual([
         '/dev/app/standIns/simulatedLocator.ts',
     ])
 })
 
+test('a test rig is not product code', () => {
+    expect(
+        findNonProductSources([
+            '/src/startWardline.tsx',
+            '/testing/memoryServer.ts',
+        ]),
+    ).toEqual(['/testing/memoryServer.ts'])
+})
+
 test('a source map with none of the app in it is not taken for a clean one', () => {
-    expect(() => strangersAmong([])).toThrow('proves nothing')
+    expect(() => findNonProductSources([])).toThrow('proves nothing')
 })

@@ -3,24 +3,24 @@ export interface SourceMap {
     readonly sections?: { map: SourceMap }[]
 }
 
-const LANDMARK = 'src/startWardline.tsx'
+const APP_START_FILE = 'src/startWardline.tsx'
 const NOT_PRODUCT = /^(dev|testing|e2e|bench|server|src\/test)\//
 
-export function sourcesOf({
+export function listSources({
     sources = [],
     sections = [],
 }: SourceMap): string[] {
-    return [...sources, ...sections.flatMap(({ map }) => sourcesOf(map))]
+    return [...sources, ...sections.flatMap(({ map }) => listSources(map))]
 }
 
 /** The files that have no place in a release. Paths are read from where the app's own start was found. */
-export function strangersAmong(sources: readonly string[]): string[] {
+export function findNonProductSources(sources: readonly string[]): string[] {
     const root = sources
-        .find((source) => source.endsWith(LANDMARK))
-        ?.slice(0, -LANDMARK.length)
+        .find((source) => source.endsWith(APP_START_FILE))
+        ?.slice(0, -APP_START_FILE.length)
     if (root === undefined)
         throw new Error(
-            `The source map does not name ${LANDMARK}, so it proves nothing.`,
+            `The source map does not name ${APP_START_FILE}, so it proves nothing.`,
         )
     return sources.filter(
         (source) =>

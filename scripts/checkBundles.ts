@@ -2,7 +2,11 @@
 import { globSync, readFileSync, rmSync } from 'node:fs'
 import path from 'node:path'
 import { REPOSITORY, runExpo } from './expo.ts'
-import { sourcesOf, type SourceMap, strangersAmong } from './bundleSources.ts'
+import {
+    listSources,
+    type SourceMap,
+    findNonProductSources,
+} from './bundleSources.ts'
 
 const folder = path.join(REPOSITORY, '.expo/bundles')
 
@@ -21,15 +25,19 @@ await runExpo([
 for (const platform of ['web', 'android', 'ios']) {
     const maps = globSync(`_expo/static/js/${platform}/*.map`, { cwd: folder })
     const sources = maps.flatMap((file) =>
-        sourcesOf(
+        listSources(
             JSON.parse(
                 readFileSync(path.join(folder, file), 'utf8'),
             ) as SourceMap,
         ),
     )
-    const strangers = strangersAmong(sources)
-    if (strangers.length > 0)
-        throw new Error(`The ${platform} bundle holds ${strangers.join(', ')}.`)
-    console.log(`${platform}: ${sources.length} source files, none from dev/`)
+    const nonProductSources = findNonProductSources(sources)
+    if (nonProductSources.length > 0)
+        throw new Error(
+            `The ${platform} bundle holds ${nonProductSources.join(', ')}.`,
+        )
+    console.log(
+        `${platform}: ${sources.length} source files, none from dev/ or testing/`,
+    )
 }
 rmSync(folder, { recursive: true })

@@ -62,8 +62,8 @@ async function stencil(layout: Layout): Promise<Sharp> {
 
 const blue = lightPalette.primary.foreground
 const onBlue = createLogoSvg(lightPalette.onPrimary, blue)
-const byDay = createLogoSvg(blue, lightPalette.onPrimary)
-const byNight = createLogoSvg(
+const light = createLogoSvg(blue, lightPalette.onPrimary)
+const dark = createLogoSvg(
     darkPalette.primary.foreground,
     darkPalette.onPrimary,
 )
@@ -75,9 +75,9 @@ const images = {
     'adaptive-icon': picture(onBlue, adaptive),
     'themed-icon': await stencil(adaptive),
     'tracking-icon': await stencil({ side: 96 }),
-    splash: picture(byDay, { side: 512 }),
-    'splash-dark': picture(byNight, { side: 512 }),
-    favicon: picture(byDay, { side: 48 }),
+    splash: picture(light, { side: 512 }),
+    'splash-dark': picture(dark, { side: 512 }),
+    favicon: picture(light, { side: 48 }),
 }
 const sounds = {
     alarm: alarmSound(),

@@ -11,10 +11,10 @@ const cli = path.join(
 )
 
 export function startExpo(
-    words: readonly string[],
+    args: readonly string[],
     { env, ...options }: SpawnOptions = {},
 ): ChildProcess {
-    return spawn(process.execPath, [cli, ...words], {
+    return spawn(process.execPath, [cli, ...args], {
         cwd: REPOSITORY,
         stdio: 'inherit',
         env: {
@@ -30,11 +30,11 @@ export function startExpo(
 
 /** Runs an Expo command to its end, and rejects where it fails. */
 export async function runExpo(
-    words: readonly string[],
+    args: readonly string[],
     options?: SpawnOptions,
 ): Promise<void> {
-    const [code] = (await once(startExpo(words, options), 'exit')) as [
+    const [code] = (await once(startExpo(args, options), 'exit')) as [
         number | null,
     ]
-    if (code !== 0) throw new Error(`"expo ${words.join(' ')}" failed.`)
+    if (code !== 0) throw new Error(`"expo ${args.join(' ')}" failed.`)
 }

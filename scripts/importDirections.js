@@ -57,6 +57,13 @@ export const importDirections = [
             'The domain imports only zod and date libraries.',
         ),
     ),
+    rule(
+        ['dev/**/*.{ts,tsx}'],
+        ban(
+            '(^|/)(testing|e2e|bench|test)/',
+            'Test rigs import dev/, never the reverse.',
+        ),
+    ),
     rule(['index*.ts', 'src/**/*.{ts,tsx}'], dev, server),
     rule(['src/screens/**/*.{ts,tsx}'], dev, server, routes),
     rule(

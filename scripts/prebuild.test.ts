@@ -15,7 +15,7 @@ import { text } from 'node:stream/consumers'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import { REPOSITORY, startExpo } from './expo.ts'
 
-const PATIENCE = 180_000
+const TIMEOUT = 180_000
 const [LIVE, SPARE] = ['live', 'spare'].map((key) =>
     createHash('sha256').update(key).digest('base64'),
 )
@@ -56,13 +56,13 @@ async function prebuild(settings: Record<string, string>) {
         env: { ...UNSET, CI: '1', ...settings },
         stdio: ['ignore', 'ignore', 'pipe'],
     })
-    const [complaints, [exitCode]] = await Promise.all([
+    const [stderr, [exitCode]] = await Promise.all([
         text(expo.stderr!),
         once(expo, 'exit'),
     ])
     return {
         exitCode,
-        complaints,
+        stderr,
         has: (file: string) => existsSync(path.join(cwd, file)),
         /** With no space between tags, so that nesting can be matched as text. */
         read: (file: string) =>
@@ -104,8 +104,8 @@ describe('a release', () => {
             GOOGLE_MAPS_ANDROID_KEY: 'android-maps-key',
             GOOGLE_MAPS_IOS_KEY: 'ios-maps-key',
         })
-        if (release.exitCode !== 0) throw new Error(release.complaints)
-    }, PATIENCE)
+        if (release.exitCode !== 0) throw new Error(release.stderr)
+    }, TIMEOUT)
 
     test('holds Android to both pins, for ever, and to TLS', () => {
         expect(release.read(MANIFEST)).toContain(
@@ -245,11 +245,11 @@ describe('a release', () => {
 
 test(
     'a native build with no settings is refused, and told what it needs',
-    { timeout: PATIENCE },
+    { timeout: TIMEOUT },
     async () => {
-        const { exitCode, complaints } = await prebuild({})
+        const { exitCode, stderr } = await prebuild({})
         expect(exitCode).toBe(1)
-        expect(complaints).toContain(
+        expect(stderr).toContain(
             'A release needs an https address there and two pins in WARDLINE_PINS',
         )
     },
@@ -257,21 +257,21 @@ test(
 
 test(
     'a release with one pin is refused before any unpinned project is written',
-    { timeout: PATIENCE },
+    { timeout: TIMEOUT },
     async () => {
-        const { exitCode, complaints, has } = await prebuild({
+        const { exitCode, stderr, has } = await prebuild({
             WARDLINE_SERVER_URL: 'https://desk.example.com',
             WARDLINE_PINS: LIVE!,
         })
         expect(exitCode).toBe(1)
-        expect(complaints).toContain('A release needs two different pins')
+        expect(stderr).toContain('A release needs two different pins')
         expect([has('android'), has('ios')]).toEqual([false, false])
     },
 )
 
 test(
     'a development build is unpinned, under an id of its own',
-    { timeout: PATIENCE },
+    { timeout: TIMEOUT },
     async () => {
         const { read, has } = await prebuild({
             WARDLINE_BUILD: 'development',

@@ -5,29 +5,29 @@ import { LOOPBACK } from '../dev/server/ports.ts'
 
 const PURPOSES = ['wardline', 'wardline-sos', 'wardline-listen'] as const
 
-/** A connection's `application_name`: the usual pool, the pool kept for SOS, or LISTEN. */
+/** A connection's `application_name`: the main pool, the pool kept for SOS, or LISTEN. */
 export type Purpose = (typeof PURPOSES)[number]
 
-/** Each fault strikes the connections with that purpose, or all of them. */
+/** Each fault affects the connections with that purpose, or all of them. */
 export interface FaultyLink {
     readonly url: string
     /** Ends the open connections. New ones get through. */
     readonly end: (purpose?: Purpose) => void
     /** The open connections pass nothing from now on, not even a close. New ones get through. */
     readonly stall: (purpose?: Purpose) => void
-    /** Ends the open connections and turns new ones away, until `restore`. */
+    /** Ends the open connections and refuses new ones, until `restore`. */
     readonly cut: (purpose?: Purpose) => void
     readonly restore: () => void
     readonly close: () => void
 }
 
-interface Passage {
+interface ProxiedConnection {
     readonly purpose: Purpose | undefined
-    readonly ends: readonly Socket[]
+    readonly sockets: readonly Socket[]
     stalled: boolean
 }
 
-function dial(databaseUrl: string): Socket {
+function connectUpstream(databaseUrl: string): Socket {
     const { host, port } = new pg.Client(databaseUrl)
     return host.startsWith('/')
         ? connect(`${host}/.s.PGSQL.${port}`)
@@ -36,47 +36,58 @@ function dial(databaseUrl: string): Socket {
 
 /** A TCP proxy on the loopback address, in front of one database. It reads purposes only where there is no TLS. */
 export async function openFaultyLink(databaseUrl: string): Promise<FaultyLink> {
-    const passages = new Set<Passage>()
+    const connections = new Set<ProxiedConnection>()
     const refused = new Set<Purpose | undefined>()
 
-    function pass(near: Socket, startup: Buffer): void {
+    function forward(client: Socket, startup: Buffer): void {
         const purpose = PURPOSES.find((name) =>
             startup.includes(`application_name\0${name}\0`),
         )
         if (refused.has(undefined) || refused.has(purpose)) {
-            near.destroy()
+            client.destroy()
             return
         }
-        const far = dial(databaseUrl).on('error', () => undefined)
-        const passage: Passage = { purpose, ends: [near, far], stalled: false }
-        passages.add(passage)
-        for (const socket of passage.ends)
+        const upstream = connectUpstream(databaseUrl).on(
+            'error',
+            () => undefined,
+        )
+        const connection: ProxiedConnection = {
+            purpose,
+            sockets: [client, upstream],
+            stalled: false,
+        }
+        connections.add(connection)
+        for (const socket of connection.sockets)
             socket.on('close', () => {
-                if (!passage.stalled) sever(passage)
+                if (!connection.stalled) destroy(connection)
             })
-        far.write(startup)
-        near.pipe(far).pipe(near)
+        upstream.write(startup)
+        client.pipe(upstream).pipe(client)
     }
 
-    function sever(passage: Passage): void {
-        passages.delete(passage)
-        for (const socket of passage.ends) socket.destroy()
+    function destroy(connection: ProxiedConnection): void {
+        connections.delete(connection)
+        for (const socket of connection.sockets) socket.destroy()
     }
 
-    function struck(purpose: Purpose | undefined): Passage[] {
-        return [...passages].filter(
-            (passage) => !purpose || passage.purpose === purpose,
+    function findConnections(
+        purpose: Purpose | undefined,
+    ): ProxiedConnection[] {
+        return [...connections].filter(
+            (connection) => !purpose || connection.purpose === purpose,
         )
     }
 
     function end(purpose?: Purpose): void {
-        for (const passage of struck(purpose)) sever(passage)
+        for (const connection of findConnections(purpose)) destroy(connection)
     }
 
-    const proxy = createServer({ noDelay: true }, (near) => {
-        near.on('error', () => undefined).once('data', (startup: Buffer) => {
-            pass(near, startup)
-        })
+    const proxy = createServer({ noDelay: true }, (client) => {
+        client
+            .on('error', () => undefined)
+            .once('data', (startup: Buffer) => {
+                forward(client, startup)
+            })
     }).listen(0, LOOPBACK)
     await once(proxy, 'listening')
     const address = new URL(databaseUrl)
@@ -88,9 +99,9 @@ export async function openFaultyLink(databaseUrl: string): Promise<FaultyLink> {
         url: address.href,
         end,
         stall: (purpose) => {
-            for (const passage of struck(purpose)) {
-                passage.stalled = true
-                for (const socket of passage.ends) socket.unpipe().pause()
+            for (const connection of findConnections(purpose)) {
+                connection.stalled = true
+                for (const socket of connection.sockets) socket.unpipe().pause()
             }
         },
         cut: (purpose) => {

@@ -40,9 +40,9 @@ export interface MemoryServer {
         endpoint: Endpoint,
         reply: (request: ReceivedRequest, isNew: boolean) => unknown,
     ) => void
-    /** Decides the fate of each request from now on. With no fault, it is served. */
+    /** Picks a fault for each request from now on. With no fault, it is served. */
     readonly injectFaults: (
-        faultOf: (request: ReceivedRequest) => Fault | undefined,
+        pickFault: (request: ReceivedRequest) => Fault | undefined,
     ) => void
     readonly clearFaults: () => void
     /** How many requests it is leaving unanswered. */
@@ -50,7 +50,7 @@ export interface MemoryServer {
     readonly close: () => Promise<void>
 }
 
-function paramsOf(
+function matchRoute(
     { method, path }: Endpoint,
     request: IncomingMessage,
     pathname: string,
@@ -67,7 +67,7 @@ export async function openMemoryServer(clock: Clock): Promise<MemoryServer> {
     const records: ReceivedRequest[] = []
     const known = new Set<unknown>()
     const unanswered = new Set<ServerResponse>()
-    let faultOf: Parameters<MemoryServer['injectFaults']>[0] | null = null
+    let pickFault: Parameters<MemoryServer['injectFaults']>[0] | null = null
 
     function answer(
         response: ServerResponse,
@@ -101,7 +101,7 @@ export async function openMemoryServer(clock: Clock): Promise<MemoryServer> {
     }
 
     function serve(received: ReceivedRequest, response: ServerResponse): void {
-        const fault = faultOf?.(received)
+        const fault = pickFault?.(received)
         if (typeof fault === 'number') refuse(response, fault)
         else if (fault === 'wifiPage')
             response
@@ -125,7 +125,7 @@ export async function openMemoryServer(clock: Clock): Promise<MemoryServer> {
     ): void {
         const [pathname = '', search] = (request.url ?? '').split('?')
         for (const endpoint of replies.keys()) {
-            const params = paramsOf(endpoint, request, pathname)
+            const params = matchRoute(endpoint, request, pathname)
             if (!params) continue
             const isJson =
                 request.headers['content-type'] === 'application/json'
@@ -167,10 +167,10 @@ export async function openMemoryServer(clock: Clock): Promise<MemoryServer> {
             replies.set(endpoint, reply)
         },
         injectFaults: (decide) => {
-            faultOf = decide
+            pickFault = decide
         },
         clearFaults: () => {
-            faultOf = null
+            pickFault = null
         },
         countHanging: () => unanswered.size,
         close: async () => {

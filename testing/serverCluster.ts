@@ -15,7 +15,7 @@ export interface ClusterServerOptions extends Partial<
     Pick<
         ProcessOptions,
         | 'databaseUrl'
-        | 'patience'
+        | 'poolTimeouts'
         | 'execArgv'
         | 'port'
         | 'webRoot'
@@ -25,7 +25,7 @@ export interface ClusterServerOptions extends Partial<
     readonly connectionTimings?: Partial<ConnectionTimings>
 }
 
-/** With one server's `url` added, it is a venue. */
+/** With one server's `url` added, it is a `RunningServer`. */
 export interface Cluster extends Omit<RunningServer, 'url'> {
     readonly databaseUrl: string
     readonly mailbox: Mailbox

@@ -11,7 +11,7 @@ export interface ProcessOptions {
     /** Whether the clock runs and deadlines are swept every second. Otherwise both wait for `advanceTo`. */
     readonly ticking: boolean
     readonly settings: Settings
-    readonly patience?: PoolTimeouts
+    readonly poolTimeouts?: PoolTimeouts
     /** Any free one, unless given. */
     readonly port?: number
     readonly webRoot?: string
@@ -19,8 +19,8 @@ export interface ProcessOptions {
     readonly execArgv?: string[]
 }
 
-/** A moment to advance to, or a question. */
-export type Request = number | 'residentBytes'
+/** A time to advance to, or a request for the memory in use. */
+export type ProcessRequest = number | 'residentBytes'
 
 export interface ServerProcess {
     readonly url: string
@@ -29,9 +29,9 @@ export interface ServerProcess {
     /** Sets the clock, then fires every deadline that is due. One call at a time. */
     readonly advanceTo: (at: number) => Promise<void>
     readonly residentBytes: () => Promise<number>
-    /** Lets it close its sockets and finish its work. */
+    /** SIGTERM: it closes its sockets and finishes its work. */
     readonly stop: () => Promise<void>
-    /** Gives it no chance to. */
+    /** SIGKILL. */
     readonly kill: () => Promise<void>
 }
 
@@ -44,9 +44,9 @@ export async function startServerProcess({
         execArgv,
         stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     })
-    const gone = new AbortController()
+    const exit = new AbortController()
     const exited = once(child, 'exit').then(() => {
-        gone.abort(new Error('The server process has ended.'))
+        exit.abort(new Error('The server process has ended.'))
     })
     const loggedErrors: string[] = []
     if (child.stdout)
@@ -54,10 +54,12 @@ export async function startServerProcess({
             loggedErrors.push(line),
         )
 
-    async function ask(message: ProcessOptions | Request): Promise<string> {
+    async function ask(
+        message: ProcessOptions | ProcessRequest,
+    ): Promise<string> {
         child.send(message)
         const [answer] = (await once(child, 'message', {
-            signal: gone.signal,
+            signal: exit.signal,
         })) as [string]
         return answer
     }

@@ -4,13 +4,13 @@ import { connectDatabase } from '@wardline/server/db/database'
 import { createSmtpMailer } from '@wardline/server/platform/mailer'
 import { createMovableClock } from '../dev/server/standIns/movableClock.ts'
 import { LOOPBACK } from '../dev/server/ports.ts'
-import type { ProcessOptions, Request } from './serverProcess.ts'
+import type { ProcessOptions, ProcessRequest } from './serverProcess.ts'
 
 process.on('disconnect', () => process.exit(1))
 const [options] = (await once(process, 'message')) as [ProcessOptions]
 
 const clock = createMovableClock(options.startAt, options.ticking)
-const database = connectDatabase(options.databaseUrl, options.patience)
+const database = connectDatabase(options.databaseUrl, options.poolTimeouts)
 const { app, sweeper } = await buildServer({
     database,
     clock,
@@ -35,7 +35,7 @@ async function stop(): Promise<void> {
     process.exit(0)
 }
 
-process.on('message', (request: Request) => {
+process.on('message', (request: ProcessRequest) => {
     if (request === 'residentBytes') process.send?.(process.memoryUsage.rss())
     else void advanceTo(request)
 })

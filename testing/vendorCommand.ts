@@ -6,21 +6,21 @@ const COMMAND = fileURLToPath(
     new URL('@wardline/server/vendor', import.meta.url),
 )
 
-export interface Outcome {
+export interface CommandResult {
     readonly succeeded: boolean
     readonly stdout: string
     readonly stderr: string
 }
 
-/** Runs what `npm run org --` runs, against a stage's database and mailbox. */
+/** Runs what `npm run org --` runs, against a test server's database and mailbox. */
 export function runVendorCommand(
     {
         databaseUrl,
         mailbox,
         url,
     }: Pick<TestServer, 'databaseUrl' | 'mailbox' | 'url'>,
-    ...words: string[]
-): Promise<Outcome> {
+    ...args: string[]
+): Promise<CommandResult> {
     const env = {
         ...process.env,
         // Test runners set this, and beside NO_COLOR it makes Node warn on stderr.
@@ -33,7 +33,7 @@ export function runVendorCommand(
     return new Promise((resolve) => {
         execFile(
             process.execPath,
-            [COMMAND, ...words],
+            [COMMAND, ...args],
             { env },
             (error, stdout, stderr) => {
                 resolve({ succeeded: error === null, stdout, stderr })

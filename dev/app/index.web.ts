@@ -4,19 +4,19 @@ import { createBrowserDevices } from '../../src/device/browserDevices'
 import { createBrowserTokenStore } from '../../src/device/tokenStore/browserTokenStore'
 import { startWardline } from '../../src/startWardline'
 import { takeRequestedLogin } from './logins/newTab'
-import { phonePanel } from './panel/phonePanel'
-import { phoneOfThisTab } from './phone/phoneOfThisTab'
+import { createPhonePanel } from './panel/phonePanel'
+import { loadTabPhone } from './phone/tabPhone'
 import { getPhoneTime } from './phone/simulatedPhone'
-import { sceneryCamera } from './standIns/sceneryCamera'
+import { simulatedCamera } from './standIns/simulatedCamera'
 import { simulatedLocator } from './standIns/simulatedLocator'
 import { simulatedTagReader } from './standIns/simulatedTagReader'
 import { withAirplaneMode } from './standIns/withAirplaneMode'
-import { withNotedCalls } from './standIns/withNotedCalls'
+import { withRecordedCalls } from './standIns/withRecordedCalls'
 
-const phone = phoneOfThisTab()
+const phone = loadTabPhone()
 const browser = createBrowserDevices(appSettings.serverUrl)
 const simulatedSensors = {
-    camera: sceneryCamera,
+    camera: simulatedCamera,
     locator: simulatedLocator(phone),
     tagReader: simulatedTagReader(phone),
 }
@@ -26,10 +26,10 @@ startWardline(
         ...browser,
         ...(phone.getState().sensors === 'simulated' && simulatedSensors),
         clock: { now: () => getPhoneTime(phone) },
-        system: withNotedCalls(browser.system, phone),
+        system: withRecordedCalls(browser.system, phone),
         network: withAirplaneMode(browser.network, phone),
         // Each tab signs in by itself, so a guard and an operator can sit side by side.
         tokenStore: createBrowserTokenStore(sessionStorage),
     },
-    phonePanel({ phone, requestedLogin: takeRequestedLogin() }),
+    createPhonePanel({ phone, requestedLogin: takeRequestedLogin() }),
 )

@@ -6,11 +6,11 @@ import { z } from 'zod'
 import { createCaller } from './fixtures/caller.ts'
 import { DEMO_LOGINS } from './demo/logins.ts'
 import type { Mailbox } from './standIns/mailbox.ts'
-import { mailPage } from './mailPage.ts'
+import { renderMailPage } from './mailPage.ts'
 import type { RunningServer } from './runningServer.ts'
 
 const login = z.object({ email: z.enum(DEMO_LOGINS.map(({ email }) => email)) })
-const leap = z.object({
+const clockAdvance = z.object({
     minutes: z
         .number()
         .min(0)
@@ -42,11 +42,11 @@ export function addDevRoutes(
     })
 
     app.post('/dev/clock', ({ body }) => {
-        clock.set(clock.now() + leap.parse(body).minutes * MINUTE)
+        clock.set(clock.now() + clockAdvance.parse(body).minutes * MINUTE)
         return { now: clock.now() }
     })
 
     app.get('/dev/mail', (_request, reply) =>
-        reply.type('text/html').send(mailPage(mailbox.mails)),
+        reply.type('text/html').send(renderMailPage(mailbox.mails)),
     )
 }

@@ -10,7 +10,7 @@ import { connectDatabase } from '@wardline/server/db/database'
 import { createSmtpMailer } from '@wardline/server/platform/mailer'
 import { REPOSITORY, startExpo } from '../../scripts/expo.ts'
 import { seedDemo } from './demo/seedDemo.ts'
-import { startWalkers } from './demo/walkers.ts'
+import { startSimulation } from './demo/simulation.ts'
 import { addDevRoutes } from './devRoutes.ts'
 import { openMailbox } from './standIns/mailbox.ts'
 import { createMovableClock } from './standIns/movableClock.ts'
@@ -18,8 +18,11 @@ import { findFreePort, LOOPBACK } from './ports.ts'
 import { withAdminClient, ensureDatabase } from './postgres.ts'
 import { exitOnSetupError, SetupError } from './setupError.ts'
 
-function claimPort(variable: string, usual: number): Promise<number> {
-    const port = Number(process.env[variable] ?? usual)
+function requireFreePort(
+    variable: string,
+    defaultPort: number,
+): Promise<number> {
+    const port = Number(process.env[variable] ?? defaultPort)
     return findFreePort(port).catch(() =>
         Promise.reject(
             new SetupError(
@@ -29,13 +32,13 @@ function claimPort(variable: string, usual: number): Promise<number> {
     )
 }
 
-async function devDatabase(): Promise<string> {
+async function ensureDevDatabase(): Promise<string> {
     await withAdminClient((client) => client.query('select'))
     return process.env.DATABASE_URL ?? ensureDatabase('wardline_dev')
 }
 
 /** Asks for the page and its script, so that the address is printed when it opens at once. */
-async function firstBundle(appUrl: string): Promise<void> {
+async function waitForBundle(appUrl: string): Promise<void> {
     let page = ''
     while (!page)
         page = await fetch(appUrl).then(
@@ -48,14 +51,14 @@ async function firstBundle(appUrl: string): Promise<void> {
 
 async function launch(): Promise<void> {
     const [apiPort, appPort] = await Promise.all([
-        claimPort('API_PORT', 3000),
-        claimPort('APP_PORT', 8081),
+        requireFreePort('API_PORT', 3000),
+        requireFreePort('APP_PORT', 8081),
     ])
     const [url, appUrl] = [
         `http://localhost:${apiPort}`,
         `http://localhost:${appPort}`,
     ]
-    const database = connectDatabase(await devDatabase())
+    const database = connectDatabase(await ensureDevDatabase())
     await migrate(database.db)
 
     const expo = startExpo(
@@ -69,14 +72,14 @@ async function launch(): Promise<void> {
     process.on('exit', () => expo.kill())
 
     const mailbox = await openMailbox()
-    const venue = {
+    const server = {
         url,
         db: database.db,
         clock: createMovableClock(Date.now(), true),
     }
     const { app, sweeper } = await buildServer({
         database,
-        clock: venue.clock,
+        clock: server.clock,
         mailer: createSmtpMailer(
             mailbox.url,
             'Wardline <wardline@example.com>',
@@ -90,24 +93,24 @@ async function launch(): Promise<void> {
         exposedHeaders: SERVER_TIME_HEADER,
         maxAge: 3600,
     })
-    addDevRoutes(app, venue, mailbox)
+    addDevRoutes(app, server, mailbox)
     await app.listen({ port: apiPort, host: LOOPBACK })
 
     console.log(
         'Preparing the demo firm and bundling the app. The first time takes about a minute.',
     )
-    // Seeding is let finish, so that a second start never finds half a firm.
+    // Seeding always finishes, so that a second start never finds half a firm.
     const stopped = Promise.race([
         once(process, 'SIGINT'),
         once(process, 'SIGTERM'),
         once(expo, 'exit'),
     ])
-    await seedDemo({ ...venue, sweep: sweeper.sweep })
+    await seedDemo({ ...server, sweep: sweeper.sweep })
     void stopped.then(() => process.exit(expo.exitCode ?? 0))
     sweeper.start()
-    await startWalkers(venue)
+    await startSimulation(server)
 
-    await firstBundle(appUrl)
+    await waitForBundle(appUrl)
     console.log(
         `\nWardline is running. Ctrl-C stops it.\n\n  App      ${appUrl}\n  Mailbox  ${url}/dev/mail\n  API      ${url}/api/openapi.json\n`,
     )

@@ -2,7 +2,7 @@ import { html } from '@wardline/domain/text/html'
 import type { Mail } from '@wardline/server/platform/mailer'
 
 /** What the mailbox holds, newest first. The page reloads itself. */
-export function mailPage(mails: readonly Mail[]): string {
+export function renderMailPage(mails: readonly Mail[]): string {
     const articles = mails.toReversed().map(
         ({ to, subject, text }) =>
             html`<article>

@@ -1,7 +1,7 @@
 /** Something that the person running a command must put right. */
 export class SetupError extends Error {}
 
-/** Ends the command on a setup problem, with its one line and no stack. */
+/** Ends the command on a `SetupError`, with its one line and no stack. */
 export async function exitOnSetupError<Result>(
     work: () => Promise<Result> | Result,
 ): Promise<Result> {

@@ -12,18 +12,18 @@ export interface NewCustomer {
 
 /** The vendor's command, after which the first admin's invitation is in the mailbox. */
 export async function createCustomer(
-    venue: Pick<TestServer, 'databaseUrl' | 'mailbox' | 'url'>,
+    server: Pick<TestServer, 'databaseUrl' | 'mailbox' | 'url'>,
     { name, adminName, adminEmail }: NewCustomer,
 ) {
-    const outcome = await runVendorCommand(
-        venue,
+    const result = await runVendorCommand(
+        server,
         'create',
         name,
         '--emergency-number=+44 20 7946 0999',
         `--admin-name=${adminName}`,
         `--admin-email=${adminEmail}`,
     )
-    expect(outcome.succeeded, outcome.stderr).toBe(true)
+    expect(result.succeeded, result.stderr).toBe(true)
 }
 
 export async function askForCode(page: Page, email: string) {

@@ -20,9 +20,9 @@ import {
     walkRound,
     walkTo,
 } from '../../dev/server/fixtures/roundSteps.ts'
-import type { World } from './test.ts'
+import type { Fixtures } from './test.ts'
 
-interface Beat {
+interface GuardRound {
     readonly guard: Actor
     readonly round: Round
 }
@@ -45,23 +45,27 @@ const INTERIOR = [
     'Bin store',
 ]
 
-function tagged(names: string[]): Record<string, Method[]> {
+function withNfcAndGeo(names: string[]): Record<string, Method[]> {
     return Object.fromEntries(names.map((name) => [name, ['nfc', 'geo']]))
 }
 
-function beyond({ round }: Beat, seq: number, bearing: number): Point {
+function pointNear({ round }: GuardRound, seq: number, bearing: number): Point {
     return offsetPoint(getCheckpoint(round, seq), 45, bearing)
 }
 
 /** Plays the first 18 minutes of a night through the API, leaving every kind of routine alert on the desk. */
-export async function playBusyNight({ firm, testServer, passTime }: World) {
+export async function playBusyNight({
+    firm,
+    testServer,
+    advanceClocks,
+}: Fixtures) {
     let sites = 0
-    async function beat(
+    async function planRound(
         guardName: string,
         name: string,
         site: string,
         { plan, startAt }: DepotOptions = {},
-    ): Promise<Beat> {
+    ): Promise<GuardRound> {
         sites += 1
         const guard = await firm.addUser('patroller', guardName)
         const place = {
@@ -74,7 +78,7 @@ export async function playBusyNight({ firm, testServer, passTime }: World) {
             guard,
             startAt,
             site: place,
-            checkpoints: tagged(INTERIOR),
+            checkpoints: withNfcAndGeo(INTERIOR),
             plan: { name, maxGapMin: 30, ...plan },
         })
         return { guard, round }
@@ -83,29 +87,34 @@ export async function playBusyNight({ firm, testServer, passTime }: World) {
     const brief = { plan: { windowMin: 15, maxGapMin: 15 } }
     const perimeter = {
         guard: firm.guard,
-        round: (await planDepot(firm, { checkpoints: tagged(PERIMETER) }))
-            .round,
+        round: (
+            await planDepot(firm, { checkpoints: withNfcAndGeo(PERIMETER) })
+        ).round,
     }
-    const library = await beat('Luis Ferro', 'Floors 1–3', 'City Library')
-    const campus = await beat('Mina Park', 'Lock-up', 'North Campus', {
+    const library = await planRound('Luis Ferro', 'Floors 1–3', 'City Library')
+    const campus = await planRound('Mina Park', 'Lock-up', 'North Campus', {
         plan: { maxGapMin: 10 },
     })
-    const yard = await beat(
+    const yard = await planRound(
         'Maximilian Featherstonehaugh-Okonkwo',
         'Container yard and bonded warehouse sweep',
         'Royal Victoria Freight Terminal',
     )
-    const tunnel = await beat('Jonas Weber', 'Basement levels', 'Canal Works')
-    const clinic = await beat(
+    const tunnel = await planRound(
+        'Jonas Weber',
+        'Basement levels',
+        'Canal Works',
+    )
+    const clinic = await planRound(
         'Priya Nair',
         'Pharmacy check',
         'Eastside Clinic',
         brief,
     )
-    const arcade = await beat('Owen Price', 'Shutters', 'Market Arcade')
-    await beat('Sara Lindqvist', 'Gate check', 'Gasworks Lane', brief)
-    await beat('Kofi Mensah', 'Car decks', 'Station Car Park')
-    await beat('Elena Rossi', 'Unlock', 'Town Hall', {
+    const arcade = await planRound('Owen Price', 'Shutters', 'Market Arcade')
+    await planRound('Sara Lindqvist', 'Gate check', 'Gasworks Lane', brief)
+    await planRound('Kofi Mensah', 'Car decks', 'Station Car Park')
+    await planRound('Elena Rossi', 'Unlock', 'Town Hall', {
         startAt: testServer.clock.now() + 50 * MINUTE,
     })
 
@@ -124,42 +133,42 @@ export async function playBusyNight({ firm, testServer, passTime }: World) {
     }
     await skipVisit(campus.guard, campus.round, 2)
 
-    async function fourMinutesOn(place: Point | number) {
-        await passTime(2 * MINUTE)
+    async function advanceFourMinutes(place: Point | number) {
+        await advanceClocks(2 * MINUTE)
         await walkTo(perimeter.guard, perimeter.round, place)
-        await passTime(2 * MINUTE)
-        await keepInTouch()
+        await advanceClocks(2 * MINUTE)
+        await sendPositions()
     }
-    async function keepInTouch() {
+    async function sendPositions() {
         for (const other of [library, campus, yard, clinic])
-            await walkTo(other.guard, other.round, beyond(other, 2, 40))
+            await walkTo(other.guard, other.round, pointNear(other, 2, 40))
     }
-    async function reach({ guard, round }: Beat, ...stops: number[]) {
-        for (const seq of stops) await verifyVisit(guard, round, seq)
+    async function verify({ guard, round }: GuardRound, ...seqs: number[]) {
+        for (const seq of seqs) await verifyVisit(guard, round, seq)
     }
 
-    await fourMinutesOn(beyond(perimeter, 1, 20))
+    await advanceFourMinutes(pointNear(perimeter, 1, 20))
     await walkTo(perimeter.guard, perimeter.round, 2)
-    await reach(perimeter, 2)
-    await fourMinutesOn(beyond(perimeter, 2, 65))
-    await reach(library, 2, 3, 4)
-    await reach(yard, 2)
+    await verify(perimeter, 2)
+    await advanceFourMinutes(pointNear(perimeter, 2, 65))
+    await verify(library, 2, 3, 4)
+    await verify(yard, 2)
     await reportOccurrence(yard.guard, yard.round, {
         photoIds: [
             await uploadPhoto(yard.guard, 'East fence', yard.round.id),
             await uploadPhoto(yard.guard, 'Main gate', yard.round.id),
         ],
     })
-    await fourMinutesOn(3)
-    await reach(perimeter, 3)
-    await fourMinutesOn(beyond(perimeter, 3, 110))
+    await advanceFourMinutes(3)
+    await verify(perimeter, 3)
+    await advanceFourMinutes(pointNear(perimeter, 3, 110))
     await readWrongTag(library.guard, library.round, 5, {
         tagUid: getCheckpoint(library.round, 6).nfcUid!,
     })
-    await passTime(2 * MINUTE)
-    await keepInTouch()
-    const cornered = offsetPoint(getCheckpoint(perimeter.round, 4), 60, 205)
-    await walkTo(perimeter.guard, perimeter.round, cornered)
+    await advanceClocks(2 * MINUTE)
+    await sendPositions()
+    const sosPoint = offsetPoint(getCheckpoint(perimeter.round, 4), 60, 205)
+    await walkTo(perimeter.guard, perimeter.round, sosPoint)
 
-    return { perimeter, yard, cornered, keepInTouch }
+    return { perimeter, yard, sosPoint, sendPositions }
 }

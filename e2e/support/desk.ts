@@ -5,8 +5,8 @@ import type { Point } from '@wardline/domain/geo/position'
 import { LIVE_PATH } from '@wardline/domain/live/frames'
 import type { Actor } from '../../dev/server/fixtures/firm.ts'
 import { fixAt } from '../../dev/server/fixtures/roundSteps.ts'
-import { heard, listen } from './sound.ts'
-import type { Opening, World } from './test.ts'
+import { getPlayedAudio, trackAudio } from './sound.ts'
+import type { OpenOptions, Fixtures } from './test.ts'
 
 export const banner = (page: Page) =>
     page.getByRole('region', { name: 'Emergencies' })
@@ -16,29 +16,29 @@ export const roundPanel = (page: Page) =>
     page.getByRole('region', { name: 'Round', exact: true })
 export const acknowledgeButton = (page: Page) =>
     banner(page).getByRole('button', { name: 'Acknowledge the emergency' })
-export const ringing = (page: Page) => () => heard(page).ringing
+export const ringing = (page: Page) => () => getPlayedAudio(page).ringing
 
-export async function untilLive(page: Page) {
+export async function waitUntilLive(page: Page) {
     await expect(page.getByText('Live', { exact: true }).first()).toBeVisible({
         timeout: 45_000,
     })
 }
 
-/** Opens a desk that is live, may make sound, and can be listened to. */
+/** Opens a desk that is live, may make sound, and has its audio tracked. */
 export async function openDesk(
-    open: World['open'],
+    open: Fixtures['open'],
     who: Actor,
-    { before, ...opening }: Opening = {},
+    { before, ...options }: OpenOptions = {},
 ) {
     const page = await open(who, {
         address: '/desk',
-        ...opening,
+        ...options,
         before: async (fresh) => {
-            await listen(fresh)
+            await trackAudio(fresh)
             await before?.(fresh)
         },
     })
-    await untilLive(page)
+    await waitUntilLive(page)
     await page.keyboard.press('Shift')
     await expect(page.getByText('Sound is blocked')).toBeHidden()
     return page
@@ -70,19 +70,19 @@ export async function chooseFilter(page: Page, filter: string, choice: string) {
         .click()
 }
 
-/** A live socket that can be made to swallow all that the server sends, without closing. */
-export function tappedLine() {
-    const line = {
+/** A live socket that can be made to drop all that the server sends, without closing. */
+export function createSocketProxy() {
+    const proxy = {
         silent: false,
         tap: (page: Page) =>
             page.routeWebSocket(`**${LIVE_PATH}`, (socket) => {
                 // A real connection cannot lose some frames and then deliver later ones.
                 let isDead = false
                 socket.connectToServer().onMessage((frame) => {
-                    isDead ||= line.silent
+                    isDead ||= proxy.silent
                     if (!isDead) socket.send(frame)
                 })
             }),
     }
-    return line
+    return proxy
 }

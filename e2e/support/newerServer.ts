@@ -3,11 +3,11 @@ import { LIVE_PATH } from '@wardline/domain/live/frames'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { raiseAlert } from '@wardline/server/alerts/operations'
 import { insertEntries } from '@wardline/server/alerts/timelineQueries'
-import type { World } from './test.ts'
+import type { Fixtures } from './test.ts'
 
 /** Stores what a later version might: an alert of a new type with new kinds of entry, and a known type with other facts. */
 export async function raiseNewerAlerts(
-    { testServer, firm }: Pick<World, 'testServer' | 'firm'>,
+    { testServer, firm }: Pick<Fixtures, 'testServer' | 'firm'>,
     round: Round,
 ) {
     const now = testServer.clock.now()
@@ -15,7 +15,7 @@ export async function raiseNewerAlerts(
         { type: 'nfc_mismatch', tags: [{ uid: '04FFFFFF' }] },
         { type: 'drone_sighted', heightM: 40 },
     ]) {
-        const raising = {
+        const newAlert = {
             orgId: firm.organisation.id,
             roundId: round.id,
             patrollerId: firm.guard.id,
@@ -23,7 +23,7 @@ export async function raiseNewerAlerts(
             onceKey: '',
             raisedAt: now,
         }
-        await raiseAlert(testServer.db, raising, now)
+        await raiseAlert(testServer.db, newAlert, now)
     }
     const alert = await testServer.db
         .selectFrom('alerts')
@@ -41,14 +41,14 @@ export async function raiseNewerAlerts(
     )
 }
 
-function newer(text: string) {
+function addUnknownValues(text: string) {
     return text
         .replace(/"direction":"\w+"/g, '"direction":"overhead"')
         .replace(/"language":"\w+"/g, '"language":"cy"')
 }
 
 /** Puts choices and frames that no version knows into all that the server sends a page. Its socket can be cut. */
-export function newerServer() {
+export function createNewerServer() {
     const server = {
         socketIsDown: false,
         tap: async (page: Page) => {
@@ -56,7 +56,7 @@ export function newerServer() {
                 /\/api\/(me|sos.*|alerts\/current)$/,
                 async (route) => {
                     const response = await route.fetch()
-                    const body = newer(await response.text())
+                    const body = addUnknownValues(await response.text())
                     await route.fulfill({ response, body })
                 },
             )
@@ -64,7 +64,7 @@ export function newerServer() {
                 socket.connectToServer().onMessage((frame) => {
                     if (server.socketIsDown) return void socket.close()
                     socket.send('{"type":"drone.moved"}')
-                    socket.send(newer(String(frame)))
+                    socket.send(addUnknownValues(String(frame)))
                 })
             })
         },

@@ -4,7 +4,7 @@ import type { Locator } from '@playwright/test'
  * Points at a control, runs `cause`, and clicks the same spot at the very moment that a button with this name takes it.
  * The page does the clicking, so the outcome does not depend on how fast the test runs.
  */
-export async function clickAsItBecomes(
+export async function clickWhenReplaced(
     aimedAt: Locator,
     name: string,
     cause: () => Promise<unknown>,

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test'
-import { button, heading } from './patrolling.ts'
+import { button, heading } from './patrol.ts'
 
 /** Holds a button down until the emergency screen is up, and gives how long that took. */
 export async function holdUntilSent(page: Page, name = 'SOS') {

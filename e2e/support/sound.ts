@@ -1,24 +1,24 @@
 import type { Page } from '@playwright/test'
 
-export interface Heard {
+export interface PlayedAudio {
     /** Whether the looping audio element is playing now. */
     ringing: boolean
     chimes: number
 }
 
-const ears = new WeakMap<Page, Heard>()
+const audioByPage = new WeakMap<Page, PlayedAudio>()
 
 /**
  * Watches the page's real audio elements. Pass it to `open` as `before`.
  * It reports through the console, because Chromium takes any `evaluate` or locator for a press, which unblocks sound.
  */
-export async function listen(page: Page) {
-    const ear: Heard = { ringing: false, chimes: 0 }
-    ears.set(page, ear)
+export async function trackAudio(page: Page) {
+    const audio: PlayedAudio = { ringing: false, chimes: 0 }
+    audioByPage.set(page, audio)
     page.on('console', (line) => {
-        if (line.text() === 'sound: ringing') ear.ringing = true
-        if (line.text() === 'sound: quiet') ear.ringing = false
-        if (line.text() === 'sound: chime') ear.chimes += 1
+        if (line.text() === 'sound: ringing') audio.ringing = true
+        if (line.text() === 'sound: quiet') audio.ringing = false
+        if (line.text() === 'sound: chime') audio.chimes += 1
     })
     await page.addInitScript(() => {
         if (window !== window.top) return
@@ -40,9 +40,9 @@ export async function listen(page: Page) {
     })
 }
 
-/** What has come out of a page that `listen` was given. Read it with `expect.poll`. */
-export function heard(page: Page): Heard {
-    const ear = ears.get(page)
-    if (!ear) throw new Error('Open this page with { before: listen }.')
-    return { ...ear }
+/** What a page that was opened with `trackAudio` has played. Read it with `expect.poll`. */
+export function getPlayedAudio(page: Page): PlayedAudio {
+    const audio = audioByPage.get(page)
+    if (!audio) throw new Error('Open this page with { before: trackAudio }.')
+    return { ...audio }
 }

@@ -15,32 +15,32 @@ import { ignoreHiddenScreens } from './hiddenScreens.ts'
 
 export const NIGHT = Date.parse('2027-01-14T01:00:00Z')
 export const PHONE = { width: 390, height: 844 }
-export const MONITOR = { width: 1440, height: 900 }
+export const DESKTOP = { width: 1440, height: 900 }
 
 // Chromium itself logs each request that fails, and many tests make some fail.
 const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/
 
-export interface Opening extends BrowserContextOptions {
+export interface OpenOptions extends BrowserContextOptions {
     readonly address?: string
     readonly phone?: Partial<PhoneState>
     /** Runs before the first page load. */
     readonly before?: (page: Page) => Promise<unknown>
 }
 
-export interface World {
+export interface Fixtures {
     /** A real server on a database of its own. Its clock runs on from `NIGHT`. */
     readonly testServer: TestServer
     readonly firm: Firm
-    /** Opens the app in a browser of its own, signed in as this person: a phone for a patroller, and otherwise a monitor. */
+    /** Opens the app in a browser of its own, signed in as this person: a phone for a patroller, and otherwise a desktop. */
     readonly open: (
         who: Pick<Actor, 'token' | 'role'> | null,
-        opening?: Opening,
+        options?: OpenOptions,
     ) => Promise<Page>
     /** Moves the server's clock and every open device's clock forward together, and fires what is due. */
-    readonly passTime: (milliseconds: number) => Promise<void>
+    readonly advanceClocks: (milliseconds: number) => Promise<void>
 }
 
-/** Changes the world around the simulated phone. */
+/** Changes the simulated phone's state. */
 export async function setPhone(page: Page, state: Partial<PhoneState>) {
     await page.evaluate(
         (next) => globalThis.simulatedPhone.setState(next),
@@ -52,17 +52,17 @@ export function readPhone(page: Page): Promise<PhoneState> {
     return page.evaluate(() => globalThis.simulatedPhone.getState())
 }
 
-export function noteComplaints(page: Page, complaints: string[]) {
+export function collectPageErrors(page: Page, pageErrors: string[]) {
     page.on('pageerror', (error) =>
-        complaints.push(error.stack ?? error.message),
+        pageErrors.push(error.stack ?? error.message),
     )
     page.on('console', (line) => {
         if (line.type() === 'error' && !NETWORK_NOISE.test(line.text()))
-            complaints.push(line.text())
+            pageErrors.push(line.text())
     })
 }
 
-export const test = base.extend<World>({
+export const test = base.extend<Fixtures>({
     testServer: async ({ browserName }, use) => {
         const testServer = await startTestServer({
             startAt: NIGHT,
@@ -80,7 +80,7 @@ export const test = base.extend<World>({
         await use(await createFirm(testServer))
     },
     open: async ({ browser, testServer }, use) => {
-        const complaints: string[] = []
+        const pageErrors: string[] = []
         await use(
             async (
                 who,
@@ -90,11 +90,11 @@ export const test = base.extend<World>({
                 const context = await browser.newContext({
                     baseURL: testServer.url,
                     timezoneId: 'Asia/Kathmandu',
-                    viewport: who?.role === 'patroller' ? PHONE : MONITOR,
+                    viewport: who?.role === 'patroller' ? PHONE : DESKTOP,
                     ...options,
                 })
                 const page = await context.newPage()
-                noteComplaints(page, complaints)
+                collectPageErrors(page, pageErrors)
                 await ignoreHiddenScreens(page)
                 const stored = {
                     'wardline.simulatedPhone': JSON.stringify({
@@ -117,9 +117,9 @@ export const test = base.extend<World>({
             },
         )
         await Promise.all(browser.contexts().map((context) => context.close()))
-        expect(complaints, 'errors in the browser console').toEqual([])
+        expect(pageErrors, 'errors in the browser console').toEqual([])
     },
-    passTime: async ({ browser, testServer }, use) => {
+    advanceClocks: async ({ browser, testServer }, use) => {
         await use(async (milliseconds) => {
             const pages = browser
                 .contexts()

@@ -3,7 +3,12 @@ import { signInApi } from '@wardline/domain/accounts/signInApi'
 import type { Firm } from '../../dev/server/fixtures/firm.ts'
 
 /** Answers for the test logins of `npm run dev`, with this firm's people. Pass the result to `open` as `before`. */
-export function offerLogins({ guard, operator, admin, organisation }: Firm) {
+export function serveTestLogins({
+    guard,
+    operator,
+    admin,
+    organisation,
+}: Firm) {
     const people = [guard, operator, admin]
     const logins = people.map(({ email, name, role }) => ({
         email,
@@ -29,7 +34,7 @@ export function offerLogins({ guard, operator, admin, organisation }: Firm) {
         })
 }
 
-export function panelOf(page: Page) {
+export function devPanel(page: Page) {
     return page.getByRole('complementary', {
         name: /^(Simulated phone|Test logins)$/,
     })

@@ -15,10 +15,10 @@ import {
     openDesk,
     pressSos,
     roundPanel,
-    untilLive,
+    waitUntilLive,
 } from '../support/desk.ts'
-import { setPhone, type World } from '../support/test.ts'
-import type { Look, Tour } from '../support/tour.ts'
+import { setPhone, type Fixtures } from '../support/test.ts'
+import type { Inspect, Tour } from '../support/tour.ts'
 
 async function goTo(page: Page, tab: string, text: string) {
     await page.getByRole('tab', { name: tab }).click()
@@ -29,29 +29,33 @@ async function goTo(page: Page, tab: string, text: string) {
 
 async function load(page: Page, address: string) {
     await page.goto(address)
-    await untilLive(page)
+    await waitUntilLive(page)
     await page.keyboard.press('Shift')
 }
 
-async function quietNight(page: Page, look: Look) {
+async function showEmptyDesk(page: Page, inspect: Inspect) {
     await expect(page.getByText('Nobody is on patrol')).toBeVisible()
-    await look(page, 'desk-empty')
+    await inspect(page, 'desk-empty')
     await goTo(page, 'Alerts', 'No alerts waiting')
-    await look(page, 'alerts-empty')
+    await inspect(page, 'alerts-empty')
     await goTo(page, 'Rounds', 'No rounds right now')
-    await look(page, 'rounds-empty')
+    await inspect(page, 'rounds-empty')
 
     await page.route(`**${roundsApi.board.path}`, () => undefined)
     await page.goto('/desk')
     await expect(page.getByText('Sound is blocked')).toBeVisible()
-    await look(page, 'desk-loading-sound-blocked')
+    await inspect(page, 'desk-loading-sound-blocked')
     await page.unrouteAll()
 }
 
-async function routineWork(page: Page, { firm }: World, look: Look) {
+async function showRoutineAlerts(
+    page: Page,
+    { firm }: Fixtures,
+    inspect: Inspect,
+) {
     await load(page, '/desk')
     await expect(page.getByRole('button', { name: 'Floors 1–3' })).toBeVisible()
-    await look(page, 'desk-busy')
+    await inspect(page, 'desk-busy')
 
     await goTo(page, 'Alerts', 'Wrong tag at Side door')
     await page.getByRole('button', { name: 'Serious occurrence' }).click()
@@ -61,84 +65,84 @@ async function routineWork(page: Page, { firm }: World, look: Look) {
             exact: true,
         }),
     ).toBeVisible()
-    await look(page, 'alerts')
+    await inspect(page, 'alerts')
     await page.getByRole('button', { name: 'Select several' }).click()
     await page.getByRole('checkbox', { name: 'Wrong tag' }).click()
     await page.getByRole('checkbox', { name: 'Missed: Gate check' }).click()
-    await look(page, 'alerts-several')
+    await inspect(page, 'alerts-several')
 
     await goTo(page, 'Rounds', 'Just ended')
     await page.getByRole('button', { name: 'Lock-up' }).click()
     await expect(
         roundPanel(page).getByText('Late for Roof access'),
     ).toBeVisible()
-    await look(page, 'rounds')
+    await inspect(page, 'rounds')
 
     for (const { id, facts } of (await firm.operator.call(alertsApi.current))
         .alerts) {
         await load(page, `/alert/${id}`)
         await expect(page.getByText('Raised', { exact: true })).toBeVisible()
-        await look(page, `alert-${facts.type.replace('_', '-')}`)
+        await inspect(page, `alert-${facts.type.replace('_', '-')}`)
     }
 
     const { rounds } = await firm.operator.call(roundsApi.board)
-    const addressOf = (name: string) =>
+    const getRoundPath = (name: string) =>
         `/round/${rounds.find((round) => round.name === name)!.id}`
-    await load(page, addressOf('Night perimeter'))
+    await load(page, getRoundPath('Night perimeter'))
     await expect(
         page.getByRole('button', { name: 'Full record' }),
     ).toBeVisible()
-    await look(page, 'round')
-    await load(page, addressOf('Car decks'))
+    await inspect(page, 'round')
+    await load(page, getRoundPath('Car decks'))
     await page.getByRole('button', { name: 'Reassign' }).click()
     await page.getByRole('checkbox', { name: 'Owen Price' }).click()
-    await look(page, 'round-reassign')
+    await inspect(page, 'round-reassign')
     await load(page, `/alert/${randomUUID()}`)
     await expect(page.getByText('This could not be loaded')).toBeVisible()
-    await look(page, 'alert-not-found')
+    await inspect(page, 'alert-not-found')
 }
 
-export const tour: Tour = async (world, look) => {
-    const { firm, testServer, open } = world
+export const tour: Tour = async (fixtures, inspect) => {
+    const { firm, testServer, open } = fixtures
     const page = await openDesk(open, firm.operator)
-    await quietNight(page, look)
-    const { perimeter, yard, cornered, keepInTouch } =
-        await playBusyNight(world)
-    await routineWork(page, world, look)
+    await showEmptyDesk(page, inspect)
+    const { perimeter, yard, sosPoint, sendPositions } =
+        await playBusyNight(fixtures)
+    await showRoutineAlerts(page, fixtures, inspect)
 
     await load(page, '/desk')
-    await keepInTouch()
-    await walkTo(firm.guard, perimeter.round, cornered)
+    await sendPositions()
+    await walkTo(firm.guard, perimeter.round, sosPoint)
     const call = await pressSos(firm.guard, {
         roundId: perimeter.round.id,
-        from: cornered,
+        from: sosPoint,
         note: 'Two people forcing the dock door',
     })
     await expect(page.getByText('Shown on 1 desk')).toBeVisible()
-    await look(page, 'desk-emergency')
+    await inspect(page, 'desk-emergency')
 
     await acknowledgeButton(page).click()
     await expect(banner(page)).toContainText('is helping')
     await load(page, `/alert/${call.id}`)
     await expect(page.getByText('Shown on 1 desk')).toBeVisible()
-    await look(page, 'emergency-acknowledged')
+    await inspect(page, 'emergency-acknowledged')
     await page.getByRole('button', { name: 'Message patroller' }).click()
     await expect(page.getByRole('textbox')).toBeVisible()
-    await look(page, 'emergency-thread')
+    await inspect(page, 'emergency-thread')
     await page.getByRole('button', { name: 'Leave the messages' }).click()
     await page.getByRole('button', { name: 'Resolve with a note' }).click()
     await page
         .getByLabel('What was done')
         .fill('Police attended and the dock is secure.')
-    await pressSos(firm.guard, { from: cornered })
+    await pressSos(firm.guard, { from: sosPoint })
     await expect(page.getByText('while you were writing')).toBeVisible()
-    await look(page, 'emergency-pressed-again')
+    await inspect(page, 'emergency-pressed-again')
     await page.getByRole('button', { name: 'Close', exact: true }).click()
 
-    const slip = yard.guard.newWrite()
-    await pressSos(yard.guard, { ...slip, roundId: yard.round.id })
+    const mistakenSos = yard.guard.newWrite()
+    await pressSos(yard.guard, { ...mistakenSos, roundId: yard.round.id })
     await yard.guard.call(sosApi.mistake, {
-        params: { pressId: slip.clientId },
+        params: { pressId: mistakenSos.clientId },
         body: yard.guard.newWrite(),
     })
     const offDuty = await firm.addUser('patroller', 'Noor Haddad')
@@ -150,7 +154,7 @@ export const tour: Tour = async (world, look) => {
     await goTo(page, 'Desk', 'Needs attention')
     await banner(page).getByText('Noor Haddad').click()
     await expect(alertPanel(page)).toContainText('No position yet')
-    await look(page, 'desk-several-emergencies')
+    await inspect(page, 'desk-several-emergencies')
 
     for (const { id, presses } of (
         await firm.admin.call(alertsApi.current)
@@ -163,10 +167,10 @@ export const tour: Tour = async (world, look) => {
     await chooseFilter(page, 'Status', 'Resolved')
     await page.getByRole('button', { name: 'Amara Osei pressed SOS' }).click()
     await expect(alertPanel(page).getByText('who is safe')).toBeVisible()
-    await look(page, 'alerts-history')
+    await inspect(page, 'alerts-history')
     await page.getByRole('button', { name: 'Draft of what was done' }).click()
     await expect(page.getByText('has already resolved')).toBeVisible()
-    await look(page, 'emergency-resolved-first')
+    await inspect(page, 'emergency-resolved-first')
     await page.getByRole('button', { name: 'Save as a note' }).click()
 
     await goTo(page, 'Desk', 'Needs attention')
@@ -175,12 +179,12 @@ export const tour: Tour = async (world, look) => {
     await expect(
         page.getByText('No emergency can reach this desk'),
     ).toBeVisible()
-    await look(page, 'desk-offline')
+    await inspect(page, 'desk-offline')
     await firm.admin.call(usersApi.deactivate, {
         params: { userId: firm.operator.id },
         body: {},
     })
     await setPhone(page, { airplane: false })
     await expect(page.getByText('This desk is signed out')).toBeVisible()
-    await look(page, 'desk-signed-out')
+    await inspect(page, 'desk-signed-out')
 }

@@ -8,17 +8,17 @@ import {
     beginVerifying,
     button,
     heading,
-    inSight,
+    visibleText,
     reportOccurrence,
     startRound,
     takePhoto,
-} from '../support/patrolling.ts'
-import { setPhone, type World } from '../support/test.ts'
-import type { Look, Tour } from '../support/tour.ts'
+} from '../support/patrol.ts'
+import { setPhone, type Fixtures } from '../support/test.ts'
+import type { Inspect, Tour } from '../support/tour.ts'
 
 function refuse(
     page: Page,
-    { testServer }: World,
+    { testServer }: Fixtures,
     path: string,
     message: string,
 ) {
@@ -31,8 +31,8 @@ function refuse(
     )
 }
 
-async function workOffline(world: World, look: Look) {
-    const { firm, open, passTime } = world
+async function workOffline(fixtures: Fixtures, inspect: Inspect) {
+    const { firm, open, advanceClocks } = fixtures
     const { round, checkpoints } = await planDepot(firm, {
         checkpoints: {
             'Refrigerated container park, north-east service gate': ['photo'],
@@ -43,15 +43,15 @@ async function workOffline(world: World, look: Look) {
         address: '/patrol/sync',
         phone: { point: checkpoints[0] },
     })
-    await expect(inSight(phone, 'Everything is sent')).toBeVisible()
-    await look(phone, 'sync-empty')
+    await expect(visibleText(phone, 'Everything is sent')).toBeVisible()
+    await inspect(phone, 'sync-empty')
 
     await button(phone, 'Back').click()
-    await expect(inSight(phone, round.name)).toBeVisible()
+    await expect(visibleText(phone, round.name)).toBeVisible()
     await setPhone(phone, { airplane: true })
-    await passTime(12 * MINUTE)
-    await expect(inSight(phone, /updated 1\d min ago/)).toBeVisible()
-    await look(phone, 'offline-home')
+    await advanceClocks(12 * MINUTE)
+    await expect(visibleText(phone, /updated 1\d min ago/)).toBeVisible()
+    await inspect(phone, 'offline-home')
 
     await startRound(phone, round)
     await reportOccurrence(phone, {
@@ -64,59 +64,59 @@ async function workOffline(world: World, look: Look) {
     await beginVerifying(phone)
     await button(phone, 'Open camera').click()
     await expect(button(phone, 'Take photo')).toBeEnabled()
-    await look(phone, 'camera')
+    await inspect(phone, 'camera')
     await takePhoto(phone)
     await button(phone, 'Confirm').click()
     await expect(heading(phone, 'Reception')).toBeVisible()
     await button(phone, /^\d+ waiting$/).click()
     await expect(heading(phone, 'Sync')).toBeVisible()
-    await look(phone, 'sync-waiting')
+    await inspect(phone, 'sync-waiting')
 
     await refuse(
         phone,
-        world,
+        fixtures,
         '**/occurrences',
         'A photo is missing. Take it again.',
     )
     await refuse(
         phone,
-        world,
+        fixtures,
         '**/visits',
         'This checkpoint is not on the round.',
     )
     await setPhone(phone, { airplane: false })
     await expect(button(phone, 'Retry: Checkpoint verified')).toBeVisible()
-    await look(phone, 'sync-refused')
+    await inspect(phone, 'sync-refused')
     await button(phone, 'Fix: Occurrence').click()
-    await look(phone, 'sync-fix')
+    await inspect(phone, 'sync-fix')
     await button(phone, 'Cancel').click()
     return phone
 }
 
-export const tour: Tour = async (world, look) => {
-    const { firm, open } = world
-    const phone = await workOffline(world, look)
+export const tour: Tour = async (fixtures, inspect) => {
+    const { firm, open } = fixtures
+    const phone = await workOffline(fixtures, inspect)
 
     await button(phone, 'SOS').click()
     await expect(heading(phone, 'Call for help')).toBeVisible()
-    await look(phone, 'sos-confirm')
+    await inspect(phone, 'sos-confirm')
     await setPhone(phone, { airplane: true, permission: 'foreground' })
     await button(phone, 'Send without holding').click()
-    await look(phone, 'sos-without-holding')
+    await inspect(phone, 'sos-without-holding')
     await button(phone, 'Send SOS').click()
-    await expect(inSight(phone, /^Not sent yet$/)).toBeVisible()
-    await look(phone, 'sos-unsent')
+    await expect(visibleText(phone, /^Not sent yet$/)).toBeVisible()
+    await inspect(phone, 'sos-unsent')
 
     await setPhone(phone, { airplane: false, permission: 'always' })
     await phone.reload()
-    await expect(inSight(phone, 'No desk is connected')).toBeVisible()
-    await look(phone, 'sos-no-desk')
+    await expect(visibleText(phone, 'No desk is connected')).toBeVisible()
+    await inspect(phone, 'sos-no-desk')
     const desk = await openDesk(open, firm.operator)
-    await expect(inSight(phone, 'Showing on 1 desk')).toBeVisible()
-    await look(phone, 'sos-requested')
+    await expect(visibleText(phone, 'Showing on 1 desk')).toBeVisible()
+    await inspect(phone, 'sos-requested')
     await setPhone(phone, { airplane: true, permission: 'denied' })
     await expect(button(phone, 'Allow')).toBeVisible()
-    await look(phone, 'sos-out-of-touch')
+    await inspect(phone, 'sos-out-of-touch')
     await setPhone(phone, { airplane: false, permission: 'always' })
 
     const { alerts } = await firm.guard.call(alertsApi.current)
@@ -125,15 +125,15 @@ export const tour: Tour = async (world, look) => {
     await expect(heading(phone, 'Help acknowledged')).toBeVisible()
     await button(phone, 'Sent by mistake').click()
     await button(phone, 'Tell the desk').click()
-    await expect(inSight(phone, 'marked as sent by mistake')).toBeVisible()
-    await expect(inSight(phone, 'can see your position')).toBeVisible()
-    await look(phone, 'sos-acknowledged')
+    await expect(visibleText(phone, 'marked as sent by mistake')).toBeVisible()
+    await expect(visibleText(phone, 'can see your position')).toBeVisible()
+    await inspect(phone, 'sos-acknowledged')
     await desk.close()
-    await expect(inSight(phone, 'No desk is connected now')).toBeVisible()
-    await look(phone, 'sos-desk-left')
+    await expect(visibleText(phone, 'No desk is connected now')).toBeVisible()
+    await inspect(phone, 'sos-desk-left')
     await button(phone, 'Back').click()
-    await expect(inSight(phone, 'No desk can see your SOS')).toBeVisible()
-    await look(phone, 'sos-way-back')
+    await expect(visibleText(phone, 'No desk can see your SOS')).toBeVisible()
+    await inspect(phone, 'sos-way-back')
 
     await button(phone, 'View').click()
     await firm.operator.call(alertsApi.resolve, {
@@ -141,5 +141,5 @@ export const tour: Tour = async (world, look) => {
         body: { note: 'Called the guard, who is safe.', presses: 1 },
     })
     await expect(heading(phone, 'Emergency resolved')).toBeVisible()
-    await look(phone, 'sos-resolved')
+    await inspect(phone, 'sos-resolved')
 }

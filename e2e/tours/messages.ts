@@ -7,10 +7,10 @@ import type { Actor } from '../../dev/server/fixtures/firm.ts'
 import { startRound } from '../../dev/server/fixtures/roundSteps.ts'
 import {
     button,
-    inSight,
+    visibleText,
     sendMessage,
     takePhoto,
-} from '../support/patrolling.ts'
+} from '../support/patrol.ts'
 import { PHONE, setPhone } from '../support/test.ts'
 import type { Tour } from '../support/tour.ts'
 
@@ -26,11 +26,11 @@ function say(
     })
 }
 
-export const tour: Tour = async ({ firm, open, passTime }, look) => {
+export const tour: Tour = async ({ firm, open, advanceClocks }, inspect) => {
     const { guard, operator } = firm
     const desk = await open(operator, { address: '/messages' })
-    await expect(inSight(desk, 'No messages yet')).toBeVisible()
-    await look(desk, '1-desk-empty')
+    await expect(visibleText(desk, 'No messages yet')).toBeVisible()
+    await inspect(desk, '1-desk-empty')
 
     const colleague = await firm.addUser(
         'patroller',
@@ -45,8 +45,8 @@ export const tour: Tour = async ({ firm, open, passTime }, look) => {
     await startRound(guard, round)
     await startRound(colleague, other)
     const phone = await open(guard, { address: `/patrol/thread/${round.id}` })
-    await expect(inSight(phone, 'No messages yet')).toBeVisible()
-    await look(phone, '2-thread-empty')
+    await expect(visibleText(phone, 'No messages yet')).toBeVisible()
+    await inspect(phone, '2-thread-empty')
     await phone.goto('/patrol/messages')
 
     await say(
@@ -60,7 +60,7 @@ export const tour: Tour = async ({ firm, open, passTime }, look) => {
         'A delivery is expected at gate B at about half past one.',
     )
     await say(guard, round.id, 'On my way')
-    await passTime(3 * MINUTE)
+    await advanceClocks(3 * MINUTE)
     await say(
         guard,
         round.id,
@@ -73,20 +73,20 @@ export const tour: Tour = async ({ firm, open, passTime }, look) => {
         'Nobody tonight. Please close it and log it.',
     )
     await expect(phone.getByRole('img', { name: /unread/ })).toBeVisible()
-    await look(phone, '3-patroller-list')
+    await inspect(phone, '3-patroller-list')
 
     await phone.getByRole('button', { name: round.name }).click()
     await sendMessage(phone, 'Closed and locked.')
     await desk.getByRole('button', { name: guard.name }).click()
-    await expect(inSight(desk, /^Closed and locked/)).toBeVisible()
-    await look(desk, '4-desk')
+    await expect(visibleText(desk, /^Closed and locked/)).toBeVisible()
+    await inspect(desk, '4-desk')
 
     await setPhone(phone, { airplane: true })
     await button(phone, 'All clear').click()
-    await expect(inSight(phone, /· Waiting to send/)).toBeVisible()
-    await look(phone, '5-thread-offline')
+    await expect(visibleText(phone, /· Waiting to send/)).toBeVisible()
+    await inspect(phone, '5-thread-offline')
     await button(phone, 'Edit or delete: All clear').click()
-    await look(phone, '6-edit')
+    await inspect(phone, '6-edit')
 
     const deskPhone = await open(operator, {
         address: `/thread/${round.id}`,
@@ -97,11 +97,11 @@ export const tour: Tour = async ({ firm, open, passTime }, look) => {
     await deskPhone
         .getByRole('textbox', { name: 'Message' })
         .fill('This is how the shutter should look once it is locked.')
-    await look(deskPhone, '7-photo-attached')
+    await inspect(deskPhone, '7-photo-attached')
     await setPhone(deskPhone, { airplane: true })
     await button(deskPhone, 'Send').click()
-    await expect(inSight(deskPhone, /cannot be reached/)).toBeVisible()
-    await look(deskPhone, '8-not-sent')
+    await expect(visibleText(deskPhone, /cannot be reached/)).toBeVisible()
+    await inspect(deskPhone, '8-not-sent')
 
     const { round: later } = await planDepot(firm, {
         site: { name: 'City Library' },
@@ -111,8 +111,8 @@ export const tour: Tour = async ({ firm, open, passTime }, look) => {
     await say(guard, later.id, 'Not me. I am still at the depot.')
     await setPhone(phone, { airplane: false })
     await phone.goto(`/patrol/thread/${later.id}`)
-    await expect(inSight(phone, /^To the desk and/)).toBeVisible()
-    await look(phone, '9-shared-round')
+    await expect(visibleText(phone, /^To the desk and/)).toBeVisible()
+    await inspect(phone, '9-shared-round')
 
     await desk.goto(`/thread/${later.id}`)
     await expect(button(desk, 'Change who gets this')).toBeVisible()
@@ -123,8 +123,8 @@ export const tour: Tour = async ({ firm, open, passTime }, look) => {
         params: { roundId: later.id },
         body: { assigneeIds: [colleague.id] },
     })
-    await expect(inSight(desk, /is no longer on this round/)).toBeVisible()
-    await look(desk, '10-reassigned')
+    await expect(visibleText(desk, /is no longer on this round/)).toBeVisible()
+    await inspect(desk, '10-reassigned')
     await button(desk, 'Change who gets this').click()
-    await look(desk, '11-recipients')
+    await inspect(desk, '11-recipients')
 }

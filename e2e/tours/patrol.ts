@@ -9,106 +9,117 @@ import {
     button,
     giveReason,
     heading,
-    inSight,
+    visibleText,
     openRound,
     standAt,
     takePhoto,
     verifyCheckpoint,
     walkOver,
-} from '../support/patrolling.ts'
-import { setPhone, type World } from '../support/test.ts'
-import type { Look, Tour } from '../support/tour.ts'
+} from '../support/patrol.ts'
+import { setPhone, type Fixtures } from '../support/test.ts'
+import type { Inspect, Tour } from '../support/tour.ts'
 
 const LONG_NAME = 'Bonded warehouse interior, cold stores and mezzanine offices'
 
-interface Scene extends Depot, Pick<World, 'passTime'> {
+interface TourContext extends Depot, Pick<Fixtures, 'advanceClocks'> {
     readonly page: Page
-    readonly look: Look
+    readonly inspect: Inspect
 }
 
-async function starting({ page, look, round, checkpoints }: Scene) {
+async function showStart({ page, inspect, round, checkpoints }: TourContext) {
     await openRound(page, { name: LONG_NAME })
-    await expect(inSight(page, /You can start at/)).toBeVisible()
-    await look(page, '03-round-not-open')
+    await expect(visibleText(page, /You can start at/)).toBeVisible()
+    await inspect(page, '03-round-not-open')
     await button(page, 'Back').click()
 
     await setPhone(page, { permission: 'denied' })
     await openRound(page, round)
     await button(page, 'Start round').click()
     await expect(button(page, 'Open settings')).toBeVisible()
-    await look(page, '04-location-denied')
+    await inspect(page, '04-location-denied')
     await button(page, 'Close').click()
 
     await setPhone(page, { permission: 'foreground' })
     await standAt(page, offsetPoint(checkpoints[0], 35, 170))
     await button(page, 'Start round').click()
-    await expect(inSight(page, /Tracking pauses/)).toBeVisible()
-    await look(page, '05-background-warning')
+    await expect(visibleText(page, /Tracking pauses/)).toBeVisible()
+    await inspect(page, '05-background-warning')
     await setPhone(page, { permission: 'always' })
 }
 
-async function walking({ page, look, passTime, round, checkpoints }: Scene) {
+async function showWalk({
+    page,
+    inspect,
+    advanceClocks,
+    round,
+    checkpoints,
+}: TourContext) {
     await beginVerifying(page)
     for (const checkpoint of checkpoints.slice(0, 3)) {
-        await walkOver(page, checkpoint, () => passTime(3 * MINUTE))
+        await walkOver(page, checkpoint, () => advanceClocks(3 * MINUTE))
         await verifyCheckpoint(page, checkpoint)
     }
     await walkOver(page, offsetPoint(checkpoints[3], 42, 255), () =>
-        passTime(MINUTE),
+        advanceClocks(MINUTE),
     )
     await button(page, 'Back').click()
     await expect(heading(page, round.name)).toBeVisible()
     await button(page, 'Back').click()
     await expect(heading(page, 'Rounds to do')).toBeVisible()
-    await look(page, '06-rounds')
+    await inspect(page, '06-rounds')
     await openRound(page, round)
-    await expect(inSight(page, '42 m away')).toBeVisible()
-    await look(page, '07-round')
+    await expect(visibleText(page, '42 m away')).toBeVisible()
+    await inspect(page, '07-round')
 }
 
-async function verifying({ page, look, passTime, checkpoints }: Scene) {
+async function showVerification({
+    page,
+    inspect,
+    advanceClocks,
+    checkpoints,
+}: TourContext) {
     const [dock, fuelStore, fence, carPark] = checkpoints.slice(3)
     await beginVerifying(page)
     await standAt(page, offsetPoint(dock, 12, 255))
-    await expect(inSight(page, 'In range')).toBeVisible()
-    await look(page, '08-verify-tag')
+    await expect(visibleText(page, 'In range')).toBeVisible()
+    await inspect(page, '08-verify-tag')
 
     await setPhone(page, { tag: carPark.nfcUid })
     await expect(button(page, 'Verify Car park instead')).toBeVisible()
-    await look(page, '09-wrong-tag')
+    await inspect(page, '09-wrong-tag')
     await setPhone(page, { nfc: 'off' })
     await button(page, 'Retry').click()
-    await expect(inSight(page, 'NFC is off')).toBeVisible()
-    await look(page, '10-nfc-off')
+    await expect(visibleText(page, 'NFC is off')).toBeVisible()
+    await inspect(page, '10-nfc-off')
     await button(page, 'Turn on NFC').click()
     await verifyCheckpoint(page, dock)
 
-    await walkOver(page, fuelStore, () => passTime(2 * MINUTE))
-    await look(page, '11-verify-photo')
+    await walkOver(page, fuelStore, () => advanceClocks(2 * MINUTE))
+    await inspect(page, '11-verify-photo')
     await button(page, 'Open camera').click()
     await takePhoto(page)
-    await look(page, '12-photo-review')
+    await inspect(page, '12-photo-review')
     await button(page, 'Confirm').click()
 
     await expect(heading(page, fence.name)).toBeVisible()
     await standAt(page, offsetPoint(fence, 80, 350))
-    await look(page, '13-out-of-range')
+    await inspect(page, '13-out-of-range')
     await setPhone(page, { accuracyM: 70 })
-    await look(page, '14-weak-signal')
+    await inspect(page, '14-weak-signal')
     await setPhone(page, { accuracyM: 8 })
     await button(page, 'Skip with a reason').click()
     await page.getByRole('radio', { name: 'Way blocked' }).click()
-    await look(page, '15-skip')
+    await inspect(page, '15-skip')
     await button(page, 'Skip').click()
     await expect(heading(page, carPark.name)).toBeVisible()
     await button(page, 'Back').click()
 }
 
-async function reporting({ page, look }: Scene) {
+async function showOccurrence({ page, inspect }: TourContext) {
     await button(page, 'Occurrence').click()
     await button(page, 'Save occurrence').click()
-    await expect(inSight(page, 'Use at least 10 characters.')).toBeVisible()
-    await look(page, '16-occurrence-faults')
+    await expect(visibleText(page, 'Use at least 10 characters.')).toBeVisible()
+    await inspect(page, '16-occurrence-faults')
     await page.getByRole('radio', { name: 'Intrusion' }).click()
     await page.getByRole('radio', { name: 'High' }).click()
     await page
@@ -118,16 +129,16 @@ async function reporting({ page, look }: Scene) {
         )
     await button(page, 'Add photo').click()
     await takePhoto(page)
-    await look(page, '17-occurrence')
+    await inspect(page, '17-occurrence')
     await button(page, 'Save and alert the desk').click()
 }
 
-async function finishing({ page, look, checkpoints }: Scene) {
+async function showSummary({ page, inspect, checkpoints }: TourContext) {
     await button(page, 'Finish the round early').click()
     await expect(heading(page, 'Round summary')).toBeVisible()
-    await look(page, '18-summary')
+    await inspect(page, '18-summary')
     await page.getByRole('button', { name: 'Server room' }).click()
-    await look(page, '19-evidence')
+    await inspect(page, '19-evidence')
     await button(page, 'Close').click()
 
     await setPhone(page, { airplane: true })
@@ -138,15 +149,15 @@ async function finishing({ page, look, checkpoints }: Scene) {
         'Stayed at the cut fence for the police',
     )
     await expect(heading(page, 'Completed with skips')).toBeVisible()
-    await look(page, '20-submitted-offline')
+    await inspect(page, '20-submitted-offline')
     await setPhone(page, { airplane: false })
-    await expect(inSight(page, /still waiting on this phone/)).toBeHidden()
+    await expect(visibleText(page, /still waiting on this phone/)).toBeHidden()
     await button(page, 'Back to rounds').click()
 }
 
 export const tour: Tour = async (
-    { testServer, firm, open, passTime },
-    look,
+    { testServer, firm, open, advanceClocks },
+    inspect,
 ) => {
     const { guard } = firm
     const today = `**${roundsApi.today.path}`
@@ -154,11 +165,11 @@ export const tour: Tour = async (
         before: (blank) => blank.route(today, (route) => route.abort()),
     })
     await expect(button(page, 'Retry')).toBeVisible()
-    await look(page, '01-not-loaded')
+    await inspect(page, '01-not-loaded')
     await page.unroute(today)
     await button(page, 'Refresh').click()
-    await expect(inSight(page, 'No rounds scheduled')).toBeVisible()
-    await look(page, '02-no-rounds')
+    await expect(visibleText(page, 'No rounds scheduled')).toBeVisible()
+    await inspect(page, '02-no-rounds')
 
     const depot = await planDepot(firm, {
         checkpoints: {
@@ -182,11 +193,17 @@ export const tour: Tour = async (
         startAt: testServer.clock.now() + 3 * HOUR,
     })
 
-    const scene = { ...depot, page, look, passTime }
-    for (const leg of [starting, walking, verifying, reporting, finishing])
-        await leg(scene)
+    const context = { ...depot, page, inspect, advanceClocks }
+    for (const leg of [
+        showStart,
+        showWalk,
+        showVerification,
+        showOccurrence,
+        showSummary,
+    ])
+        await leg(context)
 
-    await passTime(4 * HOUR)
+    await advanceClocks(4 * HOUR)
     const minute = (count: number) =>
         guard.newWrite(later.scheduledStart + count * MINUTE)
     await byApi.startRound(guard, later, minute(1))
@@ -194,9 +211,9 @@ export const tour: Tour = async (
         await byApi.verifyVisit(guard, later, seq, minute(seq * 6))
     await byApi.submitRound(guard, later, minute(20))
     await page.getByRole('tab', { name: 'History' }).click()
-    await expect(inSight(page, 'Synced late')).toBeVisible()
-    await look(page, '21-history')
+    await expect(visibleText(page, 'Synced late')).toBeVisible()
+    await inspect(page, '21-history')
     await page.getByRole('button', { name: LONG_NAME }).click()
-    await expect(inSight(page, /^Synced late: ended/)).toBeVisible()
-    await look(page, '22-synced-late')
+    await expect(visibleText(page, /^Synced late: ended/)).toBeVisible()
+    await inspect(page, '22-synced-late')
 }

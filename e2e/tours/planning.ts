@@ -14,26 +14,26 @@ import {
     takeReferencePhoto,
 } from '../support/planning.ts'
 import { setPhone } from '../support/test.ts'
-import type { Look, Tour } from '../support/tour.ts'
+import type { Inspect, Tour } from '../support/tour.ts'
 
-async function firstSite(page: Page, look: Look) {
+async function firstSite(page: Page, inspect: Inspect) {
     await expect(heading(page, 'Four steps to your first round')).toBeVisible()
-    await look(page, 'guide')
+    await inspect(page, 'guide')
     await press(page, 'Add a site')
     await press(page, 'Save site')
     await expect(page.getByText('Needs attention: Name')).toBeVisible()
-    await look(page, 'site-faults')
+    await inspect(page, 'site-faults')
     await field(page, 'Name').fill('City Library')
     await field(page, 'Address').fill('2 Market Square')
     await field(page, 'Coordinates').fill('51.5074, -0.0218')
     await page.getByRole('button', { name: 'Time zone' }).click()
     await page.getByRole('searchbox').fill('europe lo')
-    await look(page, 'time-zones')
+    await inspect(page, 'time-zones')
     await page.getByRole('radio', { name: 'London' }).click()
     await press(page, 'Save site')
 }
 
-async function firstCheckpoint(page: Page, look: Look) {
+async function firstCheckpoint(page: Page, inspect: Inspect) {
     await press(page, 'Register checkpoints')
     await field(page, 'Name').fill('Side door')
     await setPhone(page, {
@@ -42,41 +42,41 @@ async function firstCheckpoint(page: Page, look: Look) {
     })
     await press(page, 'Use my position')
     await expect(page.getByText('Weak GPS signal')).toBeVisible()
-    await look(page, 'weak-fix')
+    await inspect(page, 'weak-fix')
     await setPhone(page, { accuracyM: 6 })
     await press(page, 'Use this position')
-    await look(page, 'checkpoint-form')
+    await inspect(page, 'checkpoint-form')
     await press(page, 'Scan tag')
-    await look(page, 'scan-tag')
+    await inspect(page, 'scan-tag')
     await setPhone(page, { tag: '04A23F1B6C8091' })
     await takeReferencePhoto(page)
     await page
         .getByRole('button', { name: 'Retake photo' })
         .scrollIntoViewIfNeeded()
-    await look(page, 'checkpoint-proof')
+    await inspect(page, 'checkpoint-proof')
     await press(page, 'Save')
 }
 
-async function firstPlan(page: Page, look: Look) {
+async function firstPlan(page: Page, inspect: Inspect) {
     await press(page, 'Plan a round')
     await field(page, 'Name').fill('Lock-up')
     await press(page, 'Fill at intervals')
-    await look(page, 'intervals')
+    await inspect(page, 'intervals')
     await press(page, 'Use these times')
     await page.getByRole('radio', { name: 'Once' }).click()
     await page.getByLabel('Date', { exact: true }).fill('2027-01-16')
     await addStartTime(page, '22.5')
-    await look(page, 'plan-schedule')
+    await inspect(page, 'plan-schedule')
     await addStartTime(page, '')
     await assign(page, 'Amara Osei')
     await page.getByText('22:00–23:00').scrollIntoViewIfNeeded()
-    await look(page, 'plan-preview')
+    await inspect(page, 'plan-preview')
     await press(page, 'Save plan')
     await expect(heading(page, 'Your first rounds are planned')).toBeVisible()
-    await look(page, 'guide-done')
+    await inspect(page, 'guide-done')
 }
 
-async function growEstate(firm: Firm) {
+async function addMoreSites(firm: Firm) {
     const depot = await planDepot(firm, {
         checkpoints: {
             'Main gate': ['nfc'],
@@ -125,53 +125,53 @@ async function growEstate(firm: Firm) {
     return depot
 }
 
-export const tour: Tour = async ({ firm, open }, look) => {
+export const tour: Tour = async ({ firm, open }, inspect) => {
     const page = await open(firm.admin, { address: '/plans' })
     await expect(page.getByText('No plans yet')).toBeVisible()
-    await look(page, 'no-plans')
+    await inspect(page, 'no-plans')
     await page.goto('/welcome')
-    await firstSite(page, look)
-    await firstCheckpoint(page, look)
-    await firstPlan(page, look)
+    await firstSite(page, inspect)
+    await firstCheckpoint(page, inspect)
+    await firstPlan(page, inspect)
 
-    const { site, plan } = await growEstate(firm)
+    const { site, plan } = await addMoreSites(firm)
     await page.goto('/sites')
     await page.getByRole('button', { name: 'St Bartholomew' }).click()
     await expect(page.getByText('Walk the site with a phone')).toBeVisible()
-    await look(page, 'sites')
+    await inspect(page, 'sites')
     await page.goto(`/sites/${site.id}`)
     await expect(
         page.getByRole('button', { name: /Car park Radius/ }),
     ).toBeVisible()
-    await look(page, 'site')
+    await inspect(page, 'site')
     await page.getByRole('button', { name: /Loading dock Radius/ }).click()
     await press(page, 'Delete checkpoint')
     await expect(page.getByRole('dialog')).toContainText('Weekend unlock')
-    await look(page, 'delete-checkpoint')
+    await inspect(page, 'delete-checkpoint')
     await page.goto(`/sites/${site.id}/edit`)
     await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
         site.name,
     )
-    await look(page, 'site-form')
+    await inspect(page, 'site-form')
 
     await page.goto('/plans')
     await page.getByRole('button', { name: 'Weekend unlock' }).click()
     await expect(page.getByText('06:30–07:30').first()).toBeVisible()
-    await look(page, 'plans')
+    await inspect(page, 'plans')
     await page.goto(`/plans/${plan.id}`)
     await expect(page.getByText('Open now')).toBeVisible()
-    await look(page, 'plan')
+    await inspect(page, 'plan')
     await press(page, 'Edit plan')
     await expect(
         page.getByRole('button', { name: 'Move Car park up' }),
     ).toBeVisible()
-    await look(page, 'plan-form')
+    await inspect(page, 'plan-form')
 
     await page.goto('/plans/new')
     await expect(heading(page, 'Which site is it for?')).toBeVisible()
-    await look(page, 'which-site')
+    await inspect(page, 'which-site')
     await setPhone(page, { airplane: true })
     await page.getByRole('button', { name: 'North Campus' }).click()
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible()
-    await look(page, 'offline')
+    await inspect(page, 'offline')
 }

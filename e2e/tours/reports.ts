@@ -1,20 +1,20 @@
 import { expect } from '@playwright/test'
-import { stageDemo } from '../support/demoFirm.ts'
+import { seedDemoFirm } from '../support/demoFirm.ts'
 import { setPhone } from '../support/test.ts'
 import type { Tour } from '../support/tour.ts'
 
-export const tour: Tour = async ({ testServer, firm, open }, look) => {
-    const newcomer = await open(firm.operator, { address: '/reports' })
+export const tour: Tour = async ({ testServer, firm, open }, inspect) => {
+    const emptyDesk = await open(firm.operator, { address: '/reports' })
     await expect(
-        newcomer.getByText('Nothing to report in this range'),
+        emptyDesk.getByText('Nothing to report in this range'),
     ).toBeVisible()
-    await look(newcomer, 'empty')
-    await newcomer.goto('/no-such-page')
+    await inspect(emptyDesk, 'empty')
+    await emptyDesk.goto('/no-such-page')
     await expect(
-        newcomer.getByText('There is nothing at this address'),
+        emptyDesk.getByText('There is nothing at this address'),
     ).toBeVisible()
-    await look(newcomer, 'lost')
-    await newcomer.close()
+    await inspect(emptyDesk, 'lost')
+    await emptyDesk.close()
 
     // The demo firm takes the same name and addresses.
     await testServer.db
@@ -27,16 +27,16 @@ export const tour: Tour = async ({ testServer, firm, open }, look) => {
             email: users('display_name', '||', '@former.example'),
         }))
         .execute()
-    const cast = await stageDemo(testServer)
-    const page = await open(cast('Helen Marsh'), { address: '/reports' })
+    const getActor = await seedDemoFirm(testServer)
+    const page = await open(getActor('Helen Marsh'), { address: '/reports' })
     const press = (name: string | RegExp) =>
         page.getByRole('button', { name }).first().click()
     await expect(page.getByText('Acknowledged in').first()).toBeVisible()
     await page.getByRole('heading', { name: 'Reports' }).click()
-    await look(page, 'week')
+    await inspect(page, 'week')
 
     await press('Export a table as CSV')
-    await look(page, 'csv')
+    await inspect(page, 'csv')
     await press('Cancel')
 
     for (const [figure, name, row] of [
@@ -49,25 +49,25 @@ export const tour: Tour = async ({ testServer, firm, open }, look) => {
         await expect(
             page.getByRole('button', { name: row }).first(),
         ).toBeVisible()
-        await look(page, name)
+        await inspect(page, name)
         await press(/^Back$/)
     }
 
     await press(/^Intrusion/)
     await expect(page.getByText('Round started')).toBeVisible()
-    await look(page, 'record')
+    await inspect(page, 'record')
     await press(/^Back$/)
 
     await press('Date range')
-    await look(page, 'range')
+    await inspect(page, 'range')
     await page.getByRole('radio', { name: 'Month' }).click()
     await expect(
         page.getByRole('button', { name: /^Sun 31 Jan/ }),
     ).toBeVisible()
-    await look(page, 'month')
+    await inspect(page, 'month')
 
     await setPhone(page, { airplane: true })
     await press('Earlier')
     await expect(page.getByText('No connection', { exact: true })).toBeVisible()
-    await look(page, 'offline')
+    await inspect(page, 'offline')
 }

@@ -1,36 +1,36 @@
 import { expect } from '@playwright/test'
 import { planDepot } from '../../dev/server/fixtures/depot.ts'
-import { beginVerifying, button, startRound } from '../support/patrolling.ts'
+import { beginVerifying, button, startRound } from '../support/patrol.ts'
 import { PHONE } from '../support/test.ts'
-import { offerLogins, panelOf } from '../support/testLogins.ts'
+import { serveTestLogins, devPanel } from '../support/testLogins.ts'
 import type { Tour } from '../support/tour.ts'
 
-export const tour: Tour = async ({ firm, open }, look) => {
+export const tour: Tour = async ({ firm, open }, inspect) => {
     const { round, site } = await planDepot(firm)
     const page = await open(null, {
         viewport: PHONE,
         phone: { panel: 'folded' },
-        before: offerLogins(firm),
+        before: serveTestLogins(firm),
     })
     const login = page.getByRole('button', {
         name: `${firm.guard.name}, guard`,
     })
     await expect(login).toBeVisible()
-    await look(page, 'test-logins')
+    await inspect(page, 'test-logins')
 
     await login.click()
     await startRound(page, round)
     await beginVerifying(page)
-    await look(page, 'guard')
+    await inspect(page, 'guard')
     await button(page, 'More controls').click()
-    await look(page, 'guard-all-controls')
+    await inspect(page, 'guard-all-controls')
     await button(page, 'Fold the panel away').click()
-    await look(page, 'folded')
+    await inspect(page, 'folded')
 
     const office = await open(firm.admin, {
         address: '/sites',
         phone: { panel: 'open' },
     })
-    await expect(panelOf(office)).toContainText(site.name)
-    await look(office, 'admin')
+    await expect(devPanel(office)).toContainText(site.name)
+    await inspect(office, 'admin')
 }

@@ -1,12 +1,12 @@
 const SAMPLES_PER_SECOND = 16_000
 const HEADER_BYTES = 44
-const LOUDEST = 0x7fff
+const MAX_SAMPLE = 0x7fff
 
 /** Pressure from -1 to 1, that many seconds in. */
 type Wave = (seconds: number) => number
 
 /** 16-bit mono PCM, which loops without a gap in every player. */
-function wavOf(seconds: number, wave: Wave): Buffer {
+function toWav(seconds: number, wave: Wave): Buffer {
     const samples = Math.round(seconds * SAMPLES_PER_SECOND)
     const file = Buffer.alloc(HEADER_BYTES + samples * 2)
     file.write('RIFF', 0)
@@ -24,7 +24,7 @@ function wavOf(seconds: number, wave: Wave): Buffer {
     for (let sample = 0; sample < samples; sample += 1) {
         const pressure = wave(sample / SAMPLES_PER_SECOND)
         file.writeInt16LE(
-            Math.round(pressure * LOUDEST),
+            Math.round(pressure * MAX_SAMPLE),
             HEADER_BYTES + sample * 2,
         )
     }
@@ -37,7 +37,7 @@ function sine(hertz: number, seconds: number): number {
 
 /** A pulse at each pitch, and a rest. The overtones carry it through small speakers. */
 function pulses(pitches: readonly number[], pulse: number): Buffer {
-    return wavOf((pitches.length + 1) * pulse, (seconds) => {
+    return toWav((pitches.length + 1) * pulse, (seconds) => {
         const pitch = pitches[Math.floor(seconds / pulse)]
         if (pitch === undefined) return 0
         const into = seconds % pulse
@@ -68,7 +68,7 @@ export function chimeSound(): Buffer {
             : Math.min(1, into / 0.005) *
               Math.exp(-9 * into) *
               (0.4 * sine(pitch, into) + 0.08 * sine(2 * pitch, into))
-    return wavOf(
+    return toWav(
         0.75,
         (seconds) => strike(784, seconds) + strike(1175, seconds - 0.14),
     )

@@ -12,7 +12,7 @@ export interface TestLogin {
 }
 
 /** These calls are the tester's and not the phone's, so airplane mode does not stop them. */
-export function devAddress(
+export function getDevUrl(
     { devices }: Core,
     route: 'logins' | 'clock' | 'mail',
 ): string {
@@ -21,18 +21,15 @@ export function devAddress(
 
 export async function readTestLogins(core: Core): Promise<TestLogin[]> {
     const { data } = await axios.get<{ logins: TestLogin[] }>(
-        devAddress(core, 'logins'),
+        getDevUrl(core, 'logins'),
     )
     return data.logins
 }
 
 export async function signInAs(core: Core, email: string): Promise<void> {
-    const { data } = await axios.post<SignInResult>(
-        devAddress(core, 'logins'),
-        {
-            email,
-        },
-    )
+    const { data } = await axios.post<SignInResult>(getDevUrl(core, 'logins'), {
+        email,
+    })
     await core.session.signIn(data)
 }
 
@@ -40,6 +37,6 @@ export async function moveServerClock(
     core: Core,
     minutes: number,
 ): Promise<void> {
-    await axios.post(devAddress(core, 'clock'), { minutes })
+    await axios.post(getDevUrl(core, 'clock'), { minutes })
     await core.queries.client.invalidateQueries()
 }

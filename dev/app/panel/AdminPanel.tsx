@@ -3,24 +3,24 @@ import { sitesApi } from '@wardline/domain/sites/api'
 import { type ReactNode, useEffect, useState } from 'react'
 import { useApiQuery } from '../../../src/context/useApiQuery'
 import { newTagUid } from '../phone/newTagUid'
-import { Key } from './Key'
-import { KeyGroup } from './KeyGroup'
+import { PanelButton } from './PanelButton'
+import { ButtonGroup } from './ButtonGroup'
 import { MemberPanel } from './MemberPanel'
 import { PhoneSetting } from './PhoneSetting'
 import { usePhone } from './usePhone'
 
-const DOCKLANDS = { lat: 51.5074, lng: -0.0218 }
-const STRIDE_M = 80
+const DEFAULT_POINT = { lat: 51.5074, lng: -0.0218 }
+const WALK_DISTANCE_M = 80
 
 export function AdminPanel(): ReactNode {
     const [{ point, tag }, setPhone] = usePhone()
     const sites = useApiQuery(sitesApi.list).data?.sites ?? []
     // Each walk turns a little, so that checkpoints registered one after another make a ring.
     const [bearing, setBearing] = useState(20)
-    const here = point ?? DOCKLANDS
+    const here = point ?? DEFAULT_POINT
 
     useEffect(() => {
-        if (!point) setPhone({ point: DOCKLANDS })
+        if (!point) setPhone({ point: DEFAULT_POINT })
     }, [point, setPhone])
 
     return (
@@ -32,19 +32,23 @@ export function AdminPanel(): ReactNode {
             }
             shortcuts={
                 <>
-                    <Key
+                    <PanelButton
                         main
                         icon="walk"
-                        label={`Walk ${STRIDE_M} m`}
+                        label={`Walk ${WALK_DISTANCE_M} m`}
                         onPress={() => {
                             setPhone({
-                                point: offsetPoint(here, STRIDE_M, bearing),
+                                point: offsetPoint(
+                                    here,
+                                    WALK_DISTANCE_M,
+                                    bearing,
+                                ),
                                 tag: null,
                             })
                             setBearing(bearing + 50)
                         }}
                     />
-                    <Key
+                    <PanelButton
                         main
                         icon="nfc"
                         label="Hold a new tag"
@@ -56,9 +60,9 @@ export function AdminPanel(): ReactNode {
             }
         >
             {sites.length > 0 && (
-                <KeyGroup title="Go to a site">
+                <ButtonGroup title="Go to a site">
                     {sites.map(({ id, name, lat, lng }) => (
-                        <Key
+                        <PanelButton
                             key={id}
                             label={name}
                             onPress={() => {
@@ -66,7 +70,7 @@ export function AdminPanel(): ReactNode {
                             }}
                         />
                     ))}
-                </KeyGroup>
+                </ButtonGroup>
             )}
             <PhoneSetting name="accuracyM" />
             <PhoneSetting name="permission" />

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react'
 import { openInNewTab } from '../logins/newTab'
 import { TestLogins } from '../logins/TestLogins'
-import { KeyGroup } from './KeyGroup'
-import { MailboxKey } from './MailboxKey'
+import { ButtonGroup } from './ButtonGroup'
+import { MailboxButton } from './MailboxButton'
 import { PanelFrame } from './PanelFrame'
 import { PhoneSetting } from './PhoneSetting'
 import { useTestSignIn } from './useTestSignIn'
@@ -21,9 +21,9 @@ export function LoginPanel(): ReactNode {
                 onPick={({ email }) => signIn(email)}
                 onPickForNewTab={openInNewTab}
             />
-            <KeyGroup title="Or ask for a code, and read it here">
-                <MailboxKey />
-            </KeyGroup>
+            <ButtonGroup title="Or ask for a code, and read it here">
+                <MailboxButton />
+            </ButtonGroup>
             <PhoneSetting name="airplane" />
         </PanelFrame>
     )

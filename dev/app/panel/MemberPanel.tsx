@@ -5,14 +5,14 @@ import { useServices } from '../../../src/context/ServicesContext'
 import { moveServerClock } from '../logins/devServer'
 import { openInNewTab } from '../logins/newTab'
 import { TestLogins } from '../logins/TestLogins'
-import { Key } from './Key'
-import { KeyGroup } from './KeyGroup'
-import { MailboxKey } from './MailboxKey'
+import { PanelButton } from './PanelButton'
+import { ButtonGroup } from './ButtonGroup'
+import { MailboxButton } from './MailboxButton'
 import { PanelFrame } from './PanelFrame'
 import { PhoneSetting } from './PhoneSetting'
 import { usePhone } from './usePhone'
 
-const LEAPS_MIN = [1, 5, 15, 60]
+const CLOCK_STEPS_MIN = [1, 5, 15, 60]
 
 interface MemberPanelProps {
     readonly status?: string
@@ -29,7 +29,7 @@ export function MemberPanel({
     const services = useServices()
     const [{ panel }, setPhone] = usePhone()
     const [showsPeople, setShowsPeople] = useState(false)
-    const leap = useMutation({
+    const advanceClock = useMutation({
         mutationFn: (minutes: number) => moveServerClock(services, minutes),
         onSuccess: (_, minutes) => {
             services.toast(`The server's clock moved on ${minutes} min`)
@@ -46,8 +46,8 @@ export function MemberPanel({
                 setPhone({ panel: isOpen ? 'open' : 'folded' })
             }}
         >
-            <KeyGroup title="Open in a new tab">
-                <Key
+            <ButtonGroup title="Open in a new tab">
+                <PanelButton
                     icon={
                         showsPeople ? 'chevron-up' : 'account-multiple-outline'
                     }
@@ -56,23 +56,23 @@ export function MemberPanel({
                         setShowsPeople(!showsPeople)
                     }}
                 />
-                <MailboxKey />
-            </KeyGroup>
+                <MailboxButton />
+            </ButtonGroup>
             {showsPeople && <TestLogins onPick={openInNewTab} />}
             {children}
             <PhoneSetting name="airplane" />
-            <KeyGroup title="Move the server's clock">
-                {LEAPS_MIN.map((minutes) => (
-                    <Key
+            <ButtonGroup title="Move the server's clock">
+                {CLOCK_STEPS_MIN.map((minutes) => (
+                    <PanelButton
                         key={minutes}
                         label={`+${minutes} min`}
                         onPress={() => {
-                            leap.mutate(minutes)
+                            advanceClock.mutate(minutes)
                         }}
                     />
                 ))}
-            </KeyGroup>
-            <ErrorNotice text={leap.error?.message} />
+            </ButtonGroup>
+            <ErrorNotice text={advanceClock.error?.message} />
         </PanelFrame>
     )
 }

@@ -16,7 +16,7 @@ interface PanelFrameProps {
     readonly status: string
     readonly isOpen: boolean
     readonly onOpenChange: (isOpen: boolean) => void
-    /** Keys that stay in sight in a narrow window, where the rest waits behind a press. */
+    /** Buttons that stay visible in a narrow window, where the rest is collapsed. */
     readonly shortcuts?: ReactNode
     readonly children: ReactNode
 }

@@ -8,29 +8,29 @@ import { useMyRounds } from '../../../src/context/patroller/useMyRounds'
 import { newTagUid } from '../phone/newTagUid'
 import type { PhoneState } from '../phone/simulatedPhone'
 import { walkTo } from '../phone/walkTo'
-import { Key } from './Key'
-import { KeyGroup } from './KeyGroup'
+import { PanelButton } from './PanelButton'
+import { ButtonGroup } from './ButtonGroup'
 import { MemberPanel } from './MemberPanel'
 import { PhoneSetting } from './PhoneSetting'
 import { usePhone } from './usePhone'
 
-const AT_HAND_M = 2
+const AT_CHECKPOINT_M = 2
 const NEARBY_M = 15
 const DISTANCES_M = [20, 40, 80, 200]
 const ANOTHER_SITE_M = 1000
 
-function shortOf(checkpoint: Point, metres: number): Point {
+function getPointNear(checkpoint: Point, metres: number): Point {
     return offsetPoint(checkpoint, metres, 200)
 }
 
-function roundAtHand(rounds: readonly Round[]): Round | undefined {
+function findCurrentRound(rounds: readonly Round[]): Round | undefined {
     return (
         rounds.find(({ status }) => status === 'in_progress') ??
         rounds.find(({ status }) => status === 'scheduled')
     )
 }
 
-function whereabouts(
+function formatPhonePosition(
     { point, tag, airplane }: PhoneState,
     target: Checkpoint,
 ): string {
@@ -51,14 +51,14 @@ const sensors = (
 )
 
 export function PatrollerPanel(): ReactNode {
-    const [phone, setPhone, carried] = usePhone()
-    const round = roundAtHand(useMyRounds().data ?? [])
+    const [phone, setPhone, phoneStore] = usePhone()
+    const round = findCurrentRound(useMyRounds().data ?? [])
     const visits = round?.visits ?? []
     // A choice holds until the round moves on. Then the panel follows the app again.
-    const stage = `${round?.id ?? ''} ${round?.progress.join() ?? ''}`
-    const [choice, setChoice] = useState({ stage: '', seq: 0 })
+    const progress = `${round?.id ?? ''} ${round?.progress.join() ?? ''}`
+    const [choice, setChoice] = useState({ progress: '', seq: 0 })
     const chosen = visits.find(
-        ({ seq }) => choice.stage === stage && choice.seq === seq,
+        ({ seq }) => choice.progress === progress && choice.seq === seq,
     )
     const target = (chosen ?? findNextVisit(visits) ?? visits.at(-1))
         ?.checkpoint
@@ -69,7 +69,7 @@ export function PatrollerPanel(): ReactNode {
             (!phone.point ||
                 metresBetween(phone.point, target) > ANOTHER_SITE_M)
         )
-            setPhone({ point: shortOf(target, NEARBY_M) })
+            setPhone({ point: getPointNear(target, NEARBY_M) })
     })
     useEffect(() => {
         travelToSite()
@@ -87,25 +87,25 @@ export function PatrollerPanel(): ReactNode {
     const moveTo = (point: Point | null): void => {
         setPhone({ point, tag: null })
     }
-    const setOffFor = (checkpoint: Point): void => {
+    const walkToCheckpoint = (checkpoint: Point): void => {
         hold(null)
-        walkTo(carried, shortOf(checkpoint, AT_HAND_M))
+        walkTo(phoneStore, getPointNear(checkpoint, AT_CHECKPOINT_M))
     }
 
     return (
         <MemberPanel
-            status={whereabouts(phone, target)}
+            status={formatPhonePosition(phone, target)}
             shortcuts={
                 <>
-                    <Key
+                    <PanelButton
                         main
                         icon="walk"
                         label="Walk there"
                         onPress={() => {
-                            setOffFor(target)
+                            walkToCheckpoint(target)
                         }}
                     />
-                    <Key
+                    <PanelButton
                         main
                         icon="nfc"
                         label="Hold its tag"
@@ -117,51 +117,51 @@ export function PatrollerPanel(): ReactNode {
                 </>
             }
         >
-            <KeyGroup title="Walk to">
+            <ButtonGroup title="Walk to">
                 {visits.map(({ seq, checkpoint }) => (
-                    <Key
+                    <PanelButton
                         key={seq}
                         label={`${seq}  ${checkpoint.name}`}
                         chosen={checkpoint.id === target.id}
                         onPress={() => {
-                            setChoice({ stage, seq })
-                            setOffFor(checkpoint)
+                            setChoice({ progress, seq })
+                            walkToCheckpoint(checkpoint)
                         }}
                     />
                 ))}
-            </KeyGroup>
-            <KeyGroup title="Stand away from it">
+            </ButtonGroup>
+            <ButtonGroup title="Stand away from it">
                 {DISTANCES_M.map((metres) => (
-                    <Key
+                    <PanelButton
                         key={metres}
                         label={`${metres} m`}
                         onPress={() => {
-                            moveTo(shortOf(target, metres))
+                            moveTo(getPointNear(target, metres))
                         }}
                     />
                 ))}
-                <Key
+                <PanelButton
                     label="No fix"
                     onPress={() => {
                         moveTo(null)
                     }}
                 />
-            </KeyGroup>
-            <KeyGroup title="Hold a wrong tag">
-                <Key
+            </ButtonGroup>
+            <ButtonGroup title="Hold a wrong tag">
+                <PanelButton
                     label="Another checkpoint's"
                     disabled={!otherTag}
                     onPress={() => {
                         hold(otherTag)
                     }}
                 />
-                <Key
+                <PanelButton
                     label="An unknown one"
                     onPress={() => {
                         hold(newTagUid())
                     }}
                 />
-            </KeyGroup>
+            </ButtonGroup>
             {sensors}
         </MemberPanel>
     )

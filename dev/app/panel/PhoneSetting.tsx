@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import type { PhoneState } from '../phone/simulatedPhone'
-import { Key } from './Key'
-import { KeyGroup } from './KeyGroup'
+import { PanelButton } from './PanelButton'
+import { ButtonGroup } from './ButtonGroup'
 import { usePhone } from './usePhone'
 
 const SETTINGS = {
@@ -41,9 +41,9 @@ export function PhoneSetting({ name }: PhoneSettingProps): ReactNode {
     const [phone, setPhone] = usePhone()
     const { title, values } = SETTINGS[name]
     return (
-        <KeyGroup title={title}>
+        <ButtonGroup title={title}>
             {Object.entries<unknown>(values).map(([label, value]) => (
-                <Key
+                <PanelButton
                     key={label}
                     label={label}
                     chosen={phone[name] === value}
@@ -52,6 +52,6 @@ export function PhoneSetting({ name }: PhoneSettingProps): ReactNode {
                     }}
                 />
             ))}
-        </KeyGroup>
+        </ButtonGroup>
     )
 }

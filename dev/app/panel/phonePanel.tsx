@@ -59,7 +59,7 @@ function PanelForRole({ phone, requestedLogin }: PanelProps): ReactNode {
 }
 
 /** The controls of the simulated phone and the test logins, for a browser. */
-export function phonePanel(props: PanelProps): ComponentType {
+export function createPhonePanel(props: PanelProps): ComponentType {
     return function PhonePanel(): ReactNode {
         const isHidden = useStore(
             props.phone,

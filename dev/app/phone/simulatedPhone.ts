@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { LocationPermission } from '../../../src/device/locator/locator'
 import type { NfcState } from '../../../src/device/tagReader/tagReader'
 
-/** The world around a phone, which the stand-in devices read. The panel and the tests change it. */
+/** What the stand-in devices read. The panel and the tests change it. */
 export interface PhoneState {
     /** Null is a phone with no fix. */
     readonly point: Point | null

@@ -9,7 +9,7 @@ export function withAirplaneMode(
     network: Network,
     phone: SimulatedPhone,
 ): Network {
-    const isCut = (): boolean => phone.getState().airplane
+    const isAirplaneMode = (): boolean => phone.getState().airplane
     const onSwitch = (handler: () => void): (() => void) =>
         phone.subscribe((now, before) => {
             if (now.airplane !== before.airplane) handler()
@@ -20,9 +20,9 @@ export function withAirplaneMode(
         watch: (onChange) => {
             let connected = true
             const report = (): void => {
-                onChange(connected && !isCut())
+                onChange(connected && !isAirplaneMode())
             }
-            const stops = [
+            const unsubscribers = [
                 onSwitch(report),
                 network.watch((next) => {
                     connected = next
@@ -30,26 +30,26 @@ export function withAirplaneMode(
                 }),
             ]
             return () => {
-                for (const stop of stops) stop()
+                for (const stop of unsubscribers) stop()
             }
         },
         send: (request) =>
-            isCut()
+            isAirplaneMode()
                 ? Promise.reject(
                       new AxiosError('Airplane mode', AxiosError.ERR_NETWORK),
                   )
                 : network.send(request),
         openSocket: (path, handlers) => {
-            const socket = isCut()
+            const socket = isAirplaneMode()
                 ? null
                 : network.openSocket(path, { ...handlers, onClose: drop })
             const unsubscribe = onSwitch(() => {
-                if (isCut()) drop()
+                if (isAirplaneMode()) drop()
             })
-            const refusal = socket ? undefined : setTimeout(drop)
+            const closeTimer = socket ? undefined : setTimeout(drop)
 
             function close(): void {
-                clearTimeout(refusal)
+                clearTimeout(closeTimer)
                 unsubscribe()
                 socket?.close()
             }

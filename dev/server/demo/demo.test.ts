@@ -8,11 +8,11 @@ import { expect, onTestFinished, test } from 'vitest'
 import { createMovableClock } from '../standIns/movableClock.ts'
 import { startTestServer } from '../../../testing/testServer.ts'
 import { walkRound } from '../fixtures/roundSteps.ts'
-import { gatherCast } from './cast.ts'
-import { NEWCOMER_BEAT, ROVING_BEATS } from './estate.ts'
+import { signInDemoUsers } from './users.ts'
+import { TEST_LOGIN_PLAN, CONTINUOUS_PLANS } from './sitesAndPlans.ts'
 import { DEMO_LOGINS, LOGINS } from './logins.ts'
 import { seedDemo } from './seedDemo.ts'
-import { rehearse, startWalkers } from './walkers.ts'
+import { createSimulation, startSimulation } from './simulation.ts'
 
 const SLOW = { timeout: 180_000 }
 
@@ -30,10 +30,10 @@ async function seededAt(moment: string) {
     const seed = () =>
         seedDemo({ ...testServer, sweep: testServer.server.sweeper.sweep })
     await seed()
-    const cast = await gatherCast(testServer)
+    const getActor = await signInDemoUsers(testServer)
     const [operator, guard] = [
-        cast(LOGINS.operator.name),
-        cast(LOGINS.guard.name),
+        getActor(LOGINS.operator.name),
+        getActor(LOGINS.guard.name),
     ]
     const waiting = async () =>
         (await guard.call(roundsApi.today)).rounds.filter(
@@ -48,7 +48,7 @@ async function seededAt(moment: string) {
         ready: async () =>
             (await waiting()).filter(
                 (round) =>
-                    round.name === NEWCOMER_BEAT.name &&
+                    round.name === TEST_LOGIN_PLAN.name &&
                     isWithinWindow(round, testServer.clock.now()),
             ),
         unresolved: async () =>
@@ -64,7 +64,7 @@ test.for([
     ['in the hour that the clocks repeat', '2027-10-31T01:25:00Z'],
     ['as the clocks go forward', '2027-03-28T01:04:00Z'],
 ] as const)(
-    'the demo opens on a believable week %s',
+    'the demo opens on a realistic week %s',
     SLOW,
     async ([, moment]) => {
         const {
@@ -82,7 +82,7 @@ test.for([
         expect(elapsed).toBeLessThan(SLOW.timeout)
         expect(await unresolved()).toEqual(['late_checkpoint', 'nfc_mismatch'])
         expect((await positions()).length).toBeGreaterThanOrEqual(
-            ROVING_BEATS.length,
+            CONTINUOUS_PLANS.length,
         )
         const rounds = await testServer.db
             .selectFrom('rounds')
@@ -118,17 +118,17 @@ test.for([
 )
 
 test(
-    'guards keep walking, and take up again when the demo is started days later',
+    'guards keep walking, and resume when the demo is started days later',
     SLOW,
     async () => {
         const { testServer, seed, guard, ready, unresolved, positions } =
             await seededAt('2027-06-09T19:03:00Z')
         const opening = await positions()
-        const stride = await rehearse(testServer)
-        const walkFor = async (strides: number) => {
-            for (let done = 0; done < strides; done += 1) {
+        const tick = await createSimulation(testServer)
+        const walkFor = async (ticks: number) => {
+            for (let done = 0; done < ticks; done += 1) {
                 await testServer.advance(15 * SECOND)
-                expect(await stride()).toEqual([])
+                expect(await tick()).toEqual([])
             }
         }
 
@@ -139,7 +139,7 @@ test(
                     then.userId === now.userId && metresBetween(then, now) > 10,
             ),
         )
-        expect(moved.length).toBeGreaterThanOrEqual(ROVING_BEATS.length)
+        expect(moved.length).toBeGreaterThanOrEqual(CONTINUOUS_PLANS.length)
 
         await walkRound(guard, (await ready())[0]!)
         await walkFor(20)
@@ -153,11 +153,11 @@ test(
         await testServer.advance(3 * DAY + 7 * MINUTE)
         await seed()
         expect((await unresolved()).length).toBeGreaterThan(20)
-        const stop = await startWalkers(testServer)
+        const stop = await startSimulation(testServer)
         await stop()
         expect(await unresolved()).toEqual(['late_checkpoint', 'nfc_mismatch'])
         expect((await positions()).length).toBeGreaterThanOrEqual(
-            ROVING_BEATS.length,
+            CONTINUOUS_PLANS.length,
         )
         expect(await ready()).toHaveLength(1)
         expect(

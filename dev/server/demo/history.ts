@@ -19,11 +19,11 @@ import {
     submitRound,
     verifyVisit,
 } from '../fixtures/roundSteps.ts'
-import { legTo, settingOut } from './gait.ts'
+import { getFixesTo, getStartFix } from './movement.ts'
 import type { Incident } from './incidents.ts'
-import type { Playback, Story } from './playback.ts'
+import type { Playback, Script } from './playback.ts'
 
-export interface Studio {
+export interface HistoryContext {
     readonly url: string
     readonly clock: Clock
     readonly sweep: () => Promise<void>
@@ -33,30 +33,30 @@ export interface Studio {
     readonly present: number
 }
 
-interface Scene extends Studio {
+interface RoundContext extends HistoryContext {
     readonly guard: Actor
     readonly round: Round
     readonly incident: Incident
-    /** The alerts that the desk has taken up. */
-    readonly attended: Set<string>
+    /** The alerts that the desk is handling or has handled. */
+    readonly handledAlertIds: Set<string>
 }
 
 /** A wait of so many seconds, which differs from round to round, and is the same on every run. */
-function roughly(least: number, most: number, at: number): number {
-    const share = ((Math.floor(at / MINUTE) * 7919) % 101) / 100
-    return Math.round((least + share * (most - least)) * SECOND)
+function getSeededDelay(min: number, max: number, at: number): number {
+    const fraction = ((Math.floor(at / MINUTE) * 7919) % 101) / 100
+    return Math.round((min + fraction * (max - min)) * SECOND)
 }
 
-function after({ clock }: Studio, least: number, most: number): number {
-    return clock.now() + roughly(least, most, clock.now())
+function after({ clock }: HistoryContext, min: number, max: number): number {
+    return clock.now() + getSeededDelay(min, max, clock.now())
 }
 
-async function* attend(
-    scene: Scene,
+async function* handleAlert(
+    context: RoundContext,
     { id: alertId, presses, facts }: Alert,
     note: string,
-): Story {
-    const { operator } = scene
+): Script {
+    const { operator } = context
     const params = { alertId }
     const urgent = facts.type === 'emergency'
     if (urgent)
@@ -64,47 +64,51 @@ async function* attend(
             params,
             body: { deskId: randomUUID(), presses },
         })
-    yield urgent ? after(scene, 9, 16) : after(scene, 20, 110)
+    yield urgent ? after(context, 9, 16) : after(context, 20, 110)
     await operator.call(alertsApi.acknowledge, { params, body: { presses } })
     if (urgent) {
-        yield after(scene, 40, 70)
+        yield after(context, 40, 70)
         await operator.call(alertsApi.addNote, {
             params,
             body: { note: 'Police called. Mobile unit sent to gate B.' },
         })
     }
-    yield scene.incident.offline
-        ? after(scene, 1300, 1500)
-        : after(scene, 240, 540)
+    yield context.incident.offline
+        ? after(context, 1300, 1500)
+        : after(context, 240, 540)
     await operator.call(alertsApi.resolve, { params, body: { note, presses } })
 }
 
-/** Fires what is due, and has the desk take up each new alert of this round. */
-async function alertDesk(scene: Scene): Promise<void> {
-    const { operator, round, incident, attended } = scene
-    await scene.sweep()
+/** Fires what is due, and has the desk handle each new alert of this round. */
+async function handleNewAlerts(context: RoundContext): Promise<void> {
+    const { operator, round, incident, handledAlertIds } = context
+    await context.sweep()
     if (incident.resolution === undefined) return
     for (const alert of (await operator.call(alertsApi.current)).alerts) {
-        if (alert.round?.id !== round.id || attended.has(alert.id)) continue
-        attended.add(alert.id)
-        scene.playback.add(attend(scene, alert, incident.resolution))
+        if (alert.round?.id !== round.id || handledAlertIds.has(alert.id))
+            continue
+        handledAlertIds.add(alert.id)
+        context.playback.add(handleAlert(context, alert, incident.resolution))
     }
 }
 
 /** A message that gets no answer stays unread. */
-async function* converse(scene: Scene, lines: string[]): Story {
-    const { guard, operator, round } = scene
+async function* exchangeMessages(
+    context: RoundContext,
+    lines: string[],
+): Script {
+    const { guard, operator, round } = context
     const params = { threadId: round.id }
     for (const [turn, body] of lines.entries()) {
-        const [speaker, listener] =
+        const [sender, reader] =
             turn % 2 === 0 ? [guard, operator] : [operator, guard]
-        yield after(scene, 25, 60)
-        const { id } = await speaker.call(messagesApi.send, {
+        yield after(context, 25, 60)
+        const { id } = await sender.call(messagesApi.send, {
             params,
-            body: { ...speaker.newWrite(), body, photoId: null },
+            body: { ...sender.newWrite(), body, photoId: null },
         })
         if (lines.length > 1)
-            await listener.call(messagesApi.markRead, {
+            await reader.call(messagesApi.markRead, {
                 params,
                 body: { messageId: id },
             })
@@ -112,26 +116,30 @@ async function* converse(scene: Scene, lines: string[]): Story {
 }
 
 /** The phone goes on reporting while its guard stands still. */
-async function* linger(scene: Scene, here: Fix, until: number): Story {
-    const { guard, round } = scene
+async function* waitInPlace(
+    context: RoundContext,
+    here: Fix,
+    until: number,
+): Script {
+    const { guard, round } = context
     for (let at = here.at; at < until;) {
         at = Math.min(at + 2 * MINUTE, until)
         yield at
         await sendTrack(guard, round, [{ ...here, at }])
-        await alertDesk(scene)
+        await handleNewAlerts(context)
     }
 }
 
-async function* befall(
-    scene: Scene,
+async function* playIncident(
+    context: RoundContext,
     { seq, checkpoint }: Visit,
     fix: Fix,
-): Story {
-    const { guard, round, incident, playback } = scene
+): Script {
+    const { guard, round, incident, playback } = context
     if (incident.wrongTag)
         await readWrongTag(guard, round, seq, { fix, tagUid: '04A27C5E916B80' })
     if (incident.sos) {
-        const desk = await openLive(scene.url, scene.operator.token)
+        const desk = await openLive(context.url, context.operator.token)
         await guard.call(sosApi.press, {
             body: {
                 ...guard.newWrite(),
@@ -152,10 +160,11 @@ async function* befall(
             fix,
         })
     }
-    if (incident.talk) playback.add(converse(scene, incident.talk))
-    await alertDesk(scene)
-    yield* linger(
-        scene,
+    if (incident.messages)
+        playback.add(exchangeMessages(context, incident.messages))
+    await handleNewAlerts(context)
+    yield* waitInPlace(
+        context,
         fix,
         incident.givesUp
             ? round.windowEnd
@@ -164,30 +173,30 @@ async function* befall(
 }
 
 /** Each step carries its own capture time, so the same walk can be sent as it happens or long after. */
-async function* walk(scene: Scene, dueAt: number): Story {
-    const { guard, round, incident } = scene
-    let fix = settingOut(round, dueAt + roughly(10, 70, dueAt))
+async function* walk(context: RoundContext, dueAt: number): Script {
+    const { guard, round, incident } = context
+    let fix = getStartFix(round, dueAt + getSeededDelay(10, 70, dueAt))
     yield fix.at
     await startRound(guard, round, guard.newWrite(fix.at))
     // A round that is over before anyone looks sends its track in one batch, which makes seeding quicker.
-    const isWatched = round.windowEnd > scene.present
+    const isWatched = round.windowEnd > context.present
     const unsent = [fix]
     for (const visit of round.visits) {
-        unsent.push(...legTo(fix, visit.checkpoint))
+        unsent.push(...getFixesTo(fix, visit.checkpoint))
         fix = unsent.at(-1) ?? fix
         yield fix.at
 
-        const eventful = visit.checkpoint.name === incident.stop
-        if (eventful || isWatched)
+        const hasIncident = visit.checkpoint.name === incident.checkpointName
+        if (hasIncident || isWatched)
             await sendTrack(guard, round, unsent.splice(0))
-        if (eventful) {
-            yield* befall(scene, visit, fix)
+        if (hasIncident) {
+            yield* playIncident(context, visit, fix)
             if (incident.givesUp) return
-            fix = { ...fix, at: after(scene, 10, 30) }
+            fix = { ...fix, at: after(context, 10, 30) }
             yield fix.at
         }
         const step = { ...guard.newWrite(fix.at), fix }
-        if (eventful && incident.skip)
+        if (hasIncident && incident.skip)
             await skipVisit(guard, round, visit.seq, {
                 ...step,
                 reason: incident.skip,
@@ -200,31 +209,31 @@ async function* walk(scene: Scene, dueAt: number): Story {
     await submitRound(guard, round, guard.newWrite(endedAt))
 }
 
-export async function* workRound(
-    studio: Studio,
+export async function* playRound(
+    history: HistoryContext,
     guard: Actor,
     planName: string,
     dueAt: number,
     incident: Incident,
-): Story {
+): Script {
     yield dueAt
     const { rounds } = await guard.call(roundsApi.today)
     const round = rounds.find(
         ({ name, status }) => name === planName && status === 'scheduled',
     )
     if (!round) throw new Error(`${guard.name} was given no ${planName}.`)
-    const scene = {
-        ...studio,
+    const context = {
+        ...history,
         guard,
         round,
         incident,
-        attended: new Set<string>(),
+        handledAlertIds: new Set<string>(),
     }
     if (incident.neverStarts ?? incident.offline) {
         yield round.windowEnd
-        await alertDesk(scene)
+        await handleNewAlerts(context)
         if (incident.neverStarts) return
         yield round.windowEnd + 18 * MINUTE
     }
-    yield* walk(scene, dueAt)
+    yield* walk(context, dueAt)
 }

@@ -3,10 +3,10 @@ import type { OccurrenceDraft } from '@wardline/domain/occurrences/schemas'
 /** What sets one round apart from an uneventful one. */
 export interface Incident {
     /** The checkpoint at which it happens. */
-    readonly stop?: string
+    readonly checkpointName?: string
     readonly occurrence?: Omit<OccurrenceDraft, 'photoIds'>
     /** The guard's message, then the desk's answer, and so on. */
-    readonly talk?: string[]
+    readonly messages?: string[]
     readonly wrongTag?: true
     readonly sos?: string
     readonly delayMin?: number
@@ -22,23 +22,23 @@ export interface Incident {
 export const PAST_INCIDENTS: Record<string, Incident[]> = {
     'Night perimeter': [
         {
-            stop: 'East fence',
+            checkpointName: 'East fence',
             occurrence: {
                 category: 'damage',
                 severity: 'medium',
                 description:
                     'Two fence panels are bent outwards at the foot. No gap wide enough to pass.',
             },
-            talk: [
+            messages: [
                 'East fence is bent near the third post. Photo is on the occurrence.',
                 'Seen, thanks. I have asked the depot to send a fitter in the morning.',
             ],
         },
         {},
         {
-            stop: 'Loading dock',
+            checkpointName: 'Loading dock',
             sos: 'Two people forcing the dock door',
-            talk: [
+            messages: [
                 'I am behind the pallets by bay 2. They have not seen me.',
                 'Stay where you are. Police are four minutes away.',
             ],
@@ -54,7 +54,7 @@ export const PAST_INCIDENTS: Record<string, Incident[]> = {
         },
         {},
         {
-            stop: 'Fuel store',
+            checkpointName: 'Fuel store',
             skip: 'Tanker unloading, and the area is coned off',
         },
     ],
@@ -63,7 +63,7 @@ export const PAST_INCIDENTS: Record<string, Incident[]> = {
         {},
         {},
         {
-            stop: 'Car park',
+            checkpointName: 'Car park',
             occurrence: {
                 category: 'other',
                 severity: 'low',
@@ -81,21 +81,21 @@ export const PAST_INCIDENTS: Record<string, Incident[]> = {
         },
         {},
         {
-            stop: 'Archive',
+            checkpointName: 'Archive',
             occurrence: {
                 category: 'maintenance',
                 severity: 'medium',
                 description:
                     'Water is dripping from the ceiling above the map cabinets. Bucket put under it.',
             },
-            talk: [
+            messages: [
                 'There is a leak in the archive. Who is the key holder tonight?',
                 'Mrs Hale. I am ringing her now.',
                 'Thanks. Carrying on.',
             ],
         },
         {
-            stop: 'Reading room',
+            checkpointName: 'Reading room',
             wrongTag: true,
             resolution:
                 'An old tag was still on the door frame. It has been taken off.',
@@ -103,14 +103,14 @@ export const PAST_INCIDENTS: Record<string, Incident[]> = {
     ],
     'Campus perimeter': [
         {
-            stop: 'Roof access',
+            checkpointName: 'Roof access',
             skip: 'Stairwell closed for painting until Friday',
         },
         {},
         {},
         {
-            stop: 'Sports hall',
-            talk: [
+            checkpointName: 'Sports hall',
+            messages: [
                 'A student has fallen on the steps. I am staying with her until the ambulance comes.',
                 'Understood. Leave the rest of the round.',
             ],
@@ -140,30 +140,32 @@ export const PAST_INCIDENTS: Record<string, Incident[]> = {
         },
         {},
         {
-            stop: 'Quay fence',
+            checkpointName: 'Quay fence',
             delayMin: 12,
             resolution: 'Rang Owen. He was signing in a concrete delivery.',
         },
         {
-            stop: 'Plant room',
+            checkpointName: 'Plant room',
             skip: 'The lock has been changed and my key does not fit',
         },
     ],
 }
 
 /** The rounds that are under way as the demo opens, and how many minutes before they were planned to start. */
-export const PRESENT_INCIDENTS: Record<
+export const CURRENT_INCIDENTS: Record<
     string,
     Incident & { readonly sinceMin: number }
 > = {
     'Floors 1–3': {
         sinceMin: 8,
-        stop: 'Archive',
+        checkpointName: 'Archive',
         wrongTag: true,
         delayMin: 3,
-        talk: ['There are two tags on the archive door. The lower one worked.'],
+        messages: [
+            'There are two tags on the archive door. The lower one worked.',
+        ],
     },
-    'Lock-up': { sinceMin: 17, stop: 'Roof access', delayMin: 20 },
+    'Lock-up': { sinceMin: 17, checkpointName: 'Roof access', delayMin: 20 },
     'Grounds patrol': { sinceMin: 3 },
     'Fence line': { sinceMin: 5 },
     'Quayside patrol': { sinceMin: 4 },

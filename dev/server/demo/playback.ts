@@ -1,19 +1,19 @@
 import type { MovableClock } from '../standIns/movableClock.ts'
 
-/** Something that people did. It yields the moment at which it goes on. */
-export type Story = AsyncGenerator<number, void>
+/** A sequence of actions. Before each, it yields the time at which to continue. */
+export type Script = AsyncGenerator<number, void>
 
 export interface Playback {
-    readonly add: (story: Story) => void
-    /** Plays the stories side by side, moving the clock from one moment to the next. What falls after the end is left undone. */
+    readonly add: (script: Script) => void
+    /** Runs the scripts side by side, moving the clock from one moment to the next. What falls after the end is left undone. */
     readonly playUntil: (end: number) => Promise<void>
 }
 
-export function playbackOn(clock: MovableClock): Playback {
-    const waiting: { story: Story; at: number }[] = []
+export function createPlayback(clock: MovableClock): Playback {
+    const waiting: { script: Script; at: number }[] = []
     return {
-        add: (story) => {
-            waiting.push({ story, at: clock.now() })
+        add: (script) => {
+            waiting.push({ script, at: clock.now() })
         },
         playUntil: async (end) => {
             for (;;) {
@@ -21,8 +21,8 @@ export function playbackOn(clock: MovableClock): Playback {
                 const next = waiting.shift()
                 if (!next || next.at > end) return
                 clock.set(Math.max(next.at, clock.now()))
-                const { done, value } = await next.story.next()
-                if (!done) waiting.push({ story: next.story, at: value })
+                const { done, value } = await next.script.next()
+                if (!done) waiting.push({ script: next.script, at: value })
             }
         },
     }

@@ -7,46 +7,46 @@ import {
 import { createOrganisation } from '@wardline/server/organisations/operations'
 import { createFirm, addUser } from '../fixtures/firm.ts'
 import type { RunningServer } from '../runningServer.ts'
-import { type Cast, demoFirmId, gatherCast } from './cast.ts'
+import { type GetActor, findDemoFirmId, signInDemoUsers } from './users.ts'
 import {
-    type Beat,
-    BEATS,
-    DAILY_BEATS,
-    GROUNDS,
-    NEWCOMER_BEAT,
-    ROVING_BEATS,
+    type DemoPlan,
+    DEMO_PLANS,
+    DAILY_PLANS,
+    DEMO_SITES,
+    TEST_LOGIN_PLAN,
+    CONTINUOUS_PLANS,
     TIME_ZONE,
-} from './estate.ts'
-import { type Studio, workRound } from './history.ts'
-import { PAST_INCIDENTS, PRESENT_INCIDENTS } from './incidents.ts'
+} from './sitesAndPlans.ts'
+import { type HistoryContext, playRound } from './history.ts'
+import { PAST_INCIDENTS, CURRENT_INCIDENTS } from './incidents.ts'
 import { DEMO_FIRM, LOGINS } from './logins.ts'
-import { layOut, planBeat } from './planning.ts'
-import { playbackOn, type Story } from './playback.ts'
+import { createSite, createPlan } from './adminSteps.ts'
+import { createPlayback, type Script } from './playback.ts'
 
 const DAYS_OF_HISTORY = 7
 /** Long enough for a round and all that follows from it to be over. */
-const ALL_OVER = 2 * HOUR
-const LONGEST_WALK = 20 * MINUTE
+const MAX_INCIDENT_DURATION = 2 * HOUR
+const MAX_WALK_DURATION = 20 * MINUTE
 
-async function foundCustomers(venue: RunningServer): Promise<void> {
-    const firm = await createFirm(venue, DEMO_FIRM)
-    for (const name of new Set(BEATS.map(({ guard }) => guard))) {
+async function createCustomers(server: RunningServer): Promise<void> {
+    const firm = await createFirm(server, DEMO_FIRM)
+    for (const name of new Set(DEMO_PLANS.map(({ guard }) => guard))) {
         if (name !== firm.guard.name) await firm.addUser('patroller', name)
     }
     await firm.addUser('operator', 'Ines Duarte')
-    await Promise.all(GROUNDS.map((ground) => layOut(firm.admin, ground)))
+    await Promise.all(DEMO_SITES.map((site) => createSite(firm.admin, site)))
 
     const { name, organisation } = LOGINS.newAdmin
     const empty = await createOrganisation(
-        venue.db,
+        server.db,
         { name: organisation, emergencyNumber: '+442079460111' },
-        venue.clock.now(),
+        server.clock.now(),
     )
-    await addUser(venue, empty, 'admin', name)
+    await addUser(server, empty, 'admin', name)
 }
 
-function startsBetween(
-    { times = [] }: Beat,
+function getStartsBetween(
+    { times = [] }: DemoPlan,
     from: number,
     to: number,
 ): number[] {
@@ -59,37 +59,53 @@ function startsBetween(
         .filter((start) => start >= from && start < to)
 }
 
-function pastRounds(studio: Studio, cast: Cast, beat: Beat): Story[] {
-    const { present } = studio
-    // The newcomer's guard is never left in the middle of a round.
+function createPastRounds(
+    history: HistoryContext,
+    getActor: GetActor,
+    demoPlan: DemoPlan,
+): Script[] {
+    const { present } = history
+    // The guard with a test login is never left in the middle of a round.
     const last =
-        beat.guard === LOGINS.guard.name ? present - LONGEST_WALK : present
-    const starts = startsBetween(beat, studio.clock.now(), last)
+        demoPlan.guard === LOGINS.guard.name
+            ? present - MAX_WALK_DURATION
+            : present
+    const starts = getStartsBetween(demoPlan, history.clock.now(), last)
     const finished = starts
-        .filter((start) => start + ALL_OVER <= present)
+        .filter((start) => start + MAX_INCIDENT_DURATION <= present)
         .reverse()
     return starts.map((start) =>
-        workRound(
-            studio,
-            cast(beat.guard),
-            beat.name,
+        playRound(
+            history,
+            getActor(demoPlan.guard),
+            demoPlan.name,
             start,
-            PAST_INCIDENTS[beat.name]?.[finished.indexOf(start)] ?? {},
+            PAST_INCIDENTS[demoPlan.name]?.[finished.indexOf(start)] ?? {},
         ),
     )
 }
 
-async function* presentRound(studio: Studio, cast: Cast, beat: Beat): Story {
-    const { sinceMin, ...incident } = PRESENT_INCIDENTS[beat.name] ?? {
+async function* playCurrentRound(
+    history: HistoryContext,
+    getActor: GetActor,
+    demoPlan: DemoPlan,
+): Script {
+    const { sinceMin, ...incident } = CURRENT_INCIDENTS[demoPlan.name] ?? {
         sinceMin: 0,
     }
-    const start = studio.present - sinceMin * MINUTE
+    const start = history.present - sinceMin * MINUTE
     yield start
-    await planBeat(cast, beat, start)
-    yield* workRound(studio, cast(beat.guard), beat.name, start, incident)
+    await createPlan(getActor, demoPlan, start)
+    yield* playRound(
+        history,
+        getActor(demoPlan.guard),
+        demoPlan.name,
+        start,
+        incident,
+    )
 }
 
-async function* midnights({ sweep, clock }: Studio): Story {
+async function* sweepAtMidnights({ sweep, clock }: HistoryContext): Script {
     for (let day = 0; day <= DAYS_OF_HISTORY; day += 1) {
         yield siteTimeToInstant(
             TIME_ZONE,
@@ -101,20 +117,20 @@ async function* midnights({ sweep, clock }: Studio): Story {
 }
 
 /**
- * Founds the demo firm a week ago and plays that week through the API, then puts the clock back. The sweeper must not
+ * Creates the demo firm a week ago and plays that week through the API, then puts the clock back. The sweeper must not
  * be running meanwhile. Where the firm exists already, it does nothing.
  */
 export async function seedDemo(
-    venue: RunningServer & { sweep: () => Promise<void> },
+    server: RunningServer & { sweep: () => Promise<void> },
 ): Promise<void> {
-    if (await demoFirmId(venue)) return
-    const present = venue.clock.now()
+    if (await findDemoFirmId(server)) return
+    const present = server.clock.now()
     let moved = 0
     const clock = {
-        now: venue.clock.now,
+        now: server.clock.now,
         set: (at: number): void => {
-            moved += at - venue.clock.now()
-            venue.clock.set(at)
+            moved += at - server.clock.now()
+            server.clock.set(at)
         },
     }
     // No plan's window is open at noon.
@@ -125,25 +141,30 @@ export async function seedDemo(
             '12:00',
         ),
     )
-    await foundCustomers(venue)
-    const cast = await gatherCast(venue)
-    const studio = {
-        ...venue,
+    await createCustomers(server)
+    const getActor = await signInDemoUsers(server)
+    const history = {
+        ...server,
         present,
-        playback: playbackOn(clock),
-        operator: cast(LOGINS.operator.name),
+        playback: createPlayback(clock),
+        operator: getActor(LOGINS.operator.name),
     }
-    for (const beat of DAILY_BEATS) await planBeat(cast, beat, clock.now())
+    for (const demoPlan of DAILY_PLANS)
+        await createPlan(getActor, demoPlan, clock.now())
 
-    const stories = [
-        midnights(studio),
-        ...DAILY_BEATS.flatMap((beat) => pastRounds(studio, cast, beat)),
-        ...ROVING_BEATS.map((beat) => presentRound(studio, cast, beat)),
+    const scripts = [
+        sweepAtMidnights(history),
+        ...DAILY_PLANS.flatMap((demoPlan) =>
+            createPastRounds(history, getActor, demoPlan),
+        ),
+        ...CONTINUOUS_PLANS.map((demoPlan) =>
+            playCurrentRound(history, getActor, demoPlan),
+        ),
     ]
-    for (const story of stories) studio.playback.add(story)
-    await studio.playback.playUntil(present)
+    for (const script of scripts) history.playback.add(script)
+    await history.playback.playUntil(present)
 
     clock.set(clock.now() - moved)
-    await planBeat(cast, NEWCOMER_BEAT, clock.now())
-    await venue.sweep()
+    await createPlan(getActor, TEST_LOGIN_PLAN, clock.now())
+    await server.sweep()
 }

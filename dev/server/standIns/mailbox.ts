@@ -12,7 +12,7 @@ export interface Mailbox {
     readonly mails: Mail[]
     /** Waits for a mail to this address, and removes it. */
     readonly take: (to: string) => Promise<Mail>
-    /** While it is down, it turns every connection away. */
+    /** While it is down, it refuses every connection. */
     readonly setDown: (down: boolean) => void
     /** While there is a reason, it answers every recipient, or those that match, with 550 and that reason. */
     readonly refuseRecipients: (
@@ -37,8 +37,8 @@ export async function openMailbox(): Promise<Mailbox> {
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
         closeTimeout: 100,
-        onConnect: (_session, answer) => {
-            answer(
+        onConnect: (_session, callback) => {
+            callback(
                 isDown
                     ? Object.assign(new Error('Service not available'), {
                           responseCode: 421,
@@ -46,19 +46,19 @@ export async function openMailbox(): Promise<Mailbox> {
                     : null,
             )
         },
-        onRcptTo: ({ address }, _session, answer) => {
-            if (hangingAt?.test(address)) hanging.push(answer)
+        onRcptTo: ({ address }, _session, callback) => {
+            if (hangingAt?.test(address)) hanging.push(callback)
             else if (refusal?.recipients.test(address))
-                answer(new Error(refusal.reason))
-            else answer()
+                callback(new Error(refusal.reason))
+            else callback()
         },
-        onData: (stream, { envelope }, answer) => {
+        onData: (stream, { envelope }, callback) => {
             simpleParser(stream).then(({ subject = '', text = '' }) => {
                 for (const { address } of envelope.rcptTo)
                     mails.push({ to: address, subject, text })
                 arrivals.emit('mail')
-                answer()
-            }, answer)
+                callback()
+            }, callback)
         },
     })
     // A sender that was killed mid-mail resets its connection, which is no fault of the mailbox.
@@ -92,7 +92,8 @@ export async function openMailbox(): Promise<Mailbox> {
         },
         hangAt: (recipients) => {
             hangingAt = recipients
-            if (!recipients) for (const answer of hanging.splice(0)) answer()
+            if (!recipients)
+                for (const callback of hanging.splice(0)) callback()
         },
         countHanging: () => hanging.length,
         close: () =>

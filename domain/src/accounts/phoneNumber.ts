@@ -3,20 +3,20 @@ import { withProblem } from '../api/problems.ts'
 
 const DIALLABLE = /^\+?\d{2,15}$/
 // Numbers copied from a phone's contacts carry invisible direction marks (Cf).
-const DECORATION = /[\s()./\p{Pd}\p{Cf}]/gu
+const SEPARATORS = /[\s()./\p{Pd}\p{Cf}]/gu
 
 /** The digits to dial. The "(0)" of "+44 (0)20…" is dialled only without the country code. */
-function toDial(typed: string): string {
+function normalisePhoneNumber(typed: string): string {
     const plain = typed.normalize('NFKC')
     return (plain.includes('+') ? plain.replace('(0)', '') : plain).replace(
-        DECORATION,
+        SEPARATORS,
         '',
     )
 }
 
 export const phoneNumber = z
     .string()
-    .overwrite(toDial)
+    .overwrite(normalisePhoneNumber)
     .min(1)
     .refine((number) => DIALLABLE.test(number), withProblem('notAPhoneNumber'))
 

@@ -16,7 +16,7 @@ export const alertType = z.enum([
 ])
 export type AlertType = z.infer<typeof alertType>
 
-/** An app takes a status that it does not know for open, since that one rings. */
+/** An app treats an unknown status as open, since an open alert rings. */
 export const alertStatus = withFallback(
     z.enum(['open', 'acknowledged', 'resolved']),
     () => 'open' as const,
@@ -35,7 +35,7 @@ export const compassPoint = z.enum([
 ])
 export type CompassPoint = z.infer<typeof compassPoint>
 
-/** A position in words: so far, in this direction, from the nearest checkpoint. */
+/** A position as a distance and a direction from the nearest checkpoint. */
 export const place = z.object({
     checkpointName: z.string(),
     distanceM: z.int(),
@@ -121,7 +121,7 @@ const alertFields = z.object({
     receivedAt: instant,
     /** Since when it has waited for an acknowledgement: the receipt of the latest press. */
     waitingSince: instant,
-    /** When the desks were last told: on receipt, at each re-notification and at each reminder. */
+    /** When the desks were last notified: on receipt, at each re-notification and at each reminder. */
     notifiedAt: instant,
     /** An acknowledged emergency that nobody has touched for ten minutes. */
     reminding: z.boolean(),
@@ -194,7 +194,7 @@ export const entryKind = z.enum([
 export type EntryKind = z.infer<typeof entryKind>
 
 /**
- * One line of an alert's permanent timeline. `text` is what someone wrote, the round's new standing for `synced_late`,
+ * One line of an alert's permanent timeline. `text` is what someone wrote, the round's new display status for `synced_late`,
  * or the addresses for `mail_failed`. `count` is the number of desks so far for `shown`, and of addresses for mail.
  */
 export const timelineEntry = z.object({
@@ -214,7 +214,7 @@ export type TimelineEntry = z.infer<typeof timelineEntry>
 export const alertDetails = z.object({
     alert,
     timeline: z.array(timelineEntry),
-    /** The way to an emergency's position, oldest first, without the fixes that were not believed. */
+    /** The path to an emergency's position, oldest first, without rejected fixes. */
     trail: z.array(position),
     patrollerPhone: z.string().nullable(),
     siteAddress: z.string(),

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import type { problemsInEnglish } from '../locales/en.ts'
 
-/** Names a refusal or a field's fault, and is the key of its text in each language. */
+/** Names a request error or a field error, and is the key of its text in each language. */
 export type ProblemCode = keyof typeof problemsInEnglish
 export type ProblemValues = Record<string, string | number>
 
@@ -10,7 +10,7 @@ export interface Problem {
     readonly values?: ProblemValues
 }
 
-/** The body of every error reply. `fields` maps a path such as `recurrence.times` to its fault. */
+/** The body of every error reply. `fields` maps a path such as `recurrence.times` to its message. */
 export const errorReply = z.object({
     error: z.object({
         code: z.string(),
@@ -20,7 +20,7 @@ export const errorReply = z.object({
 })
 export type ErrorReply = z.infer<typeof errorReply>
 
-/** Options for a zod refinement that name its fault, so that it can be worded in any language. */
+/** Options for a zod refinement that name its problem, so that it can be formatted in any language. */
 export function withProblem(
     code: ProblemCode,
     values?: ProblemValues,

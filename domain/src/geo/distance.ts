@@ -27,7 +27,7 @@ export function bearingBetween(from: Point, to: Point): number {
     return (Math.atan2(east, north) / RADIANS + 360) % 360
 }
 
-/** Where one arrives after going that far on that bearing. */
+/** The point at that distance and bearing from `from`. */
 export function offsetPoint(
     from: Point,
     metres: number,

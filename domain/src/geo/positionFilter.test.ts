@@ -23,15 +23,15 @@ const byTime = (one: Position, other: Position) => one.at - other.at
 /** The position after each batch, for a server that keeps only the position and the raw fixes. */
 function receive(batches: Position[][], start: Position | null = null) {
     const stored: Position[] = []
-    let held = start
+    let current = start
     return batches.map((batch) => {
         const since = stored
-            .filter(({ at }) => held && at > held.at)
+            .filter(({ at }) => current && at > current.at)
             .sort(byTime)
             .slice(-MAX_LOOKBACK_FIXES)
-        held = getAcceptedPosition(held, [...since, ...batch])
+        current = getAcceptedPosition(current, [...since, ...batch])
         stored.push(...batch)
-        return held
+        return current
     })
 }
 
@@ -86,25 +86,25 @@ test.for<[string, Position[], number | null]>([
     ['nothing but cell fixes', [fix(0, 0, 800), fix(5, 300, 900)], 1],
     ['a good fix after a cell fix', [fix(0, 1500, 2000), fix(5)], 1],
     ['a slightly worse fix', [fix(0), fix(5, 10, 45)], 1],
-])('which fix is believed after %s', ([, fixes, index]) => {
+])('which fix is accepted after %s', ([, fixes, index]) => {
     const expected = index === null ? null : fixes[index]
     expect(receive(fixes.map((one) => [one])).at(-1)).toEqual(expected)
     expect(getAcceptedPosition(null, fixes)).toEqual(expected)
 })
 
-test('a position stored at 0, 0 gives way to the next fix', () => {
+test('a position stored at 0, 0 is replaced by the next fix', () => {
     expect(getAcceptedPosition(zero(10), [fix(5)])).toEqual(fix(5))
 })
 
-test('a trail leaves out what was believed and then corrected, and what never was', () => {
+test('a trail leaves out what was accepted and then corrected, and what never was', () => {
     const before = [5, 10, 15].map((seconds) => fix(seconds, seconds))
-    const astray = [20, 25, 30].map((seconds) => fix(seconds, FAR))
+    const outlier = [20, 25, 30].map((seconds) => fix(seconds, FAR))
     const after = [35, 40, 45].map((seconds) => fix(seconds, seconds))
     const hoursLater = fix(9000)
 
     expect(
         buildTrail(hoursLater, [
-            ...[fix(0, -FAR), ...before, ...astray, ...after],
+            ...[fix(0, -FAR), ...before, ...outlier, ...after],
             ...[fix(47, 900, 2000), fix(50, FAR), hoursLater, zero(9005)],
         ]),
     ).toEqual([...before, ...after, hoursLater])
@@ -193,11 +193,11 @@ test('a wrong first fix is corrected by the third true one, and leaves the trail
 
 test('arriving late or twice, fixes never take the position back in time or to a jump', async () => {
     const arrivals = journeys.chain(({ truth, fixes }) => {
-        const sharp = fixes.filter(({ accuracyM }) => accuracyM !== 2000)
+        const accurate = fixes.filter(({ accuracyM }) => accuracyM !== 2000)
         return fc.tuple(
             fc.constant(truth),
-            fc.shuffledSubarray([...sharp, ...sharp], {
-                minLength: 2 * sharp.length,
+            fc.shuffledSubarray([...accurate, ...accurate], {
+                minLength: 2 * accurate.length,
             }),
         )
     })
@@ -219,9 +219,9 @@ test('arriving late or twice, fixes never take the position back in time or to a
 test('whatever the fixes, one shuffled batch gives the same position as sending each in turn', async () => {
     await fc.assert(
         fc.property(anyFixes, (fixes) => {
-            const inTurn = fixes.toSorted(byTime).map((one) => [one])
+            const oneByOne = fixes.toSorted(byTime).map((one) => [one])
             expect(getAcceptedPosition(null, [...fixes, ...fixes])).toEqual(
-                receive(inTurn).at(-1) ?? null,
+                receive(oneByOne).at(-1) ?? null,
             )
         }),
         { seed: 14, numRuns: 1000 },

@@ -10,7 +10,7 @@ export const LIVE_PATH = '/api/live'
 
 /** The server sends a heartbeat this often, and the client answers each, so a hidden tab needs no timer. */
 export const HEARTBEAT_INTERVAL = 5 * SECOND
-/** A link that has been quiet this long is taken for dead. */
+/** A socket with no frame for this long is treated as closed. */
 export const HEARTBEAT_TIMEOUT = 12 * SECOND
 /** The close code for a token that is unknown or revoked. After any other, reconnect. */
 export const SIGNED_OUT_CLOSE_CODE = 4401

@@ -4,13 +4,13 @@ import { withFallback } from '../api/tolerantReader.ts'
 export const language = withFallback(z.enum(['en', 'es']), () => 'en' as const)
 export type Language = z.infer<typeof language>
 
-/** The first of someone's preferred language tags that Wardline speaks. */
+/** The first of someone's preferred language tags that Wardline supports. */
 export function pickLanguage(tags: readonly string[]): Language {
-    const spoken = tags.map(
+    const supported = tags.map(
         (tag) =>
             language.safeParse(tag.trim().toLowerCase().split(/[-_;]/)[0]).data,
     )
-    return spoken.find(Boolean) ?? 'en'
+    return supported.find(Boolean) ?? 'en'
 }
 
 /** A translation has exactly the keys of the English text. */

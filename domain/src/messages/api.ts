@@ -6,8 +6,8 @@ import { message, messageBody, recipients, thread } from './schemas.ts'
 
 const MAX_RECIPIENTS = 100
 
-const ofThread = z.object({ threadId: id })
-const ofMessage = z.object({ threadId: id, messageId: id })
+const threadParams = z.object({ threadId: id })
+const messageParams = z.object({ threadId: id, messageId: id })
 const write = { method: 'POST', access: 'member' } as const
 
 export const messagesApi = {
@@ -31,7 +31,7 @@ export const messagesApi = {
         path: '/api/threads/:threadId',
         summary: 'A thread and its messages, newest first',
         access: 'member',
-        params: ofThread,
+        params: threadParams,
         query: pageQuery,
         reply: z.object({
             thread,
@@ -45,7 +45,7 @@ export const messagesApi = {
         path: '/api/threads/:threadId/read',
         summary:
             'Mark a thread as read by this patroller, or by the desk, up to a message',
-        params: ofThread,
+        params: threadParams,
         body: z.object({ messageId: id }),
         reply: okReply,
     }),
@@ -53,7 +53,7 @@ export const messagesApi = {
         ...write,
         path: '/api/threads/:threadId/messages',
         summary: 'Send a message. The desk may name its recipients',
-        params: ofThread,
+        params: threadParams,
         body: queuedWrite.extend({
             body: messageBody,
             photoId: id.nullable(),
@@ -65,7 +65,7 @@ export const messagesApi = {
         ...write,
         path: '/api/threads/:threadId/messages/:messageId/edit',
         summary: "Edit one's own message before the round ends",
-        params: ofMessage,
+        params: messageParams,
         body: queuedWrite.extend({ body: messageBody }),
         reply: message,
     }),
@@ -73,7 +73,7 @@ export const messagesApi = {
         ...write,
         path: '/api/threads/:threadId/messages/:messageId/delete',
         summary: "Delete one's own message before the round ends",
-        params: ofMessage,
+        params: messageParams,
         body: queuedWrite,
         reply: okReply,
     }),

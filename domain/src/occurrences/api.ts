@@ -7,7 +7,7 @@ import { round } from '../rounds/schemas.ts'
 import { queuedWrite } from '../time/capture.ts'
 import { occurrenceDraft } from './schemas.ts'
 
-const ofOccurrence = z.object({ roundId: id, occurrenceId: id })
+const occurrenceParams = z.object({ roundId: id, occurrenceId: id })
 const write = { method: 'POST', access: 'patroller', reply: round } as const
 
 export const occurrencesApi = {
@@ -25,14 +25,14 @@ export const occurrencesApi = {
         ...write,
         path: '/api/rounds/:roundId/occurrences/:occurrenceId/edit',
         summary: "Edit one's own occurrence before the round ends",
-        params: ofOccurrence,
+        params: occurrenceParams,
         body: queuedWrite.extend(occurrenceDraft.shape),
     }),
     remove: endpoint({
         ...write,
         path: '/api/rounds/:roundId/occurrences/:occurrenceId/delete',
         summary: "Delete one's own occurrence before the round ends",
-        params: ofOccurrence,
+        params: occurrenceParams,
         body: queuedWrite,
     }),
 }

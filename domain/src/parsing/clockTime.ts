@@ -10,13 +10,13 @@ const NAMED_TIMES = new Map([
 ])
 
 /** The hour of a 24-hour clock, or null where there is no such hour. */
-function hourOf(hour: number, half: string | undefined): number | null {
+function to24Hour(hour: number, half: string | undefined): number | null {
     if (half === undefined) return hour <= 24 ? hour : null
     if (half === 'a') return hour <= 12 ? hour % 12 : null
     return hour >= 1 && hour <= 23 ? (hour % 12) + 12 : null
 }
 
-/** Reads "22:00", "2200", "22.30", "22h", "930" or "10 pm" as `HH:mm`. */
+/** Parses "22:00", "2200", "22.30", "22h", "930" or "10 pm" as `HH:mm`. */
 export function parseClockTime(text: string): ParseResult<string> {
     const plain = text
         .normalize('NFKC')
@@ -34,7 +34,7 @@ export function parseClockTime(text: string): ParseResult<string> {
         []
     if (minutes.length === 1) return { problem: 'timeMinutesAmbiguous' }
 
-    const hour = hourOf(Number(hours), ending?.[1])
+    const hour = to24Hour(Number(hours), ending?.[1])
     if (hour === null || Number(minutes) > (hour === 24 ? 0 : 59))
         return { problem: 'notATime' }
     return { value: formatMinuteOfDay(hour * 60 + Number(minutes)) }

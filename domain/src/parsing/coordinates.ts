@@ -18,23 +18,23 @@ const AXES: Partial<Record<string, keyof Point>> = {
 const NUMBER = String.raw`(\d+(?:\.\d+)?)`
 const ANGLE = `([+-])?${NUMBER}(?: ?°(?: ?${NUMBER} ?')?(?: ?${NUMBER} ?")?)?`
 
-function pairOf(coordinate: string): RegExp {
+function createPairPattern(coordinate: string): RegExp {
     return new RegExp(`^(${coordinate})[ ,;/]+(${coordinate})$`)
 }
 
-const LETTERS_AFTER = pairOf(`${ANGLE}(?: ?[NSEWO])?`)
-const LETTERS_BEFORE = pairOf(`[NSEWO] ?${ANGLE}`)
+const LETTERS_AFTER = createPairPattern(`${ANGLE}(?: ?[NSEWO])?`)
+const LETTERS_BEFORE = createPairPattern(`[NSEWO] ?${ANGLE}`)
 const GROUPS_PER_COORDINATE = 5
 
 /** A map link holds its pin as `!3d…!4d…`, and otherwise a pair after `@`, `=` or `geo:`. */
-function outOfLink(text: string): string {
+function extractFromLink(text: string): string {
     const pair =
         /!3d(-?[\d.]+)!4d(-?[\d.]+)/.exec(text) ??
         /(?:[@=]|geo:)(-?\d+\.\d+)(?:,|%2C)(-?\d+\.\d+)/i.exec(text)
     return pair ? pair.slice(1).join(' ') : text
 }
 
-function inPlainMarks(text: string): string {
+function normaliseSymbols(text: string): string {
     return text
         .toUpperCase()
         .replace(/\b(LAT|LON|LNG)[A-Z]*:?|[()[\]]/g, ' ')
@@ -54,7 +54,7 @@ function withDecimalPoints(text: string): string | null {
     return /,\d+,\d/.test(spaced) ? null : spaced.replace(/(\d),(?=\d)/g, '$1.')
 }
 
-function readAngle(text: string): ParseResult<Angle> {
+function parseAngle(text: string): ParseResult<Angle> {
     const letter = /[NSEWO]/.exec(text)?.[0] ?? ''
     const [, sign, degrees, minutes = 0, seconds = 0] =
         new RegExp(ANGLE).exec(text) ?? []
@@ -70,7 +70,7 @@ function readAngle(text: string): ParseResult<Angle> {
     }
 }
 
-function pointOf(first: Angle, second: Angle): ParseResult<Point> {
+function toPoint(first: Angle, second: Angle): ParseResult<Point> {
     if (first.axis && first.axis === second.axis)
         return { problem: 'coordinatesOnOneAxis' }
     const [{ degrees: lat }, { degrees: lng }] =
@@ -83,9 +83,9 @@ function pointOf(first: Angle, second: Angle): ParseResult<Point> {
         : { value: { lat, lng } }
 }
 
-/** Reads a pair in decimal degrees or degrees, minutes and seconds, with signs or compass letters, or a map link. */
+/** Parses a pair in decimal degrees or degrees, minutes and seconds, with signs or compass letters, or a map link. */
 export function parseCoordinates(text: string): ParseResult<Point> {
-    const plain = withDecimalPoints(inPlainMarks(outOfLink(text)))
+    const plain = withDecimalPoints(normaliseSymbols(extractFromLink(text)))
     if (plain === null) return { problem: 'coordinatesAmbiguous' }
     const pair = LETTERS_AFTER.exec(plain) ?? LETTERS_BEFORE.exec(plain)
     if (!pair)
@@ -95,8 +95,8 @@ export function parseCoordinates(text: string): ParseResult<Point> {
                 : 'notCoordinates',
         }
 
-    const first = readAngle(pair[1] ?? '')
-    const second = readAngle(pair[1 + GROUPS_PER_COORDINATE] ?? '')
+    const first = parseAngle(pair[1] ?? '')
+    const second = parseAngle(pair[1 + GROUPS_PER_COORDINATE] ?? '')
     if ('problem' in first) return first
-    return 'problem' in second ? second : pointOf(first.value, second.value)
+    return 'problem' in second ? second : toPoint(first.value, second.value)
 }

@@ -1,6 +1,6 @@
 import type { ParseResult } from './parsedText.ts'
 
-/** Reads "45", "45 min", "1 h 30", "1:30" or "1,5 h" as a number of minutes. */
+/** Parses "45", "45 min", "1 h 30", "1:30" or "1,5 h" as a number of minutes. */
 export function parseMinutes(text: string): ParseResult<number> {
     const plain = text
         .toLowerCase()

@@ -10,20 +10,20 @@ import {
 } from './schemas.ts'
 
 /** Holds both a date and weekdays, so that switching between the two kinds loses neither. */
-const typedRecurrence = z.object({
+const recurrenceForm = z.object({
     type: z.enum(['daily', 'once']),
     date: z.string(),
     weekdays: z.array(z.number()),
     times: z.array(z.string()),
-    /** A time was typed that could not be read. Saving now would silently leave it out. */
+    /** A time was typed that could not be parsed. Saving now would silently leave it out. */
     hasInvalidTime: z
         .boolean()
-        .refine((unread) => !unread, withProblem('notATime')),
+        .refine((invalid) => !invalid, withProblem('notATime')),
 })
 
 /** A plan as it is typed. */
 export const planForm = planDraft.extend({
-    recurrence: typedRecurrence
+    recurrence: recurrenceForm
         .transform(({ type, date, weekdays, times }): Recurrence =>
             type === 'once' ? { type, date, times } : { type, weekdays, times },
         )

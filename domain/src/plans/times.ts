@@ -2,7 +2,7 @@ import type { Recurrence } from './schemas.ts'
 
 const MINUTES_IN_DAY = 24 * 60
 
-function minuteOf(time: string): number {
+function toMinuteOfDay(time: string): number {
     return Number(time.slice(0, 2)) * 60 + Number(time.slice(3))
 }
 
@@ -19,24 +19,24 @@ export function generateTimes(
     from: string,
     to: string,
 ): string[] {
-    const first = minuteOf(from)
+    const first = toMinuteOfDay(from)
     const span =
-        (minuteOf(to) - first + MINUTES_IN_DAY) % MINUTES_IN_DAY ||
+        (toMinuteOfDay(to) - first + MINUTES_IN_DAY) % MINUTES_IN_DAY ||
         MINUTES_IN_DAY - 1
     return Array.from({ length: Math.floor(span / stepMin) + 1 }, (_, step) =>
         formatMinuteOfDay(first + step * stepMin),
     )
 }
 
-/** Distinct times in the order of a shift, which begins after the longest pause: 22:00, 00:00, 02:00. */
+/** Distinct times in the order of a shift, which begins after the longest gap: 22:00, 00:00, 02:00. */
 export function sortInShiftOrder(times: readonly string[]): string[] {
-    const minutes = [...new Set(times.map(minuteOf))].sort((a, b) => a - b)
-    const pauses = minutes.map(
+    const minutes = [...new Set(times.map(toMinuteOfDay))].sort((a, b) => a - b)
+    const gaps = minutes.map(
         (minute, index) =>
             (minute - (minutes.at(index - 1) ?? 0) + MINUTES_IN_DAY) %
             MINUTES_IN_DAY,
     )
-    const first = pauses.indexOf(Math.max(...pauses))
+    const first = gaps.indexOf(Math.max(...gaps))
     return [...minutes.slice(first), ...minutes.slice(0, first)].map(
         formatMinuteOfDay,
     )
@@ -49,5 +49,5 @@ export function getSortedTimes(recurrence: Recurrence): string[] {
         recurrence.type === 'daily' && recurrence.weekdays.length === 7
     return isEveryDay
         ? shift
-        : [...shift].sort((a, b) => minuteOf(a) - minuteOf(b))
+        : [...shift].sort((a, b) => toMinuteOfDay(a) - toMinuteOfDay(b))
 }

@@ -21,7 +21,7 @@ function runsOn(recurrence: Recurrence, date: string): boolean {
           )
 }
 
-function windowsOn(
+function getWindowsOn(
     { recurrence, windowMin, timeZone }: Timetable,
     dates: readonly string[],
 ): RoundWindow[] {
@@ -42,7 +42,7 @@ function windowsOn(
 }
 
 /** Starts with yesterday, whose last window can still be open. */
-function runningDates(
+function getRunningDates(
     { recurrence, timeZone }: Timetable,
     now: number,
     days: number,
@@ -58,7 +58,10 @@ export function getWeekWindows(
     timetable: Timetable,
     now: number,
 ): RoundWindow[] {
-    return windowsOn(timetable, runningDates(timetable, now, DAYS_GENERATED))
+    return getWindowsOn(
+        timetable,
+        getRunningDates(timetable, now, DAYS_GENERATED),
+    )
 }
 
 /** The first windows that have not ended, however far ahead they lie. */
@@ -72,11 +75,11 @@ export function getNextWindows(
     const dates =
         recurrence.type === 'once'
             ? [recurrence.date]
-            : runningDates(timetable, now, count * DAYS_IN_WEEK + 1).slice(
+            : getRunningDates(timetable, now, count * DAYS_IN_WEEK + 1).slice(
                   0,
                   count + 2,
               )
-    return windowsOn(timetable, dates)
+    return getWindowsOn(timetable, dates)
         .filter(({ windowEnd }) => windowEnd > now)
         .slice(0, count)
 }

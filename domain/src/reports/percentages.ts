@@ -1,7 +1,7 @@
 import type { ReportSummary } from './schemas.ts'
 
-export function sumCounts(tally: Record<string, number>): number {
-    return Object.values(tally).reduce((sum, count) => sum + count, 0)
+export function sumCounts(counts: Record<string, number>): number {
+    return Object.values(counts).reduce((sum, count) => sum + count, 0)
 }
 
 /** Null where there is nothing to count. Rounding never turns "nearly all" into 100, or "a few" into 0. */

@@ -6,18 +6,18 @@ export const MAX_RANGE_DAYS = 366
 const NIGHT = { from: 18 * HOUR, until: 6 * HOUR }
 
 /** `YYYY-MM-DDTHH:mm` on a site's wall clock. */
-const reading = z.iso
+const wallTime = z.iso
     .datetime({ local: true, precision: -1 })
     .regex(/^2[01].{14}$/)
 
-/** A reading as a number, for calendar arithmetic. It is no moment in time until it meets a time zone. */
-export function parseWallTime(wallReading: string): number {
-    return Date.parse(`${wallReading}Z`)
+/** A wall-clock time as a number, for calendar arithmetic. It has no time zone, so it is not an instant. */
+export function parseWallTime(text: string): number {
+    return Date.parse(`${text}Z`)
 }
 
 /** From its start up to, but not including, its end. Each site reads both on its own clock. */
 export const range = z
-    .object({ from: reading, to: reading })
+    .object({ from: wallTime, to: wallTime })
     .refine(({ from, to }) => from < to, {
         path: ['to'],
         ...withProblem('rangeReversed'),
@@ -42,12 +42,12 @@ export function createRange(from: number, to: number): Range {
     }
 }
 
-function monthOf(wall: Date, later = 0): Range {
+function getMonthRange(wall: Date, later = 0): Range {
     const [year, month] = [wall.getUTCFullYear(), wall.getUTCMonth() + later]
     return createRange(Date.UTC(year, month), Date.UTC(year, month + 1))
 }
 
-/** `wall` is the site's clock now, as `wallTime` gives it. Last night is the one that ends this morning. */
+/** `wall` is the site's clock now, as `toWallTime` gives it. Last night is the one that ends this morning. */
 export function getPresetRange(preset: Preset, wall: Date): Range {
     const midnight = Math.floor(wall.getTime() / DAY) * DAY
     switch (preset) {
@@ -61,7 +61,7 @@ export function getPresetRange(preset: Preset, wall: Date): Range {
         case 'week':
             return createRange(midnight - 6 * DAY, midnight + DAY)
         case 'month':
-            return monthOf(wall)
+            return getMonthRange(wall)
     }
 }
 
@@ -70,13 +70,13 @@ export function isSameRange(one: Range, other: Range): boolean {
 }
 
 export function isWholeMonth(span: Range): boolean {
-    return isSameRange(span, monthOf(new Date(parseWallTime(span.from))))
+    return isSameRange(span, getMonthRange(new Date(parseWallTime(span.from))))
 }
 
 /** The range before or after this one: a month for a month, and otherwise by whole days, so a night stays a night. */
 export function shiftRange(span: Range, steps: number): Range {
     const [from, to] = [parseWallTime(span.from), parseWallTime(span.to)]
-    if (isWholeMonth(span)) return monthOf(new Date(from), steps)
+    if (isWholeMonth(span)) return getMonthRange(new Date(from), steps)
     const shift = steps * Math.ceil((to - from) / DAY) * DAY
     return createRange(from + shift, to + shift)
 }

@@ -19,24 +19,24 @@ export type RoundResult = z.infer<typeof roundResult>
 
 export const visitResult = visitStatus.exclude(['pending'])
 
-const roundTally = z.record(roundResult, z.int())
-const visitTally = z.record(visitResult, z.int())
+const roundCounts = z.record(roundResult, z.int())
+const visitCounts = z.record(visitResult, z.int())
 
 export const reportSummary = z.object({
     timeZones: z.array(z.string()),
-    rounds: roundTally,
+    rounds: roundCounts,
     completedWithSkips: z.int(),
     syncedLate: z.int(),
     /** Rounds in the range that are not over yet, and so count for nothing. */
     notOver: z.int(),
-    visits: visitTally,
-    /** One for each of `daysOf` the range. */
-    days: z.array(roundTally),
+    visits: visitCounts,
+    /** One for each day that `splitIntoDays` gives for the range. */
+    days: z.array(roundCounts),
     mostMissed: z.array(
         z.object({
             checkpoint: named,
             siteName: z.string(),
-            visits: visitTally,
+            visits: visitCounts,
         }),
     ),
     occurrences: z.int(),
@@ -48,13 +48,13 @@ export const reportSummary = z.object({
 })
 export type ReportSummary = z.infer<typeof reportSummary>
 
-const ofRound = z.object({
+const roundColumns = z.object({
     round: named,
     siteName: z.string(),
     clock: siteClock,
 })
 
-export const visitRow = ofRound.extend({
+export const visitRow = roundColumns.extend({
     seq: z.int(),
     checkpointName: z.string(),
     status: visitResult,
@@ -65,7 +65,7 @@ export const visitRow = ofRound.extend({
 })
 export type VisitRow = z.infer<typeof visitRow>
 
-export const occurrenceRow = ofRound.extend({ occurrence })
+export const occurrenceRow = roundColumns.extend({ occurrence })
 export type OccurrenceRow = z.infer<typeof occurrenceRow>
 
 /** The times are milliseconds from receipt. The first acknowledgement counts, where an SOS was pressed again. */

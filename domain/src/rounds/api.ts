@@ -28,7 +28,7 @@ const atCheckpoint = queuedWrite.extend({
     fix: fix.nullable(),
 })
 
-// Each step of a round is answered with the round as it then stands.
+// Each step of a round is answered with the updated round.
 const step = {
     method: 'POST',
     access: 'patroller',

@@ -14,7 +14,7 @@ import type { Attempt, Round, Shortfall } from './schemas.ts'
 import { isBeforeOpening } from './status.ts'
 import { isLocked } from './transitions.ts'
 
-const ECHO_LASTS = 5 * SECOND
+const REPEATED_READ_WINDOW = 5 * SECOND
 
 /** What a patroller did at a checkpoint: the body of the request of that name. */
 export type AttemptInput = {
@@ -40,48 +40,48 @@ export function findCheckpoint(
         ?.checkpoint
 }
 
-/** Judges an offer by the round's own checkpoints and window. Null where the checkpoint is not on the round. */
+/** Evaluates an attempt against the round's own checkpoints and window. Null where the checkpoint is not on the round. */
 export function evaluateAttempt(
     round: Round,
-    offer: AttemptInput,
+    input: AttemptInput,
     by: Named,
     arrival: Arrival,
 ): Attempt | null {
-    const { kind, fix, capture, checkpointId } = offer
+    const { kind, fix, capture, checkpointId } = input
     const checkpoint = findCheckpoint(round, checkpointId)
     if (!checkpoint) return null
 
     const timing = toTiming(capture, arrival)
-    const tagUid = kind === 'skip' ? null : offer.tagUid
-    const photoId = kind === 'verify' ? offer.photoId : null
-    const verdict = evaluateEvidence(
+    const tagUid = kind === 'skip' ? null : input.tagUid
+    const photoId = kind === 'verify' ? input.photoId : null
+    const result = evaluateEvidence(
         checkpoint,
         { tagUid, photoId, fix },
         capture.at,
     )
     const byKind: Record<AttemptInput['kind'], Shortfall[]> = {
-        verify: verdict.shortfalls,
+        verify: result.shortfalls,
         skip: [],
         wrongTag: ['wrong_tag'],
     }
     const shortfalls = byKind[kind]
     if (isBeforeOpening(round, timing.at) || isLocked(round, timing.at))
         shortfalls.push('outside_window')
-    const sought = kind === 'skip' ? 'skipped' : 'verified'
+    const intendedOutcome = kind === 'skip' ? 'skipped' : 'verified'
 
     return {
         ...timing,
-        id: offer.clientId,
+        id: input.clientId,
         checkpointId,
         by: { id: by.id, name: by.name },
-        outcome: shortfalls.length === 0 ? sought : 'failed',
+        outcome: shortfalls.length === 0 ? intendedOutcome : 'failed',
         shortfalls,
         methods: kind === 'skip' ? [] : checkpoint.methods,
         tagUid,
         photoId,
         position: fix && withServerTime(fix, arrival),
-        distanceM: verdict.distanceM,
-        skipReason: kind === 'skip' ? offer.reason : null,
+        distanceM: result.distanceM,
+        skipReason: kind === 'skip' ? input.reason : null,
     }
 }
 
@@ -94,6 +94,7 @@ export function isRepeatedTagRead(
     const read = normaliseUid(tagUid)
     return visits.some(
         ({ attempt }) =>
-            attempt?.tagUid === read && Math.abs(at - attempt.at) < ECHO_LASTS,
+            attempt?.tagUid === read &&
+            Math.abs(at - attempt.at) < REPEATED_READ_WINDOW,
     )
 }

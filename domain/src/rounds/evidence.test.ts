@@ -52,30 +52,30 @@ test.for([
 )
 
 test('the boundary is the radius plus the accuracy up to 25 m, anywhere and in any direction', async () => {
-    const fences = fc.record({
+    const geofences = fc.record({
         lat: fc.integer({ min: -85, max: 85 }),
         lng: fc.integer({ min: -180, max: 180 }),
         radiusM: fc.integer({ min: 10, max: 200 }),
     })
     await fc.assert(
         fc.property(
-            fences,
+            geofences,
             fc.nat(50),
             fc.nat(359),
-            (fence, accuracyM, bearing) => {
-                const edge = fence.radiusM + Math.min(accuracyM, 25)
-                const verdicts = [edge, edge + 0.02].map(
+            (geofence, accuracyM, bearing) => {
+                const edge = geofence.radiusM + Math.min(accuracyM, 25)
+                const results = [edge, edge + 0.02].map(
                     (metres) =>
                         evaluatePosition(
-                            fence,
+                            geofence,
                             fixFrom(0, {
-                                ...offsetPoint(fence, metres, bearing),
+                                ...offsetPoint(geofence, metres, bearing),
                                 accuracyM,
                             }),
                             NOW,
                         ).shortfall,
                 )
-                expect(verdicts).toEqual([null, 'out_of_range'])
+                expect(results).toEqual([null, 'out_of_range'])
             },
         ),
         { seed: 5 },

@@ -26,9 +26,9 @@ export interface EvidenceResult {
     readonly distanceM: number | null
 }
 
-type Fence = Pick<Checkpoint, 'lat' | 'lng' | 'radiusM'>
+type Geofence = Pick<Checkpoint, 'lat' | 'lng' | 'radiusM'>
 
-function faultOfFix(
+function findFixShortfall(
     fix: Fix,
     distanceM: number,
     radiusM: number,
@@ -45,15 +45,15 @@ function faultOfFix(
 
 /** `at` is the moment of confirming, on the same clock as the fix: the phone's. */
 export function evaluatePosition(
-    fence: Fence,
+    geofence: Geofence,
     fix: Fix | null,
     at: number,
 ): PositionResult {
     if (!fix) return { shortfall: 'no_fix', distanceM: null }
     // Centimetres, so that the phone's and the server's trigonometry agree on the boundary.
-    const distanceM = Math.round(metresBetween(fence, fix) * 100) / 100
+    const distanceM = Math.round(metresBetween(geofence, fix) * 100) / 100
     return {
-        shortfall: faultOfFix(fix, distanceM, fence.radiusM, at),
+        shortfall: findFixShortfall(fix, distanceM, geofence.radiusM, at),
         distanceM,
     }
 }

@@ -32,7 +32,7 @@ export const shortfall = z.enum([
 ])
 export type Shortfall = z.infer<typeof shortfall>
 
-/** One try at a checkpoint, as the server judged and stored it. */
+/** One try at a checkpoint, as the server evaluated and stored it. */
 export const attempt = timing.extend({
     id,
     checkpointId: id,

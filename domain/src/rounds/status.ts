@@ -12,7 +12,7 @@ export function getOpeningTime({
     return scheduledStart - EARLY_START
 }
 
-/** A small clock error is left uncorrected, so a step that seems that little early is not. */
+/** A small clock error is left uncorrected, so a step may seem that much earlier than it was. */
 export function isBeforeOpening(window: Window, at: number): boolean {
     return at < getOpeningTime(window) - CLOCK_SKEW_TOLERANCE
 }

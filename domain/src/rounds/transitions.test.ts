@@ -55,7 +55,7 @@ const planned: Round = {
 
 type Move = (round: Round) => Round
 
-function offering(kind: 'verify' | 'skip' | 'wrongTag') {
+function createAttemptMove(kind: 'verify' | 'skip' | 'wrongTag') {
     return (tag: string, count: number, by = amara): Move =>
         (round) => {
             const at = minute(count)
@@ -65,7 +65,7 @@ function offering(kind: 'verify' | 'skip' | 'wrongTag') {
                 checkpointId: tag,
                 fix: null,
             }
-            const offer = {
+            const input = {
                 ...body,
                 kind,
                 tagUid: tag,
@@ -74,7 +74,7 @@ function offering(kind: 'verify' | 'skip' | 'wrongTag') {
             }
             return applyAttempt(
                 round,
-                evaluateAttempt(round, offer, by, {
+                evaluateAttempt(round, input, by, {
                     receivedAt: at,
                     phoneTime: null,
                 })!,
@@ -83,9 +83,9 @@ function offering(kind: 'verify' | 'skip' | 'wrongTag') {
 }
 
 const [verify, skip, misread] = [
-    offering('verify'),
-    offering('skip'),
-    offering('wrongTag'),
+    createAttemptMove('verify'),
+    createAttemptMove('skip'),
+    createAttemptMove('wrongTag'),
 ]
 const start =
     (count: number, by = amara): Move =>
@@ -148,14 +148,14 @@ test('the first to start claims the round, and nobody else settles its visits', 
     )
 })
 
-test('the tag just verified is an echo for five seconds', () => {
+test('the tag just verified counts as a repeated read for five seconds', () => {
     const round = after(start(0), verify('AA', 5))
     expect(isRepeatedTagRead(round, 'aa', minute(5) + 4 * SECOND)).toBe(true)
     expect(isRepeatedTagRead(round, 'AA', minute(5) + 5 * SECOND)).toBe(false)
     expect(isRepeatedTagRead(round, 'CC', minute(5))).toBe(false)
 })
 
-const deeds = fc.array(
+const actions = fc.array(
     fc.tuple(
         fc.constantFrom(
             verify,
@@ -170,10 +170,12 @@ const deeds = fc.array(
 )
 /** A Start, then a step every four minutes. Some run past the window. */
 const walks = fc
-    .tuple(fc.integer({ min: -20, max: 62 }), deeds)
+    .tuple(fc.integer({ min: -20, max: 62 }), actions)
     .map(([from, steps]) => [
         start(from),
-        ...steps.map(([deed, tag], index) => deed(tag, from + 4 * (index + 1))),
+        ...steps.map(([action, tag], index) =>
+            action(tag, from + 4 * (index + 1)),
+        ),
     ])
 
 test('a walk has one result wherever in its backlog the window ends, and with every step sent twice', async () => {

@@ -10,12 +10,12 @@ import type {
 } from './schemas.ts'
 import { hasEnded, getOpeningTime, isWithinWindow } from './status.ts'
 
-// Each transition is judged by capture time and only moves a round forward. One that does not apply gives back
+// Each transition is decided by capture time and only moves a round forward. One that does not apply gives back
 // the same object. So a step can be applied twice, and before or after the window's end, with one result.
 
-type Ending = Pick<RoundSummary, 'endedAt' | 'windowEnd'>
+type RoundEnd = Pick<RoundSummary, 'endedAt' | 'windowEnd'>
 
-const WORTH: Record<VisitStatus, number> = {
+const STATUS_RANK: Record<VisitStatus, number> = {
     pending: 0,
     missed: 0,
     skipped: 1,
@@ -23,20 +23,26 @@ const WORTH: Record<VisitStatus, number> = {
 }
 
 export function isSettled({ status }: Pick<Visit, 'status'>): boolean {
-    return WORTH[status] > 0
+    return STATUS_RANK[status] > 0
 }
 
 /** Only Submit ends a round before its window does. */
-export function wasSubmitted({ endedAt, windowEnd }: Ending): boolean {
+export function wasSubmitted({ endedAt, windowEnd }: RoundEnd): boolean {
     return endedAt !== null && endedAt < windowEnd
 }
 
 /** Whether the round was over at that moment. Edits, deletes and evidence captured from then on do not count. */
-export function isLocked({ endedAt, windowEnd }: Ending, at: number): boolean {
+export function isLocked(
+    { endedAt, windowEnd }: RoundEnd,
+    at: number,
+): boolean {
     return at >= (endedAt ?? windowEnd)
 }
 
-function latestAttempt(visits: readonly Visit[], notBefore: number): number {
+function getLatestAttemptTime(
+    visits: readonly Visit[],
+    notBefore: number,
+): number {
     return Math.max(notBefore, ...visits.map(({ attempt }) => attempt?.at ?? 0))
 }
 
@@ -48,7 +54,7 @@ export function isPlausibleStepTime(
 ): boolean {
     const earliest =
         round.startedAt !== null && round.patroller?.id === by.id
-            ? latestAttempt(round.visits, round.startedAt)
+            ? getLatestAttemptTime(round.visits, round.startedAt)
             : getOpeningTime(round)
     return at >= earliest - CLOCK_SKEW_TOLERANCE && at < round.windowEnd
 }
@@ -61,10 +67,10 @@ export function getGapEnd({
 }: Round): number | null {
     if (startedAt === null || visits.every(isSettled)) return null
     const verified = visits.filter((visit) => visit.status === 'verified')
-    return latestAttempt(verified, startedAt) + maxGapMin * MINUTE
+    return getLatestAttemptTime(verified, startedAt) + maxGapMin * MINUTE
 }
 
-function changed(round: Round, change: Partial<Round>): Round {
+function updateRound(round: Round, change: Partial<Round>): Round {
     const next = { ...round, ...change }
     return {
         ...next,
@@ -73,14 +79,14 @@ function changed(round: Round, change: Partial<Round>): Round {
     }
 }
 
-function resultOf(visits: readonly Visit[]): Round['status'] {
+function getEndStatus(visits: readonly Visit[]): Round['status'] {
     return visits.every(isSettled) ? 'completed' : 'incomplete'
 }
 
 /** The first Start within the window claims the round. */
 export function applyStart(round: Round, by: Named, at: number): Round {
     if (round.startedAt !== null || !isWithinWindow(round, at)) return round
-    return changed(round, {
+    return updateRound(round, {
         status: hasEnded(round) ? 'incomplete' : 'in_progress',
         patroller: { id: by.id, name: by.name },
         startedAt: at,
@@ -93,7 +99,11 @@ export function applyAttempt(round: Round, attempt: Attempt): Round {
     const visit = round.visits.find(
         ({ checkpoint }) => checkpoint.id === checkpointId,
     )
-    if (!visit || outcome === 'failed' || WORTH[outcome] <= WORTH[visit.status])
+    if (
+        !visit ||
+        outcome === 'failed' ||
+        STATUS_RANK[outcome] <= STATUS_RANK[visit.status]
+    )
         return round
     if (
         by.id !== round.patroller?.id ||
@@ -104,9 +114,9 @@ export function applyAttempt(round: Round, attempt: Attempt): Round {
     const visits = round.visits.map((other) =>
         other === visit ? { ...visit, status: outcome, attempt } : other,
     )
-    return changed(round, {
+    return updateRound(round, {
         visits,
-        status: hasEnded(round) ? resultOf(visits) : round.status,
+        status: hasEnded(round) ? getEndStatus(visits) : round.status,
     })
 }
 
@@ -115,18 +125,19 @@ export function applySubmit(round: Round, at: number): Round {
     const { startedAt, visits } = round
     if (startedAt === null || !visits.every(isSettled)) return round
     if (wasSubmitted(round) || isLocked(round, at)) return round
-    return changed(round, {
+    return updateRound(round, {
         status: 'completed',
         // A phone's clock may have been set back since, and a round does not end before its own steps.
-        endedAt: latestAttempt(visits, Math.max(at, startedAt)),
+        endedAt: getLatestAttemptTime(visits, Math.max(at, startedAt)),
     })
 }
 
 /** Once the window is over: missed with no Start, completed with nothing pending, and otherwise incomplete. */
 export function applyWindowEnd(round: Round, now: number): Round {
     if (hasEnded(round) || now < round.windowEnd) return round
-    return changed(round, {
-        status: round.startedAt === null ? 'missed' : resultOf(round.visits),
+    return updateRound(round, {
+        status:
+            round.startedAt === null ? 'missed' : getEndStatus(round.visits),
         endedAt: round.windowEnd,
         visits: round.visits.map((visit) =>
             isSettled(visit) ? visit : { ...visit, status: 'missed' },

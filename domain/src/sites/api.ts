@@ -9,8 +9,8 @@ import {
     siteOverview,
 } from './schemas.ts'
 
-const ofSite = z.object({ siteId: id })
-const ofCheckpoint = z.object({ checkpointId: id })
+const siteParams = z.object({ siteId: id })
+const checkpointParams = z.object({ checkpointId: id })
 
 /** Becomes the new record's id, so that a create sent again changes that record and makes no second one. */
 const clientId = id.optional()
@@ -43,7 +43,7 @@ export const sitesApi = {
         path: '/api/sites/:siteId',
         summary: 'Change a site. A new time zone moves its scheduled rounds',
         access: 'admin',
-        params: ofSite,
+        params: siteParams,
         body: siteDraft,
         reply: site,
     }),
@@ -53,7 +53,7 @@ export const sitesApi = {
         summary:
             'Delete a site with its checkpoints and plans, and keep their history',
         access: 'admin',
-        params: ofSite,
+        params: siteParams,
         reply: okReply,
     }),
     timeZones: endpoint({
@@ -76,7 +76,7 @@ export const checkpointsApi = {
         path: '/api/sites/:siteId/checkpoints',
         summary: "A site's checkpoints, in the order they were registered",
         access: 'admin',
-        params: ofSite,
+        params: siteParams,
         reply: z.object({ checkpoints: z.array(checkpoint) }),
     }),
     create: endpoint({
@@ -84,7 +84,7 @@ export const checkpointsApi = {
         path: '/api/sites/:siteId/checkpoints',
         summary: 'Register a checkpoint',
         access: 'admin',
-        params: ofSite,
+        params: siteParams,
         body: checkpointDraft.safeExtend({ clientId }),
         reply: checkpoint,
     }),
@@ -93,7 +93,7 @@ export const checkpointsApi = {
         path: '/api/checkpoints/:checkpointId',
         summary: 'Make a new revision of a checkpoint',
         access: 'admin',
-        params: ofCheckpoint,
+        params: checkpointParams,
         body: checkpointDraft,
         reply: checkpoint,
     }),
@@ -102,7 +102,7 @@ export const checkpointsApi = {
         path: '/api/checkpoints/:checkpointId',
         summary: 'Delete a checkpoint and keep its history',
         access: 'admin',
-        params: ofCheckpoint,
+        params: checkpointParams,
         reply: okReply,
     }),
 }

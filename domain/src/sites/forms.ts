@@ -32,7 +32,7 @@ export const checkpointForm = z
             .transform((uid) => uid.trim() || null)
             .pipe(checkpointDraft.shape.nfcUid),
     })
-    // Runs whatever else is wrong, so that one press of Save shows every fault.
+    // Runs whatever else is wrong, so that one press of Save shows every error.
     .superRefine(checkMethodRequirements, { when: () => true })
     .transform(({ position: point, ...rest }): CheckpointDraft => ({
         ...rest,

@@ -50,7 +50,7 @@ const checkpointFields = point.extend({
         .refine((chosen) => chosen.length > 0, withProblem('methodNeeded')),
 })
 
-/** Each method must have what it is judged against. */
+/** NFC needs a registered tag, and photo a reference photo. */
 export function checkMethodRequirements(
     {
         methods,

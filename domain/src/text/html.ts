@@ -5,7 +5,7 @@ export interface Html {
 type Content =
     Html | string | number | false | null | undefined | readonly Content[]
 
-function markupOf(content: Content): string {
+function toMarkup(content: Content): string {
     if (content === false || content === null || content === undefined)
         return ''
     if (typeof content !== 'object')
@@ -13,14 +13,14 @@ function markupOf(content: Content): string {
             /[&<>"']/g,
             (character) => `&#${character.charCodeAt(0)};`,
         )
-    return 'markup' in content ? content.markup : content.map(markupOf).join('')
+    return 'markup' in content ? content.markup : content.map(toMarkup).join('')
 }
 
 /** A template in which every value stays text, unless it is itself the result of this tag. */
 export function html(parts: TemplateStringsArray, ...values: Content[]): Html {
     return {
         markup: parts
-            .map((part, index) => part + markupOf(values[index]))
+            .map((part, index) => part + toMarkup(values[index]))
             .join(''),
     }
 }

@@ -34,7 +34,7 @@ export interface Arrival {
 // A smaller difference is mostly time in transit, and correcting for it would only shuffle close records.
 export const CLOCK_SKEW_TOLERANCE = 5 * SECOND
 
-/** Moves a reading of the phone's clock onto the server's, and never past the receipt. */
+/** Converts a time on the phone's clock to the server's, never later than the receipt. */
 export function toServerTime(
     reading: number,
     { receivedAt, phoneTime, earlierError }: Arrival,
@@ -47,8 +47,8 @@ export function toServerTime(
 
 /**
  * A clock that is put right between capture and sending hides the error that it had. So where the usual correction
- * gives an implausible time, and the phone's own reckoning a plausible one, the reckoning is taken as "time unverified".
- * A clock that was set back has no reckoning worth taking.
+ * gives an implausible time, and `reckonedAt` a plausible one, `reckonedAt` is used and marked "time unverified".
+ * It is never used where the clock was set back.
  */
 export function getPlausibleArrival(
     { at, unverified, reckonedAt }: Capture,

@@ -13,7 +13,7 @@ export const siteClock = z.object({
 })
 export type SiteClock = z.infer<typeof siteClock>
 
-/** A date whose UTC fields read as the clock on the site's wall did at that moment. */
+/** A date whose UTC fields hold the site's wall-clock time at that moment. */
 export function toWallTime(at: number, { offsetMin, change }: SiteClock): Date {
     const offset = change && at >= change.at ? change.offsetMin : offsetMin
     return new Date(at + offset * MINUTE)

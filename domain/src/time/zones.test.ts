@@ -43,7 +43,7 @@ test.each([
     )
 })
 
-test('a reading that the clock really shows means its first passing', async () => {
+test('a reading that the clock really shows means its earliest instant', async () => {
     await fc.assert(
         fc.property(
             fc.constantFrom(...CHANGES),
@@ -51,7 +51,7 @@ test('a reading that the clock really shows means its first passing', async () =
             ([zone, date], quarters) => {
                 const at = Date.parse(date) + quarters * 15 * MINUTE
                 const shown = reading(zone, at)
-                const passings = [2 * HOUR, HOUR, 30 * MINUTE, 0]
+                const instants = [2 * HOUR, HOUR, 30 * MINUTE, 0]
                     .map((back) => at - back)
                     .filter((moment) => reading(zone, moment) === shown)
 
@@ -61,7 +61,7 @@ test('a reading that the clock really shows means its first passing', async () =
                         shown.slice(0, 10),
                         shown.slice(11),
                     ),
-                ).toBe(passings[0])
+                ).toBe(instants[0])
             },
         ),
         SEEDED,

@@ -3,14 +3,18 @@ import { tzOffset } from '@date-fns/tz'
 import type { SiteClock } from './siteClock.ts'
 import { DAY, MINUTE } from './units.ts'
 
-const CLOCKS_REMEMBERED = 5000
-const remembered = new Map<string, SiteClock>()
+const MAX_CACHED_CLOCKS = 5000
+const cache = new Map<string, SiteClock>()
 
 function offsetAt(timeZone: string, at: number): number {
     return tzOffset(timeZone, new Date(at))
 }
 
-function clockBetween(timeZone: string, from: number, to: number): SiteClock {
+function computeSiteClock(
+    timeZone: string,
+    from: number,
+    to: number,
+): SiteClock {
     const offsetMin = offsetAt(timeZone, from)
     const later = offsetAt(timeZone, to)
     if (later === offsetMin) return { timeZone, offsetMin, change: null }
@@ -27,11 +31,11 @@ function clockBetween(timeZone: string, from: number, to: number): SiteClock {
 export function getSiteClock(timeZone: string, at: number): SiteClock {
     const day = Math.floor(at / DAY)
     const key = `${timeZone} ${day}`
-    let clock = remembered.get(key)
+    let clock = cache.get(key)
     if (!clock) {
-        if (remembered.size >= CLOCKS_REMEMBERED) remembered.clear()
-        clock = clockBetween(timeZone, (day - 7) * DAY, (day + 8) * DAY)
-        remembered.set(key, clock)
+        if (cache.size >= MAX_CACHED_CLOCKS) cache.clear()
+        clock = computeSiteClock(timeZone, (day - 7) * DAY, (day + 8) * DAY)
+        cache.set(key, clock)
     }
     return clock
 }
@@ -49,7 +53,7 @@ export function addDays(date: string, days: number): string {
 
 /**
  * The moment at which the site's clock reads `HH:mm` on that date.
- * A time that a clock change repeats means its first passing, and one that it skips moves forward.
+ * A time that a clock change repeats means the earlier instant, and one that it skips moves forward.
  */
 export function siteTimeToInstant(
     timeZone: string,

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { id } from '../api/fields.ts'
 import { position } from '../geo/position.ts'
 
-/** The believed position of the patroller on a round in progress. */
+/** The accepted position of the patroller on a round in progress. */
 export const livePosition = z.object({
     roundId: id,
     userId: id,

@@ -89,13 +89,13 @@ test('standing still adds nothing, however the fixes wander within their accurac
 })
 
 test('poor and mocked fixes are left out', () => {
-    const astray = fix(60, 22, 0)
+    const outlier = fix(60, 22, 0)
     const poor = [
-        { ...astray, accuracyM: 51 },
-        { ...astray, accuracyM: null },
-        { ...astray, mocked: true },
+        { ...outlier, accuracyM: 51 },
+        { ...outlier, accuracyM: null },
+        { ...outlier, mocked: true },
     ]
-    expect(getDistanceWalked([...walk, astray])).toBeGreaterThan(480)
+    expect(getDistanceWalked([...walk, outlier])).toBeGreaterThan(480)
     expect(getDistanceWalked([...walk, ...poor])).toBe(400)
 })
 

@@ -4,11 +4,11 @@ import { MAX_ACCURACY_M } from '../rounds/evidence.ts'
 import { SECOND } from '../time/units.ts'
 
 export const TRACK_INTERVAL = 15 * SECOND
-const RECORD_EVERY_M = 20
-const SPRINT_M_PER_S = 8
-const LEAST_MOVE_M = 5
-/** So many fixes that agree with each other are believed, however the patroller got there. */
-const CONVINCING_STRETCH = 5
+const TRACK_DISTANCE_M = 20
+const MAX_RUNNING_SPEED_M_PER_S = 8
+const MIN_MOVE_M = 5
+/** A segment with this many fixes is kept, even where it follows a jump. */
+const MIN_SEGMENT_FIXES = 5
 
 /** A fix from the phone, or a position from a path that was already cleaned. */
 type Reading = Position & { readonly mocked?: boolean }
@@ -22,22 +22,23 @@ export function shouldRecordFix(
     if (fix.at <= previous.at) return false
     return (
         fix.at - previous.at >= TRACK_INTERVAL ||
-        metresBetween(previous, fix) >= RECORD_EVERY_M
+        metresBetween(previous, fix) >= TRACK_DISTANCE_M
     )
 }
 
-function isSound({ mocked, accuracyM }: Reading): boolean {
+function isUsable({ mocked, accuracyM }: Reading): boolean {
     return !mocked && accuracyM !== null && accuracyM <= MAX_ACCURACY_M
 }
 
 /** How far apart two fixes can be when the phone has not moved. */
-function doubtM(from: Position, to: Position): number {
-    return Math.max(LEAST_MOVE_M, (from.accuracyM ?? 0) + (to.accuracyM ?? 0))
+function getUncertaintyM(from: Position, to: Position): number {
+    return Math.max(MIN_MOVE_M, (from.accuracyM ?? 0) + (to.accuracyM ?? 0))
 }
 
 function isJump(from: Position, to: Position): boolean {
-    const reachM = (Math.abs(to.at - from.at) / SECOND) * SPRINT_M_PER_S
-    return metresBetween(from, to) > reachM + doubtM(from, to)
+    const maxTravelM =
+        (Math.abs(to.at - from.at) / SECOND) * MAX_RUNNING_SPEED_M_PER_S
+    return metresBetween(from, to) > maxTravelM + getUncertaintyM(from, to)
 }
 
 /** Out and straight back, at least one way faster than anyone runs. */
@@ -50,83 +51,85 @@ function isSpike(fix: Position, before?: Position, after?: Position): boolean {
     )
 }
 
-interface Stretch {
+interface Segment {
     readonly fixes: Position[]
     readonly first: Position
     last: Position
 }
 
-function splitAtJumps(fixes: readonly Position[]): Stretch[] {
-    const stretches: Stretch[] = []
+function splitAtJumps(fixes: readonly Position[]): Segment[] {
+    const segments: Segment[] = []
     for (const fix of fixes) {
-        const current = stretches.at(-1)
+        const current = segments.at(-1)
         if (current && !isJump(current.last, fix)) {
             current.fixes.push(fix)
             current.last = fix
-        } else stretches.push({ fixes: [fix], first: fix, last: fix })
+        } else segments.push({ fixes: [fix], first: fix, last: fix })
     }
-    return stretches
+    return segments
 }
 
-/** Works outwards from the longest stretch, because the first fix of a walk is often its worst. */
-function believable(stretches: readonly Stretch[]): Stretch[] {
-    const [longest] = [...stretches].sort(
+/** Works outwards from the longest segment, because the first fix of a walk is often its worst. */
+function dropImplausibleSegments(segments: readonly Segment[]): Segment[] {
+    const [longest] = [...segments].sort(
         (a, b) => b.fixes.length - a.fixes.length,
     )
     if (!longest) return []
     const kept = new Set([longest])
     const extend = (
-        outwards: Stretch[],
+        outwards: Segment[],
         near: 'first' | 'last',
         far: 'first' | 'last',
     ): void => {
         let edge = longest[far]
-        for (const stretch of outwards) {
+        for (const segment of outwards) {
             if (
-                stretch.fixes.length < CONVINCING_STRETCH &&
-                isJump(edge, stretch[near])
+                segment.fixes.length < MIN_SEGMENT_FIXES &&
+                isJump(edge, segment[near])
             )
                 continue
-            kept.add(stretch)
-            edge = stretch[far]
+            kept.add(segment)
+            edge = segment[far]
         }
     }
-    const middle = stretches.indexOf(longest)
-    extend(stretches.slice(middle + 1), 'first', 'last')
-    extend(stretches.slice(0, middle).reverse(), 'last', 'first')
-    return stretches.filter((stretch) => kept.has(stretch))
+    const middle = segments.indexOf(longest)
+    extend(segments.slice(middle + 1), 'first', 'last')
+    extend(segments.slice(0, middle).reverse(), 'last', 'first')
+    return segments.filter((segment) => kept.has(segment))
 }
 
 /** The path walked, oldest first, without poor fixes and impossible jumps. */
 export function cleanTrack(fixes: readonly Reading[]): Position[] {
-    const sound = fixes
-        .filter((fix) => isSound(fix) && !isZeroZero(fix))
+    const usable = fixes
+        .filter((fix) => isUsable(fix) && !isZeroZero(fix))
         .map(({ lat, lng, accuracyM, at }) => ({ lat, lng, accuracyM, at }))
         .sort((a, b) => a.at - b.at)
-    const steady = sound.filter(
-        (fix, index) => !isSpike(fix, sound[index - 1], sound[index + 1]),
+    const withoutSpikes = usable.filter(
+        (fix, index) => !isSpike(fix, usable[index - 1], usable[index + 1]),
     )
-    return believable(splitAtJumps(steady)).flatMap((stretch) => stretch.fixes)
+    return dropImplausibleSegments(splitAtJumps(withoutSpikes)).flatMap(
+        (segment) => segment.fixes,
+    )
 }
 
-/** A move counts once it is larger than the doubt in its two fixes, so standing still adds nothing. */
-function lengthOf({ fixes, first, last }: Stretch): number {
+/** A move counts once it is larger than the uncertainty of its two fixes, so standing still adds nothing. */
+function getSegmentLength({ fixes, first, last }: Segment): number {
     let metres = 0
     let anchor = first
     for (const fix of fixes) {
         const moved = metresBetween(anchor, fix)
-        if (moved <= doubtM(anchor, fix)) continue
+        if (moved <= getUncertaintyM(anchor, fix)) continue
         metres += moved
         anchor = fix
     }
     return metres === 0 ? 0 : metres + metresBetween(anchor, last)
 }
 
-/** In whole metres, without poor fixes, standing jitter and impossible jumps. */
+/** In whole metres, without poor fixes, stationary jitter and impossible jumps. */
 export function getDistanceWalked(fixes: readonly Reading[]): number {
     return Math.round(
         splitAtJumps(cleanTrack(fixes)).reduce(
-            (metres, stretch) => metres + lengthOf(stretch),
+            (metres, segment) => metres + getSegmentLength(segment),
             0,
         ),
     )

@@ -8,7 +8,7 @@ import type { Actor, Firm } from '../../../dev/server/fixtures/firm.ts'
 import type { RunningServer } from '../../../dev/server/runningServer.ts'
 import { raiseAlert, type NewAlert } from '../alerts/operations.ts'
 
-type Ground = Pick<RunningServer, 'db' | 'clock'>
+type ServerState = Pick<RunningServer, 'db' | 'clock'>
 
 export function press(guard: Actor, changes: Record<string, unknown> = {}) {
     return guard.call(sosApi.press, {
@@ -48,13 +48,13 @@ export async function getInbox({ operator }: Firm) {
 
 /** Gives back the newest alert afterwards. */
 export async function raiseRoutineAlert(
-    { db, clock }: Ground,
+    { db, clock }: ServerState,
     firm: Firm,
     round: Round,
     changes: Partial<NewAlert> = {},
 ) {
     const now = clock.now()
-    const raising: NewAlert = {
+    const newAlert: NewAlert = {
         orgId: firm.organisation.id,
         roundId: round.id,
         patrollerId: firm.guard.id,
@@ -63,13 +63,13 @@ export async function raiseRoutineAlert(
         raisedAt: now,
         ...changes,
     }
-    await db.transaction().execute((open) => raiseAlert(open, raising, now))
+    await db.transaction().execute((open) => raiseAlert(open, newAlert, now))
     return (await getInbox(firm))[0]!
 }
 
 /** Stores copies of a routine alert, each received a second after the last. */
 export async function duplicateAlert(
-    { db }: Ground,
+    { db }: ServerState,
     { id }: Alert,
     copies: number,
     status: Alert['status'],

@@ -8,7 +8,7 @@ import type { TenantFixture } from './tenantFixture.ts'
 import { ADMINS, ANYONE, DESK, MEMBERS, route, SIGNED_IN } from './routeCase.ts'
 
 const email = 'sam@elsewhere.example'
-const ofRecruit = ({ ids }: TenantFixture) => ({
+const ofNewUser = ({ ids }: TenantFixture) => ({
     params: { userId: ids.recruit },
 })
 
@@ -41,17 +41,17 @@ export const accountCases = [
     route(usersApi.invite, ADMINS, () => ({
         body: { email, displayName: 'Sam Whitlock', role: 'admin' as const },
     })),
-    route(usersApi.resendInvitation, ADMINS, ofRecruit),
-    route(usersApi.commitments, ADMINS, ofRecruit),
+    route(usersApi.resendInvitation, ADMINS, ofNewUser),
+    route(usersApi.commitments, ADMINS, ofNewUser),
     route(usersApi.change, ADMINS, (fixture) => ({
-        ...ofRecruit(fixture),
+        ...ofNewUser(fixture),
         body: { role: 'admin' as const },
     })),
     route(usersApi.deactivate, ADMINS, (fixture) => ({
-        ...ofRecruit(fixture),
+        ...ofNewUser(fixture),
         body: {},
     })),
-    route(usersApi.reactivate, ADMINS, ofRecruit),
+    route(usersApi.reactivate, ADMINS, ofNewUser),
     route(usersApi.changeProfile, MEMBERS, () => ({
         body: { pushEnabled: false },
     })),

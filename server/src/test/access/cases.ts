@@ -6,7 +6,7 @@ import { patrolCases } from './patrolCases.ts'
 import { planningCases } from './planningCases.ts'
 import { send } from './isolationChecks.ts'
 
-// In this order each rightful call can succeed after those before it.
+// In this order each permitted call can succeed after those before it.
 export const cases = [
     ...deskCases,
     ...patrolCases,

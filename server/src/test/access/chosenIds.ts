@@ -5,23 +5,23 @@ import { aggregateTables } from './isolationChecks.ts'
 
 type JsonSchema = z.core.JSONSchema.JSONSchema
 
-function idPathsOf(schema: JsonSchema, path: string): string[] {
+function listIdPaths(schema: JsonSchema, path: string): string[] {
     if (schema.format === 'uuid') return [path]
     const { properties = {}, items = [], anyOf = [], oneOf = [] } = schema
     return [
         ...Object.entries(properties).flatMap(([name, inner]) =>
-            idPathsOf(inner as JsonSchema, `${path}.${name}`),
+            listIdPaths(inner as JsonSchema, `${path}.${name}`),
         ),
         ...[items, anyOf, oneOf]
             .flat()
-            .flatMap((inner) => idPathsOf(inner as JsonSchema, path)),
+            .flatMap((inner) => listIdPaths(inner as JsonSchema, path)),
     ]
 }
 
 /** Every field in which an endpoint takes an id, such as `body.clientId`. */
 export function listIdFields(endpoint: Endpoint) {
     return (['params', 'query', 'body'] as const).flatMap((part) =>
-        idPathsOf(
+        listIdPaths(
             z.toJSONSchema(endpoint[part] ?? z.any(), {
                 io: 'input',
                 unrepresentable: 'any',

@@ -17,7 +17,7 @@ const ofMessage = ({ ids }: TenantFixture) => ({
 const ofEmergency = ({ ids }: TenantFixture) => ({
     params: { alertId: ids.emergency },
 })
-const pressesOf = async ({ people }: TenantFixture) =>
+const getPresses = async ({ people }: TenantFixture) =>
     (await people.patroller.call(alertsApi.current)).alerts[0]!.presses
 const tonight = ({ ids }: TenantFixture) => ({
     query: {
@@ -84,7 +84,7 @@ export const deskCases = [
     })),
     route(alertsApi.acknowledge, DESK, async (fixture) => ({
         ...ofEmergency(fixture),
-        body: { presses: await pressesOf(fixture) },
+        body: { presses: await getPresses(fixture) },
     })),
     route(alertsApi.addNote, DESK, (fixture) => ({
         ...ofEmergency(fixture),
@@ -95,7 +95,7 @@ export const deskCases = [
         body: {
             clientId: fixture.newWrite().clientId,
             note,
-            presses: await pressesOf(fixture),
+            presses: await getPresses(fixture),
         },
     })),
     route(alertsApi.acknowledgeSeveral, DESK, ({ ids }) => ({
@@ -111,7 +111,7 @@ export const deskCases = [
     route(reportsApi.visits, DESK, (fixture) => ({
         query: {
             ...tonight(fixture).query,
-            checkpointId: fixture.ids.skippedStop,
+            checkpointId: fixture.ids.skippedCheckpoint,
         },
     })),
     route(reportsApi.occurrences, DESK, tonight),

@@ -51,7 +51,7 @@ export function mapStrings(
     )
 }
 
-/** The kinds of the patch's records that a call names, in its path, query or body. */
+/** The kinds of the fixture's records that a call names, in its path, query or body. */
 export function findRecordKinds(call: CallParts, { ids }: TenantFixture) {
     const written = JSON.stringify(call)
     return (Object.keys(ids) as RecordKind[]).filter((kind) =>
@@ -69,7 +69,7 @@ export function replaceIds(
     return mapStrings(call, (text) => swaps.get(text) ?? text) as CallParts
 }
 
-/** What a reply gives away about a patch. */
+/** The fixture's name and ids that appear in a reply. */
 export function findLeaks({ name, ids }: TenantFixture, reply: string) {
     return [name, ...Object.values(ids)].filter((trace) =>
         reply.includes(trace),

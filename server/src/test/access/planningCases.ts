@@ -12,7 +12,7 @@ const ofDock = ({ ids }: TenantFixture) => ({
     params: { checkpointId: ids.dock },
 })
 const ofPlan = ({ ids }: TenantFixture) => ({ params: { planId: ids.plan } })
-const photographedStop = ({ depot }: TenantFixture, name: string) =>
+const photoCheckpoint = ({ depot }: TenantFixture, name: string) =>
     checkpointDraft.parse({
         ...depot.checkpoints[0],
         name,
@@ -34,11 +34,11 @@ export const planningCases = [
     route(checkpointsApi.list, ADMINS, ofSite),
     route(checkpointsApi.create, ADMINS, (fixture) => ({
         ...ofSite(fixture),
-        body: { ...photographedStop(fixture, 'Roof'), clientId: randomUUID() },
+        body: { ...photoCheckpoint(fixture, 'Roof'), clientId: randomUUID() },
     })),
     route(checkpointsApi.revise, ADMINS, (fixture) => ({
         ...ofDock(fixture),
-        body: photographedStop(fixture, 'Dock'),
+        body: photoCheckpoint(fixture, 'Dock'),
     })),
     route(plansApi.list, ADMINS),
     route(plansApi.preview, ADMINS, ({ ids, depot }) => ({

@@ -24,15 +24,15 @@ import { createSoftAuthenticator } from '../softAuthenticator.ts'
 /** All that a route's case needs of a server, which may be in another process. */
 export type FixtureServer = Pick<TestServer, 'url' | 'clock' | 'mailbox'>
 
-export type TenantFixture<Place extends FixtureServer = FixtureServer> =
-    Awaited<ReturnType<typeof createTenantFixture<Place>>>
+export type TenantFixture<Server extends FixtureServer = FixtureServer> =
+    Awaited<ReturnType<typeof createTenantFixture<Server>>>
 
-/** One guard's patch, mid-shift, with a record of every kind. Whatever has a name carries the patch's. */
-export async function createTenantFixture<Place extends FixtureServer>(
-    testServer: Place,
+/** One guard mid-shift, with a record of every kind. Each name includes the fixture's, so a leak shows in a reply. */
+export async function createTenantFixture<Server extends FixtureServer>(
+    testServer: Server,
     firm: Firm,
     name: string,
-    moreStops: DepotOptions['checkpoints'] = {},
+    extraCheckpoints: DepotOptions['checkpoints'] = {},
 ) {
     const { admin, operator, guard } = firm
     const plan = (suffix: string, options: DepotOptions = {}) =>
@@ -56,7 +56,7 @@ export async function createTenantFixture<Place extends FixtureServer>(
         checkpoints: {
             [`${name} dock`]: ['nfc', 'photo'],
             [`${name} fence`]: ['geo'],
-            ...moreStops,
+            ...extraCheckpoints,
         },
     })
     const { round } = depot
@@ -105,7 +105,7 @@ export async function createTenantFixture<Place extends FixtureServer>(
             plan: depot.plan.id,
             round: round.id,
             pastSite: past.site.id,
-            skippedStop: getCheckpoint(past.round, 1).id,
+            skippedCheckpoint: getCheckpoint(past.round, 1).id,
             nextRound: next.round.id,
             nextItinerary: next.round.itineraryId,
             photo: await uploadPhoto(guard, name, round.id),

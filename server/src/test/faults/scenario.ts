@@ -18,10 +18,10 @@ interface Pair {
     readonly cluster: Cluster
     /** Reaches PostgreSQL directly. A logged error there fails the test. */
     readonly healthy: ServerProcess
-    /** Reaches PostgreSQL through `link`, and has quick watchdogs. */
+    /** Reaches PostgreSQL through `link`, and has short timeouts. */
     readonly faulty: ServerProcess
     readonly link: FaultyLink
-    /** Its people call the sound server. */
+    /** Its people call the healthy server. */
     readonly firm: Firm
 }
 
@@ -35,7 +35,7 @@ export const test = base.extend<{ pair: Pair }>({
                 cluster.start(),
                 cluster.start({
                     databaseUrl: link.url,
-                    patience: { main: 3 * SECOND, emergency: 2 * SECOND },
+                    poolTimeouts: { main: 3 * SECOND, emergency: 2 * SECOND },
                     connectionTimings: {
                         helloTimeout: 2 * SECOND,
                         heartbeatInterval: 200,

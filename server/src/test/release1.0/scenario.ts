@@ -70,9 +70,9 @@ export async function send(
 }
 
 /** Someone who is still signed in with their token from 1.0.0. */
-export async function getRecordedActor(venue: RunningServer, person: Person) {
+export async function getRecordedActor(server: RunningServer, person: Person) {
     const token = credentials.tokens[person]
-    const { membership } = await createCaller(venue.url, token)(signInApi.me)
+    const { membership } = await createCaller(server.url, token)(signInApi.me)
     const { id, displayName, email, role } = membership!.user
-    return createActor(venue, { id, name: displayName, email, role }, token)
+    return createActor(server, { id, name: displayName, email, role }, token)
 }

@@ -4,13 +4,13 @@ import { LOGINS } from './logins.ts'
 
 export const TIME_ZONE = HARBOUR_DEPOT.timeZone
 
-export interface Ground {
+export interface DemoSite {
     readonly site: SiteDraft
     /** Metres east and north of the site's own point, then the methods. */
     readonly checkpoints: Record<string, [number, number, ...Method[]]>
 }
 
-export const GROUNDS: Ground[] = [
+export const DEMO_SITES: DemoSite[] = [
     {
         site: HARBOUR_DEPOT,
         checkpoints: {
@@ -81,12 +81,12 @@ export const GROUNDS: Ground[] = [
     },
 ]
 
-export interface Beat {
+export interface DemoPlan {
     readonly name: string
     readonly site: string
     readonly guard: string
     /** Every checkpoint of the site, unless given. */
-    readonly stops?: string[]
+    readonly checkpointNames?: string[]
     /** Daily at these times. With none, the plan is moved to the present whenever its guard needs a round. */
     readonly times?: string[]
     readonly windowMin: number
@@ -94,10 +94,10 @@ export interface Beat {
 }
 
 const daily = { windowMin: 60, maxGapMin: 10 }
-// Longer than the hour that a clock change repeats, in which a plan's time means the first passing.
-const roving = { windowMin: 90, maxGapMin: 8 }
+// Longer than the hour that a clock change repeats, in which a plan's time means the earlier instant.
+const continuous = { windowMin: 90, maxGapMin: 8 }
 
-export const DAILY_BEATS: Beat[] = [
+export const DAILY_PLANS: DemoPlan[] = [
     {
         ...daily,
         name: 'Night perimeter',
@@ -110,7 +110,7 @@ export const DAILY_BEATS: Beat[] = [
         name: 'Yard check',
         site: 'Harbour Depot',
         guard: LOGINS.guard.name,
-        stops: ['Main gate', 'Car park', 'East fence'],
+        checkpointNames: ['Main gate', 'Car park', 'East fence'],
         times: ['09:00', '17:00'],
     },
     {
@@ -137,27 +137,37 @@ export const DAILY_BEATS: Beat[] = [
 ]
 
 /** Walked round after round for as long as the demo runs. They leave no missed rounds behind when it does not. */
-export const ROVING_BEATS: Beat[] = [
+export const CONTINUOUS_PLANS: DemoPlan[] = [
     {
-        ...roving,
+        ...continuous,
         name: 'Floors 1–3',
         site: 'City Library',
         guard: 'Luis Ferro',
     },
-    { ...roving, name: 'Lock-up', site: 'North Campus', guard: 'Mina Park' },
     {
-        ...roving,
+        ...continuous,
+        name: 'Lock-up',
+        site: 'North Campus',
+        guard: 'Mina Park',
+    },
+    {
+        ...continuous,
         name: 'Grounds patrol',
         site: 'North Campus',
         guard: 'Yusuf Demir',
-        stops: ['Sports hall', 'South gate', 'Porters’ lodge', 'Lecture block'],
+        checkpointNames: [
+            'Sports hall',
+            'South gate',
+            'Porters’ lodge',
+            'Lecture block',
+        ],
     },
     {
-        ...roving,
+        ...continuous,
         name: 'Fence line',
         site: 'Harbour Depot',
         guard: 'Priya Nair',
-        stops: [
+        checkpointNames: [
             'Loading dock',
             'Fuel store',
             'East fence',
@@ -166,21 +176,21 @@ export const ROVING_BEATS: Beat[] = [
         ],
     },
     {
-        ...roving,
+        ...continuous,
         name: 'Quayside patrol',
         site: 'Riverside Works',
         guard: 'Jonas Weber',
     },
 ]
 
-/** The round that a newcomer walks: one checkpoint by tag, one by position, and one by all three methods. */
-export const NEWCOMER_BEAT: Beat = {
+/** The round of the guard's test login: one checkpoint by tag, one by position, and one by all three methods. */
+export const TEST_LOGIN_PLAN: DemoPlan = {
     name: 'Gate check',
     site: 'Harbour Depot',
     guard: LOGINS.guard.name,
-    stops: ['Main gate', 'Reception', 'Server room'],
+    checkpointNames: ['Main gate', 'Reception', 'Server room'],
     windowMin: 120,
     maxGapMin: 15,
 }
 
-export const BEATS = [...DAILY_BEATS, ...ROVING_BEATS, NEWCOMER_BEAT]
+export const DEMO_PLANS = [...DAILY_PLANS, ...CONTINUOUS_PLANS, TEST_LOGIN_PLAN]

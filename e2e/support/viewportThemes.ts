@@ -8,12 +8,12 @@ export const tourNames = readdirSync(folder).map((file) =>
     file.replace(/\.ts$/, ''),
 )
 
-export async function tourNamed(name: string): Promise<Tour> {
+export async function loadTour(name: string): Promise<Tour> {
     return (await import(new URL(`${name}.ts`, folder).href)).tour
 }
 
 /** Waits until the page has stopped changing for a few frames, or for a second where it keeps moving. */
-async function settle(page: Page) {
+async function waitUntilStable(page: Page) {
     await page.evaluate(async () => {
         await document.fonts.ready
         let quiet = 0
@@ -40,30 +40,30 @@ async function settle(page: Page) {
     })
 }
 
-export interface Guise {
+export interface ViewportTheme {
     readonly viewport: { width: number; height: number }
     readonly colorScheme: 'light' | 'dark'
 }
 
-/** Shows the page in each guise in turn, and then as it was. */
-export async function inEachGuise(
+/** Shows the page at each viewport and theme in turn, and then restores it. */
+export async function forEachViewportTheme(
     page: Page,
-    guises: Record<string, Guise>,
-    inspect: (guise: string) => Promise<unknown>,
+    viewportThemes: Record<string, ViewportTheme>,
+    inspect: (viewportTheme: string) => Promise<unknown>,
 ) {
-    const before: Guise = {
+    const before: ViewportTheme = {
         viewport: page.viewportSize()!,
         colorScheme: 'light',
     }
-    const wear = async ({ viewport, colorScheme }: Guise) => {
+    const apply = async ({ viewport, colorScheme }: ViewportTheme) => {
         await page.setViewportSize(viewport)
         await page.emulateMedia({ colorScheme })
-        await settle(page)
+        await waitUntilStable(page)
     }
     await page.mouse.move(0, 0)
-    for (const [name, guise] of Object.entries(guises)) {
-        await wear(guise)
+    for (const [name, viewportTheme] of Object.entries(viewportThemes)) {
+        await apply(viewportTheme)
         await inspect(name)
     }
-    await wear(before)
+    await apply(before)
 }

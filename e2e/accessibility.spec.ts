@@ -1,19 +1,23 @@
 import { globSync } from 'node:fs'
 import { expect, type Page } from '@playwright/test'
 import axe from 'axe-core'
-import { inEachGuise, tourNamed, tourNames } from './support/looks.ts'
-import { MONITOR, test } from './support/test.ts'
+import {
+    forEachViewportTheme,
+    loadTour,
+    tourNames,
+} from './support/viewportThemes.ts'
+import { DESKTOP, test } from './support/test.ts'
 
-const SMALLEST = { width: 320, height: 640 }
+const SMALLEST_PHONE = { width: 320, height: 640 }
 
 // Both themes and both layouts, in two passes.
-const GUISES = {
-    'at 320 px, light': { viewport: SMALLEST, colorScheme: 'light' },
-    'on a monitor, dark': { viewport: MONITOR, colorScheme: 'dark' },
+const VIEWPORT_THEMES = {
+    'at 320 px, light': { viewport: SMALLEST_PHONE, colorScheme: 'light' },
+    'on a monitor, dark': { viewport: DESKTOP, colorScheme: 'dark' },
 } as const
 
 // The first pattern that matches a route names the tour that must show it.
-const CHARGES = {
+const TOURS_BY_ROUTE = {
     messages: /messages|thread/,
     accounts: /sign-in|customers-only|settings|people|person|organisation/,
     emergency: /sos|emergency|sync/,
@@ -29,11 +33,12 @@ const ROUTES = globSync('**/[^_+]*.tsx', {
     .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx/g, ''))
     .filter(Boolean)
 
-function routesMissedBy(part: string, addresses: string[]) {
+function findUnvisitedRoutes(part: string, addresses: string[]) {
     return ROUTES.filter(
         (route) =>
-            Object.keys(CHARGES).find((tour) => CHARGES[tour].test(route)) ===
-            part,
+            Object.keys(TOURS_BY_ROUTE).find((tour) =>
+                TOURS_BY_ROUTE[tour].test(route),
+            ) === part,
     ).filter((route) => {
         const pattern = new RegExp(
             `^${route.replace(/\[\w+Id\]/g, '[0-9a-f-]{36}').replace('[table]', '\\w+')}$`,
@@ -42,7 +47,7 @@ function routesMissedBy(part: string, addresses: string[]) {
     })
 }
 
-async function seriousFindings(page: Page) {
+async function findSeriousViolations(page: Page) {
     // Loading axe costs as much as running it, so a page keeps it.
     if (!(await page.evaluate(() => 'axe' in globalThis)))
         await page.evaluate(axe.source)
@@ -60,7 +65,7 @@ async function seriousFindings(page: Page) {
         )
 }
 
-function sidewaysScrollers(page: Page) {
+function findHorizontalOverflow(page: Page) {
     return page.evaluate(() =>
         [...document.querySelectorAll('*')]
             .filter(
@@ -81,28 +86,37 @@ function sidewaysScrollers(page: Page) {
 for (const part of tourNames) {
     test(
         `the screens of ${part} are accessible and fit the smallest phone`,
-        { tag: '@finish' },
-        async ({ testServer, firm, open, passTime }) => {
+        { tag: '@accessibility' },
+        async ({ testServer, firm, open, advanceClocks }) => {
             test.setTimeout(600_000)
-            const faults: string[] = []
+            const findings: string[] = []
             const addresses: string[] = []
-            const tour = await tourNamed(part)
+            const tour = await loadTour(part)
 
-            await tour({ testServer, firm, open, passTime }, (page, name) =>
-                inEachGuise(page, GUISES, async (guise) => {
-                    addresses.push(new URL(page.url()).pathname)
-                    const found = [
-                        ...(await seriousFindings(page)),
-                        ...(await sidewaysScrollers(page)),
-                    ]
-                    faults.push(
-                        ...found.map((fault) => `${name} ${guise}: ${fault}`),
-                    )
-                }),
+            await tour(
+                { testServer, firm, open, advanceClocks },
+                (page, name) =>
+                    forEachViewportTheme(
+                        page,
+                        VIEWPORT_THEMES,
+                        async (viewportTheme) => {
+                            addresses.push(new URL(page.url()).pathname)
+                            const found = [
+                                ...(await findSeriousViolations(page)),
+                                ...(await findHorizontalOverflow(page)),
+                            ]
+                            findings.push(
+                                ...found.map(
+                                    (finding) =>
+                                        `${name} ${viewportTheme}: ${finding}`,
+                                ),
+                            )
+                        },
+                    ),
             )
 
-            expect(faults).toEqual([])
-            expect(routesMissedBy(part, addresses)).toEqual([])
+            expect(findings).toEqual([])
+            expect(findUnvisitedRoutes(part, addresses)).toEqual([])
         },
     )
 }

@@ -5,11 +5,11 @@ import { Icon, type IconName } from '../../../src/components/Icon'
 import { AppText } from '../../../src/components/AppText'
 import { usePalette } from '../../../src/theme/paperThemes'
 
-interface KeyProps {
+interface PanelButtonProps {
     readonly label: string
     readonly onPress: () => void
     readonly icon?: IconName
-    /** Given, it makes the key one of a set of choices. */
+    /** Given, it makes the button one of a set of choices. */
     readonly chosen?: boolean
     /** Fills its share of the row, in the main colour. */
     readonly main?: boolean
@@ -17,14 +17,14 @@ interface KeyProps {
 }
 
 /** The panel's button, which is denser than the app's. */
-export function Key({
+export function PanelButton({
     label,
     onPress,
     icon,
     chosen,
     main,
     disabled,
-}: KeyProps): ReactNode {
+}: PanelButtonProps): ReactNode {
     const palette = usePalette()
     const { foreground, background } =
         main || chosen

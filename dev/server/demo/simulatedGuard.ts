@@ -10,10 +10,10 @@ import {
     submitRound,
     verifyVisit,
 } from '../fixtures/roundSteps.ts'
-import type { Cast } from './cast.ts'
-import type { Beat } from './estate.ts'
-import { hasArrived, settingOut, strideTowards } from './gait.ts'
-import { moveToNow } from './planning.ts'
+import type { GetActor } from './users.ts'
+import type { DemoPlan } from './sitesAndPlans.ts'
+import { hasArrived, getStartFix, getNextFix } from './movement.ts'
+import { moveToNow } from './adminSteps.ts'
 
 interface Walk {
     readonly round: Round
@@ -21,7 +21,10 @@ interface Walk {
 }
 
 /** Carries on with the round in progress, or starts one that is due. */
-async function takeUpRound(guard: Actor, now: number): Promise<Walk | null> {
+async function resumeOrStartRound(
+    guard: Actor,
+    now: number,
+): Promise<Walk | null> {
     const open = (await guard.call(roundsApi.today)).rounds.filter(
         ({ windowEnd }) => windowEnd > now,
     )
@@ -38,10 +41,10 @@ async function takeUpRound(guard: Actor, now: number): Promise<Walk | null> {
     const { path } = await guard.call(trackingApi.read, {
         params: { roundId: round.id },
     })
-    return { round, here: path.at(-1) ?? settingOut(round, now) }
+    return { round, here: path.at(-1) ?? getStartFix(round, now) }
 }
 
-async function walkOn(
+async function takeStep(
     guard: Actor,
     { round, here }: Walk,
     now: number,
@@ -52,7 +55,7 @@ async function walkOn(
         await submitRound(guard, round)
         return null
     }
-    const fix = strideTowards(here, next.checkpoint, now)
+    const fix = getNextFix(here, next.checkpoint, now)
     await sendTrack(guard, round, [fix])
     const arrived = hasArrived(fix, next.checkpoint)
     return {
@@ -63,21 +66,21 @@ async function walkOn(
     }
 }
 
-/** A guard who takes one more stride at each call. */
-export function walkerOf(
-    cast: Cast,
-    beat: Beat,
+/** A guard who takes one more step at each call. */
+export function createSimulatedGuard(
+    getActor: GetActor,
+    demoPlan: DemoPlan,
 ): (now: number) => Promise<void> {
     let walk: Walk | null = null
     return async (now) => {
-        const guard = cast(beat.guard)
-        let current = walk ?? (await takeUpRound(guard, now))
-        if (!current && !beat.times) {
-            await moveToNow(cast, beat, now)
-            current = await takeUpRound(guard, now)
+        const guard = getActor(demoPlan.guard)
+        let current = walk ?? (await resumeOrStartRound(guard, now))
+        if (!current && !demoPlan.times) {
+            await moveToNow(getActor, demoPlan, now)
+            current = await resumeOrStartRound(guard, now)
         }
-        // Forgotten first, so that after a failure the round is read again.
+        // Cleared first, so that after a failure the round is read again.
         walk = null
-        if (current) walk = await walkOn(guard, current, now)
+        if (current) walk = await takeStep(guard, current, now)
     }
 }

@@ -13,7 +13,7 @@ export function heading(page: Page, name: string | RegExp) {
 }
 
 /** Text on the page in front. Those behind it in the stack are still in the document. */
-export function inSight(page: Page, text: string | RegExp) {
+export function visibleText(page: Page, text: string | RegExp) {
     return page.getByText(text).filter({ visible: true })
 }
 
@@ -66,9 +66,9 @@ export async function verifyCheckpoint(page: Page, checkpoint: Checkpoint) {
     await expect(heading(page, name)).toBeVisible()
     await standAt(page, checkpoint)
     if (methods.includes('geo'))
-        await expect(inSight(page, 'In range')).toBeVisible()
+        await expect(visibleText(page, 'In range')).toBeVisible()
     if (needsTag) {
-        await expect(inSight(page, 'Hold phone to tag')).toBeVisible()
+        await expect(visibleText(page, 'Hold phone to tag')).toBeVisible()
         await setPhone(page, { tag: nfcUid })
     } else if (needsPhoto) await button(page, 'Open camera').click()
     if (needsPhoto) await takePhoto(page)
@@ -81,10 +81,10 @@ export async function giveReason(
     { name }: Pick<Checkpoint, 'name'>,
     reason: string,
 ) {
-    const prompt = page.getByRole('dialog', { name: `Skip ${name}` })
-    await prompt.getByRole('textbox', { name: 'Reason' }).fill(reason)
-    await prompt.getByRole('button', { name: 'Skip' }).click()
-    await expect(prompt).toBeHidden()
+    const dialog = page.getByRole('dialog', { name: `Skip ${name}` })
+    await dialog.getByRole('textbox', { name: 'Reason' }).fill(reason)
+    await dialog.getByRole('button', { name: 'Skip' }).click()
+    await expect(dialog).toBeHidden()
 }
 
 export async function skipCheckpoint(
@@ -104,7 +104,7 @@ export async function submitRound(page: Page) {
 }
 
 interface Report {
-    /** As the screen words them, or as the API does. */
+    /** The screen's labels, or the API's values. */
     readonly category: string
     readonly severity: string
     readonly description: string

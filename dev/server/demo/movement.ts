@@ -9,12 +9,12 @@ import { SECOND } from '@wardline/domain/time/units'
 import { TRACK_INTERVAL } from '@wardline/domain/tracking/track'
 import { fixAt, getCheckpoint } from '../fixtures/roundSteps.ts'
 
-const PACE_M_PER_S = 1.6
+const SPEED_M_PER_S = 1.6
 const ARRIVED_WITHIN_M = 6
 const SWAY_DEGREES = 24
 
 /** Where a guard is on pressing Start: a little short of the first checkpoint. */
-export function settingOut(round: Round, at: number): Fix {
+export function getStartFix(round: Round, at: number): Fix {
     return fixAt(offsetPoint(getCheckpoint(round, 1), 35, 205), at)
 }
 
@@ -22,11 +22,11 @@ export function hasArrived(here: Point, goal: Point): boolean {
     return metresBetween(here, goal) <= ARRIVED_WITHIN_M
 }
 
-/** The next fix on the way, which bends as a path between buildings does. A leap of the clock is still one stride. */
-export function strideTowards(from: Position, goal: Point, at: number): Fix {
+/** The next fix on the way, which bends as a path between buildings does. A jump of the clock still moves only one step. */
+export function getNextFix(from: Position, goal: Point, at: number): Fix {
     const seconds = Math.min(at - from.at, TRACK_INTERVAL) / SECOND
     const wave = Math.sin(at / (14 * SECOND))
-    const metres = Math.min(seconds * PACE_M_PER_S, metresBetween(from, goal))
+    const metres = Math.min(seconds * SPEED_M_PER_S, metresBetween(from, goal))
     const point = offsetPoint(
         from,
         metres,
@@ -35,8 +35,8 @@ export function strideTowards(from: Position, goal: Point, at: number): Fix {
     return { ...fixAt(point, at), accuracyM: Math.round(8 + 3 * wave) }
 }
 
-export function legTo(from: Position, goal: Point): Fix[] {
+export function getFixesTo(from: Position, goal: Point): Fix[] {
     if (hasArrived(from, goal)) return []
-    const next = strideTowards(from, goal, from.at + TRACK_INTERVAL)
-    return [next, ...legTo(next, goal)]
+    const next = getNextFix(from, goal, from.at + TRACK_INTERVAL)
+    return [next, ...getFixesTo(next, goal)]
 }

@@ -7,7 +7,7 @@ import {
 const KEY = 'wardline.simulatedPhone'
 
 /** Each tab is a phone of its own, which outlives a reload. Browser tests reach it as `simulatedPhone`. */
-export function phoneOfThisTab(): SimulatedPhone {
+export function loadTabPhone(): SimulatedPhone {
     const phone = createSimulatedPhone(
         JSON.parse(sessionStorage.getItem(KEY) ?? '{}') as Partial<PhoneState>,
     )

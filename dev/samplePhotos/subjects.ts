@@ -16,7 +16,7 @@ const DARK = '#1b2233'
 const SHADE = '#00000033'
 const LIT = '#f6d98f'
 
-function gate(paint: string): string[] {
+function gate(colour: string): string[] {
     return [
         shape('M250 480h300l170 120H80z', '#ffffff0d'),
         repeat(15, (bar) =>
@@ -31,7 +31,7 @@ function gate(paint: string): string[] {
         ),
         box(180, 282, 440, 10, STEEL),
         box(180, 448, 440, 10, STEEL),
-        box(340, 328, 120, 70, paint, 6),
+        box(340, 328, 120, 70, colour, 6),
         box(360, 348, 80, 9, '#ffffffd9', 4),
         box(374, 369, 52, 9, '#ffffff99', 4),
         repeat(
@@ -47,9 +47,9 @@ function gate(paint: string): string[] {
     ]
 }
 
-function fence(paint: string): string[] {
+function fence(colour: string): string[] {
     return [
-        box(470, 350, 300, 130, paint),
+        box(470, 350, 300, 130, colour),
         repeat(14, (rib) => box(482 + rib * 20, 358, 6, 114, SHADE)),
         repeat(42, (wire) =>
             line(
@@ -69,11 +69,11 @@ function fence(paint: string): string[] {
     ]
 }
 
-function dock(paint: string): string[] {
+function dock(colour: string): string[] {
     return [
         wall('#46516d'),
         box(218, 178, 364, 262, DARK),
-        box(236, 196, 328, 244, paint),
+        box(236, 196, 328, 244, colour),
         repeat(12, (slat) => box(236, 212 + slat * 19, 328, 3, SHADE)),
         repeat(4, (pane) => box(262 + pane * 74, 274, 54, 22, LIT, 8)),
         box(180, 438, 440, 46, '#2a3247'),
@@ -90,11 +90,11 @@ function dock(paint: string): string[] {
     ]
 }
 
-function door(paint: string): string[] {
+function door(colour: string): string[] {
     return [
         wall('#5b4b52'),
         box(314, 204, 172, 276, DARK),
-        box(324, 214, 152, 266, paint),
+        box(324, 214, 152, 266, colour),
         box(366, 246, 68, 74, LIT, 4),
         box(338, 360, 124, 10, '#d5dbea', 5),
         box(324, 446, 152, 34, '#ffffff26'),
@@ -107,7 +107,7 @@ function door(paint: string): string[] {
     ]
 }
 
-function lobby(paint: string): string[] {
+function lobby(colour: string): string[] {
     return [
         wall('#39445e'),
         box(110, 220, 580, 260, '#e9cf94'),
@@ -117,7 +117,7 @@ function lobby(paint: string): string[] {
                 line(`M${230 + light * 170} 220v40`, DARK, 2) +
                 disc(230 + light * 170, 268, 13, '#fffaf0'),
         ),
-        box(500, 396, 160, 84, paint),
+        box(500, 396, 160, 84, colour),
         box(492, 386, 176, 12, '#fffaf0', 3),
         box(160, 436, 40, 44, '#7a5a3c', 4),
         shape(
@@ -126,13 +126,13 @@ function lobby(paint: string): string[] {
         ),
         repeat(6, (post) => box(106 + post * 116, 220, 8, 260, DARK)),
         line('M400 306v172M342 304h116M388 370v44M412 370v44', DARK, 6),
-        box(80, 190, 640, 32, paint, 4),
+        box(80, 190, 640, 32, colour, 4),
         tagPlate(730, 350),
         lamp(400, 152),
     ]
 }
 
-function carPark(paint: string): string[] {
+function carPark(colour: string): string[] {
     return [
         box(0, 420, 800, 60, '#2a3247'),
         repeat(5, (bay) =>
@@ -144,7 +144,7 @@ function carPark(paint: string): string[] {
         ),
         shape(
             'M232 492v-52q0-20 24-26l52-12l52-56h150q22 0 36 22l26 40q24 6 24 30v54z',
-            paint,
+            colour,
         ),
         shape('M332 402l38-42h58v42zm110 0v-42h64q22 4 38 42z', '#b9cbe8'),
         box(232, 436, 22, 14, LIT, 4),
@@ -162,11 +162,11 @@ function carPark(paint: string): string[] {
     ]
 }
 
-function plant(paint: string): string[] {
+function plant(colour: string): string[] {
     return [
         line('M450 350h70v-90h50v50', STEEL, 14),
         repeat(2, (leg) => box(170 + leg * 200, 420, 34, 64, '#39445e')),
-        box(110, 280, 360, 160, paint, 76),
+        box(110, 280, 360, 160, colour, 76),
         box(160, 300, 260, 16, '#ffffff33', 8),
         repeat(2, (band) => box(182 + band * 200, 280, 10, 160, SHADE)),
         box(266, 260, 48, 22, STEEL, 4),
@@ -181,14 +181,14 @@ function plant(paint: string): string[] {
 
 /** Each drawing, with the words in a checkpoint's name that call for it. */
 export const SUBJECTS = [
-    { words: /gate|entrance|barrier/i, draw: gate },
-    { words: /fence|perimeter|yard|container|quay/i, draw: fence },
-    { words: /dock|loading|warehouse|bay|goods/i, draw: dock },
-    { words: /reception|lobby|office|atrium|hall/i, draw: lobby },
-    { words: /park|garage/i, draw: carPark },
+    { pattern: /gate|entrance|barrier/i, draw: gate },
+    { pattern: /fence|perimeter|yard|container|quay/i, draw: fence },
+    { pattern: /dock|loading|warehouse|bay|goods/i, draw: dock },
+    { pattern: /reception|lobby|office|atrium|hall/i, draw: lobby },
+    { pattern: /park|garage/i, draw: carPark },
     {
-        words: /plant|fuel|tank|generator|pump|station|boiler|roof/i,
+        pattern: /plant|fuel|tank|generator|pump|station|boiler|roof/i,
         draw: plant,
     },
-    { words: /door|exit|store|room|stair/i, draw: door },
+    { pattern: /door|exit|store|room|stair/i, draw: door },
 ] as const

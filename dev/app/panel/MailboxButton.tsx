@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { useServices } from '../../../src/context/ServicesContext'
-import { devAddress } from '../logins/devServer'
-import { Key } from './Key'
+import { getDevUrl } from '../logins/devServer'
+import { PanelButton } from './PanelButton'
 
-export function MailboxKey(): ReactNode {
-    const address = devAddress(useServices(), 'mail')
+export function MailboxButton(): ReactNode {
+    const address = getDevUrl(useServices(), 'mail')
     return (
-        <Key
+        <PanelButton
             icon="email-outline"
             label="Mailbox"
             onPress={() => window.open(address, '_blank', 'noopener')}

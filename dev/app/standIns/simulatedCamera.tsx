@@ -1,13 +1,13 @@
 import { type ReactNode, useImperativeHandle } from 'react'
 import type { Camera, ViewfinderProps } from '../../../src/device/camera/camera'
 import { compressPhoto } from '../../../src/device/camera/compressPhoto'
-import { drawScene } from '../../scenery/drawScene'
+import { drawSamplePhoto } from '../../samplePhotos/drawSamplePhoto'
 
 // Larger than a photo may be, as a real sensor is, so that the compression has work to do.
 const SENSOR_WIDTH_PX = 2400
 
 function Viewfinder({ ref, subject, onReady }: ViewfinderProps): ReactNode {
-    const uri = `data:image/svg+xml,${encodeURIComponent(drawScene(subject, SENSOR_WIDTH_PX))}`
+    const uri = `data:image/svg+xml,${encodeURIComponent(drawSamplePhoto(subject, SENSOR_WIDTH_PX))}`
     useImperativeHandle(ref, () => ({ capture: () => compressPhoto(uri) }))
 
     return (
@@ -26,7 +26,7 @@ function Viewfinder({ ref, subject, onReady }: ViewfinderProps): ReactNode {
 }
 
 /** For the browser: a camera that always faces a drawing of its subject. */
-export const sceneryCamera: Camera = {
+export const simulatedCamera: Camera = {
     askPermission: () => Promise.resolve(true),
     Viewfinder,
 }

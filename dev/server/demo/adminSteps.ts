@@ -4,15 +4,15 @@ import type { Recurrence } from '@wardline/domain/plans/schemas'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import { onceAt, registerCheckpoint } from '../fixtures/depot.ts'
 import type { Actor } from '../fixtures/firm.ts'
-import type { Cast } from './cast.ts'
-import { type Beat, type Ground, TIME_ZONE } from './estate.ts'
+import type { GetActor } from './users.ts'
+import { type DemoPlan, type DemoSite, TIME_ZONE } from './sitesAndPlans.ts'
 import { LOGINS } from './logins.ts'
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7]
 
-export async function layOut(
+export async function createSite(
     admin: Actor,
-    { site: draft, checkpoints }: Ground,
+    { site: draft, checkpoints }: DemoSite,
 ): Promise<void> {
     const site = await admin.call(sitesApi.create, { body: draft })
     for (const [name, [east, north, ...methods]] of Object.entries(checkpoints))
@@ -23,23 +23,25 @@ export async function layOut(
         })
 }
 
-export async function planBeat(
-    cast: Cast,
-    beat: Beat,
+export async function createPlan(
+    getActor: GetActor,
+    demoPlan: DemoPlan,
     now: number,
 ): Promise<void> {
-    const { name, stops, times, windowMin, maxGapMin } = beat
-    const admin = cast(LOGINS.admin.name)
+    const { name, checkpointNames, times, windowMin, maxGapMin } = demoPlan
+    const admin = getActor(LOGINS.admin.name)
     const siteId =
         (await admin.call(sitesApi.list)).sites.find(
-            (site) => site.name === beat.site,
+            (site) => site.name === demoPlan.site,
         )?.id ?? ''
     const { checkpoints } = await admin.call(checkpointsApi.list, {
         params: { siteId },
     })
     const route =
-        stops?.flatMap((stop) =>
-            checkpoints.filter((checkpoint) => checkpoint.name === stop),
+        checkpointNames?.flatMap((checkpointName) =>
+            checkpoints.filter(
+                (checkpoint) => checkpoint.name === checkpointName,
+            ),
         ) ?? checkpoints
     const recurrence: Recurrence = times
         ? { type: 'daily', weekdays: EVERY_DAY, times }
@@ -52,24 +54,24 @@ export async function planBeat(
             recurrence,
             windowMin,
             maxGapMin,
-            assigneeIds: [cast(beat.guard).id],
+            assigneeIds: [getActor(demoPlan.guard).id],
         },
     })
 }
 
 /** Makes a round for this minute, and withdraws the plan's unwalked one. A plan that someone made daily or deleted is left so. */
 export async function moveToNow(
-    cast: Cast,
-    beat: Beat,
+    getActor: GetActor,
+    demoPlan: DemoPlan,
     now: number,
 ): Promise<void> {
-    const admin = cast(LOGINS.admin.name)
+    const admin = getActor(LOGINS.admin.name)
     const plan = (await admin.call(plansApi.list)).plans.find(
-        ({ name }) => name === beat.name,
+        ({ name }) => name === demoPlan.name,
     )
     if (
         plan?.recurrence.type !== 'once' ||
-        !plan.assigneeIds.includes(cast(beat.guard).id)
+        !plan.assigneeIds.includes(getActor(demoPlan.guard).id)
     )
         return
     await admin.call(plansApi.update, {

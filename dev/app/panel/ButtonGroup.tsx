@@ -2,12 +2,12 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { AppText } from '../../../src/components/AppText'
 
-interface KeyGroupProps {
+interface ButtonGroupProps {
     readonly title: string
     readonly children: ReactNode
 }
 
-export function KeyGroup({ title, children }: KeyGroupProps): ReactNode {
+export function ButtonGroup({ title, children }: ButtonGroupProps): ReactNode {
     return (
         <View role="group" aria-label={title} className="gap-1.5">
             <AppText variant="labelMedium" tone="neutral">

@@ -13,9 +13,9 @@ import { banner, openDesk, pressSos } from './support/desk.ts'
 import { test } from './support/test.ts'
 
 test(
-    'the desk follows no wild fix, and a wrong first one leaves its map',
+    'the desk follows no outlier fix, and a wrong first one leaves its map',
     { tag: '@desk' },
-    async ({ firm, testServer, open, passTime }) => {
+    async ({ firm, testServer, open, advanceClocks }) => {
         const { guard } = firm
         const { round, checkpoints } = await planDepot(firm, {
             checkpoints: { Gate: ['geo'] },
@@ -29,7 +29,7 @@ test(
         await expect(banner(desk)).toContainText('200 km south of Gate')
 
         async function report(point: Point, accuracyM = 8) {
-            await passTime(5 * SECOND)
+            await advanceClocks(5 * SECOND)
             const fix = { ...fixAt(point, testServer.clock.now()), accuracyM }
             await sendTrack(guard, round, [fix])
             await guard.call(sosApi.locate, {
