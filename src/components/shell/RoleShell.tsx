@@ -1,5 +1,5 @@
 import { Stack, usePathname } from 'expo-router'
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import { View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
@@ -19,7 +19,13 @@ import { NavigationRail } from './NavigationRail'
 
 const PINNED_HEIGHT = 56
 
-interface RoleShellProps extends Pick<PageSlots, 'headerEnd' | 'notices'> {
+interface PageStackProps {
+    /** Wraps each page of the stack. */
+    readonly screenLayout?: ComponentProps<typeof Stack>['screenLayout']
+}
+
+interface RoleShellProps
+    extends PageStackProps, Pick<PageSlots, 'headerEnd' | 'notices'> {
     readonly destinations: Destinations
     /** Lies across the top of every page. No dialog covers it, and it keeps clear of the status bar itself. */
     readonly banner?: ReactNode
@@ -29,10 +35,13 @@ interface RoleShellProps extends Pick<PageSlots, 'headerEnd' | 'notices'> {
 }
 
 /** A page that a dialog or another page has just uncovered is as new to the finger as one that has just opened. */
-function PageStack(): ReactNode {
+function PageStack({ screenLayout }: PageStackProps): ReactNode {
     return (
         <PressScope resetKey={[usePathname(), useIsOverlaid()].join()}>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack
+                screenLayout={screenLayout}
+                screenOptions={{ headerShown: false }}
+            />
         </PressScope>
     )
 }
@@ -45,6 +54,7 @@ export function RoleShell({
     railEnd,
     headerEnd,
     notices,
+    screenLayout,
 }: RoleShellProps): ReactNode {
     const membership = useStore(
         useServices().session.store,
@@ -77,7 +87,9 @@ export function RoleShell({
                                             role="main"
                                             className="flex-1 overflow-hidden"
                                         >
-                                            <PageStack />
+                                            <PageStack
+                                                screenLayout={screenLayout}
+                                            />
                                         </View>
                                     </View>
                                 </Portal.Host>

@@ -11,6 +11,7 @@ import { OfficeBanner } from '../desk/banner/OfficeBanner'
 import { ConnectionChip } from '../desk/ConnectionChip'
 import { SignedOutDesk } from '../desk/SignedOutDesk'
 import { useUnreadCount } from '../messages/useUnreadCount'
+import { AdminGuard } from './AdminGuard'
 
 const ADMINISTRATION: Destination[] = [
     { href: '/sites', labelKey: 'sites', icon: 'office-building-outline' },
@@ -35,6 +36,7 @@ function Office(): ReactNode {
     )
     return (
         <RoleShell
+            screenLayout={(page) => <AdminGuard {...page} />}
             banner={<OfficeBanner />}
             headerEnd={!isWide && <ConnectionChip tight />}
             railEnd={<ConnectionChip tight />}
