@@ -10,7 +10,7 @@ interface CappedListProps<Item> {
     readonly children: (item: Item) => ReactNode
 }
 
-/** Draws a long list a page at a time. */
+/** Renders a long list a page at a time. */
 export function CappedList<Item>({
     items,
     rowsAbove,

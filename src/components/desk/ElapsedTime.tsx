@@ -7,7 +7,7 @@ interface ElapsedTimeProps {
     readonly as: 'stopwatch' | 'span' | 'ago'
 }
 
-/** Ticking text, to go inside `Words`. Nothing around it is drawn again as it ticks. */
+/** Text that updates every second without re-rendering its parent. It goes inside `AppText`. */
 export function ElapsedTime({ since, as }: ElapsedTimeProps): ReactNode {
     const now = useNow()
     return useFormats()[as](now - since)

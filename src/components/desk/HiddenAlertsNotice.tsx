@@ -7,7 +7,7 @@ interface HiddenAlertsNoticeProps {
     readonly count: number
 }
 
-/** Stands for the unresolved alerts that the site filter hides. */
+/** Counts the unresolved alerts that the site filter hides. */
 export function HiddenAlertsNotice({
     count,
 }: HiddenAlertsNoticeProps): ReactNode {

@@ -21,10 +21,10 @@ import { useFormats } from '../../i18n/formats'
 import type { SelectedItem } from '../../stores/selectionStore'
 import { isActiveEmergency } from '../../stores/liveStore'
 import { usePalette } from '../../theme/paperThemes'
-import { patrollerMarkers, sceneOfAlerts } from './liveScene'
+import { createPatrollerMarkers, createAlertsScene } from './liveScene'
 
-const MOST_SITE_PINS = 100
-const FEW_SITES = 20
+const MAX_SITE_PINS = 100
+const MAX_SITES_ALWAYS_PINNED = 20
 
 interface LiveMapProps {
     readonly alert?: Alert
@@ -33,19 +33,19 @@ interface LiveMapProps {
     readonly siteId?: string
     /** With a caption and zoom buttons. */
     readonly large?: boolean
-    /** Given on the desk, whose map shows everyone and not only its subject. */
+    /** Passed by the desk, whose map shows every patroller and not only the selected alert or round. */
     readonly onOpen?: (subject: SelectedItem) => void
 }
 
-/** The live map, framed on an alert or a round where one is given. */
+/** The live map, fitted to an alert or a round where one is given. */
 export function LiveMap({
     alert,
     siteId,
     large,
     onOpen,
-    ...given
+    ...props
 }: LiveMapProps): ReactNode {
-    const roundId = given.roundId ?? alert?.round?.id ?? ''
+    const roundId = props.roundId ?? alert?.round?.id ?? ''
     const { t } = useTranslation()
     const services = useServices()
     const { page } = usePalette()
@@ -57,7 +57,7 @@ export function LiveMap({
     const positions = usePositions()
     const unresolved = useUnresolvedAlerts()
     const emergency = alert?.facts.type === 'emergency' ? alert : undefined
-    // A round that a colleague is walking says nothing about where the caller has been.
+    // A colleague's track says nothing about where the sender of the SOS has been.
     const trackedId =
         !emergency || emergency.patroller?.id === round?.patroller?.id
             ? roundId
@@ -68,38 +68,47 @@ export function LiveMap({
         positions.get(trackedId),
     )
 
-    // Nothing is built above the last hook: the compiler could not keep it, and the map would be redrawn with the banner.
-    const lettering = { t, formats, now }
+    // Derive values only below the last hook. React Compiler cannot memoise them above it, and the map would re-render with the banner.
+    const labelContext = { t, formats, now }
     const subjectId = alert?.id ?? roundId
-    const isCall = alert !== undefined && isActiveEmergency(alert)
+    const isEmergencyActive = alert !== undefined && isActiveEmergency(alert)
     const sites = (siteList?.sites ?? []).filter(
         ({ id }) => !siteId || id === siteId,
     )
-    const showsEveryone = onOpen !== undefined || isCall
+    const showsEveryone = onOpen !== undefined || isEmergencyActive
     const rounds = (board ?? []).filter(
         ({ round: { id, site }, urgency }) =>
             id === roundId ||
             (showsEveryone &&
                 (!siteId || site.id === siteId || urgency === 'sos')),
     )
-    const otherCalls = unresolved.filter(
+    const otherEmergencies = unresolved.filter(
         (other) =>
             isActiveEmergency(other) &&
             other.id !== alert?.id &&
             (showsEveryone || other.round?.id === roundId),
     )
-    const alerts = alert ? [...otherCalls, alert] : otherCalls
-    const ofRound = createRoundScene(round?.visits ?? [], trail)
-    const live = joinScenes(
-        { markers: patrollerMarkers(lettering, rounds, positions, alerts) },
-        sceneOfAlerts(lettering, alerts),
+    const alerts = alert ? [...otherEmergencies, alert] : otherEmergencies
+    const roundScene = createRoundScene(round?.visits ?? [], trail)
+    const liveScene = joinScenes(
+        {
+            markers: createPatrollerMarkers(
+                labelContext,
+                rounds,
+                positions,
+                alerts,
+            ),
+        },
+        createAlertsScene(labelContext, alerts),
     )
     const focus = [
-        ...ofRound.markers,
-        ...live.markers.filter(({ id }) => id === subjectId || id === roundId),
+        ...roundScene.markers,
+        ...liveScene.markers.filter(
+            ({ id }) => id === subjectId || id === roundId,
+        ),
     ].map(({ point }) => point)
-    // Among a few sites, their names say where everyone is. With nobody out, they keep the map from being blank.
-    const sitePins = sites.slice(0, MOST_SITE_PINS).map((site): MapMarker => ({
+    // With few sites, their pins help to locate patrollers. With nobody on patrol, they keep the map from being blank.
+    const sitePins = sites.slice(0, MAX_SITE_PINS).map((site): MapMarker => ({
         id: site.id,
         point: site,
         kind: 'pin',
@@ -107,7 +116,7 @@ export function LiveMap({
         hollow: true,
         label: site.name,
     }))
-    const isBlank = live.markers.length === 0 && roundId === ''
+    const isBlank = liveScene.markers.length === 0 && roundId === ''
     const overview = (siteId && sites[0]?.name) ?? t('desk.allSites')
 
     function open({ id }: MapMarker): void {
@@ -118,9 +127,10 @@ export function LiveMap({
         else services.selection.store.setState({ siteId: id })
     }
 
-    const scene = joinScenes(ofRound, live, {
+    const scene = joinScenes(roundScene, liveScene, {
         markers:
-            isBlank || (subjectId === '' && sites.length <= FEW_SITES)
+            isBlank ||
+            (subjectId === '' && sites.length <= MAX_SITES_ALWAYS_PINNED)
                 ? sitePins
                 : [],
     })

@@ -3,48 +3,50 @@ import { View } from 'react-native'
 import { PageScroll } from '../shell/PageScroll'
 import { usePalette } from '../../theme/paperThemes'
 
-/** Where a panel's map goes: to its left, in among its content, or nowhere because the desk has its own. */
-export type MapPlace = 'beside' | 'within' | 'elsewhere'
+/** Where a panel's map goes: to its left, inside its content, or nowhere because the desk has its own. */
+export type MapPlacement = 'beside' | 'within' | 'elsewhere'
 
 interface MapAndPanelProps {
     readonly label: string
-    readonly mapPlace: MapPlace
+    readonly mapPlacement: MapPlacement
     readonly map: ReactNode
     /** Comes before a map that is within the panel. */
-    readonly head: ReactNode
+    readonly header: ReactNode
     readonly children: ReactNode
     readonly footer?: ReactNode
-    /** Takes the place of all the panel's content, and leaves a map beside it in sight. */
-    readonly cover?: ReactNode
+    /** Replaces the panel's content. A map beside the panel stays visible. */
+    readonly overlay?: ReactNode
 }
 
 export function MapAndPanel({
     label,
-    mapPlace,
+    mapPlacement,
     map,
-    head,
+    header,
     children,
     footer,
-    cover,
+    overlay,
 }: MapAndPanelProps): ReactNode {
     const { card, page, hairline } = usePalette()
-    const isWithin = mapPlace === 'within'
+    const isWithin = mapPlacement === 'within'
     return (
         <View className="flex-1 flex-row">
-            {mapPlace === 'beside' && map}
+            {mapPlacement === 'beside' && map}
             <View
                 role="region"
                 aria-label={label}
-                className={mapPlace === 'beside' ? 'w-pane border-l' : 'flex-1'}
+                className={
+                    mapPlacement === 'beside' ? 'w-pane border-l' : 'flex-1'
+                }
                 style={{
                     backgroundColor: isWithin ? page : card,
                     borderColor: hairline,
                 }}
             >
-                {cover ?? (
+                {overlay ?? (
                     <>
                         <PageScroll className="py-3">
-                            {head}
+                            {header}
                             {isWithin && map ? (
                                 <View
                                     className="h-56 overflow-hidden rounded-card border"

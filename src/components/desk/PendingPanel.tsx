@@ -6,15 +6,12 @@ import { QueryView } from '../QueryView'
 import type { QueryResult } from '../../context/queryResult'
 
 interface PendingPanelProps {
-    readonly reading: QueryResult<unknown>
+    readonly query: QueryResult<unknown>
     readonly onClose?: () => void
 }
 
-/** A panel whose subject is still loading or could not be read. It can be closed all the same. */
-export function PendingPanel({
-    reading,
-    onClose,
-}: PendingPanelProps): ReactNode {
+/** A panel whose alert or round is loading or failed to load. It can still be closed. */
+export function PendingPanel({ query, onClose }: PendingPanelProps): ReactNode {
     const { t } = useTranslation()
     return (
         <View className="flex-1">
@@ -28,7 +25,7 @@ export function PendingPanel({
                     />
                 </View>
             )}
-            <QueryView query={reading}>{() => null}</QueryView>
+            <QueryView query={query}>{() => null}</QueryView>
         </View>
     )
 }

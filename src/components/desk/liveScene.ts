@@ -10,15 +10,15 @@ import type { PositionsByRound } from '../../stores/boardStore'
 import { isActiveEmergency } from '../../stores/liveStore'
 import { URGENCY_STYLES } from './urgencyStyles'
 
-export interface Lettering {
+export interface LabelContext {
     readonly t: TFunction
     readonly formats: Formats
     readonly now: number
 }
 
-/** A stale marker gives up the surname, so that a long name cannot push its age out of the label. */
-function labelOf(
-    { t, formats, now }: Lettering,
+/** A stale marker drops the surname, so that a long name cannot push its age out of the label. */
+function formatMarkerLabel(
+    { t, formats, now }: LabelContext,
     name: string,
     seenAt: number,
 ): string {
@@ -29,9 +29,9 @@ function labelOf(
     })
 }
 
-/** A marker has the id of its round. Whoever has an emergency on the map is shown by that alone. */
-export function patrollerMarkers(
-    lettering: Lettering,
+/** A marker has the id of its round. A patroller with an emergency on the map gets only the emergency's marker. */
+export function createPatrollerMarkers(
+    labelContext: LabelContext,
     rounds: readonly BoardRound[],
     positions: PositionsByRound,
     alerts: readonly Alert[],
@@ -57,20 +57,23 @@ export function patrollerMarkers(
             kind: 'patroller',
             tone: URGENCY_STYLES[urgency].tone,
             text: getInitials(patroller.name),
-            label: labelOf(lettering, patroller.name, point.at),
-            hollow: lettering.now - point.at > STALE_AFTER,
+            label: formatMarkerLabel(labelContext, patroller.name, point.at),
+            hollow: labelContext.now - point.at > STALE_AFTER,
             // An SOS that came with no position must still stay out of every cluster.
             ...(urgency === 'sos' && {
                 kind: 'emergency',
                 tone: 'emergency',
-                text: lettering.t('desk.rounds.urgencies.sos'),
+                text: labelContext.t('desk.rounds.urgencies.sos'),
             }),
         }
     })
 }
 
-function sceneOfAlert(lettering: Lettering, alert: Alert): Partial<MapScene> {
-    const { t } = lettering
+function createAlertScene(
+    labelContext: LabelContext,
+    alert: Alert,
+): Partial<MapScene> {
+    const { t } = labelContext
     const { id, position } = alert
     if (!position) return {}
     if (!isActiveEmergency(alert)) {
@@ -87,7 +90,11 @@ function sceneOfAlert(lettering: Lettering, alert: Alert): Partial<MapScene> {
             ],
         }
     }
-    const label = labelOf(lettering, getPatrollerName(t, alert), position.at)
+    const label = formatMarkerLabel(
+        labelContext,
+        getPatrollerName(t, alert),
+        position.at,
+    )
     return {
         markers: [
             {
@@ -116,9 +123,11 @@ function sceneOfAlert(lettering: Lettering, alert: Alert): Partial<MapScene> {
 }
 
 /** A marker has the id of its alert: SOS for an unresolved emergency, and otherwise a pin where it happened. */
-export function sceneOfAlerts(
-    lettering: Lettering,
+export function createAlertsScene(
+    labelContext: LabelContext,
     alerts: readonly Alert[],
 ): MapScene {
-    return joinScenes(...alerts.map((alert) => sceneOfAlert(lettering, alert)))
+    return joinScenes(
+        ...alerts.map((alert) => createAlertScene(labelContext, alert)),
+    )
 }

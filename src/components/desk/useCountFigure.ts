@@ -11,15 +11,13 @@ type CountFigure<Item> = (
 ) => Pick<Figure, 'value' | 'tone'>
 
 /** Counts for a `FigureCard`, as "1 of 3" where the site filter hides some. */
-export function useCountFigure<Item>(
-    reading: SiteList<Item>,
-): CountFigure<Item> {
+export function useCountFigure<Item>(list: SiteList<Item>): CountFigure<Item> {
     const { t } = useTranslation()
-    const isStale = useIsStale(reading)
+    const isStale = useIsStale(list)
     return (matches, tone) => {
-        if (!reading.data) return { value: '–' }
-        const shown = reading.data.filter(matches).length
-        const hidden = reading.elsewhere.filter(matches).length
+        if (!list.data) return { value: '–' }
+        const shown = list.data.filter(matches).length
+        const hidden = list.elsewhere.filter(matches).length
         const total = shown + hidden
         return {
             value:

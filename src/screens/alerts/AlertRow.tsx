@@ -15,12 +15,12 @@ interface AlertRowProps {
     readonly onOpen: (alertId: string) => void
 }
 
-export function whoAndWhere({ patroller, site }: Alert): string {
+export function formatPatrollerAndSite({ patroller, site }: Alert): string {
     return [patroller?.name, site?.name].filter(Boolean).join(' · ')
 }
 
-export function alertInOneLine(t: TFunction, alert: Alert): string {
-    return [formatAlertTitle(t, alert), whoAndWhere(alert)]
+export function formatAlertSummary(t: TFunction, alert: Alert): string {
+    return [formatAlertTitle(t, alert), formatPatrollerAndSite(alert)]
         .filter(Boolean)
         .join(' · ')
 }
@@ -40,7 +40,9 @@ export function AlertRow({
         <ListRow
             leading={<IconDisc {...ALERT_TYPE_STYLES[alert.facts.type]} />}
             title={formatAlertTitle(t, alert)}
-            detail={[whoAndWhere(alert), owner].filter(Boolean).join('\n')}
+            detail={[formatPatrollerAndSite(alert), owner]
+                .filter(Boolean)
+                .join('\n')}
             trailing={
                 <AppText variant="bodySmall" tone="neutral" tabular>
                     <ElapsedTime since={alert.waitingSince} as="span" />

@@ -15,7 +15,7 @@ const noteForm = z.object({ note: deskNote })
 const shape = z.object({ note: z.string() })
 type NoteDraft = DraftOptions<z.infer<typeof shape>>
 
-export function noteDraft(kind: NoteKind, about: string): NoteDraft {
+export function getNoteDraftOptions(kind: NoteKind, about: string): NoteDraft {
     return { subject: `${kind}.${about}`, shape, blank: { note: '' } }
 }
 
@@ -27,11 +27,11 @@ interface NoteDialogProps {
     readonly label: string
     readonly hint: string
     readonly actionLabel: string
-    /** What has happened since the note was begun. */
-    readonly news?: ReactNode
-    /** The news already says why the last try failed. */
-    readonly failureExplained?: boolean
-    readonly onSave: (written: NoteRequest) => Promise<unknown>
+    /** What has changed on the alert since the dialog opened. */
+    readonly notice?: ReactNode
+    /** Set when `notice` already explains why the last save failed. */
+    readonly hideError?: boolean
+    readonly onSave: (request: NoteRequest) => Promise<unknown>
     readonly onDismiss: () => void
 }
 
@@ -43,8 +43,8 @@ export function NoteDialog({
     label,
     hint,
     actionLabel,
-    news,
-    failureExplained,
+    notice,
+    hideError,
     onSave,
     onDismiss,
 }: NoteDialogProps): ReactNode {
@@ -68,8 +68,8 @@ export function NoteDialog({
             dirty={!form.isBlank}
             onDismiss={onDismiss}
         >
-            {news}
-            {!failureExplained && <ErrorNotice text={form.failure} />}
+            {notice}
+            {!hideError && <ErrorNotice text={form.failure} />}
             <TextField
                 autoFocus
                 multiline

@@ -6,17 +6,17 @@ import { usePalette } from '../../theme/paperThemes'
 import { CONNECTION_STYLES, useConnectionStatus } from './connectionStatus'
 
 interface ConnectionChipProps {
-    /** Only "Live" is spelt out. The longer words are in the banner anyway. */
-    readonly tight?: boolean
+    /** Shows only an icon unless the status is "Live". The banner spells out the others. */
+    readonly compact?: boolean
 }
 
-export function ConnectionChip({ tight }: ConnectionChipProps): ReactNode {
+export function ConnectionChip({ compact }: ConnectionChipProps): ReactNode {
     const { t } = useTranslation()
     const palette = usePalette()
-    const link = useConnectionStatus()
-    const { icon, tone } = CONNECTION_STYLES[link]
-    const label = t(`desk.connection.${link}`)
-    return tight && link !== 'live' ? (
+    const status = useConnectionStatus()
+    const { icon, tone } = CONNECTION_STYLES[status]
+    const label = t(`desk.connection.${status}`)
+    return compact && status !== 'live' ? (
         <Icon
             name={icon}
             size={24}

@@ -23,21 +23,21 @@ import { BoardRoundCard } from './rounds/BoardRoundCard'
 import { SiteFilter } from '../../components/desk/SiteFilter'
 import { useCountFigure } from '../../components/desk/useCountFigure'
 
-const ALERTS_SHOWN = 4
-const ROUNDS_SHOWN = 10
+const MAX_ALERTS = 4
+const MAX_ROUNDS = 10
 
 interface DeskOverviewProps {
     /** Scrolls with the rest, above it. */
     readonly children?: ReactNode
     readonly selectedId: string | undefined
-    readonly onOpen: (subject: SelectedItem) => void
+    readonly onOpen: (item: SelectedItem) => void
 }
 
-function toAlerts(): void {
+function openInbox(): void {
     router.navigate('/alerts')
 }
 
-function toRounds(): void {
+function openBoard(): void {
     router.navigate('/rounds')
 }
 
@@ -62,7 +62,7 @@ function NothingWaiting({ isStale }: { readonly isStale: boolean }): ReactNode {
     )
 }
 
-/** The figures, and the most pressing alerts and rounds. The rest are one press away, on their own tabs. */
+/** The counts, and the most urgent alerts and rounds. The rest are on their own tabs. */
 export function DeskOverview({
     children,
     selectedId,
@@ -77,7 +77,7 @@ export function DeskOverview({
     const alerts = waiting.data ?? []
     const elsewhere = waiting.elsewhere.length
     const notices = elsewhere > 0 ? 1 : 0
-    const walking = board.data?.filter(isOnPatrol)
+    const activeRounds = board.data?.filter(isOnPatrol)
     const openAlert = (id: string): void => {
         onOpen({ kind: 'alert', id })
     }
@@ -95,7 +95,7 @@ export function DeskOverview({
                     {
                         label: t('desk.figures.onPatrol'),
                         ...countRounds(isOnPatrol),
-                        onPress: toRounds,
+                        onPress: openBoard,
                     },
                     {
                         label: t('desk.figures.openAlerts'),
@@ -103,12 +103,12 @@ export function DeskOverview({
                             ({ status }) => status === 'open',
                             'warn',
                         ),
-                        onPress: toAlerts,
+                        onPress: openInbox,
                     },
                     {
                         label: t('desk.rounds.groups.dueNext'),
                         ...countRounds(isDue),
-                        onPress: toRounds,
+                        onPress: openBoard,
                     },
                 ]}
             />
@@ -127,7 +127,7 @@ export function DeskOverview({
                         <NothingWaiting isStale={waiting.error !== null} />
                     )}
                 <GuardedRows rowsAbove={notices}>
-                    {alerts.slice(0, ALERTS_SHOWN).map((alert) => (
+                    {alerts.slice(0, MAX_ALERTS).map((alert) => (
                         <AlertRow
                             key={alert.id}
                             alert={alert}
@@ -136,17 +136,17 @@ export function DeskOverview({
                         />
                     ))}
                 </GuardedRows>
-                {alerts.length > ALERTS_SHOWN && (
+                {alerts.length > MAX_ALERTS && (
                     <ActionButton
                         kind="quiet"
                         label={t('desk.allAlerts', { count: alerts.length })}
-                        onPress={toAlerts}
+                        onPress={openInbox}
                     />
                 )}
             </View>
 
             <SectionTitle>{t('desk.inProgress')}</SectionTitle>
-            <QueryView query={{ ...board, data: walking }}>
+            <QueryView query={{ ...board, data: activeRounds }}>
                 {(rounds) => (
                     <>
                         {rounds.length === 0 && (
@@ -163,11 +163,11 @@ export function DeskOverview({
                         <GuardedRows
                             rowsAbove={
                                 notices +
-                                Math.min(alerts.length, ALERTS_SHOWN + 1)
+                                Math.min(alerts.length, MAX_ALERTS + 1)
                             }
                         >
                             {rounds
-                                .slice(0, ROUNDS_SHOWN)
+                                .slice(0, MAX_ROUNDS)
                                 .map(({ round, urgency }) => (
                                     <BoardRoundCard
                                         key={round.id}
@@ -178,13 +178,13 @@ export function DeskOverview({
                                     />
                                 ))}
                         </GuardedRows>
-                        {rounds.length > ROUNDS_SHOWN && (
+                        {rounds.length > MAX_ROUNDS && (
                             <ActionButton
                                 kind="quiet"
                                 label={t('desk.allRounds', {
                                     count: rounds.length,
                                 })}
-                                onPress={toRounds}
+                                onPress={openBoard}
                             />
                         )}
                     </>

@@ -83,7 +83,7 @@ test('a round that nobody has started is at risk, and cannot be reassigned to no
     ])
 })
 
-test('a desk that is cut off calls no round on time, and one that could not read an alert does not say all clear', async () => {
+test('a disconnected desk shows no round as on time, and one that could not parse an alert does not say all clear', async () => {
     const round = sampleRound({ status: 'in_progress', startedAt: NIGHT })
     const { phone, server } = await openOffice('/desk', { rounds: [round] })
     expect(screen.getByText('On time')).toBeOnTheScreen()

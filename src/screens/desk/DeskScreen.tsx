@@ -23,7 +23,7 @@ import { SoundChip } from './SoundChip'
 import { useExtraWide } from '../../components/desk/useExtraWide'
 
 interface DeskProps {
-    readonly subject: SelectedItem | null
+    readonly selected: SelectedItem | null
 }
 
 function openPage({ kind, id }: SelectedItem): void {
@@ -39,20 +39,23 @@ function StayOpenHint(): ReactNode {
     )
 }
 
-function PhoneDesk({ subject }: DeskProps): ReactNode {
+function PhoneDesk({ selected }: DeskProps): ReactNode {
     const { t } = useTranslation()
     const { hairline } = usePalette()
-    const call = useDeferredValue(
+    const emergency = useDeferredValue(
         useStore(useServices().live.store, ({ alerts }) => {
-            const calls = getEmergencies(alerts)
-            return calls.find(({ id }) => id === subject?.id) ?? calls.at(0)
+            const emergencies = getEmergencies(alerts)
+            return (
+                emergencies.find(({ id }) => id === selected?.id) ??
+                emergencies.at(0)
+            )
         }),
     )
     const siteId = useChosenSite()
     const [isEnlarged, setIsEnlarged] = useState(false)
     const map = (
         <LiveMap
-            alert={call}
+            alert={emergency}
             siteId={siteId}
             large={isEnlarged}
             onOpen={openPage}
@@ -98,21 +101,21 @@ function PhoneDesk({ subject }: DeskProps): ReactNode {
     )
 }
 
-interface MonitorDeskProps extends DeskProps {
-    readonly onWrite: (kind: NoteKind) => void
+interface WideDeskProps extends DeskProps {
+    readonly onOpenNote: (kind: NoteKind) => void
 }
 
-function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
+function WideDesk({ selected, onOpenNote }: WideDeskProps): ReactNode {
     const { t } = useTranslation()
     const { live, selection } = useServices()
     const { card, hairline } = usePalette()
     const alert = useStore(
         live.store,
-        ({ alerts }) => alerts[subject?.id ?? ''],
+        ({ alerts }) => alerts[selected?.id ?? ''],
     )
     const siteId = useChosenSite()
-    // With no room for all three, the list gives way to the panel and the map keeps its size.
-    const showsList = useExtraWide() || subject === null
+    // With no room for all three columns, the panel replaces the list and the map keeps its size.
+    const showsList = useExtraWide() || selected === null
     const close = (): void => {
         selection.select(null)
     }
@@ -137,7 +140,7 @@ function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
                     }
                 >
                     <DeskOverview
-                        selectedId={subject?.id}
+                        selectedId={selected?.id}
                         onOpen={selection.select}
                     >
                         {Platform.OS !== 'web' && <StayOpenHint />}
@@ -147,27 +150,27 @@ function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
             <LiveMap
                 large
                 alert={alert}
-                roundId={subject?.kind === 'round' ? subject.id : undefined}
+                roundId={selected?.kind === 'round' ? selected.id : undefined}
                 siteId={siteId}
                 onOpen={selection.select}
             />
-            {subject && (
+            {selected && (
                 <View
-                    key={subject.id}
+                    key={selected.id}
                     className="w-pane border-l"
                     style={{ backgroundColor: card, borderColor: hairline }}
                 >
-                    {subject.kind === 'alert' ? (
+                    {selected.kind === 'alert' ? (
                         <AlertPanel
-                            alertId={subject.id}
-                            mapPlace="elsewhere"
-                            onWrite={onWrite}
+                            alertId={selected.id}
+                            mapPlacement="elsewhere"
+                            onOpenNote={onOpenNote}
                             onClose={close}
                         />
                     ) : (
                         <RoundPanel
-                            roundId={subject.id}
-                            mapPlace="elsewhere"
+                            roundId={selected.id}
+                            mapPlacement="elsewhere"
                             onClose={close}
                         />
                     )}
@@ -178,25 +181,25 @@ function MonitorDesk({ subject, onWrite }: MonitorDeskProps): ReactNode {
 }
 
 export function DeskScreen(): ReactNode {
-    // Deferred, so that a new emergency's banner is painted before its map and panel are worked out.
-    const subject = useDeferredValue(
+    // Deferred, so that a new emergency's banner is painted before its map and panel render.
+    const selected = useDeferredValue(
         useStore(
             useServices().selection.store,
             (selection) => selection.selected,
         ),
     )
     const isWide = useWide()
-    const { prompt, write } = useNoteDialogs(
-        subject?.kind === 'alert' ? subject.id : null,
+    const { dialog, openNote } = useNoteDialogs(
+        selected?.kind === 'alert' ? selected.id : null,
     )
     return (
         <>
             {isWide ? (
-                <MonitorDesk subject={subject} onWrite={write} />
+                <WideDesk selected={selected} onOpenNote={openNote} />
             ) : (
-                <PhoneDesk subject={subject} />
+                <PhoneDesk selected={selected} />
             )}
-            {prompt}
+            {dialog}
         </>
     )
 }

@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
 import { usePalette } from '../../theme/paperThemes'
 
-/** Takes the place of every office screen once the server no longer accepts the sign-in. */
+/** Replaces every office screen once the session has expired. */
 export function SignedOutDesk(): ReactNode {
     const { t } = useTranslation()
     const { desk } = useServices()

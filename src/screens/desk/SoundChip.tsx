@@ -5,7 +5,7 @@ import { useStore } from 'zustand'
 import { StatusChip } from '../../components/StatusChip'
 import { useServices } from '../../context/ServicesContext'
 
-/** No program can tell that a speaker is unplugged or turned down, so a press plays a chime to check by ear. */
+/** The app cannot detect an unplugged or muted speaker, so a press plays a test chime. */
 export function SoundChip(): ReactNode {
     const { t } = useTranslation()
     const { live, devices, toast } = useServices()

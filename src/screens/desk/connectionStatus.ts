@@ -3,7 +3,7 @@ import type { StatusStyle } from '../../components/statusStyles'
 import { useServices } from '../../context/ServicesContext'
 import type { ConnectionStatus } from '../../stores/liveStore'
 
-/** `connecting` is the moment after opening, which is no cause for a warning. */
+/** `connecting` is the first connection attempt, which needs no warning. */
 type ConnectionDisplayStatus = ConnectionStatus | 'connecting'
 
 export const CONNECTION_STYLES: Record<ConnectionDisplayStatus, StatusStyle> = {
@@ -16,7 +16,9 @@ export const CONNECTION_STYLES: Record<ConnectionDisplayStatus, StatusStyle> = {
 export function useConnectionStatus(): ConnectionDisplayStatus {
     return useStore(
         useServices().live.store,
-        ({ connectionStatus: link, syncedAt }) =>
-            link === 'reconnecting' && syncedAt === null ? 'connecting' : link,
+        ({ connectionStatus, syncedAt }) =>
+            connectionStatus === 'reconnecting' && syncedAt === null
+                ? 'connecting'
+                : connectionStatus,
     )
 }

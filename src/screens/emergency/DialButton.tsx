@@ -13,10 +13,10 @@ export function DialButton({ main }: DialButtonProps): ReactNode {
     const { t } = useTranslation()
     const { system } = useServices().devices
     const number = useMembership().organisation.emergencyNumber
-    const [failure, setFailure] = useState<string | null>(null)
+    const [error, setError] = useState<string | null>(null)
     return (
         <>
-            <ErrorNotice text={failure} />
+            <ErrorNotice text={error} />
             <ActionButton
                 immediate
                 kind={main ? 'main' : 'outline'}
@@ -24,7 +24,7 @@ export function DialButton({ main }: DialButtonProps): ReactNode {
                 label={t('emergency.call')}
                 onPress={() => {
                     system.dial(number).catch(() => {
-                        setFailure(t('emergency.cannotDial', { number }))
+                        setError(t('emergency.cannotDial', { number }))
                     })
                 }}
             />

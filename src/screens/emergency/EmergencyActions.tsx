@@ -18,14 +18,14 @@ interface EmergencyActionsProps {
     readonly dialFirst: boolean
 }
 
-/** Each keeps its place whatever happens, since they are pressed without looking. */
+/** The buttons never move, since a patroller may press them without looking. */
 export function EmergencyActions({
     state,
     dialFirst,
 }: EmergencyActionsProps): ReactNode {
     const { t } = useTranslation()
     const { sos } = useServices()
-    const [isAsking, setIsAsking] = useState(false)
+    const [isConfirming, setIsConfirming] = useState(false)
     const threadId =
         getShownAlert(state)?.threadId ??
         findUnsentPress(state)?.roundId ??
@@ -54,11 +54,11 @@ export function EmergencyActions({
                         getMistakeStatus(state) !== null
                     }
                     onPress={() => {
-                        setIsAsking(true)
+                        setIsConfirming(true)
                     }}
                 />
             </View>
-            {isAsking && (
+            {isConfirming && (
                 <FormDialog
                     title={t('emergency.mistakeTitle')}
                     text={t('emergency.mistakeHint')}
@@ -66,11 +66,11 @@ export function EmergencyActions({
                         label: t('emergency.mistakeConfirm'),
                         onPress: () => {
                             sos.sentByMistake()
-                            setIsAsking(false)
+                            setIsConfirming(false)
                         },
                     }}
                     onDismiss={() => {
-                        setIsAsking(false)
+                        setIsConfirming(false)
                     }}
                 />
             )}

@@ -13,13 +13,13 @@ const button = (name: string) =>
     screen.findByRole('button', { name: new RegExp(`^\\W*${name}$`) })
 const alert = sampleAlert()
 
-function pressesAt(server) {
+function getPresses(server) {
     const bodies = server.callsTo(sosApi.press).map(({ body }) => body)
     return [...new Map(bodies.map((body) => [body.clientId, body])).values()]
 }
 
-function openAt(address: string, answer: unknown = alert) {
-    return openApp(address, {
+function openAt(path: string, answer: unknown = alert) {
+    return openApp(path, {
         role: 'patroller',
         script: (server) => server.on(sosApi.press, answer),
     })
@@ -35,29 +35,29 @@ test('a hold of under 3 s sends nothing, and a full one sends the note and follo
 
     await user.longPress(await button('Hold to send SOS'), { duration: 2900 })
     await act(() => jest.advanceTimersByTimeAsync(2 * SECOND))
-    expect(pressesAt(server)).toEqual([])
+    expect(getPresses(server)).toEqual([])
 
     // eslint-disable-next-line testing-library/no-await-sync-events -- it is async in React Native Testing Library
     await fireEvent(await button('Hold to send SOS'), 'pressIn')
     await act(() => jest.advanceTimersByTimeAsync(3 * SECOND))
     expect(await screen.findByText('Help requested')).toBeOnTheScreen()
-    expect(pressesAt(server)).toMatchObject([{ note: 'East fence' }])
+    expect(getPresses(server)).toMatchObject([{ note: 'East fence' }])
     expect(screen.getByText(/^01:00:00 · position unknown/)).toBeOnTheScreen()
     await act(async () =>
         server.emit({ type: 'snapshot', now: Date.now(), alerts: [alert] }),
     )
     expect(screen.getByText('Not on a desk yet')).toBeOnTheScreen()
 
-    const hear = (changes: object) =>
+    const publishUpdate = (changes: object) =>
         act(async () =>
             server.emit({
                 type: 'alert.updated',
                 alert: { ...alert, shownOnDesks: 2, ...changes },
             }),
         )
-    await hear({ version: 2 })
+    await publishUpdate({ version: 2 })
     expect(screen.getByText('Showing on 2 desks')).toBeOnTheScreen()
-    await hear({
+    await publishUpdate({
         version: 3,
         status: 'acknowledged',
         acknowledged: { by: PEOPLE.operator, at: NIGHT },
@@ -69,15 +69,15 @@ test('a hold of under 3 s sends nothing, and a full one sends the note and follo
 test('the other pages say so when the last desk leaves an acknowledged emergency', async () => {
     const { user, server, services } = await openAt('/patrol/history')
     const taken = takenBy(PEOPLE.operator, alert)
-    const hear = (alert: Alert) =>
+    const publishUpdate = (alert: Alert) =>
         act(async () => server.emit({ type: 'alert.updated', alert }))
     await user.longPress(await button('SOS'), { duration: 3 * SECOND })
     await user.press(await button('Message desk'))
     await act(() => services.live.poll())
 
-    await hear(taken)
+    await publishUpdate(taken)
     expect(screen.getByText('Your SOS was acknowledged')).toBeOnTheScreen()
-    await hear(changed(taken, { noDesk: true }))
+    await publishUpdate(changed(taken, { noDesk: true }))
 
     expect(screen.getByText('No desk can see your SOS now')).toBeOnTheScreen()
 })
@@ -88,7 +88,7 @@ test('holding the SOS button itself sends', async () => {
     await user.longPress(await button('SOS'), { duration: 3 * SECOND })
 
     expect(await screen.findByText('Help requested')).toBeOnTheScreen()
-    expect(pressesAt(server)).toHaveLength(1)
+    expect(getPresses(server)).toHaveLength(1)
 })
 
 test('a hold keeps its touch from native scrolling, and says so if the system ends it', async () => {
@@ -107,7 +107,7 @@ test('a hold keeps its touch from native scrolling, and says so if the system en
 
     expect(screen.getByText(/^SOS was not sent/)).toBeOnTheScreen()
     expect(devices.system.haptic).toHaveBeenLastCalledWith('failure')
-    expect(pressesAt(server)).toEqual([])
+    expect(getPresses(server)).toEqual([])
 })
 
 test('SOS keeps clear of the navigation bar of a phone on its side', async () => {
@@ -123,7 +123,7 @@ test('SOS keeps clear of the navigation bar of a phone on its side', async () =>
     )
 })
 
-test('a screen reader sends with no hold, and a 401 sends the guard to the phone', async () => {
+test('a screen reader sends with no hold, and a 401 offers the emergency number', async () => {
     const { user, devices } = await openAt('/patrol/sos', () => {
         throw new ScriptedRefusal(401, 'Your sign-in has ended.')
     })

@@ -30,11 +30,11 @@ export function EmergencyScreen(): ReactNode {
     const state = useStore(sos.store)
     const phone = usePhoneConditions()
     const stage = getSosStage(state)
-    const isOn = isSosActive(state)
+    const isActive = isSosActive(state)
     const warnings = getSosWarnings(state, phone)
-    const mistake = isOn && getMistakeStatus(state)
+    const mistake = isActive && getMistakeStatus(state)
 
-    const headerEnd = isOn ? (
+    const headerEnd = isActive ? (
         <RedButton
             label={t('emergency.sendAgain')}
             onPress={() => {
@@ -45,7 +45,7 @@ export function EmergencyScreen(): ReactNode {
     ) : (
         <SosButton />
     )
-    const footer = isOn ? (
+    const footer = isActive ? (
         <EmergencyActions
             state={state}
             dialFirst={getDialReason(state, phone) !== null}
@@ -63,7 +63,7 @@ export function EmergencyScreen(): ReactNode {
     return (
         <PageSlotsContext value={{ headerEnd }}>
             <Page bare title={t('emergency.title')} footer={footer}>
-                {/* The key takes a page that was scrolled back to its top, where a new warning is. */}
+                {/* The key scrolls back to the top, where a new warning appears. */}
                 <PageScroll key={warnings.join()}>
                     {warnings.length > 0 && (
                         <View className="gap-2">

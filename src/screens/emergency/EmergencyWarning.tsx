@@ -16,7 +16,7 @@ const NO_POSITION: StatusStyle = {
     tone: 'warn',
 }
 
-const EMBLEMS: Record<SosWarning, StatusStyle> = {
+const WARNING_STYLES: Record<SosWarning, StatusStyle> = {
     expired: DIAL,
     offline: DIAL,
     failing: DIAL,
@@ -35,7 +35,7 @@ export function EmergencyWarning({
     const { t } = useTranslation()
     const { devices, locationWatcher, toast } = useServices()
 
-    // An SOS asks for no permission. Once it is on its way, this offers to add the position.
+    // Sending an SOS never asks for a permission. This offers to add the position afterwards.
     async function allowLocation(): Promise<void> {
         const answer = await devices.locator.askPermission('foreground')
         if (answer !== 'denied') locationWatcher.renew()
@@ -43,7 +43,7 @@ export function EmergencyWarning({
             toast(t('emergency.allowInBrowser'))
     }
 
-    const remedies = {
+    const actions = {
         expired: {
             label: t('auth.signInAgain'),
             onPress: () => {
@@ -55,12 +55,12 @@ export function EmergencyWarning({
             onPress: () => void allowLocation(),
         },
     }
-    const hasRemedy = warning === 'expired' || warning === 'locationOff'
+    const hasAction = warning === 'expired' || warning === 'locationOff'
     return (
         <Notice
-            {...EMBLEMS[warning]}
+            {...WARNING_STYLES[warning]}
             text={t(`emergency.warnings.${warning}`)}
-            action={hasRemedy ? remedies[warning] : undefined}
+            action={hasAction ? actions[warning] : undefined}
         />
     )
 }

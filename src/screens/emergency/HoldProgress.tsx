@@ -28,12 +28,14 @@ const RING = {
     strokeWidth: 12,
     fill: 'none',
 }
-const AROUND = 2 * Math.PI * RING.r
-const MovingCircle = createAnimatedComponent(Circle)
+const CIRCUMFERENCE = 2 * Math.PI * RING.r
+const AnimatedCircle = createAnimatedComponent(Circle)
 
-function ClosingRing({ colour }: { readonly colour: string }): ReactNode {
-    const gap = useSharedValue(AROUND)
-    const closing = useAnimatedProps(() => ({ strokeDashoffset: gap.get() }))
+function ProgressRing({ colour }: { readonly colour: string }): ReactNode {
+    const gap = useSharedValue(CIRCUMFERENCE)
+    const animatedProps = useAnimatedProps(() => ({
+        strokeDashoffset: gap.get(),
+    }))
 
     useEffect(() => {
         gap.set(
@@ -47,12 +49,12 @@ function ClosingRing({ colour }: { readonly colour: string }): ReactNode {
     }, [gap])
 
     return (
-        <MovingCircle
+        <AnimatedCircle
             {...RING}
             stroke={colour}
             strokeLinecap="round"
-            strokeDasharray={AROUND}
-            animatedProps={closing}
+            strokeDasharray={CIRCUMFERENCE}
+            animatedProps={animatedProps}
         />
     )
 }
@@ -71,7 +73,7 @@ export function HoldProgress({ secondsLeft }: HoldProgressProps): ReactNode {
                 <Svg width={SIZE} height={SIZE}>
                     <Circle {...RING} stroke={bad.background} />
                     {secondsLeft !== null && (
-                        <ClosingRing colour={bad.foreground} />
+                        <ProgressRing colour={bad.foreground} />
                     )}
                 </Svg>
             </View>

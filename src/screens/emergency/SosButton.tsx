@@ -17,14 +17,14 @@ interface SosButtonProps {
     readonly floating?: boolean
 }
 
-// Late enough that a tap does not flash it.
-const AFTER_A_TAP = FadeIn.delay(250).duration(150)
-const LIFTED = {
+// Delayed, so that a tap does not flash the overlay.
+const DELAYED_FADE_IN = FadeIn.delay(250).duration(150)
+const ELEVATED = {
     borderRadius: sizes.radius,
     boxShadow: '0 8px 32px rgba(0, 0, 0, 0.35)',
 }
 
-/** A tap opens the call for help, or the emergency under way. Holding it for three seconds sends at once. */
+/** A tap opens the SOS screen, or the active emergency. Holding it for three seconds sends at once. */
 export function SosButton({ floating }: SosButtonProps): ReactNode {
     const { t } = useTranslation()
     const { sos } = useServices()
@@ -57,7 +57,10 @@ export function SosButton({ floating }: SosButtonProps): ReactNode {
                         className="flex-1 items-center justify-center"
                         style={{ pointerEvents: 'none' }}
                     >
-                        <Animated.View entering={AFTER_A_TAP} style={LIFTED}>
+                        <Animated.View
+                            entering={DELAYED_FADE_IN}
+                            style={ELEVATED}
+                        >
                             <Panel className="items-center gap-1 p-6">
                                 <HoldProgress secondsLeft={secondsLeft} />
                                 <AppText

@@ -25,20 +25,20 @@ export function SosConfirmScreen(): ReactNode {
     const { sos, connectivity, session } = useServices()
     const online = useStore(connectivity, isOnline)
     const expired = useStore(session.store, (state) => state.expired)
-    // The note is never validated: nothing that is typed may stand between the hold and the desk.
+    // The note is never validated, so that nothing typed can block an SOS.
     const form = useForm({ defaultValues: { note: '' } })
-    const [isAsking, setIsAsking] = useState(false)
+    const [isConfirming, setIsConfirming] = useState(false)
     const [wasShort, setWasShort] = useState(false)
     useLocationWatch()
 
     function send(): void {
         sos.press(form.getValues('note'))
-        setIsAsking(false)
+        setIsConfirming(false)
         router.replace('/patrol/emergency')
     }
 
-    function ask(): void {
-        setIsAsking(true)
+    function askToConfirm(): void {
+        setIsConfirming(true)
     }
 
     const { secondsLeft, pressable } = useHold({
@@ -63,7 +63,7 @@ export function SosConfirmScreen(): ReactNode {
                         aria-label={t('emergency.confirm.holdButton')}
                         accessibilityActions={[{ name: 'activate' }]}
                         style={{ borderRadius: 999, marginBottom: 16 }}
-                        onAccessibilityAction={ask}
+                        onAccessibilityAction={askToConfirm}
                     >
                         <HoldProgress secondsLeft={secondsLeft} />
                     </Pressable>
@@ -103,11 +103,11 @@ export function SosConfirmScreen(): ReactNode {
                         immediate
                         kind="quiet"
                         label={t('emergency.confirm.withoutHolding')}
-                        onPress={ask}
+                        onPress={askToConfirm}
                     />
                 </Panel>
             </Page>
-            {isAsking && (
+            {isConfirming && (
                 <FormDialog
                     immediate
                     title={t('emergency.confirm.sureTitle')}
@@ -118,7 +118,7 @@ export function SosConfirmScreen(): ReactNode {
                         onPress: send,
                     }}
                     onDismiss={() => {
-                        setIsAsking(false)
+                        setIsConfirming(false)
                     }}
                 />
             )}

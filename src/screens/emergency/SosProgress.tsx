@@ -15,22 +15,22 @@ import {
     type SosStage,
 } from '../../services/patroller/sos/sosProgress'
 import type { SosState } from '../../stores/sosStore'
-import { sosSteps } from './sosSteps'
+import { getSosSteps } from './sosSteps'
 
 interface SosProgressProps {
     readonly state: SosState
     readonly stage: SosStage
     readonly phone: PhoneConditions
-    /** How many warnings stand above it. */
+    /** How many warnings are shown above it. */
     readonly warnings: number
 }
 
-// On a short phone the beacon gives way to the steps and warnings.
-const ROOM_FOR_WORDS = 600
-const ROOM_FOR_A_WARNING = 80
-const BEACON = { least: 72, most: 200 }
+// On a short phone the icon shrinks or hides, to leave room for the steps and warnings.
+const TEXT_HEIGHT = 600
+const WARNING_HEIGHT = 80
+const ICON_SIZE = { min: 72, max: 200 }
 
-const BEACONS: Record<SosStage, StatusStyle> = {
+const STAGE_STYLES: Record<SosStage, StatusStyle> = {
     unsent: { icon: 'alarm-light', tone: 'emergency' },
     open: { icon: 'alarm-light', tone: 'emergency' },
     acknowledged: { icon: 'account-check', tone: 'primary' },
@@ -46,10 +46,8 @@ export function SosProgress({
     const { t } = useTranslation()
     const formats = useFormats()
     const { alert } = state
-    const spare =
-        useWindowDimensions().height -
-        ROOM_FOR_WORDS -
-        warnings * ROOM_FOR_A_WARNING
+    const spareHeight =
+        useWindowDimensions().height - TEXT_HEIGHT - warnings * WARNING_HEIGHT
     const isAttended =
         stage === 'acknowledged' && isUpToDate(phone) && !alert?.noDesk
     const operator = isAttended && alert?.acknowledged?.by
@@ -57,10 +55,10 @@ export function SosProgress({
     return (
         <>
             <View aria-live="assertive" className="items-center gap-1 pt-2">
-                {spare >= BEACON.least && (
+                {spareHeight >= ICON_SIZE.min && (
                     <HaloIcon
-                        {...BEACONS[stage]}
-                        size={Math.min(BEACON.most, spare)}
+                        {...STAGE_STYLES[stage]}
+                        size={Math.min(ICON_SIZE.max, spareHeight)}
                     />
                 )}
                 <AppText
@@ -87,13 +85,13 @@ export function SosProgress({
                 </AppText>
             </View>
             <Panel className="px-gutter py-2">
-                {sosSteps(state, phone, { t, formats }).map(
-                    ({ title, detail, ...emblem }) => (
+                {getSosSteps(state, phone, { t, formats }).map(
+                    ({ title, detail, ...statusStyle }) => (
                         <ListRow
                             key={title}
                             title={title}
                             detail={detail}
-                            leading={<IconDisc {...emblem} />}
+                            leading={<IconDisc {...statusStyle} />}
                         />
                     ),
                 )}

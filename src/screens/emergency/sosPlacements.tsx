@@ -7,16 +7,16 @@ import { useIsOverlaid } from '../../components/shell/overlays'
 import { RedButton } from './RedButton'
 import { SosButton } from './SosButton'
 
-/** One button above every page and dialog, so that nothing covers it and a hold outlasts any change beneath it. */
+/** One button above every page and dialog, so that nothing covers it and navigation cannot interrupt a hold. */
 export function PinnedSos(): ReactNode {
     const { top } = useSafeAreaInsets()
     const page = useSegments().at(1)
     const isOverlaid = useIsOverlaid()
-    const hasItsOwn =
+    const hasOwnButton =
         page === 'sos' ||
         page === 'emergency' ||
         (page === '(menu)' && !isOverlaid)
-    if (!page || hasItsOwn) return null
+    if (!page || hasOwnButton) return null
     return (
         <View className="absolute right-gutter z-10 mt-2" style={{ top }}>
             <SosButton />
@@ -24,7 +24,7 @@ export function PinnedSos(): ReactNode {
     )
 }
 
-/** The room that a header leaves for the pinned button. */
+/** Reserves space in a header for the pinned button. */
 export function SosSpacer(): ReactNode {
     const { t } = useTranslation()
     return (

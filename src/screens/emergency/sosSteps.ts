@@ -19,19 +19,19 @@ export interface SosStep extends StatusStyle {
     readonly detail?: string
 }
 
-interface Wording {
+interface Formatters {
     readonly t: TFunction
     readonly formats: Formats
 }
 
 const DONE: StatusStyle = { icon: 'check', tone: 'good' }
-const UNDER_WAY: StatusStyle = { icon: 'dots-horizontal', tone: 'warn' }
-const AHEAD: StatusStyle = { icon: 'circle-outline', tone: 'neutral' }
+const IN_PROGRESS: StatusStyle = { icon: 'dots-horizontal', tone: 'warn' }
+const UPCOMING: StatusStyle = { icon: 'circle-outline', tone: 'neutral' }
 
-function positionDetail(
+function formatPositionDetail(
     { position }: Alert,
     sharing: PositionSharing,
-    { t, formats }: Wording,
+    { t, formats }: Formatters,
 ): string | null {
     if (!position) return t('emergency.steps.noPosition')
     if (sharing === 'lastOnly' || sharing === 'ended') return null
@@ -42,16 +42,16 @@ function positionDetail(
           })
 }
 
-function sentStep(
+function getSentStep(
     alert: Alert,
     sharing: PositionSharing,
-    wording: Wording,
+    formatters: Formatters,
 ): SosStep {
-    const { t, formats } = wording
+    const { t, formats } = formatters
     const lines = [
         [
             formats.exactTime(alert.waitingSince, alert.clock),
-            positionDetail(alert, sharing, wording),
+            formatPositionDetail(alert, sharing, formatters),
         ],
         [alert.round?.name, alert.site?.name],
     ]
@@ -65,9 +65,9 @@ function sentStep(
     }
 }
 
-function deskStep(
+function getDeskStep(
     { noDesk, shownOnDesks: count }: Alert,
-    { t }: Wording,
+    { t }: Formatters,
 ): SosStep {
     if (noDesk)
         return {
@@ -78,34 +78,34 @@ function deskStep(
         }
     return count > 0
         ? { ...DONE, title: t('emergency.steps.shown', { count }) }
-        : { ...UNDER_WAY, title: t('emergency.steps.notShown') }
+        : { ...IN_PROGRESS, title: t('emergency.steps.notShown') }
 }
 
-function waitingSteps(
+function getWaitingSteps(
     alert: Alert,
     phone: PhoneConditions,
-    wording: Wording,
+    formatters: Formatters,
 ): SosStep[] {
-    const { t, formats } = wording
+    const { t, formats } = formatters
     if (!isUpToDate(phone))
         return [
             {
-                ...UNDER_WAY,
+                ...IN_PROGRESS,
                 title: t('emergency.steps.noNews'),
                 detail: t('emergency.steps.noNewsHint'),
             },
         ]
     return [
-        deskStep(alert, wording),
+        getDeskStep(alert, formatters),
         {
-            ...UNDER_WAY,
+            ...IN_PROGRESS,
             title: t('emergency.steps.waiting'),
             detail: formats.span(phone.now - alert.waitingSince),
         },
     ]
 }
 
-function answerSteps(alert: Alert, { t, formats }: Wording): SosStep[] {
+function getAnswerSteps(alert: Alert, { t, formats }: Formatters): SosStep[] {
     const { acknowledged, resolved, clock } = alert
     return [
         acknowledged && {
@@ -125,25 +125,25 @@ function answerSteps(alert: Alert, { t, formats }: Wording): SosStep[] {
     ].filter((step) => step !== null)
 }
 
-/** The way of the latest press to an operator. A step is ticked only on the server's word, and only while it holds. */
-export function sosSteps(
+/** The delivery steps of the latest press. A step is done only once the server confirms it, and only while that is still true. */
+export function getSosSteps(
     state: SosState,
     phone: PhoneConditions,
-    wording: Wording,
+    formatters: Formatters,
 ): SosStep[] {
-    const { t, formats } = wording
+    const { t, formats } = formatters
     const press = findUnsentPress(state)
     const alert = getShownAlert(state)
     if (alert && !press)
         return [
-            sentStep(alert, getPositionSharing(state, phone), wording),
+            getSentStep(alert, getPositionSharing(state, phone), formatters),
             ...(alert.status === 'open'
-                ? waitingSteps(alert, phone, wording)
-                : answerSteps(alert, wording)),
+                ? getWaitingSteps(alert, phone, formatters)
+                : getAnswerSteps(alert, formatters)),
         ]
 
     const sending = press && {
-        ...UNDER_WAY,
+        ...IN_PROGRESS,
         title: t('emergency.steps.notSent'),
         detail: t('emergency.steps.retrying', {
             ago: formats.ago(phone.now - press.at),
@@ -151,7 +151,7 @@ export function sosSteps(
     }
     return [
         sending ?? { ...DONE, title: t('emergency.steps.sent') },
-        { ...AHEAD, title: t('emergency.steps.notShown') },
-        { ...AHEAD, title: t('emergency.steps.notAcknowledged') },
+        { ...UPCOMING, title: t('emergency.steps.notShown') },
+        { ...UPCOMING, title: t('emergency.steps.notAcknowledged') },
     ]
 }

@@ -8,7 +8,7 @@ export const HOLD_SECONDS = 3
 
 interface HoldHandlers {
     readonly onHeld: () => void
-    /** Let go too soon, or activated by a screen reader. */
+    /** Released too soon, or activated by a screen reader. */
     readonly onTap: () => void
 }
 
@@ -18,7 +18,7 @@ interface Hold {
     readonly pressable: PressableProps
 }
 
-/** The three-second hold that sends an SOS, with a tick each second. It looks for a fix meanwhile. */
+/** The three-second hold that sends an SOS, with a haptic tick each second. It watches the location meanwhile. */
 export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
     const { t } = useTranslation()
     const { devices, locationWatcher, toast } = useServices()
@@ -26,8 +26,8 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
     const stop = useRef<() => void>(undefined)
     const touch = useRef<'undecided' | 'held'>(undefined)
 
-    // The system can take a touch away, or the button can go, while the finger believes that it is still holding.
-    function conclude(): void {
+    // The system can cancel a touch, or the button can unmount, while the user is still holding.
+    function endTouch(): void {
         if (touch.current === 'undecided') {
             devices.system.haptic('failure')
             toast(t('emergency.holdBroken'))
@@ -35,24 +35,24 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
         touch.current = undefined
     }
 
-    const abandon = useEffectEvent(() => {
+    const cancel = useEffectEvent(() => {
         stop.current?.()
-        conclude()
+        endTouch()
     })
     useEffect(
         () => () => {
-            abandon()
+            cancel()
         },
         [],
     )
 
-    function begin(): void {
+    function start(): void {
         stop.current?.()
         touch.current = 'undecided'
         let left = HOLD_SECONDS
         const stopWatching = locationWatcher.watch()
-        // A timer of its own, because a long press is called off when a shaking finger moves ten points.
-        const ticker = setInterval(() => {
+        // Not `onLongPress`, which is cancelled when a shaking finger moves ten points.
+        const interval = setInterval(() => {
             left -= 1
             devices.system.haptic(left > 0 ? 'tick' : 'success')
             if (left > 0) {
@@ -65,7 +65,7 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
         }, SECOND)
         stop.current = () => {
             stop.current = undefined
-            clearInterval(ticker)
+            clearInterval(interval)
             stopWatching()
             setSecondsLeft(null)
         }
@@ -81,12 +81,12 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
             cancelable: false,
             blockNativeResponder: true,
             pressRetentionOffset: 120,
-            onPressIn: begin,
+            onPressIn: start,
             onPressOut: () => {
                 stop.current?.()
-                // The press that follows this release is no tap, but a later one by a screen reader is.
+                // The `onPress` that follows this release is not a tap, but a later one from a screen reader is.
                 setTimeout(() => {
-                    if (!stop.current) conclude()
+                    if (!stop.current) endTouch()
                 }, SECOND / 4)
             },
             onPress: () => {

@@ -10,7 +10,7 @@ export function usePhoneConditions(): PhoneConditions {
     const reachable = useStore(connectivity, isOnline)
     const pollFailed = useStore(
         live.store,
-        ({ connectionStatus: link }) => link === 'offline',
+        ({ connectionStatus }) => connectionStatus === 'offline',
     )
     const permission = useLocationPermission()
     return {

@@ -16,10 +16,10 @@ import { formatProblem } from '../../i18n/translator'
 import { usePalette } from '../../theme/paperThemes'
 import { QuickReplies } from './QuickReplies'
 import { RecipientLine } from './RecipientLine'
-import { namesOf } from './recipients'
+import { formatNames } from './recipients'
 import { type MessageDraftOptions, useMessageDraft } from './useMessageDraft'
 
-const ONE_LINE = 24
+const MAX_SINGLE_LINE_LENGTH = 24
 
 function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
     if (Platform.OS !== 'web') return false
@@ -34,27 +34,27 @@ export function Composer(props: MessageDraftOptions): ReactNode {
     const [isCapturing, setCapturing] = useState(false)
     const draft = useMessageDraft(props)
     const { body, photoId, to, isEmpty } = draft
-    // Until the thread has been read, only the addressee is known.
+    // Until the thread has loaded, only the addressee is known.
     const recipients = props.recipients ?? (to && { usual: to, former: [] })
-    const isForNobody = to?.length === 0
+    const hasNoRecipients = to?.length === 0
     // Every message has a body, so a photo on its own is given one.
-    const checked = messageBody.safeParse(
+    const parsed = messageBody.safeParse(
         normaliseText(body) || t('messages.photo'),
     )
-    const issue = checked.error?.issues[0]
+    const issue = parsed.error?.issues[0]
 
     function send(text: string | undefined): void {
-        if (text !== undefined && !isForNobody) draft.send(text)
+        if (text !== undefined && !hasNoRecipients) draft.send(text)
     }
 
     return (
         <View className="gap-2 px-gutter py-3">
-            {isEmpty && !isForNobody && (
-                <PressScope resetKey={namesOf(to ?? [])}>
+            {isEmpty && !hasNoRecipients && (
+                <PressScope resetKey={formatNames(to ?? [])}>
                     <QuickReplies onPick={send} />
                 </PressScope>
             )}
-            <ErrorNotice text={draft.failure} />
+            <ErrorNotice text={draft.error} />
             {photoId !== null && (
                 <View className="flex-row items-center gap-3">
                     <StoredPhoto
@@ -111,7 +111,8 @@ export function Composer(props: MessageDraftOptions): ReactNode {
                     // A browser's field does not grow with its text.
                     numberOfLines={Platform.select({
                         web:
-                            body.length > ONE_LINE || body.includes('\n')
+                            body.length > MAX_SINGLE_LINE_LENGTH ||
+                            body.includes('\n')
                                 ? 3
                                 : 1,
                     })}
@@ -121,7 +122,7 @@ export function Composer(props: MessageDraftOptions): ReactNode {
                     onKeyPress={(event) => {
                         if (!isSendKey(event)) return
                         event.preventDefault()
-                        if (!isEmpty) send(checked.data)
+                        if (!isEmpty) send(parsed.data)
                     }}
                 />
                 <IconButton
@@ -131,7 +132,7 @@ export function Composer(props: MessageDraftOptions): ReactNode {
                     containerColor={primary.foreground}
                     iconColor={onPrimary}
                     loading={draft.isSending}
-                    disabled={isEmpty || !checked.success || isForNobody}
+                    disabled={isEmpty || !parsed.success || hasNoRecipients}
                     style={{
                         margin: 0,
                         width: 52,
@@ -139,7 +140,7 @@ export function Composer(props: MessageDraftOptions): ReactNode {
                         borderRadius: 26,
                     }}
                     onPress={() => {
-                        send(checked.data)
+                        send(parsed.data)
                     }}
                 />
             </View>

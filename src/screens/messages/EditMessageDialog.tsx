@@ -9,7 +9,7 @@ import { TextField } from '../../components/forms/TextField'
 import { useSavedForm } from '../../context/useSavedDraft'
 import type { Messaging } from './useMessaging'
 
-const wording = z.object({ body: messageBody })
+const messageForm = z.object({ body: messageBody })
 const shape = z.object({ body: z.string() })
 
 interface EditMessageDialogProps {
@@ -28,7 +28,7 @@ export function EditMessageDialog({
     onClose,
 }: EditMessageDialogProps): ReactNode {
     const { t } = useTranslation()
-    const draft = useSavedForm(wording, {
+    const draft = useSavedForm(messageForm, {
         subject: `edit.${message.id}`,
         shape,
         blank: { body: message.body },

@@ -12,13 +12,13 @@ import type { ShownMessage } from '../../context/patroller/useMessagesWithOutbox
 import { useMembership } from '../../context/useMembership'
 import { useFormats } from '../../i18n/formats'
 import { usePalette } from '../../theme/paperThemes'
-import { namesOf } from './recipients'
+import { formatNames } from './recipients'
 import { useThreadSide } from './useThreadSide'
 
 interface MessageBubbleProps {
     readonly message: ShownMessage
     readonly clock: SiteClock
-    /** The desk is then shown which of them each message went to. */
+    /** If so, the desk is shown the recipients of each of its messages. */
     readonly hasSeveralPatrollers: boolean
     /** Absent once the thread is locked. */
     readonly onChange?: () => void
@@ -42,12 +42,12 @@ export function MessageBubble({
     const isOurSide = message.fromDesk === (useThreadSide() === 'desk')
     const { icon, tone } = DELIVERY_STYLES[delivery]
     const change = delivery === 'refused' ? openSync : onChange
-    const marks = [
+    const captions = [
         hasSeveralPatrollers &&
             isOurSide &&
             message.fromDesk &&
             message.recipients.length > 0 &&
-            t('messages.to.names', { names: namesOf(message.recipients) }),
+            t('messages.to.names', { names: formatNames(message.recipients) }),
         message.editedAt !== null && t('messages.edited'),
         time(message.at, clock),
         message.timeUnverified && t('common.timeUnverified'),
@@ -109,7 +109,7 @@ export function MessageBubble({
                         tabular
                         style={{ flexShrink: 1 }}
                     >
-                        {marks.filter(Boolean).join(' · ')}
+                        {captions.filter(Boolean).join(' · ')}
                     </AppText>
                     {isOwn && (
                         <Icon

@@ -7,12 +7,12 @@ import type { ShownMessage } from '../../context/patroller/useMessagesWithOutbox
 import { useMembership } from '../../context/useMembership'
 import { useFormats } from '../../i18n/formats'
 import { MessageBubble } from './MessageBubble'
-import { everyoneIn } from './recipients'
+import { listParticipants } from './recipients'
 import { useMarkRead } from './useMarkRead'
 import type { ThreadPages } from './useThread'
 
 /** Scrolled back further than this, the newest message is out of sight. */
-const NEWEST_IN_VIEW = 60
+const SCROLL_THRESHOLD = 60
 
 interface MessageListProps {
     readonly threadId: string
@@ -61,11 +61,11 @@ export function MessageList({
             }
             renderItem={({ item, index }) => {
                 const earlier = messages[index + 1]
-                const opensDay =
+                const startsDay =
                     !earlier || day(earlier.at, clock) !== day(item.at, clock)
                 return (
                     <View className="gap-3 pt-2">
-                        {opensDay && (
+                        {startsDay && (
                             <CaptionDivider>
                                 {day(item.at, clock)}
                             </CaptionDivider>
@@ -74,7 +74,7 @@ export function MessageList({
                             message={item}
                             clock={clock}
                             hasSeveralPatrollers={
-                                everyoneIn(
+                                listParticipants(
                                     pages.data?.recipients,
                                     item.recipients,
                                 ).length > 1
@@ -90,7 +90,7 @@ export function MessageList({
                 )
             }}
             onScroll={({ nativeEvent }) => {
-                setAtNewest(nativeEvent.contentOffset.y < NEWEST_IN_VIEW)
+                setAtNewest(nativeEvent.contentOffset.y < SCROLL_THRESHOLD)
             }}
         />
     )

@@ -19,7 +19,7 @@ interface QuickRepliesProps {
 export function QuickReplies({ onPick }: QuickRepliesProps): ReactNode {
     const { t } = useTranslation()
     const { hairline } = usePalette()
-    // Each pick is a new subject, so that a double tap sends one reply.
+    // Each pick resets the `PressGuard`, so that a double tap sends one reply.
     const [picks, setPicks] = useState(0)
     const replies = REPLIES[useThreadSide()].map((reply) =>
         t(`messages.quick.${reply}`),

@@ -11,7 +11,7 @@ import { PressGuard } from '../../components/PressGuard'
 import { AppText } from '../../components/AppText'
 import { usePalette } from '../../theme/paperThemes'
 import { sizes } from '../../theme/tokens'
-import { everyoneIn, isAmong, namesOf } from './recipients'
+import { listParticipants, isAmong, formatNames } from './recipients'
 import { useThreadSide } from './useThreadSide'
 
 interface RecipientLineProps {
@@ -20,16 +20,16 @@ interface RecipientLineProps {
     readonly onChange: (to: Named[]) => void
 }
 
-function RecipientPrompt({
+function RecipientDialog({
     recipients,
     to,
     onChange,
     onDismiss,
 }: RecipientLineProps & { readonly onDismiss: () => void }): ReactNode {
     const { t } = useTranslation()
-    // Someone who is known only from the draft keeps their chip when it is unticked.
+    // Someone who is known only from the draft keeps their chip when it is unchecked.
     const [first] = useState(to)
-    const everyone = everyoneIn(recipients, first)
+    const participants = listParticipants(recipients, first)
     return (
         <FormDialog
             title={t('messages.to.title')}
@@ -37,11 +37,11 @@ function RecipientPrompt({
             dismissLabel={t('messages.to.done')}
             onDismiss={onDismiss}
         >
-            <PressGuard resetKey={namesOf(everyone)}>
+            <PressGuard resetKey={formatNames(participants)}>
                 <ChoiceChips
                     multiple
                     label={t('messages.to.title')}
-                    choices={everyone.map((person) => ({
+                    choices={participants.map((person) => ({
                         value: person.id,
                         label: isAmong(recipients.usual, person)
                             ? person.name
@@ -51,7 +51,7 @@ function RecipientPrompt({
                     chosen={to.map(({ id }) => id)}
                     onPick={(id) => {
                         onChange(
-                            everyone.filter(
+                            participants.filter(
                                 (person) =>
                                     isAmong(to, person) !== (person.id === id),
                             ),
@@ -69,7 +69,8 @@ function DeskRecipients(props: RecipientLineProps): ReactNode {
     const palette = usePalette()
     const [isChoosing, setChoosing] = useState(false)
     const former = to.filter((person) => !isAmong(recipients.usual, person))
-    const hasChoice = everyoneIn(recipients, to).length > Math.min(to.length, 1)
+    const hasChoice =
+        listParticipants(recipients, to).length > Math.min(to.length, 1)
     const tone = to.length === 0 || former.length > 0 ? 'warn' : 'neutral'
     const nobody = t(hasChoice ? 'messages.to.choose' : 'messages.to.nobody')
 
@@ -87,13 +88,13 @@ function DeskRecipients(props: RecipientLineProps): ReactNode {
             <View aria-live="polite" className="shrink">
                 <AppText variant="labelLarge" tone={tone}>
                     {to.length > 0
-                        ? t('messages.to.names', { names: namesOf(to) })
+                        ? t('messages.to.names', { names: formatNames(to) })
                         : nobody}
                 </AppText>
                 {former.length > 0 && (
                     <AppText variant="bodySmall" tone="warn">
                         {t('messages.to.former', {
-                            names: namesOf(former),
+                            names: formatNames(former),
                             count: former.length,
                         })}
                     </AppText>
@@ -112,7 +113,7 @@ function DeskRecipients(props: RecipientLineProps): ReactNode {
                 </Button>
             )}
             {isChoosing && (
-                <RecipientPrompt
+                <RecipientDialog
                     {...props}
                     onDismiss={() => {
                         setChoosing(false)
@@ -123,7 +124,7 @@ function DeskRecipients(props: RecipientLineProps): ReactNode {
     )
 }
 
-/** Who will get the message. A patroller is told only where that is more than the desk. */
+/** Who will get the message. A patroller sees this only when it goes to more than the desk. */
 export function RecipientLine(props: RecipientLineProps): ReactNode {
     const { t } = useTranslation()
     const { usual } = props.recipients
@@ -135,7 +136,7 @@ export function RecipientLine(props: RecipientLineProps): ReactNode {
             tone="neutral"
             style={{ paddingLeft: 12 }}
         >
-            {t('messages.to.deskAnd', { names: namesOf(usual) })}
+            {t('messages.to.deskAnd', { names: formatNames(usual) })}
         </AppText>
     )
 }

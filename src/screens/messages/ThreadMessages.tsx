@@ -23,8 +23,8 @@ interface ThreadMessagesProps {
     readonly messaging: Messaging
 }
 
-/** An emergency's thread that was never read has no site to take its time from. */
-function deviceClockAt(at: number): SiteClock {
+/** An emergency's thread that was never loaded has no site clock. */
+function getDeviceClock(at: number): SiteClock {
     return {
         timeZone: '',
         offsetMin: -new Date(at).getTimezoneOffset(),
@@ -40,7 +40,7 @@ export function ThreadMessages({
 }: ThreadMessagesProps): ReactNode {
     const { t } = useTranslation()
     const side = useThreadSide()
-    const [changing, setChanging] = useState<Message | null>(null)
+    const [editedMessage, setEditedMessage] = useState<Message | null>(null)
     const messages = useMessagesWithOutbox(threadId, pages.data?.messages ?? [])
     const thread = pages.data?.thread
     const isLocked =
@@ -82,17 +82,17 @@ export function ThreadMessages({
                 pages={pages}
                 messages={messages}
                 clock={
-                    thread?.clock ?? round?.clock ?? deviceClockAt(newest.at)
+                    thread?.clock ?? round?.clock ?? getDeviceClock(newest.at)
                 }
-                onChange={isLocked ? undefined : setChanging}
+                onChange={isLocked ? undefined : setEditedMessage}
             />
-            {changing && (
+            {editedMessage && (
                 <EditMessageDialog
-                    message={changing}
+                    message={editedMessage}
                     messaging={messaging}
                     isLocked={isLocked}
                     onClose={() => {
-                        setChanging(null)
+                        setEditedMessage(null)
                     }}
                 />
             )}

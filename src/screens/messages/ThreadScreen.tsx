@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { Page } from '../../components/shell/Page'
 import { ThreadView } from './ThreadView'
 import { useThread } from './useThread'
-import { blankThreadOf, useThreadHeading } from './useThreadHeading'
+import { createEmptyThread, useThreadHeading } from './useThreadHeading'
 
 interface ThreadScreenProps {
     readonly threadId: string
@@ -18,7 +18,9 @@ export function ThreadScreen({
     addressee,
 }: ThreadScreenProps): ReactNode {
     const thread = useThread(threadId).data?.thread
-    const heading = useThreadHeading(thread ?? (round && blankThreadOf(round)))
+    const heading = useThreadHeading(
+        thread ?? (round && createEmptyThread(round)),
+    )
     return (
         <Page bare {...heading} title={addressee?.name ?? heading.title}>
             <ThreadView

@@ -14,7 +14,7 @@ import {
     ScriptedRefusal,
 } from '../../test/scriptedNetwork'
 import { createMemoryStorage } from '../../test/testDevices'
-import { blankThreadOf } from './useThreadHeading'
+import { createEmptyThread } from './useThreadHeading'
 
 function sampleMessage(round: Round, from: keyof typeof PEOPLE) {
     return {
@@ -33,7 +33,7 @@ function sampleMessage(round: Round, from: keyof typeof PEOPLE) {
 
 function withUnread(round: Round, from: keyof typeof PEOPLE) {
     const latest = sampleMessage(round, from)
-    const thread = { ...blankThreadOf(round), unread: 1, latest }
+    const thread = { ...createEmptyThread(round), unread: 1, latest }
     return (server: ReturnType<typeof createScriptedNetwork>) => {
         server.on(messagesApi.threads, { items: [thread], next: null })
         server.on(messagesApi.read, {
@@ -50,7 +50,7 @@ function withUnread(round: Round, from: keyof typeof PEOPLE) {
     }
 }
 
-function moveAppTo(state: AppStateStatus) {
+function setAppState(state: AppStateStatus) {
     AppState.currentState = state
     for (const [event, listener] of jest.mocked(AppState.addEventListener).mock
         .calls) {
@@ -69,13 +69,13 @@ test('a message reaches a patroller who is verifying, and is read only once it i
         await screen.findByText('1 new message from the desk'),
     ).toBeOnTheScreen()
 
-    await act(async () => moveAppTo('background'))
+    await act(async () => setAppState('background'))
     await press('Read')
     expect(await screen.findByText('A van is at gate B')).toBeOnTheScreen()
     await wait(100)
     expect(server.callsTo(messagesApi.markRead)).toHaveLength(0)
 
-    await act(async () => moveAppTo('active'))
+    await act(async () => setAppState('active'))
     await wait(100)
     expect(server.callsTo(messagesApi.markRead)).toHaveLength(1)
 })
@@ -147,7 +147,7 @@ test('the desk cannot send more than 500 characters, and is told of a refusal fo
     expect(screen.queryByText('Too many attempts.')).not.toBeOnTheScreen()
 })
 
-test('what is typed while a message is on its way begins the next one', async () => {
+test('text typed while a message is being sent becomes the next draft', async () => {
     const { user, server } = await openApp('/messages', {
         role: 'operator',
         script: withUnread(startedRound(), 'patroller'),
@@ -167,15 +167,15 @@ test('what is typed while a message is on its way begins the next one', async ()
     expect(await screen.findByDisplayValue('Help')).toBeOnTheScreen()
 })
 
-test('a message that was queued just before the app died is not sent again from its draft', async () => {
-    const address = `/patrol/thread/${randomUUID()}`
+test('a message that was queued just before the app crashed is not sent again from its draft', async () => {
+    const path = `/patrol/thread/${randomUUID()}`
     const rows = new Map<string, string>()
-    const first = await openPatrolApp(address, [], {
+    const first = await openPatrolApp(path, [], {
         devices: { storage: createMemoryStorage(rows) },
     })
-    let rowsAtDeath: typeof rows | undefined
+    let rowsAtCrash: typeof rows | undefined
     first.services.outbox.store.subscribe(({ items }) => {
-        if (items.length > 0) rowsAtDeath ??= new Map(rows)
+        if (items.length > 0) rowsAtCrash ??= new Map(rows)
     })
     await first.user.paste(
         await screen.findByPlaceholderText('Message'),
@@ -184,8 +184,8 @@ test('a message that was queued just before the app died is not sent again from 
     await first.press('Send')
     await screen.unmount()
 
-    const { press, queued } = await openPatrolApp(address, [], {
-        devices: { storage: createMemoryStorage(rowsAtDeath) },
+    const { press, queued } = await openPatrolApp(path, [], {
+        devices: { storage: createMemoryStorage(rowsAtCrash) },
     })
     expect(await screen.findByDisplayValue('Gate B is open')).toBeOnTheScreen()
     await press('Send')
@@ -229,7 +229,7 @@ test('a message that is tried again is the same one once its recipients are know
 
     const recipients = { usual: [PEOPLE.patroller, colleague], former: [] }
     read.resolve({
-        thread: blankThreadOf(round),
+        thread: createEmptyThread(round),
         recipients,
         messages: { items: [], next: null },
     })

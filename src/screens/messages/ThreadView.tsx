@@ -13,9 +13,9 @@ const NO_SUCH_THREAD = new Set<number | null>([400, 404])
 
 interface ThreadViewProps {
     readonly threadId: string
-    /** The patroller's own copy, which knows of a Submit that has not synced. */
+    /** The phone's copy of the round, which includes a Submit that has not synced. */
     readonly round?: RoundSummary
-    /** The one patroller whom the desk came to write to. */
+    /** The patroller whom the desk opened the thread to write to. */
     readonly addressee?: Named
 }
 

@@ -21,9 +21,9 @@ import { useWide } from '../../theme/useWide'
 import { ThreadRow } from './ThreadRow'
 import { ThreadView } from './ThreadView'
 import { useThreadSide } from './useThreadSide'
-import { blankThreadOf, useThreadHeading } from './useThreadHeading'
+import { createEmptyThread, useThreadHeading } from './useThreadHeading'
 
-const THREAD_PAGES = { patroller: '/patrol/thread', desk: '/thread' } as const
+const THREAD_PATHS = { patroller: '/patrol/thread', desk: '/thread' } as const
 
 interface ThreadPaneProps {
     readonly thread: Thread
@@ -74,7 +74,7 @@ export function ThreadsScreen({ rounds = [] }: ThreadsScreenProps): ReactNode {
                 isWithinWindow(round, now) &&
                 !pages.data?.some(({ id }) => id === round.id),
         )
-        .map(blankThreadOf)
+        .map(createEmptyThread)
     const data =
         blank.length > 0 && !pages.isPending
             ? [...blank, ...(pages.data ?? [])]
@@ -82,7 +82,7 @@ export function ThreadsScreen({ rounds = [] }: ThreadsScreenProps): ReactNode {
 
     function open(thread: Thread): void {
         if (isWide) setChosen(thread)
-        else router.push(`${THREAD_PAGES[side]}/${thread.id}`)
+        else router.push(`${THREAD_PATHS[side]}/${thread.id}`)
     }
 
     return (

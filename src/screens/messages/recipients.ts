@@ -1,23 +1,23 @@
 import type { Named } from '@wardline/domain/api/fields'
 import type { Recipients } from '@wardline/domain/messages/schemas'
 
-const MOST_NAMES = 3
+const MAX_NAMES = 3
 
 export function isAmong(people: readonly Named[], { id }: Named): boolean {
     return people.some((person) => person.id === id)
 }
 
-export function namesOf(people: readonly Named[]): string {
+export function formatNames(people: readonly Named[]): string {
     const names = people
-        .slice(0, MOST_NAMES)
+        .slice(0, MAX_NAMES)
         .map(({ name }) => name)
         .join(', ')
-    const more = people.length - MOST_NAMES
+    const more = people.length - MAX_NAMES
     return more > 0 ? `${names} +${more}` : names
 }
 
 /** A thread's present and former patrollers with any others, each once. */
-export function everyoneIn(
+export function listParticipants(
     recipients: Recipients | undefined,
     others: readonly Named[] = [],
 ): Named[] {
@@ -25,12 +25,12 @@ export function everyoneIn(
     return [...known, ...others.filter((other) => !isAmong(known, other))]
 }
 
-/** Whom the desk writes to until it chooses. An addressee who is no longer active leaves nobody. */
-export function suggestedRecipients(
+/** The desk's default recipients. Empty if the addressee is no longer active. */
+export function getSuggestedRecipients(
     recipients: Recipients | undefined,
     addressee: Named | undefined,
 ): Named[] | null {
     if (!addressee) return recipients?.usual ?? null
     if (!recipients) return [addressee]
-    return everyoneIn(recipients).filter(({ id }) => id === addressee.id)
+    return listParticipants(recipients).filter(({ id }) => id === addressee.id)
 }

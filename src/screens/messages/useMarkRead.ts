@@ -13,21 +13,21 @@ function watchAppState(onChange: () => void): () => void {
     }
 }
 
-/** Marks a thread as read up to a message, but not behind another page, in a hidden tab or in a pocket. */
+/** Marks a thread as read up to a message, only while its screen is focused and the app is in the foreground. */
 export function useMarkRead(
     threadId: string,
     messageId: string | undefined,
 ): void {
     const { api, queries, connectivity } = useServices()
     const isFocused = useIsFocused()
-    const isInFront = useSyncExternalStore(
+    const isAppActive = useSyncExternalStore(
         watchAppState,
         () => AppState.currentState === 'active',
     )
-    const canTell = useStore(connectivity, isOnline) && isFocused && isInFront
+    const canMark = useStore(connectivity, isOnline) && isFocused && isAppActive
 
     useEffect(() => {
-        if (!canTell || messageId === undefined) return
+        if (!canMark || messageId === undefined) return
         api.call(messagesApi.markRead, {
             params: { threadId },
             body: { messageId },
@@ -41,5 +41,5 @@ export function useMarkRead(
             )
             // The thread stays unread, and is marked when it is next in view.
             .catch(() => undefined)
-    }, [api, queries, canTell, threadId, messageId])
+    }, [api, queries, canMark, threadId, messageId])
 }

@@ -4,7 +4,7 @@ import type { Recipients } from '@wardline/domain/messages/schemas'
 import { useState } from 'react'
 import { z } from 'zod'
 import { useSavedDraft } from '../../context/useSavedDraft'
-import { suggestedRecipients } from './recipients'
+import { getSuggestedRecipients } from './recipients'
 import type { MessageDraft, Messaging } from './useMessaging'
 import { useThreadSide } from './useThreadSide'
 
@@ -17,16 +17,16 @@ const shape = z.object({
 
 export interface MessageDraftOptions {
     readonly threadId: string
-    /** Unknown until the thread has been read. */
+    /** Unknown until the thread has loaded. */
     readonly recipients: Recipients | undefined
     readonly addressee: Named | undefined
     readonly onSend: Messaging['send']
 }
 
-interface Composing extends MessageDraft {
+interface MessageDraftState extends MessageDraft {
     readonly isEmpty: boolean
     readonly isSending: boolean
-    readonly failure: string | undefined
+    readonly error: string | undefined
     readonly change: (part: Partial<MessageDraft>) => void
     readonly send: (body: string) => void
 }
@@ -35,20 +35,20 @@ function isEmpty({ body, photoId }: MessageDraft): boolean {
     return normaliseText(body) === '' && photoId === null
 }
 
-function addressed(draft: MessageDraft): MessageDraft {
+function clearRecipientsIfEmpty(draft: MessageDraft): MessageDraft {
     return isEmpty(draft) ? { ...draft, to: null } : draft
 }
 
-/** A draft keeps the recipients that it was begun for, even if the round is reassigned. An empty one follows the round. */
+/** A draft keeps its first recipients even if the round is reassigned. An empty draft follows the round. */
 export function useMessageDraft({
     threadId,
     recipients,
     addressee,
     onSend,
-}: MessageDraftOptions): Composing {
+}: MessageDraftOptions): MessageDraftState {
     const suggested =
         useThreadSide() === 'desk'
-            ? suggestedRecipients(recipients, addressee)
+            ? getSuggestedRecipients(recipients, addressee)
             : null
     const saved = useSavedDraft({
         subject: `message.${threadId}`,
@@ -59,15 +59,15 @@ export function useMessageDraft({
     const [chosen, setChosen] = useState<Named[] | null>(null)
     const draft = { ...saved.value, to: saved.value.to ?? chosen ?? suggested }
 
-    const sending = useMutation({
+    const sendMutation = useMutation({
         mutationFn: (message: MessageDraft) =>
             saved.send(
-                // The recipients may become known between two tries at one message.
+                // The recipients are left out, because they may load between two attempts at one message.
                 { body: message.body, photoId: message.photoId },
                 (clientId) => onSend(message, clientId),
-                // What was typed while it was on its way begins the next message.
+                // Text typed during the request becomes the next draft.
                 (now) =>
-                    addressed({
+                    clearRecipientsIfEmpty({
                         body: now.body.startsWith(draft.body)
                             ? now.body.slice(draft.body.length)
                             : now.body,
@@ -85,23 +85,23 @@ export function useMessageDraft({
     return {
         ...draft,
         isEmpty: isEmpty(draft),
-        isSending: sending.isPending,
-        failure: sending.error?.message,
+        isSending: sendMutation.isPending,
+        error: sendMutation.error?.message,
         change: (part) => {
             const changed = { ...draft, ...part }
             if (part.to) {
                 setChosen(part.to)
-                // For other people it is a new message, whatever became of the last try.
+                // With other recipients it is a new message, whatever the result of the last attempt.
                 saved.discard()
             }
-            if (sending.isError && isEmpty(changed)) sending.reset()
-            saved.change(addressed(changed))
+            if (sendMutation.isError && isEmpty(changed)) sendMutation.reset()
+            saved.change(clearRecipientsIfEmpty(changed))
         },
         send: (body) => {
-            if (sending.isPending) return
+            if (sendMutation.isPending) return
             if (JSON.stringify(draft.to) !== JSON.stringify(recipients?.usual))
                 setChosen(draft.to)
-            sending.mutate({ ...draft, body })
+            sendMutation.mutate({ ...draft, body })
         },
     }
 }

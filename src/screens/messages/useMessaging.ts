@@ -22,11 +22,11 @@ export interface Messaging {
     readonly remove: (messageId: string) => Promise<void>
 }
 
-/** A patroller writes through the outbox. The desk writes directly, and hears at once when that fails. */
+/** A patroller writes through the outbox. The desk calls the API directly, so it sees an error at once. */
 export function useMessaging(threadId: string): Messaging {
     const { api, queries, devices, patrol, photos } = useServices()
 
-    async function directly(
+    async function writeDirectly(
         write: (capture: Capture) => Promise<unknown>,
     ): Promise<void> {
         await write({ at: devices.clock.now(), unverified: false })
@@ -43,7 +43,7 @@ export function useMessaging(threadId: string): Messaging {
         }
     return {
         send: ({ to, ...draft }, clientId) =>
-            directly(async (capture) => {
+            writeDirectly(async (capture) => {
                 if (draft.photoId) await photos.upload(draft.photoId, threadId)
                 await api.call(messagesApi.send, {
                     params: { threadId },
@@ -56,15 +56,15 @@ export function useMessaging(threadId: string): Messaging {
                 })
             }),
         edit: (messageId, body, clientId) =>
-            directly((capture) =>
+            writeDirectly((capture) =>
                 api.call(messagesApi.edit, {
                     params: { threadId, messageId },
                     body: { clientId, capture, body },
                 }),
             ),
-        // Deleting twice does no harm, so a second try needs no id from the first.
+        // Deleting is idempotent, so a retry need not reuse the client id.
         remove: (messageId) =>
-            directly((capture) =>
+            writeDirectly((capture) =>
                 api.call(messagesApi.remove, {
                     params: { threadId, messageId },
                     body: { clientId: randomUUID(), capture },

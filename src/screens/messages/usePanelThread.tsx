@@ -8,7 +8,7 @@ import { useWide } from '../../theme/useWide'
 import { ThreadView } from './ThreadView'
 import { PanelHeading } from '../../components/desk/PanelHeading'
 
-export interface Correspondent {
+export interface ThreadTarget {
     readonly threadId: string
     readonly name: string
     /** With none, a message goes to whoever is on the round. */
@@ -20,7 +20,7 @@ function PanelThread({
     name,
     addressee,
     onBack,
-}: Correspondent & { readonly onBack: () => void }): ReactNode {
+}: ThreadTarget & { readonly onBack: () => void }): ReactNode {
     const { t } = useTranslation()
     return (
         <>
@@ -42,16 +42,16 @@ function PanelThread({
     )
 }
 
-interface Messaging {
-    /** To cover the panel with, while a thread is open in it. */
+interface PanelThreadState {
+    /** The panel's overlay, while a thread is open in it. */
     readonly thread: ReactNode
-    readonly message: (correspondent: Correspondent) => void
+    readonly openThread: (target: ThreadTarget) => void
 }
 
-/** On a monitor a thread opens inside the panel, so that the map stays in sight. On a phone it is a page. */
-export function usePanelThread(): Messaging {
+/** On a wide screen a thread opens inside the panel, so that the map stays visible. On a phone it is a page. */
+export function usePanelThread(): PanelThreadState {
     const isWide = useWide()
-    const [open, setOpen] = useState<Correspondent | null>(null)
+    const [open, setOpen] = useState<ThreadTarget | null>(null)
     return {
         thread: open && (
             <PanelThread
@@ -61,9 +61,9 @@ export function usePanelThread(): Messaging {
                 }}
             />
         ),
-        message: (correspondent) => {
-            const { threadId, addressee } = correspondent
-            if (isWide) setOpen(correspondent)
+        openThread: (target) => {
+            const { threadId, addressee } = target
+            if (isWide) setOpen(target)
             else
                 router.push({
                     pathname: '/thread/[threadId]',

@@ -8,8 +8,8 @@ interface ThreadHeading {
     readonly subtitle?: string
 }
 
-/** A round's thread before anything has been written in it, or read from it. */
-export function blankThreadOf(round: RoundSummary): Thread {
+/** A round's thread before it has any message, or before it has loaded. */
+export function createEmptyThread(round: RoundSummary): Thread {
     return {
         id: round.id,
         roundName: round.name,
@@ -22,7 +22,7 @@ export function blankThreadOf(round: RoundSummary): Thread {
     }
 }
 
-/** The desk knows a thread by its patroller, and a patroller by its round. */
+/** A thread's title is its patroller on the desk, and its round on a patroller's phone. */
 export function useThreadHeading(thread: Thread | undefined): ThreadHeading {
     const { t } = useTranslation()
     const side = useThreadSide()

@@ -21,7 +21,7 @@ function mayChange(frame: ServerFrame, threadId: string | undefined): boolean {
     }
 }
 
-/** A thread's lock and recipients follow its round and its emergencies, so it is read again when those change. */
+/** A thread's lock and recipients depend on its round and emergencies, so it is refetched when those change. */
 export function useThreadRefresh({ data, refetch }: ThreadPages): void {
     const { live } = useServices()
     const threadId = data?.thread?.id

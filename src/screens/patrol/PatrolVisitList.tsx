@@ -7,20 +7,20 @@ import { VisitList } from '../../components/rounds/VisitList'
 import { VisitDialog } from '../../components/rounds/VisitDialog'
 import { useMembership } from '../../context/useMembership'
 import { patrolPaths } from './patrolPaths'
-import { isWalkedBy } from './agenda'
+import { isPatrolledBy } from './agenda'
 
 interface PatrolVisitListProps {
     readonly round: Round
     readonly position?: Point | null
 }
 
-/** On one's own round a pending checkpoint opens for verifying, in any order. Any other shows what it rests on. */
+/** On the user's own round, a pending checkpoint opens the verify screen, in any order. Any other shows its evidence. */
 export function PatrolVisitList({
     round,
     position,
 }: PatrolVisitListProps): ReactNode {
     const { t } = useTranslation()
-    const isWalking = isWalkedBy(round, useMembership().user.id)
+    const isPatrolling = isPatrolledBy(round, useMembership().user.id)
     const [shownSeq, setShownSeq] = useState<number | null>(null)
     const shown = round.visits.find(({ seq }) => seq === shownSeq)
 
@@ -33,9 +33,10 @@ export function PatrolVisitList({
         <>
             <VisitList
                 round={round}
-                position={isWalking ? position : null}
+                position={isPatrolling ? position : null}
                 onPressVisit={(visit) => {
-                    if (isWalking && visit.status === 'pending') verify(visit)
+                    if (isPatrolling && visit.status === 'pending')
+                        verify(visit)
                     else setShownSeq(visit.seq)
                 }}
             />
@@ -44,7 +45,7 @@ export function PatrolVisitList({
                     visit={shown}
                     clock={round.clock}
                     action={
-                        isWalking && shown.status === 'skipped'
+                        isPatrolling && shown.status === 'skipped'
                             ? {
                                   label: t('patrol.round.verifyAfterAll'),
                                   onPress: () => {

@@ -10,16 +10,16 @@ interface RoundLoaderProps {
     readonly children: (round: Round) => ReactNode
 }
 
-/** Hands a page the round in its address, and stands in for that page until there is one. */
+/** Loads the round in the route's params, and shows a loading or error page until there is one. */
 export function RoundLoader({ children }: RoundLoaderProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useMyRound(
+    const query = useMyRound(
         useLocalSearchParams<{ roundId: string }>().roundId,
     )
-    if (reading.data) return children(reading.data)
+    if (query.data) return children(query.data)
     return (
         <Page title={t('patrol.round.title')}>
-            <QueryView query={reading}>{children}</QueryView>
+            <QueryView query={query}>{children}</QueryView>
         </Page>
     )
 }

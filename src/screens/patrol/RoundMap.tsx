@@ -14,11 +14,11 @@ import { useWide } from '../../theme/useWide'
 interface RoundMapProps {
     readonly round: Round
     readonly position?: Point | null
-    /** The checkpoint to point out, where that is not the next one. */
-    readonly heading?: Visit
+    /** The checkpoint to highlight. Defaults to the next one. */
+    readonly target?: Visit
 }
 
-function rimOf(checkpoint: Checkpoint): Point[] {
+function getRadiusBounds(checkpoint: Checkpoint): Point[] {
     return [0, 90, 180, 270].map((bearing) =>
         offsetPoint(checkpoint, checkpoint.radiusM, bearing),
     )
@@ -28,7 +28,7 @@ function rimOf(checkpoint: Checkpoint): Point[] {
 export function RoundMap({
     round,
     position,
-    heading,
+    target,
 }: RoundMapProps): ReactNode {
     const { t } = useTranslation()
     const isWide = useWide()
@@ -36,11 +36,11 @@ export function RoundMap({
         round.visits,
         useWalkedPath(round.id).path,
     )
-    const soughtId = (heading ?? findNextVisit(round.visits))?.checkpoint.id
+    const targetId = (target ?? findNextVisit(round.visits))?.checkpoint.id
     const checkpoints = markers.map((marker): MapMarker => ({
         ...marker,
         ...(marker.hollow && {
-            tone: marker.id === soughtId ? 'primary' : 'neutral',
+            tone: marker.id === targetId ? 'primary' : 'neutral',
         }),
         label: isWide ? marker.label : undefined,
         accessibilityLabel: marker.label,
@@ -62,7 +62,7 @@ export function RoundMap({
             scene={joinScenes(shapes, { markers: [...checkpoints, ...self] })}
             fitKey={round.id}
             focus={round.visits.flatMap(({ checkpoint }) =>
-                isWide ? rimOf(checkpoint) : checkpoint,
+                isWide ? getRadiusBounds(checkpoint) : checkpoint,
             )}
             caption={isWide ? `${round.name} · ${round.site.name}` : undefined}
             controls={isWide}

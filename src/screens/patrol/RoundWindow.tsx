@@ -9,7 +9,7 @@ interface RoundWindowProps {
     readonly round: RoundSummary
 }
 
-function Outlook({ round }: RoundWindowProps): ReactNode {
+function WindowCountdown({ round }: RoundWindowProps): ReactNode {
     const { t } = useTranslation()
     const { time, span } = useFormats()
     const now = useNow()
@@ -20,14 +20,14 @@ function Outlook({ round }: RoundWindowProps): ReactNode {
         : t('patrol.window.left', { span: span(round.windowEnd - now) })
 }
 
-/** "02:00–03:00 · 47 min left", to be set inside a text. */
+/** "02:00–03:00 · 47 min left". It goes inside `AppText`. */
 export function RoundWindow({ round }: RoundWindowProps): ReactNode {
     const { time } = useFormats()
     const planned = `${time(round.scheduledStart, round.clock)}–${time(round.windowEnd, round.clock)}`
     if (hasEnded(round)) return planned
     return (
         <>
-            {planned} · <Outlook round={round} />
+            {planned} · <WindowCountdown round={round} />
         </>
     )
 }

@@ -10,7 +10,7 @@ import { TextField } from '../../components/forms/TextField'
 import { useServices } from '../../context/ServicesContext'
 import { useDraft } from '../../context/useDraft'
 
-const excuse = z.object({ reason: skipReason })
+const skipForm = z.object({ reason: skipReason })
 
 interface SkipDialogProps {
     readonly roundId: string
@@ -31,7 +31,7 @@ export function SkipDialog({
 }: SkipDialogProps): ReactNode {
     const { t } = useTranslation()
     const { patrol, devices } = useServices()
-    const draft = useDraft(excuse, { reason: '' })
+    const draft = useDraft(skipForm, { reason: '' })
     const typed = useWatch({ control: draft.control, name: 'reason' })
     const usual = (['blocked', 'unsafe', ...checkpoint.methods] as const).map(
         (cause): string => t(`patrol.skip.reasons.${cause}`),

@@ -1,15 +1,15 @@
 import type { RoundSummary, Visit } from '@wardline/domain/rounds/schemas'
 
-type OfRound = Pick<RoundSummary, 'id'>
+type RoundRef = Pick<RoundSummary, 'id'>
 
-/** Where a patroller's pages about a round are. */
+/** The routes of a patroller's pages for a round. */
 export const patrolPaths = {
-    round: ({ id }: OfRound) => `/patrol/round/${id}`,
-    verify: ({ id }: OfRound, { seq }: Pick<Visit, 'seq'>) =>
+    round: ({ id }: RoundRef) => `/patrol/round/${id}`,
+    verify: ({ id }: RoundRef, { seq }: Pick<Visit, 'seq'>) =>
         `/patrol/round/${id}/verify?seq=${seq}`,
-    summary: ({ id }: OfRound) => `/patrol/round/${id}/summary`,
-    newOccurrence: ({ id }: OfRound) => `/patrol/round/${id}/occurrence`,
-    occurrence: ({ id }: OfRound, occurrenceId: string) =>
+    summary: ({ id }: RoundRef) => `/patrol/round/${id}/summary`,
+    newOccurrence: ({ id }: RoundRef) => `/patrol/round/${id}/occurrence`,
+    occurrence: ({ id }: RoundRef, occurrenceId: string) =>
         `/patrol/round/${id}/occurrence?occurrenceId=${occurrenceId}`,
-    thread: ({ id }: OfRound) => `/patrol/thread/${id}`,
+    thread: ({ id }: RoundRef) => `/patrol/thread/${id}`,
 }

@@ -11,7 +11,7 @@ import { countRows } from '../../services/reports/figures'
 
 interface CsvExportDialogProps {
     readonly summary: ReportSummary
-    /** With no table, it was dismissed. */
+    /** Called with no table when the dialog is dismissed. */
     readonly onClose: (table?: ReportTable) => void
 }
 

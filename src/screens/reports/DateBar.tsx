@@ -18,15 +18,19 @@ import { useReportLocale } from './useReportLocale'
 interface DateBarProps {
     readonly range: Range
     /** The site's clock now. */
-    readonly wall: Date
+    readonly wallTime: Date
     readonly onChoose: (choice: Preset | Range) => void
 }
 
-export function DateBar({ range, wall, onChoose }: DateBarProps): ReactNode {
+export function DateBar({
+    range,
+    wallTime,
+    onChoose,
+}: DateBarProps): ReactNode {
     const { t, formats } = useReportLocale()
     const [isChoosing, setIsChoosing] = useState(false)
     const preset = PRESETS.find((candidate) =>
-        isSameRange(getPresetRange(candidate, wall), range),
+        isSameRange(getPresetRange(candidate, wallTime), range),
     )
     const presetName = t(`reports.presets.${preset ?? 'custom'}`)
 
@@ -48,7 +52,7 @@ export function DateBar({ range, wall, onChoose }: DateBarProps): ReactNode {
                 {formatRange(
                     range,
                     formats.locale,
-                    !range.from.startsWith(String(wall.getUTCFullYear())),
+                    !range.from.startsWith(String(wallTime.getUTCFullYear())),
                 )}
             </AppText>
             <IconAction

@@ -30,10 +30,10 @@ export function DateRangeDialog({
 }: DateRangeDialogProps): ReactNode {
     const { t } = useTranslation()
     const [draft, setDraft] = useState(range)
-    const [unread, setUnread] = useState({ from: false, to: false })
+    const [invalid, setInvalid] = useState({ from: false, to: false })
     const issue = rangeSchema.safeParse(draft).error?.issues[0]
     const apply = (): void => {
-        if (!issue && !unread.from && !unread.to) onChoose(draft)
+        if (!issue && !invalid.from && !invalid.to) onChoose(draft)
     }
 
     return (
@@ -80,8 +80,8 @@ export function DateRangeDialog({
                                         [end]: `${date}T${picked}`,
                                     })
                                 }}
-                                onInvalidChange={(isUnread) => {
-                                    setUnread({ ...unread, [end]: isUnread })
+                                onInvalidChange={(isInvalid) => {
+                                    setInvalid({ ...invalid, [end]: isInvalid })
                                 }}
                             />
                         </View>

@@ -33,7 +33,7 @@ export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
     const height = useWide() ? 150 : 96
     const { title, bars, tallest } = buildChart(summary, range, reportLocale)
     const caveats = formatCaveats(summary, reportLocale.t)
-    const counted = (
+    const formatCount = (
         rounds: ReportSummary['rounds'],
         result: RoundResult,
     ): string =>
@@ -59,7 +59,7 @@ export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
                                 false,
                             ),
                             ...roundResult.options.map((result) =>
-                                counted(rounds, result),
+                                formatCount(rounds, result),
                             ),
                         ].join(', ')}
                         className="max-w-36 flex-1 items-center gap-1 active:opacity-70"
@@ -117,7 +117,7 @@ export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
                     >
                         <StatusChip
                             {...ROUND_STATUS_STYLES[result]}
-                            label={counted(summary.rounds, result)}
+                            label={formatCount(summary.rounds, result)}
                         />
                     </Pressable>
                 ))}

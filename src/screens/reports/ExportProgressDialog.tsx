@@ -3,23 +3,23 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ProgressBar } from 'react-native-paper'
 import { FormDialog } from '../../components/forms/FormDialog'
-import type { Export } from './useExport'
+import type { ExportState } from './useExport'
 
 interface ExportProgressDialogProps {
-    readonly running: Export
+    readonly exportState: ExportState
 }
 
 export function ExportProgressDialog({
-    running: { progress, cancel },
+    exportState: { progress, cancel },
 }: ExportProgressDialogProps): ReactNode {
     const { t } = useTranslation()
     if (!progress) return null
-    const { done, total, failure } = progress
-    if (failure)
+    const { done, total, error } = progress
+    if (error)
         return (
             <FormDialog
                 title={t('reports.export.failed')}
-                error={failure}
+                error={error}
                 dismissLabel={t('common.close')}
                 onDismiss={cancel}
             />

@@ -74,10 +74,10 @@ function Timeline({ record }: { readonly record: RoundRecord }): ReactNode {
 export function RecordScreen(): ReactNode {
     const { t } = useReportLocale()
     const { roundId } = useLocalSearchParams<{ roundId: string }>()
-    const reading = useApiQuery(reportsApi.record, { params: { roundId } })
-    const running = useExport()
+    const query = useApiQuery(reportsApi.record, { params: { roundId } })
+    const exportState = useExport()
     const isWide = useWide()
-    const record = reading.data
+    const record = query.data
     const map = record && (
         <SiteMap
             scene={createRoundScene(record.round.visits, record.path)}
@@ -102,7 +102,7 @@ export function RecordScreen(): ReactNode {
                             icon="file-pdf-box"
                             label={t('reports.export.pdf')}
                             onPress={() => {
-                                running.start(record.round.clock, (job) =>
+                                exportState.start(record.round.clock, (job) =>
                                     exportRecord(job, record),
                                 )
                             }}
@@ -111,10 +111,10 @@ export function RecordScreen(): ReactNode {
                 }
             >
                 {map && !isWide && <View className="h-1/3">{map}</View>}
-                <QueryView query={reading}>
+                <QueryView query={query}>
                     {(loaded) => <Timeline record={loaded} />}
                 </QueryView>
-                <ExportProgressDialog running={running} />
+                <ExportProgressDialog exportState={exportState} />
             </Page>
         </SplitView>
     )

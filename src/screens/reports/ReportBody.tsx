@@ -40,7 +40,7 @@ export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
             params: { ...filter, ...rows },
         })
     }
-    const card = (figures: ReportFigure[]): ReactNode => (
+    const renderCard = (figures: ReportFigure[]): ReactNode => (
         <FigureCard
             figures={figures.map(({ rows, ...figure }) => ({
                 ...figure,
@@ -55,7 +55,7 @@ export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
     if (isEmptyReport(summary)) {
         return (
             <>
-                {card(results)}
+                {renderCard(results)}
                 <StatusMessage
                     icon="chart-box-outline"
                     title={t('reports.empty')}
@@ -66,9 +66,9 @@ export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
     }
     return (
         <>
-            {card(isWide ? [...results, ...events] : results)}
+            {renderCard(isWide ? [...results, ...events] : results)}
             <DayChart summary={summary} range={filter} onOpen={open} />
-            {!isWide && card(events)}
+            {!isWide && renderCard(events)}
             <View className={isWide ? 'mt-2 flex-row gap-8' : 'gap-3'}>
                 {summary.mostMissed.length > 0 && (
                     <View className={column}>
@@ -120,7 +120,7 @@ export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
                                         open({ table })
                                     }}
                                 />
-                                {table === 'alerts' && card(response)}
+                                {table === 'alerts' && renderCard(response)}
                             </View>
                         ),
                 )}

@@ -32,7 +32,7 @@ interface ReportPageProps {
     readonly choices: ReportChoices
 }
 
-function asChoice({ id, name }: Named): Choice<string> {
+function toChoice({ id, name }: Named): Choice<string> {
     return { value: id, label: name }
 }
 
@@ -40,7 +40,7 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
     const { t } = useTranslation()
     const { queries } = useServices()
     const isWide = useWide()
-    const running = useExport()
+    const exportState = useExport()
     const [period, setPeriod] = useState<Preset | Range>('week')
     const [siteId, setSiteId] = useState<string>()
     const [patrollerId, setPatrollerId] = useState<string>()
@@ -48,9 +48,9 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
 
     const site = choices.sites.find(({ id }) => id === siteId)
     const { clock } = site ?? choices
-    const wall = toWallTime(useNow(MINUTE), clock)
+    const wallTime = toWallTime(useNow(MINUTE), clock)
     const range =
-        typeof period === 'string' ? getPresetRange(period, wall) : period
+        typeof period === 'string' ? getPresetRange(period, wallTime) : period
     const filter = {
         ...range,
         ...(siteId && { siteId }),
@@ -70,7 +70,7 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
             icon="file-pdf-box"
             label={t('reports.export.pdf')}
             onPress={() => {
-                running.start(clock, (job) => exportReport(job, subject))
+                exportState.start(clock, (job) => exportReport(job, subject))
             }}
         />
     )
@@ -103,14 +103,18 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
                 }
             >
                 <View className={isWide ? 'w-[440px]' : undefined}>
-                    <DateBar range={range} wall={wall} onChoose={setPeriod} />
+                    <DateBar
+                        range={range}
+                        wallTime={wallTime}
+                        onChoose={setPeriod}
+                    />
                 </View>
                 <View className="shrink flex-row flex-wrap gap-2">
                     <FilterMenu
                         icon="office-building-outline"
                         title={t('reports.site')}
                         allLabel={t('reports.allSites')}
-                        choices={choices.sites.map(asChoice)}
+                        choices={choices.sites.map(toChoice)}
                         value={siteId}
                         onChange={setSiteId}
                     />
@@ -118,7 +122,7 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
                         icon="account-outline"
                         title={t('reports.patroller')}
                         allLabel={t('reports.allPatrollers')}
-                        choices={choices.patrollers.map(asChoice)}
+                        choices={choices.patrollers.map(toChoice)}
                         value={patrollerId}
                         onChange={setPatrollerId}
                     />
@@ -136,13 +140,13 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
                     onClose={(table) => {
                         setIsChoosingTable(false)
                         if (table)
-                            running.start(clock, (job) =>
+                            exportState.start(clock, (job) =>
                                 exportTable(job, subject, table),
                             )
                     }}
                 />
             )}
-            <ExportProgressDialog running={running} />
+            <ExportProgressDialog exportState={exportState} />
         </Page>
     )
 }

@@ -21,13 +21,13 @@ interface ReportRowProps {
     readonly row: ReportRows[ReportTable]
 }
 
-function toRecord(roundId: string): () => void {
+function createOpenRecordHandler(roundId: string): () => void {
     return () => {
         router.push(`/record/${roundId}`)
     }
 }
 
-export function keyOfRow(row: ReportRowProps['row']): string {
+export function getRowKey(row: ReportRowProps['row']): string {
     if ('alert' in row) return row.alert.id
     if ('occurrence' in row) return row.occurrence.id
     return 'seq' in row ? `${row.round.id} ${row.seq}` : row.id
@@ -74,7 +74,7 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
                     occurrence={occurrence}
                     clock={row.clock}
                     withDay
-                    onPress={toRecord(row.round.id)}
+                    onPress={createOpenRecordHandler(row.round.id)}
                 />
                 <View className="gap-2 pb-2 pl-12">
                     <AppText numberOfLines={4}>
@@ -101,7 +101,7 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
         )
     }
     if ('seq' in row) {
-        const emblem = VISIT_STATUS_STYLES[row.status]
+        const statusStyle = VISIT_STATUS_STYLES[row.status]
         const context = [
             formats.dayAndTime(row.at, row.clock),
             row.siteName,
@@ -113,14 +113,14 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
                 detail={
                     row.skipReason ? `${context}\n“${row.skipReason}”` : context
                 }
-                leading={<IconDisc {...emblem} />}
+                leading={<IconDisc {...statusStyle} />}
                 trailing={
                     <StatusChip
-                        {...emblem}
+                        {...statusStyle}
                         label={t(`common.visits.${row.status}`)}
                     />
                 }
-                onPress={toRecord(row.round.id)}
+                onPress={createOpenRecordHandler(row.round.id)}
             />
         )
     }
@@ -129,7 +129,7 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
             round={row}
             subtitle={`${row.site.name} · ${formatPatrollerNames(row)}`}
             footnote={formats.dayAndTime(row.scheduledStart, row.clock)}
-            onPress={toRecord(row.id)}
+            onPress={createOpenRecordHandler(row.id)}
         />
     )
 }

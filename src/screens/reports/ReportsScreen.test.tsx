@@ -14,7 +14,7 @@ const late = sampleRound({
     syncedLateAt: NIGHT + 2 * HOUR,
 })
 
-function reportOf(completed: number) {
+function scriptReport(completed: number) {
     return (server) => {
         server.on(reportsApi.choices, {
             clock: LONDON,
@@ -56,7 +56,7 @@ function reportOf(completed: number) {
 }
 
 test('with no round over, completion is a dash', async () => {
-    await openApp('/reports', { role: 'operator', script: reportOf(0) })
+    await openApp('/reports', { role: 'operator', script: scriptReport(0) })
 
     expect(
         await screen.findByRole('button', { name: 'Completion: –' }),
@@ -66,7 +66,7 @@ test('with no round over, completion is a dash', async () => {
 test('a figure opens its rows, and a row opens a record that shows both times of a late sync', async () => {
     const { user } = await openApp('/reports', {
         role: 'operator',
-        script: reportOf(2),
+        script: scriptReport(2),
     })
 
     await user.press(
@@ -83,7 +83,7 @@ test('a figure opens its rows, and a row opens a record that shows both times of
 test('an export follows every page', async () => {
     const { user, devices } = await openApp('/reports', {
         role: 'operator',
-        script: reportOf(2),
+        script: scriptReport(2),
     })
     await screen.findByRole('button', { name: 'Completion: 100%' })
 
@@ -103,7 +103,7 @@ test('an export follows every page', async () => {
 test('an export with a row that this version cannot read is refused, not left short', async () => {
     const { user, devices, server } = await openApp('/reports', {
         role: 'operator',
-        script: reportOf(2),
+        script: scriptReport(2),
     })
     await screen.findByRole('button', { name: 'Completion: 100%' })
     server.off(reportsApi.rounds)
@@ -124,7 +124,7 @@ test('an export with a row that this version cannot read is refused, not left sh
 test('an export that is too large is refused with advice, and nothing is handed over', async () => {
     const { user, devices } = await openApp('/reports', {
         role: 'operator',
-        script: reportOf(5001),
+        script: scriptReport(5001),
     })
 
     await user.press(await screen.findByRole('button', { name: /Export PDF/ }))

@@ -9,7 +9,7 @@ import { ReportPage } from './ReportPage'
 export function ReportsScreen(): ReactNode {
     const { t } = useTranslation()
     const choices = useApiQuery(reportsApi.choices)
-    // "Today" is the site's day, so nothing can be asked for until the sites' clocks are known.
+    // "Today" is the site's day, so no report can be requested until the sites' clocks have loaded.
     if (choices.data) return <ReportPage choices={choices.data} />
     return (
         <Page title={t('common.destinations.reports')} width="content">

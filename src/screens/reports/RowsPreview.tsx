@@ -7,12 +7,12 @@ import { ActionButton } from '../../components/ActionButton'
 import { QueryView } from '../../components/QueryView'
 import { SectionTitle } from '../../components/SectionTitle'
 import { useApiQuery } from '../../context/useApiQuery'
-import { keyOfRow, ReportRow } from './ReportRow'
+import { getRowKey, ReportRow } from './ReportRow'
 
-const SHOWN = { occurrences: 3, alerts: 5 }
+const MAX_ROWS = { occurrences: 3, alerts: 5 }
 
 interface RowsPreviewProps {
-    readonly table: keyof typeof SHOWN
+    readonly table: keyof typeof MAX_ROWS
     readonly filter: ReportFilter
     readonly count: number
     readonly onSeeAll: () => void
@@ -26,20 +26,20 @@ export function RowsPreview({
     onSeeAll,
 }: RowsPreviewProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useApiQuery(reportsApi[table], {
-        query: { ...filter, size: SHOWN[table] },
+    const rows = useApiQuery(reportsApi[table], {
+        query: { ...filter, size: MAX_ROWS[table] },
     })
     return (
         <View className="gap-1">
             <SectionTitle>{t(`reports.tables.${table}`)}</SectionTitle>
-            <QueryView query={reading}>
+            <QueryView query={rows}>
                 {({ items }) =>
                     items.map((row) => (
-                        <ReportRow key={keyOfRow(row)} row={row} />
+                        <ReportRow key={getRowKey(row)} row={row} />
                     ))
                 }
             </QueryView>
-            {count > SHOWN[table] && (
+            {count > MAX_ROWS[table] && (
                 <ActionButton
                     kind="outline"
                     label={t('reports.seeAll', { count })}

@@ -14,7 +14,7 @@ import { StatusMessage } from '../../components/StatusMessage'
 import { Page } from '../../components/shell/Page'
 import { usePagedQuery } from '../../context/useApiQuery'
 import { formatRange } from '../../services/reports/formatRange'
-import { keyOfRow, ReportRow } from './ReportRow'
+import { getRowKey, ReportRow } from './ReportRow'
 import { useReportLocale } from './useReportLocale'
 
 interface RowsPageProps {
@@ -53,7 +53,7 @@ function RowsPage({ table, query }: RowsPageProps): ReactNode {
                             }
                         >
                             {rows.map((row) => (
-                                <ReportRow key={keyOfRow(row)} row={row} />
+                                <ReportRow key={getRowKey(row)} row={row} />
                             ))}
                         </Frame>
                     )

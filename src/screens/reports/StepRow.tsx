@@ -24,7 +24,7 @@ interface StepRowProps {
     readonly isLast: boolean
 }
 
-export function emblemOf(kind: StepKind): StatusStyle {
+export function getStepStyle(kind: StepKind): StatusStyle {
     if ('standing' in kind) return ROUND_STATUS_STYLES[kind.standing]
     if ('visit' in kind)
         return kind.visit === 'failed'
@@ -50,7 +50,7 @@ export function StepRow({
     return (
         <View role="listitem" className="flex-row gap-3">
             <View className="items-center">
-                <IconDisc {...emblemOf(kind)} />
+                <IconDisc {...getStepStyle(kind)} />
                 {!isLast && (
                     <View
                         className="my-1 w-px flex-1"

@@ -25,18 +25,18 @@ import {
     getRecordSteps,
 } from '../../services/reports/recordSteps'
 import { lightPalette } from '../../theme/tokens'
-import { emblemOf } from './StepRow'
+import { getStepStyle } from './StepRow'
 
-const PLAN_SIZE = { width: 860, height: 340 }
+const MAP_SIZE = { width: 860, height: 340 }
 // Beyond this many, full-size photos would make a document too large for a phone to print.
-const MOST_STAMPED_PHOTOS = 40
+const MAX_STAMPED_PHOTOS = 40
 
-function planOnPaper({ round, path }: RoundRecord): Html {
+function renderMap({ round, path }: RoundRecord): Html {
     const { mapBackground, muted, primary } = lightPalette
     const scene = { ...createRoundScene(round.visits, path), circles: [] }
     const view = {
-        ...fitCamera(getScenePoints(scene), PLAN_SIZE),
-        ...PLAN_SIZE,
+        ...fitCamera(getScenePoints(scene), MAP_SIZE),
+        ...MAP_SIZE,
     }
     const strokes = {
         planned: `stroke: ${muted}; stroke-width: 1.5; stroke-dasharray: 3 7`,
@@ -102,14 +102,14 @@ export async function exportRecord(
             pictures.map(({ photoId }) => photoId),
         ),
     )
-    const copy = photoIds.size > MOST_STAMPED_PHOTOS ? 'thumbnail' : 'stamped'
+    const copy = photoIds.size > MAX_STAMPED_PHOTOS ? 'thumbnail' : 'stamped'
     job.expect(photoIds.size)
     const photos = await fetchPhotos(
         job,
         new Map([...photoIds].map((photoId) => [photoId, copy])),
     )
 
-    const standing = roundDisplayStatus(round)
+    const displayStatus = roundDisplayStatus(round)
     const planned = formatDateTime(round.scheduledStart, {
         formats,
         clock: round.clock,
@@ -126,8 +126,8 @@ export async function exportRecord(
     ]
     const result = {
         label: t('reports.columns.result'),
-        value: t(`common.roundStatuses.${standing}`),
-        tone: ROUND_STATUS_STYLES[standing].tone,
+        value: t(`common.roundStatuses.${displayStatus}`),
+        tone: ROUND_STATUS_STYLES[displayStatus].tone,
     }
     const rows = steps.map(
         ({ at, kind, title, details, quote, caution, pictures = [] }) =>
@@ -135,7 +135,8 @@ export async function exportRecord(
                 <tr>
                     <td class="whole">${formats.exactTime(at, round.clock)}</td>
                     <td style="width: 100%">
-                        <b style="color: ${getToneColor(emblemOf(kind).tone)}"
+                        <b
+                            style="color: ${getToneColor(getStepStyle(kind).tone)}"
                             >${title}</b
                         >
                         <p>${details}</p>
@@ -148,7 +149,7 @@ export async function exportRecord(
     )
     const content = html`${renderFacts(facts, 'facts')}${renderFacts([result, ...getRoundFigures(round, job)], 'figures')}
         <h2>${t('reports.record.route')}</h2>
-        ${planOnPaper(record)}
+        ${renderMap(record)}
         <h2>${t('reports.record.timeline')}</h2>
         <table>
             <thead>

@@ -8,10 +8,10 @@ import { useReportLocale } from './useReportLocale'
 export interface ExportProgress {
     readonly done: number
     readonly total: number
-    readonly failure?: string
+    readonly error?: string
 }
 
-export interface Export {
+export interface ExportState {
     readonly progress: ExportProgress | null
     readonly start: (
         clock: SiteClock,
@@ -20,8 +20,8 @@ export interface Export {
     readonly cancel: () => void
 }
 
-/** Runs one export at a time, and tells how far it has come. */
-export function useExport(): Export {
+/** Runs one export at a time, and reports its progress. */
+export function useExport(): ExportState {
     const services = useServices()
     const { organisation } = useMembership()
     const reportLocale = useReportLocale()
@@ -32,7 +32,7 @@ export function useExport(): Export {
         clock: SiteClock,
         work: (job: ExportJob) => Promise<void>,
     ): void {
-        function report(
+        function updateProgress(
             change: (before: ExportProgress) => ExportProgress,
         ): void {
             if (current.current !== job)
@@ -47,10 +47,10 @@ export function useExport(): Export {
             organisation: organisation.name,
             now: services.clock.now(),
             expect: (total) => {
-                report(() => ({ done: 0, total }))
+                updateProgress(() => ({ done: 0, total }))
             },
             advance: (count) => {
-                report(({ done, total }) => ({
+                updateProgress(({ done, total }) => ({
                     done: done + count,
                     total: Math.max(total, done + count),
                 }))
@@ -64,11 +64,11 @@ export function useExport(): Export {
                 (error: unknown) => ({
                     done: 0,
                     total: 0,
-                    failure: (error as Error).message,
+                    error: (error as Error).message,
                 }),
             )
-            .then((ending) => {
-                if (current.current === job) setProgress(ending)
+            .then((outcome) => {
+                if (current.current === job) setProgress(outcome)
             })
     }
 

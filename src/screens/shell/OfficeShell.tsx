@@ -38,8 +38,8 @@ function Office(): ReactNode {
         <RoleShell
             screenLayout={(page) => <AdminGuard {...page} />}
             banner={<OfficeBanner />}
-            headerEnd={!isWide && <ConnectionChip tight />}
-            railEnd={<ConnectionChip tight />}
+            headerEnd={!isWide && <ConnectionChip compact />}
+            railEnd={<ConnectionChip compact />}
             destinations={{
                 tabs: [
                     {

@@ -21,7 +21,7 @@ interface EditRefusedDialogProps {
     readonly onDone: () => void
 }
 
-function ruleFor({ kind, payload }: OutboxItem): z.ZodString {
+function getTextSchema({ kind, payload }: OutboxItem): z.ZodString {
     if (kind === 'skip') return skipReason
     return 'description' in payload
         ? occurrenceDraft.shape.description
@@ -35,7 +35,7 @@ export function EditRefusedDialog({
     const { t } = useTranslation()
     const { outbox } = useServices()
     const [keepPhotos, setKeepPhotos] = useState(true)
-    const draft = useDraft(z.object({ text: ruleFor(item) }), {
+    const draft = useDraft(z.object({ text: getTextSchema(item) }), {
         text: getEditableText(item) ?? '',
     })
 

@@ -9,7 +9,7 @@ import { useNow } from '../../context/useNow'
 import { useFormats } from '../../i18n/formats'
 
 interface OfflineNoticeProps {
-    /** Unless it is zero, this leads to the sync screen. */
+    /** How many items wait in the outbox. Above zero, the notice links to the sync screen. */
     readonly waiting: number
 }
 
@@ -19,7 +19,7 @@ export function OfflineNotice({ waiting }: OfflineNoticeProps): ReactNode {
     const now = useNow(5 * SECOND)
     const { readAt } = useStore(useServices().listAge)
 
-    function wordAge(): string {
+    function formatAge(): string {
         if (readAt === null) return t('sync.notices.offlineNoData')
         return now - readAt < MINUTE
             ? t('sync.notices.offlineJustNow')
@@ -30,7 +30,7 @@ export function OfflineNotice({ waiting }: OfflineNoticeProps): ReactNode {
         <Notice
             icon="cloud-off-outline"
             tone="warn"
-            text={wordAge()}
+            text={formatAge()}
             action={
                 waiting > 0
                     ? {

@@ -12,7 +12,7 @@ import { hasUpdateNotice } from '../../stores/updateStore'
 import { SessionExpiredNotice } from '../auth/SessionExpiredNotice'
 import { OfflineNotice } from './OfflineNotice'
 
-/** What stands under the header of every patroller page. */
+/** The notices under the header of every patroller page. */
 export function PatrolNotices(): ReactNode {
     const { t } = useTranslation()
     const { sos, outbox, connectivity, session, updates } = useServices()
@@ -22,8 +22,8 @@ export function PatrolNotices(): ReactNode {
     const expired = useStore(session.store, (state) => state.expired)
     const isOutdated = useStore(updates, hasUpdateNotice)
     const diskFull = useStore(outbox.store, (state) => state.diskFull)
-    const held = useStore(outbox.store, (state) => state.items)
-    const items = usePathname() === '/patrol/sync' ? [] : held
+    const outboxItems = useStore(outbox.store, (state) => state.items)
+    const items = usePathname() === '/patrol/sync' ? [] : outboxItems
     const reason = items.find(({ status }) => status === 'refused')?.lastError
     if (online && !stage && !expired && !diskFull && !reason && !isOutdated)
         return null

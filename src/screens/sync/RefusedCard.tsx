@@ -14,30 +14,30 @@ import {
     type ItemGroup,
 } from '../../services/patroller/outbox/writes'
 import { EditRefusedDialog } from './EditRefusedDialog'
-import type { ThingWords } from './useItemGroupLabels'
+import type { ItemGroupLabels } from './useItemGroupLabels'
 
 interface RefusedCardProps {
-    readonly thing: ItemGroup
-    readonly words: ThingWords
+    readonly group: ItemGroup
+    readonly labels: ItemGroupLabels
 }
 
 export function RefusedCard({
-    thing,
-    words: { icon, title, detail },
+    group,
+    labels: { icon, title, detail },
 }: RefusedCardProps): ReactNode {
     const { t } = useTranslation()
     const { outbox, toast } = useServices()
-    const [prompt, setPrompt] = useState<'fix' | 'discard' | null>(null)
-    const [item] = thing
+    const [dialog, setDialog] = useState<'fix' | 'discard' | null>(null)
+    const [item] = group
     const text = getEditableText(item)
 
-    function attempt(change: Promise<void>): void {
+    function toastOnError(change: Promise<void>): void {
         change.catch((error: unknown) => {
             toast((error as Error).message)
         })
     }
 
-    function labelled(label: string): {
+    function getLabelProps(label: string): {
         label: string
         accessibilityLabel: string
     } {
@@ -51,7 +51,7 @@ export function RefusedCard({
     }
 
     function close(): void {
-        setPrompt(null)
+        setDialog(null)
     }
 
     return (
@@ -75,19 +75,19 @@ export function RefusedCard({
                     <ActionButton
                         grow
                         kind="tonal"
-                        {...labelled(t('sync.fix'))}
+                        {...getLabelProps(t('sync.fix'))}
                         onPress={() => {
-                            setPrompt('fix')
+                            setDialog('fix')
                         }}
                     />
                 )}
                 <ActionButton
                     grow
                     kind="outline"
-                    {...labelled(t('common.retry'))}
+                    {...getLabelProps(t('common.retry'))}
                     onPress={() => {
-                        attempt(
-                            outbox.retry(thing.map(({ clientId }) => clientId)),
+                        toastOnError(
+                            outbox.retry(group.map(({ clientId }) => clientId)),
                         )
                     }}
                 />
@@ -95,17 +95,17 @@ export function RefusedCard({
                     <ActionButton
                         grow
                         kind="danger"
-                        {...labelled(t('common.discard'))}
+                        {...getLabelProps(t('common.discard'))}
                         onPress={() => {
-                            setPrompt('discard')
+                            setDialog('discard')
                         }}
                     />
                 )}
             </View>
-            {prompt === 'fix' && (
+            {dialog === 'fix' && (
                 <EditRefusedDialog item={item} onDone={close} />
             )}
-            {prompt === 'discard' && (
+            {dialog === 'discard' && (
                 <FormDialog
                     title={t('sync.discardTitle')}
                     text={t('sync.discardHint')}
@@ -114,7 +114,7 @@ export function RefusedCard({
                         destructive: true,
                         onPress: () => {
                             close()
-                            attempt(outbox.discard(item.clientId))
+                            toastOnError(outbox.discard(item.clientId))
                         },
                     }}
                     onDismiss={close}

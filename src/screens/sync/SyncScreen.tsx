@@ -22,23 +22,23 @@ import { RefusedCard } from './RefusedCard'
 import { SyncStatus } from './SyncStatus'
 import { useItemGroupLabels } from './useItemGroupLabels'
 
-const LISTED = 50
+const MAX_LISTED = 50
 
 export function SyncScreen(): ReactNode {
     const { t } = useTranslation()
     const { outbox } = useServices()
     const items = useStore(outbox.store, (state) => state.items)
     const unreadable = useStore(outbox.store, (state) => state.unreadable)
-    const wordsFor = useItemGroupLabels()
+    const getLabels = useItemGroupLabels()
     const waiting = groupItems(items.filter(isWaiting))
     const refused = groupItems(items.filter((item) => !isWaiting(item)))
     const photos = new Set(items.filter(isWaiting).flatMap(getPhotoIds)).size
-    const isReading =
+    const isShowingRefusals =
         useIsFocused() && items.some(({ status }) => status === 'refused')
 
     useEffect(() => {
-        if (isReading) outbox.noteRefusals().catch(() => undefined)
-    }, [outbox, isReading, items])
+        if (isShowingRefusals) outbox.noteRefusals().catch(() => undefined)
+    }, [outbox, isShowingRefusals, items])
 
     return (
         <Page
@@ -87,11 +87,11 @@ export function SyncScreen(): ReactNode {
             {refused.length > 0 && (
                 <SectionTitle>{t('sync.refusedTitle')}</SectionTitle>
             )}
-            {refused.map((thing) => (
+            {refused.map((group) => (
                 <RefusedCard
-                    key={thing[0].clientId}
-                    thing={thing}
-                    words={wordsFor(thing)}
+                    key={group[0].clientId}
+                    group={group}
+                    labels={getLabels(group)}
                 />
             ))}
             {waiting.length > 0 && (
@@ -99,11 +99,11 @@ export function SyncScreen(): ReactNode {
                     <SectionTitle>{t('sync.waitingTitle')}</SectionTitle>
                     <SyncStatus />
                     <Panel className="px-gutter py-2">
-                        {waiting.slice(0, LISTED).map((thing) => {
-                            const { icon, ...lines } = wordsFor(thing)
+                        {waiting.slice(0, MAX_LISTED).map((group) => {
+                            const { icon, ...lines } = getLabels(group)
                             return (
                                 <ListRow
-                                    key={thing[0].clientId}
+                                    key={group[0].clientId}
                                     {...lines}
                                     leading={
                                         <IconDisc icon={icon} tone="primary" />
@@ -114,9 +114,9 @@ export function SyncScreen(): ReactNode {
                     </Panel>
                 </>
             )}
-            {waiting.length > LISTED && (
+            {waiting.length > MAX_LISTED && (
                 <CaptionDivider>
-                    {t('sync.andMore', { count: waiting.length - LISTED })}
+                    {t('sync.andMore', { count: waiting.length - MAX_LISTED })}
                 </CaptionDivider>
             )}
         </Page>

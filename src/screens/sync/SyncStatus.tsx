@@ -8,7 +8,7 @@ import { useNow } from '../../context/useNow'
 import { useFormats } from '../../i18n/formats'
 import { getSosStage } from '../../services/patroller/sos/sosProgress'
 
-/** Why the waiting work has not gone yet, and when it is tried next. */
+/** Why the outbox has not been sent yet, and when the next attempt is. */
 export function SyncStatus(): ReactNode {
     const { t } = useTranslation()
     const { span } = useFormats()

@@ -28,21 +28,21 @@ const ICONS: Record<OutboxItem['kind'], IconName> = {
     deleteMessage: 'trash-can-outline',
 }
 
-export interface ThingWords {
+export interface ItemGroupLabels {
     readonly icon: IconName
     readonly title: string
     readonly detail: string
 }
 
-/** Words something in the outbox as the patroller knows it. */
-export function useItemGroupLabels(): (thing: ItemGroup) => ThingWords {
+/** The icon, title and detail that the sync screen shows for a group of outbox items. */
+export function useItemGroupLabels(): (group: ItemGroup) => ItemGroupLabels {
     const { t } = useTranslation()
     const formats = useFormats()
     const now = useNow(10 * SECOND)
-    const rounds = useStore(useServices().outbox.store, (held) => held.rounds)
+    const rounds = useStore(useServices().outbox.store, (state) => state.rounds)
 
-    function subjectOf(thing: ItemGroup): string | undefined {
-        const [item] = thing
+    function formatSubject(group: ItemGroup): string | undefined {
+        const [item] = group
         const round = rounds[getThreadId(item)]
         if ('checkpointId' in item.payload)
             return (
@@ -51,14 +51,14 @@ export function useItemGroupLabels(): (thing: ItemGroup) => ThingWords {
         if ('category' in item.payload)
             return t(`common.categories.${item.payload.category}`)
         if (item.kind !== 'track') return round?.name
-        const points = thing.flatMap((chunk) =>
+        const points = group.flatMap((chunk) =>
             chunk.kind === 'track' ? chunk.payload.points : [],
         )
         return t('sync.points', { count: points.length })
     }
 
-    return (thing) => {
-        const [item] = thing
+    return (group) => {
+        const [item] = group
         const clock = rounds[getThreadId(item)]?.clock
         const count = getPhotoIds(item).length
         return {
@@ -68,7 +68,7 @@ export function useItemGroupLabels(): (thing: ItemGroup) => ThingWords {
                 clock
                     ? formats.time(item.at, clock)
                     : formats.ago(now - item.at),
-                subjectOf(thing),
+                formatSubject(group),
                 count > 0 && t('sync.photos', { count }),
                 item.capture.unverified && t('common.timeUnverified'),
             ]

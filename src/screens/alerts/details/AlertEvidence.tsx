@@ -18,7 +18,7 @@ type Fact = readonly [
     value: string | null | undefined,
 ]
 
-function factsOf(
+function getFacts(
     t: TFunction,
     { time, dayAndTime, span }: Formats,
     { facts, clock }: Alert,
@@ -80,13 +80,13 @@ interface AlertEvidenceProps {
     readonly round: Round | undefined
 }
 
-/** What a routine alert was raised on. */
+/** The facts that raised a routine alert. */
 export function AlertEvidence({ alert, round }: AlertEvidenceProps): ReactNode {
     const { t } = useTranslation()
     const formats = useFormats()
     const facts: Fact[] = [
         ['round', alert.round?.name],
-        ...factsOf(t, formats, alert, round),
+        ...getFacts(t, formats, alert, round),
     ]
     const photoIds = 'photoIds' in alert.facts ? alert.facts.photoIds : []
     const known = facts.filter(([, value]) => value)

@@ -26,25 +26,25 @@ import { useFormats } from '../../../i18n/formats'
 import { isEmergency, isActiveEmergency } from '../../../stores/liveStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { PanelHeading } from '../../../components/desk/PanelHeading'
-import { whoAndWhere } from '../AlertRow'
+import { formatPatrollerAndSite } from '../AlertRow'
 
-function Ownership({
+function OwnerNotice({
     alert: { status, acknowledged, resolved, clock },
 }: {
     readonly alert: Alert
 }): ReactNode {
     const { t } = useTranslation()
     const formats = useFormats()
-    const deed = resolved ?? acknowledged
-    if (status === 'open' || !deed) return null
-    const time = formats.time(deed.at, clock)
+    const lastAction = resolved ?? acknowledged
+    if (status === 'open' || !lastAction) return null
+    const time = formats.time(lastAction.at, clock)
     return (
         <Notice
             {...ALERT_STATUS_STYLES[status]}
             text={
-                deed.by
+                lastAction.by
                     ? t(`alerts.details.${status}By`, {
-                          name: deed.by.name,
+                          name: lastAction.by.name,
                           time,
                       })
                     : t('alerts.details.resolvedItself', { time })
@@ -54,7 +54,7 @@ function Ownership({
 }
 
 /** Its owner answers a reminder by acknowledging again, and anyone else with a note. */
-function Reminder({ alert }: { readonly alert: Alert }): ReactNode {
+function ReminderNotice({ alert }: { readonly alert: Alert }): ReactNode {
     const { t } = useTranslation()
     const { acknowledge } = useAcknowledge(alert)
     const isOwner = useMembership().user.id === alert.acknowledged?.by.id
@@ -83,7 +83,7 @@ interface AlertHeaderProps {
     readonly onClose?: () => void
 }
 
-/** Who, what happened, and who has it in hand. */
+/** The patroller, what happened, and which operator owns the alert. */
 export function AlertHeader({
     alert,
     round,
@@ -119,7 +119,7 @@ export function AlertHeader({
                 <PanelHeading
                     leading={<IconDisc icon={icon} tone={tone} />}
                     title={formatAlertTitle(t, alert)}
-                    detail={whoAndWhere(alert)}
+                    detail={formatPatrollerAndSite(alert)}
                     onClose={onClose}
                 />
             )}
@@ -140,7 +140,7 @@ export function AlertHeader({
                     text={t(`cutOff.${alert.cutOff}.notice`, { name })}
                 />
             )}
-            <Ownership alert={alert} />
+            <OwnerNotice alert={alert} />
             {isActiveEmergency(alert) && alert.sentByMistake && (
                 <Notice
                     icon="undo-variant"
@@ -149,7 +149,7 @@ export function AlertHeader({
                 />
             )}
             {isActiveEmergency(alert) && alert.reminding && (
-                <Reminder alert={alert} />
+                <ReminderNotice alert={alert} />
             )}
             {late ? <Notice {...SYNCED_LATE_STYLE} text={late} /> : null}
         </>

@@ -19,7 +19,7 @@ import {
 import { LiveMap } from '../../../components/desk/LiveMap'
 import {
     MapAndPanel,
-    type MapPlace,
+    type MapPlacement,
 } from '../../../components/desk/MapAndPanel'
 import { PendingPanel } from '../../../components/desk/PendingPanel'
 import { usePanelThread } from '../../messages/usePanelThread'
@@ -30,15 +30,15 @@ import { AlertEvidence } from './AlertEvidence'
 import { NearestPatrollers } from './NearestPatrollers'
 import { DispatchDetails } from './DispatchDetails'
 import { Timeline } from './Timeline'
-import { timelineLines } from './timelineLines'
+import { buildTimelineLines } from './timelineLines'
 import { useDial } from './useDial'
 
-interface DecisionsProps {
+interface StatusActionsProps {
     readonly alert: Alert
     readonly onResolve: () => void
 }
 
-function Decisions({ alert, onResolve }: DecisionsProps): ReactNode {
+function StatusActions({ alert, onResolve }: StatusActionsProps): ReactNode {
     const { t } = useTranslation()
     const { acknowledge, busy } = useAcknowledge(alert)
     const isOpen = alert.status === 'open'
@@ -63,15 +63,15 @@ function Decisions({ alert, onResolve }: DecisionsProps): ReactNode {
     )
 }
 
-interface ContactProps {
+interface ContactActionsProps {
     readonly phone: string | null | undefined
     readonly onMessage: () => void
 }
 
-function Contact({ phone, onMessage }: ContactProps): ReactNode {
+function ContactActions({ phone, onMessage }: ContactActionsProps): ReactNode {
     const { t } = useTranslation()
     const dial = useDial()
-    const inFull = t('alerts.actions.messagePatroller')
+    const fullLabel = t('alerts.actions.messagePatroller')
     return (
         <View className="flex-row flex-wrap gap-3">
             {phone ? (
@@ -89,8 +89,8 @@ function Contact({ phone, onMessage }: ContactProps): ReactNode {
                 grow
                 kind="tonal"
                 icon="message-text-outline"
-                label={phone ? t('alerts.actions.message') : inFull}
-                accessibilityLabel={inFull}
+                label={phone ? t('alerts.actions.message') : fullLabel}
+                accessibilityLabel={fullLabel}
                 onPress={onMessage}
             />
         </View>
@@ -99,48 +99,52 @@ function Contact({ phone, onMessage }: ContactProps): ReactNode {
 
 interface AlertPanelProps {
     readonly alertId: string
-    readonly mapPlace: MapPlace
-    /** Opens one of the screen's `useNotePrompts`. */
-    readonly onWrite: (kind: NoteKind) => void
+    readonly mapPlacement: MapPlacement
+    /** Opens one of the screen's `useNoteDialogs`. */
+    readonly onOpenNote: (kind: NoteKind) => void
     readonly onClose?: () => void
 }
 
 /** One alert, with all that an operator needs in order to act on it. */
 export function AlertPanel({
     alertId,
-    mapPlace,
-    onWrite,
+    mapPlacement,
+    onOpenNote,
     onClose,
 }: AlertPanelProps): ReactNode {
     const { t } = useTranslation()
     const { alert, file } = useAlert(alertId)
     const round = useOptionalRound(alert?.round?.id)
-    const { thread, message } = usePanelThread()
-    if (!alert) return <PendingPanel reading={file} onClose={onClose} />
+    const { thread, openThread } = usePanelThread()
+    if (!alert) return <PendingPanel query={file} onClose={onClose} />
 
     const isUnresolved = alert.status !== 'resolved'
     const instructions =
         isCritical(alert) && isUnresolved && file.data?.siteInstructions
     const hasMap =
-        mapPlace === 'beside' || alert.position !== null || alert.round !== null
+        mapPlacement === 'beside' ||
+        alert.position !== null ||
+        alert.round !== null
 
     return (
         <MapAndPanel
             label={t('alerts.details.pageTitle')}
-            mapPlace={mapPlace}
+            mapPlacement={mapPlacement}
             map={
                 hasMap && (
-                    <LiveMap alert={alert} large={mapPlace === 'beside'} />
+                    <LiveMap alert={alert} large={mapPlacement === 'beside'} />
                 )
             }
-            cover={thread}
-            head={<AlertHeader alert={alert} round={round} onClose={onClose} />}
+            overlay={thread}
+            header={
+                <AlertHeader alert={alert} round={round} onClose={onClose} />
+            }
             footer={
                 isUnresolved && (
-                    <Decisions
+                    <StatusActions
                         alert={alert}
                         onResolve={() => {
-                            onWrite('resolution')
+                            onOpenNote('resolution')
                         }}
                     />
                 )
@@ -151,17 +155,17 @@ export function AlertPanel({
                     key={kind}
                     kind={kind}
                     alertId={alertId}
-                    onWrite={onWrite}
+                    onOpenNote={onOpenNote}
                 />
             ))}
             {!isEmergency(alert) && (
                 <AlertEvidence alert={alert} round={round} />
             )}
             <DispatchDetails alert={alert} file={file.data} />
-            <Contact
+            <ContactActions
                 phone={file.data?.patrollerPhone}
                 onMessage={() => {
-                    message({
+                    openThread({
                         threadId: alert.threadId,
                         name: alert.patroller?.name ?? alert.round?.name ?? '',
                         addressee: alert.patroller ?? undefined,
@@ -177,13 +181,13 @@ export function AlertPanel({
                 </View>
             ) : null}
             {isActiveEmergency(alert) && (
-                <NearestPatrollers alert={alert} onMessage={message} />
+                <NearestPatrollers alert={alert} onMessage={openThread} />
             )}
             <SectionTitle>{t('alerts.details.timeline')}</SectionTitle>
             <QueryView query={file}>
                 {({ timeline }) => (
                     <Timeline
-                        lines={timelineLines(t, alert, timeline, round)}
+                        lines={buildTimelineLines(t, alert, timeline, round)}
                         clock={alert.clock}
                     />
                 )}
@@ -195,7 +199,7 @@ export function AlertPanel({
                     icon="note-plus-outline"
                     label={t('alerts.actions.addNote')}
                     onPress={() => {
-                        onWrite('note')
+                        onOpenNote('note')
                     }}
                 />
                 {round && (

@@ -33,7 +33,7 @@ test('an SOS with no position of its own is placed by its round, with everything
         accuracyM: 8,
         at: NIGHT,
     }))
-    const call = sampleAlert({ round: own })
+    const emergency = sampleAlert({ round: own })
     const timeline = (
         [
             'raised',
@@ -51,8 +51,8 @@ test('an SOS with no position of its own is placed by its round, with everything
         text: null,
         count: seq,
     }))
-    const { devices, user } = await openOffice(`/alert/${call.id}`, {
-        alerts: [call],
+    const { devices, user } = await openOffice(`/alert/${emergency.id}`, {
+        alerts: [emergency],
         rounds: [own, other],
         positions,
         timeline,
@@ -134,7 +134,7 @@ test.each<[AlertFacts, string]>([
     },
 )
 
-test('a resolution that a colleague was ahead of says who, and can be saved as a note', async () => {
+test('when a colleague resolved first, the dialog names them and offers to save a note', async () => {
     const alert = wrongTagAlert()
     const resolved = resolvedBy(PEOPLE.admin, alert)
     const { server, user, publish } = await openOffice(`/alert/${alert.id}`, {
@@ -186,7 +186,7 @@ test('a resolution that is reworded after its reply was lost can be saved as a n
     expect(button('Save as a note')).toBeOnTheScreen()
 })
 
-test('a note that is closed waits on the panel until it is discarded', async () => {
+test('an unsaved note stays on the panel until it is discarded', async () => {
     const alert = wrongTagAlert()
     const { user } = await openOffice(`/alert/${alert.id}`, { alerts: [alert] })
 

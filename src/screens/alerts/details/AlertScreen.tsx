@@ -11,17 +11,17 @@ interface AlertScreenProps {
 
 export function AlertScreen({ alertId }: AlertScreenProps): ReactNode {
     const { t } = useTranslation()
-    const mapPlace = useWide() ? 'beside' : 'within'
-    const { prompt, write } = useNoteDialogs(alertId)
+    const mapPlacement = useWide() ? 'beside' : 'within'
+    const { dialog, openNote } = useNoteDialogs(alertId)
     return (
         <Page bare width="full" title={t('alerts.details.pageTitle')}>
             <AlertPanel
                 key={alertId}
                 alertId={alertId}
-                mapPlace={mapPlace}
-                onWrite={write}
+                mapPlacement={mapPlacement}
+                onOpenNote={openNote}
             />
-            {prompt}
+            {dialog}
         </Page>
     )
 }

@@ -14,14 +14,14 @@ import { useFormats } from '../../../i18n/formats'
 import { STALE_AFTER } from '../../../services/live/roundUrgency'
 import { isActiveEmergency } from '../../../stores/liveStore'
 
-interface ParticularProps {
+interface DetailRowProps {
     readonly icon: IconName
     readonly title: string
     readonly detail: ReactNode
     readonly copy?: { readonly what: string; readonly text: string }
 }
 
-function Particular({ icon, title, detail, copy }: ParticularProps): ReactNode {
+function DetailRow({ icon, title, detail, copy }: DetailRowProps): ReactNode {
     const { t } = useTranslation()
     const { devices, toast } = useServices()
     return (
@@ -61,7 +61,7 @@ function Particular({ icon, title, detail, copy }: ParticularProps): ReactNode {
     )
 }
 
-function Freshness({
+function PositionAge({
     position: { at },
 }: {
     readonly position: Position
@@ -94,22 +94,22 @@ export function DispatchDetails({
     const { coordinates, distance, dayAndTime } = useFormats()
     const position = useAlertPosition(alert)
     const { site } = alert
-    const isCall = isActiveEmergency(alert)
+    const isEmergencyActive = isActiveEmergency(alert)
     const name = getPatrollerName(t, alert)
     const phone = file?.patrollerPhone
 
     return (
         <View>
             {position && (
-                <Particular
+                <DetailRow
                     icon="map-marker"
                     title={coordinates(position)}
                     detail={
                         <>
                             {position.accuracyM !== null &&
                                 `${t('alerts.details.accuracy', { distance: distance(position.accuracyM) })} · `}
-                            {isCall ? (
-                                <Freshness position={position} />
+                            {isEmergencyActive ? (
+                                <PositionAge position={position} />
                             ) : (
                                 dayAndTime(position.at, alert.clock)
                             )}
@@ -121,8 +121,8 @@ export function DispatchDetails({
                     }}
                 />
             )}
-            {isCall && !position && (
-                <Particular
+            {isEmergencyActive && !position && (
+                <DetailRow
                     icon="map-marker-question-outline"
                     title={t('alerts.details.noPosition')}
                     detail={
@@ -133,7 +133,7 @@ export function DispatchDetails({
                 />
             )}
             {site && (
-                <Particular
+                <DetailRow
                     icon="office-building-outline"
                     title={site.name}
                     detail={file?.siteAddress}
@@ -148,15 +148,15 @@ export function DispatchDetails({
                 />
             )}
             {phone ? (
-                <Particular
+                <DetailRow
                     icon="cellphone"
                     title={phone}
                     detail={t('alerts.details.phoneOf', { name })}
                     copy={{ what: t('alerts.details.phone'), text: phone }}
                 />
             ) : null}
-            {isCall && phone === null && (
-                <Particular
+            {isEmergencyActive && phone === null && (
+                <DetailRow
                     icon="phone-off-outline"
                     title={t('alerts.details.noPhone')}
                     detail={t('alerts.details.noPhoneHint')}

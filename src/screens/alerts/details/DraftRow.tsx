@@ -5,19 +5,25 @@ import { IconDisc } from '../../../components/IconDisc'
 import { ListRow } from '../../../components/ListRow'
 import { useSavedDraft } from '../../../context/useSavedDraft'
 import { usePalette } from '../../../theme/paperThemes'
-import { noteDraft, type NoteKind } from '../NoteDialog'
+import { getNoteDraftOptions, type NoteKind } from '../NoteDialog'
 
 interface DraftRowProps {
     readonly kind: NoteKind
     readonly alertId: string
-    readonly onWrite: (kind: NoteKind) => void
+    readonly onOpenNote: (kind: NoteKind) => void
 }
 
-/** Leads back to a note that was left half written. */
-export function DraftRow({ kind, alertId, onWrite }: DraftRowProps): ReactNode {
+/** Reopens an unsaved note. */
+export function DraftRow({
+    kind,
+    alertId,
+    onOpenNote,
+}: DraftRowProps): ReactNode {
     const { t } = useTranslation()
     const { muted } = usePalette()
-    const text = useSavedDraft(noteDraft(kind, alertId)).value.note.trim()
+    const text = useSavedDraft(
+        getNoteDraftOptions(kind, alertId),
+    ).value.note.trim()
     if (!text) return null
     return (
         <ListRow
@@ -26,7 +32,7 @@ export function DraftRow({ kind, alertId, onWrite }: DraftRowProps): ReactNode {
             detail={t(`alerts.drafts.${kind}`)}
             trailing={<Icon name="chevron-right" color={muted} />}
             onPress={() => {
-                onWrite(kind)
+                onOpenNote(kind)
             }}
         />
     )

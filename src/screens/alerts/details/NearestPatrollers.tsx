@@ -19,14 +19,14 @@ import { useApiQuery } from '../../../context/useApiQuery'
 import { useFormats } from '../../../i18n/formats'
 import { isOnPatrol } from '../../../services/live/roundUrgency'
 import { ElapsedTime } from '../../../components/desk/ElapsedTime'
-import type { Correspondent } from '../../messages/usePanelThread'
+import type { ThreadTarget } from '../../messages/usePanelThread'
 import { useDial } from './useDial'
 
-const SHOWN = 3
+const MAX_PATROLLERS = 3
 
 interface NearestPatrollersProps {
     readonly alert: Alert
-    readonly onMessage: (correspondent: Correspondent) => void
+    readonly onMessage: (target: ThreadTarget) => void
 }
 
 export function NearestPatrollers({
@@ -58,7 +58,7 @@ export function NearestPatrollers({
             }
         })
         .sort((one, other) => one.metres - other.metres)
-        .slice(0, SHOWN)
+        .slice(0, MAX_PATROLLERS)
 
     return (
         <View className="gap-1">

@@ -7,15 +7,15 @@ import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
 import { getPatrollerName } from '../../../i18n/formatAlert'
 import { isEmergency } from '../../../stores/liveStore'
-import { alertInOneLine } from '../AlertRow'
-import { noteDraft, NoteDialog } from '../NoteDialog'
+import { formatAlertSummary } from '../AlertRow'
+import { getNoteDraftOptions, NoteDialog } from '../NoteDialog'
 
 interface ResolveDialogProps {
     readonly alert: Alert
     readonly onDismiss: () => void
 }
 
-interface Attempt {
+interface ResolveAttempt {
     readonly note: string
     readonly presses: number
 }
@@ -27,31 +27,32 @@ export function ResolveDialog({
     const { t } = useTranslation()
     const { desk, toast } = useServices()
     const { user } = useMembership()
-    const [atFirst] = useState(alert.presses)
-    const [lastTried, setLastTried] = useState<Attempt | null>(null)
+    const [initialPresses] = useState(alert.presses)
+    const [lastAttempt, setLastAttempt] = useState<ResolveAttempt | null>(null)
     const name = getPatrollerName(t, alert)
-    // A press that came during the note counts as seen only once it is acknowledged. Until then the server refuses.
-    const seen = alert.status === 'open' ? atFirst : alert.presses
-    const wasOvertaken = lastTried !== null && lastTried.presses < alert.presses
-    // The socket can tell of this dialog's own resolution before the reply does.
+    // An SOS press that arrived while the dialog was open counts as seen only once acknowledged. Until then the server refuses.
+    const seenPresses = alert.status === 'open' ? initialPresses : alert.presses
+    const wasPressedAgain =
+        lastAttempt !== null && lastAttempt.presses < alert.presses
+    // The socket can deliver this dialog's own resolution before the HTTP reply does.
     const isOwn =
-        lastTried !== null &&
+        lastAttempt !== null &&
         alert.resolved?.by?.id === user.id &&
-        alert.resolved.note === lastTried.note
+        alert.resolved.note === lastAttempt.note
     const earlier = isOwn ? null : alert.resolved
 
-    async function save(written: NoteRequest): Promise<void> {
+    async function save(request: NoteRequest): Promise<void> {
         if (earlier) {
-            setLastTried(null)
-            await desk.addNote(alert.id, written)
+            setLastAttempt(null)
+            await desk.addNote(alert.id, request)
             return
         }
-        setLastTried({ note: written.note, presses: seen })
-        await desk.resolve(alert.id, written, seen)
+        setLastAttempt({ note: request.note, presses: seenPresses })
+        await desk.resolve(alert.id, request, seenPresses)
         toast(t('alerts.resolveDialog.done'))
     }
 
-    function news(): ReactNode {
+    function notice(): ReactNode {
         if (earlier) {
             const reason = earlier.by
                 ? t('problems.alertResolved', { name: earlier.by.name })
@@ -64,7 +65,7 @@ export function ResolveDialog({
                 />
             )
         }
-        if (alert.presses === atFirst) return null
+        if (alert.presses === initialPresses) return null
         if (alert.status !== 'open') {
             const operator = alert.acknowledged?.by.name ?? ''
             return (
@@ -84,7 +85,7 @@ export function ResolveDialog({
                 icon="alarm-light"
                 tone="bad"
                 text={
-                    wasOvertaken
+                    wasPressedAgain
                         ? t('alerts.resolveDialog.refused', { reason })
                         : reason
                 }
@@ -98,9 +99,9 @@ export function ResolveDialog({
                 ? { title: t('alerts.resolveDialog.emergencyTitle', { name }) }
                 : {
                       title: t('alerts.resolveDialog.title'),
-                      text: alertInOneLine(t, alert),
+                      text: formatAlertSummary(t, alert),
                   })}
-            draft={noteDraft('resolution', alert.id)}
+            draft={getNoteDraftOptions('resolution', alert.id)}
             label={t('alerts.resolveDialog.label')}
             hint={t(
                 earlier
@@ -110,8 +111,8 @@ export function ResolveDialog({
             actionLabel={t(
                 `alerts.actions.${earlier ? 'saveAsNote' : 'resolve'}`,
             )}
-            news={news()}
-            failureExplained={earlier ? lastTried !== null : wasOvertaken}
+            notice={notice()}
+            hideError={earlier ? lastAttempt !== null : wasPressedAgain}
             onSave={save}
             onDismiss={onDismiss}
         />

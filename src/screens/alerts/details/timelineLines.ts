@@ -32,15 +32,15 @@ const TONES: Partial<Record<Kind, Tone>> = {
     resolved: 'good',
 }
 
-/** A run of these is told in one line, at the time of the last. */
-const REPETITIVE = new Set<Kind>(['shown', 'renotified'])
-const ADDRESSES_LISTED = 3
+/** Consecutive entries of these kinds collapse into one line, at the time of the last. */
+const COLLAPSED_KINDS = new Set<Kind>(['shown', 'renotified'])
+const MAX_ADDRESSES = 3
 
-function textOf(
+function formatEntry(
     t: TFunction,
     alert: Alert,
     { kind, by, count }: TimelineEntry,
-    run: number,
+    repeats: number,
 ): string {
     switch (kind) {
         case 'raised':
@@ -52,7 +52,7 @@ function textOf(
         case 'mail_failed':
             return t(`alerts.timeline.${kind}`, { count: count ?? 1 })
         case 'renotified':
-            return t('alerts.timeline.renotified', { count: run })
+            return t('alerts.timeline.renotified', { count: repeats })
         case 'resolved':
             return by
                 ? t('alerts.timeline.resolved', { name: by.name })
@@ -69,7 +69,7 @@ function textOf(
     }
 }
 
-function remarkOf(
+function formatRemark(
     t: TFunction,
     { kind, by, text }: TimelineEntry,
 ): string | null {
@@ -79,15 +79,15 @@ function remarkOf(
         })
     if (kind === 'mail_failed' && text) {
         const addresses = text.split(', ')
-        const listed = addresses.slice(0, ADDRESSES_LISTED).join('\n')
-        return addresses.length > ADDRESSES_LISTED ? `${listed}\n…` : listed
+        const listed = addresses.slice(0, MAX_ADDRESSES).join('\n')
+        return addresses.length > MAX_ADDRESSES ? `${listed}\n…` : listed
     }
-    // Text that no person wrote may be a code.
+    // An unknown entry with no author may hold an internal code as its text.
     return kind === 'unknown' && !by ? null : text
 }
 
-/** Where the patroller was last proved to be, before the alert. */
-function lastVerified(
+/** The last checkpoint that was verified before the alert. */
+function findLastVerified(
     t: TFunction,
     alert: Alert,
     round: Round | undefined,
@@ -111,26 +111,27 @@ function lastVerified(
         .slice(-1)
 }
 
-export function timelineLines(
+export function buildTimelineLines(
     t: TFunction,
     alert: Alert,
     entries: readonly TimelineEntry[],
     round: Round | undefined,
 ): TimelineLine[] {
-    const lines = lastVerified(t, alert, round)
-    let run = 0
+    const lines = findLastVerified(t, alert, round)
+    let repeats = 0
     for (const [index, entry] of entries.entries()) {
         const { seq, kind, at } = entry
-        run += 1
-        if (REPETITIVE.has(kind) && entries[index + 1]?.kind === kind) continue
+        repeats += 1
+        if (COLLAPSED_KINDS.has(kind) && entries[index + 1]?.kind === kind)
+            continue
         lines.push({
             key: seq,
             at,
             tone: TONES[kind] ?? 'neutral',
-            text: textOf(t, alert, entry, run),
-            remark: remarkOf(t, entry),
+            text: formatEntry(t, alert, entry, repeats),
+            remark: formatRemark(t, entry),
         })
-        run = 0
+        repeats = 0
     }
     return lines
 }

@@ -7,16 +7,16 @@ import { useAlert } from '../../../context/live/useAlerts'
 import { useServices } from '../../../context/ServicesContext'
 import { getPatrollerName } from '../../../i18n/formatAlert'
 import { isEmergency } from '../../../stores/liveStore'
-import { alertInOneLine } from '../AlertRow'
-import { noteDraft, type NoteKind, NoteDialog } from '../NoteDialog'
+import { formatAlertSummary } from '../AlertRow'
+import { getNoteDraftOptions, type NoteKind, NoteDialog } from '../NoteDialog'
 import { ResolveDialog } from './ResolveDialog'
 
-interface AddNotePromptProps {
+interface AddNoteDialogProps {
     readonly alert: Alert
     readonly onDismiss: () => void
 }
 
-function AddNotePrompt({ alert, onDismiss }: AddNotePromptProps): ReactNode {
+function AddNoteDialog({ alert, onDismiss }: AddNoteDialogProps): ReactNode {
     const { t } = useTranslation()
     const { desk } = useServices()
     const name = getPatrollerName(t, alert)
@@ -26,55 +26,55 @@ function AddNotePrompt({ alert, onDismiss }: AddNotePromptProps): ReactNode {
                 ? { title: t('alerts.noteDialog.emergencyTitle', { name }) }
                 : {
                       title: t('alerts.actions.addNote'),
-                      text: alertInOneLine(t, alert),
+                      text: formatAlertSummary(t, alert),
                   })}
-            draft={noteDraft('note', alert.id)}
+            draft={getNoteDraftOptions('note', alert.id)}
             label={t('alerts.noteDialog.label')}
             hint={t('alerts.noteDialog.hint')}
             actionLabel={t('common.save')}
-            onSave={(written) => desk.addNote(alert.id, written)}
+            onSave={(request) => desk.addNote(alert.id, request)}
             onDismiss={onDismiss}
         />
     )
 }
 
-interface Writing {
+interface NoteTarget {
     readonly kind: NoteKind
     readonly alertId: string
 }
 
-function OpenPrompt({
+function ActiveDialog({
     kind,
     alertId,
     onDismiss,
-}: Writing & { readonly onDismiss: () => void }): ReactNode {
+}: NoteTarget & { readonly onDismiss: () => void }): ReactNode {
     const { alert } = useAlert(alertId)
-    const PromptOfKind = kind === 'note' ? AddNotePrompt : ResolveDialog
-    return alert && <PromptOfKind alert={alert} onDismiss={onDismiss} />
+    const Dialog = kind === 'note' ? AddNoteDialog : ResolveDialog
+    return alert && <Dialog alert={alert} onDismiss={onDismiss} />
 }
 
-interface NotePrompts {
-    readonly prompt: ReactNode
-    readonly write: (kind: NoteKind) => void
+interface NoteDialogs {
+    readonly dialog: ReactNode
+    readonly openNote: (kind: NoteKind) => void
 }
 
-/** The dialogs of the alert that a screen shows. The screen draws them, since a narrow window takes its panel away. */
-export function useNoteDialogs(alertId: string | null): NotePrompts {
+/** The note and resolve dialogs of an alert. The screen renders them, because narrowing the window unmounts its panel. */
+export function useNoteDialogs(alertId: string | null): NoteDialogs {
     const isFocused = useIsFocused()
-    const [writing, setWriting] = useState<Writing | null>(null)
-    if (writing && (writing.alertId !== alertId || !isFocused)) setWriting(null)
+    const [target, setTarget] = useState<NoteTarget | null>(null)
+    if (target && (target.alertId !== alertId || !isFocused)) setTarget(null)
     return {
-        prompt: writing && (
-            <OpenPrompt
-                {...writing}
+        dialog: target && (
+            <ActiveDialog
+                {...target}
                 onDismiss={() => {
                     // A slow save can end after another dialog has opened, or after this one was opened again.
-                    setWriting((open) => (shallow(open, writing) ? null : open))
+                    setTarget((open) => (shallow(open, target) ? null : open))
                 }}
             />
         ),
-        write: (kind) => {
-            if (alertId) setWriting({ kind, alertId })
+        openNote: (kind) => {
+            if (alertId) setTarget({ kind, alertId })
         },
     }
 }

@@ -10,49 +10,49 @@ import { ErrorNotice } from '../../../components/ErrorNotice'
 import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
-import { noteDraft, NoteDialog } from '../NoteDialog'
+import { getNoteDraftOptions, NoteDialog } from '../NoteDialog'
 
 interface BulkActionsProps {
-    readonly tickedIds: string[]
-    readonly tickableIds: readonly string[]
-    readonly onTick: (alertIds: string[]) => void
+    readonly checkedIds: string[]
+    readonly checkableIds: readonly string[]
+    readonly onCheck: (alertIds: string[]) => void
     readonly onDone: () => void
 }
 
-function namesOf(people: readonly Named[]): string {
+function formatUniqueNames(people: readonly Named[]): string {
     return [...new Set(people.map(({ name }) => name))].join(', ')
 }
 
-/** Acknowledges or resolves the ticked routine alerts together. */
+/** Acknowledges or resolves the checked routine alerts together. */
 export function BulkActions({
-    tickedIds,
-    tickableIds,
-    onTick,
+    checkedIds,
+    checkableIds,
+    onCheck,
     onDone,
 }: BulkActionsProps): ReactNode {
     const { t } = useTranslation()
     const { desk, live, toast } = useServices()
     const { user } = useMembership()
-    const [resolving, setResolving] = useState<Alert[] | null>(null)
-    const count = tickedIds.length
-    const all = tickableIds.slice(0, MAX_ALERTS_AT_ONCE)
+    const [alertsToResolve, setAlertsToResolve] = useState<Alert[] | null>(null)
+    const count = checkedIds.length
+    const all = checkableIds.slice(0, MAX_ALERTS_AT_ONCE)
     const hasAll = count > 0 && count >= all.length
     const isTooMany = count > MAX_ALERTS_AT_ONCE
 
-    function report(
-        deed: 'acknowledged' | 'resolved',
+    function showResult(
+        action: 'acknowledged' | 'resolved',
         alerts: readonly Alert[],
     ): void {
-        const doers = alerts.flatMap((alert) => alert[deed]?.by ?? [])
-        const others = doers.filter(({ id }) => id !== user.id)
-        const done = t(`alerts.bulk.${deed}`, {
-            count: doers.length - others.length,
+        const actors = alerts.flatMap((alert) => alert[action]?.by ?? [])
+        const others = actors.filter(({ id }) => id !== user.id)
+        const done = t(`alerts.bulk.${action}`, {
+            count: actors.length - others.length,
         })
         toast(
             others.length > 0
                 ? t('alerts.bulk.othersFirst', {
                       done,
-                      names: namesOf(others),
+                      names: formatUniqueNames(others),
                       others: others.length,
                   })
                 : done,
@@ -60,10 +60,10 @@ export function BulkActions({
         onDone()
     }
 
-    const acknowledging = useMutation({
-        mutationFn: () => desk.acknowledgeSeveral(tickedIds),
+    const acknowledgeMutation = useMutation({
+        mutationFn: () => desk.acknowledgeSeveral(checkedIds),
         onSuccess: ({ alerts }) => {
-            report('acknowledged', alerts)
+            showResult('acknowledged', alerts)
         },
     })
 
@@ -75,7 +75,7 @@ export function BulkActions({
                         ? t('alerts.bulk.limit', {
                               count: MAX_ALERTS_AT_ONCE,
                           })
-                        : acknowledging.error?.message
+                        : acknowledgeMutation.error?.message
                 }
             />
             <View className="flex-row items-center gap-2">
@@ -93,7 +93,7 @@ export function BulkActions({
                         hasAll ? t('alerts.bulk.none') : t('alerts.bulk.all')
                     }
                     onPress={() => {
-                        onTick(hasAll ? [] : all)
+                        onCheck(hasAll ? [] : all)
                     }}
                 />
             </View>
@@ -104,9 +104,9 @@ export function BulkActions({
                     icon="check"
                     label={t('alerts.actions.acknowledge')}
                     disabled={count === 0 || isTooMany}
-                    busy={acknowledging.isPending}
+                    busy={acknowledgeMutation.isPending}
                     onPress={() => {
-                        acknowledging.mutate()
+                        acknowledgeMutation.mutate()
                     }}
                 />
                 <ActionButton
@@ -117,33 +117,35 @@ export function BulkActions({
                     disabled={count === 0 || isTooMany}
                     onPress={() => {
                         const { alerts } = live.store.getState()
-                        setResolving(
-                            tickedIds.flatMap((id) => alerts[id] ?? []),
+                        setAlertsToResolve(
+                            checkedIds.flatMap((id) => alerts[id] ?? []),
                         )
                     }}
                 />
             </View>
-            {resolving && (
+            {alertsToResolve && (
                 <NoteDialog
-                    draft={noteDraft('resolution', 'several')}
+                    draft={getNoteDraftOptions('resolution', 'several')}
                     title={t('alerts.bulk.resolveTitle', {
-                        count: resolving.length,
+                        count: alertsToResolve.length,
                     })}
-                    text={namesOf(
-                        resolving.flatMap(({ patroller }) => patroller ?? []),
+                    text={formatUniqueNames(
+                        alertsToResolve.flatMap(
+                            ({ patroller }) => patroller ?? [],
+                        ),
                     )}
                     label={t('alerts.resolveDialog.label')}
                     hint={t('alerts.resolveDialog.hint')}
                     actionLabel={t('alerts.actions.resolve')}
-                    onSave={async (written) => {
-                        const ids = resolving.map(({ id }) => id)
-                        report(
+                    onSave={async (request) => {
+                        const ids = alertsToResolve.map(({ id }) => id)
+                        showResult(
                             'resolved',
-                            (await desk.resolveSeveral(ids, written)).alerts,
+                            (await desk.resolveSeveral(ids, request)).alerts,
                         )
                     }}
                     onDismiss={() => {
-                        setResolving(null)
+                        setAlertsToResolve(null)
                     }}
                 />
             )}

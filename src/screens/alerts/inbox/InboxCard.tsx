@@ -24,12 +24,12 @@ import { ElapsedTime } from '../../../components/desk/ElapsedTime'
 interface InboxCardProps {
     readonly alert: Alert
     readonly selected: boolean
-    /** A check box, where it otherwise opens the alert. */
-    readonly tickable: boolean
+    /** Makes the card a checkbox instead of a button that opens the alert. */
+    readonly checkable: boolean
     readonly onPress: (alertId: string) => void
 }
 
-function StatusOf({
+function AlertStatusChip({
     alert: { status, acknowledged },
 }: Pick<InboxCardProps, 'alert'>): ReactNode {
     const { t } = useTranslation()
@@ -49,7 +49,7 @@ function StatusOf({
 export function InboxCard({
     alert,
     selected,
-    tickable,
+    checkable,
     onPress,
 }: InboxCardProps): ReactNode {
     const { t } = useTranslation()
@@ -57,8 +57,8 @@ export function InboxCard({
     const { primary } = usePalette()
     return (
         <Touchable
-            role={tickable ? 'checkbox' : 'button'}
-            aria-checked={tickable ? selected : undefined}
+            role={checkable ? 'checkbox' : 'button'}
+            aria-checked={checkable ? selected : undefined}
             borderless
             style={{ borderRadius: sizes.radius }}
             onPress={() => {
@@ -66,7 +66,7 @@ export function InboxCard({
             }}
         >
             <Panel selected={selected} className="flex-row gap-3 p-3">
-                {tickable ? (
+                {checkable ? (
                     <View className="h-9 w-9 items-center justify-center">
                         <Icon
                             name={
@@ -101,7 +101,7 @@ export function InboxCard({
                                 <ElapsedTime since={alert.raisedAt} as="ago" />
                             )}
                         </AppText>
-                        <StatusOf alert={alert} />
+                        <AlertStatusChip alert={alert} />
                     </View>
                 </View>
             </Panel>

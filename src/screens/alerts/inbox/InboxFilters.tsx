@@ -21,9 +21,9 @@ export function InboxFilters({
     onChange,
 }: InboxFiltersProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useApiQuery(alertsApi.counts)
-    const isStale = useIsStale(reading)
-    const counts = reading.data
+    const query = useApiQuery(alertsApi.counts)
+    const isStale = useIsStale(query)
+    const counts = query.data
     return (
         <>
             <FigureCard

@@ -60,13 +60,13 @@ export function InboxScreen(): ReactNode {
     const { t } = useTranslation()
     const { queries } = useServices()
     const isWide = useWide()
-    const mapPlace = useExtraWide() ? 'beside' : 'within'
+    const mapPlacement = useExtraWide() ? 'beside' : 'within'
     const unresolved = useUnresolvedAlerts()
     const waiting = useWaitingAlerts()
     const [filter, setFilter] = useState<InboxFilter>({ status: 'unresolved' })
     const [openId, setOpenId] = useState<string | null>(null)
-    const [ticks, setTicks] = useState<string[] | null>(null)
-    const { prompt, write } = useNoteDialogs(openId)
+    const [checked, setChecked] = useState<string[] | null>(null)
+    const { dialog, openNote } = useNoteDialogs(openId)
 
     const { type, status = 'unresolved' } = filter
     const matching = (waiting.data ?? []).filter(
@@ -74,18 +74,18 @@ export function InboxScreen(): ReactNode {
             (!type || alert.facts.type === type) &&
             (status === 'unresolved' || alert.status === status),
     )
-    const tickableIds = matching
+    const checkableIds = matching
         .filter((alert) => !isEmergency(alert))
         .map(({ id }) => id)
-    const tickedIds = tickableIds.filter((id) => ticks?.includes(id))
+    const checkedIds = checkableIds.filter((id) => checked?.includes(id))
     const isPaged =
         isTruncated(unresolved) ||
         filter.status === undefined ||
         filter.status === 'resolved'
     const elsewhere = waiting.elsewhere.length
     const whenEmpty = <NoAlerts filter={filter} onChange={setFilter} />
-    const [mostPressing] = matching
-    if (openId === null && mostPressing) setOpenId(mostPressing.id)
+    const [mostUrgent] = matching
+    if (openId === null && mostUrgent) setOpenId(mostUrgent.id)
 
     function open(alertId: string): void {
         if (isWide) setOpenId(alertId)
@@ -93,26 +93,26 @@ export function InboxScreen(): ReactNode {
     }
 
     function toggle(alertId: string): void {
-        setTicks(
-            tickedIds.includes(alertId)
-                ? tickedIds.filter((id) => id !== alertId)
-                : [...tickedIds, alertId],
+        setChecked(
+            checkedIds.includes(alertId)
+                ? checkedIds.filter((id) => id !== alertId)
+                : [...checkedIds, alertId],
         )
     }
 
-    function cardFor(alert: Alert): ReactNode {
-        const tickable = ticks !== null && tickableIds.includes(alert.id)
+    function renderCard(alert: Alert): ReactNode {
+        const checkable = checked !== null && checkableIds.includes(alert.id)
         return (
             <InboxCard
                 key={alert.id}
                 alert={alert}
-                tickable={tickable}
+                checkable={checkable}
                 selected={
-                    tickable
-                        ? tickedIds.includes(alert.id)
+                    checkable
+                        ? checkedIds.includes(alert.id)
                         : isWide && alert.id === openId
                 }
-                onPress={tickable ? toggle : open}
+                onPress={checkable ? toggle : open}
             />
         )
     }
@@ -125,8 +125,8 @@ export function InboxScreen(): ReactNode {
                     <AlertPanel
                         key={openId}
                         alertId={openId}
-                        mapPlace={mapPlace}
-                        onWrite={write}
+                        mapPlacement={mapPlacement}
+                        onOpenNote={openNote}
                     />
                 ) : (
                     <StatusMessage
@@ -141,32 +141,32 @@ export function InboxScreen(): ReactNode {
             <Page
                 title={t('common.destinations.alerts')}
                 actions={
-                    (ticks !== null || tickableIds.length > 1) && (
+                    (checked !== null || checkableIds.length > 1) && (
                         <IconAction
                             icon={
-                                ticks
+                                checked
                                     ? 'close'
                                     : 'checkbox-multiple-marked-outline'
                             }
                             label={
-                                ticks
+                                checked
                                     ? t('alerts.bulk.end')
                                     : t('alerts.bulk.begin')
                             }
                             onPress={() => {
-                                setTicks(ticks ? null : [])
+                                setChecked(checked ? null : [])
                             }}
                         />
                     )
                 }
                 footer={
-                    ticks && (
+                    checked && (
                         <BulkActions
-                            tickedIds={tickedIds}
-                            tickableIds={tickableIds}
-                            onTick={setTicks}
+                            checkedIds={checkedIds}
+                            checkableIds={checkableIds}
+                            onCheck={setChecked}
                             onDone={() => {
-                                setTicks(null)
+                                setChecked(null)
                             }}
                         />
                     )
@@ -183,14 +183,14 @@ export function InboxScreen(): ReactNode {
                 <PressScope resetKey={String(elsewhere > 0)}>
                     {isPaged ? (
                         <History filter={filter} whenEmpty={whenEmpty}>
-                            {cardFor}
+                            {renderCard}
                         </History>
                     ) : (
                         <QueryView query={waiting}>
                             {() =>
                                 matching.length > 0 ? (
                                     <CappedList items={matching}>
-                                        {cardFor}
+                                        {renderCard}
                                     </CappedList>
                                 ) : (
                                     whenEmpty
@@ -199,7 +199,7 @@ export function InboxScreen(): ReactNode {
                         </QueryView>
                     )}
                 </PressScope>
-                {prompt}
+                {dialog}
             </Page>
         </SplitView>
     )

@@ -12,7 +12,7 @@ interface NoAlertsProps {
     readonly onChange: (filter: InboxFilter) => void
 }
 
-/** It says that nothing is waiting only where nothing could be hidden. */
+/** Shows "all clear" only when no filter or outdated build could be hiding an alert. */
 export function NoAlerts({
     filter: { type, status },
     onChange,

@@ -17,7 +17,7 @@ interface AcknowledgedEmergencyStripProps {
     readonly onOpen: () => void
 }
 
-/** An emergency that is acknowledged, and stays in sight until it is resolved. */
+/** An acknowledged emergency, which stays visible until it is resolved. */
 export function AcknowledgedEmergencyStrip({
     alert,
     onOpen,

@@ -18,10 +18,12 @@ function DataAge(): ReactNode {
 }
 
 interface ConnectionStripProps {
-    readonly link: 'reconnecting' | 'offline'
+    readonly connectionStatus: 'reconnecting' | 'offline'
 }
 
-export function ConnectionStrip({ link }: ConnectionStripProps): ReactNode {
+export function ConnectionStrip({
+    connectionStatus,
+}: ConnectionStripProps): ReactNode {
     const { t } = useTranslation()
     const { live, desk } = useServices()
     const isSounding = useStore(
@@ -30,15 +32,15 @@ export function ConnectionStrip({ link }: ConnectionStripProps): ReactNode {
     )
     return (
         <WarningStrip
-            {...CONNECTION_STYLES[link]}
-            text={t(`desk.connection.notices.${link}`)}
-            aside={<DataAge />}
-            remedy={t(
+            {...CONNECTION_STYLES[connectionStatus]}
+            text={t(`desk.connection.notices.${connectionStatus}`)}
+            detail={<DataAge />}
+            actionLabel={t(
                 isSounding
                     ? 'desk.connection.silence'
                     : 'desk.connection.reconnect',
             )}
-            onRemedy={isSounding ? desk.silenceOutage : live.reconnect}
+            onAction={isSounding ? desk.silenceOutage : live.reconnect}
         />
     )
 }

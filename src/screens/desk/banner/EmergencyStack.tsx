@@ -13,10 +13,10 @@ import { useWide } from '../../../theme/useWide'
 import { OpenEmergencyStrip } from './OpenEmergencyStrip'
 import { AcknowledgedEmergencyStrip } from './AcknowledgedEmergencyStrip'
 
-const MOST_OF_THE_SCREEN = 0.55
+const MAX_HEIGHT_RATIO = 0.55
 
 interface EmergencyStackProps {
-    /** Unresolved, the most pressing first. */
+    /** Unresolved, the most urgent first. */
     readonly emergencies: readonly Alert[]
 }
 
@@ -34,20 +34,20 @@ export function EmergencyStack({
     const isWide = useWide()
     const pathname = usePathname()
     const hasPanel = isWide && pathname === '/desk'
-    const [isUnfolded, setIsUnfolded] = useState(false)
-    const room = isWide ? 3 : 1
-    // While the desk rings there is always an Acknowledge in sight, even if only for a call sent by mistake.
+    const [isExpanded, setIsExpanded] = useState(false)
+    const maxVisible = isWide ? 3 : 1
+    // While the alarm sounds, an Acknowledge button is always visible, even for an SOS sent by mistake.
     const firstOpen = emergencies.find(isOpen)
-    const inSight = emergencies.filter(
-        (alert, index) => index < room || alert === firstOpen,
+    const visible = emergencies.filter(
+        (alert, index) => index < maxVisible || alert === firstOpen,
     )
-    const folded = emergencies.filter((alert) => !inSight.includes(alert))
-    const foldTone = folded.some(isOpen) ? 'emergency' : 'bad'
+    const collapsed = emergencies.filter((alert) => !visible.includes(alert))
+    const toggleTone = collapsed.some(isOpen) ? 'emergency' : 'bad'
 
-    function stripFor(alert: Alert): ReactNode {
+    function renderStrip(alert: Alert): ReactNode {
         const { id } = alert
         const open = (): void => {
-            setIsUnfolded(false)
+            setIsExpanded(false)
             selection.select({ kind: 'alert', id })
             if (!hasPanel && pathname !== `/alert/${id}`)
                 router.push(`/alert/${id}`)
@@ -65,34 +65,36 @@ export function EmergencyStack({
             className="gap-px"
         >
             <ScrollView
-                style={{ maxHeight: height * MOST_OF_THE_SCREEN, flexGrow: 0 }}
+                style={{ maxHeight: height * MAX_HEIGHT_RATIO, flexGrow: 0 }}
                 contentContainerClassName="gap-px"
             >
                 <GuardedRows>
-                    {(isUnfolded ? emergencies : inSight).map(stripFor)}
+                    {(isExpanded ? emergencies : visible).map(renderStrip)}
                 </GuardedRows>
             </ScrollView>
-            {folded.length > 0 && (
-                <View style={{ backgroundColor: palette[foldTone].background }}>
+            {collapsed.length > 0 && (
+                <View
+                    style={{ backgroundColor: palette[toggleTone].background }}
+                >
                     <Touchable
-                        aria-expanded={isUnfolded}
+                        aria-expanded={isExpanded}
                         onPress={() => {
-                            setIsUnfolded(!isUnfolded)
+                            setIsExpanded(!isExpanded)
                         }}
                     >
                         <View className="min-h-11 flex-row items-center justify-center gap-1">
-                            <AppText variant="labelLarge" tone={foldTone}>
-                                {isUnfolded
+                            <AppText variant="labelLarge" tone={toggleTone}>
+                                {isExpanded
                                     ? t('desk.banner.fewer')
                                     : t('desk.banner.more', {
-                                          count: folded.length,
+                                          count: collapsed.length,
                                       })}
                             </AppText>
                             <Icon
                                 name={
-                                    isUnfolded ? 'chevron-up' : 'chevron-down'
+                                    isExpanded ? 'chevron-up' : 'chevron-down'
                                 }
-                                color={palette[foldTone].foreground}
+                                color={palette[toggleTone].foreground}
                             />
                         </View>
                     </Touchable>

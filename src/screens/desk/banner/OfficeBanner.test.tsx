@@ -13,23 +13,23 @@ const acknowledgeButton = (name = 'Amara Osei') =>
 
 test('the banner counts the wait, and confirms each press until the server has it', async () => {
     const { server, publish } = await openOffice('/rounds')
-    const call = sampleAlert()
+    const emergency = sampleAlert()
     server.on(alertsApi.shown, () => {
         throw new ScriptedRefusal(503, 'Busy')
     })
 
-    await publish(call)
-    server.on(alertsApi.shown, call)
+    await publish(emergency)
+    server.on(alertsApi.shown, emergency)
     await advanceTime(7 * SECOND)
     expect(screen.getByText('0:07')).toBeOnTheScreen()
-    await publish(changed(call, { presses: 2 }))
+    await publish(changed(emergency, { presses: 2 }))
 
     const bodies = server.callsTo(alertsApi.shown).map(({ body }) => body)
     expect(bodies.map(({ presses }) => presses)).toEqual([1, 1, 2])
     expect(new Set(bodies.map(({ deskId }) => deskId)).size).toBe(1)
 })
 
-test('a phone shows the longest-waiting call, and the next once that is acknowledged', async () => {
+test('a phone shows the longest-waiting emergency, and the next once that is acknowledged', async () => {
     const first = sampleAlert({ waitingSince: NIGHT - SECOND })
     const second = sampleAlert({
         patroller: { ...PEOPLE.admin, name: 'Mina Park' },
@@ -55,7 +55,7 @@ test('a phone shows the longest-waiting call, and the next once that is acknowle
     ).toBeOnTheScreen()
 })
 
-test('an acknowledgement that does not get through says so, and the desk rings on', async () => {
+test('an acknowledgement that does not get through says so, and the alarm continues', async () => {
     const { phone, services, user } = await openOffice('/rounds', {
         alerts: [sampleAlert()],
     })

@@ -15,7 +15,7 @@ import { ConnectionStrip } from './ConnectionStrip'
 import { UpdateStrip } from './UpdateStrip'
 import { WarningStrip } from './WarningStrip'
 
-/** Lies across every operator and admin screen: the emergencies, then whatever would keep the next from being heard. */
+/** The top of every operator and admin screen: emergencies, then connection, sound and update warnings. */
 export function OfficeBanner(): ReactNode {
     const { t } = useTranslation()
     const { live, devices, updates } = useServices()
@@ -26,14 +26,20 @@ export function OfficeBanner(): ReactNode {
     )
     const soundBlocked = useStore(live.store, (state) => state.soundBlocked)
     const hasUpdate = useStore(updates, hasUpdateNotice)
-    const link = useConnectionStatus()
-    const isCutOff = link === 'reconnecting' || link === 'offline'
+    const connectionStatus = useConnectionStatus()
+    const isDisconnected =
+        connectionStatus === 'reconnecting' || connectionStatus === 'offline'
     const isRinging = emergencies[0]?.status === 'open'
-    if (emergencies.length === 0 && !isCutOff && !soundBlocked && !hasUpdate)
+    if (
+        emergencies.length === 0 &&
+        !isDisconnected &&
+        !soundBlocked &&
+        !hasUpdate
+    )
         return null
 
     const layout = [
-        isCutOff,
+        isDisconnected,
         soundBlocked,
         ...emergencies.map(({ status }) => status),
     ].join()
@@ -51,19 +57,23 @@ export function OfficeBanner(): ReactNode {
                     <EmergencyStack emergencies={emergencies} />
                 )}
                 <PressScope resetKey={layout}>
-                    {isCutOff && <ConnectionStrip link={link} />}
+                    {isDisconnected && (
+                        <ConnectionStrip connectionStatus={connectionStatus} />
+                    )}
                     {soundBlocked && (
                         <WarningStrip
                             icon="volume-off"
                             tone="warn"
                             text={t('desk.sound.blocked')}
-                            aside={!isRinging && t('desk.sound.blockedHint')}
-                            remedy={t('desk.sound.unblock')}
-                            onRemedy={() => void devices.alarm.unblock()}
+                            detail={!isRinging && t('desk.sound.blockedHint')}
+                            actionLabel={t('desk.sound.unblock')}
+                            onAction={() => void devices.alarm.unblock()}
                         />
                     )}
-                    {/* A page that is reloaded offline does not come back by itself. */}
-                    {hasUpdate && link !== 'offline' && <UpdateStrip />}
+                    {/* A page that is reloaded offline fails to load, and the browser does not retry. */}
+                    {hasUpdate && connectionStatus !== 'offline' && (
+                        <UpdateStrip />
+                    )}
                 </PressScope>
             </View>
         </View>

@@ -19,9 +19,9 @@ export function UpdateStrip(): ReactNode {
             icon="update"
             tone={outdated ? 'warn' : 'primary'}
             text={newBuild ? t('update.ready') : t('update.needed')}
-            aside={outdated && t('update.outdated')}
-            remedy={newBuild ? t('update.reload') : t('common.close')}
-            onRemedy={newBuild ? () => devices.webBuild?.reload() : dismiss}
+            detail={outdated && t('update.outdated')}
+            actionLabel={newBuild ? t('update.reload') : t('common.close')}
+            onAction={newBuild ? () => devices.webBuild?.reload() : dismiss}
         />
     )
 }

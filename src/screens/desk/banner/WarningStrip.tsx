@@ -10,20 +10,20 @@ import { sizes } from '../../../theme/tokens'
 
 interface WarningStripProps extends StatusStyle {
     readonly text: string
-    /** Follows the text. It may tick, since a screen reader is not told when it changes. */
-    readonly aside?: ReactNode
-    readonly remedy: string
-    readonly onRemedy: () => void
+    /** Follows the text, outside the live region, so it may update every second. */
+    readonly detail?: ReactNode
+    readonly actionLabel: string
+    readonly onAction: () => void
 }
 
-/** Something that is wrong with the desk itself, with one press to put it right. */
+/** A warning about the desk itself, with one action that fixes it. */
 export function WarningStrip({
     icon,
     tone,
     text,
-    aside,
-    remedy,
-    onRemedy,
+    detail,
+    actionLabel,
+    onAction,
 }: WarningStripProps): ReactNode {
     const { foreground, background } = usePalette()[tone]
     return (
@@ -42,20 +42,20 @@ export function WarningStrip({
                 >
                     {text}
                 </AppText>
-                {aside ? (
+                {detail ? (
                     <AppText variant="bodySmall" tone={tone} tabular>
-                        {aside}
+                        {detail}
                     </AppText>
                 ) : null}
             </View>
-            <PressGuard resetKey={remedy}>
+            <PressGuard resetKey={actionLabel}>
                 <Button
                     compact
                     textColor={foreground}
                     contentStyle={{ minHeight: sizes.target }}
-                    onPress={onRemedy}
+                    onPress={onAction}
                 >
-                    {remedy}
+                    {actionLabel}
                 </Button>
             </PressGuard>
         </View>

@@ -8,21 +8,18 @@ import { usePosition } from '../../../context/live/useBoard'
 import { useNow } from '../../../context/useNow'
 import { useFormats } from '../../../i18n/formats'
 import type { BoardRound } from '../../../services/live/roundUrgency'
+import { formatPatrollerNames } from '../../../services/reports/columns'
 import { UrgencyChip } from './UrgencyChip'
 
-/** Whoever walks the round, or is meant to. */
-export function formatPatrollerNames(
+/** The round's patroller, or its assignees until it starts. */
+export function formatRoundPatrollers(
     t: TFunction,
-    { patroller, assignees }: RoundSummary,
+    round: RoundSummary,
 ): string {
-    return (
-        patroller?.name ??
-        (assignees.map(({ name }) => name).join(', ') ||
-            t('desk.rounds.nobody'))
-    )
+    return formatPatrollerNames(round) || t('desk.rounds.nobody')
 }
 
-/** Ticking text: when the patroller was last seen, or where the round stands in its window. */
+/** When the patroller was last seen, or the time relative to the round's window. Updates every second. */
 export function RoundTiming({ round }: Pick<BoardRound, 'round'>): ReactNode {
     const { t } = useTranslation()
     const { time, span, ago } = useFormats()
@@ -34,18 +31,18 @@ export function RoundTiming({ round }: Pick<BoardRound, 'round'>): ReactNode {
             ? t('desk.rounds.seen', { ago: ago(now - position.at) })
             : t('desk.rounds.notSeen')
 
-    let standing: string = t('desk.rounds.left', {
+    let timing: string = t('desk.rounds.left', {
         span: span(windowEnd - now),
     })
     if (hasEnded(round))
-        standing = t('desk.rounds.ended', {
+        timing = t('desk.rounds.ended', {
             time: time(round.endedAt ?? windowEnd, clock),
         })
     else if (now < scheduledStart)
-        standing = t('desk.rounds.startsIn', {
+        timing = t('desk.rounds.startsIn', {
             span: span(scheduledStart - now),
         })
-    return `${time(scheduledStart, clock)}–${time(windowEnd, clock)} · ${standing}`
+    return `${time(scheduledStart, clock)}–${time(windowEnd, clock)} · ${timing}`
 }
 
 interface BoardRoundCardProps extends BoardRound {
@@ -63,7 +60,7 @@ export function BoardRoundCard({
     return (
         <RoundCard
             round={round}
-            subtitle={formatPatrollerNames(t, round)}
+            subtitle={formatRoundPatrollers(t, round)}
             footnote={
                 <>
                     {round.site.name} · <RoundTiming round={round} />

@@ -39,7 +39,7 @@ function BoardFigures({
                 {
                     label: t('desk.rounds.groups.atRisk'),
                     ...count(
-                        (watched) => getRoundGroup(watched) === 'atRisk',
+                        (boardRound) => getRoundGroup(boardRound) === 'atRisk',
                         'warn',
                     ),
                 },
@@ -54,7 +54,7 @@ export function BoardScreen(): ReactNode {
     const siteId = useChosenSite()
     const board = useSiteBoard()
     const isWide = useWide()
-    const mapPlace = useExtraWide() ? 'beside' : 'within'
+    const mapPlacement = useExtraWide() ? 'beside' : 'within'
     const [openId, setOpenId] = useState<string | null>(null)
     const [mostUrgent] = board.data ?? []
     if (openId === null && mostUrgent) setOpenId(mostUrgent.round.id)
@@ -64,17 +64,17 @@ export function BoardScreen(): ReactNode {
         else router.push(`/round/${roundId}`)
     }
 
-    function roundsIn(groups: readonly RoundGroup[]): BoardRound[] {
+    function filterRounds(groups: readonly RoundGroup[]): BoardRound[] {
         return (
-            board.data?.filter((watched) =>
-                groups.includes(getRoundGroup(watched)),
+            board.data?.filter((boardRound) =>
+                groups.includes(getRoundGroup(boardRound)),
             ) ?? []
         )
     }
 
-    function section(group: RoundGroup, index: number): ReactNode {
-        const members = roundsIn([group])
-        const above = roundsIn(ROUND_GROUPS.slice(0, index))
+    function renderSection(group: RoundGroup, index: number): ReactNode {
+        const members = filterRounds([group])
+        const above = filterRounds(ROUND_GROUPS.slice(0, index))
         if (members.length === 0) return null
         return (
             <Fragment key={group}>
@@ -102,7 +102,7 @@ export function BoardScreen(): ReactNode {
                     <RoundPanel
                         key={openId}
                         roundId={openId}
-                        mapPlace={mapPlace}
+                        mapPlacement={mapPlacement}
                     />
                 ) : (
                     <StatusMessage
@@ -134,7 +134,7 @@ export function BoardScreen(): ReactNode {
                                     hint={t('desk.rounds.emptyHint')}
                                 />
                             )}
-                            {ROUND_GROUPS.map(section)}
+                            {ROUND_GROUPS.map(renderSection)}
                         </>
                     )}
                 </QueryView>

@@ -10,10 +10,14 @@ interface LiveRoundScreenProps {
 
 export function LiveRoundScreen({ roundId }: LiveRoundScreenProps): ReactNode {
     const { t } = useTranslation()
-    const mapPlace = useWide() ? 'beside' : 'within'
+    const mapPlacement = useWide() ? 'beside' : 'within'
     return (
         <Page bare width="full" title={t('desk.round.pageTitle')}>
-            <RoundPanel key={roundId} roundId={roundId} mapPlace={mapPlace} />
+            <RoundPanel
+                key={roundId}
+                roundId={roundId}
+                mapPlacement={mapPlacement}
+            />
         </Page>
     )
 }

@@ -15,7 +15,7 @@ import { useServices } from '../../../context/ServicesContext'
 import { useDraft } from '../../../context/useDraft'
 import { useApiQuery } from '../../../context/useApiQuery'
 
-const MOST_LISTED = 16
+const MAX_LISTED = 16
 
 interface ReassignDialogProps {
     readonly round: RoundSummary
@@ -48,7 +48,7 @@ export function ReassignDialog({
     const matching = patrollers.filter(({ displayName }) =>
         matchesSearch(displayName, search),
     )
-    const offered = matching.slice(0, MOST_LISTED)
+    const offered = matching.slice(0, MAX_LISTED)
     const listed = patrollers.filter(
         (patroller) =>
             chosen.includes(patroller.id) || offered.includes(patroller),
@@ -81,7 +81,7 @@ export function ReassignDialog({
             dirty={draft.unsaved}
             onDismiss={onDismiss}
         >
-            {patrollers.length > MOST_LISTED && (
+            {patrollers.length > MAX_LISTED && (
                 <SearchField
                     label={t('common.search')}
                     value={search}
@@ -118,7 +118,7 @@ export function ReassignDialog({
                         <FieldHelperText
                             error={fieldState.error?.message}
                             hint={
-                                matching.length > MOST_LISTED
+                                matching.length > MAX_LISTED
                                     ? t('desk.round.narrow')
                                     : undefined
                             }

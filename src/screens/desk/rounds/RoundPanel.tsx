@@ -22,16 +22,16 @@ import { AlertRow } from '../../alerts/AlertRow'
 import { LiveMap } from '../../../components/desk/LiveMap'
 import {
     MapAndPanel,
-    type MapPlace,
+    type MapPlacement,
 } from '../../../components/desk/MapAndPanel'
 import { PanelHeading } from '../../../components/desk/PanelHeading'
 import { PendingPanel } from '../../../components/desk/PendingPanel'
 import { usePanelThread } from '../../messages/usePanelThread'
 import { UrgencyChip } from './UrgencyChip'
 import { ReassignDialog } from './ReassignDialog'
-import { RoundTiming, formatPatrollerNames } from './BoardRoundCard'
+import { RoundTiming, formatRoundPatrollers } from './BoardRoundCard'
 
-interface OfRound {
+interface RoundProps {
     readonly round: Round
 }
 
@@ -39,8 +39,8 @@ function openAlert(alertId: string): void {
     router.push(`/alert/${alertId}`)
 }
 
-function RoundDisplayStatus({ round }: OfRound): ReactNode {
-    const [watched] = toBoardRounds(
+function RoundStatusLine({ round }: RoundProps): ReactNode {
+    const [boardRound] = toBoardRounds(
         [round],
         useUnresolvedAlerts(),
         useSlowNow(),
@@ -48,7 +48,7 @@ function RoundDisplayStatus({ round }: OfRound): ReactNode {
     return (
         <>
             <View className="flex-row flex-wrap items-center justify-between gap-2">
-                {watched && <UrgencyChip {...watched} />}
+                {boardRound && <UrgencyChip {...boardRound} />}
                 <AppText variant="bodySmall" tone="neutral" tabular>
                     <RoundTiming round={round} />
                 </AppText>
@@ -58,7 +58,7 @@ function RoundDisplayStatus({ round }: OfRound): ReactNode {
     )
 }
 
-function RoundProgress({ round }: OfRound): ReactNode {
+function RoundProgress({ round }: RoundProps): ReactNode {
     const { t } = useTranslation()
     const { time } = useFormats()
     const position = usePosition(round.id)
@@ -131,31 +131,33 @@ function RoundProgress({ round }: OfRound): ReactNode {
 
 interface RoundPanelProps {
     readonly roundId: string
-    readonly mapPlace: MapPlace
+    readonly mapPlacement: MapPlacement
     readonly onClose?: () => void
 }
 
 /** A round's live progress. */
 export function RoundPanel({
     roundId,
-    mapPlace,
+    mapPlacement,
     onClose,
 }: RoundPanelProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useApiQuery(roundsApi.read, { params: { roundId } })
-    const { thread, message } = usePanelThread()
+    const query = useApiQuery(roundsApi.read, { params: { roundId } })
+    const { thread, openThread } = usePanelThread()
     const [isReassigning, setIsReassigning] = useState(false)
-    const round = reading.data
-    if (!round) return <PendingPanel reading={reading} onClose={onClose} />
+    const round = query.data
+    if (!round) return <PendingPanel query={query} onClose={onClose} />
 
-    const name = formatPatrollerNames(t, round)
+    const name = formatRoundPatrollers(t, round)
     return (
         <MapAndPanel
             label={t('desk.round.pageTitle')}
-            mapPlace={mapPlace}
-            map={<LiveMap roundId={roundId} large={mapPlace === 'beside'} />}
-            cover={thread}
-            head={
+            mapPlacement={mapPlacement}
+            map={
+                <LiveMap roundId={roundId} large={mapPlacement === 'beside'} />
+            }
+            overlay={thread}
+            header={
                 <>
                     <PanelHeading
                         leading={<IconDisc icon="routes" tone="primary" />}
@@ -163,7 +165,7 @@ export function RoundPanel({
                         detail={`${name} · ${round.site.name}`}
                         onClose={onClose}
                     />
-                    <RoundDisplayStatus round={round} />
+                    <RoundStatusLine round={round} />
                 </>
             }
             footer={
@@ -174,7 +176,7 @@ export function RoundPanel({
                         icon="message-text-outline"
                         label={t('alerts.actions.message')}
                         onPress={() => {
-                            message({
+                            openThread({
                                 threadId: roundId,
                                 name,
                                 addressee: round.patroller ?? undefined,

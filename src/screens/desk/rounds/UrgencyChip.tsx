@@ -6,7 +6,7 @@ import { useIsStale } from '../../../context/live/useIsStale'
 import type { BoardRound } from '../../../services/live/roundUrgency'
 import { URGENCY_STYLES } from '../../../components/desk/urgencyStyles'
 
-/** A desk that is cut off cannot vouch for "On time", and gives the round's plain status. */
+/** A disconnected desk cannot know that a round is "On time", so it shows the round's status instead. */
 export function UrgencyChip({ round, urgency }: BoardRound): ReactNode {
     const { t } = useTranslation()
     const isStale = useIsStale()

@@ -17,12 +17,12 @@ import { usePagedQuery } from '../../../context/useApiQuery'
 import { useFormats } from '../../../i18n/formats'
 import { useWide } from '../../../theme/useWide'
 import { patrolPaths } from '../patrolPaths'
-import { PATROL_PANE } from '../MapSplitView'
+import { PATROL_PANE_WIDTH } from '../MapSplitView'
 import { PatrolRoundCard } from './PatrolRoundCard'
 import { RoundMap } from '../RoundMap'
 import { SummaryBody } from '../summary/SummaryBody'
 
-/** A round that ended on this phone is history before the server has heard of it. */
+/** A round that ended on this phone is listed even before it has synced. */
 function withEndedToday(
     stored: readonly RoundSummary[],
     today: readonly RoundSummary[],
@@ -105,7 +105,7 @@ export function PastRoundsScreen(): ReactNode {
     )
     return (
         <SplitView
-            listWidth={PATROL_PANE}
+            listWidth={PATROL_PANE_WIDTH}
             detail={
                 shownId ? (
                     <PastRoundPane key={shownId} roundId={shownId} />

@@ -15,7 +15,7 @@ import { useIsStale } from '../../../context/live/useIsStale'
 import { useMembership } from '../../../context/useMembership'
 import { useNow } from '../../../context/useNow'
 import { patrolPaths } from '../patrolPaths'
-import { agendaOf } from '../agenda'
+import { groupAgenda } from '../agenda'
 import { MapSplitView } from '../MapSplitView'
 import { PatrolRoundCard } from './PatrolRoundCard'
 import { RoundMap } from '../RoundMap'
@@ -31,10 +31,10 @@ function open(round: Round): void {
 export function RoundsToDoScreen(): ReactNode {
     const { t } = useTranslation()
     const { user } = useMembership()
-    const reading = useMyRounds()
-    const isStale = useIsStale(reading)
-    const rounds = reading.data ?? []
-    const agenda = agendaOf(rounds, user.id, useNow(5 * SECOND))
+    const query = useMyRounds()
+    const isStale = useIsStale(query)
+    const rounds = query.data ?? []
+    const agenda = groupAgenda(rounds, user.id, useNow(5 * SECOND))
     const [first] = SECTIONS.flatMap((section) => agenda[section])
     const count = (status: Round['status']): number =>
         rounds.filter((round) => round.status === status).length
@@ -47,13 +47,13 @@ export function RoundsToDoScreen(): ReactNode {
                     icon="refresh"
                     tone="neutral"
                     label={t('patrol.list.refresh')}
-                    onPress={() => void reading.refetch()}
+                    onPress={() => void query.refetch()}
                 />
             }
-            onRefresh={reading.refetch}
+            onRefresh={query.refetch}
         >
             {/* The offline notice gives this list's age, so it is shown even when it is empty. */}
-            <QueryView query={reading} empty={false}>
+            <QueryView query={query} empty={false}>
                 {() =>
                     first ? (
                         <>

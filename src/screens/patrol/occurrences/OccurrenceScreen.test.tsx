@@ -6,7 +6,7 @@ import { DEPOT } from '../../../test/samples'
 
 const description = () => screen.getByLabelText('What happened')
 
-async function describing(text: string) {
+async function openWithDescription(text: string) {
     const round = startedRound()
     const app = await openPatrolApp(`/patrol/round/${round.id}`, [round], {
         phone: { point: DEPOT },
@@ -18,7 +18,7 @@ async function describing(text: string) {
 }
 
 test('an occurrence needs a severity and 10 to 1,000 characters, and takes three photos and the position', async () => {
-    const { press, user, queued } = await describing('x'.repeat(1001))
+    const { press, user, queued } = await openWithDescription('x'.repeat(1001))
     await press('Save occurrence')
     expect(
         await screen.findByText('Use at most 1000 characters.'),
@@ -49,7 +49,9 @@ test('an occurrence needs a severity and 10 to 1,000 characters, and takes three
 })
 
 test('typed text survives a full disk, and going back asks first', async () => {
-    const { press, fillDisk } = await describing('The barrier arm is bent.')
+    const { press, fillDisk } = await openWithDescription(
+        'The barrier arm is bent.',
+    )
     await press('Low', 'radio')
     fillDisk()
 
@@ -61,8 +63,8 @@ test('typed text survives a full disk, and going back asks first', async () => {
     expect(description()).toHaveDisplayValue('The barrier arm is bent.')
 })
 
-test("an edit that the round's end overtakes is saved as a new occurrence", async () => {
-    const { press, user, change, wait, queued } = await describing(
+test('an edit that is still open when the round ends is saved as a new occurrence', async () => {
+    const { press, user, change, wait, queued } = await openWithDescription(
         'The barrier arm is bent.',
     )
     await press('Low', 'radio')

@@ -25,7 +25,10 @@ interface OwnOccurrenceProps extends RoundOccurrencesProps {
     readonly occurrence: Occurrence
 }
 
-function Changes({ round, occurrence }: OwnOccurrenceProps): ReactNode {
+function OccurrenceActions({
+    round,
+    occurrence,
+}: OwnOccurrenceProps): ReactNode {
     const { t } = useTranslation()
     const { patrol } = useServices()
     const [isDeleting, setDeleting] = useState(false)
@@ -93,7 +96,7 @@ function OwnOccurrence({ round, occurrence }: OwnOccurrenceProps): ReactNode {
                 </View>
             )}
             {delivery !== 'refused' && !hasEnded(round) && (
-                <Changes round={round} occurrence={occurrence} />
+                <OccurrenceActions round={round} occurrence={occurrence} />
             )}
         </>
     )

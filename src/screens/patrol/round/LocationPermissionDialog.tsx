@@ -5,15 +5,15 @@ import { FormDialog } from '../../../components/forms/FormDialog'
 import { Notice } from '../../../components/Notice'
 import { useServices } from '../../../context/ServicesContext'
 
-export type LocationBar = 'denied' | 'approximate'
+export type BlockingPermission = 'denied' | 'approximate'
 
 interface LocationPermissionDialogProps {
-    readonly bar: LocationBar
+    readonly permission: BlockingPermission
     readonly onDismiss: () => void
 }
 
 export function LocationPermissionDialog({
-    bar,
+    permission,
     onDismiss,
 }: LocationPermissionDialogProps): ReactNode {
     const { t } = useTranslation()
@@ -26,8 +26,8 @@ export function LocationPermissionDialog({
     })
     return (
         <FormDialog
-            title={t(`patrol.location.${bar}Title`)}
-            text={t(`patrol.location.${bar}Hint`)}
+            title={t(`patrol.location.${permission}Title`)}
+            text={t(`patrol.location.${permission}Hint`)}
             error={settings.error?.message}
             dismissLabel={t('common.close')}
             action={

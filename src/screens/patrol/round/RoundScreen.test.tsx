@@ -84,7 +84,7 @@ test('a second round waits for the first, and leads to it', async () => {
     ).toBeOnTheScreen()
 })
 
-test('a round that a colleague claimed says so, even from the address of its verify screen', async () => {
+test('a round that a colleague claimed says so, even at the URL of its verify screen', async () => {
     const round = applyStart(
         sampleRound(),
         { id: PEOPLE.admin.id, name: 'Luis Ferro' },

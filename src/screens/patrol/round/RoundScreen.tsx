@@ -17,7 +17,7 @@ import { useMembership } from '../../../context/useMembership'
 import { useWide } from '../../../theme/useWide'
 import { RoundOccurrences } from '../occurrences/RoundOccurrences'
 import { patrolPaths } from '../patrolPaths'
-import { isWalkedBy } from '../agenda'
+import { isPatrolledBy } from '../agenda'
 import { MapSplitView } from '../MapSplitView'
 import { PatrolVisitList } from '../PatrolVisitList'
 import { RoundMap } from '../RoundMap'
@@ -26,7 +26,7 @@ import { SecondaryActions } from '../SecondaryActions'
 import { StartAction } from './StartAction'
 import { TrackingWarning } from './TrackingWarning'
 
-const MAP_SHARE = 0.26
+const MAP_HEIGHT_RATIO = 0.26
 
 interface RoundScreenProps {
     readonly round: Round
@@ -74,7 +74,7 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
     const isWide = useWide()
     const { height } = useWindowDimensions()
     const fix = useFix()
-    const isWalking = isWalkedBy(round, useMembership().user.id)
+    const isPatrolling = isPatrolledBy(round, useMembership().user.id)
     const map = <RoundMap round={round} position={fix} />
 
     return (
@@ -91,7 +91,9 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
                 }
             >
                 {!isWide && (
-                    <View style={{ height: height * MAP_SHARE }}>{map}</View>
+                    <View style={{ height: height * MAP_HEIGHT_RATIO }}>
+                        {map}
+                    </View>
                 )}
                 <PageScroll className="py-3">
                     <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -100,10 +102,10 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
                         </AppText>
                         <RoundStatusChip round={round} />
                     </View>
-                    {isWalking && <TrackingWarning />}
+                    {isPatrolling && <TrackingWarning />}
                     <PatrolVisitList round={round} position={fix} />
                     <RoundOccurrences round={round} />
-                    {isWalking && round.progress.includes('pending') && (
+                    {isPatrolling && round.progress.includes('pending') && (
                         <ActionButton
                             kind="quiet"
                             icon="flag-checkered"

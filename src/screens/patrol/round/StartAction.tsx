@@ -13,9 +13,9 @@ import { useMembership } from '../../../context/useMembership'
 import { useNow } from '../../../context/useNow'
 import { useFormats } from '../../../i18n/formats'
 import { patrolPaths } from '../patrolPaths'
-import { isWalkedBy } from '../agenda'
+import { isPatrolledBy } from '../agenda'
 import {
-    type LocationBar,
+    type BlockingPermission,
     LocationPermissionDialog,
 } from './LocationPermissionDialog'
 
@@ -33,28 +33,30 @@ export function StartAction({ round }: StartActionProps): ReactNode {
     } = useServices()
     const { user } = useMembership()
     const now = useNow()
-    const other = useMyRounds().data?.find((mine) => isWalkedBy(mine, user.id))
+    const other = useMyRounds().data?.find((mine) =>
+        isPatrolledBy(mine, user.id),
+    )
     const opening = getOpeningTime(round)
 
-    async function start(): Promise<LocationBar | null> {
+    async function start(): Promise<BlockingPermission | null> {
         const permission = await locator.askPermission('foreground')
         if (permission !== 'foreground' && permission !== 'always') {
             system.haptic('failure')
             return permission === 'approximate' ? permission : 'denied'
         }
         if (permission === 'foreground') await locator.askPermission('always')
-        // The system's questions can outlast the window.
+        // The round's window can close while a permission dialog is open.
         if (isWithinWindow(round, clock.now())) {
             await patrol.start(round)
             system.haptic('success')
         }
         return null
     }
-    const starting = useMutation({ mutationFn: start })
+    const startMutation = useMutation({ mutationFn: start })
 
     return (
         <>
-            <ErrorNotice text={starting.error?.message} />
+            <ErrorNotice text={startMutation.error?.message} />
             {now < opening && (
                 <Notice
                     icon="clock-outline"
@@ -81,16 +83,16 @@ export function StartAction({ round }: StartActionProps): ReactNode {
             <ActionButton
                 icon="play"
                 label={t('patrol.round.start')}
-                busy={starting.isPending}
+                busy={startMutation.isPending}
                 disabled={other !== undefined || !isWithinWindow(round, now)}
                 onPress={() => {
-                    starting.mutate()
+                    startMutation.mutate()
                 }}
             />
-            {starting.data && (
+            {startMutation.data && (
                 <LocationPermissionDialog
-                    bar={starting.data}
-                    onDismiss={starting.reset}
+                    permission={startMutation.data}
+                    onDismiss={startMutation.reset}
                 />
             )}
         </>

@@ -4,7 +4,7 @@ import { Notice } from '../../../components/Notice'
 import { useLocationPermission } from '../../../context/patroller/useLocationPermission'
 import { useServices } from '../../../context/ServicesContext'
 
-/** During a round, says where the location permission falls short of tracking all of it. */
+/** Warns when the location permission does not allow tracking the whole round. */
 export function TrackingWarning(): ReactNode {
     const { t } = useTranslation()
     const { toast, devices } = useServices()

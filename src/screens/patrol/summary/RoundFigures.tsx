@@ -16,10 +16,10 @@ export function RoundFigures({ round }: RoundFiguresProps): ReactNode {
     const { distance, span } = useFormats()
     const now = useNow()
     const { startedAt, endedAt, progress } = round
-    // The phone's own figure counts the points that the server has yet to receive.
+    // The phone's own distance includes the points that have not synced.
     const walked = Math.max(round.distanceM, useWalkedPath(round.id).distanceM)
 
-    function tally(status: Exclude<VisitStatus, 'pending'>): Figure {
+    function countVisits(status: Exclude<VisitStatus, 'pending'>): Figure {
         const value = progress.filter((other) => other === status).length
         return {
             label: t(`patrol.summary.${status}`),
@@ -31,7 +31,11 @@ export function RoundFigures({ round }: RoundFiguresProps): ReactNode {
     return (
         <>
             <FigureCard
-                figures={[tally('verified'), tally('skipped'), tally('missed')]}
+                figures={[
+                    countVisits('verified'),
+                    countVisits('skipped'),
+                    countVisits('missed'),
+                ]}
             />
             <FigureCard
                 figures={[

@@ -12,15 +12,15 @@ interface SubmitActionProps {
     readonly round: Round
 }
 
-/** Submit, by way of a reason for each checkpoint that is still pending. */
+/** Submits the round, after asking for a skip reason for each pending checkpoint. */
 export function SubmitAction({ round }: SubmitActionProps): ReactNode {
     const { t } = useTranslation()
     const { patrol, devices } = useServices()
-    const [isExcusing, setExcusing] = useState(false)
+    const [isSkipping, setSkipping] = useState(false)
     const pending = round.visits.filter(({ status }) => status === 'pending')
     const [first] = pending
     const count = pending.length
-    const submitting = useMutation({
+    const submitMutation = useMutation({
         mutationFn: () => patrol.submit(round.id),
         onSettled: (_, error) => {
             devices.system.haptic(error ? 'failure' : 'success')
@@ -29,13 +29,13 @@ export function SubmitAction({ round }: SubmitActionProps): ReactNode {
 
     return (
         <>
-            <ErrorNotice text={submitting.error?.message} />
+            <ErrorNotice text={submitMutation.error?.message} />
             <ActionButton
                 label={t('patrol.summary.submit')}
-                busy={submitting.isPending}
+                busy={submitMutation.isPending}
                 onPress={() => {
-                    if (first) setExcusing(true)
-                    else submitting.mutate()
+                    if (first) setSkipping(true)
+                    else submitMutation.mutate()
                 }}
             />
             <AppText
@@ -47,7 +47,7 @@ export function SubmitAction({ round }: SubmitActionProps): ReactNode {
                     ? t('patrol.summary.stillPending', { count })
                     : t('patrol.summary.locks')}
             </AppText>
-            {isExcusing && first && (
+            {isSkipping && first && (
                 <SkipDialog
                     key={first.seq}
                     roundId={round.id}
@@ -57,10 +57,10 @@ export function SubmitAction({ round }: SubmitActionProps): ReactNode {
                         `patrol.skip.${count === 1 ? 'andSubmit' : 'action'}`,
                     )}
                     onSkipped={() => {
-                        if (count === 1) submitting.mutate()
+                        if (count === 1) submitMutation.mutate()
                     }}
                     onDismiss={() => {
-                        setExcusing(false)
+                        setSkipping(false)
                     }}
                 />
             )}

@@ -61,18 +61,18 @@ function SyncNotices({
     )
 }
 
-/** How a round went, or has gone so far. */
+/** A round's result, or its progress so far. */
 export function SummaryBody({ round }: SummaryBodyProps): ReactNode {
     const { t } = useTranslation()
     const { day } = useFormats()
-    const standing = roundDisplayStatus(round)
+    const displayStatus = roundDisplayStatus(round)
     const isReady =
-        standing === 'in_progress' && !round.progress.includes('pending')
+        displayStatus === 'in_progress' && !round.progress.includes('pending')
     return (
         <>
             <View className="flex-row items-center gap-3 py-1">
                 <IconDisc
-                    {...(isReady ? READY : ROUND_STATUS_STYLES[standing])}
+                    {...(isReady ? READY : ROUND_STATUS_STYLES[displayStatus])}
                     size={56}
                 />
                 <View className="flex-1">
@@ -84,7 +84,7 @@ export function SummaryBody({ round }: SummaryBodyProps): ReactNode {
                     >
                         {isReady
                             ? t('patrol.summary.ready')
-                            : t(`common.roundStatuses.${standing}`)}
+                            : t(`common.roundStatuses.${displayStatus}`)}
                     </AppText>
                     <AppText tone="neutral" tabular>
                         {day(round.scheduledStart, round.clock)} ·{' '}

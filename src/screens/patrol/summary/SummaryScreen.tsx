@@ -7,7 +7,7 @@ import { ActionButton } from '../../../components/ActionButton'
 import { Page } from '../../../components/shell/Page'
 import { PageScroll } from '../../../components/shell/PageScroll'
 import { useMembership } from '../../../context/useMembership'
-import { isWalkedBy } from '../agenda'
+import { isPatrolledBy } from '../agenda'
 import { MapSplitView } from '../MapSplitView'
 import { RoundMap } from '../RoundMap'
 import { SecondaryActions } from '../SecondaryActions'
@@ -20,7 +20,7 @@ interface SummaryScreenProps {
 
 export function SummaryScreen({ round }: SummaryScreenProps): ReactNode {
     const { t } = useTranslation()
-    const mainAction = isWalkedBy(round, useMembership().user.id) ? (
+    const mainAction = isPatrolledBy(round, useMembership().user.id) ? (
         <SubmitAction round={round} />
     ) : (
         <ActionButton

@@ -23,7 +23,7 @@ function DueLine({ dueAt }: { readonly dueAt: number }): ReactNode {
     )
 }
 
-/** The screen moves on by itself, so it also says how the checkpoint before ended. */
+/** The screen advances by itself, so it also shows the result of the previous checkpoint. */
 export function CheckpointHeading({
     round,
     visit,

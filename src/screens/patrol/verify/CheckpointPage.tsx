@@ -23,15 +23,15 @@ import { useVerification } from './useVerification'
 interface CheckpointPageProps {
     readonly round: Round
     readonly visit: Visit
-    readonly onTurnTo: (visit: Visit) => void
-    readonly onSettled: (visit: Visit) => void
+    readonly onSwitchTo: (visit: Visit) => void
+    readonly onDone: (visit: Visit) => void
 }
 
 export function CheckpointPage({
     round,
     visit,
-    onTurnTo,
-    onSettled,
+    onSwitchTo,
+    onDone,
 }: CheckpointPageProps): ReactNode {
     const { t } = useTranslation()
     const { checkpoint } = visit
@@ -50,18 +50,18 @@ export function CheckpointPage({
         round,
         visit,
         fix,
-        onTurnTo,
+        onSwitchTo,
         onPhotoDue: openCamera,
-        onVerified: onSettled,
+        onVerified: onDone,
     })
-    const { trial } = verification
+    const { draft } = verification
     const awaitsTag =
-        checkpoint.methods.includes('nfc') && !trial.tagUid && !trial.stray
+        checkpoint.methods.includes('nfc') && !draft.tagUid && !draft.wrongTag
     const reading = useTagReading(
         awaitsTag && isFocused && !overlay ? checkpoint : null,
-        verification.offerTag,
+        verification.addTag,
     )
-    const cue = useInstruction({
+    const instruction = useInstruction({
         checkpoint,
         verification,
         reading,
@@ -71,19 +71,21 @@ export function CheckpointPage({
 
     const footer = (
         <>
-            <ErrorNotice text={trial.failure} />
-            {cue.actions.map((action) => (
+            <ErrorNotice text={draft.error} />
+            {instruction.actions.map((action) => (
                 <ActionButton
                     key={action.label}
-                    kind={action === cue.actions.at(-1) ? 'main' : 'tonal'}
+                    kind={
+                        action === instruction.actions.at(-1) ? 'main' : 'tonal'
+                    }
                     {...action}
                 />
             ))}
             {visit.status === 'pending' && (
                 <ActionButton
-                    kind={cue.isDeadEnd ? 'main' : 'outline'}
+                    kind={instruction.mustSkip ? 'main' : 'outline'}
                     label={t('patrol.skip.open')}
-                    disabled={trial.saving}
+                    disabled={draft.saving}
                     onPress={() => {
                         setOverlay('skip')
                     }}
@@ -93,7 +95,7 @@ export function CheckpointPage({
     )
     return (
         <MapSplitView
-            map={<RoundMap round={round} position={fix} heading={visit} />}
+            map={<RoundMap round={round} position={fix} target={visit} />}
         >
             <Page
                 title={t('patrol.verify.title', {
@@ -105,28 +107,28 @@ export function CheckpointPage({
                 <CheckpointHeading round={round} visit={visit} />
                 <UnreadNotice round={round} />
                 <InstructionView
-                    cue={cue}
+                    instruction={instruction}
                     checkpoint={checkpoint}
-                    photoId={trial.photoId}
+                    photoId={draft.photoId}
                 />
                 <MethodPanel
                     checkpoint={checkpoint}
-                    cue={cue}
-                    trial={trial}
+                    instruction={instruction}
+                    draft={draft}
                     tagPhase={reading.phase}
                     fix={fix}
                     position={position}
                     onOpenCamera={openCamera}
                 />
             </Page>
-            <DiscardGuard when={(trial.tagUid ?? trial.photoId) !== null} />
+            <DiscardGuard when={(draft.tagUid ?? draft.photoId) !== null} />
             {overlay === 'camera' && (
                 <PhotoCapture
                     subject={checkpoint.name}
                     referencePhotoId={checkpoint.refPhotoId}
                     onTaken={(photoId) => {
                         closeOverlay()
-                        verification.offerPhoto(photoId)
+                        verification.addPhoto(photoId)
                     }}
                     onCancel={closeOverlay}
                 />
@@ -139,7 +141,7 @@ export function CheckpointPage({
                     actionLabel={t('patrol.skip.action')}
                     onSkipped={() => {
                         closeOverlay()
-                        onSettled(visit)
+                        onDone(visit)
                     }}
                     onDismiss={closeOverlay}
                 />

@@ -6,26 +6,26 @@ import { HaloIcon } from '../../../components/HaloIcon'
 import { StoredPhoto } from '../../../components/photos/StoredPhoto'
 import { PhotoPair } from '../../../components/rounds/PhotoPair'
 import { AppText } from '../../../components/AppText'
-import type { Cue } from './useInstruction'
+import type { Instruction } from './useInstruction'
 
-/** What the header, the methods and the actions need of a small screen, before the picture gets any. */
-const OTHER_PARTS = 620
+/** The height that the header, methods and actions need. The picture gets the rest. */
+const RESERVED_HEIGHT = 620
 
 interface InstructionViewProps {
-    readonly cue: Cue
+    readonly instruction: Instruction
     readonly checkpoint: Checkpoint
     readonly photoId: string | null
 }
 
-function CuePicture({
-    cue,
+function InstructionPicture({
+    instruction,
     checkpoint,
     photoId,
 }: InstructionViewProps): ReactNode {
     const { t } = useTranslation()
     const size = Math.min(
         200,
-        Math.max(96, useWindowDimensions().height - OTHER_PARTS),
+        Math.max(96, useWindowDimensions().height - RESERVED_HEIGHT),
     )
     const { name, refPhotoId } = checkpoint
 
@@ -35,7 +35,7 @@ function CuePicture({
                 <PhotoPair checkpoint={checkpoint} photoId={photoId} />
             </View>
         )
-    if (cue.method === 'photo' && refPhotoId !== null)
+    if (instruction.method === 'photo' && refPhotoId !== null)
         return (
             <StoredPhoto
                 photoId={refPhotoId}
@@ -44,15 +44,17 @@ function CuePicture({
                 style={{ height: size, width: (size * 4) / 3, marginBottom: 8 }}
             />
         )
-    return <HaloIcon icon={cue.icon} tone={cue.tone} size={size} />
+    return (
+        <HaloIcon icon={instruction.icon} tone={instruction.tone} size={size} />
+    )
 }
 
 /** The middle of the screen, to be read at arm's length. */
 export function InstructionView(props: InstructionViewProps): ReactNode {
-    const { title, hint } = props.cue
+    const { title, hint } = props.instruction
     return (
         <View className="grow items-center justify-center gap-3">
-            <CuePicture {...props} />
+            <InstructionPicture {...props} />
             <View role="status" aria-live="polite" className="w-full">
                 <AppText variant="titleLarge" tabular centred>
                     {title}

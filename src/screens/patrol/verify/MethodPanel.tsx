@@ -14,25 +14,25 @@ import { Panel } from '../../../components/Panel'
 import { StatusChip } from '../../../components/StatusChip'
 import { useFormats } from '../../../i18n/formats'
 import { getPositionStatus } from './positionStatus'
-import type { Cue } from './useInstruction'
+import type { Instruction } from './useInstruction'
 import type { TagPhase } from './useTagReading'
-import type { Trial } from './useVerification'
+import type { VisitDraft } from './useVerification'
 
 interface MethodPanelProps {
     readonly checkpoint: Checkpoint
-    readonly cue: Cue
-    readonly trial: Trial
+    readonly instruction: Instruction
+    readonly draft: VisitDraft
     readonly tagPhase: TagPhase
     readonly fix: Fix | null
     readonly position: PositionResult
     readonly onOpenCamera: () => void
 }
 
-/** How each of the checkpoint's methods stands. */
+/** The status of each of the checkpoint's methods. */
 export function MethodPanel({
     checkpoint: { methods, radiusM },
-    cue,
-    trial,
+    instruction,
+    draft,
     tagPhase,
     fix,
     position: { shortfall, distanceM },
@@ -40,25 +40,27 @@ export function MethodPanel({
 }: MethodPanelProps): ReactNode {
     const { t } = useTranslation()
     const { distance } = useFormats()
-    const fault = getPositionStatus(shortfall)
+    const positionStatus = getPositionStatus(shortfall)
     const accuracyM = fix?.accuracyM ?? null
-    const sizes = [
+    const positionDetails = [
         distanceM !== null &&
-            cue.method !== 'geo' &&
+            instruction.method !== 'geo' &&
             t('patrol.visit.away', { distance: distance(distanceM) }),
         t('patrol.verify.radius', { distance: distance(radiusM) }),
         accuracyM !== null && `±${distance(accuracyM)}`,
     ]
-    const unreadTag = trial.stray
+    const tagStatus = draft.wrongTag
         ? t('patrol.verify.wrongTagRow')
         : t(`patrol.verify.tag.${tagPhase}.row`)
 
-    function disc(method: Method, passes: boolean): ReactNode {
+    function renderIcon(method: Method, passes: boolean): ReactNode {
         if (passes) return <IconDisc {...VISIT_STATUS_STYLES.verified} />
         return (
             <IconDisc
                 icon={METHOD_ICONS[method]}
-                tone={cue.method === method ? cue.tone : 'neutral'}
+                tone={
+                    instruction.method === method ? instruction.tone : 'neutral'
+                }
             />
         )
     }
@@ -68,13 +70,13 @@ export function MethodPanel({
             {methods.includes('geo') && (
                 <ListRow
                     title={t('common.methods.geo')}
-                    detail={sizes.filter(Boolean).join(' · ')}
-                    leading={disc('geo', shortfall === null)}
+                    detail={positionDetails.filter(Boolean).join(' · ')}
+                    leading={renderIcon('geo', shortfall === null)}
                     trailing={
                         <StatusChip
-                            {...fault.emblem}
+                            {...positionStatus.style}
                             label={t(
-                                `patrol.verify.position.${fault.name}.chip`,
+                                `patrol.verify.position.${positionStatus.name}.chip`,
                             )}
                         />
                     }
@@ -84,20 +86,20 @@ export function MethodPanel({
                 <ListRow
                     title={t('common.methods.nfc')}
                     detail={
-                        trial.tagUid === null
-                            ? unreadTag
+                        draft.tagUid === null
+                            ? tagStatus
                             : t('patrol.visit.tagMatched')
                     }
-                    leading={disc('nfc', trial.tagUid !== null)}
+                    leading={renderIcon('nfc', draft.tagUid !== null)}
                 />
             )}
             {methods.includes('photo') && (
                 <ListRow
                     title={t('common.methods.photo')}
                     detail={t(
-                        `patrol.verify.${trial.photoId === null ? 'photoDue' : 'photoTaken'}`,
+                        `patrol.verify.${draft.photoId === null ? 'photoDue' : 'photoTaken'}`,
                     )}
-                    leading={disc('photo', trial.photoId !== null)}
+                    leading={renderIcon('photo', draft.photoId !== null)}
                     trailing={<Icon name="chevron-right" />}
                     onPress={onOpenCamera}
                 />

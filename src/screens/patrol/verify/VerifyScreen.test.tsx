@@ -6,22 +6,22 @@ import { HOUR, SECOND } from '@wardline/domain/time/units'
 import type { TagReader } from '../../../device/tagReader/tagReader'
 import { openPatrolApp, startedRound } from '../../../test/openPatrolApp'
 
-const STRAY = '04DEADBEEF0001'
+const UNKNOWN_TAG = '04DEADBEEF0001'
 const TAGS: Record<string, Method[]> = {
     'Main gate': ['nfc'],
     Reception: ['nfc'],
     'Car park': ['nfc'],
 }
 
-async function verifying(
-    stops: Record<string, Method[]>,
-    opening?: Parameters<typeof openPatrolApp>[2],
+async function openVerifyScreen(
+    methodsByCheckpoint: Record<string, Method[]>,
+    options?: Parameters<typeof openPatrolApp>[2],
 ) {
-    const round = startedRound(stops)
+    const round = startedRound(methodsByCheckpoint)
     const app = await openPatrolApp(
         `/patrol/round/${round.id}`,
         [round],
-        opening,
+        options,
     )
     await app.press(/^Verify /)
     await screen.findByRole('heading', { name: /^Checkpoint 1 of/ })
@@ -41,9 +41,9 @@ test('a tag read three times while the screen advances is one visit and no alert
         queued,
         devices,
         checkpoints: [gate],
-    } = await verifying(TAGS)
+    } = await openVerifyScreen(TAGS)
 
-    for (let queries = 0; queries < 3; queries += 1)
+    for (let reads = 0; reads < 3; reads += 1)
         await change({ tag: gate.nfcUid })
 
     expect(await heading('Reception')).toBeOnTheScreen()
@@ -69,19 +69,19 @@ test('a wrong tag is reported once for each checkpoint, however often it is read
         queued,
         devices,
         checkpoints: [gate, reception],
-    } = await verifying(TAGS)
+    } = await openVerifyScreen(TAGS)
 
-    for (let queries = 0; queries < 2; queries += 1) {
-        await change({ tag: STRAY })
+    for (let reads = 0; reads < 2; reads += 1) {
+        await change({ tag: UNKNOWN_TAG })
         expect(devices.system.haptic).toHaveBeenLastCalledWith('failure')
         await press('Retry')
     }
     await change({ tag: gate.nfcUid })
-    await change({ tag: STRAY })
+    await change({ tag: UNKNOWN_TAG })
 
     expect(queued('wrongTag')).toMatchObject([
-        { checkpointId: gate.id, tagUid: STRAY },
-        { checkpointId: reception.id, tagUid: STRAY },
+        { checkpointId: gate.id, tagUid: UNKNOWN_TAG },
+        { checkpointId: reception.id, tagUid: UNKNOWN_TAG },
     ])
 })
 
@@ -91,7 +91,8 @@ test.each([
 ])(
     "another checkpoint's tag, followed after $pause ms, makes $visits visits",
     async ({ pause, lands, visits }) => {
-        const { change, press, queued, checkpoints } = await verifying(TAGS)
+        const { change, press, queued, checkpoints } =
+            await openVerifyScreen(TAGS)
         await change({ tag: checkpoints[1].nfcUid })
         await change({ clockAhead: pause })
 
@@ -103,17 +104,19 @@ test.each([
 )
 
 test('reading stops when the screen is left', async () => {
-    const { change, press, queued, phone } = await verifying(TAGS)
+    const { change, press, queued, phone } = await openVerifyScreen(TAGS)
 
     await press('Back')
-    await change({ tag: STRAY })
+    await change({ tag: UNKNOWN_TAG })
 
-    expect(phone.getState().tag).toBe(STRAY)
+    expect(phone.getState().tag).toBe(UNKNOWN_TAG)
     expect(queued('wrongTag')).toEqual([])
 })
 
 test('NFC that is off is asked for, and reading begins by itself once it is on', async () => {
-    const { change, wait } = await verifying(TAGS, { phone: { nfc: 'off' } })
+    const { change, wait } = await openVerifyScreen(TAGS, {
+        phone: { nfc: 'off' },
+    })
     expect(
         await screen.findByRole('button', { name: 'Turn on NFC' }),
     ).toBeOnTheScreen()
@@ -124,8 +127,8 @@ test('NFC that is off is asked for, and reading begins by itself once it is on',
     expect(await screen.findByText('Hold phone to tag')).toBeOnTheScreen()
 })
 
-test('with no NFC, the way on is a skip with a reason of ten characters', async () => {
-    const { press, user, queued } = await verifying(TAGS, {
+test('with no NFC, the checkpoint must be skipped with a reason of ten characters', async () => {
+    const { press, user, queued } = await openVerifyScreen(TAGS, {
         phone: { nfc: 'absent' },
     })
     expect(
@@ -152,7 +155,7 @@ test('a read that was cancelled, or that failed, can be started again', async ()
         .fn<TagReader['read']>()
         .mockResolvedValueOnce(null)
         .mockRejectedValueOnce(new Error('Tag connection lost'))
-    const { press, checkpoints } = await verifying(
+    const { press, checkpoints } = await openVerifyScreen(
         { 'Main gate': ['nfc'] },
         {
             devices: {
@@ -184,7 +187,7 @@ test('a reader that covers the screen opens only when Scan is pressed, at each c
         state: async () => 'ready',
         openSettings: async () => undefined,
     }
-    const { press, wait, checkpoints } = await verifying(TAGS, {
+    const { press, wait, checkpoints } = await openVerifyScreen(TAGS, {
         devices: { tagReader },
     })
     read.mockResolvedValueOnce(checkpoints[0].nfcUid)
@@ -197,8 +200,8 @@ test('a reader that covers the screen opens only when Scan is pressed, at each c
     expect(read).toHaveBeenCalledTimes(1)
 })
 
-test('a hold of SOS outlasts the page that it began on', async () => {
-    const { change, wait, services, checkpoints } = await verifying({
+test('a hold of SOS continues when the page under it changes', async () => {
+    const { change, wait, services, checkpoints } = await openVerifyScreen({
         'Main gate': ['nfc'],
     })
 
@@ -217,7 +220,7 @@ test('Confirm waits for a position that passes, and says what is wrong with each
         wait,
         services,
         checkpoints: [fence],
-    } = await verifying({ 'East fence': ['geo'] })
+    } = await openVerifyScreen({ 'East fence': ['geo'] })
     expect(screen.getByText('Finding your position')).toBeOnTheScreen()
     expect(confirm()).toBeDisabled()
 
@@ -252,7 +255,7 @@ test('methods can be given in any order, a photo can be retaken, and the last on
         queued,
         devices,
         checkpoints: [dock],
-    } = await verifying({ 'Loading dock': ['nfc', 'photo', 'geo'] })
+    } = await openVerifyScreen({ 'Loading dock': ['nfc', 'photo', 'geo'] })
     for (let takes = 0; takes < 2; takes += 1) {
         await press(/Photo ?(Not taken|Taken)/)
         await press('Take photo')
@@ -275,7 +278,7 @@ test('a failed save is shown, and Retry saves the same evidence', async () => {
         queued,
         fillDisk,
         checkpoints: [gate],
-    } = await verifying(TAGS)
+    } = await openVerifyScreen(TAGS)
     const freeDisk = fillDisk()
 
     await change({ tag: gate.nfcUid })
@@ -295,7 +298,7 @@ test('a skipped checkpoint can still be verified', async () => {
         change,
         press,
         checkpoints: [gate],
-    } = await verifying(TAGS)
+    } = await openVerifyScreen(TAGS)
     await press('Skip with a reason')
     await press('Way blocked', 'radio')
     await press('Skip')
@@ -308,8 +311,8 @@ test('a skipped checkpoint can still be verified', async () => {
     expect(await screen.findByText('Main gate verified')).toBeOnTheScreen()
 })
 
-test('when the window closes, the screen gives way to the summary', async () => {
-    const { change, wait } = await verifying(TAGS)
+test('when the window closes, the summary replaces the screen', async () => {
+    const { change, wait } = await openVerifyScreen(TAGS)
 
     await change({ airplane: true, clockAhead: HOUR })
     await wait(SECOND)

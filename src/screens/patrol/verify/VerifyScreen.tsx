@@ -7,7 +7,7 @@ import { Page } from '../../../components/shell/Page'
 import { Skeleton } from '../../../components/Skeleton'
 import { useMembership } from '../../../context/useMembership'
 import { patrolPaths } from '../patrolPaths'
-import { isWalkedBy } from '../agenda'
+import { isPatrolledBy } from '../agenda'
 import { CheckpointPage } from './CheckpointPage'
 
 interface VerifyScreenProps {
@@ -18,27 +18,27 @@ interface VerifyScreenProps {
 export function VerifyScreen({ round }: VerifyScreenProps): ReactNode {
     const params = useLocalSearchParams<{ seq?: string }>()
     const isFocused = useIsFocused()
-    const isWalking = isWalkedBy(round, useMembership().user.id)
-    const [place, setPlace] = useState({
+    const isPatrolling = isPatrolledBy(round, useMembership().user.id)
+    const [cursor, setCursor] = useState({
         seq: Number(params.seq) || 0,
         isPassed: false,
     })
     const chosen = round.visits.find(
         ({ seq, status }) =>
-            seq === place.seq && !place.isPassed && status !== 'verified',
+            seq === cursor.seq && !cursor.isPassed && status !== 'verified',
     )
-    const visit = isWalking
-        ? (chosen ?? findPendingAfter(round.visits, place.seq))
+    const visit = isPatrolling
+        ? (chosen ?? findPendingAfter(round.visits, cursor.seq))
         : undefined
-    const onward =
-        isWalking || hasEnded(round)
+    const exitPath =
+        isPatrolling || hasEnded(round)
             ? patrolPaths.summary(round)
             : patrolPaths.round(round)
     const mustLeave = isFocused && !visit
 
     useEffect(() => {
-        if (mustLeave) router.dismissTo(onward)
-    }, [mustLeave, onward])
+        if (mustLeave) router.dismissTo(exitPath)
+    }, [mustLeave, exitPath])
 
     if (!visit)
         return (
@@ -50,11 +50,11 @@ export function VerifyScreen({ round }: VerifyScreenProps): ReactNode {
         <CheckpointPage
             round={round}
             visit={visit}
-            onTurnTo={({ seq }) => {
-                setPlace({ seq, isPassed: false })
+            onSwitchTo={({ seq }) => {
+                setCursor({ seq, isPassed: false })
             }}
-            onSettled={({ seq }) => {
-                setPlace({ seq, isPassed: true })
+            onDone={({ seq }) => {
+                setCursor({ seq, isPassed: true })
             }}
         />
     )

@@ -11,7 +11,7 @@ import { getPositionStatus } from './positionStatus'
 import type { TagPhase, TagReading } from './useTagReading'
 import type { Verification } from './useVerification'
 
-const TAG_EMBLEMS: Record<TagPhase, StatusStyle> = {
+const TAG_STYLES: Record<TagPhase, StatusStyle> = {
     reading: { icon: 'nfc', tone: 'primary' },
     stopped: { icon: 'nfc', tone: 'neutral' },
     failed: { icon: 'nfc', tone: 'bad' },
@@ -19,25 +19,25 @@ const TAG_EMBLEMS: Record<TagPhase, StatusStyle> = {
     absent: { icon: 'nfc-variant-off', tone: 'warn' },
 }
 
-interface CueAction {
+interface InstructionAction {
     readonly label: string
     readonly onPress: () => void
     readonly disabled?: boolean
 }
 
 /** The one thing that the screen asks of the patroller now. */
-export interface Cue extends StatusStyle {
-    /** Null once nothing is left to gather. */
+export interface Instruction extends StatusStyle {
+    /** Null once all the evidence is collected. */
     readonly method: Method | null
     readonly title: string
     readonly hint: string
     /** The main one last, nearest the thumb. */
-    readonly actions: readonly CueAction[]
-    /** Nothing but a skip leads on from here. */
-    readonly isDeadEnd?: boolean
+    readonly actions: readonly InstructionAction[]
+    /** The checkpoint cannot be verified on this phone. */
+    readonly mustSkip?: boolean
 }
 
-interface CueParts {
+interface InstructionOptions {
     readonly checkpoint: Checkpoint
     readonly verification: Verification
     readonly reading: TagReading
@@ -51,23 +51,23 @@ export function useInstruction({
     reading,
     position,
     openCamera,
-}: CueParts): Cue {
+}: InstructionOptions): Instruction {
     const { t } = useTranslation()
     const { distance } = useFormats()
     const { tagReader } = useServices().devices
-    const { trial, confirm } = verification
+    const { draft, confirm } = verification
     const { methods, name } = checkpoint
 
-    function strayCue(): Cue {
-        const owner = trial.stray?.owner
+    function getWrongTagInstruction(): Instruction {
+        const owner = draft.wrongTag?.owner
         const other = { name: owner?.checkpoint.name ?? '' }
         const retry = {
             label: t('common.retry'),
-            onPress: verification.forgetStray,
+            onPress: verification.clearWrongTag,
         }
-        const follow = {
+        const verifyOther = {
             label: t('patrol.verify.verifyOther', other),
-            onPress: verification.followStray,
+            onPress: verification.switchToTagOwner,
         }
         return {
             method: 'nfc',
@@ -79,13 +79,13 @@ export function useInstruction({
                 : t('patrol.verify.wrongTagHint', { name }),
             actions:
                 owner && owner.status !== 'verified'
-                    ? [follow, retry]
+                    ? [verifyOther, retry]
                     : [retry],
         }
     }
 
-    function tagCue({ phase, restart }: TagReading): Cue {
-        const actions: Record<TagPhase, CueAction[]> = {
+    function getTagInstruction({ phase, restart }: TagReading): Instruction {
+        const actions: Record<TagPhase, InstructionAction[]> = {
             reading: [],
             absent: [],
             stopped: [{ label: t('patrol.verify.scan'), onPress: restart }],
@@ -98,16 +98,16 @@ export function useInstruction({
             ],
         }
         return {
-            ...TAG_EMBLEMS[phase],
+            ...TAG_STYLES[phase],
             method: 'nfc',
             title: t(`patrol.verify.tag.${phase}.title`),
             hint: t(`patrol.verify.tag.${phase}.hint`),
             actions: actions[phase],
-            isDeadEnd: phase === 'absent',
+            mustSkip: phase === 'absent',
         }
     }
 
-    function photoCue(): Cue {
+    function getPhotoInstruction(): Instruction {
         return {
             method: 'photo',
             icon: METHOD_ICONS.photo,
@@ -122,42 +122,47 @@ export function useInstruction({
         }
     }
 
-    function closingActions(passes: boolean): CueAction[] {
+    function getConfirmActions(passes: boolean): InstructionAction[] {
         const retake = { label: t('patrol.verify.retake'), onPress: openCamera }
-        const close = {
+        const confirmAction = {
             label: t('patrol.verify.confirm'),
             disabled: !passes,
             onPress: confirm,
         }
-        return trial.photoId === null ? [close] : [retake, close]
+        return draft.photoId === null
+            ? [confirmAction]
+            : [retake, confirmAction]
     }
 
-    function reviewCue(): Cue {
+    function getReviewInstruction(): Instruction {
         return {
-            ...photoCue(),
+            ...getPhotoInstruction(),
             title: t('patrol.verify.reviewTitle'),
             hint: t('patrol.verify.reviewHint'),
-            actions: closingActions(true),
+            actions: getConfirmActions(true),
         }
     }
 
-    function positionCue({ shortfall, distanceM }: PositionResult): Cue {
-        const fault = getPositionStatus(shortfall)
+    function getPositionInstruction({
+        shortfall,
+        distanceM,
+    }: PositionResult): Instruction {
+        const positionStatus = getPositionStatus(shortfall)
         return {
             method: 'geo',
-            ...fault.emblem,
+            ...positionStatus.style,
             title:
                 distanceM === null
                     ? t('patrol.verify.finding')
                     : t('patrol.visit.away', { distance: distance(distanceM) }),
-            hint: t(`patrol.verify.position.${fault.name}.hint`, {
+            hint: t(`patrol.verify.position.${positionStatus.name}.hint`, {
                 distance: distance(checkpoint.radiusM),
             }),
-            actions: closingActions(shortfall === null),
+            actions: getConfirmActions(shortfall === null),
         }
     }
 
-    if (trial.saving)
+    if (draft.saving)
         return {
             method: null,
             icon: 'check',
@@ -166,13 +171,17 @@ export function useInstruction({
             hint: name,
             actions: [],
         }
-    if (trial.stray) return strayCue()
-    if (methods.includes('nfc') && trial.tagUid === null) return tagCue(reading)
-    if (methods.includes('photo') && trial.photoId === null) return photoCue()
+    if (draft.wrongTag) return getWrongTagInstruction()
+    if (methods.includes('nfc') && draft.tagUid === null)
+        return getTagInstruction(reading)
+    if (methods.includes('photo') && draft.photoId === null)
+        return getPhotoInstruction()
     if (methods.includes('geo') && position.shortfall)
-        return positionCue(position)
-    if (!trial.failure)
-        return trial.photoId === null ? positionCue(position) : reviewCue()
+        return getPositionInstruction(position)
+    if (!draft.error)
+        return draft.photoId === null
+            ? getPositionInstruction(position)
+            : getReviewInstruction()
     return {
         method: null,
         icon: 'content-save-alert-outline',

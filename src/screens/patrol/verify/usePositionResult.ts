@@ -8,26 +8,32 @@ import { SECOND } from '@wardline/domain/time/units'
 import { useEffect, useSyncExternalStore } from 'react'
 import { useServices } from '../../../context/ServicesContext'
 
-function everySecond(onTick: () => void): () => void {
-    const ticker = setInterval(onTick, SECOND)
+function subscribeEverySecond(onTick: () => void): () => void {
+    const interval = setInterval(onTick, SECOND)
     return () => {
-        clearInterval(ticker)
+        clearInterval(interval)
     }
 }
 
-/** Judged by the phone's own clock, as the fix is timed, and again each second, since a fix goes stale unannounced. */
+/** Uses the phone's own clock, as the fix does. Re-evaluated every second, since no event marks a fix as stale. */
 export function usePositionResult(
     checkpoint: Checkpoint,
     fix: Fix | null,
 ): PositionResult {
     const { clock, system } = useServices().devices
-    const judge = (): PositionResult =>
+    const evaluate = (): PositionResult =>
         evaluatePosition(checkpoint, fix, clock.now())
-    const shortfall = useSyncExternalStore(everySecond, () => judge().shortfall)
-    const distanceM = useSyncExternalStore(everySecond, () => judge().distanceM)
+    const shortfall = useSyncExternalStore(
+        subscribeEverySecond,
+        () => evaluate().shortfall,
+    )
+    const distanceM = useSyncExternalStore(
+        subscribeEverySecond,
+        () => evaluate().distanceM,
+    )
     const hasArrived = shortfall === null && checkpoint.methods.includes('geo')
 
-    // So that a patroller can watch their step, and not the distance.
+    // A haptic on arrival, so that the patroller need not watch the screen while walking.
     useEffect(() => {
         if (hasArrived) system.haptic('tick')
     }, [system, hasArrived])

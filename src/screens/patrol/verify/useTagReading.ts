@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useServices } from '../../../context/ServicesContext'
 
-// Android's quick settings turn NFC on without the app ever leaving the front.
-const LOOK_AGAIN_EVERY = 2 * SECOND
+// Android's quick settings turn NFC on without any change of app state.
+const NFC_POLL_INTERVAL = 2 * SECOND
 
 export type TagPhase = 'reading' | 'stopped' | 'failed' | 'off' | 'absent'
 
@@ -14,32 +14,32 @@ export interface TagReading {
     readonly restart: () => void
 }
 
-/** Reads for a checkpoint's tag until `takeTag` takes one, or until there is no checkpoint to read for. */
+/** Reads tags until `onTag` returns true for one, or `target` becomes null. */
 export function useTagReading(
-    sought: Checkpoint | null,
-    takeTag: (uid: string) => boolean,
+    target: Checkpoint | null,
+    onTag: (uid: string) => boolean,
 ): TagReading {
     const { t } = useTranslation()
     const { tagReader, system } = useServices().devices
     const [phase, setPhase] = useState<TagPhase>(
         tagReader.coversScreen ? 'stopped' : 'reading',
     )
-    // A reader that covers SOS is opened only at the tag, never for the walk there.
+    // A system sheet hides the SOS button, so it opens only on request, at each checkpoint.
     const askedFor = useRef<string>(undefined)
     const [starts, restart] = useReducer((count: number) => count + 1, 0)
-    const take = useEffectEvent(takeTag)
-    const soughtId = sought?.id
-    const prompt = t('patrol.verify.tagPrompt', { name: sought?.name ?? '' })
+    const acceptTag = useEffectEvent(onTag)
+    const targetId = target?.id
+    const prompt = t('patrol.verify.tagPrompt', { name: target?.name ?? '' })
 
     useEffect(() => {
-        if (soughtId === undefined) return
+        if (targetId === undefined) return
         const reading = new AbortController()
         const { signal } = reading
 
         async function read(): Promise<TagPhase> {
             const uid = await tagReader.read(prompt, signal)
             if (uid === null || signal.aborted) return 'stopped'
-            return take(uid) ? 'reading' : read()
+            return acceptTag(uid) ? 'reading' : read()
         }
 
         function show(next: TagPhase): void {
@@ -53,7 +53,7 @@ export function useTagReading(
             .state()
             .then((state) => {
                 if (state !== 'ready') return state
-                if (tagReader.coversScreen && askedFor.current !== soughtId)
+                if (tagReader.coversScreen && askedFor.current !== targetId)
                     return 'stopped'
                 show('reading')
                 return signal.aborted ? 'stopped' : read()
@@ -64,20 +64,20 @@ export function useTagReading(
         return () => {
             reading.abort()
         }
-    }, [tagReader, system, soughtId, prompt, starts])
+    }, [tagReader, system, targetId, prompt, starts])
 
     useEffect(() => {
-        if (phase !== 'off' || soughtId === undefined) return
-        const ticker = setInterval(restart, LOOK_AGAIN_EVERY)
+        if (phase !== 'off' || targetId === undefined) return
+        const interval = setInterval(restart, NFC_POLL_INTERVAL)
         return () => {
-            clearInterval(ticker)
+            clearInterval(interval)
         }
-    }, [phase, soughtId])
+    }, [phase, targetId])
 
     return {
         phase,
         restart: () => {
-            askedFor.current = soughtId
+            askedFor.current = targetId
             restart()
         },
     }

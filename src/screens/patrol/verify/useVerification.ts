@@ -8,104 +8,107 @@ import { useRef, useState } from 'react'
 import { useServices } from '../../../context/ServicesContext'
 
 /** After this long, a tag that was read at the wrong checkpoint must be read again for its own. */
-const STRAY_TAG_KEEPS = 30 * SECOND
+const MAX_WRONG_TAG_AGE = 30 * SECOND
 
-interface StrayTag {
+interface WrongTag {
     readonly uid: string
     readonly at: number
     /** The visit on this round whose tag it is. */
     readonly owner: Visit | undefined
 }
 
-/** What has been gathered at a checkpoint so far. */
-export interface Trial {
+/** The evidence collected at a checkpoint so far. */
+export interface VisitDraft {
     readonly tagUid: string | null
     readonly photoId: string | null
-    readonly stray: StrayTag | null
+    readonly wrongTag: WrongTag | null
     readonly saving: boolean
-    readonly failure: string | null
+    readonly error: string | null
 }
 
-const UNTRIED: Trial = {
+const EMPTY_DRAFT: VisitDraft = {
     tagUid: null,
     photoId: null,
-    stray: null,
+    wrongTag: null,
     saving: false,
-    failure: null,
+    error: null,
 }
 
 export interface Verification {
-    readonly trial: Trial
-    /** False for the echo of the tag that was just verified. */
-    readonly offerTag: (uid: string) => boolean
+    readonly draft: VisitDraft
+    /** Returns false for a repeated read of the tag that was just verified. */
+    readonly addTag: (uid: string) => boolean
     /** Never saves by itself: a photo taken in the dark must be seen before it becomes the record. */
-    readonly offerPhoto: (photoId: string) => void
+    readonly addPhoto: (photoId: string) => void
     readonly confirm: () => void
-    readonly forgetStray: () => void
-    readonly followStray: () => void
+    readonly clearWrongTag: () => void
+    readonly switchToTagOwner: () => void
 }
 
-interface VerificationParts {
+interface VerificationOptions {
     readonly round: Round
     readonly visit: Visit
     readonly fix: Fix | null
     readonly onPhotoDue: () => void
-    readonly onTurnTo: (visit: Visit) => void
+    readonly onSwitchTo: (visit: Visit) => void
     readonly onVerified: (visit: Visit) => void
 }
 
-/** Gathers evidence in any order, and saves the visit at the moment when every required method passes. */
+/** Collects evidence in any order, and saves the visit as soon as every required method passes. */
 export function useVerification({
     round,
     visit,
     fix,
     onPhotoDue,
-    onTurnTo,
+    onSwitchTo,
     onVerified,
-}: VerificationParts): Verification {
+}: VerificationOptions): Verification {
     const { patrol, clock, devices } = useServices()
     const { haptic } = devices.system
-    const [trials, setTrials] = useState<Record<number, Trial>>({})
+    const [drafts, setDrafts] = useState<Record<number, VisitDraft>>({})
     const reported = useRef(new Set<string>())
-    const trialAt = ({ seq }: Visit): Trial => trials[seq] ?? UNTRIED
+    const getDraft = ({ seq }: Visit): VisitDraft => drafts[seq] ?? EMPTY_DRAFT
 
-    function note({ seq }: Visit, change: Partial<Trial>): void {
-        setTrials((all) => ({
+    function updateDraft({ seq }: Visit, change: Partial<VisitDraft>): void {
+        setDrafts((all) => ({
             ...all,
-            [seq]: { ...UNTRIED, ...all[seq], ...change },
+            [seq]: { ...EMPTY_DRAFT, ...all[seq], ...change },
         }))
     }
 
-    function fail(at: Visit, error: unknown): void {
+    function fail(target: Visit, error: unknown): void {
         haptic('failure')
-        note(at, { saving: false, failure: (error as Error).message })
+        updateDraft(target, { saving: false, error: (error as Error).message })
     }
 
-    function gather(at: Visit, piece: Partial<Trial>): void {
-        const { tagUid, photoId } = { ...trialAt(at), ...piece }
+    function addEvidence(target: Visit, change: Partial<VisitDraft>): void {
+        const { tagUid, photoId } = { ...getDraft(target), ...change }
         const evidence = { tagUid, photoId, fix }
         const { shortfalls } = evaluateEvidence(
-            at.checkpoint,
+            target.checkpoint,
             evidence,
             devices.clock.now(),
         )
         const saving = shortfalls.length === 0
-        note(at, { ...piece, stray: null, failure: null, saving })
+        updateDraft(target, { ...change, wrongTag: null, error: null, saving })
         if (!saving) {
             haptic('tick')
-            if (piece.tagUid && shortfalls.includes('no_photo')) onPhotoDue()
+            if (change.tagUid && shortfalls.includes('no_photo')) onPhotoDue()
             return
         }
         patrol
-            .verify(round.id, { checkpointId: at.checkpoint.id, ...evidence })
+            .verify(round.id, {
+                checkpointId: target.checkpoint.id,
+                ...evidence,
+            })
             .then(
                 () => {
                     haptic('success')
-                    note(at, UNTRIED)
-                    onVerified(at)
+                    updateDraft(target, EMPTY_DRAFT)
+                    onVerified(target)
                 },
                 (error: unknown) => {
-                    fail(at, error)
+                    fail(target, error)
                 },
             )
     }
@@ -122,9 +125,9 @@ export function useVerification({
             })
     }
 
-    function offerTag(uid: string): boolean {
+    function addTag(uid: string): boolean {
         if (evaluateTag(visit.checkpoint, uid) === null) {
-            gather(visit, { tagUid: uid })
+            addEvidence(visit, { tagUid: uid })
             return true
         }
         const phoneTime = devices.clock.now()
@@ -144,30 +147,30 @@ export function useVerification({
         const owner = round.visits.find(
             ({ checkpoint }) => evaluateTag(checkpoint, uid) === null,
         )
-        note(visit, { stray: { uid, at: phoneTime, owner } })
+        updateDraft(visit, { wrongTag: { uid, at: phoneTime, owner } })
         reportOnce(uid)
         return true
     }
 
     return {
-        trial: trialAt(visit),
-        offerTag,
-        offerPhoto: (photoId) => {
-            note(visit, { photoId })
+        draft: getDraft(visit),
+        addTag,
+        addPhoto: (photoId) => {
+            updateDraft(visit, { photoId })
         },
         confirm: () => {
-            gather(visit, {})
+            addEvidence(visit, {})
         },
-        forgetStray: () => {
-            note(visit, { stray: null, failure: null })
+        clearWrongTag: () => {
+            updateDraft(visit, { wrongTag: null, error: null })
         },
-        followStray: () => {
-            const { stray } = trialAt(visit)
-            if (!stray?.owner) return
-            note(visit, { stray: null, failure: null })
-            onTurnTo(stray.owner)
-            if (devices.clock.now() - stray.at <= STRAY_TAG_KEEPS)
-                gather(stray.owner, { tagUid: stray.uid })
+        switchToTagOwner: () => {
+            const { wrongTag } = getDraft(visit)
+            if (!wrongTag?.owner) return
+            updateDraft(visit, { wrongTag: null, error: null })
+            onSwitchTo(wrongTag.owner)
+            if (devices.clock.now() - wrongTag.at <= MAX_WRONG_TAG_AGE)
+                addEvidence(wrongTag.owner, { tagUid: wrongTag.uid })
         },
     }
 }
