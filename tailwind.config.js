@@ -1,8 +1,8 @@
 const path = require('node:path')
-const { measures } = require('./src/theme/tokens.ts')
+const { sizes } = require('./src/theme/tokens.ts')
 
 const inPixels = Object.fromEntries(
-    Object.entries(measures).map(([name, size]) => [name, `${size}px`]),
+    Object.entries(sizes).map(([name, size]) => [name, `${size}px`]),
 )
 
 module.exports = {

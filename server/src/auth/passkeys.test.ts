@@ -17,7 +17,9 @@ async function challengeFrom(testServer: TestServer) {
 
 function signIn(
     testServer: TestServer,
-    body: ReturnType<ReturnType<typeof createSoftAuthenticator>['prove']>,
+    body: ReturnType<
+        ReturnType<typeof createSoftAuthenticator>['getAssertion']
+    >,
 ) {
     return createCaller(testServer.url)(passkeysApi.signIn, { body })
 }
