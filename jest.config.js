@@ -7,6 +7,8 @@ const UNCOMPILED = [
     'standard-navigation',
     'supercluster',
     'kdbush',
+    'p-limit',
+    'yocto-queue',
     'fast-check',
     'pure-rand',
 ]

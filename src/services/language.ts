@@ -1,4 +1,5 @@
 import { language, type Language } from '@wardline/domain/locales/languages'
+import pLimit from 'p-limit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { KeyValueStorage } from '../device/devices'
 import { getDeviceLanguage, translator } from '../i18n/translator'
@@ -29,7 +30,7 @@ export function createLanguageSetting(
     const store: LanguageSetting['store'] = createStore(() => ({
         choice: 'device',
     }))
-    let telling = Promise.resolve()
+    const limit = pLimit(1)
     let isUnsynced = false
 
     function getLanguage(): Language {
@@ -44,7 +45,7 @@ export function createLanguageSetting(
     }
 
     function syncToServer(): void {
-        telling = telling.then(async () => {
+        void limit(async () => {
             const user = getUser(session.store.getState())
             isUnsynced = false
             if (!user || user.language === getLanguage()) return

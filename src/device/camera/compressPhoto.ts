@@ -2,6 +2,7 @@ import {
     PHOTO_LONG_EDGE_PX,
     MAX_PHOTO_BYTES,
 } from '@wardline/domain/photos/api'
+import { toByteArray } from 'base64-js'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { deleteTempFile } from './deleteTempFile'
 
@@ -30,9 +31,8 @@ async function compressAtSize(
             deleteTempFile(saved.uri)
             if (!saved.base64)
                 throw new Error('The photo could not be encoded.')
-            const bytes = atob(saved.base64)
-            if (bytes.length < MAX_PHOTO_BYTES)
-                return Uint8Array.from(bytes, (byte) => byte.charCodeAt(0))
+            const bytes = toByteArray(saved.base64)
+            if (bytes.length < MAX_PHOTO_BYTES) return bytes
         }
         return null
     } finally {

@@ -1,9 +1,5 @@
 import type { Page } from '@wardline/domain/api/fields'
-import {
-    PHOTO_TYPE,
-    type PhotoCopy,
-    photosApi,
-} from '@wardline/domain/photos/api'
+import type { PhotoCopy } from '@wardline/domain/photos/api'
 import { MAX_PAGE_SIZE, reportsApi } from '@wardline/domain/reports/api'
 import type {
     ReportFilter,
@@ -11,9 +7,10 @@ import type {
     ReportTable,
 } from '@wardline/domain/reports/schemas'
 import { sumCounts } from '@wardline/domain/reports/percentages'
-import { fromByteArray } from 'base64-js'
+import pLimit from 'p-limit'
 import type { FileSharer } from '../../device/fileSharer/fileSharer'
 import type { Api } from '../api'
+import { fetchPhotoDataUri } from '../photoDataUri'
 import { toCsv } from './csv'
 import { countRows } from './figures'
 import {
@@ -74,23 +71,15 @@ export async function fetchPhotos(
     { api, advance }: ExportJob,
     wanted: ReadonlyMap<string, PhotoCopy>,
 ): Promise<PhotoSources> {
-    const sources = new Map<string, string>()
-    const queue = wanted.entries()
-    async function fetchInTurn(): Promise<void> {
-        for (const [photoId, copy] of queue) {
-            const jpeg = await api.call(photosApi.read, {
-                params: { photoId },
-                query: { copy },
-            })
-            sources.set(
-                photoId,
-                `data:${PHOTO_TYPE};base64,${fromByteArray(jpeg)}`,
-            )
+    const limit = pLimit(PHOTO_CONCURRENCY)
+    const sources = await limit
+        .map(wanted, async ([photoId, copy]) => {
+            const uri = await fetchPhotoDataUri(api, photoId, copy)
             advance(1)
-        }
-    }
-    await Promise.all(Array.from({ length: PHOTO_CONCURRENCY }, fetchInTurn))
-    return sources
+            return [photoId, uri] as const
+        })
+        .finally(limit.clearQueue)
+    return new Map(sources)
 }
 
 function formatFileName(

@@ -1,9 +1,9 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
+import pLimit from 'p-limit'
 import {
     createOutboxStore,
     type OutboxStore,
 } from '../../../stores/outboxStore'
-import { takeTurns } from '../inTurn'
 import { NotSavedError } from '../../storage'
 import type { Stamp } from '../stamps'
 import type { OutboxStorage } from './outboxStorage'
@@ -35,7 +35,7 @@ export interface Queue {
 
 export function createQueue(outboxStorage: OutboxStorage): Queue {
     const store = createOutboxStore()
-    const limit = takeTurns()
+    const limit = pLimit(1)
     let isOpen = false
     // The server dedupes a chunk by its id, so one that may have been sent must never grow. This is not
     // stored, because after a restart any of them may have been. So may one that another tab has read.

@@ -1,8 +1,4 @@
-import {
-    PHOTO_TYPE,
-    type PhotoCopy,
-    photosApi,
-} from '@wardline/domain/photos/api'
+import { type PhotoCopy, photosApi } from '@wardline/domain/photos/api'
 import { MAX_FIX_AGE } from '@wardline/domain/rounds/evidence'
 import { DAY } from '@wardline/domain/time/units'
 import { randomUUID } from 'expo-crypto'
@@ -10,6 +6,7 @@ import { z } from 'zod'
 import type { LocationStore } from '../../../stores/locationStore'
 import type { Core } from '../../core'
 import { DRAFT_KEY_PREFIX } from '../../drafts'
+import { fetchPhotoDataUri } from '../../photoDataUri'
 import { ITEM_KEY_PREFIX } from '../outbox/outboxStorage'
 import {
     NotSavedError,
@@ -21,7 +18,6 @@ import { getReferenceFileName } from './referencePhotos'
 
 const METADATA_KEY_PREFIX = 'wardline.photo.'
 const TAKEN_FILE = /^taken-(.+)\.jpg$/
-const BYTES_AT_A_TIME = 8192
 const MAX_READ_ATTEMPTS = 3
 
 /** When and where a photo was taken, by the phone. It waits beside the file. */
@@ -55,15 +51,6 @@ function getTakenFileName(photoId: string): string {
 
 export function getPhotoQueryKey(photoId: string): string[] {
     return [photosApi.read.path, photoId]
-}
-
-function dataUri(jpeg: Uint8Array): string {
-    let bytes = ''
-    for (let from = 0; from < jpeg.length; from += BYTES_AT_A_TIME)
-        bytes += String.fromCharCode(
-            ...jpeg.subarray(from, from + BYTES_AT_A_TIME),
-        )
-    return `data:${PHOTO_TYPE};base64,${btoa(bytes)}`
 }
 
 export function createPhotos(
@@ -153,12 +140,7 @@ export function createPhotos(
         getUri: async (photoId, copy) =>
             (await photoFiles.getUri(getTakenFileName(photoId))) ??
             (await photoFiles.getUri(getReferenceFileName(photoId))) ??
-            dataUri(
-                await api.call(photosApi.read, {
-                    params: { photoId },
-                    query: { copy },
-                }),
-            ),
+            fetchPhotoDataUri(api, photoId, copy),
         sweep: async () => {
             const names = await photoFiles.names()
             // The raw text of every author's rows, so that even a row which cannot be read keeps its photos.

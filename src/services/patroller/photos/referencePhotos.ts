@@ -1,7 +1,7 @@
 import { photosApi } from '@wardline/domain/photos/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
+import pLimit from 'p-limit'
 import type { Core } from '../../core'
-import { takeTurns } from '../inTurn'
 
 const PREFIX = 'reference-'
 
@@ -14,7 +14,7 @@ export function createReferencePhotoSync(
     { api, connectivity, devices: { photoFiles } }: Core,
     getRounds: () => readonly Round[],
 ): () => Promise<void> {
-    const limit = takeTurns()
+    const limit = pLimit(1)
 
     async function download(photoId: string): Promise<void> {
         const jpeg = await api.call(photosApi.read, {

@@ -1,7 +1,7 @@
 import { SECOND } from '@wardline/domain/time/units'
+import pLimit from 'p-limit'
 import type { KeyValueStorage } from '../../../device/devices'
 import type { SosStore } from '../../../stores/sosStore'
-import { takeTurns } from '../inTurn'
 import { parseJson } from '../../storage'
 import {
     SOS_FORMAT,
@@ -37,7 +37,7 @@ export function persistSos(
     store: SosStore,
 ): PersistedSos {
     const key = `wardline.sos.${patrollerId}`
-    const limit = takeTurns()
+    const limit = pLimit(1)
     const known = new Set<string>()
     let isRead = false
     let isClosed = false

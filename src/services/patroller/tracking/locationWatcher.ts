@@ -1,11 +1,11 @@
 import { type Fix, isZeroZero } from '@wardline/domain/geo/position'
+import pLimit from 'p-limit'
 import type { Devices } from '../../../device/devices'
 import { translator } from '../../../i18n/translator'
 import {
     createLocationStore,
     type LocationStore,
 } from '../../../stores/locationStore'
-import { takeTurns } from '../inTurn'
 
 type Purpose = 'round' | 'sos'
 
@@ -29,7 +29,7 @@ export function createLocationWatcher({
     clock,
 }: Devices): LocationWatcher {
     const store = createLocationStore()
-    const limit = takeTurns()
+    const limit = pLimit(1)
     const purposes = new Set<Purpose>()
     const handlers: ((fix: Fix) => Promise<void>)[] = []
     let watchers = 0
