@@ -16,9 +16,9 @@ export function useUnresolvedAlerts(): Alert[] {
 }
 
 interface OpenedAlert {
-    /** There at once where the desk already has it, whether or not its file can be read. */
+    /** There at once where the desk already has it, whether or not its details load. */
     readonly alert: Alert | undefined
-    readonly file: QueryResult<AlertDetails>
+    readonly details: QueryResult<AlertDetails>
 }
 
 export function useAlert(alertId: string): OpenedAlert {
@@ -26,10 +26,10 @@ export function useAlert(alertId: string): OpenedAlert {
         useServices().live.store,
         ({ alerts }) => alerts[alertId],
     )
-    const file = useApiQuery(alertsApi.read, { params: { alertId } })
-    const read = file.data?.alert
+    const details = useApiQuery(alertsApi.read, { params: { alertId } })
+    const read = details.data?.alert
     return {
-        file,
+        details,
         alert: read && read.version > (cached?.version ?? 0) ? read : cached,
     }
 }

@@ -25,7 +25,7 @@ interface StepRowProps {
 }
 
 export function getStepStyle(kind: StepKind): StatusStyle {
-    if ('standing' in kind) return ROUND_STATUS_STYLES[kind.standing]
+    if ('displayStatus' in kind) return ROUND_STATUS_STYLES[kind.displayStatus]
     if ('visit' in kind)
         return kind.visit === 'failed'
             ? { icon: 'close', tone: 'bad' }

@@ -16,7 +16,7 @@ import type { Fact, Picture } from './pdfTemplate'
 const LATE_AFTER = 2 * MINUTE
 
 export type StepKind =
-    | { readonly standing: RoundDisplayStatus }
+    | { readonly displayStatus: RoundDisplayStatus }
     | { readonly visit: VisitStatus | 'failed' }
     | { readonly category: Category; readonly severity: Severity }
     | { readonly alert: ShownAlertType }
@@ -174,13 +174,13 @@ function toAlertStep(alert: Alert, { t, formats }: ReportLocale): Step {
 }
 
 function toEndStep(round: Round, { t, formats }: ReportLocale): Step {
-    const standing = roundDisplayStatus(round)
+    const displayStatus = roundDisplayStatus(round)
     const missed = round.visits.filter(({ status }) => status === 'missed')
     return {
         key: 'end',
         at: round.endedAt ?? round.windowEnd,
-        kind: { standing },
-        title: t(`common.roundStatuses.${standing}`),
+        kind: { displayStatus },
+        title: t(`common.roundStatuses.${displayStatus}`),
         details: joinParts(
             ...missed.map(({ checkpoint: { name } }) =>
                 t('reports.record.outcomes.missed', { name }),
@@ -208,7 +208,7 @@ export function getRecordSteps(
                   {
                       key: 'start',
                       at: round.startedAt,
-                      kind: { standing: 'in_progress' },
+                      kind: { displayStatus: 'in_progress' },
                       title: reportLocale.t('reports.record.started'),
                       details: round.patroller?.name,
                   },

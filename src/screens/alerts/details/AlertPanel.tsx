@@ -113,14 +113,14 @@ export function AlertPanel({
     onClose,
 }: AlertPanelProps): ReactNode {
     const { t } = useTranslation()
-    const { alert, file } = useAlert(alertId)
+    const { alert, details } = useAlert(alertId)
     const round = useOptionalRound(alert?.round?.id)
     const { thread, openThread } = usePanelThread()
-    if (!alert) return <PendingPanel query={file} onClose={onClose} />
+    if (!alert) return <PendingPanel query={details} onClose={onClose} />
 
     const isUnresolved = alert.status !== 'resolved'
     const instructions =
-        isCritical(alert) && isUnresolved && file.data?.siteInstructions
+        isCritical(alert) && isUnresolved && details.data?.siteInstructions
     const hasMap =
         mapPlacement === 'beside' ||
         alert.position !== null ||
@@ -161,9 +161,9 @@ export function AlertPanel({
             {!isEmergency(alert) && (
                 <AlertEvidence alert={alert} round={round} />
             )}
-            <DispatchDetails alert={alert} file={file.data} />
+            <DispatchDetails alert={alert} details={details.data} />
             <ContactActions
-                phone={file.data?.patrollerPhone}
+                phone={details.data?.patrollerPhone}
                 onMessage={() => {
                     openThread({
                         threadId: alert.threadId,
@@ -184,7 +184,7 @@ export function AlertPanel({
                 <NearestPatrollers alert={alert} onMessage={openThread} />
             )}
             <SectionTitle>{t('alerts.details.timeline')}</SectionTitle>
-            <QueryView query={file}>
+            <QueryView query={details}>
                 {({ timeline }) => (
                     <Timeline
                         lines={buildTimelineLines(t, alert, timeline, round)}

@@ -82,13 +82,13 @@ function PositionAge({
 
 interface DispatchDetailsProps {
     readonly alert: Alert
-    readonly file: AlertDetails | undefined
+    readonly details: AlertDetails | undefined
 }
 
 /** What an operator reads out to the police or pastes to a mobile unit. */
 export function DispatchDetails({
     alert,
-    file,
+    details,
 }: DispatchDetailsProps): ReactNode {
     const { t } = useTranslation()
     const { coordinates, distance, dayAndTime } = useFormats()
@@ -96,7 +96,7 @@ export function DispatchDetails({
     const { site } = alert
     const isEmergencyActive = isActiveEmergency(alert)
     const name = getPatrollerName(t, alert)
-    const phone = file?.patrollerPhone
+    const phone = details?.patrollerPhone
 
     return (
         <View>
@@ -136,12 +136,12 @@ export function DispatchDetails({
                 <DetailRow
                     icon="office-building-outline"
                     title={site.name}
-                    detail={file?.siteAddress}
+                    detail={details?.siteAddress}
                     copy={
-                        file?.siteAddress
+                        details?.siteAddress
                             ? {
                                   what: t('alerts.details.address'),
-                                  text: `${site.name}, ${file.siteAddress}`,
+                                  text: `${site.name}, ${details.siteAddress}`,
                               }
                             : undefined
                     }
