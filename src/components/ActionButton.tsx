@@ -25,7 +25,7 @@ interface ActionButtonProps {
     readonly grow?: boolean
     /** For screen readers, where the label alone does not say what it acts on. */
     readonly accessibilityLabel?: string
-    /** Takes a press from the moment that it appears. Only for the way to help. */
+    /** Takes a press from the moment that it appears. Only for controls that lead to SOS. */
     readonly immediate?: boolean
 }
 

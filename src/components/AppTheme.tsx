@@ -27,7 +27,7 @@ const paperSettings = {
     }) => <Icon name={name as IconName} size={size} color={color} />,
 }
 
-/** Dresses the app in its typeface and in the light or dark colours that the system asks for. */
+/** Loads the fonts, and provides the light or dark theme that the system asks for. */
 export function AppTheme({ children }: AppThemeProps): ReactNode {
     const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme
     const [fontsLoaded, fontError] = useFonts({

@@ -14,7 +14,7 @@ export function CaptionDivider({
     children,
     tone = 'neutral',
 }: CaptionDividerProps): ReactNode {
-    const rule = (
+    const line = (
         <View
             className="h-px min-w-4 flex-1"
             style={{ backgroundColor: usePalette().hairline }}
@@ -22,7 +22,7 @@ export function CaptionDivider({
     )
     return (
         <View className="flex-row items-center gap-3">
-            {rule}
+            {line}
             <AppText
                 variant="bodySmall"
                 tone={tone}
@@ -32,7 +32,7 @@ export function CaptionDivider({
             >
                 {children}
             </AppText>
-            {rule}
+            {line}
         </View>
     )
 }

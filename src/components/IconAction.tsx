@@ -14,7 +14,7 @@ interface IconActionProps {
     readonly disabled?: boolean
 }
 
-const thumbSized = {
+const touchTargetStyle = {
     margin: 0,
     width: sizes.target,
     height: sizes.target,
@@ -34,7 +34,7 @@ export function IconAction({
                 accessibilityLabel={label}
                 size={size}
                 iconColor={tone ? palette[tone].foreground : palette.text}
-                style={thumbSized}
+                style={touchTargetStyle}
                 {...button}
             />
         </PressGuard>

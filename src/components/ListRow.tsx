@@ -14,7 +14,7 @@ interface ListRowProps {
     readonly onPress?: () => void
 }
 
-/** A disc, two lines and something at the end. Its highlight reaches 8 points into the gutter. */
+/** An icon, two lines of text and a trailing element. Its highlight extends 8 points into the gutter. */
 export function ListRow({
     title,
     detail,

@@ -13,7 +13,7 @@ interface NoticeProps extends StatusStyle {
     readonly action?: { readonly label: string; readonly onPress: () => void }
 }
 
-/** A standing message in a tinted strip, with at most one way to put it right. */
+/** A persistent inline message, with at most one action. */
 export function Notice({ icon, tone, text, action }: NoticeProps): ReactNode {
     const { foreground, background } = usePalette()[tone]
     return (

@@ -9,7 +9,7 @@ import {
 import { StyleSheet, View, type ViewProps } from 'react-native'
 
 // Longer than a double tap, and than it takes to hold back a press that has begun.
-const IGNORE_PRESSES_FOR = 500
+const PRESS_DELAY = 500
 
 const ScopeContext = createContext('')
 
@@ -19,13 +19,15 @@ interface PressScopeProps {
     readonly children: ReactNode
 }
 
-function useScoped(resetKey: PressScopeProps['resetKey']): string {
+function useScopedKey(resetKey: PressScopeProps['resetKey']): string {
     return `${use(ScopeContext)}/${resetKey}`
 }
 
-/** When its subject changes, every `PressGuard` inside it ignores presses for a moment. */
+/** When its `resetKey` changes, every `PressGuard` inside it ignores presses for a moment. */
 export function PressScope({ resetKey, children }: PressScopeProps): ReactNode {
-    return <ScopeContext value={useScoped(resetKey)}>{children}</ScopeContext>
+    return (
+        <ScopeContext value={useScopedKey(resetKey)}>{children}</ScopeContext>
+    )
 }
 
 interface GuardedRowsProps {
@@ -45,13 +47,13 @@ export function GuardedRows({
 }
 
 interface PressGuardProps extends Partial<PressScopeProps> {
-    /** Takes every press, as the way to help must. */
+    /** Turns the guard off. Only for controls that lead to SOS. */
     readonly immediate?: boolean
     readonly style?: ViewProps['style']
 }
 
 /**
- * Ignores touches and clicks for a moment after it appears or its subject changes, since they were meant for what was
+ * Ignores touches and clicks for a moment after it appears or its `resetKey` changes, since they were meant for what was
  * there before. A transparent view takes them, so the control looks the same, and keys and screen readers still reach it.
  */
 export function PressGuard({
@@ -60,13 +62,13 @@ export function PressGuard({
     style,
     children,
 }: PressGuardProps): ReactNode {
-    const current = useScoped(resetKey)
+    const current = useScopedKey(resetKey)
     const [readyFor, setReadyFor] = useState<string | null>(null)
 
     useEffect(() => {
         const timer = setTimeout(() => {
             setReadyFor(current)
-        }, IGNORE_PRESSES_FOR)
+        }, PRESS_DELAY)
         return () => {
             clearTimeout(timer)
             setReadyFor(null)

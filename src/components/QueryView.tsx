@@ -15,7 +15,7 @@ interface QueryViewProps<Data> {
 }
 
 /**
- * Shows a read's data as soon as there is any, and until then its loading, offline or error state. Stale data that is
+ * Shows a query's data as soon as there is any, and until then its loading, offline or error state. Stale data that is
  * empty counts as none, since "nothing here" may no longer be true.
  */
 export function QueryView<Data>({
@@ -31,7 +31,7 @@ export function QueryView<Data>({
 
     const error = query.error ?? new ApiError(null)
     const isOffline = error instanceof ApiError && error.status === null
-    const look = isOffline
+    const message = isOffline
         ? ({
               icon: 'cloud-off-outline',
               tone: 'warn',
@@ -43,7 +43,7 @@ export function QueryView<Data>({
               title: t('common.couldNotLoad'),
           } as const)
     return (
-        <StatusMessage {...look} hint={error.message}>
+        <StatusMessage {...message} hint={error.message}>
             <ActionButton
                 kind="tonal"
                 icon="refresh"

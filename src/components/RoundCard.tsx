@@ -13,7 +13,7 @@ interface RoundCardProps {
     >
     readonly subtitle: string
     readonly footnote: ReactNode
-    /** In place of the round's standing. */
+    /** In place of the round's status chip. */
     readonly chip?: ReactNode
     readonly selected?: boolean
     readonly onPress: () => void

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { usePalette } from '../theme/paperThemes'
 
-const FADING = [1, 0.7, 0.4]
+const ROW_OPACITIES = [1, 0.7, 0.4]
 
 /** The shape of a list, while it loads. */
 export function Skeleton(): ReactNode {
@@ -16,7 +16,7 @@ export function Skeleton(): ReactNode {
             aria-label={t('common.loading')}
             className="gap-5 p-gutter"
         >
-            {FADING.map((opacity) => (
+            {ROW_OPACITIES.map((opacity) => (
                 <View
                     key={opacity}
                     className="flex-row items-center gap-3"

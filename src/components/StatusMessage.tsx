@@ -14,7 +14,7 @@ interface StatusMessageProps {
     readonly children?: ReactNode
 }
 
-/** Stands where content would be: an empty list, or one that could not be loaded. */
+/** Shown in place of content: an empty list, or one that could not be loaded. */
 export function StatusMessage({
     icon,
     title,

@@ -1,4 +1,4 @@
-function plain(text: string): string {
+function normalise(text: string): string {
     return text
         .normalize('NFD')
         .replace(/[\u0300-\u036f]/g, '')
@@ -6,9 +6,9 @@ function plain(text: string): string {
 }
 
 /** Whether every typed word is in the text, whatever its letter case and accents. */
-export function matchesSearch(text: string, typed: string): boolean {
-    const searched = plain(text)
-    return plain(typed)
+export function matchesSearch(text: string, search: string): boolean {
+    const searched = normalise(text)
+    return normalise(search)
         .split(/\s+/)
         .every((word) => searched.includes(word))
 }

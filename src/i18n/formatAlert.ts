@@ -47,30 +47,30 @@ export function formatAlertSentence(t: TFunction, alert: Alert): string {
     const { facts } = alert
     const name = getPatrollerName(t, alert)
     const round = alert.round?.name ?? ''
-    const timeOf = (at: number): string => formats().time(at, alert.clock)
+    const toSiteTime = (at: number): string => formats().time(at, alert.clock)
 
     if ('unreadable' in facts)
         return t('alerts.sentences.unreadable', {
-            time: timeOf(alert.raisedAt),
+            time: toSiteTime(alert.raisedAt),
         })
     switch (facts.type) {
         case 'emergency':
             return t('alerts.sentences.emergency', {
                 name,
-                time: timeOf(alert.raisedAt),
+                time: toSiteTime(alert.raisedAt),
             })
         case 'late_checkpoint':
             return t('alerts.sentences.late_checkpoint', {
                 name,
                 checkpoint: facts.checkpointName,
                 minutes: facts.maxGapMin,
-                time: timeOf(facts.since),
+                time: toSiteTime(facts.since),
             })
         case 'missed_round':
             return t('alerts.sentences.missed_round', {
                 round,
-                start: timeOf(facts.scheduledStart),
-                end: timeOf(facts.windowEnd),
+                start: toSiteTime(facts.scheduledStart),
+                end: toSiteTime(facts.windowEnd),
             })
         case 'high_occurrence':
             return t('alerts.sentences.high_occurrence', {
@@ -98,7 +98,7 @@ export function formatAlertSentence(t: TFunction, alert: Alert): string {
             return t('alerts.sentences.lost_contact', {
                 name,
                 round,
-                time: timeOf(facts.lastContactAt),
+                time: toSiteTime(facts.lastContactAt),
             })
     }
 }
@@ -112,10 +112,10 @@ export function formatAlertLocation(
         return site
             ? t('alerts.location.unknownAt', { site: site.name })
             : t('alerts.location.unknown')
-    let spot = formats().coordinates(position)
+    let location = formats().coordinates(position)
     if (place) {
         const checkpoint = place.checkpointName
-        spot = isAtCheckpoint(place)
+        location = isAtCheckpoint(place)
             ? t('alerts.location.at', { checkpoint })
             : t('alerts.location.near', {
                   checkpoint,
@@ -123,7 +123,7 @@ export function formatAlertLocation(
                   direction: t(`alerts.directions.${place.direction}`),
               })
     }
-    return site ? `${site.name}, ${spot}` : spot
+    return site ? `${site.name}, ${location}` : location
 }
 
 /** The first line of an unresolved emergency, in the banner and in the tab's title. */

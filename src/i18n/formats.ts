@@ -34,7 +34,7 @@ function twoDigits(value: number): string {
     return String(value).padStart(2, '0')
 }
 
-function partsOf(
+function splitDuration(
     milliseconds: number,
 ): Record<'hours' | 'minutes' | 'seconds', number> {
     const length = Math.max(0, milliseconds)
@@ -61,7 +61,7 @@ function createFormats(language: Language, locale: string): Formats {
     const day = inSiteTime({ weekday: 'short', day: 'numeric', month: 'short' })
 
     function span(milliseconds: number): string {
-        const parts = partsOf(milliseconds)
+        const parts = splitDuration(milliseconds)
         if (milliseconds < MINUTE) return t('common.units.seconds', parts)
         if (milliseconds < HOUR) return t('common.units.minutes', parts)
         if (milliseconds >= 2 * DAY)
@@ -83,7 +83,7 @@ function createFormats(language: Language, locale: string): Formats {
         ago: (milliseconds) =>
             t('common.units.ago', { span: span(milliseconds) }),
         stopwatch: (milliseconds) => {
-            const { hours, minutes, seconds } = partsOf(milliseconds)
+            const { hours, minutes, seconds } = splitDuration(milliseconds)
             return hours > 0
                 ? `${hours}:${twoDigits(minutes)}:${twoDigits(seconds)}`
                 : `${minutes}:${twoDigits(seconds)}`

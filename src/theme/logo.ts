@@ -1,4 +1,4 @@
-/** The Wardline mark as SVG: a shield crossed by a route of three dots. */
+/** The Wardline logo as SVG: a shield crossed by a route of three dots. */
 export function createLogoSvg(shield: string, route: string): string {
     return [
         '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64">',

@@ -29,7 +29,7 @@ const fonts = Object.fromEntries(
     ]),
 ) as MD3Theme['fonts']
 
-function themeFrom(
+function createTheme(
     base: MD3Theme,
     palette: Palette,
     opposite: Palette,
@@ -87,8 +87,8 @@ function themeFrom(
     }
 }
 
-export const lightTheme = themeFrom(MD3LightTheme, lightPalette, darkPalette)
-export const darkTheme = themeFrom(MD3DarkTheme, darkPalette, lightPalette)
+export const lightTheme = createTheme(MD3LightTheme, lightPalette, darkPalette)
+export const darkTheme = createTheme(MD3DarkTheme, darkPalette, lightPalette)
 
 export function usePalette(): Palette {
     return useTheme<WardlineTheme>().palette

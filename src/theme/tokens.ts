@@ -1,6 +1,6 @@
 export type Tone = 'neutral' | 'primary' | 'good' | 'warn' | 'bad' | 'emergency'
 
-/** `ink` is for text and icons, and keeps its contrast on `fill`. Except for an emergency's, it does on the page and on cards too. */
+/** `foreground` is for text and icons, and keeps its contrast on `background`. Except for an emergency's, it does on the page and on cards too. */
 export interface ToneColours {
     readonly foreground: string
     readonly background: string
@@ -10,7 +10,6 @@ export interface Palette extends Record<Tone, ToneColours> {
     readonly page: string
     readonly card: string
     readonly raised: string
-    /** The map's background. */
     readonly mapBackground: string
     readonly text: string
     readonly muted: string

@@ -35,8 +35,8 @@ export function DateField({
                     title={label}
                     mode="date"
                     start={noon}
-                    onPick={(reading) => {
-                        onChange(reading.slice(0, 10))
+                    onPick={(timestamp) => {
+                        onChange(timestamp.slice(0, 10))
                     }}
                     onClose={() => {
                         setIsOpen(false)

@@ -11,24 +11,24 @@ interface DiscardGuardProps {
 /** Asks before a screen with unsaved input is left. */
 export function DiscardGuard({ when }: DiscardGuardProps): ReactNode {
     const { t } = useTranslation()
-    const [heldBack, setHeldBack] = useState<{ repeat: () => void } | null>(
-        null,
-    )
+    const [blockedNavigation, setBlockedNavigation] = useState<{
+        repeat: () => void
+    } | null>(null)
     const [discarded, setDiscarded] = useState(false)
-    usePreventRemove(when && !discarded, setHeldBack)
+    usePreventRemove(when && !discarded, setBlockedNavigation)
     const isFocused = useIsFocused()
-    // A question that was left for SOS is asked afresh by the next attempt to leave.
+    // Losing focus, as to SOS, closes the dialog. The next attempt to leave opens it again.
     useEffect(
         () => () => {
-            setHeldBack(null)
+            setBlockedNavigation(null)
         },
         [isFocused],
     )
 
-    if (!heldBack || discarded) return null
+    if (!blockedNavigation || discarded) return null
     const discard = (): void => {
         setDiscarded(true)
-        heldBack.repeat()
+        blockedNavigation.repeat()
     }
     return (
         <FormDialog
@@ -41,7 +41,7 @@ export function DiscardGuard({ when }: DiscardGuardProps): ReactNode {
                 onPress: discard,
             }}
             onDismiss={() => {
-                setHeldBack(null)
+                setBlockedNavigation(null)
             }}
         />
     )

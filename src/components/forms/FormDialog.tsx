@@ -31,12 +31,12 @@ interface FormDialogProps {
     readonly dismissLabel?: string
     /** Set this once something is typed, so that a stray touch outside does not throw it away. */
     readonly dirty?: boolean
-    /** Takes a press from the moment that it appears, and a second tap outside does not close it. Only for the way to help. */
+    /** Takes a press from the moment that it appears, and a second tap outside does not close it. Only for the SOS flow. */
     readonly immediate?: boolean
     readonly onDismiss: () => void
 }
 
-const thumbSized = { minHeight: sizes.target }
+const touchTargetStyle = { minHeight: sizes.target }
 
 /** A dialog, open for as long as it is mounted. */
 export function FormDialog({
@@ -110,7 +110,7 @@ export function FormDialog({
                                 </ScrollView>
                                 <View className="flex-row flex-wrap justify-end gap-2 px-6 pb-5">
                                     <Button
-                                        contentStyle={thumbSized}
+                                        contentStyle={touchTargetStyle}
                                         onPress={onDismiss}
                                     >
                                         {dismissLabel ?? t('common.cancel')}
@@ -120,7 +120,7 @@ export function FormDialog({
                                             mode="contained"
                                             loading={action.busy}
                                             style={{ borderRadius: 24 }}
-                                            contentStyle={thumbSized}
+                                            contentStyle={touchTargetStyle}
                                             {...(action.destructive && {
                                                 buttonColor: bad.background,
                                                 textColor: bad.foreground,

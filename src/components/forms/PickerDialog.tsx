@@ -10,7 +10,7 @@ import { AppText } from '../AppText'
 import { usePalette } from '../../theme/paperThemes'
 import { MIN_ITEMS_FOR_SEARCH, SearchField } from './SearchField'
 
-const MOST_LISTED = 50
+const MAX_LISTED = 50
 const KINDS = {
     checkbox: {
         group: 'group',
@@ -70,7 +70,7 @@ export function PickerDialog({
                 />
             )}
             <View role={group} aria-label={title}>
-                {matching.slice(0, MOST_LISTED).map(({ id, name, detail }) => (
+                {matching.slice(0, MAX_LISTED).map(({ id, name, detail }) => (
                     <TouchableRipple
                         key={id}
                         role={kind}
@@ -102,10 +102,10 @@ export function PickerDialog({
             {matching.length === 0 && (
                 <AppText tone="neutral">{t('common.noMatch')}</AppText>
             )}
-            {matching.length > MOST_LISTED && (
+            {matching.length > MAX_LISTED && (
                 <AppText tone="neutral">
                     {t('common.moreMatches', {
-                        count: matching.length - MOST_LISTED,
+                        count: matching.length - MAX_LISTED,
                     })}
                 </AppText>
             )}

@@ -4,7 +4,6 @@ import { Searchbar } from 'react-native-paper'
 import { usePalette } from '../../theme/paperThemes'
 import { sizes } from '../../theme/tokens'
 
-/** A shorter list is taken in at a glance. */
 export const MIN_ITEMS_FOR_SEARCH = 8
 
 interface SearchFieldProps {

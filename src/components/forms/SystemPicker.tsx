@@ -8,9 +8,9 @@ import { FormDialog } from './FormDialog'
 interface SystemPickerProps {
     readonly title: string
     readonly mode: 'date' | 'time'
-    /** An ISO timestamp whose UTC fields are the reading, so that the phone's own zone plays no part. */
+    /** An ISO timestamp whose UTC fields hold the date or time, so that the phone's own zone plays no part. */
     readonly start: string
-    readonly onPick: (reading: string) => void
+    readonly onPick: (timestamp: string) => void
     readonly onClose: () => void
 }
 
@@ -26,9 +26,9 @@ export function SystemPicker({
     const { locale } = useFormats()
     const [shown, setShown] = useState(() => new Date(start))
 
-    function pick(moment: Date): void {
+    function pick(date: Date): void {
         onClose()
-        onPick(moment.toISOString())
+        onPick(date.toISOString())
     }
 
     // Android's picker is a dialog already. On iOS it is a bare wheel.
@@ -39,8 +39,8 @@ export function SystemPicker({
                 value={shown}
                 timeZoneName="UTC"
                 is24Hour
-                onValueChange={(_event, moment) => {
-                    pick(moment)
+                onValueChange={(_event, date) => {
+                    pick(date)
                 }}
                 onDismiss={onClose}
             />
@@ -63,8 +63,8 @@ export function SystemPicker({
                 display="spinner"
                 locale={locale}
                 style={{ alignSelf: 'center' }}
-                onValueChange={(_event, moment) => {
-                    setShown(moment)
+                onValueChange={(_event, date) => {
+                    setShown(date)
                 }}
             />
         </FormDialog>

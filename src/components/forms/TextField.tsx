@@ -20,7 +20,7 @@ interface TextFieldProps<Typed extends FieldValues, Parsed> extends Omit<
     readonly hint?: string
 }
 
-/** An outlined field of a `useDraft` form, to be set on a panel or in a prompt. It gives its schema text. */
+/** An outlined field of a `useDraft` form, for a panel or a dialog. Its value is always a string. */
 export function TextField<Typed extends FieldValues, Parsed>({
     control,
     name,

@@ -26,8 +26,8 @@ export function TimeField({
                     title={label}
                     mode="time"
                     start={`2001-01-01T${value || '22:00'}:00Z`}
-                    onPick={(reading) => {
-                        onChange(reading.slice(11, 16))
+                    onPick={(timestamp) => {
+                        onChange(timestamp.slice(11, 16))
                     }}
                     onClose={() => {
                         setIsOpen(false)

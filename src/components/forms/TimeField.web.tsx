@@ -8,7 +8,7 @@ import { usePalette } from '../../theme/paperThemes'
 import { FieldHelperText } from './FieldHelperText'
 import type { TimeFieldProps } from './dateTimeFieldProps'
 
-/** At a keyboard a time is typed. It is read on Enter or on leaving the field, since "22" may be half of "2230". */
+/** In a browser a time is typed. It is parsed on Enter or on leaving the field, since "22" may be half of "2230". */
 export function TimeField({
     label,
     value,
@@ -19,19 +19,21 @@ export function TimeField({
     const { card } = usePalette()
     const [typing, setTyping] = useState<{
         text: string
-        error?: ProblemCode
+        problem?: ProblemCode
     } | null>(null)
-    const shownFault = typing?.error
-        ? formatProblem({ code: typing.error })
+    const shownError = typing?.problem
+        ? formatProblem({ code: typing.problem })
         : error
 
     function finish(): void {
         if (!typing) return
-        const meaning = typing.text.trim() ? parseClockTime(typing.text) : null
-        const isUnread = meaning !== null && 'problem' in meaning
-        setTyping(isUnread ? { ...typing, ...meaning } : null)
-        onInvalidChange?.(isUnread)
-        if (meaning && !isUnread) onChange(meaning.value)
+        const parsed = typing.text.trim() ? parseClockTime(typing.text) : null
+        const isInvalid = parsed !== null && 'problem' in parsed
+        setTyping(
+            isInvalid ? { text: typing.text, problem: parsed.problem } : null,
+        )
+        onInvalidChange?.(isInvalid)
+        if (parsed && !isInvalid) onChange(parsed.value)
     }
 
     return (
@@ -43,7 +45,7 @@ export function TimeField({
                 placeholder="22:00"
                 autoComplete="off"
                 value={typing?.text ?? value}
-                error={shownFault !== undefined}
+                error={shownError !== undefined}
                 outlineStyle={{ borderRadius: 12 }}
                 style={{ backgroundColor: card }}
                 onChangeText={(text) => {
@@ -54,7 +56,7 @@ export function TimeField({
                 }}
                 onBlur={finish}
             />
-            <FieldHelperText error={shownFault} />
+            <FieldHelperText error={shownError} />
         </View>
     )
 }

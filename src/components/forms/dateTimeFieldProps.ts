@@ -11,5 +11,5 @@ export interface TimeFieldProps extends DateFieldProps {
     /** `HH:mm`, or empty. */
     readonly value: string
     /** Tells whether the field was left holding text that is not a time, which only a browser allows. */
-    readonly onInvalidChange?: (isUnread: boolean) => void
+    readonly onInvalidChange?: (isInvalid: boolean) => void
 }

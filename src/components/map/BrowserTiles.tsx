@@ -2,7 +2,7 @@ import { APIProvider, Map as GoogleMap } from '@vis.gl/react-google-maps'
 import { type ReactNode, useEffect } from 'react'
 import { create } from 'zustand'
 import { usePalette } from '../../theme/paperThemes'
-import { type GoogleBaseMapProps, tileStyle } from './googleTiles'
+import { type GoogleBaseMapProps, createTileStyle } from './googleTiles'
 
 interface BrowserTilesProps extends GoogleBaseMapProps {
     readonly apiKey: string
@@ -41,7 +41,7 @@ export function BrowserTiles({
                 style={{ position: 'absolute', inset: 0 }}
                 center={centre}
                 zoom={zoom}
-                styles={tileStyle(palette)}
+                styles={createTileStyle(palette)}
                 isFractionalZoomEnabled
                 disableDefaultUI
                 gestureHandling="none"

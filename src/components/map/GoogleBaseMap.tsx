@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native'
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps'
 import { appSettings } from '../../device/appSettings'
 import { usePalette } from '../../theme/paperThemes'
-import { type GoogleBaseMapProps, tileStyle } from './googleTiles'
+import { type GoogleBaseMapProps, createTileStyle } from './googleTiles'
 
 export function GoogleBaseMap({
     centre,
@@ -26,7 +26,7 @@ export function GoogleBaseMap({
                     heading: 0,
                     pitch: 0,
                 }}
-                customMapStyle={tileStyle(palette)}
+                customMapStyle={createTileStyle(palette)}
                 toolbarEnabled={false}
                 onMapLoaded={() => {
                     onTiles('shown')

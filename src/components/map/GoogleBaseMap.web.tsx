@@ -10,12 +10,12 @@ const BrowserTiles = lazy(() =>
     ),
 )
 
-export function GoogleBaseMap(ground: GoogleBaseMapProps): ReactNode {
+export function GoogleBaseMap(props: GoogleBaseMapProps): ReactNode {
     const { webKey } = appSettings.maps
     if (!webKey) return null
     return (
         <Suspense>
-            <BrowserTiles apiKey={webKey} {...ground} />
+            <BrowserTiles apiKey={webKey} {...props} />
         </Suspense>
     )
 }

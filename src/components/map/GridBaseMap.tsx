@@ -6,17 +6,17 @@ import { usePalette } from '../../theme/paperThemes'
 import { AppText } from '../AppText'
 import { metresPerPixel, toPixel, type Viewport } from './viewport'
 
-const SMALLEST_CELL = 48
-const LONGEST_SCALE_BAR = 96
+const MIN_CELL_PX = 48
+const MAX_SCALE_BAR_PX = 96
 
 interface GridBaseMapProps {
     readonly view: Viewport
-    /** A map with nothing on it has no scale to speak of. */
+    /** False for an empty map, where a scale would mean nothing. */
     readonly withScale: boolean
 }
 
-function gridLines(view: Viewport): string {
-    const cell = SMALLEST_CELL * 2 ** (view.zoom % 1)
+function createGridPath(view: Viewport): string {
+    const cell = MIN_CELL_PX * 2 ** (view.zoom % 1)
     const origin = toPixel(view, { lat: 0, lng: 0 })
     const steps = (start: number, length: number): number[] =>
         Array.from(
@@ -29,16 +29,16 @@ function gridLines(view: Viewport): string {
     ].join('')
 }
 
-function roundLength(longest: number): number {
-    const power = 10 ** Math.floor(Math.log10(longest))
-    return power * ([5, 2].find((step) => step * power <= longest) ?? 1)
+function roundLength(max: number): number {
+    const power = 10 ** Math.floor(Math.log10(max))
+    return power * ([5, 2].find((step) => step * power <= max) ?? 1)
 }
 
-/** The ground where there are no map tiles: a grid that moves with the map, and a scale bar. */
+/** The base map where there are no map tiles: a grid that moves with the map, and a scale bar. */
 export function GridBaseMap({ view, withScale }: GridBaseMapProps): ReactNode {
     const { mapBackground, hairline, muted } = usePalette()
     const formats = useFormats()
-    const metres = roundLength(LONGEST_SCALE_BAR * metresPerPixel(view))
+    const metres = roundLength(MAX_SCALE_BAR_PX * metresPerPixel(view))
     return (
         <View
             aria-hidden
@@ -47,7 +47,7 @@ export function GridBaseMap({ view, withScale }: GridBaseMapProps): ReactNode {
         >
             <Svg width={view.width} height={view.height}>
                 <Path
-                    d={gridLines(view)}
+                    d={createGridPath(view)}
                     stroke={hairline}
                     strokeOpacity={0.5}
                     fill="none"

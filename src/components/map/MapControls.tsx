@@ -5,7 +5,7 @@ import { usePalette } from '../../theme/paperThemes'
 import { IconAction } from '../IconAction'
 
 interface MapControlsProps {
-    /** Left out on a map that shows only the way back to the whole. */
+    /** Without it, only the fit button is shown. */
     readonly onZoom?: (levels: number) => void
     readonly onFit: () => void
 }
@@ -13,7 +13,7 @@ interface MapControlsProps {
 export function MapControls({ onZoom, onFit }: MapControlsProps): ReactNode {
     const { t } = useTranslation()
     const { card, hairline } = usePalette()
-    const zooming = onZoom
+    const zoomControls = onZoom
         ? ([
               {
                   icon: 'plus',
@@ -34,7 +34,7 @@ export function MapControls({ onZoom, onFit }: MapControlsProps): ReactNode {
     return (
         <View className="absolute bottom-5 right-3 gap-2">
             {[
-                ...zooming,
+                ...zoomControls,
                 {
                     icon: 'fit-to-screen-outline',
                     label: t('map.fit'),

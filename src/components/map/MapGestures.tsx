@@ -22,17 +22,17 @@ import {
     zoomCamera,
 } from './viewport'
 
-const WHEEL_PIXELS_A_LEVEL = 240
+const WHEEL_PIXELS_PER_LEVEL = 240
 
 interface MapGesturesProps {
-    readonly steer: (move: (view: Viewport) => MapCamera) => void
+    readonly moveCamera: (move: (view: Viewport) => MapCamera) => void
     readonly onTap: (at: Pixel) => void
     readonly children: ReactNode
 }
 
-/** Drag, pinch, wheel and tap on the ground. */
+/** Drag, pinch, wheel and tap on the base map. */
 export function MapGestures({
-    steer,
+    moveCamera,
     onTap,
     children,
 }: MapGesturesProps): ReactNode {
@@ -41,13 +41,13 @@ export function MapGestures({
         disableReanimated: true,
         averageTouches: true,
         onUpdate: ({ changeX, changeY }) => {
-            steer((view) => panCamera(view, { x: changeX, y: changeY }))
+            moveCamera((view) => panCamera(view, { x: changeX, y: changeY }))
         },
     })
     const pinch = usePinchGesture({
         disableReanimated: true,
         onUpdate: ({ scaleChange, focalX, focalY }) => {
-            steer((view) =>
+            moveCamera((view) =>
                 zoomCamera(view, Math.log2(scaleChange), {
                     x: focalX,
                     y: focalY,
@@ -66,13 +66,13 @@ export function MapGestures({
         tap,
     )
 
-    const turnWheel = useEffectEvent((event: WheelEvent) => {
+    const onWheel = useEffectEvent((event: WheelEvent) => {
         event.preventDefault()
         const { left, top } = (
             event.currentTarget as HTMLElement
         ).getBoundingClientRect()
-        steer((view) =>
-            zoomCamera(view, -event.deltaY / WHEEL_PIXELS_A_LEVEL, {
+        moveCamera((view) =>
+            zoomCamera(view, -event.deltaY / WHEEL_PIXELS_PER_LEVEL, {
                 x: event.clientX - left,
                 y: event.clientY - top,
             }),
@@ -84,7 +84,7 @@ export function MapGestures({
         if (Platform.OS !== 'web') return
         const element = surface.current as unknown as HTMLElement
         const listener = (event: WheelEvent): void => {
-            turnWheel(event)
+            onWheel(event)
         }
         element.addEventListener('wheel', listener, { passive: false })
         return () => {

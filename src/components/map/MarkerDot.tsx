@@ -55,7 +55,7 @@ export function MarkerDot({
     const size = MARKER_SIZES[marker.kind]
     const selectionHalo = haloed ? [size + 20] : []
     const halos = marker.kind === 'emergency' ? [108, 72] : selectionHalo
-    const spoken = marker.accessibilityLabel ?? marker.label ?? marker.text
+    const ariaLabel = marker.accessibilityLabel ?? marker.label ?? marker.text
     const frame = {
         position: 'absolute',
         alignItems: 'center',
@@ -106,9 +106,9 @@ export function MarkerDot({
                     role="button"
                     // Voice control looks for what is written on the marker.
                     aria-label={
-                        marker.text && !spoken?.startsWith(marker.text)
-                            ? `${String(spoken)} (${marker.text})`
-                            : spoken
+                        marker.text && !ariaLabel?.startsWith(marker.text)
+                            ? `${String(ariaLabel)} (${marker.text})`
+                            : ariaLabel
                     }
                     className="active:opacity-70"
                     style={frame}
@@ -120,8 +120,8 @@ export function MarkerDot({
                 <View
                     accessible
                     role="img"
-                    aria-label={spoken}
-                    aria-hidden={!spoken}
+                    aria-label={ariaLabel}
+                    aria-hidden={!ariaLabel}
                     pointerEvents="none"
                     style={frame}
                 >

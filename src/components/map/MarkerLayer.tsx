@@ -25,13 +25,13 @@ export function MarkerLayer({
 }: MarkerLayerProps): ReactNode {
     const { t } = useTranslation()
     const { singles, clusters } = groupForView(scene.markers, view, selectedId)
-    const crowds = clusters
+    const visibleClusters = clusters
         .map((cluster) => ({ cluster, at: toPixel(view, cluster.point) }))
         .filter(({ at }) => isInside(view, at, -MARKER_SIZES.patroller))
     const placed = placeMarkers(
         { ...scene, markers: singles },
         view,
-        crowds.map(({ at }) => boxAround(at, MARKER_SIZES.patroller)),
+        visibleClusters.map(({ at }) => boxAround(at, MARKER_SIZES.patroller)),
     )
 
     return (
@@ -63,7 +63,7 @@ export function MarkerLayer({
                         </View>
                     ),
             )}
-            {crowds.map(({ cluster, at }) => {
+            {visibleClusters.map(({ cluster, at }) => {
                 const count = cluster.members.length
                 const text =
                     count < 1000

@@ -35,7 +35,7 @@ afterEach(() => {
     jest.mocked(MapView).mockClear()
 })
 
-test("with no key, Google's map is never mounted and the markers stand on the plan view", async () => {
+test("with no key, Google's map is never mounted and the markers are drawn on the plan view", async () => {
     await showMap()
 
     expect(
@@ -45,7 +45,7 @@ test("with no key, Google's map is never mounted and the markers stand on the pl
     expect(MapView).not.toHaveBeenCalled()
 })
 
-test('with a key, the plan view stays until Google has drawn the same ground', async () => {
+test('with a key, the plan view stays until Google has drawn the same area', async () => {
     Object.assign(appSettings.maps, { android: true, ios: true })
     await showMap()
     expect(

@@ -22,7 +22,7 @@ import {
     zoomCamera,
 } from './viewport'
 
-const UNTIL_MEASURED = { width: 360, height: 240 }
+const INITIAL_SIZE = { width: 360, height: 240 }
 
 interface SiteMapProps {
     readonly scene: MapScene
@@ -32,7 +32,7 @@ interface SiteMapProps {
     readonly focus?: readonly Point[]
     readonly caption?: string
     readonly selectedId?: string | null
-    /** Shows the zoom buttons from the start. Otherwise only a map that was moved offers a way back. */
+    /** Shows the zoom buttons from the start. Otherwise only the fit button appears, once the map was moved. */
     readonly controls?: boolean
     readonly onPressMarker?: (marker: MapMarker) => void
     readonly onPressMap?: (point: Point) => void
@@ -50,10 +50,14 @@ export function SiteMap({
     onPressMap,
 }: SiteMapProps): ReactNode {
     const { t } = useTranslation()
-    const [size, setSize] = useState(UNTIL_MEASURED)
+    const [size, setSize] = useState(INITIAL_SIZE)
     const [tiles, setTiles] = useState<TileState>('waiting')
     const points = focus?.length ? focus : getScenePoints(scene)
-    const { view, isHeld, steer, release } = useMapCamera(points, size, fitKey)
+    const { view, isMoved, moveCamera, resetCamera } = useMapCamera(
+        points,
+        size,
+        fitKey,
+    )
 
     function measure({
         nativeEvent: {
@@ -64,9 +68,9 @@ export function SiteMap({
         if (width > 0 && height > 0) setSize({ width, height })
     }
 
-    function tapGround(at: Pixel): void {
+    function pressMap(at: Pixel): void {
         if (!onPressMap) return
-        if (points.length > 0) steer((current) => current)
+        if (points.length > 0) moveCamera((current) => current)
         onPressMap(toPoint(view, at))
     }
 
@@ -77,7 +81,8 @@ export function SiteMap({
             ZOOM.max,
         )
         const member = nextMember(cluster, selectedId)
-        if (Math.floor(closer.zoom) > Math.floor(view.zoom)) steer(() => closer)
+        if (Math.floor(closer.zoom) > Math.floor(view.zoom))
+            moveCamera(() => closer)
         else if (member) onPressMarker?.(member)
     }
 
@@ -88,7 +93,7 @@ export function SiteMap({
             className="flex-1 overflow-hidden"
             onLayout={measure}
         >
-            <MapGestures steer={steer} onTap={tapGround}>
+            <MapGestures moveCamera={moveCamera} onTap={pressMap}>
                 {tiles !== 'refused' && (
                     <GoogleBaseMap
                         centre={view.centre}
@@ -127,18 +132,18 @@ export function SiteMap({
                     )}
                 </View>
             ) : null}
-            {(controls || isHeld) && (
+            {(controls || isMoved) && (
                 <MapControls
                     onZoom={
                         controls
                             ? (levels) => {
-                                  steer((current) =>
+                                  moveCamera((current) =>
                                       zoomCamera(current, levels),
                                   )
                               }
                             : undefined
                     }
-                    onFit={release}
+                    onFit={resetCamera}
                 />
             )}
         </View>

@@ -4,7 +4,7 @@ import type { MapMarker } from './scene'
 import { isInside, toPixel, type Viewport } from './viewport'
 
 const CLUSTER_RADIUS_PX = 36
-const MOST_DOTS_IN_VIEW = 50
+const MAX_DOTS_IN_VIEW = 50
 
 export interface Cluster {
     readonly id: string
@@ -17,13 +17,13 @@ export interface Grouping {
     readonly clusters: readonly Cluster[]
 }
 
-/** Gathers patrollers whose markers would overlap at this whole zoom level. An emergency is never gathered. */
+/** Clusters patrollers whose markers would overlap at this whole zoom level. An emergency is never clustered. */
 export function groupMarkers(
     markers: readonly MapMarker[],
     level: number,
     selectedId?: string | null,
 ): Grouping {
-    const gathers = ({ kind, id }: MapMarker): boolean =>
+    const isClusterable = ({ kind, id }: MapMarker): boolean =>
         kind === 'patroller' && id !== selectedId
     // Positions change twice a second, so only the level on screen is worked out.
     const index = new Supercluster<{ marker: MapMarker }, object>({
@@ -32,7 +32,7 @@ export function groupMarkers(
         radius: CLUSTER_RADIUS_PX,
         extent: 256,
     }).load(
-        markers.filter(gathers).map((marker) => ({
+        markers.filter(isClusterable).map((marker) => ({
             type: 'Feature',
             properties: { marker },
             geometry: {
@@ -41,7 +41,7 @@ export function groupMarkers(
             },
         })),
     )
-    const singles = markers.filter((marker) => !gathers(marker))
+    const singles = markers.filter((marker) => !isClusterable(marker))
     const clusters: Cluster[] = []
     for (const { properties, geometry } of index.getClusters(
         [-180, -90, 180, 90],
@@ -64,7 +64,7 @@ export function groupMarkers(
     return { singles, clusters }
 }
 
-/** Gathers more widely until what is in view can be taken in at a glance. */
+/** Clusters at lower zoom levels until few enough dots are in view. */
 export function groupForView(
     markers: readonly MapMarker[],
     view: Viewport,
@@ -79,7 +79,7 @@ export function groupForView(
         if (
             level === 0 ||
             dots.filter(({ point }) => isInside(view, toPixel(view, point), 0))
-                .length <= MOST_DOTS_IN_VIEW
+                .length <= MAX_DOTS_IN_VIEW
         )
             return grouping
     }

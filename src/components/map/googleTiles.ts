@@ -3,7 +3,7 @@ import type { MapCamera } from './viewport'
 
 export type TileState = 'waiting' | 'shown' | 'refused'
 
-/** Google draws only the ground, and follows our outlook. So markers and routes work whatever becomes of it. */
+/** Google draws only the base map, and follows our camera. So markers and routes work even if its tiles fail. */
 export interface GoogleBaseMapProps extends MapCamera {
     readonly onTiles: (state: TileState) => void
 }
@@ -15,7 +15,7 @@ interface StyleRule {
 }
 
 /** Google's map in the app's own colours, with nothing on it that could be taken for a marker. */
-export function tileStyle({
+export function createTileStyle({
     mapBackground,
     raised,
     hairline,

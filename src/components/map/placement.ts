@@ -14,7 +14,7 @@ export const MARKER_SIZES: Record<MapMarker['kind'], number> = {
     patroller: 34,
     emergency: 44,
 }
-const STACKING: readonly MapMarker['kind'][] = [
+const Z_ORDER: readonly MapMarker['kind'][] = [
     'checkpoint',
     'pin',
     'self',
@@ -26,9 +26,9 @@ const LABEL = {
     height: 16,
     gap: 5,
     perCharacter: 7,
-    slack: 12,
-    widest: 180,
-    furthest: 56,
+    padding: 12,
+    maxWidth: 180,
+    maxOffset: 56,
 }
 const SCALE_BAR = { left: 0, width: 160, height: 26 }
 
@@ -76,33 +76,33 @@ function crosses([from, to]: readonly [Pixel, Pixel], box: Box): boolean {
     )
 }
 
-function labelChoices(
+function getLabelCandidates(
     { label = '', kind }: MapMarker,
     { x, y }: Pixel,
     view: Viewport,
     ringPx: number,
 ): Box[] {
     const width = Math.min(
-        label.length * LABEL.perCharacter + LABEL.slack,
-        LABEL.widest,
+        label.length * LABEL.perCharacter + LABEL.padding,
+        LABEL.maxWidth,
     )
     const box = {
         width,
         height: LABEL.height,
         left: Math.max(0, Math.min(x - width / 2, view.width - width)),
     }
-    const reaches = [ringPx <= LABEL.furthest ? ringPx : 0, 0].map(
+    const offsets = [ringPx <= LABEL.maxOffset ? ringPx : 0, 0].map(
         (ring) => Math.max(ring, MARKER_SIZES[kind] / 2) + LABEL.gap,
     )
-    const choices = reaches.flatMap((connectivity) => {
+    const choices = offsets.flatMap((offset) => {
         const [above, below] = [
-            { ...box, top: y - connectivity - LABEL.height },
-            { ...box, top: y + connectivity },
+            { ...box, top: y - offset - LABEL.height },
+            { ...box, top: y + offset },
         ]
         const beside = { ...box, top: y - LABEL.height / 2 }
         const [before, after] = [
-            { ...beside, left: x - connectivity - width + LABEL.gap },
-            { ...beside, left: x + connectivity - LABEL.gap },
+            { ...beside, left: x - offset - width + LABEL.gap },
+            { ...beside, left: x + offset - LABEL.gap },
         ]
         // Outwards first, where there is most room.
         return [
@@ -128,8 +128,8 @@ export function placeMarkers(
         .filter(({ at }) => isInside(view, at, -MARKER_SIZES.emergency / 2))
         .sort(
             (one, other) =>
-                STACKING.indexOf(other.marker.kind) -
-                STACKING.indexOf(one.marker.kind),
+                Z_ORDER.indexOf(other.marker.kind) -
+                Z_ORDER.indexOf(one.marker.kind),
         )
     const taken = [
         { ...SCALE_BAR, top: view.height - SCALE_BAR.height },
@@ -155,7 +155,7 @@ export function placeMarkers(
         )
     const placed = inView.map(({ marker, at }) => {
         const choices = marker.label
-            ? labelChoices(marker, at, view, rings.get(marker.id) ?? 0)
+            ? getLabelCandidates(marker, at, view, rings.get(marker.id) ?? 0)
             : []
         const free = choices.filter(
             (box) => !taken.some((other) => overlap(box, other)),

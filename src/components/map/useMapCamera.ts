@@ -10,22 +10,22 @@ import {
     type Viewport,
 } from './viewport'
 
-const MARGIN_KEPT = 0.7
-const LOOSEST_FIT = 0.5
+const MIN_MARGIN_RATIO = 0.7
+const MAX_ZOOM_DIFFERENCE = 0.5
 
-interface Framing {
+interface CameraState {
     readonly key: string
     readonly size: Size
-    readonly outlook: MapCamera
+    readonly camera: MapCamera
     /** The user has moved the map, so it stays where they put it. */
-    readonly held: boolean
+    readonly isMoved: boolean
 }
 
-interface Steering {
+interface MapCameraControls {
     readonly view: Viewport
-    readonly isHeld: boolean
-    readonly steer: (move: (view: Viewport) => MapCamera) => void
-    readonly release: () => void
+    readonly isMoved: boolean
+    readonly moveCamera: (move: (view: Viewport) => MapCamera) => void
+    readonly resetCamera: () => void
 }
 
 function stillFits(
@@ -39,39 +39,45 @@ function stillFits(
         view.centre.lng === ideal.centre.lng
     )
         return true
-    const edge = MARGIN_KEPT * getFitMargin(Math.min(view.width, view.height))
+    const edge =
+        MIN_MARGIN_RATIO * getFitMargin(Math.min(view.width, view.height))
     return (
-        Math.abs(ideal.zoom - view.zoom) < LOOSEST_FIT &&
+        Math.abs(ideal.zoom - view.zoom) < MAX_ZOOM_DIFFERENCE &&
         points.every((point) => isInside(view, toPixel(view, point), edge))
     )
 }
 
-/** Frames the points, and frames them anew only when they outgrow it, so that the map does not creep as people walk. */
+/** Fits the camera to the points, and refits only when they no longer fit, so that the map does not drift as people walk. */
 export function useMapCamera(
     points: readonly Point[],
     size: Size,
     key: string,
-): Steering {
-    const fitted = { key, size, outlook: fitCamera(points, size), held: false }
-    const [framing, setFraming] = useState<Framing>(fitted)
-    const view = { ...framing.outlook, ...size }
-    const stands =
-        framing.held ||
-        (framing.size === size && stillFits(view, fitted.outlook, points))
-    if (framing.key !== key || !stands) setFraming(fitted)
+): MapCameraControls {
+    const fitted = {
+        key,
+        size,
+        camera: fitCamera(points, size),
+        isMoved: false,
+    }
+    const [state, setState] = useState<CameraState>(fitted)
+    const view = { ...state.camera, ...size }
+    const isValid =
+        state.isMoved ||
+        (state.size === size && stillFits(view, fitted.camera, points))
+    if (state.key !== key || !isValid) setState(fitted)
 
     return {
         view,
-        isHeld: framing.held,
-        steer: (move) => {
-            setFraming((last) => ({
+        isMoved: state.isMoved,
+        moveCamera: (move) => {
+            setState((last) => ({
                 ...last,
-                outlook: move({ ...last.outlook, ...size }),
-                held: true,
+                camera: move({ ...last.camera, ...size }),
+                isMoved: true,
             }))
         },
-        release: () => {
-            setFraming(fitted)
+        resetCamera: () => {
+            setState(fitted)
         },
     }
 }

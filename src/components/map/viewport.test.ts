@@ -80,7 +80,7 @@ test('zooming keeps what is under the finger, and the scale is true', async () =
 })
 
 test.each([ZOOM.min, 12, ZOOM.max])(
-    'at zoom %i, patrollers on one spot gather, but an emergency and the selected one stand apart',
+    'at zoom %i, patrollers on one spot cluster, but not an emergency or the selected one',
     (level) => {
         const { singles, clusters } = groupMarkers(
             [marker('a'), marker('b'), marker('c'), marker('sos', 'emergency')],
@@ -145,7 +145,7 @@ test('a thousand patrollers across a city are a few dozen dots that add up to a 
     ]).toHaveLength(1000)
 })
 
-test('a label steps aside from a route that runs straight through its place', () => {
+test('a label avoids a route that runs straight through its place', () => {
     const points = [offsetPoint(spot, 80, 0), spot, offsetPoint(spot, 80, 180)]
     const scene = {
         markers: [marker('gate', 'checkpoint')],

@@ -2,7 +2,7 @@ import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import type { MapScene } from './scene'
 
-export const ZOOM = { min: 2, max: 20, closestFit: 18.5 } as const
+export const ZOOM = { min: 2, max: 20, maxFit: 18.5 } as const
 
 // Web Mercator as Google counts it, so that the same centre and zoom line up with its tiles.
 const WORLD_AT_ZOOM_0 = 256
@@ -32,11 +32,11 @@ function clamp(value: number, min: number, max: number): number {
 }
 
 /** The shorter way round the world, so that a site on the date line stays whole. */
-function wrapped(turns: number): number {
+function wrapTurns(turns: number): number {
     return turns - Math.round(turns)
 }
 
-function southing(lat: number): number {
+function toMercatorY(lat: number): number {
     return (
         -Math.atanh(
             Math.sin(clamp(lat, -MERCATOR_LIMIT, MERCATOR_LIMIT) * RADIANS),
@@ -54,10 +54,10 @@ export function toPixel(
     { lat, lng }: Point,
 ): Pixel {
     return {
-        x: width / 2 + wrapped((lng - centre.lng) / 360) * worldSize(zoom),
+        x: width / 2 + wrapTurns((lng - centre.lng) / 360) * worldSize(zoom),
         y:
             height / 2 +
-            (southing(lat) - southing(centre.lat)) * worldSize(zoom),
+            (toMercatorY(lat) - toMercatorY(centre.lat)) * worldSize(zoom),
     }
 }
 
@@ -65,11 +65,12 @@ export function toPoint(
     { centre, zoom, width, height }: Viewport,
     { x, y }: Pixel,
 ): Point {
-    const south = southing(centre.lat) + (y - height / 2) / worldSize(zoom)
+    const south = toMercatorY(centre.lat) + (y - height / 2) / worldSize(zoom)
     return {
         lat: Math.asin(Math.tanh(-south * 2 * Math.PI)) / RADIANS,
         lng:
-            wrapped(centre.lng / 360 + (x - width / 2) / worldSize(zoom)) * 360,
+            wrapTurns(centre.lng / 360 + (x - width / 2) / worldSize(zoom)) *
+            360,
     }
 }
 
@@ -145,11 +146,11 @@ export function getFitMargin(length: number): number {
     return clamp(length * 0.15, 32, 112)
 }
 
-/** The closest outlook that shows every point. */
+/** The closest camera that shows every point. */
 export function fitCamera(
     points: readonly Point[],
     { width, height }: Size,
-    closest: number = ZOOM.closestFit,
+    maxZoom: number = ZOOM.maxFit,
 ): MapCamera {
     const [first] = points
     if (!first) return { centre: { lat: 20, lng: 0 }, zoom: ZOOM.min }
@@ -173,6 +174,6 @@ export function fitCamera(
             x: (left + right) / 2,
             y: (top + bottom) / 2,
         }),
-        zoom: clamp(zoom, ZOOM.min, closest),
+        zoom: clamp(zoom, ZOOM.min, maxZoom),
     }
 }

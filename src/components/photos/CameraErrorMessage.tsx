@@ -5,27 +5,27 @@ import { ActionButton } from '../ActionButton'
 import { StatusMessage } from '../StatusMessage'
 
 interface CameraErrorMessageProps {
-    readonly trouble: 'denied' | 'unavailable'
+    readonly reason: 'denied' | 'unavailable'
     readonly onRetry: () => void
 }
 
 export function CameraErrorMessage({
-    trouble,
+    reason,
     onRetry,
 }: CameraErrorMessageProps): ReactNode {
     const { t } = useTranslation()
     const { system } = useServices().devices
     const [hasSettings, setHasSettings] = useState(true)
-    const isDenied = trouble === 'denied'
+    const isDenied = reason === 'denied'
     return (
         <StatusMessage
             icon="camera-off-outline"
             tone="warn"
-            title={t(`photos.${trouble}`)}
+            title={t(`photos.${reason}`)}
             hint={t(
                 isDenied && !hasSettings
                     ? 'photos.deniedInBrowser'
-                    : `photos.${trouble}Hint`,
+                    : `photos.${reason}Hint`,
             )}
         >
             {isDenied && hasSettings && (

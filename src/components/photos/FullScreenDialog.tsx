@@ -15,7 +15,7 @@ interface FullScreenDialogProps {
 }
 
 // This is drawn in the role's portal host, so it finds the role's own header end there: room for SOS.
-function CoverPage({
+function DialogPage({
     title,
     closeLabel,
     children,
@@ -46,8 +46,8 @@ function CoverPage({
     )
 }
 
-/** A page laid over the one that mounts it. It steps aside when another page, such as SOS, opens on top. */
-export function FullScreenDialog(cover: FullScreenDialogProps): ReactNode {
+/** A page laid over the one that mounts it. It is hidden while another page, such as SOS, is open on top. */
+export function FullScreenDialog(props: FullScreenDialogProps): ReactNode {
     if (!useOverlay()) return null
     return (
         <Portal>
@@ -57,9 +57,9 @@ export function FullScreenDialog(cover: FullScreenDialogProps): ReactNode {
                 dismissableBackButton
                 style={{ marginTop: 0, marginBottom: 0 }}
                 contentContainerStyle={{ flex: 1 }}
-                onDismiss={cover.onClose}
+                onDismiss={props.onClose}
             >
-                <CoverPage {...cover} />
+                <DialogPage {...props} />
             </Modal>
         </Portal>
     )

@@ -24,7 +24,7 @@ interface PhotoCaptureProps {
     readonly onCancel: () => void
 }
 
-type Lens = 'asking' | 'starting' | 'ready' | 'denied' | 'unavailable'
+type CameraStatus = 'asking' | 'starting' | 'ready' | 'denied' | 'unavailable'
 
 /** The camera, over the whole page for as long as it is mounted. */
 export function PhotoCapture({
@@ -37,31 +37,31 @@ export function PhotoCapture({
     const { photos, devices } = useServices()
     const { camera, system } = devices
     const { raised } = usePalette()
-    const shutter = useRef<CameraHandle>(null)
-    const [lens, setLens] = useState<Lens>('asking')
+    const cameraRef = useRef<CameraHandle>(null)
+    const [status, setStatus] = useState<CameraStatus>('asking')
     const [isTaking, setIsTaking] = useState(false)
-    const [failure, setFailure] = useState<string | null>(null)
-    const isTroubled = lens === 'denied' || lens === 'unavailable'
+    const [captureError, setCaptureError] = useState<string | null>(null)
+    const hasCameraError = status === 'denied' || status === 'unavailable'
     useLocationWatch()
 
     useEffect(() => {
-        if (lens !== 'asking') return
+        if (status !== 'asking') return
         Keyboard.dismiss()
         camera.askPermission().then(
             (isGranted) => {
-                setLens(isGranted ? 'starting' : 'denied')
+                setStatus(isGranted ? 'starting' : 'denied')
             },
             () => {
-                setLens('unavailable')
+                setStatus('unavailable')
             },
         )
-    }, [camera, lens])
+    }, [camera, status])
 
     function take(): void {
-        if (!shutter.current) return
+        if (!cameraRef.current) return
         setIsTaking(true)
-        setFailure(null)
-        void shutter.current
+        setCaptureError(null)
+        void cameraRef.current
             .capture()
             .then(photos.keep)
             .then(
@@ -71,7 +71,7 @@ export function PhotoCapture({
                 },
                 (error: unknown) => {
                     system.haptic('failure')
-                    setFailure(
+                    setCaptureError(
                         error instanceof NotSavedError
                             ? error.message
                             : t('photos.notTaken'),
@@ -89,25 +89,25 @@ export function PhotoCapture({
             closeLabel={t('photos.closeCamera')}
             onClose={onCancel}
             footer={
-                !isTroubled && (
+                !hasCameraError && (
                     <View className="w-full max-w-form gap-2 self-center">
-                        <ErrorNotice text={failure} />
+                        <ErrorNotice text={captureError} />
                         <ActionButton
                             icon="camera"
                             label={t('photos.take')}
                             busy={isTaking}
-                            disabled={lens !== 'ready'}
+                            disabled={status !== 'ready'}
                             onPress={take}
                         />
                     </View>
                 )
             }
         >
-            {isTroubled ? (
+            {hasCameraError ? (
                 <CameraErrorMessage
-                    trouble={lens}
+                    reason={status}
                     onRetry={() => {
-                        setLens('asking')
+                        setStatus('asking')
                     }}
                 />
             ) : (
@@ -115,15 +115,15 @@ export function PhotoCapture({
                     className="mx-gutter flex-1 overflow-hidden rounded-2xl"
                     style={{ backgroundColor: raised }}
                 >
-                    {lens !== 'asking' && (
+                    {status !== 'asking' && (
                         <camera.Viewfinder
-                            ref={shutter}
+                            ref={cameraRef}
                             subject={subject}
                             onReady={() => {
-                                setLens('ready')
+                                setStatus('ready')
                             }}
                             onUnavailable={() => {
-                                setLens('unavailable')
+                                setStatus('unavailable')
                             }}
                         />
                     )}

@@ -27,7 +27,7 @@ export function OccurrenceRow({
 }: OccurrenceRowProps): ReactNode {
     const { t } = useTranslation()
     const { time, dayAndTime } = useFormats()
-    const emblem = SEVERITY_STYLES[severity]
+    const statusStyle = SEVERITY_STYLES[severity]
     return (
         <ListRow
             title={t(`common.categories.${category}`)}
@@ -39,11 +39,14 @@ export function OccurrenceRow({
                 .filter(Boolean)
                 .join(' · ')}
             leading={
-                <IconDisc icon={CATEGORY_ICONS[category]} tone={emblem.tone} />
+                <IconDisc
+                    icon={CATEGORY_ICONS[category]}
+                    tone={statusStyle.tone}
+                />
             }
             trailing={
                 <StatusChip
-                    {...emblem}
+                    {...statusStyle}
                     label={t(`common.severities.${severity}`)}
                 />
             }

@@ -15,14 +15,14 @@ interface VisitDialogProps {
 export function VisitDialog({
     visit,
     clock,
-    ...prompt
+    ...dialog
 }: VisitDialogProps): ReactNode {
     const { t } = useTranslation()
     return (
         <FormDialog
             title={visit.checkpoint.name}
             dismissLabel={t('common.close')}
-            {...prompt}
+            {...dialog}
         >
             <VisitEvidence visit={visit} clock={clock} />
         </FormDialog>

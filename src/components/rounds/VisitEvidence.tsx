@@ -15,7 +15,7 @@ interface VisitEvidenceProps {
     readonly clock: SiteClock
 }
 
-/** What a visit rests on: who and when, the tag, the distance and the photo, or the reason for a skip. */
+/** Who and when, the tag, the distance and the photo, or the reason for a skip. */
 export function VisitEvidence({
     visit: { checkpoint, status, attempt },
     clock,

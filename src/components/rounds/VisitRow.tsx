@@ -31,11 +31,11 @@ export function VisitRow({
     const formats = useFormats()
 
     function detail(): string {
-        const word = t(`common.visits.${status}`)
+        const statusLabel = t(`common.visits.${status}`)
         if (attempt)
             return [
                 t('patrol.visit.settled', {
-                    status: word,
+                    status: statusLabel,
                     time: formats.time(attempt.at, clock),
                 }),
                 attempt.timeUnverified && t('common.timeUnverified'),
@@ -43,7 +43,7 @@ export function VisitRow({
             ]
                 .filter(Boolean)
                 .join(' · ')
-        if (!isNext || !position) return word
+        if (!isNext || !position) return statusLabel
         return t('patrol.visit.away', {
             distance: formats.distance(metresBetween(position, checkpoint)),
         })

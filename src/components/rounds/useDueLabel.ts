@@ -3,7 +3,7 @@ import { useNow } from '../../context/useNow'
 import { useFormats } from '../../i18n/formats'
 import type { Tone } from '../../theme/tokens'
 
-/** How long is left until the next checkpoint is late, in words. */
+/** How long is left until the next checkpoint is late. */
 export function useDueLabel(dueAt: number): { tone: Tone; text: string } {
     const { t } = useTranslation()
     const left = dueAt - useNow()

@@ -18,28 +18,28 @@ import {
 import { useOverlay } from './overlays'
 
 interface DrawerMenuProps {
-    readonly onLeave: () => void
+    readonly onClose: () => void
 }
 
 function MenuRow({
     destination,
-    onLeave,
+    onClose,
 }: DrawerMenuProps & { readonly destination: Destination }): ReactNode {
-    const { label, go } = useDestinationLink(destination)
+    const { label, navigate } = useDestinationLink(destination)
     return (
         <ListRow
             title={label}
             leading={<IconDisc icon={destination.icon} tone="neutral" />}
             trailing={<CountBadge count={destination.count} />}
             onPress={() => {
-                onLeave()
-                go()
+                onClose()
+                navigate()
             }}
         />
     )
 }
 
-export function DrawerMenu({ onLeave }: DrawerMenuProps): ReactNode {
+export function DrawerMenu({ onClose }: DrawerMenuProps): ReactNode {
     const { t } = useTranslation()
     const { user, organisation } = useMembership()
     const { more, last } = use(DestinationsContext)
@@ -74,7 +74,7 @@ export function DrawerMenu({ onLeave }: DrawerMenuProps): ReactNode {
                 <MenuRow
                     key={destination.href}
                     destination={destination}
-                    onLeave={onLeave}
+                    onClose={onClose}
                 />
             ))}
         </ScrollView>

@@ -14,7 +14,7 @@ export function DrawerShell(): ReactNode {
         <Drawer
             drawerContent={({ navigation }) => (
                 <DrawerMenu
-                    onLeave={() => {
+                    onClose={() => {
                         navigation.closeDrawer()
                     }}
                 />

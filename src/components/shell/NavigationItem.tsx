@@ -16,7 +16,7 @@ export function NavigationItem({
     destination,
 }: NavigationItemProps): ReactNode {
     const { primary, muted } = usePalette()
-    const { label, accessibilityLabel, isCurrent, go } =
+    const { label, accessibilityLabel, isCurrent, navigate } =
         useDestinationLink(destination)
     return (
         <TouchableRipple
@@ -25,7 +25,7 @@ export function NavigationItem({
             aria-selected={isCurrent}
             borderless
             style={{ borderRadius: 12 }}
-            onPress={go}
+            onPress={navigate}
         >
             <View className="items-center gap-0.5 py-1.5">
                 <View className="h-8 w-14 items-center justify-center">

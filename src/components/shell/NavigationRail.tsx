@@ -6,7 +6,7 @@ import { Logo } from '../Logo'
 import { type Destination, DestinationsContext } from './destinations'
 import { NavigationItem } from './NavigationItem'
 
-function pillFor(destination: Destination): ReactNode {
+function renderItem(destination: Destination): ReactNode {
     return <NavigationItem key={destination.href} destination={destination} />
 }
 
@@ -37,16 +37,16 @@ export function NavigationRail({ end }: NavigationRailProps): ReactNode {
                 contentContainerClassName="grow"
             >
                 <View role="tablist" className="grow px-1 pb-2">
-                    {tabs.map(pillFor)}
+                    {tabs.map(renderItem)}
                     {more.length > 0 && (
                         <View
                             className="mx-4 my-2 h-px"
                             style={{ backgroundColor: hairline }}
                         />
                     )}
-                    {more.map(pillFor)}
+                    {more.map(renderItem)}
                     <View className="grow" />
-                    {last.map(pillFor)}
+                    {last.map(renderItem)}
                 </View>
             </ScrollView>
             {end ? <View className="items-center pb-3">{end}</View> : null}

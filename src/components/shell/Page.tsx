@@ -29,7 +29,7 @@ interface PageProps extends PageHeaderProps {
     readonly onRefresh?: () => Promise<unknown>
 }
 
-/** The frame of every screen: clear of the system bars and the keyboard, with its layout's chrome. */
+/** The frame of every screen: clear of the system bars and the keyboard, with what its layout adds. */
 export function Page({
     children,
     width = 'form',
@@ -39,13 +39,13 @@ export function Page({
     onRefresh,
     ...header
 }: PageProps): ReactNode {
-    const chrome = use(PageSlotsContext)
+    const slots = use(PageSlotsContext)
     const { page } = usePalette()
     const insets = useSafeAreaInsets()
     const { y } = useSafeAreaFrame()
-    const hasTabBar = !useWide() && chrome.openMenu !== undefined
+    const hasTabBar = !useWide() && slots.openMenu !== undefined
     const column = COLUMNS[width]
-    const afloat = floating ?? chrome.floating
+    const floatingAction = floating ?? slots.floating
 
     return (
         <KeyboardAvoidingView
@@ -62,25 +62,25 @@ export function Page({
             >
                 <View className={column}>
                     <PageHeader {...header} />
-                    {chrome.notices}
+                    {slots.notices}
                 </View>
                 <View className="flex-1">
                     {bare ? (
                         <View className={`flex-1 ${column}`}>{children}</View>
                     ) : (
                         <PageScroll
-                            className={`${column} ${afloat ? 'pb-24' : 'pb-gutter'}`}
+                            className={`${column} ${floatingAction ? 'pb-24' : 'pb-gutter'}`}
                             onRefresh={onRefresh}
                         >
                             {children}
                         </PageScroll>
                     )}
-                    {afloat ? (
+                    {floatingAction ? (
                         <View
                             pointerEvents="box-none"
                             className={`absolute bottom-0 items-end p-gutter ${column}`}
                         >
-                            {afloat}
+                            {floatingAction}
                         </View>
                     ) : null}
                 </View>

@@ -21,7 +21,7 @@ export function leavePage(): void {
     else router.replace('/')
 }
 
-function WayOut(): ReactNode {
+function LeadingButton(): ReactNode {
     const { t } = useTranslation()
     const { openMenu, onRail } = use(PageSlotsContext)
     if (useWide() && (openMenu || onRail)) return <View className="w-2" />
@@ -51,7 +51,7 @@ export function PageHeader({
     const { headerEnd } = use(PageSlotsContext)
     return (
         <View className="min-h-16 flex-row items-center gap-1 pl-1 pr-gutter">
-            {leading ?? <WayOut />}
+            {leading ?? <LeadingButton />}
             <View className="flex-1">
                 <AppText
                     role="heading"

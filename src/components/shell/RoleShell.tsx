@@ -34,7 +34,7 @@ interface RoleShellProps
     readonly railEnd?: ReactNode
 }
 
-/** A page that a dialog or another page has just uncovered is as new to the finger as one that has just opened. */
+/** A page ignores presses for a moment after a dialog or another page uncovers it, as it does after opening. */
 function PageStack({ screenLayout }: PageStackProps): ReactNode {
     return (
         <PressScope resetKey={[usePathname(), useIsOverlaid()].join()}>

@@ -24,18 +24,18 @@ export const DestinationsContext = createContext<Destinations>({
     last: [],
 })
 
-interface Signpost {
+interface DestinationLink {
     readonly label: string
     readonly accessibilityLabel: string
     readonly isCurrent: boolean
-    readonly go: () => void
+    readonly navigate: () => void
 }
 
 export function useDestinationLink({
     href,
     labelKey,
     count,
-}: Destination): Signpost {
+}: Destination): DestinationLink {
     const { t } = useTranslation()
     const label = t(`common.destinations.${labelKey}`)
     return {
@@ -44,7 +44,7 @@ export function useDestinationLink({
             ? t('common.countedLabel', { label, count })
             : label,
         isCurrent: usePathname() === href,
-        go: () => {
+        navigate: () => {
             // A desk stays open for days, so pages must not pile up behind the one in front.
             if (router.canDismiss()) router.dismissTo(href)
             else router.navigate(href)

@@ -2,20 +2,20 @@ import { useIsFocused } from 'expo-router'
 import { useEffect, useState } from 'react'
 import { create } from 'zustand'
 
-const useCount = create(() => 0)
+const useOverlayCount = create(() => 0)
 
-/** Whether a dialog is to be drawn. It steps aside while another page, such as SOS, is open on top of its own. */
+/** Whether a dialog is to be drawn. It is hidden while another page, such as SOS, is open on top of its own. */
 export function useOverlay(isOpen = true): boolean {
     const isFocused = useIsFocused()
-    // A page further back asks about its draft from there.
+    // A page that is not in front can still open its discard dialog.
     const [openedInFront] = useState(isFocused)
     const isShown = isOpen && (isFocused || !openedInFront)
 
     useEffect(() => {
         if (!isShown) return
-        useCount.setState((count) => count + 1)
+        useOverlayCount.setState((count) => count + 1)
         return () => {
-            useCount.setState((count) => count - 1)
+            useOverlayCount.setState((count) => count - 1)
         }
     }, [isShown])
 
@@ -23,5 +23,5 @@ export function useOverlay(isOpen = true): boolean {
 }
 
 export function useIsOverlaid(): boolean {
-    return useCount((count) => count > 0)
+    return useOverlayCount((count) => count > 0)
 }

@@ -36,7 +36,7 @@ test('the question about signing out ends with its emergency, and the next SOS d
         role: 'patroller',
     })
     const call = sampleAlert()
-    const hear = (alert: Alert) =>
+    const receive = (alert: Alert) =>
         act(async () => server.emit({ type: 'alert.updated', alert }))
     const question = () => screen.queryByText('Sign out during your emergency?')
     server.on(sosApi.press, call)
@@ -45,7 +45,7 @@ test('the question about signing out ends with its emergency, and the next SOS d
     await user.press(await screen.findByRole('button', { name: /Sign out$/ }))
     expect(question()).toBeOnTheScreen()
 
-    await hear(resolvedBy(PEOPLE.operator, call))
+    await receive(resolvedBy(PEOPLE.operator, call))
     server.on(sosApi.press, sampleAlert())
     await act(async () => services.sos.press())
 

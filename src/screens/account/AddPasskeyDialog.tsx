@@ -17,12 +17,12 @@ export function AddPasskeyDialog({
     const { api, devices, queries, toast } = useServices()
     const draft = useDraft(passkeyName, { name: '' })
 
-    function explain(cause: unknown): never {
-        const isHeld =
+    function throwCreateError(cause: unknown): never {
+        const alreadyExists =
             cause instanceof Error && cause.name === 'InvalidStateError'
         throw new Error(
             t(
-                isHeld
+                alreadyExists
                     ? 'account.passkeys.alreadyHere'
                     : 'account.passkeys.failed',
             ),
@@ -35,7 +35,7 @@ export function AddPasskeyDialog({
             const options = await api.call(passkeysApi.addOptions)
             const credential = await devices.passkeys
                 .create(options)
-                .catch(explain)
+                .catch(throwCreateError)
             if (!credential) throw new Error(t('account.passkeys.cancelled'))
             await api.call(passkeysApi.add, { body: { name, credential } })
             await queries.refresh(passkeysApi.list)

@@ -17,7 +17,7 @@ import {
 } from '../../services/notificationTest'
 import { SettingsGroup } from './SettingsGroup'
 
-const OUTCOME_EMBLEMS: Record<TestOutcome, StatusStyle> = {
+const OUTCOME_STYLES: Record<TestOutcome, StatusStyle> = {
     arrived: { icon: 'check', tone: 'good' },
     lost: { icon: 'cloud-off-outline', tone: 'bad' },
     heldBack: { icon: 'volume-off', tone: 'warn' },
@@ -27,14 +27,14 @@ export function NotificationSettings(): ReactNode {
     const { t } = useTranslation()
     const services = useServices()
     const { user } = useMembership()
-    const switching = useMutation({
+    const toggle = useMutation({
         mutationFn: (pushEnabled: boolean) =>
             services.session.changeProfile({ pushEnabled }),
     })
-    const testing = useMutation({
+    const notificationTest = useMutation({
         mutationFn: () => testNotifications(services),
     })
-    const isOn = switching.isPending ? switching.variables : user.pushEnabled
+    const isOn = toggle.isPending ? toggle.variables : user.pushEnabled
 
     return (
         <SettingsGroup title={t('account.notifications.title')}>
@@ -57,25 +57,25 @@ export function NotificationSettings(): ReactNode {
                         value={isOn}
                         hitSlop={12}
                         onValueChange={(next: boolean) => {
-                            switching.mutate(next)
+                            toggle.mutate(next)
                         }}
                     />
                 }
             />
-            <ErrorNotice text={switching.error?.message} />
+            <ErrorNotice text={toggle.error?.message} />
             <ActionButton
                 kind="tonal"
                 icon="volume-high"
                 label={t('account.notifications.test')}
-                busy={testing.isPending}
+                busy={notificationTest.isPending}
                 onPress={() => {
-                    testing.mutate()
+                    notificationTest.mutate()
                 }}
             />
-            {testing.data && (
+            {notificationTest.data && (
                 <Notice
-                    {...OUTCOME_EMBLEMS[testing.data]}
-                    text={t(`account.notifications.${testing.data}`)}
+                    {...OUTCOME_STYLES[notificationTest.data]}
+                    text={t(`account.notifications.${notificationTest.data}`)}
                 />
             )}
             <AppText variant="bodySmall" tone="neutral">

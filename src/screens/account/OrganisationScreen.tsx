@@ -18,7 +18,7 @@ import { useDraft } from '../../context/useDraft'
 import { useMembership } from '../../context/useMembership'
 import { SettingsGroup } from './SettingsGroup'
 
-const typedSettings = organisationSettings.extend({
+const settingsForm = organisationSettings.extend({
     lostContactMin: z
         .string()
         .trim()
@@ -36,7 +36,7 @@ export function OrganisationScreen(): ReactNode {
     const { api, session, toast } = useServices()
     const { name, emergencyNumber, lostContactMin } =
         useMembership().organisation
-    const draft = useDraft(typedSettings, {
+    const draft = useDraft(settingsForm, {
         name,
         emergencyNumber,
         lostContactMin: String(lostContactMin),

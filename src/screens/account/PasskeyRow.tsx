@@ -31,7 +31,7 @@ export function PasskeyRow({ passkey }: PasskeyRowProps): ReactNode {
     const { t } = useTranslation()
     const { api, queries } = useServices()
     const { id, name } = passkey
-    const [isAsking, setIsAsking] = useState(false)
+    const [isConfirming, setIsAsking] = useState(false)
     const removal = useMutation({
         mutationFn: () =>
             api.call(passkeysApi.remove, { params: { passkeyId: id } }),
@@ -56,7 +56,7 @@ export function PasskeyRow({ passkey }: PasskeyRowProps): ReactNode {
                     />
                 }
             />
-            {isAsking && (
+            {isConfirming && (
                 <FormDialog
                     title={t('account.passkeys.removeTitle', { name })}
                     text={t('account.passkeys.removeHint')}

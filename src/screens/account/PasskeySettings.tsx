@@ -16,12 +16,12 @@ import { SettingsGroup } from './SettingsGroup'
 export function PasskeySettings(): ReactNode {
     const { t } = useTranslation()
     const { devices } = useServices()
-    const reading = useApiQuery(passkeysApi.list)
+    const query = useApiQuery(passkeysApi.list)
     const [isAdding, setIsAdding] = useState(false)
 
     return (
         <SettingsGroup title={t('account.passkeys.title')}>
-            <QueryView query={reading}>
+            <QueryView query={query}>
                 {({ passkeys }) => (
                     <View>
                         {passkeys.map((passkey) => (

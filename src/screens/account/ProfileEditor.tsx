@@ -15,7 +15,7 @@ interface ProfileEditorProps {
     ) => Promise<void>
 }
 
-function ProfilePrompt({
+function ProfileDialog({
     label,
     user,
     onSave,
@@ -76,7 +76,7 @@ export function ProfileEditor(props: ProfileEditorProps): ReactNode {
                 }}
             />
             {isOpen && (
-                <ProfilePrompt
+                <ProfileDialog
                     {...props}
                     onClose={() => {
                         setIsOpen(false)

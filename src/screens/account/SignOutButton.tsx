@@ -15,10 +15,10 @@ export function SignOutButton(): ReactNode {
     const inEmergency = useStore(sos.store, isSosActive)
     const unsent = useUnsentWork()
     const needsWarning = inEmergency || unsent.items > 0
-    const [isAsking, setIsAsking] = useState(false)
+    const [isConfirming, setIsAsking] = useState(false)
     const isFocused = useIsFocused()
     // Otherwise a later SOS would bring the question up over the Emergency screen.
-    if (isAsking && !(needsWarning && isFocused)) setIsAsking(false)
+    if (isConfirming && !(needsWarning && isFocused)) setIsAsking(false)
     const unsentText =
         unsent.items > 0
             ? t('account.signOut.unsent', { count: unsent.items })
@@ -39,7 +39,7 @@ export function SignOutButton(): ReactNode {
                     else void session.signOut()
                 }}
             />
-            {isAsking && unsent.sos && (
+            {isConfirming && unsent.sos && (
                 <FormDialog
                     title={t('account.signOut.blockedTitle')}
                     text={t('account.signOut.blockedHint')}
@@ -54,7 +54,7 @@ export function SignOutButton(): ReactNode {
                     onDismiss={stay}
                 />
             )}
-            {isAsking && !unsent.sos && (
+            {isConfirming && !unsent.sos && (
                 <FormDialog
                     title={t(
                         inEmergency

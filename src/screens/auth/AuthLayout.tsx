@@ -20,7 +20,7 @@ interface AuthLayoutProps {
     readonly onBack?: () => void
 }
 
-function Poster(): ReactNode {
+function IllustrationPanel(): ReactNode {
     const { t } = useTranslation()
     const { mapBackground, hairline } = usePalette()
     return (
@@ -63,7 +63,7 @@ function OtherLanguages(): ReactNode {
     )
 }
 
-/** The frame of the screens that come before any role's own. */
+/** The layout of the sign-in and customers-only screens. */
 export function AuthLayout({
     children,
     illustrated,
@@ -79,7 +79,7 @@ export function AuthLayout({
             style={{ flex: 1, backgroundColor: page }}
         >
             <View role="main" className="flex-1 flex-row">
-                {isWide && <Poster />}
+                {isWide && <IllustrationPanel />}
                 <View
                     className="flex-1"
                     style={{ paddingTop: top, paddingBottom: bottom }}
@@ -98,7 +98,7 @@ export function AuthLayout({
                                 {t('common.appName')}
                             </AppText>
                         </View>
-                        {/* It takes only the room that is spare, so it gives way to the keyboard. */}
+                        {/* It takes only the room that is spare, so it shrinks when the keyboard opens. */}
                         {illustrated && !isWide && (
                             <View className="max-h-72 grow">
                                 <PatrolIllustration />

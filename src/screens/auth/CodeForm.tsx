@@ -17,14 +17,14 @@ import { AuthHeading } from './AuthHeading'
 
 interface CodeFormProps {
     readonly email: string
-    readonly onChangeAddress: () => void
+    readonly onChangeEmail: () => void
 }
 
-export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactNode {
+export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
     const { t } = useTranslation()
     const { api, session } = useServices()
     const draft = useDraft(codeVerification, { email, code: '' })
-    const resending = useMutation({
+    const resend = useMutation({
         mutationFn: () => api.call(signInApi.requestCode, { body: { email } }),
         onSuccess: () => {
             draft.form.reset()
@@ -32,7 +32,7 @@ export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactNode {
     })
 
     function signIn(): void {
-        resending.reset()
+        resend.reset()
         draft.submit(async (body) => {
             await session.signIn(await api.call(signInApi.verifyCode, { body }))
         })
@@ -63,11 +63,9 @@ export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactNode {
                 onSubmitEditing={signIn}
             />
             <ErrorNotice
-                text={
-                    resending.isIdle ? draft.failure : resending.error?.message
-                }
+                text={resend.isIdle ? draft.failure : resend.error?.message}
             />
-            {resending.isSuccess && (
+            {resend.isSuccess && (
                 <Notice
                     icon="email-check-outline"
                     tone="good"
@@ -84,16 +82,16 @@ export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactNode {
                     grow
                     kind="quiet"
                     label={t('auth.resend')}
-                    busy={resending.isPending}
+                    busy={resend.isPending}
                     onPress={() => {
-                        resending.mutate()
+                        resend.mutate()
                     }}
                 />
                 <ActionButton
                     grow
                     kind="quiet"
                     label={t('auth.otherAddress')}
-                    onPress={onChangeAddress}
+                    onPress={onChangeEmail}
                 />
             </View>
         </>

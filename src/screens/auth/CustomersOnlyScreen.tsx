@@ -16,7 +16,7 @@ export function CustomersOnlyScreen(): ReactNode {
     const { t } = useTranslation()
     const { session, devices, connectivity, toast } = useServices()
     const email = useStore(session.store, ({ account }) => account?.email ?? '')
-    const checking = useMutation({
+    const accessCheck = useMutation({
         mutationFn: session.refresh,
         onSuccess: () => {
             if (session.store.getState().account?.membership) return
@@ -74,9 +74,9 @@ export function CustomersOnlyScreen(): ReactNode {
                     kind="tonal"
                     icon="refresh"
                     label={t('auth.checkAgain')}
-                    busy={checking.isPending}
+                    busy={accessCheck.isPending}
                     onPress={() => {
-                        checking.mutate()
+                        accessCheck.mutate()
                     }}
                 />
             </Panel>

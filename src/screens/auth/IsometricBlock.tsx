@@ -2,11 +2,11 @@ import type { ReactNode } from 'react'
 import { G, Polygon } from 'react-native-svg'
 import { usePalette } from '../../theme/paperThemes'
 import { darkPalette } from '../../theme/tokens'
-import { outline, type Spot } from './isometric'
+import { toSvgPoints, type Point3D } from './isometric'
 
 type Span = readonly [from: number, to: number]
-/** A spot on a wall, by its share of the way along and its height. */
-type Wall = (along: number, z: number) => Spot
+/** A point on a wall, by its share of the way along and its height. */
+type Wall = (along: number, z: number) => Point3D
 
 interface IsometricBlockProps {
     readonly x: Span
@@ -16,10 +16,14 @@ interface IsometricBlockProps {
     readonly windows?: readonly string[]
 }
 
-const LAMPLIGHT = darkPalette.warn.foreground
+const LIT_WINDOW_COLOUR = darkPalette.warn.foreground
 
-function patch(wall: Wall, [left, right]: Span, [low, high]: Span): string {
-    return outline(
+function toWallPolygon(
+    wall: Wall,
+    [left, right]: Span,
+    [low, high]: Span,
+): string {
+    return toSvgPoints(
         wall(left, low),
         wall(right, low),
         wall(right, high),
@@ -27,7 +31,7 @@ function patch(wall: Wall, [left, right]: Span, [low, high]: Span): string {
     )
 }
 
-function middleOfPart([from, to]: Span, part: number, parts: number): Span {
+function getWindowSpan([from, to]: Span, part: number, parts: number): Span {
     const size = (to - from) / parts
     return [from + (part + 0.28) * size, from + (part + 0.72) * size]
 }
@@ -48,11 +52,11 @@ export function IsometricBlock({
         },
     ]
     const panes = windows.flatMap((storey, level) =>
-        Array.from(storey, (pane, place) => ({
-            key: `${level} ${place}`,
+        Array.from(storey, (pane, column) => ({
+            key: `${level} ${column}`,
             lit: pane === 'o',
-            along: middleOfPart([0, 1], place, storey.length),
-            up: middleOfPart(z, level, windows.length),
+            along: getWindowSpan([0, 1], column, storey.length),
+            up: getWindowSpan(z, level, windows.length),
         })),
     )
 
@@ -61,22 +65,22 @@ export function IsometricBlock({
             {walls.map(({ wall, fill }) => (
                 <G key={fill}>
                     <Polygon
-                        points={patch(wall, [0, 1], z)}
+                        points={toWallPolygon(wall, [0, 1], z)}
                         fill={fill}
                         stroke={hairline}
                     />
                     {panes.map(({ key, lit, along, up }) => (
                         <Polygon
                             key={key}
-                            points={patch(wall, along, up)}
-                            fill={lit ? LAMPLIGHT : primary.foreground}
+                            points={toWallPolygon(wall, along, up)}
+                            fill={lit ? LIT_WINDOW_COLOUR : primary.foreground}
                             opacity={lit ? 1 : 0.22}
                         />
                     ))}
                 </G>
             ))}
             <Polygon
-                points={outline(
+                points={toSvgPoints(
                     [x0, y0, top],
                     [x1, y0, top],
                     [x1, y1, top],

@@ -23,7 +23,7 @@ export function PasskeySignIn(): ReactNode {
             await session.signIn(
                 await api.call(passkeysApi.signIn, { body: proof }),
             )
-            return 'admitted'
+            return 'signedIn'
         },
     })
     if (!devices.passkeys.supported()) return null

@@ -11,10 +11,10 @@ import Svg, {
 import { usePalette } from '../../theme/paperThemes'
 import { darkPalette } from '../../theme/tokens'
 import { IsometricBlock } from './IsometricBlock'
-import { outline, project, type Spot } from './isometric'
+import { toSvgPoints, project, type Point3D } from './isometric'
 
-function standingAt(spot: Spot): string {
-    const { cx, cy } = project(spot)
+function toTransform(point: Point3D): string {
+    const { cx, cy } = project(point)
     return `translate(${cx} ${cy})`
 }
 
@@ -22,13 +22,13 @@ function Pin({
     at,
     verified,
 }: {
-    readonly at: Spot
+    readonly at: Point3D
     readonly verified?: boolean
 }): ReactNode {
     const { good, muted, card } = usePalette()
     const foreground = verified ? good.foreground : muted
     return (
-        <G transform={standingAt(at)}>
+        <G transform={toTransform(at)}>
             <Ellipse rx={32} ry={18} fill={foreground} opacity={0.14} />
             <Ellipse rx={7} ry={4} fill={foreground} />
             <Path d="M0 0v-22" stroke={foreground} strokeWidth={2.5} />
@@ -56,7 +56,7 @@ function Pin({
 /** A depot at night, with a patroller part of the way round it. It fills its parent. */
 export function PatrolIllustration(): ReactNode {
     const { primary, muted, card } = usePalette()
-    const patroller: Spot = [6.7, 5.2]
+    const patroller: Point3D = [6.7, 5.2]
     return (
         <View aria-hidden className="absolute inset-0">
             <Svg width="100%" height="100%" viewBox="-330 -80 660 460">
@@ -81,7 +81,7 @@ export function PatrolIllustration(): ReactNode {
                 />
                 <G strokeLinecap="round" strokeLinejoin="round">
                     <Polyline
-                        points={outline(
+                        points={toSvgPoints(
                             patroller,
                             [9.3, 5.2],
                             [9.3, 9.3],
@@ -93,7 +93,7 @@ export function PatrolIllustration(): ReactNode {
                         strokeDasharray="2 9"
                     />
                     <Polyline
-                        points={outline(
+                        points={toSvgPoints(
                             [1.5, 9.3],
                             [4.3, 9.3],
                             [4.3, 5.2],
@@ -104,7 +104,7 @@ export function PatrolIllustration(): ReactNode {
                         strokeWidth={5}
                     />
                     <Polygon
-                        points={outline(
+                        points={toSvgPoints(
                             [6.9, 5.2, 0.45],
                             [8.5, 4.6],
                             [8.7, 5.2],
@@ -116,7 +116,7 @@ export function PatrolIllustration(): ReactNode {
                     <Pin at={[4.3, 5.2]} verified />
                     <Pin at={[1.5, 9.3]} verified />
                     <G
-                        transform={standingAt(patroller)}
+                        transform={toTransform(patroller)}
                         fill={primary.foreground}
                     >
                         <Ellipse rx={24} ry={14} opacity={0.2} />

@@ -18,7 +18,7 @@ interface SessionExpiredDetailsProps {
     readonly account: Account
 }
 
-/** What a lost sign-in means for this person, with a patroller's other way to get help. */
+/** What an expired session means for this person, with a patroller's other way to get help. */
 export function SessionExpiredDetails({
     account: { membership },
 }: SessionExpiredDetailsProps): ReactNode {

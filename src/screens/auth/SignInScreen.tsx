@@ -10,32 +10,34 @@ import { SessionExpiredDetails } from './SessionExpiredDetails'
 import { AuthLayout } from './AuthLayout'
 
 /** An invitation's link ends in `#email=` and the address. */
-function useInvitedAddress(): string | undefined {
+function useInvitedEmail(): string | undefined {
     const { '#': fragment = '' } = useLocalSearchParams<{ '#'?: string }>()
     return /^email=(.+)/.exec(fragment)?.[1]
 }
 
 export function SignInScreen(): ReactNode {
-    const lapsedAccount = useStore(
+    const expiredAccount = useStore(
         useServices().session.store,
         ({ expired, account }) => (expired ? account : null),
     )
-    const invited = useInvitedAddress()
+    const invited = useInvitedEmail()
     const [sentTo, setSentTo] = useState<string>()
     const [awaitsCode, setAwaitsCode] = useState(false)
-    const email = sentTo ?? invited ?? lapsedAccount?.email ?? ''
+    const email = sentTo ?? invited ?? expiredAccount?.email ?? ''
 
     return (
         <AuthLayout
-            illustrated={!lapsedAccount}
-            onBack={lapsedAccount ? leavePage : undefined}
+            illustrated={!expiredAccount}
+            onBack={expiredAccount ? leavePage : undefined}
         >
-            {lapsedAccount && <SessionExpiredDetails account={lapsedAccount} />}
+            {expiredAccount && (
+                <SessionExpiredDetails account={expiredAccount} />
+            )}
             <Panel className="gap-3 p-5">
                 {awaitsCode ? (
                     <CodeForm
                         email={email}
-                        onChangeAddress={() => {
+                        onChangeEmail={() => {
                             setAwaitsCode(false)
                         }}
                     />

@@ -12,7 +12,7 @@ import { useNow } from '../../context/useNow'
 import { useFormats } from '../../i18n/formats'
 import { SettingsGroup } from '../account/SettingsGroup'
 import { DeactivateDialog } from './DeactivateDialog'
-import { ACCESS_EMBLEMS, accessOf } from './standing'
+import { ACCESS_STATUS_STYLES, getAccessStatus } from './accessStatus'
 
 interface AccessPanelProps {
     readonly person: Colleague
@@ -30,10 +30,10 @@ function AccessHistory({
 export function AccessPanel({ person }: AccessPanelProps): ReactNode {
     const { t } = useTranslation()
     const { api, queries, toast } = useServices()
-    const [isAsking, setIsAsking] = useState(false)
-    const standing = accessOf(person)
+    const [isConfirming, setIsAsking] = useState(false)
+    const status = getAccessStatus(person)
     const params = { userId: person.id }
-    const resending = useMutation({
+    const resend = useMutation({
         mutationFn: async () => {
             await api.call(usersApi.resendInvitation, { params })
             toast(t('people.invited', { email: person.email }))
@@ -50,22 +50,22 @@ export function AccessPanel({ person }: AccessPanelProps): ReactNode {
     return (
         <SettingsGroup title={t('people.access')}>
             <ListRow
-                title={t(`people.accessStatuses.${standing}`)}
+                title={t(`people.accessStatuses.${status}`)}
                 detail={<AccessHistory person={person} />}
-                leading={<IconDisc {...ACCESS_EMBLEMS[standing]} />}
+                leading={<IconDisc {...ACCESS_STATUS_STYLES[status]} />}
             />
             <ErrorNotice
-                text={(person.active ? resending : reactivation).error?.message}
+                text={(person.active ? resend : reactivation).error?.message}
             />
             <View className="flex-row flex-wrap gap-2">
-                {standing === 'invited' && (
+                {status === 'invited' && (
                     <ActionButton
                         grow
                         kind="tonal"
                         icon="email-outline"
                         label={t('people.resend')}
-                        busy={resending.isPending}
-                        onPress={resending.mutate}
+                        busy={resend.isPending}
+                        onPress={resend.mutate}
                     />
                 )}
                 {person.active ? (
@@ -89,7 +89,7 @@ export function AccessPanel({ person }: AccessPanelProps): ReactNode {
                     />
                 )}
             </View>
-            {isAsking && (
+            {isConfirming && (
                 <DeactivateDialog
                     person={person}
                     onClose={() => {

@@ -9,7 +9,7 @@ import { useServices } from '../../context/ServicesContext'
 import { useMembership } from '../../context/useMembership'
 import { CommitmentNotices } from './CommitmentNotices'
 import { useCommitments } from './useCommitments'
-import { useStaffRefresh } from './useStaffRefresh'
+import { useRefreshPeople } from './useRefreshPeople'
 
 interface ChangeRoleDialogProps {
     readonly person: Colleague
@@ -24,7 +24,7 @@ export function ChangeRoleDialog({
 }: ChangeRoleDialogProps): ReactNode {
     const { t } = useTranslation()
     const { api } = useServices()
-    const refreshStaff = useStaffRefresh()
+    const refreshPeople = useRefreshPeople()
     const isOwn = useMembership().user.id === id
     const commitments = useCommitments(id)
     const change = useMutation({
@@ -34,7 +34,7 @@ export function ChangeRoleDialog({
                     params: { userId: id },
                     body: { role: newRole },
                 })
-                .then(refreshStaff),
+                .then(refreshPeople),
         onSuccess: onClose,
     })
 
@@ -62,7 +62,7 @@ export function ChangeRoleDialog({
                     text={t('people.ownRole')}
                 />
             )}
-            <CommitmentNotices name={name} from={commitments} />
+            <CommitmentNotices name={name} query={commitments} />
         </FormDialog>
     )
 }

@@ -6,13 +6,13 @@ import { Notice } from '../../components/Notice'
 
 interface CommitmentNoticesProps {
     readonly name: string
-    readonly from: QueryResult<Commitments>
+    readonly query: QueryResult<Commitments>
 }
 
 /** What someone would leave behind if they stopped patrolling now. */
 export function CommitmentNotices({
     name,
-    from: { data, error, refetch },
+    query: { data, error, refetch },
 }: CommitmentNoticesProps): ReactNode {
     const { t } = useTranslation()
     if (!data) {

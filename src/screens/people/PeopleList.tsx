@@ -11,7 +11,7 @@ import { StatusMessage } from '../../components/StatusMessage'
 import { StatusChip } from '../../components/StatusChip'
 import { useMembership } from '../../context/useMembership'
 import { SearchField } from '../../components/forms/SearchField'
-import { ACCESS_EMBLEMS, accessOf } from './standing'
+import { ACCESS_STATUS_STYLES, getAccessStatus } from './accessStatus'
 
 interface PeopleListProps {
     readonly people: readonly Colleague[]
@@ -28,7 +28,7 @@ function PersonRow({
 }): ReactNode {
     const { t } = useTranslation()
     const { id, displayName: name, role, active } = person
-    const standing = accessOf(person)
+    const status = getAccessStatus(person)
     return (
         <ListRow
             title={
@@ -46,10 +46,10 @@ function PersonRow({
                 />
             }
             trailing={
-                standing !== 'active' && (
+                status !== 'active' && (
                     <StatusChip
-                        {...ACCESS_EMBLEMS[standing]}
-                        label={t(`people.accessStatuses.${standing}`)}
+                        {...ACCESS_STATUS_STYLES[status]}
+                        label={t(`people.accessStatuses.${status}`)}
                     />
                 )
             }
@@ -73,7 +73,7 @@ export function PeopleList({ people, ...row }: PeopleListProps): ReactNode {
                 person.email,
                 person.phone,
                 t(`common.roles.${person.role}`),
-                t(`people.accessStatuses.${accessOf(person)}`),
+                t(`people.accessStatuses.${getAccessStatus(person)}`),
             ].join(' '),
             search,
         ),

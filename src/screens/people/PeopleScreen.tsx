@@ -18,10 +18,10 @@ export function PeopleScreen(): ReactNode {
     const { t } = useTranslation()
     const { invite } = useLocalSearchParams<{ invite?: string }>()
     const isWide = useWide()
-    const reading = useApiQuery(usersApi.list)
+    const query = useApiQuery(usersApi.list)
     const [selectedId, setSelectedId] = useState<string>()
     const [isInviting, setIsInviting] = useState(invite !== undefined)
-    const selected = reading.data?.users.find(({ id }) => id === selectedId)
+    const selected = query.data?.users.find(({ id }) => id === selectedId)
 
     function open({ id }: Colleague): void {
         if (isWide) setSelectedId(id)
@@ -40,7 +40,7 @@ export function PeopleScreen(): ReactNode {
                         <PersonDetail person={selected} />
                     </PageScroll>
                 ) : (
-                    reading.data && (
+                    query.data && (
                         <StatusMessage
                             icon="account-multiple-outline"
                             title={t('people.choose')}
@@ -63,7 +63,7 @@ export function PeopleScreen(): ReactNode {
                     />
                 }
             >
-                <QueryView query={reading}>
+                <QueryView query={query}>
                     {({ users }) => (
                         <PeopleList
                             people={users}

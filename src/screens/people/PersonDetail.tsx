@@ -11,7 +11,7 @@ import { SettingsGroup } from '../account/SettingsGroup'
 import { AccessPanel } from './AccessPanel'
 import { RoleChoices } from './RoleChoices'
 import { ChangeRoleDialog } from './ChangeRoleDialog'
-import { useStaffRefresh } from './useStaffRefresh'
+import { useRefreshPeople } from './useRefreshPeople'
 
 interface PersonDetailProps {
     readonly person: Colleague
@@ -20,7 +20,7 @@ interface PersonDetailProps {
 export function PersonDetail({ person }: PersonDetailProps): ReactNode {
     const { t } = useTranslation()
     const { api } = useServices()
-    const refreshStaff = useStaffRefresh()
+    const refreshPeople = useRefreshPeople()
     const [newRole, setNewRole] = useState<Role | null>(null)
 
     return (
@@ -39,7 +39,7 @@ export function PersonDetail({ person }: PersonDetailProps): ReactNode {
                                 params: { userId: person.id },
                                 body,
                             })
-                            .then(refreshStaff)
+                            .then(refreshPeople)
                     }
                 />
             </SettingsGroup>

@@ -11,13 +11,10 @@ import { PersonDetail } from './PersonDetail'
 export function PersonScreen(): ReactNode {
     const { t } = useTranslation()
     const { userId } = useLocalSearchParams<{ userId: string }>()
-    const reading = useApiQuery(usersApi.list)
+    const query = useApiQuery(usersApi.list)
     return (
-        <Page
-            title={t('common.destinations.people')}
-            onRefresh={reading.refetch}
-        >
-            <QueryView query={reading}>
+        <Page title={t('common.destinations.people')} onRefresh={query.refetch}>
+            <QueryView query={query}>
                 {({ users }) => {
                     const person = users.find(({ id }) => id === userId)
                     return person ? (

@@ -5,24 +5,24 @@ import { useStore } from 'zustand'
 import { useServices } from '../../context/ServicesContext'
 import type { SessionState } from '../../stores/sessionStore'
 
-// The first-run guide sends an admin on to the desk once the organisation has a plan.
-const HOMES: Record<Role, string> = {
+// Onboarding sends an admin on to the desk once the organisation has a plan.
+const HOME_PATHS: Record<Role, string> = {
     patroller: '/patrol',
     operator: '/desk',
     admin: '/welcome',
 }
 
-function homeOf({ account }: SessionState): string {
+function getHomePath({ account }: SessionState): string {
     if (!account) return '/sign-in'
     return account.membership
-        ? HOMES[account.membership.user.role]
+        ? HOME_PATHS[account.membership.user.role]
         : '/customers-only'
 }
 
 export function HomeRedirect(): null {
     const router = useRouter()
-    const home = useStore(useServices().session.store, homeOf)
-    // Not <Redirect>, which waits for a focus that never comes when this stands in for a forbidden first address.
+    const home = useStore(useServices().session.store, getHomePath)
+    // Not <Redirect>, which waits for a focus that never comes when this replaces a forbidden first address.
     useEffect(() => {
         router.replace(home)
     }, [router, home])

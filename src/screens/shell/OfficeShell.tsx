@@ -13,13 +13,13 @@ import { SignedOutDesk } from '../desk/SignedOutDesk'
 import { useUnreadCount } from '../messages/useUnreadCount'
 import { AdminGuard } from './AdminGuard'
 
-const ADMINISTRATION: Destination[] = [
+const ADMIN_DESTINATIONS: Destination[] = [
     { href: '/sites', labelKey: 'sites', icon: 'office-building-outline' },
     { href: '/plans', labelKey: 'plans', icon: 'calendar-clock-outline' },
     { href: '/people', labelKey: 'people', icon: 'account-multiple-outline' },
 ]
 
-function Office(): ReactNode {
+function SignedInOffice(): ReactNode {
     const isAdmin = useStore(
         useServices().session.store,
         (session) => getUser(session)?.role === 'admin',
@@ -66,7 +66,7 @@ function Office(): ReactNode {
                         icon: 'chart-box-outline',
                     },
                 ],
-                more: isAdmin ? ADMINISTRATION : [],
+                more: isAdmin ? ADMIN_DESTINATIONS : [],
                 last: [
                     {
                         href: '/settings',
@@ -80,29 +80,29 @@ function Office(): ReactNode {
 }
 
 /** The banner grows and shrinks as emergencies come and are answered, which moves all that lies below it. */
-function BannerScope({
+function BannerPressScope({
     children,
 }: {
     readonly children: ReactNode
 }): ReactNode {
-    const strips = useStore(useServices().live.store, ({ alerts }) => {
-        const calls = Object.values(alerts).filter(isActiveEmergency)
-        const open = calls.filter(({ status }) => status === 'open')
-        return `${open.length} of ${calls.length}`
+    const bannerKey = useStore(useServices().live.store, ({ alerts }) => {
+        const emergencies = Object.values(alerts).filter(isActiveEmergency)
+        const open = emergencies.filter(({ status }) => status === 'open')
+        return `${open.length} of ${emergencies.length}`
     })
-    return <PressScope resetKey={strips}>{children}</PressScope>
+    return <PressScope resetKey={bannerKey}>{children}</PressScope>
 }
 
 export function OfficeShell(): ReactNode {
-    const hasLapsed = useStore(
+    const hasExpired = useStore(
         useServices().session.store,
         ({ expired }) => expired,
     )
-    return hasLapsed ? (
+    return hasExpired ? (
         <SignedOutDesk />
     ) : (
-        <BannerScope>
-            <Office />
-        </BannerScope>
+        <BannerPressScope>
+            <SignedInOffice />
+        </BannerPressScope>
     )
 }

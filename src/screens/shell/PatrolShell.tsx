@@ -15,7 +15,7 @@ import { useReturnToEmergency } from '../emergency/useReturnToEmergency'
 import { useUnreadCount } from '../messages/useUnreadCount'
 import { PatrolNotices } from '../sync/PatrolNotices'
 
-// A point passes through every few seconds, and counts only when it is held up.
+// A track point is queued every few seconds, so it counts only while the outbox is stalled.
 function countUnsent({ items, stall }: OutboxState): number {
     return groupItems(
         items.filter(

@@ -5,7 +5,7 @@ import { NIGHT, sampleAlert } from '../../test/samples'
 
 jest.mock('../reports/ReportsScreen', () => ({
     ReportsScreen: () => {
-        throw new Error('A fault in one screen')
+        throw new Error('An error in one screen')
     },
 }))
 
@@ -27,7 +27,7 @@ test('an operator starts at the desk and moves between tabs', async () => {
     expect(screen.getByRole('tab', { name: 'Rounds' })).toBeSelected()
 })
 
-test('a screen that throws leaves the emergency banner standing', async () => {
+test('a screen that throws leaves the emergency banner on screen', async () => {
     jest.spyOn(console, 'error').mockImplementation(() => undefined)
     const { server } = await openApp('/reports', { role: 'operator' })
     expect(

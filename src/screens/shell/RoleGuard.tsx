@@ -12,7 +12,7 @@ export function RoleGuard(): ReactNode {
     const { account, expired } = useStore(useServices().session.store)
     const role = account?.membership?.user.role
     const base = dark ? DarkTheme : DefaultTheme
-    const gates = {
+    const guards = {
         'sign-in': !account || expired,
         'customers-only': account?.membership === null,
         patrol: role === 'patroller',
@@ -36,8 +36,8 @@ export function RoleGuard(): ReactNode {
                 unstable_screenErrorBoundary={ErrorScreen}
             >
                 <Stack.Screen name="index" />
-                {Object.entries(gates).map(([name, isOpen]) => (
-                    <Stack.Protected key={name} guard={isOpen}>
+                {Object.entries(guards).map(([name, isAllowed]) => (
+                    <Stack.Protected key={name} guard={isAllowed}>
                         <Stack.Screen name={name} />
                     </Stack.Protected>
                 ))}

@@ -113,8 +113,8 @@ export const admin = {
         nfcAbsent: 'This device cannot read tags',
         nfcAbsentHint:
             'Type the UID, or register this checkpoint from a phone with NFC.',
-        unread: 'The tag could not be read',
-        unreadHint: 'Try again, and hold the phone still.',
+        readFailed: 'The tag could not be read',
+        readFailedHint: 'Try again, and hold the phone still.',
         photo: 'Reference photo',
         photoHint:
             'Patrollers see it as a guide to what they should photograph.',

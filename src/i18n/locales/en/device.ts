@@ -1,4 +1,4 @@
-/** What iOS shows when it asks for a permission, by Info.plist key. Android words its own questions. */
+/** What iOS shows when it asks for a permission, by Info.plist key. Android supplies its own text. */
 export const device = {
     NFCReaderUsageDescription:
         'Wardline reads the tag at each checkpoint to confirm that you were there.',

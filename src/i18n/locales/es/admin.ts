@@ -117,8 +117,8 @@ export const admin: Translated<typeof english> = {
         nfcAbsent: 'Este dispositivo no lee etiquetas',
         nfcAbsentHint:
             'Escribe el UID o registra este punto desde un móvil con NFC.',
-        unread: 'No se ha podido leer la etiqueta',
-        unreadHint: 'Inténtalo de nuevo sin mover el móvil.',
+        readFailed: 'No se ha podido leer la etiqueta',
+        readFailedHint: 'Inténtalo de nuevo sin mover el móvil.',
         photo: 'Foto de referencia',
         photoHint:
             'Los vigilantes la ven como guía de lo que deben fotografiar.',

@@ -31,13 +31,13 @@ import { MapPage } from '../shared/MapPage'
 import { useAfterSave } from '../shared/useAfterSave'
 import { PositionFields } from '../position/PositionFields'
 import { usePin } from '../position/usePin'
-import { checkpointScene } from './checkpointScene'
+import { createCheckpointScene } from './checkpointScene'
 import { DeleteCheckpointDialog } from './DeleteCheckpointDialog'
 import { ProofFields } from './ProofFields'
 import { RadiusSlider } from './RadiusSlider'
 
 /** Further from its site than this, a checkpoint more likely has a lost minus sign or a swapped pair. */
-const SUSPICIOUSLY_FAR_M = 2000
+const FAR_FROM_SITE_M = 2000
 
 interface CheckpointFormProps {
     readonly site: Site
@@ -61,7 +61,7 @@ export function CheckpointForm({
     const { coordinates, distance } = useFormats()
     const [clientId] = useState(randomUUID)
     const [isDeleting, setIsDeleting] = useState(false)
-    const pattern = checkpoint ?? previous
+    const defaults = checkpoint ?? previous
     const draft = useDraft<CheckpointFormValues, CheckpointDraft>(
         checkpointForm,
         {
@@ -69,8 +69,8 @@ export function CheckpointForm({
             position: checkpoint ? coordinates(checkpoint) : '',
             nfcUid: formatUid(checkpoint?.nfcUid ?? ''),
             refPhotoId: checkpoint?.refPhotoId ?? null,
-            radiusM: pattern?.radiusM ?? RADIUS_M.usual,
-            methods: pattern?.methods ?? ['geo'],
+            radiusM: defaults?.radiusM ?? RADIUS_M.usual,
+            methods: defaults?.methods ?? ['geo'],
         },
     )
     const { control, form } = draft
@@ -81,7 +81,7 @@ export function CheckpointForm({
             shouldValidate: true,
         })
     }
-    const { point, fitKey, place } = usePin(
+    const { point, fitKey, movePin } = usePin(
         useWatch({ control, name: 'position' }),
         setPosition,
     )
@@ -89,7 +89,7 @@ export function CheckpointForm({
 
     async function save(
         body: CheckpointDraft,
-        moveOn: typeof onNext,
+        onDone: typeof onNext,
     ): Promise<void> {
         if (body.refPhotoId) await photos.upload(body.refPhotoId, null)
         const saved = checkpoint
@@ -104,13 +104,13 @@ export function CheckpointForm({
         await afterSave(
             t('admin.checkpoints.saved', { name: saved.name }),
             () => {
-                moveOn(saved)
+                onDone(saved)
             },
         )
     }
 
-    function saveAnd(moveOn: typeof onNext): void {
-        draft.submit((body) => save(body, moveOn))
+    function saveAnd(onDone: typeof onNext): void {
+        draft.submit((body) => save(body, onDone))
     }
 
     const labels = {
@@ -166,13 +166,13 @@ export function CheckpointForm({
                 )
             }
             map={{
-                ...checkpointScene(site, others, {
+                ...createCheckpointScene(site, others, {
                     point,
                     radiusM: radius.value,
                     label: t('admin.checkpoints.pin'),
                 }),
                 fitKey,
-                onPressMap: place,
+                onPressMap: movePin,
             }}
             footer={footer}
         >
@@ -185,7 +185,7 @@ export function CheckpointForm({
                     precise
                     onCapture={setPosition}
                 />
-                {fromSiteM > SUSPICIOUSLY_FAR_M && (
+                {fromSiteM > FAR_FROM_SITE_M && (
                     <Notice
                         icon="map-marker-question-outline"
                         tone="warn"

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApiQuery } from '../../../context/useApiQuery'
 import { RecordFallbackPage } from '../shared/RecordFallbackPage'
-import { together } from '../shared/planningReads'
+import { combineQueries } from '../shared/planningQueries'
 import { CheckpointForm } from './CheckpointForm'
 
 interface CheckpointScreenProps {
@@ -19,11 +19,11 @@ export function CheckpointScreen({
 }: CheckpointScreenProps): ReactNode {
     const { t } = useTranslation()
     const [previous, setPrevious] = useState<Checkpoint>()
-    const reading = together(
+    const query = combineQueries(
         useApiQuery(sitesApi.overview),
         useApiQuery(checkpointsApi.list, { params: { siteId } }),
     )
-    const { sites = [], checkpoints = [] } = reading.data ?? {}
+    const { sites = [], checkpoints = [] } = query.data ?? {}
     const site = sites.find(({ id }) => id === siteId)
     const checkpoint = checkpoints.find(({ id }) => id === checkpointId)
     if (!site || (checkpointId && !checkpoint))
@@ -34,7 +34,7 @@ export function CheckpointScreen({
                         ? t('admin.checkpoints.editTitle')
                         : t('admin.checkpoints.newTitle')
                 }
-                from={reading}
+                from={query}
             />
         )
 

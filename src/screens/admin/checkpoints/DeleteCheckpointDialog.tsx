@@ -25,7 +25,7 @@ export function DeleteCheckpointDialog({
     const { t } = useTranslation()
     const { api } = useServices()
     const { data, error, refetch } = useApiQuery(plansApi.list)
-    const touched = data?.plans.filter(({ checkpointIds }) =>
+    const affectedPlans = data?.plans.filter(({ checkpointIds }) =>
         checkpointIds.includes(checkpoint.id),
     )
 
@@ -41,7 +41,7 @@ export function DeleteCheckpointDialog({
             onDeleted={leavePage}
             onDismiss={onDismiss}
         >
-            <QueryView query={{ data: touched, error, refetch }}>
+            <QueryView query={{ data: affectedPlans, error, refetch }}>
                 {(plans) => (
                     <View>
                         <AppText variant="titleSmall">
@@ -49,25 +49,25 @@ export function DeleteCheckpointDialog({
                                 ? t('admin.checkpoints.deletePlans')
                                 : t('admin.checkpoints.inNoPlan')}
                         </AppText>
-                        {plans.map(({ id, name, checkpointIds: stops }) => (
+                        {plans.map(({ id, name, checkpointIds: route }) => (
                             <ListRow
                                 key={id}
                                 title={name}
                                 detail={
-                                    stops.length === 1
+                                    route.length === 1
                                         ? t('admin.checkpoints.lastOfPlan')
                                         : t('admin.checkpoints.stopOfPlan', {
                                               seq:
-                                                  stops.indexOf(checkpoint.id) +
+                                                  route.indexOf(checkpoint.id) +
                                                   1,
-                                              total: stops.length,
+                                              total: route.length,
                                           })
                                 }
                                 leading={
                                     <IconDisc
                                         icon="calendar-clock-outline"
                                         tone={
-                                            stops.length === 1
+                                            route.length === 1
                                                 ? 'warn'
                                                 : 'neutral'
                                         }

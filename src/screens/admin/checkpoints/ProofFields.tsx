@@ -17,7 +17,7 @@ import { TextField } from '../../../components/forms/TextField'
 import { useServices } from '../../../context/ServicesContext'
 import type { Draft } from '../../../context/useDraft'
 import { TitledPanel } from '../shared/TitledPanel'
-import { toggled } from '../shared/toggleItem'
+import { toggleItem } from '../shared/toggleItem'
 import { ReferencePhotoField } from './ReferencePhotoField'
 import { ScanTagDialog } from './ScanTagDialog'
 
@@ -72,7 +72,7 @@ export function ProofFields({
                         }))}
                         chosen={chosen}
                         onPick={(picked) => {
-                            methods.field.onChange(toggled(chosen, picked))
+                            methods.field.onChange(toggleItem(chosen, picked))
                         }}
                     />
                     <FieldHelperText
@@ -108,7 +108,7 @@ export function ProofFields({
                 <ReferencePhotoField
                     subject={name}
                     photoId={photo.field.value}
-                    fault={photo.fieldState.error?.message}
+                    error={photo.fieldState.error?.message}
                     onChange={(photoId) => {
                         photo.field.onChange(photoId)
                         if (photoId) choose('photo')

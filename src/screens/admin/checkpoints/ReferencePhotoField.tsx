@@ -9,14 +9,14 @@ import { StoredPhoto } from '../../../components/photos/StoredPhoto'
 interface ReferencePhotoFieldProps {
     readonly subject: string
     readonly photoId: string | null
-    readonly fault?: string
+    readonly error?: string
     readonly onChange: (photoId: string | null) => void
 }
 
 export function ReferencePhotoField({
     subject,
     photoId,
-    fault,
+    error,
     onChange,
 }: ReferencePhotoFieldProps): ReactNode {
     const { t } = useTranslation()
@@ -59,7 +59,7 @@ export function ReferencePhotoField({
                     ) : null}
                 </View>
                 <FieldHelperText
-                    error={fault}
+                    error={error}
                     hint={t('admin.checkpoints.photoHint')}
                 />
             </View>

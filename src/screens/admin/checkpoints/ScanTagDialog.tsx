@@ -8,13 +8,21 @@ import { useServices } from '../../../context/ServicesContext'
 import type { NfcState } from '../../../device/tagReader/tagReader'
 import { DeviceStatus } from '../shared/DeviceStatus'
 
-type Scanning = NfcState | 'failed'
+type ScanState = NfcState | 'failed'
 
-const LOOKS = {
-    ready: { icon: 'nfc', tone: 'primary', words: 'hold' },
-    off: { icon: 'nfc-variant-off', tone: 'warn', words: 'nfcOff' },
-    absent: { icon: 'cellphone-nfc-off', tone: 'neutral', words: 'nfcAbsent' },
-    failed: { icon: 'alert-circle-outline', tone: 'bad', words: 'unread' },
+const SCAN_STATES = {
+    ready: { icon: 'nfc', tone: 'primary', textKey: 'hold' },
+    off: { icon: 'nfc-variant-off', tone: 'warn', textKey: 'nfcOff' },
+    absent: {
+        icon: 'cellphone-nfc-off',
+        tone: 'neutral',
+        textKey: 'nfcAbsent',
+    },
+    failed: {
+        icon: 'alert-circle-outline',
+        tone: 'bad',
+        textKey: 'readFailed',
+    },
 } as const
 
 interface ScanTagDialogProps {
@@ -26,13 +34,13 @@ interface ScanTagDialogProps {
 export function ScanTagDialog({ onEnd }: ScanTagDialogProps): ReactNode {
     const { t } = useTranslation()
     const { tagReader, system } = useServices().devices
-    const [scanning, setScanning] = useState<Scanning>('ready')
+    const [scanState, setScanState] = useState<ScanState>('ready')
     const tryAgain = (): void => {
-        setScanning('ready')
+        setScanState('ready')
     }
 
     const scan = useEffectEvent(
-        async (signal: AbortSignal): Promise<Scanning> => {
+        async (signal: AbortSignal): Promise<ScanState> => {
             const state = await tagReader.state()
             if (state !== 'ready') return state
             const uid = await tagReader.read(
@@ -45,39 +53,39 @@ export function ScanTagDialog({ onEnd }: ScanTagDialogProps): ReactNode {
     )
 
     useEffect(() => {
-        if (scanning !== 'ready')
+        if (scanState !== 'ready')
             return system.onForeground(() => {
-                setScanning((last) => (last === 'off' ? 'ready' : last))
+                setScanState((last) => (last === 'off' ? 'ready' : last))
             })
-        const waiting = new AbortController()
-        scan(waiting.signal).then(setScanning, () => {
-            setScanning('failed')
+        const controller = new AbortController()
+        scan(controller.signal).then(setScanState, () => {
+            setScanState('failed')
         })
         return () => {
-            waiting.abort()
+            controller.abort()
         }
-    }, [scanning, system])
+    }, [scanState, system])
 
-    const actions: Partial<Record<Scanning, DialogAction>> = {
+    const actions: Partial<Record<ScanState, DialogAction>> = {
         off: {
             label: t('admin.position.openSettings'),
             onPress: () => void tagReader.openSettings().then(tryAgain),
         },
         failed: { label: t('common.retry'), onPress: tryAgain },
     }
-    const { words, ...emblem } = LOOKS[scanning]
+    const { textKey, ...statusStyle } = SCAN_STATES[scanState]
     return (
         <FormDialog
             title={t('admin.checkpoints.scan')}
-            action={actions[scanning]}
+            action={actions[scanState]}
             onDismiss={() => {
                 onEnd(null)
             }}
         >
             <DeviceStatus
-                {...emblem}
-                title={t(`admin.checkpoints.${words}`)}
-                hint={t(`admin.checkpoints.${words}Hint`)}
+                {...statusStyle}
+                title={t(`admin.checkpoints.${textKey}`)}
+                hint={t(`admin.checkpoints.${textKey}Hint`)}
             />
         </FormDialog>
     )

@@ -1,13 +1,13 @@
 import type { Point } from '@wardline/domain/geo/position'
 import type { Checkpoint, Site } from '@wardline/domain/sites/schemas'
 import { joinScenes, type MapScene } from '../../../components/map/scene'
-import { sceneOfSite, surroundings } from '../shared/scenes'
+import { createSiteScene, getPointsAround } from '../shared/scenes'
 
 // Wider than most radii, so that the circle is seen to grow and the map does not zoom with it.
-const SHOWN_AROUND_M = 70
+const MAP_RADIUS_M = 70
 
 /** The checkpoint being edited among the site's others, and what the map should frame. */
-export function checkpointScene(
+export function createCheckpointScene(
     site: Site,
     others: readonly Checkpoint[],
     {
@@ -16,11 +16,11 @@ export function checkpointScene(
         label,
     }: { point: Point | null; radiusM: number; label: string },
 ): { scene: MapScene; focus: Point[] } {
-    const backdrop = sceneOfSite(site, others, { backdrop: true })
+    const backdrop = createSiteScene(site, others, { backdrop: true })
     if (!point)
         return {
             scene: backdrop,
-            focus: [...surroundings(site, SHOWN_AROUND_M), ...others],
+            focus: [...getPointsAround(site, MAP_RADIUS_M), ...others],
         }
     return {
         scene: joinScenes(backdrop, {
@@ -37,6 +37,6 @@ export function checkpointScene(
                 { id: 'edited', centre: point, radiusM, tone: 'primary' },
             ],
         }),
-        focus: surroundings(point, Math.max(radiusM, SHOWN_AROUND_M)),
+        focus: getPointsAround(point, Math.max(radiusM, MAP_RADIUS_M)),
     }
 }

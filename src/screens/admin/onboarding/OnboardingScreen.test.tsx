@@ -5,7 +5,7 @@ import { openApp } from '../../../test/openApp'
 import { scriptPlanning } from '../../../test/planningSamples'
 import { allowSortableWarnings } from '../../../test/sortableWarnings'
 
-test('the guide picks up at the first step that is not done', async () => {
+test('onboarding resumes at the first step that is not done', async () => {
     allowSortableWarnings()
     const { user } = await openApp('/', {
         role: 'admin',

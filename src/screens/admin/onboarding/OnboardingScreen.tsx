@@ -17,14 +17,14 @@ function openDesk(): void {
     router.dismissTo('/desk')
 }
 
-/** Leads an empty organisation to its first plan. Opened in one that already has a plan, it gives way to the desk. */
+/** Leads an empty organisation to its first plan. Opened in one that already has a plan, it redirects to the desk. */
 export function OnboardingScreen(): ReactNode {
     const { t } = useTranslation()
     const { organisation } = useMembership()
     const [isInviting, setIsInviting] = useState(false)
     const [isNeeded, setIsNeeded] = useState<boolean>()
     const plans = useApiQuery(plansApi.list).data?.plans
-    const reading = useOnboardingSteps(() => {
+    const query = useOnboardingSteps(() => {
         setIsInviting(true)
     })
     if (plans && isNeeded === undefined) setIsNeeded(plans.length === 0)
@@ -34,16 +34,16 @@ export function OnboardingScreen(): ReactNode {
     }, [isNeeded])
     if (isNeeded === false) return null
 
-    const current = reading.data?.find(({ outcome }) => !outcome)
+    const current = query.data?.find(({ outcome }) => !outcome)
     const stopInviting = (): void => {
         setIsInviting(false)
     }
-    const footer = current?.begin ? (
+    const footer = current?.start ? (
         <>
             <ActionButton
                 icon={current.icon}
                 label={t(`admin.onboarding.${current.name}.title`)}
-                onPress={current.begin}
+                onPress={current.start}
             />
             <ActionButton
                 kind="quiet"
@@ -65,7 +65,7 @@ export function OnboardingScreen(): ReactNode {
             leading={<View className="w-2" />}
             footer={footer}
         >
-            <QueryView query={reading}>
+            <QueryView query={query}>
                 {(steps) => (
                     <>
                         <OnboardingProgress steps={steps} />

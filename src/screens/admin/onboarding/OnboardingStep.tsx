@@ -12,7 +12,7 @@ export interface Step {
     /** What it has produced. Empty until it is done. */
     readonly outcome: string
     /** Absent while it waits for an earlier step. */
-    readonly begin: (() => void) | undefined
+    readonly start: (() => void) | undefined
 }
 
 interface OnboardingStepProps {
@@ -21,7 +21,7 @@ interface OnboardingStepProps {
 }
 
 export function OnboardingStep({
-    step: { name, icon, outcome, begin },
+    step: { name, icon, outcome, start },
     isCurrent,
 }: OnboardingStepProps): ReactNode {
     const { t } = useTranslation()
@@ -29,7 +29,7 @@ export function OnboardingStep({
         <Panel
             className="flex-row items-center gap-3 px-gutter py-3"
             selected={isCurrent}
-            onPress={begin}
+            onPress={start}
         >
             {outcome ? (
                 <IconDisc icon="check" tone="good" size={44} />
@@ -54,7 +54,7 @@ export function OnboardingStep({
                         : t(`admin.onboarding.${name}.hint`)}
                 </AppText>
             </View>
-            {begin && <Icon name={outcome ? 'plus' : 'chevron-right'} />}
+            {start && <Icon name={outcome ? 'plus' : 'chevron-right'} />}
         </Panel>
     )
 }

@@ -7,7 +7,7 @@ import { TitledPanel } from '../shared/TitledPanel'
 import { NextRounds } from './NextRounds'
 import type { PlanControl } from './planControl'
 
-const typedTimetable = planForm.pick({
+const timetableSchema = planForm.pick({
     siteId: true,
     recurrence: true,
     windowMin: true,
@@ -21,7 +21,7 @@ export function DraftPreview({ control }: DraftPreviewProps): ReactNode {
     const { t } = useTranslation()
     const timetable = useWatch({
         control,
-        compute: (typed) => typedTimetable.safeParse(typed).data ?? null,
+        compute: (values) => timetableSchema.safeParse(values).data ?? null,
     })
     return (
         <TitledPanel title={t('admin.plans.nextRounds')}>

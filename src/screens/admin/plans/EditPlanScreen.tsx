@@ -11,11 +11,11 @@ interface EditPlanScreenProps {
 
 export function EditPlanScreen({ planId }: EditPlanScreenProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useApiQuery(plansApi.list)
-    const plan = reading.data?.plans.find(({ id }) => id === planId)
+    const query = useApiQuery(plansApi.list)
+    const plan = query.data?.plans.find(({ id }) => id === planId)
     return plan ? (
         <PlanEditor siteId={plan.siteId} plan={plan} />
     ) : (
-        <RecordFallbackPage title={t('admin.plans.editTitle')} from={reading} />
+        <RecordFallbackPage title={t('admin.plans.editTitle')} from={query} />
     )
 }

@@ -29,8 +29,8 @@ export function IntervalDialog({
     const { span } = useFormats()
     const [stepMin, setStepMin] = useState(120)
     const [ends, setEnds] = useState({ fillFrom: '22:00', fillTo: '06:00' })
-    const [unread, setUnread] = useState({ fillFrom: false, fillTo: false })
-    const isClear = !unread.fillFrom && !unread.fillTo
+    const [invalid, setInvalid] = useState({ fillFrom: false, fillTo: false })
+    const isValid = !invalid.fillFrom && !invalid.fillTo
     const times = generateTimes(stepMin, ends.fillFrom, ends.fillTo)
 
     return (
@@ -40,7 +40,7 @@ export function IntervalDialog({
             action={{
                 label: t('admin.plans.fillUse'),
                 onPress: () => {
-                    if (isClear) onFill(times)
+                    if (isValid) onFill(times)
                 },
             }}
             onDismiss={onDismiss}
@@ -63,14 +63,14 @@ export function IntervalDialog({
                             onChange={(time) => {
                                 setEnds({ ...ends, [end]: time })
                             }}
-                            onInvalidChange={(isUnread) => {
-                                setUnread({ ...unread, [end]: isUnread })
+                            onInvalidChange={(isInvalid) => {
+                                setInvalid({ ...invalid, [end]: isInvalid })
                             }}
                         />
                     </View>
                 ))}
             </View>
-            {isClear && (
+            {isValid && (
                 <View>
                     <Notice
                         icon="clock-outline"

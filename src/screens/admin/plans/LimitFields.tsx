@@ -8,7 +8,7 @@ import { Notice } from '../../../components/Notice'
 import { TitledPanel } from '../shared/TitledPanel'
 import type { PlanControl } from './planControl'
 
-const typedLimits = planForm.pick({ windowMin: true, maxGapMin: true })
+const limitsSchema = planForm.pick({ windowMin: true, maxGapMin: true })
 
 interface LimitFieldsProps {
     readonly control: PlanControl
@@ -20,7 +20,7 @@ export function LimitFields({ control }: LimitFieldsProps): ReactNode {
         control,
         name: ['windowMin', 'maxGapMin'],
     })
-    const limits = typedLimits.safeParse({ windowMin, maxGapMin }).data
+    const limits = limitsSchema.safeParse({ windowMin, maxGapMin }).data
     return (
         <TitledPanel title={t('admin.plans.limits')}>
             <TextField

@@ -26,10 +26,10 @@ interface NewPlanScreenProps {
 /** Asks for the site first, unless the address names it or there is only one. */
 export function NewPlanScreen({ siteId }: NewPlanScreenProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useApiQuery(sitesApi.overview)
+    const query = useApiQuery(sitesApi.overview)
     const [pickedId, setPickedId] = useState(siteId)
     const [search, setSearch] = useState('')
-    const sites = reading.data?.sites ?? []
+    const sites = query.data?.sites ?? []
     if (!pickedId && sites.length === 1) setPickedId(sites[0]?.id)
     if (pickedId) return <PlanEditor siteId={pickedId} />
 
@@ -82,7 +82,7 @@ export function NewPlanScreen({ siteId }: NewPlanScreenProps): ReactNode {
     )
     return (
         <Page title={t('admin.plans.newTitle')}>
-            <QueryView query={reading}>
+            <QueryView query={query}>
                 {() => (sites.length > 0 ? choice : noSite)}
             </QueryView>
         </Page>

@@ -9,9 +9,9 @@ import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { Notice } from '../../../components/Notice'
 import { PickerDialog } from '../../../components/forms/PickerDialog'
 import { TitledPanel } from '../shared/TitledPanel'
-import { toggled } from '../shared/toggleItem'
+import { toggleItem } from '../shared/toggleItem'
 import type { PlanControl } from './planControl'
-import { withIds } from './planMembers'
+import { pickByIds } from './planMembers'
 import { RemovableChips } from './RemovableChips'
 
 interface PatrollerFieldsProps {
@@ -35,12 +35,15 @@ export function PatrollerFields({
         detail: email,
     }))
     const toggle = (id: string): void => {
-        onChange(toggled(value, id))
+        onChange(toggleItem(value, id))
     }
 
     return (
         <TitledPanel title={t('admin.plans.patrollers')}>
-            <RemovableChips items={withIds(options, value)} onRemove={toggle} />
+            <RemovableChips
+                items={pickByIds(options, value)}
+                onRemove={toggle}
+            />
             <View>
                 {options.length > 0 ? (
                     <ActionButton

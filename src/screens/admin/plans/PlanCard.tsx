@@ -6,7 +6,7 @@ import type { StatusStyle } from '../../../components/statusStyles'
 import { StatusChip } from '../../../components/StatusChip'
 import { AppText } from '../../../components/AppText'
 import { useFormats } from '../../../i18n/formats'
-import { useScheduleWording } from './useScheduleFormats'
+import { useScheduleFormats } from './useScheduleFormats'
 
 interface PlanCardProps {
     readonly plan: PlanOverview
@@ -15,9 +15,9 @@ interface PlanCardProps {
 export function PlanCard({ plan }: PlanCardProps): ReactNode {
     const { t } = useTranslation()
     const { dayAndTime } = useFormats()
-    const { schedule } = useScheduleWording()
+    const { schedule } = useScheduleFormats()
 
-    function outlook(): StatusStyle & { label: string } {
+    function getStatus(): StatusStyle & { label: string } {
         if (plan.checkpointIds.length === 0)
             return {
                 icon: 'map-marker-off-outline',
@@ -59,7 +59,7 @@ export function PlanCard({ plan }: PlanCardProps): ReactNode {
                 </AppText>
             </View>
             <View className="flex-row">
-                <StatusChip {...outlook()} />
+                <StatusChip {...getStatus()} />
             </View>
         </>
     )

@@ -19,11 +19,11 @@ import { useFormats } from '../../../i18n/formats'
 import { DeleteDialog } from '../shared/DeleteDialog'
 import { DetailPage } from '../shared/DetailPage'
 import { MethodIcons } from '../shared/MethodIcons'
-import { sceneOfRoute } from '../shared/scenes'
+import { createRouteScene } from '../shared/scenes'
 import { TitledPanel } from '../shared/TitledPanel'
 import { NextRounds } from './NextRounds'
-import { assignable, withIds } from './planMembers'
-import { useScheduleWording } from './useScheduleFormats'
+import { getActivePatrollers, pickByIds } from './planMembers'
+import { useScheduleFormats } from './useScheduleFormats'
 
 interface PlanDetailProps {
     readonly plan: PlanOverview
@@ -34,15 +34,18 @@ export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
     const { t } = useTranslation()
     const { api } = useServices()
     const { span } = useFormats()
-    const { schedule } = useScheduleWording()
+    const { schedule } = useScheduleFormats()
     const [isDeleting, setIsDeleting] = useState(false)
-    const places = useApiQuery(checkpointsApi.list, {
+    const checkpointsQuery = useApiQuery(checkpointsApi.list, {
         params: { siteId: plan.siteId },
     })
-    const people = useApiQuery(usersApi.list)
-    const stops = withIds(places.data?.checkpoints ?? [], plan.checkpointIds)
-    const patrollers = withIds(
-        assignable(people.data?.users ?? []),
+    const usersQuery = useApiQuery(usersApi.list)
+    const route = pickByIds(
+        checkpointsQuery.data?.checkpoints ?? [],
+        plan.checkpointIds,
+    )
+    const patrollers = pickByIds(
+        getActivePatrollers(usersQuery.data?.users ?? []),
         plan.assigneeIds,
     )
     const hasRoute = plan.checkpointIds.length > 0
@@ -53,7 +56,7 @@ export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
         },
     }
 
-    const stopRows = stops.map(({ id, name, methods }, index) => (
+    const checkpointRows = route.map(({ id, name, methods }, index) => (
         <ListRow
             key={id}
             title={name}
@@ -77,12 +80,12 @@ export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
             kind="plans"
             title={plan.name}
             subtitle={plan.siteName}
-            map={<SiteMap scene={sceneOfRoute(stops)} fitKey={plan.id} />}
+            map={<SiteMap scene={createRouteScene(route)} fitKey={plan.id} />}
             aside={
                 hasRoute && (
                     <TitledPanel title={t('admin.plans.route')}>
-                        <QueryView query={places}>
-                            {() => <View>{stopRows}</View>}
+                        <QueryView query={checkpointsQuery}>
+                            {() => <View>{checkpointRows}</View>}
                         </QueryView>
                     </TitledPanel>
                 )
@@ -135,7 +138,7 @@ export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
             )}
             {plan.staffed && (
                 <TitledPanel title={t('admin.plans.patrollers')}>
-                    <QueryView query={people}>
+                    <QueryView query={usersQuery}>
                         {() => <View>{patrollerRows}</View>}
                     </QueryView>
                 </TitledPanel>

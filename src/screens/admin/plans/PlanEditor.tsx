@@ -9,9 +9,9 @@ import { StatusMessage } from '../../../components/StatusMessage'
 import { Page } from '../../../components/shell/Page'
 import { useApiQuery } from '../../../context/useApiQuery'
 import { RecordFallbackPage } from '../shared/RecordFallbackPage'
-import { together } from '../shared/planningReads'
+import { combineQueries } from '../shared/planningQueries'
 import { PlanForm } from './PlanForm'
-import { assignable } from './planMembers'
+import { getActivePatrollers } from './planMembers'
 
 interface PlanEditorProps {
     readonly siteId: string
@@ -21,21 +21,21 @@ interface PlanEditorProps {
 /** Reads all that the form chooses from, and then opens it. */
 export function PlanEditor({ siteId, plan }: PlanEditorProps): ReactNode {
     const { t } = useTranslation()
-    const places = together(
+    const checkpointsQuery = combineQueries(
         useApiQuery(sitesApi.overview),
         useApiQuery(checkpointsApi.list, { params: { siteId } }),
     )
-    const reading = together(places, useApiQuery(usersApi.list))
-    const { sites = [], checkpoints = [], users = [] } = reading.data ?? {}
+    const query = combineQueries(checkpointsQuery, useApiQuery(usersApi.list))
+    const { sites = [], checkpoints = [], users = [] } = query.data ?? {}
     const site = sites.find(({ id }) => id === siteId)
     const title = plan ? t('admin.plans.editTitle') : t('admin.plans.newTitle')
-    if (!site) return <RecordFallbackPage title={title} from={reading} />
+    if (!site) return <RecordFallbackPage title={title} from={query} />
     if (checkpoints.length > 0)
         return (
             <PlanForm
                 site={site}
                 checkpoints={checkpoints}
-                patrollers={assignable(users)}
+                patrollers={getActivePatrollers(users)}
                 plan={plan}
             />
         )

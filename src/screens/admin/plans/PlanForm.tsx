@@ -23,13 +23,13 @@ import { leavePage } from '../../../components/shell/PageHeader'
 import { useServices } from '../../../context/ServicesContext'
 import { useDraft } from '../../../context/useDraft'
 import { ErrorSummary } from '../shared/ErrorSummary'
-import { MapPage, type Scroller } from '../shared/MapPage'
+import { MapPage, type ScrollRef } from '../shared/MapPage'
 import { useAfterSave } from '../shared/useAfterSave'
-import { sceneOfRoute } from '../shared/scenes'
+import { createRouteScene } from '../shared/scenes'
 import { DraftPreview } from './DraftPreview'
 import { LimitFields } from './LimitFields'
 import { PatrollerFields } from './PatrollerFields'
-import { withIds } from './planMembers'
+import { pickByIds } from './planMembers'
 import { RouteFields } from './RouteFields'
 import { ScheduleFields } from './ScheduleFields'
 import { WEEKDAYS } from './useScheduleFormats'
@@ -42,7 +42,7 @@ interface PlanFormProps {
 }
 
 /** Checkpoints are usually registered on a walk round the site, so their order is a good first route. */
-function usualPlan(
+function createDefaultPlan(
     siteId: string,
     checkpoints: readonly Checkpoint[],
 ): PlanDraft {
@@ -69,23 +69,26 @@ export function PlanForm({
     const { api, queries } = useServices()
     const afterSave = useAfterSave()
     const [clientId] = useState(randomUUID)
-    const scroller: Scroller = useAnimatedRef()
+    const scrollRef: ScrollRef = useAnimatedRef()
     const draft = useDraft(
         planForm,
-        toPlanFormValues(plan ?? usualPlan(site.id, checkpoints), site.today),
+        toPlanFormValues(
+            plan ?? createDefaultPlan(site.id, checkpoints),
+            site.today,
+        ),
     )
     const { control } = draft
-    const stops = withIds(
+    const route = pickByIds(
         checkpoints,
         useWatch({ control, name: 'checkpointIds' }),
     )
 
-    async function save(typed: PlanDraft): Promise<void> {
+    async function save(values: PlanDraft): Promise<void> {
         // What is saved is what is shown: no deleted checkpoint, and nobody who was deactivated.
         const body = {
-            ...typed,
-            checkpointIds: stops.map(({ id }) => id),
-            assigneeIds: withIds(patrollers, typed.assigneeIds).map(
+            ...values,
+            checkpointIds: route.map(({ id }) => id),
+            assigneeIds: pickByIds(patrollers, values.assigneeIds).map(
                 ({ id }) => id,
             ),
         }
@@ -114,8 +117,8 @@ export function PlanForm({
                 plan ? t('admin.plans.editTitle') : t('admin.plans.newTitle')
             }
             subtitle={site.name}
-            scroller={scroller}
-            map={{ scene: sceneOfRoute(stops), fitKey: site.id }}
+            scrollRef={scrollRef}
+            map={{ scene: createRouteScene(route), fitKey: site.id }}
             footer={
                 <>
                     <ErrorSummary draft={draft} labels={labels} />
@@ -144,7 +147,7 @@ export function PlanForm({
             <RouteFields
                 control={control}
                 checkpoints={checkpoints}
-                scroller={scroller}
+                scrollRef={scrollRef}
             />
             <ScheduleFields control={control} timeZone={site.timeZone} />
             <LimitFields control={control} />

@@ -24,7 +24,7 @@ export function PlansScreen({ planId }: PlansScreenProps): ReactNode {
             icon="calendar-clock-outline"
             from={{ data: data?.plans, error, refetch }}
             openedId={planId}
-            searchedText={({ name, siteName }) => `${name} ${siteName}`}
+            getSearchText={({ name, siteName }) => `${name} ${siteName}`}
             renderCard={(plan) => <PlanCard plan={plan} />}
             renderDetail={(plan, onDeleted) => (
                 <PlanDetail plan={plan} onDeleted={onDeleted} />

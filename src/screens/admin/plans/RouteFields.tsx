@@ -8,24 +8,24 @@ import Sortable from 'react-native-sortables'
 import { ActionButton } from '../../../components/ActionButton'
 import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { useFormats } from '../../../i18n/formats'
-import type { Scroller } from '../shared/MapPage'
+import type { ScrollRef } from '../shared/MapPage'
 import { PickerDialog } from '../../../components/forms/PickerDialog'
 import { TitledPanel } from '../shared/TitledPanel'
-import { toggled } from '../shared/toggleItem'
+import { toggleItem } from '../shared/toggleItem'
 import type { PlanControl } from './planControl'
-import { withIds } from './planMembers'
-import { StopRow } from './StopRow'
+import { pickByIds } from './planMembers'
+import { RouteRow } from './RouteRow'
 
 interface RouteFieldsProps {
     readonly control: PlanControl
     readonly checkpoints: readonly Checkpoint[]
-    readonly scroller: Scroller
+    readonly scrollRef: ScrollRef
 }
 
 export function RouteFields({
     control,
     checkpoints,
-    scroller,
+    scrollRef,
 }: RouteFieldsProps): ReactNode {
     const { t } = useTranslation()
     const { distance } = useFormats()
@@ -34,15 +34,15 @@ export function RouteFields({
         field: { value, onChange },
         fieldState: { error },
     } = useController({ control, name: 'checkpointIds' })
-    const stops = withIds(checkpoints, value)
-    const lengthM = stops.reduce(
-        (sum, stop, index) =>
-            sum + metresBetween(stops[index - 1] ?? stop, stop),
+    const route = pickByIds(checkpoints, value)
+    const lengthM = route.reduce(
+        (sum, checkpoint, index) =>
+            sum + metresBetween(route[index - 1] ?? checkpoint, checkpoint),
         0,
     )
 
     function move(from: number, to: number): void {
-        const ids = stops.map(({ id }) => id)
+        const ids = route.map(({ id }) => id)
         ids.splice(to, 0, ...ids.splice(from, 1))
         onChange(ids)
     }
@@ -51,7 +51,7 @@ export function RouteFields({
         <TitledPanel title={t('admin.plans.route')}>
             <View>
                 <Sortable.Grid
-                    data={stops}
+                    data={route}
                     columns={1}
                     rowGap={8}
                     customHandle
@@ -63,12 +63,12 @@ export function RouteFields({
                     overDrag="vertical"
                     itemEntering={null}
                     itemExiting={null}
-                    scrollableRef={scroller}
+                    scrollableRef={scrollRef}
                     renderItem={({ item, index }) => (
-                        <StopRow
-                            stop={item}
+                        <RouteRow
+                            checkpoint={item}
                             index={index}
-                            isLast={index === stops.length - 1}
+                            isLast={index === route.length - 1}
                             onMove={move}
                         />
                     )}
@@ -79,7 +79,7 @@ export function RouteFields({
                 <FieldHelperText
                     error={error?.message}
                     hint={
-                        stops.length > 1
+                        route.length > 1
                             ? t('admin.plans.routeHint', {
                                   distance: distance(lengthM),
                               })
@@ -102,7 +102,7 @@ export function RouteFields({
                     options={checkpoints}
                     chosen={value}
                     onPick={(id) => {
-                        onChange(toggled(value, id))
+                        onChange(toggleItem(value, id))
                     }}
                     onClose={() => {
                         setIsChoosing(false)

@@ -6,10 +6,10 @@ import { ChoiceChips } from '../../../components/forms/ChoiceChips'
 import { DateField } from '../../../components/forms/DateField'
 import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { TitledPanel } from '../shared/TitledPanel'
-import { toggled } from '../shared/toggleItem'
+import { toggleItem } from '../shared/toggleItem'
 import type { PlanControl } from './planControl'
 import { StartTimesFields } from './StartTimesFields'
-import { useScheduleWording, WEEKDAYS } from './useScheduleFormats'
+import { useScheduleFormats, WEEKDAYS } from './useScheduleFormats'
 
 interface ScheduleFieldsProps {
     readonly control: PlanControl
@@ -21,7 +21,7 @@ export function ScheduleFields({
     timeZone,
 }: ScheduleFieldsProps): ReactNode {
     const { t } = useTranslation()
-    const { weekday } = useScheduleWording()
+    const { weekday } = useScheduleFormats()
     const kind = useController({ control, name: 'recurrence.type' })
     const date = useController({ control, name: 'recurrence.date' })
     const days = useController({ control, name: 'recurrence.weekdays' })
@@ -57,7 +57,9 @@ export function ScheduleFields({
                         }))}
                         chosen={days.field.value}
                         onPick={(day) => {
-                            days.field.onChange(toggled(days.field.value, day))
+                            days.field.onChange(
+                                toggleItem(days.field.value, day),
+                            )
                         }}
                     />
                     <FieldHelperText error={days.fieldState.error?.message} />

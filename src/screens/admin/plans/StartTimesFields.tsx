@@ -7,8 +7,8 @@ import { ActionButton } from '../../../components/ActionButton'
 import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { TimeField } from '../../../components/forms/TimeField'
 import { Notice } from '../../../components/Notice'
-import { toggled } from '../shared/toggleItem'
-import { cityOf } from '../shared/formatTimeZone'
+import { toggleItem } from '../shared/toggleItem'
+import { formatZoneCity } from '../shared/formatTimeZone'
 import { IntervalDialog } from './IntervalDialog'
 import type { PlanControl } from './planControl'
 import { RemovableChips } from './RemovableChips'
@@ -29,11 +29,11 @@ export function StartTimesFields({
         fieldState: { error },
     } = useController({ control, name: 'recurrence.times' })
     const {
-        field: { onChange: setUnread },
+        field: { onChange: setInvalid },
     } = useController({ control, name: 'recurrence.hasInvalidTime' })
     const recurrence = useWatch({ control, name: 'recurrence' })
     const times = getSortedTimes(recurrence)
-    const splitsANight = sortInShiftOrder(times)[0] !== times[0]
+    const crossesMidnight = sortInShiftOrder(times)[0] !== times[0]
 
     return (
         <>
@@ -45,21 +45,21 @@ export function StartTimesFields({
                     onChange={(time) => {
                         onChange([...times, time])
                     }}
-                    onInvalidChange={setUnread}
+                    onInvalidChange={setInvalid}
                 />
                 <FieldHelperText
                     hint={t('admin.plans.timesHint', {
-                        city: cityOf(timeZone),
+                        city: formatZoneCity(timeZone),
                     })}
                 />
             </View>
             <RemovableChips
                 items={times.map((time) => ({ id: time, name: time }))}
                 onRemove={(time) => {
-                    onChange(toggled(times, time))
+                    onChange(toggleItem(times, time))
                 }}
             />
-            {splitsANight && (
+            {crossesMidnight && (
                 <Notice
                     icon="weather-night"
                     tone="neutral"

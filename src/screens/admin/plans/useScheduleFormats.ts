@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next'
 import { useFormats } from '../../../i18n/formats'
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7]
-const MOST_TIMES_NAMED = 5
+const MAX_TIMES_LISTED = 5
 
-interface ScheduleWording {
+interface ScheduleFormats {
     readonly weekday: (day: number) => string
     /** Mon–Fri · 20:00, 23:00 */
     readonly schedule: (recurrence: Recurrence) => string
 }
 
-export function useScheduleWording(): ScheduleWording {
+export function useScheduleFormats(): ScheduleFormats {
     const { t } = useTranslation()
     const { locale } = useFormats()
     const weekdays = new Intl.DateTimeFormat(locale, {
@@ -29,7 +29,7 @@ export function useScheduleWording(): ScheduleWording {
     const weekday = (day: number): string =>
         weekdays.format(Date.UTC(2024, 0, day))
 
-    function wordDays(days: readonly number[]): string {
+    function formatDays(days: readonly number[]): string {
         if (days.length === WEEKDAYS.length) return t('admin.plans.everyDay')
         const [first, last] = [Math.min(...days), Math.max(...days)]
         const isRun = days.length > 2 && last - first + 1 === days.length
@@ -38,8 +38,8 @@ export function useScheduleWording(): ScheduleWording {
             : days.map(weekday).join(', ')
     }
 
-    function wordTimes(times: readonly string[]): string {
-        return times.length <= MOST_TIMES_NAMED
+    function formatTimes(times: readonly string[]): string {
+        return times.length <= MAX_TIMES_LISTED
             ? times.join(', ')
             : t('admin.plans.timesCount', { count: times.length })
     }
@@ -50,8 +50,8 @@ export function useScheduleWording(): ScheduleWording {
             const days =
                 recurrence.type === 'once'
                     ? dates.format(Date.parse(recurrence.date))
-                    : wordDays(recurrence.weekdays)
-            return `${days} · ${wordTimes(getSortedTimes(recurrence))}`
+                    : formatDays(recurrence.weekdays)
+            return `${days} · ${formatTimes(getSortedTimes(recurrence))}`
         },
     }
 }

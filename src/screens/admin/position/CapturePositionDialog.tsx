@@ -23,9 +23,10 @@ export function CapturePositionDialog({
     const { t } = useTranslation()
     const { locator, clock } = useServices().devices
     const { distance } = useFormats()
-    const [latest, setLatest] = useState<{ fix: Fix; isSound: boolean } | null>(
-        null,
-    )
+    const [latest, setLatest] = useState<{
+        fix: Fix
+        isUsable: boolean
+    } | null>(null)
 
     useEffect(
         () =>
@@ -37,7 +38,7 @@ export function CapturePositionDialog({
                 )
                 // A replayed fix may be from the previous checkpoint.
                 if (shortfall !== 'stale_fix')
-                    setLatest({ fix, isSound: shortfall === null })
+                    setLatest({ fix, isUsable: shortfall === null })
             }),
         [locator, clock],
     )
@@ -55,8 +56,8 @@ export function CapturePositionDialog({
             </FormDialog>
         )
 
-    const { fix, isSound } = latest
-    const doubt = fix.mocked
+    const { fix, isUsable } = latest
+    const warning = fix.mocked
         ? t('admin.position.mocked')
         : t('admin.position.weak')
     const use = {
@@ -68,12 +69,12 @@ export function CapturePositionDialog({
     return (
         <FormDialog
             title={title}
-            action={isSound || !precise ? use : undefined}
+            action={isUsable || !precise ? use : undefined}
             onDismiss={onDismiss}
         >
             <DeviceStatus
                 icon="crosshairs-gps"
-                tone={isSound ? 'good' : 'warn'}
+                tone={isUsable ? 'good' : 'warn'}
                 title={
                     fix.accuracyM === null
                         ? t('admin.position.waiting')
@@ -81,7 +82,7 @@ export function CapturePositionDialog({
                               accuracy: distance(fix.accuracyM),
                           })
                 }
-                hint={isSound ? t('admin.position.accuracyHint') : doubt}
+                hint={isUsable ? t('admin.position.accuracyHint') : warning}
             />
         </FormDialog>
     )

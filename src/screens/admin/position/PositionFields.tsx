@@ -32,17 +32,17 @@ export function PositionFields<Typed extends FieldValues, Parsed>({
     const { locator, system } = useServices().devices
     const { coordinates, distance } = useFormats()
     const text: unknown = useWatch({ control, name })
-    const [prompt, setPrompt] = useState<'fix' | 'refused' | null>(null)
+    const [dialog, setDialog] = useState<'fix' | 'refused' | null>(null)
     const [captured, setCaptured] = useState<Fix | null>(null)
     const accuracyM =
         captured && coordinates(captured) === text ? captured.accuracyM : null
     const close = (): void => {
-        setPrompt(null)
+        setDialog(null)
     }
 
-    async function ask(): Promise<void> {
+    async function requestPermission(): Promise<void> {
         const permission = await locator.askPermission('foreground')
-        setPrompt(
+        setDialog(
             permission === 'foreground' || permission === 'always'
                 ? 'fix'
                 : 'refused',
@@ -77,16 +77,16 @@ export function PositionFields<Typed extends FieldValues, Parsed>({
                 kind="tonal"
                 icon="crosshairs-gps"
                 label={t('admin.position.capture')}
-                onPress={() => void ask()}
+                onPress={() => void requestPermission()}
             />
-            {prompt === 'fix' && (
+            {dialog === 'fix' && (
                 <CapturePositionDialog
                     precise={precise}
                     onUse={capture}
                     onDismiss={close}
                 />
             )}
-            {prompt === 'refused' && <LocationDeniedDialog onDismiss={close} />}
+            {dialog === 'refused' && <LocationDeniedDialog onDismiss={close} />}
         </>
     )
 }

@@ -7,7 +7,7 @@ interface Pin {
     /** Null while the text is not a position. */
     readonly point: Point | null
     readonly fitKey: string
-    readonly place: (point: Point) => void
+    readonly movePin: (point: Point) => void
 }
 
 /** Ties a pin to a coordinates field. The map follows what is typed or captured, and stays still under a tap. */
@@ -17,12 +17,12 @@ export function usePin(text: string, onChange: (text: string) => void): Pin {
         text: string
         fitKey: string
     } | null>(null)
-    const meaning = parseCoordinates(text)
+    const parsed = parseCoordinates(text)
     const fitKey = tapped?.text === text ? tapped.fitKey : text
     return {
-        point: 'value' in meaning ? meaning.value : null,
+        point: 'value' in parsed ? parsed.value : null,
         fitKey,
-        place: (point) => {
+        movePin: (point) => {
             setTapped({ text: coordinates(point), fitKey })
             onChange(coordinates(point))
         },

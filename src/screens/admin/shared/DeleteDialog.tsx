@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { FormDialog } from '../../../components/forms/FormDialog'
 import { useServices } from '../../../context/ServicesContext'
 import { ApiError } from '../../../services/apiError'
-import { refreshPlanning } from './planningReads'
+import { refreshPlanning } from './planningQueries'
 
 interface DeleteDialogProps {
     readonly kind: 'sites' | 'checkpoints' | 'plans'
@@ -17,7 +17,7 @@ interface DeleteDialogProps {
 }
 
 // If the reply to the first try was lost, the second finds it gone, which is what was asked for.
-function unlessGone(error: unknown): void {
+function ignoreNotFound(error: unknown): void {
     if (!(error instanceof ApiError && error.status === 404)) throw error
 }
 
@@ -32,7 +32,7 @@ export function DeleteDialog({
     const { t } = useTranslation()
     const { queries, toast } = useServices()
     const deletion = useMutation({
-        mutationFn: () => remove().catch(unlessGone),
+        mutationFn: () => remove().catch(ignoreNotFound),
         onSuccess: async () => {
             toast(t(`admin.${kind}.deleted`))
             onDeleted?.()

@@ -9,11 +9,11 @@ export interface DeviceStatusProps extends StatusStyle {
     readonly hint: string
 }
 
-/** What a prompt is waiting for from the phone, or why it cannot come. */
+/** What a dialog is waiting for from the phone, or why it cannot come. */
 export function DeviceStatus({
     title,
     hint,
-    ...emblem
+    ...statusStyle
 }: DeviceStatusProps): ReactNode {
     return (
         <View
@@ -21,7 +21,7 @@ export function DeviceStatus({
             aria-live="polite"
             className="items-center gap-1 pt-2"
         >
-            <HaloIcon size={144} {...emblem} />
+            <HaloIcon size={144} {...statusStyle} />
             <AppText
                 variant="titleMedium"
                 centred

@@ -11,7 +11,7 @@ interface ErrorSummaryProps<Typed extends FieldValues, Parsed> {
     readonly labels: Partial<Record<keyof Typed, string>>
 }
 
-/** Says beside Save why nothing was saved, since the field at fault may be scrolled out of sight. */
+/** Says beside Save why nothing was saved, since the invalid field may be scrolled out of sight. */
 export function ErrorSummary<Typed extends FieldValues, Parsed>({
     draft: { control, failure },
     labels,

@@ -21,7 +21,7 @@ import {
 } from '../../../components/forms/SearchField'
 
 // The list beside it already has the way back and the layout's notices.
-const BESIDE_THE_LIST = { onRail: true }
+const DETAIL_PAGE_SLOTS = { onRail: true }
 
 interface ListDetailViewProps<Item> {
     readonly kind: 'sites' | 'plans'
@@ -29,7 +29,7 @@ interface ListDetailViewProps<Item> {
     readonly from: QueryResult<readonly Item[]>
     /** The item that the address names. */
     readonly openedId?: string
-    readonly searchedText: (item: Item) => string
+    readonly getSearchText: (item: Item) => string
     readonly renderCard: (item: Item) => ReactNode
     readonly renderDetail: (item: Item, onDeleted?: () => void) => ReactNode
 }
@@ -40,7 +40,7 @@ export function ListDetailView<Item extends { readonly id: string }>({
     icon,
     from,
     openedId,
-    searchedText,
+    getSearchText,
     renderCard,
     renderDetail,
 }: Readonly<ListDetailViewProps<Item>>): ReactNode {
@@ -59,7 +59,7 @@ export function ListDetailView<Item extends { readonly id: string }>({
         )
 
     const matching = items.filter((item) =>
-        matchesSearch(searchedText(item), search),
+        matchesSearch(getSearchText(item), search),
     )
     const shown = picked ?? matching[0]
     const add = {
@@ -83,7 +83,7 @@ export function ListDetailView<Item extends { readonly id: string }>({
             hint={t(`admin.${kind}.asideHint`)}
         />
     )
-    const nothing =
+    const emptyMessage =
         items.length > 0 ? (
             <StatusMessage
                 icon="magnify"
@@ -115,7 +115,7 @@ export function ListDetailView<Item extends { readonly id: string }>({
     return (
         <SplitView
             detail={
-                <PageSlotsContext value={BESIDE_THE_LIST}>
+                <PageSlotsContext value={DETAIL_PAGE_SLOTS}>
                     {detail}
                 </PageSlotsContext>
             }
@@ -135,7 +135,7 @@ export function ListDetailView<Item extends { readonly id: string }>({
                     />
                 )}
                 <QueryView query={from}>
-                    {() => (cards.length > 0 ? cards : nothing)}
+                    {() => (cards.length > 0 ? cards : emptyMessage)}
                 </QueryView>
             </Page>
         </SplitView>

@@ -9,33 +9,33 @@ import { useWide } from '../../../theme/useWide'
 
 const FORM_WIDTH = 500
 
-export type Scroller = AnimatedRef<Animated.ScrollView>
+export type ScrollRef = AnimatedRef<Animated.ScrollView>
 
 interface MapPageProps extends PageHeaderProps {
     readonly map: ComponentProps<typeof SiteMap>
     readonly footer: ReactNode
     /** For a list that scrolls the page while a row is dragged. */
-    readonly scroller?: Scroller
+    readonly scrollRef?: ScrollRef
     readonly children: ReactNode
 }
 
 /** A form with its map always in sight: above it on a phone, and beside it on a monitor. */
 export function MapPage({
     map,
-    scroller,
+    scrollRef,
     children,
     ...page
 }: MapPageProps): ReactNode {
     const isWide = useWide()
-    const drawn = <SiteMap {...map} controls={isWide} />
+    const siteMap = <SiteMap {...map} controls={isWide} />
     return (
-        <SplitView detail={drawn} listWidth={FORM_WIDTH}>
+        <SplitView detail={siteMap} listWidth={FORM_WIDTH}>
             <Page bare {...page}>
-                {/* A share of the height, so that it gives way to the keyboard. */}
-                {!isWide && <View style={{ flex: 3 }}>{drawn}</View>}
+                {/* A share of the height, so that it shrinks when the keyboard opens. */}
+                {!isWide && <View style={{ flex: 3 }}>{siteMap}</View>}
                 <View style={{ flex: 7 }}>
                     <Animated.ScrollView
-                        ref={scroller}
+                        ref={scrollRef}
                         keyboardShouldPersistTaps="handled"
                     >
                         <View

@@ -13,18 +13,18 @@ interface RecordFallbackPageProps {
     readonly from: QueryResult<unknown>
 }
 
-/** Stands in for a page whose record is still loading, could not be read, or is gone. */
+/** Shown in place of a page whose record is still loading, could not be read, or is gone. */
 export function RecordFallbackPage({
     title,
     from,
 }: RecordFallbackPageProps): ReactNode {
     const { t } = useTranslation()
     const { error } = from
-    // A 400 is an address whose id is not one.
-    const isUnknown =
+    // A 400 means that the id in the address is malformed.
+    const isNotFound =
         error instanceof ApiError &&
         (error.status === 404 || error.status === 400)
-    const gone = (
+    const notFound = (
         <StatusMessage
             icon="map-marker-off-outline"
             tone="neutral"
@@ -40,10 +40,10 @@ export function RecordFallbackPage({
     )
     return (
         <Page title={title}>
-            {isUnknown ? (
-                gone
+            {isNotFound ? (
+                notFound
             ) : (
-                <QueryView query={from}>{() => gone}</QueryView>
+                <QueryView query={from}>{() => notFound}</QueryView>
             )}
         </Page>
     )

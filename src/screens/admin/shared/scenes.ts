@@ -5,7 +5,7 @@ import { createRoundScene } from '../../../components/map/roundScene'
 import type { MapMarker, MapScene } from '../../../components/map/scene'
 
 /** As a backdrop, the checkpoints are grey and lose the numbers that tie them to the site's list. */
-export function sceneOfSite(
+export function createSiteScene(
     site: Site,
     checkpoints: readonly Checkpoint[],
     { backdrop = false } = {},
@@ -43,9 +43,9 @@ export function sceneOfSite(
 }
 
 /** A route as its patroller will first see it. */
-export function sceneOfRoute(stops: readonly Checkpoint[]): MapScene {
+export function createRouteScene(route: readonly Checkpoint[]): MapScene {
     return createRoundScene(
-        stops.map((checkpoint, index) => ({
+        route.map((checkpoint, index) => ({
             checkpoint,
             seq: index + 1,
             status: 'pending',
@@ -54,7 +54,7 @@ export function sceneOfRoute(stops: readonly Checkpoint[]): MapScene {
 }
 
 /** What the map must frame to show this far on every side of a point. */
-export function surroundings(centre: Point, metres: number): Point[] {
+export function getPointsAround(centre: Point, metres: number): Point[] {
     return [0, 90, 180, 270].map((bearing) =>
         offsetPoint(centre, metres, bearing),
     )

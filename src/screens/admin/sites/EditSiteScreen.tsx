@@ -12,11 +12,11 @@ interface EditSiteScreenProps {
 
 export function EditSiteScreen({ siteId }: EditSiteScreenProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useApiQuery(sitesApi.overview)
-    const site = reading.data?.sites.find(({ id }) => id === siteId)
+    const query = useApiQuery(sitesApi.overview)
+    const site = query.data?.sites.find(({ id }) => id === siteId)
     return site ? (
         <SiteForm site={site} onSaved={leavePage} />
     ) : (
-        <RecordFallbackPage title={t('admin.sites.editTitle')} from={reading} />
+        <RecordFallbackPage title={t('admin.sites.editTitle')} from={query} />
     )
 }

@@ -4,7 +4,7 @@ import { leavePage } from '../../../components/shell/PageHeader'
 import { SiteForm } from './SiteForm'
 
 interface NewSiteScreenProps {
-    /** The first-run guide opened it, and shows the next step itself. */
+    /** Onboarding opened it, and shows the next step itself. */
     readonly guided: boolean
 }
 

@@ -19,7 +19,7 @@ interface SiteCheckpointsProps {
     readonly onOpen: (checkpointId: string) => void
 }
 
-function searchedText({ name, nfcUid }: Checkpoint): string {
+function getSearchText({ name, nfcUid }: Checkpoint): string {
     return nfcUid ? `${name} ${nfcUid} ${formatUid(nfcUid)}` : name
 }
 
@@ -39,7 +39,9 @@ export function SiteCheckpoints({
 
     const matching = checkpoints
         .map((checkpoint, index) => ({ ...checkpoint, number: index + 1 }))
-        .filter((checkpoint) => matchesSearch(searchedText(checkpoint), search))
+        .filter((checkpoint) =>
+            matchesSearch(getSearchText(checkpoint), search),
+        )
     return (
         <>
             {(checkpoints.length >= MIN_ITEMS_FOR_SEARCH || search !== '') && (

@@ -11,11 +11,11 @@ import { useServices } from '../../../context/ServicesContext'
 import { useApiQuery } from '../../../context/useApiQuery'
 import { DeleteDialog } from '../shared/DeleteDialog'
 import { DetailPage } from '../shared/DetailPage'
-import { sceneOfSite } from '../shared/scenes'
+import { createSiteScene } from '../shared/scenes'
 import { TitledPanel } from '../shared/TitledPanel'
 import { SiteCheckpoints } from './SiteCheckpoints'
 import { SitePlans } from './SitePlans'
-import { cityOf } from '../shared/formatTimeZone'
+import { formatZoneCity } from '../shared/formatTimeZone'
 
 interface SiteDetailProps {
     readonly site: Site
@@ -27,8 +27,8 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
     const { api } = useServices()
     const [isDeleting, setIsDeleting] = useState(false)
     const params = { siteId: site.id }
-    const reading = useApiQuery(checkpointsApi.list, { params })
-    const checkpoints = reading.data?.checkpoints ?? []
+    const query = useApiQuery(checkpointsApi.list, { params })
+    const checkpoints = query.data?.checkpoints ?? []
     const edit = (): void => {
         router.push(`/sites/${site.id}/edit`)
     }
@@ -69,13 +69,15 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
             title={site.name}
             subtitle={[
                 site.address,
-                t('admin.sites.zoneTime', { city: cityOf(site.timeZone) }),
+                t('admin.sites.zoneTime', {
+                    city: formatZoneCity(site.timeZone),
+                }),
             ]
                 .filter(Boolean)
                 .join(' · ')}
             map={
                 <SiteMap
-                    scene={sceneOfSite(site, checkpoints)}
+                    scene={createSiteScene(site, checkpoints)}
                     fitKey={site.id}
                     onPressMarker={({ id }) => {
                         if (id === site.id) edit()
@@ -98,7 +100,7 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
                         openCheckpoint('new')
                     }}
                 />
-                <QueryView query={reading}>
+                <QueryView query={query}>
                     {() => (
                         <SiteCheckpoints
                             checkpoints={checkpoints}
@@ -119,7 +121,7 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
                 >
                     <SitePlans
                         siteId={site.id}
-                        lead={t('admin.sites.deletePlans')}
+                        heading={t('admin.sites.deletePlans')}
                     />
                 </DeleteDialog>
             )}

@@ -18,13 +18,13 @@ import { useFormats } from '../../../i18n/formats'
 import { ErrorSummary } from '../shared/ErrorSummary'
 import { MapPage } from '../shared/MapPage'
 import { useAfterSave } from '../shared/useAfterSave'
-import { surroundings } from '../shared/scenes'
+import { getPointsAround } from '../shared/scenes'
 import { TitledPanel } from '../shared/TitledPanel'
 import { PositionFields } from '../position/PositionFields'
 import { usePin } from '../position/usePin'
 import { TimeZoneField } from './TimeZoneField'
 
-const SHOWN_AROUND_M = 200
+const MAP_RADIUS_M = 200
 
 interface SiteFormProps {
     readonly site?: Site
@@ -54,7 +54,7 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
             shouldValidate: true,
         })
     }
-    const { point, fitKey, place } = usePin(
+    const { point, fitKey, movePin } = usePin(
         useWatch({ control, name: 'position' }),
         setPosition,
     )
@@ -98,9 +98,9 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
                         : [],
                 }),
                 fitKey,
-                focus: point ? surroundings(point, SHOWN_AROUND_M) : undefined,
+                focus: point ? getPointsAround(point, MAP_RADIUS_M) : undefined,
                 caption: point ? undefined : t('admin.position.none'),
-                onPressMap: place,
+                onPressMap: movePin,
             }}
             footer={
                 <>
@@ -132,7 +132,7 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
                 />
                 <TimeZoneField
                     value={zone.field.value}
-                    fault={zone.fieldState.error?.message}
+                    error={zone.fieldState.error?.message}
                     onChange={zone.field.onChange}
                 />
             </Panel>

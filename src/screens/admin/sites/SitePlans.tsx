@@ -7,29 +7,33 @@ import { ListRow } from '../../../components/ListRow'
 import { QueryView } from '../../../components/QueryView'
 import { AppText } from '../../../components/AppText'
 import { useApiQuery } from '../../../context/useApiQuery'
-import { useScheduleWording } from '../plans/useScheduleFormats'
+import { useScheduleFormats } from '../plans/useScheduleFormats'
 
 interface SitePlansProps {
     readonly siteId: string
-    /** Stands above the plans, if there are any. */
-    readonly lead?: string
+    /** Shown above the plans, if there are any. */
+    readonly heading?: string
     readonly onOpen?: (planId: string) => void
 }
 
-export function SitePlans({ siteId, lead, onOpen }: SitePlansProps): ReactNode {
+export function SitePlans({
+    siteId,
+    heading,
+    onOpen,
+}: SitePlansProps): ReactNode {
     const { t } = useTranslation()
-    const { schedule } = useScheduleWording()
+    const { schedule } = useScheduleFormats()
     const { data, error, refetch } = useApiQuery(plansApi.list)
-    const here = data?.plans.filter((plan) => plan.siteId === siteId)
-    if (here?.length === 0)
+    const sitePlans = data?.plans.filter((plan) => plan.siteId === siteId)
+    if (sitePlans?.length === 0)
         return <AppText tone="neutral">{t('admin.sites.noPlans')}</AppText>
 
     return (
-        <QueryView query={{ data: here, error, refetch }}>
+        <QueryView query={{ data: sitePlans, error, refetch }}>
             {(plans) => (
                 <View>
-                    {lead ? (
-                        <AppText variant="titleSmall">{lead}</AppText>
+                    {heading ? (
+                        <AppText variant="titleSmall">{heading}</AppText>
                     ) : null}
                     {plans.map(({ id, name, recurrence }) => (
                         <ListRow

@@ -11,7 +11,7 @@ import { ScriptedRefusal } from '../../../test/scriptedNetwork'
 
 const button = (name: string | RegExp) => screen.findByRole('button', { name })
 
-test('a site is edited, and its draft outlives a fault and a failed save', async () => {
+test('a site is edited, and its draft survives a validation error and a failed save', async () => {
     const { user, server } = await openApp('/sites', {
         role: 'admin',
         script: scriptPlanning,
@@ -41,7 +41,7 @@ test('a site is edited, and its draft outlives a fault and a failed save', async
     ])
 })
 
-test('a checkpoint shows every fault at once, and leads through refused location, a weak fix and NFC that is off', async () => {
+test('a checkpoint shows every error at once, and leads through refused location, a weak fix and NFC that is off', async () => {
     const { user, server, phone, devices } = await openApp(
         `/sites/${SITE.id}/checkpoints/new`,
         {

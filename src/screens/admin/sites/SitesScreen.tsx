@@ -21,7 +21,7 @@ export function SitesScreen({ siteId }: SitesScreenProps): ReactNode {
             icon="office-building-outline"
             from={{ data: data?.sites, error, refetch }}
             openedId={siteId}
-            searchedText={({ name, address }) => `${name} ${address}`}
+            getSearchText={({ name, address }) => `${name} ${address}`}
             renderDetail={(site, onDeleted) => (
                 <SiteDetail site={site} onDeleted={onDeleted} />
             )}

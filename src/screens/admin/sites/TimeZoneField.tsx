@@ -6,31 +6,31 @@ import { FormDialog } from '../../../components/forms/FormDialog'
 import { QueryView } from '../../../components/QueryView'
 import { useApiQuery } from '../../../context/useApiQuery'
 import { PickerDialog } from '../../../components/forms/PickerDialog'
-import { cityOf, offsetLabel } from '../shared/formatTimeZone'
+import { formatZoneCity, formatUtcOffset } from '../shared/formatTimeZone'
 
 interface TimeZoneFieldProps {
     readonly value: string
-    readonly fault?: string
+    readonly error?: string
     readonly onChange: (timeZone: string) => void
 }
 
 export function TimeZoneField({
     value,
-    fault,
+    error,
     onChange,
 }: TimeZoneFieldProps): ReactNode {
     const { t } = useTranslation()
-    const reading = useApiQuery(sitesApi.timeZones)
+    const query = useApiQuery(sitesApi.timeZones)
     const [isOpen, setIsOpen] = useState(false)
     const title = t('admin.sites.timeZone')
-    const zones = reading.data?.zones ?? []
+    const zones = query.data?.zones ?? []
     const current = zones.find(({ name }) => name === value)
     const options = (
         current ? [current, ...zones.filter((zone) => zone !== current)] : zones
     ).map(({ name, offsetMin }) => ({
         id: name,
-        name: cityOf(name),
-        detail: `${name.replaceAll('_', ' ')} · ${offsetLabel(offsetMin)}`,
+        name: formatZoneCity(name),
+        detail: `${name.replaceAll('_', ' ')} · ${formatUtcOffset(offsetMin)}`,
     }))
     const close = (): void => {
         setIsOpen(false)
@@ -42,22 +42,22 @@ export function TimeZoneField({
                 label={title}
                 text={
                     current
-                        ? `${cityOf(value)} (${offsetLabel(current.offsetMin)})`
-                        : cityOf(value)
+                        ? `${formatZoneCity(value)} (${formatUtcOffset(current.offsetMin)})`
+                        : formatZoneCity(value)
                 }
                 icon="menu-down"
                 hint={t('admin.sites.timeZoneHint')}
-                error={fault}
+                error={error}
                 onPress={() => {
                     setIsOpen(true)
                 }}
             />
-            {isOpen && !reading.data && (
+            {isOpen && !query.data && (
                 <FormDialog title={title} onDismiss={close}>
-                    <QueryView query={reading}>{() => null}</QueryView>
+                    <QueryView query={query}>{() => null}</QueryView>
                 </FormDialog>
             )}
-            {isOpen && reading.data && (
+            {isOpen && query.data && (
                 <PickerDialog
                     title={title}
                     kind="radio"

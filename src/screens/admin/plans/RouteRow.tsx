@@ -9,19 +9,19 @@ import { IconDisc } from '../../../components/IconDisc'
 import { AppText } from '../../../components/AppText'
 import { usePalette } from '../../../theme/paperThemes'
 
-interface StopRowProps {
-    readonly stop: Checkpoint
+interface RouteRowProps {
+    readonly checkpoint: Checkpoint
     readonly index: number
     readonly isLast: boolean
     readonly onMove: (from: number, to: number) => void
 }
 
-export function StopRow({
-    stop: { name },
+export function RouteRow({
+    checkpoint: { name },
     index,
     isLast,
     onMove,
-}: StopRowProps): ReactNode {
+}: RouteRowProps): ReactNode {
     const { t } = useTranslation()
     const { raised } = usePalette()
     return (

@@ -3,7 +3,7 @@ import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import type { QueryResult } from '../../../context/queryResult'
 import type { Queries } from '../../../services/queries'
 
-const PLANNING_READS = [
+const PLANNING_ENDPOINTS = [
     sitesApi.list,
     sitesApi.overview,
     checkpointsApi.list,
@@ -12,17 +12,17 @@ const PLANNING_READS = [
 ]
 
 /**
- * Sites, checkpoints and plans show one another, so a change to any is followed by reading them all.
- * What is off screen is forgotten, or the next form would open on the old values.
+ * Sites, checkpoints and plans show one another, so a change to any refetches them all.
+ * Inactive queries are dropped, or the next form would open on the old values.
  */
 export function refreshPlanning(queries: Queries): Promise<void> {
-    for (const { path } of PLANNING_READS)
+    for (const { path } of PLANNING_ENDPOINTS)
         queries.client.removeQueries({ queryKey: [path], type: 'inactive' })
-    return queries.refresh(...PLANNING_READS)
+    return queries.refresh(...PLANNING_ENDPOINTS)
 }
 
-/** Two replies as one, which is there once both are. */
-export function together<A extends object, B extends object>(
+/** Merges two queries. The result has data once both do. */
+export function combineQueries<A extends object, B extends object>(
     first: QueryResult<A>,
     second: QueryResult<B>,
 ): QueryResult<A & B> {
