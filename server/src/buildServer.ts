@@ -16,23 +16,23 @@ import { createSweeper, type Sweeper } from './deadlines/sweeper.ts'
 import type { Transport } from './platform/config.ts'
 import type { Context, Settings } from './platform/context.ts'
 import type { Database } from './db/database.ts'
-import { answerError } from './platform/errorReplies.ts'
+import { handleError } from './platform/errorReplies.ts'
 import type { Mailer } from './platform/mailer.ts'
-import { describeApi } from './platform/openApi.ts'
-import { logTroubledRequests } from './platform/logging.ts'
-import { answerProbes } from './platform/probes.ts'
+import { serveOpenApi } from './platform/openApi.ts'
+import { logFailedAndSlowRequests } from './platform/logging.ts'
+import { serveProbes } from './platform/probes.ts'
 import { refusePlainHttp, sendSecurityHeaders } from './platform/safeguards.ts'
 import { serveWebBuild } from './platform/webBuild.ts'
 
 const MAX_JSON_BYTES = 64 * 1024
 // As long as a phone gives a photo on the slowest link.
-const TIME_TO_SEND_A_REQUEST = 8 * MINUTE
-const COMPRESS_FROM_BYTES = 4096
+const REQUEST_TIMEOUT = 8 * MINUTE
+const MIN_COMPRESSED_BYTES = 4096
 
 /** A connection that finds this queue full is tried again only after a second. Node's own is 511 long. */
 export const LISTEN_BACKLOG = 4096
 
-export interface ServerParts {
+export interface ServerDeps {
     readonly database: Database
     readonly clock: Clock
     readonly mailer: Mailer
@@ -61,12 +61,12 @@ export async function buildServer({
     transport,
     webRoot,
     logger,
-    ...parts
-}: ServerParts): Promise<Server> {
+    ...deps
+}: ServerDeps): Promise<Server> {
     const app = Fastify({
         logger,
         bodyLimit: MAX_JSON_BYTES,
-        requestTimeout: TIME_TO_SEND_A_REQUEST,
+        requestTimeout: REQUEST_TIMEOUT,
         logController: new LogController({ disableRequestLogging: true }),
         // An SOS that arrives while the process stops is still taken.
         return503OnClosing: false,
@@ -75,9 +75,9 @@ export async function buildServer({
                 ? { https: transport.tls }
                 : { trustProxy: transport.proxies })),
         exposeHeadRoutes: false,
-        frameworkErrors: answerError,
+        frameworkErrors: handleError,
     })
-    const context: Context = { ...parts, db: parts.database.db, log: app.log }
+    const context: Context = { ...deps, db: deps.database.db, log: app.log }
     const sweeper = createSweeper(context, allDeadlines)
     const routes: ServedRoute[] = []
 
@@ -89,7 +89,7 @@ export async function buildServer({
     })
     // The compiler checks replies against their schemas, so they are not parsed again here.
     app.setSerializerCompiler(() => (reply) => JSON.stringify(reply))
-    app.setErrorHandler(answerError)
+    app.setErrorHandler(handleError)
     app.addHook('onRoute', ({ method, url, config }) => {
         routes.push({
             method: String(method),
@@ -103,18 +103,18 @@ export async function buildServer({
     })
     app.addHook('onClose', sweeper.stop)
 
-    logTroubledRequests(app)
+    logFailedAndSlowRequests(app)
     sendSecurityHeaders(app)
     if (transport)
         refusePlainHttp(app, [probesApi.health.path, probesApi.ready.path])
     await app.register(compress, {
-        threshold: COMPRESS_FROM_BYTES,
+        threshold: MIN_COMPRESSED_BYTES,
         encodings: ['gzip'],
         globalDecompression: false,
     })
 
-    await describeApi(app)
-    answerProbes(app)
+    await serveOpenApi(app)
+    serveProbes(app)
     for (const conceptRoutes of allRoutes) {
         await app.register(async (scope) => {
             await conceptRoutes(scope)

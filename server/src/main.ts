@@ -1,16 +1,18 @@
 import { SECOND } from '@wardline/domain/time/units'
 import { buildServer, LISTEN_BACKLOG } from './buildServer.ts'
 import { migrate } from './db/migrate.ts'
-import { ConfigProblem, readConfig } from './platform/config.ts'
+import { ConfigError, readConfig } from './platform/config.ts'
 import { connectDatabase } from './db/database.ts'
-import { discreetLogger } from './platform/logging.ts'
+import { loggerOptions } from './platform/logging.ts'
 import { createSmtpMailer } from './platform/mailer.ts'
 
-const TIME_TO_FINISH = 20 * SECOND
+const SHUTDOWN_TIMEOUT = 20 * SECOND
 
-function because(advice: string): (error: NodeJS.ErrnoException) => never {
+function rethrowAsConfigError(
+    advice: string,
+): (error: NodeJS.ErrnoException) => never {
     return ({ message, code }) => {
-        throw new ConfigProblem(`${advice} (${message || String(code)}).`)
+        throw new ConfigError(`${advice} (${message || String(code)}).`)
     }
 }
 
@@ -19,7 +21,11 @@ async function prepareDatabase(url: string): Promise<void> {
     const { pool, db, close } = connectDatabase(url, { main: 0 })
     await pool
         .query('select')
-        .catch(because('PostgreSQL cannot be reached: check DATABASE_URL'))
+        .catch(
+            rethrowAsConfigError(
+                'PostgreSQL cannot be reached: check DATABASE_URL',
+            ),
+        )
     await migrate(db)
     await close()
 }
@@ -45,17 +51,21 @@ async function run(): Promise<void> {
         settings,
         transport,
         webRoot,
-        logger: discreetLogger,
+        logger: loggerOptions,
     })
     await app.ready()
     await app
         .listen({ host, port, backlog: LISTEN_BACKLOG })
-        .catch(because('The port cannot be opened: check HOST and PORT'))
+        .catch(
+            rethrowAsConfigError(
+                'The port cannot be opened: check HOST and PORT',
+            ),
+        )
     sweeper.start()
 
     async function stop(): Promise<void> {
         app.log.info('stopping')
-        setTimeout(() => process.exit(1), TIME_TO_FINISH).unref()
+        setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT).unref()
         await app.close()
         await database.close()
     }
@@ -66,7 +76,7 @@ async function run(): Promise<void> {
 try {
     await run()
 } catch (error) {
-    if (!(error instanceof ConfigProblem)) throw error
+    if (!(error instanceof ConfigError)) throw error
     console.error(error.message)
     process.exit(1)
 }

@@ -2,23 +2,27 @@ import { createInterface } from 'node:readline/promises'
 import { migrate } from './db/migrate.ts'
 import {
     createCustomer,
-    findCustomer,
+    getCustomer,
     inviteAdmin,
     listCustomers,
-    liveAtCustomer,
+    countLiveWork,
     releaseAddress,
     resumeCustomer,
     suspendCustomer,
-    type Vendor,
+    type VendorContext,
 } from './organisations/customers.ts'
-import { type Order, readOrder, USAGE } from './organisations/vendorOrders.ts'
-import { readBasics } from './platform/config.ts'
+import {
+    type VendorCommand,
+    parseCommand,
+    USAGE,
+} from './organisations/vendorOrders.ts'
+import { readBaseConfig } from './platform/config.ts'
 import { connectDatabase, type Db } from './db/database.ts'
 import { createSmtpMailer } from './platform/mailer.ts'
-import { Refusal } from './platform/httpError.ts'
-import { wordProblem } from './platform/wording.ts'
+import { HttpError } from './platform/httpError.ts'
+import { formatProblem } from './platform/wording.ts'
 
-async function tableOfCustomers(db: Db): Promise<string> {
+async function formatCustomerTable(db: Db): Promise<string> {
     const customers = await listCustomers(db)
     if (customers.length === 0) return 'There are no customers yet.'
     const headings = [
@@ -68,12 +72,12 @@ async function confirmSuspension(warning: string): Promise<void> {
 }
 
 async function suspend(
-    { db, clock }: Vendor,
+    { db, clock }: VendorContext,
     nameOrId: string,
     confirmed: boolean,
 ): Promise<string> {
-    const { id, name } = await findCustomer(db, nameOrId)
-    const { rounds, emergencies } = await liveAtCustomer(db, id)
+    const { id, name } = await getCustomer(db, nameOrId)
+    const { rounds, emergencies } = await countLiveWork(db, id)
     if (rounds + emergencies > 0 && !confirmed)
         await confirmSuspension(
             `${name} is at work (rounds in progress: ${rounds}, unresolved emergencies: ${emergencies}).`,
@@ -84,76 +88,74 @@ async function suspend(
     return `${name} is suspended, and everyone there is signed out.`
 }
 
-async function carryOut(vendor: Vendor, order: Order): Promise<string> {
-    const { db } = vendor
-    if (order.command === 'list') return tableOfCustomers(db)
-    if (order.command === 'suspend')
-        return suspend(vendor, order.name, order.yes)
-    if (order.command === 'resume') {
-        const { id, name } = await findCustomer(db, order.name)
+async function runCommand(
+    context: VendorContext,
+    args: VendorCommand,
+): Promise<string> {
+    const { db } = context
+    if (args.command === 'list') return formatCustomerTable(db)
+    if (args.command === 'suspend') return suspend(context, args.name, args.yes)
+    if (args.command === 'resume') {
+        const { id, name } = await getCustomer(db, args.name)
         await resumeCustomer(db, id)
         return `${name} is active, and its people can sign in.`
     }
-    if (order.command === 'release') {
-        await releaseAddress(
-            db,
-            await findCustomer(db, order.name),
-            order.email,
-        )
-        return `${order.email} is deactivated, and another customer can invite it.`
+    if (args.command === 'release') {
+        await releaseAddress(db, await getCustomer(db, args.name), args.email)
+        return `${args.email} is deactivated, and another customer can invite it.`
     }
 
     const admin = {
-        displayName: order['admin-name'],
-        email: order['admin-email'],
-        language: order.language,
+        displayName: args['admin-name'],
+        email: args['admin-email'],
+        language: args.language,
     }
-    if (order.command === 'invite') {
-        const { id, name } = await findCustomer(db, order.name)
-        await inviteAdmin(vendor, id, admin)
+    if (args.command === 'invite') {
+        const { id, name } = await getCustomer(db, args.name)
+        await inviteAdmin(context, id, admin)
         return `Invited ${admin.email} to administer ${name}.`
     }
     await createCustomer(
-        vendor,
-        { name: order.name, emergencyNumber: order['emergency-number'] },
+        context,
+        { name: args.name, emergencyNumber: args['emergency-number'] },
         admin,
     )
-    return `Created ${order.name}, and invited ${admin.email} to administer it.`
+    return `Created ${args.name}, and invited ${admin.email} to administer it.`
 }
 
 async function run(): Promise<string> {
-    const order = readOrder(process.argv.slice(2))
-    if (!order) return USAGE
-    const { databaseUrl, smtpUrl, mailFrom, publicUrl } = readBasics(
+    const args = parseCommand(process.argv.slice(2))
+    if (!args) return USAGE
+    const { databaseUrl, smtpUrl, mailFrom, publicUrl } = readBaseConfig(
         process.env,
     )
     const { db, close } = connectDatabase(databaseUrl)
     try {
         await migrate(db)
-        return await carryOut(
+        return await runCommand(
             {
                 db,
                 publicUrl,
                 clock: Date,
                 mailer: createSmtpMailer(smtpUrl, mailFrom),
             },
-            order,
+            args,
         )
     } finally {
         await close()
     }
 }
 
-function inOneLine(error: unknown): string {
-    if (error instanceof Refusal) return wordProblem(error, 'en')
+function formatError(error: unknown): string {
+    if (error instanceof HttpError) return formatProblem(error, 'en')
     const { message, code, cause } = error as NodeJS.ErrnoException
-    const said = (message || String(code)).replace(/\s+/g, ' ')
-    return cause === undefined ? said : `${said} (${inOneLine(cause)})`
+    const text = (message || String(code)).replace(/\s+/g, ' ')
+    return cause === undefined ? text : `${text} (${formatError(cause)})`
 }
 
 try {
     console.log(await run())
 } catch (error) {
-    console.error(inOneLine(error))
+    console.error(formatError(error))
     process.exitCode = 1
 }

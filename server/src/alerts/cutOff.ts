@@ -1,25 +1,25 @@
 import type { CutOff, EntryKind } from '@wardline/domain/alerts/schemas'
-import { type Failed, fireNext } from '../deadlines/rows.ts'
+import { type FailedIds, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
-import { type Db, violates } from '../db/database.ts'
+import { type Db, violatesConstraint } from '../db/database.ts'
 import {
     ACCESS_IN_EMERGENCY,
     claimChangedCutOff,
-    waiveAccessInEmergency,
+    skipAccessInEmergencyCheck,
 } from './cutOffQueries.ts'
-import { revise } from './revising.ts'
+import { applyAlertUpdate } from './revising.ts'
 
 /** Whether a commit was refused because it would deactivate, suspend or change the role of a patroller in an emergency. */
-export function wouldCutOff(error: unknown): boolean {
-    return violates(error, ACCESS_IN_EMERGENCY)
+export function isCutOffError(error: unknown): boolean {
+    return violatesConstraint(error, ACCESS_IN_EMERGENCY)
 }
 
 /** Lets this transaction do so all the same, once someone has seen the emergency and confirmed. */
 export function allowCutOff(db: Db): Promise<void> {
-    return waiveAccessInEmergency(db)
+    return skipAccessInEmergencyCheck(db)
 }
 
-function entryFor(before: CutOff | null, after: CutOff | null): EntryKind {
+function toEntryKind(before: CutOff | null, after: CutOff | null): EntryKind {
     if (after === null) return 'signed_in'
     return before === 'deactivated' ? 'reactivated' : after
 }
@@ -28,19 +28,19 @@ function entryFor(before: CutOff | null, after: CutOff | null): EntryKind {
 export function reportCutOffs(
     context: Context,
     now: number,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<number> {
     return fireNext(
         context.db,
         (db) => claimChangedCutOff(db, new Date(now), failed),
         (db, alert) =>
-            revise(
+            applyAlertUpdate(
                 db,
                 alert,
                 {
                     change: { cut_off: alert.cutOffNow },
                     entries: [
-                        { kind: entryFor(alert.cut_off, alert.cutOffNow) },
+                        { kind: toEntryKind(alert.cut_off, alert.cutOffNow) },
                     ],
                 },
                 now,

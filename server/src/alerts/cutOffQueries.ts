@@ -1,18 +1,18 @@
 import type { CutOff } from '@wardline/domain/alerts/schemas'
 import { type RawBuilder, sql } from 'kysely'
-import { type Failed, notAmong } from '../deadlines/rows.ts'
+import { type FailedIds, isNotIn } from '../deadlines/rows.ts'
 import type { Db } from '../db/database.ts'
 import { liveEmergencies } from './queries.ts'
 import type { AlertRow } from './tables.ts'
 
 export const ACCESS_IN_EMERGENCY = 'access_in_emergency'
 
-export async function waiveAccessInEmergency(db: Db): Promise<void> {
+export async function skipAccessInEmergencyCheck(db: Db): Promise<void> {
     await sql`set local wardline.even_in_emergency = on`.execute(db)
 }
 
 /** A sign-in counts if it pressed SOS or began since. An older one may be on a phone that was put away weeks ago. */
-function cutOffAt(now: Date): RawBuilder<CutOff | null> {
+function currentCutOff(now: Date): RawBuilder<CutOff | null> {
     return sql`(case
         when not (select active from users where id = alerts.patroller_id) then 'deactivated'
         when not exists (
@@ -28,12 +28,12 @@ function cutOffAt(now: Date): RawBuilder<CutOff | null> {
 export function claimChangedCutOff(
     db: Db,
     now: Date,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<(AlertRow & { cutOffNow: CutOff | null }) | undefined> {
     return liveEmergencies(db)
-        .select(cutOffAt(now).as('cutOffNow'))
-        .where('cut_off', 'is distinct from', cutOffAt(now))
-        .where(notAmong(failed, 'alerts.id'))
+        .select(currentCutOff(now).as('cutOffNow'))
+        .where('cut_off', 'is distinct from', currentCutOff(now))
+        .where(isNotIn(failed, 'alerts.id'))
         .limit(1)
         .forNoKeyUpdate()
         .skipLocked()

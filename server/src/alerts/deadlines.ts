@@ -1,6 +1,6 @@
 import type { Deadline } from '../deadlines/sweeper.ts'
 import { reportCutOffs } from './cutOff.ts'
-import { mailUnanswered, notifyDesksAgain } from './escalating.ts'
+import { queueEscalationMail, renotifyDesks } from './escalating.ts'
 import { sendDueAlertMail } from './mailQueue.ts'
 import { recountDesks } from './showings.ts'
 
@@ -9,15 +9,19 @@ export const alertDeadlines: Deadline[] = [
     { name: 'patrollers cut off', fireDue: reportCutOffs },
     {
         name: 'emergency re-notification',
-        fireDue: notifyDesksAgain,
+        fireDue: renotifyDesks,
         emergency: true,
     },
-    { name: 'emergency escalation', fireDue: mailUnanswered, emergency: true },
+    {
+        name: 'emergency escalation',
+        fireDue: queueEscalationMail,
+        emergency: true,
+    },
     {
         name: 'alert mail',
         fireDue: sendDueAlertMail,
         emergency: true,
         // One starts each second, and a silent mail server holds it for 20 s.
-        mostAtOnce: 30,
+        concurrency: 30,
     },
 ]

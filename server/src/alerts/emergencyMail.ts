@@ -11,16 +11,16 @@ import type { Language } from '@wardline/domain/locales/languages'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
 import type { Mail } from '../platform/mailer.ts'
-import { wordingIn } from '../platform/wording.ts'
-import { deskStaff } from '../users/operations.ts'
-import { readAlertFile } from './inbox.ts'
+import { getTranslator } from '../platform/wording.ts'
+import { listDeskStaff } from '../users/operations.ts'
+import { getAlertDetails } from './inbox.ts'
 import type { ComposedMail } from './mailQueue.ts'
 import { selectDeskIsConnected } from './sosQueries.ts'
 import type { AlertMailTopic } from './tables.ts'
 
 const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES' }
 
-interface Escalation extends AlertDetails {
+interface EmergencyMailData extends AlertDetails {
     readonly deskConnected: boolean
     readonly publicUrl: string
     readonly now: number
@@ -28,7 +28,11 @@ interface Escalation extends AlertDetails {
 
 type Lines = (string | false | null)[]
 
-function siteTime(at: number, { clock }: Alert, language: Language): string {
+function formatSiteTime(
+    at: number,
+    { clock }: Alert,
+    language: Language,
+): string {
     return new Date(at).toLocaleString(DATE_LOCALES[language], {
         dateStyle: 'medium',
         timeStyle: 'long',
@@ -36,13 +40,13 @@ function siteTime(at: number, { clock }: Alert, language: Language): string {
     })
 }
 
-function coordinates({ lat, lng, accuracyM }: Position): string {
+function formatCoordinates({ lat, lng, accuracyM }: Position): string {
     const accuracy = accuracyM === null ? '' : ` (±${Math.round(accuracyM)} m)`
     return `${lat.toFixed(5)}, ${lng.toFixed(5)}${accuracy}`
 }
 
 function formatPlace(place: Place, language: Language): string {
-    const t = wordingIn(language)
+    const t = getTranslator(language)
     return t(isAtCheckpoint(place) ? 'alerts.atPlace' : 'alerts.place', {
         ...place,
         direction: COMPASS_NAMES[language][place.direction],
@@ -50,35 +54,39 @@ function formatPlace(place: Place, language: Language): string {
 }
 
 /** Each line is marked, so that nothing someone typed can pass for a line of ours. */
-function quoted(heading: string, text: string | null): Lines {
+function formatQuote(heading: string, text: string | null): Lines {
     return text ? [heading, text.replace(/^/gm, '> ')] : []
 }
 
-function whoAndWhen(
+function formatPressDetails(
     { alert, patrollerPhone: phone }: AlertDetails,
     language: Language,
 ): Lines {
-    const t = wordingIn(language)
+    const t = getTranslator(language)
     const { presses, raisedAt, receivedAt, waitingSince } = alert
     return [
         phone && t('alerts.phone', { phone }),
-        t('alerts.pressed', { time: siteTime(raisedAt, alert, language) }),
-        t('alerts.received', { time: siteTime(receivedAt, alert, language) }),
+        t('alerts.pressed', {
+            time: formatSiteTime(raisedAt, alert, language),
+        }),
+        t('alerts.received', {
+            time: formatSiteTime(receivedAt, alert, language),
+        }),
         presses > 1 &&
             t('alerts.pressedAgain', {
                 presses,
-                time: siteTime(waitingSince, alert, language),
+                time: formatSiteTime(waitingSince, alert, language),
             }),
         alert.sentByMistake && t('alerts.byMistake'),
         alert.cutOff && t('alerts.cutOff'),
     ]
 }
 
-function where(
+function formatLocation(
     { alert, siteAddress: address }: AlertDetails,
     language: Language,
 ): Lines {
-    const t = wordingIn(language)
+    const t = getTranslator(language)
     const { site, round, place, position } = alert
     return [
         site && t('alerts.site', { site: site.name }),
@@ -87,22 +95,22 @@ function where(
         place && formatPlace(place, language),
         position
             ? t('alerts.position', {
-                  position: coordinates(position),
-                  time: siteTime(position.at, alert, language),
+                  position: formatCoordinates(position),
+                  time: formatSiteTime(position.at, alert, language),
               })
             : t('alerts.noPosition'),
     ]
 }
 
-function emergencyMail(
-    escalation: Escalation,
+function buildEmergencyMail(
+    data: EmergencyMailData,
     { email, language }: Pick<User, 'email' | 'language'>,
 ): Mail {
-    const t = wordingIn(language)
-    const { alert, deskConnected, publicUrl, siteInstructions } = escalation
+    const t = getTranslator(language)
+    const { alert, deskConnected, publicUrl, siteInstructions } = data
     const name = alert.patroller?.name ?? ''
     const unanswered = deskConnected ? 'alerts.unanswered' : 'alerts.noDesk'
-    const minutes = Math.floor((escalation.now - alert.waitingSince) / MINUTE)
+    const minutes = Math.floor((data.now - alert.waitingSince) / MINUTE)
     const paragraphs: Lines[] = [
         [
             alert.acknowledged
@@ -116,10 +124,10 @@ function emergencyMail(
                 t('alerts.waiting', { minutes }),
         ],
         [t('alerts.open'), `${publicUrl}/alert/${alert.id}`],
-        whoAndWhen(escalation, language),
-        where(escalation, language),
-        quoted(t('alerts.note'), alert.note),
-        quoted(t('alerts.instructions'), siteInstructions),
+        formatPressDetails(data, language),
+        formatLocation(data, language),
+        formatQuote(t('alerts.note'), alert.note),
+        formatQuote(t('alerts.instructions'), siteInstructions),
     ]
     return {
         to: email,
@@ -139,19 +147,19 @@ export async function composeEmergencyMail(
     { org_id: orgId, alert_ids: [alertId] }: AlertMailTopic,
 ): Promise<ComposedMail | null> {
     const now = clock.now()
-    const file = await readAlertFile(db, orgId, alertId)
+    const details = await getAlertDetails(db, orgId, alertId)
     const deskConnected = await selectDeskIsConnected(db, {
         orgId,
         processId,
         now: new Date(now),
     })
-    const { status, reminding } = file.alert
+    const { status, reminding } = details.alert
     if (status !== 'open' && (!reminding || deskConnected)) return null
-    const escalation = { ...file, deskConnected, publicUrl, now }
+    const data = { ...details, deskConnected, publicUrl, now }
     return {
         alertIds: [alertId],
-        mails: (await deskStaff(db, orgId)).map((user) =>
-            emergencyMail(escalation, user),
+        mails: (await listDeskStaff(db, orgId)).map((user) =>
+            buildEmergencyMail(data, user),
         ),
     }
 }

@@ -1,4 +1,4 @@
-import { type Failed, fireNext } from '../deadlines/rows.ts'
+import { type FailedIds, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
 import {
     claimDueEscalation,
@@ -7,28 +7,29 @@ import {
 } from './escalationQueries.ts'
 import { queueAlertMail } from './mailQueue.ts'
 import { updateAlert } from './queries.ts'
-import { revise } from './revising.ts'
-import { mailing, notifyingAgain } from './transitions.ts'
+import { applyAlertUpdate } from './revising.ts'
+import { applyMailQueued, applyRenotify } from './transitions.ts'
 
 /** Re-notifies open emergencies, and reminds the desk of acknowledged ones that it has left alone. */
-export function notifyDesksAgain(
+export function renotifyDesks(
     context: Context,
     now: number,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<number> {
     const { processId } = context.database
     return fireNext(
         context.db,
         (db) =>
             claimDueNotification(db, { processId, now: new Date(now), failed }),
-        (db, alert) => revise(db, alert, notifyingAgain(alert, now), now),
+        (db, alert) =>
+            applyAlertUpdate(db, alert, applyRenotify(alert, now), now),
     )
 }
 
-export async function mailUnanswered(
+export async function queueEscalationMail(
     context: Context,
     now: number,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<number> {
     const { processId } = context.database
     const sweep = { processId, now: new Date(now), failed }
@@ -43,7 +44,7 @@ export async function mailUnanswered(
                 { kind: 'emergency', org_id, alert_ids: [id] },
                 now,
             )
-            await updateAlert(db, id, mailing(alert, now))
+            await updateAlert(db, id, applyMailQueued(alert, now))
         },
     )
 }

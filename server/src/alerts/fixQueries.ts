@@ -3,23 +3,23 @@ import type { Position } from '@wardline/domain/geo/position'
 import { type Expression, type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 
-const takenAt = sql<number>`(position -> 'at')::int8`
+const fixTime = sql<number>`(position -> 'at')::int8`
 
 /** The marker of a round that this patroller is walking, as a value for a query. */
-export function ownMarker(
+export function patrollerMarker(
     roundId: string | null | Expression<unknown>,
     userId: string | null | Expression<unknown>,
 ): RawBuilder<Position | null> {
     return sql`(select position from live_positions where round_id = ${roundId} and user_id = ${userId})`
 }
 
-export async function selectOwnMarker(
+export async function selectPatrollerMarker(
     db: Db,
     roundId: string | null,
     userId: string | null,
 ): Promise<Position | null> {
     const { marker } = await db
-        .selectNoFrom(ownMarker(roundId, userId).as('marker'))
+        .selectNoFrom(patrollerMarker(roundId, userId).as('marker'))
         .executeTakeFirstOrThrow()
     return marker
 }
@@ -31,14 +31,14 @@ export async function insertFix(
     position: Position,
     phoneAt: number | null,
 ): Promise<Position> {
-    const known = await db
+    const existing = await db
         .selectFrom('sos_positions')
         .select('position')
         .where('alert_id', '=', alertId)
         .where('phone_at', '=', phoneAt)
         .where(sql<boolean>`position - 'at' = ${position}::jsonb - 'at'`)
         .executeTakeFirst()
-    if (known) return known.position
+    if (existing) return existing.position
     await db
         .insertInto('sos_positions')
         .values({ alert_id: alertId, position, phone_at: phoneAt })
@@ -57,8 +57,8 @@ export async function selectFixesAfter(
         .selectFrom('sos_positions')
         .select('position')
         .where('alert_id', '=', alertId)
-        .where(takenAt, '>', after)
-        .orderBy(takenAt, 'desc')
+        .where(fixTime, '>', after)
+        .orderBy(fixTime, 'desc')
         .limit(MAX_LOOKBACK_FIXES + 1)
         .execute()
     return rows.map(({ position }) => position)
@@ -68,7 +68,7 @@ export async function selectFixesUpTo(
     db: Db,
     alertId: string,
     until: number,
-    most: number,
+    limit: number,
 ): Promise<Position[]> {
     const { rows } = await sql<{ position: Position }>`
         select position from (
@@ -76,9 +76,9 @@ export async function selectFixesUpTo(
             union
             select position from sos_positions where alert_id = ${alertId}
         ) fixes
-        where ${takenAt} <= ${until}
-        order by ${takenAt} desc
-        limit ${most}
+        where ${fixTime} <= ${until}
+        order by ${fixTime} desc
+        limit ${limit}
     `.execute(db)
     return rows.map(({ position }) => position)
 }

@@ -3,80 +3,82 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
 import { lockAlerts } from './queries.ts'
-import { revise, type Revision } from './revising.ts'
+import { applyAlertUpdate, type AlertUpdate } from './revising.ts'
 import type { AlertRow } from './tables.ts'
 import { selectEntryByClientId } from './timelineQueries.ts'
 import {
-    acknowledging,
-    noting,
+    applyAcknowledge,
+    applyNote,
     type Resolution,
-    resolving,
+    applyResolve,
 } from './transitions.ts'
-import { alertOf } from './wire.ts'
+import { toAlert } from './wire.ts'
 
-type Decision = (
+type GetAlertUpdate = (
     alert: AlertRow,
     now: number,
     db: Db,
-) => Promise<Revision | null> | Revision | null
+) => Promise<AlertUpdate | null> | AlertUpdate | null
 
 /** Decides on each alert under its lock. One refusal leaves them all as they were. */
-function handle(
+function changeAlerts(
     { db, clock }: Context,
     { orgId }: Member,
     alertIds: readonly string[],
-    decide: Decision,
+    getUpdate: GetAlertUpdate,
 ): Promise<Alert[]> {
-    return db.transaction().execute(async (open) => {
-        const locked = await lockAlerts(open, orgId, alertIds)
+    return db.transaction().execute(async (trx) => {
+        const locked = await lockAlerts(trx, orgId, alertIds)
         const now = clock.now()
-        const handled: Alert[] = []
+        const changed: Alert[] = []
         for (const alertId of alertIds) {
             const alert = orNotFound(locked.find(({ id }) => id === alertId))
-            const revision = await decide(alert, now, open)
-            handled.push(alertOf(await revise(open, alert, revision, now)))
+            const update = await getUpdate(alert, now, trx)
+            changed.push(
+                toAlert(await applyAlertUpdate(trx, alert, update, now)),
+            )
         }
-        return handled
+        return changed
     })
 }
 
-export async function handleOne(
+export async function changeAlert(
     context: Context,
     member: Member,
     alertId: string,
-    decide: Decision,
+    getUpdate: GetAlertUpdate,
 ): Promise<Alert> {
-    const [alert] = await handle(context, member, [alertId], decide)
+    const [alert] = await changeAlerts(context, member, [alertId], getUpdate)
     return orNotFound(alert)
 }
 
-function handleRoutine(
+function changeRoutineAlerts(
     context: Context,
     operator: Member,
     alertIds: readonly string[],
-    decide: Decision,
+    getUpdate: GetAlertUpdate,
 ): Promise<Alert[]> {
-    return handle(context, operator, alertIds, (alert, now, db) => {
+    return changeAlerts(context, operator, alertIds, (alert, now, db) => {
         if (alert.type === 'emergency')
-            throw new Refusal(409, 'emergencyAmongSeveral')
-        return decide(alert, now, db)
+            throw new HttpError(409, 'emergencyAmongSeveral')
+        return getUpdate(alert, now, db)
     })
 }
 
 /** Leaves an alert as it is where its timeline already has this note from this author. */
-function unlessWritten(
+function skipIfDuplicate(
     author: Member,
     { clientId, note }: NoteRequest,
-    decide: Decision,
-): Decision {
+    getUpdate: GetAlertUpdate,
+): GetAlertUpdate {
     return async (alert, now, db) => {
         const written =
             clientId &&
             (await selectEntryByClientId(db, alert.id, author.id, clientId))
-        if (!written) return decide(alert, now, db)
-        if (written.text !== note) throw new Refusal(409, 'clientIdInUse')
+        if (!written) return getUpdate(alert, now, db)
+        if (written.text !== note) throw new HttpError(409, 'clientIdInUse')
         return null
     }
 }
@@ -87,8 +89,8 @@ export function acknowledgeAlert(
     alertId: string,
     presses: number | undefined,
 ): Promise<Alert> {
-    return handleOne(context, operator, alertId, (alert, now) =>
-        acknowledging(alert, operator, presses, now),
+    return changeAlert(context, operator, alertId, (alert, now) =>
+        applyAcknowledge(alert, operator, presses, now),
     )
 }
 
@@ -98,12 +100,12 @@ export function addNote(
     alertId: string,
     written: NoteRequest,
 ): Promise<Alert> {
-    return handleOne(
+    return changeAlert(
         context,
         operator,
         alertId,
-        unlessWritten(operator, written, (alert, now) =>
-            noting(alert, operator, written, now),
+        skipIfDuplicate(operator, written, (alert, now) =>
+            applyNote(alert, operator, written, now),
         ),
     )
 }
@@ -114,41 +116,43 @@ export function resolveAlert(
     alertId: string,
     resolution: Resolution,
 ): Promise<Alert> {
-    return handleOne(
+    return changeAlert(
         context,
         operator,
         alertId,
-        unlessWritten(operator, resolution, (alert, now) =>
-            resolving(alert, operator, resolution, now),
+        skipIfDuplicate(operator, resolution, (alert, now) =>
+            applyResolve(alert, operator, resolution, now),
         ),
     )
 }
 
 /** Those that someone has taken or resolved meanwhile come back as they are. */
-export function acknowledgeSeveral(
+export function acknowledgeAlerts(
     context: Context,
     operator: Member,
     alertIds: readonly string[],
 ): Promise<Alert[]> {
-    return handleRoutine(context, operator, alertIds, (alert, now) =>
-        alert.status === 'open' ? acknowledging(alert, operator, 0, now) : null,
+    return changeRoutineAlerts(context, operator, alertIds, (alert, now) =>
+        alert.status === 'open'
+            ? applyAcknowledge(alert, operator, 0, now)
+            : null,
     )
 }
 
 /** One that was resolved meanwhile, by a colleague or by itself, keeps the note on its timeline. */
-export function resolveSeveral(
+export function resolveAlerts(
     context: Context,
     operator: Member,
     alertIds: readonly string[],
     written: NoteRequest,
 ): Promise<Alert[]> {
-    return handleRoutine(
+    return changeRoutineAlerts(
         context,
         operator,
         alertIds,
-        unlessWritten(operator, written, (alert, now) => {
+        skipIfDuplicate(operator, written, (alert, now) => {
             if (alert.status !== 'resolved')
-                return resolving(
+                return applyResolve(
                     alert,
                     operator,
                     { ...written, presses: 0 },
@@ -156,7 +160,7 @@ export function resolveSeveral(
                 )
             return alert.resolved_note === written.note
                 ? null
-                : noting(alert, operator, written, now)
+                : applyNote(alert, operator, written, now)
         }),
     )
 }

@@ -14,7 +14,7 @@ import {
     resolve,
 } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { inboxQuery } from './inboxQueries.ts'
+import { buildInboxQuery } from './inboxQueries.ts'
 
 test('the inbox filters by type, status and site, and counts', async ({
     testServer,
@@ -101,7 +101,7 @@ test('a page of a long history reads few blocks, whatever the filter', async ({
             undefined,
             { received_at: new Date(NIGHT + HOUR), seq: 1 },
         ]) {
-            const query = inboxQuery(
+            const query = buildInboxQuery(
                 testServer.db,
                 firm.organisation.id,
                 filter,

@@ -9,9 +9,9 @@ import { MAX_SNAPSHOT_ROUTINE_ALERTS } from '@wardline/domain/live/frames'
 import { DAY } from '@wardline/domain/time/units'
 import type { Member } from '../auth/admit.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
 import {
-    inboxQuery,
+    buildInboxQuery,
     selectAlert,
     selectCounts,
     selectLatestEmergencies,
@@ -19,11 +19,14 @@ import {
 } from './inboxQueries.ts'
 import type { AlertRow } from './tables.ts'
 import { selectTimeline } from './timelineQueries.ts'
-import { trailOf } from './whereabouts.ts'
-import { alertOf } from './wire.ts'
+import { getTrail } from './whereabouts.ts'
+import { toAlert } from './wire.ts'
 
 /** What a snapshot holds: a desk's unresolved alerts, or a patroller's latest emergency. */
-export async function currentAlerts(db: Db, member: Member): Promise<Alert[]> {
+export async function listCurrentAlerts(
+    db: Db,
+    member: Member,
+): Promise<Alert[]> {
     const rows =
         member.role === 'patroller'
             ? await selectLatestEmergencies(db, [member.id])
@@ -32,46 +35,46 @@ export async function currentAlerts(db: Db, member: Member): Promise<Alert[]> {
                   member.orgId,
                   MAX_SNAPSHOT_ROUTINE_ALERTS,
               )
-    return rows.map(alertOf)
+    return rows.map(toAlert)
 }
 
 /** `currentAlerts` for each of these patrollers, in one query. */
-export async function currentAlertsOfEach(
+export async function listCurrentAlertsByPatroller(
     db: Db,
     patrollerIds: readonly string[],
 ): Promise<Alert[][]> {
     const rows = await selectLatestEmergencies(db, [...new Set(patrollerIds)])
     const byPatroller = Map.groupBy(rows, (row) => row.patroller_id)
     return patrollerIds.map((patrollerId) =>
-        (byPatroller.get(patrollerId) ?? []).map(alertOf),
+        (byPatroller.get(patrollerId) ?? []).map(toAlert),
     )
 }
 
-async function alertAtCursor(
+async function getAlertAtCursor(
     db: Db,
     orgId: string,
     cursor: string,
 ): Promise<AlertRow> {
     const alert =
         id.safeParse(cursor).success && (await selectAlert(db, orgId, cursor))
-    if (!alert) throw new Refusal(400, 'staleCursor')
+    if (!alert) throw new HttpError(400, 'staleCursor')
     return alert
 }
 
-export async function readInbox(
+export async function listInbox(
     db: Db,
     orgId: string,
     { cursor, ...filter }: InboxFilter & { cursor?: string },
 ): Promise<Page<Alert>> {
-    const after = cursor ? await alertAtCursor(db, orgId, cursor) : undefined
-    const rows = await inboxQuery(
+    const after = cursor ? await getAlertAtCursor(db, orgId, cursor) : undefined
+    const rows = await buildInboxQuery(
         db,
         orgId,
         filter,
         after,
         PAGE_SIZE + 1,
     ).execute()
-    const items = rows.slice(0, PAGE_SIZE).map(alertOf)
+    const items = rows.slice(0, PAGE_SIZE).map(toAlert)
     return {
         items,
         next: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null,
@@ -86,16 +89,16 @@ export function countAlerts(
     return selectCounts(db, orgId, new Date(now - DAY))
 }
 
-export async function readAlertFile(
+export async function getAlertDetails(
     db: Db,
     orgId: string,
     alertId: string,
 ): Promise<AlertDetails> {
     const row = orNotFound(await selectAlert(db, orgId, alertId))
     return {
-        alert: alertOf(row),
+        alert: toAlert(row),
         timeline: await selectTimeline(db, alertId),
-        trail: await trailOf(db, row),
+        trail: await getTrail(db, row),
         patrollerPhone: row.patrollerPhone,
         siteAddress: row.siteAddress,
         siteInstructions: row.siteInstructions,

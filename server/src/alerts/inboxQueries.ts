@@ -21,12 +21,12 @@ function newestFirst(db: Db, orgId: string): AlertQuery {
 export function selectUnresolved(
     db: Db,
     orgId: string,
-    mostRoutine: number,
+    maxRoutine: number,
 ): Promise<AlertRow[]> {
     const routine = newestFirst(db, orgId)
         .where(isUnresolved)
         .where('type', '<>', 'emergency')
-        .limit(mostRoutine)
+        .limit(maxRoutine)
     const emergencies = liveEmergencies(db)
         .where('org_id', '=', orgId)
         .orderBy('seq', 'desc')
@@ -52,14 +52,14 @@ export async function selectLatestEmergencies(
     return rows
 }
 
-export function inboxQuery(
+export function buildInboxQuery(
     db: Db,
     orgId: string,
     { type, status, siteId }: InboxFilter,
     after: Pick<AlertRow, 'received_at' | 'seq'> | undefined,
-    most: number,
+    limit: number,
 ): AlertQuery {
-    let query = newestFirst(db, orgId).limit(most)
+    let query = newestFirst(db, orgId).limit(limit)
     if (type) query = query.where('type', '=', type)
     if (siteId) query = query.where('site_id', '=', siteId)
     if (status === 'unresolved') query = query.where(isUnresolved)

@@ -1,15 +1,15 @@
 import {
-    attemptMail,
-    nextAttemptAt,
+    trySendMail,
+    getNextAttemptAt,
     type SendOutcome,
-    TIME_TO_SEND,
+    SEND_TIMEOUT,
 } from '../mail/sending.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
 import type { Mail } from '../platform/mailer.ts'
 import { composeEmergencyMail } from './emergencyMail.ts'
 import {
-    announceUnlessLocked,
+    touchAlertUnlessLocked,
     claimDueAlertMail,
     deleteAlertMail,
     replaceAlertMail,
@@ -23,7 +23,7 @@ import type {
 } from './tables.ts'
 import { insertEntries, type NewEntry } from './timelineQueries.ts'
 
-const AT_ONCE = 10
+const BATCH_SIZE = 10
 
 export interface ComposedMail {
     /** One for each recipient. */
@@ -59,14 +59,14 @@ async function sendToEach(
         mails
             .filter(({ to }) => !done_with.includes(to))
             .map(async (mail) => {
-                sent[await attemptMail(context, mail, attempts)].push(mail.to)
+                sent[await trySendMail(context, mail, attempts)].push(mail.to)
             }),
     )
     return sent
 }
 
 /** A failure is written once, however often it repeats. */
-async function writeOutcome(
+async function recordOutcome(
     db: Db,
     alertId: string,
     { accepted, tryAgain, givenUp }: AddressesByOutcome,
@@ -81,7 +81,7 @@ async function writeOutcome(
     if (failed.length > 0 && (accepted.length > 0 || last?.text !== text))
         entries.push({ kind: 'mail_failed', count: failed.length, text })
     if (entries.length === 0) return
-    await announceUnlessLocked(db, alertId)
+    await touchAlertUnlessLocked(db, alertId)
     await insertEntries(db, alertId, entries, now)
 }
 
@@ -98,12 +98,12 @@ async function deliver(
         if (sent.tryAgain.length === 0) await deleteAlertMail(db, id)
         else
             await updateAlertMail(db, id, {
-                due_at: nextAttemptAt(now, attempts),
+                due_at: getNextAttemptAt(now, attempts),
                 attempts: attempts + 1,
                 done_with: [...done_with, ...sent.accepted, ...sent.givenUp],
             })
         for (const alertId of composed.alertIds)
-            await writeOutcome(db, alertId, sent, now)
+            await recordOutcome(db, alertId, sent, now)
     })
 }
 
@@ -115,8 +115,8 @@ export async function sendDueAlertMail(
     const due = await claimDueAlertMail(
         context.db,
         new Date(now),
-        new Date(now + TIME_TO_SEND),
-        AT_ONCE,
+        new Date(now + SEND_TIMEOUT),
+        BATCH_SIZE,
     )
     await Promise.all(
         due.map((queued) =>

@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { dueRows } from '../deadlines/rows.ts'
+import { isDueInQueue } from '../deadlines/rows.ts'
 import type { Db } from '../db/database.ts'
 import type { AlertMailTopic, QueuedAlertMail } from './tables.ts'
 
@@ -20,12 +20,12 @@ export function claimDueAlertMail(
     db: Db,
     now: Date,
     until: Date,
-    most: number,
+    limit: number,
 ): Promise<QueuedAlertMail[]> {
     return db
         .updateTable('alert_mail_queue')
         .set({ due_at: until })
-        .where(dueRows('alert_mail_queue', now, most))
+        .where(isDueInQueue('alert_mail_queue', now, limit))
         .returningAll()
         .execute()
 }
@@ -61,7 +61,7 @@ export function selectLastMailEntry(
 }
 
 /** Raises the alert's version, so that desks read its timeline again. Whoever holds its lock is about to do the same. */
-export async function announceUnlessLocked(
+export async function touchAlertUnlessLocked(
     db: Db,
     alertId: string,
 ): Promise<void> {

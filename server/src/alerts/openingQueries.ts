@@ -4,14 +4,14 @@ import type { Position } from '@wardline/domain/geo/position'
 import { type CompiledQuery, type RawBuilder, sql } from 'kysely'
 import { liveToken } from '../tokens/operations.ts'
 import { deskIsConnected } from '../live/presence.ts'
-import { idClaim } from '../platform/clientIds.ts'
+import { claimIdSql } from '../platform/clientIds.ts'
 import type { Database } from '../db/database.ts'
 import { reachedBy } from '../rounds/access.ts'
-import { ownMarker } from './fixQueries.ts'
-import { unlessFarFrom, whereabouts } from './whereaboutsQueries.ts'
+import { patrollerMarker } from './fixQueries.ts'
+import { positionIfNearMarker, alertLocation } from './whereaboutsQueries.ts'
 import type { StoredAlert } from './wire.ts'
 
-export interface Opening {
+export interface NewPress {
     readonly tokenHash: Buffer
     readonly clientId: string
     readonly roundId: string | null
@@ -28,7 +28,7 @@ export interface Opening {
     readonly mailDueAt: Date
 }
 
-export interface Opened {
+export interface NewEmergency {
     /** It has no position yet where the fix is far from the marker, since that could send help the wrong way. */
     readonly alert: StoredAlert
     /** Where the patroller's round last had them. */
@@ -36,35 +36,35 @@ export interface Opened {
 }
 
 /** Stands in the compiled statement where a press's own value goes. */
-class Blank {
-    readonly name: keyof Opening
+class Placeholder {
+    readonly name: keyof NewPress
 
-    constructor(name: keyof Opening) {
+    constructor(name: keyof NewPress) {
         this.name = name
     }
 }
 
-function given<Name extends keyof Opening>(
+function placeholder<Name extends keyof NewPress>(
     name: Name,
-): RawBuilder<Opening[Name]> {
-    return sql.val(new Blank(name)).$castTo()
+): RawBuilder<NewPress[Name]> {
+    return sql.val(new Placeholder(name)).$castTo()
 }
 
 function compile({ emergencyDb, processId }: Database): CompiledQuery {
     const orgId = sql.ref('press.org_id')
-    const clientId = given('clientId')
+    const clientId = placeholder('clientId')
     // The emergency takes its first press's id, and a thread that of its emergency or round.
     const isTaken = sql<boolean>`exists (select from alerts where id = ${clientId})
         or exists (select from rounds where id = ${clientId})`
     return sql`
-        with bearer as materialized ${liveToken(emergencyDb, given('tokenHash'), given('now'))},
+        with bearer as materialized ${liveToken(emergencyDb, placeholder('tokenHash'), placeholder('now'))},
         press as materialized (
-            select (select id from ${idClaim(sql`(member ->> 'id')::uuid`, 'sos_presses', clientId, isTaken)}) as id,
-                marker, ${unlessFarFrom(sql.ref('marker'), given('position'))} as position,
-                ${given('now')}::timestamptz as now, (member ->> 'orgId')::uuid as org_id,
+            select (select id from ${claimIdSql(sql`(member ->> 'id')::uuid`, 'sos_presses', clientId, isTaken)}) as id,
+                marker, ${positionIfNearMarker(sql.ref('marker'), placeholder('position'))} as position,
+                ${placeholder('now')}::timestamptz as now, (member ->> 'orgId')::uuid as org_id,
                 (member ->> 'id')::uuid as patroller_id, member ->> 'name' as patroller_name
             from bearer
-            left join lateral ${ownMarker(given('roundId'), sql`(member ->> 'id')::uuid`)} live (marker) on true
+            left join lateral ${patrollerMarker(placeholder('roundId'), sql`(member ->> 'id')::uuid`)} live (marker) on true
             where member ->> 'role' = any(${ROLES_WITH_ACCESS[sosApi.press.access]})
                 and hold_access((member ->> 'id')::uuid, (member ->> 'orgId')::uuid, member ->> 'role')
         ), opened as (
@@ -74,22 +74,22 @@ function compile({ emergencyDb, processId }: Database): CompiledQuery {
                 raised_at, received_at, waiting_since, notified_at, notify_due_at, mail_due_at, no_desk
             )
             select press.id, org_id, 'emergency', '{"type": "emergency"}', 1, patroller_id, patroller_name,
-                position, ${given('note')}, own_round.id, round_name, site_id, site_name, time_zone, landmark,
-                ${given('pressedAt')}, now, now, now, ${given('notifyDueAt')}, ${given('mailDueAt')},
+                position, ${placeholder('note')}, own_round.id, round_name, site_id, site_name, time_zone, landmark,
+                ${placeholder('pressedAt')}, now, now, now, ${placeholder('notifyDueAt')}, ${placeholder('mailDueAt')},
                 not ${deskIsConnected({ orgId, processId, now: sql.ref('press.now') })}
             from press
             left join lateral (
                 select id from rounds
-                where id = ${given('roundId')} and org_id = ${orgId} and ${reachedBy(sql.ref<string>('press.patroller_id'))}
+                where id = ${placeholder('roundId')} and org_id = ${orgId} and ${reachedBy(sql.ref<string>('press.patroller_id'))}
             ) own_round on true
-            cross join lateral ${whereabouts({ orgId, roundId: sql.ref('own_round.id'), position: sql.ref('press.position') })} whereabouts
+            cross join lateral ${alertLocation({ orgId, roundId: sql.ref('own_round.id'), position: sql.ref('press.position') })} whereabouts
             where not exists (select from sos_presses where id = press.id)
             on conflict do nothing
             returning *
         ), recorded as (
             insert into sos_presses (id, alert_id, number, position, note, at, received_at, time_unverified, token_hash)
-            select id, id, presses, ${given('fix')}::jsonb, note, raised_at, received_at,
-                ${given('timeUnverified')}, ${given('tokenHash')}
+            select id, id, presses, ${placeholder('fix')}::jsonb, note, raised_at, received_at,
+                ${placeholder('timeUnverified')}, ${placeholder('tokenHash')}
             from opened
         ), logged as (
             insert into alert_entries (alert_id, kind, at, by_id, text)
@@ -110,16 +110,16 @@ const statements = new WeakMap<Database, CompiledQuery>()
  */
 export async function insertEmergency(
     database: Database,
-    opening: Opening | null,
-): Promise<Opened | undefined> {
+    press: NewPress | null,
+): Promise<NewEmergency | undefined> {
     const statement = statements.get(database) ?? compile(database)
     statements.set(database, statement)
     // Kysely cannot name a statement, so this goes to pg itself.
-    const { rows } = await database.emergencyPool.query<Opened>({
+    const { rows } = await database.emergencyPool.query<NewEmergency>({
         name: 'open_emergency',
         text: statement.sql,
         values: statement.parameters.map((value) =>
-            value instanceof Blank ? opening?.[value.name] : value,
+            value instanceof Placeholder ? press?.[value.name] : value,
         ),
     })
     return rows[0]

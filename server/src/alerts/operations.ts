@@ -6,12 +6,12 @@ import {
     insertAlertOnce,
     lockLostContacts,
     lockRoundAlerts,
-    type RoundAlerts,
+    type RoundAlertFilter,
     selectLiveEmergencyCount,
 } from './queries.ts'
-import { revise, type Revision } from './revising.ts'
+import { applyAlertUpdate, type AlertUpdate } from './revising.ts'
 import { insertEntries, type NewEntry } from './timelineQueries.ts'
-import { selectWhereabouts } from './whereaboutsQueries.ts'
+import { selectAlertLocation } from './whereaboutsQueries.ts'
 
 export interface NewAlert {
     readonly orgId: string
@@ -41,7 +41,7 @@ export async function raiseAlert(
     const receivedAt = new Date(now)
     const position = fix ? getAcceptedPosition(null, [fix]) : null
     const alert = await insertAlertOnce(db, {
-        ...(await selectWhereabouts(db, { orgId, roundId, position })),
+        ...(await selectAlertLocation(db, { orgId, roundId, position })),
         org_id: orgId,
         round_id: roundId,
         patroller_id: patrollerId,
@@ -73,7 +73,7 @@ export async function raiseAlert(
 }
 
 /** Locks a round's routine alerts in one go, for a transaction that may come to change several. An SOS is never held up. */
-export async function holdRoutineAlerts(
+export async function lockRoutineAlerts(
     db: Db,
     roundId: string,
 ): Promise<void> {
@@ -84,12 +84,12 @@ export async function holdRoutineAlerts(
 /** Adds an entry to a round's alerts of those types, resolved or not. */
 export async function addToTimelines(
     db: Db,
-    which: RoundAlerts,
+    filter: RoundAlertFilter,
     entry: NewEntry,
     now: number,
 ): Promise<void> {
-    for (const alert of await lockRoundAlerts(db, which))
-        await revise(db, alert, { change: {}, entries: [entry] }, now)
+    for (const alert of await lockRoundAlerts(db, filter))
+        await applyAlertUpdate(db, alert, { change: {}, entries: [entry] }, now)
 }
 
 /** The phones on these rounds were heard from. */
@@ -98,12 +98,12 @@ export async function resolveLostContact(
     roundIds: readonly string[],
     now: number,
 ): Promise<void> {
-    const restored: Revision = {
+    const restored: AlertUpdate = {
         change: { status: 'resolved', resolved_at: new Date(now) },
         entries: [{ kind: 'contact_restored' }, { kind: 'resolved' }],
     }
     for (const alert of await lockLostContacts(db, roundIds))
-        await revise(db, alert, restored, now)
+        await applyAlertUpdate(db, alert, restored, now)
 }
 
 export function countLiveEmergencies(

@@ -33,7 +33,7 @@ export function lockAlerts(
     )
 }
 
-export interface RoundAlerts {
+export interface RoundAlertFilter {
     readonly roundId: string
     readonly types: readonly AlertType[]
     readonly onceKey?: string
@@ -41,7 +41,7 @@ export interface RoundAlerts {
 
 export function lockRoundAlerts(
     db: Db,
-    { roundId, types, onceKey }: RoundAlerts,
+    { roundId, types, onceKey }: RoundAlertFilter,
 ): Promise<AlertRow[]> {
     return lock(
         allAlerts(db)

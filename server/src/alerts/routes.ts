@@ -1,18 +1,18 @@
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { FastifyInstance } from 'fastify'
-import { serve, tokenOf } from '../platform/serve.ts'
+import { serve, getToken } from '../platform/serve.ts'
 import {
     acknowledgeAlert,
-    acknowledgeSeveral,
+    acknowledgeAlerts,
     addNote,
     resolveAlert,
-    resolveSeveral,
+    resolveAlerts,
 } from './handling.ts'
 import {
     countAlerts,
-    currentAlerts,
-    readAlertFile,
-    readInbox,
+    listCurrentAlerts,
+    getAlertDetails,
+    listInbox,
 } from './inbox.ts'
 import { confirmShown } from './showings.ts'
 import { sosRoutes } from './sosRoutes.ts'
@@ -24,22 +24,22 @@ export function alertRoutes(app: FastifyInstance): void {
     sosRoutes(app)
 
     serve(app, alertsApi.current, async ({ caller }) => ({
-        alerts: await currentAlerts(db, caller),
+        alerts: await listCurrentAlerts(db, caller),
     }))
     serve(app, alertsApi.inbox, ({ caller, query }) =>
-        readInbox(db, caller.orgId, query),
+        listInbox(db, caller.orgId, query),
     )
     serve(app, alertsApi.counts, ({ caller }) =>
         countAlerts(db, caller.orgId, clock.now()),
     )
     serve(app, alertsApi.read, ({ caller, params }) =>
-        readAlertFile(db, caller.orgId, params.alertId),
+        getAlertDetails(db, caller.orgId, params.alertId),
     )
 
     serve(app, alertsApi.shown, ({ caller, params, body, request }) =>
         confirmShown(context, caller, params.alertId, {
             ...body,
-            token: tokenOf(request) ?? '',
+            token: getToken(request) ?? '',
         }),
     )
     serve(app, alertsApi.acknowledge, ({ caller, params, body }) =>
@@ -52,9 +52,9 @@ export function alertRoutes(app: FastifyInstance): void {
         resolveAlert(context, caller, params.alertId, body),
     )
     serve(app, alertsApi.acknowledgeSeveral, async ({ caller, body }) => ({
-        alerts: await acknowledgeSeveral(context, caller, body.alertIds),
+        alerts: await acknowledgeAlerts(context, caller, body.alertIds),
     }))
     serve(app, alertsApi.resolveSeveral, async ({ caller, body }) => ({
-        alerts: await resolveSeveral(context, caller, body.alertIds, body),
+        alerts: await resolveAlerts(context, caller, body.alertIds, body),
     }))
 }

@@ -1,22 +1,22 @@
 import { type RawBuilder, sql } from 'kysely'
-import { type Failed, notAmong } from '../deadlines/rows.ts'
+import { type FailedIds, isNotIn } from '../deadlines/rows.ts'
 import { presentSignIns } from '../live/presence.ts'
 import type { Db } from '../db/database.ts'
 import { liveEmergencies } from './queries.ts'
 import type { AlertRow, AlertTables } from './tables.ts'
 
-type DesksNow = Pick<AlertRow, 'shown_on_desks' | 'no_desk'>
+type DeskCounts = Pick<AlertRow, 'shown_on_desks' | 'no_desk'>
 
-interface Asker {
+interface PresenceTime {
     readonly processId: string
     readonly now: Date
 }
 
 /** One row for the current row of `alerts`. A sign-in accounts for a desk on each socket, or for one where it polls. */
-function desksNow(asker: Asker): RawBuilder<DesksNow> {
+function deskCounts(asOf: PresenceTime): RawBuilder<DeskCounts> {
     const orgId = sql.ref('alerts.org_id')
     return sql`(
-        with present as ${presentSignIns({ ...asker, orgId })}
+        with present as ${presentSignIns({ ...asOf, orgId })}
         select count(distinct desk_id)::int as shown_on_desks, not exists (select from present) as no_desk
         from present join (
             select desk_id, token_hash, row_number() over (partition by token_hash order by desk_id) as nth
@@ -26,27 +26,27 @@ function desksNow(asker: Asker): RawBuilder<DesksNow> {
     )`
 }
 
-export function selectDesksNow(
+export function selectDeskCounts(
     db: Db,
     alertId: string,
-    asker: Asker,
-): Promise<DesksNow> {
+    asOf: PresenceTime,
+): Promise<DeskCounts> {
     return db
         .selectFrom('alerts')
-        .crossJoinLateral(desksNow(asker).as('desks'))
+        .crossJoinLateral(deskCounts(asOf).as('desks'))
         .selectAll('desks')
         .where('alerts.id', '=', alertId)
         .executeTakeFirstOrThrow()
 }
 
-export function claimMiscounted(
+export function claimStaleDeskCount(
     db: Db,
-    asker: Asker,
-    failed: Failed,
+    asOf: PresenceTime,
+    failed: FailedIds,
 ): Promise<AlertRow | undefined> {
     return liveEmergencies(db)
-        .where(sql<boolean>`(shown_on_desks, no_desk) <> ${desksNow(asker)}`)
-        .where(notAmong(failed, 'alerts.id'))
+        .where(sql<boolean>`(shown_on_desks, no_desk) <> ${deskCounts(asOf)}`)
+        .where(isNotIn(failed, 'alerts.id'))
         .limit(1)
         .forNoKeyUpdate()
         .skipLocked()
@@ -54,7 +54,7 @@ export function claimMiscounted(
 }
 
 /** Every desk that has shown the latest press, whether or not it still does. */
-export async function selectDesksSoFar(
+export async function selectShownDeskIds(
     db: Db,
     { id, presses }: AlertRow,
 ): Promise<string[]> {

@@ -1,16 +1,16 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Member } from '../auth/admit.ts'
-import { hashOfToken } from '../tokens/operations.ts'
-import { type Failed, fireNext } from '../deadlines/rows.ts'
+import { hashToken } from '../tokens/operations.ts'
+import { type FailedIds, fireNext } from '../deadlines/rows.ts'
 import { notePollingDesk } from '../live/presence.ts'
 import type { Context } from '../platform/context.ts'
-import { handleOne } from './handling.ts'
+import { changeAlert } from './handling.ts'
 import { updateAlert } from './queries.ts'
 import {
-    claimMiscounted,
+    claimStaleDeskCount,
     insertShowing,
-    selectDesksNow,
-    selectDesksSoFar,
+    selectDeskCounts,
+    selectShownDeskIds,
 } from './showingQueries.ts'
 
 interface Confirmation {
@@ -28,22 +28,22 @@ export function confirmShown(
 ): Promise<Alert> {
     const { processId } = context.database
     const { id: userId, orgId } = operator
-    const tokenHash = hashOfToken(token)
-    return handleOne(context, operator, alertId, async (alert, now, db) => {
+    const tokenHash = hashToken(token)
+    return changeAlert(context, operator, alertId, async (alert, now, db) => {
         if (alert.status === 'resolved' || alert.presses !== presses)
             return null
-        const asker = { processId, now: new Date(now) }
-        const soFar = await selectDesksSoFar(db, alert)
-        await notePollingDesk(db, { ...asker, orgId, userId, tokenHash })
+        const asOf = { processId, now: new Date(now) }
+        const shownDeskIds = await selectShownDeskIds(db, alert)
+        await notePollingDesk(db, { ...asOf, orgId, userId, tokenHash })
         await insertShowing(db, {
             alert_id: alert.id,
             press_number: presses,
             desk_id: deskId,
             token_hash: tokenHash,
         })
-        const change = await selectDesksNow(db, alert.id, asker)
-        const count = soFar.length + 1
-        if (!soFar.includes(deskId))
+        const change = await selectDeskCounts(db, alert.id, asOf)
+        const count = shownDeskIds.length + 1
+        if (!shownDeskIds.includes(deskId))
             return { change, entries: [{ kind: 'shown', byId: userId, count }] }
         return change.shown_on_desks === alert.shown_on_desks
             ? null
@@ -55,13 +55,13 @@ export function confirmShown(
 export function recountDesks(
     { db: pool, database: { processId } }: Context,
     now: number,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<number> {
-    const asker = { processId, now: new Date(now) }
+    const asOf = { processId, now: new Date(now) }
     return fireNext(
         pool,
-        (db) => claimMiscounted(db, asker, failed),
+        (db) => claimStaleDeskCount(db, asOf, failed),
         async (db, { id }) =>
-            updateAlert(db, id, await selectDesksNow(db, id, asker)),
+            updateAlert(db, id, await selectDeskCounts(db, id, asOf)),
     )
 }

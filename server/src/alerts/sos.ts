@@ -7,17 +7,17 @@ import {
     withServerTime,
     toServerTime,
 } from '@wardline/domain/time/capture'
-import { entitled, type Member } from '../auth/admit.ts'
-import { bearerOf, hashOfToken } from '../tokens/operations.ts'
-import { claimId, recordIdOf } from '../platform/clientIds.ts'
+import { requireAccess, type Member } from '../auth/admit.ts'
+import { findIdentity, hashToken } from '../tokens/operations.ts'
+import { claimId, resolveRecordId } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
 import type { Database, Db } from '../db/database.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
 import { insertFix } from './fixQueries.ts'
-import { handleOne } from './handling.ts'
+import { changeAlert } from './handling.ts'
 import { selectAlert } from './inboxQueries.ts'
-import { insertEmergency, type Opening } from './openingQueries.ts'
-import { revise } from './revising.ts'
+import { insertEmergency, type NewPress } from './openingQueries.ts'
+import { applyAlertUpdate } from './revising.ts'
 import {
     insertPress,
     lockLiveEmergency,
@@ -25,24 +25,28 @@ import {
     selectPress,
 } from './sosQueries.ts'
 import type { AlertRow, PressRow } from './tables.ts'
-import { deadlinesOfPress, pressingAgain, takingBack } from './transitions.ts'
 import {
-    isPlacedRight,
-    movedByFix,
-    movedByPress,
-    placedByFirstPress,
+    getPressDeadlines,
+    applyRepeatPress,
+    applyMistake,
+} from './transitions.ts'
+import {
+    hasAcceptedPosition,
+    getChangeForFix,
+    getChangeForPress,
+    correctFirstPosition,
 } from './whereabouts.ts'
-import { alertOf } from './wire.ts'
+import { toAlert } from './wire.ts'
 
-const TRIES_AT_A_PRESS = 5
+const MAX_PRESS_ATTEMPTS = 5
 
-export async function admitPatroller(
+export async function authorisePatroller(
     { emergencyDb }: Database,
     token: string,
     now: number,
 ): Promise<Member> {
-    return entitled(
-        await bearerOf(emergencyDb, token, now),
+    return requireAccess(
+        await findIdentity(emergencyDb, token, now),
         sosApi.press.access,
     )
 }
@@ -51,33 +55,33 @@ export async function admitPatroller(
  * Answers a press that opened nothing, or is still to be placed, which its repeat therefore does after a crash.
  * Undefined where it is new and there is no longer an emergency to join.
  */
-async function repeatOrJoin(
+async function addPressToEmergency(
     db: Db,
     processId: string,
     patroller: Member,
-    opening: Opening,
+    newPress: NewPress,
 ): Promise<AlertRow | undefined> {
-    const { clientId, roundId, fix, fixPhoneAt, now } = opening
+    const { clientId, roundId, fix, fixPhoneAt, now } = newPress
     const { orgId } = patroller
     // The lock comes first, so that a copy of this press that got there earlier is seen.
     const live = await lockLiveEmergency(db, patroller)
     const { id } = await claimId(db, patroller.id, 'sos_presses', clientId)
-    const known = await selectPress(db, id)
-    if (known)
-        return known.alert_id === live?.id
-            ? placedByFirstPress(db, live, opening)
-            : selectAlert(db, orgId, known.alert_id)
+    const existing = await selectPress(db, id)
+    if (existing)
+        return existing.alert_id === live?.id
+            ? correctFirstPosition(db, live, newPress)
+            : selectAlert(db, orgId, existing.alert_id)
     if (!live) return undefined
     const press: PressRow = {
         id,
         alert_id: live.id,
         number: live.presses + 1,
         position: fix,
-        note: opening.note,
-        at: opening.pressedAt,
+        note: newPress.note,
+        at: newPress.pressedAt,
         received_at: now,
-        time_unverified: opening.timeUnverified,
-        token_hash: opening.tokenHash,
+        time_unverified: newPress.timeUnverified,
+        token_hash: newPress.tokenHash,
     }
     await insertPress(db, press)
     const deskConnected = await selectDeskIsConnected(db, {
@@ -85,12 +89,12 @@ async function repeatOrJoin(
         processId,
         now,
     })
-    const { change, entries } = pressingAgain(live, press, deskConnected)
-    const moved = await movedByPress(db, patroller, live, {
+    const { change, entries } = applyRepeatPress(live, press, deskConnected)
+    const moved = await getChangeForPress(db, patroller, live, {
         roundId,
         fix: fix && (await insertFix(db, live.id, fix, fixPhoneAt)),
     })
-    return revise(
+    return applyAlertUpdate(
         db,
         live,
         { change: { ...change, ...moved }, entries },
@@ -106,55 +110,61 @@ export async function pressSos(
     arrival: Arrival,
 ): Promise<Alert> {
     const now = arrival.receivedAt
-    const timedFix = fix && withServerTime(fix, arrival)
-    const opening: Opening = {
-        ...deadlinesOfPress(now),
-        tokenHash: hashOfToken(token),
+    const correctedFix = fix && withServerTime(fix, arrival)
+    const newPress: NewPress = {
+        ...getPressDeadlines(now),
+        tokenHash: hashToken(token),
         clientId,
         roundId,
-        fix: timedFix,
+        fix: correctedFix,
         fixPhoneAt: fix?.at ?? null,
-        position: timedFix && getAcceptedPosition(null, [timedFix]),
+        position: correctedFix && getAcceptedPosition(null, [correctedFix]),
         note,
         pressedAt: new Date(capture ? toServerTime(capture.at, arrival) : now),
         timeUnverified: capture?.unverified ?? true,
         now: new Date(now),
     }
     // It goes round again only where the live emergency was resolved between the two steps.
-    for (let tried = 0; tried < TRIES_AT_A_PRESS; tried++) {
-        const opened = await insertEmergency(database, opening)
-        if (opened && isPlacedRight(opened, timedFix))
-            return alertOf(opened.alert)
-        const patroller = await admitPatroller(database, token, now)
+    for (let attempt = 0; attempt < MAX_PRESS_ATTEMPTS; attempt++) {
+        const created = await insertEmergency(database, newPress)
+        if (created && hasAcceptedPosition(created, correctedFix))
+            return toAlert(created.alert)
+        const patroller = await authorisePatroller(database, token, now)
         const joined = await database.emergencyDb
             .transaction()
             .execute((db) =>
-                repeatOrJoin(db, database.processId, patroller, opening),
+                addPressToEmergency(
+                    db,
+                    database.processId,
+                    patroller,
+                    newPress,
+                ),
             )
-        if (joined) return alertOf(joined)
+        if (joined) return toAlert(joined)
     }
     throw new Error('An SOS could neither open an emergency nor join one.')
 }
 
 /** Runs the SOS statement, with no press, on each idle connection. A dead one is replaced before a press can meet it. */
-export async function rehearseSos(database: Database): Promise<void> {
+export async function warmUpSosConnections(database: Database): Promise<void> {
     const length = Math.max(1, database.emergencyPool.idleCount)
     await Promise.all(
         Array.from({ length }, () => insertEmergency(database, null)),
     )
 }
 
-async function pressNamed(
+async function getPress(
     db: Db,
     patroller: Member,
     clientId: string,
 ): Promise<PressRow> {
-    const id = await recordIdOf(db, patroller.id, 'sos_presses', clientId)
+    const id = await resolveRecordId(db, patroller.id, 'sos_presses', clientId)
     return orNotFound(await selectPress(db, id))
 }
 
-function requireOwn(alert: AlertRow, patroller: Member): void {
-    if (alert.patroller_id !== patroller.id) throw new Refusal(404, 'notFound')
+function requireOwnAlert(alert: AlertRow, patroller: Member): void {
+    if (alert.patroller_id !== patroller.id)
+        throw new HttpError(404, 'notFound')
 }
 
 export async function refreshPosition(
@@ -164,17 +174,17 @@ export async function refreshPosition(
     fix: Fix,
     arrival: Arrival,
 ): Promise<Alert> {
-    const press = await pressNamed(context.db, patroller, pressId)
-    return handleOne(
+    const press = await getPress(context.db, patroller, pressId)
+    return changeAlert(
         context,
         patroller,
         press.alert_id,
         async (alert, _now, db) => {
-            requireOwn(alert, patroller)
+            requireOwnAlert(alert, patroller)
             if (alert.status === 'resolved') return null
-            const timedFix = withServerTime(fix, arrival)
-            const stored = await insertFix(db, alert.id, timedFix, fix.at)
-            const change = await movedByFix(db, alert, stored)
+            const correctedFix = withServerTime(fix, arrival)
+            const stored = await insertFix(db, alert.id, correctedFix, fix.at)
+            const change = await getChangeForFix(db, alert, stored)
             return change && { change, entries: [] }
         },
     )
@@ -185,9 +195,9 @@ export async function reportMistake(
     patroller: Member,
     pressId: string,
 ): Promise<Alert> {
-    const press = await pressNamed(context.db, patroller, pressId)
-    return handleOne(context, patroller, press.alert_id, (alert) => {
-        requireOwn(alert, patroller)
-        return takingBack(alert, press)
+    const press = await getPress(context.db, patroller, pressId)
+    return changeAlert(context, patroller, press.alert_id, (alert) => {
+        requireOwnAlert(alert, patroller)
+        return applyMistake(alert, press)
     })
 }

@@ -17,10 +17,10 @@ export function lockLiveEmergency(
 
 export async function selectDeskIsConnected(
     db: Db,
-    question: Parameters<typeof deskIsConnected>[0],
+    params: Parameters<typeof deskIsConnected>[0],
 ): Promise<boolean> {
     const { connected } = await db
-        .selectNoFrom(deskIsConnected(question).as('connected'))
+        .selectNoFrom(deskIsConnected(params).as('connected'))
         .executeTakeFirstOrThrow()
     return connected
 }

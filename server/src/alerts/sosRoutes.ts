@@ -1,36 +1,41 @@
 import { sosApi, type SosPress } from '@wardline/domain/alerts/sosApi'
 import type { FastifyInstance } from 'fastify'
 import { repeat } from '../live/repeat.ts'
-import { linkTimingsOf } from '../platform/connectionTimings.ts'
-import { arrivalOf, describeRoute, serve, tokenOf } from '../platform/serve.ts'
+import { getConnectionTimings } from '../platform/connectionTimings.ts'
 import {
-    admitPatroller,
+    getArrival,
+    toRouteOptions,
+    serve,
+    getToken,
+} from '../platform/serve.ts'
+import {
+    authorisePatroller,
     pressSos,
     refreshPosition,
-    rehearseSos,
+    warmUpSosConnections,
     reportMistake,
 } from './sos.ts'
 
 // A whole document pasted into the note is cut, not refused.
-const MOST_BYTES_A_PRESS = 1024 * 1024
+const MAX_PRESS_BYTES = 1024 * 1024
 
 export function sosRoutes(app: FastifyInstance): void {
     const { context } = app
     const { database, settings, log } = context
-    let stopRehearsing: (() => Promise<void>) | undefined
+    let stopWarmUp: (() => Promise<void>) | undefined
 
     app.readinessChecks.push({
         passes: () =>
-            rehearseSos(database).then(
+            warmUpSosConnections(database).then(
                 () => true,
                 () => false,
             ),
         problem: 'databaseAway',
     })
     app.addHook('onReady', (next) => {
-        stopRehearsing = repeat(
-            linkTimingsOf(settings).probeInterval,
-            () => rehearseSos(database),
+        stopWarmUp = repeat(
+            getConnectionTimings(settings).probeInterval,
+            () => warmUpSosConnections(database),
             (error) => {
                 log.warn({ err: error }, 'a connection kept for SOS failed')
             },
@@ -38,16 +43,16 @@ export function sosRoutes(app: FastifyInstance): void {
         next()
     })
     app.addHook('onClose', async () => {
-        await stopRehearsing?.()
+        await stopWarmUp?.()
     })
 
     app.route({
-        ...describeRoute(sosApi.press),
-        bodyLimit: MOST_BYTES_A_PRESS,
+        ...toRouteOptions(sosApi.press),
+        bodyLimit: MAX_PRESS_BYTES,
         attachValidation: true,
         handler: async (request) => {
-            const arrival = arrivalOf(request)
-            const token = tokenOf(request) ?? ''
+            const arrival = getArrival(request)
+            const token = getToken(request) ?? ''
             if (!request.validationError)
                 return pressSos(
                     database,
@@ -56,7 +61,7 @@ export function sosRoutes(app: FastifyInstance): void {
                     arrival,
                 )
             // As on every other route, a stranger hears nothing about the body.
-            await admitPatroller(database, token, arrival.receivedAt)
+            await authorisePatroller(database, token, arrival.receivedAt)
             throw request.validationError
         },
     })

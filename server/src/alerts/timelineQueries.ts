@@ -1,6 +1,6 @@
 import type { EntryKind, TimelineEntry } from '@wardline/domain/alerts/schemas'
 import type { Db } from '../db/database.ts'
-import { namedOrNull } from './wire.ts'
+import { toNamed } from './wire.ts'
 
 export interface NewEntry {
     readonly kind: EntryKind
@@ -65,6 +65,6 @@ export async function selectTimeline(
         ...entry,
         seq: index + 1,
         at: at.getTime(),
-        by: namedOrNull(by_id, display_name),
+        by: toNamed(by_id, display_name),
     }))
 }

@@ -6,12 +6,12 @@ import {
     RENOTIFY_INTERVAL,
 } from '@wardline/domain/alerts/escalation'
 import type { Named } from '@wardline/domain/api/fields'
-import { Refusal } from '../platform/httpError.ts'
-import type { Revision } from './revising.ts'
+import { HttpError } from '../platform/httpError.ts'
+import type { AlertUpdate } from './revising.ts'
 import type { AlertChange, AlertRow, DueEmergency, PressRow } from './tables.ts'
 
 /** The deadlines that a press sets going. */
-export function deadlinesOfPress(now: number): {
+export function getPressDeadlines(now: number): {
     notifyDueAt: Date
     mailDueAt: Date
 } {
@@ -22,12 +22,12 @@ export function deadlinesOfPress(now: number): {
 }
 
 /** A further press rings until it is acknowledged anew, and never puts off a mail that is already due. */
-export function pressingAgain(
+export function applyRepeatPress(
     alert: AlertRow,
     press: PressRow,
     deskConnected: boolean,
-): Revision {
-    const { notifyDueAt, mailDueAt } = deadlinesOfPress(
+): AlertUpdate {
+    const { notifyDueAt, mailDueAt } = getPressDeadlines(
         press.received_at.getTime(),
     )
     return {
@@ -66,7 +66,10 @@ export function pressingAgain(
 }
 
 /** Only the latest press can be taken back, so a delayed "by mistake" never talks down a real call. */
-export function takingBack(alert: AlertRow, press: PressRow): Revision | null {
+export function applyMistake(
+    alert: AlertRow,
+    press: PressRow,
+): AlertUpdate | null {
     if (
         alert.status === 'resolved' ||
         alert.sent_by_mistake ||
@@ -79,7 +82,7 @@ export function takingBack(alert: AlertRow, press: PressRow): Revision | null {
     }
 }
 
-function attendedTo(alert: AlertRow, now: number): AlertChange {
+function resetReminder(alert: AlertRow, now: number): AlertChange {
     return alert.type === 'emergency'
         ? {
               reminding: false,
@@ -90,26 +93,26 @@ function attendedTo(alert: AlertRow, now: number): AlertChange {
         : {}
 }
 
-function alreadyResolved({ resolved_by_name: name }: AlertRow): Refusal {
+function createResolvedError({ resolved_by_name: name }: AlertRow): HttpError {
     return name === null
-        ? new Refusal(409, 'alertResolvedItself')
-        : new Refusal(409, 'alertResolved', { name })
+        ? new HttpError(409, 'alertResolvedItself')
+        : new HttpError(409, 'alertResolved', { name })
 }
 
 /** An answer counts only for the press that the operator saw, so a late one never silences a newer call. */
 function requireAnswerable(alert: AlertRow, presses: number | undefined): void {
-    if (alert.status === 'resolved') throw alreadyResolved(alert)
+    if (alert.status === 'resolved') throw createResolvedError(alert)
     if (alert.type === 'emergency' && alert.presses !== (presses ?? 1))
-        throw new Refusal(
+        throw new HttpError(
             409,
             presses === undefined ? 'pressNotNamed' : 'pressedAgain',
         )
 }
 
-function taking(alert: AlertRow, by: Named, now: number): Revision {
+function applyOwner(alert: AlertRow, by: Named, now: number): AlertUpdate {
     return {
         change: {
-            ...attendedTo(alert, now),
+            ...resetReminder(alert, now),
             status: 'acknowledged',
             first_acknowledged_at: alert.first_acknowledged_at ?? new Date(now),
             acknowledged_at: new Date(now),
@@ -122,34 +125,35 @@ function taking(alert: AlertRow, by: Named, now: number): Revision {
 }
 
 /** The first to acknowledge owns the alert. The owner acknowledging again answers a reminder. */
-export function acknowledging(
+export function applyAcknowledge(
     alert: AlertRow,
     by: Named,
     presses: number | undefined,
     now: number,
-): Revision | null {
+): AlertUpdate | null {
     requireAnswerable(alert, presses)
-    if (alert.status === 'open') return taking(alert, by, now)
+    if (alert.status === 'open') return applyOwner(alert, by, now)
     if (alert.acknowledged_by !== by.id)
-        throw new Refusal(409, 'alertTaken', {
+        throw new HttpError(409, 'alertTaken', {
             name: alert.acknowledged_by_name ?? '',
         })
     if (!alert.reminding) return null
     return {
-        change: attendedTo(alert, now),
+        change: resetReminder(alert, now),
         entries: [{ kind: 'acknowledged', byId: by.id }],
     }
 }
 
 /** A note is kept whatever the status, since someone else may have resolved the alert while it was typed. */
-export function noting(
+export function applyNote(
     alert: AlertRow,
     by: Named,
     { clientId, note }: NoteRequest,
     now: number,
-): Revision {
+): AlertUpdate {
     return {
-        change: alert.status === 'acknowledged' ? attendedTo(alert, now) : {},
+        change:
+            alert.status === 'acknowledged' ? resetReminder(alert, now) : {},
         entries: [{ kind: 'note', byId: by.id, text: note, clientId }],
     }
 }
@@ -159,20 +163,21 @@ export interface Resolution extends NoteRequest {
     readonly presses: number
 }
 
-export function resolving(
+export function applyResolve(
     alert: AlertRow,
     by: Named,
     { clientId, note, presses }: Resolution,
     now: number,
-): Revision | null {
+): AlertUpdate | null {
     // The same request again, because its reply was lost.
     if (alert.resolved_by === by.id && alert.resolved_note === note) return null
     requireAnswerable(alert, presses)
-    const taken = alert.status === 'open' ? taking(alert, by, now) : null
+    const ownership =
+        alert.status === 'open' ? applyOwner(alert, by, now) : null
     return {
         change: {
-            ...attendedTo(alert, now),
-            ...taken?.change,
+            ...resetReminder(alert, now),
+            ...ownership?.change,
             status: 'resolved',
             notify_due_at: null,
             cut_off: null,
@@ -182,14 +187,14 @@ export function resolving(
             resolved_note: note,
         },
         entries: [
-            ...(taken?.entries ?? []),
+            ...(ownership?.entries ?? []),
             { kind: 'resolved', byId: by.id, text: note, clientId },
         ],
     }
 }
 
 /** A reminder that no desk is there to hear goes by mail. */
-export function notifyingAgain(alert: DueEmergency, now: number): Revision {
+export function applyRenotify(alert: DueEmergency, now: number): AlertUpdate {
     const reminding = alert.status === 'acknowledged'
     return {
         change: {
@@ -207,7 +212,7 @@ export function notifyingAgain(alert: DueEmergency, now: number): Revision {
 }
 
 /** Sets the next mail as one is queued. The first with no desk connected starts the series again. */
-export function mailing(alert: DueEmergency, now: number): AlertChange {
+export function applyMailQueued(alert: DueEmergency, now: number): AlertChange {
     if (alert.status !== 'open') return { mail_due_at: null }
     const noDesk = !alert.deskConnected
     const since =

@@ -5,31 +5,31 @@ import { type Expression, type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import type { AlertRow } from './tables.ts'
 
-export type Whereabouts = Pick<
+export type AlertLocation = Pick<
     AlertRow,
     'round_name' | 'site_id' | 'site_name' | 'time_zone' | 'landmark'
 >
 
-interface Clues {
+interface LocationParams {
     readonly orgId: string | Expression<unknown>
     readonly roundId: string | null | Expression<unknown>
     readonly position: Position | null | Expression<unknown>
 }
 
-const reach = sql.lit(
+const maxDegrees = sql.lit(
     offsetPoint({ lat: 0, lng: 0 }, MAX_LANDMARK_DISTANCE_M, 0).lat,
 )
 
-function pointOf(position: Expression<unknown>): RawBuilder<unknown> {
+function toPoint(position: Expression<unknown>): RawBuilder<unknown> {
     return sql`point((${position}::jsonb -> 'lng')::float8, (${position}::jsonb -> 'lat')::float8)`
 }
 
 /** The position, or null where there is a marker and it is further off than a landmark may be. */
-export function unlessFarFrom(
+export function positionIfNearMarker(
     marker: Expression<unknown>,
     position: Expression<unknown>,
 ): RawBuilder<Position | null> {
-    return sql`case when (${pointOf(marker)} <-> ${pointOf(position)} > ${reach}) is not true then ${position}::jsonb end`
+    return sql`case when (${toPoint(marker)} <-> ${toPoint(position)} > ${maxDegrees}) is not true then ${position}::jsonb end`
 }
 
 /**
@@ -37,11 +37,11 @@ export function unlessFarFrom(
  * With no site, times are told in the zone where most of the organisation's sites are.
  * Flat degrees only rank the checkpoints: the distance that people read is worked out in the domain.
  */
-export function whereabouts({
+export function alertLocation({
     orgId,
     roundId,
     position,
-}: Clues): RawBuilder<Whereabouts> {
+}: LocationParams): RawBuilder<AlertLocation> {
     return sql`(
         select itineraries.name as round_name, sites.id as site_id, sites.name as site_name, nearest.landmark,
             coalesce(
@@ -62,11 +62,11 @@ export function whereabouts({
                 select live.site_id, name, lat, lng from checkpoint_revisions revision
                 join checkpoints live on live.id = revision.checkpoint_id and live.revision_id = revision.id
                 where rounds.id is null and live.org_id = ${orgId} and live.deleted_at is null
-                    and revision.lat between here.lat - ${reach} and here.lat + ${reach}
+                    and revision.lat between here.lat - ${maxDegrees} and here.lat + ${maxDegrees}
             ) spot,
             lateral (select point(0, here.lat)
                 <-> point((180 - abs(180 - abs(spot.lng - here.lng))) * cosd(here.lat), spot.lat) as degrees) away
-            where away.degrees <= case when rounds.id is null then ${reach} else 360 end
+            where away.degrees <= case when rounds.id is null then ${maxDegrees} else 360 end
             order by away.degrees
             limit 1
         ) nearest on true
@@ -74,9 +74,12 @@ export function whereabouts({
     )`
 }
 
-export function selectWhereabouts(db: Db, clues: Clues): Promise<Whereabouts> {
+export function selectAlertLocation(
+    db: Db,
+    params: LocationParams,
+): Promise<AlertLocation> {
     return db
-        .selectFrom(whereabouts(clues).as('whereabouts'))
+        .selectFrom(alertLocation(params).as('whereabouts'))
         .selectAll()
         .executeTakeFirstOrThrow()
 }

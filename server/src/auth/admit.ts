@@ -4,7 +4,7 @@ import {
     type MemberAccess,
     ROLES_WITH_ACCESS,
 } from '@wardline/domain/api/endpoint'
-import { Refusal } from '../platform/httpError.ts'
+import { HttpError } from '../platform/httpError.ts'
 
 /** An active user of an active organisation. */
 export interface Member {
@@ -14,32 +14,37 @@ export interface Member {
     readonly role: Role
 }
 
-export interface Bearer {
+export interface Identity {
     readonly email: string
     readonly member: Member | null
 }
 
-export type TokenLookUp = (token: string) => Promise<Bearer | null>
+export type TokenLookup = (token: string) => Promise<Identity | null>
 
-function signedIn(bearer: Bearer | null): Bearer {
-    if (!bearer) throw new Refusal(401, 'signInNeeded')
-    return bearer
+function requireSignedIn(identity: Identity | null): Identity {
+    if (!identity) throw new HttpError(401, 'signInNeeded')
+    return identity
 }
 
-export function entitled(bearer: Bearer | null, access: MemberAccess): Member {
-    const { member } = signedIn(bearer)
-    if (!member) throw new Refusal(403, 'customersOnly')
+export function requireAccess(
+    identity: Identity | null,
+    access: MemberAccess,
+): Member {
+    const { member } = requireSignedIn(identity)
+    if (!member) throw new HttpError(403, 'customersOnly')
     if (!ROLES_WITH_ACCESS[access].includes(member.role))
-        throw new Refusal(403, 'notYourRole')
+        throw new HttpError(403, 'notYourRole')
     return member
 }
 
-export async function admit(
-    lookUp: TokenLookUp,
+export async function authorise(
+    lookup: TokenLookup,
     token: string | undefined,
     access: Access,
-): Promise<Bearer | Member | null> {
+): Promise<Identity | Member | null> {
     if (access === 'public') return null
-    const bearer = token === undefined ? null : await lookUp(token)
-    return access === 'signedIn' ? signedIn(bearer) : entitled(bearer, access)
+    const identity = token === undefined ? null : await lookup(token)
+    return access === 'signedIn'
+        ? requireSignedIn(identity)
+        : requireAccess(identity, access)
 }

@@ -9,9 +9,9 @@ export interface HashedCode {
 export async function replaceCode(
     db: Db,
     code: HashedCode,
-    until: Date,
+    expiresAt: Date,
 ): Promise<void> {
-    const row = { ...code, tries: 0, expires_at: until }
+    const row = { ...code, tries: 0, expires_at: expiresAt }
     await db
         .insertInto('sign_in_codes')
         .values(row)
@@ -20,17 +20,17 @@ export async function replaceCode(
 }
 
 /** The try is counted before the code is compared, so guesses sent together get no more than their share. */
-export function spendTry(
+export function countTry(
     db: Db,
     email: string,
-    mostTries: number,
+    maxTries: number,
     now: Date,
 ): Promise<(HashedCode & { tries: number }) | undefined> {
     return db
         .updateTable('sign_in_codes')
         .set((row) => ({ tries: row('tries', '+', 1) }))
         .where('email', '=', email)
-        .where('tries', '<', mostTries)
+        .where('tries', '<', maxTries)
         .where('expires_at', '>', now)
         .returning(['email', 'salt', 'hash', 'tries'])
         .executeTakeFirst()

@@ -7,19 +7,19 @@ import type { Language } from '@wardline/domain/locales/languages'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
 import type { Mail } from '../platform/mailer.ts'
-import { Refusal } from '../platform/httpError.ts'
-import { wordingIn } from '../platform/wording.ts'
-import { deleteCode, replaceCode, spendTry } from './codeQueries.ts'
+import { HttpError } from '../platform/httpError.ts'
+import { getTranslator } from '../platform/wording.ts'
+import { deleteCode, replaceCode, countTry } from './codeQueries.ts'
 import { signIn } from './operations.ts'
-import { refundAllowance, spendAllowance } from './rateLimits.ts'
+import { refundRateLimit, consumeRateLimit } from './rateLimits.ts'
 
-interface Applicant {
+interface Requester {
     readonly email: string
-    readonly network: string
+    readonly ip: string
 }
 
 // With a fast hash, whoever read the table could try every code in seconds. This takes days.
-function hashOfCode(code: string, salt: Buffer): Promise<Buffer> {
+function hashCode(code: string, salt: Buffer): Promise<Buffer> {
     return new Promise((resolve, reject) => {
         scrypt(code, salt, 32, { cost: 4096 }, (error, hash) => {
             if (error) reject(error)
@@ -28,8 +28,8 @@ function hashOfCode(code: string, salt: Buffer): Promise<Buffer> {
     })
 }
 
-function codeMail(to: string, code: string, language: Language): Mail {
-    const t = wordingIn(language)
+function buildCodeMail(to: string, code: string, language: Language): Mail {
+    const t = getTranslator(language)
     const half = SIGN_IN_CODE.digits / 2
     return {
         to,
@@ -44,29 +44,29 @@ function codeMail(to: string, code: string, language: Language): Mail {
 /** Nothing here looks the address up, so neither the answer nor its timing tells who is a customer. */
 export async function sendCode(
     context: Context,
-    { email, network }: Applicant,
+    { email, ip }: Requester,
     language: Language,
 ): Promise<void> {
     const { db, clock, mailer, log } = context
-    const fromHere = `${email} ${network}`
-    await spendAllowance(context, 'codesFromNetwork', network)
-    await spendAllowance(context, 'codesToAddressFromNetwork', fromHere)
-    await spendAllowance(context, 'codesToAddress', email)
+    const emailAndIp = `${email} ${ip}`
+    await consumeRateLimit(context, 'codesFromNetwork', ip)
+    await consumeRateLimit(context, 'codesToAddressFromNetwork', emailAndIp)
+    await consumeRateLimit(context, 'codesToAddress', email)
 
     const code = String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(
         SIGN_IN_CODE.digits,
         '0',
     )
     const salt = randomBytes(16)
-    const hash = await hashOfCode(code, salt)
+    const hash = await hashCode(code, salt)
     try {
         // Not through the mail queue, which would keep the code readable.
-        await mailer.send(codeMail(email, code, language))
+        await mailer.send(buildCodeMail(email, code, language))
     } catch (error) {
         log.warn({ err: error }, 'a sign-in code could not be mailed')
-        await refundAllowance(db, 'codesToAddressFromNetwork', fromHere)
-        await refundAllowance(db, 'codesToAddress', email)
-        throw new Refusal(503, 'mailUndelivered')
+        await refundRateLimit(db, 'codesToAddressFromNetwork', emailAndIp)
+        await refundRateLimit(db, 'codesToAddress', email)
+        throw new HttpError(503, 'mailUndelivered')
     }
     await replaceCode(
         db,
@@ -77,26 +77,28 @@ export async function sendCode(
 
 export async function signInWithCode(
     context: Context,
-    { email, network }: Applicant,
+    { email, ip }: Requester,
     code: string,
 ): Promise<SignInResult> {
     const now = context.clock.now()
-    const spent = new Refusal(400, 'codeSpent', {}, 'code')
-    await spendAllowance(context, 'attemptsFromNetwork', network)
+    const codeSpentError = new HttpError(400, 'codeSpent', {}, 'code')
+    await consumeRateLimit(context, 'attemptsFromNetwork', ip)
 
-    const stored = await spendTry(
+    const stored = await countTry(
         context.db,
         email,
         SIGN_IN_CODE.tries,
         new Date(now),
     )
-    if (!stored) throw spent
-    if (!timingSafeEqual(stored.hash, await hashOfCode(code, stored.salt))) {
+    if (!stored) throw codeSpentError
+    if (!timingSafeEqual(stored.hash, await hashCode(code, stored.salt))) {
         const left = SIGN_IN_CODE.tries - stored.tries
-        throw left > 0 ? new Refusal(400, 'wrongCode', { left }, 'code') : spent
+        throw left > 0
+            ? new HttpError(400, 'wrongCode', { left }, 'code')
+            : codeSpentError
     }
     return context.db.transaction().execute(async (db) => {
-        if (!(await deleteCode(db, stored))) throw spent
+        if (!(await deleteCode(db, stored))) throw codeSpentError
         return signIn(db, email, now)
     })
 }

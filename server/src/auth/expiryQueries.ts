@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 
-const EXPIRING = [
+const EXPIRING_TABLES = [
     'tokens',
     'sign_in_codes',
     'rate_counts',
@@ -11,15 +11,15 @@ const EXPIRING = [
 export async function deleteExpired(
     db: Db,
     now: Date,
-    mostOfEach: number,
+    limitPerTable: number,
 ): Promise<number> {
     let deleted = 0
-    for (const name of EXPIRING) {
+    for (const name of EXPIRING_TABLES) {
         const table = sql.table(name)
         const { numAffectedRows } = await sql`
             delete from ${table} where ctid = any(array(
                 select ctid from ${table} where expires_at <= ${now}
-                limit ${mostOfEach} for update skip locked
+                limit ${limitPerTable} for update skip locked
             ))`.execute(db)
         deleted += Number(numAffectedRows)
     }

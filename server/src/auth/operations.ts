@@ -1,30 +1,30 @@
 import type { Account } from '@wardline/domain/accounts/schemas'
 import type { SignInResult } from '@wardline/domain/accounts/signInApi'
-import { organisationById } from '../organisations/operations.ts'
+import { getOrganisation } from '../organisations/operations.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
 import { orNotFound } from '../platform/httpError.ts'
-import { holderOfAddress, userById } from '../users/operations.ts'
-import type { Bearer } from './admit.ts'
+import { lockUserByEmail, getUser } from '../users/operations.ts'
+import type { Identity } from './admit.ts'
 import { deleteExpired } from './expiryQueries.ts'
 import {
-    bearerOf,
-    hashOfToken,
+    findIdentity,
+    hashToken,
     issueToken,
     revokeTokens,
 } from '../tokens/operations.ts'
 
-const CLEARED_AT_ONCE = 500
+const CLEAR_BATCH_SIZE = 500
 
-export async function accountOf(
+export async function getAccount(
     db: Db,
-    { email, member }: Bearer,
+    { email, member }: Identity,
 ): Promise<Account> {
     return {
         email,
         membership: member && {
-            user: await userById(db, member.id),
-            organisation: await organisationById(db, member.orgId),
+            user: await getUser(db, member.id),
+            organisation: await getOrganisation(db, member.orgId),
         },
     }
 }
@@ -35,13 +35,13 @@ export async function signIn(
     email: string,
     now: number,
 ): Promise<SignInResult> {
-    const userId = await holderOfAddress(db, email)
+    const userId = await lockUserByEmail(db, email)
     const token = await issueToken(db, { email, userId }, now)
     return {
         token,
-        account: await accountOf(
+        account: await getAccount(
             db,
-            orNotFound(await bearerOf(db, token, now)),
+            orNotFound(await findIdentity(db, token, now)),
         ),
     }
 }
@@ -50,10 +50,10 @@ export function signOut(pool: Db, token: string): Promise<void> {
     return pool
         .transaction()
         .execute((db) =>
-            revokeTokens(db, { tokenHash: hashOfToken(token).toString('hex') }),
+            revokeTokens(db, { tokenHash: hashToken(token).toString('hex') }),
         )
 }
 
 export function clearExpired({ db }: Context, now: number): Promise<number> {
-    return deleteExpired(db, new Date(now), CLEARED_AT_ONCE)
+    return deleteExpired(db, new Date(now), CLEAR_BATCH_SIZE)
 }

@@ -5,7 +5,7 @@ import type { AccountTables } from './tables.ts'
 
 export type PasskeyRow = Selectable<AccountTables['passkeys']>
 
-export function passkeyOf(row: PasskeyRow): Passkey {
+export function toPasskey(row: PasskeyRow): Passkey {
     return {
         id: row.id,
         name: row.name,
@@ -64,11 +64,11 @@ export async function markPasskeyUsed(
 
 export function deletePasskeys(
     db: Db,
-    matching: { user_id: string; id?: string },
+    filter: { user_id: string; id?: string },
 ): Promise<{ id: string }[]> {
     return db
         .deleteFrom('passkeys')
-        .where((where) => where.and(matching))
+        .where((where) => where.and(filter))
         .returning('id')
         .execute()
 }
@@ -77,16 +77,16 @@ export async function insertChallenge(
     db: Db,
     challenge: string,
     userId: string | null,
-    until: Date,
+    expiresAt: Date,
 ): Promise<void> {
     await db
         .insertInto('passkey_challenges')
-        .values({ challenge, user_id: userId, expires_at: until })
+        .values({ challenge, user_id: userId, expires_at: expiresAt })
         .execute()
 }
 
 /** Whether this challenge was waiting for this user, or for a sign-in. It is good once. */
-export async function takeChallenge(
+export async function consumeChallenge(
     db: Db,
     challenge: string,
     userId: string | null,

@@ -15,25 +15,25 @@ import type { ReplyOf } from '@wardline/domain/api/endpoint'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
-import { holderOfAddress, userById } from '../users/operations.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
+import { lockUserByEmail, getUser } from '../users/operations.ts'
 import { signIn } from './operations.ts'
 import {
     deletePasskeys,
     insertChallenge,
     insertPasskey,
     markPasskeyUsed,
-    passkeyOf,
+    toPasskey,
     type PasskeyRow,
     selectByCredential,
     selectPasskeys,
-    takeChallenge,
+    consumeChallenge,
 } from './passkeyQueries.ts'
-import { spendAllowance } from './rateLimits.ts'
-import { relyingPartyId, trustedOrigins } from './relyingParty.ts'
+import { consumeRateLimit } from './rateLimits.ts'
+import { getRelyingPartyId, getTrustedOrigins } from './relyingParty.ts'
 
-const CHALLENGE_LIFE = 5 * MINUTE
-const MOST_PASSKEYS = 10
+const CHALLENGE_TTL = 5 * MINUTE
+const MAX_PASSKEYS = 10
 const ES256 = -7
 const RS256 = -257
 const supportedAlgorithmIDs = [ES256, RS256]
@@ -44,19 +44,19 @@ interface Expectations {
     expectedChallenge: (challenge: string) => Promise<boolean>
 }
 
-function expectationsFor(
+function getExpectations(
     { db, clock, settings }: Context,
     userId: string | null,
 ): Expectations {
     return {
-        expectedRPID: relyingPartyId(settings),
-        expectedOrigin: trustedOrigins(settings),
+        expectedRPID: getRelyingPartyId(settings),
+        expectedOrigin: getTrustedOrigins(settings),
         expectedChallenge: (challenge) =>
-            takeChallenge(db, challenge, userId, new Date(clock.now())),
+            consumeChallenge(db, challenge, userId, new Date(clock.now())),
     }
 }
 
-function keepChallenge(
+function storeChallenge(
     { db, clock }: Context,
     challenge: string,
     userId: string | null,
@@ -65,53 +65,53 @@ function keepChallenge(
         db,
         challenge,
         userId,
-        new Date(clock.now() + CHALLENGE_LIFE),
+        new Date(clock.now() + CHALLENGE_TTL),
     )
 }
 
 // The library throws for whatever it does not accept. Its reason is what shows a wrong origin or fingerprint in the settings.
-function loggingWhy({ log }: Context): (error: unknown) => null {
+function logRejection({ log }: Context): (error: unknown) => null {
     return (error) => {
         log.warn({ err: error }, 'a passkey was not accepted')
         return null
     }
 }
 
-async function passkeysWithRoomForMore(
+async function requireBelowPasskeyLimit(
     db: Db,
     userId: string,
 ): Promise<PasskeyRow[]> {
-    const kept = await selectPasskeys(db, userId)
-    if (kept.length >= MOST_PASSKEYS)
-        throw new Refusal(409, 'tooManyPasskeys', { max: MOST_PASSKEYS })
-    return kept
+    const stored = await selectPasskeys(db, userId)
+    if (stored.length >= MAX_PASSKEYS)
+        throw new HttpError(409, 'tooManyPasskeys', { max: MAX_PASSKEYS })
+    return stored
 }
 
 export async function listPasskeys(db: Db, userId: string): Promise<Passkey[]> {
-    return (await selectPasskeys(db, userId)).map(passkeyOf)
+    return (await selectPasskeys(db, userId)).map(toPasskey)
 }
 
-export async function optionsToAdd(
+export async function createRegistrationOptions(
     context: Context,
     userId: string,
 ): Promise<ReplyOf<typeof passkeysApi.addOptions>> {
-    const kept = await passkeysWithRoomForMore(context.db, userId)
-    const { email, displayName } = await userById(context.db, userId)
+    const stored = await requireBelowPasskeyLimit(context.db, userId)
+    const { email, displayName } = await getUser(context.db, userId)
     const options = await generateRegistrationOptions({
         rpName: 'Wardline',
-        rpID: relyingPartyId(context.settings),
+        rpID: getRelyingPartyId(context.settings),
         userID: new TextEncoder().encode(userId),
         userName: email,
         userDisplayName: displayName,
-        timeout: CHALLENGE_LIFE,
-        excludeCredentials: kept.map((row) => ({ id: row.credential_id })),
+        timeout: CHALLENGE_TTL,
+        excludeCredentials: stored.map((row) => ({ id: row.credential_id })),
         authenticatorSelection: {
             residentKey: 'required',
             userVerification: 'required',
         },
         supportedAlgorithmIDs,
     })
-    await keepChallenge(context, options.challenge, userId)
+    await storeChallenge(context, options.challenge, userId)
     return { ...options }
 }
 
@@ -120,25 +120,25 @@ export async function addPasskey(
     userId: string,
     { name, credential }: NewPasskey,
 ): Promise<Passkey> {
-    await passkeysWithRoomForMore(context.db, userId)
-    const verdict = await verifyRegistrationResponse({
-        ...expectationsFor(context, userId),
+    await requireBelowPasskeyLimit(context.db, userId)
+    const verification = await verifyRegistrationResponse({
+        ...getExpectations(context, userId),
         response: { ...credential, clientExtensionResults: {} },
         supportedAlgorithmIDs,
-    }).catch(loggingWhy(context))
-    const made = verdict?.registrationInfo?.credential
+    }).catch(logRejection(context))
+    const created = verification?.registrationInfo?.credential
     const row =
-        made &&
+        created &&
         (await insertPasskey(context.db, {
             name,
             user_id: userId,
-            credential_id: made.id,
-            public_key: Buffer.from(made.publicKey),
-            counter: made.counter,
+            credential_id: created.id,
+            public_key: Buffer.from(created.publicKey),
+            counter: created.counter,
             created_at: new Date(context.clock.now()),
         }))
-    if (!row) throw new Refusal(400, 'passkeyNotAdded')
-    return passkeyOf(row)
+    if (!row) throw new HttpError(400, 'passkeyNotAdded')
+    return toPasskey(row)
 }
 
 export async function removePasskey(
@@ -155,48 +155,48 @@ export async function removeAllPasskeys(db: Db, userId: string): Promise<void> {
 }
 
 /** It names no credentials, so it tells nobody who has a passkey: the device offers those it holds. */
-export async function optionsToSignIn(
+export async function createSignInOptions(
     context: Context,
-    network: string,
+    ip: string,
 ): Promise<ReplyOf<typeof passkeysApi.signInOptions>> {
-    await spendAllowance(context, 'attemptsFromNetwork', network)
+    await consumeRateLimit(context, 'attemptsFromNetwork', ip)
     const options = await generateAuthenticationOptions({
-        rpID: relyingPartyId(context.settings),
-        timeout: CHALLENGE_LIFE,
+        rpID: getRelyingPartyId(context.settings),
+        timeout: CHALLENGE_TTL,
         userVerification: 'required',
     })
-    await keepChallenge(context, options.challenge, null)
+    await storeChallenge(context, options.challenge, null)
     return { ...options }
 }
 
 export async function signInWithPasskey(
     context: Context,
-    proof: PasskeyAssertion,
+    assertion: PasskeyAssertion,
 ): Promise<SignInResult> {
     const now = context.clock.now()
-    const refused = new Refusal(400, 'passkeyRefused')
-    const kept = await selectByCredential(context.db, proof.id)
-    if (!kept) throw refused
-    const verdict = await verifyAuthenticationResponse({
-        ...expectationsFor(context, null),
-        response: { ...proof, clientExtensionResults: {} },
+    const refusedError = new HttpError(400, 'passkeyRefused')
+    const stored = await selectByCredential(context.db, assertion.id)
+    if (!stored) throw refusedError
+    const verification = await verifyAuthenticationResponse({
+        ...getExpectations(context, null),
+        response: { ...assertion, clientExtensionResults: {} },
         credential: {
-            id: proof.id,
-            publicKey: new Uint8Array(kept.public_key),
-            counter: kept.counter,
+            id: assertion.id,
+            publicKey: new Uint8Array(stored.public_key),
+            counter: stored.counter,
         },
-    }).catch(loggingWhy(context))
-    if (!verdict?.verified) throw refused
+    }).catch(logRejection(context))
+    if (!verification?.verified) throw refusedError
 
     return context.db.transaction().execute(async (db) => {
-        if ((await holderOfAddress(db, kept.email)) !== kept.user_id)
-            throw refused
+        if ((await lockUserByEmail(db, stored.email)) !== stored.user_id)
+            throw refusedError
         await markPasskeyUsed(
             db,
-            kept.id,
-            verdict.authenticationInfo.newCounter,
+            stored.id,
+            verification.authenticationInfo.newCounter,
             new Date(now),
         )
-        return signIn(db, kept.email, now)
+        return signIn(db, stored.email, now)
     })
 }

@@ -2,12 +2,12 @@ import type { ProblemCode } from '@wardline/domain/api/problems'
 import { HOUR, MINUTE } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
-import { Refusal } from '../platform/httpError.ts'
-import { countOneLess, countOneMore } from './rateQueries.ts'
+import { HttpError } from '../platform/httpError.ts'
+import { decrementCount, incrementCount } from './rateQueries.ts'
 
-interface Limit {
-    readonly most: number
-    readonly per: number
+interface RateLimit {
+    readonly max: number
+    readonly window: number
     readonly problem: ProblemCode
 }
 
@@ -16,43 +16,51 @@ const QUARTER_HOUR = 15 * MINUTE
 // A network is an IP address, which a whole shift may share.
 // One network gets less than an address's allowance, so it cannot use up the codes of someone elsewhere.
 const LIMITS = {
-    codesFromNetwork: { most: 400, per: QUARTER_HOUR, problem: 'tooManyCodes' },
-    codesToAddressFromNetwork: {
-        most: 5,
-        per: QUARTER_HOUR,
+    codesFromNetwork: {
+        max: 400,
+        window: QUARTER_HOUR,
         problem: 'tooManyCodes',
     },
-    codesToAddress: { most: 30, per: HOUR, problem: 'tooManyCodes' },
-    attemptsFromNetwork: { most: 2000, per: QUARTER_HOUR, problem: 'tooOften' },
-    invitationsToUser: { most: 3, per: QUARTER_HOUR, problem: 'tooOften' },
-} satisfies Record<string, Limit>
+    codesToAddressFromNetwork: {
+        max: 5,
+        window: QUARTER_HOUR,
+        problem: 'tooManyCodes',
+    },
+    codesToAddress: { max: 30, window: HOUR, problem: 'tooManyCodes' },
+    attemptsFromNetwork: {
+        max: 2000,
+        window: QUARTER_HOUR,
+        problem: 'tooOften',
+    },
+    invitationsToUser: { max: 3, window: QUARTER_HOUR, problem: 'tooOften' },
+} satisfies Record<string, RateLimit>
 
 type LimitName = keyof typeof LIMITS
 
 /** Counts an attempt, outside any transaction so that a failed one counts too, and refuses it where it is over the limit. */
-export async function spendAllowance(
+export async function consumeRateLimit(
     { db, clock }: Context,
     name: LimitName,
-    whose: string,
+    key: string,
 ): Promise<void> {
-    const { most, per, problem } = LIMITS[name]
+    const { max, window, problem } = LIMITS[name]
     const now = clock.now()
-    const { count, endsAt } = await countOneMore(
+    const { count, endsAt } = await incrementCount(
         db,
-        `${name} ${whose}`,
+        `${name} ${key}`,
         new Date(now),
-        new Date(now + per),
+        new Date(now + window),
     )
-    if (count > most)
-        throw new Refusal(429, problem, {
+    if (count > max)
+        throw new HttpError(429, problem, {
             minutes: Math.ceil((endsAt.getTime() - now) / MINUTE),
         })
 }
 
-export function refundAllowance(
+export function refundRateLimit(
     db: Db,
     name: LimitName,
-    whose: string,
+    key: string,
 ): Promise<void> {
-    return countOneLess(db, `${name} ${whose}`)
+    return decrementCount(db, `${name} ${key}`)
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 
 /** Counts one more. A count whose window has ended starts afresh, with a window that lasts `until`. */
-export function countOneMore(
+export function incrementCount(
     db: Db,
     key: string,
     now: Date,
@@ -22,7 +22,7 @@ export function countOneMore(
         .executeTakeFirstOrThrow()
 }
 
-export async function countOneLess(db: Db, key: string): Promise<void> {
+export async function decrementCount(db: Db, key: string): Promise<void> {
     await db
         .updateTable('rate_counts')
         .set((row) => ({ count: row('count', '-', 1) }))

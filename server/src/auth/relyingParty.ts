@@ -3,12 +3,15 @@ import type { ReplyOf } from '@wardline/domain/api/endpoint'
 import type { Settings } from '../platform/context.ts'
 
 /** Passkeys belong to this host name, and stop working if it changes. */
-export function relyingPartyId({ publicUrl }: Settings): string {
+export function getRelyingPartyId({ publicUrl }: Settings): string {
     return new URL(publicUrl).hostname
 }
 
 /** Browsers and iOS name the site. Android names the certificate that signed the app. */
-export function trustedOrigins({ publicUrl, androidApp }: Settings): string[] {
+export function getTrustedOrigins({
+    publicUrl,
+    androidApp,
+}: Settings): string[] {
     const androidOrigins = (androidApp?.fingerprints ?? []).map(
         (fingerprint) => {
             const digest = Buffer.from(fingerprint.replaceAll(':', ''), 'hex')
@@ -18,7 +21,7 @@ export function trustedOrigins({ publicUrl, androidApp }: Settings): string[] {
     return [publicUrl, ...androidOrigins]
 }
 
-export function androidAssociation({
+export function getAndroidAssociation({
     androidApp,
 }: Settings): ReplyOf<typeof passkeysApi.androidAssociation> {
     if (!androidApp) return []
@@ -37,7 +40,7 @@ export function androidAssociation({
     ]
 }
 
-export function appleAssociation({
+export function getAppleAssociation({
     appleAppId,
 }: Settings): ReplyOf<typeof passkeysApi.appleAssociation> {
     return { webcredentials: { apps: appleAppId ? [appleAppId] : [] } }

@@ -3,19 +3,19 @@ import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { OK_REPLY } from '@wardline/domain/api/fields'
 import type { FastifyInstance } from 'fastify'
 import { orNotFound } from '../platform/httpError.ts'
-import { serve, tokenOf } from '../platform/serve.ts'
-import { languageOf } from '../platform/wording.ts'
+import { serve, getToken } from '../platform/serve.ts'
+import { getLanguage } from '../platform/wording.ts'
 import { sendCode, signInWithCode } from './codes.ts'
-import { accountOf, signOut } from './operations.ts'
+import { getAccount, signOut } from './operations.ts'
 import {
     addPasskey,
     listPasskeys,
-    optionsToAdd,
-    optionsToSignIn,
+    createRegistrationOptions,
+    createSignInOptions,
     removePasskey,
     signInWithPasskey,
 } from './passkeys.ts'
-import { androidAssociation, appleAssociation } from './relyingParty.ts'
+import { getAndroidAssociation, getAppleAssociation } from './relyingParty.ts'
 
 export function authRoutes(app: FastifyInstance): void {
     const { context } = app
@@ -24,26 +24,26 @@ export function authRoutes(app: FastifyInstance): void {
     serve(app, signInApi.requestCode, async ({ body, request }) => {
         await sendCode(
             context,
-            { email: body.email, network: request.ip },
-            languageOf(request),
+            { email: body.email, ip: request.ip },
+            getLanguage(request),
         )
         return OK_REPLY
     })
     serve(app, signInApi.verifyCode, ({ body, request }) =>
         signInWithCode(
             context,
-            { email: body.email, network: request.ip },
+            { email: body.email, ip: request.ip },
             body.code,
         ),
     )
-    serve(app, signInApi.me, ({ caller }) => accountOf(db, caller))
+    serve(app, signInApi.me, ({ caller }) => getAccount(db, caller))
     serve(app, signInApi.signOut, async ({ request }) => {
-        await signOut(db, orNotFound(tokenOf(request)))
+        await signOut(db, orNotFound(getToken(request)))
         return OK_REPLY
     })
 
     serve(app, passkeysApi.signInOptions, ({ request }) =>
-        optionsToSignIn(context, request.ip),
+        createSignInOptions(context, request.ip),
     )
     serve(app, passkeysApi.signIn, ({ body }) =>
         signInWithPasskey(context, body),
@@ -52,7 +52,7 @@ export function authRoutes(app: FastifyInstance): void {
         passkeys: await listPasskeys(db, caller.id),
     }))
     serve(app, passkeysApi.addOptions, ({ caller }) =>
-        optionsToAdd(context, caller.id),
+        createRegistrationOptions(context, caller.id),
     )
     serve(app, passkeysApi.add, ({ caller, body }) =>
         addPasskey(context, caller.id, body),
@@ -62,7 +62,9 @@ export function authRoutes(app: FastifyInstance): void {
         return OK_REPLY
     })
     serve(app, passkeysApi.androidAssociation, () =>
-        androidAssociation(settings),
+        getAndroidAssociation(settings),
     )
-    serve(app, passkeysApi.appleAssociation, () => appleAssociation(settings))
+    serve(app, passkeysApi.appleAssociation, () =>
+        getAppleAssociation(settings),
+    )
 }

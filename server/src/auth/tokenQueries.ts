@@ -8,7 +8,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres'
 import type { Revocation } from '../live/announce.ts'
 import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
-import type { Bearer } from './admit.ts'
+import type { Identity } from './admit.ts'
 import type { AccountTables } from './tables.ts'
 
 export async function insertToken(
@@ -18,14 +18,14 @@ export async function insertToken(
     await db.insertInto('tokens').values(token).execute()
 }
 
-export interface LiveToken extends Bearer {
+export interface ValidToken extends Identity {
     readonly hash: Buffer
     readonly expiresAt: Date
 }
 
-type TokenQuery = SelectQueryBuilder<Tables, 'tokens', LiveToken>
+type TokenQuery = SelectQueryBuilder<Tables, 'tokens', ValidToken>
 
-function liveTokens(db: Db, now: Date | Expression<Date>): TokenQuery {
+function validTokens(db: Db, now: Date | Expression<Date>): TokenQuery {
     return db
         .selectFrom('tokens')
         .select((from) => [
@@ -60,15 +60,15 @@ export function liveToken(
     hash: Buffer | Expression<Buffer>,
     now: Date | Expression<Date>,
 ): TokenQuery {
-    return liveTokens(db, now).where('hash', '=', hash)
+    return validTokens(db, now).where('hash', '=', hash)
 }
 
-export function selectLiveTokens(
+export function selectValidTokens(
     db: Db,
     hashes: readonly Buffer[],
     now: Date,
-): Promise<LiveToken[]> {
-    return liveTokens(db, now)
+): Promise<ValidToken[]> {
+    return validTokens(db, now)
         .where('hash', '=', sql<Buffer>`any(${hashes})`)
         .execute()
 }
@@ -77,9 +77,9 @@ export function selectLiveTokens(
 export async function extendTokens(
     db: Db,
     hashes: readonly Buffer[],
-    until: Date,
+    expiresAt: Date,
 ): Promise<void> {
-    const free = db
+    const unlocked = db
         .selectFrom('tokens')
         .select('hash')
         .where('hash', 'in', hashes)
@@ -87,31 +87,39 @@ export async function extendTokens(
         .skipLocked()
     await db
         .updateTable('tokens')
-        .set({ expires_at: until })
-        .where('hash', 'in', free)
+        .set({ expires_at: expiresAt })
+        .where('hash', 'in', unlocked)
         .execute()
 }
 
-export async function deleteTokens(db: Db, whose: Revocation): Promise<void> {
+export async function deleteTokens(
+    db: Db,
+    revocation: Revocation,
+): Promise<void> {
     await db
         .deleteFrom('tokens')
         .where((where) => {
-            if ('tokenHash' in whose)
-                return where('hash', '=', Buffer.from(whose.tokenHash, 'hex'))
-            if ('userId' in whose) return where('user_id', '=', whose.userId)
+            if ('tokenHash' in revocation)
+                return where(
+                    'hash',
+                    '=',
+                    Buffer.from(revocation.tokenHash, 'hex'),
+                )
+            if ('userId' in revocation)
+                return where('user_id', '=', revocation.userId)
             return where(
                 'user_id',
                 'in',
                 where
                     .selectFrom('users')
                     .select('id')
-                    .where('org_id', '=', whose.orgId),
+                    .where('org_id', '=', revocation.orgId),
             )
         })
         .execute()
 }
 
-export async function bindLooseTokens(
+export async function updateTokensWithoutUser(
     db: Db,
     email: string,
     userId: string,

@@ -3,9 +3,9 @@ import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
 
 /** The ids of the rows that have failed in this sweep. */
-export type Failed = readonly string[]
+export type FailedIds = readonly string[]
 
-export class RowFailure extends Error {
+export class RowError extends Error {
     readonly rowId: string
 
     constructor(rowId: string, cause: unknown) {
@@ -14,19 +14,22 @@ export class RowFailure extends Error {
     }
 }
 
-export function notAmong(failed: Failed, column: string): RawBuilder<boolean> {
+export function isNotIn(
+    failed: FailedIds,
+    column: string,
+): RawBuilder<boolean> {
     return sql`${sql.ref(column)} <> all(${failed}::uuid[])`
 }
 
 /** A condition that locks and picks the longest due rows of a queue, leaving out any that another process has locked. */
-export function dueRows(
+export function isDueInQueue(
     queue: keyof Tables,
     now: Date,
-    most: number,
+    limit: number,
 ): RawBuilder<boolean> {
     return sql`id = any(array(
         select id from ${sql.table(queue)} where due_at <= ${now}
-        order by due_at limit ${most} for update skip locked
+        order by due_at limit ${limit} for update skip locked
     ))`
 }
 
@@ -46,6 +49,6 @@ export async function fireNext<Row extends { readonly id: string }>(
             return 1
         })
         .catch((error: unknown) => {
-            throw row ? new RowFailure(row.id, error) : error
+            throw row ? new RowError(row.id, error) : error
         })
 }

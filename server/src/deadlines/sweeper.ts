@@ -1,7 +1,7 @@
-import { setTimeout as pause } from 'node:timers/promises'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { SECOND } from '@wardline/domain/time/units'
-import { type Context, emergencyContext } from '../platform/context.ts'
-import { type Failed, RowFailure } from './rows.ts'
+import { type Context, toEmergencyContext } from '../platform/context.ts'
+import { type FailedIds, RowError } from './rows.ts'
 
 /** One kind of deadline. It claims a bounded batch of due rows with `FOR UPDATE SKIP LOCKED`, and says how many. */
 export interface Deadline {
@@ -9,12 +9,12 @@ export interface Deadline {
     readonly fireDue: (
         context: Context,
         now: number,
-        failed: Failed,
+        failed: FailedIds,
     ) => Promise<number>
     /** Whether it runs on the connections kept for emergencies. */
     readonly emergency?: boolean
     /** How many of its sweeps may overlap, for a kind that waits on another server. Otherwise 1. */
-    readonly mostAtOnce?: number
+    readonly concurrency?: number
 }
 
 export interface Sweeper {
@@ -26,7 +26,7 @@ export interface Sweeper {
 }
 
 export function createSweeper(
-    usualContext: Context,
+    mainContext: Context,
     deadlines: readonly Deadline[],
 ): Sweeper {
     let stopping = new AbortController()
@@ -38,8 +38,8 @@ export function createSweeper(
         emergency,
     }: Deadline): Promise<void> {
         const context = emergency
-            ? emergencyContext(usualContext)
-            : usualContext
+            ? toEmergencyContext(mainContext)
+            : mainContext
         const failed: string[] = []
         while (!stopping.signal.aborted) {
             try {
@@ -50,7 +50,7 @@ export function createSweeper(
                     { err: error, deadline: name },
                     'deadline failed and stays due',
                 )
-                if (!(error instanceof RowFailure)) return
+                if (!(error instanceof RowError)) return
                 failed.push(error.rowId)
             }
         }
@@ -61,9 +61,9 @@ export function createSweeper(
         while (!stopping.signal.aborted) {
             const sweep = drain(deadline).finally(() => sweeps.delete(sweep))
             sweeps.add(sweep)
-            if (sweeps.size >= (deadline.mostAtOnce ?? 1))
+            if (sweeps.size >= (deadline.concurrency ?? 1))
                 await Promise.race(sweeps)
-            await pause(SECOND, undefined, { signal: stopping.signal }).catch(
+            await sleep(SECOND, undefined, { signal: stopping.signal }).catch(
                 () => undefined,
             )
         }

@@ -19,23 +19,23 @@ export type Revocation =
     | { readonly userId: string }
     | { readonly tokenHash: string }
 
-export interface FrameNotice {
+export interface FrameEvent {
     readonly audience: Audience
     readonly frame: ServerFrame
 }
 
 /** An alert's notice comes from a trigger on its table. */
-export type Notice =
+export type LiveEvent =
     | { readonly alert: StoredAlert }
-    | FrameNotice
+    | FrameEvent
     | { readonly revoked: Revocation }
 
-async function notify(db: Db, notice: Notice): Promise<void> {
-    await sql`select announce(${JSON.stringify(notice)})`.execute(db)
+async function notify(db: Db, event: LiveEvent): Promise<void> {
+    await sql`select announce(${JSON.stringify(event)})`.execute(db)
 }
 
 /** Reaches the audience's sockets on every process when the transaction commits, and never if it does not. */
-export function announce(
+export function publish(
     db: Db,
     audience: Audience,
     frame: ServerFrame,
@@ -44,29 +44,29 @@ export function announce(
 }
 
 /** Many frames in one statement. */
-export async function announceAll(
+export async function publishAll(
     db: Db,
-    notices: readonly FrameNotice[],
+    events: readonly FrameEvent[],
 ): Promise<void> {
-    await sql`select count(announce(notice)::text) from json_array_elements_text(${JSON.stringify(notices)}::json) as notice`.execute(
+    await sql`select count(announce(notice)::text) from json_array_elements_text(${JSON.stringify(events)}::json) as notice`.execute(
         db,
     )
 }
 
-export function announceRevocation(db: Db, revoked: Revocation): Promise<void> {
+export function publishRevocation(db: Db, revoked: Revocation): Promise<void> {
     return notify(db, { revoked })
 }
 
 /** Reads one connection's payloads. A long notice comes in pieces, and is null until its last. */
-export function noticeReader(): (payload: string) => Notice | null {
-    const pieces: string[] = []
+export function createEventParser(): (payload: string) => LiveEvent | null {
+    const chunks: string[] = []
     return (payload) => {
-        if (payload.startsWith('{')) return JSON.parse(payload) as Notice
-        const [, toCome, digits] = /^(\d+) (\w+) /.exec(payload) ?? []
-        if (!digits) throw new Error('The payload is not a notice.')
-        pieces.push(digits)
-        if (toCome !== '0') return null
-        const whole = Buffer.from(pieces.splice(0).join(''), 'hex')
-        return JSON.parse(whole.toString()) as Notice
+        if (payload.startsWith('{')) return JSON.parse(payload) as LiveEvent
+        const [, remaining, hex] = /^(\d+) (\w+) /.exec(payload) ?? []
+        if (!hex) throw new Error('The payload is not a notice.')
+        chunks.push(hex)
+        if (remaining !== '0') return null
+        const joined = Buffer.from(chunks.splice(0).join(''), 'hex')
+        return JSON.parse(joined.toString()) as LiveEvent
     }
 }

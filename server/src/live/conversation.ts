@@ -2,21 +2,21 @@ import type { WebSocket } from '@fastify/websocket'
 import { type ClientFrame, clientFrame } from '@wardline/domain/live/frames'
 import type { Language } from '@wardline/domain/locales/languages'
 import type { Context } from '../platform/context.ts'
-import { bodyOfRefusal } from '../platform/errorReplies.ts'
-import { Refusal } from '../platform/httpError.ts'
+import { toErrorReply } from '../platform/errorReplies.ts'
+import { HttpError } from '../platform/httpError.ts'
 import type { Hub } from './hub.ts'
-import { encode, Line } from './line.ts'
+import { encodeFrame, ClientSocket } from './line.ts'
 import type { ConnectionTimings } from '../platform/connectionTimings.ts'
 
-export const MOST_FRAMES_A_HEARTBEAT = 50
+export const MAX_FRAMES_PER_HEARTBEAT = 50
 
-interface Surroundings {
+interface SessionDeps {
     readonly context: Context
     readonly hub: Hub
     readonly timings: ConnectionTimings
 }
 
-function frameIn(data: Buffer): ClientFrame | undefined {
+function parseFrame(data: Buffer): ClientFrame | undefined {
     try {
         return clientFrame.parse(JSON.parse(data.toString()))
     } catch {
@@ -25,73 +25,77 @@ function frameIn(data: Buffer): ClientFrame | undefined {
 }
 
 /** Answers what one client sends, and keeps its heartbeat. */
-export function converse(
-    { context: { clock, log }, hub, timings }: Surroundings,
+export function startSocketSession(
+    { context: { clock, log }, hub, timings }: SessionDeps,
     socket: WebSocket,
     language: Language,
-): Line {
-    const line = new Line(socket)
-    let greeted = false
-    let framesThisBeat = 0
-    let quietBeats = 0
+): ClientSocket {
+    const client = new ClientSocket(socket)
+    let gotHello = false
+    let framesSinceHeartbeat = 0
+    let silentHeartbeats = 0
 
-    const helloDeadline = setTimeout(() => {
-        dismiss(new Refusal(408, 'helloFirst'))
+    const helloTimer = setTimeout(() => {
+        closeWithError(new HttpError(408, 'helloFirst'))
     }, timings.helloTimeout)
     // Each socket has its own timers, so thousands of heartbeats never fall in one turn of the event loop.
-    const heartbeat = setInterval(beat, timings.heartbeatInterval)
-    const recheck = setInterval(() => {
-        hub.recheck(line)
+    const heartbeatTimer = setInterval(sendHeartbeat, timings.heartbeatInterval)
+    const tokenTimer = setInterval(() => {
+        hub.recheckToken(client)
     }, timings.tokenCheckInterval)
 
-    function refuse(refusal: Refusal): void {
-        line.say({ type: 'error', ...bodyOfRefusal(refusal, language) })
+    function sendError(error: HttpError): void {
+        client.sendNow({ type: 'error', ...toErrorReply(error, language) })
     }
 
-    function dismiss(cause: unknown): void {
-        if (cause instanceof Refusal) {
-            refuse(cause)
-            line.close(cause.status === 401 ? 'signedOut' : 'brokeTheRules')
+    function closeWithError(cause: unknown): void {
+        if (cause instanceof HttpError) {
+            sendError(cause)
+            client.close(cause.status === 401 ? 'signedOut' : 'brokeTheRules')
         } else {
             log.warn({ err: cause }, 'a hello could not be answered')
-            line.close('tryAgain')
+            client.close('tryAgain')
         }
     }
 
-    function beat(): void {
-        framesThisBeat = 0
-        quietBeats++
-        if (quietBeats * timings.heartbeatInterval > timings.clientTimeout)
+    function sendHeartbeat(): void {
+        framesSinceHeartbeat = 0
+        silentHeartbeats++
+        if (
+            silentHeartbeats * timings.heartbeatInterval >
+            timings.clientTimeout
+        )
             socket.terminate()
         // A heartbeat tells the client that it is missing nothing.
-        else if (hub.isListening && !line.isHolding)
-            line.say({ type: 'heartbeat', now: clock.now() })
+        else if (hub.isListening && !client.isBuffering)
+            client.sendNow({ type: 'heartbeat', now: clock.now() })
     }
 
-    function answer(frame: ClientFrame | undefined): void {
-        if (!frame || (greeted && frame.type === 'hello'))
-            refuse(new Refusal(400, 'malformedFrame'))
+    function handleFrame(frame: ClientFrame | undefined): void {
+        if (!frame || (gotHello && frame.type === 'hello'))
+            sendError(new HttpError(400, 'malformedFrame'))
         else if (frame.type === 'hello') {
-            greeted = true
-            clearTimeout(helloDeadline)
-            hub.subscribe(line, frame.token).catch(dismiss)
-        } else if (!greeted) refuse(new Refusal(400, 'helloFirst'))
-        else if (frame.type === 'push.test') line.deliver(encode(frame))
+            gotHello = true
+            clearTimeout(helloTimer)
+            hub.subscribe(client, frame.token).catch(closeWithError)
+        } else if (!gotHello) sendError(new HttpError(400, 'helloFirst'))
+        else if (frame.type === 'push.test')
+            client.sendEvent(encodeFrame(frame))
     }
 
     socket.on('message', (data: Buffer) => {
-        if (!line.isOpen) return
-        quietBeats = 0
-        if (++framesThisBeat > MOST_FRAMES_A_HEARTBEAT)
-            dismiss(new Refusal(429, 'tooManyFrames'))
-        else answer(frameIn(data))
+        if (!client.isOpen) return
+        silentHeartbeats = 0
+        if (++framesSinceHeartbeat > MAX_FRAMES_PER_HEARTBEAT)
+            closeWithError(new HttpError(429, 'tooManyFrames'))
+        else handleFrame(parseFrame(data))
     })
     socket.on('close', () => {
-        clearTimeout(helloDeadline)
-        clearInterval(heartbeat)
-        clearInterval(recheck)
-        hub.unsubscribe(line)
+        clearTimeout(helloTimer)
+        clearInterval(heartbeatTimer)
+        clearInterval(tokenTimer)
+        hub.unsubscribe(client)
     })
-    if (!hub.isListening) line.close('tryAgain')
-    return line
+    if (!hub.isListening) client.close('tryAgain')
+    return client
 }

@@ -1,45 +1,49 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { ServerFrame } from '@wardline/domain/live/frames'
-import { currentAlerts, currentAlertsOfEach } from '../alerts/inbox.ts'
-import { alertOf, type StoredAlert } from '../alerts/wire.ts'
-import type { TokenLookUp } from '../auth/admit.ts'
-import { bearersInGroups, hashOfToken } from '../tokens/operations.ts'
+import {
+    listCurrentAlerts,
+    listCurrentAlertsByPatroller,
+} from '../alerts/inbox.ts'
+import { toAlert, type StoredAlert } from '../alerts/wire.ts'
+import type { TokenLookup } from '../auth/admit.ts'
+import { createGroupedTokenLookup, hashToken } from '../tokens/operations.ts'
 import type { Context } from '../platform/context.ts'
-import { inGroups } from '../platform/groups.ts'
-import { Refusal } from '../platform/httpError.ts'
-import type { Audience, Notice } from './announce.ts'
-import { encode, type Line } from './line.ts'
-import type { Hearer } from './listener.ts'
-import { presenceRecorder } from './presence.ts'
-import { isDesk, Roster, type Subscriber } from './roster.ts'
+import { groupCalls } from '../platform/groups.ts'
+import { HttpError } from '../platform/httpError.ts'
+import type { Audience, LiveEvent } from './announce.ts'
+import { encodeFrame, type ClientSocket } from './line.ts'
+import type { ListenHandlers } from './listener.ts'
+import { createPresenceRecorder } from './presence.ts'
+import { isDesk, SubscriberIndex, type Subscriber } from './roster.ts'
 import type { ConnectionTimings } from '../platform/connectionTimings.ts'
 
-export const MOST_SOCKETS_A_USER = 20
-const PATROLLERS_CAUGHT_UP_AT_ONCE = 100
+export const MAX_SOCKETS_PER_USER = 20
+const MAX_CONCURRENT_SNAPSHOTS = 100
 
 /** Passes what this process hears from PostgreSQL to its sockets, and makes up for what it did not hear. */
-export class Hub implements Hearer {
+export class Hub implements ListenHandlers {
     readonly recordPresence: () => Promise<void>
     readonly #context: Context
     readonly #timings: ConnectionTimings
     // When a process dies, all its phones say hello at once. With a query each, the desks would wait behind them.
-    readonly #bearerOf: TokenLookUp
-    readonly #alertsOfPatroller: (id: string) => Promise<Alert[]>
-    readonly #roster = new Roster()
-    readonly #subscribers = new Map<Line, Subscriber>()
+    readonly #findIdentity: TokenLookup
+    readonly #listPatrollerAlerts: (id: string) => Promise<Alert[]>
+    readonly #index = new SubscriberIndex()
+    readonly #subscribers = new Map<ClientSocket, Subscriber>()
     #listening = false
-    #grace: NodeJS.Timeout | undefined
+    #listenLostTimer: NodeJS.Timeout | undefined
 
     constructor(context: Context, timings: ConnectionTimings) {
         this.#context = context
         this.#timings = timings
-        this.#bearerOf = bearersInGroups(context)
-        this.#alertsOfPatroller = inGroups({
-            work: (ids: string[]) => currentAlertsOfEach(context.db, ids),
-            capacity: PATROLLERS_CAUGHT_UP_AT_ONCE,
+        this.#findIdentity = createGroupedTokenLookup(context)
+        this.#listPatrollerAlerts = groupCalls({
+            work: (ids: string[]) =>
+                listCurrentAlertsByPatroller(context.db, ids),
+            maxSize: MAX_CONCURRENT_SNAPSHOTS,
         })
-        this.recordPresence = presenceRecorder(context, () =>
-            this.#roster.deskSockets(),
+        this.recordPresence = createPresenceRecorder(context, () =>
+            this.#index.listDeskSockets(),
         )
     }
 
@@ -48,111 +52,124 @@ export class Hub implements Hearer {
     }
 
     /** Answers a hello with a snapshot, or closes the line. */
-    async subscribe(line: Line, token: string): Promise<void> {
-        const member = (await this.#bearerOf(token))?.member
-        if (!member) throw new Refusal(401, 'signInNeeded')
-        if (this.#roster.ofUser(member.id).length >= MOST_SOCKETS_A_USER)
-            throw new Refusal(429, 'tooManySockets', {
-                max: MOST_SOCKETS_A_USER,
+    async subscribe(client: ClientSocket, token: string): Promise<void> {
+        const member = (await this.#findIdentity(token))?.member
+        if (!member) throw new HttpError(401, 'signInNeeded')
+        if (this.#index.listByUser(member.id).length >= MAX_SOCKETS_PER_USER)
+            throw new HttpError(429, 'tooManySockets', {
+                max: MAX_SOCKETS_PER_USER,
             })
-        if (!this.#listening) line.close('tryAgain')
-        if (!line.isOpen) return
-        const tokenHash = hashOfToken(token).toString('hex')
-        const subscriber = { line, member, token, tokenHash }
-        this.#subscribers.set(line, subscriber)
-        this.#roster.add(subscriber)
-        await this.#catchUp(subscriber)
+        if (!this.#listening) client.close('tryAgain')
+        if (!client.isOpen) return
+        const tokenHash = hashToken(token).toString('hex')
+        const subscriber = { client, member, token, tokenHash }
+        this.#subscribers.set(client, subscriber)
+        this.#index.add(subscriber)
+        await this.#sendSnapshot(subscriber)
     }
 
-    unsubscribe(line: Line): void {
-        const subscriber = this.#subscribers.get(line)
+    unsubscribe(client: ClientSocket): void {
+        const subscriber = this.#subscribers.get(client)
         if (!subscriber) return
-        this.#subscribers.delete(line)
-        this.#roster.remove(subscriber)
-        if (isDesk(subscriber)) void this.#orClose(line, this.recordPresence())
+        this.#subscribers.delete(client)
+        this.#index.remove(subscriber)
+        if (isDesk(subscriber))
+            void this.#closeOnError(client, this.recordPresence())
     }
 
-    recheck(line: Line): void {
-        const subscriber = this.#subscribers.get(line)
-        if (subscriber) void this.#orClose(line, this.#checkToken(subscriber))
+    recheckToken(client: ClientSocket): void {
+        const subscriber = this.#subscribers.get(client)
+        if (subscriber)
+            void this.#closeOnError(client, this.#checkToken(subscriber))
     }
 
-    onNotice(notice: Notice): void {
-        if ('alert' in notice) this.#publishAlert(notice.alert)
-        else if ('frame' in notice) this.#publish(notice.audience, notice.frame)
+    onEvent(event: LiveEvent): void {
+        if ('alert' in event) this.#sendAlert(event.alert)
+        else if ('frame' in event) this.#send(event.audience, event.frame)
         else
-            for (const { line } of this.#roster.revokedBy(notice.revoked))
-                line.close('signedOut')
+            for (const { client } of this.#index.listRevoked(event.revoked))
+                client.close('signedOut')
     }
 
     onListening(): void {
         this.#listening = true
-        clearTimeout(this.#grace)
-        const everyone = this.#roster.everyone()
-        for (const desk of everyone.filter(isDesk)) void this.#catchUp(desk)
+        clearTimeout(this.#listenLostTimer)
+        const subscribers = this.#index.listAll()
+        for (const desk of subscribers.filter(isDesk))
+            void this.#sendSnapshot(desk)
         // Thousands of patrollers share one queue, so that they do not hold up the event loop.
-        const patrollers = everyone.filter((one) => !isDesk(one)).values()
-        for (let lane = 0; lane < PATROLLERS_CAUGHT_UP_AT_ONCE; lane++)
-            void this.#catchUpInTurn(patrollers)
+        const patrollers = subscribers
+            .filter((subscriber) => !isDesk(subscriber))
+            .values()
+        for (let worker = 0; worker < MAX_CONCURRENT_SNAPSHOTS; worker++)
+            void this.#sendSnapshots(patrollers)
     }
 
-    onDeaf(): void {
+    onListenLost(): void {
         if (!this.#listening) return
         this.#listening = false
-        this.#grace = setTimeout(() => {
-            for (const line of this.#subscribers.keys()) line.close('tryAgain')
+        this.#listenLostTimer = setTimeout(() => {
+            for (const client of this.#subscribers.keys())
+                client.close('tryAgain')
         }, this.#timings.listenLostTimeout).unref()
     }
 
-    #publishAlert(row: StoredAlert): void {
-        const caller = row.type === 'emergency' ? row.patroller_id : null
-        this.#publish(
-            { orgId: row.org_id, desks: true, userIds: caller ? [caller] : [] },
+    #sendAlert(row: StoredAlert): void {
+        const patrollerId = row.type === 'emergency' ? row.patroller_id : null
+        this.#send(
+            {
+                orgId: row.org_id,
+                desks: true,
+                userIds: patrollerId ? [patrollerId] : [],
+            },
             {
                 type: row.version === 1 ? 'alert.created' : 'alert.updated',
-                alert: alertOf(row),
+                alert: toAlert(row),
             },
         )
     }
 
-    #publish(audience: Audience, frame: ServerFrame): void {
+    #send(audience: Audience, frame: ServerFrame): void {
         const roleMayDiffer =
             frame.type === 'account.changed' && audience.userIds !== 'everyone'
-        let event: Buffer | undefined
-        for (const { line } of this.#roster.inAudience(audience)) {
-            event ??= encode(frame)
-            line.deliver(event)
-            if (roleMayDiffer) this.recheck(line)
+        let encoded: Buffer | undefined
+        for (const { client } of this.#index.listAudience(audience)) {
+            encoded ??= encodeFrame(frame)
+            client.sendEvent(encoded)
+            if (roleMayDiffer) this.recheckToken(client)
         }
     }
 
-    async #checkToken({ line, member, token }: Subscriber): Promise<void> {
-        const current = (await this.#bearerOf(token))?.member
-        if (current?.id !== member.id) line.close('signedOut')
-        else if (current.role !== member.role) line.close('roleChanged')
+    async #checkToken({ client, member, token }: Subscriber): Promise<void> {
+        const current = (await this.#findIdentity(token))?.member
+        if (current?.id !== member.id) client.close('signedOut')
+        else if (current.role !== member.role) client.close('roleChanged')
     }
 
-    #catchUp(subscriber: Subscriber): Promise<void> {
+    #sendSnapshot(subscriber: Subscriber): Promise<void> {
         const { db, clock } = this.#context
-        const { line, member } = subscriber
-        const sending = line.sendSnapshot(async () => {
+        const { client, member } = subscriber
+        const sending = client.sendSnapshot(async () => {
             // A revocation may have gone by unheard: while LISTEN was down, or just before this line was on the roster.
             await this.#checkToken(subscriber)
             if (isDesk(subscriber)) await this.recordPresence()
             const alerts = await (isDesk(subscriber)
-                ? currentAlerts(db, member)
-                : this.#alertsOfPatroller(member.id))
+                ? listCurrentAlerts(db, member)
+                : this.#listPatrollerAlerts(member.id))
             return { type: 'snapshot', now: clock.now(), alerts }
         })
-        return this.#orClose(line, sending)
+        return this.#closeOnError(client, sending)
     }
 
-    async #catchUpInTurn(queue: Iterable<Subscriber>): Promise<void> {
+    async #sendSnapshots(queue: Iterable<Subscriber>): Promise<void> {
         for (const subscriber of queue)
-            if (subscriber.line.isOpen) await this.#catchUp(subscriber)
+            if (subscriber.client.isOpen) await this.#sendSnapshot(subscriber)
     }
 
-    async #orClose(line: Line, work: Promise<void>): Promise<void> {
+    async #closeOnError(
+        client: ClientSocket,
+        work: Promise<void>,
+    ): Promise<void> {
         try {
             await work
         } catch (error) {
@@ -160,7 +177,7 @@ export class Hub implements Hearer {
                 { err: error },
                 'a socket could not be served',
             )
-            line.close('tryAgain')
+            client.close('tryAgain')
         }
     }
 }

@@ -5,7 +5,7 @@ import { expect, onTestFinished, test } from 'vitest'
 import { WebSocketServer } from 'ws'
 import { openLiveWithoutHello } from '../../../dev/server/fixtures/liveClient.ts'
 import { LOOPBACK } from '../../../dev/server/ports.ts'
-import { encode, Line } from './line.ts'
+import { encodeFrame, ClientSocket } from './line.ts'
 
 async function openLine() {
     const server = new WebSocketServer({ host: LOOPBACK, port: 0 })
@@ -17,7 +17,7 @@ async function openLine() {
         await client.close()
         server.close()
     })
-    return { client, line: new Line([...server.clients][0]!) }
+    return { client, line: new ClientSocket([...server.clients][0]!) }
 }
 
 function snapshot(now: number): ServerFrame {
@@ -29,7 +29,7 @@ test('an event during the reading of a snapshot follows it, also on a line that 
     await line.sendSnapshot(() => Promise.resolve(snapshot(1)))
 
     await line.sendSnapshot(() => {
-        line.deliver(encode({ type: 'rounds.changed' }))
+        line.sendEvent(encodeFrame({ type: 'rounds.changed' }))
         return Promise.resolve(snapshot(2))
     })
 
@@ -49,7 +49,7 @@ test('a slow snapshot never lands on one that was begun later', async () => {
     await line.sendSnapshot(() => Promise.resolve(snapshot(2)))
     slow.resolve(snapshot(1))
     await overtaken
-    line.deliver(encode({ type: 'push.test' }))
+    line.sendEvent(encodeFrame({ type: 'push.test' }))
 
     await client.next('push.test')
     expect(client.frames).toEqual([snapshot(2), { type: 'push.test' }])
@@ -61,15 +61,15 @@ test.each(['sent', 'held'])(
         const { client, line } = await openLine()
         if (fate === 'sent')
             await line.sendSnapshot(() => Promise.resolve(snapshot(1)))
-        const megabyte = encode({
+        const megabyte = encodeFrame({
             type: 'error',
             error: { code: 'filler', message: 'x'.repeat(2 ** 20) },
         })
 
         // The client shares this thread, so it reads nothing meanwhile.
-        line.deliver(megabyte)
+        line.sendEvent(megabyte)
         expect(line.isOpen).toBe(true)
-        for (let sent = 0; sent < 64; sent++) line.deliver(megabyte)
+        for (let sent = 0; sent < 64; sent++) line.sendEvent(megabyte)
 
         expect(line.isOpen).toBe(false)
         expect(await client.closed).toBe(1006)

@@ -5,8 +5,8 @@ import {
 } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
 
-const MOST_UNSENT_BYTES = 4 * 1024 * 1024
-const GOODBYE_WITHIN = 2 * SECOND
+const MAX_UNSENT_BYTES = 4 * 1024 * 1024
+const CLOSE_TIMEOUT = 2 * SECOND
 
 export const CLOSE_CODES = {
     shuttingDown: 1001,
@@ -17,16 +17,16 @@ export const CLOSE_CODES = {
 }
 export type CloseReason = keyof typeof CLOSE_CODES
 
-export function encode(frame: ServerFrame): Buffer {
+export function encodeFrame(frame: ServerFrame): Buffer {
     return Buffer.from(JSON.stringify(frame))
 }
 
 /** The sending half of one socket. Events are held back until the snapshot that they follow has gone. */
-export class Line {
+export class ClientSocket {
     readonly #socket: WebSocket
-    #held: Buffer[] | null = []
-    #heldBytes = 0
-    #snapshotsBegun = 0
+    #buffered: Buffer[] | null = []
+    #bufferedBytes = 0
+    #latestSnapshotId = 0
 
     constructor(socket: WebSocket) {
         this.#socket = socket
@@ -36,34 +36,34 @@ export class Line {
         return this.#socket.readyState === this.#socket.OPEN
     }
 
-    get isHolding(): boolean {
-        return this.#held !== null
+    get isBuffering(): boolean {
+        return this.#buffered !== null
     }
 
     /** Sends at once, past whatever is held. */
-    say(frame: ServerFrame): void {
-        if (this.#keepsUp()) this.#write(encode(frame))
+    sendNow(frame: ServerFrame): void {
+        if (this.#checkBackpressure()) this.#write(encodeFrame(frame))
     }
 
-    deliver(event: Buffer): void {
-        if (!this.#keepsUp()) return
-        if (this.#held) {
-            this.#held.push(event)
-            this.#heldBytes += event.length
+    sendEvent(event: Buffer): void {
+        if (!this.#checkBackpressure()) return
+        if (this.#buffered) {
+            this.#buffered.push(event)
+            this.#bufferedBytes += event.length
         } else this.#write(event)
     }
 
     /** Holds events, reads a snapshot, sends it and releases them. A snapshot begun later takes this one's place. */
     async sendSnapshot(read: () => Promise<ServerFrame>): Promise<void> {
-        this.#held ??= []
-        const held = this.#held
-        const mine = ++this.#snapshotsBegun
+        this.#buffered ??= []
+        const buffered = this.#buffered
+        const snapshotId = ++this.#latestSnapshotId
         const snapshot = await read()
-        if (mine !== this.#snapshotsBegun) return
-        this.#held = null
-        this.#heldBytes = 0
-        this.say(snapshot)
-        for (const event of held) this.deliver(event)
+        if (snapshotId !== this.#latestSnapshotId) return
+        this.#buffered = null
+        this.#bufferedBytes = 0
+        this.sendNow(snapshot)
+        for (const event of buffered) this.sendEvent(event)
     }
 
     close(reason: CloseReason): void {
@@ -71,12 +71,15 @@ export class Line {
         this.#socket.close(CLOSE_CODES[reason], reason)
         setTimeout(() => {
             this.#socket.terminate()
-        }, GOODBYE_WITHIN).unref()
+        }, CLOSE_TIMEOUT).unref()
     }
 
     /** A client that is too slow to read is dropped, and gets a snapshot when it comes back. */
-    #keepsUp(): boolean {
-        if (this.#socket.bufferedAmount + this.#heldBytes > MOST_UNSENT_BYTES)
+    #checkBackpressure(): boolean {
+        if (
+            this.#socket.bufferedAmount + this.#bufferedBytes >
+            MAX_UNSENT_BYTES
+        )
             this.#socket.terminate()
         return this.isOpen
     }

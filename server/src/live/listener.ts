@@ -1,37 +1,37 @@
-import { setTimeout as pause } from 'node:timers/promises'
+import { setTimeout as sleep } from 'node:timers/promises'
 import type { Context } from '../platform/context.ts'
-import { LIVE_CHANNEL, type Notice, noticeReader } from './announce.ts'
+import { LIVE_CHANNEL, type LiveEvent, createEventParser } from './announce.ts'
 import { repeat } from './repeat.ts'
 import type { ConnectionTimings } from '../platform/connectionTimings.ts'
 
-export interface Hearer {
-    readonly onNotice: (notice: Notice) => void
+export interface ListenHandlers {
+    readonly onEvent: (event: LiveEvent) => void
     /** Everything that commits from now on will be heard. What came before may not have been. */
     readonly onListening: () => void
     /** The connection was lost, or another try at it failed. */
-    readonly onDeaf: () => void
+    readonly onListenLost: () => void
 }
 
 /** Keeps a LISTEN connection, and replaces one that ends or stops answering. Resolves, after the first try, to its stop. */
-export async function keepListening(
+export async function startListener(
     { database, log }: Context,
     timings: ConnectionTimings,
-    hearer: Hearer,
+    handlers: ListenHandlers,
 ): Promise<() => Promise<void>> {
-    const firstTry = Promise.withResolvers<null>()
+    const firstAttempt = Promise.withResolvers<null>()
 
-    async function listenUntilLost(stopping: AbortSignal): Promise<void> {
+    async function listenUntilLost(stopSignal: AbortSignal): Promise<void> {
         const lost = new AbortController()
-        const signal = AbortSignal.any([lost.signal, stopping])
-        const read = noticeReader()
+        const signal = AbortSignal.any([lost.signal, stopSignal])
+        const parse = createEventParser()
         const client = await database.connectListener(timings.listenTimeout)
         client.on('error', (error) => {
             lost.abort(error)
         })
         client.on('notification', ({ payload = '' }) => {
             try {
-                const notice = read(payload)
-                if (notice) hearer.onNotice(notice)
+                const event = parse(payload)
+                if (event) handlers.onEvent(event)
             } catch (error) {
                 // Starting again sends every client a snapshot, which makes up for this notice.
                 lost.abort(error)
@@ -39,10 +39,10 @@ export async function keepListening(
         })
         try {
             await client.query(`listen ${LIVE_CHANNEL}`)
-            hearer.onListening()
-            firstTry.resolve(null)
+            handlers.onListening()
+            firstAttempt.resolve(null)
             for (;;) {
-                await pause(timings.probeInterval, undefined, { signal })
+                await sleep(timings.probeInterval, undefined, { signal })
                 await client.query('select 1')
             }
         } finally {
@@ -57,10 +57,10 @@ export async function keepListening(
         listenUntilLost,
         (error) => {
             log.warn({ err: error }, 'LISTEN is down')
-            hearer.onDeaf()
-            firstTry.resolve(null)
+            handlers.onListenLost()
+            firstAttempt.resolve(null)
         },
     )
-    await firstTry.promise
+    await firstAttempt.promise
     return stop
 }

@@ -2,9 +2,9 @@ import type { Context } from '../platform/context.ts'
 import { type DeskSignIn, replacePresence } from './queries.ts'
 
 export {
-    deskIsConnected,
-    notePollingDesk,
-    PRESENCE_LIFE,
+    anyDeskPresent as deskIsConnected,
+    upsertPollingDesk as notePollingDesk,
+    PRESENCE_TTL as PRESENCE_LIFE,
     presentSignIns,
 } from './queries.ts'
 
@@ -12,9 +12,9 @@ export {
  * Gives the function that records whose desks have a socket on this process.
  * Writes go one at a time, so an older list never lands on a newer one, and waiting callers share the next.
  */
-export function presenceRecorder(
+export function createPresenceRecorder(
     { db, database, clock }: Context,
-    deskSockets: () => DeskSignIn[],
+    getDeskSockets: () => DeskSignIn[],
 ): () => Promise<void> {
     let running: Promise<unknown> = Promise.resolve()
     let next: Promise<void> | null = null
@@ -22,7 +22,7 @@ export function presenceRecorder(
 
     async function write(): Promise<void> {
         next = null
-        const sockets = deskSockets()
+        const sockets = getDeskSockets()
         mayHaveOpenRows ||= sockets.length > 0
         if (!mayHaveOpenRows) return
         await replacePresence(

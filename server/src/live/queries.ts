@@ -3,7 +3,7 @@ import { type Expression, type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 
 /** A process that has not renewed its rows for this long is taken for dead, and its desks with it. */
-export const PRESENCE_LIFE = 3 * HEARTBEAT_INTERVAL
+export const PRESENCE_TTL = 3 * HEARTBEAT_INTERVAL
 
 /** One sign-in of an operator or admin. */
 export interface DeskSignIn {
@@ -19,9 +19,9 @@ export async function replacePresence(
     sockets: readonly DeskSignIn[],
     now: Date,
 ): Promise<void> {
-    const each = (field: keyof DeskSignIn): unknown[] =>
+    const column = (field: keyof DeskSignIn): unknown[] =>
         sockets.map((socket) => socket[field])
-    const isOpenHere = sql`process_id = ${processId} and token_hash = any(${each('tokenHash')})`
+    const isOpenHere = sql`process_id = ${processId} and token_hash = any(${column('tokenHash')})`
     const wasOpenHere = sql`process_id = ${processId} and sockets > 0`
     await sql`
         with closed as (
@@ -32,14 +32,14 @@ export async function replacePresence(
         )
         insert into desk_presence (org_id, user_id, token_hash, sockets, process_id, seen_at)
         select socket.*, count(*), ${processId}, ${now}
-        from unnest(${each('orgId')}::uuid[], ${each('userId')}::uuid[], ${each('tokenHash')}::bytea[])
+        from unnest(${column('orgId')}::uuid[], ${column('userId')}::uuid[], ${column('tokenHash')}::bytea[])
             as socket (org_id, user_id, token_hash)
         group by org_id, user_id, token_hash
         on conflict (org_id, token_hash, process_id) do update set sockets = excluded.sockets, seen_at = excluded.seen_at
     `.execute(db)
 }
 
-export interface PresenceQuestion {
+export interface PresenceParams {
     readonly orgId: string | Expression<unknown>
     /** The process that asks. It is plainly alive, so its own rows hold whatever the clock has done. */
     readonly processId: string | Expression<unknown>
@@ -48,49 +48,47 @@ export interface PresenceQuestion {
 
 function isRecent(
     column: 'seen_at' | 'polled_at',
-    { now }: PresenceQuestion,
+    { now }: PresenceParams,
 ): RawBuilder<boolean> {
-    return sql`(${sql.ref(column)} > ${now}::timestamptz - ${sql.lit(PRESENCE_LIFE)} * interval '1 millisecond') is true`
+    return sql`(${sql.ref(column)} > ${now}::timestamptz - ${sql.lit(PRESENCE_TTL)} * interval '1 millisecond') is true`
 }
 
-function hasSocket(question: PresenceQuestion): RawBuilder<boolean> {
-    return sql`sockets > 0 and (process_id = ${question.processId} or ${isRecent('seen_at', question)})`
+function hasSocket(params: PresenceParams): RawBuilder<boolean> {
+    return sql`sockets > 0 and (process_id = ${params.processId} or ${isRecent('seen_at', params)})`
 }
 
-function isPresent(question: PresenceQuestion): RawBuilder<boolean> {
-    return sql`desk_presence.org_id = ${question.orgId} and (${hasSocket(question)} or ${isRecent('polled_at', question)})`
+function isPresent(params: PresenceParams): RawBuilder<boolean> {
+    return sql`desk_presence.org_id = ${params.orgId} and (${hasSocket(params)} or ${isRecent('polled_at', params)})`
 }
 
 /** Whether the organisation has a desk that has a socket on any process or is polling, as a condition for a query. */
-export function deskIsConnected(
-    question: PresenceQuestion,
-): RawBuilder<boolean> {
-    return sql`exists (select from desk_presence where ${isPresent(question)})`
+export function anyDeskPresent(params: PresenceParams): RawBuilder<boolean> {
+    return sql`exists (select from desk_presence where ${isPresent(params)})`
 }
 
 /** The sign-ins of those desks, as a table for a query. */
-export function presentSignIns(question: PresenceQuestion): RawBuilder<{
+export function presentSignIns(params: PresenceParams): RawBuilder<{
     user_id: string
     token_hash: Buffer
     sockets: number
 }> {
     return sql`(
-        select user_id, token_hash, coalesce(sum(sockets) filter (where ${hasSocket(question)}), 0) as sockets
-        from desk_presence where ${isPresent(question)}
+        select user_id, token_hash, coalesce(sum(sockets) filter (where ${hasSocket(params)}), 0) as sockets
+        from desk_presence where ${isPresent(params)}
         group by user_id, token_hash
     )`
 }
 
 /** A desk was heard from over HTTP. Where it has no socket, that makes it present for a while. */
-export async function notePollingDesk(
+export async function upsertPollingDesk(
     db: Db,
-    heard: DeskSignIn & PresenceQuestion,
+    desk: DeskSignIn & PresenceParams,
 ): Promise<void> {
-    const { orgId, userId, tokenHash, processId, now } = heard
+    const { orgId, userId, tokenHash, processId, now } = desk
     await sql`
         insert into desk_presence (org_id, user_id, token_hash, sockets, process_id, seen_at, polled_at)
         select ${orgId}, ${userId}, ${tokenHash}, 0, ${processId}, ${now}, ${now}
-        where not exists (select from ${presentSignIns(heard)} present where token_hash = ${tokenHash} and sockets > 0)
+        where not exists (select from ${presentSignIns(desk)} present where token_hash = ${tokenHash} and sockets > 0)
         on conflict (org_id, token_hash, process_id) do update set seen_at = excluded.seen_at, polled_at = excluded.polled_at
     `.execute(db)
 }

@@ -1,10 +1,10 @@
-import { setTimeout as pause } from 'node:timers/promises'
+import { setTimeout as sleep } from 'node:timers/promises'
 
 /** Runs the work now, and again after each rest. The function that it returns stops it, and waits for it. */
 export function repeat(
-    rest: number,
+    interval: number,
     work: (stopping: AbortSignal) => Promise<unknown>,
-    onFailure: (error: unknown) => void,
+    onError: (error: unknown) => void,
 ): () => Promise<void> {
     const stopping = new AbortController()
     const { signal } = stopping
@@ -12,9 +12,9 @@ export function repeat(
     async function loop(): Promise<void> {
         while (!signal.aborted) {
             await work(signal).catch((error: unknown) => {
-                if (!signal.aborted) onFailure(error)
+                if (!signal.aborted) onError(error)
             })
-            await pause(rest, undefined, { signal }).catch(() => undefined)
+            await sleep(interval, undefined, { signal }).catch(() => undefined)
         }
     }
 

@@ -1,12 +1,12 @@
 import { ROLES_WITH_ACCESS } from '@wardline/domain/api/endpoint'
 import type { Member } from '../auth/admit.ts'
 import type { Audience, Revocation } from './announce.ts'
-import type { Line } from './line.ts'
+import type { ClientSocket } from './line.ts'
 import type { DeskSignIn } from './queries.ts'
 
 /** A socket whose hello was accepted. */
 export interface Subscriber {
-    readonly line: Line
+    readonly client: ClientSocket
     readonly member: Member
     readonly token: string
     readonly tokenHash: string
@@ -16,50 +16,50 @@ export function isDesk({ member }: Subscriber): boolean {
     return ROLES_WITH_ACCESS.desk.includes(member.role)
 }
 
-class Groups extends Map<string, Set<Subscriber>> {
-    join(key: string, subscriber: Subscriber): void {
+class SubscriberSets extends Map<string, Set<Subscriber>> {
+    addTo(key: string, subscriber: Subscriber): void {
         this.set(key, (this.get(key) ?? new Set<Subscriber>()).add(subscriber))
     }
 
-    leave(key: string, subscriber: Subscriber): void {
+    removeFrom(key: string, subscriber: Subscriber): void {
         const group = this.get(key)
         group?.delete(subscriber)
         if (group?.size === 0) this.delete(key)
     }
 
-    of(key: string): Subscriber[] {
+    list(key: string): Subscriber[] {
         return [...(this.get(key) ?? [])]
     }
 }
 
 /** This process's subscribers, indexed so that reaching the desks costs nothing for each patroller connected. */
-export class Roster {
-    readonly #byOrg = new Groups()
-    readonly #desksByOrg = new Groups()
-    readonly #byUser = new Groups()
-    readonly #byToken = new Groups()
+export class SubscriberIndex {
+    readonly #byOrg = new SubscriberSets()
+    readonly #desksByOrg = new SubscriberSets()
+    readonly #byUser = new SubscriberSets()
+    readonly #byToken = new SubscriberSets()
 
     add(subscriber: Subscriber): void {
-        this.#file('join', subscriber)
+        this.#update('addTo', subscriber)
     }
 
     remove(subscriber: Subscriber): void {
-        this.#file('leave', subscriber)
+        this.#update('removeFrom', subscriber)
     }
 
-    everyone(): Subscriber[] {
+    listAll(): Subscriber[] {
         return [...this.#byOrg.values()].flatMap((group) => [...group])
     }
 
-    ofUser(userId: string): Subscriber[] {
-        return this.#byUser.of(userId)
+    listByUser(userId: string): Subscriber[] {
+        return this.#byUser.list(userId)
     }
 
     /** One entry for each socket that counts as a desk. */
-    deskSockets(): DeskSignIn[] {
+    listDeskSockets(): DeskSignIn[] {
         return [...this.#desksByOrg.values()]
             .flatMap((group) => [...group])
-            .filter(({ line }) => line.isOpen)
+            .filter(({ client }) => client.isOpen)
             .map(({ member, tokenHash }) => ({
                 orgId: member.orgId,
                 userId: member.id,
@@ -67,27 +67,31 @@ export class Roster {
             }))
     }
 
-    inAudience({ orgId, desks, userIds }: Audience): Iterable<Subscriber> {
-        if (userIds === 'everyone') return this.#byOrg.of(orgId)
-        const named = userIds
-            .flatMap((userId) => this.ofUser(userId))
+    listAudience({ orgId, desks, userIds }: Audience): Iterable<Subscriber> {
+        if (userIds === 'everyone') return this.#byOrg.list(orgId)
+        const users = userIds
+            .flatMap((userId) => this.listByUser(userId))
             .filter(({ member }) => member.orgId === orgId)
-        return new Set([...(desks ? this.#desksByOrg.of(orgId) : []), ...named])
+        return new Set([
+            ...(desks ? this.#desksByOrg.list(orgId) : []),
+            ...users,
+        ])
     }
 
-    revokedBy(revocation: Revocation): Subscriber[] {
+    listRevoked(revocation: Revocation): Subscriber[] {
         if ('tokenHash' in revocation)
-            return this.#byToken.of(revocation.tokenHash)
+            return this.#byToken.list(revocation.tokenHash)
         return 'userId' in revocation
-            ? this.ofUser(revocation.userId)
-            : this.#byOrg.of(revocation.orgId)
+            ? this.listByUser(revocation.userId)
+            : this.#byOrg.list(revocation.orgId)
     }
 
-    #file(move: 'join' | 'leave', subscriber: Subscriber): void {
+    #update(action: 'addTo' | 'removeFrom', subscriber: Subscriber): void {
         const { member, tokenHash } = subscriber
-        this.#byOrg[move](member.orgId, subscriber)
-        this.#byUser[move](member.id, subscriber)
-        this.#byToken[move](tokenHash, subscriber)
-        if (isDesk(subscriber)) this.#desksByOrg[move](member.orgId, subscriber)
+        this.#byOrg[action](member.orgId, subscriber)
+        this.#byUser[action](member.id, subscriber)
+        this.#byToken[action](tokenHash, subscriber)
+        if (isDesk(subscriber))
+            this.#desksByOrg[action](member.orgId, subscriber)
     }
 }

@@ -1,39 +1,39 @@
 import websocket from '@fastify/websocket'
 import { LIVE_PATH } from '@wardline/domain/live/frames'
 import type { FastifyInstance } from 'fastify'
-import { languageOf } from '../platform/wording.ts'
-import { converse } from './conversation.ts'
+import { getLanguage } from '../platform/wording.ts'
+import { startSocketSession } from './conversation.ts'
 import { Hub } from './hub.ts'
-import type { Line } from './line.ts'
-import { keepListening } from './listener.ts'
+import type { ClientSocket } from './line.ts'
+import { startListener } from './listener.ts'
 import { repeat } from './repeat.ts'
-import { linkTimingsOf } from '../platform/connectionTimings.ts'
+import { getConnectionTimings } from '../platform/connectionTimings.ts'
 
-const MOST_BYTES_A_FRAME = 1024
+const MAX_FRAME_BYTES = 1024
 
 export async function liveRoutes(app: FastifyInstance): Promise<void> {
     const { context } = app
-    const timings = linkTimingsOf(context.settings)
+    const timings = getConnectionTimings(context.settings)
     const hub = new Hub(context, timings)
-    const lines = new Set<Line>()
+    const clients = new Set<ClientSocket>()
     const stops: (() => Promise<void>)[] = []
 
-    function warnOfPresence(error: unknown): void {
+    function logPresenceError(error: unknown): void {
         context.log.warn({ err: error }, 'connected desks were not recorded')
     }
 
     // ws is already closing the socket, with the code that names the client's fault.
-    function noteFault(error: Error): void {
+    function logProtocolError(error: Error): void {
         context.log.info({ err: error }, 'a socket broke the protocol')
     }
 
     await app.register(websocket, {
-        options: { maxPayload: MOST_BYTES_A_FRAME, clientTracking: false },
+        options: { maxPayload: MAX_FRAME_BYTES, clientTracking: false },
 
         preClose: async () => {
-            for (const line of lines) line.close('shuttingDown')
+            for (const client of clients) client.close('shuttingDown')
             await Promise.all(stops.map((stop) => stop()))
-            await hub.recordPresence().catch(warnOfPresence)
+            await hub.recordPresence().catch(logPresenceError)
         },
     })
     // The plugin tidies up only after routes in its own scope. An upgrade to any other would stay open for ever.
@@ -51,9 +51,9 @@ export async function liveRoutes(app: FastifyInstance): Promise<void> {
             repeat(
                 timings.heartbeatInterval,
                 hub.recordPresence,
-                warnOfPresence,
+                logPresenceError,
             ),
-            await keepListening(context, timings, hub),
+            await startListener(context, timings, hub),
         )
     })
 
@@ -64,13 +64,13 @@ export async function liveRoutes(app: FastifyInstance): Promise<void> {
         next()
     })
     app.get(LIVE_PATH, { websocket: true }, (socket, request) => {
-        socket.removeAllListeners('error').on('error', noteFault)
-        const line = converse(
+        socket.removeAllListeners('error').on('error', logProtocolError)
+        const client = startSocketSession(
             { context, hub, timings },
             socket,
-            languageOf(request),
+            getLanguage(request),
         )
-        lines.add(line)
-        socket.on('close', () => lines.delete(line))
+        clients.add(client)
+        socket.on('close', () => clients.delete(client))
     })
 }

@@ -21,8 +21,8 @@ import {
     resolve,
 } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { MOST_FRAMES_A_HEARTBEAT } from './conversation.ts'
-import { MOST_SOCKETS_A_USER } from './hub.ts'
+import { MAX_FRAMES_PER_HEARTBEAT } from './conversation.ts'
+import { MAX_SOCKETS_PER_USER } from './hub.ts'
 
 test('a patroller hears only of their own emergencies, and a stranger of nothing', async ({
     testServer,
@@ -145,7 +145,7 @@ test('a huge frame, a flood and one socket too many each close only that socket'
 }) => {
     const { token } = firm.operator
     const [huge, flood, calm] = await Promise.all(
-        Array.from({ length: MOST_SOCKETS_A_USER }, () =>
+        Array.from({ length: MAX_SOCKETS_PER_USER }, () =>
             openLive(testServer.url, token),
         ),
     )
@@ -154,7 +154,7 @@ test('a huge frame, a flood and one socket too many each close only that socket'
     extra.send({ type: 'hello', token })
     expect((await extra.next('error')).error.code).toBe('tooManySockets')
     huge!.socket.send('x'.repeat(2000))
-    for (let sent = 0; sent <= 2 * MOST_FRAMES_A_HEARTBEAT; sent++)
+    for (let sent = 0; sent <= 2 * MAX_FRAMES_PER_HEARTBEAT; sent++)
         flood!.send({ type: 'heartbeat' })
 
     expect(

@@ -2,7 +2,7 @@ import { MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { NIGHT, test } from '../test/scenario.ts'
 import { queueMail } from './operations.ts'
-import { MOST_ATTEMPTS } from './sending.ts'
+import { MAX_ATTEMPTS } from './sending.ts'
 
 const MAIL = { to: 'helen@example.com', subject: 'Join us', text: 'Hello' }
 
@@ -33,7 +33,7 @@ test('mail is given up after a day of trying, with an error in the log', async (
     await queueMail(testServer.db, [MAIL], NIGHT)
     await testServer.db
         .updateTable('mail_queue')
-        .set({ attempts: MOST_ATTEMPTS - 2 })
+        .set({ attempts: MAX_ATTEMPTS - 2 })
         .execute()
     await testServer.advance(0)
     expect(testServer.loggedErrors).toEqual([])

@@ -8,9 +8,9 @@ import {
     postponeMail,
     type QueuedMail,
 } from './queries.ts'
-import { attemptMail, nextAttemptAt, TIME_TO_SEND } from './sending.ts'
+import { trySendMail, getNextAttemptAt, SEND_TIMEOUT } from './sending.ts'
 
-const AT_ONCE = 10
+const BATCH_SIZE = 10
 
 /** The mail leaves once the transaction commits, and is tried for a day. Mail about alerts takes `queueAlertMail`. */
 export async function queueMail(
@@ -24,8 +24,8 @@ export async function queueMail(
 async function deliver(context: Context, queued: QueuedMail): Promise<void> {
     const { db, clock } = context
     const { id, mail, attempts } = queued
-    if ((await attemptMail(context, mail, attempts)) === 'tryAgain')
-        await postponeMail(db, queued, nextAttemptAt(clock.now(), attempts))
+    if ((await trySendMail(context, mail, attempts)) === 'tryAgain')
+        await postponeMail(db, queued, getNextAttemptAt(clock.now(), attempts))
     else await deleteMail(db, id)
 }
 
@@ -37,8 +37,8 @@ export async function sendDueMail(
     const due = await claimDueMail(
         context.db,
         new Date(now),
-        new Date(now + TIME_TO_SEND),
-        AT_ONCE,
+        new Date(now + SEND_TIMEOUT),
+        BATCH_SIZE,
     )
     await Promise.all(due.map((queued) => deliver(context, queued)))
     return due.length

@@ -1,4 +1,4 @@
-import { dueRows } from '../deadlines/rows.ts'
+import { isDueInQueue } from '../deadlines/rows.ts'
 import type { Db } from '../db/database.ts'
 import type { Mail } from '../platform/mailer.ts'
 
@@ -23,12 +23,12 @@ export function claimDueMail(
     db: Db,
     now: Date,
     until: Date,
-    most: number,
+    limit: number,
 ): Promise<QueuedMail[]> {
     return db
         .updateTable('mail_queue')
         .set({ due_at: until })
-        .where(dueRows('mail_queue', now, most))
+        .where(isDueInQueue('mail_queue', now, limit))
         .returning(['id', 'mail', 'attempts'])
         .execute()
 }

@@ -2,18 +2,18 @@ import { DAY, MINUTE, SECOND } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
 import type { Mail } from '../platform/mailer.ts'
 
-const FIRST_RETRY = 5 * SECOND
-const SLOWEST_RETRY = MINUTE
+const MIN_RETRY_DELAY = 5 * SECOND
+const MAX_RETRY_DELAY = MINUTE
 /** A queue claims mail by putting it off this long, so that it falls due again if the process dies while sending. */
-export const TIME_TO_SEND = MINUTE
+export const SEND_TIMEOUT = MINUTE
 /** A day of trying. Time for which no server ran does not count. */
-export const MOST_ATTEMPTS = DAY / SLOWEST_RETRY
+export const MAX_ATTEMPTS = DAY / MAX_RETRY_DELAY
 // The other 5.1.x codes can be about our own sender address, which some servers judge only at RCPT TO.
 const BAD_RECIPIENT = /^5\d\d[ -]#?5\.1\.(?:[1-46]|10)\b/
 
 export type SendOutcome = 'accepted' | 'tryAgain' | 'givenUp'
 
-function addressIsRefused(error: unknown): boolean {
+function isBadRecipientError(error: unknown): boolean {
     const { command, response = '' } = error as {
         command?: string
         response?: string
@@ -21,7 +21,7 @@ function addressIsRefused(error: unknown): boolean {
     return command === 'RCPT TO' && BAD_RECIPIENT.test(response)
 }
 
-export async function attemptMail(
+export async function trySendMail(
     { mailer, log }: Context,
     mail: Mail,
     earlierAttempts: number,
@@ -30,17 +30,17 @@ export async function attemptMail(
         await mailer.send(mail)
         return 'accepted'
     } catch (error) {
-        const failure = { err: error, attempts: earlierAttempts + 1 }
-        log.warn(failure, 'mail was not accepted')
-        if (failure.attempts < MOST_ATTEMPTS)
-            return addressIsRefused(error) ? 'givenUp' : 'tryAgain'
-        log.error(failure, 'mail was given up')
+        const details = { err: error, attempts: earlierAttempts + 1 }
+        log.warn(details, 'mail was not accepted')
+        if (details.attempts < MAX_ATTEMPTS)
+            return isBadRecipientError(error) ? 'givenUp' : 'tryAgain'
+        log.error(details, 'mail was given up')
         return 'givenUp'
     }
 }
 
-export function nextAttemptAt(now: number, earlierAttempts: number): Date {
+export function getNextAttemptAt(now: number, earlierAttempts: number): Date {
     return new Date(
-        now + Math.min(FIRST_RETRY * 2 ** earlierAttempts, SLOWEST_RETRY),
+        now + Math.min(MIN_RETRY_DELAY * 2 ** earlierAttempts, MAX_RETRY_DELAY),
     )
 }

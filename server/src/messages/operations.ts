@@ -10,13 +10,13 @@ import type {
 } from '@wardline/domain/messages/schemas'
 import { getSiteClock } from '@wardline/domain/time/zones'
 import { z } from 'zod'
-import { namedOrNull } from '../alerts/wire.ts'
+import { toNamed } from '../alerts/wire.ts'
 import type { Member } from '../auth/admit.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
-import { reachableThread } from './access.ts'
-import { messageOf, selectMessages, selectThreadMessages } from './queries.ts'
-import { recipientsOf } from './recipients.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
+import { getAccessibleThread } from './access.ts'
+import { toMessage, selectMessages, selectThreadMessages } from './queries.ts'
+import { getRecipients } from './recipients.ts'
 import {
     selectThread,
     selectThreads,
@@ -36,22 +36,22 @@ function placeAt<Place>(
 ): Place | null {
     if (!cursor) return null
     const { data, success } = schema.safeParse(cursor.split('_'))
-    if (!success) throw new Refusal(400, 'staleCursor')
+    if (!success) throw new HttpError(400, 'staleCursor')
     return data
 }
 
-async function threadsOf(
+async function toThreads(
     db: Db,
     member: Member,
     rows: ThreadRow[],
 ): Promise<Thread[]> {
     const ids = rows.flatMap((row) => row.latest_id ?? [])
-    const latest = (await selectMessages(db, member, ids)).map(messageOf)
+    const latest = (await selectMessages(db, member, ids)).map(toMessage)
     return rows.map((row) => ({
         id: row.id,
         roundName: row.round_name,
         siteName: row.site_name,
-        patroller: namedOrNull(row.patroller_id, row.patroller_name),
+        patroller: toNamed(row.patroller_id, row.patroller_name),
         clock: getSiteClock(row.time_zone, row.began_at.getTime()),
         lockedAt: row.ended_at?.getTime() ?? null,
         unread: row.unread,
@@ -59,7 +59,7 @@ async function threadsOf(
     }))
 }
 
-export async function findThread(
+export async function getThreadRow(
     db: Db,
     member: Member,
     threadId: string,
@@ -68,7 +68,7 @@ export async function findThread(
         await selectThread(
             db,
             member,
-            await reachableThread(db, member, threadId),
+            await getAccessibleThread(db, member, threadId),
         ),
     )
 }
@@ -86,12 +86,12 @@ export async function listThreads(
     )
     const more = rows.splice(PAGE_SIZE).length > 0
     return {
-        items: await threadsOf(db, member, rows),
+        items: await toThreads(db, member, rows),
         next: more ? (rows.at(-1)?.cursor ?? null) : null,
     }
 }
 
-export async function readThread(
+export async function getThread(
     db: Db,
     member: Member,
     threadId: string,
@@ -101,18 +101,18 @@ export async function readThread(
     messages: Page<Message>
     recipients: Recipients
 }> {
-    const row = await findThread(db, member, threadId)
-    const [thread] = await threadsOf(db, member, [row])
+    const row = await getThreadRow(db, member, threadId)
+    const [thread] = await toThreads(db, member, [row])
     const rows = await selectThreadMessages(db, member, row.id, {
         beforeSeq: placeAt(messageCursor, cursor),
-        most: PAGE_SIZE + 1,
+        limit: PAGE_SIZE + 1,
     })
     const more = rows.splice(PAGE_SIZE).length > 0
     return {
         thread: orNotFound(thread),
-        recipients: await recipientsOf(db, member, row),
+        recipients: await getRecipients(db, member, row),
         messages: {
-            items: rows.map(messageOf),
+            items: rows.map(toMessage),
             next: more ? String(rows.at(-1)?.seq) : null,
         },
     }
@@ -123,11 +123,11 @@ export function countUnread(db: Db, member: Member): Promise<number> {
 }
 
 /** Oldest first, for a caller that has already been let into the round. */
-export async function wholeThread(
+export async function listAllMessages(
     db: Db,
     reader: Member,
     threadId: string,
 ): Promise<Message[]> {
     const rows = await selectThreadMessages(db, reader, threadId)
-    return rows.map(messageOf).reverse()
+    return rows.map(toMessage).reverse()
 }

@@ -10,7 +10,7 @@ import {
 import type { Member } from '../auth/admit.ts'
 import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
-import { heldBy } from './accessQueries.ts'
+import { isMessageAccessible } from './accessQueries.ts'
 import type { MessageTables } from './tables.ts'
 
 type Messages = MessageTables['messages']
@@ -19,7 +19,7 @@ export type MessageRow = Selectable<Messages> & {
     readers: Named[]
 }
 
-export function messageOf(row: MessageRow): Message {
+export function toMessage(row: MessageRow): Message {
     return {
         id: row.id,
         threadId: row.thread_id,
@@ -40,7 +40,7 @@ const READERS = sql<Named[]>`array(
     where message_id = messages.id order by display_name, id)`
 
 /** Newest first, in the order of arrival. */
-function messagesOf(
+function accessibleMessages(
     db: Db,
     member: Member,
 ): SelectQueryBuilder<Tables, 'messages' | 'users', MessageRow> {
@@ -49,7 +49,7 @@ function messagesOf(
         .innerJoin('users', 'users.id', 'sender_id')
         .selectAll('messages')
         .select(['display_name as sender_name', READERS.as('readers')])
-        .where(heldBy(member))
+        .where(isMessageAccessible(member))
         .orderBy('seq', 'desc')
 }
 
@@ -58,7 +58,7 @@ export function selectMessages(
     member: Member,
     ids: readonly string[],
 ): Promise<MessageRow[]> {
-    return messagesOf(db, member)
+    return accessibleMessages(db, member)
         .where((row) => row('messages.id', '=', row.fn.any(row.val(ids))))
         .execute()
 }
@@ -67,13 +67,13 @@ export function selectThreadMessages(
     db: Db,
     member: Member,
     threadId: string,
-    page?: { beforeSeq: number | null; most: number },
+    page?: { beforeSeq: number | null; limit: number },
 ): Promise<MessageRow[]> {
-    return messagesOf(db, member)
+    return accessibleMessages(db, member)
         .where('thread_id', '=', threadId)
         .where('seq', '<', page?.beforeSeq ?? Number.MAX_SAFE_INTEGER)
         .where('deleted_at', 'is', null)
-        .limit(page?.most ?? null)
+        .limit(page?.limit ?? null)
         .execute()
 }
 
@@ -83,7 +83,7 @@ export function lockMessage(
     threadId: string,
     id: string,
 ): Promise<MessageRow | undefined> {
-    return messagesOf(db, member)
+    return accessibleMessages(db, member)
         .where('messages.id', '=', id)
         .where('thread_id', '=', threadId)
         .forNoKeyUpdate('messages')

@@ -2,7 +2,7 @@ import type { Named } from '@wardline/domain/api/fields'
 import { sql } from 'kysely'
 import type { Member } from '../auth/admit.ts'
 import type { Db } from '../db/database.ts'
-import type { ReachedThread } from './access.ts'
+import type { ThreadRef } from './access.ts'
 import type { MessageRow } from './queries.ts'
 
 export interface Participant extends Named {
@@ -16,7 +16,7 @@ export interface Participant extends Named {
 export async function selectParticipants(
     db: Db,
     orgId: string,
-    { id, roundId }: ReachedThread,
+    { id, roundId }: ThreadRef,
 ): Promise<Participant[]> {
     const { rows } = await sql<Participant>`
         select users.id, display_name as name, bool_or(on_round) as "isOnRound", bool_or(emergency) as "hasEmergency"
@@ -65,7 +65,7 @@ export async function markReadUpTo(
     now: Date,
 ): Promise<string[]> {
     const earlier = sql<boolean>`org_id = ${reader.orgId} and thread_id = ${upTo.thread_id} and seq <= ${upTo.seq}`
-    const marking =
+    const update =
         reader.role === 'patroller'
             ? sql<{ id: string }>`
                 update message_readers set read_at = ${now}
@@ -75,6 +75,6 @@ export async function markReadUpTo(
                 update messages set read_at = ${now}
                 where ${earlier} and not from_desk and read_at is null
                 returning sender_id as id`
-    const { rows } = await marking.execute(db)
+    const { rows } = await update.execute(db)
     return [...new Set(rows.map(({ id }) => id))]
 }

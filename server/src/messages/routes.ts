@@ -2,7 +2,7 @@ import { OK_REPLY } from '@wardline/domain/api/fields'
 import { messagesApi } from '@wardline/domain/messages/api'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../platform/serve.ts'
-import { countUnread, listThreads, readThread } from './operations.ts'
+import { countUnread, listThreads, getThread } from './operations.ts'
 import { changeMessage, markThreadRead, sendMessage } from './writing.ts'
 
 export function messageRoutes(app: FastifyInstance): void {
@@ -15,7 +15,7 @@ export function messageRoutes(app: FastifyInstance): void {
         unread: await countUnread(db, caller),
     }))
     serve(app, messagesApi.read, ({ caller, params, query }) =>
-        readThread(db, caller, params.threadId, query.cursor),
+        getThread(db, caller, params.threadId, query.cursor),
     )
     serve(app, messagesApi.markRead, async ({ caller, params, body }) => {
         await markThreadRead(db, caller, { ...params, ...body }, clock.now())

@@ -1,10 +1,10 @@
 import { type RawBuilder, sql } from 'kysely'
 import type { Member } from '../auth/admit.ts'
 import type { Db } from '../db/database.ts'
-import type { ReachedThread } from './access.ts'
-import { shownTo } from './accessQueries.ts'
+import type { ThreadRef } from './access.ts'
+import { isMessageVisible } from './accessQueries.ts'
 
-export interface ThreadRow extends ReachedThread {
+export interface ThreadRow extends ThreadRef {
     readonly round_name: string | null
     readonly site_name: string | null
     readonly time_zone: string
@@ -18,30 +18,30 @@ export interface ThreadRow extends ReachedThread {
     readonly cursor: string | null
 }
 
-function unreadBy(member: Member): RawBuilder<boolean> {
+function isUnreadBy(member: Member): RawBuilder<boolean> {
     const isUnread =
         member.role === 'patroller'
             ? sql`messages.id = any(array(
                 select message_id from message_readers where user_id = ${member.id} and read_at is null))`
             : sql`not messages.from_desk and messages.read_at is null`
-    return sql`${isUnread} and ${shownTo(member)}`
+    return sql`${isUnread} and ${isMessageVisible(member)}`
 }
 
 /** A patroller's are ordered by the latest message that they have, and so tell nothing of the others. */
-function threadsOf(member: Member): RawBuilder<unknown> {
+function visibleThreads(member: Member): RawBuilder<unknown> {
     if (member.role !== 'patroller')
         return sql`select * from threads where org_id = ${member.orgId}
-            and exists (select from messages where thread_id = threads.id and ${shownTo(member)})`
+            and exists (select from messages where thread_id = threads.id and ${isMessageVisible(member)})`
     return sql`
         select threads.id, threads.round_id, reader.received_at as latest_at, latest.seq as latest_seq
         from message_readers reader
         join messages latest on latest.id = reader.message_id and latest.deleted_at is null
         join threads on threads.org_id = ${member.orgId} and threads.id = latest.thread_id
         where reader.user_id = ${member.id}
-            and not exists (select from messages where thread_id = latest.thread_id and seq > latest.seq and ${shownTo(member)})`
+            and not exists (select from messages where thread_id = latest.thread_id and seq > latest.seq and ${isMessageVisible(member)})`
 }
 
-async function describe(
+async function selectThreadRows(
     db: Db,
     member: Member,
     threads: RawBuilder<unknown>,
@@ -53,8 +53,8 @@ async function describe(
             coalesce(rounds.scheduled_start, alerts.received_at) as began_at,
             coalesce(rounds.ended_at, alerts.resolved_at) as ended_at,
             users.id as patroller_id, users.display_name as patroller_name,
-            (select count(*) from messages where thread_id = threads.id and ${unreadBy(member)}) as unread,
-            (select id from messages where thread_id = threads.id and ${shownTo(member)} order by seq desc limit 1) as latest_id,
+            (select count(*) from messages where thread_id = threads.id and ${isUnreadBy(member)}) as unread,
+            (select id from messages where thread_id = threads.id and ${isMessageVisible(member)} order by seq desc limit 1) as latest_id,
             round(extract(epoch from latest_at) * 1000) || '_' || latest_seq as cursor
         from (${threads}) threads
         left join rounds on rounds.org_id = ${member.orgId} and rounds.id = threads.round_id
@@ -72,9 +72,9 @@ async function describe(
 export async function selectThread(
     db: Db,
     member: Member,
-    { id, roundId }: ReachedThread,
+    { id, roundId }: ThreadRef,
 ): Promise<ThreadRow | undefined> {
-    const [thread] = await describe(
+    const [thread] = await selectThreadRows(
         db,
         member,
         sql`select ${id}::uuid as id, ${roundId}::uuid as round_id, null::timestamptz as latest_at, 0 as latest_seq`,
@@ -86,18 +86,18 @@ export function selectThreads(
     db: Db,
     member: Member,
     after: { at: Date; seq: number } | null,
-    most: number,
+    limit: number,
 ): Promise<ThreadRow[]> {
     const onThisPage = after
         ? sql`(latest_at, latest_seq) < (${after.at}, ${after.seq})`
         : sql`true`
-    return describe(
+    return selectThreadRows(
         db,
         member,
-        sql`select * from (${threadsOf(member)}) threads
+        sql`select * from (${visibleThreads(member)}) threads
             where ${onThisPage}
             order by latest_at desc, latest_seq desc
-            limit ${most}`,
+            limit ${limit}`,
     )
 }
 
@@ -108,7 +108,7 @@ export async function selectUnreadCount(
     const { count } = await db
         .selectFrom('messages')
         .select((row) => row.fn.countAll<number>().as('count'))
-        .where(unreadBy(member))
+        .where(isUnreadBy(member))
         .executeTakeFirstOrThrow()
     return count
 }
@@ -117,7 +117,7 @@ export async function selectUnreadCount(
 export async function touchThread(
     db: Db,
     orgId: string,
-    { id, roundId }: ReachedThread,
+    { id, roundId }: ThreadRef,
     now: Date,
 ): Promise<void> {
     await db

@@ -6,25 +6,25 @@ import {
     toTiming,
 } from '@wardline/domain/time/capture'
 import type { Member } from '../auth/admit.ts'
-import { announce } from '../live/announce.ts'
-import { usablePhotos } from '../photos/operations.ts'
-import { claimId, recordIdOf } from '../platform/clientIds.ts'
-import { type Db, violates } from '../db/database.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
-import { roundIfReachable } from '../rounds/access.ts'
-import { noteContact } from '../tracking/contact.ts'
-import { reachableThread, type ReachedThread } from './access.ts'
-import { findThread } from './operations.ts'
+import { publish } from '../live/announce.ts'
+import { filterUsablePhotos } from '../photos/operations.ts'
+import { claimId, resolveRecordId } from '../platform/clientIds.ts'
+import { type Db, violatesConstraint } from '../db/database.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
+import { findAccessibleRound } from '../rounds/access.ts'
+import { recordContact } from '../tracking/contact.ts'
+import { getAccessibleThread, type ThreadRef } from './access.ts'
+import { getThreadRow } from './operations.ts'
 import {
     insertChange,
     insertMessage,
     lockMessage,
-    messageOf,
+    toMessage,
     selectMessages,
     updateMessage,
 } from './queries.ts'
 import { insertReaders, markReadUpTo } from './readerQueries.ts'
-import { readersOfNew } from './recipients.ts'
+import { getReaderIds } from './recipients.ts'
 import { type ThreadRow, touchThread } from './threadQueries.ts'
 
 interface QueuedWrite {
@@ -33,7 +33,7 @@ interface QueuedWrite {
     readonly arrival: Arrival
 }
 
-interface MessageAddress {
+interface MessageRef {
     readonly threadId: string
     readonly messageId: string
 }
@@ -42,14 +42,14 @@ interface NewMessage extends QueuedWrite, Pick<Message, 'body' | 'photoId'> {
     readonly recipientIds?: string[]
 }
 
-function announceThread(
+function publishThreadChange(
     db: Db,
     { orgId }: Member,
     threadId: string,
     userIds: readonly string[],
     newFrom: string | null = null,
 ): Promise<void> {
-    return announce(
+    return publish(
         db,
         { orgId, desks: true, userIds },
         { type: 'thread.changed', threadId, newFrom },
@@ -59,18 +59,18 @@ function announceThread(
 async function storeMessage(
     db: Db,
     sender: Member,
-    thread: ReachedThread,
+    thread: ThreadRef,
     id: string,
     { capture, arrival, body, photoId, recipientIds }: NewMessage,
 ): Promise<void> {
     const { at, receivedAt, timeUnverified } = toTiming(capture, arrival)
-    const [photo = null] = await usablePhotos(
+    const [photo = null] = await filterUsablePhotos(
         db,
         sender,
         photoId ? [photoId] : [],
         thread.id,
     )
-    const readers = await readersOfNew(db, sender, thread, { at, recipientIds })
+    const readers = await getReaderIds(db, sender, thread, { at, recipientIds })
     const message = {
         id,
         thread_id: thread.id,
@@ -86,7 +86,7 @@ async function storeMessage(
     await touchThread(db, sender.orgId, thread, message.received_at)
     await insertMessage(db, message)
     await insertReaders(db, message, readers)
-    await announceThread(db, sender, thread.id, readers, sender.id)
+    await publishThreadChange(db, sender, thread.id, readers, sender.id)
 }
 
 /** A new message is accepted however long ago its round ended, and without its photo if that never came. */
@@ -98,20 +98,23 @@ export function sendMessage(
 ): Promise<Message> {
     const { clientId, arrival } = message
     return pool.transaction().execute(async (db) => {
-        const thread = await reachableThread(db, sender, threadId)
+        const thread = await getAccessibleThread(db, sender, threadId)
         const { id, isNew } = await claimId(db, sender.id, 'messages', clientId)
         if (isNew) {
             // A message that names its thread by an SOS press waits for no lock on the round.
             const round =
                 sender.role === 'patroller' &&
-                (await roundIfReachable(db, sender, threadId, { lock: true }))
-            if (round) await noteContact(db, round, sender, arrival.receivedAt)
+                (await findAccessibleRound(db, sender, threadId, {
+                    lock: true,
+                }))
+            if (round)
+                await recordContact(db, round, sender, arrival.receivedAt)
             await storeMessage(db, sender, thread, id, message)
         }
         const [stored] = await selectMessages(db, sender, [id])
         if (stored?.thread_id !== thread.id)
-            throw new Refusal(409, 'clientIdInUse')
-        return messageOf(stored)
+            throw new HttpError(409, 'clientIdInUse')
+        return toMessage(stored)
     })
 }
 
@@ -126,27 +129,27 @@ function requireUnlocked(thread: ThreadRow, sender: Member, at: number): void {
         wasSubmitted(ending) &&
         thread.patroller_id === sender.id
     if (followsSubmit || isLocked(ending, at))
-        throw new Refusal(409, 'threadLocked')
+        throw new HttpError(409, 'threadLocked')
 }
 
 /** Edits a message, or with no body deletes it. The lock is judged by when the change was captured. */
 export function changeMessage(
     pool: Db,
     sender: Member,
-    { threadId, messageId }: MessageAddress,
+    { threadId, messageId }: MessageRef,
     { clientId, capture, arrival, body }: QueuedWrite & { body?: string },
 ): Promise<Message> {
     const captured = toTiming(capture, arrival)
-    const changing = pool.transaction().execute(async (db) => {
-        const thread = await findThread(db, sender, threadId)
-        const id = await recordIdOf(db, sender.id, 'messages', messageId)
+    const transaction = pool.transaction().execute(async (db) => {
+        const thread = await getThreadRow(db, sender, threadId)
+        const id = await resolveRecordId(db, sender.id, 'messages', messageId)
         const message = orNotFound(await lockMessage(db, sender, thread.id, id))
         if (message.sender_id !== sender.id)
-            throw new Refusal(403, 'notYourMessage')
-        if (message.deleted_at && body === undefined) return messageOf(message)
+            throw new HttpError(403, 'notYourMessage')
+        if (message.deleted_at && body === undefined) return toMessage(message)
         const claim = await claimId(db, sender.id, 'message_changes', clientId)
-        if (!claim.isNew) return messageOf(message)
-        if (message.deleted_at) throw new Refusal(404, 'notFound')
+        if (!claim.isNew) return toMessage(message)
+        if (message.deleted_at) throw new HttpError(404, 'notFound')
         // A clock that was set back proves nothing, and no change comes before its message.
         const at = new Date(
             captured.timeUnverified
@@ -165,13 +168,13 @@ export function changeMessage(
             body === undefined ? { deleted_at: at } : { body, edited_at: at }
         await updateMessage(db, id, change)
         const readers = message.readers.map((reader) => reader.id)
-        await announceThread(db, sender, thread.id, readers)
-        return messageOf({ ...message, ...change })
+        await publishThreadChange(db, sender, thread.id, readers)
+        return toMessage({ ...message, ...change })
     })
     // The trigger catches a round that ended after it was read here.
-    return changing.catch((error: unknown) => {
-        throw violates(error, 'messages_locked')
-            ? new Refusal(409, 'threadLocked')
+    return transaction.catch((error: unknown) => {
+        throw violatesConstraint(error, 'messages_locked')
+            ? new HttpError(409, 'threadLocked')
             : error
     })
 }
@@ -179,17 +182,17 @@ export function changeMessage(
 export function markThreadRead(
     pool: Db,
     reader: Member,
-    { threadId, messageId }: MessageAddress,
+    { threadId, messageId }: MessageRef,
     now: number,
 ): Promise<void> {
     return pool.transaction().execute(async (db) => {
-        const thread = await reachableThread(db, reader, threadId)
-        const named = await selectMessages(db, reader, [messageId])
+        const thread = await getAccessibleThread(db, reader, threadId)
+        const found = await selectMessages(db, reader, [messageId])
         const upTo = orNotFound(
-            named.find((one) => one.thread_id === thread.id),
+            found.find((message) => message.thread_id === thread.id),
         )
-        const concerned = await markReadUpTo(db, reader, upTo, new Date(now))
-        if (concerned.length > 0)
-            await announceThread(db, reader, thread.id, concerned)
+        const userIds = await markReadUpTo(db, reader, upTo, new Date(now))
+        if (userIds.length > 0)
+            await publishThreadChange(db, reader, thread.id, userIds)
     })
 }

@@ -6,14 +6,14 @@ import type { Round } from '@wardline/domain/rounds/schemas'
 import { isLocked, wasSubmitted } from '@wardline/domain/rounds/transitions'
 import { withServerTime } from '@wardline/domain/time/capture'
 import { addToTimelines, raiseAlert } from '../alerts/operations.ts'
-import { usablePhotos } from '../photos/operations.ts'
-import { claimId, recordIdOf } from '../platform/clientIds.ts'
+import { filterUsablePhotos } from '../photos/operations.ts'
+import { claimId, resolveRecordId } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
 import type { Call } from '../platform/serve.ts'
-import { timingColumns } from '../rounds/fragments.ts'
-import { wholeRound } from '../rounds/reading.ts'
-import { recordStep, type Step, takeStep } from '../rounds/steps.ts'
+import { toTimingColumns } from '../rounds/fragments.ts'
+import { loadRound } from '../rounds/reading.ts'
+import { recordStep, type Step, runStep } from '../rounds/steps.ts'
 import type { PatrolTables } from '../rounds/tables.ts'
 import {
     insertOccurrence,
@@ -23,7 +23,7 @@ import {
 
 type OccurrenceRow = PatrolTables['occurrences']
 
-function columnsOf({
+function toColumns({
     category,
     severity,
     description,
@@ -40,17 +40,22 @@ async function withUsablePhotos(
     { db, patroller, round }: Step,
     draft: OccurrenceDraft,
 ): Promise<OccurrenceDraft> {
-    const photoIds = await usablePhotos(db, patroller, draft.photoIds, round.id)
+    const photoIds = await filterUsablePhotos(
+        db,
+        patroller,
+        draft.photoIds,
+        round.id,
+    )
     return { ...draft, photoIds }
 }
 
-async function ownOccurrence(
+async function getOwnOccurrence(
     { db, round, patroller }: Step,
     id: string,
 ): Promise<OccurrenceRow> {
     return orNotFound(
         await selectOwnOccurrence(db, {
-            id: await recordIdOf(db, patroller.id, 'occurrences', id),
+            id: await resolveRecordId(db, patroller.id, 'occurrences', id),
             round_id: round.id,
             user_id: patroller.id,
         }),
@@ -58,7 +63,7 @@ async function ownOccurrence(
 }
 
 /** One alert for an occurrence, which keeps what was reported when it first became high. */
-async function alertIfHigh(
+async function raiseAlertIfHigh(
     { db, patroller, round, timing, now }: Step,
     occurrenceId: string,
     { category, severity, description, photoIds }: OccurrenceDraft,
@@ -87,7 +92,7 @@ async function alertIfHigh(
     )
 }
 
-function tellItsAlert(
+function addToAlertTimeline(
     { db, patroller, round, now }: Step,
     occurrenceId: string,
     entry: { kind: 'occurrence_edited' | 'occurrence_deleted'; text?: string },
@@ -117,7 +122,7 @@ function requireUnlocked({
     // A clock that was set back cannot show that a change came before the end.
     const at = capture.unverified ? now : timing.at
     if (followsSubmit || isLocked(round, at))
-        throw new Refusal(409, 'occurrenceLocked')
+        throw new HttpError(409, 'occurrenceLocked')
 }
 
 /** Accepted whatever the state of the round: an intruder does not wait for the window. */
@@ -126,7 +131,7 @@ export function reportOccurrence(
     call: Call<typeof occurrencesApi.report>,
 ): Promise<Round> {
     const { fix } = call.body
-    return takeStep(context, call, async (step) => {
+    return runStep(context, call, async (step) => {
         const { db, round, patroller, clientId, timing } = step
         const draft = await withUsablePhotos(step, call.body)
         const { id } = await claimId(db, patroller.id, 'occurrences', clientId)
@@ -136,20 +141,20 @@ export function reportOccurrence(
             user_id: patroller.id,
             point: fix && { lat: fix.lat, lng: fix.lng },
             near_checkpoint: findNearbyCheckpointName(round, fix),
-            ...columnsOf(draft),
-            ...timingColumns(timing),
+            ...toColumns(draft),
+            ...toTimingColumns(timing),
         })
         if (!isNew) {
-            await ownOccurrence(step, clientId)
+            await getOwnOccurrence(step, clientId)
             return round
         }
-        await alertIfHigh(
+        await raiseAlertIfHigh(
             step,
             id,
             draft,
             fix && withServerTime(fix, step.arrival),
         )
-        return wholeRound(db, round.id)
+        return loadRound(db, round.id)
     })
 }
 
@@ -157,35 +162,35 @@ export function editOccurrence(
     context: Context,
     call: Call<typeof occurrencesApi.edit>,
 ): Promise<Round> {
-    return takeStep(context, call, async (step) => {
+    return runStep(context, call, async (step) => {
         const { db, round, clientId, timing } = step
         const {
             id,
             point,
             at,
             deleted_at: deletedAt,
-        } = await ownOccurrence(step, call.params.occurrenceId)
+        } = await getOwnOccurrence(step, call.params.occurrenceId)
         if (!(await recordStep(step, 'edit_occurrence'))) return round
-        if (deletedAt) throw new Refusal(404, 'notFound')
+        if (deletedAt) throw new HttpError(404, 'notFound')
         requireUnlocked(step)
         const draft = await withUsablePhotos(step, call.body)
 
         await updateOccurrence(db, id, {
-            ...columnsOf(draft),
+            ...toColumns(draft),
             edited_at: new Date(timing.at),
             step_id: clientId,
         })
-        await tellItsAlert(step, id, {
+        await addToAlertTimeline(step, id, {
             kind: 'occurrence_edited',
             text: draft.description,
         })
-        await alertIfHigh(
+        await raiseAlertIfHigh(
             step,
             id,
             draft,
             point && { ...point, accuracyM: null, at: at.getTime() },
         )
-        return wholeRound(db, round.id)
+        return loadRound(db, round.id)
     })
 }
 
@@ -193,9 +198,9 @@ export function deleteOccurrence(
     context: Context,
     call: Call<typeof occurrencesApi.remove>,
 ): Promise<Round> {
-    return takeStep(context, call, async (step) => {
+    return runStep(context, call, async (step) => {
         const { db, round, clientId, timing } = step
-        const { id, deleted_at: deletedAt } = await ownOccurrence(
+        const { id, deleted_at: deletedAt } = await getOwnOccurrence(
             step,
             call.params.occurrenceId,
         )
@@ -207,7 +212,7 @@ export function deleteOccurrence(
             deleted_at: new Date(timing.at),
             step_id: clientId,
         })
-        await tellItsAlert(step, id, { kind: 'occurrence_deleted' })
-        return wholeRound(db, round.id)
+        await addToAlertTimeline(step, id, { kind: 'occurrence_deleted' })
+        return loadRound(db, round.id)
     })
 }

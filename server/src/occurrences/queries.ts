@@ -20,12 +20,12 @@ export async function insertOccurrence(
 
 export function selectOwnOccurrence(
     db: Db,
-    which: Pick<OccurrenceTable, 'id' | 'round_id' | 'user_id'>,
+    filter: Pick<OccurrenceTable, 'id' | 'round_id' | 'user_id'>,
 ): Promise<OccurrenceTable | undefined> {
     return db
         .selectFrom('occurrences')
         .selectAll()
-        .where((eb) => eb.and(which))
+        .where((eb) => eb.and(filter))
         .executeTakeFirst()
 }
 

@@ -1,16 +1,16 @@
 import type { Organisation } from '@wardline/domain/accounts/schemas'
 import type { Clock } from '@wardline/domain/time/units'
-import { allowCutOff, wouldCutOff } from '../alerts/cutOff.ts'
+import { allowCutOff, isCutOffError } from '../alerts/cutOff.ts'
 import { countLiveEmergencies } from '../alerts/operations.ts'
 import { revokeTokens } from '../tokens/operations.ts'
 import type { Db } from '../db/database.ts'
 import type { Mailer } from '../platform/mailer.ts'
 import { suspendPlans } from '../plans/generation.ts'
 import { countLiveRounds } from '../rounds/access.ts'
-import { addColleague, invitationMail } from '../users/invitations.ts'
-import { listColleagues, type Newcomer } from '../users/operations.ts'
-import { deactivate } from '../users/staffing.ts'
-import { changingStaff, createOrganisation } from './operations.ts'
+import { addColleague, buildInvitationMail } from '../users/invitations.ts'
+import { listColleagues, type NewUser } from '../users/operations.ts'
+import { deactivateColleague } from '../users/staffing.ts'
+import { withStaffLock, createOrganisation } from './operations.ts'
 import {
     type Customer,
     selectCustomers,
@@ -18,36 +18,33 @@ import {
 } from './queries.ts'
 
 /** What the vendor's operations work with. They run with no server. */
-export interface Vendor {
+export interface VendorContext {
     readonly db: Db
     readonly clock: Clock
     readonly mailer: Mailer
     readonly publicUrl: string
 }
 
-type NewAdmin = Omit<Newcomer, 'role'>
+type NewAdmin = Omit<NewUser, 'role'>
 
 export function listCustomers(db: Db): Promise<Customer[]> {
     return selectCustomers(db)
 }
 
-async function customersCalled(db: Db, nameOrId: string): Promise<Customer[]> {
-    const sought = nameOrId.toLowerCase()
+async function findCustomers(db: Db, nameOrId: string): Promise<Customer[]> {
+    const search = nameOrId.toLowerCase()
     return (await selectCustomers(db)).filter(
-        ({ id, name }) => id === sought || name.toLowerCase() === sought,
+        ({ id, name }) => id === search || name.toLowerCase() === search,
     )
 }
 
-export async function findCustomer(
-    db: Db,
-    nameOrId: string,
-): Promise<Customer> {
-    const [customer, namesake] = await customersCalled(db, nameOrId)
+export async function getCustomer(db: Db, nameOrId: string): Promise<Customer> {
+    const [customer, duplicate] = await findCustomers(db, nameOrId)
     if (!customer)
         throw new Error(
             `No customer is called "${nameOrId}". See: npm run org -- list`,
         )
-    if (namesake)
+    if (duplicate)
         throw new Error(
             `Several customers are called "${nameOrId}". Give the id from: npm run org -- list`,
         )
@@ -55,8 +52,8 @@ export async function findCustomer(
 }
 
 // The mail is sent before the commit, so that nobody is added whose invitation did not leave.
-async function welcomeAdmin(
-    { db, clock, mailer, publicUrl }: Vendor,
+async function addAndInviteAdmin(
+    { db, clock, mailer, publicUrl }: VendorContext,
     organisation: Organisation,
     newAdmin: NewAdmin,
 ): Promise<void> {
@@ -73,7 +70,7 @@ async function welcomeAdmin(
             clock.now(),
         ))
     await mailer
-        .send(invitationMail(publicUrl, organisation, admin))
+        .send(buildInvitationMail(publicUrl, organisation, admin))
         .catch((cause: unknown) => {
             throw new Error(
                 'The invitation could not be mailed, so nothing was changed. Check the address and SMTP_URL.',
@@ -83,35 +80,35 @@ async function welcomeAdmin(
 }
 
 export function createCustomer(
-    vendor: Vendor,
+    context: VendorContext,
     details: Pick<Organisation, 'name' | 'emergencyNumber'>,
     admin: NewAdmin,
 ): Promise<void> {
-    return vendor.db.transaction().execute(async (db) => {
-        const [namesake] = await customersCalled(db, details.name)
-        if (namesake)
-            throw new Error(`"${namesake.name}" is a customer already.`)
+    return context.db.transaction().execute(async (db) => {
+        const [duplicate] = await findCustomers(db, details.name)
+        if (duplicate)
+            throw new Error(`"${duplicate.name}" is a customer already.`)
         const organisation = await createOrganisation(
             db,
             details,
-            vendor.clock.now(),
+            context.clock.now(),
         )
-        await welcomeAdmin({ ...vendor, db }, organisation, admin)
+        await addAndInviteAdmin({ ...context, db }, organisation, admin)
     })
 }
 
 /** For a customer whose own admins cannot get in. Someone who is an admin already is mailed again. */
 export function inviteAdmin(
-    vendor: Vendor,
+    context: VendorContext,
     orgId: string,
     admin: NewAdmin,
 ): Promise<void> {
-    return changingStaff(vendor.db, orgId, (db, organisation) =>
-        welcomeAdmin({ ...vendor, db }, organisation, admin),
+    return withStaffLock(context.db, orgId, (db, organisation) =>
+        addAndInviteAdmin({ ...context, db }, organisation, admin),
     )
 }
 
-export async function liveAtCustomer(
+export async function countLiveWork(
     db: Db,
     orgId: string,
 ): Promise<{ rounds: number; emergencies: number }> {
@@ -136,7 +133,7 @@ export function suspendCustomer(
             await suspendPlans(db, orgId, now)
         })
         .catch((error: unknown) => {
-            throw wouldCutOff(error)
+            throw isCutOffError(error)
                 ? new Error(
                       'An emergency has just begun there, so nothing was changed.',
                   )
@@ -158,9 +155,13 @@ export async function releaseAddress(
         throw new Error(
             `${name} is active, so its own administrators can deactivate ${email}.`,
         )
-    const holder = (await listColleagues(db, orgId)).find(
+    const user = (await listColleagues(db, orgId)).find(
         (colleague) => colleague.email === email,
     )
-    if (!holder) throw new Error(`Nobody at ${name} has the address ${email}.`)
-    await deactivate(db, { orgId, userId: holder.id }, { evenIfLive: true })
+    if (!user) throw new Error(`Nobody at ${name} has the address ${email}.`)
+    await deactivateColleague(
+        db,
+        { orgId, userId: user.id },
+        { evenIfLive: true },
+    )
 }

@@ -1,5 +1,5 @@
 import { type RawBuilder, sql } from 'kysely'
 
-export function notSuspended(orgIdColumn: string): RawBuilder<boolean> {
+export function isOrganisationActive(orgIdColumn: string): RawBuilder<boolean> {
     return sql`${sql.ref(orgIdColumn)} in (select id from organisations where active)`
 }

@@ -1,6 +1,6 @@
 import type { OrganisationSettings } from '@wardline/domain/accounts/organisationApi'
 import type { Organisation } from '@wardline/domain/accounts/schemas'
-import { announce } from '../live/announce.ts'
+import { publish } from '../live/announce.ts'
 import type { Db } from '../db/database.ts'
 import {
     insertOrganisation,
@@ -21,12 +21,12 @@ export function createOrganisation(
     })
 }
 
-export function organisationById(db: Db, id: string): Promise<Organisation> {
+export function getOrganisation(db: Db, id: string): Promise<Organisation> {
     return selectOrganisation(db, id)
 }
 
 /** Changes to an organisation's people take turns, so that two admins cannot each remove the other. */
-export function changingStaff<Result>(
+export function withStaffLock<Result>(
     pool: Db,
     orgId: string,
     change: (db: Db, organisation: Organisation) => Promise<Result>,
@@ -47,7 +47,7 @@ export function changeSettings(
             emergency_number: settings.emergencyNumber,
             lost_contact_min: settings.lostContactMin,
         })
-        await announce(
+        await publish(
             db,
             { orgId, desks: true, userIds: 'everyone' },
             { type: 'account.changed' },

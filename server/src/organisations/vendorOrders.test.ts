@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { readOrder } from './vendorOrders.ts'
+import { parseCommand } from './vendorOrders.ts'
 
 test.each([
     [
@@ -24,11 +24,11 @@ test.each([
         '--admin-name: This is required. --admin-email: Enter an e-mail address',
     ],
 ])('%j is refused with its cause', (words, cause) => {
-    expect(() => readOrder(words)).toThrow(cause)
+    expect(() => parseCommand(words)).toThrow(cause)
 })
 
 test('no command, or --help, asks for the usage', () => {
-    expect([readOrder([]), readOrder(['create', '--help'])]).toEqual([
+    expect([parseCommand([]), parseCommand(['create', '--help'])]).toEqual([
         null,
         null,
     ])

@@ -6,7 +6,7 @@ import { personName } from '@wardline/domain/accounts/usersApi'
 import { toProblem } from '@wardline/domain/api/problems'
 import { language } from '@wardline/domain/locales/languages'
 import { z } from 'zod'
-import { wordProblem } from '../platform/wording.ts'
+import { formatProblem } from '../platform/wording.ts'
 
 export const USAGE = `Usage: npm run org -- COMMAND
 
@@ -32,7 +32,7 @@ const newAdmin = {
     language: language.default('en'),
 }
 
-const order = z.discriminatedUnion('command', [
+const vendorCommand = z.discriminatedUnion('command', [
     z.strictObject({
         command: z.literal('create'),
         name,
@@ -53,25 +53,25 @@ const order = z.discriminatedUnion('command', [
         email: emailAddress,
     }),
 ])
-export type Order = z.infer<typeof order>
+export type VendorCommand = z.infer<typeof vendorCommand>
 
-function labelOf(key: PropertyKey | undefined): string {
+function formatOption(key: PropertyKey | undefined): string {
     return key === 'name' ? 'NAME' : `--${String(key)}`
 }
 
-function wordFault(issue: z.core.$ZodIssue): string {
+function formatIssue(issue: z.core.$ZodIssue): string {
     const [key] = issue.path
     if (key === 'command')
         return 'The command must be create, invite, list, suspend, resume or release.'
     if (key === 'language')
         return `--language: Use ${language.options.join(' or ')}.`
     if (issue.code === 'unrecognized_keys')
-        return `This command takes no ${issue.keys.map(labelOf).join(' or ')}.`
-    return `${labelOf(key)}: ${wordProblem(toProblem(issue), 'en')}`
+        return `This command takes no ${issue.keys.map(formatOption).join(' or ')}.`
+    return `${formatOption(key)}: ${formatProblem(toProblem(issue), 'en')}`
 }
 
 /** Reads a command line. Null asks for the usage. */
-export function readOrder(args: string[]): Order | null {
+export function parseCommand(args: string[]): VendorCommand | null {
     const { values, positionals } = parseArgs({
         args,
         allowPositionals: true,
@@ -85,16 +85,20 @@ export function readOrder(args: string[]): Order | null {
             help: { type: 'boolean', short: 'h' },
         },
     })
-    const [command, named, stray] = positionals
+    const [command, customer, extra] = positionals
     if (command === undefined || values.help) return null
-    if (stray !== undefined)
+    if (extra !== undefined)
         throw new Error(
-            `"${stray}" was not expected. Put quotes around whatever has spaces in it, and -- after npm run org.`,
+            `"${extra}" was not expected. Put quotes around whatever has spaces in it, and -- after npm run org.`,
         )
-    const { data, error } = order.safeParse(
-        { command, ...(named !== undefined && { name: named }), ...values },
+    const { data, error } = vendorCommand.safeParse(
+        {
+            command,
+            ...(customer !== undefined && { name: customer }),
+            ...values,
+        },
         { reportInput: true },
     )
-    if (error) throw new Error(error.issues.map(wordFault).join(' '))
+    if (error) throw new Error(error.issues.map(formatIssue).join(' '))
     return data
 }

@@ -23,7 +23,7 @@ export interface Stamp {
 }
 
 /** Figures and names only, so that it reads the same in every language. */
-export function linesOf({ at, timeZone, point, name }: Stamp): string[] {
+export function formatStamp({ at, timeZone, point, name }: Stamp): string[] {
     const wall = toWallTime(at, getSiteClock(timeZone, at)).toISOString()
     return [
         `${wall.slice(0, 10)} ${wall.slice(11, 19)} · ${timeZone.replaceAll('_', ' ')}`,
@@ -34,21 +34,21 @@ export function linesOf({ at, timeZone, point, name }: Stamp): string[] {
 }
 
 /** sharp reads its text as Pango markup. */
-function escaped(text: string): string {
+function escapeMarkup(text: string): string {
     return text
         .replace(/\p{Cc}/gu, ' ')
-        .replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`)
+        .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
 }
 
 /** An upload's pixels were never decoded, so a damaged one is shown as far as it goes. */
-function upright(bytes: Uint8Array): Sharp {
+function openImage(bytes: Uint8Array): Sharp {
     return sharp(bytes, { failOn: 'none', autoOrient: true })
 }
 
 async function drawBand(stamp: Stamp): Promise<Buffer> {
     const { data, info } = await sharp({
         text: {
-            text: `<span foreground="white">${linesOf(stamp).map(escaped).join('\n')}</span>`,
+            text: `<span foreground="white">${formatStamp(stamp).map(escapeMarkup).join('\n')}</span>`,
             font: `Inter ${TEXT_PX}px`,
             fontfile: FONT_FILE,
             width: BAND_PX - 2 * MARGIN_PX,
@@ -71,11 +71,11 @@ async function drawBand(stamp: Stamp): Promise<Buffer> {
         .toBuffer()
 }
 
-export async function stampedCopy(
+export async function createStampedCopy(
     bytes: Uint8Array,
     stamp: Stamp,
 ): Promise<Buffer> {
-    const photo = upright(bytes)
+    const photo = openImage(bytes)
     const { autoOrient: size } = await photo.metadata()
     const band = await sharp(await drawBand(stamp))
         .resize({ ...size, fit: 'inside' })
@@ -86,8 +86,8 @@ export async function stampedCopy(
         .toBuffer()
 }
 
-export function thumbnailCopy(bytes: Uint8Array): Promise<Buffer> {
-    return upright(bytes)
+export function createThumbnail(bytes: Uint8Array): Promise<Buffer> {
+    return openImage(bytes)
         .resize(THUMBNAIL_PX, THUMBNAIL_PX, {
             fit: 'inside',
             withoutEnlargement: true,

@@ -1,6 +1,6 @@
 import { PHOTO_LONG_EDGE_PX } from '@wardline/domain/photos/api'
 import sharp from 'sharp'
-import { Refusal } from '../platform/httpError.ts'
+import { HttpError } from '../platform/httpError.ts'
 
 const START_OF_IMAGE = Buffer.from([0xff, 0xd8, 0xff])
 const END_OF_IMAGE = Buffer.from([0xff, 0xd9])
@@ -17,14 +17,14 @@ export async function requireJpeg(upload: Uint8Array): Promise<void> {
         !bytes.subarray(0, START_OF_IMAGE.length).equals(START_OF_IMAGE) ||
         bytes.lastIndexOf(END_OF_IMAGE) < 0
     )
-        throw new Refusal(400, 'photoNotJpeg')
+        throw new HttpError(400, 'photoNotJpeg')
     const { width, height } = await sharp(bytes, { limitInputPixels: false })
         .metadata()
         .catch(() => {
-            throw new Refusal(400, 'photoNotJpeg')
+            throw new HttpError(400, 'photoNotJpeg')
         })
     if (Math.max(width, height) > PHOTO_LONG_EDGE_PX)
-        throw new Refusal(400, 'photoTooManyPixels', {
+        throw new HttpError(400, 'photoTooManyPixels', {
             max: PHOTO_LONG_EDGE_PX,
         })
 }

@@ -1,42 +1,42 @@
 import type { PhotoCopy, photosApi } from '@wardline/domain/photos/api'
 import { toServerTime } from '@wardline/domain/time/capture'
 import type { Member } from '../auth/admit.ts'
-import { reachableThread, wasSentPhoto } from '../messages/access.ts'
-import { recordIdOf } from '../platform/clientIds.ts'
+import { getAccessibleThread, wasSentPhoto } from '../messages/access.ts'
+import { resolveRecordId } from '../platform/clientIds.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
 import type { Call } from '../platform/serve.ts'
-import { isOnRound, roundIfReachable } from '../rounds/access.ts'
-import { stampedCopy, thumbnailCopy } from './copies.ts'
+import { isOnRound, findAccessibleRound } from '../rounds/access.ts'
+import { createStampedCopy, createThumbnail } from './copies.ts'
 import {
     insertPhoto,
     isEvidenceOn,
-    isGuideFor,
+    isReferencePhotoFor,
     isUnusedProof,
     type PhotoOrigin,
     selectOrigin,
     selectPhoto,
 } from './queries.ts'
 
-async function photoNamed(
+async function findPhoto(
     db: Db,
     member: Member,
     photoId: string,
 ): Promise<PhotoOrigin | undefined> {
-    const id = await recordIdOf(db, member.id, 'photos', photoId)
+    const id = await resolveRecordId(db, member.id, 'photos', photoId)
     return selectOrigin(db, member.orgId, id)
 }
 
 /** The stored ids of those that are the member's own photos for that thread, or with no thread, reference photos of their organisation. */
-export async function usablePhotos(
+export async function filterUsablePhotos(
     db: Db,
     member: Member,
-    named: readonly string[],
+    photoIds: readonly string[],
     threadId: string | null,
 ): Promise<string[]> {
     const usable = new Set<string>()
-    for (const photoId of named) {
-        const photo = await photoNamed(db, member, photoId)
+    for (const photoId of photoIds) {
+        const photo = await findPhoto(db, member, photoId)
         if (
             photo?.thread_id === threadId &&
             (threadId === null || photo.user_id === member.id)
@@ -52,32 +52,32 @@ export async function requirePhoto(
     photoId: string,
     threadId: string | null,
 ): Promise<string> {
-    const [usable] = await usablePhotos(db, member, [photoId], threadId)
-    if (!usable) throw new Refusal(404, 'photoNotUploaded')
+    const [usable] = await filterUsablePhotos(db, member, [photoId], threadId)
+    if (!usable) throw new HttpError(404, 'photoNotUploaded')
     return usable
 }
 
 /** A photo proves one visit, for the patroller who took it, on the round that they took it for. Null where it cannot. */
-export async function photoAsProof(
+export async function findProofPhoto(
     db: Db,
     patroller: Member,
     photoId: string,
     roundId: string,
     takenSince: Date,
 ): Promise<string | null> {
-    const id = await recordIdOf(db, patroller.id, 'photos', photoId)
+    const id = await resolveRecordId(db, patroller.id, 'photos', photoId)
     const origin = { id, user_id: patroller.id, thread_id: roundId }
     return (await isUnusedProof(db, origin, takenSince)) ? id : null
 }
 
-async function threadFor(
+async function getUploadThreadId(
     db: Db,
     member: Member,
     threadId: string | undefined,
 ): Promise<string | null> {
     if (threadId !== undefined)
-        return (await reachableThread(db, member, threadId)).id
-    if (member.role !== 'admin') throw new Refusal(403, 'notYourRole')
+        return (await getAccessibleThread(db, member, threadId)).id
+    if (member.role !== 'admin') throw new HttpError(403, 'notYourRole')
     return null
 }
 
@@ -87,7 +87,7 @@ export async function storePhoto(
     { caller, params, query, body, arrival }: Call<typeof photosApi.upload>,
 ): Promise<void> {
     const { lat, lng } = query
-    const threadId = await threadFor(db, caller, query.threadId)
+    const threadId = await getUploadThreadId(db, caller, query.threadId)
     const isNew = await insertPhoto(db, params.photoId, {
         org_id: caller.orgId,
         user_id: caller.id,
@@ -102,15 +102,15 @@ export async function storePhoto(
 }
 
 /** The desk sees every photo of its organisation. A patroller sees those of their checkpoints, messages and rounds. */
-async function maySee(
+async function canViewPhoto(
     db: Db,
     member: Member,
     { id, user_id: takenBy, thread_id: threadId }: PhotoOrigin,
 ): Promise<boolean> {
     if (member.role !== 'patroller' || takenBy === member.id) return true
-    if (threadId === null) return isGuideFor(db, member.id, id)
+    if (threadId === null) return isReferencePhotoFor(db, member.id, id)
     if (await wasSentPhoto(db, member, threadId, id)) return true
-    const round = await roundIfReachable(db, member, threadId)
+    const round = await findAccessibleRound(db, member, threadId)
     return (
         round !== undefined &&
         isOnRound(member, round) &&
@@ -119,14 +119,15 @@ async function maySee(
 }
 
 /** Only the uploaded bytes are stored. A copy is made when it is asked for. */
-export async function readPhoto(
+export async function getPhoto(
     db: Db,
     member: Member,
     photoId: string,
     copy: PhotoCopy,
 ): Promise<Uint8Array> {
-    const origin = orNotFound(await photoNamed(db, member, photoId))
-    if (!(await maySee(db, member, origin))) throw new Refusal(404, 'notFound')
+    const origin = orNotFound(await findPhoto(db, member, photoId))
+    if (!(await canViewPhoto(db, member, origin)))
+        throw new HttpError(404, 'notFound')
     const {
         bytes,
         at,
@@ -135,6 +136,6 @@ export async function readPhoto(
         taken_by: name,
     } = await selectPhoto(db, origin.id)
     if (copy === 'original') return bytes
-    if (copy === 'thumbnail') return thumbnailCopy(bytes)
-    return stampedCopy(bytes, { at: at.getTime(), timeZone, point, name })
+    if (copy === 'thumbnail') return createThumbnail(bytes)
+    return createStampedCopy(bytes, { at: at.getTime(), timeZone, point, name })
 }

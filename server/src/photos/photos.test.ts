@@ -13,7 +13,7 @@ import { type Actor, createFirm } from '../../../dev/server/fixtures/firm.ts'
 import { getCheckpoint } from '../../../dev/server/fixtures/roundSteps.ts'
 import { sendMessage } from '../test/messages.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { linesOf } from './copies.ts'
+import { formatStamp } from './copies.ts'
 import { laneOf } from './lane.ts'
 
 const grey = (width: number, height: number) =>
@@ -88,7 +88,7 @@ test('the stamp gives site time, position and name', () => {
         point: { lat: 40.7, lng: -74.006 },
         name: 'Amara Osei',
     }
-    expect(linesOf(newWrite)).toEqual([
+    expect(formatStamp(newWrite)).toEqual([
         '2027-01-13 20:00:00 · America/New York',
         '40.70000, -74.00600 · Amara Osei',
     ])

@@ -1,5 +1,5 @@
 import { type Selectable, sql } from 'kysely'
-import { idClaim } from '../platform/clientIds.ts'
+import { claimIdSql } from '../platform/clientIds.ts'
 import type { Db } from '../db/database.ts'
 import type { PatrolTables } from '../rounds/tables.ts'
 
@@ -12,7 +12,7 @@ export async function insertPhoto(
     clientId: string,
     photo: Omit<PhotoTable, 'id'>,
 ): Promise<boolean> {
-    const id = sql<string>`(select id from ${idClaim(photo.user_id, 'photos', clientId)})`
+    const id = sql<string>`(select id from ${claimIdSql(photo.user_id, 'photos', clientId)})`
     const row = await db
         .insertInto('photos')
         .values({ ...photo, id })
@@ -57,7 +57,7 @@ export function selectPhoto(
 }
 
 /** Whether this is the reference photo of a checkpoint on a round that went to the patroller's phone. */
-export async function isGuideFor(
+export async function isReferencePhotoFor(
     db: Db,
     userId: string,
     photoId: string,

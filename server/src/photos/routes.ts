@@ -9,9 +9,9 @@ import type { FastifyInstance } from 'fastify'
 import { serve } from '../platform/serve.ts'
 import { requireJpeg } from './jpeg.ts'
 import { laneOf } from './lane.ts'
-import { readPhoto, storePhoto } from './operations.ts'
+import { getPhoto, storePhoto } from './operations.ts'
 
-const UPLOAD_BYTES_A_SECOND = 20 * MAX_PHOTO_BYTES
+const UPLOAD_BYTES_PER_SECOND = 20 * MAX_PHOTO_BYTES
 
 // Phones and desks are shared, so a cached photo belongs to the token that fetched it.
 const PRIVATE_CACHING = {
@@ -22,8 +22,8 @@ const PRIVATE_CACHING = {
 export function photoRoutes(app: FastifyInstance): void {
     const { db } = app.context
     // A commit waits for all the log written before it. With one upload at a time, an SOS waits for one photo at most.
-    const storing = laneOf(1)
-    const copying = laneOf(2)
+    const limitUploads = laneOf(1)
+    const limitReads = laneOf(2)
 
     app.removeAllContentTypeParsers()
     app.addContentTypeParser(
@@ -38,17 +38,17 @@ export function photoRoutes(app: FastifyInstance): void {
         photosApi.upload,
         async (call) => {
             await requireJpeg(call.body)
-            await storing(() => storePhoto(db, call))
+            await limitUploads(() => storePhoto(db, call))
             return OK_REPLY
         },
         {
             bodyLimit: MAX_PHOTO_BYTES,
-            bytesASecond: UPLOAD_BYTES_A_SECOND,
+            bytesPerSecond: UPLOAD_BYTES_PER_SECOND,
         },
     )
     serve(app, photosApi.read, async ({ caller, params, query, reply }) => {
-        const bytes = await copying(() =>
-            readPhoto(db, caller, params.photoId, query.copy),
+        const bytes = await limitReads(() =>
+            getPhoto(db, caller, params.photoId, query.copy),
         )
         reply.type(PHOTO_TYPE).headers(PRIVATE_CACHING)
         return bytes

@@ -3,14 +3,14 @@ import {
     getNextGenerationAt,
     getWeekWindows,
 } from '@wardline/domain/plans/timetable'
-import { type Failed, fireNext } from '../deadlines/rows.ts'
+import { type FailedIds, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
 import { scheduleRounds, withdrawWaitingRounds } from '../rounds/scheduling.ts'
 import {
     claimDuePlan,
     insertItinerary,
-    lockPlansAt,
+    lockPlansAtSite,
     makePlansDue,
     markPlanDeleted,
     setGenerationDue,
@@ -24,12 +24,12 @@ async function generateRounds(
     now: number,
 ): Promise<void> {
     // A plan whose last checkpoint was deleted rests until it is given another.
-    const resting = plan.checkpointIds.length === 0
-    const dueAt = resting ? null : getNextGenerationAt(plan, now)
+    const isEmpty = plan.checkpointIds.length === 0
+    const dueAt = isEmpty ? null : getNextGenerationAt(plan, now)
     await scheduleRounds(
         db,
         plan,
-        resting ? [] : getWeekWindows(plan, now),
+        isEmpty ? [] : getWeekWindows(plan, now),
         now,
     )
     await setGenerationDue(db, plan.id, dueAt === null ? null : new Date(dueAt))
@@ -47,7 +47,7 @@ export async function issuePlan(
     await generateRounds(db, issued, now)
 }
 
-export async function retirePlan(
+export async function removePlan(
     db: Db,
     plan: StoredPlan,
     now: number,
@@ -56,26 +56,26 @@ export async function retirePlan(
     await scheduleRounds(db, plan, [], now)
 }
 
-export async function reissuePlansAt(
+export async function reissuePlansAtSite(
     db: Db,
     siteId: string,
     now: number,
 ): Promise<void> {
-    for (const plan of await lockPlansAt(db, siteId))
+    for (const plan of await lockPlansAtSite(db, siteId))
         await issuePlan(db, plan, now)
 }
 
-export async function retirePlansAt(
+export async function deletePlansAtSite(
     db: Db,
     siteId: string,
     now: number,
 ): Promise<void> {
-    for (const plan of await lockPlansAt(db, siteId))
-        await retirePlan(db, plan, now)
+    for (const plan of await lockPlansAtSite(db, siteId))
+        await removePlan(db, plan, now)
 }
 
 /** Carries a checkpoint's new revision, or its deletion, into the plans that pass it. */
-export async function reissuePlansThrough(
+export async function reissuePlansWithCheckpoint(
     db: Db,
     checkpoint: {
         readonly id: string
@@ -84,7 +84,7 @@ export async function reissuePlansThrough(
     },
     now: number,
 ): Promise<void> {
-    for (const plan of await lockPlansAt(db, checkpoint.siteId)) {
+    for (const plan of await lockPlansAtSite(db, checkpoint.siteId)) {
         if (!plan.checkpointIds.includes(checkpoint.id)) continue
         const checkpointIds = checkpoint.deleted
             ? plan.checkpointIds.filter((id) => id !== checkpoint.id)
@@ -107,11 +107,11 @@ export async function suspendPlans(
 export function generateDueRounds(
     { db }: Context,
     now: number,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<number> {
     return fireNext(
         db,
-        (tx) => claimDuePlan(tx, new Date(now), failed),
-        (tx, plan) => generateRounds(tx, plan, now),
+        (trx) => claimDuePlan(trx, new Date(now), failed),
+        (trx, plan) => generateRounds(trx, plan, now),
     )
 }

@@ -12,7 +12,7 @@ import {
 import { createFirm } from '../../../dev/server/fixtures/firm.ts'
 import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { plansLeftWithNobody } from './operations.ts'
+import { listPlansRelyingOn } from './operations.ts'
 
 const YARD: DepotOptions = { checkpoints: { Yard: ['geo'] } }
 
@@ -163,7 +163,7 @@ test('a plan is left with nobody only when no other active patroller shares it',
         plan: { assigneeIds: [firm.guard.id, luis.id] },
     })
     const withoutAmara = () =>
-        plansLeftWithNobody(testServer.db, firm.organisation.id, firm.guard.id)
+        listPlansRelyingOn(testServer.db, firm.organisation.id, firm.guard.id)
     const deactivate = (userId: string) =>
         firm.admin.call(usersApi.deactivate, { params: { userId }, body: {} })
     expect(await withoutAmara()).toEqual([])

@@ -13,16 +13,16 @@ import { getSiteClock } from '@wardline/domain/time/zones'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
-import { listCheckpoints, requireSite } from '../sites/operations.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
+import { listCheckpoints, getSite } from '../sites/operations.ts'
 import {
-    idToSave,
-    inPlanningTurn,
+    claimTargetId,
+    withPlanningLock,
     requireWritable,
     type SaveTarget,
 } from '../sites/planningTurn.ts'
 import { requirePatrollers } from '../users/operations.ts'
-import { issuePlan, retirePlan } from './generation.ts'
+import { issuePlan, removePlan } from './generation.ts'
 import {
     lockPlan,
     selectPlanOwner,
@@ -30,7 +30,7 @@ import {
     selectPlansRelyingOn,
 } from './queries.ts'
 
-const ROUNDS_PREVIEWED = 5
+const PREVIEW_ROUND_COUNT = 5
 
 export async function listPlans(
     { db, clock }: Context,
@@ -54,11 +54,11 @@ export async function previewRounds(
     orgId: string,
     { siteId, ...timetable }: ParsedCallOf<typeof plansApi.preview>['body'],
 ): Promise<ReplyOf<typeof plansApi.preview>> {
-    const { timeZone } = await requireSite(db, orgId, siteId)
+    const { timeZone } = await getSite(db, orgId, siteId)
     const windows = getNextWindows(
         { ...timetable, timeZone },
         clock.now(),
-        ROUNDS_PREVIEWED,
+        PREVIEW_ROUND_COUNT,
     )
     return {
         rounds: windows.map((window) => ({
@@ -69,7 +69,7 @@ export async function previewRounds(
 }
 
 /** The plans that name this user and no other active patroller. */
-export async function plansLeftWithNobody(
+export async function listPlansRelyingOn(
     db: Db,
     orgId: string,
     userId: string,
@@ -78,7 +78,7 @@ export async function plansLeftWithNobody(
     return plans.map(({ id, name }) => ({ id, name }))
 }
 
-async function requireStops(
+async function requireCheckpoints(
     db: Db,
     orgId: string,
     { siteId, checkpointIds }: PlanDraft,
@@ -87,7 +87,7 @@ async function requireStops(
         (await listCheckpoints(db, orgId, siteId)).map(({ id }) => id),
     )
     if (!checkpointIds.every((id) => live.has(id)))
-        throw new Refusal(404, 'checkpointGone', {}, 'checkpointIds')
+        throw new HttpError(404, 'checkpointGone', {}, 'checkpointIds')
 }
 
 export function savePlan(
@@ -97,22 +97,25 @@ export function savePlan(
     draft: PlanDraft,
 ): Promise<Plan> {
     const { orgId } = admin
-    return inPlanningTurn(context, admin, async (db, now) => {
-        const id = await idToSave(db, admin, 'plans', target)
+    return withPlanningLock(context, admin, async (db, now) => {
+        const id = await claimTargetId(db, admin, 'plans', target)
         const stored = await selectPlanOwner(db, id)
         requireWritable(admin, target, stored)
-        const { timeZone } = await requireSite(db, orgId, draft.siteId)
-        await requireStops(db, orgId, draft)
+        const { timeZone } = await getSite(db, orgId, draft.siteId)
+        await requireCheckpoints(db, orgId, draft)
         await requirePatrollers(db, orgId, draft.assigneeIds)
         // A round's id is stable, so moving its plan would file work done offline under the wrong site.
         if (stored && stored.siteId !== draft.siteId)
-            throw new Refusal(409, 'planStaysAtSite', {}, 'siteId')
-        const retimed = !isDeepStrictEqual(stored?.recurrence, draft.recurrence)
+            throw new HttpError(409, 'planStaysAtSite', {}, 'siteId')
+        const recurrenceChanged = !isDeepStrictEqual(
+            stored?.recurrence,
+            draft.recurrence,
+        )
         if (
-            retimed &&
+            recurrenceChanged &&
             getNextWindows({ ...draft, timeZone }, now, 1).length === 0
         )
-            throw new Refusal(400, 'timesPassed', {}, 'recurrence.date')
+            throw new HttpError(400, 'timesPassed', {}, 'recurrence.date')
 
         const plan = { ...draft, id }
         await issuePlan(db, { ...plan, orgId, timeZone }, now)
@@ -125,8 +128,8 @@ export function deletePlan(
     admin: Member,
     planId: string,
 ): Promise<void> {
-    return inPlanningTurn(context, admin, async (db, now) => {
-        await retirePlan(
+    return withPlanningLock(context, admin, async (db, now) => {
+        await removePlan(
             db,
             orNotFound(await lockPlan(db, admin.orgId, planId)),
             now,

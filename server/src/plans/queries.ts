@@ -5,8 +5,8 @@ import {
     type SelectQueryBuilder,
     sql,
 } from 'kysely'
-import { type Failed, notAmong } from '../deadlines/rows.ts'
-import { notSuspended } from '../organisations/fragments.ts'
+import { type FailedIds, isNotIn } from '../deadlines/rows.ts'
+import { isOrganisationActive } from '../organisations/fragments.ts'
 import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
 
@@ -17,7 +17,7 @@ export interface StoredPlan extends Plan {
     readonly timeZone: string
 }
 
-function livePlans(
+function activePlans(
     db: Db,
 ): SelectQueryBuilder<Tables, 'plans' | 'sites', StoredPlan> {
     return db
@@ -49,7 +49,7 @@ export function selectPlans(
     db: Db,
     orgId: string,
 ): Promise<(StoredPlan & { siteName: string; staffed: boolean })[]> {
-    return livePlans(db)
+    return activePlans(db)
         .select([
             'sites.name as siteName',
             anyActivePatroller(sql.ref('plans.assignee_ids')).as('staffed'),
@@ -66,7 +66,7 @@ export function selectPlansRelyingOn(
     orgId: string,
     userId: string,
 ): Promise<StoredPlan[]> {
-    return livePlans(db)
+    return activePlans(db)
         .where('plans.org_id', '=', orgId)
         .where(sql<boolean>`${userId} = any(plans.assignee_ids)`)
         .where((eb) =>
@@ -109,15 +109,15 @@ export function lockPlan(
     orgId: string,
     planId: string,
 ): Promise<StoredPlan | undefined> {
-    return livePlans(db)
+    return activePlans(db)
         .where('plans.org_id', '=', orgId)
         .where('plans.id', '=', planId)
         .forNoKeyUpdate('plans')
         .executeTakeFirst()
 }
 
-export function lockPlansAt(db: Db, siteId: string): Promise<StoredPlan[]> {
-    return livePlans(db)
+export function lockPlansAtSite(db: Db, siteId: string): Promise<StoredPlan[]> {
+    return activePlans(db)
         .where('plans.site_id', '=', siteId)
         .forNoKeyUpdate('plans')
         .execute()
@@ -127,12 +127,12 @@ export function lockPlansAt(db: Db, siteId: string): Promise<StoredPlan[]> {
 export function claimDuePlan(
     db: Db,
     now: Date,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<StoredPlan | undefined> {
-    return livePlans(db)
+    return activePlans(db)
         .where('plans.generate_due_at', '<=', now)
-        .where(notSuspended('plans.org_id'))
-        .where(notAmong(failed, 'plans.id'))
+        .where(isOrganisationActive('plans.org_id'))
+        .where(isNotIn(failed, 'plans.id'))
         .orderBy('plans.generate_due_at')
         .limit(1)
         .forNoKeyUpdate('plans')

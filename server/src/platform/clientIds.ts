@@ -14,7 +14,7 @@ export interface Claim {
 }
 
 /** `claimId` as a row inside another statement. `isTaken` rules the `clientId` out for a reason of the caller's own. */
-export function idClaim(
+export function claimIdSql(
     ownerId: Id,
     kind: Kind,
     clientId: Id,
@@ -35,7 +35,7 @@ export function claimId(
 ): Promise<Claim> {
     return db
         .selectFrom(
-            idClaim(ownerId, kind, clientId)
+            claimIdSql(ownerId, kind, clientId)
                 .$castTo<{ id: string; is_new: boolean }>()
                 .as('claim'),
         )
@@ -44,7 +44,7 @@ export function claimId(
 }
 
 /** The record that the owner stored under this `clientId`. Any other id comes back as it is, so access is still to check. */
-export async function recordIdOf(
+export async function resolveRecordId(
     db: Db,
     ownerId: string,
     kind: Kind,

@@ -7,9 +7,9 @@ import type { Settings } from './context.ts'
 type Environment = Record<string, string | undefined>
 
 /** A setting that is missing or wrong. Its message is one line that names each. */
-export class ConfigProblem extends Error {}
+export class ConfigError extends Error {}
 
-export interface Basics {
+export interface BaseConfig {
     readonly databaseUrl: string
     readonly smtpUrl: string
     readonly mailFrom: string
@@ -21,7 +21,7 @@ export type Transport =
     | { readonly tls: { readonly cert: Buffer; readonly key: Buffer } }
     | { readonly proxies: string[] }
 
-export interface Config extends Basics {
+export interface Config extends BaseConfig {
     readonly host: string
     readonly port: number
     readonly transport: Transport
@@ -31,9 +31,9 @@ export interface Config extends Basics {
 
 const list = z
     .string()
-    .transform((typed) => typed.split(/[\s,]+/).filter(Boolean))
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
 
-const basics = z.object({
+const baseSchema = z.object({
     DATABASE_URL: z
         .string('must be set')
         .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -52,7 +52,7 @@ const basics = z.object({
         .transform((url) => new URL(url).origin),
 })
 
-const serving = basics.extend({
+const serverSchema = baseSchema.extend({
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce
         .number('must be a port number')
@@ -108,13 +108,13 @@ function parse<Parsed>(
     schema: z.ZodType<Parsed>,
     environment: Environment,
 ): Parsed {
-    const given = Object.entries(environment).map(([name, value]) => [
+    const values = Object.entries(environment).map(([name, value]) => [
         name,
         value?.trim() || undefined,
     ])
-    const { data, error } = schema.safeParse(Object.fromEntries(given))
+    const { data, error } = schema.safeParse(Object.fromEntries(values))
     if (error)
-        throw new ConfigProblem(
+        throw new ConfigError(
             error.issues
                 .map(({ path, message }) => `${String(path[0])} ${message}.`)
                 .join(' '),
@@ -128,30 +128,30 @@ function readCertificate(certFile: string, keyFile: string): Transport {
         createSecureContext(tls)
         return { tls }
     } catch (error) {
-        throw new ConfigProblem(
+        throw new ConfigError(
             `TLS_CERT_FILE and TLS_KEY_FILE must be a PEM certificate and its key (${(error as Error).message}).`,
         )
     }
 }
 
-function transportOf({
+function getTransport({
     TLS_CERT_FILE,
     TLS_KEY_FILE,
     TRUSTED_PROXIES,
-}: z.infer<typeof serving>): Transport {
+}: z.infer<typeof serverSchema>): Transport {
     if (TLS_CERT_FILE && TLS_KEY_FILE && !TRUSTED_PROXIES)
         return readCertificate(TLS_CERT_FILE, TLS_KEY_FILE)
     if (TRUSTED_PROXIES && !TLS_CERT_FILE && !TLS_KEY_FILE)
         return { proxies: TRUSTED_PROXIES }
-    throw new ConfigProblem(
+    throw new ConfigError(
         'Wardline does not serve plain HTTP. Set either TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES to the proxy that ends TLS.',
     )
 }
 
 /** What the vendor's command needs. */
-export function readBasics(environment: Environment): Basics {
+export function readBaseConfig(environment: Environment): BaseConfig {
     const { DATABASE_URL, SMTP_URL, MAIL_FROM, PUBLIC_URL } = parse(
-        basics,
+        baseSchema,
         environment,
     )
     return {
@@ -163,27 +163,27 @@ export function readBasics(environment: Environment): Basics {
 }
 
 export function readConfig(environment: Environment): Config {
-    const given = parse(serving, environment)
+    const values = parse(serverSchema, environment)
     const {
         PUBLIC_URL: publicUrl,
         ANDROID_PACKAGE: packageName,
         ANDROID_FINGERPRINTS: fingerprints,
-    } = given
+    } = values
     if (!publicUrl.startsWith('https:'))
-        throw new ConfigProblem('PUBLIC_URL must be an https address.')
+        throw new ConfigError('PUBLIC_URL must be an https address.')
     if (!packageName !== !fingerprints)
-        throw new ConfigProblem(
+        throw new ConfigError(
             'ANDROID_PACKAGE and ANDROID_FINGERPRINTS must be set together.',
         )
     return {
-        ...readBasics(environment),
-        host: given.HOST,
-        port: given.PORT,
-        webRoot: resolve(given.WEB_ROOT),
-        transport: transportOf(given),
+        ...readBaseConfig(environment),
+        host: values.HOST,
+        port: values.PORT,
+        webRoot: resolve(values.WEB_ROOT),
+        transport: getTransport(values),
         settings: {
             publicUrl,
-            appleAppId: given.APPLE_APP_ID,
+            appleAppId: values.APPLE_APP_ID,
             androidApp:
                 packageName && fingerprints
                     ? { packageName, fingerprints }

@@ -1,25 +1,25 @@
 import assert from 'node:assert'
 import { Socket } from 'node:net'
-import { setTimeout as pause } from 'node:timers/promises'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { callbackify } from 'node:util'
 import pg from 'pg'
 
 const TOO_MANY_CONNECTIONS = '53300'
 // The session is being ended, or it began on a read-only database and stays so after that has recovered.
-const UNFIT_SESSION = /^(?:57P|25006)/
+const UNUSABLE_SESSION = /^(?:57P|25006)/
 
-const RETRY_AFTER_MS = 50
+const RETRY_INTERVAL = 50
 /** One for SOS and one for LISTEN, whether in this process or another. */
 const SHRINK_BY = 2
-const GROW_EVERY_MS = 500
-const TIME_TO_FINISH_MS = 250
+const GROW_INTERVAL = 500
+const SHRINK_TIMEOUT = 250
 
 export function hasCode(error: unknown, sqlState: string): boolean {
     return error instanceof pg.DatabaseError && error.code === sqlState
 }
 
 /** Connects, and tries again until the timeout for as long as PostgreSQL has no connection left to grant. */
-export async function connectWhenGranted<Client>(
+export async function connectWithRetry<Client>(
     connect: () => Promise<Client>,
     timeout: number,
     onRefused: () => void,
@@ -32,16 +32,16 @@ export async function connectWhenGranted<Client>(
             const refused = hasCode(error, TOO_MANY_CONNECTIONS)
             if (!refused || performance.now() >= giveUpAt) throw error
             onRefused()
-            await pause(RETRY_AFTER_MS)
+            await sleep(RETRY_INTERVAL)
         }
     }
 }
 
 // A dropped connection also fails the query that was on it, and that is where it is reported.
 // With no listener, the event would end the process.
-function leaveToTheQuery(): void {}
+function ignoreError(): void {}
 
-function socketOf(client: pg.PoolClient): Socket {
+function getSocket(client: pg.PoolClient): Socket {
     const { stream } = client.connection
     assert(stream instanceof Socket)
     return stream
@@ -55,9 +55,9 @@ export class ConnectionPool extends pg.Pool {
     readonly #timeout: number
     readonly #onRefused: () => void
     readonly #open = new Set<pg.PoolClient>()
-    readonly #unfit = new WeakSet<pg.PoolClient>()
+    readonly #unusable = new WeakSet<pg.PoolClient>()
     #shrunkAt = 0
-    #growing: NodeJS.Timeout | undefined
+    #growTimer: NodeJS.Timeout | undefined
 
     /** `timeout` is how long a connection in use may be silent before both ends give it up. 0 is for ever. */
     constructor(config: pg.PoolConfig, timeout: number, onRefused: () => void) {
@@ -71,12 +71,12 @@ export class ConnectionPool extends pg.Pool {
         this.#timeout = timeout
         this.#onRefused = onRefused
         // pg's own query_timeout fails the query but leaves its stalled connection in the pool, so the socket is timed instead.
-        this.on('error', leaveToTheQuery)
+        this.on('error', ignoreError)
             .on('connect', (client) => {
                 this.#watch(client)
             })
-            .on('acquire', (client) => socketOf(client).setTimeout(timeout))
-            .on('release', (_error, client) => socketOf(client).setTimeout(0))
+            .on('acquire', (client) => getSocket(client).setTimeout(timeout))
+            .on('release', (_error, client) => getSocket(client).setTimeout(0))
             .on('remove', (client) => this.#open.delete(client))
     }
 
@@ -91,8 +91,8 @@ export class ConnectionPool extends pg.Pool {
         if (!callback) return this.#checkOut()
         // `query` calls this form.
         callbackify(() => this.#checkOut())((error, client) => {
-            callback(error, client, (failure?: Error) => {
-                client.release(failure)
+            callback(error, client, (releaseError?: Error) => {
+                client.release(releaseError)
             })
         })
         return undefined
@@ -116,10 +116,10 @@ export class ConnectionPool extends pg.Pool {
 
     /** Ends the work that still holds surplus connections a moment after `shrink`. Its transactions roll back. */
     abortSurplus(): void {
-        if (performance.now() - this.#shrunkAt < TIME_TO_FINISH_MS) return
+        if (performance.now() - this.#shrunkAt < SHRINK_TIMEOUT) return
         for (const client of [...this.#open].slice(this.options.max)) {
             this.#open.delete(client)
-            socketOf(client).destroy(
+            getSocket(client).destroy(
                 new Error('The connection was needed for emergencies.'),
             )
         }
@@ -131,14 +131,14 @@ export class ConnectionPool extends pg.Pool {
 
     #watch(client: pg.PoolClient): void {
         this.#open.add(client)
-        client.on('error', leaveToTheQuery)
+        client.on('error', ignoreError)
         client.connection.on(
             'errorMessage',
             ({ code = '' }: pg.DatabaseError) => {
-                if (UNFIT_SESSION.test(code)) this.#unfit.add(client)
+                if (UNUSABLE_SESSION.test(code)) this.#unusable.add(client)
             },
         )
-        const socket = socketOf(client)
+        const socket = getSocket(client)
         socket.on('timeout', () =>
             socket.destroy(
                 new Error(`PostgreSQL was silent for ${this.#timeout} ms.`),
@@ -147,15 +147,17 @@ export class ConnectionPool extends pg.Pool {
     }
 
     async #checkOut(): Promise<pg.PoolClient> {
-        const client = await connectWhenGranted(
+        const client = await connectWithRetry(
             () => super.connect(),
             this.#timeout,
             this.#onRefused,
         )
         const release = client.release.bind(client)
-        client.release = (failure) => {
+        client.release = (releaseError) => {
             const close =
-                Boolean(failure) || this.#surplus > 0 || this.#unfit.has(client)
+                Boolean(releaseError) ||
+                this.#surplus > 0 ||
+                this.#unusable.has(client)
             if (close) this.#open.delete(client)
             release(close)
         }
@@ -166,16 +168,16 @@ export class ConnectionPool extends pg.Pool {
     #checkOutAndRelease(): void {
         this.#checkOut().then((client) => {
             client.release()
-        }, leaveToTheQuery)
+        }, ignoreError)
     }
 
     #growLater(): void {
-        clearTimeout(this.#growing)
+        clearTimeout(this.#growTimer)
         if (this.options.max === this.#fullSize) return
-        this.#growing = setTimeout(() => {
+        this.#growTimer = setTimeout(() => {
             this.options.max++
             if (this.waitingCount > 0) this.#checkOutAndRelease()
             this.#growLater()
-        }, GROW_EVERY_MS).unref()
+        }, GROW_INTERVAL).unref()
     }
 }

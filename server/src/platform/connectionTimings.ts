@@ -5,7 +5,7 @@ import {
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 
 /** These watch real links, so they run on real timers and not on the clock that is handed in. */
-const USUAL_LINK_TIMINGS = {
+const DEFAULT_TIMINGS = {
     helloTimeout: 10 * SECOND,
     heartbeatInterval: HEARTBEAT_INTERVAL,
     clientTimeout: HEARTBEAT_TIMEOUT,
@@ -18,10 +18,10 @@ const USUAL_LINK_TIMINGS = {
     listenLostTimeout: 2 * SECOND,
 }
 
-export type ConnectionTimings = Readonly<typeof USUAL_LINK_TIMINGS>
+export type ConnectionTimings = Readonly<typeof DEFAULT_TIMINGS>
 
-export function linkTimingsOf(settings: {
+export function getConnectionTimings(settings: {
     readonly connectionTimings?: Partial<ConnectionTimings>
 }): ConnectionTimings {
-    return { ...USUAL_LINK_TIMINGS, ...settings.connectionTimings }
+    return { ...DEFAULT_TIMINGS, ...settings.connectionTimings }
 }

@@ -29,6 +29,6 @@ export interface Context {
 }
 
 /** The same context on the connections kept for emergencies. They are few, so work on them must be brief. */
-export function emergencyContext(context: Context): Context {
+export function toEmergencyContext(context: Context): Context {
     return { ...context, db: context.database.emergencyDb }
 }

@@ -2,35 +2,40 @@ import { type ErrorReply, toProblem } from '@wardline/domain/api/problems'
 import type { Language } from '@wardline/domain/locales/languages'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { ZodError } from 'zod'
-import { Refusal } from './httpError.ts'
-import { languageOf, wordProblem } from './wording.ts'
+import { HttpError } from './httpError.ts'
+import { getLanguage, formatProblem } from './wording.ts'
 
-const MOST_FIELDS_NAMED = 20
+const MAX_FIELD_ERRORS = 20
 
-export function bodyOfRefusal(
-    refusal: Refusal,
+export function toErrorReply(
+    httpError: HttpError,
     language: Language,
 ): ErrorReply {
-    const message = wordProblem(refusal, language)
+    const message = formatProblem(httpError, language)
     const fields =
-        refusal.field === undefined ? undefined : { [refusal.field]: message }
-    return { error: { code: refusal.code, message, fields } }
+        httpError.field === undefined
+            ? undefined
+            : { [httpError.field]: message }
+    return { error: { code: httpError.code, message, fields } }
 }
 
-function bodyOfFaults({ issues }: ZodError, language: Language): ErrorReply {
-    const faults = issues
-        .slice(0, MOST_FIELDS_NAMED)
+function toValidationReply(
+    { issues }: ZodError,
+    language: Language,
+): ErrorReply {
+    const fieldErrors = issues
+        .slice(0, MAX_FIELD_ERRORS)
         .map(
             (issue) =>
                 [
                     issue.path.join('.'),
-                    wordProblem(toProblem(issue), language),
+                    formatProblem(toProblem(issue), language),
                 ] as const,
         )
-    const [field, fault] = faults[0] ?? []
+    const [field, fault] = fieldErrors[0] ?? []
     if (!field || !fault)
-        return bodyOfRefusal(new Refusal(400, 'malformedRequest'), language)
-    const message = wordProblem(
+        return toErrorReply(new HttpError(400, 'malformedRequest'), language)
+    const message = formatProblem(
         { code: 'invalidFields', values: { field, fault } },
         language,
     )
@@ -38,38 +43,38 @@ function bodyOfFaults({ issues }: ZodError, language: Language): ErrorReply {
         error: {
             code: 'invalidFields',
             message,
-            fields: Object.fromEntries(faults.toReversed()),
+            fields: Object.fromEntries(fieldErrors.toReversed()),
         },
     }
 }
 
-function refusalFor(error: FastifyError): Refusal {
-    if (error instanceof Refusal) return error
+function toHttpError(error: FastifyError): HttpError {
+    if (error instanceof HttpError) return error
     const status = error.statusCode ?? 500
-    if (status === 403 || status === 404) return new Refusal(404, 'notFound')
-    if (status === 413) return new Refusal(413, 'requestTooLarge')
-    if (status === 415) return new Refusal(415, 'unsupportedContent')
+    if (status === 403 || status === 404) return new HttpError(404, 'notFound')
+    if (status === 413) return new HttpError(413, 'requestTooLarge')
+    if (status === 415) return new HttpError(415, 'unsupportedContent')
     return status < 500
-        ? new Refusal(status, 'malformedRequest')
-        : new Refusal(500, 'serverFault')
+        ? new HttpError(status, 'malformedRequest')
+        : new HttpError(500, 'serverFault')
 }
 
 /** Gives every failure the one error shape, in the caller's language. */
-export function answerError(
+export function handleError(
     error: FastifyError,
     request: FastifyRequest,
     reply: FastifyReply,
 ): void {
-    const language = languageOf(request)
+    const language = getLanguage(request)
     if (error instanceof ZodError) {
-        reply.code(400).send(bodyOfFaults(error, language))
+        reply.code(400).send(toValidationReply(error, language))
         return
     }
-    const refusal = refusalFor(error)
-    if (refusal.code === 'serverFault')
+    const httpError = toHttpError(error)
+    if (httpError.code === 'serverFault')
         request.log.error(
             { err: error, route: request.routeOptions.url },
             'request failed',
         )
-    reply.code(refusal.status).send(bodyOfRefusal(refusal, language))
+    reply.code(httpError.status).send(toErrorReply(httpError, language))
 }

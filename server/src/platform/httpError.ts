@@ -1,7 +1,7 @@
 import type { ProblemCode, ProblemValues } from '@wardline/domain/api/problems'
 
 /** A request that is turned down for a reason its sender can read. Throwing one rolls the transaction back. */
-export class Refusal extends Error {
+export class HttpError extends Error {
     readonly status: number
     readonly code: ProblemCode
     readonly values: ProblemValues
@@ -24,6 +24,6 @@ export class Refusal extends Error {
 
 /** Someone else's record gets the same answer as one that does not exist. */
 export function orNotFound<Row>(row: Row | null | undefined): Row {
-    if (row === undefined || row === null) throw new Refusal(404, 'notFound')
+    if (row === undefined || row === null) throw new HttpError(404, 'notFound')
     return row
 }

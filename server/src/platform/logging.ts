@@ -1,9 +1,9 @@
 import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify'
 
-const SLOW_MS = 1000
+const SLOW_REQUEST_MS = 1000
 
 /** Addresses and a database error's details can hold tokens and positions, so the log gets only these parts. */
-export const discreetLogger = {
+export const loggerOptions = {
     serializers: {
         req: ({ method, routeOptions }: FastifyRequest) => ({
             method,
@@ -19,9 +19,9 @@ export const discreetLogger = {
 }
 
 /** With thousands of track points a second, only the requests that failed or were slow are worth a line. */
-export function logTroubledRequests(app: FastifyInstance): void {
+export function logFailedAndSlowRequests(app: FastifyInstance): void {
     app.addHook('onResponse', (request, { statusCode, elapsedTime }, next) => {
-        if (statusCode >= 400 || elapsedTime > SLOW_MS) {
+        if (statusCode >= 400 || elapsedTime > SLOW_REQUEST_MS) {
             request.log.info(
                 {
                     req: request,

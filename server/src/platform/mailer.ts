@@ -13,13 +13,13 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(url: string, from: string): Mailer {
-    const patience = {
+    const timeouts = {
         connectionTimeout: 10 * SECOND,
         greetingTimeout: 10 * SECOND,
         socketTimeout: 20 * SECOND,
     }
     // eslint-disable-next-line sonarjs/no-clear-text-protocols -- the address chooses smtps or STARTTLS
-    const transport = createTransport({ url, ...patience }, { from })
+    const transport = createTransport({ url, ...timeouts }, { from })
     return {
         send: async (mail) => {
             await transport.sendMail(mail)

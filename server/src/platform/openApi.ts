@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 
 /** Serves the OpenAPI document, made from the schemas of the routes that are added after this. */
-export async function describeApi(app: FastifyInstance): Promise<void> {
+export async function serveOpenApi(app: FastifyInstance): Promise<void> {
     await app.register(swagger, {
         openapi: {
             openapi: '3.1.0',

@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { expect, test } from 'vitest'
-import { pacedAt } from './pacing.ts'
+import { throttleBodies } from './pacing.ts'
 
 test('large bodies wait for the rest that the one before has earned, and no other does', async () => {
     const rests: { milliseconds: number; end: (value: null) => void }[] = []
-    const pace = pacedAt(
+    const pace = throttleBodies(
         100_000,
         (milliseconds) =>
             new Promise((end) => rests.push({ milliseconds, end })),

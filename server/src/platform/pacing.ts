@@ -1,7 +1,7 @@
-import { setTimeout as pause } from 'node:timers/promises'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { SECOND } from '@wardline/domain/time/units'
 
-const SMALL_BYTES = 4096
+const MAX_UNTHROTTLED_BYTES = 4096
 
 /** The parts of a request that say how large its body is, and how large it may be. */
 interface Upload {
@@ -14,18 +14,21 @@ interface Upload {
  * When a mast comes back, hundreds of backlogs would otherwise be parsed in one turn of the event loop, ahead of an SOS.
  * A turn ends by the clock, so a slow sender holds up nobody.
  */
-export function pacedAt(
-    bytesASecond: number,
-    rest: (milliseconds: number) => Promise<unknown> = pause,
+export function throttleBodies(
+    bytesPerSecond: number,
+    wait: (milliseconds: number) => Promise<unknown> = sleep,
 ): (request: Upload) => Promise<void> {
-    let nextTurn: Promise<unknown> = Promise.resolve()
+    let nextSlot: Promise<unknown> = Promise.resolve()
     return async (request) => {
         const bytes = Number(request.headers['content-length'] ?? 0)
         // One that is too large is refused unread.
-        if (bytes <= SMALL_BYTES || bytes > request.routeOptions.bodyLimit)
+        if (
+            bytes <= MAX_UNTHROTTLED_BYTES ||
+            bytes > request.routeOptions.bodyLimit
+        )
             return
-        const turn = nextTurn
-        nextTurn = turn.then(() => rest((bytes / bytesASecond) * SECOND))
-        await turn
+        const slot = nextSlot
+        nextSlot = slot.then(() => wait((bytes / bytesPerSecond) * SECOND))
+        await slot
     }
 }

@@ -2,7 +2,7 @@ import { OK_REPLY } from '@wardline/domain/api/fields'
 import { probesApi } from '@wardline/domain/api/probesApi'
 import type { ProblemCode } from '@wardline/domain/api/problems'
 import type { FastifyInstance } from 'fastify'
-import { Refusal } from './httpError.ts'
+import { HttpError } from './httpError.ts'
 import { serve } from './serve.ts'
 
 interface ReadinessCheck {
@@ -17,22 +17,22 @@ declare module 'fastify' {
     }
 }
 
-export function answerProbes(app: FastifyInstance): void {
-    let checking: Promise<void> | undefined
+export function serveProbes(app: FastifyInstance): void {
+    let pendingCheck: Promise<void> | undefined
 
     async function check(): Promise<void> {
         for (const { passes, problem } of app.readinessChecks)
-            if (!(await passes())) throw new Refusal(503, problem)
+            if (!(await passes())) throw new HttpError(503, problem)
     }
 
     app.decorate('readinessChecks', [])
     serve(app, probesApi.health, () => OK_REPLY)
     serve(app, probesApi.ready, async () => {
         // Anyone may ask, so callers share one check and cannot crowd the connections kept for emergencies.
-        checking ??= check().finally(() => {
-            checking = undefined
+        pendingCheck ??= check().finally(() => {
+            pendingCheck = undefined
         })
-        await checking
+        await pendingCheck
         return OK_REPLY
     })
 }

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify'
 import helmet from 'helmet'
-import { Refusal } from './httpError.ts'
+import { HttpError } from './httpError.ts'
 
 const GOOGLE_MAPS = ['https://*.googleapis.com', 'https://*.gstatic.com']
 
@@ -53,6 +53,6 @@ export function refusePlainHttp(
     app.addHook('onRequest', (request, _reply, next) => {
         if (request.protocol === 'https' || exceptPaths.includes(request.url))
             next()
-        else next(new Refusal(403, 'tlsNeeded'))
+        else next(new HttpError(403, 'tlsNeeded'))
     })
 }

@@ -14,14 +14,14 @@ import type {
     RouteOptions,
 } from 'fastify'
 import {
-    admit,
-    type Bearer,
+    authorise,
+    type Identity,
     type Member,
-    type TokenLookUp,
+    type TokenLookup,
 } from '../auth/admit.ts'
-import { bearerOf, bearersInGroups } from '../tokens/operations.ts'
+import { findIdentity, createGroupedTokenLookup } from '../tokens/operations.ts'
 import type { Context } from './context.ts'
-import { pacedAt } from './pacing.ts'
+import { throttleBodies } from './pacing.ts'
 
 declare module 'fastify' {
     interface FastifyInstance {
@@ -32,9 +32,9 @@ declare module 'fastify' {
     }
 }
 
-interface Callers extends Record<Access, Bearer | Member | null> {
+interface Callers extends Record<Access, Identity | Member | null> {
     public: null
-    signedIn: Bearer
+    signedIn: Identity
     member: Member
     patroller: Member
     desk: Member
@@ -48,24 +48,24 @@ export type Call<E extends Endpoint> = ParsedCallOf<E> & {
     readonly reply: FastifyReply
 }
 
-type Admitted = Pick<Call<Endpoint>, 'caller' | 'arrival'>
+type Authorised = Pick<Call<Endpoint>, 'caller' | 'arrival'>
 
-export function arrivalOf(request: FastifyRequest): Arrival {
-    const stated = request.headers[PHONE_TIME_HEADER]
+export function getArrival(request: FastifyRequest): Arrival {
+    const header = request.headers[PHONE_TIME_HEADER]
     return {
         receivedAt: request.server.context.clock.now(),
-        phoneTime: stated
-            ? (instant.safeParse(Number(stated)).data ?? null)
+        phoneTime: header
+            ? (instant.safeParse(Number(header)).data ?? null)
             : null,
     }
 }
 
-export function tokenOf(request: FastifyRequest): string | undefined {
+export function getToken(request: FastifyRequest): string | undefined {
     return /^bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
 }
 
 /** An endpoint's address and schemas in Fastify's terms. A route built on this alone must admit its caller itself. */
-export function describeRoute(
+export function toRouteOptions(
     endpoint: Endpoint,
 ): Omit<RouteOptions, 'handler'> {
     const { method, path, summary, access, params, query, body, reply } =
@@ -88,32 +88,32 @@ export function describeRoute(
 
 interface Limits extends Pick<RouteOptions, 'bodyLimit'> {
     /** For a route that hundreds of phones may call at once. It paces their bodies, and looks their tokens up in groups. */
-    readonly bytesASecond?: number
+    readonly bytesPerSecond?: number
 }
 
 /** Serves an endpoint. The caller is admitted before the body is read. */
 export function serve<E extends Endpoint>(
     app: FastifyInstance,
     endpoint: E,
-    answer: (call: Call<E>) => Promise<ReplyOf<E>> | ReplyOf<E>,
-    { bytesASecond, ...limits }: Limits = {},
+    handler: (call: Call<E>) => Promise<ReplyOf<E>> | ReplyOf<E>,
+    { bytesPerSecond, ...limits }: Limits = {},
 ): void {
     const { db, clock } = app.context
-    const lookUp: TokenLookUp = bytesASecond
-        ? bearersInGroups(app.context)
-        : (token) => bearerOf(db, token, clock.now())
+    const lookup: TokenLookup = bytesPerSecond
+        ? createGroupedTokenLookup(app.context)
+        : (token) => findIdentity(db, token, clock.now())
     app.route({
-        ...describeRoute(endpoint),
+        ...toRouteOptions(endpoint),
         ...limits,
-        ...(bytesASecond && { preParsing: pacedAt(bytesASecond) }),
+        ...(bytesPerSecond && { preParsing: throttleBodies(bytesPerSecond) }),
         onRequest: async (request) => {
-            const arrival = arrivalOf(request)
-            const caller = await admit(
-                lookUp,
-                tokenOf(request),
+            const arrival = getArrival(request)
+            const caller = await authorise(
+                lookup,
+                getToken(request),
                 endpoint.access,
             )
-            request.setDecorator<Admitted>('admitted', { caller, arrival })
+            request.setDecorator<Authorised>('admitted', { caller, arrival })
         },
         handler: async (request, reply) => {
             const { params, query, body } = request
@@ -123,9 +123,9 @@ export function serve<E extends Endpoint>(
                 body,
                 request,
                 reply,
-                ...request.getDecorator<Admitted>('admitted'),
+                ...request.getDecorator<Authorised>('admitted'),
             }
-            return answer(call as unknown as Call<E>)
+            return handler(call as unknown as Call<E>)
         },
     })
 }

@@ -1,8 +1,8 @@
 import fastifyStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
-import { Refusal } from './httpError.ts'
+import { HttpError } from './httpError.ts'
 
-const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/
+const HASHED_FILE_NAME = /[.-][0-9a-f]{32}[.@]/
 
 /** Serves the browser app. Its routes live in the page, so any address that a person could open gets the page. */
 export async function serveWebBuild(
@@ -17,7 +17,7 @@ export async function serveWebBuild(
             setHeaders: (reply, path) => {
                 reply.header(
                     'cache-control',
-                    NAMED_BY_CONTENT.test(path)
+                    HASHED_FILE_NAME.test(path)
                         ? 'public, max-age=31536000, immutable'
                         : 'no-cache',
                 )
@@ -29,7 +29,8 @@ export async function serveWebBuild(
             request.method === 'GET' &&
             !request.url.startsWith('/api/') &&
             request.headers.accept?.includes('text/html')
-        if (root === undefined || !wantsPage) throw new Refusal(404, 'notFound')
+        if (root === undefined || !wantsPage)
+            throw new HttpError(404, 'notFound')
         return reply.sendFile('index.html')
     })
 }

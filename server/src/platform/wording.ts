@@ -26,26 +26,26 @@ declare module 'i18next' {
     }
 }
 
-const translator = createInstance()
-await translator.init({
+const i18n = createInstance()
+await i18n.init({
     resources: { en: { translation: english }, es: { translation: spanish } },
     fallbackLng: 'en',
     // Replies are JSON and mail is plain text.
     interpolation: { escapeValue: false },
 })
 
-export function wordingIn(language: Language): TFunction {
-    return translator.getFixedT(language)
+export function getTranslator(language: Language): TFunction {
+    return i18n.getFixedT(language)
 }
 
-export function wordProblem(
+export function formatProblem(
     { code, values }: Problem,
     language: Language,
 ): string {
-    return wordingIn(language)(`problems.${code}`, { replace: values })
+    return getTranslator(language)(`problems.${code}`, { replace: values })
 }
 
-export function languageOf(request: FastifyRequest): Language {
+export function getLanguage(request: FastifyRequest): Language {
     return pickLanguage(
         request.headers['accept-language']?.split(',', 10) ?? [],
     )

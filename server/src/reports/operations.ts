@@ -10,19 +10,19 @@ import type {
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import { getSiteClock } from '@wardline/domain/time/zones'
 import { z } from 'zod'
-import { alertOf } from '../alerts/wire.ts'
+import { toAlert } from '../alerts/wire.ts'
 import type { Db } from '../db/database.ts'
-import { Refusal } from '../platform/httpError.ts'
-import { summariesOf } from '../rounds/reading.ts'
+import { HttpError } from '../platform/httpError.ts'
+import { listSummaries } from '../rounds/reading.ts'
 import {
-    type Placed,
+    type SortKey,
     selectAlertRows,
     selectOccurrenceRows,
     selectRoundRows,
     selectVisitRows,
-    type Wanted,
+    type PageRequest,
 } from './rowQueries.ts'
-import { scopeOf } from './scope.ts'
+import { getScope } from './scope.ts'
 import { selectSummary } from './summaryQueries.ts'
 
 const cursorParts = z.tuple([
@@ -31,24 +31,24 @@ const cursorParts = z.tuple([
     z.coerce.number().pipe(z.int32()),
 ])
 
-function placeOf(cursor: string): Placed {
+function placeOf(cursor: string): SortKey {
     const { data } = cursorParts.safeParse(cursor.split('_'))
-    if (!data) throw new Refusal(400, 'staleCursor')
+    if (!data) throw new HttpError(400, 'staleCursor')
     return { sort_at: new Date(data[0]), sort_id: data[1], sort_seq: data[2] }
 }
 
-async function readPage<Row extends Placed>(
+async function readPage<Row extends SortKey>(
     db: Db,
     orgId: string,
     { cursor, size, ...filter }: RowsQuery,
-    select: (db: Db, wanted: Wanted) => Promise<Row[]>,
-): Promise<Page<Omit<Row, keyof Placed>>> {
-    const scope = await scopeOf(db, orgId, filter)
+    select: (db: Db, wanted: PageRequest) => Promise<Row[]>,
+): Promise<Page<Omit<Row, keyof SortKey>>> {
+    const scope = await getScope(db, orgId, filter)
     const rows = await select(db, {
         ...filter,
         scope,
         after: cursor ? placeOf(cursor) : undefined,
-        most: size + 1,
+        limit: size + 1,
     })
     const last = rows.length > size ? rows[size - 1] : undefined
     return {
@@ -61,12 +61,12 @@ async function readPage<Row extends Placed>(
     }
 }
 
-export async function summarise(
+export async function getSummary(
     db: Db,
     orgId: string,
     filter: ReportFilter,
 ): Promise<ReportSummary> {
-    const scope = await scopeOf(db, orgId, filter)
+    const scope = await getScope(db, orgId, filter)
     return {
         ...(await selectSummary(db, scope)),
         timeZones: scope.zones.map(({ time_zone }) => time_zone),
@@ -81,7 +81,7 @@ export async function listRounds(
     const { items, next } = await readPage(db, orgId, query, selectRoundRows)
     return {
         next,
-        items: await summariesOf(
+        items: await listSummaries(
             db,
             items.map((row) => row.id),
         ),
@@ -140,7 +140,7 @@ export async function listAlerts(
                     ? { ...row.facts, tagBelongsTo: null }
                     : row.facts
             return {
-                alert: alertOf({ ...row, facts }),
+                alert: toAlert({ ...row, facts }),
                 toAcknowledge: until(row.first_acknowledged_at),
                 toResolve: until(row.resolved_at),
             }

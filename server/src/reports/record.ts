@@ -1,24 +1,24 @@
 import type { RoundRecord } from '@wardline/domain/reports/schemas'
-import { alertOf } from '../alerts/wire.ts'
+import { toAlert } from '../alerts/wire.ts'
 import type { Member } from '../auth/admit.ts'
-import { wholeThread } from '../messages/operations.ts'
+import { listAllMessages } from '../messages/operations.ts'
 import type { Context } from '../platform/context.ts'
-import { attemptsOn, readRound } from '../rounds/reading.ts'
-import { walkedPath } from '../tracking/operations.ts'
-import { selectAlertsOfRound, selectCheckpointNames } from './rowQueries.ts'
+import { listAttempts, getRound } from '../rounds/reading.ts'
+import { getWalkedPath } from '../tracking/operations.ts'
+import { selectRoundAlerts, selectCheckpointNames } from './rowQueries.ts'
 
-export async function recordOfRound(
+export async function getRoundRecord(
     context: Context,
     member: Member,
     roundId: string,
 ): Promise<RoundRecord> {
     const { db } = context
-    const round = await readRound(context, member, roundId)
+    const round = await getRound(context, member, roundId)
     const [path, attempts, messages, alerts] = await Promise.all([
-        walkedPath(db, member, roundId),
-        attemptsOn(db, roundId),
-        wholeThread(db, member, roundId),
-        selectAlertsOfRound(db, roundId),
+        getWalkedPath(db, member, roundId),
+        listAttempts(db, roundId),
+        listAllMessages(db, member, roundId),
+        selectRoundAlerts(db, roundId),
     ])
     // Someone who walked an older copy of the round may have been to a checkpoint that is not on this one.
     const names = await selectCheckpointNames(
@@ -32,7 +32,7 @@ export async function recordOfRound(
         round,
         path,
         messages,
-        alerts: alerts.map(alertOf),
+        alerts: alerts.map(toAlert),
         attempts: attempts.map((attempt) => ({
             ...attempt,
             checkpointName: names.get(attempt.checkpointId) ?? '',

@@ -6,18 +6,18 @@ import {
     listOccurrences,
     listRounds,
     listVisits,
-    summarise,
+    getSummary,
 } from './operations.ts'
-import { recordOfRound } from './record.ts'
-import { reportChoices } from './scope.ts'
+import { getRoundRecord } from './record.ts'
+import { getReportChoices } from './scope.ts'
 
 export function reportRoutes(app: FastifyInstance): void {
     const { db, clock } = app.context
     serve(app, reportsApi.choices, ({ caller }) =>
-        reportChoices(db, caller.orgId, clock.now()),
+        getReportChoices(db, caller.orgId, clock.now()),
     )
     serve(app, reportsApi.summary, ({ caller, query }) =>
-        summarise(db, caller.orgId, query),
+        getSummary(db, caller.orgId, query),
     )
     serve(app, reportsApi.rounds, ({ caller, query }) =>
         listRounds(db, caller.orgId, query),
@@ -32,6 +32,6 @@ export function reportRoutes(app: FastifyInstance): void {
         listAlerts(db, caller.orgId, query),
     )
     serve(app, reportsApi.record, ({ caller, params }) =>
-        recordOfRound(app.context, caller, params.roundId),
+        getRoundRecord(app.context, caller, params.roundId),
     )
 }

@@ -7,8 +7,8 @@ import { orNotFound } from '../platform/httpError.ts'
 import {
     type Scope,
     selectColleague,
-    selectPatrollersEverKept,
-    selectSitesEverKept,
+    selectAllPatrollers,
+    selectAllSites,
     type ZoneSpan,
 } from './scopeQueries.ts'
 
@@ -23,29 +23,29 @@ function timeZonesOf(
     return [usual, ...others]
 }
 
-function spanIn(timeZone: string, range: Range): ZoneSpan {
-    const momentOf = (reading: string): Date =>
+function toZoneSpan(timeZone: string, range: Range): ZoneSpan {
+    const toDate = (wallTime: string): Date =>
         new Date(
             siteTimeToInstant(
                 timeZone,
-                reading.slice(0, 10),
-                reading.slice(11),
+                wallTime.slice(0, 10),
+                wallTime.slice(11),
             ),
         )
     return {
         time_zone: timeZone,
-        starts: momentOf(range.from),
-        ends: momentOf(range.to),
-        day_starts: splitIntoDays(range).map(({ from }) => momentOf(from)),
+        starts: toDate(range.from),
+        ends: toDate(range.to),
+        day_starts: splitIntoDays(range).map(({ from }) => toDate(from)),
     }
 }
 
-export async function scopeOf(
+export async function getScope(
     db: Db,
     orgId: string,
     { siteId, patrollerId, ...range }: ReportFilter,
 ): Promise<Scope> {
-    const sites = await selectSitesEverKept(db, orgId)
+    const sites = await selectAllSites(db, orgId)
     if (patrollerId) orNotFound(await selectColleague(db, orgId, patrollerId))
     const [usual, ...others] = timeZonesOf(
         siteId ? [orNotFound(sites.find(({ id }) => id === siteId))] : sites,
@@ -55,24 +55,24 @@ export async function scopeOf(
         siteId,
         patrollerId,
         zones: [
-            spanIn(usual, range),
-            ...others.map((timeZone) => spanIn(timeZone, range)),
+            toZoneSpan(usual, range),
+            ...others.map((timeZone) => toZoneSpan(timeZone, range)),
         ],
     }
 }
 
-export async function reportChoices(
+export async function getReportChoices(
     db: Db,
     orgId: string,
     now: number,
 ): Promise<ReportChoices> {
-    const sites = await selectSitesEverKept(db, orgId)
+    const sites = await selectAllSites(db, orgId)
     return {
         clock: getSiteClock(timeZonesOf(sites)[0], now),
         sites: sites.map(({ timeZone, ...site }) => ({
             ...site,
             clock: getSiteClock(timeZone, now),
         })),
-        patrollers: await selectPatrollersEverKept(db, orgId),
+        patrollers: await selectAllPatrollers(db, orgId),
     }
 }

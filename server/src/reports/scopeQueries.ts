@@ -18,14 +18,14 @@ export interface Scope {
 }
 
 /** `and` this condition, where there is a value to filter by. */
-export function narrowedBy(
+export function andIfDefined(
     value: unknown,
     condition: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
     return value === undefined ? sql`` : sql`and ${condition}`
 }
 
-function zonesOf({ zones }: Scope): RawBuilder<unknown> {
+function zoneTable({ zones }: Scope): RawBuilder<unknown> {
     return sql`jsonb_to_recordset(${JSON.stringify(zones)}::jsonb)
         as zone (time_zone text, starts timestamptz, ends timestamptz, day_starts timestamptz[])`
 }
@@ -52,15 +52,15 @@ function inRange(
 }
 
 /** The rounds planned in the range, withdrawn ones too, as a table named `scoped`. */
-function plannedRounds(scope: Scope, narrowing = sql``): RawBuilder<unknown> {
+function plannedRounds(scope: Scope, condition = sql``): RawBuilder<unknown> {
     const { orgId, siteId } = scope
     return sql`(
         select rounds.*, sites.name as site_name, sites.time_zone
         from rounds join sites on sites.id = rounds.site_id
         where rounds.org_id = ${orgId}
             and ${inRange(scope, 'scheduled_start', sql`sites.time_zone`)}
-            ${narrowedBy(siteId, sql`site_id = ${siteId}`)}
-            ${narrowing}
+            ${andIfDefined(siteId, sql`site_id = ${siteId}`)}
+            ${condition}
     ) scoped`
 }
 
@@ -77,21 +77,21 @@ export function scopedRounds(scope: Scope): RawBuilder<unknown> {
     const { patrollerId } = scope
     return plannedRounds(
         scope,
-        sql`and withdrawn_at is null ${narrowedBy(patrollerId, countsFor(patrollerId, 'rounds'))}`,
+        sql`and withdrawn_at is null ${andIfDefined(patrollerId, countsFor(patrollerId, 'rounds'))}`,
     )
 }
 
 /** `occurrences` beside their rounds as `scoped`. One counts for its author, whatever became of its round. */
 export function scopedOccurrences(scope: Scope): RawBuilder<unknown> {
     const { patrollerId } = scope
-    const byThem = sql`occurrences.user_id = ${patrollerId}`
+    const isAuthor = sql`occurrences.user_id = ${patrollerId}`
     return sql`${plannedRounds(scope)} join occurrences on occurrences.round_id = scoped.id and deleted_at is null
-        ${narrowedBy(patrollerId, byThem)}`
+        ${andIfDefined(patrollerId, isAuthor)}`
 }
 
 /** `scopedRounds`, with `zone.day_starts` beside each. */
 export function scopedRoundsWithDays(scope: Scope): RawBuilder<unknown> {
-    return sql`${scopedRounds(scope)} join ${zonesOf(scope)} using (time_zone)`
+    return sql`${scopedRounds(scope)} join ${zoneTable(scope)} using (time_zone)`
 }
 
 /**
@@ -102,18 +102,18 @@ export function scopedAlerts(scope: Scope): RawBuilder<unknown> {
     const { orgId, siteId, patrollerId, zones } = scope
     return sql`(
         select alerts.* from ${plannedRounds({ ...scope, siteId: undefined })} join alerts on alerts.round_id = scoped.id
-            ${narrowedBy(siteId, sql`alerts.site_id = ${siteId}`)}
-            ${narrowedBy(patrollerId, sql`coalesce(alerts.patroller_id = ${patrollerId}, ${countsFor(patrollerId, 'scoped')})`)}
+            ${andIfDefined(siteId, sql`alerts.site_id = ${siteId}`)}
+            ${andIfDefined(patrollerId, sql`coalesce(alerts.patroller_id = ${patrollerId}, ${countsFor(patrollerId, 'scoped')})`)}
         union all
         select alerts.* from alerts left join sites on sites.id = alerts.site_id
         where alerts.org_id = ${orgId} and type = 'emergency' and round_id is null
             and ${inRange(scope, 'received_at', sql`coalesce(sites.time_zone, ${zones[0].time_zone})`)}
-            ${narrowedBy(siteId, sql`site_id = ${siteId}`)}
-            ${narrowedBy(patrollerId, sql`patroller_id = ${patrollerId}`)}
+            ${andIfDefined(siteId, sql`site_id = ${siteId}`)}
+            ${andIfDefined(patrollerId, sql`patroller_id = ${patrollerId}`)}
     ) alerts`
 }
 
-export function selectSitesEverKept(
+export function selectAllSites(
     db: Db,
     orgId: string,
 ): Promise<(Named & { timeZone: string })[]> {
@@ -126,10 +126,7 @@ export function selectSitesEverKept(
 }
 
 /** Those who patrolled before their role was changed are among them. */
-export function selectPatrollersEverKept(
-    db: Db,
-    orgId: string,
-): Promise<Named[]> {
+export function selectAllPatrollers(db: Db, orgId: string): Promise<Named[]> {
     return db
         .selectFrom('users')
         .select(['id', 'display_name as name'])

@@ -9,9 +9,9 @@ import {
     scopedRoundsWithDays,
 } from './scopeQueries.ts'
 
-const MOST_MISSED_SHOWN = 5
+const MAX_MISSED_CHECKPOINTS = 5
 
-const ROUND_TALLY = sql`jsonb_build_object(
+const ROUND_COUNTS = sql`jsonb_build_object(
     'completed', count(*) filter (where status = 'completed'),
     'incomplete', count(*) filter (where status = 'incomplete'),
     'missed', count(*) filter (where status = 'missed'))`
@@ -43,7 +43,7 @@ export async function selectSummary(
             (select jsonb_build_object('verified', coalesce(sum(verified), 0), 'skipped', coalesce(sum(skipped), 0),
                 'missed', coalesce(sum(missed), 0)) from by_checkpoint) as visits,
             to_jsonb(array(
-                select ${ROUND_TALLY}
+                select ${ROUND_COUNTS}
                 from generate_series(1, ${scope.zones[0].day_starts.length}::int) as day left join counted using (day)
                 group by day order by day
             )) as days,
@@ -56,10 +56,10 @@ export async function selectSummary(
                     'siteName', site_name,
                     'visits', jsonb_build_object('verified', verified, 'skipped', skipped, 'missed', missed))
                 from by_checkpoint where skipped + missed > 0
-                order by skipped + missed desc, verified, checkpoint_id limit ${MOST_MISSED_SHOWN}
+                order by skipped + missed desc, verified, checkpoint_id limit ${MAX_MISSED_CHECKPOINTS}
             )) as "mostMissed"
         from (
-            select ${ROUND_TALLY} as rounds, count(synced_late_at) as "syncedLate",
+            select ${ROUND_COUNTS} as rounds, count(synced_late_at) as "syncedLate",
                 count(*) filter (where not is_over) as "notOver"
             from counted
         ) of_rounds, (

@@ -1,19 +1,19 @@
 import type { Member } from '../auth/admit.ts'
 import type { Db } from '../db/database.ts'
 import { orNotFound } from '../platform/httpError.ts'
-import { countInProgress, selectReachable } from './queries.ts'
+import { countInProgress, selectAccessibleRound } from './queries.ts'
 import type { RoundRow } from './tables.ts'
 
 /** Operators and admins reach every round of their organisation, and a patroller only their own. */
-export async function reachableRound(
+export async function getAccessibleRound(
     db: Db,
     member: Member,
     roundId: string,
 ): Promise<RoundRow> {
-    return orNotFound(await roundIfReachable(db, member, roundId))
+    return orNotFound(await findAccessibleRound(db, member, roundId))
 }
 
-export async function roundIfReachable(
+export async function findAccessibleRound(
     db: Db,
     member: Member,
     roundId: string | null,
@@ -21,7 +21,7 @@ export async function roundIfReachable(
 ): Promise<RoundRow | undefined> {
     return roundId === null
         ? undefined
-        : selectReachable(db, member, roundId, { lock })
+        : selectAccessibleRound(db, member, roundId, { lock })
 }
 
 /** False for a patroller who was taken off the round. They can still write to it, but read only their own records. */
@@ -34,13 +34,13 @@ export function isOnRound({ id, role }: Member, round: RoundRow): boolean {
 }
 
 /** As `reachableRound`, and nothing else changes the round until the transaction ends. */
-export async function lockedRound(
+export async function lockAccessibleRound(
     db: Db,
     member: Member,
     roundId: string,
 ): Promise<RoundRow> {
     return orNotFound(
-        await roundIfReachable(db, member, roundId, { lock: true }),
+        await findAccessibleRound(db, member, roundId, { lock: true }),
     )
 }
 
@@ -50,4 +50,4 @@ export function countLiveRounds(
 ): Promise<number> {
     return countInProgress(db, orgId, userId)
 }
-export { reachedBy } from './fragments.ts'
+export { isRoundAccessible as reachedBy } from './fragments.ts'

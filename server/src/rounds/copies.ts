@@ -6,7 +6,7 @@ import { selectIssuedItinerary } from './evidenceQueries.ts'
 import { selectItinerary } from './readQueries.ts'
 
 /** The round on an itinerary that it was issued with, and with no visit made. */
-export async function issuedCopy(
+export async function getIssuedCopy(
     db: Db,
     round: Round,
     itineraryId: string,
@@ -34,14 +34,14 @@ export async function issuedCopy(
 }
 
 /** For a patroller who was taken off the round: their old copy and own occurrences, with who has it now and its status. */
-export async function formerCopy(
+export async function getFormerCopy(
     db: Db,
     round: Round,
     patroller: Member,
 ): Promise<Round> {
     const itineraryId = await selectIssuedItinerary(db, round, patroller.id)
     return {
-        ...(await issuedCopy(db, round, itineraryId)),
+        ...(await getIssuedCopy(db, round, itineraryId)),
         occurrences: round.occurrences.filter(
             ({ by }) => by.id === patroller.id,
         ),

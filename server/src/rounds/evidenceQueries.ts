@@ -1,7 +1,7 @@
 import type { Attempt, Round } from '@wardline/domain/rounds/schemas'
 import type { Insertable, NotNull } from 'kysely'
 import type { Db } from '../db/database.ts'
-import { timingColumns } from './fragments.ts'
+import { toTimingColumns } from './fragments.ts'
 import type { PatrolTables } from './tables.ts'
 
 export async function insertIssued(
@@ -79,7 +79,7 @@ export function selectStart(
         .executeTakeFirst()
 }
 
-export async function selectRoundOfAttempt(
+export async function selectAttemptRoundId(
     db: Db,
     attemptId: string,
 ): Promise<string> {
@@ -112,7 +112,7 @@ export async function insertAttempt(
             position: attempt.position,
             distance_m: attempt.distanceM,
             skip_reason: attempt.skipReason,
-            ...timingColumns(attempt),
+            ...toTimingColumns(attempt),
         })
         .onConflict((conflict) => conflict.column('id').doNothing())
         .returning('id')

@@ -4,38 +4,38 @@ import type { Timing } from '@wardline/domain/time/capture'
 import { type Expression, type RawBuilder, sql } from 'kysely'
 
 /** The rounds that a patroller claimed or is assigned, and any issued to their phone, since they may have walked it offline. */
-export function reachedBy(
+export function isRoundAccessible(
     userId: string | Expression<string>,
 ): RawBuilder<boolean> {
     return sql`(rounds.patroller_id = ${userId} or ${userId} = any(rounds.assignee_ids)
         or exists (select from issued_rounds issued where issued.round_id = rounds.id and issued.user_id = ${userId}))`
 }
 
-export function instantOf<Instant extends number | null = number>(
+export function epochMs<Instant extends number | null = number>(
     column: string,
 ): RawBuilder<Instant> {
     return sql`(extract(epoch from ${sql.ref(column)}) * 1000)::int8`
 }
 
-export function personOf(column: string): RawBuilder<Named | null> {
+export function userJson(column: string): RawBuilder<Named | null> {
     return sql`(select jsonb_build_object('id', id, 'name', display_name) from users where users.id = ${sql.ref(column)})`
 }
 
 /** The arguments of `jsonb_build_object` that make a `Timing`. */
 export function timingFields(table: string): RawBuilder<unknown> {
     const [at, receivedAt] = [
-        instantOf(`${table}.at`),
-        instantOf(`${table}.received_at`),
+        epochMs(`${table}.at`),
+        epochMs(`${table}.received_at`),
     ]
     return sql`'at', ${at}, 'receivedAt', ${receivedAt}, 'timeUnverified', ${sql.id(table, 'time_unverified')}`
 }
 
-export const OCCURRENCE = sql<Occurrence>`jsonb_build_object(
-    'id', occurrences.id, 'roundId', round_id, 'by', ${personOf('occurrences.user_id')}, 'category', category,
+export const OCCURRENCE_JSON = sql<Occurrence>`jsonb_build_object(
+    'id', occurrences.id, 'roundId', round_id, 'by', ${userJson('occurrences.user_id')}, 'category', category,
     'severity', severity, 'description', description, 'photoIds', photo_ids, 'point', point,
-    'nearCheckpoint', near_checkpoint, 'editedAt', ${instantOf('edited_at')}, ${timingFields('occurrences')})`
+    'nearCheckpoint', near_checkpoint, 'editedAt', ${epochMs('edited_at')}, ${timingFields('occurrences')})`
 
-export function timingColumns({ at, receivedAt, timeUnverified }: Timing): {
+export function toTimingColumns({ at, receivedAt, timeUnverified }: Timing): {
     at: Date
     received_at: Date
     time_unverified: boolean

@@ -3,13 +3,13 @@ import { type SelectQueryBuilder, sql } from 'kysely'
 import type { Member } from '../auth/admit.ts'
 import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
-import { instantOf } from './fragments.ts'
+import { epochMs } from './fragments.ts'
 
 // Each list is bounded by an index, so a year of history costs no more than a week of it.
 
-type Listing = SelectQueryBuilder<Tables, 'rounds', { id: string }>
+type RoundIdQuery = SelectQueryBuilder<Tables, 'rounds', { id: string }>
 
-function listedIn(db: Db, orgId: string): Listing {
+function roundIds(db: Db, orgId: string): RoundIdQuery {
     return db
         .selectFrom('rounds')
         .select('rounds.id')
@@ -17,8 +17,10 @@ function listedIn(db: Db, orgId: string): Listing {
         .where('withdrawn_at', 'is', null)
 }
 
-async function idsOf(listing: Pick<Listing, 'execute'>): Promise<string[]> {
-    return (await listing.execute()).map(({ id }) => id)
+async function selectIds(
+    query: Pick<RoundIdQuery, 'execute'>,
+): Promise<string[]> {
+    return (await query.execute()).map(({ id }) => id)
 }
 
 export function selectPlannedFor(
@@ -34,11 +36,11 @@ export function selectPlannedFor(
         timeZone: string
     }[]
 > {
-    return listedIn(db, patroller.orgId)
+    return roundIds(db, patroller.orgId)
         .innerJoin('sites', 'sites.id', 'site_id')
         .select([
-            instantOf('scheduled_start').as('scheduledStart'),
-            instantOf('window_end').as('windowEnd'),
+            epochMs('scheduled_start').as('scheduledStart'),
+            epochMs('window_end').as('windowEnd'),
             'time_zone as timeZone',
         ])
         .where((eb) => eb.between('scheduled_start', from, to))
@@ -61,18 +63,18 @@ export function selectEndedFor(
     before: { at: Date; id: string } | null,
     limit: number,
 ): Promise<string[]> {
-    const newest = (statuses: RoundStatus[]): Listing => {
-        const listing = listedIn(db, patroller.orgId)
+    const newest = (statuses: RoundStatus[]): RoundIdQuery => {
+        const query = roundIds(db, patroller.orgId)
             .select('scheduled_start')
             .where('status', 'in', statuses)
             .orderBy('scheduled_start', 'desc')
             .orderBy('id', 'desc')
             .limit(limit)
         return before
-            ? listing.where(
+            ? query.where(
                   sql<boolean>`(scheduled_start, id) < (${before.at}, ${before.id})`,
               )
-            : listing
+            : query
     }
     const walked = newest(['completed', 'incomplete']).where(
         'patroller_id',
@@ -82,7 +84,7 @@ export function selectEndedFor(
     const missed = newest(['missed'])
         .where('patroller_id', 'is', null)
         .where('assignee_ids', '@>', sql.val([patroller.id]))
-    return idsOf(
+    return selectIds(
         db
             .selectFrom(
                 sql<{
@@ -98,8 +100,8 @@ export function selectEndedFor(
 }
 
 export function selectInProgress(db: Db, orgId: string): Promise<string[]> {
-    return idsOf(
-        listedIn(db, orgId)
+    return selectIds(
+        roundIds(db, orgId)
             .where('status', '=', 'in_progress')
             .orderBy('scheduled_start')
             .orderBy('id'),
@@ -112,8 +114,8 @@ export function selectDueBy(
     until: Date,
     limit: number,
 ): Promise<string[]> {
-    return idsOf(
-        listedIn(db, orgId)
+    return selectIds(
+        roundIds(db, orgId)
             .where('status', '=', 'scheduled')
             .where('scheduled_start', '<=', until)
             .orderBy('scheduled_start')
@@ -128,8 +130,8 @@ export function selectEndedSince(
     since: Date,
     limit: number,
 ): Promise<string[]> {
-    return idsOf(
-        listedIn(db, orgId)
+    return selectIds(
+        roundIds(db, orgId)
             .where('ended_at', '>=', since)
             .orderBy('ended_at', 'desc')
             .orderBy('id')

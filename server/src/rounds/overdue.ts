@@ -7,22 +7,30 @@ import {
 } from '@wardline/domain/rounds/transitions'
 import { MINUTE } from '@wardline/domain/time/units'
 import { raiseAlert } from '../alerts/operations.ts'
-import { type Failed, fireNext } from '../deadlines/rows.ts'
+import { type FailedIds, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
-import { lastPosition, takeRoundToMeasure } from '../tracking/operations.ts'
+import {
+    findLastPosition,
+    claimRoundToMeasure,
+} from '../tracking/operations.ts'
 import {
     claimOverdue,
     type DueColumn,
     lockRound,
     updateRound,
 } from './queries.ts'
-import { announceRound, type Held, hold, saveRound } from './saving.ts'
+import {
+    publishRound,
+    type LockedRound,
+    loadLockedRound,
+    saveRound,
+} from './saving.ts'
 
 /** The moment that was missed tells one such alert from the next. */
 async function raiseOverdue(
     db: Db,
-    { row, round }: Held,
+    { row, round }: LockedRound,
     facts: AlertFacts,
     dueAt: number,
     now: number,
@@ -36,7 +44,7 @@ async function raiseOverdue(
             facts,
             onceKey: String(dueAt),
             raisedAt: dueAt,
-            position: await lastPosition(db, row.id),
+            position: await findLastPosition(db, row.id),
         },
         now,
     )
@@ -45,11 +53,11 @@ async function raiseOverdue(
 /** Raises the one alert of the gap that the round is in. */
 export async function raiseLateCheckpoint(
     db: Db,
-    held: Held,
+    locked: LockedRound,
     now: number,
 ): Promise<void> {
-    const { maxGapMin, visits } = held.round
-    const dueAt = getGapEnd(held.round)
+    const { maxGapMin, visits } = locked.round
+    const dueAt = getGapEnd(locked.round)
     const next = visits.find((visit) => !isSettled(visit))
     if (dueAt === null || !next) return
     const facts: AlertFacts = {
@@ -58,10 +66,10 @@ export async function raiseLateCheckpoint(
         maxGapMin,
         since: dueAt - maxGapMin * MINUTE,
     }
-    await raiseOverdue(db, held, facts, dueAt, now)
+    await raiseOverdue(db, locked, facts, dueAt, now)
 }
 
-function factsOfEnding({
+function getEndFacts({
     status,
     scheduledStart,
     windowEnd,
@@ -84,43 +92,51 @@ function factsOfEnding({
 }
 
 /** Raises the alert of a round that has just turned out missed or incomplete. */
-export async function raiseEnding(
+export async function raiseEndAlert(
     db: Db,
-    held: Held,
+    locked: LockedRound,
     now: number,
 ): Promise<void> {
-    const facts = factsOfEnding(held.round)
-    if (facts) await raiseOverdue(db, held, facts, held.round.windowEnd, now)
+    const facts = getEndFacts(locked.round)
+    if (facts)
+        await raiseOverdue(db, locked, facts, locked.round.windowEnd, now)
 }
 
 async function fireLateCheckpoint(
     db: Db,
-    held: Held,
+    locked: LockedRound,
     now: number,
-): Promise<Held> {
-    const dueAt = held.row.late_alert_due_at
-    if (dueAt === null || dueAt.getTime() > now) return held
-    await raiseLateCheckpoint(db, held, now)
-    const row = await updateRound(db, held.row.id, { late_alert_due_at: null })
-    const fired = { row, round: { ...held.round, version: row.version } }
-    await announceRound(db, fired)
+): Promise<LockedRound> {
+    const dueAt = locked.row.late_alert_due_at
+    if (dueAt === null || dueAt.getTime() > now) return locked
+    await raiseLateCheckpoint(db, locked, now)
+    const row = await updateRound(db, locked.row.id, {
+        late_alert_due_at: null,
+    })
+    const fired = { row, round: { ...locked.round, version: row.version } }
+    await publishRound(db, fired)
     return fired
 }
 
-async function fireWindowEnd(db: Db, held: Held, now: number): Promise<Held> {
-    const ended = applyWindowEnd(held.round, now)
-    if (ended === held.round || held.row.withdrawn_at !== null) return held
-    await raiseEnding(db, { ...held, round: ended }, now)
-    return saveRound(db, held, ended, now)
+async function fireWindowEnd(
+    db: Db,
+    locked: LockedRound,
+    now: number,
+): Promise<LockedRound> {
+    const ended = applyWindowEnd(locked.round, now)
+    if (ended === locked.round || locked.row.withdrawn_at !== null)
+        return locked
+    await raiseEndAlert(db, { ...locked, round: ended }, now)
+    return saveRound(db, locked, ended, now)
 }
 
 /** Brings a round up to the present. Every step begins with this, so it does not matter whether the sweeper came first. */
 export async function fireOverdue(
     db: Db,
-    held: Held,
+    locked: LockedRound,
     now: number,
-): Promise<Held> {
-    return fireWindowEnd(db, await fireLateCheckpoint(db, held, now), now)
+): Promise<LockedRound> {
+    return fireWindowEnd(db, await fireLateCheckpoint(db, locked, now), now)
 }
 
 /** One round to a transaction, which then cannot deadlock with a group of track batches. */
@@ -128,26 +144,27 @@ export function sweepOverdue(
     { db }: Context,
     due: DueColumn,
     now: number,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<number> {
     return fireNext(
         db,
         (trx) => claimOverdue(trx, due, new Date(now), failed),
-        async (trx, row) => fireOverdue(trx, await hold(trx, row), now),
+        async (trx, row) =>
+            fireOverdue(trx, await loadLockedRound(trx, row), now),
     )
 }
 
 export function measureLateTrack(
     { db }: Context,
     now: number,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<number> {
     return fireNext(
         db,
-        (trx) => takeRoundToMeasure(trx, failed),
+        (trx) => claimRoundToMeasure(trx, failed),
         async (trx, { id }) => {
-            const held = await hold(trx, await lockRound(trx, id))
-            await saveRound(trx, held, held.round, now)
+            const locked = await loadLockedRound(trx, await lockRound(trx, id))
+            await saveRound(trx, locked, locked.round, now)
         },
     )
 }

@@ -1,14 +1,14 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { sql, type Updateable } from 'kysely'
 import type { Member } from '../auth/admit.ts'
-import { type Failed, notAmong } from '../deadlines/rows.ts'
+import { type FailedIds, isNotIn } from '../deadlines/rows.ts'
 import type { Db } from '../db/database.ts'
-import { reachedBy } from './fragments.ts'
+import { isRoundAccessible } from './fragments.ts'
 import type { PatrolTables, RoundRow } from './tables.ts'
 
 // Rounds are locked FOR NO KEY UPDATE, which lets an SOS that refers to one be stored without waiting.
 
-export function selectReachable(
+export function selectAccessibleRound(
     db: Db,
     member: Member,
     roundId: string,
@@ -20,7 +20,7 @@ export function selectReachable(
         .where('id', '=', roundId)
         .where('org_id', '=', member.orgId)
         .$if(member.role === 'patroller', (query) =>
-            query.where(reachedBy(member.id)),
+            query.where(isRoundAccessible(member.id)),
         )
         .$if(lock, (query) => query.forNoKeyUpdate())
         .executeTakeFirst()
@@ -32,7 +32,7 @@ export function claimOverdue(
     db: Db,
     due: DueColumn,
     now: Date,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<RoundRow | undefined> {
     return db
         .selectFrom('rounds')
@@ -40,7 +40,7 @@ export function claimOverdue(
         .where('status', 'in', ['scheduled', 'in_progress'])
         .where('withdrawn_at', 'is', null)
         .where(due, '<=', now)
-        .where(notAmong(failed, 'id'))
+        .where(isNotIn(failed, 'id'))
         .orderBy(due)
         .limit(1)
         .forNoKeyUpdate()

@@ -7,50 +7,55 @@ import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { getSiteClock } from '@wardline/domain/time/zones'
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
-import { instantOf, OCCURRENCE, personOf, timingFields } from './fragments.ts'
+import {
+    epochMs,
+    OCCURRENCE_JSON,
+    userJson,
+    timingFields,
+} from './fragments.ts'
 
-const STOPS = sql`
+const ITINERARY_CHECKPOINTS = sql`
     unnest(itineraries.revision_ids) with ordinality as stop (revision_id, seq)
     join checkpoint_revisions revision on revision.id = stop.revision_id`
 
-const CHECKPOINT = sql`jsonb_build_object(
+const CHECKPOINT_JSON = sql`jsonb_build_object(
     'id', revision.checkpoint_id, 'name', revision.name, 'lat', revision.lat, 'lng', revision.lng,
     'nfcUid', revision.nfc_uid, 'refPhotoId', revision.ref_photo_id, 'radiusM', revision.radius_m,
     'methods', revision.methods)`
 
-const ATTEMPT = sql<Attempt>`jsonb_build_object(
-    'id', attempts.id, 'checkpointId', attempts.checkpoint_id, 'by', ${personOf('attempts.user_id')},
+const ATTEMPT_JSON = sql<Attempt>`jsonb_build_object(
+    'id', attempts.id, 'checkpointId', attempts.checkpoint_id, 'by', ${userJson('attempts.user_id')},
     'outcome', outcome, 'shortfalls', shortfalls, 'methods', attempts.methods, 'tagUid', tag_uid,
     'photoId', photo_id, 'position', position, 'distanceM', attempts.distance_m, 'skipReason', skip_reason,
     ${timingFields('attempts')})`
 
 // A round that is still scheduled has no rows in `visits`.
-const SUMMARY = sql`
+const SUMMARY_COLUMNS = sql`
     rounds.id, rounds.version, itineraries.name, rounds.status, rounds.distance_m as "distanceM",
     jsonb_build_object('id', sites.id, 'name', sites.name) as site, sites.time_zone as clock,
-    ${instantOf('scheduled_start')} as "scheduledStart", ${instantOf('window_end')} as "windowEnd",
-    ${instantOf('started_at')} as "startedAt", ${instantOf('ended_at')} as "endedAt",
-    ${instantOf('next_due_at')} as "nextDueAt", ${instantOf('synced_late_at')} as "syncedLateAt",
-    ${personOf('patroller_id')} as patroller,
+    ${epochMs('scheduled_start')} as "scheduledStart", ${epochMs('window_end')} as "windowEnd",
+    ${epochMs('started_at')} as "startedAt", ${epochMs('ended_at')} as "endedAt",
+    ${epochMs('next_due_at')} as "nextDueAt", ${epochMs('synced_late_at')} as "syncedLateAt",
+    ${userJson('patroller_id')} as patroller,
     to_jsonb(array(
-        select ${personOf('assignee.id')} from unnest(assignee_ids) with ordinality as assignee (id, place) order by place
+        select ${userJson('assignee.id')} from unnest(assignee_ids) with ordinality as assignee (id, place) order by place
     )) as assignees,
     coalesce(
         (select array_agg(status order by seq) from visits where round_id = rounds.id),
         array_fill('pending'::text, array[cardinality(revision_ids)])
     ) as progress`
 
-const WHOLE = sql`
-    ${SUMMARY}, itinerary_id as "itineraryId", max_gap_min as "maxGapMin",
+const ROUND_COLUMNS = sql`
+    ${SUMMARY_COLUMNS}, itinerary_id as "itineraryId", max_gap_min as "maxGapMin",
     to_jsonb(array(
         select jsonb_build_object(
-            'seq', stop.seq, 'checkpoint', ${CHECKPOINT}, 'status', coalesce(visits.status, 'pending'),
-            'attempt', (select ${ATTEMPT} from attempts where attempts.id = visits.attempt_id))
-        from ${STOPS} left join visits on visits.round_id = rounds.id and visits.seq = stop.seq
+            'seq', stop.seq, 'checkpoint', ${CHECKPOINT_JSON}, 'status', coalesce(visits.status, 'pending'),
+            'attempt', (select ${ATTEMPT_JSON} from attempts where attempts.id = visits.attempt_id))
+        from ${ITINERARY_CHECKPOINTS} left join visits on visits.round_id = rounds.id and visits.seq = stop.seq
         order by stop.seq
     )) as visits,
     to_jsonb(array(
-        select ${OCCURRENCE} from occurrences where round_id = rounds.id and occurrences.deleted_at is null
+        select ${OCCURRENCE_JSON} from occurrences where round_id = rounds.id and occurrences.deleted_at is null
         order by at, received_at, occurrences.id
     )) as occurrences`
 
@@ -82,12 +87,12 @@ export function selectSummaries(
     db: Db,
     ids: readonly string[],
 ): Promise<RoundSummary[]> {
-    return selectByIds(db, SUMMARY, ids)
+    return selectByIds(db, SUMMARY_COLUMNS, ids)
 }
 
 /** In the order of the ids. */
 export function selectRounds(db: Db, ids: readonly string[]): Promise<Round[]> {
-    return selectByIds(db, WHOLE, ids)
+    return selectByIds(db, ROUND_COLUMNS, ids)
 }
 
 export interface Itinerary {
@@ -109,7 +114,7 @@ export function selectItinerary(
             'max_gap_min as maxGapMin',
             sql<
                 Checkpoint[]
-            >`to_jsonb(array(select ${CHECKPOINT} from ${STOPS} order by stop.seq))`.as(
+            >`to_jsonb(array(select ${CHECKPOINT_JSON} from ${ITINERARY_CHECKPOINTS} order by stop.seq))`.as(
                 'checkpoints',
             ),
         ])
@@ -123,7 +128,7 @@ export async function selectAttempts(
 ): Promise<Attempt[]> {
     const rows = await db
         .selectFrom('attempts')
-        .select(ATTEMPT.as('attempt'))
+        .select(ATTEMPT_JSON.as('attempt'))
         .where('round_id', '=', roundId)
         .orderBy('at')
         .orderBy('received_at')

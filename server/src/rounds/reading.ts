@@ -17,10 +17,10 @@ import { z } from 'zod'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
-import { livePositions, measureWalk } from '../tracking/operations.ts'
-import { isOnRound, reachableRound } from './access.ts'
-import { formerCopy } from './copies.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
+import { listLivePositions, measureWalk } from '../tracking/operations.ts'
+import { isOnRound, getAccessibleRound } from './access.ts'
+import { getFormerCopy } from './copies.ts'
 import { insertIssued } from './evidenceQueries.ts'
 import {
     selectDueBy,
@@ -34,18 +34,18 @@ import { selectAttempts, selectRounds, selectSummaries } from './readQueries.ts'
 const LOOK_AHEAD = 16 * HOUR
 /** A day on which the clocks go back. */
 const LONGEST_DAY = 25 * HOUR
-const JUST_ENDED = 12 * HOUR
-const MOST_ON_BOARD = 200
+const BOARD_LOOK_BACK = 12 * HOUR
+const MAX_BOARD_ROUNDS = 200
 
 const historyCursor = z.tuple([instantInQuery, id])
 
-export async function wholeRound(db: Db, roundId: string): Promise<Round> {
+export async function loadRound(db: Db, roundId: string): Promise<Round> {
     const [round] = await selectRounds(db, [roundId])
     return orNotFound(round)
 }
 
 /** The site's day, anything still open from last night, and the next 16 hours. Each copy is noted as issued. */
-export async function todaysRounds(
+export async function listTodaysRounds(
     { db, clock }: Context,
     patroller: Member,
 ): Promise<Round[]> {
@@ -69,14 +69,14 @@ export async function todaysRounds(
     return rounds
 }
 
-export async function readRound(
+export async function getRound(
     { db }: Context,
     member: Member,
     roundId: string,
 ): Promise<Round> {
-    const row = await reachableRound(db, member, roundId)
-    const round = await wholeRound(db, roundId)
-    if (!isOnRound(member, row)) return formerCopy(db, round, member)
+    const row = await getAccessibleRound(db, member, roundId)
+    const round = await loadRound(db, roundId)
+    if (!isOnRound(member, row)) return getFormerCopy(db, round, member)
     if (member.role === 'patroller') await insertIssued(db, member.id, [round])
     // The stored distance is that at the last step, and the patroller has walked on since.
     return round.status === 'in_progress'
@@ -85,12 +85,12 @@ export async function readRound(
 }
 
 /** Every attempt on a round, oldest first: the failed ones and those of other patrollers too. */
-export function attemptsOn(db: Db, roundId: string): Promise<Attempt[]> {
+export function listAttempts(db: Db, roundId: string): Promise<Attempt[]> {
     return selectAttempts(db, roundId)
 }
 
 /** In the order of the ids, which the caller has already scoped. */
-export function summariesOf(
+export function listSummaries(
     db: Db,
     roundIds: readonly string[],
 ): Promise<RoundSummary[]> {
@@ -99,11 +99,11 @@ export function summariesOf(
 
 function placeOf(cursor: string): { at: Date; id: string } {
     const { data } = historyCursor.safeParse(cursor.split('_'))
-    if (!data) throw new Refusal(400, 'staleCursor')
+    if (!data) throw new HttpError(400, 'staleCursor')
     return { at: new Date(data[0]), id: data[1] }
 }
 
-export async function historyOf(
+export async function listHistory(
     { db }: Context,
     patroller: Member,
     cursor?: string,
@@ -125,7 +125,7 @@ export async function historyOf(
     }
 }
 
-export async function deskBoard(
+export async function getDeskBoard(
     { db, clock }: Context,
     { orgId }: Member,
 ): Promise<ReplyOf<typeof roundsApi.board>> {
@@ -135,19 +135,19 @@ export async function deskBoard(
         db,
         orgId,
         new Date(now + LOOK_AHEAD),
-        MOST_ON_BOARD,
+        MAX_BOARD_ROUNDS,
     )
-    const walking = await selectInProgress(db, orgId)
+    const inProgress = await selectInProgress(db, orgId)
     const ended = await selectEndedSince(
         db,
         orgId,
-        new Date(now - JUST_ENDED),
-        MOST_ON_BOARD,
+        new Date(now - BOARD_LOOK_BACK),
+        MAX_BOARD_ROUNDS,
     )
     return {
         rounds: await selectSummaries(db, [
-            ...new Set([...walking, ...due, ...ended]),
+            ...new Set([...inProgress, ...due, ...ended]),
         ]),
-        positions: await livePositions(db, orgId),
+        positions: await listLivePositions(db, orgId),
     }
 }

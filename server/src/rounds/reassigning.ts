@@ -1,12 +1,12 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
 import type { Member } from '../auth/admit.ts'
-import { announce } from '../live/announce.ts'
+import { publish } from '../live/announce.ts'
 import type { Context } from '../platform/context.ts'
-import { Refusal } from '../platform/httpError.ts'
+import { HttpError } from '../platform/httpError.ts'
 import { requirePatrollers } from '../users/operations.ts'
-import { lockedRound } from './access.ts'
+import { lockAccessibleRound } from './access.ts'
 import { updateRound } from './queries.ts'
-import { announceRound, hold } from './saving.ts'
+import { publishRound, loadLockedRound } from './saving.ts'
 
 export function reassignRound(
     { db, clock }: Context,
@@ -16,18 +16,18 @@ export function reassignRound(
 ): Promise<Round> {
     const { orgId } = operator
     return db.transaction().execute(async (trx) => {
-        const before = await lockedRound(trx, operator, roundId)
+        const before = await lockAccessibleRound(trx, operator, roundId)
         const isWaiting =
             before.status === 'scheduled' &&
             before.withdrawn_at === null &&
             before.window_end.getTime() > clock.now()
-        if (!isWaiting) throw new Refusal(409, 'roundNotReassignable')
+        if (!isWaiting) throw new HttpError(409, 'roundNotReassignable')
         await requirePatrollers(trx, orgId, assigneeIds)
 
         const addsSomeone = assigneeIds.some(
             (id) => !before.assignee_ids.includes(id),
         )
-        const held = await hold(
+        const locked = await loadLockedRound(
             trx,
             await updateRound(trx, roundId, {
                 assignee_ids: assigneeIds,
@@ -37,13 +37,13 @@ export function reassignRound(
                 }),
             }),
         )
-        await announceRound(trx, held)
+        await publishRound(trx, locked)
         const userIds = [...new Set([...before.assignee_ids, ...assigneeIds])]
-        await announce(
+        await publish(
             trx,
             { orgId, desks: true, userIds },
             { type: 'rounds.changed' },
         )
-        return held.round
+        return locked.round
     })
 }

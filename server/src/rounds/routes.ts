@@ -1,7 +1,12 @@
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../platform/serve.ts'
-import { deskBoard, historyOf, readRound, todaysRounds } from './reading.ts'
+import {
+    getDeskBoard,
+    listHistory,
+    getRound,
+    listTodaysRounds,
+} from './reading.ts'
 import { reassignRound } from './reassigning.ts'
 import { visitCheckpoint } from './visiting.ts'
 import { startRound, submitRound } from './walking.ts'
@@ -9,14 +14,14 @@ import { startRound, submitRound } from './walking.ts'
 export function roundRoutes(app: FastifyInstance): void {
     const { context } = app
     serve(app, roundsApi.today, async ({ caller }) => ({
-        rounds: await todaysRounds(context, caller),
+        rounds: await listTodaysRounds(context, caller),
     }))
     serve(app, roundsApi.history, ({ caller, query }) =>
-        historyOf(context, caller, query.cursor),
+        listHistory(context, caller, query.cursor),
     )
-    serve(app, roundsApi.board, ({ caller }) => deskBoard(context, caller))
+    serve(app, roundsApi.board, ({ caller }) => getDeskBoard(context, caller))
     serve(app, roundsApi.read, ({ caller, params }) =>
-        readRound(context, caller, params.roundId),
+        getRound(context, caller, params.roundId),
     )
     serve(app, roundsApi.reassign, ({ caller, params, body }) =>
         reassignRound(context, caller, params.roundId, body.assigneeIds),

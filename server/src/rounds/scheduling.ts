@@ -1,13 +1,13 @@
 import type { RoundWindow } from '@wardline/domain/plans/schemas'
 import { isWithinWindow } from '@wardline/domain/rounds/status'
 import { DAY, MINUTE } from '@wardline/domain/time/units'
-import { announce } from '../live/announce.ts'
+import { publish } from '../live/announce.ts'
 import type { Db } from '../db/database.ts'
 import {
-    type RoundPattern,
-    selectStandingRounds,
+    type RoundTemplate,
+    selectExistingRounds,
     selectWaitingAssignees,
-    type StandingRound,
+    type ExistingRound,
     upsertRounds,
     withdrawRoundsExcept,
     withdrawRoundsOf,
@@ -16,23 +16,26 @@ import {
 // A NOTIFY payload has room for about 200 ids.
 const MOST_TOLD_BY_ID = 150
 
-function isAmong(window: RoundWindow, others: readonly RoundWindow[]): boolean {
+function hasSameStart(
+    window: RoundWindow,
+    others: readonly RoundWindow[],
+): boolean {
     return others.some(
         (other) => other.scheduledStart === window.scheduledStart,
     )
 }
 
 /** A new start in the past, where a round was already walked or missed, would ask for the same patrol twice. */
-function repeatsThePast(
+function overlapsPastRound(
     window: RoundWindow,
-    standing: readonly StandingRound[],
+    existing: readonly ExistingRound[],
     now: number,
 ): boolean {
     return (
         // Times are whole minutes, so the present minute means "now".
         window.scheduledStart + MINUTE <= now &&
-        !isAmong(window, standing) &&
-        standing.some(
+        !hasSameStart(window, existing) &&
+        existing.some(
             ({ status, scheduledStart, windowEnd }) =>
                 status !== 'scheduled' &&
                 scheduledStart < window.windowEnd &&
@@ -42,21 +45,22 @@ function repeatsThePast(
 }
 
 /** A round whose start has passed is owed though the plan drops its time, unless a new open round takes its place. */
-function stillOwed(
+function getOpenRoundsToKeep(
     wanted: readonly RoundWindow[],
-    standing: readonly StandingRound[],
+    existing: readonly ExistingRound[],
     now: number,
 ): RoundWindow[] {
     const replacements = wanted.filter(
-        (window) => isWithinWindow(window, now) && !isAmong(window, standing),
+        (window) =>
+            isWithinWindow(window, now) && !hasSameStart(window, existing),
     )
-    return standing
+    return existing
         .filter(
             (round) =>
                 round.status === 'scheduled' &&
                 round.scheduledStart < now &&
                 round.windowEnd > now &&
-                !isAmong(round, wanted),
+                !hasSameStart(round, wanted),
         )
         .slice(replacements.length)
 }
@@ -77,34 +81,34 @@ export function withdrawWaitingRounds(
  */
 export async function scheduleRounds(
     db: Db,
-    plan: RoundPattern,
+    plan: RoundTemplate,
     windows: readonly RoundWindow[],
     now: number,
 ): Promise<void> {
-    const moment = new Date(now)
-    const assignedBefore = await selectWaitingAssignees(db, plan.id, moment)
-    const standing = await selectStandingRounds(
+    const nowDate = new Date(now)
+    const assignedBefore = await selectWaitingAssignees(db, plan.id, nowDate)
+    const existing = await selectExistingRounds(
         db,
         plan.id,
         new Date(now - DAY),
         new Date(now + DAY),
     )
     const wanted = windows.filter(
-        (window) => !repeatsThePast(window, standing, now),
+        (window) => !overlapsPastRound(window, existing, now),
     )
-    const kept = [...wanted, ...stillOwed(wanted, standing, now)]
-    const withdrawn = await withdrawRoundsExcept(db, plan.id, kept, moment)
+    const kept = [...wanted, ...getOpenRoundsToKeep(wanted, existing, now)]
+    const withdrawn = await withdrawRoundsExcept(db, plan.id, kept, nowDate)
     const unended = wanted.filter(({ windowEnd }) => windowEnd > now)
-    const written = await upsertRounds(db, plan, unended, moment)
+    const written = await upsertRounds(db, plan, unended, nowDate)
     if (withdrawn + written === 0) return
 
-    const told = [...new Set([...assignedBefore, ...plan.assigneeIds])]
-    await announce(
+    const userIds = [...new Set([...assignedBefore, ...plan.assigneeIds])]
+    await publish(
         db,
         {
             orgId: plan.orgId,
             desks: true,
-            userIds: told.length > MOST_TOLD_BY_ID ? 'everyone' : told,
+            userIds: userIds.length > MOST_TOLD_BY_ID ? 'everyone' : userIds,
         },
         { type: 'rounds.changed' },
     )

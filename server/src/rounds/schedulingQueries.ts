@@ -9,10 +9,10 @@ import {
 } from 'kysely'
 import type { Db } from '../db/database.ts'
 import type { Tables } from '../platform/tables.ts'
-import { instantOf } from './fragments.ts'
+import { epochMs } from './fragments.ts'
 
 /** What a plan gives each of its rounds. */
-export interface RoundPattern {
+export interface RoundTemplate {
     readonly id: string
     readonly orgId: string
     readonly siteId: string
@@ -42,23 +42,23 @@ export async function selectWaitingAssignees(
     return rows.flatMap((row) => row.assignee_ids)
 }
 
-export interface StandingRound extends RoundWindow {
+export interface ExistingRound extends RoundWindow {
     readonly status: RoundStatus
 }
 
 /** The plan's rounds that are not withdrawn, latest first. */
-export function selectStandingRounds(
+export function selectExistingRounds(
     db: Db,
     planId: string,
     from: Date,
     to: Date,
-): Promise<StandingRound[]> {
+): Promise<ExistingRound[]> {
     return db
         .selectFrom('rounds')
         .select([
             'status',
-            instantOf('scheduled_start').as('scheduledStart'),
-            instantOf('window_end').as('windowEnd'),
+            epochMs('scheduled_start').as('scheduledStart'),
+            epochMs('window_end').as('windowEnd'),
         ])
         .where('plan_id', '=', planId)
         .where('withdrawn_at', 'is', null)
@@ -67,7 +67,7 @@ export function selectStandingRounds(
         .execute()
 }
 
-function withdrawal(
+function withdrawQuery(
     db: Db,
     now: Date,
 ): UpdateQueryBuilder<Tables, 'rounds', 'rounds', UpdateResult> {
@@ -83,7 +83,7 @@ export async function withdrawRoundsOf(
     orgId: string,
     now: Date,
 ): Promise<void> {
-    await withdrawal(db, now).where('org_id', '=', orgId).execute()
+    await withdrawQuery(db, now).where('org_id', '=', orgId).execute()
 }
 
 /** Withdraws the plan's waiting rounds at any other start, and says how many. */
@@ -94,7 +94,7 @@ export async function withdrawRoundsExcept(
     now: Date,
 ): Promise<number> {
     const starts = windows.map(({ scheduledStart }) => new Date(scheduledStart))
-    const { numUpdatedRows } = await withdrawal(db, now)
+    const { numUpdatedRows } = await withdrawQuery(db, now)
         .where('plan_id', '=', planId)
         .where(endsAfter(now))
         .where(sql<boolean>`scheduled_start <> all(${starts}::timestamptz[])`)
@@ -105,7 +105,7 @@ export async function withdrawRoundsExcept(
 /** Makes a round for each window, or brings the waiting or withdrawn one up to date, and says how many changed. */
 export async function upsertRounds(
     db: Db,
-    plan: RoundPattern,
+    plan: RoundTemplate,
     windows: readonly RoundWindow[],
     now: Date,
 ): Promise<number> {

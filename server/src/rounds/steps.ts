@@ -8,18 +8,23 @@ import {
     type Timing,
     toTiming,
 } from '@wardline/domain/time/capture'
-import { addToTimelines, holdRoutineAlerts } from '../alerts/operations.ts'
+import { addToTimelines, lockRoutineAlerts } from '../alerts/operations.ts'
 import type { Member } from '../auth/admit.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
-import { noteContact } from '../tracking/contact.ts'
-import { holdMarker } from '../tracking/operations.ts'
-import { isOnRound, lockedRound } from './access.ts'
-import { formerCopy } from './copies.ts'
+import { recordContact } from '../tracking/contact.ts'
+import { lockMarker } from '../tracking/operations.ts'
+import { isOnRound, lockAccessibleRound } from './access.ts'
+import { getFormerCopy } from './copies.ts'
 import { insertIssued, insertStep } from './evidenceQueries.ts'
-import { timingColumns } from './fragments.ts'
+import { toTimingColumns } from './fragments.ts'
 import { fireOverdue } from './overdue.ts'
-import { type Held, hold, resultDiffers, saveRound } from './saving.ts'
+import {
+    type LockedRound,
+    loadLockedRound,
+    hasResultChanged,
+    saveRound,
+} from './saving.ts'
 import type { PatrolTables } from './tables.ts'
 
 /** A write from a patroller's outbox. */
@@ -31,7 +36,7 @@ export interface StepCall {
 }
 
 /** Such a write inside its transaction, with the round as it stood before. */
-export interface Step extends Held {
+export interface Step extends LockedRound {
     readonly db: Db
     readonly patroller: Member
     readonly clientId: string
@@ -53,7 +58,7 @@ export function recordStep(
         round_id: round.id,
         kind,
         itinerary_id: itineraryId,
-        ...timingColumns(timing),
+        ...toTimingColumns(timing),
     })
 }
 
@@ -62,35 +67,35 @@ async function markIfLate(
     after: Round,
 ): Promise<Round> {
     const wasOver = hasEnded(round) || now >= after.windowEnd
-    if (!wasOver || !resultDiffers(round, after)) return after
-    const standing = roundDisplayStatus(after)
-    if (standing !== roundDisplayStatus(round))
+    if (!wasOver || !hasResultChanged(round, after)) return after
+    const displayStatus = roundDisplayStatus(after)
+    if (displayStatus !== roundDisplayStatus(round))
         await addToTimelines(
             db,
             {
                 roundId: round.id,
                 types: ['missed_round', 'incomplete_round', 'late_checkpoint'],
             },
-            { kind: 'synced_late', text: standing },
+            { kind: 'synced_late', text: displayStatus },
             now,
         )
     return { ...after, syncedLateAt: now }
 }
 
 /** Locks the round, lets `take` say what becomes of it, and stores that. `take` gives the same round back for no change. */
-export function takeStep(
+export function runStep(
     context: Context,
     { caller, params, body: { clientId, capture }, ...call }: StepCall,
-    take: (step: Step) => Promise<Round>,
+    apply: (step: Step) => Promise<Round>,
 ): Promise<Round> {
     return context.db.transaction().execute(async (db) => {
-        const locked = await hold(
+        const locked = await loadLockedRound(
             db,
-            await lockedRound(db, caller, params.roundId),
+            await lockAccessibleRound(db, caller, params.roundId),
         )
         // The order of locks everywhere: the round, its marker, then alerts by id.
-        await holdMarker(db, params.roundId)
-        await holdRoutineAlerts(db, params.roundId)
+        await lockMarker(db, params.roundId)
+        await lockRoutineAlerts(db, params.roundId)
         const now = context.clock.now()
         const arrival = getPlausibleArrival(capture, call.arrival, (at) =>
             isPlausibleStepTime(locked.round, caller, at),
@@ -105,13 +110,13 @@ export function takeStep(
             arrival,
             timing: toTiming(capture, arrival),
         }
-        const after = await take(step)
+        const after = await apply(step)
         const { row, round } =
             after === step.round
                 ? step
                 : await saveRound(db, step, await markIfLate(step, after), now)
-        await noteContact(db, row, caller, now)
-        if (!isOnRound(caller, row)) return formerCopy(db, round, caller)
+        await recordContact(db, row, caller, now)
+        if (!isOnRound(caller, row)) return getFormerCopy(db, round, caller)
         // The phone keeps the reply, and may start from it.
         if (round.status === 'scheduled')
             await insertIssued(db, caller.id, [round])

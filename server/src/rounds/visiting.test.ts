@@ -20,7 +20,7 @@ import {
 } from '../../../dev/server/fixtures/roundSteps.ts'
 import { getRound } from '../test/patrol.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { attemptsOn } from './reading.ts'
+import { listAttempts } from './reading.ts'
 
 test('checkpoints are taken in any order, and Submit waits for a reason for each one left', async ({
     firm,
@@ -78,7 +78,7 @@ test('the server judges evidence itself, and stores what fails as a failed attem
     })
 
     expect(
-        (await attemptsOn(testServer.db, round.id)).map(
+        (await listAttempts(testServer.db, round.id)).map(
             ({ outcome, shortfalls }) => [outcome, ...shortfalls],
         ),
     ).toEqual([
@@ -187,7 +187,7 @@ test('each step sent three times at once is stored once', async ({
         expect(repeats).toEqual([first, first])
     }
 
-    expect(await attemptsOn(testServer.db, round.id)).toHaveLength(3)
+    expect(await listAttempts(testServer.db, round.id)).toHaveLength(3)
     expect(await getRound(firm, round)).toMatchObject({
         status: 'completed',
         version: round.version + 4,

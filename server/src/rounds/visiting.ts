@@ -14,59 +14,62 @@ import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { type Arrival, toServerTime } from '@wardline/domain/time/capture'
 import { MINUTE } from '@wardline/domain/time/units'
 import { addToTimelines, raiseAlert } from '../alerts/operations.ts'
-import { photoAsProof } from '../photos/operations.ts'
+import { findProofPhoto } from '../photos/operations.ts'
 import { claimId } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
-import { checkpointWithTag } from '../sites/operations.ts'
-import { insertAttempt, selectRoundOfAttempt } from './evidenceQueries.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
+import { findCheckpointByTag } from '../sites/operations.ts'
+import { insertAttempt, selectAttemptRoundId } from './evidenceQueries.ts'
 import { raiseLateCheckpoint } from './overdue.ts'
-import { type Step, type StepCall, takeStep } from './steps.ts'
-import { roundAsWalked } from './walking.ts'
+import { type Step, type StepCall, runStep } from './steps.ts'
+import { getRoundAsWalked } from './walking.ts'
 
-const PHOTO_ALLOWANCE = MINUTE
+const PHOTO_TIME_TOLERANCE = MINUTE
 
 /**
  * The round's opening. A photo is timed by its own upload, so where the phone's clock was changed on the way, this
  * moves back by as much as the two readings of the attempt's time differ. There is no latest time: a slow upload
  * makes a photo look later than it was.
  */
-function earliestPhoto({ round, capture }: Step, arrival: Arrival): Date {
+function getEarliestPhotoTime(
+    { round, capture }: Step,
+    arrival: Arrival,
+): Date {
     const corrected = toServerTime(capture.at, arrival)
-    const slack =
-        PHOTO_ALLOWANCE +
+    const tolerance =
+        PHOTO_TIME_TOLERANCE +
         Math.abs((capture.reckonedAt ?? corrected) - corrected)
-    return new Date(getOpeningTime(round) - slack)
+    return new Date(getOpeningTime(round) - tolerance)
 }
 
 /** A photo that cannot prove this visit counts as none. */
 async function withOwnPhoto(
     step: Step,
-    offer: AttemptInput,
+    input: AttemptInput,
     arrival: Arrival,
 ): Promise<AttemptInput> {
-    if (offer.kind !== 'verify' || offer.photoId === null) return offer
+    if (input.kind !== 'verify' || input.photoId === null) return input
     const { db, patroller, round } = step
-    const photoId = await photoAsProof(
+    const photoId = await findProofPhoto(
         db,
         patroller,
-        offer.photoId,
+        input.photoId,
         round.id,
-        earliestPhoto(step, arrival),
+        getEarliestPhotoTime(step, arrival),
     )
-    return { ...offer, photoId }
+    return { ...input, photoId }
 }
 
 /** The attempt as it is stored, or null where this patroller has sent it before. */
-async function store(
+async function storeAttempt(
     { db, round, patroller, clientId }: Step,
-    judged: Attempt,
+    evaluated: Attempt,
 ): Promise<Attempt | null> {
     const { id } = await claimId(db, patroller.id, 'attempts', clientId)
-    const attempt = { ...judged, id }
+    const attempt = { ...evaluated, id }
     if (await insertAttempt(db, round.id, attempt)) return attempt
-    if ((await selectRoundOfAttempt(db, id)) !== round.id)
-        throw new Refusal(409, 'clientIdInUse')
+    if ((await selectAttemptRoundId(db, id)) !== round.id)
+        throw new HttpError(409, 'clientIdInUse')
     return null
 }
 
@@ -76,7 +79,7 @@ async function raiseMismatch(
     readUid: string,
     { at, position }: Attempt,
 ): Promise<void> {
-    const owner = await checkpointWithTag(db, patroller.orgId, readUid)
+    const owner = await findCheckpointByTag(db, patroller.orgId, readUid)
     await raiseAlert(
         db,
         {
@@ -99,7 +102,7 @@ async function raiseMismatch(
 }
 
 /** Work done offline shows only now whether the gap was kept. If it was, an alert raised meanwhile is told so. */
-async function judgeGap(
+async function checkGap(
     step: Step,
     attempt: Attempt,
     after: Round,
@@ -126,37 +129,37 @@ async function judgeGap(
 export function visitCheckpoint(
     context: Context,
     call: StepCall,
-    offer: AttemptInput,
+    input: AttemptInput,
 ): Promise<Round> {
-    return takeStep(context, call, async (step) => {
-        const walked = await roundAsWalked(step)
+    return runStep(context, call, async (step) => {
+        const walked = await getRoundAsWalked(step)
         const checkpoint = orNotFound(
-            findCheckpoint(walked, offer.checkpointId),
+            findCheckpoint(walked, input.checkpointId),
         )
-        const judged = orNotFound(
+        const evaluated = orNotFound(
             evaluateAttempt(
                 walked,
-                await withOwnPhoto(step, offer, call.arrival),
+                await withOwnPhoto(step, input, call.arrival),
                 step.patroller,
                 step.arrival,
             ),
         )
-        const { tagUid, shortfalls, at } = judged
-        const isStray =
+        const { tagUid, shortfalls, at } = evaluated
+        const isWrongTag =
             tagUid !== null &&
             shortfalls.includes('wrong_tag') &&
             !isRepeatedTagRead(walked, tagUid, at)
-        if (offer.kind === 'wrongTag') {
+        if (input.kind === 'wrongTag') {
             if (tagUid === checkpoint.nfcUid)
-                throw new Refusal(400, 'tagIsTheRightOne')
-            if (!isStray) return step.round
+                throw new HttpError(400, 'tagIsTheRightOne')
+            if (!isWrongTag) return step.round
         }
-        const attempt = await store(step, judged)
+        const attempt = await storeAttempt(step, evaluated)
         if (!attempt) return step.round
 
-        if (isStray) await raiseMismatch(step, checkpoint, tagUid, attempt)
+        if (isWrongTag) await raiseMismatch(step, checkpoint, tagUid, attempt)
         const after = applyAttempt(step.round, attempt)
-        await judgeGap(step, attempt, after)
+        await checkGap(step, attempt, after)
         return after
     })
 }

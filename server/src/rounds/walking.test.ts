@@ -19,7 +19,7 @@ import {
 } from '../test/patrol.ts'
 import { test } from '../test/scenario.ts'
 import { countLiveRounds } from './access.ts'
-import { attemptsOn } from './reading.ts'
+import { listAttempts } from './reading.ts'
 
 test('Start is refused outside the window', async ({ testServer, firm }) => {
     const { round } = await planDepot(firm, { startAt: minute(16) })
@@ -123,7 +123,7 @@ test('evidence captured after the window is kept, and moves nothing', async ({
         status: 'incomplete',
         progress: ['verified', 'verified', 'missed'],
     })
-    expect((await attemptsOn(testServer.db, round.id)).at(-1)).toMatchObject({
+    expect((await listAttempts(testServer.db, round.id)).at(-1)).toMatchObject({
         outcome: 'failed',
         shortfalls: ['outside_window'],
     })
@@ -334,7 +334,7 @@ test("work on a round that another guard claimed is stored under its own guard's
         progress: ['pending'],
     })
     const hers = { outcome: 'verified', by: { name: 'Amara Osei' } }
-    expect(await attemptsOn(testServer.db, round.id)).toMatchObject([
+    expect(await listAttempts(testServer.db, round.id)).toMatchObject([
         hers,
         hers,
         hers,

@@ -10,17 +10,17 @@ import {
 } from '@wardline/domain/rounds/transitions'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { Context } from '../platform/context.ts'
-import { Refusal } from '../platform/httpError.ts'
+import { HttpError } from '../platform/httpError.ts'
 import type { Call } from '../platform/serve.ts'
-import { issuedCopy } from './copies.ts'
+import { getIssuedCopy } from './copies.ts'
 import { selectStart, wasIssued } from './evidenceQueries.ts'
-import { raiseEnding } from './overdue.ts'
+import { raiseEndAlert } from './overdue.ts'
 import { selectUnfinished } from './queries.ts'
 import { selectAttempts } from './readQueries.ts'
-import { recordStep, type Step, takeStep } from './steps.ts'
+import { recordStep, type Step, runStep } from './steps.ts'
 
 /** A Start captured this long before that of the round in progress belongs to an earlier round, still syncing. */
-const EARLIER_ROUND = MINUTE
+const EARLIER_ROUND_MARGIN = MINUTE
 
 /** The round as this patroller's phone has it: on the itinerary that they started from, with their attempts alone. */
 async function replay(
@@ -29,7 +29,7 @@ async function replay(
     tappedAt: number,
 ): Promise<Round> {
     const issued: Round = {
-        ...(await issuedCopy(db, round, itineraryId)),
+        ...(await getIssuedCopy(db, round, itineraryId)),
         status: 'scheduled',
         patroller: null,
         startedAt: null,
@@ -44,7 +44,7 @@ async function replay(
 }
 
 /** What the step's evidence is judged by. It differs from the round only where someone else claimed that first. */
-export async function roundAsWalked(step: Step): Promise<Round> {
+export async function getRoundAsWalked(step: Step): Promise<Round> {
     const { db, round, patroller } = step
     if (round.patroller?.id === patroller.id) return round
     const start = await selectStart(db, round.id, patroller.id)
@@ -61,7 +61,7 @@ async function requireIssued(
         itinerary_id: itineraryId,
     }
     if (itineraryId !== round.itineraryId && !(await wasIssued(db, copy)))
-        throw new Refusal(404, 'roundCopyUnknown')
+        throw new HttpError(404, 'roundCopyUnknown')
 }
 
 async function requireNoOtherRound({
@@ -73,10 +73,10 @@ async function requireNoOtherRound({
     const other = await selectUnfinished(
         db,
         patroller,
-        new Date(timing.at + EARLIER_ROUND),
+        new Date(timing.at + EARLIER_ROUND_MARGIN),
         new Date(now),
     )
-    if (other) throw new Refusal(409, 'anotherRoundInProgress', other)
+    if (other) throw new HttpError(409, 'anotherRoundInProgress', other)
 }
 
 /** Attempts that came while their Start stood refused count as soon as it is accepted. */
@@ -85,7 +85,7 @@ export function startRound(
     call: Call<typeof roundsApi.start>,
 ): Promise<Round> {
     const { itineraryId } = call.body
-    return takeStep(context, call, async (step) => {
+    return runStep(context, call, async (step) => {
         const { db, row, round, timing, now } = step
         await requireIssued(step, itineraryId)
         if (!(await recordStep(step, 'start', itineraryId))) return round
@@ -95,7 +95,7 @@ export function startRound(
             now,
         )
         if (walked.startedAt === null)
-            throw new Refusal(
+            throw new HttpError(
                 409,
                 timing.at < getOpeningTime(round)
                     ? 'roundNotOpenYet'
@@ -105,7 +105,7 @@ export function startRound(
         if (walked.status === 'in_progress') await requireNoOtherRound(step)
         // No window end was fired for a round that was withdrawn, or whose window is now longer than the phone's.
         if (round.status === 'scheduled')
-            await raiseEnding(db, { row, round: walked }, now)
+            await raiseEndAlert(db, { row, round: walked }, now)
         return walked
     })
 }
@@ -114,17 +114,17 @@ export function submitRound(
     context: Context,
     call: Call<typeof roundsApi.submit>,
 ): Promise<Round> {
-    return takeStep(context, call, async (step) => {
+    return runStep(context, call, async (step) => {
         const { db, round, patroller, timing } = step
         if (!(await recordStep(step, 'submit'))) return round
         if (round.patroller?.id !== patroller.id) {
             if (await selectStart(db, round.id, patroller.id)) return round
-            throw new Refusal(409, 'roundNotStarted')
+            throw new HttpError(409, 'roundNotStarted')
         }
         // Once the window has ended the patroller can do no more, so an incomplete round takes its Submit quietly.
         const pending = round.visits.find((visit) => !isSettled(visit))
         if (pending && round.status === 'in_progress')
-            throw new Refusal(409, 'checkpointsPending', {
+            throw new HttpError(409, 'checkpointsPending', {
                 name: pending.checkpoint.name,
             })
         return applySubmit(round, timing.at)

@@ -10,7 +10,7 @@ import {
 } from '../../../dev/server/fixtures/roundSteps.ts'
 import { getAlerts } from '../test/patrol.ts'
 import { test } from '../test/scenario.ts'
-import { attemptsOn } from './reading.ts'
+import { listAttempts } from './reading.ts'
 
 test('a wrong tag alerts once for each checkpoint and tag, and says whose tag it is', async ({
     firm,
@@ -63,7 +63,7 @@ test('tag A read three times while the screen advances to B is one visit and no 
     await readWrongTag(guard, round, 2, { tagUid })
     await testServer.advance(2 * SECOND)
     await readWrongTag(guard, round, 2, { tagUid })
-    expect(await attemptsOn(testServer.db, round.id)).toHaveLength(1)
+    expect(await listAttempts(testServer.db, round.id)).toHaveLength(1)
     expect(await getAlerts(firm)).toEqual([])
 
     await testServer.advance(MINUTE)

@@ -4,19 +4,19 @@ import type {
 } from '@wardline/domain/sites/schemas'
 import type { Member } from '../auth/admit.ts'
 import { requirePhoto } from '../photos/operations.ts'
-import { reissuePlansThrough } from '../plans/generation.ts'
+import { reissuePlansWithCheckpoint } from '../plans/generation.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
 import {
     insertRevision,
     markCheckpointDeleted,
     selectCheckpointOwner,
 } from './checkpointQueries.ts'
-import { checkpointWithTag, requireSite } from './operations.ts'
+import { findCheckpointByTag, getSite } from './operations.ts'
 import {
-    idToSave,
-    inPlanningTurn,
+    claimTargetId,
+    withPlanningLock,
     requireWritable,
     type SaveTarget,
 } from './planningTurn.ts'
@@ -26,13 +26,13 @@ async function requireFreeTag(
     orgId: string,
     { id, nfcUid }: Checkpoint,
 ): Promise<void> {
-    const holder =
-        nfcUid === null ? null : await checkpointWithTag(db, orgId, nfcUid)
-    if (holder && holder.id !== id)
-        throw new Refusal(
+    const owner =
+        nfcUid === null ? null : await findCheckpointByTag(db, orgId, nfcUid)
+    if (owner && owner.id !== id)
+        throw new HttpError(
             409,
             'tagInUse',
-            { checkpoint: holder.name, site: holder.siteName },
+            { checkpoint: owner.name, site: owner.siteName },
             'nfcUid',
         )
 }
@@ -45,11 +45,11 @@ export function saveCheckpoint(
     draft: CheckpointDraft,
 ): Promise<Checkpoint> {
     const { orgId } = admin
-    return inPlanningTurn(context, admin, async (db, now) => {
-        const id = await idToSave(db, admin, 'checkpoints', target)
+    return withPlanningLock(context, admin, async (db, now) => {
+        const id = await claimTargetId(db, admin, 'checkpoints', target)
         const stored = await selectCheckpointOwner(db, id)
         requireWritable(admin, target, stored)
-        if (target.siteId) await requireSite(db, orgId, target.siteId)
+        if (target.siteId) await getSite(db, orgId, target.siteId)
         const siteId = orNotFound(stored?.siteId ?? target.siteId)
         const refPhotoId =
             draft.refPhotoId &&
@@ -59,7 +59,11 @@ export function saveCheckpoint(
 
         await insertRevision(db, { orgId, siteId }, checkpoint, new Date(now))
         if (stored)
-            await reissuePlansThrough(db, { id, siteId, deleted: false }, now)
+            await reissuePlansWithCheckpoint(
+                db,
+                { id, siteId, deleted: false },
+                now,
+            )
         return checkpoint
     })
 }
@@ -69,10 +73,10 @@ export function deleteCheckpoint(
     admin: Member,
     id: string,
 ): Promise<void> {
-    return inPlanningTurn(context, admin, async (db, now) => {
+    return withPlanningLock(context, admin, async (db, now) => {
         const { siteId } = orNotFound(
             await markCheckpointDeleted(db, admin.orgId, id, new Date(now)),
         )
-        await reissuePlansThrough(db, { id, siteId, deleted: true }, now)
+        await reissuePlansWithCheckpoint(db, { id, siteId, deleted: true }, now)
     })
 }

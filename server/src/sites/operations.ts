@@ -7,18 +7,18 @@ import type {
 import { parseTimeZone } from '@wardline/domain/sites/timeZoneNames'
 import { toSiteDate } from '@wardline/domain/time/zones'
 import type { Member } from '../auth/admit.ts'
-import { reissuePlansAt, retirePlansAt } from '../plans/generation.ts'
+import { reissuePlansAtSite, deletePlansAtSite } from '../plans/generation.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
 import {
     selectCheckpoints,
     selectCheckpointWithTag,
     type TaggedCheckpoint,
 } from './checkpointQueries.ts'
 import {
-    idToSave,
-    inPlanningTurn,
+    claimTargetId,
+    withPlanningLock,
     requireWritable,
     type SaveTarget,
 } from './planningTurn.ts'
@@ -47,7 +47,7 @@ export async function listSiteOverviews(
     }))
 }
 
-export async function requireSite(
+export async function getSite(
     db: Db,
     orgId: string,
     siteId: string,
@@ -60,12 +60,12 @@ export async function listCheckpoints(
     orgId: string,
     siteId: string,
 ): Promise<Checkpoint[]> {
-    await requireSite(db, orgId, siteId)
+    await getSite(db, orgId, siteId)
     return selectCheckpoints(db, siteId)
 }
 
 /** The live checkpoint that a tag belongs to, if any. */
-export async function checkpointWithTag(
+export async function findCheckpointByTag(
     db: Db,
     orgId: string,
     uid: string,
@@ -79,17 +79,18 @@ export function saveSite(
     target: SaveTarget,
     draft: SiteDraft,
 ): Promise<Site> {
-    return inPlanningTurn(context, admin, async (db, now) => {
-        const id = await idToSave(db, admin, 'sites', target)
+    return withPlanningLock(context, admin, async (db, now) => {
+        const id = await claimTargetId(db, admin, 'sites', target)
         const stored = await selectSiteOwner(db, id)
         requireWritable(admin, target, stored)
         const timeZone = parseTimeZone(draft.timeZone)
-        if (!timeZone) throw new Refusal(400, 'unknownTimeZone', {}, 'timeZone')
+        if (!timeZone)
+            throw new HttpError(400, 'unknownTimeZone', {}, 'timeZone')
 
         const site = { ...draft, id, timeZone }
         await upsertSite(db, admin.orgId, site)
         if (stored && stored.timeZone !== timeZone)
-            await reissuePlansAt(db, site.id, now)
+            await reissuePlansAtSite(db, site.id, now)
         return site
     })
 }
@@ -99,9 +100,9 @@ export function deleteSite(
     admin: Member,
     siteId: string,
 ): Promise<void> {
-    return inPlanningTurn(context, admin, async (db, now) => {
-        await requireSite(db, admin.orgId, siteId)
-        await retirePlansAt(db, siteId, now)
+    return withPlanningLock(context, admin, async (db, now) => {
+        await getSite(db, admin.orgId, siteId)
+        await deletePlansAtSite(db, siteId, now)
         await markSiteDeleted(db, siteId, new Date(now))
     })
 }

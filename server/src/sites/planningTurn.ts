@@ -3,7 +3,7 @@ import type { Member } from '../auth/admit.ts'
 import { claimId } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
-import { Refusal } from '../platform/httpError.ts'
+import { HttpError } from '../platform/httpError.ts'
 import { lockPlanning, type Ownership } from './queries.ts'
 
 /** The record that a save writes. A create that is sent again finds its record there, and changes it. */
@@ -21,7 +21,7 @@ export function existingRecord(id: string): SaveTarget {
 }
 
 /** Sites, checkpoints and plans are the organisation's, so any of its admins can repeat a create. */
-export async function idToSave(
+export async function claimTargetId(
     db: Db,
     { orgId }: Member,
     kind: 'sites' | 'checkpoints' | 'plans',
@@ -38,20 +38,20 @@ export function requireWritable(
     const writable = stored
         ? stored.orgId === admin.orgId && !stored.deletedAt
         : target.mayBeNew
-    if (!writable) throw new Refusal(404, 'notFound')
+    if (!writable) throw new HttpError(404, 'notFound')
 }
 
 /**
  * One transaction in which nobody else changes the organisation's sites, checkpoints or plans.
  * A plan can then never be saved with a checkpoint that is being deleted, nor one tag be registered twice.
  */
-export function inPlanningTurn<Result>(
+export function withPlanningLock<Result>(
     { db, clock }: Context,
     admin: Member,
-    work: (tx: Db, now: number) => Promise<Result>,
+    work: (trx: Db, now: number) => Promise<Result>,
 ): Promise<Result> {
-    return db.transaction().execute(async (tx) => {
-        await lockPlanning(tx, admin.orgId)
-        return work(tx, clock.now())
+    return db.transaction().execute(async (trx) => {
+        await lockPlanning(trx, admin.orgId)
+        return work(trx, clock.now())
     })
 }

@@ -15,7 +15,7 @@ export async function lockPlanning(db: Db, orgId: string): Promise<void> {
     )
 }
 
-function liveSites(
+function activeSites(
     db: Db,
     orgId: string,
 ): SelectQueryBuilder<Tables, 'sites', Site> {
@@ -37,14 +37,14 @@ function liveSites(
 }
 
 export function selectSites(db: Db, orgId: string): Promise<Site[]> {
-    return liveSites(db, orgId).execute()
+    return activeSites(db, orgId).execute()
 }
 
 export function selectSiteOverviews(
     db: Db,
     orgId: string,
 ): Promise<Omit<SiteOverview, 'today'>[]> {
-    return liveSites(db, orgId)
+    return activeSites(db, orgId)
         .select(
             sql<number>`(
                 select count(*) from checkpoints where site_id = sites.id and checkpoints.deleted_at is null
@@ -58,7 +58,7 @@ export function selectSite(
     orgId: string,
     siteId: string,
 ): Promise<Site | undefined> {
-    return liveSites(db, orgId).where('id', '=', siteId).executeTakeFirst()
+    return activeSites(db, orgId).where('id', '=', siteId).executeTakeFirst()
 }
 
 export function selectSiteOwner(

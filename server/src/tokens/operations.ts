@@ -1,100 +1,105 @@
 import { hash, randomBytes } from 'node:crypto'
 import { DAY } from '@wardline/domain/time/units'
-import { announceRevocation, type Revocation } from '../live/announce.ts'
+import { publishRevocation, type Revocation } from '../live/announce.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
-import { inGroups } from '../platform/groups.ts'
+import { groupCalls } from '../platform/groups.ts'
 import { noteSignIn } from '../users/operations.ts'
-import type { Bearer, TokenLookUp } from '../auth/admit.ts'
+import type { Identity, TokenLookup } from '../auth/admit.ts'
 import {
-    bindLooseTokens,
+    updateTokensWithoutUser,
     deleteTokens,
     extendTokens,
     insertToken,
-    selectLiveTokens,
+    selectValidTokens,
 } from '../auth/tokenQueries.ts'
 
 export { liveToken } from '../auth/tokenQueries.ts'
 
-const TOKEN_LIFE = 30 * DAY
-const RENEW_EVERY = DAY
-const TOKENS_A_GROUP = 200
+const TOKEN_TTL = 30 * DAY
+const RENEW_INTERVAL = DAY
+const MAX_TOKENS_PER_LOOKUP = 200
 
-export function hashOfToken(token: string): Buffer {
+export function hashToken(token: string): Buffer {
     return hash('sha256', token, 'buffer')
 }
 
 export async function issueToken(
     db: Db,
-    holder: { email: string; userId: string | null },
+    owner: { email: string; userId: string | null },
     now: number,
 ): Promise<string> {
     const token = randomBytes(32).toString('base64url')
     await insertToken(db, {
-        hash: hashOfToken(token),
-        email: holder.email,
-        user_id: holder.userId,
+        hash: hashToken(token),
+        email: owner.email,
+        user_id: owner.userId,
         issued_at: new Date(now),
-        expires_at: new Date(now + TOKEN_LIFE),
+        expires_at: new Date(now + TOKEN_TTL),
     })
-    if (holder.userId !== null) await noteSignIn(db, holder.userId, now)
+    if (owner.userId !== null) await noteSignIn(db, owner.userId, now)
     return token
 }
 
 /** Who holds each of these tokens. Using one renews it, so none runs out mid-shift. */
-export async function bearersOf(
+export async function findIdentities(
     db: Db,
     tokens: readonly string[],
     now: number,
-): Promise<(Bearer | null)[]> {
-    const hashes = tokens.map(hashOfToken)
-    const live = await selectLiveTokens(db, hashes, new Date(now))
-    const ageing = live
+): Promise<(Identity | null)[]> {
+    const hashes = tokens.map(hashToken)
+    const valid = await selectValidTokens(db, hashes, new Date(now))
+    const toRenew = valid
         .filter(
             ({ expiresAt }) =>
-                expiresAt.getTime() - now < TOKEN_LIFE - RENEW_EVERY,
+                expiresAt.getTime() - now < TOKEN_TTL - RENEW_INTERVAL,
         )
         .map((row) => row.hash)
-    if (ageing.length > 0)
-        await extendTokens(db, ageing, new Date(now + TOKEN_LIFE))
-    const bearers = new Map(
-        live.map((row) => [
+    if (toRenew.length > 0)
+        await extendTokens(db, toRenew, new Date(now + TOKEN_TTL))
+    const identities = new Map(
+        valid.map((row) => [
             row.hash.toString('hex'),
             { email: row.email, member: row.member },
         ]),
     )
-    return hashes.map((digest) => bearers.get(digest.toString('hex')) ?? null)
+    return hashes.map(
+        (digest) => identities.get(digest.toString('hex')) ?? null,
+    )
 }
 
-export async function bearerOf(
+export async function findIdentity(
     db: Db,
     token: string,
     now: number,
-): Promise<Bearer | null> {
-    const [bearer = null] = await bearersOf(db, [token], now)
-    return bearer
+): Promise<Identity | null> {
+    const [identity = null] = await findIdentities(db, [token], now)
+    return identity
 }
 
 /** `bearerOf` for callers that come by the thousand: those of about 10 ms share one query. */
-export function bearersInGroups({ db, clock }: Context): TokenLookUp {
-    return inGroups({
-        work: (tokens: string[]) => bearersOf(db, tokens, clock.now()),
-        capacity: TOKENS_A_GROUP,
+export function createGroupedTokenLookup({ db, clock }: Context): TokenLookup {
+    return groupCalls({
+        work: (tokens: string[]) => findIdentities(db, tokens, clock.now()),
+        maxSize: MAX_TOKENS_PER_LOOKUP,
     })
 }
 
 /** Ends sign-ins: their tokens stop working and their sockets close as the transaction commits. */
-export async function revokeTokens(db: Db, whose: Revocation): Promise<void> {
-    await deleteTokens(db, whose)
-    await announceRevocation(db, whose)
+export async function revokeTokens(
+    db: Db,
+    revocation: Revocation,
+): Promise<void> {
+    await deleteTokens(db, revocation)
+    await publishRevocation(db, revocation)
 }
 
 /** Someone who signed in before they had an account has proved their address already, and need not again. */
-export async function adoptTokens(
+export async function linkTokensToUser(
     db: Db,
     { id, email }: { id: string; email: string },
     now: number,
 ): Promise<void> {
-    if (await bindLooseTokens(db, email, id, new Date(now)))
+    if (await updateTokensWithoutUser(db, email, id, new Date(now)))
         await noteSignIn(db, id, now)
 }

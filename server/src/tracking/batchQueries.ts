@@ -2,7 +2,7 @@ import { MAX_LOOKBACK_FIXES } from '@wardline/domain/geo/positionFilter'
 import type { Fix, Position } from '@wardline/domain/geo/position'
 import { sql } from 'kysely'
 import type { Database, Db } from '../db/database.ts'
-import { instantOf, reachedBy } from '../rounds/fragments.ts'
+import { epochMs, isRoundAccessible } from '../rounds/fragments.ts'
 
 export interface Batch {
     readonly clientId: string
@@ -15,11 +15,11 @@ export interface Batch {
 export interface Marker {
     readonly roundId: string
     readonly position: Position | null
-    /** The latest points that are newer than the position, and were not believed. */
-    readonly passedOver: Position[]
+    /** The latest points that are newer than the position, and were not accepted. */
+    readonly rejected: Position[]
 }
 
-export interface Receipt {
+export interface BatchResult {
     /** The batch's place in its group, from 0. */
     readonly index: number
     readonly orgId: string
@@ -32,7 +32,7 @@ export interface Receipt {
 }
 
 /** As PostgreSQL reads an array. pg would quote and escape each element, which none of these needs. */
-function arrayOf(values: readonly (number | boolean | null)[]): string {
+function toArrayLiteral(values: readonly (number | boolean | null)[]): string {
     return `{${JSON.stringify(values).slice(1, -1)}}`
 }
 
@@ -43,12 +43,12 @@ export async function selectMarkers(
 ): Promise<Marker[]> {
     const { rows } = await sql<Marker>`
         select round_id as "roundId", position, array(
-            select json_build_object('lat', lat, 'lng', lng, 'accuracyM', accuracy_m, 'at', ${instantOf('at')})
+            select json_build_object('lat', lat, 'lng', lng, 'accuracyM', accuracy_m, 'at', ${epochMs('at')})
             from track_points
             where (round_id, user_id) = (live.round_id, live.user_id) and not mocked
                 and at > to_timestamp((live.position -> 'at')::int8 / 1000.0)
             order by at desc limit ${sql.lit(MAX_LOOKBACK_FIXES)}
-        ) as "passedOver"
+        ) as rejected
         from live_positions live where round_id = any(${roundIds}::uuid[])
     `.execute(db)
     return rows
@@ -61,32 +61,32 @@ export async function selectMarkers(
  */
 export async function insertBatches(
     { db, pool }: Database,
-    batches: readonly (Batch & { readonly believed: Position | null })[],
+    batches: readonly (Batch & { readonly accepted: Position | null })[],
     now: Date,
-): Promise<Receipt[]> {
+): Promise<BatchResult[]> {
     const points = batches.flatMap((batch) => batch.points)
-    const places = batches.flatMap((batch, index) =>
+    const batchNumbers = batches.flatMap((batch, index) =>
         batch.points.map(() => index + 1),
     )
-    const ofBatches = (field: keyof Batch | 'believed'): unknown[] =>
+    const batchColumn = (field: keyof Batch | 'accepted'): unknown[] =>
         batches.map((batch) => batch[field])
-    const ofPoints = (field: keyof Fix): string =>
-        arrayOf(points.map((point) => point[field]))
+    const pointColumn = (field: keyof Fix): string =>
+        toArrayLiteral(points.map((point) => point[field]))
 
     const statement = sql`
         with allowed as (
             select sent.*, round.*
-            from unnest(${ofBatches('clientId')}::uuid[], ${ofBatches('roundId')}::uuid[], ${ofBatches('userId')}::uuid[],
-                ${ofBatches('believed')}::jsonb[]) with ordinality as sent (id, round_id, user_id, believed, place),
+            from unnest(${batchColumn('clientId')}::uuid[], ${batchColumn('roundId')}::uuid[], ${batchColumn('userId')}::uuid[],
+                ${batchColumn('accepted')}::jsonb[]) with ordinality as sent (id, round_id, user_id, accepted, place),
             lateral (
                 select org_id, ended_at is not null and patroller_id is not distinct from sent.user_id as late,
                     case when patroller_id = sent.user_id then coalesce(ended_at, window_end) else 'infinity' end as until
-                from rounds where rounds.id = sent.round_id and ${reachedBy(sql.ref('sent.user_id'))} limit 1
+                from rounds where rounds.id = sent.round_id and ${isRoundAccessible(sql.ref('sent.user_id'))} limit 1
             ) round
         ), noted as (
             insert into track_batches (user_id, id, round_id, received_at, unmeasured)
             select user_id, id, round_id, ${now}::timestamptz, late from allowed
-            where place = any(${[...new Set(places)]}::int[])
+            where place = any(${[...new Set(batchNumbers)]}::int[])
             order by user_id, id
             on conflict do nothing
             returning user_id, id
@@ -96,17 +96,17 @@ export async function insertBatches(
             insert into track_points (round_id, user_id, lat, lng, accuracy_m, mocked, at)
             select round_id, user_id, lat, lng, accuracy_m, mocked, to_timestamp(at / 1000.0)
             from fresh join unnest(
-                ${arrayOf(places)}::int[], ${ofPoints('lat')}::float8[], ${ofPoints('lng')}::float8[],
-                ${ofPoints('accuracyM')}::float8[], ${ofPoints('mocked')}::boolean[], ${ofPoints('at')}::int8[]
+                ${toArrayLiteral(batchNumbers)}::int[], ${pointColumn('lat')}::float8[], ${pointColumn('lng')}::float8[],
+                ${pointColumn('accuracyM')}::float8[], ${pointColumn('mocked')}::boolean[], ${pointColumn('at')}::int8[]
             ) as point (place, lat, lng, accuracy_m, mocked, at) using (place)
             where to_timestamp(at / 1000.0) <= until
         ), newest as (
-            select distinct on (round_id, user_id) round_id, user_id, believed as position
-            from fresh where to_timestamp((believed -> 'at')::int8 / 1000.0) <= until
-            order by round_id, user_id, believed -> 'at' desc, place desc
+            select distinct on (round_id, user_id) round_id, user_id, accepted as position
+            from fresh where to_timestamp((accepted -> 'at')::int8 / 1000.0) <= until
+            order by round_id, user_id, accepted -> 'at' desc, place desc
         ), locked as (
             select round_id, user_id from live_positions
-            where round_id = any(${ofBatches('roundId')}::uuid[])
+            where round_id = any(${batchColumn('roundId')}::uuid[])
                 and (round_id, user_id) in (select round_id, user_id from allowed)
             order by round_id for no key update
         ), heard as (
@@ -124,7 +124,7 @@ export async function insertBatches(
         from allowed left join heard using (round_id, user_id)
     `.compile(db)
 
-    const { rows } = await pool.query<Receipt>({
+    const { rows } = await pool.query<BatchResult>({
         name: 'track-batches',
         text: statement.sql,
         values: [...statement.parameters],

@@ -1,6 +1,6 @@
 import { raiseAlert, resolveLostContact } from '../alerts/operations.ts'
 import type { Member } from '../auth/admit.ts'
-import { type Failed, fireNext } from '../deadlines/rows.ts'
+import { type FailedIds, fireNext } from '../deadlines/rows.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
 import type { RoundRow } from '../rounds/tables.ts'
@@ -12,7 +12,7 @@ import {
 } from './queries.ts'
 
 /** A word from the phone that is walking this round, which the caller has locked. */
-export async function noteContact(
+export async function recordContact(
     db: Db,
     round: RoundRow,
     from: Member,
@@ -29,7 +29,7 @@ export async function noteContact(
     await resolveLostContact(db, [round.id], now)
 }
 
-export async function regainContact(
+export async function restoreContact(
     { db, clock }: Context,
     roundIds: readonly string[],
 ): Promise<void> {
@@ -41,14 +41,14 @@ export async function regainContact(
 }
 
 /** An alert for lost contact outlives its round: the window ending says nothing about the patroller. */
-export function stopWatching(db: Db, roundId: string): Promise<void> {
+export function stopTracking(db: Db, roundId: string): Promise<void> {
     return deleteLivePosition(db, roundId)
 }
 
 export function reportSilentPhones(
     { db }: Context,
     now: number,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<number> {
     return fireNext(
         db,

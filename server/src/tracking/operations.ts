@@ -3,9 +3,9 @@ import { MAX_FIX_AGE } from '@wardline/domain/rounds/evidence'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import { getDistanceWalked, cleanTrack } from '@wardline/domain/tracking/track'
 import type { Member } from '../auth/admit.ts'
-import type { Failed } from '../deadlines/rows.ts'
+import type { FailedIds } from '../deadlines/rows.ts'
 import type { Db } from '../db/database.ts'
-import { isOnRound, reachableRound } from '../rounds/access.ts'
+import { isOnRound, getAccessibleRound } from '../rounds/access.ts'
 import type { RoundRow } from '../rounds/tables.ts'
 import {
     claimUnmeasured,
@@ -21,7 +21,7 @@ type Walk = Pick<
 >
 
 /** The points of the patroller who claimed the round. The first may be the fix that the phone held at Start. */
-async function fixesOf(db: Db, walk: Walk): Promise<Fix[]> {
+async function listFixes(db: Db, walk: Walk): Promise<Fix[]> {
     if (walk.patroller_id === null || walk.started_at === null) return []
     return selectFixes(db, {
         roundId: walk.id,
@@ -31,24 +31,29 @@ async function fixesOf(db: Db, walk: Walk): Promise<Fix[]> {
     })
 }
 
-export async function walkedPath(
+export async function getWalkedPath(
     db: Db,
     member: Member,
     roundId: string,
 ): Promise<Position[]> {
-    const round = await reachableRound(db, member, roundId)
-    return isOnRound(member, round) ? cleanTrack(await fixesOf(db, round)) : []
+    const round = await getAccessibleRound(db, member, roundId)
+    return isOnRound(member, round)
+        ? cleanTrack(await listFixes(db, round))
+        : []
 }
 
 export async function measureWalk(db: Db, walk: Walk): Promise<number> {
-    return getDistanceWalked(await fixesOf(db, walk))
+    return getDistanceWalked(await listFixes(db, walk))
 }
 
-export function livePositions(db: Db, orgId: string): Promise<LivePosition[]> {
+export function listLivePositions(
+    db: Db,
+    orgId: string,
+): Promise<LivePosition[]> {
     return selectLivePositions(db, orgId)
 }
 
-export function lastPosition(
+export function findLastPosition(
     db: Db,
     roundId: string,
 ): Promise<Position | null> {
@@ -56,14 +61,14 @@ export function lastPosition(
 }
 
 /** Keeps track batches and the watch for lost contact off the round's marker until the transaction ends. */
-export function holdMarker(db: Db, roundId: string): Promise<void> {
+export function lockMarker(db: Db, roundId: string): Promise<void> {
     return lockLivePosition(db, roundId)
 }
 
 /** A round that has received points since it ended. The caller measures it in the same transaction. */
-export function takeRoundToMeasure(
+export function claimRoundToMeasure(
     db: Db,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<{ id: string } | undefined> {
     return claimUnmeasured(db, failed)
 }

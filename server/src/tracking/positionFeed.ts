@@ -1,12 +1,12 @@
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
-import { announceAll, type FrameNotice } from '../live/announce.ts'
+import { publishAll, type FrameEvent } from '../live/announce.ts'
 import type { Context } from '../platform/context.ts'
 
-const MERGE_MS = 500
+const PUBLISH_INTERVAL = 500
 /** A position is at most 220 bytes of JSON, so this many fit one NOTIFY payload of 8,000. */
-export const POSITIONS_A_FRAME = 32
+export const MAX_POSITIONS_PER_FRAME = 32
 
-export interface PositionFeed {
+export interface PositionPublisher {
     readonly add: (orgId: string, position: LivePosition) => void
     readonly close: () => Promise<void>
 }
@@ -16,11 +16,11 @@ interface Move {
     readonly position: LivePosition
 }
 
-function* noticesOf(moves: Iterable<Move>): Generator<FrameNotice> {
-    for (const [orgId, ofOrg] of Map.groupBy(moves, (move) => move.orgId)) {
-        while (ofOrg.length > 0) {
-            const positions = ofOrg
-                .splice(0, POSITIONS_A_FRAME)
+function* toEvents(moves: Iterable<Move>): Generator<FrameEvent> {
+    for (const [orgId, orgMoves] of Map.groupBy(moves, (move) => move.orgId)) {
+        while (orgMoves.length > 0) {
+            const positions = orgMoves
+                .splice(0, MAX_POSITIONS_PER_FRAME)
                 .map(({ position }) => position)
             yield {
                 audience: { orgId, desks: true, userIds: [] },
@@ -34,17 +34,20 @@ function* noticesOf(moves: Iterable<Move>): Generator<FrameNotice> {
  * Tells the desks each guard's newest position, twice a second at most, in one statement, because every commit with
  * a NOTIFY takes its turn with the SOS. The positions are stored already, so a lost announcement loses nothing.
  */
-export function openPositionFeed({ db, log }: Context): PositionFeed {
+export function createPositionPublisher({
+    db,
+    log,
+}: Context): PositionPublisher {
     const moves = new Map<string, Move>()
     let timer: NodeJS.Timeout | undefined
-    let announcing = Promise.resolve()
+    let pendingFlush = Promise.resolve()
 
     async function flush(): Promise<void> {
-        const notices = [...noticesOf(moves.values())]
+        const events = [...toEvents(moves.values())]
         moves.clear()
         timer = undefined
         try {
-            await announceAll(db, notices)
+            await publishAll(db, events)
         } catch (error) {
             log.warn({ err: error }, 'positions were not announced')
         }
@@ -54,12 +57,12 @@ export function openPositionFeed({ db, log }: Context): PositionFeed {
         add: (orgId, position) => {
             moves.set(position.roundId, { orgId, position })
             timer ??= setTimeout(() => {
-                announcing = announcing.then(flush)
-            }, MERGE_MS)
+                pendingFlush = pendingFlush.then(flush)
+            }, PUBLISH_INTERVAL)
         },
         close: async () => {
             clearTimeout(timer)
-            await announcing
+            await pendingFlush
         },
     }
 }

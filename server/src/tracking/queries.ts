@@ -3,9 +3,9 @@ import type { Fix, Position } from '@wardline/domain/geo/position'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import { type Insertable, type Selectable, sql } from 'kysely'
-import { type Failed, notAmong } from '../deadlines/rows.ts'
+import { type FailedIds, isNotIn } from '../deadlines/rows.ts'
 import type { Db } from '../db/database.ts'
-import { instantOf } from '../rounds/fragments.ts'
+import { epochMs } from '../rounds/fragments.ts'
 import type { PatrolTables } from '../rounds/tables.ts'
 
 type LiveTable = PatrolTables['live_positions']
@@ -21,7 +21,7 @@ export function selectFixes(
             'lng',
             'accuracy_m as accuracyM',
             'mocked',
-            instantOf('at').as('at'),
+            epochMs('at').as('at'),
         ])
         .where('round_id', '=', walk.roundId)
         .where('user_id', '=', walk.userId)
@@ -113,7 +113,7 @@ export async function markLost(
 export function claimSilent(
     db: Db,
     now: Date,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<(Selectable<LiveTable> & { id: string; lostAt: Date }) | undefined> {
     const lostAt = sql<Date>`last_contact_at + lost_contact_min * interval '1 minute'`
     return (
@@ -130,7 +130,7 @@ export function claimSilent(
                 new Date(now.getTime() - LOST_CONTACT_MIN.min * MINUTE),
             )
             .where(lostAt, '<=', now)
-            .where(notAmong(failed, 'round_id'))
+            .where(isNotIn(failed, 'round_id'))
             .limit(1)
             .forNoKeyUpdate('live_positions')
             .skipLocked()
@@ -141,7 +141,7 @@ export function claimSilent(
 /** Marks the late batches of one round as measured, and names that round. */
 export async function claimUnmeasured(
     db: Db,
-    failed: Failed,
+    failed: FailedIds,
 ): Promise<{ id: string } | undefined> {
     const { rows } = await sql<{ id: string }>`
         update track_batches set unmeasured = false
@@ -149,7 +149,7 @@ export async function claimUnmeasured(
             select user_id, id from track_batches
             where unmeasured
                 and round_id = (
-                    select round_id from track_batches where unmeasured and ${notAmong(failed, 'round_id')}
+                    select round_id from track_batches where unmeasured and ${isNotIn(failed, 'round_id')}
                     limit 1 for update skip locked)
             for update skip locked)
         returning round_id as id

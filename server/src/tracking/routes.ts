@@ -3,15 +3,15 @@ import { toServerTime } from '@wardline/domain/time/capture'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../platform/serve.ts'
-import { walkedPath } from './operations.ts'
-import { openRecorder } from './recorder.ts'
+import { getWalkedPath } from './operations.ts'
+import { createBatchRecorder } from './recorder.ts'
 
 /** About 20,000 points. */
 const BACKLOG_BYTES_A_SECOND = 2_000_000
 
 export function trackingRoutes(app: FastifyInstance): void {
     const { db } = app.context
-    const recorder = openRecorder(app.context)
+    const recorder = createBatchRecorder(app.context)
     app.addHook('onClose', recorder.close)
 
     serve(
@@ -29,9 +29,9 @@ export function trackingRoutes(app: FastifyInstance): void {
             })
             return OK_REPLY
         },
-        { bytesASecond: BACKLOG_BYTES_A_SECOND },
+        { bytesPerSecond: BACKLOG_BYTES_A_SECOND },
     )
     serve(app, trackingApi.read, async ({ caller, params }) => ({
-        path: await walkedPath(db, caller, params.roundId),
+        path: await getWalkedPath(db, caller, params.roundId),
     }))
 }

@@ -19,8 +19,8 @@ import {
 } from '../../../dev/server/fixtures/roundSteps.ts'
 import { getAlerts, minute, getRound } from '../test/patrol.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { openPositionFeed } from './positionFeed.ts'
-import { openRecorder } from './recorder.ts'
+import { createPositionPublisher } from './positionFeed.ts'
+import { createBatchRecorder } from './recorder.ts'
 
 const step = (count: number) =>
     fixAt(
@@ -132,7 +132,7 @@ test('batches that come together share a commit, and one that the database rejec
     firm,
 }) => {
     const round = await onPatrol(firm)
-    const recorder = openRecorder(testServer.server.app.context)
+    const recorder = createBatchRecorder(testServer.server.app.context)
     const record = (lat: number) =>
         recorder.record({
             clientId: randomUUID(),
@@ -166,7 +166,7 @@ test('positions go out merged for each guard, in frames that fit a NOTIFY', asyn
     firm,
 }) => {
     const desk = await openLive(testServer.url, firm.operator.token)
-    const feed = openPositionFeed(testServer.server.app.context)
+    const feed = createPositionPublisher(testServer.server.app.context)
     const longest = 0.000_001_234_567_890_123_456_7
     const guards = Array.from({ length: 100 }, () => ({
         roundId: randomUUID(),

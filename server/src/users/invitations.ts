@@ -1,29 +1,29 @@
 import type { Organisation, User } from '@wardline/domain/accounts/schemas'
 import type { Colleague, Invitation } from '@wardline/domain/accounts/usersApi'
 import type { Member } from '../auth/admit.ts'
-import { spendAllowance } from '../auth/rateLimits.ts'
-import { adoptTokens } from '../tokens/operations.ts'
+import { consumeRateLimit } from '../auth/rateLimits.ts'
+import { linkTokensToUser } from '../tokens/operations.ts'
 import { queueMail } from '../mail/operations.ts'
-import { changingStaff, organisationById } from '../organisations/operations.ts'
+import { withStaffLock, getOrganisation } from '../organisations/operations.ts'
 import type { Context } from '../platform/context.ts'
-import { type Db, violates } from '../db/database.ts'
+import { type Db, violatesConstraint } from '../db/database.ts'
 import type { Mail } from '../platform/mailer.ts'
-import { Refusal } from '../platform/httpError.ts'
-import { wordingIn } from '../platform/wording.ts'
+import { HttpError } from '../platform/httpError.ts'
+import { getTranslator } from '../platform/wording.ts'
 import {
     createUser,
-    type Newcomer,
-    reachableColleague,
-    userById,
+    type NewUser,
+    getColleague,
+    getUser,
 } from './operations.ts'
 import { ONE_ACTIVE_ACCOUNT, selectColleagues } from './queries.ts'
 
-export function invitationMail(
+export function buildInvitationMail(
     publicUrl: string,
     { name: organisation }: Organisation,
     { email, displayName, role, language }: User,
 ): Mail {
-    const t = wordingIn(language)
+    const t = getTranslator(language)
     return {
         to: email,
         subject: t('accounts.invitation.subject', { organisation }),
@@ -39,42 +39,44 @@ export function invitationMail(
 }
 
 /** An address opens one account, so it can be active in one organisation only. */
-export function refuseTakenAddress(error: unknown): never {
-    throw violates(error, ONE_ACTIVE_ACCOUNT)
-        ? new Refusal(409, 'addressElsewhere', {}, 'email')
+export function rethrowAddressTaken(error: unknown): never {
+    throw violatesConstraint(error, ONE_ACTIVE_ACCOUNT)
+        ? new HttpError(409, 'addressElsewhere', {}, 'email')
         : error
 }
 
 export async function addColleague(
     db: Db,
     orgId: string,
-    newcomer: Newcomer,
+    newUser: NewUser,
     now: number,
 ): Promise<Colleague> {
-    const [known] = await selectColleagues(db, orgId, { email: newcomer.email })
-    if (known)
-        throw new Refusal(
+    const [existing] = await selectColleagues(db, orgId, {
+        email: newUser.email,
+    })
+    if (existing)
+        throw new HttpError(
             409,
-            known.active ? 'alreadyColleague' : 'deactivatedColleague',
-            { name: known.displayName },
+            existing.active ? 'alreadyColleague' : 'deactivatedColleague',
+            { name: existing.displayName },
             'email',
         )
-    const user = await createUser(db, orgId, newcomer, now).catch(
-        refuseTakenAddress,
+    const user = await createUser(db, orgId, newUser, now).catch(
+        rethrowAddressTaken,
     )
-    await adoptTokens(db, user, now)
-    return reachableColleague(db, orgId, user.id)
+    await linkTokensToUser(db, user, now)
+    return getColleague(db, orgId, user.id)
 }
 
-export function invite(
+export function inviteColleague(
     { db: pool, clock, settings }: Context,
     inviter: Member,
     invitation: Invitation,
 ): Promise<Colleague> {
     const now = clock.now()
-    return changingStaff(pool, inviter.orgId, async (db, organisation) => {
+    return withStaffLock(pool, inviter.orgId, async (db, organisation) => {
         const language =
-            invitation.language ?? (await userById(db, inviter.id)).language
+            invitation.language ?? (await getUser(db, inviter.id)).language
         const colleague = await addColleague(
             db,
             organisation.id,
@@ -83,7 +85,7 @@ export function invite(
         )
         await queueMail(
             db,
-            [invitationMail(settings.publicUrl, organisation, colleague)],
+            [buildInvitationMail(settings.publicUrl, organisation, colleague)],
             now,
         )
         return colleague
@@ -96,16 +98,16 @@ export async function resendInvitation(
     userId: string,
 ): Promise<void> {
     const { db, clock, settings } = context
-    const colleague = await reachableColleague(db, orgId, userId)
+    const colleague = await getColleague(db, orgId, userId)
     if (!colleague.active)
-        throw new Refusal(409, 'userDeactivated', {
+        throw new HttpError(409, 'userDeactivated', {
             name: colleague.displayName,
         })
-    await spendAllowance(context, 'invitationsToUser', userId)
-    const organisation = await organisationById(db, orgId)
+    await consumeRateLimit(context, 'invitationsToUser', userId)
+    const organisation = await getOrganisation(db, orgId)
     await queueMail(
         db,
-        [invitationMail(settings.publicUrl, organisation, colleague)],
+        [buildInvitationMail(settings.publicUrl, organisation, colleague)],
         clock.now(),
     )
 }

@@ -4,27 +4,27 @@ import type {
     ProfileChange,
 } from '@wardline/domain/accounts/usersApi'
 import type { Member } from '../auth/admit.ts'
-import { announce } from '../live/announce.ts'
+import { publish } from '../live/announce.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, Refusal } from '../platform/httpError.ts'
+import { orNotFound, HttpError } from '../platform/httpError.ts'
 import {
-    holdActiveUserId,
+    lockActiveUserId,
     insertUser,
     markJoined,
     selectColleagues,
     selectDeskStaff,
     selectUser,
-    selectUsersAmong,
+    selectUsersByIds,
     updateUser,
 } from './queries.ts'
 
-export type Newcomer = Pick<User, 'email' | 'displayName' | 'role'> &
+export type NewUser = Pick<User, 'email' | 'displayName' | 'role'> &
     Partial<Pick<User, 'phone' | 'language'>>
 
 export function createUser(
     db: Db,
     orgId: string,
-    { displayName, ...rest }: Newcomer,
+    { displayName, ...rest }: NewUser,
     now: number,
 ): Promise<User> {
     return insertUser(db, {
@@ -35,7 +35,7 @@ export function createUser(
     })
 }
 
-export function userById(db: Db, id: string): Promise<User> {
+export function getUser(db: Db, id: string): Promise<User> {
     return selectUser(db, id)
 }
 
@@ -43,7 +43,7 @@ export function listColleagues(db: Db, orgId: string): Promise<Colleague[]> {
     return selectColleagues(db, orgId)
 }
 
-export async function reachableColleague(
+export async function getColleague(
     db: Db,
     orgId: string,
     id: string,
@@ -53,7 +53,7 @@ export async function reachableColleague(
 }
 
 /** The active operators and admins. A suspended organisation has none. */
-export function deskStaff(db: Db, orgId: string): Promise<User[]> {
+export function listDeskStaff(db: Db, orgId: string): Promise<User[]> {
     return selectDeskStaff(db, orgId)
 }
 
@@ -64,30 +64,30 @@ export async function requirePatrollers(
     ids: readonly string[],
 ): Promise<void> {
     if (ids.length === 0) return
-    const users = await selectUsersAmong(db, orgId, ids)
-    if (users.length < new Set(ids).size) throw new Refusal(404, 'notFound')
+    const users = await selectUsersByIds(db, orgId, ids)
+    if (users.length < new Set(ids).size) throw new HttpError(404, 'notFound')
     for (const { displayName: name, role, active } of users) {
-        if (!active) throw new Refusal(409, 'userDeactivated', { name })
+        if (!active) throw new HttpError(409, 'userDeactivated', { name })
         if (role !== 'patroller')
-            throw new Refusal(409, 'walksNoRounds', { name })
+            throw new HttpError(409, 'walksNoRounds', { name })
     }
 }
 
 /** Whose account an address opens. Until the transaction ends, that account cannot be deactivated. */
-export function holderOfAddress(db: Db, email: string): Promise<string | null> {
-    return holdActiveUserId(db, email)
+export function lockUserByEmail(db: Db, email: string): Promise<string | null> {
+    return lockActiveUserId(db, email)
 }
 
 export function noteSignIn(db: Db, id: string, now: number): Promise<void> {
     return markJoined(db, id, new Date(now))
 }
 
-export function announceAccountChange(
+export function publishAccountChange(
     db: Db,
     orgId: string,
     userId: string,
 ): Promise<void> {
-    return announce(
+    return publish(
         db,
         { orgId, desks: false, userIds: [userId] },
         { type: 'account.changed' },
@@ -105,7 +105,7 @@ export function changeProfile(
             display_name: displayName,
             push_enabled: pushEnabled,
         })
-        await announceAccountChange(db, member.orgId, member.id)
+        await publishAccountChange(db, member.orgId, member.id)
         return selectUser(db, member.id)
     })
 }

@@ -2,7 +2,7 @@ import type { User } from '@wardline/domain/accounts/schemas'
 import type { Colleague } from '@wardline/domain/accounts/usersApi'
 import type { Insertable, Updateable } from 'kysely'
 import type { AccountTables } from '../auth/tables.ts'
-import { notSuspended } from '../organisations/fragments.ts'
+import { isOrganisationActive } from '../organisations/fragments.ts'
 import type { Db } from '../db/database.ts'
 
 export const ONE_ACTIVE_ACCOUNT = 'users_one_active_account'
@@ -19,7 +19,7 @@ const columns = [
 ] as const
 const withDates = [...columns, 'created_at', 'joined_at'] as const
 
-function colleagueOf({
+function toColleague({
     created_at,
     joined_at,
     ...user
@@ -53,16 +53,16 @@ export function selectUser(db: Db, id: string): Promise<User> {
 export async function selectColleagues(
     db: Db,
     orgId: string,
-    matching: Partial<Pick<User, 'id' | 'email' | 'role' | 'active'>> = {},
+    filter: Partial<Pick<User, 'id' | 'email' | 'role' | 'active'>> = {},
 ): Promise<Colleague[]> {
     const rows = await db
         .selectFrom('users')
         .select(withDates)
-        .where((where) => where.and({ ...matching, org_id: orgId }))
+        .where((where) => where.and({ ...filter, org_id: orgId }))
         .orderBy((by) => by.fn('lower', ['display_name']))
         .orderBy('email')
         .execute()
-    return rows.map(colleagueOf)
+    return rows.map(toColleague)
 }
 
 export function selectDeskStaff(db: Db, orgId: string): Promise<User[]> {
@@ -72,12 +72,12 @@ export function selectDeskStaff(db: Db, orgId: string): Promise<User[]> {
         .where('org_id', '=', orgId)
         .where('active', '=', true)
         .where('role', 'in', ['operator', 'admin'])
-        .where(notSuspended('org_id'))
+        .where(isOrganisationActive('org_id'))
         .orderBy('email')
         .execute()
 }
 
-export function selectUsersAmong(
+export function selectUsersByIds(
     db: Db,
     orgId: string,
     ids: readonly string[],
@@ -91,7 +91,7 @@ export function selectUsersAmong(
 }
 
 /** The active user with this address, held until the transaction ends so that they cannot be deactivated meanwhile. */
-export async function holdActiveUserId(
+export async function lockActiveUserId(
     db: Db,
     email: string,
 ): Promise<string | null> {

@@ -2,13 +2,13 @@ import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { OK_REPLY } from '@wardline/domain/api/fields'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../platform/serve.ts'
-import { invite, resendInvitation } from './invitations.ts'
+import { inviteColleague, resendInvitation } from './invitations.ts'
 import { changeProfile, listColleagues } from './operations.ts'
 import {
     changeColleague,
-    commitmentsOf,
-    deactivate,
-    reactivate,
+    getCommitments,
+    deactivateColleague,
+    reactivateColleague,
 } from './staffing.ts'
 
 export function userRoutes(app: FastifyInstance): void {
@@ -19,7 +19,7 @@ export function userRoutes(app: FastifyInstance): void {
         users: await listColleagues(db, caller.orgId),
     }))
     serve(app, usersApi.invite, ({ caller, body }) =>
-        invite(context, caller, body),
+        inviteColleague(context, caller, body),
     )
     serve(app, usersApi.resendInvitation, async ({ caller, params }) => {
         await resendInvitation(context, caller.orgId, params.userId)
@@ -29,13 +29,13 @@ export function userRoutes(app: FastifyInstance): void {
         changeColleague(db, { orgId, ...params }, body),
     )
     serve(app, usersApi.commitments, ({ caller: { orgId }, params }) =>
-        commitmentsOf(db, { orgId, ...params }),
+        getCommitments(db, { orgId, ...params }),
     )
     serve(app, usersApi.deactivate, ({ caller: { orgId }, params, body }) =>
-        deactivate(db, { orgId, ...params }, body),
+        deactivateColleague(db, { orgId, ...params }, body),
     )
     serve(app, usersApi.reactivate, ({ caller: { orgId }, params }) =>
-        reactivate(context, { orgId, ...params }),
+        reactivateColleague(context, { orgId, ...params }),
     )
     serve(app, usersApi.changeProfile, ({ caller, body }) =>
         changeProfile(db, caller, body),

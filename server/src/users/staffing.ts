@@ -5,49 +5,45 @@ import type {
     Deactivation,
 } from '@wardline/domain/accounts/usersApi'
 import type { ProblemCode } from '@wardline/domain/api/problems'
-import { allowCutOff, wouldCutOff } from '../alerts/cutOff.ts'
+import { allowCutOff, isCutOffError } from '../alerts/cutOff.ts'
 import { countLiveEmergencies } from '../alerts/operations.ts'
 import { removeAllPasskeys } from '../auth/passkeys.ts'
-import { adoptTokens, revokeTokens } from '../tokens/operations.ts'
-import { changingStaff } from '../organisations/operations.ts'
-import { plansLeftWithNobody } from '../plans/operations.ts'
+import { linkTokensToUser, revokeTokens } from '../tokens/operations.ts'
+import { withStaffLock } from '../organisations/operations.ts'
+import { listPlansRelyingOn } from '../plans/operations.ts'
 import type { Context } from '../platform/context.ts'
 import type { Db } from '../db/database.ts'
-import { Refusal } from '../platform/httpError.ts'
+import { HttpError } from '../platform/httpError.ts'
 import { countLiveRounds } from '../rounds/access.ts'
-import { refuseTakenAddress } from './invitations.ts'
-import { announceAccountChange, reachableColleague } from './operations.ts'
+import { rethrowAddressTaken } from './invitations.ts'
+import { publishAccountChange, getColleague } from './operations.ts'
 import { selectColleagues, updateUser } from './queries.ts'
 
-export interface StaffMember {
+export interface UserRef {
     readonly orgId: string
     readonly userId: string
 }
 
-function changingColleague(
+function withColleague(
     pool: Db,
-    { orgId, userId }: StaffMember,
+    { orgId, userId }: UserRef,
     change: (db: Db, before: Colleague) => Promise<void>,
 ): Promise<Colleague> {
-    return changingStaff(pool, orgId, async (db) => {
-        await change(db, await reachableColleague(db, orgId, userId))
-        return reachableColleague(db, orgId, userId)
+    return withStaffLock(pool, orgId, async (db) => {
+        await change(db, await getColleague(db, orgId, userId))
+        return getColleague(db, orgId, userId)
     })
 }
 
-function refusingCutOff(
+function rethrowCutOff(
     db: Db,
-    { orgId, userId }: StaffMember,
+    { orgId, userId }: UserRef,
     code: ProblemCode,
 ): (error: unknown) => Promise<never> {
     return async (error) => {
-        if (!wouldCutOff(error)) throw error
-        const { displayName: name } = await reachableColleague(
-            db,
-            orgId,
-            userId,
-        )
-        throw new Refusal(409, code, { name })
+        if (!isCutOffError(error)) throw error
+        const { displayName: name } = await getColleague(db, orgId, userId)
+        throw new HttpError(409, code, { name })
     }
 }
 
@@ -61,78 +57,78 @@ async function requireAnotherAdmin(
         active: true,
     })
     if (admins.every(({ id }) => id === leaving.id))
-        throw new Refusal(409, 'lastAdmin', { name: leaving.displayName })
+        throw new HttpError(409, 'lastAdmin', { name: leaving.displayName })
 }
 
-export async function commitmentsOf(
+export async function getCommitments(
     db: Db,
-    who: StaffMember,
+    target: UserRef,
 ): Promise<Commitments> {
-    await reachableColleague(db, who.orgId, who.userId)
+    await getColleague(db, target.orgId, target.userId)
     return {
-        liveRounds: await countLiveRounds(db, who),
-        liveEmergencies: await countLiveEmergencies(db, who),
-        plansLeftWithNobody: await plansLeftWithNobody(
+        liveRounds: await countLiveRounds(db, target),
+        liveEmergencies: await countLiveEmergencies(db, target),
+        plansLeftWithNobody: await listPlansRelyingOn(
             db,
-            who.orgId,
-            who.userId,
+            target.orgId,
+            target.userId,
         ),
     }
 }
 
 export function changeColleague(
     pool: Db,
-    who: StaffMember,
+    target: UserRef,
     { displayName, phone, role }: ColleagueChange,
 ): Promise<Colleague> {
-    return changingColleague(pool, who, async (db, before) => {
+    return withColleague(pool, target, async (db, before) => {
         if (role !== undefined && role !== before.role) {
-            await requireAnotherAdmin(db, who.orgId, before)
+            await requireAnotherAdmin(db, target.orgId, before)
             // Only a patroller's screens can finish a round or follow an SOS.
             if (
                 before.role === 'patroller' &&
-                (await countLiveRounds(db, who)) > 0
+                (await countLiveRounds(db, target)) > 0
             )
-                throw new Refusal(409, 'roleWhileLive', {
+                throw new HttpError(409, 'roleWhileLive', {
                     name: before.displayName,
                 })
         }
-        await updateUser(db, who.userId, {
+        await updateUser(db, target.userId, {
             display_name: displayName,
             phone,
             role,
         })
-        await announceAccountChange(db, who.orgId, who.userId)
-    }).catch(refusingCutOff(pool, who, 'roleWhileLive'))
+        await publishAccountChange(db, target.orgId, target.userId)
+    }).catch(rethrowCutOff(pool, target, 'roleWhileLive'))
 }
 
-export function deactivate(
+export function deactivateColleague(
     pool: Db,
-    who: StaffMember,
+    target: UserRef,
     { evenIfLive, evenInEmergency = evenIfLive }: Deactivation,
 ): Promise<Colleague> {
-    return changingColleague(pool, who, async (db, before) => {
-        await requireAnotherAdmin(db, who.orgId, before)
-        if (!evenIfLive && (await countLiveRounds(db, who)) > 0)
-            throw new Refusal(409, 'somethingLive', {
+    return withColleague(pool, target, async (db, before) => {
+        await requireAnotherAdmin(db, target.orgId, before)
+        if (!evenIfLive && (await countLiveRounds(db, target)) > 0)
+            throw new HttpError(409, 'somethingLive', {
                 name: before.displayName,
             })
         if (evenInEmergency) await allowCutOff(db)
-        await updateUser(db, who.userId, { active: false })
-        await revokeTokens(db, { userId: who.userId })
+        await updateUser(db, target.userId, { active: false })
+        await revokeTokens(db, { userId: target.userId })
         // A lost phone must not get back in when its owner is reactivated.
-        await removeAllPasskeys(db, who.userId)
-    }).catch(refusingCutOff(pool, who, 'somethingLive'))
+        await removeAllPasskeys(db, target.userId)
+    }).catch(rethrowCutOff(pool, target, 'somethingLive'))
 }
 
-export function reactivate(
+export function reactivateColleague(
     { db: pool, clock }: Context,
-    who: StaffMember,
+    target: UserRef,
 ): Promise<Colleague> {
-    return changingColleague(pool, who, async (db, before) => {
-        await updateUser(db, who.userId, { active: true }).catch(
-            refuseTakenAddress,
+    return withColleague(pool, target, async (db, before) => {
+        await updateUser(db, target.userId, { active: true }).catch(
+            rethrowAddressTaken,
         )
-        await adoptTokens(db, before, clock.now())
+        await linkTokensToUser(db, before, clock.now())
     })
 }
