@@ -11,18 +11,18 @@ import Fastify, {
     LogController,
 } from 'fastify'
 import type { z } from 'zod'
-import { allDeadlines, allRoutes } from './concepts.ts'
-import { createSweeper, type Sweeper } from './deadlines/sweeper.ts'
+import type { Database } from './db/database.ts'
+import { handleError } from './http/errorHandler.ts'
+import { serveOpenApi } from './http/openApi.ts'
+import { serveProbes } from './http/probes.ts'
+import { refusePlainHttp, sendSecurityHeaders } from './http/security.ts'
+import { serveWebBuild } from './http/webBuild.ts'
 import type { Transport } from './platform/config.ts'
 import type { Context, Settings } from './platform/context.ts'
-import type { Database } from './db/database.ts'
-import { handleError } from './platform/errorReplies.ts'
-import type { Mailer } from './platform/mailer.ts'
-import { serveOpenApi } from './platform/openApi.ts'
 import { logFailedAndSlowRequests } from './platform/logging.ts'
-import { serveProbes } from './platform/probes.ts'
-import { refusePlainHttp, sendSecurityHeaders } from './platform/safeguards.ts'
-import { serveWebBuild } from './platform/webBuild.ts'
+import type { Mailer } from './platform/mailer.ts'
+import { createSweeper, type Sweeper } from './platform/sweeper.ts'
+import { allDeadlines, allRoutes } from './registry.ts'
 
 const MAX_JSON_BYTES = 64 * 1024
 // As long as a phone gives a photo on the slowest link.

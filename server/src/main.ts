@@ -1,8 +1,8 @@
 import { SECOND } from '@wardline/domain/time/units'
 import { buildServer, LISTEN_BACKLOG } from './buildServer.ts'
+import { connectDatabase } from './db/database.ts'
 import { migrate } from './db/migrate.ts'
 import { ConfigError, readConfig } from './platform/config.ts'
-import { connectDatabase } from './db/database.ts'
 import { loggerOptions } from './platform/logging.ts'
 import { createSmtpMailer } from './platform/mailer.ts'
 

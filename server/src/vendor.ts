@@ -1,26 +1,26 @@
 import { createInterface } from 'node:readline/promises'
+import { connectDatabase, type Db } from './db/database.ts'
 import { migrate } from './db/migrate.ts'
+import { listCustomers } from './organisations/operations.ts'
+import { readBaseConfig } from './platform/config.ts'
+import { HttpError } from './platform/httpError.ts'
+import { formatProblem } from './platform/i18n.ts'
+import { createSmtpMailer } from './platform/mailer.ts'
 import {
+    parseCommand,
+    USAGE,
+    type VendorCommand,
+} from './workflows/customers/commandLine.ts'
+import {
+    countLiveWork,
     createCustomer,
     getCustomer,
     inviteAdmin,
-    listCustomers,
-    countLiveWork,
     releaseAddress,
     resumeCustomer,
     suspendCustomer,
     type VendorContext,
-} from './organisations/customers.ts'
-import {
-    type VendorCommand,
-    parseCommand,
-    USAGE,
-} from './organisations/vendorOrders.ts'
-import { readBaseConfig } from './platform/config.ts'
-import { connectDatabase, type Db } from './db/database.ts'
-import { createSmtpMailer } from './platform/mailer.ts'
-import { HttpError } from './platform/httpError.ts'
-import { formatProblem } from './platform/wording.ts'
+} from './workflows/customers/operations.ts'
 
 async function formatCustomerTable(db: Db): Promise<string> {
     const customers = await listCustomers(db)

@@ -10,15 +10,15 @@ import {
 } from '../../../dev/server/fixtures/firm.ts'
 import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
 import type { TestServer } from '../../../testing/testServer.ts'
-import { suspendCustomer } from '../organisations/customers.ts'
 import {
-    getTimelineKinds,
     getAlertDetails,
     getInbox,
+    getTimelineKinds,
     press,
     resolve,
 } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
+import { suspendCustomer } from '../workflows/customers/operations.ts'
 
 function deactivate({ admin }: Firm, { id }: Actor, body = {}) {
     return admin.call(usersApi.deactivate, { params: { userId: id }, body })

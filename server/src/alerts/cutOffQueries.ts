@@ -1,9 +1,9 @@
 import type { CutOff } from '@wardline/domain/alerts/schemas'
 import { type RawBuilder, sql } from 'kysely'
-import { type FailedIds, isNotIn } from '../deadlines/rows.ts'
 import type { Db } from '../db/database.ts'
+import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import type { AlertRow } from '../db/tables/alerts.ts'
 import { liveEmergencies } from './queries.ts'
-import type { AlertRow } from './tables.ts'
 
 export const ACCESS_IN_EMERGENCY = 'access_in_emergency'
 

@@ -1,8 +1,8 @@
-import type { Deadline } from '../deadlines/sweeper.ts'
-import { reportCutOffs } from './cutOff.ts'
-import { queueEscalationMail, renotifyDesks } from './escalating.ts'
-import { sendDueAlertMail } from './mailQueue.ts'
-import { recountDesks } from './showings.ts'
+import type { Deadline } from '../platform/sweeper.ts'
+import { reportCutOffs } from './cutOffOperations.ts'
+import { queueEscalationMail, renotifyDesks } from './escalationOperations.ts'
+import { sendDueAlertMail } from './mailOperations.ts'
+import { recountDesks } from './showingOperations.ts'
 
 export const alertDeadlines: Deadline[] = [
     { name: 'desks showing an emergency', fireDue: recountDesks },

@@ -9,14 +9,8 @@ import type { Position } from '@wardline/domain/geo/position'
 import { COMPASS_NAMES } from '@wardline/domain/locales/compass'
 import type { Language } from '@wardline/domain/locales/languages'
 import { MINUTE } from '@wardline/domain/time/units'
-import type { Context } from '../platform/context.ts'
+import { getTranslator } from '../platform/i18n.ts'
 import type { Mail } from '../platform/mailer.ts'
-import { getTranslator } from '../platform/wording.ts'
-import { listDeskStaff } from '../users/operations.ts'
-import { getAlertDetails } from './inbox.ts'
-import type { ComposedMail } from './mailQueue.ts'
-import { selectDeskIsConnected } from './sosQueries.ts'
-import type { AlertMailTopic } from './tables.ts'
 
 const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES' }
 
@@ -102,7 +96,7 @@ function formatLocation(
     ]
 }
 
-function buildEmergencyMail(
+export function buildEmergencyMail(
     data: EmergencyMailData,
     { email, language }: Pick<User, 'email' | 'language'>,
 ): Mail {
@@ -138,28 +132,5 @@ function buildEmergencyMail(
             .map((lines) => lines.filter(Boolean).join('\n'))
             .filter(Boolean)
             .join('\n\n'),
-    }
-}
-
-/** Mail is called for while the emergency is unacknowledged, or while a reminder has no desk to hear it. */
-export async function composeEmergencyMail(
-    { db, clock, database: { processId }, settings: { publicUrl } }: Context,
-    { org_id: orgId, alert_ids: [alertId] }: AlertMailTopic,
-): Promise<ComposedMail | null> {
-    const now = clock.now()
-    const details = await getAlertDetails(db, orgId, alertId)
-    const deskConnected = await selectDeskIsConnected(db, {
-        orgId,
-        processId,
-        now: new Date(now),
-    })
-    const { status, reminding } = details.alert
-    if (status !== 'open' && (!reminding || deskConnected)) return null
-    const data = { ...details, deskConnected, publicUrl, now }
-    return {
-        alertIds: [alertId],
-        mails: (await listDeskStaff(db, orgId)).map((user) =>
-            buildEmergencyMail(data, user),
-        ),
     }
 }

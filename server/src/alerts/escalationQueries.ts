@@ -1,11 +1,11 @@
 import { MIN_MAIL_INTERVAL } from '@wardline/domain/alerts/escalation'
 import { type RawBuilder, sql } from 'kysely'
-import { type FailedIds, isNotIn } from '../deadlines/rows.ts'
-import { deskIsConnected } from '../live/presence.ts'
-import { isOrganisationActive } from '../organisations/fragments.ts'
 import type { Db } from '../db/database.ts'
+import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { isOrganisationActive } from '../db/sql/organisations.ts'
+import { anyDeskPresent } from '../db/sql/presence.ts'
+import type { DueEmergency } from '../db/tables/alerts.ts'
 import { liveEmergencies } from './queries.ts'
-import type { DueEmergency } from './tables.ts'
 
 interface SweepParams {
     readonly processId: string
@@ -17,7 +17,7 @@ function hasConnectedDesk({
     processId,
     now,
 }: SweepParams): RawBuilder<boolean> {
-    return deskIsConnected({ orgId: sql.ref('alerts.org_id'), processId, now })
+    return anyDeskPresent({ orgId: sql.ref('alerts.org_id'), processId, now })
 }
 
 function claimDueEmergency(

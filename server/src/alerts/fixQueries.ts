@@ -1,5 +1,5 @@
-import { MAX_LOOKBACK_FIXES } from '@wardline/domain/geo/positionFilter'
 import type { Position } from '@wardline/domain/geo/position'
+import { MAX_LOOKBACK_FIXES } from '@wardline/domain/geo/positionFilter'
 import { type Expression, type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 

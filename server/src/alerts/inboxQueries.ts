@@ -2,6 +2,7 @@ import type { InboxFilter } from '@wardline/domain/alerts/api'
 import type { AlertDetails, AlertStatus } from '@wardline/domain/alerts/schemas'
 import { sql } from 'kysely'
 import type { Db } from '../db/database.ts'
+import type { AlertRow } from '../db/tables/alerts.ts'
 import {
     type AlertQuery,
     allAlerts,
@@ -9,7 +10,6 @@ import {
     isUnresolved,
     liveEmergencies,
 } from './queries.ts'
-import type { AlertRow } from './tables.ts'
 
 function newestFirst(db: Db, orgId: string): AlertQuery {
     return allAlerts(db)

@@ -1,7 +1,8 @@
 import { type AlertFacts, alertType } from '@wardline/domain/alerts/schemas'
-import { getAcceptedPosition } from '@wardline/domain/geo/positionFilter'
 import type { Position } from '@wardline/domain/geo/position'
+import { getAcceptedPosition } from '@wardline/domain/geo/positionFilter'
 import type { Db } from '../db/database.ts'
+import { selectAlertLocation } from './locationQueries.ts'
 import {
     insertAlertOnce,
     lockLostContacts,
@@ -9,9 +10,8 @@ import {
     type RoundAlertFilter,
     selectLiveEmergencyCount,
 } from './queries.ts'
-import { applyAlertUpdate, type AlertUpdate } from './revising.ts'
 import { insertEntries, type NewEntry } from './timelineQueries.ts'
-import { selectAlertLocation } from './whereaboutsQueries.ts'
+import { type AlertUpdate, applyAlertUpdate } from './updateOperations.ts'
 
 export interface NewAlert {
     readonly orgId: string

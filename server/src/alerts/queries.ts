@@ -1,8 +1,8 @@
 import type { AlertType } from '@wardline/domain/alerts/schemas'
 import { type Insertable, type SelectQueryBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
-import type { Tables } from '../platform/tables.ts'
-import type { AlertChange, AlertRow, AlertTables } from './tables.ts'
+import type { Tables } from '../db/tables.ts'
+import type { AlertChange, AlertRow } from '../db/tables/alerts.ts'
 
 // Literals, so that a plan made before its parameters are known can still use the partial indexes.
 export const isEmergency = sql<boolean>`alerts.type = 'emergency'`
@@ -64,7 +64,7 @@ export function lockLostContacts(
 
 export function insertAlertOnce(
     db: Db,
-    row: Insertable<AlertTables['alerts']>,
+    row: Insertable<Tables['alerts']>,
 ): Promise<AlertRow | undefined> {
     return db
         .insertInto('alerts')

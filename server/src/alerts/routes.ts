@@ -1,20 +1,20 @@
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { FastifyInstance } from 'fastify'
-import { serve, getToken } from '../platform/serve.ts'
+import { getToken, serve } from '../http/serve.ts'
 import {
     acknowledgeAlert,
     acknowledgeAlerts,
     addNote,
     resolveAlert,
     resolveAlerts,
-} from './handling.ts'
+} from './deskOperations.ts'
 import {
     countAlerts,
-    listCurrentAlerts,
     getAlertDetails,
+    listCurrentAlerts,
     listInbox,
-} from './inbox.ts'
-import { confirmShown } from './showings.ts'
+} from './inboxOperations.ts'
+import { confirmShown } from './showingOperations.ts'
 import { sosRoutes } from './sosRoutes.ts'
 
 export function alertRoutes(app: FastifyInstance): void {

@@ -1,9 +1,10 @@
 import { type RawBuilder, sql } from 'kysely'
-import { type FailedIds, isNotIn } from '../deadlines/rows.ts'
-import { presentSignIns } from '../live/presence.ts'
 import type { Db } from '../db/database.ts'
+import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { presentSignIns } from '../db/sql/presence.ts'
+import type { Tables } from '../db/tables.ts'
+import type { AlertRow } from '../db/tables/alerts.ts'
 import { liveEmergencies } from './queries.ts'
-import type { AlertRow, AlertTables } from './tables.ts'
 
 type DeskCounts = Pick<AlertRow, 'shown_on_desks' | 'no_desk'>
 
@@ -70,7 +71,7 @@ export async function selectShownDeskIds(
 
 export async function insertShowing(
     db: Db,
-    showing: AlertTables['sos_showings'],
+    showing: Tables['sos_showings'],
 ): Promise<void> {
     await db
         .insertInto('sos_showings')

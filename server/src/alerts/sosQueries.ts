@@ -1,8 +1,7 @@
-import type { Member } from '../auth/admit.ts'
-import { deskIsConnected } from '../live/presence.ts'
 import type { Db } from '../db/database.ts'
+import type { AlertRow, PressRow } from '../db/tables/alerts.ts'
+import type { Member } from '../db/tables/users.ts'
 import { liveEmergencies } from './queries.ts'
-import type { AlertRow, PressRow } from './tables.ts'
 
 export function lockLiveEmergency(
     db: Db,
@@ -13,16 +12,6 @@ export function lockLiveEmergency(
         .where('patroller_id', '=', patroller.id)
         .forNoKeyUpdate()
         .executeTakeFirst()
-}
-
-export async function selectDeskIsConnected(
-    db: Db,
-    params: Parameters<typeof deskIsConnected>[0],
-): Promise<boolean> {
-    const { connected } = await db
-        .selectNoFrom(deskIsConnected(params).as('connected'))
-        .executeTakeFirstOrThrow()
-    return connected
 }
 
 export function selectPress(db: Db, id: string): Promise<PressRow | undefined> {

@@ -1,20 +1,15 @@
 import { sosApi, type SosPress } from '@wardline/domain/alerts/sosApi'
 import type { FastifyInstance } from 'fastify'
-import { repeat } from '../live/repeat.ts'
+import { getArrival, getToken, serve, toRouteOptions } from '../http/serve.ts'
 import { getConnectionTimings } from '../platform/connectionTimings.ts'
-import {
-    getArrival,
-    toRouteOptions,
-    serve,
-    getToken,
-} from '../platform/serve.ts'
+import { repeat } from '../platform/repeat.ts'
 import {
     authorisePatroller,
     pressSos,
     refreshPosition,
-    warmUpSosConnections,
     reportMistake,
-} from './sos.ts'
+    warmUpSosConnections,
+} from './sosOperations.ts'
 
 // A whole document pasted into the note is cut, not refused.
 const MAX_PRESS_BYTES = 1024 * 1024

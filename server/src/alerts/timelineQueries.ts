@@ -1,6 +1,6 @@
 import type { EntryKind, TimelineEntry } from '@wardline/domain/alerts/schemas'
+import { toNamed } from '../db/columns.ts'
 import type { Db } from '../db/database.ts'
-import { toNamed } from './wire.ts'
 
 export interface NewEntry {
     readonly kind: EntryKind

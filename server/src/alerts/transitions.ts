@@ -1,14 +1,19 @@
 import type { NoteRequest } from '@wardline/domain/alerts/api'
 import {
-    MAIL_AFTER,
     getNextMailAt,
+    MAIL_AFTER,
     REMIND_AFTER,
     RENOTIFY_INTERVAL,
 } from '@wardline/domain/alerts/escalation'
 import type { Named } from '@wardline/domain/api/fields'
+import type {
+    AlertChange,
+    AlertRow,
+    DueEmergency,
+    PressRow,
+} from '../db/tables/alerts.ts'
 import { HttpError } from '../platform/httpError.ts'
-import type { AlertUpdate } from './revising.ts'
-import type { AlertChange, AlertRow, DueEmergency, PressRow } from './tables.ts'
+import type { AlertUpdate } from './updateOperations.ts'
 
 /** The deadlines that a press sets going. */
 export function getPressDeadlines(now: number): {

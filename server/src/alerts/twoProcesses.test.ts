@@ -1,11 +1,11 @@
 import { MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
-import { PRESENCE_LIFE } from '../live/presence.ts'
+import { PRESENCE_TTL } from '../db/sql/presence.ts'
 import {
     acknowledge,
-    getTimelineKinds,
     getAlertDetails,
+    getTimelineKinds,
     press,
 } from '../test/emergencies.ts'
 import { test, viaServer } from '../test/faults/scenario.ts'
@@ -56,7 +56,7 @@ test('the desks of a killed process soon stop counting, and the mail goes then',
     await faulty.kill()
 
     const alert = await press(firm.guard)
-    await cluster.advance(PRESENCE_LIFE - 1, [healthy])
+    await cluster.advance(PRESENCE_TTL - 1, [healthy])
     expect(cluster.mailbox.mails).toEqual([])
     await cluster.advance(1, [healthy])
 

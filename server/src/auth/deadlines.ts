@@ -1,4 +1,4 @@
-import type { Deadline } from '../deadlines/sweeper.ts'
+import type { Deadline } from '../platform/sweeper.ts'
 import { clearExpired } from './operations.ts'
 
 export const authDeadlines: Deadline[] = [

@@ -1,18 +1,18 @@
 import type { Account } from '@wardline/domain/accounts/schemas'
 import type { SignInResult } from '@wardline/domain/accounts/signInApi'
+import type { Db } from '../db/database.ts'
+import type { Identity } from '../db/tables/tokens.ts'
 import { getOrganisation } from '../organisations/operations.ts'
 import type { Context } from '../platform/context.ts'
-import type { Db } from '../db/database.ts'
 import { orNotFound } from '../platform/httpError.ts'
-import { lockUserByEmail, getUser } from '../users/operations.ts'
-import type { Identity } from './admit.ts'
-import { deleteExpired } from './expiryQueries.ts'
 import {
     findIdentity,
     hashToken,
     issueToken,
     revokeTokens,
 } from '../tokens/operations.ts'
+import { getUser, lockUserByEmail } from '../users/operations.ts'
+import { deleteExpired } from './queries.ts'
 
 const CLEAR_BATCH_SIZE = 500
 

@@ -1,9 +1,9 @@
 import type { Passkey } from '@wardline/domain/accounts/passkeysApi'
 import type { Insertable, Selectable } from 'kysely'
 import type { Db } from '../db/database.ts'
-import type { AccountTables } from './tables.ts'
+import type { Tables } from '../db/tables.ts'
 
-export type PasskeyRow = Selectable<AccountTables['passkeys']>
+export type PasskeyRow = Selectable<Tables['passkeys']>
 
 export function toPasskey(row: PasskeyRow): Passkey {
     return {
@@ -39,7 +39,7 @@ export function selectByCredential(
 /** Gives nothing where the credential is kept already, for anyone. */
 export function insertPasskey(
     db: Db,
-    row: Insertable<AccountTables['passkeys']>,
+    row: Insertable<Tables['passkeys']>,
 ): Promise<PasskeyRow | undefined> {
     return db
         .insertInto('passkeys')

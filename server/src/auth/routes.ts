@@ -2,19 +2,19 @@ import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { OK_REPLY } from '@wardline/domain/api/fields'
 import type { FastifyInstance } from 'fastify'
+import { getToken, serve } from '../http/serve.ts'
 import { orNotFound } from '../platform/httpError.ts'
-import { serve, getToken } from '../platform/serve.ts'
-import { getLanguage } from '../platform/wording.ts'
-import { sendCode, signInWithCode } from './codes.ts'
+import { getLanguage } from '../platform/i18n.ts'
+import { sendCode, signInWithCode } from './codeOperations.ts'
 import { getAccount, signOut } from './operations.ts'
 import {
     addPasskey,
-    listPasskeys,
     createRegistrationOptions,
     createSignInOptions,
+    listPasskeys,
     removePasskey,
     signInWithPasskey,
-} from './passkeys.ts'
+} from './passkeyOperations.ts'
 import { getAndroidAssociation, getAppleAssociation } from './relyingParty.ts'
 
 export function authRoutes(app: FastifyInstance): void {

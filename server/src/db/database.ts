@@ -2,12 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { SECOND } from '@wardline/domain/time/units'
 import { Kysely, PostgresDialect } from 'kysely'
 import pg from 'pg'
-import {
-    ConnectionPool,
-    connectWithRetry,
-    hasCode,
-} from '../platform/connectionPool.ts'
-import type { Tables } from '../platform/tables.ts'
+import { ConnectionPool, connectWithRetry, hasCode } from './connectionPool.ts'
+import type { Tables } from './tables.ts'
 
 /** A pool or an open transaction. */
 export type Db = Kysely<Tables>

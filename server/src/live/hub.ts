@@ -1,21 +1,22 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { ServerFrame } from '@wardline/domain/live/frames'
+import type { TokenLookup } from '../access/roles.ts'
 import {
     listCurrentAlerts,
     listCurrentAlertsByPatroller,
-} from '../alerts/inbox.ts'
-import { toAlert, type StoredAlert } from '../alerts/wire.ts'
-import type { TokenLookup } from '../auth/admit.ts'
-import { createGroupedTokenLookup, hashToken } from '../tokens/operations.ts'
-import type { Context } from '../platform/context.ts'
-import { groupCalls } from '../platform/groups.ts'
-import { HttpError } from '../platform/httpError.ts'
-import type { Audience, LiveEvent } from './announce.ts'
-import { encodeFrame, type ClientSocket } from './line.ts'
-import type { ListenHandlers } from './listener.ts'
-import { createPresenceRecorder } from './presence.ts'
-import { isDesk, SubscriberIndex, type Subscriber } from './roster.ts'
+} from '../alerts/inboxOperations.ts'
+import { toAlert } from '../alerts/mappers.ts'
+import type { StoredAlert } from '../db/tables/alerts.ts'
 import type { ConnectionTimings } from '../platform/connectionTimings.ts'
+import type { Context } from '../platform/context.ts'
+import type { Audience, LiveEvent } from '../platform/events.ts'
+import { groupCalls } from '../platform/groupCalls.ts'
+import { HttpError } from '../platform/httpError.ts'
+import { createPresenceRecorder } from '../presence/operations.ts'
+import { createGroupedTokenLookup, hashToken } from '../tokens/operations.ts'
+import { type ClientSocket, encodeFrame } from './clientSocket.ts'
+import type { ListenHandlers } from './listener.ts'
+import { isDesk, type Subscriber, SubscriberIndex } from './subscriberIndex.ts'
 
 export const MAX_SOCKETS_PER_USER = 20
 const MAX_CONCURRENT_SNAPSHOTS = 100

@@ -1,8 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import type { Context } from '../platform/context.ts'
-import { LIVE_CHANNEL, type LiveEvent, createEventParser } from './announce.ts'
-import { repeat } from './repeat.ts'
 import type { ConnectionTimings } from '../platform/connectionTimings.ts'
+import type { Context } from '../platform/context.ts'
+import {
+    createEventParser,
+    LIVE_CHANNEL,
+    type LiveEvent,
+} from '../platform/events.ts'
+import { repeat } from '../platform/repeat.ts'
 
 export interface ListenHandlers {
     readonly onEvent: (event: LiveEvent) => void

@@ -1,13 +1,13 @@
 import websocket from '@fastify/websocket'
 import { LIVE_PATH } from '@wardline/domain/live/frames'
 import type { FastifyInstance } from 'fastify'
-import { getLanguage } from '../platform/wording.ts'
-import { startSocketSession } from './conversation.ts'
-import { Hub } from './hub.ts'
-import type { ClientSocket } from './line.ts'
-import { startListener } from './listener.ts'
-import { repeat } from './repeat.ts'
 import { getConnectionTimings } from '../platform/connectionTimings.ts'
+import { getLanguage } from '../platform/i18n.ts'
+import { repeat } from '../platform/repeat.ts'
+import type { ClientSocket } from './clientSocket.ts'
+import { Hub } from './hub.ts'
+import { startListener } from './listener.ts'
+import { startSocketSession } from './socketSession.ts'
 
 const MAX_FRAME_BYTES = 1024
 

@@ -9,10 +9,10 @@ import { WebSocket } from 'ws'
 import { planDepot } from '../../../dev/server/fixtures/depot.ts'
 import { createFirm } from '../../../dev/server/fixtures/firm.ts'
 import {
-    openLiveWithoutHello,
     getLiveUrl,
     type LiveClient,
     openLive,
+    openLiveWithoutHello,
 } from '../../../dev/server/fixtures/liveClient.ts'
 import {
     acknowledge,
@@ -21,8 +21,8 @@ import {
     resolve,
 } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { MAX_FRAMES_PER_HEARTBEAT } from './conversation.ts'
 import { MAX_SOCKETS_PER_USER } from './hub.ts'
+import { MAX_FRAMES_PER_HEARTBEAT } from './socketSession.ts'
 
 test('a patroller hears only of their own emergencies, and a stranger of nothing', async ({
     testServer,

@@ -1,4 +1,4 @@
-import type { Deadline } from '../deadlines/sweeper.ts'
+import type { Deadline } from '../platform/sweeper.ts'
 import { sendDueMail } from './operations.ts'
 
 export const mailDeadlines: Deadline[] = [

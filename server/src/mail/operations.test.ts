@@ -1,8 +1,7 @@
 import { MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { NIGHT, test } from '../test/scenario.ts'
-import { queueMail } from './operations.ts'
-import { MAX_ATTEMPTS } from './sending.ts'
+import { MAX_ATTEMPTS, queueMail } from './operations.ts'
 
 const MAIL = { to: 'helen@example.com', subject: 'Join us', text: 'Hello' }
 

@@ -1,5 +1,6 @@
-import type { Context } from '../platform/context.ts'
+import { DAY, MINUTE, SECOND } from '@wardline/domain/time/units'
 import type { Db } from '../db/database.ts'
+import type { Context } from '../platform/context.ts'
 import type { Mail } from '../platform/mailer.ts'
 import {
     claimDueMail,
@@ -8,9 +9,50 @@ import {
     postponeMail,
     type QueuedMail,
 } from './queries.ts'
-import { trySendMail, getNextAttemptAt, SEND_TIMEOUT } from './sending.ts'
 
 const BATCH_SIZE = 10
+const MIN_RETRY_DELAY = 5 * SECOND
+const MAX_RETRY_DELAY = MINUTE
+/** A queue claims mail by putting it off this long, so that it falls due again if the process dies while sending. */
+export const SEND_TIMEOUT = MINUTE
+/** A day of trying. Time for which no server ran does not count. */
+export const MAX_ATTEMPTS = DAY / MAX_RETRY_DELAY
+// The other 5.1.x codes can be about our own sender address, which some servers judge only at RCPT TO.
+const BAD_RECIPIENT = /^5\d\d[ -]#?5\.1\.(?:[1-46]|10)\b/
+
+export type SendOutcome = 'accepted' | 'tryAgain' | 'givenUp'
+
+function isBadRecipientError(error: unknown): boolean {
+    const { command, response = '' } = error as {
+        command?: string
+        response?: string
+    }
+    return command === 'RCPT TO' && BAD_RECIPIENT.test(response)
+}
+
+export async function trySendMail(
+    { mailer, log }: Context,
+    mail: Mail,
+    earlierAttempts: number,
+): Promise<SendOutcome> {
+    try {
+        await mailer.send(mail)
+        return 'accepted'
+    } catch (error) {
+        const details = { err: error, attempts: earlierAttempts + 1 }
+        log.warn(details, 'mail was not accepted')
+        if (details.attempts < MAX_ATTEMPTS)
+            return isBadRecipientError(error) ? 'givenUp' : 'tryAgain'
+        log.error(details, 'mail was given up')
+        return 'givenUp'
+    }
+}
+
+export function getNextAttemptAt(now: number, earlierAttempts: number): Date {
+    return new Date(
+        now + Math.min(MIN_RETRY_DELAY * 2 ** earlierAttempts, MAX_RETRY_DELAY),
+    )
+}
 
 /** The mail leaves once the transaction commits, and is tried for a day. Mail about alerts takes `queueAlertMail`. */
 export async function queueMail(

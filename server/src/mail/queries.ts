@@ -1,5 +1,5 @@
-import { isDueInQueue } from '../deadlines/rows.ts'
 import type { Db } from '../db/database.ts'
+import { isDueInQueue } from '../db/sql/dueRows.ts'
 import type { Mail } from '../platform/mailer.ts'
 
 export interface QueuedMail {

@@ -1,133 +1,201 @@
+import type { Message } from '@wardline/domain/messages/schemas'
+import { isLocked, wasSubmitted } from '@wardline/domain/rounds/transitions'
 import {
-    instantInQuery,
-    type Page,
-    PAGE_SIZE,
-} from '@wardline/domain/api/fields'
-import type {
-    Message,
-    Recipients,
-    Thread,
-} from '@wardline/domain/messages/schemas'
-import { getSiteClock } from '@wardline/domain/time/zones'
-import { z } from 'zod'
-import { toNamed } from '../alerts/wire.ts'
-import type { Member } from '../auth/admit.ts'
-import type { Db } from '../db/database.ts'
-import { orNotFound, HttpError } from '../platform/httpError.ts'
-import { getAccessibleThread } from './access.ts'
-import { toMessage, selectMessages, selectThreadMessages } from './queries.ts'
-import { getRecipients } from './recipients.ts'
+    type Arrival,
+    type Capture,
+    toTiming,
+} from '@wardline/domain/time/capture'
 import {
-    selectThread,
-    selectThreads,
-    selectUnreadCount,
-    type ThreadRow,
-} from './threadQueries.ts'
+    findAccessibleRound,
+    getAccessibleThread,
+} from '../access/operations.ts'
+import { claimId, resolveRecordId } from '../db/clientIds.ts'
+import { type Db, violatesConstraint } from '../db/database.ts'
+import type { ThreadRef } from '../db/tables/messages.ts'
+import type { Member } from '../db/tables/users.ts'
+import { filterUsablePhotos } from '../photos/operations.ts'
+import { publish } from '../platform/events.ts'
+import { HttpError, orNotFound } from '../platform/httpError.ts'
+import { recordContact } from '../tracking/contactOperations.ts'
+import {
+    insertChange,
+    insertMessage,
+    lockMessage,
+    selectMessages,
+    toMessage,
+    updateMessage,
+} from './queries.ts'
+import { getReaderIds } from './recipientOperations.ts'
+import { insertReaders, markReadUpTo } from './recipientQueries.ts'
+import { getThreadRow } from './threadOperations.ts'
+import { type ThreadRow, touchThread } from './threadQueries.ts'
 
-const serial = z.coerce.number().int().min(1)
-const messageCursor = z.tuple([serial]).transform(([seq]) => seq)
-const threadCursor = z
-    .tuple([instantInQuery, serial])
-    .transform(([at, seq]) => ({ at: new Date(at), seq }))
-
-function placeAt<Place>(
-    schema: z.ZodType<Place>,
-    cursor: string | undefined,
-): Place | null {
-    if (!cursor) return null
-    const { data, success } = schema.safeParse(cursor.split('_'))
-    if (!success) throw new HttpError(400, 'staleCursor')
-    return data
+interface QueuedWrite {
+    readonly clientId: string
+    readonly capture: Capture
+    readonly arrival: Arrival
 }
 
-async function toThreads(
-    db: Db,
-    member: Member,
-    rows: ThreadRow[],
-): Promise<Thread[]> {
-    const ids = rows.flatMap((row) => row.latest_id ?? [])
-    const latest = (await selectMessages(db, member, ids)).map(toMessage)
-    return rows.map((row) => ({
-        id: row.id,
-        roundName: row.round_name,
-        siteName: row.site_name,
-        patroller: toNamed(row.patroller_id, row.patroller_name),
-        clock: getSiteClock(row.time_zone, row.began_at.getTime()),
-        lockedAt: row.ended_at?.getTime() ?? null,
-        unread: row.unread,
-        latest: latest.find(({ id }) => id === row.latest_id) ?? null,
-    }))
+interface MessageRef {
+    readonly threadId: string
+    readonly messageId: string
 }
 
-export async function getThreadRow(
+interface NewMessage extends QueuedWrite, Pick<Message, 'body' | 'photoId'> {
+    readonly recipientIds?: string[]
+}
+
+function publishThreadChange(
     db: Db,
-    member: Member,
+    { orgId }: Member,
     threadId: string,
-): Promise<ThreadRow> {
-    return orNotFound(
-        await selectThread(
-            db,
-            member,
-            await getAccessibleThread(db, member, threadId),
-        ),
-    )
-}
-
-export async function listThreads(
-    db: Db,
-    member: Member,
-    cursor: string | undefined,
-): Promise<Page<Thread>> {
-    const rows = await selectThreads(
+    userIds: readonly string[],
+    newFrom: string | null = null,
+): Promise<void> {
+    return publish(
         db,
-        member,
-        placeAt(threadCursor, cursor),
-        PAGE_SIZE + 1,
+        { orgId, desks: true, userIds },
+        { type: 'thread.changed', threadId, newFrom },
     )
-    const more = rows.splice(PAGE_SIZE).length > 0
-    return {
-        items: await toThreads(db, member, rows),
-        next: more ? (rows.at(-1)?.cursor ?? null) : null,
-    }
 }
 
-export async function getThread(
+async function storeMessage(
     db: Db,
-    member: Member,
+    sender: Member,
+    thread: ThreadRef,
+    id: string,
+    { capture, arrival, body, photoId, recipientIds }: NewMessage,
+): Promise<void> {
+    const { at, receivedAt, timeUnverified } = toTiming(capture, arrival)
+    const [photo = null] = await filterUsablePhotos(
+        db,
+        sender,
+        photoId ? [photoId] : [],
+        thread.id,
+    )
+    const readers = await getReaderIds(db, sender, thread, { at, recipientIds })
+    const message = {
+        id,
+        thread_id: thread.id,
+        org_id: sender.orgId,
+        sender_id: sender.id,
+        from_desk: sender.role !== 'patroller',
+        body,
+        photo_id: photo,
+        at: new Date(at),
+        received_at: new Date(receivedAt),
+        time_unverified: timeUnverified,
+    }
+    await touchThread(db, sender.orgId, thread, message.received_at)
+    await insertMessage(db, message)
+    await insertReaders(db, message, readers)
+    await publishThreadChange(db, sender, thread.id, readers, sender.id)
+}
+
+/** A new message is accepted however long ago its round ended, and without its photo if that never came. */
+export function sendMessage(
+    pool: Db,
+    sender: Member,
     threadId: string,
-    cursor: string | undefined,
-): Promise<{
-    thread: Thread
-    messages: Page<Message>
-    recipients: Recipients
-}> {
-    const row = await getThreadRow(db, member, threadId)
-    const [thread] = await toThreads(db, member, [row])
-    const rows = await selectThreadMessages(db, member, row.id, {
-        beforeSeq: placeAt(messageCursor, cursor),
-        limit: PAGE_SIZE + 1,
+    message: NewMessage,
+): Promise<Message> {
+    const { clientId, arrival } = message
+    return pool.transaction().execute(async (db) => {
+        const thread = await getAccessibleThread(db, sender, threadId)
+        const { id, isNew } = await claimId(db, sender.id, 'messages', clientId)
+        if (isNew) {
+            // A message that names its thread by an SOS press waits for no lock on the round.
+            const round =
+                sender.role === 'patroller' &&
+                (await findAccessibleRound(db, sender, threadId, {
+                    lock: true,
+                }))
+            if (round)
+                await recordContact(db, round, sender, arrival.receivedAt)
+            await storeMessage(db, sender, thread, id, message)
+        }
+        const [stored] = await selectMessages(db, sender, [id])
+        if (stored?.thread_id !== thread.id)
+            throw new HttpError(409, 'clientIdInUse')
+        return toMessage(stored)
     })
-    const more = rows.splice(PAGE_SIZE).length > 0
-    return {
-        thread: orNotFound(thread),
-        recipients: await getRecipients(db, member, row),
-        messages: {
-            items: rows.map(toMessage),
-            next: more ? String(rows.at(-1)?.seq) : null,
-        },
+}
+
+function requireUnlocked(thread: ThreadRow, sender: Member, at: number): void {
+    const ending = {
+        endedAt: thread.ended_at?.getTime() ?? null,
+        windowEnd: thread.window_end?.getTime() ?? Infinity,
     }
+    // An outbox sends in order, so nothing that follows its own Submit was captured before it.
+    const followsSubmit =
+        thread.window_end &&
+        wasSubmitted(ending) &&
+        thread.patroller_id === sender.id
+    if (followsSubmit || isLocked(ending, at))
+        throw new HttpError(409, 'threadLocked')
 }
 
-export function countUnread(db: Db, member: Member): Promise<number> {
-    return selectUnreadCount(db, member)
+/** Edits a message, or with no body deletes it. The lock is judged by when the change was captured. */
+export function changeMessage(
+    pool: Db,
+    sender: Member,
+    { threadId, messageId }: MessageRef,
+    { clientId, capture, arrival, body }: QueuedWrite & { body?: string },
+): Promise<Message> {
+    const captured = toTiming(capture, arrival)
+    const transaction = pool.transaction().execute(async (db) => {
+        const thread = await getThreadRow(db, sender, threadId)
+        const id = await resolveRecordId(db, sender.id, 'messages', messageId)
+        const message = orNotFound(await lockMessage(db, sender, thread.id, id))
+        if (message.sender_id !== sender.id)
+            throw new HttpError(403, 'notYourMessage')
+        if (message.deleted_at && body === undefined) return toMessage(message)
+        const claim = await claimId(db, sender.id, 'message_changes', clientId)
+        if (!claim.isNew) return toMessage(message)
+        if (message.deleted_at) throw new HttpError(404, 'notFound')
+        // A clock that was set back proves nothing, and no change comes before its message.
+        const at = new Date(
+            captured.timeUnverified
+                ? captured.receivedAt
+                : Math.max(captured.at, message.at.getTime()),
+        )
+        requireUnlocked(thread, sender, at.getTime())
+        await insertChange(db, {
+            id: claim.id,
+            message_id: id,
+            body_before: message.body,
+            at,
+            received_at: new Date(captured.receivedAt),
+        })
+        const change =
+            body === undefined ? { deleted_at: at } : { body, edited_at: at }
+        await updateMessage(db, id, change)
+        const readers = message.readers.map((reader) => reader.id)
+        await publishThreadChange(db, sender, thread.id, readers)
+        return toMessage({ ...message, ...change })
+    })
+    // The trigger catches a round that ended after it was read here.
+    return transaction.catch((error: unknown) => {
+        throw violatesConstraint(error, 'messages_locked')
+            ? new HttpError(409, 'threadLocked')
+            : error
+    })
 }
 
-/** Oldest first, for a caller that has already been let into the round. */
-export async function listAllMessages(
-    db: Db,
+export function markThreadRead(
+    pool: Db,
     reader: Member,
-    threadId: string,
-): Promise<Message[]> {
-    const rows = await selectThreadMessages(db, reader, threadId)
-    return rows.map(toMessage).reverse()
+    { threadId, messageId }: MessageRef,
+    now: number,
+): Promise<void> {
+    return pool.transaction().execute(async (db) => {
+        const thread = await getAccessibleThread(db, reader, threadId)
+        const found = await selectMessages(db, reader, [messageId])
+        const upTo = orNotFound(
+            found.find((message) => message.thread_id === thread.id),
+        )
+        const userIds = await markReadUpTo(db, reader, upTo, new Date(now))
+        if (userIds.length > 0)
+            await publishThreadChange(db, reader, thread.id, userIds)
+    })
 }

@@ -7,13 +7,12 @@ import {
     sql,
     type Updateable,
 } from 'kysely'
-import type { Member } from '../auth/admit.ts'
 import type { Db } from '../db/database.ts'
-import type { Tables } from '../platform/tables.ts'
-import { isMessageAccessible } from './accessQueries.ts'
-import type { MessageTables } from './tables.ts'
+import { isMessageAccessible } from '../db/sql/access.ts'
+import type { Tables } from '../db/tables.ts'
+import type { Member } from '../db/tables/users.ts'
 
-type Messages = MessageTables['messages']
+type Messages = Tables['messages']
 export type MessageRow = Selectable<Messages> & {
     sender_name: string
     readers: Named[]
@@ -99,7 +98,7 @@ export async function insertMessage(
 
 export async function insertChange(
     db: Db,
-    row: MessageTables['message_changes'],
+    row: Tables['message_changes'],
 ): Promise<void> {
     await db.insertInto('message_changes').values(row).execute()
 }

@@ -1,9 +1,9 @@
 import { OK_REPLY } from '@wardline/domain/api/fields'
 import { messagesApi } from '@wardline/domain/messages/api'
 import type { FastifyInstance } from 'fastify'
-import { serve } from '../platform/serve.ts'
-import { countUnread, listThreads, getThread } from './operations.ts'
-import { changeMessage, markThreadRead, sendMessage } from './writing.ts'
+import { serve } from '../http/serve.ts'
+import { changeMessage, markThreadRead, sendMessage } from './operations.ts'
+import { countUnread, getThread, listThreads } from './threadOperations.ts'
 
 export function messageRoutes(app: FastifyInstance): void {
     const { db, clock } = app.context

@@ -1,8 +1,8 @@
 import { type RawBuilder, sql } from 'kysely'
-import type { Member } from '../auth/admit.ts'
 import type { Db } from '../db/database.ts'
-import type { ThreadRef } from './access.ts'
-import { isMessageVisible } from './accessQueries.ts'
+import { isMessageVisible } from '../db/sql/access.ts'
+import type { ThreadRef } from '../db/tables/messages.ts'
+import type { Member } from '../db/tables/users.ts'
 
 export interface ThreadRow extends ThreadRef {
     readonly round_name: string | null

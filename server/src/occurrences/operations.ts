@@ -6,22 +6,22 @@ import type { Round } from '@wardline/domain/rounds/schemas'
 import { isLocked, wasSubmitted } from '@wardline/domain/rounds/transitions'
 import { withServerTime } from '@wardline/domain/time/capture'
 import { addToTimelines, raiseAlert } from '../alerts/operations.ts'
+import { claimId, resolveRecordId } from '../db/clientIds.ts'
+import { toTimingColumns } from '../db/columns.ts'
+import type { Tables } from '../db/tables.ts'
+import type { Call } from '../http/serve.ts'
 import { filterUsablePhotos } from '../photos/operations.ts'
-import { claimId, resolveRecordId } from '../platform/clientIds.ts'
 import type { Context } from '../platform/context.ts'
-import { orNotFound, HttpError } from '../platform/httpError.ts'
-import type { Call } from '../platform/serve.ts'
-import { toTimingColumns } from '../rounds/fragments.ts'
-import { loadRound } from '../rounds/reading.ts'
-import { recordStep, type Step, runStep } from '../rounds/steps.ts'
-import type { PatrolTables } from '../rounds/tables.ts'
+import { HttpError, orNotFound } from '../platform/httpError.ts'
+import { loadRound } from '../rounds/readOperations.ts'
+import { recordStep, runStep, type Step } from '../rounds/stepOperations.ts'
 import {
     insertOccurrence,
     selectOwnOccurrence,
     updateOccurrence,
 } from './queries.ts'
 
-type OccurrenceRow = PatrolTables['occurrences']
+type OccurrenceRow = Tables['occurrences']
 
 function toColumns({
     category,

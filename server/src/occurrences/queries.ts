@@ -1,8 +1,8 @@
 import type { Insertable, Updateable } from 'kysely'
 import type { Db } from '../db/database.ts'
-import type { PatrolTables } from '../rounds/tables.ts'
+import type { Tables } from '../db/tables.ts'
 
-type OccurrenceTable = PatrolTables['occurrences']
+type OccurrenceTable = Tables['occurrences']
 
 /** False where an occurrence with this id is stored already. */
 export async function insertOccurrence(

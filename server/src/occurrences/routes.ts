@@ -1,6 +1,6 @@
 import { occurrencesApi } from '@wardline/domain/occurrences/api'
 import type { FastifyInstance } from 'fastify'
-import { serve } from '../platform/serve.ts'
+import { serve } from '../http/serve.ts'
 import {
     deleteOccurrence,
     editOccurrence,

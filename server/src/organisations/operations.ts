@@ -1,10 +1,12 @@
 import type { OrganisationSettings } from '@wardline/domain/accounts/organisationApi'
 import type { Organisation } from '@wardline/domain/accounts/schemas'
-import { publish } from '../live/announce.ts'
 import type { Db } from '../db/database.ts'
+import type { Customer } from '../db/tables/organisations.ts'
+import { publish } from '../platform/events.ts'
 import {
     insertOrganisation,
     lockOrganisation,
+    selectCustomers,
     selectOrganisation,
     updateOrganisation,
 } from './queries.ts'
@@ -54,4 +56,16 @@ export function changeSettings(
         )
         return changed
     })
+}
+
+export function listCustomers(db: Db): Promise<Customer[]> {
+    return selectCustomers(db)
+}
+
+export async function setOrganisationActive(
+    db: Db,
+    id: string,
+    active: boolean,
+): Promise<void> {
+    await updateOrganisation(db, id, { active })
 }

@@ -1,7 +1,8 @@
 import type { Organisation } from '@wardline/domain/accounts/schemas'
 import { type Insertable, sql, type Updateable } from 'kysely'
-import type { AccountTables } from '../auth/tables.ts'
 import type { Db } from '../db/database.ts'
+import type { Tables } from '../db/tables.ts'
+import type { Customer } from '../db/tables/organisations.ts'
 
 const columns = [
     'id',
@@ -12,7 +13,7 @@ const columns = [
 
 export function insertOrganisation(
     db: Db,
-    row: Insertable<AccountTables['organisations']>,
+    row: Insertable<Tables['organisations']>,
 ): Promise<Organisation> {
     return db
         .insertInto('organisations')
@@ -42,7 +43,7 @@ export function lockOrganisation(db: Db, id: string): Promise<Organisation> {
 export function updateOrganisation(
     db: Db,
     id: string,
-    change: Updateable<AccountTables['organisations']>,
+    change: Updateable<Tables['organisations']>,
 ): Promise<Organisation> {
     return db
         .updateTable('organisations')
@@ -50,12 +51,6 @@ export function updateOrganisation(
         .where('id', '=', id)
         .returning(columns)
         .executeTakeFirstOrThrow()
-}
-
-export interface Customer extends Organisation {
-    readonly active: boolean
-    readonly people: number
-    readonly admins: string[]
 }
 
 export function selectCustomers(db: Db): Promise<Customer[]> {

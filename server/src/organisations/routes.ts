@@ -1,6 +1,6 @@
 import { organisationApi } from '@wardline/domain/accounts/organisationApi'
 import type { FastifyInstance } from 'fastify'
-import { serve } from '../platform/serve.ts'
+import { serve } from '../http/serve.ts'
 import { changeSettings } from './operations.ts'
 
 export function organisationRoutes(app: FastifyInstance): void {

@@ -1,12 +1,16 @@
 import type { PhotoCopy, photosApi } from '@wardline/domain/photos/api'
 import { toServerTime } from '@wardline/domain/time/capture'
-import type { Member } from '../auth/admit.ts'
-import { getAccessibleThread, wasSentPhoto } from '../messages/access.ts'
-import { resolveRecordId } from '../platform/clientIds.ts'
+import {
+    findAccessibleRound,
+    getAccessibleThread,
+    isOnRound,
+    wasSentPhoto,
+} from '../access/operations.ts'
+import { resolveRecordId } from '../db/clientIds.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, HttpError } from '../platform/httpError.ts'
-import type { Call } from '../platform/serve.ts'
-import { isOnRound, findAccessibleRound } from '../rounds/access.ts'
+import type { Member } from '../db/tables/users.ts'
+import type { Call } from '../http/serve.ts'
+import { HttpError, orNotFound } from '../platform/httpError.ts'
 import { createStampedCopy, createThumbnail } from './copies.ts'
 import {
     insertPhoto,

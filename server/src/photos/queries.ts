@@ -1,9 +1,9 @@
 import { type Selectable, sql } from 'kysely'
-import { claimIdSql } from '../platform/clientIds.ts'
+import { claimIdSql } from '../db/clientIds.ts'
 import type { Db } from '../db/database.ts'
-import type { PatrolTables } from '../rounds/tables.ts'
+import type { Tables } from '../db/tables.ts'
 
-type PhotoTable = PatrolTables['photos']
+type PhotoTable = Tables['photos']
 export type PhotoOrigin = Pick<PhotoTable, 'id' | 'user_id' | 'thread_id'>
 
 /** False where its uploader has stored one under this id already. */

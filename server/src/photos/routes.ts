@@ -6,7 +6,7 @@ import {
 } from '@wardline/domain/photos/api'
 import { DAY, SECOND } from '@wardline/domain/time/units'
 import type { FastifyInstance } from 'fastify'
-import { serve } from '../platform/serve.ts'
+import { serve } from '../http/serve.ts'
 import { requireJpeg } from './jpeg.ts'
 import { laneOf } from './lane.ts'
 import { getPhoto, storePhoto } from './operations.ts'

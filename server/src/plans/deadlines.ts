@@ -1,5 +1,5 @@
-import type { Deadline } from '../deadlines/sweeper.ts'
-import { generateDueRounds } from './generation.ts'
+import type { Deadline } from '../platform/sweeper.ts'
+import { generateDueRounds } from './generationOperations.ts'
 
 export const planDeadlines: Deadline[] = [
     { name: 'round generation', fireDue: generateDueRounds },

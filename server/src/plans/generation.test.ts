@@ -10,19 +10,19 @@ import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { planDepot } from '../../../dev/server/fixtures/depot.ts'
 import {
-    type Firm,
     createFirm,
+    type Firm,
     signInAs,
 } from '../../../dev/server/fixtures/firm.ts'
-import type { TestServer } from '../../../testing/testServer.ts'
-import { runVendorCommand } from '../../../testing/vendorCommand.ts'
 import {
     startRound,
     walkRound,
 } from '../../../dev/server/fixtures/roundSteps.ts'
-import { getTimelineKinds, getInbox, press } from '../test/emergencies.ts'
+import type { TestServer } from '../../../testing/testServer.ts'
+import { runVendorCommand } from '../../../testing/vendorCommand.ts'
+import { getInbox, getTimelineKinds, press } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { generateDueRounds } from './generation.ts'
+import { generateDueRounds } from './generationOperations.ts'
 
 function dailyAt(...times: string[]): Recurrence {
     return { type: 'daily', weekdays: [1, 2, 3, 4, 5, 6, 7], times }

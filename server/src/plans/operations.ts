@@ -10,21 +10,20 @@ import {
 } from '@wardline/domain/plans/schemas'
 import { getNextStart, getNextWindows } from '@wardline/domain/plans/timetable'
 import { getSiteClock } from '@wardline/domain/time/zones'
-import type { Member } from '../auth/admit.ts'
-import type { Context } from '../platform/context.ts'
-import type { Db } from '../db/database.ts'
-import { orNotFound, HttpError } from '../platform/httpError.ts'
-import { listCheckpoints, getSite } from '../sites/operations.ts'
 import {
     claimTargetId,
-    withPlanningLock,
     requireWritable,
     type SaveTarget,
-} from '../sites/planningTurn.ts'
+} from '../access/saveOperations.ts'
+import type { Db } from '../db/database.ts'
+import type { Member } from '../db/tables/users.ts'
+import type { Context } from '../platform/context.ts'
+import { HttpError } from '../platform/httpError.ts'
+import { listCheckpoints } from '../sites/checkpointOperations.ts'
+import { getSite } from '../sites/operations.ts'
 import { requirePatrollers } from '../users/operations.ts'
-import { issuePlan, removePlan } from './generation.ts'
+import { issuePlan } from './generationOperations.ts'
 import {
-    lockPlan,
     selectPlanOwner,
     selectPlans,
     selectPlansRelyingOn,
@@ -90,49 +89,34 @@ async function requireCheckpoints(
         throw new HttpError(404, 'checkpointGone', {}, 'checkpointIds')
 }
 
-export function savePlan(
-    context: Context,
+export async function storePlan(
+    db: Db,
     admin: Member,
     target: SaveTarget,
     draft: PlanDraft,
+    now: number,
 ): Promise<Plan> {
     const { orgId } = admin
-    return withPlanningLock(context, admin, async (db, now) => {
-        const id = await claimTargetId(db, admin, 'plans', target)
-        const stored = await selectPlanOwner(db, id)
-        requireWritable(admin, target, stored)
-        const { timeZone } = await getSite(db, orgId, draft.siteId)
-        await requireCheckpoints(db, orgId, draft)
-        await requirePatrollers(db, orgId, draft.assigneeIds)
-        // A round's id is stable, so moving its plan would file work done offline under the wrong site.
-        if (stored && stored.siteId !== draft.siteId)
-            throw new HttpError(409, 'planStaysAtSite', {}, 'siteId')
-        const recurrenceChanged = !isDeepStrictEqual(
-            stored?.recurrence,
-            draft.recurrence,
-        )
-        if (
-            recurrenceChanged &&
-            getNextWindows({ ...draft, timeZone }, now, 1).length === 0
-        )
-            throw new HttpError(400, 'timesPassed', {}, 'recurrence.date')
+    const id = await claimTargetId(db, admin, 'plans', target)
+    const stored = await selectPlanOwner(db, id)
+    requireWritable(admin, target, stored)
+    const { timeZone } = await getSite(db, orgId, draft.siteId)
+    await requireCheckpoints(db, orgId, draft)
+    await requirePatrollers(db, orgId, draft.assigneeIds)
+    // A round's id is stable, so moving its plan would file work done offline under the wrong site.
+    if (stored && stored.siteId !== draft.siteId)
+        throw new HttpError(409, 'planStaysAtSite', {}, 'siteId')
+    const recurrenceChanged = !isDeepStrictEqual(
+        stored?.recurrence,
+        draft.recurrence,
+    )
+    if (
+        recurrenceChanged &&
+        getNextWindows({ ...draft, timeZone }, now, 1).length === 0
+    )
+        throw new HttpError(400, 'timesPassed', {}, 'recurrence.date')
 
-        const plan = { ...draft, id }
-        await issuePlan(db, { ...plan, orgId, timeZone }, now)
-        return plan
-    })
-}
-
-export function deletePlan(
-    context: Context,
-    admin: Member,
-    planId: string,
-): Promise<void> {
-    return withPlanningLock(context, admin, async (db, now) => {
-        await removePlan(
-            db,
-            orNotFound(await lockPlan(db, admin.orgId, planId)),
-            now,
-        )
-    })
+    const plan = { ...draft, id }
+    await issuePlan(db, { ...plan, orgId, timeZone }, now)
+    return plan
 }

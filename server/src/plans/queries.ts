@@ -5,10 +5,10 @@ import {
     type SelectQueryBuilder,
     sql,
 } from 'kysely'
-import { type FailedIds, isNotIn } from '../deadlines/rows.ts'
-import { isOrganisationActive } from '../organisations/fragments.ts'
 import type { Db } from '../db/database.ts'
-import type { Tables } from '../platform/tables.ts'
+import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { isOrganisationActive } from '../db/sql/organisations.ts'
+import type { Tables } from '../db/tables.ts'
 
 /** A plan with all that generation needs. */
 export interface StoredPlan extends Plan {

@@ -1,7 +1,7 @@
 import type { Clock } from '@wardline/domain/time/units'
 import type { FastifyBaseLogger } from 'fastify'
-import type { ConnectionTimings } from './connectionTimings.ts'
 import type { Database, Db } from '../db/database.ts'
+import type { ConnectionTimings } from './connectionTimings.ts'
 import type { Mailer } from './mailer.ts'
 
 export interface Settings {

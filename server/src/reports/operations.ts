@@ -10,19 +10,19 @@ import type {
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import { getSiteClock } from '@wardline/domain/time/zones'
 import { z } from 'zod'
-import { toAlert } from '../alerts/wire.ts'
+import { toAlert } from '../alerts/mappers.ts'
 import type { Db } from '../db/database.ts'
 import { HttpError } from '../platform/httpError.ts'
-import { listSummaries } from '../rounds/reading.ts'
+import { listSummaries } from '../rounds/readOperations.ts'
 import {
-    type SortKey,
+    type PageRequest,
     selectAlertRows,
     selectOccurrenceRows,
     selectRoundRows,
     selectVisitRows,
-    type PageRequest,
+    type SortKey,
 } from './rowQueries.ts'
-import { getScope } from './scope.ts'
+import { getScope } from './scopeOperations.ts'
 import { selectSummary } from './summaryQueries.ts'
 
 const cursorParts = z.tuple([

@@ -1,15 +1,15 @@
 import { reportsApi } from '@wardline/domain/reports/api'
 import type { FastifyInstance } from 'fastify'
-import { serve } from '../platform/serve.ts'
+import { serve } from '../http/serve.ts'
 import {
+    getSummary,
     listAlerts,
     listOccurrences,
     listRounds,
     listVisits,
-    getSummary,
 } from './operations.ts'
-import { getRoundRecord } from './record.ts'
-import { getReportChoices } from './scope.ts'
+import { getRoundRecord } from './recordOperations.ts'
+import { getReportChoices } from './scopeOperations.ts'
 
 export function reportRoutes(app: FastifyInstance): void {
     const { db, clock } = app.context

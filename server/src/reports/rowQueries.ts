@@ -1,9 +1,9 @@
 import type { RowsQuery } from '@wardline/domain/reports/api'
 import type { OccurrenceRow, VisitRow } from '@wardline/domain/reports/schemas'
 import { type RawBuilder, sql } from 'kysely'
-import type { AlertRow } from '../alerts/tables.ts'
 import type { Db } from '../db/database.ts'
-import { epochMs, OCCURRENCE_JSON } from '../rounds/fragments.ts'
+import { epochMs, OCCURRENCE_JSON } from '../db/sql/json.ts'
+import type { AlertRow } from '../db/tables/alerts.ts'
 import {
     andIfDefined,
     type Scope,

@@ -1,5 +1,5 @@
-import type { Deadline } from '../deadlines/sweeper.ts'
-import { measureLateTrack, sweepOverdue } from './overdue.ts'
+import type { Deadline } from '../platform/sweeper.ts'
+import { measureLateTrack, sweepOverdue } from './overdueOperations.ts'
 
 export const roundDeadlines: Deadline[] = [
     {

@@ -1,8 +1,8 @@
 import type { Attempt, Round } from '@wardline/domain/rounds/schemas'
 import type { Insertable, NotNull } from 'kysely'
+import { toTimingColumns } from '../db/columns.ts'
 import type { Db } from '../db/database.ts'
-import { toTimingColumns } from './fragments.ts'
-import type { PatrolTables } from './tables.ts'
+import type { Tables } from '../db/tables.ts'
 
 export async function insertIssued(
     db: Db,
@@ -25,7 +25,7 @@ export async function insertIssued(
 
 export async function wasIssued(
     db: Db,
-    copy: PatrolTables['issued_rounds'],
+    copy: Tables['issued_rounds'],
 ): Promise<boolean> {
     const row = await db
         .selectFrom('issued_rounds')
@@ -53,7 +53,7 @@ export async function selectIssuedItinerary(
 /** False where the step is stored already, as is any second Start by one patroller. */
 export async function insertStep(
     db: Db,
-    step: Insertable<PatrolTables['round_steps']>,
+    step: Insertable<Tables['round_steps']>,
 ): Promise<boolean> {
     const row = await db
         .insertInto('round_steps')

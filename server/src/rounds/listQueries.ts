@@ -1,9 +1,9 @@
 import type { RoundStatus } from '@wardline/domain/rounds/schemas'
 import { type SelectQueryBuilder, sql } from 'kysely'
-import type { Member } from '../auth/admit.ts'
 import type { Db } from '../db/database.ts'
-import type { Tables } from '../platform/tables.ts'
-import { epochMs } from './fragments.ts'
+import { epochMs } from '../db/sql/json.ts'
+import type { Tables } from '../db/tables.ts'
+import type { Member } from '../db/tables/users.ts'
 
 // Each list is bounded by an index, so a year of history costs no more than a week of it.
 

@@ -1,30 +1,10 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { sql, type Updateable } from 'kysely'
-import type { Member } from '../auth/admit.ts'
-import { type FailedIds, isNotIn } from '../deadlines/rows.ts'
 import type { Db } from '../db/database.ts'
-import { isRoundAccessible } from './fragments.ts'
-import type { PatrolTables, RoundRow } from './tables.ts'
-
-// Rounds are locked FOR NO KEY UPDATE, which lets an SOS that refers to one be stored without waiting.
-
-export function selectAccessibleRound(
-    db: Db,
-    member: Member,
-    roundId: string,
-    { lock }: { lock: boolean },
-): Promise<RoundRow | undefined> {
-    return db
-        .selectFrom('rounds')
-        .selectAll()
-        .where('id', '=', roundId)
-        .where('org_id', '=', member.orgId)
-        .$if(member.role === 'patroller', (query) =>
-            query.where(isRoundAccessible(member.id)),
-        )
-        .$if(lock, (query) => query.forNoKeyUpdate())
-        .executeTakeFirst()
-}
+import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import type { Tables } from '../db/tables.ts'
+import type { RoundRow } from '../db/tables/rounds.ts'
+import type { Member } from '../db/tables/users.ts'
 
 export type DueColumn = 'window_end' | 'late_alert_due_at'
 
@@ -101,7 +81,7 @@ export function lockRound(db: Db, roundId: string): Promise<RoundRow> {
 export function updateRound(
     db: Db,
     roundId: string,
-    change: Updateable<PatrolTables['rounds']>,
+    change: Updateable<Tables['rounds']>,
 ): Promise<RoundRow> {
     return db
         .updateTable('rounds')

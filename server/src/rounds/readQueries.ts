@@ -10,9 +10,9 @@ import type { Db } from '../db/database.ts'
 import {
     epochMs,
     OCCURRENCE_JSON,
-    userJson,
     timingFields,
-} from './fragments.ts'
+    userJson,
+} from '../db/sql/json.ts'
 
 const ITINERARY_CHECKPOINTS = sql`
     unnest(itineraries.revision_ids) with ordinality as stop (revision_id, seq)

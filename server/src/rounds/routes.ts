@@ -1,15 +1,15 @@
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { FastifyInstance } from 'fastify'
-import { serve } from '../platform/serve.ts'
+import { serve } from '../http/serve.ts'
 import {
     getDeskBoard,
-    listHistory,
     getRound,
+    listHistory,
     listTodaysRounds,
-} from './reading.ts'
-import { reassignRound } from './reassigning.ts'
-import { visitCheckpoint } from './visiting.ts'
-import { startRound, submitRound } from './walking.ts'
+} from './readOperations.ts'
+import { reassignRound } from './scheduleOperations.ts'
+import { startRound, submitRound } from './startSubmitOperations.ts'
+import { visitCheckpoint } from './visitOperations.ts'
 
 export function roundRoutes(app: FastifyInstance): void {
     const { context } = app

@@ -2,15 +2,15 @@ import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { planDepot } from '../../../dev/server/fixtures/depot.ts'
 import {
+    getCheckpoint,
     readWrongTag,
     startRound,
-    getCheckpoint,
     UNKNOWN_TAG_UID,
     verifyVisit,
 } from '../../../dev/server/fixtures/roundSteps.ts'
 import { getAlerts } from '../test/patrol.ts'
 import { test } from '../test/scenario.ts'
-import { listAttempts } from './reading.ts'
+import { listAttempts } from './readOperations.ts'
 
 test('a wrong tag alerts once for each checkpoint and tag, and says whose tag it is', async ({
     firm,

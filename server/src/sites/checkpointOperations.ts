@@ -2,24 +2,42 @@ import type {
     Checkpoint,
     CheckpointDraft,
 } from '@wardline/domain/sites/schemas'
-import type { Member } from '../auth/admit.ts'
-import { requirePhoto } from '../photos/operations.ts'
-import { reissuePlansWithCheckpoint } from '../plans/generation.ts'
-import type { Context } from '../platform/context.ts'
+import {
+    claimTargetId,
+    requireWritable,
+    type SaveTarget,
+} from '../access/saveOperations.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, HttpError } from '../platform/httpError.ts'
+import type { Member } from '../db/tables/users.ts'
+import { requirePhoto } from '../photos/operations.ts'
+import { HttpError, orNotFound } from '../platform/httpError.ts'
 import {
     insertRevision,
     markCheckpointDeleted,
     selectCheckpointOwner,
+    selectCheckpoints,
+    selectCheckpointWithTag,
+    type TaggedCheckpoint,
 } from './checkpointQueries.ts'
-import { findCheckpointByTag, getSite } from './operations.ts'
-import {
-    claimTargetId,
-    withPlanningLock,
-    requireWritable,
-    type SaveTarget,
-} from './planningTurn.ts'
+import { getSite } from './operations.ts'
+
+export async function listCheckpoints(
+    db: Db,
+    orgId: string,
+    siteId: string,
+): Promise<Checkpoint[]> {
+    await getSite(db, orgId, siteId)
+    return selectCheckpoints(db, siteId)
+}
+
+/** The live checkpoint that a tag belongs to, if any. */
+export async function findCheckpointByTag(
+    db: Db,
+    orgId: string,
+    uid: string,
+): Promise<TaggedCheckpoint | null> {
+    return (await selectCheckpointWithTag(db, orgId, uid)) ?? null
+}
 
 async function requireFreeTag(
     db: Db,
@@ -38,45 +56,38 @@ async function requireFreeTag(
 }
 
 /** A new checkpoint names its site. A stored one stays where it is. */
-export function saveCheckpoint(
-    context: Context,
-    admin: Member,
-    target: SaveTarget & { readonly siteId?: string },
-    draft: CheckpointDraft,
-): Promise<Checkpoint> {
-    const { orgId } = admin
-    return withPlanningLock(context, admin, async (db, now) => {
-        const id = await claimTargetId(db, admin, 'checkpoints', target)
-        const stored = await selectCheckpointOwner(db, id)
-        requireWritable(admin, target, stored)
-        if (target.siteId) await getSite(db, orgId, target.siteId)
-        const siteId = orNotFound(stored?.siteId ?? target.siteId)
-        const refPhotoId =
-            draft.refPhotoId &&
-            (await requirePhoto(db, admin, draft.refPhotoId, null))
-        const checkpoint = { ...draft, id, refPhotoId }
-        await requireFreeTag(db, orgId, checkpoint)
-
-        await insertRevision(db, { orgId, siteId }, checkpoint, new Date(now))
-        if (stored)
-            await reissuePlansWithCheckpoint(
-                db,
-                { id, siteId, deleted: false },
-                now,
-            )
-        return checkpoint
-    })
+export interface CheckpointTarget extends SaveTarget {
+    readonly siteId?: string
 }
 
-export function deleteCheckpoint(
-    context: Context,
+export async function storeCheckpoint(
+    db: Db,
     admin: Member,
+    target: CheckpointTarget,
+    draft: CheckpointDraft,
+    now: number,
+): Promise<{ checkpoint: Checkpoint; siteId: string; isNew: boolean }> {
+    const { orgId } = admin
+    const id = await claimTargetId(db, admin, 'checkpoints', target)
+    const stored = await selectCheckpointOwner(db, id)
+    requireWritable(admin, target, stored)
+    if (target.siteId) await getSite(db, orgId, target.siteId)
+    const siteId = orNotFound(stored?.siteId ?? target.siteId)
+    const refPhotoId =
+        draft.refPhotoId &&
+        (await requirePhoto(db, admin, draft.refPhotoId, null))
+    const checkpoint = { ...draft, id, refPhotoId }
+    await requireFreeTag(db, orgId, checkpoint)
+
+    await insertRevision(db, { orgId, siteId }, checkpoint, new Date(now))
+    return { checkpoint, siteId, isNew: !stored }
+}
+
+export async function removeCheckpoint(
+    db: Db,
+    orgId: string,
     id: string,
-): Promise<void> {
-    return withPlanningLock(context, admin, async (db, now) => {
-        const { siteId } = orNotFound(
-            await markCheckpointDeleted(db, admin.orgId, id, new Date(now)),
-        )
-        await reissuePlansWithCheckpoint(db, { id, siteId, deleted: true }, now)
-    })
+    now: number,
+): Promise<{ siteId: string }> {
+    return orNotFound(await markCheckpointDeleted(db, orgId, id, new Date(now)))
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
+import type { Ownership } from '../access/saveOperations.ts'
 import type { Db } from '../db/database.ts'
-import type { Ownership } from './queries.ts'
 
 export interface TaggedCheckpoint {
     readonly id: string

@@ -1,19 +1,8 @@
 import type { Site, SiteOverview } from '@wardline/domain/sites/schemas'
 import { type SelectQueryBuilder, sql } from 'kysely'
+import type { Ownership } from '../access/saveOperations.ts'
 import type { Db } from '../db/database.ts'
-import type { Tables } from '../platform/tables.ts'
-
-/** Whose a stored site, checkpoint or plan is, and whether it still stands. */
-export interface Ownership {
-    readonly orgId: string
-    readonly deletedAt: Date | null
-}
-
-export async function lockPlanning(db: Db, orgId: string): Promise<void> {
-    await sql`select pg_advisory_xact_lock(hashtext('planning'), hashtext(${orgId}))`.execute(
-        db,
-    )
-}
+import type { Tables } from '../db/tables.ts'
 
 function activeSites(
     db: Db,

@@ -1,20 +1,19 @@
 import { hash, randomBytes } from 'node:crypto'
 import { DAY } from '@wardline/domain/time/units'
-import { publishRevocation, type Revocation } from '../live/announce.ts'
-import type { Context } from '../platform/context.ts'
+import type { TokenLookup } from '../access/roles.ts'
 import type { Db } from '../db/database.ts'
-import { groupCalls } from '../platform/groups.ts'
-import { noteSignIn } from '../users/operations.ts'
-import type { Identity, TokenLookup } from '../auth/admit.ts'
+import type { Identity } from '../db/tables/tokens.ts'
+import type { Context } from '../platform/context.ts'
+import { publishRevocation, type Revocation } from '../platform/events.ts'
+import { groupCalls } from '../platform/groupCalls.ts'
 import {
-    updateTokensWithoutUser,
     deleteTokens,
     extendTokens,
     insertToken,
+    markJoined,
     selectValidTokens,
-} from '../auth/tokenQueries.ts'
-
-export { liveToken } from '../auth/tokenQueries.ts'
+    updateTokensWithoutUser,
+} from './queries.ts'
 
 const TOKEN_TTL = 30 * DAY
 const RENEW_INTERVAL = DAY
@@ -37,7 +36,7 @@ export async function issueToken(
         issued_at: new Date(now),
         expires_at: new Date(now + TOKEN_TTL),
     })
-    if (owner.userId !== null) await noteSignIn(db, owner.userId, now)
+    if (owner.userId !== null) await markJoined(db, owner.userId, new Date(now))
     return token
 }
 
@@ -101,5 +100,5 @@ export async function linkTokensToUser(
     now: number,
 ): Promise<void> {
     if (await updateTokensWithoutUser(db, email, id, new Date(now)))
-        await noteSignIn(db, id, now)
+        await markJoined(db, id, new Date(now))
 }

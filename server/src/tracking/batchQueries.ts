@@ -1,8 +1,9 @@
-import { MAX_LOOKBACK_FIXES } from '@wardline/domain/geo/positionFilter'
 import type { Fix, Position } from '@wardline/domain/geo/position'
+import { MAX_LOOKBACK_FIXES } from '@wardline/domain/geo/positionFilter'
 import { sql } from 'kysely'
 import type { Database, Db } from '../db/database.ts'
-import { epochMs, isRoundAccessible } from '../rounds/fragments.ts'
+import { isRoundAccessible } from '../db/sql/access.ts'
+import { epochMs } from '../db/sql/json.ts'
 
 export interface Batch {
     readonly clientId: string

@@ -1,5 +1,5 @@
-import type { Deadline } from '../deadlines/sweeper.ts'
-import { reportSilentPhones } from './contact.ts'
+import type { Deadline } from '../platform/sweeper.ts'
+import { reportSilentPhones } from './contactOperations.ts'
 
 export const trackingDeadlines: Deadline[] = [
     { name: 'lost contact', fireDue: reportSilentPhones },

@@ -1,12 +1,12 @@
 import type { Fix, Position } from '@wardline/domain/geo/position'
 import { MAX_FIX_AGE } from '@wardline/domain/rounds/evidence'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
-import { getDistanceWalked, cleanTrack } from '@wardline/domain/tracking/track'
-import type { Member } from '../auth/admit.ts'
-import type { FailedIds } from '../deadlines/rows.ts'
+import { cleanTrack, getDistanceWalked } from '@wardline/domain/tracking/track'
+import { getAccessibleRound, isOnRound } from '../access/operations.ts'
 import type { Db } from '../db/database.ts'
-import { isOnRound, getAccessibleRound } from '../rounds/access.ts'
-import type { RoundRow } from '../rounds/tables.ts'
+import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { RoundRow } from '../db/tables/rounds.ts'
+import type { Member } from '../db/tables/users.ts'
 import {
     claimUnmeasured,
     lockLivePosition,

@@ -3,12 +3,12 @@ import type { Fix, Position } from '@wardline/domain/geo/position'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import { type Insertable, type Selectable, sql } from 'kysely'
-import { type FailedIds, isNotIn } from '../deadlines/rows.ts'
 import type { Db } from '../db/database.ts'
-import { epochMs } from '../rounds/fragments.ts'
-import type { PatrolTables } from '../rounds/tables.ts'
+import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { epochMs } from '../db/sql/json.ts'
+import type { Tables } from '../db/tables.ts'
 
-type LiveTable = PatrolTables['live_positions']
+type LiveTable = Tables['live_positions']
 
 export function selectFixes(
     db: Db,

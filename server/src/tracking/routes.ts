@@ -2,9 +2,9 @@ import { OK_REPLY } from '@wardline/domain/api/fields'
 import { toServerTime } from '@wardline/domain/time/capture'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import type { FastifyInstance } from 'fastify'
-import { serve } from '../platform/serve.ts'
+import { serve } from '../http/serve.ts'
+import { createBatchRecorder } from './batchOperations.ts'
 import { getWalkedPath } from './operations.ts'
-import { createBatchRecorder } from './recorder.ts'
 
 /** About 20,000 points. */
 const BACKLOG_BYTES_A_SECOND = 2_000_000

@@ -10,17 +10,17 @@ import { createCaller } from '../../../dev/server/fixtures/caller.ts'
 import { HARBOUR_DEPOT, planDepot } from '../../../dev/server/fixtures/depot.ts'
 import type { Firm } from '../../../dev/server/fixtures/firm.ts'
 import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
-import type { TestServer } from '../../../testing/testServer.ts'
 import {
     fixAt,
     sendTrack,
     startRound,
     verifyVisit,
 } from '../../../dev/server/fixtures/roundSteps.ts'
-import { getAlerts, minute, getRound } from '../test/patrol.ts'
+import type { TestServer } from '../../../testing/testServer.ts'
+import { getAlerts, getRound, minute } from '../test/patrol.ts'
 import { NIGHT, test } from '../test/scenario.ts'
-import { createPositionPublisher } from './positionFeed.ts'
-import { createBatchRecorder } from './recorder.ts'
+import { createBatchRecorder } from './batchOperations.ts'
+import { createPositionPublisher } from './positionOperations.ts'
 
 const step = (count: number) =>
     fixAt(

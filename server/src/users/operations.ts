@@ -3,19 +3,19 @@ import type {
     Colleague,
     ProfileChange,
 } from '@wardline/domain/accounts/usersApi'
-import type { Member } from '../auth/admit.ts'
-import { publish } from '../live/announce.ts'
 import type { Db } from '../db/database.ts'
-import { orNotFound, HttpError } from '../platform/httpError.ts'
+import type { Member } from '../db/tables/users.ts'
+import { publish } from '../platform/events.ts'
+import { HttpError, orNotFound } from '../platform/httpError.ts'
 import {
-    lockActiveUserId,
     insertUser,
-    markJoined,
+    lockActiveUserId,
     selectColleagues,
     selectDeskStaff,
     selectUser,
     selectUsersByIds,
     updateUser,
+    type UserFilter,
 } from './queries.ts'
 
 export type NewUser = Pick<User, 'email' | 'displayName' | 'role'> &
@@ -39,8 +39,12 @@ export function getUser(db: Db, id: string): Promise<User> {
     return selectUser(db, id)
 }
 
-export function listColleagues(db: Db, orgId: string): Promise<Colleague[]> {
-    return selectColleagues(db, orgId)
+export function listColleagues(
+    db: Db,
+    orgId: string,
+    filter?: UserFilter,
+): Promise<Colleague[]> {
+    return selectColleagues(db, orgId, filter)
 }
 
 export async function getColleague(
@@ -78,10 +82,6 @@ export function lockUserByEmail(db: Db, email: string): Promise<string | null> {
     return lockActiveUserId(db, email)
 }
 
-export function noteSignIn(db: Db, id: string, now: number): Promise<void> {
-    return markJoined(db, id, new Date(now))
-}
-
 export function publishAccountChange(
     db: Db,
     orgId: string,
@@ -94,17 +94,26 @@ export function publishAccountChange(
     )
 }
 
+/** Whatever is undefined stays as it is. */
+export function changeUser(
+    db: Db,
+    id: string,
+    { displayName, pushEnabled, ...rest }: Partial<Omit<User, 'id'>>,
+): Promise<void> {
+    return updateUser(db, id, {
+        ...rest,
+        display_name: displayName,
+        push_enabled: pushEnabled,
+    })
+}
+
 export function changeProfile(
     pool: Db,
     member: Member,
-    { displayName, pushEnabled, ...rest }: ProfileChange,
+    change: ProfileChange,
 ): Promise<User> {
     return pool.transaction().execute(async (db) => {
-        await updateUser(db, member.id, {
-            ...rest,
-            display_name: displayName,
-            push_enabled: pushEnabled,
-        })
+        await changeUser(db, member.id, change)
         await publishAccountChange(db, member.orgId, member.id)
         return selectUser(db, member.id)
     })

@@ -1,9 +1,11 @@
 import type { User } from '@wardline/domain/accounts/schemas'
 import type { Colleague } from '@wardline/domain/accounts/usersApi'
 import type { Insertable, Updateable } from 'kysely'
-import type { AccountTables } from '../auth/tables.ts'
-import { isOrganisationActive } from '../organisations/fragments.ts'
 import type { Db } from '../db/database.ts'
+import { isOrganisationActive } from '../db/sql/organisations.ts'
+import type { Tables } from '../db/tables.ts'
+
+export type UserFilter = Partial<Pick<User, 'id' | 'email' | 'role' | 'active'>>
 
 export const ONE_ACTIVE_ACCOUNT = 'users_one_active_account'
 
@@ -33,7 +35,7 @@ function toColleague({
 
 export function insertUser(
     db: Db,
-    row: Insertable<AccountTables['users']>,
+    row: Insertable<Tables['users']>,
 ): Promise<User> {
     return db
         .insertInto('users')
@@ -53,7 +55,7 @@ export function selectUser(db: Db, id: string): Promise<User> {
 export async function selectColleagues(
     db: Db,
     orgId: string,
-    filter: Partial<Pick<User, 'id' | 'email' | 'role' | 'active'>> = {},
+    filter: UserFilter = {},
 ): Promise<Colleague[]> {
     const rows = await db
         .selectFrom('users')
@@ -105,22 +107,12 @@ export async function lockActiveUserId(
     return row?.id ?? null
 }
 
-/** Whatever is undefined stays as it is. */
 export async function updateUser(
     db: Db,
     id: string,
-    change: Updateable<AccountTables['users']>,
+    change: Updateable<Tables['users']>,
 ): Promise<void> {
     if (Object.values<unknown>(change).every((value) => value === undefined))
         return
     await db.updateTable('users').set(change).where('id', '=', id).execute()
-}
-
-export async function markJoined(db: Db, id: string, at: Date): Promise<void> {
-    await db
-        .updateTable('users')
-        .set({ joined_at: at })
-        .where('id', '=', id)
-        .where('joined_at', 'is', null)
-        .execute()
 }

@@ -1,0 +1,85 @@
+import { resolveRecordId } from '../db/clientIds.ts'
+import type { Db } from '../db/database.ts'
+import type { ThreadRef } from '../db/tables/messages.ts'
+import type { RoundRow } from '../db/tables/rounds.ts'
+import type { Member } from '../db/tables/users.ts'
+import { orNotFound } from '../platform/httpError.ts'
+import {
+    selectAccessibleRound,
+    selectThreadByPress,
+    selectThreadWithMessage,
+} from './queries.ts'
+
+/** Operators and admins reach every round of their organisation, and a patroller only their own. */
+export async function getAccessibleRound(
+    db: Db,
+    member: Member,
+    roundId: string,
+): Promise<RoundRow> {
+    return orNotFound(await findAccessibleRound(db, member, roundId))
+}
+
+export async function findAccessibleRound(
+    db: Db,
+    member: Member,
+    roundId: string | null,
+    { lock = false } = {},
+): Promise<RoundRow | undefined> {
+    return roundId === null
+        ? undefined
+        : selectAccessibleRound(db, member, roundId, { lock })
+}
+
+/** False for a patroller who was taken off the round. They can still write to it, but read only their own records. */
+export function isOnRound({ id, role }: Member, round: RoundRow): boolean {
+    return (
+        role !== 'patroller' ||
+        round.patroller_id === id ||
+        round.assignee_ids.includes(id)
+    )
+}
+
+/** As `reachableRound`, and nothing else changes the round until the transaction ends. */
+export async function lockAccessibleRound(
+    db: Db,
+    member: Member,
+    roundId: string,
+): Promise<RoundRow> {
+    return orNotFound(
+        await findAccessibleRound(db, member, roundId, { lock: true }),
+    )
+}
+
+/**
+ * A patroller reaches the thread of their round, any in which they have a message, and that of their emergency.
+ * The last is also named by any of its presses, since a phone knows that id before any reply.
+ */
+export async function getAccessibleThread(
+    db: Db,
+    member: Member,
+    threadId: string,
+): Promise<ThreadRef> {
+    if (await findAccessibleRound(db, member, threadId))
+        return { id: threadId, roundId: threadId }
+    const withMessage = await selectThreadWithMessage(db, member, {
+        thread_id: threadId,
+    })
+    if (withMessage) return withMessage
+    const pressId = await resolveRecordId(
+        db,
+        member.id,
+        'sos_presses',
+        threadId,
+    )
+    return orNotFound(await selectThreadByPress(db, member, pressId))
+}
+
+export async function wasSentPhoto(
+    db: Db,
+    member: Member,
+    threadId: string,
+    photoId: string,
+): Promise<boolean> {
+    const filter = { thread_id: threadId, photo_id: photoId }
+    return (await selectThreadWithMessage(db, member, filter)) !== undefined
+}

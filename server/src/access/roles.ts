@@ -1,0 +1,38 @@
+import {
+    type Access,
+    type MemberAccess,
+    ROLES_WITH_ACCESS,
+} from '@wardline/domain/api/endpoint'
+import type { Identity } from '../db/tables/tokens.ts'
+import type { Member } from '../db/tables/users.ts'
+import { HttpError } from '../platform/httpError.ts'
+
+export type TokenLookup = (token: string) => Promise<Identity | null>
+
+function requireSignedIn(identity: Identity | null): Identity {
+    if (!identity) throw new HttpError(401, 'signInNeeded')
+    return identity
+}
+
+export function requireAccess(
+    identity: Identity | null,
+    access: MemberAccess,
+): Member {
+    const { member } = requireSignedIn(identity)
+    if (!member) throw new HttpError(403, 'customersOnly')
+    if (!ROLES_WITH_ACCESS[access].includes(member.role))
+        throw new HttpError(403, 'notYourRole')
+    return member
+}
+
+export async function authorise(
+    lookup: TokenLookup,
+    token: string | undefined,
+    access: Access,
+): Promise<Identity | Member | null> {
+    if (access === 'public') return null
+    const identity = token === undefined ? null : await lookup(token)
+    return access === 'signedIn'
+        ? requireSignedIn(identity)
+        : requireAccess(identity, access)
+}

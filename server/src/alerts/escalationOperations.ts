@@ -1,0 +1,51 @@
+import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { Context } from '../platform/context.ts'
+import { fireNext } from '../platform/sweeper.ts'
+import {
+    claimDueEscalation,
+    claimDueNotification,
+    clearNoDeskMailed,
+} from './escalationQueries.ts'
+import { queueAlertMail } from './mailOperations.ts'
+import { updateAlert } from './queries.ts'
+import { applyMailQueued, applyRenotify } from './transitions.ts'
+import { applyAlertUpdate } from './updateOperations.ts'
+
+/** Re-notifies open emergencies, and reminds the desk of acknowledged ones that it has left alone. */
+export function renotifyDesks(
+    context: Context,
+    now: number,
+    failed: FailedIds,
+): Promise<number> {
+    const { processId } = context.database
+    return fireNext(
+        context.db,
+        (db) =>
+            claimDueNotification(db, { processId, now: new Date(now), failed }),
+        (db, alert) =>
+            applyAlertUpdate(db, alert, applyRenotify(alert, now), now),
+    )
+}
+
+export async function queueEscalationMail(
+    context: Context,
+    now: number,
+    failed: FailedIds,
+): Promise<number> {
+    const { processId } = context.database
+    const sweep = { processId, now: new Date(now), failed }
+    await clearNoDeskMailed(context.db, sweep)
+    return fireNext(
+        context.db,
+        (db) => claimDueEscalation(db, sweep),
+        async (db, alert) => {
+            const { id, org_id } = alert
+            await queueAlertMail(
+                db,
+                { kind: 'emergency', org_id, alert_ids: [id] },
+                now,
+            )
+            await updateAlert(db, id, applyMailQueued(alert, now))
+        },
+    )
+}

@@ -1,0 +1,106 @@
+import type { InboxFilter } from '@wardline/domain/alerts/api'
+import type {
+    Alert,
+    AlertDetails,
+    AlertStatus,
+} from '@wardline/domain/alerts/schemas'
+import { id, type Page, PAGE_SIZE } from '@wardline/domain/api/fields'
+import { MAX_SNAPSHOT_ROUTINE_ALERTS } from '@wardline/domain/live/frames'
+import { DAY } from '@wardline/domain/time/units'
+import type { Db } from '../db/database.ts'
+import type { AlertRow } from '../db/tables/alerts.ts'
+import type { Member } from '../db/tables/users.ts'
+import { HttpError, orNotFound } from '../platform/httpError.ts'
+import {
+    buildInboxQuery,
+    selectAlert,
+    selectCounts,
+    selectLatestEmergencies,
+    selectUnresolved,
+} from './inboxQueries.ts'
+import { getTrail } from './locationOperations.ts'
+import { toAlert } from './mappers.ts'
+import { selectTimeline } from './timelineQueries.ts'
+
+/** What a snapshot holds: a desk's unresolved alerts, or a patroller's latest emergency. */
+export async function listCurrentAlerts(
+    db: Db,
+    member: Member,
+): Promise<Alert[]> {
+    const rows =
+        member.role === 'patroller'
+            ? await selectLatestEmergencies(db, [member.id])
+            : await selectUnresolved(
+                  db,
+                  member.orgId,
+                  MAX_SNAPSHOT_ROUTINE_ALERTS,
+              )
+    return rows.map(toAlert)
+}
+
+/** `currentAlerts` for each of these patrollers, in one query. */
+export async function listCurrentAlertsByPatroller(
+    db: Db,
+    patrollerIds: readonly string[],
+): Promise<Alert[][]> {
+    const rows = await selectLatestEmergencies(db, [...new Set(patrollerIds)])
+    const byPatroller = Map.groupBy(rows, (row) => row.patroller_id)
+    return patrollerIds.map((patrollerId) =>
+        (byPatroller.get(patrollerId) ?? []).map(toAlert),
+    )
+}
+
+async function getAlertAtCursor(
+    db: Db,
+    orgId: string,
+    cursor: string,
+): Promise<AlertRow> {
+    const alert =
+        id.safeParse(cursor).success && (await selectAlert(db, orgId, cursor))
+    if (!alert) throw new HttpError(400, 'staleCursor')
+    return alert
+}
+
+export async function listInbox(
+    db: Db,
+    orgId: string,
+    { cursor, ...filter }: InboxFilter & { cursor?: string },
+): Promise<Page<Alert>> {
+    const after = cursor ? await getAlertAtCursor(db, orgId, cursor) : undefined
+    const rows = await buildInboxQuery(
+        db,
+        orgId,
+        filter,
+        after,
+        PAGE_SIZE + 1,
+    ).execute()
+    const items = rows.slice(0, PAGE_SIZE).map(toAlert)
+    return {
+        items,
+        next: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null,
+    }
+}
+
+export function countAlerts(
+    db: Db,
+    orgId: string,
+    now: number,
+): Promise<Record<AlertStatus, number>> {
+    return selectCounts(db, orgId, new Date(now - DAY))
+}
+
+export async function getAlertDetails(
+    db: Db,
+    orgId: string,
+    alertId: string,
+): Promise<AlertDetails> {
+    const row = orNotFound(await selectAlert(db, orgId, alertId))
+    return {
+        alert: toAlert(row),
+        timeline: await selectTimeline(db, alertId),
+        trail: await getTrail(db, row),
+        patrollerPhone: row.patrollerPhone,
+        siteAddress: row.siteAddress,
+        siteInstructions: row.siteInstructions,
+    }
+}

@@ -1,0 +1,22 @@
+import type { Organisation } from '@wardline/domain/accounts/schemas'
+import type { Generated } from 'kysely'
+
+declare module '../tables.ts' {
+    interface Tables {
+        organisations: {
+            id: Generated<string>
+            name: string
+            emergency_number: string
+            lost_contact_min: Generated<number>
+            active: Generated<boolean>
+            created_at: Date
+        }
+    }
+}
+
+/** An organisation as the vendor sees it. */
+export interface Customer extends Organisation {
+    readonly active: boolean
+    readonly people: number
+    readonly admins: string[]
+}

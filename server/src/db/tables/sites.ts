@@ -1,0 +1,39 @@
+import type { Method } from '@wardline/domain/sites/schemas'
+import type { Generated } from 'kysely'
+
+declare module '../tables.ts' {
+    interface Tables {
+        sites: {
+            id: Generated<string>
+            org_id: string
+            name: string
+            lat: number
+            lng: number
+            time_zone: string
+            address: string
+            instructions: string
+            deleted_at: Date | null
+        }
+        checkpoints: {
+            id: Generated<string>
+            org_id: string
+            site_id: string
+            serial: Generated<number>
+            revision_id: string
+            nfc_uid: string | null
+            deleted_at: Date | null
+        }
+        checkpoint_revisions: {
+            id: Generated<string>
+            checkpoint_id: string
+            name: string
+            nfc_uid: string | null
+            ref_photo_id: string | null
+            lat: number
+            lng: number
+            radius_m: number
+            methods: Method[]
+            created_at: Date
+        }
+    }
+}

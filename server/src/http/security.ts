@@ -1,0 +1,58 @@
+import type { FastifyInstance } from 'fastify'
+import helmet from 'helmet'
+import { HttpError } from '../platform/httpError.ts'
+
+const GOOGLE_MAPS = ['https://*.googleapis.com', 'https://*.gstatic.com']
+
+export function sendSecurityHeaders(app: FastifyInstance): void {
+    const ownSocket = app.context.settings.publicUrl.replace(/^http/, 'ws')
+    const addHeaders = helmet({
+        contentSecurityPolicy: {
+            useDefaults: false,
+            directives: {
+                defaultSrc: ["'self'"],
+                scriptSrc: [
+                    "'self'",
+                    'https://maps.googleapis.com',
+                    'https://maps.gstatic.com',
+                ],
+                // React Native for the web writes its styles into the page.
+                styleSrc: [
+                    "'self'",
+                    "'unsafe-inline'",
+                    'https://fonts.googleapis.com',
+                ],
+                imgSrc: ["'self'", 'data:', 'blob:', ...GOOGLE_MAPS],
+                fontSrc: ["'self'", 'data:', 'https://fonts.gstatic.com'],
+                connectSrc: [
+                    "'self'",
+                    'data:',
+                    'blob:',
+                    ownSocket,
+                    ...GOOGLE_MAPS,
+                ],
+                objectSrc: ["'none'"],
+                baseUri: ["'self'"],
+                frameAncestors: ["'none'"],
+            },
+        },
+        // Google checks a browser key against the origin that the referrer gives.
+        referrerPolicy: { policy: 'strict-origin' },
+    })
+    // As the reply leaves, so that an SOS is stored without waiting for them.
+    app.addHook('onSend', (request, reply, _payload, next) => {
+        addHeaders(request.raw, reply.raw, next)
+    })
+}
+
+/** Turns away whatever did not arrive over TLS. A proxy's word for it counts only where that proxy is trusted. */
+export function refusePlainHttp(
+    app: FastifyInstance,
+    exceptPaths: readonly string[],
+): void {
+    app.addHook('onRequest', (request, _reply, next) => {
+        if (request.protocol === 'https' || exceptPaths.includes(request.url))
+            next()
+        else next(new HttpError(403, 'tlsNeeded'))
+    })
+}

@@ -1,0 +1,128 @@
+import {
+    type Access,
+    type Endpoint,
+    type ParsedCallOf,
+    PHONE_TIME_HEADER,
+    type ReplyOf,
+} from '@wardline/domain/api/endpoint'
+import { instant } from '@wardline/domain/api/fields'
+import type { Arrival } from '@wardline/domain/time/capture'
+import type {
+    FastifyInstance,
+    FastifyReply,
+    FastifyRequest,
+    RouteOptions,
+} from 'fastify'
+import { authorise, type TokenLookup } from '../access/roles.ts'
+import type { Identity } from '../db/tables/tokens.ts'
+import type { Member } from '../db/tables/users.ts'
+import type { Context } from '../platform/context.ts'
+import { createGroupedTokenLookup, findIdentity } from '../tokens/operations.ts'
+import { throttleBodies } from './throttle.ts'
+
+declare module 'fastify' {
+    interface FastifyInstance {
+        context: Context
+    }
+    interface FastifyContextConfig {
+        endpoint?: Endpoint
+    }
+}
+
+interface Callers extends Record<Access, Identity | Member | null> {
+    public: null
+    signedIn: Identity
+    member: Member
+    patroller: Member
+    desk: Member
+    admin: Member
+}
+
+export type Call<E extends Endpoint> = ParsedCallOf<E> & {
+    readonly caller: Callers[E['access']]
+    readonly arrival: Arrival
+    readonly request: FastifyRequest
+    readonly reply: FastifyReply
+}
+
+type Authorised = Pick<Call<Endpoint>, 'caller' | 'arrival'>
+
+export function getArrival(request: FastifyRequest): Arrival {
+    const header = request.headers[PHONE_TIME_HEADER]
+    return {
+        receivedAt: request.server.context.clock.now(),
+        phoneTime: header
+            ? (instant.safeParse(Number(header)).data ?? null)
+            : null,
+    }
+}
+
+export function getToken(request: FastifyRequest): string | undefined {
+    return /^bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
+}
+
+/** An endpoint's address and schemas in Fastify's terms. A route built on this alone must admit its caller itself. */
+export function toRouteOptions(
+    endpoint: Endpoint,
+): Omit<RouteOptions, 'handler'> {
+    const { method, path, summary, access, params, query, body, reply } =
+        endpoint
+    return {
+        method,
+        url: path,
+        config: { endpoint },
+        schema: {
+            summary,
+            tags: [access],
+            security: access === 'public' ? [] : [{ token: [] }],
+            response: { 200: reply },
+            ...(params && { params }),
+            ...(query && { querystring: query }),
+            ...(body && { body }),
+        },
+    }
+}
+
+interface Limits extends Pick<RouteOptions, 'bodyLimit'> {
+    /** For a route that hundreds of phones may call at once. It paces their bodies, and looks their tokens up in groups. */
+    readonly bytesPerSecond?: number
+}
+
+/** Serves an endpoint. The caller is admitted before the body is read. */
+export function serve<E extends Endpoint>(
+    app: FastifyInstance,
+    endpoint: E,
+    handler: (call: Call<E>) => Promise<ReplyOf<E>> | ReplyOf<E>,
+    { bytesPerSecond, ...limits }: Limits = {},
+): void {
+    const { db, clock } = app.context
+    const lookup: TokenLookup = bytesPerSecond
+        ? createGroupedTokenLookup(app.context)
+        : (token) => findIdentity(db, token, clock.now())
+    app.route({
+        ...toRouteOptions(endpoint),
+        ...limits,
+        ...(bytesPerSecond && { preParsing: throttleBodies(bytesPerSecond) }),
+        onRequest: async (request) => {
+            const arrival = getArrival(request)
+            const caller = await authorise(
+                lookup,
+                getToken(request),
+                endpoint.access,
+            )
+            request.setDecorator<Authorised>('admitted', { caller, arrival })
+        },
+        handler: async (request, reply) => {
+            const { params, query, body } = request
+            const call = {
+                params,
+                query,
+                body,
+                request,
+                reply,
+                ...request.getDecorator<Authorised>('admitted'),
+            }
+            return handler(call as unknown as Call<E>)
+        },
+    })
+}

@@ -1,0 +1,133 @@
+import {
+    instantInQuery,
+    type Page,
+    PAGE_SIZE,
+} from '@wardline/domain/api/fields'
+import type {
+    Message,
+    Recipients,
+    Thread,
+} from '@wardline/domain/messages/schemas'
+import { getSiteClock } from '@wardline/domain/time/zones'
+import { z } from 'zod'
+import { getAccessibleThread } from '../access/operations.ts'
+import { toNamed } from '../db/columns.ts'
+import type { Db } from '../db/database.ts'
+import type { Member } from '../db/tables/users.ts'
+import { HttpError, orNotFound } from '../platform/httpError.ts'
+import { selectMessages, selectThreadMessages, toMessage } from './queries.ts'
+import { getRecipients } from './recipientOperations.ts'
+import {
+    selectThread,
+    selectThreads,
+    selectUnreadCount,
+    type ThreadRow,
+} from './threadQueries.ts'
+
+const serial = z.coerce.number().int().min(1)
+const messageCursor = z.tuple([serial]).transform(([seq]) => seq)
+const threadCursor = z
+    .tuple([instantInQuery, serial])
+    .transform(([at, seq]) => ({ at: new Date(at), seq }))
+
+function placeAt<Place>(
+    schema: z.ZodType<Place>,
+    cursor: string | undefined,
+): Place | null {
+    if (!cursor) return null
+    const { data, success } = schema.safeParse(cursor.split('_'))
+    if (!success) throw new HttpError(400, 'staleCursor')
+    return data
+}
+
+async function toThreads(
+    db: Db,
+    member: Member,
+    rows: ThreadRow[],
+): Promise<Thread[]> {
+    const ids = rows.flatMap((row) => row.latest_id ?? [])
+    const latest = (await selectMessages(db, member, ids)).map(toMessage)
+    return rows.map((row) => ({
+        id: row.id,
+        roundName: row.round_name,
+        siteName: row.site_name,
+        patroller: toNamed(row.patroller_id, row.patroller_name),
+        clock: getSiteClock(row.time_zone, row.began_at.getTime()),
+        lockedAt: row.ended_at?.getTime() ?? null,
+        unread: row.unread,
+        latest: latest.find(({ id }) => id === row.latest_id) ?? null,
+    }))
+}
+
+export async function getThreadRow(
+    db: Db,
+    member: Member,
+    threadId: string,
+): Promise<ThreadRow> {
+    return orNotFound(
+        await selectThread(
+            db,
+            member,
+            await getAccessibleThread(db, member, threadId),
+        ),
+    )
+}
+
+export async function listThreads(
+    db: Db,
+    member: Member,
+    cursor: string | undefined,
+): Promise<Page<Thread>> {
+    const rows = await selectThreads(
+        db,
+        member,
+        placeAt(threadCursor, cursor),
+        PAGE_SIZE + 1,
+    )
+    const more = rows.splice(PAGE_SIZE).length > 0
+    return {
+        items: await toThreads(db, member, rows),
+        next: more ? (rows.at(-1)?.cursor ?? null) : null,
+    }
+}
+
+export async function getThread(
+    db: Db,
+    member: Member,
+    threadId: string,
+    cursor: string | undefined,
+): Promise<{
+    thread: Thread
+    messages: Page<Message>
+    recipients: Recipients
+}> {
+    const row = await getThreadRow(db, member, threadId)
+    const [thread] = await toThreads(db, member, [row])
+    const rows = await selectThreadMessages(db, member, row.id, {
+        beforeSeq: placeAt(messageCursor, cursor),
+        limit: PAGE_SIZE + 1,
+    })
+    const more = rows.splice(PAGE_SIZE).length > 0
+    return {
+        thread: orNotFound(thread),
+        recipients: await getRecipients(db, member, row),
+        messages: {
+            items: rows.map(toMessage),
+            next: more ? String(rows.at(-1)?.seq) : null,
+        },
+    }
+}
+
+export function countUnread(db: Db, member: Member): Promise<number> {
+    return selectUnreadCount(db, member)
+}
+
+/** Oldest first, for a caller that has already been let into the round. */
+export async function listAllMessages(
+    db: Db,
+    reader: Member,
+    threadId: string,
+): Promise<Message[]> {
+    const rows = await selectThreadMessages(db, reader, threadId)
+    return rows.map(toMessage).reverse()
+}

@@ -1,0 +1,116 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import { SECOND } from '@wardline/domain/time/units'
+import type { Db } from '../db/database.ts'
+import type { FailedIds } from '../db/sql/dueRows.ts'
+import { type Context, toEmergencyContext } from './context.ts'
+
+export class RowError extends Error {
+    readonly rowId: string
+
+    constructor(rowId: string, cause: unknown) {
+        super(`Row ${rowId} failed`, { cause })
+        this.rowId = rowId
+    }
+}
+
+/** Claims and fires one due row in a transaction of its own, so that it fails alone. Says how many it fired. */
+export async function fireNext<Row extends { readonly id: string }>(
+    pool: Db,
+    claim: (db: Db) => Promise<Row | undefined>,
+    fire: (db: Db, row: Row) => Promise<unknown>,
+): Promise<number> {
+    let row: Row | undefined
+    return pool
+        .transaction()
+        .execute(async (db) => {
+            row = await claim(db)
+            if (!row) return 0
+            await fire(db, row)
+            return 1
+        })
+        .catch((error: unknown) => {
+            throw row ? new RowError(row.id, error) : error
+        })
+}
+
+/** One kind of deadline. It claims a bounded batch of due rows with `FOR UPDATE SKIP LOCKED`, and says how many. */
+export interface Deadline {
+    readonly name: string
+    readonly fireDue: (
+        context: Context,
+        now: number,
+        failed: FailedIds,
+    ) => Promise<number>
+    /** Whether it runs on the connections kept for emergencies. */
+    readonly emergency?: boolean
+    /** How many of its sweeps may overlap, for a kind that waits on another server. Otherwise 1. */
+    readonly concurrency?: number
+}
+
+export interface Sweeper {
+    /** Fires all that is due, one kind after another. */
+    readonly sweep: () => Promise<void>
+    /** Sweeps every second. Each kind has its own loop, so a slow or failing one holds up no other. */
+    readonly start: () => void
+    readonly stop: () => Promise<void>
+}
+
+export function createSweeper(
+    mainContext: Context,
+    deadlines: readonly Deadline[],
+): Sweeper {
+    let stopping = new AbortController()
+    let loops: Promise<void>[] = []
+
+    async function drain({
+        name,
+        fireDue,
+        emergency,
+    }: Deadline): Promise<void> {
+        const context = emergency
+            ? toEmergencyContext(mainContext)
+            : mainContext
+        const failed: string[] = []
+        while (!stopping.signal.aborted) {
+            try {
+                if ((await fireDue(context, context.clock.now(), failed)) === 0)
+                    return
+            } catch (error) {
+                context.log.error(
+                    { err: error, deadline: name },
+                    'deadline failed and stays due',
+                )
+                if (!(error instanceof RowError)) return
+                failed.push(error.rowId)
+            }
+        }
+    }
+
+    async function keepSweeping(deadline: Deadline): Promise<void> {
+        const sweeps = new Set<Promise<void>>()
+        while (!stopping.signal.aborted) {
+            const sweep = drain(deadline).finally(() => sweeps.delete(sweep))
+            sweeps.add(sweep)
+            if (sweeps.size >= (deadline.concurrency ?? 1))
+                await Promise.race(sweeps)
+            await sleep(SECOND, undefined, { signal: stopping.signal }).catch(
+                () => undefined,
+            )
+        }
+        await Promise.all(sweeps)
+    }
+
+    return {
+        sweep: async () => {
+            for (const deadline of deadlines) await drain(deadline)
+        },
+        start: () => {
+            loops = deadlines.map(keepSweeping)
+        },
+        stop: async () => {
+            stopping.abort()
+            await Promise.all(loops)
+            stopping = new AbortController()
+        },
+    }
+}

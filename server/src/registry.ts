@@ -1,0 +1,49 @@
+import type { FastifyInstance } from 'fastify'
+import { alertDeadlines } from './alerts/deadlines.ts'
+import { alertRoutes } from './alerts/routes.ts'
+import { authDeadlines } from './auth/deadlines.ts'
+import { authRoutes } from './auth/routes.ts'
+import { liveRoutes } from './live/routes.ts'
+import { mailDeadlines } from './mail/deadlines.ts'
+import { messageRoutes } from './messages/routes.ts'
+import { occurrenceRoutes } from './occurrences/routes.ts'
+import { organisationRoutes } from './organisations/routes.ts'
+import { photoRoutes } from './photos/routes.ts'
+import { planDeadlines } from './plans/deadlines.ts'
+import { planRoutes } from './plans/routes.ts'
+import { reportRoutes } from './reports/routes.ts'
+import { roundDeadlines } from './rounds/deadlines.ts'
+import { roundRoutes } from './rounds/routes.ts'
+import { siteRoutes } from './sites/routes.ts'
+import { trackingDeadlines } from './tracking/deadlines.ts'
+import { trackingRoutes } from './tracking/routes.ts'
+import { userRoutes } from './users/routes.ts'
+import { planningRoutes } from './workflows/planning/routes.ts'
+import { staffingRoutes } from './workflows/staffing/routes.ts'
+
+export const allRoutes: ((app: FastifyInstance) => Promise<void> | void)[] = [
+    authRoutes,
+    organisationRoutes,
+    userRoutes,
+    siteRoutes,
+    planRoutes,
+    roundRoutes,
+    trackingRoutes,
+    occurrenceRoutes,
+    photoRoutes,
+    messageRoutes,
+    alertRoutes,
+    reportRoutes,
+    planningRoutes,
+    staffingRoutes,
+    liveRoutes,
+]
+
+export const allDeadlines = [
+    ...authDeadlines,
+    ...planDeadlines,
+    ...roundDeadlines,
+    ...trackingDeadlines,
+    ...alertDeadlines,
+    ...mailDeadlines,
+]

@@ -1,0 +1,78 @@
+import type { ReportChoices } from '@wardline/domain/reports/api'
+import { type Range, splitIntoDays } from '@wardline/domain/reports/range'
+import type { ReportFilter } from '@wardline/domain/reports/schemas'
+import { getSiteClock, siteTimeToInstant } from '@wardline/domain/time/zones'
+import type { Db } from '../db/database.ts'
+import { orNotFound } from '../platform/httpError.ts'
+import {
+    type Scope,
+    selectAllPatrollers,
+    selectAllSites,
+    selectColleague,
+    type ZoneSpan,
+} from './scopeQueries.ts'
+
+/** The most common first. */
+function timeZonesOf(
+    sites: readonly { timeZone: string }[],
+): [string, ...string[]] {
+    const groups = [...Map.groupBy(sites, ({ timeZone }) => timeZone)].toSorted(
+        ([, one], [, other]) => other.length - one.length,
+    )
+    const [usual = 'UTC', ...others] = groups.map(([timeZone]) => timeZone)
+    return [usual, ...others]
+}
+
+function toZoneSpan(timeZone: string, range: Range): ZoneSpan {
+    const toDate = (wallTime: string): Date =>
+        new Date(
+            siteTimeToInstant(
+                timeZone,
+                wallTime.slice(0, 10),
+                wallTime.slice(11),
+            ),
+        )
+    return {
+        time_zone: timeZone,
+        starts: toDate(range.from),
+        ends: toDate(range.to),
+        day_starts: splitIntoDays(range).map(({ from }) => toDate(from)),
+    }
+}
+
+export async function getScope(
+    db: Db,
+    orgId: string,
+    { siteId, patrollerId, ...range }: ReportFilter,
+): Promise<Scope> {
+    const sites = await selectAllSites(db, orgId)
+    if (patrollerId) orNotFound(await selectColleague(db, orgId, patrollerId))
+    const [usual, ...others] = timeZonesOf(
+        siteId ? [orNotFound(sites.find(({ id }) => id === siteId))] : sites,
+    )
+    return {
+        orgId,
+        siteId,
+        patrollerId,
+        zones: [
+            toZoneSpan(usual, range),
+            ...others.map((timeZone) => toZoneSpan(timeZone, range)),
+        ],
+    }
+}
+
+export async function getReportChoices(
+    db: Db,
+    orgId: string,
+    now: number,
+): Promise<ReportChoices> {
+    const sites = await selectAllSites(db, orgId)
+    return {
+        clock: getSiteClock(timeZonesOf(sites)[0], now),
+        sites: sites.map(({ timeZone, ...site }) => ({
+            ...site,
+            clock: getSiteClock(timeZone, now),
+        })),
+        patrollers: await selectAllPatrollers(db, orgId),
+    }
+}

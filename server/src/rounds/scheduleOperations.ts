@@ -1,0 +1,163 @@
+import type { RoundWindow } from '@wardline/domain/plans/schemas'
+import type { Round } from '@wardline/domain/rounds/schemas'
+import { isWithinWindow } from '@wardline/domain/rounds/status'
+import { DAY, MINUTE } from '@wardline/domain/time/units'
+import { lockAccessibleRound } from '../access/operations.ts'
+import type { Db } from '../db/database.ts'
+import type { Member } from '../db/tables/users.ts'
+import type { Context } from '../platform/context.ts'
+import { publish } from '../platform/events.ts'
+import { HttpError } from '../platform/httpError.ts'
+import { requirePatrollers } from '../users/operations.ts'
+import { loadLockedRound, publishRound } from './operations.ts'
+import { updateRound } from './queries.ts'
+import {
+    type ExistingRound,
+    type RoundTemplate,
+    selectExistingRounds,
+    selectWaitingAssignees,
+    upsertRounds,
+    withdrawRoundsExcept,
+    withdrawRoundsOf,
+} from './scheduleQueries.ts'
+
+// A NOTIFY payload has room for about 200 ids.
+const MOST_TOLD_BY_ID = 150
+
+function hasSameStart(
+    window: RoundWindow,
+    others: readonly RoundWindow[],
+): boolean {
+    return others.some(
+        (other) => other.scheduledStart === window.scheduledStart,
+    )
+}
+
+/** A new start in the past, where a round was already walked or missed, would ask for the same patrol twice. */
+function overlapsPastRound(
+    window: RoundWindow,
+    existing: readonly ExistingRound[],
+    now: number,
+): boolean {
+    return (
+        // Times are whole minutes, so the present minute means "now".
+        window.scheduledStart + MINUTE <= now &&
+        !hasSameStart(window, existing) &&
+        existing.some(
+            ({ status, scheduledStart, windowEnd }) =>
+                status !== 'scheduled' &&
+                scheduledStart < window.windowEnd &&
+                window.scheduledStart < windowEnd,
+        )
+    )
+}
+
+/** A round whose start has passed is owed though the plan drops its time, unless a new open round takes its place. */
+function getOpenRoundsToKeep(
+    wanted: readonly RoundWindow[],
+    existing: readonly ExistingRound[],
+    now: number,
+): RoundWindow[] {
+    const replacements = wanted.filter(
+        (window) =>
+            isWithinWindow(window, now) && !hasSameStart(window, existing),
+    )
+    return existing
+        .filter(
+            (round) =>
+                round.status === 'scheduled' &&
+                round.scheduledStart < now &&
+                round.windowEnd > now &&
+                !hasSameStart(round, wanted),
+        )
+        .slice(replacements.length)
+}
+
+/** For an organisation whose people can no longer sign in, so that it misses nothing meanwhile. */
+export function withdrawWaitingRounds(
+    db: Db,
+    orgId: string,
+    now: number,
+): Promise<void> {
+    return withdrawRoundsOf(db, orgId, new Date(now))
+}
+
+/**
+ * Makes a plan's waiting rounds, those that nobody has started and whose window has not ended, match these windows.
+ * A round that the desk reassigned keeps its people. A window that has already ended makes no round and changes none,
+ * so shortening a plan's window cannot turn an open round into a missed one.
+ */
+export async function scheduleRounds(
+    db: Db,
+    plan: RoundTemplate,
+    windows: readonly RoundWindow[],
+    now: number,
+): Promise<void> {
+    const nowDate = new Date(now)
+    const assignedBefore = await selectWaitingAssignees(db, plan.id, nowDate)
+    const existing = await selectExistingRounds(
+        db,
+        plan.id,
+        new Date(now - DAY),
+        new Date(now + DAY),
+    )
+    const wanted = windows.filter(
+        (window) => !overlapsPastRound(window, existing, now),
+    )
+    const kept = [...wanted, ...getOpenRoundsToKeep(wanted, existing, now)]
+    const withdrawn = await withdrawRoundsExcept(db, plan.id, kept, nowDate)
+    const unended = wanted.filter(({ windowEnd }) => windowEnd > now)
+    const written = await upsertRounds(db, plan, unended, nowDate)
+    if (withdrawn + written === 0) return
+
+    const userIds = [...new Set([...assignedBefore, ...plan.assigneeIds])]
+    await publish(
+        db,
+        {
+            orgId: plan.orgId,
+            desks: true,
+            userIds: userIds.length > MOST_TOLD_BY_ID ? 'everyone' : userIds,
+        },
+        { type: 'rounds.changed' },
+    )
+}
+
+export function reassignRound(
+    { db, clock }: Context,
+    operator: Member,
+    roundId: string,
+    assigneeIds: string[],
+): Promise<Round> {
+    const { orgId } = operator
+    return db.transaction().execute(async (trx) => {
+        const before = await lockAccessibleRound(trx, operator, roundId)
+        const isWaiting =
+            before.status === 'scheduled' &&
+            before.withdrawn_at === null &&
+            before.window_end.getTime() > clock.now()
+        if (!isWaiting) throw new HttpError(409, 'roundNotReassignable')
+        await requirePatrollers(trx, orgId, assigneeIds)
+
+        const addsSomeone = assigneeIds.some(
+            (id) => !before.assignee_ids.includes(id),
+        )
+        const locked = await loadLockedRound(
+            trx,
+            await updateRound(trx, roundId, {
+                assignee_ids: assigneeIds,
+                reassigned: true,
+                ...(addsSomeone && {
+                    assignee_added_at: new Date(clock.now()),
+                }),
+            }),
+        )
+        await publishRound(trx, locked)
+        const userIds = [...new Set([...before.assignee_ids, ...assigneeIds])]
+        await publish(
+            trx,
+            { orgId, desks: true, userIds },
+            { type: 'rounds.changed' },
+        )
+        return locked.round
+    })
+}

@@ -1,0 +1,152 @@
+import { type RoundWindow, WINDOW_MIN } from '@wardline/domain/plans/schemas'
+import type { RoundStatus } from '@wardline/domain/rounds/schemas'
+import { MINUTE } from '@wardline/domain/time/units'
+import {
+    type RawBuilder,
+    sql,
+    type UpdateQueryBuilder,
+    type UpdateResult,
+} from 'kysely'
+import type { Db } from '../db/database.ts'
+import { epochMs } from '../db/sql/json.ts'
+import type { Tables } from '../db/tables.ts'
+
+/** What a plan gives each of its rounds. */
+export interface RoundTemplate {
+    readonly id: string
+    readonly orgId: string
+    readonly siteId: string
+    readonly itineraryId: string
+    readonly assigneeIds: string[]
+}
+
+/** The bound on the start adds nothing, but lets the plan's own index skip its past. */
+function endsAfter(now: Date): RawBuilder<boolean> {
+    const earliestStart = new Date(now.getTime() - WINDOW_MIN.max * MINUTE)
+    return sql`window_end > ${now} and scheduled_start > ${earliestStart}`
+}
+
+export async function selectWaitingAssignees(
+    db: Db,
+    planId: string,
+    now: Date,
+): Promise<string[]> {
+    const rows = await db
+        .selectFrom('rounds')
+        .select('assignee_ids')
+        .distinct()
+        .where('plan_id', '=', planId)
+        .where('status', '=', 'scheduled')
+        .where(endsAfter(now))
+        .execute()
+    return rows.flatMap((row) => row.assignee_ids)
+}
+
+export interface ExistingRound extends RoundWindow {
+    readonly status: RoundStatus
+}
+
+/** The plan's rounds that are not withdrawn, latest first. */
+export function selectExistingRounds(
+    db: Db,
+    planId: string,
+    from: Date,
+    to: Date,
+): Promise<ExistingRound[]> {
+    return db
+        .selectFrom('rounds')
+        .select([
+            'status',
+            epochMs('scheduled_start').as('scheduledStart'),
+            epochMs('window_end').as('windowEnd'),
+        ])
+        .where('plan_id', '=', planId)
+        .where('withdrawn_at', 'is', null)
+        .where((eb) => eb.between('scheduled_start', from, to))
+        .orderBy('scheduled_start', 'desc')
+        .execute()
+}
+
+function withdrawQuery(
+    db: Db,
+    now: Date,
+): UpdateQueryBuilder<Tables, 'rounds', 'rounds', UpdateResult> {
+    return db
+        .updateTable('rounds')
+        .set((eb) => ({ withdrawn_at: now, version: eb('version', '+', 1) }))
+        .where('status', '=', 'scheduled')
+        .where('withdrawn_at', 'is', null)
+}
+
+export async function withdrawRoundsOf(
+    db: Db,
+    orgId: string,
+    now: Date,
+): Promise<void> {
+    await withdrawQuery(db, now).where('org_id', '=', orgId).execute()
+}
+
+/** Withdraws the plan's waiting rounds at any other start, and says how many. */
+export async function withdrawRoundsExcept(
+    db: Db,
+    planId: string,
+    windows: readonly RoundWindow[],
+    now: Date,
+): Promise<number> {
+    const starts = windows.map(({ scheduledStart }) => new Date(scheduledStart))
+    const { numUpdatedRows } = await withdrawQuery(db, now)
+        .where('plan_id', '=', planId)
+        .where(endsAfter(now))
+        .where(sql<boolean>`scheduled_start <> all(${starts}::timestamptz[])`)
+        .executeTakeFirstOrThrow()
+    return Number(numUpdatedRows)
+}
+
+/** Makes a round for each window, or brings the waiting or withdrawn one up to date, and says how many changed. */
+export async function upsertRounds(
+    db: Db,
+    plan: RoundTemplate,
+    windows: readonly RoundWindow[],
+    now: Date,
+): Promise<number> {
+    if (windows.length === 0) return 0
+    const { numInsertedOrUpdatedRows } = await db
+        .insertInto('rounds')
+        .values(
+            windows.map(({ scheduledStart, windowEnd }) => ({
+                org_id: plan.orgId,
+                site_id: plan.siteId,
+                plan_id: plan.id,
+                itinerary_id: plan.itineraryId,
+                scheduled_start: new Date(scheduledStart),
+                window_end: new Date(windowEnd),
+                assignee_ids: plan.assigneeIds,
+            })),
+        )
+        .onConflict((conflict) =>
+            conflict
+                .columns(['plan_id', 'scheduled_start'])
+                .doUpdateSet((eb) => ({
+                    itinerary_id: plan.itineraryId,
+                    window_end: eb.ref('excluded.window_end'),
+                    assignee_ids: sql`case when rounds.reassigned then rounds.assignee_ids else excluded.assignee_ids end`,
+                    assignee_added_at: sql`case when rounds.reassigned or excluded.assignee_ids <@ rounds.assignee_ids
+                        then rounds.assignee_added_at else ${now} end`,
+                    withdrawn_at: null,
+                    version: eb('rounds.version', '+', 1),
+                }))
+                .where('rounds.status', '=', 'scheduled')
+                .where((eb) =>
+                    eb.or([
+                        eb('rounds.withdrawn_at', 'is not', null),
+                        eb('rounds.window_end', '>', now).and(
+                            'rounds.itinerary_id',
+                            '<>',
+                            plan.itineraryId,
+                        ),
+                    ]),
+                ),
+        )
+        .executeTakeFirstOrThrow()
+    return Number(numInsertedOrUpdatedRows)
+}

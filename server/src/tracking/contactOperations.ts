@@ -1,0 +1,75 @@
+import { raiseAlert, resolveLostContact } from '../alerts/operations.ts'
+import type { Db } from '../db/database.ts'
+import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { RoundRow } from '../db/tables/rounds.ts'
+import type { Member } from '../db/tables/users.ts'
+import type { Context } from '../platform/context.ts'
+import { fireNext } from '../platform/sweeper.ts'
+import {
+    claimSilent,
+    deleteLivePosition,
+    markLost,
+    upsertContact,
+} from './queries.ts'
+
+/** A word from the phone that is walking this round, which the caller has locked. */
+export async function recordContact(
+    db: Db,
+    round: RoundRow,
+    from: Member,
+    now: number,
+): Promise<void> {
+    if (round.patroller_id !== from.id) return
+    if (round.status === 'in_progress')
+        await upsertContact(db, {
+            round_id: round.id,
+            org_id: round.org_id,
+            user_id: from.id,
+            last_contact_at: new Date(now),
+        })
+    await resolveLostContact(db, [round.id], now)
+}
+
+export async function restoreContact(
+    { db, clock }: Context,
+    roundIds: readonly string[],
+): Promise<void> {
+    if (roundIds.length === 0) return
+    await db.transaction().execute(async (trx) => {
+        await markLost(trx, roundIds, false)
+        await resolveLostContact(trx, roundIds, clock.now())
+    })
+}
+
+/** An alert for lost contact outlives its round: the window ending says nothing about the patroller. */
+export function stopTracking(db: Db, roundId: string): Promise<void> {
+    return deleteLivePosition(db, roundId)
+}
+
+export function reportSilentPhones(
+    { db }: Context,
+    now: number,
+    failed: FailedIds,
+): Promise<number> {
+    return fireNext(
+        db,
+        (trx) => claimSilent(trx, new Date(now), failed),
+        async (trx, phone) => {
+            const lastContactAt = phone.last_contact_at.getTime()
+            await markLost(trx, [phone.round_id], true)
+            await raiseAlert(
+                trx,
+                {
+                    orgId: phone.org_id,
+                    roundId: phone.round_id,
+                    patrollerId: phone.user_id,
+                    facts: { type: 'lost_contact', lastContactAt },
+                    onceKey: String(lastContactAt),
+                    raisedAt: phone.lostAt.getTime(),
+                    position: phone.position,
+                },
+                now,
+            )
+        },
+    )
+}

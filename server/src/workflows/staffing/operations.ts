@@ -1,0 +1,134 @@
+import type {
+    Colleague,
+    ColleagueChange,
+    Commitments,
+    Deactivation,
+} from '@wardline/domain/accounts/usersApi'
+import type { ProblemCode } from '@wardline/domain/api/problems'
+import { allowCutOff, isCutOffError } from '../../alerts/cutOffOperations.ts'
+import { countLiveEmergencies } from '../../alerts/operations.ts'
+import { removeAllPasskeys } from '../../auth/passkeyOperations.ts'
+import type { Db } from '../../db/database.ts'
+import { withStaffLock } from '../../organisations/operations.ts'
+import { listPlansRelyingOn } from '../../plans/operations.ts'
+import type { Context } from '../../platform/context.ts'
+import { HttpError } from '../../platform/httpError.ts'
+import { countLiveRounds } from '../../rounds/readOperations.ts'
+import { linkTokensToUser, revokeTokens } from '../../tokens/operations.ts'
+import { rethrowAddressTaken } from '../../users/invitationOperations.ts'
+import {
+    changeUser,
+    getColleague,
+    listColleagues,
+    publishAccountChange,
+} from '../../users/operations.ts'
+
+export interface UserRef {
+    readonly orgId: string
+    readonly userId: string
+}
+
+function withColleague(
+    pool: Db,
+    { orgId, userId }: UserRef,
+    change: (db: Db, before: Colleague) => Promise<void>,
+): Promise<Colleague> {
+    return withStaffLock(pool, orgId, async (db) => {
+        await change(db, await getColleague(db, orgId, userId))
+        return getColleague(db, orgId, userId)
+    })
+}
+
+function rethrowCutOff(
+    db: Db,
+    { orgId, userId }: UserRef,
+    code: ProblemCode,
+): (error: unknown) => Promise<never> {
+    return async (error) => {
+        if (!isCutOffError(error)) throw error
+        const { displayName: name } = await getColleague(db, orgId, userId)
+        throw new HttpError(409, code, { name })
+    }
+}
+
+async function requireAnotherAdmin(
+    db: Db,
+    orgId: string,
+    leaving: Colleague,
+): Promise<void> {
+    const admins = await listColleagues(db, orgId, {
+        role: 'admin',
+        active: true,
+    })
+    if (admins.every(({ id }) => id === leaving.id))
+        throw new HttpError(409, 'lastAdmin', { name: leaving.displayName })
+}
+
+export async function getCommitments(
+    db: Db,
+    target: UserRef,
+): Promise<Commitments> {
+    await getColleague(db, target.orgId, target.userId)
+    return {
+        liveRounds: await countLiveRounds(db, target),
+        liveEmergencies: await countLiveEmergencies(db, target),
+        plansLeftWithNobody: await listPlansRelyingOn(
+            db,
+            target.orgId,
+            target.userId,
+        ),
+    }
+}
+
+export function changeColleague(
+    pool: Db,
+    target: UserRef,
+    { displayName, phone, role }: ColleagueChange,
+): Promise<Colleague> {
+    return withColleague(pool, target, async (db, before) => {
+        if (role !== undefined && role !== before.role) {
+            await requireAnotherAdmin(db, target.orgId, before)
+            // Only a patroller's screens can finish a round or follow an SOS.
+            if (
+                before.role === 'patroller' &&
+                (await countLiveRounds(db, target)) > 0
+            )
+                throw new HttpError(409, 'roleWhileLive', {
+                    name: before.displayName,
+                })
+        }
+        await changeUser(db, target.userId, { displayName, phone, role })
+        await publishAccountChange(db, target.orgId, target.userId)
+    }).catch(rethrowCutOff(pool, target, 'roleWhileLive'))
+}
+
+export function deactivateColleague(
+    pool: Db,
+    target: UserRef,
+    { evenIfLive, evenInEmergency = evenIfLive }: Deactivation,
+): Promise<Colleague> {
+    return withColleague(pool, target, async (db, before) => {
+        await requireAnotherAdmin(db, target.orgId, before)
+        if (!evenIfLive && (await countLiveRounds(db, target)) > 0)
+            throw new HttpError(409, 'somethingLive', {
+                name: before.displayName,
+            })
+        if (evenInEmergency) await allowCutOff(db)
+        await changeUser(db, target.userId, { active: false })
+        await revokeTokens(db, { userId: target.userId })
+        // A lost phone must not get back in when its owner is reactivated.
+        await removeAllPasskeys(db, target.userId)
+    }).catch(rethrowCutOff(pool, target, 'somethingLive'))
+}
+
+export function reactivateColleague(
+    { db: pool, clock }: Context,
+    target: UserRef,
+): Promise<Colleague> {
+    return withColleague(pool, target, async (db, before) => {
+        await changeUser(db, target.userId, { active: true }).catch(
+            rethrowAddressTaken,
+        )
+        await linkTokensToUser(db, before, clock.now())
+    })
+}
