@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url'
 import type { TestServer } from './testServer.ts'
 
 const COMMAND = fileURLToPath(
-    new URL('../../server/src/vendor.ts', import.meta.url),
+    new URL('../server/src/vendor.ts', import.meta.url),
 )
 
 export interface CommandResult {
