@@ -12,12 +12,12 @@ interface RoundStatusChipProps {
 
 export function RoundStatusChip({ round }: RoundStatusChipProps): ReactNode {
     const { t } = useTranslation()
-    const standing = roundDisplayStatus(round)
+    const status = roundDisplayStatus(round)
     return (
         <View className="max-w-full flex-row flex-wrap gap-1">
             <StatusChip
-                {...ROUND_STATUS_STYLES[standing]}
-                label={t(`common.roundStatuses.${standing}`)}
+                {...ROUND_STATUS_STYLES[status]}
+                label={t(`common.roundStatuses.${status}`)}
             />
             {round.syncedLateAt !== null && (
                 <StatusChip
