@@ -4,6 +4,7 @@ import type { ComponentType, ReactNode } from 'react'
 import type { Devices } from './device/devices'
 import { createServices } from './services/services'
 import { AppProviders } from './AppProviders'
+import { CrashBoundary } from './CrashBoundary'
 
 /** Starts the app on these devices. An entry point may lay a component of its own over the screens. */
 export function startWardline(devices: Devices, Overlay?: ComponentType): void {
@@ -12,10 +13,12 @@ export function startWardline(devices: Devices, Overlay?: ComponentType): void {
 
     function Root(): ReactNode {
         return (
-            <AppProviders services={services}>
-                <ExpoRoot context={routes} />
-                {Overlay && <Overlay />}
-            </AppProviders>
+            <CrashBoundary>
+                <AppProviders services={services}>
+                    <ExpoRoot context={routes} />
+                    {Overlay && <Overlay />}
+                </AppProviders>
+            </CrashBoundary>
         )
     }
 

@@ -13,6 +13,7 @@ import {
 import type { z } from 'zod'
 import { formatProblem } from '../i18n/translator'
 import { ApiError } from '../services/apiError'
+import { useServices } from './ServicesContext'
 
 export interface Draft<Typed extends FieldValues, Parsed> {
     readonly form: UseFormReturn<Typed, unknown, Parsed>
@@ -26,11 +27,12 @@ export interface Draft<Typed extends FieldValues, Parsed> {
     readonly failure: string | null
 }
 
-/** A form on a `domain` schema, with its faults worded in the user's language. */
+/** A form on a `domain` schema, with its errors in the user's language. */
 export function useDraft<Typed extends FieldValues, Parsed>(
     schema: z.ZodType<Parsed, Typed>,
     defaultValues: DefaultValues<Typed>,
 ): Draft<Typed, Parsed> {
+    const { errorLog } = useServices()
     const [failure, setFailure] = useState<string | null>(null)
     const form = useForm<Typed, unknown, Parsed>({
         defaultValues,
@@ -43,6 +45,7 @@ export function useDraft<Typed extends FieldValues, Parsed>(
     })
 
     function showError(error: unknown): void {
+        errorLog.record('form', error)
         const fieldErrors = Object.entries(
             error instanceof ApiError ? error.fields : {},
         ) as [Path<Typed>, string][]

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createBrowserAlarm } from './alarm/browserAlarm'
 import { expoCamera } from './camera/expoCamera'
 import type { Devices } from './devices'
+import { browserDiagnostics } from './diagnostics/browserDiagnostics'
 import { browserSystem } from './system/browserSystem'
 import { createBrowserLocator } from './locator/browserLocator'
 import { createNetwork } from './network/createNetwork'
@@ -18,6 +19,7 @@ export function createBrowserDevices(serverUrl = location.origin): Devices {
         alarm: createBrowserAlarm(),
         camera: expoCamera,
         clock: Date,
+        diagnostics: browserDiagnostics,
         system: browserSystem,
         locator: createBrowserLocator(),
         network: createNetwork(serverUrl),

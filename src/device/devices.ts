@@ -2,13 +2,14 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import type { Clock } from '@wardline/domain/time/units'
 import type { Alarm } from './alarm/alarm'
 import type { Camera } from './camera/camera'
+import type { Diagnostics } from './diagnostics/diagnostics'
 import type { System } from './system/system'
 import type { Locator } from './locator/locator'
 import type { Network } from './network/network'
 import type { Passkeys } from './passkeys/passkeys'
 import type { PhotoFiles } from './photoFiles/photoFiles'
 import type { FileSharer } from './fileSharer/fileSharer'
-import type { PushGateway, PushLink } from './push/pushGateway'
+import type { PushGateway, PushSocket } from './push/pushGateway'
 import type { TagReader } from './tagReader/tagReader'
 import type { TokenStore } from './tokenStore/tokenStore'
 import type { WebBuild } from './webBuild/webBuild'
@@ -24,13 +25,14 @@ export interface Devices {
     readonly camera: Camera
     /** The device's own clock, right or wrong. */
     readonly clock: Clock
+    readonly diagnostics: Diagnostics
     readonly system: System
     readonly locator: Locator
     readonly network: Network
     readonly passkeys: Passkeys
     readonly photoFiles: PhotoFiles
     readonly fileSharer: FileSharer
-    readonly createPushGateway: (link: PushLink) => PushGateway
+    readonly createPushGateway: (socket: PushSocket) => PushGateway
     readonly storage: KeyValueStorage
     readonly tagReader: TagReader
     readonly tokenStore: TokenStore

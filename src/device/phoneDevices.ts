@@ -3,6 +3,7 @@ import { createPhoneAlarm } from './alarm/phoneAlarm'
 import { appSettings } from './appSettings'
 import { expoCamera } from './camera/expoCamera'
 import type { Devices } from './devices'
+import { phoneDiagnostics } from './diagnostics/phoneDiagnostics'
 import { phoneSystem } from './system/phoneSystem'
 import { phoneLocator } from './locator/phoneLocator'
 import { createNetwork } from './network/createNetwork'
@@ -24,6 +25,7 @@ export function createPhoneDevices(): Devices {
         alarm: createPhoneAlarm(),
         camera: expoCamera,
         clock: Date,
+        diagnostics: phoneDiagnostics,
         system: phoneSystem,
         locator: phoneLocator,
         network: createNetwork(serverUrl),

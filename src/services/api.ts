@@ -19,12 +19,13 @@ import type { ConnectivityStore } from '../stores/connectivityStore'
 import type { SessionStore } from '../stores/sessionStore'
 import type { UpdateStore } from '../stores/updateStore'
 import { ApiError } from './apiError'
+import type { ErrorLog } from './errorLog/errorLog'
 import type { ServerClock } from './serverClock'
 
 const DEFAULT_TIMEOUT = 15 * SECOND
 const PHOTO_TIMEOUT = { min: MINUTE, max: 8 * MINUTE }
 
-/** Rejects with an `ApiFailure`, and with nothing else. */
+/** Rejects with an `ApiError`, and with nothing else. Every failure goes to the error log. */
 export type ApiCall = <E extends Endpoint>(
     endpoint: E,
     ...call: CallArguments<E>
@@ -42,6 +43,7 @@ interface ApiDeps {
     readonly sessionStore: SessionStore
     readonly connectivity: ConnectivityStore
     readonly updates: UpdateStore
+    readonly errorLog: ErrorLog
 }
 
 function isPhotoDownload(endpoint: Endpoint): boolean {
@@ -62,6 +64,7 @@ export function createApi({
     sessionStore,
     connectivity,
     updates,
+    errorLog,
 }: ApiDeps): Api {
     const http = axios.create({
         baseURL: devices.network.serverUrl,
@@ -139,47 +142,56 @@ export function createApi({
         })
     }
 
+    async function request(
+        endpoint: Endpoint,
+        parts: CallParts,
+        timeout?: number,
+    ): Promise<unknown> {
+        const token =
+            endpoint.access === 'public' ? null : sessionStore.getState().token
+        const sentAt = devices.clock.now()
+        let cause: unknown
+        const reply = await send(endpoint, parts, token, timeout).catch(
+            (error: unknown) => {
+                cause = error
+                return null
+            },
+        )
+        const serverTime = Number(reply?.headers[SERVER_TIME_HEADER])
+        // A Wi-Fi sign-in page answers 200 too.
+        const isFromServer = reply !== null && Number.isFinite(serverTime)
+        adjustPhotoTimeout(endpoint, devices.clock.now() - sentAt, isFromServer)
+        connectivity.setState({ reachable: isFromServer })
+        if (!isFromServer) throw new ApiError(null, undefined, cause)
+
+        // A photo may come from the HTTP cache, with the time at which it was first sent.
+        if (!isPhotoDownload(endpoint)) clock.sync(serverTime)
+        if (
+            reply.status === 401 &&
+            token !== null &&
+            token === sessionStore.getState().token
+        )
+            sessionStore.setState({ expired: true })
+        if (reply.status >= 300)
+            throw new ApiError(
+                reply.status,
+                errorReply.safeParse(reply.data).data,
+            )
+        return parseReply(endpoint, reply)
+    }
+
     function withTimeout(timeout?: number): ApiCall {
         return async <E extends Endpoint>(
             endpoint: E,
             ...[call]: CallArguments<E>
         ) => {
-            const token =
-                endpoint.access === 'public'
-                    ? null
-                    : sessionStore.getState().token
-            const sentAt = devices.clock.now()
-            const reply = await send(
-                endpoint,
-                (call ?? {}) as CallParts,
-                token,
-                timeout,
-            ).catch(() => null)
-            const serverTime = Number(reply?.headers[SERVER_TIME_HEADER])
-            // A Wi-Fi sign-in page answers 200 too.
-            const isFromServer = reply !== null && Number.isFinite(serverTime)
-            adjustPhotoTimeout(
-                endpoint,
-                devices.clock.now() - sentAt,
-                isFromServer,
-            )
-            connectivity.setState({ reachable: isFromServer })
-            if (!isFromServer) throw new ApiError(null)
-
-            // A photo may come from the HTTP cache, with the time at which it was first sent.
-            if (!isPhotoDownload(endpoint)) clock.sync(serverTime)
-            if (
-                reply.status === 401 &&
-                token !== null &&
-                token === sessionStore.getState().token
-            )
-                sessionStore.setState({ expired: true })
-            if (reply.status >= 300)
-                throw new ApiError(
-                    reply.status,
-                    errorReply.safeParse(reply.data).data,
-                )
-            return parseReply(endpoint, reply) as ReplyOf<E>
+            try {
+                const parts = (call ?? {}) as CallParts
+                return (await request(endpoint, parts, timeout)) as ReplyOf<E>
+            } catch (error) {
+                errorLog.recordRequest(endpoint, error)
+                throw error
+            }
         }
     }
 

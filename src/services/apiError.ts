@@ -5,14 +5,17 @@ const RETRYABLE_STATUSES = new Set([408, 429])
 
 /** A call that did not succeed. Its message is ready to be shown. */
 export class ApiError extends Error {
+    override readonly name = 'ApiError'
     /** Null where no reply of ours came. */
     readonly status: number | null
     readonly code: string
     readonly fields: Record<string, string>
 
-    constructor(status: number | null, reply?: ErrorReply) {
+    constructor(status: number | null, reply?: ErrorReply, cause?: unknown) {
         const fallbackCode = status === null ? 'unreachable' : 'serverFault'
-        super(reply?.error.message ?? formatProblem({ code: fallbackCode }))
+        super(reply?.error.message ?? formatProblem({ code: fallbackCode }), {
+            cause,
+        })
         this.status = status
         this.code = reply?.error.code ?? fallbackCode
         this.fields = reply?.error.fields ?? {}
@@ -26,4 +29,10 @@ export class ApiError extends Error {
             RETRYABLE_STATUSES.has(this.status)
         )
     }
+}
+
+/** A `catch` callback for a call whose failure needs no handling. The API client has already logged it. */
+export function ignoreApiError(error: unknown): null {
+    if (error instanceof ApiError) return null
+    throw error
 }

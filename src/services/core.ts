@@ -7,6 +7,7 @@ import { createSessionStore } from '../stores/sessionStore'
 import { createToastStore, type ToastStore } from '../stores/toastStore'
 import { createUpdateStore, type UpdateStore } from '../stores/updateStore'
 import { type Api, createApi } from './api'
+import { createErrorLog, type ErrorLog } from './errorLog/errorLog'
 import { createLanguageSetting, type LanguageSetting } from './language'
 import { createQueries, type Queries } from './queries'
 import { createServerClock, type ServerClock } from './serverClock'
@@ -15,6 +16,7 @@ import { createSession, type Session } from './session'
 /** What every other service is built on. */
 export interface Core {
     readonly devices: Devices
+    readonly errorLog: ErrorLog
     readonly clock: ServerClock
     readonly connectivity: ConnectivityStore
     readonly updates: UpdateStore
@@ -27,7 +29,8 @@ export interface Core {
 }
 
 export function createCore(devices: Devices): Core {
-    const clock = createServerClock(devices)
+    const errorLog = createErrorLog(devices)
+    const clock = createServerClock(devices, errorLog)
     const connectivity = createConnectivityStore()
     const sessionStore = createSessionStore()
     const toasts = createToastStore()
@@ -38,20 +41,33 @@ export function createCore(devices: Devices): Core {
         sessionStore,
         connectivity,
         updates,
+        errorLog,
     })
-    const session = createSession(sessionStore, api, connectivity, devices)
+    const session = createSession({
+        store: sessionStore,
+        api,
+        connectivity,
+        devices,
+        errorLog,
+    })
     devices.network.watch((connected) => {
         connectivity.setState({ connected })
     })
     return {
         devices,
+        errorLog,
         clock,
         connectivity,
         updates,
         api,
         session,
-        language: createLanguageSetting(devices.storage, session, connectivity),
-        queries: createQueries(api, sessionStore, devices.storage),
+        language: createLanguageSetting(
+            devices.storage,
+            session,
+            connectivity,
+            errorLog,
+        ),
+        queries: createQueries(api, devices.storage, errorLog),
         toasts,
         toast: toasts.getState().show,
     }

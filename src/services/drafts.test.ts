@@ -1,12 +1,12 @@
 import { expect, jest, test } from '@jest/globals'
 import * as fc from 'fast-check'
-import { createMemoryStorage } from '../test/testDevices'
+import { createMemoryStorage, createTestErrorLog } from '../test/testDevices'
 import { createDrafts, draftKey } from './drafts'
 
 const KEY = draftKey('tomas', 'note.1')
 
 async function started(storage = createMemoryStorage()) {
-    const drafts = createDrafts(storage)
+    const drafts = createDrafts(storage, createTestErrorLog())
     await drafts.restore()
     return drafts
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto'
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { KeyValueStorage } from '../device/devices'
+import type { ErrorLog } from './errorLog/errorLog'
 import { parseJson, readByPrefix } from './storage'
 
 export const DRAFT_KEY_PREFIX = 'wardline.draft.'
@@ -34,7 +35,10 @@ export interface Drafts {
     readonly restore: () => Promise<void>
 }
 
-export function createDrafts(storage: KeyValueStorage): Drafts {
+export function createDrafts(
+    storage: KeyValueStorage,
+    errorLog: ErrorLog,
+): Drafts {
     const store: Drafts['store'] = createStore(() => ({}))
 
     function put(key: string, change: Partial<StoredDraft>): void {
@@ -51,7 +55,7 @@ export function createDrafts(storage: KeyValueStorage): Drafts {
                 ? storage.removeItem(key)
                 : storage.setItem(key, JSON.stringify(draft))
         // A full device must not stop anyone typing. The draft then lasts until the app closes.
-        storing.catch(() => undefined)
+        storing.catch(errorLog.catchAs('draft.write'))
     }
 
     return {
@@ -73,10 +77,14 @@ export function createDrafts(storage: KeyValueStorage): Drafts {
         },
         restore: async () => {
             const rows = await readByPrefix(storage, DRAFT_KEY_PREFIX).catch(
-                () => [],
+                errorLog.catchAs('draft.read'),
             )
-            for (const row of rows) {
-                const draft = parseJson(storedDraft, row)
+            for (const row of rows ?? []) {
+                const draft = parseJson(
+                    storedDraft,
+                    row,
+                    errorLog.catchAs('draft.parse'),
+                )
                 if (draft) store.setState({ [draft.key]: draft })
             }
         },

@@ -8,6 +8,9 @@ import {
     type ConnectivityStore,
 } from '../stores/connectivityStore'
 import { getUser } from '../stores/sessionStore'
+import { ignoreApiError } from './apiError'
+import type { Dispose } from './dispose'
+import type { ErrorLog } from './errorLog/errorLog'
 import { setPageLanguage } from './pageLanguage'
 import type { Session } from './session'
 
@@ -18,6 +21,7 @@ export type LanguageChoice = Language | 'device'
 export interface LanguageSetting {
     readonly store: StoreApi<{ readonly choice: LanguageChoice }>
     readonly restore: () => Promise<void>
+    readonly start: () => Dispose
     readonly choose: (choice: LanguageChoice) => Promise<void>
 }
 
@@ -26,6 +30,7 @@ export function createLanguageSetting(
     storage: KeyValueStorage,
     session: Session,
     connectivity: ConnectivityStore,
+    errorLog: ErrorLog,
 ): LanguageSetting {
     const store: LanguageSetting['store'] = createStore(() => ({
         choice: 'device',
@@ -51,34 +56,34 @@ export function createLanguageSetting(
             if (!user || user.language === getLanguage()) return
             await session
                 .changeProfile({ language: getLanguage() })
-                .catch(() => {
+                .catch((error: unknown) => {
+                    ignoreApiError(error)
                     isUnsynced = true
                 })
         })
     }
 
-    // Not at each change of the account: two devices in different languages would correct each other for ever.
-    session.store.subscribe((now, before) => {
-        if (
-            now.token !== before.token ||
-            getUser(now)?.id !== getUser(before)?.id
-        )
-            syncToServer()
-    })
-    onReconnect(connectivity, () => {
-        if (isUnsynced) syncToServer()
-    })
-
     return {
         store,
+        // Only at sign-in. At each change of the account, two devices in different languages would overwrite each other for ever.
+        start: () => {
+            syncToServer()
+            return onReconnect(connectivity, () => {
+                if (isUnsynced) syncToServer()
+            })
+        },
         restore: async () => {
-            const stored = await storage.getItem(KEY).catch(() => null)
+            const stored = await storage
+                .getItem(KEY)
+                .catch(errorLog.catchAs('language.read'))
             await apply(language.safeParse(stored).data ?? 'device')
         },
         choose: async (choice) => {
             await apply(choice)
             syncToServer()
-            await storage.setItem(KEY, choice).catch(() => undefined)
+            await storage
+                .setItem(KEY, choice)
+                .catch(errorLog.catchAs('language.write'))
         },
     }
 }

@@ -1,6 +1,6 @@
 import { SECOND } from '@wardline/domain/time/units'
 import { getEmergencies } from '../stores/liveStore'
-import { hasDeskRole } from './live/duty'
+import { hasDeskRole } from '../stores/sessionStore'
 import type { Services } from './services'
 
 // Shorter than the hold that sends an SOS, which must find the phone silent.
@@ -11,10 +11,11 @@ export type TestOutcome = 'arrived' | 'lost' | 'heldBack'
 /** Sends a test through the push gateway, and plays the real alarm for a moment when it comes back. */
 export async function testNotifications({
     devices: { alarm },
+    errorLog,
     push,
     session,
     live,
-    desk,
+    emergencyAlarm,
     unsentWork,
 }: Services): Promise<TestOutcome> {
     const mayBeHiding = (): boolean =>
@@ -27,14 +28,15 @@ export async function testNotifications({
     void alarm.unblock()
     try {
         await push.sendTest()
-    } catch {
+    } catch (error) {
+        errorLog.record('push.send', error)
         return 'lost'
     }
     if (mayBeHiding()) return 'heldBack'
 
     alarm.ring()
     setTimeout(() => {
-        if (!desk.isRinging()) alarm.silence()
+        if (!emergencyAlarm.isRinging()) alarm.silence()
     }, RING_DURATION)
     return 'arrived'
 }

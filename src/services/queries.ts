@@ -1,5 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { QueryClient, type QueryKey } from '@tanstack/react-query'
+import {
+    MutationCache,
+    QueryCache,
+    QueryClient,
+    type QueryKey,
+} from '@tanstack/react-query'
 import { persistQueryClient } from '@tanstack/react-query-persist-client'
 import type {
     CallArguments,
@@ -10,8 +15,9 @@ import { messagesApi } from '@wardline/domain/messages/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { DAY } from '@wardline/domain/time/units'
 import type { KeyValueStorage } from '../device/devices'
-import { type SessionStore, getUser } from '../stores/sessionStore'
 import type { Api } from './api'
+import type { Dispose } from './dispose'
+import type { ErrorLog } from './errorLog/errorLog'
 
 /** What a patroller needs when the app opens with no connection. */
 const PERSISTED_PATHS: readonly unknown[] = [
@@ -34,18 +40,24 @@ export interface Queries {
         endpoint: E,
         ...call: CallArguments<E>
     ) => QueryOptions<ReplyOf<E>>
-    /** Reads again all that is on screen from these endpoints. */
+    /** Refetches the active queries of these endpoints. */
     readonly refresh: (...endpoints: Endpoint[]) => Promise<void>
-    /** Settles once the signed-in user's kept reads are back in the cache. */
+    /** Restores this user's offline queries, and stores them as they change. */
+    readonly persist: (userId: string) => Dispose
+    /** Settles once the persisted queries are back in the cache. */
     readonly restored: () => Promise<void>
 }
 
 export function createQueries(
     api: Api,
-    sessionStore: SessionStore,
     storage: KeyValueStorage,
+    errorLog: ErrorLog,
 ): Queries {
     const client = new QueryClient({
+        queryCache: new QueryCache({ onError: errorLog.catchAs('query') }),
+        mutationCache: new MutationCache({
+            onError: errorLog.catchAs('mutation'),
+        }),
         defaultOptions: {
             queries: { networkMode: 'always', retry: false },
             mutations: { networkMode: 'always' },
@@ -54,23 +66,26 @@ export function createQueries(
     for (const path of PERSISTED_PATHS)
         client.setQueryDefaults([path], { gcTime: Infinity })
 
-    let stopKeeping: (() => void) | undefined
     let restoring = Promise.resolve()
 
-    function keepFor(userId: string): void {
+    function persist(userId: string): Dispose {
         const persister = createAsyncStoragePersister({
             storage,
             key: `wardline.reads.${userId}`,
             throttleTime: 200,
+            // The only place where the library reports a failed write. Returning nothing ends its retries.
+            retry: ({ error }): undefined => {
+                errorLog.record('queryCache.write', error)
+            },
         })
         const [stop, restored] = persistQueryClient({
             queryClient: client,
             persister: {
                 ...persister,
-                // After a restore that fails, the library would keep nothing more.
+                // After a restore that fails, the library would stop persisting.
                 restoreClient: () =>
                     Promise.resolve(persister.restoreClient()).catch(
-                        () => undefined,
+                        errorLog.catchAs('queryCache.read'),
                     ),
             },
             maxAge: Infinity,
@@ -80,25 +95,13 @@ export function createQueries(
                     state.dataUpdatedAt > Date.now() - MAX_PERSISTED_AGE,
             },
         })
-        stopKeeping = stop
-        restoring = restored.catch(() => undefined)
+        restoring = restored.catch(errorLog.catchAs('queryCache.parse'))
+        return stop
     }
-
-    // Phones are shared, so nothing that one user read is left for the next.
-    sessionStore.subscribe((now, before) => {
-        const user = getUser(now)
-        if (
-            user?.id === getUser(before)?.id &&
-            user?.role === getUser(before)?.role
-        )
-            return
-        stopKeeping?.()
-        client.clear()
-        if (user?.role === 'patroller') keepFor(user.id)
-    })
 
     return {
         client,
+        persist,
         getOptions: (endpoint, ...call) => ({
             queryKey: [endpoint.path, call[0] ?? {}],
             queryFn: () => api.call(endpoint, ...call),

@@ -1,6 +1,7 @@
 import type { Devices } from '../device/devices'
 import { type Core, createCore } from './core'
 import { createDrafts, type Drafts } from './drafts'
+import { runServicesForSession } from './lifecycle'
 import {
     createPatrollerServices,
     type PatrollerServices,
@@ -19,18 +20,16 @@ export type Services = Core &
 export function createServices(devices: Devices): Services {
     const core = createCore(devices)
     const live = createLiveServices(core)
-    const field = createPatrollerServices({ ...core, ...live })
-    const drafts = createDrafts(devices.storage)
+    const patroller = createPatrollerServices({ ...core, ...live })
+    const drafts = createDrafts(devices.storage, core.errorLog)
+    const services = { ...core, ...live, ...patroller, drafts }
+    runServicesForSession(services)
 
     async function restore(): Promise<void> {
         await Promise.all([core.clock.restore(), core.language.restore()])
         await core.session.restore()
-        await Promise.all([
-            core.queries.restored(),
-            field.fieldRestored(),
-            drafts.restore(),
-        ])
+        await Promise.all([patroller.sync.restore(), drafts.restore()])
     }
 
-    return { ...core, ...live, ...field, drafts, ready: restore() }
+    return { ...services, ready: restore() }
 }

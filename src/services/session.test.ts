@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { OK_REPLY } from '@wardline/domain/api/fields'
 import { SECOND } from '@wardline/domain/time/units'
 import { createSimulatedPhone } from '../../dev/app/phone/simulatedPhone'
 import { translator } from '../i18n/translator'
@@ -19,10 +20,12 @@ async function signedIn() {
         ...account.membership?.user,
         ...body,
     }))
+    server.on(signInApi.signOut, OK_REPLY)
     const phone = createSimulatedPhone()
     const core = createCore(createTestDevices(server.network, phone))
     await core.language.restore()
     await core.session.signIn({ token: 'token', account })
+    core.language.start()
     const languagesSent = async () => {
         await jest.advanceTimersByTimeAsync(0)
         return server.callsTo(usersApi.changeProfile).map(({ body }) => body)

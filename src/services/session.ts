@@ -18,6 +18,8 @@ import {
 } from '../stores/connectivityStore'
 import { type SessionStore, SIGNED_OUT } from '../stores/sessionStore'
 import type { Api } from './api'
+import { ignoreApiError } from './apiError'
+import type { ErrorLog } from './errorLog/errorLog'
 import { parseJson } from './storage'
 
 const MIN_RETRY_DELAY = SECOND / 2
@@ -30,11 +32,19 @@ export interface Session {
     readonly restore: () => Promise<void>
     /** Whether there may be a sign-in that has yet to come back. */
     readonly isRestoring: () => boolean
-    readonly signIn: (admission: SignInResult) => Promise<void>
+    readonly signIn: (result: SignInResult) => Promise<void>
     /** Reads the account again. With no connection, the one that is known stays. */
     readonly refresh: () => Promise<void>
     readonly changeProfile: (change: ProfileChange) => Promise<void>
     readonly signOut: () => Promise<void>
+}
+
+interface SessionDeps {
+    readonly store: SessionStore
+    readonly api: Api
+    readonly connectivity: ConnectivityStore
+    readonly devices: Devices
+    readonly errorLog: ErrorLog
 }
 
 // Named after the start of its token, so that a stored account can never be paired with someone else's.
@@ -46,24 +56,25 @@ function sleep(milliseconds: number): Promise<void> {
     return new Promise((resolve) => setTimeout(resolve, milliseconds))
 }
 
-export function createSession(
-    store: SessionStore,
-    api: Api,
-    connectivity: ConnectivityStore,
-    { tokenStore, storage, system }: Devices,
-): Session {
+export function createSession({
+    store,
+    api,
+    connectivity,
+    devices: { tokenStore, storage, system },
+    errorLog,
+}: SessionDeps): Session {
     // This copy only serves a start with no connection, so a full disk must not keep anyone from signing in.
     function saveAccount(token: string, account: Account): Promise<void> {
         return storage
             .setItem(getAccountKey(token), JSON.stringify(account))
-            .catch(() => undefined)
+            .catch(errorLog.catchAs('account.write'))
     }
 
     async function removeAccount(token: string | null): Promise<void> {
         if (token !== null)
             await storage
                 .removeItem(getAccountKey(token))
-                .catch(() => undefined)
+                .catch(errorLog.catchAs('account.remove'))
     }
 
     let isRestoring = false
@@ -91,19 +102,25 @@ export function createSession(
     }
 
     function refresh(): Promise<void> {
-        return updateAccount(() => api.call(signInApi.me).catch(() => null))
+        return updateAccount(() => api.call(signInApi.me).catch(ignoreApiError))
     }
 
     async function resume(): Promise<void> {
         // A keychain that is locked or busy is not a sign-out.
-        const token = await tokenStore.read().catch(() => undefined)
+        const token = await tokenStore
+            .read()
+            .catch(errorLog.catchAs('token.read'))
         if (token === null) isRestoring = false
         if (!token) return
         const row = await storage
             .getItem(getAccountKey(token))
-            .catch(() => null)
+            .catch(errorLog.catchAs('account.read'))
         if (!isRestoring) return
-        const account = parseJson(accountSchema, row)
+        const account = parseJson(
+            accountSchema,
+            row,
+            errorLog.catchAs('account.parse'),
+        )
         store.setState({ token, account })
         const refreshing = refresh()
         if (!account) await refreshing
@@ -149,9 +166,10 @@ export function createSession(
             await saveAccount(token, account)
             try {
                 await tokenStore.write(token)
-            } catch {
+            } catch (error) {
+                errorLog.record('token.write', error)
                 // This sign-in lasts while the app runs, and a restart must not bring back the one before it.
-                await tokenStore.clear().catch(() => undefined)
+                await tokenStore.clear().catch(errorLog.catchAs('token.remove'))
             }
             store.setState({ token, account, expired: false })
         },
@@ -165,9 +183,9 @@ export function createSession(
             }),
         signOut: async () => {
             const { token } = store.getState()
-            await tokenStore.clear().catch(() => undefined)
-            // Nothing is awaited between these two, or the closing socket would pass for a lost sign-in.
-            api.call(signInApi.signOut).catch(() => undefined)
+            await tokenStore.clear().catch(errorLog.catchAs('token.remove'))
+            // Nothing is awaited between these two, or the closing socket would pass for an expired session.
+            api.call(signInApi.signOut).catch(ignoreApiError)
             store.setState(SIGNED_OUT)
             await removeAccount(token)
         },

@@ -1,4 +1,5 @@
 import type { Account, User } from '@wardline/domain/accounts/schemas'
+import { ROLES_WITH_ACCESS } from '@wardline/domain/api/endpoint'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 export interface SessionState {
@@ -22,4 +23,14 @@ export function createSessionStore(): SessionStore {
 
 export function getUser({ account }: SessionState): User | null {
     return account?.membership?.user ?? null
+}
+
+export function getPatrollerId(session: SessionState): string | null {
+    const user = getUser(session)
+    return user?.role === 'patroller' ? user.id : null
+}
+
+export function hasDeskRole(session: SessionState): boolean {
+    const user = getUser(session)
+    return user !== null && ROLES_WITH_ACCESS.desk.includes(user.role)
 }

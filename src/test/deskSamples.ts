@@ -7,8 +7,7 @@ import type { Named } from '@wardline/domain/api/fields'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { createSimulatedPhone } from '../../dev/app/phone/simulatedPhone'
 import type { Devices } from '../device/devices'
-import { createCore } from '../services/core'
-import { createLiveServices } from '../services/live/liveServices'
+import { createServices } from '../services/services'
 import { NIGHT, sampleAccount, sampleAlert } from './samples'
 import { createScriptedNetwork } from './scriptedNetwork'
 import { createTestDevices } from './testDevices'
@@ -45,7 +44,7 @@ export function wrongTagAlert(changes: Partial<Alert> = {}): Alert {
     })
 }
 
-/** The live services alone, signed in and with their socket open, on a fake clock. */
+/** The services with no screens, signed in and with their socket open, on a fake clock. */
 export async function startLive(
     role: Role,
     given: { user?: Partial<User>; devices?: Partial<Devices> } = {},
@@ -58,20 +57,18 @@ export async function startLive(
     server.on(alertsApi.current, { alerts: [] })
     server.on(roundsApi.board, { rounds: [], positions: [] })
     const phone = createSimulatedPhone()
-    const core = createCore({
+    const services = createServices({
         ...createTestDevices(server.network, phone),
         ...given.devices,
     })
-    const services = createLiveServices(core)
-    await core.session.signIn({ token: 'the-token', account })
+    await services.session.signIn({ token: 'the-token', account })
     await jest.advanceTimersByTimeAsync(0)
 
     return {
-        ...core,
         ...services,
         server,
         phone,
-        alarm: core.devices.alarm,
+        alarm: services.devices.alarm,
         snapshot: (...alerts: Alert[]) =>
             server.emit({ type: 'snapshot', now: Date.now(), alerts }),
         publish: (alert: Alert) =>

@@ -11,6 +11,7 @@ import type { ViewfinderProps } from '../device/camera/camera'
 import type { Devices } from '../device/devices'
 import type { Network } from '../device/network/network'
 import { createSocketPushGateway } from '../device/push/socketPushGateway'
+import { createErrorLog } from '../services/errorLog/errorLog'
 
 export const TINY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)
 
@@ -39,6 +40,10 @@ export function createMemoryStorage(
     }
 }
 
+function createTestDiagnostics(): Devices['diagnostics'] {
+    return { appVersion: '1.2.3', platform: 'Test phone', onError: jest.fn() }
+}
+
 /** Devices that keep everything in memory. Handing the same ones to new services is an app restart. */
 export function createTestDevices(
     network: Network,
@@ -64,6 +69,7 @@ export function createTestDevices(
         },
         camera: { askPermission: async () => true, Viewfinder },
         clock: { now: () => getPhoneTime(phone) },
+        diagnostics: createTestDiagnostics(),
         system: {
             haptic: jest.fn(),
             dial: done(),
@@ -92,7 +98,7 @@ export function createTestDevices(
             },
             names: async () => [...files.keys()],
         },
-        fileSharer: { sharePdf: done(), shareCsv: done() },
+        fileSharer: { sharePdf: done(), shareCsv: done(), shareText: done() },
         createPushGateway: createSocketPushGateway,
         storage: createMemoryStorage(),
         tagReader: simulatedTagReader(phone),
@@ -106,4 +112,12 @@ export function createTestDevices(
             },
         },
     }
+}
+
+export function createTestErrorLog(storage = createMemoryStorage()) {
+    return createErrorLog({
+        storage,
+        clock: Date,
+        diagnostics: createTestDiagnostics(),
+    })
 }

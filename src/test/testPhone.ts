@@ -13,7 +13,6 @@ import {
 import { createHttpAdapter } from '../../testing/httpAdapter'
 import type { Network } from '../device/network/network'
 import { applyOutboxToRounds } from '../services/patroller/optimisticRounds'
-import { createTodaysRounds } from '../services/patroller/todaysRounds'
 import { createServices } from '../services/services'
 import { NIGHT, PEOPLE, sampleAccount, sampleRound } from './samples'
 import { createMemoryStorage, createTestDevices } from './testDevices'
@@ -67,6 +66,7 @@ export async function startTestPhone({
     }
     const state = {
         diskFull: false,
+        diskHangs: false,
         awake: 0,
         inBackground: false,
         writes: [] as [key: string, value: string][],
@@ -104,6 +104,8 @@ export async function startTestPhone({
                         if (!own.isKilled && state.killBefore?.(name, given[0]))
                             kill()
                         if (own.isKilled) return NEVER
+                        if (state.diskHangs && name.endsWith('Item'))
+                            return NEVER
                         if (state.diskFull && /setItem|save/.test(name))
                             throw new Error('No space left on device')
                         if (name === 'setItem') state.writes.push(given)
@@ -170,7 +172,7 @@ export async function startTestPhone({
         /** The round as the screens would show it. */
         shown: () =>
             applyOutboxToRounds(
-                createTodaysRounds(testPhone.app.queries).rounds(),
+                testPhone.app.todaysRounds.get(),
                 testPhone.outbox(),
                 PEOPLE.patroller,
             )[0],

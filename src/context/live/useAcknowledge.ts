@@ -11,7 +11,7 @@ interface AcknowledgeAction {
 
 export function useAcknowledge(alert: Alert): AcknowledgeAction {
     const { t } = useTranslation()
-    const { desk, toast } = useServices()
+    const { alertActions, toast } = useServices()
     const [busy, setBusy] = useState(false)
 
     function showError(error: unknown): void {
@@ -28,7 +28,7 @@ export function useAcknowledge(alert: Alert): AcknowledgeAction {
         busy,
         acknowledge: () => {
             setBusy(true)
-            void desk
+            void alertActions
                 .acknowledge(alert)
                 .catch(showError)
                 .finally(() => {

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla'
 import alarmSound from '../../../assets/sounds/alarm.wav'
 import chimeSound from '../../../assets/sounds/chime.wav'
 import warningSound from '../../../assets/sounds/warning.wav'
+import { reportDeviceError } from '../diagnostics/deviceErrors'
 import { vibrateBrowser } from '../system/vibrateBrowser'
 import { type Alarm, VIBRATION } from './alarm'
 import {
@@ -12,6 +13,14 @@ import {
 
 function vibrate(): void {
     vibrateBrowser(VIBRATION.on)
+}
+
+function reportPlayError(error: unknown): void {
+    // Probing for autoplay causes both of these, and the desk shows when sound is blocked.
+    const isExpected =
+        error instanceof Error &&
+        ['NotAllowedError', 'AbortError'].includes(error.name)
+    if (!isExpected) reportDeviceError('alarm.play', error)
 }
 
 /** The audio element does the looping, because a hidden tab's timers can sleep for a minute. */
@@ -27,7 +36,7 @@ export function createBrowserAlarm(): Alarm {
     function play(sound: HTMLAudioElement): void {
         // An element whose download failed stays dead until it is loaded again.
         if (sound.error) sound.load()
-        sound.play().catch(() => undefined)
+        sound.play().catch(reportPlayError)
         // A browser that refuses leaves the element paused, and that shows at once.
         blocked.setState(sound.paused)
     }

@@ -1,3 +1,4 @@
+import { reportDeviceError } from '../diagnostics/deviceErrors'
 import type { AlarmNotification } from './alarm'
 
 /** Browsers ask only in answer to a press. */
@@ -18,8 +19,9 @@ function notify({ tag, title, body }: AlarmNotification): Notification | null {
             window.focus()
         }
         return notification
-    } catch {
+    } catch (error) {
         // Chrome on Android grants the permission and then refuses the constructor.
+        reportDeviceError('alarm.notify', error)
         return null
     }
 }

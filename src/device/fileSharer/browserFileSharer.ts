@@ -2,6 +2,19 @@ import { MINUTE } from '@wardline/domain/time/units'
 import { toFileName } from './fileName'
 import type { FileSharer } from './fileSharer'
 
+function download(name: string, type: string, content: string): Promise<void> {
+    const link = document.createElement('a')
+    link.download = name
+    link.href = URL.createObjectURL(
+        new Blob([content], { type: `${type};charset=utf-8` }),
+    )
+    link.click()
+    setTimeout(() => {
+        URL.revokeObjectURL(link.href)
+    }, MINUTE)
+    return Promise.resolve()
+}
+
 export function createBrowserFileSharer(): FileSharer {
     // Some browsers return from print() with the dialog still open, so a frame stays until the next one.
     let lastFrame: HTMLIFrameElement | null = null
@@ -34,17 +47,9 @@ export function createBrowserFileSharer(): FileSharer {
             sheet.document.title = title
             sheet.print()
         },
-        shareCsv: (title, csv) => {
-            const link = document.createElement('a')
-            link.download = toFileName(title, 'csv')
-            link.href = URL.createObjectURL(
-                new Blob([csv], { type: 'text/csv;charset=utf-8' }),
-            )
-            link.click()
-            setTimeout(() => {
-                URL.revokeObjectURL(link.href)
-            }, MINUTE)
-            return Promise.resolve()
-        },
+        shareCsv: (title, csv) =>
+            download(toFileName(title, 'csv'), 'text/csv', csv),
+        shareText: (title, text) =>
+            download(toFileName(title, 'txt'), 'text/plain', text),
     }
 }

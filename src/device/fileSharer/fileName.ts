@@ -2,7 +2,10 @@
 const MAX_LENGTH = 60
 
 /** A title as a name that every file system and file address takes. */
-export function toFileName(title: string, extension: 'pdf' | 'csv'): string {
+export function toFileName(
+    title: string,
+    extension: 'pdf' | 'csv' | 'txt',
+): string {
     const plain = title.replace(/[\s\p{Cc}/\\:*?"<>|#%[\]{}^`]+/gu, ' ')
     const stem = Array.from(plain.replace(/^[. ]+/, ''))
         .slice(0, MAX_LENGTH)

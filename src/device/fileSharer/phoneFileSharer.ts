@@ -11,32 +11,35 @@ const A4 = {
     margins: { top: 40, right: 40, bottom: 40, left: 40 },
 }
 
-/** The receiving app may read a file after the share sheet has closed, so each export clears away the one before. */
-function exportFile(name: string): File {
+const FILE_TYPES = {
+    pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+    csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+    txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
+}
+
+async function shareFile(
+    title: string,
+    extension: keyof typeof FILE_TYPES,
+    write: (file: File) => Promise<void>,
+): Promise<void> {
+    // The receiving app may read a file after the share sheet has closed, so each export deletes the one before.
     const folder = new Directory(Paths.cache, 'exports')
     if (folder.exists) folder.delete()
     folder.create()
-    return new File(folder, name)
+    const file = new File(folder, toFileName(title, extension))
+    await write(file)
+    await shareAsync(file.uri, { dialogTitle: title, ...FILE_TYPES[extension] })
 }
 
 export const phoneFileSharer: FileSharer = {
     sharePdf: async (title, html) => {
         const printed = await printToFileAsync({ html, ...A4 })
-        const file = exportFile(toFileName(title, 'pdf'))
-        await new File(printed.uri).move(file)
-        await shareAsync(file.uri, {
-            dialogTitle: title,
-            mimeType: 'application/pdf',
-            UTI: 'com.adobe.pdf',
-        })
+        await shareFile(title, 'pdf', (file) =>
+            new File(printed.uri).move(file),
+        )
     },
-    shareCsv: async (title, csv) => {
-        const file = exportFile(toFileName(title, 'csv'))
-        await file.write(csv)
-        await shareAsync(file.uri, {
-            dialogTitle: title,
-            mimeType: 'text/csv',
-            UTI: 'public.comma-separated-values-text',
-        })
-    },
+    shareCsv: (title, csv) =>
+        shareFile(title, 'csv', (file) => file.write(csv)),
+    shareText: (title, text) =>
+        shareFile(title, 'txt', (file) => file.write(text)),
 }

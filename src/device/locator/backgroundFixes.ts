@@ -1,6 +1,7 @@
 import type { Fix } from '@wardline/domain/geo/position'
 import type { LocationObject } from 'expo-location'
 import { defineTask } from 'expo-task-manager'
+import { reportDeviceError } from '../diagnostics/deviceErrors'
 import { toFix } from './fixes'
 
 export const TRACKING_TASK = 'wardline.tracking'
@@ -22,6 +23,11 @@ defineTask<{ locations: LocationObject[] }>(
     TRACKING_TASK,
     async ({ data, error }) => {
         const handler = await currentHandler
+        if (error)
+            reportDeviceError(
+                'location.watch',
+                Object.assign(new Error(error.message), { code: error.code }),
+            )
         // A wake-up with no fix is still a chance to send what is waiting.
         await handler(error ? [] : data.locations.map(toFix))
     },

@@ -1,5 +1,9 @@
 import * as Location from 'expo-location'
 import { PermissionsAndroid, Platform } from 'react-native'
+import {
+    catchDeviceError,
+    reportDeviceError,
+} from '../diagnostics/deviceErrors'
 import { onBackgroundFixes, TRACKING_TASK } from './backgroundFixes'
 import { FIX_INTERVAL, toFix } from './fixes'
 import type { LocationPermission, Locator } from './locator'
@@ -27,7 +31,9 @@ async function askForAndroidExtras(
 ): Promise<void> {
     // It rejects where the person leaves location switched off, which `permission` then reports.
     if (!(await Location.hasServicesEnabledAsync()))
-        await Location.enableNetworkProviderAsync().catch(() => undefined)
+        await Location.enableNetworkProviderAsync().catch(
+            catchDeviceError('location.enable'),
+        )
     // From Android 13, the notice that tells a guard of the tracking is hidden without this.
     if (level === 'always')
         await PermissionsAndroid.request(
@@ -62,7 +68,8 @@ export const phoneLocator: Locator = {
                     if (isStopped) started.remove()
                 },
                 // It is refused without permission, which the person may give at any moment.
-                () => {
+                (error: unknown) => {
+                    reportDeviceError('location.watch', error)
                     if (!isStopped) retry = setTimeout(subscribe, FIX_INTERVAL)
                 },
             )
@@ -77,7 +84,7 @@ export const phoneLocator: Locator = {
     },
     lastKnown: async () => {
         const reading = await Location.getLastKnownPositionAsync().catch(
-            () => null,
+            catchDeviceError('location.read'),
         )
         return reading && toFix(reading)
     },
@@ -92,8 +99,9 @@ export const phoneLocator: Locator = {
                     notificationBody: body,
                 },
             })
-        } catch {
+        } catch (error) {
             // There is no permission, or Android will not start a service for an app that is not in front.
+            reportDeviceError('location.start', error)
             return false
         }
         return (await permission()) === 'always'

@@ -8,6 +8,7 @@ export type Push = FrameOf<
     'alert.created' | 'alert.updated' | 'thread.changed' | 'push.test'
 >
 
+/** Delivers notifications. Alerts reach the desk over the live socket, whichever gateway is used. */
 export interface PushGateway {
     /** Starts delivery for the holder of this sign-in token. Null ends it. */
     readonly register: (token: string | null) => void
@@ -17,8 +18,7 @@ export interface PushGateway {
 }
 
 /** The live socket, as far as a gateway needs it. */
-export interface PushLink {
-    readonly connectAs: (token: string | null) => void
+export interface PushSocket {
     readonly onFrame: (handler: (frame: ServerFrame) => void) => () => void
     readonly send: (frame: ClientFrame) => void
 }

@@ -1,8 +1,8 @@
 import type { ServerFrame } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
-import type { Push, PushGateway, PushLink } from './pushGateway'
+import type { Push, PushGateway, PushSocket } from './pushGateway'
 
-const TEST_PATIENCE = 8 * SECOND
+const TEST_TIMEOUT = 8 * SECOND
 const PUSHED = new Set<string>([
     'alert.created',
     'alert.updated',
@@ -15,26 +15,27 @@ function isPush(frame: ServerFrame): frame is Push {
 }
 
 /** There is no push vendor: notifications come over the live socket, while the app is open. */
-export function createSocketPushGateway(link: PushLink): PushGateway {
+export function createSocketPushGateway(socket: PushSocket): PushGateway {
     return {
-        register: link.connectAs,
+        // The socket is already open with this token.
+        register: () => undefined,
         onReceive: (handler) =>
-            link.onFrame((frame) => {
+            socket.onFrame((frame) => {
                 if (isPush(frame)) handler(frame)
             }),
         sendTest: () =>
             new Promise((resolve, reject) => {
-                const patience = setTimeout(() => {
+                const timeout = setTimeout(() => {
                     stopListening()
                     reject(new Error('The test did not come back.'))
-                }, TEST_PATIENCE)
-                const stopListening = link.onFrame(({ type }) => {
+                }, TEST_TIMEOUT)
+                const stopListening = socket.onFrame(({ type }) => {
                     if (type !== 'push.test') return
-                    clearTimeout(patience)
+                    clearTimeout(timeout)
                     stopListening()
                     resolve()
                 })
-                link.send({ type: 'push.test' })
+                socket.send({ type: 'push.test' })
             }),
     }
 }

@@ -1,3 +1,4 @@
+import { reportDeviceError } from '../diagnostics/deviceErrors'
 import type { System, Haptic } from './system'
 import { toTelUrl } from './telUrl'
 import { vibrateBrowser } from './vibrateBrowser'
@@ -23,7 +24,8 @@ function onForeground(handler: () => void): () => void {
 async function requestWakeLock(): Promise<WakeLockSentinel | null> {
     try {
         return await navigator.wakeLock.request()
-    } catch {
+    } catch (error) {
+        reportDeviceError('wakeLock', error)
         return null
     }
 }

@@ -7,6 +7,7 @@ import {
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { openSettings, openURL } from 'expo-linking'
 import { AppState } from 'react-native'
+import { catchDeviceError } from '../diagnostics/deviceErrors'
 import type { System, Haptic } from './system'
 import { toTelUrl } from './telUrl'
 
@@ -22,9 +23,9 @@ const wakeLockHolders = new Set<unknown>()
 // Android flags its window only as the first tag is taken, and a new window has no flag, so the one tag is given
 // back first. It refuses both calls while the background task runs with no screen.
 async function renewWakeLock(): Promise<void> {
-    await deactivateKeepAwake().catch(() => undefined)
+    await deactivateKeepAwake().catch(catchDeviceError('wakeLock'))
     if (wakeLockHolders.size > 0)
-        await activateKeepAwakeAsync().catch(() => undefined)
+        await activateKeepAwakeAsync().catch(catchDeviceError('wakeLock'))
 }
 
 function onForeground(handler: () => void): () => void {

@@ -11,7 +11,7 @@ import { usePalette } from '../../theme/paperThemes'
 /** Replaces every office screen once the session has expired. */
 export function SignedOutDesk(): ReactNode {
     const { t } = useTranslation()
-    const { desk } = useServices()
+    const { emergencyAlarm } = useServices()
     return (
         <ScrollView
             role="main"
@@ -37,7 +37,7 @@ export function SignedOutDesk(): ReactNode {
                     icon="login"
                     label={t('desk.expired.signIn')}
                     onPress={() => {
-                        desk.silenceExpiry()
+                        emergencyAlarm.silenceExpiry()
                         router.push('/sign-in')
                     }}
                 />
@@ -45,7 +45,7 @@ export function SignedOutDesk(): ReactNode {
                     kind="outline"
                     icon="volume-off"
                     label={t('desk.expired.silence')}
-                    onPress={desk.silenceExpiry}
+                    onPress={emergencyAlarm.silenceExpiry}
                 />
             </View>
         </ScrollView>

@@ -11,7 +11,7 @@ interface DialButtonProps {
 
 export function DialButton({ main }: DialButtonProps): ReactNode {
     const { t } = useTranslation()
-    const { system } = useServices().devices
+    const { devices, errorLog } = useServices()
     const number = useMembership().organisation.emergencyNumber
     const [error, setError] = useState<string | null>(null)
     return (
@@ -23,7 +23,8 @@ export function DialButton({ main }: DialButtonProps): ReactNode {
                 icon="phone"
                 label={t('emergency.call')}
                 onPress={() => {
-                    system.dial(number).catch(() => {
+                    devices.system.dial(number).catch((cause: unknown) => {
+                        errorLog.record('dial', cause)
                         setError(t('emergency.cannotDial', { number }))
                     })
                 }}

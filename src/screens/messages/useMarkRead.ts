@@ -4,6 +4,7 @@ import { useEffect, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 import { useStore } from 'zustand'
 import { useServices } from '../../context/ServicesContext'
+import { ignoreApiError } from '../../services/apiError'
 import { isOnline } from '../../stores/connectivityStore'
 
 function watchAppState(onChange: () => void): () => void {
@@ -40,6 +41,6 @@ export function useMarkRead(
                 ),
             )
             // The thread stays unread, and is marked when it is next in view.
-            .catch(() => undefined)
+            .catch(ignoreApiError)
     }, [api, queries, canMark, threadId, messageId])
 }

@@ -61,11 +61,14 @@ export function useExport(): ExportState {
         void work(job)
             .then(
                 () => null,
-                (error: unknown) => ({
-                    done: 0,
-                    total: 0,
-                    error: (error as Error).message,
-                }),
+                (error: unknown) => {
+                    services.errorLog.record('export', error)
+                    return {
+                        done: 0,
+                        total: 0,
+                        error: (error as Error).message,
+                    }
+                },
             )
             .then((outcome) => {
                 if (current.current === job) setProgress(outcome)

@@ -17,7 +17,7 @@ export function OfflineNotice({ waiting }: OfflineNoticeProps): ReactNode {
     const { t } = useTranslation()
     const { ago } = useFormats()
     const now = useNow(5 * SECOND)
-    const { readAt } = useStore(useServices().listAge)
+    const { readAt } = useStore(useServices().todaysRounds.store)
 
     function formatAge(): string {
         if (readAt === null) return t('sync.notices.offlineNoData')

@@ -18,6 +18,7 @@ import {
     getPhotoIds,
     groupItems,
 } from '../../services/patroller/outbox/writes'
+import { ignoreNotSaved } from '../../services/storage'
 import { RefusedCard } from './RefusedCard'
 import { SyncStatus } from './SyncStatus'
 import { useItemGroupLabels } from './useItemGroupLabels'
@@ -37,7 +38,7 @@ export function SyncScreen(): ReactNode {
         useIsFocused() && items.some(({ status }) => status === 'refused')
 
     useEffect(() => {
-        if (isShowingRefusals) outbox.noteRefusals().catch(() => undefined)
+        if (isShowingRefusals) outbox.noteRefusals().catch(ignoreNotSaved)
     }, [outbox, isShowingRefusals, items])
 
     return (

@@ -1,3 +1,4 @@
+import type { ServerFrame } from '@wardline/domain/live/frames'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
@@ -8,7 +9,7 @@ import {
     createBoardStore,
 } from '../../stores/boardStore'
 import type { Core } from '../core'
-import { changedHands, isOnDuty } from './duty'
+import { combineDisposers, type Dispose } from '../dispose'
 import { coalesce } from './coalesce'
 import type { LiveFeed } from './liveFeed'
 
@@ -20,22 +21,21 @@ const REDRAW_DELAY = { min: SECOND / 2, perRound: 5, max: 5 * SECOND }
 
 export interface Board {
     readonly store: BoardStore
+    readonly start: () => Dispose
     /** Reads the board again. A failure goes to the store. */
     readonly read: () => Promise<void>
-    /** Takes in a round from the reply to one of the desk's own requests. */
+    /** Merges a round from the reply to one of the desk's own requests. */
     readonly take: (round: RoundSummary) => void
 }
 
-/** The desk's rounds and positions. However fast events come, screens are told at most twice a second. */
-export function createBoard(
-    { api, clock, session }: Core,
-    feed: LiveFeed,
-): Board {
+/** The desk's rounds and positions. However fast events come, the store changes at most twice a second. */
+export function createBoard({ api, clock }: Core, feed: LiveFeed): Board {
     const store = createBoardStore()
     const rounds = new Map<string, RoundSummary>()
     const positions = new Map<string, LivePosition>()
     let changedDuringRead = new Set<string>()
     let readAt = 0
+    let isRunning = false
 
     function updateStore(): void {
         store.setState({
@@ -72,7 +72,7 @@ export function createBoard(
     }
 
     async function read(): Promise<void> {
-        if (!isOnDuty(session.store.getState())) return
+        if (!isRunning) return
         const current = new Set<string>()
         changedDuringRead = current
         const isSuperseded = (): boolean => changedDuringRead !== current
@@ -101,19 +101,7 @@ export function createBoard(
         if (clock.now() - readAt >= age) readSoon()
     }
 
-    // A desk that is opened offline shows why it has no rounds.
-    feed.store.subscribe(({ connectionStatus }, before) => {
-        if (
-            connectionStatus === 'offline' &&
-            before.connectionStatus !== 'offline'
-        )
-            readSoon()
-    })
-    feed.onPolled(() => {
-        readIfOlderThan(POLLING_READ_INTERVAL)
-    })
-    feed.onFrame((frame) => {
-        if (!isOnDuty(session.store.getState())) return
+    function onFrame(frame: ServerFrame): void {
         if (frame.type === 'position.updated') {
             mergePositions(frame.positions)
             updateStoreSoon()
@@ -123,18 +111,37 @@ export function createBoard(
         } else if (frame.type === 'heartbeat') readIfOlderThan(READ_INTERVAL)
         else if (frame.type === 'snapshot' || frame.type === 'rounds.changed')
             readSoon()
-    })
-    session.store.subscribe((now, before) => {
-        if (!changedHands(now, before)) return
+    }
+
+    function reset(): void {
+        isRunning = false
         rounds.clear()
         positions.clear()
         changedDuringRead = new Set()
         readAt = 0
         store.setState(EMPTY_BOARD)
-    })
+    }
 
     return {
         store,
+        start: () => {
+            isRunning = true
+            return combineDisposers(
+                reset,
+                feed.onFrame(onFrame),
+                feed.onPolled(() => {
+                    readIfOlderThan(POLLING_READ_INTERVAL)
+                }),
+                // A desk that is opened offline shows why it has no rounds.
+                feed.store.subscribe(({ connectionStatus }, before) => {
+                    if (
+                        connectionStatus === 'offline' &&
+                        before.connectionStatus !== 'offline'
+                    )
+                        readSoon()
+                }),
+            )
+        },
         read,
         take: (round) => {
             mergeRound(round)

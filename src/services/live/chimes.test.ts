@@ -49,10 +49,10 @@ test("whichever gateway is handed in, another's message chimes and one's own doe
 })
 
 test("a patroller's phone makes no sound from the press of SOS until the emergency is resolved", async () => {
-    const { alarm, live, server, publish } = await startLive('patroller')
+    const { alarm, chimes, server, publish } = await startLive('patroller')
     const call = sampleAlert()
     let isUnsent = true
-    live.muteWhile(() => isUnsent)
+    chimes.muteWhile(() => isUnsent)
     server.emit(messageFrom(PEOPLE.operator))
     await endBurst()
 

@@ -1,19 +1,21 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { SECOND } from '@wardline/domain/time/units'
-import type { PushGateway } from '../../device/push/pushGateway'
+import type { Push, PushGateway } from '../../device/push/pushGateway'
 import {
     getEmergencies,
     isEmergency,
+    type LiveState,
     type LiveStore,
 } from '../../stores/liveStore'
-import { getUser } from '../../stores/sessionStore'
+import { getUser, hasDeskRole } from '../../stores/sessionStore'
 import type { Core } from '../core'
-import { hasDeskRole } from './duty'
+import { combineDisposers, type Dispose } from '../dispose'
 
 const MIN_CHIME_INTERVAL = 10 * SECOND
 
 export interface Chimes {
-    /** Keeps a patroller's phone silent while this holds, as for an SOS that the server has not heard of yet. */
+    readonly start: () => Dispose
+    /** Keeps a patroller's phone silent while this holds, as for an SOS that the server has not received yet. */
     readonly muteWhile: (condition: () => boolean) => void
 }
 
@@ -48,7 +50,7 @@ export function createChimes(
         chime()
     }
 
-    push.onReceive((pushed) => {
+    function onPush(pushed: Push): void {
         if (pushed.type === 'push.test') chime()
         if (pushed.type === 'alert.created' && isOpenRoutineAlert(pushed.alert))
             chimeThrottled()
@@ -58,9 +60,13 @@ export function createChimes(
             pushed.newFrom !== getUser(session.store.getState())?.id
         )
             chimeThrottled()
-    })
+    }
+
     // What was raised while the socket was down is never pushed. It turns up in a poll or a snapshot.
-    store.subscribe(({ alerts, syncedAt }, before) => {
+    function onLiveChange(
+        { alerts, syncedAt }: LiveState,
+        before: LiveState,
+    ): void {
         const caughtUp =
             before.syncedAt !== null &&
             syncedAt !== before.syncedAt &&
@@ -73,9 +79,14 @@ export function createChimes(
             )
         )
             chimeThrottled()
-    })
+    }
 
     return {
+        start: () =>
+            combineDisposers(
+                push.onReceive(onPush),
+                store.subscribe(onLiveChange),
+            ),
         muteWhile: (condition) => {
             muteConditions.push(condition)
         },

@@ -70,17 +70,17 @@ test('each reminder chimes and takes the title, without the siren', async () => 
 })
 
 test('a desk that loses its sign-in rings until it is hushed, keeps no alerts and stops dialling', async () => {
-    const { alarm, desk, live, server, snapshot, closeSocket } =
+    const { alarm, emergencyAlarm, live, server, snapshot, closeSocket } =
         await startLive('operator')
     snapshot(takenBy(PEOPLE.operator, sampleAlert()))
 
     closeSocket(SIGNED_OUT_CLOSE_CODE)
     await jest.advanceTimersByTimeAsync(MINUTE)
 
-    expect(desk.isRinging()).toBe(true)
+    expect(emergencyAlarm.isRinging()).toBe(true)
     expect(live.store.getState().alerts).toEqual({})
     expect(server.sockets.size).toBe(0)
-    desk.silenceExpiry()
+    emergencyAlarm.silenceExpiry()
     expect(alarm.silence).toHaveBeenCalledTimes(1)
     expect(alarm.setNotification).toHaveBeenLastCalledWith(
         expect.objectContaining({ title: 'This desk is signed out' }),
@@ -88,10 +88,10 @@ test('a desk that loses its sign-in rings until it is hushed, keeps no alerts an
 })
 
 test('hushing cannot silence an emergency', async () => {
-    const { desk, snapshot } = await startLive('operator')
+    const { emergencyAlarm, snapshot } = await startLive('operator')
     snapshot(sampleAlert())
 
-    desk.silenceExpiry()
+    emergencyAlarm.silenceExpiry()
 
-    expect(desk.isRinging()).toBe(true)
+    expect(emergencyAlarm.isRinging()).toBe(true)
 })

@@ -14,24 +14,29 @@ import {
     type LiveStore,
 } from '../../stores/liveStore'
 import type { Core } from '../core'
-import { isOnDuty, hasDeskRole } from './duty'
+import { combineDisposers, type Dispose } from '../dispose'
 
 export interface EmergencyAlarm {
+    /** Sounds for emergencies. */
+    readonly start: () => Dispose
+    /** Says that the desk's session has expired. */
+    readonly startExpired: (options: { ring: boolean }) => Dispose
     readonly isRinging: () => boolean
-    /** Stops the alarm of a desk that has lost its sign-in. An emergency is silenced only by acknowledging it. */
+    /** Stops the alarm of an expired session. An emergency is silenced only by acknowledging it. */
     readonly silenceExpiry: () => void
 }
 
-interface Call {
-    /** The operator is called anew whenever this changes. */
-    readonly occasion: string
+interface AlarmState {
+    /** The operator is alerted again whenever this changes. */
+    readonly key: string
     readonly sound: 'ring' | 'chime' | null
     readonly notification: Omit<AlarmNotification, 'tag'> | null
 }
 
-const NO_CALL: Call = { occasion: '', sound: null, notification: null }
+const EXPIRED_KEY = 'expired'
+const IDLE: AlarmState = { key: '', sound: null, notification: null }
 
-function lineAbout(alert: Alert): string {
+function formatAlertLine(alert: Alert): string {
     const { t, language } = translator
     const ago = getFormats(language).ago(alert.notifiedAt - alert.raisedAt)
     const since =
@@ -41,10 +46,10 @@ function lineAbout(alert: Alert): string {
         .join(' · ')
 }
 
-function callAbout(
+function toAlarmState(
     alerts: readonly Alert[],
     sound: 'ring' | 'chime',
-): Call | null {
+): AlarmState | null {
     const [first] = alerts
     if (!first) return null
     const title =
@@ -53,26 +58,44 @@ function callAbout(
             : formatEmergencyHeadline(translator.t, first)
     return {
         sound,
-        occasion: alerts
+        key: alerts
             .map(
                 ({ id, presses, notifiedAt }) =>
                     `${sound} ${id} ${presses} ${notifiedAt}`,
             )
             .join(),
-        notification: { title, body: alerts.map(lineAbout).join('\n') },
+        notification: { title, body: alerts.map(formatAlertLine).join('\n') },
     }
 }
 
-function headlineOf(
-    { occasion, notification }: Call,
+function getEmergencyState({ alerts }: LiveState): AlarmState {
+    const emergencies = getEmergencies(alerts)
+    const open = emergencies.filter(({ status }) => status === 'open')
+    const reminded = emergencies.filter(({ reminding }) => reminding)
+    return toAlarmState(open, 'ring') ?? toAlarmState(reminded, 'chime') ?? IDLE
+}
+
+function getExpiredState(ring: boolean): AlarmState {
+    return {
+        key: ring ? EXPIRED_KEY : `${EXPIRED_KEY} silenced`,
+        sound: ring ? 'ring' : null,
+        notification: {
+            title: translator.t('desk.expired.title'),
+            body: translator.t('desk.expired.hint'),
+        },
+    }
+}
+
+function getNotification(
+    { key, notification }: AlarmState,
     { outage }: LiveState,
 ): AlarmNotification | null {
     const { t } = translator
-    if (!outage) return notification && { ...notification, tag: occasion }
+    if (!outage) return notification && { ...notification, tag: key }
     if (notification)
         return {
             ...notification,
-            tag: `offline ${occasion}`,
+            tag: `offline ${key}`,
             title: `${t('desk.connection.offline')} · ${notification.title}`,
         }
     return {
@@ -83,86 +106,53 @@ function headlineOf(
     }
 }
 
-/** Calls the operator, whatever screen is showing and whatever they chose for routine notifications. */
+/** Alerts the operator, whatever screen is showing and whatever they chose for routine notifications. */
 export function createEmergencyAlarm(
-    { devices: { alarm, system }, session }: Core,
+    { devices: { alarm, system } }: Core,
     store: LiveStore,
 ): EmergencyAlarm {
-    let current = NO_CALL
-    let proclaimed: AlarmNotification | null = null
-    let lapse: 'ringing' | 'hushed' | null = null
-    let dutyStops: (() => void)[] = []
+    let current = IDLE
+    let shownNotification: AlarmNotification | null = null
 
-    function dueCall(): Call {
-        if (lapse) {
-            return {
-                occasion: lapse,
-                sound: lapse === 'ringing' ? 'ring' : null,
-                notification: {
-                    title: translator.t('desk.expired.title'),
-                    body: translator.t('desk.expired.hint'),
-                },
-            }
-        }
-        if (!isOnDuty(session.store.getState())) return NO_CALL
-        const emergencies = getEmergencies(store.getState().alerts)
-        return (
-            callAbout(
-                emergencies.filter(({ status }) => status === 'open'),
-                'ring',
-            ) ??
-            callAbout(
-                emergencies.filter(({ reminding }) => reminding),
-                'chime',
-            ) ??
-            NO_CALL
-        )
-    }
-
-    function play({ sound }: Call): void {
+    function play({ sound }: AlarmState): void {
         if (sound === 'ring') alarm.ring()
         else if (current.sound === 'ring') alarm.silence()
         if (sound === 'chime') alarm.chime()
     }
 
-    function update(): void {
-        const call = dueCall()
-        if (call.occasion !== current.occasion) play(call)
-        current = call
-        const notification = headlineOf(call, store.getState())
-        if (shallow(notification, proclaimed)) return
-        proclaimed = notification
+    function update(next: AlarmState): void {
+        if (next.key !== current.key) play(next)
+        current = next
+        const notification = getNotification(next, store.getState())
+        if (shallow(notification, shownNotification)) return
+        shownNotification = notification
         alarm.setNotification(notification)
     }
 
-    function takeUpDuty(): (() => void)[] {
-        return [
-            system.keepAwake(),
-            alarm.watchBlocked((soundBlocked) => {
-                store.setState({ soundBlocked })
-            }),
-        ]
+    function reset(): void {
+        update(IDLE)
     }
 
-    store.subscribe(({ alerts, outage }, before) => {
-        if (alerts !== before.alerts || outage !== before.outage) update()
-    })
-    session.store.subscribe((now, before) => {
-        if (isOnDuty(now) !== isOnDuty(before)) {
-            for (const stop of dutyStops) stop()
-            dutyStops = isOnDuty(now) ? takeUpDuty() : []
-        }
-        if (!hasDeskRole(now) || !now.expired) lapse = null
-        // Whoever has only just opened the app on an old sign-in is looking at it, and needs no siren.
-        else lapse ??= store.getState().syncedAt === null ? 'hushed' : 'ringing'
-        update()
-    })
-
     return {
+        start: () =>
+            combineDisposers(
+                reset,
+                store.subscribe(({ alerts, outage }, before) => {
+                    if (alerts !== before.alerts || outage !== before.outage)
+                        update(getEmergencyState(store.getState()))
+                }),
+                system.keepAwake(),
+                alarm.watchBlocked((soundBlocked) => {
+                    store.setState({ soundBlocked })
+                }),
+            ),
+        startExpired: ({ ring }) => {
+            update(getExpiredState(ring))
+            return reset
+        },
         isRinging: () => current.sound === 'ring',
         silenceExpiry: () => {
-            lapse &&= 'hushed'
-            update()
+            if (current.key === EXPIRED_KEY) update(getExpiredState(false))
         },
     }
 }

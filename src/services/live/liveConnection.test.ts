@@ -121,8 +121,14 @@ test.each(['<html>', '{"type":"alert.created","alert":{"id":7}}'])(
 )
 
 test('with the socket down, the reply to an acknowledgement is enough to stop the alarm', async () => {
-    const { server, desk, alarm, snapshot, closeSocket } =
-        await startLive('operator')
+    const {
+        server,
+        alertActions,
+        emergencyAlarm,
+        alarm,
+        snapshot,
+        closeSocket,
+    } = await startLive('operator')
     const call = sampleAlert()
     const stalePoll = Promise.withResolvers()
     server.on(alertsApi.current, () => stalePoll.promise)
@@ -130,12 +136,12 @@ test('with the socket down, the reply to an acknowledgement is enough to stop th
     snapshot(call)
     closeSocket(1006)
 
-    await desk.acknowledge(call)
+    await alertActions.acknowledge(call)
     stalePoll.resolve({ alerts: [call] })
     await advanceTime(0)
 
     expect(alarm.silence).toHaveBeenCalledTimes(1)
-    expect(desk.isRinging()).toBe(false)
+    expect(emergencyAlarm.isRinging()).toBe(false)
 })
 
 test('routine alerts that did not fit in the snapshot are fetched once there is room', async () => {

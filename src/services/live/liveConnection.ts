@@ -13,7 +13,9 @@ import {
     getUnresolvedAlerts,
 } from '../../stores/liveStore'
 import { onReconnect } from '../../stores/connectivityStore'
+import { ignoreApiError } from '../apiError'
 import type { Core } from '../core'
+import { combineDisposers } from '../dispose'
 import { createAlertCache } from './alertCache'
 import { createLiveSocket } from './liveSocket'
 
@@ -34,15 +36,15 @@ export interface LiveConnection {
     readonly close: () => void
 }
 
-/** Keeps the store true for one sign-in: by the socket, and by polling whenever that is down. */
+/** Keeps the store current for one token: by the socket, and by polling whenever that is down. */
 export function openLiveConnection(
-    { api, clock, devices, connectivity, session, updates }: Core,
+    { api, clock, devices, connectivity, errorLog, session, updates }: Core,
     store: LiveStore,
     token: string,
     events: LiveConnectionEvents,
 ): LiveConnection {
     const cache = createAlertCache()
-    let connected = cache.nextSeq()
+    let connectSeq = cache.nextSeq()
     let nextPoll: ReturnType<typeof setTimeout> | undefined
     let polling: Promise<void> | undefined
     let isClosed = false
@@ -70,7 +72,7 @@ export function openLiveConnection(
         const requestSeq = cache.nextSeq()
         const reply = await api
             .withTimeout(POLL_TIMEOUT)(alertsApi.current)
-            .catch(() => null)
+            .catch(ignoreApiError)
         polling = undefined
         if (isClosed) return
         if (reply) {
@@ -104,7 +106,7 @@ export function openLiveConnection(
         if (frame.type === 'snapshot') {
             clearTimeout(nextPoll)
             clock.sync(frame.now)
-            cache.applySnapshot(frame.alerts, connected)
+            cache.applySnapshot(frame.alerts, connectSeq)
             wasTruncated = isTruncated(frame.alerts)
             updateStore({
                 connectionStatus: 'live',
@@ -134,14 +136,20 @@ export function openLiveConnection(
 
     const socket = createLiveSocket(devices.network, token, {
         onFrame,
-        onLost: fallBackOnPolling,
-        // It may have been an alert.
-        onUnreadable: () => void poll(),
+        onLost: (error) => {
+            errorLog.record('socket.stop', error)
+            fallBackOnPolling()
+        },
+        onUnreadable: (error) => {
+            errorLog.record('socket.parse', error)
+            // It may have been an alert.
+            void poll()
+        },
         onOutdated: () => {
             updates.setState({ outdated: true })
         },
         onConnecting: () => {
-            connected = cache.nextSeq()
+            connectSeq = cache.nextSeq()
         },
         onSignedOut: () => {
             session.store.setState({ expired: true })
@@ -153,7 +161,7 @@ export function openLiveConnection(
         fallBackOnPolling()
     }
 
-    const stops = [
+    const unsubscribe = combineDisposers(
         onReconnect(connectivity, () => {
             if (!isLive()) reconnect()
         }),
@@ -164,7 +172,7 @@ export function openLiveConnection(
             // The watchdog does not run while the app is suspended.
             if (!isLive() || missedHeartbeat()) reconnect()
         }),
-    ]
+    )
     socket.connect()
     pollLater()
 
@@ -183,7 +191,7 @@ export function openLiveConnection(
             isClosed = true
             clearTimeout(nextPoll)
             socket.close()
-            for (const stop of stops) stop()
+            unsubscribe()
             store.setState({
                 connectionStatus: 'reconnecting',
                 syncedAt: null,

@@ -1,18 +1,20 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { ServerFrame } from '@wardline/domain/live/frames'
-import type { PushLink } from '../../device/push/pushGateway'
+import type { PushSocket } from '../../device/push/pushGateway'
 import { createLiveStore, type LiveStore } from '../../stores/liveStore'
 import type { Core } from '../core'
+import type { Dispose } from '../dispose'
 import { openLiveConnection, type LiveConnection } from './liveConnection'
 
 /** The one owner of the socket. The store already holds a frame's alerts when its handlers run. */
-export interface LiveFeed extends PushLink {
+export interface LiveFeed extends PushSocket {
     readonly store: LiveStore
-    /** Tells each time that a poll is answered while the socket is down. */
+    readonly start: (token: string) => Dispose
+    /** Calls back each time that a poll is answered while the socket is down. */
     readonly onPolled: (handler: () => void) => () => void
     /** Asks for the current alerts now. It never rejects. */
     readonly poll: () => Promise<void>
-    /** Tries again now, without waiting out the pause. */
+    /** Tries again now, without waiting for the backoff. */
     readonly reconnect: () => void
     /** Call this before a request, and its result with the alerts in the reply. */
     readonly expectReply: () => (alerts: readonly Alert[]) => void
@@ -26,10 +28,7 @@ export function createLiveFeed(core: Core): LiveFeed {
 
     return {
         store,
-        connectAs: (token) => {
-            connection?.close()
-            connection = undefined
-            if (token === null) return
+        start: (token) => {
             connection = openLiveConnection(core, store, token, {
                 onFrame: (frame) => {
                     for (const handler of frameHandlers) handler(frame)
@@ -38,6 +37,10 @@ export function createLiveFeed(core: Core): LiveFeed {
                     for (const handler of pollHandlers) handler()
                 },
             })
+            return () => {
+                connection?.close()
+                connection = undefined
+            }
         },
         onFrame: (handler) => {
             frameHandlers.add(handler)

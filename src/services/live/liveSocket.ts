@@ -20,25 +20,38 @@ const KNOWN_FRAMES = new Set<string>(
     serverFrame.options.map(({ shape }) => shape.type.value),
 )
 
+class SocketLostError extends Error {
+    override readonly name = 'SocketLostError'
+    readonly code: 'closed' | 'silent'
+    /** The close code. */
+    readonly status?: number
+
+    constructor(closeCode?: number) {
+        super('The live socket was lost.')
+        this.code = closeCode === undefined ? 'silent' : 'closed'
+        this.status = closeCode
+    }
+}
+
 export interface LiveSocketEvents {
     readonly onConnecting: () => void
     readonly onFrame: (frame: ServerFrame) => void
-    readonly onUnreadable: () => void
+    readonly onUnreadable: (error: unknown) => void
     /** A frame held something that only a newer app can read. */
     readonly onOutdated: () => void
-    /** It closed, fell silent or never opened. It will be dialled again. */
-    readonly onLost: () => void
+    /** It closed, fell silent or never opened. It will reconnect. */
+    readonly onLost: (error: Error) => void
     readonly onSignedOut: () => void
 }
 
 export interface LiveSocket {
-    /** Connects now, in place of any connection or pause under way. */
+    /** Connects now, in place of any connection or backoff under way. */
     readonly connect: () => void
     readonly send: (frame: ClientFrame) => void
     readonly close: () => void
 }
 
-/** Doubles with each failure, and is scattered so that a restarted server is not met by every client at once. */
+/** Doubles with each failure, and has jitter so that a restarted server is not met by every client at once. */
 function getReconnectDelay(failures: number): number {
     const max = Math.min(
         MAX_RECONNECT_DELAY,
@@ -55,7 +68,7 @@ export function createLiveSocket(
     events: LiveSocketEvents,
 ): LiveSocket {
     let socket: Socket | undefined
-    // The watchdog while there is a socket, and the pause while there is none.
+    // The watchdog while there is a socket, and the reconnect delay while there is none.
     let timer: ReturnType<typeof setTimeout> | undefined
     let failures = 0
 
@@ -69,11 +82,11 @@ export function createLiveSocket(
         socket = undefined
     }
 
-    function handleLost(): void {
+    function handleLost(closeCode?: number): void {
         close()
         timer = setTimeout(connect, getReconnectDelay(failures))
         failures += 1
-        events.onLost()
+        events.onLost(new SocketLostError(closeCode))
     }
 
     function resetWatchdog(): void {
@@ -91,17 +104,17 @@ export function createLiveSocket(
     }
 
     function onText(text: string): void {
-        const sent = parseJson(anyFrame, text)
+        const sent = parseJson(anyFrame, text, events.onUnreadable)
         // A newer server's own kinds of frame replace none of those that this app knows.
-        if (sent && !KNOWN_FRAMES.has(sent.type)) return
-        const frame = sent && readFrame(sent)
+        if (!sent || !KNOWN_FRAMES.has(sent.type)) return
+        const frame = readFrame(sent)
         if (!frame) {
-            events.onUnreadable()
+            events.onUnreadable(new TypeError('The frame has another shape.'))
             return
         }
         resetWatchdog()
         if (frame.type === 'heartbeat') {
-            // A link that drops straight after its snapshot has not earned a short pause.
+            // Not at the snapshot: a socket that drops straight after it must keep backing off.
             failures = 0
             send({ type: 'heartbeat' })
         }
@@ -119,7 +132,7 @@ export function createLiveSocket(
             },
             onClose: (code) => {
                 if (code !== SIGNED_OUT_CLOSE_CODE) {
-                    handleLost()
+                    handleLost(code)
                     return
                 }
                 close()

@@ -26,7 +26,7 @@ function withEachTextUnknown(value: unknown): unknown[] {
 }
 
 test('an emergency rings whichever of its fields holds a choice that this app does not know', async () => {
-    const { desk, snapshot } = await startLive('operator')
+    const { emergencyAlarm, snapshot } = await startLive('operator')
     const { facts, ...call } = sampleAlert({
         position: { lat: 51.5, lng: 0, accuracyM: 5, at: NIGHT },
         place: { checkpointName: 'Gate', distanceM: 40, direction: 'north' },
@@ -39,7 +39,7 @@ test('an emergency rings whichever of its fields holds a choice that this app do
     const silent = unreadable.filter((changed) => {
         snapshot()
         snapshot(changed)
-        return !desk.isRinging()
+        return !emergencyAlarm.isRinging()
     })
 
     expect(unreadable.length).toBeGreaterThan(1)
@@ -47,14 +47,14 @@ test('an emergency rings whichever of its fields holds a choice that this app do
 })
 
 test('an emergency rings whichever of its fields is missing or has changed its type', async () => {
-    const { desk, snapshot } = await startLive('operator')
+    const { emergencyAlarm, snapshot } = await startLive('operator')
     const { id, facts, ...fields } = sampleAlert()
 
     const silent = Object.keys(fields).filter((name) =>
         [undefined, null, [{ new: 'shape' }]].some((value) => {
             snapshot()
             snapshot({ id, facts, ...fields, [name]: value })
-            return !desk.isRinging()
+            return !emergencyAlarm.isRinging()
         }),
     )
 

@@ -42,7 +42,7 @@ test('short outages take the title, but neither sound nor notify', async () => {
 })
 
 test('an outage sounds after 20 s and each minute until it is silenced, and the next one sounds again', async () => {
-    const { alarm, desk, notification, setOffline } = await startDesk()
+    const { alarm, outageAlarm, notification, setOffline } = await startDesk()
 
     await setOffline(true, 20 * SECOND)
     expect(alarm.warn).toHaveBeenCalledTimes(1)
@@ -50,7 +50,7 @@ test('an outage sounds after 20 s and each minute until it is silenced, and the 
     await advanceTime(2 * MINUTE)
     expect(alarm.warn).toHaveBeenCalledTimes(3)
 
-    desk.silenceOutage()
+    outageAlarm.silence()
     await advanceTime(5 * MINUTE)
     expect(alarm.warn).toHaveBeenCalledTimes(3)
     expect(notification()).toMatchObject({ title: OFFLINE })

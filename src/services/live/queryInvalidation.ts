@@ -1,11 +1,14 @@
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { CallParts, Endpoint } from '@wardline/domain/api/endpoint'
+import type { ServerFrame } from '@wardline/domain/live/frames'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { sitesApi } from '@wardline/domain/sites/api'
 import { SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
+import type { LiveState } from '../../stores/liveStore'
 import type { Core } from '../core'
+import { combineDisposers, type Dispose } from '../dispose'
 import { coalesce } from './coalesce'
 import type { LiveFeed } from './liveFeed'
 
@@ -24,11 +27,11 @@ const LIVE_ENDPOINTS = [
     alertsApi.read,
 ]
 
-/** Reads again whatever an event has made stale, and all of it where events may have been missed. */
+/** Refetches whatever an event has made stale, and all of it where events may have been missed. */
 export function invalidateQueriesOnEvents(
     { clock, queries, session }: Core,
     feed: LiveFeed,
-): void {
+): Dispose {
     let endpoints = new Set<Endpoint>()
     let recordIds = new Set<string>()
     let caughtUpAt = 0
@@ -52,7 +55,7 @@ export function invalidateQueriesOnEvents(
         },
     )
 
-    /** `id` names a round or an alert, whose own reads are stale too. */
+    /** `id` names a round or an alert, whose own queries are stale too. */
     function invalidate(stale: readonly Endpoint[], id?: string): void {
         for (const endpoint of stale) endpoints.add(endpoint)
         if (id) recordIds.add(id)
@@ -64,7 +67,7 @@ export function invalidateQueriesOnEvents(
         invalidate(LIVE_ENDPOINTS)
     }
 
-    feed.onFrame((frame) => {
+    function onFrame(frame: ServerFrame): void {
         if (frame.type === 'snapshot') catchUp()
         else if (frame.type === 'round.updated')
             invalidate(ROUND_LISTS, frame.round.id)
@@ -73,11 +76,9 @@ export function invalidateQueriesOnEvents(
         else if (frame.type === 'thread.changed') invalidate(THREADS)
         if (frame.type === 'snapshot' || frame.type === 'account.changed')
             void session.refresh()
-    })
-    feed.onPolled(() => {
-        if (clock.now() - caughtUpAt >= CATCH_UP_INTERVAL) catchUp()
-    })
-    feed.store.subscribe(({ alerts }, before) => {
+    }
+
+    function onLiveChange({ alerts }: LiveState, before: LiveState): void {
         if (alerts === before.alerts) return
         for (const alert of Object.values(alerts)) {
             const known = before.alerts[alert.id]
@@ -87,5 +88,13 @@ export function invalidateQueriesOnEvents(
                     alert.id,
                 )
         }
-    })
+    }
+
+    return combineDisposers(
+        feed.onFrame(onFrame),
+        feed.store.subscribe(onLiveChange),
+        feed.onPolled(() => {
+            if (clock.now() - caughtUpAt >= CATCH_UP_INTERVAL) catchUp()
+        }),
+    )
 }

@@ -3,17 +3,20 @@ import { SECOND } from '@wardline/domain/time/units'
 import { randomUUID } from 'expo-crypto'
 import type { KeyValueStorage } from '../../device/devices'
 import { getEmergencies } from '../../stores/liveStore'
-import { ApiError } from '../apiError'
+import { ApiError, ignoreApiError } from '../apiError'
 import type { Core } from '../core'
-import { isOnDuty } from './duty'
+import type { Dispose } from '../dispose'
 import type { LiveFeed } from './liveFeed'
 
 const DESK_KEY = 'wardline.deskId'
 const RETRY_DELAY = 2 * SECOND
 const REQUEST_TIMEOUT = 5 * SECOND
 
-/** Tells the server that this desk shows a press, and keeps trying until it knows or the result is called. */
-export type ConfirmShown = (alertId: string, presses: number) => () => void
+export interface ShownReceipts {
+    readonly start: () => Dispose
+    /** Tells the server that this desk shows a press. It retries until that succeeds or is disposed of. */
+    readonly confirmShown: (alertId: string, presses: number) => Dispose
+}
 
 /** Kept on the device, so that the patroller is not told of a second desk when one is reloaded. */
 async function loadDeskId(storage: KeyValueStorage): Promise<string> {
@@ -23,15 +26,18 @@ async function loadDeskId(storage: KeyValueStorage): Promise<string> {
 }
 
 export function createShownReceipts(
-    { api, devices, session }: Core,
+    { api, devices, errorLog }: Core,
     feed: LiveFeed,
-): ConfirmShown {
+): ShownReceipts {
     const banners = new Set<{ alertId: string }>()
     let deskId: Promise<string> | undefined
 
     async function post(alertId: string, presses: number): Promise<void> {
         // A full disk must not keep the patroller from learning that they are seen.
-        deskId ??= loadDeskId(devices.storage).catch(() => randomUUID())
+        deskId ??= loadDeskId(devices.storage).catch((error: unknown) => {
+            errorLog.record('deskId.write', error)
+            return randomUUID()
+        })
         await api.withTimeout(REQUEST_TIMEOUT)(alertsApi.shown, {
             params: { alertId },
             body: { deskId: await deskId, presses },
@@ -39,17 +45,16 @@ export function createShownReceipts(
     }
 
     // With no socket, only these tell the server that this desk is still there.
-    feed.onPolled(() => {
-        if (!isOnDuty(session.store.getState())) return
+    function repeatReceipts(): void {
         const shown = new Set([...banners].map(({ alertId }) => alertId))
         const emergencies = getEmergencies(feed.store.getState().alerts)
         for (const { id, presses, status } of emergencies) {
             if (status === 'acknowledged' || shown.has(id))
-                post(id, presses).catch(() => undefined)
+                post(id, presses).catch(ignoreApiError)
         }
-    })
+    }
 
-    return (alertId, presses) => {
+    function confirmShown(alertId: string, presses: number): Dispose {
         const banner = { alertId }
 
         function confirm(): void {
@@ -66,4 +71,6 @@ export function createShownReceipts(
             banners.delete(banner)
         }
     }
+
+    return { confirmShown, start: () => feed.onPolled(repeatReceipts) }
 }

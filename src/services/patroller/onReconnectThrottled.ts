@@ -1,16 +1,17 @@
 import { SECOND } from '@wardline/domain/time/units'
 import type { ConnectivityStore } from '../../stores/connectivityStore'
+import type { Dispose } from '../dispose'
 
 const THROTTLE_INTERVAL = 5 * SECOND
 
 /**
- * Tells at once when the connection comes back, and at most every 5 s when the server does. Behind a proxy that
- * drops only uploads, each try would lose the server and each read find it again, as fast as the link allows.
+ * Calls back at once when the connection returns, and at most every 5 s when the server does. Behind a proxy that
+ * drops only uploads, each retry would mark the server unreachable and each read reachable, in a tight loop.
  */
 export function onReconnectThrottled(
     connectivity: ConnectivityStore,
     handler: () => void,
-): void {
+): Dispose {
     let isThrottled = false
     let isPending = false
 
@@ -25,7 +26,7 @@ export function onReconnectThrottled(
         handler()
     }
 
-    connectivity.subscribe((now, before) => {
+    return connectivity.subscribe((now, before) => {
         if (now.connected && !before.connected) handler()
         else if (now.reachable && !before.reachable) callThrottled()
     })

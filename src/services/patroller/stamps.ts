@@ -21,15 +21,14 @@ export interface Stamps {
     readonly restore: () => Promise<void>
 }
 
-export function createStamps({
-    devices,
-    clock,
-}: Pick<Core, 'devices' | 'clock'>): Stamps {
+export function createStamps({ devices, clock, errorLog }: Core): Stamps {
     let latest = 0
 
     function saveLatest(reading: number): void {
         latest = reading
-        devices.storage.setItem(KEY, String(reading)).catch(() => undefined)
+        devices.storage
+            .setItem(KEY, String(reading))
+            .catch(errorLog.catchAs('clock.write'))
     }
 
     function read(): Capture {
@@ -47,7 +46,9 @@ export function createStamps({
                 saveLatest(at)
         },
         restore: async () => {
-            const stored = await devices.storage.getItem(KEY).catch(() => null)
+            const stored = await devices.storage
+                .getItem(KEY)
+                .catch(errorLog.catchAs('clock.read'))
             latest = Math.max(latest, Number(stored) || 0)
             read()
         },

@@ -1,31 +1,71 @@
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
-import type { Queries } from '../queries'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import type { Core } from '../core'
+import type { Dispose } from '../dispose'
 
 /** Today's rounds as they were last read, for services that run with no screen mounted. */
 export interface TodaysRounds {
-    readonly rounds: () => readonly Round[]
-    readonly onRead: (handler: () => void) => void
+    /** When they were last read, or null where they never were. */
+    readonly store: StoreApi<{ readonly readAt: number | null }>
+    readonly start: (patrollerId: string) => Dispose
+    readonly get: () => readonly Round[]
+    readonly onRead: (handler: () => void) => Dispose
 }
 
 export function createTodaysRounds({
-    client,
-    getOptions,
-}: Queries): TodaysRounds {
+    clock,
+    devices: { storage },
+    errorLog,
+    queries: { client, getOptions },
+}: Core): TodaysRounds {
+    const store: TodaysRounds['store'] = createStore(() => ({
+        readAt: null as number | null,
+    }))
     const { queryKey } = getOptions(roundsApi.today)
     const cache = client.getQueryCache()
+
+    function onRead(handler: () => void): Dispose {
+        return cache.subscribe((event) => {
+            if (
+                event.type === 'updated' &&
+                event.action.type === 'success' &&
+                event.query === cache.find({ queryKey })
+            )
+                handler()
+        })
+    }
+
+    // The query cache has a time of its own, but by the phone's clock, which may be wrong or changed.
+    function start(patrollerId: string): Dispose {
+        const key = `wardline.roundsReadAt.${patrollerId}`
+        let isDisposed = false
+
+        storage.getItem(key).then((row) => {
+            const stored = Number(row)
+            if (!isDisposed && stored > (store.getState().readAt ?? 0))
+                store.setState({ readAt: stored })
+        }, errorLog.catchAs('roundsReadAt.read'))
+        const unsubscribe = onRead(() => {
+            const readAt = clock.now()
+            store.setState({ readAt })
+            storage
+                .setItem(key, String(readAt))
+                .catch(errorLog.catchAs('roundsReadAt.write'))
+        })
+
+        return () => {
+            isDisposed = true
+            unsubscribe()
+            store.setState({ readAt: null })
+        }
+    }
+
     return {
-        rounds: () =>
+        store,
+        start,
+        onRead,
+        get: () =>
             client.getQueryData<{ rounds: Round[] }>(queryKey)?.rounds ?? [],
-        onRead: (handler) => {
-            cache.subscribe((event) => {
-                if (
-                    event.type === 'updated' &&
-                    event.action.type === 'success' &&
-                    event.query === cache.find({ queryKey })
-                )
-                    handler()
-            })
-        },
     }
 }

@@ -23,7 +23,7 @@ interface DetailRowProps {
 
 function DetailRow({ icon, title, detail, copy }: DetailRowProps): ReactNode {
     const { t } = useTranslation()
-    const { devices, toast } = useServices()
+    const { devices, errorLog, toast } = useServices()
     return (
         <View className="min-h-target flex-row items-center gap-3">
             <Icon name={icon} size={22} />
@@ -49,7 +49,9 @@ function DetailRow({ icon, title, detail, copy }: DetailRowProps): ReactNode {
                                 () => {
                                     toast(t('alerts.actions.copied'))
                                 },
-                                () => {
+                                (error: unknown) => {
+                                    errorLog.record('clipboard', error)
+
                                     toast(t('alerts.actions.couldNotCopy'))
                                 },
                             )

@@ -25,7 +25,7 @@ export function ResolveDialog({
     onDismiss,
 }: ResolveDialogProps): ReactNode {
     const { t } = useTranslation()
-    const { desk, toast } = useServices()
+    const { alertActions, toast } = useServices()
     const { user } = useMembership()
     const [initialPresses] = useState(alert.presses)
     const [lastAttempt, setLastAttempt] = useState<ResolveAttempt | null>(null)
@@ -44,11 +44,11 @@ export function ResolveDialog({
     async function save(request: NoteRequest): Promise<void> {
         if (earlier) {
             setLastAttempt(null)
-            await desk.addNote(alert.id, request)
+            await alertActions.addNote(alert.id, request)
             return
         }
         setLastAttempt({ note: request.note, presses: seenPresses })
-        await desk.resolve(alert.id, request, seenPresses)
+        await alertActions.resolve(alert.id, request, seenPresses)
         toast(t('alerts.resolveDialog.done'))
     }
 

@@ -3,9 +3,11 @@ import { useServices } from '../../../context/ServicesContext'
 
 export function useDial(): (number: string) => void {
     const { t } = useTranslation()
-    const { devices, toast } = useServices()
+    const { devices, errorLog, toast } = useServices()
     return (number) => {
-        devices.system.dial(number).catch(() => {
+        devices.system.dial(number).catch((error: unknown) => {
+            errorLog.record('dial', error)
+
             toast(t('alerts.actions.couldNotCall', { number }))
         })
     }

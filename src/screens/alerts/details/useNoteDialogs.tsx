@@ -18,7 +18,7 @@ interface AddNoteDialogProps {
 
 function AddNoteDialog({ alert, onDismiss }: AddNoteDialogProps): ReactNode {
     const { t } = useTranslation()
-    const { desk } = useServices()
+    const { alertActions } = useServices()
     const name = getPatrollerName(t, alert)
     return (
         <NoteDialog
@@ -32,7 +32,7 @@ function AddNoteDialog({ alert, onDismiss }: AddNoteDialogProps): ReactNode {
             label={t('alerts.noteDialog.label')}
             hint={t('alerts.noteDialog.hint')}
             actionLabel={t('common.save')}
-            onSave={(request) => desk.addNote(alert.id, request)}
+            onSave={(request) => alertActions.addNote(alert.id, request)}
             onDismiss={onDismiss}
         />
     )

@@ -31,7 +31,7 @@ export function BulkActions({
     onDone,
 }: BulkActionsProps): ReactNode {
     const { t } = useTranslation()
-    const { desk, live, toast } = useServices()
+    const { alertActions, live, toast } = useServices()
     const { user } = useMembership()
     const [alertsToResolve, setAlertsToResolve] = useState<Alert[] | null>(null)
     const count = checkedIds.length
@@ -61,7 +61,7 @@ export function BulkActions({
     }
 
     const acknowledgeMutation = useMutation({
-        mutationFn: () => desk.acknowledgeSeveral(checkedIds),
+        mutationFn: () => alertActions.acknowledgeSeveral(checkedIds),
         onSuccess: ({ alerts }) => {
             showResult('acknowledged', alerts)
         },
@@ -141,7 +141,8 @@ export function BulkActions({
                         const ids = alertsToResolve.map(({ id }) => id)
                         showResult(
                             'resolved',
-                            (await desk.resolveSeveral(ids, request)).alerts,
+                            (await alertActions.resolveSeveral(ids, request))
+                                .alerts,
                         )
                     }}
                     onDismiss={() => {

@@ -25,7 +25,7 @@ export function ConnectionStrip({
     connectionStatus,
 }: ConnectionStripProps): ReactNode {
     const { t } = useTranslation()
-    const { live, desk } = useServices()
+    const { live, outageAlarm } = useServices()
     const isSounding = useStore(
         live.store,
         ({ outage }) => outage === 'sounding',
@@ -40,7 +40,7 @@ export function ConnectionStrip({
                     ? 'desk.connection.silence'
                     : 'desk.connection.reconnect',
             )}
-            onAction={isSounding ? desk.silenceOutage : live.reconnect}
+            onAction={isSounding ? outageAlarm.silence : live.reconnect}
         />
     )
 }

@@ -69,7 +69,7 @@ test('an acknowledgement that does not get through says so, and the alarm contin
         screen.getByText('Offline. No emergency can reach this desk.'),
     ).toBeOnTheScreen()
     expect(screen.getByText('Last updated 5 s ago')).toBeOnTheScreen()
-    expect(services.desk.isRinging()).toBe(true)
+    expect(services.emergencyAlarm.isRinging()).toBe(true)
 })
 
 test('a desk that is signed out shows nothing else, and leads to the sign-in', async () => {
@@ -86,6 +86,6 @@ test('a desk that is signed out shows nothing else, and leads to the sign-in', a
     expect(screen.getByText('This desk is signed out')).toBeOnTheScreen()
     expect(screen.queryByText(/Amara/)).not.toBeOnTheScreen()
     await user.press(screen.getByRole('button', { name: /Sign in again/ }))
-    expect(services.desk.isRinging()).toBe(false)
+    expect(services.emergencyAlarm.isRinging()).toBe(false)
     expect(await screen.findByLabelText(/e-mail/i)).toBeOnTheScreen()
 })

@@ -31,7 +31,7 @@ export function OpenEmergencyStrip({
     onOpen,
 }: OpenEmergencyStripProps): ReactNode {
     const { t } = useTranslation()
-    const { desk } = useServices()
+    const { shownReceipts } = useServices()
     const { foreground, background } = usePalette().emergency
     const isWide = useWide()
     const { id, presses } = alert
@@ -43,7 +43,10 @@ export function OpenEmergencyStrip({
         formatLateArrival(t, alert),
     ].filter(Boolean)
 
-    useEffect(() => desk.confirmShown(id, presses), [desk, id, presses])
+    useEffect(
+        () => shownReceipts.confirmShown(id, presses),
+        [shownReceipts, id, presses],
+    )
 
     return (
         <View

@@ -20,7 +20,8 @@ export function useTagReading(
     onTag: (uid: string) => boolean,
 ): TagReading {
     const { t } = useTranslation()
-    const { tagReader, system } = useServices().devices
+    const { devices, errorLog } = useServices()
+    const { tagReader, system } = devices
     const [phase, setPhase] = useState<TagPhase>(
         tagReader.coversScreen ? 'stopped' : 'reading',
     )
@@ -58,13 +59,14 @@ export function useTagReading(
                 show('reading')
                 return signal.aborted ? 'stopped' : read()
             })
-            .then(show, () => {
+            .then(show, (error: unknown) => {
+                errorLog.record('nfc.read', error)
                 show('failed')
             })
         return () => {
             reading.abort()
         }
-    }, [tagReader, system, targetId, prompt, starts])
+    }, [errorLog, tagReader, system, targetId, prompt, starts])
 
     useEffect(() => {
         if (phase !== 'off' || targetId === undefined) return

@@ -6,8 +6,9 @@ import {
     EMPTY_OUTBOX,
     type OutboxStore,
 } from '../../../stores/outboxStore'
+import { getPatrollerId } from '../../../stores/sessionStore'
 import type { Core } from '../../core'
-import { onPatroller, getPatroller } from '../patroller'
+import type { Dispose } from '../../dispose'
 import type { Photos } from '../photos/photos'
 import type { Stamps } from '../stamps'
 import { type OutboxSender, createOutboxSender } from './outboxSender'
@@ -28,6 +29,7 @@ import {
 /** The signed-in patroller's unsent work. Anyone else's stays on the device, unseen and unsent. */
 export interface Outbox {
     readonly store: OutboxStore
+    readonly start: (authorId: string) => Dispose
     /** Resolves once the write is on the device, and rejects where it could not be stored. One `clientId` counts once. */
     readonly add: (write: Write, clientId?: string) => Promise<void>
     /** Keeps a round in view for as long as it is walked, even if the server stops listing it. */
@@ -43,7 +45,7 @@ export interface Outbox {
     /** The patroller has seen why each refused item was refused. */
     readonly noteRefusals: () => Promise<void>
     readonly restored: () => Promise<void>
-    /** Takes in what another tab of the same browser has queued or sent. */
+    /** Picks up what another tab of the same browser has queued or sent. */
     readonly reread: () => Promise<void>
 }
 
@@ -54,30 +56,27 @@ interface OutboxDeps extends Core {
     readonly isSosPending: () => boolean
 }
 
-interface Lane {
-    readonly queue: Queue
-    readonly sender: OutboxSender
-    readonly close: () => void
-}
-
 export function createOutbox(deps: OutboxDeps): Outbox {
-    const { devices, clock, session, photos, stamps, isSosPending } = deps
+    const { devices, clock, errorLog, session, photos, stamps, isSosPending } =
+        deps
     const store = createOutboxStore()
-    let lane: Lane | null = null
+    let active: { queue: Queue; sender: OutboxSender } | null = null
 
-    function openLane(authorId: string): Lane {
+    function start(authorId: string): Dispose {
         const queue = createQueue(
-            createOutboxStorage(devices.storage, authorId),
+            createOutboxStorage(devices.storage, authorId, errorLog),
+            errorLog,
         )
         // A call carries whatever token is current, so this is asked again after every wait.
         const isCurrent = (): boolean =>
-            lane?.queue === queue &&
-            getPatroller(session.store.getState())?.id === authorId
+            active?.queue === queue &&
+            getPatrollerId(session.store.getState()) === authorId
         const canSend = (): boolean =>
             isCurrent() && !session.store.getState().expired && !isSosPending()
         const sender = createOutboxSender({
             queue,
             clock,
+            errorLog,
             canSend,
             uploadPhotos: async (item) => {
                 for (const photoId of getPhotoIds(item))
@@ -90,32 +89,31 @@ export function createOutbox(deps: OutboxDeps): Outbox {
                 return reply
             },
         })
-        const close = queue.store.subscribe((state) => {
+        const unsubscribe = queue.store.subscribe((state) => {
             store.setState(state)
         })
-        return { queue, sender, close }
+        active = { queue, sender }
+        return () => {
+            unsubscribe()
+            active = null
+            store.setState(EMPTY_OUTBOX)
+        }
     }
 
-    onPatroller(session.store, (authorId) => {
-        lane?.close()
-        lane = authorId === null ? null : openLane(authorId)
-        store.setState(EMPTY_OUTBOX)
-    })
-
-    function ownQueue(): Queue {
-        if (!lane) throw new Error(formatProblem({ code: 'notYourRole' }))
-        return lane.queue
+    function requireQueue(): Queue {
+        if (!active) throw new Error(formatProblem({ code: 'notYourRole' }))
+        return active.queue
     }
 
     async function sendNow(): Promise<void> {
-        await lane?.sender.run()
+        await active?.sender.run()
     }
 
     async function sendAgain(
         clientIds: readonly string[],
         change = (item: OutboxItem) => item,
     ): Promise<void> {
-        await ownQueue().update((item) =>
+        await requireQueue().update((item) =>
             clientIds.includes(item.clientId) && !isWaiting(item)
                 ? { ...change(item), status: 'waiting' }
                 : item,
@@ -125,9 +123,10 @@ export function createOutbox(deps: OutboxDeps): Outbox {
 
     return {
         store,
+        start,
         sendNow,
         add: async (write, clientId) => {
-            await ownQueue().add({
+            await requireQueue().add({
                 ...write,
                 ...stamps.next(clientId),
                 at: clock.now(),
@@ -137,8 +136,10 @@ export function createOutbox(deps: OutboxDeps): Outbox {
                 void sendNow()
         },
         keepRound: async (round) => {
-            const queue = ownQueue()
-            await queue.forgetRounds(clock.now() - DAY).catch(() => undefined)
+            const queue = requireQueue()
+            await queue
+                .forgetRounds(clock.now() - DAY)
+                .catch(errorLog.catchAs('outbox.remove'))
             await queue.keepRound(round)
         },
         retry: (clientIds) => sendAgain(clientIds),
@@ -153,20 +154,20 @@ export function createOutbox(deps: OutboxDeps): Outbox {
             // Edits and deletes of a record that never arrived were refused for its sake.
             for (const item of refused) {
                 if (isAbout(item, clientId))
-                    await ownQueue().remove(item.clientId)
+                    await requireQueue().remove(item.clientId)
             }
         },
         noteRefusals: async () => {
-            await ownQueue().update((item) =>
+            await requireQueue().update((item) =>
                 item.status === 'refused' ? { ...item, status: 'noted' } : item,
             )
         },
         // Storage that cannot be read just now is tried again by whatever needs it next.
         restored: async () => {
-            await lane?.queue.open().catch(() => undefined)
+            await active?.queue.open().catch(errorLog.catchAs('outbox.read'))
         },
         reread: async () => {
-            await lane?.queue.reread().catch(() => undefined)
+            await active?.queue.reread().catch(errorLog.catchAs('outbox.read'))
         },
     }
 }

@@ -2,6 +2,7 @@ import type { Round } from '@wardline/domain/rounds/schemas'
 import { type Clock, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { translator } from '../../../i18n/translator'
 import { ApiError } from '../../apiError'
+import type { ErrorLog } from '../../errorLog/errorLog'
 import { PhotoNotReadError } from '../../storage'
 import type { Queue } from './queue'
 import type { OutboxItem } from './storedItem'
@@ -12,9 +13,10 @@ const MAX_RETRY_DELAY = 5 * MINUTE
 interface OutboxSenderDeps {
     readonly queue: Queue
     readonly clock: Clock
+    readonly errorLog: ErrorLog
     readonly canSend: () => boolean
     readonly uploadPhotos: (item: OutboxItem) => Promise<void>
-    /** Gives the round, where that is the reply. */
+    /** Returns the round, where that is the reply. */
     readonly post: (item: OutboxItem) => Promise<Round | null>
 }
 
@@ -31,6 +33,7 @@ function isRefusal(error: unknown): error is Error {
 export function createOutboxSender({
     queue,
     clock,
+    errorLog,
     canSend,
     uploadPhotos,
     post,
@@ -56,9 +59,10 @@ export function createOutboxSender({
     }
 
     function backOff(error: unknown): string {
+        errorLog.record('outbox.send', error)
         const isApiError = error instanceof ApiError
         const reason = isApiError ? error.message : translator.t('sync.notRead')
-        // In the background the wait runs out with no timer firing.
+        // In the background the delay runs out with no timer firing.
         if (retry && clock.now() >= retry.at) resetRetry(2 * delay)
         // A try ahead of its time, such as "Send now", does not put the next one off.
         retry ??= scheduleRetry()
@@ -104,7 +108,7 @@ export function createOutboxSender({
         }
     }
 
-    // The connection may come back while a request is still hanging on the old one, so each ask gets a try of its own.
+    // The connection may come back while a request is still hanging on the old one, so each call of `run` gets a try of its own.
     async function drainForEachRequest(): Promise<void> {
         let answered = 0
         while (answered !== runsRequested) {

@@ -2,6 +2,7 @@ import { round, type Round } from '@wardline/domain/rounds/schemas'
 import { randomUUID } from 'expo-crypto'
 import type { KeyValueStorage } from '../../../device/devices'
 import type { OutboxState } from '../../../stores/outboxStore'
+import type { ErrorLog } from '../../errorLog/errorLog'
 import { parseJson, readByPrefix } from '../../storage'
 import { type OutboxItem, storedItem } from './storedItem'
 
@@ -14,7 +15,7 @@ export interface OutboxStorage {
     readonly open: () => Promise<
         Pick<OutboxState, 'items' | 'rounds' | 'unreadable'>
     >
-    /** Changes each time that the shelf is opened, by this tab of a browser or by another. */
+    /** Changes each time that the outbox is opened, by this tab of a browser or by another. */
     readonly getOpenId: () => Promise<string | null>
     readonly put: (item: OutboxItem) => Promise<void>
     readonly remove: (clientId: string) => Promise<void>
@@ -25,22 +26,24 @@ export interface OutboxStorage {
 export function createOutboxStorage(
     storage: KeyValueStorage,
     authorId: string,
+    errorLog: ErrorLog,
 ): OutboxStorage {
     const itemKeys = `${ITEM_KEY_PREFIX}${authorId}.`
     const roundKeys = `${ROUND_KEY_PREFIX}${authorId}.`
     const openIdKey = OPEN_ID_KEY_PREFIX + authorId
+    const onInvalid = errorLog.catchAs('outbox.parse')
     return {
         open: async () => {
             await storage
                 .setItem(openIdKey, randomUUID())
-                .catch(() => undefined)
+                .catch(errorLog.catchAs('outbox.write'))
             const rows = await readByPrefix(storage, itemKeys)
             const items = rows.flatMap(
-                (row) => parseJson(storedItem, row) ?? [],
+                (row) => parseJson(storedItem, row, onInvalid) ?? [],
             )
             items.sort((one, other) => one.seq - other.seq)
             const rounds = (await readByPrefix(storage, roundKeys)).flatMap(
-                (row) => parseJson(round, row) ?? [],
+                (row) => parseJson(round, row, onInvalid) ?? [],
             )
             return {
                 items,
@@ -50,7 +53,11 @@ export function createOutboxStorage(
                 ),
             }
         },
-        getOpenId: () => storage.getItem(openIdKey).catch(() => randomUUID()),
+        getOpenId: () =>
+            storage.getItem(openIdKey).catch((error: unknown) => {
+                errorLog.record('outbox.read', error)
+                return randomUUID()
+            }),
         put: (item) =>
             storage.setItem(itemKeys + item.clientId, JSON.stringify(item)),
         remove: (clientId) => storage.removeItem(itemKeys + clientId),

@@ -4,6 +4,7 @@ import {
     createOutboxStore,
     type OutboxStore,
 } from '../../../stores/outboxStore'
+import type { ErrorLog } from '../../errorLog/errorLog'
 import { NotSavedError } from '../../storage'
 import type { Stamp } from '../stamps'
 import type { OutboxStorage } from './outboxStorage'
@@ -33,7 +34,7 @@ export interface Queue {
     readonly forgetRounds: (before: number) => Promise<void>
 }
 
-export function createQueue(outboxStorage: OutboxStorage): Queue {
+export function createQueue(storage: OutboxStorage, errorLog: ErrorLog): Queue {
     const store = createOutboxStore()
     const limit = pLimit(1)
     let isOpen = false
@@ -42,7 +43,7 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
     let openChunk: { clientId: string; openId: string | null } | undefined
 
     async function read(): Promise<void> {
-        const { rounds, ...stored } = await outboxStorage.open()
+        const { rounds, ...stored } = await storage.open()
         const newer = Object.entries(rounds).filter(([, copy]) => isNewer(copy))
         store.setState((held) => ({
             ...stored,
@@ -62,6 +63,7 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
 
     function save(job: () => Promise<void>): Promise<void> {
         return exclusive(job).catch((cause: unknown) => {
+            errorLog.record('outbox.write', cause)
             store.setState({ diskFull: true })
             throw new NotSavedError(cause)
         })
@@ -78,7 +80,7 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
     }
 
     async function put(item: OutboxItem): Promise<void> {
-        await outboxStorage.put(item)
+        await storage.put(item)
         upsertInStore(item)
         if (store.getState().diskFull) store.setState({ diskFull: false })
     }
@@ -93,7 +95,7 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
         const { items } = store.getState()
         if (items.some(({ clientId }) => clientId === write.clientId)) return
         const last = items.at(-1)
-        const openId = await outboxStorage.getOpenId()
+        const openId = await storage.getOpenId()
         if (
             write.kind === 'track' &&
             last?.kind === 'track' &&
@@ -126,12 +128,16 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
         item: OutboxItem,
         reply: Round | null,
     ): Promise<void> {
-        // The reply is stored before the item goes, so that dying in between loses nothing from view.
-        // A row that will not go is only sent once more after a restart.
+        // The reply is stored before the item goes, so that a crash in between loses nothing from view.
+        // A row that cannot be removed is only sent once more after a restart.
         const newer = isNewer(reply) && { [reply.id]: reply }
         if (isNewer(reply))
-            await outboxStorage.putRound(reply).catch(() => undefined)
-        await outboxStorage.remove(item.clientId).catch(() => undefined)
+            await storage
+                .putRound(reply)
+                .catch(errorLog.catchAs('outbox.write'))
+        await storage
+            .remove(item.clientId)
+            .catch(errorLog.catchAs('outbox.remove'))
         store.setState(({ rounds, recentlySent }) => ({
             items: without(item.clientId),
             rounds: newer ? { ...rounds, ...newer } : rounds,
@@ -149,7 +155,7 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
             ({ id, windowEnd }) => windowEnd < before && !needed.has(id),
         )
         if (old.length === 0) return
-        await Promise.all(old.map(({ id }) => outboxStorage.removeRound(id)))
+        await Promise.all(old.map(({ id }) => storage.removeRound(id)))
         store.setState({
             rounds: Object.fromEntries(
                 Object.entries(rounds).filter(
@@ -173,7 +179,7 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
             }),
         remove: (clientId) =>
             save(async () => {
-                await outboxStorage.remove(clientId)
+                await storage.remove(clientId)
                 store.setState({ items: without(clientId) })
             }),
         take: () =>
@@ -187,13 +193,13 @@ export function createQueue(outboxStorage: OutboxStorage): Queue {
         failed: (item) =>
             exclusive(async () => {
                 // On a full disk the row stays as it was, and the queue must still move on.
-                await outboxStorage.put(item).catch(() => undefined)
+                await storage.put(item).catch(errorLog.catchAs('outbox.write'))
                 upsertInStore(item)
             }),
         keepRound: (round) =>
             save(async () => {
                 if (!isNewer(round)) return
-                await outboxStorage.putRound(round)
+                await storage.putRound(round)
                 store.setState(({ rounds }) => ({
                     rounds: { ...rounds, [round.id]: round },
                 }))

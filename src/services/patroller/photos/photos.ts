@@ -54,7 +54,7 @@ export function getPhotoQueryKey(photoId: string): string[] {
 }
 
 export function createPhotos(
-    { api, queries, devices }: Core,
+    { api, queries, devices, errorLog }: Core,
     location: LocationStore,
 ): Photos {
     const { photoFiles, storage, clock } = devices
@@ -66,6 +66,7 @@ export function createPhotos(
         return parseJson(
             storedMetadata,
             await storage.getItem(METADATA_KEY_PREFIX + photoId),
+            errorLog.catchAs('photo.parse'),
         )
     }
 
@@ -78,6 +79,7 @@ export function createPhotos(
                 await readMetadata(photoId),
             ]
         } catch (cause) {
+            errorLog.record('photo.read', cause)
             const failures = (failedReads.get(photoId) ?? 0) + 1
             failedReads.set(photoId, failures)
             throw failures < MAX_READ_ATTEMPTS
@@ -86,12 +88,12 @@ export function createPhotos(
         }
     }
 
-    // What will not go now is an orphan, and the next sweep takes it.
+    // A file that cannot be removed now is left for the next sweep.
     async function discard(photoId: string): Promise<void> {
         await photoFiles
             .remove(getTakenFileName(photoId))
             .then(() => storage.removeItem(METADATA_KEY_PREFIX + photoId))
-            .catch(() => undefined)
+            .catch(errorLog.catchAs('photo.remove'))
     }
 
     return {
@@ -114,6 +116,7 @@ export function createPhotos(
                 )
                 await photoFiles.save(getTakenFileName(photoId), jpeg)
             } catch (cause) {
+                errorLog.record('photo.write', cause)
                 await discard(photoId)
                 throw new NotSavedError(cause)
             }

@@ -9,11 +9,11 @@ export function getReferenceFileName(photoId: string): string {
     return `${PREFIX}${photoId}.jpg`
 }
 
-/** Gives a function that leaves exactly the reference photos of the listed rounds on the device, as far as it can. */
+/** Returns a function that leaves exactly the reference photos of the listed rounds on the device, as far as it can. */
 export function createReferencePhotoSync(
-    { api, connectivity, devices: { photoFiles } }: Core,
+    { api, connectivity, errorLog, devices: { photoFiles } }: Core,
     getRounds: () => readonly Round[],
-): () => Promise<void> {
+): () => void {
     const limit = pLimit(1)
 
     async function download(photoId: string): Promise<void> {
@@ -39,9 +39,13 @@ export function createReferencePhotoSync(
         // One that fails is asked for again with the next list.
         for (const photoId of wanted.values()) {
             if (!connectivity.getState().reachable) return
-            await download(photoId).catch(() => undefined)
+            await download(photoId).catch(
+                errorLog.catchAs('referencePhoto.write'),
+            )
         }
     }
 
-    return () => limit(sync).catch(() => undefined)
+    return () => {
+        limit(sync).catch(errorLog.catchAs('referencePhoto.remove'))
+    }
 }

@@ -173,6 +173,33 @@ test('it is sent when the disk is full, and the guard can be told that it is not
     expect(stage(phone)).toBe('open')
 })
 
+test('it is sent at once, and followed up, while the disk does not answer', async () => {
+    const phone = await startTestPhone()
+    phone.state.diskHangs = true
+
+    await pressed(phone)
+    expect(stage(phone)).toBe('open')
+
+    await phone.set({ point: DEPOT })
+    await phone.advanceTime(5 * SECOND)
+    expect(phone.server.state.alert?.position).toMatchObject({ lat: DEPOT.lat })
+})
+
+test('a press that could not be stored is stored once there is room, and then outlives a restart', async () => {
+    const phone = await startTestPhone()
+    phone.state.diskFull = true
+    await phone.set({ airplane: true })
+    await pressed(phone)
+
+    phone.state.diskFull = false
+    await phone.advanceTime(5 * SECOND)
+    expect(phone.app.sos.store.getState().unsaved).toBe(false)
+
+    await phone.restart()
+    await phone.set({ airplane: false })
+    expect(phone.stored(sosApi.press)).toHaveLength(1)
+})
+
 test('pressed in a basement between rounds, pocketed, carried outside: it is sent', async () => {
     const phone = await startTestPhone()
     phone.server.injectFaults(() => 'wifiPage')

@@ -1,42 +1,43 @@
 import { createSosStore, NO_SOS, type SosStore } from '../../../stores/sosStore'
 import { isEmergency } from '../../../stores/liveStore'
 import type { Core } from '../../core'
+import type { Dispose } from '../../dispose'
 import type { LiveServices } from '../../live/liveServices'
-import { onPatroller, getPatroller } from '../patroller'
 import type { Stamps } from '../stamps'
 import type { LocationWatcher } from '../tracking/locationWatcher'
 import { SOS_RETRY_INTERVAL, createSosSender } from './sosSender'
-import { isSosActive, withAlert, withPress } from './sosRecord'
+import { findUnsentPress, isSosActive, withAlert, withPress } from './sosRecord'
 import { persistSos, type PersistedSos } from './sosStorage'
 
 export interface Sos {
     readonly store: SosStore
-    /** Calls for help at once, with the last known fix or none. It cannot fail: it is tried until it arrives. */
+    readonly start: (patrollerId: string) => Dispose
+    /** Sends at once, with the last known fix or none, and stores the press meanwhile. It is retried until it arrives. */
     readonly press: (note?: string) => void
     /** Tells the desk that the latest press was a mistake. Only the desk resolves. */
     readonly sentByMistake: () => void
-    /** Puts a resolved emergency away. */
+    /** Hides a resolved emergency. */
     readonly dismiss: () => void
     readonly sendNow: () => Promise<void>
+    /** Whether a press is unsent, or may be because storage has not been read yet. Other uploads wait for it. */
+    readonly isPending: () => boolean
     readonly restored: () => Promise<void>
 }
 
-interface SosDeps extends Core, Pick<LiveServices, 'live'> {
+interface SosDeps extends Core, Pick<LiveServices, 'live' | 'chimes'> {
     readonly locationWatcher: LocationWatcher
     readonly stamps: Stamps
 }
 
 export function createSos(deps: SosDeps): Sos {
-    const { devices, clock, session, live, locationWatcher, stamps } = deps
+    const { devices, clock, chimes, live, locationWatcher, stamps } = deps
     const store = createSosStore()
     const sendNow = createSosSender(deps, store, locationWatcher.store)
     let persisted: PersistedSos | null = null
     let timer: ReturnType<typeof setInterval> | undefined
     let releaseWakeLock: (() => void) | undefined
 
-    function applyLiveAlerts(): void {
-        const patrollerId = getPatroller(session.store.getState())?.id
-        if (!patrollerId) return
+    function applyLiveAlerts(patrollerId: string): void {
         for (const alert of Object.values(live.store.getState().alerts)) {
             if (isEmergency(alert) && alert.patroller?.id === patrollerId)
                 store.setState((state) => withAlert(state, alert))
@@ -61,27 +62,31 @@ export function createSos(deps: SosDeps): Sos {
         }
     }
 
-    onPatroller(session.store, (patrollerId) => {
-        persisted?.close()
-        store.setState(NO_SOS)
-        persisted =
-            patrollerId === null
-                ? null
-                : persistSos(devices.storage, patrollerId, store)
-    })
     store.subscribe(updateKeepAlive)
     locationWatcher.store.subscribe((now, before) => {
         if (now.background !== before.background) updateKeepAlive()
     })
-    live.store.subscribe((now, before) => {
-        if (now.alerts !== before.alerts) applyLiveAlerts()
-    })
-    live.muteWhile(() => isSosActive(store.getState()))
+    chimes.muteWhile(() => isSosActive(store.getState()))
 
     return {
         store,
+        start: (patrollerId) => {
+            persisted = persistSos(deps, patrollerId, store)
+            const unsubscribe = live.store.subscribe((now, before) => {
+                if (now.alerts !== before.alerts) applyLiveAlerts(patrollerId)
+            })
+            return () => {
+                unsubscribe()
+                persisted?.close()
+                persisted = null
+                store.setState(NO_SOS)
+            }
+        },
+        isPending: () =>
+            persisted?.isRestoring() === true ||
+            findUnsentPress(store.getState()) !== undefined,
         sendNow: () => {
-            void persisted?.reread()
+            void persisted?.refresh()
             return sendNow()
         },
         press: (note = '') => {

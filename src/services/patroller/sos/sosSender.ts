@@ -4,24 +4,24 @@ import type { Fix } from '@wardline/domain/geo/position'
 import { SECOND } from '@wardline/domain/time/units'
 import type { SosStore } from '../../../stores/sosStore'
 import type { LocationStore } from '../../../stores/locationStore'
+import { getPatrollerId } from '../../../stores/sessionStore'
 import { ApiError } from '../../apiError'
 import type { Core } from '../../core'
-import { getPatroller } from '../patroller'
 import { isSosActive, type SosCall, withAlert } from './sosRecord'
 
 export const SOS_RETRY_INTERVAL = 3 * SECOND
 // Tries overlap, so a slow link gets its time and a dead request costs none. Android allows five at once to a host.
 const REQUEST_TIMEOUT = 3 * SOS_RETRY_INTERVAL
 
-/** Gives a function that tries once to tell the server what it has yet to hear. It never rejects. */
+/** Returns a function that tries once to send what is unsent, or else the latest fix. It never rejects. */
 export function createSosSender(
-    { api, session }: Core,
+    { api, errorLog, session }: Core,
     store: SosStore,
     location: LocationStore,
 ): () => Promise<void> {
     const call = api.withTimeout(REQUEST_TIMEOUT)
-    const getPatrollerId = (): string | undefined =>
-        getPatroller(session.store.getState())?.id
+    const getSenderId = (): string | null =>
+        getPatrollerId(session.store.getState())
     let sentFix: Fix | null = null
 
     function post(unsent: SosCall): Promise<Alert> {
@@ -40,17 +40,17 @@ export function createSosSender(
     }
 
     async function send(first: SosCall): Promise<void> {
-        const patrollerId = getPatrollerId()
+        const senderId = getSenderId()
         const outcome = await post(first).catch(
             (error: unknown) => error as ApiError,
         )
-        if (getPatrollerId() !== patrollerId) return
+        if (getSenderId() !== senderId) return
         const error = outcome instanceof ApiError ? outcome : null
         if (!error)
             store.setState((state) => withAlert(state, outcome as Alert))
         if (!store.getState().unsent.includes(first)) return
 
-        // A press is tried for ever, whatever the answer. Only "Sent by mistake" takes no for one.
+        // A press is retried for ever, whatever the reply. Only "Sent by mistake" is dropped when refused.
         if (
             error &&
             (first.kind === 'press' || error.retryable || error.status === 401)
@@ -69,7 +69,7 @@ export function createSosSender(
     }
 
     async function followUp(pressId: string): Promise<void> {
-        const patrollerId = getPatrollerId()
+        const senderId = getSenderId()
         const { fix } = location.getState()
         if (!fix || fix === sentFix) return
         sentFix = fix
@@ -78,9 +78,10 @@ export function createSosSender(
                 params: { pressId },
                 body: { fix },
             })
-            if (getPatrollerId() === patrollerId)
+            if (getSenderId() === senderId)
                 store.setState((state) => withAlert(state, alert))
-        } catch {
+        } catch (error) {
+            errorLog.record('sos.send', error)
             sentFix = null
         }
     }

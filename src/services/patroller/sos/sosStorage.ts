@@ -1,7 +1,7 @@
 import { SECOND } from '@wardline/domain/time/units'
 import pLimit from 'p-limit'
-import type { KeyValueStorage } from '../../../device/devices'
 import type { SosStore } from '../../../stores/sosStore'
+import type { Core } from '../../core'
 import { parseJson } from '../../storage'
 import {
     SOS_FORMAT,
@@ -11,12 +11,13 @@ import {
     withPress,
 } from './sosRecord'
 
-const REREAD_INTERVAL = 5 * SECOND
+const REFRESH_INTERVAL = 5 * SECOND
 
 export interface PersistedSos {
     readonly restored: Promise<void>
-    /** Takes in presses that another tab of the same browser left, or that an earlier read failed to bring. */
-    readonly reread: () => Promise<void>
+    readonly isRestoring: () => boolean
+    /** Merges presses that another browser tab stored, and retries a read or a write that failed. */
+    readonly refresh: () => Promise<void>
     readonly close: () => void
 }
 
@@ -32,7 +33,7 @@ function serialize({ unsent, pressId, alert, dismissed }: SosRecord): string {
 
 /** Keeps one patroller's SOS on the device. Nothing waits for it, so a full or slow disk never holds up a press. */
 export function persistSos(
-    storage: KeyValueStorage,
+    { devices: { storage }, errorLog }: Core,
     patrollerId: string,
     store: SosStore,
 ): PersistedSos {
@@ -40,8 +41,9 @@ export function persistSos(
     const limit = pLimit(1)
     const known = new Set<string>()
     let isRead = false
+    let isRestoring = true
     let isClosed = false
-    // Once the phone has changed hands, the store is someone else's.
+    // Once this is closed, the store belongs to the next user.
     let latest = store.getState()
 
     function restore(stored: SosRecord): void {
@@ -66,9 +68,13 @@ export function persistSos(
             .reduce<SosRecord>(withPress, latest)
     }
 
-    /** Gives the record with every unsent press of the row in it. */
+    /** Returns the record with every unsent press of the row in it. */
     async function read(): Promise<SosRecord> {
-        const stored = parseJson(storedSos, await storage.getItem(key))
+        const stored = parseJson(
+            storedSos,
+            await storage.getItem(key),
+            errorLog.catchAs('sos.parse'),
+        )
         if (stored && !isRead && !isClosed) restore(stored)
         isRead = true
         const merged = withOthers(stored)
@@ -76,36 +82,42 @@ export function persistSos(
         return merged
     }
 
-    async function reread(): Promise<void> {
-        await limit(read).catch(() => undefined)
-    }
-
-    // The row may hold an unsent press that is not known here, so it is never written over unread.
-    async function save(): Promise<void> {
-        await storage.setItem(key, serialize(await read()))
-    }
-
     function setUnsaved(unsaved: boolean): void {
         if (!isClosed && unsaved !== latest.unsaved) store.setState({ unsaved })
+    }
+
+    async function save(): Promise<void> {
+        try {
+            // The row may hold an unsent press that is not known here, so it is always read first.
+            await limit(async () =>
+                storage.setItem(key, serialize(await read())),
+            )
+            setUnsaved(false)
+        } catch (error) {
+            errorLog.record('sos.write', error)
+            setUnsaved(true)
+        }
+    }
+
+    async function refresh(): Promise<void> {
+        if (latest.unsaved) await save()
+        else await limit(read).catch(errorLog.catchAs('sos.read'))
     }
 
     const unsubscribe = store.subscribe((now, before) => {
         latest = store.getState()
         for (const { clientId } of now.unsent) known.add(clientId)
-        if (serialize(now) === serialize(before)) return
-        void limit(save)
-            .then(
-                () => false,
-                () => true,
-            )
-            .then(setUnsaved)
+        if (serialize(now) !== serialize(before)) void save()
     })
 
-    const timer = setInterval(() => void reread(), REREAD_INTERVAL)
+    const timer = setInterval(() => void refresh(), REFRESH_INTERVAL)
 
     return {
-        restored: reread(),
-        reread,
+        restored: refresh().then(() => {
+            isRestoring = false
+        }),
+        isRestoring: () => isRestoring,
+        refresh,
         close: () => {
             clearInterval(timer)
             isClosed = true

@@ -1,11 +1,11 @@
 import { type Fix, isZeroZero } from '@wardline/domain/geo/position'
 import pLimit from 'p-limit'
-import type { Devices } from '../../../device/devices'
 import { translator } from '../../../i18n/translator'
 import {
     createLocationStore,
     type LocationStore,
 } from '../../../stores/locationStore'
+import type { Core } from '../../core'
 
 type Purpose = 'round' | 'sos'
 
@@ -18,16 +18,16 @@ export interface LocationWatcher {
     readonly setBackgroundNeed: (purpose: Purpose, isNeeded: boolean) => void
     /** Asks the system again, since permission may have changed or a killed app may have left its task running. */
     readonly renew: () => void
-    readonly take: (fixes: readonly Fix[]) => Promise<void>
+    readonly addFixes: (fixes: readonly Fix[]) => Promise<void>
     readonly onFix: (handler: (fix: Fix) => Promise<void>) => void
     /** Settles once the background task is as it should be. */
     readonly settled: () => Promise<void>
 }
 
 export function createLocationWatcher({
-    locator,
-    clock,
-}: Devices): LocationWatcher {
+    devices: { locator, clock },
+    errorLog,
+}: Core): LocationWatcher {
     const store = createLocationStore()
     const limit = pLimit(1)
     const purposes = new Set<Purpose>()
@@ -43,36 +43,38 @@ export function createLocationWatcher({
             store.setState({ fix })
     }
 
-    async function take(fixes: readonly Fix[]): Promise<void> {
+    async function addFixes(fixes: readonly Fix[]): Promise<void> {
         for (const fix of fixes) {
             updateFix(fix)
             await Promise.all(handlers.map((handle) => handle(fix)))
         }
     }
 
-    // A watch that began without permission stays silent, so each new user starts it afresh.
+    // A watch that began without permission stays silent, so each new caller restarts it.
     function restartWatch(): void {
         stopWatching?.()
         stopWatching = null
         if (watchers + purposes.size === 0) return
-        stopWatching = locator.watch((fix) => void take([fix]))
-        locator.lastKnown().then(updateFix, () => undefined)
+        stopWatching = locator.watch((fix) => void addFixes([fix]))
+        locator.lastKnown().then(updateFix, errorLog.catchAs('location.read'))
     }
 
     async function setBackground(): Promise<void> {
         if (purposes.size === 0) {
             store.setState({ background: null })
-            await locator.stopBackground().catch(() => undefined)
+            await locator
+                .stopBackground()
+                .catch(errorLog.catchAs('location.stop'))
             return
         }
-        // The same words for a round and an SOS: whoever sees the phone must not learn that help was called.
+        // The same text for a round and an SOS: whoever sees the phone must not learn that help was called.
         const background = await locator
             .startBackground({
                 title: translator.t('common.appName'),
                 body: translator.t('sync.trackingNotice'),
             })
-            .catch(() => false)
-        store.setState({ background })
+            .catch(errorLog.catchAs('location.start'))
+        store.setState({ background: background ?? false })
     }
 
     function renew(): void {
@@ -82,7 +84,7 @@ export function createLocationWatcher({
 
     return {
         store,
-        take,
+        addFixes,
         renew,
         watch: () => {
             watchers += 1

@@ -1,12 +1,15 @@
+import type { Named } from '@wardline/domain/api/fields'
 import type { Fix } from '@wardline/domain/geo/position'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import { shouldRecordFix } from '@wardline/domain/tracking/track'
+import { ignoreApiError } from '../../apiError'
 import type { Core } from '../../core'
+import { combineDisposers, type Dispose } from '../../dispose'
+import { ignoreNotSaved } from '../../storage'
 import type { Outbox } from '../outbox/outbox'
 import { isWaiting } from '../outbox/writes'
-import { getPatroller } from '../patroller'
 import { findActiveRound, applyOutboxToRounds } from '../optimisticRounds'
 import type { Stamps } from '../stamps'
 import type { TodaysRounds } from '../todaysRounds'
@@ -19,11 +22,12 @@ interface TrackRecorderDeps extends Core {
     readonly outbox: Outbox
     readonly locationWatcher: LocationWatcher
     readonly stamps: Stamps
-    readonly today: TodaysRounds
+    readonly todaysRounds: TodaysRounds
     readonly isSosPending: () => boolean
 }
 
 export interface TrackRecorder {
+    readonly start: (patroller: Named) => Dispose
     /** Starts or stops recording as the rounds and the time require, and checks in if the phone has been quiet. */
     readonly update: () => Promise<void>
 }
@@ -37,9 +41,10 @@ export function createTrackRecorder({
     outbox,
     locationWatcher,
     stamps,
-    today,
+    todaysRounds,
     isSosPending,
 }: TrackRecorderDeps): TrackRecorder {
+    let patroller: Named | null = null
     let activeRound: Round | null = null
     let previous: Fix | null = null
     let lastContactAt = 0
@@ -51,7 +56,7 @@ export function createTrackRecorder({
         const at = fix.at + clock.now() - phoneNow
         const since = (activeRound.startedAt ?? 0) - UPDATE_INTERVAL
         if (at < since || at >= activeRound.windowEnd) return
-        // After the clock is set back, every new fix would pass for a replay.
+        // After the clock is set back, every new fix would look like a replay.
         if (previous && previous.at > phoneNow + UPDATE_INTERVAL)
             previous = null
         if (!shouldRecordFix(previous, fix)) return
@@ -65,8 +70,8 @@ export function createTrackRecorder({
             })
             // A point that is held up behind something else tells the desk nothing.
             if (!isHeldUp) lastContactAt = clock.now()
-        } catch {
-            // The outbox shows that the disk is full, and checking in goes on.
+        } catch (error) {
+            ignoreNotSaved(error)
         }
     }
 
@@ -80,17 +85,16 @@ export function createTrackRecorder({
                 params: { roundId },
                 body: { clientId: stamps.next().clientId, points: [] },
             })
-            .catch(() => undefined)
+            .catch(ignoreApiError)
     }
 
     async function update(): Promise<void> {
-        const patroller = getPatroller(session.store.getState())
         const before = activeRound
         activeRound =
             patroller &&
             findActiveRound(
                 applyOutboxToRounds(
-                    today.rounds(),
+                    todaysRounds.get(),
                     outbox.store.getState(),
                     patroller,
                 ),
@@ -110,11 +114,25 @@ export function createTrackRecorder({
     }
 
     locationWatcher.onFix(record)
-    today.onRead(() => void update())
-    outbox.store.subscribe((now, before) => {
-        if (now.items !== before.items || now.rounds !== before.rounds)
-            void update()
-    })
 
-    return { update }
+    return {
+        update,
+        start: (current) => {
+            patroller = current
+            return combineDisposers(
+                () => {
+                    patroller = null
+                    void update()
+                },
+                todaysRounds.onRead(() => void update()),
+                outbox.store.subscribe((now, before) => {
+                    if (
+                        now.items !== before.items ||
+                        now.rounds !== before.rounds
+                    )
+                        void update()
+                }),
+            )
+        },
+    }
 }
