@@ -64,14 +64,14 @@ test('an invited patroller follows the link, signs in with the mailed code, and 
     open,
 }) => {
     const email = 'luis+night@example.com'
-    const office = await open(firm.admin, { address: '/people' })
-    await invitePerson(office, {
+    const adminPage = await open(firm.admin, { address: '/people' })
+    await invitePerson(adminPage, {
         name: 'Luis Ferro',
         email: ' Luis+Night@Example.com ',
         role: 'Patroller',
     })
     await expect(
-        office.getByRole('button', { name: /Luis Ferro.*Invited/ }),
+        adminPage.getByRole('button', { name: /Luis Ferro.*Invited/ }),
     ).toBeVisible()
 
     const [link] = /http\S+/.exec((await testServer.mailbox.take(email)).text)!
@@ -116,12 +116,12 @@ test(
         await startRound(firm.guard, (await planDepot(firm)).round)
         const desk = await open(firm.operator)
         await expect(desk.getByText('Night perimeter').first()).toBeVisible()
-        const office = await open(firm.admin, { address: '/people' })
+        const adminPage = await open(firm.admin, { address: '/people' })
 
-        await office.getByPlaceholder('Search people').fill('TOMÁS')
-        await office.getByRole('button', { name: /Tomas Reid/ }).click()
-        await press(office, 'Deactivate')
-        await office
+        await adminPage.getByPlaceholder('Search people').fill('TOMÁS')
+        await adminPage.getByRole('button', { name: /Tomas Reid/ }).click()
+        await press(adminPage, 'Deactivate')
+        await adminPage
             .getByRole('dialog')
             .getByRole('button', { name: 'Deactivate' })
             .click()
@@ -131,9 +131,9 @@ test(
         })
         await expect(desk.locator('body')).not.toContainText('Night perimeter')
 
-        await press(office, 'Reactivate')
+        await press(adminPage, 'Reactivate')
         await expect(
-            office.getByText('Tomas Reid can sign in again'),
+            adminPage.getByText('Tomas Reid can sign in again'),
         ).toBeVisible()
         await press(desk, 'Sign in again')
         await signInWithCode(desk, testServer.mailbox, firm.operator.email)

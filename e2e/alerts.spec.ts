@@ -218,7 +218,7 @@ test(
     { tag: '@desk' },
     async ({ firm, open, advanceClocks }) => {
         const { round } = await planDepot(firm)
-        const relief = await firm.addUser('patroller', 'Mina Park')
+        const reliefGuard = await firm.addUser('patroller', 'Mina Park')
         const desk = await openDesk(open, firm.operator, { address: '/rounds' })
         await advanceClocks(20 * MINUTE)
         await expect(card(desk, /^Night perimeter/)).toContainText(
@@ -234,7 +234,7 @@ test(
             .click()
 
         await expect(card(desk, /^Night perimeter/)).toContainText('Mina Park')
-        expect(await relief.call(roundsApi.today)).toMatchObject({
+        expect(await reliefGuard.call(roundsApi.today)).toMatchObject({
             rounds: [{ id: round.id }],
         })
         expect(await firm.guard.call(roundsApi.today)).toEqual({ rounds: [] })

@@ -41,20 +41,20 @@ test(
     { tag: '@admin' },
     async ({ firm, open }) => {
         await startRound(firm.guard, (await planDepot(firm)).round)
-        const office = await open(firm.admin, { address: '/people' })
-        await button(office, /Amara Osei/).click()
-        await button(office, 'Deactivate').click()
-        const dialog = office.getByRole('dialog')
+        const adminPage = await open(firm.admin, { address: '/people' })
+        await button(adminPage, /Amara Osei/).click()
+        await button(adminPage, 'Deactivate').click()
+        const dialog = adminPage.getByRole('dialog')
         await expect(dialog).toContainText('is walking a round right now')
 
         await pressSos(firm.guard)
-        await expect(banner(office)).toContainText('Amara Osei needs help')
-        await button(office, 'Deactivate anyway').click()
+        await expect(banner(adminPage)).toContainText('Amara Osei needs help')
+        await button(adminPage, 'Deactivate anyway').click()
 
         await expect(dialog).toContainText('unresolved emergency right now')
         expect(await pressSos(firm.guard)).toMatchObject({ presses: 2 })
 
-        await button(office, 'Deactivate anyway').click()
-        await expect(banner(office)).toContainText('Patroller deactivated')
+        await button(adminPage, 'Deactivate anyway').click()
+        await expect(banner(adminPage)).toContainText('Patroller deactivated')
     },
 )

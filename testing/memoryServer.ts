@@ -166,8 +166,8 @@ export async function openMemoryServer(clock: Clock): Promise<MemoryServer> {
         on: (endpoint, reply) => {
             replies.set(endpoint, reply)
         },
-        injectFaults: (decide) => {
-            pickFault = decide
+        injectFaults: (pick) => {
+            pickFault = pick
         },
         clearFaults: () => {
             pickFault = null

@@ -25,10 +25,10 @@ export function standAt(page: Page, { lat, lng }: Point) {
 export async function walkOver(
     page: Page,
     point: Point,
-    passing: () => Promise<void>,
+    advanceTime: () => Promise<void>,
 ) {
     await setPhone(page, { point: null })
-    await passing()
+    await advanceTime()
     await standAt(page, point)
 }
 

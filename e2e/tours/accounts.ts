@@ -103,24 +103,24 @@ const showPeople: Tour = async ({ firm, open }, inspect) => {
 }
 
 const showSettings: Tour = async ({ firm, open }, inspect) => {
-    const office = await open(firm.admin, {
+    const adminPage = await open(firm.admin, {
         address: '/settings',
         before: attachAuthenticator,
     })
-    await press(office, 'Add a passkey')
-    await office
+    await press(adminPage, 'Add a passkey')
+    await adminPage
         .getByRole('textbox', { name: 'Passkey name' })
         .fill('Office laptop')
-    await inspect(office, 'add-passkey')
-    await press(office, 'Create passkey')
-    await shown(office, 'not used yet')
-    await office.reload()
-    await shown(office, 'not used yet')
-    await inspect(office, 'settings')
-    await press(office, /Organisation settings/)
-    await shown(office, 'Minutes of silence')
-    await inspect(office, 'organisation')
-    await office.close()
+    await inspect(adminPage, 'add-passkey')
+    await press(adminPage, 'Create passkey')
+    await shown(adminPage, 'not used yet')
+    await adminPage.reload()
+    await shown(adminPage, 'not used yet')
+    await inspect(adminPage, 'settings')
+    await press(adminPage, /Organisation settings/)
+    await shown(adminPage, 'Minutes of silence')
+    await inspect(adminPage, 'organisation')
+    await adminPage.close()
 
     const phone = await open(firm.guard, {
         address: '/patrol/settings',

@@ -27,10 +27,10 @@ export const tour: Tour = async ({ firm, open }, inspect) => {
     await button(page, 'Fold the panel away').click()
     await inspect(page, 'folded')
 
-    const office = await open(firm.admin, {
+    const adminPage = await open(firm.admin, {
         address: '/sites',
         phone: { panel: 'open' },
     })
-    await expect(devPanel(office)).toContainText(site.name)
-    await inspect(office, 'admin')
+    await expect(devPanel(adminPage)).toContainText(site.name)
+    await inspect(adminPage, 'admin')
 }

@@ -7,15 +7,15 @@ export function simulatedTagReader(phone: SimulatedPhone): TagReader {
         state: () => Promise.resolve(phone.getState().nfc),
         read: (_prompt, signal) =>
             new Promise((resolve) => {
-                const unsubscribe = phone.subscribe(look)
-                signal.addEventListener('abort', look)
-                look()
+                const unsubscribe = phone.subscribe(check)
+                signal.addEventListener('abort', check)
+                check()
 
-                function look(): void {
+                function check(): void {
                     const { tag } = phone.getState()
                     if (tag === null && !signal.aborted) return
                     unsubscribe()
-                    signal.removeEventListener('abort', look)
+                    signal.removeEventListener('abort', check)
                     if (!signal.aborted) phone.setState({ tag: null })
                     resolve(signal.aborted ? null : tag)
                 }

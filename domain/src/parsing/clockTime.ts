@@ -10,9 +10,9 @@ const NAMED_TIMES = new Map([
 ])
 
 /** The hour of a 24-hour clock, or null where there is no such hour. */
-function to24Hour(hour: number, half: string | undefined): number | null {
-    if (half === undefined) return hour <= 24 ? hour : null
-    if (half === 'a') return hour <= 12 ? hour % 12 : null
+function to24Hour(hour: number, meridiem: string | undefined): number | null {
+    if (meridiem === undefined) return hour <= 24 ? hour : null
+    if (meridiem === 'a') return hour <= 12 ? hour % 12 : null
     return hour >= 1 && hour <= 23 ? (hour % 12) + 12 : null
 }
 
@@ -26,15 +26,15 @@ export function parseClockTime(text: string): ParseResult<string> {
     const named = NAMED_TIMES.get(plain)
     if (named) return { value: named }
 
-    const ending = / ?(?:([ap])\.? ?m?\.?|hr?s?)$/.exec(plain)
-    const figures = plain.slice(0, ending?.index ?? plain.length)
+    const suffix = / ?(?:([ap])\.? ?m?\.?|hr?s?)$/.exec(plain)
+    const digits = plain.slice(0, suffix?.index ?? plain.length)
     const [, hours, minutes = '00'] =
-        /^(\d{1,2})(\d\d)$/.exec(figures) ??
-        /^(\d{1,2})(?:[:.,h ]{1,3}(\d{1,2})(?::00)?)?$/.exec(figures) ??
+        /^(\d{1,2})(\d\d)$/.exec(digits) ??
+        /^(\d{1,2})(?:[:.,h ]{1,3}(\d{1,2})(?::00)?)?$/.exec(digits) ??
         []
     if (minutes.length === 1) return { problem: 'timeMinutesAmbiguous' }
 
-    const hour = to24Hour(Number(hours), ending?.[1])
+    const hour = to24Hour(Number(hours), suffix?.[1])
     if (hour === null || Number(minutes) > (hour === 24 ? 0 : 59))
         return { problem: 'notATime' }
     return { value: formatMinuteOfDay(hour * 60 + Number(minutes)) }

@@ -36,13 +36,13 @@ export const CLOCK_SKEW_TOLERANCE = 5 * SECOND
 
 /** Converts a time on the phone's clock to the server's, never later than the receipt. */
 export function toServerTime(
-    reading: number,
+    phoneAt: number,
     { receivedAt, phoneTime, earlierError }: Arrival,
 ): number {
     const error = phoneTime === null ? 0 : receivedAt - phoneTime
     const correction =
         earlierError ?? (Math.abs(error) > CLOCK_SKEW_TOLERANCE ? error : 0)
-    return Math.max(0, Math.min(reading + correction, receivedAt))
+    return Math.max(0, Math.min(phoneAt + correction, receivedAt))
 }
 
 /**
@@ -61,8 +61,8 @@ export function getPlausibleArrival(
         isPlausible(toServerTime(at, arrival))
     )
         return arrival
-    const reckoned = { ...arrival, earlierError: reckonedAt - at }
-    return isPlausible(toServerTime(at, reckoned)) ? reckoned : arrival
+    const alternative = { ...arrival, earlierError: reckonedAt - at }
+    return isPlausible(toServerTime(at, alternative)) ? alternative : arrival
 }
 
 export function toTiming(

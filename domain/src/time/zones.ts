@@ -60,11 +60,11 @@ export function siteTimeToInstant(
     date: string,
     time: string,
 ): number {
-    const reading = Date.parse(`${date}T${time}:00Z`)
-    const before = offsetAt(timeZone, reading - DAY)
-    const offset = [before, offsetAt(timeZone, reading + DAY)].find(
+    const wallTime = Date.parse(`${date}T${time}:00Z`)
+    const before = offsetAt(timeZone, wallTime - DAY)
+    const offset = [before, offsetAt(timeZone, wallTime + DAY)].find(
         (candidate) =>
-            offsetAt(timeZone, reading - candidate * MINUTE) === candidate,
+            offsetAt(timeZone, wallTime - candidate * MINUTE) === candidate,
     )
-    return reading - (offset ?? before) * MINUTE
+    return wallTime - (offset ?? before) * MINUTE
 }
