@@ -3,20 +3,21 @@ import type { ReactNode } from 'react'
 import { useTheme } from 'react-native-paper'
 import { useStore } from 'zustand'
 import { useServices } from '../../context/ServicesContext'
+import { getUser, hasDeskRole } from '../../stores/sessionStore'
 import type { WardlineTheme } from '../../theme/paperThemes'
 import { ErrorScreen } from './ErrorScreen'
 
 /** Lets each person reach only the screens of their role. */
 export function RoleGuard(): ReactNode {
     const { dark, palette } = useTheme<WardlineTheme>()
-    const { account, expired } = useStore(useServices().session.store)
-    const role = account?.membership?.user.role
+    const session = useStore(useServices().session.store)
+    const { account, expired } = session
     const base = dark ? DarkTheme : DefaultTheme
     const guards = {
         'sign-in': !account || expired,
         'customers-only': account?.membership === null,
-        patrol: role === 'patroller',
-        '(office)': role === 'operator' || role === 'admin',
+        patrol: getUser(session)?.role === 'patroller',
+        '(office)': hasDeskRole(session),
     }
 
     return (
