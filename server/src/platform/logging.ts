@@ -1,20 +1,38 @@
-import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify'
+import type { FastifyInstance, FastifyRequest } from 'fastify'
 
 const SLOW_REQUEST_MS = 1000
+const MAX_CAUSES = 5
 
-/** Addresses and a database error's details can hold tokens and positions, so the log gets only these parts. */
+interface LoggedError extends Record<string, unknown> {
+    type: string
+    message: string
+    stack: string
+}
+
+function serialiseError(
+    { name, message, code, stack = '', cause }: NodeJS.ErrnoException,
+    depth = 0,
+): LoggedError {
+    return {
+        type: name,
+        message,
+        code,
+        stack,
+        cause:
+            cause instanceof Error && depth < MAX_CAUSES
+                ? serialiseError(cause, depth + 1)
+                : undefined,
+    }
+}
+
+/** URLs and a database error's details can hold tokens and positions, so the log gets only these parts. */
 export const loggerOptions = {
     serializers: {
         req: ({ method, routeOptions }: FastifyRequest) => ({
             method,
             url: routeOptions.url,
         }),
-        err: ({ name, message, code, stack = '' }: FastifyError) => ({
-            type: name,
-            message,
-            code,
-            stack,
-        }),
+        err: serialiseError,
     },
 }
 

@@ -4,8 +4,10 @@ import { expect } from 'vitest'
 import { planDepot } from '../../../dev/server/fixtures/depot.ts'
 import { type Firm, createFirm } from '../../../dev/server/fixtures/firm.ts'
 import { startRound } from '../../../dev/server/fixtures/roundSteps.ts'
+import { buildServer } from '../buildServer.ts'
 import { getTimelineKinds, getInbox, press } from '../test/emergencies.ts'
 import { test } from '../test/scenario.ts'
+import { loggerOptions } from './logging.ts'
 
 test('a row that fails is logged, holds up no other, and fires once it can', async ({
     testServer,
@@ -80,4 +82,39 @@ test('a row that fails is logged, holds up no other, and fires once it can', asy
         )
     await testServer.advance(0)
     expect(await firedFor(firm)).toMatchObject(everything)
+})
+
+test("the production log says why a row failed, without the row's values", async ({
+    testServer,
+    firm,
+}) => {
+    const entries: string[] = []
+    const { app, sweeper } = await buildServer({
+        ...testServer.server.app.context,
+        logger: {
+            ...loggerOptions,
+            level: 'error',
+            stream: { write: (entry) => entries.push(entry) },
+        },
+    })
+    await press(firm.guard, { note: 'Behind the boiler' })
+    await sql`alter table alerts add constraint broken check (false) not valid`.execute(
+        testServer.db,
+    )
+
+    await sweeper.sweep()
+    await app.close()
+
+    expect(entries.map((entry) => JSON.parse(entry))).toMatchObject([
+        {
+            deadline: 'emergency escalation',
+            err: {
+                cause: {
+                    code: '23514',
+                    message: expect.stringContaining('constraint "broken"'),
+                },
+            },
+        },
+    ])
+    expect(entries.join()).not.toContain('boiler')
 })

@@ -1,10 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises'
 import { SECOND } from '@wardline/domain/time/units'
 import type { Db } from '../db/database.ts'
 import type { FailedIds } from '../db/sql/dueRows.ts'
 import { type Context, toEmergencyContext } from './context.ts'
+import { repeat } from './repeat.ts'
 
-export class RowError extends Error {
+const SWEEP_INTERVAL = SECOND
+
+class RowError extends Error {
     readonly rowId: string
 
     constructor(rowId: string, cause: unknown) {
@@ -55,62 +57,71 @@ export interface Sweeper {
     readonly stop: () => Promise<void>
 }
 
-export function createSweeper(
-    mainContext: Context,
-    deadlines: readonly Deadline[],
-): Sweeper {
-    let stopping = new AbortController()
-    let loops: Promise<void>[] = []
+function logSweepError(
+    { log }: Context,
+    deadline: string,
+    error: unknown,
+): void {
+    log.error({ err: error, deadline }, 'deadline failed and stays due')
+}
 
-    async function drain({
-        name,
-        fireDue,
-        emergency,
-    }: Deadline): Promise<void> {
-        const context = emergency
-            ? toEmergencyContext(mainContext)
-            : mainContext
-        const failed: string[] = []
-        while (!stopping.signal.aborted) {
-            try {
-                if ((await fireDue(context, context.clock.now(), failed)) === 0)
-                    return
-            } catch (error) {
-                context.log.error(
-                    { err: error, deadline: name },
-                    'deadline failed and stays due',
-                )
-                if (!(error instanceof RowError)) return
-                failed.push(error.rowId)
-            }
+async function fireAllDue(
+    mainContext: Context,
+    { name, fireDue, emergency }: Deadline,
+    stopSignal?: AbortSignal,
+): Promise<void> {
+    const context = emergency ? toEmergencyContext(mainContext) : mainContext
+    const failed: string[] = []
+    while (!stopSignal?.aborted) {
+        try {
+            if ((await fireDue(context, context.clock.now(), failed)) === 0)
+                return
+        } catch (error) {
+            logSweepError(context, name, error)
+            if (!(error instanceof RowError)) return
+            failed.push(error.rowId)
         }
     }
+}
 
-    async function keepSweeping(deadline: Deadline): Promise<void> {
-        const sweeps = new Set<Promise<void>>()
-        while (!stopping.signal.aborted) {
-            const sweep = drain(deadline).finally(() => sweeps.delete(sweep))
+/** The function that it returns stops the loop, and waits for the sweeps that are under way. */
+function startLoop(context: Context, deadline: Deadline): () => Promise<void> {
+    const sweeps = new Set<Promise<void>>()
+    const stop = repeat(
+        SWEEP_INTERVAL,
+        async (stopSignal) => {
+            const sweep = fireAllDue(context, deadline, stopSignal).finally(
+                () => sweeps.delete(sweep),
+            )
             sweeps.add(sweep)
             if (sweeps.size >= (deadline.concurrency ?? 1))
                 await Promise.race(sweeps)
-            await sleep(SECOND, undefined, { signal: stopping.signal }).catch(
-                () => undefined,
-            )
-        }
+        },
+        (error) => {
+            logSweepError(context, deadline.name, error)
+        },
+    )
+    return async () => {
+        await stop()
         await Promise.all(sweeps)
     }
+}
 
+export function createSweeper(
+    context: Context,
+    deadlines: readonly Deadline[],
+): Sweeper {
+    let stops: (() => Promise<void>)[] = []
     return {
         sweep: async () => {
-            for (const deadline of deadlines) await drain(deadline)
+            for (const deadline of deadlines)
+                await fireAllDue(context, deadline)
         },
         start: () => {
-            loops = deadlines.map(keepSweeping)
+            stops = deadlines.map((deadline) => startLoop(context, deadline))
         },
         stop: async () => {
-            stopping.abort()
-            await Promise.all(loops)
-            stopping = new AbortController()
+            await Promise.all(stops.map((stop) => stop()))
         },
     }
 }
