@@ -3,6 +3,7 @@ import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Position } from '@wardline/domain/geo/position'
 import { type Expression, type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
+import { defaultTimeZone } from '../db/sql/organisations.ts'
 import type { AlertRow } from '../db/tables/alerts.ts'
 
 export type AlertLocation = Pick<
@@ -34,7 +35,6 @@ export function positionIfNearMarker(
 
 /**
  * Always one row. The site and the landmark come from the round, or else from the nearest live checkpoint in reach.
- * With no site, times are told in the zone where most of the organisation's sites are.
  * Flat degrees only rank the checkpoints: the distance that people read is worked out in the domain.
  */
 export function alertLocation({
@@ -44,12 +44,7 @@ export function alertLocation({
 }: LocationParams): RawBuilder<AlertLocation> {
     return sql`(
         select itineraries.name as round_name, sites.id as site_id, sites.name as site_name, nearest.landmark,
-            coalesce(
-                sites.time_zone,
-                (select mode() within group (order by time_zone) from sites
-                    where org_id = ${orgId} and deleted_at is null),
-                'UTC'
-            ) as time_zone
+            coalesce(sites.time_zone, ${defaultTimeZone(orgId)}) as time_zone
         from (select (${position}::jsonb -> 'lat')::float8 as lat, (${position}::jsonb -> 'lng')::float8 as lng) here
         left join rounds on rounds.id = ${roundId}
         left join itineraries on itineraries.id = rounds.itinerary_id

@@ -1,6 +1,7 @@
 import { type Selectable, sql } from 'kysely'
 import { claimIdSql } from '../db/clientIds.ts'
 import type { Db } from '../db/database.ts'
+import { defaultTimeZone } from '../db/sql/organisations.ts'
 import type { Tables } from '../db/tables.ts'
 
 type PhotoTable = Tables['photos']
@@ -35,7 +36,7 @@ export function selectOrigin(
         .executeTakeFirst()
 }
 
-/** With the time zone of its round, emergency or checkpoint, or else of any site of its organisation. */
+/** With the time zone of its round, emergency or checkpoint, or else its organisation's default. */
 export function selectPhoto(
     db: Db,
     photoId: string,
@@ -46,8 +47,7 @@ export function selectPhoto(
             (select site_id from alerts where id = photos.thread_id),
             (select site_id from checkpoint_revisions join checkpoints on checkpoints.id = checkpoint_id
                 where ref_photo_id = photos.id limit 1))),
-        (select min(time_zone) from sites where org_id = photos.org_id),
-        'UTC')`
+        ${defaultTimeZone(sql.ref('photos.org_id'))})`
     return db
         .selectFrom('photos')
         .selectAll()

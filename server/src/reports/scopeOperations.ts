@@ -9,18 +9,15 @@ import {
     selectAllPatrollers,
     selectAllSites,
     selectColleague,
+    selectDefaultTimeZone,
     type ZoneSpan,
 } from './scopeQueries.ts'
 
 /** The most common first. */
-function timeZonesOf(
-    sites: readonly { timeZone: string }[],
-): [string, ...string[]] {
-    const groups = [...Map.groupBy(sites, ({ timeZone }) => timeZone)].toSorted(
-        ([, one], [, other]) => other.length - one.length,
-    )
-    const [usual = 'UTC', ...others] = groups.map(([timeZone]) => timeZone)
-    return [usual, ...others]
+function rankTimeZones(sites: readonly { timeZone: string }[]): string[] {
+    return [...Map.groupBy(sites, ({ timeZone }) => timeZone)]
+        .toSorted(([, a], [, b]) => b.length - a.length)
+        .map(([timeZone]) => timeZone)
 }
 
 function toZoneSpan(timeZone: string, range: Range): ZoneSpan {
@@ -47,15 +44,18 @@ export async function getScope(
 ): Promise<Scope> {
     const sites = await selectAllSites(db, orgId)
     if (patrollerId) orNotFound(await selectColleague(db, orgId, patrollerId))
-    const [usual, ...others] = timeZonesOf(
-        siteId ? [orNotFound(sites.find(({ id }) => id === siteId))] : sites,
-    )
+    const main = siteId
+        ? orNotFound(sites.find(({ id }) => id === siteId)).timeZone
+        : await selectDefaultTimeZone(db, orgId)
+    const others = siteId
+        ? []
+        : rankTimeZones(sites).filter((timeZone) => timeZone !== main)
     return {
         orgId,
         siteId,
         patrollerId,
         zones: [
-            toZoneSpan(usual, range),
+            toZoneSpan(main, range),
             ...others.map((timeZone) => toZoneSpan(timeZone, range)),
         ],
     }
@@ -68,7 +68,7 @@ export async function getReportChoices(
 ): Promise<ReportChoices> {
     const sites = await selectAllSites(db, orgId)
     return {
-        clock: getSiteClock(timeZonesOf(sites)[0], now),
+        clock: getSiteClock(await selectDefaultTimeZone(db, orgId), now),
         sites: sites.map(({ timeZone, ...site }) => ({
             ...site,
             clock: getSiteClock(timeZone, now),

@@ -1,6 +1,7 @@
 import type { Named } from '@wardline/domain/api/fields'
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
+import { defaultTimeZone } from '../db/sql/organisations.ts'
 
 /** The report's range as one time zone lives it. */
 export interface ZoneSpan {
@@ -14,7 +15,7 @@ export interface Scope {
     readonly orgId: string
     readonly siteId: string | undefined
     readonly patrollerId: string | undefined
-    readonly zones: readonly [usual: ZoneSpan, ...others: ZoneSpan[]]
+    readonly zones: readonly [main: ZoneSpan, ...others: ZoneSpan[]]
 }
 
 /** `and` this condition, where there is a value to filter by. */
@@ -154,4 +155,14 @@ export function selectColleague(
         .where('org_id', '=', orgId)
         .where('id', '=', userId)
         .executeTakeFirst()
+}
+
+export async function selectDefaultTimeZone(
+    db: Db,
+    orgId: string,
+): Promise<string> {
+    const { timeZone } = await db
+        .selectNoFrom(defaultTimeZone(orgId).as('timeZone'))
+        .executeTakeFirstOrThrow()
+    return timeZone
 }
