@@ -9,6 +9,10 @@ import { HttpError } from '../platform/httpError.ts'
 
 export type TokenLookup = (token: string) => Promise<Identity | null>
 
+export function hasDeskRole({ role }: Member): boolean {
+    return ROLES_WITH_ACCESS.desk.includes(role)
+}
+
 function requireSignedIn(identity: Identity | null): Identity {
     if (!identity) throw new HttpError(401, 'signInNeeded')
     return identity

@@ -7,9 +7,11 @@ import type {
 import { id, type Page, PAGE_SIZE } from '@wardline/domain/api/fields'
 import { MAX_SNAPSHOT_ROUTINE_ALERTS } from '@wardline/domain/live/frames'
 import { DAY } from '@wardline/domain/time/units'
+import { z } from 'zod'
 import type { Db } from '../db/database.ts'
 import type { AlertRow } from '../db/tables/alerts.ts'
 import type { Member } from '../db/tables/users.ts'
+import { parseCursor } from '../platform/cursor.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
 import {
     buildInboxQuery,
@@ -50,13 +52,16 @@ export async function listCurrentAlertsByPatroller(
     )
 }
 
-async function getAlertAtCursor(
+const inboxCursor = z.tuple([id]).transform(([alertId]) => alertId)
+
+async function findAlertAtCursor(
     db: Db,
     orgId: string,
-    cursor: string,
-): Promise<AlertRow> {
-    const alert =
-        id.safeParse(cursor).success && (await selectAlert(db, orgId, cursor))
+    cursor: string | undefined,
+): Promise<AlertRow | undefined> {
+    const alertId = parseCursor(inboxCursor, cursor)
+    if (!alertId) return undefined
+    const alert = await selectAlert(db, orgId, alertId)
     if (!alert) throw new HttpError(400, 'staleCursor')
     return alert
 }
@@ -66,7 +71,7 @@ export async function listInbox(
     orgId: string,
     { cursor, ...filter }: InboxFilter & { cursor?: string },
 ): Promise<Page<Alert>> {
-    const after = cursor ? await getAlertAtCursor(db, orgId, cursor) : undefined
+    const after = await findAlertAtCursor(db, orgId, cursor)
     const rows = await buildInboxQuery(
         db,
         orgId,

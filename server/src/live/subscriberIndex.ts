@@ -1,4 +1,4 @@
-import { ROLES_WITH_ACCESS } from '@wardline/domain/api/endpoint'
+import { hasDeskRole } from '../access/roles.ts'
 import type { DeskSignIn } from '../db/tables/presence.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Audience, Revocation } from '../platform/events.ts'
@@ -13,7 +13,7 @@ export interface Subscriber {
 }
 
 export function isDesk({ member }: Subscriber): boolean {
-    return ROLES_WITH_ACCESS.desk.includes(member.role)
+    return hasDeskRole(member)
 }
 
 class SubscriberSets extends Map<string, Set<Subscriber>> {

@@ -9,6 +9,7 @@ import {
     findAccessibleRound,
     getAccessibleThread,
 } from '../access/operations.ts'
+import { hasDeskRole } from '../access/roles.ts'
 import { claimId, resolveRecordId } from '../db/clientIds.ts'
 import { type Db, violatesConstraint } from '../db/database.ts'
 import type { ThreadRef } from '../db/tables/messages.ts'
@@ -79,7 +80,7 @@ async function storeMessage(
         thread_id: thread.id,
         org_id: sender.orgId,
         sender_id: sender.id,
-        from_desk: sender.role !== 'patroller',
+        from_desk: hasDeskRole(sender),
         body,
         photo_id: photo,
         at: new Date(at),

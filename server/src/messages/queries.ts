@@ -66,7 +66,7 @@ export function selectThreadMessages(
     db: Db,
     member: Member,
     threadId: string,
-    page?: { beforeSeq: number | null; limit: number },
+    page?: { beforeSeq: number | undefined; limit: number },
 ): Promise<MessageRow[]> {
     return accessibleMessages(db, member)
         .where('thread_id', '=', threadId)

@@ -1,5 +1,6 @@
 import type { Recipients } from '@wardline/domain/messages/schemas'
 import { findAccessibleRound } from '../access/operations.ts'
+import { hasDeskRole } from '../access/roles.ts'
 import type { Db } from '../db/database.ts'
 import type { ThreadRef } from '../db/tables/messages.ts'
 import type { Member } from '../db/tables/users.ts'
@@ -37,7 +38,7 @@ export async function getReaderIds(
     thread: ThreadRef,
     { at, recipientIds }: { at: number; recipientIds?: string[] },
 ): Promise<string[]> {
-    const isDesk = sender.role !== 'patroller'
+    const isDesk = hasDeskRole(sender)
     if (recipientIds) {
         if (!isDesk) throw new HttpError(403, 'notYourRole')
         await requirePatrollers(db, sender.orgId, recipientIds)

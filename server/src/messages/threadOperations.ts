@@ -14,7 +14,8 @@ import { getAccessibleThread } from '../access/operations.ts'
 import { toNamed } from '../db/columns.ts'
 import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
-import { HttpError, orNotFound } from '../platform/httpError.ts'
+import { formatCursor, parseCursor } from '../platform/cursor.ts'
+import { orNotFound } from '../platform/httpError.ts'
 import { selectMessages, selectThreadMessages, toMessage } from './queries.ts'
 import { getRecipients } from './recipientOperations.ts'
 import {
@@ -29,16 +30,6 @@ const messageCursor = z.tuple([serial]).transform(([seq]) => seq)
 const threadCursor = z
     .tuple([instantInQuery, serial])
     .transform(([at, seq]) => ({ at: new Date(at), seq }))
-
-function placeAt<Place>(
-    schema: z.ZodType<Place>,
-    cursor: string | undefined,
-): Place | null {
-    if (!cursor) return null
-    const { data, success } = schema.safeParse(cursor.split('_'))
-    if (!success) throw new HttpError(400, 'staleCursor')
-    return data
-}
 
 async function toThreads(
     db: Db,
@@ -81,13 +72,17 @@ export async function listThreads(
     const rows = await selectThreads(
         db,
         member,
-        placeAt(threadCursor, cursor),
+        parseCursor(threadCursor, cursor),
         PAGE_SIZE + 1,
     )
     const more = rows.splice(PAGE_SIZE).length > 0
+    const last = rows.at(-1)
     return {
         items: await toThreads(db, member, rows),
-        next: more ? (rows.at(-1)?.cursor ?? null) : null,
+        next:
+            more && last?.latest_at
+                ? formatCursor(last.latest_at.getTime(), last.latest_seq)
+                : null,
     }
 }
 
@@ -104,7 +99,7 @@ export async function getThread(
     const row = await getThreadRow(db, member, threadId)
     const [thread] = await toThreads(db, member, [row])
     const rows = await selectThreadMessages(db, member, row.id, {
-        beforeSeq: placeAt(messageCursor, cursor),
+        beforeSeq: parseCursor(messageCursor, cursor),
         limit: PAGE_SIZE + 1,
     })
     const more = rows.splice(PAGE_SIZE).length > 0

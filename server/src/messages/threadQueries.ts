@@ -15,7 +15,8 @@ export interface ThreadRow extends ThreadRef {
     readonly patroller_name: string | null
     readonly unread: number
     readonly latest_id: string | null
-    readonly cursor: string | null
+    readonly latest_at: Date | null
+    readonly latest_seq: number
 }
 
 function isUnreadBy(member: Member): RawBuilder<boolean> {
@@ -55,7 +56,7 @@ async function selectThreadRows(
             users.id as patroller_id, users.display_name as patroller_name,
             (select count(*) from messages where thread_id = threads.id and ${isUnreadBy(member)}) as unread,
             (select id from messages where thread_id = threads.id and ${isMessageVisible(member)} order by seq desc limit 1) as latest_id,
-            round(extract(epoch from latest_at) * 1000) || '_' || latest_seq as cursor
+            latest_at, latest_seq
         from (${threads}) threads
         left join rounds on rounds.org_id = ${member.orgId} and rounds.id = threads.round_id
         left join itineraries on itineraries.id = rounds.itinerary_id
@@ -85,7 +86,7 @@ export async function selectThread(
 export function selectThreads(
     db: Db,
     member: Member,
-    after: { at: Date; seq: number } | null,
+    after: { at: Date; seq: number } | undefined,
     limit: number,
 ): Promise<ThreadRow[]> {
     const onThisPage = after

@@ -6,9 +6,9 @@ import {
 } from '@wardline/domain/photos/api'
 import { DAY, SECOND } from '@wardline/domain/time/units'
 import type { FastifyInstance } from 'fastify'
+import pLimit from 'p-limit'
 import { serve } from '../http/serve.ts'
 import { requireJpeg } from './jpeg.ts'
-import { laneOf } from './lane.ts'
 import { getPhoto, storePhoto } from './operations.ts'
 
 const UPLOAD_BYTES_PER_SECOND = 20 * MAX_PHOTO_BYTES
@@ -22,8 +22,8 @@ const PRIVATE_CACHING = {
 export function photoRoutes(app: FastifyInstance): void {
     const { db } = app.context
     // A commit waits for all the log written before it. With one upload at a time, an SOS waits for one photo at most.
-    const limitUploads = laneOf(1)
-    const limitReads = laneOf(2)
+    const limitUploads = pLimit(1)
+    const limitReads = pLimit(2)
 
     app.removeAllContentTypeParsers()
     app.addContentTypeParser(

@@ -12,7 +12,7 @@ import { getSiteClock } from '@wardline/domain/time/zones'
 import { z } from 'zod'
 import { toAlert } from '../alerts/mappers.ts'
 import type { Db } from '../db/database.ts'
-import { HttpError } from '../platform/httpError.ts'
+import { formatCursor, parseCursor } from '../platform/cursor.ts'
 import { listSummaries } from '../rounds/readOperations.ts'
 import {
     type PageRequest,
@@ -25,17 +25,13 @@ import {
 import { getScope } from './scopeOperations.ts'
 import { selectSummary } from './summaryQueries.ts'
 
-const cursorParts = z.tuple([
-    instantInQuery,
-    id,
-    z.coerce.number().pipe(z.int32()),
-])
-
-function placeOf(cursor: string): SortKey {
-    const { data } = cursorParts.safeParse(cursor.split('_'))
-    if (!data) throw new HttpError(400, 'staleCursor')
-    return { sort_at: new Date(data[0]), sort_id: data[1], sort_seq: data[2] }
-}
+const rowCursor = z
+    .tuple([instantInQuery, id, z.coerce.number().pipe(z.int32())])
+    .transform(([at, sort_id, sort_seq]): SortKey => ({
+        sort_at: new Date(at),
+        sort_id,
+        sort_seq,
+    }))
 
 async function readPage<Row extends SortKey>(
     db: Db,
@@ -47,7 +43,7 @@ async function readPage<Row extends SortKey>(
     const rows = await select(db, {
         ...filter,
         scope,
-        after: cursor ? placeOf(cursor) : undefined,
+        after: parseCursor(rowCursor, cursor),
         limit: size + 1,
     })
     const last = rows.length > size ? rows[size - 1] : undefined
@@ -56,7 +52,7 @@ async function readPage<Row extends SortKey>(
             .slice(0, size)
             .map(({ sort_at, sort_id, sort_seq, ...row }) => row),
         next: last
-            ? [last.sort_at.getTime(), last.sort_id, last.sort_seq].join('_')
+            ? formatCursor(last.sort_at.getTime(), last.sort_id, last.sort_seq)
             : null,
     }
 }

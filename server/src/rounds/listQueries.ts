@@ -60,7 +60,7 @@ export function selectPlannedFor(
 export function selectEndedFor(
     db: Db,
     patroller: Member,
-    before: { at: Date; id: string } | null,
+    before: { at: Date; id: string } | undefined,
     limit: number,
 ): Promise<string[]> {
     const newest = (statuses: RoundStatus[]): RoundIdQuery => {

@@ -18,7 +18,8 @@ import { getAccessibleRound, isOnRound } from '../access/operations.ts'
 import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
-import { HttpError, orNotFound } from '../platform/httpError.ts'
+import { formatCursor, parseCursor } from '../platform/cursor.ts'
+import { orNotFound } from '../platform/httpError.ts'
 import { listLivePositions, measureWalk } from '../tracking/operations.ts'
 import { getFormerCopy } from './copyOperations.ts'
 import { insertIssued } from './evidenceQueries.ts'
@@ -38,7 +39,9 @@ const LONGEST_DAY = 25 * HOUR
 const BOARD_LOOK_BACK = 12 * HOUR
 const MAX_BOARD_ROUNDS = 200
 
-const historyCursor = z.tuple([instantInQuery, id])
+const historyCursor = z
+    .tuple([instantInQuery, id])
+    .transform(([at, roundId]) => ({ at: new Date(at), id: roundId }))
 
 export async function loadRound(db: Db, roundId: string): Promise<Round> {
     const [round] = await selectRounds(db, [roundId])
@@ -98,12 +101,6 @@ export function listSummaries(
     return selectSummaries(db, roundIds)
 }
 
-function placeOf(cursor: string): { at: Date; id: string } {
-    const { data } = historyCursor.safeParse(cursor.split('_'))
-    if (!data) throw new HttpError(400, 'staleCursor')
-    return { at: new Date(data[0]), id: data[1] }
-}
-
 export async function listHistory(
     { db }: Context,
     patroller: Member,
@@ -112,7 +109,7 @@ export async function listHistory(
     const ids = await selectEndedFor(
         db,
         patroller,
-        cursor ? placeOf(cursor) : null,
+        parseCursor(historyCursor, cursor),
         PAGE_SIZE + 1,
     )
     const items = await selectSummaries(db, ids.slice(0, PAGE_SIZE))
@@ -121,7 +118,7 @@ export async function listHistory(
         items,
         next:
             last && ids.length > PAGE_SIZE
-                ? `${last.scheduledStart}_${last.id}`
+                ? formatCursor(last.scheduledStart, last.id)
                 : null,
     }
 }

@@ -21,9 +21,6 @@ import {
     withdrawRoundsOf,
 } from './scheduleQueries.ts'
 
-// A NOTIFY payload has room for about 200 ids.
-const MOST_TOLD_BY_ID = 150
-
 function hasSameStart(
     window: RoundWindow,
     others: readonly RoundWindow[],
@@ -113,11 +110,7 @@ export async function scheduleRounds(
     const userIds = [...new Set([...assignedBefore, ...plan.assigneeIds])]
     await publish(
         db,
-        {
-            orgId: plan.orgId,
-            desks: true,
-            userIds: userIds.length > MOST_TOLD_BY_ID ? 'everyone' : userIds,
-        },
+        { orgId: plan.orgId, desks: true, userIds },
         { type: 'rounds.changed' },
     )
 }

@@ -1,5 +1,6 @@
 import type { User } from '@wardline/domain/accounts/schemas'
 import type { Colleague } from '@wardline/domain/accounts/usersApi'
+import { ROLES_WITH_ACCESS } from '@wardline/domain/api/endpoint'
 import type { Insertable, Updateable } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { isOrganisationActive } from '../db/sql/organisations.ts'
@@ -73,7 +74,7 @@ export function selectDeskStaff(db: Db, orgId: string): Promise<User[]> {
         .select(columns)
         .where('org_id', '=', orgId)
         .where('active', '=', true)
-        .where('role', 'in', ['operator', 'admin'])
+        .where('role', 'in', ROLES_WITH_ACCESS.desk)
         .where(isOrganisationActive('org_id'))
         .orderBy('email')
         .execute()
