@@ -93,5 +93,10 @@ export const importDirections = [
     ),
     rule(['server/**/*.ts'], dev, app),
     rule(['server/src/*/**/*.ts'], dev, app, otherQueries, callers),
-    rule(['server/src/*/*{routes,Routes,deadlines}.ts'], dev, app, ownQueries),
+    rule(
+        ['server/src/*/**/*{routes,Routes,deadlines}.ts'],
+        dev,
+        app,
+        ownQueries,
+    ),
 ]
