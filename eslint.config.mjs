@@ -67,6 +67,23 @@ export default defineConfig(
         settings: { react: { version: 'detect' } },
         rules: { 'react/prop-types': 'off' },
     },
+    {
+        files: ['src/**/*.{ts,tsx}'],
+        ignores: testCode,
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: [
+                        'CatchClause[param=null]',
+                        'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+                        'CallExpression[callee.property.name="then"] > :function[params.length=0]:nth-child(2)',
+                    ].join(),
+                    message: 'Handle the error, or pass it to the error log.',
+                },
+            ],
+        },
+    },
     importDirections.map((direction) => ({ ...direction, ignores: testCode })),
     {
         files: [...testCode, '*.mts'].map((pattern) => [

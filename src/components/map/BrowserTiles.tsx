@@ -1,6 +1,7 @@
 import { APIProvider, Map as GoogleMap } from '@vis.gl/react-google-maps'
 import { type ReactNode, useEffect } from 'react'
 import { create } from 'zustand'
+import { reportDeviceError } from '../../device/diagnostics/deviceErrors'
 import { usePalette } from '../../theme/paperThemes'
 import { type GoogleBaseMapProps, createTileStyle } from './googleTiles'
 
@@ -33,7 +34,8 @@ export function BrowserTiles({
         <APIProvider
             apiKey={apiKey}
             disableUsageAttribution
-            onError={() => {
+            onError={(error) => {
+                reportDeviceError('mapTiles', error)
                 onTiles('refused')
             }}
         >

@@ -1,12 +1,16 @@
 import { lazy, type ReactNode, Suspense } from 'react'
 import { appSettings } from '../../device/appSettings'
+import { reportDeviceError } from '../../device/diagnostics/deviceErrors'
 import type { GoogleBaseMapProps } from './googleTiles'
 
 // Loaded apart, so that a desk with no key never fetches it. Where it cannot be fetched, the plan view stays.
 const BrowserTiles = lazy(() =>
     import('./BrowserTiles').then(
         (loaded) => ({ default: loaded.BrowserTiles }),
-        () => ({ default: () => null }),
+        (error: unknown) => {
+            reportDeviceError('mapTiles', error)
+            return { default: () => null }
+        },
     ),
 )
 

@@ -34,7 +34,7 @@ export function PhotoCapture({
     onCancel,
 }: PhotoCaptureProps): ReactNode {
     const { t } = useTranslation()
-    const { photos, devices } = useServices()
+    const { photos, devices, errorLog } = useServices()
     const { camera, system } = devices
     const { raised } = usePalette()
     const cameraRef = useRef<CameraHandle>(null)
@@ -51,11 +51,12 @@ export function PhotoCapture({
             (isGranted) => {
                 setStatus(isGranted ? 'starting' : 'denied')
             },
-            () => {
+            (error: unknown) => {
+                errorLog.record('camera', error)
                 setStatus('unavailable')
             },
         )
-    }, [camera, status])
+    }, [camera, errorLog, status])
 
     function take(): void {
         if (!cameraRef.current) return
@@ -70,6 +71,7 @@ export function PhotoCapture({
                     onTaken(photoId)
                 },
                 (error: unknown) => {
+                    errorLog.record('camera', error)
                     system.haptic('failure')
                     setCaptureError(
                         error instanceof NotSavedError
@@ -122,7 +124,8 @@ export function PhotoCapture({
                             onReady={() => {
                                 setStatus('ready')
                             }}
-                            onUnavailable={() => {
+                            onUnavailable={(error) => {
+                                errorLog.record('camera', error)
                                 setStatus('unavailable')
                             }}
                         />

@@ -10,7 +10,7 @@ export interface ViewfinderProps {
     /** What is being photographed, for screen readers. */
     readonly subject: string
     readonly onReady: () => void
-    readonly onUnavailable: () => void
+    readonly onUnavailable: (error: Error) => void
 }
 
 /** Takes photos in the app. There is no way in from the gallery. */

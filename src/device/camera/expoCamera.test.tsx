@@ -119,6 +119,6 @@ test('tells of a refused permission, a ready camera and one that will not start'
     const camera = screen.getByTestId('lens').props
     camera.onCameraReady()
     expect(onReady).toHaveBeenCalledTimes(1)
-    camera.onMountError()
+    camera.onMountError({ message: 'Camera in use' })
     expect(onUnavailable).toHaveBeenCalledTimes(1)
 })

@@ -40,7 +40,9 @@ function Viewfinder({
                 flash="auto"
                 style={StyleSheet.absoluteFill}
                 onCameraReady={onReady}
-                onMountError={onUnavailable}
+                onMountError={({ message }) => {
+                    onUnavailable(new Error(message))
+                }}
             />
         </View>
     )

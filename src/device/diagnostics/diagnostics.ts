@@ -7,6 +7,7 @@ export type DeviceErrorSource =
     | 'location.watch'
     | 'location.read'
     | 'location.start'
+    | 'mapTiles'
     | 'wakeLock'
 
 /** For an uncaught error, it settles once the log is written. */

@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals'
+import { expect, jest, test } from '@jest/globals'
 import { act, screen } from '@testing-library/react-native'
 import { organisationApi } from '@wardline/domain/accounts/organisationApi'
 import type { Alert } from '@wardline/domain/alerts/schemas'
@@ -78,4 +78,26 @@ test('organisation settings that cannot be saved stay as they were typed', async
     expect(server.callsTo(organisationApi.change)).toMatchObject([
         { body: { emergencyNumber: '02079460111', lostContactMin: 5 } },
     ])
+})
+
+test('a log that could not be shared says so, and holds that error at the next try', async () => {
+    const { user, devices } = await openApp('/patrol/settings', {
+        role: 'patroller',
+    })
+    const shareText = jest.mocked(devices.fileSharer.shareText)
+    shareText.mockRejectedValueOnce(new Error('No space left on device'))
+    const share = await screen.findByRole('button', {
+        name: /Share error log$/,
+    })
+
+    await user.press(share)
+    expect(
+        await screen.findByText(/^The log could not be shared/),
+    ).toBeOnTheScreen()
+
+    await user.press(share)
+    expect(shareText).toHaveBeenLastCalledWith(
+        'Wardline error log',
+        expect.stringContaining('"no space left"'),
+    )
 })

@@ -9,6 +9,7 @@ import { Page } from '../../components/shell/Page'
 import { useServices } from '../../context/ServicesContext'
 import { useMembership } from '../../context/useMembership'
 import { ContactRows } from './ContactRows'
+import { ErrorLogSettings } from './ErrorLogSettings'
 import { LanguageChoices } from './LanguageChoices'
 import { ProfileHeader } from './ProfileHeader'
 import { NotificationSettings } from './NotificationSettings'
@@ -55,6 +56,7 @@ export function AccountScreen(): ReactNode {
                 <View className="gap-3 wide:flex-1">
                     <NotificationSettings />
                     <PasskeySettings />
+                    <ErrorLogSettings />
                     <SignOutButton />
                 </View>
             </View>

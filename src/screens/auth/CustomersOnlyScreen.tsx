@@ -14,7 +14,7 @@ import { AuthHeading } from './AuthHeading'
 
 export function CustomersOnlyScreen(): ReactNode {
     const { t } = useTranslation()
-    const { session, devices, connectivity, toast } = useServices()
+    const { session, devices, connectivity, errorLog, toast } = useServices()
     const email = useStore(session.store, ({ account }) => account?.email ?? '')
     const accessCheck = useMutation({
         mutationFn: session.refresh,
@@ -32,7 +32,8 @@ export function CustomersOnlyScreen(): ReactNode {
 
     function contactSales(): void {
         const url = appSettings.salesUrl
-        devices.system.openLink(url).catch(() => {
+        devices.system.openLink(url).catch((error: unknown) => {
+            errorLog.record('openLink', error)
             toast(t('auth.openYourself', { url }))
         })
     }

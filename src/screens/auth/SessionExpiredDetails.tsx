@@ -23,10 +23,11 @@ export function SessionExpiredDetails({
     account: { membership },
 }: SessionExpiredDetailsProps): ReactNode {
     const { t } = useTranslation()
-    const { devices, toast } = useServices()
+    const { devices, errorLog, toast } = useServices()
 
     function dial(number: string): void {
-        devices.system.dial(number).catch(() => {
+        devices.system.dial(number).catch((error: unknown) => {
+            errorLog.record('dial', error)
             toast(t('auth.dialYourself', { number }))
         })
     }

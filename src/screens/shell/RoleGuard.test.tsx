@@ -42,3 +42,16 @@ test('a screen that throws leaves the emergency banner on screen', async () => {
         await screen.findByText('Emergency: Amara Osei needs help'),
     ).toBeOnTheScreen()
 })
+
+test('a screen that throws is logged without its message, and offers the log', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => undefined)
+    const { user, devices } = await openApp('/reports', { role: 'operator' })
+
+    await user.press(
+        await screen.findByRole('button', { name: /Share error log$/ }),
+    )
+
+    const [, text] = jest.mocked(devices.fileSharer.shareText).mock.lastCall!
+    expect(text).toMatch(/render\nError\n +at ReportsScreen/)
+    expect(text).not.toContain('An error in one screen')
+})

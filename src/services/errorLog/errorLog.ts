@@ -48,7 +48,6 @@ export type ErrorSource =
     | 'dial'
     | 'export'
     | 'openLink'
-    | 'map'
 
 const logEntry = z.object({
     source: z.string(),

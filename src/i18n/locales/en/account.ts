@@ -52,6 +52,19 @@ export const account = {
             'It will no longer sign you in. An e-mailed code always works.',
         remove: 'Remove',
     },
+    errorLog: {
+        title: 'Error log',
+        empty: 'No errors recorded',
+        emptyHint:
+            'If something goes wrong on this device, you can share the details with support from here.',
+        entries_one: '{{count}} entry on this device',
+        entries_other: '{{count}} entries on this device',
+        hint: 'Technical details for support, lost connections included. It holds no names, messages, positions or sign-in details.',
+        share: 'Share error log',
+        fileName: 'Wardline error log',
+        notShared:
+            'The log could not be shared. Check that this device has free space, and try again.',
+    },
     organisation: {
         title: 'Organisation',
         open: 'Organisation settings',

@@ -58,6 +58,19 @@ export const account: Translated<typeof english> = {
             'Ya no servirá para entrar. Un código por correo funciona siempre.',
         remove: 'Quitar',
     },
+    errorLog: {
+        title: 'Registro de errores',
+        empty: 'No hay errores registrados',
+        emptyHint:
+            'Si algo falla en este dispositivo, desde aquí podrás enviar los detalles al soporte técnico.',
+        entries_one: '{{count}} entrada en este dispositivo',
+        entries_other: '{{count}} entradas en este dispositivo',
+        hint: 'Detalles para el soporte técnico, incluidos los cortes de conexión. No contiene nombres, mensajes, posiciones ni datos de acceso.',
+        share: 'Compartir registro',
+        fileName: 'Registro de errores de Wardline',
+        notShared:
+            'No se pudo compartir el registro. Comprueba que queda espacio en el dispositivo y vuelve a intentarlo.',
+    },
     organisation: {
         title: 'Organización',
         open: 'Ajustes de la organización',

@@ -33,7 +33,8 @@ interface ScanTagDialogProps {
 /** Waits for a tag for as long as it is mounted. */
 export function ScanTagDialog({ onEnd }: ScanTagDialogProps): ReactNode {
     const { t } = useTranslation()
-    const { tagReader, system } = useServices().devices
+    const { devices, errorLog } = useServices()
+    const { tagReader, system } = devices
     const [scanState, setScanState] = useState<ScanState>('ready')
     const tryAgain = (): void => {
         setScanState('ready')
@@ -58,13 +59,14 @@ export function ScanTagDialog({ onEnd }: ScanTagDialogProps): ReactNode {
                 setScanState((last) => (last === 'off' ? 'ready' : last))
             })
         const controller = new AbortController()
-        scan(controller.signal).then(setScanState, () => {
+        scan(controller.signal).then(setScanState, (error: unknown) => {
+            errorLog.record('nfc.read', error)
             setScanState('failed')
         })
         return () => {
             controller.abort()
         }
-    }, [scanState, system])
+    }, [errorLog, scanState, system])
 
     const actions: Partial<Record<ScanState, DialogAction>> = {
         off: {
