@@ -25,7 +25,7 @@ import { createSweeper, type Sweeper } from './platform/sweeper.ts'
 import { allDeadlines, allRoutes } from './registry.ts'
 
 const MAX_JSON_BYTES = 64 * 1024
-// As long as a phone gives a photo on the slowest link.
+// The app's own timeout for uploading a photo on the slowest network.
 const REQUEST_TIMEOUT = 8 * MINUTE
 const MIN_COMPRESSED_BYTES = 4096
 
@@ -82,7 +82,7 @@ export async function buildServer({
     const routes: ServedRoute[] = []
 
     app.decorate('context', context)
-    app.decorateRequest('admitted', null)
+    app.decorateRequest('authorised', null)
     app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
         const { data, error } = schema.safeParse(input, { reportInput: true })
         return error ? { error } : { value: data }

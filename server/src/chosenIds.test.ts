@@ -117,16 +117,16 @@ test(
         for (const routeCase of writesWithIds) {
             // The first comes again at the end, as after a lost reply.
             const first = randomUUID()
-            const usual = await sendUnder(ours, routeCase, [
+            const baseline = await sendUnder(ours, routeCase, [
                 first,
                 ...unshared,
                 first,
             ])
-            if (usual) writes.push({ routeCase, first, usual })
+            if (baseline) writes.push({ routeCase, first, baseline })
         }
-        expect(new Set(writes.map(({ usual }) => usual.statuses[0]))).toEqual(
-            new Set([200]),
-        )
+        expect(
+            new Set(writes.map(({ baseline }) => baseline.statuses[0])),
+        ).toEqual(new Set([200]))
         const borrowed = [...everyKind, ...writes.map(({ first }) => first)]
         const secrets = [ours.name, ...unshared]
 
@@ -139,12 +139,12 @@ test(
             readonly string[],
             readonly string[],
         ][]) {
-            const apart = reads.filter(({ allowed }) =>
+            const separateReads = reads.filter(({ allowed }) =>
                 readers.includes(allowed[0]),
             )
-            const oursSaw = await sendAllReads(ours, apart)
+            const oursSaw = await sendAllReads(ours, separateReads)
 
-            for (const { routeCase, first, usual } of writes) {
+            for (const { routeCase, first, baseline } of writes) {
                 if (!writers.includes(routeCase.allowed[0])) continue
                 expect
                     .soft(
@@ -155,13 +155,13 @@ test(
                         ]),
                         `${formatRoute(routeCase.endpoint)} by ${other.name}`,
                     )
-                    .toEqual(usual)
+                    .toEqual(baseline)
             }
 
-            const byOurIds = await readUnder(other, apart, borrowed)
+            const byOurIds = await readUnder(other, separateReads, borrowed)
             const theySee = JSON.stringify([
                 byOurIds,
-                await sendAllReads(other, apart),
+                await sendAllReads(other, separateReads),
             ])
             expect
                 .soft(secrets.filter((secret) => theySee.includes(secret)))
@@ -169,7 +169,7 @@ test(
             for (const reply of byOurIds)
                 expect.soft(oursSaw).not.toContainEqual(reply)
             expect
-                .soft(inAnyOrder(await sendAllReads(ours, apart)))
+                .soft(inAnyOrder(await sendAllReads(ours, separateReads)))
                 .toEqual(inAnyOrder(oursSaw))
         }
     },

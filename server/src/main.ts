@@ -17,7 +17,7 @@ function rethrowAsConfigError(
 }
 
 async function prepareDatabase(url: string): Promise<void> {
-    // A migration, or the wait for another process's, may outlast the usual patience with a query.
+    // A migration, or the wait for another process's, may outlast the default query timeout.
     const { pool, db, close } = connectDatabase(url, { main: 0 })
     await pool
         .query('select')

@@ -30,7 +30,7 @@ function outsiderToken({ db, clock }: TestServer) {
     )
 }
 
-async function expectOthersTurnedAway(
+async function expectOthersRefused(
     { endpoint, allowed }: RouteCase,
     call: CallParts,
     { testServer, people }: TenantFixture<TestServer>,
@@ -44,19 +44,19 @@ async function expectOthersTurnedAway(
         ['operator', people.operator.token, 403, 'notYourRole'],
         ['admin', people.admin.token, 403, 'notYourRole'],
     ]
-    for (const [standing, token, status, code] of callers) {
-        if (allowed.includes(standing)) continue
+    for (const [callerKind, token, status, code] of callers) {
+        if (allowed.includes(callerKind)) continue
         expect
             .soft(
                 await send(testServer, endpoint, token, call),
-                `${formatRoute(endpoint)} as ${standing}`,
+                `${formatRoute(endpoint)} as ${callerKind}`,
             )
             .toEqual({ status, text: expect.stringContaining(code) })
     }
 }
 
-/** The rightful caller names the other patch's records: each one alone, and then all together. */
-async function expectOutOfReach(
+/** The rightful caller names the other tenant's records: each one alone, and then all together. */
+async function expectInaccessible(
     { endpoint, allowed: [role] }: RouteCase,
     call: CallParts,
     ours: TenantFixture<TestServer>,
@@ -128,10 +128,10 @@ test(
             const call = await routeCase.callFor(ours)
             const before = await fingerprint(testServer)
 
-            await expectOthersTurnedAway(routeCase, call, ours, outsider)
+            await expectOthersRefused(routeCase, call, ours, outsider)
             // An SOS is never refused for its round, so it has a test of its own.
             for (const other of endpoint === sosApi.press ? [] : strangers)
-                await expectOutOfReach(routeCase, call, ours, other)
+                await expectInaccessible(routeCase, call, ours, other)
             expect
                 .soft(
                     await fingerprint(testServer),

@@ -17,20 +17,20 @@ test('a malformed or oversized request to any route gets the one error shape, an
         endpoint,
         allowed: [role],
     } of cases) {
-        const paramsOf = (value: string) =>
+        const toParams = (value: string) =>
             Object.fromEntries(
                 (endpoint.path.match(/(?<=:)\w+/g) ?? []).map((name) => [
                     name,
                     value,
                 ]),
             )
-        const params = paramsOf(randomUUID())
+        const params = toParams(randomUUID())
         const query = { at: testServer.clock.now() }
         const absent = endpoint.body?.safeParse(null).success ? [] : ['null']
         const malformed = ['{"note": "cut off', '[]', '', ...absent].map(
             (body) => ({ params, query, body }),
         )
-        const faults: [CallParts[], number[]][] = [
+        const badRequests: [CallParts[], number[]][] = [
             [endpoint.body ? malformed : [], [400, 415]],
             [
                 endpoint.body
@@ -46,10 +46,10 @@ test('a malformed or oversized request to any route gets the one error shape, an
                     : [],
                 [413],
             ],
-            [endpoint.params ? [{ params: paramsOf('not-an-id') }] : [], [400]],
+            [endpoint.params ? [{ params: toParams('not-an-id') }] : [], [400]],
         ]
 
-        for (const [calls, statuses] of faults) {
+        for (const [calls, statuses] of badRequests) {
             for (const call of calls) {
                 const { status, text } = await send(
                     testServer,

@@ -25,9 +25,9 @@ test('the first customer is created on an empty database, and listed', async ({
 }) => {
     const empty = await createScratchDatabase()
     onTestFinished(empty.drop)
-    const venue = { ...testServer, databaseUrl: empty.url }
+    const target = { ...testServer, databaseUrl: empty.url }
 
-    expect(await org(venue, ...CREATE, '--language', 'es')).toEqual({
+    expect(await org(target, ...CREATE, '--language', 'es')).toEqual({
         succeeded: true,
         stdout: 'Created Faro Seguridad, and invited ines@example.com to administer it.\n',
         stderr: '',
@@ -36,10 +36,10 @@ test('the first customer is created on an empty database, and listed', async ({
     expect((await testServer.mailbox.take('ines@example.com')).subject).toBe(
         'Únete a Faro Seguridad en Wardline',
     )
-    expect((await org(venue, 'list')).stdout).toMatch(
+    expect((await org(target, 'list')).stdout).toMatch(
         /\nFaro Seguridad +active +1 +\+34912345678 +[0-9a-f-]{36} +ines@example.com\n$/,
     )
-    expect((await org(venue, ...CREATE)).stderr).toBe(
+    expect((await org(target, ...CREATE)).stderr).toBe(
         '"Faro Seguridad" is a customer already.\n',
     )
 })

@@ -10,7 +10,7 @@ import {
     selectThreadWithMessage,
 } from './queries.ts'
 
-/** Operators and admins reach every round of their organisation, and a patroller only their own. */
+/** Operators and admins can access every round of their organisation, and a patroller only their own. */
 export async function getAccessibleRound(
     db: Db,
     member: Member,
@@ -39,7 +39,7 @@ export function isOnRound({ id, role }: Member, round: RoundRow): boolean {
     )
 }
 
-/** As `reachableRound`, and nothing else changes the round until the transaction ends. */
+/** As `getAccessibleRound`, and nothing else changes the round until the transaction ends. */
 export async function lockAccessibleRound(
     db: Db,
     member: Member,
@@ -51,7 +51,7 @@ export async function lockAccessibleRound(
 }
 
 /**
- * A patroller reaches the thread of their round, any in which they have a message, and that of their emergency.
+ * A patroller can access the thread of their round, any in which they have a message, and that of their emergency.
  * The last is also named by any of its presses, since a phone knows that id before any reply.
  */
 export async function getAccessibleThread(

@@ -24,7 +24,7 @@ export function selectAccessibleRound(
         .executeTakeFirst()
 }
 
-/** The thread, where it shows the member such a message. */
+/** The thread, if it has such a message that the member can see. */
 export function selectThreadWithMessage(
     db: Db,
     member: Member,

@@ -4,7 +4,7 @@ import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
 import { HttpError } from '../platform/httpError.ts'
 
-/** Whose a stored site, checkpoint or plan is, and whether it still stands. */
+/** The owner of a stored site, checkpoint or plan, and whether it was deleted. */
 export interface Ownership {
     readonly orgId: string
     readonly deletedAt: Date | null

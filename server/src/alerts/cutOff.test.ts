@@ -24,7 +24,7 @@ function deactivate({ admin }: Firm, { id }: Actor, body = {}) {
     return admin.call(usersApi.deactivate, { params: { userId: id }, body })
 }
 
-async function untilOneWaitsForALock({ db }: TestServer) {
+async function waitForBlockedQuery({ db }: TestServer) {
     const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
     await expect
         .poll(async () => (await waiting.execute(db)).rows)
@@ -59,14 +59,14 @@ test.for<[string, (firm: Firm, testServer: TestServer) => Promise<unknown>]>([
 ])(
     'an SOS does not wait for %s that is under way, which is then refused',
     async ([, endAccess], { testServer, firm }) => {
-        const obstacle = await testServer.db.startTransaction().execute()
-        await sql`select from users, tokens for update`.execute(obstacle)
+        const blocker = await testServer.db.startTransaction().execute()
+        await sql`select from users, tokens for update`.execute(blocker)
         const outcome = endAccess(firm, testServer).catch(
             ({ message }) => message,
         )
-        await untilOneWaitsForALock(testServer)
+        await waitForBlockedQuery(testServer)
 
-        await press(firm.guard).finally(() => obstacle.rollback().execute())
+        await press(firm.guard).finally(() => blocker.rollback().execute())
 
         expect(await outcome).toEqual(expect.stringContaining('emergency'))
         expect(await press(firm.guard)).toMatchObject({ presses: 2 })
@@ -84,7 +84,7 @@ test('an SOS that meets a deactivation as it commits is refused, and opens nothi
     await sql`set constraints all immediate`.execute(committing)
     const outcome = press(firm.guard).catch(({ status }) => status)
 
-    await untilOneWaitsForALock(testServer).finally(() =>
+    await waitForBlockedQuery(testServer).finally(() =>
         committing.commit().execute(),
     )
 
@@ -121,7 +121,7 @@ test('the desk and the mail are told of a sign-out, whatever older sign-in is le
     firm,
 }) => {
     const spare = await signInAs(testServer, firm.guard)
-    const inADrawer = await signInAs(testServer, firm.guard)
+    const olderSignIn = await signInAs(testServer, firm.guard)
     await testServer.advance(SECOND)
     const alert = await press(firm.guard)
     const cutOffAfter = async (step: Promise<unknown>) => {
@@ -139,7 +139,7 @@ test('the desk and the mail are told of a sign-out, whatever older sign-in is le
 
     const again = signInAs(testServer, firm.guard)
     expect(await cutOffAfter(again)).toBeNull()
-    expect(await cutOffAfter(inADrawer.call(signInApi.signOut))).toBeNull()
+    expect(await cutOffAfter(olderSignIn.call(signInApi.signOut))).toBeNull()
     expect(await cutOffAfter((await again).call(signInApi.signOut))).toBe(
         'signed_out',
     )

@@ -21,7 +21,7 @@ export const alertDeadlines: Deadline[] = [
         name: 'alert mail',
         fireDue: sendDueAlertMail,
         emergency: true,
-        // One starts each second, and a silent mail server holds it for 20 s.
+        // A sweep starts each second, and lasts 20 s if the mail server does not answer.
         concurrency: 30,
     },
 ]

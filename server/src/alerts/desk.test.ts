@@ -27,14 +27,14 @@ test('of two operators at once, one owns the alert and the other is told who', a
 }) => {
     const alert = await press(firm.guard)
     const phone = await openLive(testServer.url, firm.guard.token)
-    const rivals = [firm.operator, firm.admin]
+    const operators = [firm.operator, firm.admin]
 
     const tries = await Promise.allSettled(
-        rivals.map((one) => acknowledge(one, alert)),
+        operators.map((one) => acknowledge(one, alert)),
     )
 
     const owner =
-        rivals[tries.findIndex(({ status }) => status === 'fulfilled')]!
+        operators[tries.findIndex(({ status }) => status === 'fulfilled')]!
     expect(tries.filter(({ status }) => status === 'rejected')).toMatchObject([
         {
             reason: {
@@ -43,12 +43,12 @@ test('of two operators at once, one owns the alert and the other is told who', a
             },
         },
     ])
-    const told = (await phone.next('alert.updated')).alert
-    expect(told.acknowledged).toEqual({
+    const updated = (await phone.next('alert.updated')).alert
+    expect(updated.acknowledged).toEqual({
         by: { id: owner.id, name: owner.name },
         at: NIGHT,
     })
-    expect(await acknowledge(owner, alert)).toEqual(told)
+    expect(await acknowledge(owner, alert)).toEqual(updated)
 })
 
 test('each desk counts once, and only for the latest press', async ({

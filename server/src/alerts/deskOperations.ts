@@ -29,7 +29,7 @@ function changeRoutineAlerts(
     })
 }
 
-/** Leaves an alert as it is where its timeline already has this note from this author. */
+/** Makes no update where the alert's timeline already has this note from this author. */
 function skipIfDuplicate(
     author: Member,
     { clientId, note }: NoteRequest,
@@ -88,7 +88,7 @@ export function resolveAlert(
     )
 }
 
-/** Those that someone has taken or resolved meanwhile come back as they are. */
+/** Those that someone has acknowledged or resolved meanwhile are returned unchanged. */
 export function acknowledgeAlerts(
     context: Context,
     operator: Member,

@@ -66,7 +66,7 @@ export function claimDueEscalation(
     )
 }
 
-/** Once a desk is back, its leaving is news again. */
+/** Once a desk has connected, its leaving must be mailed again. */
 export async function clearNoDeskMailed(
     db: Db,
     sweep: SweepParams,

@@ -18,7 +18,7 @@ export interface NewPress {
     readonly fix: Position | null
     /** The fix's time before it was corrected. */
     readonly fixPhoneAt: number | null
-    /** What is believed of the fix. */
+    /** The fix, if the position filter accepts it. */
     readonly position: Position | null
     readonly note: string | null
     readonly pressedAt: Date
@@ -31,11 +31,11 @@ export interface NewPress {
 export interface NewEmergency {
     /** It has no position yet where the fix is far from the marker, since that could send help the wrong way. */
     readonly alert: StoredAlert
-    /** Where the patroller's round last had them. */
+    /** The last position on the patroller's round. */
     readonly marker: Position | null
 }
 
-/** Stands in the compiled statement where a press's own value goes. */
+/** Marks a parameter of the compiled statement, which each press fills with its own value. */
 class Placeholder {
     readonly name: keyof NewPress
 
@@ -57,13 +57,13 @@ function compile({ emergencyDb, processId }: Database): CompiledQuery {
     const isTaken = sql<boolean>`exists (select from alerts where id = ${clientId})
         or exists (select from rounds where id = ${clientId})`
     return sql`
-        with bearer as materialized ${validToken(emergencyDb, placeholder('tokenHash'), placeholder('now'))},
+        with token as materialized ${validToken(emergencyDb, placeholder('tokenHash'), placeholder('now'))},
         press as materialized (
             select (select id from ${claimIdSql(sql`(member ->> 'id')::uuid`, 'sos_presses', clientId, isTaken)}) as id,
                 marker, ${positionIfNearMarker(sql.ref('marker'), placeholder('position'))} as position,
                 ${placeholder('now')}::timestamptz as now, (member ->> 'orgId')::uuid as org_id,
                 (member ->> 'id')::uuid as patroller_id, member ->> 'name' as patroller_name
-            from bearer
+            from token
             left join lateral ${patrollerMarker(placeholder('roundId'), sql`(member ->> 'id')::uuid`)} live (marker) on true
             where member ->> 'role' = any(${ROLES_WITH_ACCESS[sosApi.press.access]})
                 and hold_access((member ->> 'id')::uuid, (member ->> 'orgId')::uuid, member ->> 'role')
@@ -82,7 +82,7 @@ function compile({ emergencyDb, processId }: Database): CompiledQuery {
                 select id from rounds
                 where id = ${placeholder('roundId')} and org_id = ${orgId} and ${isRoundAccessible(sql.ref<string>('press.patroller_id'))}
             ) own_round on true
-            cross join lateral ${alertLocation({ orgId, roundId: sql.ref('own_round.id'), position: sql.ref('press.position') })} whereabouts
+            cross join lateral ${alertLocation({ orgId, roundId: sql.ref('own_round.id'), position: sql.ref('press.position') })} location
             where not exists (select from sos_presses where id = press.id)
             on conflict do nothing
             returning *
@@ -106,7 +106,7 @@ const statements = new WeakMap<Database, CompiledQuery>()
 /**
  * Looks the token up, stores the emergency with its press and timeline, and commits, in one prepared round trip.
  * It does nothing where the token is no patroller's, the press is known, or the patroller has a live emergency.
- * With no opening it does nothing either, but leaves a connection open and the statement planned.
+ * With no press it does nothing either, but leaves a connection open and the statement planned.
  */
 export async function insertEmergency(
     database: Database,

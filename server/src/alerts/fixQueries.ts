@@ -24,7 +24,7 @@ export async function selectPatrollerMarker(
     return marker
 }
 
-/** Gives the fix as it was first stored. `phoneAt` tells a repeat, whose corrected time differs with its time in transit. */
+/** Returns the fix as it was first stored. `phoneAt` identifies a repeat, whose corrected time varies with its time in transit. */
 export async function insertFix(
     db: Db,
     alertId: string,

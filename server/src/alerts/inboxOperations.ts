@@ -40,7 +40,7 @@ export async function listCurrentAlerts(
     return rows.map(toAlert)
 }
 
-/** `currentAlerts` for each of these patrollers, in one query. */
+/** `listCurrentAlerts` for each of these patrollers, in one query. */
 export async function listCurrentAlertsByPatroller(
     db: Db,
     patrollerIds: readonly string[],

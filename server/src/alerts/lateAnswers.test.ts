@@ -22,7 +22,7 @@ function addNote(by: Actor, { id }: Alert, note: string, clientId?: string) {
     })
 }
 
-async function writtenOn(firm: Firm, alert: Alert) {
+async function getNotes(firm: Firm, alert: Alert) {
     const { timeline } = await getAlertDetails(firm, alert)
     return timeline
         .filter(({ text }) => text)
@@ -100,7 +100,7 @@ test("a note sent twice is stored once, and its clientId is its author's alone",
     await expect(
         addNote(firm.operator, alert, 'Police on site.', clientId),
     ).rejects.toMatchObject({ code: 'clientIdInUse' })
-    expect(await writtenOn(firm, alert)).toEqual([
+    expect(await getNotes(firm, alert)).toEqual([
         'note by Tomas Reid: Police called.',
         'note by Helen Marsh: Client told.',
         'note by Tomas Reid: Police called.',
@@ -119,7 +119,7 @@ test('a resolution whose reply was lost is not stored again as a note', async ({
 
     await addNote(firm.operator, alert, 'She is safe.', clientId)
 
-    expect(await writtenOn(firm, alert)).toEqual([
+    expect(await getNotes(firm, alert)).toEqual([
         'resolved by Tomas Reid: She is safe.',
     ])
 })
@@ -141,11 +141,11 @@ test('of several alerts resolved together, one that a colleague resolved first k
     await firm.operator.call(alertsApi.resolveSeveral, { body })
     await firm.operator.call(alertsApi.resolveSeveral, { body })
 
-    expect(await writtenOn(firm, theirs)).toEqual([
+    expect(await getNotes(firm, theirs)).toEqual([
         'resolved by Helen Marsh: Flat battery.',
         'note by Tomas Reid: Mast was down.',
     ])
-    expect(await writtenOn(firm, ours)).toEqual([
+    expect(await getNotes(firm, ours)).toEqual([
         'resolved by Tomas Reid: Mast was down.',
     ])
 })

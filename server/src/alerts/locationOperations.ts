@@ -25,7 +25,7 @@ import { updateAlert } from './queries.ts'
 
 const TRAIL_LENGTH = 120
 
-/** The site is the round's, or else follows the position. A known site is never given up for none. */
+/** The site is the round's, or else follows the position. A known site is never replaced by none. */
 async function getLocationChange(
     db: Db,
     alert: AlertRow,
@@ -40,7 +40,7 @@ async function getLocationChange(
     return { roundName, change: { ...(site.site_id && site), position } }
 }
 
-/** An emergency with no position of its own weighs the fix against its round's marker. */
+/** An emergency with no position of its own checks the fix against its round's marker. */
 async function getPositionAfterFix(
     db: Db,
     alert: AlertRow,
@@ -57,7 +57,7 @@ async function getPositionAfterFix(
     return getAcceptedPosition(previous, [...since, fix])
 }
 
-/** What a follow-up changes. Null where its fix is not believed. */
+/** What a follow-up fix changes. Null where it is not accepted. */
 export async function getChangeForFix(
     db: Db,
     alert: AlertRow,
@@ -136,7 +136,7 @@ export async function getChangeForPress(
     }
 }
 
-/** The desks are told of a first press in one statement, which cannot weigh its fix against the marker. */
+/** A first press is published by one SQL statement, which cannot run the position filter against the marker. */
 export function hasAcceptedPosition(
     { alert, marker }: NewEmergency,
     fix: Position | null,
@@ -147,7 +147,7 @@ export function hasAcceptedPosition(
     )
 }
 
-/** Weighs the fix of a first press, unless another press or fix has come since. */
+/** Runs the position filter on the fix of a first press, unless another press or fix has come since. */
 export async function correctFirstPosition(
     db: Db,
     alert: AlertRow,

@@ -34,7 +34,7 @@ export function positionIfNearMarker(
 }
 
 /**
- * Always one row. The site and the landmark come from the round, or else from the nearest live checkpoint in reach.
+ * Always one row. The site and the landmark come from the round, or else from the nearest undeleted checkpoint in range.
  * Flat degrees only rank the checkpoints: the distance that people read is worked out in the domain.
  */
 export function alertLocation({
@@ -54,9 +54,9 @@ export function alertLocation({
                 select rounds.site_id, name, lat, lng from checkpoint_revisions
                 where id = any(itineraries.revision_ids)
                 union all
-                select live.site_id, name, lat, lng from checkpoint_revisions revision
-                join checkpoints live on live.id = revision.checkpoint_id and live.revision_id = revision.id
-                where rounds.id is null and live.org_id = ${orgId} and live.deleted_at is null
+                select checkpoints.site_id, name, lat, lng from checkpoint_revisions revision
+                join checkpoints on checkpoints.id = revision.checkpoint_id and checkpoints.revision_id = revision.id
+                where rounds.id is null and checkpoints.org_id = ${orgId} and checkpoints.deleted_at is null
                     and revision.lat between here.lat - ${maxDegrees} and here.lat + ${maxDegrees}
             ) spot,
             lateral (select point(0, here.lat)
@@ -74,7 +74,7 @@ export function selectAlertLocation(
     params: LocationParams,
 ): Promise<AlertLocation> {
     return db
-        .selectFrom(alertLocation(params).as('whereabouts'))
+        .selectFrom(alertLocation(params).as('location'))
         .selectAll()
         .executeTakeFirstOrThrow()
 }

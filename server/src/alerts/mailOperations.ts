@@ -31,11 +31,11 @@ const BATCH_SIZE = 10
 export interface ComposedMail {
     /** One for each recipient. */
     readonly mails: readonly Mail[]
-    /** The alerts that the mails tell of, and whose timelines get the outcome. */
+    /** The alerts that the mails are about, and whose timelines get the outcome. */
     readonly alertIds: readonly string[]
 }
 
-/** Mail is called for while the emergency is unacknowledged, or while a reminder has no desk to hear it. */
+/** Mail is needed while the emergency is unacknowledged, or while it is reminding with no desk connected. */
 async function composeEmergencyMail(
     { db, clock, database: { processId }, settings: { publicUrl } }: Context,
     { org_id: orgId, alert_ids: [alertId] }: AlertMailTopic,

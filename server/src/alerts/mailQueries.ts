@@ -3,7 +3,7 @@ import type { Db } from '../db/database.ts'
 import { isDueInQueue } from '../db/sql/dueRows.ts'
 import type { AlertMailTopic, QueuedAlertMail } from '../db/tables/alerts.ts'
 
-/** The new row has a new id, so an attempt that is under way cannot settle it. */
+/** The new row has a new id, so an attempt that is under way cannot update or delete it. */
 export async function replaceAlertMail(
     db: Db,
     { kind, org_id, alert_ids }: AlertMailTopic,

@@ -92,7 +92,7 @@ export async function addToTimelines(
         await applyAlertUpdate(db, alert, { change: {}, entries: [entry] }, now)
 }
 
-/** The phones on these rounds were heard from. */
+/** For rounds whose phones have just made a request. */
 export async function resolveLostContact(
     db: Db,
     roundIds: readonly string[],

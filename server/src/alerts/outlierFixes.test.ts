@@ -27,26 +27,26 @@ function locate(guard: Actor, { id }: Alert, fix: Fix) {
 }
 
 /** The seconds at which the trail's fixes were taken. */
-async function trailOf(firm: Firm, alert: Alert) {
+async function getTrail(firm: Firm, alert: Alert) {
     const { trail } = await getAlertDetails(firm, alert)
     return trail.map(({ at }) => (at - NIGHT) / SECOND)
 }
 
 test.for(OUTLIER_FIXES)(
     'a fix %s is stored, and moves neither the emergency nor its trail',
-    async ([, wild], { testServer, firm }) => {
+    async ([, outlier], { testServer, firm }) => {
         await planDepot(firm)
         const alert = await press(firm.guard, { fix: fixNorth(0) })
         const { position, place, site } = alert
         testServer.clock.set(minute(1))
 
         expect([
-            await locate(firm.guard, alert, wild(5)),
-            await press(firm.guard, { fix: wild(10) }),
+            await locate(firm.guard, alert, outlier(5)),
+            await press(firm.guard, { fix: outlier(10) }),
         ]).toMatchObject(Array(2).fill({ position, place, site }))
 
         await locate(firm.guard, alert, fixNorth(15, 600))
-        expect(await trailOf(firm, alert)).toEqual([0, 15])
+        expect(await getTrail(firm, alert)).toEqual([0, 15])
         expect(
             await testServer.db
                 .selectFrom('sos_positions')
@@ -58,15 +58,15 @@ test.for(OUTLIER_FIXES)(
 
 test.for(OUTLIER_FIXES)(
     "a first press with a fix %s is placed by the round's marker",
-    async ([, wild], { testServer, firm }) => {
+    async ([, outlier], { testServer, firm }) => {
         const { round } = await planDepot(firm)
         await startRound(firm.guard, round)
         await sendTrack(firm.guard, round, [fixNorth(0)])
-        testServer.clock.set(wild(5).at)
+        testServer.clock.set(outlier(5).at)
 
         const alert = await press(firm.guard, {
             roundId: round.id,
-            fix: wild(5),
+            fix: outlier(5),
         })
 
         expect(alert.position?.at).toBe(NIGHT)
@@ -75,7 +75,7 @@ test.for(OUTLIER_FIXES)(
     },
 )
 
-test('neither a desk nor the mail hears of a first fix that is far from the marker', async ({
+test('neither a desk nor the mail shows a first fix that is far from the marker', async ({
     testServer,
     firm,
 }) => {
@@ -107,7 +107,7 @@ test.for([
     { marker: 'was left behind by a car', seconds: 300, further: [] },
     { marker: 'is wrong', seconds: 5, further: [10, 15] },
 ])(
-    'a first fix is believed like any other where the marker $marker',
+    'a first fix is accepted like any other where the marker $marker',
     async ({ seconds, further }, { testServer, firm }) => {
         const { round } = await planDepot(firm)
         await startRound(firm.guard, round)
@@ -119,7 +119,7 @@ test.for([
         for (const later of further)
             await locate(firm.guard, alert, fixNorth(later))
 
-        expect(await trailOf(firm, alert)).toEqual([seconds, ...further])
+        expect(await getTrail(firm, alert)).toEqual([seconds, ...further])
     },
 )
 
@@ -216,7 +216,7 @@ test('a fix that is sent again over a slow link does not confirm its own jump', 
         expect(status).toBe(200)
     }
 
-    expect(await trailOf(firm, alert)).toEqual([0])
+    expect(await getTrail(firm, alert)).toEqual([0])
 })
 
 pairTest(
@@ -236,6 +236,6 @@ pairTest(
             site: { name: 'Harbour Depot' },
             position: { at: fixNorth(15).at },
         })
-        expect(await trailOf(firm, alert)).toEqual([5, 10, 15])
+        expect(await getTrail(firm, alert)).toEqual([5, 10, 15])
     },
 )

@@ -79,7 +79,7 @@ export function insertAlertOnce(
         .executeTakeFirst()
 }
 
-/** Triggers raise the version and announce the row, even where the change is empty. */
+/** Triggers raise the version and publish the row, even where the change is empty. */
 export function updateAlert(
     db: Db,
     id: string,

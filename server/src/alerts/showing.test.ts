@@ -31,8 +31,8 @@ function show(desk: Actor, { id, presses }: Alert, deskId = randomUUID()) {
     })
 }
 
-/** What the phone has heard of its emergency, after another sweep. */
-function heardBy(testServer: TestServer, phone: LiveClient) {
+/** The phone's copy of its emergency, after another sweep. */
+function watchEmergency(testServer: TestServer, phone: LiveClient) {
     return async () => {
         await testServer.advance(0)
         return [...phone.alerts.values()][0]
@@ -43,7 +43,7 @@ test('the patroller is told of each desk that comes and goes, and the timeline k
     testServer,
     firm,
 }) => {
-    const heard = heardBy(
+    const onPhone = watchEmergency(
         testServer,
         await openLive(testServer.url, firm.guard.token),
     )
@@ -54,20 +54,20 @@ test('the patroller is told of each desk that comes and goes, and the timeline k
     for (const desk of [firm.operator, firm.operator, firm.admin])
         await show(desk, alert)
     await testServer.advance(30 * MINUTE)
-    await expect.poll(heard).toMatchObject(on(3))
+    await expect.poll(onPhone).toMatchObject(on(3))
 
     await firm.admin.call(signInApi.signOut)
-    await expect.poll(heard).toMatchObject(on(2))
+    await expect.poll(onPhone).toMatchObject(on(2))
     await left.close()
-    await expect.poll(heard).toMatchObject(on(1))
+    await expect.poll(onPhone).toMatchObject(on(1))
     await right.close()
-    await expect.poll(heard).toMatchObject(NOBODY)
+    await expect.poll(onPhone).toMatchObject(NOBODY)
 
     const relief = await firm.addUser('operator', 'Ines Vidal')
     await openLive(testServer.url, relief.token)
-    await expect.poll(heard).toMatchObject(on(0))
+    await expect.poll(onPhone).toMatchObject(on(0))
     await openLive(testServer.url, firm.operator.token)
-    await expect.poll(heard).toMatchObject(on(1))
+    await expect.poll(onPhone).toMatchObject(on(1))
     const { timeline } = await getAlertDetails(firm, alert)
     expect(timeline.filter(({ kind }) => kind === 'shown')).toMatchObject(
         [1, 2, 3].map((count) => ({ count })),
@@ -78,7 +78,7 @@ test('two sign-ins in one browser are one desk, which stays until both have gone
     testServer,
     firm,
 }) => {
-    const heard = heardBy(
+    const onPhone = watchEmergency(
         testServer,
         await openLive(testServer.url, firm.guard.token),
     )
@@ -89,17 +89,17 @@ test('two sign-ins in one browser are one desk, which stays until both have gone
     expect(await show(firm.admin, alert, deskId)).toMatchObject(on(1))
 
     await Promise.all([first.close(), second.close()])
-    await expect.poll(heard).toMatchObject(NOBODY)
+    await expect.poll(onPhone).toMatchObject(NOBODY)
     await openLive(testServer.url, firm.admin.token)
 
-    await expect.poll(heard).toMatchObject(on(1))
+    await expect.poll(onPhone).toMatchObject(on(1))
 })
 
 test('the patroller is told at once when the last desk leaves after acknowledging', async ({
     testServer,
     firm,
 }) => {
-    const heard = heardBy(
+    const onPhone = watchEmergency(
         testServer,
         await openLive(testServer.url, firm.guard.token),
     )
@@ -109,7 +109,7 @@ test('the patroller is told at once when the last desk leaves after acknowledgin
     await desk.close()
 
     await expect
-        .poll(heard)
+        .poll(onPhone)
         .toMatchObject({ status: 'acknowledged', ...NOBODY })
 })
 

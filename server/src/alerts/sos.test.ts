@@ -72,11 +72,11 @@ test('an SOS names its site and place before the Start has synced', async ({
 test('a reply lost three times leaves one alert and one press', async ({
     firm,
 }) => {
-    const newWrite = firm.guard.newWrite()
+    const write = firm.guard.newWrite()
     const replies = await Promise.all(
-        [1, 2, 3].map(() => press(firm.guard, newWrite)),
+        [1, 2, 3].map(() => press(firm.guard, write)),
     )
-    const last = await press(firm.guard, newWrite)
+    const last = await press(firm.guard, write)
 
     expect(replies).toEqual([last, last, last])
     expect(await getInbox(firm)).toMatchObject([{ presses: 1, version: 1 }])
@@ -128,12 +128,12 @@ test('presses at the same moment, each sent twice, join one emergency', async ({
     testServer,
     firm,
 }) => {
-    const stamps = Array.from({ length: 20 }, () => firm.guard.newWrite())
+    const writes = Array.from({ length: 20 }, () => firm.guard.newWrite())
 
     const replies = await Promise.all(
-        stamps.flatMap((newWrite) => [
-            press(firm.guard, newWrite),
-            press(firm.guard, newWrite),
+        writes.flatMap((write) => [
+            press(firm.guard, write),
+            press(firm.guard, write),
         ]),
     )
 
@@ -144,7 +144,7 @@ test('presses at the same moment, each sent twice, join one emergency', async ({
         .select('id')
         .execute()
     expect(new Set(stored.map(({ id }) => id))).toEqual(
-        new Set(stamps.map(({ clientId }) => clientId)),
+        new Set(writes.map(({ clientId }) => clientId)),
     )
 })
 
@@ -205,18 +205,18 @@ test('a press that races Resolve always leaves an emergency ringing', async ({
 test('replaying the presses of a resolved emergency reopens nothing', async ({
     firm,
 }) => {
-    const stamps = [firm.guard.newWrite(), firm.guard.newWrite()]
-    await press(firm.guard, stamps[0])
+    const writes = [firm.guard.newWrite(), firm.guard.newWrite()]
+    await press(firm.guard, writes[0])
     const resolved = await resolve(
         firm.operator,
-        await press(firm.guard, stamps[1]),
+        await press(firm.guard, writes[1]),
     )
 
-    for (const newWrite of stamps)
-        expect(await press(firm.guard, newWrite)).toEqual(resolved)
+    for (const write of writes)
+        expect(await press(firm.guard, write)).toEqual(resolved)
     const next = await press(firm.guard)
-    for (const newWrite of stamps)
-        expect(await press(firm.guard, newWrite)).toEqual(resolved)
+    for (const write of writes)
+        expect(await press(firm.guard, write)).toEqual(resolved)
 
     expect(await getInbox(firm)).toEqual([next, resolved])
 })
@@ -248,20 +248,20 @@ test('"sent by mistake" resolves nothing, and lasts until the next press', async
     firm,
 }) => {
     const alert = await press(firm.guard)
-    const takeBack = () =>
+    const reportMistake = () =>
         firm.guard.call(sosApi.mistake, {
             params: { pressId: alert.id },
             body: firm.guard.newWrite(),
         })
 
-    await takeBack()
-    expect(await takeBack()).toMatchObject({
+    await reportMistake()
+    expect(await reportMistake()).toMatchObject({
         status: 'open',
         sentByMistake: true,
         version: 2,
     })
     expect(await press(firm.guard)).toMatchObject({ sentByMistake: false })
-    expect(await takeBack()).toMatchObject({ sentByMistake: false })
+    expect(await reportMistake()).toMatchObject({ sentByMistake: false })
 })
 
 test("one guard cannot read or take back another's press", async ({ firm }) => {
@@ -305,7 +305,7 @@ test('only a signed-in patroller can press', async ({ testServer, firm }) => {
     ).toEqual([])
 })
 
-test('an SOS waits neither for the usual pool nor for a lock on its round, site or sender', async ({
+test('an SOS waits neither for the main pool nor for a lock on its round, site or sender', async ({
     testServer,
     firm,
 }) => {

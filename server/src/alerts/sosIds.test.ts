@@ -79,10 +79,10 @@ test('guards who press at the same moment under one clientId each get an emergen
             firm.addUser('patroller', name),
         ),
     )
-    const newWrite = firm.guard.newWrite()
+    const write = firm.guard.newWrite()
 
     await Promise.all(
-        [...guards, ...guards].map((guard) => press(guard, newWrite)),
+        [...guards, ...guards].map((guard) => press(guard, write)),
     )
 
     expect(await getInbox(firm)).toMatchObject(

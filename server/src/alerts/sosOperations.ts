@@ -48,8 +48,8 @@ export async function authorisePatroller(
 }
 
 /**
- * Answers a press that opened nothing, or is still to be placed, which its repeat therefore does after a crash.
- * Undefined where it is new and there is no longer an emergency to join.
+ * Handles a press that created no emergency, or whose position is still to be checked. After a crash, its repeat does that.
+ * Undefined where the press is new and there is no longer an emergency to join.
  */
 async function addPressToEmergency(
     db: Db,
@@ -98,7 +98,7 @@ async function addPressToEmergency(
     )
 }
 
-/** Admits its caller itself, so that nothing on the way waits for the usual pool. */
+/** Authorises its caller itself, so that nothing on the way waits for the main pool. */
 export async function pressSos(
     database: Database,
     token: string,
@@ -120,7 +120,7 @@ export async function pressSos(
         timeUnverified: capture?.unverified ?? true,
         now: new Date(now),
     }
-    // It goes round again only where the live emergency was resolved between the two steps.
+    // It retries only where the live emergency was resolved between the two steps.
     for (let attempt = 0; attempt < MAX_PRESS_ATTEMPTS; attempt++) {
         const created = await insertEmergency(database, newPress)
         if (created && hasAcceptedPosition(created, correctedFix))

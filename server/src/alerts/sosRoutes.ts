@@ -55,7 +55,7 @@ export function sosRoutes(app: FastifyInstance): void {
                     request.body as SosPress,
                     arrival,
                 )
-            // As on every other route, a stranger hears nothing about the body.
+            // As on every other route, an unauthorised caller gets no validation error.
             await authorisePatroller(database, token, arrival.receivedAt)
             throw request.validationError
         },

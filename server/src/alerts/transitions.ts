@@ -15,7 +15,7 @@ import type {
 import { HttpError } from '../platform/httpError.ts'
 import type { AlertUpdate } from './updateOperations.ts'
 
-/** The deadlines that a press sets going. */
+/** The deadlines that a press starts. */
 export function getPressDeadlines(now: number): {
     notifyDueAt: Date
     mailDueAt: Date
@@ -70,7 +70,7 @@ export function applyRepeatPress(
     }
 }
 
-/** Only the latest press can be taken back, so a delayed "by mistake" never talks down a real call. */
+/** Only the latest press can be marked, so a delayed "by mistake" never applies to a newer, real call. */
 export function applyMistake(
     alert: AlertRow,
     press: PressRow,
@@ -198,7 +198,7 @@ export function applyResolve(
     }
 }
 
-/** A reminder that no desk is there to hear goes by mail. */
+/** With no desk connected, a reminder goes by mail. */
 export function applyRenotify(alert: DueEmergency, now: number): AlertUpdate {
     const reminding = alert.status === 'acknowledged'
     return {

@@ -8,13 +8,13 @@ import { toAlert } from './mappers.ts'
 import { lockAlerts, updateAlert } from './queries.ts'
 import { insertEntries, type NewEntry } from './timelineQueries.ts'
 
-/** A change to an alert, with what its timeline is to say about it. */
+/** A change to an alert, with the entries for its timeline. */
 export interface AlertUpdate {
     readonly change: AlertChange
     readonly entries: readonly NewEntry[]
 }
 
-/** Revises an alert that this transaction has locked. With no revision, it stays as it is. */
+/** Updates an alert that this transaction has locked. With no update, it stays as it is. */
 export async function applyAlertUpdate(
     db: Db,
     alert: AlertRow,
@@ -32,7 +32,7 @@ export type GetAlertUpdate = (
     db: Db,
 ) => Promise<AlertUpdate | null> | AlertUpdate | null
 
-/** Decides on each alert under its lock. One refusal leaves them all as they were. */
+/** Locks the alerts and updates each, in one transaction. One error leaves them all unchanged. */
 export function changeAlerts(
     { db, clock }: Context,
     { orgId }: Member,

@@ -9,18 +9,18 @@ import { test } from '../test/scenario.ts'
 
 const EMAIL = 'sam@elsewhere.example'
 
-function ask(testServer: TestServer, email = EMAIL) {
+function requestCode(testServer: TestServer, email = EMAIL) {
     return createCaller(testServer.url)(signInApi.requestCode, {
         body: { email },
     })
 }
 
-async function codeFor(testServer: TestServer, email = EMAIL) {
-    await ask(testServer, email)
+async function getCode(testServer: TestServer, email = EMAIL) {
+    await requestCode(testServer, email)
     return takeSignInCode(testServer.mailbox, email)
 }
 
-function enter(testServer: TestServer, code: string, email = EMAIL) {
+function verifyCode(testServer: TestServer, code: string, email = EMAIL) {
     return createCaller(testServer.url)(signInApi.verifyCode, {
         body: { email, code },
     })
@@ -30,7 +30,7 @@ function otherThan(code: string) {
     return `${(Number(code[0]) + 1) % 10}${code.slice(1)}`
 }
 
-async function outcomesOf(attempts: Promise<unknown>[]) {
+async function getOutcomes(attempts: Promise<unknown>[]) {
     const settled = await Promise.allSettled(attempts)
     return settled.map((result) =>
         result.status === 'fulfilled' ? 'accepted' : result.reason.code,
@@ -42,10 +42,10 @@ test('a guard signs in with the mailed code, however the address and code are ty
     firm,
 }) => {
     const { email, id } = firm.guard
-    await ask(testServer, `  ${email.toUpperCase()} `)
+    await requestCode(testServer, `  ${email.toUpperCase()} `)
     const code = await takeSignInCode(testServer.mailbox, email)
 
-    const { token, account } = await enter(
+    const { token, account } = await verifyCode(
         testServer,
         ` ${code.replace(' ', ' – ')}\n`,
         ` ${email}`,
@@ -61,15 +61,15 @@ test('a stranger gets the same answer and mail as a customer, and then an accoun
     testServer,
     firm,
 }) => {
-    expect(await ask(testServer)).toEqual(
-        await ask(testServer, firm.guard.email),
+    expect(await requestCode(testServer)).toEqual(
+        await requestCode(testServer, firm.guard.email),
     )
     const [toStranger, toGuard] = testServer.mailbox.mails.map(
         ({ subject, text }) => subject + text.replace(/\d/g, '0'),
     )
     expect(toStranger).toBe(toGuard)
 
-    const { account } = await enter(
+    const { account } = await verifyCode(
         testServer,
         await takeSignInCode(testServer.mailbox, EMAIL),
     )
@@ -93,25 +93,25 @@ test('the code comes in the language of the screen that asked for it', async ({
 test('a code works once, even when it is sent several times at once', async ({
     testServer,
 }) => {
-    const code = await codeFor(testServer)
+    const code = await getCode(testServer)
 
-    const outcomes = await outcomesOf(
-        [1, 2, 3].map(() => enter(testServer, code)),
+    const outcomes = await getOutcomes(
+        [1, 2, 3].map(() => verifyCode(testServer, code)),
     )
 
     expect(outcomes.toSorted()).toEqual(['accepted', 'codeSpent', 'codeSpent'])
 })
 
 test('a code works for ten minutes', async ({ testServer }) => {
-    const prompt = await codeFor(testServer, 'prompt@elsewhere.example')
-    const late = await codeFor(testServer)
+    const prompt = await getCode(testServer, 'prompt@elsewhere.example')
+    const late = await getCode(testServer)
 
     testServer.clock.set(testServer.clock.now() + 10 * MINUTE - 1)
     await expect(
-        enter(testServer, prompt, 'prompt@elsewhere.example'),
+        verifyCode(testServer, prompt, 'prompt@elsewhere.example'),
     ).resolves.toHaveProperty('token')
     testServer.clock.set(testServer.clock.now() + 1)
-    await expect(enter(testServer, late)).rejects.toMatchObject({
+    await expect(verifyCode(testServer, late)).rejects.toMatchObject({
         fields: { code: 'This code no longer works. Ask for a new one.' },
     })
 })
@@ -119,25 +119,27 @@ test('a code works for ten minutes', async ({ testServer }) => {
 test('the fifth try can still succeed, and a code of the wrong length costs none', async ({
     testServer,
 }) => {
-    const code = await codeFor(testServer)
+    const code = await getCode(testServer)
     for (const left of [4, 3, 2, 1])
-        await expect(enter(testServer, otherThan(code))).rejects.toThrow(
+        await expect(verifyCode(testServer, otherThan(code))).rejects.toThrow(
             `Tries left: ${left}.`,
         )
-    await expect(enter(testServer, code.slice(1))).rejects.toMatchObject({
+    await expect(verifyCode(testServer, code.slice(1))).rejects.toMatchObject({
         fields: { code: 'Enter the 8 digits from the e-mail.' },
     })
 
-    await expect(enter(testServer, code)).resolves.toHaveProperty('token')
+    await expect(verifyCode(testServer, code)).resolves.toHaveProperty('token')
 })
 
 test('thirty guesses at once get five tries between them, and then the right code is spent', async ({
     testServer,
 }) => {
-    const code = await codeFor(testServer)
+    const code = await getCode(testServer)
 
-    const outcomes = await outcomesOf(
-        Array.from({ length: 30 }, () => enter(testServer, otherThan(code))),
+    const outcomes = await getOutcomes(
+        Array.from({ length: 30 }, () =>
+            verifyCode(testServer, otherThan(code)),
+        ),
     )
 
     expect(outcomes.filter((outcome) => outcome === 'wrongCode')).toHaveLength(
@@ -149,7 +151,7 @@ test('thirty guesses at once get five tries between them, and then the right cod
             .select('tries')
             .execute(),
     ).toEqual([{ tries: 5 }])
-    await expect(enter(testServer, code)).rejects.toMatchObject({
+    await expect(verifyCode(testServer, code)).rejects.toMatchObject({
         code: 'codeSpent',
     })
 })
@@ -158,19 +160,21 @@ test('a new code replaces the one before, and opens only its own address', async
     testServer,
     firm,
 }) => {
-    const first = await codeFor(testServer)
-    const second = await codeFor(testServer)
-    await codeFor(testServer, firm.admin.email)
+    const first = await getCode(testServer)
+    const second = await getCode(testServer)
+    await getCode(testServer, firm.admin.email)
 
-    await expect(enter(testServer, first)).rejects.toMatchObject({
+    await expect(verifyCode(testServer, first)).rejects.toMatchObject({
         code: 'wrongCode',
     })
     await expect(
-        enter(testServer, second, firm.admin.email),
+        verifyCode(testServer, second, firm.admin.email),
     ).rejects.toMatchObject({
         code: 'wrongCode',
     })
-    await expect(enter(testServer, second)).resolves.toHaveProperty('token')
+    await expect(verifyCode(testServer, second)).resolves.toHaveProperty(
+        'token',
+    )
 })
 
 test('neither a code nor a token can be read from the database', async ({
@@ -180,9 +184,9 @@ test('neither a code nor a token can be read from the database', async ({
         (await testServer.db.selectFrom(table).selectAll().execute())
             .flatMap(Object.values)
             .join('|')
-    const code = await codeFor(testServer)
+    const code = await getCode(testServer)
     const codes = await contents('sign_in_codes')
-    const { token } = await enter(testServer, code)
+    const { token } = await verifyCode(testServer, code)
 
     expect(codes).toContain(EMAIL)
     expect(codes).not.toMatch(new RegExp(code.replace(' ', ' ?')))
@@ -192,20 +196,22 @@ test('neither a code nor a token can be read from the database', async ({
     ).toEqual([])
 })
 
-test('with the mail server down, asking says so and costs neither the earlier code nor the allowance', async ({
+test('with the mail server down, asking says so and costs neither the earlier code nor the rate limit', async ({
     testServer,
 }) => {
-    const earlier = await codeFor(testServer)
+    const earlier = await getCode(testServer)
     testServer.mailbox.setDown(true)
     for (let attempt = 0; attempt < 6; attempt += 1)
-        await expect(ask(testServer)).rejects.toMatchObject({
+        await expect(requestCode(testServer)).rejects.toMatchObject({
             status: 503,
             code: 'mailUndelivered',
         })
     testServer.mailbox.setDown(false)
 
-    await expect(enter(testServer, earlier)).resolves.toHaveProperty('token')
-    await expect(ask(testServer)).resolves.toEqual({ ok: true })
+    await expect(verifyCode(testServer, earlier)).resolves.toHaveProperty(
+        'token',
+    )
+    await expect(requestCode(testServer)).resolves.toEqual({ ok: true })
 })
 
 test('the limit on codes holds across servers, and spares the same address on another network', async ({
@@ -222,8 +228,8 @@ test('the limit on codes holds across servers, and spares the same address on an
             body: { email: EMAIL },
             remoteAddress,
         })
-    const outcomes = await outcomesOf(
-        Array.from({ length: 7 }, () => ask(testServer)),
+    const outcomes = await getOutcomes(
+        Array.from({ length: 7 }, () => requestCode(testServer)),
     )
     expect(outcomes.filter((outcome) => outcome === 'accepted')).toHaveLength(5)
     testServer.clock.set(testServer.clock.now() + 4 * MINUTE)
@@ -257,17 +263,17 @@ test('an address gets thirty codes an hour, from however many networks', async (
     expect(testServer.mailbox.mails).toHaveLength(30)
 })
 
-test('a hundred guards behind one address sign in at shift change, each with a slip of the thumb', async ({
+test('a hundred guards behind one address sign in at shift change, each with one typo', async ({
     testServer,
 }) => {
-    const outcomes = await outcomesOf(
+    const outcomes = await getOutcomes(
         Array.from({ length: 100 }, async (_, index) => {
             const email = `guard${index}@elsewhere.example`
-            const code = await codeFor(testServer, email)
-            await enter(testServer, otherThan(code), email).catch(
+            const code = await getCode(testServer, email)
+            await verifyCode(testServer, otherThan(code), email).catch(
                 () => undefined,
             )
-            return enter(testServer, code, email)
+            return verifyCode(testServer, code, email)
         }),
     )
 
@@ -286,7 +292,7 @@ test('codes and counts are cleared away once they have run out', async ({
         ).length +
         (await testServer.db.selectFrom('rate_counts').select('key').execute())
             .length
-    await codeFor(testServer)
+    await getCode(testServer)
 
     await testServer.advance(MINUTE)
     expect(await rowsLeft()).toBe(4)

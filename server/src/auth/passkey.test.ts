@@ -10,7 +10,7 @@ import { createSoftAuthenticator } from '../test/softAuthenticator.ts'
 
 const REFUSED = { status: 400, code: 'passkeyRefused' }
 
-async function challengeFrom(testServer: TestServer) {
+async function getChallenge(testServer: TestServer) {
     return (await createCaller(testServer.url)(passkeysApi.signInOptions))
         .challenge
 }
@@ -34,7 +34,7 @@ test('a passkey signs its owner in until it is removed', async ({
 
     const { account } = await signIn(
         testServer,
-        phone.getAssertion(await challengeFrom(testServer)),
+        phone.getAssertion(await getChallenge(testServer)),
     )
     expect(account.membership?.user.id).toBe(guard.id)
     expect(await guard.call(passkeysApi.list)).toEqual({
@@ -50,38 +50,40 @@ test('a passkey signs its owner in until it is removed', async ({
 
     await guard.call(passkeysApi.remove, { params: { passkeyId: id } })
     await expect(
-        signIn(testServer, phone.getAssertion(await challengeFrom(testServer))),
+        signIn(testServer, phone.getAssertion(await getChallenge(testServer))),
     ).rejects.toMatchObject(REFUSED)
 })
 
-test('a proof is refused when replayed, stale, for another site, from a locked phone or by another key', async ({
+test('an assertion is refused when replayed, stale, for another site, from a locked phone or by another key', async ({
     testServer,
     firm,
 }) => {
     const phone = createSoftAuthenticator(testServer.url)
     await phone.addTo(firm.guard)
-    const used = phone.getAssertion(await challengeFrom(testServer))
+    const used = phone.getAssertion(await getChallenge(testServer))
     await signIn(testServer, used)
     await expect(signIn(testServer, used)).rejects.toMatchObject(REFUSED)
-    const stale = phone.getAssertion(await challengeFrom(testServer))
+    const stale = phone.getAssertion(await getChallenge(testServer))
     testServer.clock.set(NIGHT + 5 * MINUTE)
 
-    for (const proof of [
+    for (const assertion of [
         stale,
-        phone.getAssertion(await challengeFrom(testServer), {
+        phone.getAssertion(await getChallenge(testServer), {
             origin: 'https://lookalike.example',
         }),
-        phone.getAssertion(await challengeFrom(testServer), {
+        phone.getAssertion(await getChallenge(testServer), {
             unlocked: false,
         }),
         {
             ...used,
             response: createSoftAuthenticator(testServer.url).getAssertion(
-                await challengeFrom(testServer),
+                await getChallenge(testServer),
             ).response,
         },
     ])
-        await expect(signIn(testServer, proof)).rejects.toMatchObject(REFUSED)
+        await expect(signIn(testServer, assertion)).rejects.toMatchObject(
+            REFUSED,
+        )
 })
 
 test('a passkey is added only with its owner’s challenge, once, and ten at most', async ({
@@ -122,7 +124,7 @@ test('deactivation ends a passkey for good', async ({
     await expect(
         signIn(
             testServer,
-            lostPhone.getAssertion(await challengeFrom(testServer)),
+            lostPhone.getAssertion(await getChallenge(testServer)),
         ),
     ).rejects.toMatchObject(REFUSED)
 })
@@ -153,15 +155,15 @@ test('the phone apps are named to their systems, and Android’s origin is accep
     await expect(
         signIn(
             testServer,
-            phone.getAssertion(await challengeFrom(testServer), { origin }),
+            phone.getAssertion(await getChallenge(testServer), { origin }),
         ),
     ).rejects.toMatchObject(REFUSED)
-    const admitted = await app.inject({
+    const accepted = await app.inject({
         method: 'POST',
         url: passkeysApi.signIn.path,
-        body: phone.getAssertion(await challengeFrom(testServer), { origin }),
+        body: phone.getAssertion(await getChallenge(testServer), { origin }),
     })
-    expect(admitted.json().account.email).toBe(firm.guard.email)
+    expect(accepted.json().account.email).toBe(firm.guard.email)
 
     expect(
         (await app.inject('/.well-known/assetlinks.json')).json(),

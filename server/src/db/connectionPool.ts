@@ -64,7 +64,7 @@ export class ConnectionPool extends pg.Pool {
         super({
             ...config,
             connectionTimeoutMillis: timeout,
-            // These free the locks and the work of a connection whose process can no longer be heard.
+            // These free the locks and the work of a connection whose process has stopped responding.
             statement_timeout: timeout,
             idle_in_transaction_session_timeout: timeout,
         })

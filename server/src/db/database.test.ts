@@ -53,7 +53,7 @@ async function whileBusy(
     })
 }
 
-function hireTwelve(firm: Firm) {
+function addTwelveGuards(firm: Firm) {
     return Promise.all(
         Array.from({ length: 12 }, (_, index) =>
             firm.addUser('patroller', `Guard ${index}`),
@@ -64,7 +64,7 @@ function hireTwelve(firm: Firm) {
 test.for([8, 3])(
     'a busy server that is reset and granted %i connections takes every SOS, and the desk can answer',
     async (limit, { testServer, firm }) => {
-        const guards = await hireTwelve(firm)
+        const guards = await addTwelveGuards(firm)
         const query = () => sql`select pg_sleep(0.01)`.execute(testServer.db)
         await whileBusy(query, async () => {
             await alterDatabase(testServer, `connection limit ${limit}`)

@@ -14,7 +14,7 @@ export interface Database {
     readonly emergencyDb: Db
     readonly pool: pg.Pool
     readonly emergencyPool: pg.Pool
-    /** Tells this process from the others on the same database. */
+    /** Distinguishes this process from the others on the same database. */
     readonly processId: string
     /** A connection of its own, for LISTEN, which waits that long for any answer. */
     readonly connectListener: (timeout: number) => Promise<pg.Client>

@@ -1,4 +1,4 @@
-/** Every table, as Kysely sees it. Each file in `tables/` adds one concept's by module augmentation. */
+/** Every table, as Kysely sees it. Each file in `tables/` adds one concept's tables by module augmentation. */
 export interface Tables {
     client_ids: {
         owner_id: string

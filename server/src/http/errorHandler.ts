@@ -32,11 +32,11 @@ function toValidationReply(
                     formatProblem(toProblem(issue), language),
                 ] as const,
         )
-    const [field, fault] = fieldErrors[0] ?? []
-    if (!field || !fault)
+    const [field, fieldError] = fieldErrors[0] ?? []
+    if (!field || !fieldError)
         return toErrorReply(new HttpError(400, 'malformedRequest'), language)
     const message = formatProblem(
-        { code: 'invalidFields', values: { field, fault } },
+        { code: 'invalidFields', values: { field, fault: fieldError } },
         language,
     )
     return {
@@ -59,7 +59,7 @@ function toHttpError(error: FastifyError): HttpError {
         : new HttpError(500, 'serverFault')
 }
 
-/** Gives every failure the one error shape, in the caller's language. */
+/** Gives every error the same JSON shape, in the caller's language. */
 export function handleError(
     error: FastifyError,
     request: FastifyRequest,

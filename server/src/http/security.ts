@@ -45,7 +45,7 @@ export function sendSecurityHeaders(app: FastifyInstance): void {
     })
 }
 
-/** Turns away whatever did not arrive over TLS. A proxy's word for it counts only where that proxy is trusted. */
+/** Refuses whatever did not arrive over TLS. `X-Forwarded-Proto` counts only from a trusted proxy. */
 export function refusePlainHttp(
     app: FastifyInstance,
     exceptPaths: readonly string[],

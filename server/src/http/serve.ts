@@ -61,7 +61,7 @@ export function getToken(request: FastifyRequest): string | undefined {
     return /^bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
 }
 
-/** An endpoint's address and schemas in Fastify's terms. A route built on this alone must admit its caller itself. */
+/** An endpoint's path and schemas in Fastify's terms. A route built on this alone must authorise its caller itself. */
 export function toRouteOptions(
     endpoint: Endpoint,
 ): Omit<RouteOptions, 'handler'> {
@@ -84,11 +84,11 @@ export function toRouteOptions(
 }
 
 interface Limits extends Pick<RouteOptions, 'bodyLimit'> {
-    /** For a route that hundreds of phones may call at once. It paces their bodies, and looks their tokens up in groups. */
+    /** For a route that hundreds of phones may call at once. It throttles their bodies, and looks their tokens up in groups. */
     readonly bytesPerSecond?: number
 }
 
-/** Serves an endpoint. The caller is admitted before the body is read. */
+/** Serves an endpoint. The caller is authorised before the body is read. */
 export function serve<E extends Endpoint>(
     app: FastifyInstance,
     endpoint: E,
@@ -110,7 +110,7 @@ export function serve<E extends Endpoint>(
                 getToken(request),
                 endpoint.access,
             )
-            request.setDecorator<Authorised>('admitted', { caller, arrival })
+            request.setDecorator<Authorised>('authorised', { caller, arrival })
         },
         handler: async (request, reply) => {
             const { params, query, body } = request
@@ -120,7 +120,7 @@ export function serve<E extends Endpoint>(
                 body,
                 request,
                 reply,
-                ...request.getDecorator<Authorised>('admitted'),
+                ...request.getDecorator<Authorised>('authorised'),
             }
             return handler(call as unknown as Call<E>)
         },

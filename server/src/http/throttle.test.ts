@@ -2,25 +2,25 @@ import { setImmediate as nextTurn } from 'node:timers/promises'
 import { expect, test } from 'vitest'
 import { throttleBodies } from './throttle.ts'
 
-test('large bodies wait for the rest that the one before has earned, and no other does', async () => {
-    const rests: { milliseconds: number; end: (value: null) => void }[] = []
-    const pace = throttleBodies(
+test('a large body waits in proportion to the size of the one before, and no other body waits', async () => {
+    const waits: { milliseconds: number; end: (value: null) => void }[] = []
+    const throttle = throttleBodies(
         100_000,
         (milliseconds) =>
-            new Promise((end) => rests.push({ milliseconds, end })),
+            new Promise((end) => waits.push({ milliseconds, end })),
     )
-    const admitted: number[] = []
+    const passed: number[] = []
 
     for (const bytes of [10_000, 30_000, 20_000, 200, 9_000_000])
-        void pace({
+        void throttle({
             headers: { 'content-length': String(bytes) },
             routeOptions: { bodyLimit: 64_000 },
-        }).then(() => admitted.push(bytes))
+        }).then(() => passed.push(bytes))
     await nextTurn()
-    expect(new Set(admitted)).toEqual(new Set([10_000, 200, 9_000_000]))
+    expect(new Set(passed)).toEqual(new Set([10_000, 200, 9_000_000]))
 
-    rests[0]!.end(null)
+    waits[0]!.end(null)
     await nextTurn()
-    expect(admitted.slice(3)).toEqual([30_000])
-    expect(rests.map(({ milliseconds }) => milliseconds)).toEqual([100, 300])
+    expect(passed.slice(3)).toEqual([30_000])
+    expect(waits.map(({ milliseconds }) => milliseconds)).toEqual([100, 300])
 })

@@ -11,8 +11,8 @@ interface Upload {
 
 /**
  * A `preParsing` hook that lets large bodies in one after another, at so many bytes a second, and small ones at once.
- * When a mast comes back, hundreds of backlogs would otherwise be parsed in one turn of the event loop, ahead of an SOS.
- * A turn ends by the clock, so a slow sender holds up nobody.
+ * After a network outage, hundreds of backlogs would otherwise be parsed in one turn of the event loop, ahead of an SOS.
+ * A slot ends on a timer, so a slow sender holds up nobody.
  */
 export function throttleBodies(
     bytesPerSecond: number,

@@ -7,7 +7,7 @@ import { openLiveWithoutHello } from '../../../dev/server/fixtures/liveClient.ts
 import { LOOPBACK } from '../../../dev/server/ports.ts'
 import { ClientSocket, encodeFrame } from './clientSocket.ts'
 
-async function openLine() {
+async function openSocket() {
     const server = new WebSocketServer({ host: LOOPBACK, port: 0 })
     await once(server, 'listening')
     const client = await openLiveWithoutHello(
@@ -17,19 +17,19 @@ async function openLine() {
         await client.close()
         server.close()
     })
-    return { client, line: new ClientSocket([...server.clients][0]!) }
+    return { client, socket: new ClientSocket([...server.clients][0]!) }
 }
 
 function snapshot(now: number): ServerFrame {
     return { type: 'snapshot', now, alerts: [] }
 }
 
-test('an event during the reading of a snapshot follows it, also on a line that was live', async () => {
-    const { client, line } = await openLine()
-    await line.sendSnapshot(() => Promise.resolve(snapshot(1)))
+test('an event during the reading of a snapshot follows it, also on a socket that was live', async () => {
+    const { client, socket } = await openSocket()
+    await socket.sendSnapshot(() => Promise.resolve(snapshot(1)))
 
-    await line.sendSnapshot(() => {
-        line.sendEvent(encodeFrame({ type: 'rounds.changed' }))
+    await socket.sendSnapshot(() => {
+        socket.sendEvent(encodeFrame({ type: 'rounds.changed' }))
         return Promise.resolve(snapshot(2))
     })
 
@@ -42,36 +42,36 @@ test('an event during the reading of a snapshot follows it, also on a line that 
 })
 
 test('a slow snapshot never lands on one that was begun later', async () => {
-    const { client, line } = await openLine()
+    const { client, socket } = await openSocket()
     const slow = Promise.withResolvers<ServerFrame>()
-    const overtaken = line.sendSnapshot(() => slow.promise)
+    const overtaken = socket.sendSnapshot(() => slow.promise)
 
-    await line.sendSnapshot(() => Promise.resolve(snapshot(2)))
+    await socket.sendSnapshot(() => Promise.resolve(snapshot(2)))
     slow.resolve(snapshot(1))
     await overtaken
-    line.sendEvent(encodeFrame({ type: 'push.test' }))
+    socket.sendEvent(encodeFrame({ type: 'push.test' }))
 
     await client.next('push.test')
     expect(client.frames).toEqual([snapshot(2), { type: 'push.test' }])
 })
 
-test.each(['sent', 'held'])(
+test.each(['sent', 'buffered'])(
     'a client is dropped once megabytes that were %s wait for it',
-    async (fate) => {
-        const { client, line } = await openLine()
-        if (fate === 'sent')
-            await line.sendSnapshot(() => Promise.resolve(snapshot(1)))
+    async (state) => {
+        const { client, socket } = await openSocket()
+        if (state === 'sent')
+            await socket.sendSnapshot(() => Promise.resolve(snapshot(1)))
         const megabyte = encodeFrame({
             type: 'error',
             error: { code: 'filler', message: 'x'.repeat(2 ** 20) },
         })
 
         // The client shares this thread, so it reads nothing meanwhile.
-        line.sendEvent(megabyte)
-        expect(line.isOpen).toBe(true)
-        for (let sent = 0; sent < 64; sent++) line.sendEvent(megabyte)
+        socket.sendEvent(megabyte)
+        expect(socket.isOpen).toBe(true)
+        for (let sent = 0; sent < 64; sent++) socket.sendEvent(megabyte)
 
-        expect(line.isOpen).toBe(false)
+        expect(socket.isOpen).toBe(false)
         expect(await client.closed).toBe(1006)
     },
 )

@@ -8,7 +8,7 @@ import { SECOND } from '@wardline/domain/time/units'
 const MAX_UNSENT_BYTES = 4 * 1024 * 1024
 const CLOSE_TIMEOUT = 2 * SECOND
 
-export const CLOSE_CODES = {
+const CLOSE_CODES = {
     shuttingDown: 1001,
     brokeTheRules: 1008,
     roleChanged: 1012,
@@ -21,7 +21,7 @@ export function encodeFrame(frame: ServerFrame): Buffer {
     return Buffer.from(JSON.stringify(frame))
 }
 
-/** The sending half of one socket. Events are held back until the snapshot that they follow has gone. */
+/** The sending half of one socket. Events are buffered until the snapshot that they follow has been sent. */
 export class ClientSocket {
     readonly #socket: WebSocket
     #buffered: Buffer[] | null = []
@@ -40,7 +40,7 @@ export class ClientSocket {
         return this.#buffered !== null
     }
 
-    /** Sends at once, past whatever is held. */
+    /** Sends at once, ahead of anything buffered. */
     sendNow(frame: ServerFrame): void {
         if (this.#checkBackpressure()) this.#write(encodeFrame(frame))
     }
@@ -53,7 +53,7 @@ export class ClientSocket {
         } else this.#write(event)
     }
 
-    /** Holds events, reads a snapshot, sends it and releases them. A snapshot begun later takes this one's place. */
+    /** Buffers events, reads a snapshot, sends it and then the events. A snapshot begun later replaces this one. */
     async sendSnapshot(read: () => Promise<ServerFrame>): Promise<void> {
         this.#buffered ??= []
         const buffered = this.#buffered

@@ -13,13 +13,13 @@ import {
 import { acknowledge, press, resolve } from '../test/emergencies.ts'
 import { retryUntilSuccess, test, viaServer } from '../test/faults/scenario.ts'
 
-function unresolvedOn({ alerts }: LiveClient) {
+function getUnresolved({ alerts }: LiveClient) {
     return new Set(
         alerts.values().filter(({ status }) => status !== 'resolved'),
     )
 }
 
-function hireGuards(firm: Firm, length: number) {
+function addGuards(firm: Firm, length: number) {
     return Promise.all(
         Array.from({ length }, (_, index) =>
             firm.addUser('patroller', `Guard ${index}`),
@@ -28,10 +28,10 @@ function hireGuards(firm: Firm, length: number) {
 }
 
 /** Resolves one emergency and raises others, and gives back what is then unresolved. */
-async function carryOn(firm: Firm, earlier: Alert) {
+async function changeEmergencies(firm: Firm, earlier: Alert) {
     await resolve(firm.operator, earlier)
     const raised = await Promise.all(
-        (await hireGuards(firm, 4)).map((guard) => press(guard)),
+        (await addGuards(firm, 4)).map((guard) => press(guard)),
     )
     return new Set([await acknowledge(firm.operator, raised.pop()!), ...raised])
 }
@@ -51,11 +51,11 @@ test.for(['ended', 'stalled'])(
 
         link.stall('wardline-listen')
         await firm.admin.call(signInApi.signOut)
-        const unresolved = await carryOn(firm, earlier)
+        const unresolved = await changeEmergencies(firm, earlier)
         if (fault === 'ended') link.end('wardline-listen')
 
         for (const desk of desks)
-            await expect.poll(() => unresolvedOn(desk)).toEqual(unresolved)
+            await expect.poll(() => getUnresolved(desk)).toEqual(unresolved)
         await expect
             .poll(() => phone.alerts.get(earlier.id)?.status)
             .toBe('resolved')
@@ -72,26 +72,26 @@ test('while the database link is cut no desk is told that it is live, and afterw
     await desk.next('heartbeat')
 
     link.cut()
-    const newWrite = firm.guard.newWrite()
+    const write = firm.guard.newWrite()
     await expect(
-        press(viaServer(faulty, firm.guard), newWrite),
+        press(viaServer(faulty, firm.guard), write),
     ).rejects.toMatchObject({ status: 500 })
     await expect(openLive(faulty.url, firm.admin.token)).rejects.toThrow('1013')
-    const heard = desk.frames.length
-    const unresolved = await carryOn(firm, earlier)
+    const frameCount = desk.frames.length
+    const unresolved = await changeEmergencies(firm, earlier)
     expect(await desk.closed).toBe(1013)
-    expect(desk.frames).toHaveLength(heard)
+    expect(desk.frames).toHaveLength(frameCount)
 
     link.restore()
     unresolved.add(
         await retryUntilSuccess(() =>
-            press(viaServer(faulty, firm.guard), newWrite),
+            press(viaServer(faulty, firm.guard), write),
         ),
     )
     const again = await retryUntilSuccess(() =>
         openLive(faulty.url, firm.operator.token),
     )
-    expect(unresolvedOn(again)).toEqual(unresolved)
+    expect(getUnresolved(again)).toEqual(unresolved)
 })
 
 test('stalled connections in both pools are given up and replaced', async ({
@@ -103,11 +103,11 @@ test('stalled connections in both pools are given up and replaced', async ({
     ]
     await Promise.all([1, 2, 3].map(() => press(guard)))
     await operator.call(alertsApi.counts)
-    const newWrite = guard.newWrite()
+    const write = guard.newWrite()
 
     link.stall()
 
-    const alert = await retryUntilSuccess(() => press(guard, newWrite))
+    const alert = await retryUntilSuccess(() => press(guard, write))
     expect(
         await retryUntilSuccess(() => acknowledge(operator, alert)),
     ).toMatchObject({ presses: 4, status: 'acknowledged' })
@@ -130,9 +130,9 @@ test('a server that falls silent holding an emergency does not keep it locked', 
         link.stall()
     })
 
-    const newWrite = firm.guard.newWrite()
+    const write = firm.guard.newWrite()
     expect(
-        await retryUntilSuccess(() => press(firm.guard, newWrite)),
+        await retryUntilSuccess(() => press(firm.guard, write)),
     ).toMatchObject({
         presses: 2,
         version: 2,
@@ -142,34 +142,34 @@ test('a server that falls silent holding an emergency does not keep it locked', 
 test('a server killed among presses loses none and doubles none', async ({
     pair: { firm, faulty, healthy },
 }) => {
-    const guards = await hireGuards(firm, 40)
-    const doomed = await openLive(faulty.url, firm.operator.token)
-    const survivor = await openLive(healthy.url, firm.admin.token)
+    const guards = await addGuards(firm, 40)
+    const onFaulty = await openLive(faulty.url, firm.operator.token)
+    const onHealthy = await openLive(healthy.url, firm.admin.token)
 
     const pressing = guards.map((guard) => {
-        const newWrite = guard.newWrite()
-        return press(viaServer(faulty, guard), newWrite).catch(() =>
-            press(guard, newWrite),
+        const write = guard.newWrite()
+        return press(viaServer(faulty, guard), write).catch(() =>
+            press(guard, write),
         )
     })
-    await survivor.next('alert.created')
+    await onHealthy.next('alert.created')
     await faulty.kill()
 
     const raised = new Set(await Promise.all(pressing))
     expect([...raised].map(({ presses }) => presses)).toEqual(
         guards.map(() => 1),
     )
-    expect(await doomed.closed).toBe(1006)
+    expect(await onFaulty.closed).toBe(1006)
     expect(
-        unresolvedOn(await openLive(healthy.url, firm.operator.token)),
+        getUnresolved(await openLive(healthy.url, firm.operator.token)),
     ).toEqual(raised)
-    await expect.poll(() => unresolvedOn(survivor)).toEqual(raised)
+    await expect.poll(() => getUnresolved(onHealthy)).toEqual(raised)
     expect(
-        survivor.frames.filter(({ type }) => type === 'alert.created'),
+        onHealthy.frames.filter(({ type }) => type === 'alert.created'),
     ).toHaveLength(40)
 })
 
-test('a client that never says hello, or stops answering, is let go', async ({
+test('a client that never says hello, or stops answering, is disconnected', async ({
     pair: { firm, faulty },
 }) => {
     const answering = await openLive(faulty.url, firm.admin.token)

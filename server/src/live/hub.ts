@@ -21,7 +21,7 @@ import { isDesk, type Subscriber, SubscriberIndex } from './subscriberIndex.ts'
 export const MAX_SOCKETS_PER_USER = 20
 const MAX_CONCURRENT_SNAPSHOTS = 100
 
-/** Passes what this process hears from PostgreSQL to its sockets, and makes up for what it did not hear. */
+/** Forwards events from PostgreSQL to this process's sockets, and sends snapshots to cover any that it missed. */
 export class Hub implements ListenHandlers {
     readonly recordPresence: () => Promise<void>
     readonly #context: Context
@@ -52,7 +52,7 @@ export class Hub implements ListenHandlers {
         return this.#listening
     }
 
-    /** Answers a hello with a snapshot, or closes the line. */
+    /** Answers a hello with a snapshot, or closes the socket. */
     async subscribe(client: ClientSocket, token: string): Promise<void> {
         const member = (await this.#findIdentity(token))?.member
         if (!member) throw new HttpError(401, 'signInNeeded')
@@ -151,7 +151,7 @@ export class Hub implements ListenHandlers {
         const { db, clock } = this.#context
         const { client, member } = subscriber
         const sending = client.sendSnapshot(async () => {
-            // A revocation may have gone by unheard: while LISTEN was down, or just before this line was on the roster.
+            // A revocation may have been missed: while LISTEN was down, or just before this socket was in the index.
             await this.#checkToken(subscriber)
             if (isDesk(subscriber)) await this.recordPresence()
             const alerts = await (isDesk(subscriber)

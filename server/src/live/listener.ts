@@ -10,13 +10,13 @@ import { repeat } from '../platform/repeat.ts'
 
 export interface ListenHandlers {
     readonly onEvent: (event: LiveEvent) => void
-    /** Everything that commits from now on will be heard. What came before may not have been. */
+    /** Every event that commits from now on will be received. Earlier ones may have been missed. */
     readonly onListening: () => void
     /** The connection was lost, or another try at it failed. */
     readonly onListenLost: () => void
 }
 
-/** Keeps a LISTEN connection, and replaces one that ends or stops answering. Resolves, after the first try, to its stop. */
+/** Keeps a LISTEN connection, and replaces one that ends or stalls. After the first attempt, resolves to its stop function. */
 export async function startListener(
     { database, log }: Context,
     timings: ConnectionTimings,
@@ -37,7 +37,7 @@ export async function startListener(
                 const event = parse(payload)
                 if (event) handlers.onEvent(event)
             } catch (error) {
-                // Starting again sends every client a snapshot, which makes up for this notice.
+                // Reconnecting sends every client a snapshot, which makes up for this event.
                 lost.abort(error)
             }
         })
@@ -51,7 +51,7 @@ export async function startListener(
             }
         } finally {
             client.removeAllListeners('notification')
-            // A stalled link would never answer the goodbye.
+            // Not awaited, since a stalled connection would never confirm it.
             void client.end()
         }
     }

@@ -22,7 +22,7 @@ export async function liveRoutes(app: FastifyInstance): Promise<void> {
         context.log.warn({ err: error }, 'connected desks were not recorded')
     }
 
-    // ws is already closing the socket, with the code that names the client's fault.
+    // ws is already closing the socket, with the code for the client's error.
     function logProtocolError(error: Error): void {
         context.log.info({ err: error }, 'a socket broke the protocol')
     }
@@ -57,8 +57,8 @@ export async function liveRoutes(app: FastifyInstance): Promise<void> {
         )
     })
 
-    // A socket stays open all night, and its HTTP exchange weighs more than it does. Two things would keep that
-    // alive: the unused response, and the plugin's own error listener.
+    // A socket stays open all night, and its HTTP request and response use more memory than it does. Two things would
+    // keep them alive: the unused response's hold on the socket, and the plugin's own error listener.
     app.addHook('preHandler', (request, reply, next) => {
         if (request.ws) reply.raw.detachSocket(request.socket)
         next()

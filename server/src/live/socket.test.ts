@@ -24,7 +24,7 @@ import { NIGHT, test } from '../test/scenario.ts'
 import { MAX_SOCKETS_PER_USER } from './hub.ts'
 import { MAX_FRAMES_PER_HEARTBEAT } from './socketSession.ts'
 
-test('a patroller hears only of their own emergencies, and a stranger of nothing', async ({
+test('a patroller is sent only their own emergencies, and another firm none', async ({
     testServer,
     firm,
 }) => {
@@ -34,7 +34,7 @@ test('a patroller hears only of their own emergencies, and a stranger of nothing
     const phone = await openLive(testServer.url, firm.guard.token)
     const desk = await openLive(testServer.url, firm.operator.token)
     const stranger = await openLive(testServer.url, rival.operator.token)
-    const heardUpTo = async (client: LiveClient, lastId: string) => {
+    const getAlertsUpTo = async (client: LiveClient, lastId: string) => {
         await client.next('alert.created', ({ alert }) => alert.id === lastId)
         return [...client.alerts.values()]
     }
@@ -44,9 +44,9 @@ test('a patroller hears only of their own emergencies, and a stranger of nothing
     const own = await press(firm.guard)
     const foreign = await press(rival.guard)
 
-    expect(await heardUpTo(phone, own.id)).toEqual([own])
-    expect(await heardUpTo(desk, own.id)).toEqual([routine, others, own])
-    expect(await heardUpTo(stranger, foreign.id)).toEqual([foreign])
+    expect(await getAlertsUpTo(phone, own.id)).toEqual([own])
+    expect(await getAlertsUpTo(desk, own.id)).toEqual([routine, others, own])
+    expect(await getAlertsUpTo(stranger, foreign.id)).toEqual([foreign])
 })
 
 test("a guard's snapshot holds their latest emergency, even a resolved one", async ({
@@ -144,7 +144,7 @@ test('a huge frame, a flood and one socket too many each close only that socket'
     firm,
 }) => {
     const { token } = firm.operator
-    const [huge, flood, calm] = await Promise.all(
+    const [huge, flood, normal] = await Promise.all(
         Array.from({ length: MAX_SOCKETS_PER_USER }, () =>
             openLive(testServer.url, token),
         ),
@@ -161,7 +161,7 @@ test('a huge frame, a flood and one socket too many each close only that socket'
         await Promise.all([extra.closed, huge!.closed, flood!.closed]),
     ).toEqual([1008, 1009, 1008])
     const alert = await press(firm.guard)
-    expect((await calm!.next('alert.created')).alert).toEqual(alert)
+    expect((await normal!.next('alert.created')).alert).toEqual(alert)
 })
 
 test('an unknown token, a sign-out and a deactivation close with 4401', async ({

@@ -24,7 +24,7 @@ function parseFrame(data: Buffer): ClientFrame | undefined {
     }
 }
 
-/** Answers what one client sends, and keeps its heartbeat. */
+/** Handles one client's frames, heartbeat and timeouts. */
 export function startSocketSession(
     { context: { clock, log }, hub, timings }: SessionDeps,
     socket: WebSocket,

@@ -17,7 +17,7 @@ const MAX_RETRY_DELAY = MINUTE
 export const SEND_TIMEOUT = MINUTE
 /** A day of trying. Time for which no server ran does not count. */
 export const MAX_ATTEMPTS = DAY / MAX_RETRY_DELAY
-// The other 5.1.x codes can be about our own sender address, which some servers judge only at RCPT TO.
+// The other 5.1.x codes can be about our own sender address, which some servers check only at RCPT TO.
 const BAD_RECIPIENT = /^5\d\d[ -]#?5\.1\.(?:[1-46]|10)\b/
 
 export type SendOutcome = 'accepted' | 'tryAgain' | 'givenUp'

@@ -125,7 +125,7 @@ test('Submit locks messages, in the API and in the database, but new ones are ac
     expect((await read(guard, round.id)).thread.lockedAt).toBe(NIGHT + MINUTE)
 })
 
-test('an edit that syncs after the window is judged by when it was captured', async ({
+test('an edit that syncs after the window is checked by its capture time', async ({
     testServer,
     firm,
 }) => {

@@ -136,7 +136,7 @@ function requireUnlocked(thread: ThreadRow, sender: Member, at: number): void {
         throw new HttpError(409, 'threadLocked')
 }
 
-/** Edits a message, or with no body deletes it. The lock is judged by when the change was captured. */
+/** Edits a message, or with no body deletes it. Whether the thread is locked depends on when the change was captured. */
 export function changeMessage(
     pool: Db,
     sender: Member,

@@ -31,7 +31,7 @@ export async function getRecipients(
     }
 }
 
-/** The patrollers who may read a new message. It is settled here once, so no later change to the round moves it. */
+/** The patrollers who may read a new message. They are stored with it, so no later change to the round affects them. */
 export async function getReaderIds(
     db: Db,
     sender: Member,

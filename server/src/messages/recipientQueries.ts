@@ -57,7 +57,7 @@ export async function insertReaders(
         .execute()
 }
 
-/** Marks the thread as read up to that message, by the desk as a whole or by one patroller. Gives the patrollers to tell. */
+/** Marks the thread as read up to that message, by the desk as a whole or by one patroller. Returns the patrollers to notify. */
 export async function markReadUpTo(
     db: Db,
     reader: Member,

@@ -135,13 +135,13 @@ test("neither a guard's socket nor the order of their threads tells of another's
         { id: round.id },
     ])
     await sendMessage(operator, next.id, 'To you both.')
-    const notices = []
+    const eventCounts = []
     for (const phone of phones) {
         await phone.next(
             'thread.changed',
             ({ threadId }) => threadId === next.id,
         )
-        notices.push(
+        eventCounts.push(
             phone.frames.filter(
                 (frame) =>
                     frame.type === 'thread.changed' &&
@@ -149,7 +149,7 @@ test("neither a guard's socket nor the order of their threads tells of another's
             ).length,
         )
     }
-    expect(notices).toEqual([2, 3])
+    expect(eventCounts).toEqual([2, 3])
 })
 
 test('two assignees each have their own unread count, until one claims the round', async ({

@@ -117,7 +117,7 @@ export function countUnread(db: Db, member: Member): Promise<number> {
     return selectUnreadCount(db, member)
 }
 
-/** Oldest first, for a caller that has already been let into the round. */
+/** Oldest first. The caller has already checked access to the round. */
 export async function listAllMessages(
     db: Db,
     reader: Member,

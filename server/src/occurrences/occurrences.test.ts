@@ -22,22 +22,22 @@ function edit(
     actor: Actor,
     occurrence: Occurrence,
     change: Partial<OccurrenceDraft>,
-    newWrite = actor.newWrite(),
+    write = actor.newWrite(),
 ) {
     return actor.call(occurrencesApi.edit, {
         params: { roundId: occurrence.roundId, occurrenceId: occurrence.id },
-        body: { ...occurrence, ...change, ...newWrite },
+        body: { ...occurrence, ...change, ...write },
     })
 }
 
 function remove(
     actor: Actor,
     { id, roundId }: Occurrence,
-    newWrite = actor.newWrite(),
+    write = actor.newWrite(),
 ) {
     return actor.call(occurrencesApi.remove, {
         params: { roundId, occurrenceId: id },
-        body: newWrite,
+        body: write,
     })
 }
 
@@ -189,11 +189,11 @@ test("a colleague on the round cannot change a guard's occurrence", async ({
     const before = await reportOccurrence(firm.guard, round, { photoIds })
     const occurrence = before.occurrences[0]!
 
-    for (const trespass of [
+    for (const attempt of [
         () => edit(luis, occurrence, { photoIds: [] }),
         () => remove(luis, occurrence),
     ])
-        await expect(trespass()).rejects.toMatchObject({ status: 404 })
+        await expect(attempt()).rejects.toMatchObject({ status: 404 })
     expect(await getRound(firm, round)).toEqual(before)
 })
 

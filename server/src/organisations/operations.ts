@@ -27,7 +27,7 @@ export function getOrganisation(db: Db, id: string): Promise<Organisation> {
     return selectOrganisation(db, id)
 }
 
-/** Changes to an organisation's people take turns, so that two admins cannot each remove the other. */
+/** One change to an organisation's people at a time, so that two admins cannot each remove the other. */
 export function withStaffLock<Result>(
     pool: Db,
     orgId: string,

@@ -85,7 +85,7 @@ async function getUploadThreadId(
     return null
 }
 
-/** The first upload under an id stands, and sending it again changes nothing. */
+/** The first upload under an id is kept, and sending it again changes nothing. */
 export async function storePhoto(
     db: Db,
     { caller, params, query, body, arrival }: Call<typeof photosApi.upload>,

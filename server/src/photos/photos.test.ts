@@ -21,12 +21,12 @@ const grey = (width: number, height: number) =>
 async function put(
     actor: Actor,
     body: Uint8Array,
-    facts: Partial<PhotoMetadata> = {},
+    metadata: Partial<PhotoMetadata> = {},
     photoId: string = randomUUID(),
 ) {
     await actor.call(photosApi.upload, {
         params: { photoId },
-        query: { at: NIGHT, ...facts },
+        query: { at: NIGHT, ...metadata },
         body,
     })
     return photoId
@@ -61,10 +61,10 @@ test('the uploaded bytes are kept, and the stamp is burnt into a copy whatever t
     const guard = await firm.addUser('patroller', 'Seán <b>O\'Neil & "Co"')
     const { round } = await planDepot(firm, { guard })
     const bytes = await grey(1600, 1200).jpeg().toBuffer()
-    const facts = { threadId: round.id, lat: 51.5074, lng: -0.0218 }
+    const metadata = { threadId: round.id, lat: 51.5074, lng: -0.0218 }
 
-    const photoId = await put(guard, bytes, facts)
-    await put(guard, await grey(8, 8).jpeg().toBuffer(), facts, photoId)
+    const photoId = await put(guard, bytes, metadata)
+    await put(guard, await grey(8, 8).jpeg().toBuffer(), metadata, photoId)
 
     expect((await get(firm.operator, photoId)).equals(bytes)).toBe(true)
     const stamped = await get(firm.operator, photoId, 'stamped')
@@ -81,13 +81,13 @@ test('the uploaded bytes are kept, and the stamp is burnt into a copy whatever t
 })
 
 test('the stamp gives site time, position and name', () => {
-    const newWrite = {
+    const stamp = {
         at: NIGHT,
         timeZone: 'America/New_York',
         point: { lat: 40.7, lng: -74.006 },
         name: 'Amara Osei',
     }
-    expect(formatStamp(newWrite)).toEqual([
+    expect(formatStamp(stamp)).toEqual([
         '2027-01-13 20:00:00 · America/New York',
         '40.70000, -74.00600 · Amara Osei',
     ])

@@ -21,7 +21,7 @@ const PRIVATE_CACHING = {
 
 export function photoRoutes(app: FastifyInstance): void {
     const { db } = app.context
-    // A commit waits for all the log written before it. With one upload at a time, an SOS waits for one photo at most.
+    // A commit waits for all the WAL written before it. With one upload at a time, an SOS waits for one photo at most.
     const limitUploads = pLimit(1)
     const limitReads = pLimit(2)
 

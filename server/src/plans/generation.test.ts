@@ -47,7 +47,7 @@ function read({ operator }: Firm, { id }: { id: string }) {
 }
 
 /** No endpoint lists a whole week, so this looks in the table. */
-async function standingRounds({ db }: TestServer) {
+async function listRounds({ db }: TestServer) {
     const rows = await db
         .selectFrom('rounds')
         .selectAll()
@@ -61,7 +61,7 @@ async function standingRounds({ db }: TestServer) {
 }
 
 async function starts(testServer: TestServer) {
-    return (await standingRounds(testServer)).map(({ start }) => start)
+    return (await listRounds(testServer)).map(({ start }) => start)
 }
 
 test('saving makes seven days of rounds, with the open one and without the ended one', async ({
@@ -104,7 +104,7 @@ test("the site's midnight adds a day, once, however many servers sweep", async (
         plan: { recurrence: dailyAt('22:00') },
     })
     await testServer.advance(4 * HOUR - 1)
-    const before = await standingRounds(testServer)
+    const before = await listRounds(testServer)
     expect(before).toHaveLength(7)
 
     const sweeps = [1, 2, 3].map(() =>
@@ -112,7 +112,7 @@ test("the site's midnight adds a day, once, however many servers sweep", async (
     )
 
     expect((await Promise.all(sweeps)).filter(Boolean)).toEqual([1])
-    expect(await standingRounds(testServer)).toEqual([
+    expect(await listRounds(testServer)).toEqual([
         ...before,
         expect.objectContaining({ start: '01-21T03:00' }),
     ])
@@ -178,7 +178,7 @@ test('an edit moves waiting rounds under their ids, and leaves started and past 
             ({ scheduledStart }) => scheduledStart === testServer.clock.now(),
         )!,
     )
-    const before = await standingRounds(testServer)
+    const before = await listRounds(testServer)
 
     await edit(firm, plan, {
         name: 'Reversed',
@@ -186,7 +186,7 @@ test('an edit moves waiting rounds under their ids, and leaves started and past 
         checkpointIds: plan.checkpointIds.toReversed(),
     })
 
-    const after = await standingRounds(testServer)
+    const after = await listRounds(testServer)
     expect(before.slice(0, 4).map(({ status }) => status)).toEqual([
         'completed',
         'missed',
@@ -259,11 +259,11 @@ test('a new time in the past does not ask again for a round that was walked, but
 
 test.for(['retimed', 'deleted'])(
     'a round whose start has passed is still missed when its plan is %s at the last minute',
-    async (fate, { testServer, firm }) => {
+    async (change, { testServer, firm }) => {
         const { plan, round } = await planDaily(firm, '01:00', '02:00')
         await testServer.advance(58 * MINUTE)
 
-        await (fate === 'retimed'
+        await (change === 'retimed'
             ? edit(firm, plan, { recurrence: dailyAt('00:30', '02:00') })
             : firm.admin.call(plansApi.remove, { params: { planId: plan.id } }))
         await testServer.advance(2 * MINUTE)
@@ -321,7 +321,7 @@ test("the desk's reassignment of one round outlives a plan edit", async ({
         name: 'Renamed',
         assignees: [{ id: cover.id }],
     })
-    expect((await standingRounds(testServer))[1]?.assignee_ids).toEqual([
+    expect((await listRounds(testServer))[1]?.assignee_ids).toEqual([
         successor.id,
     ])
 })
@@ -336,7 +336,7 @@ test('deleting a plan keeps its started round, withdraws the rest and makes no m
     await firm.admin.call(plansApi.remove, { params: { planId: plan.id } })
     await testServer.advance(2 * DAY)
 
-    expect(await standingRounds(testServer)).toMatchObject([{ id: round.id }])
+    expect(await listRounds(testServer)).toMatchObject([{ id: round.id }])
     expect(await firm.admin.call(plansApi.list)).toEqual({ plans: [] })
 })
 
@@ -379,13 +379,13 @@ test("a checkpoint's revision and deletion reach waiting rounds, and not the one
         (await read(firm, round)).visits.map(({ checkpoint }) => checkpoint),
     ).toEqual([gate, yard])
     expect(
-        (await read(firm, (await standingRounds(testServer))[1]!)).visits,
+        (await read(firm, (await listRounds(testServer))[1]!)).visits,
     ).toMatchObject([
         { seq: 1, checkpoint: { id: yard.id, name: 'Back yard', radiusM: 80 } },
     ])
 })
 
-test('a plan that loses its last checkpoint rests until it is given another', async ({
+test('a plan that loses its last checkpoint makes no rounds until it is given another', async ({
     testServer,
     firm,
 }) => {

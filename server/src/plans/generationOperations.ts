@@ -29,7 +29,7 @@ async function generateRounds(
     plan: StoredPlan,
     now: number,
 ): Promise<void> {
-    // A plan whose last checkpoint was deleted rests until it is given another.
+    // A plan whose last checkpoint was deleted makes no rounds until it is given another.
     const isEmpty = plan.checkpointIds.length === 0
     const dueAt = isEmpty ? null : getNextGenerationAt(plan, now)
     await scheduleRounds(
@@ -89,7 +89,7 @@ export async function removePlansAtSite(
         await withdrawPlan(db, plan, now)
 }
 
-/** Carries a checkpoint's new revision, or its deletion, into the plans that pass it. */
+/** Applies a checkpoint's new revision, or its deletion, to the plans that include it. */
 export async function reissuePlansWithCheckpoint(
     db: Db,
     checkpoint: {
@@ -108,7 +108,7 @@ export async function reissuePlansWithCheckpoint(
     }
 }
 
-/** Takes a suspended organisation's rounds away. The first sweep after it is resumed plans them again. */
+/** Withdraws a suspended organisation's rounds. The first sweep after it is resumed generates them again. */
 export async function suspendPlans(
     db: Db,
     orgId: string,

@@ -41,22 +41,22 @@ test("another organisation's ids, and another site's checkpoints, are not found"
     const nextDoor = await planDepot(firm, YARD)
     const rival = await createFirm(testServer, 'Rival Guards')
     const { plan: theirs } = await planDepot(rival, YARD)
-    const strays = [
+    const foreignIds = [
         { siteId: theirs.siteId },
         { checkpointIds: theirs.checkpointIds },
         { assigneeIds: theirs.assigneeIds },
         { checkpointIds: nextDoor.plan.checkpointIds },
     ]
     const attempts = [
-        ...strays.flatMap((stray) => [
+        ...foreignIds.flatMap((foreign) => [
             () =>
                 firm.admin.call(plansApi.create, {
-                    body: { ...plan, ...stray },
+                    body: { ...plan, ...foreign },
                 }),
             () =>
                 firm.admin.call(plansApi.update, {
                     params: { planId: plan.id },
-                    body: { ...plan, ...stray },
+                    body: { ...plan, ...foreign },
                 }),
         ]),
         () =>
@@ -75,10 +75,10 @@ test("another organisation's ids, and another site's checkpoints, are not found"
     expect((await firm.admin.call(plansApi.list)).plans).toHaveLength(2)
 })
 
-test('each fault in a plan is named beside its field', async ({ firm }) => {
+test('each error in a plan is named beside its field', async ({ firm }) => {
     const { plan } = await planDepot(firm, YARD)
     const { plan: nextDoor } = await planDepot(firm, YARD)
-    const faults: [Partial<PlanDraft>, string, string][] = [
+    const invalidCases: [Partial<PlanDraft>, string, string][] = [
         [{ windowMin: 14 }, 'windowMin', 'Use 15 or more.'],
         [{ windowMin: 481 }, 'windowMin', 'Use 480 or less.'],
         [{ checkpointIds: [] }, 'checkpointIds', 'Choose at least 1.'],
@@ -105,11 +105,11 @@ test('each fault in a plan is named beside its field', async ({ firm }) => {
         ],
     ]
 
-    for (const [fault, field, text] of faults)
+    for (const [change, field, text] of invalidCases)
         await expect(
             firm.admin.call(plansApi.update, {
                 params: { planId: plan.id },
-                body: { ...plan, ...fault },
+                body: { ...plan, ...change },
             }),
         ).rejects.toMatchObject({ fields: { [field]: text } })
 })
@@ -180,7 +180,7 @@ test('a plan is left with nobody only when no other active patroller shares it',
     ])
 })
 
-test('a change of assignee is announced to the desk, to who loses the rounds and to who gains them', async ({
+test('a change of assignee is published to the desk, to who loses the rounds and to who gains them', async ({
     testServer,
     firm,
 }) => {

@@ -82,10 +82,10 @@ async function requireCheckpoints(
     orgId: string,
     { siteId, checkpointIds }: PlanDraft,
 ): Promise<void> {
-    const live = new Set(
+    const existing = new Set(
         (await listCheckpoints(db, orgId, siteId)).map(({ id }) => id),
     )
-    if (!checkpointIds.every((id) => live.has(id)))
+    if (!checkpointIds.every((id) => existing.has(id)))
         throw new HttpError(404, 'checkpointGone', {}, 'checkpointIds')
 }
 

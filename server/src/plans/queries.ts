@@ -171,7 +171,7 @@ export async function upsertPlan(db: Db, plan: StoredPlan): Promise<void> {
         .execute()
 }
 
-/** Fixes the plan's limits and its checkpoints' present revisions under its `itineraryId`. */
+/** Stores the plan's limits and its checkpoints' present revisions under its `itineraryId`. */
 export async function insertItinerary(db: Db, plan: StoredPlan): Promise<void> {
     await db
         .insertInto('itineraries')

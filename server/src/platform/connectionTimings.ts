@@ -4,7 +4,7 @@ import {
 } from '@wardline/domain/live/frames'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 
-/** These watch real links, so they run on real timers and not on the clock that is handed in. */
+/** These watch real connections, so they run on real timers and not on the injected clock. */
 const DEFAULT_TIMINGS = {
     helloTimeout: 10 * SECOND,
     heartbeatInterval: HEARTBEAT_INTERVAL,

@@ -14,7 +14,7 @@ export interface Settings {
         readonly packageName: string
         readonly fingerprints: readonly string[]
     }
-    /** Heartbeats and watchdogs of the socket and of LISTEN, where they are not the usual ones. */
+    /** Overrides the default intervals and timeouts of the socket and of LISTEN. */
     readonly connectionTimings?: Partial<ConnectionTimings>
 }
 

@@ -3,7 +3,7 @@ import { sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import type { StoredAlert } from '../db/tables/alerts.ts'
 
-/** Where the database's `announce` function sends notices. */
+/** The NOTIFY channel of the SQL function `announce`, which splits an event that is too long for one payload. */
 export const LIVE_CHANNEL = 'wardline_live'
 
 /** Within one organisation: its operators and admins, and users by id. */
@@ -24,7 +24,7 @@ export interface FrameEvent {
     readonly frame: ServerFrame
 }
 
-/** An alert's notice comes from a trigger on its table. */
+/** An alert's event is published by a trigger on its table. */
 export type LiveEvent =
     | { readonly alert: StoredAlert }
     | FrameEvent
@@ -48,7 +48,7 @@ export async function publishAll(
     db: Db,
     events: readonly FrameEvent[],
 ): Promise<void> {
-    await sql`select count(announce(notice)::text) from json_array_elements_text(${JSON.stringify(events)}::json) as notice`.execute(
+    await sql`select count(announce(event)::text) from json_array_elements_text(${JSON.stringify(events)}::json) as event`.execute(
         db,
     )
 }
@@ -57,13 +57,13 @@ export function publishRevocation(db: Db, revoked: Revocation): Promise<void> {
     return notify(db, { revoked })
 }
 
-/** Reads one connection's payloads. A long notice comes in pieces, and is null until its last. */
+/** Parses one connection's payloads. A long event comes in chunks, and is null until its last. */
 export function createEventParser(): (payload: string) => LiveEvent | null {
     const chunks: string[] = []
     return (payload) => {
         if (payload.startsWith('{')) return JSON.parse(payload) as LiveEvent
         const [, remaining, hex] = /^(\d+) (\w+) /.exec(payload) ?? []
-        if (!hex) throw new Error('The payload is not a notice.')
+        if (!hex) throw new Error('The payload is not an event.')
         chunks.push(hex)
         if (remaining !== '0') return null
         const joined = Buffer.from(chunks.splice(0).join(''), 'hex')

@@ -11,13 +11,13 @@ interface PendingCall<Item, Result> {
 export interface GroupOptions<Item, Result> {
     /** Gives one result for each item, in their order. It must be safe to repeat. */
     readonly work: (items: Item[]) => Promise<Result[]>
-    /** The most that a group weighs, which bounds how long one holds the event loop. */
+    /** The largest total size of a group, which bounds how long one holds the event loop. */
     readonly maxSize: number
-    /** Each item weighs 1, unless this is given. */
+    /** Each item has size 1, unless this is given. */
     readonly getSize?: (item: Item) => number
 }
 
-/** Gathers calls for about 10 ms and does them as one piece of work, one group at a time. */
+/** Collects calls for about 10 ms and does them as one piece of work, one group at a time. */
 export function groupCalls<Item, Result>({
     work,
     maxSize,

@@ -1,6 +1,6 @@
 import type { ProblemCode, ProblemValues } from '@wardline/domain/api/problems'
 
-/** A request that is turned down for a reason its sender can read. Throwing one rolls the transaction back. */
+/** An error that the caller gets as a status, a code and a translated message. Throwing one rolls the transaction back. */
 export class HttpError extends Error {
     readonly status: number
     readonly code: ProblemCode

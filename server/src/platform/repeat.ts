@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
-/** Runs the work now, and again after each rest. The function that it returns stops it, and waits for it. */
+/** Runs the work now, and again `interval` ms after each run ends. The function that it returns stops it, and waits for it. */
 export function repeat(
     interval: number,
     work: (stopping: AbortSignal) => Promise<unknown>,

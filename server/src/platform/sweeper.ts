@@ -15,7 +15,7 @@ class RowError extends Error {
     }
 }
 
-/** Claims and fires one due row in a transaction of its own, so that it fails alone. Says how many it fired. */
+/** Claims and fires one due row in a transaction of its own, so that it fails alone. Returns 1, or 0 if none was due. */
 export async function fireNext<Row extends { readonly id: string }>(
     pool: Db,
     claim: (db: Db) => Promise<Row | undefined>,
@@ -35,7 +35,7 @@ export async function fireNext<Row extends { readonly id: string }>(
         })
 }
 
-/** One kind of deadline. It claims a bounded batch of due rows with `FOR UPDATE SKIP LOCKED`, and says how many. */
+/** One kind of deadline. `fireDue` claims a bounded batch of due rows with `FOR UPDATE SKIP LOCKED`, and returns how many. */
 export interface Deadline {
     readonly name: string
     readonly fireDue: (

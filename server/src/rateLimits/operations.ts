@@ -14,7 +14,7 @@ interface RateLimit {
 const QUARTER_HOUR = 15 * MINUTE
 
 // A network is an IP address, which a whole shift may share.
-// One network gets less than an address's allowance, so it cannot use up the codes of someone elsewhere.
+// One network gets a lower limit than an e-mail address, so it cannot use up the codes of someone elsewhere.
 const LIMITS = {
     codesFromNetwork: {
         max: 400,

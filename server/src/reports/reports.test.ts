@@ -21,7 +21,7 @@ import { test } from '../test/scenario.ts'
 
 const THAT_DAY = { from: '2027-01-14T00:00', to: '2027-01-15T00:00' }
 
-async function everyRow(operator, endpoint, query) {
+async function getAllRows(operator, endpoint, query) {
     const rows = []
     let cursor
     do {
@@ -34,7 +34,7 @@ async function everyRow(operator, endpoint, query) {
     return rows
 }
 
-function tally(values, keys) {
+function countBy(values, keys) {
     return Object.fromEntries(
         keys.map((key) => [
             key,
@@ -44,13 +44,13 @@ function tally(values, keys) {
 }
 
 // Swedish dates are written the ISO way.
-const onWallIn = (timeZone, at) =>
+const formatWallTime = (timeZone, at) =>
     new Date(at)
         .toLocaleString('sv', { timeZone })
         .replace(' ', 'T')
         .slice(0, 16)
 
-/** Plays one round as its fate says, and gives back what a report should count for it. */
+/** Plays one round to the given outcome, and gives back what a report should count for it. */
 async function play(walker, round, { starts, steps, reports }) {
     if (!starts)
         return {
@@ -122,7 +122,7 @@ test(
             .where('scheduled_start', '<', new Date(begins + 4 * DAY))
             .orderBy('scheduled_start')
             .execute()
-        const fates = await fc.sample(
+        const outcomes = await fc.sample(
             fc.record({
                 starts: fc.integer({ min: 0, max: 3 }),
                 by: fc.nat(1),
@@ -147,24 +147,27 @@ test(
                     15 * MINUTE -
                     testServer.clock.now(),
             )
-            const walker = guards[fates[index].by]
+            const walker = guards[outcomes[index].by]
             const round = await walker.call(roundsApi.read, {
                 params: { roundId: id },
             })
-            const wall = onWallIn(round.clock.timeZone, round.scheduledStart)
+            const wall = formatWallTime(
+                round.clock.timeZone,
+                round.scheduledStart,
+            )
             history.push({
                 id,
                 wall,
                 siteId: round.site.id,
                 countsFor: guards.map((guard) => guard.id),
-                ...(await play(walker, round, fates[index])),
+                ...(await play(walker, round, outcomes[index])),
             })
         }
         await testServer.advance(HOUR)
         expect(
             Math.min(
                 ...Object.values(
-                    tally(
+                    countBy(
                         history.map(({ status }) => status),
                         ['completed', 'incomplete', 'missed'],
                     ),
@@ -172,7 +175,7 @@ test(
             ),
         ).toBeGreaterThan(2)
 
-        const reading = fc
+        const wallTime = fc
             .tuple(
                 fc.constantFrom('10-29', '10-30', '10-31', '11-01', '11-02'),
                 fc.constantFrom(
@@ -187,7 +190,7 @@ test(
             .map(([date, time]) => `2027-${date}T${time}`)
         const filters = await fc.sample(
             fc.record({
-                ends: fc.uniqueArray(reading, { minLength: 2, maxLength: 2 }),
+                ends: fc.uniqueArray(wallTime, { minLength: 2, maxLength: 2 }),
                 siteId: fc.constantFrom(
                     undefined,
                     ...sites.map(({ id }) => id),
@@ -211,12 +214,12 @@ test(
                     (!siteId || round.siteId === siteId) &&
                     (!patrollerId || round.countsFor.includes(patrollerId)),
             )
-            const resultsOf = (rounds) =>
-                tally(
+            const countResults = (rounds) =>
+                countBy(
                     rounds.map(({ status }) => status),
                     ['completed', 'incomplete', 'missed'],
                 )
-            const visits = tally(
+            const visits = countBy(
                 counted.flatMap((round) => round.visits),
                 ['verified', 'skipped', 'missed'],
             )
@@ -227,7 +230,7 @@ test(
             const summary = await operator.call(reportsApi.summary, { query })
 
             expect(summary).toMatchObject({
-                rounds: resultsOf(counted),
+                rounds: countResults(counted),
                 visits,
                 occurrences,
                 completedWithSkips: counted.filter(
@@ -243,24 +246,24 @@ test(
             )
             expect(summary.days).toEqual(
                 dates.map((date) =>
-                    resultsOf(
+                    countResults(
                         counted.filter(({ wall }) => wall.startsWith(date)),
                     ),
                 ),
             )
             expect(
-                (await everyRow(operator, reportsApi.rounds, query)).map(
+                (await getAllRows(operator, reportsApi.rounds, query)).map(
                     ({ id }) => id,
                 ),
             ).toEqual(counted.map(({ id }) => id))
             expect(
-                await everyRow(operator, reportsApi.visits, query),
+                await getAllRows(operator, reportsApi.visits, query),
             ).toHaveLength(visits.missed + visits.skipped)
             expect(
-                await everyRow(operator, reportsApi.occurrences, query),
+                await getAllRows(operator, reportsApi.occurrences, query),
             ).toHaveLength(occurrences)
             expect(
-                await everyRow(operator, reportsApi.alerts, query),
+                await getAllRows(operator, reportsApi.alerts, query),
             ).toHaveLength(summary.alerts)
         }
     },
@@ -292,9 +295,9 @@ test('a round that is not over is left out, and an emergency outside any round i
         alerts: 1,
         ...times,
     })
-    expect(await everyRow(operator, reportsApi.alerts, THAT_DAY)).toMatchObject(
-        [times],
-    )
+    expect(
+        await getAllRows(operator, reportsApi.alerts, THAT_DAY),
+    ).toMatchObject([times])
 })
 
 test('a report for one site holds nothing of another, not even the name behind a wrong tag', async ({
@@ -409,7 +412,7 @@ test('occurrences and alerts count for their author, on a round that another cla
             counts,
         )
         expect(
-            await everyRow(admin, reportsApi.occurrences, query),
+            await getAllRows(admin, reportsApi.occurrences, query),
         ).toHaveLength(counts.occurrences)
     }
 })

@@ -12,7 +12,7 @@ import {
     scopedRounds,
 } from './scopeQueries.ts'
 
-/** A row's place in its list: a time, then an id, then a number. */
+/** A row's position in its list: a time, then an id, then a number. */
 export interface SortKey {
     readonly sort_at: Date
     readonly sort_id: string

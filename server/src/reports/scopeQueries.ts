@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { defaultTimeZone } from '../db/sql/organisations.ts'
 
-/** The report's range as one time zone lives it. */
+/** The report's range as instants in one time zone. */
 export interface ZoneSpan {
     readonly time_zone: string
     readonly starts: Date

@@ -66,7 +66,7 @@ export function publishRound(
     )
 }
 
-/** Stores what a transition made of the round, with its distance measured again, and announces it. */
+/** Stores what a transition made of the round, with its distance measured again, and publishes it. */
 export async function saveRound(
     db: Db,
     locked: LockedRound,

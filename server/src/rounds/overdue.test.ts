@@ -118,7 +118,7 @@ test('a gap raises one late alert, and only a verification starts another', asyn
     ])
 })
 
-test('a backlog is judged by its capture times: only a gap that really ran over alerts', async ({
+test('a backlog is checked by its capture times: only a gap that really ran over alerts', async ({
     testServer,
     firm,
 }) => {

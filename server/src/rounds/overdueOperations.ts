@@ -28,7 +28,7 @@ import {
     updateRound,
 } from './queries.ts'
 
-/** The moment that was missed tells one such alert from the next. */
+/** The due time is the alert's key, so each missed deadline raises one alert. */
 async function raiseOverdue(
     db: Db,
     { row, round }: LockedRound,

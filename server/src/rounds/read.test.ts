@@ -178,14 +178,14 @@ test('a change to the largest possible round reaches the desk and its patrollers
             firm.addUser('patroller', name),
         ),
     )
-    const stops = Object.fromEntries(
+    const checkpoints = Object.fromEntries(
         Array.from(
             { length: MAX_PLAN_CHECKPOINTS },
             (_, index): [string, Method[]] => [`Door ${index}`, ['geo']],
         ),
     )
     const { round } = await planDepot(firm, {
-        checkpoints: stops,
+        checkpoints,
         guard: guards[0],
         site: { name },
         plan: { name, assigneeIds: guards.map(({ id }) => id) },

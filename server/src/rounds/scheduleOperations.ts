@@ -49,7 +49,7 @@ function overlapsPastRound(
     )
 }
 
-/** A round whose start has passed is owed though the plan drops its time, unless a new open round takes its place. */
+/** A round whose start has passed is kept though the plan drops its time, unless a new open round replaces it. */
 function getOpenRoundsToKeep(
     wanted: readonly RoundWindow[],
     existing: readonly ExistingRound[],

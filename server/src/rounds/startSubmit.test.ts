@@ -54,7 +54,7 @@ test('a guard has one round in progress, even when two Starts race', async ({
     ).toBe(0)
 })
 
-test('evidence sent while its Start stood refused counts once the Start is retried', async ({
+test('evidence sent while its Start was refused counts once the Start is retried', async ({
     firm,
 }) => {
     const { guard } = firm
@@ -128,7 +128,7 @@ test('evidence captured after the window is kept, and moves nothing', async ({
     })
 })
 
-test('a phone whose clock is three hours slow is judged by corrected times', async ({
+test('a phone whose clock is three hours slow is checked by corrected times', async ({
     testServer,
     firm,
 }) => {
@@ -247,7 +247,7 @@ test('a backlog of three rounds syncs cleanly, though the first was never submit
     ])
 })
 
-test('a round is judged by the stops and window issued to the phone, though it was missed under newer ones', async ({
+test('a round is checked against the checkpoints and window issued to the phone, though it was missed under newer ones', async ({
     testServer,
     firm,
 }) => {

@@ -43,7 +43,7 @@ async function replay(
         .reduce(applyAttempt, applyStart(issued, patroller, startedAt))
 }
 
-/** What the step's evidence is judged by. It differs from the round only where someone else claimed that first. */
+/** The copy that the step's evidence is checked against. It differs from the round only where someone else claimed that first. */
 export async function getRoundAsWalked(step: Step): Promise<Round> {
     const { db, round, patroller } = step
     if (round.patroller?.id === patroller.id) return round
@@ -79,7 +79,7 @@ async function requireNoOtherRound({
     if (other) throw new HttpError(409, 'anotherRoundInProgress', other)
 }
 
-/** Attempts that came while their Start stood refused count as soon as it is accepted. */
+/** Attempts that came while their Start was refused count as soon as it is accepted. */
 export function startRound(
     context: Context,
     call: Call<typeof roundsApi.start>,
@@ -121,7 +121,7 @@ export function submitRound(
             if (await selectStart(db, round.id, patroller.id)) return round
             throw new HttpError(409, 'roundNotStarted')
         }
-        // Once the window has ended the patroller can do no more, so an incomplete round takes its Submit quietly.
+        // Once the window has ended the patroller can do no more, so Submit on an incomplete round is no error.
         const pending = round.visits.find((visit) => !isSettled(visit))
         if (pending && round.status === 'in_progress')
             throw new HttpError(409, 'checkpointsPending', {

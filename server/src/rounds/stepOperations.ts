@@ -35,7 +35,7 @@ export interface StepCall {
     readonly arrival: Arrival
 }
 
-/** Such a write inside its transaction, with the round as it stood before. */
+/** Such a write inside its transaction, with the round as it was before. */
 export interface Step extends LockedRound {
     readonly db: Db
     readonly patroller: Member
@@ -46,7 +46,7 @@ export interface Step extends LockedRound {
     readonly now: number
 }
 
-/** False where the step was taken before, and only its reply was lost. */
+/** False where the step was stored before, and only its reply was lost. */
 export function recordStep(
     { db, patroller, clientId, round, timing }: Step,
     kind: Tables['round_steps']['kind'],
@@ -82,7 +82,7 @@ async function markIfLate(
     return { ...after, syncedLateAt: now }
 }
 
-/** Locks the round, lets `take` say what becomes of it, and stores that. `take` gives the same round back for no change. */
+/** Locks the round, and stores the round that `apply` returns. For no change, `apply` returns the same object. */
 export function runStep(
     context: Context,
     { caller, params, body: { clientId, capture }, ...call }: StepCall,

@@ -52,7 +52,7 @@ test('checkpoints are taken in any order, and Submit waits for a reason for each
     expect(await verifyVisit(guard, round, 1)).toEqual(submitted)
 })
 
-test('the server judges evidence itself, and stores what fails as a failed attempt', async ({
+test('the server evaluates evidence itself, and stores what fails as a failed attempt', async ({
     testServer,
     firm,
 }) => {
@@ -126,7 +126,7 @@ test('a photo proves one visit, for the guard who took it and the round it was t
     ])
 })
 
-test('moving, renaming or deleting a checkpoint changes neither the verdicts nor the history of a round', async ({
+test('moving, renaming or deleting a checkpoint changes neither the results nor the history of a round', async ({
     firm,
 }) => {
     const { guard, admin } = firm
@@ -168,21 +168,21 @@ test('each step sent three times at once is stored once', async ({
         checkpoints: { Gate: ['nfc'], Dock: ['nfc'] },
     })
     const steps: ((
-        newWrite: ReturnType<typeof guard.newWrite>,
+        write: ReturnType<typeof guard.newWrite>,
     ) => Promise<unknown>)[] = [
-        (newWrite) => startRound(guard, round, newWrite),
-        (newWrite) => verifyVisit(guard, round, 1, newWrite),
-        (newWrite) => readWrongTag(guard, round, 2, newWrite),
-        (newWrite) => skipVisit(guard, round, 2, newWrite),
-        (newWrite) => submitRound(guard, round, newWrite),
+        (write) => startRound(guard, round, write),
+        (write) => verifyVisit(guard, round, 1, write),
+        (write) => readWrongTag(guard, round, 2, write),
+        (write) => skipVisit(guard, round, 2, write),
+        (write) => submitRound(guard, round, write),
     ]
 
     for (const send of steps) {
-        const newWrite = guard.newWrite()
+        const write = guard.newWrite()
         const [first, ...repeats] = await Promise.all([
-            send(newWrite),
-            send(newWrite),
-            send(newWrite),
+            send(write),
+            send(write),
+            send(write),
         ])
         expect(repeats).toEqual([first, first])
     }
@@ -208,7 +208,7 @@ test("someone else's round, checkpoint or itinerary is not found, and changes no
     await startRound(firm.guard, round, started)
     const before = await verifyVisit(firm.guard, round, 1)
 
-    for (const trespass of [
+    for (const attempt of [
         () => getRound(rival, round),
         () => startRound(colleague, round),
         () => skipVisit(rival.guard, round, 2),
@@ -219,7 +219,7 @@ test("someone else's round, checkpoint or itinerary is not found, and changes no
                 checkpointId: getCheckpoint(round, 1).id,
             }),
     ])
-        await expect(trespass()).rejects.toMatchObject({ status: 404 })
+        await expect(attempt()).rejects.toMatchObject({ status: 404 })
 
     expect(await getRound(firm, round)).toEqual(before)
     expect(await startRound(rival.guard, theirs, started)).toMatchObject({
@@ -265,19 +265,19 @@ test('a photo that spends minutes on its way still proves its visit', async ({
         checkpoints: { Gate: ['photo'] },
     })
     await startRound(guard, round)
-    const [newWrite, photoId] = [guard.newWrite(), randomUUID()]
+    const [write, photoId] = [guard.newWrite(), randomUUID()]
     const sentAtOnce = createCaller(testServer.url, guard.token, {
-        'x-phone-time': String(newWrite.capture.at),
+        'x-phone-time': String(write.capture.at),
     })
     await testServer.advance(4 * 60_000)
 
     await sentAtOnce(photosApi.upload, {
         params: { photoId },
-        query: { at: newWrite.capture.at, threadId: round.id },
+        query: { at: write.capture.at, threadId: round.id },
         body: await drawPhoto('Gate'),
     })
 
     expect(
-        (await verifyVisit(guard, round, 1, { ...newWrite, photoId })).progress,
+        (await verifyVisit(guard, round, 1, { ...write, photoId })).progress,
     ).toEqual(['verified'])
 })

@@ -101,7 +101,7 @@ async function raiseMismatch(
     )
 }
 
-/** Work done offline shows only now whether the gap was kept. If it was, an alert raised meanwhile is told so. */
+/** Work done offline shows only now whether the gap was kept. If it was, an alert raised meanwhile gets an entry saying so. */
 async function checkGap(
     step: Step,
     attempt: Attempt,
@@ -111,7 +111,7 @@ async function checkGap(
     const dueAt = getGapEnd(round)
     if (dueAt === null || dueAt > now || getGapEnd(after) === dueAt) return
     if (attempt.at > dueAt) await raiseLateCheckpoint(db, step, now)
-    // A new standing is told to all of the round's alerts when the step is saved.
+    // If the status changes, all of the round's alerts get that entry when the step is saved.
     else if (roundDisplayStatus(after) === roundDisplayStatus(round))
         await addToTimelines(
             db,

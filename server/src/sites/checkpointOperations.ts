@@ -30,7 +30,7 @@ export async function listCheckpoints(
     return selectCheckpoints(db, siteId)
 }
 
-/** The live checkpoint that a tag belongs to, if any. */
+/** The undeleted checkpoint that a tag belongs to, if any. */
 export async function findCheckpointByTag(
     db: Db,
     orgId: string,

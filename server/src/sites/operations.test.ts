@@ -85,7 +85,7 @@ test('a create that is sent again, even corrected, leaves one record', async ({
     expect(await registered()).toMatchObject([{ name: 'Annexe' }])
 })
 
-test('a tag belongs to one live checkpoint in an organisation, and the refusal names it', async ({
+test('a tag belongs to one undeleted checkpoint in an organisation, and the refusal names it', async ({
     testServer,
     firm,
 }) => {
@@ -110,11 +110,11 @@ test('a tag belongs to one live checkpoint in an organisation, and the refusal n
     ])
 })
 
-test('each fault in a checkpoint is named beside its field, and nothing is stored', async ({
+test('each error in a checkpoint is named beside its field, and nothing is stored', async ({
     firm,
 }) => {
     const { register, registered } = await openSite(firm)
-    const faults: [Partial<CheckpointDraft>, string, string][] = [
+    const invalidCases: [Partial<CheckpointDraft>, string, string][] = [
         [{ nfcUid: '08:1A:2B:3C' }, 'nfcUid', 'new UID at each reading'],
         [{ nfcUid: '04A23F1B6C80' }, 'nfcUid', '8, 14, 16 or 20'],
         [{ nfcUid: 'O4A23F1B' }, 'nfcUid', 'letters A to F'],
@@ -126,8 +126,8 @@ test('each fault in a checkpoint is named beside its field, and nothing is store
         [{ name: '  ' }, 'name', 'required'],
     ]
 
-    for (const [fault, field, text] of faults)
-        await expect(register(fault)).rejects.toMatchObject({
+    for (const [change, field, text] of invalidCases)
+        await expect(register(change)).rejects.toMatchObject({
             status: 400,
             fields: { [field]: expect.stringContaining(text) },
         })

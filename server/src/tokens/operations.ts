@@ -40,8 +40,8 @@ export async function issueToken(
     return token
 }
 
-/** Who holds each of these tokens. Using one renews it, so none runs out mid-shift. */
-export async function findIdentities(
+/** The owner of each of these tokens. Using one renews it, so none runs out mid-shift. */
+async function findIdentities(
     db: Db,
     tokens: readonly string[],
     now: number,
@@ -76,7 +76,7 @@ export async function findIdentity(
     return identity
 }
 
-/** `bearerOf` for callers that come by the thousand: those of about 10 ms share one query. */
+/** `findIdentity` for callers that come by the thousand: those of about 10 ms share one query. */
 export function createGroupedTokenLookup({ db, clock }: Context): TokenLookup {
     return groupCalls({
         work: (tokens: string[]) => findIdentities(db, tokens, clock.now()),

@@ -38,7 +38,7 @@ export function createBatchRecorder(context: Context): BatchRecorder {
 
     async function storeGroup(batches: Batch[]): Promise<boolean[]> {
         // Read without a lock. Where two processes move one marker the newer position stays, and a point that
-        // either of them missed is weighed with the next batch.
+        // either of them missed is considered with the next batch.
         const stored = await selectMarkers(
             context.db,
             batches.map(({ roundId }) => roundId),

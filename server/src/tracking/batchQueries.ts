@@ -21,14 +21,14 @@ export interface Marker {
 }
 
 export interface BatchResult {
-    /** The batch's place in its group, from 0. */
+    /** The batch's index in its group. */
     readonly index: number
     readonly orgId: string
     readonly roundId: string
     readonly userId: string
     /** Where the live marker now is, if the group moved it. */
     readonly movedTo: Position | null
-    /** The phone has been given up for lost, or may have been before its round ended. */
+    /** The phone is marked as lost, or may have been before its round ended. */
     readonly wasSilent: boolean
 }
 
@@ -57,7 +57,7 @@ export async function selectMarkers(
 
 /**
  * Checks access, drops repeated batches, stores the points and moves the markers, all in one prepared statement and so
- * in one commit. A batch for a round that its sender cannot reach gets no receipt. Points from after the sender's
+ * in one commit. A batch for a round that its sender cannot access gets no result. Points from after the sender's
  * round ended are not kept. A marker moves only for a new batch, and never to an older position.
  */
 export async function insertBatches(
@@ -84,7 +84,7 @@ export async function insertBatches(
                     case when patroller_id = sent.user_id then coalesce(ended_at, window_end) else 'infinity' end as until
                 from rounds where rounds.id = sent.round_id and ${isRoundAccessible(sql.ref('sent.user_id'))} limit 1
             ) round
-        ), noted as (
+        ), inserted as (
             insert into track_batches (user_id, id, round_id, received_at, unmeasured)
             select user_id, id, round_id, ${now}::timestamptz, late from allowed
             where place = any(${[...new Set(batchNumbers)]}::int[])
@@ -92,7 +92,7 @@ export async function insertBatches(
             on conflict do nothing
             returning user_id, id
         ), fresh as (
-            select distinct on (user_id, id) * from allowed join noted using (user_id, id)
+            select distinct on (user_id, id) * from allowed join inserted using (user_id, id)
         ), stored as (
             insert into track_points (round_id, user_id, lat, lng, accuracy_m, mocked, at)
             select round_id, user_id, lat, lng, accuracy_m, mocked, to_timestamp(at / 1000.0)
@@ -110,7 +110,7 @@ export async function insertBatches(
             where round_id = any(${batchColumn('roundId')}::uuid[])
                 and (round_id, user_id) in (select round_id, user_id from allowed)
             order by round_id for no key update
-        ), heard as (
+        ), contacted as (
             update live_positions live
             set last_contact_at = greatest(last_contact_at, ${now}), position = case
                 when live.position -> 'at' > newest.position -> 'at' then live.position
@@ -122,7 +122,7 @@ export async function insertBatches(
         )
         select place - 1 as index, org_id as "orgId", round_id as "roundId", user_id as "userId",
             moved_to as "movedTo", coalesce(lost, late) as "wasSilent"
-        from allowed left join heard using (round_id, user_id)
+        from allowed left join contacted using (round_id, user_id)
     `.compile(db)
 
     const { rows } = await pool.query<BatchResult>({

@@ -12,7 +12,7 @@ import {
     upsertContact,
 } from './queries.ts'
 
-/** A word from the phone that is walking this round, which the caller has locked. */
+/** For any request from the phone that is walking this round, which the caller has locked. */
 export async function recordContact(
     db: Db,
     round: RoundRow,

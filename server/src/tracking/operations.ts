@@ -60,7 +60,7 @@ export function findLastPosition(
     return selectLivePosition(db, roundId)
 }
 
-/** Keeps track batches and the watch for lost contact off the round's marker until the transaction ends. */
+/** Blocks track batches and the lost-contact sweep from the round's marker until the transaction ends. */
 export function lockMarker(db: Db, roundId: string): Promise<void> {
     return lockLivePosition(db, roundId)
 }

@@ -4,7 +4,7 @@ import { type FrameEvent, publishAll } from '../platform/events.ts'
 
 const PUBLISH_INTERVAL = 500
 /** A position is at most 220 bytes of JSON, so this many fit one NOTIFY payload of 8,000. */
-export const MAX_POSITIONS_PER_FRAME = 32
+const MAX_POSITIONS_PER_FRAME = 32
 
 export interface PositionPublisher {
     readonly add: (orgId: string, position: LivePosition) => void
@@ -31,8 +31,8 @@ function* toEvents(moves: Iterable<Move>): Generator<FrameEvent> {
 }
 
 /**
- * Tells the desks each guard's newest position, twice a second at most, in one statement, because every commit with
- * a NOTIFY takes its turn with the SOS. The positions are stored already, so a lost announcement loses nothing.
+ * Publishes each guard's newest position, twice a second at most, in one statement, because commits with a NOTIFY are
+ * serialised, an SOS's included. The positions are stored already, so a lost event loses nothing.
  */
 export function createPositionPublisher({
     db,
@@ -49,7 +49,7 @@ export function createPositionPublisher({
         try {
             await publishAll(db, events)
         } catch (error) {
-            log.warn({ err: error }, 'positions were not announced')
+            log.warn({ err: error }, 'positions were not published')
         }
     }
 

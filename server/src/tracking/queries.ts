@@ -38,8 +38,8 @@ export async function selectLivePositions(
         .select(['round_id as roundId', 'user_id as userId', 'position'])
         .where('org_id', '=', orgId)
         .execute()
-    return rows.flatMap(({ position, ...walker }) =>
-        position ? { ...walker, ...position } : [],
+    return rows.flatMap(({ position, ...ids }) =>
+        position ? { ...ids, ...position } : [],
     )
 }
 

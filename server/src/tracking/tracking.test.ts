@@ -33,7 +33,7 @@ const WALK = Array.from({ length: 21 }, (_, count) => step(count))
 const storedPoints = ({ db }: TestServer) =>
     db.selectFrom('track_points').selectAll().execute()
 
-async function onPatrol(firm: Firm) {
+async function startPatrol(firm: Firm) {
     return startRound(firm.guard, (await planDepot(firm)).round)
 }
 
@@ -41,7 +41,7 @@ test('points are stored raw and once, and a spike is in neither the path nor the
     testServer,
     firm,
 }) => {
-    const round = await onPatrol(firm)
+    const round = await startPatrol(firm)
     const params = { roundId: round.id }
     const spike = {
         ...step(9.5),
@@ -65,7 +65,7 @@ test('an old or mocked point is stored, and the live marker stays', async ({
     testServer,
     firm,
 }) => {
-    const round = await onPatrol(firm)
+    const round = await startPatrol(firm)
     const desk = await openLive(testServer.url, firm.operator.token)
     testServer.clock.set(minute(4))
 
@@ -85,7 +85,7 @@ test('points that arrive after the window count towards the distance, and those 
     testServer,
     firm,
 }) => {
-    const round = await onPatrol(firm)
+    const round = await startPatrol(firm)
     await testServer.advance(80 * MINUTE)
 
     await sendTrack(firm.guard, round, [
@@ -102,11 +102,11 @@ test('points that arrive after the window count towards the distance, and those 
     })
 })
 
-test('requests that share a group are each admitted or refused on their own', async ({
+test('requests that share a group are each authorised or refused on their own', async ({
     testServer,
     firm,
 }) => {
-    const round = await onPatrol(firm)
+    const round = await startPatrol(firm)
     const luis = await firm.addUser('patroller', 'Luis Ferro')
     const stranger = { ...luis, call: createCaller(testServer.url, 'unknown') }
 
@@ -131,7 +131,7 @@ test('batches that come together share a commit, and one that the database rejec
     testServer,
     firm,
 }) => {
-    const round = await onPatrol(firm)
+    const round = await startPatrol(firm)
     const recorder = createBatchRecorder(testServer.server.app.context)
     const record = (lat: number) =>
         recorder.record({
@@ -166,7 +166,7 @@ test('positions go out merged for each guard, in frames that fit a NOTIFY', asyn
     firm,
 }) => {
     const desk = await openLive(testServer.url, firm.operator.token)
-    const feed = createPositionPublisher(testServer.server.app.context)
+    const publisher = createPositionPublisher(testServer.server.app.context)
     const longest = 0.000_001_234_567_890_123_456_7
     const guards = Array.from({ length: 100 }, () => ({
         roundId: randomUUID(),
@@ -175,7 +175,7 @@ test('positions go out merged for each guard, in frames that fit a NOTIFY', asyn
 
     for (const at of [minute(1), minute(2)]) {
         for (const guard of guards)
-            feed.add(firm.organisation.id, {
+            publisher.add(firm.organisation.id, {
                 ...guard,
                 lat: -longest,
                 lng: -longest,
@@ -184,22 +184,22 @@ test('positions go out merged for each guard, in frames that fit a NOTIFY', asyn
             })
     }
 
-    const heard = []
-    while (heard.length < guards.length) {
+    const received = []
+    while (received.length < guards.length) {
         const frame = await desk.next('position.updated')
         expect(JSON.stringify(frame).length).toBeLessThan(7800)
-        heard.push(...frame.positions)
+        received.push(...frame.positions)
     }
-    expect(heard).toMatchObject(
+    expect(received).toMatchObject(
         guards.map((guard) => ({ ...guard, at: minute(2) })),
     )
 })
 
-test('five silent minutes raise lost contact, which resolves itself at any word from the phone', async ({
+test('five silent minutes raise lost contact, which resolves itself at any request from the phone', async ({
     testServer,
     firm,
 }) => {
-    const round = await onPatrol(firm)
+    const round = await startPatrol(firm)
     const lost = () => getAlerts(firm, 'lost_contact')
     await testServer.advance(4 * MINUTE)
     await sendTrack(firm.guard, round, [step(16)])
@@ -232,11 +232,11 @@ test('five silent minutes raise lost contact, which resolves itself at any word 
     ])
 })
 
-test("lost contact follows the organisation's setting, and outlives the round until the phone is heard", async ({
+test("lost contact follows the organisation's setting, and outlives the round until the phone makes contact", async ({
     testServer,
     firm,
 }) => {
-    const round = await onPatrol(firm)
+    const round = await startPatrol(firm)
     await firm.admin.call(organisationApi.change, {
         body: { ...firm.organisation, lostContactMin: 20 },
     })

@@ -87,18 +87,18 @@ test('an address that is taken says where, beside the field, and mails nobody', 
         params: { userId: operator.id },
         body: {},
     })
-    const faultOf = (email: string) =>
+    const getEmailError = (email: string) =>
         admin
             .call(usersApi.invite, { body: { ...LUIS, email } })
             .catch(({ fields }) => fields.email)
 
-    expect(await faultOf(guard.email.toUpperCase())).toBe(
+    expect(await getEmailError(guard.email.toUpperCase())).toBe(
         'Amara Osei already has this address.',
     )
-    expect(await faultOf(operator.email)).toContain(
+    expect(await getEmailError(operator.email)).toContain(
         'Tomas Reid has this address and is deactivated',
     )
-    expect(await faultOf(rival.guard.email)).toContain(
+    expect(await getEmailError(rival.guard.email)).toContain(
         'in use in another organisation',
     )
     await testServer.advance(0)

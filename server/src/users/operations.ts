@@ -77,7 +77,7 @@ export async function requirePatrollers(
     }
 }
 
-/** Whose account an address opens. Until the transaction ends, that account cannot be deactivated. */
+/** The id of the active user with this address. Until the transaction ends, they cannot be deactivated. */
 export function lockUserByEmail(db: Db, email: string): Promise<string | null> {
     return lockActiveUserId(db, email)
 }

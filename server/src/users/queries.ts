@@ -93,7 +93,6 @@ export function selectUsersByIds(
         .execute()
 }
 
-/** The active user with this address, held until the transaction ends so that they cannot be deactivated meanwhile. */
 export async function lockActiveUserId(
     db: Db,
     email: string,

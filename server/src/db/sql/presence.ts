@@ -1,12 +1,12 @@
 import { HEARTBEAT_INTERVAL } from '@wardline/domain/live/frames'
 import { type Expression, type RawBuilder, sql } from 'kysely'
 
-/** A process that has not renewed its rows for this long is taken for dead, and its desks with it. */
+/** A process that has not renewed its rows for this long counts as dead, and its desks as disconnected. */
 export const PRESENCE_TTL = 3 * HEARTBEAT_INTERVAL
 
 export interface PresenceParams {
     readonly orgId: string | Expression<unknown>
-    /** The process that asks. It is plainly alive, so its own rows hold whatever the clock has done. */
+    /** The process that asks. It is alive, so its own rows count whatever the clock has done. */
     readonly processId: string | Expression<unknown>
     readonly now: Date | Expression<unknown>
 }

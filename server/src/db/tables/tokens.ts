@@ -12,7 +12,7 @@ declare module '../tables.ts' {
     }
 }
 
-/** Whose a valid token is. Someone who belongs to no customer has an address and no member. */
+/** The owner of a valid token. Someone who belongs to no customer has an address and no member. */
 export interface Identity {
     readonly email: string
     readonly member: Member | null

@@ -145,7 +145,7 @@ export async function resumeCustomer(db: Db, orgId: string): Promise<void> {
     await setOrganisationActive(db, orgId, true)
 }
 
-/** A suspended customer's admins cannot sign in to let someone go, so the vendor does it for them. */
+/** A suspended customer's admins cannot sign in to deactivate someone, so the vendor does it for them. */
 export async function releaseAddress(
     db: Db,
     { id: orgId, name, active }: Customer,
