@@ -5,6 +5,7 @@ export const ServicesContext = createContext<Services | null>(null)
 
 export function useServices(): Services {
     const services = use(ServicesContext)
-    if (!services) throw new Error('Screens must be rendered inside Wardline.')
+    if (!services)
+        throw new Error('Screens must be rendered inside AppProviders.')
     return services
 }

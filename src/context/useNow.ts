@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 import { useServices } from './ServicesContext'
 
 /** Server time, renewed at this interval. Use it in the smallest component that shows a time. */
-export function useNow(every: number = SECOND): number {
+export function useNow(interval: number = SECOND): number {
     const { clock } = useServices()
     const [now, setNow] = useState(clock.now)
 
@@ -13,12 +13,12 @@ export function useNow(every: number = SECOND): number {
         }
         // A tab that comes back to the front still holds the time at which it was left.
         const first = setTimeout(tick)
-        const ticker = setInterval(tick, every)
+        const timer = setInterval(tick, interval)
         return () => {
             clearTimeout(first)
-            clearInterval(ticker)
+            clearInterval(timer)
         }
-    }, [clock, every])
+    }, [clock, interval])
 
     return now
 }

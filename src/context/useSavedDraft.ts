@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react'
 import { type DefaultValues, type FieldValues, useWatch } from 'react-hook-form'
 import type { z } from 'zod'
 import { useStore } from 'zustand'
-import { draftKey } from '../services/drafts'
+import { getDraftKey } from '../services/drafts'
 import { useServices } from './ServicesContext'
 import { type Draft, useDraft } from './useDraft'
 import { useMembership } from './useMembership'
@@ -39,7 +39,7 @@ export function useSavedDraft<Value extends object>({
     blank,
 }: DraftOptions<Value>): SavedDraft<Value> {
     const { drafts } = useServices()
-    const key = draftKey(useMembership().user.id, subject)
+    const key = getDraftKey(useMembership().user.id, subject)
     const stored = useStore(drafts.store, (all) => all[key]?.value)
     const read = (raw: unknown): Value => shape.safeParse(raw).data ?? blank
     const latest = (): Value => read(drafts.store.getState()[key]?.value)

@@ -1,11 +1,11 @@
 import { expect, jest, test } from '@jest/globals'
 import * as fc from 'fast-check'
 import { createMemoryStorage, createTestErrorLog } from '../test/testDevices'
-import { createDrafts, draftKey } from './drafts'
+import { createDrafts, getDraftKey } from './drafts'
 
-const KEY = draftKey('tomas', 'note.1')
+const KEY = getDraftKey('tomas', 'note.1')
 
-async function started(storage = createMemoryStorage()) {
+async function openDrafts(storage = createMemoryStorage()) {
     const drafts = createDrafts(storage, createTestErrorLog())
     await drafts.restore()
     return drafts
@@ -21,11 +21,11 @@ test('through lost requests, lost replies, edits and restarts, a text that is se
             const storage = createMemoryStorage()
             const server = new Map<string, unknown>()
             const arrived = new Set<unknown>()
-            let drafts = await started(storage)
+            let drafts = await openDrafts(storage)
             let typed: string | undefined
 
             for (const [index, step] of story.entries()) {
-                if (step === 'restart') drafts = await started(storage)
+                if (step === 'restart') drafts = await openDrafts(storage)
                 else if (step === 'edit' || !typed) {
                     typed = `Text ${index}`
                     drafts.save(KEY, typed)
@@ -51,7 +51,7 @@ test('through lost requests, lost replies, edits and restarts, a text that is se
 })
 
 test('a draft of format 1 opens with its clientId, beside a row that cannot be read', async () => {
-    const drafts = await started(
+    const drafts = await openDrafts(
         createMemoryStorage(
             new Map([
                 ['wardline.draft.tomas.note.0', '{"format":1,"ke'],
@@ -72,7 +72,7 @@ test('a draft of format 1 opens with its clientId, beside a row that cannot be r
 })
 
 test('a device that is full still holds a draft, and sends it', async () => {
-    const drafts = await started({
+    const drafts = await openDrafts({
         ...createMemoryStorage(),
         setItem: () => Promise.reject(new Error('SQLITE_FULL')),
     })

@@ -17,7 +17,7 @@ const storedDraft = z.object({
 type StoredDraft = z.infer<typeof storedDraft>
 
 /** Devices are shared, so a draft belongs to a user as well as to a subject. */
-export function draftKey(userId: string, subject: string): string {
+export function getDraftKey(userId: string, subject: string): string {
     return `${DRAFT_KEY_PREFIX}${userId}.${subject}`
 }
 

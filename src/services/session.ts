@@ -184,7 +184,7 @@ export function createSession({
         signOut: async () => {
             const { token } = store.getState()
             await tokenStore.clear().catch(errorLog.catchAs('token.remove'))
-            // Nothing is awaited between these two, or the closing socket would pass for an expired session.
+            // Nothing is awaited between these two, or the closing socket would look like an expired session.
             api.call(signInApi.signOut).catch(ignoreApiError)
             store.setState(SIGNED_OUT)
             await removeAccount(token)

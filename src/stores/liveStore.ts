@@ -70,7 +70,7 @@ function getRank(alert: Alert): number {
 }
 
 /**
- * Real emergencies, then those sent by mistake, each with the longest waiting on top. Then routine alerts, the grave and
+ * Real emergencies, then those sent by mistake, each with the longest waiting on top. Then routine alerts, the critical and
  * the new on top. Open ones lead all three groups.
  */
 export function getUnresolvedAlerts(alerts: AlertsById): Alert[] {

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 export interface ToastState {
     readonly text: string | null
-    /** Counts toasts, so that the same text shown twice starts its time anew. */
+    /** Counts toasts, so that the same text shown twice restarts its timer. */
     readonly shown: number
     readonly show: (text: string) => void
     readonly dismiss: () => void

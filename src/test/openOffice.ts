@@ -21,7 +21,7 @@ interface OfficeData {
 export const advanceTime = (milliseconds: number) =>
     act(() => jest.advanceTimersByTimeAsync(milliseconds))
 
-/** Opens an operator's screen, live, on a server that holds this night. */
+/** Opens an operator's screen, live, on a server that holds this data. */
 export async function openOffice(
     address: string,
     {

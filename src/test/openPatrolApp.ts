@@ -49,7 +49,7 @@ export async function openPatrolApp(
                 .getState()
                 .items.filter((item) => item.kind === kind)
                 .map(({ payload }) => payload),
-        /** Gives back a way to free it again. */
+        /** Returns a function that frees it again. */
         fillDisk: () => {
             const writing = jest
                 .spyOn(app.devices.storage, 'setItem')

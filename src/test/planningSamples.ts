@@ -7,11 +7,11 @@ import type { Checkpoint, SiteOverview } from '@wardline/domain/sites/schemas'
 import { LONDON, NIGHT, sampleAccount } from './samples'
 import type { createScriptedNetwork } from './scriptedNetwork'
 
-const idOf = (serial: number) =>
+const toId = (serial: number) =>
     `00000000-0000-4000-8000-${String(serial).padStart(12, '7')}`
 
 export const SITE: SiteOverview = {
-    id: idOf(100),
+    id: toId(100),
     name: 'Harbour Depot',
     lat: 51.5074,
     lng: -0.0218,
@@ -25,7 +25,7 @@ export const SITE: SiteOverview = {
 export const CHECKPOINTS = ['Gate', 'Yard', 'Dock'].map(
     (name, index): Checkpoint => ({
         ...offsetPoint(SITE, 100, index * 90),
-        id: idOf(200 + index),
+        id: toId(200 + index),
         name,
         nfcUid: null,
         refPhotoId: null,
@@ -41,13 +41,13 @@ export const GUARD = {
 }
 export const LEAVER = {
     ...GUARD,
-    id: idOf(300),
+    id: toId(300),
     displayName: 'Luis Ferro',
     active: false,
 }
 
 export const PLAN: PlanOverview = {
-    id: idOf(400),
+    id: toId(400),
     siteId: SITE.id,
     siteName: SITE.name,
     name: 'Night perimeter',

@@ -18,7 +18,7 @@ export class ScriptedRefusal extends Error {
     }
 }
 
-function paramsOf(endpoint: Endpoint, method: string, pathname: string) {
+function matchParams(endpoint: Endpoint, method: string, pathname: string) {
     const match = new RegExp(
         `^${endpoint.path.replace(/:(\w+)/g, '(?<$1>[0-9a-f-]{36})')}$`,
     ).exec(pathname)
@@ -27,7 +27,7 @@ function paramsOf(endpoint: Endpoint, method: string, pathname: string) {
         : null
 }
 
-/** A server that says what the test tells it to. Calls and replies are held to their schemas, and anything else is out of reach. */
+/** A server that says what the test tells it to. Calls and replies are held to their schemas, and anything else is unreachable. */
 export function createScriptedNetwork() {
     const answers = new Map<Endpoint, unknown>()
     const calls: {
@@ -74,7 +74,7 @@ export function createScriptedNetwork() {
         send: async (config) => {
             const [pathname, search] = config.url.split('?')
             for (const endpoint of answers.keys()) {
-                const params = paramsOf(endpoint, config.method, pathname)
+                const params = matchParams(endpoint, config.method, pathname)
                 if (!params) continue
                 const sent = endpoint.body?.safeParse(
                     typeof config.data === 'string'
@@ -116,7 +116,7 @@ export function createScriptedNetwork() {
         /** The answer is a reply, or a function of `{ params, query, body }` that gives one. */
         on: (endpoint: Endpoint, answer: unknown) =>
             answers.set(endpoint, answer),
-        /** Puts an endpoint out of reach again. */
+        /** Makes an endpoint unreachable again. */
         off: (endpoint: Endpoint) => answers.delete(endpoint),
         callsTo: (endpoint: Endpoint) =>
             calls.filter((call) => call.endpoint === endpoint),

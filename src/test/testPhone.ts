@@ -195,8 +195,8 @@ export async function startTestPhone({
             await client.fetchQuery(getOptions(roundsApi.today))
             await settle()
         },
-        signIn: async (admission = AMARA) => {
-            await testPhone.app.session.signIn(admission)
+        signIn: async (signInResult = AMARA) => {
+            await testPhone.app.session.signIn(signInResult)
             await settle()
         },
         restart: async () => {

@@ -64,7 +64,7 @@ export function PhotoCapture({
         setCaptureError(null)
         void cameraRef.current
             .capture()
-            .then(photos.keep)
+            .then(photos.save)
             .then(
                 (photoId) => {
                     system.haptic('tick')

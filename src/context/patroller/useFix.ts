@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 import { useStore } from 'zustand'
 import { useServices } from '../ServicesContext'
 
-/** Keeps a fresh fix at hand for as long as the component is mounted, for whatever it may record. */
+/** Keeps the fix fresh for as long as the component is mounted, for whatever it may record. */
 export function useLocationWatch(): void {
     const { locationWatcher } = useServices()
     useEffect(() => locationWatcher.watch(), [locationWatcher])

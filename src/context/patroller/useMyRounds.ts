@@ -24,9 +24,9 @@ function useOutboxWork(): Pick<OutboxState, 'items' | 'rounds'> {
 }
 
 function subscribeEverySecond(onTick: () => void): () => void {
-    const ticker = setInterval(onTick, SECOND)
+    const timer = setInterval(onTick, SECOND)
     return () => {
-        clearInterval(ticker)
+        clearInterval(timer)
     }
 }
 

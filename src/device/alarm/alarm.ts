@@ -1,5 +1,5 @@
 export interface AlarmNotification {
-    /** With the same tag as the last, it only rewords that one, and the operator is not called again. */
+    /** With the same tag as the last, it only updates that one's text, and the operator is not alerted again. */
     readonly tag: string
     readonly title: string
     readonly body: string
@@ -7,7 +7,7 @@ export interface AlarmNotification {
     readonly titleOnly?: boolean
 }
 
-/** How a desk calls its operator. */
+/** How a desk alerts its operator. */
 export interface Alarm {
     /** Sound and vibration, repeating until silenced. Ringing while it rings changes nothing. */
     readonly ring: () => void
@@ -15,7 +15,7 @@ export interface Alarm {
     readonly chime: () => void
     /** Falling notes and a buzz, once: something is wrong with the desk itself. */
     readonly warn: () => void
-    /** Tells whether sound is blocked, as in a browser before the first press: now, and at each change. */
+    /** Reports whether sound is blocked, as in a browser before the first press: now, and at each change. */
     readonly watchBlocked: (onChange: (blocked: boolean) => void) => () => void
     /** Must be called from a press. It also asks to show system notifications. */
     readonly unblock: () => Promise<void>

@@ -27,7 +27,7 @@ function reportPlayError(error: unknown): void {
 export function createBrowserAlarm(): Alarm {
     const siren = new Audio(Asset.fromModule(alarmSound).uri)
     const chime = new Audio(Asset.fromModule(chimeSound).uri)
-    // Fetched now, because it plays when the server is out of reach.
+    // Fetched now, because it plays when the server is unreachable.
     const warning = new Audio(Asset.fromModule(warningSound).uri)
     const blocked = createStore(() => false)
     let vibrationTimer: ReturnType<typeof setInterval> | null = null

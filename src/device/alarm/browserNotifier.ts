@@ -26,7 +26,7 @@ function notify({ tag, title, body }: AlarmNotification): Notification | null {
     }
 }
 
-/** Puts a headline on the tab, and before the system for as long as the tab is hidden. */
+/** Sets the tab's title, and shows a system notification for as long as the tab is hidden. */
 export function createBrowserNotifier(): (
     content: AlarmNotification | null,
 ) => void {

@@ -11,12 +11,12 @@ jest.mock('../../../assets/sounds/alarm.wav', () => 'alarm')
 jest.mock('../../../assets/sounds/chime.wav', () => 'chime')
 jest.mock('../../../assets/sounds/warning.wav', () => 'warning')
 
-let heard: string[] = []
+let playerCalls: string[] = []
 
 beforeEach(() => {
     jest.useFakeTimers()
     jest.clearAllTimers()
-    heard = []
+    playerCalls = []
     jest.spyOn(Vibration, 'vibrate').mockClear().mockReturnValue()
     jest.spyOn(Vibration, 'cancel').mockClear().mockReturnValue()
     const player = (sound: string) => ({
@@ -24,12 +24,13 @@ beforeEach(() => {
         playing: false,
         play() {
             this.playing = true
-            heard.push(`${this.loop ? 'loop' : 'play'} ${sound}`)
+            playerCalls.push(`${this.loop ? 'loop' : 'play'} ${sound}`)
         },
-        seekTo: (second: number) => heard.push(`seek ${sound} to ${second}`),
-        pause: () => heard.push(`pause ${sound}`),
-        remove: () => heard.push(`remove ${sound}`),
-        release: () => heard.push(`release ${sound}`),
+        seekTo: (second: number) =>
+            playerCalls.push(`seek ${sound} to ${second}`),
+        pause: () => playerCalls.push(`pause ${sound}`),
+        remove: () => playerCalls.push(`remove ${sound}`),
+        release: () => playerCalls.push(`release ${sound}`),
     })
     jest.mocked(createAudioPlayer).mockImplementation(player as never)
 })
@@ -38,7 +39,7 @@ test('two emergencies make one alarm, which sounds and vibrates even on silent',
     const alarm = createPhoneAlarm()
     alarm.ring()
     alarm.ring()
-    expect(heard).toEqual(['loop alarm'])
+    expect(playerCalls).toEqual(['loop alarm'])
     expect(setAudioModeAsync).toHaveBeenCalledWith(
         expect.objectContaining({ playsInSilentMode: true }),
     )
@@ -52,11 +53,11 @@ test('an alarm that the system stopped starts again by itself, until it is silen
     alarm.ring()
     const siren = jest.mocked(createAudioPlayer).mock.results.at(-1)!.value
     jest.advanceTimersByTime(2500)
-    expect(heard).toEqual(['loop alarm'])
+    expect(playerCalls).toEqual(['loop alarm'])
 
     Object.assign(siren, { playing: false })
     jest.advanceTimersByTime(2500)
-    expect(heard).toEqual(['loop alarm', 'loop alarm'])
+    expect(playerCalls).toEqual(['loop alarm', 'loop alarm'])
 
     alarm.silence()
     jest.advanceTimersByTime(60_000)
@@ -69,7 +70,7 @@ test('silence leaves no player for the system to resume, and the next emergency 
     alarm.silence()
     alarm.silence()
     alarm.ring()
-    expect(heard).toEqual([
+    expect(playerCalls).toEqual([
         'loop alarm',
         'pause alarm',
         'remove alarm',
@@ -83,7 +84,7 @@ test('each chime is rewound, because a finished player stays at its end', () => 
     const alarm = createPhoneAlarm()
     alarm.chime()
     alarm.chime()
-    expect(heard.slice(2)).toEqual(['seek chime to 0', 'play chime'])
+    expect(playerCalls.slice(2)).toEqual(['seek chime to 0', 'play chime'])
     expect(Vibration.vibrate).not.toHaveBeenCalled()
 })
 
@@ -92,7 +93,9 @@ test("a warning sounds and buzzes once, and leaves a siren's vibration alone", (
     alarm.warn()
     alarm.ring()
     alarm.warn()
-    expect(heard.filter((sound) => sound === 'play warning')).toHaveLength(2)
+    expect(
+        playerCalls.filter((sound) => sound === 'play warning'),
+    ).toHaveLength(2)
     expect(jest.mocked(Vibration.vibrate).mock.calls).toEqual([
         [600],
         [expect.any(Array), true],

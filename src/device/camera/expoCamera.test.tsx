@@ -108,7 +108,7 @@ test('a full disk is reported, and leaves nothing behind either', async () => {
     expect(bitmapsHeld).toBe(0)
 })
 
-test('tells of a refused permission, a ready camera and one that will not start', async () => {
+test('reports a refused permission, a ready camera and one that will not start', async () => {
     jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue({
         granted: false,
     } as never)

@@ -1,7 +1,7 @@
 // At up to four bytes a character, this stays under the usual limit of 255 bytes.
 const MAX_LENGTH = 60
 
-/** A title as a name that every file system and file address takes. */
+/** A title as a name that every file system and file URI accepts. */
 export function toFileName(
     title: string,
     extension: 'pdf' | 'csv' | 'txt',

@@ -12,7 +12,7 @@ export interface Socket {
     readonly close: () => void
 }
 
-/** The device's way to our server. */
+/** The HTTP and WebSocket transport to our server. */
 export interface Network {
     readonly serverUrl: string
     /** Tells whether the device has a connection, now and at each change. It is a hint: requests are tried regardless. */

@@ -5,7 +5,7 @@ import type {
     RegistrationResponseJSON,
 } from '@simplewebauthn/browser'
 
-/** Each ceremony gives null where the person cancelled it. */
+/** Each ceremony returns null where the person cancelled it. */
 export interface Passkeys {
     readonly supported: () => boolean
     readonly create: (

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import type { PhotoFiles } from './photoFiles'
 
-/** The system purges the cache folder, so photos live among the documents. Their address changes when iOS updates the app. */
+/** The system purges the cache folder, so photos live among the documents. Their path changes when iOS updates the app. */
 export function createPhonePhotoFiles(): PhotoFiles {
     const folder = new Directory(Paths.document, 'photos')
 

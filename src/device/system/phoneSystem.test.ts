@@ -71,7 +71,7 @@ test('the screen stays on until the last holder lets go', async () => {
     expect(mockWindow.staysOn).toBe(false)
 })
 
-test('a screen that comes later, or is made anew, stays on too', async () => {
+test('a screen that comes later, or is recreated, stays on too', async () => {
     mockWindow = null
     const listen = jest.spyOn(AppState, 'addEventListener')
     const letGo = phoneSystem.keepAwake()
@@ -85,7 +85,7 @@ test('a screen that comes later, or is made anew, stays on too', async () => {
     letGo()
 })
 
-test('tells of coming to the front, and not of leaving it', () => {
+test('reports coming to the foreground, and not leaving it', () => {
     const [handler, remove] = [jest.fn(), jest.fn()]
     const listen = jest
         .spyOn(AppState, 'addEventListener')

@@ -1,4 +1,4 @@
-/** A number as people write it, as an address that a dialler takes. The 0 in "+44 (0)20" is not dialled. */
+/** Turns a number as people write it into a `tel:` URL. The 0 in "+44 (0)20" is not dialled. */
 export function toTelUrl(number: string): string {
     const dialled = number.trim().startsWith('+')
         ? number.replace('(0)', '')

@@ -165,7 +165,7 @@ test('goes on waiting after the phone only brushes past a tag', async () => {
     expect(await uid).toBe('04000000000003')
 })
 
-test('a fault is reported, and the radio is freed', async () => {
+test('an error is reported, and the radio is freed', async () => {
     const { uid } = beginRead()
     await advanceTime(10)
     radio.request!.reply('The NFC service died')

@@ -41,7 +41,7 @@ export function EditRefusedDialog({
 
     function send(): void {
         draft.submit(async ({ text }) => {
-            await outbox.fix(item.clientId, { text, keepPhotos })
+            await outbox.correct(item.clientId, { text, keepPhotos })
             onDone()
         })
     }

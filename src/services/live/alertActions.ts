@@ -7,7 +7,7 @@ import type { LiveFeed } from './liveFeed'
 // An operator whose acknowledgement is going nowhere must learn it while it still matters.
 const ACKNOWLEDGE_TIMEOUT = 6 * SECOND
 
-/** What an operator does to alerts. Each rejects with an `ApiFailure`. */
+/** What an operator does to alerts. Each rejects with an `ApiError`. */
 export interface AlertActions {
     /** Takes the alert as the operator saw it, so that a press which came since is not answered unseen. */
     readonly acknowledge: (seen: Alert) => Promise<Alert>

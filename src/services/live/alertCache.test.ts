@@ -55,7 +55,7 @@ function createSimulation() {
             if (alert) replies.push(() => cache.applyReply([alert], asked))
         },
         hearFrame: () => frames?.shift()?.(),
-        hearFrames: () => frames?.splice(0).forEach((hear) => hear()),
+        deliverFrames: () => frames?.splice(0).forEach((deliver) => deliver()),
         hearReply: (pick: number) =>
             replies.splice(pick % replies.length, 1)[0]?.(),
         hearPoll: () => {
@@ -82,9 +82,9 @@ test('once the socket has caught up, the desk has exactly the unresolved alerts,
             for (const [step, pick] of history) steps[step](pick)
 
             steps.connect()
-            steps.hearFrames()
+            steps.deliverFrames()
             steps.hearPoll()
-            for (const hear of replies) hear()
+            for (const deliver of replies) deliver()
 
             expect(new Set(getUnresolvedAlerts(cache.alerts()))).toEqual(
                 new Set(unresolved()),
@@ -104,7 +104,7 @@ test('with no socket at all, one fresh poll gives the desk exactly the unresolve
             steps.hearPoll()
             steps.poll()
             steps.hearPoll()
-            for (const hear of replies) hear()
+            for (const deliver of replies) deliver()
 
             expect(new Set(getUnresolvedAlerts(cache.alerts()))).toEqual(
                 new Set(unresolved()),

@@ -1,13 +1,13 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { AlertsById } from '../../stores/liveStore'
 
-// Enough that no copy still on its way can outlive the memory of its alert's resolution.
+// Enough that a late copy of a resolved alert is still recognised as stale.
 const MAX_RESOLVED = 500
 
 /** Merges what the socket, polls and replies say about alerts, in whatever order they arrive. */
 export interface AlertCache {
     readonly alerts: () => AlertsById
-    /** A moment in the order in which things were heard. Take one before asking the server. */
+    /** A sequence number that orders requests against received data. Take one before each request. */
     readonly nextSeq: () => number
     readonly applyEvent: (alert: Alert) => void
     readonly applySnapshot: (
@@ -51,7 +51,7 @@ export function createAlertCache(): AlertCache {
         if (!known || alert.version > known.alert.version) put(alert)
     }
 
-    /** The server read `alerts` after `asked`. Of those it left out, only what was heard after `spareFrom` stays. */
+    /** The server read `alerts` after `requestSeq`. Of those it left out, only what was received after `keepFromSeq` stays. */
     function replace(
         alerts: readonly Alert[],
         requestSeq: number,

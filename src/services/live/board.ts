@@ -25,7 +25,7 @@ export interface Board {
     /** Reads the board again. A failure goes to the store. */
     readonly read: () => Promise<void>
     /** Merges a round from the reply to one of the desk's own requests. */
-    readonly take: (round: RoundSummary) => void
+    readonly applyRound: (round: RoundSummary) => void
 }
 
 /** The desk's rounds and positions. However fast events come, the store changes at most twice a second. */
@@ -143,7 +143,7 @@ export function createBoard({ api, clock }: Core, feed: LiveFeed): Board {
             )
         },
         read,
-        take: (round) => {
+        applyRound: (round) => {
             mergeRound(round)
             updateStoreIfLoaded()
         },

@@ -1,4 +1,4 @@
-/** Gives a function that asks for the work. Requests within the wait share one run, and runs never overlap. */
+/** Returns a function that requests the work. Requests within the delay share one run, and runs never overlap. */
 export function coalesce(
     getDelay: () => number,
     work: () => unknown,

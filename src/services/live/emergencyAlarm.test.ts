@@ -24,7 +24,7 @@ test('the desk rings until the last emergency is acknowledged, even with notific
     expect(alarm.setNotification).toHaveBeenLastCalledWith(null)
 })
 
-test('a new position rewords the headline, and only a re-notification makes it a new one', async () => {
+test('a new position updates the notification, and only a re-notification makes it a new one', async () => {
     const { alarm, snapshot, publish } = await startLive('operator')
     const call = sampleAlert()
     const moved = changed(call, {
@@ -43,8 +43,8 @@ test('a new position rewords the headline, and only a re-notification makes it a
         'Amara Osei · Harbour Depot, 51.50000, 0.00000',
         'Amara Osei · Harbour Depot, 51.50000, 0.00000 · SOS pressed 1 min ago',
     ])
-    const [first, reworded, repeated] = notifications.map(({ tag }) => tag)
-    expect(reworded).toBe(first)
+    const [first, updated, repeated] = notifications.map(({ tag }) => tag)
+    expect(updated).toBe(first)
     expect(repeated).not.toBe(first)
 })
 
@@ -69,7 +69,7 @@ test('each reminder chimes and takes the title, without the siren', async () => 
     )
 })
 
-test('a desk that loses its sign-in rings until it is hushed, keeps no alerts and stops dialling', async () => {
+test('a desk whose session expires rings until it is silenced, keeps no alerts and stops reconnecting', async () => {
     const { alarm, emergencyAlarm, live, server, snapshot, closeSocket } =
         await startLive('operator')
     snapshot(takenBy(PEOPLE.operator, sampleAlert()))
@@ -87,7 +87,7 @@ test('a desk that loses its sign-in rings until it is hushed, keeps no alerts an
     )
 })
 
-test('hushing cannot silence an emergency', async () => {
+test('silencing an expiry cannot silence an emergency', async () => {
     const { emergencyAlarm, snapshot } = await startLive('operator')
     snapshot(sampleAlert())
 

@@ -48,7 +48,7 @@ test('a link that falls silent is noticed within 15 s, and a poll finds the emer
     expect(server.sockets.size).toBe(1)
 })
 
-test('a socket that never opens is given up and dialled again, after pauses that grow to 15 s', async () => {
+test('a socket that never opens is given up and reopened, after pauses that grow to 15 s', async () => {
     const { server, closeSocket } = await startLive('operator')
     const connectedAt: number[] = []
     const close = jest.fn()
@@ -72,7 +72,7 @@ test('a socket that never opens is given up and dialled again, after pauses that
     )
 })
 
-test('losing the connection shows at once, and getting it back dials at once', async () => {
+test('losing the connection shows at once, and getting it back reconnects at once', async () => {
     const { server, live, phone, snapshot } = await startLive('operator')
     snapshot()
 

@@ -13,7 +13,10 @@ const advanceTime = (milliseconds: number) =>
     jest.advanceTimersByTimeAsync(milliseconds)
 
 /** The scripted server would hold the reply to today's schema. */
-const anyReplyOf = (endpoint: Endpoint) => ({ ...endpoint, reply: z.unknown() })
+const withAnyReply = (endpoint: Endpoint) => ({
+    ...endpoint,
+    reply: z.unknown(),
+})
 
 /** A copy for each text in the value, with that text replaced. */
 function withEachTextUnknown(value: unknown): unknown[] {
@@ -79,7 +82,7 @@ test('alerts are read one by one, from a snapshot and from a poll', async () => 
     expect(live.store.getState().connectionStatus).toBe('live')
     expect(updates.getState().outdated).toBe(true)
 
-    server.on(anyReplyOf(alertsApi.current), { alerts: mixed().reverse() })
+    server.on(withAnyReply(alertsApi.current), { alerts: mixed().reverse() })
     server.off(alertsApi.current)
     await live.poll()
     expect(typesHeld()).toEqual(['emergency', 'lost_contact', 'general'])
@@ -105,11 +108,11 @@ test('a round that takes an unknown status leaves the board, and reading it says
     await advanceTime(SECOND)
 
     server.off(roundsApi.board)
-    server.on(anyReplyOf(roundsApi.board), {
+    server.on(withAnyReply(roundsApi.board), {
         rounds: [postponed, other],
         positions: [],
     })
-    server.on(anyReplyOf(roundsApi.read), postponed)
+    server.on(withAnyReply(roundsApi.read), postponed)
     server.emit({ type: 'round.updated', round: postponed })
     await advanceTime(SECOND)
 

@@ -60,7 +60,7 @@ test('an outage sounds after 20 s and each minute until it is silenced, and the 
     expect(alarm.warn).toHaveBeenCalledTimes(4)
 })
 
-test('a server that answers only with faults is an outage too, which signing out ends', async () => {
+test('a server that answers only with errors is an outage too, which signing out ends', async () => {
     const { alarm, server, session, closeSocket, notification } =
         await startDesk()
     server.on(alertsApi.current, () => {

@@ -50,7 +50,7 @@ function getSortTime({ round }: BoardRound): number {
         : round.scheduledStart
 }
 
-/** Each round with its pulse: the most urgent first, then the soonest due or the latest ended. */
+/** Each round with its urgency: the most urgent first, then the soonest due or the latest ended. */
 export function toBoardRounds(
     rounds: readonly RoundSummary[],
     unresolved: readonly Alert[],

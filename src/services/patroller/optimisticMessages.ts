@@ -12,7 +12,7 @@ import {
 
 export interface ShownMessage extends Message {
     readonly delivery: Delivery
-    /** The server's words, where it refused the message or a change to it. */
+    /** The server's reason, where it refused the message or a change to it. */
     readonly refusal: string | null
 }
 

@@ -61,7 +61,7 @@ test.each([
     ['before the reply is stored', 'setItem', 'wardline.round.'],
     ['before the item is removed', 'removeItem', 'wardline.outbox.'],
 ])(
-    'an app that dies %s still shows the step when it opens offline',
+    'an app that is killed %s still shows the step when it opens offline',
     async (_when, fatalCall, fatalKey) => {
         const phone = await startTestPhone()
         await phone.app.patrol.start(phone.round)
@@ -85,7 +85,7 @@ test.each([
     },
 )
 
-test('a round that is withdrawn while it is being walked stays in hand', async () => {
+test('a round that is withdrawn while it is being walked stays in view', async () => {
     const phone = await startTestPhone()
     phone.server.injectFaults(({ body }) => (body.clientId ? 500 : undefined))
     await phone.app.patrol.start(phone.round)

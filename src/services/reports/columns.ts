@@ -6,7 +6,7 @@ import type { SiteClock } from '@wardline/domain/time/siteClock'
 import type { TFunction } from 'i18next'
 import { formatAlertSentence } from '../../i18n/formatAlert'
 
-/** Paper and spreadsheets each write times and lengths of time in their own way. */
+/** PDFs and spreadsheets each write times and lengths of time in their own way. */
 export type Cell =
     | string
     | number
@@ -22,7 +22,7 @@ export interface Column<Row> {
     readonly heading: string
     readonly cell: (row: Row) => Cell
     /** A page has no room for it. A `site` column is printed only in a report of several sites. */
-    readonly omitted?: 'paper' | 'site'
+    readonly omitted?: 'pdf' | 'site'
 }
 
 export function formatPatrollerNames({
@@ -95,17 +95,17 @@ const COLUMNS: {
         {
             heading: t('reports.columns.distance'),
             cell: (row) => row.distanceM,
-            omitted: 'paper',
+            omitted: 'pdf',
         },
         {
             heading: t('common.syncedLate'),
             cell: (row) => toTimeCell(row.syncedLateAt, row.clock),
-            omitted: 'paper',
+            omitted: 'pdf',
         },
         {
             heading: t('reports.columns.timeZone'),
             cell: (row) => row.clock.timeZone,
-            omitted: 'paper',
+            omitted: 'pdf',
         },
     ],
     visits: (t) => [
@@ -135,7 +135,7 @@ const COLUMNS: {
         {
             heading: t('reports.columns.timeZone'),
             cell: (row) => row.clock.timeZone,
-            omitted: 'paper',
+            omitted: 'pdf',
         },
     ],
     occurrences: (t) => [
@@ -168,22 +168,22 @@ const COLUMNS: {
         {
             heading: t('reports.columns.description'),
             cell: (row) => row.occurrence.description,
-            omitted: 'paper',
+            omitted: 'pdf',
         },
         {
             heading: t('reports.columns.position'),
             cell: ({ occurrence: { point } }) => point && formatDegrees(point),
-            omitted: 'paper',
+            omitted: 'pdf',
         },
         {
             heading: t('reports.columns.received'),
             cell: (row) => toTimeCell(row.occurrence.receivedAt, row.clock),
-            omitted: 'paper',
+            omitted: 'pdf',
         },
         {
             heading: t('reports.columns.timeZone'),
             cell: (row) => row.clock.timeZone,
-            omitted: 'paper',
+            omitted: 'pdf',
         },
     ],
     alerts: (t) => [
@@ -221,12 +221,12 @@ const COLUMNS: {
         {
             heading: t('reports.columns.received'),
             cell: ({ alert }) => toTimeCell(alert.receivedAt, alert.clock),
-            omitted: 'paper',
+            omitted: 'pdf',
         },
         {
             heading: t('reports.columns.timeZone'),
             cell: ({ alert }) => alert.clock.timeZone,
-            omitted: 'paper',
+            omitted: 'pdf',
         },
     ],
 }

@@ -29,7 +29,7 @@ export const RESULT_TONES: Record<RoundResult, Tone> = {
     missed: 'bad',
 }
 
-/** How a report is put into words, on screen and on paper. */
+/** The language and formats of a report, on screen and in a PDF. */
 export interface ReportLocale {
     readonly t: TFunction
     readonly formats: Formats

@@ -36,7 +36,7 @@ figure { margin: 4pt 0 2pt; }
 img { display: block; height: 32mm; max-width: 56mm; object-fit: contain; border-radius: 4pt; }
 `
 
-/** Data addresses of photos, by id. */
+/** Data URIs of photos, by id. */
 export type PhotoSources = ReadonlyMap<string, string>
 
 export interface Picture {

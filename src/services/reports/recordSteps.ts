@@ -22,7 +22,7 @@ export type StepKind =
     | { readonly alert: ShownAlertType }
     | { readonly message: true }
 
-/** One entry on a round's timeline, worded for the screen and the page alike. */
+/** One entry on a round's timeline, formatted for the screen and the PDF alike. */
 export interface Step {
     readonly key: string
     readonly at: number

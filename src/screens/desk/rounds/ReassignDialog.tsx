@@ -56,7 +56,7 @@ export function ReassignDialog({
 
     function save(): void {
         draft.submit(async (body) => {
-            board.take(
+            board.applyRound(
                 await api.call(roundsApi.reassign, {
                     params: { roundId: round.id },
                     body,

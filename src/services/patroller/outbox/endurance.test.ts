@@ -37,7 +37,7 @@ const fault = fc.constantFrom<Fault | undefined>(
     408,
 )
 
-/** Plays the moves against the fates, then lets everything through. Each write carries its number. */
+/** Runs the actions against the faults, then lets everything through. Each write carries its number. */
 async function runActions(
     actions: (string | number)[],
     faults: (Fault | undefined)[],
@@ -50,10 +50,10 @@ async function runActions(
     const toCome = [...faults]
     phone.server.injectFaults(({ endpoint, body }) => {
         if (endpoint.method === 'GET') return undefined
-        const heard = phone.stored(sosApi.press).map((sos) => sos.body.note)
+        const received = phone.stored(sosApi.press).map((sos) => sos.body.note)
         if (
             endpoint !== sosApi.press &&
-            presses.some((n) => !heard.includes(n))
+            presses.some((n) => !received.includes(n))
         )
             overtakers.push(body)
         return toCome.shift()
@@ -73,7 +73,7 @@ async function runActions(
             write(
                 number,
                 phone.app.photos
-                    .keep(TINY_JPEG)
+                    .save(TINY_JPEG)
                     .then((id) => sendMessage(number, id)),
             ),
         point: (number) =>
@@ -128,14 +128,16 @@ test('through random failures, lost replies and restarts, everything accepted ar
                         ? Number(body.body)
                         : (body.points ?? []).map(({ accuracyM }) => accuracyM),
                 )
-                // A write that the app died in may have been stored without being accepted.
+                // A write that the app was killed in may have been stored without being accepted.
                 expect(arrived).toEqual(expect.arrayContaining(accepted))
                 expect(arrived).toEqual(
                     [...new Set(arrived)].sort((a, b) => a - b),
                 )
 
-                const heard = phone.stored(sosApi.press).map((s) => s.body.note)
-                expect(heard.filter((n) => presses.includes(n))).toEqual(
+                const received = phone
+                    .stored(sosApi.press)
+                    .map((s) => s.body.note)
+                expect(received.filter((n) => presses.includes(n))).toEqual(
                     presses,
                 )
                 expect(overtakers).toEqual([])
@@ -168,7 +170,7 @@ test('a 12-hour backlog of 3,000 points and 100 photos fits Android’s storage,
         if (point % 30 === 0)
             await phone.sendMessage(
                 'x'.repeat(500),
-                await phone.app.photos.keep(jpeg),
+                await phone.app.photos.save(jpeg),
             )
     }
 

@@ -142,7 +142,7 @@ test('item 2 of 5 gets a 400: four are delivered, and one is kept until it is fi
         payload: { body: '2' },
     })
 
-    await phone.app.outbox.fix(draft.clientId, {
+    await phone.app.outbox.correct(draft.clientId, {
         text: 'two',
         keepPhotos: true,
     })

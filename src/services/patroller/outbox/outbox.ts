@@ -39,7 +39,10 @@ export interface Outbox {
     /** Puts refused items back in their places. */
     readonly retry: (clientIds: readonly string[]) => Promise<void>
     /** Sends refused text again, with its first capture time. */
-    readonly fix: (clientId: string, correction: Correction) => Promise<void>
+    readonly correct: (
+        clientId: string,
+        correction: Correction,
+    ) => Promise<void>
     /** Throws refused text away. Anything else stays. */
     readonly discard: (clientId: string) => Promise<void>
     /** The patroller has seen why each refused item was refused. */
@@ -138,12 +141,12 @@ export function createOutbox(deps: OutboxDeps): Outbox {
         keepRound: async (round) => {
             const queue = requireQueue()
             await queue
-                .forgetRounds(clock.now() - DAY)
+                .removeOldRounds(clock.now() - DAY)
                 .catch(errorLog.catchAs('outbox.remove'))
             await queue.keepRound(round)
         },
         retry: (clientIds) => sendAgain(clientIds),
-        fix: (clientId, correction) =>
+        correct: (clientId, correction) =>
             sendAgain([clientId], (item) => applyCorrection(item, correction)),
         discard: async (clientId) => {
             const refused = store

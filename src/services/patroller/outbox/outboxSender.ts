@@ -82,13 +82,13 @@ export function createOutboxSender({
         try {
             await uploadPhotos(item)
             if (!canSend()) return false
-            await queue.delivered(item, await post(item))
+            await queue.markDelivered(item, await post(item))
         } catch (error) {
             if (!isRefusal(error)) {
-                await queue.failed({ ...tried, lastError: backOff(error) })
+                await queue.markFailed({ ...tried, lastError: backOff(error) })
                 return false
             }
-            await queue.failed({
+            await queue.markFailed({
                 ...tried,
                 lastError: error.message,
                 status: 'refused',
@@ -101,7 +101,7 @@ export function createOutboxSender({
 
     async function drain(): Promise<void> {
         while (canSend()) {
-            const item = await queue.take()
+            const item = await queue.takeNext()
             if (!item) return
             queue.store.setState({ sending: true })
             if (!(await deliver(item))) return

@@ -22,16 +22,19 @@ export interface Queue {
     readonly open: () => Promise<void>
     readonly reread: () => Promise<void>
     readonly add: (write: StampedWrite) => Promise<void>
-    /** Changes the items that `change` gives a new copy of. */
+    /** Changes the items that `change` returns a new copy of. */
     readonly update: (change: (item: OutboxItem) => OutboxItem) => Promise<void>
     readonly remove: (clientId: string) => Promise<void>
     /** The next item to send. From now on, no point is added to it. */
-    readonly take: () => Promise<OutboxItem | undefined>
-    readonly delivered: (item: OutboxItem, reply: Round | null) => Promise<void>
-    readonly failed: (item: OutboxItem) => Promise<void>
+    readonly takeNext: () => Promise<OutboxItem | undefined>
+    readonly markDelivered: (
+        item: OutboxItem,
+        reply: Round | null,
+    ) => Promise<void>
+    readonly markFailed: (item: OutboxItem) => Promise<void>
     readonly keepRound: (round: Round) => Promise<void>
-    /** Forgets rounds whose window ended before this, unless something of theirs is unsent. */
-    readonly forgetRounds: (before: number) => Promise<void>
+    /** Removes rounds whose window ended before this, unless something of theirs is unsent. */
+    readonly removeOldRounds: (before: number) => Promise<void>
 }
 
 export function createQueue(storage: OutboxStorage, errorLog: ErrorLog): Queue {
@@ -124,7 +127,7 @@ export function createQueue(storage: OutboxStorage, errorLog: ErrorLog): Queue {
         return round !== null && round.version >= (held?.version ?? 0)
     }
 
-    async function delivered(
+    async function markDelivered(
         item: OutboxItem,
         reply: Round | null,
     ): Promise<void> {
@@ -148,7 +151,7 @@ export function createQueue(storage: OutboxStorage, errorLog: ErrorLog): Queue {
         }))
     }
 
-    async function forgetRounds(before: number): Promise<void> {
+    async function removeOldRounds(before: number): Promise<void> {
         const { items, rounds } = store.getState()
         const needed = new Set(items.map(getThreadId))
         const old = Object.values(rounds).filter(
@@ -182,15 +185,16 @@ export function createQueue(storage: OutboxStorage, errorLog: ErrorLog): Queue {
                 await storage.remove(clientId)
                 store.setState({ items: without(clientId) })
             }),
-        take: () =>
+        takeNext: () =>
             exclusive(() => {
                 const next = store.getState().items.find(isWaiting)
                 if (next?.clientId === openChunk?.clientId)
                     openChunk = undefined
                 return next
             }),
-        delivered: (item, reply) => exclusive(() => delivered(item, reply)),
-        failed: (item) =>
+        markDelivered: (item, reply) =>
+            exclusive(() => markDelivered(item, reply)),
+        markFailed: (item) =>
             exclusive(async () => {
                 // On a full disk the row stays as it was, and the queue must still move on.
                 await storage.put(item).catch(errorLog.catchAs('outbox.write'))
@@ -204,6 +208,6 @@ export function createQueue(storage: OutboxStorage, errorLog: ErrorLog): Queue {
                     rounds: { ...rounds, [round.id]: round },
                 }))
             }),
-        forgetRounds: (before) => exclusive(() => forgetRounds(before)),
+        removeOldRounds: (before) => exclusive(() => removeOldRounds(before)),
     }
 }

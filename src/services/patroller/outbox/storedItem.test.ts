@@ -48,7 +48,7 @@ test('all that was stored in format 1 opens whole and is sent as it was captured
 
 test('a row that cannot be read is counted, kept with its photo, and blocks nothing', async () => {
     const phone = await startTestPhone()
-    const photoId = await phone.app.photos.keep(TINY_JPEG)
+    const photoId = await phone.app.photos.save(TINY_JPEG)
     const strange = [
         [`wardline.outbox.${AUTHOR}.torn`, `{"format":1,"photoId":"${photoId}`],
         [

@@ -111,7 +111,7 @@ export function isOutstanding(item: OutboxItem): boolean {
     return item.status !== 'noted' || getEditableText(item) !== null
 }
 
-/** One thing as a person would count it: an item, or all the chunks of a round's route. */
+/** What a person counts as one: an item, or all the chunks of a round's route. */
 export type ItemGroup = [OutboxItem, ...OutboxItem[]]
 
 export function groupItems(items: readonly OutboxItem[]): ItemGroup[] {

@@ -6,14 +6,14 @@ import { DAY, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { COLLEAGUE, startTestPhone } from '../../../test/testPhone'
 import { DEPOT, sampleRound } from '../../../test/samples'
 import { TINY_JPEG } from '../../../test/testDevices'
-import { draftKey } from '../../drafts'
+import { getDraftKey } from '../../drafts'
 
 test('a photo waits as a file, goes before its record with when and where it was taken, and is then removed', async () => {
     const phone = await startTestPhone({ phone: { point: DEPOT } })
     phone.app.locationWatcher.watch()
     await phone.set({ airplane: true })
     const takenAt = Date.now()
-    const photoId = await phone.app.photos.keep(TINY_JPEG)
+    const photoId = await phone.app.photos.save(TINY_JPEG)
     await phone.sendMessage('Look', photoId)
     await phone.advanceTime(MINUTE)
     await phone.restart()
@@ -44,7 +44,7 @@ test('a photo that the server has is not uploaded again when its record has to b
     phone.server.injectFaults(({ endpoint }) =>
         endpoint === messagesApi.send ? 500 : undefined,
     )
-    await phone.sendMessage('Look', await phone.app.photos.keep(TINY_JPEG))
+    await phone.sendMessage('Look', await phone.app.photos.save(TINY_JPEG))
     phone.server.clearFaults()
 
     await phone.advanceTime(5 * SECOND)
@@ -58,11 +58,14 @@ test('text whose photo is refused can be sent without it', async () => {
     phone.server.injectFaults(({ endpoint }) =>
         endpoint === photosApi.upload ? 415 : undefined,
     )
-    await phone.sendMessage('Look', await phone.app.photos.keep(TINY_JPEG))
+    await phone.sendMessage('Look', await phone.app.photos.save(TINY_JPEG))
     const [{ clientId, status }] = phone.outbox().items
     expect(status).toBe('refused')
 
-    await phone.app.outbox.fix(clientId, { text: 'Look', keepPhotos: false })
+    await phone.app.outbox.correct(clientId, {
+        text: 'Look',
+        keepPhotos: false,
+    })
     await phone.settle()
 
     expect(phone.server.records).toMatchObject([
@@ -75,7 +78,7 @@ test('a photo that needs three minutes on a slow link is given them', async () =
     phone.server.injectFaults(({ endpoint }) =>
         endpoint === photosApi.upload ? 'hang' : undefined,
     )
-    await phone.sendMessage('Look', await phone.app.photos.keep(TINY_JPEG))
+    await phone.sendMessage('Look', await phone.app.photos.save(TINY_JPEG))
 
     await phone.advanceTime(3.5 * MINUTE, 5 * SECOND)
     expect(phone.tries(photosApi.upload)).toHaveLength(3)
@@ -90,7 +93,7 @@ test('a photo that cannot be read is set aside with its record, and holds nothin
     const read = jest
         .spyOn(phone.app.devices.photoFiles, 'read')
         .mockRejectedValue(new Error('EIO'))
-    await phone.sendMessage('Look', await phone.app.photos.keep(TINY_JPEG))
+    await phone.sendMessage('Look', await phone.app.photos.save(TINY_JPEG))
     await phone.sendMessage('All quiet')
     await phone.advanceTime(15 * SECOND)
 
@@ -110,16 +113,16 @@ test('a photo that cannot be read is set aside with its record, and holds nothin
 test('a photo that never joined a record goes after a day, and one in anyone’s queue or draft stays', async () => {
     const phone = await startTestPhone()
     await phone.set({ airplane: true })
-    const queued = await phone.app.photos.keep(TINY_JPEG)
+    const queued = await phone.app.photos.save(TINY_JPEG)
     await phone.sendMessage('Look', queued)
-    const drafted = await phone.app.photos.keep(TINY_JPEG)
-    phone.app.drafts.save(draftKey(randomUUID(), 'message.1'), {
+    const drafted = await phone.app.photos.save(TINY_JPEG)
+    phone.app.drafts.save(getDraftKey(randomUUID(), 'message.1'), {
         photoId: drafted,
     })
-    await phone.app.photos.keep(TINY_JPEG)
+    await phone.app.photos.save(TINY_JPEG)
     await phone.signIn(COLLEAGUE)
     await phone.set({ clockAhead: 2 * DAY })
-    const justTaken = await phone.app.photos.keep(TINY_JPEG)
+    const justTaken = await phone.app.photos.save(TINY_JPEG)
 
     await phone.restart()
 
@@ -134,7 +137,7 @@ test('a photo that does not fit on the disk is refused in plain words', async ()
     const phone = await startTestPhone()
     phone.state.diskFull = true
 
-    await expect(phone.app.photos.keep(TINY_JPEG)).rejects.toThrow(
+    await expect(phone.app.photos.save(TINY_JPEG)).rejects.toThrow(
         'storage is full',
     )
 })

@@ -30,16 +30,16 @@ const storedMetadata = z.object({
 type StoredMetadata = z.infer<typeof storedMetadata>
 
 export interface Photos {
-    /** Stores a photo that was just taken, with the time and position, and gives its id. */
-    readonly keep: (jpeg: Uint8Array) => Promise<string>
-    /** Sends a kept photo, if it is still here, and then removes it. A reference photo has no thread. */
+    /** Stores a photo that was just taken, with the time and position, and returns its id. */
+    readonly save: (jpeg: Uint8Array) => Promise<string>
+    /** Sends a saved photo, if it is still here, and then removes it. A reference photo has no thread. */
     readonly upload: (
         photoId: string,
         threadId: string | null,
         canSend?: () => boolean,
     ) => Promise<void>
     readonly discard: (photoId: string) => Promise<void>
-    /** An address that an `Image` can show: the file where there is one, and otherwise the server's copy. */
+    /** A URI that an `Image` can show: the file where there is one, and otherwise the server's copy. */
     readonly getUri: (photoId: string, copy: PhotoCopy) => Promise<string>
     /** Removes photos that were taken over a day ago and never became part of anyone's record or draft. */
     readonly sweep: () => Promise<void>
@@ -98,7 +98,7 @@ export function createPhotos(
 
     return {
         discard,
-        keep: async (jpeg) => {
+        save: async (jpeg) => {
             const photoId = randomUUID()
             const at = clock.now()
             const { fix } = location.getState()

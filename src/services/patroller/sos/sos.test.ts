@@ -91,7 +91,7 @@ test('500 points and 3 photos queued, then SOS, then a restart and a connection:
     for (let point = 0; point < 500; point += 1)
         await phone.runBackgroundTask(15 * SECOND, here)
     for (const text of ['one', 'two', 'three'])
-        await phone.sendMessage(text, await phone.app.photos.keep(TINY_JPEG))
+        await phone.sendMessage(text, await phone.app.photos.save(TINY_JPEG))
     await pressed(phone)
     expect(phone.app.unsentWork().sos).toBe(true)
 
@@ -154,7 +154,7 @@ test('it does not wait behind a photo that is hanging', async () => {
     phone.server.injectFaults(({ endpoint }) =>
         endpoint === photosApi.upload ? 'hang' : undefined,
     )
-    await phone.sendMessage('Look', await phone.app.photos.keep(TINY_JPEG))
+    await phone.sendMessage('Look', await phone.app.photos.save(TINY_JPEG))
 
     await pressed(phone)
 
@@ -290,7 +290,7 @@ test('after a 401 it waits for its own author, and nobody else sends or sees it'
     expect(phone.stored(sosApi.press)).toMatchObject([{ token: 'amara-2' }])
 })
 
-test('an old resolved emergency is not shown, and does not pass for the answer to a new press', async () => {
+test('an old resolved emergency is not shown, and is not taken for the answer to a new press', async () => {
     const phone = await startTestPhone()
     phone.server.state.alert = sampleAlert({ status: 'resolved', version: 9 })
     await phone.advanceTime(5 * SECOND)

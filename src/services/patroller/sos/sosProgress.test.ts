@@ -27,7 +27,7 @@ test.each([
     ['on its way', pressed, {}, null],
     ['offline', pressed, { online: false }, 'offline'],
     ['with no reply', failed(false), {}, 'offline'],
-    ['met by a server fault', failed(true), {}, 'failing'],
+    ['met by a server error', failed(true), {}, 'failing'],
     ['met by a 401', failed(true), { expired: true }, 'expired'],
     ['sent with no desk connected', sent({ noDesk: true }), {}, 'noDesk'],
     ['unanswered for 29 s', sent(), after(29), null],
@@ -75,7 +75,7 @@ test.each([
     ['yet to be sent', pressed, {}, 'willShare', []],
     ['unknown', sent(), { hasFix: false }, 'none', ['noPosition']],
     [
-        'one trouble of several',
+        'one problem of several',
         located,
         { online: false, locationOff: true, foregroundOnly: true },
         'lastOnly',

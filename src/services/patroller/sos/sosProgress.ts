@@ -97,7 +97,7 @@ export function getPositionSharing(
 export type SosWarning =
     DialReason | 'unsaved' | 'locationOff' | 'noPosition' | 'keepOpen'
 
-/** What is wrong now, the gravest first. */
+/** What is wrong now, the most serious first. */
 export function getSosWarnings(
     state: SosState,
     phone: PhoneConditions,

@@ -24,7 +24,7 @@ const call = z.discriminatedUnion('kind', [
 export type SosCall = z.infer<typeof call>
 
 const sosRecord = z.object({
-    /** What the server has yet to hear, oldest first. */
+    /** What the server has not received, oldest first. */
     unsent: z.array(call),
     /** The latest press made here, by which follow-ups name the emergency. */
     pressId: z.string().nullable(),

@@ -119,7 +119,7 @@ test('with no fix, the server still hears every half minute that the phone is th
     ).toEqual([[], [], [], []])
 })
 
-test('points that are held up behind a failing item do not leave the desk without word', async () => {
+test('points that are held up behind a failing item do not stop the check-ins', async () => {
     const phone = await startOnRound({ phone: { point: DEPOT } })
     phone.server.injectFaults(({ body }) => (body.body ? 500 : undefined))
     await phone.sendMessage('Stuck')
