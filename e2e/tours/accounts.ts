@@ -131,6 +131,10 @@ const showSettings: Tour = async ({ firm, open }, inspect) => {
     await phone.getByRole('switch').click()
     await shown(phone, 'No hay contacto con el servidor')
     await inspect(phone, 'settings-offline-spanish')
+    await phone
+        .getByRole('button', { name: 'Compartir registro' })
+        .scrollIntoViewIfNeeded()
+    await inspect(phone, 'settings-error-log')
     await setPhone(phone, { airplane: false })
     await phone.getByRole('radio', { name: 'English' }).click()
     await phone.getByRole('switch').click()
