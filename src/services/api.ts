@@ -190,7 +190,10 @@ export function createApi({
                 return (await request(endpoint, parts, timeout)) as ReplyOf<E>
             } catch (error) {
                 errorLog.recordRequest(endpoint, error)
-                throw error
+                // A store listener may have thrown. The loops that retry an SOS and poll for alerts must survive that.
+                throw error instanceof ApiError
+                    ? error
+                    : new ApiError(null, undefined, error)
             }
         }
     }

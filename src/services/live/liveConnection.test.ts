@@ -194,3 +194,20 @@ test('what a desk holds is stale after a silence until a poll answers, but not a
     await advanceTime(0)
     expect(live.store.getState().stale).toBe(false)
 })
+
+test('polling goes on after a listener throws in the middle of a request', async () => {
+    const { server, connectivity, alarm, snapshot, closeSocket } =
+        await startLive('operator')
+    snapshot()
+    await advanceTime(SECOND)
+    const unsubscribe = connectivity.subscribe(() => {
+        unsubscribe()
+        throw new TypeError('A bug in a listener')
+    })
+    server.on(alertsApi.current, { alerts: [sampleAlert()] })
+
+    closeSocket(1006)
+    await advanceTime(5 * SECOND)
+
+    expect(alarm.ring).toHaveBeenCalled()
+})
