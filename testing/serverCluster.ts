@@ -26,7 +26,7 @@ export interface ClusterServerOptions extends Partial<
 }
 
 /** With one server's `url` added, it is a `RunningServer`. */
-export interface Cluster extends Omit<RunningServer, 'url'> {
+export interface ServerCluster extends Omit<RunningServer, 'url'> {
     readonly databaseUrl: string
     readonly mailbox: Mailbox
     readonly start: (options?: ClusterServerOptions) => Promise<ServerProcess>
@@ -42,7 +42,7 @@ export interface Cluster extends Omit<RunningServer, 'url'> {
 export async function openCluster({
     startAt,
     ticking,
-}: Pick<ProcessOptions, 'startAt' | 'ticking'>): Promise<Cluster> {
+}: Pick<ProcessOptions, 'startAt' | 'ticking'>): Promise<ServerCluster> {
     const [scratch, mailbox] = await Promise.all([
         copyTemplate(),
         openMailbox(),

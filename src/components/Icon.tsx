@@ -16,7 +16,7 @@ interface IconProps {
 
 export function Icon({ name, size = 20, color, label }: IconProps): ReactNode {
     const { muted } = usePalette()
-    const meaning = label
+    const ariaProps = label
         ? ({ role: 'img', 'aria-label': label } as const)
         : { 'aria-hidden': true }
     return (
@@ -25,7 +25,7 @@ export function Icon({ name, size = 20, color, label }: IconProps): ReactNode {
             size={size}
             color={color ?? muted}
             style={{ width: size, height: size, lineHeight: size }}
-            {...meaning}
+            {...ariaProps}
         />
     )
 }

@@ -21,7 +21,7 @@ export function getDraftKey(userId: string, subject: string): string {
     return `${DRAFT_KEY_PREFIX}${userId}.${subject}`
 }
 
-/** What was typed on this device and not yet sent, by `draftKey`. */
+/** What was typed on this device and not yet sent, by `getDraftKey`. */
 export interface Drafts {
     readonly store: StoreApi<Partial<Record<string, StoredDraft>>>
     /** With no value, the draft is discarded. */

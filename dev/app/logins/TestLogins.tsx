@@ -12,11 +12,11 @@ import { useServices } from '../../../src/context/ServicesContext'
 import { readTestLogins, type TestLogin } from './devServer'
 
 const ROLES = {
-    patroller: { word: 'guard', icon: 'walk', tone: 'good' },
-    operator: { word: 'operator', icon: 'headset', tone: 'primary' },
-    admin: { word: 'admin', icon: 'shield-account-outline', tone: 'warn' },
+    patroller: { label: 'guard', icon: 'walk', tone: 'good' },
+    operator: { label: 'operator', icon: 'headset', tone: 'primary' },
+    admin: { label: 'admin', icon: 'shield-account-outline', tone: 'warn' },
     none: {
-        word: 'visitor',
+        label: 'visitor',
         icon: 'account-question-outline',
         tone: 'neutral',
     },
@@ -60,7 +60,7 @@ export function TestLogins({
         <View>
             <ErrorNotice text={picking.error?.message} />
             {logins.map((login, index) => {
-                const { word, ...emblem } = ROLES[login.role ?? 'none']
+                const { label, ...iconProps } = ROLES[login.role ?? 'none']
                 return (
                     <Fragment key={login.email}>
                         {login.organisation !==
@@ -76,9 +76,9 @@ export function TestLogins({
                         <View className="flex-row items-center gap-2">
                             <View className="flex-1">
                                 <ListRow
-                                    title={`${login.name}, ${word}`}
+                                    title={`${login.name}, ${label}`}
                                     detail={login.hint}
-                                    leading={<IconDisc {...emblem} />}
+                                    leading={<IconDisc {...iconProps} />}
                                     onPress={() => {
                                         picking.mutate(login)
                                     }}

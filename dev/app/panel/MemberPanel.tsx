@@ -12,7 +12,7 @@ import { PanelFrame } from './PanelFrame'
 import { PhoneSetting } from './PhoneSetting'
 import { usePhone } from './usePhone'
 
-const CLOCK_STEPS_MIN = [1, 5, 15, 60]
+const CLOCK_STEP_MINUTES = [1, 5, 15, 60]
 
 interface MemberPanelProps {
     readonly status?: string
@@ -62,7 +62,7 @@ export function MemberPanel({
             {children}
             <PhoneSetting name="airplane" />
             <ButtonGroup title="Move the server's clock">
-                {CLOCK_STEPS_MIN.map((minutes) => (
+                {CLOCK_STEP_MINUTES.map((minutes) => (
                     <PanelButton
                         key={minutes}
                         label={`+${minutes} min`}

@@ -4,12 +4,15 @@ import { singleLineText } from '../api/fields.ts'
 import { phoneNumber } from './phoneNumber.ts'
 import { organisation } from './schemas.ts'
 
-export const LOST_CONTACT_MIN = { min: 2, max: 60 } as const
+export const LOST_CONTACT_MINUTES = { min: 2, max: 60 } as const
 
 export const organisationSettings = z.object({
     name: singleLineText(1, 80),
     emergencyNumber: phoneNumber,
-    lostContactMin: z.int().min(LOST_CONTACT_MIN.min).max(LOST_CONTACT_MIN.max),
+    lostContactMin: z
+        .int()
+        .min(LOST_CONTACT_MINUTES.min)
+        .max(LOST_CONTACT_MINUTES.max),
 })
 export type OrganisationSettings = z.infer<typeof organisationSettings>
 

@@ -3,7 +3,7 @@ import { distinctIds, id, instant, singleLineText } from '../api/fields.ts'
 import { withProblem } from '../api/problems.ts'
 import { siteClock } from '../time/siteClock.ts'
 
-export const WINDOW_MIN = { min: 15, max: 480 } as const
+export const WINDOW_MINUTES = { min: 15, max: 480 } as const
 export const MAX_PLAN_CHECKPOINTS = 100
 export const MAX_TIMES = 48
 export const MAX_ASSIGNEES = 20
@@ -39,8 +39,8 @@ export const planDraft = z.object({
     name: singleLineText(1, 80),
     checkpointIds: distinctIds(1, MAX_PLAN_CHECKPOINTS),
     recurrence,
-    windowMin: z.int().min(WINDOW_MIN.min).max(WINDOW_MIN.max),
-    maxGapMin: z.int().min(1).max(WINDOW_MIN.max),
+    windowMin: z.int().min(WINDOW_MINUTES.min).max(WINDOW_MINUTES.max),
+    maxGapMin: z.int().min(1).max(WINDOW_MINUTES.max),
     assigneeIds: distinctIds(1, MAX_ASSIGNEES),
 })
 export type PlanDraft = z.infer<typeof planDraft>

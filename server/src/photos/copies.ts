@@ -15,7 +15,7 @@ const MARGIN_PX = 24
 /** The band is drawn for a photo this wide, then scaled to the real one. */
 const BAND_PX = 1280
 
-export interface Stamp {
+export interface PhotoStamp {
     readonly at: number
     readonly timeZone: string
     readonly point: Point | null
@@ -23,7 +23,12 @@ export interface Stamp {
 }
 
 /** Figures and names only, so that it reads the same in every language. */
-export function formatStamp({ at, timeZone, point, name }: Stamp): string[] {
+export function formatStamp({
+    at,
+    timeZone,
+    point,
+    name,
+}: PhotoStamp): string[] {
     const wall = toWallTime(at, getSiteClock(timeZone, at)).toISOString()
     return [
         `${wall.slice(0, 10)} ${wall.slice(11, 19)} · ${timeZone.replaceAll('_', ' ')}`,
@@ -45,7 +50,7 @@ function openImage(bytes: Uint8Array): Sharp {
     return sharp(bytes, { failOn: 'none', autoOrient: true })
 }
 
-async function drawBand(stamp: Stamp): Promise<Buffer> {
+async function drawBand(stamp: PhotoStamp): Promise<Buffer> {
     const { data, info } = await sharp({
         text: {
             text: `<span foreground="white">${formatStamp(stamp).map(escapeMarkup).join('\n')}</span>`,
@@ -73,7 +78,7 @@ async function drawBand(stamp: Stamp): Promise<Buffer> {
 
 export async function createStampedCopy(
     bytes: Uint8Array,
-    stamp: Stamp,
+    stamp: PhotoStamp,
 ): Promise<Buffer> {
     const photo = openImage(bytes)
     const { autoOrient: size } = await photo.metadata()

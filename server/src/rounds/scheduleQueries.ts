@@ -1,4 +1,7 @@
-import { type RoundWindow, WINDOW_MIN } from '@wardline/domain/plans/schemas'
+import {
+    type RoundWindow,
+    WINDOW_MINUTES,
+} from '@wardline/domain/plans/schemas'
 import type { RoundStatus } from '@wardline/domain/rounds/schemas'
 import { MINUTE } from '@wardline/domain/time/units'
 import {
@@ -22,7 +25,7 @@ export interface RoundTemplate {
 
 /** The bound on the start adds nothing, but lets the plan's own index skip its past. */
 function endsAfter(now: Date): RawBuilder<boolean> {
-    const earliestStart = new Date(now.getTime() - WINDOW_MIN.max * MINUTE)
+    const earliestStart = new Date(now.getTime() - WINDOW_MINUTES.max * MINUTE)
     return sql`window_end > ${now} and scheduled_start > ${earliestStart}`
 }
 

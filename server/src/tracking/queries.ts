@@ -1,4 +1,4 @@
-import { LOST_CONTACT_MIN } from '@wardline/domain/accounts/organisationApi'
+import { LOST_CONTACT_MINUTES } from '@wardline/domain/accounts/organisationApi'
 import type { Fix, Position } from '@wardline/domain/geo/position'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
@@ -127,7 +127,7 @@ export function claimSilent(
             .where(
                 'last_contact_at',
                 '<=',
-                new Date(now.getTime() - LOST_CONTACT_MIN.min * MINUTE),
+                new Date(now.getTime() - LOST_CONTACT_MINUTES.min * MINUTE),
             )
             .where(lostAt, '<=', now)
             .where(isNotIn(failed, 'round_id'))

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { AppText } from '../AppText'
-import { type Cluster, groupForView } from './clusters'
+import { type MarkerCluster, groupForView } from './clusters'
 import { MarkerDot } from './MarkerDot'
 import { boxAround, MARKER_SIZES, placeMarkers } from './placement'
 import type { MapMarker, MapScene } from './scene'
@@ -13,7 +13,7 @@ interface MarkerLayerProps {
     readonly view: Viewport
     readonly selectedId?: string | null
     readonly onPressMarker?: (marker: MapMarker) => void
-    readonly onPressCluster: (cluster: Cluster) => void
+    readonly onPressCluster: (cluster: MarkerCluster) => void
 }
 
 export function MarkerLayer({

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type LayoutChangeEvent, View } from 'react-native'
 import { AppText } from '../AppText'
-import { type Cluster, nextMember } from './clusters'
+import { type MarkerCluster, nextMember } from './clusters'
 import { GoogleBaseMap } from './GoogleBaseMap'
 import type { TileState } from './googleTiles'
 import { MapControls } from './MapControls'
@@ -74,7 +74,7 @@ export function SiteMap({
         onPressMap(toPoint(view, at))
     }
 
-    function openCluster(cluster: Cluster): void {
+    function openCluster(cluster: MarkerCluster): void {
         const closer = fitCamera(
             cluster.members.map(({ point }) => point),
             size,

@@ -6,7 +6,7 @@ import { isInside, toPixel, type Viewport } from './viewport'
 const CLUSTER_RADIUS_PX = 36
 const MAX_DOTS_IN_VIEW = 50
 
-export interface Cluster {
+export interface MarkerCluster {
     readonly id: string
     readonly point: Point
     readonly members: readonly MapMarker[]
@@ -14,7 +14,7 @@ export interface Cluster {
 
 export interface Grouping {
     readonly singles: readonly MapMarker[]
-    readonly clusters: readonly Cluster[]
+    readonly clusters: readonly MarkerCluster[]
 }
 
 /** Clusters patrollers whose markers would overlap at this whole zoom level. An emergency is never clustered. */
@@ -42,7 +42,7 @@ export function groupMarkers(
         })),
     )
     const singles = markers.filter((marker) => !isClusterable(marker))
-    const clusters: Cluster[] = []
+    const clusters: MarkerCluster[] = []
     for (const { properties, geometry } of index.getClusters(
         [-180, -90, 180, 90],
         level,
@@ -87,7 +87,7 @@ export function groupForView(
 
 /** Patrollers on one spot cannot be told apart by zooming, so each press on their cluster picks the next. */
 export function nextMember(
-    { members }: Cluster,
+    { members }: MarkerCluster,
     selectedId?: string | null,
 ): MapMarker | undefined {
     const inOrder = [...members].sort((one, other) =>

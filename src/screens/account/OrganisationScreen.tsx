@@ -1,5 +1,5 @@
 import {
-    LOST_CONTACT_MIN,
+    LOST_CONTACT_MINUTES,
     organisationApi,
     organisationSettings,
 } from '@wardline/domain/accounts/organisationApi'
@@ -92,7 +92,7 @@ export function OrganisationScreen(): ReactNode {
                     label={t('account.organisation.lostContact')}
                     hint={t(
                         'account.organisation.lostContactHint',
-                        LOST_CONTACT_MIN,
+                        LOST_CONTACT_MINUTES,
                     )}
                     inputMode="numeric"
                 />

@@ -14,7 +14,7 @@ import {
     formatCaveats,
     buildChart,
     RESULT_TONES,
-    type RowsQuery,
+    type RowsRouteParams,
 } from '../../services/reports/figures'
 import { formatRange } from '../../services/reports/formatRange'
 import { usePalette } from '../../theme/paperThemes'
@@ -24,7 +24,7 @@ import { useReportLocale } from './useReportLocale'
 interface DayChartProps {
     readonly summary: ReportSummary
     readonly range: Range
-    readonly onOpen: (rows: RowsQuery) => void
+    readonly onOpen: (rows: RowsRouteParams) => void
 }
 
 export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {

@@ -19,12 +19,12 @@ import { useApiQuery } from '../../context/useApiQuery'
 import { formatPatrollerNames } from '../../services/reports/columns'
 import {
     getRoundFigures,
-    getRecordSteps,
-} from '../../services/reports/recordSteps'
+    getRecordEntries,
+} from '../../services/reports/recordEntries'
 import { useWide } from '../../theme/useWide'
 import { ExportProgressDialog } from './ExportProgressDialog'
 import { exportRecord } from './recordPdf'
-import { StepRow } from './StepRow'
+import { RecordEntryRow } from './RecordEntryRow'
 import { useExport } from './useExport'
 import { useReportLocale } from './useReportLocale'
 
@@ -32,7 +32,7 @@ function Timeline({ record }: { readonly record: RoundRecord }): ReactNode {
     const reportLocale = useReportLocale()
     const { t, formats } = reportLocale
     const { round } = record
-    const steps = getRecordSteps(record, reportLocale)
+    const entries = getRecordEntries(record, reportLocale)
     return (
         <PageScroll className="py-3">
             <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -49,7 +49,7 @@ function Timeline({ record }: { readonly record: RoundRecord }): ReactNode {
             </View>
             <FigureCard figures={getRoundFigures(round, reportLocale)} />
             <SectionTitle>{t('reports.record.timeline')}</SectionTitle>
-            {steps.length === 0 ? (
+            {entries.length === 0 ? (
                 <StatusMessage
                     icon="clock-outline"
                     title={t('reports.record.notStarted')}
@@ -57,12 +57,12 @@ function Timeline({ record }: { readonly record: RoundRecord }): ReactNode {
                 />
             ) : (
                 <View role="list">
-                    {steps.map((step) => (
-                        <StepRow
-                            key={step.key}
-                            step={step}
+                    {entries.map((entry) => (
+                        <RecordEntryRow
+                            key={entry.key}
+                            entry={entry}
                             clock={round.clock}
-                            isLast={step === steps.at(-1)}
+                            isLast={entry === entries.at(-1)}
                         />
                     ))}
                 </View>

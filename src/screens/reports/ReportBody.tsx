@@ -17,7 +17,7 @@ import {
     getFigures,
     isEmptyReport,
     type ReportFigure,
-    type RowsQuery,
+    type RowsRouteParams,
 } from '../../services/reports/figures'
 import { useWide } from '../../theme/useWide'
 import { DayChart } from './DayChart'
@@ -34,7 +34,7 @@ export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
     const { t } = reportLocale
     const isWide = useWide()
     const { results, events, response } = getFigures(summary, reportLocale)
-    const open = (rows: RowsQuery): void => {
+    const open = (rows: RowsRouteParams): void => {
         router.push({
             pathname: '/report/[table]',
             params: { ...filter, ...rows },

@@ -22,10 +22,10 @@ import {
 } from '../../services/reports/pdfTemplate'
 import {
     getRoundFigures,
-    getRecordSteps,
-} from '../../services/reports/recordSteps'
+    getRecordEntries,
+} from '../../services/reports/recordEntries'
 import { lightPalette } from '../../theme/tokens'
-import { getStepStyle } from './StepRow'
+import { getRecordEntryStyle } from './RecordEntryRow'
 
 const MAP_SIZE = { width: 860, height: 340 }
 // Beyond this many, full-size photos would make a document too large for a phone to print.
@@ -96,9 +96,9 @@ export async function exportRecord(
 ): Promise<void> {
     const { t, formats } = job
     const { round } = record
-    const steps = getRecordSteps(record, job)
+    const entries = getRecordEntries(record, job)
     const photoIds = new Set(
-        steps.flatMap(({ pictures = [] }) =>
+        entries.flatMap(({ pictures = [] }) =>
             pictures.map(({ photoId }) => photoId),
         ),
     )
@@ -129,14 +129,14 @@ export async function exportRecord(
         value: t(`common.roundStatuses.${displayStatus}`),
         tone: ROUND_STATUS_STYLES[displayStatus].tone,
     }
-    const rows = steps.map(
+    const rows = entries.map(
         ({ at, kind, title, details, quote, caution, pictures = [] }) =>
             html`<tbody>
                 <tr>
                     <td class="whole">${formats.exactTime(at, round.clock)}</td>
                     <td style="width: 100%">
                         <b
-                            style="color: ${getToneColor(getStepStyle(kind).tone)}"
+                            style="color: ${getToneColor(getRecordEntryStyle(kind).tone)}"
                             >${title}</b
                         >
                         <p>${details}</p>

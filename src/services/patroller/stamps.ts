@@ -7,13 +7,13 @@ const KEY = 'wardline.latestClockReading'
 // Phones step their clocks by this little when they synchronise them.
 const CLOCK_TOLERANCE = 2 * SECOND
 
-export interface Stamp {
+export interface WriteStamp {
     readonly clientId: string
     readonly capture: Capture
 }
 
 export interface Stamps {
-    readonly next: (clientId?: string) => Stamp
+    readonly next: (clientId?: string) => WriteStamp
     /** Reads the clock, so that setting it back behind this moment is noticed. */
     readonly observe: () => void
     /** For just after a reply: a clock that agrees with the server's is trusted again, whatever it read before. */

@@ -35,13 +35,15 @@ export interface ReportLocale {
     readonly formats: Formats
 }
 
-export type RowsQuery = Partial<RowsFilter> & { readonly table: ReportTable }
+export type RowsRouteParams = Partial<RowsFilter> & {
+    readonly table: ReportTable
+}
 
 export interface ReportFigure {
     readonly label: string
     readonly value: string | number
     readonly tone?: Tone
-    readonly rows: RowsQuery
+    readonly rows: RowsRouteParams
 }
 
 function toPercentFigure(

@@ -5,7 +5,7 @@ import {
 } from '@wardline/domain/reports/range'
 import { DAY } from '@wardline/domain/time/units'
 
-/** Formats a wall clock reading, given as `onWall` makes it. */
+/** Formats a wall-clock time that `parseWallTime` returned. */
 export function formatWallDate(
     reading: number,
     locale: string,

@@ -10,12 +10,15 @@ import {
     type Firm,
     createFirm,
 } from '../../../../dev/server/fixtures/firm.ts'
-import { type Cluster, openCluster } from '../../../../testing/serverCluster.ts'
+import {
+    type ServerCluster,
+    openCluster,
+} from '../../../../testing/serverCluster.ts'
 import type { ServerProcess } from '../../../../testing/serverProcess.ts'
 import { NIGHT } from '../scenario.ts'
 
 interface Pair {
-    readonly cluster: Cluster
+    readonly cluster: ServerCluster
     /** Reaches PostgreSQL directly. A logged error there fails the test. */
     readonly healthy: ServerProcess
     /** Reaches PostgreSQL through `link`, and has short timeouts. */

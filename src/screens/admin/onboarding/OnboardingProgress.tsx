@@ -5,10 +5,10 @@ import { HaloIcon } from '../../../components/HaloIcon'
 import { Logo } from '../../../components/Logo'
 import { AppText } from '../../../components/AppText'
 import { usePalette } from '../../../theme/paperThemes'
-import type { Step } from './OnboardingStep'
+import type { OnboardingStepState } from './OnboardingStep'
 
 interface OnboardingProgressProps {
-    readonly steps: readonly Step[]
+    readonly steps: readonly OnboardingStepState[]
 }
 
 export function OnboardingProgress({

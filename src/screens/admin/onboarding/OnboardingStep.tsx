@@ -6,7 +6,7 @@ import { IconDisc } from '../../../components/IconDisc'
 import { Panel } from '../../../components/Panel'
 import { AppText } from '../../../components/AppText'
 
-export interface Step {
+export interface OnboardingStepState {
     readonly name: 'site' | 'checkpoint' | 'people' | 'plan'
     readonly icon: IconName
     /** What it has produced. Empty until it is done. */
@@ -16,7 +16,7 @@ export interface Step {
 }
 
 interface OnboardingStepProps {
-    readonly step: Step
+    readonly step: OnboardingStepState
     readonly isCurrent: boolean
 }
 

@@ -7,7 +7,7 @@ import type { QueryResult } from '../../../context/queryResult'
 import { useApiQuery } from '../../../context/useApiQuery'
 import { combineQueries } from '../shared/planningQueries'
 import { getActivePatrollers } from '../plans/planMembers'
-import type { Step } from './OnboardingStep'
+import type { OnboardingStepState } from './OnboardingStep'
 
 function navigateTo(address: string): () => void {
     return () => {
@@ -16,7 +16,9 @@ function navigateTo(address: string): () => void {
 }
 
 /** Progress is read from what the organisation has, so it holds across devices and admins. */
-export function useOnboardingSteps(invite: () => void): QueryResult<Step[]> {
+export function useOnboardingSteps(
+    invite: () => void,
+): QueryResult<OnboardingStepState[]> {
     const { t } = useTranslation()
     const query = combineQueries(
         combineQueries(
@@ -30,7 +32,7 @@ export function useOnboardingSteps(invite: () => void): QueryResult<Step[]> {
     const { sites, users, plans } = query.data
     const [first, second] = sites
     const count = sites.reduce((sum, site) => sum + site.checkpointCount, 0)
-    const steps: Step[] = [
+    const steps: OnboardingStepState[] = [
         {
             name: 'site',
             icon: 'office-building-outline',

@@ -10,7 +10,7 @@ import { TimeField } from '../../../components/forms/TimeField'
 import { Notice } from '../../../components/Notice'
 import { useFormats } from '../../../i18n/formats'
 
-const STEPS_MIN = [30, 60, 90, 120, 180, 240, 360, 480]
+const STEP_MINUTES = [30, 60, 90, 120, 180, 240, 360, 480]
 const ENDS = ['fillFrom', 'fillTo'] as const
 
 interface IntervalDialogProps {
@@ -47,7 +47,7 @@ export function IntervalDialog({
         >
             <ChoiceChips
                 label={t('admin.plans.fillEvery')}
-                choices={STEPS_MIN.map((value) => ({
+                choices={STEP_MINUTES.map((value) => ({
                     value,
                     label: span(value * MINUTE),
                 }))}

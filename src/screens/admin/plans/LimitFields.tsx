@@ -1,5 +1,5 @@
 import { planForm } from '@wardline/domain/plans/forms'
-import { WINDOW_MIN } from '@wardline/domain/plans/schemas'
+import { WINDOW_MINUTES } from '@wardline/domain/plans/schemas'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -27,7 +27,7 @@ export function LimitFields({ control }: LimitFieldsProps): ReactNode {
                 control={control}
                 name="windowMin"
                 label={t('admin.plans.window')}
-                hint={t('admin.plans.windowHint', WINDOW_MIN)}
+                hint={t('admin.plans.windowHint', WINDOW_MINUTES)}
                 inputMode="numeric"
             />
             <TextField

@@ -6,7 +6,7 @@ import {
 } from '../../../stores/outboxStore'
 import type { ErrorLog } from '../../errorLog/errorLog'
 import { NotSavedError } from '../../storage'
-import type { Stamp } from '../stamps'
+import type { WriteStamp } from '../stamps'
 import type { OutboxStorage } from './outboxStorage'
 import { ITEM_FORMAT, type OutboxItem, type Write } from './storedItem'
 import { isWaiting, getThreadId } from './writes'
@@ -14,7 +14,7 @@ import { isWaiting, getThreadId } from './writes'
 export const MAX_CHUNK_POINTS = 50
 const MAX_RECENTLY_SENT = 50
 
-export type StampedWrite = Write & Stamp & { readonly at: number }
+export type StampedWrite = Write & WriteStamp & { readonly at: number }
 
 /** One author's unsent work. Each change is on the device before it is in the store. */
 export interface Queue {

@@ -15,7 +15,7 @@ import type { Fact, Picture } from './pdfTemplate'
 
 const LATE_AFTER = 2 * MINUTE
 
-export type StepKind =
+export type RecordEntryKind =
     | { readonly displayStatus: RoundDisplayStatus }
     | { readonly visit: VisitStatus | 'failed' }
     | { readonly category: Category; readonly severity: Severity }
@@ -23,10 +23,10 @@ export type StepKind =
     | { readonly message: true }
 
 /** One entry on a round's timeline, formatted for the screen and the PDF alike. */
-export interface Step {
+export interface RecordEntry {
     readonly key: string
     readonly at: number
-    readonly kind: StepKind
+    readonly kind: RecordEntryKind
     readonly title: string
     readonly details?: string
     /** What someone wrote. */
@@ -44,7 +44,7 @@ function getTiming(
     { id, at, receivedAt, timeUnverified }: Timing & { id: string },
     { clock }: Round,
     { t, formats }: ReportLocale,
-): Pick<Step, 'key' | 'at' | 'caution'> {
+): Pick<RecordEntry, 'key' | 'at' | 'caution'> {
     const late =
         receivedAt - at > LATE_AFTER &&
         t('reports.record.receivedLate', {
@@ -57,10 +57,10 @@ function getTiming(
     }
 }
 
-function getAttemptSteps(
+function getAttemptEntries(
     { round, attempts }: RoundRecord,
     reportLocale: ReportLocale,
-): Step[] {
+): RecordEntry[] {
     const { t, formats } = reportLocale
     return attempts.map(
         ({
@@ -109,10 +109,10 @@ function getAttemptSteps(
     )
 }
 
-function getWrittenSteps(
+function getWrittenEntries(
     { round, messages }: RoundRecord,
     reportLocale: ReportLocale,
-): Step[] {
+): RecordEntry[] {
     const { t } = reportLocale
     return [
         ...round.occurrences.map((occurrence) => ({
@@ -146,7 +146,7 @@ function getWrittenSteps(
     ]
 }
 
-function toAlertStep(alert: Alert, { t, formats }: ReportLocale): Step {
+function toAlertEntry(alert: Alert, { t, formats }: ReportLocale): RecordEntry {
     const { acknowledged, resolved, clock, facts } = alert
     return {
         key: alert.id,
@@ -173,7 +173,7 @@ function toAlertStep(alert: Alert, { t, formats }: ReportLocale): Step {
     }
 }
 
-function toEndStep(round: Round, { t, formats }: ReportLocale): Step {
+function toEndEntry(round: Round, { t, formats }: ReportLocale): RecordEntry {
     const displayStatus = roundDisplayStatus(round)
     const missed = round.visits.filter(({ status }) => status === 'missed')
     return {
@@ -196,12 +196,12 @@ function toEndStep(round: Round, { t, formats }: ReportLocale): Step {
 }
 
 /** In the order in which they were captured. */
-export function getRecordSteps(
+export function getRecordEntries(
     record: RoundRecord,
     reportLocale: ReportLocale,
-): Step[] {
+): RecordEntry[] {
     const { round } = record
-    const start: Step[] =
+    const start: RecordEntry[] =
         round.startedAt === null
             ? []
             : [
@@ -215,10 +215,10 @@ export function getRecordSteps(
               ]
     return [
         ...start,
-        ...getAttemptSteps(record, reportLocale),
-        ...getWrittenSteps(record, reportLocale),
-        ...(hasEnded(round) ? [toEndStep(round, reportLocale)] : []),
-        ...record.alerts.map((alert) => toAlertStep(alert, reportLocale)),
+        ...getAttemptEntries(record, reportLocale),
+        ...getWrittenEntries(record, reportLocale),
+        ...(hasEnded(round) ? [toEndEntry(round, reportLocale)] : []),
+        ...record.alerts.map((alert) => toAlertEntry(alert, reportLocale)),
     ].sort((one, other) => one.at - other.at)
 }
 

@@ -15,16 +15,19 @@ import { StoredPhoto } from '../../components/photos/StoredPhoto'
 import { StatusChip } from '../../components/StatusChip'
 import { AppText } from '../../components/AppText'
 import { useFormats } from '../../i18n/formats'
-import type { Step, StepKind } from '../../services/reports/recordSteps'
+import type {
+    RecordEntry,
+    RecordEntryKind,
+} from '../../services/reports/recordEntries'
 import { usePalette } from '../../theme/paperThemes'
 
-interface StepRowProps {
-    readonly step: Step
+interface RecordEntryRowProps {
+    readonly entry: RecordEntry
     readonly clock: SiteClock
     readonly isLast: boolean
 }
 
-export function getStepStyle(kind: StepKind): StatusStyle {
+export function getRecordEntryStyle(kind: RecordEntryKind): StatusStyle {
     if ('displayStatus' in kind) return ROUND_STATUS_STYLES[kind.displayStatus]
     if ('visit' in kind)
         return kind.visit === 'failed'
@@ -40,17 +43,17 @@ export function getStepStyle(kind: StepKind): StatusStyle {
         : { icon: 'message-text-outline', tone: 'neutral' }
 }
 
-export function StepRow({
-    step: { at, kind, title, details, quote, caution, pictures = [] },
+export function RecordEntryRow({
+    entry: { at, kind, title, details, quote, caution, pictures = [] },
     clock,
     isLast,
-}: StepRowProps): ReactNode {
+}: RecordEntryRowProps): ReactNode {
     const { hairline } = usePalette()
     const { exactTime } = useFormats()
     return (
         <View role="listitem" className="flex-row gap-3">
             <View className="items-center">
-                <IconDisc {...getStepStyle(kind)} />
+                <IconDisc {...getRecordEntryStyle(kind)} />
                 {!isLast && (
                     <View
                         className="my-1 w-px flex-1"
