@@ -23,6 +23,7 @@ import { logFailedAndSlowRequests } from './platform/logging.ts'
 import type { Mailer } from './platform/mailer.ts'
 import { createSweeper, type Sweeper } from './platform/sweeper.ts'
 import { allDeadlines, allRoutes } from './registry.ts'
+import { startUptimeRecorder } from './uptime/operations.ts'
 
 const MAX_JSON_BYTES = 64 * 1024
 // The app's own timeout for uploading a photo on the slowest network.
@@ -78,7 +79,8 @@ export async function buildServer({
         frameworkErrors: handleError,
     })
     const context: Context = { ...deps, db: deps.database.db, log: app.log }
-    const sweeper = createSweeper(context, allDeadlines)
+    const uptime = startUptimeRecorder(context.clock)
+    const sweeper = createSweeper(context, [uptime.deadline, ...allDeadlines])
     const routes: ServedRoute[] = []
 
     app.decorate('context', context)
@@ -102,6 +104,7 @@ export async function buildServer({
         next()
     })
     app.addHook('onClose', sweeper.stop)
+    app.addHook('onClose', uptime.stop)
 
     logFailedAndSlowRequests(app)
     sendSecurityHeaders(app)

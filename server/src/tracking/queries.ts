@@ -6,6 +6,7 @@ import { type Insertable, type Selectable, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
 import { epochMs } from '../db/sql/json.ts'
+import { uptimeSince } from '../db/sql/uptime.ts'
 import type { Tables } from '../db/tables.ts'
 
 type LiveTable = Tables['live_positions']
@@ -110,12 +111,14 @@ export async function markLost(
         .execute()
 }
 
+/** Silence counts only while the service was up. */
 export function claimSilent(
     db: Db,
     now: Date,
     failed: FailedIds,
 ): Promise<(Selectable<LiveTable> & { id: string; lostAt: Date }) | undefined> {
-    const lostAt = sql<Date>`last_contact_at + lost_contact_min * interval '1 minute'`
+    const limit = sql`lost_contact_min * interval '1 minute'`
+    const lostAt = sql<Date>`${now}::timestamptz + ${limit} - ${uptimeSince(sql.ref('last_contact_at'), now)}`
     return (
         db
             .selectFrom('live_positions')
