@@ -26,8 +26,10 @@ async function callForHelp({ firm, open }: Pick<Fixtures, 'firm' | 'open'>) {
 
 async function expectFirst(phone: Page, warning: Locator) {
     await expect(warning).toBeInViewport({ ratio: 1 })
-    const testServer = (await heading(phone, /^Help /).boundingBox())!
-    expect((await warning.boundingBox())!.y).toBeLessThan(testServer.y)
+    await expect(async () => {
+        const stage = (await heading(phone, /^Help /).boundingBox())!
+        expect((await warning.boundingBox())!.y).toBeLessThan(stage.y)
+    }).toPass()
 }
 
 test(

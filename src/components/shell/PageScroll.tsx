@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, type Ref, useState } from 'react'
 import { RefreshControl, ScrollView, View } from 'react-native'
 import { usePalette } from '../../theme/paperThemes'
 
@@ -8,6 +8,7 @@ interface PageScrollProps {
     readonly className?: string
     /** Turns on pull to refresh. */
     readonly onRefresh?: () => Promise<unknown>
+    readonly ref?: Ref<ScrollView>
 }
 
 /** A scrolling column with the gutter around it. */
@@ -15,6 +16,7 @@ export function PageScroll({
     children,
     className = 'pb-gutter',
     onRefresh,
+    ref,
 }: PageScrollProps): ReactNode {
     const { primary, card } = usePalette()
     const [refreshing, setRefreshing] = useState(false)
@@ -34,6 +36,7 @@ export function PageScroll({
     )
     return (
         <ScrollView
+            ref={ref}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow"

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { type ScrollView, View } from 'react-native'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
 import { Notice } from '../../components/Notice'
@@ -34,6 +34,13 @@ export function EmergencyScreen(): ReactNode {
     const warnings = getSosWarnings(state, phone)
     const mistake = isActive && getMistakeStatus(state)
 
+    // A new warning appears at the top, so scroll back to it.
+    const scrollView = useRef<ScrollView>(null)
+    const warningsKey = warnings.join()
+    useEffect(() => {
+        scrollView.current?.scrollTo({ y: 0, animated: false })
+    }, [warningsKey])
+
     const headerEnd = isActive ? (
         <RedButton
             label={t('emergency.sendAgain')}
@@ -63,8 +70,7 @@ export function EmergencyScreen(): ReactNode {
     return (
         <PageSlotsContext value={{ headerEnd }}>
             <Page bare title={t('emergency.title')} footer={footer}>
-                {/* The key scrolls back to the top, where a new warning appears. */}
-                <PageScroll key={warnings.join()}>
+                <PageScroll ref={scrollView}>
                     {warnings.length > 0 && (
                         <View className="gap-2">
                             {warnings.map((warning) => (
