@@ -31,6 +31,12 @@ export type ApiCall = <E extends Endpoint>(
     ...call: CallArguments<E>
 ) => Promise<ReplyOf<E>>
 
+/** For a stored call, whose endpoint is known only at run time. */
+export type UntypedApiCall = (
+    endpoint: Endpoint,
+    parts: CallParts,
+) => Promise<unknown>
+
 export interface Api {
     readonly call: ApiCall
     /** The same, giving up after this many milliseconds. */

@@ -23,6 +23,7 @@ function listUserServices(app: AppServices, session: SessionState): Start[] {
         clearOnExit,
         () => app.queries.persist(user.id),
         () => app.sos.start(user.id),
+        () => app.urgent.start(user.id),
         () => app.outbox.start(user.id),
         () => app.todaysRounds.start(user.id),
         () => app.trackRecorder.start({ id: user.id, name: user.displayName }),

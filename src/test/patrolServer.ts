@@ -2,6 +2,7 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { OK_REPLY } from '@wardline/domain/api/fields'
+import { emergencyMessagesApi } from '@wardline/domain/messages/emergencyApi'
 import { photosApi } from '@wardline/domain/photos/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { evaluateAttempt } from '@wardline/domain/rounds/attempts'
@@ -71,6 +72,20 @@ export async function startPatrolServer(round: Round) {
     })
     server.on(sosApi.locate, ({ body }) => changeAlert({ position: body.fix }))
     server.on(sosApi.mistake, () => changeAlert({ sentByMistake: true }))
+    server.on(emergencyMessagesApi.send, ({ body, at }) => ({
+        id: body.clientId,
+        seq: server.records.length,
+        alertId: state.alert!.id,
+        sender: PEOPLE.patroller,
+        fromDesk: false,
+        body: body.body,
+        photoId: null,
+        at,
+        receivedAt: at,
+        timeUnverified: false,
+        seenAt: null,
+    }))
+    server.on(emergencyMessagesApi.markSeen, () => ({ messages: [] }))
 
     return { ...server, state, changeAlert }
 }

@@ -1,11 +1,20 @@
+import { useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
+import { combineDisposers } from '../../services/dispose'
 import type { PatrollerServices } from '../../services/patroller/patrollerServices'
 import { useServices } from '../ServicesContext'
 
 export function useUnsentWork(): ReturnType<PatrollerServices['unsentWork']> {
-    const { sos, outbox, unsentWork } = useServices()
+    const { sos, urgent, outbox, unsentWork } = useServices()
     return {
         sos: useStore(sos.store, () => unsentWork().sos),
-        items: useStore(outbox.store, () => unsentWork().items),
+        items: useSyncExternalStore(
+            (onChange) =>
+                combineDisposers(
+                    outbox.store.subscribe(onChange),
+                    urgent.store.subscribe(onChange),
+                ),
+            () => unsentWork().items,
+        ),
     }
 }

@@ -31,6 +31,7 @@ type Area =
     | 'service'
     | 'socket'
     | 'sos'
+    | 'urgent'
     | 'token'
     | 'webBuild'
 type Action = 'read' | 'parse' | 'write' | 'remove' | 'send' | 'start' | 'stop'

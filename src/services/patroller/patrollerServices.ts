@@ -17,12 +17,15 @@ import {
     createTrackRecorder,
     type TrackRecorder,
 } from './tracking/trackRecorder'
+import { isUnsentWork } from './urgent/urgentItem'
+import { createUrgentWrites, type UrgentWrites } from './urgent/urgentWrites'
 
 /** What a patroller's phone does, offline too. `lifecycle.ts` starts them for each patroller. */
 export interface PatrollerServices {
     readonly patrol: Patrol
     readonly outbox: Outbox
     readonly sos: Sos
+    readonly urgent: UrgentWrites
     readonly photos: Photos
     readonly locationWatcher: LocationWatcher
     readonly todaysRounds: TodaysRounds
@@ -41,7 +44,11 @@ export function createPatrollerServices(
     const photos = createPhotos(core, locationWatcher.store)
     const deps = { ...core, stamps, locationWatcher, todaysRounds, photos }
     const sos = createSos(deps)
-    const outbox = createOutbox({ ...deps, isSosPending: sos.isPending })
+    const urgent = createUrgentWrites({ ...deps, sos })
+    const outbox = createOutbox({
+        ...deps,
+        mustWait: () => sos.isPending() || urgent.isPending(),
+    })
     const trackRecorder = createTrackRecorder({
         ...deps,
         outbox,
@@ -51,17 +58,19 @@ export function createPatrollerServices(
     return {
         outbox,
         sos,
+        urgent,
         photos,
         locationWatcher,
         todaysRounds,
         trackRecorder,
         patrol: createPatrol(core, outbox, locationWatcher.store),
-        sync: createSync({ ...deps, sos, outbox, trackRecorder }),
+        sync: createSync({ ...deps, sos, urgent, outbox, trackRecorder }),
         unsentWork: () => ({
             sos: findUnsentPress(sos.store.getState()) !== undefined,
-            items: groupItems(
-                outbox.store.getState().items.filter(isOutstanding),
-            ).length,
+            items:
+                groupItems(outbox.store.getState().items.filter(isOutstanding))
+                    .length +
+                urgent.store.getState().items.filter(isUnsentWork).length,
         }),
     }
 }

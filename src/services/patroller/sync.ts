@@ -12,6 +12,7 @@ import type { Stamps } from './stamps'
 import type { TodaysRounds } from './todaysRounds'
 import type { LocationWatcher } from './tracking/locationWatcher'
 import type { TrackRecorder } from './tracking/trackRecorder'
+import { isAheadOfOutbox, type UrgentWrites } from './urgent/urgentWrites'
 
 interface SyncDeps extends Core {
     readonly live: LiveFeed
@@ -22,6 +23,7 @@ interface SyncDeps extends Core {
     readonly stamps: Stamps
     readonly todaysRounds: TodaysRounds
     readonly trackRecorder: TrackRecorder
+    readonly urgent: UrgentWrites
 }
 
 /** Decides when the patroller's services send: after a restore, on reconnecting, in the foreground and in the background. */
@@ -46,6 +48,7 @@ export function createSync(deps: SyncDeps): Sync {
         stamps,
         todaysRounds,
         trackRecorder,
+        urgent,
     } = deps
     const syncReferencePhotos = createReferencePhotoSync(deps, todaysRounds.get)
     let resumed = Promise.resolve()
@@ -57,12 +60,14 @@ export function createSync(deps: SyncDeps): Sync {
 
     function sendEverything(): void {
         void sos.sendNow()
+        void urgent.sendNow()
         void outbox.sendNow()
     }
 
     async function resume(): Promise<void> {
         await Promise.all([
             sos.restored(),
+            urgent.restored(),
             outbox.restored(),
             deps.queries.restored(),
         ])
@@ -74,6 +79,7 @@ export function createSync(deps: SyncDeps): Sync {
     // Android pauses timers in the background, so the task does all that they would have.
     async function runInBackground(): Promise<void> {
         await Promise.all([sos.sendNow(), trackRecorder.update()])
+        await urgent.sendNow()
         const { stall } = outbox.store.getState()
         // Signal may have come back at any moment, so only a server's error makes it wait for the backoff.
         if (!stall?.answered || clock.now() >= stall.retryAt)
@@ -94,6 +100,7 @@ export function createSync(deps: SyncDeps): Sync {
         stamps.observe()
         void trackRecorder.update()
         locationWatcher.renew()
+        void urgent.reread()
         void outbox.reread()
         sendEverything()
     })
@@ -106,7 +113,13 @@ export function createSync(deps: SyncDeps): Sync {
                 syncReferencePhotos,
                 todaysRounds.onRead(syncReferencePhotos),
                 sos.store.subscribe((now, before) => {
-                    if (findUnsentPress(before) && !findUnsentPress(now))
+                    if (findUnsentPress(before) && !findUnsentPress(now)) {
+                        void urgent.sendNow()
+                        void outbox.sendNow()
+                    }
+                }),
+                urgent.store.subscribe((now, before) => {
+                    if (isAheadOfOutbox(before) && !isAheadOfOutbox(now))
                         void outbox.sendNow()
                 }),
             )

@@ -56,12 +56,11 @@ interface OutboxDeps extends Core {
     readonly photos: Photos
     readonly stamps: Stamps
     /** Whether something more urgent has to go first. */
-    readonly isSosPending: () => boolean
+    readonly mustWait: () => boolean
 }
 
 export function createOutbox(deps: OutboxDeps): Outbox {
-    const { devices, clock, errorLog, session, photos, stamps, isSosPending } =
-        deps
+    const { devices, clock, errorLog, session, photos, stamps, mustWait } = deps
     const store = createOutboxStore()
     let active: { queue: Queue; sender: OutboxSender } | null = null
 
@@ -75,7 +74,7 @@ export function createOutbox(deps: OutboxDeps): Outbox {
             active?.queue === queue &&
             getPatrollerId(session.store.getState()) === authorId
         const canSend = (): boolean =>
-            isCurrent() && !session.store.getState().expired && !isSosPending()
+            isCurrent() && !session.store.getState().expired && !mustWait()
         const sender = createOutboxSender({
             queue,
             clock,

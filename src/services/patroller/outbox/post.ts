@@ -1,4 +1,3 @@
-import type { CallParts, Endpoint } from '@wardline/domain/api/endpoint'
 import { readTolerantly } from '@wardline/domain/api/tolerantReader'
 import type { Position } from '@wardline/domain/geo/position'
 import { messagesApi } from '@wardline/domain/messages/api'
@@ -6,18 +5,17 @@ import { roundsApi } from '@wardline/domain/rounds/api'
 import { round, type Round } from '@wardline/domain/rounds/schemas'
 import { hasEnded } from '@wardline/domain/rounds/status'
 import { trackingApi } from '@wardline/domain/tracking/api'
+import type { UntypedApiCall } from '../../api'
 import type { Core } from '../../core'
 import type { OutboxItem } from './storedItem'
 import { ENDPOINTS, getTrackPoints } from './writes'
-
-type AnyCall = (endpoint: Endpoint, parts: CallParts) => Promise<unknown>
 
 /** Sends one item. Every step of a round is answered with the round. */
 export async function post(
     { api }: Pick<Core, 'api'>,
     { kind, params, payload, clientId, capture, at }: OutboxItem,
 ): Promise<Round | null> {
-    const reply = await (api.call as AnyCall)(ENDPOINTS[kind], {
+    const reply = await (api.call as UntypedApiCall)(ENDPOINTS[kind], {
         params,
         body: { ...payload, clientId, capture: { ...capture, reckonedAt: at } },
     })

@@ -11,7 +11,7 @@ import { isSosActive, type SosCall, withAlert } from './sosRecord'
 
 export const SOS_RETRY_INTERVAL = 3 * SECOND
 // Tries overlap, so a slow link gets its time and a dead request costs none. Android allows five at once to a host.
-const REQUEST_TIMEOUT = 3 * SOS_RETRY_INTERVAL
+export const SOS_REQUEST_TIMEOUT = 3 * SOS_RETRY_INTERVAL
 
 /** Returns a function that tries once to send what is unsent, or else the latest fix. It never rejects. */
 export function createSosSender(
@@ -19,7 +19,7 @@ export function createSosSender(
     store: SosStore,
     location: LocationStore,
 ): () => Promise<void> {
-    const call = api.withTimeout(REQUEST_TIMEOUT)
+    const call = api.withTimeout(SOS_REQUEST_TIMEOUT)
     const getSenderId = (): string | null =>
         getPatrollerId(session.store.getState())
     let sentFix: Fix | null = null

@@ -1,0 +1,29 @@
+import type { Endpoint } from '@wardline/domain/api/endpoint'
+import { emergencyMessagesApi } from '@wardline/domain/messages/emergencyApi'
+
+export interface UrgentKindOptions {
+    /** It must store a repeated `clientId` once, since tries overlap. */
+    readonly endpoint: Endpoint
+    /** Writes of one topic are sent in order. No topic waits for another. */
+    readonly topic: string
+    /** For what the patroller typed: if it is refused, it stays until it is discarded. Any other refused write is dropped. */
+    readonly keepRefused?: true
+    /** For what the app sends by itself, which does not count as the patroller's unsent work. */
+    readonly isReceipt?: true
+}
+
+/** Phones store these names with each call's params and body, so a released kind keeps its name and its shape. */
+export const URGENT_KINDS = {
+    emergencyMessage: {
+        endpoint: emergencyMessagesApi.send,
+        topic: 'emergencyMessages',
+        keepRefused: true,
+    },
+    emergencyMessagesSeen: {
+        endpoint: emergencyMessagesApi.markSeen,
+        topic: 'receipts',
+        isReceipt: true,
+    },
+} as const satisfies Record<string, UrgentKindOptions>
+
+export type UrgentKind = keyof typeof URGENT_KINDS
