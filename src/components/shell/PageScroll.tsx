@@ -1,5 +1,10 @@
 import { type ReactNode, type Ref, useState } from 'react'
-import { RefreshControl, ScrollView, View } from 'react-native'
+import {
+    RefreshControl,
+    ScrollView,
+    type ScrollViewInstance,
+    View,
+} from 'react-native'
 import { usePalette } from '../../theme/paperThemes'
 
 interface PageScrollProps {
@@ -8,7 +13,7 @@ interface PageScrollProps {
     readonly className?: string
     /** Turns on pull to refresh. */
     readonly onRefresh?: () => Promise<unknown>
-    readonly ref?: Ref<ScrollView>
+    readonly ref?: Ref<ScrollViewInstance>
 }
 
 /** A scrolling column with the gutter around it. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { type ReactNode, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { type ScrollView, View } from 'react-native'
+import { type ScrollViewInstance, View } from 'react-native'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
 import { Notice } from '../../components/Notice'
@@ -35,7 +35,7 @@ export function EmergencyScreen(): ReactNode {
     const mistake = isActive && getMistakeStatus(state)
 
     // A new warning appears at the top, so scroll back to it.
-    const scrollView = useRef<ScrollView>(null)
+    const scrollView = useRef<ScrollViewInstance>(null)
     const warningsKey = warnings.join()
     useEffect(() => {
         scrollView.current?.scrollTo({ y: 0, animated: false })
