@@ -25,6 +25,7 @@ function listUserServices(app: AppServices, session: SessionState): Start[] {
         () => app.sos.start(user.id),
         () => app.urgent.start(user.id),
         () => app.outbox.start(user.id),
+        app.prompts.start,
         () => app.todaysRounds.start(user.id),
         () => app.trackRecorder.start({ id: user.id, name: user.displayName }),
         app.sync.start,

@@ -1,5 +1,6 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { MAX_SNAPSHOT_ROUTINE_ALERTS } from '@wardline/domain/live/frames'
+import type { LiveRecord, RecordOf } from '@wardline/domain/live/records'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 /** While it is `reconnecting`, alerts are polled. It is `offline` once a poll has failed too. */
@@ -9,6 +10,7 @@ export type ConnectionStatus = 'live' | 'reconnecting' | 'offline'
 type Outage = 'brief' | 'sounding' | 'silenced'
 
 export type AlertsById = Readonly<Record<string, Alert>>
+export type RecordsById = Readonly<Record<string, LiveRecord>>
 
 export interface LiveState {
     readonly connectionStatus: ConnectionStatus
@@ -19,6 +21,8 @@ export interface LiveState {
     readonly outage: Outage | null
     /** Every unresolved alert, and those lately seen resolved. A patroller has only their own emergencies. */
     readonly alerts: AlertsById
+    /** Every live record that has not ended, and those lately seen to end. */
+    readonly records: RecordsById
     readonly soundBlocked: boolean
 }
 
@@ -31,8 +35,18 @@ export function createLiveStore(): LiveStore {
         stale: false,
         outage: null,
         alerts: {},
+        records: {},
         soundBlocked: false,
     }))
+}
+
+export function getRecords<Kind extends LiveRecord['kind']>(
+    records: RecordsById,
+    kind: Kind,
+): RecordOf<Kind>[] {
+    return Object.values(records).filter(
+        (record): record is RecordOf<Kind> => record.kind === kind,
+    )
 }
 
 export function isEmergency({ facts }: Alert): boolean {

@@ -57,6 +57,7 @@ export function createTestDevices(
     return {
         alarm: {
             ring: jest.fn(),
+            vibrate: jest.fn(),
             silence: jest.fn(),
             chime: jest.fn(),
             warn: jest.fn(),

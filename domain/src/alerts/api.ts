@@ -7,6 +7,7 @@ import {
     pageQuery,
     multilineText,
 } from '../api/fields.ts'
+import { snapshot } from '../live/records.ts'
 import { alert, alertDetails, alertStatus, alertType } from './schemas.ts'
 
 export const MAX_ALERTS_AT_ONCE = 100
@@ -35,9 +36,9 @@ export const alertsApi = {
         method: 'GET',
         path: '/api/alerts/current',
         summary:
-            "What the socket's snapshot holds: a desk's unresolved alerts, or a patroller's latest emergency",
+            "What the socket's snapshot holds: a desk's unresolved alerts, or a patroller's latest emergency, and their live records",
         access: 'member',
-        reply: several,
+        reply: snapshot,
     }),
     inbox: endpoint({
         method: 'GET',

@@ -5,6 +5,7 @@ import { errorReply } from '../api/problems.ts'
 import { roundSummary } from '../rounds/schemas.ts'
 import { SECOND } from '../time/units.ts'
 import { livePosition } from '../tracking/schemas.ts'
+import { liveRecord, snapshot } from './records.ts'
 
 export const LIVE_PATH = '/api/live'
 
@@ -25,15 +26,12 @@ export const clientFrame = z.discriminatedUnion('type', [
 export type ClientFrame = z.infer<typeof clientFrame>
 
 export const serverFrame = z.discriminatedUnion('type', [
-    /** Replaces the client's alerts. Events may have been missed before it, so rounds and threads are read again. */
-    z.object({
-        type: z.literal('snapshot'),
-        now: instant,
-        alerts: z.array(alert),
-    }),
+    /** Events may have been missed before it, so rounds and threads are read again. */
+    snapshot.extend({ type: z.literal('snapshot'), now: instant }),
     z.object({ type: z.literal('heartbeat'), now: instant }),
     z.object({ type: z.literal('alert.created'), alert }),
     z.object({ type: z.literal('alert.updated'), alert }),
+    z.object({ type: z.literal('record.updated'), record: liveRecord }),
     z.object({
         type: z.literal('position.updated'),
         positions: z.array(livePosition),

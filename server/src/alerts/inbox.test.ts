@@ -134,8 +134,13 @@ test('thousands of newer routine alerts never crowd an emergency out of the snap
 
     const desk = await openLive(testServer.url, firm.operator.token)
 
-    const { alerts } = await firm.operator.call(alertsApi.current)
+    const { alerts, records } = await firm.operator.call(alertsApi.current)
     expect(alerts).toHaveLength(MAX_SNAPSHOT_ROUTINE_ALERTS + 1)
     expect(alerts).toContainEqual(emergency)
-    expect(desk.frames[0]).toEqual({ type: 'snapshot', now: NIGHT, alerts })
+    expect(desk.frames[0]).toEqual({
+        type: 'snapshot',
+        now: NIGHT,
+        alerts,
+        records,
+    })
 })

@@ -10,7 +10,6 @@ import { DAY } from '@wardline/domain/time/units'
 import { z } from 'zod'
 import type { Db } from '../db/database.ts'
 import type { AlertRow } from '../db/tables/alerts.ts'
-import type { Member } from '../db/tables/users.ts'
 import { parseCursor } from '../platform/cursor.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
 import {
@@ -24,32 +23,21 @@ import { getTrail } from './locationOperations.ts'
 import { toAlert } from './mappers.ts'
 import { selectTimeline } from './timelineQueries.ts'
 
-/** What a snapshot holds: a desk's unresolved alerts, or a patroller's latest emergency. */
-export async function listCurrentAlerts(
+/** The alerts of a desk's snapshot. */
+export async function listUnresolvedAlerts(
     db: Db,
-    member: Member,
+    orgId: string,
 ): Promise<Alert[]> {
-    const rows =
-        member.role === 'patroller'
-            ? await selectLatestEmergencies(db, [member.id])
-            : await selectUnresolved(
-                  db,
-                  member.orgId,
-                  MAX_SNAPSHOT_ROUTINE_ALERTS,
-              )
+    const rows = await selectUnresolved(db, orgId, MAX_SNAPSHOT_ROUTINE_ALERTS)
     return rows.map(toAlert)
 }
 
-/** `listCurrentAlerts` for each of these patrollers, in one query. */
-export async function listCurrentAlertsByPatroller(
+/** The alerts of these patrollers' snapshots: the latest emergency of each. */
+export async function listLatestEmergencies(
     db: Db,
     patrollerIds: readonly string[],
-): Promise<Alert[][]> {
-    const rows = await selectLatestEmergencies(db, [...new Set(patrollerIds)])
-    const byPatroller = Map.groupBy(rows, (row) => row.patroller_id)
-    return patrollerIds.map((patrollerId) =>
-        (byPatroller.get(patrollerId) ?? []).map(toAlert),
-    )
+): Promise<Alert[]> {
+    return (await selectLatestEmergencies(db, patrollerIds)).map(toAlert)
 }
 
 const inboxCursor = z.tuple([id]).transform(([alertId]) => alertId)

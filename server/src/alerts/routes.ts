@@ -8,12 +8,7 @@ import {
     resolveAlert,
     resolveAlerts,
 } from './deskOperations.ts'
-import {
-    countAlerts,
-    getAlertDetails,
-    listCurrentAlerts,
-    listInbox,
-} from './inboxOperations.ts'
+import { countAlerts, getAlertDetails, listInbox } from './inboxOperations.ts'
 import { confirmShown } from './showingOperations.ts'
 import { sosRoutes } from './sosRoutes.ts'
 
@@ -23,9 +18,6 @@ export function alertRoutes(app: FastifyInstance): void {
 
     sosRoutes(app)
 
-    serve(app, alertsApi.current, async ({ caller }) => ({
-        alerts: await listCurrentAlerts(db, caller),
-    }))
     serve(app, alertsApi.inbox, ({ caller, query }) =>
         listInbox(db, caller.orgId, query),
     )

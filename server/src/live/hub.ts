@@ -1,25 +1,19 @@
-import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { ServerFrame } from '@wardline/domain/live/frames'
 import type { TokenLookup } from '../access/roles.ts'
-import {
-    listCurrentAlerts,
-    listCurrentAlertsByPatroller,
-} from '../alerts/inboxOperations.ts'
 import { toAlert } from '../alerts/mappers.ts'
 import type { StoredAlert } from '../db/tables/alerts.ts'
 import type { ConnectionTimings } from '../platform/connectionTimings.ts'
 import type { Context } from '../platform/context.ts'
 import type { Audience, LiveEvent } from '../platform/events.ts'
-import { groupCalls } from '../platform/groupCalls.ts'
 import { HttpError } from '../platform/httpError.ts'
 import { createPresenceRecorder } from '../presence/operations.ts'
 import { createGroupedTokenLookup, hashToken } from '../tokens/operations.ts'
 import { type ClientSocket, encodeFrame } from './clientSocket.ts'
 import type { ListenHandlers } from './listener.ts'
+import { MAX_CONCURRENT_SNAPSHOTS, type SnapshotReader } from './snapshots.ts'
 import { isDesk, type Subscriber, SubscriberIndex } from './subscriberIndex.ts'
 
 export const MAX_SOCKETS_PER_USER = 20
-const MAX_CONCURRENT_SNAPSHOTS = 100
 
 /** Forwards events from PostgreSQL to this process's sockets, and sends snapshots to cover any that it missed. */
 export class Hub implements ListenHandlers {
@@ -28,21 +22,21 @@ export class Hub implements ListenHandlers {
     readonly #timings: ConnectionTimings
     // When a process dies, all its phones say hello at once. With a query each, the desks would wait behind them.
     readonly #findIdentity: TokenLookup
-    readonly #listPatrollerAlerts: (id: string) => Promise<Alert[]>
+    readonly #readSnapshot: SnapshotReader
     readonly #index = new SubscriberIndex()
     readonly #subscribers = new Map<ClientSocket, Subscriber>()
     #listening = false
     #listenLostTimer: NodeJS.Timeout | undefined
 
-    constructor(context: Context, timings: ConnectionTimings) {
+    constructor(
+        context: Context,
+        timings: ConnectionTimings,
+        readSnapshot: SnapshotReader,
+    ) {
         this.#context = context
         this.#timings = timings
         this.#findIdentity = createGroupedTokenLookup(context)
-        this.#listPatrollerAlerts = groupCalls({
-            work: (ids: string[]) =>
-                listCurrentAlertsByPatroller(context.db, ids),
-            maxSize: MAX_CONCURRENT_SNAPSHOTS,
-        })
+        this.#readSnapshot = readSnapshot
         this.recordPresence = createPresenceRecorder(context, () =>
             this.#index.listDeskSockets(),
         )
@@ -148,16 +142,14 @@ export class Hub implements ListenHandlers {
     }
 
     #sendSnapshot(subscriber: Subscriber): Promise<void> {
-        const { db, clock } = this.#context
+        const { clock } = this.#context
         const { client, member } = subscriber
         const sending = client.sendSnapshot(async () => {
             // A revocation may have been missed: while LISTEN was down, or just before this socket was in the index.
             await this.#checkToken(subscriber)
             if (isDesk(subscriber)) await this.recordPresence()
-            const alerts = await (isDesk(subscriber)
-                ? listCurrentAlerts(db, member)
-                : this.#listPatrollerAlerts(member.id))
-            return { type: 'snapshot', now: clock.now(), alerts }
+            const snapshot = await this.#readSnapshot(member)
+            return { type: 'snapshot', now: clock.now(), ...snapshot }
         })
         return this.#closeOnError(client, sending)
     }

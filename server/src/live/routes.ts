@@ -1,12 +1,15 @@
 import websocket from '@fastify/websocket'
+import { alertsApi } from '@wardline/domain/alerts/api'
 import { LIVE_PATH } from '@wardline/domain/live/frames'
 import type { FastifyInstance } from 'fastify'
+import { serve } from '../http/serve.ts'
 import { getConnectionTimings } from '../platform/connectionTimings.ts'
 import { getLanguage } from '../platform/i18n.ts'
 import { repeat } from '../platform/repeat.ts'
 import type { ClientSocket } from './clientSocket.ts'
 import { Hub } from './hub.ts'
 import { startListener } from './listener.ts'
+import { createSnapshotReader } from './snapshots.ts'
 import { startSocketSession } from './socketSession.ts'
 
 const MAX_FRAME_BYTES = 1024
@@ -14,7 +17,8 @@ const MAX_FRAME_BYTES = 1024
 export async function liveRoutes(app: FastifyInstance): Promise<void> {
     const { context } = app
     const timings = getConnectionTimings(context.settings)
-    const hub = new Hub(context, timings)
+    const readSnapshot = createSnapshotReader(context)
+    const hub = new Hub(context, timings, readSnapshot)
     const clients = new Set<ClientSocket>()
     const stops: (() => Promise<void>)[] = []
 
@@ -26,6 +30,8 @@ export async function liveRoutes(app: FastifyInstance): Promise<void> {
     function logProtocolError(error: Error): void {
         context.log.info({ err: error }, 'a socket broke the protocol')
     }
+
+    serve(app, alertsApi.current, ({ caller }) => readSnapshot(caller))
 
     await app.register(websocket, {
         options: { maxPayload: MAX_FRAME_BYTES, clientTracking: false },

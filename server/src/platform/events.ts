@@ -1,4 +1,5 @@
 import type { ServerFrame } from '@wardline/domain/live/frames'
+import type { LiveRecord } from '@wardline/domain/live/records'
 import { sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import type { StoredAlert } from '../db/tables/alerts.ts'
@@ -29,6 +30,30 @@ export type LiveEvent =
     | { readonly alert: StoredAlert }
     | FrameEvent
     | { readonly revoked: Revocation }
+
+/** A live record in one patroller's snapshot. */
+export interface UserRecord {
+    readonly userId: string
+    readonly record: LiveRecord
+}
+
+/**
+ * How a concept's live records get into snapshots and polls. It is listed in `live/snapshots.ts`, and publishes each change as
+ * `record.updated`. Both lists must have every record that has not ended.
+ */
+export interface RecordSource {
+    readonly listForDesk: (
+        db: Db,
+        orgId: string,
+        now: number,
+    ) => Promise<LiveRecord[]>
+    /** For up to a hundred patrollers, of any organisations. */
+    readonly listForPatrollers: (
+        db: Db,
+        patrollerIds: readonly string[],
+        now: number,
+    ) => Promise<UserRecord[]>
+}
 
 async function notify(db: Db, event: LiveEvent): Promise<void> {
     await sql`select announce(${JSON.stringify(event)})`.execute(db)

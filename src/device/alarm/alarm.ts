@@ -7,10 +7,12 @@ export interface AlarmNotification {
     readonly titleOnly?: boolean
 }
 
-/** How a desk alerts its operator. */
+/** How the app gets the attention of an operator or a patroller. */
 export interface Alarm {
     /** Sound and vibration, repeating until silenced. Ringing while it rings changes nothing. */
     readonly ring: () => void
+    /** Vibration alone, repeating until silenced. Either of the two replaces the other. */
+    readonly vibrate: () => void
     readonly silence: () => void
     readonly chime: () => void
     /** Falling notes and a buzz, once: something is wrong with the desk itself. */

@@ -30,7 +30,8 @@ export function createBrowserAlarm(): Alarm {
     // Fetched now, because it plays when the server is unreachable.
     const warning = new Audio(Asset.fromModule(warningSound).uri)
     const blocked = createStore(() => false)
-    let vibrationTimer: ReturnType<typeof setInterval> | null = null
+    let vibrationTimer: ReturnType<typeof setInterval> | undefined
+    let isRinging = false
     siren.loop = true
 
     function play(sound: HTMLAudioElement): void {
@@ -47,7 +48,7 @@ export function createBrowserAlarm(): Alarm {
             ({ paused }) => paused,
         )) {
             play(sound)
-            if (sound !== siren || !vibrationTimer) sound.pause()
+            if (sound !== siren || !isRinging) sound.pause()
         }
     }
 
@@ -64,22 +65,37 @@ export function createBrowserAlarm(): Alarm {
     }
     // A headset's pause key must not silence an emergency.
     siren.onpause = () => {
-        if (vibrationTimer) play(siren)
+        if (isRinging) play(siren)
+    }
+
+    function startVibrating(): void {
+        if (vibrationTimer) return
+        vibrationTimer = setInterval(vibrate, VIBRATION.on + VIBRATION.off)
+        vibrate()
+    }
+
+    function stopSiren(): void {
+        if (!isRinging) return
+        isRinging = false
+        siren.pause()
+        siren.currentTime = 0
     }
 
     return {
         ring: () => {
-            if (vibrationTimer) return
-            vibrationTimer = setInterval(vibrate, VIBRATION.on + VIBRATION.off)
+            if (isRinging) return
+            isRinging = true
             play(siren)
-            vibrate()
+            startVibrating()
+        },
+        vibrate: () => {
+            stopSiren()
+            startVibrating()
         },
         silence: () => {
-            if (!vibrationTimer) return
+            stopSiren()
             clearInterval(vibrationTimer)
-            vibrationTimer = null
-            siren.pause()
-            siren.currentTime = 0
+            vibrationTimer = undefined
         },
         chime: () => {
             play(chime)

@@ -64,6 +64,24 @@ test('an alarm that the system stopped starts again by itself, until it is silen
     expect(Vibration.vibrate).toHaveBeenCalledTimes(3)
 })
 
+test('vibration alone makes no sound until the alarm rings', () => {
+    const alarm = createPhoneAlarm()
+    alarm.vibrate()
+    jest.advanceTimersByTime(2500)
+    expect(Vibration.vibrate).toHaveBeenCalledTimes(2)
+    expect(playerCalls).toEqual([])
+
+    alarm.ring()
+    expect(playerCalls).toEqual(['loop alarm'])
+
+    alarm.vibrate()
+    expect(playerCalls.at(-1)).toBe('release alarm')
+    expect(Vibration.cancel).not.toHaveBeenCalled()
+
+    alarm.silence()
+    expect(Vibration.cancel).toHaveBeenCalledTimes(1)
+})
+
 test('silence leaves no player for the system to resume, and the next emergency rings again', () => {
     const alarm = createPhoneAlarm()
     alarm.ring()

@@ -24,12 +24,6 @@ function createPlayer(sound: number): AudioPlayer {
     return createAudioPlayer(sound)
 }
 
-// A call, another app's sound or an unplugged headset stops the player for good, and a locked screen ends the vibration.
-function ensurePlaying(siren: AudioPlayer): void {
-    Vibration.vibrate(PATTERN, true)
-    if (!siren.playing) siren.play()
-}
-
 function playFromStart(player: AudioPlayer): void {
     void player.seekTo(0)
     player.play()
@@ -41,23 +35,38 @@ export function createPhoneAlarm(): Alarm {
     let warning: AudioPlayer | null = null
     let timer: ReturnType<typeof setInterval> | undefined
 
+    // A call, another app's sound or an unplugged headset stops the player for good, and a locked screen ends the vibration.
+    function keepRunning(): void {
+        timer ??= setInterval(keepRunning, RESUME_INTERVAL)
+        Vibration.vibrate(PATTERN, true)
+        if (siren && !siren.playing) siren.play()
+    }
+
+    function stopSiren(): void {
+        // A player that is only paused in the background starts again when the app comes to the front.
+        siren?.pause()
+        siren?.remove()
+        siren?.release()
+        siren = null
+    }
+
     return {
         ring: () => {
             if (siren) return
             siren = createPlayer(alarmSound)
             siren.loop = true
-            timer = setInterval(ensurePlaying, RESUME_INTERVAL, siren)
-            ensurePlaying(siren)
+            keepRunning()
+        },
+        vibrate: () => {
+            stopSiren()
+            if (!timer) keepRunning()
         },
         silence: () => {
-            if (!siren) return
+            if (!timer) return
             clearInterval(timer)
+            timer = undefined
             Vibration.cancel()
-            // A player that is only paused in the background starts again when the app comes to the front.
-            siren.pause()
-            siren.remove()
-            siren.release()
-            siren = null
+            stopSiren()
         },
         chime: () => {
             chime ??= createPlayer(chimeSound)
@@ -66,8 +75,8 @@ export function createPhoneAlarm(): Alarm {
         warn: () => {
             warning ??= createPlayer(warningSound)
             playFromStart(warning)
-            // A single buzz would replace the siren's pattern.
-            if (!siren) Vibration.vibrate(VIBRATION.on)
+            // A single buzz would replace the repeating pattern.
+            if (!timer) Vibration.vibrate(VIBRATION.on)
         },
         watchBlocked: (onChange) => {
             onChange(false)

@@ -2,9 +2,12 @@ import { SECOND } from '@wardline/domain/time/units'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { PressableProps } from 'react-native'
+import { create } from 'zustand'
 import { useServices } from '../../context/ServicesContext'
 
 export const HOLD_SECONDS = 3
+
+export const useIsHoldingSos = create(() => false)
 
 interface HoldHandlers {
     readonly onHeld: () => void
@@ -68,9 +71,11 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
             clearInterval(interval)
             stopWatching()
             setSecondsLeft(null)
+            useIsHoldingSos.setState(false)
         }
         devices.system.haptic('tick')
         setSecondsLeft(left)
+        useIsHoldingSos.setState(true)
     }
 
     return {

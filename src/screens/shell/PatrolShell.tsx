@@ -14,6 +14,7 @@ import { PinnedSos, SosSpacer } from '../emergency/sosPlacements'
 import { useReturnToEmergency } from '../emergency/useReturnToEmergency'
 import { useUnreadCount } from '../messages/useUnreadCount'
 import { PatrolNotices } from '../sync/PatrolNotices'
+import { useOpenPrompt } from './useOpenPrompt'
 
 // A track point is queued every few seconds, so it counts only while the outbox is stalled.
 function countUnsent({ items, stall }: OutboxState): number {
@@ -31,6 +32,7 @@ export function PatrolShell(): ReactNode {
     const unsent = useStore(outbox.store, countUnsent)
     const unread = useUnreadCount()
     useReturnToEmergency()
+    useOpenPrompt()
     // The list reaches 16 hours ahead, so whatever page is open, it is read again before the signal goes.
     useQuery({
         ...queries.getOptions(roundsApi.today),

@@ -5,6 +5,7 @@ import {
     HEARTBEAT_INTERVAL,
     type ServerFrame,
 } from '@wardline/domain/live/frames'
+import type { LiveRecord } from '@wardline/domain/live/records'
 import { SECOND } from '@wardline/domain/time/units'
 import {
     isTruncated,
@@ -16,8 +17,8 @@ import { onReconnect } from '../../stores/connectivityStore'
 import { ignoreApiError } from '../apiError'
 import type { Core } from '../core'
 import { combineDisposers } from '../dispose'
-import { createAlertCache } from './alertCache'
 import { createLiveSocket } from './liveSocket'
+import { createSequence, createVersionedCache } from './versionedCache'
 
 const POLL_INTERVAL = 3 * SECOND
 const POLL_TIMEOUT = 8 * SECOND
@@ -28,11 +29,17 @@ export interface LiveConnectionEvents {
     readonly onPolled: () => void
 }
 
+export type ApplyReply = (
+    alerts: readonly Alert[],
+    records?: readonly LiveRecord[],
+) => void
+
 export interface LiveConnection {
     readonly send: (frame: ClientFrame) => void
     readonly poll: () => Promise<void>
     readonly reconnect: () => void
-    readonly expectReply: () => (alerts: readonly Alert[]) => void
+    readonly expectReply: () => ApplyReply
+    readonly updateRecord: (record: LiveRecord) => void
     readonly close: () => void
 }
 
@@ -43,8 +50,16 @@ export function openLiveConnection(
     token: string,
     events: LiveConnectionEvents,
 ): LiveConnection {
-    const cache = createAlertCache()
-    let connectSeq = cache.nextSeq()
+    const nextSeq = createSequence()
+    const alertCache = createVersionedCache<Alert>(
+        nextSeq,
+        ({ status }) => status === 'resolved',
+    )
+    const recordCache = createVersionedCache<LiveRecord>(
+        nextSeq,
+        ({ endedAt }) => endedAt !== null,
+    )
+    let connectSeq = nextSeq()
     let nextPoll: ReturnType<typeof setTimeout> | undefined
     let polling: Promise<void> | undefined
     let isClosed = false
@@ -61,7 +76,12 @@ export function openLiveConnection(
     }
 
     function updateStore(changes?: Partial<LiveState>): void {
-        if (!isClosed) store.setState({ alerts: cache.alerts(), ...changes })
+        if (!isClosed)
+            store.setState({
+                alerts: alertCache.byId(),
+                records: recordCache.byId(),
+                ...changes,
+            })
     }
 
     function pollLater(): void {
@@ -69,14 +89,15 @@ export function openLiveConnection(
     }
 
     async function pollOnce(): Promise<void> {
-        const requestSeq = cache.nextSeq()
+        const requestSeq = nextSeq()
         const reply = await api
             .withTimeout(POLL_TIMEOUT)(alertsApi.current)
             .catch(ignoreApiError)
         polling = undefined
         if (isClosed) return
         if (reply) {
-            cache.applyPoll(reply.alerts, requestSeq)
+            alertCache.applyPoll(reply.alerts, requestSeq)
+            recordCache.applyPoll(reply.records, requestSeq)
             wasTruncated = isTruncated(reply.alerts)
         }
         if (isLive()) {
@@ -106,7 +127,8 @@ export function openLiveConnection(
         if (frame.type === 'snapshot') {
             clearTimeout(nextPoll)
             clock.sync(frame.now)
-            cache.applySnapshot(frame.alerts, connectSeq)
+            alertCache.applySnapshot(frame.alerts, connectSeq)
+            recordCache.applySnapshot(frame.records, connectSeq)
             wasTruncated = isTruncated(frame.alerts)
             updateStore({
                 connectionStatus: 'live',
@@ -118,11 +140,14 @@ export function openLiveConnection(
             updateStore({ syncedAt: frame.now })
             if (
                 wasTruncated &&
-                !isTruncated(getUnresolvedAlerts(cache.alerts()))
+                !isTruncated(getUnresolvedAlerts(alertCache.byId()))
             )
                 void poll()
         } else if ('alert' in frame) {
-            cache.applyEvent(frame.alert)
+            alertCache.applyEvent(frame.alert)
+            updateStore()
+        } else if ('record' in frame) {
+            recordCache.applyEvent(frame.record)
             updateStore()
         }
         events.onFrame(frame)
@@ -149,7 +174,7 @@ export function openLiveConnection(
             updates.setState({ outdated: true })
         },
         onConnecting: () => {
-            connectSeq = cache.nextSeq()
+            connectSeq = nextSeq()
         },
         onSignedOut: () => {
             session.store.setState({ expired: true })
@@ -181,11 +206,16 @@ export function openLiveConnection(
         send: socket.send,
         reconnect,
         expectReply: () => {
-            const requestSeq = cache.nextSeq()
-            return (alerts) => {
-                cache.applyReply(alerts, requestSeq)
+            const requestSeq = nextSeq()
+            return (alerts, records = []) => {
+                alertCache.applyReply(alerts, requestSeq)
+                recordCache.applyReply(records, requestSeq)
                 updateStore()
             }
+        },
+        updateRecord: (record) => {
+            recordCache.applyReply([record], 0)
+            updateStore()
         },
         close: () => {
             isClosed = true
@@ -197,6 +227,7 @@ export function openLiveConnection(
                 syncedAt: null,
                 stale: false,
                 alerts: {},
+                records: {},
             })
         },
     }

@@ -1,23 +1,29 @@
-import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { ServerFrame } from '@wardline/domain/live/frames'
+import type { LiveRecord } from '@wardline/domain/live/records'
 import type { PushSocket } from '../../device/push/pushGateway'
 import { createLiveStore, type LiveStore } from '../../stores/liveStore'
 import type { Core } from '../core'
 import type { Dispose } from '../dispose'
-import { openLiveConnection, type LiveConnection } from './liveConnection'
+import {
+    type ApplyReply,
+    openLiveConnection,
+    type LiveConnection,
+} from './liveConnection'
 
-/** The one owner of the socket. The store already holds a frame's alerts when its handlers run. */
+/** The one owner of the socket. The store already holds a frame's alerts and records when its handlers run. */
 export interface LiveFeed extends PushSocket {
     readonly store: LiveStore
     readonly start: (token: string) => Dispose
     /** Calls back each time that a poll is answered while the socket is down. */
     readonly onPolled: (handler: () => void) => () => void
-    /** Asks for the current alerts now. It never rejects. */
+    /** Asks for the current alerts and records now. It never rejects. */
     readonly poll: () => Promise<void>
     /** Tries again now, without waiting for the backoff. */
     readonly reconnect: () => void
-    /** Call this before a request, and its result with the alerts in the reply. */
-    readonly expectReply: () => (alerts: readonly Alert[]) => void
+    /** Call this before a request, and its result with the alerts and records in the reply. */
+    readonly expectReply: () => ApplyReply
+    /** Takes a reply of unknown age: it can replace an older copy of the record, but adds none. */
+    readonly updateRecord: (record: LiveRecord) => void
 }
 
 export function createLiveFeed(core: Core): LiveFeed {
@@ -54,5 +60,6 @@ export function createLiveFeed(core: Core): LiveFeed {
         poll: async () => connection?.poll(),
         reconnect: () => connection?.reconnect(),
         expectReply: () => connection?.expectReply() ?? (() => undefined),
+        updateRecord: (record) => connection?.updateRecord(record),
     }
 }

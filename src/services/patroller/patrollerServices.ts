@@ -4,6 +4,7 @@ import { createOutbox, type Outbox } from './outbox/outbox'
 import { groupItems, isOutstanding } from './outbox/writes'
 import { createPatrol, type Patrol } from './patrol'
 import { createPhotos, type Photos } from './photos/photos'
+import { createPrompts, type Prompts } from './prompts'
 import { createSos, type Sos } from './sos/sos'
 import { findUnsentPress } from './sos/sosRecord'
 import { createStamps } from './stamps'
@@ -27,6 +28,7 @@ export interface PatrollerServices {
     readonly sos: Sos
     readonly urgent: UrgentWrites
     readonly photos: Photos
+    readonly prompts: Prompts
     readonly locationWatcher: LocationWatcher
     readonly todaysRounds: TodaysRounds
     readonly trackRecorder: TrackRecorder
@@ -63,6 +65,7 @@ export function createPatrollerServices(
         locationWatcher,
         todaysRounds,
         trackRecorder,
+        prompts: createPrompts({ ...core, sos }),
         patrol: createPatrol(core, outbox, locationWatcher.store),
         sync: createSync({ ...deps, sos, urgent, outbox, trackRecorder }),
         unsentWork: () => ({

@@ -3,7 +3,16 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import * as fc from 'fast-check'
 import { getUnresolvedAlerts } from '../../stores/liveStore'
 import { sampleAlert } from '../../test/samples'
-import { createAlertCache } from './alertCache'
+import { createSequence, createVersionedCache } from './versionedCache'
+
+function createAlertCache() {
+    const nextSeq = createSequence()
+    const cache = createVersionedCache<Alert>(
+        nextSeq,
+        ({ status }) => status === 'resolved',
+    )
+    return { ...cache, nextSeq }
+}
 
 const withStatus = (alert: Alert, status: Alert['status']): Alert => ({
     ...alert,
@@ -86,7 +95,7 @@ test('once the socket has caught up, the desk has exactly the unresolved alerts,
             steps.hearPoll()
             for (const deliver of replies) deliver()
 
-            expect(new Set(getUnresolvedAlerts(cache.alerts()))).toEqual(
+            expect(new Set(getUnresolvedAlerts(cache.byId()))).toEqual(
                 new Set(unresolved()),
             )
         }),
@@ -106,7 +115,7 @@ test('with no socket at all, one fresh poll gives the desk exactly the unresolve
             steps.hearPoll()
             for (const deliver of replies) deliver()
 
-            expect(new Set(getUnresolvedAlerts(cache.alerts()))).toEqual(
+            expect(new Set(getUnresolvedAlerts(cache.byId()))).toEqual(
                 new Set(unresolved()),
             )
         }),
@@ -122,7 +131,7 @@ test('an alert that the desk has seen resolved never comes back, even for a mome
             const revived: Alert[] = []
             for (const [step, pick] of history) {
                 steps[step](pick)
-                for (const alert of Object.values(cache.alerts())) {
+                for (const alert of Object.values(cache.byId())) {
                     if (alert.status === 'resolved') seenResolved.add(alert.id)
                     else if (seenResolved.has(alert.id)) revived.push(alert)
                 }
@@ -140,7 +149,7 @@ test('after the database is restored from a backup, its older copy of an emergen
 
     cache.applySnapshot([backedUp], cache.nextSeq())
 
-    expect(getUnresolvedAlerts(cache.alerts())).toEqual([backedUp])
+    expect(getUnresolvedAlerts(cache.byId())).toEqual([backedUp])
 })
 
 test('a desk that is open for days forgets old resolved alerts, and no unresolved one', () => {
@@ -151,6 +160,6 @@ test('a desk that is open for days forgets old resolved alerts, and no unresolve
     for (let count = 0; count < 2000; count += 1)
         cache.applyEvent(sampleAlert({ status: 'resolved' }))
 
-    expect(Object.keys(cache.alerts())).toHaveLength(501)
-    expect(getUnresolvedAlerts(cache.alerts())).toEqual([waiting])
+    expect(Object.keys(cache.byId())).toHaveLength(501)
+    expect(getUnresolvedAlerts(cache.byId())).toEqual([waiting])
 })
