@@ -90,3 +90,10 @@ test('whatever one item holds, the others are read and all that is given has its
         { seed: 11 },
     )
 })
+
+test('a default is filled in beside a value that is over its limit', () => {
+    const schema = item.extend({ tags: z.array(size).default([]) })
+    const sent = { ...BALL, name: 'Basketball' }
+
+    expect(readTolerantly(schema, sent).data).toEqual({ ...sent, tags: [] })
+})

@@ -90,10 +90,11 @@ function read(
 ): unknown {
     const { data, error } = z.safeParse(schema, sent)
     if (!error) return data
-    if (!hasWrongShape(error)) return sent
     const value = readParts(schema, sent, mayOmit)
+    if (isReadable(value)) return value
+    if (!hasWrongShape(error)) return sent
     const fallback = fallbacks.get(schema)
-    return fallback && !isReadable(value) ? fallback(sent) : value
+    return fallback ? fallback(sent) : UNREADABLE
 }
 
 export interface TolerantResult<Data> {
