@@ -7,12 +7,10 @@ import {
 import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
-import type { RecordSource } from '../platform/events.ts'
 import { groupCalls } from '../platform/groupCalls.ts'
+import { RECORD_SOURCES } from './recordSources.ts'
 
 export const MAX_CONCURRENT_SNAPSHOTS = 100
-
-const RECORD_SOURCES: RecordSource[] = []
 
 export type SnapshotReader = (member: Member) => Promise<Snapshot>
 

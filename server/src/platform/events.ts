@@ -38,7 +38,7 @@ export interface UserRecord {
 }
 
 /**
- * How a concept's live records get into snapshots and polls. It is listed in `live/snapshots.ts`, and publishes each change as
+ * How a concept's live records get into snapshots and polls. It is listed in `live/recordSources.ts`, and publishes each change as
  * `record.updated`. Both lists must have every record that has not ended.
  */
 export interface RecordSource {

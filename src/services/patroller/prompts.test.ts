@@ -14,6 +14,7 @@ test('a welfare check is asked before a request to help, and the alarm stops wit
     const { alarm, prompts } = await startLive('patroller')
 
     prompts.set('help', prompt('help'))
+    expect(prompts.store.getState().prompt.id).toBe('help')
     prompts.set('help', prompt('help'))
     expect(alarm.ring).toHaveBeenCalledTimes(1)
 

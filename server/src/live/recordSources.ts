@@ -1,0 +1,3 @@
+import type { RecordSource } from '../platform/events.ts'
+
+export const RECORD_SOURCES: RecordSource[] = []
