@@ -11,6 +11,7 @@ import type {
     ReplyOf,
 } from '@wardline/domain/api/endpoint'
 import type { Page } from '@wardline/domain/api/fields'
+import { PAGED_KEY } from '../services/persistedQueries'
 import { useServices } from './ServicesContext'
 
 export function useApiQuery<E extends Endpoint>(
@@ -31,7 +32,7 @@ export function usePagedQuery<E extends Endpoint>(
     const { api } = useServices()
     const parts = (call ?? {}) as CallParts
     return useInfiniteQuery({
-        queryKey: [endpoint.path, parts, 'pages'],
+        queryKey: [endpoint.path, parts, PAGED_KEY],
         initialPageParam: undefined as string | undefined,
         queryFn: ({ pageParam }) => {
             const paged = [

@@ -11,21 +11,13 @@ import type {
     Endpoint,
     ReplyOf,
 } from '@wardline/domain/api/endpoint'
-import { messagesApi } from '@wardline/domain/messages/api'
-import { roundsApi } from '@wardline/domain/rounds/api'
 import { DAY } from '@wardline/domain/time/units'
 import type { KeyValueStorage } from '../device/devices'
 import type { Api } from './api'
 import type { Dispose } from './dispose'
 import type { ErrorLog } from './errorLog/errorLog'
+import { parsePersistedQueries, PERSISTED_REPLIES } from './persistedQueries'
 
-/** What a patroller needs when the app opens with no connection. */
-const PERSISTED_PATHS: readonly unknown[] = [
-    roundsApi.today,
-    roundsApi.history,
-    messagesApi.threads,
-    messagesApi.read,
-].map(({ path }) => path)
 const MAX_PERSISTED_AGE = 3 * DAY
 
 export interface QueryOptions<Reply> {
@@ -63,7 +55,7 @@ export function createQueries(
             mutations: { networkMode: 'always' },
         },
     })
-    for (const path of PERSISTED_PATHS)
+    for (const path of PERSISTED_REPLIES.keys())
         client.setQueryDefaults([path], { gcTime: Infinity })
 
     let restoring = Promise.resolve()
@@ -73,6 +65,7 @@ export function createQueries(
             storage,
             key: `wardline.reads.${userId}`,
             throttleTime: 200,
+            deserialize: parsePersistedQueries,
             // The only place where the library reports a failed write. Returning nothing ends its retries.
             retry: ({ error }): undefined => {
                 errorLog.record('queryCache.write', error)
@@ -91,7 +84,7 @@ export function createQueries(
             maxAge: Infinity,
             dehydrateOptions: {
                 shouldDehydrateQuery: ({ queryKey, state }) =>
-                    PERSISTED_PATHS.includes(queryKey[0]) &&
+                    PERSISTED_REPLIES.has(queryKey[0]) &&
                     state.dataUpdatedAt > Date.now() - MAX_PERSISTED_AGE,
             },
         })

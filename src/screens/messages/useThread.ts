@@ -9,6 +9,7 @@ import type {
     Thread,
 } from '@wardline/domain/messages/schemas'
 import { useServices } from '../../context/ServicesContext'
+import { PAGED_KEY } from '../../services/persistedQueries'
 
 export type ThreadPages = UseInfiniteQueryResult<{
     readonly thread: Thread | undefined
@@ -21,7 +22,7 @@ export function useThread(threadId: string): ThreadPages {
     const { api } = useServices()
     const params = { threadId }
     return useInfiniteQuery({
-        queryKey: [messagesApi.read.path, { params }, 'pages'],
+        queryKey: [messagesApi.read.path, { params }, PAGED_KEY],
         initialPageParam: undefined as string | undefined,
         queryFn: ({ pageParam }) =>
             api.call(messagesApi.read, {

@@ -1,5 +1,7 @@
+import { readTolerantly } from '@wardline/domain/api/tolerantReader'
 import { round, type Round } from '@wardline/domain/rounds/schemas'
 import { randomUUID } from 'expo-crypto'
+import { z } from 'zod'
 import type { KeyValueStorage } from '../../../device/devices'
 import type { OutboxState } from '../../../stores/outboxStore'
 import type { ErrorLog } from '../../errorLog/errorLog'
@@ -9,6 +11,12 @@ import { type OutboxItem, storedItem } from './storedItem'
 export const ITEM_KEY_PREFIX = 'wardline.outbox.'
 const ROUND_KEY_PREFIX = 'wardline.round.'
 const OPEN_ID_KEY_PREFIX = 'wardline.opening.'
+
+// An older app may have stored it, without the fields added since.
+const storedRound = z.preprocess(
+    (row) => readTolerantly(round, row).data,
+    round,
+)
 
 /** One author's rows on the device: one for each item, and one for each round they worked on. */
 export interface OutboxStorage {
@@ -43,7 +51,7 @@ export function createOutboxStorage(
             )
             items.sort((one, other) => one.seq - other.seq)
             const rounds = (await readByPrefix(storage, roundKeys)).flatMap(
-                (row) => parseJson(round, row, onInvalid) ?? [],
+                (row) => parseJson(storedRound, row, onInvalid) ?? [],
             )
             return {
                 items,
