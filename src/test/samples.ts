@@ -87,6 +87,7 @@ export function sampleRound(
         nextDueAt: null,
         distanceM: 0,
         syncedLateAt: null,
+        withdrawnAt: null,
         itineraryId: randomUUID(),
         maxGapMin: 10,
         visits,

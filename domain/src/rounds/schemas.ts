@@ -78,6 +78,8 @@ export const roundSummary = z.object({
     distanceM: z.int(),
     /** When evidence arrived that changed the result after the window had ended. */
     syncedLateAt: instant.nullable(),
+    /** When it was taken off the schedule. A Start from a phone that had not heard of that puts it back. */
+    withdrawnAt: instant.nullable(),
 })
 export type RoundSummary = z.infer<typeof roundSummary>
 

@@ -33,6 +33,7 @@ const planned: Round = {
     nextDueAt: null,
     distanceM: 0,
     syncedLateAt: null,
+    withdrawnAt: null,
     itineraryId: 'itinerary',
     maxGapMin: 10,
     occurrences: [],

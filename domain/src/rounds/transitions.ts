@@ -90,6 +90,7 @@ export function applyStart(round: Round, by: Named, at: number): Round {
         status: hasEnded(round) ? 'incomplete' : 'in_progress',
         patroller: { id: by.id, name: by.name },
         startedAt: at,
+        withdrawnAt: null,
     })
 }
 

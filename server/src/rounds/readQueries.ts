@@ -36,7 +36,7 @@ const SUMMARY_COLUMNS = sql`
     ${epochMs('scheduled_start')} as "scheduledStart", ${epochMs('window_end')} as "windowEnd",
     ${epochMs('started_at')} as "startedAt", ${epochMs('ended_at')} as "endedAt",
     ${epochMs('next_due_at')} as "nextDueAt", ${epochMs('synced_late_at')} as "syncedLateAt",
-    ${userJson('patroller_id')} as patroller,
+    ${epochMs('withdrawn_at')} as "withdrawnAt", ${userJson('patroller_id')} as patroller,
     to_jsonb(array(
         select ${userJson('assignee.id')} from unnest(assignee_ids) with ordinality as assignee (id, place) order by place
     )) as assignees,
