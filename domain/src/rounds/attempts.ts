@@ -9,7 +9,7 @@ import {
     toTiming,
 } from '../time/capture.ts'
 import { SECOND } from '../time/units.ts'
-import { evaluateEvidence } from './evidence.ts'
+import { evaluateEvidence, getCurrentFix } from './evidence.ts'
 import type { Attempt, Round, Shortfall } from './schemas.ts'
 import { isBeforeOpening } from './status.ts'
 import { isLocked } from './transitions.ts'
@@ -68,6 +68,7 @@ export function evaluateAttempt(
     if (isBeforeOpening(round, timing.at) || isLocked(round, timing.at))
         shortfalls.push('outside_window')
     const intendedOutcome = kind === 'skip' ? 'skipped' : 'verified'
+    const currentFix = getCurrentFix(fix, capture.at)
 
     return {
         ...timing,
@@ -79,7 +80,7 @@ export function evaluateAttempt(
         methods: kind === 'skip' ? [] : checkpoint.methods,
         tagUid,
         photoId,
-        position: fix && withServerTime(fix, arrival),
+        position: currentFix && withServerTime(currentFix, arrival),
         distanceM: result.distanceM,
         skipReason: kind === 'skip' ? input.reason : null,
     }

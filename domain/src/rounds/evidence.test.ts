@@ -3,8 +3,13 @@ import { expect, test } from 'vitest'
 import { offsetPoint } from '../geo/distance.ts'
 import type { Fix } from '../geo/position.ts'
 import { type Checkpoint, method } from '../sites/schemas.ts'
-import { SECOND } from '../time/units.ts'
-import { evaluateEvidence, evaluatePosition, evaluateTag } from './evidence.ts'
+import { MINUTE, SECOND } from '../time/units.ts'
+import {
+    evaluateEvidence,
+    evaluatePosition,
+    evaluateTag,
+    findRetakeReason,
+} from './evidence.ts'
 
 const NOW = Date.parse('2027-01-14T01:00:00Z')
 const dock: Checkpoint = {
@@ -38,7 +43,6 @@ test.for([
     [0, { accuracyM: null }, 'weak_fix'],
     [0, { mocked: true }, 'mocked_fix'],
     [0, { at: NOW - 30 * SECOND }, null],
-    [0, { at: NOW - 31 * SECOND }, 'stale_fix'],
 ] as const)(
     'radius 30, %i m away with %o: %s',
     ([distanceM, change, shortfall]) => {
@@ -48,6 +52,40 @@ test.for([
                 distanceM,
             },
         )
+    },
+)
+
+test('a fix over 30 s old gives no distance, even where the tag passes', () => {
+    const fix = fixFrom(100, { at: NOW - 31 * SECOND })
+    const evidence = { tagUid: dock.nfcUid, photoId: null, fix }
+
+    expect(evaluateEvidence(dock, evidence, NOW)).toEqual({
+        shortfalls: ['stale_fix'],
+        distanceM: null,
+    })
+    expect(
+        evaluateEvidence({ ...dock, methods: ['nfc'] }, evidence, NOW),
+    ).toEqual({ shortfalls: [], distanceM: null })
+})
+
+test.for([
+    [['nfc', 'geo'], fixFrom(1100), 0, 'too_far'],
+    [['nfc', 'geo'], fixFrom(1100, { accuracyM: 900 }), 0, null],
+    [['nfc', 'geo'], fixFrom(1100, { at: NOW - 6 * MINUTE }), 0, null],
+    [['nfc', 'geo'], null, 3 * MINUTE, null],
+    [['nfc', 'geo'], fixFrom(5), 3 * MINUTE + SECOND, 'too_old'],
+    [['nfc', 'photo'], fixFrom(1100), 0, null],
+    [['nfc', 'photo'], null, 5 * MINUTE, 'too_old'],
+] as const)(
+    'evidence for %j, collected with %j and confirmed %i ms later: %s',
+    ([methods, fix, wait, reason]) => {
+        expect(
+            findRetakeReason(
+                { ...dock, methods: [...methods] },
+                { at: NOW, fix },
+                NOW + wait,
+            ),
+        ).toBe(reason)
     },
 )
 

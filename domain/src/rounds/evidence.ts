@@ -2,11 +2,12 @@ import { metresBetween } from '../geo/distance.ts'
 import type { Fix } from '../geo/position.ts'
 import type { Checkpoint, Method } from '../sites/schemas.ts'
 import { normaliseUid } from '../sites/tagUid.ts'
-import { SECOND } from '../time/units.ts'
+import { MINUTE, SECOND } from '../time/units.ts'
 import type { Shortfall } from './schemas.ts'
 
 export const MAX_ACCURACY_M = 50
 export const MAX_FIX_AGE = 30 * SECOND
+export const MAX_EVIDENCE_AGE = 3 * MINUTE
 const ACCURACY_ALLOWANCE_M = 25
 
 export interface Evidence {
@@ -17,6 +18,7 @@ export interface Evidence {
 
 export interface PositionResult {
     readonly shortfall: Shortfall | null
+    /** Null unless the fix is current. */
     readonly distanceM: number | null
 }
 
@@ -28,14 +30,17 @@ export interface EvidenceResult {
 
 type Geofence = Pick<Checkpoint, 'lat' | 'lng' | 'radiusM'>
 
+/** Null for a stale fix: screens and records show a position with no age, so it would say where the patroller no longer is. */
+export function getCurrentFix(fix: Fix | null, at: number): Fix | null {
+    return fix && Math.abs(at - fix.at) <= MAX_FIX_AGE ? fix : null
+}
+
 function findFixShortfall(
     fix: Fix,
     distanceM: number,
     radiusM: number,
-    at: number,
 ): Shortfall | null {
     if (fix.mocked) return 'mocked_fix'
-    if (Math.abs(at - fix.at) > MAX_FIX_AGE) return 'stale_fix'
     if (fix.accuracyM === null || fix.accuracyM > MAX_ACCURACY_M)
         return 'weak_fix'
     return distanceM <= radiusM + Math.min(fix.accuracyM, ACCURACY_ALLOWANCE_M)
@@ -50,12 +55,36 @@ export function evaluatePosition(
     at: number,
 ): PositionResult {
     if (!fix) return { shortfall: 'no_fix', distanceM: null }
+    if (!getCurrentFix(fix, at))
+        return { shortfall: 'stale_fix', distanceM: null }
     // Centimetres, so that the phone's and the server's trigonometry agree on the boundary.
     const distanceM = Math.round(metresBetween(geofence, fix) * 100) / 100
     return {
-        shortfall: findFixShortfall(fix, distanceM, geofence.radiusM, at),
+        shortfall: findFixShortfall(fix, distanceM, geofence.radiusM),
         distanceM,
     }
+}
+
+/** When and where a tag was read or a photo was taken, by the phone's clock. */
+export interface Collected {
+    readonly at: number
+    readonly fix: Fix | null
+}
+
+export type RetakeReason = 'too_far' | 'too_old'
+
+/** Why a tag or a photo cannot be confirmed now. Only a checkpoint that requires a position is known to be where its pin is. */
+export function findRetakeReason(
+    checkpoint: Checkpoint,
+    { at, fix }: Collected,
+    now: number,
+): RetakeReason | null {
+    if (
+        checkpoint.methods.includes('geo') &&
+        evaluatePosition(checkpoint, fix, at).shortfall === 'out_of_range'
+    )
+        return 'too_far'
+    return Math.abs(now - at) > MAX_EVIDENCE_AGE ? 'too_old' : null
 }
 
 export function evaluateTag(

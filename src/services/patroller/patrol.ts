@@ -1,15 +1,11 @@
 import type { Fix } from '@wardline/domain/geo/position'
 import type { OccurrenceDraft } from '@wardline/domain/occurrences/schemas'
-import type { Evidence } from '@wardline/domain/rounds/evidence'
+import { type Evidence, getCurrentFix } from '@wardline/domain/rounds/evidence'
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { MINUTE } from '@wardline/domain/time/units'
 import type { LocationStore } from '../../stores/locationStore'
 import type { Core } from '../core'
 import type { Outbox } from './outbox/outbox'
 import { withQueuedToast } from './outbox/queuedToast'
-
-// A record shows its position with no age, so an older one would say where the patroller no longer was.
-const MAX_POSITION_AGE = 2 * MINUTE
 
 interface AtCheckpoint {
     readonly checkpointId: string
@@ -33,6 +29,7 @@ export interface Patrol {
     readonly reportOccurrence: (
         roundId: string,
         draft: OccurrenceDraft,
+        clientId?: string,
     ) => Saved
     readonly editOccurrence: (
         roundId: string,
@@ -60,12 +57,8 @@ export function createPatrol(
 ): Patrol {
     const add = withQueuedToast(core, outbox)
 
-    function getFreshFix(): { fix: Fix | null } {
-        const { fix } = location.getState()
-        const isFresh =
-            fix !== null &&
-            core.devices.clock.now() - fix.at <= MAX_POSITION_AGE
-        return { fix: isFresh ? fix : null }
+    function readFix(): Fix | null {
+        return getCurrentFix(location.getState().fix, core.devices.clock.now())
     }
 
     return {
@@ -83,22 +76,25 @@ export function createPatrol(
             add({
                 kind: 'skip',
                 params: { roundId },
-                payload: { ...skip, ...getFreshFix() },
+                payload: { ...skip, fix: readFix() },
             }),
         wrongTag: (roundId, read) =>
             add({
                 kind: 'wrongTag',
                 params: { roundId },
-                payload: { ...read, ...getFreshFix() },
+                payload: { ...read, fix: readFix() },
             }),
         submit: (roundId) =>
             add({ kind: 'submit', params: { roundId }, payload: {} }),
-        reportOccurrence: (roundId, draft) =>
-            add({
-                kind: 'reportOccurrence',
-                params: { roundId },
-                payload: { ...draft, ...getFreshFix() },
-            }),
+        reportOccurrence: (roundId, draft, clientId) =>
+            add(
+                {
+                    kind: 'reportOccurrence',
+                    params: { roundId },
+                    payload: { ...draft, fix: readFix() },
+                },
+                clientId,
+            ),
         editOccurrence: (roundId, occurrenceId, payload) =>
             add({
                 kind: 'editOccurrence',

@@ -1,5 +1,5 @@
 import { type PhotoCopy, photosApi } from '@wardline/domain/photos/api'
-import { MAX_FIX_AGE } from '@wardline/domain/rounds/evidence'
+import { getCurrentFix } from '@wardline/domain/rounds/evidence'
 import { DAY } from '@wardline/domain/time/units'
 import { randomUUID } from 'expo-crypto'
 import { z } from 'zod'
@@ -101,8 +101,7 @@ export function createPhotos(
         save: async (jpeg) => {
             const photoId = randomUUID()
             const at = clock.now()
-            const { fix } = location.getState()
-            const position = fix && at - fix.at <= MAX_FIX_AGE ? fix : null
+            const position = getCurrentFix(location.getState().fix, at)
             const metadata: StoredMetadata = {
                 format: 1,
                 at,
