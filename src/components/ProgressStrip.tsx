@@ -1,4 +1,5 @@
 import type { VisitStatus } from '@wardline/domain/rounds/schemas'
+import { countVerified } from '@wardline/domain/rounds/status'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -6,21 +7,14 @@ import { usePalette } from '../theme/paperThemes'
 import { VISIT_STATUS_STYLES } from './statusStyles'
 
 interface ProgressStripProps {
-    readonly progress: readonly VisitStatus[]
-}
-
-/** Checkpoints that the patroller has dealt with: the 3 of "3/8". */
-export function countDone(progress: readonly VisitStatus[]): number {
-    return progress.filter(
-        (status) => status === 'verified' || status === 'skipped',
-    ).length
+    readonly progress: VisitStatus[]
 }
 
 /** One segment for each checkpoint of a round. */
 export function ProgressStrip({ progress }: ProgressStripProps): ReactNode {
     const { t } = useTranslation()
     const palette = usePalette()
-    const [done, total] = [countDone(progress), progress.length]
+    const [done, total] = [countVerified({ progress }), progress.length]
     return (
         <View
             accessible

@@ -1,8 +1,9 @@
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { countVerified } from '@wardline/domain/rounds/status'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Panel } from './Panel'
-import { countDone, ProgressStrip } from './ProgressStrip'
+import { ProgressStrip } from './ProgressStrip'
 import { RoundStatusChip } from './RoundStatusChip'
 import { AppText } from './AppText'
 
@@ -51,7 +52,7 @@ export function RoundCard({
                     {footnote}
                 </AppText>
                 <AppText variant="labelMedium" tone="neutral" tabular>
-                    {countDone(round.progress)}/{round.progress.length}
+                    {countVerified(round)}/{round.progress.length}
                 </AppText>
             </View>
         </Panel>

@@ -26,6 +26,13 @@ export function hasEnded({ status }: Pick<RoundSummary, 'status'>): boolean {
     return status !== 'scheduled' && status !== 'in_progress'
 }
 
+/** The 2 of "2/3", wherever a round is shown. A skip does not count. */
+export function countVerified({
+    progress,
+}: Pick<RoundSummary, 'progress'>): number {
+    return progress.filter((status) => status === 'verified').length
+}
+
 /** The status as people read it: a skip is never hidden inside "completed". */
 export type RoundDisplayStatus = RoundStatus | 'completed_with_skips'
 

@@ -1,7 +1,10 @@
 import type { Point } from '@wardline/domain/geo/position'
 import type { ReportRows, ReportTable } from '@wardline/domain/reports/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { roundDisplayStatus } from '@wardline/domain/rounds/status'
+import {
+    countVerified,
+    roundDisplayStatus,
+} from '@wardline/domain/rounds/status'
 import type { SiteClock } from '@wardline/domain/time/siteClock'
 import type { TFunction } from 'i18next'
 import { formatAlertSentence } from '../../i18n/formatAlert'
@@ -85,8 +88,7 @@ const COLUMNS: {
         },
         {
             heading: t('reports.columns.verified'),
-            cell: (row) =>
-                row.progress.filter((status) => status === 'verified').length,
+            cell: countVerified,
         },
         {
             heading: t('reports.columns.checkpoints'),

@@ -3,6 +3,7 @@ import type { Category, Severity } from '@wardline/domain/occurrences/schemas'
 import type { RoundRecord } from '@wardline/domain/reports/schemas'
 import type { Round, VisitStatus } from '@wardline/domain/rounds/schemas'
 import {
+    countVerified,
     hasEnded,
     type RoundDisplayStatus,
     roundDisplayStatus,
@@ -102,7 +103,7 @@ function getAttemptEntries(
                 ),
                 quote: attempt.skipReason,
                 pictures: photoId
-                    ? [{ photoId, caption: t('patrol.visit.taken') }, ...beside]
+                    ? [...beside, { photoId, caption: t('patrol.visit.taken') }]
                     : [],
             }
         },
@@ -226,7 +227,7 @@ export function getRoundFigures(
     { progress, startedAt, endedAt, distanceM }: Round,
     { t, formats }: ReportLocale,
 ): Fact[] {
-    const verified = progress.filter((status) => status === 'verified').length
+    const verified = countVerified({ progress })
     return [
         {
             label: t('reports.record.verified'),

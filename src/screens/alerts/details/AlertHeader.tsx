@@ -1,6 +1,7 @@
 import { REMIND_AFTER } from '@wardline/domain/alerts/escalation'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
+import { countVerified } from '@wardline/domain/rounds/status'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,7 +13,6 @@ import {
 } from '../../../components/statusStyles'
 import { IconDisc, getInitials } from '../../../components/IconDisc'
 import { Notice } from '../../../components/Notice'
-import { countDone } from '../../../components/ProgressStrip'
 import { AppText } from '../../../components/AppText'
 import { useAcknowledge } from '../../../context/live/useAcknowledge'
 import { useMembership } from '../../../context/useMembership'
@@ -96,7 +96,7 @@ export function AlertHeader({
     const progress =
         round &&
         t('common.progress', {
-            done: countDone(round.progress),
+            done: countVerified(round),
             total: round.progress.length,
         })
     const late = isEmergency(alert) && formatLateArrival(t, alert)

@@ -1,5 +1,6 @@
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round, Visit } from '@wardline/domain/rounds/schemas'
+import { countVerified } from '@wardline/domain/rounds/status'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -7,7 +8,7 @@ import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { FigureCard } from '../../../components/FigureCard'
 import { IconDisc } from '../../../components/IconDisc'
-import { countDone, ProgressStrip } from '../../../components/ProgressStrip'
+import { ProgressStrip } from '../../../components/ProgressStrip'
 import { OccurrenceCard } from '../../../components/rounds/OccurrenceCard'
 import { VisitList } from '../../../components/rounds/VisitList'
 import { VisitDialog } from '../../../components/rounds/VisitDialog'
@@ -84,7 +85,7 @@ function RoundProgress({ round }: RoundProps): ReactNode {
                     },
                     {
                         label: t('desk.round.checkpoints'),
-                        value: `${countDone(progress)}/${progress.length}`,
+                        value: `${countVerified(round)}/${progress.length}`,
                     },
                 ]}
             />
