@@ -1,3 +1,4 @@
+import { type Cause, findCause } from '@wardline/domain/alerts/causes'
 import { isAtCheckpoint } from '@wardline/domain/alerts/place'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { MINUTE } from '@wardline/domain/time/units'
@@ -42,6 +43,30 @@ export function formatAlertTitle(
     }
 }
 
+/** Why an emergency was raised for a patroller, in a few words: "Safety timer ran out". */
+export function formatCause(t: TFunction, { kind, by }: Cause): string {
+    return t(`causes.brief.${kind}`, { operator: by?.name ?? '' })
+}
+
+/** What the patroller has said to take back the latest press. */
+export function formatRetraction(t: TFunction, alert: Alert): string {
+    return findCause(alert) ? t('causes.saidOk') : t('desk.banner.mistake')
+}
+
+/** A sentence for each press that was made for the patroller. Empty where there is none. */
+export function formatCauseSentences(t: TFunction, alert: Alert): string {
+    const name = getPatrollerName(t, alert)
+    return alert.causes
+        .map(({ kind, by, minutes }) =>
+            t(`causes.sentences.${kind}`, {
+                name,
+                operator: by?.name ?? '',
+                minutes: minutes ?? 0,
+            }),
+        )
+        .join(' ')
+}
+
 /** What happened, as a sentence that stays true after the alert is resolved. */
 export function formatAlertSentence(t: TFunction, alert: Alert): string {
     const { facts } = alert
@@ -55,6 +80,7 @@ export function formatAlertSentence(t: TFunction, alert: Alert): string {
         })
     switch (facts.type) {
         case 'emergency':
+            if (findCause(alert, 1)) return formatCauseSentences(t, alert)
             return t('alerts.sentences.emergency', {
                 name,
                 time: toSiteTime(alert.raisedAt),

@@ -117,6 +117,7 @@ export function sampleAlert(changes: Partial<Alert> = {}): Alert {
         reminding: false,
         note: null,
         presses: 1,
+        causes: [],
         sentByMistake: false,
         cutOff: null,
         shownOnDesks: 0,

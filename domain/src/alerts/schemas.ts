@@ -4,6 +4,7 @@ import { withBlanks, withFallback } from '../api/tolerantReader.ts'
 import { position } from '../geo/position.ts'
 import { category, severity } from '../occurrences/schemas.ts'
 import { siteClock } from '../time/siteClock.ts'
+import { cause } from './causes.ts'
 
 export const alertType = z.enum([
     'emergency',
@@ -125,9 +126,12 @@ const alertFields = z.object({
     notifiedAt: instant,
     /** An acknowledged emergency that nobody has touched for ten minutes. */
     reminding: z.boolean(),
-    /** The patroller's latest note on an SOS. */
+    /** The latest note that came with a press. */
     note: z.string().nullable(),
     presses: z.int(),
+    /** The presses that were made for the patroller, oldest first. */
+    causes: z.array(cause).default([]),
+    /** The patroller has taken back the latest press. Where that was made for them, they said "I am OK". */
     sentByMistake: z.boolean(),
     /** Desks that confirmed they are showing the latest press, and are still there. */
     shownOnDesks: z.int(),
@@ -162,6 +166,7 @@ export const alert = withBlanks(alertFields, (sent) => {
         notifiedAt: at,
         reminding: false,
         presses: 1,
+        causes: [],
         sentByMistake: false,
         shownOnDesks: 0,
         noDesk: false,
@@ -173,6 +178,8 @@ export const entryKind = z.enum([
     'raised',
     'received',
     'pressed_again',
+    'raised_for',
+    'said_ok',
     'shown',
     'renotified',
     'mailed',
@@ -196,6 +203,7 @@ export type EntryKind = z.infer<typeof entryKind>
 /**
  * One line of an alert's permanent timeline. `text` is what someone wrote, the round's new display status for `synced_late`,
  * or the addresses for `mail_failed`. `count` is the number of desks so far for `shown`, and of addresses for mail.
+ * For `raised_for` it is the number of the press, by which `findCause` says why.
  */
 export const timelineEntry = z.object({
     seq: z.int(),

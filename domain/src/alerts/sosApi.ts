@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { id, normaliseText } from '../api/fields.ts'
+import { id, multilineText, normaliseText } from '../api/fields.ts'
 import { fix } from '../geo/position.ts'
 import { capture, queuedWrite } from '../time/capture.ts'
 import { alert } from './schemas.ts'
@@ -24,6 +24,15 @@ export const sosPress = z.object({
         .catch(null),
 })
 export type SosPress = z.infer<typeof sosPress>
+
+export const raiseRequest = z.object({
+    clientId: id,
+    patrollerId: id,
+    /** The round that the operator is looking at. A round in progress comes before it. */
+    roundId: id.nullable().default(null),
+    note: multilineText(1, MAX_SOS_NOTE_LENGTH),
+})
+export type RaiseRequest = z.infer<typeof raiseRequest>
 
 // Follow-ups name a press by its `clientId`, which the phone knows before any reply has come.
 const params = z.object({ pressId: id })
@@ -50,5 +59,13 @@ export const sosApi = {
         summary: 'Tell the desk that a press was a mistake',
         params,
         body: queuedWrite,
+    }),
+    raise: endpoint({
+        ...call,
+        access: 'desk',
+        path: '/api/emergencies',
+        summary:
+            'Raise an emergency for a patroller. Where they have one already, the note is added to it',
+        body: raiseRequest,
     }),
 }

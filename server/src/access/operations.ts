@@ -6,6 +6,7 @@ import type { Member } from '../db/tables/users.ts'
 import { orNotFound } from '../platform/httpError.ts'
 import {
     selectAccessibleRound,
+    selectRoundInProgress,
     selectThreadByPress,
     selectThreadWithMessage,
 } from './queries.ts'
@@ -28,6 +29,14 @@ export async function findAccessibleRound(
     return roundId === null
         ? undefined
         : selectAccessibleRound(db, member, roundId, { lock })
+}
+
+/** The latest that this patroller started, should there be several. */
+export function findRoundInProgress(
+    db: Db,
+    patrollerId: string,
+): Promise<RoundRow | undefined> {
+    return selectRoundInProgress(db, patrollerId)
 }
 
 /** False for a patroller who was taken off the round. They can still write to it, but read only their own records. */

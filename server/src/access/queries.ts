@@ -1,3 +1,4 @@
+import { sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { isMessageVisible, isRoundAccessible } from '../db/sql/access.ts'
 import type { ThreadRef } from '../db/tables/messages.ts'
@@ -21,6 +22,19 @@ export function selectAccessibleRound(
             query.where(isRoundAccessible(member.id)),
         )
         .$if(lock, (query) => query.forNoKeyUpdate())
+        .executeTakeFirst()
+}
+
+export function selectRoundInProgress(
+    db: Db,
+    patrollerId: string,
+): Promise<RoundRow | undefined> {
+    return db
+        .selectFrom('rounds')
+        .selectAll()
+        .where('patroller_id', '=', patrollerId)
+        .where('status', '=', sql.lit('in_progress'))
+        .orderBy('started_at', 'desc')
         .executeTakeFirst()
 }
 

@@ -1,4 +1,5 @@
 import type { User } from '@wardline/domain/accounts/schemas'
+import { countOwnPresses, findCause } from '@wardline/domain/alerts/causes'
 import { isAtCheckpoint } from '@wardline/domain/alerts/place'
 import type {
     Alert,
@@ -57,21 +58,33 @@ function formatPressDetails(
     language: Language,
 ): Lines {
     const t = getTranslator(language)
-    const { presses, raisedAt, receivedAt, waitingSince } = alert
+    const { raisedAt, receivedAt, waitingSince } = alert
+    const presses = countOwnPresses(alert)
+    const isOwnPress = !findCause(alert)
     return [
+        ...alert.causes.map(({ kind, by, minutes }) =>
+            t(`alerts.causes.${kind}`, {
+                name: alert.patroller?.name ?? '',
+                operator: by?.name ?? '',
+                minutes: minutes ?? 0,
+            }),
+        ),
         phone && t('alerts.phone', { phone }),
-        t('alerts.pressed', {
-            time: formatSiteTime(raisedAt, alert, language),
-        }),
+        !findCause(alert, 1) &&
+            t('alerts.pressed', {
+                time: formatSiteTime(raisedAt, alert, language),
+            }),
         t('alerts.received', {
             time: formatSiteTime(receivedAt, alert, language),
         }),
-        presses > 1 &&
-            t('alerts.pressedAgain', {
+        alert.presses > 1 &&
+            isOwnPress &&
+            t(presses > 1 ? 'alerts.pressedAgain' : 'alerts.latestPress', {
                 presses,
                 time: formatSiteTime(waitingSince, alert, language),
             }),
-        alert.sentByMistake && t('alerts.byMistake'),
+        alert.sentByMistake &&
+            t(isOwnPress ? 'alerts.byMistake' : 'alerts.saidOk'),
         alert.cutOff && t('alerts.cutOff'),
     ]
 }
@@ -103,16 +116,21 @@ export function buildEmergencyMail(
     const t = getTranslator(language)
     const { alert, deskConnected, publicUrl, siteInstructions } = data
     const name = alert.patroller?.name ?? ''
+    const call = t(
+        countOwnPresses(alert) > 0 ? 'alerts.pressedSos' : 'alerts.raisedFor',
+        { name },
+    )
+    const isOwnNote = alert.causes.every(({ kind }) => kind !== 'operator')
     const unanswered = deskConnected ? 'alerts.unanswered' : 'alerts.noDesk'
     const minutes = Math.floor((data.now - alert.waitingSince) / MINUTE)
     const paragraphs: Lines[] = [
         [
             alert.acknowledged
                 ? t('alerts.unattended', {
-                      name,
+                      call,
                       operator: alert.acknowledged.by.name,
                   })
-                : t(unanswered, { name }),
+                : t(unanswered, { call }),
             !alert.acknowledged &&
                 minutes > 0 &&
                 t('alerts.waiting', { minutes }),
@@ -120,7 +138,10 @@ export function buildEmergencyMail(
         [t('alerts.open'), `${publicUrl}/alert/${alert.id}`],
         formatPressDetails(data, language),
         formatLocation(data, language),
-        formatQuote(t('alerts.note'), alert.note),
+        formatQuote(
+            t(isOwnNote ? 'alerts.note' : 'alerts.anyNote'),
+            alert.note,
+        ),
         formatQuote(t('alerts.instructions'), siteInstructions),
     ]
     return {

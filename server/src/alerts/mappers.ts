@@ -40,6 +40,7 @@ export function toAlert(row: StoredAlert): Alert {
         reminding: row.reminding,
         note: row.note,
         presses: row.presses,
+        causes: row.causes,
         sentByMistake: row.sent_by_mistake,
         shownOnDesks: row.shown_on_desks,
         noDesk: row.no_desk,

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify'
 import { getArrival, getToken, serve, toRouteOptions } from '../http/serve.ts'
 import { getConnectionTimings } from '../platform/connectionTimings.ts'
 import { repeat } from '../platform/repeat.ts'
+import { raiseByOperator } from './raiseOperations.ts'
 import {
     authorisePatroller,
     pressSos,
@@ -62,6 +63,9 @@ export function sosRoutes(app: FastifyInstance): void {
     })
     serve(app, sosApi.locate, ({ caller, params, body, arrival }) =>
         refreshPosition(context, caller, params.pressId, body.fix, arrival),
+    )
+    serve(app, sosApi.raise, ({ caller, body }) =>
+        raiseByOperator(context, caller, body),
     )
     serve(app, sosApi.mistake, ({ caller, params }) =>
         reportMistake(context, caller, params.pressId),

@@ -1,4 +1,5 @@
 import type { NoteRequest } from '@wardline/domain/alerts/api'
+import { countOwnPresses, findCause } from '@wardline/domain/alerts/causes'
 import {
     getNextMailAt,
     MAIL_AFTER,
@@ -60,7 +61,7 @@ export function applyRepeatPress(
         },
         entries: [
             {
-                kind: 'pressed_again',
+                kind: countOwnPresses(alert) > 0 ? 'pressed_again' : 'raised',
                 at: press.at.getTime(),
                 byId: alert.patroller_id,
                 text: press.note,
@@ -74,6 +75,7 @@ export function applyRepeatPress(
 export function applyMistake(
     alert: AlertRow,
     press: PressRow,
+    at?: number,
 ): AlertUpdate | null {
     if (
         alert.status === 'resolved' ||
@@ -81,9 +83,10 @@ export function applyMistake(
         press.number !== alert.presses
     )
         return null
+    const kind = findCause(alert) ? 'said_ok' : 'sent_by_mistake'
     return {
         change: { sent_by_mistake: true },
-        entries: [{ kind: 'sent_by_mistake', byId: alert.patroller_id }],
+        entries: [{ kind, byId: alert.patroller_id, at }],
     }
 }
 

@@ -77,6 +77,16 @@ export async function requirePatrollers(
     }
 }
 
+export async function getActivePatroller(
+    db: Db,
+    { orgId }: Member,
+    id: string,
+): Promise<Member> {
+    await requirePatrollers(db, orgId, [id])
+    const { displayName: name, role } = await selectUser(db, id)
+    return { id, orgId, name, role }
+}
+
 /** The id of the active user with this address. Until the transaction ends, they cannot be deactivated. */
 export function lockUserByEmail(db: Db, email: string): Promise<string | null> {
     return lockActiveUserId(db, email)

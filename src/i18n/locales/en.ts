@@ -4,6 +4,7 @@ import { account } from './en/account'
 import { admin } from './en/admin'
 import { alerts } from './en/alerts'
 import { auth } from './en/auth'
+import { causes } from './en/causes'
 import { common } from './en/common'
 import { cutOff } from './en/cutOff'
 import { desk } from './en/desk'
@@ -26,6 +27,7 @@ export const english = {
     admin,
     alerts,
     auth,
+    causes,
     common,
     cutOff,
     desk,

@@ -4,6 +4,7 @@ import { account } from './es/account'
 import { admin } from './es/admin'
 import { alerts } from './es/alerts'
 import { auth } from './es/auth'
+import { causes } from './es/causes'
 import { common } from './es/common'
 import { cutOff } from './es/cutOff'
 import { desk } from './es/desk'
@@ -26,6 +27,7 @@ export const spanish = {
     admin,
     alerts,
     auth,
+    causes,
     common,
     cutOff,
     desk,

@@ -5,7 +5,10 @@ import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { FormDialog } from '../../components/forms/FormDialog'
 import { useServices } from '../../context/ServicesContext'
-import { getMistakeStatus } from '../../services/patroller/sos/sosProgress'
+import {
+    getMistakeStatus,
+    getShownCause,
+} from '../../services/patroller/sos/sosProgress'
 import {
     getShownAlert,
     findUnsentPress,
@@ -26,6 +29,7 @@ export function EmergencyActions({
     const { t } = useTranslation()
     const { sos } = useServices()
     const [isConfirming, setIsConfirming] = useState(false)
+    const words = getShownCause(state) ? 'causes.ok' : 'emergency'
     const threadId =
         getShownAlert(state)?.threadId ??
         findUnsentPress(state)?.roundId ??
@@ -48,7 +52,7 @@ export function EmergencyActions({
                 <ActionButton
                     grow
                     kind="outline"
-                    label={t('emergency.mistake')}
+                    label={t(`${words}.mistake`)}
                     disabled={
                         state.pressId === null ||
                         getMistakeStatus(state) !== null
@@ -60,7 +64,7 @@ export function EmergencyActions({
             </View>
             {isConfirming && (
                 <FormDialog
-                    title={t('emergency.mistakeTitle')}
+                    title={t(`${words}.mistakeTitle`)}
                     text={t('emergency.mistakeHint')}
                     action={{
                         label: t('emergency.mistakeConfirm'),

@@ -13,6 +13,7 @@ import { useServices } from '../../context/ServicesContext'
 import {
     getMistakeStatus,
     getDialReason,
+    getShownCause,
     getSosStage,
     getSosWarnings,
 } from '../../services/patroller/sos/sosProgress'
@@ -33,6 +34,7 @@ export function EmergencyScreen(): ReactNode {
     const isActive = isSosActive(state)
     const warnings = getSosWarnings(state, phone)
     const mistake = isActive && getMistakeStatus(state)
+    const words = getShownCause(state) ? 'causes.ok' : 'emergency'
 
     // A new warning appears at the top, so scroll back to it.
     const scrollView = useRef<ScrollViewInstance>(null)
@@ -102,8 +104,8 @@ export function EmergencyScreen(): ReactNode {
                             tone="primary"
                             text={t(
                                 mistake === 'told'
-                                    ? 'emergency.mistakeTold'
-                                    : 'emergency.mistakeWaiting',
+                                    ? `${words}.mistakeTold`
+                                    : `${words}.mistakeWaiting`,
                             )}
                         />
                     )}

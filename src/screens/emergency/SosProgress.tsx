@@ -12,6 +12,7 @@ import {
     isUpToDate,
     type PhoneConditions,
     getPositionSharing,
+    getShownCause,
     type SosStage,
 } from '../../services/patroller/sos/sosProgress'
 import type { SosState } from '../../stores/sosStore'
@@ -46,6 +47,7 @@ export function SosProgress({
     const { t } = useTranslation()
     const formats = useFormats()
     const { alert } = state
+    const cause = getShownCause(state)
     const spareHeight =
         useWindowDimensions().height - TEXT_HEIGHT - warnings * WARNING_HEIGHT
     const isAttended =
@@ -70,6 +72,13 @@ export function SosProgress({
                 >
                     {t(`emergency.stages.${stage}`)}
                 </AppText>
+                {cause && (
+                    <AppText variant="titleMedium" centred>
+                        {t(`causes.toPatroller.${cause.kind}`, {
+                            operator: cause.by?.name ?? '',
+                        })}
+                    </AppText>
+                )}
                 {operator ? (
                     <AppText variant="titleMedium" tone="primary" centred>
                         {t('emergency.handledBy', { name: operator.name })}

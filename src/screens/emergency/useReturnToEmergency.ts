@@ -1,12 +1,18 @@
 import { router, usePathname } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
+import { useStore } from 'zustand'
 import { useServices } from '../../context/ServicesContext'
+import { getShownCause } from '../../services/patroller/sos/sosProgress'
 import { isSosActive } from '../../services/patroller/sos/sosRecord'
 
-/** An app that is opened, or signed in to, in the middle of an emergency shows that first. */
+/** An app that is opened, or signed in to, in the middle of an emergency shows that first. So does one whose patroller has one raised for them. */
 export function useReturnToEmergency(): void {
     const { sos } = useServices()
     const pathname = usePathname()
+    const raisedId = useStore(
+        sos.store,
+        (state) => getShownCause(state)?.pressId,
+    )
     const show = useEffectEvent(() => {
         if (
             isSosActive(sos.store.getState()) &&
@@ -20,4 +26,7 @@ export function useReturnToEmergency(): void {
             show()
         })
     }, [sos])
+    useEffect(() => {
+        if (raisedId) show()
+    }, [raisedId])
 }

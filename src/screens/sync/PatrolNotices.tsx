@@ -6,7 +6,10 @@ import { useStore } from 'zustand'
 import { Notice } from '../../components/Notice'
 import { useServices } from '../../context/ServicesContext'
 import { isWaiting, groupItems } from '../../services/patroller/outbox/writes'
-import { getSosStage } from '../../services/patroller/sos/sosProgress'
+import {
+    getShownCause,
+    getSosStage,
+} from '../../services/patroller/sos/sosProgress'
 import { isOnline } from '../../stores/connectivityStore'
 import { hasUpdateNotice } from '../../stores/updateStore'
 import { SessionExpiredNotice } from '../auth/SessionExpiredNotice'
@@ -17,6 +20,7 @@ export function PatrolNotices(): ReactNode {
     const { t } = useTranslation()
     const { sos, outbox, connectivity, session, updates } = useServices()
     const stage = useStore(sos.store, getSosStage)
+    const cause = useStore(sos.store, getShownCause)
     const noDesk = useStore(sos.store, ({ alert }) => alert?.noDesk)
     const online = useStore(connectivity, isOnline)
     const expired = useStore(session.store, (state) => state.expired)
@@ -28,15 +32,18 @@ export function PatrolNotices(): ReactNode {
     if (online && !stage && !expired && !diskFull && !reason && !isOutdated)
         return null
     const isUnwatched = noDesk && online && !expired && stage !== 'unsent'
+    const sosNotice = isUnwatched ? 'noDesk' : stage
 
     return (
         <View className="gap-2 px-gutter pb-3">
-            {stage && (
+            {stage && sosNotice && (
                 <Notice
                     icon={stage === 'resolved' ? 'shield-check' : 'alarm-light'}
                     tone={stage === 'resolved' ? 'good' : 'emergency'}
                     text={t(
-                        `emergency.notice.${isUnwatched ? 'noDesk' : stage}`,
+                        cause && stage !== 'resolved'
+                            ? 'causes.notice'
+                            : `emergency.notice.${sosNotice}`,
                     )}
                     action={{
                         label: t('emergency.notice.view'),

@@ -1,5 +1,6 @@
 import { alertsApi, type NoteRequest } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
+import { type RaiseRequest, sosApi } from '@wardline/domain/alerts/sosApi'
 import { SECOND } from '@wardline/domain/time/units'
 import type { Core } from '../core'
 import type { LiveFeed } from './liveFeed'
@@ -11,6 +12,7 @@ const ACKNOWLEDGE_TIMEOUT = 6 * SECOND
 export interface AlertActions {
     /** Takes the alert as the operator saw it, so that a press which came since is not answered unseen. */
     readonly acknowledge: (seen: Alert) => Promise<Alert>
+    readonly raiseEmergency: (request: RaiseRequest) => Promise<Alert>
     readonly addNote: (alertId: string, written: NoteRequest) => Promise<Alert>
     /** `presses` is how many presses of SOS the operator had seen when they began the note. */
     readonly resolve: (
@@ -56,6 +58,7 @@ export function createAlertActions(
                     body: { presses },
                 }),
             ),
+        raiseEmergency: (body) => send(() => api.call(sosApi.raise, { body })),
         addNote: (alertId, written) =>
             send(() =>
                 api.call(alertsApi.addNote, {

@@ -1,3 +1,4 @@
+import { findCause } from '@wardline/domain/alerts/causes'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { shallow } from 'zustand/vanilla/shallow'
 import type { AlarmNotification } from '../../device/alarm/alarm'
@@ -40,7 +41,8 @@ function formatAlertLine(alert: Alert): string {
     const { t, language } = translator
     const ago = getFormats(language).ago(alert.notifiedAt - alert.raisedAt)
     const since =
-        alert.notifiedAt > alert.receivedAt && t('desk.banner.since', { ago })
+        alert.notifiedAt > alert.receivedAt &&
+        t(findCause(alert, 1) ? 'causes.since' : 'desk.banner.since', { ago })
     return [getPatrollerName(t, alert), formatAlertLocation(t, alert), since]
         .filter(Boolean)
         .join(' · ')

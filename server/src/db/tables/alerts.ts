@@ -1,3 +1,4 @@
+import type { Cause } from '@wardline/domain/alerts/causes'
 import type { Landmark } from '@wardline/domain/alerts/place'
 import type {
     AlertFacts,
@@ -49,6 +50,7 @@ declare module '../tables.ts' {
             notified_at: Date
             note: string | null
             presses: Generated<number>
+            causes: Generated<Cause[]>
             sent_by_mistake: Generated<boolean>
             shown_on_desks: Generated<number>
             no_desk: Generated<boolean>

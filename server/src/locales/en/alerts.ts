@@ -1,16 +1,23 @@
+import { CAUSE_SENTENCES } from '@wardline/domain/locales/causes'
+
 export const alerts = {
     subject: 'EMERGENCY: {{name}} needs help',
     subjectAtSite: 'EMERGENCY: {{name}} needs help at {{site}}',
-    noDesk: '{{name}} pressed SOS, and no operations desk is connected.',
+    pressedSos: '{{name}} pressed SOS',
+    raisedFor: 'An emergency was raised for {{name}}',
+    causes: CAUSE_SENTENCES.en,
+    noDesk: '{{call}}, and no operations desk is connected.',
     unanswered:
-        '{{name}} pressed SOS, and nobody at the operations desk has acknowledged it.',
+        '{{call}}, and nobody at the operations desk has acknowledged it.',
     unattended:
-        '{{name}} pressed SOS. {{operator}} acknowledged it, but it is unresolved and no operations desk is connected.',
+        '{{call}}. {{operator}} acknowledged it, but it is unresolved and no operations desk is connected.',
     waiting: 'It has waited {{minutes}} min for an answer.',
     open: 'Open the emergency and acknowledge it:',
     pressed: 'Pressed: {{time}}',
     received: 'Received: {{time}}',
     pressedAgain: 'Pressed {{presses}} times. Latest received: {{time}}',
+    latestPress: 'SOS was pressed too. Received: {{time}}',
+    saidOk: 'The patroller has since said that they are OK. Check on them.',
     byMistake:
         'The patroller has since marked it as sent by mistake. Check on them.',
     cutOff: 'The phone that sent the SOS is signed out, so it sends no position and gets no messages.',
@@ -22,6 +29,7 @@ export const alerts = {
     atPlace: 'Where: at {{checkpointName}}',
     position: 'Position: {{position}}, as of {{time}}',
     noPosition: 'Position: unknown',
+    anyNote: 'Note:',
     note: 'Note from the patroller:',
     instructions: 'Site instructions:',
 } as const

@@ -1,18 +1,24 @@
+import { CAUSE_SENTENCES } from '@wardline/domain/locales/causes'
 import type { Translated } from '@wardline/domain/locales/languages'
 import type { alerts as english } from '../en/alerts.ts'
 
 export const alerts: Translated<typeof english> = {
     subject: 'EMERGENCIA: {{name}} necesita ayuda',
     subjectAtSite: 'EMERGENCIA: {{name}} necesita ayuda en {{site}}',
-    noDesk: '{{name}} ha pulsado SOS y no hay ninguna central conectada.',
-    unanswered: '{{name}} ha pulsado SOS y nadie lo ha atendido en la central.',
+    pressedSos: '{{name}} ha pulsado SOS',
+    raisedFor: 'Hay un aviso de emergencia para {{name}}',
+    causes: CAUSE_SENTENCES.es,
+    noDesk: '{{call}} y no hay ninguna central conectada.',
+    unanswered: '{{call}} y nadie lo ha atendido en la central.',
     unattended:
-        '{{name}} ha pulsado SOS. {{operator}} lo atendió, pero sigue sin resolver y no hay ninguna central conectada.',
+        '{{call}}. {{operator}} lo atendió, pero sigue sin resolver y no hay ninguna central conectada.',
     waiting: 'Lleva {{minutes}} min sin respuesta.',
     open: 'Abre la emergencia y atiéndela:',
     pressed: 'Pulsado: {{time}}',
     received: 'Recibido: {{time}}',
     pressedAgain: 'Pulsado {{presses}} veces. Último recibido: {{time}}',
+    latestPress: 'También ha pulsado SOS. Recibido: {{time}}',
+    saidOk: 'Después ha dicho que está bien. Comprueba cómo está.',
     byMistake:
         'Después lo ha marcado como enviado por error. Comprueba cómo está.',
     cutOff: 'El teléfono que envió el SOS tiene la sesión cerrada: no envía su posición ni recibe mensajes.',
@@ -24,6 +30,7 @@ export const alerts: Translated<typeof english> = {
     atPlace: 'Dónde: en {{checkpointName}}',
     position: 'Posición: {{position}}, tomada el {{time}}',
     noPosition: 'Posición: desconocida',
+    anyNote: 'Nota:',
     note: 'Nota del vigilante:',
     instructions: 'Instrucciones del recinto:',
 }

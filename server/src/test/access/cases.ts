@@ -4,11 +4,13 @@ import { deskCases } from './deskCases.ts'
 import type { TenantFixture } from './tenantFixture.ts'
 import { patrolCases } from './patrolCases.ts'
 import { planningCases } from './planningCases.ts'
+import { welfareCases } from './welfareCases.ts'
 import { send } from './isolationChecks.ts'
 
 // In this order each permitted call can succeed after those before it.
 export const cases = [
     ...deskCases,
+    ...welfareCases,
     ...patrolCases,
     ...planningCases,
     ...accountCases,

@@ -1,3 +1,4 @@
+import { findCause } from '@wardline/domain/alerts/causes'
 import { REMIND_AFTER } from '@wardline/domain/alerts/escalation'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
@@ -27,6 +28,7 @@ import { isEmergency, isActiveEmergency } from '../../../stores/liveStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { PanelHeading } from '../../../components/desk/PanelHeading'
 import { formatPatrollerAndSite } from '../AlertRow'
+import { CauseNotice } from './CauseNotice'
 
 function OwnerNotice({
     alert: { status, acknowledged, resolved, clock },
@@ -133,6 +135,7 @@ export function AlertHeader({
                         : formatAlertSentence(t, alert)}
                 </AppText>
             </View>
+            <CauseNotice alert={alert} />
             {alert.cutOff && (
                 <Notice
                     icon="logout"
@@ -145,7 +148,12 @@ export function AlertHeader({
                 <Notice
                     icon="undo-variant"
                     tone="warn"
-                    text={t('alerts.details.mistake', { name })}
+                    text={t(
+                        findCause(alert)
+                            ? 'causes.saidOkNotice'
+                            : 'alerts.details.mistake',
+                        { name },
+                    )}
                 />
             )}
             {isActiveEmergency(alert) && alert.reminding && (

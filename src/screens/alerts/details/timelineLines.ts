@@ -1,7 +1,9 @@
+import { findCause } from '@wardline/domain/alerts/causes'
 import type { Alert, TimelineEntry } from '@wardline/domain/alerts/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import type { RoundDisplayStatus } from '@wardline/domain/rounds/status'
 import type { TFunction } from 'i18next'
+import { formatCause } from '../../../i18n/formatAlert'
 import { isEmergency } from '../../../stores/liveStore'
 import type { Tone } from '../../../theme/tokens'
 
@@ -18,6 +20,8 @@ type Kind = TimelineEntry['kind']
 const TONES: Partial<Record<Kind, Tone>> = {
     raised: 'bad',
     pressed_again: 'bad',
+    raised_for: 'bad',
+    said_ok: 'warn',
     renotified: 'warn',
     mailed: 'warn',
     mail_failed: 'bad',
@@ -47,6 +51,12 @@ function formatEntry(
             return isEmergency(alert)
                 ? t('alerts.timeline.pressed')
                 : t('alerts.timeline.raised')
+        case 'raised_for': {
+            const cause = findCause(alert, count ?? 1)
+            return cause ? formatCause(t, cause) : t('alerts.timeline.raised')
+        }
+        case 'said_ok':
+            return t('causes.pressedOk', { name: by?.name ?? '' })
         case 'shown':
         case 'mailed':
         case 'mail_failed':

@@ -7,6 +7,7 @@ import { Touchable } from '../../../components/Touchable'
 import { AppText } from '../../../components/AppText'
 import {
     formatEmergencyHeadline,
+    formatRetraction,
     formatAlertLocation,
 } from '../../../i18n/formatAlert'
 import { usePalette } from '../../../theme/paperThemes'
@@ -52,7 +53,7 @@ export function AcknowledgedEmergencyStrip({
                             numberOfLines={1}
                         >
                             {alert.sentByMistake
-                                ? t('desk.banner.mistake')
+                                ? formatRetraction(t, alert)
                                 : formatAlertLocation(t, alert)}
                         </AppText>
                         {alert.cutOff && (

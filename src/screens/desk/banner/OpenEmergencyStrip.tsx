@@ -1,3 +1,4 @@
+import { countOwnPresses, findCause } from '@wardline/domain/alerts/causes'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,7 +11,9 @@ import { AppText } from '../../../components/AppText'
 import { useAcknowledge } from '../../../context/live/useAcknowledge'
 import { useServices } from '../../../context/ServicesContext'
 import {
+    formatCause,
     formatEmergencyHeadline,
+    formatRetraction,
     formatLateArrival,
     getPatrollerName,
     formatAlertLocation,
@@ -36,10 +39,14 @@ export function OpenEmergencyStrip({
     const isWide = useWide()
     const { id, presses } = alert
     const { acknowledge, busy } = useAcknowledge(alert)
+    const cause = findCause(alert)
+    const ownPresses = countOwnPresses(alert)
     const remarks = [
-        alert.sentByMistake && t('desk.banner.mistake'),
+        cause && formatCause(t, cause),
+        !cause && ownPresses < presses && t('alerts.timeline.pressed'),
+        alert.sentByMistake && formatRetraction(t, alert),
         alert.cutOff && t(`cutOff.${alert.cutOff}.brief`),
-        presses > 1 && t('desk.banner.presses', { count: presses }),
+        ownPresses > 1 && t('desk.banner.presses', { count: ownPresses }),
         formatLateArrival(t, alert),
     ].filter(Boolean)
 

@@ -1,3 +1,4 @@
+import { type Cause, findCause } from '@wardline/domain/alerts/causes'
 import type { Alert, AlertStatus } from '@wardline/domain/alerts/schemas'
 import { HEARTBEAT_TIMEOUT } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
@@ -121,4 +122,10 @@ export function getMistakeStatus(state: SosState): 'waiting' | 'told' | null {
     const last = state.unsent.at(-1)
     if (last) return last.kind === 'mistake' ? 'waiting' : null
     return state.alert?.sentByMistake ? 'told' : null
+}
+
+/** Why the latest press was made for the patroller, unless they have pressed SOS themselves since. */
+export function getShownCause(state: SosState): Cause | undefined {
+    const alert = getShownAlert(state)
+    return alert && !findUnsentPress(state) ? findCause(alert) : undefined
 }

@@ -1,3 +1,4 @@
+import { findCause } from '@wardline/domain/alerts/causes'
 import { alert, type Alert } from '@wardline/domain/alerts/schemas'
 import { z } from 'zod'
 import { storedCapture, storedFix } from '../outbox/storedItem'
@@ -26,7 +27,7 @@ export type SosCall = z.infer<typeof call>
 const sosRecord = z.object({
     /** What the server has not received, oldest first. */
     unsent: z.array(call),
-    /** The latest press made here, by which follow-ups name the emergency. */
+    /** The latest press made here or for this patroller, by which follow-ups name the emergency. */
     pressId: z.string().nullable(),
     /** The server's newest copy. One that cannot be read is fetched again, and must not cost an unsent press. */
     alert: alert.nullable().catch(null),
@@ -64,11 +65,14 @@ export function withAlert<Held extends SosRecord>(
     incoming: Alert,
 ): Held {
     const held = record.alert
+    const isOver = incoming.status === 'resolved'
+    // The phone follows up a press that was made for its patroller as it does its own.
+    const cause = !isOver && !findUnsentPress(record) && findCause(incoming)
+    const adopted = cause ? { pressId: cause.pressId } : {}
     if (held?.id === incoming.id)
         return incoming.version > held.version
-            ? { ...record, alert: incoming }
+            ? { ...record, alert: incoming, ...adopted }
             : record
-    const isOver = incoming.status === 'resolved'
     const lead = held ? incoming.receivedAt - held.receivedAt : 1
     if (lead < 0 || (lead === 0 && isOver)) return record
     return {
@@ -77,6 +81,7 @@ export function withAlert<Held extends SosRecord>(
         // An emergency that was raised on another phone cannot be named by an older press from this one.
         pressId: isSosActive(record) ? record.pressId : null,
         dismissed: isOver && !isSosActive(record),
+        ...adopted,
     }
 }
 

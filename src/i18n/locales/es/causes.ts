@@ -1,0 +1,42 @@
+import { CAUSE_SENTENCES } from '@wardline/domain/locales/causes'
+import type { Translated } from '@wardline/domain/locales/languages'
+import type { causes as english } from '../en/causes'
+
+export const causes: Translated<typeof english> = {
+    sentences: CAUSE_SENTENCES.es,
+    brief: {
+        operator: 'Abierta por {{operator}}',
+        inactivity: 'Sin señales de vida ni respuesta',
+        desk: 'Sin respuesta a «¿Estás bien?»',
+        timer: 'Temporizador de seguridad agotado',
+    },
+    toPatroller: {
+        operator: '{{operator}} ha abierto esta emergencia para ti.',
+        inactivity:
+            'La central no recibió a tiempo tu respuesta a «¿Estás bien?».',
+        desk: '{{operator}} no recibió a tiempo tu respuesta a «¿Estás bien?».',
+        timer: 'Tu temporizador de seguridad se agotó.',
+    },
+    since: 'Abierta {{ago}}',
+    notice: 'Se ha abierto una emergencia para ti',
+    saidOk: 'El vigilante dice que está bien',
+    saidOkNotice:
+        '{{name}} dice que está bien. Compruébalo antes de resolverla.',
+    pressedOk: '{{name}} pulsó «Estoy bien»',
+    ok: {
+        mistake: 'Estoy bien',
+        mistakeTitle: '¿Avisar a la central de que estás bien?',
+        mistakeWaiting: 'Se avisará a la central de que estás bien.',
+        mistakeTold:
+            'La central tiene tu «Estoy bien». Solo ella puede resolverla.',
+    },
+    raise: {
+        action: 'Abrir emergencia',
+        title: 'Abrir una emergencia para {{name}}',
+        text: 'Suena en todas las centrales, como un SOS. Su teléfono sigue en silencio, muestra la emergencia y envía su posición.',
+        label: 'Qué ha pasado',
+        hint: 'Pueden leerlo el vigilante y quien acuda a ayudar.',
+        open: 'Ver la emergencia',
+        joined: '{{name}} ya tiene una emergencia. Tu nota se ha añadido a ella.',
+    },
+}
