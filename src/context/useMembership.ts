@@ -1,5 +1,6 @@
 import type { Membership } from '@wardline/domain/accounts/schemas'
 import { createContext, use } from 'react'
+import type { Session } from '../services/session'
 
 export const MembershipContext = createContext<Membership | null>(null)
 
@@ -9,4 +10,12 @@ export function useMembership(): Membership {
     if (!membership)
         throw new Error("This screen belongs behind a role's layout.")
     return membership
+}
+
+/** Reads it from the server. With no connection, it is the one that is known. */
+export async function readMembership(
+    session: Session,
+): Promise<Membership | undefined> {
+    await session.refresh()
+    return session.store.getState().account?.membership ?? undefined
 }

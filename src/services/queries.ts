@@ -13,7 +13,7 @@ import type {
 } from '@wardline/domain/api/endpoint'
 import { DAY } from '@wardline/domain/time/units'
 import type { KeyValueStorage } from '../device/devices'
-import type { Api } from './api'
+import type { Api, ApiCall } from './api'
 import type { Dispose } from './dispose'
 import type { ErrorLog } from './errorLog/errorLog'
 import { parsePersistedQueries, PERSISTED_REPLIES } from './persistedQueries'
@@ -32,6 +32,8 @@ export interface Queries {
         endpoint: E,
         ...call: CallArguments<E>
     ) => QueryOptions<ReplyOf<E>>
+    /** Reads from the server into the cache, or joins a read that is under way. */
+    readonly fetch: ApiCall
     /** Refetches the active queries of these endpoints. */
     readonly refresh: (...endpoints: Endpoint[]) => Promise<void>
     /** Restores this user's offline queries, and stores them as they change. */
@@ -92,13 +94,17 @@ export function createQueries(
         return stop
     }
 
+    const getOptions: Queries['getOptions'] = (endpoint, ...call) => ({
+        queryKey: [endpoint.path, call[0] ?? {}],
+        queryFn: () => api.call(endpoint, ...call),
+    })
+
     return {
         client,
         persist,
-        getOptions: (endpoint, ...call) => ({
-            queryKey: [endpoint.path, call[0] ?? {}],
-            queryFn: () => api.call(endpoint, ...call),
-        }),
+        getOptions,
+        fetch: (endpoint, ...call) =>
+            client.fetchQuery(getOptions(endpoint, ...call)),
         refresh: async (...endpoints) => {
             await Promise.all(
                 endpoints.map(async ({ path }) => {

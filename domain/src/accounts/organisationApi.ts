@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { editOf } from '../api/edits.ts'
 import { endpoint } from '../api/endpoint.ts'
 import { singleLineText } from '../api/fields.ts'
 import { phoneNumber } from './phoneNumber.ts'
@@ -22,7 +23,7 @@ export const organisationApi = {
         path: '/api/organisation',
         summary: 'Change the organisation’s settings',
         access: 'admin',
-        body: organisationSettings,
+        body: editOf(organisationSettings),
         reply: organisation,
     }),
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { editOf } from '../api/edits.ts'
 import { endpoint } from '../api/endpoint.ts'
 import { okReply, id, instant, singleLineText, named } from '../api/fields.ts'
 import { language } from '../locales/languages.ts'
@@ -11,14 +12,14 @@ export const profile = z.object({
     displayName: personName,
     phone: optionalPhoneNumber,
 })
+export type Profile = z.infer<typeof profile>
 
-export const profileChange = profile
-    .extend({ pushEnabled: z.boolean(), language })
-    .partial()
+const profileChange = editOf(
+    profile.extend({ pushEnabled: z.boolean(), language }),
+)
 export type ProfileChange = z.infer<typeof profileChange>
 
-export const colleagueDetails = profile.extend({ role })
-export const colleagueChange = colleagueDetails.partial()
+const colleagueChange = editOf(profile.extend({ role }))
 export type ColleagueChange = z.infer<typeof colleagueChange>
 
 /** `language` is that of the invitation. Left out, it is the inviter's. */

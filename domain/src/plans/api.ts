@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { creationOf, editOf } from '../api/edits.ts'
 import { endpoint } from '../api/endpoint.ts'
 import { okReply, id } from '../api/fields.ts'
 import { siteClock } from '../time/siteClock.ts'
@@ -35,7 +36,7 @@ export const plansApi = {
         summary:
             'Create a plan and its next rounds. A repeated clientId changes the same plan',
         access: 'admin',
-        body: planDraft.extend({ clientId: id.optional() }),
+        body: creationOf(planDraft),
         reply: plan,
     }),
     update: endpoint({
@@ -44,7 +45,7 @@ export const plansApi = {
         summary: 'Change a plan and its future scheduled rounds',
         access: 'admin',
         params,
-        body: planDraft,
+        body: editOf(planDraft),
         reply: plan,
     }),
     remove: endpoint({

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { creationOf, editOf } from '../api/edits.ts'
 import { endpoint } from '../api/endpoint.ts'
 import { okReply, id } from '../api/fields.ts'
 import {
@@ -11,9 +12,6 @@ import {
 
 const siteParams = z.object({ siteId: id })
 const checkpointParams = z.object({ checkpointId: id })
-
-/** Becomes the new record's id, so that a create sent again changes that record and makes no second one. */
-const clientId = id.optional()
 
 export const sitesApi = {
     list: endpoint({
@@ -35,7 +33,7 @@ export const sitesApi = {
         path: '/api/sites',
         summary: 'Create a site',
         access: 'admin',
-        body: siteDraft.extend({ clientId }),
+        body: creationOf(siteDraft),
         reply: site,
     }),
     update: endpoint({
@@ -44,7 +42,7 @@ export const sitesApi = {
         summary: 'Change a site. A new time zone moves its scheduled rounds',
         access: 'admin',
         params: siteParams,
-        body: siteDraft,
+        body: editOf(siteDraft),
         reply: site,
     }),
     remove: endpoint({
@@ -85,7 +83,7 @@ export const checkpointsApi = {
         summary: 'Register a checkpoint',
         access: 'admin',
         params: siteParams,
-        body: checkpointDraft.safeExtend({ clientId }),
+        body: creationOf(checkpointDraft),
         reply: checkpoint,
     }),
     revise: endpoint({
@@ -94,7 +92,7 @@ export const checkpointsApi = {
         summary: 'Make a new revision of a checkpoint',
         access: 'admin',
         params: checkpointParams,
-        body: checkpointDraft,
+        body: editOf(checkpointDraft),
         reply: checkpoint,
     }),
     remove: endpoint({

@@ -13,9 +13,11 @@ export function toErrorReply(
 ): ErrorReply {
     const message = formatProblem(httpError, language)
     const fields =
-        httpError.field === undefined
+        httpError.fields.length === 0
             ? undefined
-            : { [httpError.field]: message }
+            : Object.fromEntries(
+                  httpError.fields.map((name) => [name, message]),
+              )
     return { error: { code: httpError.code, message, fields } }
 }
 

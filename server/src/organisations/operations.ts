@@ -1,7 +1,9 @@
 import type { OrganisationSettings } from '@wardline/domain/accounts/organisationApi'
 import type { Organisation } from '@wardline/domain/accounts/schemas'
+import type { Edit } from '@wardline/domain/api/edits'
 import type { Db } from '../db/database.ts'
 import type { Customer } from '../db/tables/organisations.ts'
+import { applyEdit } from '../platform/applyEdit.ts'
 import { publish } from '../platform/events.ts'
 import {
     insertOrganisation,
@@ -27,7 +29,7 @@ export function getOrganisation(db: Db, id: string): Promise<Organisation> {
     return selectOrganisation(db, id)
 }
 
-/** One change to an organisation's people at a time, so that two admins cannot each remove the other. */
+/** One change to an organisation's settings or people at a time, so that two admins cannot each remove the other. */
 export function withStaffLock<Result>(
     pool: Db,
     orgId: string,
@@ -41,9 +43,10 @@ export function withStaffLock<Result>(
 export function changeSettings(
     pool: Db,
     orgId: string,
-    settings: OrganisationSettings,
+    edit: Edit<OrganisationSettings>,
 ): Promise<Organisation> {
-    return pool.transaction().execute(async (db) => {
+    return withStaffLock(pool, orgId, async (db, stored) => {
+        const settings = applyEdit(stored, edit)
         const changed = await updateOrganisation(db, orgId, {
             name: settings.name,
             emergency_number: settings.emergencyNumber,

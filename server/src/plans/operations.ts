@@ -1,10 +1,12 @@
 import { isDeepStrictEqual } from 'node:util'
+import type { Edit } from '@wardline/domain/api/edits'
 import type { ParsedCallOf, ReplyOf } from '@wardline/domain/api/endpoint'
 import type { Named } from '@wardline/domain/api/fields'
 import type { plansApi } from '@wardline/domain/plans/api'
 import {
     type Plan,
     type PlanDraft,
+    planDraft,
     planOverview,
     type PlanOverview,
 } from '@wardline/domain/plans/schemas'
@@ -17,6 +19,7 @@ import {
 } from '../access/saveOperations.ts'
 import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
+import { applyEdit } from '../platform/applyEdit.ts'
 import type { Context } from '../platform/context.ts'
 import { HttpError } from '../platform/httpError.ts'
 import { listCheckpoints } from '../sites/checkpointOperations.ts'
@@ -24,6 +27,7 @@ import { getSite } from '../sites/operations.ts'
 import { requirePatrollers } from '../users/operations.ts'
 import { issuePlan } from './generationOperations.ts'
 import {
+    lockPlan,
     selectPlanOwner,
     selectPlans,
     selectPlansRelyingOn,
@@ -93,16 +97,18 @@ export async function storePlan(
     db: Db,
     admin: Member,
     target: SaveTarget,
-    draft: PlanDraft,
+    edit: Edit<PlanDraft>,
     now: number,
 ): Promise<Plan> {
     const { orgId } = admin
     const id = await claimTargetId(db, admin, 'plans', target)
-    const stored = await selectPlanOwner(db, id)
-    requireWritable(admin, target, stored)
+    requireWritable(admin, target, await selectPlanOwner(db, id))
+    const stored = await lockPlan(db, orgId, id)
+    const draft = planDraft.parse(applyEdit(stored ?? {}, edit))
     const { timeZone } = await getSite(db, orgId, draft.siteId)
     await requireCheckpoints(db, orgId, draft)
-    await requirePatrollers(db, orgId, draft.assigneeIds)
+    // Someone who was deactivated since must not hold up an edit to another field.
+    await requirePatrollers(db, orgId, edit.assigneeIds ?? [])
     // A round's id is stable, so moving its plan would file work done offline under the wrong site.
     if (stored && stored.siteId !== draft.siteId)
         throw new HttpError(409, 'planStaysAtSite', {}, 'siteId')

@@ -5,6 +5,7 @@ import {
     type SelectQueryBuilder,
     sql,
 } from 'kysely'
+import type { Ownership } from '../access/saveOperations.ts'
 import type { Db } from '../db/database.ts'
 import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
 import { isOrganisationActive } from '../db/sql/organisations.ts'
@@ -83,23 +84,10 @@ export function selectPlansRelyingOn(
 export function selectPlanOwner(
     db: Db,
     planId: string,
-): Promise<
-    | {
-          orgId: string
-          siteId: string
-          deletedAt: Date | null
-          recurrence: Plan['recurrence']
-      }
-    | undefined
-> {
+): Promise<Ownership | undefined> {
     return db
         .selectFrom('plans')
-        .select([
-            'org_id as orgId',
-            'site_id as siteId',
-            'deleted_at as deletedAt',
-            'recurrence',
-        ])
+        .select(['org_id as orgId', 'deleted_at as deletedAt'])
         .where('id', '=', planId)
         .executeTakeFirst()
 }

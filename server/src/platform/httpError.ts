@@ -5,20 +5,20 @@ export class HttpError extends Error {
     readonly status: number
     readonly code: ProblemCode
     readonly values: ProblemValues
-    /** The form field that the message belongs beside. */
-    readonly field: string | undefined
+    /** The form fields that the message belongs beside. */
+    readonly fields: readonly string[]
 
     constructor(
         status: number,
         code: ProblemCode,
         values: ProblemValues = {},
-        field?: string,
+        ...fields: string[]
     ) {
         super(code)
         this.status = status
         this.code = code
         this.values = values
-        this.field = field
+        this.fields = fields
     }
 }
 

@@ -1,6 +1,8 @@
-import type {
-    Checkpoint,
-    CheckpointDraft,
+import type { Edit } from '@wardline/domain/api/edits'
+import {
+    type Checkpoint,
+    type CheckpointDraft,
+    checkpointDraft,
 } from '@wardline/domain/sites/schemas'
 import {
     claimTargetId,
@@ -10,10 +12,12 @@ import {
 import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
 import { requirePhoto } from '../photos/operations.ts'
+import { applyEdit } from '../platform/applyEdit.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
 import {
     insertRevision,
     markCheckpointDeleted,
+    selectCheckpoint,
     selectCheckpointOwner,
     selectCheckpoints,
     selectCheckpointWithTag,
@@ -64,15 +68,17 @@ export async function storeCheckpoint(
     db: Db,
     admin: Member,
     target: CheckpointTarget,
-    draft: CheckpointDraft,
+    edit: Edit<CheckpointDraft>,
     now: number,
 ): Promise<{ checkpoint: Checkpoint; siteId: string; isNew: boolean }> {
     const { orgId } = admin
     const id = await claimTargetId(db, admin, 'checkpoints', target)
-    const stored = await selectCheckpointOwner(db, id)
-    requireWritable(admin, target, stored)
+    const owner = await selectCheckpointOwner(db, id)
+    requireWritable(admin, target, owner)
     if (target.siteId) await getSite(db, orgId, target.siteId)
-    const siteId = orNotFound(stored?.siteId ?? target.siteId)
+    const siteId = orNotFound(owner?.siteId ?? target.siteId)
+    const stored = await selectCheckpoint(db, id)
+    const draft = checkpointDraft.parse(applyEdit(stored ?? {}, edit))
     const refPhotoId =
         draft.refPhotoId &&
         (await requirePhoto(db, admin, draft.refPhotoId, null))

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
+import type { SelectQueryBuilder } from 'kysely'
 import type { Ownership } from '../access/saveOperations.ts'
 import type { Db } from '../db/database.ts'
+import type { Tables } from '../db/tables.ts'
 
 export interface TaggedCheckpoint {
     readonly id: string
@@ -10,10 +12,13 @@ export interface TaggedCheckpoint {
     readonly siteName: string
 }
 
-export function selectCheckpoints(
+function activeCheckpoints(
     db: Db,
-    siteId: string,
-): Promise<Checkpoint[]> {
+): SelectQueryBuilder<
+    Tables & { revision: Tables['checkpoint_revisions'] },
+    'checkpoints' | 'revision',
+    Checkpoint
+> {
     return db
         .selectFrom('checkpoints')
         .innerJoin(
@@ -31,10 +36,26 @@ export function selectCheckpoints(
             'revision.radius_m as radiusM',
             'revision.methods',
         ])
-        .where('checkpoints.site_id', '=', siteId)
         .where('checkpoints.deleted_at', 'is', null)
+}
+
+export function selectCheckpoints(
+    db: Db,
+    siteId: string,
+): Promise<Checkpoint[]> {
+    return activeCheckpoints(db)
+        .where('checkpoints.site_id', '=', siteId)
         .orderBy('checkpoints.serial')
         .execute()
+}
+
+export function selectCheckpoint(
+    db: Db,
+    checkpointId: string,
+): Promise<Checkpoint | undefined> {
+    return activeCheckpoints(db)
+        .where('checkpoints.id', '=', checkpointId)
+        .executeTakeFirst()
 }
 
 export function selectCheckpointWithTag(

@@ -1,7 +1,9 @@
-import type {
-    Site,
-    SiteDraft,
-    SiteOverview,
+import type { Edit } from '@wardline/domain/api/edits'
+import {
+    type Site,
+    type SiteDraft,
+    siteDraft,
+    type SiteOverview,
 } from '@wardline/domain/sites/schemas'
 import { parseTimeZone } from '@wardline/domain/sites/timeZoneNames'
 import { toSiteDate } from '@wardline/domain/time/zones'
@@ -12,6 +14,7 @@ import {
 } from '../access/saveOperations.ts'
 import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
+import { applyEdit } from '../platform/applyEdit.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
 import {
     markSiteDeleted,
@@ -50,11 +53,12 @@ export async function storeSite(
     db: Db,
     admin: Member,
     target: SaveTarget,
-    draft: SiteDraft,
+    edit: Edit<SiteDraft>,
 ): Promise<{ site: Site; timeZoneChanged: boolean }> {
     const id = await claimTargetId(db, admin, 'sites', target)
-    const stored = await selectSiteOwner(db, id)
-    requireWritable(admin, target, stored)
+    requireWritable(admin, target, await selectSiteOwner(db, id))
+    const stored = await selectSite(db, admin.orgId, id)
+    const draft = siteDraft.parse(applyEdit(stored ?? {}, edit))
     const timeZone = parseTimeZone(draft.timeZone)
     if (!timeZone) throw new HttpError(400, 'unknownTimeZone', {}, 'timeZone')
 

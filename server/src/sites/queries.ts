@@ -53,14 +53,10 @@ export function selectSite(
 export function selectSiteOwner(
     db: Db,
     siteId: string,
-): Promise<(Ownership & { timeZone: string }) | undefined> {
+): Promise<Ownership | undefined> {
     return db
         .selectFrom('sites')
-        .select([
-            'org_id as orgId',
-            'deleted_at as deletedAt',
-            'time_zone as timeZone',
-        ])
+        .select(['org_id as orgId', 'deleted_at as deletedAt'])
         .where('id', '=', siteId)
         .executeTakeFirst()
 }

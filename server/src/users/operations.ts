@@ -5,6 +5,8 @@ import type {
 } from '@wardline/domain/accounts/usersApi'
 import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
+import { withStaffLock } from '../organisations/operations.ts'
+import { applyEdit } from '../platform/applyEdit.ts'
 import { publish } from '../platform/events.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
 import {
@@ -122,9 +124,13 @@ export function changeProfile(
     member: Member,
     change: ProfileChange,
 ): Promise<User> {
-    return pool.transaction().execute(async (db) => {
-        await changeUser(db, member.id, change)
-        await publishAccountChange(db, member.orgId, member.id)
-        return selectUser(db, member.id)
+    return withStaffLock(pool, member.orgId, async (db) => {
+        const { id, ...changed } = applyEdit(
+            await selectUser(db, member.id),
+            change,
+        )
+        await changeUser(db, id, changed)
+        await publishAccountChange(db, member.orgId, id)
+        return { id, ...changed }
     })
 }

@@ -6,6 +6,7 @@ import { alerts } from './en/alerts'
 import { auth } from './en/auth'
 import { causes } from './en/causes'
 import { common } from './en/common'
+import { conflict } from './en/conflict'
 import { cutOff } from './en/cutOff'
 import { desk } from './en/desk'
 import { device } from './en/device'
@@ -29,6 +30,7 @@ export const english = {
     auth,
     causes,
     common,
+    conflict,
     cutOff,
     desk,
     device,

@@ -6,6 +6,7 @@ import { alerts } from './es/alerts'
 import { auth } from './es/auth'
 import { causes } from './es/causes'
 import { common } from './es/common'
+import { conflict } from './es/conflict'
 import { cutOff } from './es/cutOff'
 import { desk } from './es/desk'
 import { device } from './es/device'
@@ -29,6 +30,7 @@ export const spanish = {
     auth,
     causes,
     common,
+    conflict,
     cutOff,
     desk,
     device,

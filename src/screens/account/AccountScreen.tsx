@@ -7,7 +7,7 @@ import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { Page } from '../../components/shell/Page'
 import { useServices } from '../../context/ServicesContext'
-import { useMembership } from '../../context/useMembership'
+import { readMembership, useMembership } from '../../context/useMembership'
 import { ContactRows } from './ContactRows'
 import { ErrorLogSettings } from './ErrorLogSettings'
 import { LanguageChoices } from './LanguageChoices'
@@ -33,6 +33,9 @@ export function AccountScreen(): ReactNode {
                         <ProfileEditor
                             label={t('account.profile.edit')}
                             user={user}
+                            onRead={async () =>
+                                (await readMembership(session))?.user
+                            }
                             onSave={session.changeProfile}
                         />
                     </SettingsGroup>

@@ -9,13 +9,14 @@ import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { ActionButton } from '../../components/ActionButton'
 import { ErrorNotice } from '../../components/ErrorNotice'
+import { ConflictDialog } from '../../components/forms/ConflictDialog'
 import { DiscardGuard } from '../../components/forms/DiscardGuard'
 import { TextField } from '../../components/forms/TextField'
 import { Page } from '../../components/shell/Page'
 import { leavePage } from '../../components/shell/PageHeader'
 import { useServices } from '../../context/ServicesContext'
-import { useDraft } from '../../context/useDraft'
-import { useMembership } from '../../context/useMembership'
+import { readMembership, useMembership } from '../../context/useMembership'
+import { useRecordDraft } from '../../context/useRecordDraft'
 import { SettingsGroup } from './SettingsGroup'
 
 const settingsForm = organisationSettings.extend({
@@ -34,16 +35,17 @@ const settingsForm = organisationSettings.extend({
 export function OrganisationScreen(): ReactNode {
     const { t } = useTranslation()
     const { api, session, toast } = useServices()
-    const { name, emergencyNumber, lostContactMin } =
-        useMembership().organisation
-    const draft = useDraft(settingsForm, {
-        name,
-        emergencyNumber,
-        lostContactMin: String(lostContactMin),
+    const draft = useRecordDraft(settingsForm, {
+        cached: useMembership().organisation,
+        read: async () => (await readMembership(session))?.organisation,
+        toValues: ({ lostContactMin, ...rest }) => ({
+            ...rest,
+            lostContactMin: String(lostContactMin),
+        }),
     })
 
     function save(): void {
-        draft.submit(async (body) => {
+        draft.submit(async (_whole, body) => {
             await api.call(organisationApi.change, { body })
             await session.refresh()
             toast(t('common.saved'))
@@ -51,6 +53,11 @@ export function OrganisationScreen(): ReactNode {
         })
     }
 
+    const labels = {
+        name: t('account.organisation.name'),
+        emergencyNumber: t('account.organisation.emergencyNumber'),
+        lostContactMin: t('account.organisation.lostContact'),
+    }
     return (
         <Page
             title={t('account.organisation.title')}
@@ -67,11 +74,18 @@ export function OrganisationScreen(): ReactNode {
             }
         >
             <DiscardGuard when={draft.unsaved} />
+            {draft.conflict && (
+                <ConflictDialog
+                    conflict={draft.conflict}
+                    labels={labels}
+                    formats={{}}
+                />
+            )}
             <SettingsGroup title={t('account.organisation.identity')}>
                 <TextField
                     control={draft.control}
                     name="name"
-                    label={t('account.organisation.name')}
+                    label={labels.name}
                     hint={t('account.organisation.nameHint')}
                     autoCapitalize="words"
                 />
@@ -80,7 +94,7 @@ export function OrganisationScreen(): ReactNode {
                 <TextField
                     control={draft.control}
                     name="emergencyNumber"
-                    label={t('account.organisation.emergencyNumber')}
+                    label={labels.emergencyNumber}
                     hint={t('account.organisation.emergencyHint')}
                     inputMode="tel"
                 />
@@ -89,7 +103,7 @@ export function OrganisationScreen(): ReactNode {
                 <TextField
                     control={draft.control}
                     name="lostContactMin"
-                    label={t('account.organisation.lostContact')}
+                    label={labels.lostContactMin}
                     hint={t(
                         'account.organisation.lostContactHint',
                         LOST_CONTACT_MINUTES,

@@ -1,36 +1,54 @@
 import type { User } from '@wardline/domain/accounts/schemas'
-import { profile } from '@wardline/domain/accounts/usersApi'
+import { type Profile, profile } from '@wardline/domain/accounts/usersApi'
+import type { Edit } from '@wardline/domain/api/edits'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
+import { ConflictDialog } from '../../components/forms/ConflictDialog'
 import { FormDialog } from '../../components/forms/FormDialog'
 import { TextField } from '../../components/forms/TextField'
-import { useDraft } from '../../context/useDraft'
+import { useRecordDraft } from '../../context/useRecordDraft'
 
 interface ProfileEditorProps {
     readonly label: string
     readonly user: User
-    readonly onSave: (
-        details: Pick<User, 'displayName' | 'phone'>,
-    ) => Promise<void>
+    readonly onRead: () => Promise<User | undefined>
+    readonly onSave: (edit: Edit<Profile>) => Promise<void>
 }
 
 function ProfileDialog({
     label,
     user,
+    onRead,
     onSave,
     onClose,
 }: ProfileEditorProps & { readonly onClose: () => void }): ReactNode {
     const { t } = useTranslation()
-    const draft = useDraft(profile, {
-        displayName: user.displayName,
-        phone: user.phone ?? '',
+    const draft = useRecordDraft(profile, {
+        cached: user,
+        read: onRead,
+        toValues: ({ displayName, phone }) => ({
+            displayName,
+            phone: phone ?? '',
+        }),
     })
 
     function save(): void {
-        draft.submit((details) => onSave(details).then(onClose))
+        draft.submit((_whole, edit) => onSave(edit).then(onClose))
     }
 
+    const labels = {
+        displayName: t('account.profile.name'),
+        phone: t('account.profile.phone'),
+    }
+    if (draft.conflict)
+        return (
+            <ConflictDialog
+                conflict={draft.conflict}
+                labels={labels}
+                formats={{}}
+            />
+        )
     return (
         <FormDialog
             title={label}
@@ -46,14 +64,14 @@ function ProfileDialog({
             <TextField
                 control={draft.control}
                 name="displayName"
-                label={t('account.profile.name')}
+                label={labels.displayName}
                 autoCapitalize="words"
                 onSubmitEditing={save}
             />
             <TextField
                 control={draft.control}
                 name="phone"
-                label={t('account.profile.phone')}
+                label={labels.phone}
                 hint={t('account.profile.phoneHint')}
                 inputMode="tel"
                 onSubmitEditing={save}

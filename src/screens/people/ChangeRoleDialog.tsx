@@ -7,6 +7,7 @@ import { FormDialog } from '../../components/forms/FormDialog'
 import { Notice } from '../../components/Notice'
 import { useServices } from '../../context/ServicesContext'
 import { useMembership } from '../../context/useMembership'
+import { ApiError } from '../../services/apiError'
 import { CommitmentNotices } from './CommitmentNotices'
 import { useCommitments } from './useCommitments'
 import { useRefreshPeople } from './useRefreshPeople'
@@ -18,7 +19,7 @@ interface ChangeRoleDialogProps {
 }
 
 export function ChangeRoleDialog({
-    person: { id, displayName: name },
+    person: { id, displayName: name, role },
     newRole,
     onClose,
 }: ChangeRoleDialogProps): ReactNode {
@@ -32,11 +33,13 @@ export function ChangeRoleDialog({
             api
                 .call(usersApi.change, {
                     params: { userId: id },
-                    body: { role: newRole },
+                    body: { role: newRole, seen: { role } },
                 })
-                .then(refreshPeople),
+                .finally(refreshPeople),
         onSuccess: onClose,
     })
+    const isConflict =
+        change.error instanceof ApiError && change.error.code === 'editConflict'
 
     return (
         <FormDialog
@@ -52,7 +55,14 @@ export function ChangeRoleDialog({
                     onPress: change.mutate,
                 }
             }
-            error={change.error?.message}
+            error={
+                isConflict
+                    ? t('conflict.role', {
+                          name,
+                          role: t(`common.roles.${role}`),
+                      })
+                    : change.error?.message
+            }
             onDismiss={onClose}
         >
             {isOwn && (

@@ -19,7 +19,7 @@ interface PersonDetailProps {
 
 export function PersonDetail({ person }: PersonDetailProps): ReactNode {
     const { t } = useTranslation()
-    const { api } = useServices()
+    const { api, queries } = useServices()
     const refreshPeople = useRefreshPeople()
     const [newRole, setNewRole] = useState<Role | null>(null)
 
@@ -33,6 +33,10 @@ export function PersonDetail({ person }: PersonDetailProps): ReactNode {
                 <ProfileEditor
                     label={t('people.editDetails')}
                     user={person}
+                    onRead={async () => {
+                        const { users } = await queries.fetch(usersApi.list)
+                        return users.find(({ id }) => id === person.id)
+                    }}
                     onSave={(body) =>
                         api
                             .call(usersApi.change, {

@@ -19,6 +19,7 @@ export const general = {
     customersOnly: 'Wardline is for customer organisations only.',
     notYourRole: 'Your role does not allow this.',
     notFound: 'This could not be found.',
+    editConflict: 'This was changed elsewhere while you were editing.',
     staleCursor: 'This page of the list is no longer known. Reload the list.',
     tooOften: 'Too many attempts. Wait a few minutes and try again.',
     serverFault: 'The server could not finish this. Try again.',

@@ -22,6 +22,7 @@ export const general: Translated<typeof english> = {
     customersOnly: 'Wardline es solo para organizaciones clientes.',
     notYourRole: 'Tu rol no lo permite.',
     notFound: 'No se ha encontrado.',
+    editConflict: 'Esto se cambió en otro lugar mientras lo editabas.',
     staleCursor: 'Esta página de la lista ya no existe. Recarga la lista.',
     tooOften: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
     serverFault: 'El servidor no pudo terminar. Vuelve a intentarlo.',

@@ -1,3 +1,4 @@
+import type { Edit } from '@wardline/domain/api/edits'
 import type { Plan, PlanDraft } from '@wardline/domain/plans/schemas'
 import type {
     Checkpoint,
@@ -43,14 +44,14 @@ export function saveSite(
     context: Context,
     admin: Member,
     target: SaveTarget,
-    draft: SiteDraft,
+    edit: Edit<SiteDraft>,
 ): Promise<Site> {
     return withPlanningLock(context, admin, async (db, now) => {
         const { site, timeZoneChanged } = await storeSite(
             db,
             admin,
             target,
-            draft,
+            edit,
         )
         if (timeZoneChanged) await reissuePlansAtSite(db, site.id, now)
         return site
@@ -73,14 +74,14 @@ export function saveCheckpoint(
     context: Context,
     admin: Member,
     target: CheckpointTarget,
-    draft: CheckpointDraft,
+    edit: Edit<CheckpointDraft>,
 ): Promise<Checkpoint> {
     return withPlanningLock(context, admin, async (db, now) => {
         const { checkpoint, siteId, isNew } = await storeCheckpoint(
             db,
             admin,
             target,
-            draft,
+            edit,
             now,
         )
         if (!isNew)
@@ -108,10 +109,10 @@ export function savePlan(
     context: Context,
     admin: Member,
     target: SaveTarget,
-    draft: PlanDraft,
+    edit: Edit<PlanDraft>,
 ): Promise<Plan> {
     return withPlanningLock(context, admin, (db, now) =>
-        storePlan(db, admin, target, draft, now),
+        storePlan(db, admin, target, edit, now),
     )
 }
 

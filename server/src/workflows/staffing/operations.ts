@@ -11,6 +11,7 @@ import { removeAllPasskeys } from '../../auth/passkeyOperations.ts'
 import type { Db } from '../../db/database.ts'
 import { withStaffLock } from '../../organisations/operations.ts'
 import { listPlansRelyingOn } from '../../plans/operations.ts'
+import { applyEdit } from '../../platform/applyEdit.ts'
 import type { Context } from '../../platform/context.ts'
 import { HttpError } from '../../platform/httpError.ts'
 import { countLiveRounds } from '../../rounds/readOperations.ts'
@@ -83,10 +84,11 @@ export async function getCommitments(
 export function changeColleague(
     pool: Db,
     target: UserRef,
-    { displayName, phone, role }: ColleagueChange,
+    change: ColleagueChange,
 ): Promise<Colleague> {
     return withColleague(pool, target, async (db, before) => {
-        if (role !== undefined && role !== before.role) {
+        const { displayName, phone, role } = applyEdit(before, change)
+        if (role !== before.role) {
             await requireAnotherAdmin(db, target.orgId, before)
             // Only a patroller's screens can finish a round or follow an SOS.
             if (

@@ -1,9 +1,7 @@
+import type { Edit } from '@wardline/domain/api/edits'
 import { metresBetween } from '@wardline/domain/geo/distance'
 import { checkpointsApi } from '@wardline/domain/sites/api'
-import {
-    checkpointForm,
-    type CheckpointFormValues,
-} from '@wardline/domain/sites/forms'
+import { checkpointForm } from '@wardline/domain/sites/forms'
 import {
     type Checkpoint,
     type CheckpointDraft,
@@ -17,14 +15,16 @@ import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
+import { ConflictDialog } from '../../../components/forms/ConflictDialog'
 import { DiscardGuard } from '../../../components/forms/DiscardGuard'
 import { TextField } from '../../../components/forms/TextField'
 import { IconAction } from '../../../components/IconAction'
 import { Notice } from '../../../components/Notice'
 import { Panel } from '../../../components/Panel'
+import { StoredPhoto } from '../../../components/photos/StoredPhoto'
 import { leavePage } from '../../../components/shell/PageHeader'
 import { useServices } from '../../../context/ServicesContext'
-import { useDraft } from '../../../context/useDraft'
+import { useRecordDraft } from '../../../context/useRecordDraft'
 import { useFormats } from '../../../i18n/formats'
 import { ErrorSummary } from '../shared/ErrorSummary'
 import { MapPage } from '../shared/MapPage'
@@ -56,23 +56,34 @@ export function CheckpointForm({
     onNext,
 }: CheckpointFormProps): ReactNode {
     const { t } = useTranslation()
-    const { api, photos } = useServices()
+    const { api, photos, queries } = useServices()
     const afterSave = useAfterSave()
     const { coordinates, distance } = useFormats()
     const [clientId] = useState(randomUUID)
     const [isDeleting, setIsDeleting] = useState(false)
-    const defaults = checkpoint ?? previous
-    const draft = useDraft<CheckpointFormValues, CheckpointDraft>(
-        checkpointForm,
-        {
-            name: checkpoint?.name ?? '',
-            position: checkpoint ? coordinates(checkpoint) : '',
-            nfcUid: formatUid(checkpoint?.nfcUid ?? ''),
-            refPhotoId: checkpoint?.refPhotoId ?? null,
-            radiusM: defaults?.radiusM ?? RADIUS_M.usual,
-            methods: defaults?.methods ?? ['geo'],
+    const draft = useRecordDraft(checkpointForm, {
+        blank: {
+            name: '',
+            position: '',
+            nfcUid: '',
+            refPhotoId: null,
+            radiusM: previous?.radiusM ?? RADIUS_M.usual,
+            methods: previous?.methods ?? ['geo'],
         },
-    )
+        cached: checkpoint,
+        read: async () => {
+            const { checkpoints } = await queries.fetch(checkpointsApi.list, {
+                params: { siteId: site.id },
+            })
+            return checkpoints.find(({ id }) => id === checkpoint?.id)
+        },
+        toValues: ({ lat, lng, nfcUid, ...rest }) => ({
+            ...rest,
+            position: coordinates({ lat, lng }),
+            nfcUid: formatUid(nfcUid ?? ''),
+        }),
+        groups: { position: ['lat', 'lng'] },
+    })
     const { control, form } = draft
     const { field: radius } = useController({ control, name: 'radiusM' })
     const setPosition = (text: string): void => {
@@ -88,18 +99,19 @@ export function CheckpointForm({
     const fromSiteM = point ? metresBetween(site, point) : 0
 
     async function save(
-        body: CheckpointDraft,
+        whole: CheckpointDraft,
+        edit: Edit<CheckpointDraft>,
         onDone: typeof onNext,
     ): Promise<void> {
-        if (body.refPhotoId) await photos.upload(body.refPhotoId, null)
+        if (whole.refPhotoId) await photos.upload(whole.refPhotoId, null)
         const saved = checkpoint
             ? await api.call(checkpointsApi.revise, {
                   params: { checkpointId: checkpoint.id },
-                  body,
+                  body: edit,
               })
             : await api.call(checkpointsApi.create, {
                   params: { siteId: site.id },
-                  body: { ...body, clientId },
+                  body: { ...whole, clientId },
               })
         await afterSave(
             t('admin.checkpoints.saved', { name: saved.name }),
@@ -110,12 +122,13 @@ export function CheckpointForm({
     }
 
     function saveAnd(onDone: typeof onNext): void {
-        draft.submit((body) => save(body, onDone))
+        draft.submit((whole, edit) => save(whole, edit, onDone))
     }
 
     const labels = {
         name: t('admin.name'),
         position: t('admin.position.coordinates'),
+        radiusM: t('admin.checkpoints.radius'),
         methods: t('admin.checkpoints.methods'),
         nfcUid: t('admin.checkpoints.tag'),
         refPhotoId: t('admin.checkpoints.photo'),
@@ -177,6 +190,29 @@ export function CheckpointForm({
             footer={footer}
         >
             <DiscardGuard when={draft.unsaved && !isDeleting} />
+            {draft.conflict && (
+                <ConflictDialog
+                    conflict={draft.conflict}
+                    labels={labels}
+                    formats={{
+                        radiusM: ({ radiusM }) => distance(radiusM),
+                        methods: ({ methods }) =>
+                            methods
+                                .map((method) => t(`common.methods.${method}`))
+                                .join(', '),
+                        refPhotoId: ({ refPhotoId }) =>
+                            refPhotoId && (
+                                <StoredPhoto
+                                    photoId={refPhotoId}
+                                    copy="original"
+                                    pressDisabled
+                                    label={labels.refPhotoId}
+                                    style={{ height: 96 }}
+                                />
+                            ),
+                    }}
+                />
+            )}
             <Panel>
                 <TextField control={control} name="name" label={labels.name} />
                 <PositionFields

@@ -1,7 +1,12 @@
 import type { User } from '@wardline/domain/accounts/schemas'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
+import type { Edit } from '@wardline/domain/api/edits'
 import { plansApi } from '@wardline/domain/plans/api'
-import { planForm, toPlanFormValues } from '@wardline/domain/plans/forms'
+import {
+    planForm,
+    type PlanFormValues,
+    toPlanFormValues,
+} from '@wardline/domain/plans/forms'
 import {
     MAX_PLAN_CHECKPOINTS,
     type Plan,
@@ -15,13 +20,14 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useAnimatedRef } from 'react-native-reanimated'
 import { ActionButton } from '../../../components/ActionButton'
+import { ConflictDialog } from '../../../components/forms/ConflictDialog'
 import { DiscardGuard } from '../../../components/forms/DiscardGuard'
 import { TextField } from '../../../components/forms/TextField'
 import { Notice } from '../../../components/Notice'
 import { Panel } from '../../../components/Panel'
 import { leavePage } from '../../../components/shell/PageHeader'
 import { useServices } from '../../../context/ServicesContext'
-import { useDraft } from '../../../context/useDraft'
+import { useRecordDraft } from '../../../context/useRecordDraft'
 import { ErrorSummary } from '../shared/ErrorSummary'
 import { MapPage, type ScrollRef } from '../shared/MapPage'
 import { useAfterSave } from '../shared/useAfterSave'
@@ -32,7 +38,7 @@ import { PatrollerFields } from './PatrollerFields'
 import { pickByIds } from './planMembers'
 import { RouteFields } from './RouteFields'
 import { ScheduleFields } from './ScheduleFields'
-import { WEEKDAYS } from './useScheduleFormats'
+import { useScheduleFormats, WEEKDAYS } from './useScheduleFormats'
 
 interface PlanFormProps {
     readonly site: SiteOverview
@@ -68,33 +74,51 @@ export function PlanForm({
     const { t } = useTranslation()
     const { api, queries } = useServices()
     const afterSave = useAfterSave()
+    const { schedule } = useScheduleFormats()
     const [clientId] = useState(randomUUID)
     const scrollRef: ScrollRef = useAnimatedRef()
-    const draft = useDraft(
-        planForm,
-        toPlanFormValues(
-            plan ?? createDefaultPlan(site.id, checkpoints),
-            site.today,
-        ),
-    )
+    const toValues = (record: PlanDraft): PlanFormValues =>
+        toPlanFormValues(record, site.today)
+    const draft = useRecordDraft(planForm, {
+        blank: toValues(createDefaultPlan(site.id, checkpoints)),
+        cached: plan,
+        read: async () => {
+            const { plans } = await queries.fetch(plansApi.list)
+            return plans.find(({ id }) => id === plan?.id)
+        },
+        toValues,
+    })
     const { control } = draft
     const route = pickByIds(
         checkpoints,
         useWatch({ control, name: 'checkpointIds' }),
     )
 
-    async function save(values: PlanDraft): Promise<void> {
-        // What is saved is what is shown: no deleted checkpoint, and nobody who was deactivated.
-        const body = {
-            ...values,
-            checkpointIds: route.map(({ id }) => id),
-            assigneeIds: pickByIds(patrollers, values.assigneeIds).map(
-                ({ id }) => id,
-            ),
+    // A list is saved as it is shown: no deleted checkpoint, and nobody who was deactivated.
+    function withShownMembers<Body extends Edit<PlanDraft>>(body: Body): Body {
+        return {
+            ...body,
+            checkpointIds:
+                body.checkpointIds &&
+                pickByIds(checkpoints, body.checkpointIds).map(({ id }) => id),
+            assigneeIds:
+                body.assigneeIds &&
+                pickByIds(patrollers, body.assigneeIds).map(({ id }) => id),
         }
+    }
+
+    async function save(
+        whole: PlanDraft,
+        edit: Edit<PlanDraft>,
+    ): Promise<void> {
         const saving = plan
-            ? api.call(plansApi.update, { params: { planId: plan.id }, body })
-            : api.call(plansApi.create, { body: { ...body, clientId } })
+            ? api.call(plansApi.update, {
+                  params: { planId: plan.id },
+                  body: withShownMembers(edit),
+              })
+            : api.call(plansApi.create, {
+                  body: { ...withShownMembers(whole), clientId },
+              })
         await saving.catch((error: unknown) => {
             // Another admin may have removed one just now, and the next try should know.
             void queries.refresh(checkpointsApi.list, usersApi.list)
@@ -104,6 +128,7 @@ export function PlanForm({
     }
 
     const labels = {
+        siteId: site.name,
         name: t('admin.name'),
         checkpointIds: t('admin.plans.route'),
         recurrence: t('admin.plans.schedule'),
@@ -134,6 +159,24 @@ export function PlanForm({
             }
         >
             <DiscardGuard when={draft.unsaved} />
+            {draft.conflict && (
+                <ConflictDialog
+                    conflict={draft.conflict}
+                    labels={labels}
+                    formats={{
+                        checkpointIds: ({ checkpointIds }) =>
+                            pickByIds(checkpoints, checkpointIds)
+                                .map(({ name }) => name)
+                                .join(', '),
+                        recurrence: ({ recurrence }) =>
+                            schedule(recurrence, Infinity),
+                        assigneeIds: ({ assigneeIds }) =>
+                            pickByIds(patrollers, assigneeIds)
+                                .map(({ displayName }) => displayName)
+                                .join(', '),
+                    }}
+                />
+            )}
             {plan && (
                 <Notice
                     icon="information-outline"

@@ -39,6 +39,14 @@ test("a plan is edited with the phone's pickers, and saved without someone who h
     await pick('Date: 14 Jan 2027', '2027-03-28T12:00Z')
     await pick('Add a start time', '2001-01-01T01:30Z')
     await user.press(await button('Remove 23:00'))
+    await user.press(await button(`Remove ${GUARD.displayName}`))
+    await user.press(await button(/Choose patrollers/))
+    await user.press(
+        await screen.findByRole('checkbox', {
+            name: new RegExp(GUARD.displayName),
+        }),
+    )
+    await user.press(await button('Done'))
     await user.press(await button(/Save plan/))
 
     expect(server.callsTo(plansApi.update)).toMatchObject([

@@ -8,8 +8,8 @@ const MAX_TIMES_LISTED = 5
 
 interface ScheduleFormats {
     readonly weekday: (day: number) => string
-    /** Mon–Fri · 20:00, 23:00 */
-    readonly schedule: (recurrence: Recurrence) => string
+    /** Mon–Fri · 20:00, 23:00. More than `maxTimes` are counted, not listed. */
+    readonly schedule: (recurrence: Recurrence, maxTimes?: number) => string
 }
 
 export function useScheduleFormats(): ScheduleFormats {
@@ -38,20 +38,20 @@ export function useScheduleFormats(): ScheduleFormats {
             : days.map(weekday).join(', ')
     }
 
-    function formatTimes(times: readonly string[]): string {
-        return times.length <= MAX_TIMES_LISTED
+    function formatTimes(times: readonly string[], maxTimes: number): string {
+        return times.length <= maxTimes
             ? times.join(', ')
             : t('admin.plans.timesCount', { count: times.length })
     }
 
     return {
         weekday,
-        schedule: (recurrence) => {
+        schedule: (recurrence, maxTimes = MAX_TIMES_LISTED) => {
             const days =
                 recurrence.type === 'once'
                     ? dates.format(Date.parse(recurrence.date))
                     : formatDays(recurrence.weekdays)
-            return `${days} · ${formatTimes(getSortedTimes(recurrence))}`
+            return `${days} · ${formatTimes(getSortedTimes(recurrence), maxTimes)}`
         },
     }
 }

@@ -1,3 +1,4 @@
+import type { Edit } from '@wardline/domain/api/edits'
 import { sitesApi } from '@wardline/domain/sites/api'
 import { siteForm } from '@wardline/domain/sites/forms'
 import { toCurrentZoneName } from '@wardline/domain/sites/renamedZones'
@@ -8,14 +9,16 @@ import { type ReactNode, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
+import { ConflictDialog } from '../../../components/forms/ConflictDialog'
 import { DiscardGuard } from '../../../components/forms/DiscardGuard'
 import { TextField } from '../../../components/forms/TextField'
 import { joinScenes } from '../../../components/map/scene'
 import { Panel } from '../../../components/Panel'
 import { useServices } from '../../../context/ServicesContext'
-import { useDraft } from '../../../context/useDraft'
+import { useRecordDraft } from '../../../context/useRecordDraft'
 import { useFormats } from '../../../i18n/formats'
 import { ErrorSummary } from '../shared/ErrorSummary'
+import { formatZoneCity } from '../shared/formatTimeZone'
 import { MapPage } from '../shared/MapPage'
 import { useAfterSave } from '../shared/useAfterSave'
 import { getPointsAround } from '../shared/scenes'
@@ -33,18 +36,28 @@ interface SiteFormProps {
 
 export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
     const { t } = useTranslation()
-    const { api } = useServices()
+    const { api, queries } = useServices()
     const afterSave = useAfterSave()
     const { coordinates } = useFormats()
     const [clientId] = useState(randomUUID)
-    const draft = useDraft(siteForm, {
-        name: site?.name ?? '',
-        address: site?.address ?? '',
-        position: site ? coordinates(site) : '',
-        timeZone:
-            site?.timeZone ??
-            toCurrentZoneName(getCalendars()[0].timeZone ?? ''),
-        instructions: site?.instructions ?? '',
+    const draft = useRecordDraft(siteForm, {
+        blank: {
+            name: '',
+            address: '',
+            position: '',
+            timeZone: toCurrentZoneName(getCalendars()[0].timeZone ?? ''),
+            instructions: '',
+        },
+        cached: site,
+        read: async () => {
+            const { sites } = await queries.fetch(sitesApi.overview)
+            return sites.find(({ id }) => id === site?.id)
+        },
+        toValues: ({ lat, lng, ...rest }) => ({
+            ...rest,
+            position: coordinates({ lat, lng }),
+        }),
+        groups: { position: ['lat', 'lng'] },
     })
     const { control, form } = draft
     const zone = useController({ control, name: 'timeZone' })
@@ -59,13 +72,16 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
         setPosition,
     )
 
-    async function save(body: SiteDraft): Promise<void> {
+    async function save(
+        whole: SiteDraft,
+        edit: Edit<SiteDraft>,
+    ): Promise<void> {
         const saved = site
             ? await api.call(sitesApi.update, {
                   params: { siteId: site.id },
-                  body,
+                  body: edit,
               })
-            : await api.call(sitesApi.create, { body: { ...body, clientId } })
+            : await api.call(sitesApi.create, { body: { ...whole, clientId } })
         await afterSave(t('admin.sites.saved'), () => {
             onSaved(saved)
         })
@@ -117,6 +133,15 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
             }
         >
             <DiscardGuard when={draft.unsaved} />
+            {draft.conflict && (
+                <ConflictDialog
+                    conflict={draft.conflict}
+                    labels={labels}
+                    formats={{
+                        timeZone: ({ timeZone }) => formatZoneCity(timeZone),
+                    }}
+                />
+            )}
             <Panel>
                 <TextField
                     control={control}

@@ -1,0 +1,27 @@
+import { expect } from '@playwright/test'
+import { checkpointsApi } from '@wardline/domain/sites/api'
+import { planDepot, uploadPhoto } from '../../dev/server/fixtures/depot.ts'
+import { field, press, takeReferencePhoto } from '../support/planning.ts'
+import type { Tour } from '../support/tour.ts'
+
+export const tour: Tour = async ({ firm, open }, inspect) => {
+    const { site, checkpoints } = await planDepot(firm, {
+        checkpoints: { 'Loading dock': ['geo'] },
+    })
+    const checkpointId = checkpoints[0]!.id
+    const page = await open(firm.admin, {
+        address: `/sites/${site.id}/checkpoints/${checkpointId}`,
+    })
+    await field(page, 'Name').fill('Loading dock, north door')
+    await takeReferencePhoto(page)
+    await firm.admin.call(checkpointsApi.revise, {
+        params: { checkpointId },
+        body: {
+            name: 'Dock 2',
+            refPhotoId: await uploadPhoto(firm.admin, 'Dock 2'),
+        },
+    })
+    await press(page, 'Save')
+    await expect(page.getByRole('dialog')).toContainText('Dock 2')
+    await inspect(page, 'conflict')
+}
