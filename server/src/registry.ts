@@ -14,6 +14,7 @@ import { planRoutes } from './plans/routes.ts'
 import { reportRoutes } from './reports/routes.ts'
 import { roundDeadlines } from './rounds/deadlines.ts'
 import { roundRoutes } from './rounds/routes.ts'
+import { scheduleRoutes } from './rounds/scheduleRoutes.ts'
 import { siteRoutes } from './sites/routes.ts'
 import { trackingDeadlines } from './tracking/deadlines.ts'
 import { trackingRoutes } from './tracking/routes.ts'
@@ -28,6 +29,7 @@ export const allRoutes: ((app: FastifyInstance) => Promise<void> | void)[] = [
     siteRoutes,
     planRoutes,
     roundRoutes,
+    scheduleRoutes,
     trackingRoutes,
     occurrenceRoutes,
     photoRoutes,

@@ -1,17 +1,16 @@
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { countVerified } from '@wardline/domain/rounds/status'
+import { countVerified, isCancelled } from '@wardline/domain/rounds/status'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { formatCancellation } from '../i18n/formatCancellation'
 import { Panel } from './Panel'
 import { ProgressStrip } from './ProgressStrip'
 import { RoundStatusChip } from './RoundStatusChip'
 import { AppText } from './AppText'
 
 interface RoundCardProps {
-    readonly round: Pick<
-        RoundSummary,
-        'name' | 'status' | 'progress' | 'syncedLateAt'
-    >
+    readonly round: RoundSummary
     readonly subtitle: string
     readonly footnote: ReactNode
     /** In place of the round's status chip. */
@@ -28,6 +27,7 @@ export function RoundCard({
     selected,
     onPress,
 }: RoundCardProps): ReactNode {
+    const { t } = useTranslation()
     return (
         <Panel selected={selected} onPress={onPress}>
             <View className="flex-row flex-wrap items-start justify-between gap-2">
@@ -41,7 +41,13 @@ export function RoundCard({
                 </View>
                 {chip ?? <RoundStatusChip round={round} />}
             </View>
-            <ProgressStrip progress={round.progress} />
+            {round.cancellation && isCancelled(round) ? (
+                <AppText numberOfLines={3}>
+                    {formatCancellation(t, round.cancellation)}
+                </AppText>
+            ) : (
+                <ProgressStrip progress={round.progress} />
+            )}
             <View className="flex-row justify-between gap-2">
                 <AppText
                     variant="bodySmall"

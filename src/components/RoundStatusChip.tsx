@@ -7,7 +7,10 @@ import { ROUND_STATUS_STYLES, SYNCED_LATE_STYLE } from './statusStyles'
 import { StatusChip } from './StatusChip'
 
 interface RoundStatusChipProps {
-    readonly round: Pick<RoundSummary, 'status' | 'progress' | 'syncedLateAt'>
+    readonly round: Pick<
+        RoundSummary,
+        'status' | 'progress' | 'syncedLateAt' | 'cancellation'
+    >
 }
 
 export function RoundStatusChip({ round }: RoundStatusChipProps): ReactNode {

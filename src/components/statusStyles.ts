@@ -22,6 +22,7 @@ export const ROUND_STATUS_STYLES: Record<RoundDisplayStatus, StatusStyle> = {
     completed_with_skips: { icon: 'debug-step-over', tone: 'warn' },
     incomplete: { icon: 'progress-alert', tone: 'warn' },
     missed: { icon: 'close', tone: 'bad' },
+    cancelled: { icon: 'calendar-remove-outline', tone: 'neutral' },
 }
 
 export const SYNCED_LATE_STYLE: StatusStyle = {

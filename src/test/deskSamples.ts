@@ -55,7 +55,7 @@ export async function startLive(
     const server = createScriptedNetwork()
     server.on(signInApi.me, account)
     server.on(alertsApi.current, { alerts: [] })
-    server.on(roundsApi.board, { rounds: [], positions: [] })
+    server.on(roundsApi.board, { rounds: [], cancelled: [], positions: [] })
     const phone = createSimulatedPhone()
     const services = createServices({
         ...createTestDevices(server.network, phone),

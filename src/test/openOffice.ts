@@ -39,7 +39,7 @@ export async function openOffice(
             on(sitesApi.list, { sites: [] })
             on(usersApi.list, { users: [] })
             on(trackingApi.read, { path: [] })
-            on(roundsApi.board, { rounds, positions })
+            on(roundsApi.board, { rounds, cancelled: [], positions })
             on(roundsApi.read, ({ params }) =>
                 rounds.find(({ id }) => id === params.roundId),
             )

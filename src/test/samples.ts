@@ -88,6 +88,7 @@ export function sampleRound(
         distanceM: 0,
         syncedLateAt: null,
         withdrawnAt: null,
+        cancellation: null,
         itineraryId: randomUUID(),
         maxGapMin: 10,
         visits,

@@ -4,11 +4,13 @@ import { general } from './es/general.ts'
 import { patrol } from './es/patrol.ts'
 import { planning } from './es/planning.ts'
 import { reports } from './es/reports.ts'
+import { schedule } from './es/schedule.ts'
 
 export const problemsInSpanish = {
     ...general,
     ...accounts,
     ...planning,
+    ...schedule,
     ...patrol,
     ...alerts,
     ...reports,

@@ -62,6 +62,12 @@ export const reportsApi = {
         summary: 'The ended rounds of a report, oldest first',
         reply: pageOf(REPORT_ROWS.rounds),
     }),
+    cancellations: endpoint({
+        ...rows,
+        path: '/api/reports/cancellations',
+        summary: 'The cancelled rounds of a report, with who and why',
+        reply: pageOf(REPORT_ROWS.cancellations),
+    }),
     visits: endpoint({
         ...rows,
         path: '/api/reports/visits',

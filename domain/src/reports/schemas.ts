@@ -29,6 +29,8 @@ export const reportSummary = z.object({
     syncedLate: z.int(),
     /** Rounds in the range that are not over yet, and so count for nothing. */
     notOver: z.int(),
+    /** Cancelled rounds count for nothing either. */
+    cancellations: z.int(),
     visits: visitCounts,
     /** One for each day that `splitIntoDays` gives for the range. */
     days: z.array(roundCounts),
@@ -91,6 +93,7 @@ export const REPORT_ROWS = {
     visits: visitRow,
     occurrences: occurrenceRow,
     alerts: alertRow,
+    cancellations: roundSummary,
 }
 export type ReportTable = keyof typeof REPORT_ROWS
 export type ReportRows = {

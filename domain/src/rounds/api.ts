@@ -57,10 +57,11 @@ export const roundsApi = {
         method: 'GET',
         path: '/api/desk/rounds',
         summary:
-            'Rounds in progress with their positions, those due next and those just ended',
+            'Rounds in progress with their positions, those due next, and those just ended or cancelled',
         access: 'desk',
         reply: z.object({
             rounds: z.array(roundSummary),
+            cancelled: z.array(roundSummary),
             positions: z.array(livePosition),
         }),
     }),

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { id, instant, named } from '../api/fields.ts'
+import { withFallback } from '../api/tolerantReader.ts'
 import { position } from '../geo/position.ts'
 import { occurrence } from '../occurrences/schemas.ts'
 import { checkpoint, method } from '../sites/schemas.ts'
@@ -57,6 +58,29 @@ export const visit = z.object({
 })
 export type Visit = z.infer<typeof visit>
 
+/** The desk cancelled the round, or a change to its plan or site did while it was open. */
+const cancelCause = withFallback(
+    z.enum([
+        'desk',
+        'plan_paused',
+        'plan_deleted',
+        'site_closed',
+        'site_deleted',
+        'no_checkpoints',
+    ]),
+    () => 'desk' as const,
+)
+export type CancelCause = z.infer<typeof cancelCause>
+
+const cancellation = z.object({
+    at: instant,
+    by: named,
+    cause: cancelCause,
+    /** What the desk wrote. */
+    reason: z.string().nullable(),
+})
+export type Cancellation = z.infer<typeof cancellation>
+
 export const roundSummary = z.object({
     id,
     /** Rises with every change, so that an older copy never replaces a newer one. */
@@ -80,6 +104,8 @@ export const roundSummary = z.object({
     syncedLateAt: instant.nullable(),
     /** When it was taken off the schedule. A Start from a phone that had not heard of that puts it back. */
     withdrawnAt: instant.nullable(),
+    /** The status stays `scheduled`, unless a phone that had not heard of it starts the round all the same. */
+    cancellation: cancellation.nullable(),
 })
 export type RoundSummary = z.infer<typeof roundSummary>
 

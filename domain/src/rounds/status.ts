@@ -33,14 +33,35 @@ export function countVerified({
     return progress.filter((status) => status === 'verified').length
 }
 
-/** The status as people read it: a skip is never hidden inside "completed". */
-export type RoundDisplayStatus = RoundStatus | 'completed_with_skips'
+type Outcome = Pick<RoundSummary, 'status' | 'cancellation'>
 
-export function roundDisplayStatus({
+/** A round that was walked counts, whatever the desk had decided meanwhile. */
+export function isCancelled({ status, cancellation }: Outcome): boolean {
+    return status === 'scheduled' && cancellation !== null
+}
+
+/** Nobody has started it, and somebody still should. */
+export function isWaiting({
     status,
-    progress,
-}: Pick<RoundSummary, 'status' | 'progress'>): RoundDisplayStatus {
-    return status === 'completed' && progress.includes('skipped')
+    withdrawnAt,
+}: Pick<RoundSummary, 'status' | 'withdrawnAt'>): boolean {
+    return status === 'scheduled' && withdrawnAt === null
+}
+
+/** Nothing more is expected of it. */
+export function isOver(round: Outcome): boolean {
+    return hasEnded(round) || isCancelled(round)
+}
+
+/** The status as people read it: a skip is never hidden inside "completed". */
+export type RoundDisplayStatus =
+    RoundStatus | 'completed_with_skips' | 'cancelled'
+
+export function roundDisplayStatus(
+    round: Outcome & Pick<RoundSummary, 'progress'>,
+): RoundDisplayStatus {
+    if (isCancelled(round)) return 'cancelled'
+    return round.status === 'completed' && round.progress.includes('skipped')
         ? 'completed_with_skips'
-        : status
+        : round.status
 }

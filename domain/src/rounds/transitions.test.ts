@@ -34,6 +34,7 @@ const planned: Round = {
     distanceM: 0,
     syncedLateAt: null,
     withdrawnAt: null,
+    cancellation: null,
     itineraryId: 'itinerary',
     maxGapMin: 10,
     occurrences: [],

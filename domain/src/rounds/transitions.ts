@@ -8,7 +8,7 @@ import type {
     Visit,
     VisitStatus,
 } from './schemas.ts'
-import { hasEnded, getOpeningTime, isWithinWindow } from './status.ts'
+import { hasEnded, getOpeningTime, isOver, isWithinWindow } from './status.ts'
 
 // Each transition is decided by capture time and only moves a round forward. One that does not apply gives back
 // the same object. So a step can be applied twice, and before or after the window's end, with one result.
@@ -135,7 +135,7 @@ export function applySubmit(round: Round, at: number): Round {
 
 /** Once the window is over: missed with no Start, completed with nothing pending, and otherwise incomplete. */
 export function applyWindowEnd(round: Round, now: number): Round {
-    if (hasEnded(round) || now < round.windowEnd) return round
+    if (isOver(round) || now < round.windowEnd) return round
     return updateRound(round, {
         status:
             round.startedAt === null ? 'missed' : getEndStatus(round.visits),

@@ -50,7 +50,7 @@ async function selectThreadRows(
     const { rows } = await sql<ThreadRow>`
         select threads.id, threads.round_id as "roundId", itineraries.name as round_name, rounds.window_end,
             coalesce(sites.name, alerts.site_name) as site_name,
-            coalesce(sites.time_zone, alerts.time_zone) as time_zone,
+            coalesce(rounds.time_zone, alerts.time_zone) as time_zone,
             coalesce(rounds.scheduled_start, alerts.received_at) as began_at,
             coalesce(rounds.ended_at, alerts.resolved_at) as ended_at,
             users.id as patroller_id, users.display_name as patroller_name,

@@ -42,11 +42,10 @@ export function selectPhoto(
     photoId: string,
 ): Promise<Selectable<PhotoTable> & { timeZone: string }> {
     const timeZone = sql<string>`coalesce(
-        (select time_zone from sites where id = coalesce(
-            (select site_id from rounds where id = photos.thread_id),
-            (select site_id from alerts where id = photos.thread_id),
-            (select site_id from checkpoint_revisions join checkpoints on checkpoints.id = checkpoint_id
-                where ref_photo_id = photos.id limit 1))),
+        (select time_zone from rounds where id = photos.thread_id),
+        (select time_zone from alerts where id = photos.thread_id and site_id is not null),
+        (select time_zone from checkpoint_revisions join checkpoints on checkpoints.id = checkpoint_id
+            join sites on sites.id = site_id where ref_photo_id = photos.id limit 1),
         ${defaultTimeZone(sql.ref('photos.org_id'))})`
     return db
         .selectFrom('photos')

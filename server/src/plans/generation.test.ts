@@ -1,68 +1,26 @@
 import { plansApi } from '@wardline/domain/plans/api'
-import type {
-    Plan,
-    PlanDraft,
-    Recurrence,
-} from '@wardline/domain/plans/schemas'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { planDepot } from '../../../dev/server/fixtures/depot.ts'
-import {
-    createFirm,
-    type Firm,
-    signInAs,
-} from '../../../dev/server/fixtures/firm.ts'
+import { createFirm, signInAs } from '../../../dev/server/fixtures/firm.ts'
 import {
     startRound,
     walkRound,
 } from '../../../dev/server/fixtures/roundSteps.ts'
-import type { TestServer } from '../../../testing/testServer.ts'
 import { runVendorCommand } from '../../../testing/vendorCommand.ts'
 import { getInbox, getTimelineKinds, press } from '../test/emergencies.ts'
+import { getRound as read } from '../test/patrol.ts'
 import { NIGHT, test } from '../test/scenario.ts'
+import {
+    dailyAt,
+    edit,
+    listRounds,
+    planDaily,
+    starts,
+} from '../test/schedule.ts'
 import { generateDueRounds } from './generationOperations.ts'
-
-function dailyAt(...times: string[]): Recurrence {
-    return { type: 'daily', weekdays: [1, 2, 3, 4, 5, 6, 7], times }
-}
-
-function planDaily(firm: Firm, ...times: string[]) {
-    return planDepot(firm, {
-        checkpoints: { Gate: ['nfc'], Yard: ['geo'] },
-        plan: { recurrence: dailyAt(...times) },
-    })
-}
-
-function edit({ admin }: Firm, plan: Plan, changes: Partial<PlanDraft>) {
-    return admin.call(plansApi.update, {
-        params: { planId: plan.id },
-        body: { ...plan, ...changes },
-    })
-}
-
-function read({ operator }: Firm, { id }: { id: string }) {
-    return operator.call(roundsApi.read, { params: { roundId: id } })
-}
-
-/** No endpoint lists a whole week, so this looks in the table. */
-async function listRounds({ db }: TestServer) {
-    const rows = await db
-        .selectFrom('rounds')
-        .selectAll()
-        .where('withdrawn_at', 'is', null)
-        .orderBy('scheduled_start')
-        .execute()
-    return rows.map((row) => ({
-        ...row,
-        start: row.scheduled_start.toISOString().slice(5, 16),
-    }))
-}
-
-async function starts(testServer: TestServer) {
-    return (await listRounds(testServer)).map(({ start }) => start)
-}
 
 test('saving makes seven days of rounds, with the open one and without the ended one', async ({
     testServer,

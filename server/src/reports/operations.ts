@@ -16,7 +16,9 @@ import { formatCursor, parseCursor } from '../platform/cursor.ts'
 import { listSummaries } from '../rounds/readOperations.ts'
 import {
     type PageRequest,
+    type RoundKey,
     selectAlertRows,
+    selectCancellationRows,
     selectOccurrenceRows,
     selectRoundRows,
     selectVisitRows,
@@ -63,9 +65,23 @@ export async function getSummary(
     filter: ReportFilter,
 ): Promise<ReportSummary> {
     const scope = await getScope(db, orgId, filter)
+    const summary = await selectSummary(db, scope)
     return {
-        ...(await selectSummary(db, scope)),
-        timeZones: scope.zones.map(({ time_zone }) => time_zone),
+        ...summary,
+        timeZones: [...new Set([...scope.siteZones, ...summary.timeZones])],
+    }
+}
+
+async function toSummaryPage(
+    db: Db,
+    { items, next }: Page<Pick<RoundKey, 'id'>>,
+): Promise<Page<RoundSummary>> {
+    return {
+        next,
+        items: await listSummaries(
+            db,
+            items.map((row) => row.id),
+        ),
     }
 }
 
@@ -74,14 +90,18 @@ export async function listRounds(
     orgId: string,
     query: RowsQuery,
 ): Promise<Page<RoundSummary>> {
-    const { items, next } = await readPage(db, orgId, query, selectRoundRows)
-    return {
-        next,
-        items: await listSummaries(
-            db,
-            items.map((row) => row.id),
-        ),
-    }
+    return toSummaryPage(db, await readPage(db, orgId, query, selectRoundRows))
+}
+
+export async function listCancellations(
+    db: Db,
+    orgId: string,
+    query: RowsQuery,
+): Promise<Page<RoundSummary>> {
+    return toSummaryPage(
+        db,
+        await readPage(db, orgId, query, selectCancellationRows),
+    )
 }
 
 export async function listVisits(

@@ -4,6 +4,7 @@ import { serve } from '../http/serve.ts'
 import {
     getSummary,
     listAlerts,
+    listCancellations,
     listOccurrences,
     listRounds,
     listVisits,
@@ -21,6 +22,9 @@ export function reportRoutes(app: FastifyInstance): void {
     )
     serve(app, reportsApi.rounds, ({ caller, query }) =>
         listRounds(db, caller.orgId, query),
+    )
+    serve(app, reportsApi.cancellations, ({ caller, query }) =>
+        listCancellations(db, caller.orgId, query),
     )
     serve(app, reportsApi.visits, ({ caller, query }) =>
         listVisits(db, caller.orgId, query),

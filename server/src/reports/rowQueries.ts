@@ -8,6 +8,7 @@ import {
     andIfDefined,
     type Scope,
     scopedAlerts,
+    scopedCancellations,
     scopedOccurrences,
     scopedRounds,
 } from './scopeQueries.ts'
@@ -34,6 +35,8 @@ export type WithTimeZone<Row> = Omit<Row, 'clock'> & {
 
 const IS_OVER = sql`scoped.status in ('completed', 'incomplete', 'missed')`
 
+const ROUND_KEY = sql`id, scheduled_start as sort_at, id as sort_id, 0 as sort_seq`
+
 const ROUND_COLUMNS = sql`site_name as "siteName", time_zone as "timeZone",
     (select jsonb_build_object('id', scoped.id, 'name', name) from itineraries where id = itinerary_id) as round`
 
@@ -51,16 +54,29 @@ async function selectPage<Row>(
     return rows
 }
 
+export type RoundKey = { id: string } & SortKey
+
 export function selectRoundRows(
     db: Db,
     request: PageRequest,
-): Promise<({ id: string } & SortKey)[]> {
+): Promise<RoundKey[]> {
     const hasResult = sql`status = ${request.result}`
     return selectPage(
         db,
         request,
-        sql`select id, scheduled_start as sort_at, id as sort_id, 0 as sort_seq from ${scopedRounds(request.scope)}
+        sql`select ${ROUND_KEY} from ${scopedRounds(request.scope)}
             where ${IS_OVER} ${andIfDefined(request.result, hasResult)}`,
+    )
+}
+
+export function selectCancellationRows(
+    db: Db,
+    request: PageRequest,
+): Promise<RoundKey[]> {
+    return selectPage(
+        db,
+        request,
+        sql`select ${ROUND_KEY} from ${scopedCancellations(request.scope)}`,
     )
 }
 

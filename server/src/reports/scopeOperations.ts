@@ -42,18 +42,23 @@ export async function getScope(
     orgId: string,
     { siteId, patrollerId, ...range }: ReportFilter,
 ): Promise<Scope> {
-    const sites = await selectAllSites(db, orgId)
+    const sites = (await selectAllSites(db, orgId)).filter(
+        ({ id }) => !siteId || id === siteId,
+    )
     if (patrollerId) orNotFound(await selectColleague(db, orgId, patrollerId))
     const main = siteId
-        ? orNotFound(sites.find(({ id }) => id === siteId)).timeZone
+        ? orNotFound(sites[0]).timeZone
         : await selectDefaultTimeZone(db, orgId)
-    const others = siteId
-        ? []
-        : rankTimeZones(sites).filter((timeZone) => timeZone !== main)
+    const siteZones = [...new Set([main, ...rankTimeZones(sites)])]
+    const [, ...others] = new Set([
+        ...siteZones,
+        ...sites.flatMap(({ formerZones }) => formerZones),
+    ])
     return {
         orgId,
         siteId,
         patrollerId,
+        siteZones,
         zones: [
             toZoneSpan(main, range),
             ...others.map((timeZone) => toZoneSpan(timeZone, range)),
@@ -69,8 +74,9 @@ export async function getReportChoices(
     const sites = await selectAllSites(db, orgId)
     return {
         clock: getSiteClock(await selectDefaultTimeZone(db, orgId), now),
-        sites: sites.map(({ timeZone, ...site }) => ({
-            ...site,
+        sites: sites.map(({ id, name, timeZone }) => ({
+            id,
+            name,
             clock: getSiteClock(timeZone, now),
         })),
         patrollers: await selectAllPatrollers(db, orgId),

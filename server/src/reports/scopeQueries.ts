@@ -15,6 +15,9 @@ export interface Scope {
     readonly orgId: string
     readonly siteId: string | undefined
     readonly patrollerId: string | undefined
+    /** The zones that its sites are in now, the main one first. */
+    readonly siteZones: readonly string[]
+    /** Those, and any that its sites were in before. */
     readonly zones: readonly [main: ZoneSpan, ...others: ZoneSpan[]]
 }
 
@@ -56,10 +59,10 @@ function inRange(
 function plannedRounds(scope: Scope, condition = sql``): RawBuilder<unknown> {
     const { orgId, siteId } = scope
     return sql`(
-        select rounds.*, sites.name as site_name, sites.time_zone
+        select rounds.*, sites.name as site_name
         from rounds join sites on sites.id = rounds.site_id
         where rounds.org_id = ${orgId}
-            and ${inRange(scope, 'scheduled_start', sql`sites.time_zone`)}
+            and ${inRange(scope, 'scheduled_start', sql`rounds.time_zone`)}
             ${andIfDefined(siteId, sql`site_id = ${siteId}`)}
             ${condition}
     ) scoped`
@@ -74,11 +77,21 @@ function countsFor(
 }
 
 /** The rounds that a report is about, as a table named `scoped`. */
-export function scopedRounds(scope: Scope): RawBuilder<unknown> {
+export function scopedRounds(
+    scope: Scope,
+    condition = sql`withdrawn_at is null`,
+): RawBuilder<unknown> {
     const { patrollerId } = scope
     return plannedRounds(
         scope,
-        sql`and withdrawn_at is null ${andIfDefined(patrollerId, countsFor(patrollerId, 'rounds'))}`,
+        sql`and ${condition} ${andIfDefined(patrollerId, countsFor(patrollerId, 'rounds'))}`,
+    )
+}
+
+export function scopedCancellations(scope: Scope): RawBuilder<unknown> {
+    return scopedRounds(
+        scope,
+        sql`cancelled_at is not null and status = 'scheduled'`,
     )
 }
 
@@ -106,9 +119,9 @@ export function scopedAlerts(scope: Scope): RawBuilder<unknown> {
             ${andIfDefined(siteId, sql`alerts.site_id = ${siteId}`)}
             ${andIfDefined(patrollerId, sql`coalesce(alerts.patroller_id = ${patrollerId}, ${countsFor(patrollerId, 'scoped')})`)}
         union all
-        select alerts.* from alerts left join sites on sites.id = alerts.site_id
+        select alerts.* from alerts
         where alerts.org_id = ${orgId} and type = 'emergency' and round_id is null
-            and ${inRange(scope, 'received_at', sql`coalesce(sites.time_zone, ${zones[0].time_zone})`)}
+            and ${inRange(scope, 'received_at', sql`(case when site_id is null then ${zones[0].time_zone} else time_zone end)`)}
             ${andIfDefined(siteId, sql`site_id = ${siteId}`)}
             ${andIfDefined(patrollerId, sql`patroller_id = ${patrollerId}`)}
     ) alerts`
@@ -117,10 +130,15 @@ export function scopedAlerts(scope: Scope): RawBuilder<unknown> {
 export function selectAllSites(
     db: Db,
     orgId: string,
-): Promise<(Named & { timeZone: string })[]> {
+): Promise<(Named & { timeZone: string; formerZones: string[] })[]> {
     return db
         .selectFrom('sites')
-        .select(['id', 'name', 'time_zone as timeZone'])
+        .select([
+            'id',
+            'name',
+            'time_zone as timeZone',
+            'former_time_zones as formerZones',
+        ])
         .where('org_id', '=', orgId)
         .orderBy('name')
         .execute()

@@ -5,6 +5,7 @@ import { orNotFound } from '../platform/httpError.ts'
 import {
     type Scope,
     scopedAlerts,
+    scopedCancellations,
     scopedOccurrences,
     scopedRoundsWithDays,
 } from './scopeQueries.ts'
@@ -20,15 +21,15 @@ function medianUntil(column: string): RawBuilder<unknown> {
     return sql`percentile_cont(0.5) within group (order by extract(epoch from ${sql.ref(column)} - received_at) * 1000)`
 }
 
-/** One statement, so that every figure comes from the same moment. */
+/** One statement, so that every figure comes from the same moment. The zones are those of its rounds. */
 export async function selectSummary(
     db: Db,
     scope: Scope,
-): Promise<Omit<ReportSummary, 'timeZones'>> {
-    const { rows } = await sql<Omit<ReportSummary, 'timeZones'>>`
+): Promise<ReportSummary> {
+    const { rows } = await sql<ReportSummary>`
         with counted as (
             select id, status, site_name, synced_late_at, status in ('completed', 'incomplete', 'missed') as is_over,
-                width_bucket(scheduled_start, day_starts) as day
+                width_bucket(scheduled_start, day_starts) as day, time_zone
             from ${scopedRoundsWithDays(scope)}
         ), seen as (
             select visits.round_id, checkpoint_id, visits.status, counted.status as result, site_name
@@ -39,6 +40,8 @@ export async function selectSummary(
             from seen group by checkpoint_id, site_name
         )
         select *,
+            array(select distinct time_zone from counted order by time_zone) as "timeZones",
+            (select count(*) from ${scopedCancellations(scope)}) as cancellations,
             (select count(distinct round_id) from seen where result = 'completed' and status = 'skipped') as "completedWithSkips",
             (select jsonb_build_object('verified', coalesce(sum(verified), 0), 'skipped', coalesce(sum(skipped), 0),
                 'missed', coalesce(sum(missed), 0)) from by_checkpoint) as visits,

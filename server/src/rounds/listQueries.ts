@@ -37,7 +37,6 @@ export function selectPlannedFor(
     }[]
 > {
     return roundIds(db, patroller.orgId)
-        .innerJoin('sites', 'sites.id', 'site_id')
         .select([
             epochMs('scheduled_start').as('scheduledStart'),
             epochMs('window_end').as('windowEnd'),
@@ -134,6 +133,25 @@ export function selectEndedSince(
         roundIds(db, orgId)
             .where('ended_at', '>=', since)
             .orderBy('ended_at', 'desc')
+            .orderBy('id')
+            .limit(limit),
+    )
+}
+
+export function selectCancelledSince(
+    db: Db,
+    orgId: string,
+    since: Date,
+    limit: number,
+): Promise<string[]> {
+    return selectIds(
+        db
+            .selectFrom('rounds')
+            .select('id')
+            .where('org_id', '=', orgId)
+            .where('cancelled_at', '>=', since)
+            .where('status', '=', 'scheduled')
+            .orderBy('cancelled_at', 'desc')
             .orderBy('id')
             .limit(limit),
     )

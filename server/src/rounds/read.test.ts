@@ -126,6 +126,7 @@ test("the board holds its own organisation's rounds: in progress, due next and j
     const rival = await createFirm(testServer, 'Rival Guarding')
     expect(await rival.operator.call(roundsApi.board)).toEqual({
         rounds: [],
+        cancelled: [],
         positions: [],
     })
 

@@ -24,6 +24,7 @@ import { listLivePositions, measureWalk } from '../tracking/operations.ts'
 import { getFormerCopy } from './copyOperations.ts'
 import { insertIssued } from './evidenceQueries.ts'
 import {
+    selectCancelledSince,
     selectDueBy,
     selectEndedFor,
     selectEndedSince,
@@ -136,16 +137,19 @@ export async function getDeskBoard(
         MAX_BOARD_ROUNDS,
     )
     const inProgress = await selectInProgress(db, orgId)
-    const ended = await selectEndedSince(
+    const since = new Date(now - BOARD_LOOK_BACK)
+    const ended = await selectEndedSince(db, orgId, since, MAX_BOARD_ROUNDS)
+    const cancelled = await selectCancelledSince(
         db,
         orgId,
-        new Date(now - BOARD_LOOK_BACK),
+        since,
         MAX_BOARD_ROUNDS,
     )
     return {
         rounds: await selectSummaries(db, [
             ...new Set([...inProgress, ...due, ...ended]),
         ]),
+        cancelled: await selectSummaries(db, cancelled),
         positions: await listLivePositions(db, orgId),
     }
 }

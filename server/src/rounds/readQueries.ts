@@ -32,11 +32,14 @@ const ATTEMPT_JSON = sql<Attempt>`jsonb_build_object(
 // A round that is still scheduled has no rows in `visits`.
 const SUMMARY_COLUMNS = sql`
     rounds.id, rounds.version, itineraries.name, rounds.status, rounds.distance_m as "distanceM",
-    jsonb_build_object('id', sites.id, 'name', sites.name) as site, sites.time_zone as clock,
+    jsonb_build_object('id', sites.id, 'name', sites.name) as site, rounds.time_zone as clock,
     ${epochMs('scheduled_start')} as "scheduledStart", ${epochMs('window_end')} as "windowEnd",
     ${epochMs('started_at')} as "startedAt", ${epochMs('ended_at')} as "endedAt",
     ${epochMs('next_due_at')} as "nextDueAt", ${epochMs('synced_late_at')} as "syncedLateAt",
     ${epochMs('withdrawn_at')} as "withdrawnAt", ${userJson('patroller_id')} as patroller,
+    case when cancelled_at is not null then jsonb_build_object(
+        'at', ${epochMs('cancelled_at')}, 'by', ${userJson('cancelled_by')}, 'cause', cancel_cause, 'reason', cancel_reason
+    ) end as cancellation,
     to_jsonb(array(
         select ${userJson('assignee.id')} from unnest(assignee_ids) with ordinality as assignee (id, place) order by place
     )) as assignees,

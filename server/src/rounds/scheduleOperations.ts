@@ -30,7 +30,7 @@ function hasSameStart(
     )
 }
 
-/** A new start in the past, where a round was already walked or missed, would ask for the same patrol twice. */
+/** A new start in the past, where a round was already walked, missed or cancelled, would ask for the same patrol twice. */
 function overlapsPastRound(
     window: RoundWindow,
     existing: readonly ExistingRound[],
@@ -41,8 +41,8 @@ function overlapsPastRound(
         window.scheduledStart + MINUTE <= now &&
         !hasSameStart(window, existing) &&
         existing.some(
-            ({ status, scheduledStart, windowEnd }) =>
-                status !== 'scheduled' &&
+            ({ isSettled, scheduledStart, windowEnd }) =>
+                isSettled &&
                 scheduledStart < window.windowEnd &&
                 window.scheduledStart < windowEnd,
         )
@@ -62,12 +62,25 @@ function getOpenRoundsToKeep(
     return existing
         .filter(
             (round) =>
-                round.status === 'scheduled' &&
+                !round.isSettled &&
                 round.scheduledStart < now &&
                 round.windowEnd > now &&
                 !hasSameStart(round, wanted),
         )
         .slice(replacements.length)
+}
+
+/** Makes the desks and these patrollers read their lists again. */
+export function publishRoundsChanged(
+    db: Db,
+    orgId: string,
+    userIds: readonly string[],
+): Promise<void> {
+    return publish(
+        db,
+        { orgId, desks: true, userIds: [...new Set(userIds)] },
+        { type: 'rounds.changed' },
+    )
 }
 
 /** For an organisation whose people can no longer sign in, so that it misses nothing meanwhile. */
@@ -107,12 +120,10 @@ export async function scheduleRounds(
     const written = await upsertRounds(db, plan, unended, nowDate)
     if (withdrawn + written === 0) return
 
-    const userIds = [...new Set([...assignedBefore, ...plan.assigneeIds])]
-    await publish(
-        db,
-        { orgId: plan.orgId, desks: true, userIds },
-        { type: 'rounds.changed' },
-    )
+    await publishRoundsChanged(db, plan.orgId, [
+        ...assignedBefore,
+        ...plan.assigneeIds,
+    ])
 }
 
 export function reassignRound(
@@ -145,12 +156,10 @@ export function reassignRound(
             }),
         )
         await publishRound(trx, locked)
-        const userIds = [...new Set([...before.assignee_ids, ...assigneeIds])]
-        await publish(
-            trx,
-            { orgId, desks: true, userIds },
-            { type: 'rounds.changed' },
-        )
+        await publishRoundsChanged(trx, orgId, [
+            ...before.assignee_ids,
+            ...assigneeIds,
+        ])
         return locked.round
     })
 }

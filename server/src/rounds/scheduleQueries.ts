@@ -2,7 +2,6 @@ import {
     type RoundWindow,
     WINDOW_MINUTES,
 } from '@wardline/domain/plans/schemas'
-import type { RoundStatus } from '@wardline/domain/rounds/schemas'
 import { MINUTE } from '@wardline/domain/time/units'
 import {
     type RawBuilder,
@@ -20,6 +19,7 @@ export interface RoundTemplate {
     readonly orgId: string
     readonly siteId: string
     readonly itineraryId: string
+    readonly timeZone: string
     readonly assigneeIds: string[]
 }
 
@@ -46,10 +46,11 @@ export async function selectWaitingAssignees(
 }
 
 export interface ExistingRound extends RoundWindow {
-    readonly status: RoundStatus
+    /** It was started, missed or cancelled. */
+    readonly isSettled: boolean
 }
 
-/** The plan's rounds that are not withdrawn, latest first. */
+/** The plan's rounds, less those that an edit withdrew, latest first. */
 export function selectExistingRounds(
     db: Db,
     planId: string,
@@ -59,12 +60,16 @@ export function selectExistingRounds(
     return db
         .selectFrom('rounds')
         .select([
-            'status',
+            sql<boolean>`status <> 'scheduled' or cancelled_at is not null`.as(
+                'isSettled',
+            ),
             epochMs('scheduled_start').as('scheduledStart'),
             epochMs('window_end').as('windowEnd'),
         ])
         .where('plan_id', '=', planId)
-        .where('withdrawn_at', 'is', null)
+        .where((eb) =>
+            eb('withdrawn_at', 'is', null).or('cancelled_at', 'is not', null),
+        )
         .where((eb) => eb.between('scheduled_start', from, to))
         .orderBy('scheduled_start', 'desc')
         .execute()
@@ -123,6 +128,7 @@ export async function upsertRounds(
                 itinerary_id: plan.itineraryId,
                 scheduled_start: new Date(scheduledStart),
                 window_end: new Date(windowEnd),
+                time_zone: plan.timeZone,
                 assignee_ids: plan.assigneeIds,
             })),
         )
@@ -132,6 +138,7 @@ export async function upsertRounds(
                 .doUpdateSet((eb) => ({
                     itinerary_id: plan.itineraryId,
                     window_end: eb.ref('excluded.window_end'),
+                    time_zone: plan.timeZone,
                     assignee_ids: sql`case when rounds.reassigned then rounds.assignee_ids else excluded.assignee_ids end`,
                     assignee_added_at: sql`case when rounds.reassigned or excluded.assignee_ids <@ rounds.assignee_ids
                         then rounds.assignee_added_at else ${now} end`,
@@ -139,6 +146,7 @@ export async function upsertRounds(
                     version: eb('rounds.version', '+', 1),
                 }))
                 .where('rounds.status', '=', 'scheduled')
+                .where('rounds.cancelled_at', 'is', null)
                 .where((eb) =>
                     eb.or([
                         eb('rounds.withdrawn_at', 'is not', null),

@@ -18,6 +18,7 @@ import { patrol } from './en/patrol'
 import { people } from './en/people'
 import { photos } from './en/photos'
 import { reports } from './en/reports'
+import { schedule } from './en/schedule'
 import { sync } from './en/sync'
 import { update } from './en/update'
 
@@ -42,6 +43,7 @@ export const english = {
     people,
     photos,
     reports,
+    schedule,
     sync,
     update,
     problems,

@@ -18,6 +18,7 @@ import { patrol } from './es/patrol'
 import { people } from './es/people'
 import { photos } from './es/photos'
 import { reports } from './es/reports'
+import { schedule } from './es/schedule'
 import { sync } from './es/sync'
 import { update } from './es/update'
 
@@ -42,6 +43,7 @@ export const spanish = {
     people,
     photos,
     reports,
+    schedule,
     sync,
     update,
     problems,

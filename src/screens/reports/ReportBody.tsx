@@ -108,7 +108,7 @@ export function ReportBody({ summary, filter }: ReportBodyProps): ReactNode {
                         </View>
                     </View>
                 )}
-                {(['occurrences', 'alerts'] as const).map(
+                {(['occurrences', 'alerts', 'cancellations'] as const).map(
                     (table) =>
                         summary[table] > 0 && (
                             <View key={table} className={column}>

@@ -32,6 +32,7 @@ function scriptReport(completed: number) {
                     'completedWithSkips',
                     'syncedLate',
                     'notOver',
+                    'cancellations',
                     'occurrences',
                     'photos',
                     'alerts',

@@ -9,7 +9,7 @@ import { SectionTitle } from '../../components/SectionTitle'
 import { useApiQuery } from '../../context/useApiQuery'
 import { getRowKey, ReportRow } from './ReportRow'
 
-const MAX_ROWS = { occurrences: 3, alerts: 5 }
+const MAX_ROWS = { occurrences: 3, alerts: 5, cancellations: 3 }
 
 interface RowsPreviewProps {
     readonly table: keyof typeof MAX_ROWS

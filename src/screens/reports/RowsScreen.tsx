@@ -25,8 +25,8 @@ interface RowsPageProps {
 function RowsPage({ table, query }: RowsPageProps): ReactNode {
     const { t, formats } = useReportLocale()
     const pages = usePagedQuery(reportsApi[table], { query })
-    // Rounds are cards already.
-    const Frame = table === 'rounds' ? View : Panel
+    const hasCards = table === 'rounds' || table === 'cancellations'
+    const Frame = hasCards ? View : Panel
     const title = query.status
         ? t(`reports.figures.${query.status}`)
         : t(`reports.tables.${table}`)
@@ -48,9 +48,7 @@ function RowsPage({ table, query }: RowsPageProps): ReactNode {
                         />
                     ) : (
                         <Frame
-                            className={
-                                table === 'rounds' ? 'gap-3' : 'px-gutter py-2'
-                            }
+                            className={hasCards ? 'gap-3' : 'px-gutter py-2'}
                         >
                             {rows.map((row) => (
                                 <ReportRow key={getRowKey(row)} row={row} />

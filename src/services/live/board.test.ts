@@ -16,7 +16,11 @@ const seenAt = (roundId: string, at: number) => ({
 test('a flood of positions reaches the screens once, keeps the newest, and never touches the alerts', async () => {
     const { server, board, live, snapshot } = await startLive('operator')
     const round = sampleRound({ status: 'in_progress' })
-    server.on(roundsApi.board, { rounds: [round], positions: [] })
+    server.on(roundsApi.board, {
+        rounds: [round],
+        cancelled: [],
+        positions: [],
+    })
     snapshot()
     await jest.advanceTimersByTimeAsync(SECOND)
     const [onBoard, onAlerts] = [jest.fn(), jest.fn()]
@@ -42,7 +46,11 @@ test('a slow read drops withdrawn rounds, and undoes nothing that happened while
         'Starting',
         'Newcomer',
     ].map((name) => sampleRound({ name }))
-    server.on(roundsApi.board, { rounds: [withdrawn, starting], positions: [] })
+    server.on(roundsApi.board, {
+        rounds: [withdrawn, starting],
+        cancelled: [],
+        positions: [],
+    })
     snapshot()
     await jest.advanceTimersByTimeAsync(SECOND)
     const slow = Promise.withResolvers()
@@ -55,7 +63,7 @@ test('a slow read drops withdrawn rounds, and undoes nothing that happened while
             type: 'round.updated',
             round: { ...round, version: 2, status: 'in_progress' },
         })
-    slow.resolve({ rounds: [starting], positions: [] })
+    slow.resolve({ rounds: [starting], cancelled: [], positions: [] })
     await jest.advanceTimersByTimeAsync(SECOND)
 
     expect(

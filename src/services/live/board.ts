@@ -79,7 +79,8 @@ export function createBoard({ api, clock }: Core, feed: LiveFeed): Board {
         try {
             const reply = await api.call(roundsApi.board)
             if (isSuperseded()) return
-            for (const round of reply.rounds) mergeRound(round)
+            for (const round of [...reply.rounds, ...reply.cancelled])
+                mergeRound(round)
             mergePositions(reply.positions)
             for (const id of [...rounds.keys(), ...positions.keys()].filter(
                 (known) => !current.has(known),

@@ -103,13 +103,18 @@ test('a round that takes an unknown status leaves the board, and reading it says
     const { api, board, server, snapshot } = await startLive('operator')
     const [round, other] = [sampleRound(), sampleRound()]
     const postponed = { ...round, version: 2, status: 'postponed' }
-    server.on(roundsApi.board, { rounds: [round, other], positions: [] })
+    server.on(roundsApi.board, {
+        rounds: [round, other],
+        cancelled: [],
+        positions: [],
+    })
     snapshot()
     await advanceTime(SECOND)
 
     server.off(roundsApi.board)
     server.on(withAnyReply(roundsApi.board), {
         rounds: [postponed, other],
+        cancelled: [],
         positions: [],
     })
     server.on(withAnyReply(roundsApi.read), postponed)

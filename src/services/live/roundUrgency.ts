@@ -1,6 +1,6 @@
 import type { Alert, AlertType } from '@wardline/domain/alerts/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { hasEnded } from '@wardline/domain/rounds/status'
+import { isOver, isWaiting } from '@wardline/domain/rounds/status'
 import { MINUTE } from '@wardline/domain/time/units'
 
 /** Four track points in a row have failed to come. */
@@ -45,8 +45,8 @@ function getRank({ urgency }: BoardRound): number {
 }
 
 function getSortTime({ round }: BoardRound): number {
-    return hasEnded(round)
-        ? -(round.endedAt ?? round.windowEnd)
+    return isOver(round)
+        ? -(round.endedAt ?? round.cancellation?.at ?? round.windowEnd)
         : round.scheduledStart
 }
 
@@ -64,7 +64,7 @@ export function toBoardRounds(
     const silent = new Set(ofType('lost_contact').map(({ round }) => round?.id))
 
     function getUrgency(round: RoundSummary): RoundUrgency | null {
-        if (hasEnded(round)) return null
+        if (isOver(round)) return null
         if (round.status === 'scheduled')
             return now - round.scheduledStart > START_GRACE
                 ? 'notStarted'
@@ -83,7 +83,7 @@ export function toBoardRounds(
 }
 
 export function getRoundGroup({ round, urgency }: BoardRound): RoundGroup {
-    if (urgency === null) return hasEnded(round) ? 'justEnded' : 'dueNext'
+    if (urgency === null) return isOver(round) ? 'justEnded' : 'dueNext'
     return urgency === 'onTime' ? 'inProgress' : 'atRisk'
 }
 
@@ -92,5 +92,5 @@ export function isOnPatrol({ round }: BoardRound): boolean {
 }
 
 export function isDue({ round }: BoardRound): boolean {
-    return round.status === 'scheduled'
+    return isWaiting(round)
 }

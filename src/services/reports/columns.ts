@@ -8,6 +8,7 @@ import {
 import type { SiteClock } from '@wardline/domain/time/siteClock'
 import type { TFunction } from 'i18next'
 import { formatAlertSentence } from '../../i18n/formatAlert'
+import { formatCancelReason } from '../../i18n/formatCancellation'
 
 /** PDFs and spreadsheets each write times and lengths of time in their own way. */
 export type Cell =
@@ -54,10 +55,8 @@ function formatDegrees({ lat, lng }: Point): string {
     return `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lng).toFixed(5)}° ${lng < 0 ? 'W' : 'E'}`
 }
 
-const COLUMNS: {
-    [Table in ReportTable]: (t: TFunction) => Column<ReportRows[Table]>[]
-} = {
-    rounds: (t) => [
+function getPlannedColumns(t: TFunction): Column<RoundSummary>[] {
+    return [
         {
             heading: t('reports.columns.planned'),
             cell: (row) => toTimeCell(row.scheduledStart, row.clock),
@@ -69,6 +68,14 @@ const COLUMNS: {
         },
         { heading: t('reports.columns.round'), cell: (row) => row.name },
         { heading: t('reports.patroller'), cell: formatPatrollerNames },
+    ]
+}
+
+const COLUMNS: {
+    [Table in ReportTable]: (t: TFunction) => Column<ReportRows[Table]>[]
+} = {
+    rounds: (t) => [
+        ...getPlannedColumns(t),
         {
             heading: t('reports.columns.result'),
             cell: (row) => t(`common.roundStatuses.${roundDisplayStatus(row)}`),
@@ -103,6 +110,27 @@ const COLUMNS: {
             heading: t('common.syncedLate'),
             cell: (row) => toTimeCell(row.syncedLateAt, row.clock),
             omitted: 'pdf',
+        },
+        {
+            heading: t('reports.columns.timeZone'),
+            cell: (row) => row.clock.timeZone,
+            omitted: 'pdf',
+        },
+    ],
+    cancellations: (t) => [
+        ...getPlannedColumns(t),
+        {
+            heading: t('common.roundStatuses.cancelled'),
+            cell: (row) => toTimeCell(row.cancellation?.at ?? null, row.clock),
+        },
+        {
+            heading: t('schedule.cancel.by'),
+            cell: (row) => row.cancellation?.by.name ?? null,
+        },
+        {
+            heading: t('reports.columns.reason'),
+            cell: ({ cancellation }) =>
+                cancellation && formatCancelReason(t, cancellation),
         },
         {
             heading: t('reports.columns.timeZone'),

@@ -106,12 +106,14 @@ export async function exportReport(
     )
     job.expect(rowCount + summary.photos)
 
-    const [rounds, visits, occurrences, alerts] = await Promise.all([
-        fetchRows(job, 'rounds', filter),
-        fetchRows(job, 'visits', filter),
-        fetchRows(job, 'occurrences', filter),
-        fetchRows(job, 'alerts', filter),
-    ])
+    const [rounds, visits, occurrences, alerts, cancellations] =
+        await Promise.all([
+            fetchRows(job, 'rounds', filter),
+            fetchRows(job, 'visits', filter),
+            fetchRows(job, 'occurrences', filter),
+            fetchRows(job, 'alerts', filter),
+            fetchRows(job, 'cancellations', filter),
+        ])
     const photoIds = occurrences.flatMap(
         ({ occurrence }) => occurrence.photoIds,
     )
@@ -132,7 +134,13 @@ export async function exportReport(
                     ...subject,
                     summary,
                     photos,
-                    rows: { rounds, visits, occurrences, alerts },
+                    rows: {
+                        rounds,
+                        visits,
+                        occurrences,
+                        alerts,
+                        cancellations,
+                    },
                 },
                 job,
             ),

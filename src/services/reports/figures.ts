@@ -110,13 +110,14 @@ export function getFigures(
 
 /** What the three results alone would hide. */
 export function formatCaveats(
-    { completedWithSkips, syncedLate, notOver }: ReportSummary,
+    { completedWithSkips, syncedLate, notOver, cancellations }: ReportSummary,
     t: TFunction,
 ): string {
     const caveats = [
         ['withSkips', completedWithSkips],
         ['syncedLate', syncedLate],
         ['notOver', notOver],
+        ['cancelled', cancellations],
     ] as const
     return caveats
         .filter(([, count]) => count > 0)
@@ -129,12 +130,14 @@ export function countRows({
     visits,
     occurrences,
     alerts,
+    cancellations,
 }: ReportSummary): Record<ReportTable, number> {
     return {
         rounds: sumCounts(rounds),
         visits: visits.missed + visits.skipped,
         occurrences,
         alerts,
+        cancellations,
     }
 }
 

@@ -11,6 +11,7 @@ import {
 import type { Timing } from '@wardline/domain/time/capture'
 import { MINUTE } from '@wardline/domain/time/units'
 import { formatAlertSentence } from '../../i18n/formatAlert'
+import { formatCancelReason } from '../../i18n/formatCancellation'
 import type { ReportLocale } from './figures'
 import type { Fact, Picture } from './pdfTemplate'
 
@@ -196,6 +197,24 @@ function toEndEntry(round: Round, { t, formats }: ReportLocale): RecordEntry {
     }
 }
 
+/** What the desk decided about the round before it was walked. */
+function getScheduleEntries(
+    { cancellation }: Round,
+    { t }: ReportLocale,
+): RecordEntry[] {
+    const entries: RecordEntry[] = []
+    if (cancellation)
+        entries.push({
+            key: 'cancellation',
+            at: cancellation.at,
+            kind: { displayStatus: 'cancelled' },
+            title: t('common.roundStatuses.cancelled'),
+            details: cancellation.by.name,
+            quote: formatCancelReason(t, cancellation),
+        })
+    return entries
+}
+
 /** In the order in which they were captured. */
 export function getRecordEntries(
     record: RoundRecord,
@@ -215,6 +234,7 @@ export function getRecordEntries(
                   },
               ]
     return [
+        ...getScheduleEntries(round, reportLocale),
         ...start,
         ...getAttemptEntries(record, reportLocale),
         ...getWrittenEntries(record, reportLocale),

@@ -174,5 +174,7 @@ export function renderReport(
                 >`,
         ),
     ]
+    if (report.rows.cancellations.length > 0)
+        tables.push(renderTable('cancellations', report, reportLocale))
     return html`${renderFacts(facts, 'facts')}${renderFacts(Object.values(getFigures(report.summary, reportLocale)).flat(), 'figures')}<small>${t('reports.pdf.method')}</small>${renderChart(report, reportLocale)}${tables}`
 }

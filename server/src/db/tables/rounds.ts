@@ -1,6 +1,7 @@
 import type { Position } from '@wardline/domain/geo/position'
 import type {
     Attempt,
+    CancelCause,
     RoundStatus,
     Shortfall,
     VisitStatus,
@@ -19,11 +20,16 @@ declare module '../tables.ts' {
             itinerary_id: string
             scheduled_start: Date
             window_end: Date
+            time_zone: string
             assignee_ids: string[]
             /** When someone was last added to those that it was made with. */
             assignee_added_at: Date | null
             reassigned: Generated<boolean>
             withdrawn_at: Date | null
+            cancelled_at: Date | null
+            cancelled_by: string | null
+            cancel_cause: CancelCause | null
+            cancel_reason: string | null
             status: Generated<RoundStatus>
             patroller_id: string | null
             started_at: Date | null

@@ -10,6 +10,7 @@ declare module '../tables.ts' {
             lat: number
             lng: number
             time_zone: string
+            former_time_zones: Generated<string[]>
             address: string
             instructions: string
             deleted_at: Date | null

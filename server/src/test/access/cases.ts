@@ -5,6 +5,7 @@ import type { TenantFixture } from './tenantFixture.ts'
 import { patrolCases } from './patrolCases.ts'
 import { planningCases } from './planningCases.ts'
 import { welfareCases } from './welfareCases.ts'
+import { scheduleCases } from './scheduleCases.ts'
 import { send } from './isolationChecks.ts'
 
 // In this order each permitted call can succeed after those before it.
@@ -12,6 +13,7 @@ export const cases = [
     ...deskCases,
     ...welfareCases,
     ...patrolCases,
+    ...scheduleCases,
     ...planningCases,
     ...accountCases,
 ]

@@ -108,6 +108,7 @@ export const deskCases = [
     route(reportsApi.choices, DESK),
     route(reportsApi.summary, DESK, tonight),
     route(reportsApi.rounds, DESK, tonight),
+    route(reportsApi.cancellations, DESK, tonight),
     route(reportsApi.visits, DESK, (fixture) => ({
         query: {
             ...tonight(fixture).query,

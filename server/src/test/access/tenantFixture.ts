@@ -52,6 +52,9 @@ export async function createTenantFixture<Server extends FixtureServer>(
     const next = await plan('Library', {
         startAt: testServer.clock.now() + 10 * MINUTE,
     })
+    const later = await plan('Annex', {
+        startAt: testServer.clock.now() + 120 * MINUTE,
+    })
     const depot = await plan('Depot', {
         checkpoints: {
             [`${name} dock`]: ['nfc', 'photo'],
@@ -106,6 +109,7 @@ export async function createTenantFixture<Server extends FixtureServer>(
             round: round.id,
             pastSite: past.site.id,
             skippedCheckpoint: getCheckpoint(past.round, 1).id,
+            laterRound: later.round.id,
             nextRound: next.round.id,
             nextItinerary: next.round.itineraryId,
             photo: await uploadPhoto(guard, name, round.id),

@@ -54,6 +54,7 @@ export const common = {
         completed_with_skips: 'Completed with skips',
         incomplete: 'Incomplete',
         missed: 'Missed',
+        cancelled: 'Cancelled',
     },
     syncedLate: 'Synced late',
     timeUnverified: 'Time unverified',

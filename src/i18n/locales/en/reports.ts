@@ -43,6 +43,7 @@ export const reports = {
         missed_other: '{{count}} missed',
         withSkips: 'Completed with skips: {{count}}',
         syncedLate: 'Synced late: {{count}}',
+        cancelled: 'Cancelled, and left out: {{count}}',
         notOver: 'Not over yet, and left out: {{count}}',
     },
     mostMissed: 'Most missed',
@@ -56,6 +57,7 @@ export const reports = {
     tables: {
         rounds: 'Rounds',
         visits: 'Missed and skipped checkpoints',
+        cancellations: 'Cancelled rounds',
         occurrences: 'Occurrences',
         alerts: 'Alerts',
     },

@@ -57,6 +57,7 @@ export const common: Translated<typeof english> = {
         completed_with_skips: 'Completada con omisiones',
         incomplete: 'Incompleta',
         missed: 'No realizada',
+        cancelled: 'Cancelada',
     },
     syncedLate: 'Enviado con retraso',
     timeUnverified: 'Hora sin verificar',

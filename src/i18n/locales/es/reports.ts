@@ -46,6 +46,7 @@ export const reports: Translated<typeof english> = {
         missed_other: '{{count}} no realizadas',
         withSkips: 'Completadas con omisiones: {{count}}',
         syncedLate: 'Enviadas con retraso: {{count}}',
+        cancelled: 'Canceladas, no se cuentan: {{count}}',
         notOver: 'Sin terminar, no se cuentan: {{count}}',
     },
     mostMissed: 'Los menos visitados',
@@ -59,6 +60,7 @@ export const reports: Translated<typeof english> = {
     tables: {
         rounds: 'Rondas',
         visits: 'Puntos no visitados y omitidos',
+        cancellations: 'Rondas canceladas',
         occurrences: 'Incidencias',
         alerts: 'Alertas',
     },

@@ -9,6 +9,7 @@ import { ActionButton } from '../../../components/ActionButton'
 import { FigureCard } from '../../../components/FigureCard'
 import { IconDisc } from '../../../components/IconDisc'
 import { ProgressStrip } from '../../../components/ProgressStrip'
+import { CancellationNotice } from '../../../components/rounds/CancellationNotice'
 import { OccurrenceCard } from '../../../components/rounds/OccurrenceCard'
 import { VisitList } from '../../../components/rounds/VisitList'
 import { VisitDialog } from '../../../components/rounds/VisitDialog'
@@ -29,7 +30,7 @@ import { PanelHeading } from '../../../components/desk/PanelHeading'
 import { PendingPanel } from '../../../components/desk/PendingPanel'
 import { usePanelThread } from '../../messages/usePanelThread'
 import { UrgencyChip } from './UrgencyChip'
-import { ReassignDialog } from './ReassignDialog'
+import { RoundActions } from './RoundActions'
 import { RoundTiming, formatRoundPatrollers } from './BoardRoundCard'
 
 interface RoundProps {
@@ -145,7 +146,6 @@ export function RoundPanel({
     const { t } = useTranslation()
     const query = useApiQuery(roundsApi.read, { params: { roundId } })
     const { thread, openThread } = usePanelThread()
-    const [isReassigning, setIsReassigning] = useState(false)
     const round = query.data
     if (!round) return <PendingPanel query={query} onClose={onClose} />
 
@@ -184,39 +184,12 @@ export function RoundPanel({
                             })
                         }}
                     />
-                    {round.status === 'scheduled' ? (
-                        <ActionButton
-                            grow
-                            kind="tonal"
-                            icon="account-switch-outline"
-                            label={t('desk.round.reassign')}
-                            onPress={() => {
-                                setIsReassigning(true)
-                            }}
-                        />
-                    ) : (
-                        <ActionButton
-                            grow
-                            kind="outline"
-                            icon="file-document-outline"
-                            label={t('desk.round.record')}
-                            onPress={() => {
-                                router.push(`/record/${roundId}`)
-                            }}
-                        />
-                    )}
+                    <RoundActions round={round} />
                 </View>
             }
         >
+            <CancellationNotice round={round} />
             <RoundProgress round={round} />
-            {isReassigning && (
-                <ReassignDialog
-                    round={round}
-                    onDismiss={() => {
-                        setIsReassigning(false)
-                    }}
-                />
-            )}
         </MapAndPanel>
     )
 }

@@ -1,5 +1,5 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { hasEnded } from '@wardline/domain/rounds/status'
+import { hasEnded, isCancelled } from '@wardline/domain/rounds/status'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -7,6 +7,7 @@ import { useWindowDimensions, View } from 'react-native'
 import { Divider } from 'react-native-paper'
 import { ActionButton } from '../../../components/ActionButton'
 import { Notice } from '../../../components/Notice'
+import { CancellationNotice } from '../../../components/rounds/CancellationNotice'
 import { findNextVisit } from '../../../components/rounds/nextVisit'
 import { Page } from '../../../components/shell/Page'
 import { PageScroll } from '../../../components/shell/PageScroll'
@@ -37,6 +38,7 @@ function MainAction({ round }: RoundScreenProps): ReactNode {
     const { user } = useMembership()
     const next = findNextVisit(round.visits)
 
+    if (isCancelled(round)) return <CancellationNotice round={round} />
     if (round.status === 'scheduled') return <StartAction round={round} />
     if (!hasEnded(round) && round.patroller && round.patroller.id !== user.id)
         return (
