@@ -156,6 +156,7 @@ test(
         await press(page, 'Create passkey')
         await expect(page.getByText(/not used yet/)).toBeVisible()
         await press(page, 'Sign out')
+        await press(page, 'Sign out anyway')
 
         await press(page, 'Use a passkey')
 
@@ -166,6 +167,7 @@ test(
         await press(page, 'Remove')
         await expect(page.getByText('No passkeys yet')).toBeVisible()
         await press(page, 'Sign out')
+        await press(page, 'Sign out anyway')
         await press(page, 'Use a passkey')
         await expect(page.getByRole('alert')).toContainText(
             'This passkey was not accepted',

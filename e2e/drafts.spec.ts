@@ -76,6 +76,7 @@ test(
 
         await desk.getByRole('tab', { name: 'Settings' }).click()
         await button(desk, 'Sign out').click()
+        await button(desk, 'Sign out anyway').click()
         await signInWithCode(desk, testServer.mailbox, firm.admin.email)
         await openCall(desk, 'Amara Osei')
         await expectEachField(() => '')

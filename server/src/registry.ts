@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify'
+import { callRoutes } from './alerts/callRoutes.ts'
 import { alertDeadlines } from './alerts/deadlines.ts'
 import { alertRoutes } from './alerts/routes.ts'
 import { authDeadlines } from './auth/deadlines.ts'
@@ -19,6 +20,7 @@ import { siteRoutes } from './sites/routes.ts'
 import { trackingDeadlines } from './tracking/deadlines.ts'
 import { trackingRoutes } from './tracking/routes.ts'
 import { userRoutes } from './users/routes.ts'
+import { handoverRoutes } from './workflows/handover/routes.ts'
 import { planningRoutes } from './workflows/planning/routes.ts'
 import { staffingRoutes } from './workflows/staffing/routes.ts'
 
@@ -35,9 +37,11 @@ export const allRoutes: ((app: FastifyInstance) => Promise<void> | void)[] = [
     photoRoutes,
     messageRoutes,
     alertRoutes,
+    callRoutes,
     reportRoutes,
     planningRoutes,
     staffingRoutes,
+    handoverRoutes,
     liveRoutes,
 ]
 

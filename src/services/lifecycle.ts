@@ -35,13 +35,15 @@ function listUserServices(app: AppServices, session: SessionState): Start[] {
 /** These last while the server accepts the token. */
 function listTokenServices(app: AppServices, session: SessionState): Start[] {
     const { token } = session
-    if (token === null || !getUser(session)) return []
+    const user = getUser(session)
+    if (token === null || !user) return []
     const forRole: Start[] = hasDeskRole(session)
         ? [
               // The first to subscribe, so that it sounds before anything else handles an alert.
               app.emergencyAlarm.start,
               app.outageAlarm.start,
               app.shownReceipts.start,
+              () => app.callLog.start(user.id),
               app.selection.start,
               app.board.start,
               () => checkForNewBuilds(app, app.live),

@@ -124,6 +124,7 @@ export function sampleAlert(changes: Partial<Alert> = {}): Alert {
         shownOnDesks: 0,
         noDesk: false,
         acknowledged: null,
+        ownerLeft: null,
         resolved: null,
         ...changes,
     }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { alertsApi } from '@wardline/domain/alerts/api'
+import { callsApi } from '@wardline/domain/alerts/callsApi'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import type { Fix } from '@wardline/domain/geo/position'
@@ -59,23 +60,36 @@ async function* handleAlert(
     const { operator } = context
     const params = { alertId }
     const urgent = facts.type === 'emergency'
-    if (urgent)
-        await operator.call(alertsApi.shown, {
-            params,
-            body: { deskId: randomUUID(), presses },
-        })
+    const showing = { params, body: { deskId: randomUUID(), presses } }
+    if (urgent) await operator.call(alertsApi.shown, showing)
     yield urgent ? after(context, 9, 16) : after(context, 20, 110)
     await operator.call(alertsApi.acknowledge, { params, body: { presses } })
     if (urgent) {
         yield after(context, 40, 70)
+        const { clientId, capture } = operator.newWrite()
+        await operator.call(callsApi.log, {
+            params,
+            body: {
+                clientId,
+                at: capture.at,
+                callee: { role: 'police', name: '', number: '999' },
+            },
+        })
         await operator.call(alertsApi.addNote, {
             params,
             body: { note: 'Police called. Mobile unit sent to gate B.' },
         })
     }
-    yield context.incident.offline
+    const resolveAt = context.incident.offline
         ? after(context, 1300, 1500)
         : after(context, 240, 540)
+    // This desk has no socket, and an emergency whose owner falls silent rings again.
+    if (urgent)
+        for (let at = context.clock.now(); at < resolveAt; at += 2 * MINUTE) {
+            yield at
+            await operator.call(alertsApi.shown, showing)
+        }
+    yield resolveAt
     await operator.call(alertsApi.resolve, { params, body: { note, presses } })
 }
 

@@ -5,6 +5,8 @@ import { position } from '../geo/position.ts'
 import { category, severity } from '../occurrences/schemas.ts'
 import { siteClock } from '../time/siteClock.ts'
 import { cause } from './causes.ts'
+import { callee } from './callee.ts'
+import { ownerLeft } from './handover.ts'
 
 export const alertType = z.enum([
     'emergency',
@@ -139,7 +141,10 @@ const alertFields = z.object({
     noDesk: z.boolean(),
     /** Null once it is resolved. The copy that a phone stored under 1.0.0 lacks it. */
     cutOff: cutOff.nullable().default(null),
+    /** Its owner: who acknowledged it, or took it over last. */
     acknowledged: z.object({ by: named, at: instant }).nullable(),
+    /** Why an emergency that was acknowledged is open again, until the next answer or press. */
+    ownerLeft: ownerLeft.nullable().default(null),
     /** `by` is null where the alert resolved itself. */
     resolved: z
         .object({
@@ -185,6 +190,9 @@ export const entryKind = z.enum([
     'mailed',
     'mail_failed',
     'acknowledged',
+    'taken_over',
+    'owner_left',
+    'dialled',
     'reminded',
     'note',
     'sent_by_mistake',
@@ -202,7 +210,8 @@ export type EntryKind = z.infer<typeof entryKind>
 
 /**
  * One line of an alert's permanent timeline. `text` is what someone wrote, the round's new display status for `synced_late`,
- * or the addresses for `mail_failed`. `count` is the number of desks so far for `shown`, and of addresses for mail.
+ * the addresses for `mail_failed`, the former owner's name for `taken_over`, or the reason for `owner_left`.
+ * `count` is the number of desks so far for `shown`, and of addresses for mail.
  * For `raised_for` it is the number of the press, by which `findCause` says why.
  */
 export const timelineEntry = z.object({
@@ -215,6 +224,8 @@ export const timelineEntry = z.object({
     by: named.nullable(),
     text: z.string().nullable(),
     count: z.int().nullable(),
+    /** Who was `dialled`. */
+    callee: callee.nullable().default(null),
 })
 export type TimelineEntry = z.infer<typeof timelineEntry>
 

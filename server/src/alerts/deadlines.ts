@@ -1,12 +1,18 @@
 import type { Deadline } from '../platform/sweeper.ts'
 import { reportCutOffs } from './cutOffOperations.ts'
 import { queueEscalationMail, renotifyDesks } from './escalationOperations.ts'
+import { releaseAbandoned } from './handoverOperations.ts'
 import { sendDueAlertMail } from './mailOperations.ts'
 import { recountDesks } from './showingOperations.ts'
 
 export const alertDeadlines: Deadline[] = [
     { name: 'desks showing an emergency', fireDue: recountDesks },
     { name: 'patrollers cut off', fireDue: reportCutOffs },
+    {
+        name: 'emergencies whose owner left',
+        fireDue: releaseAbandoned,
+        emergency: true,
+    },
     {
         name: 'emergency re-notification',
         fireDue: renotifyDesks,

@@ -29,10 +29,10 @@ function changeRoutineAlerts(
     })
 }
 
-/** Makes no update where the alert's timeline already has this note from this author. */
-function skipIfDuplicate(
+/** Makes no update where the alert's timeline already has this entry from this author. */
+export function skipIfDuplicate(
     author: Member,
-    { clientId, note }: NoteRequest,
+    { clientId, note }: Partial<NoteRequest>,
     getUpdate: GetAlertUpdate,
 ): GetAlertUpdate {
     return async (alert, now, db) => {
@@ -40,7 +40,8 @@ function skipIfDuplicate(
             clientId &&
             (await selectEntryByClientId(db, alert.id, author.id, clientId))
         if (!written) return getUpdate(alert, now, db)
-        if (written.text !== note) throw new HttpError(409, 'clientIdInUse')
+        if (note !== undefined && written.text !== note)
+            throw new HttpError(409, 'clientIdInUse')
         return null
     }
 }

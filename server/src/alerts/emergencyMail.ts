@@ -1,5 +1,6 @@
 import type { User } from '@wardline/domain/accounts/schemas'
 import { countOwnPresses, findCause } from '@wardline/domain/alerts/causes'
+import { getUnansweredSince } from '@wardline/domain/alerts/handover'
 import { isAtCheckpoint } from '@wardline/domain/alerts/place'
 import type {
     Alert,
@@ -122,7 +123,7 @@ export function buildEmergencyMail(
     )
     const isOwnNote = alert.causes.every(({ kind }) => kind !== 'operator')
     const unanswered = deskConnected ? 'alerts.unanswered' : 'alerts.noDesk'
-    const minutes = Math.floor((data.now - alert.waitingSince) / MINUTE)
+    const minutes = Math.floor((data.now - getUnansweredSince(alert)) / MINUTE)
     const paragraphs: Lines[] = [
         [
             alert.acknowledged
@@ -131,6 +132,8 @@ export function buildEmergencyMail(
                       operator: alert.acknowledged.by.name,
                   })
                 : t(unanswered, { call }),
+            alert.ownerLeft &&
+                t('alerts.ownerLeft', { name: alert.ownerLeft.name }),
             !alert.acknowledged &&
                 minutes > 0 &&
                 t('alerts.waiting', { minutes }),

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
@@ -290,13 +289,12 @@ test('a reminder with no desk to hear it is mailed, and the guard is told until 
     firm,
 }) => {
     const alert = await press(firm.guard)
-    await firm.operator.call(alertsApi.shown, {
-        params: { alertId: alert.id },
-        body: { deskId: randomUUID(), presses: 1 },
-    })
+    const desk = await openLive(testServer.url, firm.operator.token)
     await acknowledge(firm.operator, alert)
+    await testServer.advance(8 * MINUTE)
+    await leave(testServer, firm, desk, alert)
 
-    await testServer.advance(10 * MINUTE - 1)
+    await testServer.advance(2 * MINUTE - 1)
     expect(testServer.mailbox.mails).toEqual([])
     await testServer.advance(1)
 
@@ -308,8 +306,12 @@ test('a reminder with no desk to hear it is mailed, and the guard is told until 
         status: 'acknowledged',
         noDesk: true,
     })
-    await testServer.advance(10 * MINUTE)
+    await testServer.advance(MINUTE)
+    await testServer.advance(0)
     expect(testServer.mailbox.mails).toHaveLength(4)
+    expect(testServer.mailbox.mails[3]?.text).toContain(
+        'Tomas Reid had acknowledged it, but has left the desk.',
+    )
     expect(await acknowledge(firm.operator, alert)).toMatchObject({
         noDesk: false,
     })

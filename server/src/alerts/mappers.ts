@@ -49,6 +49,7 @@ export function toAlert(row: StoredAlert): Alert {
             owner && row.acknowledged_at
                 ? { by: owner, at: toInstant(row.acknowledged_at) }
                 : null,
+        ownerLeft: row.owner_left,
         resolved: row.resolved_at
             ? {
                   by: toNamed(row.resolved_by, row.resolved_by_name),

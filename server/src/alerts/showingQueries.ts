@@ -1,17 +1,12 @@
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
-import { presentSignIns } from '../db/sql/presence.ts'
+import { type PresenceTime, presentSignIns } from '../db/sql/presence.ts'
 import type { Tables } from '../db/tables.ts'
 import type { AlertRow } from '../db/tables/alerts.ts'
 import { liveEmergencies } from './queries.ts'
 
 type DeskCounts = Pick<AlertRow, 'shown_on_desks' | 'no_desk'>
-
-interface PresenceTime {
-    readonly processId: string
-    readonly now: Date
-}
 
 /** One row for the current row of `alerts`. A sign-in accounts for a desk on each socket, or for one where it polls. */
 function deskCounts(asOf: PresenceTime): RawBuilder<DeskCounts> {

@@ -1,3 +1,4 @@
+import type { Callee } from '@wardline/domain/alerts/callee'
 import type { EntryKind, TimelineEntry } from '@wardline/domain/alerts/schemas'
 import { toNamed } from '../db/columns.ts'
 import type { Db } from '../db/database.ts'
@@ -7,6 +8,7 @@ export interface NewEntry {
     readonly byId?: string | null
     readonly text?: string | null
     readonly count?: number
+    readonly callee?: Callee
     readonly clientId?: string
     /** When it happened, where that is not now. */
     readonly at?: number
@@ -22,13 +24,11 @@ export async function insertEntries(
     await db
         .insertInto('alert_entries')
         .values(
-            entries.map(({ kind, byId, text, count, clientId, at = now }) => ({
+            entries.map(({ byId, clientId, at = now, ...entry }) => ({
+                ...entry,
                 alert_id: alertId,
-                kind,
                 at: new Date(at),
                 by_id: byId,
-                text,
-                count,
                 client_id: clientId,
             })),
         )
@@ -57,7 +57,15 @@ export async function selectTimeline(
     const rows = await db
         .selectFrom('alert_entries')
         .leftJoin('users', 'users.id', 'by_id')
-        .select(['kind', 'at', 'by_id', 'display_name', 'text', 'count'])
+        .select([
+            'kind',
+            'at',
+            'by_id',
+            'display_name',
+            'text',
+            'count',
+            'callee',
+        ])
         .where('alert_id', '=', alertId)
         .orderBy('seq')
         .execute()

@@ -14,6 +14,7 @@ import type {
     PressRow,
 } from '../db/tables/alerts.ts'
 import { HttpError } from '../platform/httpError.ts'
+import type { NewEntry } from './timelineQueries.ts'
 import type { AlertUpdate } from './updateOperations.ts'
 
 /** The deadlines that a press starts. */
@@ -27,37 +28,42 @@ export function getPressDeadlines(now: number): {
     }
 }
 
-/** A further press rings until it is acknowledged anew, and never puts off a mail that is already due. */
+/** An emergency rings until it is acknowledged anew. A mail that is already due is never put off. */
+export function reopenEmergency(alert: AlertRow, now: number): AlertChange {
+    const { notifyDueAt, mailDueAt } = getPressDeadlines(now)
+    return {
+        status: 'open',
+        reminding: false,
+        notified_at: new Date(now),
+        notify_due_at: notifyDueAt,
+        mail_due_at:
+            alert.mail_due_at && alert.mail_due_at < mailDueAt
+                ? alert.mail_due_at
+                : mailDueAt,
+        mailing_since: null,
+        no_desk_mailed: false,
+        acknowledged_at: null,
+        acknowledged_by: null,
+        acknowledged_by_name: null,
+        owner_left: null,
+    }
+}
+
 export function applyRepeatPress(
     alert: AlertRow,
     press: PressRow,
     deskConnected: boolean,
 ): AlertUpdate {
-    const { notifyDueAt, mailDueAt } = getPressDeadlines(
-        press.received_at.getTime(),
-    )
     return {
         change: {
-            status: 'open',
+            ...reopenEmergency(alert, press.received_at.getTime()),
             presses: press.number,
             // A note that the desk has answered says nothing about this press.
             note: press.note ?? (alert.status === 'open' ? alert.note : null),
             sent_by_mistake: false,
             shown_on_desks: 0,
             no_desk: !deskConnected,
-            reminding: false,
             waiting_since: press.received_at,
-            notified_at: press.received_at,
-            notify_due_at: notifyDueAt,
-            mail_due_at:
-                alert.mail_due_at && alert.mail_due_at < mailDueAt
-                    ? alert.mail_due_at
-                    : mailDueAt,
-            mailing_since: null,
-            no_desk_mailed: false,
-            acknowledged_at: null,
-            acknowledged_by: null,
-            acknowledged_by_name: null,
         },
         entries: [
             {
@@ -108,7 +114,10 @@ function createResolvedError({ resolved_by_name: name }: AlertRow): HttpError {
 }
 
 /** An answer counts only for the press that the operator saw, so a late one never silences a newer call. */
-function requireAnswerable(alert: AlertRow, presses: number | undefined): void {
+export function requireAnswerable(
+    alert: AlertRow,
+    presses: number | undefined,
+): void {
     if (alert.status === 'resolved') throw createResolvedError(alert)
     if (alert.type === 'emergency' && alert.presses !== (presses ?? 1))
         throw new HttpError(
@@ -117,7 +126,11 @@ function requireAnswerable(alert: AlertRow, presses: number | undefined): void {
         )
 }
 
-function applyOwner(alert: AlertRow, by: Named, now: number): AlertUpdate {
+export function applyOwner(
+    alert: AlertRow,
+    by: Named,
+    now: number,
+): AlertUpdate {
     return {
         change: {
             ...resetReminder(alert, now),
@@ -126,6 +139,7 @@ function applyOwner(alert: AlertRow, by: Named, now: number): AlertUpdate {
             acknowledged_at: new Date(now),
             acknowledged_by: by.id,
             acknowledged_by_name: by.name,
+            owner_left: null,
             mailed_at: null,
         },
         entries: [{ kind: 'acknowledged', byId: by.id }],
@@ -152,6 +166,19 @@ export function applyAcknowledge(
     }
 }
 
+/** Something that the desk did about an alert, which puts off the reminder. */
+export function applyDeskEntry(
+    alert: AlertRow,
+    entry: NewEntry,
+    now: number,
+): AlertUpdate {
+    return {
+        change:
+            alert.status === 'acknowledged' ? resetReminder(alert, now) : {},
+        entries: [entry],
+    }
+}
+
 /** A note is kept whatever the status, since someone else may have resolved the alert while it was typed. */
 export function applyNote(
     alert: AlertRow,
@@ -159,11 +186,11 @@ export function applyNote(
     { clientId, note }: NoteRequest,
     now: number,
 ): AlertUpdate {
-    return {
-        change:
-            alert.status === 'acknowledged' ? resetReminder(alert, now) : {},
-        entries: [{ kind: 'note', byId: by.id, text: note, clientId }],
-    }
+    return applyDeskEntry(
+        alert,
+        { kind: 'note', byId: by.id, text: note, clientId },
+        now,
+    )
 }
 
 export interface Resolution extends NoteRequest {

@@ -5,12 +5,7 @@ import type { Identity } from '../db/tables/tokens.ts'
 import { getOrganisation } from '../organisations/operations.ts'
 import type { Context } from '../platform/context.ts'
 import { orNotFound } from '../platform/httpError.ts'
-import {
-    findIdentity,
-    hashToken,
-    issueToken,
-    revokeTokens,
-} from '../tokens/operations.ts'
+import { findIdentity, issueToken } from '../tokens/operations.ts'
 import { getUser, lockUserByEmail } from '../users/operations.ts'
 import { deleteExpired } from './queries.ts'
 
@@ -44,14 +39,6 @@ export async function signIn(
             orNotFound(await findIdentity(db, token, now)),
         ),
     }
-}
-
-export function signOut(pool: Db, token: string): Promise<void> {
-    return pool
-        .transaction()
-        .execute((db) =>
-            revokeTokens(db, { tokenHash: hashToken(token).toString('hex') }),
-        )
 }
 
 export function clearExpired({ db }: Context, now: number): Promise<number> {

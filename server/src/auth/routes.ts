@@ -2,11 +2,10 @@ import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { OK_REPLY } from '@wardline/domain/api/fields'
 import type { FastifyInstance } from 'fastify'
-import { getToken, serve } from '../http/serve.ts'
-import { orNotFound } from '../platform/httpError.ts'
+import { serve } from '../http/serve.ts'
 import { getLanguage } from '../platform/i18n.ts'
 import { sendCode, signInWithCode } from './codeOperations.ts'
-import { getAccount, signOut } from './operations.ts'
+import { getAccount } from './operations.ts'
 import {
     addPasskey,
     createRegistrationOptions,
@@ -37,10 +36,6 @@ export function authRoutes(app: FastifyInstance): void {
         ),
     )
     serve(app, signInApi.me, ({ caller }) => getAccount(db, caller))
-    serve(app, signInApi.signOut, async ({ request }) => {
-        await signOut(db, orNotFound(getToken(request)))
-        return OK_REPLY
-    })
 
     serve(app, passkeysApi.signInOptions, ({ request }) =>
         createSignInOptions(context, request.ip),

@@ -5,6 +5,7 @@ import type { Context } from '../platform/context.ts'
 import {
     replacePresence,
     selectAnyDeskPresent,
+    selectPresentSignIns,
     upsertPollingDesk,
 } from './queries.ts'
 
@@ -13,6 +14,14 @@ export function isDeskConnected(
     params: PresenceParams,
 ): Promise<boolean> {
     return selectAnyDeskPresent(db, params)
+}
+
+/** The connected desks, without those that have signed out and whose sockets are about to close. */
+export function listPresentSignIns(
+    db: Db,
+    params: PresenceParams,
+): Promise<Omit<DeskSignIn, 'orgId'>[]> {
+    return selectPresentSignIns(db, params)
 }
 
 /** A desk made a request over HTTP. Where it has no socket, that makes it present for a while. */

@@ -56,3 +56,14 @@ export async function selectAnyDeskPresent(
         .executeTakeFirstOrThrow()
     return connected
 }
+
+export function selectPresentSignIns(
+    db: Db,
+    params: PresenceParams,
+): Promise<Omit<DeskSignIn, 'orgId'>[]> {
+    return db
+        .selectFrom(presentSignIns(params).as('present'))
+        .innerJoin('tokens', 'tokens.hash', 'present.token_hash')
+        .select(['present.user_id as userId', 'token_hash as tokenHash'])
+        .execute()
+}

@@ -1,8 +1,7 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ApiError } from '../../services/apiError'
 import { useServices } from '../ServicesContext'
+import { useAlertAction } from './useAlertAction'
 
 interface AcknowledgeAction {
     readonly acknowledge: () => void
@@ -11,29 +10,14 @@ interface AcknowledgeAction {
 
 export function useAcknowledge(alert: Alert): AcknowledgeAction {
     const { t } = useTranslation()
-    const { alertActions, toast } = useServices()
-    const [busy, setBusy] = useState(false)
-
-    function showError(error: unknown): void {
-        if (!(error instanceof ApiError)) throw error
-        const reason = error.message
-        toast(
-            error.retryable
-                ? t('alerts.actions.notAcknowledged', { reason })
-                : reason,
-        )
-    }
-
+    const { alertActions } = useServices()
+    const { run, busy } = useAlertAction((reason) =>
+        t('alerts.actions.notAcknowledged', { reason }),
+    )
     return {
         busy,
         acknowledge: () => {
-            setBusy(true)
-            void alertActions
-                .acknowledge(alert)
-                .catch(showError)
-                .finally(() => {
-                    setBusy(false)
-                })
+            run(() => alertActions.acknowledge(alert))
         },
     }
 }

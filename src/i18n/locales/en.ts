@@ -5,12 +5,14 @@ import { admin } from './en/admin'
 import { alerts } from './en/alerts'
 import { auth } from './en/auth'
 import { causes } from './en/causes'
+import { calls } from './en/calls'
 import { common } from './en/common'
 import { conflict } from './en/conflict'
 import { cutOff } from './en/cutOff'
 import { desk } from './en/desk'
 import { device } from './en/device'
 import { emergency } from './en/emergency'
+import { handover } from './en/handover'
 import { map } from './en/map'
 import { messages } from './en/messages'
 import { occurrences } from './en/occurrences'
@@ -30,12 +32,14 @@ export const english = {
     alerts,
     auth,
     causes,
+    calls,
     common,
     conflict,
     cutOff,
     desk,
     device,
     emergency,
+    handover,
     map,
     messages,
     occurrences,

@@ -5,12 +5,14 @@ import { admin } from './es/admin'
 import { alerts } from './es/alerts'
 import { auth } from './es/auth'
 import { causes } from './es/causes'
+import { calls } from './es/calls'
 import { common } from './es/common'
 import { conflict } from './es/conflict'
 import { cutOff } from './es/cutOff'
 import { desk } from './es/desk'
 import { device } from './es/device'
 import { emergency } from './es/emergency'
+import { handover } from './es/handover'
 import { map } from './es/map'
 import { messages } from './es/messages'
 import { occurrences } from './es/occurrences'
@@ -30,12 +32,14 @@ export const spanish = {
     alerts,
     auth,
     causes,
+    calls,
     common,
     conflict,
     cutOff,
     desk,
     device,
     emergency,
+    handover,
     map,
     messages,
     occurrences,

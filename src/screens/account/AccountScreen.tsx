@@ -9,6 +9,7 @@ import { Page } from '../../components/shell/Page'
 import { useServices } from '../../context/ServicesContext'
 import { readMembership, useMembership } from '../../context/useMembership'
 import { ContactRows } from './ContactRows'
+import { DeskSignOutButton } from './DeskSignOutButton'
 import { ErrorLogSettings } from './ErrorLogSettings'
 import { LanguageChoices } from './LanguageChoices'
 import { ProfileHeader } from './ProfileHeader'
@@ -60,7 +61,11 @@ export function AccountScreen(): ReactNode {
                     <NotificationSettings />
                     <PasskeySettings />
                     <ErrorLogSettings />
-                    <SignOutButton />
+                    {user.role === 'patroller' ? (
+                        <SignOutButton />
+                    ) : (
+                        <DeskSignOutButton />
+                    )}
                 </View>
             </View>
         </Page>

@@ -1,3 +1,4 @@
+import { getUnansweredSince } from '@wardline/domain/alerts/handover'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { TFunction } from 'i18next'
 import type { StatusStyle } from '../../components/statusStyles'
@@ -100,7 +101,15 @@ function getWaitingSteps(
         {
             ...IN_PROGRESS,
             title: t('emergency.steps.waiting'),
-            detail: formats.span(phone.now - alert.waitingSince),
+            detail: [
+                formats.span(phone.now - getUnansweredSince(alert)),
+                alert.ownerLeft &&
+                    t('handover.leftForPatroller', {
+                        name: alert.ownerLeft.name,
+                    }),
+            ]
+                .filter(Boolean)
+                .join(' · '),
         },
     ]
 }

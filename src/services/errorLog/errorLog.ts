@@ -16,6 +16,7 @@ const REPEAT_SAVE_INTERVAL = MINUTE
 
 type Area =
     | 'account'
+    | 'call'
     | 'clock'
     | 'deskId'
     | 'draft'

@@ -1,7 +1,9 @@
 import { alertsApi, type NoteRequest } from '@wardline/domain/alerts/api'
+import { handoverApi } from '@wardline/domain/alerts/handoverApi'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { type RaiseRequest, sosApi } from '@wardline/domain/alerts/sosApi'
 import { SECOND } from '@wardline/domain/time/units'
+import { randomUUID } from 'expo-crypto'
 import type { Core } from '../core'
 import type { LiveFeed } from './liveFeed'
 
@@ -13,6 +15,7 @@ export interface AlertActions {
     /** Takes the alert as the operator saw it, so that a press which came since is not answered unseen. */
     readonly acknowledge: (seen: Alert) => Promise<Alert>
     readonly raiseEmergency: (request: RaiseRequest) => Promise<Alert>
+    readonly takeOver: (seen: Alert, ownerId: string) => Promise<Alert>
     readonly addNote: (alertId: string, written: NoteRequest) => Promise<Alert>
     /** `presses` is how many presses of SOS the operator had seen when they began the note. */
     readonly resolve: (
@@ -59,6 +62,13 @@ export function createAlertActions(
                 }),
             ),
         raiseEmergency: (body) => send(() => api.call(sosApi.raise, { body })),
+        takeOver: ({ id, presses }, ownerId) =>
+            send(() =>
+                api.withTimeout(ACKNOWLEDGE_TIMEOUT)(handoverApi.takeOver, {
+                    params: { alertId: id },
+                    body: { clientId: randomUUID(), presses, ownerId },
+                }),
+            ),
         addNote: (alertId, written) =>
             send(() =>
                 api.call(alertsApi.addNote, {

@@ -2,6 +2,7 @@ import type { PushGateway } from '../../device/push/pushGateway'
 import type { Core } from '../core'
 import { type AlertActions, createAlertActions } from './alertActions'
 import { type Board, createBoard } from './board'
+import { type CallLog, createCallLog } from './callLog'
 import { type Chimes, createChimes } from './chimes'
 import { createDeskSelection, type DeskSelection } from './deskSelection'
 import { createEmergencyAlarm, type EmergencyAlarm } from './emergencyAlarm'
@@ -17,6 +18,7 @@ export interface LiveServices {
     readonly board: Board
     readonly selection: DeskSelection
     readonly alertActions: AlertActions
+    readonly callLog: CallLog
     readonly emergencyAlarm: EmergencyAlarm
     readonly outageAlarm: OutageAlarm
     readonly shownReceipts: ShownReceipts
@@ -32,6 +34,7 @@ export function createLiveServices(core: Core): LiveServices {
         board: createBoard(core, live),
         selection: createDeskSelection(live.store),
         alertActions: createAlertActions(core, live),
+        callLog: createCallLog(core),
         emergencyAlarm: createEmergencyAlarm(core, live.store),
         outageAlarm: createOutageAlarm(core, live.store),
         shownReceipts: createShownReceipts(core, live),

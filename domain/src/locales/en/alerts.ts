@@ -1,5 +1,6 @@
 export const alerts = {
     alertTaken: '{{name}} has already acknowledged this alert.',
+    ownerChanged: '{{name}} has this alert now.',
     alertResolved: '{{name}} has already resolved this alert.',
     alertResolvedItself: 'This alert has already resolved itself.',
     pressedAgain:

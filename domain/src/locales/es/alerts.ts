@@ -3,6 +3,7 @@ import type { Translated } from '../languages.ts'
 
 export const alerts: Translated<typeof english> = {
     alertTaken: '{{name}} ya ha atendido esta alerta.',
+    ownerChanged: 'Ahora {{name}} se encarga de esta alerta.',
     alertResolved: '{{name}} ya ha resuelto esta alerta.',
     alertResolvedItself: 'Esta alerta ya se ha resuelto sola.',
     pressedAgain:

@@ -11,6 +11,8 @@ export interface PresenceParams {
     readonly now: Date | Expression<unknown>
 }
 
+export type PresenceTime = Omit<PresenceParams, 'orgId'>
+
 function isRecent(
     column: 'seen_at' | 'polled_at',
     { now }: PresenceParams,
@@ -41,5 +43,16 @@ export function presentSignIns(params: PresenceParams): RawBuilder<{
         select user_id, token_hash, coalesce(sum(sockets) filter (where ${hasSocket(params)}), 0) as sockets
         from desk_presence where ${isPresent(params)}
         group by user_id, token_hash
+    )`
+}
+
+/** When this user last had a desk connected: now if they have one, and null if they had none for a day. */
+export function lastPresentAt(
+    userId: Expression<unknown>,
+    params: PresenceParams,
+): RawBuilder<Date | null> {
+    return sql`(
+        select max(case when ${isPresent(params)} then ${params.now}::timestamptz else seen_at end)
+        from desk_presence where org_id = ${params.orgId} and user_id = ${userId}
     )`
 }

@@ -1,4 +1,6 @@
 import type { Cause } from '@wardline/domain/alerts/causes'
+import type { Callee } from '@wardline/domain/alerts/callee'
+import type { OwnerLeft } from '@wardline/domain/alerts/handover'
 import type { Landmark } from '@wardline/domain/alerts/place'
 import type {
     AlertFacts,
@@ -70,6 +72,7 @@ declare module '../tables.ts' {
             acknowledged_at: Date | null
             acknowledged_by: string | null
             acknowledged_by_name: string | null
+            owner_left: OwnerLeft | null
             resolved_at: Date | null
             resolved_by: string | null
             resolved_by_name: string | null
@@ -83,6 +86,7 @@ declare module '../tables.ts' {
             by_id: string | null
             text: string | null
             count: number | null
+            callee: Callee | null
             client_id: string | null
         }
         alert_mail_queue: AlertMailTopic & {

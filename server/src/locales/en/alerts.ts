@@ -11,6 +11,7 @@ export const alerts = {
         '{{call}}, and nobody at the operations desk has acknowledged it.',
     unattended:
         '{{call}}. {{operator}} acknowledged it, but it is unresolved and no operations desk is connected.',
+    ownerLeft: '{{name}} had acknowledged it, but has left the desk.',
     waiting: 'It has waited {{minutes}} min for an answer.',
     open: 'Open the emergency and acknowledge it:',
     pressed: 'Pressed: {{time}}',

@@ -12,6 +12,7 @@ export const alerts: Translated<typeof english> = {
     unanswered: '{{call}} y nadie lo ha atendido en la central.',
     unattended:
         '{{call}}. {{operator}} lo atendió, pero sigue sin resolver y no hay ninguna central conectada.',
+    ownerLeft: '{{name}} lo había atendido, pero ya no está en la central.',
     waiting: 'Lleva {{minutes}} min sin respuesta.',
     open: 'Abre la emergencia y atiéndela:',
     pressed: 'Pulsado: {{time}}',

@@ -1,5 +1,6 @@
 import type { TestServer } from '../../../../testing/testServer.ts'
 import { accountCases } from './accountCases.ts'
+import { callCases } from './callCases.ts'
 import { deskCases } from './deskCases.ts'
 import type { TenantFixture } from './tenantFixture.ts'
 import { patrolCases } from './patrolCases.ts'
@@ -10,6 +11,7 @@ import { send } from './isolationChecks.ts'
 
 // In this order each permitted call can succeed after those before it.
 export const cases = [
+    ...callCases,
     ...deskCases,
     ...welfareCases,
     ...patrolCases,

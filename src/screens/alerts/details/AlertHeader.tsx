@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import {
     ALERT_TYPE_STYLES,
-    ALERT_STATUS_STYLES,
     SYNCED_LATE_STYLE,
 } from '../../../components/statusStyles'
 import { IconDisc, getInitials } from '../../../components/IconDisc'
@@ -23,37 +22,12 @@ import {
     formatLateArrival,
     getPatrollerName,
 } from '../../../i18n/formatAlert'
-import { useFormats } from '../../../i18n/formats'
 import { isEmergency, isActiveEmergency } from '../../../stores/liveStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { PanelHeading } from '../../../components/desk/PanelHeading'
 import { formatPatrollerAndSite } from '../AlertRow'
 import { CauseNotice } from './CauseNotice'
-
-function OwnerNotice({
-    alert: { status, acknowledged, resolved, clock },
-}: {
-    readonly alert: Alert
-}): ReactNode {
-    const { t } = useTranslation()
-    const formats = useFormats()
-    const lastAction = resolved ?? acknowledged
-    if (status === 'open' || !lastAction) return null
-    const time = formats.time(lastAction.at, clock)
-    return (
-        <Notice
-            {...ALERT_STATUS_STYLES[status]}
-            text={
-                lastAction.by
-                    ? t(`alerts.details.${status}By`, {
-                          name: lastAction.by.name,
-                          time,
-                      })
-                    : t('alerts.details.resolvedItself', { time })
-            }
-        />
-    )
-}
+import { OwnerNotice } from './OwnerNotice'
 
 /** Its owner answers a reminder by acknowledging again, and anyone else with a note. */
 function ReminderNotice({ alert }: { readonly alert: Alert }): ReactNode {

@@ -31,7 +31,7 @@ import { NearestPatrollers } from './NearestPatrollers'
 import { DispatchDetails } from './DispatchDetails'
 import { Timeline } from './Timeline'
 import { buildTimelineLines } from './timelineLines'
-import { useDial } from './useDial'
+import { useCall } from './useCall'
 
 interface StatusActionsProps {
     readonly alert: Alert
@@ -64,13 +64,18 @@ function StatusActions({ alert, onResolve }: StatusActionsProps): ReactNode {
 }
 
 interface ContactActionsProps {
+    readonly alert: Alert
     readonly phone: string | null | undefined
     readonly onMessage: () => void
 }
 
-function ContactActions({ phone, onMessage }: ContactActionsProps): ReactNode {
+function ContactActions({
+    alert,
+    phone,
+    onMessage,
+}: ContactActionsProps): ReactNode {
     const { t } = useTranslation()
-    const dial = useDial()
+    const call = useCall(alert)
     const fullLabel = t('alerts.actions.messagePatroller')
     return (
         <View className="flex-row flex-wrap gap-3">
@@ -81,7 +86,11 @@ function ContactActions({ phone, onMessage }: ContactActionsProps): ReactNode {
                     icon="phone"
                     label={t('alerts.actions.call')}
                     onPress={() => {
-                        dial(phone)
+                        call({
+                            role: 'patroller',
+                            name: alert.patroller?.name ?? '',
+                            number: phone,
+                        })
                     }}
                 />
             ) : null}
@@ -163,6 +172,7 @@ export function AlertPanel({
             )}
             <DispatchDetails alert={alert} details={details.data} />
             <ContactActions
+                alert={alert}
                 phone={details.data?.patrollerPhone}
                 onMessage={() => {
                     openThread({

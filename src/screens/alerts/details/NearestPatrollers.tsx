@@ -20,7 +20,7 @@ import { useFormats } from '../../../i18n/formats'
 import { isOnPatrol } from '../../../services/live/roundUrgency'
 import { ElapsedTime } from '../../../components/desk/ElapsedTime'
 import type { ThreadTarget } from '../../messages/usePanelThread'
-import { useDial } from './useDial'
+import { useCall } from './useCall'
 
 const MAX_PATROLLERS = 3
 
@@ -35,7 +35,7 @@ export function NearestPatrollers({
 }: NearestPatrollersProps): ReactNode {
     const { t } = useTranslation()
     const { distance } = useFormats()
-    const dial = useDial()
+    const call = useCall(alert)
     const users = useApiQuery(usersApi.list).data?.users
     const positions = usePositions()
     const board = useBoard()
@@ -115,7 +115,11 @@ export function NearestPatrollers({
                                             name,
                                         })}
                                         onPress={() => {
-                                            dial(phone)
+                                            call({
+                                                role: 'patroller',
+                                                name,
+                                                number: phone,
+                                            })
                                         }}
                                     />
                                 ) : null}

@@ -1,9 +1,11 @@
 import { findCause } from '@wardline/domain/alerts/causes'
+import { ownerLeftReason } from '@wardline/domain/alerts/handover'
 import type { Alert, TimelineEntry } from '@wardline/domain/alerts/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import type { RoundDisplayStatus } from '@wardline/domain/rounds/status'
 import type { TFunction } from 'i18next'
 import { formatCause } from '../../../i18n/formatAlert'
+import { formatCallee } from '../../../i18n/formatCallee'
 import { isEmergency } from '../../../stores/liveStore'
 import type { Tone } from '../../../theme/tokens'
 
@@ -31,6 +33,8 @@ const TONES: Partial<Record<Kind, Tone>> = {
     deactivated: 'warn',
     signed_in: 'good',
     acknowledged: 'primary',
+    taken_over: 'primary',
+    owner_left: 'warn',
     note: 'primary',
     contact_restored: 'good',
     resolved: 'good',
@@ -43,7 +47,7 @@ const MAX_ADDRESSES = 3
 function formatEntry(
     t: TFunction,
     alert: Alert,
-    { kind, by, count }: TimelineEntry,
+    { kind, by, text, count, callee }: TimelineEntry,
     repeats: number,
 ): string {
     switch (kind) {
@@ -70,6 +74,23 @@ function formatEntry(
         case 'acknowledged':
         case 'note':
             return t(`alerts.timeline.${kind}`, { name: by?.name ?? '' })
+        case 'taken_over':
+            return t('handover.takenOver', {
+                name: by?.name ?? '',
+                former: text ?? '',
+            })
+        case 'owner_left':
+            return t('handover.rangAgain', {
+                reason: t(
+                    `handover.left.${ownerLeftReason.catch('away').parse(text)}`,
+                    { name: by?.name ?? '' },
+                ),
+            })
+        case 'dialled':
+            return t('calls.log.dialled', {
+                name: by?.name ?? '',
+                callee: formatCallee(t, callee ?? { role: 'other', name: '' }),
+            })
         case 'unknown':
             return by
                 ? t('alerts.timeline.unknownBy', { name: by.name })
@@ -92,6 +113,7 @@ function formatRemark(
         const listed = addresses.slice(0, MAX_ADDRESSES).join('\n')
         return addresses.length > MAX_ADDRESSES ? `${listed}\n…` : listed
     }
+    if (kind === 'taken_over' || kind === 'owner_left') return null
     // An unknown entry with no author may hold an internal code as its text.
     return kind === 'unknown' && !by ? null : text
 }

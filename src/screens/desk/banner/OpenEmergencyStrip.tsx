@@ -1,4 +1,5 @@
 import { countOwnPresses, findCause } from '@wardline/domain/alerts/causes'
+import { getUnansweredSince } from '@wardline/domain/alerts/handover'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -37,7 +38,7 @@ export function OpenEmergencyStrip({
     const { shownReceipts } = useServices()
     const { foreground, background } = usePalette().emergency
     const isWide = useWide()
-    const { id, presses } = alert
+    const { id, presses, ownerLeft } = alert
     const { acknowledge, busy } = useAcknowledge(alert)
     const cause = findCause(alert)
     const ownPresses = countOwnPresses(alert)
@@ -45,6 +46,8 @@ export function OpenEmergencyStrip({
         cause && formatCause(t, cause),
         !cause && ownPresses < presses && t('alerts.timeline.pressed'),
         alert.sentByMistake && formatRetraction(t, alert),
+        ownerLeft &&
+            t(`handover.left.${ownerLeft.reason}`, { name: ownerLeft.name }),
         alert.cutOff && t(`cutOff.${alert.cutOff}.brief`),
         ownPresses > 1 && t('desk.banner.presses', { count: ownPresses }),
         formatLateArrival(t, alert),
@@ -109,7 +112,7 @@ export function OpenEmergencyStrip({
                 <View role="timer" className={isWide ? 'items-end' : undefined}>
                     <AppText variant="titleLarge" tone="emergency" tabular>
                         <ElapsedTime
-                            since={alert.waitingSince}
+                            since={getUnansweredSince(alert)}
                             as="stopwatch"
                         />
                     </AppText>

@@ -1,4 +1,5 @@
 import { type Cause, findCause } from '@wardline/domain/alerts/causes'
+import { getUnansweredSince } from '@wardline/domain/alerts/handover'
 import type { Alert, AlertStatus } from '@wardline/domain/alerts/schemas'
 import { HEARTBEAT_TIMEOUT } from '@wardline/domain/live/frames'
 import { SECOND } from '@wardline/domain/time/units'
@@ -57,7 +58,9 @@ function getReasonWhileUnsent(
 function getReasonOnceSent(alert: Alert, now: number): DialReason | null {
     if (alert.status !== 'open') return alert.noDesk ? 'deskLeft' : null
     if (alert.noDesk) return 'noDesk'
-    return now - alert.waitingSince >= ANSWER_TIMEOUT ? 'unanswered' : null
+    return now - getUnansweredSince(alert) >= ANSWER_TIMEOUT
+        ? 'unanswered'
+        : null
 }
 
 /** Why dialling should be the main action, if it should. */

@@ -1,0 +1,23 @@
+import { signInApi } from '@wardline/domain/accounts/signInApi'
+import { handoverApi } from '@wardline/domain/alerts/handoverApi'
+import { OK_REPLY } from '@wardline/domain/api/fields'
+import type { FastifyInstance } from 'fastify'
+import { takeOverAlert } from '../../alerts/handoverOperations.ts'
+import { getToken, serve } from '../../http/serve.ts'
+import { orNotFound } from '../../platform/httpError.ts'
+import { getDeskCoverage, signOut } from './operations.ts'
+
+export function handoverRoutes(app: FastifyInstance): void {
+    const { context } = app
+
+    serve(app, handoverApi.takeOver, ({ caller, params, body }) =>
+        takeOverAlert(context, caller, params.alertId, body),
+    )
+    serve(app, handoverApi.coverage, ({ caller, request }) =>
+        getDeskCoverage(context, caller, orNotFound(getToken(request))),
+    )
+    serve(app, signInApi.signOut, async ({ caller, request }) => {
+        await signOut(context, caller, orNotFound(getToken(request)))
+        return OK_REPLY
+    })
+}
