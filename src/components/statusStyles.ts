@@ -51,6 +51,8 @@ export const ALERT_TYPE_STYLES: Record<ShownAlertType, StatusStyle> = {
     nfc_mismatch: { icon: 'nfc-variant-off', tone: 'warn' },
     incomplete_round: { icon: 'progress-alert', tone: 'warn' },
     lost_contact: { icon: 'signal-off', tone: 'warn' },
+    mostly_skipped: { icon: 'debug-step-over', tone: 'warn' },
+    mocked_position: { icon: 'map-marker-off-outline', tone: 'warn' },
     general: { icon: 'bell-outline', tone: 'warn' },
 }
 

@@ -1,4 +1,5 @@
 import { type Cause, findCause } from '@wardline/domain/alerts/causes'
+import { getSelfResolution } from '@wardline/domain/alerts/disproof'
 import { isAtCheckpoint } from '@wardline/domain/alerts/place'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { MINUTE } from '@wardline/domain/time/units'
@@ -126,7 +127,19 @@ export function formatAlertSentence(t: TFunction, alert: Alert): string {
                 round,
                 time: toSiteTime(facts.lastContactAt),
             })
+        case 'mostly_skipped':
+        case 'mocked_position':
+            return t(`alerts.sentences.${facts.type}`, { name, round })
     }
+}
+
+/** Why the alert resolved itself, as a sentence. Null where it did not. */
+export function formatSelfResolution(
+    t: TFunction,
+    alert: Alert,
+): string | null {
+    const reason = getSelfResolution(alert)
+    return reason && t(`alerts.selfResolutions.${reason}`)
 }
 
 /** "Harbour Depot, 60 m south-west of Loading dock", or as much of it as is known. */

@@ -16,6 +16,8 @@ export const alertType = z.enum([
     'nfc_mismatch',
     'incomplete_round',
     'lost_contact',
+    'mostly_skipped',
+    'mocked_position',
 ])
 export type AlertType = z.infer<typeof alertType>
 
@@ -82,6 +84,8 @@ export const alertFacts = z.discriminatedUnion('type', [
         checkpointCount: z.int(),
     }),
     z.object({ type: z.literal('lost_contact'), lastContactAt: instant }),
+    z.object({ type: z.literal('mostly_skipped'), checkpointCount: z.int() }),
+    z.object({ type: z.literal('mocked_position') }),
 ])
 export type AlertFacts = z.infer<typeof alertFacts>
 

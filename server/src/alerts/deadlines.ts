@@ -1,6 +1,10 @@
 import type { Deadline } from '../platform/sweeper.ts'
 import { reportCutOffs } from './cutOffOperations.ts'
-import { queueEscalationMail, renotifyDesks } from './escalationOperations.ts'
+import {
+    queueDigest,
+    queueEscalationMail,
+    renotifyDesks,
+} from './escalationOperations.ts'
 import { releaseAbandoned } from './handoverOperations.ts'
 import { sendDueAlertMail } from './mailOperations.ts'
 import { recountDesks } from './showingOperations.ts'
@@ -23,6 +27,7 @@ export const alertDeadlines: Deadline[] = [
         fireDue: queueEscalationMail,
         emergency: true,
     },
+    { name: 'serious alert digest', fireDue: queueDigest },
     {
         name: 'alert mail',
         fireDue: sendDueAlertMail,

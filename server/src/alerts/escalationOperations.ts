@@ -1,6 +1,7 @@
 import type { FailedIds } from '../db/sql/dueRows.ts'
 import type { Context } from '../platform/context.ts'
 import { fireNext } from '../platform/sweeper.ts'
+import { claimDueDigest, markDigested } from './digestQueries.ts'
 import {
     claimDueEscalation,
     claimDueNotification,
@@ -46,6 +47,28 @@ export async function queueEscalationMail(
                 now,
             )
             await updateAlert(db, id, applyMailQueued(alert, now))
+        },
+    )
+}
+
+/** A digest takes every serious alert that has not been mailed, so the organisation's next is ten minutes off or more. */
+export function queueDigest(
+    context: Context,
+    now: number,
+    failed: FailedIds,
+): Promise<number> {
+    const { processId } = context.database
+    return fireNext(
+        context.db,
+        (db) => claimDueDigest(db, { processId, now: new Date(now), failed }),
+        async (db, { id, org_id }) => {
+            const ids = await markDigested(db, org_id, new Date(now))
+            const others = ids.filter((other) => other !== id)
+            await queueAlertMail(
+                db,
+                { kind: 'digest', org_id, alert_ids: [id, ...others] },
+                now,
+            )
         },
     )
 }

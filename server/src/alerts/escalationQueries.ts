@@ -7,13 +7,13 @@ import { anyDeskPresent } from '../db/sql/presence.ts'
 import type { DueEmergency } from '../db/tables/alerts.ts'
 import { liveEmergencies } from './queries.ts'
 
-interface SweepParams {
+export interface SweepParams {
     readonly processId: string
     readonly now: Date
     readonly failed: FailedIds
 }
 
-function hasConnectedDesk({
+export function hasConnectedDesk({
     processId,
     now,
 }: SweepParams): RawBuilder<boolean> {

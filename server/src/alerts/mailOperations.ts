@@ -14,6 +14,7 @@ import type { Context } from '../platform/context.ts'
 import type { Mail } from '../platform/mailer.ts'
 import { isDeskConnected } from '../presence/operations.ts'
 import { listDeskStaff } from '../users/operations.ts'
+import { composeDigest } from './digestOperations.ts'
 import { buildEmergencyMail } from './emergencyMail.ts'
 import { getAlertDetails } from './inboxOperations.ts'
 import {
@@ -24,16 +25,10 @@ import {
     touchAlertUnlessLocked,
     updateAlertMail,
 } from './mailQueries.ts'
+import type { ComposedMail } from './mailText.ts'
 import { insertEntries, type NewEntry } from './timelineQueries.ts'
 
 const BATCH_SIZE = 10
-
-export interface ComposedMail {
-    /** One for each recipient. */
-    readonly mails: readonly Mail[]
-    /** The alerts that the mails are about, and whose timelines get the outcome. */
-    readonly alertIds: readonly string[]
-}
 
 /** Mail is needed while the emergency is unacknowledged, or while it is reminding with no desk connected. */
 async function composeEmergencyMail(
@@ -62,7 +57,10 @@ async function composeEmergencyMail(
 const COMPOSERS: Record<
     AlertMailKind,
     (context: Context, topic: AlertMailTopic) => Promise<ComposedMail | null>
-> = { emergency: composeEmergencyMail }
+> = {
+    emergency: composeEmergencyMail,
+    digest: composeDigest,
+}
 
 type AddressesByOutcome = Record<SendOutcome, string[]>
 

@@ -1,7 +1,11 @@
+import { isDisproved } from '@wardline/domain/alerts/disproof'
+import { DIGEST_AFTER, isSerious } from '@wardline/domain/alerts/escalation'
 import { type AlertFacts, alertType } from '@wardline/domain/alerts/schemas'
 import type { Position } from '@wardline/domain/geo/position'
 import { getAcceptedPosition } from '@wardline/domain/geo/positionFilter'
+import type { Round } from '@wardline/domain/rounds/schemas'
 import type { Db } from '../db/database.ts'
+import type { AlertRow } from '../db/tables/alerts.ts'
 import { selectAlertLocation } from './locationQueries.ts'
 import {
     insertAlertOnce,
@@ -53,6 +57,7 @@ export async function raiseAlert(
         received_at: receivedAt,
         waiting_since: receivedAt,
         notified_at: receivedAt,
+        mail_due_at: isSerious(facts) ? new Date(now + DIGEST_AFTER) : null,
     })
     if (!alert) return
     const reported =
@@ -73,12 +78,12 @@ export async function raiseAlert(
 }
 
 /** Locks a round's routine alerts in one go, for a transaction that may come to change several. An SOS is never held up. */
-export async function lockRoutineAlerts(
+export function lockRoutineAlerts(
     db: Db,
     roundId: string,
-): Promise<void> {
+): Promise<AlertRow[]> {
     const types = alertType.options.filter((type) => type !== 'emergency')
-    await lockRoundAlerts(db, { roundId, types })
+    return lockRoundAlerts(db, { roundId, types })
 }
 
 /** Adds an entry to a round's alerts of those types, resolved or not. */
@@ -92,16 +97,32 @@ export async function addToTimelines(
         await applyAlertUpdate(db, alert, { change: {}, entries: [entry] }, now)
 }
 
+function getSelfResolve(now: number, ...causes: NewEntry[]): AlertUpdate {
+    return {
+        change: { status: 'resolved', resolved_at: new Date(now) },
+        entries: [...causes, { kind: 'resolved' }],
+    }
+}
+
+/** Resolves those of the round's alerts that its evidence now contradicts, whoever has acknowledged them. */
+export async function resolveDisproved(
+    db: Db,
+    round: Round,
+    now: number,
+): Promise<void> {
+    for (const alert of await lockRoutineAlerts(db, round.id)) {
+        if (alert.status !== 'resolved' && isDisproved(alert.facts, round))
+            await applyAlertUpdate(db, alert, getSelfResolve(now), now)
+    }
+}
+
 /** For rounds whose phones have just made a request. */
 export async function resolveLostContact(
     db: Db,
     roundIds: readonly string[],
     now: number,
 ): Promise<void> {
-    const restored: AlertUpdate = {
-        change: { status: 'resolved', resolved_at: new Date(now) },
-        entries: [{ kind: 'contact_restored' }, { kind: 'resolved' }],
-    }
+    const restored = getSelfResolve(now, { kind: 'contact_restored' })
     for (const alert of await lockLostContacts(db, roundIds))
         await applyAlertUpdate(db, alert, restored, now)
 }

@@ -6,18 +6,22 @@ import type { FastifyRequest } from 'fastify'
 import { createInstance, type TFunction } from 'i18next'
 import { accounts } from '../locales/en/accounts.ts'
 import { alerts } from '../locales/en/alerts.ts'
+import { routineAlerts } from '../locales/en/routineAlerts.ts'
 import { accounts as accountsInSpanish } from '../locales/es/accounts.ts'
 import { alerts as alertsInSpanish } from '../locales/es/alerts.ts'
+import { routineAlerts as routineAlertsInSpanish } from '../locales/es/routineAlerts.ts'
 
 const english = {
     problems: problemsInEnglish as Record<Problem['code'], string>,
     accounts,
     alerts,
+    routineAlerts,
 }
 const spanish = {
     problems: problemsInSpanish,
     accounts: accountsInSpanish,
     alerts: alertsInSpanish,
+    routineAlerts: routineAlertsInSpanish,
 }
 
 declare module 'i18next' {

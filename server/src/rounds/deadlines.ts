@@ -1,4 +1,5 @@
 import type { Deadline } from '../platform/sweeper.ts'
+import { sweepLateSyncs } from './alertOperations.ts'
 import { measureLateTrack, sweepOverdue } from './overdueOperations.ts'
 
 export const roundDeadlines: Deadline[] = [
@@ -12,5 +13,6 @@ export const roundDeadlines: Deadline[] = [
         fireDue: (context, now, failed) =>
             sweepOverdue(context, 'window_end', now, failed),
     },
+    { name: 'late sync', fireDue: sweepLateSyncs },
     { name: 'late track', fireDue: measureLateTrack },
 ]

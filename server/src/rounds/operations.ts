@@ -15,7 +15,7 @@ import {
 import { loadRound } from './readOperations.ts'
 
 /** A step from a backlog may be overdue as it arrives, with the next verification right behind it. */
-const BACKLOG_GRACE = MINUTE
+export const BACKLOG_GRACE = MINUTE
 
 /** A round that this transaction has locked: its row, and the same as the domain sees it. */
 export interface LockedRound {

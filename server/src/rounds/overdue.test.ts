@@ -142,7 +142,7 @@ test('a backlog is checked by its capture times: only a gap that really ran over
     ])
 })
 
-test('a late alert is told when the checkpoint turns out to have been verified in time', async ({
+test('a late alert resolves itself when the checkpoint turns out to have been verified in time', async ({
     testServer,
     firm,
 }) => {
@@ -153,10 +153,12 @@ test('a late alert is told when the checkpoint turns out to have been verified i
 
     await verifyVisit(guard, round, 1, guard.newWrite(minute(7)))
 
-    expect((await getTimeline(firm, 'late_checkpoint')).at(-1)).toMatchObject({
-        kind: 'synced_late',
-        text: 'in_progress',
-    })
+    expect(
+        (await getTimeline(firm, 'late_checkpoint')).slice(-2),
+    ).toMatchObject([
+        { kind: 'synced_late', text: 'in_progress' },
+        { kind: 'resolved', by: null },
+    ])
     expect(await getRound(firm, round)).toMatchObject({
         nextDueAt: minute(17),
         syncedLateAt: null,
@@ -194,6 +196,7 @@ test('a withdrawn round that was started offline and abandoned raises incomplete
     await testServer.advance(70 * MINUTE)
 
     await startRound(guard, round, guard.newWrite(minute(6)))
+    await testServer.advance(MINUTE)
 
     expect(await getAlerts(firm)).toMatchObject([
         { facts: { type: 'incomplete_round' }, patroller: { id: guard.id } },

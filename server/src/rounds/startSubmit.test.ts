@@ -100,7 +100,7 @@ test.for([true, false])(
             receivedAt: minute(80),
         })
         expect(await getAlerts(firm)).toMatchObject([
-            { status: 'open', facts: { type: 'missed_round' } },
+            { status: 'resolved', facts: { type: 'missed_round' } },
         ])
         expect((await getTimeline(firm, 'missed_round')).at(-1)).toMatchObject({
             kind: 'synced_late',

@@ -14,7 +14,6 @@ import type { Context } from '../platform/context.ts'
 import { HttpError } from '../platform/httpError.ts'
 import { getIssuedCopy } from './copyOperations.ts'
 import { selectStart, wasIssued } from './evidenceQueries.ts'
-import { raiseEndAlert } from './overdueOperations.ts'
 import { selectUnfinished } from './queries.ts'
 import { selectAttempts } from './readQueries.ts'
 import { recordStep, runStep, type Step } from './stepOperations.ts'
@@ -86,7 +85,7 @@ export function startRound(
 ): Promise<Round> {
     const { itineraryId } = call.body
     return runStep(context, call, async (step) => {
-        const { db, row, round, timing, now } = step
+        const { round, timing, now } = step
         await requireIssued(step, itineraryId)
         if (!(await recordStep(step, 'start', itineraryId))) return round
 
@@ -103,9 +102,6 @@ export function startRound(
             )
         if (round.patroller) return round
         if (walked.status === 'in_progress') await requireNoOtherRound(step)
-        // No window end was fired for a round that was withdrawn, or whose window is now longer than the phone's.
-        if (round.status === 'scheduled')
-            await raiseEndAlert(db, { row, round: walked }, now)
         return walked
     })
 }

@@ -17,6 +17,7 @@ import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
 import { recordContact } from '../tracking/contactOperations.ts'
 import { lockMarker } from '../tracking/operations.ts'
+import { reviewAlerts } from './alertOperations.ts'
 import { getFormerCopy } from './copyOperations.ts'
 import { insertIssued, insertStep } from './evidenceQueries.ts'
 import {
@@ -115,6 +116,7 @@ export function runStep(
             after === step.round
                 ? step
                 : await saveRound(db, step, await markIfLate(step, after), now)
+        await reviewAlerts(step, round)
         await recordContact(db, row, caller, now)
         if (!isOnRound(caller, row)) return getFormerCopy(db, round, caller)
         // The phone keeps the reply, and may start from it.

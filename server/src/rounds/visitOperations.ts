@@ -19,6 +19,7 @@ import { findProofPhoto } from '../photos/operations.ts'
 import type { Context } from '../platform/context.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
 import { findCheckpointByTag } from '../sites/checkpointOperations.ts'
+import { raiseMockedPosition } from '../tracking/mockedOperations.ts'
 import { insertAttempt, selectAttemptRoundId } from './evidenceQueries.ts'
 import { raiseLateCheckpoint } from './overdueOperations.ts'
 import { getRoundAsWalked } from './startSubmitOperations.ts'
@@ -157,6 +158,14 @@ export function visitCheckpoint(
         const attempt = await storeAttempt(step, evaluated)
         if (!attempt) return step.round
 
+        if (input.fix?.mocked)
+            await raiseMockedPosition(
+                step.db,
+                step.patroller,
+                walked.id,
+                at,
+                step.now,
+            )
         if (isWrongTag) await raiseMismatch(step, checkpoint, tagUid, attempt)
         const after = applyAttempt(step.round, attempt)
         await checkGap(step, attempt, after)

@@ -4,13 +4,14 @@ import { trackingApi } from '@wardline/domain/tracking/api'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../http/serve.ts'
 import { createBatchRecorder } from './batchOperations.ts'
+import { reportMockedPoints } from './mockedOperations.ts'
 import { getWalkedPath } from './operations.ts'
 
 /** About 20,000 points. */
 const BACKLOG_BYTES_A_SECOND = 2_000_000
 
 export function trackingRoutes(app: FastifyInstance): void {
-    const { db } = app.context
+    const { db, clock } = app.context
     const recorder = createBatchRecorder(app.context)
     app.addHook('onClose', recorder.close)
 
@@ -18,7 +19,8 @@ export function trackingRoutes(app: FastifyInstance): void {
         app,
         trackingApi.record,
         async ({ caller, arrival, params, body }) => {
-            await recorder.record({
+            const now = clock.now()
+            const batch = {
                 clientId: body.clientId,
                 roundId: params.roundId,
                 userId: caller.id,
@@ -26,7 +28,9 @@ export function trackingRoutes(app: FastifyInstance): void {
                     ...point,
                     at: toServerTime(point.at, arrival),
                 })),
-            })
+            }
+            await recorder.record(batch)
+            await reportMockedPoints(db, caller, batch, now)
             return OK_REPLY
         },
         { bytesPerSecond: BACKLOG_BYTES_A_SECOND },

@@ -7,7 +7,10 @@ import {
 } from '@wardline/domain/rounds/status'
 import type { SiteClock } from '@wardline/domain/time/siteClock'
 import type { TFunction } from 'i18next'
-import { formatAlertSentence } from '../../i18n/formatAlert'
+import {
+    formatAlertSentence,
+    formatSelfResolution,
+} from '../../i18n/formatAlert'
 import { formatCancelReason } from '../../i18n/formatCancellation'
 
 /** PDFs and spreadsheets each write times and lengths of time in their own way. */
@@ -246,6 +249,7 @@ const COLUMNS: {
             heading: t('reports.columns.resolution'),
             cell: ({ alert }) =>
                 alert.resolved?.note ??
+                formatSelfResolution(t, alert) ??
                 t(`common.alertStatuses.${alert.status}`),
         },
         {

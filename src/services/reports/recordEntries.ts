@@ -10,7 +10,10 @@ import {
 } from '@wardline/domain/rounds/status'
 import type { Timing } from '@wardline/domain/time/capture'
 import { MINUTE } from '@wardline/domain/time/units'
-import { formatAlertSentence } from '../../i18n/formatAlert'
+import {
+    formatAlertSentence,
+    formatSelfResolution,
+} from '../../i18n/formatAlert'
 import { formatCancelReason } from '../../i18n/formatCancellation'
 import type { ReportLocale } from './figures'
 import type { Fact, Picture } from './pdfTemplate'
@@ -170,7 +173,10 @@ function toAlertEntry(alert: Alert, { t, formats }: ReportLocale): RecordEntry {
                         time: formats.time(resolved.at, clock),
                     }),
             ),
-        ].join(' '),
+            formatSelfResolution(t, alert),
+        ]
+            .filter(Boolean)
+            .join(' '),
         quote: resolved?.note,
     }
 }

@@ -13,7 +13,7 @@ import type { Position } from '@wardline/domain/geo/position'
 import type { Generated, Selectable, Updateable } from 'kysely'
 import type { Tables } from '../tables.ts'
 
-export type AlertMailKind = 'emergency'
+export type AlertMailKind = 'emergency' | 'digest'
 
 /** What a mail is about: one or more alerts of one organisation. */
 export interface AlertMailTopic {
@@ -60,6 +60,7 @@ declare module '../tables.ts' {
             reminding: Generated<boolean>
             /** An emergency's next re-notification while it is open, or reminder once it is acknowledged. */
             notify_due_at: Date | null
+            /** An emergency's next mail, or the digest that a serious alert waits for. */
             mail_due_at: Date | null
             /** When the present series of repeated mails began. */
             mailing_since: Date | null

@@ -23,8 +23,20 @@ export const alerts = {
             '{{round}} ended with {{missed}} of {{total}} checkpoints missed.',
         lost_contact:
             'The phone of {{name}} fell silent at {{time}}, during {{round}}.',
+        mostly_skipped:
+            '{{name}} skipped more than half of the checkpoints of {{round}}.',
+        mocked_position:
+            'The phone of {{name}} reported positions from a mock location app during {{round}}. They move no marker and prove no checkpoint.',
         unreadable:
             'Raised at {{time}}. Its details need a newer version of Wardline.',
+    },
+    selfResolutions: {
+        startedInTime: 'The round was started in time, and synced late.',
+        completedInTime: 'The round was completed in time, and synced late.',
+        notLate: 'The patroller was on time, and the evidence synced late.',
+        verifiedAfterAll:
+            'At least half of the checkpoints were then verified.',
+        contactRestored: 'The phone was heard from again.',
     },
     location: {
         unknown: 'Position unknown',
@@ -155,6 +167,9 @@ export const alerts = {
             readTag: 'Tag read',
             tagOwner: 'That tag belongs to',
             missed: 'Missed',
+            skipped: 'Skipped',
+            skipReasons: 'Reasons given',
+            firstMocked: 'First mocked position',
             lastContact: 'Last contact',
         },
     },

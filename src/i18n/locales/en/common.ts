@@ -81,6 +81,8 @@ export const common = {
         nfc_mismatch: 'Wrong tag',
         incomplete_round: 'Incomplete round',
         lost_contact: 'Lost contact',
+        mostly_skipped: 'Most checkpoints skipped',
+        mocked_position: 'Mocked position',
         general: 'General alert',
     },
     alertStatuses: {

@@ -26,8 +26,23 @@ export const alerts: Translated<typeof english> = {
             '{{round}} terminó con {{missed}} de {{total}} puntos de control sin visitar.',
         lost_contact:
             'El teléfono de {{name}} dejó de responder a las {{time}}, durante {{round}}.',
+        mostly_skipped:
+            '{{name}} omitió más de la mitad de los puntos de control de {{round}}.',
+        mocked_position:
+            'El teléfono de {{name}} envió posiciones de una aplicación de ubicación simulada durante {{round}}. No mueven el marcador ni verifican ningún punto.',
         unreadable:
             'Generada a las {{time}}. Sus detalles requieren una versión más reciente de Wardline.',
+    },
+    selfResolutions: {
+        startedInTime:
+            'La ronda se inició a tiempo y se sincronizó con retraso.',
+        completedInTime:
+            'La ronda se completó a tiempo y se sincronizó con retraso.',
+        notLate:
+            'El vigilante llegó a tiempo y las pruebas se sincronizaron con retraso.',
+        verifiedAfterAll:
+            'Después se verificó al menos la mitad de los puntos de control.',
+        contactRestored: 'El teléfono volvió a responder.',
     },
     location: {
         unknown: 'Posición desconocida',
@@ -158,6 +173,9 @@ export const alerts: Translated<typeof english> = {
             readTag: 'Etiqueta leída',
             tagOwner: 'Esa etiqueta es de',
             missed: 'Sin visitar',
+            skipped: 'Omitidos',
+            skipReasons: 'Motivos indicados',
+            firstMocked: 'Primera posición simulada',
             lastContact: 'Último contacto',
         },
     },

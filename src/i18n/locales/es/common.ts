@@ -84,6 +84,8 @@ export const common: Translated<typeof english> = {
         nfc_mismatch: 'Etiqueta incorrecta',
         incomplete_round: 'Ronda incompleta',
         lost_contact: 'Contacto perdido',
+        mostly_skipped: 'Mayoría de puntos omitidos',
+        mocked_position: 'Posición simulada',
         general: 'Alerta general',
     },
     alertStatuses: {

@@ -1,6 +1,6 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { formatUid } from '@wardline/domain/sites/tagUid'
-import type { Round } from '@wardline/domain/rounds/schemas'
+import type { Round, Visit, VisitStatus } from '@wardline/domain/rounds/schemas'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { TFunction } from 'i18next'
 import type { ReactNode } from 'react'
@@ -18,10 +18,22 @@ type Fact = readonly [
     value: string | null | undefined,
 ]
 
+const getName = ({ checkpoint }: Visit): string => checkpoint.name
+const getSkipReason = ({ attempt }: Visit): string => attempt?.skipReason ?? ''
+
+function listVisits(
+    round: Round | undefined,
+    status: VisitStatus,
+    describe: (visit: Visit) => string,
+): string {
+    const visits = round?.visits.filter((visit) => visit.status === status)
+    return [...new Set(visits?.map(describe))].join(', ')
+}
+
 function getFacts(
     t: TFunction,
     { time, dayAndTime, span }: Formats,
-    { facts, clock }: Alert,
+    { facts, clock, raisedAt }: Alert,
     round: Round | undefined,
 ): Fact[] {
     if ('unreadable' in facts) return []
@@ -61,15 +73,14 @@ function getFacts(
                 ],
             ]
         case 'incomplete_round':
+            return [['missed', listVisits(round, 'missed', getName)]]
+        case 'mostly_skipped':
             return [
-                [
-                    'missed',
-                    round?.visits
-                        .filter(({ status }) => status === 'missed')
-                        .map(({ checkpoint }) => checkpoint.name)
-                        .join(', '),
-                ],
+                ['skipped', listVisits(round, 'skipped', getName)],
+                ['skipReasons', listVisits(round, 'skipped', getSkipReason)],
             ]
+        case 'mocked_position':
+            return [['firstMocked', dayAndTime(raisedAt, clock)]]
         case 'lost_contact':
             return [['lastContact', dayAndTime(facts.lastContactAt, clock)]]
     }

@@ -7,6 +7,7 @@ import { ALERT_STATUS_STYLES } from '../../../components/statusStyles'
 import { useAlertAction } from '../../../context/live/useAlertAction'
 import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
+import { formatSelfResolution } from '../../../i18n/formatAlert'
 import { useFormats } from '../../../i18n/formats'
 
 /** Who has the alert or resolved it, or why nobody has it any more. A colleague can take it over from here. */
@@ -36,6 +37,12 @@ export function OwnerNotice({ alert }: { readonly alert: Alert }): ReactNode {
     if (status === 'open' || !lastAction) return null
     const { by } = lastAction
     const time = formats.time(lastAction.at, clock)
+    const resolvedItself = [
+        t('alerts.details.resolvedItself', { time }),
+        formatSelfResolution(t, alert),
+    ]
+        .filter(Boolean)
+        .join('. ')
     return (
         <PressScope resetKey={by?.id ?? ''}>
             <Notice
@@ -46,7 +53,7 @@ export function OwnerNotice({ alert }: { readonly alert: Alert }): ReactNode {
                               name: by.name,
                               time,
                           })
-                        : t('alerts.details.resolvedItself', { time })
+                        : resolvedItself
                 }
                 action={
                     !resolved && by && by.id !== user.id
