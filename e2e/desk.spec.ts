@@ -142,7 +142,7 @@ test(
         await desk.getByLabel('Note', { exact: true }).fill('Police log 4471')
         await desk.getByRole('button', { name: 'Save' }).click()
         await expect(panel).toContainText(
-            /Note by Tomas Reid\s*Police log 4471/,
+            /Desk note by Tomas Reid\s*Police log 4471/,
         )
     },
 )

@@ -2,7 +2,11 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { OK_REPLY } from '@wardline/domain/api/fields'
-import { emergencyMessagesApi } from '@wardline/domain/messages/emergencyApi'
+import type {
+    Conversation,
+    ConversationMessage,
+} from '@wardline/domain/messages/conversation'
+import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import { photosApi } from '@wardline/domain/photos/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { evaluateAttempt } from '@wardline/domain/rounds/attempts'
@@ -14,6 +18,10 @@ import {
 } from '@wardline/domain/rounds/transitions'
 import { openMemoryServer } from '../../testing/memoryServer'
 import { ENDPOINTS } from '../services/patroller/outbox/writes'
+import {
+    sampleConversation,
+    sampleConversationMessage,
+} from './conversationSamples'
 import { PEOPLE, sampleAlert } from './samples'
 import { TINY_JPEG } from './testDevices'
 
@@ -39,6 +47,13 @@ export async function startPatrolServer(round: Round) {
             ...changes,
             version: state.alert!.version + 1,
         })
+    let conversation: Conversation | undefined
+    const changeConversation = (added: ConversationMessage[]) =>
+        (conversation = sampleConversation(
+            state.alert!.id,
+            [...(conversation?.messages ?? []), ...added],
+            (conversation?.version ?? 0) + 1,
+        ))
 
     for (const [kind, endpoint] of Object.entries(ENDPOINTS)) {
         server.on(endpoint, ({ body, params }, isNew) => {
@@ -72,20 +87,19 @@ export async function startPatrolServer(round: Round) {
     })
     server.on(sosApi.locate, ({ body }) => changeAlert({ position: body.fix }))
     server.on(sosApi.mistake, () => changeAlert({ sentByMistake: true }))
-    server.on(emergencyMessagesApi.send, ({ body, at }) => ({
-        id: body.clientId,
-        seq: server.records.length,
-        alertId: state.alert!.id,
-        sender: PEOPLE.patroller,
-        fromDesk: false,
-        body: body.body,
-        photoId: null,
-        at,
-        receivedAt: at,
-        timeUnverified: false,
-        seenAt: null,
-    }))
-    server.on(emergencyMessagesApi.markSeen, () => ({ messages: [] }))
+    server.on(conversationApi.send, ({ body }, isNew) =>
+        changeConversation(
+            isNew
+                ? [
+                      sampleConversationMessage({
+                          id: body.clientId,
+                          body: body.body,
+                      }),
+                  ]
+                : [],
+        ),
+    )
+    server.on(conversationApi.markSeen, () => changeConversation([]))
 
     return { ...server, state, changeAlert }
 }

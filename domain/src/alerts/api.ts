@@ -8,7 +8,13 @@ import {
     multilineText,
 } from '../api/fields.ts'
 import { snapshot } from '../live/records.ts'
-import { alert, alertDetails, alertStatus, alertType } from './schemas.ts'
+import {
+    alert,
+    alertDetails,
+    alertStatus,
+    alertType,
+    outcome,
+} from './schemas.ts'
 
 export const MAX_ALERTS_AT_ONCE = 100
 export const deskNote = multilineText(1, 500)
@@ -16,6 +22,9 @@ export const deskNote = multilineText(1, 500)
 /** With a `clientId`, a note that is sent twice is stored once. The id counts only for its author, on that alert. */
 export const noteRequest = z.object({ clientId: id.optional(), note: deskNote })
 export type NoteRequest = z.infer<typeof noteRequest>
+
+export const resolveRequest = noteRequest.extend({ outcome: outcome.nullish() })
+export type ResolveRequest = z.infer<typeof resolveRequest>
 
 /** The alert's `presses`, as the operator saw it. */
 const pressesSeen = z.int().min(0)
@@ -93,9 +102,9 @@ export const alertsApi = {
         ...action,
         path: '/api/alerts/:alertId/resolve',
         summary:
-            'Resolve with a note. Refused if SOS was pressed more often than the operator has seen',
+            'Resolve with a note, and optionally an outcome. Refused if SOS was pressed more often than the operator has seen',
         params,
-        body: noteRequest.extend({ presses: pressesSeen }),
+        body: resolveRequest.extend({ presses: pressesSeen }),
         reply: alert,
     }),
     acknowledgeSeveral: endpoint({

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { id, instant, named } from '../api/fields.ts'
 import { withBlanks, withFallback } from '../api/tolerantReader.ts'
 import { position } from '../geo/position.ts'
+import { conversationMessage } from '../messages/conversation.ts'
 import { category, severity } from '../occurrences/schemas.ts'
 import { siteClock } from '../time/siteClock.ts'
 import { cause } from './causes.ts'
@@ -102,6 +103,10 @@ const typedFacts = z.object({ type: alertType })
 const cutOff = z.enum(['signed_out', 'deactivated'])
 export type CutOff = z.infer<typeof cutOff>
 
+/** What an operator found an alert to be. */
+export const outcome = z.enum(['real', 'false_alarm', 'test'])
+export type Outcome = z.infer<typeof outcome>
+
 const alertFields = z.object({
     id,
     /** Rises with every change, so that an older copy never replaces a newer one. */
@@ -154,6 +159,7 @@ const alertFields = z.object({
         .object({
             by: named.nullable(),
             at: instant,
+            outcome: outcome.nullable().default(null),
             note: z.string().nullable(),
         })
         .nullable(),
@@ -237,6 +243,8 @@ export type TimelineEntry = z.infer<typeof timelineEntry>
 export const alertDetails = z.object({
     alert,
     timeline: z.array(timelineEntry),
+    /** An emergency's whole conversation. `buildLog` merges it with the timeline. */
+    messages: z.array(conversationMessage).default([]),
     /** The path to an emergency's position, oldest first, without rejected fixes. */
     trail: z.array(position),
     patrollerPhone: z.string().nullable(),

@@ -1,9 +1,11 @@
 import { z } from 'zod'
 import { alert } from '../alerts/schemas.ts'
 import { comingHelper, helpAssignment, helpRequest } from '../help/schemas.ts'
+import { conversation } from '../messages/conversation.ts'
 
 /** What the snapshot, the poll and `record.updated` carry besides alerts. */
 export const liveRecord = z.discriminatedUnion('kind', [
+    conversation,
     helpRequest,
     helpAssignment,
     comingHelper,

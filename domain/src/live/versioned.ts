@@ -6,6 +6,6 @@ export const versionedRecord = z.object({
     id,
     /** Rises with every change, so that an older copy never replaces a newer one. */
     version: z.int(),
-    /** Once it is set, the record never changes again, and a snapshot may leave it out. */
+    /** Once it is set, a snapshot may leave the record out. */
     endedAt: instant.nullable(),
 })

@@ -21,7 +21,7 @@ import {
 } from './inboxQueries.ts'
 import { getTrail } from './locationOperations.ts'
 import { toAlert } from './mappers.ts'
-import { selectTimeline } from './timelineQueries.ts'
+import { selectAllMessages, selectTimeline } from './timelineQueries.ts'
 
 /** The alerts of a desk's snapshot. */
 export async function listUnresolvedAlerts(
@@ -91,6 +91,7 @@ export async function getAlertDetails(
     return {
         alert: toAlert(row),
         timeline: await selectTimeline(db, alertId),
+        messages: await selectAllMessages(db, alertId),
         trail: await getTrail(db, row),
         patrollerPhone: row.patrollerPhone,
         siteAddress: row.siteAddress,

@@ -54,6 +54,7 @@ export function toAlert(row: StoredAlert): Alert {
             ? {
                   by: toNamed(row.resolved_by, row.resolved_by_name),
                   at: toInstant(row.resolved_at),
+                  outcome: row.outcome,
                   note: row.resolved_note,
               }
             : null,

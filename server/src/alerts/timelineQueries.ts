@@ -1,7 +1,9 @@
 import type { Callee } from '@wardline/domain/alerts/callee'
 import type { EntryKind, TimelineEntry } from '@wardline/domain/alerts/schemas'
+import type { ConversationMessage } from '@wardline/domain/messages/conversation'
 import { toNamed } from '../db/columns.ts'
 import type { Db } from '../db/database.ts'
+import { conversationMessagesJson } from '../db/sql/conversations.ts'
 
 export interface NewEntry {
     readonly kind: EntryKind
@@ -75,4 +77,16 @@ export async function selectTimeline(
         at: at.getTime(),
         by: toNamed(by_id, display_name),
     }))
+}
+
+export async function selectAllMessages(
+    db: Db,
+    alertId: string,
+): Promise<ConversationMessage[]> {
+    const { messages } = await db
+        .selectFrom('alerts')
+        .select(conversationMessagesJson().as('messages'))
+        .where('id', '=', alertId)
+        .executeTakeFirstOrThrow()
+    return messages
 }

@@ -1,5 +1,5 @@
-import type { NoteRequest } from '@wardline/domain/alerts/api'
 import { countOwnPresses, findCause } from '@wardline/domain/alerts/causes'
+import type { NoteRequest, ResolveRequest } from '@wardline/domain/alerts/api'
 import {
     getNextMailAt,
     MAIL_AFTER,
@@ -107,6 +107,16 @@ function resetReminder(alert: AlertRow, now: number): AlertChange {
         : {}
 }
 
+/** Writing to the patroller puts off the reminder, as a note does. */
+export function applyDeskMessage(
+    alert: AlertRow,
+    now: number,
+): AlertUpdate | null {
+    return alert.status === 'acknowledged'
+        ? { change: resetReminder(alert, now), entries: [] }
+        : null
+}
+
 function createResolvedError({ resolved_by_name: name }: AlertRow): HttpError {
     return name === null
         ? new HttpError(409, 'alertResolvedItself')
@@ -193,7 +203,7 @@ export function applyNote(
     )
 }
 
-export interface Resolution extends NoteRequest {
+export interface Resolution extends ResolveRequest {
     /** How many presses the operator had seen. */
     readonly presses: number
 }
@@ -201,7 +211,7 @@ export interface Resolution extends NoteRequest {
 export function applyResolve(
     alert: AlertRow,
     by: Named,
-    { clientId, note, presses }: Resolution,
+    { clientId, note, outcome, presses }: Resolution,
     now: number,
 ): AlertUpdate | null {
     // The same request again, because its reply was lost.
@@ -220,6 +230,7 @@ export function applyResolve(
             resolved_by: by.id,
             resolved_by_name: by.name,
             resolved_note: note,
+            outcome,
         },
         entries: [
             ...(ownership?.entries ?? []),

@@ -18,6 +18,7 @@ import { filterUsablePhotos } from '../photos/operations.ts'
 import { publish } from '../platform/events.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
 import { recordContact } from '../tracking/contactOperations.ts'
+import { publishConversations } from './conversationLiveOperations.ts'
 import {
     insertChange,
     insertMessage,
@@ -27,11 +28,15 @@ import {
     updateMessage,
 } from './queries.ts'
 import { getReaderIds } from './recipientOperations.ts'
-import { insertReaders, markReadUpTo } from './recipientQueries.ts'
+import {
+    insertReaders,
+    markReadUpTo,
+    type ReadRange,
+} from './recipientQueries.ts'
 import { getThreadRow } from './threadOperations.ts'
 import { type ThreadRow, touchThread } from './threadQueries.ts'
 
-interface QueuedWrite {
+export interface QueuedWrite {
     readonly clientId: string
     readonly capture: Capture
     readonly arrival: Arrival
@@ -44,6 +49,14 @@ interface MessageRef {
 
 interface NewMessage extends QueuedWrite, Pick<Message, 'body' | 'photoId'> {
     readonly recipientIds?: string[]
+}
+
+interface AddressedMessage extends Omit<NewMessage, 'recipientIds'> {
+    readonly id: string
+    readonly thread: ThreadRef
+    readonly readerIds: readonly string[]
+    /** The emergency that it was written in. With none, it joins that of any reader who has one unresolved. */
+    readonly alertId?: string
 }
 
 function publishThreadChange(
@@ -60,13 +73,12 @@ function publishThreadChange(
     )
 }
 
-async function storeMessage(
+export async function storeMessage(
     db: Db,
     sender: Member,
-    thread: ThreadRef,
-    id: string,
-    { capture, arrival, body, photoId, recipientIds }: NewMessage,
+    { id, thread, readerIds, alertId, ...written }: AddressedMessage,
 ): Promise<void> {
+    const { capture, arrival, body, photoId } = written
     const { at, receivedAt, timeUnverified } = toTiming(capture, arrival)
     const [photo = null] = await filterUsablePhotos(
         db,
@@ -74,7 +86,6 @@ async function storeMessage(
         photoId ? [photoId] : [],
         thread.id,
     )
-    const readers = await getReaderIds(db, sender, thread, { at, recipientIds })
     const message = {
         id,
         thread_id: thread.id,
@@ -89,8 +100,9 @@ async function storeMessage(
     }
     await touchThread(db, sender.orgId, thread, message.received_at)
     await insertMessage(db, message)
-    await insertReaders(db, message, readers)
-    await publishThreadChange(db, sender, thread.id, readers, sender.id)
+    await insertReaders(db, message, readerIds, alertId)
+    await publishThreadChange(db, sender, thread.id, readerIds, sender.id)
+    await publishConversations(db, sender.orgId, [id])
 }
 
 /** A new message is accepted however long ago its round ended, and without its photo if that never came. */
@@ -100,7 +112,7 @@ export function sendMessage(
     threadId: string,
     message: NewMessage,
 ): Promise<Message> {
-    const { clientId, arrival } = message
+    const { clientId, capture, arrival, recipientIds } = message
     return pool.transaction().execute(async (db) => {
         const thread = await getAccessibleThread(db, sender, threadId)
         const { id, isNew } = await claimId(db, sender.id, 'messages', clientId)
@@ -113,7 +125,17 @@ export function sendMessage(
                 }))
             if (round)
                 await recordContact(db, round, sender, arrival.receivedAt)
-            await storeMessage(db, sender, thread, id, message)
+            const { at } = toTiming(capture, arrival)
+            const readerIds = await getReaderIds(db, sender, thread, {
+                at,
+                recipientIds,
+            })
+            await storeMessage(db, sender, {
+                ...message,
+                id,
+                thread,
+                readerIds,
+            })
         }
         const [stored] = await selectMessages(db, sender, [id])
         if (stored?.thread_id !== thread.id)
@@ -173,6 +195,7 @@ export function changeMessage(
         await updateMessage(db, id, change)
         const readers = message.readers.map((reader) => reader.id)
         await publishThreadChange(db, sender, thread.id, readers)
+        await publishConversations(db, sender.orgId, [id])
         return toMessage({ ...message, ...change })
     })
     // The trigger catches a round that ended after it was read here.
@@ -181,6 +204,23 @@ export function changeMessage(
             ? new HttpError(409, 'threadLocked')
             : error
     })
+}
+
+export async function markRead(
+    db: Db,
+    reader: Member,
+    range: ReadRange,
+    now: number,
+): Promise<void> {
+    const read = await markReadUpTo(db, reader, range, new Date(now))
+    if (read.length === 0) return
+    const userIds = new Set(read.map(({ userId }) => userId))
+    await publishThreadChange(db, reader, range.threadId, [...userIds])
+    await publishConversations(
+        db,
+        reader.orgId,
+        read.map(({ id }) => id),
+    )
 }
 
 export function markThreadRead(
@@ -192,11 +232,9 @@ export function markThreadRead(
     return pool.transaction().execute(async (db) => {
         const thread = await getAccessibleThread(db, reader, threadId)
         const found = await selectMessages(db, reader, [messageId])
-        const upTo = orNotFound(
+        const { seq } = orNotFound(
             found.find((message) => message.thread_id === thread.id),
         )
-        const userIds = await markReadUpTo(db, reader, upTo, new Date(now))
-        if (userIds.length > 0)
-            await publishThreadChange(db, reader, thread.id, userIds)
+        await markRead(db, reader, { threadId: thread.id, seq }, now)
     })
 }

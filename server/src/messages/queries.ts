@@ -9,6 +9,7 @@ import {
 } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { isMessageAccessible } from '../db/sql/access.ts'
+import { isInConversation } from '../db/sql/conversations.ts'
 import type { Tables } from '../db/tables.ts'
 import type { Member } from '../db/tables/users.ts'
 
@@ -60,6 +61,18 @@ export function selectMessages(
     return accessibleMessages(db, member)
         .where((row) => row('messages.id', '=', row.fn.any(row.val(ids))))
         .execute()
+}
+
+export function selectConversationMessage(
+    db: Db,
+    member: Member,
+    alertId: string,
+    id: string,
+): Promise<MessageRow | undefined> {
+    return accessibleMessages(db, member)
+        .where('messages.id', '=', id)
+        .where(isInConversation(alertId))
+        .executeTakeFirst()
 }
 
 export function selectThreadMessages(

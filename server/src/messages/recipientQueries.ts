@@ -1,6 +1,7 @@
 import type { Named } from '@wardline/domain/api/fields'
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
+import { isInConversation } from '../db/sql/conversations.ts'
 import type { ThreadRef } from '../db/tables/messages.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { MessageRow } from './queries.ts'
@@ -37,11 +38,34 @@ export async function selectParticipants(
     return rows
 }
 
+type NewMessageRow = Pick<
+    MessageRow,
+    | 'id'
+    | 'org_id'
+    | 'sender_id'
+    | 'from_desk'
+    | 'at'
+    | 'received_at'
+    | 'time_unverified'
+>
+
+/** The reader's unresolved emergency. It takes neither a colleague's message nor one that waited in an outbox from before it. */
+function liveEmergencyId(
+    message: NewMessageRow,
+    userId: string,
+): RawBuilder<string | null> | null {
+    if (!message.from_desk && message.sender_id !== userId) return null
+    return sql`(select id from alerts
+        where org_id = ${message.org_id} and patroller_id = ${userId} and type = 'emergency' and status <> 'resolved'
+            and (${message.from_desk || message.time_unverified} or raised_at <= ${message.at}))`
+}
+
 /** Only the desk's messages wait to be read by a patroller. */
 export async function insertReaders(
     db: Db,
-    message: Pick<MessageRow, 'id' | 'from_desk' | 'received_at'>,
+    message: NewMessageRow,
     userIds: readonly string[],
+    alertId: string | undefined,
 ): Promise<void> {
     if (userIds.length === 0) return
     await db
@@ -50,6 +74,7 @@ export async function insertReaders(
             userIds.map((userId) => ({
                 message_id: message.id,
                 user_id: userId,
+                alert_id: alertId ?? liveEmergencyId(message, userId),
                 received_at: message.received_at,
                 read_at: message.from_desk ? null : message.received_at,
             })),
@@ -57,24 +82,40 @@ export async function insertReaders(
         .execute()
 }
 
-/** Marks the thread as read up to that message, by the desk as a whole or by one patroller. Returns the patrollers to notify. */
+/** A thread's messages, up to the one with this `seq`. */
+export interface ReadRange {
+    readonly threadId: string
+    readonly seq: number
+    /** Takes this emergency's conversation in place of the thread. */
+    readonly alertId?: string
+}
+
+interface ReadMessage {
+    readonly id: string
+    /** The patroller to notify. */
+    readonly userId: string
+}
+
+/** Marks messages as read, by the desk as a whole or by one patroller. Returns those that were unread. */
 export async function markReadUpTo(
     db: Db,
     reader: Member,
-    upTo: MessageRow,
+    range: ReadRange,
     now: Date,
-): Promise<string[]> {
-    const earlier = sql<boolean>`org_id = ${reader.orgId} and thread_id = ${upTo.thread_id} and seq <= ${upTo.seq}`
+): Promise<ReadMessage[]> {
+    const within = range.alertId
+        ? isInConversation(range.alertId)
+        : sql`thread_id = ${range.threadId}`
+    const earlier = sql<boolean>`org_id = ${reader.orgId} and ${within} and seq <= ${range.seq}`
     const update =
         reader.role === 'patroller'
-            ? sql<{ id: string }>`
+            ? sql<ReadMessage>`
                 update message_readers set read_at = ${now}
                 where user_id = ${reader.id} and read_at is null and message_id in (select id from messages where ${earlier})
-                returning user_id as id`
-            : sql<{ id: string }>`
+                returning message_id as id, user_id as "userId"`
+            : sql<ReadMessage>`
                 update messages set read_at = ${now}
                 where ${earlier} and not from_desk and read_at is null
-                returning sender_id as id`
-    const { rows } = await update.execute(db)
-    return [...new Set(rows.map(({ id }) => id))]
+                returning id, sender_id as "userId"`
+    return (await update.execute(db)).rows
 }

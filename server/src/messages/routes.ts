@@ -1,12 +1,33 @@
 import { OK_REPLY } from '@wardline/domain/api/fields'
 import { messagesApi } from '@wardline/domain/messages/api'
+import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../http/serve.ts'
+import {
+    markConversationSeen,
+    sendConversationMessage,
+} from './conversationOperations.ts'
 import { changeMessage, markThreadRead, sendMessage } from './operations.ts'
 import { countUnread, getThread, listThreads } from './threadOperations.ts'
 
 export function messageRoutes(app: FastifyInstance): void {
-    const { db, clock } = app.context
+    const { context } = app
+    const { db, clock } = context
+
+    serve(app, conversationApi.send, ({ caller, params, body, arrival }) =>
+        sendConversationMessage(context, caller, params.emergencyId, {
+            ...body,
+            arrival,
+        }),
+    )
+    serve(app, conversationApi.markSeen, ({ caller, params, body }) =>
+        markConversationSeen(
+            context,
+            caller,
+            params.emergencyId,
+            body.messageId,
+        ),
+    )
 
     serve(app, messagesApi.threads, ({ caller, query }) =>
         listThreads(db, caller, query.cursor),

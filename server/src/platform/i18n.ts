@@ -1,6 +1,8 @@
 import type { Problem } from '@wardline/domain/api/problems'
 import { problemsInEnglish } from '@wardline/domain/locales/en'
+import { alertLog } from '@wardline/domain/locales/en/alertLog'
 import { problemsInSpanish } from '@wardline/domain/locales/es'
+import { alertLog as alertLogInSpanish } from '@wardline/domain/locales/es/alertLog'
 import { type Language, pickLanguage } from '@wardline/domain/locales/languages'
 import type { FastifyRequest } from 'fastify'
 import { createInstance, type TFunction } from 'i18next'
@@ -14,12 +16,14 @@ import { routineAlerts as routineAlertsInSpanish } from '../locales/es/routineAl
 const english = {
     problems: problemsInEnglish as Record<Problem['code'], string>,
     accounts,
+    alertLog,
     alerts,
     routineAlerts,
 }
 const spanish = {
     problems: problemsInSpanish,
     accounts: accountsInSpanish,
+    alertLog: alertLogInSpanish,
     alerts: alertsInSpanish,
     routineAlerts: routineAlertsInSpanish,
 }

@@ -1,4 +1,5 @@
 import { messagesApi } from '@wardline/domain/messages/api'
+import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import type { Message } from '@wardline/domain/messages/schemas'
 import { photosApi } from '@wardline/domain/photos/api'
 import type { Actor } from '../../../dev/server/fixtures/firm.ts'
@@ -12,6 +13,18 @@ export function sendMessage(
     return actor.call(messagesApi.send, {
         params: { threadId },
         body: { ...actor.newWrite(), body, photoId: null, ...changes },
+    })
+}
+
+export function sendInEmergency(
+    actor: Actor,
+    emergencyId: string,
+    body: string,
+    newWrite = actor.newWrite(),
+) {
+    return actor.call(conversationApi.send, {
+        params: { emergencyId },
+        body: { ...newWrite, body },
     })
 }
 

@@ -1,5 +1,6 @@
 import type { ProblemCode } from '@wardline/domain/api/problems'
 import { problemsInEnglish } from '@wardline/domain/locales/en'
+import { alertLog } from '@wardline/domain/locales/en/alertLog'
 import { account } from './en/account'
 import { admin } from './en/admin'
 import { alerts } from './en/alerts'
@@ -29,6 +30,7 @@ const problems: Record<ProblemCode, string> = problemsInEnglish
 export const english = {
     account,
     admin,
+    alertLog,
     alerts,
     auth,
     causes,

@@ -1,5 +1,6 @@
 import type { ProblemCode } from '@wardline/domain/api/problems'
 import { problemsInSpanish } from '@wardline/domain/locales/es'
+import { alertLog } from '@wardline/domain/locales/es/alertLog'
 import { account } from './es/account'
 import { admin } from './es/admin'
 import { alerts } from './es/alerts'
@@ -29,6 +30,7 @@ const problems: Record<ProblemCode, string> = problemsInSpanish
 export const spanish = {
     account,
     admin,
+    alertLog,
     alerts,
     auth,
     causes,

@@ -8,6 +8,7 @@ import type {
     AlertType,
     CutOff,
     EntryKind,
+    Outcome,
 } from '@wardline/domain/alerts/schemas'
 import type { Position } from '@wardline/domain/geo/position'
 import type { Generated, Selectable, Updateable } from 'kysely'
@@ -74,6 +75,7 @@ declare module '../tables.ts' {
             acknowledged_by: string | null
             acknowledged_by_name: string | null
             owner_left: OwnerLeft | null
+            outcome: Outcome | null
             resolved_at: Date | null
             resolved_by: string | null
             resolved_by_name: string | null

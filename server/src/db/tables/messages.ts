@@ -30,8 +30,14 @@ declare module '../tables.ts' {
         message_readers: {
             message_id: string
             user_id: string
+            /** The reader's emergency, if the message is part of its conversation. */
+            alert_id: string | null
             received_at: Date
             read_at: Date | null
+        }
+        conversations: {
+            alert_id: string
+            version: Generated<number>
         }
         message_changes: {
             id: string

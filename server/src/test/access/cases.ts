@@ -1,6 +1,7 @@
 import type { TestServer } from '../../../../testing/testServer.ts'
 import { accountCases } from './accountCases.ts'
 import { callCases } from './callCases.ts'
+import { conversationCases } from './conversationCases.ts'
 import { deskCases } from './deskCases.ts'
 import type { TenantFixture } from './tenantFixture.ts'
 import { patrolCases } from './patrolCases.ts'
@@ -12,6 +13,7 @@ import { send } from './isolationChecks.ts'
 // In this order each permitted call can succeed after those before it.
 export const cases = [
     ...callCases,
+    ...conversationCases,
     ...deskCases,
     ...welfareCases,
     ...patrolCases,

@@ -3,6 +3,7 @@ import { passkeysApi } from '@wardline/domain/accounts/passkeysApi'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { messagesApi } from '@wardline/domain/messages/api'
+import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import { MINUTE } from '@wardline/domain/time/units'
 import {
     type DepotOptions,
@@ -81,6 +82,10 @@ export async function createTenantFixture<Server extends FixtureServer>(
     const emergency = await guard.call(sosApi.press, {
         body: { ...press, roundId: round.id, note: name },
     })
+    const conversation = await operator.call(conversationApi.send, {
+        params: { emergencyId: emergency.id },
+        body: { ...operator.newWrite(), body: `Stay out of ${name}.` },
+    })
     const { alerts } = await operator.call(alertsApi.current)
     const authenticator = createSoftAuthenticator(testServer.url)
     const { challenge } = await guard.call(passkeysApi.addOptions)
@@ -115,6 +120,7 @@ export async function createTenantFixture<Server extends FixtureServer>(
             photo: await uploadPhoto(guard, name, round.id),
             occurrence: occurrence.clientId,
             message: message.clientId,
+            emergencyMessage: conversation.messages[0]!.id,
             press: press.clientId,
             emergency: emergency.id,
             alert: alerts.find(

@@ -1,13 +1,9 @@
+import { alertLog } from '@wardline/domain/locales/en/alertLog'
 import { CAUSE_SENTENCES } from '@wardline/domain/locales/causes'
 
 export const causes = {
     sentences: CAUSE_SENTENCES.en,
-    brief: {
-        operator: 'Raised by {{operator}}',
-        inactivity: 'No sign of life, and no answer',
-        desk: 'No answer to “Are you OK?”',
-        timer: 'Safety timer ran out',
-    },
+    brief: alertLog.raised_for,
     toPatroller: {
         operator: '{{operator}} raised this emergency for you.',
         inactivity: 'The desk had no answer to “Are you OK?” in time.',
@@ -19,7 +15,6 @@ export const causes = {
     saidOk: 'The patroller says they are OK',
     saidOkNotice:
         '{{name}} says they are OK. Check with them before you resolve it.',
-    pressedOk: '{{name}} pressed “I am OK”',
     ok: {
         mistake: 'I am OK',
         mistakeTitle: 'Tell the desk that you are OK?',

@@ -1,15 +1,10 @@
+import { alertLog } from '@wardline/domain/locales/en/alertLog'
+
 export const handover = {
     takeOver: 'Take over',
     notTakenOver: 'Not taken over. {{reason}}',
-    takenOver: 'Taken over by {{name}} from {{former}}',
-    left: {
-        signed_out: '{{name}} signed out',
-        deactivated: 'The account of {{name}} was deactivated',
-        role_changed: '{{name}} is no longer an operator',
-        away: 'The desk of {{name}} disconnected',
-    },
+    left: alertLog.ownerLeftReasons,
     ringsAgain: '{{reason}}, so nobody has this emergency.',
-    rangAgain: '{{reason}}, so it rang again',
     leftForPatroller: '{{name}} has left the desk',
     maybeLastDesk: {
         title: 'You may be the last desk',

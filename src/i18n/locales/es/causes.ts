@@ -1,15 +1,11 @@
+import { alertLog } from '@wardline/domain/locales/es/alertLog'
 import { CAUSE_SENTENCES } from '@wardline/domain/locales/causes'
 import type { Translated } from '@wardline/domain/locales/languages'
 import type { causes as english } from '../en/causes'
 
 export const causes: Translated<typeof english> = {
     sentences: CAUSE_SENTENCES.es,
-    brief: {
-        operator: 'Abierta por {{operator}}',
-        inactivity: 'Sin señales de vida ni respuesta',
-        desk: 'Sin respuesta a «¿Estás bien?»',
-        timer: 'Temporizador de seguridad agotado',
-    },
+    brief: alertLog.raised_for,
     toPatroller: {
         operator: '{{operator}} ha abierto esta emergencia para ti.',
         inactivity:
@@ -22,7 +18,6 @@ export const causes: Translated<typeof english> = {
     saidOk: 'El vigilante dice que está bien',
     saidOkNotice:
         '{{name}} dice que está bien. Compruébalo antes de resolverla.',
-    pressedOk: '{{name}} pulsó «Estoy bien»',
     ok: {
         mistake: 'Estoy bien',
         mistakeTitle: '¿Avisar a la central de que estás bien?',

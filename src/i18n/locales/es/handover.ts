@@ -1,18 +1,12 @@
+import { alertLog } from '@wardline/domain/locales/es/alertLog'
 import type { Translated } from '@wardline/domain/locales/languages'
 import type { handover as english } from '../en/handover'
 
 export const handover: Translated<typeof english> = {
     takeOver: 'Tomar el relevo',
     notTakenOver: 'No has tomado el relevo. {{reason}}',
-    takenOver: '{{name}} tomó el relevo de {{former}}',
-    left: {
-        signed_out: '{{name}} cerró sesión',
-        deactivated: 'Se desactivó la cuenta de {{name}}',
-        role_changed: '{{name}} ya no tiene acceso a la central',
-        away: 'El puesto de {{name}} se desconectó',
-    },
+    left: alertLog.ownerLeftReasons,
     ringsAgain: '{{reason}}, así que nadie atiende esta emergencia.',
-    rangAgain: '{{reason}}, así que volvió a sonar',
     leftForPatroller: '{{name}} ya no está en la central',
     maybeLastDesk: {
         title: 'Puede que seas el último puesto',

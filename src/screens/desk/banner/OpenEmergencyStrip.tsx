@@ -44,7 +44,7 @@ export function OpenEmergencyStrip({
     const ownPresses = countOwnPresses(alert)
     const remarks = [
         cause && formatCause(t, cause),
-        !cause && ownPresses < presses && t('alerts.timeline.pressed'),
+        !cause && ownPresses < presses && t('alertLog.pressed'),
         alert.sentByMistake && formatRetraction(t, alert),
         ownerLeft &&
             t(`handover.left.${ownerLeft.reason}`, { name: ownerLeft.name }),

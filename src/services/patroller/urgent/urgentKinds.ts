@@ -1,5 +1,5 @@
 import type { Endpoint } from '@wardline/domain/api/endpoint'
-import { emergencyMessagesApi } from '@wardline/domain/messages/emergencyApi'
+import { conversationApi } from '@wardline/domain/messages/conversationApi'
 
 export interface UrgentKindOptions {
     /** It must store a repeated `clientId` once, since tries overlap. */
@@ -15,12 +15,12 @@ export interface UrgentKindOptions {
 /** Phones store these names with each call's params and body, so a released kind keeps its name and its shape. */
 export const URGENT_KINDS = {
     emergencyMessage: {
-        endpoint: emergencyMessagesApi.send,
+        endpoint: conversationApi.send,
         topic: 'emergencyMessages',
         keepRefused: true,
     },
     emergencyMessagesSeen: {
-        endpoint: emergencyMessagesApi.markSeen,
+        endpoint: conversationApi.markSeen,
         topic: 'receipts',
         isReceipt: true,
     },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, jest, test } from '@jest/globals'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
-import { emergencyMessagesApi } from '@wardline/domain/messages/emergencyApi'
+import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import { photosApi } from '@wardline/domain/photos/api'
 import { SECOND } from '@wardline/domain/time/units'
 import { TINY_JPEG } from '../../../test/testDevices'
@@ -11,7 +11,7 @@ import {
     type TestPhone,
 } from '../../../test/testPhone'
 
-const { send, markSeen } = emergencyMessagesApi
+const { send, markSeen } = conversationApi
 
 async function inEmergency() {
     const phone = await startTestPhone()
@@ -87,7 +87,9 @@ test('a write whose reply is lost is stored once, and its result is given once',
     await phone.advanceTime(15 * SECOND)
 
     expect(storedLines(phone)).toEqual(['Yes'])
-    expect(onResult.mock.calls).toMatchObject([[{ body: 'Yes' }, {}]])
+    expect(onResult.mock.calls).toMatchObject([
+        [{ messages: [{ body: 'Yes' }] }, {}],
+    ])
 })
 
 test('refused text is kept with the reason, and holds nothing up', async () => {
@@ -112,7 +114,7 @@ test('a write on which the server keeps failing holds up neither another topic n
     )
     phone.app.urgent.send('emergencyMessagesSeen', {
         params: paramsOf(phone),
-        body: { messageIds: [randomUUID()] },
+        body: { messageId: randomUUID() },
     })
 
     await write(phone, 'No')
