@@ -53,8 +53,8 @@ export const importDirections = [
         ['domain/**/*.ts'],
         dev,
         ban(
-            '^(?!\\.|zod$|date-fns|@date-fns/)|^(\\.\\./){3}',
-            'The domain imports only zod and date libraries.',
+            '^(?!\\.|zod$|libphonenumber-js$|date-fns|@date-fns/)|^(\\.\\./){3}',
+            'The domain imports only libraries that run anywhere.',
         ),
     ),
     rule(

@@ -12,3 +12,12 @@ export async function beginDeskSignOut(desk: Page) {
     await desk.getByRole('tab', { name: 'Settings' }).click()
     await button(desk, 'Sign out').click()
 }
+
+export const callList = (desk: Page) =>
+    desk.getByRole('group', { name: 'Call', exact: true })
+
+/** Presses a contact of the open alert, such as "Police", and waits for the log to have it. */
+export async function dialContact(desk: Page, callee: string) {
+    await callList(desk).getByRole('button', { name: callee }).click()
+    await expect(desk.getByText(`${callee} dialled by`).last()).toBeVisible()
+}

@@ -11,6 +11,8 @@ interface ListRowProps {
     /** In a row that can be pressed, this must not be a control itself. */
     readonly trailing?: ReactNode
     readonly selected?: boolean
+    /** No taller than a touch target, for a panel that must show much at once. */
+    readonly dense?: boolean
     readonly onPress?: () => void
 }
 
@@ -21,6 +23,7 @@ export function ListRow({
     leading,
     trailing,
     selected,
+    dense,
     onPress,
 }: ListRowProps): ReactNode {
     const { primary } = usePalette()
@@ -30,7 +33,9 @@ export function ListRow({
         backgroundColor: selected ? primary.background : undefined,
     }
     const content = (
-        <View className="min-h-target flex-row items-center gap-3 p-2">
+        <View
+            className={`min-h-target flex-row items-center gap-3 px-2 ${dense ? 'py-1' : 'py-2'}`}
+        >
             {leading}
             <View className="flex-1">
                 <AppText variant="titleSmall" numberOfLines={2}>

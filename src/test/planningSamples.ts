@@ -18,6 +18,7 @@ export const SITE: SiteOverview = {
     timeZone: 'Europe/London',
     address: '14 Quay Road',
     instructions: '',
+    contacts: [],
     checkpointCount: 3,
     today: '2027-01-14',
 }

@@ -23,6 +23,7 @@ export const PEOPLE = {
 const organisation = {
     id: randomUUID(),
     name: 'Northgate Security',
+    supervisor: { name: '', phone: null, email: null },
     emergencyNumber: '+442079460999',
     lostContactMin: 5,
 }

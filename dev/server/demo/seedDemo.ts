@@ -1,3 +1,4 @@
+import { organisationApi } from '@wardline/domain/accounts/organisationApi'
 import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
 import {
     addDays,
@@ -34,6 +35,15 @@ async function createCustomers(server: RunningServer): Promise<void> {
         if (name !== firm.guard.name) await firm.addUser('patroller', name)
     }
     await firm.addUser('operator', 'Ines Duarte')
+    await firm.admin.call(organisationApi.change, {
+        body: {
+            supervisor: {
+                name: firm.admin.name,
+                phone: '07700900789',
+                email: firm.admin.email,
+            },
+        },
+    })
     await Promise.all(DEMO_SITES.map((site) => createSite(firm.admin, site)))
 
     const { name, organisation } = LOGINS.newAdmin

@@ -32,6 +32,14 @@ export const DEMO_SITES: DemoSite[] = [
             address: '2 Chandlers Square',
             instructions:
                 'The alarm panel is behind the returns desk. Meet the police at the side door on Rope Walk.',
+            contacts: [
+                { role: 'police', name: '', number: '999' },
+                {
+                    role: 'key_holder',
+                    name: 'Judith Hale',
+                    number: '07700900318',
+                },
+            ],
         },
         checkpoints: {
             'Front steps': [-8, -74, 'geo'],
@@ -51,6 +59,11 @@ export const DEMO_SITES: DemoSite[] = [
             address: '90 College Way, porters’ lodge',
             instructions:
                 'Students sleep on site. Ring the duty warden, and open the barrier for emergency vehicles.',
+            contacts: [
+                { role: 'ambulance', name: '', number: '999' },
+                { role: 'other', name: 'Duty warden', number: '02079460342' },
+                { role: 'maintenance', name: 'Estates', number: '02079460377' },
+            ],
         },
         checkpoints: {
             'Porters’ lodge': [-160, -110, 'nfc'],
@@ -70,6 +83,14 @@ export const DEMO_SITES: DemoSite[] = [
             address: 'Unit 5, Foundry Wharf',
             instructions:
                 'Deep water along the quay. For anyone in the river, call 999 and ask for the coastguard.',
+            contacts: [
+                { role: 'other', name: 'Coastguard', number: '999' },
+                {
+                    role: 'site_manager',
+                    name: 'Colm Brady',
+                    number: '07700900642',
+                },
+            ],
         },
         checkpoints: {
             Gatehouse: [-142, 61, 'nfc'],

@@ -3,12 +3,13 @@ import { editOf } from '../api/edits.ts'
 import { endpoint } from '../api/endpoint.ts'
 import { singleLineText } from '../api/fields.ts'
 import { phoneNumber } from './phoneNumber.ts'
-import { organisation } from './schemas.ts'
+import { organisation, supervisor } from './schemas.ts'
 
 export const LOST_CONTACT_MINUTES = { min: 2, max: 60 } as const
 
 export const organisationSettings = z.object({
     name: singleLineText(1, 80),
+    supervisor,
     emergencyNumber: phoneNumber,
     lostContactMin: z
         .int()

@@ -8,19 +8,24 @@ test.each([
     ['\u202a+44\u00a020\u20117946\u20110999\u202c', '+442079460999'],
     ['(020) 7946.0999', '02079460999'],
     ['(+34) 912/345/678', '+34912345678'],
+    ['0044 (0)20 7946 0999', '+442079460999'],
+    ['(0)20 7946 0999', '02079460999'],
     ['112', '112'],
+    ['000', '000'],
 ])('%j is dialled as %s', (typed, dialled) => {
     expect(phoneNumber.parse(typed)).toBe(dialled)
 })
 
 test.each([
-    '020 7946 0999 ext 12',
-    '020 7946 0999 / 020 7946 0998',
-    '44+20',
-    'control room',
-])('%j is not one number', (typed) => {
+    ['999 / 112', 'twoPhoneNumbers'],
+    ['020 7946 0999/0998', 'twoPhoneNumbers'],
+    ['020 7946 0999 / 020 7946 0998', 'twoPhoneNumbers'],
+    ['020 7946 0999 ext 12', 'notAPhoneNumber'],
+    ['44+20', 'notAPhoneNumber'],
+    ['control room', 'notAPhoneNumber'],
+])('%j is not one number', (typed, code) => {
     expect(phoneNumber.safeParse(typed).error?.issues.map(toProblem)).toEqual([
-        { code: 'notAPhoneNumber' },
+        { code },
     ])
 })
 

@@ -1,6 +1,7 @@
 import { z } from 'zod'
-import { id } from '../api/fields.ts'
+import { id, nullIfBlank, singleLineText } from '../api/fields.ts'
 import { language } from '../locales/languages.ts'
+import { optionalPhoneNumber } from './phoneNumber.ts'
 
 export const role = z.enum(['patroller', 'operator', 'admin'])
 export type Role = z.infer<typeof role>
@@ -25,9 +26,17 @@ export const user = z.object({
 })
 export type User = z.infer<typeof user>
 
+/** The supervisor on call, who needs no account. The desk can dial one with a phone, and notify one with an address. */
+export const supervisor = z.object({
+    name: singleLineText(0, 80),
+    phone: optionalPhoneNumber,
+    email: nullIfBlank(emailAddress),
+})
+
 export const organisation = z.object({
     id,
     name: z.string(),
+    supervisor: supervisor.default({ name: '', phone: null, email: null }),
     emergencyNumber: z.string(),
     lostContactMin: z.int(),
 })

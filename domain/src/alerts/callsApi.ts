@@ -22,4 +22,11 @@ export const callsApi = {
         summary: 'Log that a number was dialled, also once it is resolved',
         body: dialledCall,
     }),
+    notifySupervisor: endpoint({
+        ...action,
+        path: '/api/alerts/:alertId/notify-supervisor',
+        summary:
+            'Mail its facts to the supervisor on call, at most once a minute',
+        body: z.object({ clientId: id }),
+    }),
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { organisation } from '../accounts/schemas.ts'
 import { id, instant, named } from '../api/fields.ts'
 import { withBlanks, withFallback } from '../api/tolerantReader.ts'
 import { position } from '../geo/position.ts'
@@ -203,6 +204,8 @@ export const entryKind = z.enum([
     'taken_over',
     'owner_left',
     'dialled',
+    'supervisor_requested',
+    'supervisor_mailed',
     'reminded',
     'note',
     'sent_by_mistake',
@@ -248,6 +251,8 @@ export const alertDetails = z.object({
     /** The path to an emergency's position, oldest first, without rejected fixes. */
     trail: z.array(position),
     patrollerPhone: z.string().nullable(),
+    siteContacts: z.array(callee).default([]),
+    supervisor: organisation.shape.supervisor,
     siteAddress: z.string(),
     siteInstructions: z.string(),
 })

@@ -41,6 +41,16 @@ export function singleLineText(min: number, max: number): z.ZodString {
         .max(max)
 }
 
+export function nullIfBlank<Value>(
+    field: z.ZodType<Value, string>,
+): z.ZodType<Value | null, string | null> {
+    return z
+        .string()
+        .nullable()
+        .overwrite((typed) => (typed?.trim() ? typed : null))
+        .pipe(field.nullable())
+}
+
 export function distinctIds(min: number, max: number): z.ZodArray<typeof id> {
     return z
         .array(id)

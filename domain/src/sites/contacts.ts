@@ -1,6 +1,8 @@
 import { z } from 'zod'
+import { phoneNumber } from '../accounts/phoneNumber.ts'
+import { singleLineText } from '../api/fields.ts'
 
-export const MAX_CONTACT_NAME_LENGTH = 80
+export const MAX_SITE_CONTACTS = 5
 
 export const contactRole = z.enum([
     'police',
@@ -11,4 +13,11 @@ export const contactRole = z.enum([
     'maintenance',
     'other',
 ])
-export type ContactRole = z.infer<typeof contactRole>
+
+/** Someone whom the desk may need to dial about a site. The name may be empty. */
+export const siteContact = z.object({
+    role: contactRole,
+    name: singleLineText(0, 80),
+    number: phoneNumber,
+})
+export type SiteContact = z.infer<typeof siteContact>

@@ -14,7 +14,7 @@ const position = parsedText(parseCoordinates)
 /** A site as it is typed. */
 export const siteForm = siteDraft
     .omit({ lat: true, lng: true })
-    .extend({ position })
+    .extend({ position, contacts: siteDraft.shape.contacts.unwrap() })
     .transform(({ position: point, ...rest }): SiteDraft => ({
         ...rest,
         ...point,

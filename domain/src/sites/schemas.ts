@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { id, singleLineText, multilineText } from '../api/fields.ts'
 import { withProblem } from '../api/problems.ts'
 import { point } from '../geo/position.ts'
+import { MAX_SITE_CONTACTS, siteContact } from './contacts.ts'
 import { registrableUid } from './tagUid.ts'
 
 export const RADIUS_M = { min: 10, max: 200, usual: 30 } as const
@@ -14,6 +15,7 @@ export const siteDraft = point.extend({
     timeZone: singleLineText(1, 64),
     address: singleLineText(0, 200),
     instructions: multilineText(0, 1000),
+    contacts: z.array(siteContact).max(MAX_SITE_CONTACTS).default([]),
 })
 export type SiteDraft = z.infer<typeof siteDraft>
 
@@ -23,6 +25,7 @@ export const site = point.extend({
     timeZone: z.string(),
     address: z.string(),
     instructions: z.string(),
+    contacts: z.array(siteContact),
 })
 export type Site = z.infer<typeof site>
 

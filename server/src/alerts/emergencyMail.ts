@@ -20,7 +20,7 @@ interface EmergencyMailData extends AlertDetails {
     readonly now: number
 }
 
-function formatPressDetails(
+export function formatPressDetails(
     { alert, patrollerPhone: phone }: AlertDetails,
     language: Language,
 ): Lines {

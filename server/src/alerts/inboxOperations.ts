@@ -94,6 +94,8 @@ export async function getAlertDetails(
         messages: await selectAllMessages(db, alertId),
         trail: await getTrail(db, row),
         patrollerPhone: row.patrollerPhone,
+        siteContacts: row.siteContacts,
+        supervisor: row.supervisor,
         siteAddress: row.siteAddress,
         siteInstructions: row.siteInstructions,
     }

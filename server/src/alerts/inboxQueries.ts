@@ -94,7 +94,11 @@ export function selectCounts(
 
 type Contacts = Pick<
     AlertDetails,
-    'patrollerPhone' | 'siteAddress' | 'siteInstructions'
+    | 'patrollerPhone'
+    | 'siteContacts'
+    | 'supervisor'
+    | 'siteAddress'
+    | 'siteInstructions'
 >
 
 export function selectAlert(
@@ -103,10 +107,13 @@ export function selectAlert(
     id: string,
 ): Promise<(AlertRow & Contacts) | undefined> {
     return allAlerts(db)
+        .innerJoin('organisations', 'organisations.id', 'alerts.org_id')
         .leftJoin('users', 'users.id', 'alerts.patroller_id')
         .leftJoin('sites', 'sites.id', 'alerts.site_id')
         .select(({ fn }) => [
             'users.phone as patrollerPhone',
+            'organisations.supervisor',
+            fn.coalesce('sites.contacts', sql<[]>`'{}'`).as('siteContacts'),
             fn.coalesce('sites.address', sql.lit('')).as('siteAddress'),
             fn
                 .coalesce('sites.instructions', sql.lit(''))

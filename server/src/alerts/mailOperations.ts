@@ -13,7 +13,7 @@ import {
 import type { Context } from '../platform/context.ts'
 import type { Mail } from '../platform/mailer.ts'
 import { isDeskConnected } from '../presence/operations.ts'
-import { listDeskStaff } from '../users/operations.ts'
+import { getUser, listDeskStaff } from '../users/operations.ts'
 import { composeDigest } from './digestOperations.ts'
 import { buildEmergencyMail } from './emergencyMail.ts'
 import { getAlertDetails } from './inboxOperations.ts'
@@ -26,6 +26,7 @@ import {
     updateAlertMail,
 } from './mailQueries.ts'
 import type { ComposedMail } from './mailText.ts'
+import { buildSupervisorMail, findSupervisorRequest } from './supervisorMail.ts'
 import { insertEntries, type NewEntry } from './timelineQueries.ts'
 
 const BATCH_SIZE = 10
@@ -53,6 +54,26 @@ async function composeEmergencyMail(
     }
 }
 
+async function composeSupervisorMail(
+    { db, settings: { publicUrl } }: Context,
+    { org_id: orgId, alert_ids: [alertId] }: AlertMailTopic,
+): Promise<ComposedMail | null> {
+    const details = await getAlertDetails(db, orgId, alertId)
+    const to = details.supervisor.email
+    const sender = findSupervisorRequest(details.timeline)?.by
+    if (!to || !sender) return null
+    const mail = buildSupervisorMail(
+        details,
+        await getUser(db, sender.id),
+        publicUrl,
+    )
+    return {
+        alertIds: [alertId],
+        mails: [{ ...mail, to }],
+        acceptedKind: 'supervisor_mailed',
+    }
+}
+
 /** Each attempt composes the mail anew, from the alerts and the staff as they are then. Null drops it unsent. */
 const COMPOSERS: Record<
     AlertMailKind,
@@ -60,6 +81,7 @@ const COMPOSERS: Record<
 > = {
     emergency: composeEmergencyMail,
     digest: composeDigest,
+    supervisor: composeSupervisorMail,
 }
 
 type AddressesByOutcome = Record<SendOutcome, string[]>
@@ -93,6 +115,7 @@ async function sendToEach(
 async function recordOutcome(
     db: Db,
     alertId: string,
+    acceptedKind: NewEntry['kind'],
     { accepted, tryAgain, givenUp }: AddressesByOutcome,
     now: number,
 ): Promise<void> {
@@ -101,7 +124,7 @@ async function recordOutcome(
     const last = await selectLastMailEntry(db, alertId)
     const entries: NewEntry[] = []
     if (accepted.length > 0)
-        entries.push({ kind: 'mailed', count: accepted.length })
+        entries.push({ kind: acceptedKind, count: accepted.length })
     if (failed.length > 0 && (accepted.length > 0 || last?.text !== text))
         entries.push({ kind: 'mail_failed', count: failed.length, text })
     if (entries.length === 0) return
@@ -127,7 +150,13 @@ async function deliver(
                 done_with: [...done_with, ...sent.accepted, ...sent.givenUp],
             })
         for (const alertId of composed.alertIds)
-            await recordOutcome(db, alertId, sent, now)
+            await recordOutcome(
+                db,
+                alertId,
+                composed.acceptedKind ?? 'mailed',
+                sent,
+                now,
+            )
     })
 }
 

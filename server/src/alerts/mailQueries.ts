@@ -54,7 +54,7 @@ export function selectLastMailEntry(
         .selectFrom('alert_entries')
         .select('text')
         .where('alert_id', '=', alertId)
-        .where('kind', 'in', ['mailed', 'mail_failed'])
+        .where('kind', 'in', ['mailed', 'supervisor_mailed', 'mail_failed'])
         .orderBy('seq', 'desc')
         .limit(1)
         .executeTakeFirst()

@@ -2,6 +2,7 @@ import { isAtCheckpoint } from '@wardline/domain/alerts/place'
 import type {
     Alert,
     AlertDetails,
+    EntryKind,
     Place,
 } from '@wardline/domain/alerts/schemas'
 import type { Position } from '@wardline/domain/geo/position'
@@ -17,6 +18,8 @@ export interface ComposedMail {
     readonly mails: readonly Mail[]
     /** The alerts that the mails are about, and whose timelines get the outcome. */
     readonly alertIds: readonly string[]
+    /** The entry for a mail that was accepted, where that is not `mailed`. */
+    readonly acceptedKind?: EntryKind
 }
 
 export type Lines = (string | false | null)[]

@@ -5,6 +5,7 @@ import type { Db } from '../db/database.ts'
 import type { Customer } from '../db/tables/organisations.ts'
 import { applyEdit } from '../platform/applyEdit.ts'
 import { publish } from '../platform/events.ts'
+import { withCheckedNumber } from '../platform/phoneNumbers.ts'
 import {
     insertOrganisation,
     lockOrganisation,
@@ -15,9 +16,13 @@ import {
 
 export function createOrganisation(
     db: Db,
-    { name, emergencyNumber }: Pick<Organisation, 'name' | 'emergencyNumber'>,
+    draft: Pick<Organisation, 'name' | 'emergencyNumber'>,
     now: number,
 ): Promise<Organisation> {
+    const { name, emergencyNumber } = withCheckedNumber(
+        draft,
+        'emergencyNumber',
+    )
     return insertOrganisation(db, {
         name,
         emergency_number: emergencyNumber,
@@ -46,9 +51,19 @@ export function changeSettings(
     edit: Edit<OrganisationSettings>,
 ): Promise<Organisation> {
     return withStaffLock(pool, orgId, async (db, stored) => {
-        const settings = applyEdit(stored, edit)
+        const settings = applyEdit(stored, {
+            ...withCheckedNumber(edit, 'emergencyNumber'),
+            ...(edit.supervisor && {
+                supervisor: withCheckedNumber(
+                    edit.supervisor,
+                    'phone',
+                    'supervisor.phone',
+                ),
+            }),
+        })
         const changed = await updateOrganisation(db, orgId, {
             name: settings.name,
+            supervisor: settings.supervisor,
             emergency_number: settings.emergencyNumber,
             lost_contact_min: settings.lostContactMin,
         })

@@ -7,6 +7,7 @@ import type { Customer } from '../db/tables/organisations.ts'
 const columns = [
     'id',
     'name',
+    'supervisor',
     'emergency_number as emergencyNumber',
     'lost_contact_min as lostContactMin',
 ] as const

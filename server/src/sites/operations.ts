@@ -16,6 +16,7 @@ import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
 import { applyEdit } from '../platform/applyEdit.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
+import { withCheckedNumber } from '../platform/phoneNumbers.ts'
 import {
     markSiteDeleted,
     selectSite,
@@ -58,7 +59,12 @@ export async function storeSite(
     const id = await claimTargetId(db, admin, 'sites', target)
     requireWritable(admin, target, await selectSiteOwner(db, id))
     const stored = await selectSite(db, admin.orgId, id)
-    const draft = siteDraft.parse(applyEdit(stored ?? {}, edit))
+    const contacts = edit.contacts?.map((contact) =>
+        withCheckedNumber(contact, 'number', 'contacts'),
+    )
+    const draft = siteDraft.parse(
+        applyEdit(stored ?? {}, { ...edit, ...(contacts && { contacts }) }),
+    )
     const timeZone = parseTimeZone(draft.timeZone)
     if (!timeZone) throw new HttpError(400, 'unknownTimeZone', {}, 'timeZone')
 

@@ -18,6 +18,7 @@ function activeSites(
             'time_zone as timeZone',
             'address',
             'instructions',
+            'contacts',
         ])
         .where('org_id', '=', orgId)
         .where('deleted_at', 'is', null)

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { organisationApi } from '@wardline/domain/accounts/organisationApi'
 import { callsApi, type DialledCall } from '@wardline/domain/alerts/callsApi'
 import { handoverApi } from '@wardline/domain/alerts/handoverApi'
 import type { Alert } from '@wardline/domain/alerts/schemas'
@@ -34,5 +35,17 @@ export function dial(
             callee: { role: 'police', name: '', number: '999' },
             ...changes,
         },
+    })
+}
+
+export const SUPERVISOR = {
+    name: 'Ruth Kaplan',
+    phone: '07700900789',
+    email: 'ruth@northgate.example',
+}
+
+export function setSupervisor(admin: Actor, changes = {}) {
+    return admin.call(organisationApi.change, {
+        body: { supervisor: { ...SUPERVISOR, ...changes } },
     })
 }

@@ -9,6 +9,7 @@ import { withStaffLock } from '../organisations/operations.ts'
 import { applyEdit } from '../platform/applyEdit.ts'
 import { publish } from '../platform/events.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
+import { withCheckedNumber } from '../platform/phoneNumbers.ts'
 import {
     insertUser,
     lockActiveUserId,
@@ -30,7 +31,7 @@ export function createUser(
     now: number,
 ): Promise<User> {
     return insertUser(db, {
-        ...rest,
+        ...withCheckedNumber(rest, 'phone'),
         org_id: orgId,
         display_name: displayName,
         created_at: new Date(now),
@@ -127,7 +128,7 @@ export function changeProfile(
     return withStaffLock(pool, member.orgId, async (db) => {
         const { id, ...changed } = applyEdit(
             await selectUser(db, member.id),
-            change,
+            withCheckedNumber(change, 'phone'),
         )
         await changeUser(db, id, changed)
         await publishAccountChange(db, member.orgId, id)

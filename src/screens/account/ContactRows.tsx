@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
+import { usePhoneFormat } from '../../context/phoneFormat/usePhoneFormat'
 
 interface ContactRowsProps {
     readonly user: User
@@ -13,6 +14,7 @@ export function ContactRows({
     user: { email, phone },
 }: ContactRowsProps): ReactNode {
     const { t } = useTranslation()
+    const formatPhone = usePhoneFormat()
     return (
         <View>
             <ListRow
@@ -21,7 +23,9 @@ export function ContactRows({
                 leading={<IconDisc icon="email-outline" tone="neutral" />}
             />
             <ListRow
-                title={phone ?? t('account.profile.noPhone')}
+                title={
+                    phone ? formatPhone(phone) : t('account.profile.noPhone')
+                }
                 detail={t(
                     phone === null
                         ? 'account.profile.phoneHint'

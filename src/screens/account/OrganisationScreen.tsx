@@ -18,6 +18,7 @@ import { useServices } from '../../context/ServicesContext'
 import { readMembership, useMembership } from '../../context/useMembership'
 import { useRecordDraft } from '../../context/useRecordDraft'
 import { SettingsGroup } from './SettingsGroup'
+import { SupervisorFields } from './SupervisorFields'
 
 const settingsForm = organisationSettings.extend({
     lostContactMin: z
@@ -40,6 +41,11 @@ export function OrganisationScreen(): ReactNode {
         read: async () => (await readMembership(session))?.organisation,
         toValues: ({ lostContactMin, ...rest }) => ({
             ...rest,
+            supervisor: {
+                name: rest.supervisor.name,
+                phone: rest.supervisor.phone ?? '',
+                email: rest.supervisor.email ?? '',
+            },
             lostContactMin: String(lostContactMin),
         }),
     })
@@ -55,6 +61,7 @@ export function OrganisationScreen(): ReactNode {
 
     const labels = {
         name: t('account.organisation.name'),
+        supervisor: t('calls.roles.supervisor'),
         emergencyNumber: t('account.organisation.emergencyNumber'),
         lostContactMin: t('account.organisation.lostContact'),
     }
@@ -78,7 +85,10 @@ export function OrganisationScreen(): ReactNode {
                 <ConflictDialog
                     conflict={draft.conflict}
                     labels={labels}
-                    formats={{}}
+                    formats={{
+                        supervisor: ({ supervisor: { name, phone, email } }) =>
+                            [name, phone, email].filter(Boolean).join('\n'),
+                    }}
                 />
             )}
             <SettingsGroup title={t('account.organisation.identity')}>
@@ -99,6 +109,7 @@ export function OrganisationScreen(): ReactNode {
                     inputMode="tel"
                 />
             </SettingsGroup>
+            <SupervisorFields control={draft.control} />
             <SettingsGroup title={t('common.alertTypes.lost_contact')}>
                 <TextField
                     control={draft.control}

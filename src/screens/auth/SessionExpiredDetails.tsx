@@ -5,6 +5,7 @@ import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { Panel } from '../../components/Panel'
+import { usePhoneFormat } from '../../context/phoneFormat/usePhoneFormat'
 import { useServices } from '../../context/ServicesContext'
 import { UnsentWarning } from './UnsentWarning'
 
@@ -23,12 +24,13 @@ export function SessionExpiredDetails({
     account: { membership },
 }: SessionExpiredDetailsProps): ReactNode {
     const { t } = useTranslation()
+    const formatPhone = usePhoneFormat()
     const { devices, errorLog, toast } = useServices()
 
     function dial(number: string): void {
         devices.system.dial(number).catch((error: unknown) => {
             errorLog.record('dial', error)
-            toast(t('auth.dialYourself', { number }))
+            toast(t('auth.dialYourself', { number: formatPhone(number) }))
         })
     }
 
@@ -53,7 +55,9 @@ export function SessionExpiredDetails({
                 >
                     <ListRow
                         title={t('auth.dial')}
-                        detail={membership.organisation.emergencyNumber}
+                        detail={formatPhone(
+                            membership.organisation.emergencyNumber,
+                        )}
                         leading={
                             <IconDisc icon="phone" tone="emergency" size={44} />
                         }

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
 import { ErrorNotice } from '../../components/ErrorNotice'
+import { usePhoneFormat } from '../../context/phoneFormat/usePhoneFormat'
 import { useServices } from '../../context/ServicesContext'
 import { useMembership } from '../../context/useMembership'
 
@@ -11,6 +12,7 @@ interface DialButtonProps {
 
 export function DialButton({ main }: DialButtonProps): ReactNode {
     const { t } = useTranslation()
+    const formatPhone = usePhoneFormat()
     const { devices, errorLog } = useServices()
     const number = useMembership().organisation.emergencyNumber
     const [error, setError] = useState<string | null>(null)
@@ -25,7 +27,11 @@ export function DialButton({ main }: DialButtonProps): ReactNode {
                 onPress={() => {
                     devices.system.dial(number).catch((cause: unknown) => {
                         errorLog.record('dial', cause)
-                        setError(t('emergency.cannotDial', { number }))
+                        setError(
+                            t('emergency.cannotDial', {
+                                number: formatPhone(number),
+                            }),
+                        )
                     })
                 }}
             />

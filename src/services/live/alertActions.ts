@@ -1,4 +1,5 @@
 import { alertsApi, type NoteRequest } from '@wardline/domain/alerts/api'
+import { callsApi } from '@wardline/domain/alerts/callsApi'
 import { handoverApi } from '@wardline/domain/alerts/handoverApi'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { type RaiseRequest, sosApi } from '@wardline/domain/alerts/sosApi'
@@ -15,6 +16,7 @@ export interface AlertActions {
     /** Takes the alert as the operator saw it, so that a press which came since is not answered unseen. */
     readonly acknowledge: (seen: Alert) => Promise<Alert>
     readonly raiseEmergency: (request: RaiseRequest) => Promise<Alert>
+    readonly notifySupervisor: (alertId: string) => Promise<Alert>
     readonly takeOver: (seen: Alert, ownerId: string) => Promise<Alert>
     readonly addNote: (alertId: string, written: NoteRequest) => Promise<Alert>
     /** `presses` is how many presses of SOS the operator had seen when they began the note. */
@@ -62,6 +64,13 @@ export function createAlertActions(
                 }),
             ),
         raiseEmergency: (body) => send(() => api.call(sosApi.raise, { body })),
+        notifySupervisor: (alertId) =>
+            send(() =>
+                api.call(callsApi.notifySupervisor, {
+                    params: { alertId },
+                    body: { clientId: randomUUID() },
+                }),
+            ),
         takeOver: ({ id, presses }, ownerId) =>
             send(() =>
                 api.withTimeout(ACKNOWLEDGE_TIMEOUT)(handoverApi.takeOver, {

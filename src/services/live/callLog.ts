@@ -18,15 +18,10 @@ const storedCall = dialledCall.extend({
 })
 type StoredCall = z.infer<typeof storedCall>
 
-export interface OwnCall extends StoredCall {
-    /** Whether the server has it. */
-    readonly logged: boolean
-}
-
 /** The numbers dialled on this device. Each is stored and sent until the alert's timeline has it, so dialling never waits. */
 export interface CallLog {
     /** By `clientId`. */
-    readonly store: StoreApi<Record<string, OwnCall>>
+    readonly store: StoreApi<Record<string, StoredCall>>
     readonly start: (userId: string) => Dispose
     readonly add: (alertId: string, callee: Callee) => void
 }
@@ -43,7 +38,7 @@ export function createCallLog({
     async function send(call: StoredCall, run: typeof running): Promise<void> {
         if (!run || run !== running) return
         const { alertId, clientId, at, callee } = call
-        store.setState({ [clientId]: { ...call, logged: false } })
+        store.setState({ [clientId]: call })
         try {
             await api.withTimeout(REQUEST_TIMEOUT)(callsApi.log, {
                 params: { alertId },
@@ -55,8 +50,6 @@ export function createCallLog({
                 setTimeout(() => void send(call, run), RETRY_INTERVAL)
             return
         }
-        if (run === running)
-            store.setState({ [clientId]: { ...call, logged: true } })
         await storage
             .removeItem(run.prefix + clientId)
             .catch(errorLog.catchAs('call.remove'))

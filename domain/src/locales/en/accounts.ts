@@ -1,4 +1,8 @@
 export const accounts = {
+    twoPhoneNumbers:
+        'Only one number can be dialled. Enter it without a slash.',
+    impossiblePhoneNumber:
+        '{{number}} cannot be dialled. Check its country code and how many digits it has.',
     notAPhoneNumber:
         'Enter one phone number in digits, such as +44 20 7946 0999.',
     notACode: 'Enter the 8 digits from the e-mail.',

@@ -42,6 +42,8 @@ export const alertLog = {
         away: 'The desk of {{name}} disconnected',
     },
     dialled: '{{callee}} dialled by {{name}}',
+    supervisor_requested: '{{name}} pressed “Notify supervisor”',
+    supervisor_mailed: 'E-mailed to the supervisor on call',
     calleeRoles: {
         police: 'Police',
         fire: 'Fire service',

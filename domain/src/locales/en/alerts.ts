@@ -1,5 +1,9 @@
 export const alerts = {
     alertTaken: '{{name}} has already acknowledged this alert.',
+    noSupervisorAddress:
+        'The organisation has no e-mail address for a supervisor on call.',
+    supervisorJustNotified:
+        '{{name}} notified the supervisor less than a minute ago.',
     ownerChanged: '{{name}} has this alert now.',
     alertResolved: '{{name}} has already resolved this alert.',
     alertResolvedItself: 'This alert has already resolved itself.',

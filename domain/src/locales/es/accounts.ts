@@ -2,6 +2,9 @@ import type { accounts as english } from '../en/accounts.ts'
 import type { Translated } from '../languages.ts'
 
 export const accounts: Translated<typeof english> = {
+    twoPhoneNumbers: 'Solo se puede marcar un número. Escríbelo sin barra.',
+    impossiblePhoneNumber:
+        'No se puede marcar {{number}}. Revisa el prefijo del país y cuántas cifras tiene.',
     notAPhoneNumber:
         'Escribe un solo teléfono en cifras, como +34 912 345 678.',
     notACode: 'Escribe las 8 cifras del correo.',

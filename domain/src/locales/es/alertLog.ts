@@ -44,6 +44,8 @@ export const alertLog: Translated<typeof english> = {
         away: 'El puesto de {{name}} se desconectó',
     },
     dialled: '{{name}} marcó el número de {{callee}}',
+    supervisor_requested: '{{name}} pulsó «Avisar al supervisor»',
+    supervisor_mailed: 'Enviada por correo al supervisor de guardia',
     calleeRoles: {
         police: 'Policía',
         fire: 'Bomberos',

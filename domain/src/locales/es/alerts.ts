@@ -3,6 +3,10 @@ import type { Translated } from '../languages.ts'
 
 export const alerts: Translated<typeof english> = {
     alertTaken: '{{name}} ya ha atendido esta alerta.',
+    noSupervisorAddress:
+        'La organización no tiene el correo de un supervisor de guardia.',
+    supervisorJustNotified:
+        '{{name}} avisó al supervisor hace menos de un minuto.',
     ownerChanged: 'Ahora {{name}} se encarga de esta alerta.',
     alertResolved: '{{name}} ya ha resuelto esta alerta.',
     alertResolvedItself: 'Esta alerta ya se ha resuelto sola.',

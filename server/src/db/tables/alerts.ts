@@ -14,7 +14,7 @@ import type { Position } from '@wardline/domain/geo/position'
 import type { Generated, Selectable, Updateable } from 'kysely'
 import type { Tables } from '../tables.ts'
 
-export type AlertMailKind = 'emergency' | 'digest'
+export type AlertMailKind = 'emergency' | 'digest' | 'supervisor'
 
 /** What a mail is about: one or more alerts of one organisation. */
 export interface AlertMailTopic {

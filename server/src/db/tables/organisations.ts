@@ -6,6 +6,7 @@ declare module '../tables.ts' {
         organisations: {
             id: Generated<string>
             name: string
+            supervisor: Generated<Organisation['supervisor']>
             emergency_number: string
             lost_contact_min: Generated<number>
             active: Generated<boolean>

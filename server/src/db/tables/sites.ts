@@ -1,3 +1,4 @@
+import type { SiteContact } from '@wardline/domain/sites/contacts'
 import type { Method } from '@wardline/domain/sites/schemas'
 import type { Generated } from 'kysely'
 
@@ -13,6 +14,7 @@ declare module '../tables.ts' {
             former_time_zones: Generated<string[]>
             address: string
             instructions: string
+            contacts: Generated<SiteContact[]>
             deleted_at: Date | null
         }
         checkpoints: {

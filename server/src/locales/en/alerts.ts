@@ -11,6 +11,17 @@ export const alerts = {
         '{{call}}, and nobody at the operations desk has acknowledged it.',
     unattended:
         '{{call}}. {{operator}} acknowledged it, but it is unresolved and no operations desk is connected.',
+    supervisor: {
+        subject: 'For the supervisor on call: {{title}}',
+        from: '{{name}} at the operations desk is notifying you of this alert.',
+        patroller: 'Patroller: {{name}}',
+        open: 'No operator has it at the moment.',
+        acknowledged: '{{name}} has had it since {{time}}.',
+        resolved: '{{name}} resolved it on {{time}}.',
+        resolvedItself: 'It resolved itself on {{time}}.',
+        resolution: 'What was done:',
+        link: 'Open the alert and its log:',
+    },
     ownerLeft: '{{name}} had acknowledged it, but has left the desk.',
     waiting: 'It has waited {{minutes}} min for an answer.',
     open: 'Open the emergency and acknowledge it:',

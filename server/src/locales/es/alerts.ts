@@ -12,6 +12,17 @@ export const alerts: Translated<typeof english> = {
     unanswered: '{{call}} y nadie lo ha atendido en la central.',
     unattended:
         '{{call}}. {{operator}} lo atendió, pero sigue sin resolver y no hay ninguna central conectada.',
+    supervisor: {
+        subject: 'Para el supervisor de guardia: {{title}}',
+        from: '{{name}}, de la central, te avisa de esta alerta.',
+        patroller: 'Vigilante: {{name}}',
+        open: 'Ahora mismo no la atiende ningún operador.',
+        acknowledged: '{{name}} la atiende desde el {{time}}.',
+        resolved: '{{name}} la resolvió el {{time}}.',
+        resolvedItself: 'Se resolvió sola el {{time}}.',
+        resolution: 'Qué se hizo:',
+        link: 'Abre la alerta y su registro:',
+    },
     ownerLeft: '{{name}} lo había atendido, pero ya no está en la central.',
     waiting: 'Lleva {{minutes}} min sin respuesta.',
     open: 'Abre la emergencia y atiéndela:',

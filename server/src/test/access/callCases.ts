@@ -18,6 +18,10 @@ export const callCases = [
             },
         }
     }),
+    route(callsApi.notifySupervisor, DESK, ({ ids }) => ({
+        params: { alertId: ids.emergency },
+        body: { clientId: randomUUID() },
+    })),
     route(callsApi.log, DESK, ({ ids, testServer }) => ({
         params: { alertId: ids.emergency },
         body: {

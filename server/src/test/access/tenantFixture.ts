@@ -20,6 +20,7 @@ import {
     submitRound,
     walkTo,
 } from '../../../../dev/server/fixtures/roundSteps.ts'
+import { setSupervisor } from '../calls.ts'
 import { createSoftAuthenticator } from '../softAuthenticator.ts'
 
 /** All that a route's case needs of a server, which may be in another process. */
@@ -44,6 +45,7 @@ export async function createTenantFixture<Server extends FixtureServer>(
             ...options,
         })
 
+    await setSupervisor(admin)
     const past = await plan('Yard')
     await startRound(guard, past.round)
     await skipVisit(guard, past.round, 1)

@@ -14,6 +14,7 @@ import { listPlansRelyingOn } from '../../plans/operations.ts'
 import { applyEdit } from '../../platform/applyEdit.ts'
 import type { Context } from '../../platform/context.ts'
 import { HttpError } from '../../platform/httpError.ts'
+import { withCheckedNumber } from '../../platform/phoneNumbers.ts'
 import { countLiveRounds } from '../../rounds/readOperations.ts'
 import { linkTokensToUser, revokeTokens } from '../../tokens/operations.ts'
 import { rethrowAddressTaken } from '../../users/invitationOperations.ts'
@@ -87,7 +88,10 @@ export function changeColleague(
     change: ColleagueChange,
 ): Promise<Colleague> {
     return withColleague(pool, target, async (db, before) => {
-        const { displayName, phone, role } = applyEdit(before, change)
+        const { displayName, phone, role } = applyEdit(
+            before,
+            withCheckedNumber(change, 'phone'),
+        )
         if (role !== before.role) {
             await requireAnotherAdmin(db, target.orgId, before)
             // Only a patroller's screens can finish a round or follow an SOS.

@@ -4,4 +4,30 @@ import type { calls as english } from '../en/calls'
 
 export const calls: Translated<typeof english> = {
     roles: alertLog.calleeRoles,
+    title: 'Llamar',
+    none: 'Aún no hay contactos. Un administrador puede añadirlos a un recinto, y un supervisor a la organización.',
+    dialledBy: '{{name}} marcó a las {{time}}',
+    dialledByYou: 'Marcaste a las {{time}}',
+    contacts: {
+        title: 'Contactos',
+        hint: 'Hasta {{max}}. La central los llama desde cualquier alerta de este recinto.',
+        none: 'Aún no hay. Añade a quién debe llamar la central, como quien custodia las llaves.',
+        add: 'Añadir un contacto',
+        edit: 'Editar el contacto',
+        remove: 'Quitar {{contact}}',
+        role: 'Función',
+        name: 'Nombre (opcional)',
+        done: 'Listo',
+    },
+    supervisor: {
+        name: 'Nombre del supervisor',
+        phone: 'Teléfono del supervisor',
+        phoneHint: 'La central puede marcarlo desde cualquier alerta.',
+        email: 'Correo del supervisor',
+        emailHint:
+            '«Avisar al supervisor» envía aquí los datos de una alerta. Su enlace requiere una cuenta de operador o de administrador.',
+        notify: 'Avisar al supervisor',
+        queued: 'Enviando el correo. El registro dirá el resultado.',
+        notNotified: 'No se ha avisado al supervisor. {{reason}}',
+    },
 }

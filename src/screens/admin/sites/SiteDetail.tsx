@@ -14,6 +14,7 @@ import { DetailPage } from '../shared/DetailPage'
 import { createSiteScene } from '../shared/scenes'
 import { TitledPanel } from '../shared/TitledPanel'
 import { SiteCheckpoints } from './SiteCheckpoints'
+import { SiteContacts } from './SiteContacts'
 import { SitePlans } from './SitePlans'
 import { formatZoneCity } from '../shared/formatTimeZone'
 
@@ -61,6 +62,7 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
                     {site.instructions || t('admin.sites.noInstructions')}
                 </AppText>
             </TitledPanel>
+            <SiteContacts site={site} />
         </>
     )
     return (

@@ -1,3 +1,4 @@
+import { formatCallee } from '@wardline/domain/alerts/logText'
 import type { Edit } from '@wardline/domain/api/edits'
 import { sitesApi } from '@wardline/domain/sites/api'
 import { siteForm } from '@wardline/domain/sites/forms'
@@ -25,6 +26,7 @@ import { getPointsAround } from '../shared/scenes'
 import { TitledPanel } from '../shared/TitledPanel'
 import { PositionFields } from '../position/PositionFields'
 import { usePin } from '../position/usePin'
+import { ContactsField } from './ContactsField'
 import { TimeZoneField } from './TimeZoneField'
 
 const MAP_RADIUS_M = 200
@@ -47,6 +49,7 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
             position: '',
             timeZone: toCurrentZoneName(getCalendars()[0].timeZone ?? ''),
             instructions: '',
+            contacts: [],
         },
         cached: site,
         read: async () => {
@@ -87,12 +90,14 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
         })
     }
 
+    const contacts = useController({ control, name: 'contacts' })
     const labels = {
         name: t('admin.name'),
         address: t('admin.sites.address'),
         timeZone: t('admin.sites.timeZone'),
         position: t('admin.position.title'),
         instructions: t('admin.sites.instructions'),
+        contacts: t('calls.contacts.title'),
     }
     return (
         <MapPage
@@ -138,6 +143,13 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
                     conflict={draft.conflict}
                     labels={labels}
                     formats={{
+                        contacts: (record) =>
+                            record.contacts
+                                .map(
+                                    (contact) =>
+                                        `${formatCallee(t, contact)}: ${contact.number}`,
+                                )
+                                .join('\n'),
                         timeZone: ({ timeZone }) => formatZoneCity(timeZone),
                     }}
                 />
@@ -177,6 +189,11 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
                     multiline
                 />
             </Panel>
+            <ContactsField
+                value={contacts.field.value}
+                error={contacts.fieldState.error?.message}
+                onChange={contacts.field.onChange}
+            />
         </MapPage>
     )
 }

@@ -25,6 +25,7 @@ import { PendingPanel } from '../../../components/desk/PendingPanel'
 import { usePanelThread } from '../../messages/usePanelThread'
 import { NOTE_KINDS, type NoteKind } from '../NoteDialog'
 import { AlertHeader } from './AlertHeader'
+import { CallList } from './CallList'
 import { DraftRow } from './DraftRow'
 import { AlertEvidence } from './AlertEvidence'
 import { NearestPatrollers } from './NearestPatrollers'
@@ -190,6 +191,7 @@ export function AlertPanel({
                     <AppText selectable>{instructions}</AppText>
                 </View>
             ) : null}
+            {details.data && <CallList details={details.data} />}
             {isActiveEmergency(alert) && (
                 <NearestPatrollers alert={alert} onMessage={openThread} />
             )}

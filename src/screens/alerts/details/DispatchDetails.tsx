@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../../../components/Icon'
 import { IconAction } from '../../../components/IconAction'
 import { AppText } from '../../../components/AppText'
 import { useAlertPosition } from '../../../context/live/useBoard'
+import { usePhoneFormat } from '../../../context/phoneFormat/usePhoneFormat'
 import { useServices } from '../../../context/ServicesContext'
 import { useNow } from '../../../context/useNow'
 import { getPatrollerName } from '../../../i18n/formatAlert'
@@ -98,6 +99,7 @@ export function DispatchDetails({
     const { site } = alert
     const isEmergencyActive = isActiveEmergency(alert)
     const name = getPatrollerName(t, alert)
+    const formatPhone = usePhoneFormat()
     const phone = details?.patrollerPhone
 
     return (
@@ -152,7 +154,7 @@ export function DispatchDetails({
             {phone ? (
                 <DetailRow
                     icon="cellphone"
-                    title={phone}
+                    title={formatPhone(phone)}
                     detail={t('alerts.details.phoneOf', { name })}
                     copy={{ what: t('alerts.details.phone'), text: phone }}
                 />
