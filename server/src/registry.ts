@@ -21,6 +21,8 @@ import { trackingDeadlines } from './tracking/deadlines.ts'
 import { trackingRoutes } from './tracking/routes.ts'
 import { userRoutes } from './users/routes.ts'
 import { handoverRoutes } from './workflows/handover/routes.ts'
+import { welfareDeadlines } from './welfare/deadlines.ts'
+import { welfareRoutes } from './welfare/routes.ts'
 import { planningRoutes } from './workflows/planning/routes.ts'
 import { staffingRoutes } from './workflows/staffing/routes.ts'
 
@@ -38,6 +40,7 @@ export const allRoutes: ((app: FastifyInstance) => Promise<void> | void)[] = [
     messageRoutes,
     alertRoutes,
     callRoutes,
+    welfareRoutes,
     reportRoutes,
     planningRoutes,
     staffingRoutes,
@@ -50,6 +53,7 @@ export const allDeadlines = [
     ...planDeadlines,
     ...roundDeadlines,
     ...trackingDeadlines,
+    ...welfareDeadlines,
     ...alertDeadlines,
     ...mailDeadlines,
 ]

@@ -26,6 +26,7 @@ function listUserServices(app: AppServices, session: SessionState): Start[] {
         () => app.urgent.start(user.id),
         () => app.outbox.start(user.id),
         app.prompts.start,
+        () => app.welfare.start(user.id),
         () => app.todaysRounds.start(user.id),
         () => app.trackRecorder.start({ id: user.id, name: user.displayName }),
         app.sync.start,

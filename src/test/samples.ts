@@ -26,6 +26,7 @@ const organisation = {
     supervisor: { name: '', phone: null, email: null },
     emergencyNumber: '+442079460999',
     lostContactMin: 5,
+    inactivityMin: 10,
 }
 
 export function sampleAccount(role: Role): Account {

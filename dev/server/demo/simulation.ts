@@ -4,6 +4,7 @@ import type { ShownAlertType } from '@wardline/domain/alerts/schemas'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { hasEnded, isWithinWindow } from '@wardline/domain/rounds/status'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
+import { welfareApi } from '@wardline/domain/welfare/api'
 import type { RunningServer } from '../runningServer.ts'
 import { type GetActor, signInDemoUsers } from './users.ts'
 import { DEMO_PLANS, TEST_LOGIN_PLAN } from './sitesAndPlans.ts'
@@ -21,6 +22,9 @@ const DEADLINE_ALERT_TYPES = new Set<ShownAlertType>([
     'late_checkpoint',
     'lost_contact',
 ])
+const SIMULATED_PLANS = DEMO_PLANS.filter(
+    ({ guard }) => guard !== LOGINS.guard.name,
+)
 
 /** Moves the test login's round forward before it can be missed, and makes another when it has been walked. */
 async function keepRoundReady(getActor: GetActor, now: number): Promise<void> {
@@ -65,6 +69,24 @@ async function resolveDowntimeAlerts(getActor: GetActor): Promise<void> {
         })
 }
 
+/** Each simulated guard's phone asks at one tick, and they answer at the next. */
+async function answerWelfareChecks(getActor: GetActor): Promise<void> {
+    const operator = getActor(LOGINS.operator.name)
+    for (const check of (await operator.call(alertsApi.current)).records) {
+        if (check.kind !== 'welfare_check' || check.endedAt !== null) continue
+        const guard = SIMULATED_PLANS.map((plan) => getActor(plan.guard)).find(
+            ({ id }) => id === check.patroller.id,
+        )
+        const params = { checkId: check.id }
+        await (check.dueAt === null
+            ? guard?.call(welfareApi.shown, { params })
+            : guard?.call(welfareApi.answer, {
+                  params,
+                  body: guard.newWrite(),
+              }))
+    }
+}
+
 /** Gives a function that moves the whole demo on by one tick, and gives back its errors. */
 export async function createSimulation(
     server: RunningServer,
@@ -72,9 +94,10 @@ export async function createSimulation(
     const getActor = await signInDemoUsers(server)
     const caughtUpBy = server.clock.now() + MINUTE
     const parts = [
-        ...DEMO_PLANS.filter(({ guard }) => guard !== LOGINS.guard.name).map(
-            (demoPlan) => createSimulatedGuard(getActor, demoPlan),
+        ...SIMULATED_PLANS.map((demoPlan) =>
+            createSimulatedGuard(getActor, demoPlan),
         ),
+        () => answerWelfareChecks(getActor),
         (now: number) => keepRoundReady(getActor, now),
         (now: number) =>
             now <= caughtUpBy

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { editOf } from '../api/edits.ts'
 import { endpoint } from '../api/endpoint.ts'
 import { singleLineText } from '../api/fields.ts'
+import { INACTIVITY_MINUTES } from '../welfare/rules.ts'
 import { phoneNumber } from './phoneNumber.ts'
 import { organisation, supervisor } from './schemas.ts'
 
@@ -15,6 +16,11 @@ export const organisationSettings = z.object({
         .int()
         .min(LOST_CONTACT_MINUTES.min)
         .max(LOST_CONTACT_MINUTES.max),
+    inactivityMin: z
+        .int()
+        .min(INACTIVITY_MINUTES.min)
+        .max(INACTIVITY_MINUTES.max)
+        .nullable(),
 })
 export type OrganisationSettings = z.infer<typeof organisationSettings>
 

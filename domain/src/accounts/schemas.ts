@@ -39,6 +39,8 @@ export const organisation = z.object({
     supervisor: supervisor.default({ name: '', phone: null, email: null }),
     emergencyNumber: z.string(),
     lostContactMin: z.int(),
+    /** Null where no welfare check follows a time with no sign of life. What a phone stored under 1.0.0 lacks it. */
+    inactivityMin: z.int().nullable().default(null),
 })
 export type Organisation = z.infer<typeof organisation>
 

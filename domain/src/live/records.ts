@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { alert } from '../alerts/schemas.ts'
 import { comingHelper, helpAssignment, helpRequest } from '../help/schemas.ts'
 import { conversation } from '../messages/conversation.ts'
+import { welfareCheck } from '../welfare/schemas.ts'
 
 /** What the snapshot, the poll and `record.updated` carry besides alerts. */
 export const liveRecord = z.discriminatedUnion('kind', [
@@ -9,6 +10,7 @@ export const liveRecord = z.discriminatedUnion('kind', [
     helpRequest,
     helpAssignment,
     comingHelper,
+    welfareCheck,
 ])
 export type LiveRecord = z.infer<typeof liveRecord>
 export type RecordOf<Kind extends LiveRecord['kind']> = Extract<

@@ -1,7 +1,8 @@
 import { z } from 'zod'
-import { id, instant, named } from '../api/fields.ts'
+import { instant, named } from '../api/fields.ts'
 import { withFallback } from '../api/tolerantReader.ts'
 import { position } from '../geo/position.ts'
+import { versionedRecord } from '../live/versioned.ts'
 
 /** What starts a welfare check: no sign of life on a round, the desk, or a safety timer. */
 export const welfareReason = z.enum(['inactivity', 'desk', 'timer'])
@@ -12,10 +13,8 @@ const outcome = z.enum(['ok', 'unanswered', 'withdrawn', 'not_asked'])
 export type WelfareOutcome = z.infer<typeof outcome>
 
 /** One asking of "Are you OK?". A safety timer is a check whose `askAt` is still to come. */
-export const welfareCheck = z.object({
-    id,
-    /** Rises with every change, so that an older copy never replaces a newer one. */
-    version: z.int(),
+export const welfareCheck = versionedRecord.extend({
+    kind: z.literal('welfare_check'),
     // A phone must ask whatever the reason.
     reason: withFallback(welfareReason, () => 'desk' as const),
     patroller: named,
@@ -28,11 +27,6 @@ export const welfareCheck = z.object({
     askAt: instant,
     /** When it becomes an emergency. Other than for a timer, it is null until the phone confirms that it is asking. */
     dueAt: instant.nullable(),
-    closed: z
-        .object({
-            outcome: withFallback(outcome, () => 'withdrawn' as const),
-            at: instant,
-        })
-        .nullable(),
+    outcome: outcome.nullable(),
 })
 export type WelfareCheck = z.infer<typeof welfareCheck>

@@ -1,4 +1,8 @@
 import { conversationRecords } from '../messages/conversationLiveOperations.ts'
 import type { RecordSource } from '../platform/events.ts'
+import { welfareRecords } from '../welfare/operations.ts'
 
-export const RECORD_SOURCES: RecordSource[] = [conversationRecords]
+export const RECORD_SOURCES: RecordSource[] = [
+    conversationRecords,
+    welfareRecords,
+]

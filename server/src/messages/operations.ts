@@ -123,9 +123,8 @@ export function sendMessage(
                 (await findAccessibleRound(db, sender, threadId, {
                     lock: true,
                 }))
-            if (round)
-                await recordContact(db, round, sender, arrival.receivedAt)
-            const { at } = toTiming(capture, arrival)
+            const { at, receivedAt } = toTiming(capture, arrival)
+            if (round) await recordContact(db, round, sender, receivedAt, at)
             const readerIds = await getReaderIds(db, sender, thread, {
                 at,
                 recipientIds,

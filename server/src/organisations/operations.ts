@@ -66,6 +66,7 @@ export function changeSettings(
             supervisor: settings.supervisor,
             emergency_number: settings.emergencyNumber,
             lost_contact_min: settings.lostContactMin,
+            inactivity_min: settings.inactivityMin,
         })
         await publish(
             db,

@@ -10,6 +10,7 @@ const columns = [
     'supervisor',
     'emergency_number as emergencyNumber',
     'lost_contact_min as lostContactMin',
+    'inactivity_min as inactivityMin',
 ] as const
 
 export function insertOrganisation(

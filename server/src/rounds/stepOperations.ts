@@ -117,7 +117,7 @@ export function runStep(
                 ? step
                 : await saveRound(db, step, await markIfLate(step, after), now)
         await reviewAlerts(step, round)
-        await recordContact(db, row, caller, now)
+        await recordContact(db, row, caller, now, step.timing.at)
         if (!isOnRound(caller, row)) return getFormerCopy(db, round, caller)
         // The phone keeps the reply, and may start from it.
         if (round.status === 'scheduled')

@@ -1,5 +1,5 @@
-import type { Position } from '@wardline/domain/geo/position'
 import { getAcceptedPosition } from '@wardline/domain/geo/positionFilter'
+import { moveAnchor } from '@wardline/domain/tracking/movement'
 import type { Context } from '../platform/context.ts'
 import { groupCalls } from '../platform/groupCalls.ts'
 import { HttpError } from '../platform/httpError.ts'
@@ -7,6 +7,7 @@ import {
     type Batch,
     insertBatches,
     type Marker,
+    type MarkerChange,
     selectMarkers,
 } from './batchQueries.ts'
 import { restoreContact } from './contactOperations.ts'
@@ -20,17 +21,18 @@ export interface BatchRecorder {
     readonly close: () => Promise<void>
 }
 
-/** Null where the batch leaves the marker as it is. */
-function getPositionAfterBatch(
-    { points }: Batch,
-    marker?: Marker,
-): Position | null {
-    if (!marker) return null
+function getMarkerChange({ points }: Batch, marker?: Marker): MarkerChange {
+    if (!marker) return { accepted: null, anchor: null }
+    const fixes = points.filter(({ mocked }) => !mocked)
     const position = getAcceptedPosition(marker.position, [
         ...marker.rejected,
-        ...points.filter(({ mocked }) => !mocked),
+        ...fixes,
     ])
-    return position === marker.position ? null : position
+    const anchor = moveAnchor(marker.anchor, marker.position, fixes)
+    return {
+        accepted: position === marker.position ? null : position,
+        anchor: anchor === marker.anchor ? null : anchor,
+    }
 }
 
 export function createBatchRecorder(context: Context): BatchRecorder {
@@ -50,10 +52,7 @@ export function createBatchRecorder(context: Context): BatchRecorder {
             context.database,
             batches.map((batch) => ({
                 ...batch,
-                accepted: getPositionAfterBatch(
-                    batch,
-                    markers.get(batch.roundId),
-                ),
+                ...getMarkerChange(batch, markers.get(batch.roundId)),
             })),
             new Date(context.clock.now()),
         )

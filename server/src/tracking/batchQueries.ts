@@ -1,5 +1,6 @@
 import type { Fix, Position } from '@wardline/domain/geo/position'
 import { MAX_LOOKBACK_FIXES } from '@wardline/domain/geo/positionFilter'
+import type { Anchor } from '@wardline/domain/tracking/movement'
 import { sql } from 'kysely'
 import type { Database, Db } from '../db/database.ts'
 import { isRoundAccessible } from '../db/sql/access.ts'
@@ -16,8 +17,17 @@ export interface Batch {
 export interface Marker {
     readonly roundId: string
     readonly position: Position | null
+    readonly anchor: Anchor | null
     /** The latest points that are newer than the position, and were not accepted. */
     readonly rejected: Position[]
+}
+
+/** What a batch makes of its round's marker. */
+export interface MarkerChange {
+    /** Null where the batch leaves the marker as it is. */
+    readonly accepted: Position | null
+    /** Null where it stays too. It counts only with an accepted position. */
+    readonly anchor: Anchor | null
 }
 
 export interface BatchResult {
@@ -43,7 +53,7 @@ export async function selectMarkers(
     roundIds: readonly string[],
 ): Promise<Marker[]> {
     const { rows } = await sql<Marker>`
-        select round_id as "roundId", position, array(
+        select round_id as "roundId", position, anchor, array(
             select json_build_object('lat', lat, 'lng', lng, 'accuracyM', accuracy_m, 'at', ${epochMs('at')})
             from track_points
             where (round_id, user_id) = (live.round_id, live.user_id) and not mocked
@@ -62,14 +72,14 @@ export async function selectMarkers(
  */
 export async function insertBatches(
     { db, pool }: Database,
-    batches: readonly (Batch & { readonly accepted: Position | null })[],
+    batches: readonly (Batch & MarkerChange)[],
     now: Date,
 ): Promise<BatchResult[]> {
     const points = batches.flatMap((batch) => batch.points)
     const batchNumbers = batches.flatMap((batch, index) =>
         batch.points.map(() => index + 1),
     )
-    const batchColumn = (field: keyof Batch | 'accepted'): unknown[] =>
+    const batchColumn = (field: keyof (Batch & MarkerChange)): unknown[] =>
         batches.map((batch) => batch[field])
     const pointColumn = (field: keyof Fix): string =>
         toArrayLiteral(points.map((point) => point[field]))
@@ -78,7 +88,8 @@ export async function insertBatches(
         with allowed as (
             select sent.*, round.*
             from unnest(${batchColumn('clientId')}::uuid[], ${batchColumn('roundId')}::uuid[], ${batchColumn('userId')}::uuid[],
-                ${batchColumn('accepted')}::jsonb[]) with ordinality as sent (id, round_id, user_id, accepted, place),
+                ${batchColumn('accepted')}::jsonb[], ${batchColumn('anchor')}::jsonb[])
+                with ordinality as sent (id, round_id, user_id, accepted, anchor, place),
             lateral (
                 select org_id, ended_at is not null and patroller_id is not distinct from sent.user_id as late,
                     case when patroller_id = sent.user_id then coalesce(ended_at, window_end) else 'infinity' end as until
@@ -102,7 +113,7 @@ export async function insertBatches(
             ) as point (place, lat, lng, accuracy_m, mocked, at) using (place)
             where to_timestamp(at / 1000.0) <= until
         ), newest as (
-            select distinct on (round_id, user_id) round_id, user_id, accepted as position
+            select distinct on (round_id, user_id) round_id, user_id, accepted as position, anchor
             from fresh where to_timestamp((accepted -> 'at')::int8 / 1000.0) <= until
             order by round_id, user_id, accepted -> 'at' desc, place desc
         ), locked as (
@@ -114,7 +125,9 @@ export async function insertBatches(
             update live_positions live
             set last_contact_at = greatest(last_contact_at, ${now}), position = case
                 when live.position -> 'at' > newest.position -> 'at' then live.position
-                else coalesce(newest.position, live.position) end
+                else coalesce(newest.position, live.position) end,
+                anchor = coalesce(newest.anchor, live.anchor),
+                active_at = greatest(active_at, to_timestamp((newest.anchor ->> 'movedAt')::int8 / 1000.0))
             from locked left join newest using (round_id, user_id)
             where live.round_id = locked.round_id
             returning live.round_id, live.user_id, lost,

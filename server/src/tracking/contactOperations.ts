@@ -1,3 +1,4 @@
+import { findRoundInProgress } from '../access/operations.ts'
 import { raiseAlert, resolveLostContact } from '../alerts/operations.ts'
 import type { Db } from '../db/database.ts'
 import type { FailedIds } from '../db/sql/dueRows.ts'
@@ -9,15 +10,17 @@ import {
     claimSilent,
     deleteLivePosition,
     markLost,
+    updateActiveAt,
     upsertContact,
 } from './queries.ts'
 
-/** For any request from the phone that is walking this round, which the caller has locked. */
+/** For a step or a message from the phone that is walking this round, which the caller has locked. */
 export async function recordContact(
     db: Db,
     round: RoundRow,
     from: Member,
     now: number,
+    capturedAt: number,
 ): Promise<void> {
     if (round.patroller_id !== from.id) return
     if (round.status === 'in_progress')
@@ -26,8 +29,23 @@ export async function recordContact(
             org_id: round.org_id,
             user_id: from.id,
             last_contact_at: new Date(now),
+            active_at: new Date(capturedAt),
+            checked_at: new Date(now),
         })
     await resolveLostContact(db, [round.id], now)
+}
+
+/** For something that a patroller did apart from their round. Returns the id of the round in progress, if there is one. */
+export async function recordSignOfLife(
+    db: Db,
+    patroller: Member,
+    capturedAt: number,
+): Promise<string | null> {
+    const round = await findRoundInProgress(db, patroller.id)
+    if (!round) return null
+    const marker = { round_id: round.id, user_id: patroller.id }
+    await updateActiveAt(db, marker, new Date(capturedAt))
+    return round.id
 }
 
 export async function restoreContact(

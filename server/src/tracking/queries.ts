@@ -76,8 +76,21 @@ export async function upsertContact(
             conflict.column('round_id').doUpdateSet({
                 last_contact_at: contact.last_contact_at,
                 lost: false,
+                active_at: sql`greatest(live_positions.active_at, excluded.active_at)`,
             }),
         )
+        .execute()
+}
+
+export async function updateActiveAt(
+    db: Db,
+    marker: { round_id: string; user_id: string },
+    at: Date,
+): Promise<void> {
+    await db
+        .updateTable('live_positions')
+        .set({ active_at: sql`greatest(active_at, ${at})` })
+        .where((eb) => eb.and(marker))
         .execute()
 }
 

@@ -24,6 +24,7 @@ import { reports } from './en/reports'
 import { schedule } from './en/schedule'
 import { sync } from './en/sync'
 import { update } from './en/update'
+import { welfare } from './en/welfare'
 
 const problems: Record<ProblemCode, string> = problemsInEnglish
 
@@ -52,5 +53,6 @@ export const english = {
     schedule,
     sync,
     update,
+    welfare,
     problems,
 }

@@ -24,6 +24,7 @@ import { reports } from './es/reports'
 import { schedule } from './es/schedule'
 import { sync } from './es/sync'
 import { update } from './es/update'
+import { welfare } from './es/welfare'
 
 const problems: Record<ProblemCode, string> = problemsInSpanish
 
@@ -52,5 +53,6 @@ export const spanish = {
     schedule,
     sync,
     update,
+    welfare,
     problems,
 }

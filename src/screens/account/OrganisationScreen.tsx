@@ -3,7 +3,9 @@ import {
     organisationApi,
     organisationSettings,
 } from '@wardline/domain/accounts/organisationApi'
-import { withProblem } from '@wardline/domain/api/problems'
+import { parseMinutes } from '@wardline/domain/parsing/minutes'
+import { parsedText } from '@wardline/domain/parsing/parsedText'
+import { INACTIVITY_MINUTES } from '@wardline/domain/welfare/rules'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
@@ -20,17 +22,14 @@ import { useRecordDraft } from '../../context/useRecordDraft'
 import { SettingsGroup } from './SettingsGroup'
 import { SupervisorFields } from './SupervisorFields'
 
+const minutes = parsedText(parseMinutes)
 const settingsForm = organisationSettings.extend({
-    lostContactMin: z
+    lostContactMin: minutes.pipe(organisationSettings.shape.lostContactMin),
+    inactivityMin: z
         .string()
-        .trim()
-        .min(1)
-        .refine(
-            (typed) => /^\d+([.,]0)?( ?min)?$/i.test(typed),
-            withProblem('notWhole'),
-        )
-        .transform((typed) => Number.parseInt(typed))
-        .pipe(organisationSettings.shape.lostContactMin),
+        .transform((typed) => typed.trim() || null)
+        .pipe(minutes.nullable())
+        .pipe(organisationSettings.shape.inactivityMin),
 })
 
 export function OrganisationScreen(): ReactNode {
@@ -39,7 +38,7 @@ export function OrganisationScreen(): ReactNode {
     const draft = useRecordDraft(settingsForm, {
         cached: useMembership().organisation,
         read: async () => (await readMembership(session))?.organisation,
-        toValues: ({ lostContactMin, ...rest }) => ({
+        toValues: ({ lostContactMin, inactivityMin, ...rest }) => ({
             ...rest,
             supervisor: {
                 name: rest.supervisor.name,
@@ -47,6 +46,7 @@ export function OrganisationScreen(): ReactNode {
                 email: rest.supervisor.email ?? '',
             },
             lostContactMin: String(lostContactMin),
+            inactivityMin: String(inactivityMin ?? ''),
         }),
     })
 
@@ -64,6 +64,7 @@ export function OrganisationScreen(): ReactNode {
         supervisor: t('calls.roles.supervisor'),
         emergencyNumber: t('account.organisation.emergencyNumber'),
         lostContactMin: t('account.organisation.lostContact'),
+        inactivityMin: t('welfare.setting.label'),
     }
     return (
         <Page
@@ -119,6 +120,15 @@ export function OrganisationScreen(): ReactNode {
                         'account.organisation.lostContactHint',
                         LOST_CONTACT_MINUTES,
                     )}
+                    inputMode="numeric"
+                />
+            </SettingsGroup>
+            <SettingsGroup title={t('common.destinations.welfare')}>
+                <TextField
+                    control={draft.control}
+                    name="inactivityMin"
+                    label={labels.inactivityMin}
+                    hint={t('welfare.setting.hint', INACTIVITY_MINUTES)}
                     inputMode="numeric"
                 />
             </SettingsGroup>

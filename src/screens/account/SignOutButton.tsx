@@ -5,9 +5,11 @@ import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
 import { FormDialog } from '../../components/forms/FormDialog'
 import { Notice } from '../../components/Notice'
+import { useSafetyTimer } from '../../context/patroller/useSafetyTimer'
 import { useUnsentWork } from '../../context/patroller/useUnsentWork'
 import { useServices } from '../../context/ServicesContext'
 import { isSosActive } from '../../services/patroller/sos/sosRecord'
+import { TimerSignOutDialog } from '../welfare/TimerSignOutDialog'
 
 export function SignOutButton(): ReactNode {
     const { t } = useTranslation()
@@ -16,6 +18,8 @@ export function SignOutButton(): ReactNode {
     const unsent = useUnsentWork()
     const needsWarning = inEmergency || unsent.items > 0
     const [isConfirming, setIsAsking] = useState(false)
+    const timer = useSafetyTimer()
+    const [isAskingTimer, setIsAskingTimer] = useState(false)
     const isFocused = useIsFocused()
     // Otherwise a later SOS would bring the question up over the Emergency screen.
     if (isConfirming && !(needsWarning && isFocused)) setIsAsking(false)
@@ -26,6 +30,13 @@ export function SignOutButton(): ReactNode {
 
     function stay(): void {
         setIsAsking(false)
+        setIsAskingTimer(false)
+    }
+
+    function warnOrSignOut(): void {
+        setIsAskingTimer(false)
+        if (needsWarning) setIsAsking(true)
+        else void session.signOut()
     }
 
     return (
@@ -35,10 +46,16 @@ export function SignOutButton(): ReactNode {
                 icon="logout"
                 label={t('auth.signOut')}
                 onPress={() => {
-                    if (needsWarning) setIsAsking(true)
-                    else void session.signOut()
+                    if (timer) setIsAskingTimer(true)
+                    else warnOrSignOut()
                 }}
             />
+            {isAskingTimer && (
+                <TimerSignOutDialog
+                    onContinue={warnOrSignOut}
+                    onDismiss={stay}
+                />
+            )}
             {isConfirming && unsent.sos && (
                 <FormDialog
                     title={t('account.signOut.blockedTitle')}

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow'
 import { AppText } from '../../components/AppText'
 import { formatAlertTitle } from '../../i18n/formatAlert'
 import { ElapsedTime } from '../../components/desk/ElapsedTime'
+import { UnreachableLine } from '../deskWelfare/UnreachableLine'
 
 interface AlertRowProps {
     readonly alert: Alert
@@ -40,9 +41,16 @@ export function AlertRow({
         <ListRow
             leading={<IconDisc {...ALERT_TYPE_STYLES[alert.facts.type]} />}
             title={formatAlertTitle(t, alert)}
-            detail={[formatPatrollerAndSite(alert), owner]
-                .filter(Boolean)
-                .join('\n')}
+            detail={
+                <>
+                    {[formatPatrollerAndSite(alert), owner]
+                        .filter(Boolean)
+                        .join('\n')}
+                    {alert.facts.type === 'lost_contact' && (
+                        <UnreachableLine patrollerId={alert.patroller?.id} />
+                    )}
+                </>
+            }
             trailing={
                 <AppText variant="bodySmall" tone="neutral" tabular>
                     <ElapsedTime since={alert.waitingSince} as="span" />

@@ -18,6 +18,12 @@ import { useServices } from '../../context/ServicesContext'
 import { isDue, isOnPatrol } from '../../services/live/roundUrgency'
 import type { SelectedItem } from '../../stores/selectionStore'
 import { AlertRow } from '../alerts/AlertRow'
+import { useListedChecks } from '../deskWelfare/useListedChecks'
+import {
+    belongsInSummary,
+    MAX_CHECKS,
+    WelfareSummary,
+} from '../deskWelfare/WelfareSummary'
 import { HiddenAlertsNotice } from '../../components/desk/HiddenAlertsNotice'
 import { BoardRoundCard } from './rounds/BoardRoundCard'
 import { SiteFilter } from '../../components/desk/SiteFilter'
@@ -77,6 +83,8 @@ export function DeskOverview({
     const alerts = waiting.data ?? []
     const elsewhere = waiting.elsewhere.length
     const notices = elsewhere > 0 ? 1 : 0
+    const alertRows = notices + Math.min(alerts.length, MAX_ALERTS + 1)
+    const checks = useListedChecks().filter(belongsInSummary)
     const activeRounds = board.data?.filter(isOnPatrol)
     const openAlert = (id: string): void => {
         onOpen({ kind: 'alert', id })
@@ -145,6 +153,7 @@ export function DeskOverview({
                 )}
             </View>
 
+            <WelfareSummary checks={checks} rowsAbove={alertRows} />
             <SectionTitle>{t('desk.inProgress')}</SectionTitle>
             <QueryView query={{ ...board, data: activeRounds }}>
                 {(rounds) => (
@@ -162,8 +171,8 @@ export function DeskOverview({
                         )}
                         <GuardedRows
                             rowsAbove={
-                                notices +
-                                Math.min(alerts.length, MAX_ALERTS + 1)
+                                alertRows +
+                                Math.min(checks.length, MAX_CHECKS + 1)
                             }
                         >
                             {rounds

@@ -26,7 +26,10 @@ export function useReturnToEmergency(): void {
             show()
         })
     }, [sos])
+
+    // "Are you OK?" closes itself, which would take a screen on top of it along.
+    const isAsking = pathname === '/patrol/welfare'
     useEffect(() => {
-        if (raisedId) show()
-    }, [raisedId])
+        if (raisedId && !isAsking) show()
+    }, [raisedId, isAsking])
 }

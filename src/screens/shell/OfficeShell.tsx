@@ -66,7 +66,14 @@ function SignedInOffice(): ReactNode {
                         icon: 'chart-box-outline',
                     },
                 ],
-                more: isAdmin ? ADMIN_DESTINATIONS : [],
+                more: [
+                    {
+                        href: '/welfare',
+                        labelKey: 'welfare',
+                        icon: 'heart-pulse',
+                    },
+                    ...(isAdmin ? ADMIN_DESTINATIONS : []),
+                ],
                 last: [
                     {
                         href: '/settings',

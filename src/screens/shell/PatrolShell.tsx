@@ -14,6 +14,7 @@ import { PinnedSos, SosSpacer } from '../emergency/sosPlacements'
 import { useReturnToEmergency } from '../emergency/useReturnToEmergency'
 import { useUnreadCount } from '../messages/useUnreadCount'
 import { PatrolNotices } from '../sync/PatrolNotices'
+import { WelfareNotice } from '../welfare/WelfareNotice'
 import { useOpenPrompt } from './useOpenPrompt'
 
 // A track point is queued every few seconds, so it counts only while the outbox is stalled.
@@ -44,7 +45,12 @@ export function PatrolShell(): ReactNode {
         <RoleShell
             pinned={<PinnedSos />}
             headerEnd={<SosSpacer />}
-            notices={<PatrolNotices />}
+            notices={
+                <>
+                    <PatrolNotices />
+                    <WelfareNotice />
+                </>
+            }
             destinations={{
                 tabs: [
                     { href: '/patrol', labelKey: 'rounds', icon: 'routes' },
@@ -61,6 +67,11 @@ export function PatrolShell(): ReactNode {
                     },
                 ],
                 more: [
+                    {
+                        href: '/patrol/timer',
+                        labelKey: 'timer',
+                        icon: 'timer-outline',
+                    },
                     {
                         href: '/patrol/sync',
                         labelKey: 'sync',

@@ -35,6 +35,7 @@ type Area =
     | 'urgent'
     | 'token'
     | 'webBuild'
+    | 'welfare'
 type Action = 'read' | 'parse' | 'write' | 'remove' | 'send' | 'start' | 'stop'
 
 /** Where an error was caught. It is a closed set, so no caller can put data in it. */

@@ -20,6 +20,7 @@ import {
 } from './tracking/trackRecorder'
 import { isUnsentWork } from './urgent/urgentItem'
 import { createUrgentWrites, type UrgentWrites } from './urgent/urgentWrites'
+import { createWelfare, type Welfare } from './welfare/welfare'
 
 /** What a patroller's phone does, offline too. `lifecycle.ts` starts them for each patroller. */
 export interface PatrollerServices {
@@ -33,6 +34,7 @@ export interface PatrollerServices {
     readonly todaysRounds: TodaysRounds
     readonly trackRecorder: TrackRecorder
     readonly sync: Sync
+    readonly welfare: Welfare
     /** What signing out would leave on this phone. */
     readonly unsentWork: () => { sos: boolean; items: number }
 }
@@ -56,6 +58,8 @@ export function createPatrollerServices(
         outbox,
         isSosPending: sos.isPending,
     })
+    const prompts = createPrompts({ ...core, sos })
+    const welfare = createWelfare({ ...deps, prompts, urgent })
 
     return {
         outbox,
@@ -65,9 +69,17 @@ export function createPatrollerServices(
         locationWatcher,
         todaysRounds,
         trackRecorder,
-        prompts: createPrompts({ ...core, sos }),
+        prompts,
+        welfare,
         patrol: createPatrol(core, outbox, locationWatcher.store),
-        sync: createSync({ ...deps, sos, urgent, outbox, trackRecorder }),
+        sync: createSync({
+            ...deps,
+            welfare,
+            sos,
+            urgent,
+            outbox,
+            trackRecorder,
+        }),
         unsentWork: () => ({
             sos: findUnsentPress(sos.store.getState()) !== undefined,
             items:

@@ -1,3 +1,4 @@
+import { MINUTE } from '@wardline/domain/time/units'
 import type { Core } from '../core'
 import { combineDisposers, type Dispose } from '../dispose'
 import type { LiveFeed } from '../live/liveFeed'
@@ -13,6 +14,10 @@ import type { TodaysRounds } from './todaysRounds'
 import type { LocationWatcher } from './tracking/locationWatcher'
 import type { TrackRecorder } from './tracking/trackRecorder'
 import { isAheadOfOutbox, type UrgentWrites } from './urgent/urgentWrites'
+import type { Welfare } from './welfare/welfare'
+
+/** In the background a lost socket is not reopened, so a welfare check has to be fetched. */
+const BACKGROUND_POLL_INTERVAL = MINUTE / 2
 
 interface SyncDeps extends Core {
     readonly live: LiveFeed
@@ -24,6 +29,7 @@ interface SyncDeps extends Core {
     readonly todaysRounds: TodaysRounds
     readonly trackRecorder: TrackRecorder
     readonly urgent: UrgentWrites
+    readonly welfare: Welfare
 }
 
 /** Decides when the patroller's services send: after a restore, on reconnecting, in the foreground and in the background. */
@@ -53,6 +59,7 @@ export function createSync(deps: SyncDeps): Sync {
     const syncReferencePhotos = createReferencePhotoSync(deps, todaysRounds.get)
     let resumed = Promise.resolve()
     let backgroundRunAt = 0
+    let polledAt = 0
     let resolveRestored: () => void
     const restored = new Promise<void>((resolve) => {
         resolveRestored = resolve
@@ -76,15 +83,28 @@ export function createSync(deps: SyncDeps): Sync {
         syncReferencePhotos()
     }
 
+    async function pollIfDue(): Promise<void> {
+        const syncedAt = Math.max(live.store.getState().syncedAt ?? 0, polledAt)
+        const isRecent =
+            Math.abs(clock.now() - syncedAt) < BACKGROUND_POLL_INTERVAL
+        if (isRecent && !isSosActive(sos.store.getState())) return
+        polledAt = clock.now()
+        await live.poll()
+    }
+
     // Android pauses timers in the background, so the task does all that they would have.
     async function runInBackground(): Promise<void> {
-        await Promise.all([sos.sendNow(), trackRecorder.update()])
+        await Promise.all([
+            sos.sendNow(),
+            deps.welfare.update(),
+            trackRecorder.update(),
+        ])
         await urgent.sendNow()
         const { stall } = outbox.store.getState()
         // Signal may have come back at any moment, so only a server's error makes it wait for the backoff.
         if (!stall?.answered || clock.now() >= stall.retryAt)
             await outbox.sendNow()
-        if (isSosActive(sos.store.getState())) await live.poll()
+        await pollIfDue()
         await locationWatcher.settled()
     }
 

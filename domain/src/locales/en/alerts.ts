@@ -13,6 +13,8 @@ export const alerts = {
         'SOS was pressed more than once, and this answer does not say which press it is for. Reload or update Wardline.',
     emergencyAmongSeveral:
         'Emergencies are handled one at a time. Choose only routine alerts.',
+    mayBeHiding:
+        '{{name}} has an unresolved emergency and may be hiding, so their phone is not made to ask.',
     clientIdInUse: 'This clientId already belongs to another record.',
     notYourMessage: 'Only its sender can edit or delete a message.',
     threadLocked:

@@ -16,6 +16,8 @@ export const alerts: Translated<typeof english> = {
         'Se ha pulsado SOS más de una vez y esta respuesta no indica a cuál corresponde. Recarga o actualiza Wardline.',
     emergencyAmongSeveral:
         'Las emergencias se atienden de una en una. Elige solo alertas ordinarias.',
+    mayBeHiding:
+        '{{name}} tiene una emergencia sin resolver y puede estar escondiéndose, así que su teléfono no preguntará.',
     clientIdInUse: 'Este clientId ya pertenece a otro registro.',
     notYourMessage: 'Solo quien envió un mensaje puede editarlo o eliminarlo.',
     threadLocked:

@@ -9,6 +9,7 @@ declare module '../tables.ts' {
             supervisor: Generated<Organisation['supervisor']>
             emergency_number: string
             lost_contact_min: Generated<number>
+            inactivity_min: Generated<number | null>
             active: Generated<boolean>
             created_at: Date
         }

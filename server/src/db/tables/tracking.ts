@@ -1,4 +1,5 @@
 import type { Position } from '@wardline/domain/geo/position'
+import type { Anchor } from '@wardline/domain/tracking/movement'
 import type { Generated } from 'kysely'
 
 declare module '../tables.ts' {
@@ -26,6 +27,11 @@ declare module '../tables.ts' {
             position: Position | null
             last_contact_at: Date
             lost: Generated<boolean>
+            anchor: Anchor | null
+            /** When the latest sign of life was captured. */
+            active_at: Date | null
+            /** When the server first heard of the round, or last found no sign of life on it. */
+            checked_at: Date | null
         }
     }
 }

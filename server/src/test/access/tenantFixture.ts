@@ -5,6 +5,7 @@ import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import { MINUTE } from '@wardline/domain/time/units'
+import { welfareApi } from '@wardline/domain/welfare/api'
 import {
     type DepotOptions,
     planDepot,
@@ -81,6 +82,9 @@ export async function createTenantFixture<Server extends FixtureServer>(
         params: { threadId: round.id },
         body: { ...message, body: `${name} is quiet.`, photoId: null },
     })
+    const timer = await guard.call(welfareApi.arm, {
+        body: { ...guard.newWrite(), minutes: 30, note: `${name} roof` },
+    })
     const emergency = await guard.call(sosApi.press, {
         body: { ...press, roundId: round.id, note: name },
     })
@@ -123,6 +127,7 @@ export async function createTenantFixture<Server extends FixtureServer>(
             occurrence: occurrence.clientId,
             message: message.clientId,
             emergencyMessage: conversation.messages[0]!.id,
+            timer: timer.id,
             press: press.clientId,
             emergency: emergency.id,
             alert: alerts.find(

@@ -37,6 +37,8 @@ export const common = {
         reports: 'Reports',
         history: 'History',
         sync: 'Sync',
+        timer: 'Safety timer',
+        welfare: 'Welfare',
         sites: 'Sites',
         plans: 'Plans',
         people: 'People',

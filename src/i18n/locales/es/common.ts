@@ -40,6 +40,8 @@ export const common: Translated<typeof english> = {
         reports: 'Informes',
         history: 'Historial',
         sync: 'Envíos',
+        timer: 'Temporizador',
+        welfare: 'Bienestar',
         sites: 'Recintos',
         plans: 'Planes',
         people: 'Personal',

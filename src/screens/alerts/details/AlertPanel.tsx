@@ -22,6 +22,7 @@ import {
     type MapPlacement,
 } from '../../../components/desk/MapAndPanel'
 import { PendingPanel } from '../../../components/desk/PendingPanel'
+import { WelfareSection } from '../../deskWelfare/WelfareSection'
 import { usePanelThread } from '../../messages/usePanelThread'
 import { NOTE_KINDS, type NoteKind } from '../NoteDialog'
 import { AlertHeader } from './AlertHeader'
@@ -183,6 +184,9 @@ export function AlertPanel({
                     })
                 }}
             />
+            {!isActiveEmergency(alert) && (
+                <WelfareSection round={round} patroller={alert.patroller} />
+            )}
             {instructions ? (
                 <View className="gap-2">
                     <SectionTitle>

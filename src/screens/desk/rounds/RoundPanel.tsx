@@ -21,6 +21,7 @@ import { useApiQuery } from '../../../context/useApiQuery'
 import { useFormats } from '../../../i18n/formats'
 import { toBoardRounds } from '../../../services/live/roundUrgency'
 import { AlertRow } from '../../alerts/AlertRow'
+import { WelfareSection } from '../../deskWelfare/WelfareSection'
 import { LiveMap } from '../../../components/desk/LiveMap'
 import {
     MapAndPanel,
@@ -102,6 +103,7 @@ function RoundProgress({ round }: RoundProps): ReactNode {
                     ))}
                 </View>
             )}
+            <WelfareSection round={round} />
             <SectionTitle>{t('desk.round.checkpoints')}</SectionTitle>
             <VisitList
                 round={round}

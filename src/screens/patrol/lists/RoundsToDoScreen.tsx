@@ -19,6 +19,8 @@ import { groupAgenda } from '../agenda'
 import { MapSplitView } from '../MapSplitView'
 import { PatrolRoundCard } from './PatrolRoundCard'
 import { RoundMap } from '../RoundMap'
+import { TimerAction } from '../../welfare/TimerAction'
+import { TimerCard } from '../../welfare/TimerCard'
 
 const SECTIONS = ['now', 'later', 'done'] as const
 
@@ -43,15 +45,19 @@ export function RoundsToDoScreen(): ReactNode {
         <Page
             title={t('patrol.list.title')}
             actions={
-                <IconAction
-                    icon="refresh"
-                    tone="neutral"
-                    label={t('patrol.list.refresh')}
-                    onPress={() => void query.refetch()}
-                />
+                <>
+                    <TimerAction />{' '}
+                    <IconAction
+                        icon="refresh"
+                        tone="neutral"
+                        label={t('patrol.list.refresh')}
+                        onPress={() => void query.refetch()}
+                    />
+                </>
             }
             onRefresh={query.refetch}
         >
+            <TimerCard />
             {/* The offline notice gives this list's age, so it is shown even when it is empty. */}
             <QueryView query={query} empty={false}>
                 {() =>

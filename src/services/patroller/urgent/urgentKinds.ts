@@ -1,5 +1,6 @@
 import type { Endpoint } from '@wardline/domain/api/endpoint'
 import { conversationApi } from '@wardline/domain/messages/conversationApi'
+import { welfareApi } from '@wardline/domain/welfare/api'
 
 export interface UrgentKindOptions {
     /** It must store a repeated `clientId` once, since tries overlap. */
@@ -24,6 +25,9 @@ export const URGENT_KINDS = {
         topic: 'receipts',
         isReceipt: true,
     },
+    armTimer: { endpoint: welfareApi.arm, topic: 'welfare' },
+    extendTimer: { endpoint: welfareApi.extend, topic: 'welfare' },
+    answerCheck: { endpoint: welfareApi.answer, topic: 'welfare' },
 } as const satisfies Record<string, UrgentKindOptions>
 
 export type UrgentKind = keyof typeof URGENT_KINDS
