@@ -25,6 +25,14 @@ test.each([
     'https://maps.example/place/Depot/@51.6,-0.3,17z/data=!3d51.5074!4d-0.0218',
     'https://maps.example/?q=51.5074%2C-0.0218',
     'geo:51.5074,-0.0218',
+    '51.5074, -0.0218.',
+    '51,5074 -0,0218.',
+    'N 51 30.444 W 0 1.308',
+    '51 30 26,6 N, 0 1 18,5 O',
+    '51:30:26.6N 0:01:18.5W',
+    '51:30:26.6, -0:01:18.5',
+    'https://maps.example/maps/search/51.5074,+-0.0218',
+    'https://maps.example/maps/search/51.5074,%20-0.0218/@51.6,-0.3,17z',
 ])('%j is the depot', (text) => {
     expect(parseCoordinates(text)).toEqual(near(51.5074, -0.0218))
 })
@@ -39,6 +47,10 @@ test.each([
     ['51.5, 181', 'longitudeOutOfRange'],
     [`51°61' N 0°1' W`, 'notCoordinates'],
     ['51.5, -0.02, 14.0', 'notCoordinates'],
+    ['51 30.444 0 1.308', 'notCoordinates'],
+    ['N 51 60 W 0 1', 'notCoordinates'],
+    ['https://maps.app.goo.gl/Xy12Ab34', 'linkWithoutCoordinates'],
+    ['Harbour Depot goo.gl/maps/51', 'linkWithoutCoordinates'],
     ['14 Quay Road', 'notCoordinates'],
 ])('%j is refused as %s', (text, problem) => {
     expect(parseCoordinates(text)).toEqual({ problem })

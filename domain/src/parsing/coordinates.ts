@@ -26,12 +26,15 @@ const LETTERS_AFTER = createPairPattern(`${ANGLE}(?: ?[NSEWO])?`)
 const LETTERS_BEFORE = createPairPattern(`[NSEWO] ?${ANGLE}`)
 const GROUPS_PER_COORDINATE = 5
 
-/** A map link holds its pin as `!3d…!4d…`, and otherwise a pair after `@`, `=` or `geo:`. */
-function extractFromLink(text: string): string {
+/** A map link holds its pin as `!3d…!4d…`, and otherwise as a pair. Null for a link with neither. */
+function extractFromLink(text: string): string | null {
     const pair =
         /!3d(-?[\d.]+)!4d(-?[\d.]+)/.exec(text) ??
-        /(?:[@=]|geo:)(-?\d+\.\d+)(?:,|%2C)(-?\d+\.\d+)/i.exec(text)
-    return pair ? pair.slice(1).join(' ') : text
+        /(?:[@=]|geo:|search\/|place\/)(-?\d+\.\d+),\+?(-?\d+\.\d+)/i.exec(
+            text.replace(/%2C/gi, ',').replaceAll('%20', '+'),
+        )
+    if (pair) return pair.slice(1).join(' ')
+    return /\.[a-z]{2,6}\//i.test(text) ? null : text
 }
 
 function normaliseSymbols(text: string): string {
@@ -45,6 +48,7 @@ function normaliseSymbols(text: string): string {
         .replace(/([NSEWO])(?=\d)/g, '$1 ')
         .replace(/\s+/g, ' ')
         .trim()
+        .replace(/ ?[.,;]$/, '')
 }
 
 /** Where there is no decimal point, a comma between digits is one. Null where that leaves the pair unclear. */
@@ -52,6 +56,19 @@ function withDecimalPoints(text: string): string | null {
     if (text.includes('.')) return text
     const spaced = text.replace(/^([+-]?\d+,\d+),([+-]?\d+,\d+)$/, '$1 $2')
     return /,\d+,\d/.test(spaced) ? null : spaced.replace(/(\d),(?=\d)/g, '$1.')
+}
+
+/** Marks the minutes and seconds in `51:30:26.6`, and in `51 30.444` where two compass letters show that it is not a pair. */
+function withUnitMarks(text: string): string {
+    const between = text.match(/[NSEWO]/g)?.length === 2 ? '[ :]' : ':'
+    return text.replace(
+        new RegExp(
+            String.raw`((?:^|[^\d.])\d+)${between}${NUMBER}(?:${between}${NUMBER})?`,
+            'g',
+        ),
+        (_match, degrees: string, minutes: string, seconds?: string) =>
+            `${degrees}°${minutes}'${seconds ?? '0'}"`,
+    )
 }
 
 function parseAngle(text: string): ParseResult<Angle> {
@@ -85,8 +102,11 @@ function toPoint(first: Angle, second: Angle): ParseResult<Point> {
 
 /** Parses a pair in decimal degrees or degrees, minutes and seconds, with signs or compass letters, or a map link. */
 export function parseCoordinates(text: string): ParseResult<Point> {
-    const plain = withDecimalPoints(normaliseSymbols(extractFromLink(text)))
-    if (plain === null) return { problem: 'coordinatesAmbiguous' }
+    const extracted = extractFromLink(text)
+    if (extracted === null) return { problem: 'linkWithoutCoordinates' }
+    const decimal = withDecimalPoints(normaliseSymbols(extracted))
+    if (decimal === null) return { problem: 'coordinatesAmbiguous' }
+    const plain = withUnitMarks(decimal)
     const pair = LETTERS_AFTER.exec(plain) ?? LETTERS_BEFORE.exec(plain)
     if (!pair)
         return {

@@ -13,6 +13,8 @@ export const planning = {
     planStaysAtSite: 'A plan stays at its site. Make a new plan for another.',
     timesPassed: 'Every round on this date would already be over.',
     notCoordinates: 'Enter latitude, then longitude, such as 51.5074, -0.0218.',
+    linkWithoutCoordinates:
+        'This link holds no coordinates: a short link never does. Open it, then copy the coordinates or the full address.',
     coordinatesAmbiguous:
         'It is unclear which comma separates the two numbers. Put a space between them.',
     oneCoordinate: 'This is one number. Enter both latitude and longitude.',

@@ -18,6 +18,8 @@ export const planning: Translated<typeof english> = {
     timesPassed: 'Todas las rondas de esta fecha ya habrían terminado.',
     notCoordinates:
         'Escribe la latitud y después la longitud, como 40.4168, -3.7038.',
+    linkWithoutCoordinates:
+        'Este enlace no contiene coordenadas: los enlaces cortos nunca las llevan. Ábrelo y copia las coordenadas o la dirección completa.',
     coordinatesAmbiguous:
         'No está claro qué coma separa los dos números. Pon un espacio entre ellos.',
     oneCoordinate: 'Esto es un solo número. Escribe la latitud y la longitud.',
