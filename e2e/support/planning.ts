@@ -16,7 +16,9 @@ export function heading(page: Page, name: string) {
 
 export async function chooseZone(page: Page, city: string) {
     await page.getByRole('button', { name: 'Time zone' }).click()
-    await page.getByRole('searchbox', { name: 'Nearest large city' }).fill(city)
+    await page
+        .getByRole('searchbox', { name: 'City, country or zone' })
+        .fill(city)
     await page.getByRole('radio', { name: city }).click()
 }
 

@@ -1,7 +1,12 @@
 import { expect } from '@playwright/test'
 import { checkpointsApi } from '@wardline/domain/sites/api'
 import { planDepot, uploadPhoto } from '../../dev/server/fixtures/depot.ts'
-import { field, press, takeReferencePhoto } from '../support/planning.ts'
+import {
+    chooseZone,
+    field,
+    press,
+    takeReferencePhoto,
+} from '../support/planning.ts'
 import type { Tour } from '../support/tour.ts'
 
 export const tour: Tour = async ({ firm, open }, inspect) => {
@@ -24,4 +29,11 @@ export const tour: Tour = async ({ firm, open }, inspect) => {
     await press(page, 'Save')
     await expect(page.getByRole('dialog')).toContainText('Dock 2')
     await inspect(page, 'conflict')
+
+    await page.goto('/sites/new')
+    await field(page, 'Name').fill(site.name)
+    await chooseZone(page, 'Houston')
+    await field(page, 'Coordinates').fill('34.05, -118.24')
+    await page.getByText('appears to be in').scrollIntoViewIfNeeded()
+    await inspect(page, 'site-warnings')
 }

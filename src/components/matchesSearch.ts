@@ -12,3 +12,11 @@ export function matchesSearch(text: string, search: string): boolean {
         .split(/\s+/)
         .every((word) => searched.includes(word))
 }
+
+/** Whether two texts differ in no more than letter case, accents and spaces. */
+export function isSameText(first: string, second: string): boolean {
+    return (
+        normalise(first).replace(/\s/g, '') ===
+        normalise(second).replace(/\s/g, '')
+    )
+}

@@ -75,7 +75,7 @@ export function scriptPlanning(
         zones: [
             { name: 'Europe/London', offsetMin: 0 },
             { name: 'America/St_Johns', offsetMin: -210 },
-        ],
+        ].map((zone) => ({ ...zone, cities: [], otherNames: [] })),
     })
     server.on(checkpointsApi.list, { checkpoints: CHECKPOINTS })
     server.on(usersApi.list, { users: [GUARD, LEAVER] })

@@ -21,13 +21,21 @@ export const plansApi = {
         summary:
             'The next rounds that a timetable would give. Nothing is stored',
         access: 'admin',
-        body: planDraft.pick({
-            siteId: true,
-            recurrence: true,
-            windowMin: true,
-        }),
+        body: planDraft
+            .pick({
+                siteId: true,
+                recurrence: true,
+                windowMin: true,
+            })
+            .extend({ planId: id.optional() }),
         reply: z.object({
-            rounds: z.array(roundWindow.extend({ clock: siteClock })),
+            rounds: z.array(
+                roundWindow.extend({
+                    clock: siteClock,
+                    /** The round that `planId` already has at this time. */
+                    roundId: id.nullable(),
+                }),
+            ),
         }),
     }),
     create: endpoint({

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { creationOf, editOf } from '../api/edits.ts'
 import { endpoint } from '../api/endpoint.ts'
 import { okReply, id } from '../api/fields.ts'
+import { point } from '../geo/position.ts'
 import {
     checkpoint,
     checkpointDraft,
@@ -12,6 +13,15 @@ import {
 
 const siteParams = z.object({ siteId: id })
 const checkpointParams = z.object({ checkpointId: id })
+
+const timeZoneChoice = z.object({
+    name: z.string(),
+    offsetMin: z.number(),
+    cities: z.array(z.string()),
+    /** What else people search for it by, in each language, such as its country or "Pacific Time". */
+    otherNames: z.array(z.string()),
+})
+export type TimeZoneChoice = z.infer<typeof timeZoneChoice>
 
 export const sitesApi = {
     list: endpoint({
@@ -60,11 +70,17 @@ export const sitesApi = {
         summary:
             'The time zones that a site can have, with their present offsets',
         access: 'admin',
-        reply: z.object({
-            zones: z.array(
-                z.object({ name: z.string(), offsetMin: z.number() }),
-            ),
-        }),
+        reply: z.object({ zones: z.array(timeZoneChoice) }),
+    }),
+    timeZoneAt: endpoint({
+        // A position in the address would end up in the logs of proxies.
+        method: 'POST',
+        path: '/api/time-zones/at',
+        summary:
+            'The time zone at a position, which may be wrong near a border',
+        access: 'admin',
+        body: point,
+        reply: z.object({ timeZone: z.string().nullable() }),
     }),
 }
 

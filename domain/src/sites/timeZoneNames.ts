@@ -1,16 +1,5 @@
-// Only the server imports this file: Hermes cannot list time zones.
-import { tzOffset } from '@date-fns/tz'
+// Only the server imports this file: Hermes knows too little of time zones.
 import { toCurrentZoneName } from './renamedZones.ts'
-
-export function listTimeZones(
-    now: number,
-): { name: string; offsetMin: number }[] {
-    const names = Intl.supportedValuesOf('timeZone').map(toCurrentZoneName)
-    return [...new Set([...names, 'UTC'])].map((name) => ({
-        name,
-        offsetMin: tzOffset(name, new Date(now)),
-    }))
-}
 
 /**
  * The IANA name of a zone typed in any letter case, or null.

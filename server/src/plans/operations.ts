@@ -31,6 +31,7 @@ import {
     selectPlanOwner,
     selectPlans,
     selectPlansRelyingOn,
+    selectRoundsAt,
 } from './queries.ts'
 
 const PREVIEW_ROUND_COUNT = 5
@@ -55,18 +56,30 @@ export async function listPlans(
 export async function previewRounds(
     { db, clock }: Context,
     orgId: string,
-    { siteId, ...timetable }: ParsedCallOf<typeof plansApi.preview>['body'],
+    {
+        siteId,
+        planId,
+        ...timetable
+    }: ParsedCallOf<typeof plansApi.preview>['body'],
 ): Promise<ReplyOf<typeof plansApi.preview>> {
     const { timeZone } = await getSite(db, orgId, siteId)
+    if (planId && (await selectPlanOwner(db, planId))?.orgId !== orgId)
+        throw new HttpError(404, 'notFound')
     const windows = getNextWindows(
         { ...timetable, timeZone },
         clock.now(),
         PREVIEW_ROUND_COUNT,
     )
+    const starts = windows.map(({ scheduledStart }) => new Date(scheduledStart))
+    const existing = planId ? await selectRoundsAt(db, planId, starts) : []
     return {
         rounds: windows.map((window) => ({
             ...window,
             clock: getSiteClock(timeZone, window.scheduledStart),
+            roundId:
+                existing.find(
+                    ({ start }) => start.getTime() === window.scheduledStart,
+                )?.id ?? null,
         })),
     }
 }

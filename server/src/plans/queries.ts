@@ -202,3 +202,16 @@ export async function markPlanDeleted(
         .where('id', '=', planId)
         .execute()
 }
+
+export function selectRoundsAt(
+    db: Db,
+    planId: string,
+    starts: readonly Date[],
+): Promise<{ id: string; start: Date }[]> {
+    return db
+        .selectFrom('rounds')
+        .select(['id', 'scheduled_start as start'])
+        .where('plan_id', '=', planId)
+        .where(sql<boolean>`scheduled_start = any(${starts})`)
+        .execute()
+}

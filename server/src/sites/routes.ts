@@ -1,9 +1,9 @@
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
-import { listTimeZones } from '@wardline/domain/sites/timeZoneNames'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../http/serve.ts'
 import { listCheckpoints } from './checkpointOperations.ts'
 import { listSiteOverviews, listSites } from './operations.ts'
+import { findTimeZoneAt, listTimeZones } from './timeZones.ts'
 
 export function siteRoutes(app: FastifyInstance): void {
     const { db, clock } = app.context
@@ -14,8 +14,11 @@ export function siteRoutes(app: FastifyInstance): void {
     serve(app, sitesApi.overview, async ({ caller }) => ({
         sites: await listSiteOverviews(db, caller.orgId, clock.now()),
     }))
-    serve(app, sitesApi.timeZones, () => ({
-        zones: listTimeZones(clock.now()),
+    serve(app, sitesApi.timeZones, async () => ({
+        zones: await listTimeZones(clock.now()),
+    }))
+    serve(app, sitesApi.timeZoneAt, ({ body }) => ({
+        timeZone: findTimeZoneAt(body),
     }))
 
     serve(app, checkpointsApi.list, async ({ caller, params }) => ({

@@ -31,6 +31,8 @@ interface PickerDialogProps {
         readonly id: string
         readonly name: string
         readonly detail?: string
+        /** Searched, but not shown. */
+        readonly keywords?: string
     }[]
     readonly chosen: readonly string[]
     readonly searchLabel?: string
@@ -52,8 +54,8 @@ export function PickerDialog({
     const { primary } = usePalette()
     const [search, setSearch] = useState('')
     const { group, on, off } = KINDS[kind]
-    const matching = options.filter(({ name, detail = '' }) =>
-        matchesSearch(`${name} ${detail}`, search),
+    const matching = options.filter(({ name, detail = '', keywords = '' }) =>
+        matchesSearch(`${name} ${detail} ${keywords}`, search),
     )
 
     return (

@@ -24,6 +24,7 @@ export const planningCases = [
     route(sitesApi.list, DESK),
     route(sitesApi.overview, ADMINS),
     route(sitesApi.timeZones, ADMINS),
+    route(sitesApi.timeZoneAt, ADMINS, () => ({ body: { lat: 51.5, lng: 0 } })),
     route(sitesApi.create, ADMINS, () => ({
         body: { ...HARBOUR_DEPOT, clientId: randomUUID() },
     })),
@@ -44,6 +45,7 @@ export const planningCases = [
     route(plansApi.preview, ADMINS, ({ ids, depot }) => ({
         body: {
             siteId: ids.site,
+            planId: ids.plan,
             recurrence: depot.plan.recurrence,
             windowMin: 60,
         },

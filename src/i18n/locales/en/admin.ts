@@ -72,7 +72,13 @@ export const admin = {
         address: 'Address',
         timeZone: 'Time zone',
         timeZoneHint: 'Rounds are planned and shown in this zone.',
-        zoneSearch: 'Nearest large city',
+        zoneOfPosition:
+            'The zone at this position. Rounds are planned and shown in it.',
+        otherZone: 'This position appears to be in {{city}} time.',
+        useZone: 'Use that zone',
+        zoneSearch: 'City, country or zone',
+        sameName:
+            'Another site is already called {{name}}. The desk could confuse them in an emergency.',
         zoneTime: '{{city}} time',
         instructions: 'Emergency instructions',
         instructionsHint: 'The desk sees these beside an SOS from this site.',

@@ -76,7 +76,13 @@ export const admin: Translated<typeof english> = {
         address: 'Dirección',
         timeZone: 'Zona horaria',
         timeZoneHint: 'Las rondas se planifican y se muestran en esta zona.',
-        zoneSearch: 'Ciudad, en inglés',
+        zoneOfPosition:
+            'La zona de esta posición. Las rondas se planifican y se muestran en ella.',
+        otherZone: 'Esta posición parece tener la hora de {{city}}.',
+        useZone: 'Usar esa zona',
+        zoneSearch: 'Ciudad, país o zona',
+        sameName:
+            'Ya hay otro recinto llamado {{name}}. La central podría confundirlos en una emergencia.',
         zoneTime: 'Hora de {{city}}',
         instructions: 'Instrucciones de emergencia',
         instructionsHint: 'La central las ve junto a un SOS de este recinto.',

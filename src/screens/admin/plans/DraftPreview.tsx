@@ -15,9 +15,13 @@ const timetableSchema = planForm.pick({
 
 interface DraftPreviewProps {
     readonly control: PlanControl
+    readonly planId?: string
 }
 
-export function DraftPreview({ control }: DraftPreviewProps): ReactNode {
+export function DraftPreview({
+    control,
+    planId,
+}: DraftPreviewProps): ReactNode {
     const { t } = useTranslation()
     const timetable = useWatch({
         control,
@@ -26,7 +30,7 @@ export function DraftPreview({ control }: DraftPreviewProps): ReactNode {
     return (
         <TitledPanel title={t('admin.plans.nextRounds')}>
             {timetable ? (
-                <NextRounds {...timetable} />
+                <NextRounds {...timetable} planId={planId} />
             ) : (
                 <AppText tone="neutral">
                     {t('admin.plans.previewIncomplete')}

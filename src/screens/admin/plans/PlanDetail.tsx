@@ -130,6 +130,7 @@ export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
             {hasRoute && (
                 <TitledPanel title={schedule(plan.recurrence)}>
                     <NextRounds
+                        planId={plan.id}
                         siteId={plan.siteId}
                         recurrence={plan.recurrence}
                         windowMin={plan.windowMin}

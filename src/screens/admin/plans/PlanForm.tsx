@@ -195,7 +195,7 @@ export function PlanForm({
             <ScheduleFields control={control} timeZone={site.timeZone} />
             <LimitFields control={control} />
             <PatrollerFields control={control} patrollers={patrollers} />
-            <DraftPreview control={control} />
+            <DraftPreview control={control} planId={plan?.id} />
         </MapPage>
     )
 }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import { Fragment, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
@@ -47,7 +47,9 @@ export function ListDetailView<Item extends { readonly id: string }>({
     const { t } = useTranslation()
     const isWide = useWide()
     const [search, setSearch] = useState('')
-    const [pickedId, setPickedId] = useState(openedId)
+    const { selected: pickedId = openedId } = useLocalSearchParams<{
+        selected?: string
+    }>()
     const title = t(`common.destinations.${kind}`)
     const items = from.data ?? []
     const picked = items.find(({ id }) => id === pickedId)
@@ -61,7 +63,8 @@ export function ListDetailView<Item extends { readonly id: string }>({
     const matching = items.filter((item) =>
         matchesSearch(getSearchText(item), search),
     )
-    const shown = picked ?? matching[0]
+    const shown = pickedId ? picked : matching[0]
+    const isGone = pickedId !== undefined && from.data !== undefined
     const add = {
         icon: 'plus',
         label: t(`admin.${kind}.add`),
@@ -70,17 +73,19 @@ export function ListDetailView<Item extends { readonly id: string }>({
         },
     } as const
     const open = (id: string): void => {
-        if (isWide) setPickedId(id)
+        if (isWide) router.setParams({ selected: id })
         else router.push(`/${kind}/${id}`)
     }
     const detail = shown ? (
         <Fragment key={shown.id}>{renderDetail(shown)}</Fragment>
     ) : (
         <StatusMessage
-            icon="map-outline"
+            icon={isGone ? 'map-marker-off-outline' : 'map-outline'}
             tone="neutral"
-            title={t(`admin.${kind}.asideTitle`)}
-            hint={t(`admin.${kind}.asideHint`)}
+            title={t(
+                isGone ? 'admin.notFoundTitle' : `admin.${kind}.asideTitle`,
+            )}
+            hint={t(isGone ? 'admin.notFoundHint' : `admin.${kind}.asideHint`)}
         />
     )
     const emptyMessage =

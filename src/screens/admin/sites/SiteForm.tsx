@@ -27,7 +27,9 @@ import { TitledPanel } from '../shared/TitledPanel'
 import { PositionFields } from '../position/PositionFields'
 import { usePin } from '../position/usePin'
 import { ContactsField } from './ContactsField'
+import { SameNameNotice } from './SameNameNotice'
 import { TimeZoneField } from './TimeZoneField'
+import { useSiteZone } from './useSiteZone'
 
 const MAP_RADIUS_M = 200
 
@@ -74,6 +76,8 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
         useWatch({ control, name: 'position' }),
         setPosition,
     )
+    const siteZone = useSiteZone(zone.field, point, !site)
+    const name = useWatch({ control, name: 'name' })
 
     async function save(
         whole: SiteDraft,
@@ -84,7 +88,9 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
                   params: { siteId: site.id },
                   body: edit,
               })
-            : await api.call(sitesApi.create, { body: { ...whole, clientId } })
+            : await api.call(sitesApi.create, {
+                  body: { ...(await siteZone.withZone(whole)), clientId },
+              })
         await afterSave(t('admin.sites.saved'), () => {
             onSaved(saved)
         })
@@ -161,16 +167,12 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
                     label={labels.name}
                     autoCapitalize="words"
                 />
+                <SameNameNotice siteId={site?.id ?? clientId} name={name} />
                 <TextField
                     control={control}
                     name="address"
                     label={labels.address}
                     autoCapitalize="words"
-                />
-                <TimeZoneField
-                    value={zone.field.value}
-                    error={zone.fieldState.error?.message}
-                    onChange={zone.field.onChange}
                 />
             </Panel>
             <TitledPanel title={labels.position}>
@@ -178,6 +180,10 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
                     control={control}
                     name="position"
                     onCapture={setPosition}
+                />
+                <TimeZoneField
+                    {...siteZone.field}
+                    error={zone.fieldState.error?.message}
                 />
             </TitledPanel>
             <Panel>

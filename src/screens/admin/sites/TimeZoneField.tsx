@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PickerField } from '../../../components/forms/PickerField'
 import { FormDialog } from '../../../components/forms/FormDialog'
+import { Notice } from '../../../components/Notice'
 import { QueryView } from '../../../components/QueryView'
 import { useApiQuery } from '../../../context/useApiQuery'
 import { PickerDialog } from '../../../components/forms/PickerDialog'
@@ -10,12 +11,15 @@ import { formatZoneCity, formatUtcOffset } from '../shared/formatTimeZone'
 
 interface TimeZoneFieldProps {
     readonly value: string
+    /** The zone at the site's position, once it is known. */
+    readonly proposed: string | null
     readonly error?: string
     readonly onChange: (timeZone: string) => void
 }
 
 export function TimeZoneField({
     value,
+    proposed,
     error,
     onChange,
 }: TimeZoneFieldProps): ReactNode {
@@ -27,10 +31,16 @@ export function TimeZoneField({
     const current = zones.find(({ name }) => name === value)
     const options = (
         current ? [current, ...zones.filter((zone) => zone !== current)] : zones
-    ).map(({ name, offsetMin }) => ({
+    ).map(({ name, offsetMin, cities, otherNames }) => ({
         id: name,
         name: formatZoneCity(name),
-        detail: `${name.replaceAll('_', ' ')} · ${formatUtcOffset(offsetMin)}`,
+        detail: [
+            `${name.replaceAll('_', ' ')} · ${formatUtcOffset(offsetMin)}`,
+            cities.join(', '),
+        ]
+            .join('\n')
+            .trim(),
+        keywords: otherNames.join(' '),
     }))
     const close = (): void => {
         setIsOpen(false)
@@ -46,12 +56,31 @@ export function TimeZoneField({
                         : formatZoneCity(value)
                 }
                 icon="menu-down"
-                hint={t('admin.sites.timeZoneHint')}
+                hint={t(
+                    proposed === value
+                        ? 'admin.sites.zoneOfPosition'
+                        : 'admin.sites.timeZoneHint',
+                )}
                 error={error}
                 onPress={() => {
                     setIsOpen(true)
                 }}
             />
+            {proposed !== null && proposed !== value && (
+                <Notice
+                    icon="clock-alert-outline"
+                    tone="warn"
+                    text={t('admin.sites.otherZone', {
+                        city: formatZoneCity(proposed),
+                    })}
+                    action={{
+                        label: t('admin.sites.useZone'),
+                        onPress: () => {
+                            onChange(proposed)
+                        },
+                    }}
+                />
+            )}
             {isOpen && !query.data && (
                 <FormDialog title={title} onDismiss={close}>
                     <QueryView query={query}>{() => null}</QueryView>
