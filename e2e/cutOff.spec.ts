@@ -5,10 +5,10 @@ import { signInWithCode } from './support/accounts.ts'
 import { alertPanel, banner, openDesk, pressSos } from './support/desk.ts'
 import { button, heading } from './support/patrol.ts'
 import { beginSigningOut, sendByKeyboard } from './support/sos.ts'
-import { test } from './support/test.ts'
+import { setPhone, test } from './support/test.ts'
 
 test(
-    'a guard is warned before signing out in an emergency, and the desk is told until they are back',
+    'a guard is warned before signing out in an emergency, and the desk is told on reconnecting, until they are back',
     { tag: '@desk' },
     async ({ testServer, firm, open }) => {
         const desk = await openDesk(open, firm.operator)
@@ -20,7 +20,10 @@ test(
         await expect(phone.getByRole('dialog')).toContainText(
             'this phone will stop sending your position',
         )
+        await setPhone(phone, { airplane: true })
         await button(phone, 'Sign out anyway').click()
+        await expect(heading(phone, 'Sign in')).toBeVisible()
+        await setPhone(phone, { airplane: false })
 
         await expect(banner(desk)).toContainText('Patroller signed out')
         await expect(notice).toBeVisible()

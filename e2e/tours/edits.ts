@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test'
+import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { checkpointsApi } from '@wardline/domain/sites/api'
 import { planDepot, uploadPhoto } from '../../dev/server/fixtures/depot.ts'
 import {
@@ -9,7 +10,7 @@ import {
 } from '../support/planning.ts'
 import type { Tour } from '../support/tour.ts'
 
-export const tour: Tour = async ({ firm, open }, inspect) => {
+export const tour: Tour = async ({ testServer, firm, open }, inspect) => {
     const { site, checkpoints } = await planDepot(firm, {
         checkpoints: { 'Loading dock': ['geo'] },
     })
@@ -36,4 +37,16 @@ export const tour: Tour = async ({ firm, open }, inspect) => {
     await field(page, 'Coordinates').fill('34.05, -118.24')
     await page.getByText('appears to be in').scrollIntoViewIfNeeded()
     await inspect(page, 'site-warnings')
+
+    testServer.mailbox.refuseRecipients('5.1.1 No such user')
+    const { id } = await firm.admin.call(usersApi.invite, {
+        body: {
+            displayName: 'Luis Ferro',
+            email: 'lius@example.com',
+            role: 'patroller',
+        },
+    })
+    await page.goto(`/person/${id}`)
+    await page.getByText('rejected the invitation').scrollIntoViewIfNeeded()
+    await inspect(page, 'invitation-rejected')
 }

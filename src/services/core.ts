@@ -7,6 +7,7 @@ import { createSessionStore } from '../stores/sessionStore'
 import { createToastStore, type ToastStore } from '../stores/toastStore'
 import { createUpdateStore, type UpdateStore } from '../stores/updateStore'
 import { type Api, createApi } from './api'
+import { type AwaitedCode, createAwaitedCode } from './awaitedCode'
 import { createErrorLog, type ErrorLog } from './errorLog/errorLog'
 import { createLanguageSetting, type LanguageSetting } from './language'
 import { createQueries, type Queries } from './queries'
@@ -22,6 +23,7 @@ export interface Core {
     readonly updates: UpdateStore
     readonly api: Api
     readonly session: Session
+    readonly awaitedCode: AwaitedCode
     readonly language: LanguageSetting
     readonly queries: Queries
     readonly toasts: ToastStore
@@ -61,6 +63,7 @@ export function createCore(devices: Devices): Core {
         updates,
         api,
         session,
+        awaitedCode: createAwaitedCode(devices, errorLog),
         language: createLanguageSetting(
             devices.storage,
             session,

@@ -15,6 +15,8 @@ import { setPageLanguage } from './pageLanguage'
 import type { Session } from './session'
 
 const KEY = 'wardline.language'
+/** Holds the id of the user whose choice the server has yet to hear. */
+const UNSENT_KEY = 'wardline.languageUnsent'
 
 export type LanguageChoice = Language | 'device'
 
@@ -25,7 +27,7 @@ export interface LanguageSetting {
     readonly choose: (choice: LanguageChoice) => Promise<void>
 }
 
-/** The choice belongs to the device. The server is told of it, so that mail comes in the same language. */
+/** The choice belongs to the device. Making one also sets the language of the user's mail, which signing in leaves alone. */
 export function createLanguageSetting(
     storage: KeyValueStorage,
     session: Session,
@@ -36,7 +38,7 @@ export function createLanguageSetting(
         choice: 'device',
     }))
     const limit = pLimit(1)
-    let isUnsynced = false
+    let unsentUserId: string | null | undefined
 
     function getLanguage(): Language {
         const { choice } = store.getState()
@@ -50,40 +52,42 @@ export function createLanguageSetting(
     }
 
     function syncToServer(): void {
-        void limit(async () => {
+        limit(async () => {
             const user = getUser(session.store.getState())
-            isUnsynced = false
-            if (!user || user.language === getLanguage()) return
-            await session
-                .changeProfile({ language: getLanguage() })
-                .catch((error: unknown) => {
-                    ignoreApiError(error)
-                    isUnsynced = true
-                })
-        })
+            if (!user || user.id !== unsentUserId) return
+            const sent = getLanguage()
+            await session.changeProfile({ language: sent })
+            if (sent !== getLanguage()) return
+            unsentUserId = null
+            await storage
+                .removeItem(UNSENT_KEY)
+                .catch(errorLog.catchAs('language.write'))
+        }).catch(ignoreApiError)
     }
 
     return {
         store,
-        // Only at sign-in. At each change of the account, two devices in different languages would overwrite each other for ever.
         start: () => {
             syncToServer()
-            return onReconnect(connectivity, () => {
-                if (isUnsynced) syncToServer()
-            })
+            return onReconnect(connectivity, syncToServer)
         },
         restore: async () => {
             const stored = await storage
                 .getItem(KEY)
                 .catch(errorLog.catchAs('language.read'))
+            unsentUserId = await storage
+                .getItem(UNSENT_KEY)
+                .catch(errorLog.catchAs('language.read'))
             await apply(language.safeParse(stored).data ?? 'device')
         },
         choose: async (choice) => {
             await apply(choice)
+            unsentUserId = getUser(session.store.getState())?.id ?? ''
+            await Promise.all([
+                storage.setItem(KEY, choice),
+                storage.setItem(UNSENT_KEY, unsentUserId),
+            ]).catch(errorLog.catchAs('language.write'))
             syncToServer()
-            await storage
-                .setItem(KEY, choice)
-                .catch(errorLog.catchAs('language.write'))
         },
     }
 }

@@ -98,6 +98,7 @@ test('through any order of sign-ins, expiries and sign-outs, only the current si
         jest.useFakeTimers({ now: NIGHT })
         const server = createScriptedNetwork()
         server.on(alertsApi.current, { alerts: [] })
+        server.on(signInApi.signOut, { ok: true })
         const devices = createTestDevices(
             server.network,
             createSimulatedPhone(),

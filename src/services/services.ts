@@ -26,7 +26,11 @@ export function createServices(devices: Devices): Services {
     runServicesForSession(services)
 
     async function restore(): Promise<void> {
-        await Promise.all([core.clock.restore(), core.language.restore()])
+        await Promise.all([
+            core.clock.restore(),
+            core.language.restore(),
+            core.awaitedCode.restore(),
+        ])
         await core.session.restore()
         await Promise.all([patroller.sync.restore(), drafts.restore()])
     }

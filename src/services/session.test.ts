@@ -1,8 +1,9 @@
+import { hash } from 'node:crypto'
 import { expect, jest, test } from '@jest/globals'
 import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { OK_REPLY } from '@wardline/domain/api/fields'
-import { SECOND } from '@wardline/domain/time/units'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { createSimulatedPhone } from '../../dev/app/phone/simulatedPhone'
 import { translator } from '../i18n/translator'
 import { getUser } from '../stores/sessionStore'
@@ -90,16 +91,43 @@ test('a language chosen offline applies at once, reaches the server later, and o
     expect(translator.language).toBe('es')
 })
 
-test('a language that another device chose is not overruled', async () => {
-    const { session, server, languagesSent } = await signedIn()
+test('signing in on a device in another language leaves the language of mail alone', async () => {
+    const { session, language, languagesSent } = await signedIn()
     const { user, organisation } = account.membership!
-    server.on(signInApi.me, {
-        ...account,
-        membership: { organisation, user: { ...user, language: 'es' } },
-    })
 
-    await session.refresh()
+    await session.signIn({
+        token: 'second',
+        account: {
+            ...account,
+            membership: { organisation, user: { ...user, language: 'es' } },
+        },
+    })
+    language.start()
 
     expect(await languagesSent()).toEqual([])
     expect(translator.language).toBe('en')
+})
+
+test('a sign-out with no connection keeps no token, and reaches the server after a restart', async () => {
+    const { session, phone, devices, server } = await signedIn()
+    phone.setState({ airplane: true })
+    await session.signOut()
+    await jest.advanceTimersByTimeAsync(0)
+    expect(await devices.tokenStore.read()).toBeNull()
+    jest.clearAllTimers()
+
+    const restarted = {
+        ...createTestDevices(server.network, createSimulatedPhone()),
+        storage: devices.storage,
+    }
+    await createCore(restarted).session.restore()
+    await jest.advanceTimersByTimeAsync(SECOND)
+    server.on(signInApi.signOutByHash, OK_REPLY)
+    await jest.advanceTimersByTimeAsync(MINUTE)
+    await createCore(restarted).session.restore()
+    await jest.advanceTimersByTimeAsync(MINUTE)
+
+    expect(
+        server.callsTo(signInApi.signOutByHash).map(({ body }) => body),
+    ).toEqual([{ tokenHash: hash('sha256', 'token') }])
 })

@@ -21,6 +21,7 @@ import type { Api } from './api'
 import { ignoreApiError } from './apiError'
 import type { ErrorLog } from './errorLog/errorLog'
 import { parseJson } from './storage'
+import { createUnsentSignOuts } from './unsentSignOuts'
 
 const MIN_RETRY_DELAY = SECOND / 2
 const MAX_RETRY_DELAY = 5 * SECOND
@@ -77,6 +78,7 @@ export function createSession({
                 .catch(errorLog.catchAs('account.remove'))
     }
 
+    const unsentSignOuts = createUnsentSignOuts(api, storage, errorLog)
     let isRestoring = false
     let requestCount = 0
     let latestAnswered = 0
@@ -137,6 +139,7 @@ export function createSession({
 
     function resumeNow(): void {
         if (isRestoring) void resume()
+        unsentSignOuts.send()
     }
 
     store.subscribe(({ account, expired }) => {
@@ -150,6 +153,7 @@ export function createSession({
         refresh,
         restore: async () => {
             isRestoring = true
+            void unsentSignOuts.restore()
             await resume()
             await new Promise<void>((resolve) => {
                 const limit = setTimeout(resolve, RESTORE_TIMEOUT)
@@ -183,9 +187,18 @@ export function createSession({
             }),
         signOut: async () => {
             const { token } = store.getState()
+            const settle =
+                token === null
+                    ? undefined
+                    : await unsentSignOuts
+                          .add(token)
+                          .catch(errorLog.catchAs('signOut.write'))
             await tokenStore.clear().catch(errorLog.catchAs('token.remove'))
             // Nothing is awaited between these two, or the closing socket would look like an expired session.
-            api.call(signInApi.signOut).catch(ignoreApiError)
+            void api
+                .call(signInApi.signOut)
+                .catch(ignoreApiError)
+                .then((reply) => settle?.(reply !== null))
             store.setState(SIGNED_OUT)
             await removeAccount(token)
         },

@@ -39,6 +39,7 @@ export const GUARD = {
     ...sampleAccount('patroller').membership!.user,
     invitedAt: NIGHT,
     joinedAt: NIGHT,
+    invitationMail: null,
 }
 export const LEAVER = {
     ...GUARD,

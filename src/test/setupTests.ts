@@ -1,3 +1,4 @@
+import type * as NodeCrypto from 'node:crypto'
 import { format } from 'node:util'
 import { afterEach, beforeEach, jest } from '@jest/globals'
 import 'react-native-gesture-handler/jestSetup'
@@ -12,9 +13,16 @@ jest.mock(
             'react-native-safe-area-context/jest/mock',
         ).default,
 )
-jest.mock('expo-crypto', () => ({
-    randomUUID: () => jest.requireActual<Crypto>('node:crypto').randomUUID(),
-}))
+jest.mock('expo-crypto', () => {
+    const { hash, randomUUID } =
+        jest.requireActual<typeof NodeCrypto>('node:crypto')
+    return {
+        randomUUID: () => randomUUID(),
+        CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+        digestStringAsync: (algorithm: string, text: string) =>
+            Promise.resolve(hash(algorithm, text)),
+    }
+})
 jest.mock('expo-linking', () => ({
     ...jest.requireActual<object>('expo-linking'),
     createURL: (path) => `wardline://${path}`,

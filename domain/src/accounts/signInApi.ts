@@ -53,4 +53,13 @@ export const signInApi = {
         access: 'signedIn',
         reply: okReply,
     }),
+    signOutByHash: endpoint({
+        method: 'POST',
+        path: '/api/sign-out/by-hash',
+        summary:
+            'End the token with this SHA-256 hash, for a device that signed out offline and no longer holds it',
+        access: 'public',
+        body: z.object({ tokenHash: z.hex().length(64) }),
+        reply: okReply,
+    }),
 }

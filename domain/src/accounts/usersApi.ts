@@ -19,7 +19,7 @@ const profileChange = editOf(
 )
 export type ProfileChange = z.infer<typeof profileChange>
 
-const colleagueChange = editOf(profile.extend({ role }))
+const colleagueChange = editOf(profile.extend({ role, email: emailAddress }))
 export type ColleagueChange = z.infer<typeof colleagueChange>
 
 /** `language` is that of the invitation. Left out, it is the inviter's. */
@@ -35,6 +35,8 @@ export type Invitation = z.infer<typeof invitation>
 export const colleague = user.extend({
     invitedAt: instant,
     joinedAt: instant.nullable(),
+    /** Null once the mail server has accepted it. */
+    invitationMail: z.enum(['queued', 'retrying', 'rejected']).nullable(),
 })
 export type Colleague = z.infer<typeof colleague>
 
@@ -82,7 +84,8 @@ export const usersApi = {
     change: endpoint({
         method: 'PATCH',
         path: '/api/users/:userId',
-        summary: 'Change a name, phone number or role',
+        summary:
+            'Change a name, phone number or role. Before the first sign-in, a new address gets a new invitation',
         access: 'admin',
         params,
         body: colleagueChange,

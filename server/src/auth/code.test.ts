@@ -156,22 +156,60 @@ test('thirty guesses at once get five tries between them, and then the right cod
     })
 })
 
-test('a new code replaces the one before, and opens only its own address', async ({
+test.for([0, 1])(
+    'either of two codes works, and using code %i ends both',
+    async (used, { testServer }) => {
+        const codes = [await getCode(testServer), await getCode(testServer)]
+
+        await expect(
+            verifyCode(testServer, codes[used]!),
+        ).resolves.toHaveProperty('token')
+
+        expect(
+            await getOutcomes(
+                codes.map((code) => verifyCode(testServer, code)),
+            ),
+        ).toEqual(['codeSpent', 'codeSpent'])
+    },
+)
+
+test('two codes share five tries, and a code asked for after them has its own', async ({
+    testServer,
+}) => {
+    const first = await getCode(testServer)
+    const guess = () => verifyCode(testServer, otherThan(first))
+    await getOutcomes([guess(), guess(), guess()])
+    const second = await getCode(testServer)
+
+    await expect(guess()).rejects.toThrow('Tries left: 1.')
+    await getOutcomes([guess()])
+
+    await expect(verifyCode(testServer, second)).rejects.toMatchObject({
+        code: 'codeSpent',
+    })
+    const third = await getCode(testServer)
+    await expect(verifyCode(testServer, first)).rejects.toThrow(
+        'Tries left: 4.',
+    )
+    await expect(verifyCode(testServer, third)).resolves.toHaveProperty('token')
+})
+
+test('a later code does not prolong an earlier one, and opens only its own address', async ({
     testServer,
     firm,
 }) => {
     const first = await getCode(testServer)
+    testServer.clock.set(testServer.clock.now() + 9 * MINUTE)
     const second = await getCode(testServer)
     await getCode(testServer, firm.admin.email)
+    testServer.clock.set(testServer.clock.now() + MINUTE)
 
-    await expect(verifyCode(testServer, first)).rejects.toMatchObject({
-        code: 'wrongCode',
-    })
-    await expect(
-        verifyCode(testServer, second, firm.admin.email),
-    ).rejects.toMatchObject({
-        code: 'wrongCode',
-    })
+    expect(
+        await getOutcomes([
+            verifyCode(testServer, first),
+            verifyCode(testServer, second, firm.admin.email),
+        ]),
+    ).toEqual(['wrongCode', 'wrongCode'])
     await expect(verifyCode(testServer, second)).resolves.toHaveProperty(
         'token',
     )
@@ -212,6 +250,33 @@ test('with the mail server down, asking says so and costs neither the earlier co
         'token',
     )
     await expect(requestCode(testServer)).resolves.toEqual({ ok: true })
+})
+
+test('requests that were never mailed, or were refused, leave the network its allowance', async ({
+    testServer,
+}) => {
+    const requestMany = (count: number) =>
+        getOutcomes(
+            Array.from({ length: count }, () => requestCode(testServer)),
+        )
+    await requestCode(testServer)
+    await testServer.db
+        .updateTable('rate_counts')
+        .set({ count: 394 })
+        .where('key', 'like', 'codesFromNetwork %')
+        .execute()
+
+    testServer.mailbox.setDown(true)
+    expect(await requestMany(10)).not.toContain('accepted')
+    testServer.mailbox.setDown(false)
+    expect(await requestMany(4)).toEqual(Array(4).fill('accepted'))
+    expect(await requestMany(10)).toEqual(Array(10).fill('tooManyCodes'))
+
+    for (const name of ['ana', 'ben'])
+        await requestCode(testServer, `${name}@elsewhere.example`)
+    await expect(
+        requestCode(testServer, 'cy@elsewhere.example'),
+    ).rejects.toMatchObject({ status: 429 })
 })
 
 test('the limit on codes holds across servers, and spares the same address on another network', async ({

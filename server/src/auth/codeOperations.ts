@@ -9,8 +9,13 @@ import type { Context } from '../platform/context.ts'
 import { HttpError } from '../platform/httpError.ts'
 import { getTranslator } from '../platform/i18n.ts'
 import type { Mail } from '../platform/mailer.ts'
-import { consumeRateLimit, refundRateLimit } from '../rateLimits/operations.ts'
-import { countTry, deleteCode, replaceCode } from './codeQueries.ts'
+import { consumeRateLimit, withRateLimits } from '../rateLimits/operations.ts'
+import {
+    countTry,
+    deleteCodes,
+    type HashedCode,
+    insertCode,
+} from './codeQueries.ts'
 import { signIn } from './operations.ts'
 
 interface Requester {
@@ -48,31 +53,47 @@ export async function sendCode(
     language: Language,
 ): Promise<void> {
     const { db, clock, mailer, log } = context
-    const emailAndIp = `${email} ${ip}`
-    await consumeRateLimit(context, 'codesFromNetwork', ip)
-    await consumeRateLimit(context, 'codesToAddressFromNetwork', emailAndIp)
-    await consumeRateLimit(context, 'codesToAddress', email)
-
     const code = String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(
         SIGN_IN_CODE.digits,
         '0',
     )
-    const salt = randomBytes(16)
-    const hash = await hashCode(code, salt)
-    try {
-        // Not through the mail queue, which would keep the code readable.
-        await mailer.send(buildCodeMail(email, code, language))
-    } catch (error) {
-        log.warn({ err: error }, 'a sign-in code could not be mailed')
-        await refundRateLimit(db, 'codesToAddressFromNetwork', emailAndIp)
-        await refundRateLimit(db, 'codesToAddress', email)
-        throw new HttpError(503, 'mailUndelivered')
+    const limits = {
+        codesFromNetwork: ip,
+        codesToAddressFromNetwork: `${email} ${ip}`,
+        codesToAddress: email,
     }
-    await replaceCode(
-        db,
-        { email, salt, hash },
-        new Date(clock.now() + SIGN_IN_CODE.minutes * MINUTE),
+    await withRateLimits(context, limits, () =>
+        // Not through the mail queue, which would keep the code readable.
+        mailer
+            .send(buildCodeMail(email, code, language))
+            .catch((error: unknown) => {
+                log.warn({ err: error }, 'a sign-in code could not be mailed')
+                throw new HttpError(503, 'mailUndelivered')
+            }),
     )
+    const salt = randomBytes(16)
+    const now = clock.now()
+    await insertCode(
+        db,
+        { email, salt, hash: await hashCode(code, salt) },
+        new Date(now),
+        new Date(now + SIGN_IN_CODE.minutes * MINUTE),
+    )
+}
+
+async function findMatch(
+    stored: readonly HashedCode[],
+    code: string,
+): Promise<HashedCode | null> {
+    for (const candidate of stored)
+        if (
+            timingSafeEqual(
+                candidate.hash,
+                await hashCode(code, candidate.salt),
+            )
+        )
+            return candidate
+    return null
 }
 
 export async function signInWithCode(
@@ -84,21 +105,19 @@ export async function signInWithCode(
     const codeSpentError = new HttpError(400, 'codeSpent', {}, 'code')
     await consumeRateLimit(context, 'attemptsFromNetwork', ip)
 
-    const stored = await countTry(
-        context.db,
-        email,
-        SIGN_IN_CODE.tries,
-        new Date(now),
-    )
-    if (!stored) throw codeSpentError
-    if (!timingSafeEqual(stored.hash, await hashCode(code, stored.salt))) {
-        const left = SIGN_IN_CODE.tries - stored.tries
+    const stored = await countTry(context.db, email, new Date(now))
+    const match = await findMatch(stored, code)
+    if (!match) {
+        const left = Math.max(
+            0,
+            ...stored.map(({ tries }) => SIGN_IN_CODE.tries - tries),
+        )
         throw left > 0
             ? new HttpError(400, 'wrongCode', { left }, 'code')
             : codeSpentError
     }
     return context.db.transaction().execute(async (db) => {
-        if (!(await deleteCode(db, stored))) throw codeSpentError
+        if (!(await deleteCodes(db, match))) throw codeSpentError
         return signIn(db, email, now)
     })
 }

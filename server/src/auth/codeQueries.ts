@@ -1,3 +1,5 @@
+import { SIGN_IN_CODE } from '@wardline/domain/accounts/signInApi'
+import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 
 export interface HashedCode {
@@ -6,45 +8,57 @@ export interface HashedCode {
     readonly hash: Buffer
 }
 
-export async function replaceCode(
+/** Locks an address's codes in one order, so that tries which arrive together cannot deadlock. */
+function isCodeOf(email: string): RawBuilder<boolean> {
+    return sql`email = ${email} and hash = any(array(
+        select hash from sign_in_codes where email = ${email} order by hash for update
+    ))`
+}
+
+function isUsable(now: Date): RawBuilder<boolean> {
+    return sql`tries < ${SIGN_IN_CODE.tries} and expires_at > ${now}`
+}
+
+/** It shares the tries of the address's other usable codes. */
+export async function insertCode(
     db: Db,
     code: HashedCode,
+    now: Date,
     expiresAt: Date,
 ): Promise<void> {
-    const row = { ...code, tries: 0, expires_at: expiresAt }
+    const tries = sql<number>`(
+        select coalesce(max(tries), 0) from sign_in_codes where email = ${code.email} and ${isUsable(now)}
+    )`
     await db
         .insertInto('sign_in_codes')
-        .values(row)
-        .onConflict((conflict) => conflict.column('email').doUpdateSet(row))
+        .values({ ...code, tries, expires_at: expiresAt })
         .execute()
 }
 
-/** The try is counted before the code is compared, so guesses sent together get no more than their share. */
+/** The try is counted before the codes are compared, so guesses sent together get no more than their share. */
 export function countTry(
     db: Db,
     email: string,
-    maxTries: number,
     now: Date,
-): Promise<(HashedCode & { tries: number }) | undefined> {
+): Promise<(HashedCode & { tries: number })[]> {
     return db
         .updateTable('sign_in_codes')
         .set((row) => ({ tries: row('tries', '+', 1) }))
-        .where('email', '=', email)
-        .where('tries', '<', maxTries)
-        .where('expires_at', '>', now)
+        .where(isCodeOf(email))
+        .where(isUsable(now))
         .returning(['email', 'salt', 'hash', 'tries'])
-        .executeTakeFirst()
+        .execute()
 }
 
-/** False where it was used or replaced meanwhile. */
-export async function deleteCode(
+/** Deletes all the codes of its address. False where this one had gone already. */
+export async function deleteCodes(
     db: Db,
     { email, hash }: HashedCode,
 ): Promise<boolean> {
-    const { numDeletedRows } = await db
+    const deleted = await db
         .deleteFrom('sign_in_codes')
-        .where('email', '=', email)
-        .where('hash', '=', hash)
-        .executeTakeFirst()
-    return numDeletedRows > 0
+        .where(isCodeOf(email))
+        .returning('hash')
+        .execute()
+    return deleted.some((code) => code.hash.equals(hash))
 }

@@ -5,9 +5,10 @@ import type { Mail } from '../platform/mailer.ts'
 import {
     claimDueMail,
     deleteMail,
+    deleteReplacedMail,
     insertMail,
-    postponeMail,
     type QueuedMail,
+    recordFailedAttempt,
 } from './queries.ts'
 
 const BATCH_SIZE = 10
@@ -54,21 +55,38 @@ export function getNextAttemptAt(now: number, earlierAttempts: number): Date {
     )
 }
 
-/** The mail leaves once the transaction commits, and is tried for a day. Mail about alerts takes `queueAlertMail`. */
+/**
+ * The mail leaves once the transaction commits, and is tried for a day. Mail about alerts takes `queueAlertMail`.
+ * With a `userId` it is that user's invitation, and takes the place of one that failed or has another address.
+ */
 export async function queueMail(
     db: Db,
     mails: readonly Mail[],
     now: number,
+    userId?: string,
 ): Promise<void> {
-    if (mails.length > 0) await insertMail(db, mails, new Date(now))
+    if (userId)
+        await deleteReplacedMail(
+            db,
+            userId,
+            mails.map(({ to }) => to),
+        )
+    if (mails.length > 0) await insertMail(db, mails, new Date(now), userId)
 }
 
 async function deliver(context: Context, queued: QueuedMail): Promise<void> {
     const { db, clock } = context
     const { id, mail, attempts } = queued
-    if ((await trySendMail(context, mail, attempts)) === 'tryAgain')
-        await postponeMail(db, queued, getNextAttemptAt(clock.now(), attempts))
-    else await deleteMail(db, id)
+    const outcome = await trySendMail(context, mail, attempts)
+    if (outcome === 'accepted') await deleteMail(db, id)
+    else
+        await recordFailedAttempt(
+            db,
+            queued,
+            outcome === 'tryAgain'
+                ? getNextAttemptAt(clock.now(), attempts)
+                : null,
+        )
 }
 
 /** No transaction or connection is held while the mail server is waited for. */

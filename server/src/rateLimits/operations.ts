@@ -57,10 +57,21 @@ export async function consumeRateLimit(
         })
 }
 
-export function refundRateLimit(
-    db: Db,
-    name: LimitName,
-    key: string,
+/** Runs work within these limits, each with its key. It counts against none unless it succeeds. */
+export async function withRateLimits(
+    context: Context,
+    keys: Partial<Record<LimitName, string>>,
+    work: () => Promise<void>,
 ): Promise<void> {
-    return decrementCount(db, `${name} ${key}`)
+    const counted: string[] = []
+    try {
+        for (const [name, key] of Object.entries(keys)) {
+            counted.push(`${name} ${key}`)
+            await consumeRateLimit(context, name as LimitName, key)
+        }
+        await work()
+    } catch (error) {
+        for (const key of counted) await decrementCount(context.db, key)
+        throw error
+    }
 }

@@ -27,5 +27,6 @@ export async function decrementCount(db: Db, key: string): Promise<void> {
         .updateTable('rate_counts')
         .set((row) => ({ count: row('count', '-', 1) }))
         .where('key', '=', key)
+        .where('count', '>', 0)
         .execute()
 }

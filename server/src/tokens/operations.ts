@@ -76,6 +76,20 @@ export async function findIdentity(
     return identity
 }
 
+/** Unlike a use of the token, this does not renew it. */
+export async function findIdentityByHash(
+    db: Db,
+    tokenHash: Buffer,
+    now: number,
+): Promise<Identity | null> {
+    const [identity = null] = await selectValidTokens(
+        db,
+        [tokenHash],
+        new Date(now),
+    )
+    return identity
+}
+
 /** `findIdentity` for callers that come by the thousand: those of about 10 ms share one query. */
 export function createGroupedTokenLookup({ db, clock }: Context): TokenLookup {
     return groupCalls({

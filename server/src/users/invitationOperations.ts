@@ -11,9 +11,11 @@ import type { Mail } from '../platform/mailer.ts'
 import { consumeRateLimit } from '../rateLimits/operations.ts'
 import { linkTokensToUser } from '../tokens/operations.ts'
 import {
+    changeUser,
     createUser,
     getColleague,
     getUser,
+    lockUserByEmail,
     type NewUser,
 } from './operations.ts'
 import { ONE_ACTIVE_ACCOUNT, selectColleagues } from './queries.ts'
@@ -45,15 +47,12 @@ export function rethrowAddressTaken(error: unknown): never {
         : error
 }
 
-export async function addColleague(
+async function requireNewAddress(
     db: Db,
     orgId: string,
-    newUser: NewUser,
-    now: number,
-): Promise<Colleague> {
-    const [existing] = await selectColleagues(db, orgId, {
-        email: newUser.email,
-    })
+    email: string,
+): Promise<void> {
+    const [existing] = await selectColleagues(db, orgId, { email })
     if (existing)
         throw new HttpError(
             409,
@@ -61,6 +60,28 @@ export async function addColleague(
             { name: existing.displayName },
             'email',
         )
+}
+
+async function queueInvitation(
+    { db, clock, settings }: Context,
+    orgId: string,
+    user: User,
+): Promise<void> {
+    const mail = buildInvitationMail(
+        settings.publicUrl,
+        await getOrganisation(db, orgId),
+        user,
+    )
+    await queueMail(db, [mail], clock.now(), user.id)
+}
+
+export async function addColleague(
+    db: Db,
+    orgId: string,
+    newUser: NewUser,
+    now: number,
+): Promise<Colleague> {
+    await requireNewAddress(db, orgId, newUser.email)
     const user = await createUser(db, orgId, newUser, now).catch(
         rethrowAddressTaken,
     )
@@ -69,27 +90,34 @@ export async function addColleague(
 }
 
 export function inviteColleague(
-    { db: pool, clock, settings }: Context,
-    inviter: Member,
+    context: Context,
+    { id, orgId }: Member,
     invitation: Invitation,
 ): Promise<Colleague> {
-    const now = clock.now()
-    return withStaffLock(pool, inviter.orgId, async (db, organisation) => {
-        const language =
-            invitation.language ?? (await getUser(db, inviter.id)).language
+    return withStaffLock(context.db, orgId, async (db) => {
+        const language = invitation.language ?? (await getUser(db, id)).language
         const colleague = await addColleague(
             db,
-            organisation.id,
+            orgId,
             { ...invitation, language },
-            now,
+            context.clock.now(),
         )
-        await queueMail(
-            db,
-            [buildInvitationMail(settings.publicUrl, organisation, colleague)],
-            now,
-        )
-        return colleague
+        await queueInvitation({ ...context, db }, orgId, colleague)
+        return getColleague(db, orgId, colleague.id)
     })
+}
+
+async function getActiveColleague(
+    db: Db,
+    orgId: string,
+    userId: string,
+): Promise<Colleague> {
+    const colleague = await getColleague(db, orgId, userId)
+    if (!colleague.active)
+        throw new HttpError(409, 'userDeactivated', {
+            name: colleague.displayName,
+        })
+    return colleague
 }
 
 export async function resendInvitation(
@@ -97,17 +125,30 @@ export async function resendInvitation(
     orgId: string,
     userId: string,
 ): Promise<void> {
-    const { db, clock, settings } = context
-    const colleague = await getColleague(db, orgId, userId)
-    if (!colleague.active)
-        throw new HttpError(409, 'userDeactivated', {
-            name: colleague.displayName,
-        })
+    const colleague = await getActiveColleague(context.db, orgId, userId)
     await consumeRateLimit(context, 'invitationsToUser', userId)
-    const organisation = await getOrganisation(db, orgId)
-    await queueMail(
-        db,
-        [buildInvitationMail(settings.publicUrl, organisation, colleague)],
-        clock.now(),
-    )
+    await queueInvitation(context, orgId, colleague)
+}
+
+/** Corrects the address of someone who has never signed in. Call it under the staff lock. */
+export async function readdressInvitation(
+    context: Context,
+    orgId: string,
+    before: User,
+    email: string,
+): Promise<void> {
+    const { db, clock } = context
+    await lockUserByEmail(db, before.email)
+    const user = { ...(await getActiveColleague(db, orgId, before.id)), email }
+    if (user.joinedAt !== null)
+        throw new HttpError(
+            409,
+            'alreadyJoined',
+            { name: user.displayName },
+            'email',
+        )
+    await requireNewAddress(db, orgId, email)
+    await changeUser(db, user.id, { email }).catch(rethrowAddressTaken)
+    await linkTokensToUser(db, user, clock.now())
+    await queueInvitation(context, orgId, user)
 }

@@ -37,6 +37,7 @@ test('an invited patroller is mailed a link, signs in, and shows as joined', asy
     expect((await admin.call(usersApi.list)).users).toContainEqual({
         ...invited,
         joinedAt: NIGHT + MINUTE,
+        invitationMail: null,
     })
 })
 
@@ -158,4 +159,70 @@ test('an invitation can be sent again three times in a quarter of an hour, and n
 
     await admin.call(usersApi.deactivate, { params, body: {} })
     await expect(resend()).rejects.toMatchObject({ code: 'userDeactivated' })
+})
+
+test.for([
+    ['5.1.1 No such user', 'rejected'],
+    ['5.7.1 Relay access denied', 'retrying'],
+] as const)(
+    'an invitation refused with "%s" shows as %s, until its address is corrected',
+    async ([reason, state], { testServer, firm: { admin, guard } }) => {
+        const { id, invitationMail } = await admin.call(usersApi.invite, {
+            body: { ...LUIS, email: 'lius@example.com' },
+        })
+        const getMailState = async () =>
+            (await admin.call(usersApi.list)).users.find(
+                (user) => user.id === id,
+            )?.invitationMail
+        const correct = (email: string) =>
+            admin.call(usersApi.change, {
+                params: { userId: id },
+                body: { email },
+            })
+        expect(invitationMail).toBe('queued')
+        testServer.mailbox.refuseRecipients(reason)
+        await testServer.advance(0)
+        expect(await getMailState()).toBe(state)
+
+        await expect(correct(guard.email)).rejects.toMatchObject({
+            code: 'alreadyColleague',
+        })
+        await correct(LUIS.email)
+        testServer.mailbox.refuseRecipients(null)
+        await testServer.advance(MINUTE)
+
+        expect(await getMailState()).toBeNull()
+        expect(testServer.mailbox.mails.splice(0).map(({ to }) => to)).toEqual([
+            LUIS.email,
+        ])
+        expect(
+            (await signInByMail(testServer, 'lius@example.com')).account
+                .membership,
+        ).toBeNull()
+        expect(
+            (await signInByMail(testServer, LUIS.email)).account.membership
+                ?.user.id,
+        ).toBe(id)
+        await expect(correct('other@example.com')).rejects.toMatchObject({
+            code: 'alreadyJoined',
+        })
+    },
+)
+
+test('an admin who has never signed in does not let the last one who has step down', async ({
+    testServer,
+    firm: { admin },
+}) => {
+    const params = { userId: admin.id }
+    const stepDown = () =>
+        admin.call(usersApi.change, { params, body: { role: 'operator' } })
+    await admin.call(usersApi.invite, { body: { ...LUIS, role: 'admin' } })
+
+    await expect(stepDown()).rejects.toMatchObject({ code: 'lastAdmin' })
+    await expect(
+        admin.call(usersApi.deactivate, { params, body: {} }),
+    ).rejects.toMatchObject({ code: 'lastAdmin' })
+
+    await signInByMail(testServer, LUIS.email)
+    expect(await stepDown()).toMatchObject({ role: 'operator' })
 })

@@ -1,7 +1,7 @@
 import type { User } from '@wardline/domain/accounts/schemas'
 import type { Colleague } from '@wardline/domain/accounts/usersApi'
 import { ROLES_WITH_ACCESS } from '@wardline/domain/api/endpoint'
-import type { Insertable, Updateable } from 'kysely'
+import { type Insertable, sql, type Updateable } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { isOrganisationActive } from '../db/sql/organisations.ts'
 import type { Tables } from '../db/tables.ts'
@@ -22,11 +22,19 @@ const columns = [
 ] as const
 const withDates = [...columns, 'created_at', 'joined_at'] as const
 
+const invitationMail = sql<Colleague['invitationMail']>`(
+    select case when due_at is null then 'rejected' when attempts > 0 then 'retrying' else 'queued' end
+    from mail_queue where user_id = users.id order by id desc limit 1
+)`.as('invitationMail')
+
 function toColleague({
     created_at,
     joined_at,
     ...user
-}: User & { created_at: Date; joined_at: Date | null }): Colleague {
+}: Omit<Colleague, 'invitedAt' | 'joinedAt'> & {
+    created_at: Date
+    joined_at: Date | null
+}): Colleague {
     return {
         ...user,
         invitedAt: created_at.getTime(),
@@ -60,7 +68,7 @@ export async function selectColleagues(
 ): Promise<Colleague[]> {
     const rows = await db
         .selectFrom('users')
-        .select(withDates)
+        .select([...withDates, invitationMail])
         .where((where) => where.and({ ...filter, org_id: orgId }))
         .orderBy((by) => by.fn('lower', ['display_name']))
         .orderBy('email')

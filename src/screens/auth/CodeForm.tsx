@@ -22,11 +22,12 @@ interface CodeFormProps {
 
 export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
     const { t } = useTranslation()
-    const { api, session } = useServices()
+    const { api, awaitedCode, session } = useServices()
     const draft = useDraft(codeVerification, { email, code: '' })
     const resend = useMutation({
         mutationFn: () => api.call(signInApi.requestCode, { body: { email } }),
         onSuccess: () => {
+            awaitedCode.set(email)
             draft.form.reset()
         },
     })
@@ -35,6 +36,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
         resend.reset()
         draft.submit(async (body) => {
             await session.signIn(await api.call(signInApi.verifyCode, { body }))
+            awaitedCode.clear()
         })
     }
 

@@ -16,13 +16,13 @@ function useInvitedEmail(): string | undefined {
 }
 
 export function SignInScreen(): ReactNode {
-    const expiredAccount = useStore(
-        useServices().session.store,
-        ({ expired, account }) => (expired ? account : null),
+    const { awaitedCode, session } = useServices()
+    const expiredAccount = useStore(session.store, ({ expired, account }) =>
+        expired ? account : null,
     )
     const invited = useInvitedEmail()
-    const [sentTo, setSentTo] = useState<string>()
-    const [awaitsCode, setAwaitsCode] = useState(false)
+    const [sentTo, setSentTo] = useState(awaitedCode.getEmail)
+    const [awaitsCode, setAwaitsCode] = useState(sentTo !== undefined)
     const email = sentTo ?? invited ?? expiredAccount?.email ?? ''
 
     return (
@@ -38,6 +38,7 @@ export function SignInScreen(): ReactNode {
                     <CodeForm
                         email={email}
                         onChangeEmail={() => {
+                            awaitedCode.clear()
                             setAwaitsCode(false)
                         }}
                     />
@@ -45,6 +46,7 @@ export function SignInScreen(): ReactNode {
                     <EmailForm
                         email={email}
                         onSent={(address) => {
+                            awaitedCode.set(address)
                             setSentTo(address)
                             setAwaitsCode(true)
                         }}

@@ -58,6 +58,7 @@ test('a round that nobody has started is at risk, and cannot be reassigned to no
         ...sampleAccount('patroller').membership.user,
         invitedAt: NIGHT,
         joinedAt: NIGHT,
+        invitationMail: null,
     }
     const mina = { ...amara, id: randomUUID(), displayName: 'Mina Park' }
     const { server, user } = await openOffice('/rounds', { rounds: [round] })

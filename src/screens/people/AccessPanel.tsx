@@ -11,6 +11,7 @@ import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
 import { useFormats } from '../../i18n/formats'
 import { SettingsGroup } from '../account/SettingsGroup'
+import { CorrectAddressDialog } from './CorrectAddressDialog'
 import { DeactivateDialog } from './DeactivateDialog'
 import { ACCESS_STATUS_STYLES, getAccessStatus } from './accessStatus'
 
@@ -19,23 +20,28 @@ interface AccessPanelProps {
 }
 
 function AccessHistory({
-    person: { active, joinedAt, invitedAt },
+    person: { active, joinedAt, invitedAt, invitationMail, email },
 }: AccessPanelProps): ReactNode {
     const { t } = useTranslation()
     const ago = useFormats().ago(useNow() - (joinedAt ?? invitedAt))
     if (!active) return t('people.locked')
-    return t(joinedAt === null ? 'people.waiting' : 'people.joined', { ago })
+    if (joinedAt !== null) return t('people.joined', { ago })
+    return invitationMail
+        ? t(`people.invitationMail.${invitationMail}`, { email })
+        : t('people.waiting', { ago })
 }
 
 export function AccessPanel({ person }: AccessPanelProps): ReactNode {
     const { t } = useTranslation()
     const { api, queries, toast } = useServices()
     const [isConfirming, setIsAsking] = useState(false)
+    const [isCorrecting, setIsCorrecting] = useState(false)
     const status = getAccessStatus(person)
     const params = { userId: person.id }
     const resend = useMutation({
         mutationFn: async () => {
             await api.call(usersApi.resendInvitation, { params })
+            await queries.refresh(usersApi.list)
             toast(t('people.invited', { email: person.email }))
         },
     })
@@ -58,15 +64,26 @@ export function AccessPanel({ person }: AccessPanelProps): ReactNode {
                 text={(person.active ? resend : reactivation).error?.message}
             />
             <View className="flex-row flex-wrap gap-2">
-                {status === 'invited' && (
-                    <ActionButton
-                        grow
-                        kind="tonal"
-                        icon="email-outline"
-                        label={t('people.resend')}
-                        busy={resend.isPending}
-                        onPress={resend.mutate}
-                    />
+                {person.active && person.joinedAt === null && (
+                    <>
+                        <ActionButton
+                            grow
+                            kind="tonal"
+                            icon="email-outline"
+                            label={t('people.resend')}
+                            busy={resend.isPending}
+                            onPress={resend.mutate}
+                        />
+                        <ActionButton
+                            grow
+                            kind="tonal"
+                            icon="pencil-outline"
+                            label={t('people.correctAddress')}
+                            onPress={() => {
+                                setIsCorrecting(true)
+                            }}
+                        />
+                    </>
                 )}
                 {person.active ? (
                     <ActionButton
@@ -89,6 +106,14 @@ export function AccessPanel({ person }: AccessPanelProps): ReactNode {
                     />
                 )}
             </View>
+            {isCorrecting && (
+                <CorrectAddressDialog
+                    person={person}
+                    onClose={() => {
+                        setIsCorrecting(false)
+                    }}
+                />
+            )}
             {isConfirming && (
                 <DeactivateDialog
                     person={person}

@@ -11,6 +11,7 @@ const users = role.options.map((each) => ({
     ...sampleAccount(each).membership!.user,
     invitedAt: NIGHT,
     joinedAt: NIGHT,
+    invitationMail: null,
 }))
 
 function openPeople(address: string) {

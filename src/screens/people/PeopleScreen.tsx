@@ -1,4 +1,4 @@
-import { type Colleague, usersApi } from '@wardline/domain/accounts/usersApi'
+import type { Colleague } from '@wardline/domain/accounts/usersApi'
 import { router, useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -8,17 +8,17 @@ import { FloatingAction } from '../../components/shell/FloatingAction'
 import { Page } from '../../components/shell/Page'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { SplitView } from '../../components/shell/SplitView'
-import { useApiQuery } from '../../context/useApiQuery'
 import { useWide } from '../../theme/useWide'
 import { InviteDialog } from './InviteDialog'
 import { PeopleList } from './PeopleList'
+import { usePeople } from './peopleQueries'
 import { PersonDetail } from './PersonDetail'
 
 export function PeopleScreen(): ReactNode {
     const { t } = useTranslation()
     const { invite } = useLocalSearchParams<{ invite?: string }>()
     const isWide = useWide()
-    const query = useApiQuery(usersApi.list)
+    const query = usePeople()
     const [selectedId, setSelectedId] = useState<string>()
     const [isInviting, setIsInviting] = useState(invite !== undefined)
     const selected = query.data?.users.find(({ id }) => id === selectedId)

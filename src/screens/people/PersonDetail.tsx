@@ -11,6 +11,7 @@ import { SettingsGroup } from '../account/SettingsGroup'
 import { AccessPanel } from './AccessPanel'
 import { RoleChoices } from './RoleChoices'
 import { ChangeRoleDialog } from './ChangeRoleDialog'
+import { readPerson } from './peopleQueries'
 import { useRefreshPeople } from './useRefreshPeople'
 
 interface PersonDetailProps {
@@ -33,10 +34,7 @@ export function PersonDetail({ person }: PersonDetailProps): ReactNode {
                 <ProfileEditor
                     label={t('people.editDetails')}
                     user={person}
-                    onRead={async () => {
-                        const { users } = await queries.fetch(usersApi.list)
-                        return users.find(({ id }) => id === person.id)
-                    }}
+                    onRead={() => readPerson(queries, person.id)}
                     onSave={(body) =>
                         api
                             .call(usersApi.change, {

@@ -1,17 +1,16 @@
-import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { QueryView } from '../../components/QueryView'
 import { StatusMessage } from '../../components/StatusMessage'
 import { Page } from '../../components/shell/Page'
-import { useApiQuery } from '../../context/useApiQuery'
+import { usePeople } from './peopleQueries'
 import { PersonDetail } from './PersonDetail'
 
 export function PersonScreen(): ReactNode {
     const { t } = useTranslation()
     const { userId } = useLocalSearchParams<{ userId: string }>()
-    const query = useApiQuery(usersApi.list)
+    const query = usePeople()
     return (
         <Page title={t('common.destinations.people')} onRefresh={query.refetch}>
             <QueryView query={query}>

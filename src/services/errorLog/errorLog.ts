@@ -16,6 +16,7 @@ const REPEAT_SAVE_INTERVAL = MINUTE
 
 type Area =
     | 'account'
+    | 'awaitedCode'
     | 'call'
     | 'clock'
     | 'deskId'
@@ -31,6 +32,7 @@ type Area =
     | 'roundsReadAt'
     | 'service'
     | 'socket'
+    | 'signOut'
     | 'sos'
     | 'urgent'
     | 'token'

@@ -6,8 +6,7 @@ export const accounts = {
     notAPhoneNumber:
         'Enter one phone number in digits, such as +44 20 7946 0999.',
     notACode: 'Enter the 8 digits from the e-mail.',
-    wrongCode:
-        'That code is not right. Check the newest e-mail. Tries left: {{left}}.',
+    wrongCode: 'That code is not right. Tries left: {{left}}.',
     codeSpent: 'This code no longer works. Ask for a new one.',
     tooManyCodes:
         'Too many codes were asked for. Try again in {{minutes}} min, or use a passkey.',
@@ -23,10 +22,12 @@ export const accounts = {
         '{{name}} has this address and is deactivated. Reactivate them instead.',
     addressElsewhere:
         'This address is in use in another organisation. It must be deactivated there first.',
+    alreadyJoined:
+        '{{name}} has signed in with their address, so it can no longer be changed.',
     userDeactivated: '{{name}} is deactivated. Reactivate them first.',
     walksNoRounds: '{{name}} is not a patroller.',
     lastAdmin:
-        '{{name}} is the only administrator. Make someone else an administrator first.',
+        '{{name}} is the only administrator who has signed in. Another administrator must sign in first.',
     somethingLive:
         '{{name}} has a round in progress or an unresolved emergency. Confirm to deactivate them anyway.',
     roleWhileLive:

@@ -8,8 +8,7 @@ export const accounts: Translated<typeof english> = {
     notAPhoneNumber:
         'Escribe un solo teléfono en cifras, como +34 912 345 678.',
     notACode: 'Escribe las 8 cifras del correo.',
-    wrongCode:
-        'Ese código no es correcto. Mira el correo más reciente. Intentos restantes: {{left}}.',
+    wrongCode: 'Ese código no es correcto. Intentos restantes: {{left}}.',
     codeSpent: 'Este código ya no sirve. Pide uno nuevo.',
     tooManyCodes:
         'Se han pedido demasiados códigos. Prueba dentro de {{minutes}} min o usa una llave de acceso.',
@@ -26,11 +25,13 @@ export const accounts: Translated<typeof english> = {
         'Esta dirección es de {{name}}, cuya cuenta está desactivada. Reactívala.',
     addressElsewhere:
         'Esta dirección se usa en otra organización. Primero deben desactivarla allí.',
+    alreadyJoined:
+        '{{name}} ya ha entrado con su dirección, así que no se puede cambiar.',
     userDeactivated:
         'La cuenta de {{name}} está desactivada. Reactívala primero.',
     walksNoRounds: '{{name}} no es vigilante.',
     lastAdmin:
-        'Solo {{name}} administra la organización. Da antes ese rol a otra persona.',
+        'De quienes administran, solo {{name}} ha iniciado sesión. Antes debe entrar otro administrador.',
     somethingLive:
         '{{name}} tiene una ronda en curso o una emergencia sin resolver. Confirma para desactivar su cuenta de todos modos.',
     roleWhileLive:

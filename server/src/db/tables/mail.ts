@@ -5,7 +5,10 @@ declare module '../tables.ts' {
         mail_queue: {
             id: Generated<number>
             mail: { to: string; subject: string; text: string }
-            due_at: Date
+            /** Whose invitation it is. */
+            user_id: string | null
+            /** Null once it is given up. */
+            due_at: Date | null
             attempts: Generated<number>
         }
     }

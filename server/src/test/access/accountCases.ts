@@ -58,5 +58,8 @@ export const accountCases = [
     route(organisationApi.change, ADMINS, () => ({
         body: { name: 'Northgate', emergencyNumber: '112', lostContactMin: 9 },
     })),
+    route(signInApi.signOutByHash, ANYONE, () => ({
+        body: { tokenHash: '0'.repeat(64) },
+    })),
     route(signInApi.signOut, SIGNED_IN),
 ]

@@ -2,21 +2,30 @@ import type { DeskCoverage } from '@wardline/domain/alerts/handoverApi'
 import { releaseAfterSignOut } from '../../alerts/handoverOperations.ts'
 import { countAlerts } from '../../alerts/inboxOperations.ts'
 import { countLiveEmergencies } from '../../alerts/operations.ts'
-import type { Identity } from '../../db/tables/tokens.ts'
 import type { Member } from '../../db/tables/users.ts'
 import type { Context } from '../../platform/context.ts'
 import { listPresentSignIns } from '../../presence/operations.ts'
 import { countLiveRounds } from '../../rounds/readOperations.ts'
-import { hashToken, revokeTokens } from '../../tokens/operations.ts'
+import {
+    findIdentityByHash,
+    hashToken,
+    revokeTokens,
+} from '../../tokens/operations.ts'
 
-export function signOut(
+export async function signOut(
     context: Context,
-    { member }: Identity,
-    token: string,
+    tokenHash: Buffer,
 ): Promise<void> {
-    return context.db.transaction().execute(async (db) => {
-        await revokeTokens(db, { tokenHash: hashToken(token).toString('hex') })
-        if (member) await releaseAfterSignOut(db, context, member)
+    const identity = await findIdentityByHash(
+        context.db,
+        tokenHash,
+        context.clock.now(),
+    )
+    if (!identity) return
+    await context.db.transaction().execute(async (db) => {
+        await revokeTokens(db, { tokenHash: tokenHash.toString('hex') })
+        if (identity.member)
+            await releaseAfterSignOut(db, context, identity.member)
     })
 }
 

@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify'
 import { takeOverAlert } from '../../alerts/handoverOperations.ts'
 import { getToken, serve } from '../../http/serve.ts'
 import { orNotFound } from '../../platform/httpError.ts'
+import { hashToken } from '../../tokens/operations.ts'
 import { getDeskCoverage, signOut } from './operations.ts'
 
 export function handoverRoutes(app: FastifyInstance): void {
@@ -16,8 +17,12 @@ export function handoverRoutes(app: FastifyInstance): void {
     serve(app, handoverApi.coverage, ({ caller, request }) =>
         getDeskCoverage(context, caller, orNotFound(getToken(request))),
     )
-    serve(app, signInApi.signOut, async ({ caller, request }) => {
-        await signOut(context, caller, orNotFound(getToken(request)))
+    serve(app, signInApi.signOut, async ({ request }) => {
+        await signOut(context, hashToken(orNotFound(getToken(request))))
+        return OK_REPLY
+    })
+    serve(app, signInApi.signOutByHash, async ({ body }) => {
+        await signOut(context, Buffer.from(body.tokenHash, 'hex'))
         return OK_REPLY
     })
 }

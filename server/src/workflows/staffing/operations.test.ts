@@ -97,7 +97,7 @@ test('the last admin can be neither deactivated nor demoted', async ({
     firm: { admin, operator },
 }) => {
     await expect(deactivate(admin, admin, true)).rejects.toThrow(
-        'Helen Marsh is the only administrator.',
+        'Helen Marsh is the only administrator who has signed in.',
     )
     await expect(giveRole(admin, admin, 'operator')).rejects.toMatchObject({
         code: 'lastAdmin',

@@ -17,7 +17,10 @@ import { HttpError } from '../../platform/httpError.ts'
 import { withCheckedNumber } from '../../platform/phoneNumbers.ts'
 import { countLiveRounds } from '../../rounds/readOperations.ts'
 import { linkTokensToUser, revokeTokens } from '../../tokens/operations.ts'
-import { rethrowAddressTaken } from '../../users/invitationOperations.ts'
+import {
+    readdressInvitation,
+    rethrowAddressTaken,
+} from '../../users/invitationOperations.ts'
 import {
     changeUser,
     getColleague,
@@ -62,7 +65,12 @@ async function requireAnotherAdmin(
         role: 'admin',
         active: true,
     })
-    if (admins.every(({ id }) => id === leaving.id))
+    // An invitation may have gone to an address that nobody reads.
+    if (
+        admins.every(
+            ({ id, joinedAt }) => id === leaving.id || joinedAt === null,
+        )
+    )
         throw new HttpError(409, 'lastAdmin', { name: leaving.displayName })
 }
 
@@ -83,12 +91,13 @@ export async function getCommitments(
 }
 
 export function changeColleague(
-    pool: Db,
+    context: Context,
     target: UserRef,
     change: ColleagueChange,
 ): Promise<Colleague> {
+    const { db: pool } = context
     return withColleague(pool, target, async (db, before) => {
-        const { displayName, phone, role } = applyEdit(
+        const { displayName, phone, role, email } = applyEdit(
             before,
             withCheckedNumber(change, 'phone'),
         )
@@ -104,6 +113,13 @@ export function changeColleague(
                 })
         }
         await changeUser(db, target.userId, { displayName, phone, role })
+        if (email !== before.email)
+            await readdressInvitation(
+                { ...context, db },
+                target.orgId,
+                before,
+                email,
+            )
         await publishAccountChange(db, target.orgId, target.userId)
     }).catch(rethrowCutOff(pool, target, 'roleWhileLive'))
 }

@@ -13,7 +13,7 @@ export function staffingRoutes(app: FastifyInstance): void {
     const { db } = context
 
     serve(app, usersApi.change, ({ caller: { orgId }, params, body }) =>
-        changeColleague(db, { orgId, ...params }, body),
+        changeColleague(context, { orgId, ...params }, body),
     )
     serve(app, usersApi.commitments, ({ caller: { orgId }, params }) =>
         getCommitments(db, { orgId, ...params }),

@@ -10,7 +10,7 @@ export const account = {
     language: {
         title: 'Language',
         device: 'Device language',
-        hint: 'For this device, and for the e-mail you get.',
+        hint: 'A choice applies to this device and to the e-mail you get. Your e-mail language: {{language}}.',
     },
     notifications: {
         title: 'Notifications',

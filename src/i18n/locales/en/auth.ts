@@ -18,7 +18,7 @@ export const auth = {
     code: '8-digit code',
     signIn: 'Sign in',
     resend: 'Send a new code',
-    resent: 'A new code is on its way. The earlier one no longer works.',
+    resent: 'A new code is on its way. Use whichever arrives first.',
     otherAddress: 'Change address',
     expired:
         'Your sign-in has ended. Nothing is sent or received until you sign in.',

@@ -4,6 +4,7 @@ export const people = {
     accessStatuses: {
         active: 'Active',
         invited: 'Invited',
+        undelivered: 'Not delivered',
         deactivated: 'Deactivated',
     },
     roleHints: {
@@ -34,6 +35,16 @@ export const people = {
     sendInvitation: 'Send invitation',
     invited: 'The invitation is on its way to {{email}}',
     resend: 'Resend invitation',
+    invitationMail: {
+        queued: 'The invitation is being sent.',
+        retrying:
+            'The mail server has not accepted the invitation to {{email}}. Wardline keeps trying for a day. Check the address.',
+        rejected:
+            'The mail server rejected the invitation to {{email}}. Correct the address, or send it again.',
+    },
+    correctAddress: 'Correct address',
+    correctAddressHint:
+        '{{name}} gets a new invitation, and signs in with this address only.',
     changeRoleTitle: 'Change the role of {{name}} to {{role}}?',
     changeRole: 'Change role',
     ownRole:

@@ -14,7 +14,7 @@ export const account: Translated<typeof english> = {
     language: {
         title: 'Idioma',
         device: 'Del dispositivo',
-        hint: 'Para este dispositivo y para los correos que te envía Wardline.',
+        hint: 'Lo que elijas vale para este dispositivo y para tus correos. Idioma de tus correos: {{language}}.',
     },
     notifications: {
         title: 'Notificaciones',

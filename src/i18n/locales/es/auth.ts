@@ -21,7 +21,7 @@ export const auth: Translated<typeof english> = {
     code: 'Código de 8 cifras',
     signIn: 'Iniciar sesión',
     resend: 'Enviar otro código',
-    resent: 'Hay un código nuevo en camino. El anterior ya no sirve.',
+    resent: 'Hay un código nuevo en camino. Usa el que llegue antes.',
     otherAddress: 'Cambiar dirección',
     expired:
         'Tu sesión ha terminado. No se envía ni se recibe nada hasta que vuelvas a entrar.',

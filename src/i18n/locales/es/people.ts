@@ -11,6 +11,7 @@ export const people: Translated<typeof english> = {
     accessStatuses: {
         active: 'Con acceso',
         invited: 'Pendiente',
+        undelivered: 'No entregada',
         deactivated: 'Sin acceso',
     },
     roleHints: {
@@ -42,6 +43,16 @@ export const people: Translated<typeof english> = {
     sendInvitation: 'Enviar invitación',
     invited: 'La invitación va de camino a {{email}}',
     resend: 'Reenviar invitación',
+    invitationMail: {
+        queued: 'Se está enviando la invitación.',
+        retrying:
+            'El servidor de correo no ha aceptado la invitación a {{email}}. Wardline sigue intentándolo durante un día. Revisa la dirección.',
+        rejected:
+            'El servidor de correo rechazó la invitación a {{email}}. Corrige la dirección o reenvíala.',
+    },
+    correctAddress: 'Corregir dirección',
+    correctAddressHint:
+        '{{name}} recibirá una invitación nueva y solo podrá entrar con esta dirección.',
     changeRoleTitle: '¿Cambiar el rol de {{name}} a {{role}}?',
     changeRole: 'Cambiar rol',
     ownRole:
