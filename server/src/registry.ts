@@ -24,6 +24,8 @@ import { handoverRoutes } from './workflows/handover/routes.ts'
 import { welfareDeadlines } from './welfare/deadlines.ts'
 import { welfareRoutes } from './welfare/routes.ts'
 import { planningRoutes } from './workflows/planning/routes.ts'
+import { sendHelpDeadlines } from './workflows/sendHelp/deadlines.ts'
+import { sendHelpRoutes } from './workflows/sendHelp/routes.ts'
 import { staffingRoutes } from './workflows/staffing/routes.ts'
 
 export const allRoutes: ((app: FastifyInstance) => Promise<void> | void)[] = [
@@ -45,12 +47,14 @@ export const allRoutes: ((app: FastifyInstance) => Promise<void> | void)[] = [
     planningRoutes,
     staffingRoutes,
     handoverRoutes,
+    sendHelpRoutes,
     liveRoutes,
 ]
 
 export const allDeadlines = [
     ...authDeadlines,
     ...planDeadlines,
+    ...sendHelpDeadlines,
     ...roundDeadlines,
     ...trackingDeadlines,
     ...welfareDeadlines,

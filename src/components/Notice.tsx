@@ -8,7 +8,7 @@ import { Icon } from './Icon'
 import { PressGuard } from './PressGuard'
 import { AppText } from './AppText'
 
-interface NoticeProps extends StatusStyle {
+export interface NoticeProps extends StatusStyle {
     readonly text: string
     readonly action?: { readonly label: string; readonly onPress: () => void }
 }

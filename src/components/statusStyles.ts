@@ -6,6 +6,7 @@ import type { Category, Severity } from '@wardline/domain/occurrences/schemas'
 import type { VisitStatus } from '@wardline/domain/rounds/schemas'
 import type { RoundDisplayStatus } from '@wardline/domain/rounds/status'
 import type { Method } from '@wardline/domain/sites/schemas'
+import type { HelpStatus } from '../services/live/helpStatus'
 import type { Tone } from '../theme/tokens'
 import type { IconName } from './Icon'
 
@@ -74,4 +75,18 @@ export const CATEGORY_ICONS: Record<Category, IconName> = {
     safety_hazard: 'fire-alert',
     maintenance: 'wrench',
     other: 'dots-horizontal',
+}
+
+export const HELP_STATUS_STYLES: Record<HelpStatus, StatusStyle> = {
+    asked: { icon: 'clock-outline', tone: 'neutral' },
+    shown: { icon: 'bell-ring-outline', tone: 'primary' },
+    unanswered: { icon: 'alert-outline', tone: 'warn' },
+    on_the_way: { icon: 'run-fast', tone: 'good' },
+    arrived: { icon: 'account-check', tone: 'good' },
+    declined: { icon: 'close', tone: 'bad' },
+    stood_down: { icon: 'walk', tone: 'neutral' },
+    resolved: { icon: 'walk', tone: 'neutral' },
+    own_emergency: { icon: 'alarm-light', tone: 'bad' },
+    other_emergency: { icon: 'run-fast', tone: 'warn' },
+    cut_off: { icon: 'logout', tone: 'bad' },
 }

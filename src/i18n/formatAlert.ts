@@ -145,7 +145,7 @@ export function formatSelfResolution(
 /** "Harbour Depot, 60 m south-west of Loading dock", or as much of it as is known. */
 export function formatAlertLocation(
     t: TFunction,
-    { site, position, place }: Alert,
+    { site, position, place }: Pick<Alert, 'site' | 'position' | 'place'>,
 ): string {
     if (!position)
         return site

@@ -49,7 +49,7 @@ function listTokenServices(app: AppServices, session: SessionState): Start[] {
               app.board.start,
               () => checkForNewBuilds(app, app.live),
           ]
-        : [app.sync.startSending]
+        : [app.sync.startSending, () => app.helping.start(user.id)]
     return [
         ...forRole,
         app.chimes.start,

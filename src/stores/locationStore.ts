@@ -6,7 +6,7 @@ export interface LocationState {
     readonly fix: Fix | null
     /** The round whose route is being recorded. */
     readonly roundId: string | null
-    /** Whether fixes go on with the app in the background. Null while neither a round nor an SOS needs them. */
+    /** Whether fixes go on with the app in the background. Null while nothing needs them. */
     readonly background: boolean | null
 }
 

@@ -95,6 +95,7 @@ export function sampleRound(
         maxGapMin: 10,
         visits,
         occurrences: [],
+        pauses: [],
         ...changes,
     }
 }

@@ -5,9 +5,12 @@ import { roundsApi } from '@wardline/domain/rounds/api'
 import { isWithinWindow } from '@wardline/domain/rounds/status'
 import { DAY, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { expect, onTestFinished, test } from 'vitest'
+import { press, resolve } from '../../../server/src/test/emergencies.ts'
+import { askToHelp, getRecords } from '../../../server/src/test/help.ts'
+import { HARBOUR_DEPOT } from '../fixtures/depot.ts'
 import { createMovableClock } from '../standIns/movableClock.ts'
 import { startTestServer } from '../../../testing/testServer.ts'
-import { walkRound } from '../fixtures/roundSteps.ts'
+import { fixAt, walkRound } from '../fixtures/roundSteps.ts'
 import { signInDemoUsers } from './users.ts'
 import { TEST_LOGIN_PLAN, CONTINUOUS_PLANS } from './sitesAndPlans.ts'
 import { DEMO_LOGINS, LOGINS } from './logins.ts'
@@ -121,8 +124,15 @@ test(
     'guards keep walking, and resume when the demo is started days later',
     SLOW,
     async () => {
-        const { testServer, seed, guard, ready, unresolved, positions } =
-            await seededAt('2027-06-09T19:03:00Z')
+        const {
+            testServer,
+            seed,
+            guard,
+            operator,
+            ready,
+            unresolved,
+            positions,
+        } = await seededAt('2027-06-09T19:03:00Z')
         const opening = await positions()
         const tick = await createSimulation(testServer)
         const walkFor = async (ticks: number) => {
@@ -142,7 +152,18 @@ test(
         expect(moved.length).toBeGreaterThanOrEqual(CONTINUOUS_PLANS.length)
 
         await walkRound(guard, (await ready())[0]!)
+        const sos = await press(guard, {
+            fix: fixAt(HARBOUR_DEPOT, testServer.clock.now()),
+        })
+        const getActor = await signInDemoUsers(testServer)
+        for (const name of ['Luis Ferro', 'Grace Adeyemi'])
+            await askToHelp(operator, sos, getActor(name))
         await walkFor(20)
+        expect(await getRecords(operator, 'help_request')).toMatchObject([
+            { stage: 'arrived' },
+            { stage: 'arrived' },
+        ])
+        await resolve(operator, sos)
         expect(
             (await positions()).some((now) =>
                 opening.every((then) => then.roundId !== now.roundId),

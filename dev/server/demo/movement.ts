@@ -9,7 +9,8 @@ import { SECOND } from '@wardline/domain/time/units'
 import { TRACK_INTERVAL } from '@wardline/domain/tracking/track'
 import { fixAt, getCheckpoint } from '../fixtures/roundSteps.ts'
 
-const SPEED_M_PER_S = 1.6
+export const SPEEDS_M_PER_S = { walking: 1.6, running: 3.5, driving: 12 }
+const DRIVE_BEYOND_M = 300
 const ARRIVED_WITHIN_M = 6
 const SWAY_DEGREES = 24
 
@@ -23,10 +24,17 @@ export function hasArrived(here: Point, goal: Point): boolean {
 }
 
 /** The next fix on the way, which bends as a path between buildings does. A jump of the clock still moves only one step. */
-export function getNextFix(from: Position, goal: Point, at: number): Fix {
+export function getNextFix(
+    from: Position,
+    goal: Point,
+    at: number,
+    onFoot = SPEEDS_M_PER_S.walking,
+): Fix {
     const seconds = Math.min(at - from.at, TRACK_INTERVAL) / SECOND
     const wave = Math.sin(at / (14 * SECOND))
-    const metres = Math.min(seconds * SPEED_M_PER_S, metresBetween(from, goal))
+    const left = metresBetween(from, goal)
+    const speed = left > DRIVE_BEYOND_M ? SPEEDS_M_PER_S.driving : onFoot
+    const metres = Math.min(seconds * speed, left)
     const point = offsetPoint(
         from,
         metres,

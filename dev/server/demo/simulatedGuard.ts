@@ -14,6 +14,7 @@ import type { GetActor } from './users.ts'
 import type { DemoPlan } from './sitesAndPlans.ts'
 import { hasArrived, getStartFix, getNextFix } from './movement.ts'
 import { moveToNow } from './adminSteps.ts'
+import { createSimulatedHelper } from './simulatedHelper.ts'
 
 interface Walk {
     readonly round: Round
@@ -72,6 +73,7 @@ export function createSimulatedGuard(
     demoPlan: DemoPlan,
 ): (now: number) => Promise<void> {
     let walk: Walk | null = null
+    const help = createSimulatedHelper(demoPlan)
     return async (now) => {
         const guard = getActor(demoPlan.guard)
         let current = walk ?? (await resumeOrStartRound(guard, now))
@@ -81,6 +83,11 @@ export function createSimulatedGuard(
         }
         // Cleared first, so that after a failure the round is read again.
         walk = null
-        if (current) walk = await takeStep(guard, current, now)
+        const helpingAt = await help(guard, current?.here, now)
+        if (!current) return
+        if (helpingAt) await sendTrack(guard, current.round, [helpingAt])
+        walk = helpingAt
+            ? { ...current, here: helpingAt }
+            : await takeStep(guard, current, now)
     }
 }

@@ -30,15 +30,21 @@ export function isMostlySkipped(round: Round): boolean {
     return getShare(round, 'skipped') > 0.5
 }
 
-/** A verification within the gap closes it, and so does having nothing left to visit by its end. */
-function wasGapKept({ visits }: Round, since: number, dueAt: number): boolean {
+/** A verification or a pause within the gap closes it, and so does having nothing left to visit by its end. */
+function wasGapKept(
+    { visits, pauses }: Round,
+    since: number,
+    dueAt: number,
+): boolean {
     return (
+        pauses.some((pause) => pause.since >= since && pause.since < dueAt) ||
         visits.some(
             ({ attempt }) =>
                 attempt?.outcome === 'verified' &&
                 attempt.at > since &&
                 attempt.at <= dueAt,
-        ) || visits.every(({ attempt }) => attempt && attempt.at <= dueAt)
+        ) ||
+        visits.every(({ attempt }) => attempt && attempt.at <= dueAt)
     )
 }
 

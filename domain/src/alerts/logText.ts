@@ -92,7 +92,7 @@ function formatEntryText(
         case 'unknown':
             return t(`alertLog.${by ? 'unknownBy' : kind}`, values)
         default:
-            return t(`alertLog.${kind}`, values)
+            return t(`alertLog.${kind}`, { ...values, helper: text })
     }
 }
 
@@ -100,6 +100,7 @@ function formatEntryRemark(
     t: TranslateLog,
     { kind, by, text }: TimelineEntry,
 ): string | null {
+    if (kind.startsWith('help_')) return null
     if (kind === 'synced_late' && text)
         return t(
             `alertLog.roundNow.${text as keyof typeof alertLog.roundNow}`,

@@ -4,6 +4,7 @@ import { id, instant, named } from '../api/fields.ts'
 import { withBlanks, withFallback } from '../api/tolerantReader.ts'
 import { position } from '../geo/position.ts'
 import { conversationMessage } from '../messages/conversation.ts'
+import { helperHistory } from '../help/history.ts'
 import { category, severity } from '../occurrences/schemas.ts'
 import { siteClock } from '../time/siteClock.ts'
 import { cause } from './causes.ts'
@@ -217,13 +218,24 @@ export const entryKind = z.enum([
     'occurrence_edited',
     'occurrence_deleted',
     'contact_restored',
+    'help_asked',
+    'help_shown',
+    'help_on_the_way',
+    'help_arrived',
+    'help_unanswered',
+    'help_declined',
+    'help_stood_down',
+    'help_own_emergency',
+    'help_other_emergency',
+    'help_cut_off',
     'resolved',
 ])
 export type EntryKind = z.infer<typeof entryKind>
 
 /**
  * One line of an alert's permanent timeline. `text` is what someone wrote, the round's new display status for `synced_late`,
- * the addresses for `mail_failed`, the former owner's name for `taken_over`, or the reason for `owner_left`.
+ * the addresses for `mail_failed`, the former owner's name for `taken_over`, the reason for `owner_left`,
+ * or the helper's name for each `help_` kind.
  * `count` is the number of desks so far for `shown`, and of addresses for mail.
  * For `raised_for` it is the number of the press, by which `findCause` says why.
  */
@@ -250,6 +262,8 @@ export const alertDetails = z.object({
     messages: z.array(conversationMessage).default([]),
     /** The path to an emergency's position, oldest first, without rejected fixes. */
     trail: z.array(position),
+    /** Everyone who was asked to help, in the order asked. A 1.0.0 server sends none. */
+    helpers: z.array(helperHistory).default([]),
     patrollerPhone: z.string().nullable(),
     siteContacts: z.array(callee).default([]),
     supervisor: organisation.shape.supervisor,

@@ -3,27 +3,27 @@ import { place } from '../alerts/schemas.ts'
 import { id, instant, named } from '../api/fields.ts'
 import { position } from '../geo/position.ts'
 import { versionedRecord } from '../live/versioned.ts'
+import { MINUTE } from '../time/units.ts'
+import { helpEndReason } from './history.ts'
+
+/** After this long with no answer, the desk is prompted. The helper's phone goes on ringing. */
+export const HELP_ANSWER_TIME = MINUTE
 
 /** How far a request to help has got, in order. */
 export const helpStage = z.enum(['asked', 'shown', 'on_the_way', 'arrived'])
 export type HelpStage = z.infer<typeof helpStage>
-
-export const helpEndReason = z.enum([
-    'declined',
-    'stood_down',
-    'resolved',
-    'own_emergency',
-    'other_emergency',
-    'signed_out',
-    'deactivated',
-])
-export type HelpEndReason = z.infer<typeof helpEndReason>
 
 // One request has a kind of record for each of its three readers, so that each is sent only what they may see.
 const progress = versionedRecord.extend({
     stage: helpStage,
     endReason: helpEndReason.nullable(),
 })
+export type HelpProgress = z.infer<typeof progress>
+
+/** Whether the helper has said "On my way", whatever has happened since. */
+export function isAccepted({ stage }: Pick<HelpProgress, 'stage'>): boolean {
+    return stage === 'on_the_way' || stage === 'arrived'
+}
 
 /** A request to help, as the desk sees it. */
 export const helpRequest = progress.extend({
@@ -33,7 +33,6 @@ export const helpRequest = progress.extend({
     helperPhone: z.string().nullable(),
     /** Counts the requests to this helper for this emergency, from 1. */
     number: z.int(),
-    askedBy: named,
     askedAt: instant,
     /** When the time for an answer ran out. Null again once an answer has come. */
     unansweredAt: instant.nullable(),
@@ -69,6 +68,7 @@ export const comingHelper = progress.extend({
     kind: z.literal('coming_helper'),
     alertId: id,
     helper: named,
+    number: z.int(),
     /** `at` is the time of the older of the two positions. */
     distance: z.object({ metres: z.int(), at: instant }).nullable(),
 })

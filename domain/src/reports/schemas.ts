@@ -4,7 +4,13 @@ import { id, instant, named } from '../api/fields.ts'
 import { position } from '../geo/position.ts'
 import { message } from '../messages/schemas.ts'
 import { occurrence } from '../occurrences/schemas.ts'
-import { attempt, round, roundSummary, visitStatus } from '../rounds/schemas.ts'
+import {
+    attempt,
+    pause,
+    round,
+    roundSummary,
+    visitStatus,
+} from '../rounds/schemas.ts'
 import { siteClock } from '../time/siteClock.ts'
 import { range } from './range.ts'
 
@@ -78,6 +84,12 @@ export const alertRow = z.object({
 })
 export type AlertRow = z.infer<typeof alertRow>
 
+const recordedPause = pause.extend({
+    helpedName: z.string(),
+    askedByName: z.string(),
+})
+export type RecordedPause = z.infer<typeof recordedPause>
+
 export const roundRecord = z.object({
     round,
     path: z.array(position),
@@ -85,6 +97,8 @@ export const roundRecord = z.object({
     attempts: z.array(attempt.extend({ checkpointName: z.string() })),
     messages: z.array(message),
     alerts: z.array(alert),
+    /** A 1.0.0 server sends none. */
+    pauses: z.array(recordedPause).default([]),
 })
 export type RoundRecord = z.infer<typeof roundRecord>
 

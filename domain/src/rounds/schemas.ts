@@ -109,10 +109,14 @@ export const roundSummary = z.object({
 })
 export type RoundSummary = z.infer<typeof roundSummary>
 
+/** A time in which the patroller was away to help a colleague. `until` is null while they still are. */
+export const pause = z.object({ since: instant, until: instant.nullable() })
+
 export const round = roundSummary.extend({
     /** Names the checkpoint revisions and limits that this copy of the round was issued with. */
     itineraryId: id,
     maxGapMin: z.int(),
+    pauses: withFallback(z.array(pause), () => []),
     visits: z.array(visit),
     occurrences: z.array(occurrence),
 })

@@ -38,6 +38,7 @@ const planned: Round = {
     itineraryId: 'itinerary',
     maxGapMin: 10,
     occurrences: [],
+    pauses: [],
     visits: ['AA', 'BB'].map((tag, index) => ({
         seq: index + 1,
         status: 'pending',

@@ -59,15 +59,21 @@ export function isPlausibleStepTime(
     return at >= earliest - CLOCK_SKEW_TOLERANCE && at < round.windowEnd
 }
 
-/** A verification starts a new gap and a skip does not. With nothing left to settle, there is no gap. */
-export function getGapEnd({
-    startedAt,
-    visits,
-    maxGapMin,
-}: Round): number | null {
-    if (startedAt === null || visits.every(isSettled)) return null
+export function isPaused({ pauses }: Round): boolean {
+    return pauses.some(({ until }) => until === null)
+}
+
+/** A verification or the end of a pause starts a new gap, and a skip does not. There is none in a pause, or with nothing left to settle. */
+export function getGapEnd(round: Round): number | null {
+    const { startedAt, visits, maxGapMin, pauses } = round
+    if (startedAt === null || visits.every(isSettled) || isPaused(round))
+        return null
     const verified = visits.filter((visit) => visit.status === 'verified')
-    return getLatestAttemptTime(verified, startedAt) + maxGapMin * MINUTE
+    const resumedAt = Math.max(
+        startedAt,
+        ...pauses.map(({ until }) => until ?? 0),
+    )
+    return getLatestAttemptTime(verified, resumedAt) + maxGapMin * MINUTE
 }
 
 function updateRound(round: Round, change: Partial<Round>): Round {

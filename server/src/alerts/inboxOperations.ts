@@ -10,6 +10,7 @@ import { DAY } from '@wardline/domain/time/units'
 import { z } from 'zod'
 import type { Db } from '../db/database.ts'
 import type { AlertRow } from '../db/tables/alerts.ts'
+import { listHelperHistories } from '../help/positionOperations.ts'
 import { parseCursor } from '../platform/cursor.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
 import {
@@ -93,6 +94,7 @@ export async function getAlertDetails(
         timeline: await selectTimeline(db, alertId),
         messages: await selectAllMessages(db, alertId),
         trail: await getTrail(db, row),
+        helpers: await listHelperHistories(db, alertId),
         patrollerPhone: row.patrollerPhone,
         siteContacts: row.siteContacts,
         supervisor: row.supervisor,

@@ -117,7 +117,9 @@ export function applyDeskMessage(
         : null
 }
 
-function createResolvedError({ resolved_by_name: name }: AlertRow): HttpError {
+export function createResolvedError({
+    resolved_by_name: name,
+}: AlertRow): HttpError {
     return name === null
         ? new HttpError(409, 'alertResolvedItself')
         : new HttpError(409, 'alertResolved', { name })

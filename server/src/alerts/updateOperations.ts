@@ -2,6 +2,7 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Db } from '../db/database.ts'
 import type { AlertChange, AlertRow } from '../db/tables/alerts.ts'
 import type { Member } from '../db/tables/users.ts'
+import { updateHelpers } from '../help/operations.ts'
 import type { Context } from '../platform/context.ts'
 import { orNotFound } from '../platform/httpError.ts'
 import { toAlert } from './mappers.ts'
@@ -23,7 +24,9 @@ export async function applyAlertUpdate(
 ): Promise<AlertRow> {
     if (!update) return alert
     await insertEntries(db, alert.id, update.entries, now)
-    return updateAlert(db, alert.id, update.change)
+    const updated = await updateAlert(db, alert.id, update.change)
+    await updateHelpers(db, alert, updated)
+    return updated
 }
 
 export type GetAlertUpdate = (

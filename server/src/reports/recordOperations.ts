@@ -3,6 +3,7 @@ import { toAlert } from '../alerts/mappers.ts'
 import type { Member } from '../db/tables/users.ts'
 import { listAllMessages } from '../messages/threadOperations.ts'
 import type { Context } from '../platform/context.ts'
+import { listPauses } from '../rounds/pauseOperations.ts'
 import { getRound, listAttempts } from '../rounds/readOperations.ts'
 import { getWalkedPath } from '../tracking/operations.ts'
 import { selectCheckpointNames, selectRoundAlerts } from './rowQueries.ts'
@@ -33,6 +34,7 @@ export async function getRoundRecord(
         path,
         messages,
         alerts: alerts.map(toAlert),
+        pauses: await listPauses(db, roundId),
         attempts: attempts.map((attempt) => ({
             ...attempt,
             checkpointName: names.get(attempt.checkpointId) ?? '',

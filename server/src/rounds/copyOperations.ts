@@ -42,6 +42,7 @@ export async function getFormerCopy(
     const itineraryId = await selectIssuedItinerary(db, round, patroller.id)
     return {
         ...(await getIssuedCopy(db, round, itineraryId)),
+        pauses: [],
         occurrences: round.occurrences.filter(
             ({ by }) => by.id === patroller.id,
         ),

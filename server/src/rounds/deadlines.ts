@@ -1,8 +1,10 @@
 import type { Deadline } from '../platform/sweeper.ts'
 import { sweepLateSyncs } from './alertOperations.ts'
 import { measureLateTrack, sweepOverdue } from './overdueOperations.ts'
+import { sweepPauses } from './pauseOperations.ts'
 
 export const roundDeadlines: Deadline[] = [
+    { name: 'paused rounds', fireDue: sweepPauses },
     {
         name: 'late checkpoint',
         fireDue: (context, now, failed) =>

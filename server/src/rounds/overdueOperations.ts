@@ -21,6 +21,7 @@ import {
     publishRound,
     saveRound,
 } from './operations.ts'
+import { savePauses } from './pauseOperations.ts'
 import {
     claimOverdue,
     type DueColumn,
@@ -110,6 +111,10 @@ async function fireLateCheckpoint(
 ): Promise<LockedRound> {
     const dueAt = locked.row.late_alert_due_at
     if (dueAt === null || dueAt.getTime() > now) return locked
+    const { round } = locked
+    // A pause has begun or ended since this deadline was stored.
+    if (round.pauses.length > 0 && getGapEnd(round) !== round.nextDueAt)
+        return savePauses(db, locked, now)
     await raiseLateCheckpoint(db, locked, now)
     const row = await updateRound(db, locked.row.id, {
         late_alert_due_at: null,

@@ -13,6 +13,7 @@ import {
     timingFields,
     userJson,
 } from '../db/sql/json.ts'
+import { ROUND_PAUSES } from '../db/sql/pauses.ts'
 
 const ITINERARY_CHECKPOINTS = sql`
     unnest(itineraries.revision_ids) with ordinality as stop (revision_id, seq)
@@ -50,6 +51,7 @@ const SUMMARY_COLUMNS = sql`
 
 const ROUND_COLUMNS = sql`
     ${SUMMARY_COLUMNS}, itinerary_id as "itineraryId", max_gap_min as "maxGapMin",
+    to_jsonb(array(select jsonb_build_object('since', since, 'until', until) from ${ROUND_PAUSES} pause)) as pauses,
     to_jsonb(array(
         select jsonb_build_object(
             'seq', stop.seq, 'checkpoint', ${CHECKPOINT_JSON}, 'status', coalesce(visits.status, 'pending'),

@@ -14,6 +14,7 @@ import {
     useOptionalRound,
     useSlowNow,
 } from '../../context/live/useBoard'
+import { useLiveRecords } from '../../context/live/useLiveRecords'
 import { useTrail } from '../../context/live/useTrail'
 import { useServices } from '../../context/ServicesContext'
 import { useApiQuery } from '../../context/useApiQuery'
@@ -21,7 +22,11 @@ import { useFormats } from '../../i18n/formats'
 import type { SelectedItem } from '../../stores/selectionStore'
 import { isActiveEmergency } from '../../stores/liveStore'
 import { usePalette } from '../../theme/paperThemes'
-import { createPatrollerMarkers, createAlertsScene } from './liveScene'
+import {
+    createPatrollerMarkers,
+    createAlertsScene,
+    createHelperScene,
+} from './liveScene'
 
 const MAX_SITE_PINS = 100
 const MAX_SITES_ALWAYS_PINNED = 20
@@ -56,6 +61,7 @@ export function LiveMap({
     const board = useBoard().data
     const positions = usePositions()
     const unresolved = useUnresolvedAlerts()
+    const requests = useLiveRecords('help_request')
     const emergency = alert?.facts.type === 'emergency' ? alert : undefined
     // A colleague's track says nothing about where the sender of the SOS has been.
     const trackedId =
@@ -89,6 +95,10 @@ export function LiveMap({
             (showsEveryone || other.round?.id === roundId),
     )
     const alerts = alert ? [...otherEmergencies, alert] : otherEmergencies
+    const helpers = requests.filter(
+        ({ alertId, position }) =>
+            position && alerts.some(({ id }) => id === alertId),
+    )
     const roundScene = createRoundScene(round?.visits ?? [], trail)
     const liveScene = joinScenes(
         {
@@ -97,14 +107,25 @@ export function LiveMap({
                 rounds,
                 positions,
                 alerts,
+                helpers,
             ),
         },
+        ...helpers.map((request) =>
+            createHelperScene(
+                labelContext,
+                request,
+                alerts.find(({ id }) => id === request.alertId),
+            ),
+        ),
         createAlertsScene(labelContext, alerts),
     )
+    // A helper's marker stands for the emergency that they were sent to.
+    const getSubjectId = (markerId: string): string =>
+        helpers.find(({ id }) => id === markerId)?.alertId ?? markerId
     const focus = [
         ...roundScene.markers,
         ...liveScene.markers.filter(
-            ({ id }) => id === subjectId || id === roundId,
+            ({ id }) => getSubjectId(id) === subjectId || id === roundId,
         ),
     ].map(({ point }) => point)
     // With few sites, their pins help to locate patrollers. With nobody on patrol, they keep the map from being blank.
@@ -119,7 +140,8 @@ export function LiveMap({
     const isBlank = liveScene.markers.length === 0 && roundId === ''
     const overview = (siteId && sites[0]?.name) ?? t('desk.allSites')
 
-    function open({ id }: MapMarker): void {
+    function open(marker: MapMarker): void {
+        const id = getSubjectId(marker.id)
         if (alerts.some((shown) => shown.id === id))
             onOpen?.({ kind: 'alert', id })
         else if (positions.has(id)) onOpen?.({ kind: 'round', id })

@@ -1,4 +1,5 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
+import type { HelpRequest } from '@wardline/domain/help/schemas'
 import type { TFunction } from 'i18next'
 import { ALERT_TYPE_STYLES } from '../statusStyles'
 import { getInitials } from '../IconDisc'
@@ -29,18 +30,20 @@ function formatMarkerLabel(
     })
 }
 
-/** A marker has the id of its round. A patroller with an emergency on the map gets only the emergency's marker. */
+/** A marker has the id of its round. A patroller who is on the map as an emergency or a helper gets no second marker. */
 export function createPatrollerMarkers(
     labelContext: LabelContext,
     rounds: readonly BoardRound[],
     positions: PositionsByRound,
     alerts: readonly Alert[],
+    helpers: readonly HelpRequest[],
 ): MapMarker[] {
-    const calling = new Set(
-        alerts
+    const drawnAlready = new Set([
+        ...helpers.map(({ helper }) => helper.id),
+        ...alerts
             .filter((alert) => isActiveEmergency(alert) && alert.position)
             .map(({ patroller }) => patroller?.id),
-    )
+    ])
     return rounds.flatMap(({ round: { id, patroller, status }, urgency }) => {
         const point = positions.get(id)
         if (
@@ -48,7 +51,7 @@ export function createPatrollerMarkers(
             !patroller ||
             !urgency ||
             status !== 'in_progress' ||
-            calling.has(patroller.id)
+            drawnAlready.has(patroller.id)
         )
             return []
         return {
@@ -130,4 +133,34 @@ export function createAlertsScene(
     return joinScenes(
         ...alerts.map((alert) => createAlertScene(labelContext, alert)),
     )
+}
+
+/** A marker has the id of its request, and a line to the emergency until the helper has arrived. */
+export function createHelperScene(
+    labelContext: LabelContext,
+    { id, helper, position, stage }: HelpRequest,
+    emergency: Alert | undefined,
+): Partial<MapScene> {
+    if (!position) return {}
+    const isStale = labelContext.now - position.at > STALE_AFTER
+    const progress = stage === 'arrived' ? stage : 'on_the_way'
+    const to = stage === 'on_the_way' && emergency?.position
+    return {
+        markers: [
+            {
+                id,
+                point: position,
+                kind: 'patroller',
+                tone: 'good',
+                text: getInitials(helper.name),
+                label: isStale
+                    ? formatMarkerLabel(labelContext, helper.name, position.at)
+                    : labelContext.t(`help.desk.markers.${progress}`, {
+                          name: helper.name.split(' ', 1).join(''),
+                      }),
+                hollow: isStale,
+            },
+        ],
+        routes: to ? [{ id, kind: 'heading', points: [position, to] }] : [],
+    }
 }

@@ -30,6 +30,11 @@ export function ShapeLayer({
             strokeWidth: 1.5,
             strokeDasharray: '3 7',
         },
+        heading: {
+            stroke: palette.good.foreground,
+            strokeWidth: 2.5,
+            strokeDasharray: '1 7',
+        },
         walked: { stroke: palette.primary.foreground, strokeWidth: 4 },
     }
     return (

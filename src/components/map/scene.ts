@@ -19,7 +19,8 @@ export interface MapMarker {
 
 export interface MapRoute {
     readonly id: string
-    readonly kind: 'planned' | 'walked'
+    /** `heading` is the straight line from a helper to the emergency. */
+    readonly kind: 'planned' | 'walked' | 'heading'
     readonly points: readonly Point[]
 }
 

@@ -14,6 +14,7 @@ import { desk } from './en/desk'
 import { device } from './en/device'
 import { emergency } from './en/emergency'
 import { handover } from './en/handover'
+import { help } from './en/help'
 import { map } from './en/map'
 import { messages } from './en/messages'
 import { occurrences } from './en/occurrences'
@@ -43,6 +44,7 @@ export const english = {
     device,
     emergency,
     handover,
+    help,
     map,
     messages,
     occurrences,

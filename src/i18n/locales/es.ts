@@ -14,6 +14,7 @@ import { desk } from './es/desk'
 import { device } from './es/device'
 import { emergency } from './es/emergency'
 import { handover } from './es/handover'
+import { help } from './es/help'
 import { map } from './es/map'
 import { messages } from './es/messages'
 import { occurrences } from './es/occurrences'
@@ -43,6 +44,7 @@ export const spanish = {
     device,
     emergency,
     handover,
+    help,
     map,
     messages,
     occurrences,

@@ -16,6 +16,7 @@ import {
     type SosStage,
 } from '../../services/patroller/sos/sosProgress'
 import type { SosState } from '../../stores/sosStore'
+import { ComingHelpers } from './ComingHelpers'
 import { getSosSteps } from './sosSteps'
 
 interface SosProgressProps {
@@ -93,6 +94,7 @@ export function SosProgress({
                     )}
                 </AppText>
             </View>
+            <ComingHelpers alertId={alert?.id} />
             <Panel className="px-gutter py-2">
                 {getSosSteps(state, phone, { t, formats }).map(
                     ({ title, detail, ...statusStyle }) => (

@@ -33,6 +33,7 @@ export function getRecordEntryStyle(kind: RecordEntryKind): StatusStyle {
         return kind.visit === 'failed'
             ? { icon: 'close', tone: 'bad' }
             : VISIT_STATUS_STYLES[kind.visit]
+    if ('pause' in kind) return { icon: 'run-fast', tone: 'primary' }
     if ('category' in kind)
         return {
             icon: CATEGORY_ICONS[kind.category],

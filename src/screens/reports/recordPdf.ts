@@ -5,6 +5,7 @@ import { ROUND_STATUS_STYLES } from '../../components/statusStyles'
 import { getMarkerColours } from '../../components/map/MarkerDot'
 import { placeMarkers } from '../../components/map/placement'
 import { createRoundScene } from '../../components/map/roundScene'
+import type { MapRoute } from '../../components/map/scene'
 import { toPolyline } from '../../components/map/ShapeLayer'
 import { fitCamera, getScenePoints } from '../../components/map/viewport'
 import { formatPatrollerNames } from '../../services/reports/columns'
@@ -38,7 +39,7 @@ function renderMap({ round, path }: RoundRecord): Html {
         ...fitCamera(getScenePoints(scene), MAP_SIZE),
         ...MAP_SIZE,
     }
-    const strokes = {
+    const strokes: Partial<Record<MapRoute['kind'], string>> = {
         planned: `stroke: ${muted}; stroke-width: 1.5; stroke-dasharray: 3 7`,
         walked: `stroke: ${primary.foreground}; stroke-width: 3`,
     }

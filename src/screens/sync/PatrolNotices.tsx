@@ -13,6 +13,7 @@ import {
 import { isOnline } from '../../stores/connectivityStore'
 import { hasUpdateNotice } from '../../stores/updateStore'
 import { SessionExpiredNotice } from '../auth/SessionExpiredNotice'
+import { useHelpNotice } from '../help/useHelpNotice'
 import { OfflineNotice } from './OfflineNotice'
 
 /** The notices under the header of every patroller page. */
@@ -29,7 +30,16 @@ export function PatrolNotices(): ReactNode {
     const outboxItems = useStore(outbox.store, (state) => state.items)
     const items = usePathname() === '/patrol/sync' ? [] : outboxItems
     const reason = items.find(({ status }) => status === 'refused')?.lastError
-    if (online && !stage && !expired && !diskFull && !reason && !isOutdated)
+    const helpNotice = useHelpNotice()
+    if (
+        online &&
+        !helpNotice &&
+        !stage &&
+        !expired &&
+        !diskFull &&
+        !reason &&
+        !isOutdated
+    )
         return null
     const isUnwatched = noDesk && online && !expired && stage !== 'unsent'
     const sosNotice = isUnwatched ? 'noDesk' : stage
@@ -53,6 +63,7 @@ export function PatrolNotices(): ReactNode {
                     }}
                 />
             )}
+            {helpNotice && <Notice {...helpNotice} />}
             <SessionExpiredNotice />
             {diskFull && (
                 <Notice

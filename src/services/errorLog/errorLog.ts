@@ -15,6 +15,7 @@ export const MAX_ENTRIES = 100
 const REPEAT_SAVE_INTERVAL = MINUTE
 
 type Area =
+    | 'help'
     | 'account'
     | 'awaitedCode'
     | 'call'

@@ -10,6 +10,7 @@ import {
 import { getUser, hasDeskRole } from '../../stores/sessionStore'
 import type { Core } from '../core'
 import { combineDisposers, type Dispose } from '../dispose'
+import { isHelpNews } from './helpStatus'
 
 const MIN_CHIME_INTERVAL = 10 * SECOND
 
@@ -23,7 +24,7 @@ function isOpenRoutineAlert(alert: Alert): boolean {
     return alert.status === 'open' && !isEmergency(alert)
 }
 
-/** Chimes once for each burst of routine alerts and messages. */
+/** Chimes once for each burst of routine alerts and messages, and when a request to help needs attention. */
 export function createChimes(
     { clock, devices, session }: Core,
     store: LiveStore,
@@ -81,11 +82,22 @@ export function createChimes(
             chimeThrottled()
     }
 
+    // Part of an emergency, so these sound even with notifications off.
+    function onRecordsChange({ records }: LiveState, before: LiveState): void {
+        if (records === before.records) return
+        const hasNews = Object.values(records).some((record) => {
+            const known = before.records[record.id]
+            return known && isHelpNews(known, record)
+        })
+        if (hasNews) chime()
+    }
+
     return {
         start: () =>
             combineDisposers(
                 push.onReceive(onPush),
                 store.subscribe(onLiveChange),
+                store.subscribe(onRecordsChange),
             ),
         muteWhile: (condition) => {
             muteConditions.push(condition)

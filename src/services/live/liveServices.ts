@@ -6,6 +6,7 @@ import { type CallLog, createCallLog } from './callLog'
 import { type Chimes, createChimes } from './chimes'
 import { createDeskSelection, type DeskSelection } from './deskSelection'
 import { createEmergencyAlarm, type EmergencyAlarm } from './emergencyAlarm'
+import { createHelpActions, type HelpActions } from './helpActions'
 import { createLiveFeed, type LiveFeed } from './liveFeed'
 import { createOutageAlarm, type OutageAlarm } from './outageAlarm'
 import { createShownReceipts, type ShownReceipts } from './shownReceipts'
@@ -20,6 +21,7 @@ export interface LiveServices {
     readonly alertActions: AlertActions
     readonly callLog: CallLog
     readonly emergencyAlarm: EmergencyAlarm
+    readonly helpActions: HelpActions
     readonly outageAlarm: OutageAlarm
     readonly shownReceipts: ShownReceipts
 }
@@ -36,6 +38,7 @@ export function createLiveServices(core: Core): LiveServices {
         alertActions: createAlertActions(core, live),
         callLog: createCallLog(core),
         emergencyAlarm: createEmergencyAlarm(core, live.store),
+        helpActions: createHelpActions(core, live),
         outageAlarm: createOutageAlarm(core, live.store),
         shownReceipts: createShownReceipts(core, live),
     }

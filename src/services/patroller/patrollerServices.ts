@@ -1,5 +1,6 @@
 import type { Core } from '../core'
 import type { LiveServices } from '../live/liveServices'
+import { createHelping, type Helping } from './help/helping'
 import { createOutbox, type Outbox } from './outbox/outbox'
 import { groupItems, isOutstanding } from './outbox/writes'
 import { createPatrol, type Patrol } from './patrol'
@@ -30,6 +31,7 @@ export interface PatrollerServices {
     readonly urgent: UrgentWrites
     readonly photos: Photos
     readonly prompts: Prompts
+    readonly helping: Helping
     readonly locationWatcher: LocationWatcher
     readonly todaysRounds: TodaysRounds
     readonly trackRecorder: TrackRecorder
@@ -59,6 +61,7 @@ export function createPatrollerServices(
         isSosPending: sos.isPending,
     })
     const prompts = createPrompts({ ...core, sos })
+    const helping = createHelping({ ...deps, prompts, urgent })
     const welfare = createWelfare({ ...deps, prompts, urgent })
 
     return {
@@ -71,9 +74,11 @@ export function createPatrollerServices(
         trackRecorder,
         prompts,
         welfare,
+        helping,
         patrol: createPatrol(core, outbox, locationWatcher.store),
         sync: createSync({
             ...deps,
+            helping,
             welfare,
             sos,
             urgent,

@@ -2,6 +2,7 @@ import { MINUTE } from '@wardline/domain/time/units'
 import type { Core } from '../core'
 import { combineDisposers, type Dispose } from '../dispose'
 import type { LiveFeed } from '../live/liveFeed'
+import type { Helping } from './help/helping'
 import { onReconnectThrottled } from './onReconnectThrottled'
 import type { Outbox } from './outbox/outbox'
 import type { Photos } from './photos/photos'
@@ -20,6 +21,7 @@ import type { Welfare } from './welfare/welfare'
 const BACKGROUND_POLL_INTERVAL = MINUTE / 2
 
 interface SyncDeps extends Core {
+    readonly helping: Helping
     readonly live: LiveFeed
     readonly locationWatcher: LocationWatcher
     readonly outbox: Outbox
@@ -149,7 +151,11 @@ export function createSync(deps: SyncDeps): Sync {
             return onReconnectThrottled(deps.connectivity, sendEverything)
         },
         restore: async () => {
-            await Promise.all([stamps.restore(), resumed])
+            await Promise.all([
+                stamps.restore(),
+                resumed,
+                deps.helping.restored(),
+            ])
             // A task left running may be all that keeps an unsent SOS going, once its session is restored.
             if (!deps.session.isRestoring()) locationWatcher.renew()
             resolveRestored()

@@ -26,6 +26,7 @@ export type RecordEntryKind =
     | { readonly category: Category; readonly severity: Severity }
     | { readonly alert: ShownAlertType }
     | { readonly message: true }
+    | { readonly pause: true }
 
 /** One entry on a round's timeline, formatted for the screen and the PDF alike. */
 export interface RecordEntry {
@@ -181,6 +182,25 @@ function toAlertEntry(alert: Alert, { t, formats }: ReportLocale): RecordEntry {
     }
 }
 
+function getPauseEntries(
+    { round, pauses }: RoundRecord,
+    { t, formats }: ReportLocale,
+): RecordEntry[] {
+    return pauses.map(({ since, until, helpedName, askedByName }, index) => ({
+        key: `pause ${index}`,
+        at: since,
+        kind: { pause: true },
+        title: t('help.record.paused', { name: helpedName }),
+        details: joinParts(
+            t('help.record.sentBy', { name: askedByName }),
+            until !== null &&
+                t('help.record.until', {
+                    time: formats.time(until, round.clock),
+                }),
+        ),
+    }))
+}
+
 function toEndEntry(round: Round, { t, formats }: ReportLocale): RecordEntry {
     const displayStatus = roundDisplayStatus(round)
     const missed = round.visits.filter(({ status }) => status === 'missed')
@@ -244,6 +264,7 @@ export function getRecordEntries(
         ...start,
         ...getAttemptEntries(record, reportLocale),
         ...getWrittenEntries(record, reportLocale),
+        ...getPauseEntries(record, reportLocale),
         ...(hasEnded(round) ? [toEndEntry(round, reportLocale)] : []),
         ...record.alerts.map((alert) => toAlertEntry(alert, reportLocale)),
     ].sort((one, other) => one.at - other.at)

@@ -24,6 +24,17 @@ export const alertLog = {
     occurrence_edited: 'The occurrence was edited',
     occurrence_deleted: 'The occurrence was deleted',
     contact_restored: 'Contact restored',
+    help_asked: '{{helper}} asked to help by {{name}}',
+    help_shown: 'Shown on {{helper}}’s phone',
+    help_on_the_way: '{{helper}} is on the way',
+    help_arrived: '{{helper}} has arrived',
+    help_unanswered: '{{helper}} has not answered',
+    help_declined: '{{helper}} cannot help',
+    help_stood_down: '{{helper}} stood down by {{name}}',
+    help_own_emergency:
+        '{{helper}} cannot help, having an emergency of their own',
+    help_other_emergency: '{{helper}} has gone to another emergency',
+    help_cut_off: '{{helper}} cannot be reached in the app',
     unknown: 'An entry that needs a newer version',
     unknownBy: 'Entry by {{name}}',
     raised_for: {

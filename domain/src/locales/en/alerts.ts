@@ -15,6 +15,9 @@ export const alerts = {
         'Emergencies are handled one at a time. Choose only routine alerts.',
     mayBeHiding:
         '{{name}} has an unresolved emergency and may be hiding, so their phone is not made to ask.',
+    helpOnlyInEmergency: 'Help can be sent only to an emergency.',
+    helperInEmergency:
+        '{{name}} has an emergency of their own. Ask someone else.',
     clientIdInUse: 'This clientId already belongs to another record.',
     notYourMessage: 'Only its sender can edit or delete a message.',
     threadLocked:

@@ -26,6 +26,17 @@ export const alertLog: Translated<typeof english> = {
     occurrence_edited: 'Se editó la incidencia',
     occurrence_deleted: 'Se eliminó la incidencia',
     contact_restored: 'Contacto recuperado',
+    help_asked: '{{name}} pide ayuda a {{helper}}',
+    help_shown: 'Aviso mostrado en el teléfono de {{helper}}',
+    help_on_the_way: '{{helper}} está en camino',
+    help_arrived: '{{helper}} ha llegado',
+    help_unanswered: '{{helper}} no ha respondido',
+    help_declined: '{{helper}} no puede ayudar',
+    help_stood_down: '{{name}} anula el aviso a {{helper}}',
+    help_own_emergency:
+        '{{helper}} no puede ayudar: tiene su propia emergencia',
+    help_other_emergency: '{{helper}} ha ido a otra emergencia',
+    help_cut_off: '{{helper}} no está localizable en la aplicación',
     unknown: 'Una entrada que requiere una versión más reciente',
     unknownBy: 'Entrada de {{name}}',
     raised_for: {

@@ -18,6 +18,9 @@ export const alerts: Translated<typeof english> = {
         'Las emergencias se atienden de una en una. Elige solo alertas ordinarias.',
     mayBeHiding:
         '{{name}} tiene una emergencia sin resolver y puede estar escondiéndose, así que su teléfono no preguntará.',
+    helpOnlyInEmergency: 'Solo se puede enviar ayuda a una emergencia.',
+    helperInEmergency:
+        '{{name}} tiene su propia emergencia. Avisa a otra persona.',
     clientIdInUse: 'Este clientId ya pertenece a otro registro.',
     notYourMessage: 'Solo quien envió un mensaje puede editarlo o eliminarlo.',
     threadLocked:

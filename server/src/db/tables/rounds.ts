@@ -35,6 +35,7 @@ declare module '../tables.ts' {
             started_at: Date | null
             ended_at: Date | null
             submitted_at: Date | null
+            paused: Generated<boolean>
             next_due_at: Date | null
             late_alert_due_at: Date | null
             synced_late_at: Date | null

@@ -3,6 +3,7 @@ import { accountCases } from './accountCases.ts'
 import { callCases } from './callCases.ts'
 import { conversationCases } from './conversationCases.ts'
 import { deskCases } from './deskCases.ts'
+import { helpCases } from './helpCases.ts'
 import type { TenantFixture } from './tenantFixture.ts'
 import { patrolCases } from './patrolCases.ts'
 import { planningCases } from './planningCases.ts'
@@ -14,6 +15,7 @@ import { send } from './isolationChecks.ts'
 export const cases = [
     ...callCases,
     ...conversationCases,
+    ...helpCases,
     ...deskCases,
     ...welfareCases,
     ...patrolCases,

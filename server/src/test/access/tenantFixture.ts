@@ -22,6 +22,7 @@ import {
     walkTo,
 } from '../../../../dev/server/fixtures/roundSteps.ts'
 import { setSupervisor } from '../calls.ts'
+import { askToHelp } from '../help.ts'
 import { createSoftAuthenticator } from '../softAuthenticator.ts'
 
 /** All that a route's case needs of a server, which may be in another process. */
@@ -85,6 +86,12 @@ export async function createTenantFixture<Server extends FixtureServer>(
     const timer = await guard.call(welfareApi.arm, {
         body: { ...guard.newWrite(), minutes: 30, note: `${name} roof` },
     })
+    const colleague = await firm.addUser('patroller', `${name} colleague`)
+    const helpRequest = await askToHelp(
+        operator,
+        await colleague.call(sosApi.press, { body: colleague.newWrite() }),
+        guard,
+    )
     const emergency = await guard.call(sosApi.press, {
         body: { ...press, roundId: round.id, note: name },
     })
@@ -130,6 +137,7 @@ export async function createTenantFixture<Server extends FixtureServer>(
             timer: timer.id,
             press: press.clientId,
             emergency: emergency.id,
+            helpRequest: helpRequest.id,
             alert: alerts.find(
                 (one) => one.round?.id === round.id && one.id !== emergency.id,
             )!.id,

@@ -84,9 +84,7 @@ export const alerts = {
         resolve: 'Resolve',
         resolveWithNote: 'Resolve with a note',
         call: 'Call',
-        callName: 'Call {{name}}',
         message: 'Message',
-        messageName: 'Message {{name}}',
         messagePatroller: 'Message patroller',
         addNote: 'Add a note',
         saveAsNote: 'Save as a note',
@@ -146,8 +144,6 @@ export const alerts = {
         quoted: '“{{text}}”',
         away: '{{distance}} away',
         instructions: 'Site instructions',
-        nearest: 'Nearest on patrol',
-        nobodyNear: 'Nobody else is on patrol.',
         timeline: 'Timeline',
     },
     evidence: {

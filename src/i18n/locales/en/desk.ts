@@ -68,7 +68,6 @@ export const desk = {
     inProgress: 'Rounds in progress',
     nobodyOnPatrol: 'Nobody is on patrol',
     nobodyOnPatrolHere: 'Nobody is on patrol at this site',
-    nobodyLocated: 'No other patroller’s position is known.',
     nobodyOnPatrolHint:
         'A round appears here, and on the map, when its patroller starts it.',
     allRounds: 'See all {{count}} rounds',

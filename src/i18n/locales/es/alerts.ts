@@ -90,9 +90,7 @@ export const alerts: Translated<typeof english> = {
         resolve: 'Resolver',
         resolveWithNote: 'Resolver con una nota',
         call: 'Llamar',
-        callName: 'Llamar a {{name}}',
         message: 'Escribir',
-        messageName: 'Escribir a {{name}}',
         messagePatroller: 'Escribir al vigilante',
         addNote: 'Añadir una nota',
         saveAsNote: 'Guardar como nota',
@@ -152,8 +150,6 @@ export const alerts: Translated<typeof english> = {
         quoted: '«{{text}}»',
         away: 'a {{distance}}',
         instructions: 'Instrucciones del recinto',
-        nearest: 'Vigilantes más cercanos',
-        nobodyNear: 'No hay nadie más de ronda.',
         timeline: 'Cronología',
     },
     evidence: {

@@ -73,7 +73,6 @@ export const desk: Translated<typeof english> = {
     inProgress: 'Rondas en curso',
     nobodyOnPatrol: 'No hay nadie de ronda',
     nobodyOnPatrolHere: 'No hay nadie de ronda en este recinto',
-    nobodyLocated: 'No se conoce la posición de ningún otro vigilante.',
     nobodyOnPatrolHint:
         'Una ronda aparece aquí y en el mapa cuando su vigilante la inicia.',
     allRounds: 'Ver las {{count}} rondas',

@@ -29,7 +29,7 @@ import { AlertHeader } from './AlertHeader'
 import { CallList } from './CallList'
 import { DraftRow } from './DraftRow'
 import { AlertEvidence } from './AlertEvidence'
-import { NearestPatrollers } from './NearestPatrollers'
+import { SendHelp } from './SendHelp'
 import { DispatchDetails } from './DispatchDetails'
 import { Timeline } from './Timeline'
 import { buildTimelineLines } from './timelineLines'
@@ -197,7 +197,7 @@ export function AlertPanel({
             ) : null}
             {details.data && <CallList details={details.data} />}
             {isActiveEmergency(alert) && (
-                <NearestPatrollers alert={alert} onMessage={openThread} />
+                <SendHelp alert={alert} onMessage={openThread} />
             )}
             <SectionTitle>{t('alerts.details.timeline')}</SectionTitle>
             <QueryView query={details}>

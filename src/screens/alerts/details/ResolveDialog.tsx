@@ -9,6 +9,7 @@ import { getPatrollerName } from '../../../i18n/formatAlert'
 import { isEmergency } from '../../../stores/liveStore'
 import { formatAlertSummary } from '../AlertRow'
 import { getNoteDraftOptions, NoteDialog } from '../NoteDialog'
+import { HelpersOnTheWayNotice } from './HelpersOnTheWayNotice'
 
 interface ResolveDialogProps {
     readonly alert: Alert
@@ -111,7 +112,12 @@ export function ResolveDialog({
             actionLabel={t(
                 `alerts.actions.${earlier ? 'saveAsNote' : 'resolve'}`,
             )}
-            notice={notice()}
+            notice={
+                <>
+                    {notice()}
+                    <HelpersOnTheWayNotice alertId={alert.id} />
+                </>
+            }
             hideError={earlier ? lastAttempt !== null : wasPressedAgain}
             onSave={save}
             onDismiss={onDismiss}

@@ -28,6 +28,14 @@ const TONES: Partial<Record<Kind, Tone>> = {
     acknowledged: 'primary',
     note: 'primary',
     contact_restored: 'good',
+    help_asked: 'primary',
+    help_on_the_way: 'good',
+    help_arrived: 'good',
+    help_unanswered: 'warn',
+    help_declined: 'warn',
+    help_own_emergency: 'warn',
+    help_other_emergency: 'warn',
+    help_cut_off: 'warn',
     resolved: 'good',
 }
 

@@ -12,6 +12,7 @@ import {
 } from '../../../i18n/formatAlert'
 import { usePalette } from '../../../theme/paperThemes'
 import { ElapsedTime } from '../../../components/desk/ElapsedTime'
+import { HelpSummary } from './HelpSummary'
 
 interface AcknowledgedEmergencyStripProps {
     readonly alert: Alert
@@ -56,6 +57,7 @@ export function AcknowledgedEmergencyStrip({
                                 ? formatRetraction(t, alert)
                                 : formatAlertLocation(t, alert)}
                         </AppText>
+                        <HelpSummary alert={alert} tone={tone} />
                         {alert.cutOff && (
                             <AppText variant="labelMedium" tone={tone}>
                                 {t(`cutOff.${alert.cutOff}.brief`)}

@@ -7,7 +7,7 @@ import {
 } from '../../../stores/locationStore'
 import type { Core } from '../../core'
 
-type Purpose = 'round' | 'sos' | 'welfare' | 'urgent'
+type Purpose = 'round' | 'sos' | 'help' | 'welfare' | 'urgent'
 
 /** The one user of the locator, shared by screens, the round being walked and an SOS. */
 export interface LocationWatcher {

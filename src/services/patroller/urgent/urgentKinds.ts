@@ -1,6 +1,7 @@
 import type { Endpoint } from '@wardline/domain/api/endpoint'
 import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import { welfareApi } from '@wardline/domain/welfare/api'
+import { helpApi } from '@wardline/domain/help/api'
 
 export interface UrgentKindOptions {
     /** It must store a repeated `clientId` once, since tries overlap. */
@@ -15,6 +16,8 @@ export interface UrgentKindOptions {
 
 /** Phones store these names with each call's params and body, so a released kind keeps its name and its shape. */
 export const URGENT_KINDS = {
+    helpShown: { endpoint: helpApi.answer, topic: 'receipts', isReceipt: true },
+    helpAnswer: { endpoint: helpApi.answer, topic: 'help' },
     emergencyMessage: {
         endpoint: conversationApi.send,
         topic: 'emergencyMessages',

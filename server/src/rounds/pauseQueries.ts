@@ -1,0 +1,43 @@
+import type { RecordedPause } from '@wardline/domain/reports/schemas'
+import { sql } from 'kysely'
+import type { Db } from '../db/database.ts'
+import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { ROUND_PAUSES } from '../db/sql/pauses.ts'
+import type { RoundRow } from '../db/tables/rounds.ts'
+
+const HELPERS_AWAY = sql`(select helper_id from help_requests where ended_at is null and accepted_at is not null)`
+
+/** A round in progress whose patroller has gone to help, or come back, since its deadlines were stored. */
+export function claimChangedPause(
+    db: Db,
+    failed: FailedIds,
+): Promise<RoundRow | undefined> {
+    return db
+        .selectFrom('rounds')
+        .selectAll()
+        .where(
+            sql<boolean>`id = any(array(
+                select id from rounds where status = 'in_progress' and not paused and patroller_id = any(array${HELPERS_AWAY})
+                union all
+                select id from rounds where status = 'in_progress' and paused and patroller_id not in ${HELPERS_AWAY}
+            ))`,
+        )
+        .where('status', '=', 'in_progress')
+        .where(isNotIn(failed, 'id'))
+        .limit(1)
+        .forNoKeyUpdate()
+        .skipLocked()
+        .executeTakeFirst()
+}
+
+export function selectPauses(
+    db: Db,
+    roundId: string,
+): Promise<RecordedPause[]> {
+    return db
+        .selectFrom('rounds')
+        .crossJoinLateral(ROUND_PAUSES.as('pause'))
+        .selectAll('pause')
+        .where('rounds.id', '=', roundId)
+        .execute()
+}

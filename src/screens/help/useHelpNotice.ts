@@ -1,0 +1,39 @@
+import { router, usePathname } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import type { NoticeProps } from '../../components/Notice'
+import { useServices } from '../../context/ServicesContext'
+import { findAccepted } from '../../services/patroller/help/assignments'
+import { HELP_PATH } from '../../services/patroller/help/helping'
+
+/** For every other page: whom the patroller is helping, or that they have been stood down. */
+export function useHelpNotice(): NoticeProps | null {
+    const { t } = useTranslation()
+    const { helping } = useServices()
+    const name = useStore(
+        helping.store,
+        (state) => findAccepted(state)?.emergency?.patrollerName,
+    )
+    const ending = useStore(helping.store, (state) => state.ending)
+    if (usePathname() === HELP_PATH) return null
+    if (name)
+        return {
+            icon: 'run-fast',
+            tone: 'primary',
+            text: t('help.phone.notice', { name }),
+            action: {
+                label: t('emergency.notice.view'),
+                onPress: () => {
+                    router.navigate(HELP_PATH)
+                },
+            },
+        }
+    if (!ending || ending === 'declined' || ending === 'own_emergency')
+        return null
+    return {
+        icon: 'walk',
+        tone: 'primary',
+        text: t(`help.phone.endings.${ending}`),
+        action: { label: t('common.close'), onPress: helping.dismissEnding },
+    }
+}
