@@ -5,7 +5,7 @@ import { metresBetween } from './distance.ts'
 import { isZeroZero, type Position } from './position.ts'
 
 /** About 200 km/h. */
-const MAX_SPEED_M_PER_S = 55
+export const MAX_SPEED_M_PER_S = 55
 /** For how long a position is preferred to inaccurate fixes that do not contradict it. */
 const MAX_RECENT_AGE = 2 * MINUTE
 const MIN_JUMP_CONFIRMATIONS = 2
