@@ -7,6 +7,8 @@ export interface Stall {
     /** Whether our server replied at all. */
     readonly answered: boolean
     readonly retryAt: number
+    /** The server keeps failing on one item, and work that does not depend on it goes ahead. */
+    readonly isSetAside: boolean
 }
 
 export interface OutboxState {
@@ -35,6 +37,11 @@ export const EMPTY_OUTBOX: OutboxState = {
     diskFull: false,
     sending: false,
     stall: null,
+}
+
+/** Whether new work would have to wait. */
+export function isStalled({ stall }: OutboxState): boolean {
+    return stall !== null && !stall.isSetAside
 }
 
 export function createOutboxStore(): OutboxStore {

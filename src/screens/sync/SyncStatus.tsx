@@ -29,7 +29,9 @@ export function SyncStatus(): ReactNode {
         <>
             {stall && (
                 <AppText tone="neutral">
-                    {t('sync.stalled', { reason: stall.reason })}
+                    {t(stall.isSetAside ? 'sync.setAside' : 'sync.stalled', {
+                        reason: stall.reason,
+                    })}
                 </AppText>
             )}
             <CaptionDivider>

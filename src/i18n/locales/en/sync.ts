@@ -21,6 +21,8 @@ export const sync = {
     figures: { waiting: 'Waiting', photos: 'Photos', refused: 'Refused' },
     sending: 'Sending now',
     stalled: '{{reason}} Your work is safe on this phone.',
+    setAside:
+        'The server keeps failing on some of this. It is safe on this phone, and your other work goes ahead.',
     nextTry: 'Next try in {{span}}',
     afterSos: 'Your SOS goes first. The rest follows it.',
     afterSignIn:

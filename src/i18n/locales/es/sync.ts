@@ -25,6 +25,8 @@ export const sync: Translated<typeof english> = {
     figures: { waiting: 'En espera', photos: 'Fotos', refused: 'Rechazados' },
     sending: 'Enviando',
     stalled: '{{reason}} Tu trabajo está a salvo en este teléfono.',
+    setAside:
+        'El servidor sigue fallando con parte de esto. Está a salvo en este teléfono, y el resto de tu trabajo se envía.',
     nextTry: 'Próximo intento en {{span}}',
     afterSos: 'Tu SOS va primero. Lo demás irá después.',
     afterSignIn:

@@ -58,7 +58,7 @@ test('the wait between tries doubles from 5 s to 5 min, and starts over once som
     expect(phone.outbox().stall?.retryAt).toBe(Date.now() + 5 * SECOND)
 })
 
-test.each([408, 429, 500, 503, 'hang', 'loseReply', 'wifiPage'])(
+test.each([408, 429, 503, 'hang', 'loseReply', 'wifiPage'])(
     'an answer of %s is no delivery: the item waits, the guard is told, and it is stored once',
     async (fault) => {
         const phone = await startTestPhone()

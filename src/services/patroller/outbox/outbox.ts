@@ -4,6 +4,7 @@ import { formatProblem } from '../../../i18n/translator'
 import {
     createOutboxStore,
     EMPTY_OUTBOX,
+    isStalled,
     type OutboxStore,
 } from '../../../stores/outboxStore'
 import { getPatrollerId } from '../../../stores/sessionStore'
@@ -134,8 +135,8 @@ export function createOutbox(deps: OutboxDeps): Outbox {
                 at: clock.now(),
             })
             // Points come every few seconds, and trying on each would undo the backoff.
-            if (write.kind !== 'track' || !store.getState().stall)
-                void sendNow()
+            if (write.kind !== 'track' || !isStalled(store.getState()))
+                void active?.sender.runOthers()
         },
         keepRound: async (round) => {
             const queue = requireQueue()

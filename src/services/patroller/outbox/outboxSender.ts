@@ -5,10 +5,13 @@ import { ApiError } from '../../apiError'
 import type { ErrorLog } from '../../errorLog/errorLog'
 import { PhotoNotReadError } from '../../storage'
 import type { Queue } from './queue'
+import { findNextToSend } from './sendOrder'
 import type { OutboxItem } from './storedItem'
 
 const MIN_RETRY_DELAY = 5 * SECOND
 const MAX_RETRY_DELAY = 5 * MINUTE
+/** An item that has had this many answers of 500 is set aside, so that others can pass it. */
+const MAX_SERVER_FAULTS = 3
 
 interface OutboxSenderDeps {
     readonly queue: Queue
@@ -23,6 +26,8 @@ interface OutboxSenderDeps {
 export interface OutboxSender {
     /** Sends what is waiting, in order, and settles once nothing more can go for now. It never rejects. */
     readonly run: () => Promise<void>
+    /** The same, but what is set aside waits for its own next try. */
+    readonly runOthers: () => Promise<void>
 }
 
 function isRefusal(error: unknown): error is Error {
@@ -38,6 +43,8 @@ export function createOutboxSender({
     uploadPhotos,
     post,
 }: OutboxSenderDeps): OutboxSender {
+    const faultCounts = new Map<string, number>()
+    const setAsideIds = new Set<string>()
     let running: Promise<void> | null = null
     let runsRequested = 0
     let delay = MIN_RETRY_DELAY
@@ -58,7 +65,7 @@ export function createOutboxSender({
         return { timer, at: clock.now() + delay }
     }
 
-    function backOff(error: unknown): string {
+    function backOff(error: unknown, isSetAside = false): string {
         errorLog.record('outbox.send', error)
         const isApiError = error instanceof ApiError
         const reason = isApiError ? error.message : translator.t('sync.notRead')
@@ -71,9 +78,21 @@ export function createOutboxSender({
                 reason,
                 answered: isApiError && error.status !== null,
                 retryAt: retry.at,
+                isSetAside,
             },
         })
         return reason
+    }
+
+    function setAsideIfFaulty(
+        { clientId }: OutboxItem,
+        error: unknown,
+    ): boolean {
+        if (!(error instanceof ApiError) || error.status !== 500) return false
+        const count = (faultCounts.get(clientId) ?? 0) + 1
+        faultCounts.set(clientId, count)
+        if (count >= MAX_SERVER_FAULTS) setAsideIds.add(clientId)
+        return setAsideIds.has(clientId)
     }
 
     /** Whether the queue can move on. */
@@ -85,8 +104,10 @@ export function createOutboxSender({
             await queue.markDelivered(item, await post(item))
         } catch (error) {
             if (!isRefusal(error)) {
-                await queue.markFailed({ ...tried, lastError: backOff(error) })
-                return false
+                const isSetAside = setAsideIfFaulty(item, error)
+                const lastError = backOff(error, isSetAside)
+                await queue.markFailed({ ...tried, lastError })
+                return isSetAside
             }
             await queue.markFailed({
                 ...tried,
@@ -94,14 +115,18 @@ export function createOutboxSender({
                 status: 'refused',
             })
         }
-        resetRetry(MIN_RETRY_DELAY)
-        queue.store.setState({ stall: null })
+        if (setAsideIds.size === 0) {
+            resetRetry(MIN_RETRY_DELAY)
+            queue.store.setState({ stall: null })
+        }
         return true
     }
 
     async function drain(): Promise<void> {
         while (canSend()) {
-            const item = await queue.takeNext()
+            const item = await queue.takeNext((state) =>
+                findNextToSend(state, setAsideIds, clock.now()),
+            )
             if (!item) return
             queue.store.setState({ sending: true })
             if (!(await deliver(item))) return
@@ -119,11 +144,16 @@ export function createOutboxSender({
         queue.store.setState({ sending: false })
     }
 
-    function run(): Promise<void> {
+    function runOthers(): Promise<void> {
         runsRequested += 1
         running ??= drainForEachRequest()
         return running
     }
 
-    return { run }
+    function run(): Promise<void> {
+        setAsideIds.clear()
+        return runOthers()
+    }
+
+    return { run, runOthers }
 }

@@ -2,6 +2,7 @@ import type { Round } from '@wardline/domain/rounds/schemas'
 import pLimit from 'p-limit'
 import {
     createOutboxStore,
+    type OutboxState,
     type OutboxStore,
 } from '../../../stores/outboxStore'
 import type { ErrorLog } from '../../errorLog/errorLog'
@@ -9,7 +10,7 @@ import { NotSavedError } from '../../storage'
 import type { WriteStamp } from '../stamps'
 import type { OutboxStorage } from './outboxStorage'
 import { ITEM_FORMAT, type OutboxItem, type Write } from './storedItem'
-import { isWaiting, getThreadId } from './writes'
+import { getThreadId } from './writes'
 
 export const MAX_CHUNK_POINTS = 50
 const MAX_RECENTLY_SENT = 50
@@ -26,7 +27,9 @@ export interface Queue {
     readonly update: (change: (item: OutboxItem) => OutboxItem) => Promise<void>
     readonly remove: (clientId: string) => Promise<void>
     /** The next item to send. From now on, no point is added to it. */
-    readonly takeNext: () => Promise<OutboxItem | undefined>
+    readonly takeNext: (
+        choose: (state: OutboxState) => OutboxItem | undefined,
+    ) => Promise<OutboxItem | undefined>
     readonly markDelivered: (
         item: OutboxItem,
         reply: Round | null,
@@ -185,9 +188,9 @@ export function createQueue(storage: OutboxStorage, errorLog: ErrorLog): Queue {
                 await storage.remove(clientId)
                 store.setState({ items: without(clientId) })
             }),
-        takeNext: () =>
+        takeNext: (choose) =>
             exclusive(() => {
-                const next = store.getState().items.find(isWaiting)
+                const next = choose(store.getState())
                 if (next?.clientId === openChunk?.clientId)
                     openChunk = undefined
                 return next

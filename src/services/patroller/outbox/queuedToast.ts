@@ -1,4 +1,5 @@
 import { translator } from '../../../i18n/translator'
+import { isStalled } from '../../../stores/outboxStore'
 import type { Core } from '../../core'
 import type { Outbox } from './outbox'
 import { isWaiting } from './writes'
@@ -12,11 +13,11 @@ export function withQueuedToast(
 
     function toastIfStalled(): void {
         if (!isToastDue) return
-        const { items, stall } = outbox.store.getState()
-        isToastDue = items.some(
+        const state = outbox.store.getState()
+        isToastDue = state.items.some(
             (item) => isWaiting(item) && item.kind !== 'track',
         )
-        if (!isToastDue || !stall) return
+        if (!isToastDue || !isStalled(state)) return
         isToastDue = false
         toast(translator.t('sync.willSync'))
     }
