@@ -84,6 +84,7 @@ export function sampleRound(
         startedAt: null,
         endedAt: null,
         patroller: null,
+        coPatrollers: [],
         assignees: [PEOPLE.patroller],
         progress: visits.map(({ status }) => status),
         nextDueAt: null,

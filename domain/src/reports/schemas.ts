@@ -1,7 +1,6 @@
 import { z } from 'zod'
 import { alert } from '../alerts/schemas.ts'
 import { id, instant, named } from '../api/fields.ts'
-import { position } from '../geo/position.ts'
 import { message } from '../messages/schemas.ts'
 import { occurrence } from '../occurrences/schemas.ts'
 import {
@@ -12,6 +11,7 @@ import {
     visitStatus,
 } from '../rounds/schemas.ts'
 import { siteClock } from '../time/siteClock.ts'
+import { roundTracks } from '../tracking/schemas.ts'
 import { range } from './range.ts'
 
 export const reportFilter = range.safeExtend({
@@ -92,7 +92,7 @@ export type RecordedPause = z.infer<typeof recordedPause>
 
 export const roundRecord = z.object({
     round,
-    path: z.array(position),
+    ...roundTracks.shape,
     /** Failed ones too, and those of anyone else who walked the round. */
     attempts: z.array(attempt.extend({ checkpointName: z.string() })),
     messages: z.array(message),

@@ -12,7 +12,7 @@ import { MAX_ASSIGNEES } from '../plans/schemas.ts'
 import { normaliseUid } from '../sites/tagUid.ts'
 import { queuedWrite } from '../time/capture.ts'
 import { livePosition } from '../tracking/schemas.ts'
-import { round, roundSummary } from './schemas.ts'
+import { round, roundSummary, shortfall } from './schemas.ts'
 
 export const roundParams = z.object({ roundId: id })
 
@@ -35,6 +35,12 @@ const step = {
     params: roundParams,
     reply: round,
 } as const
+
+/** The round, and where the attempt failed, why. */
+export const attemptReply = round.extend({
+    shortfalls: z.array(shortfall).optional(),
+})
+export type AttemptReply = z.infer<typeof attemptReply>
 
 export const roundsApi = {
     today: endpoint({
@@ -85,7 +91,7 @@ export const roundsApi = {
     start: endpoint({
         ...step,
         path: '/api/rounds/:roundId/start',
-        summary: 'Start a round, and claim it',
+        summary: 'Start a round, or join the patroller who has',
         body: queuedWrite.extend({ itineraryId: id }),
     }),
     verify: endpoint({
@@ -96,12 +102,14 @@ export const roundsApi = {
             tagUid: tagRead.nullable(),
             photoId: id.nullable(),
         }),
+        reply: attemptReply,
     }),
     skip: endpoint({
         ...step,
         path: '/api/rounds/:roundId/skips',
         summary: 'Skip a checkpoint with a reason',
         body: atCheckpoint.extend({ reason: skipReason }),
+        reply: attemptReply,
     }),
     wrongTag: endpoint({
         ...step,

@@ -12,7 +12,7 @@ import { SECOND } from '../time/units.ts'
 import { evaluateEvidence, getCurrentFix } from './evidence.ts'
 import type { Attempt, Round, Shortfall } from './schemas.ts'
 import { isBeforeOpening } from './status.ts'
-import { isLocked } from './transitions.ts'
+import { isTooLateForEvidence } from './transitions.ts'
 
 const REPEATED_READ_WINDOW = 5 * SECOND
 
@@ -65,7 +65,10 @@ export function evaluateAttempt(
         wrongTag: ['wrong_tag'],
     }
     const shortfalls = byKind[kind]
-    if (isBeforeOpening(round, timing.at) || isLocked(round, timing.at))
+    if (
+        isBeforeOpening(round, timing.at) ||
+        isTooLateForEvidence(round, timing.at)
+    )
         shortfalls.push('outside_window')
     const intendedOutcome = kind === 'skip' ? 'skipped' : 'verified'
     const currentFix = getCurrentFix(fix, capture.at)

@@ -94,6 +94,8 @@ export const roundSummary = z.object({
     startedAt: instant.nullable(),
     endedAt: instant.nullable(),
     patroller: named.nullable(),
+    /** Whoever else started it, on a phone that had not heard of the first Start. */
+    coPatrollers: withFallback(z.array(named), () => []),
     assignees: z.array(named),
     /** The status of each visit, in the planned order. */
     progress: z.array(visitStatus),

@@ -1,3 +1,4 @@
+import type { Named } from '../api/fields.ts'
 import { CLOCK_SKEW_TOLERANCE } from '../time/capture.ts'
 import { MINUTE } from '../time/units.ts'
 import type { RoundStatus, RoundSummary } from './schemas.ts'
@@ -5,6 +6,23 @@ import type { RoundStatus, RoundSummary } from './schemas.ts'
 const EARLY_START = 15 * MINUTE
 
 type Window = Pick<RoundSummary, 'scheduledStart' | 'windowEnd'>
+
+type Patrollers = Pick<RoundSummary, 'patroller' | 'coPatrollers'>
+
+/** Everyone who has started the round. */
+export function listWalkers({ patroller, coPatrollers }: Patrollers): Named[] {
+    return patroller ? [patroller, ...coPatrollers] : []
+}
+
+export function isWalkedBy(round: Patrollers, userId: string): boolean {
+    return listWalkers(round).some(({ id }) => id === userId)
+}
+
+export function isShared({
+    coPatrollers,
+}: Pick<Patrollers, 'coPatrollers'>): boolean {
+    return coPatrollers.length > 0
+}
 
 export function getOpeningTime({
     scheduledStart,

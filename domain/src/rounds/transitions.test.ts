@@ -28,6 +28,7 @@ const planned: Round = {
     startedAt: null,
     endedAt: null,
     patroller: null,
+    coPatrollers: [],
     assignees: [amara],
     progress: ['pending', 'pending'],
     nextDueAt: null,
@@ -144,11 +145,21 @@ test('a verification starts a new gap, a skip does not, and with nothing pending
     expect(after(start(2), skip('AA', 5), verify('BB', 6)).nextDueAt).toBeNull()
 })
 
-test('the first to start claims the round, and nobody else settles its visits', () => {
+test("a second Start joins the round, and its evidence counts even after the other's Submit", () => {
     const luis = { id: 'luis', name: 'Luis Ferro' }
-    expect(after(start(1), start(0, luis), verify('AA', 5, luis))).toEqual(
-        after(start(1)),
-    )
+    const hers = [start(1), verify('AA', 2), skip('BB', 3), submit(4)]
+    const his = [start(0, luis), verify('AA', 1, luis), verify('BB', 9, luis)]
+
+    expect(after(...hers, ...his, ...his)).toMatchObject({
+        patroller: amara,
+        coPatrollers: [luis],
+        startedAt: minute(0),
+        progress: ['verified', 'verified'],
+        visits: [{ attempt: { by: amara } }, { attempt: { by: luis } }],
+    })
+    expect(
+        after(...hers, start(0, luis), verify('BB', 60, luis)).progress,
+    ).toEqual(['verified', 'skipped'])
 })
 
 test('the tag just verified counts as a repeated read for five seconds', () => {

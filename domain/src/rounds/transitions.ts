@@ -8,7 +8,14 @@ import type {
     Visit,
     VisitStatus,
 } from './schemas.ts'
-import { hasEnded, getOpeningTime, isOver, isWithinWindow } from './status.ts'
+import {
+    hasEnded,
+    getOpeningTime,
+    isOver,
+    isShared,
+    isWalkedBy,
+    isWithinWindow,
+} from './status.ts'
 
 // Each transition is decided by capture time and only moves a round forward. One that does not apply gives back
 // the same object. So a step can be applied twice, and before or after the window's end, with one result.
@@ -39,6 +46,11 @@ export function isLocked(
     return at >= (endedAt ?? windowEnd)
 }
 
+/** On a shared round, one patroller's Submit does not void what another goes on doing offline. */
+export function isTooLateForEvidence(round: Round, at: number): boolean {
+    return isShared(round) ? at >= round.windowEnd : isLocked(round, at)
+}
+
 function getLatestAttemptTime(
     visits: readonly Visit[],
     notBefore: number,
@@ -52,9 +64,10 @@ export function isPlausibleStepTime(
     by: Named,
     at: number,
 ): boolean {
+    const own = round.visits.filter(({ attempt }) => attempt?.by.id === by.id)
     const earliest =
-        round.startedAt !== null && round.patroller?.id === by.id
-            ? getLatestAttemptTime(round.visits, round.startedAt)
+        round.startedAt !== null && isWalkedBy(round, by.id)
+            ? getLatestAttemptTime(own, round.startedAt)
             : getOpeningTime(round)
     return at >= earliest - CLOCK_SKEW_TOLERANCE && at < round.windowEnd
 }
@@ -89,9 +102,19 @@ function getEndStatus(visits: readonly Visit[]): Round['status'] {
     return visits.every(isSettled) ? 'completed' : 'incomplete'
 }
 
-/** The first Start within the window claims the round. */
+/** A further patroller's Start. The round then began with the earliest of them. */
+export function applyJoin(round: Round, by: Named, at: number): Round {
+    if (round.startedAt === null || isWalkedBy(round, by.id)) return round
+    return updateRound(round, {
+        coPatrollers: [...round.coPatrollers, { id: by.id, name: by.name }],
+        startedAt: Math.min(round.startedAt, at),
+    })
+}
+
+/** The first Start within the window claims the round, and any other joins it. */
 export function applyStart(round: Round, by: Named, at: number): Round {
-    if (round.startedAt !== null || !isWithinWindow(round, at)) return round
+    if (!isWithinWindow(round, at)) return round
+    if (round.startedAt !== null) return applyJoin(round, by, at)
     return updateRound(round, {
         status: hasEnded(round) ? 'incomplete' : 'in_progress',
         patroller: { id: by.id, name: by.name },
@@ -100,9 +123,9 @@ export function applyStart(round: Round, by: Named, at: number): Round {
     })
 }
 
-/** Only the patroller who claimed the round settles its visits. A skipped checkpoint can still be verified. */
+/** The first good attempt to arrive settles a visit, whoever made it. A skipped checkpoint can still be verified. */
 export function applyAttempt(round: Round, attempt: Attempt): Round {
-    const { outcome, checkpointId, by, at } = attempt
+    const { outcome, checkpointId } = attempt
     const visit = round.visits.find(
         ({ checkpoint }) => checkpoint.id === checkpointId,
     )
@@ -112,11 +135,7 @@ export function applyAttempt(round: Round, attempt: Attempt): Round {
         STATUS_RANK[outcome] <= STATUS_RANK[visit.status]
     )
         return round
-    if (
-        by.id !== round.patroller?.id ||
-        wasSubmitted(round) ||
-        isLocked(round, at)
-    )
+    if (round.startedAt === null || (wasSubmitted(round) && !isShared(round)))
         return round
     const visits = round.visits.map((other) =>
         other === visit ? { ...visit, status: outcome, attempt } : other,

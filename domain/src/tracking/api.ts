@@ -1,8 +1,9 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
 import { okReply, id } from '../api/fields.ts'
-import { fix, position } from '../geo/position.ts'
+import { fix } from '../geo/position.ts'
 import { roundParams } from '../rounds/api.ts'
+import { roundTracks } from './schemas.ts'
 
 export const MAX_POINTS_PER_BATCH = 250
 
@@ -24,9 +25,9 @@ export const trackingApi = {
         method: 'GET',
         path: '/api/rounds/:roundId/track',
         summary:
-            'The path walked, oldest first, without poor fixes and impossible jumps',
+            "Each patroller's path, oldest first, without poor fixes and impossible jumps",
         access: 'member',
         params: roundParams,
-        reply: z.object({ path: z.array(position) }),
+        reply: roundTracks,
     }),
 }

@@ -9,3 +9,13 @@ export const livePosition = z.object({
     ...position.shape,
 })
 export type LivePosition = z.infer<typeof livePosition>
+
+export const roundTracks = z.object({
+    /** That of the round's patroller, or the caller's own if they walked it too. */
+    path: z.array(position),
+    /** Those of everyone else who walked it. */
+    otherPaths: z
+        .array(z.object({ userId: id, path: z.array(position) }))
+        .default([]),
+})
+export type RoundTracks = z.infer<typeof roundTracks>

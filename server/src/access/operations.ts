@@ -44,6 +44,7 @@ export function isOnRound({ id, role }: Member, round: RoundRow): boolean {
     return (
         role !== 'patroller' ||
         round.patroller_id === id ||
+        round.co_patroller_ids.includes(id) ||
         round.assignee_ids.includes(id)
     )
 }

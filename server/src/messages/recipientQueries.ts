@@ -22,7 +22,7 @@ export async function selectParticipants(
     const { rows } = await sql<Participant>`
         select users.id, display_name as name, bool_or(on_round) as "isOnRound", bool_or(emergency) as "hasEmergency"
         from (
-            select unnest(case when patroller_id is null then assignee_ids else array[patroller_id] end), true, false
+            select unnest(case when patroller_id is null then assignee_ids else patroller_id || co_patroller_ids end), true, false
             from rounds where org_id = ${orgId} and id = ${roundId}
             union all
             select patroller_id, false, type = 'emergency' and (status <> 'resolved' or id = ${id})

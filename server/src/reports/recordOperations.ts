@@ -5,7 +5,7 @@ import { listAllMessages } from '../messages/threadOperations.ts'
 import type { Context } from '../platform/context.ts'
 import { listPauses } from '../rounds/pauseOperations.ts'
 import { getRound, listAttempts } from '../rounds/readOperations.ts'
-import { getWalkedPath } from '../tracking/operations.ts'
+import { getRoundTracks } from '../tracking/operations.ts'
 import { selectCheckpointNames, selectRoundAlerts } from './rowQueries.ts'
 
 export async function getRoundRecord(
@@ -15,8 +15,8 @@ export async function getRoundRecord(
 ): Promise<RoundRecord> {
     const { db } = context
     const round = await getRound(context, member, roundId)
-    const [path, attempts, messages, alerts] = await Promise.all([
-        getWalkedPath(db, member, roundId),
+    const [tracks, attempts, messages, alerts] = await Promise.all([
+        getRoundTracks(db, member, roundId),
         listAttempts(db, roundId),
         listAllMessages(db, member, roundId),
         selectRoundAlerts(db, roundId),
@@ -31,7 +31,7 @@ export async function getRoundRecord(
 
     return {
         round,
-        path,
+        ...tracks,
         messages,
         alerts: alerts.map(toAlert),
         pauses: await listPauses(db, roundId),

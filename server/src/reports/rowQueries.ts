@@ -94,7 +94,10 @@ export function selectVisitRows(
                 coalesce(${epochMs('attempts.at')}, ${epochMs('scheduled_start')}) as at, skip_reason as "skipReason",
                 array(
                     select display_name from users
-                    where id = any(case when patroller_id is null then assignee_ids else array[coalesce(user_id, patroller_id)] end)
+                    where id = any(case
+                        when user_id is not null then array[user_id]
+                        when patroller_id is null then assignee_ids
+                        else patroller_id || co_patroller_ids end)
                     order by display_name
                 ) as "patrollerNames"
             from ${scopedRounds(scope)} join visits on visits.round_id = scoped.id

@@ -73,7 +73,9 @@ function countsFor(
     patrollerId: string | undefined,
     table: string,
 ): RawBuilder<unknown> {
-    return sql`coalesce(${sql.id(table, 'patroller_id')} = ${patrollerId}, ${patrollerId} = any(assignee_ids))`
+    return sql`coalesce(
+        ${sql.id(table, 'patroller_id')} = ${patrollerId} or ${patrollerId} = any(co_patroller_ids),
+        ${patrollerId} = any(assignee_ids))`
 }
 
 /** The rounds that a report is about, as a table named `scoped`. */

@@ -52,7 +52,10 @@ test('a guard who was taken off a round still writes to it, and reads only their
         occurrences: [{ by: { id: guard.id } }],
     })
     expect(await guard.call(roundsApi.read, { params })).toEqual(reply)
-    expect(await guard.call(trackingApi.read, { params })).toEqual({ path: [] })
+    expect(await guard.call(trackingApi.read, { params })).toEqual({
+        path: [],
+        otherPaths: [],
+    })
     expect((await luis.call(trackingApi.read, { params })).path).toHaveLength(1)
     await expect(getPhoto(guard, photoId)).rejects.toMatchObject({
         status: 404,

@@ -79,16 +79,15 @@ export function selectStart(
         .executeTakeFirst()
 }
 
-export async function selectAttemptRoundId(
+export function selectStoredAttempt(
     db: Db,
     attemptId: string,
-): Promise<string> {
-    const row = await db
+): Promise<Pick<Tables['attempts'], 'round_id' | 'shortfalls'>> {
+    return db
         .selectFrom('attempts')
-        .select('round_id')
+        .select(['round_id', 'shortfalls'])
         .where('id', '=', attemptId)
         .executeTakeFirstOrThrow()
-    return row.round_id
 }
 
 /** False where an attempt with this id is stored already. */

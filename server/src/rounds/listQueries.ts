@@ -1,5 +1,5 @@
 import type { RoundStatus } from '@wardline/domain/rounds/schemas'
-import { type SelectQueryBuilder, sql } from 'kysely'
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { epochMs } from '../db/sql/json.ts'
 import type { Tables } from '../db/tables.ts'
@@ -23,6 +23,11 @@ async function selectIds(
     return (await query.execute()).map(({ id }) => id)
 }
 
+/** The first half lets the partial index be used. */
+function hasCoPatroller({ id }: Member): RawBuilder<boolean> {
+    return sql`(co_patroller_ids <> '{}' and co_patroller_ids @> ${[id]})`
+}
+
 export function selectPlannedFor(
     db: Db,
     patroller: Member,
@@ -44,11 +49,9 @@ export function selectPlannedFor(
         ])
         .where((eb) => eb.between('scheduled_start', from, to))
         .where((eb) =>
-            eb('patroller_id', '=', patroller.id).or(
-                'assignee_ids',
-                '@>',
-                eb.val([patroller.id]),
-            ),
+            eb('patroller_id', '=', patroller.id)
+                .or('assignee_ids', '@>', eb.val([patroller.id]))
+                .or(hasCoPatroller(patroller)),
         )
         .orderBy('scheduled_start')
         .orderBy('rounds.id')
@@ -80,6 +83,9 @@ export function selectEndedFor(
         '=',
         patroller.id,
     )
+    const joined = newest(['completed', 'incomplete']).where(
+        hasCoPatroller(patroller),
+    )
     const missed = newest(['missed'])
         .where('patroller_id', 'is', null)
         .where('assignee_ids', '@>', sql.val([patroller.id]))
@@ -89,7 +95,9 @@ export function selectEndedFor(
                 sql<{
                     id: string
                     scheduled_start: Date
-                }>`(${walked} union all ${missed})`.as('ended'),
+                }>`(${walked} union all ${joined} union all ${missed})`.as(
+                    'ended',
+                ),
             )
             .select('id')
             .orderBy('scheduled_start', 'desc')

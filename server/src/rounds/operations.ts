@@ -57,7 +57,12 @@ export function publishRound(
     { row, round }: LockedRound,
 ): Promise<void> {
     const userIds = [
-        ...new Set(row.assignee_ids.concat(row.patroller_id ?? [])),
+        ...new Set(
+            row.assignee_ids.concat(
+                row.patroller_id ?? [],
+                row.co_patroller_ids,
+            ),
+        ),
     ]
     return publish(
         db,
@@ -75,6 +80,7 @@ export async function saveRound(
 ): Promise<LockedRound> {
     const walk = {
         patroller_id: after.patroller?.id ?? null,
+        co_patroller_ids: after.coPatrollers.map(({ id }) => id),
         started_at: toDate(after.startedAt),
         ended_at: toDate(after.endedAt),
         window_end: new Date(after.windowEnd),

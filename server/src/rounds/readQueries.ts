@@ -30,6 +30,11 @@ const ATTEMPT_JSON = sql<Attempt>`jsonb_build_object(
     'photoId', photo_id, 'position', position, 'distanceM', attempts.distance_m, 'skipReason', skip_reason,
     ${timingFields('attempts')})`
 
+function usersJson(column: string): RawBuilder<unknown> {
+    return sql`to_jsonb(array(
+        select ${userJson('listed.id')} from unnest(${sql.ref(column)}) with ordinality as listed (id, place) order by place))`
+}
+
 // A round that is still scheduled has no rows in `visits`.
 const SUMMARY_COLUMNS = sql`
     rounds.id, rounds.version, itineraries.name, rounds.status, rounds.distance_m as "distanceM",
@@ -41,9 +46,7 @@ const SUMMARY_COLUMNS = sql`
     case when cancelled_at is not null then jsonb_build_object(
         'at', ${epochMs('cancelled_at')}, 'by', ${userJson('cancelled_by')}, 'cause', cancel_cause, 'reason', cancel_reason
     ) end as cancellation,
-    to_jsonb(array(
-        select ${userJson('assignee.id')} from unnest(assignee_ids) with ordinality as assignee (id, place) order by place
-    )) as assignees,
+    ${usersJson('co_patroller_ids')} as "coPatrollers", ${usersJson('assignee_ids')} as assignees,
     coalesce(
         (select array_agg(status order by seq) from visits where round_id = rounds.id),
         array_fill('pending'::text, array[cardinality(revision_ids)])

@@ -1,8 +1,13 @@
 import type { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { getOpeningTime, isBeforeOpening } from '@wardline/domain/rounds/status'
+import {
+    getOpeningTime,
+    isBeforeOpening,
+    isWalkedBy,
+} from '@wardline/domain/rounds/status'
 import {
     applyAttempt,
+    applyJoin,
     applyStart,
     applySubmit,
     applyWindowEnd,
@@ -21,8 +26,8 @@ import { recordStep, runStep, type Step } from './stepOperations.ts'
 /** A Start captured this long before that of the round in progress belongs to an earlier round, still syncing. */
 const EARLIER_ROUND_MARGIN = MINUTE
 
-/** The round as this patroller's phone has it: on the itinerary that they started from, with their attempts alone. */
-async function replay(
+/** The round as the patroller's phone had it after Start, on the itinerary that they started from. */
+async function startIssuedCopy(
     { db, round, patroller }: Step,
     itineraryId: string,
     tappedAt: number,
@@ -35,19 +40,26 @@ async function replay(
         endedAt: null,
     }
     if (isBeforeOpening(round, tappedAt)) return issued
-    const startedAt = Math.max(tappedAt, getOpeningTime(round))
-    const attempts = await selectAttempts(db, round.id)
-    return attempts
-        .filter(({ at }) => at >= tappedAt)
-        .reduce(applyAttempt, applyStart(issued, patroller, startedAt))
+    return applyStart(
+        issued,
+        patroller,
+        Math.max(tappedAt, getOpeningTime(round)),
+    )
 }
 
-/** The copy that the step's evidence is checked against. It differs from the round only where someone else claimed that first. */
-export async function getRoundAsWalked(step: Step): Promise<Round> {
+/**
+ * The copies that the step's evidence may have been collected for. Whoever joined a round from another itinerary has
+ * their own until they sync, and the round's from then on.
+ */
+export async function listWalkedCopies(step: Step): Promise<Round[]> {
     const { db, round, patroller } = step
-    if (round.patroller?.id === patroller.id) return round
+    if (round.patroller?.id === patroller.id) return [round]
     const start = await selectStart(db, round.id, patroller.id)
-    return start ? replay(step, start.itineraryId, start.at.getTime()) : round
+    if (!start || start.itineraryId === round.itineraryId) return [round]
+    return [
+        await startIssuedCopy(step, start.itineraryId, start.at.getTime()),
+        round,
+    ]
 }
 
 async function requireIssued(
@@ -90,7 +102,7 @@ export function startRound(
         if (!(await recordStep(step, 'start', itineraryId))) return round
 
         const walked = applyWindowEnd(
-            await replay(step, itineraryId, timing.at),
+            await startIssuedCopy(step, itineraryId, timing.at),
             now,
         )
         if (walked.startedAt === null)
@@ -100,9 +112,16 @@ export function startRound(
                     ? 'roundNotOpenYet'
                     : 'roundWindowOver',
             )
-        if (round.patroller) return round
+        const attempts = await selectAttempts(step.db, round.id)
+        if (round.patroller)
+            return attempts.reduce(
+                applyAttempt,
+                applyJoin(round, step.patroller, walked.startedAt),
+            )
         if (walked.status === 'in_progress') await requireNoOtherRound(step)
-        return walked
+        return attempts
+            .filter(({ at }) => at >= timing.at)
+            .reduce(applyAttempt, walked)
     })
 }
 
@@ -113,7 +132,8 @@ export function submitRound(
     return runStep(context, call, async (step) => {
         const { db, round, patroller, timing } = step
         if (!(await recordStep(step, 'submit'))) return round
-        if (round.patroller?.id !== patroller.id) {
+        if (!isWalkedBy(round, patroller.id)) {
+            // Before 1.1.0, a second Start was stored without joining.
             if (await selectStart(db, round.id, patroller.id)) return round
             throw new HttpError(409, 'roundNotStarted')
         }

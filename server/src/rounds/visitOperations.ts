@@ -1,10 +1,11 @@
+import type { AttemptReply } from '@wardline/domain/rounds/api'
 import {
     type AttemptInput,
     evaluateAttempt,
     findCheckpoint,
     isRepeatedTagRead,
 } from '@wardline/domain/rounds/attempts'
-import type { Attempt, Round } from '@wardline/domain/rounds/schemas'
+import type { Attempt, Round, Shortfall } from '@wardline/domain/rounds/schemas'
 import {
     getOpeningTime,
     roundDisplayStatus,
@@ -20,9 +21,9 @@ import type { Context } from '../platform/context.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
 import { findCheckpointByTag } from '../sites/checkpointOperations.ts'
 import { raiseMockedPosition } from '../tracking/mockedOperations.ts'
-import { insertAttempt, selectAttemptRoundId } from './evidenceQueries.ts'
+import { insertAttempt, selectStoredAttempt } from './evidenceQueries.ts'
 import { raiseLateCheckpoint } from './overdueOperations.ts'
-import { getRoundAsWalked } from './startSubmitOperations.ts'
+import { listWalkedCopies } from './startSubmitOperations.ts'
 import { runStep, type Step, type StepCall } from './stepOperations.ts'
 
 const PHOTO_TIME_TOLERANCE = MINUTE
@@ -61,17 +62,38 @@ async function withOwnPhoto(
     return { ...input, photoId }
 }
 
-/** The attempt as it is stored, or null where this patroller has sent it before. */
+/** An attempt that this patroller has sent before keeps its first result. */
 async function storeAttempt(
     { db, round, patroller, clientId }: Step,
     evaluated: Attempt,
-): Promise<Attempt | null> {
+): Promise<{ attempt: Attempt; isNew: boolean }> {
     const { id } = await claimId(db, patroller.id, 'attempts', clientId)
     const attempt = { ...evaluated, id }
-    if (await insertAttempt(db, round.id, attempt)) return attempt
-    if ((await selectAttemptRoundId(db, id)) !== round.id)
-        throw new HttpError(409, 'clientIdInUse')
-    return null
+    if (await insertAttempt(db, round.id, attempt))
+        return { attempt, isNew: true }
+    const { round_id: roundId, shortfalls } = await selectStoredAttempt(db, id)
+    if (roundId !== round.id) throw new HttpError(409, 'clientIdInUse')
+    return { attempt: { ...attempt, shortfalls }, isNew: false }
+}
+
+/** Evidence that passes on any copy of the round that the phone has had is good. */
+async function evaluateOnWalkedCopy(
+    step: Step,
+    input: AttemptInput,
+): Promise<{ walked: Round; evaluated: Attempt }> {
+    const results = (await listWalkedCopies(step)).flatMap((walked) => {
+        const evaluated = evaluateAttempt(
+            walked,
+            input,
+            step.patroller,
+            step.arrival,
+        )
+        return evaluated ? { walked, evaluated } : []
+    })
+    return orNotFound(
+        results.find(({ evaluated }) => evaluated.outcome !== 'failed') ??
+            results[0],
+    )
 }
 
 async function raiseMismatch(
@@ -127,23 +149,19 @@ async function checkGap(
 }
 
 /** Evidence that fails is stored as a failed attempt, and not refused. */
-export function visitCheckpoint(
+export async function visitCheckpoint(
     context: Context,
     call: StepCall,
     input: AttemptInput,
-): Promise<Round> {
-    return runStep(context, call, async (step) => {
-        const walked = await getRoundAsWalked(step)
+): Promise<AttemptReply> {
+    const failures: Shortfall[] = []
+    const round = await runStep(context, call, async (step) => {
+        const { walked, evaluated } = await evaluateOnWalkedCopy(
+            step,
+            await withOwnPhoto(step, input, call.arrival),
+        )
         const checkpoint = orNotFound(
             findCheckpoint(walked, input.checkpointId),
-        )
-        const evaluated = orNotFound(
-            evaluateAttempt(
-                walked,
-                await withOwnPhoto(step, input, call.arrival),
-                step.patroller,
-                step.arrival,
-            ),
         )
         const { tagUid, shortfalls, at } = evaluated
         const isWrongTag =
@@ -155,8 +173,9 @@ export function visitCheckpoint(
                 throw new HttpError(400, 'tagIsTheRightOne')
             if (!isWrongTag) return step.round
         }
-        const attempt = await storeAttempt(step, evaluated)
-        if (!attempt) return step.round
+        const { attempt, isNew } = await storeAttempt(step, evaluated)
+        failures.push(...attempt.shortfalls)
+        if (!isNew) return step.round
 
         if (input.fix?.mocked)
             await raiseMockedPosition(
@@ -171,4 +190,5 @@ export function visitCheckpoint(
         await checkGap(step, attempt, after)
         return after
     })
+    return failures.length > 0 ? { ...round, shortfalls: failures } : round
 }

@@ -92,12 +92,14 @@ export async function insertBatches(
                 with ordinality as sent (id, round_id, user_id, accepted, anchor, place),
             lateral (
                 select org_id, ended_at is not null and patroller_id is not distinct from sent.user_id as late,
-                    case when patroller_id = sent.user_id then coalesce(ended_at, window_end) else 'infinity' end as until
+                    ended_at is not null and sent.user_id = any(co_patroller_ids) as late_from_other,
+                    case when patroller_id = sent.user_id and co_patroller_ids = '{}' then coalesce(ended_at, window_end)
+                        else 'infinity' end as until
                 from rounds where rounds.id = sent.round_id and ${isRoundAccessible(sql.ref('sent.user_id'))} limit 1
             ) round
         ), inserted as (
             insert into track_batches (user_id, id, round_id, received_at, unmeasured)
-            select user_id, id, round_id, ${now}::timestamptz, late from allowed
+            select user_id, id, round_id, ${now}::timestamptz, late or late_from_other from allowed
             where place = any(${[...new Set(batchNumbers)]}::int[])
             order by user_id, id
             on conflict do nothing

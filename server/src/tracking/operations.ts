@@ -1,6 +1,9 @@
 import type { Fix, Position } from '@wardline/domain/geo/position'
 import { MAX_FIX_AGE } from '@wardline/domain/rounds/evidence'
-import type { LivePosition } from '@wardline/domain/tracking/schemas'
+import type {
+    LivePosition,
+    RoundTracks,
+} from '@wardline/domain/tracking/schemas'
 import { cleanTrack, getDistanceWalked } from '@wardline/domain/tracking/track'
 import { getAccessibleRound, isOnRound } from '../access/operations.ts'
 import type { Db } from '../db/database.ts'
@@ -17,33 +20,60 @@ import {
 
 type Walk = Pick<
     RoundRow,
-    'id' | 'patroller_id' | 'started_at' | 'ended_at' | 'window_end'
+    | 'id'
+    | 'patroller_id'
+    | 'co_patroller_ids'
+    | 'started_at'
+    | 'ended_at'
+    | 'window_end'
 >
 
-/** The points of the patroller who claimed the round. The first may be the fix that the phone held at Start. */
-async function listFixes(db: Db, walk: Walk): Promise<Fix[]> {
-    if (walk.patroller_id === null || walk.started_at === null) return []
-    return selectFixes(db, {
+/** Each patroller's points. The first may be the fix that the phone held at Start. */
+async function listTracks(
+    db: Db,
+    walk: Walk,
+): Promise<{ userId: string; fixes: Fix[] }[]> {
+    const { patroller_id: firstId, co_patroller_ids: otherIds } = walk
+    if (firstId === null || walk.started_at === null) return []
+    const span = {
         roundId: walk.id,
-        userId: walk.patroller_id,
         from: new Date(walk.started_at.getTime() - MAX_FIX_AGE),
-        to: walk.ended_at ?? walk.window_end,
-    })
+        // One patroller may walk on, offline, after another's Submit.
+        to: (otherIds.length === 0 ? walk.ended_at : null) ?? walk.window_end,
+    }
+    const tracks = []
+    for (const userId of [firstId, ...otherIds])
+        tracks.push({
+            userId,
+            fixes: await selectFixes(db, { ...span, userId }),
+        })
+    return tracks
 }
 
-export async function getWalkedPath(
+export async function getRoundTracks(
     db: Db,
     member: Member,
     roundId: string,
-): Promise<Position[]> {
+): Promise<RoundTracks> {
     const round = await getAccessibleRound(db, member, roundId)
-    return isOnRound(member, round)
-        ? cleanTrack(await listFixes(db, round))
-        : []
+    const tracks = isOnRound(member, round) ? await listTracks(db, round) : []
+    const paths = tracks.map(({ userId, fixes }) => ({
+        userId,
+        path: cleanTrack(fixes),
+    }))
+    const main = paths.find(({ userId }) => userId === member.id) ?? paths[0]
+    return {
+        path: main?.path ?? [],
+        otherPaths: paths.filter((other) => other !== main),
+    }
 }
 
+/** The sum over everyone who walked it. */
 export async function measureWalk(db: Db, walk: Walk): Promise<number> {
-    return getDistanceWalked(await listFixes(db, walk))
+    return (await listTracks(db, walk)).reduce(
+        (metres, { fixes }) => metres + getDistanceWalked(fixes),
+        0,
+    )
 }
 
 export function listLivePositions(

@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify'
 import { serve } from '../http/serve.ts'
 import { createBatchRecorder } from './batchOperations.ts'
 import { reportMockedPoints } from './mockedOperations.ts'
-import { getWalkedPath } from './operations.ts'
+import { getRoundTracks } from './operations.ts'
 
 /** About 20,000 points. */
 const BACKLOG_BYTES_A_SECOND = 2_000_000
@@ -35,7 +35,7 @@ export function trackingRoutes(app: FastifyInstance): void {
         },
         { bytesPerSecond: BACKLOG_BYTES_A_SECOND },
     )
-    serve(app, trackingApi.read, async ({ caller, params }) => ({
-        path: await getWalkedPath(db, caller, params.roundId),
-    }))
+    serve(app, trackingApi.read, ({ caller, params }) =>
+        getRoundTracks(db, caller, params.roundId),
+    )
 }

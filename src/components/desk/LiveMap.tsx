@@ -15,7 +15,7 @@ import {
     useSlowNow,
 } from '../../context/live/useBoard'
 import { useLiveRecords } from '../../context/live/useLiveRecords'
-import { useTrail } from '../../context/live/useTrail'
+import { useRoundTracks, useTrail } from '../../context/live/useTrail'
 import { useServices } from '../../context/ServicesContext'
 import { useApiQuery } from '../../context/useApiQuery'
 import { useFormats } from '../../i18n/formats'
@@ -73,6 +73,7 @@ export function LiveMap({
         emergency?.id ?? '',
         positions.get(trackedId),
     )
+    const tracks = useRoundTracks(trackedId)
 
     // Derive values only below the last hook. React Compiler cannot memoise them above it, and the map would re-render with the banner.
     const labelContext = { t, formats, now }
@@ -99,7 +100,11 @@ export function LiveMap({
         ({ alertId, position }) =>
             position && alerts.some(({ id }) => id === alertId),
     )
-    const roundScene = createRoundScene(round?.visits ?? [], trail)
+    const roundScene = createRoundScene(
+        round?.visits ?? [],
+        trail,
+        tracks?.otherPaths,
+    )
     const liveScene = joinScenes(
         {
             markers: createPatrollerMarkers(

@@ -36,6 +36,7 @@ export function ShapeLayer({
             strokeDasharray: '1 7',
         },
         walked: { stroke: palette.primary.foreground, strokeWidth: 4 },
+        walkedByOther: { stroke: palette.text, strokeWidth: 2 },
     }
     return (
         <View aria-hidden pointerEvents="none" className="absolute inset-0">

@@ -1,12 +1,14 @@
 import type { Point } from '@wardline/domain/geo/position'
 import type { Visit } from '@wardline/domain/rounds/schemas'
+import type { RoundTracks } from '@wardline/domain/tracking/schemas'
 import { VISIT_STATUS_STYLES } from '../statusStyles'
-import type { MapScene } from './scene'
+import type { MapRoute, MapScene } from './scene'
 
-/** A round's checkpoints with their radii, the planned route between them, and the path that was walked. */
+/** A round's checkpoints with their radii, the planned route between them, and each patroller's path. */
 export function createRoundScene(
     visits: readonly Pick<Visit, 'seq' | 'checkpoint' | 'status'>[],
     path: readonly Point[] = [],
+    otherPaths: RoundTracks['otherPaths'] = [],
 ): MapScene {
     const next = visits.find(({ status }) => status === 'pending')
     return {
@@ -29,6 +31,11 @@ export function createRoundScene(
                 points: visits.map(({ checkpoint }) => checkpoint),
             },
             { id: 'walked', kind: 'walked', points: path },
+            ...otherPaths.map((other): MapRoute => ({
+                id: other.userId,
+                kind: 'walkedByOther',
+                points: other.path,
+            })),
         ],
         circles: visits.map(({ checkpoint, status }) => ({
             id: checkpoint.id,

@@ -20,7 +20,7 @@ export interface MapMarker {
 export interface MapRoute {
     readonly id: string
     /** `heading` is the straight line from a helper to the emergency. */
-    readonly kind: 'planned' | 'walked' | 'heading'
+    readonly kind: 'planned' | 'walked' | 'walkedByOther' | 'heading'
     readonly points: readonly Point[]
 }
 

@@ -1,6 +1,7 @@
 import { metresBetween } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import type { Round, Visit } from '@wardline/domain/rounds/schemas'
+import { isShared } from '@wardline/domain/rounds/status'
 import { Fragment, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useFormats } from '../../i18n/formats'
@@ -10,7 +11,7 @@ import { useDueLabel } from './useDueLabel'
 import { VisitRow } from './VisitRow'
 
 interface VisitListProps {
-    readonly round: Pick<Round, 'visits' | 'clock' | 'status' | 'nextDueAt'>
+    readonly round: Round
     /** Where the patroller is, for the distance to the next checkpoint. */
     readonly position?: Point | null
     readonly onPressVisit?: (visit: Visit) => void
@@ -44,10 +45,11 @@ function LegCaption({ from, to }: LegCaptionProps): ReactNode {
 
 /** A round's checkpoints in their planned order. */
 export function VisitList({
-    round: { visits, clock, status, nextDueAt },
+    round,
     position,
     onPressVisit,
 }: VisitListProps): ReactNode {
+    const { visits, clock, status, nextDueAt } = round
     const next = status === 'in_progress' ? findNextVisit(visits) : undefined
     return (
         <View>
@@ -63,6 +65,7 @@ export function VisitList({
                         visit={visit}
                         clock={clock}
                         isNext={visit === next}
+                        showsAuthor={isShared(round)}
                         position={position}
                         onPress={
                             onPressVisit &&

@@ -15,6 +15,7 @@ interface VisitRowProps {
     readonly visit: Visit
     readonly clock: SiteClock
     readonly isNext?: boolean
+    readonly showsAuthor?: boolean
     /** Where the patroller is, for the distance still to go. */
     readonly position?: Point | null
     readonly onPress?: () => void
@@ -24,6 +25,7 @@ export function VisitRow({
     visit: { seq, checkpoint, status, attempt },
     clock,
     isNext,
+    showsAuthor,
     position,
     onPress,
 }: VisitRowProps): ReactNode {
@@ -38,6 +40,7 @@ export function VisitRow({
                     status: statusLabel,
                     time: formats.time(attempt.at, clock),
                 }),
+                showsAuthor && attempt.by.name,
                 attempt.timeUnverified && t('common.timeUnverified'),
                 attempt.skipReason,
             ]

@@ -3,11 +3,22 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { buildTrail } from '@wardline/domain/geo/positionFilter'
 import type { Position } from '@wardline/domain/geo/position'
 import { trackingApi } from '@wardline/domain/tracking/api'
+import type { RoundTracks } from '@wardline/domain/tracking/schemas'
 import { useState } from 'react'
 import { isActiveEmergency } from '../../stores/liveStore'
 import { useServices } from '../ServicesContext'
 
 const MAX_TAIL_LENGTH = 500
+
+/** Every patroller's track on a round. The id may be empty. */
+export function useRoundTracks(roundId: string): RoundTracks | undefined {
+    return useQuery({
+        ...useServices().queries.getOptions(trackingApi.read, {
+            params: { roundId },
+        }),
+        enabled: roundId !== '',
+    }).data
+}
 
 /** Where a patroller has been: the round's track, an emergency's own positions, and each live one since. Either id may be empty. */
 export function useTrail(
@@ -16,10 +27,7 @@ export function useTrail(
     latest: Position | undefined,
 ): Position[] {
     const { queries } = useServices()
-    const track = useQuery({
-        ...queries.getOptions(trackingApi.read, { params: { roundId } }),
-        enabled: roundId !== '',
-    })
+    const tracks = useRoundTracks(roundId)
     const file = useQuery({
         ...queries.getOptions(alertsApi.read, { params: { alertId } }),
         enabled: alertId !== '',
@@ -32,7 +40,7 @@ export function useTrail(
     if (latest && latest.at > (tail.at(-1)?.at ?? -1))
         setSeen({ roundId, tail: [...tail.slice(-MAX_TAIL_LENGTH), latest] })
 
-    const path = track.data?.path ?? []
+    const path = tracks?.path ?? []
     const trackedUntil = path.at(-1)?.at ?? 0
     const positions = [
         ...path,

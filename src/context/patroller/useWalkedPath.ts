@@ -1,13 +1,12 @@
-import type { Position } from '@wardline/domain/geo/position'
 import { trackingApi } from '@wardline/domain/tracking/api'
+import type { RoundTracks } from '@wardline/domain/tracking/schemas'
 import { getDistanceWalked, cleanTrack } from '@wardline/domain/tracking/track'
 import { useStore } from 'zustand'
 import { getTrackPoints } from '../../services/patroller/outbox/writes'
 import { useServices } from '../ServicesContext'
 import { useApiQuery } from '../useApiQuery'
 
-export interface WalkedPath {
-    readonly path: Position[]
+export interface WalkedPath extends RoundTracks {
     readonly distanceM: number
 }
 
@@ -15,7 +14,6 @@ export interface WalkedPath {
 export function useWalkedPath(roundId: string): WalkedPath {
     const { store } = useServices().outbox
     const sent = useApiQuery(trackingApi.read, { params: { roundId } }).data
-        ?.path
     const items = useStore(store, (state) => state.items)
     const sentM = useStore(store, ({ rounds }) => rounds[roundId]?.distanceM)
     const unsent = items.flatMap((item) =>
@@ -23,9 +21,10 @@ export function useWalkedPath(roundId: string): WalkedPath {
             ? getTrackPoints(item)
             : [],
     )
-    const path = cleanTrack([...(sent ?? []), ...unsent])
+    const path = cleanTrack([...(sent?.path ?? []), ...unsent])
     return {
         path,
+        otherPaths: sent?.otherPaths ?? [],
         // After a restart with no connection, only the length of the part that was sent is known.
         distanceM: Math.max(
             getDistanceWalked(path),

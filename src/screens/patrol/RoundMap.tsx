@@ -32,9 +32,11 @@ export function RoundMap({
 }: RoundMapProps): ReactNode {
     const { t } = useTranslation()
     const isWide = useWide()
+    const { path, otherPaths } = useWalkedPath(round.id)
     const { markers, ...shapes } = createRoundScene(
         round.visits,
-        useWalkedPath(round.id).path,
+        path,
+        otherPaths,
     )
     const targetId = (target ?? findNextVisit(round.visits))?.checkpoint.id
     const checkpoints = markers.map((marker): MapMarker => ({

@@ -1,13 +1,14 @@
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { hasEnded, getOpeningTime } from '@wardline/domain/rounds/status'
+import {
+    hasEnded,
+    getOpeningTime,
+    isWalkedBy,
+} from '@wardline/domain/rounds/status'
 
 export type Agenda<Item> = Record<'now' | 'later' | 'done', Item[]>
 
-export function isPatrolledBy(
-    { status, patroller }: Pick<RoundSummary, 'status' | 'patroller'>,
-    userId: string,
-): boolean {
-    return status === 'in_progress' && patroller?.id === userId
+export function isPatrolledBy(round: RoundSummary, userId: string): boolean {
+    return round.status === 'in_progress' && isWalkedBy(round, userId)
 }
 
 /** Sorts by start, except that the user's round in progress comes first and `done` is newest first. */

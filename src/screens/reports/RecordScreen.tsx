@@ -80,7 +80,11 @@ export function RecordScreen(): ReactNode {
     const record = query.data
     const map = record && (
         <SiteMap
-            scene={createRoundScene(record.round.visits, record.path)}
+            scene={createRoundScene(
+                record.round.visits,
+                record.path,
+                record.otherPaths,
+            )}
             fitKey={roundId}
             controls={isWide}
             caption={isWide ? t('reports.record.route') : undefined}

@@ -32,9 +32,12 @@ const MAP_SIZE = { width: 860, height: 340 }
 // Beyond this many, full-size photos would make a document too large for a phone to print.
 const MAX_STAMPED_PHOTOS = 40
 
-function renderMap({ round, path }: RoundRecord): Html {
-    const { mapBackground, muted, primary } = lightPalette
-    const scene = { ...createRoundScene(round.visits, path), circles: [] }
+function renderMap({ round, path, otherPaths }: RoundRecord): Html {
+    const { mapBackground, muted, primary, text } = lightPalette
+    const scene = {
+        ...createRoundScene(round.visits, path, otherPaths),
+        circles: [],
+    }
     const view = {
         ...fitCamera(getScenePoints(scene), MAP_SIZE),
         ...MAP_SIZE,
@@ -42,6 +45,7 @@ function renderMap({ round, path }: RoundRecord): Html {
     const strokes: Partial<Record<MapRoute['kind'], string>> = {
         planned: `stroke: ${muted}; stroke-width: 1.5; stroke-dasharray: 3 7`,
         walked: `stroke: ${primary.foreground}; stroke-width: 3`,
+        walkedByOther: `stroke: ${text}; stroke-width: 1.5`,
     }
     const routes = scene.routes.map(
         (route) =>

@@ -5,6 +5,7 @@ import {
     type AttemptInput,
 } from '@wardline/domain/rounds/attempts'
 import type { Round } from '@wardline/domain/rounds/schemas'
+import { isWalkedBy } from '@wardline/domain/rounds/status'
 import {
     applyAttempt,
     applyStart,
@@ -111,10 +112,10 @@ export function applyOutboxToRounds(
 ): Round[] {
     const waiting = new Set(work.items.filter(isWaiting).map(getThreadId))
     const dropped = Object.values(work.rounds).filter(
-        ({ id, status, patroller }) =>
-            !listed.some((round) => round.id === id) &&
-            (waiting.has(id) ||
-                (status === 'in_progress' && patroller?.id === by.id)),
+        (kept) =>
+            !listed.some(({ id }) => id === kept.id) &&
+            (waiting.has(kept.id) ||
+                (kept.status === 'in_progress' && isWalkedBy(kept, by.id))),
     )
     return [...dropped, ...listed].map((round) =>
         applyOutboxToRound(round, work, by),
@@ -129,7 +130,7 @@ export function findActiveRound(
     return (
         rounds.find(
             (round) =>
-                round.patroller?.id === by.id &&
+                isWalkedBy(round, by.id) &&
                 applyWindowEnd(round, now).status === 'in_progress',
         ) ?? null
     )

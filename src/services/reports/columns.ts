@@ -3,6 +3,7 @@ import type { ReportRows, ReportTable } from '@wardline/domain/reports/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import {
     countVerified,
+    listWalkers,
     roundDisplayStatus,
 } from '@wardline/domain/rounds/status'
 import type { SiteClock } from '@wardline/domain/time/siteClock'
@@ -32,11 +33,8 @@ export interface Column<Row> {
     readonly omitted?: 'pdf' | 'site'
 }
 
-export function formatPatrollerNames({
-    patroller,
-    assignees,
-}: RoundSummary): string {
-    return (patroller ? [patroller] : assignees)
+export function formatPatrollerNames(round: RoundSummary): string {
+    return (round.patroller ? listWalkers(round) : round.assignees)
         .map(({ name }) => name)
         .join(', ')
 }

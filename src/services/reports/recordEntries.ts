@@ -5,6 +5,7 @@ import type { Round, VisitStatus } from '@wardline/domain/rounds/schemas'
 import {
     countVerified,
     hasEnded,
+    isShared,
     type RoundDisplayStatus,
     roundDisplayStatus,
 } from '@wardline/domain/rounds/status'
@@ -15,6 +16,7 @@ import {
     formatSelfResolution,
 } from '../../i18n/formatAlert'
 import { formatCancelReason } from '../../i18n/formatCancellation'
+import { formatPatrollerNames } from './columns'
 import type { ReportLocale } from './figures'
 import type { Fact, Picture } from './pdfTemplate'
 
@@ -104,7 +106,8 @@ function getAttemptEntries(
                             distance: formats.distance(distanceM),
                         }) + accuracy,
                     tagUid && t('reports.record.tag', { uid: tagUid }),
-                    by.id !== round.patroller?.id && t('reports.record.by', by),
+                    (isShared(round) || by.id !== round.patroller?.id) &&
+                        t('reports.record.by', by),
                 ),
                 quote: attempt.skipReason,
                 pictures: photoId
@@ -256,7 +259,7 @@ export function getRecordEntries(
                       at: round.startedAt,
                       kind: { displayStatus: 'in_progress' },
                       title: reportLocale.t('reports.record.started'),
-                      details: round.patroller?.name,
+                      details: formatPatrollerNames(round),
                   },
               ]
     return [

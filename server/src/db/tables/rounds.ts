@@ -32,6 +32,7 @@ declare module '../tables.ts' {
             cancel_reason: string | null
             status: Generated<RoundStatus>
             patroller_id: string | null
+            co_patroller_ids: Generated<string[]>
             started_at: Date | null
             ended_at: Date | null
             submitted_at: Date | null

@@ -37,6 +37,17 @@ export const sync = {
         '{{count}} saved items cannot be read by this version. They stay on the phone: update Wardline to send them.',
     evidenceStays:
         'This cannot be changed or discarded. Tell the desk if it should count.',
+    differences: {
+        failed: '“{{name}}” does not count. {{reasons}}.',
+        notOnRound:
+            'A checkpoint was taken off “{{name}}” before a colleague started it. Your visit is kept in its record.',
+        incomplete: '“{{name}}” is recorded as incomplete.',
+        shared: 'A colleague started “{{name}}” too. The work of each of you counts.',
+    },
+    shared: {
+        live: 'You share this round with {{names}}. A checkpoint that any of you verifies is done.',
+        ended: 'You shared this round with {{names}}. Each checkpoint counts once, under the name shown.',
+    },
     kinds: {
         start: 'Round started',
         verify: 'Checkpoint verified',

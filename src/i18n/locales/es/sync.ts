@@ -41,6 +41,17 @@ export const sync: Translated<typeof english> = {
         'Esta versión no puede leer {{count}} elementos guardados. Siguen en el teléfono: actualiza Wardline para enviarlos.',
     evidenceStays:
         'Esto no se puede cambiar ni descartar. Avisa a la central si debe contar.',
+    differences: {
+        failed: '«{{name}}» no cuenta. {{reasons}}.',
+        notOnRound:
+            'Se quitó un punto de control de «{{name}}» antes de que la iniciara un compañero. Tu visita queda en su registro.',
+        incomplete: '«{{name}}» consta como incompleta.',
+        shared: 'Un compañero también inició «{{name}}». Cuenta el trabajo de cada uno.',
+    },
+    shared: {
+        live: 'Compartes esta ronda con {{names}}. Basta con que una persona verifique cada punto de control.',
+        ended: 'Compartiste esta ronda con {{names}}. Cada punto de control cuenta una vez, a nombre de quien se indica.',
+    },
     kinds: {
         start: 'Ronda iniciada',
         verify: 'Punto verificado',

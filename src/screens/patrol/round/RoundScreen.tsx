@@ -1,5 +1,5 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { hasEnded, isCancelled } from '@wardline/domain/rounds/status'
+import { hasEnded, isCancelled, isWalkedBy } from '@wardline/domain/rounds/status'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -24,6 +24,7 @@ import { PatrolVisitList } from '../PatrolVisitList'
 import { RoundMap } from '../RoundMap'
 import { RoundWindow } from '../RoundWindow'
 import { SecondaryActions } from '../SecondaryActions'
+import { SharedRoundNotice } from '../SharedRoundNotice'
 import { StartAction } from './StartAction'
 import { TrackingWarning } from './TrackingWarning'
 
@@ -40,7 +41,7 @@ function MainAction({ round }: RoundScreenProps): ReactNode {
 
     if (isCancelled(round)) return <CancellationNotice round={round} />
     if (round.status === 'scheduled') return <StartAction round={round} />
-    if (!hasEnded(round) && round.patroller && round.patroller.id !== user.id)
+    if (!hasEnded(round) && round.patroller && !isWalkedBy(round, user.id))
         return (
             <Notice
                 icon="account-check-outline"
@@ -105,6 +106,7 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
                         <RoundStatusChip round={round} />
                     </View>
                     {isPatrolling && <TrackingWarning />}
+                    <SharedRoundNotice round={round} />
                     <PatrolVisitList round={round} position={fix} />
                     <RoundOccurrences round={round} />
                     {isPatrolling && round.progress.includes('pending') && (

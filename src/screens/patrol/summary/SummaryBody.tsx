@@ -19,6 +19,7 @@ import { useFormats } from '../../../i18n/formats'
 import { RoundOccurrences } from '../occurrences/RoundOccurrences'
 import { PatrolVisitList } from '../PatrolVisitList'
 import { RoundWindow } from '../RoundWindow'
+import { SharedRoundNotice } from '../SharedRoundNotice'
 import { RoundFigures } from './RoundFigures'
 
 const READY: StatusStyle = { icon: 'flag-checkered', tone: 'primary' }
@@ -93,6 +94,7 @@ export function SummaryBody({ round }: SummaryBodyProps): ReactNode {
                 </View>
             </View>
             <SyncNotices round={round} />
+            <SharedRoundNotice round={round} />
             <RoundFigures round={round} />
             <RoundOccurrences round={round} />
             <SectionTitle>{t('patrol.summary.checkpoints')}</SectionTitle>

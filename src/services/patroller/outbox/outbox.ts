@@ -10,8 +10,10 @@ import {
 import { getPatrollerId } from '../../../stores/sessionStore'
 import type { Core } from '../../core'
 import type { Dispose } from '../../dispose'
+import { ignoreNotSaved } from '../../storage'
 import type { Photos } from '../photos/photos'
 import type { Stamps } from '../stamps'
+import { describeChange, describeLoss, NotCountedError } from './differences'
 import { type OutboxSender, createOutboxSender } from './outboxSender'
 import { post, updateQueries } from './post'
 import { createQueue, type Queue } from './queue'
@@ -89,7 +91,13 @@ export function createOutbox(deps: OutboxDeps): Outbox {
                 const reply = await post(deps, item)
                 stamps.verifyClock()
                 if (isCurrent()) updateQueries(deps, item, reply)
-                return reply
+                if (!reply) return null
+                const change = describeChange(item, reply)
+                if (change && isCurrent()) deps.toast(change)
+                const loss = describeLoss(item, reply)
+                if (!loss) return reply
+                await queue.keepRound(reply).catch(ignoreNotSaved)
+                throw new NotCountedError(loss)
             },
         })
         const unsubscribe = queue.store.subscribe((state) => {

@@ -4,6 +4,7 @@ import { translator } from '../../../i18n/translator'
 import { ApiError } from '../../apiError'
 import type { ErrorLog } from '../../errorLog/errorLog'
 import { PhotoNotReadError } from '../../storage'
+import { NotCountedError } from './differences'
 import type { Queue } from './queue'
 import { findNextToSend } from './sendOrder'
 import type { OutboxItem } from './storedItem'
@@ -31,7 +32,8 @@ export interface OutboxSender {
 }
 
 function isRefusal(error: unknown): error is Error {
-    if (error instanceof PhotoNotReadError) return true
+    if (error instanceof PhotoNotReadError || error instanceof NotCountedError)
+        return true
     return error instanceof ApiError && !error.retryable && error.status !== 401
 }
 

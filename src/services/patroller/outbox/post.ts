@@ -1,8 +1,12 @@
 import { readTolerantly } from '@wardline/domain/api/tolerantReader'
 import type { Position } from '@wardline/domain/geo/position'
 import { messagesApi } from '@wardline/domain/messages/api'
-import { roundsApi } from '@wardline/domain/rounds/api'
-import { round, type Round } from '@wardline/domain/rounds/schemas'
+import {
+    attemptReply,
+    type AttemptReply,
+    roundsApi,
+} from '@wardline/domain/rounds/api'
+import type { Round } from '@wardline/domain/rounds/schemas'
 import { hasEnded } from '@wardline/domain/rounds/status'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import type { UntypedApiCall } from '../../api'
@@ -14,14 +18,14 @@ import { ENDPOINTS, getTrackPoints } from './writes'
 export async function post(
     { api }: Pick<Core, 'api'>,
     { kind, params, payload, clientId, capture, at }: OutboxItem,
-): Promise<Round | null> {
+): Promise<AttemptReply | null> {
     const reply = await (api.call as UntypedApiCall)(ENDPOINTS[kind], {
         params,
         body: { ...payload, clientId, capture: { ...capture, reckonedAt: at } },
     })
     if (kind === 'track' || 'threadId' in params) return null
     // A write's reply comes back even where it cannot be read, and the screens could not draw that one.
-    return readTolerantly(round, reply).data ?? null
+    return readTolerantly(attemptReply, reply).data ?? null
 }
 
 /** Brings the reads that a delivered item touches up to date. */
@@ -35,6 +39,7 @@ export function updateQueries(
             params: item.params,
         })
         queries.client.setQueryData<{ path: Position[] }>(queryKey, (read) => ({
+            ...read,
             path: [...(read?.path ?? []), ...getTrackPoints(item)],
         }))
     }
