@@ -1,6 +1,5 @@
 import type { Named } from '../api/fields.ts'
 import type { Fix } from '../geo/position.ts'
-import type { Checkpoint } from '../sites/schemas.ts'
 import { normaliseUid } from '../sites/tagUid.ts'
 import {
     type Arrival,
@@ -10,7 +9,7 @@ import {
 } from '../time/capture.ts'
 import { SECOND } from '../time/units.ts'
 import { evaluateEvidence, getCurrentFix } from './evidence.ts'
-import type { Attempt, Round, Shortfall } from './schemas.ts'
+import type { Attempt, Round, RoundCheckpoint, Shortfall } from './schemas.ts'
 import { isBeforeOpening } from './status.ts'
 import { isTooLateForEvidence } from './transitions.ts'
 
@@ -35,7 +34,7 @@ export type AttemptInput = {
 export function findCheckpoint(
     { visits }: Pick<Round, 'visits'>,
     checkpointId: string,
-): Checkpoint | undefined {
+): RoundCheckpoint | undefined {
     return visits.find(({ checkpoint }) => checkpoint.id === checkpointId)
         ?.checkpoint
 }

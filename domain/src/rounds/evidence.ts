@@ -3,7 +3,7 @@ import type { Fix } from '../geo/position.ts'
 import type { Checkpoint, Method } from '../sites/schemas.ts'
 import { normaliseUid } from '../sites/tagUid.ts'
 import { MINUTE, SECOND } from '../time/units.ts'
-import type { Shortfall } from './schemas.ts'
+import type { RoundCheckpoint, Shortfall } from './schemas.ts'
 
 export const MAX_ACCURACY_M = 50
 export const MAX_FIX_AGE = 30 * SECOND
@@ -88,15 +88,15 @@ export function findRetakeReason(
 }
 
 export function evaluateTag(
-    { nfcUid }: Pick<Checkpoint, 'nfcUid'>,
+    { nfcUid, newNfcUid }: Pick<RoundCheckpoint, 'nfcUid' | 'newNfcUid'>,
     read: string | null,
 ): Shortfall | null {
     if (read === null) return 'no_tag'
-    return normaliseUid(read) === nfcUid ? null : 'wrong_tag'
+    return [nfcUid, newNfcUid].includes(normaliseUid(read)) ? null : 'wrong_tag'
 }
 
 export function evaluateEvidence(
-    checkpoint: Checkpoint,
+    checkpoint: RoundCheckpoint,
     evidence: Evidence,
     at: number,
 ): EvidenceResult {

@@ -49,10 +49,17 @@ export const attempt = timing.extend({
 })
 export type Attempt = z.infer<typeof attempt>
 
+/** A checkpoint as it was issued with a round. */
+export const roundCheckpoint = checkpoint.extend({
+    /** The tag that has replaced `nfcUid` since. Either passes. */
+    newNfcUid: z.string().optional(),
+})
+export type RoundCheckpoint = z.infer<typeof roundCheckpoint>
+
 /** A checkpoint in its place on a round, counted from 1, with the attempt that settled it. */
 export const visit = z.object({
     seq: z.int(),
-    checkpoint,
+    checkpoint: roundCheckpoint,
     status: visitStatus,
     attempt: attempt.nullable(),
 })

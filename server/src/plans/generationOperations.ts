@@ -8,6 +8,7 @@ import type { FailedIds } from '../db/sql/dueRows.ts'
 import type { Context } from '../platform/context.ts'
 import { orNotFound } from '../platform/httpError.ts'
 import { fireNext } from '../platform/sweeper.ts'
+import { refreshRoundsInProgress } from '../rounds/operations.ts'
 import {
     scheduleRounds,
     withdrawWaitingRounds,
@@ -105,6 +106,7 @@ export async function reissuePlansWithCheckpoint(
             ? plan.checkpointIds.filter((id) => id !== checkpoint.id)
             : plan.checkpointIds
         await issuePlan(db, { ...plan, checkpointIds }, now)
+        await refreshRoundsInProgress(db, plan)
     }
 }
 

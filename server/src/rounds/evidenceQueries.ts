@@ -1,5 +1,5 @@
 import type { Attempt, Round } from '@wardline/domain/rounds/schemas'
-import type { Insertable, NotNull } from 'kysely'
+import { type Insertable, type NotNull, sql } from 'kysely'
 import { toTimingColumns } from '../db/columns.ts'
 import type { Db } from '../db/database.ts'
 import type { Tables } from '../db/tables.ts'
@@ -117,4 +117,20 @@ export async function insertAttempt(
         .returning('id')
         .executeTakeFirst()
     return row !== undefined
+}
+
+/** Whether the checkpoint has had this tag at any time since then. */
+export async function wasTagRegistered(
+    db: Db,
+    checkpointId: string,
+    uid: string,
+    since: Date,
+): Promise<boolean> {
+    const { rows } = await sql`
+        select from checkpoint_revisions tagged
+        where checkpoint_id = ${checkpointId} and nfc_uid = ${uid} and not exists (
+            select from checkpoint_revisions
+            where checkpoint_id = ${checkpointId} and created_at > tagged.created_at and created_at <= ${since})
+    `.execute(db)
+    return rows.length > 0
 }

@@ -9,6 +9,7 @@ import { stopTracking } from '../tracking/contactOperations.ts'
 import { measureWalk } from '../tracking/operations.ts'
 import {
     deleteVisitsOffItinerary,
+    selectWalkerIds,
     updateRound,
     upsertVisits,
 } from './queries.ts'
@@ -69,6 +70,20 @@ export function publishRound(
         { orgId: row.org_id, desks: true, userIds },
         { type: 'round.updated', round: roundSummary.parse(round) },
     )
+}
+
+/** A round in progress keeps its itinerary, but its phones must hear of a replaced tag. */
+export async function refreshRoundsInProgress(
+    db: Db,
+    { id, orgId }: { readonly id: string; readonly orgId: string },
+): Promise<void> {
+    const userIds = await selectWalkerIds(db, orgId, id)
+    if (userIds.length > 0)
+        await publish(
+            db,
+            { orgId, desks: false, userIds },
+            { type: 'rounds.changed' },
+        )
 }
 
 /** Stores what a transition made of the round, with its distance measured again, and publishes it. */

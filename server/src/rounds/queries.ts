@@ -118,3 +118,16 @@ export async function upsertVisits(
             where visits.status <> excluded.status
     `.execute(db)
 }
+
+/** Everyone who is walking one of the plan's rounds. */
+export async function selectWalkerIds(
+    db: Db,
+    orgId: string,
+    planId: string,
+): Promise<string[]> {
+    const { rows } = await sql<{ id: string }>`
+        select distinct unnest(patroller_id || co_patroller_ids) as id from rounds
+        where org_id = ${orgId} and plan_id = ${planId} and status = 'in_progress' and withdrawn_at is null
+    `.execute(db)
+    return rows.map(({ id }) => id)
+}

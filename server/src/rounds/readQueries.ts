@@ -24,6 +24,10 @@ const CHECKPOINT_JSON = sql`jsonb_build_object(
     'nfcUid', revision.nfc_uid, 'refPhotoId', revision.ref_photo_id, 'radiusM', revision.radius_m,
     'methods', revision.methods)`
 
+const NEW_TAG_JSON = sql`coalesce((
+    select jsonb_build_object('newNfcUid', nfc_uid) from checkpoints
+    where rounds.status = 'in_progress' and id = revision.checkpoint_id and nfc_uid <> revision.nfc_uid), '{}')`
+
 const ATTEMPT_JSON = sql<Attempt>`jsonb_build_object(
     'id', attempts.id, 'checkpointId', attempts.checkpoint_id, 'by', ${userJson('attempts.user_id')},
     'outcome', outcome, 'shortfalls', shortfalls, 'methods', attempts.methods, 'tagUid', tag_uid,
@@ -57,7 +61,8 @@ const ROUND_COLUMNS = sql`
     to_jsonb(array(select jsonb_build_object('since', since, 'until', until) from ${ROUND_PAUSES} pause)) as pauses,
     to_jsonb(array(
         select jsonb_build_object(
-            'seq', stop.seq, 'checkpoint', ${CHECKPOINT_JSON}, 'status', coalesce(visits.status, 'pending'),
+            'seq', stop.seq, 'checkpoint', ${CHECKPOINT_JSON} || ${NEW_TAG_JSON},
+            'status', coalesce(visits.status, 'pending'),
             'attempt', (select ${ATTEMPT_JSON} from attempts where attempts.id = visits.attempt_id))
         from ${ITINERARY_CHECKPOINTS} left join visits on visits.round_id = rounds.id and visits.seq = stop.seq
         order by stop.seq

@@ -1,8 +1,6 @@
 import type { AttemptReply } from '@wardline/domain/rounds/api'
 import {
     type AttemptInput,
-    evaluateAttempt,
-    findCheckpoint,
     isRepeatedTagRead,
 } from '@wardline/domain/rounds/attempts'
 import type { Attempt, Round, Shortfall } from '@wardline/domain/rounds/schemas'
@@ -12,55 +10,16 @@ import {
 } from '@wardline/domain/rounds/status'
 import { applyAttempt, getGapEnd } from '@wardline/domain/rounds/transitions'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
-import { type Arrival, toServerTime } from '@wardline/domain/time/capture'
-import { MINUTE } from '@wardline/domain/time/units'
 import { addToTimelines, raiseAlert } from '../alerts/operations.ts'
 import { claimId } from '../db/clientIds.ts'
-import { findProofPhoto } from '../photos/operations.ts'
 import type { Context } from '../platform/context.ts'
-import { HttpError, orNotFound } from '../platform/httpError.ts'
+import { HttpError } from '../platform/httpError.ts'
 import { findCheckpointByTag } from '../sites/checkpointOperations.ts'
 import { raiseMockedPosition } from '../tracking/mockedOperations.ts'
+import { evaluateStep } from './evidenceOperations.ts'
 import { insertAttempt, selectStoredAttempt } from './evidenceQueries.ts'
 import { raiseLateCheckpoint } from './overdueOperations.ts'
-import { listWalkedCopies } from './startSubmitOperations.ts'
 import { runStep, type Step, type StepCall } from './stepOperations.ts'
-
-const PHOTO_TIME_TOLERANCE = MINUTE
-
-/**
- * The round's opening. A photo is timed by its own upload, so where the phone's clock was changed on the way, this
- * moves back by as much as the two readings of the attempt's time differ. There is no latest time: a slow upload
- * makes a photo look later than it was.
- */
-function getEarliestPhotoTime(
-    { round, capture }: Step,
-    arrival: Arrival,
-): Date {
-    const corrected = toServerTime(capture.at, arrival)
-    const tolerance =
-        PHOTO_TIME_TOLERANCE +
-        Math.abs((capture.reckonedAt ?? corrected) - corrected)
-    return new Date(getOpeningTime(round) - tolerance)
-}
-
-/** A photo that cannot prove this visit counts as none. */
-async function withOwnPhoto(
-    step: Step,
-    input: AttemptInput,
-    arrival: Arrival,
-): Promise<AttemptInput> {
-    if (input.kind !== 'verify' || input.photoId === null) return input
-    const { db, patroller, round } = step
-    const photoId = await findProofPhoto(
-        db,
-        patroller,
-        input.photoId,
-        round.id,
-        getEarliestPhotoTime(step, arrival),
-    )
-    return { ...input, photoId }
-}
 
 /** An attempt that this patroller has sent before keeps its first result. */
 async function storeAttempt(
@@ -74,26 +33,6 @@ async function storeAttempt(
     const { round_id: roundId, shortfalls } = await selectStoredAttempt(db, id)
     if (roundId !== round.id) throw new HttpError(409, 'clientIdInUse')
     return { attempt: { ...attempt, shortfalls }, isNew: false }
-}
-
-/** Evidence that passes on any copy of the round that the phone has had is good. */
-async function evaluateOnWalkedCopy(
-    step: Step,
-    input: AttemptInput,
-): Promise<{ walked: Round; evaluated: Attempt }> {
-    const results = (await listWalkedCopies(step)).flatMap((walked) => {
-        const evaluated = evaluateAttempt(
-            walked,
-            input,
-            step.patroller,
-            step.arrival,
-        )
-        return evaluated ? { walked, evaluated } : []
-    })
-    return orNotFound(
-        results.find(({ evaluated }) => evaluated.outcome !== 'failed') ??
-            results[0],
-    )
 }
 
 async function raiseMismatch(
@@ -156,19 +95,16 @@ export async function visitCheckpoint(
 ): Promise<AttemptReply> {
     const failures: Shortfall[] = []
     const round = await runStep(context, call, async (step) => {
-        const { walked, evaluated } = await evaluateOnWalkedCopy(
+        const { walked, checkpoint, evaluated, kind } = await evaluateStep(
             step,
-            await withOwnPhoto(step, input, call.arrival),
-        )
-        const checkpoint = orNotFound(
-            findCheckpoint(walked, input.checkpointId),
+            input,
         )
         const { tagUid, shortfalls, at } = evaluated
         const isWrongTag =
             tagUid !== null &&
             shortfalls.includes('wrong_tag') &&
             !isRepeatedTagRead(walked, tagUid, at)
-        if (input.kind === 'wrongTag') {
+        if (kind === 'wrongTag') {
             if (tagUid === checkpoint.nfcUid)
                 throw new HttpError(400, 'tagIsTheRightOne')
             if (!isWrongTag) return step.round

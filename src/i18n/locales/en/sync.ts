@@ -41,6 +41,7 @@ export const sync = {
         failed: '“{{name}}” does not count. {{reasons}}.',
         notOnRound:
             'A checkpoint was taken off “{{name}}” before a colleague started it. Your visit is kept in its record.',
+        newTag: '“{{name}}” is verified after all: you read its new tag.',
         incomplete: '“{{name}}” is recorded as incomplete.',
         shared: 'A colleague started “{{name}}” too. The work of each of you counts.',
     },

@@ -45,6 +45,7 @@ export const sync: Translated<typeof english> = {
         failed: '«{{name}}» no cuenta. {{reasons}}.',
         notOnRound:
             'Se quitó un punto de control de «{{name}}» antes de que la iniciara un compañero. Tu visita queda en su registro.',
+        newTag: '«{{name}}» sí queda verificado: leíste su nueva etiqueta.',
         incomplete: '«{{name}}» consta como incompleta.',
         shared: 'Un compañero también inició «{{name}}». Cuenta el trabajo de cada uno.',
     },

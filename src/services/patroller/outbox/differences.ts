@@ -38,5 +38,12 @@ export function describeLoss(
 export function describeChange(item: OutboxItem, reply: Round): string | null {
     if (item.kind === 'start' && isShared(reply))
         return translator.t('sync.differences.shared', { name: reply.name })
-    return null
+    const visit = reply.visits.find(
+        ({ attempt }) => attempt?.id === item.clientId,
+    )
+    return item.kind === 'wrongTag' && visit
+        ? translator.t('sync.differences.newTag', {
+              name: visit.checkpoint.name,
+          })
+        : null
 }

@@ -1,0 +1,3 @@
+export const revisionsByCheckpoint = `
+create index on checkpoint_revisions (checkpoint_id);
+`
