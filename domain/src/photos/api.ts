@@ -16,6 +16,8 @@ const params = z.object({ photoId: id })
 /** When and where a photo was taken, by the phone. `threadId` is its round or emergency, and a reference photo has none. */
 export const photoMetadata = z.object({
     at: instantInQuery,
+    /** As in a capture. */
+    reckonedAt: instantInQuery.optional(),
     lat: z.coerce.number<number>().pipe(point.shape.lat).optional(),
     lng: z.coerce.number<number>().pipe(point.shape.lng).optional(),
     threadId: id.optional(),

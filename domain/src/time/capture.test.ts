@@ -1,6 +1,6 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { toServerTime, toTiming } from './capture.ts'
+import { getPlausibleArrival, toServerTime, toTiming } from './capture.ts'
 import { DAY, HOUR, MINUTE, SECOND } from './units.ts'
 
 const receivedAt = Date.parse('2027-01-14T02:20:00Z')
@@ -54,4 +54,50 @@ test('captures keep their order and are never later than their receipt', async (
         ),
         { seed: 4 },
     )
+})
+
+test('wherever a clock was changed, a time is true or marked, and true where the phone knew it', async () => {
+    const error = fc
+        .integer({ min: -2, max: 2 })
+        .map((tens) => tens * 10 * MINUTE)
+    await fc.assert(
+        fc.property(
+            error,
+            error,
+            error,
+            fc.nat(HOUR),
+            (known, atCapture, atSending, age) => {
+                // A change that is undone before sending leaves no trace here. The phone itself marks a clock set back.
+                fc.pre(known !== atSending || known === atCapture)
+                const truth = receivedAt - age
+                const at = truth + atCapture
+                const capture = {
+                    at,
+                    reckonedAt: at - known,
+                    unverified: false,
+                }
+                const timing = toTiming(
+                    capture,
+                    getPlausibleArrival(capture, {
+                        receivedAt,
+                        phoneTime: receivedAt + atSending,
+                    }),
+                )
+                expect(timing).toMatchObject({
+                    timeUnverified: known !== atSending,
+                    ...(known === atCapture && { at: truth }),
+                })
+            },
+        ),
+        { seed: 5, numRuns: 500 },
+    )
+})
+
+test('a request that took 14 s to arrive is not taken for a changed clock', () => {
+    const at = receivedAt - MINUTE
+    const capture = { at, reckonedAt: at, unverified: false }
+    const arrival = { receivedAt, phoneTime: receivedAt - 14 * SECOND }
+    expect(
+        toTiming(capture, getPlausibleArrival(capture, arrival)).timeUnverified,
+    ).toBe(false)
 })

@@ -29,10 +29,14 @@ export interface Arrival {
     readonly phoneTime: number | null
     /** The clock's error at capture, where the clock has been changed since and `phoneTime` would mislead. */
     readonly earlierError?: number
+    /** The clock was changed, and nothing shows whether before the capture or after it. */
+    readonly isClockChanged?: boolean
 }
 
 // A smaller difference is mostly time in transit, and correcting for it would only shuffle close records.
 export const CLOCK_SKEW_TOLERANCE = 5 * SECOND
+// Two measurements of one clock's error can differ by this much on a slow link.
+const MIN_CLOCK_CHANGE = 30 * SECOND
 
 /** Converts a time on the phone's clock to the server's, never later than the receipt. */
 export function toServerTime(
@@ -46,23 +50,27 @@ export function toServerTime(
 }
 
 /**
- * A clock that is put right between capture and sending hides the error that it had. So where the usual correction
- * gives an implausible time, and `reckonedAt` a plausible one, `reckonedAt` is used and marked "time unverified".
- * It is never used where the clock was set back.
+ * A clock that is put right between capture and sending hides the error that it had. It shows as a difference between
+ * the usual correction and `reckonedAt`. The time that the phone knew is then used, unless only the other is plausible,
+ * and either is marked "time unverified". `reckonedAt` is never used where the clock had been set back.
  */
 export function getPlausibleArrival(
     { at, unverified, reckonedAt }: Capture,
-    arrival: Arrival,
-    isPlausible: (at: number) => boolean,
+    { receivedAt, phoneTime }: Arrival,
+    isPlausible: (at: number) => boolean = () => true,
 ): Arrival {
-    if (
-        unverified ||
-        reckonedAt === undefined ||
-        isPlausible(toServerTime(at, arrival))
-    )
-        return arrival
-    const alternative = { ...arrival, earlierError: reckonedAt - at }
-    return isPlausible(toServerTime(at, alternative)) ? alternative : arrival
+    const arrival = { receivedAt, phoneTime }
+    if (unverified || reckonedAt === undefined) return arrival
+    const corrected = toServerTime(at, arrival)
+    const isPossible = reckonedAt <= receivedAt + CLOCK_SKEW_TOLERANCE
+    const isClockChanged = Math.abs(corrected - reckonedAt) > MIN_CLOCK_CHANGE
+    const isPreferred =
+        isPlausible(reckonedAt) === isPlausible(corrected)
+            ? isClockChanged
+            : isPlausible(reckonedAt)
+    return isPossible && isPreferred
+        ? { ...arrival, earlierError: reckonedAt - at, isClockChanged: true }
+        : { ...arrival, isClockChanged }
 }
 
 export function toTiming(
@@ -72,7 +80,7 @@ export function toTiming(
     return {
         at: toServerTime(at, arrival),
         receivedAt: arrival.receivedAt,
-        timeUnverified: unverified || arrival.earlierError !== undefined,
+        timeUnverified: unverified || arrival.isClockChanged === true,
     }
 }
 

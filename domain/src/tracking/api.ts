@@ -3,6 +3,7 @@ import { endpoint } from '../api/endpoint.ts'
 import { okReply, id } from '../api/fields.ts'
 import { fix } from '../geo/position.ts'
 import { roundParams } from '../rounds/api.ts'
+import { capture } from '../time/capture.ts'
 import { roundTracks } from './schemas.ts'
 
 export const MAX_POINTS_PER_BATCH = 250
@@ -17,6 +18,8 @@ export const trackingApi = {
         params: roundParams,
         body: z.object({
             clientId: id,
+            /** That of the first point. */
+            capture: capture.optional(),
             points: z.array(fix).max(MAX_POINTS_PER_BATCH),
         }),
         reply: okReply,

@@ -4,7 +4,8 @@ import type { Fix } from '@wardline/domain/geo/position'
 import { getAcceptedPosition } from '@wardline/domain/geo/positionFilter'
 import {
     type Arrival,
-    toServerTime,
+    getPlausibleArrival,
+    toTiming,
     withServerTime,
 } from '@wardline/domain/time/capture'
 import { requireAccess } from '../access/roles.ts'
@@ -103,8 +104,10 @@ export async function pressSos(
     database: Database,
     token: string,
     { clientId, capture, roundId, fix, note }: SosPress,
-    arrival: Arrival,
+    sent: Arrival,
 ): Promise<Alert> {
+    const arrival = capture ? getPlausibleArrival(capture, sent) : sent
+    const timing = capture && toTiming(capture, arrival)
     const now = arrival.receivedAt
     const correctedFix = fix && withServerTime(fix, arrival)
     const newPress: NewPress = {
@@ -116,8 +119,8 @@ export async function pressSos(
         fixPhoneAt: fix?.at ?? null,
         position: correctedFix && getAcceptedPosition(null, [correctedFix]),
         note,
-        pressedAt: new Date(capture ? toServerTime(capture.at, arrival) : now),
-        timeUnverified: capture?.unverified ?? true,
+        pressedAt: new Date(timing?.at ?? now),
+        timeUnverified: timing?.timeUnverified ?? true,
         now: new Date(now),
     }
     // It retries only where the live emergency was resolved between the two steps.

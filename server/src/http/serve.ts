@@ -6,7 +6,11 @@ import {
     type ReplyOf,
 } from '@wardline/domain/api/endpoint'
 import { instant } from '@wardline/domain/api/fields'
-import type { Arrival } from '@wardline/domain/time/capture'
+import {
+    type Arrival,
+    type Capture,
+    getPlausibleArrival,
+} from '@wardline/domain/time/capture'
 import type {
     FastifyInstance,
     FastifyReply,
@@ -83,6 +87,14 @@ export function toRouteOptions(
     }
 }
 
+/** A queued write is timed by the phone's clock as it was at capture. */
+function asCaptured(authorised: Authorised, body: unknown): Authorised {
+    const { capture } = (body ?? {}) as { capture?: Capture }
+    if (!capture) return authorised
+    const arrival = getPlausibleArrival(capture, authorised.arrival)
+    return { ...authorised, arrival }
+}
+
 interface Limits extends Pick<RouteOptions, 'bodyLimit'> {
     /** For a route that hundreds of phones may call at once. It throttles their bodies, and looks their tokens up in groups. */
     readonly bytesPerSecond?: number
@@ -120,7 +132,10 @@ export function serve<E extends Endpoint>(
                 body,
                 request,
                 reply,
-                ...request.getDecorator<Authorised>('authorised'),
+                ...asCaptured(
+                    request.getDecorator<Authorised>('authorised'),
+                    endpoint.body && body,
+                ),
             }
             return handler(call as unknown as Call<E>)
         },

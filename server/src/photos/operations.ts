@@ -1,5 +1,8 @@
 import type { PhotoCopy, photosApi } from '@wardline/domain/photos/api'
-import { toServerTime } from '@wardline/domain/time/capture'
+import {
+    getPlausibleArrival,
+    toServerTime,
+} from '@wardline/domain/time/capture'
 import {
     findAccessibleRound,
     getAccessibleThread,
@@ -90,7 +93,8 @@ export async function storePhoto(
     db: Db,
     { caller, params, query, body, arrival }: Call<typeof photosApi.upload>,
 ): Promise<void> {
-    const { lat, lng } = query
+    const { lat, lng, at, reckonedAt } = query
+    const capture = { at, reckonedAt, unverified: false }
     const threadId = await getUploadThreadId(db, caller, query.threadId)
     const isNew = await insertPhoto(db, params.photoId, {
         org_id: caller.orgId,
@@ -98,7 +102,7 @@ export async function storePhoto(
         thread_id: threadId,
         taken_by: caller.name,
         point: lat === undefined || lng === undefined ? null : { lat, lng },
-        at: new Date(toServerTime(query.at, arrival)),
+        at: new Date(toServerTime(at, getPlausibleArrival(capture, arrival))),
         received_at: new Date(arrival.receivedAt),
         bytes: body,
     })

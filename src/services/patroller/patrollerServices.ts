@@ -47,7 +47,7 @@ export function createPatrollerServices(
     const stamps = createStamps(core)
     const locationWatcher = createLocationWatcher(core)
     const todaysRounds = createTodaysRounds(core)
-    const photos = createPhotos(core, locationWatcher.store)
+    const photos = createPhotos(core, locationWatcher.store, stamps)
     const deps = { ...core, stamps, locationWatcher, todaysRounds, photos }
     const sos = createSos(deps)
     const urgent = createUrgentWrites({ ...deps, sos })

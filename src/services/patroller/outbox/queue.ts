@@ -1,4 +1,5 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
+import { CLOCK_SKEW_TOLERANCE } from '@wardline/domain/time/capture'
 import pLimit from 'p-limit'
 import {
     createOutboxStore,
@@ -38,6 +39,15 @@ export interface Queue {
     readonly keepRound: (round: Round) => Promise<void>
     /** Removes rounds whose window ended before this, unless something of theirs is unsent. */
     readonly removeOldRounds: (before: number) => Promise<void>
+}
+
+/** The server corrects all of a chunk's points by the clock error of its first. */
+function hasSameClock(one: StampedWrite, other: StampedWrite): boolean {
+    const change = one.at - one.capture.at - (other.at - other.capture.at)
+    return (
+        Math.abs(change) <= CLOCK_SKEW_TOLERANCE &&
+        one.capture.unverified === other.capture.unverified
+    )
 }
 
 export function createQueue(storage: OutboxStorage, errorLog: ErrorLog): Queue {
@@ -108,6 +118,7 @@ export function createQueue(storage: OutboxStorage, errorLog: ErrorLog): Queue {
             last.clientId === openChunk?.clientId &&
             openId === openChunk.openId &&
             last.params.roundId === write.params.roundId &&
+            hasSameClock(last, write) &&
             last.payload.points.length < MAX_CHUNK_POINTS
         ) {
             const points = [...last.payload.points, ...write.payload.points]

@@ -14,6 +14,7 @@ import {
     PhotoNotReadError,
     readByPrefix,
 } from '../../storage'
+import type { Stamps } from '../stamps'
 import { getReferenceFileName } from './referencePhotos'
 
 const METADATA_KEY_PREFIX = 'wardline.photo.'
@@ -24,6 +25,7 @@ const MAX_READ_ATTEMPTS = 3
 const storedMetadata = z.object({
     format: z.literal(1),
     at: z.number(),
+    reckonedAt: z.number().optional(),
     lat: z.number().optional(),
     lng: z.number().optional(),
 })
@@ -54,8 +56,9 @@ export function getPhotoQueryKey(photoId: string): string[] {
 }
 
 export function createPhotos(
-    { api, queries, devices, errorLog }: Core,
+    { api, queries, devices, errorLog, clock: serverClock }: Core,
     location: LocationStore,
+    stamps: Stamps,
 ): Photos {
     const { photoFiles, storage, clock } = devices
     const failedReads = new Map<string, number>()
@@ -100,11 +103,12 @@ export function createPhotos(
         discard,
         save: async (jpeg) => {
             const photoId = randomUUID()
-            const at = clock.now()
+            const { at, unverified } = stamps.next(photoId).capture
             const position = getCurrentFix(location.getState().fix, at)
             const metadata: StoredMetadata = {
                 format: 1,
                 at,
+                reckonedAt: unverified ? undefined : serverClock.now(),
                 lat: position?.lat,
                 lng: position?.lng,
             }
@@ -128,6 +132,7 @@ export function createPhotos(
                 params: { photoId },
                 query: {
                     at: metadata?.at ?? clock.now(),
+                    reckonedAt: metadata?.reckonedAt,
                     lat: metadata?.lat,
                     lng: metadata?.lng,
                     threadId: threadId ?? undefined,

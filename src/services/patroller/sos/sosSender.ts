@@ -25,7 +25,8 @@ export function createSosSender(
     let sentFix: Fix | null = null
 
     function post(unsent: SosCall): Promise<Alert> {
-        const { clientId, capture } = unsent
+        const { clientId } = unsent
+        const capture = { ...unsent.capture, reckonedAt: unsent.at }
         if (unsent.kind === 'mistake')
             return call(sosApi.mistake, {
                 params: { pressId: unsent.pressId },
