@@ -18,7 +18,9 @@ function listUserServices(app: AppServices, session: SessionState): Start[] {
         app.queries.client.clear()
         app.locationWatcher.store.setState({ fix: null })
     }
-    if (user.role !== 'patroller') return [clearOnExit]
+    // A former patroller may still have work to send.
+    if (user.role !== 'patroller')
+        return [clearOnExit, () => app.outbox.start(user.id)]
     return [
         clearOnExit,
         () => app.queries.persist(user.id),
@@ -49,9 +51,10 @@ function listTokenServices(app: AppServices, session: SessionState): Start[] {
               app.board.start,
               () => checkForNewBuilds(app, app.live),
           ]
-        : [app.sync.startSending, () => app.helping.start(user.id)]
+        : [() => app.helping.start(user.id)]
     return [
         ...forRole,
+        app.sync.startSending,
         app.chimes.start,
         app.language.start,
         () => invalidateQueriesOnEvents(app, app.live),

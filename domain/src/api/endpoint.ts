@@ -3,11 +3,14 @@ import type { Role } from '../accounts/schemas.ts'
 
 /** Who may call: anyone, any valid token, or members of an organisation by role. */
 export type Access = 'public' | 'signedIn' | MemberAccess
-export type MemberAccess = 'member' | 'patroller' | 'desk' | 'admin'
+/** `patrolWork` goes by the role that the caller held at the write's capture. */
+export type MemberAccess =
+    'member' | 'patroller' | 'patrolWork' | 'desk' | 'admin'
 
 export const ROLES_WITH_ACCESS: Record<MemberAccess, readonly Role[]> = {
     member: ['patroller', 'operator', 'admin'],
     patroller: ['patroller'],
+    patrolWork: ['patroller'],
     desk: ['operator', 'admin'],
     admin: ['admin'],
 }

@@ -8,7 +8,7 @@ import { queuedWrite } from '../time/capture.ts'
 import { occurrenceDraft } from './schemas.ts'
 
 const occurrenceParams = z.object({ roundId: id, occurrenceId: id })
-const write = { method: 'POST', access: 'patroller', reply: round } as const
+const write = { method: 'POST', access: 'patrolWork', reply: round } as const
 
 export const occurrencesApi = {
     report: endpoint({

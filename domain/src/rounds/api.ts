@@ -31,7 +31,7 @@ const atCheckpoint = queuedWrite.extend({
 // Each step of a round is answered with the updated round.
 const step = {
     method: 'POST',
-    access: 'patroller',
+    access: 'patrolWork',
     params: roundParams,
     reply: round,
 } as const

@@ -14,7 +14,7 @@ export const trackingApi = {
         path: '/api/rounds/:roundId/track',
         summary:
             'Store a batch of track points. An empty batch says only that the phone is there',
-        access: 'patroller',
+        access: 'patrolWork',
         params: roundParams,
         body: z.object({
             clientId: id,

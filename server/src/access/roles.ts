@@ -18,15 +18,32 @@ function requireSignedIn(identity: Identity | null): Identity {
     return identity
 }
 
+function requireRole(member: Member, access: MemberAccess): Member {
+    if (!ROLES_WITH_ACCESS[access].includes(member.role))
+        throw new HttpError(403, 'notYourRole')
+    return member
+}
+
 export function requireAccess(
     identity: Identity | null,
     access: MemberAccess,
 ): Member {
     const { member } = requireSignedIn(identity)
     if (!member) throw new HttpError(403, 'customersOnly')
-    if (!ROLES_WITH_ACCESS[access].includes(member.role))
-        throw new HttpError(403, 'notYourRole')
-    return member
+    // For a former patroller, `requireRoleAt` decides once the body has been read.
+    return access === 'patrolWork' && member.patrollerUntil
+        ? member
+        : requireRole(member, access)
+}
+
+/** The member in the role that they held at that moment. */
+export function requireRoleAt(
+    member: Member,
+    access: MemberAccess,
+    at: number,
+): Member {
+    const role = at < (member.patrollerUntil ?? 0) ? 'patroller' : member.role
+    return requireRole({ ...member, role }, access)
 }
 
 export async function authorise(

@@ -10,6 +10,7 @@ import {
     type Arrival,
     type Capture,
     getPlausibleArrival,
+    toServerTime,
 } from '@wardline/domain/time/capture'
 import type {
     FastifyInstance,
@@ -17,7 +18,7 @@ import type {
     FastifyRequest,
     RouteOptions,
 } from 'fastify'
-import { authorise, type TokenLookup } from '../access/roles.ts'
+import { authorise, requireRoleAt, type TokenLookup } from '../access/roles.ts'
 import type { Identity } from '../db/tables/tokens.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
@@ -87,12 +88,21 @@ export function toRouteOptions(
     }
 }
 
-/** A queued write is timed by the phone's clock as it was at capture. */
-function asCaptured(authorised: Authorised, body: unknown): Authorised {
-    const { capture } = (body ?? {}) as { capture?: Capture }
-    if (!capture) return authorised
-    const arrival = getPlausibleArrival(capture, authorised.arrival)
-    return { ...authorised, arrival }
+/** A queued write is judged by the phone's clock, and by its author's role, as they were at its capture. */
+function asCaptured(
+    { access, body: schema }: Endpoint,
+    request: FastifyRequest,
+): Authorised {
+    const { caller, arrival: sent } =
+        request.getDecorator<Authorised>('authorised')
+    const { capture } = ((schema && request.body) ?? {}) as {
+        capture?: Capture
+    }
+    const arrival = capture ? getPlausibleArrival(capture, sent) : sent
+    if (access !== 'patrolWork' && access !== 'member')
+        return { caller, arrival }
+    const at = capture ? toServerTime(capture.at, arrival) : Infinity
+    return { caller: requireRoleAt(caller as Member, access, at), arrival }
 }
 
 interface Limits extends Pick<RouteOptions, 'bodyLimit'> {
@@ -132,10 +142,7 @@ export function serve<E extends Endpoint>(
                 body,
                 request,
                 reply,
-                ...asCaptured(
-                    request.getDecorator<Authorised>('authorised'),
-                    endpoint.body && body,
-                ),
+                ...asCaptured(endpoint, request),
             }
             return handler(call as unknown as Call<E>)
         },

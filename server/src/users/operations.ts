@@ -120,6 +120,15 @@ export function changeUser(
     })
 }
 
+/** What their phone captured before now is still accepted as a patroller's. */
+export function recordPatrollerUntil(
+    db: Db,
+    id: string,
+    now: number,
+): Promise<void> {
+    return updateUser(db, id, { patroller_until: new Date(now) })
+}
+
 export function changeProfile(
     pool: Db,
     member: Member,

@@ -3,6 +3,7 @@ import { useStore } from 'zustand'
 import { PressScope } from '../../components/PressGuard'
 import type { Destination } from '../../components/shell/destinations'
 import { RoleShell } from '../../components/shell/RoleShell'
+import { useUnsentWork } from '../../context/patroller/useUnsentWork'
 import { useServices } from '../../context/ServicesContext'
 import { isActiveEmergency } from '../../stores/liveStore'
 import { getUser } from '../../stores/sessionStore'
@@ -26,6 +27,14 @@ function SignedInOffice(): ReactNode {
     )
     const isWide = useWide()
     const unread = useUnreadCount()
+    // Only a former patroller has any.
+    const unsent = useUnsentWork().items
+    const sync: Destination = {
+        href: '/sync',
+        labelKey: 'sync',
+        icon: 'cloud-sync-outline',
+        count: unsent,
+    }
     const open = useDeferredValue(
         useStore(
             useServices().live.store,
@@ -75,6 +84,7 @@ function SignedInOffice(): ReactNode {
                     ...(isAdmin ? ADMIN_DESTINATIONS : []),
                 ],
                 last: [
+                    ...(unsent > 0 ? [sync] : []),
                     {
                         href: '/settings',
                         labelKey: 'settings',

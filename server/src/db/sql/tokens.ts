@@ -3,6 +3,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres'
 import type { Db } from '../database.ts'
 import type { Tables } from '../tables.ts'
 import type { Identity } from '../tables/tokens.ts'
+import { epochMs } from './json.ts'
 
 export interface ValidToken extends Identity {
     readonly hash: Buffer
@@ -31,6 +32,9 @@ export function validTokens(db: Db, now: Date | Expression<Date>): TokenQuery {
                         'org_id as orgId',
                         'display_name as name',
                         'role',
+                        epochMs<number | null>('patroller_until').as(
+                            'patrollerUntil',
+                        ),
                     ])
                     .whereRef('users.id', '=', 'tokens.user_id')
                     .where('users.active', '=', true)

@@ -11,6 +11,7 @@ declare module '../tables.ts' {
             display_name: string
             phone: string | null
             role: Role
+            patroller_until: Date | null
             active: Generated<boolean>
             push_enabled: Generated<boolean>
             language: Generated<Language>
@@ -26,4 +27,6 @@ export interface Member {
     readonly orgId: string
     readonly name: string
     readonly role: Role
+    /** When they last stopped being a patroller. */
+    readonly patrollerUntil?: number | null
 }

@@ -26,6 +26,7 @@ import {
     getColleague,
     listColleagues,
     publishAccountChange,
+    recordPatrollerUntil,
 } from '../../users/operations.ts'
 
 export interface UserRef {
@@ -111,6 +112,8 @@ export function changeColleague(
                 throw new HttpError(409, 'roleWhileLive', {
                     name: before.displayName,
                 })
+            if (before.role === 'patroller')
+                await recordPatrollerUntil(db, target.userId, context.clock.now())
         }
         await changeUser(db, target.userId, { displayName, phone, role })
         if (email !== before.email)

@@ -252,3 +252,22 @@ test('a record made after the clock was set back is marked, across a restart, un
             .map(({ body }) => body.capture.unverified),
     ).toEqual([false, true, true, false, true, false])
 })
+
+test('work still counts as unsent, and is sent, after its author has become an operator', async () => {
+    const phone = await startTestPhone()
+    const { membership } = AMARA.account
+    const user = { ...membership.user, role: 'operator' }
+    await phone.set({ airplane: true })
+    await phone.app.patrol.start(phone.round)
+
+    await phone.signIn({
+        ...AMARA,
+        account: { ...AMARA.account, membership: { ...membership, user } },
+    })
+    await phone.restart()
+    expect(phone.app.unsentWork().items).toBeGreaterThan(0)
+    await phone.set({ airplane: false })
+
+    expect(phone.stored(roundsApi.start)).toHaveLength(1)
+    expect(phone.app.unsentWork().items).toBe(0)
+})

@@ -7,7 +7,7 @@ import {
     isStalled,
     type OutboxStore,
 } from '../../../stores/outboxStore'
-import { getPatrollerId } from '../../../stores/sessionStore'
+import { getUser } from '../../../stores/sessionStore'
 import type { Core } from '../../core'
 import type { Dispose } from '../../dispose'
 import { ignoreNotSaved } from '../../storage'
@@ -29,7 +29,7 @@ import {
     getThreadId,
 } from './writes'
 
-/** The signed-in patroller's unsent work. Anyone else's stays on the device, unseen and unsent. */
+/** The signed-in user's unsent patrol work. Anyone else's stays on the device, unseen and unsent. */
 export interface Outbox {
     readonly store: OutboxStore
     readonly start: (authorId: string) => Dispose
@@ -75,7 +75,7 @@ export function createOutbox(deps: OutboxDeps): Outbox {
         // A call carries whatever token is current, so this is asked again after every wait.
         const isCurrent = (): boolean =>
             active?.queue === queue &&
-            getPatrollerId(session.store.getState()) === authorId
+            getUser(session.store.getState())?.id === authorId
         const canSend = (): boolean =>
             isCurrent() && !session.store.getState().expired && !mustWait()
         const sender = createOutboxSender({

@@ -1,0 +1,3 @@
+export const patrollerUntil = `
+alter table users add patroller_until timestamptz;
+`
