@@ -1,6 +1,7 @@
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { plansApi } from '@wardline/domain/plans/api'
 import { reportsApi } from '@wardline/domain/reports/api'
+import { createRange } from '@wardline/domain/reports/range'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { evaluateTag } from '@wardline/domain/rounds/evidence'
 import { isWalkedBy, listWalkers } from '@wardline/domain/rounds/status'
@@ -235,12 +236,12 @@ async function expectAgreement({
         progress,
         status: progress.includes('missed') ? 'incomplete' : 'completed',
     }
-    const day = new Date(scheduledStart).toISOString().slice(0, 10)
+    const range = createRange(scheduledStart, scheduledStart + HOUR)
     expect(round).toMatchObject(result)
     for (const phone of phones) {
         const hasStarted = starters.includes(phone)
         const report = await firm.admin.call(reportsApi.rounds, {
-            query: { from: day, to: day, patrollerId: phone.guard.id },
+            query: { ...range, patrollerId: phone.guard.id },
         })
         expect(report.items).toMatchObject(hasStarted ? [result] : [])
         if (phone.isPatroller && (hasStarted || phone.getShown()))

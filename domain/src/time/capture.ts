@@ -63,13 +63,15 @@ export function getPlausibleArrival(
     if (unverified || reckonedAt === undefined) return arrival
     const corrected = toServerTime(at, arrival)
     const isPossible = reckonedAt <= receivedAt + CLOCK_SKEW_TOLERANCE
-    const isClockChanged = Math.abs(corrected - reckonedAt) > MIN_CLOCK_CHANGE
+    const earlierError = reckonedAt - at
+    const error = receivedAt - (phoneTime ?? receivedAt)
+    const isClockChanged = Math.abs(error - earlierError) > MIN_CLOCK_CHANGE
     const isPreferred =
         isPlausible(reckonedAt) === isPlausible(corrected)
             ? isClockChanged
             : isPlausible(reckonedAt)
     return isPossible && isPreferred
-        ? { ...arrival, earlierError: reckonedAt - at, isClockChanged: true }
+        ? { ...arrival, earlierError, isClockChanged: true }
         : { ...arrival, isClockChanged }
 }
 

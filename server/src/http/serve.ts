@@ -39,6 +39,7 @@ interface Callers extends Record<Access, Identity | Member | null> {
     signedIn: Identity
     member: Member
     patroller: Member
+    patrolWork: Member
     desk: Member
     admin: Member
 }

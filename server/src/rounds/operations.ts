@@ -120,7 +120,11 @@ export async function saveRound(
 
     const saved = {
         row,
-        round: { ...after, version: row.version, distanceM: row.distance_m },
+        // Only a round in progress is read with its replaced tags.
+        round:
+            after.status === locked.round.status
+                ? { ...after, version: row.version, distanceM: row.distance_m }
+                : await loadRound(db, row.id),
     }
     await publishRound(db, saved)
     return saved

@@ -49,7 +49,10 @@ test('checkpoints are taken in any order, and Submit waits for a reason for each
     const submitted = await submitRound(guard, round)
     expect(submitted.progress).toEqual(['skipped', 'verified', 'verified'])
     expect(roundDisplayStatus(submitted)).toBe('completed_with_skips')
-    expect(await verifyVisit(guard, round, 1)).toEqual(submitted)
+    expect(await verifyVisit(guard, round, 1)).toEqual({
+        ...submitted,
+        shortfalls: ['outside_window'],
+    })
 })
 
 test('the server evaluates evidence itself, and stores what fails as a failed attempt', async ({

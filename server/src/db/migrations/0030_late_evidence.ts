@@ -1,4 +1,9 @@
-export const sharedRounds = `
+export const lateEvidence = `
+alter table users add patroller_until timestamptz;
+
+-- For the tags that a checkpoint has had.
+create index on checkpoint_revisions (checkpoint_id);
+
 alter table rounds add co_patroller_ids uuid[] not null default '{}';
 create index on rounds using gin (co_patroller_ids) with (fastupdate = off) where co_patroller_ids <> '{}';
 

@@ -1,3 +1,0 @@
-export const revisionsByCheckpoint = `
-create index on checkpoint_revisions (checkpoint_id);
-`

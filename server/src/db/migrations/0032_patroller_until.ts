@@ -1,3 +1,0 @@
-export const patrollerUntil = `
-alter table users add patroller_until timestamptz;
-`
