@@ -106,7 +106,10 @@ test('a drive with no fixes, between two walks, counts as a straight line', () =
         at: one.at + 400 * SECOND,
     }))
     expect(cleanTrack([...walk, ...second])).toHaveLength(42)
-    expect(getDistanceWalked([...walk, ...second])).toBeCloseTo(800 + Math.hypot(3000, 400), -1)
+    expect(getDistanceWalked([...walk, ...second])).toBeCloseTo(
+        800 + Math.hypot(3000, 400),
+        -1,
+    )
 })
 
 test('the order of arrival does not matter', async () => {

@@ -65,7 +65,7 @@ test('a phone that reports only 0, 0 has no marker and no path', async ({
         await firm.operator.call(trackingApi.read, {
             params: { roundId: round.id },
         }),
-    ).toEqual({ path: [] })
+    ).toEqual({ path: [], otherPaths: [] })
 })
 
 test('a batch that is sent again does not confirm its own jump', async ({

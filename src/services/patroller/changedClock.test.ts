@@ -4,11 +4,14 @@ import { photosApi } from '@wardline/domain/photos/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
+import { DEPOT } from '../../test/samples'
 import { TINY_JPEG } from '../../test/testDevices'
 import { startTestPhone } from '../../test/testPhone'
 
 test('steps, tracks and photos carry the time that the phone knew, though its clock was put right before they went', async () => {
-    const phone = await startTestPhone({ phone: { clockAhead: -10 * MINUTE } })
+    const phone = await startTestPhone({
+        phone: { point: DEPOT, clockAhead: -10 * MINUTE },
+    })
     await phone.set({ airplane: true })
     await phone.app.patrol.start(phone.round)
     await phone.advanceTime(10 * SECOND)
@@ -19,7 +22,9 @@ test('steps, tracks and photos carry the time that the phone knew, though its cl
 
     const times = [
         ...[roundsApi.start, trackingApi.record, messagesApi.send].map(
-            (endpoint) => phone.stored(endpoint)[0].body.capture,
+            (endpoint) =>
+                phone.stored(endpoint).find(({ body }) => body.capture).body
+                    .capture,
         ),
         phone.stored(photosApi.upload)[0].query,
     ]

@@ -113,7 +113,11 @@ export function changeColleague(
                     name: before.displayName,
                 })
             if (before.role === 'patroller')
-                await recordPatrollerUntil(db, target.userId, context.clock.now())
+                await recordPatrollerUntil(
+                    db,
+                    target.userId,
+                    context.clock.now(),
+                )
         }
         await changeUser(db, target.userId, { displayName, phone, role })
         if (email !== before.email)

@@ -1,5 +1,9 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { hasEnded, isCancelled, isWalkedBy } from '@wardline/domain/rounds/status'
+import {
+    hasEnded,
+    isCancelled,
+    isWalkedBy,
+} from '@wardline/domain/rounds/status'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'

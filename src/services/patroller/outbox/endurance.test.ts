@@ -32,7 +32,7 @@ const action = fc.oneof(
 const fault = fc.constantFrom<Fault | undefined>(
     ...Array.from({ length: 5 }, () => undefined),
     ...(['loseReply', 'loseReply', 'hang', 'wifiPage'] as const),
-    500,
+    503,
     429,
     408,
 )

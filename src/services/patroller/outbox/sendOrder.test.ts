@@ -3,11 +3,12 @@ import { messagesApi } from '@wardline/domain/messages/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
+import { DEPOT } from '../../../test/samples'
 import { startTestPhone } from '../../../test/testPhone'
 import { findNextToSend } from './sendOrder'
 
 test('after three answers of 500 other work goes ahead, and the round is whole once the server takes the item', async () => {
-    const phone = await startTestPhone()
+    const phone = await startTestPhone({ phone: { point: DEPOT } })
     const { patrol } = phone.app
     const { id, visits } = phone.round
     const isFaulty = ({ body }) => body.checkpointId === visits[0].checkpoint.id
@@ -22,13 +23,16 @@ test('after three answers of 500 other work goes ahead, and the round is whole o
     await phone.advanceTime(15 * SECOND)
 
     const tries = phone.server.requests.filter(isFaulty).length
-    const batches = phone.stored(trackingApi.record).length
+    const setAsideAt = Date.now()
     await phone.sendMessage('two')
     await phone.advanceTime(16 * SECOND)
 
     expect(phone.stored(roundsApi.skip)).toHaveLength(visits.length - 1)
     expect(phone.stored(messagesApi.send)).toHaveLength(2)
-    expect(phone.stored(trackingApi.record).length).toBeGreaterThan(batches)
+    const points = phone
+        .stored(trackingApi.record)
+        .flatMap(({ body }) => body.points)
+    expect(points.at(-1).at).toBeGreaterThan(setAsideAt)
     expect(phone.server.requests.filter(isFaulty)).toHaveLength(tries)
 
     await patrol.submit(id)
