@@ -4,6 +4,7 @@ import { isAtCheckpoint } from '@wardline/domain/alerts/place'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { TFunction } from 'i18next'
+import { formatRevision } from './formatRevision'
 import { type Formats, getFormats } from './formats'
 import { translator } from './translator'
 
@@ -19,10 +20,8 @@ export function getPatrollerName(t: TFunction, { patroller }: Alert): string {
 }
 
 /** A few words for a list: "Wrong tag at Side door". */
-export function formatAlertTitle(
-    t: TFunction,
-    { facts, round }: Alert,
-): string {
+export function formatAlertTitle(t: TFunction, alert: Alert): string {
+    const { facts, round } = alert
     if ('unreadable' in facts) return t(`common.alertTypes.${facts.type}`)
     switch (facts.type) {
         case 'late_checkpoint':
@@ -36,9 +35,14 @@ export function formatAlertTitle(
                 round: round?.name ?? '',
             })
         case 'high_occurrence':
-            return t('alerts.titles.high_occurrence', {
-                category: t(`common.categories.${facts.category}`),
-            })
+            return [
+                t('alerts.titles.high_occurrence', {
+                    category: t(`common.categories.${facts.category}`),
+                }),
+                formatRevision(t, alert),
+            ]
+                .filter(Boolean)
+                .join(' · ')
         default:
             return t(`common.alertTypes.${facts.type}`)
     }

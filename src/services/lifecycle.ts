@@ -4,6 +4,7 @@ import { combineDisposers, type Dispose } from './dispose'
 import type { LiveServices } from './live/liveServices'
 import { checkForNewBuilds } from './live/newBuildCheck'
 import { invalidateQueriesOnEvents } from './live/queryInvalidation'
+import { chimeWhileUnanswered } from './live/seriousChime'
 import type { PatrollerServices } from './patroller/patrollerServices'
 
 type AppServices = Core & LiveServices & PatrollerServices
@@ -29,6 +30,7 @@ function listUserServices(app: AppServices, session: SessionState): Start[] {
         () => app.outbox.start(user.id),
         app.prompts.start,
         () => app.welfare.start(user.id),
+        app.seriousReports.start,
         () => app.todaysRounds.start(user.id),
         () => app.trackRecorder.start({ id: user.id, name: user.displayName }),
         app.sync.start,
@@ -45,6 +47,7 @@ function listTokenServices(app: AppServices, session: SessionState): Start[] {
               // The first to subscribe, so that it sounds before anything else handles an alert.
               app.emergencyAlarm.start,
               app.outageAlarm.start,
+              () => chimeWhileUnanswered(app, app.live.store),
               app.shownReceipts.start,
               () => app.callLog.start(user.id),
               app.selection.start,

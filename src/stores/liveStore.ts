@@ -1,3 +1,4 @@
+import { isSerious } from '@wardline/domain/alerts/escalation'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { MAX_SNAPSHOT_ROUTINE_ALERTS } from '@wardline/domain/live/frames'
 import type { LiveRecord, RecordOf } from '@wardline/domain/live/records'
@@ -102,4 +103,11 @@ export function getUnresolvedAlerts(alerts: AlertsById): Alert[] {
 /** The unresolved ones, in the same order. */
 export function getEmergencies(alerts: AlertsById): Alert[] {
     return getUnresolvedAlerts(alerts).filter(isEmergency)
+}
+
+/** The serious alerts that nobody has acknowledged, in the same order. */
+export function getUnansweredSerious(alerts: AlertsById): Alert[] {
+    return getUnresolvedAlerts(alerts).filter(
+        ({ status, facts }) => status === 'open' && isSerious(facts),
+    )
 }

@@ -127,6 +127,7 @@ export function sampleAlert(changes: Partial<Alert> = {}): Alert {
         cutOff: null,
         shownOnDesks: 0,
         noDesk: false,
+        revisedOccurrence: null,
         acknowledged: null,
         ownerLeft: null,
         resolved: null,

@@ -1,5 +1,6 @@
 import type { alertLog } from '../locales/en/alertLog.ts'
 import type { ConversationMessage } from '../messages/conversation.ts'
+import type { Category, Severity } from '../occurrences/schemas.ts'
 import type { Callee } from './callee.ts'
 import { findCause } from './causes.ts'
 import { ownerLeftReason } from './handover.ts'
@@ -32,6 +33,13 @@ interface EntryPlace {
 }
 
 const MAX_ADDRESSES = 3
+/** The `text` of these entries is part of their line, and so is no remark. */
+const WORDED_IN_TEXT = new Set<TimelineEntry['kind']>([
+    'taken_over',
+    'owner_left',
+    'severity_changed',
+    'category_changed',
+])
 
 /** "Police", "Key holder · Dana Holt", or a patroller's name. */
 export function formatCallee(
@@ -80,6 +88,16 @@ function formatEntryText(
                 ...values,
                 callee: formatCallee(t, callee ?? { role: 'other', name: '' }),
             })
+        case 'severity_changed':
+            return t('alertLog.severity_changed', {
+                ...values,
+                severity: t(`alertLog.severities.${text as Severity}`, {}),
+            })
+        case 'category_changed':
+            return t('alertLog.category_changed', {
+                ...values,
+                category: t(`alertLog.categories.${text as Category}`, {}),
+            })
         case 'renotified':
             return t('alertLog.renotified', { count: repeats })
         case 'note':
@@ -113,7 +131,7 @@ function formatEntryRemark(
         const listed = addresses.slice(0, MAX_ADDRESSES).join('\n')
         return addresses.length > MAX_ADDRESSES ? `${listed}\n…` : listed
     }
-    if (kind === 'taken_over' || kind === 'owner_left') return null
+    if (WORDED_IN_TEXT.has(kind)) return null
     // An unknown entry with no author may hold an internal code as its text.
     return kind === 'unknown' && !by ? null : text
 }

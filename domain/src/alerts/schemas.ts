@@ -51,6 +51,16 @@ export const place = z.object({
 })
 export type Place = z.infer<typeof place>
 
+const reportedOccurrence = z.object({
+    category,
+    severity,
+    description: z.string(),
+    photoIds: z.array(id),
+})
+
+const revisedOccurrence = reportedOccurrence.extend({ withdrawn: z.boolean() })
+export type RevisedOccurrence = z.infer<typeof revisedOccurrence>
+
 /** What happened, as it was first known. It never changes. */
 export const alertFacts = z.discriminatedUnion('type', [
     z.object({ type: z.literal('emergency') }),
@@ -69,10 +79,7 @@ export const alertFacts = z.discriminatedUnion('type', [
     z.object({
         type: z.literal('high_occurrence'),
         occurrenceId: id,
-        category,
-        severity,
-        description: z.string(),
-        photoIds: z.array(id),
+        ...reportedOccurrence.shape,
     }),
     z.object({
         type: z.literal('nfc_mismatch'),
@@ -152,6 +159,8 @@ const alertFields = z.object({
     noDesk: z.boolean(),
     /** Null once it is resolved. The copy that a phone stored under 1.0.0 lacks it. */
     cutOff: cutOff.nullable().default(null),
+    /** A high occurrence as it now stands, once it differs from `facts`. */
+    revisedOccurrence: revisedOccurrence.nullable().default(null),
     /** Its owner: who acknowledged it, or took it over last. */
     acknowledged: z.object({ by: named, at: instant }).nullable(),
     /** Why an emergency that was acknowledged is open again, until the next answer or press. */
@@ -216,6 +225,10 @@ export const entryKind = z.enum([
     'reactivated',
     'synced_late',
     'occurrence_edited',
+    'severity_changed',
+    'category_changed',
+    'photos_added',
+    'photos_removed',
     'occurrence_deleted',
     'contact_restored',
     'help_asked',

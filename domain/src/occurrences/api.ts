@@ -7,6 +7,12 @@ import { round } from '../rounds/schemas.ts'
 import { queuedWrite } from '../time/capture.ts'
 import { occurrenceDraft } from './schemas.ts'
 
+const occurrenceReply = round.extend({
+    /** Given for a high severity: whether its alert has no desk to show on. */
+    noDesk: z.boolean().optional(),
+})
+export type OccurrenceReply = z.infer<typeof occurrenceReply>
+
 const occurrenceParams = z.object({ roundId: id, occurrenceId: id })
 const write = { method: 'POST', access: 'patrolWork', reply: round } as const
 
@@ -16,6 +22,7 @@ export const occurrencesApi = {
         path: '/api/rounds/:roundId/occurrences',
         summary: 'Report an occurrence. High severity raises an alert',
         params: roundParams,
+        reply: occurrenceReply,
         body: queuedWrite.extend({
             ...occurrenceDraft.shape,
             fix: fix.nullable(),
@@ -26,6 +33,7 @@ export const occurrencesApi = {
         path: '/api/rounds/:roundId/occurrences/:occurrenceId/edit',
         summary: "Edit one's own occurrence before the round ends",
         params: occurrenceParams,
+        reply: occurrenceReply,
         body: queuedWrite.extend(occurrenceDraft.shape),
     }),
     remove: endpoint({

@@ -26,6 +26,7 @@ export function toAlert(row: StoredAlert): Alert {
         version: row.version,
         status: row.status,
         facts: row.facts,
+        revisedOccurrence: row.revised_occurrence,
         round: getCurrentRound(row),
         site: toNamed(row.site_id, row.site_name),
         clock: getSiteClock(row.time_zone, receivedAt),

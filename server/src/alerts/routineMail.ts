@@ -1,5 +1,6 @@
 import type { User } from '@wardline/domain/accounts/schemas'
 import type { Alert, AlertDetails } from '@wardline/domain/alerts/schemas'
+import { CATEGORY_NAMES } from '@wardline/domain/locales/categories'
 import type { Language } from '@wardline/domain/locales/languages'
 import { MINUTE } from '@wardline/domain/time/units'
 import { getTranslator } from '../platform/i18n.ts'
@@ -20,6 +21,24 @@ export function formatAlertTitle(
     const t = getTranslator(language)
     const type = t(`routineAlerts.types.${facts.type}`)
     return site ? t('routineAlerts.atSite', { type, site: site.name }) : type
+}
+
+function formatRevision(
+    { revisedOccurrence: revised }: Alert,
+    firstDescription: string,
+    language: Language,
+): Lines {
+    const t = getTranslator(language)
+    if (!revised) return []
+    const { description, severity, withdrawn } = revised
+    return [
+        ...formatQuote(
+            t('routineAlerts.edited'),
+            description === firstDescription ? null : description,
+        ),
+        severity !== 'high' && t('routineAlerts.lowered'),
+        withdrawn && t('routineAlerts.withdrawn'),
+    ]
 }
 
 /** What happened, for any routine alert. An emergency has no such lines. */
@@ -52,13 +71,17 @@ export function formatAlertFacts(alert: Alert, language: Language): Lines {
                     }),
             ]
         case 'high_occurrence':
-            return formatQuote(
-                t('routineAlerts.facts.high_occurrence', {
-                    name,
-                    time: toTime(alert.raisedAt),
-                }),
-                facts.description,
-            )
+            return [
+                ...formatQuote(
+                    t('routineAlerts.facts.high_occurrence', {
+                        name,
+                        category: CATEGORY_NAMES[language][facts.category],
+                        time: toTime(alert.raisedAt),
+                    }),
+                    facts.description,
+                ),
+                ...formatRevision(alert, facts.description, language),
+            ]
         case 'lost_contact':
             return [
                 t('routineAlerts.facts.lost_contact', {

@@ -1,20 +1,35 @@
 import type { Position } from '@wardline/domain/geo/position'
-import type { occurrencesApi } from '@wardline/domain/occurrences/api'
+import type {
+    OccurrenceReply,
+    occurrencesApi,
+} from '@wardline/domain/occurrences/api'
 import { findNearbyCheckpointName } from '@wardline/domain/occurrences/nearby'
 import type { OccurrenceDraft } from '@wardline/domain/occurrences/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { isLocked, wasSubmitted } from '@wardline/domain/rounds/transitions'
 import { withServerTime } from '@wardline/domain/time/capture'
-import { addToTimelines, raiseAlert } from '../alerts/operations.ts'
+import { raiseAlert } from '../alerts/operations.ts'
 import { claimId, resolveRecordId } from '../db/clientIds.ts'
 import { toTimingColumns } from '../db/columns.ts'
 import type { Tables } from '../db/tables.ts'
 import type { Call } from '../http/serve.ts'
-import { filterUsablePhotos } from '../photos/operations.ts'
 import type { Context } from '../platform/context.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
+import { isDeskConnected } from '../presence/operations.ts'
 import { loadRound } from '../rounds/readOperations.ts'
-import { recordStep, runStep, type Step } from '../rounds/stepOperations.ts'
+import {
+    recordStep,
+    runStep,
+    type Step,
+    type StepCall,
+} from '../rounds/stepOperations.ts'
+import {
+    attachAwaitedPhotos,
+    reviseAlert,
+    type SortedDraft,
+    sortPhotos,
+    toDraft,
+} from './changeOperations.ts'
 import {
     insertOccurrence,
     selectOwnOccurrence,
@@ -28,25 +43,18 @@ function toColumns({
     severity,
     description,
     photoIds,
-}: OccurrenceDraft): Pick<
+    awaitedIds,
+}: SortedDraft): Pick<
     OccurrenceRow,
-    'category' | 'severity' | 'description' | 'photo_ids'
+    'category' | 'severity' | 'description' | 'photo_ids' | 'awaited_photo_ids'
 > {
-    return { category, severity, description, photo_ids: photoIds }
-}
-
-/** A photo that never came must not hold back the report, or its alert. */
-async function withUsablePhotos(
-    { db, patroller, round }: Step,
-    draft: OccurrenceDraft,
-): Promise<OccurrenceDraft> {
-    const photoIds = await filterUsablePhotos(
-        db,
-        patroller,
-        draft.photoIds,
-        round.id,
-    )
-    return { ...draft, photoIds }
+    return {
+        category,
+        severity,
+        description,
+        photo_ids: photoIds,
+        awaited_photo_ids: awaitedIds,
+    }
 }
 
 async function getOwnOccurrence(
@@ -92,21 +100,20 @@ async function raiseAlertIfHigh(
     )
 }
 
-function addToAlertTimeline(
-    { db, patroller, round, now }: Step,
-    occurrenceId: string,
-    entry: { kind: 'occurrence_edited' | 'occurrence_deleted'; text?: string },
-): Promise<void> {
-    return addToTimelines(
-        db,
-        {
-            roundId: round.id,
-            types: ['high_occurrence'],
-            onceKey: occurrenceId,
-        },
-        { ...entry, byId: patroller.id },
-        now,
-    )
+/** The reply to a report of high severity says whether any desk is there to see it. */
+async function runDraftStep(
+    context: Context,
+    call: StepCall & { readonly body: OccurrenceDraft },
+    apply: (step: Step) => Promise<Round>,
+): Promise<OccurrenceReply> {
+    const round = await runStep(context, call, apply)
+    if (call.body.severity !== 'high') return round
+    const deskConnected = await isDeskConnected(context.db, {
+        orgId: call.caller.orgId,
+        processId: context.database.processId,
+        now: new Date(context.clock.now()),
+    })
+    return { ...round, noDesk: !deskConnected }
 }
 
 function requireUnlocked({
@@ -129,11 +136,11 @@ function requireUnlocked({
 export function reportOccurrence(
     context: Context,
     call: Call<typeof occurrencesApi.report>,
-): Promise<Round> {
+): Promise<OccurrenceReply> {
     const { fix } = call.body
-    return runStep(context, call, async (step) => {
+    return runDraftStep(context, call, async (step) => {
         const { db, round, patroller, clientId, timing } = step
-        const draft = await withUsablePhotos(step, call.body)
+        const draft = await sortPhotos(step, call.body)
         const { id } = await claimId(db, patroller.id, 'occurrences', clientId)
         const isNew = await insertOccurrence(db, {
             id,
@@ -144,10 +151,11 @@ export function reportOccurrence(
             ...toColumns(draft),
             ...toTimingColumns(timing),
         })
-        if (!isNew) {
-            await getOwnOccurrence(step, clientId)
-            return round
-        }
+        if (!isNew)
+            return attachAwaitedPhotos(
+                step,
+                await getOwnOccurrence(step, clientId),
+            )
         await raiseAlertIfHigh(
             step,
             id,
@@ -161,29 +169,23 @@ export function reportOccurrence(
 export function editOccurrence(
     context: Context,
     call: Call<typeof occurrencesApi.edit>,
-): Promise<Round> {
-    return runStep(context, call, async (step) => {
+): Promise<OccurrenceReply> {
+    return runDraftStep(context, call, async (step) => {
         const { db, round, clientId, timing } = step
-        const {
-            id,
-            point,
-            at,
-            deleted_at: deletedAt,
-        } = await getOwnOccurrence(step, call.params.occurrenceId)
-        if (!(await recordStep(step, 'edit_occurrence'))) return round
+        const stored = await getOwnOccurrence(step, call.params.occurrenceId)
+        const { id, point, at, deleted_at: deletedAt } = stored
+        if (!(await recordStep(step, 'edit_occurrence')))
+            return attachAwaitedPhotos(step, stored)
         if (deletedAt) throw new HttpError(404, 'notFound')
         requireUnlocked(step)
-        const draft = await withUsablePhotos(step, call.body)
+        const draft = await sortPhotos(step, call.body)
 
         await updateOccurrence(db, id, {
             ...toColumns(draft),
             edited_at: new Date(timing.at),
             step_id: clientId,
         })
-        await addToAlertTimeline(step, id, {
-            kind: 'occurrence_edited',
-            text: draft.description,
-        })
+        await reviseAlert(step, stored, { ...draft, withdrawn: false })
         await raiseAlertIfHigh(
             step,
             id,
@@ -200,10 +202,8 @@ export function deleteOccurrence(
 ): Promise<Round> {
     return runStep(context, call, async (step) => {
         const { db, round, clientId, timing } = step
-        const { id, deleted_at: deletedAt } = await getOwnOccurrence(
-            step,
-            call.params.occurrenceId,
-        )
+        const stored = await getOwnOccurrence(step, call.params.occurrenceId)
+        const { id, deleted_at: deletedAt } = stored
         if (deletedAt || !(await recordStep(step, 'delete_occurrence')))
             return round
         requireUnlocked(step)
@@ -212,7 +212,7 @@ export function deleteOccurrence(
             deleted_at: new Date(timing.at),
             step_id: clientId,
         })
-        await addToAlertTimeline(step, id, { kind: 'occurrence_deleted' })
+        await reviseAlert(step, stored, { ...toDraft(stored), withdrawn: true })
         return loadRound(db, round.id)
     })
 }

@@ -23,6 +23,7 @@ import { people } from './en/people'
 import { photos } from './en/photos'
 import { reports } from './en/reports'
 import { schedule } from './en/schedule'
+import { serious } from './en/serious'
 import { sync } from './en/sync'
 import { update } from './en/update'
 import { welfare } from './en/welfare'
@@ -53,6 +54,7 @@ export const english = {
     photos,
     reports,
     schedule,
+    serious,
     sync,
     update,
     welfare,

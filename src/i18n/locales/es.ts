@@ -23,6 +23,7 @@ import { people } from './es/people'
 import { photos } from './es/photos'
 import { reports } from './es/reports'
 import { schedule } from './es/schedule'
+import { serious } from './es/serious'
 import { sync } from './es/sync'
 import { update } from './es/update'
 import { welfare } from './es/welfare'
@@ -53,6 +54,7 @@ export const spanish = {
     photos,
     reports,
     schedule,
+    serious,
     sync,
     update,
     welfare,

@@ -15,6 +15,7 @@ import { hasUpdateNotice } from '../../stores/updateStore'
 import { SessionExpiredNotice } from '../auth/SessionExpiredNotice'
 import { useHelpNotice } from '../help/useHelpNotice'
 import { OfflineNotice } from './OfflineNotice'
+import { useSeriousReportNotice } from './useSeriousReportNotice'
 
 /** The notices under the header of every patroller page. */
 export function PatrolNotices(): ReactNode {
@@ -26,6 +27,7 @@ export function PatrolNotices(): ReactNode {
     const online = useStore(connectivity, isOnline)
     const expired = useStore(session.store, (state) => state.expired)
     const isOutdated = useStore(updates, hasUpdateNotice)
+    const reportNotice = useSeriousReportNotice()
     const diskFull = useStore(outbox.store, (state) => state.diskFull)
     const outboxItems = useStore(outbox.store, (state) => state.items)
     const items = usePathname() === '/patrol/sync' ? [] : outboxItems
@@ -34,6 +36,7 @@ export function PatrolNotices(): ReactNode {
     if (
         online &&
         !helpNotice &&
+        !reportNotice &&
         !stage &&
         !expired &&
         !diskFull &&
@@ -65,6 +68,7 @@ export function PatrolNotices(): ReactNode {
             )}
             {helpNotice && <Notice {...helpNotice} />}
             <SessionExpiredNotice />
+            {reportNotice && <Notice {...reportNotice} />}
             {diskFull && (
                 <Notice
                     icon="content-save-off-outline"

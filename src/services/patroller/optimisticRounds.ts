@@ -26,9 +26,12 @@ function withOccurrenceStep(
     const { clientId, at, capture } = item
     switch (item.kind) {
         case 'reportOccurrence': {
-            if (occurrences.some(({ id }) => id === clientId))
-                return occurrences
             const { fix, ...draft } = item.payload
+            // The server's copy lacks its photos while they follow.
+            if (occurrences.some(({ id }) => id === clientId))
+                return occurrences.map((held) =>
+                    held.id === clientId ? { ...held, ...draft } : held,
+                )
             return occurrences.concat({
                 ...draft,
                 ...item.params,

@@ -6,6 +6,7 @@ import { groupItems, isOutstanding } from './outbox/writes'
 import { createPatrol, type Patrol } from './patrol'
 import { createPhotos, type Photos } from './photos/photos'
 import { createPrompts, type Prompts } from './prompts'
+import { createSeriousReports, type SeriousReports } from './seriousReports'
 import { createSos, type Sos } from './sos/sos'
 import { findUnsentPress } from './sos/sosRecord'
 import { createStamps } from './stamps'
@@ -19,7 +20,7 @@ import {
     createTrackRecorder,
     type TrackRecorder,
 } from './tracking/trackRecorder'
-import { isUnsentWork } from './urgent/urgentItem'
+import { isCountedWork } from './urgent/urgentItem'
 import { createUrgentWrites, type UrgentWrites } from './urgent/urgentWrites'
 import { createWelfare, type Welfare } from './welfare/welfare'
 
@@ -27,6 +28,7 @@ import { createWelfare, type Welfare } from './welfare/welfare'
 export interface PatrollerServices {
     readonly patrol: Patrol
     readonly outbox: Outbox
+    readonly seriousReports: SeriousReports
     readonly sos: Sos
     readonly urgent: UrgentWrites
     readonly photos: Photos
@@ -66,6 +68,7 @@ export function createPatrollerServices(
 
     return {
         outbox,
+        seriousReports: createSeriousReports({ ...core, outbox, urgent }),
         sos,
         urgent,
         photos,
@@ -90,7 +93,7 @@ export function createPatrollerServices(
             items:
                 groupItems(outbox.store.getState().items.filter(isOutstanding))
                     .length +
-                urgent.store.getState().items.filter(isUnsentWork).length,
+                urgent.store.getState().items.filter(isCountedWork).length,
         }),
     }
 }

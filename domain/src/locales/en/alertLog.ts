@@ -1,3 +1,5 @@
+import { CATEGORY_NAMES } from '../categories.ts'
+
 /** The lines of an alert's log, for the desk and for reports. An entry's kind is its key. */
 export const alertLog = {
     pressed: 'SOS pressed',
@@ -21,8 +23,16 @@ export const alertLog = {
     deactivated: 'The patroller’s account was deactivated',
     reactivated: 'The patroller’s account was reactivated',
     synced_late: 'The round’s evidence synced late',
-    occurrence_edited: 'The occurrence was edited',
-    occurrence_deleted: 'The occurrence was deleted',
+    occurrence_edited: 'Description edited by {{name}}',
+    severity_changed: 'Severity changed to {{severity}} by {{name}}',
+    severities: { low: 'low', medium: 'medium', high: 'high' },
+    category_changed: 'Category changed to {{category}} by {{name}}',
+    categories: CATEGORY_NAMES.en,
+    photos_added_one: '{{count}} photo added by {{name}}',
+    photos_added_other: '{{count}} photos added by {{name}}',
+    photos_removed_one: '{{count}} photo removed by {{name}}',
+    photos_removed_other: '{{count}} photos removed by {{name}}',
+    occurrence_deleted: 'Occurrence withdrawn by {{name}}',
     contact_restored: 'Contact restored',
     help_asked: '{{helper}} asked to help by {{name}}',
     help_shown: 'Shown on {{helper}}’s phone',

@@ -1,3 +1,4 @@
+import { CATEGORY_NAMES } from '../categories.ts'
 import type { alertLog as english } from '../en/alertLog.ts'
 import type { Translated } from '../languages.ts'
 
@@ -23,8 +24,16 @@ export const alertLog: Translated<typeof english> = {
     deactivated: 'Se desactivó la cuenta del vigilante',
     reactivated: 'Se reactivó la cuenta del vigilante',
     synced_late: 'Las pruebas de la ronda llegaron con retraso',
-    occurrence_edited: 'Se editó la incidencia',
-    occurrence_deleted: 'Se eliminó la incidencia',
+    occurrence_edited: '{{name}} editó la descripción',
+    severity_changed: '{{name}} cambió la gravedad a {{severity}}',
+    severities: { low: 'baja', medium: 'media', high: 'alta' },
+    category_changed: '{{name}} cambió la categoría a {{category}}',
+    categories: CATEGORY_NAMES.es,
+    photos_added_one: '{{name}} añadió {{count}} foto',
+    photos_added_other: '{{name}} añadió {{count}} fotos',
+    photos_removed_one: '{{name}} quitó {{count}} foto',
+    photos_removed_other: '{{name}} quitó {{count}} fotos',
+    occurrence_deleted: '{{name}} retiró la incidencia',
     contact_restored: 'Contacto recuperado',
     help_asked: '{{name}} pide ayuda a {{helper}}',
     help_shown: 'Aviso mostrado en el teléfono de {{helper}}',

@@ -9,6 +9,7 @@ import type {
     CutOff,
     EntryKind,
     Outcome,
+    RevisedOccurrence,
 } from '@wardline/domain/alerts/schemas'
 import type { Position } from '@wardline/domain/geo/position'
 import type { Generated, Selectable, Updateable } from 'kysely'
@@ -33,6 +34,7 @@ declare module '../tables.ts' {
             type: AlertType
             status: Generated<AlertStatus>
             facts: AlertFacts
+            revised_occurrence: RevisedOccurrence | null
             once_key: string | null
             round_id: string | null
             round_name: string | null

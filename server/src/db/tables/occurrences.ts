@@ -11,6 +11,8 @@ declare module '../tables.ts' {
             severity: Severity
             description: string
             photo_ids: string[]
+            /** Named by the latest report or edit, and not uploaded yet. */
+            awaited_photo_ids: string[]
             point: Point | null
             near_checkpoint: string | null
             at: Date

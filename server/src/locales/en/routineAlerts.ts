@@ -16,7 +16,7 @@ export const routineAlerts = {
         late_checkpoint:
             '{{name}} was due at {{checkpointName}}, and verified no checkpoint in the {{maxGapMin}} min after {{time}}.',
         missed_round: 'Nobody started the round between {{start}} and {{end}}.',
-        high_occurrence: '{{name}} reported, on {{time}}:',
+        high_occurrence: '{{category}}, reported by {{name}} on {{time}}:',
         nfc_mismatch:
             '{{name}} read a tag at {{checkpointName}} that is not the one registered there.',
         incomplete_round:
@@ -28,6 +28,9 @@ export const routineAlerts = {
             'The phone of {{name}} reported positions from a mock location app.',
     },
     assigned: 'Assigned to: {{names}}',
+    edited: 'It has since been edited to:',
+    lowered: 'Its severity has since been lowered.',
+    withdrawn: 'It has since been withdrawn. Check with the patroller.',
     digest: {
         subject: 'Unanswered: {{title}}',
         subjectOfSeveral: 'Unanswered: {{title}}, and {{others}} more',

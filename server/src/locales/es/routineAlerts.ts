@@ -19,7 +19,7 @@ export const routineAlerts: Translated<typeof english> = {
         late_checkpoint:
             '{{name}} debía llegar a {{checkpointName}} y no verificó ningún punto en los {{maxGapMin}} min posteriores al {{time}}.',
         missed_round: 'Nadie inició la ronda entre el {{start}} y el {{end}}.',
-        high_occurrence: '{{name}} informó el {{time}}:',
+        high_occurrence: '{{category}}. {{name}} informó el {{time}}:',
         nfc_mismatch:
             '{{name}} leyó en {{checkpointName}} una etiqueta que no es la registrada allí.',
         incomplete_round:
@@ -31,6 +31,9 @@ export const routineAlerts: Translated<typeof english> = {
             'El teléfono de {{name}} envió posiciones de una aplicación de ubicación simulada.',
     },
     assigned: 'Asignada a: {{names}}',
+    edited: 'Después se cambió a:',
+    lowered: 'Después se rebajó su gravedad.',
+    withdrawn: 'Después se retiró. Confírmalo con el vigilante.',
     digest: {
         subject: 'Sin atender: {{title}}',
         subjectOfSeveral: 'Sin atender: {{title}} y {{others}} más',

@@ -16,7 +16,7 @@ export const account = {
         title: 'Notifications',
         routine: 'Routine notifications',
         routineAtDesk:
-            'A chime for new alerts and messages. An emergency always rings.',
+            'A chime for new alerts and messages. An emergency always rings, and an unanswered serious alert always chimes.',
         routineOnPatrol:
             'A chime for new messages. It has no effect on an SOS.',
         test: 'Test notifications',

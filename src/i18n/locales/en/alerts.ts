@@ -159,6 +159,7 @@ export const alerts = {
             assigned: 'Assigned to',
             category: 'Category',
             severity: 'Severity',
+            editedTo: 'Edited to',
             expectedTag: 'Registered tag',
             readTag: 'Tag read',
             tagOwner: 'That tag belongs to',

@@ -1,3 +1,5 @@
+import { CATEGORY_NAMES } from '@wardline/domain/locales/categories'
+
 export const common = {
     appName: 'Wardline',
     save: 'Save',
@@ -67,13 +69,7 @@ export const common = {
         missed: 'Missed',
     },
     methods: { nfc: 'Tag', photo: 'Photo', geo: 'Position' },
-    categories: {
-        intrusion: 'Intrusion',
-        damage: 'Damage',
-        safety_hazard: 'Safety hazard',
-        maintenance: 'Maintenance',
-        other: 'Other',
-    },
+    categories: CATEGORY_NAMES.en,
     severities: { low: 'Low', medium: 'Medium', high: 'High' },
     alertTypes: {
         emergency: 'Emergency',

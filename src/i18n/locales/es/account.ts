@@ -20,7 +20,7 @@ export const account: Translated<typeof english> = {
         title: 'Notificaciones',
         routine: 'Notificaciones habituales',
         routineAtDesk:
-            'Un aviso sonoro para alertas y mensajes nuevos. Una emergencia suena siempre.',
+            'Un aviso sonoro para alertas y mensajes nuevos. Una emergencia o una alerta grave sin atender suenan siempre.',
         routineOnPatrol:
             'Un aviso sonoro para mensajes nuevos. No afecta a un SOS.',
         test: 'Probar notificaciones',

@@ -165,6 +165,7 @@ export const alerts: Translated<typeof english> = {
             assigned: 'Asignada a',
             category: 'Categoría',
             severity: 'Gravedad',
+            editedTo: 'Texto nuevo',
             expectedTag: 'Etiqueta registrada',
             readTag: 'Etiqueta leída',
             tagOwner: 'Esa etiqueta es de',

@@ -1,3 +1,4 @@
+import { CATEGORY_NAMES } from '@wardline/domain/locales/categories'
 import type { Translated } from '@wardline/domain/locales/languages'
 import type { common as english } from '../en/common'
 
@@ -70,13 +71,7 @@ export const common: Translated<typeof english> = {
         missed: 'No visitado',
     },
     methods: { nfc: 'Etiqueta', photo: 'Foto', geo: 'Posición' },
-    categories: {
-        intrusion: 'Intrusión',
-        damage: 'Daños',
-        safety_hazard: 'Riesgo de seguridad',
-        maintenance: 'Mantenimiento',
-        other: 'Otra',
-    },
+    categories: CATEGORY_NAMES.es,
     severities: { low: 'Baja', medium: 'Media', high: 'Alta' },
     alertTypes: {
         emergency: 'Emergencia',

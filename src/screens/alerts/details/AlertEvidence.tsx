@@ -6,10 +6,12 @@ import type { TFunction } from 'i18next'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { Notice } from '../../../components/Notice'
 import { Panel } from '../../../components/Panel'
 import { StoredPhoto } from '../../../components/photos/StoredPhoto'
 import { SectionTitle } from '../../../components/SectionTitle'
 import { AppText } from '../../../components/AppText'
+import { getPatrollerName } from '../../../i18n/formatAlert'
 import { type Formats, useFormats } from '../../../i18n/formats'
 import type { alerts } from '../../../i18n/locales/en/alerts'
 
@@ -33,7 +35,7 @@ function listVisits(
 function getFacts(
     t: TFunction,
     { time, dayAndTime, span }: Formats,
-    { facts, clock, raisedAt }: Alert,
+    { facts, clock, raisedAt, revisedOccurrence }: Alert,
     round: Round | undefined,
 ): Fact[] {
     if ('unreadable' in facts) return []
@@ -54,11 +56,18 @@ function getFacts(
                 ],
                 ['assigned', facts.assigneeNames.join(', ')],
             ]
-        case 'high_occurrence':
+        case 'high_occurrence': {
+            const { category, severity, description } =
+                revisedOccurrence ?? facts
             return [
-                ['category', t(`common.categories.${facts.category}`)],
-                ['severity', t(`common.severities.${facts.severity}`)],
+                ['category', t(`common.categories.${category}`)],
+                ['severity', t(`common.severities.${severity}`)],
+                [
+                    'editedTo',
+                    description === facts.description ? null : description,
+                ],
             ]
+        }
         case 'nfc_mismatch':
             return [
                 ['checkpoint', facts.checkpointName],
@@ -86,6 +95,19 @@ function getFacts(
     }
 }
 
+/** Those first reported, and any that came later. Once the alert is resolved, only the round has the latter. */
+function listPhotos(
+    { facts, revisedOccurrence }: Alert,
+    round: Round | undefined,
+): string[] {
+    if (!('photoIds' in facts)) return []
+    const current = round?.occurrences.find(
+        ({ id }) => id === facts.occurrenceId,
+    )
+    const versions = [facts, revisedOccurrence, current]
+    return [...new Set(versions.flatMap((version) => version?.photoIds ?? []))]
+}
+
 interface AlertEvidenceProps {
     readonly alert: Alert
     readonly round: Round | undefined
@@ -99,12 +121,21 @@ export function AlertEvidence({ alert, round }: AlertEvidenceProps): ReactNode {
         ['round', alert.round?.name],
         ...getFacts(t, formats, alert, round),
     ]
-    const photoIds = 'photoIds' in alert.facts ? alert.facts.photoIds : []
+    const photoIds = listPhotos(alert, round)
     const known = facts.filter(([, value]) => value)
     if (known.length === 0) return null
 
     return (
         <View className="gap-2">
+            {alert.revisedOccurrence?.withdrawn && !alert.resolved && (
+                <Notice
+                    icon="undo-variant"
+                    tone="warn"
+                    text={t('serious.withdrawnHint', {
+                        name: getPatrollerName(t, alert),
+                    })}
+                />
+            )}
             <SectionTitle>{t('alerts.evidence.title')}</SectionTitle>
             <Panel className="gap-2 p-3">
                 {known.map(([label, value]) => (

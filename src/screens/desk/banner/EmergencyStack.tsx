@@ -1,5 +1,4 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
-import { router, usePathname } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
@@ -7,11 +6,11 @@ import { Icon } from '../../../components/Icon'
 import { GuardedRows } from '../../../components/PressGuard'
 import { Touchable } from '../../../components/Touchable'
 import { AppText } from '../../../components/AppText'
-import { useServices } from '../../../context/ServicesContext'
 import { usePalette } from '../../../theme/paperThemes'
 import { useWide } from '../../../theme/useWide'
 import { OpenEmergencyStrip } from './OpenEmergencyStrip'
 import { AcknowledgedEmergencyStrip } from './AcknowledgedEmergencyStrip'
+import { useOpenAlert } from './useOpenAlert'
 
 const MAX_HEIGHT_RATIO = 0.55
 
@@ -28,12 +27,10 @@ export function EmergencyStack({
     emergencies,
 }: EmergencyStackProps): ReactNode {
     const { t } = useTranslation()
-    const { selection } = useServices()
+    const openAlert = useOpenAlert()
     const palette = usePalette()
     const { height } = useWindowDimensions()
     const isWide = useWide()
-    const pathname = usePathname()
-    const hasPanel = isWide && pathname === '/desk'
     const [isExpanded, setIsExpanded] = useState(false)
     const maxVisible = isWide ? 3 : 1
     // While the alarm sounds, an Acknowledge button is always visible, even for an SOS sent by mistake.
@@ -48,9 +45,7 @@ export function EmergencyStack({
         const { id } = alert
         const open = (): void => {
             setIsExpanded(false)
-            selection.select({ kind: 'alert', id })
-            if (!hasPanel && pathname !== `/alert/${id}`)
-                router.push(`/alert/${id}`)
+            openAlert(id)
         }
         const Strip = isOpen(alert)
             ? OpenEmergencyStrip

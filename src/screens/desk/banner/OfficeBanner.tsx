@@ -6,23 +6,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { PressScope } from '../../../components/PressGuard'
 import { useServices } from '../../../context/ServicesContext'
-import { getEmergencies } from '../../../stores/liveStore'
+import { getEmergencies, getUnansweredSerious } from '../../../stores/liveStore'
 import { hasUpdateNotice } from '../../../stores/updateStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { useConnectionStatus } from '../connectionStatus'
 import { EmergencyStack } from './EmergencyStack'
 import { ConnectionStrip } from './ConnectionStrip'
+import { OccurrenceStrip } from './OccurrenceStrip'
 import { UpdateStrip } from './UpdateStrip'
 import { WarningStrip } from './WarningStrip'
 
-/** The top of every operator and admin screen: emergencies, then connection, sound and update warnings. */
+/** The top of every operator and admin screen: emergencies and high occurrences, then connection, sound and update warnings. */
 export function OfficeBanner(): ReactNode {
     const { t } = useTranslation()
     const { live, devices, updates } = useServices()
     const { page, emergency } = usePalette()
     const { top } = useSafeAreaInsets()
-    const emergencies = getEmergencies(
-        useStore(live.store, ({ alerts }) => alerts),
+    const alerts = useStore(live.store, (state) => state.alerts)
+    const emergencies = getEmergencies(alerts)
+    const [occurrence, ...earlier] = getUnansweredSerious(alerts).filter(
+        ({ facts }) => facts.type === 'high_occurrence',
     )
     const soundBlocked = useStore(live.store, (state) => state.soundBlocked)
     const hasUpdate = useStore(updates, hasUpdateNotice)
@@ -32,6 +35,7 @@ export function OfficeBanner(): ReactNode {
     const isRinging = emergencies[0]?.status === 'open'
     if (
         emergencies.length === 0 &&
+        !occurrence &&
         !isDisconnected &&
         !soundBlocked &&
         !hasUpdate
@@ -39,6 +43,7 @@ export function OfficeBanner(): ReactNode {
         return null
 
     const layout = [
+        occurrence?.id,
         isDisconnected,
         soundBlocked,
         ...emergencies.map(({ status }) => status),
@@ -57,6 +62,12 @@ export function OfficeBanner(): ReactNode {
                     <EmergencyStack emergencies={emergencies} />
                 )}
                 <PressScope resetKey={layout}>
+                    {occurrence && (
+                        <OccurrenceStrip
+                            alert={occurrence}
+                            others={earlier.length}
+                        />
+                    )}
                     {isDisconnected && (
                         <ConnectionStrip connectionStatus={connectionStatus} />
                     )}

@@ -12,16 +12,18 @@ interface WarningStripProps extends StatusStyle {
     readonly text: string
     /** Follows the text, outside the live region, so it may update every second. */
     readonly detail?: ReactNode
+    readonly detailLines?: number
     readonly actionLabel: string
     readonly onAction: () => void
 }
 
-/** A warning about the desk itself, with one action that fixes it. */
+/** A warning across the top of the desk, with one action that deals with it. */
 export function WarningStrip({
     icon,
     tone,
     text,
     detail,
+    detailLines,
     actionLabel,
     onAction,
 }: WarningStripProps): ReactNode {
@@ -43,7 +45,13 @@ export function WarningStrip({
                     {text}
                 </AppText>
                 {detail ? (
-                    <AppText variant="bodySmall" tone={tone} tabular>
+                    <AppText
+                        variant="bodySmall"
+                        tone={tone}
+                        tabular
+                        numberOfLines={detailLines}
+                        style={{ flexShrink: 1 }}
+                    >
                         {detail}
                     </AppText>
                 ) : null}

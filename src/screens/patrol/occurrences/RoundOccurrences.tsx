@@ -8,14 +8,13 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { FormDialog } from '../../../components/forms/FormDialog'
-import { DELIVERY_STYLES } from '../../../components/rounds/deliveryStyles'
 import { OccurrenceCard } from '../../../components/rounds/OccurrenceCard'
 import { SectionTitle } from '../../../components/SectionTitle'
-import { StatusChip } from '../../../components/StatusChip'
 import { useDelivery } from '../../../context/patroller/useDelivery'
 import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
 import { patrolPaths } from '../patrolPaths'
+import { OccurrenceDelivery } from './OccurrenceDelivery'
 
 interface RoundOccurrencesProps {
     readonly round: Round
@@ -83,18 +82,10 @@ function OccurrenceActions({
 }
 
 function OwnOccurrence({ round, occurrence }: OwnOccurrenceProps): ReactNode {
-    const { t } = useTranslation()
     const delivery = useDelivery(occurrence.id)
     return (
         <>
-            {delivery !== 'sent' && (
-                <View className="flex-row">
-                    <StatusChip
-                        {...DELIVERY_STYLES[delivery]}
-                        label={t(`messages.delivery.${delivery}`)}
-                    />
-                </View>
-            )}
+            <OccurrenceDelivery occurrence={occurrence} delivery={delivery} />
             {delivery !== 'refused' && !hasEnded(round) && (
                 <OccurrenceActions round={round} occurrence={occurrence} />
             )}

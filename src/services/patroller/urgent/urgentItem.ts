@@ -58,3 +58,7 @@ export function isUnsent({ refusal }: UrgentItem): boolean {
 export function isUnsentWork(item: UrgentItem): boolean {
     return isUnsent(item) && !getKindOptions(item).isReceipt
 }
+
+export function isCountedWork(item: UrgentItem): boolean {
+    return isUnsentWork(item) && !getKindOptions(item).isCopy
+}

@@ -27,6 +27,8 @@ import {
     persistUrgentWrites,
 } from './urgentStorage'
 
+type ItemStamp = Pick<UrgentItem, 'clientId' | 'capture' | 'at'>
+
 type ResultHandler<Kind extends UrgentKind> = (
     result: UrgentReply<Kind> | ApiError,
     item: UrgentItem<Kind>,
@@ -41,6 +43,12 @@ export interface UrgentWrites {
         kind: Kind,
         call: UrgentCall<Kind>,
         clientId?: string,
+    ) => void
+    /** The same for a copy of a write that waits in the outbox. It keeps that one's stamp, so the server stores them as one. */
+    readonly sendCopy: <Kind extends UrgentKind>(
+        kind: Kind,
+        call: UrgentCall<Kind>,
+        stamp: ItemStamp,
     ) => void
     /** Calls back with the reply or the refusal, just before the item leaves the store. That may be after a restart. */
     readonly onResult: <Kind extends UrgentKind>(
@@ -97,6 +105,29 @@ export function createUrgentWrites(deps: UrgentWritesDeps): UrgentWrites {
         return sendWaiting()
     }
 
+    function add(
+        kind: UrgentKind,
+        call: object,
+        { clientId, capture, at }: ItemStamp,
+    ): void {
+        const { items } = store.getState()
+        if (!persisted || items.some((held) => held.clientId === clientId))
+            return
+        const item = {
+            ...call,
+            clientId,
+            capture,
+            format: URGENT_FORMAT,
+            kind,
+            at,
+            // The time puts it after stored items that have not been read yet.
+            seq: Math.max(at, (items.at(-1)?.seq ?? 0) + 1),
+            refusal: null,
+        } as UrgentItem
+        store.setState({ items: [...items, item] })
+        void sendNow()
+    }
+
     store.subscribe(() => {
         const { items, failing, unsaved } = store.getState()
         if (items.some(isUnsent) || unsaved) {
@@ -126,23 +157,9 @@ export function createUrgentWrites(deps: UrgentWritesDeps): UrgentWrites {
             }
         },
         send: (kind, call, clientId) => {
-            const { items } = store.getState()
-            if (!persisted || items.some((held) => held.clientId === clientId))
-                return
-            const at = clock.now()
-            const item = {
-                ...call,
-                ...stamps.next(clientId),
-                format: URGENT_FORMAT,
-                kind,
-                at,
-                // The time puts it after stored items that have not been read yet.
-                seq: Math.max(at, (items.at(-1)?.seq ?? 0) + 1),
-                refusal: null,
-            } as UrgentItem
-            store.setState({ items: [...items, item] })
-            void sendNow()
+            add(kind, call, { ...stamps.next(clientId), at: clock.now() })
         },
+        sendCopy: add,
         onResult: (kind, handler) => {
             const filtered = (item: UrgentItem, result: unknown): void => {
                 if (item.kind === kind)

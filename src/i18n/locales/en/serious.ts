@@ -1,0 +1,24 @@
+export const serious = {
+    report: {
+        unsent: 'The desk does not have your serious report yet. Wardline keeps trying.',
+        received: 'The desk has your report',
+        noDesk: 'No desk was connected when your serious report arrived, so the operators are sent an e-mail. Call for help if it cannot wait.',
+        notRaised: 'Not at the desk yet',
+        raised: 'Alert raised',
+        photosFollow: 'Photos follow',
+    },
+    strip: {
+        region: 'Serious occurrences',
+        headline_one: 'Serious occurrence: {{who}}',
+        headline_other: '{{count}} serious occurrences. Latest: {{who}}',
+        view: 'View',
+    },
+    revision: {
+        withdrawn: 'Withdrawn',
+        low: 'Now low',
+        medium: 'Now medium',
+        edited: 'Edited',
+    },
+    withdrawnHint:
+        '{{name}} has withdrawn this report. Check with them before you resolve it.',
+} as const

@@ -1,0 +1,27 @@
+import type { Translated } from '@wardline/domain/locales/languages'
+import type { serious as english } from '../en/serious'
+
+export const serious: Translated<typeof english> = {
+    report: {
+        unsent: 'La central aún no tiene tu incidencia grave. Wardline sigue intentándolo.',
+        received: 'La central tiene tu incidencia',
+        noDesk: 'No había ninguna central conectada cuando llegó tu incidencia grave, así que se avisa por correo a los operadores. Llama si no puede esperar.',
+        notRaised: 'Aún no está en la central',
+        raised: 'Alerta generada',
+        photosFollow: 'Faltan las fotos',
+    },
+    strip: {
+        region: 'Incidencias graves',
+        headline_one: 'Incidencia grave: {{who}}',
+        headline_other: '{{count}} incidencias graves. La última: {{who}}',
+        view: 'Ver',
+    },
+    revision: {
+        withdrawn: 'Retirada',
+        low: 'Ahora baja',
+        medium: 'Ahora media',
+        edited: 'Editada',
+    },
+    withdrawnHint:
+        '{{name}} ha retirado esta incidencia. Confírmalo antes de resolverla.',
+}
