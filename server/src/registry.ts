@@ -14,6 +14,7 @@ import { planDeadlines } from './plans/deadlines.ts'
 import { planRoutes } from './plans/routes.ts'
 import { reportRoutes } from './reports/routes.ts'
 import { roundDeadlines } from './rounds/deadlines.ts'
+import { deskRoutes } from './rounds/deskRoutes.ts'
 import { roundRoutes } from './rounds/routes.ts'
 import { scheduleRoutes } from './rounds/scheduleRoutes.ts'
 import { siteRoutes } from './sites/routes.ts'
@@ -34,6 +35,7 @@ export const allRoutes: ((app: FastifyInstance) => Promise<void> | void)[] = [
     userRoutes,
     siteRoutes,
     planRoutes,
+    deskRoutes,
     roundRoutes,
     scheduleRoutes,
     trackingRoutes,

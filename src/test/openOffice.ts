@@ -5,6 +5,7 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import type { Alert, TimelineEntry } from '@wardline/domain/alerts/schemas'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
+import { deskApi } from '@wardline/domain/rounds/deskApi'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { sitesApi } from '@wardline/domain/sites/api'
 import { trackingApi } from '@wardline/domain/tracking/api'
@@ -36,6 +37,8 @@ export async function openOffice(
         role: 'operator',
         script: ({ on }) => {
             on(messagesApi.unread, { unread: 0 })
+            on(deskApi.overview, { unstaffedRoundIds: [], activity: [] })
+            on(deskApi.patrollers, { patrollers: [] })
             on(sitesApi.list, { sites: [] })
             on(usersApi.list, { users: [] })
             on(trackingApi.read, { path: [] })

@@ -1,14 +1,10 @@
 import type { Plan } from '@wardline/domain/plans/schemas'
-import {
-    type Expression,
-    type RawBuilder,
-    type SelectQueryBuilder,
-    sql,
-} from 'kysely'
+import { type SelectQueryBuilder, sql } from 'kysely'
 import type { Ownership } from '../access/saveOperations.ts'
 import type { Db } from '../db/database.ts'
 import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
 import { isOrganisationActive } from '../db/sql/organisations.ts'
+import { anyActivePatroller } from '../db/sql/patrollers.ts'
 import type { Tables } from '../db/tables.ts'
 
 /** A plan with all that generation needs. */
@@ -38,12 +34,6 @@ function activePlans(
             'sites.time_zone as timeZone',
         ])
         .where('plans.deleted_at', 'is', null)
-}
-
-function anyActivePatroller(userIds: Expression<unknown>): RawBuilder<boolean> {
-    return sql<boolean>`exists (
-        select from users where users.id = any(${userIds}) and users.active and users.role = 'patroller'
-    )`
 }
 
 export function selectPlans(

@@ -5,11 +5,13 @@ import { useServices } from '../../context/ServicesContext'
 
 interface HiddenAlertsNoticeProps {
     readonly count: number
+    readonly of?: 'alerts' | 'roundsAtRisk'
 }
 
-/** Counts the unresolved alerts that the site filter hides. */
+/** Counts the unresolved alerts, or the rounds at risk, that the site filter hides. */
 export function HiddenAlertsNotice({
     count,
+    of = 'alerts',
 }: HiddenAlertsNoticeProps): ReactNode {
     const { t } = useTranslation()
     const { selection } = useServices()
@@ -17,7 +19,10 @@ export function HiddenAlertsNotice({
         <Notice
             icon="bell-ring-outline"
             tone="warn"
-            text={t('desk.elsewhere', { count })}
+            text={t(
+                of === 'alerts' ? 'desk.elsewhere' : 'serious.risks.elsewhere',
+                { count },
+            )}
             action={{
                 label: t('desk.showAllSites'),
                 onPress: () => {

@@ -13,6 +13,7 @@ import { GuardedRows } from '../../components/PressGuard'
 import { SectionTitle } from '../../components/SectionTitle'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { useChosenSite } from '../../context/live/useBoard'
+import { useRoundsAtRisk } from '../../context/live/useDeskOverview'
 import { useSiteBoard, useWaitingAlerts } from '../../context/live/useSiteLists'
 import { useServices } from '../../context/ServicesContext'
 import { isDue, isOnPatrol } from '../../services/live/roundUrgency'
@@ -28,6 +29,8 @@ import { HiddenAlertsNotice } from '../../components/desk/HiddenAlertsNotice'
 import { BoardRoundCard } from './rounds/BoardRoundCard'
 import { SiteFilter } from '../../components/desk/SiteFilter'
 import { useCountFigure } from '../../components/desk/useCountFigure'
+import { LatestActivity } from './LatestActivity'
+import { RoundsAtRisk } from './RoundsAtRisk'
 
 const MAX_ALERTS = 4
 const MAX_ROUNDS = 10
@@ -77,14 +80,19 @@ export function DeskOverview({
     const { t } = useTranslation()
     const siteId = useChosenSite()
     const board = useSiteBoard()
+    const atRisk = useRoundsAtRisk(board.data)
+    const atRiskElsewhere = useRoundsAtRisk(board.elsewhere).length
     const waiting = useWaitingAlerts()
     const countRounds = useCountFigure(board)
     const countAlerts = useCountFigure(waiting)
     const alerts = waiting.data ?? []
     const elsewhere = waiting.elsewhere.length
-    const notices = elsewhere > 0 ? 1 : 0
+    const notices = Math.sign(elsewhere) + Math.sign(atRiskElsewhere)
     const alertRows = notices + Math.min(alerts.length, MAX_ALERTS + 1)
     const checks = useListedChecks().filter(belongsInSummary)
+    const attentionRows = alertRows + atRisk.length
+    const rowsAboveRounds =
+        attentionRows + Math.min(checks.length, MAX_CHECKS + 1)
     const activeRounds = board.data?.filter(isOnPatrol)
     const openAlert = (id: string): void => {
         onOpen({ kind: 'alert', id })
@@ -130,7 +138,15 @@ export function DeskOverview({
                         <HiddenAlertsNotice count={elsewhere} />
                     </View>
                 )}
-                {alerts.length + elsewhere === 0 &&
+                {atRiskElsewhere > 0 && (
+                    <View className="py-1">
+                        <HiddenAlertsNotice
+                            of="roundsAtRisk"
+                            count={atRiskElsewhere}
+                        />
+                    </View>
+                )}
+                {alerts.length + atRisk.length + notices === 0 &&
                     (waiting.data ?? waiting.error) && (
                         <NothingWaiting isStale={waiting.error !== null} />
                     )}
@@ -151,9 +167,15 @@ export function DeskOverview({
                         onPress={openInbox}
                     />
                 )}
+                <RoundsAtRisk
+                    rounds={atRisk}
+                    rowsAbove={alertRows}
+                    selectedId={selectedId}
+                    onOpen={openRound}
+                />
             </View>
 
-            <WelfareSummary checks={checks} rowsAbove={alertRows} />
+            <WelfareSummary checks={checks} rowsAbove={attentionRows} />
             <SectionTitle>{t('desk.inProgress')}</SectionTitle>
             <QueryView query={{ ...board, data: activeRounds }}>
                 {(rounds) => (
@@ -169,12 +191,7 @@ export function DeskOverview({
                                 hint={t('desk.nobodyOnPatrolHint')}
                             />
                         )}
-                        <GuardedRows
-                            rowsAbove={
-                                alertRows +
-                                Math.min(checks.length, MAX_CHECKS + 1)
-                            }
-                        >
+                        <GuardedRows rowsAbove={rowsAboveRounds}>
                             {rounds
                                 .slice(0, MAX_ROUNDS)
                                 .map(({ round, urgency }) => (
@@ -199,6 +216,10 @@ export function DeskOverview({
                     </>
                 )}
             </QueryView>
+            <LatestActivity
+                rowsAbove={rowsAboveRounds + (activeRounds?.length ?? 0)}
+                onOpen={openRound}
+            />
         </PageScroll>
     )
 }

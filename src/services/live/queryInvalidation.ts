@@ -3,6 +3,7 @@ import type { CallParts, Endpoint } from '@wardline/domain/api/endpoint'
 import type { ServerFrame } from '@wardline/domain/live/frames'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
+import { deskApi } from '@wardline/domain/rounds/deskApi'
 import { sitesApi } from '@wardline/domain/sites/api'
 import { SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
@@ -13,14 +14,18 @@ import { coalesce } from './coalesce'
 import type { LiveFeed } from './liveFeed'
 
 const CATCH_UP_INTERVAL = 10 * SECOND
+/** Any step may change the overview, and a large firm takes many each second. */
+const OVERVIEW_DELAY = 3 * SECOND
 
 const ROUND_LISTS = [roundsApi.today, roundsApi.history]
 const THREADS = [messagesApi.threads, messagesApi.unread, messagesApi.read]
 const ALERT_LISTS = [alertsApi.inbox, alertsApi.counts]
+const STAFFING = [deskApi.overview, deskApi.patrollers]
 const LIVE_ENDPOINTS = [
     ...ROUND_LISTS,
     ...THREADS,
     ...ALERT_LISTS,
+    ...STAFFING,
     roundsApi.read,
     trackingApi.read,
     sitesApi.list,
@@ -55,6 +60,11 @@ export function invalidateQueriesOnEvents(
         },
     )
 
+    const refetchOverview = coalesce(
+        () => OVERVIEW_DELAY,
+        () => queries.refresh(deskApi.overview),
+    )
+
     /** `id` names a round or an alert, whose own queries are stale too. */
     function invalidate(stale: readonly Endpoint[], id?: string): void {
         for (const endpoint of stale) endpoints.add(endpoint)
@@ -72,8 +82,14 @@ export function invalidateQueriesOnEvents(
         else if (frame.type === 'round.updated')
             invalidate(ROUND_LISTS, frame.round.id)
         else if (frame.type === 'rounds.changed')
-            invalidate([...ROUND_LISTS, roundsApi.read, sitesApi.list])
+            invalidate([
+                ...ROUND_LISTS,
+                ...STAFFING,
+                roundsApi.read,
+                sitesApi.list,
+            ])
         else if (frame.type === 'thread.changed') invalidate(THREADS)
+        if (frame.type === 'round.updated') refetchOverview()
         if (frame.type === 'snapshot' || frame.type === 'account.changed')
             void session.refresh()
     }

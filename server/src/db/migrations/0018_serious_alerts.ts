@@ -20,4 +20,7 @@ create trigger locked_with_round before update on occurrences for each row
         and new.photo_ids @> old.photo_ids and new.photo_ids <> old.photo_ids and new.awaited_photo_ids <@ old.awaited_photo_ids
         and cardinality(new.photo_ids || new.awaited_photo_ids) = cardinality(old.photo_ids || old.awaited_photo_ids)))
     execute function keep_occurrence();
+
+create index on occurrences (received_at);
+create index on attempts (received_at) where outcome = 'skipped';
 `

@@ -3,6 +3,7 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { reportsApi } from '@wardline/domain/reports/api'
+import { deskApi } from '@wardline/domain/rounds/deskApi'
 import { fixAt } from '../../../../dev/server/fixtures/roundSteps.ts'
 import type { TenantFixture } from './tenantFixture.ts'
 import { DESK, GUARDS, MEMBERS, route } from './routeCase.ts'
@@ -29,6 +30,12 @@ const tonight = ({ ids }: TenantFixture) => ({
 })
 
 export const deskCases = [
+    route(deskApi.overview, DESK, ({ ids }) => ({
+        query: { siteId: ids.site },
+    })),
+    route(deskApi.patrollers, DESK, ({ ids }) => ({
+        params: { roundId: ids.round },
+    })),
     route(messagesApi.threads, MEMBERS),
     route(messagesApi.unread, MEMBERS),
     route(messagesApi.read, MEMBERS, ({ ids }) => ({

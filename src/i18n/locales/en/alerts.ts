@@ -84,6 +84,7 @@ export const alerts = {
         resolve: 'Resolve',
         resolveWithNote: 'Resolve with a note',
         call: 'Call',
+        callName: 'Call {{name}}',
         message: 'Message',
         messagePatroller: 'Message patroller',
         addNote: 'Add a note',

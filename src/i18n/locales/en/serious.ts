@@ -13,6 +13,22 @@ export const serious = {
         headline_other: '{{count}} serious occurrences. Latest: {{who}}',
         view: 'View',
     },
+    risks: {
+        notStarted: 'Not started: {{round}}',
+        unstaffed: 'No active patroller: {{round}}',
+        all: 'See all {{count}} rounds at risk',
+        elsewhere_one: '{{count}} round is at risk at another site',
+        elsewhere_other: '{{count}} rounds are at risk at other sites',
+    },
+    call: {
+        about: 'Call about {{round}}',
+        inactive: 'No longer an active patroller',
+    },
+    activity: {
+        title: 'Latest occurrences and skips',
+        skipped: 'Skipped: {{checkpoint}}',
+        more: 'Show earlier ones',
+    },
     revision: {
         withdrawn: 'Withdrawn',
         low: 'Now low',

@@ -90,6 +90,7 @@ export const alerts: Translated<typeof english> = {
         resolve: 'Resolver',
         resolveWithNote: 'Resolver con una nota',
         call: 'Llamar',
+        callName: 'Llamar a {{name}}',
         message: 'Escribir',
         messagePatroller: 'Escribir al vigilante',
         addNote: 'Añadir una nota',

@@ -16,6 +16,22 @@ export const serious: Translated<typeof english> = {
         headline_other: '{{count}} incidencias graves. La última: {{who}}',
         view: 'Ver',
     },
+    risks: {
+        notStarted: 'Sin iniciar: {{round}}',
+        unstaffed: 'Sin vigilante activo: {{round}}',
+        all: 'Ver las {{count}} rondas en riesgo',
+        elsewhere_one: '{{count}} ronda en riesgo en otro recinto',
+        elsewhere_other: '{{count}} rondas en riesgo en otros recintos',
+    },
+    call: {
+        about: 'Llamar por {{round}}',
+        inactive: 'Ya no es un vigilante activo',
+    },
+    activity: {
+        title: 'Últimas incidencias y omisiones',
+        skipped: 'Omitido: {{checkpoint}}',
+        more: 'Ver las anteriores',
+    },
     revision: {
         withdrawn: 'Retirada',
         low: 'Ahora baja',

@@ -6,6 +6,7 @@ import type { TFunction } from 'i18next'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { RoundCallList } from '../../../components/desk/RoundCallList'
 import { Notice } from '../../../components/Notice'
 import { Panel } from '../../../components/Panel'
 import { StoredPhoto } from '../../../components/photos/StoredPhoto'
@@ -14,6 +15,7 @@ import { AppText } from '../../../components/AppText'
 import { getPatrollerName } from '../../../i18n/formatAlert'
 import { type Formats, useFormats } from '../../../i18n/formats'
 import type { alerts } from '../../../i18n/locales/en/alerts'
+import { useCall } from './useCall'
 
 type Fact = readonly [
     label: keyof typeof alerts.evidence.facts,
@@ -117,6 +119,7 @@ interface AlertEvidenceProps {
 export function AlertEvidence({ alert, round }: AlertEvidenceProps): ReactNode {
     const { t } = useTranslation()
     const formats = useFormats()
+    const call = useCall(alert)
     const facts: Fact[] = [
         ['round', alert.round?.name],
         ...getFacts(t, formats, alert, round),
@@ -167,6 +170,9 @@ export function AlertEvidence({ alert, round }: AlertEvidenceProps): ReactNode {
                     </View>
                 )}
             </Panel>
+            {alert.facts.type === 'missed_round' && alert.round && (
+                <RoundCallList roundId={alert.round.id} onCall={call} />
+            )}
         </View>
     )
 }

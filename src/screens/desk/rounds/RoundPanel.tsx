@@ -18,6 +18,7 @@ import { AppText } from '../../../components/AppText'
 import { useUnresolvedAlerts } from '../../../context/live/useAlerts'
 import { usePosition, useSlowNow } from '../../../context/live/useBoard'
 import { useApiQuery } from '../../../context/useApiQuery'
+import { useDial } from '../../../context/useDial'
 import { useFormats } from '../../../i18n/formats'
 import { toBoardRounds } from '../../../services/live/roundUrgency'
 import { AlertRow } from '../../alerts/AlertRow'
@@ -29,6 +30,7 @@ import {
 } from '../../../components/desk/MapAndPanel'
 import { PanelHeading } from '../../../components/desk/PanelHeading'
 import { PendingPanel } from '../../../components/desk/PendingPanel'
+import { RoundCallList } from '../../../components/desk/RoundCallList'
 import { usePanelThread } from '../../messages/usePanelThread'
 import { UrgencyChip } from './UrgencyChip'
 import { RoundActions } from './RoundActions'
@@ -64,6 +66,7 @@ function RoundStatusLine({ round }: RoundProps): ReactNode {
 function RoundProgress({ round }: RoundProps): ReactNode {
     const { t } = useTranslation()
     const { time } = useFormats()
+    const dial = useDial()
     const position = usePosition(round.id)
     const alerts = useUnresolvedAlerts().filter(
         (alert) => alert.round?.id === round.id,
@@ -91,6 +94,14 @@ function RoundProgress({ round }: RoundProps): ReactNode {
                     },
                 ]}
             />
+            {startedAt === null && (
+                <RoundCallList
+                    roundId={round.id}
+                    onCall={({ number }) => {
+                        dial(number)
+                    }}
+                />
+            )}
             {alerts.length > 0 && (
                 <View>
                     <SectionTitle>{t('desk.round.alerts')}</SectionTitle>
