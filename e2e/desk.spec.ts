@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test'
+import { expect } from '@playwright/test'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { offsetPoint } from '@wardline/domain/geo/distance'
@@ -18,17 +18,15 @@ import {
     pressSos,
     ringing,
 } from './support/desk.ts'
+import {
+    addDeskNote,
+    beginResolving,
+    resolveButton,
+    writeInEmergency,
+} from './support/response.ts'
 import { getPlayedAudio, trackAudio } from './support/sound.ts'
 import { sendByKeyboard } from './support/sos.ts'
 import { PHONE, test } from './support/test.ts'
-
-const resolveButton = (page: Page) =>
-    page.getByRole('dialog').getByRole('button', { name: 'Resolve' })
-
-async function beginResolving(page: Page, note: string) {
-    await page.getByRole('button', { name: 'Resolve with a note' }).click()
-    await page.getByLabel('What was done').fill(note)
-}
 
 test(
     'two desks ring for a guard, and one press stops both and tells the guard',
@@ -102,7 +100,9 @@ test(
             'Harbour Depot, 60 m north-east of Loading dock',
         )
         await expect(panel).toContainText('“Dock door forced”')
-        await expect(panel).toContainText('send the mobile unit to gate B')
+        await expect(
+            desk.getByText('send the mobile unit to gate B'),
+        ).toBeVisible()
         await expect(
             desk
                 .getByRole('group', { name: 'Map' })
@@ -120,13 +120,11 @@ test(
         )
 
         await panel.getByRole('button', { name: 'Acknowledge' }).click()
-        await panel.getByRole('button', { name: 'Message patroller' }).click()
-        await panel.getByRole('textbox').fill('Police are two minutes away')
-        await panel.getByRole('button', { name: 'Send', exact: true }).click()
+        await expect(banner(desk)).toContainText('is helping')
+        await writeInEmergency(desk, 'Police are two minutes away')
         await expect
             .poll(() => firm.guard.call(messagesApi.unread))
             .toEqual({ unread: 1 })
-        await panel.getByRole('button', { name: 'Leave the messages' }).click()
 
         await advanceClocks(10 * MINUTE)
         await expect(banner(desk)).toContainText(
@@ -138,11 +136,9 @@ test(
             'Tomas Reid is helping Amara Osei',
         )
 
-        await panel.getByRole('button', { name: 'Add a note' }).click()
-        await desk.getByLabel('Note', { exact: true }).fill('Police log 4471')
-        await desk.getByRole('button', { name: 'Save' }).click()
+        await addDeskNote(desk, 'Police log 4471')
         await expect(panel).toContainText(
-            /Desk note by Tomas Reid\s*Police log 4471/,
+            /Police log 4471\s*Desk note by Tomas Reid/,
         )
     },
 )
@@ -209,15 +205,17 @@ test(
             /Mina Park needs help.*Tomas Reid is helping Amara Osei/,
         )
         await expect.poll(ringing(desk)).toBe(true)
-        await expect(
-            desk.getByRole('button', { name: /^Emergency Mina Park/ }),
-        ).toBeVisible()
+        await expect(desk.getByText('1 other alert')).toBeVisible()
         await expect(desk.getByLabel('What was done')).toHaveValue(
             'She is safe.',
         )
         await resolveButton(desk).click()
         await expect(alertPanel(desk)).toContainText('She is safe.')
         await expect(banner(desk)).not.toContainText('Amara Osei')
+
+        await desk.getByRole('button', { name: '1 other alert' }).click()
+        await desk.getByRole('button', { name: /^Emergency Mina Park/ }).click()
+        await expect(alertPanel(desk)).toContainText('Mina Park pressed SOS')
     },
 )
 

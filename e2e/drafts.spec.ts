@@ -6,9 +6,15 @@ import type { Firm } from '../dev/server/fixtures/firm.ts'
 import { signInWithCode } from './support/accounts.ts'
 import { alertPanel, banner, openDesk, pressSos } from './support/desk.ts'
 import { button, visibleText, sendMessage } from './support/patrol.ts'
+import { addDeskNote, beginResolving, chooseMode } from './support/response.ts'
 import { DESKTOP, PHONE, test } from './support/test.ts'
 
 const field = (page: Page) => page.getByRole('textbox')
+
+async function openResolution(page: Page) {
+    await button(page, 'Resolve with a note').click()
+    return page.getByRole('dialog').getByRole('textbox')
+}
 
 async function openCall(page: Page, name: string) {
     await banner(page).getByText(name).first().click()
@@ -41,37 +47,33 @@ test(
         await pressSos(await firm.addUser('patroller', 'Mina Park'))
         const desk = await openDesk(open, firm.operator)
         const drafts = [
-            ['Resolve with a note', 'Police attended and'],
-            ['Add a note', 'Police log 44'],
-            ['Message patroller', 'Stay where'],
-        ]
+            ['Police log 44', () => chooseMode(desk, 'note')],
+            ['Stay where', () => chooseMode(desk, 'message')],
+            ['Police attended and', () => openResolution(desk)],
+        ] as const
         async function expectEachField(getText: (draft: string) => string) {
-            for (const [action, draft] of drafts) {
-                await button(desk, action).click()
-                await expect(field(desk)).toHaveValue(getText(draft))
-                await button(desk, /^(Close|Leave the messages)$/).click()
-            }
+            for (const [draft, openField] of drafts)
+                await expect(await openField()).toHaveValue(getText(draft))
+            await button(desk, 'Close').click()
         }
 
-        for (const [action, draft] of drafts) {
-            await button(desk, action).click()
-            await field(desk).fill(draft)
+        for (const [draft, openField] of drafts) {
+            await (await openField()).fill(draft)
             await openCall(desk, 'Mina Park')
-            await button(desk, action).click()
-            await expect(field(desk)).toHaveValue('')
+            await expect(await openField()).toHaveValue('')
             await openCall(desk, 'Amara Osei')
         }
-        await button(desk, 'Resolve with a note').click()
-        await expect(field(desk)).toHaveValue('Police attended and')
+        const resolution = await openResolution(desk)
+        await expect(resolution).toHaveValue('Police attended and')
         await desk.setViewportSize(PHONE)
         await expect(alertPanel(desk)).toBeHidden()
         await desk.keyboard.type('.')
-        await expect(field(desk)).toHaveValue('Police attended and.')
+        await expect(resolution).toHaveValue('Police attended and.')
         await desk.keyboard.press('Backspace')
         await desk.setViewportSize(DESKTOP)
 
         await desk.goto(`/alert/${call.id}`)
-        await expect(alertPanel(desk)).toContainText('“Police log 44”')
+        await expect(alertPanel(desk)).toContainText('“Police attended and”')
         await expectEachField((draft) => draft)
 
         await desk.getByRole('tab', { name: 'Settings' }).click()
@@ -91,19 +93,14 @@ test(
         const desk = await openDesk(open, firm.operator)
         await loseNextReply(desk, '**/notes')
 
-        await button(desk, 'Add a note').click()
-        await field(desk).fill('Police log 4471')
-        await button(desk, 'Save').click()
+        await (await chooseMode(desk, 'note')).fill('Police log 4471')
+        await button(desk, 'Save the note').click()
         await expect(visibleText(desk, /cannot be reached/)).toBeVisible()
         await desk.reload()
-        await button(desk, 'Add a note').click()
-        await field(desk).fill('Police log 4471')
-        await button(desk, 'Save').click()
-        await expect(field(desk)).toBeHidden()
+        await addDeskNote(desk, 'Police log 4471')
         expect(await getNotes(firm, call)).toEqual(['Police log 4471'])
 
-        await button(desk, 'Resolve with a note').click()
-        await field(desk).fill('The dock is secure.')
+        await beginResolving(desk, 'The dock is secure.')
         await firm.admin.call(alertsApi.resolve, {
             params: { alertId: call.id },
             body: { note: 'She is safe.', presses: 1 },
@@ -112,11 +109,8 @@ test(
             'Helen Marsh has already resolved',
         )
         await button(desk, 'Save as a note').click()
-        await expect(field(desk)).toBeHidden()
-        await button(desk, 'Add a note').click()
-        await field(desk).fill('Police log 4471')
-        await button(desk, 'Save').click()
-        await expect(field(desk)).toBeHidden()
+        await expect(desk.getByRole('dialog')).toBeHidden()
+        await addDeskNote(desk, 'Police log 4471')
 
         expect(await getNotes(firm, call)).toEqual([
             'Police log 4471',

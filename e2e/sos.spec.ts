@@ -10,10 +10,10 @@ import {
     button,
     heading,
     visibleText,
-    sendMessage,
     standAt,
     startRound,
 } from './support/patrol.ts'
+import { writeInEmergency } from './support/response.ts'
 import { holdUntilSent, sendByKeyboard } from './support/sos.ts'
 import { getPlayedAudio, trackAudio } from './support/sound.ts'
 import { readPhone, setPhone, test } from './support/test.ts'
@@ -94,8 +94,8 @@ test('an SOS sent by keyboard with no connection and no fix offers dialling, out
     await expect(visibleText(phone, 'Keep Wardline open')).toBeVisible()
     await button(phone, 'Call emergency number').click()
     expect((await readPhone(phone)).opened.join()).toContain('+442079460999')
-    await button(phone, 'Message desk').click()
-    await sendMessage(phone, 'Locked in the basement')
+    await writeInEmergency(phone, 'Locked in the basement')
+    await button(phone, 'Back').click()
     await expect(visibleText(phone, 'Your SOS is not sent yet')).toBeVisible()
 
     await phone.goto('/')

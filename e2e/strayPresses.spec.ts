@@ -61,6 +61,7 @@ test(
         await acknowledgedCall(firm, mina)
         const desk = await openDesk(open, firm.operator)
         await expect(guardInPanel(desk)).toHaveText('Amara Osei')
+        await button(desk, /1 other alert/).click()
 
         await clickWhenReplaced(
             button(desk, /^Emergency Amara Osei/),
@@ -74,7 +75,7 @@ test(
 
         await acknowledgeButton(desk).click()
         await expect(guardInPanel(desk)).toHaveText('Mina Park')
-        await button(desk, /Add a note/).click()
+        await button(desk, 'Resolve with a note').click()
         await expect(desk.getByRole('dialog')).toContainText('Mina Park')
     },
 )

@@ -19,6 +19,10 @@ export function getPatrollerName(t: TFunction, { patroller }: Alert): string {
     return patroller?.name ?? t('alerts.somebody')
 }
 
+export function getFirstName(name: string): string {
+    return name.split(' ', 1).join()
+}
+
 /** A few words for a list: "Wrong tag at Side door". */
 export function formatAlertTitle(t: TFunction, alert: Alert): string {
     const { facts, round } = alert

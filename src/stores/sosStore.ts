@@ -17,6 +17,7 @@ export const NO_SOS: SosState = {
     unsent: [],
     pressId: null,
     alert: null,
+    conversation: null,
     dismissed: false,
     sendError: null,
     unsaved: false,

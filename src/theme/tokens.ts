@@ -58,6 +58,7 @@ export const sizes = {
     gutter: 16,
     radius: 16,
     target: 48,
+    rail: 84,
     /** A list beside its detail. */
     pane: 360,
     form: 640,

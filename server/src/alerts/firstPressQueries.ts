@@ -29,7 +29,7 @@ export interface NewPress {
 }
 
 export interface NewEmergency {
-    /** It has no position yet where the fix is far from the marker, since that could send help the wrong way. */
+    /** With no fix it is at the marker. It has no position yet where the fix is far from the marker, since that could send help the wrong way. */
     readonly alert: StoredAlert
     /** The last position on the patroller's round. */
     readonly marker: Position | null
@@ -60,7 +60,8 @@ function compile({ emergencyDb, processId }: Database): CompiledQuery {
         with token as materialized ${validToken(emergencyDb, placeholder('tokenHash'), placeholder('now'))},
         press as materialized (
             select (select id from ${claimIdSql(sql`(member ->> 'id')::uuid`, 'sos_presses', clientId, isTaken)}) as id,
-                marker, ${positionIfNearMarker(sql.ref('marker'), placeholder('position'))} as position,
+                marker, case when ${placeholder('fix')}::jsonb is null then marker
+                    else ${positionIfNearMarker(sql.ref('marker'), placeholder('position'))} end as position,
                 ${placeholder('now')}::timestamptz as now, (member ->> 'orgId')::uuid as org_id,
                 (member ->> 'id')::uuid as patroller_id, member ->> 'name' as patroller_name
             from token

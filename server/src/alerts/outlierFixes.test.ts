@@ -239,3 +239,20 @@ pairTest(
         expect(await getTrail(firm, alert)).toEqual([5, 10, 15])
     },
 )
+
+test("a first press with no fix has the round's last position, with its age, until the phone finds one", async ({
+    testServer,
+    firm,
+}) => {
+    const { round } = await planDepot(firm)
+    await startRound(firm.guard, round)
+    await sendTrack(firm.guard, round, [fixNorth(0)])
+    testServer.clock.set(minute(3))
+
+    const alert = await press(firm.guard, { roundId: round.id })
+
+    expect(alert.position?.at).toBe(NIGHT)
+    expect(alert.place?.distanceM).toBeLessThan(500)
+    const located = await locate(firm.guard, alert, fixNorth(180))
+    expect(located.position?.at).toBe(minute(3))
+})

@@ -5,9 +5,10 @@ import { IconAction } from '../IconAction'
 import { AppText } from '../AppText'
 
 interface PanelHeadingProps {
-    readonly leading: ReactNode
+    readonly leading?: ReactNode
     readonly title: string
-    readonly detail: string
+    readonly detail?: string
+    readonly action?: ReactNode
     readonly onClose?: () => void
 }
 
@@ -15,6 +16,7 @@ export function PanelHeading({
     leading,
     title,
     detail,
+    action,
     onClose,
 }: PanelHeadingProps): ReactNode {
     const { t } = useTranslation()
@@ -25,10 +27,13 @@ export function PanelHeading({
                 <AppText role="heading" aria-level={2} variant="titleMedium">
                     {title}
                 </AppText>
-                <AppText variant="bodySmall" tone="neutral">
-                    {detail}
-                </AppText>
+                {detail ? (
+                    <AppText variant="bodySmall" tone="neutral">
+                        {detail}
+                    </AppText>
+                ) : null}
             </View>
+            {action}
             {onClose && (
                 <View className="-mx-3">
                     <IconAction

@@ -4,7 +4,11 @@ import type { TFunction } from 'i18next'
 import { ALERT_TYPE_STYLES } from '../statusStyles'
 import { getInitials } from '../IconDisc'
 import { joinScenes, type MapMarker, type MapScene } from '../map/scene'
-import { formatAlertTitle, getPatrollerName } from '../../i18n/formatAlert'
+import {
+    formatAlertTitle,
+    getFirstName,
+    getPatrollerName,
+} from '../../i18n/formatAlert'
 import type { Formats } from '../../i18n/formats'
 import { STALE_AFTER, type BoardRound } from '../../services/live/roundUrgency'
 import type { PositionsByRound } from '../../stores/boardStore'
@@ -25,7 +29,7 @@ function formatMarkerLabel(
 ): string {
     if (now - seenAt <= STALE_AFTER) return name
     return t('desk.markers.stale', {
-        name: name.split(' ', 1).join(''),
+        name: getFirstName(name),
         ago: formats.ago(now - seenAt),
     })
 }

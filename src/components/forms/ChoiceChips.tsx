@@ -20,8 +20,12 @@ interface ChoiceChipsProps<Value> {
     readonly chosen: readonly (Value | undefined)[]
     /** Check boxes, where they are otherwise radio buttons. */
     readonly multiple?: boolean
+    /** One bar in equal parts, for a switch between modes. */
+    readonly joined?: boolean
     readonly onPick: (value: Value) => void
 }
+
+const JOINED_CHIP = { flex: 1, borderWidth: 0, borderRadius: 24 }
 
 /** A few choices, all in sight and large enough for a gloved thumb. */
 export function ChoiceChips<Value extends string | number>({
@@ -29,6 +33,7 @@ export function ChoiceChips<Value extends string | number>({
     choices,
     chosen,
     multiple,
+    joined,
     onPick,
 }: ChoiceChipsProps<Value>): ReactNode {
     const palette = usePalette()
@@ -36,7 +41,17 @@ export function ChoiceChips<Value extends string | number>({
         <View
             role={multiple ? 'group' : 'radiogroup'}
             aria-label={label}
-            className="flex-row flex-wrap gap-2"
+            className={
+                joined
+                    ? 'flex-row rounded-3xl border'
+                    : 'flex-row flex-wrap gap-2'
+            }
+            style={
+                joined && {
+                    borderColor: palette.hairline,
+                    backgroundColor: palette.card,
+                }
+            }
         >
             {choices.map(({ value, icon, tone = 'primary', ...choice }) => {
                 const isChosen = chosen.includes(value)
@@ -57,6 +72,7 @@ export function ChoiceChips<Value extends string | number>({
                             borderWidth: 1,
                             borderRadius: 12,
                             maxWidth: '100%',
+                            ...(joined && JOINED_CHIP),
                         }}
                         onPress={() => {
                             onPick(value)
@@ -72,6 +88,7 @@ export function ChoiceChips<Value extends string | number>({
                             )}
                             <AppText
                                 variant="labelLarge"
+                                numberOfLines={joined ? 2 : undefined}
                                 style={{ color: foreground, flexShrink: 1 }}
                             >
                                 {choice.label}

@@ -21,7 +21,7 @@ export function NavigationRail({ end }: NavigationRailProps): ReactNode {
     return (
         <View
             role="navigation"
-            className="w-[84px] border-r"
+            className="w-rail border-r"
             style={{
                 backgroundColor: card,
                 borderColor: hairline,

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { Alert, AlertDetails } from '@wardline/domain/alerts/schemas'
 import { useDeferredValue } from 'react'
@@ -5,7 +6,6 @@ import { useStore } from 'zustand'
 import type { QueryResult } from '../queryResult'
 import { getUnresolvedAlerts } from '../../stores/liveStore'
 import { useServices } from '../ServicesContext'
-import { useApiQuery } from '../useApiQuery'
 
 /** Every unresolved alert, the most pressing first. It is deferred, so that the banner is painted before any list. */
 export function useUnresolvedAlerts(): Alert[] {
@@ -21,12 +21,14 @@ interface OpenedAlert {
     readonly details: QueryResult<AlertDetails>
 }
 
+/** An empty id reads nothing. */
 export function useAlert(alertId: string): OpenedAlert {
-    const cached = useStore(
-        useServices().live.store,
-        ({ alerts }) => alerts[alertId],
-    )
-    const details = useApiQuery(alertsApi.read, { params: { alertId } })
+    const { live, queries } = useServices()
+    const cached = useStore(live.store, ({ alerts }) => alerts[alertId])
+    const details = useQuery({
+        ...queries.getOptions(alertsApi.read, { params: { alertId } }),
+        enabled: alertId !== '',
+    })
     const read = details.data?.alert
     return {
         details,

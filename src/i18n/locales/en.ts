@@ -27,6 +27,7 @@ import { serious } from './en/serious'
 import { sync } from './en/sync'
 import { update } from './en/update'
 import { welfare } from './en/welfare'
+import { workspace } from './en/workspace'
 
 const problems: Record<ProblemCode, string> = problemsInEnglish
 
@@ -58,5 +59,6 @@ export const english = {
     sync,
     update,
     welfare,
+    workspace,
     problems,
 }

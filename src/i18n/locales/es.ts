@@ -27,6 +27,7 @@ import { serious } from './es/serious'
 import { sync } from './es/sync'
 import { update } from './es/update'
 import { welfare } from './es/welfare'
+import { workspace } from './es/workspace'
 
 const problems: Record<ProblemCode, string> = problemsInSpanish
 
@@ -58,5 +59,6 @@ export const spanish = {
     sync,
     update,
     welfare,
+    workspace,
     problems,
 }

@@ -8,15 +8,12 @@ import { FormDialog } from '../../components/forms/FormDialog'
 import { TextField } from '../../components/forms/TextField'
 import { type DraftOptions, useSavedForm } from '../../context/useSavedDraft'
 
-export const NOTE_KINDS = ['note', 'resolution'] as const
-export type NoteKind = (typeof NOTE_KINDS)[number]
-
 const noteForm = z.object({ note: deskNote })
 const shape = z.object({ note: z.string() })
 type NoteDraft = DraftOptions<z.infer<typeof shape>>
 
-export function getNoteDraftOptions(kind: NoteKind, about: string): NoteDraft {
-    return { subject: `${kind}.${about}`, shape, blank: { note: '' } }
+export function getResolutionDraftOptions(about: string): NoteDraft {
+    return { subject: `resolution.${about}`, shape, blank: { note: '' } }
 }
 
 interface NoteDialogProps {
@@ -31,6 +28,8 @@ interface NoteDialogProps {
     readonly notice?: ReactNode
     /** Set when `notice` already explains why the last save failed. */
     readonly hideError?: boolean
+    /** Further fields, under the note. */
+    readonly children?: ReactNode
     readonly onSave: (request: NoteRequest) => Promise<unknown>
     readonly onDismiss: () => void
 }
@@ -45,6 +44,7 @@ export function NoteDialog({
     actionLabel,
     notice,
     hideError,
+    children,
     onSave,
     onDismiss,
 }: NoteDialogProps): ReactNode {
@@ -78,6 +78,7 @@ export function NoteDialog({
                 label={label}
                 hint={hint}
             />
+            {children}
             {isResumed && (
                 <ActionButton
                     kind="danger"

@@ -1,26 +1,22 @@
 import { router } from 'expo-router'
 import { type ReactNode, useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, View } from 'react-native'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { IconAction } from '../../components/IconAction'
 import { Page } from '../../components/shell/Page'
-import { AppText } from '../../components/AppText'
 import { useChosenSite } from '../../context/live/useBoard'
 import { useServices } from '../../context/ServicesContext'
 import type { SelectedItem } from '../../stores/selectionStore'
 import { getEmergencies } from '../../stores/liveStore'
 import { usePalette } from '../../theme/paperThemes'
 import { useWide } from '../../theme/useWide'
-import { AlertPanel } from '../alerts/details/AlertPanel'
-import { useNoteDialogs } from '../alerts/details/useNoteDialogs'
-import type { NoteKind } from '../alerts/NoteDialog'
+import { useResolveDialog } from '../alerts/details/useResolveDialog'
 import { DeskOverview } from './DeskOverview'
-import { ConnectionChip } from './ConnectionChip'
 import { LiveMap } from '../../components/desk/LiveMap'
-import { RoundPanel } from './rounds/RoundPanel'
 import { SoundChip } from './SoundChip'
-import { useExtraWide } from '../../components/desk/useExtraWide'
+import { StayOpenHint } from './StayOpenHint'
+import { WideDesk } from './WideDesk'
 
 interface DeskProps {
     readonly selected: SelectedItem | null
@@ -28,15 +24,6 @@ interface DeskProps {
 
 function openPage({ kind, id }: SelectedItem): void {
     router.push(`/${kind}/${id}`)
-}
-
-function StayOpenHint(): ReactNode {
-    const { t } = useTranslation()
-    return (
-        <AppText variant="bodySmall" tone="neutral">
-            {t('desk.stayOpen')}
-        </AppText>
-    )
 }
 
 function PhoneDesk({ selected }: DeskProps): ReactNode {
@@ -101,85 +88,6 @@ function PhoneDesk({ selected }: DeskProps): ReactNode {
     )
 }
 
-interface WideDeskProps extends DeskProps {
-    readonly onOpenNote: (kind: NoteKind) => void
-}
-
-function WideDesk({ selected, onOpenNote }: WideDeskProps): ReactNode {
-    const { t } = useTranslation()
-    const { live, selection } = useServices()
-    const { card, hairline } = usePalette()
-    const alert = useStore(
-        live.store,
-        ({ alerts }) => alerts[selected?.id ?? ''],
-    )
-    const siteId = useChosenSite()
-    // With no room for all three columns, the panel replaces the list and the map keeps its size.
-    const showsList = useExtraWide() || selected === null
-    const close = (): void => {
-        selection.select(null)
-    }
-
-    return (
-        <View className="flex-1 flex-row">
-            <View
-                className="w-[340px] border-r"
-                style={{
-                    borderColor: hairline,
-                    display: showsList ? 'flex' : 'none',
-                }}
-            >
-                <Page
-                    bare
-                    title={t('common.destinations.desk')}
-                    actions={
-                        <>
-                            <ConnectionChip />
-                            <SoundChip />
-                        </>
-                    }
-                >
-                    <DeskOverview
-                        selectedId={selected?.id}
-                        onOpen={selection.select}
-                    >
-                        {Platform.OS !== 'web' && <StayOpenHint />}
-                    </DeskOverview>
-                </Page>
-            </View>
-            <LiveMap
-                large
-                alert={alert}
-                roundId={selected?.kind === 'round' ? selected.id : undefined}
-                siteId={siteId}
-                onOpen={selection.select}
-            />
-            {selected && (
-                <View
-                    key={selected.id}
-                    className="w-pane border-l"
-                    style={{ backgroundColor: card, borderColor: hairline }}
-                >
-                    {selected.kind === 'alert' ? (
-                        <AlertPanel
-                            alertId={selected.id}
-                            mapPlacement="elsewhere"
-                            onOpenNote={onOpenNote}
-                            onClose={close}
-                        />
-                    ) : (
-                        <RoundPanel
-                            roundId={selected.id}
-                            mapPlacement="elsewhere"
-                            onClose={close}
-                        />
-                    )}
-                </View>
-            )}
-        </View>
-    )
-}
-
 export function DeskScreen(): ReactNode {
     // Deferred, so that a new emergency's banner is painted before its map and panel render.
     const selected = useDeferredValue(
@@ -189,13 +97,13 @@ export function DeskScreen(): ReactNode {
         ),
     )
     const isWide = useWide()
-    const { dialog, openNote } = useNoteDialogs(
+    const { dialog, beginResolving } = useResolveDialog(
         selected?.kind === 'alert' ? selected.id : null,
     )
     return (
         <>
             {isWide ? (
-                <WideDesk selected={selected} onOpenNote={openNote} />
+                <WideDesk selected={selected} onResolve={beginResolving} />
             ) : (
                 <PhoneDesk selected={selected} />
             )}

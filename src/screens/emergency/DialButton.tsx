@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { ErrorNotice } from '../../components/ErrorNotice'
 import { usePhoneFormat } from '../../context/phoneFormat/usePhoneFormat'
@@ -8,9 +9,11 @@ import { useMembership } from '../../context/useMembership'
 
 interface DialButtonProps {
     readonly main: boolean
+    /** Shares a wrapping row, with a short label. */
+    readonly inRow?: boolean
 }
 
-export function DialButton({ main }: DialButtonProps): ReactNode {
+export function DialButton({ main, inRow }: DialButtonProps): ReactNode {
     const { t } = useTranslation()
     const formatPhone = usePhoneFormat()
     const { devices, errorLog } = useServices()
@@ -18,12 +21,18 @@ export function DialButton({ main }: DialButtonProps): ReactNode {
     const [error, setError] = useState<string | null>(null)
     return (
         <>
-            <ErrorNotice text={error} />
+            {error ? (
+                <View className="w-full">
+                    <ErrorNotice text={error} />
+                </View>
+            ) : null}
             <ActionButton
                 immediate
                 kind={main ? 'main' : 'outline'}
                 icon="phone"
-                label={t('emergency.call')}
+                grow={inRow}
+                label={t(inRow ? 'emergency.callShort' : 'emergency.call')}
+                accessibilityLabel={t('emergency.call')}
                 onPress={() => {
                     devices.system.dial(number).catch((cause: unknown) => {
                         errorLog.record('dial', cause)

@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -9,10 +8,6 @@ import {
     getMistakeStatus,
     getShownCause,
 } from '../../services/patroller/sos/sosProgress'
-import {
-    getShownAlert,
-    findUnsentPress,
-} from '../../services/patroller/sos/sosRecord'
 import type { SosState } from '../../stores/sosStore'
 import { DialButton } from './DialButton'
 
@@ -30,25 +25,11 @@ export function EmergencyActions({
     const { sos } = useServices()
     const [isConfirming, setIsConfirming] = useState(false)
     const words = getShownCause(state) ? 'causes.ok' : 'emergency'
-    const threadId =
-        getShownAlert(state)?.threadId ??
-        findUnsentPress(state)?.roundId ??
-        state.pressId
 
     return (
         <>
-            <DialButton main={dialFirst} />
-            <View className="flex-row flex-wrap gap-2">
-                {threadId !== null && (
-                    <ActionButton
-                        grow
-                        kind="tonal"
-                        label={t('emergency.message')}
-                        onPress={() => {
-                            router.push(`/patrol/thread/${threadId}`)
-                        }}
-                    />
-                )}
+            <View className="min-h-14 flex-row flex-wrap items-center gap-2">
+                <DialButton inRow main={dialFirst} />
                 <ActionButton
                     grow
                     kind="outline"

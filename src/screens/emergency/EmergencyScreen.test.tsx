@@ -72,7 +72,7 @@ test('the other pages say so when the last desk leaves an acknowledged emergency
     const publishUpdate = (alert: Alert) =>
         act(async () => server.emit({ type: 'alert.updated', alert }))
     await user.longPress(await button('SOS'), { duration: 3 * SECOND })
-    await user.press(await button('Message desk'))
+    await user.press(await button('Back'))
     await act(() => services.live.poll())
 
     await publishUpdate(taken)

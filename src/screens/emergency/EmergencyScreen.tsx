@@ -9,6 +9,7 @@ import { StatusMessage } from '../../components/StatusMessage'
 import { PageSlotsContext } from '../../components/shell/pageSlots'
 import { Page } from '../../components/shell/Page'
 import { PageScroll } from '../../components/shell/PageScroll'
+import { useIsKeyboardOpen } from '../../components/shell/useIsKeyboardOpen'
 import { useServices } from '../../context/ServicesContext'
 import {
     getMistakeStatus,
@@ -17,12 +18,18 @@ import {
     getSosStage,
     getSosWarnings,
 } from '../../services/patroller/sos/sosProgress'
-import { isSosActive } from '../../services/patroller/sos/sosRecord'
+import {
+    getShownAlert,
+    isSosActive,
+} from '../../services/patroller/sos/sosRecord'
 import { EmergencyActions } from './EmergencyActions'
+import { EmergencyComposer } from './EmergencyComposer'
+import { EmergencyConversation } from './EmergencyConversation'
 import { EmergencyWarning } from './EmergencyWarning'
 import { RedButton } from './RedButton'
 import { SosButton } from './SosButton'
 import { SosProgress } from './SosProgress'
+import { useEmergencyMessages } from './useEmergencyMessages'
 import { usePhoneConditions } from './usePhoneConditions'
 
 export function EmergencyScreen(): ReactNode {
@@ -30,7 +37,10 @@ export function EmergencyScreen(): ReactNode {
     const { sos, devices } = useServices()
     const state = useStore(sos.store)
     const phone = usePhoneConditions()
+    const messages = useEmergencyMessages()
+    const isKeyboardOpen = useIsKeyboardOpen()
     const stage = getSosStage(state)
+    const isTalking = stage !== null && messages.length > 0
     const isActive = isSosActive(state)
     const warnings = getSosWarnings(state, phone)
     const mistake = isActive && getMistakeStatus(state)
@@ -54,11 +64,13 @@ export function EmergencyScreen(): ReactNode {
     ) : (
         <SosButton />
     )
-    const footer = isActive ? (
-        <EmergencyActions
-            state={state}
-            dialFirst={getDialReason(state, phone) !== null}
-        />
+    const actions = isActive ? (
+        !isKeyboardOpen && (
+            <EmergencyActions
+                state={state}
+                dialFirst={getDialReason(state, phone) !== null}
+            />
+        )
     ) : (
         <ActionButton
             label={t('emergency.done')}
@@ -71,45 +83,63 @@ export function EmergencyScreen(): ReactNode {
 
     return (
         <PageSlotsContext value={{ headerEnd }}>
-            <Page bare title={t('emergency.title')} footer={footer}>
-                <PageScroll ref={scrollView}>
-                    {warnings.length > 0 && (
-                        <View className="gap-2">
-                            {warnings.map((warning) => (
-                                <EmergencyWarning
-                                    key={warning}
-                                    warning={warning}
-                                />
-                            ))}
-                        </View>
-                    )}
-                    {stage ? (
-                        <SosProgress
-                            state={state}
-                            stage={stage}
-                            phone={phone}
-                            warnings={warnings.length}
-                        />
-                    ) : (
-                        <StatusMessage
-                            icon="shield-check-outline"
-                            tone="good"
-                            title={t('emergency.noneTitle')}
-                            hint={t('emergency.noneHint')}
-                        />
-                    )}
-                    {mistake && (
-                        <Notice
-                            icon="information-outline"
-                            tone="primary"
-                            text={t(
-                                mistake === 'told'
-                                    ? `${words}.mistakeTold`
-                                    : `${words}.mistakeWaiting`,
-                            )}
-                        />
-                    )}
-                </PageScroll>
+            <Page
+                bare
+                title={t('emergency.title')}
+                footer={
+                    <>
+                        <EmergencyComposer state={state} />
+                        {actions}
+                    </>
+                }
+            >
+                <View className={isTalking ? 'max-h-[55%] shrink' : 'flex-1'}>
+                    <PageScroll ref={scrollView} className="pb-2">
+                        {warnings.length > 0 && (
+                            <View className="gap-2">
+                                {warnings.map((warning) => (
+                                    <EmergencyWarning
+                                        key={warning}
+                                        warning={warning}
+                                    />
+                                ))}
+                            </View>
+                        )}
+                        {stage ? (
+                            <SosProgress
+                                state={state}
+                                stage={stage}
+                                phone={phone}
+                                warnings={warnings.length}
+                                compact={isTalking}
+                            />
+                        ) : (
+                            <StatusMessage
+                                icon="shield-check-outline"
+                                tone="good"
+                                title={t('emergency.noneTitle')}
+                                hint={t('emergency.noneHint')}
+                            />
+                        )}
+                        {mistake && (
+                            <Notice
+                                icon="information-outline"
+                                tone="primary"
+                                text={t(
+                                    mistake === 'told'
+                                        ? `${words}.mistakeTold`
+                                        : `${words}.mistakeWaiting`,
+                                )}
+                            />
+                        )}
+                    </PageScroll>
+                </View>
+                {isTalking && (
+                    <EmergencyConversation
+                        alert={getShownAlert(state)}
+                        messages={messages}
+                    />
+                )}
             </Page>
         </PageSlotsContext>
     )

@@ -3,9 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { HaloIcon } from '../../components/HaloIcon'
 import type { StatusStyle } from '../../components/statusStyles'
-import { IconDisc } from '../../components/IconDisc'
-import { ListRow } from '../../components/ListRow'
-import { Panel } from '../../components/Panel'
 import { AppText } from '../../components/AppText'
 import { useFormats } from '../../i18n/formats'
 import {
@@ -17,6 +14,7 @@ import {
 } from '../../services/patroller/sos/sosProgress'
 import type { SosState } from '../../stores/sosStore'
 import { ComingHelpers } from './ComingHelpers'
+import { SosStepLine, SosStepList } from './SosStepList'
 import { getSosSteps } from './sosSteps'
 
 interface SosProgressProps {
@@ -25,10 +23,12 @@ interface SosProgressProps {
     readonly phone: PhoneConditions
     /** How many warnings are shown above it. */
     readonly warnings: number
+    /** Leaves room for the conversation. */
+    readonly compact: boolean
 }
 
 // On a short phone the icon shrinks or hides, to leave room for the steps and warnings.
-const TEXT_HEIGHT = 600
+const TEXT_HEIGHT = 656
 const WARNING_HEIGHT = 80
 const ICON_SIZE = { min: 72, max: 200 }
 
@@ -44,6 +44,7 @@ export function SosProgress({
     stage,
     phone,
     warnings,
+    compact,
 }: SosProgressProps): ReactNode {
     const { t } = useTranslation()
     const formats = useFormats()
@@ -55,10 +56,18 @@ export function SosProgress({
         stage === 'acknowledged' && isUpToDate(phone) && !alert?.noDesk
     const operator = isAttended && alert?.acknowledged?.by
     const ago = formats.ago(phone.now - (alert?.position?.at ?? phone.now))
+    const steps = getSosSteps(state, phone, { t, formats })
+    const subtitle = {
+        variant: compact ? 'titleSmall' : 'titleMedium',
+        centred: !compact,
+    } as const
     return (
         <>
-            <View aria-live="assertive" className="items-center gap-1 pt-2">
-                {spareHeight >= ICON_SIZE.min && (
+            <View
+                aria-live="assertive"
+                className={compact ? undefined : 'items-center gap-1 pt-2'}
+            >
+                {!compact && spareHeight >= ICON_SIZE.min && (
                     <HaloIcon
                         {...STAGE_STYLES[stage]}
                         size={Math.min(ICON_SIZE.max, spareHeight)}
@@ -67,25 +76,25 @@ export function SosProgress({
                 <AppText
                     role="heading"
                     aria-level={2}
-                    variant="headlineMedium"
-                    centred
-                    style={{ marginTop: 8 }}
+                    variant={compact ? 'headlineSmall' : 'headlineMedium'}
+                    centred={!compact}
+                    style={{ marginTop: compact ? 0 : 8 }}
                 >
                     {t(`emergency.stages.${stage}`)}
                 </AppText>
                 {cause && (
-                    <AppText variant="titleMedium" centred>
+                    <AppText {...subtitle}>
                         {t(`causes.toPatroller.${cause.kind}`, {
                             operator: cause.by?.name ?? '',
                         })}
                     </AppText>
                 )}
                 {operator ? (
-                    <AppText variant="titleMedium" tone="primary" centred>
+                    <AppText {...subtitle} tone="primary">
                         {t('emergency.handledBy', { name: operator.name })}
                     </AppText>
                 ) : null}
-                <AppText tone="neutral" centred>
+                <AppText tone="neutral" centred={!compact}>
                     {t(
                         `emergency.position.${getPositionSharing(state, phone)}`,
                         {
@@ -95,18 +104,8 @@ export function SosProgress({
                 </AppText>
             </View>
             <ComingHelpers alertId={alert?.id} />
-            <Panel className="px-gutter py-2">
-                {getSosSteps(state, phone, { t, formats }).map(
-                    ({ title, detail, ...statusStyle }) => (
-                        <ListRow
-                            key={title}
-                            title={title}
-                            detail={detail}
-                            leading={<IconDisc {...statusStyle} />}
-                        />
-                    ),
-                )}
-            </Panel>
+            {!compact && <SosStepList steps={steps} />}
+            {compact && !isAttended && <SosStepLine steps={steps} />}
         </>
     )
 }

@@ -12,6 +12,7 @@ import type { ShownMessage } from '../../context/patroller/useMessagesWithOutbox
 import { useMembership } from '../../context/useMembership'
 import { useFormats } from '../../i18n/formats'
 import { usePalette } from '../../theme/paperThemes'
+import { getBubbleShape } from './bubbleShape'
 import { formatNames } from './recipients'
 import { useThreadSide } from './useThreadSide'
 
@@ -36,7 +37,7 @@ export function MessageBubble({
 }: MessageBubbleProps): ReactNode {
     const { t } = useTranslation()
     const { time } = useFormats()
-    const { card, hairline, primary, ...palette } = usePalette()
+    const palette = usePalette()
     const { sender, body, photoId, delivery, refusal } = message
     const isOwn = sender.id === useMembership().user.id
     const isOurSide = message.fromDesk === (useThreadSide() === 'desk')
@@ -53,17 +54,6 @@ export function MessageBubble({
         message.timeUnverified && t('common.timeUnverified'),
         delivery !== 'sent' && t(`messages.delivery.${delivery}`),
     ]
-    const shape = isOurSide
-        ? {
-              backgroundColor: primary.background,
-              borderColor: primary.background,
-              borderBottomRightRadius: 4,
-          }
-        : {
-              backgroundColor: card,
-              borderColor: hairline,
-              borderBottomLeftRadius: 4,
-          }
 
     return (
         <View
@@ -80,7 +70,7 @@ export function MessageBubble({
             )}
             <View
                 className="max-w-[80%] gap-1 rounded-card border px-3 py-2"
-                style={[shape, photoId !== null && { width: 280 }]}
+                style={getBubbleShape(palette, isOurSide, photoId)}
             >
                 {!isOwn && (
                     <AppText

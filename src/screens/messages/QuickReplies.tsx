@@ -5,25 +5,25 @@ import { Button } from 'react-native-paper'
 import { PressGuard } from '../../components/PressGuard'
 import { usePalette } from '../../theme/paperThemes'
 import { sizes } from '../../theme/tokens'
-import { useThreadSide } from './useThreadSide'
 
 const REPLIES = {
     patroller: ['allClear', 'runningLate', 'callMe'],
     desk: ['understood', 'areYouSafe', 'helpComing'],
+    patrollerInEmergency: ['yes', 'no', 'hurt'],
+    deskInEmergency: ['areYouHurt', 'helpComing'],
 } as const
 
 interface QuickRepliesProps {
+    readonly set: keyof typeof REPLIES
     readonly onPick: (body: string) => void
 }
 
-export function QuickReplies({ onPick }: QuickRepliesProps): ReactNode {
+export function QuickReplies({ set, onPick }: QuickRepliesProps): ReactNode {
     const { t } = useTranslation()
     const { hairline } = usePalette()
     // Each pick resets the `PressGuard`, so that a double tap sends one reply.
     const [picks, setPicks] = useState(0)
-    const replies = REPLIES[useThreadSide()].map((reply) =>
-        t(`messages.quick.${reply}`),
-    )
+    const replies = REPLIES[set].map((reply) => t(`messages.quick.${reply}`))
     return (
         <PressGuard resetKey={picks}>
             <View className="max-w-md flex-row flex-wrap gap-2">
@@ -31,7 +31,11 @@ export function QuickReplies({ onPick }: QuickRepliesProps): ReactNode {
                     <Button
                         key={body}
                         compact
-                        mode="outlined"
+                        mode={
+                            set === 'patrollerInEmergency'
+                                ? 'contained-tonal'
+                                : 'outlined'
+                        }
                         style={{
                             flexGrow: 1,
                             borderRadius: 24,

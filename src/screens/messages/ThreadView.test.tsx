@@ -7,8 +7,9 @@ import { trackingApi } from '@wardline/domain/tracking/api'
 import { AppState, type AppStateStatus } from 'react-native'
 import { openPatrolApp, startedRound } from '../../test/openPatrolApp'
 import { openApp } from '../../test/openApp'
+import { wrongTagAlert } from '../../test/deskSamples'
 import { openOffice } from '../../test/openOffice'
-import { NIGHT, PEOPLE, sampleAlert } from '../../test/samples'
+import { NIGHT, PEOPLE } from '../../test/samples'
 import {
     type createScriptedNetwork,
     ScriptedRefusal,
@@ -194,7 +195,7 @@ test('a message that was queued just before the app crashed is not sent again fr
 })
 
 test('on a phone, a message from an alert goes to its patroller even before the thread has been read', async () => {
-    const alert = sampleAlert()
+    const alert = wrongTagAlert()
     const { user, server } = await openOffice(`/alert/${alert.id}`, {
         alerts: [alert],
     })

@@ -1,31 +1,19 @@
 import { messagesApi } from '@wardline/domain/messages/api'
-import { useIsFocused } from 'expo-router'
-import { useEffect, useSyncExternalStore } from 'react'
-import { AppState } from 'react-native'
+import { useEffect } from 'react'
 import { useStore } from 'zustand'
+import { useIsInView } from '../../components/shell/useIsInView'
 import { useServices } from '../../context/ServicesContext'
 import { ignoreApiError } from '../../services/apiError'
 import { isOnline } from '../../stores/connectivityStore'
 
-function watchAppState(onChange: () => void): () => void {
-    const subscription = AppState.addEventListener('change', onChange)
-    return () => {
-        subscription.remove()
-    }
-}
-
-/** Marks a thread as read up to a message, only while its screen is focused and the app is in the foreground. */
+/** Marks a thread as read up to a message, only while its screen is in view. */
 export function useMarkRead(
     threadId: string,
     messageId: string | undefined,
 ): void {
     const { api, queries, connectivity } = useServices()
-    const isFocused = useIsFocused()
-    const isAppActive = useSyncExternalStore(
-        watchAppState,
-        () => AppState.currentState === 'active',
-    )
-    const canMark = useStore(connectivity, isOnline) && isFocused && isAppActive
+    const isInView = useIsInView()
+    const canMark = useStore(connectivity, isOnline) && isInView
 
     useEffect(() => {
         if (!canMark || messageId === undefined) return

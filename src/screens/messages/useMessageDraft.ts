@@ -6,6 +6,7 @@ import { z } from 'zod'
 import { useSavedDraft } from '../../context/useSavedDraft'
 import { getSuggestedRecipients } from './recipients'
 import type { MessageDraft, Messaging } from './useMessaging'
+import { getTypedSince } from './useTextDraft'
 import { useThreadSide } from './useThreadSide'
 
 const BLANK: MessageDraft = { body: '', photoId: null, to: null }
@@ -68,9 +69,7 @@ export function useMessageDraft({
                 // Text typed during the request becomes the next draft.
                 (now) =>
                     clearRecipientsIfEmpty({
-                        body: now.body.startsWith(draft.body)
-                            ? now.body.slice(draft.body.length)
-                            : now.body,
+                        body: getTypedSince(draft.body, now.body),
                         photoId:
                             now.photoId === draft.photoId ? null : now.photoId,
                         to: now.to,

@@ -14,6 +14,7 @@ import { isOnline } from '../../stores/connectivityStore'
 import { hasUpdateNotice } from '../../stores/updateStore'
 import { SessionExpiredNotice } from '../auth/SessionExpiredNotice'
 import { useHelpNotice } from '../help/useHelpNotice'
+import { DeskMessageNotice } from './DeskMessageNotice'
 import { OfflineNotice } from './OfflineNotice'
 import { useSeriousReportNotice } from './useSeriousReportNotice'
 
@@ -67,6 +68,7 @@ export function PatrolNotices(): ReactNode {
                 />
             )}
             {helpNotice && <Notice {...helpNotice} />}
+            <DeskMessageNotice />
             <SessionExpiredNotice />
             {reportNotice && <Notice {...reportNotice} />}
             {diskFull && (

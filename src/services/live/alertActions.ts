@@ -1,5 +1,9 @@
-import { alertsApi, type NoteRequest } from '@wardline/domain/alerts/api'
 import { callsApi } from '@wardline/domain/alerts/callsApi'
+import {
+    alertsApi,
+    type NoteRequest,
+    type ResolveRequest,
+} from '@wardline/domain/alerts/api'
 import { handoverApi } from '@wardline/domain/alerts/handoverApi'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { type RaiseRequest, sosApi } from '@wardline/domain/alerts/sosApi'
@@ -22,7 +26,7 @@ export interface AlertActions {
     /** `presses` is how many presses of SOS the operator had seen when they began the note. */
     readonly resolve: (
         alertId: string,
-        written: NoteRequest,
+        written: ResolveRequest,
         presses: number,
     ) => Promise<Alert>
     readonly acknowledgeSeveral: (

@@ -4,6 +4,10 @@ import { type AlertActions, createAlertActions } from './alertActions'
 import { type Board, createBoard } from './board'
 import { type CallLog, createCallLog } from './callLog'
 import { type Chimes, createChimes } from './chimes'
+import {
+    type ConversationActions,
+    createConversationActions,
+} from './conversationActions'
 import { createDeskSelection, type DeskSelection } from './deskSelection'
 import { createEmergencyAlarm, type EmergencyAlarm } from './emergencyAlarm'
 import { createHelpActions, type HelpActions } from './helpActions'
@@ -20,6 +24,7 @@ export interface LiveServices {
     readonly selection: DeskSelection
     readonly alertActions: AlertActions
     readonly callLog: CallLog
+    readonly conversationActions: ConversationActions
     readonly emergencyAlarm: EmergencyAlarm
     readonly helpActions: HelpActions
     readonly outageAlarm: OutageAlarm
@@ -37,6 +42,7 @@ export function createLiveServices(core: Core): LiveServices {
         selection: createDeskSelection(live.store),
         alertActions: createAlertActions(core, live),
         callLog: createCallLog(core),
+        conversationActions: createConversationActions(core, live),
         emergencyAlarm: createEmergencyAlarm(core, live.store),
         helpActions: createHelpActions(core, live),
         outageAlarm: createOutageAlarm(core, live.store),

@@ -1,3 +1,4 @@
+import { ApiError } from '../apiError'
 import type { Core } from '../core'
 import type { LiveServices } from '../live/liveServices'
 import { createHelping, type Helping } from './help/helping'
@@ -8,7 +9,7 @@ import { createPhotos, type Photos } from './photos/photos'
 import { createPrompts, type Prompts } from './prompts'
 import { createSeriousReports, type SeriousReports } from './seriousReports'
 import { createSos, type Sos } from './sos/sos'
-import { findUnsentPress } from './sos/sosRecord'
+import { findUnsentPress, withConversation } from './sos/sosRecord'
 import { createStamps } from './stamps'
 import { createSync, type Sync } from './sync'
 import { createTodaysRounds, type TodaysRounds } from './todaysRounds'
@@ -53,6 +54,10 @@ export function createPatrollerServices(
     const deps = { ...core, stamps, locationWatcher, todaysRounds, photos }
     const sos = createSos(deps)
     const urgent = createUrgentWrites({ ...deps, sos })
+    urgent.onResult('emergencyMessage', (result) => {
+        if (!(result instanceof ApiError))
+            sos.store.setState((state) => withConversation(state, result))
+    })
     const outbox = createOutbox({
         ...deps,
         mustWait: () => sos.isPending() || urgent.isPending(),

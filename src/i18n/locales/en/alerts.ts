@@ -60,7 +60,7 @@ export const alerts = {
         noMatchHint: 'Try another status, type or site.',
         clearFilters: 'Clear the filters',
         chooseTitle: 'No alert to show',
-        chooseHint: 'An alert’s evidence and timeline open here.',
+        chooseHint: 'An alert’s evidence and log open here.',
     },
     bulk: {
         begin: 'Select several',
@@ -87,7 +87,6 @@ export const alerts = {
         callName: 'Call {{name}}',
         message: 'Message',
         messagePatroller: 'Message patroller',
-        addNote: 'Add a note',
         saveAsNote: 'Save as a note',
         stillOnIt: 'Still on it',
         openRound: 'Open the round',
@@ -104,22 +103,17 @@ export const alerts = {
         label: 'What was done',
         hint: 'It is kept for good, and a resolved alert cannot be reopened.',
         done: 'Alert resolved',
+        noteHint: 'Every desk sees it in the log, and it is kept for good.',
         refused: 'Not resolved. {{reason}}',
-        tooLate: '{{reason}} What you wrote can still go on its timeline.',
+        tooLate: '{{reason}} What you wrote can still go in its log.',
         pressTaken:
             '{{name}} pressed SOS again while you were writing, and {{operator}} has acknowledged it.',
         pressedAgain:
             '{{name}} pressed SOS again while you were writing. Acknowledge the new call before you resolve it.',
     },
     drafts: {
-        note: 'Draft of a note',
         resolution: 'Draft of what was done',
         discard: 'Discard the draft',
-    },
-    noteDialog: {
-        emergencyTitle: 'Note on the emergency of {{name}}',
-        label: 'Note',
-        hint: 'Every desk sees it on the timeline, and it is kept for good.',
     },
     details: {
         pageTitle: 'Alert',
@@ -145,7 +139,6 @@ export const alerts = {
         quoted: '“{{text}}”',
         away: '{{distance}} away',
         instructions: 'Site instructions',
-        timeline: 'Timeline',
     },
     evidence: {
         title: 'Evidence',
@@ -170,8 +163,5 @@ export const alerts = {
             firstMocked: 'First mocked position',
             lastContact: 'Last contact',
         },
-    },
-    timeline: {
-        verified: '{{checkpoint}} verified',
     },
 } as const

@@ -70,8 +70,9 @@ export const emergency = {
     allowInBrowser:
         'Allow location in this site’s settings, beside the browser’s address bar.',
     call: 'Call emergency number',
+    callShort: 'Call',
     cannotDial: 'This device could not dial. Call {{number}} from a phone.',
-    message: 'Message desk',
+    conversation: 'Conversation with the desk',
     sendAgain: 'Send again',
     mistake: 'Sent by mistake',
     mistakeTitle: 'Was it sent by mistake?',

@@ -66,7 +66,7 @@ export const alerts: Translated<typeof english> = {
         noMatchHint: 'Prueba con otro estado, tipo o recinto.',
         clearFilters: 'Quitar los filtros',
         chooseTitle: 'Ninguna alerta que mostrar',
-        chooseHint: 'Las pruebas y la cronología de una alerta se abren aquí.',
+        chooseHint: 'Las pruebas y el registro de una alerta se abren aquí.',
     },
     bulk: {
         begin: 'Seleccionar varias',
@@ -93,7 +93,6 @@ export const alerts: Translated<typeof english> = {
         callName: 'Llamar a {{name}}',
         message: 'Escribir',
         messagePatroller: 'Escribir al vigilante',
-        addNote: 'Añadir una nota',
         saveAsNote: 'Guardar como nota',
         stillOnIt: 'Sigo en ello',
         openRound: 'Abrir la ronda',
@@ -110,22 +109,18 @@ export const alerts: Translated<typeof english> = {
         label: 'Qué se ha hecho',
         hint: 'Se guarda para siempre, y una alerta resuelta no se puede reabrir.',
         done: 'Alerta resuelta',
+        noteHint:
+            'Todos los puestos la ven en el registro, y se guarda para siempre.',
         refused: 'No se ha resuelto. {{reason}}',
-        tooLate: '{{reason}} Lo que has escrito aún puede ir a su cronología.',
+        tooLate: '{{reason}} Lo que has escrito aún puede ir a su registro.',
         pressTaken:
             '{{name}} ha vuelto a pulsar SOS mientras escribías, y {{operator}} lo ha atendido.',
         pressedAgain:
             '{{name}} ha vuelto a pulsar SOS mientras escribías. Atiende la nueva llamada antes de resolverla.',
     },
     drafts: {
-        note: 'Borrador de una nota',
         resolution: 'Borrador de lo que se ha hecho',
         discard: 'Descartar el borrador',
-    },
-    noteDialog: {
-        emergencyTitle: 'Nota sobre la emergencia de {{name}}',
-        label: 'Nota',
-        hint: 'Todos los puestos la ven en la cronología, y se guarda para siempre.',
     },
     details: {
         pageTitle: 'Alerta',
@@ -151,7 +146,6 @@ export const alerts: Translated<typeof english> = {
         quoted: '«{{text}}»',
         away: 'a {{distance}}',
         instructions: 'Instrucciones del recinto',
-        timeline: 'Cronología',
     },
     evidence: {
         title: 'Pruebas',
@@ -176,8 +170,5 @@ export const alerts: Translated<typeof english> = {
             firstMocked: 'Primera posición simulada',
             lastContact: 'Último contacto',
         },
-    },
-    timeline: {
-        verified: '{{checkpoint}} verificado',
     },
 }

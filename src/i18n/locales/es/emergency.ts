@@ -74,9 +74,10 @@ export const emergency: Translated<typeof english> = {
     allowInBrowser:
         'Permite la ubicación en los ajustes de este sitio, junto a la barra de direcciones del navegador.',
     call: 'Llamar a emergencias',
+    callShort: 'Llamar',
     cannotDial:
         'Este dispositivo no ha podido llamar. Marca {{number}} desde un teléfono.',
-    message: 'Escribir a central',
+    conversation: 'Conversación con la central',
     sendAgain: 'Reenviar',
     mistake: 'Fue un error',
     mistakeTitle: '¿Lo enviaste por error?',

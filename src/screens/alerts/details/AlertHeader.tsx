@@ -56,6 +56,8 @@ function ReminderNotice({ alert }: { readonly alert: Alert }): ReactNode {
 interface AlertHeaderProps {
     readonly alert: Alert
     readonly round: Round | undefined
+    /** Beside the name of an emergency's patroller. */
+    readonly action?: ReactNode
     readonly onClose?: () => void
 }
 
@@ -63,6 +65,7 @@ interface AlertHeaderProps {
 export function AlertHeader({
     alert,
     round,
+    action,
     onClose,
 }: AlertHeaderProps): ReactNode {
     const { t } = useTranslation()
@@ -89,7 +92,7 @@ export function AlertHeader({
                     ]
                         .filter(Boolean)
                         .join(' · ')}
-                    onClose={onClose}
+                    action={action}
                 />
             ) : (
                 <PanelHeading

@@ -1,38 +1,30 @@
-import type { Alert } from '@wardline/domain/alerts/schemas'
+import type { Alert, AlertDetails } from '@wardline/domain/alerts/schemas'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
-import { QueryView } from '../../../components/QueryView'
 import { PressScope } from '../../../components/PressGuard'
-import { SectionTitle } from '../../../components/SectionTitle'
-import { AppText } from '../../../components/AppText'
 import { useAcknowledge } from '../../../context/live/useAcknowledge'
-import { useAlert } from '../../../context/live/useAlerts'
 import { useOptionalRound } from '../../../context/live/useBoard'
-import {
-    isEmergency,
-    isCritical,
-    isActiveEmergency,
-} from '../../../stores/liveStore'
+import type { QueryResult } from '../../../context/queryResult'
+import { isEmergency, isActiveEmergency } from '../../../stores/liveStore'
 import { LiveMap } from '../../../components/desk/LiveMap'
 import {
     MapAndPanel,
     type MapPlacement,
 } from '../../../components/desk/MapAndPanel'
-import { PendingPanel } from '../../../components/desk/PendingPanel'
 import { WelfareSection } from '../../deskWelfare/WelfareSection'
 import { usePanelThread } from '../../messages/usePanelThread'
-import { NOTE_KINDS, type NoteKind } from '../NoteDialog'
+import { RoutineLog } from '../log/RoutineLog'
 import { AlertHeader } from './AlertHeader'
 import { CallList } from './CallList'
 import { DraftRow } from './DraftRow'
 import { AlertEvidence } from './AlertEvidence'
 import { SendHelp } from './SendHelp'
+import { DispatchBar } from './DispatchBar'
 import { DispatchDetails } from './DispatchDetails'
-import { Timeline } from './Timeline'
-import { buildTimelineLines } from './timelineLines'
+import { SiteInstructions } from './SiteInstructions'
 import { useCall } from './useCall'
 
 interface StatusActionsProps {
@@ -57,7 +49,7 @@ function StatusActions({ alert, onResolve }: StatusActionsProps): ReactNode {
             )}
             <ActionButton
                 grow
-                kind={isOpen ? 'outline' : 'main'}
+                kind={isOpen || isEmergency(alert) ? 'outline' : 'main'}
                 label={t('alerts.actions.resolveWithNote')}
                 onPress={onResolve}
             />
@@ -65,73 +57,58 @@ function StatusActions({ alert, onResolve }: StatusActionsProps): ReactNode {
     )
 }
 
-interface ContactActionsProps {
+interface CallButtonProps {
     readonly alert: Alert
-    readonly phone: string | null | undefined
-    readonly onMessage: () => void
+    readonly number: string
 }
 
-function ContactActions({
-    alert,
-    phone,
-    onMessage,
-}: ContactActionsProps): ReactNode {
+function CallButton({ alert, number }: CallButtonProps): ReactNode {
     const { t } = useTranslation()
     const call = useCall(alert)
-    const fullLabel = t('alerts.actions.messagePatroller')
     return (
-        <View className="flex-row flex-wrap gap-3">
-            {phone ? (
-                <ActionButton
-                    grow
-                    kind="tonal"
-                    icon="phone"
-                    label={t('alerts.actions.call')}
-                    onPress={() => {
-                        call({
-                            role: 'patroller',
-                            name: alert.patroller?.name ?? '',
-                            number: phone,
-                        })
-                    }}
-                />
-            ) : null}
-            <ActionButton
-                grow
-                kind="tonal"
-                icon="message-text-outline"
-                label={phone ? t('alerts.actions.message') : fullLabel}
-                accessibilityLabel={fullLabel}
-                onPress={onMessage}
-            />
-        </View>
+        <ActionButton
+            grow={!isEmergency(alert)}
+            kind="tonal"
+            icon="phone"
+            label={t('alerts.actions.call')}
+            onPress={() => {
+                call({
+                    role: 'patroller',
+                    name: alert.patroller?.name ?? '',
+                    number,
+                })
+            }}
+        />
     )
 }
 
-interface AlertPanelProps {
-    readonly alertId: string
+export interface AlertPanelProps {
+    readonly alert: Alert
+    readonly details: QueryResult<AlertDetails>
     readonly mapPlacement: MapPlacement
-    /** Opens one of the screen's `useNoteDialogs`. */
-    readonly onOpenNote: (kind: NoteKind) => void
+    readonly onResolve: () => void
     readonly onClose?: () => void
 }
 
-/** One alert, with all that an operator needs in order to act on it. */
+/** An alert's facts, and what an operator can do about it. */
 export function AlertPanel({
-    alertId,
+    alert,
+    details,
     mapPlacement,
-    onOpenNote,
+    onResolve,
     onClose,
 }: AlertPanelProps): ReactNode {
     const { t } = useTranslation()
-    const { alert, details } = useAlert(alertId)
-    const round = useOptionalRound(alert?.round?.id)
+    const round = useOptionalRound(alert.round?.id)
     const { thread, openThread } = usePanelThread()
-    if (!alert) return <PendingPanel query={details} onClose={onClose} />
-
+    const isRoutine = !isEmergency(alert)
+    const phone = details.data?.patrollerPhone
+    const callButton = phone ? (
+        <CallButton alert={alert} number={phone} />
+    ) : null
     const isUnresolved = alert.status !== 'resolved'
-    const instructions =
-        isCritical(alert) && isUnresolved && details.data?.siteInstructions
+    const dispatch = { alert, details: details.data }
+    const hasBar = !isRoutine && mapPlacement !== 'within'
     const hasMap =
         mapPlacement === 'beside' ||
         alert.position !== null ||
@@ -139,97 +116,84 @@ export function AlertPanel({
 
     return (
         <MapAndPanel
-            label={t('alerts.details.pageTitle')}
+            label={t(
+                isRoutine ? 'alerts.details.pageTitle' : 'workspace.details',
+            )}
             mapPlacement={mapPlacement}
             map={
                 hasMap && (
-                    <LiveMap alert={alert} large={mapPlacement === 'beside'} />
+                    <View className="flex-1">
+                        <LiveMap
+                            alert={alert}
+                            large={mapPlacement === 'beside'}
+                        />
+                        {hasBar && <DispatchBar {...dispatch} />}
+                    </View>
                 )
             }
             overlay={thread}
             header={
-                <AlertHeader alert={alert} round={round} onClose={onClose} />
+                <AlertHeader
+                    alert={alert}
+                    round={round}
+                    action={callButton}
+                    onClose={onClose}
+                />
             }
             footer={
                 isUnresolved && (
-                    <StatusActions
-                        alert={alert}
-                        onResolve={() => {
-                            onOpenNote('resolution')
-                        }}
-                    />
+                    <StatusActions alert={alert} onResolve={onResolve} />
                 )
             }
         >
-            {NOTE_KINDS.map((kind) => (
-                <DraftRow
-                    key={kind}
-                    kind={kind}
-                    alertId={alertId}
-                    onOpenNote={onOpenNote}
-                />
-            ))}
-            {!isEmergency(alert) && (
-                <AlertEvidence alert={alert} round={round} />
+            <DraftRow alertId={alert.id} onPress={onResolve} />
+            {isRoutine && <AlertEvidence alert={alert} round={round} />}
+            {!hasBar && <DispatchDetails {...dispatch} />}
+            {isRoutine && (
+                <View className="flex-row flex-wrap gap-3">
+                    {callButton}
+                    <ActionButton
+                        grow
+                        kind="tonal"
+                        icon="message-text-outline"
+                        label={t(
+                            `alerts.actions.${phone ? 'message' : 'messagePatroller'}`,
+                        )}
+                        accessibilityLabel={t(
+                            'alerts.actions.messagePatroller',
+                        )}
+                        onPress={() => {
+                            openThread({
+                                threadId: alert.threadId,
+                                name:
+                                    alert.patroller?.name ??
+                                    alert.round?.name ??
+                                    '',
+                                addressee: alert.patroller ?? undefined,
+                            })
+                        }}
+                    />
+                </View>
             )}
-            <DispatchDetails alert={alert} details={details.data} />
-            <ContactActions
-                alert={alert}
-                phone={details.data?.patrollerPhone}
-                onMessage={() => {
-                    openThread({
-                        threadId: alert.threadId,
-                        name: alert.patroller?.name ?? alert.round?.name ?? '',
-                        addressee: alert.patroller ?? undefined,
-                    })
-                }}
-            />
             {!isActiveEmergency(alert) && (
                 <WelfareSection round={round} patroller={alert.patroller} />
             )}
-            {instructions ? (
-                <View className="gap-2">
-                    <SectionTitle>
-                        {t('alerts.details.instructions')}
-                    </SectionTitle>
-                    <AppText selectable>{instructions}</AppText>
-                </View>
-            ) : null}
+            {!hasBar && <SiteInstructions {...dispatch} />}
             {details.data && <CallList details={details.data} />}
             {isActiveEmergency(alert) && (
                 <SendHelp alert={alert} onMessage={openThread} />
             )}
-            <SectionTitle>{t('alerts.details.timeline')}</SectionTitle>
-            <QueryView query={details}>
-                {({ timeline }) => (
-                    <Timeline
-                        lines={buildTimelineLines(t, alert, timeline, round)}
-                        clock={alert.clock}
-                    />
-                )}
-            </QueryView>
-            <View className="flex-row flex-wrap gap-2">
+            {isRoutine && <RoutineLog alert={alert} details={details} />}
+            {round && (
                 <ActionButton
-                    grow
                     kind="quiet"
-                    icon="note-plus-outline"
-                    label={t('alerts.actions.addNote')}
+                    icon="routes"
+                    label={t('alerts.actions.openRound')}
                     onPress={() => {
-                        onOpenNote('note')
+                        router.push(`/round/${round.id}`)
                     }}
                 />
-                {round && (
-                    <ActionButton
-                        grow
-                        kind="quiet"
-                        icon="routes"
-                        label={t('alerts.actions.openRound')}
-                        onPress={() => {
-                            router.push(`/round/${round.id}`)
-                        }}
-                    />
-                )}
-            </View>
+            )}
         </MapAndPanel>
     )
 }

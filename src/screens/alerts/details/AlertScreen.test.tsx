@@ -186,12 +186,12 @@ test('a resolution that is reworded after its reply was lost can be saved as a n
     expect(button('Save as a note')).toBeOnTheScreen()
 })
 
-test('an unsaved note stays on the panel until it is discarded', async () => {
+test('an unsaved resolution stays on the panel until it is discarded', async () => {
     const alert = wrongTagAlert()
     const { user } = await openOffice(`/alert/${alert.id}`, { alerts: [alert] })
 
-    await user.press(button(/Add a note/))
-    await user.paste(screen.getByLabelText('Note'), 'Tag is loose')
+    await user.press(button('Resolve with a note'))
+    await user.paste(screen.getByLabelText('What was done'), 'Tag is loose')
     await user.press(button('Close'))
     await user.press(button(/“Tag is loose”/))
     expect(screen.getByDisplayValue('Tag is loose')).toBeOnTheScreen()
@@ -224,17 +224,17 @@ test('the inbox acknowledges several routine alerts at once, leaves emergencies 
     ).toEqual(new Set([mine.id, theirs.id]))
 })
 
-test('a note that is reopened while it is being saved closes once it is, and cannot be saved again', async () => {
+test('a resolution that is reopened while it is being saved closes once it is, and cannot be saved again', async () => {
     const alert = wrongTagAlert()
     const { server, user } = await openOffice(`/alert/${alert.id}`, {
         alerts: [alert],
     })
     const reply = Promise.withResolvers()
-    server.on(alertsApi.addNote, () => reply.promise)
+    server.on(alertsApi.resolve, () => reply.promise)
 
-    await user.press(button(/Add a note/))
-    await user.paste(screen.getByLabelText('Note'), 'Tag is loose')
-    await user.press(button('Save'))
+    await user.press(button('Resolve with a note'))
+    await user.paste(screen.getByLabelText('What was done'), 'Tag is loose')
+    await user.press(button('Resolve'))
     await user.press(button('Close'))
     await user.press(button(/“Tag is loose”/))
     await act(async () => reply.resolve(alert))

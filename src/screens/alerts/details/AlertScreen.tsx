@@ -2,8 +2,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../../../components/shell/Page'
 import { useWide } from '../../../theme/useWide'
-import { AlertPanel } from './AlertPanel'
-import { useNoteDialogs } from './useNoteDialogs'
+import { AlertWorkspace } from './AlertWorkspace'
+import { useResolveDialog } from './useResolveDialog'
+import { useWorkspaceColumns } from './useWorkspaceColumns'
 
 interface AlertScreenProps {
     readonly alertId: string
@@ -12,14 +13,16 @@ interface AlertScreenProps {
 export function AlertScreen({ alertId }: AlertScreenProps): ReactNode {
     const { t } = useTranslation()
     const mapPlacement = useWide() ? 'beside' : 'within'
-    const { dialog, openNote } = useNoteDialogs(alertId)
+    const columns = useWorkspaceColumns()
+    const { dialog, beginResolving } = useResolveDialog(alertId)
     return (
         <Page bare width="full" title={t('alerts.details.pageTitle')}>
-            <AlertPanel
+            <AlertWorkspace
                 key={alertId}
                 alertId={alertId}
+                columns={columns}
                 mapPlacement={mapPlacement}
-                onOpenNote={openNote}
+                onResolve={beginResolving}
             />
             {dialog}
         </Page>

@@ -5,35 +5,28 @@ import { IconDisc } from '../../../components/IconDisc'
 import { ListRow } from '../../../components/ListRow'
 import { useSavedDraft } from '../../../context/useSavedDraft'
 import { usePalette } from '../../../theme/paperThemes'
-import { getNoteDraftOptions, type NoteKind } from '../NoteDialog'
+import { getResolutionDraftOptions } from '../NoteDialog'
 
 interface DraftRowProps {
-    readonly kind: NoteKind
     readonly alertId: string
-    readonly onOpenNote: (kind: NoteKind) => void
+    readonly onPress: () => void
 }
 
-/** Reopens an unsaved note. */
-export function DraftRow({
-    kind,
-    alertId,
-    onOpenNote,
-}: DraftRowProps): ReactNode {
+/** Reopens an unsaved resolution. */
+export function DraftRow({ alertId, onPress }: DraftRowProps): ReactNode {
     const { t } = useTranslation()
     const { muted } = usePalette()
     const text = useSavedDraft(
-        getNoteDraftOptions(kind, alertId),
+        getResolutionDraftOptions(alertId),
     ).value.note.trim()
     if (!text) return null
     return (
         <ListRow
             leading={<IconDisc icon="pencil-outline" tone="warn" />}
             title={t('alerts.details.quoted', { text })}
-            detail={t(`alerts.drafts.${kind}`)}
+            detail={t('alerts.drafts.resolution')}
             trailing={<Icon name="chevron-right" color={muted} />}
-            onPress={() => {
-                onOpenNote(kind)
-            }}
+            onPress={onPress}
         />
     )
 }

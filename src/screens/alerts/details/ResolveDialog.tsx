@@ -8,8 +8,10 @@ import { useMembership } from '../../../context/useMembership'
 import { getPatrollerName } from '../../../i18n/formatAlert'
 import { isEmergency } from '../../../stores/liveStore'
 import { formatAlertSummary } from '../AlertRow'
-import { getNoteDraftOptions, NoteDialog } from '../NoteDialog'
 import { HelpersOnTheWayNotice } from './HelpersOnTheWayNotice'
+import { getResolutionDraftOptions, NoteDialog } from '../NoteDialog'
+import { OutcomeChoice, useOutcomeDraft } from './OutcomeChoice'
+import { UnseenMessageNotice } from './UnseenMessageNotice'
 
 interface ResolveDialogProps {
     readonly alert: Alert
@@ -30,6 +32,7 @@ export function ResolveDialog({
     const { user } = useMembership()
     const [initialPresses] = useState(alert.presses)
     const [lastAttempt, setLastAttempt] = useState<ResolveAttempt | null>(null)
+    const outcomeDraft = useOutcomeDraft(alert.id)
     const name = getPatrollerName(t, alert)
     // An SOS press that arrived while the dialog was open counts as seen only once acknowledged. Until then the server refuses.
     const seenPresses = alert.status === 'open' ? initialPresses : alert.presses
@@ -49,7 +52,12 @@ export function ResolveDialog({
             return
         }
         setLastAttempt({ note: request.note, presses: seenPresses })
-        await alertActions.resolve(alert.id, request, seenPresses)
+        await alertActions.resolve(
+            alert.id,
+            { ...request, ...outcomeDraft.value },
+            seenPresses,
+        )
+        outcomeDraft.discard()
         toast(t('alerts.resolveDialog.done'))
     }
 
@@ -102,11 +110,11 @@ export function ResolveDialog({
                       title: t('alerts.resolveDialog.title'),
                       text: formatAlertSummary(t, alert),
                   })}
-            draft={getNoteDraftOptions('resolution', alert.id)}
+            draft={getResolutionDraftOptions(alert.id)}
             label={t('alerts.resolveDialog.label')}
             hint={t(
                 earlier
-                    ? 'alerts.noteDialog.hint'
+                    ? 'alerts.resolveDialog.noteHint'
                     : 'alerts.resolveDialog.hint',
             )}
             actionLabel={t(
@@ -116,11 +124,14 @@ export function ResolveDialog({
                 <>
                     {notice()}
                     <HelpersOnTheWayNotice alertId={alert.id} />
+                    <UnseenMessageNotice alertId={alert.id} />
                 </>
             }
             hideError={earlier ? lastAttempt !== null : wasPressedAgain}
             onSave={save}
             onDismiss={onDismiss}
-        />
+        >
+            {!earlier && <OutcomeChoice draft={outcomeDraft} />}
+        </NoteDialog>
     )
 }

@@ -10,7 +10,7 @@ import { ErrorNotice } from '../../../components/ErrorNotice'
 import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
-import { getNoteDraftOptions, NoteDialog } from '../NoteDialog'
+import { getResolutionDraftOptions, NoteDialog } from '../NoteDialog'
 
 interface BulkActionsProps {
     readonly checkedIds: string[]
@@ -125,7 +125,7 @@ export function BulkActions({
             </View>
             {alertsToResolve && (
                 <NoteDialog
-                    draft={getNoteDraftOptions('resolution', 'several')}
+                    draft={getResolutionDraftOptions('several')}
                     title={t('alerts.bulk.resolveTitle', {
                         count: alertsToResolve.length,
                     })}

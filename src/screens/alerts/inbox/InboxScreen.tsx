@@ -20,12 +20,15 @@ import { useWide } from '../../../theme/useWide'
 import { HiddenAlertsNotice } from '../../../components/desk/HiddenAlertsNotice'
 import { CappedList } from '../../../components/desk/CappedList'
 import { useExtraWide } from '../../../components/desk/useExtraWide'
-import { AlertPanel } from '../details/AlertPanel'
-import { useNoteDialogs } from '../details/useNoteDialogs'
+import { AlertWorkspace } from '../details/AlertWorkspace'
+import { useResolveDialog } from '../details/useResolveDialog'
+import { useWorkspaceColumns } from '../details/useWorkspaceColumns'
 import { InboxCard } from './InboxCard'
 import { InboxFilters } from './InboxFilters'
 import { NoAlerts } from './NoAlerts'
 import { BulkActions } from './BulkActions'
+
+const LIST_WIDTH = 400
 
 interface HistoryProps {
     readonly filter: InboxFilter
@@ -61,12 +64,13 @@ export function InboxScreen(): ReactNode {
     const { queries } = useServices()
     const isWide = useWide()
     const mapPlacement = useExtraWide() ? 'beside' : 'within'
+    const columns = useWorkspaceColumns(LIST_WIDTH)
     const unresolved = useUnresolvedAlerts()
     const waiting = useWaitingAlerts()
     const [filter, setFilter] = useState<InboxFilter>({ status: 'unresolved' })
     const [openId, setOpenId] = useState<string | null>(null)
     const [checked, setChecked] = useState<string[] | null>(null)
-    const { dialog, openNote } = useNoteDialogs(openId)
+    const { dialog, beginResolving } = useResolveDialog(openId)
 
     const { type, status = 'unresolved' } = filter
     const matching = (waiting.data ?? []).filter(
@@ -119,14 +123,15 @@ export function InboxScreen(): ReactNode {
 
     return (
         <SplitView
-            listWidth={400}
+            listWidth={LIST_WIDTH}
             detail={
                 openId ? (
-                    <AlertPanel
+                    <AlertWorkspace
                         key={openId}
                         alertId={openId}
+                        columns={columns}
                         mapPlacement={mapPlacement}
-                        onOpenNote={openNote}
+                        onResolve={beginResolving}
                     />
                 ) : (
                     <StatusMessage

@@ -13,6 +13,7 @@ import {
 import { usePalette } from '../../../theme/paperThemes'
 import { ElapsedTime } from '../../../components/desk/ElapsedTime'
 import { HelpSummary } from './HelpSummary'
+import { UnseenMessageLine } from './UnseenMessageLine'
 
 interface AcknowledgedEmergencyStripProps {
     readonly alert: Alert
@@ -63,6 +64,7 @@ export function AcknowledgedEmergencyStrip({
                                 {t(`cutOff.${alert.cutOff}.brief`)}
                             </AppText>
                         )}
+                        <UnseenMessageLine alertId={alert.id} />
                     </View>
                     <AppText
                         aria-hidden

@@ -13,6 +13,7 @@ import { useConnectionStatus } from '../connectionStatus'
 import { EmergencyStack } from './EmergencyStack'
 import { ConnectionStrip } from './ConnectionStrip'
 import { OccurrenceStrip } from './OccurrenceStrip'
+import { LateMessageStrip, useLateMessage } from './LateMessageStrip'
 import { UpdateStrip } from './UpdateStrip'
 import { WarningStrip } from './WarningStrip'
 
@@ -27,6 +28,7 @@ export function OfficeBanner(): ReactNode {
     const [occurrence, ...earlier] = getUnansweredSerious(alerts).filter(
         ({ facts }) => facts.type === 'high_occurrence',
     )
+    const lateMessage = useLateMessage()
     const soundBlocked = useStore(live.store, (state) => state.soundBlocked)
     const hasUpdate = useStore(updates, hasUpdateNotice)
     const connectionStatus = useConnectionStatus()
@@ -36,6 +38,7 @@ export function OfficeBanner(): ReactNode {
     if (
         emergencies.length === 0 &&
         !occurrence &&
+        !lateMessage &&
         !isDisconnected &&
         !soundBlocked &&
         !hasUpdate
@@ -44,6 +47,7 @@ export function OfficeBanner(): ReactNode {
 
     const layout = [
         occurrence?.id,
+        lateMessage?.alertId,
         isDisconnected,
         soundBlocked,
         ...emergencies.map(({ status }) => status),
@@ -68,6 +72,7 @@ export function OfficeBanner(): ReactNode {
                             others={earlier.length}
                         />
                     )}
+                    {lateMessage && <LateMessageStrip {...lateMessage} />}
                     {isDisconnected && (
                         <ConnectionStrip connectionStatus={connectionStatus} />
                     )}

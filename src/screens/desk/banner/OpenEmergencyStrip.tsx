@@ -23,6 +23,7 @@ import { usePalette } from '../../../theme/paperThemes'
 import { lightPalette, sizes } from '../../../theme/tokens'
 import { useWide } from '../../../theme/useWide'
 import { ElapsedTime } from '../../../components/desk/ElapsedTime'
+import { UnseenMessageLine } from './UnseenMessageLine'
 
 interface OpenEmergencyStripProps {
     readonly alert: Alert
@@ -101,6 +102,7 @@ export function OpenEmergencyStrip({
                                         {remarks.join(' · ')}
                                     </AppText>
                                 )}
+                                <UnseenMessageLine alertId={id} />
                             </View>
                         </View>
                     </View>

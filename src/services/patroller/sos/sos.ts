@@ -1,12 +1,18 @@
 import { createSosStore, NO_SOS, type SosStore } from '../../../stores/sosStore'
-import { isEmergency } from '../../../stores/liveStore'
+import { getRecords, isEmergency } from '../../../stores/liveStore'
 import type { Core } from '../../core'
 import type { Dispose } from '../../dispose'
 import type { LiveServices } from '../../live/liveServices'
 import type { Stamps } from '../stamps'
 import type { LocationWatcher } from '../tracking/locationWatcher'
 import { SOS_RETRY_INTERVAL, createSosSender } from './sosSender'
-import { findUnsentPress, isSosActive, withAlert, withPress } from './sosRecord'
+import {
+    findUnsentPress,
+    isSosActive,
+    withAlert,
+    withConversation,
+    withPress,
+} from './sosRecord'
 import { persistSos, type PersistedSos } from './sosStorage'
 
 export interface Sos {
@@ -37,11 +43,14 @@ export function createSos(deps: SosDeps): Sos {
     let timer: ReturnType<typeof setInterval> | undefined
     let releaseWakeLock: (() => void) | undefined
 
-    function applyLiveAlerts(patrollerId: string): void {
-        for (const alert of Object.values(live.store.getState().alerts)) {
+    function applyLiveFeed(patrollerId: string): void {
+        const { alerts, records } = live.store.getState()
+        for (const alert of Object.values(alerts)) {
             if (isEmergency(alert) && alert.patroller?.id === patrollerId)
                 store.setState((state) => withAlert(state, alert))
         }
+        for (const conversation of getRecords(records, 'conversation'))
+            store.setState((state) => withConversation(state, conversation))
     }
 
     function updateKeepAlive(): void {
@@ -73,7 +82,11 @@ export function createSos(deps: SosDeps): Sos {
         start: (patrollerId) => {
             persisted = persistSos(deps, patrollerId, store)
             const unsubscribe = live.store.subscribe((now, before) => {
-                if (now.alerts !== before.alerts) applyLiveAlerts(patrollerId)
+                if (
+                    now.alerts !== before.alerts ||
+                    now.records !== before.records
+                )
+                    applyLiveFeed(patrollerId)
             })
             return () => {
                 unsubscribe()

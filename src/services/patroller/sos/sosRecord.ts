@@ -1,5 +1,10 @@
 import { findCause } from '@wardline/domain/alerts/causes'
 import { alert, type Alert } from '@wardline/domain/alerts/schemas'
+import {
+    conversation,
+    type ConversationMessage,
+    mergeMessages,
+} from '@wardline/domain/messages/conversation'
 import { z } from 'zod'
 import { storedCapture, storedFix } from '../outbox/storedItem'
 
@@ -24,6 +29,8 @@ const call = z.discriminatedUnion('kind', [
 ])
 export type SosCall = z.infer<typeof call>
 
+const storedConversation = conversation.pick({ id: true, messages: true })
+
 const sosRecord = z.object({
     /** What the server has not received, oldest first. */
     unsent: z.array(call),
@@ -31,6 +38,8 @@ const sosRecord = z.object({
     pressId: z.string().nullable(),
     /** The server's newest copy. One that cannot be read is fetched again, and must not cost an unsent press. */
     alert: alert.nullable().catch(null),
+    /** Kept, so that what the desk said can be read after a restart with no signal. */
+    conversation: storedConversation.nullable().default(null).catch(null),
     /** The patroller has seen that the alert is resolved. */
     dismissed: z.boolean(),
 })
@@ -57,6 +66,37 @@ export function getShownAlert(record: SosRecord): Alert | null {
         record.alert?.status === 'resolved' &&
         (record.dismissed || findUnsentPress(record) !== undefined)
     return isPast ? null : record.alert
+}
+
+/** What a message written now names its emergency by. An unsent press may yet open a new one. */
+export function getEmergencyId(record: SosRecord): string | null {
+    return (
+        findUnsentPress(record)?.clientId ??
+        getShownAlert(record)?.id ??
+        record.pressId
+    )
+}
+
+export function getShownMessages(record: SosRecord): ConversationMessage[] {
+    const { conversation: held } = record
+    return held && held.id === getShownAlert(record)?.id
+        ? held.messages.filter(({ deletedAt }) => deletedAt === null)
+        : []
+}
+
+/** Takes a copy of the conversation of the held emergency, of any age. */
+export function withConversation<Held extends SosRecord>(
+    record: Held,
+    incoming: SosRecord['conversation'],
+): Held {
+    if (!incoming || incoming.id !== record.alert?.id) return record
+    const { id, messages } = incoming
+    const held =
+        record.conversation?.id === id ? record.conversation.messages : []
+    return {
+        ...record,
+        conversation: { id, messages: mergeMessages(held, messages) },
+    }
 }
 
 /** Takes a copy of the patroller's emergency, from any source and in any order, unless a newer one is held. */

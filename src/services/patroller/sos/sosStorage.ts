@@ -8,6 +8,7 @@ import {
     type SosRecord,
     storedSos,
     withAlert,
+    withConversation,
     withPress,
 } from './sosRecord'
 
@@ -21,12 +22,19 @@ export interface PersistedSos {
     readonly close: () => void
 }
 
-function serialize({ unsent, pressId, alert, dismissed }: SosRecord): string {
+function serialize({
+    unsent,
+    pressId,
+    alert,
+    conversation,
+    dismissed,
+}: SosRecord): string {
     return JSON.stringify({
         format: SOS_FORMAT,
         unsent,
         pressId,
         alert,
+        conversation,
         dismissed,
     })
 }
@@ -51,12 +59,16 @@ export function persistSos(
         const since = store.getState()
         const merged: SosRecord = {
             alert: stored.alert,
+            conversation: stored.conversation,
             dismissed: stored.dismissed,
             unsent: [...stored.unsent, ...since.unsent],
             pressId: stored.pressId,
         }
         store.setState({
-            ...(since.alert ? withAlert(merged, since.alert) : merged),
+            ...withConversation(
+                since.alert ? withAlert(merged, since.alert) : merged,
+                since.conversation,
+            ),
             ...(since.pressId && { pressId: since.pressId }),
         })
     }

@@ -1,0 +1,81 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
+import { listUnseen } from '@wardline/domain/messages/conversation'
+import { Fragment, type ReactNode, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FollowingScroll } from '../../components/FollowingScroll'
+import { Notice } from '../../components/Notice'
+import { useIsInView } from '../../components/shell/useIsInView'
+import { useServices } from '../../context/ServicesContext'
+import { ConversationBubble } from '../messages/ConversationBubble'
+import type { EmergencyMessage } from './useEmergencyMessages'
+
+// In large type, a longer message would not fit a small phone.
+const MAX_LARGE_LENGTH = 120
+
+interface EmergencyConversationProps {
+    readonly alert: Alert | null
+    readonly messages: readonly EmergencyMessage[]
+}
+
+/** The desk's newest line is large. Each new message scrolls into view, and makes no sound or vibration. */
+export function EmergencyConversation({
+    alert,
+    messages,
+}: EmergencyConversationProps): ReactNode {
+    const { t } = useTranslation()
+    const { urgent } = useServices()
+    const isInView = useIsInView()
+    const [scrolledBackFrom, setScrolledBackFrom] = useState<string>()
+    const newestId = messages.at(-1)?.id
+    const newestFromDesk = messages.findLast(({ fromDesk }) => fromDesk)
+    const emergencyId = alert?.id
+    const unseenId = listUnseen(messages, 'patroller').at(-1)?.id
+    const ending = [newestId, newestFromDesk?.id].join()
+
+    useEffect(() => {
+        if (isInView && emergencyId && unseenId)
+            urgent.send(
+                'emergencyMessagesSeen',
+                { params: { emergencyId }, body: { messageId: unseenId } },
+                unseenId,
+            )
+    }, [urgent, isInView, emergencyId, unseenId])
+
+    return (
+        <FollowingScroll
+            label={t('emergency.conversation')}
+            className="justify-end"
+            isFollowing={scrolledBackFrom !== ending}
+            onFollow={(isFollowing) => {
+                setScrolledBackFrom(isFollowing ? undefined : ending)
+            }}
+        >
+            {messages.map((message) => (
+                <Fragment key={message.id}>
+                    <ConversationBubble
+                        message={message}
+                        clock={alert?.clock}
+                        delivery={message.delivery}
+                        large={
+                            message === newestFromDesk &&
+                            message.body.length <= MAX_LARGE_LENGTH
+                        }
+                    />
+                    {message.refusal ? (
+                        <Notice
+                            icon="alert-circle-outline"
+                            tone="bad"
+                            text={message.refusal}
+                            action={{
+                                label: t('messages.delete'),
+                                onPress: () => {
+                                    urgent.discard(message.id)
+                                },
+                            }}
+                        />
+                    ) : null}
+                </Fragment>
+            ))}
+        </FollowingScroll>
+    )
+}
