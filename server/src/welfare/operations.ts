@@ -1,4 +1,5 @@
 import type { ParsedCallOf } from '@wardline/domain/api/endpoint'
+import { MAX_SNAPSHOT_ROUTINE_ALERTS } from '@wardline/domain/live/frames'
 import type { Timing } from '@wardline/domain/time/capture'
 import type { welfareApi } from '@wardline/domain/welfare/api'
 import { ANSWER_TIME, LISTED_FOR } from '@wardline/domain/welfare/rules'
@@ -72,7 +73,12 @@ export async function lockOwnCheck(
 export const welfareRecords: RecordSource = {
     listForDesk: async (db, orgId, now) => {
         const since = new Date(now - LISTED_FOR)
-        const rows = await selectOpenOrEndedSince(db, orgId, since)
+        const rows = await selectOpenOrEndedSince(
+            db,
+            orgId,
+            since,
+            MAX_SNAPSHOT_ROUTINE_ALERTS,
+        )
         return rows.map(toWelfareCheck)
     },
     listForPatrollers: async (db, patrollerIds) =>

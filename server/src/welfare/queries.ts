@@ -22,15 +22,24 @@ export function selectOpenChecks(
         .execute()
 }
 
+/** A network outage leaves thousands of checks for inactivity with no countdown, so only the newest of those are read. */
 export function selectOpenOrEndedSince(
     db: Db,
     orgId: string,
     since: Date,
+    maxRoutine: number,
 ): Promise<CheckRow[]> {
-    return allChecks(db)
+    const isRoutine = sql<boolean>`(reason = 'inactivity' and (due_at is null or ended_at is not null))`
+    const listed = allChecks(db)
         .where('org_id', '=', orgId)
         .where(sql<boolean>`coalesce(ended_at, 'infinity') > ${since}`)
-        .orderBy('ask_at')
+    const routine = listed
+        .where(isRoutine)
+        .orderBy('ask_at', 'desc')
+        .limit(maxRoutine)
+    return listed
+        .where((eb) => eb.not(isRoutine))
+        .unionAll((eb) => eb.parens(routine))
         .orderBy('id')
         .execute()
 }
