@@ -21,6 +21,7 @@ const TOURS_BY_ROUTE = {
     messages: /messages|thread/,
     accounts: /sign-in|customers-only|settings|people|person|organisation/,
     emergency: /sos|emergency|sync/,
+    welfare: /welfare|timer/,
     patrol: /^\/patrol/,
     planning: /welcome|sites|plans/,
     reports: /report|record/,

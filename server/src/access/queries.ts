@@ -32,7 +32,11 @@ export function selectRoundInProgress(
     return db
         .selectFrom('rounds')
         .selectAll()
-        .where('patroller_id', '=', patrollerId)
+        .where(
+            // The test for an empty list lets the partial index be used.
+            sql<boolean>`(patroller_id = ${patrollerId}
+                or (co_patroller_ids <> '{}' and co_patroller_ids @> array[${patrollerId}::uuid]))`,
+        )
         .where('status', '=', sql.lit('in_progress'))
         .orderBy('started_at', 'desc')
         .executeTakeFirst()

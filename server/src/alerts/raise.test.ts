@@ -155,3 +155,21 @@ test('a round that has just ended still says where the guard was, and an old one
         position: null,
     })
 })
+
+test('a guard who joined a colleague’s round is placed by their own track', async ({
+    firm,
+}) => {
+    const joiner = await firm.addUser('patroller', 'Luis Ferro')
+    const { round } = await planDepot(firm, {
+        plan: { assigneeIds: [firm.guard.id, joiner.id] },
+    })
+    for (const [index, guard] of [firm.guard, joiner].entries()) {
+        await startRound(guard, round)
+        await walkTo(guard, round, index + 1)
+    }
+
+    expect(await raise({ ...firm, guard: joiner })).toMatchObject({
+        round: { id: round.id },
+        place: { checkpointName: 'Reception' },
+    })
+})

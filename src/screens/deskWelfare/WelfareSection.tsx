@@ -1,5 +1,6 @@
 import type { Named } from '@wardline/domain/api/fields'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import { listWalkers } from '@wardline/domain/rounds/status'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -14,7 +15,7 @@ interface WelfareSectionProps {
 
 function listPatrollers({ round, patroller }: WelfareSectionProps): Named[] {
     if (patroller) return [patroller]
-    return round?.patroller ? [round.patroller] : (round?.assignees ?? [])
+    return round?.patroller ? listWalkers(round) : (round?.assignees ?? [])
 }
 
 /** For the panel of a round or of a routine alert. */

@@ -1,4 +1,5 @@
 import { getUnansweredSince } from '@wardline/domain/alerts/handover'
+import { countOwnPresses } from '@wardline/domain/alerts/causes'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { TFunction } from 'i18next'
 import type { StatusStyle } from '../../components/statusStyles'
@@ -58,7 +59,9 @@ function getSentStep(
     ]
     return {
         ...DONE,
-        title: t(`emergency.steps.${alert.presses > 1 ? 'sentAgain' : 'sent'}`),
+        title: t(
+            `emergency.steps.${countOwnPresses(alert) > 1 ? 'sentAgain' : 'sent'}`,
+        ),
         detail: lines
             .map((parts) => parts.filter(Boolean).join(' · '))
             .join('\n')

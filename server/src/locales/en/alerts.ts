@@ -32,7 +32,7 @@ export const alerts = {
     saidOk: 'The patroller has since said that they are OK. Check on them.',
     byMistake:
         'The patroller has since marked it as sent by mistake. Check on them.',
-    cutOff: 'The phone that sent the SOS is signed out, so it sends no position and gets no messages.',
+    cutOff: 'The patroller’s phone is signed out, so it sends no position and gets no messages.',
     phone: 'Phone: {{phone}}',
     site: 'Site: {{site}}',
     address: 'Address: {{address}}',

@@ -33,7 +33,7 @@ export const alerts: Translated<typeof english> = {
     saidOk: 'Después ha dicho que está bien. Comprueba cómo está.',
     byMistake:
         'Después lo ha marcado como enviado por error. Comprueba cómo está.',
-    cutOff: 'El teléfono que envió el SOS tiene la sesión cerrada: no envía su posición ni recibe mensajes.',
+    cutOff: 'El teléfono del vigilante tiene la sesión cerrada: no envía su posición ni recibe mensajes.',
     phone: 'Teléfono: {{phone}}',
     site: 'Recinto: {{site}}',
     address: 'Dirección: {{address}}',

@@ -1,7 +1,7 @@
 export const cutOff = {
     signed_out: {
         brief: 'Patroller signed out',
-        notice: '{{name}} is signed out on the phone that sent the SOS. It sends no position and gets no messages.',
+        notice: '{{name}} is signed out on their phone. It sends no position and gets no messages.',
     },
     deactivated: {
         brief: 'Patroller deactivated',

@@ -4,7 +4,7 @@ import type { cutOff as english } from '../en/cutOff'
 export const cutOff: Translated<typeof english> = {
     signed_out: {
         brief: 'Vigilante con la sesión cerrada',
-        notice: '{{name}} tiene la sesión cerrada en el teléfono que envió el SOS. No envía su posición ni recibe mensajes.',
+        notice: '{{name}} tiene la sesión cerrada en su teléfono. No envía su posición ni recibe mensajes.',
     },
     deactivated: {
         brief: 'Vigilante con la cuenta desactivada',

@@ -46,7 +46,7 @@ export function RoundsToDoScreen(): ReactNode {
             title={t('patrol.list.title')}
             actions={
                 <>
-                    <TimerAction />{' '}
+                    <TimerAction />
                     <IconAction
                         icon="refresh"
                         tone="neutral"

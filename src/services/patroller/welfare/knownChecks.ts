@@ -43,6 +43,7 @@ export function createKnownChecks({
     devices: { storage },
     errorLog,
     live,
+    toast,
     urgent,
 }: KnownChecksDeps): KnownChecks {
     const store = createStore(() => ({ known: [] as readonly KnownCheck[] }))
@@ -108,7 +109,8 @@ export function createKnownChecks({
                 live.store.subscribe(applyLiveRecords),
                 ...WELFARE_KINDS.map((kind) =>
                     urgent.onResult(kind, (result) => {
-                        if (!(result instanceof ApiError)) add(result)
+                        if (result instanceof ApiError) toast(result.message)
+                        else add(result)
                     }),
                 ),
             ),
