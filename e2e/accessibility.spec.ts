@@ -22,6 +22,7 @@ const TOURS_BY_ROUTE = {
     accounts: /sign-in|customers-only|settings|people|person|organisation/,
     emergency: /sos|emergency|sync/,
     welfare: /welfare|timer/,
+    sendHelp: /help/,
     patrol: /^\/patrol/,
     planning: /welcome|sites|plans/,
     reports: /report|record/,

@@ -24,12 +24,14 @@ export const tour: Tour = async ({ firm, open, advanceClocks }, inspect) => {
     await addColleagueOnPatrol(firm, 'Mina Park', southWestOfDepot(684))
     await addColleagueOnPatrol(firm, 'Jonas Weber', southWestOfDepot(961))
     await firm.addUser('patroller', 'Grace Adeyemi')
-    await pressSos(firm.guard, {
+    const sos = await pressSos(firm.guard, {
         from: HARBOUR_DEPOT,
         roundId: round.id,
         note: 'Two people forcing the dock door',
     })
-    const desk = await openDesk(open, firm.operator)
+    const desk = await openDesk(open, firm.operator, {
+        address: `/alert/${sos.id}`,
+    })
     const helper = await openHelperPhone(open, luis, near)
     await acknowledgeButton(desk).click()
 
@@ -41,7 +43,6 @@ export const tour: Tour = async ({ firm, open, advanceClocks }, inspect) => {
     await acceptRequest(helper)
     await inspect(helper, 'on-the-way')
 
-    await advanceClocks(MINUTE)
     const guard = await open(firm.guard, {
         address: '/patrol/emergency',
         phone: { point: HARBOUR_DEPOT },
@@ -49,6 +50,7 @@ export const tour: Tour = async ({ firm, open, advanceClocks }, inspect) => {
     await expect(guard.getByText('Luis Ferro is on the way')).toBeVisible()
     await inspect(guard, 'coming')
 
+    await advanceClocks(MINUTE)
     await expect(helperRow(desk, 'Mina Park')).toContainText('No answer')
     await inspect(desk, 'desk')
 

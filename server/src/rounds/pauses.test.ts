@@ -13,9 +13,10 @@ import { getAlerts, getRound, minute } from '../test/patrol.ts'
 import { test } from '../test/scenario.ts'
 
 /** Amara has a round with a 10 minute gap, and is asked to help Luis. */
-async function askAmara(firm: Firm) {
+async function askAmara(firm: Firm, alsoAssigned: string[] = []) {
     const { round } = await planDepot(firm, {
         checkpoints: { Gate: ['geo'], Dock: ['geo'] },
+        plan: { assigneeIds: [firm.guard.id, ...alsoAssigned] },
     })
     const sos = await press(await firm.addUser('patroller', 'Luis Ferro'))
     const request = await askToHelp(firm.operator, sos, firm.guard)
@@ -113,4 +114,19 @@ test('an "On my way" that was stuck offline disproves the late alert', async ({
     await verifyVisit(firm.guard, round, 1)
 
     expect(await late()).toMatchObject([{ resolved: { by: null } }])
+})
+
+test('a round that the helper has joined is paused too', async ({
+    testServer,
+    firm,
+}) => {
+    const mina = await firm.addUser('patroller', 'Mina Park')
+    const { round, accept } = await askAmara(firm, [mina.id])
+    await startRound(mina, round)
+    await startRound(firm.guard, round)
+    await accept()
+
+    await testServer.advance(MINUTE)
+
+    expect(await getRound(firm, round)).toMatchObject({ nextDueAt: null })
 })

@@ -4,6 +4,7 @@ import type { Named } from '@wardline/domain/api/fields'
 import { metresBetween } from '@wardline/domain/geo/distance'
 import type { Point } from '@wardline/domain/geo/position'
 import type { HelpRequest } from '@wardline/domain/help/schemas'
+import { listWalkers } from '@wardline/domain/rounds/status'
 import type { PositionsByRound } from '../../stores/boardStore'
 import { getLatestByHelper, isHelping } from './helpStatus'
 import { type BoardRound, isOnPatrol } from './roundUrgency'
@@ -38,10 +39,15 @@ function getMetres({ distance }: Candidate): number {
 export function listCandidates(sources: CandidateSources): Candidate[] {
     const { alertId, destination, positions, emergencies } = sources
     const users = new Map(sources.users.map((user) => [user.id, user]))
-    const rounds = new Map(
+    const onPatrol = new Map(
         sources.board
             .filter(isOnPatrol)
-            .map(({ round }) => [round.patroller?.id, round]),
+            .flatMap(({ round }) =>
+                listWalkers(round).map(
+                    (walker) =>
+                        [walker.id, { ...walker, roundId: round.id }] as const,
+                ),
+            ),
     )
     const asked = getLatestByHelper(sources.requests, alertId)
     const elsewhere = sources.requests.filter(
@@ -50,7 +56,7 @@ export function listCandidates(sources: CandidateSources): Candidate[] {
     const inEmergency = new Set(emergencies.map((one) => one.patroller?.id))
     // The board names those on patrol even while the list of users has not loaded.
     const people = [
-        ...[...rounds.values()].flatMap(({ patroller }) => patroller ?? []),
+        ...onPatrol.values(),
         ...sources.users.map(({ id, displayName }) => ({
             id,
             name: displayName,
@@ -64,9 +70,13 @@ export function listCandidates(sources: CandidateSources): Candidate[] {
     function toCandidate({ id, name }: Named): Candidate {
         const request = asked.find(({ helper }) => helper.id === id)
         const other = elsewhere.find(({ helper }) => helper.id === id)
-        const roundId = rounds.get(id)?.id
+        const roundId = onPatrol.get(id)?.roundId
+        // A shared round's marker is that of only one of its patrollers.
+        const marker = positions.get(roundId ?? '')
         const position =
-            request?.position ?? other?.position ?? positions.get(roundId ?? '')
+            request?.position ??
+            other?.position ??
+            (marker?.userId === id ? marker : undefined)
         return {
             id,
             name,

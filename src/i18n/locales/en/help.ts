@@ -80,9 +80,9 @@ export const help = {
             confirm: 'Stop helping',
         },
         sharing: {
-            on: 'Your position is shared until the desk stands you down.',
+            on: 'Your position is shared until you stand down.',
             whileOpen:
-                'Your position is shared until the desk stands you down. Keep the app open.',
+                'Your position is shared until you stand down. Keep the app open.',
             waiting: 'Your position is shared, but the desk has no recent one.',
             off: 'Location is off, so the desk cannot see where you are.',
         },
