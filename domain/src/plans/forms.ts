@@ -15,6 +15,8 @@ const recurrenceForm = z.object({
     date: z.string(),
     weekdays: z.array(z.number()),
     times: z.array(z.string()),
+    /** Empty where every time is on the chosen day. */
+    nightStart: z.string(),
     /** A time was typed that could not be parsed. Saving now would silently leave it out. */
     hasInvalidTime: z
         .boolean()
@@ -24,8 +26,12 @@ const recurrenceForm = z.object({
 /** A plan as it is typed. */
 export const planForm = planDraft.extend({
     recurrence: recurrenceForm
-        .transform(({ type, date, weekdays, times }): Recurrence =>
-            type === 'once' ? { type, date, times } : { type, weekdays, times },
+        .transform(
+            ({ type, date, weekdays, times, nightStart }): Recurrence => ({
+                ...(type === 'once' ? { type, date } : { type, weekdays }),
+                times,
+                ...(nightStart && { nightStart }),
+            }),
         )
         .pipe(recurrence),
     windowMin: parsedText(parseMinutes).pipe(planDraft.shape.windowMin),
@@ -43,6 +49,7 @@ export function toPlanFormValues(
         recurrence: {
             date: today,
             weekdays: [],
+            nightStart: '',
             ...plan.recurrence,
             hasInvalidTime: false,
         },

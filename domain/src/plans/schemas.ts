@@ -8,21 +8,31 @@ export const MAX_PLAN_CHECKPOINTS = 100
 export const MAX_TIMES = 48
 export const MAX_ASSIGNEES = 20
 
+const time = z.iso.time({ precision: -1 })
+
 const times = z
-    .array(z.iso.time({ precision: -1 }))
+    .array(time)
     .overwrite((given) =>
         [...new Set(given)].sort((a, b) => a.localeCompare(b)),
     )
     .min(1)
     .max(MAX_TIMES)
 
-const date = z.iso
+/** With it, a weekday or date is the evening on which a night begins: earlier times fall on the morning after. */
+const nightStart = time.optional()
+
+export const calendarDate = z.iso
     .date()
     .refine((given) => given.startsWith('20'), withProblem('notADate'))
 
 /** Times are `HH:mm` in site time. Weekdays run from 1 for Monday to 7 for Sunday. */
 export const recurrence = z.discriminatedUnion('type', [
-    z.object({ type: z.literal('once'), date, times }),
+    z.object({
+        type: z.literal('once'),
+        date: calendarDate,
+        times,
+        nightStart,
+    }),
     z.object({
         type: z.literal('daily'),
         weekdays: z
@@ -30,6 +40,7 @@ export const recurrence = z.discriminatedUnion('type', [
             .overwrite((given) => [...new Set(given)].sort((a, b) => a - b))
             .min(1),
         times,
+        nightStart,
     }),
 ])
 export type Recurrence = z.infer<typeof recurrence>

@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { DAY, HOUR, MINUTE } from '../time/units.ts'
 import { toSiteDate } from '../time/zones.ts'
-import { formatMinuteOfDay } from './times.ts'
+import { formatMinuteOfDay, getWeekday, getWeekStarts } from './times.ts'
 import {
     getNextGenerationAt,
     getNextStart,
@@ -158,4 +158,34 @@ test('a single date far ahead is previewed now, generated in its week, and then 
     expect(getWeekWindows(once, start - 6 * DAY)).toHaveLength(1)
     expect(getNextGenerationAt(once, start - 6 * DAY)).toBeNull()
     expect(getNextStart(once, start)).toBeNull()
+})
+
+test('the week grid shows the weekdays and times of the rounds that are made', async () => {
+    await fc.assert(
+        fc.property(daily, fc.nat(47), nearAChange, (days, half, now) => {
+            const recurrence = {
+                ...days,
+                nightStart: formatMinuteOfDay(half * 30),
+            }
+            const shown = getWeekStarts(recurrence)
+
+            const made = getNextWindows(
+                { recurrence, windowMin: 480, timeZone: 'UTC' },
+                now,
+                shown.length,
+            ).map(({ scheduledStart }) =>
+                new Date(scheduledStart).toISOString(),
+            )
+
+            expect(
+                new Set(
+                    made.map((at) => ({
+                        weekday: getWeekday(at),
+                        time: at.slice(11, 16),
+                    })),
+                ),
+            ).toEqual(new Set(shown))
+        }),
+        SEEDED,
+    )
 })

@@ -2,23 +2,17 @@
 import { MINUTE } from '../time/units.ts'
 import { addDays, toSiteDate, siteTimeToInstant } from '../time/zones.ts'
 import type { Recurrence, RoundWindow } from './schemas.ts'
+import { getWeekday, isNextDay } from './times.ts'
 
 const DAYS_GENERATED = 7
-const DAYS_IN_WEEK = 7
+/** A window of the night before last can still be open. */
+const DAYS_BACK = 2
 
 /** All that decides when a plan's rounds fall. */
 export interface Timetable {
     readonly recurrence: Recurrence
     readonly windowMin: number
     readonly timeZone: string
-}
-
-function runsOn(recurrence: Recurrence, date: string): boolean {
-    return recurrence.type === 'once'
-        ? recurrence.date === date
-        : recurrence.weekdays.includes(
-              new Date(date).getUTCDay() || DAYS_IN_WEEK,
-          )
 }
 
 function getWindowsOn(
@@ -29,7 +23,11 @@ function getWindowsOn(
     const starts = new Set(
         dates.flatMap((date) =>
             recurrence.times.map((time) =>
-                siteTimeToInstant(timeZone, date, time),
+                siteTimeToInstant(
+                    timeZone,
+                    isNextDay(recurrence, time) ? addDays(date, 1) : date,
+                    time,
+                ),
             ),
         ),
     )
@@ -41,27 +39,34 @@ function getWindowsOn(
         }))
 }
 
-/** Starts with yesterday, whose last window can still be open. */
-function getRunningDates(
+/** The dates on which the plan runs, without end for a daily one. A night has the date of its evening. */
+function* getRunningDates(
     { recurrence, timeZone }: Timetable,
     now: number,
-    days: number,
-): string[] {
+): Generator<string> {
+    if (recurrence.type === 'once') {
+        yield recurrence.date
+        return
+    }
     const today = toSiteDate(timeZone, now)
-    return Array.from({ length: days + 1 }, (_, day) =>
-        addDays(today, day - 1),
-    ).filter((date) => runsOn(recurrence, date))
+    for (let day = -DAYS_BACK; ; day++) {
+        const date = addDays(today, day)
+        if (recurrence.weekdays.includes(getWeekday(date))) yield date
+    }
 }
 
-/** Every window from the site's yesterday to the end of the seven days that begin today, ended ones included. */
+/** Every window up to the end of the seven days or nights that begin today, with those that have lately ended. */
 export function getWeekWindows(
     timetable: Timetable,
     now: number,
 ): RoundWindow[] {
-    return getWindowsOn(
-        timetable,
-        getRunningDates(timetable, now, DAYS_GENERATED),
-    )
+    const end = addDays(toSiteDate(timetable.timeZone, now), DAYS_GENERATED)
+    const dates: string[] = []
+    for (const date of getRunningDates(timetable, now)) {
+        if (date >= end) break
+        dates.push(date)
+    }
+    return getWindowsOn(timetable, dates)
 }
 
 /** The first windows that have not ended, however far ahead they lie. */
@@ -70,15 +75,12 @@ export function getNextWindows(
     now: number,
     count: number,
 ): RoundWindow[] {
-    const { recurrence } = timetable
-    // Each running date after yesterday and today gives at least one.
-    const dates =
-        recurrence.type === 'once'
-            ? [recurrence.date]
-            : getRunningDates(timetable, now, count * DAYS_IN_WEEK + 1).slice(
-                  0,
-                  count + 2,
-              )
+    const dates: string[] = []
+    // Each running date after today gives at least one.
+    for (const date of getRunningDates(timetable, now)) {
+        if (dates.length > DAYS_BACK + count) break
+        dates.push(date)
+    }
     return getWindowsOn(timetable, dates)
         .filter(({ windowEnd }) => windowEnd > now)
         .slice(0, count)

@@ -167,9 +167,6 @@ export const admin = {
         date: 'Date',
         addTime: 'Add a start time',
         timesHint: 'Start times are in {{city}} time.',
-        afterMidnight:
-            'A time after midnight falls early on each chosen day, not on the morning after it.',
-        timesCount: '{{count}} rounds a day',
         fill: 'Fill at intervals',
         fillEvery: 'Every',
         fillFrom: 'From',

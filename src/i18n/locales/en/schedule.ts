@@ -1,4 +1,22 @@
 export const schedule = {
+    nights: {
+        label: 'Overnight or on the same day',
+        overnight: 'Overnight',
+        sameDay: 'Same day',
+        hints: {
+            overnight:
+                'Each night begins on the chosen day. Rounds from midnight to {{last}} are on the morning after.',
+            sameDay:
+                'Every round is on the chosen day itself, the early ones too.',
+        },
+        days: '{{days}}, overnight',
+    },
+    week: {
+        title: 'Rounds of the week',
+        none: 'no rounds',
+        summary_one: '1 round, {{first}}',
+        summary_other: '{{count}} rounds, {{first}} to {{last}}',
+    },
     cancel: {
         action: 'Cancel round',
         title: 'Cancel {{round}}?',

@@ -172,9 +172,6 @@ export const admin: Translated<typeof english> = {
         date: 'Fecha',
         addTime: 'Añadir hora de inicio',
         timesHint: 'Las horas de inicio son las de {{city}}.',
-        afterMidnight:
-            'Una hora pasada la medianoche cae en la madrugada de cada día elegido, no en la del siguiente.',
-        timesCount: '{{count}} rondas al día',
         fill: 'Rellenar a intervalos',
         fillEvery: 'Cada',
         fillFrom: 'Desde',

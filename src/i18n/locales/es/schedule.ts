@@ -2,6 +2,24 @@ import type { Translated } from '@wardline/domain/locales/languages'
 import type { schedule as english } from '../en/schedule'
 
 export const schedule: Translated<typeof english> = {
+    nights: {
+        label: 'De noche o en el mismo día',
+        overnight: 'De noche',
+        sameDay: 'Mismo día',
+        hints: {
+            overnight:
+                'Cada noche empieza el día elegido. Las rondas de medianoche a las {{last}} son de la mañana siguiente.',
+            sameDay:
+                'Todas las rondas son del propio día elegido, también las de madrugada.',
+        },
+        days: '{{days}}, de noche',
+    },
+    week: {
+        title: 'Rondas de la semana',
+        none: 'sin rondas',
+        summary_one: '1 ronda, {{first}}',
+        summary_other: '{{count}} rondas, de {{first}} a {{last}}',
+    },
     cancel: {
         action: 'Cancelar ronda',
         title: '¿Cancelar {{round}}?',

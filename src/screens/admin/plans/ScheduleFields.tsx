@@ -1,5 +1,7 @@
+import { planForm } from '@wardline/domain/plans/forms'
+import { WINDOW_MINUTES } from '@wardline/domain/plans/schemas'
 import type { ReactNode } from 'react'
-import { useController } from 'react-hook-form'
+import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ChoiceChips } from '../../../components/forms/ChoiceChips'
@@ -7,9 +9,12 @@ import { DateField } from '../../../components/forms/DateField'
 import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { TitledPanel } from '../shared/TitledPanel'
 import { toggleItem } from '../shared/toggleItem'
+import { OvernightField } from './OvernightField'
 import type { PlanControl } from './planControl'
 import { StartTimesFields } from './StartTimesFields'
+import { useNightChoice } from './useNightChoice'
 import { useScheduleFormats, WEEKDAYS } from './useScheduleFormats'
+import { WeekGrid } from './WeekGrid'
 
 interface ScheduleFieldsProps {
     readonly control: PlanControl
@@ -26,6 +31,12 @@ export function ScheduleFields({
     const date = useController({ control, name: 'recurrence.date' })
     const days = useController({ control, name: 'recurrence.weekdays' })
     const isDaily = kind.field.value === 'daily'
+    const night = useNightChoice(control)
+    const [recurrence, typedWindow] = useWatch({
+        control,
+        name: ['recurrence', 'windowMin'],
+    })
+    const windowMin = planForm.shape.windowMin.safeParse(typedWindow).data
 
     return (
         <TitledPanel title={t('admin.plans.schedule')}>
@@ -44,7 +55,10 @@ export function ScheduleFields({
                     },
                 ]}
                 chosen={[kind.field.value]}
-                onPick={kind.field.onChange}
+                onPick={(type) => {
+                    kind.field.onChange(type)
+                    night.suggest()
+                }}
             />
             {isDaily ? (
                 <View>
@@ -60,6 +74,7 @@ export function ScheduleFields({
                             days.field.onChange(
                                 toggleItem(days.field.value, day),
                             )
+                            night.suggest()
                         }}
                     />
                     <FieldHelperText error={days.fieldState.error?.message} />
@@ -72,7 +87,16 @@ export function ScheduleFields({
                     onChange={date.field.onChange}
                 />
             )}
-            <StartTimesFields control={control} timeZone={timeZone} />
+            <StartTimesFields
+                control={control}
+                timeZone={timeZone}
+                night={night}
+            />
+            <OvernightField recurrence={recurrence} onChoose={night.choose} />
+            <WeekGrid
+                recurrence={recurrence}
+                windowMin={windowMin ?? WINDOW_MINUTES.min}
+            />
         </TitledPanel>
     )
 }

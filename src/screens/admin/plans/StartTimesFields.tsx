@@ -1,4 +1,4 @@
-import { sortInShiftOrder, getSortedTimes } from '@wardline/domain/plans/times'
+import { getSortedTimes } from '@wardline/domain/plans/times'
 import { type ReactNode, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -6,21 +6,23 @@ import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { TimeField } from '../../../components/forms/TimeField'
-import { Notice } from '../../../components/Notice'
 import { toggleItem } from '../shared/toggleItem'
 import { formatZoneCity } from '../shared/formatTimeZone'
 import { IntervalDialog } from './IntervalDialog'
 import type { PlanControl } from './planControl'
 import { RemovableChips } from './RemovableChips'
+import type { NightChoice } from './useNightChoice'
 
 interface StartTimesFieldsProps {
     readonly control: PlanControl
     readonly timeZone: string
+    readonly night: NightChoice
 }
 
 export function StartTimesFields({
     control,
     timeZone,
+    night,
 }: StartTimesFieldsProps): ReactNode {
     const { t } = useTranslation()
     const [isFilling, setIsFilling] = useState(false)
@@ -33,7 +35,11 @@ export function StartTimesFields({
     } = useController({ control, name: 'recurrence.hasInvalidTime' })
     const recurrence = useWatch({ control, name: 'recurrence' })
     const times = getSortedTimes(recurrence)
-    const crossesMidnight = sortInShiftOrder(times)[0] !== times[0]
+
+    function setTimes(changed: string[]): void {
+        onChange(changed)
+        night.suggest(changed)
+    }
 
     return (
         <>
@@ -43,7 +49,7 @@ export function StartTimesFields({
                     value=""
                     error={error?.message}
                     onChange={(time) => {
-                        onChange([...times, time])
+                        setTimes([...times, time])
                     }}
                     onInvalidChange={setInvalid}
                 />
@@ -56,16 +62,9 @@ export function StartTimesFields({
             <RemovableChips
                 items={times.map((time) => ({ id: time, name: time }))}
                 onRemove={(time) => {
-                    onChange(toggleItem(times, time))
+                    setTimes(toggleItem(times, time))
                 }}
             />
-            {crossesMidnight && (
-                <Notice
-                    icon="weather-night"
-                    tone="neutral"
-                    text={t('admin.plans.afterMidnight')}
-                />
-            )}
             <ActionButton
                 kind="tonal"
                 icon="repeat"
@@ -79,6 +78,7 @@ export function StartTimesFields({
                     replaces={times.length > 0}
                     onFill={(filled) => {
                         onChange(filled)
+                        night.follow(filled)
                         setIsFilling(false)
                     }}
                     onDismiss={() => {

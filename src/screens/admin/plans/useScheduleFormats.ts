@@ -1,5 +1,9 @@
 import type { Recurrence } from '@wardline/domain/plans/schemas'
-import { getSortedTimes } from '@wardline/domain/plans/times'
+import {
+    getSortedTimes,
+    isNextDay,
+    suggestNightStart,
+} from '@wardline/domain/plans/times'
 import { useTranslation } from 'react-i18next'
 import { useFormats } from '../../../i18n/formats'
 
@@ -38,20 +42,37 @@ export function useScheduleFormats(): ScheduleFormats {
             : days.map(weekday).join(', ')
     }
 
-    function formatTimes(times: readonly string[], maxTimes: number): string {
-        return times.length <= maxTimes
-            ? times.join(', ')
-            : t('admin.plans.timesCount', { count: times.length })
-    }
-
     return {
         weekday,
         schedule: (recurrence, maxTimes = MAX_TIMES_LISTED) => {
+            // A plan that runs every day has whole nights, whichever day their mornings are counted to.
+            const isEveryDay =
+                recurrence.type === 'daily' &&
+                recurrence.weekdays.length === WEEKDAYS.length
+            const night = isEveryDay
+                ? {
+                      nightStart: suggestNightStart(recurrence.times),
+                      ...recurrence,
+                  }
+                : recurrence
+            const times = getSortedTimes(night)
+            const [first = '', last = ''] = [times[0], times.at(-1)]
             const days =
                 recurrence.type === 'once'
                     ? dates.format(Date.parse(recurrence.date))
                     : formatDays(recurrence.weekdays)
-            return `${days} · ${formatTimes(getSortedTimes(recurrence), maxTimes)}`
+            return [
+                isNextDay(recurrence, last)
+                    ? t('schedule.nights.days', { days })
+                    : days,
+                times.length <= maxTimes
+                    ? times.join(', ')
+                    : t('schedule.week.summary', {
+                          count: times.length,
+                          first,
+                          last,
+                      }),
+            ].join(' · ')
         },
     }
 }
