@@ -16,7 +16,6 @@ import { reportRoutes } from './reports/routes.ts'
 import { roundDeadlines } from './rounds/deadlines.ts'
 import { deskRoutes } from './rounds/deskRoutes.ts'
 import { roundRoutes } from './rounds/routes.ts'
-import { scheduleRoutes } from './rounds/scheduleRoutes.ts'
 import { siteRoutes } from './sites/routes.ts'
 import { trackingDeadlines } from './tracking/deadlines.ts'
 import { trackingRoutes } from './tracking/routes.ts'
@@ -27,6 +26,7 @@ import { welfareRoutes } from './welfare/routes.ts'
 import { planningRoutes } from './workflows/planning/routes.ts'
 import { sendHelpDeadlines } from './workflows/sendHelp/deadlines.ts'
 import { sendHelpRoutes } from './workflows/sendHelp/routes.ts'
+import { scheduleRoutes } from './workflows/planning/scheduleRoutes.ts'
 import { staffingRoutes } from './workflows/staffing/routes.ts'
 
 export const allRoutes: ((app: FastifyInstance) => Promise<void> | void)[] = [
@@ -37,7 +37,6 @@ export const allRoutes: ((app: FastifyInstance) => Promise<void> | void)[] = [
     planRoutes,
     deskRoutes,
     roundRoutes,
-    scheduleRoutes,
     trackingRoutes,
     occurrenceRoutes,
     photoRoutes,
@@ -47,6 +46,7 @@ export const allRoutes: ((app: FastifyInstance) => Promise<void> | void)[] = [
     welfareRoutes,
     reportRoutes,
     planningRoutes,
+    scheduleRoutes,
     staffingRoutes,
     handoverRoutes,
     sendHelpRoutes,

@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { formatCancellation } from '../i18n/formatCancellation'
 import { Panel } from './Panel'
 import { ProgressStrip } from './ProgressStrip'
+import { ExtraRoundNote } from './rounds/ExtraRoundNote'
 import { RoundStatusChip } from './RoundStatusChip'
 import { AppText } from './AppText'
 
@@ -41,6 +42,7 @@ export function RoundCard({
                 </View>
                 {chip ?? <RoundStatusChip round={round} />}
             </View>
+            <ExtraRoundNote round={round} numberOfLines={3} />
             {round.cancellation && isCancelled(round) ? (
                 <AppText numberOfLines={3}>
                     {formatCancellation(t, round.cancellation)}

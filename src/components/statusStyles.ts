@@ -26,6 +26,8 @@ export const ROUND_STATUS_STYLES: Record<RoundDisplayStatus, StatusStyle> = {
     cancelled: { icon: 'calendar-remove-outline', tone: 'neutral' },
 }
 
+export const EXTRA_ROUND_STYLE: StatusStyle = { icon: 'plus', tone: 'warn' }
+
 export const SYNCED_LATE_STYLE: StatusStyle = {
     icon: 'cloud-clock-outline',
     tone: 'warn',

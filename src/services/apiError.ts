@@ -36,3 +36,8 @@ export function ignoreApiError(error: unknown): null {
     if (error instanceof ApiError) return null
     throw error
 }
+
+/** For a deletion. If the reply to the first try was lost, the second finds the record gone, which is what was asked for. */
+export function ignoreNotFound(error: unknown): void {
+    if (!(error instanceof ApiError && error.status === 404)) throw error
+}

@@ -32,6 +32,7 @@ function listUserServices(app: AppServices, session: SessionState): Start[] {
         () => app.welfare.start(user.id),
         app.seriousReports.start,
         () => app.todaysRounds.start(user.id),
+        app.roundNews.start,
         () => app.trackRecorder.start({ id: user.id, name: user.displayName }),
         app.sync.start,
     ]

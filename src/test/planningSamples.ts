@@ -1,6 +1,7 @@
 import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { offsetPoint } from '@wardline/domain/geo/distance'
 import { plansApi } from '@wardline/domain/plans/api'
+import { closuresApi } from '@wardline/domain/plans/closures'
 import type { PlanOverview } from '@wardline/domain/plans/schemas'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import type { Checkpoint, SiteOverview } from '@wardline/domain/sites/schemas'
@@ -65,6 +66,7 @@ export const PLAN: PlanOverview = {
     clock: LONDON,
     nextStart: Date.parse('2027-01-14T02:00Z'),
     staffed: true,
+    paused: false,
 }
 
 /** An organisation with one site and one plan. */
@@ -80,6 +82,7 @@ export function scriptPlanning(
     })
     server.on(checkpointsApi.list, { checkpoints: CHECKPOINTS })
     server.on(usersApi.list, { users: [GUARD, LEAVER] })
+    server.on(closuresApi.list, { today: SITE.today, closures: [] })
     server.on(plansApi.list, { plans: [PLAN] })
     server.on(plansApi.preview, { rounds: [] })
 }

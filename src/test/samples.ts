@@ -92,6 +92,8 @@ export function sampleRound(
         syncedLateAt: null,
         withdrawnAt: null,
         cancellation: null,
+        extra: null,
+        staffed: true,
         itineraryId: randomUUID(),
         maxGapMin: 10,
         visits,

@@ -3,6 +3,7 @@ import { editOf } from '../api/edits.ts'
 import { endpoint } from '../api/endpoint.ts'
 import { okReply, id, instant, singleLineText, named } from '../api/fields.ts'
 import { language } from '../locales/languages.ts'
+import { roundSummary } from '../rounds/schemas.ts'
 import { optionalPhoneNumber } from './phoneNumber.ts'
 import { emailAddress, role, user } from './schemas.ts'
 
@@ -45,6 +46,12 @@ export const commitments = z.object({
     liveRounds: z.int(),
     liveEmergencies: z.int(),
     plansLeftWithNobody: z.array(named),
+    /** Rounds that are theirs alone by reassignment, cover or request, which no plan shows. The first few are listed. */
+    roundsLeftWithNobody: z.object({
+        count: z.int(),
+        first: z.array(roundSummary),
+        last: roundSummary.nullable(),
+    }),
 })
 export type Commitments = z.infer<typeof commitments>
 

@@ -56,10 +56,21 @@ export const plansApi = {
         body: editOf(planDraft),
         reply: plan,
     }),
+    setPaused: endpoint({
+        method: 'PUT',
+        path: '/api/plans/:planId/paused',
+        summary:
+            'Pause a plan, which cancels its open round and withdraws the later ones, or resume it',
+        access: 'admin',
+        params,
+        body: z.object({ paused: z.boolean() }),
+        reply: okReply,
+    }),
     remove: endpoint({
         method: 'DELETE',
         path: '/api/plans/:planId',
-        summary: 'Delete a plan and withdraw its future rounds',
+        summary:
+            'Delete a plan, which cancels its open round and withdraws the later ones',
         access: 'admin',
         params,
         reply: okReply,

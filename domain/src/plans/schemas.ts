@@ -70,6 +70,7 @@ export const planOverview = plan.extend({
     nextStart: instant.nullable(),
     /** Whether any assignee is still an active patroller. */
     staffed: z.boolean(),
+    paused: z.boolean(),
 })
 export type PlanOverview = z.infer<typeof planOverview>
 

@@ -1,6 +1,12 @@
 // Only the server imports this file, since it needs time zones.
 import { MINUTE } from '../time/units.ts'
-import { addDays, toSiteDate, siteTimeToInstant } from '../time/zones.ts'
+import {
+    addDays,
+    toSiteDate,
+    toSiteTime,
+    siteTimeToInstant,
+} from '../time/zones.ts'
+import type { ClosureDates } from './closures.ts'
 import type { Recurrence, RoundWindow } from './schemas.ts'
 import { getWeekday, isNextDay } from './times.ts'
 
@@ -13,6 +19,22 @@ export interface Timetable {
     readonly recurrence: Recurrence
     readonly windowMin: number
     readonly timeZone: string
+    readonly closures?: readonly ClosureDates[]
+}
+
+function isClosedOn({ closures = [] }: Timetable, date: string): boolean {
+    return closures.some(({ from, to }) => from <= date && date <= to)
+}
+
+/** Whether a round that starts then belongs to a closed day or night. */
+export function isClosedAt(timetable: Timetable, start: number): boolean {
+    const [date = '', time = ''] = toSiteTime(timetable.timeZone, start).split(
+        'T',
+    )
+    return isClosedOn(
+        timetable,
+        isNextDay(timetable.recurrence, time) ? addDays(date, -1) : date,
+    )
 }
 
 function getWindowsOn(
@@ -41,17 +63,22 @@ function getWindowsOn(
 
 /** The dates on which the plan runs, without end for a daily one. A night has the date of its evening. */
 function* getRunningDates(
-    { recurrence, timeZone }: Timetable,
+    timetable: Timetable,
     now: number,
 ): Generator<string> {
+    const { recurrence, timeZone } = timetable
     if (recurrence.type === 'once') {
-        yield recurrence.date
+        if (!isClosedOn(timetable, recurrence.date)) yield recurrence.date
         return
     }
     const today = toSiteDate(timeZone, now)
     for (let day = -DAYS_BACK; ; day++) {
         const date = addDays(today, day)
-        if (recurrence.weekdays.includes(getWeekday(date))) yield date
+        if (
+            recurrence.weekdays.includes(getWeekday(date)) &&
+            !isClosedOn(timetable, date)
+        )
+            yield date
     }
 }
 

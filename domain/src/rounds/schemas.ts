@@ -115,6 +115,17 @@ export const roundSummary = z.object({
     withdrawnAt: instant.nullable(),
     /** The status stays `scheduled`, unless a phone that had not heard of it starts the round all the same. */
     cancellation: cancellation.nullable(),
+    /** Set where the desk asked for this round, outside its plan's times. */
+    extra: z
+        .object({
+            by: named,
+            message: z.string(),
+            /** Whether its patroller's phone has fetched it. */
+            delivered: z.boolean(),
+        })
+        .nullable(),
+    /** False for a waiting round none of whose assignees is still an active patroller. */
+    staffed: withFallback(z.boolean(), () => true),
 })
 export type RoundSummary = z.infer<typeof roundSummary>
 

@@ -3,7 +3,7 @@ import { CLOCK_SKEW_TOLERANCE } from '../time/capture.ts'
 import { MINUTE } from '../time/units.ts'
 import type { RoundStatus, RoundSummary } from './schemas.ts'
 
-const EARLY_START = 15 * MINUTE
+export const EARLY_START = 15 * MINUTE
 
 type Window = Pick<RoundSummary, 'scheduledStart' | 'windowEnd'>
 

@@ -36,6 +36,8 @@ const planned: Round = {
     syncedLateAt: null,
     withdrawnAt: null,
     cancellation: null,
+    extra: null,
+    staffed: true,
     itineraryId: 'itinerary',
     maxGapMin: 10,
     occurrences: [],

@@ -40,11 +40,16 @@ export function getSiteClock(timeZone: string, at: number): SiteClock {
     return clock
 }
 
-/** The site's calendar date at that moment, as `YYYY-MM-DD`. */
-export function toSiteDate(timeZone: string, at: number): string {
+/** What the site's clock reads at that moment, as `YYYY-MM-DDTHH:mm`. */
+export function toSiteTime(timeZone: string, at: number): string {
     return new Date(at + offsetAt(timeZone, at) * MINUTE)
         .toISOString()
-        .slice(0, 10)
+        .slice(0, 16)
+}
+
+/** The site's calendar date at that moment, as `YYYY-MM-DD`. */
+export function toSiteDate(timeZone: string, at: number): string {
+    return toSiteTime(timeZone, at).slice(0, 10)
 }
 
 export function addDays(date: string, days: number): string {

@@ -32,10 +32,11 @@ export function claimId(
     ownerId: string,
     kind: Kind,
     clientId: string,
+    { isTaken = false } = {},
 ): Promise<Claim> {
     return db
         .selectFrom(
-            claimIdSql(ownerId, kind, clientId)
+            claimIdSql(ownerId, kind, clientId, isTaken)
                 .$castTo<{ id: string; is_new: boolean }>()
                 .as('claim'),
         )

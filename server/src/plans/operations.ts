@@ -23,9 +23,10 @@ import { applyEdit } from '../platform/applyEdit.ts'
 import type { Context } from '../platform/context.ts'
 import { HttpError } from '../platform/httpError.ts'
 import { listCheckpoints } from '../sites/checkpointOperations.ts'
+import { listAllClosures } from '../sites/closureOperations.ts'
 import { getSite } from '../sites/operations.ts'
 import { requirePatrollers } from '../users/operations.ts'
-import { issuePlan } from './generationOperations.ts'
+import { issuePlan, makesRounds } from './generationOperations.ts'
 import {
     lockPlan,
     selectPlanOwner,
@@ -42,8 +43,7 @@ export async function listPlans(
 ): Promise<PlanOverview[]> {
     const now = clock.now()
     return (await selectPlans(db, orgId)).map((plan) => {
-        const next =
-            plan.checkpointIds.length > 0 ? getNextStart(plan, now) : null
+        const next = makesRounds(plan) ? getNextStart(plan, now) : null
         // Parsing leaves out the columns that only generation uses.
         return planOverview.parse({
             ...plan,
@@ -66,7 +66,7 @@ export async function previewRounds(
     if (planId && (await selectPlanOwner(db, planId))?.orgId !== orgId)
         throw new HttpError(404, 'notFound')
     const windows = getNextWindows(
-        { ...timetable, timeZone },
+        { ...timetable, timeZone, closures: await listAllClosures(db, siteId) },
         clock.now(),
         PREVIEW_ROUND_COUNT,
     )
@@ -136,6 +136,6 @@ export async function storePlan(
         throw new HttpError(400, 'timesPassed', {}, 'recurrence.date')
 
     const plan = { ...draft, id }
-    await issuePlan(db, { ...plan, orgId, timeZone }, now)
+    await issuePlan(db, { ...plan, orgId }, now)
     return plan
 }

@@ -1,4 +1,6 @@
+import type { ClosureDates } from '@wardline/domain/plans/closures'
 import type { Plan } from '@wardline/domain/plans/schemas'
+import type { RunnablePlan } from '@wardline/domain/rounds/scheduleApi'
 import { type SelectQueryBuilder, sql } from 'kysely'
 import type { Ownership } from '../access/saveOperations.ts'
 import type { Db } from '../db/database.ts'
@@ -7,11 +9,16 @@ import { isOrganisationActive } from '../db/sql/organisations.ts'
 import { anyActivePatroller } from '../db/sql/patrollers.ts'
 import type { Tables } from '../db/tables.ts'
 
-/** A plan with all that generation needs. */
-export interface StoredPlan extends Plan {
+export interface IssuedPlan extends Plan {
     readonly orgId: string
     readonly itineraryId: string
+}
+
+/** A plan with all that generation needs. */
+export interface StoredPlan extends IssuedPlan {
+    readonly paused: boolean
     readonly timeZone: string
+    readonly closures: ClosureDates[]
 }
 
 function activePlans(
@@ -32,6 +39,10 @@ function activePlans(
             'plans.assignee_ids as assigneeIds',
             'plans.itinerary_id as itineraryId',
             'sites.time_zone as timeZone',
+            'plans.paused',
+            sql<ClosureDates[]>`to_jsonb(array(
+                select jsonb_build_object('from', from_date, 'to', to_date) from closures where closures.site_id = sites.id
+            ))`.as('closures'),
         ])
         .where('plans.deleted_at', 'is', null)
 }
@@ -49,6 +60,35 @@ export function selectPlans(
         .orderBy(sql`lower(sites.name)`)
         .orderBy(sql`lower(plans.name)`)
         .orderBy('plans.id')
+        .execute()
+}
+
+export function selectRunnablePlans(
+    db: Db,
+    orgId: string,
+): Promise<RunnablePlan[]> {
+    return activePlans(db)
+        .clearSelect()
+        .select([
+            'plans.id',
+            'plans.name',
+            'plans.window_min as windowMin',
+            sql<
+                RunnablePlan['site']
+            >`jsonb_build_object('id', sites.id, 'name', sites.name)`.as(
+                'site',
+            ),
+            sql<RunnablePlan['checkpoints']>`to_jsonb(array(
+                select jsonb_build_object('id', stop.id, 'name', revision.name)
+                from unnest(checkpoint_ids) with ordinality as stop (id, seq)
+                    join checkpoints on checkpoints.id = stop.id
+                    join checkpoint_revisions revision on revision.id = revision_id
+                order by seq
+            ))`.as('checkpoints'),
+        ])
+        .where('plans.org_id', '=', orgId)
+        .where(sql<boolean>`cardinality(checkpoint_ids) > 0`)
+        .orderBy(sql`lower(sites.name), lower(plans.name), plans.id`)
         .execute()
 }
 
@@ -101,6 +141,20 @@ export function lockPlansAtSite(db: Db, siteId: string): Promise<StoredPlan[]> {
         .execute()
 }
 
+export async function lockPlansNaming(
+    db: Db,
+    orgId: string,
+    userIds: string[],
+): Promise<void> {
+    await db
+        .selectFrom('plans')
+        .select('id')
+        .where('org_id', '=', orgId)
+        .where('assignee_ids', '&&', sql.val(userIds))
+        .forNoKeyUpdate()
+        .execute()
+}
+
 /** A suspended organisation's plans stay due, and catch up when it is resumed. */
 export function claimDuePlan(
     db: Db,
@@ -127,7 +181,7 @@ export async function makePlansDue(db: Db, orgId: string): Promise<void> {
         .execute()
 }
 
-export async function upsertPlan(db: Db, plan: StoredPlan): Promise<void> {
+export async function upsertPlan(db: Db, plan: IssuedPlan): Promise<void> {
     const columns = {
         name: plan.name,
         checkpoint_ids: plan.checkpointIds,
@@ -150,7 +204,7 @@ export async function upsertPlan(db: Db, plan: StoredPlan): Promise<void> {
 }
 
 /** Stores the plan's limits and its checkpoints' present revisions under its `itineraryId`. */
-export async function insertItinerary(db: Db, plan: StoredPlan): Promise<void> {
+export async function insertItinerary(db: Db, plan: IssuedPlan): Promise<void> {
     await db
         .insertInto('itineraries')
         .values({
@@ -177,6 +231,18 @@ export async function setGenerationDue(
     await db
         .updateTable('plans')
         .set({ generate_due_at: dueAt })
+        .where('id', '=', planId)
+        .execute()
+}
+
+export async function updatePaused(
+    db: Db,
+    planId: string,
+    paused: boolean,
+): Promise<void> {
+    await db
+        .updateTable('plans')
+        .set({ paused })
         .where('id', '=', planId)
         .execute()
 }

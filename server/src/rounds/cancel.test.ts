@@ -13,6 +13,7 @@ import {
     edit,
     listToday,
     planDaily,
+    reassign,
     starts,
     TODAY,
 } from '../test/schedule.ts'
@@ -70,12 +71,9 @@ test('a repeat changes nothing, and a colleague is told who came first', async (
     await expect(cancel(firm.admin, round)).rejects.toThrow(
         'Tomas Reid has already cancelled this round.',
     )
-    await expect(
-        firm.admin.call(roundsApi.reassign, {
-            params: { roundId: round.id },
-            body: { assigneeIds: [firm.guard.id] },
-        }),
-    ).rejects.toMatchObject({ code: 'roundNotReassignable' })
+    await expect(reassign(firm.admin, round, firm.guard)).rejects.toMatchObject(
+        { code: 'roundNotReassignable' },
+    )
 })
 
 test('it needs a reason, and a round that is not started, withdrawn or over', async ({

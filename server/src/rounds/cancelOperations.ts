@@ -4,9 +4,14 @@ import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
 import { HttpError } from '../platform/httpError.ts'
-import { loadLockedRound, publishRound } from './operations.ts'
+import {
+    loadLockedRound,
+    publishRound,
+    publishRoundsChanged,
+} from './operations.ts'
 import { updateRound } from './queries.ts'
-import { publishRoundsChanged } from './scheduleOperations.ts'
+import { lockOpenRounds } from './scheduleOperations.ts'
+import type { OpenRound } from './scheduleQueries.ts'
 
 export interface CancelOrder {
     readonly by: Member
@@ -15,7 +20,7 @@ export interface CancelOrder {
 }
 
 /** Cancels a waiting round that this transaction has locked. */
-export async function cancelLockedRound(
+async function cancelLockedRound(
     db: Db,
     roundId: string,
     { by, cause, reason }: CancelOrder,
@@ -32,6 +37,18 @@ export async function cancelLockedRound(
     await publishRound(db, locked)
     await publishRoundsChanged(db, row.org_id, row.assignee_ids)
     return locked.round
+}
+
+/** A patroller may be on the way to an open round, so it is cancelled on the record where a later one is just withdrawn. */
+export async function cancelOpenRounds(
+    db: Db,
+    planId: string,
+    order: CancelOrder,
+    now: number,
+    isAffected: (round: OpenRound) => boolean = () => true,
+): Promise<void> {
+    for (const round of await lockOpenRounds(db, planId, now))
+        if (isAffected(round)) await cancelLockedRound(db, round.id, order, now)
 }
 
 /** Its author may send it again, as after a lost reply. The first reason stays. */

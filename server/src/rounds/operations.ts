@@ -86,6 +86,19 @@ export async function refreshRoundsInProgress(
         )
 }
 
+/** Makes the desks and these patrollers read their lists again. */
+export function publishRoundsChanged(
+    db: Db,
+    orgId: string,
+    userIds: readonly string[],
+): Promise<void> {
+    return publish(
+        db,
+        { orgId, desks: true, userIds: [...new Set(userIds)] },
+        { type: 'rounds.changed' },
+    )
+}
+
 /** Stores what a transition made of the round, with its distance measured again, and publishes it. */
 export async function saveRound(
     db: Db,

@@ -14,6 +14,7 @@ import {
     userJson,
 } from '../db/sql/json.ts'
 import { ROUND_PAUSES } from '../db/sql/pauses.ts'
+import { anyActivePatroller } from '../db/sql/patrollers.ts'
 
 const ITINERARY_CHECKPOINTS = sql`
     unnest(itineraries.revision_ids) with ordinality as stop (revision_id, seq)
@@ -51,6 +52,11 @@ const SUMMARY_COLUMNS = sql`
         'at', ${epochMs('cancelled_at')}, 'by', ${userJson('cancelled_by')}, 'cause', cancel_cause, 'reason', cancel_reason
     ) end as cancellation,
     ${usersJson('co_patroller_ids')} as "coPatrollers", ${usersJson('assignee_ids')} as assignees,
+    case when requested_by is not null then jsonb_build_object(
+        'by', ${userJson('requested_by')}, 'message', request_message,
+        'delivered', exists (select from issued_rounds where round_id = rounds.id and user_id = any(assignee_ids))
+    ) end as extra,
+    (rounds.status <> 'scheduled' or ${anyActivePatroller(sql.ref('assignee_ids'))}) as staffed,
     coalesce(
         (select array_agg(status order by seq) from visits where round_id = rounds.id),
         array_fill('pending'::text, array[cardinality(revision_ids)])

@@ -1,13 +1,14 @@
 import { roundsApi } from '@wardline/domain/rounds/api'
+import { scheduleApi } from '@wardline/domain/rounds/scheduleApi'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../http/serve.ts'
+import { cancelRound } from './cancelOperations.ts'
 import {
     getDeskBoard,
     getRound,
     listHistory,
     listTodaysRounds,
 } from './readOperations.ts'
-import { reassignRound } from './scheduleOperations.ts'
 import { startRound, submitRound } from './startSubmitOperations.ts'
 import { visitCheckpoint } from './visitOperations.ts'
 
@@ -23,8 +24,8 @@ export function roundRoutes(app: FastifyInstance): void {
     serve(app, roundsApi.read, ({ caller, params }) =>
         getRound(context, caller, params.roundId),
     )
-    serve(app, roundsApi.reassign, ({ caller, params, body }) =>
-        reassignRound(context, caller, params.roundId, body.assigneeIds),
+    serve(app, scheduleApi.cancel, ({ caller, params, body }) =>
+        cancelRound(context, caller, params.roundId, body.reason),
     )
 
     serve(app, roundsApi.start, (call) => startRound(context, call))

@@ -2,20 +2,23 @@ import type { RoundWindow } from '@wardline/domain/plans/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { isWithinWindow } from '@wardline/domain/rounds/status'
 import { DAY, MINUTE } from '@wardline/domain/time/units'
-import { lockAccessibleRound } from '../access/operations.ts'
 import type { Db } from '../db/database.ts'
-import type { Member } from '../db/tables/users.ts'
-import type { Context } from '../platform/context.ts'
-import { publish } from '../platform/events.ts'
-import { HttpError } from '../platform/httpError.ts'
-import { requirePatrollers } from '../users/operations.ts'
-import { loadLockedRound, publishRound } from './operations.ts'
-import { updateRound } from './queries.ts'
+import { assignRounds } from './assignOperations.ts'
+import {
+    loadLockedRound,
+    publishRound,
+    publishRoundsChanged,
+} from './operations.ts'
+import { lockRound, updateRound } from './queries.ts'
 import {
     type ExistingRound,
+    insertRound,
+    type OpenRound,
     type RoundTemplate,
     selectExistingRounds,
+    selectOpenRoundsForUpdate,
     selectWaitingAssignees,
+    toRoundColumns,
     upsertRounds,
     withdrawRoundsExcept,
     withdrawRoundsOf,
@@ -70,19 +73,6 @@ function getOpenRoundsToKeep(
         .slice(replacements.length)
 }
 
-/** Makes the desks and these patrollers read their lists again. */
-export function publishRoundsChanged(
-    db: Db,
-    orgId: string,
-    userIds: readonly string[],
-): Promise<void> {
-    return publish(
-        db,
-        { orgId, desks: true, userIds: [...new Set(userIds)] },
-        { type: 'rounds.changed' },
-    )
-}
-
 /** For an organisation whose people can no longer sign in, so that it misses nothing meanwhile. */
 export function withdrawWaitingRounds(
     db: Db,
@@ -118,48 +108,60 @@ export async function scheduleRounds(
     const withdrawn = await withdrawRoundsExcept(db, plan.id, kept, nowDate)
     const unended = wanted.filter(({ windowEnd }) => windowEnd > now)
     const written = await upsertRounds(db, plan, unended, nowDate)
-    if (withdrawn + written === 0) return
+    const assigned = await assignRounds(
+        db,
+        plan.orgId,
+        { planId: plan.id },
+        now,
+    )
+    if (withdrawn + written + assigned.length === 0) return
 
     await publishRoundsChanged(db, plan.orgId, [
         ...assignedBefore,
         ...plan.assigneeIds,
+        ...assigned,
     ])
 }
 
-export function reassignRound(
-    { db, clock }: Context,
-    operator: Member,
-    roundId: string,
-    assigneeIds: string[],
-): Promise<Round> {
-    const { orgId } = operator
-    return db.transaction().execute(async (trx) => {
-        const before = await lockAccessibleRound(trx, operator, roundId)
-        const isWaiting =
-            before.status === 'scheduled' &&
-            before.withdrawn_at === null &&
-            before.window_end.getTime() > clock.now()
-        if (!isWaiting) throw new HttpError(409, 'roundNotReassignable')
-        await requirePatrollers(trx, orgId, assigneeIds)
+export function lockOpenRounds(
+    db: Db,
+    planId: string,
+    now: number,
+): Promise<OpenRound[]> {
+    return selectOpenRoundsForUpdate(db, planId, new Date(now))
+}
 
-        const addsSomeone = assigneeIds.some(
-            (id) => !before.assignee_ids.includes(id),
-        )
-        const locked = await loadLockedRound(
-            trx,
-            await updateRound(trx, roundId, {
-                assignee_ids: assigneeIds,
-                reassigned: true,
-                ...(addsSomeone && {
-                    assignee_added_at: new Date(clock.now()),
-                }),
-            }),
-        )
-        await publishRound(trx, locked)
-        await publishRoundsChanged(trx, orgId, [
-            ...before.assignee_ids,
-            ...assigneeIds,
-        ])
-        return locked.round
+export async function moveToItinerary(
+    db: Db,
+    roundId: string,
+    itineraryId: string,
+    windowEnd: number,
+): Promise<void> {
+    const row = await updateRound(db, roundId, {
+        itinerary_id: itineraryId,
+        window_end: new Date(windowEnd),
     })
+    await publishRound(db, await loadLockedRound(db, row))
+}
+
+export async function addExtraRound(
+    db: Db,
+    plan: RoundTemplate,
+    window: RoundWindow,
+    request: {
+        readonly id: string
+        readonly byId: string
+        readonly message: string
+    },
+): Promise<Round> {
+    await insertRound(db, {
+        ...toRoundColumns(plan, window),
+        id: request.id,
+        reassigned_ids: plan.assigneeIds,
+        requested_by: request.byId,
+        request_message: request.message,
+    })
+    const locked = await loadLockedRound(db, await lockRound(db, request.id))
+    await publishRound(db, locked)
+    return locked.round
 }

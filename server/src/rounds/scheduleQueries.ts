@@ -1,16 +1,19 @@
+import type { Named } from '@wardline/domain/api/fields'
 import {
     type RoundWindow,
     WINDOW_MINUTES,
 } from '@wardline/domain/plans/schemas'
+import { EARLY_START } from '@wardline/domain/rounds/status'
 import { MINUTE } from '@wardline/domain/time/units'
 import {
+    type Insertable,
     type RawBuilder,
     sql,
     type UpdateQueryBuilder,
     type UpdateResult,
 } from 'kysely'
 import type { Db } from '../db/database.ts'
-import { epochMs } from '../db/sql/json.ts'
+import { epochMs, userJson } from '../db/sql/json.ts'
 import type { Tables } from '../db/tables.ts'
 
 /** What a plan gives each of its rounds. */
@@ -24,7 +27,7 @@ export interface RoundTemplate {
 }
 
 /** The bound on the start adds nothing, but lets the plan's own index skip its past. */
-function endsAfter(now: Date): RawBuilder<boolean> {
+export function endsAfter(now: Date): RawBuilder<boolean> {
     const earliestStart = new Date(now.getTime() - WINDOW_MINUTES.max * MINUTE)
     return sql`window_end > ${now} and scheduled_start > ${earliestStart}`
 }
@@ -50,7 +53,7 @@ export interface ExistingRound extends RoundWindow {
     readonly isSettled: boolean
 }
 
-/** The plan's rounds, less those that an edit withdrew, latest first. */
+/** The plan's rounds, less extra ones and those that an edit withdrew, latest first. */
 export function selectExistingRounds(
     db: Db,
     planId: string,
@@ -67,6 +70,7 @@ export function selectExistingRounds(
             epochMs('window_end').as('windowEnd'),
         ])
         .where('plan_id', '=', planId)
+        .where('requested_by', 'is', null)
         .where((eb) =>
             eb('withdrawn_at', 'is', null).or('cancelled_at', 'is not', null),
         )
@@ -104,11 +108,31 @@ export async function withdrawRoundsExcept(
     const starts = windows.map(({ scheduledStart }) => new Date(scheduledStart))
     const { numUpdatedRows } = await withdrawQuery(db, now)
         .where('plan_id', '=', planId)
+        .where('requested_by', 'is', null)
         .where(endsAfter(now))
         .where(sql<boolean>`scheduled_start <> all(${starts}::timestamptz[])`)
         .executeTakeFirstOrThrow()
     return Number(numUpdatedRows)
 }
+
+export function toRoundColumns(
+    plan: RoundTemplate,
+    { scheduledStart, windowEnd }: RoundWindow,
+): Insertable<Tables['rounds']> {
+    return {
+        org_id: plan.orgId,
+        site_id: plan.siteId,
+        plan_id: plan.id,
+        itinerary_id: plan.itineraryId,
+        scheduled_start: new Date(scheduledStart),
+        window_end: new Date(windowEnd),
+        time_zone: plan.timeZone,
+        assignee_ids: plan.assigneeIds,
+    }
+}
+
+/** As in the unique index: a plan has one planned round for each start, and any number of extra ones. */
+const ROUND_KEY = sql`plan_id, scheduled_start, (coalesce(case when requested_by is not null then id end, plan_id))`
 
 /** Makes a round for each window, or brings the waiting or withdrawn one up to date, and says how many changed. */
 export async function upsertRounds(
@@ -120,28 +144,14 @@ export async function upsertRounds(
     if (windows.length === 0) return 0
     const { numInsertedOrUpdatedRows } = await db
         .insertInto('rounds')
-        .values(
-            windows.map(({ scheduledStart, windowEnd }) => ({
-                org_id: plan.orgId,
-                site_id: plan.siteId,
-                plan_id: plan.id,
-                itinerary_id: plan.itineraryId,
-                scheduled_start: new Date(scheduledStart),
-                window_end: new Date(windowEnd),
-                time_zone: plan.timeZone,
-                assignee_ids: plan.assigneeIds,
-            })),
-        )
+        .values(windows.map((window) => toRoundColumns(plan, window)))
         .onConflict((conflict) =>
             conflict
-                .columns(['plan_id', 'scheduled_start'])
+                .expression(ROUND_KEY)
                 .doUpdateSet((eb) => ({
                     itinerary_id: plan.itineraryId,
                     window_end: eb.ref('excluded.window_end'),
                     time_zone: plan.timeZone,
-                    assignee_ids: sql`case when rounds.reassigned then rounds.assignee_ids else excluded.assignee_ids end`,
-                    assignee_added_at: sql`case when rounds.reassigned or excluded.assignee_ids <@ rounds.assignee_ids
-                        then rounds.assignee_added_at else ${now} end`,
                     withdrawn_at: null,
                     version: eb('rounds.version', '+', 1),
                 }))
@@ -160,4 +170,53 @@ export async function upsertRounds(
         )
         .executeTakeFirstOrThrow()
     return Number(numInsertedOrUpdatedRows)
+}
+
+export async function insertRound(
+    db: Db,
+    round: Insertable<Tables['rounds']>,
+): Promise<void> {
+    await db.insertInto('rounds').values(round).execute()
+}
+
+/** A round that could be started now, and that nobody has. */
+export interface OpenRound extends RoundWindow {
+    readonly id: string
+    readonly itineraryId: string
+    readonly assigneeIds: string[]
+    /** Who asked for it, where it is an extra round. */
+    readonly requestedBy: Named | null
+    /** Those of its checkpoints that have not been deleted. */
+    readonly checkpointIds: string[]
+}
+
+export function selectOpenRoundsForUpdate(
+    db: Db,
+    planId: string,
+    now: Date,
+): Promise<OpenRound[]> {
+    return db
+        .selectFrom('rounds')
+        .select([
+            'id',
+            'itinerary_id as itineraryId',
+            'assignee_ids as assigneeIds',
+            userJson('requested_by').as('requestedBy'),
+            epochMs('scheduled_start').as('scheduledStart'),
+            epochMs('window_end').as('windowEnd'),
+            sql<string[]>`array(
+                select checkpoint_id from itineraries, unnest(revision_ids) with ordinality as stop (id, seq)
+                    join checkpoint_revisions revision on revision.id = stop.id
+                    join checkpoints on checkpoints.id = checkpoint_id and deleted_at is null
+                where itineraries.id = itinerary_id order by seq
+            )`.as('checkpointIds'),
+        ])
+        .where('plan_id', '=', planId)
+        .where('status', '=', 'scheduled')
+        .where('withdrawn_at', 'is', null)
+        .where(endsAfter(now))
+        .where('scheduled_start', '<=', new Date(now.getTime() + EARLY_START))
+        .orderBy('id')
+        .forNoKeyUpdate()
+        .execute()
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { plansApi } from '@wardline/domain/plans/api'
 import type {
     Plan,
@@ -38,6 +39,36 @@ export function cancel(
     return operator.call(scheduleApi.cancel, {
         params: { roundId: id },
         body: { reason },
+    })
+}
+
+export function reassign(
+    operator: Actor,
+    { id }: { id: string },
+    guard: Actor,
+) {
+    return operator.call(roundsApi.reassign, {
+        params: { roundId: id },
+        body: { assigneeIds: [guard.id] },
+    })
+}
+
+export function runNow({ operator, guard }: Firm, plan: Plan, changes = {}) {
+    return operator.call(scheduleApi.runNow, {
+        body: {
+            clientId: randomUUID(),
+            planId: plan.id,
+            checkpointIds: plan.checkpointIds,
+            patrollerId: guard.id,
+            ...changes,
+        },
+    })
+}
+
+export function setPaused({ admin }: Firm, plan: Plan, paused: boolean) {
+    return admin.call(plansApi.setPaused, {
+        params: { planId: plan.id },
+        body: { paused },
     })
 }
 

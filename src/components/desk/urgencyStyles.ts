@@ -10,6 +10,7 @@ export const URGENCY_STYLES: Record<RoundUrgency, StatusStyle> = {
     silent: ALERT_TYPE_STYLES.lost_contact,
     late: ALERT_TYPE_STYLES.late_checkpoint,
     closing: { icon: 'timer-sand', tone: 'warn' },
+    unstaffed: { icon: 'account-alert-outline', tone: 'bad' },
     notStarted: { icon: 'timer-sand', tone: 'warn' },
     onTime: ROUND_STATUS_STYLES.in_progress,
 }

@@ -72,7 +72,7 @@ export function ChangeRoleDialog({
                     text={t('people.ownRole')}
                 />
             )}
-            <CommitmentNotices name={name} query={commitments} />
+            <CommitmentNotices userId={id} name={name} query={commitments} />
         </FormDialog>
     )
 }

@@ -3,14 +3,17 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { QueryResult } from '../../context/queryResult'
 import { Notice } from '../../components/Notice'
+import { UnstaffedRoundsNotice } from './UnstaffedRoundsNotice'
 
 interface CommitmentNoticesProps {
+    readonly userId: string
     readonly name: string
     readonly query: QueryResult<Commitments>
 }
 
 /** What someone would leave behind if they stopped patrolling now. */
 export function CommitmentNotices({
+    userId,
     name,
     query: { data, error, refetch },
 }: CommitmentNoticesProps): ReactNode {
@@ -61,6 +64,10 @@ export function CommitmentNotices({
                     })}
                 />
             )}
+            <UnstaffedRoundsNotice
+                userId={userId}
+                rounds={data.roundsLeftWithNobody}
+            />
         </>
     )
 }

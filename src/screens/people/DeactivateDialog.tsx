@@ -67,7 +67,7 @@ export function DeactivateDialog({
                     text={t('people.ownAccess')}
                 />
             )}
-            <CommitmentNotices name={name} query={commitments} />
+            <CommitmentNotices userId={id} name={name} query={commitments} />
         </FormDialog>
     )
 }

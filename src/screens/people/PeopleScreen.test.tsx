@@ -26,6 +26,7 @@ test('a guard on a round is found by search, and deactivated once the admin has 
     server.on(usersApi.commitments, {
         liveRounds: 1,
         liveEmergencies: 0,
+        roundsLeftWithNobody: { count: 0, first: [], last: null },
         plansLeftWithNobody: [{ id: randomUUID(), name: 'Lock-up' }],
     })
     await user.paste(

@@ -9,6 +9,7 @@ import { ProfileHeader } from '../account/ProfileHeader'
 import { ProfileEditor } from '../account/ProfileEditor'
 import { SettingsGroup } from '../account/SettingsGroup'
 import { AccessPanel } from './AccessPanel'
+import { PersonDuties } from './PersonDuties'
 import { RoleChoices } from './RoleChoices'
 import { ChangeRoleDialog } from './ChangeRoleDialog'
 import { readPerson } from './peopleQueries'
@@ -45,6 +46,7 @@ export function PersonDetail({ person }: PersonDetailProps): ReactNode {
                     }
                 />
             </SettingsGroup>
+            <PersonDuties person={person} />
             <SettingsGroup title={t('people.role')}>
                 <RoleChoices
                     chosen={person.role}

@@ -16,6 +16,7 @@ import { SessionExpiredNotice } from '../auth/SessionExpiredNotice'
 import { useHelpNotice } from '../help/useHelpNotice'
 import { DeskMessageNotice } from './DeskMessageNotice'
 import { OfflineNotice } from './OfflineNotice'
+import { useExtraRoundNotice } from './useExtraRoundNotice'
 import { useSeriousReportNotice } from './useSeriousReportNotice'
 
 /** The notices under the header of every patroller page. */
@@ -30,6 +31,7 @@ export function PatrolNotices(): ReactNode {
     const isOutdated = useStore(updates, hasUpdateNotice)
     const reportNotice = useSeriousReportNotice()
     const diskFull = useStore(outbox.store, (state) => state.diskFull)
+    const extraRound = useExtraRoundNotice()
     const outboxItems = useStore(outbox.store, (state) => state.items)
     const items = usePathname() === '/patrol/sync' ? [] : outboxItems
     const reason = items.find(({ status }) => status === 'refused')?.lastError
@@ -38,6 +40,7 @@ export function PatrolNotices(): ReactNode {
         online &&
         !helpNotice &&
         !reportNotice &&
+        !extraRound &&
         !stage &&
         !expired &&
         !diskFull &&
@@ -71,6 +74,7 @@ export function PatrolNotices(): ReactNode {
             <DeskMessageNotice />
             <SessionExpiredNotice />
             {reportNotice && <Notice {...reportNotice} />}
+            {extraRound && <Notice {...extraRound} />}
             {diskFull && (
                 <Notice
                     icon="content-save-off-outline"

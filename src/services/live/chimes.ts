@@ -16,6 +16,8 @@ const MIN_CHIME_INTERVAL = 10 * SECOND
 
 export interface Chimes {
     readonly start: () => Dispose
+    /** For news that no push carries. It follows the same rules as a message's chime. */
+    readonly notify: () => void
     /** Keeps a patroller's phone silent while this holds, as for an SOS that the server has not received yet. */
     readonly muteWhile: (condition: () => boolean) => void
 }
@@ -102,5 +104,6 @@ export function createChimes(
         muteWhile: (condition) => {
             muteConditions.push(condition)
         },
+        notify: chimeThrottled,
     }
 }

@@ -3,6 +3,7 @@ import type { CallParts, Endpoint } from '@wardline/domain/api/endpoint'
 import type { ServerFrame } from '@wardline/domain/live/frames'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
+import { coversApi } from '@wardline/domain/rounds/coversApi'
 import { deskApi } from '@wardline/domain/rounds/deskApi'
 import { sitesApi } from '@wardline/domain/sites/api'
 import { SECOND } from '@wardline/domain/time/units'
@@ -29,6 +30,7 @@ const LIVE_ENDPOINTS = [
     roundsApi.read,
     trackingApi.read,
     sitesApi.list,
+    coversApi.list,
     alertsApi.read,
 ]
 
@@ -87,6 +89,7 @@ export function invalidateQueriesOnEvents(
                 ...STAFFING,
                 roundsApi.read,
                 sitesApi.list,
+                coversApi.list,
             ])
         else if (frame.type === 'thread.changed') invalidate(THREADS)
         if (frame.type === 'round.updated') refetchOverview()

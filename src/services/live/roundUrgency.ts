@@ -13,6 +13,7 @@ const URGENCY_ORDER = [
     'silent',
     'late',
     'closing',
+    'unstaffed',
     'notStarted',
     'onTime',
 ] as const
@@ -65,6 +66,7 @@ export function toBoardRounds(
 
     function getUrgency(round: RoundSummary): RoundUrgency | null {
         if (isOver(round)) return null
+        if (!round.staffed) return 'unstaffed'
         if (round.status === 'scheduled')
             return now - round.scheduledStart > START_GRACE
                 ? 'notStarted'

@@ -8,6 +8,7 @@ import { createPatrol, type Patrol } from './patrol'
 import { createPhotos, type Photos } from './photos/photos'
 import { createPrompts, type Prompts } from './prompts'
 import { createSeriousReports, type SeriousReports } from './seriousReports'
+import { createRoundNews, type RoundNews } from './roundNews'
 import { createSos, type Sos } from './sos/sos'
 import { findUnsentPress, withConversation } from './sos/sosRecord'
 import { createStamps } from './stamps'
@@ -37,6 +38,7 @@ export interface PatrollerServices {
     readonly helping: Helping
     readonly locationWatcher: LocationWatcher
     readonly todaysRounds: TodaysRounds
+    readonly roundNews: RoundNews
     readonly trackRecorder: TrackRecorder
     readonly sync: Sync
     readonly welfare: Welfare
@@ -79,6 +81,7 @@ export function createPatrollerServices(
         photos,
         locationWatcher,
         todaysRounds,
+        roundNews: createRoundNews(deps),
         trackRecorder,
         prompts,
         welfare,

@@ -228,10 +228,19 @@ function toEndEntry(round: Round, { t, formats }: ReportLocale): RecordEntry {
 
 /** What the desk decided about the round before it was walked. */
 function getScheduleEntries(
-    { cancellation }: Round,
+    { cancellation, extra, scheduledStart }: Round,
     { t }: ReportLocale,
 ): RecordEntry[] {
     const entries: RecordEntry[] = []
+    if (extra)
+        entries.push({
+            key: 'extra',
+            at: scheduledStart,
+            kind: { displayStatus: 'scheduled' },
+            title: t('schedule.extra.label'),
+            details: t('schedule.extra.askedBy', extra.by),
+            quote: extra.message || null,
+        })
     if (cancellation)
         entries.push({
             key: 'cancellation',

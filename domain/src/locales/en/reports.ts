@@ -1,5 +1,4 @@
 export const reports = {
     rangeReversed: 'The range must end after it starts.',
-    rangeTooLong:
-        'A report covers at most {{days}} days. Choose a shorter range.',
+    rangeTooLong: 'A range can be at most {{days}} days. Choose a shorter one.',
 } as const

@@ -4,5 +4,5 @@ import type { Translated } from '../languages.ts'
 export const reports: Translated<typeof english> = {
     rangeReversed: 'El periodo debe terminar después de su inicio.',
     rangeTooLong:
-        'Un informe abarca como máximo {{days}} días. Elige un periodo más corto.',
+        'Un periodo abarca como máximo {{days}} días. Elige uno más corto.',
 }

@@ -15,6 +15,7 @@ declare module '../tables.ts' {
             assignee_ids: string[]
             itinerary_id: string
             generate_due_at: Date | null
+            paused: Generated<boolean>
             deleted_at: Date | null
         }
         itineraries: {

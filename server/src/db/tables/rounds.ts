@@ -24,7 +24,11 @@ declare module '../tables.ts' {
             assignee_ids: string[]
             /** When someone was last added to those that it was made with. */
             assignee_added_at: Date | null
-            reassigned: Generated<boolean>
+            /** Whom the desk chose in place of the plan's patrollers, before cover. */
+            reassigned_ids: string[] | null
+            /** Who asked for it, where it is an extra round. */
+            requested_by: string | null
+            request_message: string | null
             withdrawn_at: Date | null
             cancelled_at: Date | null
             cancelled_by: string | null
@@ -42,6 +46,14 @@ declare module '../tables.ts' {
             synced_late_at: Date | null
             distance_m: Generated<number>
             version: Generated<number>
+        }
+        covers: {
+            id: Generated<string>
+            org_id: string
+            absent_id: string
+            replacement_id: string
+            from_time: string
+            to_time: string
         }
         issued_rounds: {
             round_id: string

@@ -17,6 +17,12 @@ declare module '../tables.ts' {
             contacts: Generated<SiteContact[]>
             deleted_at: Date | null
         }
+        closures: {
+            id: Generated<string>
+            site_id: string
+            from_date: string
+            to_date: string
+        }
         checkpoints: {
             id: Generated<string>
             org_id: string

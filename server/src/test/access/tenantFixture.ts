@@ -4,8 +4,11 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { conversationApi } from '@wardline/domain/messages/conversationApi'
-import { MINUTE } from '@wardline/domain/time/units'
 import { welfareApi } from '@wardline/domain/welfare/api'
+import { closuresApi } from '@wardline/domain/plans/closures'
+import { coversApi } from '@wardline/domain/rounds/coversApi'
+import { DAY, MINUTE } from '@wardline/domain/time/units'
+import { toSiteDate } from '@wardline/domain/time/zones'
 import {
     type DepotOptions,
     planDepot,
@@ -100,6 +103,20 @@ export async function createTenantFixture<Server extends FixtureServer>(
         body: { ...operator.newWrite(), body: `Stay out of ${name}.` },
     })
     const { alerts } = await operator.call(alertsApi.current)
+    const recruit = await firm.addUser('patroller', `Recruit ${randomUUID()}`)
+    const nextMonth = toSiteDate('UTC', testServer.clock.now() + 30 * DAY)
+    const cover = await operator.call(coversApi.add, {
+        body: {
+            absentId: recruit.id,
+            replacementId: guard.id,
+            from: `${nextMonth}T00:00`,
+            to: `${nextMonth}T06:00`,
+        },
+    })
+    const closure = await admin.call(closuresApi.add, {
+        params: { siteId: depot.site.id },
+        body: { from: nextMonth, to: nextMonth },
+    })
     const authenticator = createSoftAuthenticator(testServer.url)
     const { challenge } = await guard.call(passkeysApi.addOptions)
 
@@ -107,6 +124,7 @@ export async function createTenantFixture<Server extends FixtureServer>(
         name,
         testServer,
         depot,
+        nextMonth,
         authenticator,
         unaddedPasskey: createSoftAuthenticator(testServer.url).create(
             challenge,
@@ -115,9 +133,9 @@ export async function createTenantFixture<Server extends FixtureServer>(
         newWrite: guard.newWrite,
         ids: {
             user: guard.id,
-            recruit: (
-                await firm.addUser('patroller', `Recruit ${randomUUID()}`)
-            ).id,
+            recruit: recruit.id,
+            cover: cover.id,
+            closure: closure.id,
             passkey: (await authenticator.addTo(guard, name)).id,
             site: depot.site.id,
             dock: getCheckpoint(round, 1).id,

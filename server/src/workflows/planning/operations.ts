@@ -26,10 +26,10 @@ import { getSite, removeSite, storeSite } from '../../sites/operations.ts'
 import { lockPlanning } from './queries.ts'
 
 /**
- * One transaction in which nobody else changes the organisation's sites, checkpoints or plans.
+ * One transaction in which nobody else changes the organisation's sites, checkpoints, plans or cover.
  * A plan can then never be saved with a checkpoint that is being deleted, nor one tag be registered twice.
  */
-function withPlanningLock<Result>(
+export function withPlanningLock<Result>(
     { db, clock }: Context,
     admin: Member,
     work: (trx: Db, now: number) => Promise<Result>,
@@ -65,7 +65,7 @@ export function deleteSite(
 ): Promise<void> {
     return withPlanningLock(context, admin, async (db, now) => {
         await getSite(db, admin.orgId, siteId)
-        await removePlansAtSite(db, siteId, now)
+        await removePlansAtSite(db, admin, siteId, now)
         await removeSite(db, siteId, now)
     })
 }
@@ -87,6 +87,7 @@ export function saveCheckpoint(
         if (!isNew)
             await reissuePlansWithCheckpoint(
                 db,
+                admin,
                 { id: checkpoint.id, siteId, deleted: false },
                 now,
             )
@@ -101,7 +102,12 @@ export function deleteCheckpoint(
 ): Promise<void> {
     return withPlanningLock(context, admin, async (db, now) => {
         const { siteId } = await removeCheckpoint(db, admin.orgId, id, now)
-        await reissuePlansWithCheckpoint(db, { id, siteId, deleted: true }, now)
+        await reissuePlansWithCheckpoint(
+            db,
+            admin,
+            { id, siteId, deleted: true },
+            now,
+        )
     })
 }
 
@@ -122,6 +128,6 @@ export function deletePlan(
     planId: string,
 ): Promise<void> {
     return withPlanningLock(context, admin, (db, now) =>
-        removePlan(db, admin.orgId, planId, now),
+        removePlan(db, admin, planId, now),
     )
 }

@@ -67,6 +67,7 @@ test('a guard on a round is deactivated only on confirmation, and the plans left
         liveRounds: 1,
         liveEmergencies: 0,
         plansLeftWithNobody: [{ id: plan.id, name: 'Night perimeter' }],
+        roundsLeftWithNobody: { count: 0, first: [], last: null },
     })
     await expect(deactivate(admin, guard)).rejects.toMatchObject({
         code: 'somethingLive',

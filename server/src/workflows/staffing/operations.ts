@@ -15,6 +15,8 @@ import { applyEdit } from '../../platform/applyEdit.ts'
 import type { Context } from '../../platform/context.ts'
 import { HttpError } from '../../platform/httpError.ts'
 import { withCheckedNumber } from '../../platform/phoneNumbers.ts'
+import { getRoundsRelyingOn } from '../../rounds/assignOperations.ts'
+import { publishRoundsChanged } from '../../rounds/operations.ts'
 import { countLiveRounds } from '../../rounds/readOperations.ts'
 import { linkTokensToUser, revokeTokens } from '../../tokens/operations.ts'
 import {
@@ -40,8 +42,13 @@ function withColleague(
     change: (db: Db, before: Colleague) => Promise<void>,
 ): Promise<Colleague> {
     return withStaffLock(pool, orgId, async (db) => {
-        await change(db, await getColleague(db, orgId, userId))
-        return getColleague(db, orgId, userId)
+        const before = await getColleague(db, orgId, userId)
+        await change(db, before)
+        const after = await getColleague(db, orgId, userId)
+        // Desks show which rounds have nobody left to walk them.
+        if (after.active !== before.active || after.role !== before.role)
+            await publishRoundsChanged(db, orgId, [])
+        return after
     })
 }
 
@@ -83,6 +90,7 @@ export async function getCommitments(
     return {
         liveRounds: await countLiveRounds(db, target),
         liveEmergencies: await countLiveEmergencies(db, target),
+        roundsLeftWithNobody: await getRoundsRelyingOn(db, target.userId),
         plansLeftWithNobody: await listPlansRelyingOn(
             db,
             target.orgId,

@@ -90,7 +90,7 @@ export const admin = {
         noPlans: 'No plan covers this site yet.',
         delete: 'Delete site',
         deleteHint:
-            'Its checkpoints and future rounds go with it. Past rounds and those under way are kept.',
+            'Its checkpoints and future rounds go with it, and a round that is open now is cancelled. Past rounds and those under way are kept.',
         deletePlans: 'These plans are deleted too',
         deleted: 'Site deleted',
     },
@@ -190,7 +190,8 @@ export const admin = {
         invite: 'Invite',
         nextRounds: 'Next rounds',
         previewIncomplete: 'Set a start time and a window to see them.',
-        noneToCome: 'None: every time in this plan has passed.',
+        noneToCome:
+            'None: every time in this plan has passed, or the site is closed then.',
         openNow: 'Open now',
         startsIn: 'in {{span}}',
         next: 'Next {{when}}',
@@ -202,7 +203,7 @@ export const admin = {
         finished: 'No more starts',
         delete: 'Delete plan',
         deleteHint:
-            'Future rounds are withdrawn. Past rounds and those already due or under way are kept.',
+            'Future rounds are withdrawn, and one that is open now is cancelled. Past rounds and those under way are kept.',
         deleted: 'Plan deleted',
     },
 } as const

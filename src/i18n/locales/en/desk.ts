@@ -89,6 +89,7 @@ export const desk = {
             silent: 'No contact',
             late: 'Late',
             closing: 'Ending soon',
+            unstaffed: 'Needs a patroller',
             notStarted: 'Not started',
             onTime: 'On time',
         },

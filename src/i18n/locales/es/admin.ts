@@ -94,7 +94,7 @@ export const admin: Translated<typeof english> = {
         noPlans: 'Ningún plan cubre aún este recinto.',
         delete: 'Eliminar recinto',
         deleteHint:
-            'Se eliminan también sus puntos y sus rondas futuras. Las pasadas y las que están en curso se conservan.',
+            'Se eliminan también sus puntos y sus rondas futuras, y se cancela la que esté abierta. Las pasadas y las que están en curso se conservan.',
         deletePlans: 'También se eliminan estos planes',
         deleted: 'Recinto eliminado',
     },
@@ -199,7 +199,8 @@ export const admin: Translated<typeof english> = {
         nextRounds: 'Próximas rondas',
         previewIncomplete:
             'Indica una hora de inicio y una franja para verlas.',
-        noneToCome: 'Ninguna: todas las horas de este plan han pasado.',
+        noneToCome:
+            'Ninguna: todas las horas de este plan han pasado o coinciden con un cierre.',
         openNow: 'Abierta ahora',
         startsIn: 'en {{span}}',
         next: 'Próxima: {{when}}',
@@ -211,7 +212,7 @@ export const admin: Translated<typeof english> = {
         finished: 'Sin más inicios',
         delete: 'Eliminar plan',
         deleteHint:
-            'Se retiran las rondas futuras. Se conservan las pasadas, las que ya tocan y las que están en curso.',
+            'Se retiran las rondas futuras y se cancela la que esté abierta. Se conservan las pasadas y las que están en curso.',
         deleted: 'Plan eliminado',
     },
 }

@@ -94,6 +94,7 @@ export const desk: Translated<typeof english> = {
             silent: 'Sin contacto',
             late: 'Con retraso',
             closing: 'Termina pronto',
+            unstaffed: 'Falta vigilante',
             notStarted: 'Sin iniciar',
             onTime: 'A tiempo',
         },

@@ -18,6 +18,12 @@ export function PlanCard({ plan }: PlanCardProps): ReactNode {
     const { schedule } = useScheduleFormats()
 
     function getStatus(): StatusStyle & { label: string } {
+        if (plan.paused)
+            return {
+                icon: 'pause',
+                tone: 'warn',
+                label: t('schedule.pause.status'),
+            }
         if (plan.checkpointIds.length === 0)
             return {
                 icon: 'map-marker-off-outline',

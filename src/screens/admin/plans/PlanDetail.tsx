@@ -22,8 +22,10 @@ import { MethodIcons } from '../shared/MethodIcons'
 import { createRouteScene } from '../shared/scenes'
 import { TitledPanel } from '../shared/TitledPanel'
 import { NextRounds } from './NextRounds'
+import { PlanActions } from './PlanActions'
 import { getActivePatrollers, pickByIds } from './planMembers'
 import { useScheduleFormats } from './useScheduleFormats'
+import { WeekGrid } from './WeekGrid'
 
 interface PlanDetailProps {
     readonly plan: PlanOverview
@@ -111,6 +113,7 @@ export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
                     action={edit}
                 />
             )}
+            <PlanActions plan={plan} />
             <FigureCard
                 figures={[
                     {
@@ -127,8 +130,14 @@ export function PlanDetail({ plan, onDeleted }: PlanDetailProps): ReactNode {
                     },
                 ]}
             />
-            {hasRoute && (
-                <TitledPanel title={schedule(plan.recurrence)}>
+            <TitledPanel title={schedule(plan.recurrence)}>
+                <WeekGrid
+                    recurrence={plan.recurrence}
+                    windowMin={plan.windowMin}
+                />
+            </TitledPanel>
+            {hasRoute && !plan.paused && (
+                <TitledPanel title={t('admin.plans.nextRounds')}>
                     <NextRounds
                         planId={plan.id}
                         siteId={plan.siteId}

@@ -1,5 +1,5 @@
 import { usersApi } from '@wardline/domain/accounts/usersApi'
-import type { Plan } from '@wardline/domain/plans/schemas'
+import type { Plan, PlanDraft } from '@wardline/domain/plans/schemas'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -16,10 +16,15 @@ import { getActivePatrollers } from './planMembers'
 interface PlanEditorProps {
     readonly siteId: string
     readonly plan?: Plan
+    readonly template?: PlanDraft
 }
 
 /** Reads all that the form chooses from, and then opens it. */
-export function PlanEditor({ siteId, plan }: PlanEditorProps): ReactNode {
+export function PlanEditor({
+    siteId,
+    plan,
+    template,
+}: PlanEditorProps): ReactNode {
     const { t } = useTranslation()
     const checkpointsQuery = combineQueries(
         useApiQuery(sitesApi.overview),
@@ -37,6 +42,7 @@ export function PlanEditor({ siteId, plan }: PlanEditorProps): ReactNode {
                 checkpoints={checkpoints}
                 patrollers={getActivePatrollers(users)}
                 plan={plan}
+                template={template}
             />
         )
 

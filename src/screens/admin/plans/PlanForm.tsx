@@ -45,6 +45,8 @@ interface PlanFormProps {
     readonly checkpoints: readonly Checkpoint[]
     readonly patrollers: readonly User[]
     readonly plan?: Plan
+    /** What a new plan opens with. */
+    readonly template?: PlanDraft
 }
 
 /** Checkpoints are usually registered on a walk round the site, so their order is a good first route. */
@@ -70,6 +72,7 @@ export function PlanForm({
     checkpoints,
     patrollers,
     plan,
+    template,
 }: PlanFormProps): ReactNode {
     const { t } = useTranslation()
     const { api, queries } = useServices()
@@ -80,7 +83,7 @@ export function PlanForm({
     const toValues = (record: PlanDraft): PlanFormValues =>
         toPlanFormValues(record, site.today)
     const draft = useRecordDraft(planForm, {
-        blank: toValues(createDefaultPlan(site.id, checkpoints)),
+        blank: toValues(template ?? createDefaultPlan(site.id, checkpoints)),
         cached: plan,
         read: async () => {
             const { plans } = await queries.fetch(plansApi.list)

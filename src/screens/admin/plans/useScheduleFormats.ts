@@ -12,6 +12,8 @@ const MAX_TIMES_LISTED = 5
 
 interface ScheduleFormats {
     readonly weekday: (day: number) => string
+    /** 14 Jan 2027, from `YYYY-MM-DD`. */
+    readonly date: (date: string) => string
     /** Mon–Fri · 20:00, 23:00. More than `maxTimes` are counted, not listed. */
     readonly schedule: (recurrence: Recurrence, maxTimes?: number) => string
 }
@@ -29,6 +31,7 @@ export function useScheduleFormats(): ScheduleFormats {
         year: 'numeric',
         timeZone: 'UTC',
     })
+    const date = (text: string): string => dates.format(Date.parse(text))
     // 1 January 2024 was a Monday.
     const weekday = (day: number): string =>
         weekdays.format(Date.UTC(2024, 0, day))
@@ -44,6 +47,7 @@ export function useScheduleFormats(): ScheduleFormats {
 
     return {
         weekday,
+        date,
         schedule: (recurrence, maxTimes = MAX_TIMES_LISTED) => {
             // A plan that runs every day has whole nights, whichever day their mornings are counted to.
             const isEveryDay =
@@ -59,7 +63,7 @@ export function useScheduleFormats(): ScheduleFormats {
             const [first = '', last = ''] = [times[0], times.at(-1)]
             const days =
                 recurrence.type === 'once'
-                    ? dates.format(Date.parse(recurrence.date))
+                    ? date(recurrence.date)
                     : formatDays(recurrence.weekdays)
             return [
                 isNextDay(recurrence, last)

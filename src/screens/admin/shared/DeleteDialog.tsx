@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormDialog } from '../../../components/forms/FormDialog'
 import { useServices } from '../../../context/ServicesContext'
-import { ApiError } from '../../../services/apiError'
+import { ignoreNotFound } from '../../../services/apiError'
 import { refreshPlanning } from './planningQueries'
 
 interface DeleteDialogProps {
@@ -14,11 +14,6 @@ interface DeleteDialogProps {
     readonly remove: () => Promise<unknown>
     readonly onDeleted?: () => void
     readonly onDismiss: () => void
-}
-
-// If the reply to the first try was lost, the second finds it gone, which is what was asked for.
-function ignoreNotFound(error: unknown): void {
-    if (!(error instanceof ApiError && error.status === 404)) throw error
 }
 
 export function DeleteDialog({

@@ -1,4 +1,5 @@
 import { plansApi } from '@wardline/domain/plans/api'
+import { closuresApi } from '@wardline/domain/plans/closures'
 import { checkpointsApi, sitesApi } from '@wardline/domain/sites/api'
 import type { QueryResult } from '../../../context/queryResult'
 import type { Queries } from '../../../services/queries'
@@ -7,6 +8,7 @@ const PLANNING_ENDPOINTS = [
     sitesApi.list,
     sitesApi.overview,
     checkpointsApi.list,
+    closuresApi.list,
     plansApi.list,
     plansApi.preview,
 ]

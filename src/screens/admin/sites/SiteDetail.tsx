@@ -15,6 +15,7 @@ import { createSiteScene } from '../shared/scenes'
 import { TitledPanel } from '../shared/TitledPanel'
 import { SiteCheckpoints } from './SiteCheckpoints'
 import { SiteContacts } from './SiteContacts'
+import { SiteClosures } from './SiteClosures'
 import { SitePlans } from './SitePlans'
 import { formatZoneCity } from '../shared/formatTimeZone'
 
@@ -57,6 +58,7 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
                     />
                 )}
             </TitledPanel>
+            <SiteClosures siteId={site.id} />
             <TitledPanel title={t('admin.sites.instructions')}>
                 <AppText tone={site.instructions ? undefined : 'neutral'}>
                     {site.instructions || t('admin.sites.noInstructions')}

@@ -2,12 +2,10 @@ import { plansApi } from '@wardline/domain/plans/api'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { IconDisc } from '../../../components/IconDisc'
-import { ListRow } from '../../../components/ListRow'
 import { QueryView } from '../../../components/QueryView'
 import { AppText } from '../../../components/AppText'
 import { useApiQuery } from '../../../context/useApiQuery'
-import { useScheduleFormats } from '../plans/useScheduleFormats'
+import { PlanRow } from '../plans/PlanRow'
 
 interface SitePlansProps {
     readonly siteId: string
@@ -22,7 +20,6 @@ export function SitePlans({
     onOpen,
 }: SitePlansProps): ReactNode {
     const { t } = useTranslation()
-    const { schedule } = useScheduleFormats()
     const { data, error, refetch } = useApiQuery(plansApi.list)
     const sitePlans = data?.plans.filter((plan) => plan.siteId === siteId)
     if (sitePlans?.length === 0)
@@ -35,24 +32,8 @@ export function SitePlans({
                     {heading ? (
                         <AppText variant="titleSmall">{heading}</AppText>
                     ) : null}
-                    {plans.map(({ id, name, recurrence }) => (
-                        <ListRow
-                            key={id}
-                            title={name}
-                            detail={schedule(recurrence)}
-                            leading={
-                                <IconDisc
-                                    icon="calendar-clock-outline"
-                                    tone="neutral"
-                                />
-                            }
-                            onPress={
-                                onOpen &&
-                                (() => {
-                                    onOpen(id)
-                                })
-                            }
-                        />
+                    {plans.map((plan) => (
+                        <PlanRow key={plan.id} plan={plan} onOpen={onOpen} />
                     ))}
                 </View>
             )}

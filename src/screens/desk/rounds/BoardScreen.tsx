@@ -23,6 +23,7 @@ import { SiteFilter } from '../../../components/desk/SiteFilter'
 import { useCountFigure } from '../../../components/desk/useCountFigure'
 import { useExtraWide } from '../../../components/desk/useExtraWide'
 import { RoundPanel } from './RoundPanel'
+import { BoardActions } from './BoardActions'
 import { BoardRoundCard } from './BoardRoundCard'
 
 function BoardFigures({
@@ -119,6 +120,7 @@ export function BoardScreen(): ReactNode {
                 onRefresh={board.refetch}
             >
                 <BoardFigures board={board} />
+                <BoardActions onOpenRound={open} />
                 <SiteFilter />
                 <QueryView query={board}>
                     {(rounds) => (

@@ -10,6 +10,7 @@ import { FigureCard } from '../../../components/FigureCard'
 import { IconDisc } from '../../../components/IconDisc'
 import { ProgressStrip } from '../../../components/ProgressStrip'
 import { CancellationNotice } from '../../../components/rounds/CancellationNotice'
+import { ExtraRoundNote } from '../../../components/rounds/ExtraRoundNote'
 import { OccurrenceCard } from '../../../components/rounds/OccurrenceCard'
 import { VisitList } from '../../../components/rounds/VisitList'
 import { VisitDialog } from '../../../components/rounds/VisitDialog'
@@ -33,6 +34,7 @@ import { PendingPanel } from '../../../components/desk/PendingPanel'
 import { RoundCallList } from '../../../components/desk/RoundCallList'
 import { usePanelThread } from '../../messages/usePanelThread'
 import { UrgencyChip } from './UrgencyChip'
+import { DeliveryNotice } from './DeliveryNotice'
 import { RoundActions } from './RoundActions'
 import { RoundTiming, formatRoundPatrollers } from './BoardRoundCard'
 
@@ -202,6 +204,8 @@ export function RoundPanel({
             }
         >
             <CancellationNotice round={round} />
+            <ExtraRoundNote round={round} />
+            <DeliveryNotice round={round} />
             <RoundProgress round={round} />
         </MapAndPanel>
     )

@@ -12,6 +12,7 @@ import { Divider } from 'react-native-paper'
 import { ActionButton } from '../../../components/ActionButton'
 import { Notice } from '../../../components/Notice'
 import { CancellationNotice } from '../../../components/rounds/CancellationNotice'
+import { ExtraRoundNote } from '../../../components/rounds/ExtraRoundNote'
 import { findNextVisit } from '../../../components/rounds/nextVisit'
 import { Page } from '../../../components/shell/Page'
 import { PageScroll } from '../../../components/shell/PageScroll'
@@ -111,6 +112,7 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
                     </View>
                     {isPatrolling && <TrackingWarning />}
                     <SharedRoundNotice round={round} />
+                    <ExtraRoundNote round={round} />
                     <PatrolVisitList round={round} position={fix} />
                     <RoundOccurrences round={round} />
                     {isPatrolling && round.progress.includes('pending') && (
