@@ -31,6 +31,8 @@ export function trackRecord<Typed extends Values, Parsed extends Values>(
 ): TrackedRecord<Typed, Parsed> {
     let latest = opened
     let seen = opened
+    // A save whose reply was lost may have been stored, so these count as edited even once they are typed back.
+    const sent = new Set<keyof Typed & string>()
 
     function pick(record: Parsed, names: FieldNames<Typed>): Partial<Parsed> {
         return Object.fromEntries(
@@ -54,11 +56,13 @@ export function trackRecord<Typed extends Values, Parsed extends Values>(
         },
         markSeen: (names) => {
             seen = { ...seen, ...pick(latest, names) }
+            for (const name of names) sent.delete(name)
         },
         listOutdated: (typed) => {
             const unedited = toValues(seen)
-            return listDifferences(seen).filter((name) =>
-                dequal(typed[name], unedited[name]),
+            return listDifferences(seen).filter(
+                (name) =>
+                    !sent.has(name) && dequal(typed[name], unedited[name]),
             )
         },
         listConflicts: (parsed) => {
@@ -70,9 +74,9 @@ export function trackRecord<Typed extends Values, Parsed extends Values>(
         toEdit: (typed, parsed) => {
             const unedited = toValues(latest)
             // A field may show its value rounded, so one that nobody touched can still parse to another.
-            const names = listDifferences(parsed).filter(
-                (name) => !dequal(typed[name], unedited[name]),
-            )
+            for (const name of listDifferences(parsed))
+                if (!dequal(typed[name], unedited[name])) sent.add(name)
+            const names = [...sent]
             return { ...pick(parsed, names), seen: pick(seen, names) }
         },
     }
