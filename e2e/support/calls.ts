@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test'
 import { button } from './patrol.ts'
+import { exportPdf } from './pdf.ts'
 
 /** On the open alert, which a colleague has. */
 export async function takeOver(desk: Page) {
@@ -20,4 +21,9 @@ export const callList = (desk: Page) =>
 export async function dialContact(desk: Page, callee: string) {
     await callList(desk).getByRole('button', { name: callee }).click()
     await expect(desk.getByText(`${callee} dialled by`).last()).toBeVisible()
+}
+
+/** The open alert's report as it prints: its bytes, its text and how many photos it has. */
+export function exportIncidentReport(desk: Page) {
+    return exportPdf(desk, 'Incident report')
 }

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test'
 import { extractText } from 'unpdf'
 
-/** Presses Export PDF, and prints the document that the app hands to the print dialog as that dialog would. */
-export async function exportPdf(page: Page) {
+/** Presses the button, and prints the document that the app hands to the print dialog as that dialog would. */
+export async function exportPdf(page: Page, name = 'Export PDF') {
     await page.evaluate(() => {
         globalThis.handedToPrint = null
         const catchPrint = ({ target }) => {
@@ -13,7 +13,7 @@ export async function exportPdf(page: Page) {
         }
         document.addEventListener('load', catchPrint, true)
     })
-    await page.getByRole('button', { name: 'Export PDF' }).click()
+    await page.getByRole('button', { name }).click()
     const handed = await page.waitForFunction(() => globalThis.handedToPrint)
     await expect(page.getByRole('dialog')).toBeHidden()
 

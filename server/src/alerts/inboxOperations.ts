@@ -1,4 +1,5 @@
 import type { InboxFilter } from '@wardline/domain/alerts/api'
+import { MAX_REPORT_TRAIL_LENGTH } from '@wardline/domain/alerts/incidentApi'
 import type {
     Alert,
     AlertDetails,
@@ -101,4 +102,16 @@ export async function getAlertDetails(
         siteAddress: row.siteAddress,
         siteInstructions: row.siteInstructions,
     }
+}
+
+export async function getWholeTrail(
+    db: Db,
+    orgId: string,
+    alertId: string,
+): Promise<AlertDetails['trail']> {
+    return getTrail(
+        db,
+        orNotFound(await selectAlert(db, orgId, alertId)),
+        MAX_REPORT_TRAIL_LENGTH,
+    )
 }

@@ -177,8 +177,9 @@ export async function correctFirstPosition(
 export async function getTrail(
     db: Db,
     { id, type, position }: AlertRow,
+    length = TRAIL_LENGTH,
 ): Promise<Position[]> {
     if (type !== 'emergency' || !position) return []
-    const fixes = await selectFixesUpTo(db, id, position.at, TRAIL_LENGTH)
+    const fixes = await selectFixesUpTo(db, id, position.at, length)
     return buildTrail(position, fixes)
 }

@@ -1,4 +1,5 @@
 import { alertsApi } from '@wardline/domain/alerts/api'
+import { incidentApi } from '@wardline/domain/alerts/incidentApi'
 import type { FastifyInstance } from 'fastify'
 import { getToken, serve } from '../http/serve.ts'
 import {
@@ -8,7 +9,12 @@ import {
     resolveAlert,
     resolveAlerts,
 } from './deskOperations.ts'
-import { countAlerts, getAlertDetails, listInbox } from './inboxOperations.ts'
+import {
+    countAlerts,
+    getAlertDetails,
+    getWholeTrail,
+    listInbox,
+} from './inboxOperations.ts'
 import { confirmShown } from './showingOperations.ts'
 import { sosRoutes } from './sosRoutes.ts'
 
@@ -27,6 +33,9 @@ export function alertRoutes(app: FastifyInstance): void {
     serve(app, alertsApi.read, ({ caller, params }) =>
         getAlertDetails(db, caller.orgId, params.alertId),
     )
+    serve(app, incidentApi.trail, async ({ caller, params }) => ({
+        trail: await getWholeTrail(db, caller.orgId, params.alertId),
+    }))
 
     serve(app, alertsApi.shown, ({ caller, params, body, request }) =>
         confirmShown(context, caller, params.alertId, {

@@ -15,7 +15,7 @@ interface GridBaseMapProps {
     readonly withScale: boolean
 }
 
-function createGridPath(view: Viewport): string {
+export function createGridPath(view: Viewport): string {
     const cell = MIN_CELL_PX * 2 ** (view.zoom % 1)
     const origin = toPixel(view, { lat: 0, lng: 0 })
     const steps = (start: number, length: number): number[] =>
@@ -29,16 +29,19 @@ function createGridPath(view: Viewport): string {
     ].join('')
 }
 
-function roundLength(max: number): number {
+/** A round distance, and its length on the map. */
+export function getScaleBar(view: Viewport): { metres: number; width: number } {
+    const max = MAX_SCALE_BAR_PX * metresPerPixel(view)
     const power = 10 ** Math.floor(Math.log10(max))
-    return power * ([5, 2].find((step) => step * power <= max) ?? 1)
+    const metres = power * ([5, 2].find((step) => step * power <= max) ?? 1)
+    return { metres, width: metres / metresPerPixel(view) }
 }
 
 /** The base map where there are no map tiles: a grid that moves with the map, and a scale bar. */
 export function GridBaseMap({ view, withScale }: GridBaseMapProps): ReactNode {
     const { mapBackground, hairline, muted } = usePalette()
     const formats = useFormats()
-    const metres = roundLength(MAX_SCALE_BAR_PX * metresPerPixel(view))
+    const { metres, width } = getScaleBar(view)
     return (
         <View
             aria-hidden
@@ -58,7 +61,7 @@ export function GridBaseMap({ view, withScale }: GridBaseMapProps): ReactNode {
                     <View
                         className="h-1.5 border-x border-b"
                         style={{
-                            width: metres / metresPerPixel(view),
+                            width,
                             borderColor: muted,
                         }}
                     />

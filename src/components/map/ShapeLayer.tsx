@@ -11,7 +11,10 @@ interface ShapeLayerProps extends Pick<MapScene, 'routes' | 'circles'> {
 }
 
 /** A route as the `points` of an SVG polyline. */
-export function toPolyline({ points }: MapRoute, view: Viewport): string {
+export function toPolyline(
+    { points }: Pick<MapRoute, 'points'>,
+    view: Viewport,
+): string {
     return points
         .map((point) => toPixel(view, point))
         .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)

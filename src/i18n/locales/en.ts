@@ -15,6 +15,7 @@ import { device } from './en/device'
 import { emergency } from './en/emergency'
 import { handover } from './en/handover'
 import { help } from './en/help'
+import { incident } from './en/incident'
 import { map } from './en/map'
 import { messages } from './en/messages'
 import { occurrences } from './en/occurrences'
@@ -47,6 +48,7 @@ export const english = {
     emergency,
     handover,
     help,
+    incident,
     map,
     messages,
     occurrences,

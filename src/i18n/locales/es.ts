@@ -15,6 +15,7 @@ import { device } from './es/device'
 import { emergency } from './es/emergency'
 import { handover } from './es/handover'
 import { help } from './es/help'
+import { incident } from './es/incident'
 import { map } from './es/map'
 import { messages } from './es/messages'
 import { occurrences } from './es/occurrences'
@@ -47,6 +48,7 @@ export const spanish = {
     emergency,
     handover,
     help,
+    incident,
     map,
     messages,
     occurrences,

@@ -28,7 +28,11 @@ export function ExportProgressDialog({
     return (
         <FormDialog
             title={t('reports.export.working')}
-            text={t('reports.export.progress', { done, total })}
+            text={
+                total > 0
+                    ? t('reports.export.progress', { done, total })
+                    : undefined
+            }
             dirty
             onDismiss={cancel}
         >

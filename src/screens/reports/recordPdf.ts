@@ -1,16 +1,10 @@
 import type { RoundRecord } from '@wardline/domain/reports/schemas'
-import { roundDisplayStatus } from '@wardline/domain/rounds/status'
-import { html, type Html } from '@wardline/domain/text/html'
+import { listWalkers, roundDisplayStatus } from '@wardline/domain/rounds/status'
+import { html } from '@wardline/domain/text/html'
 import { ROUND_STATUS_STYLES } from '../../components/statusStyles'
-import { getMarkerColours } from '../../components/map/MarkerDot'
-import { placeMarkers } from '../../components/map/placement'
-import { createRoundScene } from '../../components/map/roundScene'
-import type { MapRoute } from '../../components/map/scene'
-import { toPolyline } from '../../components/map/ShapeLayer'
-import { fitCamera, getScenePoints } from '../../components/map/viewport'
 import { formatPatrollerNames } from '../../services/reports/columns'
 import {
-    fetchPhotos,
+    fetchStampedPhotos,
     type ExportJob,
 } from '../../services/reports/exportReport'
 import {
@@ -25,74 +19,23 @@ import {
     getRoundFigures,
     getRecordEntries,
 } from '../../services/reports/recordEntries'
-import { lightPalette } from '../../theme/tokens'
 import { getRecordEntryStyle } from './RecordEntryRow'
+import {
+    findPath,
+    getColleagueTone,
+    renderSitePlan,
+    type SitePlan,
+} from './sitePlan'
 
-const MAP_SIZE = { width: 860, height: 340 }
-// Beyond this many, full-size photos would make a document too large for a phone to print.
-const MAX_STAMPED_PHOTOS = 40
-
-function renderMap({ round, path, otherPaths }: RoundRecord): Html {
-    const { mapBackground, muted, primary, text } = lightPalette
-    const scene = {
-        ...createRoundScene(round.visits, path, otherPaths),
-        circles: [],
+function getRoundPlan(record: RoundRecord): SitePlan {
+    return {
+        visits: record.round.visits,
+        trails: listWalkers(record.round).map(({ id, name }, index) => ({
+            label: name,
+            tone: index === 0 ? 'primary' : getColleagueTone(index - 1),
+            points: findPath(record, id),
+        })),
     }
-    const view = {
-        ...fitCamera(getScenePoints(scene), MAP_SIZE),
-        ...MAP_SIZE,
-    }
-    const strokes: Partial<Record<MapRoute['kind'], string>> = {
-        planned: `stroke: ${muted}; stroke-width: 1.5; stroke-dasharray: 3 7`,
-        walked: `stroke: ${primary.foreground}; stroke-width: 3`,
-        walkedByOther: `stroke: ${text}; stroke-width: 1.5`,
-    }
-    const routes = scene.routes.map(
-        (route) =>
-            html`<polyline
-                points="${toPolyline(route, view)}"
-                fill="none"
-                stroke-linejoin="round"
-                style="${strokes[route.kind]}"
-            />`,
-    )
-    const markers = placeMarkers(scene, view).map(
-        ({ marker, at, labelBox }) => {
-            const { background, foreground, border } = getMarkerColours(
-                marker,
-                lightPalette,
-            )
-            const label =
-                labelBox &&
-                html`<text
-                    x="${labelBox.left + labelBox.width / 2}"
-                    y="${labelBox.top + 12}"
-                    fill="${muted}"
-                    >${marker.label}</text
-                >`
-            return html`<circle
-                    cx="${at.x}"
-                    cy="${at.y}"
-                    r="12"
-                    fill="${background}"
-                    stroke="${border}"
-                /><text
-                    x="${at.x}"
-                    y="${at.y + 4}"
-                    fill="${foreground}"
-                    font-weight="600"
-                    >${marker.text}</text
-                >${label}`
-        },
-    )
-    return html`<svg
-        viewBox="0 0 ${view.width} ${view.height}"
-        font-size="12"
-        text-anchor="middle"
-        style="background: ${mapBackground}; border-radius: 8pt"
-    >
-        ${routes}${markers}
-    </svg>`
 }
 
 export async function exportRecord(
@@ -102,16 +45,11 @@ export async function exportRecord(
     const { t, formats } = job
     const { round } = record
     const entries = getRecordEntries(record, job)
-    const photoIds = new Set(
+    const photos = await fetchStampedPhotos(
+        job,
         entries.flatMap(({ pictures = [] }) =>
             pictures.map(({ photoId }) => photoId),
         ),
-    )
-    const copy = photoIds.size > MAX_STAMPED_PHOTOS ? 'thumbnail' : 'stamped'
-    job.expect(photoIds.size)
-    const photos = await fetchPhotos(
-        job,
-        new Map([...photoIds].map((photoId) => [photoId, copy])),
     )
 
     const displayStatus = roundDisplayStatus(round)
@@ -154,7 +92,7 @@ export async function exportRecord(
     )
     const content = html`${renderFacts(facts, 'facts')}${renderFacts([result, ...getRoundFigures(round, job)], 'figures')}
         <h2>${t('reports.record.route')}</h2>
-        ${renderMap(record)}
+        ${renderSitePlan(job, getRoundPlan(record))}
         <h2>${t('reports.record.timeline')}</h2>
         <table>
             <thead>

@@ -22,6 +22,8 @@ import { formatRange } from './formatRange'
 import { renderReport, type ReportSubject } from './reportPdf'
 
 export const EXPORT_LIMITS = { pdfRows: 5000, pdfPhotos: 300, csvRows: 50_000 }
+// Beyond this many, full-size photos would make a document too large for a phone to print.
+const MAX_STAMPED_PHOTOS = 40
 const PHOTO_CONCURRENCY = 4
 
 export interface ExportJob extends PdfHeader {
@@ -80,6 +82,17 @@ export async function fetchPhotos(
         })
         .finally(limit.clearQueue)
     return new Map(sources)
+}
+
+/** For the document of one round or one alert. */
+export function fetchStampedPhotos(
+    job: ExportJob,
+    ids: readonly string[],
+): Promise<PhotoSources> {
+    const { size } = new Set(ids)
+    const copy = size > MAX_STAMPED_PHOTOS ? 'thumbnail' : 'stamped'
+    job.expect(size)
+    return fetchPhotos(job, new Map(ids.map((id) => [id, copy])))
 }
 
 function formatFileName(

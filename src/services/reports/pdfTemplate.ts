@@ -20,7 +20,7 @@ p { margin: 0; }
 dl { display: flex; flex-wrap: wrap; gap: 6pt 24pt; margin: 10pt 0; break-inside: avoid; }
 dt, small, figcaption { color: ${muted}; font-size: 8pt; }
 dd { margin: 0; font-weight: 600; }
-dl.figures { display: grid; grid-template-columns: repeat(4, 1fr); gap: 6pt; }
+dl.figures { display: grid; grid-template-columns: repeat(auto-fit, minmax(22%, 1fr)); gap: 6pt; }
 dl.figures div { padding: 7pt 9pt; border: 0.75pt solid ${hairline}; border-radius: 8pt; }
 dl.figures dd { font-size: 16pt; }
 table { width: 100%; border-collapse: collapse; font-size: 8pt; }
@@ -33,6 +33,13 @@ th, td { padding: 3.5pt 5pt; vertical-align: top; }
 .whole { white-space: nowrap; }
 .photos { display: flex; gap: 6pt; }
 figure { margin: 4pt 0 2pt; }
+.plan { break-inside: avoid; }
+.plan > svg { display: block; border-radius: 8pt; }
+.plan figcaption { display: flex; flex-wrap: wrap; gap: 2pt 14pt; margin-top: 4pt; }
+.plan figcaption svg { width: 20pt; }
+dl.grid { display: grid; grid-template-columns: repeat(3, 1fr); gap: 7pt 12pt; overflow-wrap: anywhere; }
+dd small { display: block; font-weight: 400; }
+.card { display: grid; gap: 3pt; margin: 8pt 0; padding: 8pt 10pt; border: 0.75pt solid ${hairline}; border-radius: 8pt; break-inside: avoid; }
 img { display: block; height: 32mm; max-width: 56mm; object-fit: contain; border-radius: 4pt; }
 `
 
@@ -47,6 +54,7 @@ export interface Picture {
 export interface Fact {
     readonly label: string
     readonly value: string | number
+    readonly detail?: string
     readonly tone?: Tone
 }
 
@@ -63,6 +71,7 @@ export function getToneColor(tone: Tone | undefined): string {
 export function formatDateTime(
     at: number,
     { clock, formats }: Pick<PdfHeader, 'clock' | 'formats'>,
+    precision: 'time' | 'exactTime' = 'time',
 ): string {
     const date = formatWallDate(
         toWallTime(at, clock).getTime(),
@@ -73,7 +82,7 @@ export function formatDateTime(
             year: 'numeric',
         },
     )
-    return `${date} ${formats.time(at, clock)}`
+    return `${date} ${formats[precision](at, clock)}`
 }
 
 /** What a person wrote, with its line breaks. Only a word too long for any column is broken. */
@@ -87,13 +96,15 @@ export function renderUserText(typed: string): Html {
 
 export function renderFacts(
     facts: readonly Fact[],
-    look: 'facts' | 'figures',
+    look: 'facts' | 'grid' | 'figures',
 ): Html {
     const items = facts.map(
-        ({ label, value, tone }) =>
+        ({ label, value, detail, tone }) =>
             html`<div>
                 <dt>${label}</dt>
-                <dd style="color: ${getToneColor(tone)}">${value}</dd>
+                <dd style="color: ${getToneColor(tone)}">
+                    ${value}<small>${detail}</small>
+                </dd>
             </div>`,
     )
     return html`<dl class="${look}">${items}</dl>`

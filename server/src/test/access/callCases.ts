@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { callsApi } from '@wardline/domain/alerts/callsApi'
 import { handoverApi } from '@wardline/domain/alerts/handoverApi'
+import { incidentApi } from '@wardline/domain/alerts/incidentApi'
 import { DESK, route } from './routeCase.ts'
 
 export const callCases = [
+    route(incidentApi.trail, DESK, ({ ids }) => ({
+        params: { alertId: ids.emergency },
+    })),
     route(handoverApi.coverage, DESK),
     route(handoverApi.takeOver, DESK, async ({ ids, people }) => {
         const params = { alertId: ids.emergency }

@@ -88,6 +88,8 @@ export interface AlertPanelProps {
     readonly mapPlacement: MapPlacement
     readonly onResolve: () => void
     readonly onClose?: () => void
+    /** Goes last. */
+    readonly children?: ReactNode
 }
 
 /** An alert's facts, and what an operator can do about it. */
@@ -97,6 +99,7 @@ export function AlertPanel({
     mapPlacement,
     onResolve,
     onClose,
+    children,
 }: AlertPanelProps): ReactNode {
     const { t } = useTranslation()
     const round = useOptionalRound(alert.round?.id)
@@ -194,6 +197,7 @@ export function AlertPanel({
                     }}
                 />
             )}
+            {children}
         </MapAndPanel>
     )
 }

@@ -7,6 +7,7 @@ import { PendingPanel } from '../../../components/desk/PendingPanel'
 import { useAlert } from '../../../context/live/useAlerts'
 import { isEmergency } from '../../../stores/liveStore'
 import { usePalette } from '../../../theme/paperThemes'
+import { IncidentReportButton } from '../../reports/incident/IncidentReportButton'
 import { EmergencyLog } from '../log/EmergencyLog'
 import type { ComposerMode } from '../log/LogComposer'
 import { AlertPanel, type AlertPanelProps } from './AlertPanel'
@@ -41,13 +42,16 @@ function EmergencyWorkspace({
     const [mode, setMode] = useState<ComposerMode>(
         alert.status === 'resolved' ? 'note' : 'message',
     )
+    const reportButton = <IncidentReportButton alert={alert} />
     const panel = (
         <AlertPanel
             alert={alert}
             details={details}
             mapPlacement={columns === 3 ? mapPlacement : 'within'}
             onResolve={onResolve}
-        />
+        >
+            {columns === 1 && reportButton}
+        </AlertPanel>
     )
     const log = (
         <EmergencyLog
@@ -86,6 +90,7 @@ function EmergencyWorkspace({
                         <View className="px-gutter pb-1 pt-3">
                             <PanelHeading
                                 title={t('workspace.log')}
+                                action={reportButton}
                                 onClose={onClose}
                             />
                         </View>
@@ -109,6 +114,8 @@ export function AlertWorkspace({
     return isEmergency(alert) ? (
         <EmergencyWorkspace {...props} columns={columns} />
     ) : (
-        <AlertPanel {...props} />
+        <AlertPanel {...props}>
+            <IncidentReportButton alert={alert} />
+        </AlertPanel>
     )
 }

@@ -28,6 +28,7 @@ const ENTRY_STYLES: Partial<Record<TimelineEntry['kind'], StatusStyle>> = {
     acknowledged: { icon: 'check', tone: 'good' },
     taken_over: { icon: 'account-switch-outline', tone: 'primary' },
     dialled: { icon: 'phone', tone: 'neutral' },
+    supervisor_requested: { icon: 'account-tie', tone: 'neutral' },
     supervisor_mailed: { icon: 'email-outline', tone: 'neutral' },
     help_asked: { icon: 'run-fast', tone: 'primary' },
     help_on_the_way: HELP_COMING,

@@ -1,0 +1,51 @@
+import type { TimelineEntry } from '@wardline/domain/alerts/schemas'
+import { HOUR, MINUTE } from '@wardline/domain/time/units'
+import type { Formats } from '../../../i18n/formats'
+import type { ReportLocale } from '../../../services/reports/figures'
+import type { Fact } from '../../../services/reports/pdfTemplate'
+import { isEmergency } from '../../../stores/liveStore'
+import type { Incident } from './fetchIncident'
+
+const STEPS = [
+    'acknowledged',
+    'dialled',
+    'help_arrived',
+    'resolved',
+] as const satisfies TimelineEntry['kind'][]
+
+/** 4 s, 6 min 12 s, 1 h 20 min */
+function formatExactSpan({ span }: Formats, length: number): string {
+    return length >= MINUTE && length < HOUR
+        ? `${span(length)} ${span(length % MINUTE)}`
+        : span(length)
+}
+
+/** From the server's receipt to the first entry of each step, as the organisation's reports count. */
+export function getResponseTimes(
+    { t, formats }: ReportLocale,
+    { alert, timeline }: Pick<Incident, 'alert' | 'timeline'>,
+): Fact[] {
+    return STEPS.filter(
+        (step) => step !== 'help_arrived' || isEmergency(alert),
+    ).map((step) => {
+        const label = t(`incident.steps.${step}`)
+        const times = timeline
+            .filter(({ kind }) => kind === step)
+            .map(({ at }) => at)
+        if (times.length === 0)
+            return {
+                label,
+                value: '–',
+                detail: t('incident.steps.none'),
+                tone: 'neutral',
+            }
+        const at = Math.min(...times)
+        return {
+            label,
+            value: formatExactSpan(formats, at - alert.receivedAt),
+            detail: t('incident.steps.at', {
+                time: formats.exactTime(at, alert.clock),
+            }),
+        }
+    })
+}
