@@ -90,7 +90,14 @@ async function* handleAlert(
             await operator.call(alertsApi.shown, showing)
         }
     yield resolveAt
-    await operator.call(alertsApi.resolve, { params, body: { note, presses } })
+    // The round has synced by now, so its alert has resolved itself.
+    if (context.incident.offline)
+        await operator.call(alertsApi.addNote, { params, body: { note } })
+    else
+        await operator.call(alertsApi.resolve, {
+            params,
+            body: { note, presses },
+        })
 }
 
 /** Fires what is due, and has the desk handle each new alert of this round. */
