@@ -85,7 +85,7 @@ export function LatestActivity({
     if (activity.length === 0) return null
     return (
         <View role="group" aria-label={t('serious.activity.title')}>
-            <View className="pb-1">
+            <View className="pb-1 pt-2">
                 <SectionTitle>{t('serious.activity.title')}</SectionTitle>
             </View>
             <CollapsedRows

@@ -2,7 +2,7 @@ export const serious = {
     report: {
         unsent: 'The desk does not have your serious report yet. Wardline keeps trying.',
         received: 'The desk has your report',
-        noDesk: 'No desk was connected when your serious report arrived, so the operators are sent an e-mail. Call for help if it cannot wait.',
+        noDesk: 'Your report found no desk connected, so it goes by e-mail. Call if it cannot wait.',
         notRaised: 'Not at the desk yet',
         raised: 'Alert raised',
         photosFollow: 'Photos follow',

@@ -1,3 +1,4 @@
+import { getSelfResolution } from '@wardline/domain/alerts/disproof'
 import { findCause } from '@wardline/domain/alerts/causes'
 import { REMIND_AFTER } from '@wardline/domain/alerts/escalation'
 import type { Alert } from '@wardline/domain/alerts/schemas'
@@ -71,6 +72,8 @@ export function AlertHeader({
     const { t } = useTranslation()
     const palette = usePalette()
     const { icon, tone } = ALERT_TYPE_STYLES[alert.facts.type]
+    // What an alert said no longer holds once it has resolved itself.
+    const sentenceTone = getSelfResolution(alert) ? 'neutral' : tone
     const name = getPatrollerName(t, alert)
     const progress =
         round &&
@@ -104,9 +107,9 @@ export function AlertHeader({
             )}
             <View
                 className="rounded-xl p-3"
-                style={{ backgroundColor: palette[tone].background }}
+                style={{ backgroundColor: palette[sentenceTone].background }}
             >
-                <AppText selectable tone={tone}>
+                <AppText selectable tone={sentenceTone}>
                     {isEmergency(alert) && alert.note
                         ? t('alerts.details.quoted', { text: alert.note })
                         : formatAlertSentence(t, alert)}

@@ -8,6 +8,7 @@ const LEFT: StatusStyle = { icon: 'logout', tone: 'warn' }
 const BACK: StatusStyle = { icon: 'cellphone', tone: 'good' }
 const HELP_COMING: StatusStyle = { icon: 'run-fast', tone: 'good' }
 const HELP_FAILED: StatusStyle = { icon: 'run-fast', tone: 'warn' }
+const EDIT: StatusStyle = { icon: 'pencil-outline', tone: 'neutral' }
 const OTHER: StatusStyle = { icon: 'circle-small', tone: 'neutral' }
 
 const ENTRY_STYLES: Partial<Record<TimelineEntry['kind'], StatusStyle>> = {
@@ -20,6 +21,12 @@ const ENTRY_STYLES: Partial<Record<TimelineEntry['kind'], StatusStyle>> = {
     mail_failed: { icon: 'email-outline', tone: 'bad' },
     sent_by_mistake: RETRACTION,
     said_ok: RETRACTION,
+    occurrence_deleted: RETRACTION,
+    occurrence_edited: EDIT,
+    severity_changed: EDIT,
+    category_changed: EDIT,
+    photos_added: EDIT,
+    photos_removed: EDIT,
     signed_out: LEFT,
     deactivated: LEFT,
     owner_left: LEFT,
