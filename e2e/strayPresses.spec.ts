@@ -104,33 +104,34 @@ test(
     },
 )
 
-test('a double tap on the last Confirm does not submit the round, and no tap towards SOS is ignored', async ({
-    firm,
-    open,
-}) => {
-    const { round } = await planDepot(firm, {
-        checkpoints: { 'Main gate': ['geo'] },
-    })
-    await startRound(firm.guard, round)
-    const phone = await open(firm.guard, {
-        address: `/patrol/round/${round.id}/verify`,
-    })
-    const confirm = button(phone, 'Confirm')
-    await expect(heading(phone, 'Main gate')).toBeVisible()
-    await standAt(phone, getCheckpoint(round, 1))
-    await expect(visibleText(phone, 'In range')).toBeVisible()
+test(
+    'a double tap on the last Confirm does not submit the round, and no tap towards SOS is ignored',
+    { tag: '@evidence' },
+    async ({ firm, open }) => {
+        const { round } = await planDepot(firm, {
+            checkpoints: { 'Main gate': ['geo'] },
+        })
+        await startRound(firm.guard, round)
+        const phone = await open(firm.guard, {
+            address: `/patrol/round/${round.id}/verify`,
+        })
+        const confirm = button(phone, 'Confirm')
+        await expect(heading(phone, 'Main gate')).toBeVisible()
+        await standAt(phone, getCheckpoint(round, 1))
+        await expect(visibleText(phone, 'In range')).toBeVisible()
 
-    await clickWhenReplaced(confirm, 'Submit round', () => confirm.click())
+        await clickWhenReplaced(confirm, 'Submit round', () => confirm.click())
 
-    await button(phone, 'Submit round').click()
-    await expect(heading(phone, /^Completed/)).toBeVisible()
+        await button(phone, 'Submit round').click()
+        await expect(heading(phone, /^Completed/)).toBeVisible()
 
-    // From here no timer fires, so a control that began by ignoring presses would do so for ever.
-    await phone.clock.install()
-    await phone.clock.pauseAt(Date.now() + 60_000)
-    await button(phone, 'SOS').click()
-    await button(phone, /Call/).click({ trial: true })
-    await button(phone, 'Send without holding').dblclick({ delay: 100 })
-    await button(phone, 'Send SOS').click()
-    await expect(heading(phone, 'Help requested')).toBeVisible()
-})
+        // From here no timer fires, so a control that began by ignoring presses would do so for ever.
+        await phone.clock.install()
+        await phone.clock.pauseAt(Date.now() + 60_000)
+        await button(phone, 'SOS').click()
+        await button(phone, /Call/).click({ trial: true })
+        await button(phone, 'Send without holding').dblclick({ delay: 100 })
+        await button(phone, 'Send SOS').click()
+        await expect(heading(phone, 'Help requested')).toBeVisible()
+    },
+)

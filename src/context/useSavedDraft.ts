@@ -60,7 +60,8 @@ export function useSavedDraft<Value extends object>({
         send: async (content, write, rest = (changed) => changed) => {
             const before = latest()
             await drafts.send(key, content, write)
-            change(isSame(latest(), before) ? blank : rest(latest()))
+            if (isSame(latest(), before)) drafts.save(key)
+            else change(rest(latest()))
         },
     }
 }

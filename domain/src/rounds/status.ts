@@ -67,8 +67,10 @@ export function isWaiting({
 }
 
 /** Nothing more is expected of it. */
-export function isOver(round: Outcome): boolean {
-    return hasEnded(round) || isCancelled(round)
+export function isOver(
+    round: Pick<RoundSummary, 'status' | 'withdrawnAt'>,
+): boolean {
+    return hasEnded(round) || round.withdrawnAt !== null
 }
 
 /** The status as people read it: a skip is never hidden inside "completed". */

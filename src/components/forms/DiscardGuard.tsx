@@ -6,10 +6,15 @@ import { FormDialog } from './FormDialog'
 interface DiscardGuardProps {
     /** Usually the `unsaved` of a draft. */
     readonly when: boolean
+    /** For input that is stored, and would otherwise outlast the screen. */
+    readonly onDiscard?: () => void
 }
 
 /** Asks before a screen with unsaved input is left. */
-export function DiscardGuard({ when }: DiscardGuardProps): ReactNode {
+export function DiscardGuard({
+    when,
+    onDiscard,
+}: DiscardGuardProps): ReactNode {
     const { t } = useTranslation()
     const [blockedNavigation, setBlockedNavigation] = useState<{
         repeat: () => void
@@ -28,6 +33,7 @@ export function DiscardGuard({ when }: DiscardGuardProps): ReactNode {
     if (!blockedNavigation || discarded) return null
     const discard = (): void => {
         setDiscarded(true)
+        onDiscard?.()
         blockedNavigation.repeat()
     }
     return (

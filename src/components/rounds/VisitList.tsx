@@ -7,7 +7,7 @@ import { View } from 'react-native'
 import { useFormats } from '../../i18n/formats'
 import { CaptionDivider } from '../CaptionDivider'
 import { findNextVisit } from './nextVisit'
-import { useDueLabel } from './useDueLabel'
+import { type DueTimes, useDueLabel } from './useDueLabel'
 import { VisitRow } from './VisitRow'
 
 interface VisitListProps {
@@ -17,8 +17,8 @@ interface VisitListProps {
     readonly onPressVisit?: (visit: Visit) => void
 }
 
-function DueCaption({ dueAt }: { readonly dueAt: number }): ReactNode {
-    const { tone, text } = useDueLabel(dueAt)
+function DueCaption(times: DueTimes): ReactNode {
+    const { tone, text } = useDueLabel(times)
     return <CaptionDivider tone={tone}>{text}</CaptionDivider>
 }
 
@@ -58,7 +58,10 @@ export function VisitList({
                     <LegCaption from={visits[index - 1]} to={visit} />
                     {visit === next && nextDueAt !== null && (
                         <View className="pb-2">
-                            <DueCaption dueAt={nextDueAt} />
+                            <DueCaption
+                                dueAt={nextDueAt}
+                                windowEnd={round.windowEnd}
+                            />
                         </View>
                     )}
                     <VisitRow

@@ -2,8 +2,6 @@ import { useQuery } from '@tanstack/react-query'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { applyWindowEnd } from '@wardline/domain/rounds/transitions'
-import { SECOND } from '@wardline/domain/time/units'
-import { useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import type { QueryResult } from '../queryResult'
@@ -14,6 +12,7 @@ import {
 import type { OutboxState } from '../../stores/outboxStore'
 import { useServices } from '../ServicesContext'
 import { useApiQuery } from '../useApiQuery'
+import { useEverySecond } from '../useEverySecond'
 import { useAuthor } from './useAuthor'
 
 function useOutboxWork(): Pick<OutboxState, 'items' | 'rounds'> {
@@ -23,17 +22,10 @@ function useOutboxWork(): Pick<OutboxState, 'items' | 'rounds'> {
     )
 }
 
-function subscribeEverySecond(onTick: () => void): () => void {
-    const timer = setInterval(onTick, SECOND)
-    return () => {
-        clearInterval(timer)
-    }
-}
-
 /** Ends each round when its window does, with no need of the server, and renders again only then. */
 function useWindowEnds(rounds: readonly Round[]): Round[] {
     const { clock } = useServices()
-    const latestPassed = useSyncExternalStore(subscribeEverySecond, () =>
+    const latestPassed = useEverySecond(() =>
         Math.max(
             0,
             ...rounds

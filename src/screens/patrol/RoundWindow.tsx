@@ -1,5 +1,5 @@
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { hasEnded, getOpeningTime } from '@wardline/domain/rounds/status'
+import { getOpeningTime, isOver } from '@wardline/domain/rounds/status'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useNow } from '../../context/useNow'
@@ -24,7 +24,7 @@ function WindowCountdown({ round }: RoundWindowProps): ReactNode {
 export function RoundWindow({ round }: RoundWindowProps): ReactNode {
     const { time } = useFormats()
     const planned = `${time(round.scheduledStart, round.clock)}–${time(round.windowEnd, round.clock)}`
-    if (hasEnded(round)) return planned
+    if (isOver(round)) return planned
     return (
         <>
             {planned} · <WindowCountdown round={round} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { useThread } from '../messages/useThread'
+import { OccurrenceButton } from './OccurrenceButton'
 import { patrolPaths } from './patrolPaths'
 
 interface SecondaryActionsProps {
@@ -18,15 +19,7 @@ export function SecondaryActions({ round }: SecondaryActionsProps): ReactNode {
     const label = t('patrol.round.message')
     return (
         <View className="flex-row flex-wrap gap-2">
-            <ActionButton
-                grow
-                kind="tonal"
-                icon="alert-outline"
-                label={t('patrol.round.occurrence')}
-                onPress={() => {
-                    router.push(patrolPaths.newOccurrence(round))
-                }}
-            />
+            <OccurrenceButton round={round} />
             <ActionButton
                 grow
                 kind="tonal"

@@ -5,6 +5,8 @@ export const patrol = {
         toDo: 'To do',
         now: 'Now',
         later: 'Later today',
+        tomorrow: 'Tomorrow',
+        others: 'No longer yours',
         done: 'Done',
         empty: 'No rounds scheduled',
         emptyHint: 'Rounds appear here as soon as they are assigned to you.',
@@ -24,7 +26,10 @@ export const patrol = {
         opensAt: 'You can start at {{time}}, in {{span}}.',
         busy: 'Finish {{name}} before you start another round.',
         openOther: 'Open it',
-        claimed: '{{name}} has started this round.',
+        closing_one:
+            'This round closes at {{time}}. Verify or skip the last checkpoint by then, or it counts as missed.',
+        closing_other:
+            'This round closes at {{time}}. Verify or skip the {{count}} checkpoints left by then, or they count as missed.',
         occurrence: 'Occurrence',
         message: 'Message',
         verify: 'Verify {{name}}',
@@ -32,6 +37,19 @@ export const patrol = {
         finishEarly: 'Finish the round early',
         review: 'Review and submit',
         seeSummary: 'See the summary',
+    },
+    outcome: {
+        taken: 'Started by {{names}}, so you need not walk it. If that is a mistake, message the desk.',
+        walked: 'Walked by {{names}}. It does not count as your round.',
+        reassigned:
+            'This round has been given to {{names}}, so you need not walk it.',
+        withdrawn:
+            'This round has been taken off the schedule, so you need not walk it.',
+        missed: 'Nobody started this round before it closed at {{time}}. Message the desk, which can send you on an extra one.',
+        incomplete_one:
+            'This round closed at {{time}} with {{count}} checkpoint left. Message the desk to say why.',
+        incomplete_other:
+            'This round closed at {{time}} with {{count}} checkpoints left. Message the desk to say why.',
     },
     location: {
         deniedTitle: 'Allow location to start',
@@ -52,6 +70,7 @@ export const patrol = {
         settled: '{{status}} {{time}}',
         away: '{{distance}} away',
         dueIn: 'Next due in {{span}}',
+        closesIn: 'Round closes in {{span}}',
         overdue: 'Overdue by {{span}}',
         reference: 'Reference',
         referenceOf: 'Reference photo of {{name}}',
@@ -110,6 +129,13 @@ export const patrol = {
         reviewTitle: 'Is the photo clear?',
         reviewHint: 'It is kept in the record once you confirm',
         retake: 'Retake the photo',
+        again: {
+            nfc: 'Read the tag again',
+            photo: 'Take the photo again',
+            too_far:
+                'You were out of range. Move within {{distance}} of the checkpoint first',
+            too_old: 'It must be confirmed within {{span}}',
+        },
         radius: '{{distance}} radius',
         finding: 'Finding your position',
         position: {

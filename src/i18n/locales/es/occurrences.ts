@@ -5,6 +5,13 @@ export const occurrences: Translated<typeof english> = {
     title: 'Incidencias',
     newTitle: 'Nueva incidencia',
     editTitle: 'Editar incidencia',
+    report: 'Comunicar una incidencia',
+    chooseSite: '¿En qué recinto?',
+    chooseSiteHint:
+        'Se añade a tu ronda actual o a la última que tuviste allí.',
+    noSite: 'Una incidencia se añade a una ronda, y aún no ha empezado ninguna de las tuyas. Llama a la central, o usa el SOS si necesitas ayuda.',
+    draftKept: 'Empezaste una incidencia que no se ha enviado.',
+    continueDraft: 'Continuar',
     category: 'Categoría',
     severity: 'Gravedad',
     highAlerts: 'La gravedad alta avisa a la central.',

@@ -8,6 +8,8 @@ export const patrol: Translated<typeof english> = {
         toDo: 'Por hacer',
         now: 'Ahora',
         later: 'Más tarde',
+        tomorrow: 'Mañana',
+        others: 'Ya no son tuyas',
         done: 'Hechas',
         empty: 'No hay rondas programadas',
         emptyHint: 'Las rondas aparecen aquí en cuanto te las asignan.',
@@ -28,7 +30,10 @@ export const patrol: Translated<typeof english> = {
         opensAt: 'Podrás empezar a las {{time}}, dentro de {{span}}.',
         busy: 'Termina {{name}} antes de iniciar otra ronda.',
         openOther: 'Abrirla',
-        claimed: '{{name}} ha iniciado esta ronda.',
+        closing_one:
+            'Esta ronda cierra a las {{time}}. Verifica u omite antes el último punto, o constará como no visitado.',
+        closing_other:
+            'Esta ronda cierra a las {{time}}. Verifica u omite antes los {{count}} puntos que quedan, o constarán como no visitados.',
         occurrence: 'Incidencia',
         message: 'Mensaje',
         verify: 'Verificar {{name}}',
@@ -36,6 +41,19 @@ export const patrol: Translated<typeof english> = {
         finishEarly: 'Terminar la ronda antes',
         review: 'Revisar y entregar',
         seeSummary: 'Ver el resumen',
+    },
+    outcome: {
+        taken: 'Iniciada por {{names}}, así que no tienes que hacerla. Si es un error, escribe a la central.',
+        walked: 'Hecha por {{names}}. No cuenta como ronda tuya.',
+        reassigned:
+            'Esta ronda se ha asignado a {{names}}, así que no tienes que hacerla.',
+        withdrawn:
+            'Esta ronda se ha retirado del horario, así que no tienes que hacerla.',
+        missed: 'Nadie inició esta ronda antes de que cerrara a las {{time}}. Escribe a la central, que puede enviarte a una ronda extra.',
+        incomplete_one:
+            'Esta ronda cerró a las {{time}} con {{count}} punto pendiente. Escribe a la central para explicar por qué.',
+        incomplete_other:
+            'Esta ronda cerró a las {{time}} con {{count}} puntos pendientes. Escribe a la central para explicar por qué.',
     },
     location: {
         deniedTitle: 'Permite la ubicación para empezar',
@@ -56,6 +74,7 @@ export const patrol: Translated<typeof english> = {
         settled: '{{status}} a las {{time}}',
         away: 'A {{distance}}',
         dueIn: 'Siguiente en {{span}}',
+        closesIn: 'La ronda cierra en {{span}}',
         overdue: '{{span}} de retraso',
         reference: 'Referencia',
         referenceOf: 'Foto de referencia de {{name}}',
@@ -114,6 +133,13 @@ export const patrol: Translated<typeof english> = {
         reviewTitle: '¿Se ve bien la foto?',
         reviewHint: 'Al confirmar queda en el registro',
         retake: 'Repetir la foto',
+        again: {
+            nfc: 'Vuelve a leer la etiqueta',
+            photo: 'Repite la foto',
+            too_far:
+                'Estabas demasiado lejos. Acércate antes a menos de {{distance}} del punto',
+            too_old: 'Hay que confirmarla en menos de {{span}}',
+        },
         radius: '{{distance}} de radio',
         finding: 'Buscando tu posición',
         position: {

@@ -14,8 +14,10 @@ import { PageScroll } from '../../../components/shell/PageScroll'
 import { SplitView } from '../../../components/shell/SplitView'
 import { useMyRound, useMyRounds } from '../../../context/patroller/useMyRounds'
 import { usePagedQuery } from '../../../context/useApiQuery'
+import { useMembership } from '../../../context/useMembership'
 import { useFormats } from '../../../i18n/formats'
 import { useWide } from '../../../theme/useWide'
+import { findOffRoundReason } from '../agenda'
 import { patrolPaths } from '../patrolPaths'
 import { PATROL_PANE_WIDTH } from '../MapSplitView'
 import { PatrolRoundCard } from './PatrolRoundCard'
@@ -56,11 +58,14 @@ export function PastRoundsScreen(): ReactNode {
     const { t } = useTranslation()
     const { day } = useFormats()
     const isWide = useWide()
+    const { user } = useMembership()
     const pages = usePagedQuery(roundsApi.history, { query: {} })
     const [chosenId, setChosenId] = useState<string | null>(null)
     const rounds = withEndedToday(
         pages.data ?? [],
-        useMyRounds().data?.filter(hasEnded) ?? [],
+        useMyRounds().data?.filter(
+            (round) => hasEnded(round) && !findOffRoundReason(round, user.id),
+        ) ?? [],
     )
     const days = rounds.map(({ scheduledStart, clock }) =>
         day(scheduledStart, clock),

@@ -15,14 +15,14 @@ import { useIsStale } from '../../../context/live/useIsStale'
 import { useMembership } from '../../../context/useMembership'
 import { useNow } from '../../../context/useNow'
 import { patrolPaths } from '../patrolPaths'
-import { groupAgenda } from '../agenda'
+import { AGENDA_SECTIONS, groupAgenda } from '../agenda'
 import { MapSplitView } from '../MapSplitView'
+import { OccurrenceDraftNotices } from '../occurrences/OccurrenceDraftNotices'
+import { ReportOccurrenceAction } from '../occurrences/ReportOccurrenceAction'
 import { PatrolRoundCard } from './PatrolRoundCard'
 import { RoundMap } from '../RoundMap'
 import { TimerAction } from '../../welfare/TimerAction'
 import { TimerCard } from '../../welfare/TimerCard'
-
-const SECTIONS = ['now', 'later', 'done'] as const
 
 function open(round: Round): void {
     router.push(
@@ -37,9 +37,12 @@ export function RoundsToDoScreen(): ReactNode {
     const isStale = useIsStale(query)
     const rounds = query.data ?? []
     const agenda = groupAgenda(rounds, user.id, useNow(5 * SECOND))
-    const [first] = SECTIONS.flatMap((section) => agenda[section])
+    const [first] = AGENDA_SECTIONS.flatMap((section) => agenda[section])
     const count = (status: Round['status']): number =>
-        rounds.filter((round) => round.status === status).length
+        rounds.filter(
+            (round) =>
+                round.status === status && !agenda.others.includes(round),
+        ).length
 
     const page = (
         <Page
@@ -58,6 +61,7 @@ export function RoundsToDoScreen(): ReactNode {
             onRefresh={query.refetch}
         >
             <TimerCard />
+            <OccurrenceDraftNotices />
             {/* The offline notice gives this list's age, so it is shown even when it is empty. */}
             <QueryView query={query} empty={false}>
                 {() =>
@@ -83,7 +87,8 @@ export function RoundsToDoScreen(): ReactNode {
                                     },
                                 ]}
                             />
-                            {SECTIONS.filter(
+                            <ReportOccurrenceAction />
+                            {AGENDA_SECTIONS.filter(
                                 (section) => agenda[section].length > 0,
                             ).map((section) => (
                                 <Fragment key={section}>
@@ -111,7 +116,9 @@ export function RoundsToDoScreen(): ReactNode {
                                     ? 'patrol.list.staleHint'
                                     : 'patrol.list.emptyHint',
                             )}
-                        />
+                        >
+                            <ReportOccurrenceAction />
+                        </StatusMessage>
                     )
                 }
             </QueryView>

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
-import { HOUR, SECOND } from '@wardline/domain/time/units'
+import { HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { openPatrolApp, startedRound } from '../../../test/openPatrolApp'
 import { DEPOT } from '../../../test/samples'
 
@@ -85,3 +85,35 @@ test('an edit that is still open when the round ends is saved as a new occurrenc
     ).not.toBeOnTheScreen()
     expect(queued('editOccurrence')).toEqual([])
 })
+
+test('a position that has gone stale is neither shown nor saved', async () => {
+    const { press, change, wait, queued } = await openWithDescription(
+        'The barrier arm is bent.',
+    )
+    expect(screen.getByText('Position added automatically')).toBeOnTheScreen()
+
+    await change({ airplane: true, point: null, clockAhead: 6 * MINUTE })
+    await wait(SECOND)
+    expect(screen.getByText('No position yet')).toBeOnTheScreen()
+    await press('Low', 'radio')
+    await press('Save occurrence')
+
+    expect(queued('reportOccurrence')).toMatchObject([{ fix: null }])
+})
+
+test.each([['Save occurrence'], ['Back', 'Discard']])(
+    'no draft is left after %s',
+    async (...labels) => {
+        const { press, services } = await openWithDescription('A lamp is out.')
+        const listDrafts = () =>
+            Object.values(services.drafts.store.getState()).flatMap(
+                (draft) => draft?.value ?? [],
+            )
+        await press('Low', 'radio')
+        expect(listDrafts()).toMatchObject([{ description: 'A lamp is out.' }])
+
+        for (const label of labels) await press(label)
+
+        expect(listDrafts()).toEqual([])
+    },
+)

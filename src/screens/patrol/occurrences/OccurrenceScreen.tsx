@@ -16,17 +16,18 @@ import { ListRow } from '../../../components/ListRow'
 import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/shell/Page'
 import { leavePage } from '../../../components/shell/PageHeader'
-import { useFix } from '../../../context/patroller/useFix'
+import { useCurrentFix } from '../../../context/patroller/useFix'
 import { useServices } from '../../../context/ServicesContext'
-import { useDraft } from '../../../context/useDraft'
 import { useMembership } from '../../../context/useMembership'
+import { useSavedForm } from '../../../context/useSavedDraft'
 import { useFormats } from '../../../i18n/formats'
+import { getOccurrenceDraftOptions } from './occurrenceDrafts'
 import { OccurrenceFields } from './OccurrenceFields'
 
 function AutomaticPosition(): ReactNode {
     const { t } = useTranslation()
     const { coordinates, distance } = useFormats()
-    const fix = useFix()
+    const fix = useCurrentFix()
     if (!fix)
         return (
             <ListRow
@@ -64,22 +65,20 @@ export function OccurrenceScreen({ round }: OccurrenceScreenProps): ReactNode {
     // The round can end with the form open, and a new occurrence is accepted even then.
     const editing = hasEnded(round) ? undefined : reported
     const isLockedOut = reported !== editing
-    const draft = useDraft<OccurrenceDraft, OccurrenceDraft>(occurrenceDraft, {
-        category: reported?.category,
-        severity: reported?.severity,
-        description: reported?.description ?? '',
-        photoIds: reported?.photoIds ?? [],
-    })
+    const draft = useSavedForm<OccurrenceDraft, OccurrenceDraft>(
+        occurrenceDraft,
+        getOccurrenceDraftOptions(round.id, occurrenceId, reported),
+    )
     const willAlert =
         useWatch({ control: draft.control, name: 'severity' }) === 'high' &&
         editing?.severity !== 'high'
     const saveLabel = t(`occurrences.${willAlert ? 'saveAndAlert' : 'save'}`)
 
     function save(): void {
-        draft.submit(async (occurrence) => {
+        draft.submit(async (occurrence, clientId) => {
             await (editing
                 ? patrol.editOccurrence(round.id, editing.id, occurrence)
-                : patrol.reportOccurrence(round.id, occurrence))
+                : patrol.reportOccurrence(round.id, occurrence, clientId))
             devices.system.haptic('success')
             leavePage()
         })
@@ -88,7 +87,7 @@ export function OccurrenceScreen({ round }: OccurrenceScreenProps): ReactNode {
     return (
         <Page
             title={t(`occurrences.${editing ? 'editTitle' : 'newTitle'}`)}
-            subtitle={round.name}
+            subtitle={`${round.name} · ${round.site.name}`}
             footer={
                 <>
                     <ErrorNotice text={draft.failure} />
@@ -118,7 +117,10 @@ export function OccurrenceScreen({ round }: OccurrenceScreenProps): ReactNode {
             )}
             <OccurrenceFields control={draft.control} />
             {!editing && <AutomaticPosition />}
-            <DiscardGuard when={draft.unsaved} />
+            <DiscardGuard
+                when={!draft.isBlank && !draft.saving}
+                onDiscard={draft.discard}
+            />
         </Page>
     )
 }

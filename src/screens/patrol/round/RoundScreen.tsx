@@ -1,32 +1,30 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
-import {
-    hasEnded,
-    isCancelled,
-    isWalkedBy,
-} from '@wardline/domain/rounds/status'
+import { hasEnded } from '@wardline/domain/rounds/status'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { Divider } from 'react-native-paper'
 import { ActionButton } from '../../../components/ActionButton'
-import { Notice } from '../../../components/Notice'
-import { CancellationNotice } from '../../../components/rounds/CancellationNotice'
 import { ExtraRoundNote } from '../../../components/rounds/ExtraRoundNote'
 import { findNextVisit } from '../../../components/rounds/nextVisit'
 import { Page } from '../../../components/shell/Page'
 import { PageScroll } from '../../../components/shell/PageScroll'
 import { RoundStatusChip } from '../../../components/RoundStatusChip'
 import { AppText } from '../../../components/AppText'
-import { useFix } from '../../../context/patroller/useFix'
+import { useCurrentFix } from '../../../context/patroller/useFix'
 import { useMembership } from '../../../context/useMembership'
 import { useWide } from '../../../theme/useWide'
+import { TimerAction } from '../../welfare/TimerAction'
 import { RoundOccurrences } from '../occurrences/RoundOccurrences'
 import { patrolPaths } from '../patrolPaths'
-import { isPatrolledBy } from '../agenda'
+import { findOffRoundReason, isPatrolledBy } from '../agenda'
+import { BackToRoundsButton } from '../BackToRoundsButton'
+import { ClosingNotice } from '../ClosingNotice'
 import { MapSplitView } from '../MapSplitView'
 import { PatrolVisitList } from '../PatrolVisitList'
 import { RoundMap } from '../RoundMap'
+import { RoundOutcomeNotice } from '../RoundOutcomeNotice'
 import { RoundWindow } from '../RoundWindow'
 import { SecondaryActions } from '../SecondaryActions'
 import { SharedRoundNotice } from '../SharedRoundNotice'
@@ -44,18 +42,8 @@ function MainAction({ round }: RoundScreenProps): ReactNode {
     const { user } = useMembership()
     const next = findNextVisit(round.visits)
 
-    if (isCancelled(round)) return <CancellationNotice round={round} />
+    if (findOffRoundReason(round, user.id)) return <BackToRoundsButton />
     if (round.status === 'scheduled') return <StartAction round={round} />
-    if (!hasEnded(round) && round.patroller && !isWalkedBy(round, user.id))
-        return (
-            <Notice
-                icon="account-check-outline"
-                tone="neutral"
-                text={t('patrol.round.claimed', {
-                    name: round.patroller.name,
-                })}
-            />
-        )
     if (next)
         return (
             <ActionButton
@@ -81,7 +69,7 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
     const { t } = useTranslation()
     const isWide = useWide()
     const { height } = useWindowDimensions()
-    const fix = useFix()
+    const fix = useCurrentFix()
     const isPatrolling = isPatrolledBy(round, useMembership().user.id)
     const map = <RoundMap round={round} position={fix} />
 
@@ -91,8 +79,10 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
                 bare
                 title={round.name}
                 subtitle={round.site.name}
+                actions={isPatrolling && <TimerAction />}
                 footer={
                     <>
+                        <RoundOutcomeNotice round={round} />
                         <SecondaryActions round={round} />
                         <MainAction round={round} />
                     </>
@@ -108,8 +98,11 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
                         <AppText tone="neutral" tabular>
                             <RoundWindow round={round} />
                         </AppText>
-                        <RoundStatusChip round={round} />
+                        {round.withdrawnAt === null && (
+                            <RoundStatusChip round={round} />
+                        )}
                     </View>
+                    <ClosingNotice round={round} />
                     {isPatrolling && <TrackingWarning />}
                     <SharedRoundNotice round={round} />
                     <ExtraRoundNote round={round} />

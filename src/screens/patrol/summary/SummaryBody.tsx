@@ -16,8 +16,10 @@ import { SectionTitle } from '../../../components/SectionTitle'
 import { AppText } from '../../../components/AppText'
 import { useDelivery } from '../../../context/patroller/useDelivery'
 import { useFormats } from '../../../i18n/formats'
+import { ClosingNotice } from '../ClosingNotice'
 import { RoundOccurrences } from '../occurrences/RoundOccurrences'
 import { PatrolVisitList } from '../PatrolVisitList'
+import { RoundOutcomeNotice } from '../RoundOutcomeNotice'
 import { RoundWindow } from '../RoundWindow'
 import { SharedRoundNotice } from '../SharedRoundNotice'
 import { RoundFigures } from './RoundFigures'
@@ -93,6 +95,8 @@ export function SummaryBody({ round }: SummaryBodyProps): ReactNode {
                     </AppText>
                 </View>
             </View>
+            <RoundOutcomeNotice round={round} />
+            <ClosingNotice round={round} />
             <SyncNotices round={round} />
             <SharedRoundNotice round={round} />
             <RoundFigures round={round} />

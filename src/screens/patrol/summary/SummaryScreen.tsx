@@ -1,13 +1,12 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Divider } from 'react-native-paper'
-import { ActionButton } from '../../../components/ActionButton'
 import { Page } from '../../../components/shell/Page'
 import { PageScroll } from '../../../components/shell/PageScroll'
 import { useMembership } from '../../../context/useMembership'
 import { isPatrolledBy } from '../agenda'
+import { BackToRoundsButton } from '../BackToRoundsButton'
 import { MapSplitView } from '../MapSplitView'
 import { RoundMap } from '../RoundMap'
 import { SecondaryActions } from '../SecondaryActions'
@@ -23,12 +22,7 @@ export function SummaryScreen({ round }: SummaryScreenProps): ReactNode {
     const mainAction = isPatrolledBy(round, useMembership().user.id) ? (
         <SubmitAction round={round} />
     ) : (
-        <ActionButton
-            label={t('patrol.summary.toRounds')}
-            onPress={() => {
-                router.dismissTo('/patrol')
-            }}
-        />
+        <BackToRoundsButton />
     )
     return (
         <MapSplitView map={<RoundMap round={round} />}>

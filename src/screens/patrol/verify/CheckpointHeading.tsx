@@ -5,7 +5,10 @@ import { View } from 'react-native'
 import { VISIT_STATUS_STYLES } from '../../../components/statusStyles'
 import { ProgressStrip } from '../../../components/ProgressStrip'
 import { findLatestVisit } from '../../../components/rounds/nextVisit'
-import { useDueLabel } from '../../../components/rounds/useDueLabel'
+import {
+    type DueTimes,
+    useDueLabel,
+} from '../../../components/rounds/useDueLabel'
 import { StatusChip } from '../../../components/StatusChip'
 import { AppText } from '../../../components/AppText'
 
@@ -14,8 +17,8 @@ interface CheckpointHeadingProps {
     readonly visit: Visit
 }
 
-function DueLine({ dueAt }: { readonly dueAt: number }): ReactNode {
-    const { tone, text } = useDueLabel(dueAt)
+function DueLine(times: DueTimes): ReactNode {
+    const { tone, text } = useDueLabel(times)
     return (
         <AppText tone={tone} tabular>
             {text}
@@ -44,7 +47,10 @@ export function CheckpointHeading({
             </AppText>
             <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
                 {round.nextDueAt !== null && (
-                    <DueLine dueAt={round.nextDueAt} />
+                    <DueLine
+                        dueAt={round.nextDueAt}
+                        windowEnd={round.windowEnd}
+                    />
                 )}
                 <View aria-live="polite" className="max-w-full">
                     {(previous?.status === 'verified' ||

@@ -2,17 +2,24 @@ import type { Round, Visit } from '@wardline/domain/rounds/schemas'
 import { useIsFocused } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { ErrorNotice } from '../../../components/ErrorNotice'
 import { DiscardGuard } from '../../../components/forms/DiscardGuard'
 import { PhotoCapture } from '../../../components/photos/PhotoCapture'
 import { Page } from '../../../components/shell/Page'
-import { useFix } from '../../../context/patroller/useFix'
+import { useCurrentFix, useFix } from '../../../context/patroller/useFix'
+import { ClosingNotice } from '../ClosingNotice'
 import { MapSplitView } from '../MapSplitView'
+import { OccurrenceButton } from '../OccurrenceButton'
 import { RoundMap } from '../RoundMap'
 import { SkipDialog } from '../SkipDialog'
 import { CheckpointHeading } from './CheckpointHeading'
-import { InstructionView } from './InstructionView'
+import {
+    InstructionText,
+    InstructionView,
+    usePictureSize,
+} from './InstructionView'
 import { MethodPanel } from './MethodPanel'
 import { UnreadNotice } from './UnreadNotice'
 import { useInstruction } from './useInstruction'
@@ -37,6 +44,8 @@ export function CheckpointPage({
     const { checkpoint } = visit
     const isFocused = useIsFocused()
     const fix = useFix()
+    const currentFix = useCurrentFix()
+    const isCramped = usePictureSize() === null
     const position = usePositionResult(checkpoint, fix)
     const [overlay, setOverlay] = useState<'camera' | 'skip' | null>(null)
     const openCamera = (): void => {
@@ -55,8 +64,7 @@ export function CheckpointPage({
         onVerified: onDone,
     })
     const { draft } = verification
-    const awaitsTag =
-        checkpoint.methods.includes('nfc') && !draft.tagUid && !draft.wrongTag
+    const awaitsTag = checkpoint.methods.includes('nfc') && !draft.tagUid
     const reading = useTagReading(
         awaitsTag && isFocused && !overlay ? checkpoint : null,
         verification.addTag,
@@ -71,6 +79,7 @@ export function CheckpointPage({
 
     const footer = (
         <>
+            {isCramped && <InstructionText instruction={instruction} />}
             <ErrorNotice text={draft.error} />
             {instruction.actions.map((action) => (
                 <ActionButton
@@ -81,21 +90,27 @@ export function CheckpointPage({
                     {...action}
                 />
             ))}
-            {visit.status === 'pending' && (
-                <ActionButton
-                    kind={instruction.mustSkip ? 'main' : 'outline'}
-                    label={t('patrol.skip.open')}
-                    disabled={draft.saving}
-                    onPress={() => {
-                        setOverlay('skip')
-                    }}
-                />
-            )}
+            <View className="flex-row flex-wrap gap-2">
+                <OccurrenceButton round={round} />
+                {visit.status === 'pending' && (
+                    <ActionButton
+                        grow
+                        kind={instruction.mustSkip ? 'main' : 'outline'}
+                        label={t('patrol.skip.open')}
+                        disabled={draft.saving}
+                        onPress={() => {
+                            setOverlay('skip')
+                        }}
+                    />
+                )}
+            </View>
         </>
     )
     return (
         <MapSplitView
-            map={<RoundMap round={round} position={fix} target={visit} />}
+            map={
+                <RoundMap round={round} position={currentFix} target={visit} />
+            }
         >
             <Page
                 title={t('patrol.verify.title', {
@@ -105,6 +120,7 @@ export function CheckpointPage({
                 footer={footer}
             >
                 <CheckpointHeading round={round} visit={visit} />
+                <ClosingNotice round={round} />
                 <UnreadNotice round={round} />
                 <InstructionView
                     instruction={instruction}

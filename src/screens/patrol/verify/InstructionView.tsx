@@ -10,6 +10,14 @@ import type { Instruction } from './useInstruction'
 
 /** The height that the header, methods and actions need. The picture gets the rest. */
 const RESERVED_HEIGHT = 620
+const PICTURE_SIZE = { min: 96, max: 200 }
+
+/** Null on a short screen, or with large text, where a picture would push the instruction out of view. */
+export function usePictureSize(): number | null {
+    const { height, fontScale } = useWindowDimensions()
+    const room = height - RESERVED_HEIGHT * fontScale
+    return room < PICTURE_SIZE.min ? null : Math.min(room, PICTURE_SIZE.max)
+}
 
 interface InstructionViewProps {
     readonly instruction: Instruction
@@ -23,10 +31,7 @@ function InstructionPicture({
     photoId,
 }: InstructionViewProps): ReactNode {
     const { t } = useTranslation()
-    const size = Math.min(
-        200,
-        Math.max(96, useWindowDimensions().height - RESERVED_HEIGHT),
-    )
+    const size = usePictureSize()
     const { name, refPhotoId } = checkpoint
 
     if (photoId !== null)
@@ -41,28 +46,51 @@ function InstructionPicture({
                 photoId={refPhotoId}
                 copy="original"
                 label={t('patrol.visit.referenceOf', { name })}
-                style={{ height: size, width: (size * 4) / 3, marginBottom: 8 }}
+                style={{
+                    height: size ?? PICTURE_SIZE.min,
+                    aspectRatio: 4 / 3,
+                    marginBottom: 8,
+                }}
             />
         )
     return (
-        <HaloIcon icon={instruction.icon} tone={instruction.tone} size={size} />
+        size && (
+            <HaloIcon
+                icon={instruction.icon}
+                tone={instruction.tone}
+                size={size}
+            />
+        )
     )
 }
 
-/** The middle of the screen, to be read at arm's length. */
+export function InstructionText({
+    instruction: { title, hint, tone },
+}: Pick<InstructionViewProps, 'instruction'>): ReactNode {
+    return (
+        <View role="status" aria-live="polite" className="w-full">
+            <AppText
+                variant="titleLarge"
+                tone={usePictureSize() === null ? tone : undefined}
+                tabular
+                centred
+            >
+                {title}
+            </AppText>
+            <AppText tone="neutral" centred>
+                {hint}
+            </AppText>
+        </View>
+    )
+}
+
+/** The middle of the screen, to be read at arm's length. With no room there, the page pins the text above its actions. */
 export function InstructionView(props: InstructionViewProps): ReactNode {
-    const { title, hint } = props.instruction
+    const hasRoom = usePictureSize() !== null
     return (
         <View className="grow items-center justify-center gap-3">
             <InstructionPicture {...props} />
-            <View role="status" aria-live="polite" className="w-full">
-                <AppText variant="titleLarge" tabular centred>
-                    {title}
-                </AppText>
-                <AppText tone="neutral" centred>
-                    {hint}
-                </AppText>
-            </View>
+            {hasRoom && <InstructionText instruction={props.instruction} />}
         </View>
     )
 }

@@ -16,12 +16,12 @@ import { useFormats } from '../../../i18n/formats'
 import { getPositionStatus } from './positionStatus'
 import type { Instruction } from './useInstruction'
 import type { TagPhase } from './useTagReading'
-import type { VisitDraft } from './useVerification'
+import type { Verification } from './useVerification'
 
 interface MethodPanelProps {
     readonly checkpoint: Checkpoint
     readonly instruction: Instruction
-    readonly draft: VisitDraft
+    readonly draft: Verification['draft']
     readonly tagPhase: TagPhase
     readonly fix: Fix | null
     readonly position: PositionResult

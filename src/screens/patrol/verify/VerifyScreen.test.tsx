@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { offsetPoint } from '@wardline/domain/geo/distance'
 import type { Method } from '@wardline/domain/sites/schemas'
-import { HOUR, SECOND } from '@wardline/domain/time/units'
+import { HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import type { TagReader } from '../../../device/tagReader/tagReader'
 import { openPatrolApp, startedRound } from '../../../test/openPatrolApp'
 
@@ -102,6 +102,50 @@ test.each([
         expect(queued('verify')).toHaveLength(visits)
     },
 )
+
+test('after a wrong tag, the right one is read with no press', async () => {
+    const { change, checkpoints } = await openVerifyScreen(TAGS)
+    await change({ tag: UNKNOWN_TAG })
+    expect(screen.getByText('Wrong tag')).toBeOnTheScreen()
+
+    await change({ tag: checkpoints[0].nfcUid })
+
+    expect(await heading('Reception')).toBeOnTheScreen()
+})
+
+test('a tag or a photo from out of range, or over 3 minutes before Confirm, is asked for again', async () => {
+    const {
+        change,
+        press,
+        wait,
+        queued,
+        checkpoints: [dock],
+    } = await openVerifyScreen({ 'Loading dock': ['nfc', 'photo', 'geo'] })
+    await change({ airplane: true, point: offsetPoint(dock, 1100, 0) })
+    await press(/Photo ?Not taken/)
+    await press('Take photo')
+    await change({ tag: dock.nfcUid })
+    await change({ point: dock })
+    expect(screen.getByText('Read the tag again')).toBeOnTheScreen()
+    expect(screen.getByText(/^You were out of range/)).toBeOnTheScreen()
+
+    await change({ tag: dock.nfcUid })
+    await press('Close the camera')
+    expect(screen.getByText('Take the photo again')).toBeOnTheScreen()
+    await press('Open camera')
+    await press('Take photo')
+    expect(confirm()).toBeEnabled()
+
+    await change({ clockAhead: 3 * MINUTE })
+    await wait(SECOND)
+    expect(screen.getByText(/confirmed within 3 min/)).toBeOnTheScreen()
+    expect(queued('verify')).toEqual([])
+
+    await change({ tag: dock.nfcUid })
+    await press('Take photo')
+    await press('Confirm')
+    expect(queued('verify')).toHaveLength(1)
+})
 
 test('reading stops when the screen is left', async () => {
     const { change, press, queued, phone } = await openVerifyScreen(TAGS)

@@ -1,4 +1,8 @@
-import type { PositionResult } from '@wardline/domain/rounds/evidence'
+import {
+    MAX_EVIDENCE_AGE,
+    type PositionResult,
+    type RetakeReason,
+} from '@wardline/domain/rounds/evidence'
 import type { Checkpoint, Method } from '@wardline/domain/sites/schemas'
 import { useTranslation } from 'react-i18next'
 import {
@@ -53,7 +57,7 @@ export function useInstruction({
     openCamera,
 }: InstructionOptions): Instruction {
     const { t } = useTranslation()
-    const { distance } = useFormats()
+    const { distance, span } = useFormats()
     const { tagReader } = useServices().devices
     const { draft, confirm } = verification
     const { methods, name } = checkpoint
@@ -63,7 +67,10 @@ export function useInstruction({
         const other = { name: owner?.checkpoint.name ?? '' }
         const retry = {
             label: t('common.retry'),
-            onPress: verification.clearWrongTag,
+            onPress: (): void => {
+                verification.clearWrongTag()
+                reading.restart()
+            },
         }
         const verifyOther = {
             label: t('patrol.verify.verifyOther', other),
@@ -81,6 +88,20 @@ export function useInstruction({
                 owner && owner.status !== 'verified'
                     ? [verifyOther, retry]
                     : [retry],
+        }
+    }
+
+    function getRetakeText(
+        method: 'nfc' | 'photo',
+        reason: RetakeReason,
+    ): Pick<Instruction, 'tone' | 'title' | 'hint'> {
+        return {
+            tone: 'warn',
+            title: t(`patrol.verify.again.${method}`),
+            hint: t(`patrol.verify.again.${reason}`, {
+                distance: distance(checkpoint.radiusM),
+                span: span(MAX_EVIDENCE_AGE),
+            }),
         }
     }
 
@@ -102,6 +123,9 @@ export function useInstruction({
             method: 'nfc',
             title: t(`patrol.verify.tag.${phase}.title`),
             hint: t(`patrol.verify.tag.${phase}.hint`),
+            ...(draft.retakeTag &&
+                (phase === 'reading' || phase === 'stopped') &&
+                getRetakeText('nfc', draft.retakeTag)),
             actions: actions[phase],
             mustSkip: phase === 'absent',
         }
@@ -116,6 +140,7 @@ export function useInstruction({
             hint: t(
                 `patrol.verify.${checkpoint.refPhotoId ? 'photoHint' : 'photoHintAlone'}`,
             ),
+            ...(draft.retakePhoto && getRetakeText('photo', draft.retakePhoto)),
             actions: [
                 { label: t('patrol.verify.takePhoto'), onPress: openCamera },
             ],

@@ -4,16 +4,9 @@ import {
     type PositionResult,
 } from '@wardline/domain/rounds/evidence'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
-import { SECOND } from '@wardline/domain/time/units'
-import { useEffect, useSyncExternalStore } from 'react'
+import { useEffect } from 'react'
 import { useServices } from '../../../context/ServicesContext'
-
-function subscribeEverySecond(onTick: () => void): () => void {
-    const interval = setInterval(onTick, SECOND)
-    return () => {
-        clearInterval(interval)
-    }
-}
+import { useEverySecond } from '../../../context/useEverySecond'
 
 /** Uses the phone's own clock, as the fix does. Re-evaluated every second, since no event marks a fix as stale. */
 export function usePositionResult(
@@ -23,14 +16,8 @@ export function usePositionResult(
     const { clock, system } = useServices().devices
     const evaluate = (): PositionResult =>
         evaluatePosition(checkpoint, fix, clock.now())
-    const shortfall = useSyncExternalStore(
-        subscribeEverySecond,
-        () => evaluate().shortfall,
-    )
-    const distanceM = useSyncExternalStore(
-        subscribeEverySecond,
-        () => evaluate().distanceM,
-    )
+    const shortfall = useEverySecond(() => evaluate().shortfall)
+    const distanceM = useEverySecond(() => evaluate().distanceM)
     const hasArrived = shortfall === null && checkpoint.methods.includes('geo')
 
     // A haptic on arrival, so that the patroller need not watch the screen while walking.

@@ -1,42 +1,31 @@
 import type { Fix } from '@wardline/domain/geo/position'
 import { isRepeatedTagRead } from '@wardline/domain/rounds/attempts'
-import { evaluateEvidence, evaluateTag } from '@wardline/domain/rounds/evidence'
+import {
+    evaluateEvidence,
+    evaluateTag,
+    findRetakeReason,
+} from '@wardline/domain/rounds/evidence'
 import type { Round, Visit } from '@wardline/domain/rounds/schemas'
 import { toServerTime } from '@wardline/domain/time/capture'
 import { SECOND } from '@wardline/domain/time/units'
 import { useRef, useState } from 'react'
+import { useShallow } from 'zustand/react/shallow'
 import { useServices } from '../../../context/ServicesContext'
+import { useEverySecond } from '../../../context/useEverySecond'
+import {
+    type CollectedItem,
+    EMPTY_DRAFT,
+    getUsableEvidence,
+    type UsableEvidence,
+    type VisitDraft,
+} from './visitDraft'
 
 /** After this long, a tag that was read at the wrong checkpoint must be read again for its own. */
 const MAX_WRONG_TAG_AGE = 30 * SECOND
 
-interface WrongTag {
-    readonly uid: string
-    readonly at: number
-    /** The visit on this round whose tag it is. */
-    readonly owner: Visit | undefined
-}
-
-/** The evidence collected at a checkpoint so far. */
-export interface VisitDraft {
-    readonly tagUid: string | null
-    readonly photoId: string | null
-    readonly wrongTag: WrongTag | null
-    readonly saving: boolean
-    readonly error: string | null
-}
-
-const EMPTY_DRAFT: VisitDraft = {
-    tagUid: null,
-    photoId: null,
-    wrongTag: null,
-    saving: false,
-    error: null,
-}
-
 export interface Verification {
-    readonly draft: VisitDraft
-    /** Returns false for a repeated read of the tag that was just verified. */
+    readonly draft: VisitDraft & UsableEvidence
+    /** Returns false while the checkpoint's own tag is still awaited. */
     readonly addTag: (uid: string) => boolean
     /** Never saves by itself: a photo taken in the dark must be seen before it becomes the record. */
     readonly addPhoto: (photoId: string) => void
@@ -68,6 +57,14 @@ export function useVerification({
     const [drafts, setDrafts] = useState<Record<number, VisitDraft>>({})
     const reported = useRef(new Set<string>())
     const getDraft = ({ seq }: Visit): VisitDraft => drafts[seq] ?? EMPTY_DRAFT
+    const selectUsable = useShallow((now: number) =>
+        getUsableEvidence(visit.checkpoint, getDraft(visit), now),
+    )
+    const usable = useEverySecond(() => selectUsable(devices.clock.now()))
+
+    function collect(value: string): CollectedItem {
+        return { value, at: devices.clock.now(), fix }
+    }
 
     function updateDraft({ seq }: Visit, change: Partial<VisitDraft>): void {
         setDrafts((all) => ({
@@ -82,18 +79,24 @@ export function useVerification({
     }
 
     function addEvidence(target: Visit, change: Partial<VisitDraft>): void {
-        const { tagUid, photoId } = { ...getDraft(target), ...change }
+        const now = devices.clock.now()
+        const { tagUid, photoId, retakeTag } = getUsableEvidence(
+            target.checkpoint,
+            { ...getDraft(target), ...change },
+            now,
+        )
         const evidence = { tagUid, photoId, fix }
         const { shortfalls } = evaluateEvidence(
             target.checkpoint,
             evidence,
-            devices.clock.now(),
+            now,
         )
         const saving = shortfalls.length === 0
         updateDraft(target, { ...change, wrongTag: null, error: null, saving })
         if (!saving) {
-            haptic('tick')
-            if (change.tagUid && shortfalls.includes('no_photo')) onPhotoDue()
+            haptic(retakeTag ? 'failure' : 'tick')
+            if (change.tag && tagUid && shortfalls.includes('no_photo'))
+                onPhotoDue()
             return
         }
         patrol
@@ -126,11 +129,12 @@ export function useVerification({
     }
 
     function addTag(uid: string): boolean {
+        const tag = collect(uid)
+        const phoneTime = tag.at
         if (evaluateTag(visit.checkpoint, uid) === null) {
-            addEvidence(visit, { tagUid: uid })
-            return true
+            addEvidence(visit, { tag })
+            return findRetakeReason(visit.checkpoint, tag, phoneTime) === null
         }
-        const phoneTime = devices.clock.now()
         if (
             isRepeatedTagRead(
                 round,
@@ -147,16 +151,16 @@ export function useVerification({
         const owner = round.visits.find(
             ({ checkpoint }) => evaluateTag(checkpoint, uid) === null,
         )
-        updateDraft(visit, { wrongTag: { uid, at: phoneTime, owner } })
+        updateDraft(visit, { wrongTag: { ...tag, owner } })
         reportOnce(uid)
-        return true
+        return false
     }
 
     return {
-        draft: getDraft(visit),
+        draft: { ...getDraft(visit), ...usable },
         addTag,
         addPhoto: (photoId) => {
-            updateDraft(visit, { photoId })
+            updateDraft(visit, { photo: collect(photoId) })
         },
         confirm: () => {
             addEvidence(visit, {})
@@ -170,7 +174,7 @@ export function useVerification({
             updateDraft(visit, { wrongTag: null, error: null })
             onSwitchTo(wrongTag.owner)
             if (devices.clock.now() - wrongTag.at <= MAX_WRONG_TAG_AGE)
-                addEvidence(wrongTag.owner, { tagUid: wrongTag.uid })
+                addEvidence(wrongTag.owner, { tag: wrongTag })
         },
     }
 }
