@@ -21,6 +21,7 @@ import {
     standHelperDown,
 } from './support/help.ts'
 import { button, heading, standAt } from './support/patrol.ts'
+import { beginResolving, resolveButton } from './support/response.ts'
 import { setPhone, test } from './support/test.ts'
 
 test(
@@ -66,14 +67,13 @@ test(
         await standAt(helper, southWestOfDepot(400))
         await expect(guard.getByText('400 m away')).toBeVisible()
 
-        await button(desk, /^Resolve/).click()
+        await beginResolving(desk, 'They ran off.')
         const dialog = desk.getByRole('dialog')
         await expect(dialog).toContainText('Luis Ferro is still on the way.')
         await reportArrival(helper)
         await expect(guard.getByText('Luis Ferro has arrived')).toBeVisible()
         await expect(dialog).not.toContainText('still on the way')
-        await dialog.getByRole('textbox').fill('They ran off.')
-        await button(desk, 'Resolve').click()
+        await resolveButton(desk).click()
 
         await expect(helper.getByText('The emergency is over')).toBeVisible()
         await expect(helper.getByText('Amara Osei')).toBeHidden()

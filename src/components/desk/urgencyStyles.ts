@@ -12,5 +12,6 @@ export const URGENCY_STYLES: Record<RoundUrgency, StatusStyle> = {
     closing: { icon: 'timer-sand', tone: 'warn' },
     unstaffed: { icon: 'account-alert-outline', tone: 'bad' },
     notStarted: { icon: 'timer-sand', tone: 'warn' },
+    paused: { icon: 'run-fast', tone: 'good' },
     onTime: ROUND_STATUS_STYLES.in_progress,
 }

@@ -85,7 +85,11 @@ test('a round that nobody has started is at risk, and cannot be reassigned to no
 })
 
 test('a disconnected desk shows no round as on time, and one that could not parse an alert does not say all clear', async () => {
-    const round = sampleRound({ status: 'in_progress', startedAt: NIGHT })
+    const round = sampleRound({
+        status: 'in_progress',
+        startedAt: NIGHT,
+        nextDueAt: NIGHT + 10 * MINUTE,
+    })
     const { phone, server } = await openOffice('/desk', { rounds: [round] })
     expect(screen.getByText('On time')).toBeOnTheScreen()
 

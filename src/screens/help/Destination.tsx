@@ -5,7 +5,7 @@ import type { HelpAssignment } from '@wardline/domain/help/schemas'
 import type { TFunction } from 'i18next'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Icon } from '../../components/Icon'
 import { ListRow } from '../../components/ListRow'
 import { joinScenes, type MapScene } from '../../components/map/scene'
@@ -19,6 +19,9 @@ import { formatAlertLocation } from '../../i18n/formatAlert'
 import { useFormats } from '../../i18n/formats'
 import { STALE_AFTER } from '../../services/live/roundUrgency'
 import { usePalette } from '../../theme/paperThemes'
+
+// On a shorter phone the map would push the note and the instructions out of view.
+const MIN_HEIGHT_FOR_MAP_FIRST = 720
 
 function createScene(
     t: TFunction,
@@ -67,6 +70,7 @@ export function Destination({ emergency }: DestinationProps): ReactNode {
     const { clock, devices } = useServices()
     const now = useNow()
     const fix = useFix()
+    const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_MAP_FIRST
     const { position, note, siteName, siteAddress, siteInstructions } =
         emergency
     const phoneNow = now + devices.clock.now() - clock.now()
@@ -92,16 +96,18 @@ export function Destination({ emergency }: DestinationProps): ReactNode {
         .filter(Boolean)
         .join('\n')
 
+    const map = position && (
+        <View className="max-h-96 min-h-40 grow overflow-hidden rounded-2xl">
+            <SiteMap
+                scene={createScene(t, position, here)}
+                fitKey={String(here !== null)}
+            />
+        </View>
+    )
+
     return (
         <>
-            {position && (
-                <View className="max-h-96 min-h-40 grow overflow-hidden rounded-2xl">
-                    <SiteMap
-                        scene={createScene(t, position, here)}
-                        fitKey={String(here !== null)}
-                    />
-                </View>
-            )}
+            {!isShort && map}
             <Panel className="px-gutter py-1">
                 <ListRow
                     title={title}
@@ -133,6 +139,7 @@ export function Destination({ emergency }: DestinationProps): ReactNode {
             {advice ? (
                 <Notice icon="alert-outline" tone="warn" text={advice} />
             ) : null}
+            {isShort && map}
         </>
     )
 }

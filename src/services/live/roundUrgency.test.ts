@@ -5,7 +5,12 @@ import { NIGHT, PEOPLE, sampleAlert, sampleRound } from '../../test/samples'
 import { getRoundGroup, toBoardRounds } from './roundUrgency'
 
 const inProgress = (changes: Partial<Round> = {}) =>
-    sampleRound({ status: 'in_progress', patroller: PEOPLE.admin, ...changes })
+    sampleRound({
+        status: 'in_progress',
+        patroller: PEOPLE.admin,
+        nextDueAt: NIGHT + 55 * MINUTE,
+        ...changes,
+    })
 
 test.each([
     ['is due', sampleRound(), 5, null, 'dueNext'],
@@ -23,6 +28,13 @@ test.each([
         11,
         'late',
         'atRisk',
+    ],
+    [
+        'is paused to help',
+        inProgress({ nextDueAt: null }),
+        20,
+        'paused',
+        'inProgress',
     ],
     ['is running out of window', inProgress(), 51, 'closing', 'atRisk'],
     [

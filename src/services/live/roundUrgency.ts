@@ -15,6 +15,7 @@ const URGENCY_ORDER = [
     'closing',
     'unstaffed',
     'notStarted',
+    'paused',
     'onTime',
 ] as const
 
@@ -38,7 +39,9 @@ export interface BoardRound {
 function getUrgencyByTime(round: RoundSummary, now: number): RoundUrgency {
     if (!round.progress.includes('pending')) return 'onTime'
     if (round.nextDueAt !== null && round.nextDueAt < now) return 'late'
-    return round.windowEnd - now < CLOSING_WITHIN ? 'closing' : 'onTime'
+    if (round.windowEnd - now < CLOSING_WITHIN) return 'closing'
+    // With checkpoints left, nothing is due only while its patroller is away to help.
+    return round.nextDueAt === null ? 'paused' : 'onTime'
 }
 
 function getRank({ urgency }: BoardRound): number {
@@ -86,7 +89,9 @@ export function toBoardRounds(
 
 export function getRoundGroup({ round, urgency }: BoardRound): RoundGroup {
     if (urgency === null) return isOver(round) ? 'justEnded' : 'dueNext'
-    return urgency === 'onTime' ? 'inProgress' : 'atRisk'
+    return urgency === 'onTime' || urgency === 'paused'
+        ? 'inProgress'
+        : 'atRisk'
 }
 
 export function isOnPatrol({ round }: BoardRound): boolean {

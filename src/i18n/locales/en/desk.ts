@@ -91,6 +91,7 @@ export const desk = {
             closing: 'Ending soon',
             unstaffed: 'Needs a patroller',
             notStarted: 'Not started',
+            paused: 'Paused to help',
             onTime: 'On time',
         },
         seen: 'Seen {{ago}}',

@@ -40,7 +40,7 @@ export const help = {
         message: 'Message {{name}}',
         prompt: 'Call them, or send someone else.',
         helping: 'Helping {{name}}',
-        askedAgo: 'asked {{ago}}',
+        askedAgo: 'Asked {{ago}}',
         unlocated: 'Distance unknown',
         offPatrol: 'Not on a round',
         nobodyOnPatrol: 'Nobody else is on patrol.',

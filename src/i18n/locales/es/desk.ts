@@ -96,6 +96,7 @@ export const desk: Translated<typeof english> = {
             closing: 'Termina pronto',
             unstaffed: 'Falta vigilante',
             notStarted: 'Sin iniciar',
+            paused: 'Ayudando',
             onTime: 'A tiempo',
         },
         seen: 'Visto {{ago}}',

@@ -43,7 +43,7 @@ export const help: Translated<typeof english> = {
         message: 'Escribir a {{name}}',
         prompt: 'Llámale o envía a otra persona.',
         helping: 'Ayudando a {{name}}',
-        askedAgo: 'aviso {{ago}}',
+        askedAgo: 'Aviso {{ago}}',
         unlocated: 'Distancia desconocida',
         offPatrol: 'No está de ronda',
         nobodyOnPatrol: 'No hay nadie más de ronda.',

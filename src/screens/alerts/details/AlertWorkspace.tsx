@@ -43,8 +43,10 @@ function EmergencyWorkspace({
         alert.status === 'resolved' ? 'note' : 'message',
     )
     const reportButton = <IncidentReportButton alert={alert} />
+    // The key keeps its open dialogs too.
     const panel = (
         <AlertPanel
+            key="panel"
             alert={alert}
             details={details}
             mapPlacement={columns === 3 ? mapPlacement : 'within'}

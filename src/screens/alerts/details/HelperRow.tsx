@@ -27,18 +27,23 @@ export function Whereabouts({ candidate }: WhereaboutsProps): ReactNode {
     const { distance, request, helpingName, roundId } = candidate
     const isWaiting = request?.endedAt === null && !isAccepted(request)
     const unlocated = (roundId ?? request) ? 'unlocated' : 'offPatrol'
+    const metres = distance && formats.distance(distance.metres)
+    const where = metres
+        ? [
+              t('alerts.details.away', { distance: metres }),
+              formats.ago(now - distance.at),
+          ]
+        : [t(`help.desk.${unlocated}`)]
     return [
         helpingName && t('help.desk.helping', { name: helpingName }),
-        distance
-            ? t('alerts.details.away', {
-                  distance: formats.distance(distance.metres),
-              })
-            : t(`help.desk.${unlocated}`),
-        isWaiting
-            ? t('help.desk.askedAgo', {
-                  ago: formats.ago(now - request.askedAt),
-              })
-            : distance && formats.ago(now - distance.at),
+        ...(isWaiting
+            ? [
+                  t('help.desk.askedAgo', {
+                      ago: formats.ago(now - request.askedAt),
+                  }),
+                  metres,
+              ]
+            : where),
     ]
         .filter(Boolean)
         .join(' · ')
@@ -66,7 +71,7 @@ export function HelperRow({
     )
     const status = request && getHelpStatus(request)
     return (
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row items-center gap-2 py-0.5">
             <View className="flex-1">
                 <ListRow
                     dense
@@ -80,7 +85,9 @@ export function HelperRow({
                     }
                     trailing={
                         status && (
-                            <View className="-mr-2 flex-row items-center">
+                            <View
+                                className={`flex-row items-center ${onOpen ? '-mr-2' : ''}`}
+                            >
                                 <StatusChip
                                     {...HELP_STATUS_STYLES[status]}
                                     label={t(`help.statuses.${status}`)}

@@ -58,7 +58,9 @@ export function AcknowledgedEmergencyStrip({
                                 ? formatRetraction(t, alert)
                                 : formatAlertLocation(t, alert)}
                         </AppText>
-                        <HelpSummary alert={alert} tone={tone} />
+                        <View className="max-w-full wide:ml-auto">
+                            <HelpSummary alert={alert} tone={tone} />
+                        </View>
                         {alert.cutOff && (
                             <AppText variant="labelMedium" tone={tone}>
                                 {t(`cutOff.${alert.cutOff}.brief`)}
