@@ -46,6 +46,14 @@ function remove(
     })
 }
 
+async function uploadAwaited(actor: Actor, threadId: string, photoId: string) {
+    await actor.call(photosApi.upload, {
+        params: { photoId },
+        query: { at: minute(0), threadId },
+        body: await drawPhoto('Gate'),
+    })
+}
+
 test('a high occurrence alerts once, and the alert keeps what was first reported', async ({
     firm,
 }) => {
@@ -148,11 +156,7 @@ testWithPair(
 
         const unnamed = await uploadPhoto(guard, 'Roof', round.id)
         await reportOccurrence(guard, round, { ...report, photoIds: [unnamed] })
-        await guard.call(photosApi.upload, {
-            params: { photoId },
-            query: { at: minute(0), threadId: round.id },
-            body: await drawPhoto('Gate'),
-        })
+        await uploadAwaited(guard, round.id, photoId)
         await Promise.all([
             reportOccurrence(guard, round, report),
             reportOccurrence(viaServer(faulty, guard), round, report),
@@ -172,6 +176,28 @@ testWithPair(
         ).toMatchObject([{ kind: 'photos_added', count: 1 }])
     },
 )
+
+test('photos follow an edit that went ahead, and one that it removed stays out', async ({
+    firm,
+}) => {
+    const { guard } = firm
+    const { round } = await planDepot(firm)
+    const [removed, added] = [randomUUID(), randomUUID()]
+    const report = { ...guard.newWrite(), photoIds: [removed] }
+    const { occurrences } = await reportOccurrence(guard, round, report)
+    const write = guard.newWrite()
+    const sendEdit = () =>
+        edit(guard, occurrences[0]!, { photoIds: [added] }, write)
+    await sendEdit()
+
+    await uploadAwaited(guard, round.id, removed)
+    await reportOccurrence(guard, round, report)
+    await uploadAwaited(guard, round.id, added)
+
+    expect((await sendEdit()).occurrences).toMatchObject([
+        { photoIds: [added] },
+    ])
+})
 
 test('an occurrence alerts when it is edited up to high, and a repeated edit undoes no later one', async ({
     firm,
