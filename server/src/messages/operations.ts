@@ -149,9 +149,11 @@ function requireUnlocked(thread: ThreadRow, sender: Member, at: number): void {
         windowEnd: thread.window_end?.getTime() ?? Infinity,
     }
     // An outbox sends in order, so nothing that follows its own Submit was captured before it.
+    // On a shared round, the Submit may be a colleague's.
     const followsSubmit =
         thread.window_end &&
         wasSubmitted(ending) &&
+        !thread.is_shared &&
         thread.patroller_id === sender.id
     if (followsSubmit || isLocked(ending, at))
         throw new HttpError(409, 'threadLocked')

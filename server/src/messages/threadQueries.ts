@@ -11,6 +11,7 @@ export interface ThreadRow extends ThreadRef {
     readonly began_at: Date
     readonly ended_at: Date | null
     readonly window_end: Date | null
+    readonly is_shared: boolean | null
     readonly patroller_id: string | null
     readonly patroller_name: string | null
     readonly unread: number
@@ -53,7 +54,7 @@ async function selectThreadRows(
             coalesce(rounds.time_zone, alerts.time_zone) as time_zone,
             coalesce(rounds.scheduled_start, alerts.received_at) as began_at,
             coalesce(rounds.ended_at, alerts.resolved_at) as ended_at,
-            users.id as patroller_id, users.display_name as patroller_name,
+            rounds.co_patroller_ids <> '{}' as is_shared, users.id as patroller_id, users.display_name as patroller_name,
             (select count(*) from messages where thread_id = threads.id and ${isUnreadBy(member)}) as unread,
             (select id from messages where thread_id = threads.id and ${isMessageVisible(member)} order by seq desc limit 1) as latest_id,
             latest_at, latest_seq

@@ -6,6 +6,7 @@ import type {
 import { findNearbyCheckpointName } from '@wardline/domain/occurrences/nearby'
 import type { OccurrenceDraft } from '@wardline/domain/occurrences/schemas'
 import type { Round } from '@wardline/domain/rounds/schemas'
+import { isShared } from '@wardline/domain/rounds/status'
 import { isLocked, wasSubmitted } from '@wardline/domain/rounds/transitions'
 import { withServerTime } from '@wardline/domain/time/capture'
 import { raiseAlert } from '../alerts/operations.ts'
@@ -124,8 +125,11 @@ function requireUnlocked({
     now,
 }: Step): void {
     // An outbox sends in order, so nothing that follows its own Submit was captured before it.
+    // On a shared round, the Submit may be a colleague's.
     const followsSubmit =
-        wasSubmitted(round) && round.patroller?.id === patroller.id
+        wasSubmitted(round) &&
+        !isShared(round) &&
+        round.patroller?.id === patroller.id
     // A clock that was set back cannot show that a change came before the end.
     const at = capture.unverified ? now : timing.at
     if (followsSubmit || isLocked(round, at))

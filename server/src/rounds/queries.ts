@@ -36,12 +36,12 @@ export async function countInProgress(
     const { count } = await db
         .selectFrom('rounds')
         .select(({ fn }) => fn.countAll<number>().as('count'))
-        .where((eb) =>
-            eb.and({
-                org_id: orgId,
-                patroller_id: userId,
-                status: 'in_progress',
-            }),
+        .where('org_id', '=', orgId)
+        .where('status', '=', 'in_progress')
+        .$if(userId !== undefined, (query) =>
+            query.where(
+                sql<boolean>`${userId} = any(patroller_id || co_patroller_ids)`,
+            ),
         )
         .where('withdrawn_at', 'is', null)
         .executeTakeFirstOrThrow()

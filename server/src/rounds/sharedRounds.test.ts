@@ -1,4 +1,6 @@
+import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { offsetPoint } from '@wardline/domain/geo/distance'
+import { occurrencesApi } from '@wardline/domain/occurrences/api'
 import { plansApi } from '@wardline/domain/plans/api'
 import { reportsApi } from '@wardline/domain/reports/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
@@ -9,12 +11,14 @@ import { planDepot } from '../../../dev/server/fixtures/depot.ts'
 import {
     fixAt,
     getCheckpoint,
+    reportOccurrence,
     sendTrack,
     skipVisit,
     startRound,
     submitRound,
     verifyVisit,
 } from '../../../dev/server/fixtures/roundSteps.ts'
+import { edit, sendMessage } from '../test/messages.ts'
 import { getRound, minute, syncOfflineRound } from '../test/patrol.ts'
 import { test } from '../test/scenario.ts'
 
@@ -171,4 +175,48 @@ test('the reply says why evidence failed, and says the same when it is sent agai
     expect(await verifyVisit(guard, round, 1, { ...write, photoId })).toEqual(
         first,
     )
+})
+
+test("edits from before a colleague's Submit count, and later ones are refused", async ({
+    testServer,
+    firm,
+}) => {
+    const { round, amara, luis } = await planForTwo(firm)
+    await startRound(luis, round)
+    const [occurrence] = (await reportOccurrence(luis, round)).occurrences
+    const message = await sendMessage(luis, round.id, 'At the gate')
+    await testServer.advance(30 * MINUTE)
+    await syncOfflineRound(amara, round, 1)
+    const editBoth = (at: number) =>
+        Promise.allSettled([
+            edit(luis, message, 'At the dock', luis.newWrite(at)),
+            luis.call(occurrencesApi.edit, {
+                params: { roundId: round.id, occurrenceId: occurrence.id },
+                body: { ...occurrence, ...luis.newWrite(at), severity: 'low' },
+            }),
+        ])
+
+    expect(await editBoth(minute(20))).toMatchObject([
+        { value: { body: 'At the dock' } },
+        { value: { occurrences: [{ severity: 'low' }] } },
+    ])
+    expect(await editBoth(minute(22))).toMatchObject([
+        { reason: { code: 'threadLocked' } },
+        { reason: { code: 'occurrenceLocked' } },
+    ])
+})
+
+test('a guard who has joined a round in progress keeps their role until it ends', async ({
+    firm,
+}) => {
+    const { round, amara, luis } = await planForTwo(firm)
+    await startRound(luis, round)
+    await startRound(amara, round)
+
+    await expect(
+        firm.admin.call(usersApi.change, {
+            params: { userId: amara.id },
+            body: { role: 'operator' },
+        }),
+    ).rejects.toMatchObject({ code: 'roleWhileLive' })
 })

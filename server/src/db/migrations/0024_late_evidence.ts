@@ -55,4 +55,22 @@ begin
     end if;
     raise exception 'visits is part of the audit record: % refused', lower(tg_op) using errcode = 'restrict_violation';
 end $$;
+
+-- On a shared round, the Submit that came first may be a colleague's.
+create or replace function keep_occurrence() returns trigger language plpgsql as $$
+declare
+    free text[] := '{category,severity,description,photo_ids,edited_at,deleted_at,step_id}';
+begin
+    if old.deleted_at is null and new.step_id is distinct from old.step_id
+        and to_jsonb(new) - free = to_jsonb(old) - free
+        and exists (
+            select from round_steps step join rounds on rounds.id = step.round_id
+            where (step.user_id, step.id, step.round_id) = (old.user_id, new.step_id, old.round_id)
+                and step.kind in ('edit_occurrence', 'delete_occurrence')
+                and step.at < coalesce(rounds.ended_at, rounds.window_end)
+                and (rounds.submitted_at is null or rounds.patroller_id <> old.user_id or rounds.co_patroller_ids <> '{}')) then
+        return new;
+    end if;
+    raise exception 'occurrences is part of the audit record: update refused' using errcode = 'restrict_violation';
+end $$;
 `

@@ -110,22 +110,15 @@ export function changeColleague(
             before,
             withCheckedNumber(change, 'phone'),
         )
-        if (role !== before.role) {
+        if (role !== before.role)
             await requireAnotherAdmin(db, target.orgId, before)
+        if (role !== before.role && before.role === 'patroller') {
             // Only a patroller's screens can finish a round or follow an SOS.
-            if (
-                before.role === 'patroller' &&
-                (await countLiveRounds(db, target)) > 0
-            )
+            if ((await countLiveRounds(db, target)) > 0)
                 throw new HttpError(409, 'roleWhileLive', {
                     name: before.displayName,
                 })
-            if (before.role === 'patroller')
-                await recordPatrollerUntil(
-                    db,
-                    target.userId,
-                    context.clock.now(),
-                )
+            await recordPatrollerUntil(db, target.userId, context.clock.now())
         }
         await changeUser(db, target.userId, { displayName, phone, role })
         if (email !== before.email)
