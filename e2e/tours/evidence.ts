@@ -13,5 +13,7 @@ export const tour: Tour = async (fixtures, inspect) => {
     await expect(visibleText(phone, /^You shared this round/)).toBeVisible({
         timeout: 45_000,
     })
+    await expect(visibleText(phone, /is still waiting/)).toBeHidden()
+    await expect(visibleText(phone, /^A colleague started/)).toBeHidden()
     await inspect(phone, 'shared-round')
 }

@@ -1,5 +1,6 @@
 import { reportsApi } from '@wardline/domain/reports/api'
 import type { RoundRecord } from '@wardline/domain/reports/schemas'
+import { isShared } from '@wardline/domain/rounds/status'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -78,6 +79,12 @@ export function RecordScreen(): ReactNode {
     const exportState = useExport()
     const isWide = useWide()
     const record = query.data
+    const caption =
+        record && isShared(record.round)
+            ? t('reports.record.sharedRoute', {
+                  name: record.round.patroller?.name ?? '',
+              })
+            : t('reports.record.route')
     const map = record && (
         <SiteMap
             scene={createRoundScene(
@@ -87,7 +94,7 @@ export function RecordScreen(): ReactNode {
             )}
             fitKey={roundId}
             controls={isWide}
-            caption={isWide ? t('reports.record.route') : undefined}
+            caption={isWide ? caption : undefined}
         />
     )
 

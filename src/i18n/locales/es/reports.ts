@@ -120,6 +120,8 @@ export const reports: Translated<typeof english> = {
         verified: 'Verificados',
         timeline: 'Paso a paso',
         route: 'Ruta prevista (discontinua) y camino recorrido',
+        sharedRoute:
+            'Ruta prevista (discontinua) y cada recorrido (grueso: {{name}})',
         started: 'Ronda iniciada',
         notStarted: 'Esta ronda no ha empezado',
         notStartedHint: 'Sus pasos aparecerán aquí según ocurran.',
