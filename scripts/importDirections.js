@@ -53,7 +53,7 @@ export const importDirections = [
         ['domain/**/*.ts'],
         dev,
         ban(
-            '^(?!\\.|zod$|libphonenumber-js$|date-fns|@date-fns/)|^(\\.\\./){3}',
+            '^(?!\\.|zod$|dequal/|libphonenumber-js$|date-fns|@date-fns/)|^(\\.\\./){3}',
             'The domain imports only libraries that run anywhere.',
         ),
     ),

@@ -104,7 +104,7 @@ export function createQueries(
         persist,
         getOptions,
         fetch: (endpoint, ...call) =>
-            client.fetchQuery(getOptions(endpoint, ...call)),
+            client.query(getOptions(endpoint, ...call)),
         refresh: async (...endpoints) => {
             await Promise.all(
                 endpoints.map(async ({ path }) => {

@@ -1,6 +1,5 @@
 import type { ProblemCode } from '@wardline/domain/api/problems'
 import { HOUR, MINUTE } from '@wardline/domain/time/units'
-import type { Db } from '../db/database.ts'
 import type { Context } from '../platform/context.ts'
 import { HttpError } from '../platform/httpError.ts'
 import { decrementCount, incrementCount } from './queries.ts'

@@ -110,7 +110,8 @@ export function ConflictDialog<Typed, Parsed>({
                     <SectionTitle>{labels[name]}</SectionTitle>
                     {(['yours', 'theirs'] as const).map((side) => {
                         const { record, typed } = conflict[side]
-                        const format: Format<Parsed> | undefined = formats[name]
+                        const format = formats[name] as
+                            Format<Parsed> | undefined
                         return (
                             <VersionChoice
                                 key={side}

@@ -76,17 +76,21 @@ export function ListDetailView<Item extends { readonly id: string }>({
         if (isWide) router.setParams({ selected: id })
         else router.push(`/${kind}/${id}`)
     }
+    const placeholder = isGone
+        ? ({
+              icon: 'map-marker-off-outline',
+              title: t('admin.notFoundTitle'),
+              hint: t('admin.notFoundHint'),
+          } as const)
+        : ({
+              icon: 'map-outline',
+              title: t(`admin.${kind}.asideTitle`),
+              hint: t(`admin.${kind}.asideHint`),
+          } as const)
     const detail = shown ? (
         <Fragment key={shown.id}>{renderDetail(shown)}</Fragment>
     ) : (
-        <StatusMessage
-            icon={isGone ? 'map-marker-off-outline' : 'map-outline'}
-            tone="neutral"
-            title={t(
-                isGone ? 'admin.notFoundTitle' : `admin.${kind}.asideTitle`,
-            )}
-            hint={t(isGone ? 'admin.notFoundHint' : `admin.${kind}.asideHint`)}
-        />
+        <StatusMessage tone="neutral" {...placeholder} />
     )
     const emptyMessage =
         items.length > 0 ? (
