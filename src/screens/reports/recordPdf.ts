@@ -6,12 +6,12 @@ import { formatPatrollerNames } from '../../services/reports/columns'
 import {
     fetchStampedPhotos,
     type ExportJob,
+    sharePdf,
 } from '../../services/reports/exportReport'
 import {
     renderFacts,
     formatDateTime,
     getToneColor,
-    renderPdfDocument,
     renderPhotos,
     renderUserText,
 } from '../../services/reports/pdfTemplate'
@@ -106,8 +106,5 @@ export async function exportRecord(
 
     const heading = t('reports.record.title')
     const file = `${round.name}, ${round.site.name}, ${planned}`
-    await job.fileSharer.sharePdf(
-        file,
-        renderPdfDocument(job, { heading, file }, content),
-    )
+    await sharePdf(job, { copy: 'internal', heading, file, content })
 }

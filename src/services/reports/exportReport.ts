@@ -14,6 +14,7 @@ import { fetchPhotoDataUri } from '../photoDataUri'
 import { toCsv } from './csv'
 import { countRows } from './figures'
 import {
+    type PdfDocument,
     type PdfHeader,
     renderPdfDocument,
     type PhotoSources,
@@ -95,6 +96,23 @@ export function fetchStampedPhotos(
     return fetchPhotos(job, new Map(ids.map((id) => [id, copy])))
 }
 
+/** An internal copy says so in its file name too. */
+export async function sharePdf(
+    job: ExportJob,
+    pdf: PdfDocument,
+): Promise<void> {
+    const file =
+        pdf.copy === 'internal'
+            ? `${job.t('reports.copy.internal')}, ${pdf.file}`
+            : pdf.file
+    // Throws where the export was cancelled meanwhile.
+    job.advance(0)
+    await job.fileSharer.sharePdf(
+        file,
+        renderPdfDocument(job, { ...pdf, file }),
+    )
+}
+
 function formatFileName(
     heading: string,
     { filter, siteName }: ReportSubject,
@@ -136,29 +154,13 @@ export async function exportReport(
     )
 
     const heading = job.t('reports.pdf.title')
-    const file = formatFileName(heading, subject, job)
-    await job.fileSharer.sharePdf(
-        file,
-        renderPdfDocument(
-            job,
-            { heading, file },
-            renderReport(
-                {
-                    ...subject,
-                    summary,
-                    photos,
-                    rows: {
-                        rounds,
-                        visits,
-                        occurrences,
-                        alerts,
-                        cancellations,
-                    },
-                },
-                job,
-            ),
-        ),
-    )
+    const rows = { rounds, visits, occurrences, alerts, cancellations }
+    await sharePdf(job, {
+        copy: 'internal',
+        heading,
+        file: formatFileName(heading, subject, job),
+        content: renderReport({ ...subject, summary, photos, rows }, job),
+    })
 }
 
 export async function exportTable(

@@ -5,16 +5,19 @@ import { lightPalette, type Tone } from '../../theme/tokens'
 import type { ReportLocale } from './figures'
 import { formatWallDate } from './formatRange'
 
-const { text, muted, hairline, raised, primary, onPrimary } = lightPalette
+const { text, muted, hairline, raised, primary, onPrimary, warn } = lightPalette
 
 // Each row is a tbody of its own, so that it stays on one page with the lines that belong under it.
 const STYLES = `
-@page { margin: 15mm 14mm 17mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: ${muted}; } @bottom-left { content: "Wardline"; font: 8pt sans-serif; color: ${muted}; } }
+@page { margin: 15mm 14mm 17mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: ${muted}; } @bottom-left { font: 8pt sans-serif; color: ${muted}; } }
 * { box-sizing: border-box; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
 body { margin: 0; font: 9pt/1.4 Inter, -apple-system, Roboto, "Segoe UI", Arial, sans-serif; color: ${text}; font-variant-numeric: tabular-nums; }
 header { display: flex; gap: 10pt; align-items: center; padding-bottom: 9pt; border-bottom: 2pt solid ${primary.foreground}; }
 header svg { width: 38pt; flex: none; }
-h1 { margin: 0; font-size: 19pt; line-height: 1.2; }
+header .subject { flex: 1; color: ${muted}; overflow-wrap: anywhere; }
+header .issuer { max-width: 36%; text-align: right; overflow-wrap: anywhere; }
+.internal { margin-top: 8pt; padding: 5pt 9pt; border-radius: 6pt; color: ${warn.foreground}; background: ${warn.background}; }
+h1 { margin: 0; font-size: 17pt; line-height: 1.2; color: ${text}; }
 h2 { margin: 16pt 0 6pt; font-size: 11.5pt; break-after: avoid; }
 p { margin: 0; }
 dl { display: flex; flex-wrap: wrap; gap: 6pt 24pt; margin: 10pt 0; break-inside: avoid; }
@@ -62,6 +65,18 @@ export interface PdfHeader extends ReportLocale {
     readonly organisation: string
     readonly now: number
     readonly clock: SiteClock
+}
+
+/** A client's copy holds nothing that the firm wrote for itself, and nothing of another site. Any other is internal. */
+export type PdfCopy = 'client' | 'internal'
+
+export interface PdfDocument {
+    readonly copy: PdfCopy
+    readonly heading: string
+    readonly subheading?: string
+    /** Its name as a file. */
+    readonly file: string
+    readonly content: Html
 }
 
 export function getToneColor(tone: Tone | undefined): string {
@@ -127,30 +142,41 @@ export function renderPhotos(
 /** A whole document under the Wardline heading. Phones and browsers print the same one. */
 export function renderPdfDocument(
     header: PdfHeader,
-    names: { heading: string; file: string },
-    content: Html,
+    { copy, heading, subheading, file, content }: PdfDocument,
 ): string {
     const { t, formats, organisation, now } = header
-    const styles: Html = { markup: `<style>${STYLES}</style>` }
+    const mark = copy === 'internal' && t('reports.copy.internal')
+    const footer = JSON.stringify(mark ? `Wardline · ${mark}` : 'Wardline')
+    const styles: Html = {
+        markup: `<style>${STYLES}@page { @bottom-left { content: ${footer}; } }</style>`,
+    }
+    const warning =
+        mark &&
+        html`<p class="internal">
+            <b>${mark}</b> · ${t('reports.copy.notForClients')}
+        </p>`
     return html`<!doctype html>
         <html lang="${formats.locale}">
             <head>
                 <meta charset="utf-8" />
-                <title>${names.file}</title>
+                <title>${file}</title>
                 ${styles}
             </head>
             <body>
                 <header>
                     ${{ markup: createLogoSvg(primary.foreground, onPrimary) }}
-                    <div style="flex: 1">
-                        <h1>${names.heading}</h1>
-                        <p>${organisation}</p>
+                    <div class="subject">
+                        <h1>${heading}</h1>
+                        <p>${subheading}</p>
                     </div>
-                    <small
-                        >${t('reports.pdf.made', { moment: formatDateTime(now, header) })}</small
-                    >
+                    <div class="issuer">
+                        <p><b>${organisation}</b></p>
+                        <small
+                            >${t('reports.pdf.made', { moment: formatDateTime(now, header) })}</small
+                        >
+                    </div>
                 </header>
-                ${content}
+                ${warning} ${content}
             </body>
         </html>`.markup
 }

@@ -102,6 +102,11 @@ export const reports = {
             'This PDF would hold more than {{limit}} photos. Choose a shorter range, one site or one patroller.',
         failed: 'Not exported',
     },
+    copy: {
+        internal: 'Internal copy',
+        notForClients:
+            'Not for clients. It may hold the desk’s notes, messages and other sites.',
+    },
     pdf: {
         title: 'Patrol report',
         range: 'Range',

@@ -105,6 +105,11 @@ export const reports: Translated<typeof english> = {
             'El PDF tendría más de {{limit}} fotos. Elige un periodo más corto, un recinto o un vigilante.',
         failed: 'No se ha exportado',
     },
+    copy: {
+        internal: 'Copia interna',
+        notForClients:
+            'No es para clientes. Puede incluir notas de la central, mensajes y otros recintos.',
+    },
     pdf: {
         title: 'Informe de rondas',
         range: 'Periodo',

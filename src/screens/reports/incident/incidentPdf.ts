@@ -1,10 +1,12 @@
 import { buildLog } from '@wardline/domain/alerts/log'
 import { html } from '@wardline/domain/text/html'
-import type { ExportJob } from '../../../services/reports/exportReport'
+import {
+    type ExportJob,
+    sharePdf,
+} from '../../../services/reports/exportReport'
 import {
     formatDateTime,
     renderFacts,
-    renderPdfDocument,
 } from '../../../services/reports/pdfTemplate'
 import { renderSitePlan } from '../sitePlan'
 import { fetchIncident } from './fetchIncident'
@@ -38,10 +40,5 @@ export async function exportIncident(
 
     const heading = t('incident.title')
     const file = `${heading}, ${subject}`
-    // Throws where the export was cancelled meanwhile.
-    job.advance(0)
-    await job.fileSharer.sharePdf(
-        file,
-        renderPdfDocument(job, { heading, file }, content),
-    )
+    await sharePdf(job, { copy: 'internal', heading, file, content })
 }
