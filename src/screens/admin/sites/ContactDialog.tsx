@@ -6,7 +6,6 @@ import {
 import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { CALLEE_ICONS } from '../../../components/calleeIcons'
 import { ChoiceChips } from '../../../components/forms/ChoiceChips'
 import { FormDialog } from '../../../components/forms/FormDialog'
 import { TextField } from '../../../components/forms/TextField'
@@ -49,7 +48,6 @@ export function ContactDialog({
                 choices={contactRole.options.map((value) => ({
                     value,
                     label: t(`calls.roles.${value}`),
-                    icon: CALLEE_ICONS[value],
                 }))}
                 chosen={[role.value]}
                 onPick={role.onChange}

@@ -87,7 +87,9 @@ export function CallList({ details }: CallListProps): ReactNode {
         : details.siteContacts
     return (
         <View role="group" aria-label={t('calls.title')}>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-1">
+            <View
+                className={`flex-row flex-wrap items-center justify-between gap-3 ${email ? 'pb-3' : 'pb-1'}`}
+            >
                 <SectionTitle>{t('calls.title')}</SectionTitle>
                 {email ? (
                     <NotifySupervisorButton alertId={details.alert.id} />

@@ -16,7 +16,7 @@ export function NotifySupervisorButton({
         t('calls.supervisor.notNotified', { reason }),
     )
     return (
-        <View className="-mb-1 -mr-3 -mt-3">
+        <View className="-my-3 -mr-3">
             <ActionButton
                 kind="quiet"
                 icon="email-outline"
