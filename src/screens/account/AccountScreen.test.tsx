@@ -106,3 +106,14 @@ test('a log that could not be shared says so, and holds that error at the next t
         expect.stringContaining('"no space left"'),
     )
 })
+
+test('a desk that cannot reach the server is warned that it may be the last', async () => {
+    const { user, devices } = await openApp('/settings', { role: 'operator' })
+
+    await user.press(await screen.findByRole('button', { name: /Sign out$/ }))
+
+    expect(
+        await screen.findByText('You may be the last desk'),
+    ).toBeOnTheScreen()
+    expect(await devices.tokenStore.read()).not.toBeNull()
+})
