@@ -18,8 +18,8 @@ test.each([
     },
 )
 
-test('grouping never changes what is dialled', () => {
-    fc.assert(
+test('grouping never changes what is dialled', async () => {
+    await fc.assert(
         fc.property(
             fc.stringMatching(/^(\+|\+44|\+440|0)?\d{2,12}$/),
             fc.constantFrom('GB', 'US', 'ES', 'AR', 'MX', 'DE', null),
