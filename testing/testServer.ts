@@ -26,6 +26,8 @@ export interface TestServer extends RunningServer {
     readonly loggedErrors: string[]
     /** Moves the clock, then fires every deadline that is due. */
     readonly advance: (milliseconds: number) => Promise<void>
+    /** Drops every connection, and after `whileDown` starts a new server on the same address and database. */
+    readonly restart: (whileDown: () => Promise<void>) => Promise<void>
     readonly close: () => Promise<void>
 }
 
@@ -49,45 +51,63 @@ export async function startTestServer({
     const port = await findFreePort()
     // Passkeys need a host name.
     const url = `http://localhost:${port}`
-    const server = await buildServer({
-        database,
-        clock,
-        webRoot,
-        mailer: createSmtpMailer(
-            mailbox.url,
-            'Wardline <wardline@example.com>',
-        ),
-        settings: { publicUrl: url },
-        logger: {
-            level: 'error',
-            // Closing cuts off requests that are under way, and their failure is no fault of the server.
-            stream: {
-                write: (entry) => {
-                    if (!isClosing) loggedErrors.push(entry)
+
+    async function start(): Promise<Server> {
+        isClosing = false
+        const started = await buildServer({
+            database,
+            clock,
+            webRoot,
+            mailer: createSmtpMailer(
+                mailbox.url,
+                'Wardline <wardline@example.com>',
+            ),
+            settings: { publicUrl: url },
+            logger: {
+                level: 'error',
+                // Closing cuts off requests that are under way, and their failure is no fault of the server.
+                stream: {
+                    write: (entry) => {
+                        if (!isClosing) loggedErrors.push(entry)
+                    },
                 },
             },
-        },
-    })
-    await server.app.listen({ port, host: LOOPBACK })
-    if (ticking) server.sweeper.start()
+        })
+        await started.app.listen({ port, host: LOOPBACK })
+        if (ticking) started.sweeper.start()
+        return started
+    }
+
+    let server = await start()
+
+    async function stop(): Promise<void> {
+        isClosing = true
+        const closing = server.app.close()
+        server.app.server.closeAllConnections()
+        await closing
+    }
 
     return {
         url,
         db: database.db,
         databaseUrl: scratch.url,
         clock,
-        server,
+        get server(): Server {
+            return server
+        },
         mailbox,
         loggedErrors,
         advance: async (milliseconds) => {
             clock.set(clock.now() + milliseconds)
             await server.sweeper.sweep()
         },
+        restart: async (whileDown) => {
+            await stop()
+            await whileDown()
+            server = await start()
+        },
         close: async () => {
-            isClosing = true
-            const closing = server.app.close()
-            server.app.server.closeAllConnections()
-            await closing
+            await stop()
             await Promise.all([database.close(), mailbox.close()])
             await scratch.drop()
         },

@@ -139,6 +139,9 @@ test('the unanswered emergency rings again, takes another press and is carried t
     const [{ id }] = (await amara.call(alertsApi.current)).alerts
     const desk = await openLive(testServer.url, tomas.token)
     expect(desk.alerts.get(id)).toMatchObject({ status: 'open', presses: 3 })
+    expect((await amara.call(alertsApi.current)).records).toMatchObject([
+        { id, messages: [{ body: 'Hiding behind the bins.' }] },
+    ])
 
     await testServer.advance(MINUTE)
     await expect

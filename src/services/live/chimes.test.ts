@@ -1,6 +1,10 @@
 import { expect, jest, test } from '@jest/globals'
 import { SECOND } from '@wardline/domain/time/units'
 import { fakePushGateway } from '../../../dev/app/standIns/fakePushGateway'
+import {
+    sampleConversation,
+    sampleConversationMessage,
+} from '../../test/conversationSamples'
 import { resolvedBy, startLive, wrongTagAlert } from '../../test/deskSamples'
 import { DEPOT, PEOPLE, sampleAlert } from '../../test/samples'
 
@@ -68,3 +72,27 @@ test("a patroller's phone makes no sound from the press of SOS until the emergen
     server.emit(messageFrom(PEOPLE.operator))
     expect(alarm.chime).toHaveBeenCalledTimes(1)
 })
+
+test.each([true, false])(
+    'each message from a guard in an emergency chimes once on a desk (notifications on: %s)',
+    async (pushEnabled) => {
+        const { alarm, server, snapshot } = await startLive('operator', {
+            user: { pushEnabled },
+        })
+        const alert = sampleAlert()
+        const messages = []
+        snapshot(alert)
+
+        for (const fromDesk of [false, true, false]) {
+            messages.push(sampleConversationMessage({ fromDesk }))
+            server.emit(messageFrom(messages.at(-1).sender))
+            server.emit({
+                type: 'record.updated',
+                record: sampleConversation(alert.id, messages),
+            })
+            await jest.advanceTimersByTimeAsync(2 * SECOND)
+        }
+
+        expect(alarm.chime).toHaveBeenCalledTimes(2)
+    },
+)

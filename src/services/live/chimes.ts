@@ -1,4 +1,6 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
+import type { LiveRecord } from '@wardline/domain/live/records'
+import { listUnseen } from '@wardline/domain/messages/conversation'
 import { SECOND } from '@wardline/domain/time/units'
 import type { Push, PushGateway } from '../../device/push/pushGateway'
 import {
@@ -26,7 +28,15 @@ function isOpenRoutineAlert(alert: Alert): boolean {
     return alert.status === 'open' && !isEmergency(alert)
 }
 
-/** Chimes once for each burst of routine alerts and messages, and when a request to help needs attention. */
+function getUnseenMessageId(
+    record: LiveRecord | undefined,
+): string | undefined {
+    return record?.kind === 'conversation'
+        ? listUnseen(record.messages, 'desk').at(-1)?.id
+        : undefined
+}
+
+/** Chimes once for each burst of routine alerts and messages, and for each piece of news in an emergency. */
 export function createChimes(
     { clock, devices, session }: Core,
     store: LiveStore,
@@ -91,7 +101,21 @@ export function createChimes(
             const known = before.records[record.id]
             return known && isHelpNews(known, record)
         })
-        if (hasNews) chime()
+        const hasMessage = Object.values(records).some((record) => {
+            const id = getUnseenMessageId(record)
+            return id && id !== getUnseenMessageId(before.records[record.id])
+        })
+        // The push about the message's thread may have chimed just now.
+        const isUnannounced =
+            before.syncedAt !== null &&
+            Math.abs(clock.now() - lastChimeAt) > SECOND
+        if (
+            hasNews ||
+            (hasMessage &&
+                isUnannounced &&
+                hasDeskRole(session.store.getState()))
+        )
+            chime()
     }
 
     return {

@@ -30,18 +30,17 @@ interface InboxCardProps {
 }
 
 function AlertStatusChip({
-    alert: { status, acknowledged },
+    alert: { status, acknowledged, resolved },
 }: Pick<InboxCardProps, 'alert'>): ReactNode {
     const { t } = useTranslation()
     const owner = status === 'acknowledged' ? acknowledged?.by.name : undefined
+    const label = resolved?.outcome
+        ? t(`workspace.outcomes.${resolved.outcome}`)
+        : t(`common.alertStatuses.${status}`)
     return (
         <StatusChip
             {...ALERT_STATUS_STYLES[status]}
-            label={
-                owner
-                    ? t('alerts.details.takenBy', { name: owner })
-                    : t(`common.alertStatuses.${status}`)
-            }
+            label={owner ? t('alerts.details.takenBy', { name: owner }) : label}
         />
     )
 }

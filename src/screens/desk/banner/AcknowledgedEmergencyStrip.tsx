@@ -58,15 +58,15 @@ export function AcknowledgedEmergencyStrip({
                                 ? formatRetraction(t, alert)
                                 : formatAlertLocation(t, alert)}
                         </AppText>
-                        <View className="max-w-full wide:ml-auto">
-                            <HelpSummary alert={alert} tone={tone} />
-                        </View>
                         {alert.cutOff && (
                             <AppText variant="labelMedium" tone={tone}>
                                 {t(`cutOff.${alert.cutOff}.brief`)}
                             </AppText>
                         )}
                         <UnseenMessageLine alertId={alert.id} />
+                        <View className="max-w-full wide:ml-auto">
+                            <HelpSummary alert={alert} tone={tone} />
+                        </View>
                     </View>
                     <AppText
                         aria-hidden
