@@ -22,7 +22,7 @@ import { button, heading, visibleText } from './support/patrol.ts'
 import { sendByKeyboard } from './support/sos.ts'
 import { setPhone, test } from './support/test.ts'
 
-const CODES = /drone|track_17|alertTypes|alerts\.timeline|undefined/
+const CODES = /drone|track_17|alertTypes|alertLog|undefined/
 
 test(
     'alerts that only a newer server knows show as general ones on the desk, in the inbox and in reports',

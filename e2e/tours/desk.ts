@@ -147,7 +147,7 @@ export const tour: Tour = async (fixtures, inspect) => {
         offDuty.newWrite(testServer.clock.now() - 40 * MINUTE),
     )
     await expect(banner(page)).toContainText('Noor Haddad')
-    await goTo(page, 'Desk', 'other alerts')
+    await goTo(page, 'Desk', 'other alert')
     await banner(page).getByText('Noor Haddad').click()
     await expect(page.getByText('Noor Haddad pressed SOS')).toBeVisible()
     await inspect(page, 'desk-several-emergencies')
@@ -169,7 +169,7 @@ export const tour: Tour = async (fixtures, inspect) => {
     await inspect(page, 'emergency-resolved-first')
     await page.getByRole('button', { name: 'Save as a note' }).click()
 
-    await goTo(page, 'Desk', 'other alerts')
+    await goTo(page, 'Desk', 'other alert')
     await page.getByRole('button', { name: 'Close the panel' }).click()
     await setPhone(page, { airplane: true })
     await expect(

@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ActionButton } from '../../components/ActionButton'
 import { LiveMap } from '../../components/desk/LiveMap'
 import { useExtraWide } from '../../components/desk/useExtraWide'
 import { Page } from '../../components/shell/Page'
+import { PageHeader } from '../../components/shell/PageHeader'
 import { useAlert, useUnresolvedAlerts } from '../../context/live/useAlerts'
 import { useChosenSite } from '../../context/live/useBoard'
 import { useServices } from '../../context/ServicesContext'
@@ -30,26 +32,20 @@ interface OverviewButtonProps {
 
 function OverviewButton({ alertId, onPress }: OverviewButtonProps): ReactNode {
     const { t } = useTranslation()
-    const { card } = usePalette()
     const count = useUnresolvedAlerts().filter(
         ({ id }) => id !== alertId,
     ).length
     return (
-        <View
-            className="absolute right-3 top-3 rounded-full"
-            style={{ backgroundColor: card }}
-        >
-            <ActionButton
-                kind="outline"
-                icon="format-list-bulleted"
-                label={
-                    count > 0
-                        ? t('workspace.otherAlerts', { count })
-                        : t('workspace.overview')
-                }
-                onPress={onPress}
-            />
-        </View>
+        <ActionButton
+            kind="outline"
+            icon="format-list-bulleted"
+            label={
+                count > 0
+                    ? t('workspace.otherAlerts', { count })
+                    : t('workspace.overview')
+            }
+            onPress={onPress}
+        />
     )
 }
 
@@ -97,11 +93,13 @@ interface WideDeskProps {
 
 /** The list, the map and what is selected. Where they do not all fit, the list gives way first. */
 export function WideDesk({ selected, onResolve }: WideDeskProps): ReactNode {
+    const { t } = useTranslation()
     const { selection } = useServices()
-    const { card, hairline } = usePalette()
+    const { page, card, hairline } = usePalette()
     const { alert, details } = useAlert(
         selected?.kind === 'alert' ? selected.id : '',
     )
+    const { top } = useSafeAreaInsets()
     const siteId = useChosenSite()
     const isExtraWide = useExtraWide()
     const columns = useWorkspaceColumns()
@@ -111,6 +109,7 @@ export function WideDesk({ selected, onResolve }: WideDeskProps): ReactNode {
 
     const hasLog = alert !== undefined && isEmergency(alert)
     const listFits = hasLog ? columnsBesideList === 3 : isExtraWide || !selected
+    const hasHeader = hasLog && !listFits
     const mapFits = !hasLog || columns === 3
     const isSwapped = !listFits && mapFits && listShownFor === selected
     const close = (): void => {
@@ -142,26 +141,38 @@ export function WideDesk({ selected, onResolve }: WideDeskProps): ReactNode {
                 />
             </View>
             {mapFits && !isSwapped && (
-                <View className="flex-1">
+                <View
+                    className="flex-1"
+                    style={{
+                        backgroundColor: page,
+                        paddingTop: hasHeader ? top : 0,
+                    }}
+                >
+                    {hasHeader && (
+                        <PageHeader
+                            title={t('common.destinations.desk')}
+                            actions={
+                                <OverviewButton
+                                    alertId={alert.id}
+                                    onPress={() => {
+                                        setListShownFor(selected)
+                                    }}
+                                />
+                            }
+                        />
+                    )}
                     <LiveMap
                         large
                         alert={alert}
                         roundId={
                             selected?.kind === 'round' ? selected.id : undefined
                         }
-                        siteId={siteId}
+                        // Help may come from any site.
+                        siteId={hasLog ? undefined : siteId}
                         onOpen={selection.select}
                     />
                     {hasLog && (
                         <DispatchBar alert={alert} details={details.data} />
-                    )}
-                    {hasLog && !listFits && (
-                        <OverviewButton
-                            alertId={alert.id}
-                            onPress={() => {
-                                setListShownFor(selected)
-                            }}
-                        />
                     )}
                 </View>
             )}

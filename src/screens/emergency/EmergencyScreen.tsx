@@ -93,7 +93,9 @@ export function EmergencyScreen(): ReactNode {
                     </>
                 }
             >
-                <View className={isTalking ? 'max-h-[55%] shrink' : 'flex-1'}>
+                <View
+                    className={isTalking ? 'mb-1 max-h-[58%] shrink' : 'flex-1'}
+                >
                     <PageScroll ref={scrollView} className="pb-2">
                         {warnings.length > 0 && (
                             <View className="gap-2">

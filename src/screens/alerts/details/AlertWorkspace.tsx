@@ -89,7 +89,7 @@ function EmergencyWorkspace({
                         className="w-pane border-l"
                         style={{ backgroundColor: page, borderColor: hairline }}
                     >
-                        <View className="px-gutter pb-1 pt-3">
+                        <View className="px-gutter py-2">
                             <PanelHeading
                                 title={t('workspace.log')}
                                 action={reportButton}
