@@ -19,8 +19,8 @@ import { findNextToSend } from '../src/services/patroller/outbox/sendOrder.ts'
 import { ENDPOINTS } from '../src/services/patroller/outbox/writes.ts'
 
 function ignoreRefusal(error) {
-    if (!(error.status < 500)) throw error
-    return null
+    if (error.status < 500) return null
+    throw error
 }
 
 /** An outbox in memory, with the app's own rules for what it shows and what it sends next. */
@@ -55,8 +55,9 @@ function createPhone(guard, clock) {
                 fault === 'setAside' ? [work.items[0]?.clientId] : [],
             )
             const findNext = () => findNextToSend(work, setAside, clock.now())
-            for (let left = writes; findNext(); left--) {
-                const item = findNext()
+            let left = writes
+            for (let item = findNext(); item; item = findNext()) {
+                left -= 1
                 const { kind, params, payload, clientId, capture } = item
                 const reply = await guard
                     .call(ENDPOINTS[kind], {
@@ -64,10 +65,10 @@ function createPhone(guard, clock) {
                         body: { ...payload, clientId, capture },
                     })
                     .catch(ignoreRefusal)
-                if (left === 1 && fault === 'loseReply') return
+                if (left === 0 && fault === 'loseReply') return
                 work.items = work.items.filter((other) => other !== item)
                 if (reply) work.rounds[reply.id] = reply
-                if (left === 1) return
+                if (left === 0) return
             }
             if (phone.isPatroller)
                 listed = (await guard.call(roundsApi.today)).rounds

@@ -4,10 +4,7 @@ import {
     isRepeatedTagRead,
 } from '@wardline/domain/rounds/attempts'
 import type { Attempt, Round, Shortfall } from '@wardline/domain/rounds/schemas'
-import {
-    getOpeningTime,
-    roundDisplayStatus,
-} from '@wardline/domain/rounds/status'
+import { roundDisplayStatus } from '@wardline/domain/rounds/status'
 import { applyAttempt, getGapEnd } from '@wardline/domain/rounds/transitions'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { addToTimelines, raiseAlert } from '../alerts/operations.ts'
