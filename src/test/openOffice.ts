@@ -37,7 +37,7 @@ export async function openOffice(
         role: 'operator',
         script: ({ on }) => {
             on(messagesApi.unread, { unread: 0 })
-            on(deskApi.overview, { unstaffedRoundIds: [], activity: [] })
+            on(deskApi.overview, { activity: [] })
             on(deskApi.patrollers, { patrollers: [] })
             on(sitesApi.list, { sites: [] })
             on(usersApi.list, { users: [] })

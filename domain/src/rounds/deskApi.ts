@@ -33,14 +33,10 @@ export const deskApi = {
     overview: endpoint({
         method: 'GET',
         path: '/api/desk/overview',
-        summary:
-            'The rounds due next that have no active patroller, and the latest occurrences and skips',
+        summary: 'The latest occurrences and skips',
         access: 'desk',
         query: z.object({ siteId: id.optional() }),
-        reply: z.object({
-            unstaffedRoundIds: z.array(id),
-            activity: z.array(activity),
-        }),
+        reply: z.object({ activity: z.array(activity) }),
     }),
     patrollers: endpoint({
         method: 'GET',

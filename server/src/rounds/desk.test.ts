@@ -11,7 +11,7 @@ import {
     startRound,
     verifyVisit,
 } from '../../../dev/server/fixtures/roundSteps.ts'
-import { minute } from '../test/patrol.ts'
+import { getRound, minute } from '../test/patrol.ts'
 import { test } from '../test/scenario.ts'
 
 const getOverview = ({ operator }: Firm, siteId?: string) =>
@@ -23,13 +23,13 @@ test('a round whose only patroller is deactivated is unstaffed until it is reass
     const { admin, operator, guard } = firm
     const { round } = await planDepot(firm, { startAt: minute(90) })
     const params = { roundId: round.id }
-    expect((await getOverview(firm)).unstaffedRoundIds).toEqual([])
+    expect((await getRound(firm, round)).staffed).toBe(true)
 
     await admin.call(usersApi.deactivate, {
         params: { userId: guard.id },
         body: { evenIfLive: false },
     })
-    expect((await getOverview(firm)).unstaffedRoundIds).toEqual([round.id])
+    expect((await getRound(firm, round)).staffed).toBe(false)
     expect(await operator.call(deskApi.patrollers, { params })).toMatchObject({
         patrollers: [
             { name: 'Amara Osei', phone: '+447700900123', active: false },
@@ -41,7 +41,7 @@ test('a round whose only patroller is deactivated is unstaffed until it is reass
         params,
         body: { assigneeIds: [relief.id] },
     })
-    expect((await getOverview(firm)).unstaffedRoundIds).toEqual([])
+    expect((await getRound(firm, round)).staffed).toBe(true)
 })
 
 test("the desk's activity has occurrences and standing skips as they arrived, for 12 hours", async ({

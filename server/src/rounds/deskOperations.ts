@@ -5,12 +5,7 @@ import { getAccessibleRound } from '../access/operations.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
 import { getSite } from '../sites/operations.ts'
-import {
-    selectActivity,
-    selectPatrollers,
-    selectUnstaffed,
-} from './deskQueries.ts'
-import { listDueIds } from './readOperations.ts'
+import { selectActivity, selectPatrollers } from './deskQueries.ts'
 
 const ACTIVITY_LOOK_BACK = 12 * HOUR
 const MAX_ACTIVITY = 20
@@ -23,10 +18,6 @@ export async function getDeskOverview(
     if (siteId) await getSite(db, orgId, siteId)
     const now = clock.now()
     return {
-        unstaffedRoundIds: await selectUnstaffed(
-            db,
-            await listDueIds(db, orgId, now),
-        ),
         activity: await selectActivity(db, {
             orgId,
             siteId,

@@ -3,18 +3,6 @@ import { getSiteClock } from '@wardline/domain/time/zones'
 import { sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { epochMs, userJson } from '../db/sql/json.ts'
-import { anyActivePatroller } from '../db/sql/patrollers.ts'
-
-export async function selectUnstaffed(
-    db: Db,
-    roundIds: readonly string[],
-): Promise<string[]> {
-    const { rows } = await sql<{ id: string }>`
-        select id from rounds
-        where id = any(${roundIds}::uuid[]) and not ${anyActivePatroller(sql.ref('assignee_ids'))}
-    `.execute(db)
-    return rows.map(({ id }) => id)
-}
 
 export async function selectPatrollers(
     db: Db,

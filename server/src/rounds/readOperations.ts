@@ -124,22 +124,18 @@ export async function listHistory(
     }
 }
 
-/** The rounds that the desk lists as due next. */
-export function listDueIds(
-    db: Db,
-    orgId: string,
-    now: number,
-): Promise<string[]> {
-    return selectDueBy(db, orgId, new Date(now + LOOK_AHEAD), MAX_BOARD_ROUNDS)
-}
-
 export async function getDeskBoard(
     { db, clock }: Context,
     { orgId }: Member,
 ): Promise<ReplyOf<typeof roundsApi.board>> {
     const now = clock.now()
     // Read in the order in which a round passes through them, so one that moves on meanwhile is not lost.
-    const due = await listDueIds(db, orgId, now)
+    const due = await selectDueBy(
+        db,
+        orgId,
+        new Date(now + LOOK_AHEAD),
+        MAX_BOARD_ROUNDS,
+    )
     const inProgress = await selectInProgress(db, orgId)
     const since = new Date(now - BOARD_LOOK_BACK)
     const ended = await selectEndedSince(db, orgId, since, MAX_BOARD_ROUNDS)

@@ -10,7 +10,7 @@ export const URGENCY_STYLES: Record<RoundUrgency, StatusStyle> = {
     silent: ALERT_TYPE_STYLES.lost_contact,
     late: ALERT_TYPE_STYLES.late_checkpoint,
     closing: { icon: 'timer-sand', tone: 'warn' },
-    unstaffed: { icon: 'account-alert-outline', tone: 'bad' },
+    unstaffed: { icon: 'account-off-outline', tone: 'warn' },
     notStarted: { icon: 'timer-sand', tone: 'warn' },
     paused: { icon: 'run-fast', tone: 'good' },
     onTime: ROUND_STATUS_STYLES.in_progress,

@@ -3,11 +3,11 @@ import type { ReplyOf } from '@wardline/domain/api/endpoint'
 import { deskApi } from '@wardline/domain/rounds/deskApi'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import { SECOND } from '@wardline/domain/time/units'
-import { type BoardRound, isDue } from '../../services/live/roundUrgency'
+import type { BoardRound } from '../../services/live/roundUrgency'
 import { useServices } from '../ServicesContext'
 import { useChosenSite } from './useBoard'
 
-/** No event tells a desk that a patroller was deactivated. */
+/** Activity stops being recent with no event to say so. */
 const REFETCH_INTERVAL = 30 * SECOND
 
 export function useDeskOverview(): UseQueryResult<
@@ -28,12 +28,11 @@ export interface RoundAtRisk {
 export function useRoundsAtRisk(
     rounds: readonly BoardRound[] = [],
 ): RoundAtRisk[] {
-    const unstaffed = new Set(useDeskOverview().data?.unstaffedRoundIds)
     return rounds
-        .filter(isDue)
-        .flatMap(({ round, urgency }): RoundAtRisk[] => {
-            if (unstaffed.has(round.id)) return [{ round, risk: 'unstaffed' }]
-            return urgency === 'notStarted' ? [{ round, risk: urgency }] : []
-        })
+        .flatMap(({ round, urgency }): RoundAtRisk[] =>
+            urgency === 'unstaffed' || urgency === 'notStarted'
+                ? [{ round, risk: urgency }]
+                : [],
+        )
         .sort((one, other) => one.round.windowEnd - other.round.windowEnd)
 }

@@ -6,7 +6,6 @@ import { URGENCY_STYLES } from '../../components/desk/urgencyStyles'
 import { IconAction } from '../../components/IconAction'
 import { IconDisc } from '../../components/IconDisc'
 import { ListRow } from '../../components/ListRow'
-import type { StatusStyle } from '../../components/statusStyles'
 import type { RoundAtRisk } from '../../context/live/useDeskOverview'
 import { useApiQuery } from '../../context/useApiQuery'
 import { useDial } from '../../context/useDial'
@@ -14,11 +13,6 @@ import { CollapsedRows } from './CollapsedRows'
 import { formatRoundPatrollers, RoundTiming } from './rounds/BoardRoundCard'
 
 const MAX_COLLAPSED = 3
-
-const RISK_STYLES: Record<RoundAtRisk['risk'], StatusStyle> = {
-    notStarted: URGENCY_STYLES.notStarted,
-    unstaffed: { icon: 'account-off-outline', tone: 'warn' },
-}
 
 interface RowProps extends RoundAtRisk {
     readonly selected: boolean
@@ -36,7 +30,7 @@ function Row({ round, risk, selected, onOpen }: RowProps): ReactNode {
         <View className="flex-row items-center gap-2">
             <View className="flex-1">
                 <ListRow
-                    leading={<IconDisc {...RISK_STYLES[risk]} />}
+                    leading={<IconDisc {...URGENCY_STYLES[risk]} />}
                     title={t(`serious.risks.${risk}`, { round: round.name })}
                     detail={
                         <>
