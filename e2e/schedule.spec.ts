@@ -2,6 +2,7 @@ import { expect } from '@playwright/test'
 import { plansApi } from '@wardline/domain/plans/api'
 import { planDepot } from '../dev/server/fixtures/depot.ts'
 import { roundPanel } from './support/desk.ts'
+import { exportPdf } from './support/pdf.ts'
 import { addStartTime, assign, field, press } from './support/planning.ts'
 import { dialog, planNights, reassign, select } from './support/schedule.ts'
 import { setPhone, test } from './support/test.ts'
@@ -118,10 +119,11 @@ test(
         await expect(roundPanel(desk)).toContainText('It has reached the phone')
         await expect(roundPanel(desk)).toContainText('0/1')
 
-        await desk.goto(
-            '/report/cancellations?from=2027-01-14T00:00&to=2027-01-15T00:00',
-        )
+        await desk.goto('/reports')
         await expect(desk.getByText(cancelled)).toBeVisible()
+        expect((await exportPdf(desk)).text).toMatch(
+            /Cancelled rounds \(1\).*Tomas Reid.*resurfaced/,
+        )
     },
 )
 

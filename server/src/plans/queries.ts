@@ -268,6 +268,7 @@ export function selectRoundsAt(
         .selectFrom('rounds')
         .select(['id', 'scheduled_start as start'])
         .where('plan_id', '=', planId)
+        .where('requested_by', 'is', null)
         .where(sql<boolean>`scheduled_start = any(${starts})`)
         .execute()
 }

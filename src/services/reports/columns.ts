@@ -67,7 +67,11 @@ function getPlannedColumns(t: TFunction): Column<RoundSummary>[] {
             cell: (row) => row.site.name,
             omitted: 'site',
         },
-        { heading: t('reports.columns.round'), cell: (row) => row.name },
+        {
+            heading: t('reports.columns.round'),
+            cell: ({ name, extra }) =>
+                extra ? `${name} · ${t('schedule.extra.label')}` : name,
+        },
         { heading: t('reports.patroller'), cell: formatPatrollerNames },
     ]
 }

@@ -86,9 +86,10 @@ export const schedule = {
         title: 'Cancel {{round}}?',
         hint: 'Only the round of {{when}} at {{site}} is cancelled. It will not count as missed.',
         reasonHint:
-            'The patroller sees it, and so does whoever reads the report.',
+            'It goes in the report. A patroller whose phone is offline is not told, so call them.',
         keep: 'Keep it',
         done: 'Round cancelled',
+        at: 'cancelled {{time}}',
         by: 'Cancelled by',
         summary: 'Cancelled by {{name}}: {{reason}}',
         startedAnyway: '{{name}} started it all the same, so it counts.',

@@ -88,9 +88,11 @@ export const schedule: Translated<typeof english> = {
         action: 'Cancelar ronda',
         title: '¿Cancelar {{round}}?',
         hint: 'Solo se cancela la ronda del {{when}} en {{site}}. No contará como no realizada.',
-        reasonHint: 'Lo verán el vigilante y quien lea el informe.',
+        reasonHint:
+            'Figurará en el informe. Un vigilante sin conexión no se entera, así que llámale.',
         keep: 'Mantenerla',
         done: 'Ronda cancelada',
+        at: 'cancelada a las {{time}}',
         by: 'Cancelada por',
         summary: 'Cancelada por {{name}}: {{reason}}',
         startedAnyway: '{{name}} la inició de todos modos, así que cuenta.',

@@ -64,6 +64,24 @@ test("a plan is edited with the phone's pickers, and saved without someone who h
     ])
 })
 
+test('a stored plan whose times look like a night stays on its days until Overnight is chosen', async () => {
+    allowSortableWarnings()
+    const { user } = await openApp(`/plans/${PLAN.id}/edit`, {
+        role: 'admin',
+        script: scriptPlanning,
+    })
+
+    await user.press(await screen.findByRole('checkbox', { name: 'Wed' }))
+    expect(
+        screen.getByText('8 rounds, Mon 02:00 to Fri 23:00'),
+    ).toBeOnTheScreen()
+
+    await user.press(screen.getByRole('radio', { name: /Overnight/ }))
+    expect(
+        screen.getByText('8 rounds, Mon 23:00 to Sat 02:00'),
+    ).toBeOnTheScreen()
+})
+
 test('a deleted plan leaves the list', async () => {
     const { user, server } = await openApp('/plans', {
         role: 'admin',

@@ -38,6 +38,10 @@ export function RoundTiming({ round }: Pick<BoardRound, 'round'>): ReactNode {
         timing = t('desk.rounds.ended', {
             time: time(round.endedAt ?? windowEnd, clock),
         })
+    else if (round.cancellation)
+        timing = t('schedule.cancel.at', {
+            time: time(round.cancellation.at, clock),
+        })
     else if (now < scheduledStart)
         timing = t('desk.rounds.startsIn', {
             span: span(scheduledStart - now),

@@ -1,6 +1,6 @@
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round, Visit } from '@wardline/domain/rounds/schemas'
-import { countVerified } from '@wardline/domain/rounds/status'
+import { countVerified, isCancelled } from '@wardline/domain/rounds/status'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -117,12 +117,16 @@ function RoundProgress({ round }: RoundProps): ReactNode {
                 </View>
             )}
             <WelfareSection round={round} />
-            <SectionTitle>{t('desk.round.checkpoints')}</SectionTitle>
-            <VisitList
-                round={round}
-                position={position}
-                onPressVisit={setInspected}
-            />
+            {!isCancelled(round) && (
+                <>
+                    <SectionTitle>{t('desk.round.checkpoints')}</SectionTitle>
+                    <VisitList
+                        round={round}
+                        position={position}
+                        onPressVisit={setInspected}
+                    />
+                </>
+            )}
             {occurrences.length > 0 && (
                 <SectionTitle>{t('desk.round.occurrences')}</SectionTitle>
             )}
