@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import type { z } from 'zod'
 import { id, named } from '../api/fields.ts'
 import { withProblem } from '../api/problems.ts'
 import { range, type Range } from '../reports/range.ts'

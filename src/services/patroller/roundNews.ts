@@ -52,8 +52,15 @@ export function createRoundNews({
     }
 
     function onFrame(frame: ServerFrame): void {
+        // A snapshot follows a gap in the events, so a list that was read before it may lack a round.
+        if (
+            frame.type === 'snapshot' &&
+            todaysRounds.store.getState().readAt !== null
+        )
+            todaysRounds.readIfNotShown()
         if (frame.type !== 'round.updated') return
         const { round } = frame
+        if (round.extra) todaysRounds.readIfNotShown()
         if (!round.cancellation || !isCancelled(round)) return
         const time = getFormats(translator.language).time(
             round.scheduledStart,

@@ -1,6 +1,7 @@
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { createStore, type StoreApi } from 'zustand/vanilla'
+import { ignoreApiError } from '../apiError'
 import type { Core } from '../core'
 import type { Dispose } from '../dispose'
 
@@ -11,6 +12,8 @@ export interface TodaysRounds {
     readonly start: (patrollerId: string) => Dispose
     readonly get: () => readonly Round[]
     readonly onRead: (handler: () => void) => Dispose
+    /** Events refetch the list only while a screen shows it. This reads it when none does. */
+    readonly readIfNotShown: () => void
 }
 
 export function createTodaysRounds({
@@ -65,6 +68,10 @@ export function createTodaysRounds({
         store,
         start,
         onRead,
+        readIfNotShown: () => {
+            if (!cache.find({ queryKey })?.isActive())
+                client.query(getOptions(roundsApi.today)).catch(ignoreApiError)
+        },
         get: () =>
             client.getQueryData<{ rounds: Round[] }>(queryKey)?.rounds ?? [],
     }
