@@ -166,6 +166,9 @@ export const tour: Tour = async ({ firm, open }, inspect) => {
         page.getByRole('button', { name: 'Move Car park up' }),
     ).toBeVisible()
     await inspect(page, 'plan-form')
+    await page.goto(`/plans/${plan.id}/duplicate`)
+    await expect(field(page, 'Name')).toHaveValue('Night perimeter (copy)')
+    await inspect(page, 'plan-copy')
 
     await page.goto('/plans/new')
     await expect(heading(page, 'Which site is it for?')).toBeVisible()
