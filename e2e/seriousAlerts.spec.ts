@@ -21,7 +21,7 @@ test(
         const { round } = await planDepot(firm)
         const desk = await openDesk(open, firm.operator)
         const phone = await open(firm.guard)
-        const upload = Promise.withResolvers<void>()
+        const upload = Promise.withResolvers()
         await phone.route('**/api/photos/**', async (route) => {
             if (route.request().method() !== 'GET') await upload.promise
             await route.continue()
@@ -50,7 +50,7 @@ test(
         await expect(alertPanel(desk)).toContainText(
             'Serious occurrence: Intrusion',
         )
-        upload.resolve()
+        upload.resolve(null)
         await expect(
             visibleText(desk, '1 photo added by Amara Osei'),
         ).toBeVisible()
