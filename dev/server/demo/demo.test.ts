@@ -7,6 +7,7 @@ import { DAY, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { expect, onTestFinished, test } from 'vitest'
 import { press, resolve } from '../../../server/src/test/emergencies.ts'
 import { askToHelp, getRecords } from '../../../server/src/test/help.ts'
+import { ask, getChecks } from '../../../server/src/test/welfare.ts'
 import { HARBOUR_DEPOT } from '../fixtures/depot.ts'
 import { createMovableClock } from '../standIns/movableClock.ts'
 import { startTestServer } from '../../../testing/testServer.ts'
@@ -158,7 +159,11 @@ test(
         const getActor = await signInDemoUsers(testServer)
         for (const name of ['Luis Ferro', 'Grace Adeyemi'])
             await askToHelp(operator, sos, getActor(name))
+        await ask({ operator, guard: getActor('Luis Ferro') })
         await walkFor(20)
+        expect(await getChecks(operator)).toContainEqual(
+            expect.objectContaining({ reason: 'desk', outcome: 'ok' }),
+        )
         expect(await getRecords(operator, 'help_request')).toMatchObject([
             { stage: 'arrived' },
             { stage: 'arrived' },

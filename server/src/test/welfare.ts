@@ -67,7 +67,10 @@ export async function getChecks({ call }: Actor) {
     return records.filter((record) => record.kind === 'welfare_check')
 }
 
-export function ask({ operator, guard }: Firm, clientId = randomUUID()) {
+export function ask(
+    { operator, guard }: Pick<Firm, 'operator' | 'guard'>,
+    clientId = randomUUID(),
+) {
     return operator.call(welfareApi.ask, {
         body: { clientId, patrollerId: guard.id },
     })

@@ -21,6 +21,12 @@ export const causes = {
         mistakeWaiting: 'The desk will be told that you are OK.',
         mistakeTold: 'The desk has your “I am OK”. Only it can resolve this.',
     },
+    resolveDialog: {
+        pressTaken:
+            'A new call was made for {{name}} while you were writing, and {{operator}} has acknowledged it.',
+        pressedAgain:
+            'A new call was made for {{name}} while you were writing. Acknowledge it before you resolve.',
+    },
     raise: {
         action: 'Raise emergency',
         title: 'Raise an emergency for {{name}}',

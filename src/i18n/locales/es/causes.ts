@@ -25,6 +25,12 @@ export const causes: Translated<typeof english> = {
         mistakeTold:
             'La central tiene tu «Estoy bien». Solo ella puede resolverla.',
     },
+    resolveDialog: {
+        pressTaken:
+            'Ha llegado otro aviso para {{name}} mientras escribías, y {{operator}} lo ha atendido.',
+        pressedAgain:
+            'Ha llegado otro aviso para {{name}} mientras escribías. Atiéndelo antes de resolverla.',
+    },
     raise: {
         action: 'Abrir emergencia',
         title: 'Abrir una emergencia para {{name}}',

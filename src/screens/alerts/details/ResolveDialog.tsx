@@ -1,4 +1,5 @@
 import type { NoteRequest } from '@wardline/domain/alerts/api'
+import { findCause } from '@wardline/domain/alerts/causes'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -75,20 +76,21 @@ export function ResolveDialog({
             )
         }
         if (alert.presses === initialPresses) return null
+        const words = findCause(alert) ? 'causes' : 'alerts'
         if (alert.status !== 'open') {
             const operator = alert.acknowledged?.by.name ?? ''
             return (
                 <Notice
                     icon="alarm-light-outline"
                     tone="warn"
-                    text={t('alerts.resolveDialog.pressTaken', {
+                    text={t(`${words}.resolveDialog.pressTaken`, {
                         name,
                         operator,
                     })}
                 />
             )
         }
-        const reason = t('alerts.resolveDialog.pressedAgain', { name })
+        const reason = t(`${words}.resolveDialog.pressedAgain`, { name })
         return (
             <Notice
                 icon="alarm-light"
