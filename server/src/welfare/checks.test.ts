@@ -26,7 +26,7 @@ import {
     getChecks,
     type Service,
     test,
-} from '../test/welfare.ts'
+} from '../test/welfare/scenario.ts'
 
 async function startWalking(firm: Firm) {
     const { round } = await planDepot(firm, {

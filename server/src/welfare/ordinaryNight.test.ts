@@ -13,7 +13,7 @@ import {
     verifyVisit,
 } from '../../../dev/server/fixtures/roundSteps.ts'
 import { getAlerts } from '../test/patrol.ts'
-import { answer, confirm, getChecks, test } from '../test/welfare.ts'
+import { answer, confirm, getChecks, test } from '../test/welfare/scenario.ts'
 
 const MINUTES = 30
 const OUTAGE = { from: 14, minutes: 7 }

@@ -6,7 +6,7 @@ import type { Actor } from '../../../dev/server/fixtures/firm.ts'
 import { fixAt } from '../../../dev/server/fixtures/roundSteps.ts'
 import { acknowledge, press } from '../test/emergencies.ts'
 import { getAlerts } from '../test/patrol.ts'
-import { answer, getChecks, test } from '../test/welfare.ts'
+import { answer, getChecks, test } from '../test/welfare/scenario.ts'
 
 const note = 'Checking the roof plant room'
 

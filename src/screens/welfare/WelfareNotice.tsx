@@ -28,7 +28,10 @@ function TimerNotice({ timer }: { readonly timer: PhoneCheck }): ReactNode {
             tone={timer.unsent ? 'warn' : 'primary'}
             text={
                 timer.unsent
-                    ? `${t('welfare.timer.title')}. ${t(`welfare.timer.states.${timer.unsent}`)}`
+                    ? [
+                          t('welfare.timer.title'),
+                          t(`welfare.timer.states.${timer.unsent}`),
+                      ].join('. ')
                     : t('welfare.timer.left', { minutes })
             }
             action={{

@@ -6,10 +6,10 @@ import {
     type Actor,
     createFirm,
     type Firm,
-} from '../../../dev/server/fixtures/firm.ts'
-import { openCluster } from '../../../testing/serverCluster.ts'
-import { viaServer } from './faults/scenario.ts'
-import { NIGHT } from './scenario.ts'
+} from '../../../../dev/server/fixtures/firm.ts'
+import { openCluster } from '../../../../testing/serverCluster.ts'
+import { viaServer } from '../faults/scenario.ts'
+import { NIGHT } from '../scenario.ts'
 
 /** Guards call one process and the operator another. Both race for every deadline. */
 async function startService() {
