@@ -8,8 +8,8 @@ const kinds = entryKind.options.filter(
     (kind) => kind !== 'shown' && kind !== 'renotified',
 )
 
-test('whatever their times, the log has each entry and each message once, in its own order', () => {
-    fc.assert(
+test('whatever their times, the log has each entry and each message once, in its own order', async () => {
+    await fc.assert(
         fc.property(
             fc.array(fc.record({ kind: fc.constantFrom(...kinds), at: time })),
             fc.array(time),

@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import { SECOND } from '@wardline/domain/time/units'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { changed, takenBy } from '../../test/deskSamples'
@@ -157,4 +158,24 @@ test('whoever signs in next is told of an unsent SOS, and can dial', async () =>
     ).toBeOnTheScreen()
     await user.press(screen.getByText('Call emergency number'))
     expect(devices.system.dial).toHaveBeenCalledWith('+442079460999')
+})
+
+test('an answer that has not gone says so, also on Sync, and a refused one gives the reason until it is deleted', async () => {
+    const { user, server } = await openAt('/patrol/sync')
+    await user.longPress(await button('SOS'), { duration: 3 * SECOND })
+
+    await user.press(await button('I am hurt'))
+    expect(screen.getByText(/Waiting to send$/)).toBeOnTheScreen()
+    await user.press(await button('Back'))
+    expect(await screen.findByText(/^1 urgent message/)).toBeOnTheScreen()
+    expect(screen.queryByText('Everything is sent')).not.toBeOnTheScreen()
+
+    server.on(conversationApi.send, () => {
+        throw new ScriptedRefusal(404, 'That does not exist.')
+    })
+    await user.press(await button('View'))
+    await act(() => jest.advanceTimersByTimeAsync(3 * SECOND))
+    expect(await screen.findByText('That does not exist.')).toBeOnTheScreen()
+    await user.press(await button('Delete message'))
+    expect(screen.queryByText(/Not accepted$/)).not.toBeOnTheScreen()
 })

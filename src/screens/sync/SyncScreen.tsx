@@ -12,12 +12,14 @@ import { Panel } from '../../components/Panel'
 import { StatusMessage } from '../../components/StatusMessage'
 import { SectionTitle } from '../../components/SectionTitle'
 import { Page } from '../../components/shell/Page'
+import { useUnsentWork } from '../../context/patroller/useUnsentWork'
 import { useServices } from '../../context/ServicesContext'
 import {
     isWaiting,
     getPhotoIds,
     groupItems,
 } from '../../services/patroller/outbox/writes'
+import { isUnsentWork } from '../../services/patroller/urgent/urgentItem'
 import { ignoreNotSaved } from '../../services/storage'
 import { RefusedCard } from './RefusedCard'
 import { SyncStatus } from './SyncStatus'
@@ -27,11 +29,17 @@ const MAX_LISTED = 50
 
 export function SyncScreen(): ReactNode {
     const { t } = useTranslation()
-    const { outbox } = useServices()
+    const { outbox, urgent } = useServices()
+    const hasUnsentSos = useUnsentWork().sos
+    const urgentCount = useStore(
+        urgent.store,
+        (state) => state.items.filter(isUnsentWork).length,
+    )
     const items = useStore(outbox.store, (state) => state.items)
     const unreadable = useStore(outbox.store, (state) => state.unreadable)
     const getLabels = useItemGroupLabels()
     const waiting = groupItems(items.filter(isWaiting))
+    const waitingCount = waiting.length + urgentCount + Number(hasUnsentSos)
     const refused = groupItems(items.filter((item) => !isWaiting(item)))
     const photos = new Set(items.filter(isWaiting).flatMap(getPhotoIds)).size
     const isShowingRefusals =
@@ -61,7 +69,7 @@ export function SyncScreen(): ReactNode {
                     text={t('sync.unreadable', { count: unreadable })}
                 />
             )}
-            {items.length + unreadable === 0 ? (
+            {items.length + waitingCount + unreadable === 0 ? (
                 <StatusMessage
                     icon="cloud-check-outline"
                     tone="good"
@@ -73,8 +81,8 @@ export function SyncScreen(): ReactNode {
                     figures={[
                         {
                             label: t('sync.figures.waiting'),
-                            value: waiting.length,
-                            tone: waiting.length > 0 ? 'primary' : undefined,
+                            value: waitingCount,
+                            tone: waitingCount > 0 ? 'primary' : undefined,
                         },
                         { label: t('sync.figures.photos'), value: photos },
                         {
@@ -83,6 +91,13 @@ export function SyncScreen(): ReactNode {
                             tone: refused.length > 0 ? 'bad' : undefined,
                         },
                     ]}
+                />
+            )}
+            {urgentCount > 0 && (
+                <Notice
+                    icon="cloud-upload-outline"
+                    tone="primary"
+                    text={t('sync.urgent', { count: urgentCount })}
                 />
             )}
             {refused.length > 0 && (

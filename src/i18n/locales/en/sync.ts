@@ -15,6 +15,10 @@ export const sync = {
         diskFull:
             'This phone’s storage is full, so your route and new records are not being saved. Free some space. SOS still works.',
     },
+    urgent_one:
+        '{{count}} urgent message or answer is waiting, and goes first.',
+    urgent_other:
+        '{{count}} urgent messages or answers are waiting, and go first.',
     allSent: 'Everything is sent',
     allSentHint:
         'With no signal, your work waits here and is sent by itself when the connection is back.',

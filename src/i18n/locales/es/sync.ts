@@ -19,6 +19,10 @@ export const sync: Translated<typeof english> = {
         diskFull:
             'El teléfono no tiene espacio, así que tu recorrido y los registros nuevos no se están guardando. Libera espacio. El SOS sigue funcionando.',
     },
+    urgent_one:
+        'Hay {{count}} mensaje o respuesta urgente en espera, que sale primero.',
+    urgent_other:
+        'Hay {{count}} mensajes o respuestas urgentes en espera, que salen primero.',
     allSent: 'Todo está enviado',
     allSentHint:
         'Sin cobertura, tu trabajo espera aquí y se envía solo cuando vuelve la conexión.',
