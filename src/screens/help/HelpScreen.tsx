@@ -10,13 +10,23 @@ import {
     findAccepted,
     findUnanswered,
 } from '../../services/patroller/help/assignments'
+import { getRecords } from '../../stores/liveStore'
 import { AssignmentPage } from './AssignmentPage'
 import { UnsentAnswerNotice } from './UnsentAnswerNotice'
 
 export function HelpScreen(): ReactNode {
     const { t } = useTranslation()
-    const { helping } = useServices()
+    const { helping, live } = useServices()
     const state = useStore(helping.store)
+    const isUpToDate = useStore(
+        live.store,
+        ({ syncedAt, stale, records }) =>
+            syncedAt !== null &&
+            !stale &&
+            getRecords(records, 'help_assignment').every(
+                ({ endedAt }) => endedAt !== null,
+            ),
+    )
     const accepted = findAccepted(state)
     const assignment = findUnanswered(state) ?? accepted
 
@@ -48,7 +58,9 @@ export function HelpScreen(): ReactNode {
             <StatusMessage
                 icon={state.ending === 'resolved' ? 'shield-check' : 'walk'}
                 tone={state.ending === 'resolved' ? 'good' : 'primary'}
-                title={t(`help.phone.endings.${state.ending ?? 'none'}`)}
+                title={t(
+                    `help.phone.endings.${state.ending ?? (isUpToDate ? 'none' : 'unchecked')}`,
+                )}
                 hint={t(
                     `help.phone.${state.ending ? 'endedHint' : 'noneHint'}`,
                 )}

@@ -14,13 +14,18 @@ export function useHelpNotice(): NoticeProps | null {
         helping.store,
         (state) => findAccepted(state)?.emergency?.patrollerName,
     )
+    const isShared = useStore(helping.store, (state) =>
+        Boolean(findAccepted(state)?.sharedAt),
+    )
     const ending = useStore(helping.store, (state) => state.ending)
     if (usePathname() === HELP_PATH) return null
     if (name)
         return {
             icon: 'run-fast',
             tone: 'primary',
-            text: t('help.phone.notice', { name }),
+            text: t(`help.phone.${isShared ? 'notice' : 'noticeUnshared'}`, {
+                name,
+            }),
             action: {
                 label: t('emergency.notice.view'),
                 onPress: () => {

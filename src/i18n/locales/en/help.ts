@@ -87,8 +87,10 @@ export const help = {
             off: 'Location is off, so the desk cannot see where you are.',
         },
         unsent: 'Your answer has not reached the desk yet. The app keeps trying.',
+        noticeUnshared: 'You are helping {{name}}. The desk does not have your position.',
         notice: 'You are helping {{name}}. Your position is shared.',
         endings: {
+            unchecked: 'Waiting to hear from the desk',
             none: 'Nobody is asking for your help',
             declined: 'You said that you cannot go',
             stood_down: 'The desk has stood you down',

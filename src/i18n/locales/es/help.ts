@@ -91,8 +91,10 @@ export const help: Translated<typeof english> = {
             off: 'La ubicación está desactivada: la central no ve dónde estás.',
         },
         unsent: 'Tu respuesta aún no ha llegado a la central. La aplicación lo sigue intentando.',
+        noticeUnshared: 'Estás ayudando a {{name}}. La central no tiene tu posición.',
         notice: 'Estás ayudando a {{name}}. Tu posición se comparte.',
         endings: {
+            unchecked: 'Esperando noticias de la central',
             none: 'Nadie te está pidiendo ayuda',
             declined: 'Has dicho que no puedes ir',
             stood_down: 'La central ha anulado el aviso',
