@@ -20,6 +20,7 @@ const VIEWPORT_THEMES = {
 const TOURS_BY_ROUTE = {
     messages: /messages|thread/,
     accounts: /sign-in|customers-only|settings|people|person|organisation/,
+    formerPatroller: /^\/sync/,
     emergency: /sos|emergency|sync/,
     welfare: /welfare|timer/,
     sendHelp: /help/,

@@ -34,20 +34,20 @@ type Interruption = (
     answer: () => Promise<void>,
 ) => Promise<void>
 
+async function reloadWhileHelpComes(page: Page) {
+    await page.reload()
+    await expect(
+        visibleText(page, /Luis Ferro is on the way|Go to Amara Osei/).first(),
+    ).toBeVisible()
+}
+
 const INTERRUPTIONS: Record<string, Interruption> = {
     'with no interruption': (_scene, answer) => answer(),
     'with everyone reloaded and then the server restarted': async (
         { testServer, pages },
         answer,
     ) => {
-        await Promise.all(pages.map((page) => page.reload()))
-        for (const page of pages)
-            await expect(
-                visibleText(
-                    page,
-                    /Luis Ferro is on the way|Go to Amara Osei/,
-                ).first(),
-            ).toBeVisible()
+        await Promise.all(pages.map(reloadWhileHelpComes))
         await testServer.restart(answer)
     },
 }

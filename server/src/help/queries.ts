@@ -35,12 +35,10 @@ function joinedRequests(db: Db): JoinedQuery {
         .selectFrom('help_requests')
         .innerJoin('alerts', 'alerts.id', 'alert_id')
         .selectAll('help_requests')
-        .select(({ selectFrom }) => {
-            const site = selectFrom('sites').whereRef(
-                'sites.id',
-                '=',
-                'site_id',
-            )
+        .select((eb) => {
+            const site = eb
+                .selectFrom('sites')
+                .whereRef('sites.id', '=', 'site_id')
             return [
                 'org_id',
                 'patroller_id',

@@ -96,7 +96,10 @@ export function SendHelp({ alert, onMessage }: SendHelpProps): ReactNode {
                 <Notice
                     icon="account-alert-outline"
                     tone="warn"
-                    text={`${t(`help.setbacks.${prompt.setback}`, prompt)}. ${t('help.desk.prompt')}`}
+                    text={[
+                        t(`help.setbacks.${prompt.setback}`, prompt),
+                        t('help.desk.prompt'),
+                    ].join('. ')}
                 />
             )}
             {rows.length === 0 && (
