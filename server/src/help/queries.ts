@@ -49,7 +49,8 @@ function joinedRequests(db: Db): JoinedQuery {
                 'alerts.position as emergencyPosition',
                 site.select('address').as('siteAddress'),
                 site.select('instructions').as('siteInstructions'),
-                selectFrom('users')
+                eb
+                    .selectFrom('users')
                     .whereRef('users.id', '=', 'helper_id')
                     .select('phone')
                     .as('helperPhone'),
