@@ -1,11 +1,20 @@
 import type { Point } from '@wardline/domain/geo/position'
 import { type Language, pickLanguage } from '@wardline/domain/locales/languages'
-import { type SiteClock, toWallTime } from '@wardline/domain/time/siteClock'
+import { formatMinuteOfDay } from '@wardline/domain/plans/times'
+import {
+    getOffsetMin,
+    isNearClockChange,
+    SITE_CLOCK_REACH,
+    type SiteClock,
+    toWallTime,
+} from '@wardline/domain/time/siteClock'
 import { DAY, HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { useTranslation } from 'react-i18next'
 import { translator } from './translator'
 
 type InSiteTime = (at: number, clock: SiteClock) => string
+/** `beside` is a moment whose day the reader already knows, such as the round's start. */
+type BesideMoment = (at: number, clock: SiteClock, beside: number) => string
 
 export interface Formats {
     /** For `Intl` formats that only one screen needs. */
@@ -18,8 +27,14 @@ export interface Formats {
     readonly day: InSiteTime
     /** Thu 7 Jan, 02:14 */
     readonly dayAndTime: InSiteTime
+    /** A time that cannot be misread: 02:14, or Mon 11 Jan, 09:00 on another day, or 01:13 UTC+00:00 at a clock change. */
+    readonly moment: BesideMoment
+    /** The same, with seconds. */
+    readonly exactMoment: BesideMoment
     /** 14 s, 6 min, 1 h 20 min */
     readonly span: (milliseconds: number) => string
+    /** 14 s, 6 min 12 s, 1 h 20 min */
+    readonly exactSpan: (milliseconds: number) => string
     /** 6 min ago */
     readonly ago: (milliseconds: number) => string
     /** 0:14, 12:05, 1:02:09 */
@@ -28,6 +43,11 @@ export interface Formats {
     readonly distance: (metres: number) => string
     /** 51.50742, -0.02183, in the form that maps accept when it is pasted. */
     readonly coordinates: (point: Point) => string
+}
+
+/** UTC+01:00 */
+export function formatUtcOffset(offsetMin: number): string {
+    return `UTC${offsetMin < 0 ? '-' : '+'}${formatMinuteOfDay(Math.abs(offsetMin))}`
 }
 
 function twoDigits(value: number): string {
@@ -59,6 +79,21 @@ function createFormats(language: Language, locale: string): Formats {
         toWallTime(at, clock).toISOString().slice(11, 19)
     const time: InSiteTime = (at, clock) => exactTime(at, clock).slice(0, 5)
     const day = inSiteTime({ weekday: 'short', day: 'numeric', month: 'short' })
+    const besideMoment =
+        (format: InSiteTime): BesideMoment =>
+        (at, clock, beside) => {
+            // Beyond its reach the clock may have missed a change. With its offset, the time is right even then.
+            const isFar = Math.abs(at - beside) > SITE_CLOCK_REACH
+            return [
+                (isFar || day(at, clock) !== day(beside, clock)) &&
+                    `${day(at, clock)},`,
+                format(at, clock),
+                (isFar || isNearClockChange(at, clock)) &&
+                    formatUtcOffset(getOffsetMin(at, clock)),
+            ]
+                .filter(Boolean)
+                .join(' ')
+        }
 
     function span(milliseconds: number): string {
         const parts = splitDuration(milliseconds)
@@ -79,7 +114,13 @@ function createFormats(language: Language, locale: string): Formats {
         exactTime,
         day,
         dayAndTime: (at, clock) => `${day(at, clock)}, ${time(at, clock)}`,
+        moment: besideMoment(time),
+        exactMoment: besideMoment(exactTime),
         span,
+        exactSpan: (milliseconds) =>
+            milliseconds >= MINUTE && milliseconds < HOUR
+                ? `${span(milliseconds)} ${span(milliseconds % MINUTE)}`
+                : span(milliseconds),
         ago: (milliseconds) =>
             t('common.units.ago', { span: span(milliseconds) }),
         stopwatch: (milliseconds) => {

@@ -1,6 +1,6 @@
 // Only the server imports this file: Hermes lacks the Intl parts that @date-fns/tz needs.
 import { tzOffset } from '@date-fns/tz'
-import type { SiteClock } from './siteClock.ts'
+import { SITE_CLOCK_REACH, type SiteClock } from './siteClock.ts'
 import { DAY, MINUTE } from './units.ts'
 
 const MAX_CACHED_CLOCKS = 5000
@@ -34,7 +34,11 @@ export function getSiteClock(timeZone: string, at: number): SiteClock {
     let clock = cache.get(key)
     if (!clock) {
         if (cache.size >= MAX_CACHED_CLOCKS) cache.clear()
-        clock = computeSiteClock(timeZone, (day - 7) * DAY, (day + 8) * DAY)
+        clock = computeSiteClock(
+            timeZone,
+            day * DAY - SITE_CLOCK_REACH,
+            (day + 1) * DAY + SITE_CLOCK_REACH,
+        )
         cache.set(key, clock)
     }
     return clock

@@ -7,7 +7,8 @@ import { Notice } from '../../../components/Notice'
 import { QueryView } from '../../../components/QueryView'
 import { useApiQuery } from '../../../context/useApiQuery'
 import { PickerDialog } from '../../../components/forms/PickerDialog'
-import { formatZoneCity, formatUtcOffset } from '../shared/formatTimeZone'
+import { formatUtcOffset } from '../../../i18n/formats'
+import { formatZoneCity } from '../shared/formatTimeZone'
 
 interface TimeZoneFieldProps {
     readonly value: string

@@ -1,6 +1,4 @@
 import type { TimelineEntry } from '@wardline/domain/alerts/schemas'
-import { HOUR, MINUTE } from '@wardline/domain/time/units'
-import type { Formats } from '../../../i18n/formats'
 import type { ReportLocale } from '../../../services/reports/figures'
 import type { Fact } from '../../../services/reports/pdfTemplate'
 import { isEmergency } from '../../../stores/liveStore'
@@ -12,13 +10,6 @@ const STEPS = [
     'help_arrived',
     'resolved',
 ] as const satisfies TimelineEntry['kind'][]
-
-/** 4 s, 6 min 12 s, 1 h 20 min */
-function formatExactSpan({ span }: Formats, length: number): string {
-    return length >= MINUTE && length < HOUR
-        ? `${span(length)} ${span(length % MINUTE)}`
-        : span(length)
-}
 
 /** From the server's receipt to the first entry of each step, as the organisation's reports count. */
 export function getResponseTimes(
@@ -42,7 +33,7 @@ export function getResponseTimes(
         const at = Math.min(...times)
         return {
             label,
-            value: formatExactSpan(formats, at - alert.receivedAt),
+            value: formats.exactSpan(at - alert.receivedAt),
             detail: t('incident.steps.at', {
                 time: formats.exactTime(at, alert.clock),
             }),
