@@ -56,11 +56,18 @@ begin
     raise exception 'visits is part of the audit record: % refused', lower(tg_op) using errcode = 'restrict_violation';
 end $$;
 
+-- Awaited photos alone may be attached with no step of their own, and after the round has ended.
 -- On a shared round, the Submit that came first may be a colleague's.
 create or replace function keep_occurrence() returns trigger language plpgsql as $$
 declare
-    free text[] := '{category,severity,description,photo_ids,edited_at,deleted_at,step_id}';
+    free text[] := '{category,severity,description,photo_ids,awaited_photo_ids,edited_at,deleted_at,step_id}';
+    photos text[] := '{photo_ids,awaited_photo_ids}';
 begin
+    if old.deleted_at is null and to_jsonb(new) - photos = to_jsonb(old) - photos
+        and new.photo_ids @> old.photo_ids and new.photo_ids <> old.photo_ids and new.awaited_photo_ids <@ old.awaited_photo_ids
+        and cardinality(new.photo_ids || new.awaited_photo_ids) = cardinality(old.photo_ids || old.awaited_photo_ids) then
+        return new;
+    end if;
     if old.deleted_at is null and new.step_id is distinct from old.step_id
         and to_jsonb(new) - free = to_jsonb(old) - free
         and exists (
