@@ -143,7 +143,10 @@ async function showSummary({ page, inspect, checkpoints }: TourContext) {
     await inspect(page, '18-summary')
     await page.getByRole('button', { name: 'Server room' }).click()
     await inspect(page, '19-evidence')
-    await button(page, 'Close').click()
+    await page
+        .getByRole('dialog')
+        .getByRole('button', { name: 'Close', exact: true })
+        .click()
 
     await setPhone(page, { airplane: true })
     await button(page, 'Submit round').click()

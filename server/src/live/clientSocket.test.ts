@@ -21,7 +21,7 @@ async function openSocket() {
 }
 
 function snapshot(now: number): ServerFrame {
-    return { type: 'snapshot', now, alerts: [] }
+    return { type: 'snapshot', now, alerts: [], records: [] }
 }
 
 test('an event during the reading of a snapshot follows it, also on a socket that was live', async () => {

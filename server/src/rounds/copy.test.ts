@@ -42,7 +42,7 @@ test('a guard who was taken off a round still writes to it, and reads only their
     await verifyVisit(luis, round, 1)
     await reportOccurrence(luis, round, { photoIds: [photoId] })
 
-    const reply = await reportOccurrence(guard, cached)
+    const reply = await reportOccurrence(guard, cached, { severity: 'low' })
 
     expect(reply).toMatchObject({
         status: 'in_progress',
