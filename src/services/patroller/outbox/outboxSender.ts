@@ -1,6 +1,7 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { type Clock, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { translator } from '../../../i18n/translator'
+import type { Stall } from '../../../stores/outboxStore'
 import { ApiError } from '../../apiError'
 import type { ErrorLog } from '../../errorLog/errorLog'
 import { PhotoNotReadError } from '../../storage'
@@ -47,6 +48,8 @@ export function createOutboxSender({
 }: OutboxSenderDeps): OutboxSender {
     const faultCounts = new Map<string, number>()
     const setAsideIds = new Set<string>()
+    let setAsideStall: Stall | null = null
+    let isMoving = false
     let running: Promise<void> | null = null
     let runsRequested = 0
     let delay = MIN_RETRY_DELAY
@@ -71,18 +74,21 @@ export function createOutboxSender({
         errorLog.record('outbox.send', error)
         const isApiError = error instanceof ApiError
         const reason = isApiError ? error.message : translator.t('sync.notRead')
+        // Work that has been passing an item set aside does not inherit that item's long delay.
+        if (isMoving && !isSetAside) resetRetry(MIN_RETRY_DELAY)
+        isMoving &&= isSetAside
         // In the background the delay runs out with no timer firing.
         if (retry && clock.now() >= retry.at) resetRetry(2 * delay)
         // A try ahead of its time, such as "Send now", does not put the next one off.
         retry ??= scheduleRetry()
-        queue.store.setState({
-            stall: {
-                reason,
-                answered: isApiError && error.status !== null,
-                retryAt: retry.at,
-                isSetAside,
-            },
-        })
+        const stall = {
+            reason,
+            answered: isApiError && error.status !== null,
+            retryAt: retry.at,
+            isSetAside,
+        }
+        if (isSetAside) setAsideStall = stall
+        queue.store.setState({ stall })
         return reason
     }
 
@@ -117,10 +123,10 @@ export function createOutboxSender({
                 status: 'refused',
             })
         }
-        if (setAsideIds.size === 0) {
-            resetRetry(MIN_RETRY_DELAY)
-            queue.store.setState({ stall: null })
-        }
+        isMoving = true
+        const stall = setAsideIds.size > 0 ? setAsideStall : null
+        if (!stall) resetRetry(MIN_RETRY_DELAY)
+        queue.store.setState({ stall })
         return true
     }
 

@@ -48,6 +48,35 @@ test('after three answers of 500 other work goes ahead, and the round is whole o
     expect(phone.server.state.round.status).toBe('completed')
 })
 
+test('beside an item that is set aside, a passing failure is retried in 5 s and then no longer shown', async () => {
+    const phone = await startTestPhone()
+    let otherFault: number | undefined
+    phone.server.injectFaults(({ body }) =>
+        body?.body === 'faulty' ? 500 : otherFault,
+    )
+    await phone.sendMessage('faulty')
+    await phone.advanceTime(90 * SECOND, 5 * SECOND)
+    await phone.sendMessage('one')
+
+    otherFault = 500
+    await phone.sendMessage('two')
+    expect(phone.outbox().stall).toMatchObject({ isSetAside: false })
+    otherFault = undefined
+    await phone.advanceTime(5 * SECOND)
+
+    expect(phone.stored(messagesApi.send)).toHaveLength(2)
+    expect(phone.outbox().stall).toMatchObject({ isSetAside: true })
+
+    otherFault = 500
+    await phone.sendMessage('three')
+    otherFault = undefined
+    await phone.sendMessage('four')
+    expect(phone.outbox()).toMatchObject({
+        items: [{ payload: { body: 'faulty' } }],
+        stall: { isSetAside: true },
+    })
+})
+
 const ITEMS = Object.entries({
     start: { roundId: 'first' },
     verify: { roundId: 'first' },
