@@ -39,14 +39,21 @@ export function findRoundInProgress(
     return selectRoundInProgress(db, patrollerId)
 }
 
+/** Its assignees, and whoever has started it. */
+export function listUserIdsOnRound(round: RoundRow): string[] {
+    return [
+        ...new Set(
+            round.assignee_ids.concat(
+                round.patroller_id ?? [],
+                round.co_patroller_ids,
+            ),
+        ),
+    ]
+}
+
 /** False for a patroller who was taken off the round. They can still write to it, but read only their own records. */
 export function isOnRound({ id, role }: Member, round: RoundRow): boolean {
-    return (
-        role !== 'patroller' ||
-        round.patroller_id === id ||
-        round.co_patroller_ids.includes(id) ||
-        round.assignee_ids.includes(id)
-    )
+    return role !== 'patroller' || listUserIdsOnRound(round).includes(id)
 }
 
 /** As `getAccessibleRound`, and nothing else changes the round until the transaction ends. */

@@ -1,7 +1,7 @@
 import type { ReplyOf } from '@wardline/domain/api/endpoint'
 import type { deskApi, RoundPatroller } from '@wardline/domain/rounds/deskApi'
 import { HOUR } from '@wardline/domain/time/units'
-import { getAccessibleRound } from '../access/operations.ts'
+import { getAccessibleRound, listUserIdsOnRound } from '../access/operations.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
 import { getSite } from '../sites/operations.ts'
@@ -35,6 +35,6 @@ export async function listRoundPatrollers(
     const round = await getAccessibleRound(db, member, roundId)
     return selectPatrollers(
         db,
-        round.assignee_ids.concat(round.patroller_id ?? []),
+        listUserIdsOnRound(round),
     )
 }

@@ -2,6 +2,7 @@ import { type Round, roundSummary } from '@wardline/domain/rounds/schemas'
 import { hasEnded } from '@wardline/domain/rounds/status'
 import { wasSubmitted } from '@wardline/domain/rounds/transitions'
 import { MINUTE } from '@wardline/domain/time/units'
+import { listUserIdsOnRound } from '../access/operations.ts'
 import type { Db } from '../db/database.ts'
 import type { RoundRow } from '../db/tables/rounds.ts'
 import { publish } from '../platform/events.ts'
@@ -57,17 +58,9 @@ export function publishRound(
     db: Db,
     { row, round }: LockedRound,
 ): Promise<void> {
-    const userIds = [
-        ...new Set(
-            row.assignee_ids.concat(
-                row.patroller_id ?? [],
-                row.co_patroller_ids,
-            ),
-        ),
-    ]
     return publish(
         db,
-        { orgId: row.org_id, desks: true, userIds },
+        { orgId: row.org_id, desks: true, userIds: listUserIdsOnRound(row) },
         { type: 'round.updated', round: roundSummary.parse(round) },
     )
 }

@@ -4,6 +4,7 @@ import { occurrencesApi } from '@wardline/domain/occurrences/api'
 import { plansApi } from '@wardline/domain/plans/api'
 import { reportsApi } from '@wardline/domain/reports/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
+import { deskApi } from '@wardline/domain/rounds/deskApi'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import { expect } from 'vitest'
@@ -103,6 +104,9 @@ test("evidence and a track from after a colleague's Submit count, also from a gu
         otherPaths: [{ userId: luis.id, path: record.path }],
     })
     expect((await amara.call(roundsApi.today)).rounds).toEqual([record.round])
+    expect(
+        await firm.operator.call(deskApi.patrollers, { params }),
+    ).toMatchObject({ patrollers: [{ id: amara.id }, { id: luis.id }] })
 })
 
 test('the guard who started first walks on offline after a colleague has submitted', async ({

@@ -1,5 +1,6 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { HelpRequest } from '@wardline/domain/help/schemas'
+import { isShared } from '@wardline/domain/rounds/status'
 import type { TFunction } from 'i18next'
 import { ALERT_TYPE_STYLES } from '../statusStyles'
 import { getInitials } from '../IconDisc'
@@ -34,6 +35,18 @@ function formatMarkerLabel(
     })
 }
 
+/** A shared round's marker is its first patroller's, who need not be the one calling for help. */
+function getMarkerUrgency(
+    { round, urgency }: BoardRound,
+    alerts: readonly Alert[],
+): BoardRound['urgency'] {
+    if (urgency !== 'sos' || !isShared(round)) return urgency
+    const isCalling = alerts
+        .filter(isActiveEmergency)
+        .some(({ patroller }) => patroller?.id === round.patroller?.id)
+    return isCalling ? urgency : 'onTime'
+}
+
 /** A marker has the id of its round. A patroller who is on the map as an emergency or a helper gets no second marker. */
 export function createPatrollerMarkers(
     labelContext: LabelContext,
@@ -48,7 +61,9 @@ export function createPatrollerMarkers(
             .filter((alert) => isActiveEmergency(alert) && alert.position)
             .map(({ patroller }) => patroller?.id),
     ])
-    return rounds.flatMap(({ round: { id, patroller, status }, urgency }) => {
+    return rounds.flatMap((boardRound) => {
+        const { id, patroller, status } = boardRound.round
+        const urgency = getMarkerUrgency(boardRound, alerts)
         const point = positions.get(id)
         if (
             !point ||

@@ -1,6 +1,6 @@
 import type { Alert, AlertType } from '@wardline/domain/alerts/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
-import { isOver, isWaiting } from '@wardline/domain/rounds/status'
+import { isOver, isWaiting, listWalkers } from '@wardline/domain/rounds/status'
 import { MINUTE } from '@wardline/domain/time/units'
 
 /** Four track points in a row have failed to come. */
@@ -74,7 +74,7 @@ export function toBoardRounds(
             return now - round.scheduledStart > START_GRACE
                 ? 'notStarted'
                 : null
-        if (calling.has(round.patroller?.id)) return 'sos'
+        if (listWalkers(round).some(({ id }) => calling.has(id))) return 'sos'
         return silent.has(round.id) ? 'silent' : getUrgencyByTime(round, now)
     }
 

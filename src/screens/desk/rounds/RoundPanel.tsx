@@ -1,6 +1,6 @@
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round, Visit } from '@wardline/domain/rounds/schemas'
-import { countVerified, isCancelled } from '@wardline/domain/rounds/status'
+import { countVerified, isCancelled, isShared } from '@wardline/domain/rounds/status'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -169,6 +169,7 @@ export function RoundPanel({
     if (!round) return <PendingPanel query={query} onClose={onClose} />
 
     const name = formatRoundPatrollers(t, round)
+    const soleWalker = isShared(round) ? null : round.patroller
     return (
         <MapAndPanel
             label={t('desk.round.pageTitle')}
@@ -199,7 +200,7 @@ export function RoundPanel({
                             openThread({
                                 threadId: roundId,
                                 name,
-                                addressee: round.patroller ?? undefined,
+                                addressee: soleWalker ?? undefined,
                             })
                         }}
                     />
