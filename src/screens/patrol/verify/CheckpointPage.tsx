@@ -27,6 +27,8 @@ import { usePositionResult } from './usePositionResult'
 import { useTagReading } from './useTagReading'
 import { useVerification } from './useVerification'
 
+type Overlay = 'camera' | 'skip' | null
+
 interface CheckpointPageProps {
     readonly round: Round
     readonly visit: Visit
@@ -47,7 +49,12 @@ export function CheckpointPage({
     const currentFix = useCurrentFix()
     const isCramped = usePictureSize() === null
     const position = usePositionResult(checkpoint, fix)
-    const [overlay, setOverlay] = useState<'camera' | 'skip' | null>(null)
+    const [opened, setOpened] = useState({ seq: 0, overlay: null as Overlay })
+    // A colleague can settle this checkpoint meanwhile, and its photo or reason must not go to the next one.
+    const overlay = opened.seq === visit.seq ? opened.overlay : null
+    const setOverlay = (next: Overlay, { seq }: Visit = visit): void => {
+        setOpened({ seq, overlay: next })
+    }
     const openCamera = (): void => {
         setOverlay('camera')
     }
@@ -60,7 +67,9 @@ export function CheckpointPage({
         visit,
         fix,
         onSwitchTo,
-        onPhotoDue: openCamera,
+        onPhotoDue: (target) => {
+            setOverlay('camera', target)
+        },
         onVerified: onDone,
     })
     const { draft } = verification

@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { offsetPoint } from '@wardline/domain/geo/distance'
+import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Method } from '@wardline/domain/sites/schemas'
 import { HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import type { TagReader } from '../../../device/tagReader/tagReader'
@@ -27,6 +28,7 @@ async function openVerifyScreen(
     await screen.findByRole('heading', { name: /^Checkpoint 1 of/ })
     return {
         ...app,
+        round,
         checkpoints: round.visits.map(({ checkpoint }) => checkpoint),
     }
 }
@@ -60,6 +62,25 @@ test('a tag read three times while the screen advances is one visit and no alert
     expect(
         screen.queryByRole('button', { name: /instead/ }),
     ).not.toBeOnTheScreen()
+})
+
+test('a skip that is being written closes when a colleague verifies its checkpoint', async () => {
+    const { press, wait, server, round } = await openVerifyScreen(TAGS)
+    await press('Skip with a reason')
+    expect(await screen.findByText(/^Skip Main gate/)).toBeOnTheScreen()
+
+    const [gate, ...rest] = round.visits
+    const updated = {
+        ...round,
+        version: round.version + 1,
+        visits: [{ ...gate, status: 'verified' }, ...rest],
+    }
+    server.on(roundsApi.today, { rounds: [updated] })
+    await act(() => server.emit({ type: 'round.updated', round: updated }))
+    await wait(SECOND)
+
+    expect(await heading('Reception')).toBeOnTheScreen()
+    expect(screen.queryByLabelText('Reason')).not.toBeOnTheScreen()
 })
 
 test('a wrong tag is reported once for each checkpoint, however often it is read', async () => {

@@ -38,7 +38,7 @@ interface VerificationOptions {
     readonly round: Round
     readonly visit: Visit
     readonly fix: Fix | null
-    readonly onPhotoDue: () => void
+    readonly onPhotoDue: (visit: Visit) => void
     readonly onSwitchTo: (visit: Visit) => void
     readonly onVerified: (visit: Visit) => void
 }
@@ -96,7 +96,7 @@ export function useVerification({
         if (!saving) {
             haptic(retakeTag ? 'failure' : 'tick')
             if (change.tag && tagUid && shortfalls.includes('no_photo'))
-                onPhotoDue()
+                onPhotoDue(target)
             return
         }
         patrol
