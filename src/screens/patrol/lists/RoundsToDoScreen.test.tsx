@@ -68,7 +68,7 @@ test("a colleague's rounds are listed apart, and are in neither the figures nor 
     expect(await screen.findByText('No past rounds yet')).toBeOnTheScreen()
 })
 
-test('an occurrence from home goes to the current or latest round at the chosen site, and never to a future one', async () => {
+test("an occurrence from home goes to the guard's own current or latest round at the chosen site, and never to a future one", async () => {
     const at = (name: string) => ({ site: { id: randomUUID(), name } })
     const [library, stadium] = [at('City Library'), at('Stadium')]
     const lastNight = {
@@ -82,6 +82,7 @@ test('an occurrence from home goes to the current or latest round at the chosen 
         [
             roundAt('Yard', -3),
             lockUp,
+            applyStart(roundAt('Fence', -0.5), PEOPLE.operator, NIGHT),
             roundAt('Unlock', 0.2),
             { ...roundAt('Stands', 2), ...stadium },
         ],
