@@ -9,6 +9,7 @@ import { test } from '../test/scenario.ts'
 import {
     dailyAt,
     edit,
+    listToday,
     planDaily,
     setPaused,
     starts,
@@ -97,6 +98,25 @@ test("closing the present night cancels its open round, and holds for rounds mad
     ])
     const { rounds } = await firm.admin.call(plansApi.preview, { body: plan })
     expect(rounds[0]?.scheduledStart).toBe(reopens)
+})
+
+test('the open round comes back when its pause or closure is undone', async ({ firm }) => {
+    const { site, plan, round } = await planDaily(firm, '01:00')
+    const restored = [{ id: round.id, withdrawnAt: null, cancellation: null }]
+
+    await setPaused(firm, plan, true)
+    await setPaused(firm, plan, false)
+    expect(await listToday(firm.guard)).toMatchObject(restored)
+
+    const closure = await close(firm, site, '01-14', '01-14')
+    await setPaused(firm, plan, true)
+    await setPaused(firm, plan, false)
+    expect(await listToday(firm.guard)).toEqual([])
+
+    await firm.admin.call(closuresApi.remove, {
+        params: { siteId: site.id, closureId: closure.id },
+    })
+    expect(await listToday(firm.guard)).toMatchObject(restored)
 })
 
 test('a closure leaves a started round and other sites alone, and must be in order and not past', async ({

@@ -153,10 +153,14 @@ export async function upsertRounds(
                     window_end: eb.ref('excluded.window_end'),
                     time_zone: plan.timeZone,
                     withdrawn_at: null,
+                    cancelled_at: null,
+                    cancelled_by: null,
+                    cancel_cause: null,
                     version: eb('rounds.version', '+', 1),
                 }))
                 .where('rounds.status', '=', 'scheduled')
-                .where('rounds.cancelled_at', 'is', null)
+                // Only the desk's cancellation is final. One by a pause or a closure is undone with its cause.
+                .where('rounds.cancel_cause', 'is distinct from', 'desk')
                 .where((eb) =>
                     eb.or([
                         eb('rounds.withdrawn_at', 'is not', null),
