@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { reportsApi } from '@wardline/domain/reports/api'
+import { checkpointsApi } from '@wardline/domain/sites/api'
 import { HOUR } from '@wardline/domain/time/units'
 import { expect } from 'vitest'
 import { openLive } from '../../../dev/server/fixtures/liveClient.ts'
@@ -90,4 +91,15 @@ test('it keeps its guard and checkpoints through an edit and a pause, and is mis
         extra: { delivered: false },
     })
     expect(await getAlerts(firm, 'missed_round')).toHaveLength(1)
+})
+
+test('it loses a checkpoint that is taken off the plan and then deleted', async ({ firm }) => {
+    const { plan } = await planDaily(firm, '05:00')
+    const [gateId, yardId] = plan.checkpointIds
+    const extra = await runNow(firm, plan)
+
+    await edit(firm, plan, { checkpointIds: [gateId] })
+    await firm.admin.call(checkpointsApi.remove, { params: { checkpointId: yardId } })
+
+    expect((await getRound(firm, extra)).visits).toMatchObject([{ checkpoint: { id: gateId } }])
 })

@@ -171,7 +171,7 @@ export async function removePlansAtSite(
         await withdrawPlan(db, plan, { by: admin, cause: 'site_deleted' }, now)
 }
 
-/** Applies a checkpoint's new revision, or its deletion, to the plans that include it. */
+/** Applies a checkpoint's new revision, or its deletion, to its site's plans. An extra or started round may have one that its plan has dropped. */
 export async function reissuePlansWithCheckpoint(
     db: Db,
     admin: Member,
@@ -190,11 +190,12 @@ export async function reissuePlansWithCheckpoint(
             now,
             (round) => round.checkpointIds.length === 0,
         )
-        if (!plan.checkpointIds.includes(checkpoint.id)) continue
         const checkpointIds = checkpoint.deleted
             ? plan.checkpointIds.filter((id) => id !== checkpoint.id)
             : plan.checkpointIds
-        await issuePlan(db, { ...plan, checkpointIds }, now)
+        if (plan.checkpointIds.includes(checkpoint.id))
+            await issuePlan(db, { ...plan, checkpointIds }, now)
+        else await reissueOpenRounds(db, plan, now)
         await refreshRoundsInProgress(db, plan)
     }
 }
