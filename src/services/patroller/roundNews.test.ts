@@ -29,6 +29,17 @@ test('an extra round chimes once with no screen open, and is pointed out until i
     expect(roundNews.store.getState().extraRound).toBeNull()
 })
 
+test('one that is given to a colleague is no longer pointed out', async () => {
+    const { roundNews, server, receiveExtraRound } = await startPhone()
+    await receiveExtraRound()
+
+    server.on(roundsApi.today, { rounds: [] })
+    server.emit({ type: 'rounds.changed' })
+    await jest.advanceTimersByTimeAsync(SECOND)
+
+    expect(roundNews.store.getState().extraRound).toBeNull()
+})
+
 test("it is silent during the patroller's own emergency", async () => {
     const { alarm, roundNews, snapshot, receiveExtraRound } = await startPhone()
     snapshot(sampleAlert())

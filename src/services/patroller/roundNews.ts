@@ -52,9 +52,9 @@ export function createRoundNews({
     }
 
     function onFrame(frame: ServerFrame): void {
-        // A snapshot follows a gap in the events, so a list that was read before it may lack a round.
+        // Cover and reassignment name no round, and a snapshot follows a gap in the events.
         if (
-            frame.type === 'snapshot' &&
+            (frame.type === 'rounds.changed' || frame.type === 'snapshot') &&
             todaysRounds.store.getState().readAt !== null
         )
             todaysRounds.readIfNotShown()
