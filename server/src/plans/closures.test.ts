@@ -100,7 +100,9 @@ test("closing the present night cancels its open round, and holds for rounds mad
     expect(rounds[0]?.scheduledStart).toBe(reopens)
 })
 
-test('the open round comes back when its pause or closure is undone', async ({ firm }) => {
+test('the open round comes back when its pause or closure is undone', async ({
+    firm,
+}) => {
     const { site, plan, round } = await planDaily(firm, '01:00')
     const restored = [{ id: round.id, withdrawnAt: null, cancellation: null }]
 

@@ -93,13 +93,19 @@ test('it keeps its guard and checkpoints through an edit and a pause, and is mis
     expect(await getAlerts(firm, 'missed_round')).toHaveLength(1)
 })
 
-test('it loses a checkpoint that is taken off the plan and then deleted', async ({ firm }) => {
+test('it loses a checkpoint that is taken off the plan and then deleted', async ({
+    firm,
+}) => {
     const { plan } = await planDaily(firm, '05:00')
     const [gateId, yardId] = plan.checkpointIds
     const extra = await runNow(firm, plan)
 
     await edit(firm, plan, { checkpointIds: [gateId] })
-    await firm.admin.call(checkpointsApi.remove, { params: { checkpointId: yardId } })
+    await firm.admin.call(checkpointsApi.remove, {
+        params: { checkpointId: yardId },
+    })
 
-    expect((await getRound(firm, extra)).visits).toMatchObject([{ checkpoint: { id: gateId } }])
+    expect((await getRound(firm, extra)).visits).toMatchObject([
+        { checkpoint: { id: gateId } },
+    ])
 })

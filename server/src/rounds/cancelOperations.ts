@@ -66,7 +66,11 @@ export function cancelRound(
         const { patroller, cancellation } = round
         const now = clock.now()
         if (patroller) throw new HttpError(409, 'roundStartedBy', patroller)
-        if (cancellation?.cause === 'desk' && cancellation.by.id === operator.id) return round
+        if (
+            cancellation?.cause === 'desk' &&
+            cancellation.by.id === operator.id
+        )
+            return round
         if (cancellation)
             throw new HttpError(409, 'roundCancelled', cancellation.by)
         if (row.withdrawn_at) throw new HttpError(409, 'roundWithdrawn')

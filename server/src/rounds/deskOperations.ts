@@ -33,8 +33,5 @@ export async function listRoundPatrollers(
     roundId: string,
 ): Promise<RoundPatroller[]> {
     const round = await getAccessibleRound(db, member, roundId)
-    return selectPatrollers(
-        db,
-        listUserIdsOnRound(round),
-    )
+    return selectPatrollers(db, listUserIdsOnRound(round))
 }

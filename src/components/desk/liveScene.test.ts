@@ -3,7 +3,13 @@ import { MINUTE } from '@wardline/domain/time/units'
 import { getFormats } from '../../i18n/formats'
 import { translator } from '../../i18n/translator'
 import { toBoardRounds } from '../../services/live/roundUrgency'
-import { DEPOT, NIGHT, PEOPLE, sampleAlert, sampleRound } from '../../test/samples'
+import {
+    DEPOT,
+    NIGHT,
+    PEOPLE,
+    sampleAlert,
+    sampleRound,
+} from '../../test/samples'
 import { createPatrollerMarkers } from './liveScene'
 
 const [first, second] = [PEOPLE.admin, PEOPLE.patroller]
@@ -21,7 +27,13 @@ test.each([
             nextDueAt: NIGHT + 15 * MINUTE,
         })
         const alerts = [sampleAlert({ patroller: caller, position: null })]
-        const seen = { ...DEPOT, roundId: round.id, userId: first.id, accuracyM: 8, at: NIGHT }
+        const seen = {
+            ...DEPOT,
+            roundId: round.id,
+            userId: first.id,
+            accuracyM: 8,
+            at: NIGHT,
+        }
 
         const board = toBoardRounds([round], alerts, NIGHT)
 

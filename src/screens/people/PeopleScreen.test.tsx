@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from '@jest/globals'
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { role } from '@wardline/domain/accounts/schemas'
 import { usersApi } from '@wardline/domain/accounts/usersApi'
+import { plansApi } from '@wardline/domain/plans/api'
+import { coversApi } from '@wardline/domain/rounds/coversApi'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { openApp } from '../../test/openApp'
-import { NIGHT, PEOPLE, sampleAccount } from '../../test/samples'
+import { advanceTime } from '../../test/openOffice'
+import { NIGHT, PEOPLE, sampleAccount, sampleRound } from '../../test/samples'
 import { ScriptedRefusal } from '../../test/scriptedNetwork'
 
 const users = role.options.map((each) => ({
@@ -79,4 +83,53 @@ test('a refused invitation shows why and keeps what was typed', async () => {
     expect(server.callsTo(usersApi.invite)).toMatchObject([
         { body: { role: 'operator', language: 'es' } },
     ])
+})
+
+test('an open page drops a round that a colleague has restaffed, and a cover that has run out', async () => {
+    const round = sampleRound()
+    const { operator: absent, patroller: replacement } = PEOPLE
+    let rounds = [round]
+    let covers = [
+        {
+            id: randomUUID(),
+            absent,
+            replacement,
+            from: '2027-01-13T22:00',
+            to: '2027-01-14T01:00',
+        },
+    ]
+    const { server } = await openApp(`/person/${absent.id}`, {
+        role: 'admin',
+        script: ({ on }) => {
+            on(usersApi.list, { users })
+            on(plansApi.list, { plans: [] })
+            on(coversApi.list, () => ({ covers, clock: round.clock }))
+            on(usersApi.commitments, () => ({
+                liveRounds: 0,
+                liveEmergencies: 0,
+                roundsLeftWithNobody: {
+                    count: rounds.length,
+                    first: rounds,
+                    last: rounds[0] ?? null,
+                },
+                plansLeftWithNobody: [],
+            }))
+        },
+    })
+    const emit = async (frame, wait: number) => {
+        await act(() => server.emit({ now: Date.now(), ...frame }))
+        await advanceTime(wait)
+    }
+    expect(await screen.findByText(/^Nobody else has/)).toBeOnTheScreen()
+    await emit({ type: 'snapshot', alerts: [] }, SECOND)
+
+    rounds = []
+    await emit({ type: 'rounds.changed' }, SECOND)
+    expect(screen.queryByText(/^Nobody else has/)).not.toBeOnTheScreen()
+    expect(screen.getByText(/ covers for /)).toBeOnTheScreen()
+
+    covers = []
+    while (Date.now() < NIGHT + MINUTE + 10 * SECOND)
+        await emit({ type: 'heartbeat' }, 5 * SECOND)
+    expect(screen.queryByText(/ covers for /)).not.toBeOnTheScreen()
 })

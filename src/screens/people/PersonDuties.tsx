@@ -1,6 +1,5 @@
 import type { Colleague } from '@wardline/domain/accounts/usersApi'
 import { plansApi } from '@wardline/domain/plans/api'
-import { coversApi } from '@wardline/domain/rounds/coversApi'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -14,6 +13,7 @@ import { PlanRow } from '../admin/plans/PlanRow'
 import { combineQueries } from '../admin/shared/planningQueries'
 import { CoverDialog } from '../cover/CoverDialog'
 import { CoverRow } from '../cover/CoverRow'
+import { useCovers } from '../cover/useCovers'
 import { UnstaffedRoundsNotice } from './UnstaffedRoundsNotice'
 import { useCommitments } from './useCommitments'
 
@@ -37,10 +37,7 @@ function RoundsLeftBehind({ person: { id } }: PersonDutiesProps): ReactNode {
 export function PersonDuties({ person }: PersonDutiesProps): ReactNode {
     const { t } = useTranslation()
     const [isCovering, setIsCovering] = useState(false)
-    const query = combineQueries(
-        useApiQuery(plansApi.list),
-        useApiQuery(coversApi.list),
-    )
+    const query = combineQueries(useApiQuery(plansApi.list), useCovers())
     const { id } = person
     const patrols = person.active && person.role === 'patroller'
     const plans = (query.data?.plans ?? []).filter(({ assigneeIds }) =>

@@ -1,7 +1,10 @@
+import { usersApi } from '@wardline/domain/accounts/usersApi'
 import { alertsApi } from '@wardline/domain/alerts/api'
 import type { CallParts, Endpoint } from '@wardline/domain/api/endpoint'
 import type { ServerFrame } from '@wardline/domain/live/frames'
 import { messagesApi } from '@wardline/domain/messages/api'
+import { plansApi } from '@wardline/domain/plans/api'
+import { closuresApi } from '@wardline/domain/plans/closures'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { coversApi } from '@wardline/domain/rounds/coversApi'
 import { deskApi } from '@wardline/domain/rounds/deskApi'
@@ -21,16 +24,23 @@ const OVERVIEW_DELAY = 3 * SECOND
 const ROUND_LISTS = [roundsApi.today, roundsApi.history]
 const THREADS = [messagesApi.threads, messagesApi.unread, messagesApi.read]
 const ALERT_LISTS = [alertsApi.inbox, alertsApi.counts]
-const STAFFING = [deskApi.overview, deskApi.patrollers]
-const LIVE_ENDPOINTS = [
+/** What a change to the schedule, or to who walks it, can make stale. */
+const SCHEDULE = [
     ...ROUND_LISTS,
+    roundsApi.read,
+    deskApi.overview,
+    deskApi.patrollers,
+    sitesApi.list,
+    plansApi.list,
+    closuresApi.list,
+    coversApi.list,
+    usersApi.commitments,
+]
+const LIVE_ENDPOINTS = [
+    ...SCHEDULE,
     ...THREADS,
     ...ALERT_LISTS,
-    ...STAFFING,
-    roundsApi.read,
     trackingApi.read,
-    sitesApi.list,
-    coversApi.list,
     alertsApi.read,
 ]
 
@@ -83,14 +93,7 @@ export function invalidateQueriesOnEvents(
         if (frame.type === 'snapshot') catchUp()
         else if (frame.type === 'round.updated')
             invalidate(ROUND_LISTS, frame.round.id)
-        else if (frame.type === 'rounds.changed')
-            invalidate([
-                ...ROUND_LISTS,
-                ...STAFFING,
-                roundsApi.read,
-                sitesApi.list,
-                coversApi.list,
-            ])
+        else if (frame.type === 'rounds.changed') invalidate(SCHEDULE)
         else if (frame.type === 'thread.changed') invalidate(THREADS)
         if (frame.type === 'round.updated') refetchOverview()
         if (frame.type === 'snapshot' || frame.type === 'account.changed')

@@ -1,12 +1,11 @@
-import { coversApi } from '@wardline/domain/rounds/coversApi'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { FormDialog } from '../../../components/forms/FormDialog'
-import { useApiQuery } from '../../../context/useApiQuery'
 import { CoverDialog } from '../../cover/CoverDialog'
 import { CoverRow } from '../../cover/CoverRow'
+import { useCovers } from '../../cover/useCovers'
 import { RunNowDialog } from './RunNowDialog'
 
 interface BoardActionsProps {
@@ -18,7 +17,7 @@ export function BoardActions({ onOpenRound }: BoardActionsProps): ReactNode {
     const [dialog, setDialog] = useState<
         'runNow' | 'covers' | 'newCover' | null
     >(null)
-    const covers = useApiQuery(coversApi.list).data?.covers ?? []
+    const covers = useCovers().data?.covers ?? []
     const count = covers.length
     const close = (): void => {
         setDialog(null)

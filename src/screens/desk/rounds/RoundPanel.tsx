@@ -1,6 +1,10 @@
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round, Visit } from '@wardline/domain/rounds/schemas'
-import { countVerified, isCancelled, isShared } from '@wardline/domain/rounds/status'
+import {
+    countVerified,
+    isCancelled,
+    isShared,
+} from '@wardline/domain/rounds/status'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
