@@ -89,6 +89,7 @@ test(
         await raiseNewerAlerts({ testServer, firm }, round)
         await pressSos(firm.guard)
         await expect(desk.getByText(/^Reconnecting\./)).toBeVisible()
+        await button(desk, '2 other alerts').click()
         await expect(button(desk, /^General alert/)).toBeVisible()
         await expect.poll(ringing(desk)).toBe(true)
         await expect(heading(phone, 'Help requested')).toBeVisible()

@@ -45,6 +45,7 @@ test('a newcomer signs in with one tap and walks a round with the panel open', a
 
     await expect(heading(page, 'Loading dock')).toBeVisible()
     await button(page, 'Walk there').click()
+    await expect(visibleText(page, /^In range$/)).toBeVisible()
     await button(page, 'Hold its tag').click()
     await takePhoto(page)
     await button(page, 'Confirm').click()

@@ -27,20 +27,27 @@ test('all that was stored in format 1 opens whole and is sent as it was captured
 
     await phone.restart()
 
-    expect(
-        phone.server.records.filter(({ body }) => body.clientId),
-    ).toMatchObject([
-        ...sos.unsent.map(({ kind, at, pressId, ...body }) => ({ body })),
-        ...items.map(({ kind, params, payload, clientId, capture, at }) => ({
-            endpoint: { path: ENDPOINTS[kind].path },
-            params,
-            body: {
-                ...payload,
-                clientId,
-                capture: { ...capture, reckonedAt: at },
-            },
-        })),
-    ])
+    const sent = phone.server.records.filter(({ body }) => body.clientId)
+    const toCall = ({ kind, params, payload, clientId, capture, at }) => ({
+        endpoint: { path: ENDPOINTS[kind].path },
+        params,
+        body: { ...payload, clientId, capture: { ...capture, reckonedAt: at } },
+    })
+    // The occurrence is a high one, so its writes go ahead of the others.
+    const goesAhead = ({ kind }) => kind.endsWith('Occurrence')
+    const queues = [
+        sos.unsent.map(({ kind, at, pressId, ...body }) => ({ body })),
+        items.filter(goesAhead).map(toCall),
+        items.filter((item) => !goesAhead(item)).map(toCall),
+    ]
+    for (const calls of queues) {
+        const ids = calls.map(({ body }) => body.clientId)
+        expect(
+            sent.filter(({ body }) => ids.includes(body.clientId)),
+        ).toMatchObject(calls)
+    }
+    expect(sent).toHaveLength(queues.flat().length)
+    expect(sent[0]).toMatchObject(queues[0][0])
     expect(phone.stored(photosApi.upload)).toMatchObject([
         { query: { at: String(photo.facts.at), lat: String(photo.facts.lat) } },
     ])
