@@ -64,7 +64,7 @@ test(
 
         await firm.admin.call(sitesApi.remove, { params: { siteId: site.id } })
         await page.goto(`/sites/${site.id}`)
-        await expect(page.getByText('This is no longer here')).toBeVisible()
+        await expect(page.getByText('This could not be found')).toBeVisible()
         await expect(
             page.getByRole('button', { name: 'Delete site' }),
         ).toBeHidden()

@@ -98,7 +98,7 @@ async function showRoutineAlerts(
     await page.getByRole('checkbox', { name: 'Owen Price' }).click()
     await inspect(page, 'round-reassign')
     await load(page, `/alert/${randomUUID()}`)
-    await expect(page.getByText('This could not be loaded')).toBeVisible()
+    await expect(page.getByText('This could not be found')).toBeVisible()
     await inspect(page, 'alert-not-found')
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { QueryResult } from '../context/queryResult'
 import { useIsStale } from '../context/live/useIsStale'
-import { ApiError } from '../services/apiError'
+import { ApiError, isNotFound } from '../services/apiError'
 import { ActionButton } from './ActionButton'
 import { StatusMessage } from './StatusMessage'
 import { Skeleton } from './Skeleton'
@@ -15,8 +15,8 @@ interface QueryViewProps<Data> {
 }
 
 /**
- * Shows a query's data as soon as there is any, and until then its loading, offline or error state. Stale data that is
- * empty counts as none, since "nothing here" may no longer be true.
+ * Shows a query's data as soon as there is any, and until then its loading, offline, not found or error state. Stale
+ * data that is empty counts as none, since "nothing here" may no longer be true.
  */
 export function QueryView<Data>({
     query,
@@ -28,6 +28,15 @@ export function QueryView<Data>({
     const { data, refetch } = query
     if (data === undefined && !query.error) return <Skeleton />
     if (data !== undefined && !(empty && isStale)) return children(data)
+    if (isNotFound(query.error))
+        return (
+            <StatusMessage
+                icon="map-marker-question-outline"
+                tone="neutral"
+                title={t('common.noRecord')}
+                hint={t('common.noRecordHint')}
+            />
+        )
 
     const error = query.error ?? new ApiError(null)
     const isOffline = error instanceof ApiError && error.status === null

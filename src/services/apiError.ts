@@ -37,6 +37,14 @@ export function ignoreApiError(error: unknown): null {
     throw error
 }
 
+/** Whether a read asked for a record that does not exist. The server refuses a mistyped id before it looks. */
+export function isNotFound(error: unknown): boolean {
+    return (
+        error instanceof ApiError &&
+        (error.status === 404 || Object.keys(error.fields).some((field) => field.endsWith('Id')))
+    )
+}
+
 /** For a deletion. If the reply to the first try was lost, the second finds the record gone, which is what was asked for. */
 export function ignoreNotFound(error: unknown): void {
     if (!(error instanceof ApiError && error.status === 404)) throw error

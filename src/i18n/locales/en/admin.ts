@@ -3,9 +3,8 @@ export const admin = {
     invalidFields: 'Needs attention: {{parts}}.',
     noMatchHint: 'Check the spelling, or try fewer words.',
     deleteTitle: 'Delete {{name}}?',
-    notFoundTitle: 'This is no longer here',
     notFoundHint:
-        'It may have been deleted. Its past rounds stay in the reports.',
+        'It may have been deleted, or its address mistyped. Past rounds stay in the reports.',
     checkpointCount_zero: 'No checkpoints',
     checkpointCount_one: '{{count}} checkpoint',
     checkpointCount_other: '{{count}} checkpoints',

@@ -24,6 +24,8 @@ export const common = {
     discardHint: 'What you entered here has not been saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
+    noRecord: 'This could not be found',
+    noRecordHint: 'The address may be mistyped, out of date or meant for someone else.',
     notFoundTitle: 'There is nothing at this address',
     notFoundHint: 'The link may be old, or meant for another role.',
     goHome: 'Go to the start',

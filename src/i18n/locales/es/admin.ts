@@ -6,9 +6,8 @@ export const admin: Translated<typeof english> = {
     invalidFields: 'Revisa: {{parts}}.',
     noMatchHint: 'Revisa lo escrito o prueba con menos palabras.',
     deleteTitle: '¿Eliminar {{name}}?',
-    notFoundTitle: 'Esto ya no está aquí',
     notFoundHint:
-        'Puede que se haya eliminado. Sus rondas pasadas siguen en los informes.',
+        'Puede que se haya eliminado o que la dirección esté mal escrita. Las rondas pasadas siguen en los informes.',
     checkpointCount_zero: 'Sin puntos de control',
     checkpointCount_one: '{{count}} punto de control',
     checkpointCount_other: '{{count}} puntos de control',

@@ -79,7 +79,7 @@ export function ListDetailView<Item extends { readonly id: string }>({
     const placeholder = isGone
         ? ({
               icon: 'map-marker-off-outline',
-              title: t('admin.notFoundTitle'),
+              title: t('common.noRecord'),
               hint: t('admin.notFoundHint'),
           } as const)
         : ({

@@ -6,7 +6,7 @@ import type { QueryResult } from '../../../context/queryResult'
 import { StatusMessage } from '../../../components/StatusMessage'
 import { Page } from '../../../components/shell/Page'
 import { leavePage } from '../../../components/shell/PageHeader'
-import { ApiError } from '../../../services/apiError'
+import { isNotFound } from '../../../services/apiError'
 
 interface RecordFallbackPageProps {
     readonly title: string
@@ -19,16 +19,11 @@ export function RecordFallbackPage({
     from,
 }: RecordFallbackPageProps): ReactNode {
     const { t } = useTranslation()
-    const { error } = from
-    // A 400 means that the id in the address is malformed.
-    const isNotFound =
-        error instanceof ApiError &&
-        (error.status === 404 || error.status === 400)
     const notFound = (
         <StatusMessage
             icon="map-marker-off-outline"
             tone="neutral"
-            title={t('admin.notFoundTitle')}
+            title={t('common.noRecord')}
             hint={t('admin.notFoundHint')}
         >
             <ActionButton
@@ -40,7 +35,7 @@ export function RecordFallbackPage({
     )
     return (
         <Page title={title}>
-            {isNotFound ? (
+            {isNotFound(from.error) ? (
                 notFound
             ) : (
                 <QueryView query={from}>{() => notFound}</QueryView>

@@ -140,5 +140,5 @@ test('a link into a deleted site says that it is gone', async () => {
         },
     })
 
-    expect(await screen.findByText('This is no longer here')).toBeOnTheScreen()
+    expect(await screen.findByText('This could not be found')).toBeOnTheScreen()
 })
