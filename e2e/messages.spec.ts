@@ -69,12 +69,12 @@ test('a patroller and the desk talk live, and can change their words until the r
     await button(phone, 'Delete message').click()
     await button(phone, 'Delete').click()
     await expect(visibleText(desk, /^Running late/)).toBeHidden()
+    for (const page of [phone, desk]) await expect(visibleText(page, /^Message deleted/)).toBeVisible()
 
-    await expect(button(desk, /^Edit or delete/)).toHaveCount(1)
+    await expect(button(desk, /^Edit or delete/)).toHaveCount(0)
     await verifyVisit(firm.guard, round, 1)
     await submitRound(firm.guard, round)
     await expect(button(phone, /^Edit or delete/)).toHaveCount(0)
-    await expect(button(desk, /^Edit or delete/)).toHaveCount(0)
 })
 
 test('a draft at the desk outlasts another thread and a lost reply, and a long thread pages back', async ({

@@ -32,7 +32,8 @@ export const messagesApi = {
         summary: 'A thread and its messages, newest first',
         access: 'member',
         params: threadParams,
-        query: pageQuery,
+        // A 1.0 app does not ask, since it would show each as an empty message.
+        query: pageQuery.extend({ include: z.literal('deleted').optional() }),
         reply: z.object({
             thread,
             messages: pageOf(message),
@@ -64,7 +65,7 @@ export const messagesApi = {
     edit: endpoint({
         ...write,
         path: '/api/threads/:threadId/messages/:messageId/edit',
-        summary: "Edit one's own message before the round ends",
+        summary: "Edit one's own message before the round ends. The desk's cannot change",
         params: messageParams,
         body: queuedWrite.extend({ body: messageBody }),
         reply: message,
@@ -72,7 +73,7 @@ export const messagesApi = {
     remove: endpoint({
         ...write,
         path: '/api/threads/:threadId/messages/:messageId/delete',
-        summary: "Delete one's own message before the round ends",
+        summary: "Delete one's own message before the round ends. The desk's cannot change",
         params: messageParams,
         body: queuedWrite,
         reply: okReply,

@@ -12,8 +12,6 @@ export const conversationMessage = message
     .extend({
         /** When the other side first saw it. */
         seenAt: instant.nullable(),
-        /** A deleted message keeps its place, with no body or photo. */
-        deletedAt: instant.nullable(),
     })
 export type ConversationMessage = z.infer<typeof conversationMessage>
 

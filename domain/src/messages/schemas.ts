@@ -17,8 +17,16 @@ export const message = timing.extend({
     body: z.string(),
     photoId: id.nullable(),
     editedAt: instant.nullable(),
+    /** A deleted message keeps its place. Only the round's record still has its body and photo. */
+    deletedAt: instant.nullable().default(null),
 })
 export type Message = z.infer<typeof message>
+
+/** A message on a round's record, with the text that each edit replaced, oldest first. */
+export const recordedMessage = message.extend({
+    edits: z.array(z.object({ at: instant, bodyBefore: z.string() })).default([]),
+})
+export type RecordedMessage = z.infer<typeof recordedMessage>
 
 /** A thread has the id of its round, or of its emergency where that was raised outside a round. */
 export const thread = z.object({

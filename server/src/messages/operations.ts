@@ -173,6 +173,7 @@ export function changeMessage(
         const message = orNotFound(await lockMessage(db, sender, thread.id, id))
         if (message.sender_id !== sender.id)
             throw new HttpError(403, 'notYourMessage')
+        if (message.from_desk) throw new HttpError(403, 'deskMessageFinal')
         if (message.deleted_at && body === undefined) return toMessage(message)
         const claim = await claimId(db, sender.id, 'message_changes', clientId)
         if (!claim.isNew) return toMessage(message)

@@ -19,7 +19,8 @@ export type MessageRow = Selectable<Messages> & {
     readers: Named[]
 }
 
-export function toMessage(row: MessageRow): Message {
+/** With its body and photo, even once it is deleted. */
+export function toStoredMessage(row: MessageRow): Message {
     return {
         id: row.id,
         threadId: row.thread_id,
@@ -32,7 +33,12 @@ export function toMessage(row: MessageRow): Message {
         receivedAt: row.received_at.getTime(),
         timeUnverified: row.time_unverified,
         editedAt: row.edited_at?.getTime() ?? null,
+        deletedAt: row.deleted_at?.getTime() ?? null,
     }
+}
+
+export function toMessage(row: MessageRow): Message {
+    return toStoredMessage(row.deleted_at ? { ...row, body: '', photo_id: null } : row)
 }
 
 const READERS = sql<Named[]>`array(
@@ -79,13 +85,26 @@ export function selectThreadMessages(
     db: Db,
     member: Member,
     threadId: string,
-    page?: { beforeSeq: number | undefined; limit: number },
+    { withDeleted, beforeSeq, limit }: { withDeleted: boolean; beforeSeq?: number; limit?: number },
 ): Promise<MessageRow[]> {
     return accessibleMessages(db, member)
         .where('thread_id', '=', threadId)
-        .where('seq', '<', page?.beforeSeq ?? Number.MAX_SAFE_INTEGER)
-        .where('deleted_at', 'is', null)
-        .limit(page?.limit ?? null)
+        .where('seq', '<', beforeSeq ?? Number.MAX_SAFE_INTEGER)
+        .$if(!withDeleted, (query) => query.where('deleted_at', 'is', null))
+        .limit(limit ?? null)
+        .execute()
+}
+
+/** Oldest first. A deletion is stored as a change too, and is left out. */
+export function selectEdits(db: Db, threadId: string): Promise<Tables['message_changes'][]> {
+    return db
+        .selectFrom('message_changes as change')
+        .innerJoin('messages', 'messages.id', 'message_id')
+        .selectAll('change')
+        .where('thread_id', '=', threadId)
+        .where(sql<boolean>`(change.at, body_before) is distinct from (deleted_at, body)`)
+        .orderBy('change.received_at')
+        .orderBy('change.at')
         .execute()
 }
 

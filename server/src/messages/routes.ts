@@ -36,7 +36,7 @@ export function messageRoutes(app: FastifyInstance): void {
         unread: await countUnread(db, caller),
     }))
     serve(app, messagesApi.read, ({ caller, params, query }) =>
-        getThread(db, caller, params.threadId, query.cursor),
+        getThread(db, caller, params.threadId, query),
     )
     serve(app, messagesApi.markRead, async ({ caller, params, body }) => {
         await markThreadRead(db, caller, { ...params, ...body }, clock.now())

@@ -6,6 +6,7 @@ import {
 import type {
     Message,
     Recipients,
+    RecordedMessage,
     Thread,
 } from '@wardline/domain/messages/schemas'
 import { getSiteClock } from '@wardline/domain/time/zones'
@@ -16,7 +17,7 @@ import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
 import { formatCursor, parseCursor } from '../platform/cursor.ts'
 import { orNotFound } from '../platform/httpError.ts'
-import { selectMessages, selectThreadMessages, toMessage } from './queries.ts'
+import { selectEdits, selectMessages, selectThreadMessages, toMessage, toStoredMessage } from './queries.ts'
 import { getRecipients } from './recipientOperations.ts'
 import {
     selectThread,
@@ -90,7 +91,7 @@ export async function getThread(
     db: Db,
     member: Member,
     threadId: string,
-    cursor: string | undefined,
+    { cursor, include }: { cursor?: string; include?: 'deleted' },
 ): Promise<{
     thread: Thread
     messages: Page<Message>
@@ -99,6 +100,7 @@ export async function getThread(
     const row = await getThreadRow(db, member, threadId)
     const [thread] = await toThreads(db, member, [row])
     const rows = await selectThreadMessages(db, member, row.id, {
+        withDeleted: include === 'deleted',
         beforeSeq: parseCursor(messageCursor, cursor),
         limit: PAGE_SIZE + 1,
     })
@@ -117,12 +119,18 @@ export function countUnread(db: Db, member: Member): Promise<number> {
     return selectUnreadCount(db, member)
 }
 
-/** Oldest first. The caller has already checked access to the round. */
-export async function listAllMessages(
+/** Oldest first, the deleted ones too. The caller has already checked access to the round. */
+export async function listRecordedMessages(
     db: Db,
     reader: Member,
     threadId: string,
-): Promise<Message[]> {
-    const rows = await selectThreadMessages(db, reader, threadId)
-    return rows.map(toMessage).reverse()
+): Promise<RecordedMessage[]> {
+    const rows = await selectThreadMessages(db, reader, threadId, { withDeleted: true })
+    const edits = await selectEdits(db, threadId)
+    return rows.toReversed().map((row) => ({
+        ...toStoredMessage(row),
+        edits: edits
+            .filter((edit) => edit.message_id === row.id)
+            .map((edit) => ({ at: edit.at.getTime(), bodyBefore: edit.body_before })),
+    }))
 }

@@ -30,7 +30,7 @@ export function ConversationBubble({
     large,
 }: ConversationBubbleProps): ReactNode {
     const { t } = useTranslation()
-    const { time } = useFormats()
+    const { moment } = useFormats()
     const palette = usePalette()
     const isDesk = useThreadSide() === 'desk'
     const { sender, fromDesk, photoId, at, receivedAt } = message
@@ -38,10 +38,10 @@ export function ConversationBubble({
     const status = delivery ?? (message.seenAt === null ? 'sent' : 'seen')
     const captions = [
         (isDesk || fromDesk) && sender.name,
-        clock && time(at, clock),
+        clock && moment(at, clock, at),
         clock &&
             receivedAt - at >= MINUTE &&
-            t('messages.arrived', { time: time(receivedAt, clock) }),
+            t('messages.arrived', { time: moment(receivedAt, clock, at) }),
         message.editedAt !== null && t('messages.edited'),
         isOurSide && t(`messages.delivery.${status}`),
     ]

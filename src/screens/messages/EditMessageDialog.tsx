@@ -6,28 +6,29 @@ import { z } from 'zod'
 import { ActionButton } from '../../components/ActionButton'
 import { FormDialog } from '../../components/forms/FormDialog'
 import { TextField } from '../../components/forms/TextField'
+import { useServices } from '../../context/ServicesContext'
 import { useSavedForm } from '../../context/useSavedDraft'
-import type { Messaging } from './useMessaging'
 
 const messageForm = z.object({ body: messageBody })
 const shape = z.object({ body: z.string() })
 
 interface EditMessageDialogProps {
+    readonly threadId: string
     readonly message: Message
-    readonly messaging: Messaging
     /** The round can end while this is open. */
     readonly isLocked: boolean
     readonly onClose: () => void
 }
 
-/** Edits or deletes one's own message. */
+/** Edits or deletes a patroller's own message. */
 export function EditMessageDialog({
+    threadId,
     message,
-    messaging,
     isLocked,
     onClose,
 }: EditMessageDialogProps): ReactNode {
     const { t } = useTranslation()
+    const { patrol } = useServices()
     const draft = useSavedForm(messageForm, {
         subject: `edit.${message.id}`,
         shape,
@@ -35,14 +36,14 @@ export function EditMessageDialog({
     })
     const [isDeleting, setDeleting] = useState(false)
     const removal = useMutation({
-        mutationFn: messaging.remove,
+        mutationFn: () => patrol.deleteMessage(threadId, message.id),
         onSuccess: onClose,
     })
 
     function save(): void {
-        draft.submit(async ({ body }, clientId) => {
+        draft.submit(async ({ body }) => {
             if (body !== message.body)
-                await messaging.edit(message.id, body, clientId)
+                await patrol.editMessage(threadId, message.id, body)
             onClose()
         })
     }
@@ -58,7 +59,7 @@ export function EditMessageDialog({
                     destructive: true,
                     busy: removal.isPending,
                     onPress: () => {
-                        removal.mutate(message.id)
+                        removal.mutate()
                     },
                 }}
                 onDismiss={() => {
@@ -69,6 +70,7 @@ export function EditMessageDialog({
     return (
         <FormDialog
             title={t('messages.editTitle')}
+            text={t('messages.editHint')}
             error={isLocked ? t('messages.locked') : draft.failure}
             dirty={!draft.isBlank}
             action={

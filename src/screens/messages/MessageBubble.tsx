@@ -21,7 +21,7 @@ interface MessageBubbleProps {
     readonly clock: SiteClock
     /** If so, the desk is shown the recipients of each of its messages. */
     readonly hasSeveralPatrollers: boolean
-    /** Absent once the thread is locked. */
+    /** Absent at the desk, and once the thread is locked. */
     readonly onChange?: () => void
 }
 
@@ -36,21 +36,23 @@ export function MessageBubble({
     onChange,
 }: MessageBubbleProps): ReactNode {
     const { t } = useTranslation()
-    const { time } = useFormats()
+    const { moment } = useFormats()
     const palette = usePalette()
     const { sender, body, photoId, delivery, refusal } = message
     const isOwn = sender.id === useMembership().user.id
     const isOurSide = message.fromDesk === (useThreadSide() === 'desk')
     const { icon, tone } = DELIVERY_STYLES[delivery]
-    const change = delivery === 'refused' ? openSync : onChange
+    const isDeleted = Boolean(message.deletedAt)
+    const edit = isDeleted || message.fromDesk ? undefined : onChange
+    const change = delivery === 'refused' ? openSync : edit
     const captions = [
         hasSeveralPatrollers &&
             isOurSide &&
             message.fromDesk &&
             message.recipients.length > 0 &&
             t('messages.to.names', { names: formatNames(message.recipients) }),
-        message.editedAt !== null && t('messages.edited'),
-        time(message.at, clock),
+        !isDeleted && message.editedAt !== null && t('messages.edited'),
+        moment(message.at, clock, message.at),
         message.timeUnverified && t('common.timeUnverified'),
         delivery !== 'sent' && t(`messages.delivery.${delivery}`),
     ]
@@ -89,9 +91,16 @@ export function MessageBubble({
                         style={{ aspectRatio: 4 / 3, marginVertical: 4 }}
                     />
                 )}
+                {isDeleted ? (
+                    <View className="flex-row items-center gap-1">
+                        <Icon name="delete-outline" size={16} color={palette.muted} />
+                        <AppText tone="neutral" style={{ flexShrink: 1 }}>{t('messages.deleted')}</AppText>
+                    </View>
+                ) : (
                 <AppText variant="bodyLarge" selectable>
                     {body}
                 </AppText>
+                )}
                 <View className="flex-row items-center justify-end gap-1">
                     <AppText
                         variant="bodySmall"

@@ -12,7 +12,6 @@ import { useIsStale } from '../../context/live/useIsStale'
 import { ApiError } from '../../services/apiError'
 import { MessageList } from './MessageList'
 import { EditMessageDialog } from './EditMessageDialog'
-import type { Messaging } from './useMessaging'
 import { useThreadSide } from './useThreadSide'
 import type { ThreadPages } from './useThread'
 
@@ -20,7 +19,6 @@ interface ThreadMessagesProps {
     readonly threadId: string
     readonly pages: ThreadPages
     readonly round?: RoundSummary
-    readonly messaging: Messaging
 }
 
 /** An emergency's thread that was never loaded has no site clock. */
@@ -36,7 +34,6 @@ export function ThreadMessages({
     threadId,
     pages,
     round,
-    messaging,
 }: ThreadMessagesProps): ReactNode {
     const { t } = useTranslation()
     const side = useThreadSide()
@@ -84,12 +81,12 @@ export function ThreadMessages({
                 clock={
                     thread?.clock ?? round?.clock ?? getDeviceClock(newest.at)
                 }
-                onChange={isLocked ? undefined : setEditedMessage}
+                onChange={isLocked || side === 'desk' ? undefined : setEditedMessage}
             />
             {editedMessage && (
                 <EditMessageDialog
+                    threadId={threadId}
                     message={editedMessage}
-                    messaging={messaging}
                     isLocked={isLocked}
                     onClose={() => {
                         setEditedMessage(null)

@@ -2,14 +2,12 @@ import type { Named } from '@wardline/domain/api/fields'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { ApiError } from '../../services/apiError'
+import { isNotFound } from '../../services/apiError'
 import { Composer } from './Composer'
 import { ThreadMessages } from './ThreadMessages'
-import { useMessaging } from './useMessaging'
+import { useSendMessage } from './useSendMessage'
 import { useThread } from './useThread'
 import { useThreadRefresh } from './useThreadRefresh'
-
-const NO_SUCH_THREAD = new Set<number | null>([400, 404])
 
 interface ThreadViewProps {
     readonly threadId: string
@@ -27,15 +25,12 @@ export function ThreadView({
 }: ThreadViewProps): ReactNode {
     const pages = useThread(threadId)
     useThreadRefresh(pages)
-    const messaging = useMessaging(threadId)
+    const send = useSendMessage(threadId)
     const { thread, recipients } = pages.data ?? {}
     // A reply is meant for whoever wrote last, even if they have left the round.
     const unanswered = recipients?.former.find(
         ({ id }) => id === thread?.latest?.sender.id,
     )
-    const isUnknown =
-        pages.error instanceof ApiError &&
-        NO_SUCH_THREAD.has(pages.error.status)
 
     return (
         <View className="flex-1">
@@ -45,16 +40,15 @@ export function ThreadView({
                     threadId={threadId}
                     pages={pages}
                     round={round}
-                    messaging={messaging}
                 />
             </View>
-            {!isUnknown && (
+            {!isNotFound(pages.error) && (
                 <Composer
                     key={threadId}
                     threadId={threadId}
                     recipients={recipients}
                     addressee={addressee ?? unanswered}
-                    onSend={messaging.send}
+                    onSend={send}
                 />
             )}
         </View>

@@ -5,7 +5,7 @@ import { useState } from 'react'
 import { z } from 'zod'
 import { useSavedDraft } from '../../context/useSavedDraft'
 import { getSuggestedRecipients } from './recipients'
-import type { MessageDraft, Messaging } from './useMessaging'
+import type { MessageDraft, SendMessage } from './useSendMessage'
 import { getTypedSince } from './useTextDraft'
 import { useThreadSide } from './useThreadSide'
 
@@ -21,7 +21,7 @@ export interface MessageDraftOptions {
     /** Unknown until the thread has loaded. */
     readonly recipients: Recipients | undefined
     readonly addressee: Named | undefined
-    readonly onSend: Messaging['send']
+    readonly onSend: SendMessage
 }
 
 interface MessageDraftState extends MessageDraft {

@@ -27,7 +27,7 @@ export function useThread(threadId: string): ThreadPages {
         queryFn: ({ pageParam }) =>
             api.call(messagesApi.read, {
                 params,
-                query: { cursor: pageParam },
+                query: { cursor: pageParam, include: 'deleted' },
             }),
         getNextPageParam: ({ messages }) => messages.next,
         select: ({ pages }) => ({

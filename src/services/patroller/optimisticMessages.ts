@@ -32,22 +32,22 @@ function withWrite(
             fromDesk: false,
             recipients: [],
             editedAt: null,
+            deletedAt: null,
             at,
             receivedAt: at,
             timeUnverified: capture.unverified,
         }
         return [written, ...messages]
     }
-    if (!isWaiting(item)) return messages
-    if (item.kind === 'editMessage')
-        return messages.map((held) =>
-            held.id === item.params.messageId
-                ? { ...held, ...item.payload, editedAt: at }
-                : held,
-        )
-    return item.kind === 'deleteMessage'
-        ? messages.filter(({ id }) => id !== item.params.messageId)
-        : messages
+    const isChange = item.kind === 'editMessage' || item.kind === 'deleteMessage'
+    if (!isChange || !isWaiting(item)) return messages
+    const change =
+        item.kind === 'editMessage'
+            ? { ...item.payload, editedAt: at }
+            : { body: '', photoId: null, deletedAt: at }
+    return messages.map((held) =>
+        held.id === item.params.messageId ? { ...held, ...change } : held,
+    )
 }
 
 /** A thread's messages, newest first, with what was written here and is not yet among them. */
