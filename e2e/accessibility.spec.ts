@@ -26,7 +26,8 @@ const TOURS_BY_ROUTE = {
     sendHelp: /help/,
     patrol: /^\/patrol/,
     planning: /welcome|sites|plans/,
-    reports: /report|record/,
+    reports: /report/,
+    record: /record/,
     desk: /./,
 }
 

@@ -69,7 +69,8 @@ test('a patroller and the desk talk live, and can change their words until the r
     await button(phone, 'Delete message').click()
     await button(phone, 'Delete').click()
     await expect(visibleText(desk, /^Running late/)).toBeHidden()
-    for (const page of [phone, desk]) await expect(visibleText(page, /^Message deleted/)).toBeVisible()
+    for (const page of [phone, desk])
+        await expect(visibleText(page, /^Message deleted/)).toBeVisible()
 
     await expect(button(desk, /^Edit or delete/)).toHaveCount(0)
     await verifyVisit(firm.guard, round, 1)

@@ -57,7 +57,10 @@ test(
         const report = await exportPdf(desk)
         await desk.goto(`/record/${round.id}`)
         await expect(desk.getByText('Alert: General alert')).toBeVisible()
-        for (const { text } of [report, await exportPdf(desk)]) {
+        for (const { text } of [
+            report,
+            await exportPdf(desk, 'Internal copy'),
+        ]) {
             expect(text).toContain('Wrong tag')
             expect(text).toContain('General alert')
             expect(text).not.toMatch(CODES)

@@ -81,7 +81,8 @@ export function formatAlertSentence(t: TFunction, alert: Alert): string {
     const { facts } = alert
     const name = getPatrollerName(t, alert)
     const round = alert.round?.name ?? ''
-    const toSiteTime = (at: number): string => formats().time(at, alert.clock)
+    const toSiteTime = (at: number): string =>
+        formats().moment(at, alert.clock, at)
 
     if ('unreadable' in facts)
         return t('alerts.sentences.unreadable', {

@@ -14,7 +14,9 @@ test("a time has its date only when it is on another of the site's days", () => 
     const madrid = inZone('Europe/Madrid', '2027-01-09T21:00Z')
     expect(madrid('2027-01-09T22:59Z')).toBe('23:59')
     expect(madrid('2027-01-09T23:00Z')).toBe('Sun 10 Jan, 00:00')
-    expect(madrid('2027-01-11T08:00:07Z', exactMoment)).toBe('Mon 11 Jan, 09:00:07')
+    expect(madrid('2027-01-11T08:00:07Z', exactMoment)).toBe(
+        'Mon 11 Jan, 09:00:07',
+    )
 })
 
 test('a time has its offset in the hours on either side of a clock change', () => {

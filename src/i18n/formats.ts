@@ -50,6 +50,19 @@ export function formatUtcOffset(offsetMin: number): string {
     return `UTC${offsetMin < 0 ? '-' : '+'}${formatMinuteOfDay(Math.abs(offsetMin))}`
 }
 
+/** What must follow a time for it to name one instant: nothing, or a space and its offset. */
+export function formatOffsetSuffix(
+    at: number,
+    clock: SiteClock,
+    beside: number,
+): string {
+    // Beyond its reach the clock may have missed a change. With its offset, the time is right even then.
+    const isFar = Math.abs(at - beside) > SITE_CLOCK_REACH
+    return isFar || isNearClockChange(at, clock)
+        ? ` ${formatUtcOffset(getOffsetMin(at, clock))}`
+        : ''
+}
+
 function twoDigits(value: number): string {
     return String(value).padStart(2, '0')
 }
@@ -82,17 +95,11 @@ function createFormats(language: Language, locale: string): Formats {
     const besideMoment =
         (format: InSiteTime): BesideMoment =>
         (at, clock, beside) => {
-            // Beyond its reach the clock may have missed a change. With its offset, the time is right even then.
-            const isFar = Math.abs(at - beside) > SITE_CLOCK_REACH
-            return [
-                (isFar || day(at, clock) !== day(beside, clock)) &&
-                    `${day(at, clock)},`,
-                format(at, clock),
-                (isFar || isNearClockChange(at, clock)) &&
-                    formatUtcOffset(getOffsetMin(at, clock)),
-            ]
-                .filter(Boolean)
-                .join(' ')
+            const reading =
+                format(at, clock) + formatOffsetSuffix(at, clock, beside)
+            return day(at, clock) === day(beside, clock)
+                ? reading
+                : `${day(at, clock)}, ${reading}`
         }
 
     function span(milliseconds: number): string {

@@ -41,7 +41,8 @@ export function ignoreApiError(error: unknown): null {
 export function isNotFound(error: unknown): boolean {
     return (
         error instanceof ApiError &&
-        (error.status === 404 || Object.keys(error.fields).some((field) => field.endsWith('Id')))
+        (error.status === 404 ||
+            Object.keys(error.fields).some((field) => field.endsWith('Id')))
     )
 }
 

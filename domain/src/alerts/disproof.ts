@@ -13,13 +13,17 @@ const REASONS = {
 
 export type SelfResolution = (typeof REASONS)[keyof typeof REASONS]
 
+function getReason(type: ShownAlertType): SelfResolution | null {
+    const reasons: Partial<Record<ShownAlertType, SelfResolution>> = REASONS
+    return reasons[type] ?? null
+}
+
 /** Why the alert resolved itself. Null where it is unresolved, or an operator resolved it. */
 export function getSelfResolution({
     facts,
     resolved,
 }: Pick<Alert, 'facts' | 'resolved'>): SelfResolution | null {
-    const reasons: Partial<Record<ShownAlertType, SelfResolution>> = REASONS
-    return resolved?.by === null ? (reasons[facts.type] ?? null) : null
+    return resolved?.by === null ? getReason(facts.type) : null
 }
 
 function getShare({ progress }: Round, status: VisitStatus): number {
@@ -67,4 +71,14 @@ export function isDisproved(facts: AlertFacts, round: Round): boolean {
         default:
             return false
     }
+}
+
+/** How the round contradicts the alert. That holds too where an operator resolved it before the evidence came. */
+export function findDisproof(
+    { facts }: Pick<Alert, 'facts'>,
+    round: Round,
+): SelfResolution | null {
+    return !('unreadable' in facts) && isDisproved(facts, round)
+        ? getReason(facts.type)
+        : null
 }

@@ -65,7 +65,8 @@ export const messagesApi = {
     edit: endpoint({
         ...write,
         path: '/api/threads/:threadId/messages/:messageId/edit',
-        summary: "Edit one's own message before the round ends. The desk's cannot change",
+        summary:
+            "Edit one's own message before the round ends. The desk's cannot change",
         params: messageParams,
         body: queuedWrite.extend({ body: messageBody }),
         reply: message,
@@ -73,7 +74,8 @@ export const messagesApi = {
     remove: endpoint({
         ...write,
         path: '/api/threads/:threadId/messages/:messageId/delete',
-        summary: "Delete one's own message before the round ends. The desk's cannot change",
+        summary:
+            "Delete one's own message before the round ends. The desk's cannot change",
         params: messageParams,
         body: queuedWrite,
         reply: okReply,

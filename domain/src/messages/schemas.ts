@@ -24,7 +24,9 @@ export type Message = z.infer<typeof message>
 
 /** A message on a round's record, with the text that each edit replaced, oldest first. */
 export const recordedMessage = message.extend({
-    edits: z.array(z.object({ at: instant, bodyBefore: z.string() })).default([]),
+    edits: z
+        .array(z.object({ at: instant, bodyBefore: z.string() }))
+        .default([]),
 })
 export type RecordedMessage = z.infer<typeof recordedMessage>
 

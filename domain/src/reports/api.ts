@@ -3,11 +3,11 @@ import { endpoint } from '../api/endpoint.ts'
 import { id, named, PAGE_SIZE, pageOf, pageQuery } from '../api/fields.ts'
 import { roundParams } from '../rounds/api.ts'
 import { siteClock } from '../time/siteClock.ts'
+import { roundRecord } from './record.ts'
 import {
     REPORT_ROWS,
     reportFilter,
     reportSummary,
-    roundRecord,
     roundResult,
     visitResult,
 } from './schemas.ts'

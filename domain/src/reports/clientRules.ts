@@ -7,7 +7,7 @@ import type { Point } from '../geo/position.ts'
 const ON_SITE_DISTANCE_M = 200
 
 /** The nearest checkpoint, where the point is close to it or, on a round, lies between it and another. */
-function findOnSite(
+export function findOnSite(
     point: Point,
     checkpoints: readonly Landmark[],
     isOnRound: boolean,

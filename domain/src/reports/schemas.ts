@@ -1,17 +1,9 @@
 import { z } from 'zod'
 import { alert } from '../alerts/schemas.ts'
 import { id, instant, named } from '../api/fields.ts'
-import { message } from '../messages/schemas.ts'
 import { occurrence } from '../occurrences/schemas.ts'
-import {
-    attempt,
-    pause,
-    round,
-    roundSummary,
-    visitStatus,
-} from '../rounds/schemas.ts'
+import { roundSummary, visitStatus } from '../rounds/schemas.ts'
 import { siteClock } from '../time/siteClock.ts'
-import { roundTracks } from '../tracking/schemas.ts'
 import { range } from './range.ts'
 
 export const reportFilter = range.safeExtend({
@@ -83,24 +75,6 @@ export const alertRow = z.object({
     toResolve: z.number().nullable(),
 })
 export type AlertRow = z.infer<typeof alertRow>
-
-const recordedPause = pause.extend({
-    helpedName: z.string(),
-    askedByName: z.string(),
-})
-export type RecordedPause = z.infer<typeof recordedPause>
-
-export const roundRecord = z.object({
-    round,
-    ...roundTracks.shape,
-    /** Failed ones too, and those of anyone else who walked the round. */
-    attempts: z.array(attempt.extend({ checkpointName: z.string() })),
-    messages: z.array(message),
-    alerts: z.array(alert),
-    /** A 1.0.0 server sends none. */
-    pauses: z.array(recordedPause).default([]),
-})
-export type RoundRecord = z.infer<typeof roundRecord>
 
 export const REPORT_ROWS = {
     rounds: roundSummary,

@@ -84,6 +84,17 @@ export function countAlerts(
     return selectCounts(db, orgId, new Date(now - DAY))
 }
 
+/** The caller has already checked access to the alert. */
+export async function getAlertLog(
+    db: Db,
+    alertId: string,
+): Promise<Pick<AlertDetails, 'timeline' | 'messages'>> {
+    return {
+        timeline: await selectTimeline(db, alertId),
+        messages: await selectAllMessages(db, alertId),
+    }
+}
+
 export async function getAlertDetails(
     db: Db,
     orgId: string,
@@ -92,8 +103,7 @@ export async function getAlertDetails(
     const row = orNotFound(await selectAlert(db, orgId, alertId))
     return {
         alert: toAlert(row),
-        timeline: await selectTimeline(db, alertId),
-        messages: await selectAllMessages(db, alertId),
+        ...(await getAlertLog(db, alertId)),
         trail: await getTrail(db, row),
         helpers: await listHelperHistories(db, alertId),
         patrollerPhone: row.patrollerPhone,

@@ -145,7 +145,11 @@ test('what is written in the round’s thread during an emergency joins its conv
 
     await sendMessage(guard, round.id, 'All clear', queued)
     await sendMessage(operator, round.id, 'Do not go in')
-    await edit(guard, await sendMessage(guard, round.id, 'Two men'), 'Three men')
+    await edit(
+        guard,
+        await sendMessage(guard, round.id, 'Two men'),
+        'Three men',
+    )
     await remove(guard, await sendMessage(guard, round.id, 'Wrong chat'))
 
     const [current] = await getCurrent(guard)

@@ -38,7 +38,9 @@ export function toStoredMessage(row: MessageRow): Message {
 }
 
 export function toMessage(row: MessageRow): Message {
-    return toStoredMessage(row.deleted_at ? { ...row, body: '', photo_id: null } : row)
+    return toStoredMessage(
+        row.deleted_at ? { ...row, body: '', photo_id: null } : row,
+    )
 }
 
 const READERS = sql<Named[]>`array(
@@ -85,7 +87,11 @@ export function selectThreadMessages(
     db: Db,
     member: Member,
     threadId: string,
-    { withDeleted, beforeSeq, limit }: { withDeleted: boolean; beforeSeq?: number; limit?: number },
+    {
+        withDeleted,
+        beforeSeq,
+        limit,
+    }: { withDeleted: boolean; beforeSeq?: number; limit?: number },
 ): Promise<MessageRow[]> {
     return accessibleMessages(db, member)
         .where('thread_id', '=', threadId)
@@ -96,13 +102,18 @@ export function selectThreadMessages(
 }
 
 /** Oldest first. A deletion is stored as a change too, and is left out. */
-export function selectEdits(db: Db, threadId: string): Promise<Tables['message_changes'][]> {
+export function selectEdits(
+    db: Db,
+    threadId: string,
+): Promise<Tables['message_changes'][]> {
     return db
         .selectFrom('message_changes as change')
         .innerJoin('messages', 'messages.id', 'message_id')
         .selectAll('change')
         .where('thread_id', '=', threadId)
-        .where(sql<boolean>`(change.at, body_before) is distinct from (deleted_at, body)`)
+        .where(
+            sql<boolean>`(change.at, body_before) is distinct from (deleted_at, body)`,
+        )
         .orderBy('change.received_at')
         .orderBy('change.at')
         .execute()

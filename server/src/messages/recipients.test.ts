@@ -121,14 +121,8 @@ test("neither a guard's socket nor the order of their threads tells of another's
 
     await edit(guard, hers, 'I am very ill.')
     await markRead(operator, hers)
-    await markRead(
-        luis,
-        await edit(
-            operator,
-            await sendMessage(operator, round.id, 'Hi'),
-            'Hello',
-        ),
-    )
+    await sendMessage(operator, round.id, 'Hi')
+    await markRead(luis, await sendMessage(operator, round.id, 'Hello'))
 
     expect(await getThreads(guard)).toMatchObject([
         { id: next.id },

@@ -17,7 +17,13 @@ import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
 import { formatCursor, parseCursor } from '../platform/cursor.ts'
 import { orNotFound } from '../platform/httpError.ts'
-import { selectEdits, selectMessages, selectThreadMessages, toMessage, toStoredMessage } from './queries.ts'
+import {
+    selectEdits,
+    selectMessages,
+    selectThreadMessages,
+    toMessage,
+    toStoredMessage,
+} from './queries.ts'
 import { getRecipients } from './recipientOperations.ts'
 import {
     selectThread,
@@ -125,12 +131,17 @@ export async function listRecordedMessages(
     reader: Member,
     threadId: string,
 ): Promise<RecordedMessage[]> {
-    const rows = await selectThreadMessages(db, reader, threadId, { withDeleted: true })
+    const rows = await selectThreadMessages(db, reader, threadId, {
+        withDeleted: true,
+    })
     const edits = await selectEdits(db, threadId)
     return rows.toReversed().map((row) => ({
         ...toStoredMessage(row),
         edits: edits
             .filter((edit) => edit.message_id === row.id)
-            .map((edit) => ({ at: edit.at.getTime(), bodyBefore: edit.body_before })),
+            .map((edit) => ({
+                at: edit.at.getTime(),
+                bodyBefore: edit.body_before,
+            })),
     }))
 }

@@ -1,12 +1,22 @@
-import type { RoundRecord } from '@wardline/domain/reports/schemas'
+import { MAX_REPORT_TRAIL_LENGTH } from '@wardline/domain/alerts/incidentApi'
+import { toClientEmergency } from '@wardline/domain/reports/clientRules'
+import type { RoundRecord } from '@wardline/domain/reports/record'
+import { listWalkers } from '@wardline/domain/rounds/status'
+import { getAlertLog } from '../alerts/inboxOperations.ts'
+import { getTrail } from '../alerts/locationOperations.ts'
 import { toAlert } from '../alerts/mappers.ts'
 import type { Member } from '../db/tables/users.ts'
-import { listAllMessages } from '../messages/threadOperations.ts'
+import { listRecordedMessages } from '../messages/threadOperations.ts'
 import type { Context } from '../platform/context.ts'
 import { listPauses } from '../rounds/pauseOperations.ts'
 import { getRound, listAttempts } from '../rounds/readOperations.ts'
 import { getRoundTracks } from '../tracking/operations.ts'
-import { selectCheckpointNames, selectRoundAlerts } from './rowQueries.ts'
+import { findLastRecordedActivity } from './recordActivity.ts'
+import {
+    selectCheckpointNames,
+    selectRoundAlerts,
+    selectWithdrawnOccurrences,
+} from './recordQueries.ts'
 
 export async function getRoundRecord(
     context: Context,
@@ -18,8 +28,12 @@ export async function getRoundRecord(
     const [tracks, attempts, messages, alerts] = await Promise.all([
         getRoundTracks(db, member, roundId),
         listAttempts(db, roundId),
-        listAllMessages(db, member, roundId),
-        selectRoundAlerts(db, roundId),
+        listRecordedMessages(db, member, roundId),
+        selectRoundAlerts(
+            db,
+            roundId,
+            [...listWalkers(round), ...round.assignees].map(({ id }) => id),
+        ),
     ])
     // Someone who walked an older copy of the round may have been to a checkpoint that is not on this one.
     const names = await selectCheckpointNames(
@@ -28,16 +42,43 @@ export async function getRoundRecord(
     )
     for (const { checkpoint } of round.visits)
         names.set(checkpoint.id, checkpoint.name)
+    // One at a time, so that a round with many alerts does not take the whole pool.
+    const alertLogs: RoundRecord['alertLogs'] = []
+    const clientEmergencies: RoundRecord['clientEmergencies'] = []
+    for (const row of alerts) {
+        const log = await getAlertLog(db, row.id)
+        alertLogs.push({ alertId: row.id, ...log })
+        const alert = toAlert(row)
+        const told = toClientEmergency(
+            alert,
+            await getTrail(db, row, MAX_REPORT_TRAIL_LENGTH),
+            round.visits.map(({ checkpoint }) => checkpoint),
+        )
+        const answer = log.timeline.find(({ kind }) => kind === 'acknowledged')
+        if (told)
+            clientEmergencies.push({
+                ...told,
+                id: alert.id,
+                at: alert.raisedAt,
+                toAcknowledge: answer ? answer.at - alert.receivedAt : null,
+                resolvedAt: alert.resolved?.at ?? null,
+            })
+    }
 
-    return {
+    const record = {
         round,
         ...tracks,
-        messages,
+        messages: messages.filter(({ deletedAt }) => deletedAt === null),
+        deletedMessages: messages.filter(({ deletedAt }) => deletedAt !== null),
+        withdrawnOccurrences: await selectWithdrawnOccurrences(db, roundId),
         alerts: alerts.map(toAlert),
+        alertLogs,
+        clientEmergencies,
         pauses: await listPauses(db, roundId),
         attempts: attempts.map((attempt) => ({
             ...attempt,
             checkpointName: names.get(attempt.checkpointId) ?? '',
         })),
     }
+    return { ...record, lastActivityAt: findLastRecordedActivity(record) }
 }

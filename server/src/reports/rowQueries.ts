@@ -129,26 +129,3 @@ export function selectAlertRows(
         sql`select raised_at as sort_at, id as sort_id, 0 as sort_seq, * from ${scopedAlerts(request.scope)}`,
     )
 }
-
-export function selectRoundAlerts(
-    db: Db,
-    roundId: string,
-): Promise<AlertRow[]> {
-    return db
-        .selectFrom('alerts')
-        .selectAll()
-        .where('round_id', '=', roundId)
-        .orderBy('raised_at')
-        .execute()
-}
-
-export async function selectCheckpointNames(
-    db: Db,
-    ids: readonly string[],
-): Promise<Map<string, string>> {
-    const { rows } = await sql<{ id: string; name: string }>`
-        select checkpoints.id, name from checkpoints join checkpoint_revisions on checkpoint_revisions.id = revision_id
-        where checkpoints.id = any(${ids})
-    `.execute(db)
-    return new Map(rows.map(({ id, name }) => [id, name]))
-}

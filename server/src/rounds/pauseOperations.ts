@@ -1,4 +1,4 @@
-import type { RecordedPause } from '@wardline/domain/reports/schemas'
+import type { RecordedPause } from '@wardline/domain/reports/record'
 import { getGapEnd, isPaused } from '@wardline/domain/rounds/transitions'
 import type { Db } from '../db/database.ts'
 import type { FailedIds } from '../db/sql/dueRows.ts'

@@ -1,4 +1,4 @@
-import type { RecordedPause } from '@wardline/domain/reports/schemas'
+import type { RecordedPause } from '@wardline/domain/reports/record'
 import { sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'

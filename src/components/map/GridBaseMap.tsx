@@ -1,18 +1,13 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
-import { useFormats } from '../../i18n/formats'
 import { usePalette } from '../../theme/paperThemes'
-import { AppText } from '../AppText'
-import { metresPerPixel, toPixel, type Viewport } from './viewport'
+import { toPixel, type Viewport } from './viewport'
 
 const MIN_CELL_PX = 48
-const MAX_SCALE_BAR_PX = 96
 
 interface GridBaseMapProps {
     readonly view: Viewport
-    /** False for an empty map, where a scale would mean nothing. */
-    readonly withScale: boolean
 }
 
 export function createGridPath(view: Viewport): string {
@@ -29,19 +24,9 @@ export function createGridPath(view: Viewport): string {
     ].join('')
 }
 
-/** A round distance, and its length on the map. */
-export function getScaleBar(view: Viewport): { metres: number; width: number } {
-    const max = MAX_SCALE_BAR_PX * metresPerPixel(view)
-    const power = 10 ** Math.floor(Math.log10(max))
-    const metres = power * ([5, 2].find((step) => step * power <= max) ?? 1)
-    return { metres, width: metres / metresPerPixel(view) }
-}
-
-/** The base map where there are no map tiles: a grid that moves with the map, and a scale bar. */
-export function GridBaseMap({ view, withScale }: GridBaseMapProps): ReactNode {
-    const { mapBackground, hairline, muted } = usePalette()
-    const formats = useFormats()
-    const { metres, width } = getScaleBar(view)
+/** The base map where there are no map tiles: a grid that moves with the map. */
+export function GridBaseMap({ view }: GridBaseMapProps): ReactNode {
+    const { mapBackground, hairline } = usePalette()
     return (
         <View
             aria-hidden
@@ -56,24 +41,6 @@ export function GridBaseMap({ view, withScale }: GridBaseMapProps): ReactNode {
                     fill="none"
                 />
             </Svg>
-            {withScale && (
-                <View className="absolute bottom-2 left-gutter flex-row items-center gap-2">
-                    <View
-                        className="h-1.5 border-x border-b"
-                        style={{
-                            width,
-                            borderColor: muted,
-                        }}
-                    />
-                    <AppText
-                        variant="bodySmall"
-                        tone="neutral"
-                        selectable={false}
-                    >
-                        {formats.distance(metres)}
-                    </AppText>
-                </View>
-            )}
         </View>
     )
 }

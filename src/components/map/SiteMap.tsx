@@ -10,6 +10,7 @@ import { MapControls } from './MapControls'
 import { MapGestures } from './MapGestures'
 import { MarkerLayer } from './MarkerLayer'
 import { GridBaseMap } from './GridBaseMap'
+import { ScaleBar } from './ScaleBar'
 import type { MapMarker, MapScene } from './scene'
 import { ShapeLayer } from './ShapeLayer'
 import { useMapCamera } from './useMapCamera'
@@ -101,8 +102,9 @@ export function SiteMap({
                         onTiles={setTiles}
                     />
                 )}
-                {tiles !== 'shown' && (
-                    <GridBaseMap view={view} withScale={points.length > 0} />
+                {tiles !== 'shown' && <GridBaseMap view={view} />}
+                {points.length > 0 && (
+                    <ScaleBar view={view} overTiles={tiles === 'shown'} />
                 )}
             </MapGestures>
             <ShapeLayer

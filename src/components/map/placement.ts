@@ -8,6 +8,8 @@ import {
 } from './viewport'
 
 export const MARKER_SIZES: Record<MapMarker['kind'], number> = {
+    // It lies under its checkpoint, so one that was made there shows as a ring around it.
+    attempt: 36,
     checkpoint: 26,
     pin: 32,
     self: 18,
@@ -15,6 +17,7 @@ export const MARKER_SIZES: Record<MapMarker['kind'], number> = {
     emergency: 44,
 }
 const Z_ORDER: readonly MapMarker['kind'][] = [
+    'attempt',
     'checkpoint',
     'pin',
     'self',

@@ -5,7 +5,8 @@ export interface MapMarker {
     readonly id: string
     readonly point: Point
     /** Only patrollers are clustered, and never the selected one. `self` is the dot of one's own position. */
-    readonly kind: 'checkpoint' | 'patroller' | 'emergency' | 'self' | 'pin'
+    readonly kind:
+        'attempt' | 'checkpoint' | 'patroller' | 'emergency' | 'self' | 'pin'
     readonly tone: Tone
     /** Inside the marker: a number, initials or "SOS". */
     readonly text?: string

@@ -93,13 +93,19 @@ export function MessageBubble({
                 )}
                 {isDeleted ? (
                     <View className="flex-row items-center gap-1">
-                        <Icon name="delete-outline" size={16} color={palette.muted} />
-                        <AppText tone="neutral" style={{ flexShrink: 1 }}>{t('messages.deleted')}</AppText>
+                        <Icon
+                            name="delete-outline"
+                            size={16}
+                            color={palette.muted}
+                        />
+                        <AppText tone="neutral" style={{ flexShrink: 1 }}>
+                            {t('messages.deleted')}
+                        </AppText>
                     </View>
                 ) : (
-                <AppText variant="bodyLarge" selectable>
-                    {body}
-                </AppText>
+                    <AppText variant="bodyLarge" selectable>
+                        {body}
+                    </AppText>
                 )}
                 <View className="flex-row items-center justify-end gap-1">
                     <AppText

@@ -81,7 +81,9 @@ export function ThreadMessages({
                 clock={
                     thread?.clock ?? round?.clock ?? getDeviceClock(newest.at)
                 }
-                onChange={isLocked || side === 'desk' ? undefined : setEditedMessage}
+                onChange={
+                    isLocked || side === 'desk' ? undefined : setEditedMessage
+                }
             />
             {editedMessage && (
                 <EditMessageDialog

@@ -10,7 +10,10 @@ export interface MessageDraft {
     readonly to: Named[] | null
 }
 
-export type SendMessage = (draft: MessageDraft, clientId: string) => Promise<void>
+export type SendMessage = (
+    draft: MessageDraft,
+    clientId: string,
+) => Promise<void>
 
 /** A patroller writes through the outbox. The desk calls the API directly, so it sees an error at once. */
 export function useSendMessage(threadId: string): SendMessage {
@@ -24,7 +27,12 @@ export function useSendMessage(threadId: string): SendMessage {
         if (draft.photoId) await photos.upload(draft.photoId, threadId)
         await api.call(messagesApi.send, {
             params: { threadId },
-            body: { clientId, capture, ...draft, recipientIds: to?.map(({ id }) => id) },
+            body: {
+                clientId,
+                capture,
+                ...draft,
+                recipientIds: to?.map(({ id }) => id),
+            },
         })
         void queries.refresh(messagesApi.read, messagesApi.threads)
     }

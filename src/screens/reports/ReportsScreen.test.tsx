@@ -76,9 +76,7 @@ test('a figure opens its rows, and a row opens a record that shows both times of
     await user.press(await screen.findByText('Night perimeter'))
 
     expect(await screen.findByText('01:30:00')).toBeOnTheScreen()
-    expect(
-        screen.getByText('Synced late: received Thu 14 Jan, 03:00'),
-    ).toBeOnTheScreen()
+    expect(screen.getByText('Synced late: received 03:00')).toBeOnTheScreen()
 })
 
 test('an export follows every page', async () => {

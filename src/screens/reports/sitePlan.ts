@@ -2,7 +2,7 @@ import type { Point } from '@wardline/domain/geo/position'
 import type { Round, Visit } from '@wardline/domain/rounds/schemas'
 import { html, type Html } from '@wardline/domain/text/html'
 import type { RoundTracks } from '@wardline/domain/tracking/schemas'
-import { createGridPath, getScaleBar } from '../../components/map/GridBaseMap'
+import { createGridPath } from '../../components/map/GridBaseMap'
 import { getMarkerColours } from '../../components/map/MarkerDot'
 import {
     MARKER_SIZES,
@@ -10,6 +10,7 @@ import {
     placeMarkers,
 } from '../../components/map/placement'
 import { createRoundScene } from '../../components/map/roundScene'
+import { getScaleBar } from '../../components/map/ScaleBar'
 import { joinScenes, type MapMarker } from '../../components/map/scene'
 import { toPolyline } from '../../components/map/ShapeLayer'
 import { fitCamera, type Viewport } from '../../components/map/viewport'
@@ -90,6 +91,7 @@ function renderMarker({ marker, at, labelBox }: PlacedMarker): Html {
             r="${radius}"
             fill="${background}"
             stroke="${border}"
+            stroke-width="${marker.kind === 'attempt' ? 2 : 1}"
         />
         <text x="${at.x}" y="${at.y + 4}" fill="${foreground}" font-weight="600"
             >${marker.text}</text
@@ -146,6 +148,21 @@ export function renderSitePlan(
                 ${label}</span
             >`,
     )
+    const attemptKey =
+        markers?.some(({ kind }) => kind === 'attempt') &&
+        html`<span
+            ><svg viewBox="0 0 32 12">
+                <circle
+                    cx="22"
+                    cy="6"
+                    r="5"
+                    fill="none"
+                    stroke="${text}"
+                    stroke-width="1.5"
+                />
+            </svg>
+            ${locale.t('reports.record.markerKey')}</span
+        >`
     return html`<figure class="plan">
         <svg
             viewBox="0 0 ${view.width} ${view.height}"
@@ -162,6 +179,6 @@ export function renderSitePlan(
             ${placeMarkers(scene, view).map(renderMarker)}
             ${renderScaleAndNorth(locale, view)}
         </svg>
-        <figcaption>${key}</figcaption>
+        <figcaption>${key}${attemptKey}</figcaption>
     </figure>`
 }

@@ -5,6 +5,7 @@ import type { ServerFrame } from '@wardline/domain/live/frames'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { plansApi } from '@wardline/domain/plans/api'
 import { closuresApi } from '@wardline/domain/plans/closures'
+import { reportsApi } from '@wardline/domain/reports/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { coversApi } from '@wardline/domain/rounds/coversApi'
 import { deskApi } from '@wardline/domain/rounds/deskApi'
@@ -42,6 +43,7 @@ const LIVE_ENDPOINTS = [
     ...ALERT_LISTS,
     trackingApi.read,
     alertsApi.read,
+    reportsApi.record,
 ]
 
 /** Refetches whatever an event has made stale, and all of it where events may have been missed. */

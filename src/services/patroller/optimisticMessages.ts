@@ -39,7 +39,8 @@ function withWrite(
         }
         return [written, ...messages]
     }
-    const isChange = item.kind === 'editMessage' || item.kind === 'deleteMessage'
+    const isChange =
+        item.kind === 'editMessage' || item.kind === 'deleteMessage'
     if (!isChange || !isWaiting(item)) return messages
     const change =
         item.kind === 'editMessage'

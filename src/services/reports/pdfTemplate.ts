@@ -1,5 +1,6 @@
 import { html, type Html } from '@wardline/domain/text/html'
 import { type SiteClock, toWallTime } from '@wardline/domain/time/siteClock'
+import { formatOffsetSuffix } from '../../i18n/formats'
 import { createLogoSvg } from '../../theme/logo'
 import { lightPalette, type Tone } from '../../theme/tokens'
 import type { ReportLocale } from './figures'
@@ -74,6 +75,8 @@ export interface PdfDocument {
     readonly copy: PdfCopy
     readonly heading: string
     readonly subheading?: string
+    /** The moment that the header's clock is for, where that is not now. */
+    readonly about?: number
     /** Its name as a file. */
     readonly file: string
     readonly content: Html
@@ -87,6 +90,7 @@ export function formatDateTime(
     at: number,
     { clock, formats }: Pick<PdfHeader, 'clock' | 'formats'>,
     precision: 'time' | 'exactTime' = 'time',
+    beside = at,
 ): string {
     const date = formatWallDate(
         toWallTime(at, clock).getTime(),
@@ -97,7 +101,7 @@ export function formatDateTime(
             year: 'numeric',
         },
     )
-    return `${date} ${formats[precision](at, clock)}`
+    return `${date} ${formats[precision](at, clock)}${formatOffsetSuffix(at, clock, beside)}`
 }
 
 /** What a person wrote, with its line breaks. Only a word too long for any column is broken. */
@@ -142,7 +146,7 @@ export function renderPhotos(
 /** A whole document under the Wardline heading. Phones and browsers print the same one. */
 export function renderPdfDocument(
     header: PdfHeader,
-    { copy, heading, subheading, file, content }: PdfDocument,
+    { copy, heading, subheading, about, file, content }: PdfDocument,
 ): string {
     const { t, formats, organisation, now } = header
     const mark = copy === 'internal' && t('reports.copy.internal')
@@ -172,7 +176,7 @@ export function renderPdfDocument(
                     <div class="issuer">
                         <p><b>${organisation}</b></p>
                         <small
-                            >${t('reports.pdf.made', { moment: formatDateTime(now, header) })}</small
+                            >${t('reports.pdf.made', { moment: formatDateTime(now, header, 'time', about) })}</small
                         >
                     </div>
                 </header>

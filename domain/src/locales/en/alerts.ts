@@ -20,7 +20,8 @@ export const alerts = {
         '{{name}} has an emergency of their own. Ask someone else.',
     clientIdInUse: 'This clientId already belongs to another record.',
     notYourMessage: 'Only its sender can edit or delete a message.',
-    deskMessageFinal: 'The desk’s messages cannot be edited or deleted. Send a correction.',
+    deskMessageFinal:
+        'The desk’s messages cannot be edited or deleted. Send a correction.',
     threadLocked:
         'Messages cannot be edited or deleted once the round has ended or the emergency is resolved.',
     malformedFrame: 'This frame was not understood, and was ignored.',

@@ -23,7 +23,8 @@ export const alerts: Translated<typeof english> = {
         '{{name}} tiene su propia emergencia. Avisa a otra persona.',
     clientIdInUse: 'Este clientId ya pertenece a otro registro.',
     notYourMessage: 'Solo quien envió un mensaje puede editarlo o eliminarlo.',
-    deskMessageFinal: 'Los mensajes de la central no se pueden editar ni eliminar. Envía una corrección.',
+    deskMessageFinal:
+        'Los mensajes de la central no se pueden editar ni eliminar. Envía una corrección.',
     threadLocked:
         'Los mensajes no se pueden editar ni eliminar una vez terminada la ronda o resuelta la emergencia.',
     malformedFrame: 'Esta trama no se ha entendido y se ha ignorado.',

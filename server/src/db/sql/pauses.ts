@@ -1,4 +1,4 @@
-import type { RecordedPause } from '@wardline/domain/reports/schemas'
+import type { RecordedPause } from '@wardline/domain/reports/record'
 import { sql } from 'kysely'
 import { epochMs } from './json.ts'
 

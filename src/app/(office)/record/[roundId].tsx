@@ -1,1 +1,1 @@
-export { RecordScreen as default } from '../../../screens/reports/RecordScreen'
+export { RecordScreen as default } from '../../../screens/record/RecordScreen'

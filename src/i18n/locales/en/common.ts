@@ -25,7 +25,8 @@ export const common = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
     noRecord: 'This could not be found',
-    noRecordHint: 'The address may be mistyped, out of date or meant for someone else.',
+    noRecordHint:
+        'The address may be mistyped, out of date or meant for someone else.',
     notFoundTitle: 'There is nothing at this address',
     notFoundHint: 'The link may be old, or meant for another role.',
     goHome: 'Go to the start',

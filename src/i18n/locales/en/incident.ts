@@ -9,7 +9,6 @@ export const incident = {
         dialled: 'First call after',
         help_arrived: 'Colleague arrived after',
         resolved: 'Resolved after',
-        at: 'at {{time}}',
         none: 'Not recorded',
     },
     facts: {

@@ -57,7 +57,8 @@ export const messages = {
     },
     change: 'Edit or delete: {{body}}',
     editTitle: 'Edit message',
-    editHint: 'The record keeps what you first wrote, and shows that you edited or deleted it.',
+    editHint:
+        'The record keeps what you first wrote, and shows that you edited or deleted it.',
     deleted: 'Message deleted',
     delete: 'Delete message',
     deleteTitle: 'Delete this message?',

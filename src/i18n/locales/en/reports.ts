@@ -1,3 +1,5 @@
+import { record } from './record'
+
 export const reports = {
     presets: {
         today: 'Today',
@@ -114,44 +116,5 @@ export const reports = {
         method: 'Completion is completed rounds out of those that are over. Times are site time.',
         none: 'None.',
     },
-    record: {
-        title: 'Round record',
-        window: 'Window',
-        duration: 'Duration',
-        walked: 'Distance',
-        verified: 'Verified',
-        timeline: 'Step by step',
-        route: 'Planned route (dashed) and the path walked',
-        sharedRoute: 'Planned route (dashed) and each path (thick: {{name}})',
-        started: 'Round started',
-        notStarted: 'This round has not started',
-        notStartedHint: 'Its steps will appear here as they happen.',
-        outcomes: {
-            verified: '{{name}} verified',
-            skipped: '{{name}} skipped',
-            failed: 'Failed attempt at {{name}}',
-            missed: '{{name}} missed',
-        },
-        shortfalls: {
-            no_tag: 'No tag was read',
-            wrong_tag: 'Wrong tag',
-            no_photo: 'No photo',
-            no_fix: 'No position',
-            mocked_fix: 'Simulated position',
-            stale_fix: 'Position too old',
-            weak_fix: 'Weak GPS signal',
-            out_of_range: 'Out of range',
-            outside_window: 'Outside the window',
-        },
-        distance: '{{distance}} from the checkpoint',
-        tag: 'Tag {{uid}}',
-        by: 'By {{name}}',
-        message: 'Message from {{name}}',
-        edited: 'Edited',
-        alert: 'Alert: {{type}}',
-        receivedLate: 'Synced late: received {{moment}}',
-        acknowledged: 'Acknowledged by {{name}} at {{time}}',
-        resolved: 'Resolved at {{time}}',
-        photo: 'Photo',
-    },
+    record,
 } as const

@@ -27,7 +27,8 @@ export const common: Translated<typeof english> = {
     discard: 'Descartar',
     keepEditing: 'Seguir editando',
     noRecord: 'No se ha encontrado',
-    noRecordHint: 'Puede que la dirección esté mal escrita, sea antigua o sea para otra persona.',
+    noRecordHint:
+        'Puede que la dirección esté mal escrita, sea antigua o sea para otra persona.',
     notFoundTitle: 'No hay nada en esta dirección',
     notFoundHint: 'Puede que el enlace sea antiguo o de otro rol.',
     goHome: 'Ir al inicio',

@@ -91,7 +91,8 @@ export const help: Translated<typeof english> = {
             off: 'La ubicación está desactivada: la central no ve dónde estás.',
         },
         unsent: 'Tu respuesta aún no ha llegado a la central. La aplicación lo sigue intentando.',
-        noticeUnshared: 'Estás ayudando a {{name}}. La central no tiene tu posición.',
+        noticeUnshared:
+            'Estás ayudando a {{name}}. La central no tiene tu posición.',
         notice: 'Estás ayudando a {{name}}. Tu posición se comparte.',
         endings: {
             unchecked: 'Esperando noticias de la central',
@@ -111,6 +112,6 @@ export const help: Translated<typeof english> = {
     record: {
         paused: 'En pausa para ayudar a {{name}} en una emergencia',
         sentBy: 'A petición de {{name}}',
-        until: 'hasta las {{time}}',
+        until: 'Fin: {{time}}',
     },
 }

@@ -12,7 +12,6 @@ export const incident: Translated<typeof english> = {
         dialled: 'Primera llamada en',
         help_arrived: 'Llegó un compañero en',
         resolved: 'Resuelta en',
-        at: 'a las {{time}}',
         none: 'No consta',
     },
     facts: {

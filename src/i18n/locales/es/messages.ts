@@ -60,7 +60,8 @@ export const messages: Translated<typeof english> = {
     },
     change: 'Editar o eliminar: {{body}}',
     editTitle: 'Editar el mensaje',
-    editHint: 'El registro conserva lo que escribiste e indica que lo editaste o eliminaste.',
+    editHint:
+        'El registro conserva lo que escribiste e indica que lo editaste o eliminaste.',
     deleted: 'Mensaje eliminado',
     delete: 'Eliminar el mensaje',
     deleteTitle: '¿Eliminar este mensaje?',

@@ -1,5 +1,6 @@
 import type { Translated } from '@wardline/domain/locales/languages'
 import type { reports as english } from '../en/reports'
+import { record } from './record'
 
 export const reports: Translated<typeof english> = {
     presets: {
@@ -117,45 +118,5 @@ export const reports: Translated<typeof english> = {
         method: 'El cumplimiento son las rondas completadas entre las ya terminadas. Las horas son las del recinto.',
         none: 'Nada.',
     },
-    record: {
-        title: 'Registro de la ronda',
-        window: 'Franja',
-        duration: 'Duración',
-        walked: 'Recorrido',
-        verified: 'Verificados',
-        timeline: 'Paso a paso',
-        route: 'Ruta prevista (discontinua) y camino recorrido',
-        sharedRoute:
-            'Ruta prevista (discontinua) y cada recorrido (grueso: {{name}})',
-        started: 'Ronda iniciada',
-        notStarted: 'Esta ronda no ha empezado',
-        notStartedHint: 'Sus pasos aparecerán aquí según ocurran.',
-        outcomes: {
-            verified: '{{name}}: verificado',
-            skipped: '{{name}}: omitido',
-            failed: 'Intento fallido en {{name}}',
-            missed: '{{name}}: no visitado',
-        },
-        shortfalls: {
-            no_tag: 'No se leyó la etiqueta',
-            wrong_tag: 'Etiqueta incorrecta',
-            no_photo: 'Sin foto',
-            no_fix: 'Sin posición',
-            mocked_fix: 'Posición simulada',
-            stale_fix: 'Posición demasiado antigua',
-            weak_fix: 'Señal GPS débil',
-            out_of_range: 'Fuera del radio',
-            outside_window: 'Fuera de la franja',
-        },
-        distance: 'A {{distance}} del punto',
-        tag: 'Etiqueta {{uid}}',
-        by: 'Por {{name}}',
-        message: 'Mensaje de {{name}}',
-        edited: 'Editado',
-        alert: 'Alerta: {{type}}',
-        receivedLate: 'Enviado con retraso: recibido el {{moment}}',
-        acknowledged: 'Atendida por {{name}} a las {{time}}',
-        resolved: 'Resuelta a las {{time}}',
-        photo: 'Foto',
-    },
+    record,
 }

@@ -14,7 +14,7 @@ import type { StatusStyle } from '../../../components/statusStyles'
 import { useOptionalRound } from '../../../context/live/useBoard'
 import type { QueryResult } from '../../../context/queryResult'
 import { useNow } from '../../../context/useNow'
-import { useFormats } from '../../../i18n/formats'
+import { formatOffsetSuffix, useFormats } from '../../../i18n/formats'
 import { isEmergency } from '../../../stores/liveStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { ConversationBubble } from '../../messages/ConversationBubble'
@@ -34,12 +34,12 @@ function EventLine({
     icon,
     tone,
 }: LineProps & StatusStyle): ReactNode {
-    const { exactTime } = useFormats()
+    const { exactMoment } = useFormats()
     return (
         <View className="flex-row items-start gap-2">
             <View className="min-h-5 flex-row items-center gap-2">
                 <AppText variant="bodySmall" tone="neutral" tabular>
-                    {exactTime(line.at, alert.clock)}
+                    {exactMoment(line.at, alert.clock, line.at)}
                 </AppText>
                 <Icon
                     name={icon}
@@ -60,7 +60,7 @@ function EventLine({
 }
 
 function NoteLine({ alert, line }: LineProps): ReactNode {
-    const { time } = useFormats()
+    const { moment } = useFormats()
     return (
         <View
             className="rounded-xl border border-dashed px-3 py-2"
@@ -68,7 +68,7 @@ function NoteLine({ alert, line }: LineProps): ReactNode {
         >
             <AppText selectable>{line.remark}</AppText>
             <AppText variant="bodySmall" tone="warn" tabular>
-                {`${line.text} · ${time(line.at, alert.clock)}`}
+                {`${line.text} · ${moment(line.at, alert.clock, line.at)}`}
             </AppText>
         </View>
     )
@@ -94,6 +94,38 @@ function Line(props: LineProps): ReactNode {
     ) : (
         <EventLine {...props} icon="delete-outline" tone="neutral" />
     )
+}
+
+interface LogLineListProps {
+    readonly alert: Alert
+    readonly lines: readonly ShownLine[]
+    /** A moment whose day the reader knows. Each change of day from there on is named. */
+    readonly beside: number
+}
+
+export function LogLineList({
+    alert,
+    lines,
+    beside,
+}: LogLineListProps): ReactNode {
+    const { day } = useFormats()
+    const getDay = (line: ShownLine | undefined): string =>
+        day(line?.at ?? beside, alert.clock)
+    return lines.map((line, index) => (
+        <Fragment key={line.key}>
+            {getDay(line) !== getDay(lines[index - 1]) && (
+                <CaptionDivider>
+                    {getDay(line) +
+                        formatOffsetSuffix(
+                            line.at,
+                            alert.clock,
+                            alert.receivedAt,
+                        )}
+                </CaptionDivider>
+            )}
+            <Line alert={alert} line={line} />
+        </Fragment>
+    ))
 }
 
 /** The last checkpoint that was verified before the alert, if any. */
@@ -124,7 +156,6 @@ export function LogLines({
     messages = [],
 }: LogLinesProps): ReactNode {
     const { t } = useTranslation()
-    const { day } = useFormats()
     const now = useNow(MINUTE)
     const round = useOptionalRound(alert.round?.id)
     const timeline = details.data?.timeline ?? []
@@ -136,20 +167,11 @@ export function LogLines({
         })),
         ...buildLog(t, { alert, timeline, messages }),
     ]
-    const getDay = (line: ShownLine | undefined): string =>
-        day(line?.at ?? now, alert.clock)
 
     return (
         <>
             <QueryView query={details}>{() => null}</QueryView>
-            {lines.map((line, index) => (
-                <Fragment key={line.key}>
-                    {getDay(line) !== getDay(lines[index - 1]) && (
-                        <CaptionDivider>{getDay(line)}</CaptionDivider>
-                    )}
-                    <Line alert={alert} line={line} />
-                </Fragment>
-            ))}
+            <LogLineList alert={alert} lines={lines} beside={now} />
         </>
     )
 }

@@ -1,3 +1,4 @@
+import { findLastActivity } from '@wardline/domain/rounds/lastActivity'
 import type { Round, VisitStatus } from '@wardline/domain/rounds/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -48,7 +49,11 @@ export function RoundFigures({ round }: RoundFiguresProps): ReactNode {
                         value:
                             startedAt === null
                                 ? '–'
-                                : span((endedAt ?? now) - startedAt),
+                                : span(
+                                      (findLastActivity(round) ??
+                                          endedAt ??
+                                          now) - startedAt,
+                                  ),
                     },
                     {
                         label: t('occurrences.title'),

@@ -56,9 +56,10 @@ export async function fetchIncident(
     const details = await api.call(alertsApi.read, { params: { alertId } })
     const { alert, messages } = details
     const { patroller, site } = alert
-    const ofRound = alert.round
-        ? { params: { roundId: alert.round.id } }
-        : undefined
+    // The round of the first press, where there is one, since the plan shows the way to that press.
+    const roundId =
+        alert.threadId === alert.id ? alert.round?.id : alert.threadId
+    const ofRound = roundId ? { params: { roundId } } : undefined
     const [{ trail }, round, tracks, { sites }] = await Promise.all([
         api.call(incidentApi.trail, { params: { alertId } }),
         ofRound && api.call(roundsApi.read, ofRound),

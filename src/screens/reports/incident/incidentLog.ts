@@ -2,7 +2,6 @@ import type { LogLine } from '@wardline/domain/alerts/log'
 import { html, type Html } from '@wardline/domain/text/html'
 import { SECOND } from '@wardline/domain/time/units'
 import {
-    formatDateTime,
     type PdfHeader,
     type PhotoSources,
     renderPhotos,
@@ -17,13 +16,17 @@ export interface IncidentLocale extends PdfHeader {
     readonly formatPhone: (number: string) => string
 }
 
+interface LogLocale extends IncidentLocale {
+    readonly formatMoment: (at: number) => string
+}
+
 function formatDetails(
-    locale: IncidentLocale,
+    locale: LogLocale,
     { entry, message, afterResolution }: LogLine,
 ): string {
     const { t, formatPhone } = locale
     const moment = (at: number): { moment: string } => ({
-        moment: formatDateTime(at, locale, 'exactTime'),
+        moment: locale.formatMoment(at),
     })
     return [
         entry?.callee && formatPhone(entry.callee.number),
@@ -43,8 +46,9 @@ function formatDetails(
         .join(' · ')
 }
 
-function renderLine(
-    locale: IncidentLocale,
+/** A row of three cells: the time, what happened, and who did it. */
+export function renderLogLine(
+    locale: LogLocale,
     line: LogLine,
     photos: PhotoSources,
 ): Html {
@@ -54,7 +58,7 @@ function renderLine(
         style="background: ${afterResolution ? lightPalette.warn.background : 'none'}"
     >
         <tr>
-            <td class="whole">${formatDateTime(at, locale, 'exactTime')}</td>
+            <td class="whole">${locale.formatMoment(at)}</td>
             <td style="width: 62%">
                 <b>${text}</b>
                 ${remark && renderUserText(remark)}
@@ -67,7 +71,7 @@ function renderLine(
 }
 
 export function renderIncidentLog(
-    locale: IncidentLocale,
+    locale: LogLocale,
     log: readonly LogLine[],
     photos: PhotoSources,
 ): Html {
@@ -80,6 +84,6 @@ export function renderIncidentLog(
                 <th>${t('incident.log.by')}</th>
             </tr>
         </thead>
-        ${log.map((line) => renderLine(locale, line, photos))}
+        ${log.map((line) => renderLogLine(locale, line, photos))}
     </table>`
 }

@@ -26,6 +26,8 @@ export async function exportIncident(
     const subject = [formatDateTime(raisedAt, job), (patroller ?? site)?.name]
         .filter(Boolean)
         .join(', ')
+    const formatMoment = (at: number): string =>
+        formatDateTime(at, job, 'exactTime', raisedAt)
     const plan = getIncidentPlan(job, incident)
     const planSection =
         plan &&
@@ -35,10 +37,16 @@ export async function exportIncident(
         <h2>${t('incident.summary')}</h2>
         ${renderIncidentSummary(job, incident, log)} ${planSection}
         <h2>${t('incident.log.title', { subject })}</h2>
-        ${renderIncidentLog(job, log, incident.photos)}
+        ${renderIncidentLog({ ...job, formatMoment }, log, incident.photos)}
         <p style="margin-top: 10pt"><small>${t('incident.method')}</small></p>`
 
     const heading = t('incident.title')
     const file = `${heading}, ${subject}`
-    await sharePdf(job, { copy: 'internal', heading, file, content })
+    await sharePdf(job, {
+        copy: 'internal',
+        heading,
+        about: raisedAt,
+        file,
+        content,
+    })
 }

@@ -32,7 +32,7 @@ function getPatrollerMarkers(
     return getEndPositions(incident).map((point, index) => ({
         id: `position ${index}`,
         point,
-        label: `${name}, ${formats.time(point.at, alert.clock)}`,
+        label: `${name}, ${formats.moment(point.at, alert.clock, alert.raisedAt)}`,
         ...(index === 0 && isEmergency(alert)
             ? {
                   kind: 'emergency',
@@ -98,7 +98,7 @@ export function getIncidentPlan(
                 tone,
                 point: focus[0],
                 text: getInitials(helper.name),
-                label: `${helper.name}, ${formats.time(focus[0].at, alert.clock)}`,
+                label: `${helper.name}, ${formats.moment(focus[0].at, alert.clock, alert.raisedAt)}`,
             })
     }
     if (site && !round)

@@ -3,7 +3,6 @@ import { html, type Html } from '@wardline/domain/text/html'
 import { ALERT_TYPE_STYLES } from '../../../components/statusStyles'
 import {
     formatAlertLocation,
-    formatAlertSentence,
     formatAlertTitle,
     formatSelfResolution,
 } from '../../../i18n/formatAlert'
@@ -18,6 +17,7 @@ import {
     renderUserText,
 } from '../../../services/reports/pdfTemplate'
 import type { Tone } from '../../../theme/tokens'
+import { getAlertAccount } from '../alertAccount'
 import type { Incident } from './fetchIncident'
 import { getEndPositions } from './incidentPlan'
 
@@ -64,7 +64,7 @@ function getPositionFacts(
             label: labels[index] ?? t('reports.columns.position'),
             value: formats.coordinates(position),
             detail: [
-                formats.exactTime(position.at, clock),
+                formats.exactMoment(position.at, clock, alert.raisedAt),
                 position.accuracyM !== null &&
                     t('alerts.details.accuracy', {
                         distance: formats.distance(position.accuracyM),
@@ -138,12 +138,24 @@ export function renderIncidentSummary(
     const { t } = header
     const { alert, evidencePhotoIds, photos } = incident
     const resolution = log.find(({ entry }) => entry?.kind === 'resolved')
+    const { sentence, correction, isVoid } = getAlertAccount(
+        header,
+        incident,
+        incident.round,
+    )
     const cause = renderCard(
         formatAlertTitle(t, alert),
-        ALERT_TYPE_STYLES[alert.facts.type].tone,
+        isVoid ? 'neutral' : ALERT_TYPE_STYLES[alert.facts.type].tone,
         [
-            formatAlertSentence(t, alert),
-            alert.note && t('alerts.details.quoted', { text: alert.note }),
+            correction,
+            sentence,
+            ...incident.timeline
+                .filter(({ kind }) =>
+                    ['raised', 'raised_for', 'pressed_again'].includes(kind),
+                )
+                .map(
+                    ({ text }) => text && t('alerts.details.quoted', { text }),
+                ),
         ],
     )
     const outcome = resolution

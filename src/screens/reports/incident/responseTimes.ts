@@ -34,9 +34,7 @@ export function getResponseTimes(
         return {
             label,
             value: formats.exactSpan(at - alert.receivedAt),
-            detail: t('incident.steps.at', {
-                time: formats.exactTime(at, alert.clock),
-            }),
+            detail: formats.exactMoment(at, alert.clock, alert.raisedAt),
         }
     })
 }

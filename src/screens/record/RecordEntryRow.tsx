@@ -1,60 +1,38 @@
-import type { SiteClock } from '@wardline/domain/time/siteClock'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import {
-    ALERT_TYPE_STYLES,
-    CATEGORY_ICONS,
-    type StatusStyle,
-    SEVERITY_STYLES,
-    ROUND_STATUS_STYLES,
-    SYNCED_LATE_STYLE,
-    VISIT_STATUS_STYLES,
-} from '../../components/statusStyles'
+import { AppText } from '../../components/AppText'
 import { IconDisc } from '../../components/IconDisc'
 import { StoredPhoto } from '../../components/photos/StoredPhoto'
 import { StatusChip } from '../../components/StatusChip'
-import { AppText } from '../../components/AppText'
-import { useFormats } from '../../i18n/formats'
-import type {
-    RecordEntry,
-    RecordEntryKind,
-} from '../../services/reports/recordEntries'
 import { usePalette } from '../../theme/paperThemes'
+import { LogLineList } from '../alerts/log/LogLines'
+import type { RecordEntry } from './recordEntry'
 
 interface RecordEntryRowProps {
     readonly entry: RecordEntry
-    readonly clock: SiteClock
+    readonly time: string
     readonly isLast: boolean
 }
 
-export function getRecordEntryStyle(kind: RecordEntryKind): StatusStyle {
-    if ('displayStatus' in kind) return ROUND_STATUS_STYLES[kind.displayStatus]
-    if ('visit' in kind)
-        return kind.visit === 'failed'
-            ? { icon: 'close', tone: 'bad' }
-            : VISIT_STATUS_STYLES[kind.visit]
-    if ('pause' in kind) return { icon: 'run-fast', tone: 'primary' }
-    if ('category' in kind)
-        return {
-            icon: CATEGORY_ICONS[kind.category],
-            tone: SEVERITY_STYLES[kind.severity].tone,
-        }
-    return 'alert' in kind
-        ? ALERT_TYPE_STYLES[kind.alert]
-        : { icon: 'message-text-outline', tone: 'neutral' }
+function SmallText({ text }: { readonly text?: string }): ReactNode {
+    return text ? (
+        <AppText variant="bodySmall" tone="neutral" style={{ width: '100%' }}>
+            {text}
+        </AppText>
+    ) : null
 }
 
 export function RecordEntryRow({
-    entry: { at, kind, title, details, quote, caution, pictures = [] },
-    clock,
+    entry,
+    time,
     isLast,
 }: RecordEntryRowProps): ReactNode {
     const { hairline } = usePalette()
-    const { exactTime } = useFormats()
+    const { icon, tone, title, details, quote, notes, marks, log } = entry
     return (
         <View role="listitem" className="flex-row gap-3">
             <View className="items-center">
-                <IconDisc {...getRecordEntryStyle(kind)} />
+                <IconDisc icon={icon} tone={tone} />
                 {!isLast && (
                     <View
                         className="my-1 w-px flex-1"
@@ -63,31 +41,32 @@ export function RecordEntryRow({
                 )}
             </View>
             <View className="flex-1 items-start gap-1 pb-5">
-                <View className="w-full flex-row items-baseline gap-2">
-                    <AppText variant="titleSmall" style={{ flex: 1 }}>
+                <View className="w-full flex-row flex-wrap items-baseline justify-between gap-x-2">
+                    <AppText variant="titleSmall" style={{ maxWidth: '100%' }}>
                         {title}
                     </AppText>
                     <AppText variant="bodySmall" tone="neutral" tabular>
-                        {exactTime(at, clock)}
+                        {time}
                     </AppText>
                 </View>
-                {details ? (
-                    <AppText
-                        variant="bodySmall"
-                        tone="neutral"
-                        style={{ width: '100%' }}
-                    >
-                        {details}
-                    </AppText>
-                ) : null}
+                {marks?.map((mark) => (
+                    <StatusChip key={mark.label} {...mark} />
+                ))}
+                <SmallText text={details} />
                 {quote ? (
                     <AppText style={{ width: '100%' }}>{quote}</AppText>
                 ) : null}
-                {caution ? (
-                    <StatusChip {...SYNCED_LATE_STYLE} label={caution} />
-                ) : null}
+                <SmallText text={notes?.join('\n')} />
+                {log && log.lines.length > 0 && (
+                    <View
+                        className="mt-1 w-full gap-2 rounded-xl border p-3"
+                        style={{ borderColor: hairline }}
+                    >
+                        <LogLineList {...log} beside={entry.at} />
+                    </View>
+                )}
                 <View className="w-full flex-row gap-2">
-                    {pictures.map(({ photoId, caption }) => (
+                    {entry.pictures?.map(({ photoId, caption }) => (
                         <View
                             key={photoId}
                             className="max-w-56 flex-1 gap-1 pt-1"
