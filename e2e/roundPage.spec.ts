@@ -96,7 +96,7 @@ test('an occurrence begun at a checkpoint is still there after a restart, with i
         })
 })
 
-test('at 200% on a phone, the verdict and the distance are in view', async ({
+test('at 200% on a phone, the checkpoint, the verdict and the distance are in view', async ({
     firm,
     open,
 }) => {
@@ -118,4 +118,7 @@ test('at 200% on a phone, the verdict and the distance are in view', async ({
     await expect(visibleText(phone, 'Finding your position')).toBeVisible()
     await standAt(phone, offsetPoint(gate, 80, 0))
     await expect(visibleText(phone, '80 m away')).toBeInViewport({ ratio: 1 })
+    await expect(heading(phone, 'Main gate')).toBeInViewport({ ratio: 1 })
+    await button(phone, 'Skip').click()
+    await expect(phone.getByRole('dialog')).toContainText('Skip Main gate')
 })

@@ -18,7 +18,6 @@ import { CheckpointHeading } from './CheckpointHeading'
 import {
     InstructionText,
     InstructionView,
-    usePictureSize,
 } from './InstructionView'
 import { MethodPanel } from './MethodPanel'
 import { UnreadNotice } from './UnreadNotice'
@@ -26,6 +25,7 @@ import { useInstruction } from './useInstruction'
 import { usePositionResult } from './usePositionResult'
 import { useTagReading } from './useTagReading'
 import { useVerification } from './useVerification'
+import { useVerifyLayout } from './useVerifyLayout'
 
 type Overlay = 'camera' | 'skip' | null
 
@@ -47,7 +47,7 @@ export function CheckpointPage({
     const isFocused = useIsFocused()
     const fix = useFix()
     const currentFix = useCurrentFix()
-    const isCramped = usePictureSize() === null
+    const { pictureSize, isNarrow, isShort } = useVerifyLayout()
     const position = usePositionResult(checkpoint, fix)
     const [opened, setOpened] = useState({ seq: 0, overlay: null as Overlay })
     // A colleague can settle this checkpoint meanwhile, and its photo or reason must not go to the next one.
@@ -86,9 +86,27 @@ export function CheckpointPage({
         openCamera,
     })
 
+    const sideActions = (
+            <View className="flex-row flex-wrap gap-2">
+                <OccurrenceButton round={round} />
+                {visit.status === 'pending' && (
+                    <ActionButton
+                        grow
+                        kind={instruction.mustSkip ? 'main' : 'outline'}
+                        label={t(`patrol.skip.${isNarrow ? 'action' : 'open'}`)}
+                        disabled={draft.saving}
+                        onPress={() => {
+                            setOverlay('skip')
+                        }}
+                    />
+                )}
+            </View>
+    )
+    const pinsSideActions = !isShort || instruction.mustSkip
+    const place = { seq: visit.seq, total: round.visits.length }
     const footer = (
         <>
-            {isCramped && <InstructionText instruction={instruction} />}
+            {pictureSize === null && <InstructionText instruction={instruction} />}
             <ErrorNotice text={draft.error} />
             {instruction.actions.map((action) => (
                 <ActionButton
@@ -99,20 +117,7 @@ export function CheckpointPage({
                     {...action}
                 />
             ))}
-            <View className="flex-row flex-wrap gap-2">
-                <OccurrenceButton round={round} />
-                {visit.status === 'pending' && (
-                    <ActionButton
-                        grow
-                        kind={instruction.mustSkip ? 'main' : 'outline'}
-                        label={t('patrol.skip.open')}
-                        disabled={draft.saving}
-                        onPress={() => {
-                            setOverlay('skip')
-                        }}
-                    />
-                )}
-            </View>
+            {pinsSideActions && sideActions}
         </>
     )
     return (
@@ -122,11 +127,8 @@ export function CheckpointPage({
             }
         >
             <Page
-                title={t('patrol.verify.title', {
-                    seq: visit.seq,
-                    total: round.visits.length,
-                })}
-                footer={footer}
+                title={isNarrow ? `${place.seq}/${place.total}` : t('patrol.verify.title', place)}
+footer={footer}
             >
                 <CheckpointHeading round={round} visit={visit} />
                 <ClosingNotice round={round} />
@@ -145,6 +147,7 @@ export function CheckpointPage({
                     position={position}
                     onOpenCamera={openCamera}
                 />
+                {!pinsSideActions && sideActions}
             </Page>
             <DiscardGuard when={(draft.tagUid ?? draft.photoId) !== null} />
             {overlay === 'camera' && (

@@ -1,23 +1,13 @@
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { HaloIcon } from '../../../components/HaloIcon'
 import { StoredPhoto } from '../../../components/photos/StoredPhoto'
 import { PhotoPair } from '../../../components/rounds/PhotoPair'
 import { AppText } from '../../../components/AppText'
 import type { Instruction } from './useInstruction'
-
-/** The height that the header, methods and actions need. The picture gets the rest. */
-const RESERVED_HEIGHT = 620
-const PICTURE_SIZE = { min: 96, max: 200 }
-
-/** Null on a short screen, or with large text, where a picture would push the instruction out of view. */
-export function usePictureSize(): number | null {
-    const { height, fontScale } = useWindowDimensions()
-    const room = height - RESERVED_HEIGHT * fontScale
-    return room < PICTURE_SIZE.min ? null : Math.min(room, PICTURE_SIZE.max)
-}
+import { PICTURE_SIZE, useVerifyLayout } from './useVerifyLayout'
 
 interface InstructionViewProps {
     readonly instruction: Instruction
@@ -31,7 +21,7 @@ function InstructionPicture({
     photoId,
 }: InstructionViewProps): ReactNode {
     const { t } = useTranslation()
-    const size = usePictureSize()
+    const size = useVerifyLayout().pictureSize
     const { name, refPhotoId } = checkpoint
 
     if (photoId !== null)
@@ -67,11 +57,12 @@ function InstructionPicture({
 export function InstructionText({
     instruction: { title, hint, tone },
 }: Pick<InstructionViewProps, 'instruction'>): ReactNode {
+    const hasPicture = useVerifyLayout().pictureSize !== null
     return (
         <View role="status" aria-live="polite" className="w-full">
             <AppText
                 variant="titleLarge"
-                tone={usePictureSize() === null ? tone : undefined}
+                tone={hasPicture ? undefined : tone}
                 tabular
                 centred
             >
@@ -86,7 +77,7 @@ export function InstructionText({
 
 /** The middle of the screen, to be read at arm's length. With no room there, the page pins the text above its actions. */
 export function InstructionView(props: InstructionViewProps): ReactNode {
-    const hasRoom = usePictureSize() !== null
+    const hasRoom = useVerifyLayout().pictureSize !== null
     return (
         <View className="grow items-center justify-center gap-3">
             <InstructionPicture {...props} />
