@@ -105,3 +105,14 @@ test('a disconnected desk shows no round as on time, and one that could not pars
     expect(screen.getByText('No alerts known')).toBeOnTheScreen()
     expect(screen.getByText('Update Wardline.')).toBeOnTheScreen()
 })
+
+test.each([
+    [true, 1],
+    [false, 0],
+])('a waiting round whose "staffed" is %s offers %i welfare checks', async (staffed, count) => {
+    const round = sampleRound({ staffed })
+    await openOffice(`/round/${round.id}`, { rounds: [round] })
+
+    await screen.findByRole('button', { name: /Reassign$/ })
+    expect(screen.queryAllByText(/^Welfare of/)).toHaveLength(count)
+})

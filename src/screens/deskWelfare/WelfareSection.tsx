@@ -15,7 +15,8 @@ interface WelfareSectionProps {
 
 function listPatrollers({ round, patroller }: WelfareSectionProps): Named[] {
     if (patroller) return [patroller]
-    return round?.patroller ? listWalkers(round) : (round?.assignees ?? [])
+    if (!round?.staffed) return []
+    return round.patroller ? listWalkers(round) : round.assignees
 }
 
 /** For the panel of a round or of a routine alert. */
