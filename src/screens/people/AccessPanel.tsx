@@ -34,7 +34,7 @@ function AccessHistory({
 export function AccessPanel({ person }: AccessPanelProps): ReactNode {
     const { t } = useTranslation()
     const { api, queries, toast } = useServices()
-    const [isConfirming, setIsAsking] = useState(false)
+    const [isConfirming, setIsConfirming] = useState(false)
     const [isCorrecting, setIsCorrecting] = useState(false)
     const status = getAccessStatus(person)
     const params = { userId: person.id }
@@ -92,7 +92,7 @@ export function AccessPanel({ person }: AccessPanelProps): ReactNode {
                         icon="account-off-outline"
                         label={t('people.deactivate')}
                         onPress={() => {
-                            setIsAsking(true)
+                            setIsConfirming(true)
                         }}
                     />
                 ) : (
@@ -118,7 +118,7 @@ export function AccessPanel({ person }: AccessPanelProps): ReactNode {
                 <DeactivateDialog
                     person={person}
                     onClose={() => {
-                        setIsAsking(false)
+                        setIsConfirming(false)
                     }}
                 />
             )}

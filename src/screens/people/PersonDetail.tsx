@@ -24,12 +24,14 @@ export function PersonDetail({ person }: PersonDetailProps): ReactNode {
     const { api, queries } = useServices()
     const refreshPeople = useRefreshPeople()
     const [newRole, setNewRole] = useState<Role | null>(null)
+    const hasJoined = person.joinedAt !== null
 
     return (
         <>
             <View className="pb-2">
                 <ProfileHeader user={person} />
             </View>
+            {!hasJoined && <AccessPanel person={person} />}
             <SettingsGroup title={t('people.contact')}>
                 <ContactRows user={person} />
                 <ProfileEditor
@@ -55,7 +57,7 @@ export function PersonDetail({ person }: PersonDetailProps): ReactNode {
                     }}
                 />
             </SettingsGroup>
-            <AccessPanel person={person} />
+            {hasJoined && <AccessPanel person={person} />}
             {newRole && (
                 <ChangeRoleDialog
                     person={person}
