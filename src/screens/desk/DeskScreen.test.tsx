@@ -109,10 +109,13 @@ test('a disconnected desk shows no round as on time, and one that could not pars
 test.each([
     [true, 1],
     [false, 0],
-])('a waiting round whose "staffed" is %s offers %i welfare checks', async (staffed, count) => {
-    const round = sampleRound({ staffed })
-    await openOffice(`/round/${round.id}`, { rounds: [round] })
+])(
+    'a waiting round whose "staffed" is %s offers %i welfare checks',
+    async (staffed, count) => {
+        const round = sampleRound({ staffed })
+        await openOffice(`/round/${round.id}`, { rounds: [round] })
 
-    await screen.findByRole('button', { name: /Reassign$/ })
-    expect(screen.queryAllByText(/^Welfare of/)).toHaveLength(count)
-})
+        await screen.findByRole('button', { name: /Reassign$/ })
+        expect(screen.queryAllByText(/^Welfare of/)).toHaveLength(count)
+    },
+)

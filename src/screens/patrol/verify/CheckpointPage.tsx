@@ -15,10 +15,7 @@ import { OccurrenceButton } from '../OccurrenceButton'
 import { RoundMap } from '../RoundMap'
 import { SkipDialog } from '../SkipDialog'
 import { CheckpointHeading } from './CheckpointHeading'
-import {
-    InstructionText,
-    InstructionView,
-} from './InstructionView'
+import { InstructionText, InstructionView } from './InstructionView'
 import { MethodPanel } from './MethodPanel'
 import { UnreadNotice } from './UnreadNotice'
 import { useInstruction } from './useInstruction'
@@ -87,26 +84,28 @@ export function CheckpointPage({
     })
 
     const sideActions = (
-            <View className="flex-row flex-wrap gap-2">
-                <OccurrenceButton round={round} />
-                {visit.status === 'pending' && (
-                    <ActionButton
-                        grow
-                        kind={instruction.mustSkip ? 'main' : 'outline'}
-                        label={t(`patrol.skip.${isNarrow ? 'action' : 'open'}`)}
-                        disabled={draft.saving}
-                        onPress={() => {
-                            setOverlay('skip')
-                        }}
-                    />
-                )}
-            </View>
+        <View className="flex-row flex-wrap gap-2">
+            <OccurrenceButton round={round} />
+            {visit.status === 'pending' && (
+                <ActionButton
+                    grow
+                    kind={instruction.mustSkip ? 'main' : 'outline'}
+                    label={t(`patrol.skip.${isNarrow ? 'action' : 'open'}`)}
+                    disabled={draft.saving}
+                    onPress={() => {
+                        setOverlay('skip')
+                    }}
+                />
+            )}
+        </View>
     )
     const pinsSideActions = !isShort || instruction.mustSkip
     const place = { seq: visit.seq, total: round.visits.length }
     const footer = (
         <>
-            {pictureSize === null && <InstructionText instruction={instruction} />}
+            {pictureSize === null && (
+                <InstructionText instruction={instruction} />
+            )}
             <ErrorNotice text={draft.error} />
             {instruction.actions.map((action) => (
                 <ActionButton
@@ -127,8 +126,12 @@ export function CheckpointPage({
             }
         >
             <Page
-                title={isNarrow ? `${place.seq}/${place.total}` : t('patrol.verify.title', place)}
-footer={footer}
+                title={
+                    isNarrow
+                        ? `${place.seq}/${place.total}`
+                        : t('patrol.verify.title', place)
+                }
+                footer={footer}
             >
                 <CheckpointHeading round={round} visit={visit} />
                 <ClosingNotice round={round} />
@@ -138,6 +141,7 @@ footer={footer}
                     checkpoint={checkpoint}
                     photoId={draft.photoId}
                 />
+                {!pinsSideActions && sideActions}
                 <MethodPanel
                     checkpoint={checkpoint}
                     instruction={instruction}
@@ -147,7 +151,6 @@ footer={footer}
                     position={position}
                     onOpenCamera={openCamera}
                 />
-                {!pinsSideActions && sideActions}
             </Page>
             <DiscardGuard when={(draft.tagUid ?? draft.photoId) !== null} />
             {overlay === 'camera' && (

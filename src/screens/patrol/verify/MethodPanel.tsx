@@ -17,6 +17,7 @@ import { getPositionStatus } from './positionStatus'
 import type { Instruction } from './useInstruction'
 import type { TagPhase } from './useTagReading'
 import type { Verification } from './useVerification'
+import { useVerifyLayout } from './useVerifyLayout'
 
 interface MethodPanelProps {
     readonly checkpoint: Checkpoint
@@ -40,9 +41,12 @@ export function MethodPanel({
 }: MethodPanelProps): ReactNode {
     const { t } = useTranslation()
     const { distance } = useFormats()
+    const { isNarrow } = useVerifyLayout()
     const positionStatus = getPositionStatus(shortfall)
+    const statusLabel = t(`patrol.verify.position.${positionStatus.name}.chip`)
     const accuracyM = fix?.accuracyM ?? null
     const positionDetails = [
+        isNarrow && statusLabel,
         distanceM !== null &&
             instruction.method !== 'geo' &&
             t('patrol.visit.away', { distance: distance(distanceM) }),
@@ -73,12 +77,12 @@ export function MethodPanel({
                     detail={positionDetails.filter(Boolean).join(' · ')}
                     leading={renderIcon('geo', shortfall === null)}
                     trailing={
-                        <StatusChip
-                            {...positionStatus.style}
-                            label={t(
-                                `patrol.verify.position.${positionStatus.name}.chip`,
-                            )}
-                        />
+                        !isNarrow && (
+                            <StatusChip
+                                {...positionStatus.style}
+                                label={statusLabel}
+                            />
+                        )
                     }
                 />
             )}
@@ -100,7 +104,7 @@ export function MethodPanel({
                         `patrol.verify.${draft.photoId === null ? 'photoDue' : 'photoTaken'}`,
                     )}
                     leading={renderIcon('photo', draft.photoId !== null)}
-                    trailing={<Icon name="chevron-right" />}
+                    trailing={!isNarrow && <Icon name="chevron-right" />}
                     onPress={onOpenCamera}
                 />
             )}
