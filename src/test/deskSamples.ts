@@ -19,7 +19,7 @@ export function changed(alert: Alert, changes: Partial<Alert>): Alert {
 export function takenBy(by: Named, alert: Alert): Alert {
     return changed(alert, {
         status: 'acknowledged',
-        acknowledged: { by, at: NIGHT },
+        acknowledged: { by, at: NIGHT, takenOver: alert.acknowledged !== null },
     })
 }
 

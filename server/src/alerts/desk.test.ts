@@ -47,6 +47,7 @@ test('of two operators at once, one owns the alert and the other is told who', a
     expect(updated.acknowledged).toEqual({
         by: { id: owner.id, name: owner.name },
         at: NIGHT,
+        takenOver: false,
     })
     expect(await acknowledge(owner, alert)).toEqual(updated)
 })

@@ -60,13 +60,15 @@ test('a colleague takes over, and the patroller gets the new name', async ({
     const { alert } = await ownEmergency(firm)
     const phone = await openLive(testServer.url, firm.guard.token)
 
+    expect(alert.acknowledged?.takenOver).toBe(false)
+
     await takeOver(firm.admin, alert)
 
     await expect
-        .poll(() => phone.alerts.get(alert.id)?.acknowledged?.by.name, {
+        .poll(() => phone.alerts.get(alert.id)?.acknowledged, {
             timeout: 15 * SECOND,
         })
-        .toBe('Helen Marsh')
+        .toMatchObject({ by: { name: 'Helen Marsh' }, takenOver: true })
     expect((await getAlertDetails(firm, alert)).timeline.at(-1)).toMatchObject({
         kind: 'taken_over',
         by: { name: 'Helen Marsh' },

@@ -151,6 +151,7 @@ export function applyOwner(
             acknowledged_at: new Date(now),
             acknowledged_by: by.id,
             acknowledged_by_name: by.name,
+            taken_over: alert.status === 'acknowledged',
             owner_left: null,
             mailed_at: null,
         },

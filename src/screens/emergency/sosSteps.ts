@@ -122,7 +122,7 @@ function getAnswerSteps(alert: Alert, { t, formats }: Formatters): SosStep[] {
     return [
         acknowledged && {
             ...DONE,
-            title: t('emergency.steps.acknowledged', {
+            title: t(`emergency.steps.${acknowledged.takenOver ? 'takenOver' : 'acknowledged'}`, {
                 name: acknowledged.by.name,
             }),
             detail: formats.exactTime(acknowledged.at, clock),

@@ -76,6 +76,7 @@ declare module '../tables.ts' {
             acknowledged_at: Date | null
             acknowledged_by: string | null
             acknowledged_by_name: string | null
+            taken_over: Generated<boolean>
             owner_left: OwnerLeft | null
             outcome: Outcome | null
             resolved_at: Date | null

@@ -118,6 +118,7 @@ export const alerts = {
     details: {
         pageTitle: 'Alert',
         outsideRound: 'Not on a round',
+        takenOverBy: 'Taken over by {{name}} at {{time}}',
         acknowledgedBy: 'Acknowledged by {{name}} at {{time}}',
         resolvedBy: 'Resolved by {{name}} at {{time}}',
         resolvedItself: 'Resolved itself at {{time}}',

@@ -51,6 +51,7 @@ export const emergency = {
         notAcknowledged: 'Not acknowledged yet',
         waiting: 'Waiting for an operator',
         acknowledged: 'Acknowledged by {{name}}',
+        takenOver: 'Taken over by {{name}}',
         resolvedBy: 'Resolved by {{name}}',
     },
     warnings: {

@@ -125,6 +125,7 @@ export const alerts: Translated<typeof english> = {
     details: {
         pageTitle: 'Alerta',
         outsideRound: 'Fuera de ronda',
+        takenOverBy: '{{name}} tomó el relevo a las {{time}}',
         acknowledgedBy: 'Atendida por {{name}} a las {{time}}',
         resolvedBy: 'Resuelta por {{name}} a las {{time}}',
         resolvedItself: 'Se resolvió sola a las {{time}}',

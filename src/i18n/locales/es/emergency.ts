@@ -54,6 +54,7 @@ export const emergency: Translated<typeof english> = {
         notAcknowledged: 'Aún sin atender',
         waiting: 'Esperando a un operador',
         acknowledged: 'Atendido por {{name}}',
+        takenOver: '{{name}} ha tomado el relevo',
         resolvedBy: 'Resuelto por {{name}}',
     },
     warnings: {

@@ -36,6 +36,7 @@ export function OwnerNotice({ alert }: { readonly alert: Alert }): ReactNode {
     const lastAction = resolved ?? acknowledged
     if (status === 'open' || !lastAction) return null
     const { by } = lastAction
+    const step = !resolved && acknowledged?.takenOver ? 'takenOver' : status
     const time = formats.time(lastAction.at, clock)
     const resolvedItself = [
         t('alerts.details.resolvedItself', { time }),
@@ -49,7 +50,7 @@ export function OwnerNotice({ alert }: { readonly alert: Alert }): ReactNode {
                 {...ALERT_STATUS_STYLES[status]}
                 text={
                     by
-                        ? t(`alerts.details.${status}By`, {
+                        ? t(`alerts.details.${step}By`, {
                               name: by.name,
                               time,
                           })
