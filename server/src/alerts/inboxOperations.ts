@@ -22,7 +22,7 @@ import {
     selectUnresolved,
 } from './inboxQueries.ts'
 import { getTrail } from './locationOperations.ts'
-import { toAlert } from './mappers.ts'
+import { toAlert, toPatrollerAlert } from './mappers.ts'
 import { selectAllMessages, selectTimeline } from './timelineQueries.ts'
 
 /** The alerts of a desk's snapshot. */
@@ -39,7 +39,8 @@ export async function listLatestEmergencies(
     db: Db,
     patrollerIds: readonly string[],
 ): Promise<Alert[]> {
-    return (await selectLatestEmergencies(db, patrollerIds)).map(toAlert)
+    const rows = await selectLatestEmergencies(db, patrollerIds)
+    return rows.map(toAlert).map(toPatrollerAlert)
 }
 
 const inboxCursor = z.tuple([id]).transform(([alertId]) => alertId)

@@ -18,6 +18,7 @@ import {
     resolve,
 } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
+import { toPatrollerAlert } from './mappers.ts'
 
 function locate(guard: Actor, pressId: string, point: Point, at = NIGHT) {
     return guard.call(sosApi.locate, {
@@ -137,7 +138,7 @@ test('nobody is followed once the emergency is resolved', async ({ firm }) => {
     const resolved = await resolve(firm.operator, await press(firm.guard))
 
     expect(await locate(firm.guard, resolved.id, { lat: 51, lng: 0 })).toEqual(
-        resolved,
+        toPatrollerAlert(resolved),
     )
     expect((await getAlertDetails(firm, resolved)).trail).toEqual([])
 })

@@ -61,3 +61,11 @@ export function toAlert(row: StoredAlert): Alert {
             : null,
     }
 }
+
+/** What the desk wrote and concluded on resolving is for the desk alone, as its notes are. */
+export function toPatrollerAlert(alert: Alert): Alert {
+    const { resolved } = alert
+    return resolved
+        ? { ...alert, resolved: { ...resolved, note: null, outcome: null } }
+        : alert
+}

@@ -24,6 +24,7 @@ import {
     resolve,
 } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
+import { toPatrollerAlert } from './mappers.ts'
 
 test('a guard with no rounds and no fix rings every desk', async ({
     testServer,
@@ -213,10 +214,10 @@ test('replaying the presses of a resolved emergency reopens nothing', async ({
     )
 
     for (const write of writes)
-        expect(await press(firm.guard, write)).toEqual(resolved)
+        expect(await press(firm.guard, write)).toEqual(toPatrollerAlert(resolved))
     const next = await press(firm.guard)
     for (const write of writes)
-        expect(await press(firm.guard, write)).toEqual(resolved)
+        expect(await press(firm.guard, write)).toEqual(toPatrollerAlert(resolved))
 
     expect(await getInbox(firm)).toEqual([next, resolved])
 })

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify'
 import { getArrival, getToken, serve, toRouteOptions } from '../http/serve.ts'
 import { getConnectionTimings } from '../platform/connectionTimings.ts'
 import { repeat } from '../platform/repeat.ts'
+import { toPatrollerAlert } from './mappers.ts'
 import { raiseByOperator } from './raiseOperations.ts'
 import {
     authorisePatroller,
@@ -55,19 +56,19 @@ export function sosRoutes(app: FastifyInstance): void {
                     token,
                     request.body as SosPress,
                     arrival,
-                )
+                ).then(toPatrollerAlert)
             // As on every other route, an unauthorised caller gets no validation error.
             await authorisePatroller(database, token, arrival.receivedAt)
             throw request.validationError
         },
     })
     serve(app, sosApi.locate, ({ caller, params, body, arrival }) =>
-        refreshPosition(context, caller, params.pressId, body.fix, arrival),
+        refreshPosition(context, caller, params.pressId, body.fix, arrival).then(toPatrollerAlert),
     )
     serve(app, sosApi.raise, ({ caller, body }) =>
         raiseByOperator(context, caller, body),
     )
     serve(app, sosApi.mistake, ({ caller, params }) =>
-        reportMistake(context, caller, params.pressId),
+        reportMistake(context, caller, params.pressId).then(toPatrollerAlert),
     )
 }

@@ -1,6 +1,6 @@
 import type { ServerFrame } from '@wardline/domain/live/frames'
 import type { TokenLookup } from '../access/roles.ts'
-import { toAlert } from '../alerts/mappers.ts'
+import { toAlert, toPatrollerAlert } from '../alerts/mappers.ts'
 import type { StoredAlert } from '../db/tables/alerts.ts'
 import type { ConnectionTimings } from '../platform/connectionTimings.ts'
 import type { Context } from '../platform/context.ts'
@@ -110,18 +110,15 @@ export class Hub implements ListenHandlers {
     }
 
     #sendAlert(row: StoredAlert): void {
-        const patrollerId = row.type === 'emergency' ? row.patroller_id : null
-        this.#send(
-            {
-                orgId: row.org_id,
-                desks: true,
-                userIds: patrollerId ? [patrollerId] : [],
-            },
-            {
-                type: row.version === 1 ? 'alert.created' : 'alert.updated',
-                alert: toAlert(row),
-            },
-        )
+        const { org_id: orgId, patroller_id: patrollerId } = row
+        const type = row.version === 1 ? 'alert.created' : 'alert.updated'
+        const alert = toAlert(row)
+        this.#send({ orgId, desks: true, userIds: [] }, { type, alert })
+        if (row.type === 'emergency' && patrollerId)
+            this.#send(
+                { orgId, desks: false, userIds: [patrollerId] },
+                { type, alert: toPatrollerAlert(alert) },
+            )
     }
 
     #send(audience: Audience, frame: ServerFrame): void {

@@ -21,6 +21,7 @@ import {
     resolve,
 } from '../test/emergencies.ts'
 import { NIGHT, test } from '../test/scenario.ts'
+import { toPatrollerAlert } from '../alerts/mappers.ts'
 import { MAX_SOCKETS_PER_USER } from './hub.ts'
 import { MAX_FRAMES_PER_HEARTBEAT } from './socketSession.ts'
 
@@ -58,7 +59,7 @@ test("a guard's snapshot holds their latest emergency, even a resolved one", asy
 
     expect(
         (await openLive(testServer.url, firm.guard.token)).frames[0],
-    ).toMatchObject({ alerts: [latest] })
+    ).toMatchObject({ alerts: [toPatrollerAlert(latest)] })
     expect(
         (await openLive(testServer.url, firm.operator.token)).frames[0],
     ).toMatchObject({ alerts: [] })

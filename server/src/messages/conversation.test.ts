@@ -1,4 +1,5 @@
 import { alertsApi } from '@wardline/domain/alerts/api'
+import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { buildLog } from '@wardline/domain/alerts/log'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Conversation } from '@wardline/domain/messages/conversation'
@@ -196,6 +197,36 @@ test('a colleague on the same round gets none of the conversation, and the guard
         sendInEmergency(luis, alert.id, 'Hello'),
     ).rejects.toMatchObject({ status: 404 })
     await expect(markSeen(luis, sent)).rejects.toMatchObject({ status: 404 })
+})
+
+test('the guard learns who resolved the emergency, but not the desk’s note or outcome', async ({
+    testServer,
+    firm: { guard, operator },
+}) => {
+    const phone = await openLive(testServer.url, guard.token)
+    const { clientId, capture } = guard.newWrite()
+    const alert = await press(guard, { clientId })
+
+    await operator.call(alertsApi.resolve, {
+        params: { alertId: alert.id },
+        body: { note: 'She was asleep.', outcome: 'false_alarm', presses: 1 },
+    })
+
+    const params = { pressId: clientId }
+    const fix = { lat: 51.5, lng: 0, accuracyM: 8, at: capture.at }
+    const copies = [
+        (await phone.next('alert.updated', (frame) => frame.alert.status === 'resolved')).alert,
+        (await guard.call(alertsApi.current)).alerts[0],
+        await press(guard, { clientId }),
+        await guard.call(sosApi.locate, { params, body: { fix } }),
+        await guard.call(sosApi.mistake, { params, body: guard.newWrite() }),
+    ]
+    for (const copy of copies)
+        expect(copy.resolved).toMatchObject({
+            by: { name: 'Tomas Reid' },
+            note: null,
+            outcome: null,
+        })
 })
 
 test('a message that arrives after the resolution stays in the desk’s snapshot until it is seen', async ({
