@@ -15,9 +15,10 @@ export interface JoinedHelpRow
             | 'patroller_id'
             | 'patroller_name'
             | 'landmark'
-            | 'note'
             | 'site_name'
         > {
+    /** The latest of any press. A helper has no log, so a further press without one must not take a warning away. */
+    readonly note: string | null
     readonly emergencyPosition: Position | null
     readonly siteAddress: string | null
     readonly siteInstructions: string | null
@@ -44,9 +45,15 @@ function joinedRequests(db: Db): JoinedQuery {
                 'patroller_id',
                 'patroller_name',
                 'landmark',
-                'note',
                 'site_name',
                 'alerts.position as emergencyPosition',
+                selectFrom('sos_presses as press')
+                    .whereRef('press.alert_id', '=', 'alerts.id')
+                    .where('press.note', 'is not', null)
+                    .orderBy('press.number', 'desc')
+                    .limit(1)
+                    .select('press.note')
+                    .as('note'),
                 site.select('address').as('siteAddress'),
                 site.select('instructions').as('siteInstructions'),
                 eb

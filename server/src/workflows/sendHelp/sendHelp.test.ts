@@ -22,6 +22,7 @@ import {
     startRound,
 } from '../../../../dev/server/fixtures/roundSteps.ts'
 import {
+    acknowledge,
     getAlertDetails,
     getTimelineKinds,
     press,
@@ -205,6 +206,21 @@ test.for([
         expect(await getRecords(firm.guard, 'coming_helper')).toEqual([])
     },
 )
+
+test('a helper keeps the note through a further press without one, and gets a newer one', async ({
+    firm,
+}) => {
+    const { sos, luis } = await askLuis(firm)
+    const getNote = async () =>
+        (await getRecords(luis, 'help_assignment'))[0]?.emergency?.note
+    await acknowledge(firm.operator, sos)
+
+    await press(firm.guard)
+    expect(await getNote()).toBe('Two people at the dock')
+
+    await press(firm.guard, { note: 'One has a knife' })
+    expect(await getNote()).toBe('One has a knife')
+})
 
 test('two desks that ask at once make one request, and one that has seen a refusal can ask again', async ({
     firm,
