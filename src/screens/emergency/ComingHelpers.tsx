@@ -39,7 +39,7 @@ function ComingHelperRow({ record }: ComingHelperRowProps): ReactNode {
 }
 
 interface ComingHelpersProps {
-    readonly alertId: string | undefined
+    readonly alertId: string
 }
 
 /** Who is coming. Only when nobody is does it name the last who stopped, so that nobody is waited for in vain. */

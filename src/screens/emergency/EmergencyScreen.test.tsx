@@ -5,7 +5,8 @@ import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import { SECOND } from '@wardline/domain/time/units'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { changed, takenBy } from '../../test/deskSamples'
+import { changed, resolvedBy, takenBy } from '../../test/deskSamples'
+import { sampleHelpRequest } from '../../test/helpSamples'
 import { openApp } from '../../test/openApp'
 import { NIGHT, PEOPLE, sampleAlert } from '../../test/samples'
 import { ScriptedRefusal } from '../../test/scriptedNetwork'
@@ -81,6 +82,33 @@ test('the other pages say so when the last desk leaves an acknowledged emergency
     await publishUpdate(changed(taken, { noDesk: true }))
 
     expect(screen.getByText('No desk can see your SOS now')).toBeOnTheScreen()
+})
+
+test('a take-over is named as one, and a new SOS does not show the helpers of the last', async () => {
+    const { user, server, services } = await openAt('/patrol/sync')
+    await user.longPress(await button('SOS'), { duration: 3 * SECOND })
+    const taken = takenBy(PEOPLE.admin, takenBy(PEOPLE.operator, alert))
+    const helper = {
+        ...sampleHelpRequest({ alertId: alert.id, stage: 'on_the_way', endedAt: NIGHT, endReason: 'stood_down' }),
+        kind: 'coming_helper',
+        distance: null,
+    }
+    await act(async () =>
+        server.emit({ type: 'snapshot', now: Date.now(), alerts: [taken], records: [helper] }),
+    )
+    expect(await screen.findByText('Taken over by Helen Marsh')).toBeOnTheScreen()
+    expect(screen.getByText('Luis Ferro is no longer helping')).toBeOnTheScreen()
+
+    await act(async () =>
+        server.emit({ type: 'alert.updated', alert: resolvedBy(PEOPLE.admin, taken) }),
+    )
+    server.on(sosApi.press, () => {
+        throw new ScriptedRefusal(503, 'Try again.')
+    })
+    await act(async () => services.sos.press())
+
+    expect(await button('Send again')).toBeOnTheScreen()
+    expect(screen.queryByText(/Luis Ferro/)).not.toBeOnTheScreen()
 })
 
 test('holding the SOS button itself sends', async () => {

@@ -103,7 +103,7 @@ export function SosProgress({
                     )}
                 </AppText>
             </View>
-            <ComingHelpers alertId={alert?.id} />
+            {alert && !alert.resolved && <ComingHelpers alertId={alert.id} />}
             {!compact && <SosStepList steps={steps} />}
             {compact && !isAttended && <SosStepLine steps={steps} />}
         </>

@@ -1,11 +1,11 @@
 import { type HelpAssignment, isAccepted } from '@wardline/domain/help/schemas'
-import { useIsFocused } from 'expo-router'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { AppText } from '../../components/AppText'
 import { Notice } from '../../components/Notice'
 import { Page } from '../../components/shell/Page'
+import { useIsInView } from '../../components/shell/useIsInView'
 import { useServices } from '../../context/ServicesContext'
 import { AssignmentActions } from './AssignmentActions'
 import { Destination } from './Destination'
@@ -26,9 +26,9 @@ export function AssignmentPage({
 }: AssignmentPageProps): ReactNode {
     const { t } = useTranslation()
     const { devices, helping } = useServices()
-    const { id, stage, askedByName, sharedAt } = assignment
+    const { id, stage, askedByName } = assignment
     const name = emergency.patrollerName
-    const isNewlyShown = useIsFocused() && stage === 'asked'
+    const isNewlyShown = useIsInView() && stage === 'asked'
 
     useEffect(() => devices.system.keepAwake(), [devices])
     useEffect(() => {
@@ -52,7 +52,7 @@ export function AssignmentPage({
                     )}
                 </AppText>
                 {isAccepted(assignment) ? (
-                    <SharingStatus sharedAt={sharedAt} />
+                    <SharingStatus assignment={assignment} />
                 ) : (
                     <AppText tone="neutral">
                         {t('help.phone.askedBy', { name: askedByName })}

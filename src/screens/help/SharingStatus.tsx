@@ -1,12 +1,12 @@
-import { SECOND } from '@wardline/domain/time/units'
+import type { HelpAssignment } from '@wardline/domain/help/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../../components/AppText'
 import { useLocationPermission } from '../../context/patroller/useLocationPermission'
 import { useNow } from '../../context/useNow'
 import type { LocationPermission } from '../../device/locator/locator'
+import { isPositionShared } from '../../services/patroller/help/assignments'
 
-const STALE_AFTER = 30 * SECOND
 const TONES = {
     off: 'bad',
     waiting: 'warn',
@@ -16,23 +16,23 @@ const TONES = {
 
 function getSharing(
     permission: LocationPermission | undefined,
-    age: number,
+    isShared: boolean,
 ): keyof typeof TONES {
     if (permission === 'denied' || permission === 'undetermined') return 'off'
-    if (age > STALE_AFTER) return 'waiting'
+    if (!isShared) return 'waiting'
     return permission === 'always' ? 'on' : 'whileOpen'
 }
 
 interface SharingStatusProps {
-    readonly sharedAt: number | null
+    readonly assignment: HelpAssignment
 }
 
 /** Says that the position is shared only while the desk has a recent one. */
-export function SharingStatus({ sharedAt }: SharingStatusProps): ReactNode {
+export function SharingStatus({ assignment }: SharingStatusProps): ReactNode {
     const { t } = useTranslation()
     const sharing = getSharing(
         useLocationPermission(),
-        useNow() - (sharedAt ?? 0),
+        isPositionShared(assignment, useNow()),
     )
     return (
         <AppText tone={TONES[sharing]}>

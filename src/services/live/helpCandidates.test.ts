@@ -34,6 +34,12 @@ test('patrollers are offered nearest first, without those in an emergency, and o
         emergencies: [ours, other],
         requests: [
             sampleHelpRequest({
+                alertId: ours.id,
+                helper: named('Left'),
+                endedAt: NIGHT,
+                endReason: 'cut_off',
+            }),
+            sampleHelpRequest({
                 alertId: other.id,
                 helper: named('Luis'),
                 stage: 'on_the_way',
@@ -48,7 +54,8 @@ test('patrollers are offered nearest first, without those in an emergency, and o
 
     expect(candidates).toMatchObject([
         { name: 'Luis', helpingName: 'Owen', distance: { at: NIGHT } },
-        { name: 'Grace', helpingName: undefined, distance: undefined },
+        { name: 'Grace', helpingName: undefined, distance: undefined, canBeAsked: true },
+        { name: 'Left', canBeAsked: false },
     ])
 })
 
@@ -64,6 +71,15 @@ test('a refusal prompts the desk until it asks someone else', () => {
     expect(
         findOpenSetback([declined, sampleHelpRequest({ askedAt: NIGHT + 2 })]),
     ).toBeUndefined()
+})
+
+test('an old refusal prompts neither while a colleague is helping nor once the desk has stood them down', () => {
+    const declined = sampleHelpRequest({ endedAt: NIGHT + 1, endReason: 'declined' })
+    const helping = sampleHelpRequest({ stage: 'arrived' })
+    const stoodDown = { ...helping, endedAt: NIGHT + MINUTE, endReason: 'stood_down' as const }
+
+    expect(findOpenSetback([declined, helping])).toBeUndefined()
+    expect(findOpenSetback([declined, stoodDown])).toBeUndefined()
 })
 
 test('a desk with notifications off still hears no answer and a refusal, once each', async () => {

@@ -12,6 +12,8 @@ import { type BoardRound, isOnPatrol } from './roundUrgency'
 /** A patroller whom the desk has asked to help, or could. */
 export interface Candidate extends Named {
     readonly phone: string | null
+    /** False for one who was asked before they had an emergency of their own, or lost their access. */
+    readonly canBeAsked: boolean
     /** The round that they are walking. */
     readonly roundId?: string
     readonly distance?: { readonly metres: number; readonly at: number }
@@ -61,11 +63,13 @@ export function listCandidates(sources: CandidateSources): Candidate[] {
             id,
             name: displayName,
         })),
-    ].filter(({ id }) => {
+    ].filter(canBeAsked)
+
+    function canBeAsked({ id }: Named): boolean {
         const user = users.get(id)
         const canPatrol = !user || (user.active && user.role === 'patroller')
         return canPatrol && !inEmergency.has(id)
-    })
+    }
 
     function toCandidate({ id, name }: Named): Candidate {
         const request = asked.find(({ helper }) => helper.id === id)
@@ -82,6 +86,7 @@ export function listCandidates(sources: CandidateSources): Candidate[] {
             name,
             roundId,
             request,
+            canBeAsked: canBeAsked({ id, name }),
             phone: users.get(id)?.phone ?? request?.helperPhone ?? null,
             distance: position &&
                 destination && {

@@ -39,7 +39,7 @@ export function isHelping(progress: HelpProgress): boolean {
 /** Each helper's latest request for this emergency. */
 export function getLatestByHelper<Request extends HelpRequest | ComingHelper>(
     requests: readonly Request[],
-    alertId: string | undefined,
+    alertId: string,
 ): Request[] {
     const inOrder = requests
         .filter((request) => request.alertId === alertId)
@@ -49,16 +49,21 @@ export function getLatestByHelper<Request extends HelpRequest | ComingHelper>(
     ].sort((one, other) => one.helper.name.localeCompare(other.helper.name))
 }
 
-/** The latest setback, until the desk has asked someone since. */
+/** The latest setback, while nobody is helping and the desk has neither asked nor stood down anyone since. */
 export function findOpenSetback(
     requests: readonly HelpRequest[],
 ): { name: string; setback: Setback } | undefined {
-    const lastAskedAt = Math.max(...requests.map(({ askedAt }) => askedAt))
+    if (requests.some(isHelping)) return undefined
+    const lastActedAt = Math.max(
+        ...requests.map(({ askedAt, endedAt, endReason }) =>
+            endedAt && endReason === 'stood_down' ? endedAt : askedAt,
+        ),
+    )
     return requests
         .flatMap((request) => {
             const setback = getSetback(request)
             const at = request.endedAt ?? request.unansweredAt ?? 0
-            return setback && at >= lastAskedAt
+            return setback && at >= lastActedAt
                 ? { name: request.helper.name, setback, at }
                 : []
         })

@@ -15,9 +15,9 @@ export const help = {
     setbacks: {
         unanswered: '{{name}} has not answered',
         declined: '{{name}} cannot go',
-        own_emergency: '{{name}} has an emergency of their own',
+        own_emergency: '{{name}} is not coming, because of their own SOS',
         other_emergency: '{{name}} has gone to another emergency',
-        cut_off: '{{name}} cannot be reached in the app',
+        cut_off: '{{name}} could not be reached in the app',
     },
     coming: {
         on_the_way: '{{name}} is on the way',
@@ -87,7 +87,7 @@ export const help = {
             off: 'Location is off, so the desk cannot see where you are.',
         },
         unsent: 'Your answer has not reached the desk yet. The app keeps trying.',
-        noticeUnshared: 'You are helping {{name}}. The desk does not have your position.',
+        noticeUnshared: 'You are helping {{name}}. The desk has no recent position of yours.',
         notice: 'You are helping {{name}}. Your position is shared.',
         endings: {
             unchecked: 'Waiting to hear from the desk',

@@ -18,9 +18,9 @@ export const help: Translated<typeof english> = {
     setbacks: {
         unanswered: '{{name}} no ha respondido',
         declined: '{{name}} no puede ir',
-        own_emergency: '{{name}} tiene su propia emergencia',
+        own_emergency: '{{name}} no acude, por su propio SOS',
         other_emergency: '{{name}} ha ido a otra emergencia',
-        cut_off: '{{name}} no está localizable en la aplicación',
+        cut_off: 'No se ha podido localizar a {{name}} en la aplicación',
     },
     coming: {
         on_the_way: '{{name}} está en camino',
@@ -91,8 +91,7 @@ export const help: Translated<typeof english> = {
             off: 'La ubicación está desactivada: la central no ve dónde estás.',
         },
         unsent: 'Tu respuesta aún no ha llegado a la central. La aplicación lo sigue intentando.',
-        noticeUnshared:
-            'Estás ayudando a {{name}}. La central no tiene tu posición.',
+        noticeUnshared: 'Estás ayudando a {{name}}. La central no tiene una posición tuya reciente.',
         notice: 'Estás ayudando a {{name}}. Tu posición se comparte.',
         endings: {
             unchecked: 'Esperando noticias de la central',

@@ -52,14 +52,14 @@ export function HelperDialog({
             title={name}
             error={action.error?.message}
             dismissLabel={t('common.close')}
-            action={{
+            action={isActive || candidate.canBeAsked ? {
                 label: t(`help.desk.${isActive ? 'standDown' : ask}`),
                 destructive: isActive,
                 busy: action.isPending,
                 onPress: () => {
                     action.mutate()
                 },
-            }}
+            } : undefined}
             onDismiss={onDismiss}
         >
             <View className="flex-row flex-wrap items-center gap-2">

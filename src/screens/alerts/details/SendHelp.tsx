@@ -21,7 +21,7 @@ import {
     type Candidate,
     listCandidates,
 } from '../../../services/live/helpCandidates'
-import { findOpenSetback, isHelping } from '../../../services/live/helpStatus'
+import { findOpenSetback } from '../../../services/live/helpStatus'
 import { isActiveEmergency } from '../../../stores/liveStore'
 import type { ThreadTarget } from '../../messages/usePanelThread'
 import { FindHelperDialog } from './FindHelperDialog'
@@ -72,9 +72,7 @@ export function SendHelp({ alert, onMessage }: SendHelpProps): ReactNode {
     })
     const rows = pickRows(candidates)
     const opened = rows.find(({ id }) => id === openedId)
-    const asked = rows.flatMap(({ request }) => request ?? [])
-    // With someone on the way, the row's own status is prompt enough.
-    const prompt = !asked.some(isHelping) && findOpenSetback(asked)
+    const prompt = findOpenSetback(rows.flatMap(({ request }) => request ?? []))
     const isNobodyOnPatrol =
         !isStale && !candidates.some(({ roundId }) => roundId)
     const whyEmpty = destination ? 'nobodyLocated' : 'noDestination'

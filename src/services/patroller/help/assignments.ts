@@ -1,6 +1,9 @@
 import { type HelpAssignment, isAccepted } from '@wardline/domain/help/schemas'
+import { SECOND } from '@wardline/domain/time/units'
 import type { HelpState } from '../../../stores/helpStore'
 import type { UrgentItem } from '../urgent/urgentItem'
+
+const MAX_SHARED_AGE = 30 * SECOND
 
 /** The request as it will be once the server has this phone's answers. */
 export function applyUnsentAnswers(
@@ -28,4 +31,9 @@ export function findAccepted({
     assignments,
 }: HelpState): HelpAssignment | undefined {
     return assignments.findLast(isAccepted)
+}
+
+/** Whether the desk has a recent position of the helper. */
+export function isPositionShared({ sharedAt }: HelpAssignment, now: number): boolean {
+    return sharedAt !== null && now - sharedAt <= MAX_SHARED_AGE
 }

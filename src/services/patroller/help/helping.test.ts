@@ -97,12 +97,16 @@ test('a restarted app shows an accepted request at once, and forgets it once the
     before.hear(accepted)
     await advanceTime()
 
-    const { alarm, helping, snapshot } = await startPhone(rows)
+    const { alarm, helping, session, snapshot } = await startPhone(rows)
     expect(helping.store.getState().assignments).toEqual([accepted])
 
     snapshot()
     await advanceTime()
     expect(helping.store.getState().ending).toBe('unknown')
+
+    session.store.setState({ expired: true })
+    await advanceTime()
+    expect(helping.store.getState().assignments).toEqual([])
     expect([...rows.values()].join()).not.toContain('Luis')
     expect(alarm.ring).not.toHaveBeenCalled()
 })

@@ -73,8 +73,9 @@ export function createHelping(deps: HelpingDeps): Helping {
     function update(): void {
         if (!restored) return
         const { records, syncedAt } = live.store.getState()
+        // It is dropped for good, since the feed is emptied again when a sign-in ends.
+        restored = restored.filter(({ id }) => syncedAt === null && !(id in records))
         const known = restored
-            .filter(({ id }) => syncedAt === null && !(id in records))
             .concat(getRecords(records, 'help_assignment'))
             .map((one) =>
                 applyUnsentAnswers(one, urgent.store.getState().items),
