@@ -43,9 +43,8 @@ export function PatrollerWelfare({
     const ask = useMutation({
         networkMode: 'always',
         mutationFn: async () => {
-            const applyReply = live.expectReply()
             const body = { clientId: randomUUID(), patrollerId, roundId }
-            applyReply([], [await api.call(welfareApi.ask, { body })])
+            await live.requestRecord(() => api.call(welfareApi.ask, { body }))
         },
     })
 

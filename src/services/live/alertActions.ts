@@ -12,8 +12,8 @@ import { randomUUID } from 'expo-crypto'
 import type { Core } from '../core'
 import type { LiveFeed } from './liveFeed'
 
-// An operator whose acknowledgement is going nowhere must learn it while it still matters.
-const ACKNOWLEDGE_TIMEOUT = 6 * SECOND
+/** An operator whose action in an emergency is going nowhere must learn it while it still matters. */
+export const DESK_TIMEOUT = 6 * SECOND
 
 /** What an operator does to alerts. Each rejects with an `ApiError`. */
 export interface AlertActions {
@@ -62,7 +62,7 @@ export function createAlertActions(
     return {
         acknowledge: ({ id, presses }) =>
             send(() =>
-                api.withTimeout(ACKNOWLEDGE_TIMEOUT)(alertsApi.acknowledge, {
+                api.withTimeout(DESK_TIMEOUT)(alertsApi.acknowledge, {
                     params: { alertId: id },
                     body: { presses },
                 }),
@@ -77,7 +77,7 @@ export function createAlertActions(
             ),
         takeOver: ({ id, presses }, ownerId) =>
             send(() =>
-                api.withTimeout(ACKNOWLEDGE_TIMEOUT)(handoverApi.takeOver, {
+                api.withTimeout(DESK_TIMEOUT)(handoverApi.takeOver, {
                     params: { alertId: id },
                     body: { clientId: randomUUID(), presses, ownerId },
                 }),

@@ -1,10 +1,8 @@
 import { conversationApi } from '@wardline/domain/messages/conversationApi'
-import { SECOND } from '@wardline/domain/time/units'
 import type { Core } from '../core'
+import { DESK_TIMEOUT } from './alertActions'
 import type { LiveFeed } from './liveFeed'
 
-// An operator whose warning is going nowhere must learn it while it still matters.
-const REQUEST_TIMEOUT = 6 * SECOND
 
 /** The desk's side of an emergency's conversation. Each rejects with an `ApiError`. */
 export interface ConversationActions {
@@ -20,23 +18,21 @@ export function createConversationActions(
     { api, devices }: Core,
     feed: LiveFeed,
 ): ConversationActions {
-    const call = api.withTimeout(REQUEST_TIMEOUT)
+    const call = api.withTimeout(DESK_TIMEOUT)
     return {
-        send: async (emergencyId, body, clientId) => {
-            const applyReply = feed.expectReply()
-            const reply = await call(conversationApi.send, {
-                params: { emergencyId },
-                body: { clientId, capture: { at: devices.clock.now() }, body },
-            })
-            applyReply([], [reply])
-        },
-        markSeen: async (emergencyId, messageId) => {
-            const applyReply = feed.expectReply()
-            const reply = await call(conversationApi.markSeen, {
-                params: { emergencyId },
-                body: { messageId },
-            })
-            applyReply([], [reply])
-        },
+        send: (emergencyId, body, clientId) =>
+            feed.requestRecord(() =>
+                call(conversationApi.send, {
+                    params: { emergencyId },
+                    body: { clientId, capture: { at: devices.clock.now() }, body },
+                }),
+            ),
+        markSeen: (emergencyId, messageId) =>
+            feed.requestRecord(() =>
+                call(conversationApi.markSeen, {
+                    params: { emergencyId },
+                    body: { messageId },
+                }),
+            ),
     }
 }

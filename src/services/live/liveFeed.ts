@@ -22,6 +22,8 @@ export interface LiveFeed extends PushSocket {
     readonly reconnect: () => void
     /** Call this before a request, and its result with the alerts and records in the reply. */
     readonly expectReply: () => ApplyReply
+    /** Makes a request and stores the record in its reply, so that it shows with the socket down. */
+    readonly requestRecord: (request: () => Promise<LiveRecord>) => Promise<void>
     /** Takes a reply of unknown age: it can replace an older copy of the record, but adds none. */
     readonly updateRecord: (record: LiveRecord) => void
 }
@@ -60,6 +62,11 @@ export function createLiveFeed(core: Core): LiveFeed {
         poll: async () => connection?.poll(),
         reconnect: () => connection?.reconnect(),
         expectReply: () => connection?.expectReply() ?? (() => undefined),
+        requestRecord: async (request) => {
+            const applyReply = connection?.expectReply()
+            const record = await request()
+            applyReply?.([], [record])
+        },
         updateRecord: (record) => connection?.updateRecord(record),
     }
 }

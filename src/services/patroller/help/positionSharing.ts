@@ -34,14 +34,14 @@ export function sharePosition(
             return
         sentAt = fix.at
         // With no socket, as in a pocket, the reply is how the phone hears of a stand-down.
-        const applyReply = live.expectReply()
-        const reply = await api
-            .withTimeout(REQUEST_TIMEOUT)(helpApi.locate, {
-                params: { requestId: accepted.id },
-                body: { fix },
-            })
+        await live
+            .requestRecord(() =>
+                api.withTimeout(REQUEST_TIMEOUT)(helpApi.locate, {
+                    params: { requestId: accepted.id },
+                    body: { fix },
+                }),
+            )
             .catch(ignoreApiError)
-        if (reply) applyReply([], [reply])
     }
 
     // Not awaited by the location task, where it could hold up the retries of an SOS.
