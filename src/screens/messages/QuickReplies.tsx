@@ -15,10 +15,11 @@ const REPLIES = {
 
 interface QuickRepliesProps {
     readonly set: keyof typeof REPLIES
+    readonly disabled?: boolean
     readonly onPick: (body: string) => void
 }
 
-export function QuickReplies({ set, onPick }: QuickRepliesProps): ReactNode {
+export function QuickReplies({ set, disabled, onPick }: QuickRepliesProps): ReactNode {
     const { t } = useTranslation()
     const { hairline } = usePalette()
     // Each pick resets the `PressGuard`, so that a double tap sends one reply.
@@ -31,6 +32,7 @@ export function QuickReplies({ set, onPick }: QuickRepliesProps): ReactNode {
                     <Button
                         key={body}
                         compact
+                        disabled={disabled}
                         mode={
                             set === 'patrollerInEmergency'
                                 ? 'contained-tonal'
