@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test'
+import { alertsApi } from '@wardline/domain/alerts/api'
 import { HARBOUR_DEPOT, planDepot } from '../dev/server/fixtures/depot.ts'
 import { setSupervisor } from '../server/src/test/calls.ts'
 import type { TestServer } from '../testing/testServer.ts'
@@ -71,27 +72,35 @@ for (const [name, interrupt] of Object.entries(INTERRUPTIONS))
             const luis = await addColleagueOnPatrol(firm, 'Luis Ferro', point)
             for (const other of ['Mina Park', 'Jonas Weber'])
                 await addColleagueOnPatrol(firm, other, southWestOfDepot(700))
-            const pages = await Promise.all([
+            const [first, guard, helper] = await Promise.all([
                 openDesk(open, firm.operator),
-                openDesk(open, firm.admin),
                 open(firm.guard, {
                     address: '/patrol/sos',
                     phone: { point: HARBOUR_DEPOT },
                 }),
                 open(luis, { phone: { point } }),
             ])
-            const [first, second, guard, helper] = pages
 
             await sendByKeyboard(guard)
             await acknowledgeButton(first).click()
             await expect(banner(first)).toContainText('is helping')
-            for (const vital of [
-                first.getByText(HARBOUR_DEPOT.instructions!),
-                callList(first),
-                first.getByRole('group', { name: 'Send help' }),
-                button(first, 'Resolve with a note'),
-            ])
-                await expect(vital).toBeInViewport({ ratio: 1 })
+            const [alert] = (await firm.admin.call(alertsApi.current)).alerts
+            const second = await openDesk(open, firm.admin, {
+                address: `/alert/${alert.id}`,
+            })
+            const pages = [first, second, guard, helper]
+            for (const desk of [first, second]) {
+                await expect(button(desk, 'Send Jonas Weber')).toBeVisible()
+                for (const vital of [
+                    desk.getByText(HARBOUR_DEPOT.instructions!),
+                    callList(desk),
+                    desk.getByRole('group', { name: 'Send help' }),
+                    button(desk, 'Resolve with a note'),
+                ])
+                    await expect(
+                        vital.filter({ visible: true }),
+                    ).toBeInViewport({ ratio: 1 })
+            }
             await writeInEmergency(first, 'Are you somewhere safe?')
             await expect(
                 logItem(second, 'Are you somewhere safe?'),
@@ -109,6 +118,12 @@ for (const [name, interrupt] of Object.entries(INTERRUPTIONS))
                 timeout: 45_000,
             })
             await takeOver(second)
+            await expect(
+                visibleText(first, 'Taken over by Helen Marsh at'),
+            ).toBeVisible()
+            await expect(callList(second)).toContainText(
+                /Dialled .* by Tomas Reid/,
+            )
             await expect(
                 visibleText(guard, 'Helen Marsh is dealing'),
             ).toBeVisible()

@@ -162,7 +162,13 @@ const alertFields = z.object({
     /** A high occurrence as it now stands, once it differs from `facts`. */
     revisedOccurrence: revisedOccurrence.nullable().default(null),
     /** Its owner: who acknowledged it, or took it over last. */
-    acknowledged: z.object({ by: named, at: instant, takenOver: z.boolean().default(false) }).nullable(),
+    acknowledged: z
+        .object({
+            by: named,
+            at: instant,
+            takenOver: z.boolean().default(false),
+        })
+        .nullable(),
     /** Why an emergency that was acknowledged is open again, until the next answer or press. */
     ownerLeft: ownerLeft.nullable().default(null),
     /** `by` is null where the alert resolved itself. */

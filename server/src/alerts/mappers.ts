@@ -48,7 +48,11 @@ export function toAlert(row: StoredAlert): Alert {
         cutOff: row.cut_off,
         acknowledged:
             owner && row.acknowledged_at
-                ? { by: owner, at: toInstant(row.acknowledged_at), takenOver: row.taken_over }
+                ? {
+                      by: owner,
+                      at: toInstant(row.acknowledged_at),
+                      takenOver: row.taken_over,
+                  }
                 : null,
         ownerLeft: row.owner_left,
         resolved: row.resolved_at

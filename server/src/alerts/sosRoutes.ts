@@ -63,7 +63,13 @@ export function sosRoutes(app: FastifyInstance): void {
         },
     })
     serve(app, sosApi.locate, ({ caller, params, body, arrival }) =>
-        refreshPosition(context, caller, params.pressId, body.fix, arrival).then(toPatrollerAlert),
+        refreshPosition(
+            context,
+            caller,
+            params.pressId,
+            body.fix,
+            arrival,
+        ).then(toPatrollerAlert),
     )
     serve(app, sosApi.raise, ({ caller, body }) =>
         raiseByOperator(context, caller, body),

@@ -47,7 +47,8 @@ function joinedRequests(db: Db): JoinedQuery {
                 'landmark',
                 'site_name',
                 'alerts.position as emergencyPosition',
-                selectFrom('sos_presses as press')
+                eb
+                    .selectFrom('sos_presses as press')
                     .whereRef('press.alert_id', '=', 'alerts.id')
                     .where('press.note', 'is not', null)
                     .orderBy('press.number', 'desc')

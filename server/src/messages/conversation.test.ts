@@ -215,7 +215,12 @@ test('the guard learns who resolved the emergency, but not the desk’s note or 
     const params = { pressId: clientId }
     const fix = { lat: 51.5, lng: 0, accuracyM: 8, at: capture.at }
     const copies = [
-        (await phone.next('alert.updated', (frame) => frame.alert.status === 'resolved')).alert,
+        (
+            await phone.next(
+                'alert.updated',
+                (frame) => frame.alert.status === 'resolved',
+            )
+        ).alert,
         (await guard.call(alertsApi.current)).alerts[0],
         await press(guard, { clientId }),
         await guard.call(sosApi.locate, { params, body: { fix } }),

@@ -22,6 +22,8 @@ interface PageProps extends PageHeaderProps {
     readonly width?: keyof typeof COLUMNS
     /** The children fill the page and do their own scrolling, with no gutter. */
     readonly bare?: boolean
+    /** The children place the `PageHeader` themselves. */
+    readonly hideHeader?: boolean
     /** Stays at the bottom: the main action. */
     readonly footer?: ReactNode
     /** A `FloatingAction`. */
@@ -34,6 +36,7 @@ export function Page({
     children,
     width = 'form',
     bare,
+    hideHeader,
     footer,
     floating,
     onRefresh,
@@ -61,7 +64,7 @@ export function Page({
                 }}
             >
                 <View className={column}>
-                    <PageHeader {...header} />
+                    {!hideHeader && <PageHeader {...header} />}
                     {slots.notices}
                 </View>
                 <View className="flex-1">

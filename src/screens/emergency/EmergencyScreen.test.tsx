@@ -89,18 +89,35 @@ test('a take-over is named as one, and a new SOS does not show the helpers of th
     await user.longPress(await button('SOS'), { duration: 3 * SECOND })
     const taken = takenBy(PEOPLE.admin, takenBy(PEOPLE.operator, alert))
     const helper = {
-        ...sampleHelpRequest({ alertId: alert.id, stage: 'on_the_way', endedAt: NIGHT, endReason: 'stood_down' }),
+        ...sampleHelpRequest({
+            alertId: alert.id,
+            stage: 'on_the_way',
+            endedAt: NIGHT,
+            endReason: 'stood_down',
+        }),
         kind: 'coming_helper',
         distance: null,
     }
     await act(async () =>
-        server.emit({ type: 'snapshot', now: Date.now(), alerts: [taken], records: [helper] }),
+        server.emit({
+            type: 'snapshot',
+            now: Date.now(),
+            alerts: [taken],
+            records: [helper],
+        }),
     )
-    expect(await screen.findByText('Taken over by Helen Marsh')).toBeOnTheScreen()
-    expect(screen.getByText('Luis Ferro is no longer helping')).toBeOnTheScreen()
+    expect(
+        await screen.findByText('Taken over by Helen Marsh'),
+    ).toBeOnTheScreen()
+    expect(
+        screen.getByText('Luis Ferro is no longer helping'),
+    ).toBeOnTheScreen()
 
     await act(async () =>
-        server.emit({ type: 'alert.updated', alert: resolvedBy(PEOPLE.admin, taken) }),
+        server.emit({
+            type: 'alert.updated',
+            alert: resolvedBy(PEOPLE.admin, taken),
+        }),
     )
     server.on(sosApi.press, () => {
         throw new ScriptedRefusal(503, 'Try again.')

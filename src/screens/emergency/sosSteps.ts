@@ -122,9 +122,12 @@ function getAnswerSteps(alert: Alert, { t, formats }: Formatters): SosStep[] {
     return [
         acknowledged && {
             ...DONE,
-            title: t(`emergency.steps.${acknowledged.takenOver ? 'takenOver' : 'acknowledged'}`, {
-                name: acknowledged.by.name,
-            }),
+            title: t(
+                `emergency.steps.${acknowledged.takenOver ? 'takenOver' : 'acknowledged'}`,
+                {
+                    name: acknowledged.by.name,
+                },
+            ),
             detail: formats.exactTime(acknowledged.at, clock),
         },
         resolved && {

@@ -11,7 +11,8 @@ import { NIGHT } from '../../test/samples'
 
 function setAppState(state: 'active' | 'background') {
     AppState.currentState = state
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock
+        .calls)
         listener(state)
 }
 
@@ -25,7 +26,9 @@ async function openWith(record: HelpAssignment) {
             scripted.on(helpApi.locate, record)
         },
     })
-    await act(async () => server.emit({ type: 'snapshot', now: NIGHT, ...current }))
+    await act(async () =>
+        server.emit({ type: 'snapshot', now: NIGHT, ...current }),
+    )
     return server
 }
 
@@ -37,7 +40,9 @@ test('a request that rings in a pocket counts as shown only once the app is in v
 
     await act(async () => setAppState('active'))
 
-    expect(server.callsTo(helpApi.answer)).toMatchObject([{ body: { answer: 'shown' } }])
+    expect(server.callsTo(helpApi.answer)).toMatchObject([
+        { body: { answer: 'shown' } },
+    ])
 })
 
 test('the other pages say that the position is shared only while the desk has a recent one', async () => {

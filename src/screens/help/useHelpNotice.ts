@@ -5,7 +5,10 @@ import { useStore } from 'zustand'
 import type { NoticeProps } from '../../components/Notice'
 import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
-import { findAccepted, isPositionShared } from '../../services/patroller/help/assignments'
+import {
+    findAccepted,
+    isPositionShared,
+} from '../../services/patroller/help/assignments'
 import { HELP_PATH } from '../../services/patroller/help/helping'
 
 /** For every other page: whom the patroller is helping, or that they have been stood down. */
@@ -20,9 +23,12 @@ export function useHelpNotice(): NoticeProps | null {
         return {
             icon: 'run-fast',
             tone: 'primary',
-            text: t(`help.phone.${isPositionShared(accepted, now) ? 'notice' : 'noticeUnshared'}`, {
- name: accepted.emergency.patrollerName,
-            }),
+            text: t(
+                `help.phone.${isPositionShared(accepted, now) ? 'notice' : 'noticeUnshared'}`,
+                {
+                    name: accepted.emergency.patrollerName,
+                },
+            ),
             action: {
                 label: t('emergency.notice.view'),
                 onPress: () => {

@@ -19,7 +19,11 @@ interface QuickRepliesProps {
     readonly onPick: (body: string) => void
 }
 
-export function QuickReplies({ set, disabled, onPick }: QuickRepliesProps): ReactNode {
+export function QuickReplies({
+    set,
+    disabled,
+    onPick,
+}: QuickRepliesProps): ReactNode {
     const { t } = useTranslation()
     const { hairline } = usePalette()
     // Each pick resets the `PressGuard`, so that a double tap sends one reply.

@@ -3,7 +3,6 @@ import type { Core } from '../core'
 import { DESK_TIMEOUT } from './alertActions'
 import type { LiveFeed } from './liveFeed'
 
-
 /** The desk's side of an emergency's conversation. Each rejects with an `ApiError`. */
 export interface ConversationActions {
     readonly send: (
@@ -24,7 +23,11 @@ export function createConversationActions(
             feed.requestRecord(() =>
                 call(conversationApi.send, {
                     params: { emergencyId },
-                    body: { clientId, capture: { at: devices.clock.now() }, body },
+                    body: {
+                        clientId,
+                        capture: { at: devices.clock.now() },
+                        body,
+                    },
                 }),
             ),
         markSeen: (emergencyId, messageId) =>

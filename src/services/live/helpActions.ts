@@ -4,7 +4,6 @@ import { DESK_TIMEOUT } from './alertActions'
 import type { Candidate } from './helpCandidates'
 import type { LiveFeed } from './liveFeed'
 
-
 /** What an operator does about helpers. Each rejects with an `ApiError`. */
 export interface HelpActions {
     readonly ask: (alertId: string, seen: Candidate) => Promise<void>
@@ -23,6 +22,8 @@ export function createHelpActions({ api }: Core, feed: LiveFeed): HelpActions {
                 }),
             ),
         standDown: (requestId) =>
-            feed.requestRecord(() => call(helpApi.standDown, { params: { requestId } })),
+            feed.requestRecord(() =>
+                call(helpApi.standDown, { params: { requestId } }),
+            ),
     }
 }

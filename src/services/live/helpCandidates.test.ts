@@ -54,7 +54,12 @@ test('patrollers are offered nearest first, without those in an emergency, and o
 
     expect(candidates).toMatchObject([
         { name: 'Luis', helpingName: 'Owen', distance: { at: NIGHT } },
-        { name: 'Grace', helpingName: undefined, distance: undefined, canBeAsked: true },
+        {
+            name: 'Grace',
+            helpingName: undefined,
+            distance: undefined,
+            canBeAsked: true,
+        },
         { name: 'Left', canBeAsked: false },
     ])
 })
@@ -74,9 +79,16 @@ test('a refusal prompts the desk until it asks someone else', () => {
 })
 
 test('an old refusal prompts neither while a colleague is helping nor once the desk has stood them down', () => {
-    const declined = sampleHelpRequest({ endedAt: NIGHT + 1, endReason: 'declined' })
+    const declined = sampleHelpRequest({
+        endedAt: NIGHT + 1,
+        endReason: 'declined',
+    })
     const helping = sampleHelpRequest({ stage: 'arrived' })
-    const stoodDown = { ...helping, endedAt: NIGHT + MINUTE, endReason: 'stood_down' as const }
+    const stoodDown = {
+        ...helping,
+        endedAt: NIGHT + MINUTE,
+        endReason: 'stood_down' as const,
+    }
 
     expect(findOpenSetback([declined, helping])).toBeUndefined()
     expect(findOpenSetback([declined, stoodDown])).toBeUndefined()

@@ -23,7 +23,9 @@ export interface LiveFeed extends PushSocket {
     /** Call this before a request, and its result with the alerts and records in the reply. */
     readonly expectReply: () => ApplyReply
     /** Makes a request and stores the record in its reply, so that it shows with the socket down. */
-    readonly requestRecord: (request: () => Promise<LiveRecord>) => Promise<void>
+    readonly requestRecord: (
+        request: () => Promise<LiveRecord>,
+    ) => Promise<void>
     /** Takes a reply of unknown age: it can replace an older copy of the record, but adds none. */
     readonly updateRecord: (record: LiveRecord) => void
 }

@@ -87,7 +87,8 @@ export const help = {
             off: 'Location is off, so the desk cannot see where you are.',
         },
         unsent: 'Your answer has not reached the desk yet. The app keeps trying.',
-        noticeUnshared: 'You are helping {{name}}. The desk has no recent position of yours.',
+        noticeUnshared:
+            'You are helping {{name}}. The desk has no recent position of yours.',
         notice: 'You are helping {{name}}. Your position is shared.',
         endings: {
             unchecked: 'Waiting to hear from the desk',

@@ -91,7 +91,8 @@ export const help: Translated<typeof english> = {
             off: 'La ubicación está desactivada: la central no ve dónde estás.',
         },
         unsent: 'Tu respuesta aún no ha llegado a la central. La aplicación lo sigue intentando.',
-        noticeUnshared: 'Estás ayudando a {{name}}. La central no tiene una posición tuya reciente.',
+        noticeUnshared:
+            'Estás ayudando a {{name}}. La central no tiene una posición tuya reciente.',
         notice: 'Estás ayudando a {{name}}. Tu posición se comparte.',
         endings: {
             unchecked: 'Esperando noticias de la central',

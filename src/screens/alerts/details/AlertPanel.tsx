@@ -22,7 +22,6 @@ import { CallList } from './CallList'
 import { DraftRow } from './DraftRow'
 import { AlertEvidence } from './AlertEvidence'
 import { SendHelp } from './SendHelp'
-import { DispatchBar } from './DispatchBar'
 import { DispatchDetails } from './DispatchDetails'
 import { SiteInstructions } from './SiteInstructions'
 import { useCall } from './useCall'
@@ -111,7 +110,8 @@ export function AlertPanel({
     ) : null
     const isUnresolved = alert.status !== 'resolved'
     const dispatch = { alert, details: details.data }
-    const hasBar = !isRoutine && mapPlacement !== 'within'
+    // An emergency's large map has a `DispatchBar` under it.
+    const hasBar = !isRoutine && mapPlacement === 'elsewhere'
     const hasMap =
         mapPlacement === 'beside' ||
         alert.position !== null ||
@@ -130,7 +130,6 @@ export function AlertPanel({
                             alert={alert}
                             large={mapPlacement === 'beside'}
                         />
-                        {hasBar && <DispatchBar {...dispatch} />}
                     </View>
                 )
             }

@@ -17,21 +17,23 @@ import { useWorkspaceTab, WorkspaceTabs } from './WorkspaceTabs'
 interface AlertWorkspaceProps {
     readonly alertId: string
     readonly columns: WorkspaceColumns
-    /** An emergency with under three columns has its map within, whatever this says. */
+    /** For a routine alert. With three columns the screen draws an emergency's map, and with fewer it is within. */
     readonly mapPlacement: MapPlacement
     /** Opens the screen's `useResolveDialog`. */
     readonly onResolve: () => void
     readonly onClose?: () => void
 }
 
-type EmergencyWorkspaceProps = Omit<AlertWorkspaceProps, 'alertId'> &
+type EmergencyWorkspaceProps = Omit<
+    AlertWorkspaceProps,
+    'alertId' | 'mapPlacement'
+> &
     Pick<AlertPanelProps, 'alert' | 'details'>
 
 function EmergencyWorkspace({
     alert,
     details,
     columns,
-    mapPlacement,
     onResolve,
     onClose,
 }: EmergencyWorkspaceProps): ReactNode {
@@ -49,7 +51,7 @@ function EmergencyWorkspace({
             key="panel"
             alert={alert}
             details={details}
-            mapPlacement={columns === 3 ? mapPlacement : 'within'}
+            mapPlacement={columns === 3 ? 'elsewhere' : 'within'}
             onResolve={onResolve}
         >
             {columns === 1 && reportButton}

@@ -52,14 +52,18 @@ export function HelperDialog({
             title={name}
             error={action.error?.message}
             dismissLabel={t('common.close')}
-            action={isActive || candidate.canBeAsked ? {
-                label: t(`help.desk.${isActive ? 'standDown' : ask}`),
-                destructive: isActive,
-                busy: action.isPending,
-                onPress: () => {
-                    action.mutate()
-                },
-            } : undefined}
+            action={
+                isActive || candidate.canBeAsked
+                    ? {
+                          label: t(`help.desk.${isActive ? 'standDown' : ask}`),
+                          destructive: isActive,
+                          busy: action.isPending,
+                          onPress: () => {
+                              action.mutate()
+                          },
+                      }
+                    : undefined
+            }
             onDismiss={onDismiss}
         >
             <View className="flex-row flex-wrap items-center gap-2">

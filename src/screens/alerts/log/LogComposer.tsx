@@ -55,7 +55,7 @@ export function LogComposer({
             {offersReplies && (
                 <QuickReplies
                     set="deskInEmergency"
- disabled={message.field.busy}
+                    disabled={message.field.busy}
                     onPick={message.field.onSend}
                 />
             )}

@@ -34,6 +34,9 @@ export function findAccepted({
 }
 
 /** Whether the desk has a recent position of the helper. */
-export function isPositionShared({ sharedAt }: HelpAssignment, now: number): boolean {
+export function isPositionShared(
+    { sharedAt }: HelpAssignment,
+    now: number,
+): boolean {
     return sharedAt !== null && now - sharedAt <= MAX_SHARED_AGE
 }

@@ -74,7 +74,9 @@ export function createHelping(deps: HelpingDeps): Helping {
         if (!restored) return
         const { records, syncedAt } = live.store.getState()
         // It is dropped for good, since the feed is emptied again when a sign-in ends.
-        restored = restored.filter(({ id }) => syncedAt === null && !(id in records))
+        restored = restored.filter(
+            ({ id }) => syncedAt === null && !(id in records),
+        )
         const known = restored
             .concat(getRecords(records, 'help_assignment'))
             .map((one) =>
