@@ -214,10 +214,14 @@ test('replaying the presses of a resolved emergency reopens nothing', async ({
     )
 
     for (const write of writes)
-        expect(await press(firm.guard, write)).toEqual(toPatrollerAlert(resolved))
+        expect(await press(firm.guard, write)).toEqual(
+            toPatrollerAlert(resolved),
+        )
     const next = await press(firm.guard)
     for (const write of writes)
-        expect(await press(firm.guard, write)).toEqual(toPatrollerAlert(resolved))
+        expect(await press(firm.guard, write)).toEqual(
+            toPatrollerAlert(resolved),
+        )
 
     expect(await getInbox(firm)).toEqual([next, resolved])
 })
