@@ -1,5 +1,5 @@
 import { MINUTE } from '@wardline/domain/time/units'
-import { toFileName } from './fileName'
+import { toFileName, toFileStem } from './fileName'
 import type { FileSharer } from './fileSharer'
 
 function download(name: string, type: string, content: string): Promise<void> {
@@ -44,8 +44,12 @@ export function createBrowserFileSharer(): FileSharer {
             await Promise.all(
                 Array.from(sheet.document.fonts, (font) => font.load()),
             )
-            sheet.document.title = title
+            // Chromium names the file after the tab, not after the frame that is printed.
+            const tabTitle = document.title
+            sheet.document.title = toFileStem(title)
+            document.title = sheet.document.title
             sheet.print()
+            document.title = tabTitle
         },
         shareCsv: (title, csv) =>
             download(toFileName(title, 'csv'), 'text/csv', csv),

@@ -1,15 +1,28 @@
-// At up to four bytes a character, this stays under the usual limit of 255 bytes.
-const MAX_LENGTH = 60
+// Under the usual limit of 255, with room for what a browser adds to a second download.
+const MAX_BYTES = 220
+/** A title ends with its dates, so this many of its last characters are always kept. */
+const KEPT_ENDING = 50
 
-/** A title as a name that every file system and file URI accepts. */
+/** A title as a name that every file system and file URI accepts, with no extension. */
+export function toFileStem(title: string): string {
+    const plain = title
+        .replace(/(\d):(\d)/g, '$1.$2')
+        .replace(/[\s\p{Cc}/\\:*?"<>|#%[\]{}^`]+/gu, ' ')
+        .replace(/^[. ]+/, '')
+        .trim()
+    const start = Array.from(plain)
+    const ending = start.splice(-KEPT_ENDING).join('')
+    let stem = plain
+    while (new TextEncoder().encode(stem).length > MAX_BYTES) {
+        start.pop()
+        stem = `${start.join('')}…${ending}`
+    }
+    return stem || 'Wardline'
+}
+
 export function toFileName(
     title: string,
     extension: 'pdf' | 'csv' | 'txt',
 ): string {
-    const plain = title.replace(/[\s\p{Cc}/\\:*?"<>|#%[\]{}^`]+/gu, ' ')
-    const stem = Array.from(plain.replace(/^[. ]+/, ''))
-        .slice(0, MAX_LENGTH)
-        .join('')
-        .trim()
-    return `${stem || 'Wardline'}.${extension}`
+    return `${toFileStem(title)}.${extension}`
 }

@@ -46,7 +46,10 @@ test('a PDF and then a CSV reach the share sheet under their titles, and only th
 test.each([
     ['../../Dock #2: 18:00?', 'Dock 2 18 00.pdf'],
     ['///', 'Wardline.pdf'],
-    ['ñ'.repeat(300), `${'ñ'.repeat(60)}.pdf`],
+    [
+        `${'ñ'.repeat(300)}, 13 Jan 18:00`,
+        `${'ñ'.repeat(65)}…${'ñ'.repeat(36)}, 13 Jan 18.00.pdf`,
+    ],
 ])('any title makes a safe file name (%#)', (title, name) => {
     expect(toFileName(title, 'pdf')).toBe(name)
 })
