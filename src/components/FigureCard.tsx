@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import type { Tone } from '../theme/tokens'
 import { Panel } from './Panel'
 import { AppText } from './AppText'
+
+const MIN_CELL_WIDTH = 88
 
 export interface Figure {
     readonly label: string
@@ -25,10 +27,11 @@ export function countOrDash(
 }
 
 function FigureCell({ label, value, tone, onPress }: Figure): ReactNode {
+    const { fontScale } = useWindowDimensions()
     const cell = {
         'aria-label': `${label}: ${value}`,
         accessible: true,
-        style: { flex: 1 },
+        style: { flexGrow: 1, flexBasis: MIN_CELL_WIDTH * fontScale },
     }
     const content = (
         <View className="grow items-center justify-between px-1 py-3">
@@ -54,7 +57,7 @@ function FigureCell({ label, value, tone, onPress }: Figure): ReactNode {
 /** The summary card above a list. */
 export function FigureCard({ figures }: FigureCardProps): ReactNode {
     return (
-        <Panel className="flex-row">
+        <Panel className="flex-row flex-wrap">
             {figures.map((figure) => (
                 <FigureCell key={figure.label} {...figure} />
             ))}

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { usePalette } from '../theme/paperThemes'
 import { Touchable } from './Touchable'
 import { AppText } from './AppText'
+
+/** With less room than this for the text, what trails goes under it. */
+const MIN_TEXT_WIDTH = 72
 
 interface ListRowProps {
     readonly title: string
@@ -27,6 +30,7 @@ export function ListRow({
     onPress,
 }: ListRowProps): ReactNode {
     const { primary } = usePalette()
+    const { fontScale } = useWindowDimensions()
     const frame = {
         marginHorizontal: -8,
         borderRadius: 12,
@@ -37,17 +41,22 @@ export function ListRow({
             className={`min-h-target flex-row items-center gap-3 px-2 ${dense ? 'py-1' : 'py-2'}`}
         >
             {leading}
-            <View className="flex-1">
-                <AppText variant="titleSmall" numberOfLines={2}>
-                    {title}
-                </AppText>
-                {detail ? (
-                    <AppText variant="bodySmall" tone="neutral">
-                        {detail}
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+                <View
+                    className="shrink grow"
+                    style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}
+                >
+                    <AppText variant="titleSmall" numberOfLines={2}>
+                        {title}
                     </AppText>
-                ) : null}
+                    {detail ? (
+                        <AppText variant="bodySmall" tone="neutral">
+                            {detail}
+                        </AppText>
+                    ) : null}
+                </View>
+                {trailing}
             </View>
-            {trailing}
         </View>
     )
 
