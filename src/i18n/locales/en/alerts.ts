@@ -51,7 +51,11 @@ export const alerts = {
         unresolved: 'Unresolved',
         type: 'Type',
         allTypes: 'All types',
-        resolvedLately: 'Resolved in 24\u00A0h',
+        counts: {
+            open: 'Open',
+            acknowledged: 'Acknowledged',
+            resolved: 'Resolved in 24\u00A0h',
+        },
         clearTitle: 'No alerts waiting',
         clearHint:
             'Emergencies, late checkpoints, wrong tags and missed rounds appear here as they happen.',

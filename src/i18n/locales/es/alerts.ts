@@ -57,7 +57,11 @@ export const alerts: Translated<typeof english> = {
         unresolved: 'Sin resolver',
         type: 'Tipo',
         allTypes: 'Todos los tipos',
-        resolvedLately: 'Resueltas en 24\u00A0h',
+        counts: {
+            open: 'Abiertas',
+            acknowledged: 'Atendidas',
+            resolved: 'Resueltas en 24\u00A0h',
+        },
         clearTitle: 'No hay alertas pendientes',
         clearHint:
             'Las emergencias, los retrasos, las etiquetas incorrectas y las rondas no realizadas aparecen aquí al momento.',

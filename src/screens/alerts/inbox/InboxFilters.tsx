@@ -28,10 +28,7 @@ export function InboxFilters({
         <>
             <FigureCard
                 figures={alertStatus.options.map((status) => ({
-                    label:
-                        status === 'resolved'
-                            ? t('alerts.inbox.resolvedLately')
-                            : t(`common.alertStatuses.${status}`),
+                    label: t(`alerts.inbox.counts.${status}`),
                     value: countOrDash(counts?.[status], isStale),
                     tone: counts?.[status]
                         ? ALERT_STATUS_STYLES[status].tone
