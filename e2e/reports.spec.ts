@@ -53,7 +53,7 @@ test(
             page.getByRole('heading', { name: 'Missed checkpoints', level: 1 }),
         ).toBeVisible()
         await page
-            .getByRole('button', { name: /Reception.*City Library/ })
+            .getByRole('button', { name: /City Library.*Reception/ })
             .click()
         await expect(
             page.getByRole('heading', { name: 'Lock-up' }),
@@ -105,7 +105,7 @@ test(
         }
         // The record adds the visit's photo and its reference.
         expect([report.photos, record.photos]).toEqual([1, 3])
-        expect(csv).toMatch(/^\uFEFFTime,Site,/)
+        expect(csv).toMatch(/^\uFEFFTime,Time \(offset\),Site,/)
         expect(Papa.parse(csv, { header: true }).data).toMatchObject([
             {
                 Site: '<b>Θήβα</b> & Co',

@@ -9,6 +9,7 @@ export async function exportPdf(page: Page, name = 'Export PDF') {
             if (!(target instanceof HTMLIFrameElement)) return
             target.contentWindow.print = () => {
                 globalThis.handedToPrint = target.srcdoc
+                globalThis.titleWhenPrinted = document.title
             }
         }
         document.addEventListener('load', catchPrint, true)
@@ -27,5 +28,12 @@ export async function exportPdf(page: Page, name = 'Export PDF') {
     )
     await sheet.close()
     const { text: pages } = await extractText(new Uint8Array(pdf))
-    return { pdf, pages, photos, text: pages.join(' ').replace(/\s+/g, ' ') }
+    const proposedName = await page.evaluate(() => globalThis.titleWhenPrinted)
+    return {
+        pdf,
+        proposedName,
+        pages,
+        photos,
+        text: pages.join(' ').replace(/\s+/g, ' '),
+    }
 }

@@ -10,6 +10,7 @@ import {
 } from '@wardline/domain/time/siteClock'
 import { DAY, HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { useTranslation } from 'react-i18next'
+import { zoneCities } from './locales/es/zoneCities'
 import { translator } from './translator'
 
 type InSiteTime = (at: number, clock: SiteClock) => string
@@ -29,7 +30,9 @@ export interface Formats {
     readonly dayAndTime: InSiteTime
     /** A time that cannot be misread: 02:14, or Mon 11 Jan, 09:00 on another day, or 01:13 UTC+00:00 at a clock change. */
     readonly moment: BesideMoment
-    /** The same, with seconds. */
+    /** The same, always with its day. */
+    readonly datedMoment: InSiteTime
+    /** As `moment`, with seconds. */
     readonly exactMoment: BesideMoment
     /** 14 s, 6 min, 1 h 20 min */
     readonly span: (milliseconds: number) => string
@@ -39,6 +42,8 @@ export interface Formats {
     readonly ago: (milliseconds: number) => string
     /** 0:14, 12:05, 1:02:09 */
     readonly stopwatch: (milliseconds: number) => string
+    /** New York, for America/New_York. */
+    readonly zoneCity: (timeZone: string) => string
     /** 42 m, 1.3 km */
     readonly distance: (metres: number) => string
     /** 51.50742, -0.02183, in the form that maps accept when it is pasted. */
@@ -78,7 +83,11 @@ function splitDuration(
     }
 }
 
-function createFormats(language: Language, locale: string): Formats {
+function createFormats(
+    language: Language,
+    locale: string,
+    cities: Partial<Record<string, string>> = {},
+): Formats {
     const t = translator.getFixedT(language)
     const tenths = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 })
     const inSiteTime = (options: Intl.DateTimeFormatOptions): InSiteTime => {
@@ -122,6 +131,8 @@ function createFormats(language: Language, locale: string): Formats {
         day,
         dayAndTime: (at, clock) => `${day(at, clock)}, ${time(at, clock)}`,
         moment: besideMoment(time),
+        datedMoment: (at, clock) =>
+            `${day(at, clock)}, ${besideMoment(time)(at, clock, at)}`,
         exactMoment: besideMoment(exactTime),
         span,
         exactSpan: (milliseconds) =>
@@ -136,6 +147,10 @@ function createFormats(language: Language, locale: string): Formats {
                 ? `${hours}:${twoDigits(minutes)}:${twoDigits(seconds)}`
                 : `${minutes}:${twoDigits(seconds)}`
         },
+        zoneCity: (timeZone) => {
+            const city = timeZone.slice(timeZone.lastIndexOf('/') + 1)
+            return cities[city] ?? city.replaceAll('_', ' ')
+        },
         distance: (metres) =>
             Math.round(metres) < 1000
                 ? t('common.units.metres', { distance: Math.round(metres) })
@@ -148,7 +163,7 @@ function createFormats(language: Language, locale: string): Formats {
 
 const byLanguage: Record<Language, Formats> = {
     en: createFormats('en', 'en-GB'),
-    es: createFormats('es', 'es-ES'),
+    es: createFormats('es', 'es-ES', zoneCities),
 }
 
 export function getFormats(languageTag: string): Formats {

@@ -1,10 +1,20 @@
 import { z } from 'zod'
 import { endpoint } from '../api/endpoint.ts'
-import { id, named, PAGE_SIZE, pageOf, pageQuery } from '../api/fields.ts'
+import {
+    id,
+    instant,
+    named,
+    PAGE_SIZE,
+    pageOf,
+    pageQuery,
+} from '../api/fields.ts'
 import { roundParams } from '../rounds/api.ts'
 import { siteClock } from '../time/siteClock.ts'
 import { roundRecord } from './record.ts'
+import { clientFilter, clientReport } from './clientSchemas.ts'
+import { night } from './night.ts'
 import {
+    alertKind,
     REPORT_ROWS,
     reportFilter,
     reportSummary,
@@ -27,6 +37,8 @@ export const rowsQuery = reportFilter.safeExtend({
     /** These narrow the visits, which are otherwise the missed and skipped ones. */
     status: visitResult.optional(),
     checkpointId: id.optional(),
+    /** Narrows the alerts. */
+    kind: alertKind.optional(),
 })
 export type RowsQuery = z.infer<typeof rowsQuery>
 export type RowsFilter = Omit<RowsQuery, 'cursor' | 'size'>
@@ -34,7 +46,16 @@ export type RowsFilter = Omit<RowsQuery, 'cursor' | 'size'>
 const choices = z.object({
     /** The clock of the zone that most sites are in. */
     clock: siteClock,
-    sites: z.array(named.extend({ clock: siteClock })),
+    /** Takes in every site's. */
+    night,
+    /** By name, with the deleted ones last. */
+    sites: z.array(
+        named.extend({
+            clock: siteClock,
+            night,
+            deletedAt: instant.nullable(),
+        }),
+    ),
     patrollers: z.array(named),
 })
 export type ReportChoices = z.infer<typeof choices>
@@ -55,6 +76,13 @@ export const reportsApi = {
         summary: 'The figures of a report',
         query: reportFilter,
         reply: reportSummary,
+    }),
+    client: endpoint({
+        ...read,
+        path: '/api/reports/client',
+        summary: "All that a site's client may read of a report",
+        query: clientFilter,
+        reply: clientReport,
     }),
     rounds: endpoint({
         ...rows,

@@ -1,9 +1,10 @@
 import { z } from 'zod'
 import { withProblem } from '../api/problems.ts'
-import { DAY, HOUR } from '../time/units.ts'
+import { DAY, MINUTE } from '../time/units.ts'
+import type { Night } from './night.ts'
 
 export const MAX_RANGE_DAYS = 366
-const NIGHT = { from: 18 * HOUR, until: 6 * HOUR }
+const MAX_GRID_DAYS = 3
 
 /** `YYYY-MM-DDTHH:mm` on a site's wall clock. */
 const wallTime = z.iso
@@ -35,29 +36,50 @@ export type Range = z.infer<typeof range>
 export const PRESETS = ['today', 'lastNight', 'week', 'month'] as const
 export type Preset = (typeof PRESETS)[number]
 
-export function createRange(from: number, to: number): Range {
-    return {
-        from: new Date(from).toISOString().slice(0, 16),
-        to: new Date(to).toISOString().slice(0, 16),
-    }
+function formatWallTime(reading: number): string {
+    return new Date(reading).toISOString().slice(0, 16)
 }
 
-function getMonthRange(wall: Date, later = 0): Range {
+export function createRange(from: number, to: number): Range {
+    return { from: formatWallTime(from), to: formatWallTime(to) }
+}
+
+export function getMonthRange(wall: Date, later = 0): Range {
     const [year, month] = [wall.getUTCFullYear(), wall.getUTCMonth() + later]
     return createRange(Date.UTC(year, month), Date.UTC(year, month + 1))
 }
 
+/** People name a range by its last minute, as in "until 06:00" or "until 31 December, 23:59". */
+export function getLastMinute({ to }: Range): string {
+    return formatWallTime(parseWallTime(to) - MINUTE)
+}
+
+export function createInclusiveRange(from: string, lastMinute: string): Range {
+    return { from, to: formatWallTime(parseWallTime(lastMinute) + MINUTE) }
+}
+
+/** The night that ends on the day of this wall-clock time. */
+export function getNightRange(morning: number, { first, last }: Night): Range {
+    const onDayOf = (reading: number, time: string): string =>
+        formatWallTime(reading).slice(0, 11) + time
+    return createInclusiveRange(
+        onDayOf(morning - DAY, first),
+        onDayOf(morning, last),
+    )
+}
+
 /** `wall` is the site's clock now, as `toWallTime` gives it. Last night is the one that ends this morning. */
-export function getPresetRange(preset: Preset, wall: Date): Range {
+export function getPresetRange(
+    preset: Preset,
+    wall: Date,
+    night: Night,
+): Range {
     const midnight = Math.floor(wall.getTime() / DAY) * DAY
     switch (preset) {
         case 'today':
             return createRange(midnight, midnight + DAY)
         case 'lastNight':
-            return createRange(
-                midnight - DAY + NIGHT.from,
-                midnight + NIGHT.until,
-            )
+            return getNightRange(midnight, night)
         case 'week':
             return createRange(midnight - 6 * DAY, midnight + DAY)
         case 'month':
@@ -71,6 +93,15 @@ export function isSameRange(one: Range, other: Range): boolean {
 
 export function isWholeMonth(span: Range): boolean {
     return isSameRange(span, getMonthRange(new Date(parseWallTime(span.from))))
+}
+
+export function isNight(span: Range, night: Night): boolean {
+    return isSameRange(span, getNightRange(parseWallTime(span.to), night))
+}
+
+/** Whether a site's report gives the time of each verification. A longer one is summarised by day. */
+export function fitsGrid({ from, to }: Range): boolean {
+    return parseWallTime(to) - parseWallTime(from) <= MAX_GRID_DAYS * DAY
 }
 
 /** The range before or after this one: a month for a month, and otherwise by whole days, so a night stays a night. */

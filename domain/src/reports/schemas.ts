@@ -17,8 +17,18 @@ export type RoundResult = z.infer<typeof roundResult>
 
 export const visitResult = visitStatus.exclude(['pending'])
 
+export const alertKind = z.enum(['emergencies', 'routineAlerts'])
+export type AlertKind = z.infer<typeof alertKind>
+
 const roundCounts = z.record(roundResult, z.int())
 const visitCounts = z.record(visitResult, z.int())
+
+/** Medians, in milliseconds from receipt. */
+const medians = z.object({
+    toAcknowledge: z.number().nullable(),
+    toResolve: z.number().nullable(),
+})
+const responseTimes = medians.extend({ count: z.int() })
 
 export const reportSummary = z.object({
     timeZones: z.array(z.string()),
@@ -42,9 +52,9 @@ export const reportSummary = z.object({
     occurrences: z.int(),
     photos: z.int(),
     alerts: z.int(),
-    /** Medians, in milliseconds from receipt. */
-    toAcknowledge: z.number().nullable(),
-    toResolve: z.number().nullable(),
+    ...medians.shape,
+    emergencies: responseTimes,
+    routineAlerts: responseTimes,
 })
 export type ReportSummary = z.infer<typeof reportSummary>
 

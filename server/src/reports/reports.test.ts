@@ -3,6 +3,7 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { plansApi } from '@wardline/domain/plans/api'
 import { reportsApi } from '@wardline/domain/reports/api'
+import { fitsGrid } from '@wardline/domain/reports/range'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { DAY, HOUR, MINUTE } from '@wardline/domain/time/units'
 import * as fc from 'fast-check'
@@ -49,6 +50,27 @@ const formatWallTime = (timeZone, at) =>
         .toLocaleString('sv', { timeZone })
         .replace(' ', 'T')
         .slice(0, 16)
+
+async function expectClientReportToAgree(operator, query) {
+    const { rounds, visits, days, notOver, occurrences, completedWithSkips } =
+        await operator.call(reportsApi.summary, { query })
+    const report = await operator.call(reportsApi.client, { query })
+    const hasGrid = fitsGrid(query)
+
+    expect(report).toMatchObject({ rounds, visits, notOver })
+    expect(report.days.map((day) => day.rounds)).toEqual(days)
+    expect(report.occurrences).toHaveLength(occurrences)
+    expect(report.listedRounds).toHaveLength(
+        rounds.missed +
+            rounds.incomplete +
+            (hasGrid ? rounds.completed : completedWithSkips),
+    )
+    expect(
+        report.listedRounds
+            .flatMap((round) => round.visits)
+            .filter(({ at }) => at !== null),
+    ).toHaveLength(visits.skipped + (hasGrid ? visits.verified : 0))
+}
 
 /** Plays one round to the given outcome, and gives back what a report should count for it. */
 async function play(walker, round, { starts, steps, reports }) {
@@ -265,6 +287,12 @@ test(
             expect(
                 await getAllRows(operator, reportsApi.alerts, query),
             ).toHaveLength(summary.alerts)
+
+            for (const site of sites)
+                await expectClientReportToAgree(operator, {
+                    ...query,
+                    siteId: site.id,
+                })
         }
     },
 )
@@ -298,6 +326,23 @@ test('a round that is not over is left out, and an emergency outside any round i
     expect(
         await getAllRows(operator, reportsApi.alerts, THAT_DAY),
     ).toMatchObject([times])
+
+    await testServer.advance(HOUR)
+    const [missed] = await getAllRows(operator, reportsApi.alerts, {
+        ...THAT_DAY,
+        kind: 'routineAlerts',
+    })
+    await testServer.advance(3 * HOUR)
+    await operator.call(alertsApi.acknowledge, {
+        params: { alertId: missed.alert.id },
+    })
+
+    expect(
+        await operator.call(reportsApi.summary, { query: THAT_DAY }),
+    ).toMatchObject({
+        emergencies: { count: 1, ...times },
+        routineAlerts: { count: 1, toAcknowledge: 3 * HOUR, toResolve: null },
+    })
 })
 
 test('a report for one site holds nothing of another, not even the name behind a wrong tag', async ({

@@ -1,6 +1,7 @@
 import { reportsApi } from '@wardline/domain/reports/api'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../http/serve.ts'
+import { getClientReport } from './clientOperations.ts'
 import {
     getSummary,
     listAlerts,
@@ -19,6 +20,9 @@ export function reportRoutes(app: FastifyInstance): void {
     )
     serve(app, reportsApi.summary, ({ caller, query }) =>
         getSummary(db, caller.orgId, query),
+    )
+    serve(app, reportsApi.client, ({ caller, query }) =>
+        getClientReport(db, caller.orgId, query),
     )
     serve(app, reportsApi.rounds, ({ caller, query }) =>
         listRounds(db, caller.orgId, query),

@@ -6,6 +6,7 @@ import { epochMs, OCCURRENCE_JSON } from '../db/sql/json.ts'
 import type { AlertRow } from '../db/tables/alerts.ts'
 import {
     andIfDefined,
+    IS_OF_KIND,
     type Scope,
     scopedAlerts,
     scopedCancellations,
@@ -22,7 +23,7 @@ export interface SortKey {
 
 export interface PageRequest extends Pick<
     RowsQuery,
-    'result' | 'status' | 'checkpointId'
+    'result' | 'status' | 'checkpointId' | 'kind'
 > {
     readonly scope: Scope
     readonly after: SortKey | undefined
@@ -126,6 +127,7 @@ export function selectAlertRows(
     return selectPage(
         db,
         request,
-        sql`select raised_at as sort_at, id as sort_id, 0 as sort_seq, * from ${scopedAlerts(request.scope)}`,
+        sql`select raised_at as sort_at, id as sort_id, 0 as sort_seq, * from ${scopedAlerts(request.scope)}
+            where ${request.kind ? IS_OF_KIND[request.kind] : true}`,
     )
 }

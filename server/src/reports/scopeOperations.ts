@@ -1,4 +1,5 @@
 import type { ReportChoices } from '@wardline/domain/reports/api'
+import { getNight, type Night } from '@wardline/domain/reports/night'
 import { type Range, splitIntoDays } from '@wardline/domain/reports/range'
 import type { ReportFilter } from '@wardline/domain/reports/schemas'
 import { getSiteClock, siteTimeToInstant } from '@wardline/domain/time/zones'
@@ -10,6 +11,7 @@ import {
     selectAllSites,
     selectColleague,
     selectDefaultTimeZone,
+    selectRecurrences,
     type ZoneSpan,
 } from './scopeQueries.ts'
 
@@ -72,11 +74,18 @@ export async function getReportChoices(
     now: number,
 ): Promise<ReportChoices> {
     const sites = await selectAllSites(db, orgId)
+    const plans = await selectRecurrences(db, orgId)
+    const plansBySite = Map.groupBy(plans, ({ siteId }) => siteId)
+    const toNight = (rows: typeof plans = []): Night =>
+        getNight(rows.map(({ recurrence }) => recurrence))
     return {
+        night: toNight(plans),
         clock: getSiteClock(await selectDefaultTimeZone(db, orgId), now),
-        sites: sites.map(({ id, name, timeZone }) => ({
+        sites: sites.map(({ id, name, timeZone, deletedAt }) => ({
             id,
             name,
+            deletedAt,
+            night: toNight(plansBySite.get(id)),
             clock: getSiteClock(timeZone, now),
         })),
         patrollers: await selectAllPatrollers(db, orgId),

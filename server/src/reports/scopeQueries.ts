@@ -1,6 +1,8 @@
 import type { Named } from '@wardline/domain/api/fields'
+import type { Recurrence } from '@wardline/domain/plans/schemas'
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
+import { epochMs } from '../db/sql/json.ts'
 import { defaultTimeZone } from '../db/sql/organisations.ts'
 
 /** The report's range as instants in one time zone. */
@@ -21,6 +23,11 @@ export interface Scope {
     readonly zones: readonly [main: ZoneSpan, ...others: ZoneSpan[]]
 }
 
+export const IS_OF_KIND = {
+    emergencies: sql`type = 'emergency'`,
+    routineAlerts: sql`type <> 'emergency'`,
+}
+
 /** `and` this condition, where there is a value to filter by. */
 export function andIfDefined(
     value: unknown,
@@ -35,7 +42,7 @@ function zoneTable({ zones }: Scope): RawBuilder<unknown> {
 }
 
 /** The bounds over all zones let an index do the work, and the zone's own then trim the edges. */
-function inRange(
+export function inRange(
     { zones }: Scope,
     column: string,
     timeZone: RawBuilder<unknown>,
@@ -132,7 +139,13 @@ export function scopedAlerts(scope: Scope): RawBuilder<unknown> {
 export function selectAllSites(
     db: Db,
     orgId: string,
-): Promise<(Named & { timeZone: string; formerZones: string[] })[]> {
+): Promise<
+    (Named & {
+        timeZone: string
+        formerZones: string[]
+        deletedAt: number | null
+    })[]
+> {
     return db
         .selectFrom('sites')
         .select([
@@ -140,9 +153,23 @@ export function selectAllSites(
             'name',
             'time_zone as timeZone',
             'former_time_zones as formerZones',
+            epochMs<number | null>('deleted_at').as('deletedAt'),
         ])
         .where('org_id', '=', orgId)
+        .orderBy(sql`deleted_at is not null`)
         .orderBy('name')
+        .execute()
+}
+
+export function selectRecurrences(
+    db: Db,
+    orgId: string,
+): Promise<{ siteId: string; recurrence: Recurrence }[]> {
+    return db
+        .selectFrom('plans')
+        .select(['site_id as siteId', 'recurrence'])
+        .where('org_id', '=', orgId)
+        .where('deleted_at', 'is', null)
         .execute()
 }
 

@@ -1,8 +1,9 @@
-import type { ReportSummary } from '@wardline/domain/reports/schemas'
+import type { AlertKind, ReportSummary } from '@wardline/domain/reports/schemas'
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { orNotFound } from '../platform/httpError.ts'
 import {
+    IS_OF_KIND,
     type Scope,
     scopedAlerts,
     scopedCancellations,
@@ -12,13 +13,21 @@ import {
 
 const MAX_MISSED_CHECKPOINTS = 5
 
-const ROUND_COUNTS = sql`jsonb_build_object(
+export const ROUND_COUNTS = sql`jsonb_build_object(
     'completed', count(*) filter (where status = 'completed'),
     'incomplete', count(*) filter (where status = 'incomplete'),
     'missed', count(*) filter (where status = 'missed'))`
 
 function medianUntil(column: string): RawBuilder<unknown> {
     return sql`percentile_cont(0.5) within group (order by extract(epoch from ${sql.ref(column)} - received_at) * 1000)`
+}
+
+function responseTimes(kind: AlertKind): RawBuilder<unknown> {
+    const only = sql`filter (where ${IS_OF_KIND[kind]})`
+    // An alert that resolved itself says nothing of how fast the desk is.
+    const byDesk = sql`filter (where ${IS_OF_KIND[kind]} and resolved_by is not null)`
+    return sql`jsonb_build_object('count', count(*) ${only},
+        'toAcknowledge', ${medianUntil('first_acknowledged_at')} ${only}, 'toResolve', ${medianUntil('resolved_at')} ${byDesk})`
 }
 
 /** One statement, so that every figure comes from the same moment. The zones are those of its rounds. */
@@ -70,7 +79,8 @@ export async function selectSummary(
             from ${scopedOccurrences(scope)}
         ) of_occurrences, (
             select count(*) as alerts, ${medianUntil('first_acknowledged_at')} as "toAcknowledge",
-                ${medianUntil('resolved_at')} as "toResolve"
+                ${medianUntil('resolved_at')} as "toResolve",
+                ${responseTimes('emergencies')} as emergencies, ${responseTimes('routineAlerts')} as "routineAlerts"
             from ${scopedAlerts(scope)}
         ) of_alerts
     `.execute(db)

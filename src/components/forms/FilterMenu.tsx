@@ -11,7 +11,9 @@ interface FilterMenuProps<Value extends string> {
     readonly title: string
     /** The choice that filters nothing, such as "All sites". */
     readonly allLabel: string
-    readonly choices: readonly Choice<Value>[]
+    readonly choices: readonly (Choice<Value> & {
+        readonly trailing?: ReactNode
+    })[]
     readonly value: Value | undefined
     readonly onChange: (value: Value | undefined) => void
 }
@@ -63,6 +65,7 @@ export function FilterMenu<Value extends string>({
                         ...choices.map((choice) => ({
                             id: choice.value,
                             name: choice.label,
+                            trailing: choice.trailing,
                         })),
                     ]}
                     chosen={[value ?? '']}

@@ -31,6 +31,7 @@ interface PickerDialogProps {
         readonly id: string
         readonly name: string
         readonly detail?: string
+        readonly trailing?: ReactNode
         /** Searched, but not shown. */
         readonly keywords?: string
     }[]
@@ -72,34 +73,37 @@ export function PickerDialog({
                 />
             )}
             <View role={group} aria-label={title}>
-                {matching.slice(0, MAX_LISTED).map(({ id, name, detail }) => (
-                    <TouchableRipple
-                        key={id}
-                        role={kind}
-                        aria-checked={chosen.includes(id)}
-                        borderless
-                        style={{ borderRadius: 12, paddingHorizontal: 8 }}
-                        onPress={() => {
-                            onPick(id)
-                        }}
-                    >
-                        <ListRow
-                            title={name}
-                            detail={detail}
-                            leading={
-                                chosen.includes(id) ? (
-                                    <Icon
-                                        name={on}
-                                        size={24}
-                                        color={primary.foreground}
-                                    />
-                                ) : (
-                                    <Icon name={off} size={24} />
-                                )
-                            }
-                        />
-                    </TouchableRipple>
-                ))}
+                {matching
+                    .slice(0, MAX_LISTED)
+                    .map(({ id, name, detail, trailing }) => (
+                        <TouchableRipple
+                            key={id}
+                            role={kind}
+                            aria-checked={chosen.includes(id)}
+                            borderless
+                            style={{ borderRadius: 12, paddingHorizontal: 8 }}
+                            onPress={() => {
+                                onPick(id)
+                            }}
+                        >
+                            <ListRow
+                                title={name}
+                                detail={detail}
+                                trailing={trailing}
+                                leading={
+                                    chosen.includes(id) ? (
+                                        <Icon
+                                            name={on}
+                                            size={24}
+                                            color={primary.foreground}
+                                        />
+                                    ) : (
+                                        <Icon name={off} size={24} />
+                                    )
+                                }
+                            />
+                        </TouchableRipple>
+                    ))}
             </View>
             {matching.length === 0 && (
                 <AppText tone="neutral">{t('common.noMatch')}</AppText>

@@ -7,6 +7,7 @@ import { alerts } from './en/alerts'
 import { auth } from './en/auth'
 import { causes } from './en/causes'
 import { calls } from './en/calls'
+import { clientReport } from './en/clientReport'
 import { common } from './en/common'
 import { conflict } from './en/conflict'
 import { cutOff } from './en/cutOff'
@@ -40,6 +41,7 @@ export const english = {
     auth,
     causes,
     calls,
+    clientReport,
     common,
     conflict,
     cutOff,

@@ -7,6 +7,7 @@ import { alerts } from './es/alerts'
 import { auth } from './es/auth'
 import { causes } from './es/causes'
 import { calls } from './es/calls'
+import { clientReport } from './es/clientReport'
 import { common } from './es/common'
 import { conflict } from './es/conflict'
 import { cutOff } from './es/cutOff'
@@ -40,6 +41,7 @@ export const spanish = {
     auth,
     causes,
     calls,
+    clientReport,
     common,
     conflict,
     cutOff,

@@ -7,7 +7,7 @@ import {
 } from '@wardline/domain/rounds/status'
 import { ROUND_STATUS_STYLES } from '../../components/statusStyles'
 import { formatCancelReason } from '../../i18n/formatCancellation'
-import { formatPatrollerNames } from '../../services/reports/columns'
+import { formatPatrollerNames } from '../../i18n/formatPatrollerNames'
 import type { Fact } from '../../services/reports/pdfTemplate'
 import { getAlertEntries, getClientEmergencyEntries } from './alertEntries'
 import { getAttemptEntries } from './attemptEntries'

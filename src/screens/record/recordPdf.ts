@@ -4,7 +4,7 @@ import type { RoundRecord } from '@wardline/domain/reports/record'
 import { listWalkers, roundDisplayStatus } from '@wardline/domain/rounds/status'
 import { html, type Html } from '@wardline/domain/text/html'
 import { ROUND_STATUS_STYLES } from '../../components/statusStyles'
-import { formatPatrollerNames } from '../../services/reports/columns'
+import { formatPatrollerNames } from '../../i18n/formatPatrollerNames'
 import {
     type ExportJob,
     fetchStampedPhotos,

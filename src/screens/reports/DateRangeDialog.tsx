@@ -1,5 +1,7 @@
 import { toProblem } from '@wardline/domain/api/problems'
 import {
+    createInclusiveRange,
+    getLastMinute,
     type Preset,
     PRESETS,
     range as rangeSchema,
@@ -20,6 +22,14 @@ interface DateRangeDialogProps {
     readonly onDismiss: () => void
 }
 
+/** The fields name the last minute. After a preset they hold whole days, so that choosing dates is enough. */
+function toFields(range: Range, preset: Preset | undefined): Range {
+    const [from, to] = [range.from, getLastMinute(range)]
+    return preset
+        ? { from: `${from.slice(0, 10)}T00:00`, to: `${to.slice(0, 10)}T23:59` }
+        : { from, to }
+}
+
 export function DateRangeDialog({
     range,
     preset,
@@ -27,11 +37,12 @@ export function DateRangeDialog({
     onDismiss,
 }: DateRangeDialogProps): ReactNode {
     const { t } = useTranslation()
-    const [draft, setDraft] = useState(range)
+    const [draft, setDraft] = useState(toFields(range, preset))
     const [hasInvalidTime, setHasInvalidTime] = useState(false)
-    const issue = rangeSchema.safeParse(draft).error?.issues[0]
+    const chosen = createInclusiveRange(draft.from, draft.to)
+    const issue = rangeSchema.safeParse(chosen).error?.issues[0]
     const apply = (): void => {
-        if (!issue && !hasInvalidTime) onChoose(draft)
+        if (!issue && !hasInvalidTime) onChoose(chosen)
     }
 
     return (

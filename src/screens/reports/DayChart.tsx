@@ -6,12 +6,9 @@ import {
 } from '@wardline/domain/reports/schemas'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { ROUND_STATUS_STYLES } from '../../components/statusStyles'
 import { Panel } from '../../components/Panel'
-import { StatusChip } from '../../components/StatusChip'
 import { AppText } from '../../components/AppText'
 import {
-    formatCaveats,
     buildChart,
     RESULT_TONES,
     type RowsRouteParams,
@@ -19,6 +16,7 @@ import {
 import { formatRange } from '../../services/reports/formatRange'
 import { usePalette } from '../../theme/paperThemes'
 import { useWide } from '../../theme/useWide'
+import { ResultChips } from './ResultChips'
 import { useReportLocale } from './useReportLocale'
 
 interface DayChartProps {
@@ -32,7 +30,6 @@ export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
     const palette = usePalette()
     const height = useWide() ? 150 : 96
     const { title, bars, tallest } = buildChart(summary, range, reportLocale)
-    const caveats = formatCaveats(summary, reportLocale.t)
     const formatCount = (
         rounds: ReportSummary['rounds'],
         result: RoundResult,
@@ -105,28 +102,7 @@ export function DayChart({ summary, range, onOpen }: DayChartProps): ReactNode {
                     </Pressable>
                 ))}
             </View>
-            <View className="flex-row flex-wrap gap-x-1">
-                {roundResult.options.map((result) => (
-                    <Pressable
-                        key={result}
-                        role="button"
-                        className="min-h-11 justify-center active:opacity-70"
-                        onPress={() => {
-                            onOpen({ table: 'rounds', result })
-                        }}
-                    >
-                        <StatusChip
-                            {...ROUND_STATUS_STYLES[result]}
-                            label={formatCount(summary.rounds, result)}
-                        />
-                    </Pressable>
-                ))}
-            </View>
-            {caveats ? (
-                <AppText variant="bodySmall" tone="neutral">
-                    {caveats}
-                </AppText>
-            ) : null}
+            <ResultChips summary={summary} onOpen={onOpen} />
         </Panel>
     )
 }

@@ -7,12 +7,14 @@ import type { PdfCopy } from '../../services/reports/pdfTemplate'
 interface ExportPdfButtonsProps {
     /** For a document that has no client's copy. */
     readonly internalOnly?: boolean
+    readonly inHeader?: boolean
     readonly onExport: (copy: PdfCopy) => void
 }
 
 /** The internal copy has a button of its own. A switch could be left on for the next client. */
 export function ExportPdfButtons({
     internalOnly,
+    inHeader,
     onExport,
 }: ExportPdfButtonsProps): ReactNode {
     const { t } = useTranslation()
@@ -30,6 +32,7 @@ export function ExportPdfButtons({
             )}
             <ActionButton
                 grow
+                kind={inHeader ? 'tonal' : 'main'}
                 icon="file-pdf-box"
                 label={t('reports.export.pdf')}
                 onPress={() => {

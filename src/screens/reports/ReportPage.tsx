@@ -1,76 +1,90 @@
-import type { Named } from '@wardline/domain/api/fields'
 import { type ReportChoices, reportsApi } from '@wardline/domain/reports/api'
-import {
-    type Preset,
-    getPresetRange,
-    type Range,
-} from '@wardline/domain/reports/range'
-import { toWallTime } from '@wardline/domain/time/siteClock'
 import { MINUTE } from '@wardline/domain/time/units'
 import { type ReactNode, useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { ActionButton } from '../../components/ActionButton'
-import { FilterMenu } from '../../components/forms/FilterMenu'
-import type { Choice } from '../../components/forms/ChoiceChips'
 import { IconAction } from '../../components/IconAction'
 import { QueryView } from '../../components/QueryView'
 import { Page } from '../../components/shell/Page'
 import { useServices } from '../../context/ServicesContext'
 import { useNow } from '../../context/useNow'
 import { useApiQuery } from '../../context/useApiQuery'
-import { exportReport, exportTable } from '../../services/reports/exportReport'
+import {
+    exportClientReport,
+    exportInternalReport,
+    exportTable,
+} from '../../services/reports/exportReport'
 import { isEmptyReport } from '../../services/reports/figures'
 import { useWide } from '../../theme/useWide'
 import { CsvExportDialog } from './CsvExportDialog'
-import { DateBar } from './DateBar'
+import { ExportPdfButtons } from './ExportPdfButtons'
 import { ExportProgressDialog } from './ExportProgressDialog'
+import { getFilterNames } from './filterNames'
+import { NextSiteNotice } from './NextSiteNotice'
 import { ReportBody } from './ReportBody'
+import { ReportFilterBar } from './ReportFilterBar'
+import {
+    type ReportSelection,
+    resolveSelection,
+    withSite,
+} from './reportSelection'
 import { useExport } from './useExport'
+import { useExportedSites } from './useExportedSites'
+import { useReportLocale } from './useReportLocale'
 
 interface ReportPageProps {
     readonly choices: ReportChoices
+    readonly selection: ReportSelection
+    readonly onSelect: (selection: ReportSelection) => void
 }
 
-function toChoice({ id, name }: Named): Choice<string> {
-    return { value: id, label: name }
-}
-
-export function ReportPage({ choices }: ReportPageProps): ReactNode {
-    const { t } = useTranslation()
+export function ReportPage({
+    choices,
+    selection,
+    onSelect,
+}: ReportPageProps): ReactNode {
+    const reportLocale = useReportLocale()
+    const { t } = reportLocale
     const { queries } = useServices()
     const isWide = useWide()
+    const now = useNow(MINUTE)
     const exportState = useExport()
-    const [period, setPeriod] = useState<Preset | Range>('week')
-    const [siteId, setSiteId] = useState<string>()
-    const [patrollerId, setPatrollerId] = useState<string>()
+    const { exportedIds, markExported } = useExportedSites(
+        selection,
+        choices,
+        now,
+    )
     const [isChoosingTable, setIsChoosingTable] = useState(false)
 
-    const site = choices.sites.find(({ id }) => id === siteId)
-    const { clock } = site ?? choices
-    const wallTime = toWallTime(useNow(MINUTE), clock)
-    const range =
-        typeof period === 'string' ? getPresetRange(period, wallTime) : period
-    const filter = {
-        ...range,
-        ...(siteId && { siteId }),
-        ...(patrollerId && { patrollerId }),
-    }
+    const resolved = resolveSelection(selection, choices, now)
+    const { filter, clock, isNight } = resolved
+    const { siteId } = filter
     const summary = useApiQuery(reportsApi.summary, { query: filter })
     const subject = {
         filter,
-        siteName: site?.name ?? t('reports.allSites'),
-        patrollerName:
-            choices.patrollers.find(({ id }) => id === patrollerId)?.name ??
-            t('reports.allPatrollers'),
+        isNight,
+        ...getFilterNames(filter, choices, reportLocale),
     }
-    const exportButton = (
-        <ActionButton
-            kind={isWide ? 'tonal' : 'main'}
-            icon="file-pdf-box"
-            label={t('reports.export.pdf')}
-            onPress={() => {
-                exportState.start(clock, (job) => exportReport(job, subject))
+
+    const exportButtons = (
+        <ExportPdfButtons
+            internalOnly={!siteId}
+            inHeader={isWide}
+            onExport={(copy) => {
+                exportState.start(clock, async (job) => {
+                    if (copy === 'client' && siteId) {
+                        await exportClientReport(job, subject, siteId)
+                        markExported(filter)
+                    } else await exportInternalReport(job, subject)
+                })
+            }}
+        />
+    )
+    const nextSite = (
+        <NextSiteNotice
+            sites={choices.sites}
+            currentId={siteId}
+            exportedIds={exportedIds}
+            onChoose={(nextId) => {
+                onSelect(withSite(selection, nextId, choices))
             }}
         />
     )
@@ -89,45 +103,27 @@ export function ReportPage({ choices }: ReportPageProps): ReactNode {
                             setIsChoosingTable(true)
                         }}
                     />
-                    {isWide && exportButton}
+                    {isWide && exportButtons}
                 </>
             }
-            footer={!isWide && exportButton}
+            footer={
+                !isWide && (
+                    <>
+                        {nextSite}
+                        {exportButtons}
+                    </>
+                )
+            }
             onRefresh={() => queries.refresh(...Object.values(reportsApi))}
         >
-            <View
-                className={
-                    isWide
-                        ? 'flex-row items-center justify-between gap-3'
-                        : 'gap-3'
-                }
-            >
-                <View className={isWide ? 'w-[440px]' : undefined}>
-                    <DateBar
-                        range={range}
-                        wallTime={wallTime}
-                        onChoose={setPeriod}
-                    />
-                </View>
-                <View className="shrink flex-row flex-wrap gap-2">
-                    <FilterMenu
-                        icon="office-building-outline"
-                        title={t('reports.site')}
-                        allLabel={t('reports.allSites')}
-                        choices={choices.sites.map(toChoice)}
-                        value={siteId}
-                        onChange={setSiteId}
-                    />
-                    <FilterMenu
-                        icon="account-outline"
-                        title={t('reports.patroller')}
-                        allLabel={t('reports.allPatrollers')}
-                        choices={choices.patrollers.map(toChoice)}
-                        value={patrollerId}
-                        onChange={setPatrollerId}
-                    />
-                </View>
-            </View>
+            <ReportFilterBar
+                choices={choices}
+                selection={selection}
+                resolved={resolved}
+                exportedIds={exportedIds}
+                onSelect={onSelect}
+            />
+            {isWide && nextSite}
             <QueryView
                 query={summary}
                 empty={summary.data && isEmptyReport(summary.data)}

@@ -13,18 +13,18 @@ import { RoundCard } from '../../components/RoundCard'
 import { OccurrenceRow } from '../../components/rounds/OccurrenceRow'
 import { StatusChip } from '../../components/StatusChip'
 import { AppText } from '../../components/AppText'
-import { formatAlertTitle } from '../../i18n/formatAlert'
-import { formatPatrollerNames } from '../../services/reports/columns'
+import { formatAlertTitle, formatSelfResolution } from '../../i18n/formatAlert'
+import { formatPatrollerNames } from '../../i18n/formatPatrollerNames'
 import { useReportLocale } from './useReportLocale'
 
 interface ReportRowProps {
     readonly row: ReportRows[ReportTable]
 }
 
-function createOpenRecordHandler(roundId: string): () => void {
-    return () => {
-        router.push(`/record/${roundId}`)
-    }
+/** Opens the alert or the round's record that is behind a row. */
+export function openRow(row: ReportRowProps['row']): void {
+    if ('alert' in row) router.push(`/alert/${row.alert.id}`)
+    else router.push(`/record/${'round' in row ? row.round.id : row.id}`)
 }
 
 export function getRowKey(row: ReportRowProps['row']): string {
@@ -36,22 +36,28 @@ export function getRowKey(row: ReportRowProps['row']): string {
 /** A row of any of the report's tables. It opens the record behind it. */
 export function ReportRow({ row }: ReportRowProps): ReactNode {
     const { t, formats } = useReportLocale()
+    const open = (): void => {
+        openRow(row)
+    }
 
     if ('alert' in row) {
         const { alert, toAcknowledge, toResolve } = row
         const when = [
-            formats.dayAndTime(alert.raisedAt, alert.clock),
+            formats.datedMoment(alert.raisedAt, alert.clock),
             alert.site?.name,
         ]
             .filter(Boolean)
             .join(' · ')
         const response = [
+            alert.resolved?.outcome &&
+                t(`workspace.outcomes.${alert.resolved.outcome}`),
             toAcknowledge !== null &&
                 t('reports.acknowledgedIn', {
-                    span: formats.span(toAcknowledge),
+                    span: formats.exactSpan(toAcknowledge),
                 }),
             toResolve !== null &&
-                t('reports.resolvedIn', { span: formats.span(toResolve) }),
+                t('reports.resolvedIn', { span: formats.exactSpan(toResolve) }),
+            formatSelfResolution(t, alert),
         ]
             .filter(Boolean)
             .join(' · ')
@@ -60,9 +66,7 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
                 title={formatAlertTitle(t, alert)}
                 detail={`${when}\n${response || t('common.alertStatuses.open')}`}
                 leading={<IconDisc {...ALERT_TYPE_STYLES[alert.facts.type]} />}
-                onPress={() => {
-                    router.push(`/alert/${alert.id}`)
-                }}
+                onPress={open}
             />
         )
     }
@@ -74,7 +78,7 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
                     occurrence={occurrence}
                     clock={row.clock}
                     withDay
-                    onPress={createOpenRecordHandler(row.round.id)}
+                    onPress={open}
                 />
                 <View className="gap-2 pb-2 pl-12">
                     <AppText numberOfLines={4}>
@@ -84,7 +88,7 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
                         {occurrence.by.name} · {row.siteName}
                     </AppText>
                     {occurrence.photoIds.length > 0 && (
-                        <View className="flex-row gap-2">
+                        <View className="flex-row flex-wrap gap-2">
                             {occurrence.photoIds.map((photoId) => (
                                 <StoredPhoto
                                     key={photoId}
@@ -103,7 +107,7 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
     if ('seq' in row) {
         const statusStyle = VISIT_STATUS_STYLES[row.status]
         const context = [
-            formats.dayAndTime(row.at, row.clock),
+            formats.datedMoment(row.at, row.clock),
             row.siteName,
             ...row.patrollerNames,
         ].join(' · ')
@@ -120,7 +124,7 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
                         label={t(`common.visits.${row.status}`)}
                     />
                 }
-                onPress={createOpenRecordHandler(row.round.id)}
+                onPress={open}
             />
         )
     }
@@ -128,8 +132,8 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
         <RoundCard
             round={row}
             subtitle={`${row.site.name} · ${formatPatrollerNames(row)}`}
-            footnote={formats.dayAndTime(row.scheduledStart, row.clock)}
-            onPress={createOpenRecordHandler(row.id)}
+            footnote={formats.datedMoment(row.scheduledStart, row.clock)}
+            onPress={open}
         />
     )
 }

@@ -14,11 +14,15 @@ const late = sampleRound({
     syncedLateAt: NIGHT + 2 * HOUR,
 })
 
+const night = { first: '18:00', last: '06:00' }
+const noMedians = { toAcknowledge: null, toResolve: null }
+
 function scriptReport(completed: number) {
     return (server) => {
         server.on(reportsApi.choices, {
             clock: LONDON,
-            sites: [{ ...DEPOT, clock: LONDON }],
+            night,
+            sites: [{ ...DEPOT, clock: LONDON, night, deletedAt: null }],
             patrollers: [PEOPLE.patroller],
         })
         server.on(reportsApi.summary, {
@@ -38,8 +42,9 @@ function scriptReport(completed: number) {
                     'alerts',
                 ].map((count) => [count, 0]),
             ),
-            toAcknowledge: null,
-            toResolve: null,
+            ...noMedians,
+            emergencies: { count: 0, ...noMedians },
+            routineAlerts: { count: 0, ...noMedians },
         })
         server.on(reportsApi.rounds, ({ query }) =>
             query.cursor

@@ -4,15 +4,21 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
+import { GuardedRows } from '../../components/PressGuard'
 import { QueryView } from '../../components/QueryView'
 import { SectionTitle } from '../../components/SectionTitle'
 import { useApiQuery } from '../../context/useApiQuery'
+import type { RowsRouteParams } from '../../services/reports/figures'
 import { getRowKey, ReportRow } from './ReportRow'
 
-const MAX_ROWS = { occurrences: 3, alerts: 5, cancellations: 3 }
+const MAX_ROWS = 3
+
+export type PreviewedRows = Pick<RowsRouteParams, 'table' | 'kind'>
 
 interface RowsPreviewProps {
-    readonly table: keyof typeof MAX_ROWS
+    readonly rows: PreviewedRows
+    /** Goes between the title and the rows. */
+    readonly children?: ReactNode
     readonly filter: ReportFilter
     readonly count: number
     readonly onSeeAll: () => void
@@ -20,26 +26,32 @@ interface RowsPreviewProps {
 
 /** The first few rows of a table, on the report itself. */
 export function RowsPreview({
-    table,
+    rows: { table, kind },
+    children,
     filter,
     count,
     onSeeAll,
 }: RowsPreviewProps): ReactNode {
     const { t } = useTranslation()
     const rows = useApiQuery(reportsApi[table], {
-        query: { ...filter, size: MAX_ROWS[table] },
+        query: { ...filter, kind, size: MAX_ROWS },
     })
     return (
         <View className="gap-1">
-            <SectionTitle>{t(`reports.tables.${table}`)}</SectionTitle>
+            <SectionTitle>
+                {kind ? t(`reports.${kind}`) : t(`reports.tables.${table}`)}
+            </SectionTitle>
+            {children}
             <QueryView query={rows}>
-                {({ items }) =>
-                    items.map((row) => (
-                        <ReportRow key={getRowKey(row)} row={row} />
-                    ))
-                }
+                {({ items }) => (
+                    <GuardedRows>
+                        {items.map((row) => (
+                            <ReportRow key={getRowKey(row)} row={row} />
+                        ))}
+                    </GuardedRows>
+                )}
             </QueryView>
-            {count > MAX_ROWS[table] && (
+            {count > MAX_ROWS && (
                 <ActionButton
                     kind="outline"
                     label={t('reports.seeAll', { count })}

@@ -10,7 +10,7 @@ import { roundsApi } from '@wardline/domain/rounds/api'
 import { coversApi } from '@wardline/domain/rounds/coversApi'
 import { deskApi } from '@wardline/domain/rounds/deskApi'
 import { sitesApi } from '@wardline/domain/sites/api'
-import { SECOND } from '@wardline/domain/time/units'
+import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { trackingApi } from '@wardline/domain/tracking/api'
 import type { LiveState } from '../../stores/liveStore'
 import type { Core } from '../core'
@@ -19,12 +19,15 @@ import { coalesce } from './coalesce'
 import type { LiveFeed } from './liveFeed'
 
 const CATCH_UP_INTERVAL = 10 * SECOND
-/** Any step may change the overview, and a large firm takes many each second. */
+/** Any step may change the overview or a report, and a large firm takes many each second. */
 const OVERVIEW_DELAY = 3 * SECOND
 
 const ROUND_LISTS = [roundsApi.today, roundsApi.history]
 const THREADS = [messagesApi.threads, messagesApi.unread, messagesApi.read]
 const ALERT_LISTS = [alertsApi.inbox, alertsApi.counts]
+const REPORTS = Object.values(reportsApi).filter(({ path }) =>
+    path.startsWith('/api/reports/'),
+)
 /** What a change to the schedule, or to who walks it, can make stale. */
 const SCHEDULE = [
     ...ROUND_LISTS,
@@ -79,6 +82,17 @@ export function invalidateQueriesOnEvents(
         () => queries.refresh(deskApi.overview),
     )
 
+    // A year's report is slow to count, so an open one is kept to a fifth of a database connection.
+    let reportsTook = 0
+    const refetchReports = coalesce(
+        () => Math.min(MINUTE, Math.max(OVERVIEW_DELAY, 4 * reportsTook)),
+        async () => {
+            const startedAt = performance.now()
+            await queries.refresh(...REPORTS)
+            reportsTook = performance.now() - startedAt
+        },
+    )
+
     /** `id` names a round or an alert, whose own queries are stale too. */
     function invalidate(stale: readonly Endpoint[], id?: string): void {
         for (const endpoint of stale) endpoints.add(endpoint)
@@ -89,6 +103,7 @@ export function invalidateQueriesOnEvents(
     function catchUp(): void {
         caughtUpAt = clock.now()
         invalidate(LIVE_ENDPOINTS)
+        refetchReports()
     }
 
     function onFrame(frame: ServerFrame): void {
@@ -98,6 +113,8 @@ export function invalidateQueriesOnEvents(
         else if (frame.type === 'rounds.changed') invalidate(SCHEDULE)
         else if (frame.type === 'thread.changed') invalidate(THREADS)
         if (frame.type === 'round.updated') refetchOverview()
+        if (frame.type === 'round.updated' || frame.type === 'rounds.changed')
+            refetchReports()
         if (frame.type === 'snapshot' || frame.type === 'account.changed')
             void session.refresh()
     }
@@ -106,6 +123,7 @@ export function invalidateQueriesOnEvents(
         if (alerts === before.alerts) return
         for (const alert of Object.values(alerts)) {
             const known = before.alerts[alert.id]
+            if (alert.status !== known?.status) refetchReports()
             if (alert !== known)
                 invalidate(
                     alert.status === known?.status ? [] : ALERT_LISTS,

@@ -1,9 +1,13 @@
+import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Point } from '@wardline/domain/geo/position'
-import type { ReportRows, ReportTable } from '@wardline/domain/reports/schemas'
+import type {
+    ReportFilter,
+    ReportRows,
+    ReportTable,
+} from '@wardline/domain/reports/schemas'
 import type { RoundSummary } from '@wardline/domain/rounds/schemas'
 import {
     countVerified,
-    listWalkers,
     roundDisplayStatus,
 } from '@wardline/domain/rounds/status'
 import type { SiteClock } from '@wardline/domain/time/siteClock'
@@ -13,38 +17,44 @@ import {
     formatSelfResolution,
 } from '../../i18n/formatAlert'
 import { formatCancelReason } from '../../i18n/formatCancellation'
+import { formatPatrollerNames } from '../../i18n/formatPatrollerNames'
+import { formatRevision } from '../../i18n/formatRevision'
+import type { Formats } from '../../i18n/formats'
+import { NO_VALUE } from './figures'
 
-/** PDFs and spreadsheets each write times and lengths of time in their own way. */
-export type Cell =
-    | string
-    | number
-    | null
-    | {
-          readonly at: number
-          readonly clock: SiteClock
-          readonly dayIsKnown: boolean
-      }
-    | { readonly span: number }
+export interface TimeCell {
+    readonly at: number
+    readonly clock: SiteClock
+    /** A moment in the same row whose day is shown. */
+    readonly beside?: number
+}
+
+/** Pages and spreadsheets each write times and lengths of time in their own way. */
+export type Cell = string | number | null | TimeCell | { readonly span: number }
 
 export interface Column<Row> {
     readonly heading: string
     readonly cell: (row: Row) => Cell
-    /** A page has no room for it. A `site` column is printed only in a report of several sites. */
-    readonly omitted?: 'pdf' | 'site'
+    /** What it holds, where that is not a short text. */
+    readonly holds?: 'time' | 'number' | 'status' | 'prose'
+    /** Only in a spreadsheet, only in a report of several sites, or in a PDF under its row. */
+    readonly shown?: 'csv' | 'severalSites' | 'underRow'
 }
 
-export function formatPatrollerNames(round: RoundSummary): string {
-    return (round.patroller ? listWalkers(round) : round.assignees)
-        .map(({ name }) => name)
-        .join(', ')
-}
-
-function toTimeCell(
-    at: number | null,
-    clock: SiteClock,
-    dayIsKnown = false,
-): Cell {
-    return at === null ? null : { at, clock, dayIsKnown }
+function timeColumn<Row>(
+    heading: string,
+    read: (row: Row) => [at: number | null, clock: SiteClock, beside?: number],
+    shown?: 'csv',
+): Column<Row> {
+    return {
+        heading,
+        shown,
+        holds: 'time',
+        cell: (row) => {
+            const [at, clock, beside] = read(row)
+            return at === null ? null : { at, clock, beside }
+        },
+    }
 }
 
 function length(span: number | null): Cell {
@@ -52,20 +62,32 @@ function length(span: number | null): Cell {
 }
 
 // With no minus sign or bare decimal, no spreadsheet takes it for a formula or for thousands.
-function formatDegrees({ lat, lng }: Point): string {
-    return `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lng).toFixed(5)}° ${lng < 0 ? 'W' : 'E'}`
+function formatDegrees({ lat, lng }: Point, t: TFunction): string {
+    return `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lng).toFixed(5)}° ${lng < 0 ? t('reports.columns.west') : 'E'}`
+}
+
+function formatResolution(t: TFunction, alert: Alert): string {
+    const { outcome, note } = alert.resolved ?? {}
+    return (
+        [
+            outcome && t(`workspace.outcomes.${outcome}`),
+            note ?? formatSelfResolution(t, alert),
+        ]
+            .filter(Boolean)
+            .join(': ') || t(`common.alertStatuses.${alert.status}`)
+    )
 }
 
 function getPlannedColumns(t: TFunction): Column<RoundSummary>[] {
     return [
-        {
-            heading: t('reports.columns.planned'),
-            cell: (row) => toTimeCell(row.scheduledStart, row.clock),
-        },
+        timeColumn(t('reports.columns.planned'), (row) => [
+            row.scheduledStart,
+            row.clock,
+        ]),
         {
             heading: t('reports.site'),
             cell: (row) => row.site.name,
-            omitted: 'site',
+            shown: 'severalSites',
         },
         {
             heading: t('reports.columns.round'),
@@ -83,75 +105,73 @@ const COLUMNS: {
         ...getPlannedColumns(t),
         {
             heading: t('reports.columns.result'),
+            holds: 'status',
             cell: (row) => t(`common.roundStatuses.${roundDisplayStatus(row)}`),
         },
-        {
-            heading: t('reports.columns.started'),
-            cell: (row) => toTimeCell(row.startedAt, row.clock, true),
-        },
-        {
-            heading: t('reports.columns.ended'),
-            cell: (row) =>
-                toTimeCell(
-                    row.startedAt === null ? null : row.endedAt,
-                    row.clock,
-                    true,
-                ),
-        },
+        timeColumn(t('reports.columns.started'), (row) => [
+            row.startedAt,
+            row.clock,
+            row.scheduledStart,
+        ]),
+        timeColumn(t('reports.columns.ended'), (row) => [
+            row.startedAt === null ? null : row.endedAt,
+            row.clock,
+            row.scheduledStart,
+        ]),
         {
             heading: t('reports.columns.verified'),
+            holds: 'number',
             cell: countVerified,
         },
         {
             heading: t('reports.columns.checkpoints'),
+            holds: 'number',
             cell: (row) => row.progress.length,
         },
         {
             heading: t('reports.columns.distance'),
             cell: (row) => row.distanceM,
-            omitted: 'pdf',
+            shown: 'csv',
         },
-        {
-            heading: t('common.syncedLate'),
-            cell: (row) => toTimeCell(row.syncedLateAt, row.clock),
-            omitted: 'pdf',
-        },
+        timeColumn(
+            t('common.syncedLate'),
+            (row) => [row.syncedLateAt, row.clock],
+            'csv',
+        ),
         {
             heading: t('reports.columns.timeZone'),
             cell: (row) => row.clock.timeZone,
-            omitted: 'pdf',
+            shown: 'csv',
         },
     ],
     cancellations: (t) => [
         ...getPlannedColumns(t),
-        {
-            heading: t('common.roundStatuses.cancelled'),
-            cell: (row) => toTimeCell(row.cancellation?.at ?? null, row.clock),
-        },
+        timeColumn(t('common.roundStatuses.cancelled'), (row) => [
+            row.cancellation?.at ?? null,
+            row.clock,
+        ]),
         {
             heading: t('schedule.cancel.by'),
             cell: (row) => row.cancellation?.by.name ?? null,
         },
         {
             heading: t('reports.columns.reason'),
+            holds: 'prose',
             cell: ({ cancellation }) =>
                 cancellation && formatCancelReason(t, cancellation),
         },
         {
             heading: t('reports.columns.timeZone'),
             cell: (row) => row.clock.timeZone,
-            omitted: 'pdf',
+            shown: 'csv',
         },
     ],
     visits: (t) => [
-        {
-            heading: t('reports.columns.time'),
-            cell: (row) => toTimeCell(row.at, row.clock),
-        },
+        timeColumn(t('reports.columns.time'), (row) => [row.at, row.clock]),
         {
             heading: t('reports.site'),
             cell: (row) => row.siteName,
-            omitted: 'site',
+            shown: 'severalSites',
         },
         { heading: t('reports.columns.round'), cell: (row) => row.round.name },
         {
@@ -164,24 +184,29 @@ const COLUMNS: {
         },
         {
             heading: t('reports.columns.result'),
+            holds: 'status',
             cell: (row) => t(`common.visits.${row.status}`),
         },
-        { heading: t('reports.columns.reason'), cell: (row) => row.skipReason },
+        {
+            heading: t('reports.columns.reason'),
+            holds: 'prose',
+            cell: (row) => row.skipReason,
+        },
         {
             heading: t('reports.columns.timeZone'),
             cell: (row) => row.clock.timeZone,
-            omitted: 'pdf',
+            shown: 'csv',
         },
     ],
     occurrences: (t) => [
-        {
-            heading: t('reports.columns.time'),
-            cell: (row) => toTimeCell(row.occurrence.at, row.clock),
-        },
+        timeColumn(t('reports.columns.time'), (row) => [
+            row.occurrence.at,
+            row.clock,
+        ]),
         {
             heading: t('reports.site'),
             cell: (row) => row.siteName,
-            omitted: 'site',
+            shown: 'severalSites',
         },
         { heading: t('reports.columns.round'), cell: (row) => row.round.name },
         {
@@ -198,46 +223,54 @@ const COLUMNS: {
         },
         {
             heading: t('reports.columns.severity'),
+            holds: 'status',
             cell: (row) => t(`common.severities.${row.occurrence.severity}`),
         },
         {
             heading: t('reports.columns.description'),
+            holds: 'prose',
             cell: (row) => row.occurrence.description,
-            omitted: 'pdf',
+            shown: 'underRow',
         },
         {
             heading: t('reports.columns.position'),
-            cell: ({ occurrence: { point } }) => point && formatDegrees(point),
-            omitted: 'pdf',
+            cell: ({ occurrence: { point } }) =>
+                point && formatDegrees(point, t),
+            shown: 'csv',
         },
-        {
-            heading: t('reports.columns.received'),
-            cell: (row) => toTimeCell(row.occurrence.receivedAt, row.clock),
-            omitted: 'pdf',
-        },
+        timeColumn(
+            t('reports.columns.received'),
+            (row) => [row.occurrence.receivedAt, row.clock],
+            'csv',
+        ),
         {
             heading: t('reports.columns.timeZone'),
             cell: (row) => row.clock.timeZone,
-            omitted: 'pdf',
+            shown: 'csv',
         },
     ],
     alerts: (t) => [
-        {
-            heading: t('reports.columns.time'),
-            cell: ({ alert }) => toTimeCell(alert.raisedAt, alert.clock),
-        },
+        timeColumn(t('reports.columns.time'), ({ alert }) => [
+            alert.raisedAt,
+            alert.clock,
+        ]),
         {
             heading: t('reports.site'),
             cell: ({ alert }) => alert.site?.name ?? null,
-            omitted: 'site',
+            shown: 'severalSites',
         },
         {
             heading: t('reports.columns.type'),
+            holds: 'status',
             cell: ({ alert }) => t(`common.alertTypes.${alert.facts.type}`),
         },
         {
             heading: t('reports.columns.what'),
-            cell: ({ alert }) => formatAlertSentence(t, alert),
+            holds: 'prose',
+            cell: ({ alert }) =>
+                [formatRevision(t, alert), formatAlertSentence(t, alert)]
+                    .filter(Boolean)
+                    .join(': '),
         },
         {
             heading: t('reports.columns.toAcknowledge'),
@@ -249,20 +282,18 @@ const COLUMNS: {
         },
         {
             heading: t('reports.columns.resolution'),
-            cell: ({ alert }) =>
-                alert.resolved?.note ??
-                formatSelfResolution(t, alert) ??
-                t(`common.alertStatuses.${alert.status}`),
+            holds: 'prose',
+            cell: ({ alert }) => formatResolution(t, alert),
         },
-        {
-            heading: t('reports.columns.received'),
-            cell: ({ alert }) => toTimeCell(alert.receivedAt, alert.clock),
-            omitted: 'pdf',
-        },
+        timeColumn(
+            t('reports.columns.received'),
+            ({ alert }) => [alert.receivedAt, alert.clock],
+            'csv',
+        ),
         {
             heading: t('reports.columns.timeZone'),
             cell: ({ alert }) => alert.clock.timeZone,
-            omitted: 'pdf',
+            shown: 'csv',
         },
     ],
 }
@@ -272,4 +303,25 @@ export function getColumns<Table extends ReportTable>(
     t: TFunction,
 ): Column<ReportRows[Table]>[] {
     return COLUMNS[table](t)
+}
+
+/** The columns that a screen or a page has room for. */
+export function getShownColumns<Table extends ReportTable>(
+    table: Table,
+    { siteId }: ReportFilter,
+    t: TFunction,
+): Column<ReportRows[Table]>[] {
+    return getColumns(table, t).filter(
+        ({ shown }) => shown !== 'csv' && !(shown === 'severalSites' && siteId),
+    )
+}
+
+/** A cell as it reads on a screen or a page. */
+export function formatCell(cell: Cell, formats: Formats): string {
+    if (cell === null || typeof cell !== 'object')
+        return String(cell ?? NO_VALUE)
+    if ('span' in cell) return formats.exactSpan(cell.span)
+    return cell.beside === undefined
+        ? formats.datedMoment(cell.at, cell.clock)
+        : formats.moment(cell.at, cell.clock, cell.beside)
 }

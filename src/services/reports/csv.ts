@@ -1,8 +1,9 @@
 import type { ReportRows, ReportTable } from '@wardline/domain/reports/schemas'
-import { toWallTime } from '@wardline/domain/time/siteClock'
+import { getOffsetMin, toWallTime } from '@wardline/domain/time/siteClock'
 import { HOUR } from '@wardline/domain/time/units'
 import Papa from 'papaparse'
-import { type Cell, getColumns } from './columns'
+import { formatUtcOffset } from '../../i18n/formats'
+import { type Cell, type Column, getColumns, type TimeCell } from './columns'
 import type { ReportLocale } from './figures'
 
 const FORMULA_START = /^[=+\-@\t\r]/
@@ -22,12 +23,30 @@ function formatCell(cell: Cell): string | number | null {
     )
 }
 
+/** In a column of its own, since a spreadsheet takes a time with an offset for text. */
+function toOffsetColumn<Row>(
+    { heading, cell }: Column<Row>,
+    t: ReportLocale['t'],
+): Column<Row> {
+    return {
+        heading: t('reports.columns.offset', { column: heading }),
+        cell: (row) => {
+            const time = cell(row) as TimeCell | null
+            return time && formatUtcOffset(getOffsetMin(time.at, time.clock))
+        },
+    }
+}
+
 export function toCsv<Table extends ReportTable>(
     table: Table,
     rows: readonly ReportRows[Table][],
     { t, formats }: ReportLocale,
 ): string {
-    const columns = getColumns(table, t)
+    const columns = getColumns(table, t).flatMap((column) =>
+        column.holds === 'time'
+            ? [column, toOffsetColumn(column, t)]
+            : [column],
+    )
     // Where the comma is the decimal mark, spreadsheets expect semicolons.
     const delimiter = (0.5).toLocaleString(formats.locale).includes(',')
         ? ';'

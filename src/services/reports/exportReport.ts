@@ -1,16 +1,22 @@
 import type { Page } from '@wardline/domain/api/fields'
 import type { PhotoCopy } from '@wardline/domain/photos/api'
 import { MAX_PAGE_SIZE, reportsApi } from '@wardline/domain/reports/api'
+import {
+    type ClientFilter,
+    MAX_PDF_ROWS,
+} from '@wardline/domain/reports/clientSchemas'
 import type {
     ReportFilter,
     ReportRows,
     ReportTable,
 } from '@wardline/domain/reports/schemas'
 import { sumCounts } from '@wardline/domain/reports/percentages'
+import { fitsGrid } from '@wardline/domain/reports/range'
 import pLimit from 'p-limit'
 import type { FileSharer } from '../../device/fileSharer/fileSharer'
 import type { Api } from '../api'
 import { fetchPhotoDataUri } from '../photoDataUri'
+import { renderClientReport } from './clientPdf'
 import { toCsv } from './csv'
 import { countRows } from './figures'
 import {
@@ -22,7 +28,11 @@ import {
 import { formatRange } from './formatRange'
 import { renderReport, type ReportSubject } from './reportPdf'
 
-export const EXPORT_LIMITS = { pdfRows: 5000, pdfPhotos: 300, csvRows: 50_000 }
+export const EXPORT_LIMITS = {
+    pdfRows: MAX_PDF_ROWS,
+    pdfPhotos: 300,
+    csvRows: 50_000,
+}
 // Beyond this many, full-size photos would make a document too large for a phone to print.
 const MAX_STAMPED_PHOTOS = 40
 const PHOTO_CONCURRENCY = 4
@@ -37,17 +47,12 @@ export interface ExportJob extends PdfHeader {
 }
 
 function assertWithinLimit(
-    { t, formats }: ExportJob,
+    { t }: ExportJob,
     limit: number,
     count: number,
     what: 'tooManyRows' | 'tooManyPhotos',
 ): void {
-    if (count > limit)
-        throw new Error(
-            t(`reports.export.${what}`, {
-                limit: limit.toLocaleString(formats.locale),
-            }),
-        )
+    if (count > limit) throw new Error(t(`problems.${what}`, { limit }))
 }
 
 async function fetchRows<Table extends ReportTable>(
@@ -121,7 +126,54 @@ function formatFileName(
     return `${heading}, ${siteName}, ${formatRange(filter, formats.locale, true)}`
 }
 
-export async function exportReport(
+/** The filter of a report that has a grid: one site, over a night or little more. */
+export function toGridFilter({
+    siteId,
+    ...filter
+}: ReportFilter): ClientFilter | null {
+    return siteId && fitsGrid(filter) ? { ...filter, siteId } : null
+}
+
+export async function exportClientReport(
+    job: ExportJob,
+    { filter, patrollerName, isNight }: ReportSubject,
+    siteId: string,
+): Promise<void> {
+    const { t, formats } = job
+    const report = await job.api.call(reportsApi.client, {
+        query: { ...filter, siteId },
+    })
+    const photoIds = report.occurrences.flatMap(
+        (occurrence) => occurrence.photoIds,
+    )
+    assertWithinLimit(
+        job,
+        EXPORT_LIMITS.pdfPhotos,
+        photoIds.length,
+        'tooManyPhotos',
+    )
+    const photos = await fetchStampedPhotos(job, photoIds)
+
+    const heading = t(`clientReport.${isNight ? 'nightTitle' : 'title'}`, {
+        site: report.siteName,
+    })
+    const range = formatRange(filter, formats.locale, true)
+    const zones = report.timeZones.map((zone) =>
+        t('admin.sites.zoneTime', { city: formats.zoneCity(zone) }),
+    )
+    const patroller =
+        filter.patrollerId &&
+        t('clientReport.onlyPatroller', { name: patrollerName })
+    await sharePdf(job, {
+        copy: 'client',
+        heading,
+        subheading: [range, ...zones, patroller].filter(Boolean).join(' · '),
+        file: `${heading}, ${range}`,
+        content: renderClientReport(report, filter, photos, job),
+    })
+}
+
+export async function exportInternalReport(
     job: ExportJob,
     subject: ReportSubject,
 ): Promise<void> {
@@ -153,13 +205,17 @@ export async function exportReport(
         new Map(photoIds.map((photoId) => [photoId, 'thumbnail'])),
     )
 
+    const query = toGridFilter(filter)
+    const grid =
+        query && (await job.api.call(reportsApi.client, { query })).listedRounds
+
     const heading = job.t('reports.pdf.title')
     const rows = { rounds, visits, occurrences, alerts, cancellations }
     await sharePdf(job, {
         copy: 'internal',
         heading,
         file: formatFileName(heading, subject, job),
-        content: renderReport({ ...subject, summary, photos, rows }, job),
+        content: renderReport({ ...subject, summary, photos, rows, grid }, job),
     })
 }
 

@@ -5,6 +5,7 @@ import {
     type Range,
 } from '@wardline/domain/reports/range'
 import type {
+    AlertKind,
     ReportSummary,
     ReportTable,
     RoundResult,
@@ -19,7 +20,7 @@ import type { Formats } from '../../i18n/formats'
 import type { Tone } from '../../theme/tokens'
 import { formatWallDate } from './formatRange'
 
-const NO_VALUE = '–'
+export const NO_VALUE = '–'
 const MAX_DAILY_BARS = 62
 const MAX_LABELS = 7
 
@@ -46,7 +47,7 @@ export interface ReportFigure {
     readonly rows: RowsRouteParams
 }
 
-function toPercentFigure(
+export function toPercentFigure(
     percent: number | null,
 ): Pick<ReportFigure, 'value' | 'tone'> {
     if (percent === null) return { value: NO_VALUE }
@@ -57,8 +58,8 @@ function toPercentFigure(
 /** The report's figures, in the rows that they are shown in. */
 export function getFigures(
     summary: ReportSummary,
-    { t, formats }: ReportLocale,
-): Record<'results' | 'events' | 'response', ReportFigure[]> {
+    { t }: ReportLocale,
+): Record<'results' | 'events', ReportFigure[]> {
     const { missed, skipped } = summary.visits
     return {
         results: [
@@ -97,15 +98,24 @@ export function getFigures(
                 rows: { table: 'alerts' },
             },
         ],
-        response: (['toAcknowledge', 'toResolve'] as const).map((median) => ({
-            label: t(`reports.figures.${median}`),
-            value:
-                summary[median] === null
-                    ? NO_VALUE
-                    : formats.span(summary[median]),
-            rows: { table: 'alerts' },
-        })),
     }
+}
+
+/** Emergencies are timed apart, or a morning's routine alerts would hide how fast they were answered. */
+export function getResponseFigures(
+    summary: ReportSummary,
+    kind: AlertKind,
+    { t, formats }: ReportLocale,
+): ReportFigure[] {
+    const medians = summary[kind]
+    return (['toAcknowledge', 'toResolve'] as const).map((step) => ({
+        label: t(`reports.figures.${step}`),
+        value:
+            medians[step] === null
+                ? NO_VALUE
+                : formats.exactSpan(medians[step]),
+        rows: { table: 'alerts', kind },
+    }))
 }
 
 /** What the three results alone would hide. */

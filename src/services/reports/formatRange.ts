@@ -1,4 +1,5 @@
 import {
+    getLastMinute,
     isWholeMonth,
     parseWallTime,
     type Range,
@@ -34,8 +35,9 @@ export function formatRange(
 
     if (isWholeMonth(range))
         return formatWallDate(from, locale, { month: 'long', year: 'numeric' })
+    const until = getLastMinute(range)
     if (from % DAY !== 0 || to % DAY !== 0)
-        return `${date(from)} ${range.from.slice(11)} – ${date(to)} ${range.to.slice(11)}`
+        return `${date(from)} ${range.from.slice(11)} – ${date(parseWallTime(until))} ${until.slice(11)}`
     const last = to - DAY
     if (last === from) return date(from, 'short')
     const inOneMonth = new Date(last)

@@ -19,7 +19,7 @@ header .subject { flex: 1; color: ${muted}; overflow-wrap: anywhere; }
 header .issuer { max-width: 36%; text-align: right; overflow-wrap: anywhere; }
 .internal { margin-top: 8pt; padding: 5pt 9pt; border-radius: 6pt; color: ${warn.foreground}; background: ${warn.background}; }
 h1 { margin: 0; font-size: 17pt; line-height: 1.2; color: ${text}; }
-h2 { margin: 16pt 0 6pt; font-size: 11.5pt; break-after: avoid; }
+h2 { margin: 16pt 0 6pt; font-size: 12pt; break-after: avoid; overflow-wrap: anywhere; }
 p { margin: 0; }
 dl { display: flex; flex-wrap: wrap; gap: 6pt 24pt; margin: 10pt 0; break-inside: avoid; }
 dt, small, figcaption { color: ${muted}; font-size: 8pt; }
@@ -44,6 +44,28 @@ figure { margin: 4pt 0 2pt; }
 dl.grid { display: grid; grid-template-columns: repeat(3, 1fr); gap: 7pt 12pt; overflow-wrap: anywhere; }
 dd small { display: block; font-weight: 400; }
 .card { display: grid; gap: 3pt; margin: 8pt 0; padding: 8pt 10pt; border: 0.75pt solid ${hairline}; border-radius: 8pt; break-inside: avoid; }
+.gallery img { height: 42mm; }
+.unbroken { break-inside: avoid; }
+.footnote { margin-top: 2pt; color: ${muted}; font-size: 8pt; overflow-wrap: anywhere; }
+.bar { display: flex; width: 45mm; height: 6pt; margin-top: 2.5pt; border-radius: 3pt; overflow: hidden; }
+.badge { flex: none; padding: 2pt 6pt; border-radius: 5pt; font-size: 8pt; }
+.highlights { margin: 0; padding: 4pt 10pt; border: 0.75pt solid ${hairline}; border-radius: 10pt; box-decoration-break: clone; }
+.highlights li { display: flex; gap: 9pt; align-items: center; padding: 4pt 0; break-inside: avoid; }
+.highlights svg { flex: none; width: 24pt; border-radius: 50%; fill: none; stroke: currentColor; stroke-width: 2.2; stroke-linecap: round; stroke-linejoin: round; }
+.highlights div { flex: 1; min-width: 0; overflow-wrap: anywhere; }
+.highlights small, .times small { display: block; }
+.times { table-layout: fixed; border-collapse: separate; border-spacing: 2pt; margin-bottom: 6pt; font-size: 7.5pt; line-height: 1.25; }
+.times tbody { break-inside: auto; }
+.times tr { break-inside: avoid; }
+.times th, .times td { padding: 4pt 0; border-radius: 4pt; background: none; color: ${text}; text-align: center; vertical-align: middle; overflow-wrap: anywhere; }
+.times.dense tbody tr > * { padding: 1.5pt 0; }
+.times thead th { padding: 2pt 0; vertical-align: bottom; }
+.times small { font-size: 6.5pt; font-weight: 400; }
+.times th:first-child { text-align: left; }
+.times tbody th { font-weight: 400; }
+.times .walkers { break-before: avoid; }
+.times .walkers > * { color: ${muted}; }
+sup { margin-left: 1pt; line-height: 0; }
 img { display: block; height: 32mm; max-width: 56mm; object-fit: contain; border-radius: 4pt; }
 `
 
@@ -84,6 +106,13 @@ export interface PdfDocument {
 
 export function getToneColor(tone: Tone | undefined): string {
     return tone ? lightPalette[tone].foreground : text
+}
+
+/** Text in a tone, on that tone's ground. */
+export function getToneStyle(tone: Tone | undefined): string {
+    return tone
+        ? `color: ${lightPalette[tone].foreground}; background: ${lightPalette[tone].background}`
+        : ''
 }
 
 export function formatDateTime(
@@ -127,6 +156,32 @@ export function renderFacts(
             </div>`,
     )
     return html`<dl class="${look}">${items}</dl>`
+}
+
+/** Each of `rows` is one or more `tr`, which stay on one page. */
+export function renderTable(
+    title: string,
+    headings: readonly string[],
+    rows: readonly Html[],
+    intro?: Html,
+): Html {
+    const head = headings.map((heading) => html`<th>${heading}</th>`)
+    const bodies = rows.map(
+        (row) =>
+            html`<tbody>
+                ${row}
+            </tbody>`,
+    )
+    return html`<h2>${title}</h2>
+        <div style="break-after: avoid">${intro}</div>
+        <table>
+            <thead>
+                <tr>
+                    ${head}
+                </tr>
+            </thead>
+            ${bodies}
+        </table>`
 }
 
 export function renderPhotos(

@@ -1,4 +1,6 @@
+import type { ClientRound } from '@wardline/domain/reports/clientSchemas'
 import {
+    type AlertKind,
     type ReportFilter,
     type ReportRows,
     type ReportSummary,
@@ -6,11 +8,12 @@ import {
     roundResult,
 } from '@wardline/domain/reports/schemas'
 import { html, type Html } from '@wardline/domain/text/html'
-import { type Cell, getColumns } from './columns'
+import { type Cell, formatCell, getShownColumns } from './columns'
 import {
     formatCaveats,
     buildChart,
     getFigures,
+    getResponseFigures,
     RESULT_TONES,
     type ReportLocale,
 } from './figures'
@@ -19,9 +22,11 @@ import {
     getToneColor,
     type PhotoSources,
     renderPhotos,
+    renderTable,
     renderUserText,
 } from './pdfTemplate'
 import { formatRange } from './formatRange'
+import { renderGrids } from './gridPdf'
 
 const CHART_HEIGHT_MM = 26
 
@@ -30,46 +35,43 @@ export interface ReportSubject {
     readonly filter: ReportFilter
     readonly siteName: string
     readonly patrollerName: string
+    readonly isNight: boolean
 }
 
 export interface FullReport extends ReportSubject {
     readonly summary: ReportSummary
     readonly rows: { [Table in ReportTable]: ReportRows[Table][] }
     readonly photos: PhotoSources
+    /** For one site's night. */
+    readonly grid: ClientRound[] | null
 }
 
 function renderCell(cell: Cell, { formats }: ReportLocale): Html {
-    if (typeof cell === 'string') return html`<td>${renderUserText(cell)}</td>`
-    if (cell === null || typeof cell === 'number')
-        return html`<td>${cell ?? '–'}</td>`
-    if ('span' in cell)
-        return html`<td class="whole">${formats.span(cell.span)}</td>`
-    return html`<td class="whole">
-        ${(cell.dayIsKnown ? formats.time : formats.dayAndTime)(cell.at, cell.clock)}
-    </td>`
+    return typeof cell === 'string'
+        ? html`<td>${renderUserText(cell)}</td>`
+        : html`<td class="whole">${formatCell(cell, formats)}</td>`
 }
 
-function renderTable<Table extends ReportTable>(
-    table: Table,
+interface Section<Table extends ReportTable> {
+    readonly table: Table
+    readonly title?: string
+    readonly rows?: ReportRows[Table][]
+    readonly intro?: Html
+    readonly under?: (row: ReportRows[Table]) => Html | false
+}
+
+function renderSection<Table extends ReportTable>(
     report: FullReport,
     reportLocale: ReportLocale,
-    under?: (row: ReportRows[Table]) => Html | false,
-): Html {
-    const name: ReportTable = table
-    const rows: ReportRows[Table][] = report.rows[table]
-    const title = html`<h2>
-        ${reportLocale.t(`reports.tables.${name}`)} (${rows.length})
-    </h2>`
-    if (rows.length === 0)
-        return html`${title}
-            <p>${reportLocale.t('reports.pdf.none')}</p>`
-
-    const columns = getColumns(table, reportLocale.t).filter(
-        ({ omitted }) =>
-            !omitted || (omitted === 'site' && !report.filter.siteId),
+    { table, title, rows = report.rows[table], intro, under }: Section<Table>,
+): Html | false {
+    const { t } = reportLocale
+    const key: ReportTable = table
+    const name = title ?? t(`reports.tables.${key}`)
+    const columns = getShownColumns(table, report.filter, t).filter(
+        ({ shown }) => shown !== 'underRow',
     )
-    const headings = columns.map(({ heading }) => html`<th>${heading}</th>`)
-    const bodies = rows.map((row) => {
+    const lines = rows.map((row) => {
         const more = under?.(row)
         const secondLine =
             more &&
@@ -79,22 +81,39 @@ function renderTable<Table extends ReportTable>(
                     ${more}
                 </td>
             </tr>`
-        return html`<tbody>
-            <tr>
+        return html`<tr>
                 ${columns.map(({ cell }) => renderCell(cell(row), reportLocale))}
             </tr>
-            ${secondLine}
-        </tbody>`
+            ${secondLine}`
     })
-    return html`${title}
-        <table>
-            <thead>
-                <tr>
-                    ${headings}
-                </tr>
-            </thead>
-            ${bodies}
-        </table>`
+    return (
+        rows.length > 0 &&
+        renderTable(
+            `${name} (${rows.length})`,
+            columns.map(({ heading }) => heading),
+            lines,
+            intro,
+        )
+    )
+}
+
+function renderAlerts(
+    report: FullReport,
+    reportLocale: ReportLocale,
+    kind: AlertKind,
+): Html | false {
+    return renderSection(report, reportLocale, {
+        table: 'alerts',
+        title: reportLocale.t(`reports.${kind}`),
+        rows: report.rows.alerts.filter(
+            ({ alert }) =>
+                (alert.facts.type === 'emergency') === (kind === 'emergencies'),
+        ),
+        intro: renderFacts(
+            getResponseFigures(report.summary, kind, reportLocale),
+            'facts',
+        ),
+    })
 }
 
 function renderChart(
@@ -128,9 +147,7 @@ function renderChart(
         <div style="display: flex; gap: 2pt; margin-bottom: 4pt">
             ${columns}
         </div>
-        <p>
-            ${legend}<small>${formatCaveats(summary, reportLocale.t)}</small>
-        </p>`
+        <p>${legend}</p>`
 }
 
 export function renderReport(
@@ -150,31 +167,46 @@ export function renderReport(
         },
         { label: t('reports.patroller'), value: report.patrollerName },
     ]
-    const tables = [
-        renderTable(
-            'occurrences',
-            report,
-            reportLocale,
-            ({ occurrence: { description, photoIds } }) =>
+    const missedIds = new Set(
+        report.rows.rounds
+            .filter(({ status }) => status === 'missed')
+            .map(({ id }) => id),
+    )
+    const sections = [
+        renderAlerts(report, reportLocale, 'emergencies'),
+        renderSection(report, reportLocale, {
+            table: 'occurrences',
+            under: ({ occurrence: { description, photoIds } }) =>
                 html`${renderUserText(description)}${renderPhotos(
                     photoIds.map((photoId) => ({ photoId })),
                     report.photos,
                 )}`,
-        ),
-        renderTable('visits', report, reportLocale),
-        renderTable('alerts', report, reportLocale),
-        renderTable(
-            'rounds',
-            report,
-            reportLocale,
-            ({ syncedLateAt, clock }) =>
+        }),
+        report.grid
+            ? renderGrids(report.grid, reportLocale)
+            : renderChart(report, reportLocale),
+        renderSection(report, reportLocale, {
+            table: 'visits',
+            title: t('reports.pdf.lapses'),
+            rows: report.rows.visits.filter(
+                ({ round }) => !missedIds.has(round.id),
+            ),
+        }),
+        renderAlerts(report, reportLocale, 'routineAlerts'),
+        renderSection(report, reportLocale, {
+            table: 'rounds',
+            under: ({ syncedLateAt, clock }) =>
                 syncedLateAt !== null &&
                 html`<small
-                    >${t('reports.record.receivedLate', { moment: formats.dayAndTime(syncedLateAt, clock) })}</small
+                    >${t('reports.record.receivedLate', { moment: formats.datedMoment(syncedLateAt, clock) })}</small
                 >`,
-        ),
+        }),
+        renderSection(report, reportLocale, { table: 'cancellations' }),
     ]
-    if (report.rows.cancellations.length > 0)
-        tables.push(renderTable('cancellations', report, reportLocale))
-    return html`${renderFacts(facts, 'facts')}${renderFacts(Object.values(getFigures(report.summary, reportLocale)).flat(), 'figures')}<small>${t('reports.pdf.method')}</small>${renderChart(report, reportLocale)}${tables}`
+    const figures = Object.values(getFigures(report.summary, reportLocale))
+    return html`${renderFacts(facts, 'facts')}${figures.map((row) => renderFacts(row, 'figures'))}
+        <p class="footnote">
+            ${t('reports.pdf.method')} ${formatCaveats(report.summary, t)}
+        </p>
+        ${sections}`
 }

@@ -114,6 +114,7 @@ export const deskCases = [
 
     route(reportsApi.choices, DESK),
     route(reportsApi.summary, DESK, tonight),
+    route(reportsApi.client, DESK, tonight),
     route(reportsApi.rounds, DESK, tonight),
     route(reportsApi.cancellations, DESK, tonight),
     route(reportsApi.visits, DESK, (fixture) => ({

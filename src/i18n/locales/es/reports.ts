@@ -19,11 +19,12 @@ export const reports: Translated<typeof english> = {
         fromTime: 'Desde las',
         toDate: 'Hasta el día',
         toTime: 'Hasta las',
-        hint: 'Las horas son las del recinto. Cada ronda cuenta en su inicio previsto.',
+        hint: 'Se incluyen ambos extremos, en hora del recinto. Cada ronda cuenta en su inicio previsto.',
         apply: 'Ver informe',
     },
     site: 'Recinto',
     allSites: 'Todos los recintos',
+    deletedSite: '{{name}} (eliminado el {{date}})',
     patroller: 'Vigilante',
     allPatrollers: 'Todos los vigilantes',
     figures: {
@@ -51,7 +52,15 @@ export const reports: Translated<typeof english> = {
         notOver: 'Sin terminar, no se cuentan: {{count}}',
     },
     mostMissed: 'Los menos visitados',
-    missedTimes: 'No visitado u omitido {{lapses}} de {{total}} veces',
+    missedTimes_one: 'No visitado u omitido en su única ronda',
+    missedTimes_other:
+        'No visitado u omitido en {{lapses}} de {{count}} rondas',
+    emergencies: 'Emergencias',
+    routineAlerts: 'Alertas ordinarias',
+    open: 'Abrir {{row}}',
+    badAddress: 'Esta dirección no lleva a ningún informe',
+    badAddressHint: 'No se encuentran sus fechas, su recinto o su vigilante.',
+    reset: 'Quitar los filtros',
     seeAll: 'Ver las {{count}}',
     empty: 'No hay nada en este periodo',
     emptyHint:
@@ -91,19 +100,21 @@ export const reports: Translated<typeof english> = {
         toAcknowledge: 'Hasta atender',
         toResolve: 'Hasta resolver',
         resolution: 'Resolución',
+        offset: '{{column}} (desfase)',
+        west: 'O',
     },
     export: {
         pdf: 'Exportar PDF',
         csv: 'Exportar una tabla como CSV',
-        csvHint: 'Cada tabla se abre en una hoja de cálculo.',
+        csvHint:
+            'Cada tabla se abre en una hoja de cálculo. Pueden incluir notas de la central, así que no son para clientes.',
         rows_one: '{{count}} fila',
         rows_other: '{{count}} filas',
         working: 'Preparando la exportación',
         progress: '{{done}} de {{total}} filas y fotos',
-        tooManyRows:
-            'La exportación tendría más de {{limit}} filas. Elige un periodo más corto, un recinto o un vigilante.',
-        tooManyPhotos:
-            'El PDF tendría más de {{limit}} fotos. Elige un periodo más corto, un recinto o un vigilante.',
+        done: 'Exportado',
+        sitesDone: 'Recintos exportados: {{done}} de {{total}}',
+        next: 'Siguiente: {{site}}',
         failed: 'No se ha exportado',
     },
     copy: {
@@ -116,7 +127,7 @@ export const reports: Translated<typeof english> = {
         range: 'Periodo',
         made: 'Generado por Wardline el {{moment}}',
         method: 'El cumplimiento son las rondas completadas entre las ya terminadas. Las horas son las del recinto.',
-        none: 'Nada.',
+        lapses: 'Puntos no visitados u omitidos en rondas iniciadas',
     },
     record,
 }

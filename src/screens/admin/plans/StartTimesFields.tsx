@@ -7,7 +7,7 @@ import { ActionButton } from '../../../components/ActionButton'
 import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { TimeField } from '../../../components/forms/TimeField'
 import { toggleItem } from '../shared/toggleItem'
-import { formatZoneCity } from '../shared/formatTimeZone'
+import { useFormats } from '../../../i18n/formats'
 import { IntervalDialog } from './IntervalDialog'
 import type { PlanControl } from './planControl'
 import { RemovableChips } from './RemovableChips'
@@ -25,6 +25,7 @@ export function StartTimesFields({
     night,
 }: StartTimesFieldsProps): ReactNode {
     const { t } = useTranslation()
+    const { zoneCity } = useFormats()
     const [isFilling, setIsFilling] = useState(false)
     const {
         field: { onChange },
@@ -55,7 +56,7 @@ export function StartTimesFields({
                 />
                 <FieldHelperText
                     hint={t('admin.plans.timesHint', {
-                        city: formatZoneCity(timeZone),
+                        city: zoneCity(timeZone),
                     })}
                 />
             </View>

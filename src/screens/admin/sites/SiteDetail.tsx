@@ -17,7 +17,7 @@ import { SiteCheckpoints } from './SiteCheckpoints'
 import { SiteContacts } from './SiteContacts'
 import { SiteClosures } from './SiteClosures'
 import { SitePlans } from './SitePlans'
-import { formatZoneCity } from '../shared/formatTimeZone'
+import { useFormats } from '../../../i18n/formats'
 
 interface SiteDetailProps {
     readonly site: Site
@@ -26,6 +26,7 @@ interface SiteDetailProps {
 
 export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
     const { t } = useTranslation()
+    const { zoneCity } = useFormats()
     const { api } = useServices()
     const [isDeleting, setIsDeleting] = useState(false)
     const params = { siteId: site.id }
@@ -74,7 +75,7 @@ export function SiteDetail({ site, onDeleted }: SiteDetailProps): ReactNode {
             subtitle={[
                 site.address,
                 t('admin.sites.zoneTime', {
-                    city: formatZoneCity(site.timeZone),
+                    city: zoneCity(site.timeZone),
                 }),
             ]
                 .filter(Boolean)

@@ -19,7 +19,6 @@ import { useServices } from '../../../context/ServicesContext'
 import { useRecordDraft } from '../../../context/useRecordDraft'
 import { useFormats } from '../../../i18n/formats'
 import { ErrorSummary } from '../shared/ErrorSummary'
-import { formatZoneCity } from '../shared/formatTimeZone'
 import { MapPage } from '../shared/MapPage'
 import { useAfterSave } from '../shared/useAfterSave'
 import { getPointsAround } from '../shared/scenes'
@@ -42,7 +41,7 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
     const { t } = useTranslation()
     const { api, queries } = useServices()
     const afterSave = useAfterSave()
-    const { coordinates } = useFormats()
+    const { coordinates, zoneCity } = useFormats()
     const [clientId] = useState(randomUUID)
     const draft = useRecordDraft(siteForm, {
         blank: {
@@ -156,7 +155,7 @@ export function SiteForm({ site, onSaved }: SiteFormProps): ReactNode {
                                         `${formatCallee(t, contact)}: ${contact.number}`,
                                 )
                                 .join('\n'),
-                        timeZone: ({ timeZone }) => formatZoneCity(timeZone),
+                        timeZone: ({ timeZone }) => zoneCity(timeZone),
                     }}
                 />
             )}

@@ -7,8 +7,7 @@ import { Notice } from '../../../components/Notice'
 import { QueryView } from '../../../components/QueryView'
 import { useApiQuery } from '../../../context/useApiQuery'
 import { PickerDialog } from '../../../components/forms/PickerDialog'
-import { formatUtcOffset } from '../../../i18n/formats'
-import { formatZoneCity } from '../shared/formatTimeZone'
+import { formatUtcOffset, useFormats } from '../../../i18n/formats'
 
 interface TimeZoneFieldProps {
     readonly value: string
@@ -25,6 +24,7 @@ export function TimeZoneField({
     onChange,
 }: TimeZoneFieldProps): ReactNode {
     const { t } = useTranslation()
+    const { zoneCity } = useFormats()
     const query = useApiQuery(sitesApi.timeZones)
     const [isOpen, setIsOpen] = useState(false)
     const title = t('admin.sites.timeZone')
@@ -34,7 +34,7 @@ export function TimeZoneField({
         current ? [current, ...zones.filter((zone) => zone !== current)] : zones
     ).map(({ name, offsetMin, cities, otherNames }) => ({
         id: name,
-        name: formatZoneCity(name),
+        name: zoneCity(name),
         detail: [
             `${name.replaceAll('_', ' ')} · ${formatUtcOffset(offsetMin)}`,
             cities.join(', '),
@@ -53,8 +53,8 @@ export function TimeZoneField({
                 label={title}
                 text={
                     current
-                        ? `${formatZoneCity(value)} (${formatUtcOffset(current.offsetMin)})`
-                        : formatZoneCity(value)
+                        ? `${zoneCity(value)} (${formatUtcOffset(current.offsetMin)})`
+                        : zoneCity(value)
                 }
                 icon="menu-down"
                 hint={t(
@@ -72,7 +72,7 @@ export function TimeZoneField({
                     icon="clock-alert-outline"
                     tone="warn"
                     text={t('admin.sites.otherZone', {
-                        city: formatZoneCity(proposed),
+                        city: zoneCity(proposed),
                     })}
                     action={{
                         label: t('admin.sites.useZone'),

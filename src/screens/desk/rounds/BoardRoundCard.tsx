@@ -8,7 +8,7 @@ import { usePosition } from '../../../context/live/useBoard'
 import { useNow } from '../../../context/useNow'
 import { useFormats } from '../../../i18n/formats'
 import type { BoardRound } from '../../../services/live/roundUrgency'
-import { formatPatrollerNames } from '../../../services/reports/columns'
+import { formatPatrollerNames } from '../../../i18n/formatPatrollerNames'
 import { UrgencyChip } from './UrgencyChip'
 
 /** The round's patroller, or its assignees until it starts. */

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../../components/Notice'
 import { useServices } from '../../../context/ServicesContext'
-import { formatPatrollerNames } from '../../../services/reports/columns'
+import { formatPatrollerNames } from '../../../i18n/formatPatrollerNames'
 
 interface DeliveryNoticeProps {
     readonly round: RoundSummary
