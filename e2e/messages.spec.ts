@@ -15,7 +15,7 @@ import {
 } from './support/patrol.ts'
 import { setPhone, test } from './support/test.ts'
 
-test('a patroller and the desk talk live, and can change their words until the round ends', async ({
+test('a patroller and the desk talk live, and only the patroller can change their words, until the round ends', async ({
     firm,
     open,
 }) => {

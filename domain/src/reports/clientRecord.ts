@@ -42,7 +42,6 @@ export function toClientRecord(record: RoundRecord): RoundRecord {
             attempt ? { ...attempt, checkpointName: checkpoint.name } : [],
         ),
         lastActivityAt: record.lastActivityAt,
-        clientEmergencies: record.clientEmergencies,
         messages: [],
         deletedMessages: [],
         withdrawnOccurrences: [],

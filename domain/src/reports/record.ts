@@ -34,18 +34,6 @@ export const roundRecord = z.object({
                 .extend({ alertId: id }),
         )
         .default([]),
-    /** Those of the alerts that the site's client is told of, with all that they are told. */
-    clientEmergencies: z
-        .array(
-            z.object({
-                id,
-                at: instant,
-                near: z.string().nullable(),
-                toAcknowledge: z.number().nullable(),
-                resolvedAt: instant.nullable(),
-            }),
-        )
-        .default([]),
     pauses: z.array(recordedPause).default([]),
     /** Set where the window ended the round: when its patrollers or their phones last did anything. */
     lastActivityAt: instant.nullable().default(null),

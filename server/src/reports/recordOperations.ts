@@ -1,9 +1,6 @@
-import { MAX_REPORT_TRAIL_LENGTH } from '@wardline/domain/alerts/incidentApi'
-import { toClientEmergency } from '@wardline/domain/reports/clientRules'
 import type { RoundRecord } from '@wardline/domain/reports/record'
 import { listWalkers } from '@wardline/domain/rounds/status'
 import { getAlertLog } from '../alerts/inboxOperations.ts'
-import { getTrail } from '../alerts/locationOperations.ts'
 import { toAlert } from '../alerts/mappers.ts'
 import type { Member } from '../db/tables/users.ts'
 import { listRecordedMessages } from '../messages/threadOperations.ts'
@@ -44,26 +41,8 @@ export async function getRoundRecord(
         names.set(checkpoint.id, checkpoint.name)
     // One at a time, so that a round with many alerts does not take the whole pool.
     const alertLogs: RoundRecord['alertLogs'] = []
-    const clientEmergencies: RoundRecord['clientEmergencies'] = []
-    for (const row of alerts) {
-        const log = await getAlertLog(db, row.id)
-        alertLogs.push({ alertId: row.id, ...log })
-        const alert = toAlert(row)
-        const told = toClientEmergency(
-            alert,
-            await getTrail(db, row, MAX_REPORT_TRAIL_LENGTH),
-            round.visits.map(({ checkpoint }) => checkpoint),
-        )
-        const answer = log.timeline.find(({ kind }) => kind === 'acknowledged')
-        if (told)
-            clientEmergencies.push({
-                ...told,
-                id: alert.id,
-                at: alert.raisedAt,
-                toAcknowledge: answer ? answer.at - alert.receivedAt : null,
-                resolvedAt: alert.resolved?.at ?? null,
-            })
-    }
+    for (const { id } of alerts)
+        alertLogs.push({ alertId: id, ...(await getAlertLog(db, id)) })
 
     const record = {
         round,
@@ -73,7 +52,6 @@ export async function getRoundRecord(
         withdrawnOccurrences: await selectWithdrawnOccurrences(db, roundId),
         alerts: alerts.map(toAlert),
         alertLogs,
-        clientEmergencies,
         pauses: await listPauses(db, roundId),
         attempts: attempts.map((attempt) => ({
             ...attempt,

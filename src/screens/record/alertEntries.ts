@@ -78,29 +78,3 @@ export function getAlertEntries(
         }
     })
 }
-
-/** In a client's copy, which has none of the alerts themselves. */
-export function getClientEmergencyEntries(
-    { t, formats, moment }: RecordLocale,
-    { alerts, clientEmergencies }: RoundRecord,
-): RecordEntry[] {
-    return clientEmergencies
-        .filter(({ id }) => !alerts.some((alert) => alert.id === id))
-        .map(({ id, at, near, toAcknowledge, resolvedAt }) => ({
-            ...ALERT_TYPE_STYLES.emergency,
-            key: id,
-            at,
-            title:
-                near === null
-                    ? t('reports.record.called')
-                    : t('reports.record.calledNear', { near }),
-            details: joinParts(
-                toAcknowledge !== null &&
-                    t('reports.record.answered', {
-                        span: formats.exactSpan(toAcknowledge),
-                    }),
-                resolvedAt !== null &&
-                    t('reports.record.closed', { moment: moment(resolvedAt) }),
-            ),
-        }))
-}

@@ -9,7 +9,7 @@ import { ROUND_STATUS_STYLES } from '../../components/statusStyles'
 import { formatCancelReason } from '../../i18n/formatCancellation'
 import { formatPatrollerNames } from '../../i18n/formatPatrollerNames'
 import type { Fact } from '../../services/reports/pdfTemplate'
-import { getAlertEntries, getClientEmergencyEntries } from './alertEntries'
+import { getAlertEntries } from './alertEntries'
 import { getAttemptEntries } from './attemptEntries'
 import {
     joinParts,
@@ -125,7 +125,6 @@ export function getRecordEntries(
         ...getPauseEntries(locale, record),
         ...getEndEntries(locale, record),
         ...getAlertEntries(locale, record),
-        ...getClientEmergencyEntries(locale, record),
     ].sort((one, other) => one.at - other.at)
 }
 

@@ -10,6 +10,7 @@ import {
     fetchStampedPhotos,
     sharePdf,
 } from '../../services/reports/exportReport'
+import { renderHighlights } from '../../services/reports/highlightsPdf'
 import {
     formatDateTime,
     getToneColor,
@@ -31,6 +32,7 @@ import {
     type SitePlan,
 } from '../reports/sitePlan'
 import { getAttemptMarkers } from './attemptEntries'
+import { fetchClientHighlights } from './clientHighlights'
 import { getRecordEntries, getRoundFigures } from './recordEntries'
 import {
     type RecordEntry,
@@ -126,6 +128,8 @@ export async function exportRecord(
     const { t } = job
     const whole = await job.api.call(reportsApi.record, { params: { roundId } })
     const record = copy === 'internal' ? whole : toClientRecord(whole)
+    const highlights =
+        copy === 'client' ? await fetchClientHighlights(job, whole) : []
     const { round } = record
     const locale = { ...job, ...toRecordLocale(job, round) }
     const entries = getRecordEntries(locale, record)
@@ -146,8 +150,13 @@ export async function exportRecord(
         value: t(`common.roundStatuses.${displayStatus}`),
         tone: ROUND_STATUS_STYLES[displayStatus].tone,
     }
+    const opening =
+        highlights.length > 0 &&
+        html`<h2>${t('clientReport.highlights.title')}</h2>
+            ${renderHighlights(highlights)}`
     const content = html`${STYLES}${renderFacts(facts, 'facts')}
         ${renderFacts([result, ...getRoundFigures(locale, record)], 'figures')}
+        ${opening}
         <h2>${t('incident.plan.title')}</h2>
         ${renderSitePlan(job, getRoundPlan(locale, record))}
         <h2>${t('reports.record.timeline')}</h2>

@@ -55,9 +55,6 @@ export const record: Translated<typeof english> = {
     disproved: 'Desmentida por pruebas posteriores',
     missedNow:
         'Sin visitar tras las pruebas posteriores: {{missed}} de {{total}}',
-    called: 'Nuestro vigilante pidió ayuda',
-    calledNear: 'Nuestro vigilante pidió ayuda cerca de {{near}}',
-    closed: 'Cierre: {{moment}}',
     calls: '{{count}} peticiones de ayuda',
     answered: 'Atendida en {{span}}',
     firstAnswered: 'Primera respuesta en {{span}}',

@@ -1,0 +1,43 @@
+import { reportsApi } from '@wardline/domain/reports/api'
+import { createRange } from '@wardline/domain/reports/range'
+import type { RoundRecord } from '@wardline/domain/reports/record'
+import { toWallTime } from '@wardline/domain/time/siteClock'
+import { MINUTE } from '@wardline/domain/time/units'
+import type { ExportJob } from '../../services/reports/exportReport'
+import {
+    describeEmergency,
+    describeOccurrence,
+    type Highlight,
+} from '../../services/reports/highlights'
+
+/** The round's serious occurrences, after those of its emergencies that the site's own report tells its client of. */
+export async function fetchClientHighlights(
+    job: ExportJob,
+    { round, alerts }: RoundRecord,
+): Promise<Highlight[]> {
+    const planned = toWallTime(round.scheduledStart, round.clock).getTime()
+    const { emergencies } = await job.api.call(reportsApi.client, {
+        query: {
+            ...createRange(planned, planned + MINUTE),
+            siteId: round.site.id,
+        },
+    })
+    // Another of the site's rounds may be planned for the same minute.
+    return [
+        ...emergencies
+            .filter(({ at }) => alerts.some(({ raisedAt }) => raisedAt === at))
+            .map((emergency) => describeEmergency(emergency, job)),
+        ...round.occurrences
+            .filter(({ severity }) => severity === 'high')
+            .map((occurrence) =>
+                describeOccurrence(
+                    {
+                        ...occurrence,
+                        clock: round.clock,
+                        near: occurrence.nearCheckpoint,
+                    },
+                    job,
+                ),
+            ),
+    ]
+}
