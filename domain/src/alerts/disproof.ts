@@ -1,3 +1,4 @@
+import { z } from 'zod'
 import type { Round, VisitStatus } from '../rounds/schemas.ts'
 import { MINUTE } from '../time/units.ts'
 import type { Alert, AlertFacts, ShownAlertType } from './schemas.ts'
@@ -11,7 +12,8 @@ const REASONS = {
     lost_contact: 'contactRestored',
 } as const
 
-export type SelfResolution = (typeof REASONS)[keyof typeof REASONS]
+export const selfResolution = z.enum(REASONS)
+export type SelfResolution = z.infer<typeof selfResolution>
 
 function getReason(type: ShownAlertType): SelfResolution | null {
     const reasons: Partial<Record<ShownAlertType, SelfResolution>> = REASONS

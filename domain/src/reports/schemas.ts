@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { selfResolution } from '../alerts/disproof.ts'
 import { alert } from '../alerts/schemas.ts'
 import { id, instant, named } from '../api/fields.ts'
 import { occurrence } from '../occurrences/schemas.ts'
@@ -81,6 +82,8 @@ export type OccurrenceRow = z.infer<typeof occurrenceRow>
 /** The times are milliseconds from receipt. The first acknowledgement counts, where an SOS was pressed again. */
 export const alertRow = z.object({
     alert,
+    /** How later evidence contradicts it. */
+    disproof: selfResolution.nullable(),
     toAcknowledge: z.number().nullable(),
     toResolve: z.number().nullable(),
 })

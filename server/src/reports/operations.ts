@@ -1,3 +1,4 @@
+import { findDisproof, selfResolution } from '@wardline/domain/alerts/disproof'
 import { id, instantInQuery, type Page } from '@wardline/domain/api/fields'
 import type { RowsQuery } from '@wardline/domain/reports/api'
 import type {
@@ -7,13 +8,13 @@ import type {
     ReportSummary,
     VisitRow,
 } from '@wardline/domain/reports/schemas'
-import type { RoundSummary } from '@wardline/domain/rounds/schemas'
+import type { Round, RoundSummary } from '@wardline/domain/rounds/schemas'
 import { getSiteClock } from '@wardline/domain/time/zones'
 import { z } from 'zod'
 import { toAlert } from '../alerts/mappers.ts'
 import type { Db } from '../db/database.ts'
 import { formatCursor, parseCursor } from '../platform/cursor.ts'
-import { listSummaries } from '../rounds/readOperations.ts'
+import { listSummaries, loadRounds } from '../rounds/readOperations.ts'
 import {
     type PageRequest,
     type RoundKey,
@@ -145,6 +146,15 @@ export async function listAlerts(
     query: RowsQuery,
 ): Promise<Page<AlertRow>> {
     const { items, next } = await readPage(db, orgId, query, selectAlertRows)
+    const roundIds = items
+        .filter(({ type }) => type in selfResolution.enum)
+        .flatMap((row) => row.round_id ?? [])
+    const rounds = new Map<string | null, Round>(
+        (await loadRounds(db, [...new Set(roundIds)])).map((round) => [
+            round.id,
+            round,
+        ]),
+    )
     return {
         next,
         items: items.map((row) => {
@@ -155,8 +165,10 @@ export async function listAlerts(
                 query.siteId && row.facts.type === 'nfc_mismatch'
                     ? { ...row.facts, tagBelongsTo: null }
                     : row.facts
+            const round = rounds.get(row.round_id)
             return {
                 alert: toAlert({ ...row, facts }),
+                disproof: round ? findDisproof(row, round) : null,
                 toAcknowledge: until(row.first_acknowledged_at),
                 toResolve: until(row.resolved_at),
             }

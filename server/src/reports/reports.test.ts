@@ -475,3 +475,22 @@ test('a guard who became an operator can still be chosen', async ({ firm }) => {
         { id: guard.id, name: guard.name },
     ])
 })
+
+test('a missed round that the desk had resolved is listed as disproved once its Start syncs', async ({
+    testServer,
+    firm,
+}) => {
+    const { operator, guard } = firm
+    const { round } = await planDepot(firm)
+    await testServer.advance(2 * HOUR)
+    const [before] = await getAllRows(operator, reportsApi.alerts, THAT_DAY)
+    await operator.call(alertsApi.resolve, {
+        params: { alertId: before.alert.id },
+        body: { note: 'No answer.', presses: before.alert.presses },
+    })
+
+    await startRound(guard, round, guard.newWrite(round.scheduledStart))
+
+    const [after] = await getAllRows(operator, reportsApi.alerts, THAT_DAY)
+    expect([before.disproof, after.disproof]).toEqual([null, 'startedInTime'])
+})

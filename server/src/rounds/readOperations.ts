@@ -49,6 +49,14 @@ export async function loadRound(db: Db, roundId: string): Promise<Round> {
     return orNotFound(round)
 }
 
+/** The caller has already scoped the ids. */
+export function loadRounds(
+    db: Db,
+    roundIds: readonly string[],
+): Promise<Round[]> {
+    return selectRounds(db, roundIds)
+}
+
 /** The site's day, anything still open from last night, and the next 16 hours. Each copy is noted as issued. */
 export async function listTodaysRounds(
     { db, clock }: Context,

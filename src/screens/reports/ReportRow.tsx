@@ -41,7 +41,7 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
     }
 
     if ('alert' in row) {
-        const { alert, toAcknowledge, toResolve } = row
+        const { alert, disproof, toAcknowledge, toResolve } = row
         const when = [
             formats.datedMoment(alert.raisedAt, alert.clock),
             alert.site?.name,
@@ -57,7 +57,9 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
                 }),
             toResolve !== null &&
                 t('reports.resolvedIn', { span: formats.exactSpan(toResolve) }),
-            formatSelfResolution(t, alert),
+            disproof
+                ? t(`alerts.selfResolutions.${disproof}`)
+                : formatSelfResolution(t, alert),
         ]
             .filter(Boolean)
             .join(' · ')

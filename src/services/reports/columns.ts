@@ -1,6 +1,6 @@
-import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Point } from '@wardline/domain/geo/position'
 import type {
+    AlertRow,
     ReportFilter,
     ReportRows,
     ReportTable,
@@ -66,12 +66,23 @@ function formatDegrees({ lat, lng }: Point, t: TFunction): string {
     return `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lng).toFixed(5)}° ${lng < 0 ? t('reports.columns.west') : 'E'}`
 }
 
-function formatResolution(t: TFunction, alert: Alert): string {
+/** What an alert said, unless that is now known to be wrong. */
+function formatAccount(t: TFunction, { alert, disproof }: AlertRow): string {
+    const parts = disproof
+        ? [
+              t('reports.record.disproved'),
+              t(`alerts.selfResolutions.${disproof}`),
+          ]
+        : [formatRevision(t, alert), formatAlertSentence(t, alert)]
+    return parts.filter(Boolean).join(': ')
+}
+
+function formatResolution(t: TFunction, { alert, disproof }: AlertRow): string {
     const { outcome, note } = alert.resolved ?? {}
     return (
         [
             outcome && t(`workspace.outcomes.${outcome}`),
-            note ?? formatSelfResolution(t, alert),
+            note ?? (!disproof && formatSelfResolution(t, alert)),
         ]
             .filter(Boolean)
             .join(': ') || t(`common.alertStatuses.${alert.status}`)
@@ -267,10 +278,7 @@ const COLUMNS: {
         {
             heading: t('reports.columns.what'),
             holds: 'prose',
-            cell: ({ alert }) =>
-                [formatRevision(t, alert), formatAlertSentence(t, alert)]
-                    .filter(Boolean)
-                    .join(': '),
+            cell: (row) => formatAccount(t, row),
         },
         {
             heading: t('reports.columns.toAcknowledge'),
@@ -283,7 +291,7 @@ const COLUMNS: {
         {
             heading: t('reports.columns.resolution'),
             holds: 'prose',
-            cell: ({ alert }) => formatResolution(t, alert),
+            cell: (row) => formatResolution(t, row),
         },
         timeColumn(
             t('reports.columns.received'),
