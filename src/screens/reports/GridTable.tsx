@@ -34,17 +34,12 @@ function formatGridCell({ text, marks = '' }: GridCell): string {
 }
 
 function RoundHeading({ column }: { readonly column: GridColumn }): ReactNode {
-    const { t, formats } = useReportLocale()
-    const { id, name, scheduledStart, clock } = column.round
     return (
         <Touchable
             borderless
-            aria-label={t('reports.open', {
-                row: `${name}, ${formats.datedMoment(scheduledStart, clock)}`,
-            })}
             style={{ borderRadius: 8 }}
             onPress={() => {
-                router.push(`/record/${id}`)
+                router.push(`/record/${column.round.id}`)
             }}
         >
             <View className="min-h-target justify-end pb-1">
