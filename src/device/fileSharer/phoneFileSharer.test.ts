@@ -44,7 +44,7 @@ test('a PDF and then a CSV reach the share sheet under their titles, and only th
 })
 
 test.each([
-    ['../../Dock #2: 18:00?', 'Dock 2 18 00.pdf'],
+    ['../../Dock #2: 18:00?', 'Dock 2 18.00.pdf'],
     ['///', 'Wardline.pdf'],
     [
         `${'ñ'.repeat(300)}, 13 Jan 18:00`,
