@@ -84,7 +84,7 @@ export function invalidateQueriesOnEvents(
 
     // A year's report is slow to count, so an open one is kept to a fifth of a database connection.
     let reportsTook = 0
-    const refetchReports = coalesce(
+    const refetchReportsSoon = coalesce(
         () => Math.min(MINUTE, Math.max(OVERVIEW_DELAY, 4 * reportsTook)),
         async () => {
             const startedAt = performance.now()
@@ -92,6 +92,15 @@ export function invalidateQueriesOnEvents(
             reportsTook = performance.now() - startedAt
         },
     )
+
+    /** One that is not open is read anew when it opens. */
+    function refetchReports(): void {
+        const cache = queries.client.getQueryCache()
+        const isOpen = REPORTS.some(({ path }) =>
+            cache.find({ queryKey: [path], exact: false, type: 'active' }),
+        )
+        if (isOpen) refetchReportsSoon()
+    }
 
     /** `id` names a round or an alert, whose own queries are stale too. */
     function invalidate(stale: readonly Endpoint[], id?: string): void {
