@@ -5,18 +5,21 @@ export function simulatedTagReader(phone: SimulatedPhone): TagReader {
     return {
         coversScreen: false,
         state: () => Promise.resolve(phone.getState().nfc),
-        read: (_prompt, signal) =>
+        read: (_prompt, signal, check) =>
             new Promise((resolve) => {
-                const unsubscribe = phone.subscribe(check)
-                signal.addEventListener('abort', check)
-                check()
+                const unsubscribe = phone.subscribe(look)
+                signal.addEventListener('abort', look)
+                look()
 
-                function check(): void {
+                function look(): void {
                     const { tag } = phone.getState()
-                    if (tag === null && !signal.aborted) return
+                    if (!signal.aborted) {
+                        if (tag === null) return
+                        phone.setState({ tag: null })
+                        if (check?.(tag)) return
+                    }
                     unsubscribe()
-                    signal.removeEventListener('abort', check)
-                    if (!signal.aborted) phone.setState({ tag: null })
+                    signal.removeEventListener('abort', look)
                     resolve(signal.aborted ? null : tag)
                 }
             }),

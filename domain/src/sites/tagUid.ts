@@ -23,3 +23,8 @@ export const registrableUid = z
     .refine((uid) => /^[0-9A-F]*$/.test(uid), withProblem('tagNotHex'))
     .refine((uid) => UID_DIGITS.includes(uid.length), withProblem('tagLength'))
     .refine((uid) => !RANDOM_UID.test(uid), withProblem('tagRandom'))
+
+/** Most tags with a UID of four bytes are MIFARE Classic, which no iPhone reads. */
+export function mayNotReadOnIphone(typed: string): boolean {
+    return registrableUid.safeParse(typed).data?.length === 8
+}

@@ -122,3 +122,12 @@ test('reports a refused permission, a ready camera and one that will not start',
     camera.onMountError({ message: 'Camera in use' })
     expect(onUnavailable).toHaveBeenCalledTimes(1)
 })
+
+test('a photo follows how the phone is held, even under rotation lock', async () => {
+    await openViewfinder()
+
+    expect(screen.getByTestId('lens')).toHaveProp(
+        'responsiveOrientationWhenOrientationLocked',
+        true,
+    )
+})

@@ -38,6 +38,7 @@ function Viewfinder({
                 ref={camera}
                 facing="back"
                 flash="auto"
+                responsiveOrientationWhenOrientationLocked
                 style={StyleSheet.absoluteFill}
                 onCameraReady={onReady}
                 onMountError={({ message }) => {

@@ -3,6 +3,7 @@ export type DeviceErrorSource =
     | 'unhandledRejection'
     | 'alarm.play'
     | 'alarm.notify'
+    | 'nfc.read'
     | 'location.enable'
     | 'location.watch'
     | 'location.read'

@@ -16,13 +16,14 @@ export const browserTagReader: TagReader = {
         })
         return state === 'denied' ? 'off' : 'ready'
     },
-    read: async (_prompt, signal) => {
+    read: async (_prompt, signal, check) => {
         if (signal.aborted) return null
         const scanning = new AbortController()
         return new Promise<string | null>((resolve, reject) => {
             const reader = new NDEFReader()
             reader.onreading = ({ serialNumber }) => {
-                if (serialNumber) resolve(parseAndroidUid(serialNumber))
+                const uid = parseAndroidUid(serialNumber)
+                if (uid && !check?.(uid)) resolve(uid)
             }
             signal.addEventListener(
                 'abort',

@@ -1,6 +1,7 @@
 import { beforeEach, expect, jest, test } from '@jest/globals'
 import { NativeModules, Platform } from 'react-native'
 import type * as Adapter from './phoneTagReader'
+import type { TagCheck } from './tagReader'
 
 type Reply = (error: string | null, result?: unknown) => void
 
@@ -18,6 +19,8 @@ const freshRadio = () => ({
     } | null,
     tagId: '',
     settingsOpened: 0,
+    requests: 0,
+    prompt: '',
 })
 let radio = freshRadio()
 
@@ -44,8 +47,19 @@ const nativeSide: Record<string, (...given: never[]) => void> = {
         options: object,
         reply: Reply,
     ) => {
+        radio.requests += 1
         if (radio.request) reply('You can only issue one request at a time')
         else radio.request = { technologies, options, reply }
+    },
+    setAlertMessage: (prompt: string, reply: Reply) => {
+        radio.prompt = prompt
+        reply(null)
+    },
+    isTagSessionAvailable: (reply: Reply) =>
+        reply(null, radio.request !== null),
+    restartTechnologyRequest: (reply: Reply) => {
+        if (radio.request) radio.request.reply = reply
+        else reply('No active registration')
     },
     getTag: (_: boolean, reply: Reply) => reply(null, { id: radio.tagId }),
     cancelTechnologyRequest: (reply: Reply) => {
@@ -81,10 +95,13 @@ async function touch(tagId: string) {
     await advanceTime(10)
 }
 
-function beginRead(reader = createPhoneTagReader()) {
+const RIGHT_TAG = '04000000000009'
+const onlyRightTag = (uid: string) => (uid === RIGHT_TAG ? null : 'Wrong tag')
+
+function beginRead(reader = createPhoneTagReader(), check?: TagCheck) {
     const screen = new AbortController()
     return {
-        uid: reader.read('Hold phone to tag', screen.signal),
+        uid: reader.read('Hold phone to tag', screen.signal, check),
         leave: () => screen.abort(),
     }
 }
@@ -171,4 +188,61 @@ test('an error is reported, and the radio is freed', async () => {
     radio.request!.reply('The NFC service died')
     await expect(settled(uid)).rejects.toThrow('The NFC service died')
     expect(radio.request).toBeNull()
+})
+
+test('after a wrong tag it goes on waiting, and an iPhone does so in the sheet that is open', async () => {
+    const { uid } = beginRead(undefined, onlyRightTag)
+
+    await touch('04000000000001')
+    await touch(RIGHT_TAG)
+
+    expect(await settled(uid)).toBe(RIGHT_TAG)
+    expect(radio).toMatchObject(
+        isIos ? { requests: 1, prompt: 'Wrong tag' } : { requests: 2 },
+    )
+    expect(radio.request).toBeNull()
+})
+
+test.each([0, 2, 500, 1001, 1002, 1003, 1500])(
+    'leaving the screen %i ms after a wrong tag frees the radio',
+    async (milliseconds) => {
+        const { uid, leave } = beginRead(undefined, onlyRightTag)
+        await touch('04000000000001')
+        await advanceTime(milliseconds)
+
+        leave()
+
+        expect(await settled(uid)).toBeNull()
+        expect(radio).toMatchObject({ request: null, listening: false })
+    },
+)
+
+test('closing the sheet just after a wrong tag is no failure', async () => {
+    const { uid } = beginRead(undefined, onlyRightTag)
+    await touch('04000000000001')
+
+    if (isIos) radio.request = null
+    await advanceTime(1500)
+    radio.request?.reply(CANCELLED)
+
+    expect(await settled(uid)).toBeNull()
+})
+
+test('Android stays in reader mode while it is held, and until the last tag is out of reach', async () => {
+    const reader = createPhoneTagReader()
+    const release = reader.hold?.()
+    await advanceTime(10)
+    expect(radio.listening).toBe(!isIos)
+
+    // NFC was switched off and on again.
+    radio.listening = false
+    const { uid } = beginRead(reader)
+    await touch(RIGHT_TAG)
+    expect(await settled(uid)).toBe(RIGHT_TAG)
+    release?.()
+    await advanceTime(2000)
+    expect(radio.listening).toBe(!isIos)
+
+    await advanceTime(2000)
+    expect(radio.listening).toBe(false)
 })

@@ -110,6 +110,8 @@ export const admin = {
         tag: 'NFC tag',
         uid: 'Tag UID',
         uidHint: 'With or without colons, such as 04:A2:3F:1B:6C:80:91.',
+        shortUid:
+            'An iPhone may not read this tag, since most with a 4-byte UID are MIFARE Classic. Try it on one, or use an NTAG.',
         scan: 'Scan tag',
         hold: 'Hold phone to tag',
         holdHint: 'Keep it still until it vibrates.',

@@ -114,6 +114,8 @@ export const admin: Translated<typeof english> = {
         tag: 'Etiqueta NFC',
         uid: 'UID de la etiqueta',
         uidHint: 'Con o sin dos puntos, como 04:A2:3F:1B:6C:80:91.',
+        shortUid:
+            'Puede que un iPhone no lea esta etiqueta: casi todas las de UID de 4 bytes son MIFARE Classic. Pruébala en uno o usa una NTAG.',
         scan: 'Leer etiqueta',
         hold: 'Acerca el móvil a la etiqueta',
         holdHint: 'No lo muevas hasta que vibre.',

@@ -4,7 +4,11 @@ import {
     type Method,
     method,
 } from '@wardline/domain/sites/schemas'
-import { formatUid, registrableUid } from '@wardline/domain/sites/tagUid'
+import {
+    formatUid,
+    mayNotReadOnIphone,
+    registrableUid,
+} from '@wardline/domain/sites/tagUid'
 import { type ReactNode, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -14,6 +18,7 @@ import { METHOD_ICONS } from '../../../components/statusStyles'
 import { ChoiceChips } from '../../../components/forms/ChoiceChips'
 import { FieldHelperText } from '../../../components/forms/FieldHelperText'
 import { TextField } from '../../../components/forms/TextField'
+import { Notice } from '../../../components/Notice'
 import { useServices } from '../../../context/ServicesContext'
 import type { Draft } from '../../../context/useDraft'
 import { TitledPanel } from '../shared/TitledPanel'
@@ -33,6 +38,7 @@ export function ProofFields({
     const { system } = useServices().devices
     const [isScanning, setIsScanning] = useState(false)
     const name = useWatch({ control, name: 'name' })
+    const uid = useWatch({ control, name: 'nfcUid' })
     const methods = useController({
         control,
         name: 'methods',
@@ -47,12 +53,12 @@ export function ProofFields({
             methods.field.onChange([...chosen, needed])
     }
 
-    function endScan(uid: string | null): void {
+    function endScan(scanned: string | null): void {
         setIsScanning(false)
-        if (uid === null) return
+        if (scanned === null) return
         system.haptic('success')
         choose('nfc')
-        form.setValue('nfcUid', formatUid(uid), {
+        form.setValue('nfcUid', formatUid(scanned), {
             shouldDirty: true,
             shouldValidate: true,
         })
@@ -94,6 +100,13 @@ export function ProofFields({
                             choose('nfc')
                     }}
                 />
+                {mayNotReadOnIphone(uid) && (
+                    <Notice
+                        icon="alert-outline"
+                        tone="warn"
+                        text={t('admin.checkpoints.shortUid')}
+                    />
+                )}
                 <ActionButton
                     kind="tonal"
                     icon="nfc"

@@ -215,6 +215,11 @@ test('with no NFC, the checkpoint must be skipped with a reason of ten character
     ])
 })
 
+const finding =
+    (uid: string): TagReader['read'] =>
+    async (_prompt, _signal, check) =>
+        check(uid) ? null : uid
+
 test('a read that was cancelled, or that failed, can be started again', async () => {
     const read = jest
         .fn<TagReader['read']>()
@@ -233,7 +238,7 @@ test('a read that was cancelled, or that failed, can be started again', async ()
             },
         },
     )
-    read.mockResolvedValueOnce(checkpoints[0].nfcUid)
+    read.mockImplementationOnce(finding(checkpoints[0].nfcUid))
 
     await press('Scan the tag')
     expect(
@@ -255,7 +260,7 @@ test('a reader that covers the screen opens only when Scan is pressed, at each c
     const { press, wait, checkpoints } = await openVerifyScreen(TAGS, {
         devices: { tagReader },
     })
-    read.mockResolvedValueOnce(checkpoints[0].nfcUid)
+    read.mockImplementationOnce(finding(checkpoints[0].nfcUid))
 
     await press('Scan the tag')
     expect(await heading('Reception')).toBeOnTheScreen()
@@ -263,6 +268,40 @@ test('a reader that covers the screen opens only when Scan is pressed, at each c
 
     expect(screen.getByText('Go to the tag')).toBeOnTheScreen()
     expect(read).toHaveBeenCalledTimes(1)
+})
+
+test('a wrong tag is refused within one read, and the radio is held for as long as the screen is open', async () => {
+    const release = jest.fn()
+    const hold = jest.fn(() => release)
+    const read = jest.fn<TagReader['read']>(() => new Promise(() => undefined))
+    const { checkpoints } = await openVerifyScreen(
+        { 'Main gate': ['nfc'], Reception: ['nfc'] },
+        {
+            devices: {
+                tagReader: {
+                    read,
+                    hold,
+                    coversScreen: false,
+                    state: async () => 'ready',
+                    openSettings: async () => undefined,
+                },
+            },
+        },
+    )
+    const touch = (uid: string) => act(async () => read.mock.lastCall[2](uid))
+
+    expect(await touch(UNKNOWN_TAG)).toBe(
+        'Wrong tag. Hold phone to the tag at Main gate',
+    )
+    expect(read).toHaveBeenCalledTimes(1)
+    expect(await touch(checkpoints[0].nfcUid)).toBeNull()
+    expect(await heading('Reception')).toBeOnTheScreen()
+    expect(release).not.toHaveBeenCalled()
+
+    await touch(checkpoints[1].nfcUid)
+    expect(await heading('Ready to submit')).toBeOnTheScreen()
+    expect(hold).toHaveBeenCalledTimes(1)
+    expect(release).toHaveBeenCalledTimes(1)
 })
 
 test('a hold of SOS continues when the page under it changes', async () => {

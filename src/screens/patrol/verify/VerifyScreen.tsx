@@ -5,6 +5,7 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { findPendingAfter } from '../../../components/rounds/nextVisit'
 import { Page } from '../../../components/shell/Page'
 import { Skeleton } from '../../../components/Skeleton'
+import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
 import { patrolPaths } from '../patrolPaths'
 import { isPatrolledBy } from '../agenda'
@@ -18,6 +19,7 @@ interface VerifyScreenProps {
 export function VerifyScreen({ round }: VerifyScreenProps): ReactNode {
     const params = useLocalSearchParams<{ seq?: string }>()
     const isFocused = useIsFocused()
+    const { tagReader } = useServices().devices
     const isPatrolling = isPatrolledBy(round, useMembership().user.id)
     const [cursor, setCursor] = useState({
         seq: Number(params.seq) || 0,
@@ -36,6 +38,10 @@ export function VerifyScreen({ round }: VerifyScreenProps): ReactNode {
             : patrolPaths.round(round)
     const mustLeave = isFocused && !visit
 
+    useEffect(
+        () => (isFocused ? tagReader.hold?.() : undefined),
+        [isFocused, tagReader],
+    )
     useEffect(() => {
         if (mustLeave) router.dismissTo(exitPath)
     }, [mustLeave, exitPath])

@@ -1,3 +1,4 @@
+import { evaluateTag } from '@wardline/domain/rounds/evidence'
 import type { Checkpoint } from '@wardline/domain/sites/schemas'
 import { SECOND } from '@wardline/domain/time/units'
 import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react'
@@ -28,9 +29,14 @@ export function useTagReading(
     // A system sheet hides the SOS button, so it opens only on request, at each checkpoint.
     const askedFor = useRef<string>(undefined)
     const [starts, restart] = useReducer((count: number) => count + 1, 0)
-    const acceptTag = useEffectEvent(onTag)
     const targetId = target?.id
     const prompt = t('patrol.verify.tagPrompt', { name: target?.name ?? '' })
+    const checkTag = useEffectEvent((uid: string) => {
+        if (onTag(uid)) return null
+        return target && evaluateTag(target, uid)
+            ? `${t('patrol.verify.wrongTag')}. ${prompt}`
+            : prompt
+    })
 
     useEffect(() => {
         if (targetId === undefined) return
@@ -38,9 +44,10 @@ export function useTagReading(
         const { signal } = reading
 
         async function read(): Promise<TagPhase> {
-            const uid = await tagReader.read(prompt, signal)
-            if (uid === null || signal.aborted) return 'stopped'
-            return acceptTag(uid) ? 'reading' : read()
+            const uid = await tagReader.read(prompt, signal, (found) =>
+                signal.aborted ? null : checkTag(found),
+            )
+            return uid === null ? 'stopped' : 'reading'
         }
 
         function show(next: TagPhase): void {
