@@ -23,6 +23,7 @@ export function createHttpAdapter(): HttpAdapter {
                 method: config.method,
                 headers: config.headers.toJSON(true),
                 agent: false,
+                signal: config.signal as AbortSignal | undefined,
             })
             const limit = setTimeout(() => outgoing.destroy(), config.timeout)
             const body = config.data as string | ArrayBuffer | undefined

@@ -20,6 +20,7 @@ import type { SessionStore } from '../stores/sessionStore'
 import type { UpdateStore } from '../stores/updateStore'
 import { ApiError } from './apiError'
 import type { ErrorLog } from './errorLog/errorLog'
+import { createPhotoTransfers, type PhotoTransfers } from './photoTransfers'
 import type { ServerClock } from './serverClock'
 
 const DEFAULT_TIMEOUT = 15 * SECOND
@@ -41,6 +42,13 @@ export interface Api {
     readonly call: ApiCall
     /** The same, giving up after this many milliseconds. */
     readonly withTimeout: (timeout: number) => ApiCall
+    readonly photoTransfers: Pick<PhotoTransfers, 'pause' | 'resume'>
+}
+
+interface RequestOptions {
+    readonly token: string | null
+    readonly timeout?: number
+    readonly signal?: AbortSignal
 }
 
 interface ApiDeps {
@@ -79,6 +87,7 @@ export function createApi({
         transitional: { silentJSONParsing: false },
     })
 
+    const photoTransfers = createPhotoTransfers()
     // Each photo gets twice as long as the last one took, so a slow link gets its time and a dead request does not.
     const photoTimeouts = new Map<Endpoint, number>([
         [photosApi.upload, PHOTO_TIMEOUT.min],
@@ -102,8 +111,7 @@ export function createApi({
     function send(
         endpoint: Endpoint,
         parts: CallParts,
-        token: string | null,
-        timeout?: number,
+        { token, timeout, signal }: RequestOptions,
     ): Promise<AxiosResponse<unknown>> {
         // axios sends a view's whole buffer, so the bytes get one of their own.
         const photo =
@@ -116,6 +124,7 @@ export function createApi({
             data: photo ?? parts.body,
             responseType: isPhotoDownload(endpoint) ? 'arraybuffer' : 'json',
             timeout: timeout ?? photoTimeouts.get(endpoint) ?? DEFAULT_TIMEOUT,
+            signal,
             headers: {
                 Authorization: token && `Bearer ${token}`,
                 'Accept-Language': translator.language,
@@ -151,14 +160,15 @@ export function createApi({
     async function request(
         endpoint: Endpoint,
         parts: CallParts,
-        timeout?: number,
+        options: RequestOptions,
     ): Promise<unknown> {
-        const token =
-            endpoint.access === 'public' ? null : sessionStore.getState().token
+        const { token, signal } = options
         const sentAt = devices.clock.now()
         let cause: unknown
-        const reply = await send(endpoint, parts, token, timeout).catch(
+        const reply = await send(endpoint, parts, options).catch(
             (error: unknown) => {
+                // An abort says nothing about the connection.
+                if (signal?.aborted) throw error
                 cause = error
                 return null
             },
@@ -193,7 +203,17 @@ export function createApi({
         ) => {
             try {
                 const parts = (call ?? {}) as CallParts
-                return (await request(endpoint, parts, timeout)) as ReplyOf<E>
+                // Read now, since someone else may have signed in by the time that a photo has its turn.
+                const token =
+                    endpoint.access === 'public'
+                        ? null
+                        : sessionStore.getState().token
+                const start = (signal?: AbortSignal): Promise<unknown> =>
+                    request(endpoint, parts, { token, timeout, signal })
+                const reply = photoTimeouts.has(endpoint)
+                    ? photoTransfers.run(start)
+                    : start()
+                return (await reply) as ReplyOf<E>
             } catch (error) {
                 errorLog.recordRequest(endpoint, error)
                 // A store listener may have thrown. The loops that retry an SOS and poll for alerts must survive that.
@@ -204,5 +224,9 @@ export function createApi({
         }
     }
 
-    return { call: withTimeout(), withTimeout }
+    return {
+        call: withTimeout(),
+        withTimeout,
+        photoTransfers,
+    }
 }

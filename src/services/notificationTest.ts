@@ -1,5 +1,4 @@
 import { SECOND } from '@wardline/domain/time/units'
-import { getEmergencies } from '../stores/liveStore'
 import { hasDeskRole } from '../stores/sessionStore'
 import type { Services } from './services'
 
@@ -14,14 +13,13 @@ export async function testNotifications({
     errorLog,
     push,
     session,
-    live,
     emergencyAlarm,
-    unsentWork,
+    prompts,
+    sos,
 }: Services): Promise<TestOutcome> {
     const mayBeHiding = (): boolean =>
-        !hasDeskRole(session.store.getState()) &&
-        (unsentWork().sos ||
-            getEmergencies(live.store.getState().alerts).length > 0)
+        !hasDeskRole(session.store.getState()) && sos.needsSilence()
+
     if (mayBeHiding()) return 'heldBack'
 
     // The browser's question about system notifications may never be answered.
@@ -36,7 +34,8 @@ export async function testNotifications({
 
     alarm.ring()
     setTimeout(() => {
-        if (!emergencyAlarm.isRinging()) alarm.silence()
+        if (!emergencyAlarm.isRinging())
+            alarm[prompts.store.getState().prompt?.signal ?? 'silence']()
     }, RING_DURATION)
     return 'arrived'
 }

@@ -1,11 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { shallow } from 'zustand/vanilla/shallow'
-import { getEmergencies } from '../../stores/liveStore'
 import type { Core } from '../core'
 import { combineDisposers, type Dispose } from '../dispose'
 import type { LiveFeed } from '../live/liveFeed'
 import type { Sos } from './sos/sos'
-import { isSosActive } from './sos/sosRecord'
 
 /** The first that has a prompt is shown. A welfare check leads, because no answer to it raises an emergency. */
 const SOURCES = ['welfare', 'help'] as const
@@ -44,17 +42,9 @@ export function createPrompts({
     const store = createStore(() => ({ prompt: null as Prompt | null }))
     const bySource = new Map<PromptSource, Prompt | null>()
 
-    function isInEmergency(): boolean {
-        return (
-            sos.isPending() ||
-            isSosActive(sos.store.getState()) ||
-            getEmergencies(live.store.getState().alerts).length > 0
-        )
-    }
-
     function update(): void {
         const first = SOURCES.map((name) => bySource.get(name)).find(Boolean)
-        const prompt = first && !isInEmergency() ? first : null
+        const prompt = first && !sos.needsSilence() ? first : null
         if (shallow(prompt, store.getState().prompt)) return
         alarm[prompt?.signal ?? 'silence']()
         alarm.setNotification(

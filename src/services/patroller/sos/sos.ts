@@ -1,5 +1,9 @@
 import { createSosStore, NO_SOS, type SosStore } from '../../../stores/sosStore'
-import { getRecords, isEmergency } from '../../../stores/liveStore'
+import {
+    getEmergencies,
+    getRecords,
+    isEmergency,
+} from '../../../stores/liveStore'
 import type { Core } from '../../core'
 import type { Dispose } from '../../dispose'
 import type { LiveServices } from '../../live/liveServices'
@@ -27,6 +31,8 @@ export interface Sos {
     readonly sendNow: () => Promise<void>
     /** Whether a press is unsent, or may be because storage has not been read yet. Other uploads wait for it. */
     readonly isPending: () => boolean
+    /** Whether the patroller has an emergency, or may have. They may be hiding, so the phone must make no sound. */
+    readonly needsSilence: () => boolean
     readonly restored: () => Promise<void>
 }
 
@@ -53,6 +59,13 @@ export function createSos(deps: SosDeps): Sos {
             store.setState((state) => withConversation(state, conversation))
     }
 
+    function isPending(): boolean {
+        return (
+            persisted?.isRestoring() === true ||
+            findUnsentPress(store.getState()) !== undefined
+        )
+    }
+
     function updateKeepAlive(): void {
         const state = store.getState()
         const isBusy = isSosActive(state) || state.unsent.length > 0
@@ -71,6 +84,10 @@ export function createSos(deps: SosDeps): Sos {
         }
     }
 
+    store.subscribe((state) => {
+        if (findUnsentPress(state)) deps.api.photoTransfers.pause()
+        else deps.api.photoTransfers.resume()
+    })
     store.subscribe(updateKeepAlive)
     locationWatcher.store.subscribe((now, before) => {
         if (now.background !== before.background) updateKeepAlive()
@@ -95,9 +112,11 @@ export function createSos(deps: SosDeps): Sos {
                 store.setState(NO_SOS)
             }
         },
-        isPending: () =>
-            persisted?.isRestoring() === true ||
-            findUnsentPress(store.getState()) !== undefined,
+        isPending,
+        needsSilence: () =>
+            isPending() ||
+            isSosActive(store.getState()) ||
+            getEmergencies(live.store.getState().alerts).length > 0,
         sendNow: () => {
             void persisted?.refresh()
             return sendNow()
