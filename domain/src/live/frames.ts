@@ -18,9 +18,12 @@ export const SIGNED_OUT_CLOSE_CODE = 4401
 /** A desk's snapshot holds every unresolved emergency, and the newest routine alerts up to this many. */
 export const MAX_SNAPSHOT_ROUTINE_ALERTS = 500
 
+/** A desk that cannot be relied on to ring, such as a locked phone. It still gets every event, but is not counted. */
+const away = z.boolean().optional()
+
 export const clientFrame = z.discriminatedUnion('type', [
-    z.object({ type: z.literal('hello'), token: z.string().max(200) }),
-    z.object({ type: z.literal('heartbeat') }),
+    z.object({ type: z.literal('hello'), token: z.string().max(200), away }),
+    z.object({ type: z.literal('heartbeat'), away }),
     z.object({ type: z.literal('push.test') }),
 ])
 export type ClientFrame = z.infer<typeof clientFrame>

@@ -42,7 +42,14 @@ async function openDesk({ url, db }: RunningServer, { token }: Actor) {
             )
             .toEqual([{ sockets }])
     await expectSockets(1)
-    return { ...desk, close: () => desk.close().then(() => expectSockets(0)) }
+    return {
+        ...desk,
+        close: () => desk.close().then(() => expectSockets(0)),
+        setAway: (away: boolean) => {
+            desk.setAway(away)
+            return expectSockets(away ? 0 : 1)
+        },
+    }
 }
 
 async function ownEmergency(firm: Firm) {
@@ -256,3 +263,27 @@ test('a desk learns whether it is the last, and what it would leave', async ({
         onPatrol: 1,
     })
 })
+
+test.for([
+    { minutes: 3, when: 'is locked', dials: false },
+    { minutes: 10, when: 'is on a call', dials: true },
+])(
+    "it rings again once its owner's phone $when for $minutes minutes, though the socket stays open",
+    async ({ minutes, dials }, { testServer, firm }) => {
+        const phone = await openDesk(testServer, firm.operator)
+        const { alert, read } = await ownEmergency(firm)
+        await phone.setAway(true)
+        await testServer.advance(2 * MINUTE)
+        await phone.setAway(false)
+        await dial(dials ? firm.operator : firm.admin, alert)
+        await phone.setAway(true)
+
+        await testServer.advance(minutes * MINUTE - SECOND)
+        expect(await read()).toMatchObject({ status: 'acknowledged' })
+        await testServer.advance(SECOND)
+
+        await expect
+            .poll(() => phone.alerts.get(alert.id))
+            .toMatchObject({ status: 'open', ownerLeft: { reason: 'away' } })
+    },
+)

@@ -9,6 +9,7 @@ import type { Actor } from '../../../dev/server/fixtures/firm.ts'
 import {
     type LiveClient,
     openLive,
+    openLiveWithoutHello,
 } from '../../../dev/server/fixtures/liveClient.ts'
 import type { TestServer } from '../../../testing/testServer.ts'
 import { PRESENCE_TTL } from '../db/sql/presence.ts'
@@ -185,3 +186,29 @@ pairTest(
         expect((await getAlertDetails(firm, alert)).alert).toMatchObject(on(1))
     },
 )
+
+test('a locked phone gets the emergency, but is no desk until it is unlocked', async ({
+    testServer,
+    firm,
+}) => {
+    const onPhone = watchEmergency(
+        testServer,
+        await openLive(testServer.url, firm.guard.token),
+    )
+    const desk = await openLiveWithoutHello(testServer.url)
+    desk.setAway(true)
+    desk.send({ type: 'hello', token: firm.operator.token, away: true })
+    await desk.next('snapshot')
+
+    const alert = await press(firm.guard)
+    expect(alert).toMatchObject(NOBODY)
+    await desk.next('alert.created')
+
+    desk.setAway(false)
+    await expect.poll(onPhone).toMatchObject(on(0))
+    await show(firm.operator, alert)
+    await expect.poll(onPhone).toMatchObject(on(1))
+
+    desk.setAway(true)
+    await expect.poll(onPhone).toMatchObject(NOBODY)
+})

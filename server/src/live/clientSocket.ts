@@ -23,6 +23,8 @@ export function encodeFrame(frame: ServerFrame): Buffer {
 
 /** The sending half of one socket. Events are buffered until the snapshot that they follow has been sent. */
 export class ClientSocket {
+    /** What the client's latest hello or heartbeat said. */
+    isAway = false
     readonly #socket: WebSocket
     #buffered: Buffer[] | null = []
     #bufferedBytes = 0

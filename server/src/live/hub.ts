@@ -72,6 +72,14 @@ export class Hub implements ListenHandlers {
             void this.#closeOnError(client, this.recordPresence())
     }
 
+    setAway(client: ClientSocket, isAway = false): void {
+        if (client.isAway === isAway) return
+        client.isAway = isAway
+        const subscriber = this.#subscribers.get(client)
+        if (subscriber && isDesk(subscriber))
+            void this.#closeOnError(client, this.recordPresence())
+    }
+
     recheckToken(client: ClientSocket): void {
         const subscriber = this.#subscribers.get(client)
         if (subscriber)

@@ -77,10 +77,12 @@ export function startSocketSession(
         else if (frame.type === 'hello') {
             gotHello = true
             clearTimeout(helloTimer)
+            hub.setAway(client, frame.away)
             hub.subscribe(client, frame.token).catch(closeWithError)
         } else if (!gotHello) sendError(new HttpError(400, 'helloFirst'))
         else if (frame.type === 'push.test')
             client.sendEvent(encodeFrame(frame))
+        else hub.setAway(client, frame.away)
     }
 
     socket.on('message', (data: Buffer) => {

@@ -59,7 +59,7 @@ export class SubscriberIndex {
     listDeskSockets(): DeskSignIn[] {
         return [...this.#desksByOrg.values()]
             .flatMap((group) => [...group])
-            .filter(({ client }) => client.isOpen)
+            .filter(({ client }) => client.isOpen && !client.isAway)
             .map(({ member, tokenHash }) => ({
                 orgId: member.orgId,
                 userId: member.id,
