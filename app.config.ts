@@ -34,6 +34,17 @@ const libraryPlugins: NonNullable<ExpoConfig['plugins']> = [
             motionUsagePermission: false,
         },
     ],
+    [
+        'expo-notifications',
+        {
+            enableRemoteNotifications: false,
+            icon: './assets/images/tracking-icon.png',
+            color: lightPalette.primary.foreground,
+            sounds: ['alarm_long', 'chime', 'silence'].map(
+                (name) => `./assets/sounds/${name}.wav`,
+            ),
+        },
+    ],
     // Its backup rules also keep the token and the outbox out of a phone-to-phone transfer, which `allowBackup` does not.
     [
         'expo-secure-store',
@@ -51,7 +62,14 @@ const libraryPlugins: NonNullable<ExpoConfig['plugins']> = [
             },
         },
     ],
-    ['react-native-nfc-manager', { includeNdefEntitlement: false }],
+    // An iPhone sees a Type 4 tag only by an application that is listed here. This one is NDEF's.
+    [
+        'react-native-nfc-manager',
+        {
+            includeNdefEntitlement: false,
+            selectIdentifiers: ['D2760000850101'],
+        },
+    ],
 ]
 
 /** docs/phones.md lists the settings. */
@@ -99,12 +117,15 @@ export default function describeApp(): ExpoConfig {
                 monochromeImage: './assets/images/themed-icon.png',
                 backgroundColor: lightPalette.primary.foreground,
             },
+            permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
             blockedPermissions: [
                 'android.permission.ACCESS_WIFI_STATE',
                 'android.permission.READ_EXTERNAL_STORAGE',
                 'android.permission.RECORD_AUDIO',
                 'android.permission.SYSTEM_ALERT_WINDOW',
                 'android.permission.WRITE_EXTERNAL_STORAGE',
+                // Firebase Messaging asks for it. It comes with expo-notifications, and is never set up.
+                'com.google.android.c2dm.permission.RECEIVE',
             ],
         },
         web: {

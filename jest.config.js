@@ -29,13 +29,17 @@ function on(platform, testMatch) {
     }
 }
 
-// Screens run as both phones. Plain TypeScript is the same on each, so it runs once.
+// Screens and whatever uses a phone's adapters run as both phones. Plain TypeScript is the same on each, so it runs once.
 module.exports = {
     testTimeout: 120_000,
     // By default Jest would leave one of two cores idle.
     maxWorkers: 2,
     projects: [
         on('ios', ['**/*.test.ts?(x)']),
-        on('android', ['**/*.test.tsx', '**/device/**/*.test.ts']),
+        on('android', [
+            '**/*.test.tsx',
+            '**/device/**/*.test.ts',
+            '**/*.locked.test.ts',
+        ]),
     ],
 }

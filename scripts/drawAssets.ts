@@ -3,7 +3,12 @@ import { writeFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import path from 'node:path'
 import sharp, { type Sharp } from 'sharp'
-import { alarmSound, chimeSound, warningSound } from './assets/sounds.ts'
+import {
+    alarmSound,
+    chimeSound,
+    silence,
+    warningSound,
+} from './assets/sounds.ts'
 import { REPOSITORY } from './expo.ts'
 
 interface Colours {
@@ -81,6 +86,9 @@ const images = {
 }
 const sounds = {
     alarm: alarmSound(),
+    // Android's resource names are in snake case.
+    alarm_long: alarmSound(20),
+    silence: silence(),
     chime: chimeSound(),
     warning: warningSound(),
 }

@@ -187,6 +187,7 @@ describe('a release', () => {
                 'NFC',
                 'POST_NOTIFICATIONS',
                 'RECEIVE_BOOT_COMPLETED',
+                'SCHEDULE_EXACT_ALARM',
                 'VIBRATE',
             ]),
         )
@@ -224,6 +225,31 @@ describe('a release', () => {
         expect(release.read('ios/Wardline/Wardline.entitlements')).toContain(
             '<dict><key>com.apple.developer.associated-domains</key><array><string>webcredentials:desk.example.com</string></array>' +
                 '<key>com.apple.developer.nfc.readersession.formats</key><array><string>TAG</string></array></dict>',
+        )
+    })
+
+    test('has the sounds of its own notifications, and nothing for push', () => {
+        expect(
+            release.read('ios/Wardline/Wardline.entitlements'),
+        ).not.toContain('aps-environment')
+        expect(release.read(INFO)).not.toContain('remote-notification')
+        expect(release.has('android/app/google-services.json')).toBe(false)
+        expect(release.read(MANIFEST)).toContain(
+            'c2dm.permission.RECEIVE" tools:node="remove"',
+        )
+        for (const sound of ['alarm_long.wav', 'chime.wav', 'silence.wav']) {
+            expect(release.has(`android/app/src/main/res/raw/${sound}`)).toBe(
+                true,
+            )
+            expect(
+                release.read('ios/Wardline.xcodeproj/project.pbxproj'),
+            ).toContain(`${sound} in Resources */,`)
+        }
+    })
+
+    test('lets an iPhone see Type 4 tags', () => {
+        expect(release.read(INFO)).toContain(
+            'iso7816.select-identifiers</key><array><string>D2760000850101</string></array>',
         )
     })
 

@@ -51,7 +51,7 @@ export const tour: Tour = async ({ firm, open, advanceClocks }, inspect) => {
     await inspect(guard, 'coming')
 
     await advanceClocks(MINUTE)
-    await expect(helperRow(desk, 'Mina Park')).toContainText('No answer')
+    await expect(helperRow(desk, 'Mina Park')).toContainText('Not reached')
     await inspect(desk, 'desk')
 
     await button(desk, /Find by name$/).click()

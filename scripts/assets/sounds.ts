@@ -36,9 +36,14 @@ function sine(hertz: number, seconds: number): number {
 }
 
 /** A pulse at each pitch, and a rest. The overtones carry it through small speakers. */
-function pulses(pitches: readonly number[], pulse: number): Buffer {
-    return toWav((pitches.length + 1) * pulse, (seconds) => {
-        const pitch = pitches[Math.floor(seconds / pulse)]
+function pulses(
+    pitches: readonly number[],
+    pulse: number,
+    length = (pitches.length + 1) * pulse,
+): Buffer {
+    return toWav(length, (seconds) => {
+        const pitch =
+            pitches[Math.floor(seconds / pulse) % (pitches.length + 1)]
         if (pitch === undefined) return 0
         const into = seconds % pulse
         const swell = Math.min(1, into / 0.01, (pulse - into) / 0.03)
@@ -51,8 +56,13 @@ function pulses(pitches: readonly number[], pulse: number): Buffer {
     })
 }
 
-export function alarmSound(): Buffer {
-    return pulses([988, 740, 988, 740], 0.25)
+/** One bar to loop, or as many as fill these seconds. */
+export function alarmSound(seconds?: number): Buffer {
+    return pulses([988, 740, 988, 740], 0.25, seconds)
+}
+
+export function silence(): Buffer {
+    return toWav(0.25, () => 0)
 }
 
 /** Slower, lower and falling, so that it is not taken for an emergency. */

@@ -83,6 +83,7 @@ export const HELP_STATUS_STYLES: Record<HelpStatus, StatusStyle> = {
     asked: { icon: 'clock-outline', tone: 'neutral' },
     shown: { icon: 'bell-ring-outline', tone: 'primary' },
     unanswered: { icon: 'alert-outline', tone: 'warn' },
+    unreached: { icon: 'cloud-off-outline', tone: 'warn' },
     on_the_way: { icon: 'run-fast', tone: 'good' },
     arrived: { icon: 'account-check', tone: 'good' },
     declined: { icon: 'close', tone: 'bad' },

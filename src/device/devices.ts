@@ -6,6 +6,7 @@ import type { Diagnostics } from './diagnostics/diagnostics'
 import type { System } from './system/system'
 import type { Locator } from './locator/locator'
 import type { Network } from './network/network'
+import type { Notifier } from './notifier/notifier'
 import type { Passkeys } from './passkeys/passkeys'
 import type { PhotoFiles } from './photoFiles/photoFiles'
 import type { FileSharer } from './fileSharer/fileSharer'
@@ -29,6 +30,8 @@ export interface Devices {
     readonly system: System
     readonly locator: Locator
     readonly network: Network
+    /** Absent in a browser, which cannot schedule a notification and whose hidden tab keeps running. */
+    readonly notifier?: Notifier
     readonly passkeys: Passkeys
     readonly photoFiles: PhotoFiles
     readonly fileSharer: FileSharer

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createPhoneAlarm } from './alarm/phoneAlarm'
+import { withNotifications } from './alarm/withNotifications'
 import { appSettings } from './appSettings'
 import { expoCamera } from './camera/expoCamera'
 import type { Devices } from './devices'
@@ -7,6 +8,7 @@ import { phoneDiagnostics } from './diagnostics/phoneDiagnostics'
 import { phoneSystem } from './system/phoneSystem'
 import { phoneLocator } from './locator/phoneLocator'
 import { createNetwork } from './network/createNetwork'
+import { createPhoneNotifier } from './notifier/phoneNotifier'
 import { phonePasskeys } from './passkeys/phonePasskeys'
 import { createPhonePhotoFiles } from './photoFiles/phonePhotoFiles'
 import { phoneFileSharer } from './fileSharer/phoneFileSharer'
@@ -21,12 +23,17 @@ export function createPhoneDevices(): Devices {
             'This app was built without WARDLINE_SERVER_URL. See docs/phones.md.',
         )
 
-    return {
-        alarm: createPhoneAlarm(),
-        camera: expoCamera,
+    const phone = {
         clock: Date,
-        diagnostics: phoneDiagnostics,
+        notifier: createPhoneNotifier(phoneSystem),
         system: phoneSystem,
+    }
+
+    return {
+        ...phone,
+        alarm: withNotifications(createPhoneAlarm(), phone),
+        camera: expoCamera,
+        diagnostics: phoneDiagnostics,
         locator: phoneLocator,
         network: createNetwork(serverUrl),
         passkeys: phonePasskeys,

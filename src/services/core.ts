@@ -1,4 +1,5 @@
 import type { Devices } from '../device/devices'
+import type { AppStateStore } from '../stores/appStateStore'
 import {
     createConnectivityStore,
     type ConnectivityStore,
@@ -7,6 +8,7 @@ import { createSessionStore } from '../stores/sessionStore'
 import { createToastStore, type ToastStore } from '../stores/toastStore'
 import { createUpdateStore, type UpdateStore } from '../stores/updateStore'
 import { type Api, createApi } from './api'
+import { watchAppState } from './appState'
 import { type AwaitedCode, createAwaitedCode } from './awaitedCode'
 import { createErrorLog, type ErrorLog } from './errorLog/errorLog'
 import { createLanguageSetting, type LanguageSetting } from './language'
@@ -19,6 +21,7 @@ export interface Core {
     readonly devices: Devices
     readonly errorLog: ErrorLog
     readonly clock: ServerClock
+    readonly appState: AppStateStore
     readonly connectivity: ConnectivityStore
     readonly updates: UpdateStore
     readonly api: Api
@@ -63,6 +66,7 @@ export function createCore(devices: Devices): Core {
         updates,
         api,
         session,
+        appState: watchAppState(devices, clock),
         awaitedCode: createAwaitedCode(devices, errorLog),
         language: createLanguageSetting(
             devices.storage,

@@ -22,6 +22,7 @@ function listUserServices(app: AppServices, session: SessionState): Start[] {
     // A former patroller may still have work to send.
     if (user.role !== 'patroller')
         return [clearOnExit, () => app.outbox.start(user.id)]
+    const patroller = { id: user.id, name: user.displayName }
     return [
         clearOnExit,
         () => app.queries.persist(user.id),
@@ -33,7 +34,9 @@ function listUserServices(app: AppServices, session: SessionState): Start[] {
         app.seriousReports.start,
         () => app.todaysRounds.start(user.id),
         app.roundNews.start,
-        () => app.trackRecorder.start({ id: user.id, name: user.displayName }),
+        () => app.trackRecorder.start(patroller),
+        () => app.news.start(user.id),
+        () => app.reminders.start(patroller),
         app.sync.start,
     ]
 }

@@ -39,11 +39,17 @@ export function createScriptedNetwork() {
     const sockets = new Set<SocketHandlers>()
     const framesSent: ClientFrame[] = []
 
-    async function reply(endpoint: Endpoint, call: object) {
+    async function reply(
+        endpoint: Endpoint,
+        call: object,
+        signal?: AbortSignal,
+    ) {
         const answer = answers.get(endpoint)
         try {
             const content = endpoint.reply.parse(
-                typeof answer === 'function' ? await answer(call) : answer,
+                typeof answer === 'function'
+                    ? await answer(call, signal)
+                    : answer,
             )
             return {
                 status: 200,
@@ -54,7 +60,7 @@ export function createScriptedNetwork() {
             }
         } catch (error) {
             if (!(error instanceof ScriptedRefusal)) {
-                console.error(endpoint.path, error)
+                if (!signal?.aborted) console.error(endpoint.path, error)
                 throw error
             }
             const { status, code, message, fields } = error
@@ -91,7 +97,7 @@ export function createScriptedNetwork() {
                 }
                 calls.push({ endpoint, ...call })
                 return {
-                    ...(await reply(endpoint, call)),
+                    ...(await reply(endpoint, call, config.signal)),
                     statusText: '',
                     config,
                     headers: { [SERVER_TIME_HEADER]: String(Date.now()) },
@@ -113,7 +119,7 @@ export function createScriptedNetwork() {
         network,
         framesSent,
         sockets,
-        /** The answer is a reply, or a function of `{ params, query, body }` that gives one. */
+        /** The answer is a reply, or a function of `{ params, query, body }` and the request's signal that gives one. */
         on: (endpoint: Endpoint, answer: unknown) =>
             answers.set(endpoint, answer),
         /** Makes an endpoint unreachable again. */

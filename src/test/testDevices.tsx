@@ -5,6 +5,8 @@ import {
     getPhoneTime,
 } from '../../dev/app/phone/simulatedPhone'
 import { simulatedLocator } from '../../dev/app/standIns/simulatedLocator'
+import { simulatedNotifier } from '../../dev/app/standIns/simulatedNotifier'
+import { withLock } from '../../dev/app/standIns/withLock'
 import { simulatedTagReader } from '../../dev/app/standIns/simulatedTagReader'
 import { withAirplaneMode } from '../../dev/app/standIns/withAirplaneMode'
 import type { ViewfinderProps } from '../device/camera/camera'
@@ -53,6 +55,19 @@ export function createTestDevices(
     let token: string | null = null
     const done = () => jest.fn(async () => undefined)
     const stoppable = () => jest.fn(() => () => undefined)
+    const system = withLock(
+        {
+            haptic: jest.fn(),
+            dial: done(),
+            openLink: done(),
+            copy: done(),
+            openSettings: jest.fn(async () => true),
+            keepAwake: stoppable(),
+            onForeground: stoppable(),
+            watchStatus: (onChange) => onChange('active'),
+        },
+        phone,
+    )
 
     return {
         alarm: {
@@ -71,15 +86,8 @@ export function createTestDevices(
         camera: { askPermission: async () => true, Viewfinder },
         clock: { now: () => getPhoneTime(phone) },
         diagnostics: createTestDiagnostics(),
-        system: {
-            haptic: jest.fn(),
-            dial: done(),
-            openLink: done(),
-            copy: done(),
-            openSettings: jest.fn(async () => true),
-            keepAwake: stoppable(),
-            onForeground: stoppable(),
-        },
+        notifier: simulatedNotifier(phone),
+        system: { ...system, onForeground: jest.fn(system.onForeground) },
         locator: simulatedLocator(phone),
         network: withAirplaneMode(network, phone),
         passkeys: {

@@ -12,6 +12,7 @@ import {
 } from '../../dev/app/phone/simulatedPhone'
 import { createHttpAdapter } from '../../testing/httpAdapter'
 import type { Network } from '../device/network/network'
+import type { AppStatus } from '../device/system/system'
 import { applyOutboxToRounds } from '../services/patroller/optimisticRounds'
 import { createServices } from '../services/services'
 import { NIGHT, PEOPLE, sampleAccount, sampleRound } from './samples'
@@ -75,15 +76,25 @@ export async function startTestPhone({
     }
     const handlers = {
         foreground: new Set<() => void>(),
+        status: new Set<(status: AppStatus) => void>(),
         fixes: (_fixes: Fix[]) => Promise.resolve(),
     }
     let instance = { isKilled: false }
+
+    let status: AppStatus = 'active'
+
+    function setStatus(next: AppStatus) {
+        status = next
+        for (const handler of handlers.status) handler(next)
+    }
 
     function kill() {
         instance.isKilled = true
         state.killBefore = null
         state.awake = 0
         handlers.foreground.clear()
+        handlers.status.clear()
+        status = 'active'
         link.cut()
         // Clearing the timers winds the fake clock back.
         const now = Date.now()
@@ -126,6 +137,10 @@ export async function startTestPhone({
                 onForeground: (handler) => {
                     handlers.foreground.add(handler)
                     return () => handlers.foreground.delete(handler)
+                },
+                watchStatus: (handler) => {
+                    handlers.status.add(handler)
+                    handler(status)
                 },
                 keepAwake: () => {
                     state.awake += 1
@@ -215,20 +230,24 @@ export async function startTestPhone({
         /** The system starts a killed app, with no screen, to hand it fixes. */
         launchInBackground: (fixes: Fix[]) => {
             kill()
+            status = 'background'
             testPhone.app = launch()
             return handlers.fixes(fixes)
         },
         foreground: async () => {
+            setStatus('active')
             for (const handler of [...handlers.foreground]) handler()
             await settle()
         },
         /** Time passes with no timer firing, as on Android in a pocket, and then the task gets its turn. */
-        runBackgroundTask: (
+        runBackgroundTask: async (
             milliseconds: number,
             fixes = () => [] as Fix[],
         ) => {
+            setStatus('background')
             jest.setSystemTime(Date.now() + milliseconds)
-            return handlers.fixes(fixes())
+            await handlers.fixes(fixes())
+            await settle()
         },
     }
 

@@ -60,7 +60,9 @@ export function MemberPanel({
             </ButtonGroup>
             {showsPeople && <TestLogins onPick={openInNewTab} />}
             {children}
+            <PhoneSetting name="locked" />
             <PhoneSetting name="airplane" />
+            <PhoneSetting name="notifications" />
             <ButtonGroup title="Move the server's clock">
                 {CLOCK_STEP_MINUTES.map((minutes) => (
                     <PanelButton

@@ -16,11 +16,17 @@ const SETTINGS = {
             'In use': 'foreground',
             Rough: 'approximate',
             Denied: 'denied',
+            'Not asked': 'undetermined',
         },
     },
     nfc: {
         title: 'NFC',
         values: { On: 'ready', Off: 'off', 'Not fitted': 'absent' },
+    },
+    locked: { title: 'Screen', values: { Unlocked: false, Locked: true } },
+    notifications: {
+        title: 'Notification permission',
+        values: { Allowed: 'granted', Inexact: 'inexact', Refused: 'denied' },
     },
     airplane: {
         title: 'Connection',

@@ -9,6 +9,7 @@ import { useServices } from '../../../src/context/ServicesContext'
 import { MembershipContext } from '../../../src/context/useMembership'
 import type { SimulatedPhone } from '../phone/simulatedPhone'
 import { AdminPanel } from './AdminPanel'
+import { LockScreen } from './LockScreen'
 import { LoginPanel } from './LoginPanel'
 import { MemberPanel } from './MemberPanel'
 import { PatrollerPanel } from './PatrollerPanel'
@@ -67,6 +68,7 @@ export function createPhonePanel(props: PanelProps): ComponentType {
         )
         return (
             <PhoneContext value={props.phone}>
+                <LockScreen />
                 {!isHidden && <PanelForRole {...props} />}
             </PhoneContext>
         )

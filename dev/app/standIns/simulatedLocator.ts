@@ -17,17 +17,29 @@ export function simulatedLocator(phone: SimulatedPhone): Locator {
         }
     }
 
+    // The permission that the panel sets is a final answer. Only a phone that had never been asked can say more.
+    let canAskForAlways = false
+
     return {
         permission: () => Promise.resolve(phone.getState().permission),
         askPermission: (reach) => {
-            if (phone.getState().permission === 'undetermined')
+            if (
+                phone.getState().permission === 'undetermined' ||
+                (canAskForAlways && reach === 'always')
+            ) {
                 phone.setState({ permission: reach })
+                canAskForAlways = reach === 'foreground'
+            }
             return Promise.resolve(phone.getState().permission)
         },
+        canAskForAlways: () =>
+            Promise.resolve(
+                canAskForAlways && phone.getState().permission === 'foreground',
+            ),
         watch: (onFix) => {
             const report = (): void => {
                 const fix = currentFix()
-                if (fix) onFix(fix)
+                if (fix && !phone.getState().locked) onFix(fix)
             }
             const first = setTimeout(report)
             const ticker = setInterval(report, 5 * SECOND)
@@ -39,9 +51,21 @@ export function simulatedLocator(phone: SimulatedPhone): Locator {
             }
         },
         lastKnown: () => Promise.resolve(currentFix()),
-        startBackground: () =>
-            Promise.resolve(phone.getState().permission === 'always'),
-        stopBackground: () => Promise.resolve(),
-        onBackgroundFixes: () => undefined,
+        startBackground: (tracking) => {
+            const isAllowed = phone.getState().permission === 'always'
+            phone.system.setState({ tracking: isAllowed ? tracking : null })
+            return Promise.resolve(isAllowed)
+        },
+        stopBackground: () => {
+            phone.system.setState({ tracking: null })
+            return Promise.resolve()
+        },
+        // As on Android, the task does not run without a fix.
+        onBackgroundFixes: (handler) => {
+            phone.system.subscribe(({ now, tracking }, before) => {
+                const fix = currentFix()
+                if (tracking && fix && now !== before.now) void handler([fix])
+            })
+        },
     }
 }

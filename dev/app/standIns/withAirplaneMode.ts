@@ -1,26 +1,33 @@
 import { AxiosError } from 'axios'
 import type { Network } from '../../../src/device/network/network'
+import { combineDisposers } from '../../../src/services/dispose'
 import type { SimulatedPhone } from '../phone/simulatedPhone'
 
 const CLOSED_ABNORMALLY = 1006
 
-/** The same network, cut for as long as the simulated phone is in airplane mode. */
+/** The same network, cut for as long as the simulated phone is in airplane mode or has suspended the app. */
 export function withAirplaneMode(
     network: Network,
     phone: SimulatedPhone,
 ): Network {
-    const isAirplaneMode = (): boolean => phone.getState().airplane
+    const isCut = (): boolean =>
+        phone.getState().airplane || phone.system.getState().suspended
     const onSwitch = (handler: () => void): (() => void) =>
-        phone.subscribe((now, before) => {
-            if (now.airplane !== before.airplane) handler()
-        })
+        combineDisposers(
+            phone.subscribe((now, before) => {
+                if (now.airplane !== before.airplane) handler()
+            }),
+            phone.system.subscribe((now, before) => {
+                if (now.suspended !== before.suspended) handler()
+            }),
+        )
 
     return {
         serverUrl: network.serverUrl,
         watch: (onChange) => {
             let connected = true
             const report = (): void => {
-                onChange(connected && !isAirplaneMode())
+                onChange(connected && !isCut())
             }
             const unsubscribers = [
                 onSwitch(report),
@@ -34,17 +41,17 @@ export function withAirplaneMode(
             }
         },
         send: (request) =>
-            isAirplaneMode()
+            isCut()
                 ? Promise.reject(
                       new AxiosError('Airplane mode', AxiosError.ERR_NETWORK),
                   )
                 : network.send(request),
         openSocket: (path, handlers) => {
-            const socket = isAirplaneMode()
+            const socket = isCut()
                 ? null
                 : network.openSocket(path, { ...handlers, onClose: drop })
             const unsubscribe = onSwitch(() => {
-                if (isAirplaneMode()) drop()
+                if (isCut()) drop()
             })
             const closeTimer = socket ? undefined : setTimeout(drop)
 

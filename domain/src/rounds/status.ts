@@ -1,9 +1,11 @@
 import type { Named } from '../api/fields.ts'
 import { CLOCK_SKEW_TOLERANCE } from '../time/capture.ts'
-import { MINUTE } from '../time/units.ts'
+import { HOUR, MINUTE } from '../time/units.ts'
 import type { RoundStatus, RoundSummary } from './schemas.ts'
 
 export const EARLY_START = 15 * MINUTE
+/** How far ahead a patroller's list of rounds, and the desk's board, reach. */
+export const LIST_LOOK_AHEAD = 16 * HOUR
 
 type Window = Pick<RoundSummary, 'scheduledStart' | 'windowEnd'>
 

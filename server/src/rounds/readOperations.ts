@@ -11,6 +11,7 @@ import type {
     Round,
     RoundSummary,
 } from '@wardline/domain/rounds/schemas'
+import { LIST_LOOK_AHEAD } from '@wardline/domain/rounds/status'
 import { HOUR } from '@wardline/domain/time/units'
 import { toSiteDate } from '@wardline/domain/time/zones'
 import { z } from 'zod'
@@ -34,7 +35,6 @@ import {
 import { countInProgress } from './queries.ts'
 import { selectAttempts, selectRounds, selectSummaries } from './readQueries.ts'
 
-const LOOK_AHEAD = 16 * HOUR
 /** A day on which the clocks go back. */
 const LONGEST_DAY = 25 * HOUR
 const BOARD_LOOK_BACK = 12 * HOUR
@@ -71,7 +71,7 @@ export async function listTodaysRounds(
     )
     const listed = near.filter(
         ({ scheduledStart, windowEnd, timeZone }) =>
-            (windowEnd > now && scheduledStart <= now + LOOK_AHEAD) ||
+            (windowEnd > now && scheduledStart <= now + LIST_LOOK_AHEAD) ||
             toSiteDate(timeZone, scheduledStart) === toSiteDate(timeZone, now),
     )
     const rounds = await selectRounds(
@@ -141,7 +141,7 @@ export async function getDeskBoard(
     const due = await selectDueBy(
         db,
         orgId,
-        new Date(now + LOOK_AHEAD),
+        new Date(now + LIST_LOOK_AHEAD),
         MAX_BOARD_ROUNDS,
     )
     const inProgress = await selectInProgress(db, orgId)

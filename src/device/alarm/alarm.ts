@@ -14,6 +14,8 @@ export interface Alarm {
     /** Vibration alone, repeating until silenced. Either of the two replaces the other. */
     readonly vibrate: () => void
     readonly silence: () => void
+    /** Keeps it repeating in the background, where Android pauses timers. Call it whenever the app gets to run there. */
+    readonly renew?: () => void
     readonly chime: () => void
     /** Falling notes and a buzz, once: something is wrong with the desk itself. */
     readonly warn: () => void
@@ -21,7 +23,7 @@ export interface Alarm {
     readonly watchBlocked: (onChange: (blocked: boolean) => void) => () => void
     /** Must be called from a press. It also asks to show system notifications. */
     readonly unblock: () => Promise<void>
-    /** In a browser, takes over the tab's title and notifies the system where the tab is hidden. Null takes it back. */
+    /** Says what the alarm is for: in a system notification while the app is out of view, and in a browser tab's title. Null takes it back. */
     readonly setNotification: (content: AlarmNotification | null) => void
 }
 

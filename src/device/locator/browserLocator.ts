@@ -58,6 +58,7 @@ export function createBrowserLocator(): Locator {
             return answer
         },
         // `watchPosition` says nothing while a guard stands still, and a checkpoint needs a fresh fix.
+        canAskForAlways: () => Promise.resolve(false),
         watch: (onFix) => {
             let isStopped = false
             const report = (): void => {

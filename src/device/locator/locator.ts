@@ -15,6 +15,8 @@ export interface Locator {
     readonly askPermission: (
         level: 'foreground' | 'always',
     ) => Promise<LocationPermission>
+    /** Whether asking for `always` would put a question to the person. */
+    readonly canAskForAlways: () => Promise<boolean>
     /** A fix about every 5 s while the app is open, and none without permission. The result stops it. */
     readonly watch: (onFix: (fix: Fix) => void) => () => void
     /** Never prompts, and never waits for a satellite. */
@@ -22,7 +24,7 @@ export interface Locator {
     /** Whether fixes will now go on arriving with the app in the background. */
     readonly startBackground: (notice: TrackingNotice) => Promise<boolean>
     readonly stopBackground: () => Promise<void>
-    /** The system keeps the app running until the handler's promise settles. */
+    /** Android counts the time until the handler's promise settles against the app's quota for jobs. */
     readonly onBackgroundFixes: (
         handler: (fixes: Fix[]) => Promise<void>,
     ) => void

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location'
-import { PermissionsAndroid, Platform } from 'react-native'
+import { Platform } from 'react-native'
 import {
     catchDeviceError,
     reportDeviceError,
@@ -26,18 +26,11 @@ async function permission(): Promise<LocationPermission> {
     return background.granted ? 'always' : 'foreground'
 }
 
-async function askForAndroidExtras(
-    level: 'foreground' | 'always',
-): Promise<void> {
+async function offerToSwitchOn(): Promise<void> {
     // It rejects where the person leaves location switched off, which `permission` then reports.
     if (!(await Location.hasServicesEnabledAsync()))
         await Location.enableNetworkProviderAsync().catch(
             catchDeviceError('location.enable'),
-        )
-    // From Android 13, the notice that tells a guard of the tracking is hidden without this.
-    if (level === 'always')
-        await PermissionsAndroid.request(
-            'android.permission.POST_NOTIFICATIONS',
         )
 }
 
@@ -45,12 +38,17 @@ export const phoneLocator: Locator = {
     permission,
     askPermission: async (level) => {
         const { granted } = await Location.requestForegroundPermissionsAsync()
-        if (granted && Platform.OS === 'android')
-            await askForAndroidExtras(level)
+        if (granted && Platform.OS === 'android') await offerToSwitchOn()
         if (granted && level === 'always')
             await Location.requestBackgroundPermissionsAsync()
         return permission()
     },
+    canAskForAlways: async () => {
+        const { granted, canAskAgain } =
+            await Location.getBackgroundPermissionsAsync()
+        return !granted && canAskAgain
+    },
+
     watch: (onFix) => {
         let isStopped = false
         let subscription: Location.LocationSubscription | undefined

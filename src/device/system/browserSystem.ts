@@ -56,5 +56,12 @@ export const browserSystem: System = {
             void lock.then((held) => held?.release())
         }
     },
+    watchStatus: (onChange) => {
+        const report = (): void => {
+            onChange(document.hidden ? 'inactive' : 'active')
+        }
+        report()
+        document.addEventListener('visibilitychange', report)
+    },
     onForeground,
 }

@@ -64,5 +64,16 @@ export const phoneSystem: System = {
             void renewWakeLock()
         }
     },
+    watchStatus: (onChange) => {
+        const report = (state: unknown): void => {
+            onChange(
+                state === 'active' || state === 'background'
+                    ? state
+                    : 'inactive',
+            )
+        }
+        report(AppState.currentState)
+        AppState.addEventListener('change', report)
+    },
     onForeground,
 }

@@ -19,6 +19,7 @@ import { help } from './en/help'
 import { incident } from './en/incident'
 import { map } from './en/map'
 import { messages } from './en/messages'
+import { notifications } from './en/notifications'
 import { occurrences } from './en/occurrences'
 import { patrol } from './en/patrol'
 import { people } from './en/people'
@@ -53,6 +54,7 @@ export const english = {
     incident,
     map,
     messages,
+    notifications,
     occurrences,
     patrol,
     people,

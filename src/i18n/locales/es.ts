@@ -19,6 +19,7 @@ import { help } from './es/help'
 import { incident } from './es/incident'
 import { map } from './es/map'
 import { messages } from './es/messages'
+import { notifications } from './es/notifications'
 import { occurrences } from './es/occurrences'
 import { patrol } from './es/patrol'
 import { people } from './es/people'
@@ -53,6 +54,7 @@ export const spanish = {
     incident,
     map,
     messages,
+    notifications,
     occurrences,
     patrol,
     people,

@@ -70,12 +70,7 @@ function PhoneDesk({ selected }: DeskProps): ReactNode {
                 map
             ) : (
                 <DeskOverview selectedId={undefined} onOpen={openPage}>
-                    <View className="flex-row items-center gap-3">
-                        <View className="flex-1">
-                            <StayOpenHint />
-                        </View>
-                        <SoundChip />
-                    </View>
+                    <StayOpenHint trailing={<SoundChip />} />
                     <View
                         className="h-56 overflow-hidden rounded-card border"
                         style={{ borderColor: hairline }}

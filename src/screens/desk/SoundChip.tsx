@@ -1,22 +1,15 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable } from 'react-native'
-import { useStore } from 'zustand'
 import { StatusChip } from '../../components/StatusChip'
 import { useServices } from '../../context/ServicesContext'
+import { useSoundProblem } from './banner/useSoundProblem'
 
 /** The app cannot detect an unplugged or muted speaker, so a press plays a test chime. */
 export function SoundChip(): ReactNode {
     const { t } = useTranslation()
-    const { live, devices, toast } = useServices()
-    if (useStore(live.store, ({ soundBlocked }) => soundBlocked))
-        return (
-            <StatusChip
-                icon="volume-off"
-                tone="warn"
-                label={t('desk.sound.off')}
-            />
-        )
+    const { devices, toast } = useServices()
+    if (useSoundProblem()) return null
 
     return (
         <Pressable

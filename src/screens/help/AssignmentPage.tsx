@@ -5,7 +5,6 @@ import { View } from 'react-native'
 import { AppText } from '../../components/AppText'
 import { Notice } from '../../components/Notice'
 import { Page } from '../../components/shell/Page'
-import { useIsInView } from '../../components/shell/useIsInView'
 import { useServices } from '../../context/ServicesContext'
 import { AssignmentActions } from './AssignmentActions'
 import { Destination } from './Destination'
@@ -25,15 +24,11 @@ export function AssignmentPage({
     helpingName,
 }: AssignmentPageProps): ReactNode {
     const { t } = useTranslation()
-    const { devices, helping } = useServices()
-    const { id, stage, askedByName } = assignment
+    const { devices } = useServices()
+    const { stage, askedByName } = assignment
     const name = emergency.patrollerName
-    const isNewlyShown = useIsInView() && stage === 'asked'
 
     useEffect(() => devices.system.keepAwake(), [devices])
-    useEffect(() => {
-        if (isNewlyShown) helping.answer(id, 'shown')
-    }, [helping, id, isNewlyShown])
 
     return (
         <Page

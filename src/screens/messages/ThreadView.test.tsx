@@ -4,7 +4,6 @@ import { act, screen } from '@testing-library/react-native'
 import { messagesApi } from '@wardline/domain/messages/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { trackingApi } from '@wardline/domain/tracking/api'
-import { AppState, type AppStateStatus } from 'react-native'
 import { openPatrolApp, startedRound } from '../../test/openPatrolApp'
 import { openApp } from '../../test/openApp'
 import { wrongTagAlert } from '../../test/deskSamples'
@@ -51,17 +50,9 @@ function withUnread(round: Round, from: keyof typeof PEOPLE) {
     }
 }
 
-function setAppState(state: AppStateStatus) {
-    AppState.currentState = state
-    for (const [event, listener] of jest.mocked(AppState.addEventListener).mock
-        .calls) {
-        if (event === 'change') listener(state)
-    }
-}
-
 test('a message reaches a patroller who is verifying, and is read only once it is in view', async () => {
     const round = startedRound()
-    const { press, server, wait } = await openPatrolApp(
+    const { change, press, server, wait } = await openPatrolApp(
         `/patrol/round/${round.id}/verify`,
         [round],
         { script: withUnread(round, 'operator') },
@@ -70,13 +61,13 @@ test('a message reaches a patroller who is verifying, and is read only once it i
         await screen.findByText('1 new message from the desk'),
     ).toBeOnTheScreen()
 
-    await act(async () => setAppState('background'))
+    await change({ locked: true })
     await press('Read')
     expect(await screen.findByText('A van is at gate B')).toBeOnTheScreen()
     await wait(100)
     expect(server.callsTo(messagesApi.markRead)).toHaveLength(0)
 
-    await act(async () => setAppState('active'))
+    await change({ locked: false })
     await wait(100)
     expect(server.callsTo(messagesApi.markRead)).toHaveLength(1)
 })

@@ -15,6 +15,7 @@ import { useReturnToEmergency } from '../emergency/useReturnToEmergency'
 import { useUnreadCount } from '../messages/useUnreadCount'
 import { PatrolNotices } from '../sync/PatrolNotices'
 import { WelfareNotice } from '../welfare/WelfareNotice'
+import { useOpenNotification } from './useOpenNotification'
 import { useOpenPrompt } from './useOpenPrompt'
 
 // A track point is queued every few seconds, so it counts only while the outbox is stalled.
@@ -33,6 +34,7 @@ export function PatrolShell(): ReactNode {
     const unsent = useStore(outbox.store, countUnsent)
     const unread = useUnreadCount()
     useReturnToEmergency()
+    useOpenNotification()
     useOpenPrompt()
     // The list reaches 16 hours ahead, so whatever page is open, it is read again before the signal goes.
     useQuery({

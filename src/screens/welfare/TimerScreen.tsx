@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText'
 import { ChoiceChips } from '../../components/forms/ChoiceChips'
 import { TextField } from '../../components/forms/TextField'
 import { Notice } from '../../components/Notice'
+import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice'
 import { Panel } from '../../components/Panel'
 import { Page } from '../../components/shell/Page'
 import { useFix } from '../../context/patroller/useFix'
@@ -94,6 +95,7 @@ function TimerForm(): ReactNode {
                     hint={t('welfare.timer.noteHint')}
                 />
             </Panel>
+            <NotificationPermissionNotice />
             <PositionNotice />
         </Page>
     )

@@ -17,6 +17,7 @@ const REPEAT_SAVE_INTERVAL = MINUTE
 type Area =
     | 'help'
     | 'account'
+    | 'announced'
     | 'awaitedCode'
     | 'call'
     | 'clock'
@@ -49,6 +50,7 @@ export type ErrorSource =
     | 'query'
     | 'mutation'
     | 'form'
+    | 'background'
     | 'camera'
     | 'clipboard'
     | 'dial'

@@ -8,10 +8,11 @@ import {
 } from '@wardline/domain/help/schemas'
 import type { LiveRecord } from '@wardline/domain/live/records'
 
-export type HelpStatus = HelpStage | HelpEndReason | 'unanswered'
+export type HelpStatus = HelpStage | HelpEndReason | 'unanswered' | 'unreached'
 
 const SETBACKS = [
     'unanswered',
+    'unreached',
     'declined',
     'own_emergency',
     'other_emergency',
@@ -24,7 +25,8 @@ export type Setback = (typeof SETBACKS)[number]
 export function getHelpStatus(request: HelpRequest): HelpStatus {
     // A newer server may end a request for a reason that this app does not know.
     if (request.endedAt !== null) return request.endReason ?? 'stood_down'
-    return request.unansweredAt === null ? request.stage : 'unanswered'
+    if (request.unansweredAt === null) return request.stage
+    return request.stage === 'asked' ? 'unreached' : 'unanswered'
 }
 
 function getSetback(request: HelpRequest): Setback | undefined {
@@ -73,7 +75,14 @@ export function findOpenSetback(
 /** Whether a change should be heard: a setback by the desk, and a stand-down by a helper who had set off. */
 export function isHelpNews(before: LiveRecord, after: LiveRecord): boolean {
     if (before.kind === 'help_request' && after.kind === 'help_request')
-        return ![undefined, getSetback(before)].includes(getSetback(after))
+        return (
+            ![undefined, getSetback(before)].includes(getSetback(after)) &&
+            // A request that reaches the phone after all is no further setback.
+            !(
+                getSetback(before) === 'unreached' &&
+                getSetback(after) === 'unanswered'
+            )
+        )
     return (
         before.kind === 'help_assignment' &&
         after.kind === 'help_assignment' &&

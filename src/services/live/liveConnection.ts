@@ -13,6 +13,7 @@ import {
     type LiveStore,
     getUnresolvedAlerts,
 } from '../../stores/liveStore'
+import { isInBackground, onBackgroundChange } from '../../stores/appStateStore'
 import { onReconnect } from '../../stores/connectivityStore'
 import { ignoreApiError } from '../apiError'
 import type { Core } from '../core'
@@ -45,7 +46,16 @@ export interface LiveConnection {
 
 /** Keeps the store current for one token: by the socket, and by polling whenever that is down. */
 export function openLiveConnection(
-    { api, clock, devices, connectivity, errorLog, session, updates }: Core,
+    {
+        api,
+        appState,
+        clock,
+        devices,
+        connectivity,
+        errorLog,
+        session,
+        updates,
+    }: Core,
     store: LiveStore,
     token: string,
     events: LiveConnectionEvents,
@@ -159,7 +169,8 @@ export function openLiveConnection(
         void poll()
     }
 
-    const socket = createLiveSocket(devices.network, token, {
+    const isAway = (): boolean => isInBackground(appState.getState())
+    const socket = createLiveSocket(devices.network, token, isAway, {
         onFrame,
         onLost: (error) => {
             errorLog.record('socket.stop', error)
@@ -193,6 +204,7 @@ export function openLiveConnection(
         connectivity.subscribe((now, before) => {
             if (before.connected && !now.connected) reconnect()
         }),
+        onBackgroundChange(appState, socket.sendHeartbeat),
         devices.system.onForeground(() => {
             // The watchdog does not run while the app is suspended.
             if (!isLive() || missedHeartbeat()) reconnect()

@@ -34,6 +34,9 @@ export interface LiveServices {
 export function createLiveServices(core: Core): LiveServices {
     const live = createLiveFeed(core)
     const push = core.devices.createPushGateway(live)
+    live.onFrame(({ type }) => {
+        if (type === 'heartbeat') core.devices.alarm.renew?.()
+    })
     return {
         live,
         push,

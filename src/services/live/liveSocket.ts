@@ -48,6 +48,8 @@ export interface LiveSocket {
     /** Connects now, in place of any connection or backoff under way. */
     readonly connect: () => void
     readonly send: (frame: ClientFrame) => void
+    /** Tells the server now whether the app is away. Each heartbeat's answer repeats it. */
+    readonly sendHeartbeat: () => void
     readonly close: () => void
 }
 
@@ -65,6 +67,7 @@ function getReconnectDelay(failures: number): number {
 export function createLiveSocket(
     network: Network,
     token: string,
+    isAway: () => boolean,
     events: LiveSocketEvents,
 ): LiveSocket {
     let socket: Socket | undefined
@@ -74,6 +77,10 @@ export function createLiveSocket(
 
     function send(frame: ClientFrame): void {
         socket?.send(JSON.stringify(frame))
+    }
+
+    function sendHeartbeat(): void {
+        send({ type: 'heartbeat', away: isAway() || undefined })
     }
 
     function close(): void {
@@ -116,7 +123,7 @@ export function createLiveSocket(
         if (frame.type === 'heartbeat') {
             // Not at the snapshot: a socket that drops straight after it must keep backing off.
             failures = 0
-            send({ type: 'heartbeat' })
+            sendHeartbeat()
         }
         events.onFrame(frame)
     }
@@ -128,7 +135,7 @@ export function createLiveSocket(
         socket = network.openSocket(LIVE_PATH, {
             onText,
             onOpen: () => {
-                send({ type: 'hello', token })
+                send({ type: 'hello', token, away: isAway() || undefined })
             },
             onClose: (code) => {
                 if (code !== SIGNED_OUT_CLOSE_CODE) {
@@ -141,5 +148,5 @@ export function createLiveSocket(
         })
     }
 
-    return { connect, send, close }
+    return { connect, send, sendHeartbeat, close }
 }

@@ -2,10 +2,11 @@ import { alertsApi } from '@wardline/domain/alerts/api'
 import { SECOND } from '@wardline/domain/time/units'
 import { randomUUID } from 'expo-crypto'
 import type { KeyValueStorage } from '../../device/devices'
+import { isInBackground, onBackgroundChange } from '../../stores/appStateStore'
 import { getEmergencies } from '../../stores/liveStore'
 import { ApiError, ignoreApiError } from '../apiError'
 import type { Core } from '../core'
-import type { Dispose } from '../dispose'
+import { combineDisposers, type Dispose } from '../dispose'
 import type { LiveFeed } from './liveFeed'
 
 const DESK_KEY = 'wardline.deskId'
@@ -26,13 +27,15 @@ async function loadDeskId(storage: KeyValueStorage): Promise<string> {
 }
 
 export function createShownReceipts(
-    { api, devices, errorLog }: Core,
+    { api, appState, devices, errorLog }: Core,
     feed: LiveFeed,
 ): ShownReceipts {
     const banners = new Set<{ alertId: string }>()
     let deskId: Promise<string> | undefined
 
     async function post(alertId: string, presses: number): Promise<void> {
+        // A locked phone still renders the banner, for nobody.
+        if (isInBackground(appState.getState())) return
         // A full disk must not keep the patroller from learning that they are seen.
         deskId ??= loadDeskId(devices.storage).catch((error: unknown) => {
             errorLog.record('deskId.write', error)
@@ -67,9 +70,10 @@ export function createShownReceipts(
 
         banners.add(banner)
         confirm()
-        return () => {
-            banners.delete(banner)
-        }
+        return combineDisposers(
+            () => banners.delete(banner),
+            onBackgroundChange(appState, confirm),
+        )
     }
 
     return { confirmShown, start: () => feed.onPolled(repeatReceipts) }

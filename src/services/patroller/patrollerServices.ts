@@ -2,6 +2,8 @@ import { ApiError } from '../apiError'
 import type { Core } from '../core'
 import type { LiveServices } from '../live/liveServices'
 import { createHelping, type Helping } from './help/helping'
+import { createNews, type News } from './notifications/news'
+import { createReminders, type Reminders } from './notifications/reminders'
 import { createOutbox, type Outbox } from './outbox/outbox'
 import { groupItems, isOutstanding } from './outbox/writes'
 import { createPatrol, type Patrol } from './patrol'
@@ -39,6 +41,8 @@ export interface PatrollerServices {
     readonly locationWatcher: LocationWatcher
     readonly todaysRounds: TodaysRounds
     readonly roundNews: RoundNews
+    readonly news: News
+    readonly reminders: Reminders
     readonly trackRecorder: TrackRecorder
     readonly sync: Sync
     readonly welfare: Welfare
@@ -72,6 +76,15 @@ export function createPatrollerServices(
     const prompts = createPrompts({ ...core, sos })
     const helping = createHelping({ ...deps, prompts, urgent })
     const welfare = createWelfare({ ...deps, prompts, urgent })
+    const news = createNews({ ...deps, helping, outbox, sos })
+    const reminders = createReminders({
+        ...deps,
+        helping,
+        outbox,
+        prompts,
+        sos,
+        welfare,
+    })
 
     return {
         outbox,
@@ -86,10 +99,14 @@ export function createPatrollerServices(
         prompts,
         welfare,
         helping,
+        news,
+        reminders,
         patrol: createPatrol(core, outbox, locationWatcher.store),
         sync: createSync({
             ...deps,
             helping,
+            news,
+            reminders,
             welfare,
             sos,
             urgent,

@@ -1,37 +1,22 @@
-import { MINUTE } from '@wardline/domain/time/units'
-import type { Core } from '../core'
 import { combineDisposers, type Dispose } from '../dispose'
-import type { LiveFeed } from '../live/liveFeed'
+import {
+    type BackgroundWorkDeps,
+    createBackgroundWork,
+} from './background/backgroundWork'
 import type { Helping } from './help/helping'
 import { onReconnectThrottled } from './onReconnectThrottled'
-import type { Outbox } from './outbox/outbox'
 import type { Photos } from './photos/photos'
 import { createReferencePhotoSync } from './photos/referencePhotos'
-import type { Sos } from './sos/sos'
-import { findUnsentPress, isSosActive } from './sos/sosRecord'
-import { SOS_RETRY_INTERVAL } from './sos/sosSender'
+import { findUnsentPress } from './sos/sosRecord'
 import type { Stamps } from './stamps'
 import type { TodaysRounds } from './todaysRounds'
-import type { LocationWatcher } from './tracking/locationWatcher'
-import type { TrackRecorder } from './tracking/trackRecorder'
-import { isAheadOfOutbox, type UrgentWrites } from './urgent/urgentWrites'
-import type { Welfare } from './welfare/welfare'
+import { isAheadOfOutbox } from './urgent/urgentWrites'
 
-/** In the background a lost socket is not reopened, so a welfare check has to be fetched. */
-const BACKGROUND_POLL_INTERVAL = MINUTE / 2
-
-interface SyncDeps extends Core {
+interface SyncDeps extends BackgroundWorkDeps {
     readonly helping: Helping
-    readonly live: LiveFeed
-    readonly locationWatcher: LocationWatcher
-    readonly outbox: Outbox
     readonly photos: Photos
-    readonly sos: Sos
     readonly stamps: Stamps
     readonly todaysRounds: TodaysRounds
-    readonly trackRecorder: TrackRecorder
-    readonly urgent: UrgentWrites
-    readonly welfare: Welfare
 }
 
 /** Decides when the patroller's services send: after a restore, on reconnecting, in the foreground and in the background. */
@@ -46,10 +31,8 @@ export interface Sync {
 
 export function createSync(deps: SyncDeps): Sync {
     const {
-        clock,
         devices,
         errorLog,
-        live,
         locationWatcher,
         outbox,
         sos,
@@ -60,12 +43,11 @@ export function createSync(deps: SyncDeps): Sync {
     } = deps
     const syncReferencePhotos = createReferencePhotoSync(deps, todaysRounds.get)
     let resumed = Promise.resolve()
-    let backgroundRunAt = 0
-    let polledAt = 0
     let resolveRestored: () => void
     const restored = new Promise<void>((resolve) => {
         resolveRestored = resolve
     })
+    const backgroundWork = createBackgroundWork(deps, restored)
 
     function sendEverything(): void {
         void sos.sendNow()
@@ -85,39 +67,6 @@ export function createSync(deps: SyncDeps): Sync {
         syncReferencePhotos()
     }
 
-    async function pollIfDue(): Promise<void> {
-        const syncedAt = Math.max(live.store.getState().syncedAt ?? 0, polledAt)
-        const isRecent =
-            Math.abs(clock.now() - syncedAt) < BACKGROUND_POLL_INTERVAL
-        if (isRecent && !isSosActive(sos.store.getState())) return
-        polledAt = clock.now()
-        await live.poll()
-    }
-
-    // Android pauses timers in the background, so the task does all that they would have.
-    async function runInBackground(): Promise<void> {
-        await Promise.all([
-            sos.sendNow(),
-            deps.welfare.update(),
-            trackRecorder.update(),
-        ])
-        await urgent.sendNow()
-        const { stall } = outbox.store.getState()
-        // Signal may have come back at any moment, so only a server's error makes it wait for the backoff.
-        if (!stall?.answered || clock.now() >= stall.retryAt)
-            await outbox.sendNow()
-        await pollIfDue()
-        await locationWatcher.settled()
-    }
-
-    devices.locator.onBackgroundFixes(async (fixes) => {
-        await restored
-        await locationWatcher.addFixes(fixes)
-        // iOS ignores the interval that it is asked for, and gives a fix every second.
-        if (Math.abs(clock.now() - backgroundRunAt) < SOS_RETRY_INTERVAL) return
-        backgroundRunAt = clock.now()
-        await runInBackground()
-    })
     devices.system.onForeground(() => {
         stamps.observe()
         void trackRecorder.update()
@@ -134,6 +83,7 @@ export function createSync(deps: SyncDeps): Sync {
                 // With no rounds left, this removes the photos.
                 syncReferencePhotos,
                 todaysRounds.onRead(syncReferencePhotos),
+                backgroundWork.start(),
                 sos.store.subscribe((now, before) => {
                     if (findUnsentPress(before) && !findUnsentPress(now)) {
                         void urgent.sendNow()

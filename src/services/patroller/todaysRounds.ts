@@ -1,3 +1,4 @@
+import { CancelledError } from '@tanstack/react-query'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { createStore, type StoreApi } from 'zustand/vanilla'
@@ -12,6 +13,8 @@ export interface TodaysRounds {
     readonly start: (patrollerId: string) => Dispose
     readonly get: () => readonly Round[]
     readonly onRead: (handler: () => void) => Dispose
+    /** Reads the list now, in place of a read under way. It never rejects. */
+    readonly read: () => Promise<void>
     /** Events refetch the list only while a screen shows it. This reads it when none does. */
     readonly readIfNotShown: () => void
 }
@@ -64,13 +67,22 @@ export function createTodaysRounds({
         }
     }
 
+    async function read(): Promise<void> {
+        await client.cancelQueries({ queryKey })
+        await client
+            .query(getOptions(roundsApi.today))
+            .catch((error: unknown) => {
+                if (!(error instanceof CancelledError)) ignoreApiError(error)
+            })
+    }
+
     return {
         store,
         start,
         onRead,
+        read,
         readIfNotShown: () => {
-            if (!cache.find({ queryKey })?.isActive())
-                client.query(getOptions(roundsApi.today)).catch(ignoreApiError)
+            if (!cache.find({ queryKey })?.isActive()) void read()
         },
         get: () =>
             client.getQueryData<{ rounds: Round[] }>(queryKey)?.rounds ?? [],

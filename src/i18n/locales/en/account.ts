@@ -18,10 +18,10 @@ export const account = {
         routineAtDesk:
             'A chime for new alerts and messages. An emergency always rings, and an unanswered serious alert always chimes.',
         routineOnPatrol:
-            'A chime for new messages. It has no effect on an SOS.',
+            'For messages, and for rounds that are new or due. Welfare checks and requests to help always come.',
         test: 'Test notifications',
         testHint:
-            'The test goes through the server and plays the real alarm for a moment. Notifications arrive only while Wardline is open.',
+            'The test goes through the server and plays the real alarm for a moment. News from the server arrives only while Wardline is open, or during a round, a timer or an SOS.',
         arrived:
             'The test came back from the server. If you heard no alarm, turn the volume up.',
         lost: 'The test did not come back. Check the connection and try again.',

@@ -31,14 +31,20 @@ export const desk = {
     },
     sound: {
         on: 'Sound on',
-        off: 'Sound off',
-        blocked: 'Sound is blocked.',
-        blockedHint: 'An emergency would not be heard.',
-        unblock: 'Turn sound on',
+        blocked: {
+            text: 'Sound is blocked.',
+            hint: 'An emergency would not be heard.',
+            action: 'Turn sound on',
+        },
+        notificationsOff: {
+            text: 'Notifications are off.',
+            hint: 'An emergency might not be heard.',
+            action: 'Allow',
+        },
         test: 'Sound on. Press to test it',
         tested: 'If you heard no chime, turn the volume up',
     },
-    stayOpen: 'Keep Wardline open.\nA locked phone cannot ring.',
+    stayOpen: 'Keep Wardline open.\nA locked phone may not ring.',
     noSites: 'No sites yet',
     noSitesHint: 'The map fills in once an administrator adds one.',
     expired: {

@@ -3,6 +3,7 @@ export const help = {
         asked: 'Asked',
         shown: 'Shown',
         unanswered: 'No answer',
+        unreached: 'Not reached',
         on_the_way: 'On the way',
         arrived: 'Arrived',
         declined: 'Declined',
@@ -14,6 +15,7 @@ export const help = {
     },
     setbacks: {
         unanswered: '{{name}} has not answered',
+        unreached: 'The request has not reached {{name}}',
         declined: '{{name}} cannot go',
         own_emergency: '{{name}} is not coming, because of their own SOS',
         other_emergency: '{{name}} has gone to another emergency',

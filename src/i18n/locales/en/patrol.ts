@@ -58,6 +58,14 @@ export const patrol = {
         approximateTitle: 'Turn on precise location',
         approximateHint:
             'An approximate location cannot prove a checkpoint. Turn on precise location for Wardline in the settings.',
+        always: {
+            title: 'Location with the phone locked',
+            text: 'Wardline collects your location even when the app is closed or not in use, so that your desk can follow your round and find you in an emergency.\n\nWith the app closed, it is shared only during a round, during your SOS, and while you go to help a colleague.',
+            onAndroid: 'Choose “Allow all the time” next.',
+            onIos: 'Choose “Change to Always Allow” next.',
+            agree: 'Continue',
+            decline: 'Start without it',
+        },
         openSettings: 'Open settings',
         inBrowser:
             'Press the icon beside this page’s address, and allow Location there.',

@@ -22,10 +22,10 @@ export const account: Translated<typeof english> = {
         routineAtDesk:
             'Un aviso sonoro para alertas y mensajes nuevos. Una emergencia o una alerta grave sin atender suenan siempre.',
         routineOnPatrol:
-            'Un aviso sonoro para mensajes nuevos. No afecta a un SOS.',
+            'Para mensajes y para rondas nuevas o por empezar. Las comprobaciones y las peticiones de ayuda llegan siempre.',
         test: 'Probar notificaciones',
         testHint:
-            'La prueba pasa por el servidor y hace sonar un momento la alarma real. Las notificaciones solo llegan mientras Wardline está abierto.',
+            'La prueba pasa por el servidor y hace sonar un momento la alarma real. Los avisos del servidor solo llegan con Wardline abierto o durante una ronda, un temporizador o un SOS.',
         arrived:
             'La prueba ha vuelto del servidor. Si no has oído la alarma, sube el volumen.',
         lost: 'La prueba no ha vuelto. Revisa la conexión y vuelve a intentarlo.',

@@ -36,14 +36,20 @@ export const desk: Translated<typeof english> = {
     },
     sound: {
         on: 'Con sonido',
-        off: 'Sin sonido',
-        blocked: 'El sonido está bloqueado.',
-        blockedHint: 'Una emergencia no se oiría.',
-        unblock: 'Activar sonido',
+        blocked: {
+            text: 'El sonido está bloqueado.',
+            hint: 'Una emergencia no se oiría.',
+            action: 'Activar sonido',
+        },
+        notificationsOff: {
+            text: 'Las notificaciones están desactivadas.',
+            hint: 'Una emergencia podría no oírse.',
+            action: 'Permitir',
+        },
         test: 'Con sonido. Pulsa para probarlo',
         tested: 'Si no has oído el aviso, sube el volumen',
     },
-    stayOpen: 'Mantén Wardline abierto.\nUn teléfono bloqueado no suena.',
+    stayOpen: 'Mantén Wardline abierto.\nUn teléfono bloqueado puede no sonar.',
     noSites: 'Aún no hay recintos',
     noSitesHint: 'El mapa aparece cuando un administrador añade uno.',
     expired: {

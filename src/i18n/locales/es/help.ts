@@ -6,6 +6,7 @@ export const help: Translated<typeof english> = {
         asked: 'Aviso enviado',
         shown: 'En pantalla',
         unanswered: 'No responde',
+        unreached: 'Sin recibir',
         on_the_way: 'En camino',
         arrived: 'Ha llegado',
         declined: 'No puede ir',
@@ -17,6 +18,7 @@ export const help: Translated<typeof english> = {
     },
     setbacks: {
         unanswered: '{{name}} no ha respondido',
+        unreached: 'El aviso no le ha llegado a {{name}}',
         declined: '{{name}} no puede ir',
         own_emergency: '{{name}} no acude, por su propio SOS',
         other_emergency: '{{name}} ha ido a otra emergencia',

@@ -62,6 +62,14 @@ export const patrol: Translated<typeof english> = {
         approximateTitle: 'Activa la ubicación precisa',
         approximateHint:
             'Una ubicación aproximada no acredita un punto de control. Activa en los ajustes la ubicación precisa para Wardline.',
+        always: {
+            title: 'Ubicación con el teléfono bloqueado',
+            text: 'Wardline recoge tu ubicación incluso con la aplicación cerrada o sin usar, para que tu central siga tu ronda y te encuentre en una emergencia.\n\nCon la aplicación cerrada, solo se comparte durante una ronda, durante tu SOS y mientras acudes a ayudar a alguien.',
+            onAndroid: 'Elige a continuación «Permitir siempre».',
+            onIos: 'Elige a continuación «Cambiar a Permitir siempre».',
+            agree: 'Continuar',
+            decline: 'Empezar sin permitirlo',
+        },
         openSettings: 'Abrir ajustes',
         inBrowser:
             'Pulsa el icono junto a la dirección de esta página y permite ahí la ubicación.',

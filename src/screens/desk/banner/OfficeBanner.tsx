@@ -15,12 +15,13 @@ import { ConnectionStrip } from './ConnectionStrip'
 import { OccurrenceStrip } from './OccurrenceStrip'
 import { LateMessageStrip, useLateMessage } from './LateMessageStrip'
 import { UpdateStrip } from './UpdateStrip'
+import { useSoundProblem } from './useSoundProblem'
 import { WarningStrip } from './WarningStrip'
 
 /** The top of every operator and admin screen: emergencies and high occurrences, then connection, sound and update warnings. */
 export function OfficeBanner(): ReactNode {
     const { t } = useTranslation()
-    const { live, devices, updates } = useServices()
+    const { live, updates } = useServices()
     const { page, emergency } = usePalette()
     const { top } = useSafeAreaInsets()
     const alerts = useStore(live.store, (state) => state.alerts)
@@ -29,7 +30,7 @@ export function OfficeBanner(): ReactNode {
         ({ facts }) => facts.type === 'high_occurrence',
     )
     const lateMessage = useLateMessage()
-    const soundBlocked = useStore(live.store, (state) => state.soundBlocked)
+    const soundProblem = useSoundProblem()
     const hasUpdate = useStore(updates, hasUpdateNotice)
     const connectionStatus = useConnectionStatus()
     const isDisconnected =
@@ -40,7 +41,7 @@ export function OfficeBanner(): ReactNode {
         !occurrence &&
         !lateMessage &&
         !isDisconnected &&
-        !soundBlocked &&
+        !soundProblem &&
         !hasUpdate
     )
         return null
@@ -49,7 +50,7 @@ export function OfficeBanner(): ReactNode {
         occurrence?.id,
         lateMessage?.alertId,
         isDisconnected,
-        soundBlocked,
+        soundProblem?.kind,
         ...emergencies.map(({ status }) => status),
     ].join()
     return (
@@ -76,14 +77,19 @@ export function OfficeBanner(): ReactNode {
                     {isDisconnected && (
                         <ConnectionStrip connectionStatus={connectionStatus} />
                     )}
-                    {soundBlocked && (
+                    {soundProblem && (
                         <WarningStrip
                             icon="volume-off"
                             tone="warn"
-                            text={t('desk.sound.blocked')}
-                            detail={!isRinging && t('desk.sound.blockedHint')}
-                            actionLabel={t('desk.sound.unblock')}
-                            onAction={() => void devices.alarm.unblock()}
+                            text={t(`desk.sound.${soundProblem.kind}.text`)}
+                            detail={
+                                !isRinging &&
+                                t(`desk.sound.${soundProblem.kind}.hint`)
+                            }
+                            actionLabel={t(
+                                `desk.sound.${soundProblem.kind}.action`,
+                            )}
+                            onAction={() => void soundProblem.fix()}
                         />
                     )}
                     {/* A page that is reloaded offline fails to load, and the browser does not retry. */}

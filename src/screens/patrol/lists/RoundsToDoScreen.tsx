@@ -6,6 +6,7 @@ import { Fragment, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FigureCard } from '../../../components/FigureCard'
 import { IconAction } from '../../../components/IconAction'
+import { NotificationPermissionNotice } from '../../../components/NotificationPermissionNotice'
 import { QueryView } from '../../../components/QueryView'
 import { StatusMessage } from '../../../components/StatusMessage'
 import { SectionTitle } from '../../../components/SectionTitle'
@@ -61,6 +62,7 @@ export function RoundsToDoScreen(): ReactNode {
             onRefresh={query.refetch}
         >
             <TimerCard />
+            <NotificationPermissionNotice />
             <OccurrenceDraftNotices />
             {/* The offline notice gives this list's age, so it is shown even when it is empty. */}
             <QueryView query={query} empty={false}>

@@ -10,10 +10,12 @@ import { Notice } from '../../../components/Notice'
 import { useMyRounds } from '../../../context/patroller/useMyRounds'
 import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
+import { useNotificationPermission } from '../../../context/useNotificationPermission'
 import { useNow } from '../../../context/useNow'
 import { useFormats } from '../../../i18n/formats'
 import { patrolPaths } from '../patrolPaths'
 import { isPatrolledBy } from '../agenda'
+import { BackgroundLocationDialog } from './BackgroundLocationDialog'
 import {
     type BlockingPermission,
     LocationPermissionDialog,
@@ -38,13 +40,23 @@ export function StartAction({ round }: StartActionProps): ReactNode {
     )
     const opening = getOpeningTime(round)
 
-    async function start(): Promise<BlockingPermission | null> {
+    const notifications = useNotificationPermission()
+
+    /** `wantsAlways` is the answer to the explanation, once it has been shown. */
+    async function start(
+        wantsAlways?: boolean,
+    ): Promise<BlockingPermission | 'unexplained' | null> {
         const permission = await locator.askPermission('foreground')
         if (permission !== 'foreground' && permission !== 'always') {
             system.haptic('failure')
             return permission === 'approximate' ? permission : 'denied'
         }
-        if (permission === 'foreground') await locator.askPermission('always')
+        if (wantsAlways === undefined && (await locator.canAskForAlways()))
+            return 'unexplained'
+        if (wantsAlways) await locator.askPermission('always')
+        if (notifications.permission === 'undetermined')
+            await notifications.ask()
+
         // The round's window can close while a permission dialog is open.
         if (isWithinWindow(round, clock.now())) {
             await patrol.start(round)
@@ -52,6 +64,7 @@ export function StartAction({ round }: StartActionProps): ReactNode {
         }
         return null
     }
+
     const startMutation = useMutation({ mutationFn: start })
 
     return (
@@ -86,10 +99,16 @@ export function StartAction({ round }: StartActionProps): ReactNode {
                 busy={startMutation.isPending}
                 disabled={other !== undefined || !isWithinWindow(round, now)}
                 onPress={() => {
-                    startMutation.mutate()
+                    startMutation.mutate(undefined)
                 }}
             />
-            {startMutation.data && (
+            {startMutation.data === 'unexplained' && (
+                <BackgroundLocationDialog
+                    onAnswer={startMutation.mutate}
+                    onDismiss={startMutation.reset}
+                />
+            )}
+            {startMutation.data && startMutation.data !== 'unexplained' && (
                 <LocationPermissionDialog
                     permission={startMutation.data}
                     onDismiss={startMutation.reset}

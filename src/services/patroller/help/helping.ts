@@ -2,6 +2,11 @@ import type { HelpAnswer } from '@wardline/domain/help/api'
 import { type HelpAssignment, isAccepted } from '@wardline/domain/help/schemas'
 import { SECOND } from '@wardline/domain/time/units'
 import { shallow } from 'zustand/vanilla/shallow'
+import { isRefused } from '../../../device/notifier/notifier'
+import {
+    isInBackground,
+    onBackgroundChange,
+} from '../../../stores/appStateStore'
 import { translator } from '../../../i18n/translator'
 import {
     createHelpStore,
@@ -48,7 +53,7 @@ function toPrompt({ id, emergency, askedByName }: HelpAssignment): Prompt {
 }
 
 export function createHelping(deps: HelpingDeps): Helping {
-    const { clock, live, prompts, urgent } = deps
+    const { appState, clock, live, prompts, urgent } = deps
     const store = createHelpStore()
     // By id: whether the request is known to have been open when it reached this phone.
     const isConfirmed = new Map<string, boolean>()
@@ -100,7 +105,29 @@ export function createHelping(deps: HelpingDeps): Helping {
         }
     }
 
+    // The desk reads "Shown" only where the patroller can see the request: in the app, or on the lock screen.
+    function confirmShown(): void {
+        const app = appState.getState()
+        const asked = findUnanswered(store.getState())
+        if (
+            asked?.stage !== 'asked' ||
+            asked.id !== prompts.store.getState().prompt?.id
+        )
+            return
+        if (!isInBackground(app) || !isRefused(app.notifications))
+            answer(asked.id, 'shown')
+    }
+
+    function answer(requestId: string, given: HelpAnswer): void {
+        urgent.send(given === 'shown' ? 'helpShown' : 'helpAnswer', {
+            params: { requestId },
+            body: { answer: given },
+        })
+    }
+
     sharePosition(deps, store)
+    prompts.store.subscribe(confirmShown)
+    onBackgroundChange(appState, confirmShown)
     store.subscribe((state) => {
         const unanswered = findUnanswered(state)
         prompts.set('help', unanswered ? toPrompt(unanswered) : null)
@@ -141,12 +168,7 @@ export function createHelping(deps: HelpingDeps): Helping {
         store,
         start,
         restored: () => restoring,
-        answer: (requestId, answer) => {
-            urgent.send(answer === 'shown' ? 'helpShown' : 'helpAnswer', {
-                params: { requestId },
-                body: { answer },
-            })
-        },
+        answer,
         dismissEnding: () => {
             store.setState({ ending: null })
         },

@@ -5,6 +5,7 @@ import {
     createLocationStore,
     type LocationStore,
 } from '../../../stores/locationStore'
+import { isInBackground } from '../../../stores/appStateStore'
 import type { Core } from '../../core'
 
 type Purpose = 'round' | 'sos' | 'help' | 'welfare' | 'urgent'
@@ -16,6 +17,8 @@ export interface LocationWatcher {
     readonly watch: () => () => void
     /** Keeps fixes coming in the background too, for as long as any purpose needs them. */
     readonly setBackgroundNeed: (purpose: Purpose, isNeeded: boolean) => void
+    /** Keeps the background task on, and with it the app, where nothing needs its fixes. */
+    readonly keepRunning: (isNeeded: boolean) => void
     /** Asks the system again, since permission may have changed or a killed app may have left its task running. */
     readonly renew: () => void
     readonly addFixes: (fixes: readonly Fix[]) => Promise<void>
@@ -25,6 +28,7 @@ export interface LocationWatcher {
 }
 
 export function createLocationWatcher({
+    appState,
     devices: { locator, clock },
     errorLog,
 }: Core): LocationWatcher {
@@ -33,6 +37,7 @@ export function createLocationWatcher({
     const purposes = new Set<Purpose>()
     const handlers: ((fix: Fix) => Promise<void>)[] = []
     let watchers = 0
+    let mustKeepRunning = false
     let stopWatching: (() => void) | null = null
 
     function updateFix(fix: Fix | null): void {
@@ -60,13 +65,16 @@ export function createLocationWatcher({
     }
 
     async function setBackground(): Promise<void> {
-        if (purposes.size === 0) {
+        if (purposes.size === 0 && !mustKeepRunning) {
             store.setState({ background: null })
             await locator
                 .stopBackground()
                 .catch(errorLog.catchAs('location.stop'))
             return
         }
+        // Android refuses this call from the background, even for a task that is running.
+        if (isInBackground(appState.getState()) && store.getState().background)
+            return
         // The same text for a round and an SOS: whoever sees the phone must not learn that help was called.
         const background = await locator
             .startBackground({
@@ -99,6 +107,11 @@ export function createLocationWatcher({
             if (isNeeded) purposes.add(purpose)
             else purposes.delete(purpose)
             renew()
+        },
+        keepRunning: (isNeeded) => {
+            if (mustKeepRunning === isNeeded) return
+            mustKeepRunning = isNeeded
+            if (purposes.size === 0) void limit(setBackground)
         },
         onFix: (handler) => {
             handlers.push(handler)

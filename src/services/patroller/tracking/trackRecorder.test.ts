@@ -77,8 +77,8 @@ test('Submit stops it, offline too', async () => {
     await phone.app.patrol.submit(round.id)
     await phone.advanceTime(MINUTE)
 
-    expect(phone.state.inBackground).toBe(false)
     await phone.set({ airplane: false })
+    expect(phone.state.inBackground).toBe(false)
     expect(getSentPoints(phone)).toHaveLength(3)
 })
 
@@ -92,8 +92,8 @@ test('the window’s end stops it, offline and with no timer running', async () 
         fixAt(50, end),
     ])
 
-    expect(phone.state.inBackground).toBe(false)
     await phone.set({ airplane: false })
+    expect(phone.state.inBackground).toBe(false)
     expect(getSentPoints(phone)).toEqual([fixAt(0, end - SECOND)])
 })
 
