@@ -19,9 +19,14 @@ function listUserServices(app: AppServices, session: SessionState): Start[] {
         app.queries.client.clear()
         app.locationWatcher.store.setState({ fix: null })
     }
-    // A former patroller may still have work to send.
+    // A former patroller may still have work or an SOS to send.
     if (user.role !== 'patroller')
-        return [clearOnExit, () => app.outbox.start(user.id)]
+        return [
+            clearOnExit,
+            () => app.sos.start(user.id),
+            () => app.outbox.start(user.id),
+            app.sync.startAsFormerPatroller,
+        ]
     const patroller = { id: user.id, name: user.displayName }
     return [
         clearOnExit,

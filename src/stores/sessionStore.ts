@@ -25,11 +25,6 @@ export function getUser({ account }: SessionState): User | null {
     return account?.membership?.user ?? null
 }
 
-export function getPatrollerId(session: SessionState): string | null {
-    const user = getUser(session)
-    return user?.role === 'patroller' ? user.id : null
-}
-
 export function hasDeskRole(session: SessionState): boolean {
     const user = getUser(session)
     return user !== null && ROLES_WITH_ACCESS.desk.includes(user.role)

@@ -41,6 +41,8 @@ const call = { method: 'POST', access: 'patroller', reply: alert } as const
 export const sosApi = {
     press: endpoint({
         ...call,
+        // A phone with no signal does not hear of a change of role, so a former patroller is heard whenever they pressed.
+        access: 'patrolWork',
         path: '/api/sos',
         summary:
             "Call for help. A further press joins the patroller's unresolved emergency",

@@ -92,6 +92,25 @@ test('an SOS that meets a deactivation as it commits is refused, and opens nothi
     expect(await getInbox(firm)).toEqual([])
 })
 
+test('an SOS rings though its guard was made an operator while their phone had no signal', async ({
+    testServer,
+    firm,
+}) => {
+    await firm.admin.call(usersApi.change, {
+        params: { userId: firm.guard.id },
+        body: { role: 'operator' },
+    })
+    await testServer.advance(SECOND)
+
+    await press(firm.guard)
+    await press(firm.guard)
+
+    expect(await getInbox(firm)).toMatchObject([
+        { status: 'open', presses: 2, patroller: { id: firm.guard.id } },
+    ])
+    await expect(press(firm.operator)).rejects.toMatchObject({ status: 403 })
+})
+
 test('of a deactivation and an SOS that race, exactly one succeeds', async ({
     testServer,
     firm,

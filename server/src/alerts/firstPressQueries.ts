@@ -66,7 +66,7 @@ function compile({ emergencyDb, processId }: Database): CompiledQuery {
                 (member ->> 'id')::uuid as patroller_id, member ->> 'name' as patroller_name
             from token
             left join lateral ${patrollerMarker(placeholder('roundId'), sql`(member ->> 'id')::uuid`)} live (marker) on true
-            where member ->> 'role' = any(${ROLES_WITH_ACCESS[sosApi.press.access]})
+            where (member ->> 'role' = any(${ROLES_WITH_ACCESS[sosApi.press.access]}) or member ->> 'patrollerUntil' is not null)
                 and hold_access((member ->> 'id')::uuid, (member ->> 'orgId')::uuid, member ->> 'role')
         ), opened as (
             insert into alerts (
@@ -106,7 +106,7 @@ const statements = new WeakMap<Database, CompiledQuery>()
 
 /**
  * Looks the token up, stores the emergency with its press and timeline, and commits, in one prepared round trip.
- * It does nothing where the token is no patroller's, the press is known, or the patroller has a live emergency.
+ * It does nothing where the token is no present or former patroller's, the press is known, or the patroller has a live emergency.
  * With no press it does nothing either, but leaves a connection open and the statement planned.
  */
 export async function insertEmergency(

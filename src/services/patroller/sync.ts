@@ -23,6 +23,8 @@ interface SyncDeps extends BackgroundWorkDeps {
 export interface Sync {
     /** Carries on with the patroller's stored work, once it has been read. */
     readonly start: () => Dispose
+    /** In place of `start`: only delivers what was left unsent before a change of role. */
+    readonly startAsFormerPatroller: () => Dispose
     /** Sends what was waiting for a valid token, and again at each reconnection. */
     readonly startSending: () => Dispose
     /** For the app's launch, after the session is restored. The background task waits for it. */
@@ -55,6 +57,15 @@ export function createSync(deps: SyncDeps): Sync {
         void outbox.sendNow()
     }
 
+    function sendAfterEachPress(): Dispose {
+        return sos.store.subscribe((now, before) => {
+            if (findUnsentPress(before) && !findUnsentPress(now)) {
+                void urgent.sendNow()
+                void outbox.sendNow()
+            }
+        })
+    }
+
     async function resume(): Promise<void> {
         await Promise.all([
             sos.restored(),
@@ -84,17 +95,16 @@ export function createSync(deps: SyncDeps): Sync {
                 syncReferencePhotos,
                 todaysRounds.onRead(syncReferencePhotos),
                 backgroundWork.start(),
-                sos.store.subscribe((now, before) => {
-                    if (findUnsentPress(before) && !findUnsentPress(now)) {
-                        void urgent.sendNow()
-                        void outbox.sendNow()
-                    }
-                }),
+                sendAfterEachPress(),
                 urgent.store.subscribe((now, before) => {
                     if (isAheadOfOutbox(before) && !isAheadOfOutbox(now))
                         void outbox.sendNow()
                 }),
             )
+        },
+        startAsFormerPatroller: () => {
+            void sos.restored().then(sendEverything)
+            return sendAfterEachPress()
         },
         startSending: () => {
             sendEverything()

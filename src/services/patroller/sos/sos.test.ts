@@ -330,3 +330,25 @@ test('a press that one tab left unsent is kept and sent by another', async () =>
 
     expect(phone.stored(sosApi.press)).toHaveLength(2)
 })
+
+test('a press made offline is still sent after its guard has become an operator, and the phone then tracks nothing', async () => {
+    const phone = await startTestPhone()
+    const { membership } = AMARA.account
+    const user = { ...membership.user, role: 'operator' }
+    await phone.set({ airplane: true })
+    await pressed(phone, 'By the fuel store')
+
+    await phone.signIn({
+        ...AMARA,
+        account: { ...AMARA.account, membership: { ...membership, user } },
+    })
+    await phone.restart()
+    await phone.set({ airplane: false })
+    await phone.advanceTime(MINUTE)
+
+    expect(phone.stored(sosApi.press)).toMatchObject([
+        { body: { note: 'By the fuel store' } },
+    ])
+    expect(phone.app.unsentWork().sos).toBe(false)
+    expect(phone.app.locationWatcher.store.getState().background).toBeNull()
+})

@@ -4,6 +4,7 @@ import {
     getRecords,
     isEmergency,
 } from '../../../stores/liveStore'
+import { hasDeskRole } from '../../../stores/sessionStore'
 import type { Core } from '../../core'
 import type { Dispose } from '../../dispose'
 import type { LiveServices } from '../../live/liveServices'
@@ -44,7 +45,16 @@ interface SosDeps extends Core, Pick<LiveServices, 'live' | 'chimes'> {
 export function createSos(deps: SosDeps): Sos {
     const { devices, clock, chimes, live, locationWatcher, stamps } = deps
     const store = createSosStore()
-    const sendNow = createSosSender(deps, store, locationWatcher.store)
+    // A former patroller's phone only delivers what was pressed. It is a desk now, and must go on chiming.
+    const isFollowed = (): boolean =>
+        !hasDeskRole(deps.session.store.getState()) &&
+        isSosActive(store.getState())
+    const sendNow = createSosSender(
+        deps,
+        store,
+        locationWatcher.store,
+        isFollowed,
+    )
     let persisted: PersistedSos | null = null
     let timer: ReturnType<typeof setInterval> | undefined
     let releaseWakeLock: (() => void) | undefined
@@ -67,8 +77,7 @@ export function createSos(deps: SosDeps): Sos {
     }
 
     function updateKeepAlive(): void {
-        const state = store.getState()
-        const isBusy = isSosActive(state) || state.unsent.length > 0
+        const isBusy = isFollowed() || store.getState().unsent.length > 0
         if (isBusy) {
             timer ??= setInterval(() => void sendNow(), SOS_RETRY_INTERVAL)
         } else {
@@ -92,7 +101,7 @@ export function createSos(deps: SosDeps): Sos {
     locationWatcher.store.subscribe((now, before) => {
         if (now.background !== before.background) updateKeepAlive()
     })
-    chimes.muteWhile(() => isSosActive(store.getState()))
+    chimes.muteWhile(isFollowed)
 
     return {
         store,

@@ -4,10 +4,10 @@ import type { Fix } from '@wardline/domain/geo/position'
 import { SECOND } from '@wardline/domain/time/units'
 import type { SosStore } from '../../../stores/sosStore'
 import type { LocationStore } from '../../../stores/locationStore'
-import { getPatrollerId } from '../../../stores/sessionStore'
+import { getUser } from '../../../stores/sessionStore'
 import { ApiError } from '../../apiError'
 import type { Core } from '../../core'
-import { isSosActive, type SosCall, withAlert } from './sosRecord'
+import { type SosCall, withAlert } from './sosRecord'
 
 export const SOS_RETRY_INTERVAL = 3 * SECOND
 // Tries overlap, so a slow link gets its time and a dead request costs none. Android allows five at once to a host.
@@ -18,10 +18,11 @@ export function createSosSender(
     { api, errorLog, session }: Core,
     store: SosStore,
     location: LocationStore,
+    isFollowed: () => boolean,
 ): () => Promise<void> {
     const call = api.withTimeout(SOS_REQUEST_TIMEOUT)
-    const getSenderId = (): string | null =>
-        getPatrollerId(session.store.getState())
+    const getSenderId = (): string | undefined =>
+        getUser(session.store.getState())?.id
     let sentFix: Fix | null = null
 
     function post(unsent: SosCall): Promise<Alert> {
@@ -91,8 +92,7 @@ export function createSosSender(
         const state = store.getState()
         if (session.store.getState().expired) return
         if (state.unsent[0]) await send(state.unsent[0])
-        else if (isSosActive(state) && state.pressId)
-            await followUp(state.pressId)
+        else if (isFollowed() && state.pressId) await followUp(state.pressId)
     }
 
     return sendNext
