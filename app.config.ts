@@ -3,7 +3,10 @@ import { version } from './package.json'
 import type { AppSettings } from './src/device/appSettings'
 import { device as english } from './src/i18n/locales/en/device.ts'
 import { device as spanish } from './src/i18n/locales/es/device.ts'
-import { parseBuildSettings } from './src/plugins/buildSettings.ts'
+import {
+    parseBuildSettings,
+    parseSalesUrl,
+} from './src/plugins/buildSettings.ts'
 import { darkPalette, lightPalette } from './src/theme/tokens.ts'
 
 /** The stores want a higher one with each upload. */
@@ -77,7 +80,6 @@ export default function describeApp(): ExpoConfig {
     const build = parseBuildSettings(process.env)
     const {
         WARDLINE_APP_ID: releaseId = 'com.wardline.patrol',
-        WARDLINE_SALES_URL: salesUrl = 'https://wardline.example/sales',
         GOOGLE_MAPS_ANDROID_KEY: androidGoogleMapsApiKey,
         GOOGLE_MAPS_IOS_KEY: iosGoogleMapsApiKey,
         GOOGLE_MAPS_WEB_KEY: webKey,
@@ -145,7 +147,7 @@ export default function describeApp(): ExpoConfig {
         ],
         extra: {
             serverUrl: build.serverUrl,
-            salesUrl,
+            salesUrl: parseSalesUrl(process.env),
             maps: {
                 android: Boolean(androidGoogleMapsApiKey),
                 ios: Boolean(iosGoogleMapsApiKey),

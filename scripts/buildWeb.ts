@@ -41,4 +41,11 @@ export async function buildWeb(
     return folder
 }
 
-if (process.argv[1] === import.meta.filename) await buildWeb('dist')
+if (process.argv[1] === import.meta.filename) {
+    process.env.WARDLINE_BUILD = 'release'
+    // Expo has printed the cause.
+    await buildWeb('dist').catch((error: unknown) => {
+        console.error((error as Error).message)
+        process.exitCode = 1
+    })
+}

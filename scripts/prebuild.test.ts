@@ -101,6 +101,7 @@ describe('a release', () => {
         release = await prebuild({
             WARDLINE_SERVER_URL: 'https://desk.example.com',
             WARDLINE_PINS: `${LIVE},${SPARE}`,
+            WARDLINE_SALES_URL: 'https://example.com/sales',
             GOOGLE_MAPS_ANDROID_KEY: 'android-maps-key',
             GOOGLE_MAPS_IOS_KEY: 'ios-maps-key',
         })

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 import { expect, test } from '@jest/globals'
-import { parseBuildSettings } from './buildSettings'
+import { parseBuildSettings, parseSalesUrl } from './buildSettings'
 
 const toPin = (key: string) => createHash('sha256').update(key).digest('base64')
 const [LIVE, SPARE] = [toPin('live'), toPin('spare')]
@@ -49,4 +49,22 @@ test.each([
     [{ WARDLINE_PINS: `${LIVE},${toPin('')}` }, 'is not the base64 SHA-256'],
 ])('a release with %j is refused: %s', (change, reason) => {
     expect(() => parseBuildSettings({ ...RELEASE, ...change })).toThrow(reason)
+})
+
+test('a release, for phones or the browser, needs a sales address', () => {
+    for (const release of [RELEASE, { WARDLINE_BUILD: 'release' }]) {
+        for (const WARDLINE_SALES_URL of [undefined, '', 'example.com/sales'])
+            expect(() =>
+                parseSalesUrl({ ...release, WARDLINE_SALES_URL }),
+            ).toThrow('A release needs WARDLINE_SALES_URL')
+        expect(
+            parseSalesUrl({
+                ...release,
+                WARDLINE_SALES_URL: ' mailto:sales@example.com',
+            }),
+        ).toBe('mailto:sales@example.com')
+    }
+    expect(() =>
+        parseSalesUrl({ ...RELEASE, WARDLINE_BUILD: 'development' }),
+    ).not.toThrow()
 })

@@ -82,3 +82,19 @@ export function parseBuildSettings(environment: Environment): BuildSettings {
             : { host: getPinnedHost(url), pins: parsePins(pins) },
     }
 }
+
+/** Only a development build, and an export that is made just to be checked, may do without one. */
+export function parseSalesUrl({
+    WARDLINE_BUILD: kind,
+    WARDLINE_SERVER_URL: address,
+    WARDLINE_SALES_URL: given = '',
+}: Environment): string {
+    const isRelease = kind ? kind === 'release' : Boolean(address)
+    if (!given && !isRelease) return 'https://wardline.example/sales'
+    const url = URL.parse(given)
+    if (!url || !/^(https|mailto):$/.test(url.protocol))
+        fail(
+            'A release needs WARDLINE_SALES_URL: the https or mailto address where someone who is no customer can reach your sales team.',
+        )
+    return url.href
+}
