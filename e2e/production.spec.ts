@@ -1,9 +1,8 @@
-import { execFile } from 'node:child_process'
-import { promisify } from 'node:util'
 import { expect, test as base } from '@playwright/test'
 import { type Mailbox, openMailbox } from '../dev/server/standIns/mailbox.ts'
 import { findFreePort } from '../dev/server/ports.ts'
 import { createScratchDatabase } from '../dev/server/postgres.ts'
+import { createCertificate } from '../testing/certificate.ts'
 import { runProductionEntry } from '../testing/productionEntry.ts'
 import {
     createCustomer,
@@ -21,19 +20,7 @@ const test = base.extend<{
     ignoreHTTPSErrors: true,
     viewport: DESKTOP,
     production: async ({ context }, use) => {
-        const [cert, key] = [
-            test.info().outputPath('cert.pem'),
-            test.info().outputPath('key.pem'),
-        ]
-        const selfSigned =
-            'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:prime256v1 -nodes -days 1 -subj /CN=localhost'
-        await promisify(execFile)('openssl', [
-            ...selfSigned.split(' '),
-            '-out',
-            cert,
-            '-keyout',
-            key,
-        ])
+        const { cert, key } = await createCertificate(test.info().outputPath())
         const [database, mailbox, port] = await Promise.all([
             createScratchDatabase(),
             openMailbox(),

@@ -1,5 +1,8 @@
 import { execFile } from 'node:child_process'
-import { mkdtempDisposable, writeFile } from 'node:fs/promises'
+import { once } from 'node:events'
+import { mkdtempDisposable, readFile, writeFile } from 'node:fs/promises'
+import { Agent, request } from 'node:http'
+import { createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
@@ -7,12 +10,17 @@ import { signInApi } from '@wardline/domain/accounts/signInApi'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { photosApi } from '@wardline/domain/photos/api'
 import { reportsApi } from '@wardline/domain/reports/api'
+import { SMTPServer } from 'smtp-server'
 import { expect, onTestFinished } from 'vitest'
 import { createCaller } from '../../dev/server/fixtures/caller.ts'
 import { planDepot } from '../../dev/server/fixtures/depot.ts'
 import { takeSignInCode } from '../../testing/signInCode.ts'
 import { findFreePort, LOOPBACK } from '../../dev/server/ports.ts'
-import { createScratchDatabase } from '../../dev/server/postgres.ts'
+import {
+    createScratchDatabase,
+    withAdminClient,
+} from '../../dev/server/postgres.ts'
+import { createCertificate } from '../../testing/certificate.ts'
 import { runProductionEntry } from '../../testing/productionEntry.ts'
 import { walkRound } from '../../dev/server/fixtures/roundSteps.ts'
 import { test } from './test/scenario.ts'
@@ -61,7 +69,28 @@ async function emptyDatabase() {
 test('a wrong setting stops the start with one line that names it', async ({
     testServer,
 }) => {
+    const silent = createServer((socket) =>
+        socket.on('error', () => undefined).resume(),
+    ).listen(0, LOOPBACK)
+    await once(silent, 'listening')
+    onTestFinished(() => void silent.close())
+    const readOnly = new URL(await emptyDatabase())
+    await withAdminClient((client) =>
+        client.query(
+            `alter database ${readOnly.pathname.slice(1)} set default_transaction_read_only = on`,
+        ),
+    )
     const cases = [
+        [
+            {
+                DATABASE_URL: `postgres://${LOOPBACK}:${silent.address().port}/none`,
+            },
+            /^PostgreSQL cannot be reached: .*timeout.*\n$/,
+        ],
+        [
+            { DATABASE_URL: readOnly.href },
+            /^The database could not be migrated: the role .*read-only.*\n$/,
+        ],
         [
             { TRUSTED_PROXIES: '' },
             /^Wardline does not serve plain HTTP\. .*\n$/,
@@ -141,6 +170,76 @@ test('it stops cleanly on SIGTERM, and its log holds no token, code or position'
     expect(run.output()).toContain('/api/photos/:photoId')
     for (const secret of [token, code, '51.50742'])
         expect(run.output()).not.toContain(secret)
+})
+
+test('on SIGTERM it answers a request that is under way, and does not wait for its kept-alive connection', async ({
+    testServer,
+    firm,
+}) => {
+    const run = await start(testServer)
+    const sending = request(run.url + signInApi.requestCode.path, {
+        method: 'POST',
+        agent: new Agent({ keepAlive: true }),
+        headers: {
+            ...VIA_PROXY,
+            'content-type': 'application/json',
+            expect: '100-continue',
+        },
+    })
+    await once(sending, 'continue')
+
+    run.child.kill('SIGTERM')
+    await expect
+        .poll(() => fetch(`${run.url}/health`).catch(() => null))
+        .toBeNull()
+    sending.end(JSON.stringify({ email: firm.guard.email }))
+
+    const [reply] = await once(sending, 'response')
+    expect(reply.resume().statusCode).toBe(200)
+    expect(await run.ended).toBe(0)
+})
+
+test('mail goes through a server that requires STARTTLS and a password', async ({
+    testServer,
+    firm,
+}) => {
+    await using folder = await mkdtempDisposable(
+        path.join(tmpdir(), 'wardline-'),
+    )
+    const { cert, key } = await createCertificate(folder.path)
+    const login = {
+        username: 'mail@northgate.example',
+        password: `${crypto.randomUUID()}:/@#`,
+    }
+    const received = []
+    const smtp = new SMTPServer({
+        cert: await readFile(cert),
+        key: await readFile(key),
+        disableReverseLookup: true,
+        onAuth: ({ username, password }, _session, callback) => {
+            callback(null, { user: { username, password } })
+        },
+        onData: (stream, { secure, user }, callback) => {
+            received.push({ secure, user })
+            stream.resume().on('end', callback)
+        },
+    }).on('error', () => undefined)
+    const listener = smtp.listen(0, LOOPBACK)
+    await once(listener, 'listening')
+    onTestFinished(() => void listener.close())
+    const credentials = Object.values(login).map(encodeURIComponent).join(':')
+    const { url } = await start(testServer, {
+        SMTP_URL: `smtp://${credentials}@localhost:${listener.address().port}`,
+        NODE_EXTRA_CA_CERTS: cert,
+    })
+
+    await createCaller(
+        url,
+        undefined,
+        VIA_PROXY,
+    )(signInApi.requestCode, { body: { email: firm.guard.email } })
+
+    await expect.poll(() => received).toEqual([{ secure: true, user: login }])
 })
 
 test('a dump restored into a new database gives the same report and photos', async ({

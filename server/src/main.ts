@@ -18,15 +18,19 @@ function rethrowAsConfigError(
 
 async function prepareDatabase(url: string): Promise<void> {
     // A migration, or the wait for another process's, may outlast the default query timeout.
-    const { pool, db, close } = connectDatabase(url, { main: 0 })
-    await pool
+    const { emergencyPool, db, close } = connectDatabase(url, { main: 0 })
+    await emergencyPool
         .query('select')
         .catch(
             rethrowAsConfigError(
                 'PostgreSQL cannot be reached: check DATABASE_URL',
             ),
         )
-    await migrate(db)
+    await migrate(db).catch((error: unknown) =>
+        rethrowAsConfigError(
+            'The database could not be migrated: the role in DATABASE_URL must own it and be able to write',
+        )((error as Error).cause as Error),
+    )
     await close()
 }
 
@@ -66,6 +70,10 @@ async function run(): Promise<void> {
     async function stop(): Promise<void> {
         app.log.info('stopping')
         setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT).unref()
+        // A kept-alive connection that was busy just now would otherwise stay open after its reply.
+        setInterval(() => {
+            app.server.closeIdleConnections()
+        }, 100).unref()
         await app.close()
         await database.close()
     }

@@ -2,7 +2,12 @@ import type { FastifyInstance } from 'fastify'
 import helmet from 'helmet'
 import { HttpError } from '../platform/httpError.ts'
 
-const GOOGLE_MAPS = ['https://*.googleapis.com', 'https://*.gstatic.com']
+// The hosts in Google's guide to a policy for Maps. It also lists 'unsafe-eval', which a page that holds tokens does not allow.
+const GOOGLE_MAPS = [
+    'https://*.googleapis.com',
+    'https://*.gstatic.com',
+    'https://*.google.com',
+]
 
 export function sendSecurityHeaders(app: FastifyInstance): void {
     const ownSocket = app.context.settings.publicUrl.replace(/^http/, 'ws')
@@ -22,7 +27,15 @@ export function sendSecurityHeaders(app: FastifyInstance): void {
                     "'unsafe-inline'",
                     'https://fonts.googleapis.com',
                 ],
-                imgSrc: ["'self'", 'data:', 'blob:', ...GOOGLE_MAPS],
+                imgSrc: [
+                    "'self'",
+                    'data:',
+                    'blob:',
+                    ...GOOGLE_MAPS,
+                    'https://*.googleusercontent.com',
+                ],
+                frameSrc: ["'self'", 'https://*.google.com'],
+                workerSrc: ["'self'", 'blob:'],
                 fontSrc: ["'self'", 'data:', 'https://fonts.gstatic.com'],
                 connectSrc: [
                     "'self'",
