@@ -13,6 +13,7 @@ import Fastify, {
 import type { z } from 'zod'
 import type { Database } from './db/database.ts'
 import { handleError } from './http/errorHandler.ts'
+import { createLanes } from './http/lanes.ts'
 import { serveOpenApi } from './http/openApi.ts'
 import { serveProbes } from './http/probes.ts'
 import { refusePlainHttp, sendSecurityHeaders } from './http/security.ts'
@@ -84,6 +85,7 @@ export async function buildServer({
     const routes: ServedRoute[] = []
 
     app.decorate('context', context)
+    app.decorate('lanes', createLanes(context))
     app.decorateRequest('authorised', null)
     app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
         const { data, error } = schema.safeParse(input, { reportInput: true })

@@ -87,3 +87,32 @@ test('the OpenAPI document describes every endpoint', async ({
 
     expect(undescribed).toEqual([])
 })
+
+test('each operation has an id of its own, and refers to the shared schemas by name', async ({
+    testServer,
+}) => {
+    const reply = await testServer.server.app.inject('/api/openapi.json')
+    const { paths, components } = reply.json()
+
+    const ids = Object.values(paths).flatMap((methods) =>
+        Object.values(methods).map(({ operationId }) => operationId),
+    )
+    expect(ids.filter((id) => !/^[a-z]+[A-Z][A-Za-z]+$/.test(id))).toEqual([])
+    expect([...new Set(ids)]).toEqual(ids)
+    expect(paths['/api/alerts/{alertId}'].get.operationId).toBe('getAlertsById')
+    const { responses } = paths['/api/sos'].post
+    expect(
+        [200, 'default'].map(
+            (status) =>
+                responses[status].content['application/json'].schema.$ref,
+        ),
+    ).toEqual(['#/components/schemas/Alert', '#/components/schemas/ErrorReply'])
+    const referred = reply.body.matchAll(
+        /"\$ref":"(?:#\/components\/schemas\/)?([^"]+)"/g,
+    )
+    expect(
+        [...referred]
+            .map(([, name]) => name)
+            .filter((name) => !components.schemas[name]),
+    ).toEqual([])
+})

@@ -43,10 +43,11 @@ export type ParsedCallOf<E extends Endpoint> = {
 }
 export type ReplyOf<E extends Endpoint> = z.output<E['reply']>
 
-/** A call's argument list, which is empty where the endpoint takes nothing. */
-export type CallArguments<E extends Endpoint> = keyof CallOf<E> extends never
-    ? [call?: undefined]
-    : [call: CallOf<E>]
+/** A call's argument list, which may be empty where the endpoint needs nothing. */
+export type CallArguments<E extends Endpoint> =
+    Record<keyof CallOf<E>, undefined> extends CallOf<E>
+        ? [call?: CallOf<E>]
+        : [call: CallOf<E>]
 
 export interface CallParts {
     readonly params?: Record<string, string>

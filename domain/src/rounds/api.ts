@@ -12,6 +12,7 @@ import { MAX_ASSIGNEES } from '../plans/schemas.ts'
 import { normaliseUid } from '../sites/tagUid.ts'
 import { queuedWrite } from '../time/capture.ts'
 import { livePosition } from '../tracking/schemas.ts'
+import { listedRound } from './repeats.ts'
 import { round, roundSummary, shortfall } from './schemas.ts'
 
 export const roundParams = z.object({ roundId: id })
@@ -47,9 +48,12 @@ export const roundsApi = {
         method: 'GET',
         path: '/api/my/rounds',
         summary:
-            "The patroller's rounds for today, whole, to be kept for offline use",
+            "The patroller's rounds for today, to be kept for offline use. With `itineraries=once`, a round that repeats another names it in `sameAs`",
         access: 'patroller',
-        reply: z.object({ rounds: z.array(round) }),
+        query: z
+            .object({ itineraries: z.enum(['each', 'once']).optional() })
+            .optional(),
+        reply: z.object({ rounds: z.array(listedRound) }),
     }),
     history: endpoint({
         method: 'GET',

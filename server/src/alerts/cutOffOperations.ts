@@ -1,8 +1,8 @@
 import type { CutOff, EntryKind } from '@wardline/domain/alerts/schemas'
 import { type Db, violatesConstraint } from '../db/database.ts'
-import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { SkippedIds } from '../db/sql/dueRows.ts'
 import type { Context } from '../platform/context.ts'
-import { fireNext } from '../platform/sweeper.ts'
+import { type Fired, fireNext } from '../platform/sweeper.ts'
 import {
     ACCESS_IN_EMERGENCY,
     claimChangedCutOff,
@@ -29,11 +29,11 @@ function toEntryKind(before: CutOff | null, after: CutOff | null): EntryKind {
 export function reportCutOffs(
     context: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     return fireNext(
         context.db,
-        (db) => claimChangedCutOff(db, new Date(now), failed),
+        (db) => claimChangedCutOff(db, new Date(now), skipped),
         (db, alert) =>
             applyAlertUpdate(
                 db,

@@ -1,7 +1,7 @@
 import type { CutOff } from '@wardline/domain/alerts/schemas'
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
-import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { type SkippedIds, isNotIn } from '../db/sql/dueRows.ts'
 import type { AlertRow } from '../db/tables/alerts.ts'
 import { liveEmergencies } from './queries.ts'
 
@@ -28,12 +28,12 @@ function currentCutOff(now: Date): RawBuilder<CutOff | null> {
 export function claimChangedCutOff(
     db: Db,
     now: Date,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<(AlertRow & { cutOffNow: CutOff | null }) | undefined> {
     return liveEmergencies(db)
         .select(currentCutOff(now).as('cutOffNow'))
         .where('cut_off', 'is distinct from', currentCutOff(now))
-        .where(isNotIn(failed, 'alerts.id'))
+        .where(isNotIn(skipped, 'alerts.id', 'alerts.org_id'))
         .limit(1)
         .forNoKeyUpdate()
         .skipLocked()

@@ -26,7 +26,7 @@ export function claimDueDigest(
         .selectFrom('alerts')
         .select(['id', 'org_id'])
         .where(awaitsDigest)
-        .where(isNotIn(sweep.failed, 'id'))
+        .where(isNotIn(sweep.skipped, 'id'))
         .where(
             sql<boolean>`case when mail_due_at <= ${sweep.now}
                 or (type = 'high_occurrence' and ${awaitsDigest} and not ${hasConnectedDesk(sweep)} and not ${wasJustMailed})

@@ -1,6 +1,6 @@
-import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { SkippedIds } from '../db/sql/dueRows.ts'
 import type { Context } from '../platform/context.ts'
-import { fireNext } from '../platform/sweeper.ts'
+import { type Fired, fireNext } from '../platform/sweeper.ts'
 import { claimDueDigest, markDigested } from './digestQueries.ts'
 import {
     claimDueEscalation,
@@ -16,13 +16,17 @@ import { applyAlertUpdate } from './updateOperations.ts'
 export function renotifyDesks(
     context: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     const { processId } = context.database
     return fireNext(
         context.db,
         (db) =>
-            claimDueNotification(db, { processId, now: new Date(now), failed }),
+            claimDueNotification(db, {
+                processId,
+                now: new Date(now),
+                skipped,
+            }),
         (db, alert) =>
             applyAlertUpdate(db, alert, applyRenotify(alert, now), now),
     )
@@ -31,10 +35,10 @@ export function renotifyDesks(
 export async function queueEscalationMail(
     context: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     const { processId } = context.database
-    const sweep = { processId, now: new Date(now), failed }
+    const sweep = { processId, now: new Date(now), skipped }
     await clearNoDeskMailed(context.db, sweep)
     return fireNext(
         context.db,
@@ -55,12 +59,12 @@ export async function queueEscalationMail(
 export function queueDigest(
     context: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     const { processId } = context.database
     return fireNext(
         context.db,
-        (db) => claimDueDigest(db, { processId, now: new Date(now), failed }),
+        (db) => claimDueDigest(db, { processId, now: new Date(now), skipped }),
         async (db, { id, org_id }) => {
             const ids = await markDigested(db, org_id, new Date(now))
             const others = ids.filter((other) => other !== id)

@@ -1,7 +1,7 @@
 import { MIN_MAIL_INTERVAL } from '@wardline/domain/alerts/escalation'
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
-import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { type SkippedIds, isNotIn } from '../db/sql/dueRows.ts'
 import { isOrganisationActive } from '../db/sql/organisations.ts'
 import { anyDeskPresent } from '../db/sql/presence.ts'
 import type { DueEmergency } from '../db/tables/alerts.ts'
@@ -10,7 +10,7 @@ import { liveEmergencies } from './queries.ts'
 export interface SweepParams {
     readonly processId: string
     readonly now: Date
-    readonly failed: FailedIds
+    readonly skipped: SkippedIds
 }
 
 export function hasConnectedDesk({
@@ -31,7 +31,7 @@ function claimDueEmergency(
         .where(deadline, 'is not', null)
         .where(isDue)
         .where(isOrganisationActive('alerts.org_id'))
-        .where(isNotIn(sweep.failed, 'alerts.id'))
+        .where(isNotIn(sweep.skipped, 'alerts.id', 'alerts.org_id'))
         .orderBy(deadline)
         .limit(1)
         .forNoKeyUpdate()

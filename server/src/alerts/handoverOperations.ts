@@ -1,10 +1,10 @@
 import type { TakeOverRequest } from '@wardline/domain/alerts/handoverApi'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { Db } from '../db/database.ts'
-import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { SkippedIds } from '../db/sql/dueRows.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
-import { fireNext } from '../platform/sweeper.ts'
+import { type Fired, fireNext } from '../platform/sweeper.ts'
 import { listPresentSignIns } from '../presence/operations.ts'
 import { skipIfDuplicate } from './deskOperations.ts'
 import {
@@ -61,12 +61,12 @@ export async function releaseAfterSignOut(
 export function releaseAbandoned(
     { db: pool, database: { processId } }: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     const asOf = { processId, now: new Date(now) }
     return fireNext(
         pool,
-        (db) => claimEmergencyWithoutOwner(db, asOf, failed),
+        (db) => claimEmergencyWithoutOwner(db, asOf, skipped),
         (db, alert) =>
             applyAlertUpdate(
                 db,

@@ -6,7 +6,7 @@ import {
 } from '@wardline/domain/alerts/handover'
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
-import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { type SkippedIds, isNotIn } from '../db/sql/dueRows.ts'
 import { lastPresentAt, type PresenceTime } from '../db/sql/presence.ts'
 import { hasBeenUpFor } from '../db/sql/uptime.ts'
 import type { AlertRow } from '../db/tables/alerts.ts'
@@ -48,12 +48,12 @@ function whyOwnerLeft(asOf: PresenceTime): RawBuilder<OwnerLeftReason | null> {
 export function claimEmergencyWithoutOwner(
     db: Db,
     asOf: PresenceTime,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<(AlertRow & { reason: OwnerLeftReason }) | undefined> {
     return liveEmergencies(db)
         .select(whyOwnerLeft(asOf).$notNull().as('reason'))
         .where(whyOwnerLeft(asOf), 'is not', null)
-        .where(isNotIn(failed, 'alerts.id'))
+        .where(isNotIn(skipped, 'alerts.id', 'alerts.org_id'))
         .limit(1)
         .forNoKeyUpdate()
         .skipLocked()

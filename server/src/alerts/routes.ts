@@ -1,7 +1,7 @@
 import { alertsApi } from '@wardline/domain/alerts/api'
 import { incidentApi } from '@wardline/domain/alerts/incidentApi'
 import type { FastifyInstance } from 'fastify'
-import { getToken, serve } from '../http/serve.ts'
+import { EMERGENCY, getToken, serve } from '../http/serve.ts'
 import {
     acknowledgeAlert,
     acknowledgeAlerts,
@@ -30,27 +30,47 @@ export function alertRoutes(app: FastifyInstance): void {
     serve(app, alertsApi.counts, ({ caller }) =>
         countAlerts(db, caller.orgId, clock.now()),
     )
-    serve(app, alertsApi.read, ({ caller, params }) =>
-        getAlertDetails(db, caller.orgId, params.alertId),
+    serve(
+        app,
+        alertsApi.read,
+        ({ context: { db }, caller, params }) =>
+            getAlertDetails(db, caller.orgId, params.alertId),
+        EMERGENCY,
     )
     serve(app, incidentApi.trail, async ({ caller, params }) => ({
         trail: await getWholeTrail(db, caller.orgId, params.alertId),
     }))
 
-    serve(app, alertsApi.shown, ({ caller, params, body, request }) =>
-        confirmShown(context, caller, params.alertId, {
-            ...body,
-            token: getToken(request) ?? '',
-        }),
+    serve(
+        app,
+        alertsApi.shown,
+        ({ context, caller, params, body, request }) =>
+            confirmShown(context, caller, params.alertId, {
+                ...body,
+                token: getToken(request) ?? '',
+            }),
+        EMERGENCY,
     )
-    serve(app, alertsApi.acknowledge, ({ caller, params, body }) =>
-        acknowledgeAlert(context, caller, params.alertId, body?.presses),
+    serve(
+        app,
+        alertsApi.acknowledge,
+        ({ context, caller, params, body }) =>
+            acknowledgeAlert(context, caller, params.alertId, body?.presses),
+        EMERGENCY,
     )
-    serve(app, alertsApi.addNote, ({ caller, params, body }) =>
-        addNote(context, caller, params.alertId, body),
+    serve(
+        app,
+        alertsApi.addNote,
+        ({ context, caller, params, body }) =>
+            addNote(context, caller, params.alertId, body),
+        EMERGENCY,
     )
-    serve(app, alertsApi.resolve, ({ caller, params, body }) =>
-        resolveAlert(context, caller, params.alertId, body),
+    serve(
+        app,
+        alertsApi.resolve,
+        ({ context, caller, params, body }) =>
+            resolveAlert(context, caller, params.alertId, body),
+        EMERGENCY,
     )
     serve(app, alertsApi.acknowledgeSeveral, async ({ caller, body }) => ({
         alerts: await acknowledgeAlerts(context, caller, body.alertIds),

@@ -1,8 +1,8 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
-import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { SkippedIds } from '../db/sql/dueRows.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
-import { fireNext } from '../platform/sweeper.ts'
+import { type Fired, fireNext } from '../platform/sweeper.ts'
 import { recordPollingDesk } from '../presence/operations.ts'
 import { hashToken } from '../tokens/operations.ts'
 import { updateAlert } from './queries.ts'
@@ -56,12 +56,12 @@ export function confirmShown(
 export function recountDesks(
     { db: pool, database: { processId } }: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     const asOf = { processId, now: new Date(now) }
     return fireNext(
         pool,
-        (db) => claimStaleDeskCount(db, asOf, failed),
+        (db) => claimStaleDeskCount(db, asOf, skipped),
         async (db, { id }) =>
             updateAlert(db, id, await selectDeskCounts(db, id, asOf)),
     )

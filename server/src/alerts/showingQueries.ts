@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
-import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { type SkippedIds, isNotIn } from '../db/sql/dueRows.ts'
 import { type PresenceTime, presentSignIns } from '../db/sql/presence.ts'
 import type { Tables } from '../db/tables.ts'
 import type { AlertRow } from '../db/tables/alerts.ts'
@@ -38,11 +38,11 @@ export function selectDeskCounts(
 export function claimStaleDeskCount(
     db: Db,
     asOf: PresenceTime,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<AlertRow | undefined> {
     return liveEmergencies(db)
         .where(sql<boolean>`(shown_on_desks, no_desk) <> ${deskCounts(asOf)}`)
-        .where(isNotIn(failed, 'alerts.id'))
+        .where(isNotIn(skipped, 'alerts.id', 'alerts.org_id'))
         .limit(1)
         .forNoKeyUpdate()
         .skipLocked()

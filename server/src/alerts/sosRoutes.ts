@@ -1,6 +1,12 @@
 import { sosApi, type SosPress } from '@wardline/domain/alerts/sosApi'
 import type { FastifyInstance } from 'fastify'
-import { getArrival, getToken, serve, toRouteOptions } from '../http/serve.ts'
+import {
+    EMERGENCY,
+    getArrival,
+    getToken,
+    serve,
+    toRouteOptions,
+} from '../http/serve.ts'
 import { getConnectionTimings } from '../platform/connectionTimings.ts'
 import { repeat } from '../platform/repeat.ts'
 import { toPatrollerAlert } from './mappers.ts'
@@ -17,8 +23,7 @@ import {
 const MAX_PRESS_BYTES = 1024 * 1024
 
 export function sosRoutes(app: FastifyInstance): void {
-    const { context } = app
-    const { database, settings, log } = context
+    const { database, settings, log } = app.context
     let stopWarmUp: (() => Promise<void>) | undefined
 
     app.readinessChecks.push({
@@ -62,19 +67,32 @@ export function sosRoutes(app: FastifyInstance): void {
             throw request.validationError
         },
     })
-    serve(app, sosApi.locate, ({ caller, params, body, arrival }) =>
-        refreshPosition(
-            context,
-            caller,
-            params.pressId,
-            body.fix,
-            arrival,
-        ).then(toPatrollerAlert),
+    serve(
+        app,
+        sosApi.locate,
+        ({ context, caller, params, body, arrival }) =>
+            refreshPosition(
+                context,
+                caller,
+                params.pressId,
+                body.fix,
+                arrival,
+            ).then(toPatrollerAlert),
+        EMERGENCY,
     )
-    serve(app, sosApi.raise, ({ caller, body }) =>
-        raiseByOperator(context, caller, body),
+    serve(
+        app,
+        sosApi.raise,
+        ({ context, caller, body }) => raiseByOperator(context, caller, body),
+        EMERGENCY,
     )
-    serve(app, sosApi.mistake, ({ caller, params }) =>
-        reportMistake(context, caller, params.pressId).then(toPatrollerAlert),
+    serve(
+        app,
+        sosApi.mistake,
+        ({ context, caller, params }) =>
+            reportMistake(context, caller, params.pressId).then(
+                toPatrollerAlert,
+            ),
+        EMERGENCY,
     )
 }

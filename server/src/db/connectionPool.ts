@@ -1,7 +1,9 @@
 import assert from 'node:assert'
+import { addAbortListener } from 'node:events'
 import { Socket } from 'node:net'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { callbackify } from 'node:util'
+import type { PostgresPool } from 'kysely'
 import pg from 'pg'
 
 const TOO_MANY_CONNECTIONS = '53300'
@@ -96,6 +98,28 @@ export class ConnectionPool extends pg.Pool {
             })
         })
         return undefined
+    }
+
+    /** This pool, until the signal aborts. That closes the connections in use through it, and PostgreSQL then ends their queries. */
+    until(signal: AbortSignal): PostgresPool {
+        return {
+            options: this.options,
+            end: () => Promise.resolve(),
+            connect: async () => {
+                const client = await this.#checkOut()
+                const release = client.release.bind(client)
+                const listener = addAbortListener(signal, () => {
+                    getSocket(client).destroy(
+                        new Error('The work was stopped.'),
+                    )
+                })
+                client.release = () => {
+                    listener[Symbol.dispose]()
+                    release(signal.aborted)
+                }
+                return client
+            },
+        }
     }
 
     /** Gives connections back, down to `keep`: idle ones now, and busy ones as they finish. It then grows again by itself. */

@@ -12,6 +12,8 @@ export interface Database {
     readonly db: Db
     /** Kept for emergencies alone, so that a call for help never queues behind a backlog. */
     readonly emergencyDb: Db
+    /** The main pool, for work that must stop when the signal aborts. */
+    readonly until: (signal: AbortSignal) => Db
     readonly pool: pg.Pool
     readonly emergencyPool: pg.Pool
     /** Distinguishes this process from the others on the same database. */
@@ -111,6 +113,10 @@ export function connectDatabase(
         emergencyDb: new Kysely({
             dialect: new PostgresDialect({ pool: emergencyPool }),
         }),
+        until: (signal) =>
+            new Kysely({
+                dialect: new PostgresDialect({ pool: pool.until(signal) }),
+            }),
         pool,
         emergencyPool,
         processId: randomUUID(),

@@ -6,6 +6,7 @@ import {
     type ReplyOf,
 } from '@wardline/domain/api/endpoint'
 import { instant } from '@wardline/domain/api/fields'
+import { errorReply } from '@wardline/domain/api/problems'
 import {
     type Arrival,
     type Capture,
@@ -18,16 +19,18 @@ import type {
     FastifyRequest,
     RouteOptions,
 } from 'fastify'
-import { authorise, requireRoleAt, type TokenLookup } from '../access/roles.ts'
+import { authorise, requireRoleAt } from '../access/roles.ts'
 import type { Identity } from '../db/tables/tokens.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
-import { createGroupedTokenLookup, findIdentity } from '../tokens/operations.ts'
+import { type Lane, type LaneName, runInLane } from './lanes.ts'
+import { getOperationId } from './openApi.ts'
 import { throttleBodies } from './throttle.ts'
 
 declare module 'fastify' {
     interface FastifyInstance {
         context: Context
+        lanes: Record<LaneName, Lane>
     }
     interface FastifyContextConfig {
         endpoint?: Endpoint
@@ -47,6 +50,8 @@ interface Callers extends Record<Access, Identity | Member | null> {
 export type Call<E extends Endpoint> = ParsedCallOf<E> & {
     readonly caller: Callers[E['access']]
     readonly arrival: Arrival
+    /** With the connections of the route's lane. */
+    readonly context: Context
     readonly request: FastifyRequest
     readonly reply: FastifyReply
 }
@@ -78,10 +83,11 @@ export function toRouteOptions(
         url: path,
         config: { endpoint },
         schema: {
+            operationId: getOperationId(endpoint),
             summary,
             tags: [access],
             security: access === 'public' ? [] : [{ token: [] }],
-            response: { 200: reply },
+            response: { 200: reply, default: errorReply },
             ...(params && { params }),
             ...(query && { querystring: query }),
             ...(body && { body }),
@@ -106,30 +112,41 @@ function asCaptured(
     return { caller: requireRoleAt(caller as Member, access, at), arrival }
 }
 
+function getOrgId(request: FastifyRequest): string | undefined {
+    const { caller } = request.getDecorator<Authorised>('authorised')
+    return caller && 'orgId' in caller ? caller.orgId : undefined
+}
+
 interface Limits extends Pick<RouteOptions, 'bodyLimit'> {
-    /** For a route that hundreds of phones may call at once. It throttles their bodies, and looks their tokens up in groups. */
+    readonly lane?: LaneName
+    /** For a route that hundreds of phones may call at once. It throttles their bodies. */
     readonly bytesPerSecond?: number
 }
+
+/** For a step of the response to an emergency. Its handler must use the call's `context`, and be brief. */
+export const EMERGENCY: Limits = { lane: 'emergency' }
 
 /** Serves an endpoint. The caller is authorised before the body is read. */
 export function serve<E extends Endpoint>(
     app: FastifyInstance,
     endpoint: E,
     handler: (call: Call<E>) => Promise<ReplyOf<E>> | ReplyOf<E>,
-    { bytesPerSecond, ...limits }: Limits = {},
+    { lane: laneName = 'ordinary', bytesPerSecond, ...limits }: Limits = {},
 ): void {
-    const { db, clock } = app.context
-    const lookup: TokenLookup = bytesPerSecond
-        ? createGroupedTokenLookup(app.context)
-        : (token) => findIdentity(db, token, clock.now())
+    const lane = app.lanes[laneName]
+    const throttle = bytesPerSecond && throttleBodies(bytesPerSecond)
     app.route({
         ...toRouteOptions(endpoint),
         ...limits,
-        ...(bytesPerSecond && { preParsing: throttleBodies(bytesPerSecond) }),
+        ...(throttle && {
+            preParsing: async (request) => {
+                await throttle(getOrgId(request) ?? '', request)
+            },
+        }),
         onRequest: async (request) => {
             const arrival = getArrival(request)
             const caller = await authorise(
-                lookup,
+                lane.lookUpToken,
                 getToken(request),
                 endpoint.access,
             )
@@ -145,7 +162,9 @@ export function serve<E extends Endpoint>(
                 reply,
                 ...asCaptured(endpoint, request),
             }
-            return handler(call as unknown as Call<E>)
+            return runInLane(lane, getOrgId(request), reply, (context) =>
+                handler({ ...call, context } as unknown as Call<E>),
+            )
         },
     })
 }

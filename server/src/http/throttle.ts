@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { SECOND } from '@wardline/domain/time/units'
+import { takeTurns } from '../platform/takeTurns.ts'
 
 const MAX_UNTHROTTLED_BYTES = 4096
 
@@ -10,16 +11,16 @@ interface Upload {
 }
 
 /**
- * A `preParsing` hook that lets large bodies in one after another, at so many bytes a second, and small ones at once.
+ * Lets large bodies in one after another, at so many bytes a second, and small ones at once.
  * After a network outage, hundreds of backlogs would otherwise be parsed in one turn of the event loop, ahead of an SOS.
- * A slot ends on a timer, so a slow sender holds up nobody.
+ * A slot ends on a timer, so a slow sender holds up nobody, and organisations take turns.
  */
 export function throttleBodies(
     bytesPerSecond: number,
     wait: (milliseconds: number) => Promise<unknown> = sleep,
-): (request: Upload) => Promise<void> {
-    let nextSlot: Promise<unknown> = Promise.resolve()
-    return async (request) => {
+): (orgId: string, request: Upload) => Promise<void> {
+    const takeTurn = takeTurns({ total: 1, perOrganisation: 1 })
+    return async (orgId, request) => {
         const bytes = Number(request.headers['content-length'] ?? 0)
         // One that is too large is refused unread.
         if (
@@ -27,8 +28,11 @@ export function throttleBodies(
             bytes > request.routeOptions.bodyLimit
         )
             return
-        const slot = nextSlot
-        nextSlot = slot.then(() => wait((bytes / bytesPerSecond) * SECOND))
-        await slot
+        await new Promise<void>((letIn, refuse) => {
+            takeTurn(orgId, () => {
+                letIn()
+                return wait((bytes / bytesPerSecond) * SECOND)
+            }).catch(refuse)
+        })
     }
 }

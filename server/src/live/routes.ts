@@ -31,7 +31,9 @@ export async function liveRoutes(app: FastifyInstance): Promise<void> {
         context.log.info({ err: error }, 'a socket broke the protocol')
     }
 
-    serve(app, alertsApi.current, ({ caller }) => readSnapshot(caller))
+    serve(app, alertsApi.current, ({ caller }) => readSnapshot(caller), {
+        lane: 'grouped',
+    })
 
     await app.register(websocket, {
         options: { maxPayload: MAX_FRAME_BYTES, clientTracking: false },

@@ -2,7 +2,7 @@ import { OK_REPLY } from '@wardline/domain/api/fields'
 import { messagesApi } from '@wardline/domain/messages/api'
 import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import type { FastifyInstance } from 'fastify'
-import { serve } from '../http/serve.ts'
+import { EMERGENCY, serve } from '../http/serve.ts'
 import {
     markConversationSeen,
     sendConversationMessage,
@@ -14,19 +14,27 @@ export function messageRoutes(app: FastifyInstance): void {
     const { context } = app
     const { db, clock } = context
 
-    serve(app, conversationApi.send, ({ caller, params, body, arrival }) =>
-        sendConversationMessage(context, caller, params.emergencyId, {
-            ...body,
-            arrival,
-        }),
+    serve(
+        app,
+        conversationApi.send,
+        ({ context, caller, params, body, arrival }) =>
+            sendConversationMessage(context, caller, params.emergencyId, {
+                ...body,
+                arrival,
+            }),
+        EMERGENCY,
     )
-    serve(app, conversationApi.markSeen, ({ caller, params, body }) =>
-        markConversationSeen(
-            context,
-            caller,
-            params.emergencyId,
-            body.messageId,
-        ),
+    serve(
+        app,
+        conversationApi.markSeen,
+        ({ context, caller, params, body }) =>
+            markConversationSeen(
+                context,
+                caller,
+                params.emergencyId,
+                body.messageId,
+            ),
+        EMERGENCY,
     )
 
     serve(app, messagesApi.threads, ({ caller, query }) =>

@@ -45,11 +45,6 @@ function escapeMarkup(text: string): string {
         .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
 }
 
-/** An upload's pixels were never decoded, so a damaged one is shown as far as it goes. */
-function openImage(bytes: Uint8Array): Sharp {
-    return sharp(bytes, { failOn: 'none', autoOrient: true })
-}
-
 async function drawBand(stamp: PhotoStamp): Promise<Buffer> {
     const { data, info } = await sharp({
         text: {
@@ -77,10 +72,9 @@ async function drawBand(stamp: PhotoStamp): Promise<Buffer> {
 }
 
 export async function createStampedCopy(
-    bytes: Uint8Array,
+    photo: Sharp,
     stamp: PhotoStamp,
 ): Promise<Buffer> {
-    const photo = openImage(bytes)
     const { autoOrient: size } = await photo.metadata()
     const band = await sharp(await drawBand(stamp))
         .resize({ ...size, fit: 'inside' })
@@ -91,8 +85,8 @@ export async function createStampedCopy(
         .toBuffer()
 }
 
-export function createThumbnail(bytes: Uint8Array): Promise<Buffer> {
-    return openImage(bytes)
+export function createThumbnail(photo: Sharp): Promise<Buffer> {
+    return photo
         .resize(THUMBNAIL_PX, THUMBNAIL_PX, {
             fit: 'inside',
             withoutEnlargement: true,

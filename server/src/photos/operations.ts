@@ -15,6 +15,7 @@ import type { Member } from '../db/tables/users.ts'
 import type { Call } from '../http/serve.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
 import { createStampedCopy, createThumbnail } from './copies.ts'
+import { decodeJpeg } from './jpeg.ts'
 import {
     insertPhoto,
     isEvidenceOn,
@@ -144,6 +145,15 @@ export async function getPhoto(
         taken_by: name,
     } = await selectPhoto(db, origin.id)
     if (copy === 'original') return bytes
-    if (copy === 'thumbnail') return createThumbnail(bytes)
-    return createStampedCopy(bytes, { at: at.getTime(), timeZone, point, name })
+    // 1.0.0 stored photos without decoding them.
+    return decodeJpeg(bytes, new HttpError(422, 'photoUnreadable'), (image) =>
+        copy === 'thumbnail'
+            ? createThumbnail(image)
+            : createStampedCopy(image, {
+                  at: at.getTime(),
+                  timeZone,
+                  point,
+                  name,
+              }),
+    )
 }

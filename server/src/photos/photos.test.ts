@@ -11,6 +11,7 @@ import { expect } from 'vitest'
 import { planDepot, uploadPhoto } from '../../../dev/server/fixtures/depot.ts'
 import { type Actor, createFirm } from '../../../dev/server/fixtures/firm.ts'
 import { getCheckpoint } from '../../../dev/server/fixtures/roundSteps.ts'
+import { drawManyScans } from '../../../testing/manyScans.ts'
 import { sendMessage } from '../test/messages.ts'
 import { NIGHT, test } from '../test/scenario.ts'
 import { formatStamp } from './copies.ts'
@@ -133,6 +134,55 @@ test('what is not a whole JPEG within the limits is refused, and nothing is stor
     expect(
         await testServer.db.selectFrom('photos').select('id').execute(),
     ).toEqual([])
+})
+
+/** 12-bit, with a quantisation table missing, and with 35,000 scans. */
+async function createUndecodableJpegs() {
+    const jpeg = await grey(800, 600).jpeg().toBuffer()
+    const frame = jpeg.indexOf(Buffer.from([0xff, 0xc0]))
+    const twelveBit = Buffer.from(jpeg)
+    twelveBit.set([0xc1], frame + 1)
+    twelveBit.set([12], frame + 4)
+    const tableMissing = Buffer.from(jpeg)
+    tableMissing.set([3], frame + 12)
+    return [twelveBit, tableMissing, await drawManyScans(35_000)]
+}
+
+test('a JPEG that cannot be decoded is refused, and one that is stored already gives only its original', async ({
+    testServer,
+    firm,
+}) => {
+    const { admin, organisation } = firm
+    const progressive = await grey(800, 600)
+        .jpeg({ progressive: true })
+        .toBuffer()
+    await get(admin, await put(admin, progressive), 'thumbnail')
+
+    for (const bytes of await createUndecodableJpegs()) {
+        await expect(put(admin, bytes)).rejects.toMatchObject({
+            code: 'photoNotJpeg',
+        })
+
+        const [id, at] = [randomUUID(), new Date(NIGHT)]
+        await testServer.db
+            .insertInto('photos')
+            .values({
+                id,
+                org_id: organisation.id,
+                user_id: admin.id,
+                taken_by: admin.name,
+                at,
+                received_at: at,
+                bytes,
+            })
+            .execute()
+        for (const copy of ['thumbnail', 'stamped'] as const)
+            await expect(get(admin, id, copy)).rejects.toMatchObject({
+                status: 422,
+                code: 'photoUnreadable',
+            })
+        expect((await get(admin, id)).equals(bytes)).toBe(true)
+    }
 })
 
 test('a patroller sees the photos of their own rounds and emergencies, and the desk those of its organisation', async ({

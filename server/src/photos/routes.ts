@@ -6,7 +6,6 @@ import {
 } from '@wardline/domain/photos/api'
 import { DAY, SECOND } from '@wardline/domain/time/units'
 import type { FastifyInstance } from 'fastify'
-import pLimit from 'p-limit'
 import { serve } from '../http/serve.ts'
 import { requireJpeg } from './jpeg.ts'
 import { getPhoto, storePhoto } from './operations.ts'
@@ -21,10 +20,6 @@ const PRIVATE_CACHING = {
 
 export function photoRoutes(app: FastifyInstance): void {
     const { db } = app.context
-    // A commit waits for all the WAL written before it. With one upload at a time, an SOS waits for one photo at most.
-    const limitUploads = pLimit(1)
-    const limitReads = pLimit(2)
-
     app.removeAllContentTypeParsers()
     app.addContentTypeParser(
         PHOTO_TYPE,
@@ -38,19 +33,23 @@ export function photoRoutes(app: FastifyInstance): void {
         photosApi.upload,
         async (call) => {
             await requireJpeg(call.body)
-            await limitUploads(() => storePhoto(db, call))
+            await storePhoto(db, call)
             return OK_REPLY
         },
         {
+            lane: 'photoUploads',
             bodyLimit: MAX_PHOTO_BYTES,
             bytesPerSecond: UPLOAD_BYTES_PER_SECOND,
         },
     )
-    serve(app, photosApi.read, async ({ caller, params, query, reply }) => {
-        const bytes = await limitReads(() =>
-            getPhoto(db, caller, params.photoId, query.copy),
-        )
-        reply.type(PHOTO_TYPE).headers(PRIVATE_CACHING)
-        return bytes
-    })
+    serve(
+        app,
+        photosApi.read,
+        async ({ caller, params, query, reply }) => {
+            const bytes = await getPhoto(db, caller, params.photoId, query.copy)
+            reply.type(PHOTO_TYPE).headers(PRIVATE_CACHING)
+            return bytes
+        },
+        { lane: 'photoReads' },
+    )
 }

@@ -6,11 +6,11 @@ import {
 } from '@wardline/domain/plans/timetable'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { Db } from '../db/database.ts'
-import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { SkippedIds } from '../db/sql/dueRows.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
 import { orNotFound } from '../platform/httpError.ts'
-import { fireNext } from '../platform/sweeper.ts'
+import { type Fired, fireNext } from '../platform/sweeper.ts'
 import { refreshRoundsInProgress } from '../rounds/operations.ts'
 import {
     type CancelOrder,
@@ -223,11 +223,11 @@ export async function suspendPlans(
 export function generateDueRounds(
     { db }: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     return fireNext(
         db,
-        (trx) => claimDuePlan(trx, new Date(now), failed),
+        (trx) => claimDuePlan(trx, new Date(now), skipped),
         (trx, plan) => generateRounds(trx, plan, now),
     )
 }

@@ -4,7 +4,7 @@ import type { RunnablePlan } from '@wardline/domain/rounds/scheduleApi'
 import { type SelectQueryBuilder, sql } from 'kysely'
 import type { Ownership } from '../access/saveOperations.ts'
 import type { Db } from '../db/database.ts'
-import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { type SkippedIds, isNotIn } from '../db/sql/dueRows.ts'
 import { isOrganisationActive } from '../db/sql/organisations.ts'
 import { anyActivePatroller } from '../db/sql/patrollers.ts'
 import type { Tables } from '../db/tables.ts'
@@ -159,12 +159,13 @@ export async function lockPlansNaming(
 export function claimDuePlan(
     db: Db,
     now: Date,
-    failed: FailedIds,
-): Promise<StoredPlan | undefined> {
+    skipped: SkippedIds,
+): Promise<(StoredPlan & { org_id: string }) | undefined> {
     return activePlans(db)
+        .select('plans.org_id')
         .where('plans.generate_due_at', '<=', now)
         .where(isOrganisationActive('plans.org_id'))
-        .where(isNotIn(failed, 'plans.id'))
+        .where(isNotIn(skipped, 'plans.id', 'plans.org_id'))
         .orderBy('plans.generate_due_at')
         .limit(1)
         .forNoKeyUpdate('plans')

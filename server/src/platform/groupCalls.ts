@@ -15,6 +15,8 @@ export interface GroupOptions<Item, Result> {
     readonly maxSize: number
     /** Each item has size 1, unless this is given. */
     readonly getSize?: (item: Item) => number
+    /** With 0, a call starts at once, and a group is only those that came while the last one ran. */
+    readonly delay?: number
 }
 
 /** Collects calls for about 10 ms and does them as one piece of work, one group at a time. */
@@ -22,6 +24,7 @@ export function groupCalls<Item, Result>({
     work,
     maxSize,
     getSize = () => 1,
+    delay = GROUP_DELAY,
 }: GroupOptions<Item, Result>): (item: Item) => Promise<Result> {
     const groups: { calls: PendingCall<Item, Result>[]; size: number }[] = []
     let draining = false
@@ -42,7 +45,7 @@ export function groupCalls<Item, Result>({
     async function drain(): Promise<void> {
         draining = true
         while (groups.length > 0) {
-            if (groups.length === 1) await sleep(GROUP_DELAY)
+            if (delay > 0 && groups.length === 1) await sleep(delay)
             await runGroup(groups.shift()?.calls ?? [])
         }
         draining = false

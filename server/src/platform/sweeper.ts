@@ -1,10 +1,19 @@
 import { SECOND } from '@wardline/domain/time/units'
 import type { Db } from '../db/database.ts'
-import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { SkippedIds } from '../db/sql/dueRows.ts'
 import { type Context, toEmergencyContext } from './context.ts'
 import { repeat } from './repeat.ts'
 
 const SWEEP_INTERVAL = SECOND
+const ROWS_PER_TURN = 10
+
+interface DueRow {
+    readonly id: string
+    readonly org_id?: string
+}
+
+/** The one row that was fired, or how many were. */
+export type Fired = DueRow | number
 
 class RowError extends Error {
     readonly rowId: string
@@ -15,12 +24,12 @@ class RowError extends Error {
     }
 }
 
-/** Claims and fires one due row in a transaction of its own, so that it fails alone. Returns 1, or 0 if none was due. */
-export async function fireNext<Row extends { readonly id: string }>(
+/** Claims and fires one due row in a transaction of its own, so that it fails alone. Returns it, or 0 if none was due. */
+export async function fireNext<Row extends DueRow>(
     pool: Db,
     claim: (db: Db) => Promise<Row | undefined>,
     fire: (db: Db, row: Row) => Promise<unknown>,
-): Promise<number> {
+): Promise<Fired> {
     let row: Row | undefined
     return pool
         .transaction()
@@ -28,21 +37,21 @@ export async function fireNext<Row extends { readonly id: string }>(
             row = await claim(db)
             if (!row) return 0
             await fire(db, row)
-            return 1
+            return row
         })
         .catch((error: unknown) => {
             throw row ? new RowError(row.id, error) : error
         })
 }
 
-/** One kind of deadline. `fireDue` claims a bounded batch of due rows with `FOR UPDATE SKIP LOCKED`, and returns how many. */
+/** One kind of deadline. `fireDue` claims a bounded batch of due rows with `FOR UPDATE SKIP LOCKED`, and fires them. */
 export interface Deadline {
     readonly name: string
     readonly fireDue: (
         context: Context,
         now: number,
-        failed: FailedIds,
-    ) => Promise<number>
+        skipped: SkippedIds,
+    ) => Promise<Fired>
     /** Whether it runs on the connections kept for emergencies. */
     readonly emergency?: boolean
     /** How many of its sweeps may overlap, for a kind that waits on another server. Otherwise 1. */
@@ -72,10 +81,24 @@ async function fireAllDue(
 ): Promise<void> {
     const context = emergency ? toEmergencyContext(mainContext) : mainContext
     const failed: string[] = []
+    // Each organisation with rows due has a turn before any has a second, so one's backlog delays no other's alert.
+    const firedInTurn = new Map<string, number>()
     while (!stopSignal?.aborted) {
+        const served = [...firedInTurn].flatMap(([orgId, rows]) =>
+            rows < ROWS_PER_TURN ? [] : orgId,
+        )
         try {
-            if ((await fireDue(context, context.clock.now(), failed)) === 0)
-                return
+            const fired = await fireDue(context, context.clock.now(), [
+                ...failed,
+                ...served,
+            ])
+            if (fired === 0 && served.length === 0) return
+            if (fired === 0) firedInTurn.clear()
+            else if (typeof fired === 'object' && fired.org_id)
+                firedInTurn.set(
+                    fired.org_id,
+                    (firedInTurn.get(fired.org_id) ?? 0) + 1,
+                )
         } catch (error) {
             logSweepError(context, name, error)
             if (!(error instanceof RowError)) return

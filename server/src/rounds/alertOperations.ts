@@ -3,10 +3,10 @@ import type { Round } from '@wardline/domain/rounds/schemas'
 import type { Timing } from '@wardline/domain/time/capture'
 import { raiseAlert, resolveDisproved } from '../alerts/operations.ts'
 import type { Db } from '../db/database.ts'
-import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { SkippedIds } from '../db/sql/dueRows.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
-import { fireNext } from '../platform/sweeper.ts'
+import { type Fired, fireNext } from '../platform/sweeper.ts'
 import { findLastPosition } from '../tracking/operations.ts'
 import {
     claimLateSync,
@@ -65,11 +65,11 @@ export async function reviewAlerts(
 export function sweepLateSyncs(
     { db }: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     return fireNext(
         db,
-        (trx) => claimLateSync(trx, new Date(now), failed),
+        (trx) => claimLateSync(trx, new Date(now), skipped),
         async (trx, row) => {
             if (await deleteDueLateSync(trx, row.id, new Date(now)))
                 await raiseEndAlert(trx, await loadLockedRound(trx, row), now)

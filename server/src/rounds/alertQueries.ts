@@ -1,5 +1,5 @@
 import type { Db } from '../db/database.ts'
-import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { type SkippedIds, isNotIn } from '../db/sql/dueRows.ts'
 import type { LateSyncRow } from '../db/tables/lateSyncs.ts'
 import type { RoundRow } from '../db/tables/rounds.ts'
 
@@ -15,14 +15,14 @@ export async function upsertLateSync(db: Db, row: LateSyncRow): Promise<void> {
 export function claimLateSync(
     db: Db,
     now: Date,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<RoundRow | undefined> {
     return db
         .selectFrom('late_syncs')
         .innerJoin('rounds', 'rounds.id', 'round_id')
         .selectAll('rounds')
         .where('due_at', '<=', now)
-        .where(isNotIn(failed, 'round_id'))
+        .where(isNotIn(skipped, 'round_id', 'org_id'))
         .limit(1)
         .forNoKeyUpdate('rounds')
         .skipLocked()

@@ -7,13 +7,13 @@ export const roundDeadlines: Deadline[] = [
     { name: 'paused rounds', fireDue: sweepPauses },
     {
         name: 'late checkpoint',
-        fireDue: (context, now, failed) =>
-            sweepOverdue(context, 'late_alert_due_at', now, failed),
+        fireDue: (context, now, skipped) =>
+            sweepOverdue(context, 'late_alert_due_at', now, skipped),
     },
     {
         name: 'window end',
-        fireDue: (context, now, failed) =>
-            sweepOverdue(context, 'window_end', now, failed),
+        fireDue: (context, now, skipped) =>
+            sweepOverdue(context, 'window_end', now, skipped),
     },
     { name: 'late sync', fireDue: sweepLateSyncs },
     { name: 'late track', fireDue: measureLateTrack },

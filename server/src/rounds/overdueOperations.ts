@@ -8,9 +8,9 @@ import {
 import { MINUTE } from '@wardline/domain/time/units'
 import { raiseAlert } from '../alerts/operations.ts'
 import type { Db } from '../db/database.ts'
-import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { SkippedIds } from '../db/sql/dueRows.ts'
 import type { Context } from '../platform/context.ts'
-import { fireNext } from '../platform/sweeper.ts'
+import { type Fired, fireNext } from '../platform/sweeper.ts'
 import {
     claimRoundToMeasure,
     findLastPosition,
@@ -150,11 +150,11 @@ export function sweepOverdue(
     { db }: Context,
     due: DueColumn,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     return fireNext(
         db,
-        (trx) => claimOverdue(trx, due, new Date(now), failed),
+        (trx) => claimOverdue(trx, due, new Date(now), skipped),
         async (trx, row) =>
             fireOverdue(trx, await loadLockedRound(trx, row), now),
     )
@@ -163,11 +163,11 @@ export function sweepOverdue(
 export function measureLateTrack(
     { db }: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     return fireNext(
         db,
-        (trx) => claimRoundToMeasure(trx, failed),
+        (trx) => claimRoundToMeasure(trx, skipped),
         async (trx, { id }) => {
             const locked = await loadLockedRound(trx, await lockRound(trx, id))
             await saveRound(trx, locked, locked.round, now)

@@ -1,9 +1,9 @@
 import type { RecordedPause } from '@wardline/domain/reports/record'
 import { getGapEnd, isPaused } from '@wardline/domain/rounds/transitions'
 import type { Db } from '../db/database.ts'
-import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { SkippedIds } from '../db/sql/dueRows.ts'
 import type { Context } from '../platform/context.ts'
-import { fireNext } from '../platform/sweeper.ts'
+import { type Fired, fireNext } from '../platform/sweeper.ts'
 import { loadLockedRound, type LockedRound, saveRound } from './operations.ts'
 import { claimChangedPause, selectPauses } from './pauseQueries.ts'
 import { updateRound } from './queries.ts'
@@ -22,11 +22,11 @@ export async function savePauses(
 export function sweepPauses(
     { db }: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     return fireNext(
         db,
-        (trx) => claimChangedPause(trx, failed),
+        (trx) => claimChangedPause(trx, skipped),
         async (trx, row) =>
             savePauses(trx, await loadLockedRound(trx, row), now),
     )

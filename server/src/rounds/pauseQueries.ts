@@ -1,7 +1,7 @@
 import type { RecordedPause } from '@wardline/domain/reports/record'
 import { sql } from 'kysely'
 import type { Db } from '../db/database.ts'
-import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { type SkippedIds, isNotIn } from '../db/sql/dueRows.ts'
 import { ROUND_PAUSES } from '../db/sql/pauses.ts'
 import type { RoundRow } from '../db/tables/rounds.ts'
 
@@ -12,7 +12,7 @@ const HAS_HELPER_AWAY = sql`(patroller_id = any(${HELPERS_AWAY}) or (co_patrolle
 /** A round in progress whose patroller has gone to help, or come back, since its deadlines were stored. */
 export function claimChangedPause(
     db: Db,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<RoundRow | undefined> {
     return db
         .selectFrom('rounds')
@@ -25,7 +25,7 @@ export function claimChangedPause(
             ))`,
         )
         .where('status', '=', 'in_progress')
-        .where(isNotIn(failed, 'id'))
+        .where(isNotIn(skipped, 'id', 'org_id'))
         .limit(1)
         .forNoKeyUpdate()
         .skipLocked()

@@ -1,7 +1,7 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { sql, type Updateable } from 'kysely'
 import type { Db } from '../db/database.ts'
-import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { type SkippedIds, isNotIn } from '../db/sql/dueRows.ts'
 import type { Tables } from '../db/tables.ts'
 import type { RoundRow } from '../db/tables/rounds.ts'
 import type { Member } from '../db/tables/users.ts'
@@ -12,7 +12,7 @@ export function claimOverdue(
     db: Db,
     due: DueColumn,
     now: Date,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<RoundRow | undefined> {
     return db
         .selectFrom('rounds')
@@ -20,7 +20,7 @@ export function claimOverdue(
         .where('status', 'in', ['scheduled', 'in_progress'])
         .where('withdrawn_at', 'is', null)
         .where(due, '<=', now)
-        .where(isNotIn(failed, 'id'))
+        .where(isNotIn(skipped, 'id', 'org_id'))
         .orderBy(due)
         .limit(1)
         .forNoKeyUpdate()

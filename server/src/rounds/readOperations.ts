@@ -6,6 +6,7 @@ import {
     PAGE_SIZE,
 } from '@wardline/domain/api/fields'
 import type { roundsApi } from '@wardline/domain/rounds/api'
+import type { ListedRound } from '@wardline/domain/rounds/repeats'
 import type {
     Attempt,
     Round,
@@ -33,7 +34,12 @@ import {
     selectPlannedFor,
 } from './listQueries.ts'
 import { countInProgress } from './queries.ts'
-import { selectAttempts, selectRounds, selectSummaries } from './readQueries.ts'
+import {
+    selectAttempts,
+    selectListedRounds,
+    selectRounds,
+    selectSummaries,
+} from './readQueries.ts'
 
 /** A day on which the clocks go back. */
 const LONGEST_DAY = 25 * HOUR
@@ -61,7 +67,7 @@ export function loadRounds(
 export async function listTodaysRounds(
     { db, clock }: Context,
     patroller: Member,
-): Promise<Round[]> {
+): Promise<ListedRound[]> {
     const now = clock.now()
     const near = await selectPlannedFor(
         db,
@@ -74,7 +80,7 @@ export async function listTodaysRounds(
             (windowEnd > now && scheduledStart <= now + LIST_LOOK_AHEAD) ||
             toSiteDate(timeZone, scheduledStart) === toSiteDate(timeZone, now),
     )
-    const rounds = await selectRounds(
+    const rounds = await selectListedRounds(
         db,
         listed.map((round) => round.id),
     )

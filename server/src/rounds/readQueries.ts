@@ -1,3 +1,4 @@
+import type { ListedRound } from '@wardline/domain/rounds/repeats'
 import type {
     Attempt,
     Round,
@@ -51,28 +52,28 @@ const SUMMARY_COLUMNS = sql`
     case when cancelled_at is not null then jsonb_build_object(
         'at', ${epochMs('cancelled_at')}, 'by', ${userJson('cancelled_by')}, 'cause', cancel_cause, 'reason', cancel_reason
     ) end as cancellation,
-    ${usersJson('co_patroller_ids')} as "coPatrollers", ${usersJson('assignee_ids')} as assignees,
+    ${usersJson('co_patroller_ids')} as "coPatrollers", case when same_as is null then ${usersJson('assignee_ids')} else '[]' end as assignees,
     case when requested_by is not null then jsonb_build_object(
         'by', ${userJson('requested_by')}, 'message', request_message,
         'delivered', exists (select from issued_rounds where round_id = rounds.id and user_id = any(assignee_ids))
     ) end as extra,
     (rounds.status <> 'scheduled' or ${anyActivePatroller(sql.ref('assignee_ids'))}) as staffed,
-    coalesce(
+    case when same_as is null then coalesce(
         (select array_agg(status order by seq) from visits where round_id = rounds.id),
         array_fill('pending'::text, array[cardinality(revision_ids)])
-    ) as progress`
+    ) else '{}' end as progress`
 
 const ROUND_COLUMNS = sql`
     ${SUMMARY_COLUMNS}, itinerary_id as "itineraryId", max_gap_min as "maxGapMin",
     to_jsonb(array(select jsonb_build_object('since', since, 'until', until) from ${ROUND_PAUSES} pause)) as pauses,
-    to_jsonb(array(
+    case when same_as is null then to_jsonb(array(
         select jsonb_build_object(
             'seq', stop.seq, 'checkpoint', ${CHECKPOINT_JSON} || ${NEW_TAG_JSON},
             'status', coalesce(visits.status, 'pending'),
             'attempt', (select ${ATTEMPT_JSON} from attempts where attempts.id = visits.attempt_id))
         from ${ITINERARY_CHECKPOINTS} left join visits on visits.round_id = rounds.id and visits.seq = stop.seq
         order by stop.seq
-    )) as visits,
+    )) else '[]' end as visits,
     to_jsonb(array(
         select ${OCCURRENCE_JSON} from occurrences where round_id = rounds.id and occurrences.deleted_at is null
         order by at, received_at, occurrences.id
@@ -82,11 +83,15 @@ async function selectByIds<Shape extends RoundSummary>(
     db: Db,
     columns: RawBuilder<unknown>,
     ids: readonly string[],
+    sameAs = sql`null::uuid`,
 ): Promise<Shape[]> {
     if (ids.length === 0) return []
     const { rows } = await sql<Omit<RoundSummary, 'clock'> & { clock: string }>`
         select ${columns}
-        from unnest(${ids}::uuid[]) with ordinality as wanted (id, place)
+        from (
+            select id, place, ${sameAs} as same_as
+            from unnest(${ids}::uuid[]) with ordinality as asked (id, place) left join rounds using (id)
+        ) wanted
             join rounds on rounds.id = wanted.id
             join sites on sites.id = rounds.site_id
             join itineraries on itineraries.id = rounds.itinerary_id
@@ -112,6 +117,22 @@ export function selectSummaries(
 /** In the order of the ids. */
 export function selectRounds(db: Db, ids: readonly string[]): Promise<Round[]> {
     return selectByIds(db, ROUND_COLUMNS, ids)
+}
+
+/** The same, with each itinerary read once for all the rounds on it that nobody has started. */
+export function selectListedRounds(
+    db: Db,
+    ids: readonly string[],
+): Promise<ListedRound[]> {
+    const sameAs = sql`nullif(first_value(id) over (
+        partition by itinerary_id, assignee_ids, status, case when started_at is not null then id end
+        order by place), id)`
+    return selectByIds(
+        db,
+        sql`${ROUND_COLUMNS}, same_as as "sameAs"`,
+        ids,
+        sameAs,
+    )
 }
 
 export interface Itinerary {

@@ -1,7 +1,9 @@
 import { roundsApi } from '@wardline/domain/rounds/api'
+import { expandRepeats } from '@wardline/domain/rounds/repeats'
 import { scheduleApi } from '@wardline/domain/rounds/scheduleApi'
 import type { FastifyInstance } from 'fastify'
 import { serve } from '../http/serve.ts'
+import { streamList } from '../http/streamList.ts'
 import { cancelRound } from './cancelOperations.ts'
 import {
     getDeskBoard,
@@ -14,9 +16,17 @@ import { visitCheckpoint } from './visitOperations.ts'
 
 export function roundRoutes(app: FastifyInstance): void {
     const { context } = app
-    serve(app, roundsApi.today, async ({ caller }) => ({
-        rounds: await listTodaysRounds(context, caller),
-    }))
+    serve(
+        app,
+        roundsApi.today,
+        async ({ caller, query, reply }) => {
+            const rounds = await listTodaysRounds(context, caller)
+            return query?.itineraries === 'once'
+                ? { rounds }
+                : streamList(reply, 'rounds', expandRepeats(rounds))
+        },
+        { lane: 'todaysRounds' },
+    )
     serve(app, roundsApi.history, ({ caller, query }) =>
         listHistory(context, caller, query.cursor),
     )

@@ -90,11 +90,15 @@ export async function findIdentityByHash(
     return identity
 }
 
-/** `findIdentity` for callers that come by the thousand: those of about 10 ms share one query. */
-export function createGroupedTokenLookup({ db, clock }: Context): TokenLookup {
+/** `findIdentity` for callers that come by the thousand: those that come together share one query. */
+export function createGroupedTokenLookup(
+    { db, clock }: Context,
+    { delay }: { readonly delay?: number } = {},
+): TokenLookup {
     return groupCalls({
         work: (tokens: string[]) => findIdentities(db, tokens, clock.now()),
         maxSize: MAX_TOKENS_PER_LOOKUP,
+        delay,
     })
 }
 

@@ -1,10 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import { getAcceptedPosition } from '@wardline/domain/geo/positionFilter'
 import { moveAnchor } from '@wardline/domain/tracking/movement'
 import type { Context } from '../platform/context.ts'
 import { groupCalls } from '../platform/groupCalls.ts'
-import { HttpError } from '../platform/httpError.ts'
+import { HttpError, orNotFound } from '../platform/httpError.ts'
+import { takeTurns } from '../platform/takeTurns.ts'
 import {
     type Batch,
+    type BatchResult,
     insertBatches,
     type Marker,
     type MarkerChange,
@@ -14,6 +17,7 @@ import { restoreContact } from './contactOperations.ts'
 import { createPositionPublisher } from './positionOperations.ts'
 
 const MAX_POINTS_PER_GROUP = 1000
+const RETRY_DELAYS = [0, 0, 50, 200, 500, 1000, 3000]
 
 export interface BatchRecorder {
     /** Resolves once the batch is committed. */
@@ -38,7 +42,9 @@ function getMarkerChange({ points }: Batch, marker?: Marker): MarkerChange {
 export function createBatchRecorder(context: Context): BatchRecorder {
     const publisher = createPositionPublisher(context)
 
-    async function storeGroup(batches: Batch[]): Promise<boolean[]> {
+    async function storeGroup(
+        batches: Batch[],
+    ): Promise<(BatchResult | undefined)[]> {
         // Read without a lock. Where two processes move one marker the newer position stays, and a point that
         // either of them missed is considered with the next batch.
         const stored = await selectMarkers(
@@ -59,14 +65,8 @@ export function createBatchRecorder(context: Context): BatchRecorder {
         for (const { orgId, roundId, userId, movedTo } of results) {
             if (movedTo) publisher.add(orgId, { roundId, userId, ...movedTo })
         }
-        await restoreContact(
-            context,
-            results
-                .filter(({ wasSilent }) => wasSilent)
-                .map(({ roundId }) => roundId),
-        )
-        const allowed = new Set(results.map(({ index }) => index))
-        return batches.map((_, index) => allowed.has(index))
+        const byIndex = new Map(results.map((one) => [one.index, one]))
+        return batches.map((_, index) => byIndex.get(index))
     }
 
     const store = groupCalls({
@@ -74,9 +74,23 @@ export function createBatchRecorder(context: Context): BatchRecorder {
         maxSize: MAX_POINTS_PER_GROUP,
         getSize: ({ points }) => points.length + 1,
     })
+    const takeTurn = takeTurns({ total: 2, perOrganisation: 1 })
+
+    async function storeWhenFree(batch: Batch): Promise<BatchResult> {
+        for (const delay of RETRY_DELAYS) {
+            if (delay > 0) await sleep(delay)
+            const result = orNotFound(await store(batch))
+            if (!result.busy) return result
+        }
+        throw new HttpError(503, 'tooBusy')
+    }
+
     return {
         record: async (batch) => {
-            if (!(await store(batch))) throw new HttpError(404, 'notFound')
+            const { orgId, roundId, wasSilent } = await storeWhenFree(batch)
+            // This may wait on a locked alert, so it is no part of the group.
+            if (wasSilent)
+                await takeTurn(orgId, () => restoreContact(context, roundId))
         },
         close: publisher.close,
     }

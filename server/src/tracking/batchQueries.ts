@@ -40,6 +40,8 @@ export interface BatchResult {
     readonly movedTo: Position | null
     /** The phone is marked as lost, or may have been before its round ended. */
     readonly wasSilent: boolean
+    /** Another transaction has its round or marker. Nothing of it was stored, so that the group need not wait. */
+    readonly busy: boolean
 }
 
 /** As PostgreSQL reads an array. pg would quote and escape each element, which none of these needs. */
@@ -84,8 +86,9 @@ export async function insertBatches(
     const pointColumn = (field: keyof Fix): string =>
         toArrayLiteral(points.map((point) => point[field]))
 
+    const ownMarker = sql`select from live_positions live where (live.round_id, live.user_id) = (sent.round_id, sent.user_id)`
     const statement = sql`
-        with allowed as (
+        with allowed as materialized (
             select sent.*, round.*
             from unnest(${batchColumn('clientId')}::uuid[], ${batchColumn('roundId')}::uuid[], ${batchColumn('userId')}::uuid[],
                 ${batchColumn('accepted')}::jsonb[], ${batchColumn('anchor')}::jsonb[])
@@ -94,13 +97,15 @@ export async function insertBatches(
                 select org_id, ended_at is not null and patroller_id is not distinct from sent.user_id as late,
                     ended_at is not null and sent.user_id = any(co_patroller_ids) as late_from_other,
                     case when patroller_id = sent.user_id and co_patroller_ids = '{}' then coalesce(ended_at, window_end)
-                        else 'infinity' end as until
+                        else 'infinity' end as until,
+                    not exists (select from rounds own where own.id = rounds.id for key share skip locked)
+                        or (exists (${ownMarker}) and not exists (${ownMarker} for no key update skip locked)) as busy
                 from rounds where rounds.id = sent.round_id and ${isRoundAccessible(sql.ref('sent.user_id'))} limit 1
             ) round
         ), inserted as (
             insert into track_batches (user_id, id, round_id, received_at, unmeasured)
             select user_id, id, round_id, ${now}::timestamptz, late or late_from_other from allowed
-            where place = any(${[...new Set(batchNumbers)]}::int[])
+            where not busy and place = any(${[...new Set(batchNumbers)]}::int[])
             order by user_id, id
             on conflict do nothing
             returning user_id, id
@@ -119,10 +124,7 @@ export async function insertBatches(
             from fresh where to_timestamp((accepted -> 'at')::int8 / 1000.0) <= until
             order by round_id, user_id, accepted -> 'at' desc, place desc
         ), locked as (
-            select round_id, user_id from live_positions
-            where round_id = any(${batchColumn('roundId')}::uuid[])
-                and (round_id, user_id) in (select round_id, user_id from allowed)
-            order by round_id for no key update
+            select distinct round_id, user_id from allowed where not busy
         ), contacted as (
             update live_positions live
             set last_contact_at = greatest(last_contact_at, ${now}), position = case
@@ -131,12 +133,13 @@ export async function insertBatches(
                 anchor = coalesce(newest.anchor, live.anchor),
                 active_at = greatest(active_at, to_timestamp((newest.anchor ->> 'movedAt')::int8 / 1000.0))
             from locked left join newest using (round_id, user_id)
-            where live.round_id = locked.round_id
+            where live.round_id = any(${batchColumn('roundId')}::uuid[])
+                and (live.round_id, live.user_id) = (locked.round_id, locked.user_id)
             returning live.round_id, live.user_id, lost,
                 case when live.position = newest.position then live.position end as moved_to
         )
         select place - 1 as index, org_id as "orgId", round_id as "roundId", user_id as "userId",
-            moved_to as "movedTo", coalesce(lost, late) as "wasSilent"
+            moved_to as "movedTo", coalesce(lost, late) as "wasSilent", busy
         from allowed left join contacted using (round_id, user_id)
     `.compile(db)
 

@@ -1,11 +1,11 @@
 import { findRoundInProgress } from '../access/operations.ts'
 import { raiseAlert, resolveLostContact } from '../alerts/operations.ts'
 import type { Db } from '../db/database.ts'
-import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { SkippedIds } from '../db/sql/dueRows.ts'
 import type { RoundRow } from '../db/tables/rounds.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
-import { fireNext } from '../platform/sweeper.ts'
+import { type Fired, fireNext } from '../platform/sweeper.ts'
 import {
     claimSilent,
     deleteLivePosition,
@@ -50,12 +50,11 @@ export async function recordSignOfLife(
 
 export async function restoreContact(
     { db, clock }: Context,
-    roundIds: readonly string[],
+    roundId: string,
 ): Promise<void> {
-    if (roundIds.length === 0) return
     await db.transaction().execute(async (trx) => {
-        await markLost(trx, roundIds, false)
-        await resolveLostContact(trx, roundIds, clock.now())
+        await markLost(trx, [roundId], false)
+        await resolveLostContact(trx, [roundId], clock.now())
     })
 }
 
@@ -67,11 +66,11 @@ export function stopTracking(db: Db, roundId: string): Promise<void> {
 export function reportSilentPhones(
     { db }: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     return fireNext(
         db,
-        (trx) => claimSilent(trx, new Date(now), failed),
+        (trx) => claimSilent(trx, new Date(now), skipped),
         async (trx, phone) => {
             const lastContactAt = phone.last_contact_at.getTime()
             await markLost(trx, [phone.round_id], true)

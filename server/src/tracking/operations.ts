@@ -7,7 +7,7 @@ import type {
 import { cleanTrack, getDistanceWalked } from '@wardline/domain/tracking/track'
 import { getAccessibleRound, isOnRound } from '../access/operations.ts'
 import type { Db } from '../db/database.ts'
-import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { SkippedIds } from '../db/sql/dueRows.ts'
 import type { RoundRow } from '../db/tables/rounds.ts'
 import type { Member } from '../db/tables/users.ts'
 import {
@@ -98,7 +98,7 @@ export function lockMarker(db: Db, roundId: string): Promise<void> {
 /** A round that has received points since it ended. The caller measures it in the same transaction. */
 export function claimRoundToMeasure(
     db: Db,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<{ id: string } | undefined> {
-    return claimUnmeasured(db, failed)
+    return claimUnmeasured(db, skipped)
 }

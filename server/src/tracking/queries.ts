@@ -4,7 +4,7 @@ import { MINUTE } from '@wardline/domain/time/units'
 import type { LivePosition } from '@wardline/domain/tracking/schemas'
 import { type Insertable, type Selectable, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
-import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { type SkippedIds, isNotIn } from '../db/sql/dueRows.ts'
 import { epochMs } from '../db/sql/json.ts'
 import { uptimeSince } from '../db/sql/uptime.ts'
 import type { Tables } from '../db/tables.ts'
@@ -82,6 +82,7 @@ export async function upsertContact(
         .execute()
 }
 
+/** Passes over a marker that is locked, since an answer to a welfare check must not wait. At worst the next check comes early. */
 export async function updateActiveAt(
     db: Db,
     marker: { round_id: string; user_id: string },
@@ -90,7 +91,16 @@ export async function updateActiveAt(
     await db
         .updateTable('live_positions')
         .set({ active_at: sql`greatest(active_at, ${at})` })
-        .where((eb) => eb.and(marker))
+        .where(
+            'round_id',
+            'in',
+            db
+                .selectFrom('live_positions')
+                .select('round_id')
+                .where((eb) => eb.and(marker))
+                .forNoKeyUpdate()
+                .skipLocked(),
+        )
         .execute()
 }
 
@@ -128,7 +138,7 @@ export async function markLost(
 export function claimSilent(
     db: Db,
     now: Date,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<(Selectable<LiveTable> & { id: string; lostAt: Date }) | undefined> {
     const limit = sql`lost_contact_min * interval '1 minute'`
     const lostAt = sql<Date>`${now}::timestamptz + ${limit} - ${uptimeSince(sql.ref('last_contact_at'), now)}`
@@ -146,7 +156,7 @@ export function claimSilent(
                 new Date(now.getTime() - LOST_CONTACT_MINUTES.min * MINUTE),
             )
             .where(lostAt, '<=', now)
-            .where(isNotIn(failed, 'round_id'))
+            .where(isNotIn(skipped, 'round_id', 'org_id'))
             .limit(1)
             .forNoKeyUpdate('live_positions')
             .skipLocked()
@@ -157,7 +167,7 @@ export function claimSilent(
 /** Marks the late batches of one round as measured, and names that round. */
 export async function claimUnmeasured(
     db: Db,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<{ id: string } | undefined> {
     const { rows } = await sql<{ id: string }>`
         update track_batches set unmeasured = false
@@ -165,7 +175,7 @@ export async function claimUnmeasured(
             select user_id, id from track_batches
             where unmeasured
                 and round_id = (
-                    select round_id from track_batches where unmeasured and ${isNotIn(failed, 'round_id')}
+                    select round_id from track_batches where unmeasured and ${isNotIn(skipped, 'round_id')}
                     limit 1 for update skip locked)
             for update skip locked)
         returning round_id as id

@@ -33,7 +33,7 @@ export function trackingRoutes(app: FastifyInstance): void {
             await reportMockedPoints(db, caller, batch, now)
             return OK_REPLY
         },
-        { bytesPerSecond: BACKLOG_BYTES_A_SECOND },
+        { lane: 'grouped', bytesPerSecond: BACKLOG_BYTES_A_SECOND },
     )
     serve(app, trackingApi.read, ({ caller, params }) =>
         getRoundTracks(db, caller, params.roundId),

@@ -1,10 +1,10 @@
 import { GIVE_UP_AFTER } from '@wardline/domain/welfare/rules'
 import { type RaisedCall, raiseEmergency } from '../alerts/raiseOperations.ts'
 import { toNamed } from '../db/columns.ts'
-import type { FailedIds } from '../db/sql/dueRows.ts'
+import type { SkippedIds } from '../db/sql/dueRows.ts'
 import type { CheckRow } from '../db/tables/welfare.ts'
 import type { Context } from '../platform/context.ts'
-import { fireNext } from '../platform/sweeper.ts'
+import { type Fired, fireNext } from '../platform/sweeper.ts'
 import { changeCheck, createChecks } from './operations.ts'
 import {
     claimInactive,
@@ -24,12 +24,12 @@ export function askInactive({ db }: Context, now: number): Promise<number> {
 export function withdrawNeedless(
     { db }: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     const at = new Date(now)
     return fireNext(
         db,
-        (trx) => claimNeedless(trx, at, failed),
+        (trx) => claimNeedless(trx, at, skipped),
         (trx, check) =>
             changeCheck(trx, check, { outcome: 'withdrawn', ended_at: at }),
     )
@@ -38,12 +38,12 @@ export function withdrawNeedless(
 export function giveUpUnconfirmed(
     { db }: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     const at = new Date(now)
     return fireNext(
         db,
-        (trx) => claimUnconfirmed(trx, new Date(now - GIVE_UP_AFTER), failed),
+        (trx) => claimUnconfirmed(trx, new Date(now - GIVE_UP_AFTER), skipped),
         (trx, check) =>
             changeCheck(trx, check, { outcome: 'not_asked', ended_at: at }),
     )
@@ -69,11 +69,11 @@ function toRaisedCall(check: CheckRow): RaisedCall {
 export function raiseUnanswered(
     { db, database: { processId } }: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     return fireNext(
         db,
-        (trx) => claimUnanswered(trx, new Date(now), failed),
+        (trx) => claimUnanswered(trx, new Date(now), skipped),
         async (trx, check) => {
             const call = toRaisedCall(check)
             const { pressId } = await raiseEmergency(trx, processId, call, now)

@@ -2,7 +2,7 @@ import { INACTIVITY_MINUTES } from '@wardline/domain/welfare/rules'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../db/database.ts'
-import { type FailedIds, isNotIn } from '../db/sql/dueRows.ts'
+import { type SkippedIds, isNotIn } from '../db/sql/dueRows.ts'
 import { hasBeenUpFor, uptimeSince } from '../db/sql/uptime.ts'
 import type { CheckRow, NewCheck } from '../db/tables/welfare.ts'
 import { type CheckQuery, openChecks } from './queries.ts'
@@ -47,10 +47,10 @@ export async function claimInactive(db: Db, now: Date): Promise<NewCheck[]> {
 
 function claim(
     checks: CheckQuery,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<CheckRow | undefined> {
     return checks
-        .where(isNotIn(failed, 'welfare_checks.id'))
+        .where(isNotIn(skipped, 'welfare_checks.id', 'org_id'))
         .limit(1)
         .forNoKeyUpdate()
         .skipLocked()
@@ -60,7 +60,7 @@ function claim(
 export function claimUnanswered(
     db: Db,
     now: Date,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<CheckRow | undefined> {
     const shortlyBefore = sql`(due_at - ${2 * DELIVERY_TIME}::int * interval '1 millisecond')`
     return claim(
@@ -68,7 +68,7 @@ export function claimUnanswered(
             .where('due_at', '<=', now)
             .where(hasBeenUpFor(DELIVERY_TIME, shortlyBefore, now))
             .orderBy('due_at'),
-        failed,
+        skipped,
     )
 }
 
@@ -86,7 +86,7 @@ function isDisproved(now: Date): RawBuilder<boolean> {
 export function claimNeedless(
     db: Db,
     now: Date,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<CheckRow | undefined> {
     return claim(
         openChecks(db)
@@ -97,19 +97,19 @@ export function claimNeedless(
                     isDisproved(now),
                 ]),
             ),
-        failed,
+        skipped,
     )
 }
 
 export function claimUnconfirmed(
     db: Db,
     askedBefore: Date,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<CheckRow | undefined> {
     return claim(
         openChecks(db)
             .where('due_at', 'is', null)
             .where('ask_at', '<=', askedBefore),
-        failed,
+        skipped,
     )
 }

@@ -11,7 +11,6 @@ import {
 } from '../../services/patroller/optimisticRounds'
 import type { OutboxState } from '../../stores/outboxStore'
 import { useServices } from '../ServicesContext'
-import { useApiQuery } from '../useApiQuery'
 import { useEverySecond } from '../useEverySecond'
 import { useAuthor } from './useAuthor'
 
@@ -38,12 +37,10 @@ function useWindowEnds(rounds: readonly Round[]): Round[] {
 
 /** Today's rounds as the patroller has left them, sent or not. */
 export function useMyRounds(): QueryResult<Round[]> {
-    const { data, error, refetch } = useApiQuery(roundsApi.today)
+    const { data, error, refetch } = useQuery(useServices().todaysRounds.query)
     const work = useOutboxWork()
     const author = useAuthor()
-    const rounds = useWindowEnds(
-        applyOutboxToRounds(data?.rounds ?? [], work, author),
-    )
+    const rounds = useWindowEnds(applyOutboxToRounds(data ?? [], work, author))
     return {
         data: data || rounds.length > 0 ? rounds : undefined,
         error,
@@ -53,11 +50,11 @@ export function useMyRounds(): QueryResult<Round[]> {
 
 /** One of them. A round that is not on today's list is read by itself. */
 export function useMyRound(roundId: string): QueryResult<Round> {
-    const { queries } = useServices()
-    const today = useApiQuery(roundsApi.today)
+    const { queries, todaysRounds } = useServices()
+    const today = useQuery(todaysRounds.query)
     const work = useOutboxWork()
     const author = useAuthor()
-    const listed = today.data?.rounds.find(({ id }) => id === roundId)
+    const listed = today.data?.find(({ id }) => id === roundId)
     const alone = useQuery({
         ...queries.getOptions(roundsApi.read, { params: { roundId } }),
         enabled: !listed && (today.data !== undefined || today.isFetched),

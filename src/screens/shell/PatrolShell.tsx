@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query'
-import { roundsApi } from '@wardline/domain/rounds/api'
 import { MINUTE } from '@wardline/domain/time/units'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
@@ -30,7 +29,7 @@ function countUnsent({ items, stall }: OutboxState): number {
 }
 
 export function PatrolShell(): ReactNode {
-    const { outbox, queries } = useServices()
+    const { outbox, todaysRounds } = useServices()
     const unsent = useStore(outbox.store, countUnsent)
     const unread = useUnreadCount()
     useReturnToEmergency()
@@ -38,7 +37,7 @@ export function PatrolShell(): ReactNode {
     useOpenPrompt()
     // The list reaches 16 hours ahead, so whatever page is open, it is read again before the signal goes.
     useQuery({
-        ...queries.getOptions(roundsApi.today),
+        ...todaysRounds.query,
         refetchInterval: 10 * MINUTE,
         notifyOnChangeProps: [],
     })

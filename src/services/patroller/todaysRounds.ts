@@ -1,13 +1,26 @@
 import { CancelledError } from '@tanstack/react-query'
+import type { ReplyOf } from '@wardline/domain/api/endpoint'
 import { roundsApi } from '@wardline/domain/rounds/api'
+import { expandRepeats } from '@wardline/domain/rounds/repeats'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { ignoreApiError } from '../apiError'
 import type { Core } from '../core'
 import type { Dispose } from '../dispose'
+import type { QueryOptions } from '../queries'
+
+type RoundList = ReplyOf<typeof roundsApi.today>
+
+function select({ rounds }: RoundList): Round[] {
+    return expandRepeats(rounds)
+}
 
 /** Today's rounds as they were last read, for services that run with no screen mounted. */
 export interface TodaysRounds {
+    /** The cache holds each itinerary once, since Android stores only about 2 MB in a row. */
+    readonly query: QueryOptions<RoundList> & {
+        readonly select: (list: RoundList) => Round[]
+    }
     /** When they were last read, or null where they never were. */
     readonly store: StoreApi<{ readonly readAt: number | null }>
     readonly start: (patrollerId: string) => Dispose
@@ -20,6 +33,7 @@ export interface TodaysRounds {
 }
 
 export function createTodaysRounds({
+    api,
     clock,
     devices: { storage },
     errorLog,
@@ -29,6 +43,12 @@ export function createTodaysRounds({
         readAt: null as number | null,
     }))
     const { queryKey } = getOptions(roundsApi.today)
+    const query: TodaysRounds['query'] = {
+        queryKey,
+        queryFn: () =>
+            api.call(roundsApi.today, { query: { itineraries: 'once' } }),
+        select,
+    }
     const cache = client.getQueryCache()
 
     function onRead(handler: () => void): Dispose {
@@ -69,14 +89,13 @@ export function createTodaysRounds({
 
     async function read(): Promise<void> {
         await client.cancelQueries({ queryKey })
-        await client
-            .query(getOptions(roundsApi.today))
-            .catch((error: unknown) => {
-                if (!(error instanceof CancelledError)) ignoreApiError(error)
-            })
+        await client.query(query).catch((error: unknown) => {
+            if (!(error instanceof CancelledError)) ignoreApiError(error)
+        })
     }
 
     return {
+        query,
         store,
         start,
         onRead,
@@ -85,6 +104,8 @@ export function createTodaysRounds({
             if (!cache.find({ queryKey })?.isActive()) void read()
         },
         get: () =>
-            client.getQueryData<{ rounds: Round[] }>(queryKey)?.rounds ?? [],
+            expandRepeats(
+                client.getQueryData<RoundList>(queryKey)?.rounds ?? [],
+            ),
     }
 }

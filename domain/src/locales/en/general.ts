@@ -22,6 +22,8 @@ export const general = {
     editConflict: 'This was changed elsewhere while you were editing.',
     staleCursor: 'This page of the list is no longer known. Reload the list.',
     tooOften: 'Too many attempts. Wait a few minutes and try again.',
+    tooBusy: 'Too many requests are waiting. Try again in a moment.',
+    tookTooLong: 'This took too long. Try a shorter range, or one site.',
     serverFault: 'The server could not finish this. Try again.',
     tlsNeeded: 'Wardline is served only over https.',
     databaseAway: 'The database cannot be reached, or takes no writes.',

@@ -12,7 +12,8 @@ export const patrol = {
     tagIsTheRightOne: 'This is the tag registered for the checkpoint.',
     occurrenceLocked:
         'The round has ended, so its occurrences can no longer be changed.',
-    photoNotJpeg: 'This file is not a complete JPEG photo.',
+    photoNotJpeg: 'This file is not a complete, ordinary JPEG photo.',
+    photoUnreadable: 'This photo cannot be shown. Its original file is kept.',
     photoTooManyPixels:
         'A photo can be at most {{max}} pixels on its long edge.',
     photoNotUploaded: 'A photo has not reached the server. Take it again.',

@@ -25,6 +25,10 @@ export const general: Translated<typeof english> = {
     editConflict: 'Esto se cambió en otro lugar mientras lo editabas.',
     staleCursor: 'Esta página de la lista ya no existe. Recarga la lista.',
     tooOften: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
+    tooBusy:
+        'Hay demasiadas solicitudes en espera. Vuelve a intentarlo en un momento.',
+    tookTooLong:
+        'Ha tardado demasiado. Prueba con un periodo más corto o con un solo recinto.',
     serverFault: 'El servidor no pudo terminar. Vuelve a intentarlo.',
     tlsNeeded: 'Wardline solo se sirve por https.',
     databaseAway:

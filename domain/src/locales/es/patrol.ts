@@ -17,7 +17,9 @@ export const patrol: Translated<typeof english> = {
         'Esta es la etiqueta registrada para el punto de control.',
     occurrenceLocked:
         'La ronda ha terminado y sus incidencias ya no se pueden cambiar.',
-    photoNotJpeg: 'Este archivo no es una foto JPEG completa.',
+    photoNotJpeg: 'Este archivo no es una foto JPEG normal y completa.',
+    photoUnreadable:
+        'Esta foto no se puede mostrar. Se conserva su archivo original.',
     photoTooManyPixels:
         'Una foto puede tener como máximo {{max}} píxeles en su lado largo.',
     photoNotUploaded: 'Una foto no ha llegado al servidor. Hazla de nuevo.',

@@ -1,14 +1,17 @@
 import { type RawBuilder, sql } from 'kysely'
 import type { Tables } from '../tables.ts'
 
-/** The ids of the rows that have failed in this sweep. */
-export type FailedIds = readonly string[]
+/** The ids of the rows that have failed in this sweep, and of the organisations that have had their turn. */
+export type SkippedIds = readonly string[]
 
 export function isNotIn(
-    failed: FailedIds,
-    column: string,
+    skipped: SkippedIds,
+    ...columns: string[]
 ): RawBuilder<boolean> {
-    return sql`${sql.ref(column)} <> all(${failed}::uuid[])`
+    const conditions = columns.map(
+        (column) => sql`${sql.ref(column)} <> all(${skipped}::uuid[])`,
+    )
+    return sql`${sql.join(conditions, sql` and `)}`
 }
 
 /** A condition that locks and picks the longest due rows of a queue, leaving out any that another process has locked. */

@@ -3,7 +3,7 @@ import { handoverApi } from '@wardline/domain/alerts/handoverApi'
 import { OK_REPLY } from '@wardline/domain/api/fields'
 import type { FastifyInstance } from 'fastify'
 import { takeOverAlert } from '../../alerts/handoverOperations.ts'
-import { getToken, serve } from '../../http/serve.ts'
+import { EMERGENCY, getToken, serve } from '../../http/serve.ts'
 import { orNotFound } from '../../platform/httpError.ts'
 import { hashToken } from '../../tokens/operations.ts'
 import { getDeskCoverage, signOut } from './operations.ts'
@@ -11,8 +11,12 @@ import { getDeskCoverage, signOut } from './operations.ts'
 export function handoverRoutes(app: FastifyInstance): void {
     const { context } = app
 
-    serve(app, handoverApi.takeOver, ({ caller, params, body }) =>
-        takeOverAlert(context, caller, params.alertId, body),
+    serve(
+        app,
+        handoverApi.takeOver,
+        ({ context, caller, params, body }) =>
+            takeOverAlert(context, caller, params.alertId, body),
+        EMERGENCY,
     )
     serve(app, handoverApi.coverage, ({ caller, request }) =>
         getDeskCoverage(context, caller, orNotFound(getToken(request))),

@@ -6,7 +6,7 @@ import {
     createResolvedError,
 } from '../../alerts/transitions.ts'
 import { applyAlertUpdate, changeAlert } from '../../alerts/updateOperations.ts'
-import type { FailedIds } from '../../db/sql/dueRows.ts'
+import type { SkippedIds } from '../../db/sql/dueRows.ts'
 import type { Member } from '../../db/tables/users.ts'
 import { toHelpAssignment, toHelpRequest } from '../../help/mappers.ts'
 import {
@@ -17,7 +17,7 @@ import {
 import type { Call } from '../../http/serve.ts'
 import type { Context } from '../../platform/context.ts'
 import { HttpError } from '../../platform/httpError.ts'
-import { fireNext } from '../../platform/sweeper.ts'
+import { type Fired, fireNext } from '../../platform/sweeper.ts'
 import { claimSetback } from './queries.ts'
 import { applyAnswer, applyEnd, applyNoAnswer } from './transitions.ts'
 
@@ -109,11 +109,11 @@ export async function answerRequest(
 export function reportSetbacks(
     context: Context,
     now: number,
-    failed: FailedIds,
-): Promise<number> {
+    skipped: SkippedIds,
+): Promise<Fired> {
     return fireNext(
         context.db,
-        (db) => claimSetback(db, new Date(now), failed),
+        (db) => claimSetback(db, new Date(now), skipped),
         async (db, { requestId, setback, ...alert }) => {
             const update = await changeRequest(db, requestId, (request) =>
                 setback === 'unanswered'

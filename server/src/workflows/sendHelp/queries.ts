@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../../db/database.ts'
-import { type FailedIds, isNotIn } from '../../db/sql/dueRows.ts'
+import { type SkippedIds, isNotIn } from '../../db/sql/dueRows.ts'
 import type { AlertRow } from '../../db/tables/alerts.ts'
 
 type Setback = 'own_emergency' | 'cut_off' | 'other_emergency' | 'unanswered'
@@ -30,7 +30,7 @@ function currentSetback(now: Date): RawBuilder<Setback> {
 export function claimSetback(
     db: Db,
     now: Date,
-    failed: FailedIds,
+    skipped: SkippedIds,
 ): Promise<(AlertRow & { requestId: string; setback: Setback }) | undefined> {
     return db
         .selectFrom('help_requests as request')
@@ -39,7 +39,7 @@ export function claimSetback(
         .select(['request.id as requestId', currentSetback(now).as('setback')])
         .where('request.ended_at', 'is', null)
         .where(currentSetback(now), 'is not', null)
-        .where(isNotIn(failed, 'alerts.id'))
+        .where(isNotIn(skipped, 'alerts.id', 'alerts.org_id'))
         .limit(1)
         .forNoKeyUpdate('alerts')
         .skipLocked()
