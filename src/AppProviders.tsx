@@ -2,7 +2,6 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SideMargins } from './components/shell/SideMargins'
-import { ToastHost } from './components/ToastHost'
 import { ServicesContext } from './context/ServicesContext'
 import type { Services } from './services/services'
 import { AppTheme } from './components/AppTheme'
@@ -26,12 +25,16 @@ export function AppProviders({
     }, [services])
 
     return (
-        <GestureHandlerRootView>
+        <GestureHandlerRootView
+            onStartShouldSetResponderCapture={() => {
+                services.toasts.getState().onPress()
+                return false
+            }}
+        >
             <ServicesContext value={services}>
                 <QueryClientProvider client={services.queries.client}>
                     <AppTheme>
                         <SideMargins>{isReady && children}</SideMargins>
-                        <ToastHost />
                     </AppTheme>
                 </QueryClientProvider>
             </ServicesContext>

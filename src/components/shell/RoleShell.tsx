@@ -8,6 +8,7 @@ import { useServices } from '../../context/ServicesContext'
 import { MembershipContext } from '../../context/useMembership'
 import { useWide } from '../../theme/useWide'
 import { PressScope } from '../PressGuard'
+import { ToastHost } from '../ToastHost'
 import {
     type PageSlots,
     PageSlotsContext,
@@ -94,6 +95,7 @@ export function RoleShell({
                                     </View>
                                 </Portal.Host>
                             </DialogTopInsetContext>
+                            <ToastHost />
                         </SafeAreaProvider>
                     </View>
                 </PageSlotsContext>

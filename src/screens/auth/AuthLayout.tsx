@@ -7,6 +7,7 @@ import { IconAction } from '../../components/IconAction'
 import { Logo } from '../../components/Logo'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { AppText } from '../../components/AppText'
+import { ToastHost } from '../../components/ToastHost'
 import { useServices } from '../../context/ServicesContext'
 import { LANGUAGE_NAMES } from '../../i18n/languageNames'
 import { usePalette } from '../../theme/paperThemes'
@@ -109,6 +110,7 @@ export function AuthLayout({
                     </PageScroll>
                 </View>
             </View>
+            <ToastHost />
         </KeyboardAvoidingView>
     )
 }
