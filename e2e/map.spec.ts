@@ -147,3 +147,19 @@ test(
         await expect(marker(page, 'Reception')).toBeVisible()
     },
 )
+
+test(
+    'circles that overlap are one shape, so that their tint does not add up',
+    { tag: '@map' },
+    async ({ firm, open }) => {
+        const { site } = await planDepot(firm)
+        const page = await open(firm.admin, { address: `/sites/${site.id}` })
+
+        const tinted = page
+            .getByRole('group', { name: 'Map' })
+            .locator('[fill-opacity]')
+
+        await expect(tinted).toHaveCount(1)
+        await expect(tinted).toHaveAttribute('d', /^(M[^M]+){3}$/)
+    },
+)

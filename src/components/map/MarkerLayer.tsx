@@ -4,7 +4,14 @@ import { View } from 'react-native'
 import { AppText } from '../AppText'
 import { type MarkerCluster, groupForView } from './clusters'
 import { MarkerDot } from './MarkerDot'
-import { boxAround, MARKER_SIZES, placeMarkers } from './placement'
+import {
+    boxAround,
+    getLabelAlign,
+    isPlace,
+    MARKER_SIZES,
+    type PlacedMarker,
+    placeMarkers,
+} from './placement'
 import type { MapMarker, MapScene } from './scene'
 import { isInside, toPixel, type Viewport } from './viewport'
 
@@ -34,10 +41,28 @@ export function MarkerLayer({
         visibleClusters.map(({ at }) => boxAround(at, MARKER_SIZES.patroller)),
     )
 
+    function renderDot({ marker, at }: PlacedMarker): ReactNode {
+        return (
+            <MarkerDot
+                key={marker.id}
+                marker={marker}
+                at={at}
+                haloed={marker.id === selectedId || marker.kind === 'self'}
+                onPress={
+                    onPressMarker && marker.kind !== 'self'
+                        ? () => {
+                              onPressMarker(marker)
+                          }
+                        : undefined
+                }
+            />
+        )
+    }
+
     return (
         <>
             {placed.map(
-                ({ marker, labelBox }) =>
+                ({ marker, at, labelBox }) =>
                     labelBox && (
                         <View
                             key={marker.id}
@@ -53,16 +78,19 @@ export function MarkerLayer({
                                         ? 'neutral'
                                         : undefined
                                 }
-                                centred
                                 numberOfLines={1}
                                 allowFontScaling={false}
                                 selectable={false}
+                                style={{
+                                    textAlign: getLabelAlign(labelBox, at),
+                                }}
                             >
                                 {marker.label}
                             </AppText>
                         </View>
                     ),
             )}
+            {placed.filter(({ marker }) => isPlace(marker)).map(renderDot)}
             {visibleClusters.map(({ cluster, at }) => {
                 const count = cluster.members.length
                 const text =
@@ -86,21 +114,7 @@ export function MarkerLayer({
                     />
                 )
             })}
-            {placed.map(({ marker, at }) => (
-                <MarkerDot
-                    key={marker.id}
-                    marker={marker}
-                    at={at}
-                    haloed={marker.id === selectedId || marker.kind === 'self'}
-                    onPress={
-                        onPressMarker && marker.kind !== 'self'
-                            ? () => {
-                                  onPressMarker(marker)
-                              }
-                            : undefined
-                    }
-                />
-            ))}
+            {placed.filter(({ marker }) => !isPlace(marker)).map(renderDot)}
         </>
     )
 }

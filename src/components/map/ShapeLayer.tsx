@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import Svg, { Circle, Polyline } from 'react-native-svg'
+import Svg, { Path, Polyline } from 'react-native-svg'
 import { usePalette } from '../../theme/paperThemes'
 import { getMarkerColours } from './MarkerDot'
-import type { MapRoute, MapScene } from './scene'
+import type { MapCircle, MapRoute, MapScene } from './scene'
 import { metresPerPixel, toPixel, type Viewport } from './viewport'
 
 interface ShapeLayerProps extends Pick<MapScene, 'routes' | 'circles'> {
@@ -19,6 +19,18 @@ export function toPolyline(
         .map((point) => toPixel(view, point))
         .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
         .join(' ')
+}
+
+/** Circles as one SVG path, which is filled once however many of them overlap. */
+function toPath(circles: readonly MapCircle[], view: Viewport): string {
+    return circles
+        .map(({ centre, radiusM }) => {
+            const { x, y } = toPixel(view, centre)
+            const radius = radiusM / metresPerPixel(view)
+            const arc = `a${radius} ${radius} 0 1 0`
+            return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`
+        })
+        .join('')
 }
 
 export function ShapeLayer({
@@ -41,19 +53,27 @@ export function ShapeLayer({
         walked: { stroke: palette.primary.foreground, strokeWidth: 4 },
         walkedByOther: { stroke: palette.text, strokeWidth: 2 },
     }
+    const tones = [...new Set(circles.map(({ tone }) => tone))]
     return (
         <View aria-hidden pointerEvents="none" className="absolute inset-0">
             <Svg width={view.width} height={view.height}>
-                {circles.map(({ id, centre, radiusM, tone }) => {
-                    const { x, y } = toPixel(view, centre)
+                {tones.map((tone) => {
+                    const { accent } = getMarkerColours({ tone }, palette)
                     return (
-                        <Circle
-                            key={id}
-                            cx={x}
-                            cy={y}
-                            r={radiusM / metresPerPixel(view)}
-                            fill={getMarkerColours({ tone }, palette).accent}
-                            fillOpacity={0.14}
+                        <Path
+                            key={tone}
+                            d={toPath(
+                                circles.filter(
+                                    (circle) => circle.tone === tone,
+                                ),
+                                view,
+                            )}
+                            // A grey fill says nothing, and only dulls the map.
+                            fill={tone === 'neutral' ? 'none' : accent}
+                            fillOpacity={0.12}
+                            fillRule="nonzero"
+                            stroke={accent}
+                            strokeOpacity={0.25}
                         />
                     )
                 })}

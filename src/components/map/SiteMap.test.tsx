@@ -20,11 +20,11 @@ const scene = joinScenes({
     ],
 })
 
-function showMap() {
+function showMap(shown = scene) {
     return render(
         <GestureHandlerRootView>
             <AppTheme>
-                <SiteMap scene={scene} fitKey="depot" caption="Harbour Depot" />
+                <SiteMap scene={shown} fitKey="depot" caption="Harbour Depot" />
             </AppTheme>
         </GestureHandlerRootView>,
     )
@@ -68,4 +68,22 @@ test('with a key, the plan view stays until Google has drawn the same area', asy
         screen.queryByText('Plan view, without map tiles'),
     ).not.toBeOnTheScreen()
     expect(screen.getByRole('img', { name: 'Main gate' })).toBeOnTheScreen()
+})
+
+test("a group of patrollers is drawn over their site's pin, and an emergency over both", async () => {
+    const markers = ['emergency', 'patroller', 'patroller', 'pin'].map(
+        (kind, index) => ({
+            ...scene.markers[0],
+            id: String(index),
+            kind,
+            label: kind,
+        }),
+    )
+    await showMap(joinScenes({ markers }))
+
+    const drawn = await screen.findAllByLabelText(/^(pin|2 |emergency)/)
+
+    expect(drawn).toHaveLength(3)
+    expect(drawn[0]).toHaveAccessibleName('pin')
+    expect(drawn[2]).toHaveAccessibleName('emergency')
 })

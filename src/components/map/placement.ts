@@ -1,11 +1,5 @@
 import type { MapMarker, MapScene } from './scene'
-import {
-    isInside,
-    metresPerPixel,
-    type Pixel,
-    toPixel,
-    type Viewport,
-} from './viewport'
+import { isInside, type Pixel, toPixel, type Viewport } from './viewport'
 
 export const MARKER_SIZES: Record<MapMarker['kind'], number> = {
     // It lies under its checkpoint, so one that was made there shows as a ring around it.
@@ -31,7 +25,6 @@ const LABEL = {
     perCharacter: 7,
     padding: 12,
     maxWidth: 180,
-    maxOffset: 56,
 }
 const SCALE_BAR = { left: 0, width: 160, height: 26 }
 
@@ -83,7 +76,6 @@ function getLabelCandidates(
     { label = '', kind }: MapMarker,
     { x, y }: Pixel,
     view: Viewport,
-    ringPx: number,
 ): Box[] {
     const width = Math.min(
         label.length * LABEL.perCharacter + LABEL.padding,
@@ -94,25 +86,21 @@ function getLabelCandidates(
         height: LABEL.height,
         left: Math.max(0, Math.min(x - width / 2, view.width - width)),
     }
-    const offsets = [ringPx <= LABEL.maxOffset ? ringPx : 0, 0].map(
-        (ring) => Math.max(ring, MARKER_SIZES[kind] / 2) + LABEL.gap,
-    )
-    const choices = offsets.flatMap((offset) => {
-        const [above, below] = [
-            { ...box, top: y - offset - LABEL.height },
-            { ...box, top: y + offset },
-        ]
-        const beside = { ...box, top: y - LABEL.height / 2 }
-        const [before, after] = [
-            { ...beside, left: x - offset - width + LABEL.gap },
-            { ...beside, left: x + offset - LABEL.gap },
-        ]
-        // Outwards first, where there is most room.
-        return [
-            ...(y < view.height / 2 ? [above, below] : [below, above]),
-            ...(x < view.width / 2 ? [before, after] : [after, before]),
-        ]
-    })
+    const radius = MARKER_SIZES[kind] / 2
+    const [above, below] = [
+        { ...box, top: y - radius - LABEL.gap - LABEL.height },
+        { ...box, top: y + radius + LABEL.gap },
+    ]
+    const beside = { ...box, top: y - LABEL.height / 2 }
+    const [before, after] = [
+        { ...beside, left: x - radius - LABEL.gap - width },
+        { ...beside, left: x + radius + LABEL.gap },
+    ]
+    // Outwards first, where there is most room.
+    const choices = [
+        ...(y < view.height / 2 ? [above, below] : [below, above]),
+        ...(x < view.width / 2 ? [before, after] : [after, before]),
+    ]
     return choices.filter(
         ({ left, top }) =>
             isInside(view, { x: left, y: top }, 0) &&
@@ -120,9 +108,23 @@ function getLabelCandidates(
     )
 }
 
+/** A label's width is an estimate, so its text keeps to the side on which its marker is. */
+export function getLabelAlign(
+    { left, width }: Box,
+    { x }: Pixel,
+): 'left' | 'center' | 'right' {
+    if (x < left + width / 4) return 'left'
+    return x > left + (3 * width) / 4 ? 'right' : 'center'
+}
+
+/** Whether a marker stands for a place, and so lies under every person. */
+export function isPlace({ kind }: MapMarker): boolean {
+    return Z_ORDER.indexOf(kind) < Z_ORDER.indexOf('self')
+}
+
 /** The markers in view, lowest first. Each gets its label where that covers nothing, and the most urgent choose first. */
 export function placeMarkers(
-    { markers, circles, routes }: MapScene,
+    { markers, routes }: MapScene,
     view: Viewport,
     obstacles: readonly Box[] = [],
 ): PlacedMarker[] {
@@ -142,9 +144,6 @@ export function placeMarkers(
         ),
     ]
 
-    const rings = new Map(
-        circles.map(({ id, radiusM }) => [id, radiusM / metresPerPixel(view)]),
-    )
     const legs = routes
         .filter(({ kind }) => kind === 'planned')
         .flatMap(({ points }) =>
@@ -157,9 +156,7 @@ export function placeMarkers(
             ),
         )
     const placed = inView.map(({ marker, at }) => {
-        const choices = marker.label
-            ? getLabelCandidates(marker, at, view, rings.get(marker.id) ?? 0)
-            : []
+        const choices = marker.label ? getLabelCandidates(marker, at, view) : []
         const free = choices.filter(
             (box) => !taken.some((other) => overlap(box, other)),
         )

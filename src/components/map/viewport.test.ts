@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals'
 import { metresBetween, offsetPoint } from '@wardline/domain/geo/distance'
 import * as fc from 'fast-check'
 import { groupForView, groupMarkers, nextMember } from './clusters'
-import { placeMarkers } from './placement'
+import { getLabelAlign, MARKER_SIZES, placeMarkers } from './placement'
 import {
     fitCamera,
     isInside,
@@ -160,4 +160,26 @@ test('a label avoids a route that runs straight through its place', () => {
     })
 
     expect(labelBox.left).toBeGreaterThan(at.x)
+    expect(getLabelAlign(labelBox, at)).toBe('left')
 })
+
+test.each([5, 25, 40, 200])(
+    'a label stays by its checkpoint, with a radius of %i m',
+    (radiusM) => {
+        const scene = {
+            markers: [marker('gate', 'checkpoint')],
+            circles: [{ id: 'gate', centre: spot, radiusM, tone: 'neutral' }],
+            routes: [],
+        }
+
+        const [{ at, labelBox }] = placeMarkers(scene, {
+            centre: spot,
+            zoom: 17,
+            ...size,
+        })
+
+        expect(
+            Math.abs(labelBox.top + labelBox.height / 2 - at.y),
+        ).toBeLessThanOrEqual(MARKER_SIZES.checkpoint)
+    },
+)
