@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createBrowserAlarm } from './alarm/browserAlarm'
-import { expoCamera } from './camera/expoCamera'
+import { browserCamera } from './camera/browserCamera'
 import type { Devices } from './devices'
 import { browserDiagnostics } from './diagnostics/browserDiagnostics'
 import { browserSystem } from './system/browserSystem'
@@ -17,7 +17,7 @@ import { browserWebBuild } from './webBuild/browserWebBuild'
 export function createBrowserDevices(serverUrl = location.origin): Devices {
     return {
         alarm: createBrowserAlarm(),
-        camera: expoCamera,
+        camera: browserCamera,
         clock: Date,
         diagnostics: browserDiagnostics,
         system: browserSystem,

@@ -83,7 +83,7 @@ export function createTestDevices(
                 return () => undefined
             },
         },
-        camera: { askPermission: async () => true, Viewfinder },
+        camera: { askPermission: async () => 'granted', Viewfinder },
         clock: { now: () => getPhoneTime(phone) },
         diagnostics: createTestDiagnostics(),
         notifier: simulatedNotifier(phone),

@@ -27,6 +27,6 @@ function Viewfinder({ ref, subject, onReady }: ViewfinderProps): ReactNode {
 
 /** For the browser: a camera that always faces a drawing of its subject. */
 export const simulatedCamera: Camera = {
-    askPermission: () => Promise.resolve(true),
+    askPermission: () => Promise.resolve('granted'),
     Viewfinder,
 }

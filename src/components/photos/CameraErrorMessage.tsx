@@ -5,7 +5,7 @@ import { ActionButton } from '../ActionButton'
 import { StatusMessage } from '../StatusMessage'
 
 interface CameraErrorMessageProps {
-    readonly reason: 'denied' | 'unavailable'
+    readonly reason: 'denied' | 'missing' | 'unavailable'
     readonly onRetry: () => void
 }
 

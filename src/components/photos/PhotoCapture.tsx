@@ -24,7 +24,8 @@ interface PhotoCaptureProps {
     readonly onCancel: () => void
 }
 
-type CameraStatus = 'asking' | 'starting' | 'ready' | 'denied' | 'unavailable'
+type CameraStatus =
+    'asking' | 'starting' | 'ready' | 'denied' | 'missing' | 'unavailable'
 
 /** The camera, over the whole page for as long as it is mounted. */
 export function PhotoCapture({
@@ -41,15 +42,16 @@ export function PhotoCapture({
     const [status, setStatus] = useState<CameraStatus>('asking')
     const [isTaking, setIsTaking] = useState(false)
     const [captureError, setCaptureError] = useState<string | null>(null)
-    const hasCameraError = status === 'denied' || status === 'unavailable'
+    const hasCameraError =
+        status === 'denied' || status === 'missing' || status === 'unavailable'
     useLocationWatch()
 
     useEffect(() => {
         if (status !== 'asking') return
         Keyboard.dismiss()
         camera.askPermission().then(
-            (isGranted) => {
-                setStatus(isGranted ? 'starting' : 'denied')
+            (access) => {
+                setStatus(access === 'granted' ? 'starting' : access)
             },
             (error: unknown) => {
                 errorLog.record('camera', error)

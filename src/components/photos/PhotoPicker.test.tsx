@@ -17,7 +17,7 @@ test('a photo gets past a refused camera and a full disk, opens large, and can b
             script: (server) => server.on(roundsApi.today, { rounds: [round] }),
         },
     )
-    jest.spyOn(devices.camera, 'askPermission').mockResolvedValueOnce(false)
+    jest.spyOn(devices.camera, 'askPermission').mockResolvedValueOnce('denied')
     jest.spyOn(devices.photoFiles, 'save').mockRejectedValueOnce(
         new Error('No space left on device'),
     )

@@ -13,9 +13,12 @@ export interface ViewfinderProps {
     readonly onUnavailable: (error: Error) => void
 }
 
+export type CameraAccess = 'granted' | 'denied' | 'missing'
+
 /** Takes photos in the app. There is no way in from the gallery. */
 export interface Camera {
-    readonly askPermission: () => Promise<boolean>
+    /** It rejects where there is a camera that will not start. */
+    readonly askPermission: () => Promise<CameraAccess>
     /** Fills its parent. */
     readonly Viewfinder: ComponentType<ViewfinderProps>
 }

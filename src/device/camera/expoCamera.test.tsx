@@ -112,7 +112,7 @@ test('reports a refused permission, a ready camera and one that will not start',
     jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue({
         granted: false,
     } as never)
-    expect(await expoCamera.askPermission()).toBe(false)
+    expect(await expoCamera.askPermission()).toBe('denied')
 
     const { onReady, onUnavailable } = await openViewfinder()
     expect(screen.getByRole('img', { name: 'Main gate' })).toBeTruthy()

@@ -49,9 +49,10 @@ function Viewfinder({
     )
 }
 
-/** The camera of a phone or of a browser. */
 export const expoCamera: Camera = {
     askPermission: async () =>
-        (await ExpoCamera.requestCameraPermissionsAsync()).granted,
+        (await ExpoCamera.requestCameraPermissionsAsync()).granted
+            ? 'granted'
+            : 'denied',
     Viewfinder,
 }

@@ -16,6 +16,9 @@ export const photos = {
         'Photos must be taken in the app. Allow the camera in settings.',
     deniedInBrowser:
         'Allow the camera in this site’s settings, beside the browser’s address bar.',
+    missing: 'No camera was found',
+    missingHint:
+        'Photos must be taken in the app. Connect a camera, or use Wardline on a phone.',
     unavailable: 'The camera did not start',
     unavailableHint: 'Close any other app that is using it, and try again.',
     openSettings: 'Open settings',

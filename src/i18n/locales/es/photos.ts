@@ -19,6 +19,9 @@ export const photos: Translated<typeof english> = {
         'Las fotos se hacen desde la aplicación. Permite la cámara en los ajustes.',
     deniedInBrowser:
         'Permite la cámara en los ajustes de este sitio, junto a la barra de direcciones del navegador.',
+    missing: 'No se ha encontrado ninguna cámara',
+    missingHint:
+        'Las fotos se hacen desde la aplicación. Conecta una cámara o usa Wardline en un teléfono.',
     unavailable: 'La cámara no se ha iniciado',
     unavailableHint:
         'Cierra cualquier otra aplicación que la esté usando e inténtalo de nuevo.',
