@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
-import { Button } from 'react-native-paper'
 import { usePalette } from '../theme/paperThemes'
 import { sizes } from '../theme/tokens'
+import { BaseButton } from './BaseButton'
 import type { IconName } from './Icon'
 import { PressGuard } from './PressGuard'
 
@@ -40,30 +40,24 @@ export function ActionButton({
     accessibilityLabel,
     immediate,
 }: ActionButtonProps): ReactNode {
-    const { hairline, bad } = usePalette()
+    const { foreground } = usePalette().bad
     return (
         <PressGuard
             resetKey={label}
             immediate={immediate}
             style={{ flexGrow: grow ? 1 : 0, maxWidth: '100%' }}
         >
-            <Button
+            <BaseButton
+                label={label}
                 mode={MODES[kind]}
                 icon={icon}
-                loading={busy}
+                busy={busy}
                 disabled={disabled}
                 accessibilityLabel={accessibilityLabel}
-                textColor={kind === 'danger' ? bad.foreground : undefined}
-                style={{ borderRadius: 28, borderColor: hairline }}
-                contentStyle={{
-                    minHeight: kind === 'main' ? 56 : sizes.target,
-                }}
-                onPress={() => {
-                    if (!busy) onPress()
-                }}
-            >
-                {label}
-            </Button>
+                colours={kind === 'danger' ? { foreground } : undefined}
+                minHeight={kind === 'main' ? 56 : sizes.target}
+                onPress={onPress}
+            />
         </PressGuard>
     )
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Button } from 'react-native-paper'
 import { usePalette } from '../theme/paperThemes'
-import { sizes } from '../theme/tokens'
 import type { StatusStyle } from './statusStyles'
 import { Icon } from './Icon'
 import { PressGuard } from './PressGuard'
 import { AppText } from './AppText'
+import { BaseButton } from './BaseButton'
 
 export interface NoticeProps extends StatusStyle {
     readonly text: string
@@ -30,15 +29,11 @@ export function Notice({ icon, tone, text, action }: NoticeProps): ReactNode {
                 </AppText>
             </View>
             {action && (
-                <PressGuard resetKey={action.label}>
-                    <Button
-                        compact
-                        textColor={foreground}
-                        contentStyle={{ minHeight: sizes.target }}
-                        onPress={action.onPress}
-                    >
-                        {action.label}
-                    </Button>
+                <PressGuard
+                    resetKey={action.label}
+                    style={{ maxWidth: '100%' }}
+                >
+                    <BaseButton compact colours={{ foreground }} {...action} />
                 </PressGuard>
             )}
         </View>

@@ -1,19 +1,19 @@
 import { type ReactNode, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
-import { Button, Dialog, Portal } from 'react-native-paper'
+import { Dialog, Portal } from 'react-native-paper'
 import {
     SafeAreaInsetsContext,
     useSafeAreaFrame,
     useSafeAreaInsets,
 } from 'react-native-safe-area-context'
 import { usePalette } from '../../theme/paperThemes'
-import { sizes } from '../../theme/tokens'
 import { ErrorNotice } from '../ErrorNotice'
 import { PressGuard } from '../PressGuard'
 import { DialogTopInsetContext } from '../shell/pageSlots'
 import { useOverlay } from '../shell/overlays'
 import { AppText } from '../AppText'
+import { BaseButton } from '../BaseButton'
 
 export interface DialogAction {
     readonly label: string
@@ -35,8 +35,6 @@ interface FormDialogProps {
     readonly immediate?: boolean
     readonly onDismiss: () => void
 }
-
-const touchTargetStyle = { minHeight: sizes.target }
 
 /** A dialog, open for as long as it is mounted. */
 export function FormDialog({
@@ -109,29 +107,24 @@ export function FormDialog({
                                     <ErrorNotice text={error} />
                                 </ScrollView>
                                 <View className="flex-row flex-wrap justify-end gap-2 px-6 pb-5">
-                                    <Button
-                                        contentStyle={touchTargetStyle}
+                                    <BaseButton
+                                        label={
+                                            dismissLabel ?? t('common.cancel')
+                                        }
                                         onPress={onDismiss}
-                                    >
-                                        {dismissLabel ?? t('common.cancel')}
-                                    </Button>
+                                    />
                                     {action && (
-                                        <Button
+                                        <BaseButton
                                             mode="contained"
-                                            loading={action.busy}
-                                            style={{ borderRadius: 24 }}
-                                            contentStyle={touchTargetStyle}
-                                            {...(action.destructive && {
-                                                buttonColor: bad.background,
-                                                textColor: bad.foreground,
-                                            })}
-                                            onPress={() => {
-                                                if (!action.busy)
-                                                    action.onPress()
-                                            }}
-                                        >
-                                            {action.label}
-                                        </Button>
+                                            label={action.label}
+                                            busy={action.busy}
+                                            colours={
+                                                action.destructive
+                                                    ? bad
+                                                    : undefined
+                                            }
+                                            onPress={action.onPress}
+                                        />
                                     )}
                                 </View>
                             </View>

@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button } from 'react-native-paper'
+import { BaseButton } from '../../components/BaseButton'
 import { PressGuard } from '../../components/PressGuard'
-import { usePalette } from '../../theme/paperThemes'
-import { sizes } from '../../theme/tokens'
 
 const REPLIES = {
     patroller: ['allClear', 'runningLate', 'callMe'],
@@ -25,7 +23,6 @@ export function QuickReplies({
     onPick,
 }: QuickRepliesProps): ReactNode {
     const { t } = useTranslation()
-    const { hairline } = usePalette()
     // Each pick resets the `PressGuard`, so that a double tap sends one reply.
     const [picks, setPicks] = useState(0)
     const replies = REPLIES[set].map((reply) => t(`messages.quick.${reply}`))
@@ -33,28 +30,22 @@ export function QuickReplies({
         <PressGuard resetKey={picks}>
             <View className="max-w-md flex-row flex-wrap gap-2">
                 {replies.map((body) => (
-                    <Button
+                    <BaseButton
                         key={body}
                         compact
+                        label={body}
                         disabled={disabled}
                         mode={
                             set === 'patrollerInEmergency'
                                 ? 'contained-tonal'
                                 : 'outlined'
                         }
-                        style={{
-                            flexGrow: 1,
-                            borderRadius: 24,
-                            borderColor: hairline,
-                        }}
-                        contentStyle={{ minHeight: sizes.target }}
+                        style={{ flexGrow: 1 }}
                         onPress={() => {
                             setPicks(picks + 1)
                             onPick(body)
                         }}
-                    >
-                        {body}
-                    </Button>
+                    />
                 ))}
             </View>
         </PressGuard>

@@ -3,14 +3,13 @@ import type { Recipients } from '@wardline/domain/messages/schemas'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button } from 'react-native-paper'
 import { ChoiceChips } from '../../components/forms/ChoiceChips'
 import { FormDialog } from '../../components/forms/FormDialog'
 import { Icon } from '../../components/Icon'
 import { PressGuard } from '../../components/PressGuard'
 import { AppText } from '../../components/AppText'
+import { BaseButton } from '../../components/BaseButton'
 import { usePalette } from '../../theme/paperThemes'
-import { sizes } from '../../theme/tokens'
 import { listParticipants, isAmong, formatNames } from './recipients'
 import { useThreadSide } from './useThreadSide'
 
@@ -101,16 +100,14 @@ function DeskRecipients(props: RecipientLineProps): ReactNode {
                 )}
             </View>
             {hasChoice && (
-                <Button
+                <BaseButton
                     compact
+                    label={t('messages.to.change')}
                     accessibilityLabel={t('messages.to.changeLabel')}
-                    contentStyle={{ minHeight: sizes.target }}
                     onPress={() => {
                         setChoosing(true)
                     }}
-                >
-                    {t('messages.to.change')}
-                </Button>
+                />
             )}
             {isChoosing && (
                 <RecipientDialog

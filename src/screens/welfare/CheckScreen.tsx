@@ -2,9 +2,9 @@ import { useIsFocused } from 'expo-router'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
-import { Button } from 'react-native-paper'
 import { useStore } from 'zustand'
 import { AppText } from '../../components/AppText'
+import { BaseButton } from '../../components/BaseButton'
 import { PressGuard } from '../../components/PressGuard'
 import { Page } from '../../components/shell/Page'
 import { leavePage } from '../../components/shell/PageHeader'
@@ -32,19 +32,17 @@ export function CheckScreen(): ReactNode {
         <>
             {isTimer(check) && <ExtendButton timer={check} />}
             <PressGuard>
-                <Button
+                <BaseButton
                     mode="contained"
                     icon="check"
-                    style={{ borderRadius: 28 }}
-                    contentStyle={{ minHeight: 88 }}
-                    labelStyle={{ fontSize: 20, lineHeight: 28 }}
+                    label={t('welfare.ok')}
+                    largeLabel
+                    minHeight={88}
                     onPress={() => {
                         welfare.answer(check)
                         devices.system.haptic('success')
                     }}
-                >
-                    {t('welfare.ok')}
-                </Button>
+                />
             </PressGuard>
         </>
     )

@@ -4,11 +4,11 @@ import type { Alert } from '@wardline/domain/alerts/schemas'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button } from 'react-native-paper'
 import { Icon } from '../../../components/Icon'
 import { PressGuard } from '../../../components/PressGuard'
 import { Touchable } from '../../../components/Touchable'
 import { AppText } from '../../../components/AppText'
+import { BaseButton } from '../../../components/BaseButton'
 import { useAcknowledge } from '../../../context/live/useAcknowledge'
 import { useServices } from '../../../context/ServicesContext'
 import {
@@ -20,7 +20,7 @@ import {
     formatAlertLocation,
 } from '../../../i18n/formatAlert'
 import { usePalette } from '../../../theme/paperThemes'
-import { lightPalette, sizes } from '../../../theme/tokens'
+import { lightPalette } from '../../../theme/tokens'
 import { useWide } from '../../../theme/useWide'
 import { ElapsedTime } from '../../../components/desk/ElapsedTime'
 import { UnseenMessageLine } from './UnseenMessageLine'
@@ -123,28 +123,24 @@ export function OpenEmergencyStrip({
                     </AppText>
                 </View>
                 <PressGuard style={{ flexGrow: 1 }}>
-                    <Button
+                    <BaseButton
                         mode="contained"
                         icon="check"
-                        loading={busy}
-                        buttonColor={foreground}
-                        textColor={lightPalette.bad.foreground}
+                        label={t('alerts.actions.acknowledge')}
+                        busy={busy}
+                        colours={{
+                            foreground: lightPalette.bad.foreground,
+                            background: foreground,
+                        }}
                         accessibilityLabel={t('desk.banner.acknowledgeName', {
                             name: getPatrollerName(t, alert),
                         })}
-                        style={{ borderRadius: 28 }}
-                        contentStyle={{
-                            minHeight: sizes.target,
-                            paddingHorizontal: isWide ? 12 : 0,
-                        }}
+                        style={isWide ? { minWidth: 184 } : undefined}
                         onPress={() => {
-                            if (busy) return
                             acknowledge()
                             onOpen()
                         }}
-                    >
-                        {t('alerts.actions.acknowledge')}
-                    </Button>
+                    />
                 </PressGuard>
             </View>
         </View>

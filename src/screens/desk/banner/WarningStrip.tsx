@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Button } from 'react-native-paper'
 import type { StatusStyle } from '../../../components/statusStyles'
 import { Icon } from '../../../components/Icon'
 import { PressGuard } from '../../../components/PressGuard'
 import { AppText } from '../../../components/AppText'
+import { BaseButton } from '../../../components/BaseButton'
 import { usePalette } from '../../../theme/paperThemes'
-import { sizes } from '../../../theme/tokens'
 
 interface WarningStripProps extends StatusStyle {
     readonly text: string
@@ -56,15 +55,13 @@ export function WarningStrip({
                     </AppText>
                 ) : null}
             </View>
-            <PressGuard resetKey={actionLabel}>
-                <Button
+            <PressGuard resetKey={actionLabel} style={{ maxWidth: '50%' }}>
+                <BaseButton
                     compact
-                    textColor={foreground}
-                    contentStyle={{ minHeight: sizes.target }}
+                    label={actionLabel}
+                    colours={{ foreground }}
                     onPress={onAction}
-                >
-                    {actionLabel}
-                </Button>
+                />
             </PressGuard>
         </View>
     )
