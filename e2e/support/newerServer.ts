@@ -80,3 +80,8 @@ export function serveNewBuild(page: Page) {
         await route.fulfill({ response, body })
     })
 }
+
+/** From now on the script of the admin and report screens cannot be fetched. */
+export function withholdLaterScreens(page: Page) {
+    return page.route(/\/adminAndReports-\w+\.js$/, (route) => route.abort())
+}

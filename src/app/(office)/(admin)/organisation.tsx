@@ -1,1 +1,3 @@
-export { OrganisationScreen as default } from '../../../screens/account/OrganisationScreen'
+import { onDemand } from '../../../screens/onDemand/onDemand'
+
+export default onDemand((screens) => screens.OrganisationScreen)

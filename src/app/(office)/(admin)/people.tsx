@@ -1,1 +1,3 @@
-export { PeopleScreen as default } from '../../../screens/people/PeopleScreen'
+import { onDemand } from '../../../screens/onDemand/onDemand'
+
+export default onDemand((screens) => screens.PeopleScreen)

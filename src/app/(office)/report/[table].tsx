@@ -1,1 +1,3 @@
-export { RowsScreen as default } from '../../../screens/reports/RowsScreen'
+import { onDemand } from '../../../screens/onDemand/onDemand'
+
+export default onDemand((screens) => screens.RowsScreen)

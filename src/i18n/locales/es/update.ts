@@ -7,4 +7,8 @@ export const update: Translated<typeof english> = {
     needed: 'Actualiza Wardline.',
     outdated: 'Esta versión no puede mostrarlo todo.',
     unreadable: 'Esta versión de Wardline no puede mostrarlo. Actualízala.',
+    notFetched: 'No se ha podido cargar esta página',
+    notFetchedHint: 'Comprueba la conexión e inténtalo de nuevo.',
+    replacedHint:
+        'Wardline se ha actualizado. Recarga para abrir esta página. Mientras tanto, la central sigue funcionando.',
 }

@@ -1,1 +1,3 @@
-export { PersonScreen as default } from '../../../../screens/people/PersonScreen'
+import { onDemand } from '../../../../screens/onDemand/onDemand'
+
+export default onDemand((screens) => screens.PersonScreen)

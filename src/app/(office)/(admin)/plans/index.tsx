@@ -1,1 +1,3 @@
-export { PlansScreen as default } from '../../../../screens/admin/plans/PlansScreen'
+import { onDemand } from '../../../../screens/onDemand/onDemand'
+
+export default onDemand((screens) => screens.PlansScreen)

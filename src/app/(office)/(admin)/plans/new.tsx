@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { NewPlanScreen } from '../../../../screens/admin/plans/NewPlanScreen'
+import { onDemand } from '../../../../screens/onDemand/onDemand'
+
+const NewPlanScreen = onDemand((screens) => screens.NewPlanScreen)
 
 export default function NewPlanRoute(): ReactNode {
     const { siteId } = useLocalSearchParams<{ siteId?: string }>()

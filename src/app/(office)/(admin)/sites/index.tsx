@@ -1,1 +1,3 @@
-export { SitesScreen as default } from '../../../../screens/admin/sites/SitesScreen'
+import { onDemand } from '../../../../screens/onDemand/onDemand'
+
+export default onDemand((screens) => screens.SitesScreen)

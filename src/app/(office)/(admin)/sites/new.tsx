@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { NewSiteScreen } from '../../../../screens/admin/sites/NewSiteScreen'
+import { onDemand } from '../../../../screens/onDemand/onDemand'
+
+const NewSiteScreen = onDemand((screens) => screens.NewSiteScreen)
 
 export default function NewSiteRoute(): ReactNode {
     const { guided } = useLocalSearchParams<{ guided?: string }>()

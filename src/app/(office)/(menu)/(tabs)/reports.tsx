@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '../../../../screens/reports/ReportsScreen'
+import { onDemand } from '../../../../screens/onDemand/onDemand'
+
+export default onDemand((screens) => screens.ReportsScreen)

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { EditPlanScreen } from '../../../../../screens/admin/plans/EditPlanScreen'
+import { onDemand } from '../../../../../screens/onDemand/onDemand'
+
+const EditPlanScreen = onDemand((screens) => screens.EditPlanScreen)
 
 export default function EditPlanRoute(): ReactNode {
     const { planId } = useLocalSearchParams<{ planId: string }>()

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { PlansScreen } from '../../../../../screens/admin/plans/PlansScreen'
+import { onDemand } from '../../../../../screens/onDemand/onDemand'
+
+const PlansScreen = onDemand((screens) => screens.PlansScreen)
 
 export default function PlanRoute(): ReactNode {
     const { planId } = useLocalSearchParams<{ planId: string }>()

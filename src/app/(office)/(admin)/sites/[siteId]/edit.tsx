@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { EditSiteScreen } from '../../../../../screens/admin/sites/EditSiteScreen'
+import { onDemand } from '../../../../../screens/onDemand/onDemand'
+
+const EditSiteScreen = onDemand((screens) => screens.EditSiteScreen)
 
 export default function EditSiteRoute(): ReactNode {
     const { siteId } = useLocalSearchParams<{ siteId: string }>()

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { SitesScreen } from '../../../../../screens/admin/sites/SitesScreen'
+import { onDemand } from '../../../../../screens/onDemand/onDemand'
+
+const SitesScreen = onDemand((screens) => screens.SitesScreen)
 
 export default function SiteRoute(): ReactNode {
     const { siteId } = useLocalSearchParams<{ siteId: string }>()

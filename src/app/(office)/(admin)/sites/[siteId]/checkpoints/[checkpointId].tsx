@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { CheckpointScreen } from '../../../../../../screens/admin/checkpoints/CheckpointScreen'
+import { onDemand } from '../../../../../../screens/onDemand/onDemand'
+
+const CheckpointScreen = onDemand((screens) => screens.CheckpointScreen)
 
 export default function CheckpointRoute(): ReactNode {
     const { siteId, checkpointId } = useLocalSearchParams<{
