@@ -4,7 +4,7 @@ import { toClientRecord } from './clientRecord.ts'
 
 const GATE = { name: 'Gate', lat: 51.5, lng: 0 }
 const BLANK = {
-    round: { visits: [{ checkpoint: GATE, attempt: null }] },
+    round: { visits: [{ checkpoint: GATE, attempt: null }], occurrences: [] },
     path: [],
     otherPaths: [],
     pauses: [],

@@ -3,11 +3,11 @@ import { findOnSite } from './clientRules.ts'
 import type { RoundRecord } from './record.ts'
 
 /**
- * What a site's client may read of a round: the result of each visit, the occurrences that stand, and the path on the site.
+ * What a site's client may read of a round: the result of each visit, and the standing occurrences and the path on the site.
  * Each field is named, so that one which is added to the record must be decided on here.
  */
 export function toClientRecord(record: RoundRecord): RoundRecord {
-    const { round, pauses } = record
+    const { round, pauses, elsewhereOccurrenceIds } = record
     const { cancellation, extra } = round
     const checkpoints = round.visits.map(({ checkpoint }) => checkpoint)
     // During a pause the patroller may be at another client's, even next door.
@@ -30,6 +30,9 @@ export function toClientRecord(record: RoundRecord): RoundRecord {
         round: {
             ...round,
             visits,
+            occurrences: round.occurrences.filter(
+                ({ id }) => !elsewhereOccurrenceIds.includes(id),
+            ),
             cancellation: cancellation && { ...cancellation, reason: null },
             extra: extra && { ...extra, message: '' },
         },
@@ -45,6 +48,7 @@ export function toClientRecord(record: RoundRecord): RoundRecord {
         messages: [],
         deletedMessages: [],
         withdrawnOccurrences: [],
+        elsewhereOccurrenceIds: [],
         alerts: [],
         alertLogs: [],
         pauses: [],

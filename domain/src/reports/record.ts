@@ -26,6 +26,8 @@ export const roundRecord = z.object({
     withdrawnOccurrences: z
         .array(occurrence.extend({ withdrawnAt: instant }))
         .default([]),
+    /** Those reported from another site, where the patroller had been sent to help. */
+    elsewhereOccurrenceIds: z.array(id).default([]),
     alerts: z.array(alert),
     alertLogs: z
         .array(

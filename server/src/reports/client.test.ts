@@ -1,6 +1,7 @@
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { offsetPoint } from '@wardline/domain/geo/distance'
 import { reportsApi } from '@wardline/domain/reports/api'
+import { toClientRecord } from '@wardline/domain/reports/clientRecord'
 import { HOUR, MINUTE } from '@wardline/domain/time/units'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
@@ -11,6 +12,7 @@ import {
     startRound,
     verifyVisit,
 } from '../../../dev/server/fixtures/roundSteps.ts'
+import { answerRequest, askToHelp, standDown } from '../test/help.ts'
 import { test } from '../test/scenario.ts'
 
 const readReport = ({ operator }, site) =>
@@ -82,6 +84,58 @@ test("a call between rounds is the nearest site's, wherever the guard goes next,
     await guard.call(sosApi.mistake, { params, body: guard.newWrite() })
 
     expect((await readReport(firm, site)).emergencies).toEqual([])
+})
+
+test("what a guard reports while helping at another site stays out of their own client's copies", async ({
+    testServer,
+    firm,
+}) => {
+    const { guard, operator } = firm
+    const { site, round, checkpoints } = await planDepot(firm)
+    const other = await planDepot(firm, { site: offsetPoint(site, 4000, 90) })
+    const [here, there] = [checkpoints[0], other.checkpoints[0]]
+    const report = async (description, point) => {
+        await testServer.advance(MINUTE)
+        const fix = point && fixAt(point, testServer.clock.now())
+        await reportOccurrence(guard, round, { description, fix })
+        await testServer.advance(MINUTE)
+    }
+    const goToHelp = async (name, point) => {
+        const colleague = await firm.addUser('patroller', name)
+        const write = colleague.newWrite()
+        const sos = await colleague.call(sosApi.press, {
+            body: { ...write, fix: fixAt(point, write.capture.at) },
+        })
+        const request = await askToHelp(operator, sos, guard)
+        await answerRequest(guard, request, 'on_the_way')
+        return request
+    }
+    await startRound(guard, round)
+    const nearby = await goToHelp('Luis Ferro', here)
+    await report('Here, while helping', here)
+    await standDown(operator, nearby)
+    await report('Here, in the far field', offsetPoint(site, 600, 0))
+    const away = await goToHelp('Mei Tan', there)
+    await report('There, while helping', there)
+    await report('There, with no position', null)
+    await standDown(operator, away)
+    await report('There, afterwards', there)
+    await report('Here, back again', here)
+
+    const record = await operator.call(reportsApi.record, {
+        params: { roundId: round.id },
+    })
+
+    expect(record.round.occurrences).toHaveLength(6)
+    for (const copy of [
+        await readReport(firm, site),
+        toClientRecord(record).round,
+    ])
+        expect(copy.occurrences.map(({ description }) => description)).toEqual([
+            'Here, while helping',
+            'Here, in the far field',
+            'Here, back again',
+        ])
 })
 
 test('a round under way is listed with its times, and counts for nothing', async ({

@@ -8,6 +8,7 @@ import type {
 import { sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { epochMs } from '../db/sql/json.ts'
+import { IS_REPORTED_ELSEWHERE } from '../db/sql/reportedElsewhere.ts'
 import type { AlertRow } from '../db/tables/alerts.ts'
 import type { WithTimeZone } from './rowQueries.ts'
 import {
@@ -99,6 +100,7 @@ export async function selectClientOccurrences(
         select ${epochMs('at')} as at, time_zone as "timeZone", near_checkpoint as near, category, severity, description,
             photo_ids as "photoIds"
         from ${scopedOccurrences(scope)}
+        where not ${IS_REPORTED_ELSEWHERE}
         order by occurrences.at, occurrences.id limit ${limit}
     `.execute(db)
     return rows

@@ -11,6 +11,7 @@ import { getRoundTracks } from '../tracking/operations.ts'
 import { findLastRecordedActivity } from './recordActivity.ts'
 import {
     selectCheckpointNames,
+    selectElsewhereOccurrenceIds,
     selectRoundAlerts,
     selectWithdrawnOccurrences,
 } from './recordQueries.ts'
@@ -50,6 +51,7 @@ export async function getRoundRecord(
         messages: messages.filter(({ deletedAt }) => deletedAt === null),
         deletedMessages: messages.filter(({ deletedAt }) => deletedAt !== null),
         withdrawnOccurrences: await selectWithdrawnOccurrences(db, roundId),
+        elsewhereOccurrenceIds: await selectElsewhereOccurrenceIds(db, roundId),
         alerts: alerts.map(toAlert),
         alertLogs,
         pauses: await listPauses(db, roundId),

@@ -2,6 +2,7 @@ import type { RoundRecord } from '@wardline/domain/reports/record'
 import { sql } from 'kysely'
 import type { Db } from '../db/database.ts'
 import { epochMs, OCCURRENCE_JSON } from '../db/sql/json.ts'
+import { IS_REPORTED_ELSEWHERE } from '../db/sql/reportedElsewhere.ts'
 import type { AlertRow } from '../db/tables/alerts.ts'
 
 /** With any emergency of these patrollers that began elsewhere, and was pressed again on this round. */
@@ -40,6 +41,20 @@ export async function selectWithdrawnOccurrences(
         ...occurrence,
         withdrawnAt,
     }))
+}
+
+export async function selectElsewhereOccurrenceIds(
+    db: Db,
+    roundId: string,
+): Promise<string[]> {
+    const rows = await db
+        .selectFrom('occurrences')
+        .select('id')
+        .where('round_id', '=', roundId)
+        .where(IS_REPORTED_ELSEWHERE)
+        .orderBy('at')
+        .execute()
+    return rows.map(({ id }) => id)
 }
 
 export async function selectCheckpointNames(

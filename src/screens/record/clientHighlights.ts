@@ -13,7 +13,8 @@ import {
 /** The round's serious occurrences, after those of its emergencies that the site's own report tells its client of. */
 export async function fetchClientHighlights(
     job: ExportJob,
-    { round, alerts }: RoundRecord,
+    round: RoundRecord['round'],
+    alerts: RoundRecord['alerts'],
 ): Promise<Highlight[]> {
     const planned = toWallTime(round.scheduledStart, round.clock).getTime()
     const { emergencies } = await job.api.call(reportsApi.client, {

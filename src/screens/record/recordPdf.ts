@@ -129,7 +129,9 @@ export async function exportRecord(
     const whole = await job.api.call(reportsApi.record, { params: { roundId } })
     const record = copy === 'internal' ? whole : toClientRecord(whole)
     const highlights =
-        copy === 'client' ? await fetchClientHighlights(job, whole) : []
+        copy === 'client'
+            ? await fetchClientHighlights(job, record.round, whole.alerts)
+            : []
     const { round } = record
     const locale = { ...job, ...toRecordLocale(job, round) }
     const entries = getRecordEntries(locale, record)

@@ -38,9 +38,19 @@ function markChange(
 function toOccurrenceEntry(
     locale: RecordLocale,
     occurrence: Occurrence & { withdrawnAt?: number },
+    { elsewhereOccurrenceIds }: RoundRecord,
 ): RecordEntry {
     const { t } = locale
     const { id, at, category, severity, withdrawnAt = null } = occurrence
+    const elsewhere: RecordMark[] = elsewhereOccurrenceIds.includes(id)
+        ? [
+              {
+                  icon: 'run-fast',
+                  tone: 'neutral',
+                  label: t('reports.record.elsewhere'),
+              },
+          ]
+        : []
     return {
         key: id,
         at,
@@ -56,6 +66,7 @@ function toOccurrenceEntry(
         ),
         quote: occurrence.description,
         marks: [
+            ...elsewhere,
             ...markChange(locale, 'withdrawn', withdrawnAt),
             ...markChange(locale, 'edited', occurrence.editedAt),
             ...getTimingMarks(locale, occurrence),
@@ -108,7 +119,7 @@ export function getWrittenEntries(
     )
     return [
         ...[...record.round.occurrences, ...record.withdrawnOccurrences].map(
-            (occurrence) => toOccurrenceEntry(locale, occurrence),
+            (occurrence) => toOccurrenceEntry(locale, occurrence, record),
         ),
         ...[
             ...record.messages.filter(

@@ -48,6 +48,7 @@ export const record = {
     deleted: 'Deleted: {{moment}}',
     before: 'Before the edit ({{moment}}): “{{body}}”',
     withdrawn: 'Withdrawn by its author: {{moment}}',
+    elsewhere: 'Off site: not for the client',
     disproved: 'Disproved by later evidence',
     missedNow: 'Later evidence leaves {{missed}} of {{total}} missed',
     calls: '{{count}} calls for help',

@@ -52,6 +52,7 @@ export const record: Translated<typeof english> = {
     deleted: 'Eliminado: {{moment}}',
     before: 'Antes de editarlo ({{moment}}): «{{body}}»',
     withdrawn: 'Retirada por su autor: {{moment}}',
+    elsewhere: 'En otro lugar: no va al cliente',
     disproved: 'Desmentida por pruebas posteriores',
     missedNow:
         'Sin visitar tras las pruebas posteriores: {{missed}} de {{total}}',
