@@ -2,7 +2,7 @@ import { reportsApi } from '@wardline/domain/reports/api'
 import { createRange } from '@wardline/domain/reports/range'
 import type { RoundRecord } from '@wardline/domain/reports/record'
 import { toWallTime } from '@wardline/domain/time/siteClock'
-import { MINUTE } from '@wardline/domain/time/units'
+import { HOUR, MINUTE } from '@wardline/domain/time/units'
 import type { ExportJob } from '../../services/reports/exportReport'
 import {
     describeEmergency,
@@ -17,13 +17,14 @@ export async function fetchClientHighlights(
     alerts: RoundRecord['alerts'],
 ): Promise<Highlight[]> {
     const planned = toWallTime(round.scheduledStart, round.clock).getTime()
+    // A time that the autumn clock change repeats means the earlier one, so the range takes in the later one too.
     const { emergencies } = await job.api.call(reportsApi.client, {
         query: {
-            ...createRange(planned, planned + MINUTE),
+            ...createRange(planned, planned + HOUR + MINUTE),
             siteId: round.site.id,
         },
     })
-    // Another of the site's rounds may be planned for the same minute.
+    // Another of the site's rounds may be planned for that range.
     return [
         ...emergencies
             .filter(({ at }) => alerts.some(({ raisedAt }) => raisedAt === at))
