@@ -69,6 +69,8 @@ export type ClientOccurrence = z.infer<typeof clientOccurrence>
 const clientEmergency = clientEvent.extend({
     /** False where it was raised for the patroller. */
     pressed: z.boolean(),
+    /** The time to answer counts from here, as in the firm's own reports. */
+    receivedAt: instant,
     answeredAt: instant.nullable(),
     helpArrivedAt: instant.nullable(),
     closedAt: instant.nullable(),

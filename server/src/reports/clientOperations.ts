@@ -54,6 +54,7 @@ function toEmergency(
             at: alert.raisedAt,
             clock: getSiteClock(timeZone, alert.raisedAt),
             pressed: !findCause(alert, 1),
+            receivedAt: alert.receivedAt,
             answeredAt: row.first_acknowledged_at?.getTime() ?? null,
             helpArrivedAt: row.help_arrived_at?.getTime() ?? null,
             closedAt: alert.resolved?.at ?? null,

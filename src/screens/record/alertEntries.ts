@@ -2,11 +2,11 @@ import { buildLog, type LogLine } from '@wardline/domain/alerts/log'
 import type { AlertDetails } from '@wardline/domain/alerts/schemas'
 import type { RoundRecord } from '@wardline/domain/reports/record'
 import { ALERT_TYPE_STYLES } from '../../components/statusStyles'
+import { joinParts } from '../../i18n/joinParts'
 import { isEmergency } from '../../stores/liveStore'
 import { getAlertAccount } from '../reports/alertAccount'
 import {
     CORRECTION_STYLE,
-    joinParts,
     LATE_AFTER,
     type RecordEntry,
     type RecordLocale,

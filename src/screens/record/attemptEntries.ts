@@ -10,9 +10,9 @@ import {
     type StatusStyle,
     VISIT_STATUS_STYLES,
 } from '../../components/statusStyles'
+import { joinParts } from '../../i18n/joinParts'
 import {
     getTimingMarks,
-    joinParts,
     type RecordEntry,
     type RecordLocale,
 } from './recordEntry'

@@ -8,11 +8,11 @@ import {
 import { ROUND_STATUS_STYLES } from '../../components/statusStyles'
 import { formatCancelReason } from '../../i18n/formatCancellation'
 import { formatPatrollerNames } from '../../i18n/formatPatrollerNames'
+import { joinParts } from '../../i18n/joinParts'
 import type { Fact } from '../../services/reports/pdfTemplate'
 import { getAlertEntries } from './alertEntries'
 import { getAttemptEntries } from './attemptEntries'
 import {
-    joinParts,
     type RecordEntry,
     type RecordLocale,
     toLateMark,

@@ -55,12 +55,6 @@ export function toRecordLocale(
     }
 }
 
-export function joinParts(
-    ...parts: (string | false | null | undefined)[]
-): string {
-    return parts.filter(Boolean).join(' · ')
-}
-
 export function toLateMark(
     { t, moment }: RecordLocale,
     receivedAt: number,

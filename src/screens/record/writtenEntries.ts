@@ -6,10 +6,10 @@ import {
     SEVERITY_STYLES,
     type StatusStyle,
 } from '../../components/statusStyles'
+import { joinParts } from '../../i18n/joinParts'
 import {
     CORRECTION_STYLE,
     getTimingMarks,
-    joinParts,
     type RecordEntry,
     type RecordLocale,
     type RecordMark,

@@ -14,6 +14,7 @@ import { sumCounts } from '@wardline/domain/reports/percentages'
 import { fitsGrid } from '@wardline/domain/reports/range'
 import pLimit from 'p-limit'
 import type { FileSharer } from '../../device/fileSharer/fileSharer'
+import { joinParts } from '../../i18n/joinParts'
 import type { Api } from '../api'
 import { fetchPhotoDataUri } from '../photoDataUri'
 import { renderClientReport } from './clientPdf'
@@ -167,7 +168,7 @@ export async function exportClientReport(
     await sharePdf(job, {
         copy: 'client',
         heading,
-        subheading: [range, ...zones, patroller].filter(Boolean).join(' · '),
+        subheading: joinParts(range, ...zones, patroller),
         file: `${heading}, ${range}`,
         content: renderClientReport(report, filter, photos, job),
     })

@@ -6,6 +6,8 @@ import type {
     ClientRound,
 } from '@wardline/domain/reports/clientSchemas'
 import { sumCounts } from '@wardline/domain/reports/percentages'
+import { MINUTE } from '@wardline/domain/time/units'
+import { joinParts } from '../../i18n/joinParts'
 import type { Tone } from '../../theme/tokens'
 import type { ReportLocale } from './figures'
 
@@ -53,6 +55,7 @@ export function describeEmergency(
         clock,
         near,
         pressed,
+        receivedAt,
         answeredAt,
         helpArrivedAt,
         closedAt,
@@ -70,20 +73,20 @@ export function describeEmergency(
             near,
             t,
         ),
-        detail: [
+        detail: joinParts(
             formats.datedMoment(at, clock),
+            receivedAt - at >= MINUTE &&
+                t('clientReport.highlights.received', when(receivedAt)),
             answeredAt !== null &&
                 t('clientReport.highlights.answered', {
-                    span: formats.exactSpan(answeredAt - at),
+                    span: formats.exactSpan(answeredAt - receivedAt),
                 }),
             helpArrivedAt !== null &&
                 t('clientReport.highlights.helpArrived', when(helpArrivedAt)),
             closedAt === null
                 ? t('clientReport.highlights.open')
                 : t('clientReport.highlights.closed', when(closedAt)),
-        ]
-            .filter(Boolean)
-            .join(' · '),
+        ),
         badge: t('common.alertTypes.emergency'),
     }
 }
@@ -111,12 +114,10 @@ export function describeOccurrence(
             near,
             t,
         ),
-        detail: [
+        detail: joinParts(
             formats.datedMoment(at, clock),
             count > 0 && t('clientReport.highlights.photos', { count }),
-        ]
-            .filter(Boolean)
-            .join(' · '),
+        ),
         quote: description,
         badge: t(`common.severities.${severity}`),
     }

@@ -17,6 +17,7 @@ export const clientReport = {
         raised: 'An emergency was raised for our patroller',
         occurrence: 'Occurrence',
         near: '{{what}} near {{checkpoint}}',
+        received: 'reached the desk: {{time}}',
         answered: 'answered in {{span}}',
         helpArrived: 'a colleague arrived {{time}}',
         closed: 'closed {{time}}',

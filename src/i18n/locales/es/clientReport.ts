@@ -19,6 +19,7 @@ export const clientReport: Translated<typeof english> = {
         raised: 'Se abrió una emergencia para nuestro vigilante',
         occurrence: 'Incidencia',
         near: '{{what}} cerca de {{checkpoint}}',
+        received: 'recepción: {{time}}',
         answered: 'atendida en {{span}}',
         helpArrived: 'llegada de un compañero: {{time}}',
         closed: 'cierre: {{time}}',
