@@ -12,11 +12,7 @@ import { joinParts } from '../../i18n/joinParts'
 import type { Fact } from '../../services/reports/pdfTemplate'
 import { getAlertEntries } from './alertEntries'
 import { getAttemptEntries } from './attemptEntries'
-import {
-    type RecordEntry,
-    type RecordLocale,
-    toLateMark,
-} from './recordEntry'
+import { type RecordEntry, type RecordLocale, toLateMark } from './recordEntry'
 import { getWrittenEntries } from './writtenEntries'
 
 function getPauseEntries(

@@ -23,7 +23,10 @@ test.each([
             helpArrivedAt: null,
             closedAt: null,
         }
-        const english = { t: translator.getFixedT('en'), formats: getFormats('en') }
+        const english = {
+            t: translator.getFixedT('en'),
+            formats: getFormats('en'),
+        }
 
         expect(describeEmergency(emergency, english).detail).toMatch(expected)
     },
