@@ -82,6 +82,29 @@ test('an emergency is carried through while every ordinary connection is taken',
     expect((await getAlertDetails(firm, alert)).alert.status).toBe('resolved')
 })
 
+test("presses that wait on a locked emergency leave a connection for another firm's", async ({
+    testServer,
+    firm,
+}) => {
+    const other = await createFirm(testServer, 'Southgate Guarding')
+    const { id } = await press(firm.guard)
+    await using frozen = await freezeAfter(
+        testServer,
+        `select from alerts where id = '${id}' for update`,
+    )
+    const held = Promise.allSettled(
+        Array.from({ length: 6 }, () => press(firm.guard)),
+    )
+    await expect.poll(frozen.countBlocked).toBe(2)
+
+    await acknowledge(other.operator, await press(other.guard))
+
+    expect(await frozen.countBlocked()).toBe(2)
+    await frozen.thaw()
+    await held
+    expect((await getAlertDetails(firm, { id })).alert.presses).toBe(7)
+})
+
 test("a locked round holds up neither another firm's tracks nor its steps, and its own track is stored once it is free", async ({
     testServer,
     firm,

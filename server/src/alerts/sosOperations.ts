@@ -15,6 +15,7 @@ import type { AlertRow, PressRow } from '../db/tables/alerts.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
+import type { TakeTurn } from '../platform/takeTurns.ts'
 import { isDeskConnected } from '../presence/operations.ts'
 import { findIdentity, hashToken } from '../tokens/operations.ts'
 import { insertEmergency, type NewPress } from './firstPressQueries.ts'
@@ -102,6 +103,7 @@ async function addPressToEmergency(
 /** Authorises its caller itself, so that nothing on the way waits for the main pool. */
 export async function pressSos(
     database: Database,
+    takeTurn: TakeTurn,
     token: string,
     { clientId, capture, roundId, fix, note }: SosPress,
     sent: Arrival,
@@ -129,16 +131,19 @@ export async function pressSos(
         if (created && hasAcceptedPosition(created, correctedFix))
             return toAlert(created.alert)
         const patroller = await authorisePatroller(database, token, now)
-        const joined = await database.emergencyDb
-            .transaction()
-            .execute((db) =>
-                addPressToEmergency(
-                    db,
-                    database.processId,
-                    patroller,
-                    newPress,
+        // This may wait on a locked emergency, so it takes its turn and leaves a connection for first presses.
+        const joined = await takeTurn(patroller.orgId, () =>
+            database.emergencyDb
+                .transaction()
+                .execute((db) =>
+                    addPressToEmergency(
+                        db,
+                        database.processId,
+                        patroller,
+                        newPress,
+                    ),
                 ),
-            )
+        )
         if (joined) return toAlert(joined)
     }
     throw new Error('An SOS could neither open an emergency nor join one.')

@@ -58,6 +58,7 @@ export function sosRoutes(app: FastifyInstance): void {
             if (!request.validationError)
                 return pressSos(
                     database,
+                    app.lanes.emergency.takeTurn,
                     token,
                     request.body as SosPress,
                     arrival,

@@ -10,7 +10,7 @@ import { createGroupedTokenLookup, findIdentity } from '../tokens/operations.ts'
 export interface Lane {
     readonly context: Context
     readonly lookUpToken: TokenLookup
-    readonly takeTurn?: TakeTurn
+    readonly takeTurn: TakeTurn
     /** With one, a request's queries are stopped once it has run for this long, or its caller has gone. */
     readonly timeLimit?: number
 }
@@ -26,7 +26,7 @@ export type LaneName =
 
 export function createLanes(context: Context): Record<LaneName, Lane> {
     const { db, clock } = context
-    const main: Lane = {
+    const main: Omit<Lane, 'takeTurn'> = {
         context,
         lookUpToken: (token) => findIdentity(db, token, clock.now()),
     }
@@ -45,7 +45,7 @@ export function createLanes(context: Context): Record<LaneName, Lane> {
             takeTurn: takeTurns({ total: 3, perOrganisation: 2 }),
         },
         // For handlers that do many callers' work in one query, and so hold no connection each.
-        grouped,
+        grouped: { ...grouped, takeTurn: async (_orgId, work) => work() },
         todaysRounds: {
             ...main,
             takeTurn: takeTurns({ total: 3, perOrganisation: 1 }),
@@ -109,5 +109,5 @@ export async function runInLane<Result>(
             ? runWithin(timeLimit, context, reply, work)
             : work(context)
     }
-    return takeTurn && orgId ? takeTurn(orgId, run) : run()
+    return orgId ? takeTurn(orgId, run) : run()
 }

@@ -48,7 +48,11 @@ export function reportRoutes(app: FastifyInstance): void {
     serveReport(reportsApi.visits, listVisits)
     serveReport(reportsApi.occurrences, listOccurrences)
     serveReport(reportsApi.alerts, listAlerts)
-    serve(app, reportsApi.record, ({ caller, params }) =>
-        getRoundRecord(app.context, caller, params.roundId),
+    serve(
+        app,
+        reportsApi.record,
+        ({ context, caller, params }) =>
+            getRoundRecord(context, caller, params.roundId),
+        { lane: 'reports' },
     )
 }
