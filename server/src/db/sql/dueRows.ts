@@ -11,7 +11,7 @@ export function isNotIn(
     const conditions = columns.map(
         (column) => sql`${sql.ref(column)} <> all(${skipped}::uuid[])`,
     )
-    return sql`${sql.join(conditions, sql` and `)}`
+    return sql.join(conditions, sql` and `).$castTo()
 }
 
 /** A condition that locks and picks the longest due rows of a queue, leaving out any that another process has locked. */
