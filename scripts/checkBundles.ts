@@ -36,6 +36,14 @@ for (const platform of ['web', 'android', 'ios']) {
         throw new Error(
             `The ${platform} bundle holds ${nonProductSources.join(', ')}.`,
         )
+    const isPhone = platform !== 'web'
+    if (
+        sources.some((file) => file.includes('/expo-notifications/')) !==
+        isPhone
+    )
+        throw new Error(
+            `expo-notifications belongs in the phones' bundles, and only there. Check the ${platform} one.`,
+        )
     console.log(
         `${platform}: ${sources.length} source files, none from dev/ or testing/`,
     )
