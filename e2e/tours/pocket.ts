@@ -38,8 +38,11 @@ export const tour: Tour = async ({ firm, open, advanceClocks }, inspect) => {
     await sendMessage(firm.operator, round.id, 'A van is at gate B')
     await expect(notification(phone, 'New message')).toBeVisible()
     await setPhone(phone, { airplane: true, point: null })
-    await advanceClocks(4 * MINUTE)
-    await expect(notification(phone, 'Tracking has stopped')).toBeVisible()
+    // A reply that was still on its way wakes the app, which puts the notification off again.
+    await expect(async () => {
+        await advanceClocks(4 * MINUTE)
+        await expect(notification(phone, 'Tracking has stopped')).toBeVisible()
+    }).toPass()
     await inspect(phone, 'locked')
 
     const desk = await openDesk(open, firm.admin, {
