@@ -167,7 +167,7 @@ export const tour: Tour = async (
     inspect,
 ) => {
     const { guard } = firm
-    const today = `**${roundsApi.today.path}`
+    const today = `**${roundsApi.today.path}*`
     const page = await open(guard, {
         before: (blank) => blank.route(today, (route) => route.abort()),
     })
