@@ -176,12 +176,14 @@ export function createApi({
         const serverTime = Number(reply?.headers[SERVER_TIME_HEADER])
         // A Wi-Fi sign-in page answers 200 too.
         const isFromServer = reply !== null && Number.isFinite(serverTime)
-        adjustPhotoTimeout(endpoint, devices.clock.now() - sentAt, isFromServer)
+        const duration = devices.clock.now() - sentAt
+        adjustPhotoTimeout(endpoint, duration, isFromServer)
         connectivity.setState({ reachable: isFromServer })
         if (!isFromServer) throw new ApiError(null, undefined, cause)
 
-        // A photo may come from the HTTP cache, with the time at which it was first sent.
-        if (!isPhotoDownload(endpoint)) clock.sync(serverTime)
+        // A photo may come from the HTTP cache, and any reply may have waited while the app was suspended. Its time is then old.
+        if (!isPhotoDownload(endpoint) && duration <= DEFAULT_TIMEOUT)
+            clock.sync(serverTime)
         if (
             reply.status === 401 &&
             token !== null &&

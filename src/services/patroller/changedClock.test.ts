@@ -32,3 +32,17 @@ test('steps, tracks and photos carry the time that the phone knew, though its cl
         times.map(({ at, reckonedAt }) => (reckonedAt - at) / MINUTE),
     ).toEqual([10, 10, 10, 10])
 })
+
+test('a reply that waited while the app was suspended is no measure of its clock', async () => {
+    const { app, server } = await startTestPhone()
+    const { clock } = app.devices
+    const now = clock.now.bind(clock)
+    server.on(roundsApi.history, () => {
+        clock.now = () => now() + 2 * MINUTE
+        return { items: [], next: null }
+    })
+
+    await app.api.call(roundsApi.history, { query: {} })
+
+    expect(app.clock.now()).toBe(now() + 2 * MINUTE)
+})
