@@ -10,7 +10,7 @@ import {
 import { darkPalette, lightPalette } from './src/theme/tokens.ts'
 
 /** The stores want a higher one with each upload. */
-const BUILD_NUMBER = 1
+const BUILD_NUMBER = 2
 
 const locales = { en: { ios: english }, es: { ios: spanish } }
 
