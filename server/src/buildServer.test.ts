@@ -1,4 +1,5 @@
 import { expect } from 'vitest'
+import app from '../../package.json' with { type: 'json' }
 import { NIGHT, test } from './test/scenario.ts'
 
 test('an unknown address gets the one error shape, in the language asked for', async ({
@@ -18,10 +19,11 @@ test('an unknown address gets the one error shape, in the language asked for', a
 test('the OpenAPI document describes every endpoint that is served', async ({
     testServer,
 }) => {
-    const { paths } = await (
+    const { info, paths } = await (
         await fetch(`${testServer.url}/api/openapi.json`)
     ).json()
 
+    expect(info.version).toBe(app.version)
     const undescribed = testServer.server.routes.filter(
         ({ endpoint, path, method }) =>
             endpoint &&

@@ -11,7 +11,7 @@ export interface TestLogin {
     readonly hint: string
 }
 
-/** These calls are the tester's and not the phone's, so airplane mode does not stop them. */
+/** These calls are the developer's and not the phone's, so airplane mode does not stop them. */
 export function getDevUrl(
     { devices }: Core,
     route: 'logins' | 'clock' | 'mail',

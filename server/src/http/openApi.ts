@@ -29,6 +29,7 @@ import {
     createJsonSchemaTransformObject,
 } from 'fastify-type-provider-zod'
 import { z } from 'zod'
+import manifest from '../../package.json' with { type: 'json' }
 
 /** Generated clients name their types after these, so a name that has been released stays. */
 const SHARED_SCHEMAS = {
@@ -78,7 +79,7 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
     await app.register(swagger, {
         openapi: {
             openapi: '3.1.0',
-            info: { title: 'Wardline', version: '1' },
+            info: { title: 'Wardline', version: manifest.version },
             components: {
                 securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
             },
