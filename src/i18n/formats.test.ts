@@ -58,3 +58,13 @@ test('an exact span keeps its seconds up to an hour', () => {
         '1 h 20 min',
     ])
 })
+
+test.each([
+    ['America/New_York', 'New York', 'Nueva York'],
+    ['Europe/London', 'London', 'Londres'],
+    ['America/Argentina/Buenos_Aires', 'Buenos Aires', 'Buenos Aires'],
+    ['The Hague', 'The Hague', 'La Haya'],
+])('%s is named in each language', (name, english, spanish) => {
+    expect(getFormats('en').zoneCity(name)).toBe(english)
+    expect(getFormats('es').zoneCity(name)).toBe(spanish)
+})

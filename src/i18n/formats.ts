@@ -1,4 +1,5 @@
 import type { Point } from '@wardline/domain/geo/position'
+import { cities as spanishCities } from '@wardline/domain/locales/es/cities'
 import { type Language, pickLanguage } from '@wardline/domain/locales/languages'
 import { formatMinuteOfDay } from '@wardline/domain/plans/times'
 import {
@@ -10,7 +11,6 @@ import {
 } from '@wardline/domain/time/siteClock'
 import { DAY, HOUR, MINUTE, SECOND } from '@wardline/domain/time/units'
 import { useTranslation } from 'react-i18next'
-import { zoneCities } from './locales/es/zoneCities'
 import { translator } from './translator'
 
 type InSiteTime = (at: number, clock: SiteClock) => string
@@ -42,7 +42,7 @@ export interface Formats {
     readonly ago: (milliseconds: number) => string
     /** 0:14, 12:05, 1:02:09 */
     readonly stopwatch: (milliseconds: number) => string
-    /** New York, for America/New_York. */
+    /** New York or Nueva York, for America/New_York or the city's English name. */
     readonly zoneCity: (timeZone: string) => string
     /** 42 m, 1.3 km */
     readonly distance: (metres: number) => string
@@ -148,8 +148,8 @@ function createFormats(
                 : `${minutes}:${twoDigits(seconds)}`
         },
         zoneCity: (timeZone) => {
-            const city = timeZone.slice(timeZone.lastIndexOf('/') + 1)
-            return cities[city] ?? city.replaceAll('_', ' ')
+            const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ')
+            return cities[city] ?? city
         },
         distance: (metres) =>
             Math.round(metres) < 1000
@@ -163,7 +163,7 @@ function createFormats(
 
 const byLanguage: Record<Language, Formats> = {
     en: createFormats('en', 'en-GB'),
-    es: createFormats('es', 'es-ES', zoneCities),
+    es: createFormats('es', 'es-ES', spanishCities),
 }
 
 export function getFormats(languageTag: string): Formats {

@@ -3,11 +3,11 @@ import { tzOffset } from '@date-fns/tz'
 import lookUpZone from '@photostructure/tz-lookup'
 import { rawTimeZones } from '@vvo/tzdb'
 import type { Point } from '@wardline/domain/geo/position'
+import { cities as spanishCities } from '@wardline/domain/locales/es/cities'
 import { language } from '@wardline/domain/locales/languages'
 import { toCurrentZoneName } from '@wardline/domain/sites/renamedZones'
 import type { TimeZoneChoice } from '@wardline/domain/sites/api'
 import { parseTimeZone } from '@wardline/domain/sites/timeZoneNames'
-import { cities as spanishCities } from '../locales/es/cities.ts'
 
 type NamedZone = Omit<TimeZoneChoice, 'offsetMin'>
 

@@ -37,11 +37,11 @@ export function TimeZoneField({
         name: zoneCity(name),
         detail: [
             `${name.replaceAll('_', ' ')} · ${formatUtcOffset(offsetMin)}`,
-            cities.join(', '),
+            cities.map(zoneCity).join(', '),
         ]
             .join('\n')
             .trim(),
-        keywords: otherNames.join(' '),
+        keywords: [...cities, ...otherNames].join(' '),
     }))
     const close = (): void => {
         setIsOpen(false)
