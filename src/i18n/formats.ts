@@ -148,7 +148,9 @@ function createFormats(
                 : `${minutes}:${twoDigits(seconds)}`
         },
         zoneCity: (timeZone) => {
-            const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ')
+            const city = timeZone
+                .slice(timeZone.lastIndexOf('/') + 1)
+                .replaceAll('_', ' ')
             return cities[city] ?? city
         },
         distance: (metres) =>

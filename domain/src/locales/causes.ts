@@ -8,7 +8,7 @@ export const CAUSE_SENTENCES = {
         timer: '{{name}} set a safety timer of {{minutes}} min, and it ran out with no answer.',
     },
     es: {
-        operator: '{{operator}} ha abierto esta emergencia para {{name}}.',
+        operator: '{{operator}} ha declarado esta emergencia para {{name}}.',
         inactivity:
             '{{name}} no dio señales de vida en {{minutes}} min y no respondió a «¿Estás bien?».',
         desk: '{{operator}} preguntó «¿Estás bien?» y {{name}} no respondió.',

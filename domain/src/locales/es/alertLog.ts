@@ -49,7 +49,7 @@ export const alertLog: Translated<typeof english> = {
     unknown: 'Una entrada que requiere una versión más reciente',
     unknownBy: 'Entrada de {{name}}',
     raised_for: {
-        operator: 'Abierta por {{operator}}',
+        operator: 'Declarada por {{operator}}',
         inactivity: 'Sin señales de vida ni respuesta',
         desk: 'Sin respuesta a «¿Estás bien?»',
         timer: 'Temporizador de seguridad agotado',

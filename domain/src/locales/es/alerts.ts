@@ -11,7 +11,7 @@ export const alerts: Translated<typeof english> = {
     alertResolved: '{{name}} ya ha resuelto esta alerta.',
     alertResolvedItself: 'Esta alerta ya se ha resuelto sola.',
     pressedAgain:
-        'Se ha vuelto a pulsar SOS. Mira la nueva llamada antes de responder.',
+        'Se ha vuelto a pulsar SOS. Mira el nuevo aviso antes de responder.',
     pressNotNamed:
         'Se ha pulsado SOS más de una vez y esta respuesta no indica a cuál corresponde. Recarga o actualiza Wardline.',
     emergencyAmongSeveral:

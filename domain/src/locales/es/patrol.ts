@@ -4,7 +4,7 @@ import type { Translated } from '../languages.ts'
 export const patrol: Translated<typeof english> = {
     roundNotOpenYet:
         'Esta ronda se abre 15 minutos antes de su inicio previsto.',
-    roundWindowOver: 'El horario de esta ronda ya había terminado.',
+    roundWindowOver: 'La franja de esta ronda ya había terminado.',
     anotherRoundInProgress: 'Termina «{{name}}» antes de iniciar otra ronda.',
     roundCopyUnknown:
         'Esta copia de la ronda no se te entregó a ti. Actualiza tus rondas.',

@@ -7,7 +7,7 @@ export const planning: Translated<typeof english> = {
     tagNotHex: 'Un UID solo tiene cifras del 0 al 9 y letras de la A a la F.',
     tagLength: 'Un UID tiene 8, 14, 16 o 20 cifras y letras.',
     tagRandom:
-        'Esta etiqueta da un UID nuevo en cada lectura, como los móviles y las tarjetas bancarias. Usa otra.',
+        'Esta etiqueta da un UID nuevo en cada lectura, como los teléfonos y las tarjetas bancarias. Usa otra.',
     tagInUse: 'Esta etiqueta ya pertenece a «{{checkpoint}}», en {{site}}.',
     tagNeeded: 'Lee la etiqueta o escribe su UID.',
     referencePhotoNeeded: 'Haz una foto de referencia.',

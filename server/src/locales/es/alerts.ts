@@ -8,10 +8,10 @@ export const alerts: Translated<typeof english> = {
     pressedSos: '{{name}} ha pulsado SOS',
     raisedFor: 'Hay un aviso de emergencia para {{name}}',
     causes: CAUSE_SENTENCES.es,
-    noDesk: '{{call}} y no hay ninguna central conectada.',
+    noDesk: '{{call}} y no hay ningún puesto conectado.',
     unanswered: '{{call}} y nadie lo ha atendido en la central.',
     unattended:
-        '{{call}}. {{operator}} lo atendió, pero sigue sin resolver y no hay ninguna central conectada.',
+        '{{call}}. {{operator}} lo atendió, pero sigue sin resolver y no hay ningún puesto conectado.',
     supervisor: {
         subject: 'Para el supervisor de guardia: {{title}}',
         from: '{{name}}, de la central, te avisa de esta alerta.',

@@ -39,7 +39,7 @@ export const routineAlerts: Translated<typeof english> = {
         subjectOfSeveral: 'Sin atender: {{title}} y {{others}} más',
         unanswered_one: 'Nadie ha atendido esta alerta grave.',
         unanswered_other: 'Nadie ha atendido estas {{count}} alertas graves.',
-        noDesk: 'No hay ninguna central conectada.',
+        noDesk: 'No hay ningún puesto conectado.',
         unlisted: '{{unlisted}} más en la bandeja:',
     },
 }

@@ -68,7 +68,7 @@ export const account = {
     organisation: {
         title: 'Organisation',
         open: 'Organisation settings',
-        openHint: 'Name, emergency number and lost contact',
+        openHint: 'Name, emergency number, supervisor and welfare checks',
         identity: 'Name',
         name: 'Organisation name',
         nameHint: 'Shown to your people, and in their invitations.',

@@ -44,7 +44,7 @@ export const desk = {
         test: 'Sound on. Press to test it',
         tested: 'If you heard no chime, turn the volume up',
     },
-    stayOpen: 'Keep Wardline open.\nA locked phone may not ring.',
+    stayOpen: 'Keep Wardline open.\nA locked device may not ring.',
     noSites: 'No sites yet',
     noSitesHint: 'The map fills in once an administrator adds one.',
     expired: {

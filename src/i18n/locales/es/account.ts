@@ -18,7 +18,7 @@ export const account: Translated<typeof english> = {
     },
     notifications: {
         title: 'Notificaciones',
-        routine: 'Notificaciones habituales',
+        routine: 'Notificaciones ordinarias',
         routineAtDesk:
             'Un aviso sonoro para alertas y mensajes nuevos. Una emergencia o una alerta grave sin atender suenan siempre.',
         routineOnPatrol:
@@ -43,7 +43,7 @@ export const account: Translated<typeof english> = {
         addHint:
             'Quien pueda desbloquear este dispositivo podrá entrar con tu cuenta. No la añadas en un teléfono compartido.',
         name: 'Nombre de la llave',
-        nameHint: 'Algo que la distinga, como «Móvil del trabajo».',
+        nameHint: 'Algo que la distinga, como «Teléfono del trabajo».',
         create: 'Crear llave',
         added: 'Llave de acceso añadida',
         cancelled:
@@ -74,7 +74,7 @@ export const account: Translated<typeof english> = {
     organisation: {
         title: 'Organización',
         open: 'Ajustes de la organización',
-        openHint: 'Nombre, número de emergencias y contacto perdido',
+        openHint: 'Nombre, número de emergencias, supervisor y comprobaciones',
         identity: 'Nombre',
         name: 'Nombre de la organización',
         nameHint: 'Lo ve tu personal, también en las invitaciones.',

@@ -17,25 +17,25 @@ export const admin: Translated<typeof english> = {
         hint: 'Son unos minutos, y todo se puede cambiar después.',
         readyHeading: 'Tus primeras rondas están planificadas',
         readyHint:
-            'Los vigilantes las ven en su móvil. Síguelas en directo desde la central.',
+            'Los vigilantes las ven en su teléfono. Síguelas en vivo desde la central.',
         progress: '{{done}} de {{total}} pasos hechos',
-        skip: 'Saltar a la central',
+        skip: 'Ir a la central',
         openDesk: 'Abrir la central',
         site: {
-            title: 'Añade un recinto',
+            title: 'Añadir un recinto',
             hint: 'El edificio o el terreno que vigilas.',
         },
         checkpoint: {
-            title: 'Registra puntos de control',
+            title: 'Registrar puntos de control',
             hint: 'Los lugares donde el vigilante prueba su visita, con etiqueta, foto o posición.',
         },
         people: {
-            title: 'Invita a un vigilante',
+            title: 'Invitar a un vigilante',
             hint: 'Recibe un correo y entra con un código.',
         },
         plan: {
-            title: 'Planifica una ronda',
-            hint: 'El recorrido, las horas y quién la hace.',
+            title: 'Planificar una ronda',
+            hint: 'La ruta, las horas y quién la hace.',
         },
     },
     position: {
@@ -77,7 +77,7 @@ export const admin: Translated<typeof english> = {
         timeZoneHint: 'Las rondas se planifican y se muestran en esta zona.',
         zoneOfPosition:
             'La zona de esta posición. Las rondas se planifican y se muestran en ella.',
-        otherZone: 'Esta posición parece tener la hora de {{city}}.',
+        otherZone: 'En esta posición parece regir la hora de {{city}}.',
         useZone: 'Usar esa zona',
         zoneSearch: 'Ciudad, país o zona',
         sameName:
@@ -86,10 +86,10 @@ export const admin: Translated<typeof english> = {
         instructions: 'Instrucciones de emergencia',
         instructionsHint: 'La central las ve junto a un SOS de este recinto.',
         noInstructions:
-            'Aún no hay. Edita el recinto para decir a la central qué hacer en una emergencia.',
+            'Aún no hay instrucciones. Edita el recinto para decir a la central qué hacer en una emergencia.',
         checkpoints: 'Puntos de control',
         noCheckpointsHint:
-            'Recorre el recinto con un móvil y registra cada uno, o colócalos en el mapa.',
+            'Recorre el recinto con un teléfono y registra cada uno, o colócalos en el mapa.',
         noPlans: 'Ningún plan cubre aún este recinto.',
         delete: 'Eliminar recinto',
         deleteHint:
@@ -117,15 +117,15 @@ export const admin: Translated<typeof english> = {
         shortUid:
             'Puede que un iPhone no lea esta etiqueta: casi todas las de UID de 4 bytes son MIFARE Classic. Pruébala en uno o usa una NTAG.',
         scan: 'Leer etiqueta',
-        hold: 'Acerca el móvil a la etiqueta',
+        hold: 'Acerca el teléfono a la etiqueta',
         holdHint: 'No lo muevas hasta que vibre.',
         nfcOff: 'El NFC está desactivado',
         nfcOffHint: 'Actívalo en los ajustes y vuelve.',
         nfcAbsent: 'Este dispositivo no lee etiquetas',
         nfcAbsentHint:
-            'Escribe el UID o registra este punto desde un móvil con NFC.',
+            'Escribe el UID o registra este punto desde un teléfono con NFC.',
         readFailed: 'No se ha podido leer la etiqueta',
-        readFailedHint: 'Inténtalo de nuevo sin mover el móvil.',
+        readFailedHint: 'Inténtalo de nuevo sin mover el teléfono.',
         photo: 'Foto de referencia',
         photoHint:
             'Los vigilantes la ven como guía de lo que deben fotografiar.',
@@ -151,14 +151,14 @@ export const admin: Translated<typeof english> = {
         emptyTitle: 'Aún no hay planes',
         emptyHint:
             'Un plan convierte los puntos de un recinto en rondas para tus vigilantes.',
-        asideTitle: 'Un plan es un recorrido con horas',
+        asideTitle: 'Un plan es una ruta con horarios',
         asideHint: 'Aquí aparecen su mapa y sus próximas rondas.',
         whichSite: '¿Para qué recinto es?',
         siteFirst:
             'Un plan necesita un recinto con puntos de control. Añade primero el recinto.',
         editScope:
             'Los cambios llegan a las rondas que nadie ha empezado. La que ya toca mantiene su hora, salvo que la nueva ya se pueda empezar.',
-        route: 'Recorrido',
+        route: 'Ruta',
         routeHint:
             'Arrastra los tiradores o usa las flechas. Unos {{distance}} en línea recta.',
         chooseCheckpoints: 'Elegir puntos',

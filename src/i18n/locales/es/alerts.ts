@@ -34,12 +34,11 @@ export const alerts: Translated<typeof english> = {
             'Generada a las {{time}}. Sus detalles requieren una versión más reciente de Wardline.',
     },
     selfResolutions: {
-        startedInTime:
-            'La ronda se inició a tiempo y se sincronizó con retraso.',
+        startedInTime: 'La ronda se inició a tiempo y se envió con retraso.',
         completedInTime:
-            'La ronda se completó a tiempo y se sincronizó con retraso.',
+            'La ronda se completó a tiempo y se envió con retraso.',
         notLate:
-            'El vigilante llegó a tiempo y las pruebas se sincronizaron con retraso.',
+            'El vigilante llegó a tiempo y las pruebas se enviaron con retraso.',
         verifiedAfterAll:
             'Después se verificó al menos la mitad de los puntos de control.',
         contactRestored: 'El teléfono volvió a responder.',
@@ -120,7 +119,7 @@ export const alerts: Translated<typeof english> = {
         pressTaken:
             '{{name}} ha vuelto a pulsar SOS mientras escribías, y {{operator}} lo ha atendido.',
         pressedAgain:
-            '{{name}} ha vuelto a pulsar SOS mientras escribías. Atiende la nueva llamada antes de resolverla.',
+            '{{name}} ha vuelto a pulsar SOS mientras escribías. Atiende el nuevo aviso antes de resolver la emergencia.',
     },
     drafts: {
         resolution: 'Borrador de lo que se ha hecho',
@@ -169,7 +168,7 @@ export const alerts: Translated<typeof english> = {
             expectedTag: 'Etiqueta registrada',
             readTag: 'Etiqueta leída',
             tagOwner: 'Esa etiqueta es de',
-            missed: 'Sin visitar',
+            missed: 'No visitados',
             skipped: 'Omitidos',
             skipReasons: 'Motivos indicados',
             firstMocked: 'Primera posición simulada',

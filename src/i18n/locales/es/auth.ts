@@ -6,7 +6,7 @@ export const auth: Translated<typeof english> = {
     hint: 'Sin contraseña: te enviamos un código.',
     tagline: 'Cada ronda, hecha. Cada llamada, atendida.',
     taglineHint:
-        'Puntos de control verificados por etiqueta, foto y posición, con una central en directo detrás de cada vigilante.',
+        'Puntos de control verificados por etiqueta, foto y posición, con una central en vivo detrás de cada vigilante.',
     email: 'Correo electrónico',
     sendCode: 'Enviarme un código',
     or: 'o',
@@ -29,7 +29,7 @@ export const auth: Translated<typeof english> = {
     expiredOnPatrol:
         'Tu sesión ha terminado, así que un SOS no llega a la central. Lo pendiente se queda en este dispositivo hasta que entres.',
     expiredAtDesk:
-        'Tu sesión ha terminado. Esta central no recibe alertas ni emergencias hasta que entres.',
+        'Tu sesión ha terminado. Este puesto no recibe alertas ni emergencias hasta que entres.',
     expiredWithoutOrganisation: 'Tu sesión ha terminado.',
     unsentSos:
         '{{name}} ha pedido ayuda y la central no lo sabe. Llama ya a emergencias. Si entra aquí otra persona, ese SOS no se envía.',

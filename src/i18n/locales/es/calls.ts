@@ -11,13 +11,13 @@ export const calls: Translated<typeof english> = {
     contacts: {
         title: 'Contactos',
         hint: 'Hasta {{max}}. La central los llama desde cualquier alerta de este recinto.',
-        none: 'Aún no hay. Añade a quién debe llamar la central, como quien custodia las llaves.',
+        none: 'Aún no hay contactos. Añade a quienes deba llamar la central, como la persona que custodia las llaves.',
         add: 'Añadir un contacto',
         edit: 'Editar el contacto',
         remove: 'Quitar {{contact}}',
         role: 'Función',
         name: 'Nombre (opcional)',
-        done: 'Listo',
+        done: 'Hecho',
     },
     supervisor: {
         name: 'Nombre del supervisor',

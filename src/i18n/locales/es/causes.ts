@@ -7,14 +7,14 @@ export const causes: Translated<typeof english> = {
     sentences: CAUSE_SENTENCES.es,
     brief: alertLog.raised_for,
     toPatroller: {
-        operator: '{{operator}} ha abierto esta emergencia para ti.',
+        operator: '{{operator}} ha declarado esta emergencia para ti.',
         inactivity:
             'La central no recibió a tiempo tu respuesta a «¿Estás bien?».',
         desk: '{{operator}} no recibió a tiempo tu respuesta a «¿Estás bien?».',
         timer: 'Tu temporizador de seguridad se agotó.',
     },
-    since: 'Abierta {{ago}}',
-    notice: 'Se ha abierto una emergencia para ti',
+    since: 'Declarada {{ago}}',
+    notice: 'Se ha declarado una emergencia para ti',
     saidOk: 'El vigilante dice que está bien',
     saidOkNotice:
         '{{name}} dice que está bien. Compruébalo antes de resolverla.',
@@ -32,9 +32,9 @@ export const causes: Translated<typeof english> = {
             'Ha llegado otro aviso para {{name}} mientras escribías. Atiéndelo antes de resolverla.',
     },
     raise: {
-        action: 'Abrir emergencia',
-        title: 'Abrir una emergencia para {{name}}',
-        text: 'Suena en todas las centrales, como un SOS. Su teléfono sigue en silencio, muestra la emergencia y envía su posición.',
+        action: 'Declarar emergencia',
+        title: 'Declarar una emergencia para {{name}}',
+        text: 'Suena en todos los puestos, como un SOS. Su teléfono sigue en silencio, muestra la emergencia y envía su posición.',
         label: 'Qué ha pasado',
         hint: 'Pueden leerlo el vigilante y quien acuda a ayudar.',
         open: 'Ver la emergencia',

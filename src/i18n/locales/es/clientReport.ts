@@ -16,7 +16,7 @@ export const clientReport: Translated<typeof english> = {
         quietDetail: 'Se verificaron todos los puntos en cada ronda terminada.',
         noRounds: 'Ninguna ronda ha terminado en este periodo',
         pressed: 'Nuestro vigilante pidió ayuda',
-        raised: 'Se abrió una emergencia para nuestro vigilante',
+        raised: 'Se declaró una emergencia para nuestro vigilante',
         occurrence: 'Incidencia',
         near: '{{what}} cerca de {{checkpoint}}',
         received: 'recepción: {{time}}',
@@ -42,9 +42,9 @@ export const clientReport: Translated<typeof english> = {
         extra: 'Ronda extra, fuera de las horas del plan.',
         inProgress: 'Sigue en curso, así que aún no se cuenta.',
         syncedLate:
-            'Las horas son las del móvil. El registro llegó más tarde: {{time}}.',
+            'Las horas son las del teléfono. El registro llegó más tarde: {{time}}.',
         timeUnverified:
-            'Se cambió el reloj del móvil, así que esta hora está sin verificar.',
+            'Se cambió el reloj del teléfono, así que esta hora está sin verificar.',
         showAll: 'Ver los {{count}} puntos',
     },
     days: {

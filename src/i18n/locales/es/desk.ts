@@ -49,7 +49,8 @@ export const desk: Translated<typeof english> = {
         test: 'Con sonido. Pulsa para probarlo',
         tested: 'Si no has oído el aviso, sube el volumen',
     },
-    stayOpen: 'Mantén Wardline abierto.\nUn teléfono bloqueado puede no sonar.',
+    stayOpen:
+        'Mantén Wardline abierto.\nUn dispositivo bloqueado puede no sonar.',
     noSites: 'Aún no hay recintos',
     noSitesHint: 'El mapa aparece cuando un administrador añade uno.',
     expired: {
@@ -108,7 +109,7 @@ export const desk: Translated<typeof english> = {
         seen: 'Visto {{ago}}',
         notSeen: 'Aún sin posición',
         startsIn: 'empieza en {{span}}',
-        left: 'quedan {{span}}',
+        left: 'termina en {{span}}',
         ended: 'terminó a las {{time}}',
         nobody: 'Sin asignar',
         emptyTitle: 'Ahora no hay rondas',

@@ -9,12 +9,12 @@ export const handover: Translated<typeof english> = {
     ringsAgain: '{{reason}}, así que nadie atiende esta emergencia.',
     leftForPatroller: '{{name}} ya no está en la central',
     maybeLastDesk: {
-        title: 'Puede que seas el último puesto',
+        title: 'Puede que el tuyo sea el último puesto',
         hint: 'No se ha podido preguntar al servidor si hay otro puesto conectado. Confírmalo con un compañero antes de irte.',
     },
     lastDesk: {
-        title: 'Eres el último puesto',
-        hint: 'Cuando cierres sesión no sonará ningún puesto. Un SOS solo se avisará por correo.',
+        title: 'El tuyo es el último puesto',
+        hint: 'Cuando cierres sesión no sonará ningún puesto. De un SOS solo se avisará por correo.',
         alerts: 'Alertas sin resolver',
         onPatrol: 'De ronda',
         emergencies_one: 'Hay {{count}} emergencia sin resolver.',

@@ -40,7 +40,7 @@ export const messages: Translated<typeof english> = {
         changeLabel: 'Cambiar quién lo recibe',
         title: '¿Quién lo recibe?',
         hint: 'De los vigilantes, solo podrán leerlo los que elijas.',
-        done: 'Listo',
+        done: 'Hecho',
     },
     field: 'Mensaje',
     send: 'Enviar',

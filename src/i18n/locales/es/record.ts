@@ -6,7 +6,7 @@ export const record: Translated<typeof english> = {
     heading: '{{site}}: registro de la ronda',
     window: 'Franja',
     duration: 'Duración',
-    walked: 'Recorrido',
+    walked: 'Distancia',
     verified: 'Verificados',
     timeline: 'Paso a paso',
     route: 'Ruta prevista (discontinua) y camino recorrido',

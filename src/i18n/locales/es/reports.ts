@@ -8,7 +8,7 @@ export const reports: Translated<typeof english> = {
         lastNight: 'Anoche',
         week: '7 días',
         month: 'Mes',
-        custom: 'A medida',
+        custom: 'Personalizado',
     },
     range: {
         title: 'Periodo',
@@ -86,7 +86,7 @@ export const reports: Translated<typeof english> = {
         ended: 'Fin',
         verified: 'Verificados',
         checkpoints: 'Puntos',
-        distance: 'Recorrido (m)',
+        distance: 'Distancia (m)',
         checkpoint: 'Punto de control',
         reason: 'Motivo',
         category: 'Categoría',

@@ -5,7 +5,7 @@ export const serious: Translated<typeof english> = {
     report: {
         unsent: 'La central aún no tiene tu incidencia grave. Wardline sigue intentándolo.',
         received: 'La central tiene tu incidencia',
-        noDesk: 'No había ninguna central conectada: tu incidencia va por correo. Llama si no puede esperar.',
+        noDesk: 'No había ningún puesto conectado: tu incidencia va por correo. Llama si no puede esperar.',
         notRaised: 'Aún no está en la central',
         raised: 'Alerta generada',
         photosFollow: 'Faltan las fotos',

@@ -48,7 +48,7 @@ export const welfare: Translated<typeof english> = {
             'No hay conexión con la central, así que sigue en marcha. Reintentando.',
     },
     desk: {
-        intro: 'Pregunta a un vigilante si está bien, o abre una emergencia para quien haya llamado. Sin respuesta en 2 minutos, es una emergencia.',
+        intro: 'Pregunta a un vigilante si está bien, o declara una emergencia para quien haya llamado. Sin respuesta en 2 minutos, es una emergencia.',
         search: 'Buscar un vigilante',
         nobody: 'Ningún vigilante',
         nobodyHint: 'Aquí aparecen los vigilantes activos, por nombre.',

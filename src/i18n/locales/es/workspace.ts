@@ -9,7 +9,7 @@ export const workspace: Translated<typeof english> = {
     to: 'A {{name}}',
     writeTo: 'Escribe a {{name}}',
     deskNote: 'Nota interna',
-    noteField: '{{name}} nunca ve esto',
+    noteField: '{{name}} no verá esto',
     notSent: 'Puede que {{name}} no tenga este mensaje. {{reason}}',
     noteNotSaved: 'Puede que la nota no se haya guardado. {{reason}}',
     newMessage: 'Mensaje nuevo',
