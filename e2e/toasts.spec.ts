@@ -1,25 +1,9 @@
-import { expect, type Locator } from '@playwright/test'
+import { expect } from '@playwright/test'
 import { planDepot } from '../dev/server/fixtures/depot.ts'
 import { banner, openDesk, pressSos } from './support/desk.ts'
-import { button, heading } from './support/patrol.ts'
-import { DESKTOP, PHONE, test } from './support/test.ts'
-
-async function overlaps(one: Locator, other: Locator) {
-    const [a, b] = await Promise.all([one.boundingBox(), other.boundingBox()])
-    return (
-        a.x < b.x + b.width &&
-        b.x < a.x + a.width &&
-        a.y < b.y + b.height &&
-        b.y < a.y + a.height
-    )
-}
-
-/** Stops a toast from running out, so that only a navigation can take it away. */
-function holdToasts() {
-    const start = globalThis.setTimeout
-    globalThis.setTimeout = (run, delay, ...rest) =>
-        start(run, delay === 4000 ? 400_000 : delay, ...rest)
-}
+import { button, heading, openRound } from './support/patrol.ts'
+import { DESKTOP, PHONE, setPhone, test } from './support/test.ts'
+import { holdToasts, overlaps } from './support/toasts.ts'
 
 for (const [device, viewport] of Object.entries({
     phone: PHONE,
@@ -36,7 +20,7 @@ for (const [device, viewport] of Object.entries({
         const page = await openDesk(open, firm.admin, {
             viewport,
             address: `/sites/${site.id}`,
-            before: (fresh) => fresh.addInitScript(holdToasts),
+            before: holdToasts,
         })
         const toast = page.getByText('Gate saved')
         const title = heading(page, device === 'phone' ? site.name : 'Sites')
@@ -51,5 +35,32 @@ for (const [device, viewport] of Object.entries({
 
         await button(page, /Gate Radius/).click()
         await expect(button(page, 'Larger radius')).toBeVisible()
+        await expect(toast).toBeHidden()
+    })
+
+for (const [input, leave] of Object.entries({
+    'the keyboard': (page) => button(page, 'Back').press('Enter'),
+    'the browser’s Back': (page) => page.goBack(),
+}))
+    test(`a toast goes when its page is left by ${input}`, async ({
+        firm,
+        open,
+    }) => {
+        const { round, site } = await planDepot(firm, {
+            checkpoints: { Gate: ['geo'] },
+        })
+        const phone = await open(firm.guard, {
+            phone: { point: site, permission: 'always' },
+            before: holdToasts,
+        })
+        const toast = phone.getByText('Saved on this phone')
+        await openRound(phone, round)
+        await setPhone(phone, { airplane: true })
+        await button(phone, 'Start round').click()
+        await expect(toast).toBeVisible()
+
+        await leave(phone)
+
+        await expect(heading(phone, 'Rounds to do')).toBeVisible()
         await expect(toast).toBeHidden()
     })

@@ -4,8 +4,10 @@ import { useFonts } from 'expo-font'
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { type ReactNode, useEffect } from 'react'
-import { useColorScheme } from 'react-native'
+import { useColorScheme, useWindowDimensions } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
+import { sizes } from '../theme/tokens'
+import { LargeTextContext } from '../theme/useLargeText'
 import { Icon, type IconName } from './Icon'
 import { iconFont } from '../theme/iconFont'
 import { lightTheme, darkTheme } from '../theme/paperThemes'
@@ -30,6 +32,7 @@ const paperSettings = {
 /** Loads the fonts, and provides the light or dark theme that the system asks for. */
 export function AppTheme({ children }: AppThemeProps): ReactNode {
     const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme
+    const { width, fontScale } = useWindowDimensions()
     const [fontsLoaded, fontError] = useFonts({
         Inter_400Regular,
         Inter_600SemiBold,
@@ -43,7 +46,9 @@ export function AppTheme({ children }: AppThemeProps): ReactNode {
     return (
         <PaperProvider theme={theme} settings={paperSettings}>
             <StatusBar style="auto" />
-            {fontsLoaded || fontError ? children : null}
+            <LargeTextContext value={width < sizes.narrow * fontScale}>
+                {fontsLoaded || fontError ? children : null}
+            </LargeTextContext>
         </PaperProvider>
     )
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import type { Tone } from '../theme/tokens'
+import { useLargeText } from '../theme/useLargeText'
 import { Panel } from './Panel'
 import { AppText } from './AppText'
 
@@ -28,13 +29,19 @@ export function countOrDash(
 
 function FigureCell({ label, value, tone, onPress }: Figure): ReactNode {
     const { fontScale } = useWindowDimensions()
+    const isRow = useLargeText()
     const cell = {
         'aria-label': `${label}: ${value}`,
         accessible: true,
-        style: { flexGrow: 1, flexBasis: MIN_CELL_WIDTH * fontScale },
-    }
+        style: {
+            flexGrow: 1,
+            flexBasis: isRow ? '100%' : MIN_CELL_WIDTH * fontScale,
+        },
+    } as const
     const content = (
-        <View className="grow items-center justify-between px-1 py-3">
+        <View
+            className={`grow items-center justify-between ${isRow ? 'flex-row flex-wrap gap-x-2 px-3' : 'px-1'} ${isRow && !onPress ? 'py-1' : 'py-3'}`}
+        >
             <AppText variant="bodySmall" tone="neutral" centred>
                 {label}
             </AppText>

@@ -63,6 +63,8 @@ export const sizes = {
     pane: 360,
     form: 640,
     content: 1120,
+    /** Under this width, divided by the font scale, text counts as large. */
+    narrow: 270,
     /** From here on, tabs become a rail. */
     wide: 900,
 } as const

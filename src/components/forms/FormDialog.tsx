@@ -8,6 +8,7 @@ import {
     useSafeAreaInsets,
 } from 'react-native-safe-area-context'
 import { usePalette } from '../../theme/paperThemes'
+import { useLargeText } from '../../theme/useLargeText'
 import { ErrorNotice } from '../ErrorNotice'
 import { PressGuard } from '../PressGuard'
 import { DialogTopInsetContext } from '../shell/pageSlots'
@@ -53,7 +54,19 @@ export function FormDialog({
     const { y } = useSafeAreaFrame()
     const insets = useSafeAreaInsets()
     const top = insets.top + use(DialogTopInsetContext)
+    const isLargeText = useLargeText()
     if (!useOverlay()) return null
+
+    const padding = isLargeText ? 'px-gutter' : 'px-6'
+    const heading = (
+        <AppText
+            role="heading"
+            aria-level={2}
+            variant={isLargeText ? 'titleMedium' : 'titleLarge'}
+        >
+            {title}
+        </AppText>
+    )
     return (
         <Portal>
             <KeyboardAvoidingView
@@ -88,25 +101,23 @@ export function FormDialog({
                                 aria-label={title}
                                 className="shrink gap-3"
                             >
-                                <AppText
-                                    role="heading"
-                                    aria-level={2}
-                                    variant="titleLarge"
-                                    style={{ paddingHorizontal: 24 }}
-                                >
-                                    {title}
-                                </AppText>
+                                {!isLargeText && (
+                                    <View className={padding}>{heading}</View>
+                                )}
                                 <ScrollView
                                     keyboardShouldPersistTaps="handled"
-                                    contentContainerClassName="gap-3 px-6"
+                                    contentContainerClassName={`gap-3 ${padding}`}
                                 >
+                                    {isLargeText && heading}
                                     {text ? (
                                         <AppText tone="neutral">{text}</AppText>
                                     ) : null}
                                     {children}
                                     <ErrorNotice text={error} />
                                 </ScrollView>
-                                <View className="flex-row flex-wrap justify-end gap-2 px-6 pb-5">
+                                <View
+                                    className={`flex-row flex-wrap justify-end ${padding} ${isLargeText ? 'pb-gutter' : 'gap-2 pb-5'}`}
+                                >
                                     <BaseButton
                                         label={
                                             dismissLabel ?? t('common.cancel')

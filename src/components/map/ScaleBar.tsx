@@ -36,7 +36,12 @@ export function ScaleBar({ view, overTiles }: ScaleBarProps): ReactNode {
                 className="h-1.5 border-x border-b"
                 style={{ width, borderColor: muted }}
             />
-            <AppText variant="bodySmall" tone="neutral" selectable={false}>
+            <AppText
+                allowFontScaling={false}
+                variant="bodySmall"
+                tone="neutral"
+                selectable={false}
+            >
                 {formats.distance(metres)}
             </AppText>
         </View>

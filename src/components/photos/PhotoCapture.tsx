@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, View } from 'react-native'
+import { Keyboard, useWindowDimensions, View } from 'react-native'
 import { useLocationWatch } from '../../context/patroller/useFix'
 import { useServices } from '../../context/ServicesContext'
 import type { CameraHandle } from '../../device/camera/camera'
@@ -38,6 +38,7 @@ export function PhotoCapture({
     const { photos, devices, errorLog } = useServices()
     const { camera, system } = devices
     const { raised } = usePalette()
+    const { width } = useWindowDimensions()
     const cameraRef = useRef<CameraHandle>(null)
     const [status, setStatus] = useState<CameraStatus>('asking')
     const [isTaking, setIsTaking] = useState(false)
@@ -139,7 +140,10 @@ export function PhotoCapture({
                                     photoId={referencePhotoId}
                                     copy="original"
                                     label={t('photos.referenceOf', { subject })}
-                                    style={{ width: 112, height: 84 }}
+                                    style={{
+                                        width: Math.min(112, width / 3),
+                                        aspectRatio: 4 / 3,
+                                    }}
                                 />
                                 <AppText variant="labelMedium">
                                     {t('photos.reference')}

@@ -1,13 +1,21 @@
-import { type ReactNode, use } from 'react'
-import { KeyboardAvoidingView, View } from 'react-native'
+import { type ReactNode, type Ref, use } from 'react'
+import {
+    KeyboardAvoidingView,
+    ScrollView,
+    type ScrollViewInstance,
+    View,
+} from 'react-native'
+import { Divider } from 'react-native-paper'
 import {
     useSafeAreaFrame,
     useSafeAreaInsets,
 } from 'react-native-safe-area-context'
 import { usePalette } from '../../theme/paperThemes'
+import { useLargeText } from '../../theme/useLargeText'
 import { useWide } from '../../theme/useWide'
+import { ToastRow } from '../ToastHost'
 import { PageSlotsContext } from './pageSlots'
-import { PageHeader, type PageHeaderProps } from './PageHeader'
+import { PageBar, type PageHeaderProps, PageTitle } from './PageHeader'
 import { PageScroll } from './PageScroll'
 
 const COLUMNS = {
@@ -24,31 +32,94 @@ interface PageProps extends PageHeaderProps {
     readonly bare?: boolean
     /** The children place the `PageHeader` themselves. */
     readonly hideHeader?: boolean
+    /** Stays above the scrolling content. */
+    readonly map?: ReactNode
+    /** Stays above the actions, and explains them. */
+    readonly hint?: ReactNode
+    /** Stays above the footer: the lesser actions. */
+    readonly secondary?: ReactNode
     /** Stays at the bottom: the main action. */
     readonly footer?: ReactNode
+    /** Draws a hairline under the content. */
+    readonly divided?: boolean
     /** A `FloatingAction`. */
     readonly floating?: ReactNode
+    readonly scrollRef?: Ref<ScrollViewInstance>
     readonly onRefresh?: () => Promise<unknown>
 }
 
-/** The frame of every screen: clear of the system bars and the keyboard, with what its layout adds. */
-export function Page({
-    children,
-    width = 'form',
-    bare,
-    hideHeader,
-    footer,
-    floating,
-    onRefresh,
-    ...header
-}: PageProps): ReactNode {
+type Places = Partial<
+    Record<'top' | 'head' | 'first' | 'last' | 'over' | 'bottom', ReactNode>
+>
+
+/** Where each part of a page goes. `top`, `over` and `bottom` stay in view, and the others scroll. */
+function usePlaces(page: PageProps): Places {
+    const { bare, hideHeader, map, hint, secondary, footer } = page
     const slots = use(PageSlotsContext)
+    const floating = page.floating ?? slots.floating
+    if (!useLargeText())
+        return {
+            top: (
+                <>
+                    {slots.notices}
+                    {map}
+                </>
+            ),
+            over: floating,
+            bottom: [hint, secondary, footer].some(Boolean) && (
+                <>
+                    {hint}
+                    {secondary}
+                    {footer}
+                </>
+            ),
+        }
+
+    const head = (
+        <>
+            {!hideHeader && (
+                <View className="px-gutter pb-2">
+                    <PageTitle {...page} />
+                </View>
+            )}
+            {slots.notices}
+        </>
+    )
+    return {
+        top: bare && <ScrollView tabIndex={0}>{head}</ScrollView>,
+        head,
+        first: hint,
+        last: (
+            <>
+                {secondary}
+                {map}
+            </>
+        ),
+        // The footer is third here too, so that a change of zoom does not close its dialogs.
+        bottom: [floating, footer].some(Boolean) && (
+            <>
+                {null}
+                {floating}
+                {footer}
+            </>
+        ),
+    }
+}
+
+/**
+ * The frame of every screen: clear of the system bars and the keyboard, with what its layout adds.
+ * With large text, only the header's buttons and the main action stay in view, and the rest scrolls with the content.
+ */
+export function Page(props: PageProps): ReactNode {
+    const { children, width = 'form', bare, hideHeader, divided } = props
+    const { openMenu } = use(PageSlotsContext)
     const { page } = usePalette()
     const insets = useSafeAreaInsets()
     const { y } = useSafeAreaFrame()
-    const hasTabBar = !useWide() && slots.openMenu !== undefined
+    const hasTabBar = !useWide() && openMenu !== undefined
+    const isLargeText = useLargeText()
+    const { top, head, first, last, over, bottom } = usePlaces(props)
     const column = COLUMNS[width]
-    const floatingAction = floating ?? slots.floating
 
     return (
         <KeyboardAvoidingView
@@ -64,34 +135,52 @@ export function Page({
                 }}
             >
                 <View className={column}>
-                    {!hideHeader && <PageHeader {...header} />}
-                    {slots.notices}
+                    {!hideHeader && <PageBar {...props} />}
+                </View>
+                <View
+                    className={column}
+                    style={isLargeText && { maxHeight: '25%' }}
+                >
+                    {top}
                 </View>
                 <View className="flex-1">
                     {bare ? (
                         <View className={`flex-1 ${column}`}>{children}</View>
                     ) : (
                         <PageScroll
-                            className={`${column} ${floatingAction ? 'pb-24' : 'pb-gutter'}`}
-                            onRefresh={onRefresh}
+                            ref={props.scrollRef}
+                            head={head}
+                            className={`${column} ${over ? 'pb-24' : 'pb-gutter'}`}
+                            onRefresh={props.onRefresh}
                         >
+                            {first}
                             {children}
+                            {last}
                         </PageScroll>
                     )}
-                    {floatingAction ? (
+                    {over ? (
                         <View
                             pointerEvents="box-none"
                             className={`absolute bottom-0 items-end p-gutter ${column}`}
                         >
-                            {floatingAction}
+                            {over}
                         </View>
                     ) : null}
                 </View>
-                {footer ? (
+                {/* A bare page's own controls would move if the toast took room from it. */}
+                <View
+                    pointerEvents="none"
+                    className={bare ? 'absolute mt-16 w-full' : undefined}
+                    style={bare && { top: insets.top }}
+                >
+                    <ToastRow />
+                </View>
+                {divided && <Divider />}
+                {bottom ? (
                     <View
                         className={`gap-2 px-gutter pb-gutter pt-3 ${column}`}
                     >
-                        {footer}
+                        {bottom}
                     </View>
                 ) : null}
             </View>

@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { type ReactNode, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useLargeText } from '../../theme/useLargeText'
 import { useWide } from '../../theme/useWide'
 import { IconAction } from '../IconAction'
 import { AppText } from '../AppText'
@@ -42,40 +43,59 @@ function LeadingButton(): ReactNode {
     )
 }
 
-export function PageHeader({
-    title,
-    subtitle,
-    actions,
-    leading,
-}: PageHeaderProps): ReactNode {
+export function PageTitle({ title, subtitle }: PageHeaderProps): ReactNode {
+    return (
+        <View>
+            <AppText
+                role="heading"
+                aria-level={1}
+                variant="titleLarge"
+                numberOfLines={2}
+                style={{ fontSize: 20, lineHeight: 24 }}
+            >
+                {title}
+            </AppText>
+            {subtitle ? (
+                <AppText variant="bodySmall" tone="neutral" numberOfLines={1}>
+                    {subtitle}
+                </AppText>
+            ) : null}
+        </View>
+    )
+}
+
+/** The header's buttons, with the title between them. Large text leaves no room for it there. */
+export function PageBar(header: PageHeaderProps): ReactNode {
     const { headerEnd } = use(PageSlotsContext)
+    const isLargeText = useLargeText()
     return (
         <View className="min-h-16 flex-row items-center gap-1 pl-1 pr-gutter">
-            {leading ?? <LeadingButton />}
-            <View className="flex-1">
-                <AppText
-                    role="heading"
-                    aria-level={1}
-                    variant="titleLarge"
-                    numberOfLines={1}
-                    style={{ fontSize: 20 }}
-                >
-                    {title}
-                </AppText>
-                {subtitle ? (
-                    <AppText
-                        variant="bodySmall"
-                        tone="neutral"
-                        numberOfLines={1}
-                    >
-                        {subtitle}
-                    </AppText>
-                ) : null}
-            </View>
-            <View className="flex-row items-center gap-2">
-                {actions}
+            {header.leading ?? <LeadingButton />}
+            {!isLargeText && (
+                <View className="flex-1 py-1">
+                    <PageTitle {...header} />
+                </View>
+            )}
+            <View
+                className={`flex-row items-center gap-x-2 ${isLargeText ? 'flex-1 flex-wrap justify-end' : ''}`}
+            >
+                {header.actions}
                 {headerEnd}
             </View>
         </View>
+    )
+}
+
+export function PageHeader(header: PageHeaderProps): ReactNode {
+    const isLargeText = useLargeText()
+    return (
+        <>
+            <PageBar {...header} />
+            {isLargeText && (
+                <View className="px-gutter pb-2">
+                    <PageTitle {...header} />
+                </View>
+            )}
+        </>
     )
 }

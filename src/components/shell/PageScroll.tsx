@@ -9,6 +9,8 @@ import { usePalette } from '../../theme/paperThemes'
 
 interface PageScrollProps {
     readonly children: ReactNode
+    /** Scrolls above the column, with no gutter. */
+    readonly head?: ReactNode
     /** Added to the column's own gutter and gaps. */
     readonly className?: string
     /** Turns on pull to refresh. */
@@ -19,6 +21,7 @@ interface PageScrollProps {
 /** A scrolling column with the gutter around it. */
 export function PageScroll({
     children,
+    head,
     className = 'pb-gutter',
     onRefresh,
     ref,
@@ -47,6 +50,7 @@ export function PageScroll({
             contentContainerClassName="grow"
             refreshControl={pull}
         >
+            {head}
             <View className={`grow gap-3 px-gutter ${className}`}>
                 {children}
             </View>

@@ -4,6 +4,7 @@ import { type ReactNode, use } from 'react'
 import { Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { usePalette } from '../../theme/paperThemes'
+import { useLargeText } from '../../theme/useLargeText'
 import { useWide } from '../../theme/useWide'
 import { PageSlotsContext } from './pageSlots'
 import { DestinationsContext } from './destinations'
@@ -12,7 +13,7 @@ import { NavigationItem } from './NavigationItem'
 interface TabShellProps {
     /** The route files in the tabs' folder. */
     readonly screens: readonly string[]
-    /** Floats over every tab, in place of what other pages have at the end of their header. */
+    /** Floats over every tab, in place of what other pages have at the end of their header. Not with large text, of which it would cover too much. */
     readonly floating?: ReactNode
 }
 
@@ -46,7 +47,8 @@ function TabScene({ children }: { readonly children: ReactNode }): ReactNode {
     )
 }
 
-export function TabShell({ screens, floating }: TabShellProps): ReactNode {
+export function TabShell({ screens, ...props }: TabShellProps): ReactNode {
+    const floating = useLargeText() ? undefined : props.floating
     const navigation = useNavigation()
     const { notices, headerEnd } = use(PageSlotsContext)
     const openMenu = (): void => {

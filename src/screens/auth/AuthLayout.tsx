@@ -7,7 +7,7 @@ import { IconAction } from '../../components/IconAction'
 import { Logo } from '../../components/Logo'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { AppText } from '../../components/AppText'
-import { ToastHost } from '../../components/ToastHost'
+import { ToastHost, ToastRow } from '../../components/ToastHost'
 import { useServices } from '../../context/ServicesContext'
 import { LANGUAGE_NAMES } from '../../i18n/languageNames'
 import { usePalette } from '../../theme/paperThemes'
@@ -86,7 +86,7 @@ export function AuthLayout({
                     style={{ paddingTop: top, paddingBottom: bottom }}
                 >
                     <PageScroll className="w-full max-w-md justify-center self-center py-gutter">
-                        <View className="flex-row items-center gap-2 pb-2">
+                        <View className="flex-row flex-wrap items-center gap-2 pb-2">
                             {onBack && (
                                 <IconAction
                                     icon="arrow-left"
@@ -108,6 +108,7 @@ export function AuthLayout({
                         {children}
                         <OtherLanguages />
                     </PageScroll>
+                    <ToastRow />
                 </View>
             </View>
             <ToastHost />

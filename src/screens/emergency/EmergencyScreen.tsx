@@ -4,17 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { type ScrollViewInstance, View } from 'react-native'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
-import { Notice } from '../../components/Notice'
-import { StatusMessage } from '../../components/StatusMessage'
 import { PageSlotsContext } from '../../components/shell/pageSlots'
 import { Page } from '../../components/shell/Page'
 import { PageScroll } from '../../components/shell/PageScroll'
 import { useIsKeyboardOpen } from '../../components/shell/useIsKeyboardOpen'
 import { useServices } from '../../context/ServicesContext'
 import {
-    getMistakeStatus,
     getDialReason,
-    getShownCause,
     getSosStage,
     getSosWarnings,
 } from '../../services/patroller/sos/sosProgress'
@@ -22,13 +18,14 @@ import {
     getShownAlert,
     isSosActive,
 } from '../../services/patroller/sos/sosRecord'
-import { EmergencyActions } from './EmergencyActions'
+import { useLargeText } from '../../theme/useLargeText'
+import { DialButton } from './DialButton'
 import { EmergencyComposer } from './EmergencyComposer'
 import { EmergencyConversation } from './EmergencyConversation'
-import { EmergencyWarning } from './EmergencyWarning'
+import { EmergencyStatus } from './EmergencyStatus'
+import { MistakeButton } from './MistakeButton'
 import { RedButton } from './RedButton'
 import { SosButton } from './SosButton'
-import { SosProgress } from './SosProgress'
 import { useEmergencyMessages } from './useEmergencyMessages'
 import { usePhoneConditions } from './usePhoneConditions'
 
@@ -39,19 +36,22 @@ export function EmergencyScreen(): ReactNode {
     const phone = usePhoneConditions()
     const messages = useEmergencyMessages()
     const isKeyboardOpen = useIsKeyboardOpen()
+    const isLargeText = useLargeText()
     const stage = getSosStage(state)
     const isTalking = stage !== null && messages.length > 0
     const isActive = isSosActive(state)
-    const warnings = getSosWarnings(state, phone)
-    const mistake = isActive && getMistakeStatus(state)
-    const words = getShownCause(state) ? 'causes.ok' : 'emergency'
 
     // A new warning appears at the top, so scroll back to it.
     const scrollView = useRef<ScrollViewInstance>(null)
-    const warningsKey = warnings.join()
+    const warningsKey = getSosWarnings(state, phone).join()
     useEffect(() => {
         scrollView.current?.scrollTo({ y: 0, animated: false })
     }, [warningsKey])
+
+    // With large text, the field is the last thing on the page.
+    useEffect(() => {
+        if (isLargeText && isKeyboardOpen) scrollView.current?.scrollToEnd()
+    }, [isLargeText, isKeyboardOpen])
 
     const headerEnd = isActive ? (
         <RedButton
@@ -64,12 +64,13 @@ export function EmergencyScreen(): ReactNode {
     ) : (
         <SosButton />
     )
+    // These buttons never move, since a patroller may press them without looking.
     const actions = isActive ? (
         !isKeyboardOpen && (
-            <EmergencyActions
-                state={state}
-                dialFirst={getDialReason(state, phone) !== null}
-            />
+            <View className="min-h-14 flex-row flex-wrap items-center gap-2">
+                <DialButton inRow main={getDialReason(state, phone) !== null} />
+                {!isLargeText && <MistakeButton state={state} />}
+            </View>
         )
     ) : (
         <ActionButton
@@ -81,65 +82,44 @@ export function EmergencyScreen(): ReactNode {
         />
     )
 
+    const status = (
+        <EmergencyStatus state={state} phone={phone} compact={isTalking} />
+    )
+
     return (
         <PageSlotsContext value={{ headerEnd }}>
             <Page
-                bare
+                bare={!isLargeText}
                 title={t('emergency.title')}
-                footer={
-                    <>
-                        <EmergencyComposer state={state} />
-                        {actions}
-                    </>
-                }
+                scrollRef={scrollView}
+                secondary={<EmergencyComposer state={state} />}
+                footer={actions}
             >
-                <View
-                    className={isTalking ? 'mb-1 max-h-[58%] shrink' : 'flex-1'}
-                >
-                    <PageScroll ref={scrollView} className="pb-2">
-                        {warnings.length > 0 && (
-                            <View className="gap-2">
-                                {warnings.map((warning) => (
-                                    <EmergencyWarning
-                                        key={warning}
-                                        warning={warning}
-                                    />
-                                ))}
+                {isLargeText ? (
+                    <>
+                        {status}
+                        {isActive && (
+                            <View className="flex-row">
+                                <MistakeButton state={state} />
                             </View>
                         )}
-                        {stage ? (
-                            <SosProgress
-                                state={state}
-                                stage={stage}
-                                phone={phone}
-                                warnings={warnings.length}
-                                compact={isTalking}
-                            />
-                        ) : (
-                            <StatusMessage
-                                icon="shield-check-outline"
-                                tone="good"
-                                title={t('emergency.noneTitle')}
-                                hint={t('emergency.noneHint')}
-                            />
-                        )}
-                        {mistake && (
-                            <Notice
-                                icon="information-outline"
-                                tone="primary"
-                                text={t(
-                                    mistake === 'told'
-                                        ? `${words}.mistakeTold`
-                                        : `${words}.mistakeWaiting`,
-                                )}
-                            />
-                        )}
-                    </PageScroll>
-                </View>
+                    </>
+                ) : (
+                    <View
+                        className={
+                            isTalking ? 'mb-1 max-h-[58%] shrink' : 'flex-1'
+                        }
+                    >
+                        <PageScroll ref={scrollView} className="pb-2">
+                            {status}
+                        </PageScroll>
+                    </View>
+                )}
                 {isTalking && (
                     <EmergencyConversation
                         alert={getShownAlert(state)}
                         messages={messages}
+                        pageScrollRef={isLargeText ? scrollView : undefined}
                     />
                 )}
             </Page>

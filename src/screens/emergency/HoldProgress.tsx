@@ -1,7 +1,7 @@
 import { SECOND } from '@wardline/domain/time/units'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import {
     createAnimatedComponent,
     Easing,
@@ -21,6 +21,8 @@ interface HoldProgressProps {
 }
 
 const SIZE = 232
+/** In a narrower window, which is a browser that is zoomed in, it shrinks to fit. */
+const FULL_SIZE_WIDTH = 320
 const RING = {
     cx: SIZE / 2,
     cy: SIZE / 2,
@@ -63,14 +65,23 @@ function ProgressRing({ colour }: { readonly colour: string }): ReactNode {
 export function HoldProgress({ secondsLeft }: HoldProgressProps): ReactNode {
     const { t } = useTranslation()
     const { emergency, bad } = usePalette()
+    const scale = Math.min(1, useWindowDimensions().width / FULL_SIZE_WIDTH)
     return (
         <View
             aria-hidden
             className="items-center justify-center"
-            style={{ width: SIZE, height: SIZE, pointerEvents: 'none' }}
+            style={{
+                width: SIZE * scale,
+                height: SIZE * scale,
+                pointerEvents: 'none',
+            }}
         >
             <View className="absolute inset-0 -rotate-90">
-                <Svg width={SIZE} height={SIZE}>
+                <Svg
+                    width={SIZE * scale}
+                    height={SIZE * scale}
+                    viewBox={`0 0 ${SIZE} ${SIZE}`}
+                >
                     <Circle {...RING} stroke={bad.background} />
                     {secondsLeft !== null && (
                         <ProgressRing colour={bad.foreground} />
@@ -78,12 +89,12 @@ export function HoldProgress({ secondsLeft }: HoldProgressProps): ReactNode {
                 </Svg>
             </View>
             <View
-                className="h-44 w-44 items-center justify-center rounded-full"
+                className="h-[76%] w-[76%] items-center justify-center rounded-full"
                 style={{ backgroundColor: emergency.background }}
             >
                 <Icon
                     name="alarm-light"
-                    size={56}
+                    size={56 * scale}
                     color={emergency.foreground}
                 />
                 <AppText

@@ -3,6 +3,7 @@ import { Pressable, type PressableProps, View } from 'react-native'
 import { Icon, type IconName } from '../../components/Icon'
 import { AppText } from '../../components/AppText'
 import { usePalette } from '../../theme/paperThemes'
+import { useLargeText } from '../../theme/useLargeText'
 
 interface RedButtonProps extends PressableProps {
     readonly label: string
@@ -27,6 +28,7 @@ export function RedButton({
     ...pressable
 }: Readonly<RedButtonProps>): ReactNode {
     const { foreground, background } = usePalette().emergency
+    const isLargeText = useLargeText()
     const shape = floating ? SHAPES.floating : SHAPES.inHeader
     return (
         <Pressable
@@ -44,7 +46,7 @@ export function RedButton({
                         opacity: pressed ? 0.8 : 1,
                     }}
                 >
-                    {icon && (
+                    {icon && !isLargeText && (
                         <Icon
                             name={icon}
                             size={floating ? 26 : 20}

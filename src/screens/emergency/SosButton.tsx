@@ -20,9 +20,10 @@ interface SosButtonProps {
 // Delayed, so that a tap does not flash the overlay.
 const DELAYED_FADE_IN = FadeIn.delay(250).duration(150)
 const ELEVATED = {
+    maxWidth: '96%',
     borderRadius: sizes.radius,
     boxShadow: '0 8px 32px rgba(0, 0, 0, 0.35)',
-}
+} as const
 
 /** A tap opens the SOS screen, or the active emergency. Holding it for three seconds sends at once. */
 export function SosButton({ floating }: SosButtonProps): ReactNode {
@@ -65,11 +66,12 @@ export function SosButton({ floating }: SosButtonProps): ReactNode {
                                 <HoldProgress secondsLeft={secondsLeft} />
                                 <AppText
                                     variant="titleLarge"
+                                    centred
                                     style={{ marginTop: 12 }}
                                 >
                                     {t('emergency.confirm.keepHolding')}
                                 </AppText>
-                                <AppText tone="neutral">
+                                <AppText tone="neutral" centred>
                                     {t('emergency.confirm.letGo')}
                                 </AppText>
                             </Panel>

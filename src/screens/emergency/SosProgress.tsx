@@ -50,8 +50,9 @@ export function SosProgress({
     const formats = useFormats()
     const { alert } = state
     const cause = getShownCause(state)
+    const { height, fontScale } = useWindowDimensions()
     const spareHeight =
-        useWindowDimensions().height - TEXT_HEIGHT - warnings * WARNING_HEIGHT
+        height - (TEXT_HEIGHT + warnings * WARNING_HEIGHT) * fontScale
     const isAttended =
         stage === 'acknowledged' && isUpToDate(phone) && !alert?.noDesk
     const operator = isAttended && alert?.acknowledged?.by

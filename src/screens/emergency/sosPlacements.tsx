@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useIsOverlaid } from '../../components/shell/overlays'
+import { useLargeText } from '../../theme/useLargeText'
 import { RedButton } from './RedButton'
 import { SosButton } from './SosButton'
 
@@ -12,10 +13,11 @@ export function PinnedSos(): ReactNode {
     const { top } = useSafeAreaInsets()
     const page = useSegments().at(1)
     const isOverlaid = useIsOverlaid()
+    const isLargeText = useLargeText()
     const hasOwnButton =
         page === 'sos' ||
         page === 'emergency' ||
-        (page === '(menu)' && !isOverlaid)
+        (page === '(menu)' && !isOverlaid && !isLargeText)
     if (!page || hasOwnButton) return null
     return (
         <View className="absolute right-gutter z-10 mt-2" style={{ top }}>

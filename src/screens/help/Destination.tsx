@@ -70,7 +70,8 @@ export function Destination({ emergency }: DestinationProps): ReactNode {
     const { clock, devices } = useServices()
     const now = useNow()
     const fix = useFix()
-    const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_MAP_FIRST
+    const { height, fontScale } = useWindowDimensions()
+    const isShort = height < MIN_HEIGHT_FOR_MAP_FIRST * fontScale
     const { position, note, siteName, siteAddress, siteInstructions } =
         emergency
     const phoneNow = now + devices.clock.now() - clock.now()

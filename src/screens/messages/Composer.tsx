@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { ErrorNotice } from '../../components/ErrorNotice'
 import { IconAction } from '../../components/IconAction'
 import { PhotoCapture } from '../../components/photos/PhotoCapture'
 import { StoredPhoto } from '../../components/photos/StoredPhoto'
 import { PressScope } from '../../components/PressGuard'
 import { AppText } from '../../components/AppText'
+import { useLargeText } from '../../theme/useLargeText'
 import { MessageField } from './MessageField'
 import { QuickReplies } from './QuickReplies'
 import { RecipientLine } from './RecipientLine'
@@ -23,13 +24,39 @@ export function Composer(props: MessageDraftOptions): ReactNode {
     // Until the thread has loaded, only the addressee is known.
     const recipients = props.recipients ?? (to && { usual: to, former: [] })
     const hasNoRecipients = to?.length === 0
+    const isLargeText = useLargeText()
+
+    const quickReplies = isEmpty && !hasNoRecipients && (
+        <PressScope resetKey={formatNames(to ?? [])}>
+            <QuickReplies
+                set={side}
+                oneLine={isLargeText}
+                onPick={draft.send}
+            />
+        </PressScope>
+    )
+    const addPhoto = (
+        <IconAction
+            icon="camera-outline"
+            tone="primary"
+            label={t('messages.addPhoto')}
+            onPress={() => {
+                setCapturing(true)
+            }}
+        />
+    )
 
     return (
         <View className="gap-2 px-gutter py-3">
-            {isEmpty && !hasNoRecipients && (
-                <PressScope resetKey={formatNames(to ?? [])}>
-                    <QuickReplies set={side} onPick={draft.send} />
-                </PressScope>
+            {isLargeText ? (
+                <View className="flex-row gap-2">
+                    {addPhoto}
+                    <ScrollView horizontal keyboardShouldPersistTaps="handled">
+                        {quickReplies}
+                    </ScrollView>
+                </View>
+            ) : (
+                quickReplies
             )}
             <ErrorNotice text={draft.error} />
             {photoId !== null && (
@@ -68,16 +95,7 @@ export function Composer(props: MessageDraftOptions): ReactNode {
                 whenEmpty={photoId === null ? undefined : t('messages.photo')}
                 busy={draft.isSending}
                 disabled={hasNoRecipients}
-                leading={
-                    <IconAction
-                        icon="camera-outline"
-                        tone="primary"
-                        label={t('messages.addPhoto')}
-                        onPress={() => {
-                            setCapturing(true)
-                        }}
-                    />
-                }
+                leading={!isLargeText && addPhoto}
                 onChange={(text) => {
                     draft.change({ body: text })
                 }}

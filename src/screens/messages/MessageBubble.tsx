@@ -71,7 +71,7 @@ export function MessageBubble({
                 />
             )}
             <View
-                className="max-w-[80%] gap-1 rounded-card border px-3 py-2"
+                className="max-w-[80%] shrink gap-1 rounded-card border px-3 py-2"
                 style={getBubbleShape(palette, isOurSide, photoId)}
             >
                 {!isOwn && (

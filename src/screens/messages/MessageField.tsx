@@ -10,6 +10,7 @@ import { FieldHelperText } from '../../components/forms/FieldHelperText'
 import { formatProblem } from '../../i18n/translator'
 import { usePalette } from '../../theme/paperThemes'
 import { sizes } from '../../theme/tokens'
+import { useLargeText } from '../../theme/useLargeText'
 
 const MAX_SINGLE_LINE_LENGTH = 24
 
@@ -50,6 +51,7 @@ export function MessageField({
 }: MessageFieldProps): ReactNode {
     const { t } = useTranslation()
     const { card, hairline, primary, warn, onPrimary } = usePalette()
+    const isLargeText = useLargeText()
     const text = normaliseText(value) || whenEmpty
     const parsed = text ? schema.safeParse(text) : undefined
     const issue = parsed?.error?.issues[0]
@@ -90,7 +92,9 @@ export function MessageField({
                     dense
                     mode="outlined"
                     aria-label={label}
-                    placeholder={label}
+                    placeholder={
+                        isLargeText && !isNote ? t('messages.field') : label
+                    }
                     value={value}
                     error={issue !== undefined}
                     outlineColor={look.outline}

@@ -14,12 +14,15 @@ const REPLIES = {
 interface QuickRepliesProps {
     readonly set: keyof typeof REPLIES
     readonly disabled?: boolean
+    /** For a row that scrolls sideways. */
+    readonly oneLine?: boolean
     readonly onPick: (body: string) => void
 }
 
 export function QuickReplies({
     set,
     disabled,
+    oneLine,
     onPick,
 }: QuickRepliesProps): ReactNode {
     const { t } = useTranslation()
@@ -28,7 +31,9 @@ export function QuickReplies({
     const replies = REPLIES[set].map((reply) => t(`messages.quick.${reply}`))
     return (
         <PressGuard resetKey={picks}>
-            <View className="max-w-md flex-row flex-wrap gap-2">
+            <View
+                className={`flex-row gap-2 ${oneLine ? '' : 'max-w-md flex-wrap'}`}
+            >
                 {replies.map((body) => (
                     <BaseButton
                         key={body}

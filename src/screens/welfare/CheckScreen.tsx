@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 import { AppText } from '../../components/AppText'
 import { BaseButton } from '../../components/BaseButton'
@@ -29,31 +29,28 @@ export function CheckScreen(): ReactNode {
 
     if (!check) return null
     const footer = (
-        <>
-            {isTimer(check) && <ExtendButton timer={check} />}
-            <PressGuard>
-                <BaseButton
-                    mode="contained"
-                    icon="check"
-                    label={t('welfare.ok')}
-                    largeLabel
-                    minHeight={88}
-                    onPress={() => {
-                        welfare.answer(check)
-                        devices.system.haptic('success')
-                    }}
-                />
-            </PressGuard>
-        </>
+        <PressGuard>
+            <BaseButton
+                mode="contained"
+                icon="check"
+                label={t('welfare.ok')}
+                largeLabel
+                minHeight={88}
+                onPress={() => {
+                    welfare.answer(check)
+                    devices.system.haptic('success')
+                }}
+            />
+        </PressGuard>
     )
     return (
         <Page
-            bare
             leading={<View className="w-2" />}
             title={t('welfare.check.title')}
+            secondary={isTimer(check) && <ExtendButton timer={check} />}
             footer={footer}
         >
-            <ScrollView contentContainerClassName="grow items-center justify-center gap-3 px-gutter">
+            <View className="grow items-center justify-center gap-3">
                 <CountdownRing
                     dueAt={check.dueAt}
                     size={Math.min(MAX_RING_SIZE, height / 4.5)}
@@ -78,7 +75,7 @@ export function CheckScreen(): ReactNode {
                             : t('welfare.check.otherwise')}
                     </AppText>
                 </View>
-            </ScrollView>
+            </View>
         </Page>
     )
 }

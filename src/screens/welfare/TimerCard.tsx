@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { AppText } from '../../components/AppText'
 import { Countdown } from '../../components/Countdown'
@@ -12,20 +12,27 @@ import { useServices } from '../../context/ServicesContext'
 import { usePalette } from '../../theme/paperThemes'
 import { ExtendButton } from './ExtendButton'
 
+/** With less room than this for the text, the countdown goes under it. */
+const MIN_TEXT_WIDTH = 96
+
 /** The patroller's safety timer, if they have one. It says "Armed" only once the server has it. */
 export function TimerCard(): ReactNode {
     const { t } = useTranslation()
     const { devices, welfare } = useServices()
     const palette = usePalette()
+    const { fontScale } = useWindowDimensions()
     const timer = useSafetyTimer()
     if (!timer) return null
     const tone = timer.unsent ? 'warn' : 'good'
 
     return (
         <Panel selected>
-            <View className="flex-row items-center gap-3">
+            <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
                 <IconDisc icon="timer-outline" tone="primary" size={44} />
-                <View className="flex-1">
+                <View
+                    className="shrink grow"
+                    style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}
+                >
                     <AppText variant="titleSmall">
                         {t('welfare.timer.title')}
                     </AppText>

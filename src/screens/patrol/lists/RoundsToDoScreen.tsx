@@ -22,6 +22,7 @@ import { OccurrenceDraftNotices } from '../occurrences/OccurrenceDraftNotices'
 import { ReportOccurrenceAction } from '../occurrences/ReportOccurrenceAction'
 import { PatrolRoundCard } from './PatrolRoundCard'
 import { RoundMap } from '../RoundMap'
+import { useLargeText } from '../../../theme/useLargeText'
 import { TimerAction } from '../../welfare/TimerAction'
 import { TimerCard } from '../../welfare/TimerCard'
 
@@ -34,6 +35,7 @@ function open(round: Round): void {
 export function RoundsToDoScreen(): ReactNode {
     const { t } = useTranslation()
     const { user } = useMembership()
+    const isLargeText = useLargeText()
     const query = useMyRounds()
     const isStale = useIsStale(query)
     const rounds = query.data ?? []
@@ -50,7 +52,8 @@ export function RoundsToDoScreen(): ReactNode {
             title={t('patrol.list.title')}
             actions={
                 <>
-                    <TimerAction />
+                    {/* With large text SOS takes its place, and the menu still has it. */}
+                    {!isLargeText && <TimerAction />}
                     <IconAction
                         icon="refresh"
                         tone="neutral"

@@ -4,12 +4,10 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
-import { Divider } from 'react-native-paper'
 import { ActionButton } from '../../../components/ActionButton'
 import { ExtraRoundNote } from '../../../components/rounds/ExtraRoundNote'
 import { findNextVisit } from '../../../components/rounds/nextVisit'
 import { Page } from '../../../components/shell/Page'
-import { PageScroll } from '../../../components/shell/PageScroll'
 import { RoundStatusChip } from '../../../components/RoundStatusChip'
 import { AppText } from '../../../components/AppText'
 import { useCurrentFix } from '../../../context/patroller/useFix'
@@ -28,7 +26,7 @@ import { RoundOutcomeNotice } from '../RoundOutcomeNotice'
 import { RoundWindow } from '../RoundWindow'
 import { SecondaryActions } from '../SecondaryActions'
 import { SharedRoundNotice } from '../SharedRoundNotice'
-import { StartAction } from './StartAction'
+import { StartAction, StartNotice } from './StartAction'
 import { TrackingWarning } from './TrackingWarning'
 
 const MAP_HEIGHT_RATIO = 0.26
@@ -70,56 +68,62 @@ export function RoundScreen({ round }: RoundScreenProps): ReactNode {
     const isWide = useWide()
     const { height } = useWindowDimensions()
     const fix = useCurrentFix()
-    const isPatrolling = isPatrolledBy(round, useMembership().user.id)
+    const { user } = useMembership()
+    const isPatrolling = isPatrolledBy(round, user.id)
+    const awaitsStart =
+        round.status === 'scheduled' && !findOffRoundReason(round, user.id)
     const map = <RoundMap round={round} position={fix} />
 
     return (
         <MapSplitView map={map}>
             <Page
-                bare
+                divided
                 title={round.name}
                 subtitle={round.site.name}
                 actions={isPatrolling && <TimerAction />}
-                footer={
+                map={
+                    !isWide && (
+                        <View
+                            className="mb-3"
+                            style={{ height: height * MAP_HEIGHT_RATIO }}
+                        >
+                            {map}
+                        </View>
+                    )
+                }
+                hint={
                     <>
                         <RoundOutcomeNotice round={round} />
-                        <SecondaryActions round={round} />
-                        <MainAction round={round} />
+                        {awaitsStart && <StartNotice round={round} />}
                     </>
                 }
+                secondary={<SecondaryActions round={round} />}
+                footer={<MainAction round={round} />}
             >
-                {!isWide && (
-                    <View style={{ height: height * MAP_HEIGHT_RATIO }}>
-                        {map}
-                    </View>
-                )}
-                <PageScroll className="py-3">
-                    <View className="flex-row flex-wrap items-center justify-between gap-2">
-                        <AppText tone="neutral" tabular>
-                            <RoundWindow round={round} />
-                        </AppText>
-                        {round.withdrawnAt === null && (
-                            <RoundStatusChip round={round} />
-                        )}
-                    </View>
-                    <ClosingNotice round={round} />
-                    {isPatrolling && <TrackingWarning />}
-                    <SharedRoundNotice round={round} />
-                    <ExtraRoundNote round={round} />
-                    <PatrolVisitList round={round} position={fix} />
-                    <RoundOccurrences round={round} />
-                    {isPatrolling && round.progress.includes('pending') && (
-                        <ActionButton
-                            kind="quiet"
-                            icon="flag-checkered"
-                            label={t('patrol.round.finishEarly')}
-                            onPress={() => {
-                                router.push(patrolPaths.summary(round))
-                            }}
-                        />
+                <View className="flex-row flex-wrap items-center justify-between gap-2">
+                    <AppText tone="neutral" tabular>
+                        <RoundWindow round={round} />
+                    </AppText>
+                    {round.withdrawnAt === null && (
+                        <RoundStatusChip round={round} />
                     )}
-                </PageScroll>
-                <Divider />
+                </View>
+                <ClosingNotice round={round} />
+                {isPatrolling && <TrackingWarning />}
+                <SharedRoundNotice round={round} />
+                <ExtraRoundNote round={round} />
+                <PatrolVisitList round={round} position={fix} />
+                <RoundOccurrences round={round} />
+                {isPatrolling && round.progress.includes('pending') && (
+                    <ActionButton
+                        kind="quiet"
+                        icon="flag-checkered"
+                        label={t('patrol.round.finishEarly')}
+                        onPress={() => {
+                            router.push(patrolPaths.summary(round))
+                        }}
+                    />
+                )}
             </Page>
         </MapSplitView>
     )

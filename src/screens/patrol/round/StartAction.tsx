@@ -25,21 +25,55 @@ interface StartActionProps {
     readonly round: Round
 }
 
-export function StartAction({ round }: StartActionProps): ReactNode {
+function useRoundInProgress(): Round | undefined {
+    const { user } = useMembership()
+    return useMyRounds().data?.find((mine) => isPatrolledBy(mine, user.id))
+}
+
+/** Why the round cannot be started yet. */
+export function StartNotice({ round }: StartActionProps): ReactNode {
     const { t } = useTranslation()
     const { time, span } = useFormats()
+    const now = useNow()
+    const other = useRoundInProgress()
+    const opening = getOpeningTime(round)
+
+    if (now < opening)
+        return (
+            <Notice
+                icon="clock-outline"
+                tone="neutral"
+                text={t('patrol.round.opensAt', {
+                    time: time(opening, round.clock),
+                    span: span(opening - now),
+                })}
+            />
+        )
+    if (!other) return null
+    return (
+        <Notice
+            icon="walk"
+            tone="warn"
+            text={t('patrol.round.busy', { name: other.name })}
+            action={{
+                label: t('patrol.round.openOther'),
+                onPress: () => {
+                    router.replace(patrolPaths.round(other))
+                },
+            }}
+        />
+    )
+}
+
+export function StartAction({ round }: StartActionProps): ReactNode {
+    const { t } = useTranslation()
     const {
         patrol,
         clock,
         devices: { locator, system },
     } = useServices()
-    const { user } = useMembership()
     const now = useNow()
-    const other = useMyRounds().data?.find((mine) =>
-        isPatrolledBy(mine, user.id),
-    )
-    const opening = getOpeningTime(round)
-
+    const other = useRoundInProgress()
     const notifications = useNotificationPermission()
 
     /** `wantsAlways` is the answer to the explanation, once it has been shown. */
@@ -70,29 +104,6 @@ export function StartAction({ round }: StartActionProps): ReactNode {
     return (
         <>
             <ErrorNotice text={startMutation.error?.message} />
-            {now < opening && (
-                <Notice
-                    icon="clock-outline"
-                    tone="neutral"
-                    text={t('patrol.round.opensAt', {
-                        time: time(opening, round.clock),
-                        span: span(opening - now),
-                    })}
-                />
-            )}
-            {other && now >= opening && (
-                <Notice
-                    icon="walk"
-                    tone="warn"
-                    text={t('patrol.round.busy', { name: other.name })}
-                    action={{
-                        label: t('patrol.round.openOther'),
-                        onPress: () => {
-                            router.replace(patrolPaths.round(other))
-                        },
-                    }}
-                />
-            )}
             <ActionButton
                 icon="play"
                 label={t('patrol.round.start')}

@@ -12,6 +12,22 @@ interface SubmitActionProps {
     readonly round: Round
 }
 
+export function SubmitHint({ round }: SubmitActionProps): ReactNode {
+    const { t } = useTranslation()
+    const count = round.progress.filter((status) => status === 'pending').length
+    return (
+        <AppText
+            variant="bodySmall"
+            tone={count > 0 ? 'warn' : 'neutral'}
+            centred
+        >
+            {count > 0
+                ? t('patrol.summary.stillPending', { count })
+                : t('patrol.summary.locks')}
+        </AppText>
+    )
+}
+
 /** Submits the round, after asking for a skip reason for each pending checkpoint. */
 export function SubmitAction({ round }: SubmitActionProps): ReactNode {
     const { t } = useTranslation()
@@ -38,15 +54,6 @@ export function SubmitAction({ round }: SubmitActionProps): ReactNode {
                     else submitMutation.mutate()
                 }}
             />
-            <AppText
-                variant="bodySmall"
-                tone={first ? 'warn' : 'neutral'}
-                centred
-            >
-                {first
-                    ? t('patrol.summary.stillPending', { count })
-                    : t('patrol.summary.locks')}
-            </AppText>
             {isSkipping && first && (
                 <SkipDialog
                     key={first.seq}

@@ -1,9 +1,7 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Divider } from 'react-native-paper'
 import { Page } from '../../../components/shell/Page'
-import { PageScroll } from '../../../components/shell/PageScroll'
 import { useMembership } from '../../../context/useMembership'
 import { isPatrolledBy } from '../agenda'
 import { BackToRoundsButton } from '../BackToRoundsButton'
@@ -11,7 +9,7 @@ import { MapSplitView } from '../MapSplitView'
 import { RoundMap } from '../RoundMap'
 import { SecondaryActions } from '../SecondaryActions'
 import { SummaryBody } from './SummaryBody'
-import { SubmitAction } from './SubmitAction'
+import { SubmitAction, SubmitHint } from './SubmitAction'
 
 interface SummaryScreenProps {
     readonly round: Round
@@ -19,29 +17,25 @@ interface SummaryScreenProps {
 
 export function SummaryScreen({ round }: SummaryScreenProps): ReactNode {
     const { t } = useTranslation()
-    const mainAction = isPatrolledBy(round, useMembership().user.id) ? (
+    const isPatrolling = isPatrolledBy(round, useMembership().user.id)
+    const mainAction = isPatrolling ? (
         <SubmitAction round={round} />
     ) : (
         <BackToRoundsButton />
     )
     return (
         <MapSplitView map={<RoundMap round={round} />}>
+            {/* The key scrolls back up to the result when the round ends. */}
             <Page
-                bare
+                key={round.status}
+                divided
                 title={t('patrol.summary.title')}
                 subtitle={`${round.name} · ${round.site.name}`}
-                footer={
-                    <>
-                        <SecondaryActions round={round} />
-                        {mainAction}
-                    </>
-                }
+                hint={isPatrolling && <SubmitHint round={round} />}
+                secondary={<SecondaryActions round={round} />}
+                footer={mainAction}
             >
-                {/* The key scrolls back up to the result when the round ends. */}
-                <PageScroll key={round.status}>
-                    <SummaryBody round={round} />
-                </PageScroll>
-                <Divider />
+                <SummaryBody round={round} />
             </Page>
         </MapSplitView>
     )

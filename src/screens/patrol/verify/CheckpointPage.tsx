@@ -126,11 +126,8 @@ export function CheckpointPage({
             }
         >
             <Page
-                title={
-                    isNarrow
-                        ? `${place.seq}/${place.total}`
-                        : t('patrol.verify.title', place)
-                }
+                title={t('patrol.verify.title', place)}
+                divided={pictureSize === null}
                 footer={footer}
             >
                 <CheckpointHeading round={round} visit={visit} />

@@ -9,7 +9,7 @@ const FULL_FOOTER_HEIGHT = 540
 interface VerifyLayout {
     /** Null where a picture would push the instruction out of view. */
     readonly pictureSize: number | null
-    /** The title and Skip need their short labels, and a row has no room beside its text. */
+    /** Skip needs its short label, and a row has no room beside its text. */
     readonly isNarrow: boolean
     /** A footer with every action would leave no room for the checkpoint's name. */
     readonly isShort: boolean

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { FormDialog } from '../../components/forms/FormDialog'
 import { useServices } from '../../context/ServicesContext'
@@ -9,18 +8,12 @@ import {
     getShownCause,
 } from '../../services/patroller/sos/sosProgress'
 import type { SosState } from '../../stores/sosStore'
-import { DialButton } from './DialButton'
 
-interface EmergencyActionsProps {
+interface MistakeButtonProps {
     readonly state: SosState
-    readonly dialFirst: boolean
 }
 
-/** The buttons never move, since a patroller may press them without looking. */
-export function EmergencyActions({
-    state,
-    dialFirst,
-}: EmergencyActionsProps): ReactNode {
+export function MistakeButton({ state }: MistakeButtonProps): ReactNode {
     const { t } = useTranslation()
     const { sos } = useServices()
     const [isConfirming, setIsConfirming] = useState(false)
@@ -28,21 +21,17 @@ export function EmergencyActions({
 
     return (
         <>
-            <View className="min-h-14 flex-row flex-wrap items-center gap-2">
-                <DialButton inRow main={dialFirst} />
-                <ActionButton
-                    grow
-                    kind="outline"
-                    label={t(`${words}.mistake`)}
-                    disabled={
-                        state.pressId === null ||
-                        getMistakeStatus(state) !== null
-                    }
-                    onPress={() => {
-                        setIsConfirming(true)
-                    }}
-                />
-            </View>
+            <ActionButton
+                grow
+                kind="outline"
+                label={t(`${words}.mistake`)}
+                disabled={
+                    state.pressId === null || getMistakeStatus(state) !== null
+                }
+                onPress={() => {
+                    setIsConfirming(true)
+                }}
+            />
             {isConfirming && (
                 <FormDialog
                     title={t(`${words}.mistakeTitle`)}
