@@ -7,10 +7,11 @@ export async function exportPdf(page: Page, name = 'Export PDF') {
         globalThis.handedToPrint = null
         const catchPrint = ({ target }) => {
             if (!(target instanceof HTMLIFrameElement)) return
-            target.contentWindow.print = () => {
+            // This runs after the app's own listener. A headless browser returns from print() at once.
+            target.addEventListener('load', () => {
                 globalThis.handedToPrint = target.srcdoc
                 globalThis.titleWhenPrinted = document.title
-            }
+            })
         }
         document.addEventListener('load', catchPrint, true)
     })

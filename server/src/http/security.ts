@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto'
+import { PRINT_SCRIPT } from '@wardline/domain/reports/printScript'
 import type { FastifyInstance } from 'fastify'
 import helmet from 'helmet'
 import { HttpError } from '../platform/httpError.ts'
@@ -18,6 +20,7 @@ export function sendSecurityHeaders(app: FastifyInstance): void {
                 defaultSrc: ["'self'"],
                 scriptSrc: [
                     "'self'",
+                    `'sha256-${hash('sha256', PRINT_SCRIPT, 'base64')}'`,
                     'https://maps.googleapis.com',
                     'https://maps.gstatic.com',
                 ],

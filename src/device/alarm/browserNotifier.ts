@@ -1,4 +1,5 @@
 import { reportDeviceError } from '../diagnostics/deviceErrors'
+import { setTabTitle } from '../system/tabTitle'
 import type { AlarmNotification } from './alarm'
 
 /** Browsers ask only in answer to a press. */
@@ -31,7 +32,6 @@ export function createBrowserNotifier(): (
     content: AlarmNotification | null,
 ) => void {
     let current: AlarmNotification | null = null
-    let originalTitle = document.title
     let notification: Notification | null = null
 
     function show(): void {
@@ -55,9 +55,8 @@ export function createBrowserNotifier(): (
 
     return (content) => {
         const before = current
-        if (!before) originalTitle = document.title
         current = content
-        document.title = content?.title ?? originalTitle
+        setTabTitle('alarm', content?.title ?? null)
         if (content?.tag !== before?.tag) replaceNotification()
         // The system replaces it in silence. One that the operator has dismissed stays away.
         else if (notification) show()
