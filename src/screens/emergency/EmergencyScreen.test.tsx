@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
+import { probesApi } from '@wardline/domain/api/probesApi'
 import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import { SECOND } from '@wardline/domain/time/units'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -66,6 +67,21 @@ test('a hold of under 3 s sends nothing, and a full one sends the note and follo
     })
     expect(screen.getByText('Help acknowledged')).toBeOnTheScreen()
     expect(screen.getByText('Tomas Reid is dealing with it.')).toBeOnTheScreen()
+})
+
+test('holds open one connection ahead of the press, which does not wait for it', async () => {
+    const { user, server } = await openAt('/patrol/sos')
+    server.on(probesApi.health, () => new Promise(() => undefined))
+
+    await user.longPress(await button('Hold to send SOS'), { duration: 1000 })
+    expect(server.callsTo(probesApi.health)).toHaveLength(1)
+
+    // eslint-disable-next-line testing-library/no-await-sync-events -- it is async in React Native Testing Library
+    await fireEvent(await button('Hold to send SOS'), 'pressIn')
+    await act(() => jest.advanceTimersByTimeAsync(3 * SECOND))
+    expect(await screen.findByText('Help requested')).toBeOnTheScreen()
+    expect(getPresses(server)).toHaveLength(1)
+    expect(server.callsTo(probesApi.health)).toHaveLength(1)
 })
 
 test('the other pages say so when the last desk leaves an acknowledged emergency', async () => {

@@ -21,10 +21,10 @@ interface Hold {
     readonly pressable: PressableProps
 }
 
-/** The three-second hold that sends an SOS, with a haptic tick each second. It watches the location meanwhile. */
+/** The three-second hold that sends an SOS, with a haptic tick each second. It gets a fix and a connection meanwhile. */
 export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
     const { t } = useTranslation()
-    const { devices, locationWatcher, toast } = useServices()
+    const { devices, locationWatcher, sos, toast } = useServices()
     const [secondsLeft, setSecondsLeft] = useState<number | null>(null)
     const stop = useRef<() => void>(undefined)
     const touch = useRef<'undecided' | 'held'>(undefined)
@@ -54,6 +54,7 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
         touch.current = 'undecided'
         let left = HOLD_SECONDS
         const stopWatching = locationWatcher.watch()
+        sos.preconnect()
         // Not `onLongPress`, which is cancelled when a shaking finger moves ten points.
         const interval = setInterval(() => {
             left -= 1

@@ -1,3 +1,4 @@
+import { probesApi } from '@wardline/domain/api/probesApi'
 import { createSosStore, NO_SOS, type SosStore } from '../../../stores/sosStore'
 import {
     getEmergencies,
@@ -5,12 +6,13 @@ import {
     isEmergency,
 } from '../../../stores/liveStore'
 import { hasDeskRole } from '../../../stores/sessionStore'
+import { ignoreApiError } from '../../apiError'
 import type { Core } from '../../core'
 import type { Dispose } from '../../dispose'
 import type { LiveServices } from '../../live/liveServices'
 import type { Stamps } from '../stamps'
 import type { LocationWatcher } from '../tracking/locationWatcher'
-import { SOS_RETRY_INTERVAL, createSosSender } from './sosSender'
+import { SOS_REQUEST_TIMEOUT, SOS_RETRY_INTERVAL, createSosSender } from './sosSender'
 import {
     findUnsentPress,
     isSosActive,
@@ -23,6 +25,8 @@ import { persistSos, type PersistedSos } from './sosStorage'
 export interface Sos {
     readonly store: SosStore
     readonly start: (patrollerId: string) => Dispose
+    /** For when a press may follow. It leaves a connection open, since on a slow link a handshake takes as long as the press. */
+    readonly preconnect: () => void
     /** Sends at once, with the last known fix or none, and stores the press meanwhile. It is retried until it arrives. */
     readonly press: (note?: string) => void
     /** Tells the desk that the latest press was a mistake. Only the desk resolves. */
@@ -57,6 +61,7 @@ export function createSos(deps: SosDeps): Sos {
     )
     let persisted: PersistedSos | null = null
     let timer: ReturnType<typeof setInterval> | undefined
+    let preconnecting: Promise<unknown> | undefined
     let releaseWakeLock: (() => void) | undefined
 
     function applyLiveFeed(patrollerId: string): void {
@@ -129,6 +134,15 @@ export function createSos(deps: SosDeps): Sos {
         sendNow: () => {
             void persisted?.refresh()
             return sendNow()
+        },
+        preconnect: () => {
+            // One at a time, so that taps on a dead link cannot use up Android's five connections.
+            preconnecting ??= deps.api
+                .withTimeout(SOS_REQUEST_TIMEOUT)(probesApi.health)
+                .catch(ignoreApiError)
+                .finally(() => {
+                    preconnecting = undefined
+                })
         },
         press: (note = '') => {
             const { fix, roundId } = locationWatcher.store.getState()
