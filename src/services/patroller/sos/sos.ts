@@ -12,7 +12,11 @@ import type { Dispose } from '../../dispose'
 import type { LiveServices } from '../../live/liveServices'
 import type { Stamps } from '../stamps'
 import type { LocationWatcher } from '../tracking/locationWatcher'
-import { SOS_REQUEST_TIMEOUT, SOS_RETRY_INTERVAL, createSosSender } from './sosSender'
+import {
+    SOS_REQUEST_TIMEOUT,
+    SOS_RETRY_INTERVAL,
+    createSosSender,
+} from './sosSender'
 import {
     findUnsentPress,
     isSosActive,
