@@ -45,7 +45,7 @@ function escapeMarkup(text: string): string {
         .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
 }
 
-async function drawBand(stamp: PhotoStamp): Promise<Buffer> {
+export async function drawBand(stamp: PhotoStamp): Promise<Buffer> {
     const { data, info } = await sharp({
         text: {
             text: `<span foreground="white">${formatStamp(stamp).map(escapeMarkup).join('\n')}</span>`,
@@ -73,14 +73,14 @@ async function drawBand(stamp: PhotoStamp): Promise<Buffer> {
 
 export async function createStampedCopy(
     photo: Sharp,
-    stamp: PhotoStamp,
+    band: Buffer,
 ): Promise<Buffer> {
     const { autoOrient: size } = await photo.metadata()
-    const band = await sharp(await drawBand(stamp))
+    const input = await sharp(band)
         .resize({ ...size, fit: 'inside' })
         .toBuffer()
     return photo
-        .composite([{ input: band, gravity: 'southwest' }])
+        .composite([{ input, gravity: 'southwest' }])
         .jpeg({ quality: QUALITY })
         .toBuffer()
 }

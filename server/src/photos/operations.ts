@@ -14,7 +14,7 @@ import type { Db } from '../db/database.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Call } from '../http/serve.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
-import { createStampedCopy, createThumbnail } from './copies.ts'
+import { createStampedCopy, createThumbnail, drawBand } from './copies.ts'
 import { decodeJpeg } from './jpeg.ts'
 import {
     insertPhoto,
@@ -145,15 +145,10 @@ export async function getPhoto(
         taken_by: name,
     } = await selectPhoto(db, origin.id)
     if (copy === 'original') return bytes
+    const stamp = { at: at.getTime(), timeZone, point, name }
+    const band = copy === 'thumbnail' ? null : await drawBand(stamp)
     // 1.0.0 stored photos without decoding them.
     return decodeJpeg(bytes, new HttpError(422, 'photoUnreadable'), (image) =>
-        copy === 'thumbnail'
-            ? createThumbnail(image)
-            : createStampedCopy(image, {
-                  at: at.getTime(),
-                  timeZone,
-                  point,
-                  name,
-              }),
+        band ? createStampedCopy(image, band) : createThumbnail(image),
     )
 }
