@@ -2,12 +2,13 @@ import { setImmediate as nextTurn } from 'node:timers/promises'
 import { expect, test } from 'vitest'
 import { throttleBodies } from './throttle.ts'
 
-function openThrottle() {
+function openThrottle(getLoad = () => 0) {
     const waits: { milliseconds: number; end: (value: null) => void }[] = []
     const throttle = throttleBodies(
         100_000,
         (milliseconds) =>
             new Promise((end) => waits.push({ milliseconds, end })),
+        () => getLoad,
     )
     const passed: number[] = []
     function send(orgId: string, bytes: number) {
@@ -43,4 +44,22 @@ test("a body waits for only one of another organisation's 400", async () => {
     await nextTurn()
 
     expect(passed).toEqual([50_000, 10_000])
+})
+
+test.each([
+    ['until it has caught up', [0.95, 0.6], 2],
+    ['and no more than four times as long', [1, 1, 1, 1, 1, 1], 4],
+])('a busy process holds the next body back, %s', async (_, loads, slots) => {
+    const { waits, passed, send } = openThrottle(() => loads.shift()!)
+    send('northgate', 10_000)
+    send('northgate', 30_000)
+    await nextTurn()
+
+    for (let slot = 0; slot < slots; slot++) {
+        expect(passed).toEqual([10_000])
+        waits[slot]!.end(null)
+        await nextTurn()
+    }
+
+    expect(passed).toEqual([10_000, 30_000])
 })
