@@ -192,7 +192,7 @@ test('a key raises one alert for ever, whose timeline still grows once it is res
         raiseRoutineAlert(testServer, firm, round, { onceKey: 'first' })
     const [alert] = await Promise.all([raise(), raise()])
 
-    await resolveLostContact(testServer.db, [round.id], NIGHT)
+    await resolveLostContact(testServer.db, round.id, NIGHT)
     await raise()
     for (const onceKey of ['first', 'other'])
         await addToTimelines(

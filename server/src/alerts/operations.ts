@@ -116,14 +116,14 @@ export async function resolveDisproved(
     }
 }
 
-/** For rounds whose phones have just made a request. */
+/** For a round whose phone has just made a request. */
 export async function resolveLostContact(
     db: Db,
-    roundIds: readonly string[],
+    roundId: string,
     now: number,
 ): Promise<void> {
     const restored = getSelfResolve(now, { kind: 'contact_restored' })
-    for (const alert of await lockLostContacts(db, roundIds))
+    for (const alert of await lockLostContacts(db, roundId))
         await applyAlertUpdate(db, alert, restored, now)
 }
 

@@ -50,13 +50,10 @@ export function lockRoundAlerts(
     )
 }
 
-export function lockLostContacts(
-    db: Db,
-    roundIds: readonly string[],
-): Promise<AlertRow[]> {
+export function lockLostContacts(db: Db, roundId: string): Promise<AlertRow[]> {
     return lock(
         allAlerts(db)
-            .where(sql<boolean>`round_id = any(${roundIds})`)
+            .where('round_id', '=', roundId)
             .where('type', '=', 'lost_contact')
             .where(isUnresolved),
     )

@@ -22,12 +22,7 @@ import {
     saveRound,
 } from './operations.ts'
 import { savePauses } from './pauseOperations.ts'
-import {
-    claimOverdue,
-    type DueColumn,
-    lockRound,
-    updateRound,
-} from './queries.ts'
+import { claimOverdue, type DueColumn, updateRound } from './queries.ts'
 
 /** The due time is the alert's key, so each missed deadline raises one alert. */
 async function raiseOverdue(
@@ -168,8 +163,8 @@ export function measureLateTrack(
     return fireNext(
         db,
         (trx) => claimRoundToMeasure(trx, skipped),
-        async (trx, { id }) => {
-            const locked = await loadLockedRound(trx, await lockRound(trx, id))
+        async (trx, row) => {
+            const locked = await loadLockedRound(trx, row)
             await saveRound(trx, locked, locked.round, now)
         },
     )

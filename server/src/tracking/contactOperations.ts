@@ -32,7 +32,7 @@ export async function recordContact(
             active_at: new Date(capturedAt),
             checked_at: new Date(now),
         })
-    await resolveLostContact(db, [round.id], now)
+    await resolveLostContact(db, round.id, now)
 }
 
 /** For something that a patroller did apart from their round. Returns the id of the round in progress, if there is one. */
@@ -53,8 +53,8 @@ export async function restoreContact(
     roundId: string,
 ): Promise<void> {
     await db.transaction().execute(async (trx) => {
-        await markLost(trx, [roundId], false)
-        await resolveLostContact(trx, [roundId], clock.now())
+        await markLost(trx, roundId, false)
+        await resolveLostContact(trx, roundId, clock.now())
     })
 }
 
@@ -73,7 +73,7 @@ export function reportSilentPhones(
         (trx) => claimSilent(trx, new Date(now), skipped),
         async (trx, phone) => {
             const lastContactAt = phone.last_contact_at.getTime()
-            await markLost(trx, [phone.round_id], true)
+            await markLost(trx, phone.round_id, true)
             await raiseAlert(
                 trx,
                 {

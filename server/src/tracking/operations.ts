@@ -95,10 +95,10 @@ export function lockMarker(db: Db, roundId: string): Promise<void> {
     return lockLivePosition(db, roundId)
 }
 
-/** A round that has received points since it ended. The caller measures it in the same transaction. */
+/** Locks a round that has received points since it ended. The caller measures it in the same transaction. */
 export function claimRoundToMeasure(
     db: Db,
     skipped: SkippedIds,
-): Promise<{ id: string } | undefined> {
+): Promise<RoundRow | undefined> {
     return claimUnmeasured(db, skipped)
 }

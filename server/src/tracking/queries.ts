@@ -8,6 +8,7 @@ import { type SkippedIds, isNotIn } from '../db/sql/dueRows.ts'
 import { epochMs } from '../db/sql/json.ts'
 import { uptimeSince } from '../db/sql/uptime.ts'
 import type { Tables } from '../db/tables.ts'
+import type { RoundRow } from '../db/tables/rounds.ts'
 
 type LiveTable = Tables['live_positions']
 
@@ -114,23 +115,15 @@ export async function deleteLivePosition(
         .execute()
 }
 
-/** Locks in the order of the round ids, as storing batches does, so that the two cannot deadlock. */
 export async function markLost(
     db: Db,
-    roundIds: readonly string[],
+    roundId: string,
     lost: boolean,
 ): Promise<void> {
     await db
         .updateTable('live_positions')
         .set({ lost })
-        .where('round_id', 'in', (eb) =>
-            eb
-                .selectFrom('live_positions')
-                .select('round_id')
-                .where('round_id', 'in', roundIds)
-                .orderBy('round_id')
-                .forNoKeyUpdate(),
-        )
+        .where('round_id', '=', roundId)
         .execute()
 }
 
@@ -164,21 +157,28 @@ export function claimSilent(
     )
 }
 
-/** Marks the late batches of one round as measured, and names that round. */
+/** Locks one round that has late batches, and marks them as measured. */
 export async function claimUnmeasured(
     db: Db,
     skipped: SkippedIds,
-): Promise<{ id: string } | undefined> {
-    const { rows } = await sql<{ id: string }>`
-        update track_batches set unmeasured = false
-        where (user_id, id) in (
-            select user_id, id from track_batches
-            where unmeasured
-                and round_id = (
-                    select round_id from track_batches where unmeasured and ${isNotIn(skipped, 'round_id')}
-                    limit 1 for update skip locked)
-            for update skip locked)
-        returning round_id as id
-    `.execute(db)
-    return rows[0]
+): Promise<RoundRow | undefined> {
+    const round = await db
+        .selectFrom('rounds')
+        .selectAll()
+        .where(
+            sql<boolean>`id = any(array(select round_id from track_batches where unmeasured))`,
+        )
+        .where(isNotIn(skipped, 'id', 'org_id'))
+        .limit(1)
+        .forNoKeyUpdate()
+        .skipLocked()
+        .executeTakeFirst()
+    if (round)
+        await db
+            .updateTable('track_batches')
+            .set({ unmeasured: false })
+            .where('round_id', '=', round.id)
+            .where(sql<boolean>`unmeasured`)
+            .execute()
+    return round
 }
