@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { buildPath } from '@wardline/domain/api/endpoint'
+import { offsetPoint } from '@wardline/domain/geo/distance'
 import { reportsApi } from '@wardline/domain/reports/api'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { expandRepeats } from '@wardline/domain/rounds/repeats'
@@ -82,27 +83,73 @@ test('an emergency is carried through while every ordinary connection is taken',
     expect((await getAlertDetails(firm, alert)).alert.status).toBe('resolved')
 })
 
-test("presses that wait on a locked emergency leave a connection for another firm's", async ({
+test("two firms' presses that wait on locked emergencies leave room for a third firm's emergency", async ({
+    testServer,
+    firm,
+}) => {
+    const firms = [firm, await createFirm(testServer, 'Eastgate Guarding')]
+    const other = await createFirm(testServer, 'Southgate Guarding')
+    const [alert] = await Promise.all(firms.map(({ guard }) => press(guard)))
+    await using frozen = await freezeAfter(
+        testServer,
+        'select from alerts for update',
+    )
+    const held = Promise.allSettled(
+        firms.flatMap(({ guard }) =>
+            Array.from({ length: 6 }, () => press(guard)),
+        ),
+    )
+    await expect.poll(frozen.countBlocked).toBe(4)
+
+    await acknowledge(other.operator, await press(other.guard))
+
+    expect(await frozen.countBlocked()).toBe(4)
+    await frozen.thaw()
+    await held
+    expect((await getAlertDetails(firm, alert)).alert.presses).toBe(7)
+})
+
+test("a locked round does not keep another firm's late track from being measured, and is measured once it is free", async ({
     testServer,
     firm,
 }) => {
     const other = await createFirm(testServer, 'Southgate Guarding')
-    const { id } = await press(firm.guard)
+    const walks = []
+    for (const owner of [firm, other]) {
+        const { round } = await planDepot(owner)
+        await startRound(owner.guard, round)
+        walks.push({ ...owner, params: { roundId: round.id } })
+    }
+    await testServer.advance(2 * HOUR)
+    const points = [0, 1, 2].map((minute) =>
+        fixAt(
+            offsetPoint(HARBOUR_DEPOT, minute * 60, 0),
+            NIGHT + minute * MINUTE,
+        ),
+    )
+    for (const { guard, params } of walks)
+        await guard.call(trackingApi.record, {
+            params,
+            body: { clientId: randomUUID(), points },
+        })
+    async function sweepAndMeasure() {
+        await testServer.advance(MINUTE)
+        return Promise.all(
+            walks.map(async ({ operator, params }) =>
+                Math.round(
+                    (await operator.call(roundsApi.read, { params })).distanceM,
+                ),
+            ),
+        )
+    }
     await using frozen = await freezeAfter(
         testServer,
-        `select from alerts where id = '${id}' for update`,
+        `select from rounds where id = '${walks[0].params.roundId}' for no key update`,
     )
-    const held = Promise.allSettled(
-        Array.from({ length: 6 }, () => press(firm.guard)),
-    )
-    await expect.poll(frozen.countBlocked).toBe(2)
 
-    await acknowledge(other.operator, await press(other.guard))
-
-    expect(await frozen.countBlocked()).toBe(2)
+    expect(await sweepAndMeasure()).toEqual([0, 120])
     await frozen.thaw()
-    await held
-    expect((await getAlertDetails(firm, { id })).alert.presses).toBe(7)
+    expect(await sweepAndMeasure()).toEqual([120, 120])
 })
 
 test("a locked round holds up neither another firm's tracks nor its steps, and its own track is stored once it is free", async ({

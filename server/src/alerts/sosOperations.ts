@@ -10,7 +10,11 @@ import {
 } from '@wardline/domain/time/capture'
 import { requireAccess } from '../access/roles.ts'
 import { claimId, resolveRecordId } from '../db/clientIds.ts'
-import type { Database, Db } from '../db/database.ts'
+import {
+    type Database,
+    type Db,
+    WARM_EMERGENCY_CONNECTIONS,
+} from '../db/database.ts'
 import type { AlertRow, PressRow } from '../db/tables/alerts.ts'
 import type { Member } from '../db/tables/users.ts'
 import type { Context } from '../platform/context.ts'
@@ -149,9 +153,12 @@ export async function pressSos(
     throw new Error('An SOS could neither open an emergency nor join one.')
 }
 
-/** Runs the SOS statement, with no press, on each idle connection. A dead one is replaced before a press can meet it. */
+/** Runs the SOS statement, with no press, on each connection that is kept open. A dead one is replaced before a press can meet it. */
 export async function warmUpSosConnections(database: Database): Promise<void> {
-    const length = Math.max(1, database.emergencyPool.idleCount)
+    const length = Math.min(
+        Math.max(1, database.emergencyPool.idleCount),
+        WARM_EMERGENCY_CONNECTIONS,
+    )
     await Promise.all(
         Array.from({ length }, () => insertEmergency(database, null)),
     )

@@ -2,6 +2,7 @@ import { SECOND } from '@wardline/domain/time/units'
 import type { FastifyReply } from 'fastify'
 import type { TokenLookup } from '../access/roles.ts'
 import { type Context, toEmergencyContext } from '../platform/context.ts'
+import { STEADY_STREAM } from '../platform/groupCalls.ts'
 import { HttpError } from '../platform/httpError.ts'
 import { type TakeTurn, takeTurns } from '../platform/takeTurns.ts'
 import { createGroupedTokenLookup, findIdentity } from '../tokens/operations.ts'
@@ -30,19 +31,22 @@ export function createLanes(context: Context): Record<LaneName, Lane> {
         context,
         lookUpToken: (token) => findIdentity(db, token, clock.now()),
     }
-    const grouped = { context, lookUpToken: createGroupedTokenLookup(context) }
+    const grouped = {
+        context,
+        lookUpToken: createGroupedTokenLookup(context, STEADY_STREAM),
+    }
     const emergency = toEmergencyContext(context)
     return {
-        // Fewer than the main pool has, so requests that wait on a locked row cannot take it all.
+        // With its reports, fewer than the main pool has, so one organisation's slow or blocked requests cannot take it all.
         ordinary: {
             ...main,
             takeTurn: takeTurns({ total: Infinity, perOrganisation: 6 }),
         },
-        // Fewer than its pool has, so a first press still finds a connection.
+        // Two organisations that wait on locks leave a turn free. A full lane leaves two connections, for work that waits on none.
         emergency: {
             context: emergency,
             lookUpToken: createGroupedTokenLookup(emergency, { delay: 0 }),
-            takeTurn: takeTurns({ total: 3, perOrganisation: 2 }),
+            takeTurn: takeTurns({ total: 5, perOrganisation: 2 }),
         },
         // For handlers that do many callers' work in one query, and so hold no connection each.
         grouped: { ...grouped, takeTurn: async (_orgId, work) => work() },

@@ -5,7 +5,7 @@ import type { Db } from '../db/database.ts'
 import type { Identity } from '../db/tables/tokens.ts'
 import type { Context } from '../platform/context.ts'
 import { publishRevocation, type Revocation } from '../platform/events.ts'
-import { groupCalls } from '../platform/groupCalls.ts'
+import { groupCalls, type GroupDelays } from '../platform/groupCalls.ts'
 import {
     deleteTokens,
     extendTokens,
@@ -93,12 +93,12 @@ export async function findIdentityByHash(
 /** `findIdentity` for callers that come by the thousand: those that come together share one query. */
 export function createGroupedTokenLookup(
     { db, clock }: Context,
-    { delay }: { readonly delay?: number } = {},
+    delays?: GroupDelays,
 ): TokenLookup {
     return groupCalls({
         work: (tokens: string[]) => findIdentities(db, tokens, clock.now()),
         maxSize: MAX_TOKENS_PER_LOOKUP,
-        delay,
+        ...delays,
     })
 }
 

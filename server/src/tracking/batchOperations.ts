@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { getAcceptedPosition } from '@wardline/domain/geo/positionFilter'
 import { moveAnchor } from '@wardline/domain/tracking/movement'
 import type { Context } from '../platform/context.ts'
-import { groupCalls } from '../platform/groupCalls.ts'
+import { groupCalls, STEADY_STREAM } from '../platform/groupCalls.ts'
 import { HttpError, orNotFound } from '../platform/httpError.ts'
 import { takeTurns } from '../platform/takeTurns.ts'
 import {
@@ -70,6 +70,7 @@ export function createBatchRecorder(context: Context): BatchRecorder {
     }
 
     const store = groupCalls({
+        ...STEADY_STREAM,
         work: storeGroup,
         maxSize: MAX_POINTS_PER_GROUP,
         getSize: ({ points }) => points.length + 1,
