@@ -110,3 +110,17 @@ test('at 200%, an emergency shows each new message and warning whole', async ({
     await setPhone(phone, { airplane: true })
     await expectWhole(visibleText(phone, 'Sin conexión con la central'))
 })
+
+test('at 200%, five tabs leave the current one its whole label', async ({
+    firm,
+    open,
+}) => {
+    const page = await open(firm.operator, {
+        address: '/messages',
+        ...ZOOMED_IN_SPANISH,
+    })
+    await expectWhole(
+        page.getByRole('tab', { selected: true }).getByText('Mensajes'),
+    )
+    await expectWhole(page.getByRole('tab', { name: 'Informes' }))
+})

@@ -11,6 +11,11 @@ test.each([
     ['en vivo', /en directo/i],
     ['enviar', /sincroniz/i],
     ['Hecho', /^Listo$/],
+    ['hacer una foto', /foto tomada|sin tomar|^Tomada$/i],
+    // An operator who acknowledges has not promised that help is coming.
+    ['atender', /ayuda confirmada|confirmado tu SOS/i],
+    // To a security firm, "seguridad" means intruders.
+    ['riesgo de accidente', /riesgo de seguridad/i],
     // "La central" is the service. One operator's screen is a "puesto".
     ['puesto', /centrales|(esta|ninguna|otra|\}\}) central/i],
     // "Abrir" is what every screen says for viewing something.

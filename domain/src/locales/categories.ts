@@ -13,7 +13,7 @@ export const CATEGORY_NAMES: Record<Language, Record<Category, string>> = {
     es: {
         intrusion: 'Intrusión',
         damage: 'Daños',
-        safety_hazard: 'Riesgo de seguridad',
+        safety_hazard: 'Riesgo de accidente',
         maintenance: 'Mantenimiento',
         other: 'Otra',
     },

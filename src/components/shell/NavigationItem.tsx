@@ -9,15 +9,19 @@ import { type Destination, useDestinationLink } from './destinations'
 
 interface NavigationItemProps {
     readonly destination: Destination
+    /** There is room for the current one's label only. */
+    readonly crowded?: boolean
 }
 
 /** One destination on the tab bar or the rail, with a pill behind the icon of the current one. */
 export function NavigationItem({
     destination,
+    crowded,
 }: NavigationItemProps): ReactNode {
     const { primary, muted } = usePalette()
     const { label, accessibilityLabel, isCurrent, navigate } =
         useDestinationLink(destination)
+    const isLabelled = isCurrent || !crowded
     return (
         <TouchableRipple
             role="tab"
@@ -28,7 +32,9 @@ export function NavigationItem({
             onPress={navigate}
         >
             <View className="items-center gap-0.5 py-1.5">
-                <View className="h-8 w-14 items-center justify-center">
+                <View
+                    className={`h-8 items-center justify-center ${isLabelled ? 'w-14' : ''}`}
+                >
                     {isCurrent && (
                         <View
                             className="absolute inset-0 rounded-full"
@@ -41,14 +47,16 @@ export function NavigationItem({
                         color={isCurrent ? primary.foreground : muted}
                     />
                 </View>
-                <AppText
-                    variant="bodySmall"
-                    tone={isCurrent ? undefined : 'neutral'}
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={1.3}
-                >
-                    {label}
-                </AppText>
+                {isLabelled && (
+                    <AppText
+                        variant="bodySmall"
+                        tone={isCurrent ? undefined : 'neutral'}
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.3}
+                    >
+                        {label}
+                    </AppText>
+                )}
                 <View className="absolute left-1/2 top-1 ml-1">
                     <CountBadge count={destination.count} />
                 </View>

@@ -1,7 +1,7 @@
 import { Tabs, useIsFocused, useNavigation } from 'expo-router'
 import { DrawerActions } from 'expo-router/react-navigation'
 import { type ReactNode, use } from 'react'
-import { Platform, View } from 'react-native'
+import { Platform, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { usePalette } from '../../theme/paperThemes'
 import { useLargeText } from '../../theme/useLargeText'
@@ -9,6 +9,8 @@ import { useWide } from '../../theme/useWide'
 import { PageSlotsContext } from './pageSlots'
 import { DestinationsContext } from './destinations'
 import { NavigationItem } from './NavigationItem'
+
+const MIN_LABELLED_TAB_WIDTH = 60
 
 interface TabShellProps {
     /** The route files in the tabs' folder. */
@@ -21,6 +23,8 @@ function TabBar(): ReactNode {
     const { tabs } = use(DestinationsContext)
     const { raised } = usePalette()
     const { bottom } = useSafeAreaInsets()
+    const isCrowded =
+        useWindowDimensions().width < tabs.length * MIN_LABELLED_TAB_WIDTH
     if (useWide()) return null
     return (
         <View
@@ -29,8 +33,14 @@ function TabBar(): ReactNode {
             style={{ backgroundColor: raised, paddingBottom: bottom + 4 }}
         >
             {tabs.map((destination) => (
-                <View key={destination.href} className="flex-1">
-                    <NavigationItem destination={destination} />
+                <View
+                    key={destination.href}
+                    className={isCrowded ? 'grow' : 'flex-1'}
+                >
+                    <NavigationItem
+                        destination={destination}
+                        crowded={isCrowded}
+                    />
                 </View>
             ))}
         </View>

@@ -100,6 +100,6 @@ export const account: Translated<typeof english> = {
             '{{count}} elemento no ha llegado al servidor. Se queda en este dispositivo y solo se enviará cuando vuelvas a entrar aquí.',
         unsent_other:
             '{{count}} elementos no han llegado al servidor. Se quedan en este dispositivo y solo se enviarán cuando vuelvas a entrar aquí.',
-        anyway: 'Cerrar de todos modos',
+        anyway: 'Cerrar sesión igualmente',
     },
 }

@@ -22,7 +22,7 @@ export const auth: Translated<typeof english> = {
     signIn: 'Iniciar sesión',
     resend: 'Enviar otro código',
     resent: 'Hay un código nuevo en camino. Usa el que llegue antes.',
-    otherAddress: 'Cambiar dirección',
+    otherAddress: 'Usar otro correo',
     expired:
         'Tu sesión ha terminado. No se envía ni se recibe nada hasta que vuelvas a entrar.',
     signInAgain: 'Volver a entrar',

@@ -65,7 +65,7 @@ export const common: Translated<typeof english> = {
         missed: 'No realizada',
         cancelled: 'Cancelada',
     },
-    syncedLate: 'Enviado con retraso',
+    syncedLate: 'Envío con retraso',
     timeUnverified: 'Hora sin verificar',
     visits: {
         pending: 'Pendiente',

@@ -25,7 +25,7 @@ export const sync: Translated<typeof english> = {
         'Hay {{count}} mensajes o respuestas urgentes en espera, que salen primero.',
     allSent: 'Todo está enviado',
     allSentHint:
-        'Sin cobertura, tu trabajo espera aquí y se envía solo cuando vuelve la conexión.',
+        'Sin cobertura, tu trabajo espera aquí y se envía automáticamente al volver la conexión.',
     figures: { waiting: 'En espera', photos: 'Fotos', refused: 'Rechazados' },
     sending: 'Enviando',
     stalled: '{{reason}} Tu trabajo está a salvo en este teléfono.',

@@ -7,7 +7,7 @@ export const welfare: Translated<typeof english> = {
         title: 'Comprobación',
         question: '¿Estás bien?',
         reasons: {
-            inactivity: 'No se ha visto movimiento en {{minutes}} minutos.',
+            inactivity: 'No se ha detectado movimiento en {{minutes}} minutos.',
             desk: '{{operator}} lo pregunta desde la central.',
             timer: 'Tu temporizador se ha agotado.',
         },
