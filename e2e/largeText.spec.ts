@@ -124,3 +124,18 @@ test('at 200%, five tabs leave the current one its whole label', async ({
     )
     await expectWhole(page.getByRole('tab', { name: 'Informes' }))
 })
+
+test('at 200%, the menu and a field’s label are whole', async ({
+    firm,
+    open,
+}) => {
+    const phone = await open(firm.guard, ZOOMED_IN_SPANISH)
+    await button(phone, 'Abrir el menú').click()
+    await expectWhole(button(phone, 'Temporizador'))
+
+    await button(phone, 'Temporizador').click()
+    await expect(heading(phone, 'Temporizador')).toBeVisible()
+    const label = visibleText(phone, 'Qué vas a hacer')
+    await label.scrollIntoViewIfNeeded()
+    await expectWhole(label)
+})

@@ -8,6 +8,8 @@ import {
 import { View } from 'react-native'
 import { TextInput, type TextInputProps } from 'react-native-paper'
 import { usePalette } from '../../theme/paperThemes'
+import { useLargeText } from '../../theme/useLargeText'
+import { AppText } from '../AppText'
 import { FieldHelperText } from './FieldHelperText'
 
 interface TextFieldProps<Typed extends FieldValues, Parsed> extends Omit<
@@ -30,6 +32,7 @@ export function TextField<Typed extends FieldValues, Parsed>({
     ...input
 }: Readonly<TextFieldProps<Typed, Parsed>>): ReactNode {
     const { card } = usePalette()
+    const isLargeText = useLargeText()
     const {
         field: { ref, value, onChange, onBlur },
         fieldState: { error },
@@ -40,10 +43,21 @@ export function TextField<Typed extends FieldValues, Parsed>({
     )
     return (
         <View>
+            {/* Paper's own label keeps to one line. */}
+            {isLargeText && (
+                <AppText
+                    aria-hidden
+                    tone={error ? 'bad' : 'neutral'}
+                    style={{ marginBottom: 4 }}
+                >
+                    {label}
+                </AppText>
+            )}
             <TextInput
                 ref={ref}
                 mode="outlined"
-                label={label}
+                label={isLargeText ? undefined : label}
+                maxFontSizeMultiplier={isLargeText ? 2 : undefined}
                 aria-label={label}
                 value={value}
                 error={error !== undefined}

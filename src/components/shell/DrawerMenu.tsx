@@ -5,6 +5,7 @@ import { Platform, ScrollView, View } from 'react-native'
 import { Divider } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useMembership } from '../../context/useMembership'
+import { useLargeText } from '../../theme/useLargeText'
 import { CountBadge } from '../CountBadge'
 import { IconDisc, getInitials } from '../IconDisc'
 import { ListRow } from '../ListRow'
@@ -45,6 +46,7 @@ export function DrawerMenu({ onClose }: DrawerMenuProps): ReactNode {
     const { more, last } = use(DestinationsContext)
     const { top } = useSafeAreaInsets()
     const role = t(`common.roles.${user.role}`)
+    const isLargeText = useLargeText()
     const isOpen = useDrawerStatus() === 'open'
     useOverlay(isOpen)
     // A browser keeps a closed drawer beside the page, where the Tab key would still reach it.
@@ -57,7 +59,11 @@ export function DrawerMenu({ onClose }: DrawerMenuProps): ReactNode {
         >
             <View className="mb-2 flex-row items-center gap-3">
                 <Logo size={36} />
-                <AppText variant="titleLarge">{t('common.appName')}</AppText>
+                {!isLargeText && (
+                    <AppText variant="titleLarge">
+                        {t('common.appName')}
+                    </AppText>
+                )}
             </View>
             <ListRow
                 title={user.displayName}

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { IconDisc, getInitials } from '../../components/IconDisc'
 import { AppText } from '../../components/AppText'
 import { useMembership } from '../../context/useMembership'
+import { useLargeText } from '../../theme/useLargeText'
 
 interface ProfileHeaderProps {
     readonly user: User
@@ -13,14 +14,17 @@ interface ProfileHeaderProps {
 export function ProfileHeader({ user }: ProfileHeaderProps): ReactNode {
     const { t } = useTranslation()
     const { organisation } = useMembership()
+    const isStacked = useLargeText()
     return (
-        <View className="flex-row items-center gap-gutter">
+        <View
+            className={isStacked ? 'gap-2' : 'flex-row items-center gap-gutter'}
+        >
             <IconDisc
                 text={getInitials(user.displayName)}
                 tone={user.active ? 'primary' : 'neutral'}
                 size={56}
             />
-            <View className="flex-1">
+            <View className="shrink grow">
                 <AppText variant="titleLarge">{user.displayName}</AppText>
                 <AppText tone="neutral">
                     {t(`common.roles.${user.role}`)} · {organisation.name}

@@ -33,7 +33,7 @@ export function SignInScreen(): ReactNode {
             {expiredAccount && (
                 <SessionExpiredDetails account={expiredAccount} />
             )}
-            <Panel className="gap-3 p-5">
+            <Panel className="gap-3 px-gutter py-5">
                 {awaitsCode ? (
                     <CodeForm
                         email={email}
