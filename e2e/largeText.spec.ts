@@ -47,6 +47,7 @@ test('at 200% and in Spanish, titles and buttons are whole', async ({
     await expectWhole(button(phone, `Verificar ${name}`).getByText(name))
 
     await advanceClocks(10 * MINUTE)
+    await expect(phone).toHaveURL('/patrol/welfare')
     await expectWhole(heading(phone, 'Comprobación'))
     await expectWhole(heading(phone, '¿Estás bien?'))
     await expectWhole(button(phone, 'Estoy bien').getByText('Estoy bien'))
@@ -93,6 +94,7 @@ test('at 200%, an emergency shows each new message and warning whole', async ({
 }) => {
     const alert = await pressSos(firm.guard)
     const phone = await open(firm.guard, ZOOMED_IN_SPANISH)
+    await expect(phone).toHaveURL('/patrol/emergency')
     await expectWhole(heading(phone, 'Emergencia'))
     await expectWhole(visibleText(phone, 'No hay nadie en la central'))
 
@@ -123,6 +125,7 @@ test('at 200%, five tabs leave the current one its whole label', async ({
         page.getByRole('tab', { selected: true }).getByText('Mensajes'),
     )
     await expectWhole(page.getByRole('tab', { name: 'Informes' }))
+    await expect(page.getByRole('tab')).toHaveCount(5)
 })
 
 test('at 200%, the menu and a field’s label are whole', async ({

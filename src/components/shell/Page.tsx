@@ -110,7 +110,7 @@ function usePlaces(page: PageProps): Places {
  * The frame of every screen: clear of the system bars and the keyboard, with what its layout adds.
  * With large text, only the header's buttons and the main action stay in view, and the rest scrolls with the content.
  */
-export function Page(props: PageProps): ReactNode {
+export function Page({ scrollRef, ...props }: PageProps): ReactNode {
     const { children, width = 'form', bare, hideHeader, divided } = props
     const { openMenu } = use(PageSlotsContext)
     const { page } = usePalette()
@@ -148,7 +148,7 @@ export function Page(props: PageProps): ReactNode {
                         <View className={`flex-1 ${column}`}>{children}</View>
                     ) : (
                         <PageScroll
-                            ref={props.scrollRef}
+                            ref={scrollRef}
                             head={head}
                             className={`${column} ${over ? 'pb-24' : 'pb-gutter'}`}
                             onRefresh={props.onRefresh}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../../../components/shell/Page'
 import { useMembership } from '../../../context/useMembership'
+import { useLargeText } from '../../../theme/useLargeText'
 import { isPatrolledBy } from '../agenda'
 import { BackToRoundsButton } from '../BackToRoundsButton'
 import { MapSplitView } from '../MapSplitView'
@@ -18,6 +19,8 @@ interface SummaryScreenProps {
 export function SummaryScreen({ round }: SummaryScreenProps): ReactNode {
     const { t } = useTranslation()
     const isPatrolling = isPatrolledBy(round, useMembership().user.id)
+    const isLargeText = useLargeText()
+    const hint = isPatrolling && <SubmitHint round={round} />
     const mainAction = isPatrolling ? (
         <SubmitAction round={round} />
     ) : (
@@ -31,9 +34,14 @@ export function SummaryScreen({ round }: SummaryScreenProps): ReactNode {
                 divided
                 title={t('patrol.summary.title')}
                 subtitle={`${round.name} · ${round.site.name}`}
-                hint={isPatrolling && <SubmitHint round={round} />}
+                hint={isLargeText && hint}
                 secondary={<SecondaryActions round={round} />}
-                footer={mainAction}
+                footer={
+                    <>
+                        {mainAction}
+                        {!isLargeText && hint}
+                    </>
+                }
             >
                 <SummaryBody round={round} />
             </Page>
