@@ -58,13 +58,15 @@ export async function openOffice(
                 timeline,
                 trail: [],
                 patrollerPhone: '+447700900123',
-                siteContacts: [
-                    {
-                        role: 'key_holder',
-                        name: 'Dana Holt',
-                        number: '07700900456',
-                    },
-                ],
+                siteContacts: latest.get(params.alertId)?.site
+                    ? [
+                          {
+                              role: 'key_holder',
+                              name: 'Dana Holt',
+                              number: '07700900456',
+                          },
+                      ]
+                    : [],
                 siteAddress: '14 Quay Road',
                 siteInstructions: 'Send the mobile unit to gate B.',
             }))

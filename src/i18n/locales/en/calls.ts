@@ -4,6 +4,7 @@ export const calls = {
     roles: alertLog.calleeRoles,
     title: 'Call',
     none: 'No contacts yet. An administrator can add them to a site, and a supervisor to the organisation.',
+    noSite: 'The site is not known, so its contacts cannot be shown.',
     dialledBy: 'Dialled {{time}} by {{name}}',
     dialledByYou: 'Dialled {{time}} by you',
     contacts: {

@@ -6,6 +6,7 @@ export const calls: Translated<typeof english> = {
     roles: alertLog.calleeRoles,
     title: 'Llamar',
     none: 'Aún no hay contactos. Un administrador puede añadirlos a un recinto, y un supervisor a la organización.',
+    noSite: 'No se sabe en qué recinto es, así que no se pueden mostrar sus contactos.',
     dialledBy: '{{name}} marcó a las {{time}}',
     dialledByYou: 'Marcaste a las {{time}}',
     contacts: {

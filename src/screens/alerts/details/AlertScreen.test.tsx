@@ -241,3 +241,11 @@ test('a resolution that is reopened while it is being saved closes once it is, a
 
     expect(screen.queryByDisplayValue('Tag is loose')).not.toBeOnTheScreen()
 })
+
+test('an SOS from no known site does not say that the firm has no contacts', async () => {
+    const emergency = sampleAlert({ site: null })
+    await openOffice(`/alert/${emergency.id}`, { alerts: [emergency] })
+
+    expect(await screen.findByText(/^The site is not known/)).toBeOnTheScreen()
+    expect(screen.queryByText(/^No contacts yet/)).not.toBeOnTheScreen()
+})

@@ -97,7 +97,7 @@ export function CallList({ details }: CallListProps): ReactNode {
             </View>
             {callees.length === 0 && (
                 <AppText variant="bodySmall" tone="neutral">
-                    {t('calls.none')}
+                    {t(details.alert.site ? 'calls.none' : 'calls.noSite')}
                 </AppText>
             )}
             <GuardedRows>
