@@ -67,4 +67,6 @@ export const sizes = {
     narrow: 270,
     /** From here on, tabs become a rail. */
     wide: 900,
+    /** Under this height, divided by the font scale, little can stay pinned. */
+    short: 550,
 } as const

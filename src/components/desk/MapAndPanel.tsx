@@ -2,6 +2,9 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { PageScroll } from '../shell/PageScroll'
 import { usePalette } from '../../theme/paperThemes'
+import { useLargeText } from '../../theme/useLargeText'
+import { useShort } from '../../theme/useShort'
+import { MapFrame } from '../map/MapFrame'
 
 /** Where a panel's map goes: to its left, inside its content, or nowhere because the desk has its own. */
 export type MapPlacement = 'beside' | 'within' | 'elsewhere'
@@ -13,6 +16,7 @@ interface MapAndPanelProps {
     /** Comes before a map that is within the panel. */
     readonly header: ReactNode
     readonly children: ReactNode
+    /** Stays at the bottom. With large text it follows the header. */
     readonly footer?: ReactNode
     /** Replaces the panel's content. A map beside the panel stays visible. */
     readonly overlay?: ReactNode
@@ -29,6 +33,9 @@ export function MapAndPanel({
 }: MapAndPanelProps): ReactNode {
     const { card, page, hairline } = usePalette()
     const isWithin = mapPlacement === 'within'
+    const isShort = useShort()
+    const isLargeText = useLargeText()
+    const framedMap = isWithin && map ? <MapFrame>{map}</MapFrame> : null
     return (
         <View className="flex-1 flex-row">
             {mapPlacement === 'beside' && map}
@@ -47,17 +54,14 @@ export function MapAndPanel({
                     <>
                         <PageScroll className="py-3">
                             {header}
-                            {isWithin && map ? (
-                                <View
-                                    className="h-56 overflow-hidden rounded-card border"
-                                    style={{ borderColor: hairline }}
-                                >
-                                    {map}
-                                </View>
+                            {isLargeText && footer ? (
+                                <View className="gap-2">{footer}</View>
                             ) : null}
+                            {!isShort && framedMap}
                             {children}
+                            {isShort && framedMap}
                         </PageScroll>
-                        {footer ? (
+                        {footer && !isLargeText ? (
                             <View
                                 className={`gap-2 border-t px-gutter py-3 ${isWithin ? 'flex-row flex-wrap items-center' : ''}`}
                                 style={{ borderColor: hairline }}

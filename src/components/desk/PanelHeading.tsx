@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconAction } from '../IconAction'
 import { AppText } from '../AppText'
+import { useLargeText } from '../../theme/useLargeText'
 
 interface PanelHeadingProps {
     readonly leading?: ReactNode
@@ -20,10 +21,17 @@ export function PanelHeading({
     onClose,
 }: PanelHeadingProps): ReactNode {
     const { t } = useTranslation()
+    const isLargeText = useLargeText()
     return (
-        <View className="min-h-target flex-row items-center gap-3">
-            {leading}
-            <View className="flex-1">
+        <View
+            className={
+                isLargeText
+                    ? 'gap-2'
+                    : 'min-h-target flex-row items-center gap-3'
+            }
+        >
+            {!isLargeText && leading}
+            <View className={isLargeText ? '' : 'flex-1'}>
                 <AppText role="heading" aria-level={2} variant="titleMedium">
                     {title}
                 </AppText>

@@ -1,7 +1,6 @@
 import { router } from 'expo-router'
 import { type ReactNode, useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { IconAction } from '../../components/IconAction'
 import { Page } from '../../components/shell/Page'
@@ -9,11 +8,12 @@ import { useChosenSite } from '../../context/live/useBoard'
 import { useServices } from '../../context/ServicesContext'
 import type { SelectedItem } from '../../stores/selectionStore'
 import { getEmergencies } from '../../stores/liveStore'
-import { usePalette } from '../../theme/paperThemes'
 import { useWide } from '../../theme/useWide'
 import { useResolveDialog } from '../alerts/details/useResolveDialog'
 import { DeskOverview } from './DeskOverview'
 import { LiveMap } from '../../components/desk/LiveMap'
+import { useShort } from '../../theme/useShort'
+import { MapFrame } from '../../components/map/MapFrame'
 import { SoundChip } from './SoundChip'
 import { StayOpenHint } from './StayOpenHint'
 import { WideDesk } from './WideDesk'
@@ -28,7 +28,9 @@ function openPage({ kind, id }: SelectedItem): void {
 
 function PhoneDesk({ selected }: DeskProps): ReactNode {
     const { t } = useTranslation()
-    const { hairline } = usePalette()
+    // The map would push every alert out of sight.
+    const isShort = useShort()
+    const openMapLabel = t(isShort ? 'workspace.showMap' : 'desk.enlargeMap')
     const emergency = useDeferredValue(
         useStore(useServices().live.store, ({ alerts }) => {
             const emergencies = getEmergencies(alerts)
@@ -57,9 +59,7 @@ function PhoneDesk({ selected }: DeskProps): ReactNode {
             actions={
                 <IconAction
                     icon={isEnlarged ? 'format-list-bulleted' : 'map-outline'}
-                    label={
-                        isEnlarged ? t('desk.shrinkMap') : t('desk.enlargeMap')
-                    }
+                    label={isEnlarged ? t('desk.shrinkMap') : openMapLabel}
                     onPress={() => {
                         setIsEnlarged(!isEnlarged)
                     }}
@@ -71,12 +71,7 @@ function PhoneDesk({ selected }: DeskProps): ReactNode {
             ) : (
                 <DeskOverview selectedId={undefined} onOpen={openPage}>
                     <StayOpenHint trailing={<SoundChip />} />
-                    <View
-                        className="h-56 overflow-hidden rounded-card border"
-                        style={{ borderColor: hairline }}
-                    >
-                        {map}
-                    </View>
+                    {!isShort && <MapFrame>{map}</MapFrame>}
                 </DeskOverview>
             )}
         </Page>

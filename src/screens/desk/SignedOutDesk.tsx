@@ -7,10 +7,12 @@ import { HaloIcon } from '../../components/HaloIcon'
 import { AppText } from '../../components/AppText'
 import { useServices } from '../../context/ServicesContext'
 import { usePalette } from '../../theme/paperThemes'
+import { useShort } from '../../theme/useShort'
 
 /** Replaces every office screen once the session has expired. */
 export function SignedOutDesk(): ReactNode {
     const { t } = useTranslation()
+    const isShort = useShort()
     const { emergencyAlarm } = useServices()
     return (
         <ScrollView
@@ -18,7 +20,7 @@ export function SignedOutDesk(): ReactNode {
             style={{ backgroundColor: usePalette().page }}
             contentContainerClassName="grow items-center justify-center gap-6 px-gutter py-12"
         >
-            <HaloIcon icon="lock-alert-outline" tone="bad" />
+            {!isShort && <HaloIcon icon="lock-alert-outline" tone="bad" />}
             <View role="alert" aria-live="assertive" className="max-w-sm gap-2">
                 <AppText
                     role="heading"

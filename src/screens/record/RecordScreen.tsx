@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { AppText } from '../../components/AppText'
 import { FigureCard } from '../../components/FigureCard'
+import { MapFrame } from '../../components/map/MapFrame'
 import { createRoundScene } from '../../components/map/roundScene'
 import { joinScenes } from '../../components/map/scene'
 import { SiteMap } from '../../components/map/SiteMap'
@@ -18,6 +19,7 @@ import { SplitView } from '../../components/shell/SplitView'
 import { StatusMessage } from '../../components/StatusMessage'
 import { usePhoneFormat } from '../../context/phoneFormat/usePhoneFormat'
 import { formatPatrollerNames } from '../../i18n/formatPatrollerNames'
+import { useShort } from '../../theme/useShort'
 import { useWide } from '../../theme/useWide'
 import { ExportPdfButtons } from '../reports/ExportPdfButtons'
 import { ExportProgressDialog } from '../reports/ExportProgressDialog'
@@ -34,13 +36,17 @@ interface RecordProps {
     readonly record: RoundRecord
 }
 
-function Timeline({ record }: RecordProps): ReactNode {
+function Timeline({
+    record,
+    map,
+}: RecordProps & { readonly map: ReactNode }): ReactNode {
     const { round } = record
     const locale = toRecordLocale(useReportLocale(), round)
     const { t, formats, moment, exactMoment } = locale
     const entries = getRecordEntries(locale, record)
     return (
         <PageScroll className="py-3">
+            {map}
             <View className="flex-row flex-wrap items-center justify-between gap-2">
                 <View className="max-w-full">
                     <AppText variant="titleMedium">
@@ -105,6 +111,7 @@ export function RecordScreen(): ReactNode {
     const exportState = useExport()
     const formatPhone = usePhoneFormat()
     const isWide = useWide()
+    const isShort = useShort()
     const record = query.data
     if (!record)
         return (
@@ -135,8 +142,11 @@ export function RecordScreen(): ReactNode {
                     />
                 }
             >
-                {!isWide && <View className="h-1/3">{map}</View>}
-                <Timeline record={record} />
+                {!isWide && !isShort && <View className="h-1/3">{map}</View>}
+                <Timeline
+                    record={record}
+                    map={!isWide && isShort && <MapFrame>{map}</MapFrame>}
+                />
                 <ExportProgressDialog exportState={exportState} />
             </Page>
         </SplitView>

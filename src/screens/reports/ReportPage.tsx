@@ -13,7 +13,7 @@ import {
     exportTable,
 } from '../../services/reports/exportReport'
 import { isEmptyReport } from '../../services/reports/figures'
-import { useWide } from '../../theme/useWide'
+import { useMediumWidth } from '../../theme/useMediumWidth'
 import { CsvExportDialog } from './CsvExportDialog'
 import { ExportPdfButtons } from './ExportPdfButtons'
 import { ExportProgressDialog } from './ExportProgressDialog'
@@ -44,7 +44,7 @@ export function ReportPage({
     const reportLocale = useReportLocale()
     const { t } = reportLocale
     const { queries } = useServices()
-    const isWide = useWide()
+    const exportsInHeader = useMediumWidth()
     const now = useNow(MINUTE)
     const exportState = useExport()
     const { exportedIds, markExported } = useExportedSites(
@@ -67,7 +67,7 @@ export function ReportPage({
     const exportButtons = (
         <ExportPdfButtons
             internalOnly={!siteId}
-            inHeader={isWide}
+            inHeader={exportsInHeader}
             onExport={(copy) => {
                 exportState.start(clock, async (job) => {
                     if (copy === 'client' && siteId) {
@@ -103,11 +103,11 @@ export function ReportPage({
                             setIsChoosingTable(true)
                         }}
                     />
-                    {isWide && exportButtons}
+                    {exportsInHeader && exportButtons}
                 </>
             }
             footer={
-                !isWide && (
+                !exportsInHeader && (
                     <>
                         {nextSite}
                         {exportButtons}
@@ -123,7 +123,7 @@ export function ReportPage({
                 exportedIds={exportedIds}
                 onSelect={onSelect}
             />
-            {isWide && nextSite}
+            {exportsInHeader && nextSite}
             <QueryView
                 query={summary}
                 empty={summary.data && isEmptyReport(summary.data)}

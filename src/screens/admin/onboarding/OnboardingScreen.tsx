@@ -39,18 +39,11 @@ export function OnboardingScreen(): ReactNode {
         setIsInviting(false)
     }
     const footer = current?.start ? (
-        <>
-            <ActionButton
-                icon={current.icon}
-                label={t(`admin.onboarding.${current.name}.title`)}
-                onPress={current.start}
-            />
-            <ActionButton
-                kind="quiet"
-                label={t('admin.onboarding.skip')}
-                onPress={openDesk}
-            />
-        </>
+        <ActionButton
+            icon={current.icon}
+            label={t(`admin.onboarding.${current.name}.title`)}
+            onPress={current.start}
+        />
     ) : (
         <ActionButton
             icon="map-marker-radius"
@@ -63,6 +56,15 @@ export function OnboardingScreen(): ReactNode {
             title={isNeeded ? t('admin.onboarding.title') : t('common.appName')}
             subtitle={organisation.name}
             leading={<View className="w-2" />}
+            secondary={
+                current?.start && (
+                    <ActionButton
+                        kind="quiet"
+                        label={t('admin.onboarding.skip')}
+                        onPress={openDesk}
+                    />
+                )
+            }
             footer={footer}
         >
             <QueryView query={query}>

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../../../components/Icon'
 import { IconDisc } from '../../../components/IconDisc'
 import { Panel } from '../../../components/Panel'
 import { AppText } from '../../../components/AppText'
+import { useLargeText } from '../../../theme/useLargeText'
 
 export interface OnboardingStepState {
     readonly name: 'site' | 'checkpoint' | 'people' | 'plan'
@@ -25,9 +26,10 @@ export function OnboardingStep({
     isCurrent,
 }: OnboardingStepProps): ReactNode {
     const { t } = useTranslation()
+    const isLargeText = useLargeText()
     return (
         <Panel
-            className="flex-row items-center gap-3 px-gutter py-3"
+            className={`gap-3 px-gutter py-3 ${isLargeText ? '' : 'flex-row items-center'}`}
             selected={isCurrent}
             onPress={start}
         >
@@ -41,7 +43,7 @@ export function OnboardingStep({
                     size={44}
                 />
             )}
-            <View className="flex-1">
+            <View className={isLargeText ? '' : 'flex-1'}>
                 <AppText variant="titleMedium">
                     {t(`admin.onboarding.${name}.title`)}
                 </AppText>
@@ -54,7 +56,9 @@ export function OnboardingStep({
                         : t(`admin.onboarding.${name}.hint`)}
                 </AppText>
             </View>
-            {start && <Icon name={outcome ? 'plus' : 'chevron-right'} />}
+            {start && !isLargeText && (
+                <Icon name={outcome ? 'plus' : 'chevron-right'} />
+            )}
         </Panel>
     )
 }

@@ -8,6 +8,7 @@ import { IconAction } from '../../../components/IconAction'
 import { IconDisc } from '../../../components/IconDisc'
 import { AppText } from '../../../components/AppText'
 import { usePalette } from '../../../theme/paperThemes'
+import { useLargeText } from '../../../theme/useLargeText'
 
 interface RouteRowProps {
     readonly checkpoint: Checkpoint
@@ -23,10 +24,11 @@ export function RouteRow({
     onMove,
 }: RouteRowProps): ReactNode {
     const { t } = useTranslation()
+    const isLargeText = useLargeText()
     const { raised } = usePalette()
     return (
         <View
-            className="flex-row items-center rounded-xl"
+            className="flex-row flex-wrap items-center justify-end rounded-xl"
             style={{ backgroundColor: raised }}
         >
             <Sortable.Handle>
@@ -46,7 +48,11 @@ export function RouteRow({
                     />
                 </View>
             </Sortable.Handle>
-            <AppText variant="titleSmall" numberOfLines={2} style={{ flex: 1 }}>
+            <AppText
+                variant="titleSmall"
+                numberOfLines={2}
+                style={{ flex: 1, minWidth: isLargeText ? '50%' : 0 }}
+            >
                 {name}
             </AppText>
             <IconAction

@@ -6,6 +6,8 @@ import { IconAction } from '../../../components/IconAction'
 import { Page } from '../../../components/shell/Page'
 import { PageScroll } from '../../../components/shell/PageScroll'
 import { useWide } from '../../../theme/useWide'
+import { useShort } from '../../../theme/useShort'
+import { MapFrame } from '../../../components/map/MapFrame'
 
 interface DetailPageProps {
     readonly kind: 'sites' | 'plans'
@@ -30,6 +32,7 @@ export function DetailPage({
 }: DetailPageProps): ReactNode {
     const { t } = useTranslation()
     const isWide = useWide()
+    const isShort = useShort()
     const actions = (
         <IconAction
             icon="pencil-outline"
@@ -39,9 +42,10 @@ export function DetailPage({
     )
     return (
         <Page bare width="full" actions={actions} {...header}>
-            <View style={{ flex: isWide ? 5 : 3 }}>{map}</View>
+            {!isShort && <View style={{ flex: isWide ? 5 : 3 }}>{map}</View>}
             <View style={{ flex: 7 }}>
                 <PageScroll className="pb-gutter pt-3">
+                    {isShort && <MapFrame>{map}</MapFrame>}
                     <View className="w-full max-w-content flex-row flex-wrap items-start gap-3 self-center">
                         <View className="shrink grow basis-80 gap-3">
                             {children}

@@ -6,6 +6,8 @@ import { Page } from '../../../components/shell/Page'
 import type { PageHeaderProps } from '../../../components/shell/PageHeader'
 import { SplitView } from '../../../components/shell/SplitView'
 import { useWide } from '../../../theme/useWide'
+import { useShort } from '../../../theme/useShort'
+import { MapFrame } from '../../../components/map/MapFrame'
 
 const FORM_WIDTH = 500
 
@@ -19,7 +21,7 @@ interface MapPageProps extends PageHeaderProps {
     readonly children: ReactNode
 }
 
-/** A form with its map always in sight: above it on a phone, and beside it on a monitor. */
+/** A form with its map: above it on a phone, and beside it on a monitor. In a short window they scroll together. */
 export function MapPage({
     map,
     scrollRef,
@@ -27,12 +29,15 @@ export function MapPage({
     ...page
 }: MapPageProps): ReactNode {
     const isWide = useWide()
+    const isShort = useShort()
     const siteMap = <SiteMap {...map} controls={isWide} />
     return (
         <SplitView detail={siteMap} listWidth={FORM_WIDTH}>
             <Page bare {...page}>
                 {/* A share of the height, so that it shrinks when the keyboard opens. */}
-                {!isWide && <View style={{ flex: 3 }}>{siteMap}</View>}
+                {!isWide && !isShort && (
+                    <View style={{ flex: 3 }}>{siteMap}</View>
+                )}
                 <View style={{ flex: 7 }}>
                     <Animated.ScrollView
                         ref={scrollRef}
@@ -41,6 +46,9 @@ export function MapPage({
                         <View
                             className={`gap-3 px-gutter pb-gutter ${isWide ? '' : 'pt-3'}`}
                         >
+                            {!isWide && isShort && (
+                                <MapFrame>{siteMap}</MapFrame>
+                            )}
                             {children}
                         </View>
                     </Animated.ScrollView>

@@ -9,6 +9,7 @@ import { isEmergency } from '../../../stores/liveStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { sizes } from '../../../theme/tokens'
 import { useWide } from '../../../theme/useWide'
+import { useLargeText } from '../../../theme/useLargeText'
 import { AlertWorkspace } from './AlertWorkspace'
 import { DispatchBar } from './DispatchBar'
 import { useResolveDialog } from './useResolveDialog'
@@ -26,10 +27,18 @@ export function AlertScreen({ alertId }: AlertScreenProps): ReactNode {
     const { hairline } = usePalette()
     const { alert, details } = useAlert(alertId)
     const title = t('alerts.details.pageTitle')
+    const hasLog = alert !== undefined && isEmergency(alert)
+    // With large text, the tabs take the header's place.
+    const hasTabsOnTop = useLargeText() && columns === 1 && hasLog
     // As on the desk, the heading is above the map alone, which leaves the contacts and helpers the whole height.
-    const hasMap = columns === 3 && alert !== undefined && isEmergency(alert)
+    const hasMap = columns === 3 && hasLog
     return (
-        <Page bare width="full" title={title} hideHeader={hasMap}>
+        <Page
+            bare
+            width="full"
+            title={title}
+            hideHeader={hasMap || hasTabsOnTop}
+        >
             <View className="flex-1 flex-row">
                 {hasMap && (
                     <View className="flex-1">

@@ -10,6 +10,7 @@ import { usePalette } from '../../../theme/paperThemes'
 import { IncidentReportButton } from '../../reports/incident/IncidentReportButton'
 import { EmergencyLog } from '../log/EmergencyLog'
 import type { ComposerMode } from '../log/LogComposer'
+import { useShort } from '../../../theme/useShort'
 import { AlertPanel, type AlertPanelProps } from './AlertPanel'
 import type { WorkspaceColumns } from './useWorkspaceColumns'
 import { useWorkspaceTab, WorkspaceTabs } from './WorkspaceTabs'
@@ -44,6 +45,8 @@ function EmergencyWorkspace({
     const [mode, setMode] = useState<ComposerMode>(
         alert.status === 'resolved' ? 'note' : 'message',
     )
+    // Only the desk's log needs its heading, for the button that closes it.
+    const isHeadless = useShort() && !onClose
     const reportButton = <IncidentReportButton alert={alert} />
     // The key keeps its open dialogs too.
     const panel = (
@@ -54,7 +57,7 @@ function EmergencyWorkspace({
             mapPlacement={columns === 3 ? 'elsewhere' : 'within'}
             onResolve={onResolve}
         >
-            {columns === 1 && reportButton}
+            {(columns === 1 || isHeadless) && reportButton}
         </AlertPanel>
     )
     const log = (
@@ -91,13 +94,15 @@ function EmergencyWorkspace({
                         className="w-pane border-l"
                         style={{ backgroundColor: page, borderColor: hairline }}
                     >
-                        <View className="px-gutter py-2">
-                            <PanelHeading
-                                title={t('workspace.log')}
-                                action={reportButton}
-                                onClose={onClose}
-                            />
-                        </View>
+                        {!isHeadless && (
+                            <View className="px-gutter py-2">
+                                <PanelHeading
+                                    title={t('workspace.log')}
+                                    action={reportButton}
+                                    onClose={onClose}
+                                />
+                            </View>
+                        )}
                         {log}
                     </View>
                 </>

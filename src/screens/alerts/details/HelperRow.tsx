@@ -14,6 +14,7 @@ import { useNow } from '../../../context/useNow'
 import { useFormats } from '../../../i18n/formats'
 import type { Candidate } from '../../../services/live/helpCandidates'
 import { getHelpStatus } from '../../../services/live/helpStatus'
+import { useLargeText } from '../../../theme/useLargeText'
 
 interface WhereaboutsProps {
     readonly candidate: Candidate
@@ -69,10 +70,13 @@ export function HelperRow({
     const { run, busy } = useAlertAction((reason) =>
         t('help.desk.notAsked', { name, reason }),
     )
+    const isLargeText = useLargeText()
     const status = request && getHelpStatus(request)
     return (
-        <View className="flex-row items-center gap-2 py-0.5">
-            <View className="flex-1">
+        <View
+            className={`py-0.5 ${isLargeText ? '' : 'flex-row items-center gap-2'}`}
+        >
+            <View className={isLargeText ? '' : 'flex-1'}>
                 <ListRow
                     dense
                     title={name}

@@ -7,6 +7,9 @@ import { CountBadge } from '../../../components/CountBadge'
 import { useUnseenMessages } from '../../../context/live/useConversation'
 import { useServices } from '../../../context/ServicesContext'
 import { usePalette } from '../../../theme/paperThemes'
+import { useLargeText } from '../../../theme/useLargeText'
+import { IconAction } from '../../../components/IconAction'
+import { leavePage } from '../../../components/shell/PageHeader'
 
 const TABS = ['details', 'log'] as const
 type Tab = (typeof TABS)[number]
@@ -47,39 +50,47 @@ export function WorkspaceTabs({
 }: WorkspaceTabsProps): ReactNode {
     const { t } = useTranslation()
     const { hairline, primary } = usePalette()
+    const isLargeText = useLargeText()
     const unseen = useUnseenMessages(alertId).length
     return (
-        <View
-            role="tablist"
-            className="flex-row border-b"
-            style={{ borderColor: hairline }}
-        >
-            {TABS.map((tab) => (
-                <TouchableRipple
-                    key={tab}
-                    role="tab"
-                    aria-selected={tab === chosen}
-                    style={{
-                        flex: 1,
-                        borderBottomWidth: 3,
-                        borderColor:
-                            tab === chosen ? primary.foreground : 'transparent',
-                    }}
-                    onPress={() => {
-                        onChoose(tab)
-                    }}
-                >
-                    <View className="min-h-11 flex-row items-center justify-center gap-2">
-                        <AppText
-                            variant="titleSmall"
-                            tone={tab === chosen ? 'primary' : 'neutral'}
-                        >
-                            {t(`workspace.${tab}`)}
-                        </AppText>
-                        {tab === 'log' && <CountBadge count={unseen} />}
-                    </View>
-                </TouchableRipple>
-            ))}
+        <View className="flex-row border-b" style={{ borderColor: hairline }}>
+            {isLargeText && (
+                <IconAction
+                    icon="arrow-left"
+                    label={t('common.back')}
+                    onPress={leavePage}
+                />
+            )}
+            <View role="tablist" className="flex-1 flex-row">
+                {TABS.map((tab) => (
+                    <TouchableRipple
+                        key={tab}
+                        role="tab"
+                        aria-selected={tab === chosen}
+                        style={{
+                            flex: 1,
+                            borderBottomWidth: 3,
+                            borderColor:
+                                tab === chosen
+                                    ? primary.foreground
+                                    : 'transparent',
+                        }}
+                        onPress={() => {
+                            onChoose(tab)
+                        }}
+                    >
+                        <View className="min-h-11 flex-row flex-wrap content-center items-center justify-center gap-x-2">
+                            <AppText
+                                variant="titleSmall"
+                                tone={tab === chosen ? 'primary' : 'neutral'}
+                            >
+                                {t(`workspace.${tab}`)}
+                            </AppText>
+                            {tab === 'log' && <CountBadge count={unseen} />}
+                        </View>
+                    </TouchableRipple>
+                ))}
+            </View>
         </View>
     )
 }

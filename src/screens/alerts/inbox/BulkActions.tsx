@@ -11,6 +11,7 @@ import { AppText } from '../../../components/AppText'
 import { useServices } from '../../../context/ServicesContext'
 import { useMembership } from '../../../context/useMembership'
 import { getResolutionDraftOptions, NoteDialog } from '../NoteDialog'
+import { useShort } from '../../../theme/useShort'
 
 interface BulkActionsProps {
     readonly checkedIds: string[]
@@ -31,6 +32,7 @@ export function BulkActions({
     onDone,
 }: BulkActionsProps): ReactNode {
     const { t } = useTranslation()
+    const isShort = useShort()
     const { alertActions, live, toast } = useServices()
     const { user } = useMembership()
     const [alertsToResolve, setAlertsToResolve] = useState<Alert[] | null>(null)
@@ -78,14 +80,16 @@ export function BulkActions({
                         : acknowledgeMutation.error?.message
                 }
             />
-            <View className="flex-row items-center gap-2">
-                <View className="flex-1">
+            <View className="flex-row flex-wrap items-center gap-x-2">
+                <View className={isShort ? 'grow' : 'flex-1'}>
                     <AppText aria-live="polite" variant="titleSmall">
                         {t('alerts.bulk.count', { count })}
                     </AppText>
-                    <AppText variant="bodySmall" tone="neutral">
-                        {t('alerts.bulk.hint')}
-                    </AppText>
+                    {!isShort && (
+                        <AppText variant="bodySmall" tone="neutral">
+                            {t('alerts.bulk.hint')}
+                        </AppText>
+                    )}
                 </View>
                 <ActionButton
                     kind="quiet"
@@ -101,7 +105,7 @@ export function BulkActions({
                 <ActionButton
                     grow
                     kind="tonal"
-                    icon="check"
+                    icon={isShort ? undefined : 'check'}
                     label={t('alerts.actions.acknowledge')}
                     disabled={count === 0 || isTooMany}
                     busy={acknowledgeMutation.isPending}
@@ -112,7 +116,7 @@ export function BulkActions({
                 <ActionButton
                     grow
                     kind="outline"
-                    icon="check-all"
+                    icon={isShort ? undefined : 'check-all'}
                     label={t('alerts.actions.resolve')}
                     disabled={count === 0 || isTooMany}
                     onPress={() => {

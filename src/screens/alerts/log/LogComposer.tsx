@@ -1,7 +1,7 @@
 import type { Alert } from '@wardline/domain/alerts/schemas'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { ErrorNotice } from '../../../components/ErrorNotice'
 import { ChoiceChips } from '../../../components/forms/ChoiceChips'
 import { useIsKeyboardOpen } from '../../../components/shell/useIsKeyboardOpen'
@@ -10,6 +10,7 @@ import { getFirstName, getPatrollerName } from '../../../i18n/formatAlert'
 import { MessageField } from '../../messages/MessageField'
 import { QuickReplies } from '../../messages/QuickReplies'
 import { useTextDraft } from '../../messages/useTextDraft'
+import { useShort } from '../../../theme/useShort'
 import { NoteField, useNoteDraft } from './NoteField'
 
 export type ComposerMode = 'message' | 'note'
@@ -49,16 +50,41 @@ export function LogComposer({
         !message.field.value &&
         !isResolved &&
         !isKeyboardOpen
+    // The choices then share one row, which leaves the log a few lines.
+    const isShort = useShort()
+    const replies = offersReplies && (
+        <QuickReplies
+            set="deskInEmergency"
+            oneLine={isShort}
+            disabled={message.field.busy}
+            onPick={message.field.onSend}
+        />
+    )
+    const modes = (
+        <ChoiceChips
+            joined={!isShort}
+            label={t('workspace.mode')}
+            choices={[
+                {
+                    value: 'message',
+                    label: t('workspace.to', { name }),
+                    icon: 'message-text-outline',
+                },
+                {
+                    value: 'note',
+                    label: t('workspace.deskNote'),
+                    icon: 'lock-outline',
+                    tone: 'warn',
+                },
+            ]}
+            chosen={[mode]}
+            onPick={onMode}
+        />
+    )
 
     return (
         <View className="gap-2 px-gutter pb-3 pt-2">
-            {offersReplies && (
-                <QuickReplies
-                    set="deskInEmergency"
-                    disabled={message.field.busy}
-                    onPick={message.field.onSend}
-                />
-            )}
+            {!isShort && replies}
             <ErrorNotice
                 text={
                     message.error &&
@@ -71,25 +97,18 @@ export function LogComposer({
                     t('workspace.noteNotSaved', { reason: note.error })
                 }
             />
-            <ChoiceChips
-                joined
-                label={t('workspace.mode')}
-                choices={[
-                    {
-                        value: 'message',
-                        label: t('workspace.to', { name }),
-                        icon: 'message-text-outline',
-                    },
-                    {
-                        value: 'note',
-                        label: t('workspace.deskNote'),
-                        icon: 'lock-outline',
-                        tone: 'warn',
-                    },
-                ]}
-                chosen={[mode]}
-                onPick={onMode}
-            />
+            {isShort ? (
+                <ScrollView
+                    horizontal
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerClassName="grow gap-2"
+                >
+                    {modes}
+                    {replies}
+                </ScrollView>
+            ) : (
+                modes
+            )}
             {mode === 'note' ? (
                 <NoteField
                     label={t('workspace.noteField', { name })}

@@ -18,6 +18,7 @@ import { formatOffsetSuffix, useFormats } from '../../../i18n/formats'
 import { isEmergency } from '../../../stores/liveStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { ConversationBubble } from '../../messages/ConversationBubble'
+import { useLargeText } from '../../../theme/useLargeText'
 import { getEntryStyle } from './entryStyles'
 
 type ShownLine = Pick<LogLine, 'key' | 'at' | 'text'> &
@@ -35,8 +36,9 @@ function EventLine({
     tone,
 }: LineProps & StatusStyle): ReactNode {
     const { exactMoment } = useFormats()
+    const isLargeText = useLargeText()
     return (
-        <View className="flex-row items-start gap-2">
+        <View className={isLargeText ? '' : 'flex-row items-start gap-2'}>
             <View className="min-h-5 flex-row items-center gap-2">
                 <AppText variant="bodySmall" tone="neutral" tabular>
                     {exactMoment(line.at, alert.clock, line.at)}
@@ -47,7 +49,7 @@ function EventLine({
                     color={usePalette()[tone].foreground}
                 />
             </View>
-            <View className="flex-1">
+            <View className={isLargeText ? '' : 'flex-1'}>
                 <AppText>{line.text}</AppText>
                 {line.remark ? (
                     <AppText selectable tone="neutral">

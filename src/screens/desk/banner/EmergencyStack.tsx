@@ -7,6 +7,7 @@ import { GuardedRows } from '../../../components/PressGuard'
 import { Touchable } from '../../../components/Touchable'
 import { AppText } from '../../../components/AppText'
 import { usePalette } from '../../../theme/paperThemes'
+import { useShort } from '../../../theme/useShort'
 import { useWide } from '../../../theme/useWide'
 import { OpenEmergencyStrip } from './OpenEmergencyStrip'
 import { AcknowledgedEmergencyStrip } from './AcknowledgedEmergencyStrip'
@@ -32,7 +33,8 @@ export function EmergencyStack({
     const { height } = useWindowDimensions()
     const isWide = useWide()
     const [isExpanded, setIsExpanded] = useState(false)
-    const maxVisible = isWide ? 3 : 1
+    const isShort = useShort()
+    const maxVisible = isWide && !isShort ? 3 : 1
     // While the alarm sounds, an Acknowledge button is always visible, even for an SOS sent by mistake.
     const firstOpen = emergencies.find(isOpen)
     const visible = emergencies.filter(

@@ -23,6 +23,8 @@ import { usePalette } from '../../../theme/paperThemes'
 import { lightPalette } from '../../../theme/tokens'
 import { useWide } from '../../../theme/useWide'
 import { ElapsedTime } from '../../../components/desk/ElapsedTime'
+import { useLargeText } from '../../../theme/useLargeText'
+import { useMediumWidth } from '../../../theme/useMediumWidth'
 import { UnseenMessageLine } from './UnseenMessageLine'
 
 interface OpenEmergencyStripProps {
@@ -30,17 +32,17 @@ interface OpenEmergencyStripProps {
     readonly onOpen: () => void
 }
 
-/** An emergency that nobody has acknowledged. Acknowledging it opens it. */
-export function OpenEmergencyStrip({
+function Headline({
     alert,
-    onOpen,
-}: OpenEmergencyStripProps): ReactNode {
+}: Pick<OpenEmergencyStripProps, 'alert'>): ReactNode {
     const { t } = useTranslation()
-    const { shownReceipts } = useServices()
-    const { foreground, background } = usePalette().emergency
+    const { foreground } = usePalette().emergency
     const isWide = useWide()
+    const isLargeText = useLargeText()
     const { id, presses, ownerLeft } = alert
-    const { acknowledge, busy } = useAcknowledge(alert)
+    const compactVariant = isLargeText ? 'titleSmall' : 'titleMedium'
+    // With large text, more lines would push Acknowledge out of sight.
+    const maxLines = isLargeText ? 1 : undefined
     const cause = findCause(alert)
     const ownPresses = countOwnPresses(alert)
     const remarks = [
@@ -54,6 +56,65 @@ export function OpenEmergencyStrip({
         formatLateArrival(t, alert),
     ].filter(Boolean)
 
+    return (
+        <View
+            className={`flex-row items-center px-gutter ${isWide ? 'gap-4 py-3' : 'gap-3 pb-2 pt-3'}`}
+        >
+            {!isLargeText && (
+                <Icon
+                    name="alarm-light"
+                    size={isWide ? 34 : 28}
+                    color={foreground}
+                />
+            )}
+            <View className="flex-1">
+                <AppText
+                    variant={isWide ? 'titleLarge' : compactVariant}
+                    tone="emergency"
+                    numberOfLines={2}
+                >
+                    {formatEmergencyHeadline(t, alert)}
+                </AppText>
+                <View className="flex-row flex-wrap gap-x-4">
+                    <AppText
+                        variant={isLargeText ? 'bodySmall' : 'bodyMedium'}
+                        numberOfLines={maxLines}
+                        tone="emergency"
+                        style={{ flexShrink: 1 }}
+                    >
+                        {formatAlertLocation(t, alert)}
+                    </AppText>
+                    {remarks.length > 0 && (
+                        <AppText
+                            variant={isLargeText ? 'labelMedium' : 'labelLarge'}
+                            numberOfLines={maxLines}
+                            tone="emergency"
+                            style={{ flexShrink: 1 }}
+                        >
+                            {remarks.join(' · ')}
+                        </AppText>
+                    )}
+                    <UnseenMessageLine alertId={id} />
+                </View>
+            </View>
+        </View>
+    )
+}
+
+/** An emergency that nobody has acknowledged. Acknowledging it opens it. */
+export function OpenEmergencyStrip({
+    alert,
+    onOpen,
+}: OpenEmergencyStripProps): ReactNode {
+    const { t } = useTranslation()
+    const { shownReceipts } = useServices()
+    const { foreground, background } = usePalette().emergency
+    const isWide = useWide()
+    const isRow = useMediumWidth()
+    const isLargeText = useLargeText()
+    const { id, presses } = alert
+    const { acknowledge, busy } = useAcknowledge(alert)
+
     useEffect(
         () => shownReceipts.confirmShown(id, presses),
         [shownReceipts, id, presses],
@@ -61,57 +122,22 @@ export function OpenEmergencyStrip({
 
     return (
         <View
-            className={isWide ? 'flex-row items-center px-2' : undefined}
+            className={isRow ? 'flex-row items-center px-2' : undefined}
             style={{ backgroundColor: background }}
         >
             <View
                 role="alert"
                 aria-live="assertive"
-                className={isWide ? 'flex-1' : undefined}
+                className={isRow ? 'flex-1' : undefined}
             >
                 <Touchable onPress={onOpen}>
-                    <View
-                        className={`flex-row items-center px-gutter ${isWide ? 'gap-4 py-3' : 'gap-3 pb-2 pt-3'}`}
-                    >
-                        <Icon
-                            name="alarm-light"
-                            size={isWide ? 34 : 28}
-                            color={foreground}
-                        />
-                        <View className="flex-1">
-                            <AppText
-                                variant={isWide ? 'titleLarge' : 'titleMedium'}
-                                tone="emergency"
-                                numberOfLines={2}
-                            >
-                                {formatEmergencyHeadline(t, alert)}
-                            </AppText>
-                            <View className="flex-row flex-wrap gap-x-4">
-                                <AppText
-                                    tone="emergency"
-                                    style={{ flexShrink: 1 }}
-                                >
-                                    {formatAlertLocation(t, alert)}
-                                </AppText>
-                                {remarks.length > 0 && (
-                                    <AppText
-                                        variant="labelLarge"
-                                        tone="emergency"
-                                        style={{ flexShrink: 1 }}
-                                    >
-                                        {remarks.join(' · ')}
-                                    </AppText>
-                                )}
-                                <UnseenMessageLine alertId={id} />
-                            </View>
-                        </View>
-                    </View>
+                    <Headline alert={alert} />
                 </Touchable>
             </View>
             <View
-                className={`flex-row flex-wrap items-center gap-x-4 gap-y-2 px-gutter ${isWide ? '' : 'pb-3'}`}
+                className={`flex-row flex-wrap items-center gap-x-4 gap-y-2 px-gutter ${isRow ? '' : 'pb-3'}`}
             >
-                <View role="timer" className={isWide ? 'items-end' : undefined}>
+                <View role="timer" className={isRow ? 'items-end' : undefined}>
                     <AppText variant="titleLarge" tone="emergency" tabular>
                         <ElapsedTime
                             since={getUnansweredSince(alert)}
@@ -125,7 +151,7 @@ export function OpenEmergencyStrip({
                 <PressGuard style={{ flexGrow: 1 }}>
                     <BaseButton
                         mode="contained"
-                        icon="check"
+                        icon={isLargeText ? undefined : 'check'}
                         label={t('alerts.actions.acknowledge')}
                         busy={busy}
                         colours={{

@@ -6,6 +6,7 @@ import { PressGuard } from '../../../components/PressGuard'
 import { AppText } from '../../../components/AppText'
 import { BaseButton } from '../../../components/BaseButton'
 import { usePalette } from '../../../theme/paperThemes'
+import { useLargeText } from '../../../theme/useLargeText'
 
 interface WarningStripProps extends StatusStyle {
     readonly text: string
@@ -27,13 +28,20 @@ export function WarningStrip({
     onAction,
 }: WarningStripProps): ReactNode {
     const { foreground, background } = usePalette()[tone]
+    const isLargeText = useLargeText()
     return (
         <View
-            className="flex-row items-center gap-3 pl-gutter pr-2 wide:gap-5 wide:pl-8 wide:pr-6"
+            className={`pl-gutter pr-2 wide:pl-8 wide:pr-6 ${isLargeText ? '' : 'flex-row items-center gap-3 wide:gap-5'}`}
             style={{ backgroundColor: background }}
         >
-            <Icon name={icon} size={22} color={foreground} />
-            <View className="flex-1 flex-row flex-wrap items-center gap-x-3 py-2">
+            {!isLargeText && <Icon name={icon} size={22} color={foreground} />}
+            <View
+                className={
+                    isLargeText
+                        ? 'pt-2'
+                        : 'flex-1 flex-row flex-wrap items-center gap-x-3 py-2'
+                }
+            >
                 <AppText
                     role="status"
                     aria-live="polite"
@@ -55,7 +63,14 @@ export function WarningStrip({
                     </AppText>
                 ) : null}
             </View>
-            <PressGuard resetKey={actionLabel} style={{ maxWidth: '50%' }}>
+            <PressGuard
+                resetKey={actionLabel}
+                style={
+                    isLargeText
+                        ? { alignItems: 'flex-end' }
+                        : { maxWidth: '50%' }
+                }
+            >
                 <BaseButton
                     compact
                     label={actionLabel}
