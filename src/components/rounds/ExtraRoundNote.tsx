@@ -22,7 +22,7 @@ export function ExtraRoundNote({
                 <AppText
                     variant="bodyLarge"
                     numberOfLines={numberOfLines}
-                >{`“${extra.message}”`}</AppText>
+                >{t('alerts.details.quoted', { text: extra.message })}</AppText>
             ) : null}
             <AppText variant="bodySmall" tone="neutral">
                 {t('schedule.extra.askedBy', extra.by)}

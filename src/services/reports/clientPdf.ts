@@ -114,7 +114,7 @@ function formatLapses(
         [
             `${name}:`,
             t(`common.visits.${status}`),
-            skipReason && `“${skipReason}”`,
+            skipReason && t('alerts.details.quoted', { text: skipReason }),
         ]
             .filter(Boolean)
             .join(' '),

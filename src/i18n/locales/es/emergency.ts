@@ -46,7 +46,7 @@ export const emergency: Translated<typeof english> = {
         noPosition: 'posición desconocida',
         notShown: 'Aún no aparece en ningún puesto',
         noDesk: 'No hay ningún puesto conectado',
-        noDeskHint: 'Sonará en cuanto se conecte una',
+        noDeskHint: 'Sonará en cuanto se conecte uno',
         shown_one: 'Visible en {{count}} puesto',
         shown_other: 'Visible en {{count}} puestos',
         noNews: 'Sin noticias de la central',
