@@ -19,10 +19,9 @@ export function ExtraRoundNote({
     return (
         <View>
             {extra.message ? (
-                <AppText
-                    variant="bodyLarge"
-                    numberOfLines={numberOfLines}
-                >{t('alerts.details.quoted', { text: extra.message })}</AppText>
+                <AppText variant="bodyLarge" numberOfLines={numberOfLines}>
+                    {t('alerts.details.quoted', { text: extra.message })}
+                </AppText>
             ) : null}
             <AppText variant="bodySmall" tone="neutral">
                 {t('schedule.extra.askedBy', extra.by)}

@@ -117,7 +117,9 @@ export function ReportRow({ row }: ReportRowProps): ReactNode {
             <ListRow
                 title={row.checkpointName}
                 detail={
-                    row.skipReason ? `${context}\n${t('alerts.details.quoted', { text: row.skipReason })}` : context
+                    row.skipReason
+                        ? `${context}\n${t('alerts.details.quoted', { text: row.skipReason })}`
+                        : context
                 }
                 leading={<IconDisc {...statusStyle} />}
                 trailing={
