@@ -7,6 +7,7 @@ import {
     type ReplyOf,
     SERVER_TIME_HEADER,
 } from '@wardline/domain/api/endpoint'
+import { probesApi } from '@wardline/domain/api/probesApi'
 import { errorReply } from '@wardline/domain/api/problems'
 import { readTolerantly } from '@wardline/domain/api/tolerantReader'
 import { PHOTO_TYPE, photosApi } from '@wardline/domain/photos/api'
@@ -42,6 +43,8 @@ export interface Api {
     readonly call: ApiCall
     /** The same, giving up after this many milliseconds. */
     readonly withTimeout: (timeout: number) => ApiCall
+    /** Leaves a connection open for the next call. It never rejects, and only that call says whether the server can be reached. */
+    readonly openConnection: (timeout: number) => Promise<unknown>
     readonly photoTransfers: Pick<PhotoTransfers, 'pause' | 'resume'>
 }
 
@@ -229,6 +232,12 @@ export function createApi({
     return {
         call: withTimeout(),
         withTimeout,
+        openConnection: (timeout) =>
+            send(probesApi.health, {}, { token: null, timeout }).catch(
+                (error: unknown) => {
+                    errorLog.recordRequest(probesApi.health, error)
+                },
+            ),
         photoTransfers,
     }
 }

@@ -151,3 +151,16 @@ test.each(['the connection', 'the app'])(
         expect(session.store.getState().account).toEqual(account)
     },
 )
+
+test('a connection that fails to open ahead of a press does not put the phone offline', async () => {
+    const { launch } = await killedWithSos()
+    const { sos, connectivity, errorLog } = await launch()
+    const setConnectivity = jest.spyOn(connectivity, 'setState')
+    const logFailure = jest.spyOn(errorLog, 'recordRequest')
+
+    sos.preconnect()
+    await advanceTime(0)
+
+    expect(logFailure).toHaveBeenCalledTimes(1)
+    expect(setConnectivity).not.toHaveBeenCalled()
+})

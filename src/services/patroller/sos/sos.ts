@@ -1,4 +1,3 @@
-import { probesApi } from '@wardline/domain/api/probesApi'
 import { createSosStore, NO_SOS, type SosStore } from '../../../stores/sosStore'
 import {
     getEmergencies,
@@ -6,7 +5,6 @@ import {
     isEmergency,
 } from '../../../stores/liveStore'
 import { hasDeskRole } from '../../../stores/sessionStore'
-import { ignoreApiError } from '../../apiError'
 import type { Core } from '../../core'
 import type { Dispose } from '../../dispose'
 import type { LiveServices } from '../../live/liveServices'
@@ -142,8 +140,7 @@ export function createSos(deps: SosDeps): Sos {
         preconnect: () => {
             // One at a time, so that taps on a dead link cannot use up Android's five connections.
             preconnecting ??= deps.api
-                .withTimeout(SOS_REQUEST_TIMEOUT)(probesApi.health)
-                .catch(ignoreApiError)
+                .openConnection(SOS_REQUEST_TIMEOUT)
                 .finally(() => {
                     preconnecting = undefined
                 })
