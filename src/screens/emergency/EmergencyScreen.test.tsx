@@ -5,6 +5,7 @@ import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { probesApi } from '@wardline/domain/api/probesApi'
 import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import { SECOND } from '@wardline/domain/time/units'
+import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { changed, resolvedBy, takenBy } from '../../test/deskSamples'
 import { sampleHelpRequest } from '../../test/helpSamples'
@@ -98,6 +99,24 @@ test('the other pages say so when the last desk leaves an acknowledged emergency
     await publishUpdate(changed(taken, { noDesk: true }))
 
     expect(screen.getByText('No desk can see your SOS now')).toBeOnTheScreen()
+})
+
+test('the page scrolls back to a new warning, and stays put when one goes', async () => {
+    const { user, server, services } = await openAt('/patrol/history')
+    const taken = takenBy(PEOPLE.operator, alert)
+    const unwatched = changed(taken, { noDesk: true })
+    const publishUpdate = (alert: Alert) =>
+        act(async () => server.emit({ type: 'alert.updated', alert }))
+    await user.longPress(await button('SOS'), { duration: 3 * SECOND })
+    await act(() => services.live.poll())
+    await publishUpdate(taken)
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear()
+
+    await publishUpdate(unwatched)
+    expect(scrollTo).toHaveBeenCalledTimes(1)
+
+    await publishUpdate(changed(unwatched, { noDesk: false }))
+    expect(scrollTo).toHaveBeenCalledTimes(1)
 })
 
 test('a take-over is named as one, and a new SOS does not show the helpers of the last', async () => {

@@ -43,10 +43,13 @@ export function EmergencyScreen(): ReactNode {
 
     // A new warning appears at the top, so scroll back to it.
     const scrollView = useRef<ScrollViewInstance>(null)
-    const warningsKey = getSosWarnings(state, phone).join()
+    const warnings = getSosWarnings(state, phone)
+    const shownWarnings = useRef(warnings)
     useEffect(() => {
-        scrollView.current?.scrollTo({ y: 0, animated: false })
-    }, [warningsKey])
+        if (warnings.some((one) => !shownWarnings.current.includes(one)))
+            scrollView.current?.scrollTo({ y: 0, animated: false })
+        shownWarnings.current = warnings
+    }, [warnings])
 
     // With large text, the field is the last thing on the page.
     useEffect(() => {
