@@ -68,5 +68,5 @@ export const sizes = {
     /** From here on, tabs become a rail. */
     wide: 900,
     /** Under this height, divided by the font scale, little can stay pinned. */
-    short: 550,
+    short: 500,
 } as const
