@@ -33,7 +33,7 @@ function on(platform, testMatch) {
 module.exports = {
     testTimeout: 120_000,
     // By default Jest would leave one of two cores idle.
-    maxWorkers: 2,
+    maxWorkers: '100%',
     projects: [
         on('ios', ['**/*.test.ts?(x)']),
         on('android', [

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import { findChromium } from '../testing/chromium.ts'
 import { exitOnSetupError } from '../dev/server/setupError.ts'
@@ -9,7 +10,8 @@ export default defineConfig({
     outputDir: '../test-results',
     fullyParallel: true,
     forbidOnly: true,
-    workers: 2,
+    // Each worker has a server, and PostgreSQL allows 100 connections by default.
+    workers: Math.min(availableParallelism(), 4),
     retries: 0,
     timeout: 120_000,
     expect: { timeout: 15_000 },
