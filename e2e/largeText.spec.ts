@@ -5,13 +5,8 @@ import { planDepot } from '../dev/server/fixtures/depot.ts'
 import { startRound } from '../dev/server/fixtures/roundSteps.ts'
 import { pressSos } from './support/desk.ts'
 import { button, heading, openRound, visibleText } from './support/patrol.ts'
-import { PHONE, setPhone, test } from './support/test.ts'
+import { PHONE, setPhone, test, zoomedInSpanish } from './support/test.ts'
 import { holdToasts, overlaps } from './support/toasts.ts'
-
-const ZOOMED_IN_SPANISH = {
-    viewport: { width: PHONE.width / 2, height: PHONE.height / 2 },
-    locale: 'es-ES',
-}
 
 /** In view, and cut short neither by its own box nor by what scrolls it. */
 async function expectWhole(text: Locator) {
@@ -41,7 +36,7 @@ test('at 200% and in Spanish, titles and buttons are whole', async ({
     const phone = await open(firm.guard, {
         address: `/patrol/round/${round.id}`,
         phone: { point: checkpoints[0] },
-        ...ZOOMED_IN_SPANISH,
+        ...zoomedInSpanish(PHONE),
     })
     await expectWhole(heading(phone, round.name))
     await expectWhole(button(phone, `Verificar ${name}`).getByText(name))
@@ -63,7 +58,7 @@ test('at 200%, notices scroll away, SOS stays, and a toast covers nothing', asyn
     const phone = await open(firm.guard, {
         phone: { point: site, permission: 'always' },
         before: holdToasts,
-        ...ZOOMED_IN_SPANISH,
+        ...zoomedInSpanish(PHONE),
     })
     await expectWhole(button(phone, 'SOS'))
     await expect
@@ -93,7 +88,7 @@ test('at 200%, an emergency shows each new message and warning whole', async ({
     open,
 }) => {
     const alert = await pressSos(firm.guard)
-    const phone = await open(firm.guard, ZOOMED_IN_SPANISH)
+    const phone = await open(firm.guard, zoomedInSpanish(PHONE))
     await expect(phone).toHaveURL('/patrol/emergency')
     await expectWhole(heading(phone, 'Emergencia'))
     await expectWhole(visibleText(phone, 'No hay nadie en la central'))
@@ -119,7 +114,7 @@ test('at 200%, five tabs leave the current one its whole label', async ({
 }) => {
     const page = await open(firm.operator, {
         address: '/messages',
-        ...ZOOMED_IN_SPANISH,
+        ...zoomedInSpanish(PHONE),
     })
     await expectWhole(
         page.getByRole('tab', { selected: true }).getByText('Mensajes'),
@@ -132,7 +127,7 @@ test('at 200%, the menu and a field’s label are whole', async ({
     firm,
     open,
 }) => {
-    const phone = await open(firm.guard, ZOOMED_IN_SPANISH)
+    const phone = await open(firm.guard, zoomedInSpanish(PHONE))
     await button(phone, 'Abrir el menú').click()
     await expectWhole(button(phone, 'Temporizador'))
 

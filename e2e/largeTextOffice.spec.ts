@@ -5,12 +5,8 @@ import { startRound } from '../dev/server/fixtures/roundSteps.ts'
 import { pressSos } from './support/desk.ts'
 import { button, heading } from './support/patrol.ts'
 import { logItem } from './support/response.ts'
-import { DESKTOP, PHONE, test } from './support/test.ts'
+import { DESKTOP, PHONE, test, zoomedInSpanish } from './support/test.ts'
 
-const zoomedInSpanish = ({ width, height }: typeof PHONE) => ({
-    viewport: { width: width / 2, height: height / 2 },
-    locale: 'es-ES',
-})
 const expectInSight = (part: Locator) =>
     expect(part).toBeInViewport({ ratio: 0.98 })
 const heightOf = (part: Locator) => async () =>

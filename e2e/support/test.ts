@@ -16,6 +16,11 @@ import { ignoreHiddenScreens } from './hiddenScreens.ts'
 export const NIGHT = Date.parse('2027-01-14T01:00:00Z')
 export const PHONE = { width: 390, height: 844 }
 export const DESKTOP = { width: 1440, height: 900 }
+/** A browser at 200% has half the room each way. */
+export const zoomedInSpanish = ({ width, height }: typeof PHONE) => ({
+    viewport: { width: width / 2, height: height / 2 },
+    locale: 'es-ES',
+})
 
 // Chromium itself logs each request that fails, and many tests make some fail.
 const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/

@@ -15,7 +15,7 @@ import { useLargeText } from '../../theme/useLargeText'
 import { useWide } from '../../theme/useWide'
 import { ToastRow } from '../ToastHost'
 import { PageSlotsContext } from './pageSlots'
-import { PageBar, type PageHeaderProps, PageTitle } from './PageHeader'
+import { PageBar, type PageHeaderProps, PageTitleRow } from './PageHeader'
 import { PageScroll } from './PageScroll'
 
 const COLUMNS = {
@@ -77,11 +77,7 @@ function usePlaces(page: PageProps): Places {
 
     const head = (
         <>
-            {!hideHeader && (
-                <View className="px-gutter pb-2">
-                    <PageTitle {...page} />
-                </View>
-            )}
+            {!hideHeader && <PageTitleRow {...page} />}
             {slots.notices}
         </>
     )

@@ -43,7 +43,7 @@ function LeadingButton(): ReactNode {
     )
 }
 
-export function PageTitle({ title, subtitle }: PageHeaderProps): ReactNode {
+function PageTitle({ title, subtitle }: PageHeaderProps): ReactNode {
     return (
         <View>
             <AppText
@@ -86,16 +86,20 @@ export function PageBar(header: PageHeaderProps): ReactNode {
     )
 }
 
+export function PageTitleRow(header: PageHeaderProps): ReactNode {
+    return (
+        <View className="px-gutter pb-2">
+            <PageTitle {...header} />
+        </View>
+    )
+}
+
 export function PageHeader(header: PageHeaderProps): ReactNode {
     const isLargeText = useLargeText()
     return (
         <>
             <PageBar {...header} />
-            {isLargeText && (
-                <View className="px-gutter pb-2">
-                    <PageTitle {...header} />
-                </View>
-            )}
+            {isLargeText && <PageTitleRow {...header} />}
         </>
     )
 }
