@@ -20,7 +20,8 @@ test('an SOS posted to one process rings on the other, and each deadline fires o
         ...first,
         noDesk: false,
     })
-    await openLive(healthy.url, firm.admin.token)
+    // Just after the clock jumps, each process knows only of its own desks.
+    await openLive(healthy.url, firm.operator.token)
     const alerts = [first]
     while (alerts.length < 12)
         alerts.push(
