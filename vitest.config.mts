@@ -1,4 +1,4 @@
-import { tmpdir } from 'node:os'
+import { availableParallelism, tmpdir } from 'node:os'
 import path from 'node:path'
 import { defineConfig } from 'vitest/config'
 
@@ -11,7 +11,7 @@ export default defineConfig({
         // For the server and vendor processes that tests start.
         env: { NODE_COMPILE_CACHE: path.join(tmpdir(), 'node-compile-cache') },
         // Each server under test holds several connections, and PostgreSQL allows 100 by default.
-        maxWorkers: 2,
+        maxWorkers: Math.min(availableParallelism(), 3),
         testTimeout: 60_000,
         hookTimeout: 60_000,
         expect: { requireAssertions: true, poll: { timeout: 15_000 } },
