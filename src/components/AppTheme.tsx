@@ -32,7 +32,9 @@ const paperSettings = {
 /** Loads the fonts, and provides the light or dark theme that the system asks for. */
 export function AppTheme({ children }: AppThemeProps): ReactNode {
     const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme
-    const { width, fontScale } = useWindowDimensions()
+    const { width, height, fontScale } = useWindowDimensions()
+    // A phone with enlarged text keeps its layout when it is turned, since a new one would end a hold on SOS.
+    const lineWidth = fontScale > 1 ? Math.min(width, height) : width
     const [fontsLoaded, fontError] = useFonts({
         Inter_400Regular,
         Inter_600SemiBold,
@@ -46,7 +48,7 @@ export function AppTheme({ children }: AppThemeProps): ReactNode {
     return (
         <PaperProvider theme={theme} settings={paperSettings}>
             <StatusBar style="auto" />
-            <LargeTextContext value={width < sizes.narrow * fontScale}>
+            <LargeTextContext value={lineWidth < sizes.narrow * fontScale}>
                 {fontsLoaded || fontError ? children : null}
             </LargeTextContext>
         </PaperProvider>

@@ -5,7 +5,7 @@ import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { probesApi } from '@wardline/domain/api/probesApi'
 import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import { SECOND } from '@wardline/domain/time/units'
-import { ScrollView } from 'react-native'
+import { Dimensions, ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { changed, resolvedBy, takenBy } from '../../test/deskSamples'
 import { sampleHelpRequest } from '../../test/helpSamples'
@@ -83,6 +83,22 @@ test('holds open one connection ahead of the press, which does not wait for it',
     expect(await screen.findByText('Help requested')).toBeOnTheScreen()
     expect(getPresses(server)).toHaveLength(1)
     expect(server.callsTo(probesApi.health)).toHaveLength(1)
+})
+
+test('turning a phone with large text does not end a hold', async () => {
+    const original = Dimensions.get('window')
+    const resize = (size: object) =>
+        act(async () => Dimensions.set({ window: { ...original, ...size } }))
+    const { server } = await openAt('/patrol/history')
+    await resize({ width: 390, height: 844, fontScale: 2 })
+
+    // eslint-disable-next-line testing-library/no-await-sync-events -- it is async in React Native Testing Library
+    await fireEvent(await button('SOS'), 'pressIn')
+    await resize({ width: 844, height: 390, fontScale: 2 })
+    await act(() => jest.advanceTimersByTimeAsync(3 * SECOND))
+    await resize(original)
+
+    expect(getPresses(server)).toHaveLength(1)
 })
 
 test('the other pages say so when the last desk leaves an acknowledged emergency', async () => {
