@@ -3,11 +3,14 @@ import { useEffect, useEffectEvent } from 'react'
 import { useStore } from 'zustand'
 import { useServices } from '../../context/ServicesContext'
 import { getShownCause } from '../../services/patroller/sos/sosProgress'
-import { isSosActive } from '../../services/patroller/sos/sosRecord'
+import {
+    findUnsentPress,
+    isSosActive,
+} from '../../services/patroller/sos/sosRecord'
 
 /** An app that is opened, or signed in to, in the middle of an emergency shows that first. So does one whose patroller has one raised for them. */
 export function useReturnToEmergency(): void {
-    const { sos } = useServices()
+    const { sos, live } = useServices()
     const pathname = usePathname()
     const raisedId = useStore(
         sos.store,
@@ -32,4 +35,13 @@ export function useReturnToEmergency(): void {
     useEffect(() => {
         if (raisedId && !isAsking) show()
     }, [raisedId, isAsking])
+
+    // A phone that has not stored the emergency learns of it from the server, which may answer after this has mounted.
+    const hasSynced = useStore(live.store, ({ syncedAt }) => syncedAt !== null)
+    useEffect(() => {
+        if (hasSynced || isAsking) return undefined
+        return sos.store.subscribe((now, before) => {
+            if (!isSosActive(before) && !findUnsentPress(now)) show()
+        })
+    }, [sos, hasSynced, isAsking])
 }
