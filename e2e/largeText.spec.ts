@@ -23,6 +23,16 @@ async function expectWhole(text: Locator) {
         .toBeLessThan(2)
 }
 
+/** A main action's label may not lose even a pixel of its width. */
+async function expectWholeLabel(control: Locator, text: string) {
+    const label = control.getByText(text)
+    await expectWhole(label)
+    await expect(label).toBeInViewport({ ratio: 0.99 })
+    await expect
+        .poll(() => label.evaluate((box) => box.scrollWidth - box.clientWidth))
+        .toBe(0)
+}
+
 test('at 200% and in Spanish, titles and buttons are whole', async ({
     firm,
     open,
@@ -39,13 +49,13 @@ test('at 200% and in Spanish, titles and buttons are whole', async ({
         ...zoomedInSpanish(PHONE),
     })
     await expectWhole(heading(phone, round.name))
-    await expectWhole(button(phone, `Verificar ${name}`).getByText(name))
+    await expectWholeLabel(button(phone, `Verificar ${name}`), name)
 
     await advanceClocks(10 * MINUTE)
     await expect(phone).toHaveURL('/patrol/welfare')
     await expectWhole(heading(phone, 'Comprobación'))
     await expectWhole(heading(phone, '¿Estás bien?'))
-    await expectWhole(button(phone, 'Estoy bien').getByText('Estoy bien'))
+    await expectWholeLabel(button(phone, 'Estoy bien'), 'Estoy bien')
 })
 
 test('at 200%, notices scroll away, SOS stays, and a toast covers nothing', async ({
