@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test'
 import { alertsApi } from '@wardline/domain/alerts/api'
-import { sosApi } from '@wardline/domain/alerts/sosApi'
 import { planDepot } from '../dev/server/fixtures/depot.ts'
+import { pressSos } from './support/desk.ts'
 import { lastNightAt } from './support/nightShift.ts'
 import { getPlayedAudio, trackAudio } from './support/sound.ts'
 import { test } from './support/test.ts'
@@ -41,9 +41,7 @@ test('an SOS rings on a desk whose print dialog is open', async ({
     })
     const dialog = await openPrintDialog(desk)
 
-    const { id } = await firm.guard.call(sosApi.press, {
-        body: firm.guard.newWrite(),
-    })
+    const { id } = await pressSos(firm.guard)
     await expect.poll(() => getPlayedAudio(desk).ringing).toBe(true)
 
     await dialog.dismiss()
