@@ -1,7 +1,7 @@
-import { Tabs, useIsFocused, useNavigation } from 'expo-router'
+import { Tabs, useNavigation } from 'expo-router'
 import { DrawerActions } from 'expo-router/react-navigation'
 import { type ReactNode, use } from 'react'
-import { Platform, useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { usePalette } from '../../theme/paperThemes'
 import { useLargeText } from '../../theme/useLargeText'
@@ -9,6 +9,7 @@ import { useWide } from '../../theme/useWide'
 import { PageSlotsContext } from './pageSlots'
 import { DestinationsContext } from './destinations'
 import { NavigationItem } from './NavigationItem'
+import { TabScene } from './TabScene'
 
 const MIN_LABELLED_TAB_WIDTH = 60
 
@@ -43,16 +44,6 @@ function TabBar(): ReactNode {
                     />
                 </View>
             ))}
-        </View>
-    )
-}
-
-// A browser stacks the tabs that were visited, and would let the keyboard and screen readers reach them all.
-function TabScene({ children }: { readonly children: ReactNode }): ReactNode {
-    const isBehind = !useIsFocused() && Platform.OS === 'web'
-    return (
-        <View style={{ flex: 1, display: isBehind ? 'none' : 'flex' }}>
-            {children}
         </View>
     )
 }
