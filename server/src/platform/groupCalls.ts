@@ -25,6 +25,8 @@ export interface GroupOptions<Item, Result> extends GroupDelays {
     readonly maxSize: number
     /** Each item has size 1, unless this is given. */
     readonly getSize?: (item: Item) => number
+    /** The timer, which a test replaces. */
+    readonly wait?: (milliseconds: number) => Promise<void>
 }
 
 /** Collects calls for a moment and does them as one piece of work, one group at a time. */
@@ -34,6 +36,7 @@ export function groupCalls<Item, Result>({
     getSize = () => 1,
     delay = GROUP_DELAY,
     maxDelay = delay,
+    wait = sleep,
 }: GroupOptions<Item, Result>): (item: Item) => Promise<Result> {
     const groups: { calls: PendingCall<Item, Result>[]; size: number }[] = []
     let draining = false
@@ -56,7 +59,7 @@ export function groupCalls<Item, Result>({
         draining = true
         while (groups.length > 0) {
             if (delay > 0 && groups.length === 1)
-                await sleep(Math.min(delay * lastCount, maxDelay))
+                await wait(Math.min(delay * lastCount, maxDelay))
             const calls = groups.shift()?.calls ?? []
             lastCount = calls.length
             await runGroup(calls)
