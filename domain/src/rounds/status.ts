@@ -53,6 +53,12 @@ export function countVerified({
     return progress.filter((status) => status === 'verified').length
 }
 
+export function countPending({
+    progress,
+}: Pick<RoundSummary, 'progress'>): number {
+    return progress.filter((status) => status === 'pending').length
+}
+
 type Outcome = Pick<RoundSummary, 'status' | 'cancellation'>
 
 /** A round that was walked counts, whatever the desk had decided meanwhile. */

@@ -1,4 +1,5 @@
 import type { Round } from '@wardline/domain/rounds/schemas'
+import { countPending } from '@wardline/domain/rounds/status'
 import { useIsFocused } from 'expo-router'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -20,8 +21,8 @@ export function ClosingNotice({ round }: ClosingNoticeProps): ReactNode {
     const { time } = useFormats()
     const { clock, devices } = useServices()
     const isPatrolling = isPatrolledBy(round, useMembership().user.id)
-    const { windowEnd, progress } = round
-    const count = progress.filter((status) => status === 'pending').length
+    const { windowEnd } = round
+    const count = countPending(round)
     const isClosing = useEverySecond(
         () =>
             isPatrolling &&

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import type { Round } from '@wardline/domain/rounds/schemas'
+import { countPending } from '@wardline/domain/rounds/status'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
@@ -14,7 +15,7 @@ interface SubmitActionProps {
 
 export function SubmitHint({ round }: SubmitActionProps): ReactNode {
     const { t } = useTranslation()
-    const count = round.progress.filter((status) => status === 'pending').length
+    const count = countPending(round)
     return (
         <AppText
             variant="bodySmall"
@@ -33,9 +34,8 @@ export function SubmitAction({ round }: SubmitActionProps): ReactNode {
     const { t } = useTranslation()
     const { patrol, devices } = useServices()
     const [isSkipping, setSkipping] = useState(false)
-    const pending = round.visits.filter(({ status }) => status === 'pending')
-    const [first] = pending
-    const count = pending.length
+    const first = round.visits.find(({ status }) => status === 'pending')
+    const count = countPending(round)
     const submitMutation = useMutation({
         mutationFn: () => patrol.submit(round.id),
         onSettled: (_, error) => {
