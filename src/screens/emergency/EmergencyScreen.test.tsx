@@ -22,6 +22,12 @@ function getPresses(server) {
     return [...new Map(bodies.map((body) => [body.clientId, body])).values()]
 }
 
+function publishUpdate(server, updated: Alert) {
+    return act(async () =>
+        server.emit({ type: 'alert.updated', alert: updated }),
+    )
+}
+
 function openAt(path: string, answer: unknown = alert) {
     return openApp(path, {
         role: 'patroller',
@@ -52,16 +58,11 @@ test('a hold of under 3 s sends nothing, and a full one sends the note and follo
     )
     expect(screen.getByText('Not on a desk yet')).toBeOnTheScreen()
 
-    const publishUpdate = (changes: object) =>
-        act(async () =>
-            server.emit({
-                type: 'alert.updated',
-                alert: { ...alert, shownOnDesks: 2, ...changes },
-            }),
-        )
-    await publishUpdate({ version: 2 })
+    const shown = { ...alert, shownOnDesks: 2, version: 2 }
+    await publishUpdate(server, shown)
     expect(screen.getByText('Showing on 2 desks')).toBeOnTheScreen()
-    await publishUpdate({
+    await publishUpdate(server, {
+        ...shown,
         version: 3,
         status: 'acknowledged',
         acknowledged: { by: PEOPLE.operator, at: NIGHT },
@@ -120,15 +121,13 @@ test('an emergency from another phone is shown, though the server first answers 
 test('the other pages say so when the last desk leaves an acknowledged emergency', async () => {
     const { user, server, services } = await openAt('/patrol/history')
     const taken = takenBy(PEOPLE.operator, alert)
-    const publishUpdate = (alert: Alert) =>
-        act(async () => server.emit({ type: 'alert.updated', alert }))
     await user.longPress(await button('SOS'), { duration: 3 * SECOND })
     await user.press(await button('Back'))
     await act(() => services.live.poll())
 
-    await publishUpdate(taken)
+    await publishUpdate(server, taken)
     expect(screen.getByText('Your SOS was acknowledged')).toBeOnTheScreen()
-    await publishUpdate(changed(taken, { noDesk: true }))
+    await publishUpdate(server, changed(taken, { noDesk: true }))
 
     expect(screen.getByText('No desk can see your SOS now')).toBeOnTheScreen()
 })
@@ -137,17 +136,15 @@ test('the page scrolls back to a new warning, and stays put when one goes', asyn
     const { user, server, services } = await openAt('/patrol/history')
     const taken = takenBy(PEOPLE.operator, alert)
     const unwatched = changed(taken, { noDesk: true })
-    const publishUpdate = (alert: Alert) =>
-        act(async () => server.emit({ type: 'alert.updated', alert }))
     await user.longPress(await button('SOS'), { duration: 3 * SECOND })
     await act(() => services.live.poll())
-    await publishUpdate(taken)
+    await publishUpdate(server, taken)
     const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear()
 
-    await publishUpdate(unwatched)
+    await publishUpdate(server, unwatched)
     expect(scrollTo).toHaveBeenCalledTimes(1)
 
-    await publishUpdate(changed(unwatched, { noDesk: false }))
+    await publishUpdate(server, changed(unwatched, { noDesk: false }))
     expect(scrollTo).toHaveBeenCalledTimes(1)
 })
 

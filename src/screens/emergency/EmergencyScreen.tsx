@@ -86,7 +86,13 @@ export function EmergencyScreen(): ReactNode {
     )
 
     const status = (
-        <EmergencyStatus state={state} phone={phone} compact={isTalking} />
+        <EmergencyStatus
+            state={state}
+            phone={phone}
+            stage={stage}
+            warnings={warnings}
+            compact={isTalking}
+        />
     )
 
     return (

@@ -6,9 +6,9 @@ import { StatusMessage } from '../../components/StatusMessage'
 import {
     getMistakeStatus,
     getShownCause,
-    getSosStage,
-    getSosWarnings,
     type PhoneConditions,
+    type SosStage,
+    type SosWarning,
 } from '../../services/patroller/sos/sosProgress'
 import { isSosActive } from '../../services/patroller/sos/sosRecord'
 import type { SosState } from '../../stores/sosStore'
@@ -18,6 +18,8 @@ import { SosProgress } from './SosProgress'
 interface EmergencyStatusProps {
     readonly state: SosState
     readonly phone: PhoneConditions
+    readonly stage: SosStage | null
+    readonly warnings: readonly SosWarning[]
     /** Leaves room for the conversation. */
     readonly compact: boolean
 }
@@ -26,11 +28,11 @@ interface EmergencyStatusProps {
 export function EmergencyStatus({
     state,
     phone,
+    stage,
+    warnings,
     compact,
 }: EmergencyStatusProps): ReactNode {
     const { t } = useTranslation()
-    const stage = getSosStage(state)
-    const warnings = getSosWarnings(state, phone)
     const mistake = isSosActive(state) && getMistakeStatus(state)
     const words = getShownCause(state) ? 'causes.ok' : 'emergency'
     return (
