@@ -5,10 +5,9 @@ import { startRound } from '../dev/server/fixtures/roundSteps.ts'
 import { pressSos } from './support/desk.ts'
 import { button, heading } from './support/patrol.ts'
 import { logItem } from './support/response.ts'
+import { expectInSight } from './support/sight.ts'
 import { DESKTOP, PHONE, test, zoomedInSpanish } from './support/test.ts'
 
-const expectInSight = (part: Locator) =>
-    expect(part).toBeInViewport({ ratio: 0.98 })
 const heightOf = (part: Locator) => async () =>
     (await part.boundingBox())?.height
 
