@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconAction } from '../IconAction'
 import { AppText } from '../AppText'
+import { StackingRow } from '../StackingRow'
 import { useLargeText } from '../../theme/useLargeText'
 
 interface PanelHeadingProps {
@@ -22,36 +23,36 @@ export function PanelHeading({
 }: PanelHeadingProps): ReactNode {
     const { t } = useTranslation()
     const isLargeText = useLargeText()
+    const closeButton = onClose && (
+        <View className="-mx-3">
+            <IconAction
+                icon="close"
+                tone="neutral"
+                label={t('desk.closePanel')}
+                onPress={onClose}
+            />
+        </View>
+    )
     return (
-        <View
-            className={
-                isLargeText
-                    ? 'gap-2'
-                    : 'min-h-target flex-row items-center gap-3'
+        <StackingRow
+            rowClassName="min-h-target items-center gap-3"
+            stackClassName="gap-2"
+            leading={!isLargeText && leading}
+            trailing={
+                <>
+                    {action}
+                    {closeButton}
+                </>
             }
         >
-            {!isLargeText && leading}
-            <View className={isLargeText ? '' : 'flex-1'}>
-                <AppText role="heading" aria-level={2} variant="titleMedium">
-                    {title}
+            <AppText role="heading" aria-level={2} variant="titleMedium">
+                {title}
+            </AppText>
+            {detail ? (
+                <AppText variant="bodySmall" tone="neutral">
+                    {detail}
                 </AppText>
-                {detail ? (
-                    <AppText variant="bodySmall" tone="neutral">
-                        {detail}
-                    </AppText>
-                ) : null}
-            </View>
-            {action}
-            {onClose && (
-                <View className="-mx-3">
-                    <IconAction
-                        icon="close"
-                        tone="neutral"
-                        label={t('desk.closePanel')}
-                        onPress={onClose}
-                    />
-                </View>
-            )}
-        </View>
+            ) : null}
+        </StackingRow>
     )
 }

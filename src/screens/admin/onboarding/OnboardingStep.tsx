@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Icon, type IconName } from '../../../components/Icon'
 import { IconDisc } from '../../../components/IconDisc'
 import { Panel } from '../../../components/Panel'
 import { AppText } from '../../../components/AppText'
+import { StackingRow } from '../../../components/StackingRow'
 import { useLargeText } from '../../../theme/useLargeText'
 
 export interface OnboardingStepState {
@@ -27,23 +27,28 @@ export function OnboardingStep({
 }: OnboardingStepProps): ReactNode {
     const { t } = useTranslation()
     const isLargeText = useLargeText()
+    const disc = outcome ? (
+        <IconDisc icon="check" tone="good" size={44} />
+    ) : (
+        <IconDisc
+            icon={icon}
+            tone={isCurrent ? 'primary' : 'neutral'}
+            solid={isCurrent}
+            size={44}
+        />
+    )
     return (
-        <Panel
-            className={`gap-3 px-gutter py-3 ${isLargeText ? '' : 'flex-row items-center'}`}
-            selected={isCurrent}
-            onPress={start}
-        >
-            {outcome ? (
-                <IconDisc icon="check" tone="good" size={44} />
-            ) : (
-                <IconDisc
-                    icon={icon}
-                    tone={isCurrent ? 'primary' : 'neutral'}
-                    solid={isCurrent}
-                    size={44}
-                />
-            )}
-            <View className={isLargeText ? '' : 'flex-1'}>
+        <Panel className="px-gutter py-3" selected={isCurrent} onPress={start}>
+            <StackingRow
+                stackClassName="gap-3"
+                leading={disc}
+                trailing={
+                    start &&
+                    !isLargeText && (
+                        <Icon name={outcome ? 'plus' : 'chevron-right'} />
+                    )
+                }
+            >
                 <AppText variant="titleMedium">
                     {t(`admin.onboarding.${name}.title`)}
                 </AppText>
@@ -55,10 +60,7 @@ export function OnboardingStep({
                         ? `${t('common.done')} · ${outcome}`
                         : t(`admin.onboarding.${name}.hint`)}
                 </AppText>
-            </View>
-            {start && !isLargeText && (
-                <Icon name={outcome ? 'plus' : 'chevron-right'} />
-            )}
+            </StackingRow>
         </Panel>
     )
 }

@@ -6,6 +6,7 @@ import { ActionButton } from '../../../components/ActionButton'
 import { Icon } from '../../../components/Icon'
 import { getInitials, IconDisc } from '../../../components/IconDisc'
 import { ListRow } from '../../../components/ListRow'
+import { StackingRow } from '../../../components/StackingRow'
 import { StatusChip } from '../../../components/StatusChip'
 import { HELP_STATUS_STYLES } from '../../../components/statusStyles'
 import { useAlertAction } from '../../../context/live/useAlertAction'
@@ -14,7 +15,6 @@ import { useNow } from '../../../context/useNow'
 import { useFormats } from '../../../i18n/formats'
 import type { Candidate } from '../../../services/live/helpCandidates'
 import { getHelpStatus } from '../../../services/live/helpStatus'
-import { useLargeText } from '../../../theme/useLargeText'
 
 interface WhereaboutsProps {
     readonly candidate: Candidate
@@ -70,52 +70,49 @@ export function HelperRow({
     const { run, busy } = useAlertAction((reason) =>
         t('help.desk.notAsked', { name, reason }),
     )
-    const isLargeText = useLargeText()
     const status = request && getHelpStatus(request)
+    const sendButton = !request && (
+        <ActionButton
+            kind="tonal"
+            label={t('help.desk.send')}
+            accessibilityLabel={t('help.desk.sendName', { name })}
+            busy={busy}
+            onPress={() => {
+                run(() => helpActions.ask(alertId, candidate).then(onAsked))
+            }}
+        />
+    )
     return (
-        <View
-            className={`py-0.5 ${isLargeText ? '' : 'flex-row items-center gap-2'}`}
+        <StackingRow
+            rowClassName="items-center gap-2 py-0.5"
+            stackClassName="py-0.5"
+            trailing={sendButton}
         >
-            <View className={isLargeText ? '' : 'flex-1'}>
-                <ListRow
-                    dense
-                    title={name}
-                    detail={<Whereabouts candidate={candidate} />}
-                    leading={
-                        <IconDisc
-                            text={getInitials(name)}
-                            tone={helpingName ? 'warn' : 'primary'}
-                        />
-                    }
-                    trailing={
-                        status && (
-                            <View
-                                className={`flex-row items-center ${onOpen ? '-mr-2' : ''}`}
-                            >
-                                <StatusChip
-                                    {...HELP_STATUS_STYLES[status]}
-                                    label={t(`help.statuses.${status}`)}
-                                />
-                                {onOpen && <Icon name="dots-vertical" />}
-                            </View>
-                        )
-                    }
-                    onPress={onOpen}
-                />
-            </View>
-            {!request && (
-                <ActionButton
-                    kind="tonal"
-                    label={t('help.desk.send')}
-                    accessibilityLabel={t('help.desk.sendName', { name })}
-                    busy={busy}
-                    onPress={() => {
-                        run(() =>
-                            helpActions.ask(alertId, candidate).then(onAsked),
-                        )
-                    }}
-                />
-            )}
-        </View>
+            <ListRow
+                dense
+                title={name}
+                detail={<Whereabouts candidate={candidate} />}
+                leading={
+                    <IconDisc
+                        text={getInitials(name)}
+                        tone={helpingName ? 'warn' : 'primary'}
+                    />
+                }
+                trailing={
+                    status && (
+                        <View
+                            className={`flex-row items-center ${onOpen ? '-mr-2' : ''}`}
+                        >
+                            <StatusChip
+                                {...HELP_STATUS_STYLES[status]}
+                                label={t(`help.statuses.${status}`)}
+                            />
+                            {onOpen && <Icon name="dots-vertical" />}
+                        </View>
+                    )
+                }
+                onPress={onOpen}
+            />
+        </StackingRow>
     )
 }

@@ -10,6 +10,7 @@ import { AppText } from '../../../components/AppText'
 import { CaptionDivider } from '../../../components/CaptionDivider'
 import { Icon } from '../../../components/Icon'
 import { QueryView } from '../../../components/QueryView'
+import { StackingRow } from '../../../components/StackingRow'
 import type { StatusStyle } from '../../../components/statusStyles'
 import { useOptionalRound } from '../../../context/live/useBoard'
 import type { QueryResult } from '../../../context/queryResult'
@@ -18,7 +19,6 @@ import { formatOffsetSuffix, useFormats } from '../../../i18n/formats'
 import { isEmergency } from '../../../stores/liveStore'
 import { usePalette } from '../../../theme/paperThemes'
 import { ConversationBubble } from '../../messages/ConversationBubble'
-import { useLargeText } from '../../../theme/useLargeText'
 import { getEntryStyle } from './entryStyles'
 
 type ShownLine = Pick<LogLine, 'key' | 'at' | 'text'> &
@@ -36,28 +36,24 @@ function EventLine({
     tone,
 }: LineProps & StatusStyle): ReactNode {
     const { exactMoment } = useFormats()
-    const isLargeText = useLargeText()
-    return (
-        <View className={isLargeText ? '' : 'flex-row items-start gap-2'}>
-            <View className="min-h-5 flex-row items-center gap-2">
-                <AppText variant="bodySmall" tone="neutral" tabular>
-                    {exactMoment(line.at, alert.clock, line.at)}
-                </AppText>
-                <Icon
-                    name={icon}
-                    size={16}
-                    color={usePalette()[tone].foreground}
-                />
-            </View>
-            <View className={isLargeText ? '' : 'flex-1'}>
-                <AppText>{line.text}</AppText>
-                {line.remark ? (
-                    <AppText selectable tone="neutral">
-                        {line.remark}
-                    </AppText>
-                ) : null}
-            </View>
+    const { foreground } = usePalette()[tone]
+    const stamp = (
+        <View className="min-h-5 flex-row items-center gap-2">
+            <AppText variant="bodySmall" tone="neutral" tabular>
+                {exactMoment(line.at, alert.clock, line.at)}
+            </AppText>
+            <Icon name={icon} size={16} color={foreground} />
         </View>
+    )
+    return (
+        <StackingRow rowClassName="items-start gap-2" leading={stamp}>
+            <AppText>{line.text}</AppText>
+            {line.remark ? (
+                <AppText selectable tone="neutral">
+                    {line.remark}
+                </AppText>
+            ) : null}
+        </StackingRow>
     )
 }
 

@@ -5,6 +5,7 @@ import { Icon } from '../../../components/Icon'
 import { PressGuard } from '../../../components/PressGuard'
 import { AppText } from '../../../components/AppText'
 import { BaseButton } from '../../../components/BaseButton'
+import { StackingRow } from '../../../components/StackingRow'
 import { usePalette } from '../../../theme/paperThemes'
 import { useLargeText } from '../../../theme/useLargeText'
 
@@ -29,55 +30,64 @@ export function WarningStrip({
 }: WarningStripProps): ReactNode {
     const { foreground, background } = usePalette()[tone]
     const isLargeText = useLargeText()
+    const action = (
+        <PressGuard
+            resetKey={actionLabel}
+            style={
+                isLargeText ? { alignItems: 'flex-end' } : { maxWidth: '50%' }
+            }
+        >
+            <BaseButton
+                compact
+                label={actionLabel}
+                colours={{ foreground }}
+                onPress={onAction}
+            />
+        </PressGuard>
+    )
     return (
         <View
-            className={`pl-gutter pr-2 wide:pl-8 wide:pr-6 ${isLargeText ? '' : 'flex-row items-center gap-3 wide:gap-5'}`}
+            className="pl-gutter pr-2 wide:pl-8 wide:pr-6"
             style={{ backgroundColor: background }}
         >
-            {!isLargeText && <Icon name={icon} size={22} color={foreground} />}
-            <View
-                className={
-                    isLargeText
-                        ? 'pt-2'
-                        : 'flex-1 flex-row flex-wrap items-center gap-x-3 py-2'
+            <StackingRow
+                rowClassName="items-center gap-3 wide:gap-5"
+                leading={
+                    !isLargeText && (
+                        <Icon name={icon} size={22} color={foreground} />
+                    )
                 }
+                trailing={action}
             >
-                <AppText
-                    role="status"
-                    aria-live="polite"
-                    variant="labelLarge"
-                    tone={tone}
-                    style={{ flexShrink: 1 }}
+                <View
+                    className={
+                        isLargeText
+                            ? 'pt-2'
+                            : 'flex-row flex-wrap items-center gap-x-3 py-2'
+                    }
                 >
-                    {text}
-                </AppText>
-                {detail ? (
                     <AppText
-                        variant="bodySmall"
+                        role="status"
+                        aria-live="polite"
+                        variant="labelLarge"
                         tone={tone}
-                        tabular
-                        numberOfLines={detailLines}
                         style={{ flexShrink: 1 }}
                     >
-                        {detail}
+                        {text}
                     </AppText>
-                ) : null}
-            </View>
-            <PressGuard
-                resetKey={actionLabel}
-                style={
-                    isLargeText
-                        ? { alignItems: 'flex-end' }
-                        : { maxWidth: '50%' }
-                }
-            >
-                <BaseButton
-                    compact
-                    label={actionLabel}
-                    colours={{ foreground }}
-                    onPress={onAction}
-                />
-            </PressGuard>
+                    {detail ? (
+                        <AppText
+                            variant="bodySmall"
+                            tone={tone}
+                            tabular
+                            numberOfLines={detailLines}
+                            style={{ flexShrink: 1 }}
+                        >
+                            {detail}
+                        </AppText>
+                    ) : null}
+                </View>
+            </StackingRow>
         </View>
     )
 }
