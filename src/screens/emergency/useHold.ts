@@ -1,5 +1,6 @@
 import { SECOND } from '@wardline/domain/time/units'
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { usePathname } from 'expo-router'
+import { useEffect, useEffectEvent, useId, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { PressableProps } from 'react-native'
 import { create } from 'zustand'
@@ -7,7 +8,14 @@ import { useServices } from '../../context/ServicesContext'
 
 export const HOLD_SECONDS = 3
 
-export const useIsHoldingSos = create(() => false)
+/** Set from a touch until the screen that it leads to has opened, or just after its release. */
+const useTouchedButton = create<string | null>(() => null)
+
+/** Whether the patroller holds SOS or is on its page. No screen may open or close by itself meanwhile. */
+export function useIsSendingSos(): boolean {
+    const pathname = usePathname()
+    return useTouchedButton() !== null || pathname === '/patrol/sos'
+}
 
 interface HoldHandlers {
     readonly onHeld: () => void
@@ -25,6 +33,7 @@ interface Hold {
 export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
     const { t } = useTranslation()
     const { devices, locationWatcher, sos, toast } = useServices()
+    const id = useId()
     const [secondsLeft, setSecondsLeft] = useState<number | null>(null)
     const stop = useRef<() => void>(undefined)
     const touch = useRef<'undecided' | 'held'>(undefined)
@@ -36,6 +45,9 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
             toast(t('emergency.holdBroken'))
         }
         touch.current = undefined
+        useTouchedButton.setState((touched) =>
+            touched === id ? null : touched,
+        )
     }
 
     const cancel = useEffectEvent(() => {
@@ -72,11 +84,10 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
             clearInterval(interval)
             stopWatching()
             setSecondsLeft(null)
-            useIsHoldingSos.setState(false)
         }
         devices.system.haptic('tick')
         setSecondsLeft(left)
-        useIsHoldingSos.setState(true)
+        useTouchedButton.setState(id)
     }
 
     return {

@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router'
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent, useRef } from 'react'
 import { useStore } from 'zustand'
 import { useServices } from '../../context/ServicesContext'
 import { getShownCause } from '../../services/patroller/sos/sosProgress'
@@ -7,6 +7,7 @@ import {
     findUnsentPress,
     isSosActive,
 } from '../../services/patroller/sos/sosRecord'
+import { useIsSendingSos } from './useHold'
 
 /** An app that is opened, or signed in to, in the middle of an emergency shows that first. So does one whose patroller has one raised for them. */
 export function useReturnToEmergency(): void {
@@ -16,32 +17,33 @@ export function useReturnToEmergency(): void {
         sos.store,
         (state) => getShownCause(state)?.pressId,
     )
+    // A new screen would end a hold on SOS. And "Are you OK?" closes itself, which would take a screen on top of it along.
+    const mustWait = useIsSendingSos() || pathname === '/patrol/welfare'
+    const isPutOff = useRef(false)
     const show = useEffectEvent(() => {
-        if (
+        const isDue =
             isSosActive(sos.store.getState()) &&
             pathname !== '/patrol/emergency'
-        )
-            router.navigate('/patrol/emergency')
+        isPutOff.current = isDue && mustWait
+        if (isDue && !mustWait) router.navigate('/patrol/emergency')
     })
+
+    useEffect(() => {
+        if (isPutOff.current) show()
+    }, [mustWait])
 
     useEffect(() => {
         void sos.restored().then(() => {
             show()
         })
-    }, [sos])
-
-    // "Are you OK?" closes itself, which would take a screen on top of it along.
-    const isAsking = pathname === '/patrol/welfare'
-    useEffect(() => {
-        if (raisedId && !isAsking) show()
-    }, [raisedId, isAsking])
+    }, [sos, raisedId])
 
     // A phone that has not stored the emergency learns of it from the server, which may answer after this has mounted.
     const hasSynced = useStore(live.store, ({ syncedAt }) => syncedAt !== null)
     useEffect(() => {
-        if (hasSynced || isAsking) return undefined
+        if (hasSynced) return undefined
         return sos.store.subscribe((now, before) => {
             if (!isSosActive(before) && !findUnsentPress(now)) show()
         })
-    }, [sos, hasSynced, isAsking])
+    }, [sos, hasSynced])
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 import { Keyboard } from 'react-native'
 import { useStore } from 'zustand'
 import { useServices } from '../../context/ServicesContext'
-import { useIsHoldingSos } from '../emergency/useHold'
+import { useIsSendingSos } from '../emergency/useHold'
 
 /** Keeps a prompt's screen on top until it is answered, but never interrupts a patroller who is sending an SOS. */
 export function useOpenPrompt(): void {
@@ -12,7 +12,7 @@ export function useOpenPrompt(): void {
         ({ prompt }) => prompt?.href,
     )
     const pathname = usePathname()
-    const isSendingSos = useIsHoldingSos() || pathname === '/patrol/sos'
+    const isSendingSos = useIsSendingSos()
 
     useEffect(() => {
         if (!href || href === pathname || isSendingSos) return

@@ -12,6 +12,7 @@ import { useServices } from '../../context/ServicesContext'
 import { isTimer } from '../../services/patroller/welfare/phoneChecks'
 import { CountdownRing } from './CountdownRing'
 import { ExtendButton } from './ExtendButton'
+import { useIsSendingSos } from '../emergency/useHold'
 
 const MAX_RING_SIZE = 190
 
@@ -21,7 +22,8 @@ export function CheckScreen(): ReactNode {
     const { devices, welfare } = useServices()
     const check = useStore(welfare.store, ({ asking }) => asking)
     const { height } = useWindowDimensions()
-    const isOver = useIsFocused() && !check
+    const isSendingSos = useIsSendingSos()
+    const isOver = useIsFocused() && !check && !isSendingSos
 
     useEffect(() => {
         if (isOver) leavePage()
