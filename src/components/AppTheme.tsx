@@ -9,6 +9,7 @@ import { PaperProvider } from 'react-native-paper'
 import { sizes } from '../theme/tokens'
 import { LargeTextContext } from '../theme/useLargeText'
 import { Icon, type IconName } from './Icon'
+import { useFrozenDuringHold } from './shell/sosTouch'
 import { iconFont } from '../theme/iconFont'
 import { lightTheme, darkTheme } from '../theme/paperThemes'
 import '../theme/layout.css'
@@ -33,8 +34,11 @@ const paperSettings = {
 export function AppTheme({ children }: AppThemeProps): ReactNode {
     const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme
     const { width, height, fontScale } = useWindowDimensions()
-    // A phone with enlarged text keeps its layout when it is turned, since a new one would end a hold on SOS.
+    // A phone with enlarged text keeps its layout when it is turned, since landscape leaves even less height.
     const lineWidth = fontScale > 1 ? Math.min(width, height) : width
+    const isLargeText = useFrozenDuringHold(
+        lineWidth < sizes.narrow * fontScale,
+    )
     const [fontsLoaded, fontError] = useFonts({
         Inter_400Regular,
         Inter_600SemiBold,
@@ -48,7 +52,7 @@ export function AppTheme({ children }: AppThemeProps): ReactNode {
     return (
         <PaperProvider theme={theme} settings={paperSettings}>
             <StatusBar style="auto" />
-            <LargeTextContext value={lineWidth < sizes.narrow * fontScale}>
+            <LargeTextContext value={isLargeText}>
                 {fontsLoaded || fontError ? children : null}
             </LargeTextContext>
         </PaperProvider>

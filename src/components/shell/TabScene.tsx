@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router'
-import { type Context, type ReactNode, use, useState } from 'react'
+import { type Context, type ReactNode, use } from 'react'
 import { Platform, View } from 'react-native'
 import { ThemeProvider, useTheme } from 'react-native-paper'
 import {
@@ -8,44 +8,46 @@ import {
 } from 'react-native-safe-area-context'
 import { MembershipContext } from '../../context/useMembership'
 import { LargeTextContext } from '../../theme/useLargeText'
+import { useFrozen } from '../useFrozen'
 import { PageSlotsContext } from './pageSlots'
 
 interface TabSceneProps {
     readonly children: ReactNode
 }
 
-/** The value as it was when this tab was last in front. */
-function useHeld<Value>(value: Value): Value {
-    const [held, setHeld] = useState(() => value)
-    if (useIsFocused() && held !== value) setHeld(() => value)
-    return held
+function useFrozenWhileHidden<Value>(value: Value): Value {
+    return useFrozen(value, !useIsFocused())
 }
 
-function Held<Value>({
+function Frozen<Value>({
     context: Provider,
     children,
 }: TabSceneProps & { readonly context: Context<Value> }): ReactNode {
-    return <Provider value={useHeld(use(Provider))}>{children}</Provider>
+    return (
+        <Provider value={useFrozenWhileHidden(use(Provider))}>
+            {children}
+        </Provider>
+    )
 }
 
 /**
  * A tab that is left pauses in a hidden `Activity`, where React 19.3 gives a changed context only to its outermost readers and
- * leaves the others stale. So a context that tabs read, and that can change while they are hidden, is held until they are back.
+ * leaves the others stale. So a context that tabs read, and that can change while they are hidden, is frozen until they are back.
  */
-function HeldContexts({ children }: TabSceneProps): ReactNode {
+function FrozenContexts({ children }: TabSceneProps): ReactNode {
     return (
-        <ThemeProvider theme={useHeld(useTheme())}>
-            <Held context={LargeTextContext}>
-                <Held context={MembershipContext}>
-                    <Held context={PageSlotsContext}>
-                        <Held context={SafeAreaFrameContext}>
-                            <Held context={SafeAreaInsetsContext}>
+        <ThemeProvider theme={useFrozenWhileHidden(useTheme())}>
+            <Frozen context={LargeTextContext}>
+                <Frozen context={MembershipContext}>
+                    <Frozen context={PageSlotsContext}>
+                        <Frozen context={SafeAreaFrameContext}>
+                            <Frozen context={SafeAreaInsetsContext}>
                                 {children}
-                            </Held>
-                        </Held>
-                    </Held>
-                </Held>
-            </Held>
+                            </Frozen>
+                        </Frozen>
+                    </Frozen>
+                </Frozen>
+            </Frozen>
         </ThemeProvider>
     )
 }
@@ -55,7 +57,7 @@ export function TabScene({ children }: TabSceneProps): ReactNode {
     const isBehind = !useIsFocused() && Platform.OS === 'web'
     return (
         <View style={{ flex: 1, display: isBehind ? 'none' : 'flex' }}>
-            <HeldContexts>{children}</HeldContexts>
+            <FrozenContexts>{children}</FrozenContexts>
         </View>
     )
 }

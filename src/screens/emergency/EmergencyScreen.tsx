@@ -7,6 +7,7 @@ import { ActionButton } from '../../components/ActionButton'
 import { PageSlotsContext } from '../../components/shell/pageSlots'
 import { Page } from '../../components/shell/Page'
 import { PageScroll } from '../../components/shell/PageScroll'
+import { useFrozenDuringHold } from '../../components/shell/sosTouch'
 import { useIsKeyboardOpen } from '../../components/shell/useIsKeyboardOpen'
 import { useServices } from '../../context/ServicesContext'
 import {
@@ -56,7 +57,7 @@ export function EmergencyScreen(): ReactNode {
         if (isLargeText && isKeyboardOpen) scrollView.current?.scrollToEnd()
     }, [isLargeText, isKeyboardOpen])
 
-    const headerEnd = isActive ? (
+    const headerEnd = useFrozenDuringHold(isActive) ? (
         <RedButton
             label={t('emergency.sendAgain')}
             onPress={() => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useIsOverlaid } from '../../components/shell/overlays'
+import { useFrozenDuringHold } from '../../components/shell/sosTouch'
 import { useLargeText } from '../../theme/useLargeText'
 import { RedButton } from './RedButton'
 import { SosButton } from './SosButton'
@@ -12,7 +13,7 @@ import { SosButton } from './SosButton'
 export function PinnedSos(): ReactNode {
     const { top } = useSafeAreaInsets()
     const page = useSegments().at(1)
-    const isOverlaid = useIsOverlaid()
+    const isOverlaid = useFrozenDuringHold(useIsOverlaid())
     const isLargeText = useLargeText()
     const hasOwnButton =
         page === 'sos' ||
@@ -37,5 +38,5 @@ export function SosSpacer(): ReactNode {
 }
 
 export function FloatingSos(): ReactNode {
-    return useIsOverlaid() ? null : <SosButton floating />
+    return useFrozenDuringHold(useIsOverlaid()) ? null : <SosButton floating />
 }

@@ -3,18 +3,15 @@ import { usePathname } from 'expo-router'
 import { useEffect, useEffectEvent, useId, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { PressableProps } from 'react-native'
-import { create } from 'zustand'
+import { useTouchedSos } from '../../components/shell/sosTouch'
 import { useServices } from '../../context/ServicesContext'
 
 export const HOLD_SECONDS = 3
 
-/** Set from a touch until the screen that it leads to has opened, or just after its release. */
-const useTouchedButton = create<string | null>(() => null)
-
-/** Whether the patroller holds SOS or is on its page. No screen may open or close by itself meanwhile. */
+/** Whether the patroller holds SOS or is on its page. A change of screen that would interrupt them waits for this. */
 export function useIsSendingSos(): boolean {
     const pathname = usePathname()
-    return useTouchedButton() !== null || pathname === '/patrol/sos'
+    return useTouchedSos() !== null || pathname === '/patrol/sos'
 }
 
 interface HoldHandlers {
@@ -45,9 +42,7 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
             toast(t('emergency.holdBroken'))
         }
         touch.current = undefined
-        useTouchedButton.setState((touched) =>
-            touched === id ? null : touched,
-        )
+        useTouchedSos.setState((touched) => (touched === id ? null : touched))
     }
 
     const cancel = useEffectEvent(() => {
@@ -87,7 +82,7 @@ export function useHold({ onHeld, onTap }: HoldHandlers): Hold {
         }
         devices.system.haptic('tick')
         setSecondsLeft(left)
-        useTouchedButton.setState(id)
+        useTouchedSos.setState(id)
     }
 
     return {

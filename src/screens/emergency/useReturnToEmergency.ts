@@ -36,7 +36,11 @@ export function useReturnToEmergency(): void {
         void sos.restored().then(() => {
             show()
         })
-    }, [sos, raisedId])
+    }, [sos])
+
+    useEffect(() => {
+        if (raisedId) show()
+    }, [raisedId])
 
     // A phone that has not stored the emergency learns of it from the server, which may answer after this has mounted.
     const hasSynced = useStore(live.store, ({ syncedAt }) => syncedAt !== null)

@@ -10,9 +10,9 @@ import { Page } from '../../components/shell/Page'
 import { leavePage } from '../../components/shell/PageHeader'
 import { useServices } from '../../context/ServicesContext'
 import { isTimer } from '../../services/patroller/welfare/phoneChecks'
+import { useIsSendingSos } from '../emergency/useHold'
 import { CountdownRing } from './CountdownRing'
 import { ExtendButton } from './ExtendButton'
-import { useIsSendingSos } from '../emergency/useHold'
 
 const MAX_RING_SIZE = 190
 
