@@ -1,10 +1,11 @@
 import { jest } from '@jest/globals'
-import { act, screen } from '@testing-library/react-native'
+import { act } from '@testing-library/react-native'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import type { Round } from '@wardline/domain/rounds/schemas'
 import { applyStart } from '@wardline/domain/rounds/transitions'
 import type { Method } from '@wardline/domain/sites/schemas'
 import type { PhoneState } from '../../dev/app/phone/simulatedPhone'
+import { findControl } from './controls'
 import { openApp } from './openApp'
 import { NIGHT, PEOPLE, sampleRound } from './samples'
 
@@ -35,10 +36,7 @@ export async function openPatrolApp(
         ...app,
         wait,
         press: async (label: string | RegExp, role = 'button') => {
-            // Testing Library takes a leading icon's character for part of the name.
-            const name =
-                typeof label === 'string' ? new RegExp(`^\\W*${label}$`) : label
-            await app.user.press(await screen.findByRole(role, { name }))
+            await app.user.press(await findControl(role, label))
         },
         change: async (state: Partial<PhoneState>) => {
             await act(async () => app.phone.setState(state))

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { IconAction } from '../IconAction'
 import { AppText } from '../AppText'
 import { StackingRow } from '../StackingRow'
 import { useLargeText } from '../../theme/useLargeText'
+import { ClosePanelButton } from './ClosePanelButton'
 
 interface PanelHeadingProps {
     readonly leading?: ReactNode
@@ -21,16 +20,10 @@ export function PanelHeading({
     action,
     onClose,
 }: PanelHeadingProps): ReactNode {
-    const { t } = useTranslation()
     const isLargeText = useLargeText()
     const closeButton = onClose && (
         <View className="-mx-3">
-            <IconAction
-                icon="close"
-                tone="neutral"
-                label={t('desk.closePanel')}
-                onPress={onClose}
-            />
+            <ClosePanelButton onPress={onClose} />
         </View>
     )
     return (

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { IconAction } from '../IconAction'
 import { QueryView } from '../QueryView'
 import type { QueryResult } from '../../context/queryResult'
+import { ClosePanelButton } from './ClosePanelButton'
 
 interface PendingPanelProps {
     readonly query: QueryResult<unknown>
@@ -12,17 +11,11 @@ interface PendingPanelProps {
 
 /** A panel whose alert or round is loading or failed to load. It can still be closed. */
 export function PendingPanel({ query, onClose }: PendingPanelProps): ReactNode {
-    const { t } = useTranslation()
     return (
         <View className="flex-1">
             {onClose && (
                 <View className="items-end pr-1 pt-3">
-                    <IconAction
-                        icon="close"
-                        tone="neutral"
-                        label={t('desk.closePanel')}
-                        onPress={onClose}
-                    />
+                    <ClosePanelButton onPress={onClose} />
                 </View>
             )}
             <QueryView query={query}>{() => null}</QueryView>

@@ -2,12 +2,11 @@ import { expect, jest, test } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import { roundsApi } from '@wardline/domain/rounds/api'
 import { applyStart } from '@wardline/domain/rounds/transitions'
+import { button } from '../../test/controls'
 import { openApp } from '../../test/openApp'
 import { NIGHT, PEOPLE, sampleRound } from '../../test/samples'
 
 const round = applyStart(sampleRound(), PEOPLE.patroller, NIGHT)
-const button = (name: string) =>
-    screen.findByRole('button', { name: new RegExp(`^\\W*${name}$`) })
 
 test('a photo gets past a refused camera and a full disk, opens large, and can be taken out', async () => {
     const { user, devices } = await openApp(

@@ -7,6 +7,7 @@ import { conversationApi } from '@wardline/domain/messages/conversationApi'
 import { SECOND } from '@wardline/domain/time/units'
 import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { button } from '../../test/controls'
 import { changed, resolvedBy, takenBy } from '../../test/deskSamples'
 import { sampleHelpRequest } from '../../test/helpSamples'
 import { openApp } from '../../test/openApp'
@@ -14,8 +15,6 @@ import { NIGHT, PEOPLE, sampleAlert } from '../../test/samples'
 import { ScriptedRefusal } from '../../test/scriptedNetwork'
 import { getPresses } from '../../test/sosPresses'
 
-const button = (name: string) =>
-    screen.findByRole('button', { name: new RegExp(`^\\W*${name}$`) })
 const alert = sampleAlert()
 
 function publishUpdate(server, updated: Alert) {

@@ -5,13 +5,12 @@ import { roundsApi } from '@wardline/domain/rounds/api'
 import { MINUTE, SECOND } from '@wardline/domain/time/units'
 import { welfareApi } from '@wardline/domain/welfare/api'
 import { Dimensions } from 'react-native'
+import { button } from '../../test/controls'
 import { openApp } from '../../test/openApp'
 import { openPatrolApp } from '../../test/openPatrolApp'
 import { sampleAlert, sampleRound } from '../../test/samples'
 import { getPresses } from '../../test/sosPresses'
 
-const button = (name: string) =>
-    screen.findByRole('button', { name: new RegExp(`^\\W*${name}$`) })
 const alert = sampleAlert()
 
 /** `sync` is the phone's first word from the server, and brings an emergency that was raised on another phone. */

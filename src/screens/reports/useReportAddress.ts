@@ -1,5 +1,6 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
+import { useFrozen } from '../../components/useFrozen'
 
 /** A report's filters as the address has them: a preset `period`, or else `from` and `to`. */
 export type ReportAddress = Partial<
@@ -22,8 +23,7 @@ export function useReportAddress(): ReportAddress {
         useLocalSearchParams<ReportAddress>()
     const isFocused = useIsFocused()
     const given = JSON.stringify({ period, from, to, siteId, patrollerId })
-    const [kept, setKept] = useState(given)
-    if (given !== kept && given !== '{}') setKept(given)
+    const kept = useFrozen(given, given === '{}')
 
     useEffect(() => {
         if (isFocused && given !== kept)
